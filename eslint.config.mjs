@@ -1,0 +1,142 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const HERMES_FILES = ['apps/mobile/**/*.{ts,tsx}', 'packages/{catalog,engine,drawing,scene}/**/*.ts'];
+const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
+
+const REACT_IMPORTS = ['react', 'react-*', 'expo', 'expo-*', '@/*'];
+const THREE_IMPORTS = ['three', 'three/*'];
+const DEVELOPMENT_IMPORTS = [
+  '@atrio/asset-generator',
+  '@atrio/dev',
+  '@test/*',
+  '**/dev/*',
+  '**/test/*',
+  'node:*',
+];
+
+/** Returns the config that forbids `forbiddenImports` in the source files of `directory`. */
+function restrictImports(directory, forbiddenImports) {
+  const patterns = [
+    {
+      group: forbiddenImports,
+      message: 'Imports point one way: catalog ← engine ← drawing, scene ← apps/mobile ← dev.',
+    },
+    { group: ['@atrio/*/**', '**/packages/*'], message: 'Import a package through its src/index.ts.' },
+  ];
+  return {
+    files: [`${directory}/**/*.{ts,tsx}`],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['output/', '**/.expo/', '**/expo-env.d.ts', 'apps/mobile/android/', 'apps/mobile/ios/']),
+  js.configs.recommended,
+  typescriptEslint.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // Metro registers bundled assets through require().
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(glb|jpg|json|png|ttf|wasm|webp)$'] }],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    rules: { 'no-undef': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: [...TEST_FILES, 'test/**', 'e2e/**', 'scripts/screenshots/**'].map((pattern) => [
+      pattern,
+      '**/*.{ts,tsx}',
+    ]),
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
+    files: ['{apps,dev,packages,scripts}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'scripts/screenshots/**'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['{apps,dev}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: HERMES_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['FinalizationRegistry', 'WebAssembly', 'crypto', 'document', 'structuredClone'].map((name) => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { property: 'formatToParts' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Intl', property: 'DisplayNames' },
+          { object: 'Intl', property: 'ListFormat' },
+          { object: 'Intl', property: 'PluralRules' },
+          { object: 'Intl', property: 'RelativeTimeFormat' },
+          { object: 'Intl', property: 'Segmenter' },
+        ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name="notation"][value.value="compact"]',
+          message: 'Hermes on iOS does not implement compact notation.',
+        },
+        {
+          selector:
+            'MemberExpression[object.type="CallExpression"][object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|toArray)$/]',
+          message: 'Hermes does not implement iterator helpers.',
+        },
+        {
+          selector:
+            'Identifier[name="__DEV__"], BinaryExpression[left.property.name="OS"][right.value="web"]',
+          message: 'Development and browser branches belong in dev/.',
+        },
+      ],
+    },
+  },
+  restrictImports('packages/catalog', [
+    ...DEVELOPMENT_IMPORTS,
+    ...REACT_IMPORTS,
+    ...THREE_IMPORTS,
+    '@atrio/*',
+  ]),
+  restrictImports('packages/engine', [
+    ...DEVELOPMENT_IMPORTS,
+    ...REACT_IMPORTS,
+    ...THREE_IMPORTS,
+    '@atrio/drawing',
+    '@atrio/scene',
+  ]),
+  restrictImports('packages/drawing', [
+    ...DEVELOPMENT_IMPORTS,
+    ...REACT_IMPORTS,
+    ...THREE_IMPORTS,
+    '@atrio/scene',
+  ]),
+  restrictImports('packages/scene', [...DEVELOPMENT_IMPORTS, ...REACT_IMPORTS, '@atrio/drawing']),
+  restrictImports('packages/asset-generator', REACT_IMPORTS),
+  restrictImports('apps/mobile', DEVELOPMENT_IMPORTS),
+);

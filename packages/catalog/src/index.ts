@@ -1,0 +1,5 @@
+export * from './construction-items';
+export * from './items';
+export * from './localizedText';
+export * from './materials';
+export * from './opening-styles';

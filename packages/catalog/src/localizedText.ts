@@ -1,0 +1,4 @@
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type LocalizedText = Record<Language, string>;

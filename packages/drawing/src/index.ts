@@ -1,0 +1,7 @@
+export * from './dxf';
+export * from './palettes';
+export * from './plan';
+export * from './primitives';
+export * from './projections';
+export * from './sheets';
+export * from './svg';

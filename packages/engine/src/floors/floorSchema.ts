@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { coordinateSchema, heightSchema, idSchema, nameSchema } from '../project/fieldSchemas';
+
+export const DEFAULT_FLOOR_HEIGHT = 2.7;
+/** A floor's slab spans from `elevation - SLAB_THICKNESS` to `elevation`. */
+export const SLAB_THICKNESS = 0.2;
+
+export const floorSchema = z.object({
+  id: idSchema,
+  projectId: idSchema,
+  /** 0 is the ground floor; basements are negative. */
+  index: z.int(),
+  elevation: coordinateSchema,
+  /** Floor-to-floor height. */
+  height: heightSchema.default(DEFAULT_FLOOR_HEIGHT),
+  /** Empty for a floor that displays the localized default name of its `index`. */
+  name: nameSchema,
+});
+export type Floor = z.infer<typeof floorSchema>;

@@ -1,0 +1,3 @@
+export * from './point';
+export * from './scalar';
+export * from './vector';

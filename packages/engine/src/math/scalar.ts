@@ -1,0 +1,27 @@
+/** Distance in meters below which two positions are equal. */
+export const TOLERANCE = 0.001;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+/** Returns the equivalent of `degrees` in the range [0, 360). */
+export function normalizeDegrees(degrees: number): number {
+  return ((degrees % 360) + 360) % 360;
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function interpolateValue(start: number, end: number, ratio: number): number {
+  return start + (end - start) * ratio;
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

@@ -1,0 +1,4 @@
+export * from './commandResult';
+export * from './elementRef';
+export * from './limits';
+export * from './projectSchema';

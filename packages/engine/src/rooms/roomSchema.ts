@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { idSchema, nameSchema, polygonSchema } from '../project/fieldSchemas';
+
+export const ROOM_TYPES = [
+  'bedroom',
+  'kitchen',
+  'bathroom',
+  'garage',
+  'livingRoom',
+  'diningRoom',
+  'office',
+  'laundry',
+] as const;
+export type RoomType = (typeof ROOM_TYPES)[number];
+
+export const roomSchema = z.object({
+  id: idSchema,
+  floorId: idSchema,
+  /** Follows the inner wall faces. */
+  polygon: polygonSchema,
+  holes: z.array(polygonSchema).default([]),
+  /** Empty for a room that displays a localized default name. */
+  name: nameSchema,
+  templateType: z.enum(ROOM_TYPES).nullish(),
+  floorMaterialId: idSchema,
+  wallPaintId: idSchema,
+  isOutdoor: z.boolean().default(false),
+});
+export type Room = z.infer<typeof roomSchema>;

@@ -1,0 +1,2 @@
+export * from './ar';
+export * from './exporters';
