@@ -1,1 +1,2 @@
-export {};
+export * from './openingStyle';
+export * from './openingStyles';
