@@ -1,1 +1,3 @@
+export * from './fixtureAppearances';
 export * from './material';
+export * from './materials';

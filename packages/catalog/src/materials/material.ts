@@ -2,20 +2,23 @@ import type { LocalizedText } from '../localizedText';
 
 export type QuantityUnit = 'm2' | 'm3' | 'm' | 'l' | 'unit';
 
-export type MaterialCategory =
-  | 'brick'
-  | 'stone'
-  | 'concrete'
-  | 'timber'
-  | 'marble'
-  | 'granite'
-  | 'tile'
-  | 'roofing'
-  | 'plaster'
-  | 'paint'
-  | 'ground'
-  | 'metal'
-  | 'glass';
+export const MATERIAL_CATEGORY_NAMES = {
+  brick: { en: 'Brick', es: 'Ladrillo' },
+  stone: { en: 'Stone', es: 'Piedra' },
+  concrete: { en: 'Concrete', es: 'Hormigón' },
+  timber: { en: 'Timber', es: 'Madera' },
+  marble: { en: 'Marble', es: 'Mármol' },
+  granite: { en: 'Granite', es: 'Granito' },
+  tile: { en: 'Tiles', es: 'Cerámica' },
+  plaster: { en: 'Plaster', es: 'Revocos' },
+  paint: { en: 'Paint', es: 'Pintura' },
+  carpet: { en: 'Carpet', es: 'Moqueta' },
+  roofing: { en: 'Roofing', es: 'Cubiertas' },
+  ground: { en: 'Ground', es: 'Exteriores' },
+  metal: { en: 'Metal', es: 'Metal' },
+  glass: { en: 'Glass', es: 'Vidrio' },
+} satisfies Record<string, LocalizedText>;
+export type MaterialCategory = keyof typeof MATERIAL_CATEGORY_NAMES;
 
 /** A picker that offers a material. */
 export type MaterialUsage = 'wall' | 'wallFinish' | 'floor' | 'roof' | 'ground' | 'object';
@@ -29,7 +32,7 @@ export interface MaterialTexture {
 /** The rendering parameters of a surface. */
 export interface Appearance {
   id: string;
-  /** sRGB hex color. With a `texture` it is the mean color of the image and does not tint it. */
+  /** sRGB hex color. With a `texture` it is the dominant color of the image and does not tint it. */
   color: string;
   roughness: number;
   metalness: number;

@@ -1,0 +1,1 @@
+export const swatchAssets = new Map<string, number>();

@@ -1,0 +1,1 @@
+export const textureAssets = new Map<string, { color: number; normal?: number }>();

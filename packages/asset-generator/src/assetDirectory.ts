@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const ASSET_DIRECTORY = path.join(__dirname, '../../../apps/mobile/assets');
