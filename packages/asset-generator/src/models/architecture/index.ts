@@ -1,0 +1,3 @@
+import type { ModelFamily } from '../kit';
+
+export const architectureFamilies: ModelFamily[] = [];
