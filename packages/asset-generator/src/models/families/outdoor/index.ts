@@ -1,3 +1,3 @@
-import type { ModelFamily } from '../kit';
+import type { ModelFamily } from '../../kit';
 
 export const outdoorFamilies: ModelFamily[] = [];
