@@ -1,4 +1,7 @@
+import { FIXTURE_APPEARANCES } from '../materials/fixtureAppearances';
 import type { DoorStyle } from './openingStyle';
+
+const { darkFrame, darkWood, lightWood, sillStone, whiteTrim, wood } = FIXTURE_APPEARANCES;
 
 /** The first style is the default. */
 export const doorStyles: DoorStyle[] = [
@@ -10,9 +13,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 0.9, height: 2.1, sill: 0 },
     unitPrice: 280,
     shape: 'rectangle',
-    frameMaterialId: 'frame-white',
+    frameMaterialId: whiteTrim.id,
     operation: 'hinged',
-    leaf: { design: 'paneled', materialId: 'frame-white' },
+    leaf: { design: 'paneled', materialId: whiteTrim.id },
   },
   {
     id: 'door-flush',
@@ -22,9 +25,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 0.8, height: 2.1, sill: 0 },
     unitPrice: 340,
     shape: 'rectangle',
-    frameMaterialId: 'frame-oak',
+    frameMaterialId: lightWood.id,
     operation: 'hinged',
-    leaf: { design: 'flush', materialId: 'frame-oak' },
+    leaf: { design: 'flush', materialId: lightWood.id },
   },
   {
     id: 'door-doorway',
@@ -34,7 +37,7 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 0.9, height: 2.1, sill: 0 },
     unitPrice: 90,
     shape: 'rectangle',
-    frameMaterialId: 'frame-white',
+    frameMaterialId: whiteTrim.id,
     operation: 'none',
     leaf: null,
   },
@@ -46,9 +49,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 1, height: 2.2, sill: 0 },
     unitPrice: 1450,
     shape: 'rectangle',
-    frameMaterialId: 'frame-dark',
+    frameMaterialId: darkFrame.id,
     operation: 'hinged',
-    leaf: { design: 'entrance', materialId: 'frame-walnut' },
+    leaf: { design: 'entrance', materialId: wood.id },
   },
   {
     id: 'door-double',
@@ -58,9 +61,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 1.5, height: 2.1, sill: 0 },
     unitPrice: 540,
     shape: 'rectangle',
-    frameMaterialId: 'frame-white',
+    frameMaterialId: whiteTrim.id,
     operation: 'doubleHinged',
-    leaf: { design: 'paneled', materialId: 'frame-white' },
+    leaf: { design: 'paneled', materialId: whiteTrim.id },
   },
   {
     id: 'door-sliding',
@@ -70,9 +73,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 0.9, height: 2.1, sill: 0 },
     unitPrice: 480,
     shape: 'rectangle',
-    frameMaterialId: 'frame-white',
+    frameMaterialId: whiteTrim.id,
     operation: 'pocket',
-    leaf: { design: 'flush', materialId: 'frame-oak' },
+    leaf: { design: 'flush', materialId: lightWood.id },
   },
   {
     id: 'door-sliding-glazed',
@@ -82,9 +85,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 2.4, height: 2.2, sill: 0 },
     unitPrice: 1900,
     shape: 'rectangle',
-    frameMaterialId: 'frame-dark',
+    frameMaterialId: darkFrame.id,
     operation: 'bypass',
-    leaf: { design: 'glazed', materialId: 'frame-dark' },
+    leaf: { design: 'glazed', materialId: darkFrame.id },
   },
   {
     id: 'door-french',
@@ -94,9 +97,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 1.5, height: 2.2, sill: 0 },
     unitPrice: 1350,
     shape: 'rectangle',
-    frameMaterialId: 'frame-white',
+    frameMaterialId: whiteTrim.id,
     operation: 'doubleHinged',
-    leaf: { design: 'gridded', materialId: 'frame-white' },
+    leaf: { design: 'gridded', materialId: whiteTrim.id },
   },
   {
     id: 'door-glazed',
@@ -106,9 +109,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 0.9, height: 2.1, sill: 0 },
     unitPrice: 890,
     shape: 'rectangle',
-    frameMaterialId: 'frame-dark',
+    frameMaterialId: darkFrame.id,
     operation: 'hinged',
-    leaf: { design: 'gridded', materialId: 'frame-dark' },
+    leaf: { design: 'gridded', materialId: darkFrame.id },
   },
   {
     id: 'door-garage',
@@ -118,9 +121,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 2.6, height: 2.2, sill: 0 },
     unitPrice: 1600,
     shape: 'rectangle',
-    frameMaterialId: 'frame-dark',
+    frameMaterialId: darkFrame.id,
     operation: 'overhead',
-    leaf: { design: 'sectional', materialId: 'frame-white' },
+    leaf: { design: 'sectional', materialId: whiteTrim.id },
   },
   {
     id: 'door-arched',
@@ -130,9 +133,9 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 1, height: 2.3, sill: 0 },
     unitPrice: 1150,
     shape: 'roundArch',
-    frameMaterialId: 'frame-walnut',
+    frameMaterialId: darkWood.id,
     operation: 'hinged',
-    leaf: { design: 'planked', materialId: 'frame-oak' },
+    leaf: { design: 'planked', materialId: wood.id },
   },
   {
     id: 'door-archway',
@@ -142,7 +145,7 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 1.2, height: 2.3, sill: 0 },
     unitPrice: 260,
     shape: 'roundArch',
-    frameMaterialId: 'frame-white',
+    frameMaterialId: whiteTrim.id,
     operation: 'none',
     leaf: null,
   },
@@ -154,8 +157,8 @@ export const doorStyles: DoorStyle[] = [
     defaultSize: { width: 2, height: 2.45, sill: 0 },
     unitPrice: 5200,
     shape: 'pointedArch',
-    frameMaterialId: 'frame-stone',
+    frameMaterialId: sillStone.id,
     operation: 'doubleHinged',
-    leaf: { design: 'planked', materialId: 'frame-walnut' },
+    leaf: { design: 'planked', materialId: darkWood.id },
   },
 ];
