@@ -1,0 +1,51 @@
+import type { ElementKind } from '@atrio/engine';
+import type { Transforms3d } from '@shopify/react-native-skia';
+import type { ComponentType, ReactNode } from 'react';
+import type { DerivedValue } from 'react-native-reanimated';
+
+import type { EditorTool } from '@/lib/editor-tools/editorTool';
+import type { ElementManipulator } from '@/lib/editor-tools/elementHandle';
+import type { ToolId } from '@/lib/editor-tools/toolId';
+
+export interface FloorProps {
+  floorId: string;
+}
+
+export interface ToolOptionsProps<Options> extends FloorProps {
+  options: Options;
+  onOptionsChange(options: Options): void;
+}
+
+export interface ToolDefinition<Options = unknown> {
+  tool: EditorTool<unknown, Options>;
+  /** A compact panel above the tool bar, shown while the tool is active. */
+  OptionsBar?(props: ToolOptionsProps<Options>): ReactNode;
+  /** A sheet or dialog over the whole screen, mounted while the tool is active. */
+  Sheet?(props: ToolOptionsProps<Options>): ReactNode;
+}
+
+export interface ElementPropertiesProps extends FloorProps {
+  elementId: string;
+}
+
+export interface ElementEditor extends ElementManipulator {
+  /** Renders an `ElementSheet` with the element's fields. */
+  Properties: ComponentType<ElementPropertiesProps>;
+}
+
+export interface UnderlayProps extends FloorProps {
+  /** Maps plan meters (y up) to canvas points, for a Skia `Group`. */
+  planTransform: DerivedValue<Transforms3d>;
+}
+
+/** Everything that one subject, such as stairs or roofs, adds to the plan editor. */
+export interface EditorFeature {
+  tools?: Partial<Record<ToolId, ToolDefinition>>;
+  elementEditors?: Partial<Record<ElementKind, ElementEditor>>;
+  /** Fills the canvas area beneath the plan. */
+  Underlay?: ComponentType<UnderlayProps>;
+  /** An additional way to start, offered on a floor without elements. */
+  EmptyFloorAction?: ComponentType<FloorProps>;
+  /** Additional rows in the floor's sheet. */
+  FloorSheetSection?: ComponentType<FloorProps>;
+}

@@ -1,0 +1,3 @@
+import type { EditorFeature } from './editorFeature';
+
+export const traceFeature: EditorFeature = {};

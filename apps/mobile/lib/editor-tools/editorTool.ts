@@ -1,0 +1,83 @@
+import type { Primitive } from '@atrio/drawing';
+import type { Command, DisplayFormat, ElementKind, ElementRef, Point, Project } from '@atrio/engine';
+import type { ParseKeys } from 'i18next';
+
+export const EDITOR_NAMESPACES = ['editor', 'structures', 'site', 'objects', 'importer'] as const;
+
+/** A translation key with its namespace, such as `editor:hints.wallStart`. */
+export type EditorTextKey = ParseKeys<typeof EDITOR_NAMESPACES>;
+
+export interface EditorContext {
+  project: Project;
+  floorId: string;
+  selection: ElementRef | null;
+  displayFormat: DisplayFormat;
+  /** Plan distance that one screen point covers at the current zoom. */
+  metersPerPoint: number;
+}
+
+export interface ToolContext<Options = null> extends EditorContext {
+  options: Options;
+}
+
+/** Points are in plan coordinates. */
+export type ToolEvent =
+  | { type: 'pointerDown'; point: Point }
+  /** Sent only after the pointer has moved too far for a tap. */
+  | { type: 'pointerMove'; point: Point; downPoint: Point }
+  | { type: 'pointerUp'; point: Point; downPoint: Point; isTap: boolean }
+  /** A second finger or the system interrupted the gesture. The tool restores its state from before `pointerDown`. */
+  | { type: 'cancel' }
+  /** The user pressed Done. */
+  | { type: 'finish' };
+
+export interface PointerSnap {
+  point: Point;
+  guides: (readonly [Point, Point])[];
+  /** Identifies the snap target; `null` for the grid. A new key triggers one haptic tick. */
+  key: string | null;
+}
+
+/** A measurement in a pill beside `position`. */
+export interface PreviewLabel {
+  text: string;
+  position: Point;
+  /** Unit vector from `position` towards the pill. Defaults to +y. */
+  direction?: Point;
+}
+
+/** Temporary graphics over the plan, drawn in the accent color. */
+export interface ToolPreview {
+  primitives?: Primitive[];
+  vertices?: Point[];
+  labels?: PreviewLabel[];
+  snap?: PointerSnap | null;
+  /** Draws the preview in the danger color. */
+  isInvalid?: boolean;
+}
+
+export interface ToolFeedback {
+  hint: EditorTextKey | null;
+  preview?: ToolPreview;
+  /** Shows the Done button, which sends `finish`. */
+  canFinish?: boolean;
+}
+
+export interface ToolTransition<State> {
+  state: State;
+  /** Applied as one undo step. A rejection is shown in a toast. */
+  command?: Command;
+  /** Selects the element that `command` creates and activates the Select tool. */
+  createdKind?: ElementKind;
+  /** Replaces the selection; `null` clears it. */
+  selection?: ElementRef | null;
+}
+
+/** A pure state machine. Activating the tool or changing the floor resets it to `initialState`. */
+export interface EditorTool<State, Options = null> {
+  initialState: State;
+  defaultOptions: Options;
+  handleEvent(state: State, event: ToolEvent, context: ToolContext<Options>): ToolTransition<State>;
+  /** Runs after every event, so it must not apply commands or iterate over the whole floor. */
+  getFeedback(state: State, context: ToolContext<Options>): ToolFeedback;
+}

@@ -1,0 +1,25 @@
+import type { Command, Point } from '@atrio/engine';
+
+import type { EditorContext, ToolPreview } from './editorTool';
+
+/** The state of a drag at one pointer position. `command` runs only when the finger lifts. */
+export interface DragResult {
+  command: Command;
+  preview: ToolPreview;
+}
+
+export type HandleType = 'vertex' | 'midpoint' | 'rotation' | 'size';
+
+export interface ElementHandle {
+  type: HandleType;
+  position: Point;
+  /** `target` is the unsnapped position that the handle is dragged to. */
+  getDragResult: (target: Point) => DragResult;
+}
+
+/** How the Select tool manipulates one kind of element. */
+export interface ElementManipulator {
+  getHandles?: (elementId: string, context: EditorContext) => ElementHandle[];
+  /** Replaces the default drag, which translates the element by `offset` in grid steps. */
+  getMoveResult?: (elementId: string, offset: Point, context: EditorContext) => DragResult | null;
+}

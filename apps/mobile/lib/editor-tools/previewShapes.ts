@@ -1,0 +1,34 @@
+import type { Primitive } from '@atrio/drawing';
+import {
+  type DisplayFormat,
+  formatLength,
+  getDirection,
+  getDistance,
+  getLeftNormal,
+  interpolatePoint,
+  type Point,
+  scaleVector,
+  TOLERANCE,
+} from '@atrio/engine';
+
+import type { PreviewLabel } from './editorTool';
+
+/** Returns a closed outline with a translucent fill. */
+export function createOutlinePreview(points: Point[], holes?: Point[][]): Primitive {
+  return { type: 'polygon', layer: 'annotations', points, holes, lineWeight: 'heavy', fill: 'background' };
+}
+
+export function createLinePreview(points: Point[]): Primitive {
+  return { type: 'polyline', layer: 'annotations', points, lineWeight: 'heavy' };
+}
+
+/** Returns the length of a segment as a label above it, or to its left if it is vertical. */
+export function createLengthLabel(start: Point, end: Point, displayFormat: DisplayFormat): PreviewLabel {
+  const normal = getLeftNormal(getDirection(start, end));
+  const isReversed = Math.abs(normal[1]) < TOLERANCE ? normal[0] > 0 : normal[1] < 0;
+  return {
+    text: formatLength(getDistance(start, end), displayFormat),
+    position: interpolatePoint(start, end, 0.5),
+    direction: isReversed ? scaleVector(normal, -1) : normal,
+  };
+}

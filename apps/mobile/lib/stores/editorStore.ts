@@ -1,0 +1,60 @@
+import type { ElementRef, Point } from '@atrio/engine';
+import { create } from 'zustand';
+
+import type { ToolId } from '@/lib/editor-tools/toolId';
+
+interface EditorState {
+  /** `null`, or the id of a deleted floor, shows the ground floor. */
+  floorId: string | null;
+  toolId: ToolId;
+  /** Options that the user changed. They outlast the tool's activation. */
+  toolOptions: Partial<Record<ToolId, unknown>>;
+  selection: ElementRef | null;
+  /** The element that the canvas was last asked to center. Each request is a new object. */
+  focusRequest: ElementRef | null;
+  /** The plan point at the center of the canvas, updated when a pan or zoom ends. */
+  canvasCenter: Point;
+}
+
+interface EditorActions {
+  activateFloor: (floorId: string) => void;
+  activateTool: (toolId: ToolId) => void;
+  setToolOptions: (toolId: ToolId, options: unknown) => void;
+  /** Replaces the selection and keeps the active tool. */
+  setSelection: (selection: ElementRef | null) => void;
+  /** Selects `element` with the Select tool, which opens its properties sheet. */
+  selectElement: (element: ElementRef) => void;
+  /** Selects `element` on `floorId` and centers the canvas on it. */
+  focusElement: (element: ElementRef, floorId: string) => void;
+  setCanvasCenter: (canvasCenter: Point) => void;
+  resetEditor: () => void;
+}
+
+const INITIAL_STATE: EditorState = {
+  floorId: null,
+  toolId: 'select',
+  toolOptions: {},
+  selection: null,
+  focusRequest: null,
+  canvasCenter: [0, 0],
+};
+
+/** View state of the plan editor. The project and its history are in the project store. */
+export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
+  ...INITIAL_STATE,
+  activateFloor: (floorId) => set({ floorId, selection: null }),
+  activateTool: (toolId) =>
+    set(({ selection }) => ({
+      toolId,
+      // The Parallel wall tool starts from the selected wall.
+      selection: toolId === 'parallelWall' && selection?.kind === 'wall' ? selection : null,
+    })),
+  setToolOptions: (toolId, options) =>
+    set(({ toolOptions }) => ({ toolOptions: { ...toolOptions, [toolId]: options } })),
+  setSelection: (selection) => set({ selection }),
+  selectElement: (element) => set({ toolId: 'select', selection: element }),
+  focusElement: (element, floorId) =>
+    set({ floorId, toolId: 'select', selection: element, focusRequest: { ...element } }),
+  setCanvasCenter: (canvasCenter) => set({ canvasCenter }),
+  resetEditor: () => set(INITIAL_STATE),
+}));

@@ -1,0 +1,19 @@
+import type { DisplayFormat, Room } from '@atrio/engine';
+
+/**
+ * `walls` measures center lines, the lengths that the editor changes.
+ * `exterior` draws the chains of a technical drawing (openings, walls, overall) on the outer faces.
+ */
+export type DimensionMode = 'none' | 'walls' | 'exterior';
+
+export interface SymbolOptions {
+  displayFormat: DisplayFormat;
+  /** Font size of labels, in meters. Marks with a constant size on screen or paper are multiples of it. */
+  textSize: number;
+}
+
+export interface PlanOptions extends SymbolOptions {
+  dimensionMode: DimensionMode;
+  /** Returns the displayed name of `room`, which is a localized default if `room.name` is empty. */
+  getRoomName: (room: Room) => string;
+}

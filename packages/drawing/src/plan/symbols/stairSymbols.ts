@@ -1,0 +1,8 @@
+import type { Project } from '@atrio/engine';
+
+import type { Primitive } from '../../primitives/primitive';
+import type { SymbolOptions } from '../planOptions';
+
+export function drawStairs(_project: Project, _floorId: string, _options: SymbolOptions): Primitive[] {
+  return [];
+}
