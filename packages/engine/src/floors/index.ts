@@ -1,1 +1,2 @@
 export * from './floorSchema';
+export * from './floorQueries';

@@ -25,3 +25,14 @@ export function interpolateValue(start: number, end: number, ratio: number): num
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+const ROUNDING_FACTOR = 1e9;
+
+/** Removes floating-point error and the sign of zero from a computed coordinate or length. */
+export function roundCoordinate(value: number): number {
+  return Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR + 0;
+}
+
+export function roundToStep(value: number, step: number): number {
+  return roundCoordinate(Math.round(value / step) * step);
+}

@@ -36,3 +36,12 @@ export function acceptCommand(project: Project, createdId?: string): CommandResu
 export function rejectCommand(code: CommandErrorCode, details?: Omit<CommandError, 'code'>): CommandResult {
   return { ok: false, error: { code, ...details } };
 }
+
+/** Runs `commands` on the project of `result` until one is rejected. The first `createdId` is kept. */
+export function chainCommands(result: CommandResult, ...commands: Command[]): CommandResult {
+  return commands.reduce((previous, command) => {
+    if (!previous.ok) return previous;
+    const next = command(previous.project);
+    return next.ok ? acceptCommand(next.project, previous.createdId ?? next.createdId) : next;
+  }, result);
+}

@@ -1,1 +1,3 @@
+export * from './faces';
+export * from './primitives';
 export * from './solid';

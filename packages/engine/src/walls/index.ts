@@ -1,1 +1,2 @@
 export * from './wallSchema';
+export * from './wallAxis';

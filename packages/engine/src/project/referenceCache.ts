@@ -1,0 +1,47 @@
+interface CacheNode<Result> {
+  objectChildren?: WeakMap<object, CacheNode<Result>>;
+  primitiveChildren?: Map<unknown, CacheNode<Result>>;
+  entry?: { result: Result };
+}
+
+function getChildNode<Result>(node: CacheNode<Result>, key: unknown): CacheNode<Result> {
+  const isObject = typeof key === 'object' && key !== null;
+  const existingChild = isObject ? node.objectChildren?.get(key) : node.primitiveChildren?.get(key);
+  if (existingChild) return existingChild;
+  const child: CacheNode<Result> = {};
+  if (isObject) (node.objectChildren ??= new WeakMap()).set(key, child);
+  else (node.primitiveChildren ??= new Map()).set(key, child);
+  return child;
+}
+
+/**
+ * Caches the results of the pure function `computeResult` by the identity of its arguments.
+ * An entry is released with any of its object arguments. Callers must not mutate a result.
+ */
+export function memoizeByReference<Arguments extends [object, ...unknown[]], Result>(
+  computeResult: (...args: Arguments) => Result,
+): (...args: Arguments) => Result {
+  const root: CacheNode<Result> = {};
+  return (...args) => {
+    const node = args.reduce<CacheNode<Result>>(getChildNode, root);
+    node.entry ??= { result: computeResult(...args) };
+    return node.entry.result;
+  };
+}
+
+const EMPTY_ARRAY: never[] = [];
+const MAX_INTERNED_ARRAY_COUNT = 4;
+const internedArraysByFirstItem = new WeakMap<object, object[][]>();
+
+/** Returns a recently interned array with the same items as `items`, so that it can be a cache key. */
+export function internArray<Item extends object>(items: Item[]): Item[] {
+  if (items.length === 0) return EMPTY_ARRAY;
+  const candidates = internedArraysByFirstItem.get(items[0]) ?? [];
+  const match = candidates.find(
+    (candidate) =>
+      candidate.length === items.length && candidate.every((item, index) => item === items[index]),
+  );
+  if (match) return match as Item[];
+  internedArraysByFirstItem.set(items[0], [items, ...candidates].slice(0, MAX_INTERNED_ARRAY_COUNT));
+  return items;
+}

@@ -1,0 +1,86 @@
+import type { Point, Point3, Region } from '../math/point';
+import { triangulateRegion } from '../math/triangulation';
+import { normalizeVector3 } from '../math/vector3';
+import type { Face } from './solid';
+
+const TRIANGLE_INDICES = [0, 1, 2];
+const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
+const FLIPPED_QUAD_INDICES = [1, 2, 3, 1, 3, 0];
+
+/** Returns the outward unit normal of `face` by Newell's method. */
+export function getFaceNormal({ vertices }: Pick<Face, 'vertices'>): Point3 {
+  let x = 0;
+  let y = 0;
+  let z = 0;
+  for (let index = 0, start = vertices[vertices.length - 1]; index < vertices.length; index++) {
+    const end = vertices[index];
+    x += (start[1] - end[1]) * (start[2] + end[2]);
+    y += (start[2] - end[2]) * (start[0] + end[0]);
+    z += (start[0] - end[0]) * (start[1] + end[1]);
+    start = end;
+  }
+  return normalizeVector3([x, y, z]);
+}
+
+/** Returns true if vertices `b` and `d` of a planar quad lie on opposite sides of the diagonal `a`–`c`. */
+function isInteriorDiagonal(a: Point3, b: Point3, c: Point3, d: Point3): boolean {
+  const bx = b[0] - a[0];
+  const by = b[1] - a[1];
+  const bz = b[2] - a[2];
+  const cx = c[0] - a[0];
+  const cy = c[1] - a[1];
+  const cz = c[2] - a[2];
+  const dx = d[0] - a[0];
+  const dy = d[1] - a[1];
+  const dz = d[2] - a[2];
+  // (b × c) · (c × d) ≥ 0, expanded by the Binet–Cauchy identity.
+  return (
+    (bx * cx + by * cy + bz * cz) * (cx * dx + cy * dy + cz * dz) >=
+    (bx * dx + by * dy + bz * dz) * (cx * cx + cy * cy + cz * cz)
+  );
+}
+
+/** Returns the two coordinate axes in which a face with `normal` appears counter-clockwise and largest. */
+function getProjectionAxes(normal: Point3): [number, number] {
+  const magnitudes = normal.map(Math.abs);
+  const normalAxis = magnitudes.indexOf(Math.max(...magnitudes));
+  const firstAxis = (normalAxis + 1) % 3;
+  const secondAxis = (normalAxis + 2) % 3;
+  return normal[normalAxis] > 0 ? [firstAxis, secondAxis] : [secondAxis, firstAxis];
+}
+
+/** Returns triangles with the winding of `face`, as index triples into its `vertices` followed by its `holes`. */
+export function triangulateFace(face: Face): readonly number[] {
+  const { vertices, holes } = face;
+  if (!holes?.length) {
+    if (vertices.length === 3) return TRIANGLE_INDICES;
+    if (vertices.length === 4) {
+      return isInteriorDiagonal(vertices[0], vertices[1], vertices[2], vertices[3])
+        ? QUAD_INDICES
+        : FLIPPED_QUAD_INDICES;
+    }
+  }
+  const [uAxis, vAxis] = getProjectionAxes(getFaceNormal(face));
+  const projectRing = (ring: Point3[]): Point[] => ring.map((vertex) => [vertex[uAxis], vertex[vAxis]]);
+  return triangulateRegion({ polygon: projectRing(vertices), holes: holes?.map(projectRing) ?? [] });
+}
+
+/** Returns `face` as seen from its other side. */
+export function reverseFace(face: Face): Face {
+  return {
+    ...face,
+    vertices: [...face.vertices].reverse(),
+    holes: face.holes?.map((hole) => [...hole].reverse()),
+  };
+}
+
+/** Returns the face whose vertices are the images of the points of `region` under `toVertex`. */
+export function createRegionFace(
+  region: Region,
+  materialId: string,
+  toVertex: (point: Point) => Point3,
+): Face {
+  const vertices = region.polygon.map(toVertex);
+  if (region.holes.length === 0) return { materialId, vertices };
+  return { materialId, vertices, holes: region.holes.map((hole) => hole.map(toVertex)) };
+}

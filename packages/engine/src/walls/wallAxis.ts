@@ -1,0 +1,41 @@
+import type { Point } from '../math/point';
+import { getDirection } from '../math/vector';
+import type { Wall } from './wallSchema';
+
+/** A side of a wall, as seen from its start towards its end. */
+export type WallSide = 'left' | 'right';
+export type WallEnd = 'start' | 'end';
+export type WallAxis = Pick<Wall, 'x1' | 'y1' | 'x2' | 'y2'>;
+
+export function getWallStart(wall: WallAxis): Point {
+  return [wall.x1, wall.y1];
+}
+
+export function getWallEnd(wall: WallAxis): Point {
+  return [wall.x2, wall.y2];
+}
+
+export function getWallLength(wall: WallAxis): number {
+  return Math.hypot(wall.x2 - wall.x1, wall.y2 - wall.y1);
+}
+
+export function getWallDirection(wall: WallAxis): Point {
+  return getDirection(getWallStart(wall), getWallEnd(wall));
+}
+
+/** Returns the plan point at `distance` along the center line of `wall` and `leftOffset` to its left. */
+export function getWallPoint(wall: WallAxis, distance: number, leftOffset: number = 0): Point {
+  const direction = getWallDirection(wall);
+  return [
+    wall.x1 + direction[0] * distance - direction[1] * leftOffset,
+    wall.y1 + direction[1] * distance + direction[0] * leftOffset,
+  ];
+}
+
+/** The inverse of `getWallPoint`: returns `[distance, leftOffset]`. */
+export function toWallCoordinates(wall: WallAxis, point: Point): Point {
+  const direction = getWallDirection(wall);
+  const x = point[0] - wall.x1;
+  const y = point[1] - wall.y1;
+  return [x * direction[0] + y * direction[1], y * direction[0] - x * direction[1]];
+}
