@@ -1,1 +1,3 @@
-export {};
+export * from './season';
+export * from './siteTime';
+export * from './sunPosition';

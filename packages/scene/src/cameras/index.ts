@@ -1,0 +1,2 @@
+export * from './cameraPose';
+export * from './orbit';

@@ -1,0 +1,46 @@
+import type { Season } from '@atrio/engine';
+
+import type { MeshPart, PartRole } from '../meshes/meshPart';
+
+export type Section =
+  /** Cuts away everything above `elevation`. */
+  | { type: 'horizontal'; elevation: number }
+  /**
+   * The plane lies `offset` meters from the building's center along `direction`, in degrees
+   * counter-clockwise from +x. It cuts away the side that `direction` points to, unless it is flipped.
+   */
+  | { type: 'vertical'; direction: number; offset: number; isFlipped: boolean };
+
+export interface DisplayOptions {
+  /** The only floor to show, without its roof or the terrain; `null` shows all. */
+  floorId: string | null;
+  isXray: boolean;
+  section: Section | null;
+  /** True for a view from inside: ceilings cast shadows and sunlight through windows is at full strength. */
+  isInterior: boolean;
+}
+
+export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
+  floorId: null,
+  isXray: false,
+  section: null,
+  isInterior: false,
+};
+
+const XRAY_HIDDEN_ROLES: PartRole[] = ['facade', 'roof', 'ceiling'];
+const SINGLE_FLOOR_ROLES: PartRole[] = ['facade', 'interior', 'indoorObjects'];
+
+/** Returns the parts of one floor seen from above. A floor without a building shows its objects. */
+export function getSingleFloorParts(parts: MeshPart[], floorId: string): MeshPart[] {
+  const floorParts = parts.filter((part) => part.floorId === floorId);
+  const buildingParts = floorParts.filter((part) => SINGLE_FLOOR_ROLES.includes(part.role));
+  return buildingParts.length > 0 ? buildingParts : floorParts;
+}
+
+export function getVisibleParts(parts: MeshPart[], options: DisplayOptions, season: Season): MeshPart[] {
+  const candidates = options.floorId === null ? parts : getSingleFloorParts(parts, options.floorId);
+  return candidates.filter(({ role, surface }) => {
+    if (options.isXray && XRAY_HIDDEN_ROLES.includes(role)) return false;
+    return !(season === 'winter' && surface.type === 'model' && surface.id === 'deciduous');
+  });
+}

@@ -1,0 +1,96 @@
+import { clampValue, groupItems, toPoint3, toRadians, type LeafMotion, type Point3 } from '@atrio/engine';
+import { Box3, BufferAttribute, MathUtils, Matrix4, type BufferGeometry } from 'three';
+
+import { toSceneVector } from '../coordinates';
+import type { MeshPart } from '../meshes/meshPart';
+
+/** A door opens while the camera is within this plan distance of it, in meters. */
+const OPENING_DISTANCE = 1.5;
+/** The camera may be this far above a door's top edge, so that low doors open too. */
+const HEIGHT_TOLERANCE = 0.5;
+const SWING_SECONDS = 0.5;
+
+/** The vertices of one solid of a leaf: views into its merged geometry, and copies of their closed pose. */
+interface LeafVertices {
+  doorKey: string;
+  motion: LeafMotion;
+  geometry: BufferGeometry;
+  positions: BufferAttribute;
+  normals: BufferAttribute;
+  closedPositions: BufferAttribute;
+  closedNormals: BufferAttribute;
+}
+
+interface Door {
+  leaves: LeafVertices[];
+  closedBounds: Box3;
+  openRatio: number;
+}
+
+function getLeafVertices({ geometry, solidRanges, floorId }: MeshPart): LeafVertices[] {
+  return solidRanges.flatMap(({ solid: { motion, elementId }, start, end }) => {
+    if (!motion) return [];
+    const [positions, normals] = ['position', 'normal'].map(
+      (name) => new BufferAttribute(geometry.attributes[name].array.subarray(start * 3, end * 3), 3),
+    );
+    const closedPose = { closedPositions: positions.clone(), closedNormals: normals.clone() };
+    return [
+      { doorKey: JSON.stringify([floorId, elementId]), motion, geometry, positions, normals, ...closedPose },
+    ];
+  });
+}
+
+function createDoor(leaves: LeafVertices[]): Door {
+  const closedBounds = new Box3();
+  for (const leaf of leaves) closedBounds.union(new Box3().setFromBufferAttribute(leaf.closedPositions));
+  return { leaves, closedBounds, openRatio: 0 };
+}
+
+function getLeafMatrix(motion: LeafMotion, ratio: number): Matrix4 {
+  if (motion.type === 'translation') {
+    return new Matrix4().makeTranslation(toSceneVector(motion.offset).multiplyScalar(ratio));
+  }
+  const pivot = toSceneVector(toPoint3(motion.pivot, 0));
+  const rotation = new Matrix4().makeRotationY(toRadians(motion.degrees * ratio));
+  return rotation.setPosition(pivot.clone().sub(pivot.applyMatrix4(rotation)));
+}
+
+function updateLeaves({ leaves, openRatio }: Door): void {
+  for (const leaf of leaves) {
+    const matrix = getLeafMatrix(leaf.motion, MathUtils.smoothstep(openRatio, 0, 1));
+    leaf.positions.copyArray(leaf.closedPositions.array).applyMatrix4(matrix);
+    leaf.normals.copyArray(leaf.closedNormals.array).transformDirection(matrix);
+    // expo-gl uploads wrong data for update ranges, so the whole attribute is sent.
+    leaf.geometry.attributes.position.needsUpdate = true;
+    leaf.geometry.attributes.normal.needsUpdate = true;
+  }
+}
+
+function isNearDoor({ closedBounds: { min, max } }: Door, [x, y, elevation]: Point3): boolean {
+  if (elevation < min.y || elevation > max.y + HEIGHT_TOLERANCE) return false;
+  return Math.hypot(x - clampValue(x, min.x, max.x), y + clampValue(-y, min.z, max.z)) < OPENING_DISTANCE;
+}
+
+/** Opens the doors near the camera. Leaves stay in their merged geometries, so they add no draw calls. */
+export class DoorAnimator {
+  private readonly doors: Door[];
+
+  constructor(parts: MeshPart[]) {
+    const leavesByDoor = groupItems(parts.flatMap(getLeafVertices), (leaf) => leaf.doorKey);
+    this.doors = [...leavesByDoor.values()].map(createDoor);
+  }
+
+  /** Advances the doors by `seconds`, and returns true if one moved. A `null` position closes all. */
+  advanceDoors(cameraPosition: Point3 | null, seconds: number): boolean {
+    let hasMoved = false;
+    this.doors.forEach((door) => {
+      const targetRatio = cameraPosition && isNearDoor(door, cameraPosition) ? 1 : 0;
+      if (door.openRatio === targetRatio) return;
+      const maxChange = seconds / SWING_SECONDS;
+      door.openRatio = clampValue(targetRatio, door.openRatio - maxChange, door.openRatio + maxChange);
+      updateLeaves(door);
+      hasMoved = true;
+    });
+    return hasMoved;
+  }
+}

@@ -1,0 +1,1 @@
+export { DEFAULT_DISPLAY_OPTIONS, type DisplayOptions, type Section } from './displayOptions';

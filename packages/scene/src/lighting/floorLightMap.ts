@@ -1,0 +1,134 @@
+import {
+  expandBounds,
+  getBounds,
+  getFloorEntities,
+  getPolygonEdges,
+  toPlanPoint,
+  type Floor,
+  type Point,
+  type Project,
+  type Room,
+} from '@atrio/engine';
+
+import { getCeilingElevation } from '../meshes/ceilings';
+import { getKnownObjects } from '../objects/objectPlacement';
+import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
+import { getLampPositions, type WindowLight } from './lightSources';
+import { CHANNEL_COUNT, createEmptyPlanMap, MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
+
+const LAMP_CHANNEL = 0;
+/** 0 outdoors, so the shader also reads it as the indoor mask. */
+const DAYLIGHT_CHANNEL = 1;
+const WALL_DISTANCE_CHANNEL = 2;
+const CONTACT_SHADOW_CHANNEL = 3;
+
+const MIN_CELL_SIZE = 0.12;
+const MAX_CELLS_PER_SIDE = 160;
+/** A room's light extends this far into its walls, which covers door thresholds and inner reveals. */
+const WALL_OVERLAP = 0.16;
+const MAX_WALL_DISTANCE = 0.6;
+
+const BASE_DAYLIGHT = 0.56;
+const BASE_LAMP_LIGHT = 0.26;
+const WINDOW_LIGHT = { radius: 4.5, strengthPerArea: 0.11, maxStrength: 0.36 };
+const CEILING_LIGHT = { radius: 3, strength: 0.32, spacing: 3.6 };
+const LAMP_LIGHT = { radius: 2, strength: 0.5 };
+const CONTACT_SHADOW = { channel: CONTACT_SHADOW_CHANNEL, blurRadius: 0.28, strength: 1 };
+/** Only objects that rest on the floor and are taller than a rug shade it. */
+const MAX_SHADING_BASE_HEIGHT = 0.4;
+const MIN_SHADING_OBJECT_HEIGHT = 0.15;
+
+/** A grid whose cells know their room, so that light stops at walls. */
+class RoomGrid {
+  readonly grid: PlanGrid;
+  /** The 1-based index of each cell's room, or 0 outside all rooms. */
+  private readonly roomNumbers: Uint32Array;
+
+  constructor(rooms: Room[]) {
+    const bounds = expandBounds(getBounds(rooms.flatMap((room) => room.polygon)), WALL_OVERLAP);
+    this.grid = new PlanGrid(bounds, MIN_CELL_SIZE, MAX_CELLS_PER_SIDE);
+    this.roomNumbers = new Uint32Array(this.grid.values.length / CHANNEL_COUNT);
+    rooms.forEach((room, index) => this.paintInterior(room, index + 1));
+    rooms.forEach((room, index) => this.paintEdges(room, index + 1));
+  }
+
+  /** Adds a pool of light to the room that contains `position`. */
+  addLight(
+    channel: number,
+    position: Point,
+    { radius, strength }: { radius: number; strength: number },
+  ): void {
+    const { grid, roomNumbers } = this;
+    const roomNumber = roomNumbers[grid.getCellOffset(position) / CHANNEL_COUNT];
+    if (roomNumber === 0) return;
+    visitDisc(grid, position, radius, (offset, weight) => {
+      if (roomNumbers[offset / CHANNEL_COUNT] !== roomNumber) return;
+      grid.values[offset + channel] += weight * strength * MAX_CHANNEL_VALUE;
+    });
+  }
+
+  private assignCell(offset: number, roomNumber: number): void {
+    this.roomNumbers[offset / CHANNEL_COUNT] = roomNumber;
+    this.grid.values[offset + LAMP_CHANNEL] = BASE_LAMP_LIGHT * MAX_CHANNEL_VALUE;
+    this.grid.values[offset + DAYLIGHT_CHANNEL] = BASE_DAYLIGHT * MAX_CHANNEL_VALUE;
+  }
+
+  private paintInterior(room: Room, roomNumber: number): void {
+    this.grid.visitRings([room.polygon, ...room.holes], (offset) => {
+      this.assignCell(offset, roomNumber);
+      this.grid.values[offset + WALL_DISTANCE_CHANNEL] = MAX_CHANNEL_VALUE;
+    });
+  }
+
+  private paintEdges(room: Room, roomNumber: number): void {
+    const { grid, roomNumbers } = this;
+    for (const edge of [room.polygon, ...room.holes].flatMap(getPolygonEdges)) {
+      visitSegment(grid, edge, MAX_WALL_DISTANCE, (offset, distance) => {
+        if (distance < WALL_OVERLAP && roomNumbers[offset / CHANNEL_COUNT] === 0)
+          this.assignCell(offset, roomNumber);
+        const value = (distance / MAX_WALL_DISTANCE) * MAX_CHANNEL_VALUE;
+        if (value < grid.values[offset + WALL_DISTANCE_CHANNEL])
+          grid.values[offset + WALL_DISTANCE_CHANNEL] = value;
+      });
+    }
+  }
+}
+
+/** Returns evenly spaced positions over the bounds of `room`. */
+function getCeilingLightPositions(room: Room, minSpacing: number): Point[] {
+  const { minX, minY, maxX, maxY } = getBounds(room.polygon);
+  function divideRange(min: number, max: number): number[] {
+    const count = Math.max(1, Math.round((max - min) / Math.max(CEILING_LIGHT.spacing, minSpacing)));
+    return Array.from({ length: count }, (_, index) => min + ((index + 0.5) / count) * (max - min));
+  }
+  return divideRange(minX, maxX).flatMap((x) => divideRange(minY, maxY).map((y): Point => [x, y]));
+}
+
+/**
+ * Bakes the indirect light of a floor's rooms. The cost of a fragment stays the same for any number of
+ * rooms and lamps, and no light passes through a wall.
+ */
+export function createFloorLightMap(project: Project, floor: Floor, windowLights: WindowLight[]): PlanMap {
+  const rooms = getFloorEntities(project.rooms, floor.id).filter((room) => !room.isOutdoor);
+  if (rooms.length === 0) return createEmptyPlanMap(floor.elevation);
+  const roomGrid = new RoomGrid(rooms);
+  const { grid } = roomGrid;
+  const objects = getFloorEntities(project.objects, floor.id);
+
+  for (const { position, area } of getFloorEntities(windowLights, floor.id)) {
+    const strength = Math.min(area * WINDOW_LIGHT.strengthPerArea, WINDOW_LIGHT.maxStrength);
+    roomGrid.addLight(DAYLIGHT_CHANNEL, toPlanPoint(position), { radius: WINDOW_LIGHT.radius, strength });
+  }
+  for (const position of rooms.flatMap((room) => getCeilingLightPositions(room, grid.cellSize))) {
+    roomGrid.addLight(LAMP_CHANNEL, position, CEILING_LIGHT);
+  }
+  for (const position of getLampPositions(project, objects)) {
+    roomGrid.addLight(LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
+  }
+  for (const knownObject of getKnownObjects(objects)) {
+    const { object, item } = knownObject;
+    if (object.z > MAX_SHADING_BASE_HEIGHT || item.footprint.h < MIN_SHADING_OBJECT_HEIGHT) continue;
+    paintContactShadow(grid, knownObject, CONTACT_SHADOW);
+  }
+  return grid.createMap(floor.elevation, getCeilingElevation(project, floor));
+}

@@ -1,0 +1,74 @@
+import {
+  createRectangle,
+  expandBounds,
+  getBounds,
+  getUnitVector,
+  type Point,
+  type Segment,
+} from '@atrio/engine';
+
+import { getModelScale, type KnownObject } from '../objects/objectPlacement';
+import { MAX_CHANNEL_VALUE, type PlanGrid } from './planMap';
+
+/** Visits the cells within `radius` of `center`, with a weight that falls smoothly from 1 to 0. */
+export function visitDisc(
+  grid: PlanGrid,
+  center: Point,
+  radius: number,
+  visitCell: (offset: number, weight: number) => void,
+): void {
+  const [centerX, centerY] = center;
+  const squaredRadius = radius * radius;
+  grid.visitBounds(expandBounds(getBounds([center]), radius), (offset, x, y) => {
+    const ratio = ((x - centerX) * (x - centerX) + (y - centerY) * (y - centerY)) / squaredRadius;
+    if (ratio < 1) visitCell(offset, ((1 - ratio) * (1 - ratio)) / (1 + 4 * ratio));
+  });
+}
+
+/** Visits the cells within `maxDistance` of `segment`. */
+export function visitSegment(
+  grid: PlanGrid,
+  segment: Segment,
+  maxDistance: number,
+  visitCell: (offset: number, distance: number) => void,
+): void {
+  const [[startX, startY], [endX, endY]] = segment;
+  const deltaX = endX - startX;
+  const deltaY = endY - startY;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  // The distance is computed inline, because allocating a point for each cell triples the time.
+  grid.visitBounds(expandBounds(getBounds(segment), maxDistance), (offset, x, y) => {
+    const ratio = Math.max(0, Math.min(1, ((x - startX) * deltaX + (y - startY) * deltaY) / squaredLength));
+    const distance = Math.hypot(x - startX - ratio * deltaX, y - startY - ratio * deltaY);
+    if (distance < maxDistance) visitCell(offset, distance);
+  });
+}
+
+interface ContactShadowOptions {
+  channel: number;
+  /** The shadow fades over this distance on each side of the footprint's edge. */
+  blurRadius: number;
+  strength: number;
+}
+
+/** Darkens the cells under an object. */
+export function paintContactShadow(
+  grid: PlanGrid,
+  { object, item }: KnownObject,
+  { channel, blurRadius, strength }: ContactShadowOptions,
+): void {
+  const { values } = grid;
+  const scale = getModelScale(object);
+  const width = item.footprint.w * scale.x;
+  const depth = item.footprint.d * scale.z;
+  const [cosine, sine] = getUnitVector(object.rotation);
+  const outline = createRectangle([object.x, object.y], width, depth, object.rotation);
+  grid.visitBounds(expandBounds(getBounds(outline), blurRadius), (offset, x, y) => {
+    const excessX = Math.abs((x - object.x) * cosine + (y - object.y) * sine) - width / 2 + blurRadius;
+    const excessY = Math.abs((y - object.y) * cosine - (x - object.x) * sine) - depth / 2 + blurRadius;
+    const ratio = 1 - Math.hypot(Math.max(excessX, 0), Math.max(excessY, 0)) / (2 * blurRadius);
+    if (ratio <= 0) return;
+    const value = ratio * ratio * (3 - 2 * ratio) * strength * MAX_CHANNEL_VALUE;
+    if (value > values[offset + channel]) values[offset + channel] = value;
+  });
+}

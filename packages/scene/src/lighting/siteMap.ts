@@ -1,0 +1,147 @@
+import {
+  expandBounds,
+  getBounds,
+  getFaceNormal,
+  getFloor,
+  getFloorGeometry,
+  getFloorSolids,
+  getGroundFloor,
+  getPolygonEdges,
+  getRegionRings,
+  getTerrainHeight,
+  toPlanPoint,
+  type Face,
+  type PlacedObject,
+  type Point3,
+  type Project,
+} from '@atrio/engine';
+import type { Box3 } from 'three';
+
+import { toEnginePoint } from '../coordinates';
+import { getCeilingElevation } from '../meshes/ceilings';
+import { getKnownObjects, getModelScale, transformItemPosition } from '../objects/objectPlacement';
+import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
+import { getLampPositions, type WindowLight } from './lightSources';
+import { MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
+
+/** Elevation of the highest roof, slab or ceiling within the map's range, or 0 under open sky. */
+const COVER_CHANNEL = 0;
+const GROUND_OCCLUSION_CHANNEL = 1;
+/** Square root of the light that lamps and windows cast outdoors. */
+const LAMP_CHANNEL = 2;
+const LAMP_ELEVATION_CHANNEL = 3;
+
+const MIN_CELL_SIZE = 0.2;
+const MAX_CELLS_PER_SIDE = 320;
+const MARGIN = 5;
+const MIN_COVER_NORMAL_Z = 0.2;
+const WALL_OCCLUSION_DISTANCE = 1.3;
+/** Objects and windows higher than this above the terrain neither shade nor light it. */
+const MAX_GROUND_CLEARANCE = 1.5;
+const MIN_SHADING_OBJECT_HEIGHT = 0.25;
+const CONTACT_SHADOW = { channel: GROUND_OCCLUSION_CHANNEL, blurRadius: 0.45, strength: 0.7 };
+/** Radius of a plant's shadow as a fraction of its width. */
+const PLANT_SHADOW_RADIUS_RATIO = 0.95;
+const LAMP_LIGHT = { radius: 5, strength: 1 };
+const WINDOW_LIGHT = { radius: 4, strength: 0.75 };
+
+class SiteGrid {
+  readonly grid: PlanGrid;
+
+  constructor(private readonly bounds: Box3) {
+    const planBounds = getBounds([toEnginePoint(bounds.min), toEnginePoint(bounds.max)]);
+    this.grid = new PlanGrid(expandBounds(planBounds, MARGIN), MIN_CELL_SIZE, MAX_CELLS_PER_SIDE);
+  }
+
+  /** Stores `value`, from 0 to 1, unless the cell has a higher one. */
+  raiseValue(index: number, value: number): void {
+    const { values } = this.grid;
+    if (value * MAX_CHANNEL_VALUE > values[index]) values[index] = value * MAX_CHANNEL_VALUE;
+  }
+
+  raiseElevation(index: number, elevation: number): void {
+    const { min, max } = this.bounds;
+    this.raiseValue(index, (elevation - min.y) / (max.y - min.y));
+  }
+
+  addCover(face: Face): void {
+    const [normalX, normalY, normalZ] = getFaceNormal(face);
+    if (normalZ < MIN_COVER_NORMAL_Z) return;
+    const [originX, originY, originZ] = face.vertices[0];
+    const rings = [face.vertices, ...(face.holes ?? [])].map((ring) => ring.map(toPlanPoint));
+    this.grid.visitRings(rings, (offset, x, y) => {
+      const elevation = originZ - ((x - originX) * normalX + (y - originY) * normalY) / normalZ;
+      this.raiseElevation(offset + COVER_CHANNEL, elevation);
+    });
+  }
+
+  addLight(position: Point3, { radius, strength }: { radius: number; strength: number }): void {
+    visitDisc(this.grid, toPlanPoint(position), radius, (offset, weight) => {
+      this.raiseValue(offset + LAMP_CHANNEL, Math.sqrt(weight) * strength);
+      this.raiseElevation(offset + LAMP_ELEVATION_CHANNEL, position[2]);
+    });
+  }
+}
+
+function paintCover(site: SiteGrid, project: Project): void {
+  for (const floor of project.floors) {
+    for (const solid of getFloorSolids(project, floor.id)) {
+      if (solid.layer === 'roofs' || solid.layer === 'slabs')
+        solid.faces.forEach((face) => site.addCover(face));
+    }
+  }
+  for (const room of project.rooms.filter(({ isOutdoor }) => !isOutdoor)) {
+    const elevation = getCeilingElevation(project, getFloor(project, room.floorId));
+    site.grid.visitRings([room.polygon, ...room.holes], (offset) =>
+      site.raiseElevation(offset + COVER_CHANNEL, elevation),
+    );
+  }
+}
+
+function isNearGround(project: Project, position: Point3): boolean {
+  return Math.abs(position[2] - getTerrainHeight(project, toPlanPoint(position))) < MAX_GROUND_CLEARANCE;
+}
+
+function paintGroundOcclusion(site: SiteGrid, project: Project, outdoorObjects: PlacedObject[]): void {
+  const { footprint } = getFloorGeometry(project, getGroundFloor(project).id);
+  for (const edge of footprint.flatMap(getRegionRings).flatMap(getPolygonEdges)) {
+    visitSegment(site.grid, edge, WALL_OCCLUSION_DISTANCE, (offset, distance) =>
+      site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, (1 - distance / WALL_OCCLUSION_DISTANCE) ** 2),
+    );
+  }
+  for (const knownObject of getKnownObjects(outdoorObjects)) {
+    const { object, item } = knownObject;
+    if (item.groundCut || item.footprint.h < MIN_SHADING_OBJECT_HEIGHT) continue;
+    if (!isNearGround(project, transformItemPosition(project, object, [0, 0, 0]))) continue;
+    if (item.category === 'vegetation') {
+      const radius = item.footprint.w * getModelScale(object).x * PLANT_SHADOW_RADIUS_RATIO;
+      visitDisc(site.grid, [object.x, object.y], radius, (offset, weight) =>
+        site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, weight),
+      );
+    } else {
+      paintContactShadow(site.grid, knownObject, CONTACT_SHADOW);
+    }
+  }
+}
+
+export interface SiteContents {
+  /** Bounds of everything but the terrain. */
+  bounds: Box3;
+  outdoorObjects: PlacedObject[];
+  windowLights: WindowLight[];
+}
+
+/** Bakes what outdoor shading needs: shelter from rain and snow, ground occlusion and lamp light. */
+export function createSiteMap(
+  project: Project,
+  { bounds, outdoorObjects, windowLights }: SiteContents,
+): PlanMap {
+  const site = new SiteGrid(bounds);
+  paintCover(site, project);
+  paintGroundOcclusion(site, project, outdoorObjects);
+  for (const position of getLampPositions(project, outdoorObjects)) site.addLight(position, LAMP_LIGHT);
+  for (const { position } of windowLights) {
+    if (isNearGround(project, position)) site.addLight(position, WINDOW_LIGHT);
+  }
+  return site.grid.createMap(bounds.min.y, bounds.max.y);
+}

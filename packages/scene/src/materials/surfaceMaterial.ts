@@ -1,0 +1,61 @@
+import { Color, DoubleSide, FrontSide, MeshPhongMaterial, Uniform } from 'three';
+
+import { getPlanMapUniforms, type PlanMap } from '../lighting/planMap';
+import type { MeshPart, PartRole } from '../meshes/meshPart';
+import type { SceneUniforms } from './sceneUniforms';
+import { extendPhongShader, type SurfaceFeature } from './surfaceShader';
+import type { SurfaceStyle } from './surfaceStyle';
+
+/** The baked maps that light the parts of one floor. */
+export interface LightMaps {
+  site: PlanMap;
+  floor: PlanMap;
+  lowerFloor: PlanMap;
+}
+
+const ROLE_FEATURES: Partial<Record<PartRole, SurfaceFeature[]>> = {
+  terrain: ['SURFACE_TERRAIN'],
+  indoorObjects: ['SURFACE_OBJECT'],
+  outdoorObjects: ['SURFACE_OBJECT'],
+};
+const MAX_SPECULAR = 0.08;
+const MIN_SHININESS = 4;
+const MAX_SHININESS = 300;
+
+/** Phong is the base because a phone draws at its full pixel ratio and has no environment map. */
+export function createSurfaceMaterial(
+  part: MeshPart,
+  style: SurfaceStyle,
+  lightMaps: LightMaps,
+  sceneUniforms: SceneUniforms,
+): MeshPhongMaterial {
+  const glossiness = (1 - style.roughness) ** 2;
+  const features = [...style.features, ...(ROLE_FEATURES[part.role] ?? [])];
+  const material = new MeshPhongMaterial({
+    color: style.color,
+    map: style.colorMap,
+    normalMap: style.normalMap,
+    vertexColors: part.surface.type === 'model',
+    specular: new Color().setScalar(MAX_SPECULAR * glossiness),
+    shininess: MIN_SHININESS + MAX_SHININESS * glossiness ** 2,
+    opacity: style.opacity,
+    transparent: style.opacity < 1,
+    depthWrite: style.opacity === 1,
+    side: features.includes('SURFACE_FOLIAGE') ? DoubleSide : FrontSide,
+    // With back faces alone, sunlight leaks into rooms where a wall meets the floor.
+    shadowSide: DoubleSide,
+    clipShadows: true,
+  });
+  material.defines = Object.fromEntries(features.map((feature) => [feature, '']));
+  material.onBeforeCompile = (shader) => {
+    extendPhongShader(shader);
+    Object.assign(shader.uniforms, sceneUniforms, {
+      glossiness: new Uniform(glossiness),
+      metalness: new Uniform(style.metalness),
+      ...getPlanMapUniforms('site', lightMaps.site),
+      ...getPlanMapUniforms('floor', lightMaps.floor),
+      ...getPlanMapUniforms('lowerFloor', lightMaps.lowerFloor),
+    });
+  };
+  return material;
+}

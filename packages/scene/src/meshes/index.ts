@@ -1,0 +1,2 @@
+export * from './meshPart';
+export * from './solidMeshBuilder';

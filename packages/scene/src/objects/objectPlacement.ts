@@ -1,0 +1,48 @@
+import { findCatalogItem, type CatalogItem, type ItemPosition } from '@atrio/catalog';
+import {
+  getFloor,
+  rotatePoint,
+  toRadians,
+  type PlacedObject,
+  type Point3,
+  type Project,
+} from '@atrio/engine';
+import { Matrix4, Vector3 } from 'three';
+
+import { toSceneVector } from '../coordinates';
+
+export interface KnownObject {
+  object: PlacedObject;
+  item: CatalogItem;
+}
+
+/** Pairs `objects` with their catalog items, and omits those with an unknown id. */
+export function getKnownObjects(objects: readonly PlacedObject[]): KnownObject[] {
+  return objects.flatMap((object) => {
+    const item = findCatalogItem(object.catalogId);
+    return item ? [{ object, item }] : [];
+  });
+}
+
+/** Returns the scale of `object` in three's axes: width, height, depth. */
+export function getModelScale({ scale, axisScale: [width, depth, height] }: PlacedObject): Vector3 {
+  return new Vector3(width, height, depth).multiplyScalar(scale);
+}
+
+/** Converts a position in the frame of the object's catalog item to plan coordinates and elevation. */
+export function transformItemPosition(
+  project: Project,
+  object: PlacedObject,
+  position: ItemPosition,
+): Point3 {
+  const scale = getModelScale(object);
+  const offset = rotatePoint([position[0] * scale.x, position[1] * scale.z], object.rotation);
+  const baseElevation = getFloor(project, object.floorId).elevation + object.z;
+  return [object.x + offset[0], object.y + offset[1], baseElevation + position[2] * scale.y];
+}
+
+/** Returns the rotation and translation of `object` in three's axes. */
+export function getModelPose(project: Project, object: PlacedObject): Matrix4 {
+  const origin = transformItemPosition(project, object, [0, 0, 0]);
+  return new Matrix4().makeRotationY(toRadians(object.rotation)).setPosition(toSceneVector(origin));
+}

@@ -1,0 +1,124 @@
+import { getSortedFloors, type Project } from '@atrio/engine';
+import { Box3, Vector3 } from 'three';
+
+import type { AssetCache } from '../assets/assetCache';
+import { createFloorLightMap } from '../lighting/floorLightMap';
+import { getWindowLights } from '../lighting/lightSources';
+import { createEmptyPlanMap } from '../lighting/planMap';
+import { createSiteMap } from '../lighting/siteMap';
+import { SceneUniforms } from '../materials/sceneUniforms';
+import { createSurfaceMaterial, type LightMaps } from '../materials/surfaceMaterial';
+import { loadSurfaceStyle } from '../materials/surfaceStyle';
+import { createCeilingSolids } from '../meshes/ceilings';
+import { buildFloorParts, createSolidParts } from '../meshes/floorMeshes';
+import { getPartBounds } from '../meshes/geometryBounds';
+import { buildGroundParts } from '../meshes/groundMeshes';
+import type { MeshPart } from '../meshes/meshPart';
+import { createPartMesh, type PartMesh } from '../meshes/partMesh';
+import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
+import { buildObjectParts, isOutdoorObject } from '../objects/objectMeshes';
+import { getKnownObjects, getModelPose, getModelScale } from '../objects/objectPlacement';
+import {
+  createSubtask,
+  createTaskScheduler,
+  type CompleteStep,
+  type TaskOptions,
+} from '../tasks/taskScheduler';
+import { ProjectScene } from './projectScene';
+
+/** The progress at which each stage ends. */
+const STAGE_ENDS = { building: 0.4, objects: 0.8, lighting: 0.95 };
+/** The bounds of a project that has nothing but terrain. */
+const EMPTY_SITE_BOUNDS = new Box3(new Vector3(-10, 0, -10), new Vector3(10, 3, 10));
+
+async function buildBuildingParts(project: Project, completeStep: CompleteStep): Promise<MeshPart[]> {
+  const parts: MeshPart[] = [];
+  const floorCount = project.floors.length;
+  for (const [index, floor] of project.floors.entries()) {
+    const completeFloorStep = createSubtask(completeStep, index / floorCount, (index + 1) / floorCount);
+    parts.push(
+      ...(await buildFloorParts(project, floor.id, completeFloorStep)),
+      ...createSolidParts(buildSolidMeshes(createCeilingSolids(project, floor)), 'ceiling', floor.id),
+    );
+  }
+  return parts;
+}
+
+/** Returns the bounds of `buildingParts` and of the architecture pieces, such as towers and domes. */
+function getBuildingBounds(project: Project, buildingParts: MeshPart[]): Box3 {
+  const bounds = getPartBounds(buildingParts);
+  for (const { object, item } of getKnownObjects(project.objects)) {
+    if (item.category !== 'architecture') continue;
+    const size = new Vector3(item.footprint.w, item.footprint.h, item.footprint.d).multiply(
+      getModelScale(object),
+    );
+    const box = new Box3().setFromCenterAndSize(new Vector3(0, size.y / 2, 0), size);
+    bounds.union(box.applyMatrix4(getModelPose(project, object)));
+  }
+  return bounds;
+}
+
+async function bakeLightMaps(
+  project: Project,
+  bounds: Box3,
+  completeStep: CompleteStep,
+): Promise<{ terrainMaps: LightMaps; mapsByFloorId: Map<string | null, LightMaps> }> {
+  const windowLights = getWindowLights(project);
+  const outdoorObjects = project.objects.filter((object) => isOutdoorObject(project, object));
+  const site = createSiteMap(project, { bounds, outdoorObjects, windowLights });
+  const emptyMap = createEmptyPlanMap();
+  const mapsByFloorId = new Map<string | null, LightMaps>();
+  let lowerFloor = emptyMap;
+  for (const floor of getSortedFloors(project)) {
+    await completeStep(mapsByFloorId.size / project.floors.length);
+    const floorMap = createFloorLightMap(project, floor, windowLights);
+    mapsByFloorId.set(floor.id, { site, floor: floorMap, lowerFloor });
+    lowerFloor = floorMap;
+  }
+  return { terrainMaps: { site, floor: emptyMap, lowerFloor: emptyMap }, mapsByFloorId };
+}
+
+/** Builds the scene of `project` in slices. Rejects with `TaskAbortedError` if `options.signal` aborts. */
+export async function buildProjectScene(
+  project: Project,
+  assets: AssetCache,
+  options: TaskOptions = {},
+): Promise<ProjectScene> {
+  const completeStep = createTaskScheduler(options);
+  const buildingParts = await buildBuildingParts(
+    project,
+    createSubtask(completeStep, 0, STAGE_ENDS.building),
+  );
+  const groundParts = buildGroundParts(project);
+  const completeObjectStep = createSubtask(completeStep, STAGE_ENDS.building, STAGE_ENDS.objects);
+  const objectParts = await buildObjectParts(project, project.objects, assets, completeObjectStep);
+
+  const partBounds = getPartBounds([...buildingParts, ...objectParts]);
+  const bounds = partBounds.isEmpty() ? EMPTY_SITE_BOUNDS : partBounds;
+  const buildingBounds = getBuildingBounds(project, buildingParts);
+  const completeLightingStep = createSubtask(completeStep, STAGE_ENDS.objects, STAGE_ENDS.lighting);
+  const { terrainMaps, mapsByFloorId } = await bakeLightMaps(project, bounds, completeLightingStep);
+
+  const parts = [...buildingParts, ...objectParts, ...groundParts];
+  const styles = await Promise.all(parts.map((part) => loadSurfaceStyle(part.surface, assets)));
+  await completeStep(1);
+
+  const uniforms = new SceneUniforms();
+  const meshesByPart = new Map<MeshPart, PartMesh>();
+  parts.forEach((part, index) => {
+    const lightMaps = mapsByFloorId.get(part.floorId) ?? terrainMaps;
+    const mesh = createPartMesh(part, createSurfaceMaterial(part, styles[index], lightMaps, uniforms));
+    mesh.receiveShadow = true;
+    mesh.castShadow = part.role !== 'terrain' && !mesh.material.transparent;
+    meshesByPart.set(part, mesh);
+  });
+  return new ProjectScene({
+    project,
+    meshesByPart,
+    uniforms,
+    siteMap: terrainMaps.site,
+    floorMaps: [terrainMaps, ...mapsByFloorId.values()].map((maps) => maps.floor),
+    bounds,
+    buildingBounds: buildingBounds.isEmpty() ? bounds : buildingBounds,
+  });
+}

@@ -1,0 +1,2 @@
+export * from './buildProjectScene';
+export * from './projectScene';

@@ -1,0 +1,178 @@
+import type { Point3, Project } from '@atrio/engine';
+import {
+  NoToneMapping,
+  PCFShadowMap,
+  PerspectiveCamera,
+  Scene,
+  type Box3,
+  type Mesh,
+  type WebGLRenderer,
+} from 'three';
+
+import { applyCameraPose, type CameraPose } from '../cameras/cameraPose';
+import { BACKDROP_COLOR, createShadowPlane, fitShadowPlane } from '../display/backdrop';
+import {
+  DEFAULT_DISPLAY_OPTIONS,
+  getSingleFloorParts,
+  getVisibleParts,
+  type DisplayOptions,
+} from '../display/displayOptions';
+import { DoorAnimator } from '../display/doorAnimator';
+import { getSectionPlane, SectionView } from '../display/sectionView';
+import { applyEnvironment } from '../environment/applyEnvironment';
+import { DEFAULT_ENVIRONMENT, type Environment } from '../environment/environment';
+import { createPrecipitation } from '../environment/precipitation';
+import { createSky } from '../environment/sky';
+import { getLuminance } from '../environment/skyPalette';
+import type { PlanMap } from '../lighting/planMap';
+import { aimSunLight, createSunLight } from '../lighting/sunLight';
+import type { SceneUniforms } from '../materials/sceneUniforms';
+import { getPartBounds } from '../meshes/geometryBounds';
+import type { MeshPart } from '../meshes/meshPart';
+import { disposeMeshes, type PartMesh } from '../meshes/partMesh';
+
+/** The parameters that a renderer of a `ProjectScene` is created with. Sections need the stencil buffer. */
+export const RENDERER_PARAMETERS = { antialias: true, stencil: true, alpha: false };
+
+/** Rooms that are open to the sky get the sun on top of their baked daylight, so it is dimmed there. */
+const INDOOR_SUN_RATIOS = { interior: 1.5, exterior: 0.42 };
+/** The fog starts this many scene diagonals behind the scene's nearest point. */
+const FOG_START_RATIO = 0.8;
+
+export interface SceneContents {
+  project: Project;
+  meshesByPart: Map<MeshPart, PartMesh>;
+  uniforms: SceneUniforms;
+  siteMap: PlanMap;
+  floorMaps: PlanMap[];
+  /** Bounds of everything but the terrain. */
+  bounds: Box3;
+  /** Bounds of the building without its garden, which the camera frames. */
+  buildingBounds: Box3;
+}
+
+export interface FrameView {
+  pose: CameraPose;
+  /** Width of the view divided by its height. */
+  aspect: number;
+  /** Seconds, for precipitation and water. */
+  time?: number;
+  /** Moves the image up by this fraction of the view's height, to keep it clear of a sheet. */
+  verticalShift?: number;
+}
+
+/** A project as three.js objects, with its sky, sun and weather. */
+export class ProjectScene {
+  readonly root = new Scene();
+  readonly camera = new PerspectiveCamera();
+  private readonly parts: MeshPart[];
+  private readonly sunLight = createSunLight();
+  private readonly shadowPlane = createShadowPlane();
+  private readonly sky: Mesh;
+  private readonly precipitation: Mesh;
+  private sectionView: SectionView | null = null;
+  private doorAnimator: DoorAnimator | null = null;
+
+  constructor(readonly contents: SceneContents) {
+    const { meshesByPart, uniforms, siteMap } = contents;
+    this.parts = [...meshesByPart.keys()];
+    this.sky = createSky(uniforms);
+    this.precipitation = createPrecipitation(uniforms, siteMap);
+    // Phong divides the light by π.
+    this.sunLight.intensity = Math.PI;
+    this.root.add(this.sunLight, this.sunLight.target, this.sky, this.precipitation, this.shadowPlane);
+    meshesByPart.forEach((mesh) => this.root.add(mesh));
+    this.configureView();
+  }
+
+  /** Sets the display options and the environment. Omitted fields take their defaults. */
+  configureView(display: Partial<DisplayOptions> = {}, environment: Partial<Environment> = {}): void {
+    const options = { ...DEFAULT_DISPLAY_OPTIONS, ...display };
+    const fullEnvironment = { ...DEFAULT_ENVIRONMENT, ...environment };
+    const { meshesByPart, uniforms, bounds } = this.contents;
+    const isSingleFloor = options.floorId !== null;
+    const casterBounds = isSingleFloor ? this.getFocusBounds(options.floorId) : bounds;
+    const visibleParts = new Set(getVisibleParts(this.parts, options, fullEnvironment.season));
+    meshesByPart.forEach((mesh, part) => {
+      mesh.visible = visibleParts.has(part);
+      if (part.role === 'ceiling') mesh.castShadow = options.isInterior;
+    });
+
+    aimSunLight(this.sunLight, applyEnvironment(uniforms, fullEnvironment), casterBounds);
+    uniforms.indoorSunRatio.value = options.isInterior
+      ? INDOOR_SUN_RATIOS.interior
+      : INDOOR_SUN_RATIOS.exterior;
+    const brightness = Math.min(getLuminance(uniforms.indoorDaylight.value), 1);
+
+    this.sky.visible = !isSingleFloor;
+    this.precipitation.visible = !isSingleFloor && fullEnvironment.weather !== 'clear';
+    this.shadowPlane.visible = isSingleFloor;
+    this.root.background = BACKDROP_COLOR.clone().multiplyScalar(brightness);
+    fitShadowPlane(this.shadowPlane, casterBounds);
+
+    this.applySection(options);
+    this.sectionView?.setVisibleParts(visibleParts);
+    this.sectionView?.setBrightness(brightness);
+  }
+
+  /** Returns the bounds to frame: those of one floor, or those of the building for `null`. */
+  getFocusBounds(floorId: string | null = null): Box3 {
+    const floorParts = floorId === null ? [] : getSingleFloorParts(this.parts, floorId);
+    return floorParts.length > 0 ? getPartBounds(floorParts) : this.contents.buildingBounds;
+  }
+
+  /** Returns true while the scene changes by itself and needs a new frame after each. */
+  isAnimated(): boolean {
+    return this.precipitation.visible;
+  }
+
+  /** Opens the doors near `cameraPosition` and closes the others. Returns true if a door moved. */
+  advanceDoors(cameraPosition: Point3 | null, seconds: number): boolean {
+    if (cameraPosition) this.doorAnimator ??= new DoorAnimator(this.parts);
+    const hasMoved = this.doorAnimator?.advanceDoors(cameraPosition, seconds) ?? false;
+    if (hasMoved) this.sunLight.shadow.needsUpdate = true;
+    return hasMoved;
+  }
+
+  updateCamera({ pose, aspect, verticalShift = 0 }: FrameView): void {
+    this.camera.setViewOffset(aspect, 1, 0, verticalShift, aspect, 1);
+    applyCameraPose(this.camera, pose, aspect);
+  }
+
+  renderFrame(renderer: WebGLRenderer, view: FrameView): void {
+    const { uniforms, bounds } = this.contents;
+    this.updateCamera(view);
+    uniforms.time.value = view.time ?? 0;
+    uniforms.fogRange.value.x =
+      bounds.distanceToPoint(this.camera.position) + FOG_START_RATIO * bounds.min.distanceTo(bounds.max);
+    renderer.toneMapping = NoToneMapping;
+    renderer.localClippingEnabled = true;
+    renderer.shadowMap.enabled = true;
+    renderer.shadowMap.type = PCFShadowMap;
+    renderer.render(this.root, this.camera);
+  }
+
+  /** Frees the GPU resources of this scene. The textures of materials belong to the `AssetCache`. */
+  dispose(): void {
+    const { uniforms, siteMap, floorMaps } = this.contents;
+    disposeMeshes(this.root);
+    this.sunLight.dispose();
+    uniforms.noiseMap.value.dispose();
+    for (const map of [siteMap, ...floorMaps]) map.texture.dispose();
+  }
+
+  private applySection({ section }: DisplayOptions): void {
+    const { meshesByPart, bounds, buildingBounds } = this.contents;
+    if (section && !this.sectionView) {
+      this.sectionView = new SectionView(this.parts.filter((part) => part.role !== 'terrain'));
+      this.root.add(this.sectionView.root);
+    }
+    if (!this.sectionView) return;
+    if (section) this.sectionView.setPlane(getSectionPlane(section, buildingBounds), bounds);
+    this.sectionView.root.visible = section !== null;
+    const clippingPlanes = section ? [this.sectionView.keptPlane] : null;
+    meshesByPart.forEach((mesh, part) => {
+      if (part.role !== 'terrain') mesh.material.clippingPlanes = clippingPlanes;
+    });
+  }
+}
