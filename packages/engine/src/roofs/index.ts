@@ -1,1 +1,4 @@
+export * from './roofGeometry';
 export * from './roofSchema';
+export * from './roofSolids';
+export * from './syncRoofs';

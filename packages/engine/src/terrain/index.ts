@@ -1,1 +1,3 @@
 export * from './terrainFeatureSchema';
+export * from './terrainHeight';
+export * from './terrainSolid';

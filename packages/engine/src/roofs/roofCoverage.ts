@@ -1,0 +1,86 @@
+import { intersectShapes, offsetShapes, subtractShapes, unionShapes } from '../math/clipping';
+import type { Point, Region } from '../math/point';
+import type { Segment } from '../math/segment';
+import { getDirection, getDistance, offsetPoint } from '../math/vector';
+import { getOutwardNormal, getRegionEdges, removeSlivers } from './regionEdges';
+import type { RoofShape } from './roofSchema';
+import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
+
+/** The parts of a building that a roof ends against. */
+export interface RoofObstacles {
+  /** Footprints of the floor above. */
+  upperRegions: Region[];
+  /** Indoor areas of the roof's own floor that lie outside its outline. */
+  adjoiningRegions: Region[];
+  /** Center lines of the walls that are higher than the roof's base. */
+  higherWalls: Segment[];
+}
+
+/** The plan extent of a roof. */
+export interface RoofCoverage {
+  /** The outline with its overhang, minus the obstacles. */
+  regions: Region[];
+  /** The regions whose skeleton shapes the roof. They include the floor above, so that ridges run into it. */
+  skeletonRegions: Region[];
+  /** The parts of the outline that lie against an obstacle. */
+  contacts: Segment[];
+  /** Every segment along which the boundary of `regions` takes no gutter. */
+  abutments: Segment[];
+}
+
+export const NO_OBSTACLES: RoofObstacles = { upperRegions: [], adjoiningRegions: [], higherWalls: [] };
+
+/** An outline edge within this many meters of a wall's center line lies on that wall. */
+export const WALL_CONTACT_DISTANCE = 0.3;
+
+export function getOutlineRegion({ outline, holes = [] }: Pick<RoofShape, 'outline' | 'holes'>): Region {
+  return { polygon: outline, holes };
+}
+
+/** Lengthens `contact` by `distance` at each end that is a corner of the outline. */
+function extendAtCorners([start, end]: Segment, corners: Point[], distance: number): Segment {
+  const direction = getDirection(start, end);
+  const getExtension = (point: Point): number =>
+    corners.some((corner) => getDistance(corner, point) < EDGE_TOLERANCE) ? distance : 0;
+  return [
+    offsetPoint(start, direction, -getExtension(start)),
+    offsetPoint(end, direction, getExtension(end)),
+  ];
+}
+
+function createOutwardStrip(segment: Segment, depth: number): Point[] {
+  const [start, end] = segment;
+  const normal = getOutwardNormal(segment);
+  return [start, offsetPoint(start, normal, depth), offsetPoint(end, normal, depth), end];
+}
+
+export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): RoofCoverage {
+  const { upperRegions, adjoiningRegions, higherWalls } = obstacles;
+  const outlineRegions = removeSlivers(unionShapes([getOutlineRegion(roof)]));
+  const eaveRegions = removeSlivers(offsetShapes(outlineRegions, roof.overhang));
+  const obstacleRegions = [...upperRegions, ...adjoiningRegions];
+  const obstacleEdges = obstacleRegions.flatMap(getRegionEdges);
+  const outlineEdges = outlineRegions.flatMap(getRegionEdges);
+  const contacts = [...obstacleEdges, ...higherWalls].flatMap((obstacleEdge) =>
+    outlineEdges
+      .map((edge) => getSegmentOverlap(edge, obstacleEdge, WALL_CONTACT_DISTANCE))
+      .filter((overlap) => overlap !== null),
+  );
+  if (obstacleRegions.length === 0 && contacts.length === 0) {
+    return { regions: eaveRegions, skeletonRegions: eaveRegions, contacts, abutments: [] };
+  }
+
+  const corners = outlineEdges.map(([start]) => start);
+  const stripDepth = 2 * roof.overhang;
+  const extendedContacts = contacts.map((contact) => extendAtCorners(contact, corners, stripDepth));
+  const strips = extendedContacts.map((contact) => createOutwardStrip(contact, stripDepth));
+  const removedRegions = [...subtractShapes(strips, outlineRegions), ...obstacleRegions];
+  const regions = removeSlivers(subtractShapes(eaveRegions, removedRegions), EDGE_TOLERANCE);
+  const skeletonRegions = removeSlivers(
+    offsetShapes(
+      offsetShapes([...outlineRegions, ...upperRegions], roof.overhang + EDGE_TOLERANCE),
+      -EDGE_TOLERANCE,
+    ),
+  ).filter((region) => intersectShapes([region], regions).length > 0);
+  return { regions, skeletonRegions, contacts, abutments: [...extendedContacts, ...obstacleEdges] };
+}

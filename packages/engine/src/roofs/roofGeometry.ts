@@ -1,0 +1,52 @@
+import type { Region } from '../math/point';
+import { getRegionArea } from '../math/polygon';
+import { roundToStep, sumBy, toRadians } from '../math/scalar';
+import { getTotalLength } from './regionEdges';
+import { computeRoofCoverage, NO_OBSTACLES, type RoofObstacles } from './roofCoverage';
+import { computeRoofLines, type RoofLine } from './roofLines';
+import { computeRoofPlanes, getPlaneRise, type RoofPlane } from './roofPlanes';
+import type { RoofShape } from './roofSchema';
+
+export interface RoofGeometry {
+  /** The plan extent, including the overhang. */
+  regions: Region[];
+  planes: RoofPlane[];
+  lines: RoofLine[];
+  eaves: RoofLine[];
+  /** Sloped area in m². */
+  area: number;
+  gutterLength: number;
+  defaultDownpipeCount: number;
+  /** Height of the highest point above the lowest eave. */
+  ridgeRise: number;
+}
+
+const GUTTER_LENGTH_PER_DOWNPIPE = 10;
+const MIN_DOWNPIPE_COUNT = 2;
+const GUTTER_LENGTH_STEP = 0.01;
+
+function getDefaultDownpipeCount(gutterLength: number): number {
+  if (gutterLength === 0) return 0;
+  const roundedLength = roundToStep(gutterLength, GUTTER_LENGTH_STEP);
+  return Math.max(MIN_DOWNPIPE_COUNT, Math.ceil(roundedLength / GUTTER_LENGTH_PER_DOWNPIPE));
+}
+
+/** Returns the surface of `roof`, with heights relative to its lowest eave. */
+export function computeRoofGeometry(roof: RoofShape, obstacles: RoofObstacles = NO_OBSTACLES): RoofGeometry {
+  const coverage = computeRoofCoverage(roof, obstacles);
+  const planes = computeRoofPlanes(roof, coverage);
+  const lines = computeRoofLines(roof.type, planes, coverage);
+  const eaves = lines.filter((line) => line.kind === 'eave');
+  const gutterLength = getTotalLength(eaves.map((eave) => eave.segment));
+  const rises = planes.flatMap((plane) => plane.region.polygon.map((point) => getPlaneRise(plane, point)));
+  return {
+    regions: coverage.regions,
+    planes,
+    lines,
+    eaves,
+    area: sumBy(planes, (plane) => getRegionArea(plane.region) / Math.cos(toRadians(plane.pitch))),
+    gutterLength,
+    defaultDownpipeCount: getDefaultDownpipeCount(gutterLength),
+    ridgeRise: Math.max(0, ...rises),
+  };
+}

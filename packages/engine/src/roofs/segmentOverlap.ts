@@ -1,0 +1,54 @@
+import { interpolateValue } from '../math/scalar';
+import { getProjectionRatio, type Segment } from '../math/segment';
+import {
+  getCrossProduct,
+  getDirection,
+  getDistance,
+  interpolatePoint,
+  subtractVectors,
+} from '../math/vector';
+
+/** Roof edges closer than this many meters coincide, and shorter ones are ignored. */
+export const EDGE_TOLERANCE = 0.005;
+/** Sine of the largest angle between two segments that run along each other. */
+const MAX_PARALLEL_SINE = 0.1;
+
+/** Returns the part of `segment` that runs along `other` within `tolerance`, or null if there is none. */
+export function getSegmentOverlap(
+  [start, end]: Segment,
+  other: Segment,
+  tolerance: number = EDGE_TOLERANCE,
+): Segment | null {
+  const direction = getDirection(start, end);
+  if (Math.abs(getCrossProduct(direction, getDirection(other[0], other[1]))) > MAX_PARALLEL_SINE) return null;
+  const [ratioA, ratioB] = other.map((point) => getProjectionRatio(point, start, end));
+  const minRatio = Math.max(Math.min(ratioA, ratioB), 0);
+  const maxRatio = Math.min(Math.max(ratioA, ratioB), 1);
+  if ((maxRatio - minRatio) * getDistance(start, end) < EDGE_TOLERANCE) return null;
+
+  const [offsetA, offsetB] = other.map((point) => getCrossProduct(direction, subtractVectors(point, start)));
+  const isWithinTolerance = [minRatio, maxRatio].every(
+    (ratio) =>
+      Math.abs(interpolateValue(offsetA, offsetB, (ratio - ratioA) / (ratioB - ratioA))) <= tolerance,
+  );
+  return isWithinTolerance
+    ? [interpolatePoint(start, end, minRatio), interpolatePoint(start, end, maxRatio)]
+    : null;
+}
+
+/** Returns the parts of `segment` outside `overlaps`, which are results of `getSegmentOverlap` for it. */
+export function subtractOverlaps([start, end]: Segment, overlaps: Segment[]): Segment[] {
+  const ranges = overlaps
+    .map((overlap) => overlap.map((point) => getProjectionRatio(point, start, end)))
+    .sort((a, b) => a[0] - b[0]);
+  const minGapRatio = EDGE_TOLERANCE / getDistance(start, end);
+  const parts: Segment[] = [];
+  let coveredRatio = 0;
+  for (const [minRatio, maxRatio] of [...ranges, [1, 1]]) {
+    if (minRatio - coveredRatio > minGapRatio) {
+      parts.push([interpolatePoint(start, end, coveredRatio), interpolatePoint(start, end, minRatio)]);
+    }
+    coveredRatio = Math.max(coveredRatio, maxRatio);
+  }
+  return parts;
+}

@@ -1,0 +1,5 @@
+import type { Project } from '../project/projectSchema';
+
+export function syncRoofs(project: Project): Project {
+  return project;
+}
