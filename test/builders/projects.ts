@@ -7,6 +7,7 @@ import {
   type Point,
   type Project,
   projectSchema,
+  syncRooms,
   type Wall,
   wallSchema,
 } from '@atrio/engine';
@@ -85,7 +86,7 @@ export function buildWindow(fields: Partial<Opening> = {}): Opening {
 /** Returns a project with `walls`, renamed `wall-0`, `wall-1` and so on, and the rooms that they enclose. */
 export function buildProjectWithWalls(walls: Wall[], floorCount = 1): Project {
   const numberedWalls = walls.map((wall, index) => ({ ...wall, id: `wall-${index}` }));
-  return { ...buildEmptyProject(floorCount), walls: numberedWalls };
+  return syncRooms({ ...buildEmptyProject(floorCount), walls: numberedWalls });
 }
 
 /** Returns a project with four walls on each floor, counter-clockwise from the origin: south, east, north, west. */

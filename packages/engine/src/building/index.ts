@@ -1,1 +1,4 @@
-export {};
+export * from './centerLineFootprint';
+export * from './floorGeometry';
+export * from './floorSolids';
+export * from './projectBounds';

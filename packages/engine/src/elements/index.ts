@@ -1,1 +1,3 @@
-export {};
+export * from './elementOutline';
+export { getElementFloorId, getFloorElements, resolveElement } from './elementQueries';
+export * from './hitTesting';

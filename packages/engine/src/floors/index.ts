@@ -1,2 +1,3 @@
 export * from './floorSchema';
 export * from './floorQueries';
+export * from './slabRegions';

@@ -1,5 +1,5 @@
 import type { Point } from './point';
-import { toDegrees, toRadians } from './scalar';
+import { roundCoordinate, toDegrees, toRadians } from './scalar';
 
 export function addVectors(a: Point, b: Point): Point {
   return [a[0] + b[0], a[1] + b[1]];
@@ -69,4 +69,8 @@ export function rotatePoint(point: Point, degrees: number, center: Point = [0, 0
   const x = point[0] - center[0];
   const y = point[1] - center[1];
   return [center[0] + x * cosine - y * sine, center[1] + x * sine + y * cosine];
+}
+
+export function roundPoint(point: Point): Point {
+  return [roundCoordinate(point[0]), roundCoordinate(point[1])];
 }

@@ -1,1 +1,2 @@
 export * from './openingSchema';
+export * from './openingQueries';

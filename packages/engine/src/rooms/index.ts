@@ -1,1 +1,3 @@
 export * from './roomSchema';
+export { type DetectedRoom, detectRooms } from './detectRooms';
+export * from './syncRooms';

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { idSchema, nameSchema, polygonSchema } from '../project/fieldSchemas';
 
+export const DEFAULT_FLOOR_MATERIAL_ID = 'oak-boards';
+export const DEFAULT_WALL_PAINT_ID = 'paint-white';
+
 export const ROOM_TYPES = [
   'bedroom',
   'kitchen',

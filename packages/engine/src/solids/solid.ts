@@ -43,8 +43,6 @@ export interface Solid {
   faces: Face[];
   /** True for an exterior wall and everything mounted in it. */
   isFacade?: boolean;
-  /** True for a ceiling, which a view of one floor from above hides. */
-  isCeiling?: boolean;
   /** Set on a door leaf, whose `faces` describe the closed pose. */
   motion?: LeafMotion;
 }

@@ -5,6 +5,9 @@ import { coordinateSchema, heightSchema, idSchema } from '../project/fieldSchema
 export const MIN_WALL_THICKNESS = 0.05;
 export const MAX_WALL_THICKNESS = 1;
 export const DEFAULT_WALL_THICKNESS = 0.2;
+export const DEFAULT_WALL_MATERIAL_ID = 'brick';
+/** Commands reject a shorter wall. */
+export const MIN_WALL_LENGTH = 0.1;
 
 export const BUILDING_SYSTEMS = [
   'conventional',

@@ -1,0 +1,59 @@
+import { offsetShapes, unionShapes } from '../math/clipping';
+import type { Point, Region } from '../math/point';
+import { getPolygonArea, getPolygonEdges, removeCollinearPoints } from '../math/polygon';
+import { offsetRingEdges } from '../math/ringOffset';
+import { getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import type { Room } from '../rooms/roomSchema';
+import { findFaceContacts } from '../walls/wallFaces';
+import { getWallGraph, type WallGraph } from '../walls/wallGraph';
+import type { Wall } from '../walls/wallSchema';
+
+/** Gaps up to twice this width, such as the one between two walls that stand side by side, are filled. */
+const CLOSING_RADIUS = 0.2;
+/** A smaller hole, in m², is a shaft or a column. */
+const MIN_COURTYARD_AREA = 1;
+const COLLINEAR_TOLERANCE = 0.005;
+
+function expandToCenterLines(graph: WallGraph, ring: Point[]): Point[] {
+  const offsets = getPolygonEdges(ring).map(
+    ([start, end]) => findFaceContacts(graph, start, end)[0]?.body.halfThickness ?? 0,
+  );
+  return offsetRingEdges(ring, (edgeIndex) => offsets[edgeIndex]);
+}
+
+function simplifyRing(ring: Point[]): Point[] {
+  return removeCollinearPoints(ring, COLLINEAR_TOLERANCE);
+}
+
+const computeCenterLineFootprint = memoizeByReference(
+  (walls: Wall[], rooms: Room[], includesOutdoorRooms: boolean): Region[] => {
+    const graph = getWallGraph(walls);
+    const expandedRooms = rooms
+      .filter((room) => includesOutdoorRooms || !room.isOutdoor)
+      .map((room) => ({
+        polygon: expandToCenterLines(graph, room.polygon),
+        holes: room.holes.map((hole) => expandToCenterLines(graph, hole)),
+      }));
+    return offsetShapes(offsetShapes(unionShapes(expandedRooms), CLOSING_RADIUS), -CLOSING_RADIUS)
+      .map(({ polygon, holes }) => ({
+        polygon: simplifyRing(polygon),
+        holes: holes.map(simplifyRing).filter((hole) => getPolygonArea(hole) >= MIN_COURTYARD_AREA),
+      }))
+      .filter(({ polygon }) => polygon.length >= 3);
+  },
+);
+
+/** Returns the area of a floor's indoor rooms up to the center lines of the walls around them. */
+export function getCenterLineFootprint(
+  project: Project,
+  floorId: string,
+  { includesOutdoorRooms = false }: { includesOutdoorRooms?: boolean } = {},
+): Region[] {
+  return computeCenterLineFootprint(
+    getFloorEntities(project.walls, floorId),
+    getFloorEntities(project.rooms, floorId),
+    includesOutdoorRooms,
+  );
+}

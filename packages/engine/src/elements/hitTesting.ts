@@ -1,0 +1,70 @@
+import RBush from 'rbush';
+
+import { expandBounds, getBounds } from '../math/bounds';
+import { offsetShapes } from '../math/clipping';
+import { findMinimum } from '../math/collections';
+import type { Bounds, Point } from '../math/point';
+import { getPolygonArea, getPolygonDistance } from '../math/polygon';
+import type { ElementKind, ElementRef } from '../project/elementRef';
+import { findEntity } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import { getElementOutline } from './elementOutline';
+import { getFloorElements } from './elementQueries';
+
+interface HitTarget extends Bounds {
+  element: ElementRef;
+  outline: Point[];
+}
+
+/** Areas that lie under other elements, by descending priority. Every other kind has priority over them. */
+const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
+/** The factor by which a target at the limit of the tolerance counts as larger than one under the point. */
+const MAX_DISTANCE_PENALTY = 8;
+
+/** A roof is selected at its overhang, because rooms and walls lie under the rest of it. */
+function getHitOutline(project: Project, element: ElementRef): Point[] {
+  const roof = element.kind === 'roof' && findEntity(project, 'roofs', element.id);
+  if (!roof) return getElementOutline(project, element);
+  return offsetShapes([roof.outline], roof.overhang)[0]?.polygon ?? roof.outline;
+}
+
+const getHitIndex = memoizeByReference((project: Project, floorId: string) =>
+  new RBush<HitTarget>().load(
+    getFloorElements(project, floorId)
+      .map((element) => ({ element, outline: getHitOutline(project, element) }))
+      .filter(({ outline }) => outline.length > 0)
+      .map((target) => Object.assign(getBounds(target.outline), target)),
+  ),
+);
+
+function isHit({ element, outline }: HitTarget, point: Point, tolerance: number): boolean {
+  return getPolygonDistance(point, outline) <= (element.kind === 'room' ? 0 : tolerance);
+}
+
+/**
+ * Returns the element of a floor's plan within `tolerance` meters of `point`, optionally among `kinds` only.
+ * Small elements have priority over large ones, and near ones over distant ones.
+ */
+export function findElementAt(
+  project: Project,
+  floorId: string,
+  point: Point,
+  tolerance: number,
+  kinds?: readonly ElementKind[],
+): ElementRef | null {
+  const hits = getHitIndex(project, floorId)
+    .search(expandBounds(getBounds([point]), tolerance))
+    .filter((target) => (kinds?.includes(target.element.kind) ?? true) && isHit(target, point, tolerance));
+  const topRank = Math.min(...hits.map(({ element }) => AREA_KINDS.indexOf(element.kind)));
+  const hit = findMinimum(
+    hits.filter(({ element }) => AREA_KINDS.indexOf(element.kind) === topRank),
+    ({ element, outline }) => {
+      const distance = getPolygonDistance(point, outline);
+      // An opening can be as large as its wall.
+      if (element.kind === 'opening' && distance === 0) return 0;
+      return getPolygonArea(outline) * (distance === 0 ? 1 : MAX_DISTANCE_PENALTY ** (distance / tolerance));
+    },
+  );
+  return hit?.element ?? null;
+}

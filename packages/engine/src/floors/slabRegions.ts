@@ -1,0 +1,50 @@
+import { subtractShapes } from '../math/clipping';
+import type { Point, Region } from '../math/point';
+import { getLabelPosition, isPointInRegion } from '../math/polygon';
+import { getWallOpenings } from '../openings/openingQueries';
+import { getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { internArray, memoizeByReference } from '../project/referenceCache';
+import { getWallUnion } from '../rooms/detectRooms';
+import type { Room } from '../rooms/roomSchema';
+import { getSlabVoids } from '../stairs/slabVoids';
+import { getFloorWalls } from '../walls/wallGeometry';
+import { getSpanAt } from '../walls/wallSpans';
+import { findFloorBelow } from './floorQueries';
+
+function hasDoor(project: Project, room: Room): boolean {
+  return getFloorWalls(project, room.floorId).walls.some(({ wall, left, right }) =>
+    getWallOpenings(project, wall.id).some(
+      ({ kind, offset, width }) =>
+        kind === 'door' &&
+        [left, right].some((spans) => getSpanAt(spans, offset + width / 2).roomId === room.id),
+    ),
+  );
+}
+
+/** Returns true for the upper part of a courtyard: an outdoor room above another one, with no door onto it. */
+export function isOpenToBelow(project: Project, room: Room): boolean {
+  const floorBelow = room.isOutdoor && findFloorBelow(project, room.floorId);
+  if (!floorBelow) return false;
+  const interiorPoint = getLabelPosition(room);
+  const roomBelow = getFloorEntities(project.rooms, floorBelow.id).find((other) =>
+    isPointInRegion(interiorPoint, other),
+  );
+  return roomBelow?.isOutdoor === true && !hasDoor(project, room);
+}
+
+const subtractHoles = memoizeByReference((regions: Region[], holes: Region[] | Point[][]) =>
+  holes.length === 0 ? regions : subtractShapes(regions, holes),
+);
+
+/** Returns the area of a floor's slab before stairs, ramps and elevators cut their voids. */
+export function getSlabOutline(project: Project, floorId: string): Region[] {
+  const { footprint } = getWallUnion(getFloorEntities(project.walls, floorId));
+  const openRooms = getFloorEntities(project.rooms, floorId).filter((room) => isOpenToBelow(project, room));
+  return subtractHoles(footprint, internArray(openRooms));
+}
+
+/** Returns the walkable area of a floor's slab, up to the outer wall faces. */
+export function getSlabRegions(project: Project, floorId: string): Region[] {
+  return subtractHoles(getSlabOutline(project, floorId), getSlabVoids(project, floorId));
+}

@@ -1,0 +1,97 @@
+import RBush from 'rbush';
+
+import { getBounds } from '../math/bounds';
+import { unionShapes } from '../math/clipping';
+import { findMinimum } from '../math/collections';
+import type { Bounds, Point, Region } from '../math/point';
+import { getPolygonArea, isPointInPolygon, removeCollinearPoints } from '../math/polygon';
+import { offsetRingEdges } from '../math/ringOffset';
+import { roundCoordinate, TOLERANCE } from '../math/scalar';
+import { roundPoint } from '../math/vector';
+import { memoizeByReference } from '../project/referenceCache';
+import { getWallGraph } from '../walls/wallGraph';
+import { getMergedOutlines } from '../walls/wallOutline';
+import type { Wall } from '../walls/wallSchema';
+
+export interface DetectedRoom extends Region {
+  area: number;
+}
+
+export interface WallUnion {
+  /** The joined bodies of the walls, without gaps for openings. */
+  wallRegions: Region[];
+  rooms: DetectedRoom[];
+  /** The outer faces of each group of walls that encloses a room. */
+  footprint: Region[];
+}
+
+export const MIN_ROOM_AREA = 0.25;
+/** Outlines grow by this distance before the union, so that bodies within TOLERANCE of each other overlap. */
+const OVERLAP_MARGIN = 0.6 * TOLERANCE;
+const COLLINEAR_TOLERANCE = 0.3 * TOLERANCE;
+
+function removeMargin(ring: Point[]): Point[] {
+  const corners = removeCollinearPoints(ring, COLLINEAR_TOLERANCE);
+  return corners.length < 3 ? [] : offsetRingEdges(corners, () => -OVERLAP_MARGIN).map(roundPoint);
+}
+
+/** Reverses `ring` and starts it at its south-west vertex, so that equal rooms have equal arrays. */
+function toRoomRing(ring: Point[]): Point[] {
+  const startIndex = ring.indexOf(findMinimum(ring, (point) => point[0] + point[1]) ?? ring[0]);
+  return ring.map((_, index) => ring[(startIndex - index + ring.length) % ring.length]);
+}
+
+function unionWallBodies(walls: readonly Wall[]): Region[] {
+  const outlines = getMergedOutlines(getWallGraph(walls).bodies);
+  return unionShapes(outlines.map((outline) => offsetRingEdges(outline, () => OVERLAP_MARGIN)))
+    .map(({ polygon, holes }) => ({
+      polygon: removeMargin(polygon),
+      holes: holes.map(removeMargin).filter((hole) => hole.length > 0),
+    }))
+    .filter(({ polygon }) => polygon.length > 0);
+}
+
+/** Cuts each of the `wallRegions` out of the innermost enclosure around it. Returns those in no enclosure. */
+function subtractNestedRegions(enclosures: DetectedRoom[], wallRegions: Region[]): Region[] {
+  if (wallRegions.length === 1) return wallRegions;
+  const index = new RBush<Bounds & { enclosure: DetectedRoom; grossArea: number }>().load(
+    enclosures.map((enclosure) => ({
+      ...getBounds(enclosure.polygon),
+      enclosure,
+      grossArea: enclosure.area,
+    })),
+  );
+  return wallRegions.filter(({ polygon }) => {
+    const area = getPolygonArea(polygon);
+    const candidates = index
+      .search(getBounds([polygon[0]]))
+      .filter(
+        ({ enclosure, grossArea }) => grossArea > area && isPointInPolygon(polygon[0], enclosure.polygon),
+      );
+    const parent = findMinimum(candidates, ({ grossArea }) => grossArea)?.enclosure;
+    if (!parent) return true;
+    parent.holes.push(toRoomRing(polygon));
+    parent.area = roundCoordinate(parent.area - area);
+    return false;
+  });
+}
+
+export const getWallUnion = memoizeByReference((walls: readonly Wall[]): WallUnion => {
+  const wallRegions = unionWallBodies(walls);
+  const enclosures = wallRegions
+    .flatMap((region) => region.holes)
+    .map((hole): DetectedRoom => ({
+      polygon: toRoomRing(hole),
+      holes: [],
+      area: roundCoordinate(getPolygonArea(hole)),
+    }));
+  const footprint = subtractNestedRegions(enclosures, wallRegions)
+    .filter(({ holes }) => holes.some((hole) => getPolygonArea(hole) >= MIN_ROOM_AREA))
+    .map(({ polygon }) => ({ polygon, holes: [] }));
+  return { wallRegions, rooms: enclosures.filter(({ area }) => area >= MIN_ROOM_AREA), footprint };
+});
+
+/** Returns the regions that the `walls` of one floor enclose, along their inner faces. */
+export function detectRooms(walls: readonly Wall[]): DetectedRoom[] {
+  return getWallUnion(walls).rooms;
+}

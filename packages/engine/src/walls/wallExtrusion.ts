@@ -1,0 +1,107 @@
+import type { Point, Point3, Region } from '../math/point';
+import { interpolateValue, TOLERANCE } from '../math/scalar';
+import type { Face } from '../solids/solid';
+import type { WallCut } from './wallGeometry';
+import { hasCenterVertex } from './wallOutline';
+import type { WallPiece } from './wallPieces';
+
+/** Returns the distance of `cut` at `sideRatio`, which is 1 on the left face and -1 on the right face. */
+export function getCutDistance(cut: WallCut, sideRatio: number): number {
+  return interpolateValue(cut.center, sideRatio > 0 ? cut.left : cut.right, Math.abs(sideRatio));
+}
+
+/** Converts a profile ring to vertices at `leftOffset` from the center line, limited to the wall's cuts. */
+export function projectProfileRing(
+  { geometry, elevation }: WallPiece,
+  ring: Point[],
+  leftOffset: number,
+): Point3[] {
+  const { wall, direction } = geometry;
+  const dx = direction[0];
+  const dy = direction[1];
+  const originX = wall.x1 - dy * leftOffset;
+  const originY = wall.y1 + dx * leftOffset;
+  const sideRatio = (2 * leftOffset) / wall.thickness;
+  const minDistance = getCutDistance(geometry.startCut, sideRatio);
+  const maxDistance = getCutDistance(geometry.endCut, sideRatio);
+  return ring.map((point) => {
+    let distance = point[0];
+    if (distance < minDistance) distance = minDistance;
+    else if (distance > maxDistance) distance = maxDistance;
+    return [originX + dx * distance, originY + dy * distance, elevation + point[1]];
+  });
+}
+
+export function getEdgeMaterialId(piece: WallPiece, start: Point, end: Point): string {
+  if (start[1] !== end[1]) return piece.edgeMaterialId;
+  if (start[1] === 0) return piece.bottomMaterialId;
+  return start[1] > piece.height - TOLERANCE ? piece.topMaterialId : piece.edgeMaterialId;
+}
+
+/** Returns the center-line vertex of each point of `ring` that lies on a pointed cut. */
+function getTipVertices(piece: WallPiece, ring: Point[]): (Point3 | undefined)[] {
+  const { startCut, endCut } = piece.geometry;
+  const isStartPointed = hasCenterVertex(startCut) && piece.start <= startCut.center;
+  const isEndPointed = hasCenterVertex(endCut) && piece.end >= endCut.center;
+  if (!isStartPointed && !isEndPointed) return [];
+  return projectProfileRing(piece, ring, 0).map((vertex, index) => {
+    const distance = ring[index][0];
+    const isTip =
+      (isStartPointed && distance < piece.start + TOLERANCE) ||
+      (isEndPointed && distance > piece.end - TOLERANCE);
+    return isTip ? vertex : undefined;
+  });
+}
+
+/** Appends the faces that connect the edges of `ring` on the `right` and `left` sides of the wall. */
+function appendEdgeFaces(
+  faces: Face[],
+  piece: WallPiece,
+  ring: Point[],
+  right: Point3[],
+  left: Point3[],
+): void {
+  const tips = getTipVertices(piece, ring);
+  for (let start = ring.length - 1, end = 0; end < ring.length; start = end++) {
+    const materialId = getEdgeMaterialId(piece, ring[start], ring[end]);
+    const startTip = tips[start];
+    const endTip = tips[end];
+    if (startTip && endTip && ring[start][0] === ring[end][0]) {
+      faces.push(
+        { materialId, vertices: [right[end], right[start], startTip, endTip] },
+        { materialId, vertices: [endTip, startTip, left[start], left[end]] },
+      );
+    } else {
+      const vertices = [right[end], right[start], left[start], left[end]];
+      if (startTip) vertices.splice(2, 0, startTip);
+      if (endTip) vertices.push(endTip);
+      faces.push({ materialId, vertices });
+    }
+  }
+}
+
+/** Returns the faces of the closed solid that `profile` sweeps across `thickness`, centered on the wall. */
+export function extrudeProfile(piece: WallPiece, profile: Region, thickness: number): Face[] {
+  const faces: Face[] = [];
+  const rightRings: Point3[][] = [];
+  const leftRings: Point3[][] = [];
+  [profile.polygon].concat(profile.holes).forEach((ring) => {
+    const right = projectProfileRing(piece, ring, -thickness / 2);
+    const left = projectProfileRing(piece, ring, thickness / 2);
+    appendEdgeFaces(faces, piece, ring, right, left);
+    rightRings.push(right);
+    leftRings.push(left.reverse());
+  });
+  faces.push(
+    createSideFace(piece.rightMaterialId, rightRings),
+    createSideFace(piece.leftMaterialId, leftRings),
+  );
+  return faces;
+}
+
+/** Returns the face whose outline is the first of `rings` and whose holes are the others. */
+export function createSideFace(materialId: string, rings: Point3[][]): Face {
+  return rings.length === 1
+    ? { materialId, vertices: rings[0] }
+    : { materialId, vertices: rings[0], holes: rings.slice(1) };
+}

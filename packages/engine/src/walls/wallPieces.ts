@@ -1,0 +1,92 @@
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
+
+import { TOLERANCE } from '../math/scalar';
+import type { WallGeometry } from './wallGeometry';
+import { getSpanAt } from './wallSpans';
+
+/** A part of a wall with one height and one material on each surface. */
+export interface WallPiece {
+  geometry: WallGeometry;
+  /** Distance from the wall's start. The outer pieces include the tips of the wall's cuts. */
+  start: number;
+  end: number;
+  elevation: number;
+  height: number;
+  leftMaterialId: string;
+  rightMaterialId: string;
+  /** Material of the wall's ends and of the reveals of its openings. */
+  edgeMaterialId: string;
+  topMaterialId: string;
+  bottomMaterialId: string;
+}
+
+/** Returns a piece that covers the whole wall, with the finishes that the wall has at `distance`. */
+export function createWallPiece(
+  geometry: WallGeometry,
+  distance: number,
+  elevation: number,
+  height: number,
+): WallPiece {
+  const { wall, startCut, endCut } = geometry;
+  const leftSpan = getSpanAt(geometry.left, distance);
+  const rightSpan = getSpanAt(geometry.right, distance);
+  const leftMaterialId = leftSpan.finishId ?? wall.materialId;
+  const rightMaterialId = rightSpan.finishId ?? wall.materialId;
+  const edgeMaterialId = rightSpan.isExterior ? rightMaterialId : leftMaterialId;
+  return {
+    geometry,
+    start: Math.min(startCut.left, startCut.center, startCut.right),
+    end: Math.max(endCut.left, endCut.center, endCut.right),
+    elevation,
+    height,
+    leftMaterialId,
+    rightMaterialId,
+    edgeMaterialId,
+    topMaterialId:
+      leftSpan.isExterior && rightSpan.isExterior ? edgeMaterialId : FIXTURE_APPEARANCES.wallCap.id,
+    bottomMaterialId: edgeMaterialId,
+  };
+}
+
+function canMergePieces(a: WallPiece, b: WallPiece): boolean {
+  return (
+    a.height === b.height &&
+    a.leftMaterialId === b.leftMaterialId &&
+    a.rightMaterialId === b.rightMaterialId &&
+    a.topMaterialId === b.topMaterialId
+  );
+}
+
+/**
+ * Divides a wall where the result of `createPieceAt` changes. It can change only where a span ends and at
+ * `breakDistances`.
+ */
+export function splitIntoPieces(
+  { left, right, length }: WallGeometry,
+  breakDistances: number[],
+  createPieceAt: (distance: number) => WallPiece,
+): WallPiece[] {
+  if (left.length === 1 && right.length === 1 && breakDistances.length === 0)
+    return [createPieceAt(length / 2)];
+
+  const starts = [...[...left, ...right].map((span) => span.start), ...breakDistances]
+    .sort((a, b) => a - b)
+    .filter(
+      (start, index, sorted) =>
+        index === 0 || (start - sorted[index - 1] > TOLERANCE && start < length - TOLERANCE),
+    );
+  const pieces: WallPiece[] = [];
+  starts.forEach((start, index) => {
+    const piece = createPieceAt((start + (starts[index + 1] ?? length)) / 2);
+    const previous: WallPiece | undefined = pieces[pieces.length - 1];
+    if (!previous) {
+      pieces.push(piece);
+    } else if (start <= previous.start) {
+      pieces[pieces.length - 1] = piece;
+    } else if (start < piece.end && !canMergePieces(previous, piece)) {
+      previous.end = start;
+      pieces.push({ ...piece, start });
+    }
+  });
+  return pieces;
+}

@@ -1,0 +1,96 @@
+import { buildConventionalWall } from '../building-systems/conventionalWall';
+import { findFloorAbove, getFloor } from '../floors/floorQueries';
+import { SLAB_THICKNESS } from '../floors/floorSchema';
+import { getSlabOutline } from '../floors/slabRegions';
+import type { Region } from '../math/point';
+import { getPolygonEdges, getRegionRings, isPointInRegion } from '../math/polygon';
+import { TOLERANCE } from '../math/scalar';
+import { intersectSegments } from '../math/segment';
+import { getDistance } from '../math/vector';
+import { getOpeningProfile } from '../opening-models/openingProfile';
+import { getWallOpenings } from '../openings/openingQueries';
+import type { Opening } from '../openings/openingSchema';
+import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import { concatSolids } from '../solids/concatSolids';
+import type { Solid } from '../solids/solid';
+import { getWallEnd, getWallPoint, getWallStart } from './wallAxis';
+import { getFloorWalls, type WallGeometry } from './wallGeometry';
+import { hasVolume } from './wallGraph';
+import { createWallPiece, splitIntoPieces, type WallPiece } from './wallPieces';
+
+/** The vertical extent that is available to the walls of one floor. */
+interface WallLimits {
+  elevation: number;
+  slabAbove: Region[];
+  /** Height of the underside of `slabAbove` over `elevation`. */
+  ceilingHeight: number;
+}
+
+const NO_SLAB: Region[] = [];
+
+const internLimits = memoizeByReference(
+  (slabAbove: Region[], elevation: number, ceilingHeight: number): WallLimits => ({
+    slabAbove,
+    elevation,
+    ceilingHeight,
+  }),
+);
+
+const getSlabEdges = memoizeByReference((slab: Region[]) =>
+  slab.flatMap(getRegionRings).flatMap(getPolygonEdges),
+);
+
+function getWallLimits(project: Project, floorId: string): WallLimits {
+  const { elevation } = getFloor(project, floorId);
+  const floorAbove = findFloorAbove(project, floorId);
+  if (!floorAbove) return internLimits(NO_SLAB, elevation, Infinity);
+  const ceilingHeight = Math.max(floorAbove.elevation - SLAB_THICKNESS - elevation, TOLERANCE);
+  return internLimits(getSlabOutline(project, floorAbove.id), elevation, ceilingHeight);
+}
+
+/** Divides a wall at each change of finish and where it passes under the edge of the slab above. */
+function getWallPieces(
+  geometry: WallGeometry,
+  { elevation, slabAbove, ceilingHeight }: WallLimits,
+): WallPiece[] {
+  const { wall } = geometry;
+  if (wall.height <= ceilingHeight) {
+    return splitIntoPieces(geometry, [], (distance) =>
+      createWallPiece(geometry, distance, elevation, wall.height),
+    );
+  }
+  const start = getWallStart(wall);
+  const end = getWallEnd(wall);
+  const edgeDistances = getSlabEdges(slabAbove).flatMap((edge) => {
+    const crossing = intersectSegments(start, end, edge[0], edge[1]);
+    return crossing ? getDistance(start, crossing) : [];
+  });
+  return splitIntoPieces(geometry, edgeDistances, (distance) => {
+    const isCovered = slabAbove.some((region) => isPointInRegion(getWallPoint(wall, distance), region));
+    return createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
+  });
+}
+
+const buildWallSolids = memoizeByReference(
+  (geometry: WallGeometry, openings: Opening[], limits: WallLimits): Solid[] => {
+    const { wall } = geometry;
+    const profiles = openings
+      .map((opening) => getOpeningProfile(opening, wall))
+      .filter((profile) => profile.length > 0);
+    const isFacade = geometry.exteriorSide !== null;
+    return getWallPieces(geometry, limits)
+      .flatMap((piece) => buildConventionalWall(piece, profiles))
+      .map((faces) => ({ elementId: wall.id, layer: 'walls', faces, isFacade }));
+  },
+);
+
+/** Returns the solids of a floor's walls. A wall is built again only if an edit affects it. */
+export function getWallSolids(project: Project, floorId: string): Solid[] {
+  const limits = getWallLimits(project, floorId);
+  return concatSolids(
+    getFloorWalls(project, floorId)
+      .walls.filter(hasVolume)
+      .map((geometry) => buildWallSolids(geometry, getWallOpenings(project, geometry.wall.id), limits)),
+  );
+}
