@@ -11,6 +11,7 @@ export * from './objects';
 export * from './opening-models';
 export * from './openings';
 export * from './project';
+export * from './railings';
 export * from './ramps';
 export * from './review';
 export * from './roofs';

@@ -1,1 +1,4 @@
+export * from './rampCommands';
+export { getRampGeometry, getRampOutline, type RampGeometry } from './rampGeometry';
 export * from './rampSchema';
+export * from './rampSolids';

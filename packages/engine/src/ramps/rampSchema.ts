@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { idSchema, pointSchema } from '../project/fieldSchemas';
+import { RAILING_STYLES } from '../railings/railing';
+
+export const DEFAULT_RAMP_SIZE = { width: 1.2, slope: 8 };
 
 export const rampSchema = z.object({
   id: idSchema,
@@ -10,5 +13,8 @@ export const rampSchema = z.object({
   width: z.number().min(0.5).max(30),
   /** Rise over run in percent; negative for a ramp that descends along `path`. */
   slope: z.number().min(-100).max(100),
+  railing: z.enum(RAILING_STYLES).default('balusters'),
+  /** Material of the walking surface. */
+  materialId: idSchema.default('concrete-polished'),
 });
 export type Ramp = z.infer<typeof rampSchema>;

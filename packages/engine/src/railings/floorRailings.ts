@@ -1,0 +1,128 @@
+import { getFloorGeometry } from '../building/floorGeometry';
+import { findFloorBelow, getFloor } from '../floors/floorQueries';
+import type { Floor } from '../floors/floorSchema';
+import { doBoundsIntersect, expandBounds, getBounds } from '../math/bounds';
+import type { Point3, Region } from '../math/point';
+import { isPointInRegion } from '../math/polygon';
+import { getSegmentDistance } from '../math/segment';
+import { getCrossProduct } from '../math/vector';
+import { offsetPoint3, subtractVectors3, toPlanPoint } from '../math/vector3';
+import { getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import { getRampGeometry, type RampGeometry } from '../ramps/rampGeometry';
+import type { Ramp } from '../ramps/rampSchema';
+import { getStairGeometry, type StairGeometry } from '../stairs/stairGeometry';
+import type { Stair } from '../stairs/stairSchema';
+import { getWallDirection, getWallEnd, getWallStart } from '../walls/wallAxis';
+import type { Wall } from '../walls/wallSchema';
+import type { RailingSegment, RailingStyle } from './railing';
+import { getPlanDirection, getPlanLength } from './railingSegments';
+import { MIN_STRAIGHT_RUN_LENGTH } from './railingSolids';
+
+/** The built part of a railing or guard. */
+export interface Railing {
+  elementId: string;
+  style: RailingStyle;
+  segments: RailingSegment[];
+  /** Distance that the uprights extend below the base line to reach the treads. */
+  footDepth: number;
+}
+
+const SAMPLE_SPACING = 0.1;
+const MAX_SAMPLE_COUNT = 200;
+/** A parallel wall whose face is within this distance replaces the railing. */
+const MAX_WALL_GAP = 0.2;
+const MAX_PARALLEL_SINE = 0.2;
+
+/** Returns the parts of `segment` whose points satisfy `isKept`. */
+function trimSegment(segment: RailingSegment, isKept: (point: Point3) => boolean): RailingSegment[] {
+  const sampleCount = Math.min(Math.ceil(getPlanLength(segment) / SAMPLE_SPACING), MAX_SAMPLE_COUNT);
+  const span = subtractVectors3(segment.end, segment.start);
+  const getPoint = (position: number): Point3 => offsetPoint3(segment.start, span, position / sampleCount);
+  const parts: RailingSegment[] = [];
+  let startIndex = 0;
+  for (let index = 0; index <= sampleCount; index++) {
+    if (index < sampleCount && isKept(getPoint(index + 0.5))) continue;
+    if (index > startIndex) parts.push({ start: getPoint(startIndex), end: getPoint(index) });
+    startIndex = index + 1;
+  }
+  return parts;
+}
+
+function trimAtWalls(segment: RailingSegment, floor: Floor, walls: Wall[]): RailingSegment[] {
+  if (getPlanLength(segment) < MIN_STRAIGHT_RUN_LENGTH) return [segment];
+  const direction = getPlanDirection(segment);
+  const bounds = getBounds([segment.start, segment.end]);
+  const getReach = (wall: Wall): number => wall.thickness / 2 + MAX_WALL_GAP;
+  const parallelWalls = walls.filter(
+    (wall) =>
+      doBoundsIntersect(
+        expandBounds(bounds, getReach(wall)),
+        getBounds([getWallStart(wall), getWallEnd(wall)]),
+      ) && Math.abs(getCrossProduct(direction, getWallDirection(wall))) < MAX_PARALLEL_SINE,
+  );
+  const isBesideWall = (point: Point3, wall: Wall): boolean =>
+    point[2] < floor.elevation + wall.height &&
+    getSegmentDistance(toPlanPoint(point), getWallStart(wall), getWallEnd(wall)) < getReach(wall);
+  return trimSegment(segment, (point) => !parallelWalls.some((wall) => isBesideWall(point, wall)));
+}
+
+const buildRailing = memoizeByReference(
+  (
+    segments: RailingSegment[],
+    element: Stair | Ramp,
+    floor: Floor,
+    walls: Wall[],
+    footDepth: number,
+  ): Railing => ({
+    elementId: element.id,
+    style: element.railing,
+    segments: segments.flatMap((segment) => trimAtWalls(segment, floor, walls)),
+    footDepth,
+  }),
+);
+
+/** A floor's slab covers its own footprint and that of the floor below. */
+const trimToSlab = memoizeByReference((guards: RailingSegment[], ...footprints: Region[][]) => {
+  const regions = footprints.flat();
+  const isOnSlab = (point: Point3): boolean =>
+    regions.some((region) => isPointInRegion(toPlanPoint(point), region));
+  return guards.flatMap((segment) => trimSegment(segment, isOnSlab));
+});
+
+/** Returns the railing of `element` if it rises from the floor, and its guard if it cuts the floor's slab. */
+export function getElementRailings(
+  project: Project,
+  floorId: string,
+  element: Stair | Ramp,
+  geometry: StairGeometry | RampGeometry,
+): Railing[] {
+  if (element.railing === 'none') return [];
+  const floor = getFloor(project, floorId);
+  const walls = getFloorEntities(project.walls, floorId);
+  const railings: Railing[] = [];
+  if (geometry.lowerFloor.id === floorId) {
+    const footDepth = 'builtRiser' in geometry ? geometry.builtRiser : 0;
+    railings.push(buildRailing(geometry.railings, element, floor, walls, footDepth));
+  }
+  const slabVoid = geometry.voids.find((candidate) => candidate.floor.id === floorId);
+  if (slabVoid) {
+    const slabFloors = [floor, findFloorBelow(project, floorId) ?? floor];
+    const footprints = slabFloors.map(({ id }) => getFloorGeometry(project, id).footprint);
+    railings.push(buildRailing(trimToSlab(slabVoid.guards, ...footprints), element, floor, walls, 0));
+  }
+  return railings;
+}
+
+/** Returns the base lines of all built railings and guards of a floor. */
+export function getRailings(project: Project, floorId: string): RailingSegment[] {
+  return [
+    ...project.stairs.flatMap((stair) =>
+      getElementRailings(project, floorId, stair, getStairGeometry(project, stair)),
+    ),
+    ...project.ramps.flatMap((ramp) =>
+      getElementRailings(project, floorId, ramp, getRampGeometry(project, ramp)),
+    ),
+  ].flatMap((railing) => railing.segments);
+}

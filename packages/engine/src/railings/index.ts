@@ -1,0 +1,2 @@
+export * from './floorRailings';
+export * from './railing';

@@ -1,0 +1,22 @@
+import type { Floor } from '../floors/floorSchema';
+import type { Point, Point3 } from '../math/point';
+
+export const RAILING_STYLES = ['balusters', 'glass', 'none'] as const;
+export type RailingStyle = (typeof RAILING_STYLES)[number];
+
+export const RAILING_HEIGHT = 0.95;
+/** Clear height above a stair or ramp that its slab voids preserve. */
+export const MIN_HEADROOM = 2;
+
+/** A straight part of a railing's base line. */
+export interface RailingSegment {
+  start: Point3;
+  end: Point3;
+}
+
+/** The hole that a stair or ramp cuts in the slab of `floor`, and the guard around it. */
+export interface SlabVoid {
+  floor: Floor;
+  polygon: Point[];
+  guards: RailingSegment[];
+}

@@ -1,0 +1,91 @@
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
+
+import type { Point3 } from '../math/point';
+import { getLeftNormal } from '../math/vector';
+import { offsetPoint3, scaleVector3, subtractVectors3, toPoint3 } from '../math/vector3';
+import { memoizeByReference } from '../project/referenceCache';
+import { createBeam, createExtrusion } from '../solids/primitives';
+import type { Face, Solid } from '../solids/solid';
+import type { Railing } from './floorRailings';
+import { RAILING_HEIGHT, type RailingSegment } from './railing';
+import { getPlanDirection, getPlanLength } from './railingSegments';
+
+interface PlateSection {
+  /** Heights above the segment. */
+  bottom: number;
+  top: number;
+  thickness: number;
+  materialId: string;
+}
+
+const { darkSteel, glass, lightWood, steel } = FIXTURE_APPEARANCES;
+const UP: Point3 = [0, 0, 1];
+const HANDRAIL_BOTTOM = RAILING_HEIGHT - 0.05;
+const HANDRAIL: PlateSection = {
+  bottom: HANDRAIL_BOTTOM,
+  top: RAILING_HEIGHT,
+  thickness: 0.055,
+  materialId: lightWood.id,
+};
+const GLASS_CAP: PlateSection = { ...HANDRAIL, thickness: 0.035, materialId: steel.id };
+const GLASS_THICKNESS = 0.016;
+const BALUSTER_WIDTH = 0.014;
+const POST_WIDTH = 0.036;
+const MAX_BALUSTER_SPACING = 0.12;
+const MAX_BALUSTERS_PER_SEGMENT = 300;
+/** Shorter segments are the facets of a curve. */
+export const MIN_STRAIGHT_RUN_LENGTH = 0.4;
+
+/** Returns the faces of a vertical plate that follows the slope of `segment`. */
+export function createPlate(
+  segment: RailingSegment,
+  { bottom, top, thickness, materialId }: PlateSection,
+): Face[] {
+  const normal = toPoint3(getLeftNormal(getPlanDirection(segment)), 0);
+  const [start, end] = [segment.start, segment.end].map((point) =>
+    offsetPoint3(point, normal, -thickness / 2),
+  );
+  const profile = [
+    offsetPoint3(start, UP, bottom),
+    offsetPoint3(end, UP, bottom),
+    offsetPoint3(end, UP, top),
+    offsetPoint3(start, UP, top),
+  ];
+  return createExtrusion({ profile, offset: scaleVector3(normal, thickness), materialId });
+}
+
+function createBalustrade(segment: RailingSegment, footDepth: number): Face[][] {
+  const length = getPlanLength(segment);
+  const span = subtractVectors3(segment.end, segment.start);
+  const widthAxis = toPoint3(getPlanDirection(segment), 0);
+  const createUpright = (ratio: number, width: number): Face[] => {
+    const base = offsetPoint3(segment.start, span, ratio);
+    const start = offsetPoint3(base, UP, -footDepth);
+    const end = offsetPoint3(base, UP, (HANDRAIL.bottom + HANDRAIL.top) / 2);
+    return createBeam({ start, end, width, height: width, widthAxis, materialId: darkSteel.id });
+  };
+  const balusterCount = Math.min(Math.ceil(length / MAX_BALUSTER_SPACING), MAX_BALUSTERS_PER_SEGMENT);
+  const postRatio = POST_WIDTH / 2 / length;
+  const postRatios = length < MIN_STRAIGHT_RUN_LENGTH ? [] : [postRatio, 1 - postRatio];
+  return [
+    createPlate(segment, HANDRAIL),
+    ...postRatios.map((ratio) => createUpright(ratio, POST_WIDTH)),
+    ...Array.from({ length: balusterCount }, (_, index) =>
+      createUpright((index + 0.5) / balusterCount, BALUSTER_WIDTH),
+    ),
+  ];
+}
+
+function createGlassPanel(segment: RailingSegment, footDepth: number): Face[][] {
+  const pane = { bottom: -footDepth, top: HANDRAIL_BOTTOM, thickness: GLASS_THICKNESS, materialId: glass.id };
+  return [createPlate(segment, GLASS_CAP), createPlate(segment, pane)];
+}
+
+export const getRailingSolids = memoizeByReference(
+  ({ elementId, style, segments, footDepth }: Railing): Solid[] => {
+    const createPieces = style === 'glass' ? createGlassPanel : createBalustrade;
+    return segments
+      .flatMap((segment) => createPieces(segment, footDepth))
+      .map((faces) => ({ elementId, layer: 'railings', faces }));
+  },
+);
