@@ -1,8 +1,33 @@
-import type { Project } from '@atrio/engine';
+import {
+  getFloorGeometry,
+  getOpeningPlacement,
+  memoizeByReference,
+  type Opening,
+  type Project,
+  type Wall,
+  type WallSide,
+} from '@atrio/engine';
 
 import type { Primitive } from '../../primitives/primitive';
-import type { SymbolOptions } from '../planOptions';
+import { drawDoor } from './doorSymbol';
+import { createOpeningPen } from './openingPen';
+import { drawWindow } from './windowSymbol';
 
-export function drawOpenings(_project: Project, _floorId: string, _options: SymbolOptions): Primitive[] {
-  return [];
+/** Returns the plan symbol of `opening`. Windows face away from `exteriorSide`. */
+export const drawOpening = memoizeByReference(
+  (opening: Opening, wall: Wall, exteriorSide: WallSide | null): Primitive[] => {
+    const placement = getOpeningPlacement(opening, wall, exteriorSide);
+    if (!placement) return [];
+    const { style, size } = placement;
+    const pen = createOpeningPen(opening, placement);
+    return style.kind === 'door' ? drawDoor(pen, style, size) : drawWindow(pen, style, size);
+  },
+);
+
+export function drawOpenings(project: Project, floorId: string): Primitive[] {
+  const { wallsById } = getFloorGeometry(project, floorId);
+  return project.openings.flatMap((opening) => {
+    const host = wallsById.get(opening.wallId);
+    return host ? drawOpening(opening, host.wall, host.exteriorSide) : [];
+  });
 }
