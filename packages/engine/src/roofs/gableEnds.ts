@@ -4,7 +4,7 @@ import { getPolygonEdges, removeCollinearPoints } from '../math/polygon';
 import { doBoundsIntersect, expandBounds, getBounds } from '../math/bounds';
 import type { Segment } from '../math/segment';
 import { getCrossProduct, getDistance, getDotProduct } from '../math/vector';
-import { clipToHalfPlane } from './regionEdges';
+import { clipToHalfPlane } from '../math/regionEdges';
 import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
 import { getEdgeDistance, type SkeletonFace } from './skeleton';
 

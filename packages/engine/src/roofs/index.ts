@@ -1,4 +1,12 @@
+export { type Downpipe, getDownpipes } from './downpipes';
+export { getPlacedRoof, getRoofGeometry } from './placedRoof';
+export * from './roofCommands';
+export { getRoofElevation } from './roofElevation';
 export * from './roofGeometry';
+export type { RoofLine, RoofLineKind } from './roofLines';
+export { getPlaneRise, type RoofPlane } from './roofPlanes';
+export * from './roofQuantities';
 export * from './roofSchema';
 export * from './roofSolids';
 export * from './syncRoofs';
+export { getUncoveredFootprint } from './uncoveredFootprint';

@@ -2,7 +2,7 @@ import { intersectShapes, offsetShapes, subtractShapes, unionShapes } from '../m
 import type { Point, Region } from '../math/point';
 import type { Segment } from '../math/segment';
 import { getDirection, getDistance, offsetPoint } from '../math/vector';
-import { getOutwardNormal, getRegionEdges, removeSlivers } from './regionEdges';
+import { getOutwardNormal, getRegionEdges, removeSlivers } from '../math/regionEdges';
 import type { RoofShape } from './roofSchema';
 import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
 
@@ -54,10 +54,17 @@ function createOutwardStrip(segment: Segment, depth: number): Point[] {
   return [start, offsetPoint(start, normal, depth), offsetPoint(end, normal, depth), end];
 }
 
+/** Offsets too far and back again, so that two overhangs that just touch become one. */
+function addOverhang(regions: Region[], overhang: number): Region[] {
+  return removeSlivers(
+    offsetShapes(offsetShapes(unionShapes(regions), overhang + EDGE_TOLERANCE), -EDGE_TOLERANCE),
+  );
+}
+
 export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): RoofCoverage {
   const { upperRegions, adjoiningRegions, higherWalls } = obstacles;
   const outlineRegions = removeSlivers(unionShapes([getOutlineRegion(roof)]));
-  const eaveRegions = removeSlivers(offsetShapes(outlineRegions, roof.overhang));
+  const eaveRegions = addOverhang(outlineRegions, roof.overhang);
   const obstacleRegions = [...upperRegions, ...adjoiningRegions];
   const obstacleEdges = obstacleRegions.flatMap(getRegionEdges);
   const outlineEdges = outlineRegions.flatMap(getRegionEdges);
@@ -76,11 +83,8 @@ export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): 
   const strips = extendedContacts.map((contact) => createOutwardStrip(contact, stripDepth));
   const removedRegions = [...subtractShapes(strips, outlineRegions), ...obstacleRegions];
   const regions = removeSlivers(subtractShapes(eaveRegions, removedRegions), EDGE_TOLERANCE);
-  const skeletonRegions = removeSlivers(
-    offsetShapes(
-      offsetShapes([...outlineRegions, ...upperRegions], roof.overhang + EDGE_TOLERANCE),
-      -EDGE_TOLERANCE,
-    ),
-  ).filter((region) => intersectShapes([region], regions).length > 0);
+  const skeletonRegions = addOverhang([...outlineRegions, ...upperRegions], roof.overhang).filter(
+    (region) => intersectShapes([region], regions).length > 0,
+  );
   return { regions, skeletonRegions, contacts, abutments: [...extendedContacts, ...obstacleEdges] };
 }

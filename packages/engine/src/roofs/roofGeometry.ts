@@ -1,7 +1,7 @@
 import type { Region } from '../math/point';
 import { getRegionArea } from '../math/polygon';
 import { roundToStep, sumBy, toRadians } from '../math/scalar';
-import { getTotalLength } from './regionEdges';
+import { getTotalLength } from '../math/regionEdges';
 import { computeRoofCoverage, NO_OBSTACLES, type RoofObstacles } from './roofCoverage';
 import { computeRoofLines, type RoofLine } from './roofLines';
 import { computeRoofPlanes, getPlaneRise, type RoofPlane } from './roofPlanes';

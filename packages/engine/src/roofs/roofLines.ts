@@ -4,7 +4,7 @@ import { expandBounds, getBounds } from '../math/bounds';
 import type { Bounds } from '../math/point';
 import type { Segment } from '../math/segment';
 import { getDirection, getDotProduct } from '../math/vector';
-import { getOutwardNormal, getRegionEdges } from './regionEdges';
+import { getOutwardNormal, getRegionEdges } from '../math/regionEdges';
 import type { RoofCoverage } from './roofCoverage';
 import type { RoofPlane } from './roofPlanes';
 import type { RoofType } from './roofSchema';

@@ -18,7 +18,7 @@ import {
   getRegionEdges,
   getTotalLength,
   removeSlivers,
-} from './regionEdges';
+} from '../math/regionEdges';
 import type { RoofCoverage } from './roofCoverage';
 import type { RoofShape } from './roofSchema';
 import { EDGE_TOLERANCE, getSegmentOverlap, subtractOverlaps } from './segmentOverlap';

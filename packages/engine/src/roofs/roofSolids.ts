@@ -1,7 +1,23 @@
 import type { Project } from '../project/projectSchema';
-import { internArray } from '../project/referenceCache';
+import { internArray, memoizeByReference } from '../project/referenceCache';
 import type { Solid } from '../solids/solid';
+import { getCoveringSolids } from './coveringSolids';
+import { getDrainageSolids } from './drainageSolids';
+import { type GableWall, getGableWalls } from './gableWalls';
+import { createGableWallSolid } from './gableWallSolid';
+import { getPlacedRoofs } from './placedRoof';
 
-export function getRoofSolids(_project: Project, _floorId: string): Solid[] {
-  return internArray([]);
+const getGableWallSolids = memoizeByReference((gableWalls: GableWall[]) =>
+  gableWalls.map(createGableWallSolid).filter((solid) => solid.faces.length > 0),
+);
+
+/** Returns the roofs of a floor with their gable walls, gutters and downpipes. */
+export function getRoofSolids(project: Project, floorId: string): Solid[] {
+  return internArray([
+    ...getPlacedRoofs(project, floorId).flatMap((placedRoof) => [
+      ...getCoveringSolids(placedRoof),
+      ...getDrainageSolids(project, placedRoof),
+    ]),
+    ...getGableWallSolids(getGableWalls(project, floorId)),
+  ]);
 }

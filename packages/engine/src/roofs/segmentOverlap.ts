@@ -1,3 +1,4 @@
+import type { Point } from '../math/point';
 import { interpolateValue } from '../math/scalar';
 import { getProjectionRatio, type Segment } from '../math/segment';
 import {
@@ -13,12 +14,22 @@ export const EDGE_TOLERANCE = 0.005;
 /** Sine of the largest angle between two segments that run along each other. */
 const MAX_PARALLEL_SINE = 0.1;
 
+/** Returns the distance between the ranges of two segments on the x or y axis, negative if they overlap. */
+function getAxisGap(start: Point, end: Point, other: Segment, axis: 0 | 1): number {
+  return (
+    Math.max(Math.min(start[axis], end[axis]), Math.min(other[0][axis], other[1][axis])) -
+    Math.min(Math.max(start[axis], end[axis]), Math.max(other[0][axis], other[1][axis]))
+  );
+}
+
 /** Returns the part of `segment` that runs along `other` within `tolerance`, or null if there is none. */
 export function getSegmentOverlap(
   [start, end]: Segment,
   other: Segment,
   tolerance: number = EDGE_TOLERANCE,
 ): Segment | null {
+  if (getAxisGap(start, end, other, 0) > tolerance || getAxisGap(start, end, other, 1) > tolerance)
+    return null;
   const direction = getDirection(start, end);
   if (Math.abs(getCrossProduct(direction, getDirection(other[0], other[1]))) > MAX_PARALLEL_SINE) return null;
   const [ratioA, ratioB] = other.map((point) => getProjectionRatio(point, start, end));

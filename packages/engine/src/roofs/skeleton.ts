@@ -1,7 +1,14 @@
 import { type Skeleton, SkeletonBuilder, type Vector2d } from 'straight-skeleton';
 
 import type { Point, Region } from '../math/point';
-import { getPolygonArea, getRegionArea, getRegionRings, orientCounterClockwise } from '../math/polygon';
+import {
+  getPolygonArea,
+  getRegionArea,
+  getRegionRings,
+  isSelfIntersecting,
+  orientCounterClockwise,
+  removeCollinearPoints,
+} from '../math/polygon';
 import { sumBy, TOLERANCE } from '../math/scalar';
 import type { Segment } from '../math/segment';
 import { getDirection, getLeftNormal, getUnitVector, offsetPoint } from '../math/vector';
@@ -43,7 +50,7 @@ function jitterRegion(region: Region, seed: number): Region {
   return { polygon, holes };
 }
 
-/** Returns null if the library throws, or if its faces are not planar or do not cover `region`. */
+/** Returns null if the library throws, or if its faces are not planar and simple or do not cover `region`. */
 function computeVerifiedFaces(region: Region): SkeletonFace[] | null {
   let skeleton: Skeleton;
   try {
@@ -60,7 +67,7 @@ function computeVerifiedFaces(region: Region): SkeletonFace[] | null {
       (vertex) =>
         Math.abs(getEdgeDistance(face, toPoint(vertex)) - (skeleton.Distances.get(vertex) ?? 0)) < TOLERANCE,
     );
-    if (!isPlanar) return null;
+    if (!isPlanar || isSelfIntersecting(removeCollinearPoints(polygon))) return null;
     faces.push(face);
   }
   const areaError = sumBy(faces, (face) => getPolygonArea(face.polygon)) - getRegionArea(region);

@@ -1,5 +1,80 @@
+import { doBoundsIntersect, getBounds } from '../math/bounds';
+import { intersectShapes } from '../math/clipping';
+import { findMinimum } from '../math/collections';
+import type { Region } from '../math/point';
+import { getRegionArea, getRegionRings } from '../math/polygon';
+import { sumBy, TOLERANCE } from '../math/scalar';
+import { getFloorEntities } from '../project/entities';
+import { isDeepEqual } from '../project/equality';
+import { createId } from '../project/ids';
 import type { Project } from '../project/projectSchema';
+import { getRoofGeometry } from './placedRoof';
+import { getOutlineRegion } from './roofCoverage';
+import { MAX_ROOF_CORNER_COUNT, type Roof } from './roofSchema';
+import { getUncoveredFootprint } from './uncoveredFootprint';
 
+function getOverlapArea(roof: Roof, region: Region): number {
+  if (!doBoundsIntersect(getBounds(roof.outline), getBounds(region.polygon))) return 0;
+  if (isDeepEqual(getOutlineRegion(roof), region)) return getRegionArea(region);
+  return sumBy(intersectShapes([getOutlineRegion(roof)], [region]), getRegionArea);
+}
+
+function replaceOutline(roof: Roof, region: Region): Roof {
+  return isDeepEqual(getOutlineRegion(roof), region)
+    ? roof
+    : { ...roof, outline: region.polygon, holes: region.holes };
+}
+
+/**
+ * Returns the replacements for the roofs of a floor that follow its walls. Each uncovered region goes to the
+ * roof that overlaps it most, so a roof splits and merges with its footprint. A roof that overlaps no region,
+ * as when a wall is removed to be drawn again, keeps its outline.
+ */
+function matchRoofsToFootprint(project: Project, floorId: string): [Roof, Roof[]][] {
+  const floorRoofs = getFloorEntities(project.roofs, floorId);
+  const followingRoofs = floorRoofs.filter((roof) => roof.followsWalls);
+  if (followingRoofs.length === 0) return [];
+  const drawnRoofs = floorRoofs.filter((roof) => !roof.followsWalls);
+  const regions = getUncoveredFootprint(project, floorId, drawnRoofs)
+    .filter((region) => getRegionRings(region).every((ring) => ring.length <= MAX_ROOF_CORNER_COUNT))
+    .sort((a, b) => getRegionArea(b) - getRegionArea(a));
+  const owners = regions.map((region) =>
+    findMinimum(followingRoofs, (roof) => -getOverlapArea(roof, region), -TOLERANCE),
+  );
+
+  return followingRoofs.map((roof) => {
+    const [largestRegion, ...otherRegions] = regions.filter((_, index) => owners[index] === roof);
+    if (largestRegion) {
+      const splitRoofs = otherRegions.map((region) => ({ ...replaceOutline(roof, region), id: createId() }));
+      return [roof, [replaceOutline(roof, largestRegion), ...splitRoofs]];
+    }
+    const isMerged = regions.some((region) => getOverlapArea(roof, region) > TOLERANCE);
+    return [roof, isMerged ? [] : [roof]];
+  });
+}
+
+function replaceRoofs(project: Project, roofs: Roof[]): Project {
+  const isUnchanged =
+    roofs.length === project.roofs.length && roofs.every((roof, index) => roof === project.roofs[index]);
+  return isUnchanged ? project : { ...project, roofs };
+}
+
+function syncDownpipeCount(project: Project, roof: Roof): Roof {
+  if (!roof.hasAutomaticDownpipes) return roof;
+  const downpipeCount = getRoofGeometry(project, roof).defaultDownpipeCount;
+  return downpipeCount === roof.downpipeCount ? roof : { ...roof, downpipeCount };
+}
+
+/** Updates the outlines that follow walls and the automatic downpipe counts. Returns `project` if none changes. */
 export function syncRoofs(project: Project): Project {
-  return project;
+  if (project.roofs.length === 0) return project;
+  const replacements = new Map(project.floors.flatMap((floor) => matchRoofsToFootprint(project, floor.id)));
+  const outlinedProject = replaceRoofs(
+    project,
+    project.roofs.flatMap((roof) => replacements.get(roof) ?? [roof]),
+  );
+  return replaceRoofs(
+    outlinedProject,
+    outlinedProject.roofs.map((roof) => syncDownpipeCount(outlinedProject, roof)),
+  );
 }

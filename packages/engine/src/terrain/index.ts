@@ -1,3 +1,8 @@
+export * from './earthworks';
+export * from './featureGradient';
+export * from './terrainCommands';
+export * from './terrainContours';
 export * from './terrainFeatureSchema';
 export * from './terrainHeight';
+export { getTerrainMaterialId, TERRAIN_KIND_TRAITS } from './terrainKinds';
 export * from './terrainSolid';

@@ -1,15 +1,107 @@
-import { getBoundsCorners } from '../math/bounds';
-import type { Bounds } from '../math/point';
+import type { Bounds, Point3 } from '../math/point';
+import { getOutwardNormal } from '../math/regionEdges';
+import type { Segment } from '../math/segment';
+import { interpolatePoint, offsetPoint } from '../math/vector';
+import {
+  getCrossProduct3,
+  normalizeVector3,
+  offsetPoint3,
+  subtractVectors3,
+  toPlanPoint,
+} from '../math/vector3';
 import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import { reverseFace } from '../solids/faces';
 import { createPrism } from '../solids/primitives';
-import type { Solid } from '../solids/solid';
+import type { Face, Solid } from '../solids/solid';
+import type { LawnMesh } from './lawnMesh';
+import { findCutAt, getCutMaterialIds, type TerrainCut } from './terrainCuts';
+import { LAWN_MATERIAL_ID, SOIL_MATERIAL_ID } from './terrainKinds';
+import { getTerrainModel, type TerrainModel } from './terrainModel';
+import { getTerrainSite } from './terrainSite';
 
-export function getTerrainBounds(_project: Project): Bounds {
-  return { minX: -30, minY: -30, maxX: 40, maxY: 40 };
+/** Thickness of the ground beneath its lowest point. */
+const BASE_THICKNESS = 1;
+/** Distance beyond the lawn's edge at which the adjacent cut is looked up. */
+const PROBE_DISTANCE = 0.02;
+const LAWN_TEXTURE_AXIS: Point3 = [1, 0, 0];
+
+/** Returns the area-weighted mean of the normals of the triangles around each vertex. */
+function computeVertexNormals({ vertices, triangles }: LawnMesh): Point3[] {
+  const sums = vertices.map((): Point3 => [0, 0, 0]);
+  triangles.forEach((triangle) => {
+    const origin = vertices[triangle[0]];
+    const normal = getCrossProduct3(
+      subtractVectors3(vertices[triangle[1]], origin),
+      subtractVectors3(vertices[triangle[2]], origin),
+    );
+    triangle.forEach((index) => (sums[index] = offsetPoint3(sums[index], normal, 1)));
+  });
+  return sums.map(normalizeVector3);
 }
 
-export function getTerrainSolid(project: Project): Solid {
-  const outline = getBoundsCorners(getTerrainBounds(project));
-  const faces = createPrism({ outline, bottom: -1, top: -0.02, materialId: 'soil', topMaterialId: 'grass' });
+function createLawnFaces(lawn: LawnMesh): Face[] {
+  const normals = computeVertexNormals(lawn);
+  return lawn.triangles.map((triangle) => ({
+    materialId: LAWN_MATERIAL_ID,
+    vertices: triangle.map((index) => lawn.vertices[index]),
+    normals: triangle.map((index) => normals[index]),
+    textureAxis: LAWN_TEXTURE_AXIS,
+  }));
+}
+
+/** Returns the sides and the bottom of the earth beneath one connected area of lawn. */
+function createEarthFaces(rings: Point3[][], cuts: TerrainCut[], bottom: number): Face[] {
+  const toBottom = ([x, y]: Point3): Point3 => [x, y, bottom];
+  const sideFaces = rings.flatMap((ring) =>
+    ring.map((start, index): Face => {
+      const end = ring[(index + 1) % ring.length];
+      const edge: Segment = [toPlanPoint(start), toPlanPoint(end)];
+      const cut = findCutAt(
+        cuts,
+        offsetPoint(interpolatePoint(...edge, 0.5), getOutwardNormal(edge), PROBE_DISTANCE),
+      );
+      return {
+        materialId: cut ? getCutMaterialIds(cut).sideId : SOIL_MATERIAL_ID,
+        vertices: [toBottom(start), toBottom(end), end, start],
+      };
+    }),
+  );
+  const [vertices, ...holes] = rings.map((ring) => ring.map(toBottom));
+  return [...sideFaces, reverseFace({ materialId: SOIL_MATERIAL_ID, vertices, holes })];
+}
+
+function createCutFaces(cut: TerrainCut, bottom: number): Face[] {
+  const { surfaceId, sideId } = getCutMaterialIds(cut);
+  return cut.regions.flatMap((outline) =>
+    createPrism({ outline, bottom, top: cut.getHeight, materialId: sideId, topMaterialId: surfaceId }),
+  );
+}
+
+const createTerrainSolid = memoizeByReference(({ lawn, cuts }: TerrainModel): Solid => {
+  const elevations = [
+    ...lawn.vertices.map((vertex) => vertex[2]),
+    ...cuts.flatMap((cut) => cut.regions.flatMap((region) => region.polygon.map(cut.getHeight))),
+  ];
+  const bottom = elevations.reduce((lowest, elevation) => Math.min(lowest, elevation), 0) - BASE_THICKNESS;
+  const earthFaces = lawn.areas.flatMap((area) => {
+    const rings = area.map((ring) => ring.map((index) => lawn.vertices[index]));
+    return createEarthFaces(rings, cuts, bottom);
+  });
+  const faces = [
+    ...createLawnFaces(lawn),
+    ...earthFaces,
+    ...cuts.flatMap((cut) => createCutFaces(cut, bottom)),
+  ];
   return { elementId: 'terrain', layer: 'terrain', faces };
+});
+
+/** Returns the ground as one solid. It is the same object for as long as edits leave the ground unchanged. */
+export function getTerrainSolid(project: Project): Solid {
+  return createTerrainSolid(getTerrainModel(project));
+}
+
+/** Returns the plan rectangle of `getTerrainSolid`, along which the ground is lawn at level 0. */
+export function getTerrainBounds(project: Project): Bounds {
+  return getTerrainSite(project).bounds;
 }

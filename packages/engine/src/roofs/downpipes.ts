@@ -1,0 +1,146 @@
+import { getFloor } from '../floors/floorQueries';
+import { findMinimum } from '../math/collections';
+import type { Point } from '../math/point';
+import { getOutwardNormal } from '../math/regionEdges';
+import { interpolateValue } from '../math/scalar';
+import { getClosestSegmentPoint, type Segment } from '../math/segment';
+import { getDirection, getDistance, offsetPoint } from '../math/vector';
+import { findEntity } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import { toWallCoordinates } from '../walls/wallAxis';
+import { getFloorWalls } from '../walls/wallGeometry';
+import type { Wall } from '../walls/wallSchema';
+import { getGutterRuns, type GutterRun } from './gutterRuns';
+import { getPlacedRoof, getSurfaceElevation, getWallSegment, type PlacedRoof } from './placedRoof';
+import type { RoofLine } from './roofLines';
+import type { Roof } from './roofSchema';
+import { getSegmentOverlap } from './segmentOverlap';
+
+export interface Downpipe {
+  /** Plan position of the outlet in the gutter. */
+  outlet: Point;
+  /** Elevation of the roof's surface at the eave beside the outlet. */
+  eaveElevation: number;
+  /** Plan position of the vertical pipe. */
+  position: Point;
+}
+
+interface Candidate {
+  downpipe: Downpipe;
+  run: GutterRun;
+  /** Multiplies `clearance` when candidates are compared. */
+  weight: number;
+  /** Distance to the nearest chosen downpipe. */
+  clearance: number;
+}
+
+export const GUTTER_RADIUS = 0.075;
+/** Distance from a wall's face to the axis of a pipe. */
+const WALL_STANDOFF = 0.07;
+const CORNER_INSET = 0.2;
+const CANDIDATE_SPACING = 0.5;
+const OPENING_CLEARANCE = 0.15;
+/** A pipe reaches a wall that is up to this many meters behind the outline. */
+const MAX_WALL_SETBACK = 0.8;
+/** A wall end within this many meters of the overhang's corner is a corner of the building. */
+const CORNER_DISTANCE = 0.5;
+const WEIGHTS = { corner: 3, wall: 1, freestanding: 0.05 };
+/** The clearance of a candidate before any pipe is chosen, and of one on a gutter that has no pipe yet. */
+const UNDRAINED_CLEARANCE = 100_000;
+
+function getSpacedPoints([start, end]: Segment): Point[] {
+  const length = getDistance(start, end);
+  const direction = getDirection(start, end);
+  const intervalCount = Math.floor((length - 2 * CORNER_INSET) / CANDIDATE_SPACING);
+  if (intervalCount < 1) return [offsetPoint(start, direction, length / 2)];
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    offsetPoint(
+      start,
+      direction,
+      interpolateValue(CORNER_INSET, length - CORNER_INSET, index / intervalCount),
+    ),
+  );
+}
+
+/** Returns positions along the walls behind `eave`, or straight beneath it if there is no wall. */
+function getEaveCandidates(
+  placedRoof: PlacedRoof,
+  run: GutterRun,
+  eave: RoofLine,
+  walls: Wall[],
+): Candidate[] {
+  const { overhang } = placedRoof.roof;
+  const normal = getOutwardNormal(eave.segment);
+  const createCandidate = (point: Point, wall?: Wall): Candidate => {
+    const outlet = offsetPoint(point, normal, GUTTER_RADIUS);
+    const position = wall
+      ? offsetPoint(
+          getClosestSegmentPoint(point, ...getWallSegment(wall)),
+          normal,
+          wall.thickness / 2 + WALL_STANDOFF,
+        )
+      : outlet;
+    const isCorner = eave.segment.some((end) => getDistance(end, point) < overhang + CORNER_DISTANCE);
+    return {
+      downpipe: { outlet, position, eaveElevation: getSurfaceElevation(placedRoof, eave.plane, point) },
+      run,
+      weight: (isCorner ? WEIGHTS.corner : 1) * (wall ? WEIGHTS.wall : WEIGHTS.freestanding),
+      clearance: UNDRAINED_CLEARANCE,
+    };
+  };
+  const wallCandidates = walls.flatMap((wall) => {
+    const overlap = getSegmentOverlap(eave.segment, getWallSegment(wall), overhang + MAX_WALL_SETBACK);
+    return overlap ? getSpacedPoints(overlap).map((point) => createCandidate(point, wall)) : [];
+  });
+  return wallCandidates.length > 0
+    ? wallCandidates
+    : getSpacedPoints(eave.segment).map((point) => createCandidate(point));
+}
+
+/** Returns true if a pipe would pass in front of a door or window on its way down. */
+function crossesOpening(project: Project, { position, eaveElevation }: Downpipe): boolean {
+  return project.openings.some(({ wallId, offset, width }) => {
+    const wall = findEntity(project, 'walls', wallId);
+    if (!wall) return false;
+    const [distance, leftOffset] = toWallCoordinates(wall, position);
+    return (
+      Math.abs(leftOffset) < wall.thickness / 2 + MAX_WALL_SETBACK &&
+      Math.abs(distance - offset - width / 2) < width / 2 + OPENING_CLEARANCE &&
+      getFloor(project, wall.floorId).elevation < eaveElevation
+    );
+  });
+}
+
+/**
+ * Returns up to `roof.downpipeCount` pipes that are clear of openings. Every gutter gets one first, and each
+ * further pipe is as far as possible from the others, with a preference for corners and low points.
+ */
+export const getDownpipes = memoizeByReference((project: Project, roof: Roof): Downpipe[] => {
+  if (!roof.gutters) return [];
+  const placedRoof = getPlacedRoof(project, roof);
+  const walls = getFloorWalls(project, roof.floorId).walls.flatMap(({ wall, isExterior }) =>
+    isExterior ? [wall] : [],
+  );
+  let candidates = getGutterRuns(placedRoof.geometry.eaves).flatMap((run) =>
+    run.eaves.flatMap((eave) => getEaveCandidates(placedRoof, run, eave, walls)),
+  );
+  const drainedRuns = new Set<GutterRun>();
+  const getRank = ({ run, weight, clearance, downpipe }: Candidate): number =>
+    downpipe.eaveElevation - weight * (clearance + (drainedRuns.has(run) ? 0 : UNDRAINED_CLEARANCE));
+
+  const downpipes: Downpipe[] = [];
+  while (downpipes.length < roof.downpipeCount) {
+    const best = findMinimum(candidates, getRank);
+    if (!best) break;
+    candidates = candidates.filter((candidate) => candidate !== best);
+    if (crossesOpening(project, best.downpipe)) continue;
+    downpipes.push(best.downpipe);
+    drainedRuns.add(best.run);
+    for (const candidate of candidates) {
+      const distance = getDistance(candidate.downpipe.position, best.downpipe.position);
+      candidate.clearance = Math.min(candidate.clearance, distance);
+    }
+  }
+  return downpipes;
+});

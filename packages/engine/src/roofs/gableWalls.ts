@@ -1,0 +1,165 @@
+import { getFloor } from '../floors/floorQueries';
+import { expandBounds, getBounds } from '../math/bounds';
+import { findMinimum } from '../math/collections';
+import type { Point, Region } from '../math/point';
+import { getOutlineDistance, getRegionRings, isPointInRegion } from '../math/polygon';
+import { getRegionEdges } from '../math/regionEdges';
+import { interpolateValue, TOLERANCE } from '../math/scalar';
+import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import { getWallPoint, toWallCoordinates } from '../walls/wallAxis';
+import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
+import type { Wall } from '../walls/wallSchema';
+import {
+  boundsIndoorRoom,
+  getPlacedRoofs,
+  getUndersideElevation,
+  getWallSegment,
+  isWallOnEdges,
+  type PlacedRoof,
+} from './placedRoof';
+import { getOutlineRegion } from './roofCoverage';
+import { searchRoofPlanes } from './roofElevation';
+import type { RoofPlane } from './roofPlanes';
+import { EDGE_TOLERANCE } from './segmentOverlap';
+import { getUpperFootprint } from './uncoveredFootprint';
+
+/** A roof plane above a wall. */
+interface Cover {
+  placedRoof: PlacedRoof;
+  plane: RoofPlane;
+}
+
+/** The part of a wall between two distances from its start that rises from its top to one roof plane. */
+export interface GableWall extends Cover {
+  wallGeometry: WallGeometry;
+  start: number;
+  end: number;
+  bottomElevation: number;
+  /** Area of one side in m². */
+  area: number;
+}
+
+type Range = readonly [start: number, end: number];
+
+function getRegionDistance(point: Point, region: Region): number {
+  if (isPointInRegion(point, region)) return 0;
+  return Math.min(...getRegionRings(region).map((ring) => getOutlineDistance(point, ring)));
+}
+
+function getWallReach(wall: Wall): number {
+  return wall.thickness / 2 + TOLERANCE;
+}
+
+function splitRange([start, end]: Range, positions: number[]): Range[] {
+  const bounds = [start, ...positions.filter((position) => position > start && position < end), end];
+  return bounds
+    .sort((a, b) => a - b)
+    .slice(1)
+    .map((position, index): Range => [bounds[index], position])
+    .filter((range) => range[1] - range[0] > TOLERANCE);
+}
+
+/** Returns the distances along `wall` at which the boundary of `region` crosses it or has a corner on it. */
+function getBoundaryPositions(wall: Wall, region: Region): number[] {
+  return getRegionRings(region).flatMap((ring) =>
+    ring
+      .map((point) => toWallCoordinates(wall, point))
+      .flatMap((start, index, points) => {
+        const end = points[(index + 1) % points.length];
+        const positions = Math.abs(start[1]) <= getWallReach(wall) ? [start[0]] : [];
+        if (start[1] * end[1] < 0)
+          positions.push(interpolateValue(start[0], end[0], start[1] / (start[1] - end[1])));
+        return positions;
+      }),
+  );
+}
+
+/** Returns the parts of `range` in which the highest of `covers` is above the top of the wall. */
+function createGableWalls(
+  wallGeometry: WallGeometry,
+  range: Range,
+  covers: Cover[],
+  bottomElevation: number,
+): GableWall[] {
+  const getHeight = ({ placedRoof, plane }: Cover, position: number): number =>
+    getUndersideElevation(placedRoof, plane, getWallPoint(wallGeometry.wall, position)) - bottomElevation;
+  const profiles = [[0, 0], ...covers.map((cover) => range.map((position) => getHeight(cover, position)))];
+  const crossings = profiles.flatMap((a, index) =>
+    profiles
+      .slice(0, index)
+      .map((b) => interpolateValue(...range, (a[0] - b[0]) / (a[0] - b[0] - a[1] + b[1]))),
+  );
+  return splitRange(range, crossings).flatMap(([start, end]) => {
+    const middle = (start + end) / 2;
+    const cover = findMinimum(covers, (candidate) => -getHeight(candidate, middle), -EDGE_TOLERANCE);
+    if (!cover) return [];
+    return [
+      { ...cover, wallGeometry, start, end, bottomElevation, area: (end - start) * getHeight(cover, middle) },
+    ];
+  });
+}
+
+function computeWallInfill(
+  wallGeometry: WallGeometry,
+  placedRoofs: PlacedRoof[],
+  upperRegions: Region[],
+  floorElevation: number,
+): GableWall[] {
+  const { wall, length } = wallGeometry;
+  const reach = getWallReach(wall);
+  const wallBounds = expandBounds(getBounds(getWallSegment(wall)), reach);
+  const roofsAbove = placedRoofs
+    .map((placedRoof) => ({
+      placedRoof,
+      outline: getOutlineRegion(placedRoof.roof),
+      planes: searchRoofPlanes(placedRoof.geometry, wallBounds),
+    }))
+    .filter(({ planes }) => planes.length > 0);
+  const regions = roofsAbove.flatMap(({ outline, planes }) => [
+    outline,
+    ...planes.map((plane) => plane.region),
+  ]);
+  const positions = [...regions, ...upperRegions].flatMap((region) => getBoundaryPositions(wall, region));
+
+  return splitRange([0, length], positions).flatMap((range) => {
+    const midpoint = getWallPoint(wall, (range[0] + range[1]) / 2);
+    const isInReach = (region: Region): boolean => getRegionDistance(midpoint, region) <= reach;
+    if (upperRegions.some(isInReach)) return [];
+    const covers = roofsAbove.flatMap(({ placedRoof, outline, planes }) => {
+      const plane = findMinimum(planes, ({ region }) => getRegionDistance(midpoint, region), reach);
+      return plane && isInReach(outline) ? [{ placedRoof, plane }] : [];
+    });
+    return createGableWalls(wallGeometry, range, covers, floorElevation + wall.height);
+  });
+}
+
+const computeGableWalls = memoizeByReference(
+  (walls: WallGeometry[], placedRoofs: PlacedRoof[], upperRegions: Region[], floorElevation: number) => {
+    const outlineEdges = placedRoofs.flatMap(({ roof }) => getRegionEdges(getOutlineRegion(roof)));
+    return walls
+      .filter(({ wall, exteriorSide }) => exteriorSide || isWallOnEdges(wall, outlineEdges))
+      .flatMap((wallGeometry) => {
+        // A low wall around a porch stays low.
+        const carriedRoofs = boundsIndoorRoom(wallGeometry)
+          ? placedRoofs
+          : placedRoofs.filter(({ baseHeight }) => wallGeometry.wall.height > baseHeight - TOLERANCE);
+        return computeWallInfill(wallGeometry, carriedRoofs, upperRegions, floorElevation);
+      });
+  },
+);
+
+const NO_GABLE_WALLS: GableWall[] = [];
+
+/** Returns the infill between a floor's outer walls and its roofs. A wall under two roofs rises to the higher one. */
+export function getGableWalls(project: Project, floorId: string): GableWall[] {
+  const placedRoofs = getPlacedRoofs(project, floorId);
+  if (placedRoofs.length === 0) return NO_GABLE_WALLS;
+  const { walls } = getFloorWalls(project, floorId);
+  return computeGableWalls(
+    walls,
+    placedRoofs,
+    getUpperFootprint(project, floorId),
+    getFloor(project, floorId).elevation,
+  );
+}

@@ -1,0 +1,103 @@
+import { findMinimum } from '../math/collections';
+import type { Point } from '../math/point';
+import { getPolygonDistance, getRegionRings } from '../math/polygon';
+import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
+import { type EntityChanges, type EntityInput, findEntity, getFloorEntities } from '../project/entities';
+import { addEntities, updateEntity } from '../project/entityCommands';
+import { isDeepEqual } from '../project/equality';
+import { rejectInvalidOutline } from '../project/outlineValidation';
+import type { Project } from '../project/projectSchema';
+import { getRoofGeometry } from './placedRoof';
+import { MAX_ROOF_CORNER_COUNT, type Roof, type RoofType } from './roofSchema';
+import { syncRoofs } from './syncRoofs';
+import { getUncoveredFootprint } from './uncoveredFootprint';
+
+export type RoofChanges = Omit<EntityChanges<'roofs'>, 'floorId'>;
+export type RoofInput = Pick<Roof, 'floorId' | 'type' | 'outline'> & RoofChanges;
+
+export const DEFAULT_ROOF_OVERHANG = 0.5;
+
+export const ROOF_TYPE_DEFAULTS: Record<RoofType, Pick<Roof, 'pitch' | 'materialId'>> = {
+  flat: { pitch: 2, materialId: 'roof-membrane' },
+  gable: { pitch: 30, materialId: 'clay-tile' },
+  hip: { pitch: 30, materialId: 'slate' },
+  mansard: { pitch: 20, materialId: 'slate' },
+  modern: { pitch: 10, materialId: 'standing-seam' },
+};
+
+function addRoofs(project: Project, inputs: RoofInput[]): CommandResult {
+  const roofs = inputs.map((input): EntityInput<'roofs'> => ({
+    ...ROOF_TYPE_DEFAULTS[input.type],
+    overhang: DEFAULT_ROOF_OVERHANG,
+    gutters: true,
+    downpipeCount: 0,
+    hasAutomaticDownpipes: input.downpipeCount === undefined,
+    ...input,
+  }));
+  const result = addEntities(project, 'roofs', roofs);
+  return result.ok ? acceptCommand(syncRoofs(result.project), result.createdId) : result;
+}
+
+/** Adds a roof on a drawn `outline`. */
+export function addRoof(project: Project, input: RoofInput): CommandResult {
+  return rejectInvalidOutline(input.outline, MAX_ROOF_CORNER_COUNT) ?? addRoofs(project, [input]);
+}
+
+/**
+ * Adds a roof that follows the walls to each uncovered part of a floor.
+ * `createdId` identifies the roof nearest to `point`.
+ */
+export function coverFloor(
+  project: Project,
+  input: Omit<RoofInput, 'outline'>,
+  point: Point = [0, 0],
+): CommandResult {
+  const { floorId } = input;
+  const regions = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
+  const nearestRegion = findMinimum(regions, ({ polygon }) => getPolygonDistance(point, polygon));
+  if (!nearestRegion) return rejectCommand('noUncoveredFootprint');
+  if (regions.flatMap(getRegionRings).some((ring) => ring.length > MAX_ROOF_CORNER_COUNT)) {
+    return rejectCommand('countLimitExceeded', { field: 'outline', max: MAX_ROOF_CORNER_COUNT });
+  }
+  const sortedRegions = [nearestRegion, ...regions.filter((region) => region !== nearestRegion)];
+  return addRoofs(
+    project,
+    sortedRegions.map(({ polygon, holes }) => ({ ...input, outline: polygon, holes, followsWalls: true })),
+  );
+}
+
+/** A roof from a file without `hasAutomaticDownpipes` is automatic if it has the default count. */
+export function hasAutomaticDownpipes(project: Project, roof: Roof): boolean {
+  return (
+    roof.hasAutomaticDownpipes ?? roof.downpipeCount === getRoofGeometry(project, roof).defaultDownpipeCount
+  );
+}
+
+/** A pitch or material that the user chose survives a change of type, except the pitch of a flat roof. */
+function getTypeChanges(roof: Roof, type: RoofType): RoofChanges {
+  if (type === roof.type) return {};
+  const [previous, next] = [ROOF_TYPE_DEFAULTS[roof.type], ROOF_TYPE_DEFAULTS[type]];
+  const resetsPitch = roof.pitch === previous.pitch || roof.type === 'flat' || type === 'flat';
+  return {
+    pitch: resetsPitch ? next.pitch : roof.pitch,
+    materialId: roof.materialId === previous.materialId ? next.materialId : roof.materialId,
+    direction: undefined,
+  };
+}
+
+/** Setting `outline` stops the roof from following the walls, and setting `downpipeCount` fixes the count. */
+export function updateRoof(project: Project, roofId: string, changes: RoofChanges): CommandResult {
+  const roof = findEntity(project, 'roofs', roofId);
+  if (!roof) return rejectCommand('elementNotFound');
+  if (isDeepEqual(roof, { ...roof, ...changes })) return acceptCommand(project);
+  const rejection = changes.outline && rejectInvalidOutline(changes.outline, MAX_ROOF_CORNER_COUNT);
+  if (rejection) return rejection;
+
+  const result = updateEntity(project, 'roofs', roofId, {
+    ...getTypeChanges(roof, changes.type ?? roof.type),
+    followsWalls: changes.outline ? false : roof.followsWalls,
+    hasAutomaticDownpipes: changes.downpipeCount === undefined && hasAutomaticDownpipes(project, roof),
+    ...changes,
+  });
+  return result.ok ? acceptCommand(syncRoofs(result.project)) : result;
+}

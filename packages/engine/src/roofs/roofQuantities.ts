@@ -1,0 +1,42 @@
+import { groupItems } from '../math/collections';
+import { getRegionArea } from '../math/polygon';
+import { sumBy } from '../math/scalar';
+import type { Project } from '../project/projectSchema';
+import { getGableWalls } from './gableWalls';
+import { getRoofGeometry } from './placedRoof';
+import type { Roof } from './roofSchema';
+
+export interface RoofQuantities {
+  /** Sloped area in m²: the sum of `planArea / cos(pitch)` over `surfaces`. */
+  area: number;
+  /** The plan area at each pitch. Only a mansard has two. */
+  surfaces: { pitch: number; planArea: number }[];
+  /** 0 for a roof without gutters, like `downpipeCount`. */
+  gutterLength: number;
+  downpipeCount: number;
+  /** The area of one side of the infill above each wall. */
+  gableWalls: { wallId: string; area: number }[];
+}
+
+export function getRoofQuantities(project: Project, roof: Roof): RoofQuantities {
+  const { area, planes, gutterLength } = getRoofGeometry(project, roof);
+  const hasGutters = roof.gutters && gutterLength > 0;
+  const gableWalls = getGableWalls(project, roof.floorId).filter(
+    ({ placedRoof }) => placedRoof.roof.id === roof.id,
+  );
+  return {
+    area,
+    surfaces: [...groupItems(planes, (plane) => plane.pitch)].map(([pitch, group]) => ({
+      pitch,
+      planArea: sumBy(group, (plane) => getRegionArea(plane.region)),
+    })),
+    gutterLength: hasGutters ? gutterLength : 0,
+    downpipeCount: hasGutters ? roof.downpipeCount : 0,
+    gableWalls: [...groupItems(gableWalls, ({ wallGeometry }) => wallGeometry.wall.id)].map(
+      ([wallId, group]) => ({
+        wallId,
+        area: sumBy(group, (gableWall) => gableWall.area),
+      }),
+    ),
+  };
+}

@@ -1,0 +1,35 @@
+import { getCenterLineFootprint } from '../building/centerLineFootprint';
+import { findFloorAbove } from '../floors/floorQueries';
+import { offsetShapes, subtractShapes } from '../math/clipping';
+import type { Region } from '../math/point';
+import { removeSlivers } from '../math/regionEdges';
+import type { Project } from '../project/projectSchema';
+import { internArray, memoizeByReference } from '../project/referenceCache';
+import { getOutlineRegion } from './roofCoverage';
+import type { Roof } from './roofSchema';
+
+/** A narrower strip, such as the ledge between two floors with different walls, takes no roof. */
+export const MIN_ROOF_WIDTH = 0.4;
+
+/** Returns the area that the floor above covers with its rooms and terraces. */
+export function getUpperFootprint(project: Project, floorId: string): Region[] {
+  const floorAbove = findFloorAbove(project, floorId);
+  return floorAbove
+    ? getCenterLineFootprint(project, floorAbove.id, { includesOutdoorRooms: true })
+    : internArray([]);
+}
+
+const subtractCoveredAreas = memoizeByReference(
+  (footprint: Region[], upperFootprint: Region[], roofs: Roof[]): Region[] => {
+    const coveredRegions = [...upperFootprint, ...roofs.map(getOutlineRegion)];
+    if (coveredRegions.length === 0) return footprint;
+    const erodedRegions = offsetShapes(subtractShapes(footprint, coveredRegions), -MIN_ROOF_WIDTH / 2);
+    return removeSlivers(offsetShapes(erodedRegions, MIN_ROOF_WIDTH / 2));
+  },
+);
+
+/** Returns the indoor area of a floor, by wall center lines, that is beneath neither `roofs` nor the floor above. */
+export function getUncoveredFootprint(project: Project, floorId: string, roofs: Roof[]): Region[] {
+  const footprint = getCenterLineFootprint(project, floorId);
+  return subtractCoveredAreas(footprint, getUpperFootprint(project, floorId), internArray(roofs));
+}

@@ -1,0 +1,67 @@
+import { doBoundsIntersect, expandBounds, getBounds, getBoundsCenter, isPointInBounds } from '../math/bounds';
+import type { Bounds, Point } from '../math/point';
+import { getPolygonDistance } from '../math/polygon';
+import { clampValue, sumBy } from '../math/scalar';
+import { getBankProfile, getBankWidth, getNaturalHeight, type Relief } from './reliefs';
+import type { TerrainSite } from './terrainSite';
+
+/** An area around a building or pool in which the ground is kept between two elevations. */
+export interface GradingPad {
+  polygon: Point[];
+  minElevation: number;
+  maxElevation: number;
+  /** Contains the polygon, its level apron and its bank. */
+  bounds: Bounds;
+}
+
+/** Width of the level strip between a pad's polygon and its bank. */
+const APRON_WIDTH = 1.5;
+
+/** Returns the height of the ground after grading and before cuts. */
+export function getGradedHeight(reliefs: Relief[], pads: GradingPad[], point: Point): number {
+  return pads.reduce(
+    (height, pad) => {
+      const padHeight = clampValue(height, pad.minElevation, pad.maxElevation);
+      const excessHeight = height - padHeight;
+      if (excessHeight === 0 || !isPointInBounds(point, pad.bounds)) return height;
+      const bankDistance = getPolygonDistance(point, pad.polygon) - APRON_WIDTH;
+      return padHeight + excessHeight * getBankProfile(bankDistance / getBankWidth(excessHeight));
+    },
+    getNaturalHeight(reliefs, point),
+  );
+}
+
+/** Returns no pad where the ground is flat anyway. */
+function createPads(reliefs: Relief[], limits: Omit<GradingPad, 'bounds'>): GradingPad[] {
+  const apronBounds = expandBounds(getBounds(limits.polygon), APRON_WIDTH);
+  const nearbyReliefs = reliefs.filter(({ grid, feature }) =>
+    doBoundsIntersect(grid.bounds, expandBounds(apronBounds, getBankWidth(feature.depthOrHeight))),
+  );
+  if (nearbyReliefs.length === 0) return [];
+  const maxBankHeight = sumBy(nearbyReliefs, ({ feature }) => Math.abs(feature.depthOrHeight));
+  return [{ ...limits, bounds: expandBounds(apronBounds, getBankWidth(maxBankHeight)) }];
+}
+
+/**
+ * Beside a building the ground lies between its lowest floor and its ground floor, so a falling site
+ * exposes a basement. Around a pool it is level with the ground at the pool's center.
+ */
+export function createGradingPads(reliefs: Relief[], site: TerrainSite): GradingPad[] {
+  if (reliefs.length === 0) return [];
+  const buildingPads = site.foundations.flatMap(({ region: { polygon }, elevation }) => {
+    const bounds = getBounds(polygon);
+    const lowestFoundation = site.foundations.find(({ region }) =>
+      doBoundsIntersect(bounds, getBounds(region.polygon)),
+    );
+    return createPads(reliefs, {
+      polygon,
+      minElevation: Math.min(lowestFoundation?.elevation ?? elevation, 0),
+      maxElevation: Math.max(elevation, site.groundFloorElevation),
+    });
+  });
+  const pitPads = site.pits.flatMap(({ polygon }) => {
+    const elevation = getGradedHeight(reliefs, buildingPads, getBoundsCenter(getBounds(polygon)));
+    return createPads(reliefs, { polygon, minElevation: elevation, maxElevation: elevation });
+  });
+  return [...buildingPads, ...pitPads];
+}

@@ -1,0 +1,26 @@
+import type { Bounds, Point } from '../math/point';
+
+/** A rectangle in which the ground is curved, with the spacing of the mesh vertices there. */
+export interface SampleGrid {
+  bounds: Bounds;
+  step: number;
+}
+
+const SAMPLE_COUNT = 500;
+const MIN_STEP = 0.2;
+
+export function createSampleGrid(bounds: Bounds): SampleGrid {
+  const area = (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
+  return { bounds, step: Math.max(Math.sqrt(area / SAMPLE_COUNT), MIN_STEP) };
+}
+
+/** Returns staggered rows of points that cover the bounds, so that their triangles are nearly equilateral. */
+export function getGridPoints({ bounds, step }: SampleGrid): Point[] {
+  const points: Point[] = [];
+  const rowCount = Math.ceil((bounds.maxY - bounds.minY) / step) + 1;
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    const startX = bounds.minX - ((rowIndex % 2) * step) / 2;
+    for (let x = startX; x < bounds.maxX + step; x += step) points.push([x, bounds.minY + rowIndex * step]);
+  }
+  return points;
+}

@@ -1,0 +1,137 @@
+import { SLAB_THICKNESS } from '../floors/floorSchema';
+import { doBoundsIntersect, getBounds, isPointInBounds } from '../math/bounds';
+import { type Shape, subtractShapes, toRegion } from '../math/clipping';
+import type { Bounds, Point, Region } from '../math/point';
+import { getPolygonDistance, isPointInRegion } from '../math/polygon';
+import { removeSlivers } from '../math/regionEdges';
+import { interpolateValue } from '../math/scalar';
+import { offsetPoint } from '../math/vector';
+import { createFeatureAxis, getDownhillVector } from './featureAxis';
+import { getRampDestinations } from './rampDestinations';
+import type { HeightField } from './reliefs';
+import type { TerrainFeature } from './terrainFeatureSchema';
+import { CONCRETE_MATERIAL_ID, getTerrainMaterialId, SOIL_MATERIAL_ID } from './terrainKinds';
+import type { TerrainSite } from './terrainSite';
+
+export type CutSource =
+  { type: 'foundation'; floorId: string } | { type: 'pit' } | { type: 'feature'; feature: TerrainFeature };
+
+/** An area in which one plane with vertical sides replaces the lawn. No two cuts overlap. */
+export interface TerrainCut {
+  source: CutSource;
+  regions: Region[];
+  bounds: Bounds;
+  getHeight: HeightField;
+}
+
+interface LevelCut {
+  source: CutSource;
+  shape: Shape;
+  elevation: number;
+}
+
+/** A ramp that is drawn up to this many meters short of its destination is lengthened to reach it. */
+const MAX_RAMP_GAP = 0.6;
+/** Keeps the bottom of a pit from being coplanar with the object in it. */
+const PIT_CLEARANCE = 0.03;
+
+export function getCutMaterialIds({ source }: TerrainCut): { surfaceId: string; sideId: string } {
+  if (source.type !== 'feature') return { surfaceId: CONCRETE_MATERIAL_ID, sideId: CONCRETE_MATERIAL_ID };
+  return {
+    surfaceId: getTerrainMaterialId(source.feature),
+    sideId: source.feature.kind === 'excavation' ? SOIL_MATERIAL_ID : CONCRETE_MATERIAL_ID,
+  };
+}
+
+export function findCutAt(cuts: TerrainCut[], point: Point): TerrainCut | undefined {
+  return cuts.find(
+    (cut) =>
+      isPointInBounds(point, cut.bounds) && cut.regions.some((region) => isPointInRegion(point, region)),
+  );
+}
+
+/** Returns the part of `shape` that none of `cuts` occupies. */
+function getFreeArea(shape: Shape, cuts: TerrainCut[]): Pick<TerrainCut, 'regions' | 'bounds'> {
+  const bounds = getBounds(toRegion(shape).polygon);
+  const occupiedRegions = cuts
+    .filter((cut) => doBoundsIntersect(cut.bounds, bounds))
+    .flatMap((cut) => cut.regions);
+  return { regions: removeSlivers(subtractShapes([shape], occupiedRegions)), bounds };
+}
+
+function extendToDestination(polygon: Point[], downhill: Point, destinations: Point[][]): Point[] {
+  const { length, getDescentRatio } = createFeatureAxis(polygon, downhill);
+  const isAtLowEnd = (point: Point): boolean => (1 - getDescentRatio(point)) * length < MAX_RAMP_GAP;
+  const isWithinReach = polygon.filter(isAtLowEnd).some((point) =>
+    destinations.some((destination) => {
+      const distance = getPolygonDistance(point, destination);
+      return distance > 0 && distance < MAX_RAMP_GAP;
+    }),
+  );
+  if (!isWithinReach) return polygon;
+  return polygon.map((point) => (isAtLowEnd(point) ? offsetPoint(point, downhill, MAX_RAMP_GAP) : point));
+}
+
+/** A ramp descends from the ground at its upper end to its depth, which it reaches at the building's face. */
+function createRampCut(
+  feature: TerrainFeature,
+  destinations: Point[][],
+  cuts: TerrainCut[],
+  getGroundHeight: HeightField,
+): TerrainCut {
+  const downhill = getDownhillVector(feature, destinations);
+  const area = getFreeArea(extendToDestination(feature.polygon, downhill, destinations), cuts);
+  const corners = area.regions.flatMap((region) => region.polygon);
+  const { length, getDescentRatio } = createFeatureAxis(corners, downhill);
+  const upperCorners = corners.filter((corner) => getDescentRatio(corner) * length < MAX_RAMP_GAP);
+  const upperElevation = Math.min(...upperCorners.map(getGroundHeight));
+  return {
+    ...area,
+    source: { type: 'feature', feature },
+    getHeight: (point) => interpolateValue(upperElevation, -feature.depthOrHeight, getDescentRatio(point)),
+  };
+}
+
+/** A basement's depth is measured from level 0, and an excavation's from the ground at its lowest corner. */
+function toLevelCut(feature: TerrainFeature, getGroundHeight: HeightField): LevelCut {
+  const datum = feature.kind === 'basement' ? 0 : Math.min(...feature.polygon.map(getGroundHeight));
+  return {
+    source: { type: 'feature', feature },
+    shape: feature.polygon,
+    elevation: datum - feature.depthOrHeight,
+  };
+}
+
+/** Where cuts overlap, buildings take precedence, then pools, then ramps, then the deepest feature. */
+export function createTerrainCuts(
+  features: TerrainFeature[],
+  site: TerrainSite,
+  getGroundHeight: HeightField,
+): TerrainCut[] {
+  const cuts: TerrainCut[] = [];
+  const addLevelCut = ({ source, shape, elevation }: LevelCut): void => {
+    cuts.push({ ...getFreeArea(shape, cuts), source, getHeight: () => elevation });
+  };
+
+  for (const { floorId, region, elevation } of site.foundations) {
+    addLevelCut({
+      source: { type: 'foundation', floorId },
+      shape: region,
+      elevation: elevation - SLAB_THICKNESS,
+    });
+  }
+  for (const { polygon, bottomElevation } of site.pits) {
+    if (polygon.every((point) => getGroundHeight(point) <= bottomElevation)) continue;
+    addLevelCut({ source: { type: 'pit' }, shape: polygon, elevation: bottomElevation - PIT_CLEARANCE });
+  }
+  const destinations = getRampDestinations(features, site).map(({ polygon }) => polygon);
+  for (const ramp of features.filter(({ kind }) => kind === 'accessRamp')) {
+    cuts.push(createRampCut(ramp, destinations, cuts, getGroundHeight));
+  }
+  features
+    .filter(({ kind }) => kind === 'excavation' || kind === 'basement')
+    .map((feature) => toLevelCut(feature, getGroundHeight))
+    .sort((a, b) => a.elevation - b.elevation)
+    .forEach(addLevelCut);
+  return cuts.filter((cut) => cut.regions.length > 0);
+}
