@@ -7,3 +7,4 @@ export * from './exporters';
 export * from './meshes';
 export * from './project-scene';
 export * from './tasks';
+export * from './walking';

@@ -1,2 +1,4 @@
 export * from './cameraPose';
+export * from './cameraRig';
+export type { MovementInput } from './firstPerson';
 export * from './orbit';

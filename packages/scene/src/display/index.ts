@@ -1,1 +1,2 @@
 export { DEFAULT_DISPLAY_OPTIONS, type DisplayOptions, type Section } from './displayOptions';
+export * from './surfacePicking';

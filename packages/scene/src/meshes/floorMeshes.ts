@@ -8,7 +8,6 @@ const SOLIDS_PER_STEP = 64;
 
 function getSolidRole(solid: Solid): PartRole {
   if (solid.layer === 'roofs' || solid.layer === 'drainage') return 'roof';
-  if (solid.isCeiling) return 'ceiling';
   return solid.isFacade ? 'facade' : 'interior';
 }
 

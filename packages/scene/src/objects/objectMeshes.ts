@@ -1,14 +1,8 @@
-import {
-  getFloorGeometry,
-  groupItems,
-  isPointInRegion,
-  sumBy,
-  type PlacedObject,
-  type Project,
-} from '@atrio/engine';
+import { groupItems, sumBy, type PlacedObject, type Project } from '@atrio/engine';
 import { Matrix4 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
+import { isInsideBuilding } from '../meshes/footprint';
 import { setGeometryBounds } from '../meshes/geometryBounds';
 import { getSurfaceKey, type MeshPart, type Surface } from '../meshes/meshPart';
 import type { CompleteStep } from '../tasks/taskScheduler';
@@ -25,8 +19,7 @@ type PartBatch = Omit<MeshPart, 'geometry' | 'solidRanges'> & { placements: Prim
 
 /** Returns true if `object` is outside the outer walls of its floor. */
 export function isOutdoorObject(project: Project, object: PlacedObject): boolean {
-  const { footprint } = getFloorGeometry(project, object.floorId);
-  return !footprint.some((region) => isPointInRegion([object.x, object.y], region));
+  return !isInsideBuilding(project, object.floorId, [object.x, object.y]);
 }
 
 function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: PlacedObject): Surface {

@@ -71,6 +71,7 @@ export class ProjectScene {
   private readonly sky: Mesh;
   private readonly precipitation: Mesh;
   private sectionView: SectionView | null = null;
+  private lastRenderer: WebGLRenderer | null = null;
   private doorAnimator: DoorAnimator | null = null;
 
   constructor(readonly contents: SceneContents) {
@@ -145,10 +146,7 @@ export class ProjectScene {
     uniforms.time.value = view.time ?? 0;
     uniforms.fogRange.value.x =
       bounds.distanceToPoint(this.camera.position) + FOG_START_RATIO * bounds.min.distanceTo(bounds.max);
-    renderer.toneMapping = NoToneMapping;
-    renderer.localClippingEnabled = true;
-    renderer.shadowMap.enabled = true;
-    renderer.shadowMap.type = PCFShadowMap;
+    if (renderer !== this.lastRenderer) this.attachRenderer(renderer);
     renderer.render(this.root, this.camera);
   }
 
@@ -159,6 +157,16 @@ export class ProjectScene {
     this.sunLight.dispose();
     uniforms.noiseMap.value.dispose();
     for (const map of [siteMap, ...floorMaps]) map.texture.dispose();
+  }
+
+  /** Android replaces the GL context with its surface, so a scene can outlive a renderer. */
+  private attachRenderer(renderer: WebGLRenderer): void {
+    renderer.toneMapping = NoToneMapping;
+    renderer.localClippingEnabled = true;
+    renderer.shadowMap.enabled = true;
+    renderer.shadowMap.type = PCFShadowMap;
+    this.sunLight.shadow.needsUpdate = true;
+    this.lastRenderer = renderer;
   }
 
   private applySection({ section }: DisplayOptions): void {

@@ -1,0 +1,158 @@
+import { getVectorAngle, type Floor, type Point, type Project } from '@atrio/engine';
+import { MathUtils } from 'three';
+
+import type { ProjectScene } from '../project-scene/projectScene';
+import { getEntrances } from '../walking/entrances';
+import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
+import { getWalkStart } from '../walking/walkStart';
+import { WalkWorld } from '../walking/walkWorld';
+import { interpolatePose, type CameraPose } from './cameraPose';
+import { NO_MOVEMENT, type MovementInput } from './firstPerson';
+import { FlyController } from './flyController';
+import { DEFAULT_FRAMING, frameBounds } from './orbit';
+import { OrbitController } from './orbitController';
+import { WalkController } from './walkController';
+
+export const CAMERA_MODES = ['orbit', 'fly', 'walk'] as const;
+export type CameraMode = (typeof CAMERA_MODES)[number];
+
+/** Degrees between the entrance's axis and the first view, which shows two facades. */
+const ENTRANCE_VIEW_ANGLE = 28;
+const SINGLE_FLOOR_FRAMING = { heading: 104, pitch: -56, fieldOfView: 45 };
+const TRANSITION_SECONDS = 0.6;
+const ELEVATOR_RIDE_SECONDS = 1.6;
+
+interface Transition {
+  startPose: CameraPose;
+  duration: number;
+  elapsedTime: number;
+}
+
+/** Returns the heading from which the front door and a second facade are in view. */
+export function getFrontHeading(project: Project): number {
+  const [entrance] = getEntrances(project);
+  return entrance
+    ? getVectorAngle(entrance.outwardDirection) + 180 + ENTRANCE_VIEW_ANGLE
+    : DEFAULT_FRAMING.heading;
+}
+
+/**
+ * Routes input to the controller of the active mode and animates changes of view. Drags and velocities
+ * are `[right, down]` in view heights.
+ */
+export class CameraRig {
+  private orbitController: OrbitController;
+  /** Null in orbit mode. */
+  private firstPersonController: FlyController | WalkController | null = null;
+  private input = NO_MOVEMENT;
+  private transition: Transition | null = null;
+
+  constructor(
+    private scene: ProjectScene,
+    private readonly aspect: number,
+  ) {
+    this.orbitController = this.createOrbitController(null);
+  }
+
+  /** Keeps the view after the project was edited. */
+  setScene(scene: ProjectScene): void {
+    this.scene = scene;
+    if (this.firstPersonController instanceof WalkController) {
+      this.firstPersonController = this.createWalkController(this.firstPersonController);
+    }
+  }
+
+  setMode(mode: CameraMode): void {
+    const pose = this.getPose();
+    this.startTransition(TRANSITION_SECONDS);
+    this.input = NO_MOVEMENT;
+    this.orbitController.setVelocity([0, 0]);
+    if (mode === 'orbit') this.firstPersonController = null;
+    if (mode === 'fly') this.firstPersonController = new FlyController(pose);
+    if (mode === 'walk') this.firstPersonController = this.createWalkController(null);
+  }
+
+  /** Frames one floor from above, or the whole building for `null`. */
+  frameFloor(floorId: string | null): void {
+    this.startTransition(TRANSITION_SECONDS);
+    this.orbitController = this.createOrbitController(floorId);
+  }
+
+  rotateView(drag: Point): void {
+    (this.firstPersonController ?? this.orbitController).rotateView(drag);
+  }
+
+  panView(drag: Point): void {
+    if (!this.firstPersonController) this.orbitController.panView(drag, this.scene.contents.bounds);
+  }
+
+  zoomView(scale: number): void {
+    if (!this.firstPersonController) this.orbitController.zoomView(scale, this.scene.contents.bounds);
+  }
+
+  setRotationVelocity(velocity: Point): void {
+    if (!this.firstPersonController) this.orbitController.setVelocity(velocity);
+  }
+
+  setInput(changes: Partial<MovementInput>): void {
+    this.input = { ...this.input, ...changes };
+  }
+
+  /** Does nothing unless the walker stands in an elevator. */
+  rideElevator(floor: Floor): void {
+    const elevator = this.getWalkLocation()?.elevator;
+    if (!elevator || !(this.firstPersonController instanceof WalkController)) return;
+    this.startTransition(ELEVATOR_RIDE_SECONDS);
+    this.firstPersonController.rideElevator(elevator, floor);
+  }
+
+  /** Returns true while the camera moves and needs another frame. */
+  advanceTime(seconds: number): boolean {
+    if (this.transition) {
+      this.transition.elapsedTime += seconds;
+      if (this.transition.elapsedTime >= this.transition.duration) this.transition = null;
+      return true;
+    }
+    const { project, bounds } = this.scene.contents;
+    return (this.firstPersonController ?? this.orbitController).advanceTime(
+      seconds,
+      this.input,
+      project,
+      bounds,
+    );
+  }
+
+  getPose(): CameraPose {
+    const { project, bounds } = this.scene.contents;
+    const pose = (this.firstPersonController ?? this.orbitController).getPose(project, bounds);
+    if (!this.transition) return pose;
+    const { startPose, elapsedTime, duration } = this.transition;
+    return interpolatePose(startPose, pose, MathUtils.smoothstep(elapsedTime, 0, duration));
+  }
+
+  /** Returns null outside walk mode. */
+  getWalkLocation(): WalkLocation | null {
+    const controller = this.firstPersonController;
+    if (!(controller instanceof WalkController)) return null;
+    return getWalkLocation(this.scene.contents.project, controller.getFeetPosition());
+  }
+
+  private startTransition(duration: number): void {
+    this.transition = { startPose: this.getPose(), duration, elapsedTime: 0 };
+  }
+
+  private createOrbitController(floorId: string | null): OrbitController {
+    const framing =
+      floorId === null ? { heading: getFrontHeading(this.scene.contents.project) } : SINGLE_FLOOR_FRAMING;
+    return new OrbitController(frameBounds(this.scene.getFocusBounds(floorId), this.aspect, framing));
+  }
+
+  private createWalkController(previousController: WalkController | null): WalkController {
+    const { project, buildingBounds } = this.scene.contents;
+    const world = new WalkWorld(project);
+    return (
+      previousController?.transferToWorld(world) ??
+      new WalkController(world, getWalkStart(world, buildingBounds))
+    );
+  }
+}

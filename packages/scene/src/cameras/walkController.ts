@@ -1,0 +1,101 @@
+import {
+  clampValue,
+  getDirection,
+  getElevatorGeometry,
+  getVectorAngle,
+  getVectorLength,
+  interpolateValue,
+  toPlanPoint,
+  TOLERANCE,
+  type Elevator,
+  type Floor,
+  type Point,
+  type Point3,
+} from '@atrio/engine';
+
+import type { WalkStart } from '../walking/walkStart';
+import { EYE_HEIGHT, type WalkWorld } from '../walking/walkWorld';
+import type { CameraPose, ViewAngles } from './cameraPose';
+import { getJoystickDisplacement, turnView, type MovementInput } from './firstPerson';
+
+const FIELD_OF_VIEW = 88;
+/** The corners of the near plane stay inside the walker's radius. */
+const NEAR = 0.15;
+const START_PITCH = -5;
+/** Meters a second. */
+const WALK_SPEED = 1.9;
+/** Rate at which the eye follows a step, in 1/s. */
+const STEP_SMOOTHING = 12;
+const MAX_EYE_LAG = 0.3;
+
+export class WalkController {
+  private feetPosition: Point3;
+  /** Follows the elevation of the feet, so that steps do not jolt the view. */
+  private smoothedElevation: number;
+  private angles: ViewAngles;
+
+  constructor(
+    private readonly world: WalkWorld,
+    { position, heading }: WalkStart,
+  ) {
+    this.feetPosition = position;
+    this.smoothedElevation = position[2];
+    this.angles = { heading, pitch: START_PITCH };
+  }
+
+  /** Returns a walker with the same position and view in `world`, or null if that position is not free there. */
+  transferToWorld(world: WalkWorld): WalkController | null {
+    const position = world.findFreePosition(toPlanPoint(this.feetPosition), this.feetPosition[2]);
+    if (!position) return null;
+    const controller = new WalkController(world, { position, heading: this.angles.heading });
+    controller.angles = this.angles;
+    return controller;
+  }
+
+  rotateView(drag: Point): void {
+    this.angles = turnView(this.angles, drag);
+  }
+
+  /** Returns true while `input` asks for movement or the eye is settling after a step. */
+  advanceTime(seconds: number, { joystick }: MovementInput): boolean {
+    const displacement = getJoystickDisplacement(joystick, this.angles.heading, WALK_SPEED * seconds);
+    this.feetPosition = this.world.moveWalker(this.feetPosition, displacement);
+
+    const elevation = this.feetPosition[2];
+    const laggingElevation = interpolateValue(
+      elevation,
+      this.smoothedElevation,
+      Math.exp(-STEP_SMOOTHING * seconds),
+    );
+    const isSettled = Math.abs(laggingElevation - elevation) < TOLERANCE;
+    this.smoothedElevation = isSettled
+      ? elevation
+      : clampValue(laggingElevation, elevation - MAX_EYE_LAG, elevation + MAX_EYE_LAG);
+    return !isSettled || getVectorLength(joystick) > 0;
+  }
+
+  /** Puts the walker in the middle of the cabin on `floor`, facing its door. */
+  rideElevator(elevator: Elevator, floor: Floor): void {
+    const { entry } = getElevatorGeometry(this.world.project, elevator);
+    this.feetPosition = [elevator.x, elevator.y, floor.elevation];
+    this.smoothedElevation = floor.elevation;
+    this.angles = {
+      heading: getVectorAngle(getDirection([elevator.x, elevator.y], entry)),
+      pitch: START_PITCH,
+    };
+  }
+
+  getFeetPosition(): Point3 {
+    return this.feetPosition;
+  }
+
+  getPose(): CameraPose {
+    const [x, y] = this.feetPosition;
+    return {
+      ...this.angles,
+      position: [x, y, this.smoothedElevation + EYE_HEIGHT],
+      fieldOfView: FIELD_OF_VIEW,
+      near: NEAR,
+    };
+  }
+}

@@ -1,0 +1,47 @@
+import {
+  getDirection,
+  getFloorGeometry,
+  getSpanAt,
+  getWallOpenings,
+  getWallPoint,
+  type Floor,
+  type Point,
+  type Project,
+  type WallGeometry,
+} from '@atrio/engine';
+
+/** A door between a room and the outside. */
+export interface Entrance {
+  /** The middle of the door on the outer face of its wall. */
+  position: Point;
+  elevation: number;
+  outwardDirection: Point;
+  width: number;
+}
+
+/** Garage and patio doors are much wider than this, and service doors narrower. */
+const FRONT_DOOR_WIDTH = 1.15;
+
+function getWallEntrances(project: Project, floor: Floor, { wall, left, right }: WallGeometry): Entrance[] {
+  return getWallOpenings(project, wall.id).flatMap(({ kind, offset, width, sill }) => {
+    const distance = offset + width / 2;
+    const isLeftExterior = getSpanAt(left, distance).isExterior;
+    if (kind !== 'door' || isLeftExterior === getSpanAt(right, distance).isExterior) return [];
+    const position = getWallPoint(wall, distance, (isLeftExterior ? wall.thickness : -wall.thickness) / 2);
+    const outwardDirection = getDirection(getWallPoint(wall, distance), position);
+    return [{ position, outwardDirection, width, elevation: floor.elevation + sill }];
+  });
+}
+
+/** Returns the entrances of `project`, starting with the most likely front door. */
+export function getEntrances(project: Project): Entrance[] {
+  return project.floors
+    .flatMap((floor) =>
+      getFloorGeometry(project, floor.id).walls.flatMap((wall) => getWallEntrances(project, floor, wall)),
+    )
+    .sort(
+      (a, b) =>
+        Math.abs(a.elevation) - Math.abs(b.elevation) ||
+        Math.abs(a.width - FRONT_DOOR_WIDTH) - Math.abs(b.width - FRONT_DOOR_WIDTH),
+    );
+}

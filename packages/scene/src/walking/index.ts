@@ -1,0 +1,3 @@
+export type { WalkLocation } from './walkLocation';
+export * from './walkStart';
+export * from './walkWorld';
