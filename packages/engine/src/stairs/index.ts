@@ -1,12 +1,13 @@
 export * from './slabVoids';
 export * from './stairCommands';
 export {
+  getStairCenter,
   getStairGeometry,
   getStairOutline,
   MAX_COMFORTABLE_RISER,
   type StairGeometry,
 } from './stairGeometry';
-export { SPIRAL_COLUMN_RADIUS } from './stairLayout';
+export { getSampleTreads, SPIRAL_COLUMN_RADIUS } from './stairLayout';
 export * from './stairSchema';
 export * from './stairSolids';
-export * from './stairTread';
+export type { StairTread } from './stairTread';

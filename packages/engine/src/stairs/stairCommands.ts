@@ -1,8 +1,10 @@
 import { findFloorAbove } from '../floors/floorQueries';
+import { subtractVectors } from '../math/vector';
 import { type CommandResult, rejectCommand } from '../project/commandResult';
 import { type EntityChanges, type EntityInput, findEntity } from '../project/entities';
 import { addEntity, updateEntity } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
+import { getStairCenter } from './stairGeometry';
 import { DEFAULT_STAIR_SIZE, type Stair } from './stairSchema';
 
 /** `toFloorId` defaults to the floor above `floorId`. */
@@ -26,4 +28,19 @@ export function updateStair(
   const { floorId, toFloorId } = { ...stair, ...changes };
   if (floorId === toFloorId) return rejectCommand('valueOutOfRange', { field: 'toFloorId' });
   return updateEntity(project, 'stairs', stairId, changes);
+}
+
+/** Changes the shape, turn or rotation of a stair and moves it so that its center stays in place. */
+export function reshapeStair(
+  project: Project,
+  stairId: string,
+  changes: Partial<Pick<Stair, 'shape' | 'turn' | 'rotation'>>,
+): CommandResult {
+  const stair = findEntity(project, 'stairs', stairId);
+  if (!stair) return rejectCommand('elementNotFound');
+  const offset = subtractVectors(
+    getStairCenter(project, stair),
+    getStairCenter(project, { ...stair, ...changes }),
+  );
+  return updateStair(project, stairId, { ...changes, x: stair.x + offset[0], y: stair.y + offset[1] });
 }

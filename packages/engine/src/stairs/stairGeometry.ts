@@ -1,7 +1,7 @@
 import { getFloor, getSortedFloors } from '../floors/floorQueries';
 import type { Floor } from '../floors/floorSchema';
+import { getBounds, getBoundsCenter } from '../math/bounds';
 import type { Point, Point3 } from '../math/point';
-import { orientCounterClockwise } from '../math/polygon';
 import { clampValue, interpolateValue } from '../math/scalar';
 import { addVectors, rotatePoint } from '../math/vector';
 import { toPoint3 } from '../math/vector3';
@@ -11,7 +11,7 @@ import { MIN_HEADROOM, type RailingSegment, type SlabVoid } from '../railings/ra
 import { createRailingSegments } from '../railings/railingSegments';
 import { layOutStair, type SpiralWell } from './stairLayout';
 import type { Stair } from './stairSchema';
-import type { StairTread } from './stairTread';
+import { getTreadPolygon, type StairTread } from './stairTread';
 import { createStairVoid, getTreadsOutline } from './stairVoids';
 
 export interface StairGeometry {
@@ -68,7 +68,7 @@ const computeStairGeometry = memoizeByReference(
       const innerEdge = tread.innerEdge.map(toPlan);
       const outerEdge = tread.outerEdge.map(toPlan);
       return {
-        polygon: orientCounterClockwise([...outerEdge, ...[...innerEdge].reverse()]),
+        polygon: getTreadPolygon({ innerEdge, outerEdge }),
         elevation: upperFloor.elevation - (stepCount - 1 - index) * builtRiser,
         innerEdge,
         outerEdge,
@@ -120,4 +120,10 @@ export function getStairGeometry(project: Project, stair: Stair): StairGeometry 
 
 export function getStairOutline(project: Project, stair: Stair): Point[] {
   return getStairGeometry(project, stair).outline;
+}
+
+/** Returns the center of the smallest rectangle around `stair` that is aligned with its first flight. */
+export function getStairCenter(project: Project, stair: Stair): Point {
+  const alignedOutline = getStairOutline(project, stair).map((point) => rotatePoint(point, -stair.rotation));
+  return rotatePoint(getBoundsCenter(getBounds(alignedOutline)), stair.rotation);
 }

@@ -1,9 +1,10 @@
 import type { Point } from '../math/point';
 import { interpolateValue, toDegrees } from '../math/scalar';
 import { getUnitVector, interpolatePoint, offsetPoint } from '../math/vector';
-import type { Stair } from './stairSchema';
-import type { StairTread } from './stairTread';
+import { DEFAULT_STAIR_SIZE, type Stair, type StairShape } from './stairSchema';
+import { getTreadPolygon, type StairTread } from './stairTread';
 
+type StairPlan = Pick<Stair, 'shape' | 'width' | 'tread'>;
 type TreadLayout = Omit<StairTread, 'polygon' | 'elevation'>;
 
 export interface SpiralWell {
@@ -35,6 +36,7 @@ const SPIRAL_LANDING_ANGLE = 90;
 const SPIRAL_WALK_LINE_RATIO = 2 / 3;
 const MAX_SPIRAL_TREAD_ANGLE = 45;
 const MAX_ARC_SEGMENT_ANGLE = 12;
+const SAMPLE_STEP_COUNTS: Record<StairShape, number> = { straight: 8, L: 9, U: 9, spiral: 12 };
 
 interface Flight {
   /** Ends of the first riser. */
@@ -57,7 +59,7 @@ function layOutFlight({ inner, outer, direction, treadCount }: Flight, tread: nu
 }
 
 /** Returns the landing that starts at `nearY`, and the start of the flight that leaves it. */
-function layOutLanding(stair: Stair, nearY: number): [TreadLayout, Omit<Flight, 'treadCount'>] {
+function layOutLanding(stair: StairPlan, nearY: number): [TreadLayout, Omit<Flight, 'treadCount'>] {
   const { width } = stair;
   const centerY = nearY + width / 2;
   const farY = nearY + width;
@@ -82,7 +84,7 @@ function layOutLanding(stair: Stair, nearY: number): [TreadLayout, Omit<Flight, 
   ];
 }
 
-function layOutFlights(stair: Stair, stepCount: number): StairLayout {
+function layOutFlights(stair: StairPlan, stepCount: number): StairLayout {
   const { width, tread } = stair;
   const hasLanding = stair.shape !== 'straight' && stepCount > 1;
   let flight: Flight = {
@@ -107,7 +109,10 @@ function layOutFlights(stair: Stair, stepCount: number): StairLayout {
   };
 }
 
-function layOutSpiral({ width, tread }: Stair, { stepCount, headroomStepCount }: StairSteps): StairLayout {
+function layOutSpiral(
+  { width, tread }: StairPlan,
+  { stepCount, headroomStepCount }: StairSteps,
+): StairLayout {
   const outerRadius = SPIRAL_COLUMN_RADIUS + width;
   const walkRadius = SPIRAL_COLUMN_RADIUS + width * SPIRAL_WALK_LINE_RATIO;
   const middleRadius = SPIRAL_COLUMN_RADIUS + width / 2;
@@ -145,6 +150,16 @@ function layOutSpiral({ width, tread }: Stair, { stepCount, headroomStepCount }:
   };
 }
 
-export function layOutStair(stair: Stair, steps: StairSteps): StairLayout {
+export function layOutStair(stair: StairPlan, steps: StairSteps): StairLayout {
   return stair.shape === 'spiral' ? layOutSpiral(stair, steps) : layOutFlights(stair, steps.stepCount);
+}
+
+/** Returns the treads of a short left-turning stair, from the lowest to the highest, for an illustration. */
+export function getSampleTreads(shape: StairShape): Point[][] {
+  const stepCount = SAMPLE_STEP_COUNTS[shape];
+  const { treads } = layOutStair(
+    { ...DEFAULT_STAIR_SIZE, shape },
+    { stepCount, headroomStepCount: stepCount },
+  );
+  return treads.map(getTreadPolygon);
 }

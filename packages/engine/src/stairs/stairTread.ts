@@ -1,4 +1,5 @@
 import type { Point } from '../math/point';
+import { orientCounterClockwise } from '../math/polygon';
 
 /** One step. Both edges run in the climbing direction, so their first points span the riser. */
 export interface StairTread {
@@ -10,4 +11,11 @@ export interface StairTread {
   outerEdge: Point[];
   /** The points of the walking line on this tread. */
   walkPoints: Point[];
+}
+
+export function getTreadPolygon({
+  innerEdge,
+  outerEdge,
+}: Pick<StairTread, 'innerEdge' | 'outerEdge'>): Point[] {
+  return orientCounterClockwise([...outerEdge, ...[...innerEdge].reverse()]);
 }
