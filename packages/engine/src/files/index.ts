@@ -1,1 +1,5 @@
-export {};
+export * from './assignProjectId';
+export * from './backupFiles';
+export * from './fileName';
+export * from './projectFile';
+export * from './projectFileError';

@@ -1,1 +1,5 @@
-export {};
+export * from './conversions';
+export * from './lengthFormat';
+export * from './numberFormat';
+export * from './parseLength';
+export * from './parseNumber';

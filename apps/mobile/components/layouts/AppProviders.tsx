@@ -1,0 +1,71 @@
+import { LANGUAGES, type Language } from '@atrio/catalog';
+import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { iconFontAssets } from '@/components/ui';
+import { fontAssets } from '@/constants/typography';
+import { AutosaveStoreContext } from '@/lib/hooks/useAutosave';
+import { useIsAppActive } from '@/lib/hooks/useIsAppActive';
+import { ServicesContext } from '@/lib/hooks/useServices';
+import { SettingsStoreContext } from '@/lib/hooks/useSettings';
+import { i18n } from '@/lib/i18n/i18n';
+import type { Services } from '@/lib/services/services';
+import { createAutosaveStore } from '@/lib/stores/autosaveStore';
+import { createSettingsStore } from '@/lib/stores/settingsStore';
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+/** Returns the first of the device's preferred languages that the app supports. */
+function useDeviceLanguage(): Language {
+  const supportedLanguages = useLocales().flatMap(({ languageCode }) =>
+    LANGUAGES.filter((language) => language === languageCode),
+  );
+  return supportedLanguages[0] ?? 'en';
+}
+
+/** Provides the services and the app-wide stores, and renders `children` once fonts and settings are loaded. */
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [settingsStore] = useState(() => createSettingsStore(services.settingsStorage));
+  const [autosaveStore] = useState(() => createAutosaveStore(services.projectRepository));
+  const { settings, isLoaded: areSettingsLoaded, loadSettings } = useStore(settingsStore);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  const deviceLanguage = useDeviceLanguage();
+  const isAppActive = useIsAppActive();
+
+  const language = settings.language ?? deviceLanguage;
+  const isReady = areSettingsLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void loadSettings();
+  }, [loadSettings]);
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  useEffect(() => {
+    if (!isAppActive) void autosaveStore.getState().flushSaves();
+  }, [isAppActive, autosaveStore]);
+
+  if (!isReady) return null;
+  return (
+    <ServicesContext value={services}>
+      <SettingsStoreContext value={settingsStore}>
+        <AutosaveStoreContext value={autosaveStore}>
+          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        </AutosaveStoreContext>
+      </SettingsStoreContext>
+    </ServicesContext>
+  );
+}

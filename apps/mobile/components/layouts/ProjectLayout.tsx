@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorState, LoadingState } from '@/components/ui';
+import { useAsyncValue } from '@/lib/hooks';
+import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { navigateHome } from '@/lib/navigation';
+import { ProjectNotFoundError } from '@/lib/projects/projectLibrary';
+import { isTemplateProjectId, loadTemplateProject } from '@/lib/templates/templateProjects';
+
+import { ProjectStack } from './ProjectStack';
+
+/** Loads the project of the route for all of its screens. */
+export function ProjectLayout(): ReactNode {
+  const { t } = useTranslation('projects');
+  const library = useProjectLibrary();
+  // The parameter changes when a template becomes the user's copy, which must not reload the project.
+  const [projectId] = useState(useLocalSearchParams<{ id: string }>().id);
+  const result = useAsyncValue(
+    useCallback(
+      async () =>
+        isTemplateProjectId(projectId) ? loadTemplateProject(projectId) : library.loadProject(projectId),
+      [library, projectId],
+    ),
+  );
+
+  if (result.status === 'loading') return <LoadingState message={t('opening')} />;
+  if (result.status === 'loaded') return <ProjectStack initialProject={result.value} />;
+
+  const cause = result.error instanceof ProjectNotFoundError ? 'missing' : 'unreadable';
+  return (
+    <ErrorState
+      title={t(`openErrors.${cause}.title`)}
+      message={t(`openErrors.${cause}.message`)}
+      onRetry={cause === 'unreadable' ? result.reload : undefined}
+    >
+      <Button variant="secondary" label={t('backToProjects')} onPress={navigateHome} />
+    </ErrorState>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Project } from '@atrio/engine';
+import { randomUUID } from 'expo-crypto';
+import { Stack, useNavigation, type NativeStackNavigationProp } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OverlayHost } from '@/components/ui';
+import { useAutosave } from '@/lib/hooks/useAutosave';
+import { ProjectStoreContext } from '@/lib/hooks/useProject';
+import { createProjectStore } from '@/lib/stores/projectStore';
+import { dismissToastWithAction, showToast } from '@/lib/stores/toastStore';
+import { isTemplateProjectId } from '@/lib/templates/templateProjects';
+
+import { STACK_OPTIONS } from './stackOptions';
+
+type ProjectNavigation = NativeStackNavigationProp<{ 'project/[id]': { id: string } }>;
+
+interface ProjectStackProps {
+  initialProject: Project;
+}
+
+/** The screens of one open project, which share its store and undo history. */
+export function ProjectStack({ initialProject }: ProjectStackProps): ReactNode {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation<ProjectNavigation>();
+  const scheduleSave = useAutosave((state) => state.scheduleSave);
+  const flushSaves = useAutosave((state) => state.flushSaves);
+  const [store] = useState(() =>
+    createProjectStore({
+      project: initialProject,
+      isTemplate: isTemplateProjectId(initialProject.id),
+      createProjectId: randomUUID,
+      scheduleSave,
+    }),
+  );
+
+  useEffect(() => {
+    return store.subscribe((state, previousState) => {
+      // The Undo of an earlier toast would now revert a different edit.
+      dismissToastWithAction(state.undo);
+      if (previousState.isTemplate) {
+        navigation.setParams({ id: state.project.id });
+        showToast({ message: t('copyCreated'), tone: 'info', isPinned: true });
+      }
+    });
+  }, [store, navigation, t]);
+
+  useEffect(() => {
+    return () => {
+      dismissToastWithAction(store.getState().undo);
+      void flushSaves();
+    };
+  }, [store, flushSaves]);
+
+  return (
+    <ProjectStoreContext value={store}>
+      <OverlayHost>
+        <Stack screenOptions={STACK_OPTIONS} screenListeners={{ blur: flushSaves }} />
+      </OverlayHost>
+    </ProjectStoreContext>
+  );
+}

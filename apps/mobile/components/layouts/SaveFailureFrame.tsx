@@ -1,0 +1,38 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NoticeBanner } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import { useAutosave } from '@/lib/hooks/useAutosave';
+
+/** Displays a banner below `children` for as long as edits cannot be saved. */
+export function SaveFailureFrame({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation(['projects', 'common']);
+  const insets = useSafeAreaInsets();
+  const failure = useAutosave((state) => state.failure);
+  const flushSaves = useAutosave((state) => state.flushSaves);
+
+  return (
+    <View style={styles.frame}>
+      <SafeAreaInsetsContext value={failure ? { ...insets, bottom: 0 } : insets}>
+        <View style={styles.content}>{children}</View>
+      </SafeAreaInsetsContext>
+      {failure && (
+        <NoticeBanner
+          tone="danger"
+          message={t(`saveFailure.${failure}`)}
+          action={{ label: t('common:actions.retry'), onPress: flushSaves }}
+          style={[styles.banner, { marginBottom: insets.bottom + spacing.sm }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.surface },
+  content: { flex: 1, overflow: 'hidden' },
+  banner: { margin: spacing.sm },
+});

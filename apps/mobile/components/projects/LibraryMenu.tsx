@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu, type MenuAction } from '@/components/ui';
+import { useServices } from '@/lib/hooks';
+import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { importProjectFile } from '@/lib/projects/projectImport';
+import { shareBackup } from '@/lib/projects/projectSharing';
+import { showToast } from '@/lib/stores/toastStore';
+
+import type { RunLibraryTask } from './useLibraryTask';
+
+interface LibraryMenuProps {
+  hasProjects: boolean;
+  runTask: RunLibraryTask;
+  onClose: () => void;
+}
+
+/** Returns the local date as YYYY-MM-DD. */
+function formatFileDate(date: Date): string {
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+}
+
+export function LibraryMenu({ hasProjects, runTask, onClose }: LibraryMenuProps): ReactNode {
+  const { t } = useTranslation('projects');
+  const services = useServices();
+  const library = useProjectLibrary();
+
+  function importFile(): Promise<void> {
+    return runTask(async (reportProgress) => {
+      const file = await services.filePicker.pickFile();
+      if (!file) return;
+      reportProgress({ title: t('import.inProgress') });
+      const projects = await importProjectFile(library, services.fileStorage, file);
+      showToast({ message: t('import.success', { count: projects.length }) });
+    });
+  }
+
+  function backUpLibrary(): Promise<void> {
+    return runTask(async (reportProgress) => {
+      const controller = new AbortController();
+      const { skippedNames } = await shareBackup(services, library, {
+        title: t('backup.fileName', { date: formatFileDate(new Date()) }),
+        onProgress: (progress) =>
+          reportProgress({ title: t('backup.inProgress'), progress, onCancel: () => controller.abort() }),
+        signal: controller.signal,
+      });
+      if (skippedNames.length === 0) return;
+      return {
+        title: t('backup.incomplete'),
+        message: t('backup.skipped', { names: skippedNames.join(', ') }),
+      };
+    });
+  }
+
+  const actions: MenuAction[] = [
+    {
+      label: t('import.action'),
+      description: t('import.description'),
+      icon: 'download-outline',
+      onPress: importFile,
+    },
+  ];
+  if (hasProjects) {
+    actions.push({
+      label: t('backup.action'),
+      description: t('backup.description'),
+      icon: 'archive-outline',
+      onPress: backUpLibrary,
+    });
+  }
+  return <ActionMenu title={t('libraryMenu')} actions={actions} onClose={onClose} />;
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/ui';
+import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import type { ProjectSummary } from '@/lib/services/projectRepository';
+import { showToast } from '@/lib/stores/toastStore';
+
+import { LibraryMenu } from './LibraryMenu';
+import { NewProjectDialog } from './NewProjectDialog';
+import { ProjectMenu } from './ProjectMenu';
+import { ProjectNameDialog } from './ProjectNameDialog';
+import type { RunLibraryTask } from './useLibraryTask';
+
+export type LibraryOverlayState =
+  | { kind: 'newProject' }
+  | { kind: 'libraryMenu' }
+  | { kind: 'projectMenu' | 'rename' | 'delete'; summary: ProjectSummary };
+
+interface LibraryOverlayProps {
+  overlay: LibraryOverlayState;
+  hasProjects: boolean;
+  runTask: RunLibraryTask;
+  onOverlayChange: (overlay: LibraryOverlayState | null) => void;
+  onLibraryChange: () => void;
+}
+
+/** The menu or dialog that is open over the home screen. */
+export function LibraryOverlay({
+  overlay,
+  hasProjects,
+  runTask,
+  onOverlayChange,
+  onLibraryChange,
+}: LibraryOverlayProps): ReactNode {
+  const { t } = useTranslation(['projects', 'common']);
+  const library = useProjectLibrary();
+
+  function closeOverlay(): void {
+    onOverlayChange(null);
+  }
+
+  async function renameProject(summary: ProjectSummary, name: string): Promise<void> {
+    if (name === summary.name) return;
+    await library.renameProject(summary.id, name);
+    onLibraryChange();
+  }
+
+  async function deleteProject(summary: ProjectSummary): Promise<void> {
+    closeOverlay();
+    await library.deleteProject(summary.id);
+    showToast({ message: t('deleted') });
+  }
+
+  switch (overlay.kind) {
+    case 'newProject':
+      return <NewProjectDialog onClose={closeOverlay} />;
+    case 'libraryMenu':
+      return <LibraryMenu hasProjects={hasProjects} runTask={runTask} onClose={closeOverlay} />;
+    case 'projectMenu':
+      return (
+        <ProjectMenu
+          summary={overlay.summary}
+          runTask={runTask}
+          onRename={() => onOverlayChange({ ...overlay, kind: 'rename' })}
+          onDelete={() => onOverlayChange({ ...overlay, kind: 'delete' })}
+          onClose={closeOverlay}
+        />
+      );
+    case 'rename':
+      return (
+        <ProjectNameDialog
+          title={t('form.renameTitle')}
+          submitLabel={t('common:actions.save')}
+          initialName={overlay.summary.name}
+          onSubmit={(name) => renameProject(overlay.summary, name)}
+          onClose={closeOverlay}
+        />
+      );
+    case 'delete':
+      return (
+        <Dialog
+          title={t('deleteDialog.title')}
+          message={t('deleteDialog.message', { name: overlay.summary.name })}
+          confirm={{
+            label: t('common:actions.delete'),
+            isDestructive: true,
+            onPress: () => runTask(() => deleteProject(overlay.summary)),
+          }}
+          onClose={closeOverlay}
+        />
+      );
+  }
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, PictureCard } from '@/components/ui';
+import { useLanguage } from '@/lib/hooks';
+import { navigateToProject } from '@/lib/navigation';
+import type { ProjectSummary } from '@/lib/services/projectRepository';
+
+import { formatUpdateDate } from './formatUpdateDate';
+import { ProjectThumbnail } from './ProjectThumbnail';
+
+interface ProjectCardProps {
+  summary: ProjectSummary;
+  onOpenMenu: (summary: ProjectSummary) => void;
+}
+
+export function ProjectCard({ summary, onOpenMenu }: ProjectCardProps): ReactNode {
+  const { t } = useTranslation('projects');
+  const language = useLanguage();
+  const floorCountText = t('card.floorCount', { count: summary.floorCount });
+  const dateText = formatUpdateDate(new Date(summary.updatedAt), new Date(), language, t);
+
+  return (
+    <PictureCard
+      title={summary.name}
+      subtitle={`${floorCountText} · ${dateText}`}
+      onPress={() => navigateToProject(summary.id)}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="textSecondary"
+          label={t('projectMenu', { name: summary.name })}
+          onPress={() => onOpenMenu(summary)}
+        />
+      }
+    >
+      <ProjectThumbnail summary={summary} />
+    </PictureCard>
+  );
+}

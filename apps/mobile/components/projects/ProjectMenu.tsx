@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu, type MenuAction } from '@/components/ui';
+import { useServices } from '@/lib/hooks';
+import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { navigateToProject } from '@/lib/navigation';
+import { appendNameSuffix } from '@/lib/projects/projectNames';
+import { shareProjectFile } from '@/lib/projects/projectSharing';
+import type { ProjectSummary } from '@/lib/services/projectRepository';
+import { showToast } from '@/lib/stores/toastStore';
+
+import type { RunLibraryTask } from './useLibraryTask';
+
+interface ProjectMenuProps {
+  summary: ProjectSummary;
+  runTask: RunLibraryTask;
+  onRename: () => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function ProjectMenu({ summary, runTask, onRename, onDelete, onClose }: ProjectMenuProps): ReactNode {
+  const { t } = useTranslation(['projects', 'common']);
+  const services = useServices();
+  const library = useProjectLibrary();
+
+  async function duplicateProject(): Promise<void> {
+    await library.duplicateProject(summary.id, appendNameSuffix(summary.name, t('copySuffix')));
+    showToast({ message: t('duplicated') });
+  }
+
+  async function shareProject(): Promise<void> {
+    await shareProjectFile(services, await library.loadProject(summary.id));
+  }
+
+  const actions: MenuAction[] = [
+    { label: t('open'), icon: 'open-outline', onPress: () => navigateToProject(summary.id) },
+    { label: t('common:actions.duplicate'), icon: 'copy-outline', onPress: () => runTask(duplicateProject) },
+    { label: t('common:actions.rename'), icon: 'pencil-outline', onPress: onRename },
+    { label: t('shareJson'), icon: 'share-outline', onPress: () => runTask(shareProject) },
+    { label: t('common:actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: onDelete },
+  ];
+  return <ActionMenu title={summary.name} actions={actions} onClose={onClose} />;
+}

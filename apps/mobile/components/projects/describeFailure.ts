@@ -1,0 +1,24 @@
+import { ProjectFileError } from '@atrio/engine';
+
+import { i18n } from '@/lib/i18n/i18n';
+import { StorageFullError } from '@/lib/services/storageFullError';
+
+export interface Notice {
+  title: string;
+  message: string;
+}
+
+/** Returns the user's description of a failed library operation. */
+export function describeFailure(error: unknown): Notice {
+  if (error instanceof StorageFullError) {
+    return { title: i18n.t('storageFull.title'), message: i18n.t('storageFull.message') };
+  }
+  if (error instanceof ProjectFileError) {
+    const { code, path, value } = error;
+    return {
+      title: i18n.t('projects:import.invalid'),
+      message: i18n.t(`projects:fileErrors.${code}`, { path, value }),
+    };
+  }
+  return { title: i18n.t('projects:actionFailed.title'), message: i18n.t('projects:actionFailed.message') };
+}

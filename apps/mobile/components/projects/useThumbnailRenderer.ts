@@ -1,0 +1,25 @@
+import type { Project } from '@atrio/engine';
+import { useMemo } from 'react';
+
+import { usePlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
+import { useRoomName } from '@/components/plan-editor/useElementNames';
+import { useLanguage } from '@/lib/hooks';
+
+import { renderThumbnail } from './renderThumbnail';
+
+/** Returns `renderThumbnail` bound to the app's language, or null until its typefaces are loaded. */
+export function useThumbnailRenderer(): ((project: Project) => string | null) | null {
+  const language = useLanguage();
+  const getRoomName = useRoomName();
+  const typefaces = usePlanTypefaces();
+
+  return useMemo(() => {
+    if (!typefaces) return null;
+    return (project) =>
+      renderThumbnail(project, {
+        displayFormat: { unitSystem: project.unit, language },
+        getRoomName,
+        typefaces,
+      });
+  }, [getRoomName, language, typefaces]);
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyLibrary } from '@/components/projects/EmptyLibrary';
+import { LibraryOverlay, type LibraryOverlayState } from '@/components/projects/LibraryOverlay';
+import { LibraryTaskDialog } from '@/components/projects/LibraryTaskDialog';
+import { ProjectList } from '@/components/projects/ProjectList';
+import { useLibraryTask } from '@/components/projects/useLibraryTask';
+import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
+import { TemplateList } from '@/components/templates/TemplateList';
+import { Button, ErrorState, IconButton, LoadingState, Screen, Tabs } from '@/components/ui';
+import { useBackHandler } from '@/lib/hooks';
+import { navigateToSettings } from '@/lib/navigation';
+
+const APP_NAME = 'Atrio';
+const TABS = ['projects', 'templates'] as const;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation(['projects', 'settings']);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('projects');
+  const [overlay, setOverlay] = useState<LibraryOverlayState | null>(null);
+  const summaries = useProjectSummaries();
+  const task = useLibraryTask(showCurrentProjects);
+  const hasProjects = summaries.status === 'loaded' && summaries.value.length > 0;
+  useBackHandler(showCurrentProjects, tab === 'templates');
+
+  function showCurrentProjects(): void {
+    setTab('projects');
+    summaries.reload();
+  }
+
+  function openNewProjectDialog(): void {
+    setOverlay({ kind: 'newProject' });
+  }
+
+  function renderProjects(): ReactNode {
+    if (summaries.status === 'loading') return <LoadingState />;
+    if (summaries.status === 'failed') {
+      return (
+        <ErrorState
+          title={t('listError.title')}
+          message={t('listError.message')}
+          onRetry={summaries.reload}
+        />
+      );
+    }
+    if (!hasProjects) {
+      return (
+        <EmptyLibrary onNewProject={openNewProjectDialog} onBrowseTemplates={() => setTab('templates')} />
+      );
+    }
+    return (
+      <ProjectList
+        summaries={summaries.value}
+        onOpenMenu={(summary) => setOverlay({ kind: 'projectMenu', summary })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isRoot
+      isScrollable={false}
+      title={APP_NAME}
+      headerActions={
+        <>
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('libraryMenu')}
+            onPress={() => setOverlay({ kind: 'libraryMenu' })}
+          />
+          <IconButton icon="settings-outline" label={t('settings:title')} onPress={navigateToSettings} />
+        </>
+      }
+      subheader={
+        <Tabs
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+      footer={
+        tab === 'projects' &&
+        hasProjects && <Button icon="add" label={t('newProject')} onPress={openNewProjectDialog} />
+      }
+    >
+      {tab === 'projects' ? renderProjects() : <TemplateList />}
+      {overlay && (
+        <LibraryOverlay
+          overlay={overlay}
+          hasProjects={hasProjects}
+          runTask={task.runTask}
+          onOverlayChange={setOverlay}
+          onLibraryChange={summaries.reload}
+        />
+      )}
+      <LibraryTaskDialog task={task} />
+    </Screen>
+  );
+}

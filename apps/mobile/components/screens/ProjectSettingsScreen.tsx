@@ -1,0 +1,28 @@
+import { acceptCommand } from '@atrio/engine';
+import type { ReactNode } from 'react';
+
+import { useApplyCommand, useProject } from '@/lib/hooks';
+import type { Settings } from '@/lib/stores/settingsStore';
+
+import { SettingsScreen } from './SettingsScreen';
+
+/** Settings opened from a project, whose units and palette change too. */
+export function ProjectSettingsScreen(): ReactNode {
+  const project = useProject();
+  const applyCommand = useApplyCommand();
+
+  function updateProject({
+    unitSystem: unit = project.unit,
+    palette = project.palette,
+  }: Partial<Settings>): void {
+    if (unit === project.unit && palette === project.palette) return;
+    applyCommand((currentProject) => acceptCommand({ ...currentProject, unit, palette }));
+  }
+
+  return (
+    <SettingsScreen
+      projectSettings={{ unitSystem: project.unit, palette: project.palette }}
+      onChange={updateProject}
+    />
+  );
+}

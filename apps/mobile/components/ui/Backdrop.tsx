@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { colors } from '@/constants/theme';
+
+import { FADE_IN } from './animations';
+
+interface BackdropProps {
+  onPress: () => void;
+}
+
+export function Backdrop({ onPress }: BackdropProps): ReactNode {
+  return (
+    <Animated.View aria-hidden style={{ ...styles.backdrop, ...FADE_IN }}>
+      <Pressable accessible={false} onPress={() => onPress()} style={StyleSheet.absoluteFill} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { MarqueeText } from './MarqueeText';
+
+const VARIANTS = {
+  primary: { text: 'inverseText', fill: 'primary', pressedFill: 'primaryPressed', border: 'transparent' },
+  secondary: { text: 'text', fill: 'surface', pressedFill: 'surfaceMuted', border: 'border' },
+  danger: { text: 'inverseText', fill: 'danger', pressedFill: 'dangerPressed', border: 'transparent' },
+  link: { text: 'accent', fill: 'transparent', pressedFill: 'accentBorder', border: 'transparent' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  accessibilityLabel?: string;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  accessibilityLabel = label,
+  isCompact = false,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactNode {
+  const { text, fill, pressedFill, border } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: colors[pressed ? pressedFill : fill], borderColor: colors[border] },
+        isCompact && styles.compact,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[text]} />
+      ) : (
+        icon && <Icon name={icon} size={sizes.smallIcon} color={text} />
+      )}
+      <MarqueeText variant={isCompact ? 'bodyStrong' : 'rowTitle'} color={text}>
+        {label}
+      </MarqueeText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  disabled: { opacity: opacity.disabled },
+});

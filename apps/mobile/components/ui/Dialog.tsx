@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, shadows, spacing } from '@/constants/theme';
+import { useBackHandler } from '@/lib/hooks/useBackHandler';
+
+import { FADE_IN } from './animations';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
+import { Overlay } from './Overlay';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Without it, the dialog has no buttons and the user cannot close it. */
+  onClose?: () => void;
+  /** Default: "Cancel" beside a `confirm` button, otherwise "Close". */
+  closeLabel?: string;
+  confirm?: { label: string; onPress: () => void; isDestructive?: boolean; isBusy?: boolean };
+  children?: ReactNode;
+}
+
+/** A modal dialog that is open while it is mounted. A tap outside keeps it open, so typed text is not lost. */
+export function Dialog({ title, message, onClose, closeLabel, confirm, children }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  useBackHandler(() => onClose?.());
+
+  return (
+    <Overlay>
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
+        <Backdrop onPress={Keyboard.dismiss} />
+        <Animated.View role="dialog" aria-label={title} aria-modal style={{ ...styles.dialog, ...FADE_IN }}>
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="sheetTitle">
+              {title}
+            </AppText>
+            {message ? <AppText color="textSecondary">{message}</AppText> : null}
+            {children}
+          </FormScrollView>
+          {onClose && (
+            <View style={styles.buttons}>
+              <Button
+                variant="secondary"
+                label={closeLabel ?? t(confirm ? 'actions.cancel' : 'actions.close')}
+                onPress={onClose}
+                style={styles.button}
+              />
+              {confirm && (
+                <Button
+                  variant={confirm.isDestructive ? 'danger' : 'primary'}
+                  label={confirm.label}
+                  isBusy={confirm.isBusy}
+                  onPress={confirm.onPress}
+                  style={styles.button}
+                />
+              )}
+            </View>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    flexShrink: 1,
+    marginVertical: spacing.lg,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    ...shadows.dialog,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  buttons: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+  },
+  button: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { radius, spacing, tones, type Tone } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const ICON_SIZE = 32;
+const ICON_BACKGROUND_SIZE = 72;
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  illustration?: ReactNode;
+  /** Buttons that offer the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone = 'neutral',
+  illustration,
+  children,
+}: EmptyStateProps): ReactNode {
+  const { text, ...surfaceColors } = tones[tone];
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {illustration}
+      {icon && (
+        <View style={[styles.iconBackground, surfaceColors]}>
+          <Icon name={icon} size={ICON_SIZE} color={text} />
+        </View>
+      )}
+      <AppText role="heading" variant="sheetTitle" align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxxl,
+    paddingVertical: spacing.xxl,
+  },
+  iconBackground: {
+    width: ICON_BACKGROUND_SIZE,
+    height: ICON_BACKGROUND_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radius.full,
+    borderWidth: 1,
+  },
+  message: { maxWidth: 300 },
+  actions: { width: '100%', maxWidth: 360, gap: spacing.sm, marginTop: spacing.md },
+});

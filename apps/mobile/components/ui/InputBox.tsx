@@ -1,0 +1,83 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { fontFamilies, MAX_FONT_SCALE, typography } from '@/constants/typography';
+
+export const IsInSheetContext = createContext(false);
+
+export interface InputBoxProps extends TextInputProps {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasError?: boolean;
+  boxStyle?: StyleProp<ViewStyle>;
+}
+
+/** The bordered text input of every field. Inside a sheet, it moves the sheet above the keyboard. */
+export function InputBox({
+  leading,
+  trailing,
+  hasError = false,
+  boxStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactNode {
+  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.box, boxStyle, isFocused && styles.focused, hasError && styles.invalid]}>
+      {leading}
+      <Input
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        returnKeyType="done"
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, style]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 0,
+    paddingHorizontal: spacing.md,
+    color: colors.text,
+    fontFamily: fontFamilies.regular,
+    fontSize: typography.row.fontSize,
+  },
+});

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { colors, opacity, sizes, spacing, type ColorName } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { MarqueeText } from './MarqueeText';
+
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  /** The current value of the setting that `title` names. */
+  value?: string;
+  icon?: IconName;
+  color?: ColorName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  hasDivider?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  color = 'text',
+  leading,
+  trailing,
+  hasDivider = true,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const rowStyle = [styles.row, hasDivider && styles.divider];
+  const hasChevron = onPress !== undefined && trailing === undefined;
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={color} />}
+      {leading}
+      <View style={styles.labels}>
+        <MarqueeText variant={subtitle ? 'rowTitle' : 'row'} color={color}>
+          {title}
+        </MarqueeText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <MarqueeText variant="bodyStrong" align="right" containerStyle={styles.value}>
+          {value}
+        </MarqueeText>
+      ) : null}
+      {hasChevron ? <Icon name="chevron-forward" size={sizes.smallIcon} color="textDisabled" /> : trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={value ? `${title}, ${value}` : title}
+      accessibilityHint={subtitle}
+      onPress={() => onPress()}
+      style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  labels: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%' },
+  pressed: { opacity: opacity.pressed },
+});

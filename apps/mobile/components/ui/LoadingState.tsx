@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
+
+interface LoadingStateProps {
+  message?: string;
+  /** From 0 to 1. Without it, a spinner is displayed. */
+  progress?: number;
+}
+
+export function LoadingState({ message, progress }: LoadingStateProps): ReactNode {
+  const { t } = useTranslation();
+  const label = message ?? t('loading');
+  return (
+    <View style={styles.container}>
+      {progress === undefined ? (
+        <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
+      ) : (
+        <ProgressBar label={label} progress={progress} />
+      )}
+      <AppText color="textSecondary" align="center">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    width: 240,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xxl,
+  },
+});

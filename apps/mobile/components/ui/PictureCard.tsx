@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, opacity, radius, sizes, spacing } from '@/constants/theme';
+
+import { MarqueeText } from './MarqueeText';
+
+interface PictureCardProps {
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+  /** Width over height of the picture. */
+  aspectRatio?: number;
+  /** An icon button beside the labels. */
+  action?: ReactNode;
+  /** The picture, centered and clipped. */
+  children: ReactNode;
+}
+
+export function PictureCard({
+  title,
+  subtitle,
+  onPress,
+  aspectRatio = 16 / 9,
+  action,
+  children,
+}: PictureCardProps): ReactNode {
+  return (
+    <View style={styles.card}>
+      <Pressable
+        role="button"
+        aria-label={title}
+        accessibilityHint={subtitle}
+        onPress={() => onPress()}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <View style={[styles.picture, { aspectRatio }]}>{children}</View>
+        <View style={[styles.labels, action !== undefined && styles.labelsBesideAction]}>
+          <MarqueeText variant="rowTitle">{title}</MarqueeText>
+          <MarqueeText variant="caption" color="textSecondary">
+            {subtitle}
+          </MarqueeText>
+        </View>
+      </Pressable>
+      {/* Screen readers cannot reach a button inside another one. */}
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  pressed: { opacity: opacity.pressed },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted,
+  },
+  labels: { gap: 2, padding: spacing.md },
+  labelsBesideAction: { marginRight: sizes.touchTarget },
+  action: { position: 'absolute', right: spacing.xs, bottom: spacing.sm },
+});

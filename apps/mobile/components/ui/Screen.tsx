@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '@/constants/theme';
+import { navigateBack } from '@/lib/navigation';
+
+import { FormScrollView } from './FormScrollView';
+import { IconButton } from './IconButton';
+import { MarqueeText } from './MarqueeText';
+
+interface ScreenProps {
+  title: string;
+  /** The first screen has a larger title and no Back button. */
+  isRoot?: boolean;
+  headerActions?: ReactNode;
+  /** Content of the header below the title, such as tabs. */
+  subheader?: ReactNode;
+  footer?: ReactNode;
+  /** When false, `children` fill the screen without padding or scrolling. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  isRoot = false,
+  headerActions,
+  subheader,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const contentInset = footer ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <View style={[styles.titleRow, isRoot && styles.rootTitleRow]}>
+          {!isRoot && <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigateBack} />}
+          <MarqueeText
+            role="heading"
+            variant={isRoot ? 'screenTitle' : 'sheetTitle'}
+            containerStyle={styles.fill}
+          >
+            {title}
+          </MarqueeText>
+          {headerActions}
+        </View>
+        {subheader}
+      </View>
+      {isScrollable ? (
+        <FormScrollView
+          style={styles.fill}
+          contentContainerStyle={[styles.content, { paddingBottom: contentInset + spacing.lg }]}
+        >
+          {children}
+        </FormScrollView>
+      ) : (
+        <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  header: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  titleRow: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  rootTitleRow: { paddingLeft: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { MarqueeText } from './MarqueeText';
+
+interface SectionHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <MarqueeText role="heading" variant="label" color="textSecondary">
+        {title}
+      </MarqueeText>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+
+import type { ChoiceProps } from './choiceOption';
+import { MarqueeText } from './MarqueeText';
+
+const SEGMENT_INSET = 3;
+
+interface SegmentedControlProps<Value extends string | number> extends ChoiceProps<Value> {
+  /** Adds a shadow, for use over a canvas. */
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+  isFloating = false,
+  style,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.control, isFloating && shadows.floating, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            {({ pressed }) => (
+              <View style={[styles.segment, isSelected && styles.selected, pressed && styles.pressed]}>
+                <MarqueeText variant="bodyStrong" color={isSelected ? 'accent' : 'text'} align="center">
+                  {option.label}
+                </MarqueeText>
+              </View>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  touchTarget: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    padding: SEGMENT_INSET,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.card - SEGMENT_INSET,
+  },
+  selected: { backgroundColor: colors.accentBackground },
+  pressed: { backgroundColor: colors.border },
+});

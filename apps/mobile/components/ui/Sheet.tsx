@@ -1,0 +1,157 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { useBackHandler } from '@/lib/hooks/useBackHandler';
+
+import { Backdrop } from './Backdrop';
+import { FormScrollView } from './FormScrollView';
+import { IconButton } from './IconButton';
+import { IsInSheetContext } from './InputBox';
+import { Overlay } from './Overlay';
+import { SheetHeader } from './SheetHeader';
+
+const MODAL_HEIGHT_RATIO = 0.85;
+const NON_MODAL_HEIGHT_RATIO = 0.48;
+const ANIMATION_CONFIG = { duration: 220 };
+
+// BottomSheet takes its drag handle as a component type. The context keeps that type constant across renders.
+const HeaderContext = createContext<ReactNode>(null);
+
+function DragHandle(): ReactNode {
+  return useContext(HeaderContext);
+}
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** When false, the screen stays usable; render the sheet as the last child of the screen's root view. */
+  isModal?: boolean;
+  /** When false, the sheet takes its maximum height and `children`, such as a list, fill it without padding. */
+  isScrollable?: boolean;
+  /** Maximum height as a fraction of the window height. */
+  maxHeightRatio?: number;
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+  /** Receives the height that the sheet covers, and 0 on unmount. */
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted and is as tall as its content. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  isModal = true,
+  isScrollable = true,
+  maxHeightRatio = isModal ? MODAL_HEIGHT_RATIO : NON_MODAL_HEIGHT_RATIO,
+  headerActions,
+  footer,
+  onHeightChange,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * maxHeightRatio;
+  const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const height = Math.ceil(
+    isScrollable ? Math.min(headerHeight + contentHeight + footerHeight, maxHeight) : maxHeight,
+  );
+  const snapPoints = useMemo(() => [height], [height]);
+
+  const reportHeight = useEffectEvent((coveredHeight: number) => onHeightChange?.(coveredHeight));
+  useEffect(() => {
+    reportHeight(height);
+  }, [height]);
+  useEffect(() => () => reportHeight(0), []);
+  useBackHandler(onClose);
+
+  const header = (
+    <SheetHeader title={title} subtitle={subtitle} onHeightChange={setHeaderHeight}>
+      {headerActions}
+      <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+    </SheetHeader>
+  );
+
+  const sheet = (
+    <HeaderContext value={header}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={snapPoints}
+        topInset={insets.top}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        handleComponent={DragHandle}
+        backgroundComponent={null}
+        style={styles.sheet}
+        onClose={onClose}
+      >
+        <IsInSheetContext value>
+          {isScrollable ? (
+            <FormScrollView
+              style={styles.body}
+              contentContainerStyle={styles.content}
+              onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
+            >
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={styles.body}>{children}</View>
+          )}
+          <View
+            style={{ paddingBottom: insets.bottom }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </IsInSheetContext>
+      </BottomSheet>
+    </HeaderContext>
+  );
+
+  if (!isModal) return sheet;
+  return (
+    <Overlay>
+      <Backdrop onPress={onClose} />
+      {sheet}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    ...shadows.sheet,
+  },
+  body: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+});

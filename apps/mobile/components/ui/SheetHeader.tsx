@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, spacing } from '@/constants/theme';
+
+import { MarqueeText } from './MarqueeText';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  onHeightChange: (height: number) => void;
+  /** Buttons at the end of the title row. */
+  children: ReactNode;
+}
+
+export function SheetHeader({ title, subtitle, onHeightChange, children }: SheetHeaderProps): ReactNode {
+  return (
+    <View style={styles.header} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+      <View style={styles.handle} />
+      <View style={styles.titleRow}>
+        <View style={styles.labels}>
+          <MarqueeText role="heading" variant="sheetTitle">
+            {title}
+          </MarqueeText>
+          {subtitle ? (
+            <MarqueeText variant="caption" color="textSecondary">
+              {subtitle}
+            </MarqueeText>
+          ) : null}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.borderStrong,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  labels: { flex: 1, marginRight: spacing.sm },
+});

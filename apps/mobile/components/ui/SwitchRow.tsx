@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+
+import { ListRow, type ListRowProps } from './ListRow';
+
+const TRACK_COLORS = { false: colors.borderStrong, true: colors.accent };
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'leading' | 'hasDivider'
+> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A row that toggles as a whole, since the platform's switch is smaller than a touch target. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View aria-hidden style={styles.indicator}>
+          <Switch value={value} trackColor={TRACK_COLORS} thumbColor={colors.surface} />
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

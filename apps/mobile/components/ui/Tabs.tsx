@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { colors, sizes, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import type { ChoiceProps } from './choiceOption';
+import { ChoiceScroller } from './ChoiceScroller';
+
+export function Tabs<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <ChoiceScroller
+      role="tablist"
+      aria-label={accessibilityLabel}
+      options={options}
+      value={value}
+      contentContainerStyle={styles.content}
+      renderOption={(option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [styles.tab, isSelected && styles.selected, pressed && styles.pressed]}
+          >
+            <AppText variant="rowTitle" color={isSelected ? 'text' : 'textSecondary'}>
+              {option.label}
+            </AppText>
+          </Pressable>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  tab: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.transparent,
+  },
+  selected: { borderBottomColor: colors.primary },
+  pressed: { backgroundColor: colors.surfaceMuted },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { InputBox, type InputBoxProps } from './InputBox';
+import { MarqueeText } from './MarqueeText';
+
+export interface TextFieldProps extends Omit<InputBoxProps, 'hasError' | 'trailing'> {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  /** A unit symbol after the text. */
+  suffix?: string;
+  errorMessage?: string | null;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+/** A controlled text input with its label and error message. */
+export function TextField({
+  label,
+  isLabelHidden = false,
+  suffix,
+  errorMessage,
+  containerStyle,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const suffixText = suffix ? (
+    <AppText variant="caption" color="textSecondary" style={styles.suffix}>
+      {suffix}
+    </AppText>
+  ) : null;
+
+  return (
+    <View style={[styles.field, containerStyle]}>
+      {!isLabelHidden && (
+        <MarqueeText aria-hidden variant="caption" color="textSecondary">
+          {label}
+        </MarqueeText>
+      )}
+      <InputBox
+        aria-label={label}
+        hasError={Boolean(errorMessage)}
+        trailing={suffixText}
+        style={[suffixText && styles.inputWithSuffix, style]}
+        {...inputProps}
+      />
+      {errorMessage ? (
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+          {errorMessage}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  suffix: { paddingRight: spacing.md },
+  inputWithSuffix: { paddingRight: spacing.xs },
+});

@@ -1,0 +1,103 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, opacity, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { dismissAllToasts, dismissToast, useToasts, type Toast } from '@/lib/stores/toastStore';
+
+import { FADE_IN } from './animations';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+/** Distance from the bottom inset that clears a tool bar or a footer. */
+const BOTTOM_OFFSET = 84;
+
+const TONE_ICONS = {
+  success: { name: 'checkmark-circle', color: 'inverseSuccess' },
+  info: { name: 'information-circle', color: 'inverseAccent' },
+  danger: { name: 'alert-circle', color: 'inverseDanger' },
+} as const;
+
+/** Displays the current toasts. Only their actions receive touches. */
+export function ToastHost(): ReactNode {
+  const toasts = useToasts();
+  const insets = useSafeAreaInsets();
+  useEffect(() => dismissAllToasts, []);
+
+  return (
+    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      {toasts.map((toast) => (
+        <ToastBar key={toast.message} toast={toast} />
+      ))}
+    </View>
+  );
+}
+
+function ToastBar({ toast }: { toast: Toast }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => dismissToast(toast), toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const { message, tone = 'success', action } = toast;
+  return (
+    <View role="status" style={styles.toast}>
+      <Animated.View style={{ ...styles.surface, ...FADE_IN }} />
+      <View style={styles.content}>
+        <Icon {...TONE_ICONS[tone]} />
+        <AppText color="inverseText" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          onPress={() => {
+            dismissToast(toast);
+            action.onPress();
+          }}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <AppText variant="bodyStrong" color="inverseAccent">
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: { minHeight: sizes.button, flexDirection: 'row', pointerEvents: 'box-none' },
+  surface: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverseSurface,
+    pointerEvents: 'none',
+    ...shadows.floating,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+  pressed: { opacity: opacity.pressed },
+});

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, opacity, radius, sizes, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { MarqueeText } from './MarqueeText';
+
+const MAX_BADGE_COUNT = 99;
+
+interface ToolButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  badgeCount?: number;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An icon above a short label, for tool bars. */
+export function ToolButton({
+  icon,
+  label,
+  onPress,
+  accessibilityLabel = label,
+  badgeCount = 0,
+  isSelected = false,
+  isDisabled = false,
+  style,
+}: ToolButtonProps): ReactNode {
+  const color = isSelected ? 'accent' : 'primary';
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      <Icon name={icon} color={color} />
+      <MarqueeText variant="toolLabel" color={color} align="center">
+        {label}
+      </MarqueeText>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <AppText variant="toolLabel" color="inverseText" align="center" maxFontSizeMultiplier={1}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </AppText>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: sizes.touchTarget,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: spacing.xs,
+    borderRadius: radius.control,
+  },
+  selected: { backgroundColor: colors.accentBackground },
+  pressed: { backgroundColor: colors.border },
+  disabled: { opacity: opacity.disabled },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '54%',
+    minWidth: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
+    borderRadius: radius.full,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,11 @@
+export { useAsyncValue } from './useAsyncValue';
+export { useBackHandler } from './useBackHandler';
+export { useCommandErrorMessage } from './useCommandErrorMessage';
+export { useDisplayFormat } from './useDisplayFormat';
+export { useIsAppActive } from './useIsAppActive';
+export { useLanguage } from './useLanguage';
+export { useApplyCommand, useProject, useProjectStore, useProjectStoreApi } from './useProject';
+export { useSaveStatus } from './useSaveStatus';
+export { useServices } from './useServices';
+export { useSettings } from './useSettings';
+export { useUndoToast } from './useUndoToast';

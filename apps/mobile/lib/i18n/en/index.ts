@@ -1,0 +1,31 @@
+import ar from './ar';
+import budget from './budget';
+import common from './common';
+import editor from './editor';
+import exportTexts from './export';
+import importer from './importer';
+import objects from './objects';
+import projects from './projects';
+import review from './review';
+import settings from './settings';
+import site from './site';
+import structures from './structures';
+import templates from './templates';
+import viewer from './viewer';
+
+export default {
+  ar,
+  budget,
+  common,
+  editor,
+  export: exportTexts,
+  importer,
+  objects,
+  projects,
+  review,
+  settings,
+  site,
+  structures,
+  templates,
+  viewer,
+};

@@ -1,0 +1,3 @@
+import type english from '../en/ar';
+
+export default {} satisfies typeof english;

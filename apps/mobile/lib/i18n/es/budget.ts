@@ -1,0 +1,3 @@
+import type english from '../en/budget';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,50 @@
+import type english from '../en/common';
+
+export default {
+  actions: {
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    clear: 'Borrar',
+    close: 'Cerrar',
+    delete: 'Eliminar',
+    done: 'Listo',
+    duplicate: 'Duplicar',
+    openSystemSettings: 'Abrir ajustes del sistema',
+    redo: 'Rehacer',
+    rename: 'Cambiar nombre',
+    retry: 'Reintentar',
+    save: 'Guardar',
+    undo: 'Deshacer',
+  },
+  loading: 'Cargando',
+  unitSystems: { metric: 'Métrico', imperial: 'Imperial' },
+  saveStatus: { saved: 'Guardado', saving: 'Guardando', failed: 'Sin guardar', template: 'Plantilla' },
+  storageFull: {
+    title: 'No hay espacio suficiente',
+    message: 'Libera espacio en este dispositivo y vuelve a intentarlo.',
+  },
+  input: {
+    invalidNumber: 'Escribe un número',
+    invalidMetricLength: 'Escribe una medida, como 3,5 o 90 cm',
+    invalidImperialLength: `Escribe una medida, como 12' 6"`,
+  },
+  commandErrors: {
+    elementNotFound: 'Este elemento ya no existe',
+    valueOutOfRange: 'Este valor está fuera del límite',
+    coordinateOutOfRange: 'Queda demasiado lejos del centro del plano',
+    countLimitExceeded: 'El proyecto no admite más elementos de este tipo',
+    invalidName: 'Escribe un nombre de 1 a 60 caracteres',
+    wallTooShort: 'El muro quedaría demasiado corto',
+    openingDoesNotFit: 'El hueco no cabe en el muro',
+    selfIntersectingOutline: 'El contorno no puede cruzarse consigo mismo',
+    outlineTooSmall: 'El contorno es demasiado pequeño',
+    noFloorAbove: 'Añade primero una planta encima',
+    noUncoveredFootprint: 'No hay estancias sin cubrir en esta planta',
+    lastFloor: 'El proyecto necesita al menos una planta',
+  },
+  ranges: {
+    between: 'Debe estar entre {{min}} y {{max}}',
+    atLeast: 'El mínimo es {{min}}',
+    atMost: 'El máximo es {{max}}',
+  },
+} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/export';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/importer';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/objects';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/review';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,27 @@
+import type english from '../en/settings';
+
+export default {
+  title: 'Ajustes',
+  notSaved: 'No se pudo guardar este ajuste. Durará hasta que cierres Atrio.',
+  language: { title: 'Idioma', device: 'Idioma del dispositivo' },
+  units: {
+    title: 'Unidades',
+    metric: 'Metros, m² y litros',
+    imperial: 'Pies y pulgadas, ft² y galones',
+  },
+  palette: { title: 'Paleta del plano', standard: 'Estándar', cad: 'CAD' },
+  scope: {
+    newProjects: 'Las unidades y la paleta se aplican a los proyectos nuevos.',
+    openProject: 'Las unidades y la paleta se aplican a este proyecto y a los nuevos.',
+  },
+  location: {
+    title: 'Ubicación',
+    permission: 'Permiso de ubicación',
+    purpose: 'Solo se usa para calcular la posición del sol',
+    granted: 'Permitido',
+    denied: 'Denegado',
+    undetermined: 'Sin solicitar',
+  },
+  privacy:
+    'Atrio funciona sin conexión. Tus proyectos se quedan en este dispositivo y no se recopila ni se comparte nada.',
+} satisfies typeof english;

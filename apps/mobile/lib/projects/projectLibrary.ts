@@ -1,0 +1,74 @@
+import { assignProjectId, createProject, type NewProjectInput, type Project } from '@atrio/engine';
+
+import { summarizeProject, type ProjectSummary } from '../services/projectRepository';
+import type { Services } from '../services/services';
+import type { AutosaveStore } from '../stores/autosaveStore';
+
+export class ProjectNotFoundError extends Error {
+  constructor(projectId: string) {
+    super(`No project has the id ${projectId}`);
+    this.name = 'ProjectNotFoundError';
+  }
+}
+
+/** The user's projects, including edits that are not saved yet. A failed operation changes nothing. */
+export interface ProjectLibrary {
+  listProjects(): Promise<ProjectSummary[]>;
+  loadProject(id: string): Promise<Project>;
+  /** Returns the id of the new project. */
+  createProject(input: Omit<NewProjectInput, 'id'>): Promise<string>;
+  /** Adds all `projects` or none, each under a new id, and returns them as stored. */
+  addProjects(projects: Project[]): Promise<Project[]>;
+  duplicateProject(id: string, name: string): Promise<void>;
+  renameProject(id: string, name: string): Promise<void>;
+  deleteProject(id: string): Promise<void>;
+}
+
+export function createProjectLibrary(
+  { projectRepository, thumbnailCache }: Pick<Services, 'projectRepository' | 'thumbnailCache'>,
+  autosaveStore: AutosaveStore,
+  createProjectId: () => string,
+): ProjectLibrary {
+  async function loadProject(id: string): Promise<Project> {
+    const project =
+      autosaveStore.getState().unsavedProjects.get(id) ?? (await projectRepository.loadProject(id));
+    if (!project) throw new ProjectNotFoundError(id);
+    return project;
+  }
+
+  async function addProjects(projects: Project[]): Promise<Project[]> {
+    const addedProjects = projects.map((project) => assignProjectId(project, createProjectId()));
+    await projectRepository.saveProjects(addedProjects);
+    return addedProjects;
+  }
+
+  return {
+    loadProject,
+    addProjects,
+    async listProjects() {
+      const { unsavedProjects } = autosaveStore.getState();
+      const storedSummaries = await projectRepository.listProjects();
+      return [
+        ...[...unsavedProjects.values()].map(summarizeProject),
+        ...storedSummaries.filter(({ id }) => !unsavedProjects.has(id)),
+      ];
+    },
+    async createProject(input) {
+      const project = createProject({ ...input, id: createProjectId() });
+      await projectRepository.saveProjects([project]);
+      return project.id;
+    },
+    async duplicateProject(id, name) {
+      const timestamp = new Date().toISOString();
+      await addProjects([{ ...(await loadProject(id)), name, createdAt: timestamp, updatedAt: timestamp }]);
+    },
+    async renameProject(id, name) {
+      const project = { ...(await loadProject(id)), name, updatedAt: new Date().toISOString() };
+      await autosaveStore.getState().supersedeSave(id, () => projectRepository.saveProjects([project]));
+    },
+    async deleteProject(id) {
+      await autosaveStore.getState().supersedeSave(id, () => projectRepository.deleteProject(id));
+      thumbnailCache.deleteThumbnail(id);
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { createFileName, serializeBackupFiles, serializeProject, type Project } from '@atrio/engine';
+
+import { CancellationError } from '../runInSlices';
+import type { Services } from '../services/services';
+import type { ProjectLibrary } from './projectLibrary';
+
+const JSON_MIME_TYPE = 'application/json';
+
+type SharingServices = Pick<Services, 'fileStorage' | 'shareSheet'>;
+
+/** Writes the project file of `project` and opens the share sheet. Rejects with StorageFullError on a full disk. */
+export async function shareProjectFile(
+  { fileStorage, shareSheet }: SharingServices,
+  project: Project,
+): Promise<void> {
+  const uri = await fileStorage.writeFile(createFileName(project.name, 'json'), [serializeProject(project)]);
+  await shareSheet.shareFile(uri, JSON_MIME_TYPE);
+}
+
+interface BackupOptions {
+  /** The file name without its extension. Further files get a number. */
+  title: string;
+  /** Receives the fraction of the projects that were read. */
+  onProgress?: (progress: number) => void;
+  signal?: AbortSignal;
+}
+
+/**
+ * Writes every readable project to backup files, then shares each file. Returns the names of the unreadable
+ * projects. If a write fails or `signal` aborts, no file remains.
+ */
+export async function shareBackup(
+  { fileStorage, shareSheet }: SharingServices,
+  library: ProjectLibrary,
+  { title, onProgress, signal }: BackupOptions,
+): Promise<{ skippedNames: string[] }> {
+  const summaries = await library.listProjects();
+  const skippedNames: string[] = [];
+  const uris: string[] = [];
+
+  async function* loadReadableProjects(): AsyncGenerator<Project> {
+    for (const [index, { id, name }] of summaries.entries()) {
+      if (signal?.aborted) throw new CancellationError();
+      const project = await library.loadProject(id).catch(() => null);
+      if (project) yield project;
+      else skippedNames.push(name);
+      onProgress?.((index + 1) / summaries.length);
+    }
+  }
+
+  try {
+    for await (const chunks of serializeBackupFiles(loadReadableProjects())) {
+      const numberedTitle = uris.length === 0 ? title : `${title} (${uris.length + 1})`;
+      uris.push(await fileStorage.writeFile(createFileName(numberedTitle, 'json'), chunks));
+    }
+  } catch (error) {
+    await Promise.all(uris.map((uri) => fileStorage.deleteFile(uri)));
+    throw error;
+  }
+
+  for (const uri of uris) await shareSheet.shareFile(uri, JSON_MIME_TYPE);
+  return { skippedNames };
+}

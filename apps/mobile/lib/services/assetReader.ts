@@ -1,0 +1,4 @@
+export interface AssetReader {
+  /** Returns the contents of a bundled file, given the value of its `require()` call. */
+  readAsset(assetModule: number): Promise<ArrayBuffer>;
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { selectionAsync } from 'expo-haptics';
+import { openSettings } from 'expo-linking';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createSqliteProjectRepository, DATABASE_NAME } from '../../storage/sqliteProjectRepository';
+import type { Services } from '../services';
+import { deviceAssetReader } from './deviceAssetReader';
+import { deviceFilePicker } from './deviceFilePicker';
+import { deviceFileStorage } from './deviceFileStorage';
+import { deviceLocationProvider } from './deviceLocationProvider';
+import { devicePdfPrinter } from './devicePdfPrinter';
+import { devicePhotoLibrary } from './devicePhotoLibrary';
+import { deviceShareSheet } from './deviceShareSheet';
+import { deviceThumbnailCache } from './deviceThumbnailCache';
+import { deviceViewCapture } from './deviceViewCapture';
+import { deleteTemporaryFiles } from './temporaryFiles';
+
+export function createDeviceServices(): Services {
+  deleteTemporaryFiles();
+  return {
+    assetReader: deviceAssetReader,
+    filePicker: deviceFilePicker,
+    fileStorage: deviceFileStorage,
+    haptics: { playTick: () => void selectionAsync() },
+    locationProvider: deviceLocationProvider,
+    pdfPrinter: devicePdfPrinter,
+    photoLibrary: devicePhotoLibrary,
+    projectRepository: createSqliteProjectRepository(() => openDatabaseAsync(DATABASE_NAME)),
+    settingsStorage: AsyncStorage,
+    shareSheet: deviceShareSheet,
+    systemSettings: { openAppSettings: openSettings },
+    thumbnailCache: deviceThumbnailCache,
+    viewCapture: deviceViewCapture,
+  };
+}

@@ -1,0 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { FilePicker } from '../filePicker';
+import { guardDiskSpace } from './diskSpace';
+
+export const deviceFilePicker: FilePicker = {
+  async pickFile() {
+    // Android can label a JSON file as a binary type, so every type is offered and the content is validated.
+    const result = await guardDiskSpace(0, () =>
+      getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }),
+    );
+    if (result.canceled) return null;
+    const [{ uri, name }] = result.assets;
+    return { uri, name, byteCount: new File(uri).size };
+  },
+};

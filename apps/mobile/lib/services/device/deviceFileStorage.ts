@@ -1,0 +1,40 @@
+import { File } from 'expo-file-system';
+
+import { encodeChunk, type FileChunks, type FileStorage } from '../fileStorage';
+import { getAvailableBytes, guardDiskSpace } from './diskSpace';
+import { deleteIfExists, reserveTemporaryFile } from './temporaryFiles';
+
+function createEmptyFile(fileName: string): File {
+  const file = reserveTemporaryFile(fileName);
+  file.create();
+  return file;
+}
+
+async function writeChunks(file: File, chunks: FileChunks): Promise<void> {
+  const handle = file.open();
+  try {
+    for await (const chunk of chunks) {
+      const bytes = encodeChunk(chunk);
+      await guardDiskSpace(bytes.length, () => handle.writeBytes(bytes));
+    }
+  } finally {
+    handle.close();
+  }
+}
+
+export const deviceFileStorage: FileStorage = {
+  async writeFile(fileName, chunks) {
+    const file = await guardDiskSpace(0, () => createEmptyFile(fileName));
+    try {
+      await writeChunks(file, chunks);
+      return file.uri;
+    } catch (error) {
+      deleteIfExists(file);
+      throw error;
+    }
+  },
+  readText: (uri) => new File(uri).text(),
+  readBytes: (uri) => new File(uri).bytes(),
+  deleteFile: async (uri) => deleteIfExists(new File(uri)),
+  getAvailableBytes,
+};

@@ -1,0 +1,28 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+
+import type { PdfPrinter, PrintJob } from '../pdfPrinter';
+import { guardDiskSpace } from './diskSpace';
+import { deleteIfExists, reserveTemporaryFile } from './temporaryFiles';
+
+async function printNamedFile({ html, fileName, pageWidth, pageHeight }: PrintJob): Promise<string> {
+  const { uri } = await printToFileAsync({
+    html,
+    width: Math.round(pageWidth),
+    height: Math.round(pageHeight),
+    margins: { left: 0, top: 0, right: 0, bottom: 0 },
+    // Android otherwise applies the system's text size to the page.
+    textZoom: 100,
+  });
+  try {
+    const namedFile = reserveTemporaryFile(fileName);
+    await new File(uri).move(namedFile);
+    return namedFile.uri;
+  } finally {
+    deleteIfExists(new File(uri));
+  }
+}
+
+export const devicePdfPrinter: PdfPrinter = {
+  printToFile: (job) => guardDiskSpace(job.html.length, () => printNamedFile(job)),
+};

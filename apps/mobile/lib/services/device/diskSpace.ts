@@ -1,0 +1,26 @@
+import { Paths } from 'expo-file-system';
+
+import { StorageFullError } from '../storageFullError';
+
+/** Free bytes that temporary files leave unused, so that projects can still be saved. */
+const RESERVED_BYTES = 10_000_000;
+
+export function getAvailableBytes(): number {
+  return Math.max(0, Paths.availableDiskSpace - RESERVED_BYTES);
+}
+
+/**
+ * Runs `write`, which needs about `byteCount` bytes. Expo modules have no error code for a full disk, so the free
+ * space is checked before the write and again after a failure.
+ */
+export async function guardDiskSpace<Result>(
+  byteCount: number,
+  write: () => Result | Promise<Result>,
+): Promise<Result> {
+  if (getAvailableBytes() <= byteCount) throw new StorageFullError();
+  try {
+    return await write();
+  } catch (error) {
+    throw getAvailableBytes() <= byteCount ? new StorageFullError({ cause: error }) : error;
+  }
+}

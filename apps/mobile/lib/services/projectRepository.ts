@@ -1,0 +1,23 @@
+import type { Project } from '@atrio/engine';
+
+export interface ProjectSummary {
+  id: string;
+  name: string;
+  floorCount: number;
+  updatedAt: string;
+}
+
+export interface ProjectRepository {
+  /** Returns the most recently updated project first, without reading any document. */
+  listProjects(): Promise<ProjectSummary[]>;
+  /** Returns null for an unknown `id`, and rejects with ProjectFileError for an unreadable document. */
+  loadProject(id: string): Promise<Project | null>;
+  /** Inserts or replaces all `projects` or none. Rejects with StorageFullError on a full disk. */
+  saveProjects(projects: Project[]): Promise<void>;
+  deleteProject(id: string): Promise<void>;
+}
+
+export function summarizeProject({ id, name, floors, updatedAt }: Project): ProjectSummary {
+  // Timestamps are converted to UTC so that they sort as text.
+  return { id, name, floorCount: floors.length, updatedAt: new Date(updatedAt).toISOString() };
+}

@@ -1,0 +1,5 @@
+/** A key-value store for small preferences. */
+export interface SettingsStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}

@@ -1,0 +1,42 @@
+import { runTransaction, type SqlDatabase } from './sqlDatabase';
+
+interface Migration {
+  /** The database's `user_version` after this migration. */
+  version: number;
+  sql: string;
+}
+
+/** Released migrations never change. Append a new one to change the schema. */
+const MIGRATIONS: Migration[] = [
+  {
+    version: 1,
+    sql: `
+      CREATE TABLE projects (
+        id TEXT PRIMARY KEY NOT NULL,
+        name TEXT NOT NULL,
+        floor_count INTEGER NOT NULL,
+        updated_at TEXT NOT NULL,
+        document TEXT NOT NULL
+      );
+      CREATE INDEX project_summaries ON projects (updated_at DESC, name, floor_count, id);
+    `,
+  },
+];
+
+/** Configures the connection and applies each pending migration in its own transaction. */
+export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+  await database.execAsync('PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  const [{ user_version: currentVersion }] = await database.getAllAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+    [],
+  );
+  // This returns the space of a deleted project to the device. It can be set only before the first table exists.
+  if (currentVersion === 0) await database.execAsync('PRAGMA auto_vacuum = FULL');
+
+  for (const { version, sql } of MIGRATIONS.filter((migration) => migration.version > currentVersion)) {
+    await runTransaction(database, async () => {
+      await database.execAsync(sql);
+      await database.execAsync(`PRAGMA user_version = ${version}`);
+    });
+  }
+}

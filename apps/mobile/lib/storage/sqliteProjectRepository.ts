@@ -1,0 +1,74 @@
+import { parseStoredProject, serializeProject, type Project } from '@atrio/engine';
+
+import { summarizeProject, type ProjectRepository, type ProjectSummary } from '../services/projectRepository';
+import { StorageFullError } from '../services/storageFullError';
+import { migrateDatabase } from './migrations';
+import { runTransaction, type SqlDatabase } from './sqlDatabase';
+import { createTaskQueue } from './taskQueue';
+
+export const DATABASE_NAME = 'atrio.db';
+
+/** SQLite's text for SQLITE_FULL. The error code that expo-sqlite reports differs by platform. */
+const DISK_FULL_MESSAGE = 'database or disk is full';
+
+const LIST_SQL = `
+  SELECT id, name, floor_count AS floorCount, updated_at AS updatedAt
+  FROM projects ORDER BY updated_at DESC, name`;
+
+const UPSERT_SQL = `
+  INSERT INTO projects (id, name, floor_count, updated_at, document) VALUES (?, ?, ?, ?, ?)
+  ON CONFLICT (id) DO UPDATE SET
+    name = excluded.name,
+    floor_count = excluded.floor_count,
+    updated_at = excluded.updated_at,
+    document = excluded.document`;
+
+async function upsertProject(database: SqlDatabase, project: Project): Promise<void> {
+  const { id, name, floorCount, updatedAt } = summarizeProject(project);
+  await database.runAsync(UPSERT_SQL, [id, name, floorCount, updatedAt, serializeProject(project)]);
+}
+
+function upsertProjects(database: SqlDatabase, projects: Project[]): Promise<void> {
+  // One statement is atomic by itself, and it completes even if the app is suspended right after the call.
+  if (projects.length === 1) return upsertProject(database, projects[0]);
+  return runTransaction(database, async () => {
+    for (const project of projects) await upsertProject(database, project);
+  });
+}
+
+export function createSqliteProjectRepository(openDatabase: () => Promise<SqlDatabase>): ProjectRepository {
+  const enqueueTask = createTaskQueue();
+  let migratedDatabase: SqlDatabase | undefined;
+
+  async function openMigratedDatabase(): Promise<SqlDatabase> {
+    const database = await openDatabase();
+    await migrateDatabase(database);
+    return database;
+  }
+
+  /** Operations run one at a time, so that none joins the open transaction of another. */
+  function runOperation<Result>(operation: (database: SqlDatabase) => Promise<Result>): Promise<Result> {
+    return enqueueTask(async () => {
+      try {
+        migratedDatabase ??= await openMigratedDatabase();
+        return await operation(migratedDatabase);
+      } catch (error) {
+        throw String(error).includes(DISK_FULL_MESSAGE) ? new StorageFullError({ cause: error }) : error;
+      }
+    });
+  }
+
+  return {
+    listProjects: () => runOperation((database) => database.getAllAsync<ProjectSummary>(LIST_SQL, [])),
+    async loadProject(id) {
+      const rows = await runOperation((database) =>
+        database.getAllAsync<{ document: string }>('SELECT document FROM projects WHERE id = ?', [id]),
+      );
+      return rows.length === 0 ? null : parseStoredProject(rows[0].document);
+    },
+    saveProjects: (projects) => runOperation((database) => upsertProjects(database, projects)),
+    async deleteProject(id) {
+      await runOperation((database) => database.runAsync('DELETE FROM projects WHERE id = ?', [id]));
+    },
+  };
+}

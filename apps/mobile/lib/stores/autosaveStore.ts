@@ -1,0 +1,73 @@
+import type { Project } from '@atrio/engine';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { ProjectRepository } from '../services/projectRepository';
+import { StorageFullError } from '../services/storageFullError';
+import { createTaskQueue } from '../storage/taskQueue';
+
+export const AUTOSAVE_DELAY_MS = 2000;
+export const RETRY_DELAY_MS = 5000;
+
+export interface AutosaveState {
+  /** The latest version of each project with unsaved edits, by project id. */
+  unsavedProjects: ReadonlyMap<string, Project>;
+  /** The cause of the last failed save, until a save succeeds. */
+  failure: 'storageFull' | 'unknown' | null;
+  scheduleSave: (project: Project) => void;
+  /** Saves at once. It never rejects: a failure sets `failure` and schedules a retry. */
+  flushSaves: () => Promise<void>;
+  /** Runs `write`, which replaces or deletes the project, between saves. On success its pending save is dropped. */
+  supersedeSave: (projectId: string, write: () => Promise<void>) => Promise<void>;
+}
+
+export type AutosaveStore = StoreApi<AutosaveState>;
+
+/** Creates the app's single save queue. It outlives the editor, so edits that failed to save are kept. */
+export function createAutosaveStore(repository: ProjectRepository): AutosaveStore {
+  const enqueueTask = createTaskQueue();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<AutosaveState>((setState, getState) => {
+    function restartTimer(delayMs: number): void {
+      clearTimeout(timer);
+      timer = setTimeout(flushSaves, delayMs);
+    }
+
+    function removeProjects(shouldRemove: (project: Project) => boolean): void {
+      const entries = [...getState().unsavedProjects].filter(([, project]) => !shouldRemove(project));
+      setState({ unsavedProjects: new Map(entries), failure: null });
+    }
+
+    async function saveProjects(): Promise<void> {
+      const projects = [...getState().unsavedProjects.values()];
+      if (projects.length === 0) return;
+      try {
+        await repository.saveProjects(projects);
+        removeProjects((project) => projects.includes(project));
+      } catch (error) {
+        setState({ failure: error instanceof StorageFullError ? 'storageFull' : 'unknown' });
+        restartTimer(RETRY_DELAY_MS);
+      }
+    }
+
+    function flushSaves(): Promise<void> {
+      clearTimeout(timer);
+      return enqueueTask(saveProjects);
+    }
+
+    return {
+      unsavedProjects: new Map(),
+      failure: null,
+      scheduleSave(project) {
+        setState({ unsavedProjects: new Map(getState().unsavedProjects).set(project.id, project) });
+        restartTimer(AUTOSAVE_DELAY_MS);
+      },
+      flushSaves,
+      supersedeSave: (projectId, write) =>
+        enqueueTask(async () => {
+          await write();
+          removeProjects((project) => project.id === projectId);
+        }),
+    };
+  });
+}

@@ -1,0 +1,68 @@
+import { assignProjectId, type Command, type CommandResult, type Project } from '@atrio/engine';
+import { createStore, type StoreApi } from 'zustand';
+
+import { createHistory, pushState, redoState, undoState, type History } from './history';
+
+export interface ProjectState {
+  project: Project;
+  /** True until the first edit replaces a read-only template with the user's copy. */
+  isTemplate: boolean;
+  canUndo: boolean;
+  canRedo: boolean;
+  /** Applies `command` as one undo step. A rejected or unchanged result has no effect. */
+  applyCommand: (command: Command) => CommandResult;
+  undo: () => void;
+  redo: () => void;
+}
+
+export type ProjectStore = StoreApi<ProjectState>;
+
+interface ProjectStoreOptions {
+  project: Project;
+  isTemplate: boolean;
+  createProjectId: () => string;
+  scheduleSave: (project: Project) => void;
+}
+
+export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
+  let history = createHistory(options.project);
+
+  return createStore<ProjectState>((setState, getState) => {
+    function commitHistory(nextHistory: History<Project>): void {
+      if (nextHistory === history) return;
+      const project = { ...nextHistory.present, updatedAt: new Date().toISOString() };
+      history = { ...nextHistory, present: project };
+      options.scheduleSave(project);
+      setState({
+        project,
+        isTemplate: false,
+        canUndo: history.past.length > 0,
+        canRedo: history.future.length > 0,
+      });
+    }
+
+    /** Returns the history of a new copy of the template, so that undoing the first edit stays in the copy. */
+    function createCopyHistory(editedTemplate: Project): History<Project> {
+      const id = options.createProjectId();
+      const createdAt = new Date().toISOString();
+      const copyTemplate = (template: Project): Project => ({ ...assignProjectId(template, id), createdAt });
+      return pushState(createHistory(copyTemplate(history.present)), copyTemplate(editedTemplate));
+    }
+
+    return {
+      project: options.project,
+      isTemplate: options.isTemplate,
+      canUndo: false,
+      canRedo: false,
+      applyCommand(command) {
+        const { project, isTemplate } = getState();
+        const result = command(project);
+        if (!result.ok || result.project === project) return result;
+        commitHistory(isTemplate ? createCopyHistory(result.project) : pushState(history, result.project));
+        return { ...result, project: history.present };
+      },
+      undo: () => commitHistory(undoState(history)),
+      redo: () => commitHistory(redoState(history)),
+    };
+  });
+}

@@ -1,0 +1,39 @@
+import { createStore, useStore } from 'zustand';
+
+export interface Toast {
+  message: string;
+  /** Default: `success`. */
+  tone?: 'success' | 'info' | 'danger';
+  action?: { label: string; onPress: () => void };
+  /** A pinned toast stays for its full duration. Any other is replaced by the next toast. */
+  isPinned?: boolean;
+}
+
+const toastStore = createStore<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+function removeToasts(shouldRemove: (toast: Toast) => boolean): void {
+  const { toasts } = toastStore.getState();
+  if (toasts.some(shouldRemove))
+    toastStore.setState({ toasts: toasts.filter((toast) => !shouldRemove(toast)) });
+}
+
+export function showToast(toast: Toast): void {
+  removeToasts(({ isPinned, message }) => !isPinned || message === toast.message);
+  toastStore.setState(({ toasts }) => ({ toasts: [...toasts, toast] }));
+}
+
+export function dismissToast(dismissedToast: Toast): void {
+  removeToasts((toast) => toast === dismissedToast);
+}
+
+export function dismissToastWithAction(onPress: () => void): void {
+  removeToasts((toast) => toast.action?.onPress === onPress);
+}
+
+export function dismissAllToasts(): void {
+  removeToasts(() => true);
+}
+
+export function useToasts(): Toast[] {
+  return useStore(toastStore, (state) => state.toasts);
+}

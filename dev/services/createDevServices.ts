@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Services } from '@/lib/services/services';
+import { createSqliteProjectRepository, DATABASE_NAME } from '@/lib/storage/sqliteProjectRepository';
+
+import { createBrowserDeviceState } from './browserDeviceState';
+import { downloadFile, pickBrowserFile } from './browserFiles';
+import { createCanvasCapture } from './canvasCapture';
+import { assertFreeStorage } from './deviceState';
+import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createMemoryFileStorage } from './memoryFileStorage';
+import { createMemoryThumbnailCache } from './memoryThumbnailCache';
+import { addRepositoryFaults } from './repositoryFaults';
+
+async function fetchAsset(assetModule: number): Promise<ArrayBuffer> {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  if (!response.ok) throw new Error(`Request for ${response.url} failed with status ${response.status}`);
+  return response.arrayBuffer();
+}
+
+/** Returns the services of the browser preview: real SQLite, and stand-ins for what a browser lacks. */
+export function createDevServices(): Services {
+  const deviceState = createBrowserDeviceState();
+  const fileStorage = createMemoryFileStorage(deviceState);
+  const sqliteRepository = createSqliteProjectRepository(() => openDatabaseAsync(DATABASE_NAME));
+
+  return {
+    assetReader: { readAsset: fetchAsset },
+    filePicker: { pickFile: () => pickBrowserFile(fileStorage) },
+    fileStorage,
+    haptics: { playTick: () => {} },
+    locationProvider: createFakeLocationProvider(deviceState),
+    // The file holds the HTML that a phone would print.
+    pdfPrinter: { printToFile: ({ fileName, html }) => fileStorage.writeFile(`${fileName}.html`, [html]) },
+    photoLibrary: {
+      requestPermission: async () => deviceState.photoPermission === 'granted',
+      async saveFile(uri) {
+        assertFreeStorage(deviceState);
+        await downloadFile(fileStorage, uri);
+      },
+    },
+    projectRepository: addRepositoryFaults(sqliteRepository, deviceState),
+    settingsStorage: AsyncStorage,
+    shareSheet: { shareFile: (uri) => downloadFile(fileStorage, uri) },
+    systemSettings: { openAppSettings: async () => console.info('A phone opens the system settings here.') },
+    thumbnailCache: createMemoryThumbnailCache(deviceState),
+    viewCapture: createCanvasCapture(fileStorage),
+  };
+}

@@ -1,0 +1,25 @@
+import type { ProjectRepository } from '@/lib/services/projectRepository';
+
+import { assertFreeStorage, type DeviceState } from './deviceState';
+
+/** Returns `repository` with the failures that `deviceState` selects. */
+export function addRepositoryFaults(
+  repository: ProjectRepository,
+  deviceState: DeviceState,
+): ProjectRepository {
+  function getAvailableRepository(): ProjectRepository {
+    if (deviceState.isDatabaseUnavailable)
+      throw new Error('Simulated failure: isDatabaseUnavailable is true');
+    return repository;
+  }
+
+  return {
+    listProjects: async () => getAvailableRepository().listProjects(),
+    loadProject: async (id) => getAvailableRepository().loadProject(id),
+    async saveProjects(projects) {
+      assertFreeStorage(deviceState);
+      await getAvailableRepository().saveProjects(projects);
+    },
+    deleteProject: async (id) => getAvailableRepository().deleteProject(id),
+  };
+}

@@ -1,0 +1,91 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Project, UnitSystem } from '@atrio/engine';
+import { expect, test, type Page } from '@playwright/test';
+
+import en from '../../apps/mobile/lib/i18n/en';
+import es from '../../apps/mobile/lib/i18n/es';
+import type { ProjectScreenName } from '../../apps/mobile/lib/navigation';
+import type { DeviceState } from '../../dev/services/deviceState';
+
+/** Returns the app's texts in the locale of the running Playwright project. */
+export function getTexts() {
+  return test.info().project.use.locale?.startsWith('es') ? es : en;
+}
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function tapButton(page: Page, name: string) {
+  await getButton(page, name).tap();
+}
+
+/** Changes the conditions that the stand-ins simulate. The app must be open. */
+export async function simulateDevice(page: Page, changes: Partial<DeviceState>) {
+  await page.evaluate((stateChanges) => window.simulateDevice(stateChanges), changes);
+}
+
+/** Starts the app at the home screen, unless that screen is already displayed. */
+export async function openHome(page: Page) {
+  const menuButton = getButton(page, getTexts().projects.libraryMenu);
+  if (!(await menuButton.isVisible())) await page.goto('/');
+  await menuButton.waitFor();
+}
+
+/** Creates a project and leaves its plan editor open. */
+export async function createProject(page: Page, name = 'My house', unit: UnitSystem = 'metric') {
+  const { common, projects } = getTexts();
+  await openHome(page);
+  await tapButton(page, projects.newProject);
+  await page.getByRole('textbox', { name: projects.form.name }).fill(name);
+  await page.getByRole('radio', { name: common.unitSystems[unit] }).tap();
+  await tapButton(page, projects.form.create);
+  await page.waitForURL(/\/project\//);
+}
+
+/** Picks a file in Import JSON. `source` is a file path, the file's bytes, or a value to serialize as JSON. */
+export async function importFile(page: Page, source: string | Buffer | object) {
+  const { projects } = getTexts();
+  await openHome(page);
+  await tapButton(page, projects.libraryMenu);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, projects.import.action),
+  ]);
+  if (typeof source === 'string') return fileChooser.setFiles(source);
+
+  const buffer = Buffer.isBuffer(source) ? source : Buffer.from(JSON.stringify(source));
+  return fileChooser.setFiles({ name: 'project.json', mimeType: 'application/json', buffer });
+}
+
+/** Opens the plan editor of the first project named `name`. */
+export async function openProject(page: Page, name: string) {
+  await openHome(page);
+  await getButton(page, name).first().tap();
+  await page.waitForURL(/\/project\//);
+}
+
+/** Imports a project or the project file at a path, and leaves its plan editor open. */
+export async function importProject(page: Page, source: Project | string) {
+  const project: Project = typeof source === 'string' ? JSON.parse(await readFile(source, 'utf8')) : source;
+  await importFile(page, source);
+  await expect(page.getByText(getTexts().projects.import.success_one)).toBeVisible();
+  await openProject(page, project.name);
+}
+
+/** Restarts the app on a screen of the open project. Wait for "Saved" first, or the last edits are lost. */
+export async function openProjectScreen(page: Page, screenName: ProjectScreenName) {
+  const [projectPath] = /\/project\/[^/?]+/.exec(page.url())!;
+  await page.goto(`${projectPath}/${screenName}`);
+}
+
+export async function openProjectMenu(page: Page, name: string) {
+  await tapButton(page, getTexts().projects.projectMenu.replace('{{name}}', name));
+}
+
+/** Returns the file that `action` hands to the share sheet or the photo library. */
+export async function captureSharedFile(page: Page, action: () => Promise<void>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), action()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}

@@ -1,0 +1,37 @@
+import { MAX_FILE_BYTES } from '../project/limits';
+import { SCHEMA_VERSION, type Project } from '../project/projectSchema';
+import { serializeProject } from './projectFile';
+
+const HEADER = `{"schemaVersion":${SCHEMA_VERSION},"projects":[`;
+const SEPARATOR = ',';
+const FOOTER = ']}';
+
+function createBackupChunks(documents: string[]): string[] {
+  return [HEADER, ...documents.flatMap((text, index) => (index === 0 ? [text] : [SEPARATOR, text])), FOOTER];
+}
+
+/**
+ * Yields the text chunks of each backup file. A new file starts where one would exceed `maxFileBytes`, so that
+ * every file can be imported and only one is held in memory.
+ */
+export async function* serializeBackupFiles(
+  projects: Iterable<Project> | AsyncIterable<Project>,
+  maxFileBytes = MAX_FILE_BYTES,
+): AsyncGenerator<string[], void> {
+  const capacity = maxFileBytes - HEADER.length - FOOTER.length;
+  let documents: string[] = [];
+  let usedBytes = 0;
+
+  for await (const project of projects) {
+    const text = serializeProject(project);
+    const byteCount = new TextEncoder().encode(text).length + SEPARATOR.length;
+    if (documents.length > 0 && usedBytes + byteCount > capacity) {
+      yield createBackupChunks(documents);
+      documents = [];
+      usedBytes = 0;
+    }
+    documents.push(text);
+    usedBytes += byteCount;
+  }
+  if (documents.length > 0) yield createBackupChunks(documents);
+}

@@ -1,0 +1,70 @@
+import type { z } from 'zod';
+
+import { MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from '../project/limits';
+import { projectSchema, SCHEMA_VERSION, type Project } from '../project/projectSchema';
+import { ProjectFileError } from './projectFileError';
+
+/** The keys that lead from the root of a file to a value. */
+export type DocumentPath = readonly PropertyKey[];
+
+const COUNT_LIMITS = { floors: MAX_FLOOR_COUNT, walls: MAX_WALL_COUNT, objects: MAX_OBJECT_COUNT };
+
+export function parseJson(text: string): unknown {
+  try {
+    // trimStart also removes a byte-order mark.
+    return JSON.parse(text.trimStart());
+  } catch {
+    throw new ProjectFileError('invalidJson');
+  }
+}
+
+export function assertSchemaVersion(
+  document: unknown,
+  path: DocumentPath,
+): asserts document is Record<string, unknown> {
+  if (typeof document !== 'object' || document === null || !('schemaVersion' in document)) {
+    throw path.length === 0
+      ? new ProjectFileError('notAProject')
+      : new ProjectFileError('missingValue', { path: [...path, 'schemaVersion'] });
+  }
+  if (document.schemaVersion !== SCHEMA_VERSION) {
+    throw new ProjectFileError('unknownVersion', {
+      path: [...path, 'schemaVersion'],
+      value: document.schemaVersion,
+    });
+  }
+}
+
+/** The schema has the same limits, but it validates every element before it checks an array's length. */
+function assertEntityCounts(document: Record<string, unknown>, path: DocumentPath): void {
+  for (const [key, limit] of Object.entries(COUNT_LIMITS)) {
+    const entities = document[key];
+    if (Array.isArray(entities) && entities.length > limit) {
+      throw new ProjectFileError('valueOutOfRange', { path: [...path, key], value: limit });
+    }
+  }
+}
+
+function convertIssue(issue: z.core.$ZodIssue, documentPath: DocumentPath): ProjectFileError {
+  const path = [...documentPath, ...issue.path];
+  if (issue.input === undefined) return new ProjectFileError('missingValue', { path });
+  switch (issue.code) {
+    case 'invalid_type':
+      return new ProjectFileError('wrongType', { path });
+    case 'too_small':
+      return new ProjectFileError('valueOutOfRange', { path, value: issue.minimum });
+    case 'too_big':
+      return new ProjectFileError('valueOutOfRange', { path, value: issue.maximum });
+    default:
+      return new ProjectFileError('invalidValue', { path, value: issue.input });
+  }
+}
+
+/** Validates the fields of the project at `path`, fills in defaults and drops unknown keys. */
+export function parseProjectDocument(document: unknown, path: DocumentPath): Project {
+  assertSchemaVersion(document, path);
+  assertEntityCounts(document, path);
+  const result = projectSchema.safeParse(document, { reportInput: true });
+  if (!result.success) throw convertIssue(result.error.issues[0], path);
+  return result.data;
+}

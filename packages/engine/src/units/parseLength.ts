@@ -1,0 +1,87 @@
+import type { UnitSystem } from '../project/projectSchema';
+import { METERS_PER_FOOT, METERS_PER_INCH } from './conversions';
+import type { ImperialUnit } from './lengthFormat';
+
+const METER = 1;
+const CENTIMETER = 0.01;
+const MILLIMETER = 0.001;
+
+const UNIT_NAMES = [
+  { size: METER, pattern: /^(m|mts?|meters?|metres?|metros?)$/ },
+  { size: CENTIMETER, pattern: /^(cms?|centimeters?|centimetres?|cent[ií]metros?)$/ },
+  { size: MILLIMETER, pattern: /^(mm|millimeters?|millimetres?|mil[ií]metros?)$/ },
+  { size: METERS_PER_FOOT, pattern: /^('|ft|foot|feet|pies?)$/ },
+  { size: METERS_PER_INCH, pattern: /^("|in|inch|inches|pulg|pulgadas?)$/ },
+];
+
+const AMOUNT = String.raw`(?:\d+[ -])?\d+/\d+|\d+[.,]?\d*|[.,]\d+`;
+const UNIT = String.raw`([a-zí]+|['"])(?:\.(?!\d))?`;
+/** Matches an amount with an optional unit; a second amount and unit can follow a unit. */
+const LENGTH_PATTERN = new RegExp(`^([-+])? ?(${AMOUNT}) ?(?:${UNIT}(?:[ -]*(${AMOUNT}) ?(?:${UNIT})?)?)?$`);
+const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
+const MAX_TEXT_LENGTH = 40;
+
+/** Replaces typographic quotes, dashes and fractions with their ASCII forms. */
+function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`)
+    .replace(/[’‘′´`]/g, "'")
+    .replace(/[”“″]|''/g, '"')
+    .replace(/[−–—]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function parseAmount(text: string): number {
+  const fraction = FRACTION_PATTERN.exec(text);
+  if (!fraction) return Number(text.replace(',', '.'));
+  const [, whole = '0', numerator, denominator] = fraction;
+  return Number(whole) + Number(numerator) / Number(denominator);
+}
+
+/** Returns the size of the unit `name` in meters, or NaN for an unknown unit. */
+function getUnitSize(name: string): number {
+  return UNIT_NAMES.find(({ pattern }) => pattern.test(name))?.size ?? NaN;
+}
+
+/**
+ * Returns the unit size of a second `amount` without a unit, as in `12' 6` and `3 m 50`. It is NaN where the
+ * text is ambiguous: `3 m 5`, and `3'5` in a metric project, which is a Spanish spelling of 3.5.
+ */
+function getImpliedUnitSize(majorSize: number, amount: string, unitSystem: UnitSystem): number {
+  if (majorSize === METERS_PER_FOOT && unitSystem === 'imperial') return METERS_PER_INCH;
+  return majorSize === METER && /^\d\d$/.test(amount) ? CENTIMETER : NaN;
+}
+
+function getFieldUnitSize(unitSystem: UnitSystem, imperialUnit: ImperialUnit): number {
+  if (unitSystem === 'metric') return METER;
+  return imperialUnit === 'feet' ? METERS_PER_FOOT : METERS_PER_INCH;
+}
+
+/**
+ * Returns the length in `text` in meters, or null if it is unreadable. A bare number is in meters for a metric
+ * `unitSystem` and in `imperialUnit` otherwise.
+ */
+export function parseLength(
+  text: string,
+  unitSystem: UnitSystem,
+  imperialUnit: ImperialUnit = 'feet',
+): number | null {
+  const match = text.length <= MAX_TEXT_LENGTH ? LENGTH_PATTERN.exec(normalizeText(text)) : null;
+  if (!match) return null;
+  const [, sign, majorAmount, majorUnit, minorAmount, minorUnit] = match;
+
+  const majorSize = majorUnit ? getUnitSize(majorUnit) : getFieldUnitSize(unitSystem, imperialUnit);
+  let meters = parseAmount(majorAmount) * majorSize;
+  if (minorAmount) {
+    const minorSize = minorUnit
+      ? getUnitSize(minorUnit)
+      : getImpliedUnitSize(majorSize, minorAmount, unitSystem);
+    if (minorSize >= majorSize) return null;
+    meters += parseAmount(minorAmount) * minorSize;
+  }
+
+  if (!Number.isFinite(meters)) return null;
+  return sign === '-' && meters > 0 ? -meters : meters;
+}
