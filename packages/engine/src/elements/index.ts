@@ -1,3 +1,4 @@
 export * from './elementOutline';
 export { getElementFloorId, getFloorElements, resolveElement } from './elementQueries';
 export * from './hitTesting';
+export * from './elementCommands';

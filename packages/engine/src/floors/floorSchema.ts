@@ -5,6 +5,8 @@ import { coordinateSchema, heightSchema, idSchema, nameSchema } from '../project
 export const DEFAULT_FLOOR_HEIGHT = 2.7;
 /** A floor's slab spans from `elevation - SLAB_THICKNESS` to `elevation`. */
 export const SLAB_THICKNESS = 0.2;
+/** Commands reject a lower floor. */
+export const MIN_FLOOR_HEIGHT = 0.5;
 
 export const floorSchema = z.object({
   id: idSchema,

@@ -1,3 +1,4 @@
 export * from './floorSchema';
 export * from './floorQueries';
 export * from './slabRegions';
+export * from './floorCommands';

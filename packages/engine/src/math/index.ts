@@ -8,3 +8,4 @@ export * from './segment';
 export * from './triangulation';
 export * from './vector';
 export * from './vector3';
+export * from './interval';

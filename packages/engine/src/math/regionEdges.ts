@@ -1,5 +1,5 @@
 import type { Point, Region } from './point';
-import { getPolygonEdges, getRegionArea, getRegionRings, removeCollinearPoints } from './polygon';
+import { getPolygonArea, getPolygonEdges, getRegionArea, getRegionRings } from './polygon';
 import { sumBy, TOLERANCE } from './scalar';
 import type { Segment } from './segment';
 import { getDirection, getDistance, getLeftNormal, interpolatePoint } from './vector';
@@ -17,12 +17,27 @@ export function getOutwardNormal([start, end]: Segment): Point {
   return getLeftNormal(getDirection(end, start));
 }
 
-/** Removes collinear vertices, and the regions whose mean width is below `minWidth`. */
+function isThinTriangle(a: Point, b: Point, c: Point): boolean {
+  const longestSide = Math.max(getDistance(a, b), getDistance(b, c), getDistance(c, a));
+  return 2 * getPolygonArea([a, b, c]) <= TOLERANCE * longestSide;
+}
+
+/** Removes collinear vertices, and spikes that are narrower than `TOLERANCE`. */
+export function removeSpikes(ring: Point[]): Point[] {
+  const corners: Point[] = [];
+  ring.forEach((point, index) => {
+    const previous = corners[corners.length - 1] ?? ring[ring.length - 1];
+    if (!isThinTriangle(previous, point, ring[index + 1] ?? corners[0] ?? point)) corners.push(point);
+  });
+  return corners.length === ring.length ? ring : removeSpikes(corners);
+}
+
+/** Removes spikes, and the regions whose mean width is below `minWidth`. */
 export function removeSlivers(regions: Region[], minWidth: number = TOLERANCE): Region[] {
   return regions
     .map(({ polygon, holes }) => ({
-      polygon: removeCollinearPoints(polygon),
-      holes: holes.map((hole) => removeCollinearPoints(hole)).filter((hole) => hole.length >= 3),
+      polygon: removeSpikes(polygon),
+      holes: holes.map(removeSpikes).filter((hole) => hole.length > 0),
     }))
     .filter((region) => 2 * getRegionArea(region) > minWidth * getTotalLength(getRegionEdges(region)));
 }

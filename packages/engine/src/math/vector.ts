@@ -74,3 +74,11 @@ export function rotatePoint(point: Point, degrees: number, center: Point = [0, 0
 export function roundPoint(point: Point): Point {
   return [roundCoordinate(point[0]), roundCoordinate(point[1])];
 }
+
+/** Directions that differ by about 1° or less count as parallel, because traced plans are not exact. */
+const MAX_PARALLEL_SINE = 0.02;
+
+/** Returns true if the unit vectors `a` and `b` have the same or opposite directions. */
+export function areParallel(a: Point, b: Point): boolean {
+  return Math.abs(getCrossProduct(a, b)) < MAX_PARALLEL_SINE;
+}

@@ -1,2 +1,4 @@
 export * from './openingSchema';
 export * from './openingQueries';
+export * from './openingCommands';
+export * from './openingPlacement';

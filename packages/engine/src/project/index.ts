@@ -8,3 +8,4 @@ export * from './ids';
 export * from './limits';
 export * from './projectSchema';
 export * from './referenceCache';
+export * from './projectCommands';

@@ -1,1 +1,3 @@
-export {};
+export * from './addRoomTemplate';
+export * from './presetOutline';
+export * from './roomTemplates';

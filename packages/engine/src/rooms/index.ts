@@ -1,3 +1,4 @@
 export * from './roomSchema';
 export { type DetectedRoom, detectRooms } from './detectRooms';
 export * from './syncRooms';
+export * from './roomCommands';

@@ -1,5 +1,5 @@
 import type { Point } from '../math/point';
-import { getDirection } from '../math/vector';
+import { getDirection, roundPoint } from '../math/vector';
 import type { Wall } from './wallSchema';
 
 /** A side of a wall, as seen from its start towards its end. */
@@ -38,4 +38,15 @@ export function toWallCoordinates(wall: WallAxis, point: Point): Point {
   const x = point[0] - wall.x1;
   const y = point[1] - wall.y1;
   return [x * direction[0] + y * direction[1], y * direction[0] - x * direction[1]];
+}
+
+export function createWallAxis(start: Point, end: Point): WallAxis {
+  const [x1, y1] = roundPoint(start);
+  const [x2, y2] = roundPoint(end);
+  return { x1, y1, x2, y2 };
+}
+
+/** Returns `wall` with both endpoints replaced by their images under `mapPoint`. */
+export function mapWallAxis<Item extends WallAxis>(wall: Item, mapPoint: (point: Point) => Point): Item {
+  return { ...wall, ...createWallAxis(mapPoint(getWallStart(wall)), mapPoint(getWallEnd(wall))) };
 }

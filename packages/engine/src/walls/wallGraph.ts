@@ -3,6 +3,8 @@ import RBush from 'rbush';
 import type { Bounds, Point } from '../math/point';
 import { TOLERANCE } from '../math/scalar';
 import { getDistance } from '../math/vector';
+import { findEntity, getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getWallLength } from './wallAxis';
 import { cutJunction } from './wallJoins';
@@ -135,6 +137,17 @@ export const getWallGraph = memoizeByReference((walls: readonly Wall[]): WallGra
   );
   return { walls, bodies, index };
 });
+
+export function getFloorWallGraph(project: Project, floorId: string): WallGraph {
+  return getWallGraph(getFloorEntities(project.walls, floorId));
+}
+
+export function findWallBody(project: Project, wallId: string): WallBody | undefined {
+  const wall = findEntity(project, 'walls', wallId);
+  if (!wall) return undefined;
+  const { walls, bodies } = getFloorWallGraph(project, wall.floorId);
+  return bodies[walls.indexOf(wall)];
+}
 
 export function getOppositeEndpoint(endpoint: Endpoint): Endpoint {
   const { endpoints } = endpoint.body;

@@ -1,0 +1,37 @@
+import { TOLERANCE } from './scalar';
+
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+export function getIntervalLength({ start, end }: Interval): number {
+  return end - start;
+}
+
+export function isInInterval(value: number, { start, end }: Interval): boolean {
+  return value >= start && value <= end;
+}
+
+/** Returns the smallest interval that contains `values`. */
+export function getValueRange(values: readonly number[]): Interval {
+  return { start: Math.min(...values), end: Math.max(...values) };
+}
+
+/** Returns the common part of `a` and `b`, whose length is negative if they are disjoint. */
+export function intersectIntervals(a: Interval, b: Interval): Interval {
+  return { start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) };
+}
+
+/** Returns the parts of `interval` that no `cuts` cover and that are longer than TOLERANCE, in ascending order. */
+export function subtractIntervals(interval: Interval, cuts: readonly Interval[]): Interval[] {
+  const parts: Interval[] = [];
+  let { start } = interval;
+  [...cuts]
+    .sort((a, b) => a.start - b.start)
+    .forEach((cut) => {
+      parts.push({ start, end: Math.min(cut.start, interval.end) });
+      start = Math.max(start, cut.end);
+    });
+  return [...parts, { start, end: interval.end }].filter((part) => getIntervalLength(part) > TOLERANCE);
+}

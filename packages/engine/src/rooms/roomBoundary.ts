@@ -1,0 +1,49 @@
+import { groupItems } from '../math/collections';
+import { getIntervalLength, intersectIntervals, type Interval, subtractIntervals } from '../math/interval';
+import { TOLERANCE } from '../math/scalar';
+import type { Project } from '../project/projectSchema';
+import { getWallLength, type WallSide } from '../walls/wallAxis';
+import { alignToJoins } from '../walls/wallFragments';
+import { getFloorWalls } from '../walls/wallGeometry';
+import { getFloorWallGraph } from '../walls/wallGraph';
+import type { Wall } from '../walls/wallSchema';
+import type { WallSpan } from '../walls/wallSpans';
+import type { Room } from './roomSchema';
+
+/** A part of a wall between a room and one neighbor. */
+export interface BoundaryPart extends Interval {
+  wall: Wall;
+  /** The side of `wall` that faces the room. */
+  side: WallSide;
+  oppositeSpan: WallSpan;
+}
+
+const OPPOSITE_SIDES = [
+  ['left', 'right'],
+  ['right', 'left'],
+] as const;
+
+export function getRoomBoundary(project: Project, room: Room): BoundaryPart[] {
+  const graph = getFloorWallGraph(project, room.floorId);
+  return getFloorWalls(project, room.floorId).walls.flatMap((geometry, index) =>
+    OPPOSITE_SIDES.flatMap(([side, oppositeSide]) =>
+      geometry[side]
+        .filter((span) => span.roomId === room.id)
+        .flatMap((span) =>
+          geometry[oppositeSide].map((oppositeSpan) => {
+            const interval = alignToJoins(graph, graph.bodies[index], intersectIntervals(span, oppositeSpan));
+            return { ...interval, wall: geometry.wall, side, oppositeSpan };
+          }),
+        )
+        .filter((part) => getIntervalLength(part) > TOLERANCE),
+    ),
+  );
+}
+
+/** Groups `parts` by wall and joins those that touch or overlap. */
+export function mergeBoundaryParts(parts: BoundaryPart[]): { wall: Wall; intervals: Interval[] }[] {
+  return [...groupItems(parts, (part) => part.wall)].map(([wall, wallParts]) => {
+    const wholeWall = { start: 0, end: getWallLength(wall) };
+    return { wall, intervals: subtractIntervals(wholeWall, subtractIntervals(wholeWall, wallParts)) };
+  });
+}

@@ -1,0 +1,178 @@
+import { expandBounds, getBounds } from '../math/bounds';
+import { findMinimum } from '../math/collections';
+import {
+  getIntervalLength,
+  getValueRange,
+  type Interval,
+  isInInterval,
+  subtractIntervals,
+} from '../math/interval';
+import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
+import { areParallel, getDotProduct } from '../math/vector';
+import { addOpening } from '../openings/openingCommands';
+import { getWallOpenings } from '../openings/openingQueries';
+import type { Opening } from '../openings/openingSchema';
+import { acceptCommand, chainCommands, type Command, type CommandResult } from '../project/commandResult';
+import { addEntities, addEntity } from '../project/entityCommands';
+import type { Project } from '../project/projectSchema';
+import {
+  createWallAxis,
+  getWallDirection,
+  getWallEnd,
+  getWallLength,
+  getWallPoint,
+  getWallStart,
+  toWallCoordinates,
+} from './wallAxis';
+import { getFloorWallGraph, type WallBody, type WallGraph } from './wallGraph';
+import { getJoinIntervals, getWallFaceDistance } from './wallQueries';
+import { MIN_WALL_LENGTH, type Wall } from './wallSchema';
+
+/** A wall with its openings, outside a project. Inserting it assigns new ids. */
+export interface WallFragment {
+  wall: Wall;
+  openings: Opening[];
+}
+
+interface SharedInterval extends Interval {
+  existingWall: Wall;
+}
+
+function getOpeningCenter({ offset, width }: Opening, wall: Wall): number {
+  return Math.min(offset + width / 2, getWallLength(wall));
+}
+
+export function getWallFragment(project: Project, wall: Wall): WallFragment {
+  return { wall, openings: getWallOpenings(project, wall.id) };
+}
+
+/** Returns the part of a fragment within `interval`, with the openings that are centered there. */
+export function sliceFragment({ wall, openings }: WallFragment, interval: Interval): WallFragment {
+  return {
+    wall: {
+      ...wall,
+      ...createWallAxis(getWallPoint(wall, interval.start), getWallPoint(wall, interval.end)),
+    },
+    openings: openings
+      .filter((opening) => isInInterval(getOpeningCenter(opening, wall), interval))
+      .map((opening) => ({
+        ...opening,
+        offset: Math.max(roundCoordinate(opening.offset - interval.start), 0),
+      })),
+  };
+}
+
+/** Moves each limit of `interval` that is at a join inside `body` to the center line of the joined wall. */
+export function alignToJoins(graph: WallGraph, body: WallBody, interval: Interval): Interval {
+  const joins = getJoinIntervals(graph, body);
+  const [start, end] = [interval.start, interval.end].map((distance) => {
+    if (distance === 0 || distance === body.length) return distance;
+    const join = findMinimum(
+      joins,
+      (candidate) => Math.max(candidate.start - distance, distance - candidate.end),
+      body.halfThickness,
+    );
+    return join ? clampValue((join.start + join.end) / 2, 0, body.length) : distance;
+  });
+  return { start, end };
+}
+
+/** Returns the parts of `fragment` outside `cuts` that are long enough to be walls. */
+function subtractFromFragment(fragment: WallFragment, cuts: Interval[]): WallFragment[] {
+  if (cuts.length === 0) return [fragment];
+  return subtractIntervals({ start: 0, end: getWallLength(fragment.wall) }, cuts)
+    .filter((interval) => getIntervalLength(interval) >= MIN_WALL_LENGTH)
+    .map((interval) => sliceFragment(fragment, interval));
+}
+
+export function addFragment(project: Project, { wall, openings }: WallFragment): CommandResult {
+  const result = addEntity(project, 'walls', wall);
+  if (!result.ok) return result;
+  const { createdId: wallId = '' } = result;
+  return chainCommands(result, (next) =>
+    addEntities(
+      next,
+      'openings',
+      openings.map((opening) => ({ ...opening, wallId })),
+    ),
+  );
+}
+
+/** Removes the `cuts` from `wall`, with the openings in them. The first remaining part keeps the wall's id. */
+export function cutWall(project: Project, wall: Wall, cuts: Interval[]): CommandResult {
+  const parts = subtractFromFragment(getWallFragment(project, wall), cuts);
+  const keptParts = parts.slice(0, 1);
+  const walls = project.walls.flatMap((other) =>
+    other === wall ? keptParts.map((part) => part.wall) : other,
+  );
+  const openings = [
+    ...project.openings.filter(({ wallId }) => wallId !== wall.id),
+    ...keptParts.flatMap((part) => part.openings),
+  ];
+  return chainCommands(
+    acceptCommand({ ...project, walls, openings }),
+    ...parts.slice(1).map(
+      (part): Command =>
+        (next) =>
+          addFragment(next, part),
+    ),
+  );
+}
+
+/** Returns the parts of the center line of `wall` that run inside the walls of `graph`. */
+function findSharedIntervals(graph: WallGraph, wall: Wall): SharedInterval[] {
+  const length = getWallLength(wall);
+  return graph.index
+    .search(expandBounds(getBounds([getWallStart(wall), getWallEnd(wall)]), TOLERANCE))
+    .map((body) => {
+      const distances = body.endpoints.map(({ point }) =>
+        clampValue(toWallCoordinates(wall, point)[0], 0, length),
+      );
+      return { ...getValueRange(distances), existingWall: body.wall };
+    })
+    .filter(
+      ({ start, end, existingWall }) =>
+        end - start > TOLERANCE &&
+        areParallel(getWallDirection(wall), getWallDirection(existingWall)) &&
+        [start, end].every(
+          (distance) => getWallFaceDistance(existingWall, getWallPoint(wall, distance)) <= TOLERANCE,
+        ),
+    );
+}
+
+/** Adds an opening of `wall` to the `existingWall` that replaces it, if it fits there. */
+function transferOpening(project: Project, opening: Opening, wall: Wall, existingWall: Wall): CommandResult {
+  const [center] = toWallCoordinates(existingWall, getWallPoint(wall, getOpeningCenter(opening, wall)));
+  const transferred = {
+    ...opening,
+    wallId: existingWall.id,
+    offset: roundCoordinate(center - opening.width / 2),
+  };
+  if (getDotProduct(getWallDirection(wall), getWallDirection(existingWall)) < 0) {
+    transferred.hingeSide = opening.hingeSide === 'start' ? 'end' : 'start';
+    transferred.swingSide = opening.swingSide === 'left' ? 'right' : 'left';
+  }
+  const result = addOpening(project, transferred);
+  return result.ok ? result : acceptCommand(project);
+}
+
+/** Adds `fragments`. Where one runs along an existing wall, that wall is used instead. It does not update rooms. */
+export function mergeFragments(project: Project, fragments: WallFragment[]): CommandResult {
+  const commands = fragments.flatMap((fragment): Command[] => {
+    const { wall, openings } = fragment;
+    const sharedIntervals = findSharedIntervals(getFloorWallGraph(project, wall.floorId), wall);
+    const additions = subtractFromFragment(fragment, sharedIntervals).map(
+      (part): Command =>
+        (next) =>
+          addFragment(next, part),
+    );
+    const transfers = openings.flatMap((opening): Command[] => {
+      const shared = sharedIntervals.find((interval) =>
+        isInInterval(getOpeningCenter(opening, wall), interval),
+      );
+      return shared ? [(next) => transferOpening(next, opening, wall, shared.existingWall)] : [];
+    });
+    return [...additions, ...transfers];
+  });
+  return chainCommands(acceptCommand(project), ...commands);
+}

@@ -1,0 +1,146 @@
+import type { Point } from '../math/point';
+import { clampValue } from '../math/scalar';
+import { intersectLines } from '../math/segment';
+import {
+  addVectors,
+  areParallel,
+  getCrossProduct,
+  getDistance,
+  getDotProduct,
+  getLeftNormal,
+  scaleVector,
+} from '../math/vector';
+import { createWallAxis, getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from './wallAxis';
+import type { Endpoint, WallBody } from './wallGraph';
+import type { Wall } from './wallSchema';
+
+/** The new position of each endpoint that an edit moves. */
+type Motion = Map<Endpoint, Point>;
+
+/** A moved wall slides along a neighbor that it meets at this sine or more, so the neighbor keeps its direction. */
+const MIN_TRANSVERSE_SINE = 0.45;
+const MIN_DISPLACEMENT = 1e-7;
+
+function getNeighbors({ junction, hosts, body }: Endpoint): WallBody[] {
+  return [...junction.map((endpoint) => endpoint.body), ...hosts].filter((neighbor) => neighbor !== body);
+}
+
+export function isFreeEnd(endpoint: Endpoint): boolean {
+  return getNeighbors(endpoint).length === 0;
+}
+
+function findTransverseNeighbor(endpoint: Endpoint): WallBody | undefined {
+  return getNeighbors(endpoint).find(
+    ({ direction }) => Math.abs(getCrossProduct(direction, endpoint.direction)) >= MIN_TRANSVERSE_SINE,
+  );
+}
+
+/** Moves the junction of `endpoint` to `target`, unless `motion` already moves it. */
+function moveJunction(motion: Motion, endpoint: Endpoint, target: Point): void {
+  if (motion.has(endpoint) || getDistance(endpoint.point, target) < MIN_DISPLACEMENT) return;
+  [endpoint, ...endpoint.junction].forEach((member) => motion.set(member, target));
+}
+
+function applyMotion(motion: Motion, { wall, endpoints }: WallBody): Wall {
+  const [start, end] = endpoints.map((endpoint) => motion.get(endpoint) ?? endpoint.point);
+  return { ...wall, ...createWallAxis(start, end) };
+}
+
+/** Extends or shortens the walls that end in `host`, so that they end in `nextHost`. */
+function moveHostedEndpoints(motion: Motion, host: WallBody, nextHost: Wall): void {
+  host.hostedEndpoints.forEach((endpoint) => {
+    const leftOffset = clampValue(
+      toWallCoordinates(host.wall, endpoint.point)[1],
+      -nextHost.thickness / 2,
+      nextHost.thickness / 2,
+    );
+    const hostDirection = getWallDirection(nextHost);
+    const crossing = areParallel(endpoint.direction, host.direction)
+      ? null
+      : intersectLines(
+          endpoint.point,
+          endpoint.direction,
+          getWallPoint(nextHost, 0, leftOffset),
+          hostDirection,
+        );
+    const distance = clampValue(
+      toWallCoordinates(nextHost, crossing ?? endpoint.point)[0],
+      0,
+      getWallLength(nextHost),
+    );
+    moveJunction(motion, endpoint, getWallPoint(nextHost, distance, leftOffset));
+  });
+}
+
+/** Returns every wall that `motion` changes, directly or through T-junctions. */
+function resolveMotion(motion: Motion): Wall[] {
+  const movedBodies = new Set<WallBody>();
+  // Map.forEach also visits the endpoints that are added during the iteration.
+  motion.forEach((_, { body }) => {
+    movedBodies.add(body);
+    moveHostedEndpoints(motion, body, applyMotion(motion, body));
+  });
+  return [...movedBodies].map((body) => applyMotion(motion, body));
+}
+
+/** Returns `body` and the connected walls that continue it in a straight line. */
+function getCollinearChain(body: WallBody): Set<WallBody> {
+  const chain = new Set([body]);
+  chain.forEach((member) =>
+    member.endpoints
+      .flatMap(getNeighbors)
+      .filter((neighbor) => areParallel(neighbor.direction, body.direction))
+      .forEach((neighbor) => chain.add(neighbor)),
+  );
+  return chain;
+}
+
+/** Moves the chain of `body` by the component of `delta` that is perpendicular to it. */
+function shiftChain(motion: Motion, body: WallBody, delta: Point): void {
+  const normal = getLeftNormal(body.direction);
+  const shift = scaleVector(normal, getDotProduct(delta, normal));
+  getCollinearChain(body).forEach(({ endpoints }) =>
+    endpoints.forEach((endpoint) => {
+      const shiftedPoint = addVectors(endpoint.point, shift);
+      const neighbor = findTransverseNeighbor(endpoint);
+      const crossing =
+        neighbor && intersectLines(endpoint.point, neighbor.direction, shiftedPoint, body.direction);
+      moveJunction(motion, endpoint, crossing ?? shiftedPoint);
+    }),
+  );
+}
+
+/** Returns the walls that change when `body` moves by `delta`. A joined wall moves only sideways. */
+export function computeWallMove(body: WallBody, delta: Point): Wall[] {
+  if (body.endpoints.every(isFreeEnd))
+    return computeEndpointMove(body.endpoints, (point) => addVectors(point, delta));
+  const motion: Motion = new Map();
+  shiftChain(motion, body, delta);
+  return resolveMotion(motion);
+}
+
+/** Returns the walls that change when the junctions of `endpoints` move to their images under `mapPoint`. */
+export function computeEndpointMove(endpoints: Endpoint[], mapPoint: (point: Point) => Point): Wall[] {
+  const motion: Motion = new Map();
+  endpoints.forEach((endpoint) => moveJunction(motion, endpoint, mapPoint(endpoint.point)));
+  return resolveMotion(motion);
+}
+
+/** Returns the walls that change when `body` gets `length`. The wall across its moving end stays parallel to itself. */
+export function computeLengthChange(body: WallBody, length: number): Wall[] {
+  const [start, end] = body.endpoints;
+  const endpoint = isFreeEnd(start) && !isFreeEnd(end) ? start : end;
+  const delta = scaleVector(endpoint.direction, body.length - length);
+  const motion: Motion = new Map();
+  moveJunction(motion, endpoint, addVectors(endpoint.point, delta));
+  const neighbor = findTransverseNeighbor(endpoint);
+  if (neighbor) shiftChain(motion, neighbor, delta);
+  return resolveMotion(motion);
+}
+
+/** Returns the walls that must become longer to reach each `body` when it gets its new `thickness`. */
+export function computeThicknessChange(changes: { body: WallBody; thickness: number }[]): Wall[] {
+  const motion: Motion = new Map();
+  changes.forEach(({ body, thickness }) => moveHostedEndpoints(motion, body, { ...body.wall, thickness }));
+  return resolveMotion(motion);
+}

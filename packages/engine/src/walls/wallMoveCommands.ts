@@ -1,0 +1,83 @@
+import { syncBuilding } from '../building/syncBuilding';
+import type { Point } from '../math/point';
+import { roundCoordinate } from '../math/scalar';
+import { getDotProduct } from '../math/vector';
+import { slideOpenings } from '../openings/openingFit';
+import { getWallOpenings } from '../openings/openingQueries';
+import { chainCommands, type CommandResult, rejectCommand } from '../project/commandResult';
+import { findEntity } from '../project/entities';
+import { updateEntities } from '../project/entityCommands';
+import type { Project } from '../project/projectSchema';
+import { getWallDirection, getWallLength, type WallAxis, type WallEnd } from './wallAxis';
+import { findWallBody } from './wallGraph';
+import { computeEndpointMove, computeLengthChange, computeWallMove } from './wallMotion';
+import { MIN_WALL_LENGTH, type Wall } from './wallSchema';
+
+export function isTooShort(wall: WallAxis): boolean {
+  return roundCoordinate(getWallLength(wall)) < MIN_WALL_LENGTH;
+}
+
+export function rejectShortWall(): CommandResult {
+  return rejectCommand('wallTooShort', { field: 'length', min: MIN_WALL_LENGTH });
+}
+
+/** Stores the endpoints of `movedWalls` and slides their openings. It does not update rooms or roofs. */
+export function applyWallAxes(project: Project, movedWalls: Wall[]): CommandResult {
+  const axes = new Map<string, WallAxis>();
+  const openingChanges = new Map<string, { offset: number }>();
+  for (const movedWall of movedWalls) {
+    const { id, x1, y1, x2, y2 } = movedWall;
+    const wall = findEntity(project, 'walls', id);
+    if (!wall) return rejectCommand('elementNotFound');
+    if (isTooShort(movedWall) && !isTooShort(wall)) return rejectShortWall();
+    axes.set(id, { x1, y1, x2, y2 });
+    slideOpenings(getWallOpenings(project, id), wall, movedWall).forEach((opening) =>
+      openingChanges.set(opening.id, { offset: opening.offset }),
+    );
+  }
+  return chainCommands(updateEntities(project, 'walls', axes), (next) =>
+    updateEntities(next, 'openings', openingChanges),
+  );
+}
+
+/** Commits `movedWalls`, unless one of them was shortened past zero length. */
+function stretchWalls(project: Project, movedWalls: Wall[]): CommandResult {
+  const hasReversedWall = movedWalls.some((movedWall) => {
+    const wall = findEntity(project, 'walls', movedWall.id) ?? movedWall;
+    return getDotProduct(getWallDirection(wall), getWallDirection(movedWall)) < 0;
+  });
+  return hasReversedWall ? rejectShortWall() : syncBuilding(project, applyWallAxes(project, movedWalls));
+}
+
+/** Returns the walls that `moveWall` would change, without validation. It is fast enough for each pointer event. */
+export function previewWallMove(project: Project, wallId: string, delta: Point): Wall[] {
+  const body = findWallBody(project, wallId);
+  return body ? computeWallMove(body, delta) : [];
+}
+
+/** Moves a wall with the walls that continue it, and stretches the walls that are joined to them. */
+export function moveWall(project: Project, wallId: string, delta: Point): CommandResult {
+  if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
+  return stretchWalls(project, previewWallMove(project, wallId, delta));
+}
+
+/** Returns the walls that `moveCorner` would change, without validation. It is fast enough for each pointer event. */
+export function previewCornerMove(project: Project, wallId: string, end: WallEnd, target: Point): Wall[] {
+  const endpoint = findWallBody(project, wallId)?.endpoints[end === 'start' ? 0 : 1];
+  return endpoint ? computeEndpointMove([endpoint], () => target) : [];
+}
+
+/** Moves one end of a wall to `target`, with every wall that ends at the same point. */
+export function moveCorner(project: Project, wallId: string, end: WallEnd, target: Point): CommandResult {
+  if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
+  return syncBuilding(project, applyWallAxes(project, previewCornerMove(project, wallId, end, target)));
+}
+
+/** Sets the center-line length of a wall by moving a free end, or else its end with the wall across it. */
+export function setWallLength(project: Project, wallId: string, length: number): CommandResult {
+  const body = findWallBody(project, wallId);
+  if (!body) return rejectCommand('elementNotFound');
+  return length >= MIN_WALL_LENGTH
+    ? stretchWalls(project, computeLengthChange(body, length))
+    : rejectShortWall();
+}

@@ -1,0 +1,47 @@
+import { findMinimum } from '../math/collections';
+import type { Interval } from '../math/interval';
+import type { Point } from '../math/point';
+import { TOLERANCE } from '../math/scalar';
+import { getSegmentDistance } from '../math/segment';
+import { getCrossProduct, getDotProduct } from '../math/vector';
+import type { Project } from '../project/projectSchema';
+import { getWallEnd, getWallStart, toWallCoordinates } from './wallAxis';
+import { getFloorWallGraph, searchWallBodies, type WallBody, type WallGraph } from './wallGraph';
+import type { Wall } from './wallSchema';
+
+/** A wall that meets another at a smaller sine continues it. */
+const MIN_JOIN_SINE = 0.45;
+
+/** Returns the distance from `point` to the body of `wall`, which is negative inside it. */
+export function getWallFaceDistance(wall: Wall, point: Point): number {
+  return getSegmentDistance(point, getWallStart(wall), getWallEnd(wall)) - wall.thickness / 2;
+}
+
+/** Returns the nearest wall of a floor whose body is within `tolerance` of `point`. */
+export function findWallAt(
+  project: Project,
+  floorId: string,
+  point: Point,
+  tolerance: number,
+): Wall | undefined {
+  const walls = searchWallBodies(getFloorWallGraph(project, floorId), point, tolerance).map(
+    (body) => body.wall,
+  );
+  return findMinimum(walls, (wall) => getWallFaceDistance(wall, point), tolerance);
+}
+
+/** Returns the width that each corner, T-junction and crossing occupies along `body`, centered on the other wall. */
+export function getJoinIntervals(graph: WallGraph, body: WallBody): Interval[] {
+  return graph.index.search(body).flatMap((other) => {
+    const sine = getCrossProduct(body.direction, other.direction);
+    if (Math.abs(sine) < MIN_JOIN_SINE) return [];
+    const [startDistance, startOffset] = toWallCoordinates(body.wall, getWallStart(other.wall));
+    const endOffset = startOffset + sine * other.length;
+    const contactOffset = body.halfThickness + TOLERANCE;
+    if (Math.min(startOffset, endOffset) > contactOffset || Math.max(startOffset, endOffset) < -contactOffset)
+      return [];
+    const center = startDistance - (startOffset / sine) * getDotProduct(body.direction, other.direction);
+    const halfWidth = other.halfThickness / Math.abs(sine);
+    return { start: center - halfWidth, end: center + halfWidth };
+  });
+}
