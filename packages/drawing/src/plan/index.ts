@@ -1,3 +1,5 @@
+export * from './createFloorPlan';
+export * from './labelLayout';
 export * from './planOptions';
 export * from './symbols/elevatorSymbols';
 export * from './symbols/objectSymbols';
@@ -6,3 +8,4 @@ export * from './symbols/rampSymbols';
 export * from './symbols/roofSymbols';
 export * from './symbols/stairSymbols';
 export * from './symbols/terrainSymbols';
+export { drawWalls } from './wallPrimitives';

@@ -1,1 +1,4 @@
+export * from './expandDimension';
+export * from './measureText';
 export * from './primitive';
+export * from './primitiveBounds';

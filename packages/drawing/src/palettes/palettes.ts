@@ -1,0 +1,106 @@
+import { getAppearance } from '@atrio/catalog';
+import { interpolateValue, type Layer, LAYERS, type PaletteName } from '@atrio/engine';
+
+import type { PolygonPrimitive, TextPrimitive } from '../primitives/primitive';
+
+/** Colors are `#RRGGBB`. */
+export interface Palette {
+  background: string;
+  /** Color of the `background` fill, which masks what lies beneath a symbol. */
+  mask: string;
+  minorGrid: string;
+  majorGrid: string;
+  /** `#RRGGBBAA` color of the floor below the one that is edited. */
+  floorBelow: string;
+  layerColors: Record<Layer, string>;
+  /** `null` keeps muted text in its layer's color. */
+  mutedText: string | null;
+  /** Share of a material's color in a tinted fill; the remainder is `mask`. */
+  tintRatio: number;
+}
+
+export const PALETTES: Record<PaletteName, Palette> = {
+  standard: {
+    background: '#F8FAFC',
+    mask: '#FFFFFF',
+    minorGrid: '#EDF1F6',
+    majorGrid: '#DFE6EE',
+    floorBelow: '#1E293B26',
+    layerColors: {
+      walls: '#1E293B',
+      doors: '#475569',
+      windows: '#2563EB',
+      rooms: '#0F172A',
+      slabs: '#64748B',
+      stairs: '#475569',
+      ramps: '#475569',
+      elevators: '#475569',
+      railings: '#334155',
+      roofs: '#9A5B3C',
+      drainage: '#0E7490',
+      terrain: '#4D7C0F',
+      objects: '#64748B',
+      dimensions: '#5B6B82',
+      annotations: '#334155',
+    },
+    mutedText: '#55647A',
+    tintRatio: 0.22,
+  },
+  cad: {
+    background: '#000000',
+    mask: '#000000',
+    minorGrid: '#0E1116',
+    majorGrid: '#1C222B',
+    floorBelow: '#FFFFFF38',
+    layerColors: {
+      walls: '#FFFFFF',
+      doors: '#FACC15',
+      windows: '#22D3EE',
+      rooms: '#D4D4D8',
+      slabs: '#8B8B94',
+      stairs: '#FB923C',
+      ramps: '#FDA4AF',
+      elevators: '#A78BFA',
+      railings: '#2DD4BF',
+      roofs: '#F05252',
+      drainage: '#60A5FA',
+      terrain: '#A3B82E',
+      objects: '#E879F9',
+      dimensions: '#4ADE80',
+      annotations: '#FEF3C7',
+    },
+    mutedText: null,
+    tintRatio: 0,
+  },
+};
+
+const CHANNEL_OFFSETS = [1, 3, 5];
+
+function mixColors(start: string, end: string, ratio: number): string {
+  const channels = CHANNEL_OFFSETS.map((offset) => {
+    const [startValue, endValue] = [start, end].map((color) => parseInt(color.slice(offset, offset + 2), 16));
+    return Math.round(interpolateValue(startValue, endValue, ratio))
+      .toString(16)
+      .padStart(2, '0');
+  });
+  return `#${channels.join('').toUpperCase()}`;
+}
+
+/** Returns the fill color of `polygon`, or `null` if it has no fill. */
+export function getFillColor({ fill, layer }: PolygonPrimitive, palette: Palette): string | null {
+  if (!fill) return null;
+  if (fill === 'layer') return palette.layerColors[layer];
+  if (fill === 'background' || palette.tintRatio === 0) return palette.mask;
+  return mixColors(palette.mask, getAppearance(fill.materialId).color, palette.tintRatio);
+}
+
+export function getTextColor({ emphasis, layer }: TextPrimitive, palette: Palette): string {
+  return (emphasis === 'muted' ? palette.mutedText : null) ?? palette.layerColors[layer];
+}
+
+/** Returns a copy of `palette` that draws every layer in `color`. */
+export function createMonochromePalette(palette: Palette, color: string): Palette {
+  const layerColors = { ...palette.layerColors };
+  for (const layer of LAYERS) layerColors[layer] = color;
+  return { ...palette, layerColors, mutedText: null, tintRatio: 0 };
+}

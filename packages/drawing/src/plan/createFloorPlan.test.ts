@@ -1,0 +1,133 @@
+import {
+  doBoundsIntersect,
+  getDistance,
+  getRegionArea,
+  isPointInRegion,
+  rotatePoint,
+  sumBy,
+} from '@atrio/engine';
+import { buildGridProject } from '@test/builders/grids';
+import {
+  buildDoor,
+  buildGardenHouse,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildWall,
+  buildWallLoop,
+  GROUND_FLOOR_ID,
+} from '@test/builders/projects';
+
+import { getDimensionText } from '../primitives/expandDimension';
+import { getTextBounds } from '../primitives/measureText';
+import { createFloorPlan } from './createFloorPlan';
+
+function drawPlan(project, options = {}) {
+  return createFloorPlan(project, GROUND_FLOOR_ID, {
+    displayFormat: { unitSystem: 'metric', language: 'en' },
+    textSize: 0.3,
+    dimensionMode: 'walls',
+    getRoomName: (room) => room.name || 'Room',
+    ...options,
+  });
+}
+
+function getTexts(primitives, type) {
+  return primitives.filter((primitive) => primitive.type === type).map((primitive) => primitive.text);
+}
+
+function getWallRegions(primitives) {
+  return primitives
+    .filter(({ layer }) => layer === 'walls')
+    .map(({ points, holes }) => ({ polygon: points, holes }));
+}
+
+describe('createFloorPlan', () => {
+  it('joins the walls of a rectangle into one ring', () => {
+    const regions = getWallRegions(drawPlan(buildRectangleProject()));
+
+    expect(regions.map(getRegionArea)).toEqual([expect.closeTo(4.2 * 3.2 - 3.8 * 2.8, 1)]);
+  });
+
+  it('leaves a gap in a wall at its door', () => {
+    const project = {
+      ...buildRectangleProject(),
+      openings: [buildDoor({ wallId: 'wall-0', offset: 1, width: 0.9 })],
+    };
+    const regions = getWallRegions(drawPlan(project));
+    const isWallAt = (x) => regions.some((region) => isPointInRegion([x, 0], region));
+
+    expect([0.95, 1.05, 1.85, 1.95].map(isWallAt)).toEqual([true, false, false, true]);
+  });
+
+  it('labels a room with its name and its inside area', () => {
+    expect(getTexts(drawPlan(buildRectangleProject()), 'text')).toEqual(['Room', '10.64 m²']);
+  });
+
+  it('wraps a room name that is wider than the room', () => {
+    const primitives = drawPlan(buildRectangleProject(), {
+      getRoomName: () => 'Guest bedroom and reading corner',
+    });
+
+    expect(getTexts(primitives, 'text')).toEqual(['Guest bedroom and', 'reading corner', '10.64 m²']);
+  });
+
+  it('omits the label of a room that is too small for it', () => {
+    expect(getTexts(drawPlan(buildRectangleProject(), { textSize: 3 }), 'text')).toEqual([]);
+  });
+
+  it('shows the length of a freestanding wall in feet and inches', () => {
+    const project = buildProjectWithWalls([buildWall([0, 0], [3.81, 0])]);
+    const primitives = drawPlan(project, { displayFormat: { unitSystem: 'imperial', language: 'en' } });
+
+    expect(getTexts(primitives, 'dimension')).toEqual([`12' 6"`]);
+  });
+
+  it('shows the spacing of partitions on a facade that repeats the opposite length', () => {
+    const texts = getTexts(drawPlan(buildGardenHouse()), 'dimension');
+
+    expect(texts.sort()).toEqual(['1.80 m', '10.00 m', '3.00 m', '3.20 m', '4.00 m', '6.00 m', '8.00 m']);
+  });
+
+  it('measures exterior dimensions between outer faces', () => {
+    const texts = getTexts(drawPlan(buildRectangleProject(), { dimensionMode: 'exterior' }), 'dimension');
+
+    expect(texts).toEqual(['4.20 m', '3.20 m', '4.20 m', '3.20 m']);
+  });
+
+  it('aligns exterior dimensions with a rotated building', () => {
+    const outline = [
+      [0, 0],
+      [4, 0],
+      [4, 3],
+      [0, 3],
+    ].map((point) => rotatePoint(point, 30));
+    const primitives = drawPlan(buildProjectWithWalls(buildWallLoop(outline)), { dimensionMode: 'exterior' });
+
+    expect(getTexts(primitives, 'dimension')).toEqual(['4.20 m', '3.20 m', '4.20 m', '3.20 m']);
+  });
+
+  it('draws three exterior chains that each add up to the overall length', () => {
+    const southDimensions = drawPlan(buildGardenHouse(), { dimensionMode: 'exterior', textSize: 0.2 }).filter(
+      ({ type, start, end }) => type === 'dimension' && start[1] < 0 && end[1] < 0,
+    );
+
+    expect(sumBy(southDimensions, ({ start, end }) => getDistance(start, end))).toBeCloseTo(3 * 10.2, 1);
+  });
+
+  describe.each([
+    ['the garden house', buildGardenHouse()],
+    ['a grid of 60 walls', buildGridProject(60)],
+  ])('for %s', (_name, project) => {
+    it.each([0.03, 0.1, 0.2, 0.4, 0.8, 2])('has no colliding labels at a textSize of %d', (textSize) => {
+      const labelBounds = drawPlan(project, { textSize })
+        .map((primitive) => (primitive.type === 'dimension' ? getDimensionText(primitive) : primitive))
+        .filter(({ type }) => type === 'text')
+        .map(getTextBounds);
+      const collisions = labelBounds.filter((a) =>
+        labelBounds.some((b) => a !== b && doBoundsIntersect(a, b)),
+      );
+
+      expect(collisions).toEqual([]);
+    });
+  });
+});

@@ -1,0 +1,47 @@
+import { getFloorGeometry, type Project } from '@atrio/engine';
+
+import type { Primitive } from '../primitives/primitive';
+import { drawExteriorDimensions } from './exteriorDimensions';
+import { LabelLayout } from './labelLayout';
+import type { PlanOptions } from './planOptions';
+import { drawRoomLabel } from './roomLabels';
+import { drawElevators } from './symbols/elevatorSymbols';
+import { drawObjects } from './symbols/objectSymbols';
+import { drawOpenings } from './symbols/openingSymbols';
+import { drawRamps } from './symbols/rampSymbols';
+import { drawRoofs } from './symbols/roofSymbols';
+import { drawStairs } from './symbols/stairSymbols';
+import { drawTerrain } from './symbols/terrainSymbols';
+import { drawOuterWallDimensions, drawPartitionDimensions } from './wallDimensions';
+import { drawFlooring, drawWalls } from './wallPrimitives';
+
+/** Returns the plan of a floor in painting order. A label that would collide with an earlier one is omitted. */
+export function createFloorPlan(project: Project, floorId: string, options: PlanOptions): Primitive[] {
+  const contents = [
+    drawRamps(project, floorId, options),
+    drawObjects(project, floorId, options),
+    drawStairs(project, floorId, options),
+    drawElevators(project, floorId),
+  ];
+  const openings = drawOpenings(project, floorId);
+  const symbols = drawTerrain(project, floorId, options).concat(
+    drawFlooring(project, floorId),
+    ...contents,
+    drawWalls(project, floorId),
+    openings,
+    drawRoofs(project, floorId, options),
+  );
+
+  const layout = new LabelLayout([...contents, openings]);
+  const hasWallDimensions = options.dimensionMode === 'walls';
+  return [
+    ...symbols.filter((symbol) => symbol.type !== 'text'),
+    ...(options.dimensionMode === 'exterior'
+      ? drawExteriorDimensions(project, floorId, layout, options)
+      : []),
+    ...(hasWallDimensions ? drawOuterWallDimensions(project, floorId, layout, options) : []),
+    ...getFloorGeometry(project, floorId).rooms.flatMap((room) => drawRoomLabel(room, layout, options)),
+    ...symbols.filter((symbol) => symbol.type === 'text' && layout.reserveText(symbol)),
+    ...(hasWallDimensions ? drawPartitionDimensions(project, floorId, layout, options) : []),
+  ];
+}

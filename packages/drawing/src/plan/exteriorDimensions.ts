@@ -1,0 +1,138 @@
+import {
+  findMinimum,
+  getClippedOpeningSize,
+  getDirection,
+  getDotProduct,
+  getFloorGeometry,
+  getLeftNormal,
+  getPolygonEdges,
+  getUnitVector,
+  getVectorAngle,
+  getWallOpenings,
+  getWallPoint,
+  groupItems,
+  normalizeDegrees,
+  offsetPoint,
+  type Point,
+  type Project,
+  type Segment,
+  sumBy,
+  type WallGeometry,
+} from '@atrio/engine';
+
+import { getDimensionText } from '../primitives/expandDimension';
+import type { DimensionPrimitive } from '../primitives/primitive';
+import { fitDimension } from './fitDimension';
+import type { LabelLayout } from './labelLayout';
+import type { SymbolOptions } from './planOptions';
+import { getPartitionDistances } from './wallDimensions';
+
+// Distances between the building and its chains are multiples of `textSize`.
+const FIRST_CHAIN_GAP = 2.5;
+const CHAIN_SPACING = 2.2;
+/** A face belongs to a side of the building if their normals have at least this dot product. */
+const MIN_FACING_COSINE = 0.7;
+const SIDE_ANGLES = [0, 90, 180, 270];
+
+/** Returns the angle in [0°, 90°) that the greatest length of `walls` is parallel or perpendicular to. */
+function getPrincipalAngle(walls: WallGeometry[]): number {
+  const getAngle = (wall: WallGeometry): number => normalizeDegrees(getVectorAngle(wall.direction)) % 90;
+  const groups = [...groupItems(walls, (wall) => Math.round(getAngle(wall)) % 90).values()];
+  const longestGroup = findMinimum(groups, (group) => -sumBy(group, (wall) => wall.length));
+  return longestGroup ? getAngle(longestGroup[0]) : 0;
+}
+
+/** Returns the jambs and the partition axes of the facades that face `outward`. */
+function getFacadePoints(
+  project: Project,
+  walls: WallGeometry[],
+  outward: Point,
+): { jambs: Point[]; partitions: Point[] } {
+  const facades = walls.filter(({ exteriorSide, direction }) => {
+    const leftCosine = getDotProduct(getLeftNormal(direction), outward);
+    return exteriorSide && (exteriorSide === 'left' ? leftCosine : -leftCosine) > MIN_FACING_COSINE;
+  });
+  return {
+    jambs: facades.flatMap(({ wall }) =>
+      getWallOpenings(project, wall.id).flatMap((opening) => {
+        const { width } = getClippedOpeningSize(opening, wall);
+        return width > 0
+          ? [getWallPoint(wall, opening.offset), getWallPoint(wall, opening.offset + width)]
+          : [];
+      }),
+    ),
+    partitions: facades.flatMap((facade) =>
+      getPartitionDistances(facade).map((distance) => getWallPoint(facade.wall, distance)),
+    ),
+  };
+}
+
+/** Joins sorted collinear `points`. A link that is too short for its text merges with a neighbor, so the chain adds up. */
+function createChain(points: Point[], offset: number, options: SymbolOptions): DimensionPrimitive[] {
+  const chain: DimensionPrimitive[] = [];
+  for (const end of points) {
+    const link = fitDimension({ start: chain.at(-1)?.end ?? points[0], end, offset }, options);
+    if (link) chain.push(link);
+  }
+  const lastStart = chain.pop()?.start;
+  const lastLink =
+    lastStart && fitDimension({ start: lastStart, end: points[points.length - 1], offset }, options);
+  return lastLink ? [...chain, lastLink] : chain;
+}
+
+function drawSideChains(
+  project: Project,
+  walls: WallGeometry[],
+  edges: Segment[],
+  direction: Point,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  const outward = getLeftNormal(direction);
+  const sortPoints = (points: Point[]): Point[] =>
+    points.sort((a, b) => getDotProduct(a, direction) - getDotProduct(b, direction));
+  const vertices = sortPoints(edges.map(([start]) => start));
+  const baseline = vertices.reduce(
+    (maximum, vertex) => Math.max(maximum, getDotProduct(vertex, outward)),
+    -Infinity,
+  );
+  const extremes = [vertices[0], vertices[vertices.length - 1]];
+  // A counter-clockwise edge faces `outward` when it runs against `direction`.
+  const corners = edges
+    .filter(([start, end]) => getDotProduct(getDirection(end, start), direction) > MIN_FACING_COSINE)
+    .flat();
+  const { jambs, partitions } = getFacadePoints(project, walls, outward);
+
+  const chains: DimensionPrimitive[][] = [];
+  const pointGroups = [jambs, [...corners, ...partitions], []];
+  pointGroups.forEach((innerPoints, index) => {
+    const points = sortPoints([...extremes, ...innerPoints]).map((point) =>
+      offsetPoint(point, outward, baseline - getDotProduct(point, outward)),
+    );
+    const chain = createChain(
+      points,
+      (FIRST_CHAIN_GAP + chains.length * CHAIN_SPACING) * options.textSize,
+      options,
+    );
+    const isOverall = index === pointGroups.length - 1;
+    if (isOverall || chain.length > 1) chains.push(chain);
+  });
+  return chains.flat();
+}
+
+/** Returns up to three chains on each side of the building's outer faces: openings, walls and overall. */
+export function drawExteriorDimensions(
+  project: Project,
+  floorId: string,
+  layout: LabelLayout,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  const { walls, wallRegions, footprint } = getFloorGeometry(project, floorId);
+  const edges = (footprint.length > 0 ? footprint : wallRegions).flatMap((region) =>
+    getPolygonEdges(region.polygon),
+  );
+  if (edges.length === 0) return [];
+  const principalAngle = getPrincipalAngle(walls);
+  return SIDE_ANGLES.flatMap((angle) =>
+    drawSideChains(project, walls, edges, getUnitVector(principalAngle + angle), options),
+  ).filter((dimension) => layout.reserveText(getDimensionText(dimension)));
+}

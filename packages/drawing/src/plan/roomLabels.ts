@@ -1,0 +1,135 @@
+import {
+  type Bounds,
+  formatArea,
+  getBounds,
+  getBoundsCorners,
+  getDistance,
+  getRegionRings,
+  interpolateValue,
+  isPointInBounds,
+  isPointInRegion,
+  type Point,
+  type Room,
+  type RoomGeometry,
+} from '@atrio/engine';
+
+import { measureText } from '../primitives/measureText';
+import type { TextPrimitive } from '../primitives/primitive';
+import type { LabelLayout } from './labelLayout';
+import type { PlanOptions } from './planOptions';
+
+type LabelLine = Pick<TextPrimitive, 'text' | 'emphasis'>;
+
+interface LabelBlock {
+  lines: LabelLine[];
+  size: number;
+  width: number;
+  height: number;
+}
+
+const LINE_HEIGHT = 1.25;
+/** The smallest legible label, relative to `textSize`. */
+const COMPACT_SIZE_RATIO = 0.8;
+const CANDIDATE_RATIOS = [0.15, 0.25, 0.37, 0.5, 0.63, 0.75, 0.85];
+
+/** Splits `text` at the space nearest to its middle. */
+function wrapText(text: string): string[] {
+  const spaceIndices = [...text.matchAll(/ /g)].map((match) => match.index);
+  const middle = text.length / 2;
+  const [splitIndex] = spaceIndices.sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
+  return splitIndex === undefined ? [text] : [text.slice(0, splitIndex), text.slice(splitIndex + 1)];
+}
+
+/** Yields the forms of a label, from the most complete to the smallest. */
+function* generateBlocks(name: string, areaText: string, textSize: number): Generator<LabelBlock> {
+  const nameLine: LabelLine = { text: name, emphasis: 'strong' };
+  const areaLine: LabelLine = { text: areaText, emphasis: 'muted' };
+  const compactSize = textSize * COMPACT_SIZE_RATIO;
+  yield createBlock([nameLine, areaLine], textSize);
+  yield createBlock([nameLine, areaLine], compactSize);
+  const wrappedLines = wrapText(name).map((text) => ({ ...nameLine, text }));
+  yield createBlock([...wrappedLines, areaLine], compactSize);
+  yield createBlock([nameLine], compactSize);
+  yield createBlock([areaLine], compactSize);
+}
+
+function createBlock(lines: LabelLine[], size: number): LabelBlock {
+  const width = Math.max(...lines.map((line) => measureText(line.text, size)));
+  return { lines, size, width, height: lines.length * size * LINE_HEIGHT };
+}
+
+function getBlockBounds({ width, height }: LabelBlock, center: Point): Bounds {
+  return {
+    minX: center[0] - width / 2,
+    minY: center[1] - height / 2,
+    maxX: center[0] + width / 2,
+    maxY: center[1] + height / 2,
+  };
+}
+
+function isInsideRoom(bounds: Bounds, room: Room): boolean {
+  return (
+    getBoundsCorners(bounds).every((corner) => isPointInRegion(corner, room)) &&
+    !getRegionRings(room).some((ring) => ring.some((vertex) => isPointInBounds(vertex, bounds)))
+  );
+}
+
+/** Yields `preferredPosition`, then a grid over `bounds` in order of distance from it. */
+function* generatePositions(preferredPosition: Point, { minX, minY, maxX, maxY }: Bounds): Generator<Point> {
+  yield preferredPosition;
+  yield* CANDIDATE_RATIOS.flatMap((xRatio) =>
+    CANDIDATE_RATIOS.map((yRatio): Point => [
+      interpolateValue(minX, maxX, xRatio),
+      interpolateValue(minY, maxY, yRatio),
+    ]),
+  ).sort((a, b) => getDistance(a, preferredPosition) - getDistance(b, preferredPosition));
+}
+
+/** Returns a position inside the room that is free of labels and, if there is one, free of symbols. */
+function findBlockPosition(
+  block: LabelBlock,
+  geometry: RoomGeometry,
+  roomBounds: Bounds,
+  layout: LabelLayout,
+): Point | null {
+  if (block.width > roomBounds.maxX - roomBounds.minX || block.height > roomBounds.maxY - roomBounds.minY)
+    return null;
+  let fallbackPosition: Point | null = null;
+  for (const position of generatePositions(geometry.labelPosition, roomBounds)) {
+    const bounds = getBlockBounds(block, position);
+    const overlapsSymbol = layout.overlapsSymbol(bounds);
+    if (overlapsSymbol && fallbackPosition) continue;
+    if (!isInsideRoom(bounds, geometry.room) || layout.overlapsLabel(bounds)) continue;
+    if (!overlapsSymbol) return position;
+    fallbackPosition = position;
+  }
+  return fallbackPosition;
+}
+
+/** Returns the name and area of a room in the largest form that fits, or nothing if none does. */
+export function drawRoomLabel(
+  geometry: RoomGeometry,
+  layout: LabelLayout,
+  options: PlanOptions,
+): TextPrimitive[] {
+  const { room, area } = geometry;
+  const roomBounds = getBounds(room.polygon);
+  const name = options.getRoomName(room).replace(/\s+/g, ' ');
+  for (const block of generateBlocks(name, formatArea(area, options.displayFormat), options.textSize)) {
+    const center = findBlockPosition(block, geometry, roomBounds, layout);
+    if (!center) continue;
+    layout.reserveBounds(getBlockBounds(block, center));
+    return block.lines.map(({ text, emphasis }, index) => ({
+      type: 'text',
+      layer: 'rooms',
+      elementId: room.id,
+      text,
+      emphasis,
+      position: [center[0], center[1] + block.height / 2 - (index + 0.5) * block.size * LINE_HEIGHT],
+      size: block.size,
+      rotation: 0,
+      alignment: 'center',
+    }));
+  }
+  return [];
+}

@@ -1,0 +1,129 @@
+import {
+  getDotProduct,
+  getFloorGeometry,
+  getUnitVector,
+  getWallEnd,
+  getWallPoint,
+  getWallStart,
+  type Project,
+  type WallGeometry,
+} from '@atrio/engine';
+
+import { getDimensionText, getReadableAngle } from '../primitives/expandDimension';
+import { getTextBounds } from '../primitives/measureText';
+import type { DimensionPrimitive } from '../primitives/primitive';
+import { fitDimension } from './fitDimension';
+import type { LabelLayout } from './labelLayout';
+import type { SymbolOptions } from './planOptions';
+
+// Gaps between a wall face and its dimension line are multiples of `textSize`.
+const OUTER_GAP = 1.3;
+const INNER_GAP = 0.6;
+/** Partitions are dimensioned only at a zoom where text is this small, in meters. */
+const MAX_PARTITION_TEXT_SIZE = 0.22;
+
+function getOffset({ wall, exteriorSide }: WallGeometry, gap: number): number {
+  return (exteriorSide === 'right' ? -1 : 1) * (wall.thickness / 2 + gap);
+}
+
+function createWallDimension(
+  { wall }: WallGeometry,
+  offset: number,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  const dimension = fitDimension(
+    { start: getWallStart(wall), end: getWallEnd(wall), offset, elementId: wall.id },
+    options,
+  );
+  return dimension ? [dimension] : [];
+}
+
+/** Returns the distances from a facade's start at which two rooms meet behind it. */
+export function getPartitionDistances({ exteriorSide, left, right }: WallGeometry): number[] {
+  const innerSpans = exteriorSide === 'left' ? right : left;
+  return exteriorSide ? innerSpans.slice(1).map((span) => span.start) : [];
+}
+
+/** Divides a wall at the partition `distances`. The `end` of each dimension is at a partition. */
+function createPartitionChain(
+  { wall, length }: WallGeometry,
+  distances: number[],
+  offset: number,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  const links = distances.map((end, index) => ({ start: distances[index - 1] ?? 0, end, offset }));
+  links.push({ start: length, end: distances[distances.length - 1], offset: -offset });
+  return links.flatMap((link) => {
+    const span = {
+      start: getWallPoint(wall, link.start),
+      end: getWallPoint(wall, link.end),
+      offset: link.offset,
+    };
+    return fitDimension({ ...span, elementId: wall.id }, options) ?? [];
+  });
+}
+
+/** Returns a key that is equal for parallel walls that cover the same interval, such as opposite sides of a rectangle. */
+function getIntervalKey({ wall, direction }: WallGeometry): string {
+  const angle = getReadableAngle(direction);
+  const axis = getUnitVector(angle);
+  const positions = [getWallStart(wall), getWallEnd(wall)].map((point) => getDotProduct(point, axis));
+  return [angle, Math.min(...positions), Math.max(...positions)]
+    .map((value) => Math.round(value * 100))
+    .join();
+}
+
+/**
+ * Returns the center-line length of each facade and freestanding wall.
+ * A facade that would repeat the length of the opposite one shows the spacing of its partitions instead.
+ */
+export function drawOuterWallDimensions(
+  project: Project,
+  floorId: string,
+  layout: LabelLayout,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  const { walls } = getFloorGeometry(project, floorId);
+  const outerWalls = walls
+    .filter((geometry) => geometry.isExterior)
+    .map((geometry) => ({ geometry, partitions: getPartitionDistances(geometry) }));
+  const dimensionedIntervals = new Set<string>();
+  return outerWalls
+    .sort((a, b) => a.partitions.length - b.partitions.length)
+    .flatMap(({ geometry, partitions }) => {
+      const offset = getOffset(geometry, OUTER_GAP * options.textSize);
+      const intervalKey = getIntervalKey(geometry);
+      const isRepeated = dimensionedIntervals.has(intervalKey);
+      dimensionedIntervals.add(intervalKey);
+      return isRepeated && partitions.length > 0
+        ? createPartitionChain(geometry, partitions, offset, options)
+        : createWallDimension(geometry, offset, options);
+    })
+    .filter((dimension) => layout.reserveText(getDimensionText(dimension)));
+}
+
+/** Returns the length of each partition, on a side where its label covers nothing. */
+export function drawPartitionDimensions(
+  project: Project,
+  floorId: string,
+  layout: LabelLayout,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  if (options.textSize > MAX_PARTITION_TEXT_SIZE) return [];
+  return getFloorGeometry(project, floorId).walls.flatMap((geometry) => {
+    if (geometry.isExterior) return [];
+    const [dimension] = createWallDimension(
+      geometry,
+      getOffset(geometry, INNER_GAP * options.textSize),
+      options,
+    );
+    if (!dimension) return [];
+    const candidates = [dimension, { ...dimension, offset: -dimension.offset }];
+    return (
+      candidates.find((candidate) => {
+        const text = getDimensionText(candidate);
+        return !layout.overlapsSymbol(getTextBounds(text)) && layout.reserveText(text);
+      }) ?? []
+    );
+  });
+}

@@ -1,0 +1,72 @@
+import {
+  addVectors,
+  getDirection,
+  getLeftNormal,
+  getVectorAngle,
+  interpolatePoint,
+  offsetPoint,
+  type Point,
+  TOLERANCE,
+} from '@atrio/engine';
+
+import type { DimensionPrimitive, LineWeight, PolylinePrimitive, TextPrimitive } from './primitive';
+
+// Lengths are multiples of the dimension's `textSize`.
+const TEXT_OFFSET = 0.75;
+const TICK_HALF_SIZE = 0.28;
+const EXTENSION_OVERSHOOT = 0.4;
+const MAX_EXTENSION_LENGTH = 1;
+
+/** Returns the angle of `direction` in (-90°, 90°], at which text reads from the bottom or the right. */
+export function getReadableAngle(direction: Point): number {
+  const angle = getVectorAngle(direction);
+  if (angle > 90 + TOLERANCE) return angle - 180;
+  return angle <= -90 + TOLERANCE ? angle + 180 : angle;
+}
+
+/** Returns the label of `dimension`, on the side of its line that faces away from the measured points. */
+export function getDimensionText(dimension: DimensionPrimitive): TextPrimitive {
+  const { start, end, offset, textSize, layer, elementId, text } = dimension;
+  const direction = getDirection(start, end);
+  const textOffset = offset + (offset < 0 ? -1 : 1) * TEXT_OFFSET * textSize;
+  return {
+    type: 'text',
+    layer,
+    elementId,
+    text,
+    position: offsetPoint(interpolatePoint(start, end, 0.5), getLeftNormal(direction), textOffset),
+    size: textSize,
+    rotation: getReadableAngle(direction),
+    alignment: 'center',
+    emphasis: 'regular',
+  };
+}
+
+/** Returns the dimension line, extension lines, oblique ticks and label of `dimension`. */
+export function expandDimension(dimension: DimensionPrimitive): (PolylinePrimitive | TextPrimitive)[] {
+  const { start, end, offset, textSize, layer, elementId } = dimension;
+  const direction = getDirection(start, end);
+  const normal = getLeftNormal(direction);
+  const tickDirection = addVectors(direction, normal);
+  const side = offset < 0 ? -1 : 1;
+  const extensionLength = Math.min(Math.abs(offset), MAX_EXTENSION_LENGTH * textSize);
+  const lineEnds = [offsetPoint(start, normal, offset), offsetPoint(end, normal, offset)];
+
+  function createLine(points: Point[], lineWeight: LineWeight): PolylinePrimitive {
+    return { type: 'polyline', layer, elementId, points, lineWeight };
+  }
+
+  const extensionLines = lineEnds.map((point) => [
+    offsetPoint(point, normal, -side * extensionLength),
+    offsetPoint(point, normal, side * EXTENSION_OVERSHOOT * textSize),
+  ]);
+  const ticks = lineEnds.map((point) => [
+    offsetPoint(point, tickDirection, -TICK_HALF_SIZE * textSize),
+    offsetPoint(point, tickDirection, TICK_HALF_SIZE * textSize),
+  ]);
+  return [
+    ...[lineEnds, ...extensionLines].map((points) => createLine(points, 'hairline')),
+    ...ticks.map((points) => createLine(points, 'thin')),
+    getDimensionText(dimension),
+  ];
+}
