@@ -35,7 +35,14 @@ function restrictImports(directory, forbiddenImports) {
 }
 
 export default defineConfig(
-  globalIgnores(['output/', '**/.expo/', '**/expo-env.d.ts', 'apps/mobile/android/', 'apps/mobile/ios/']),
+  globalIgnores([
+    'output/',
+    '**/dist/',
+    '**/.expo/',
+    '**/expo-env.d.ts',
+    'apps/mobile/android/',
+    'apps/mobile/ios/',
+  ]),
   js.configs.recommended,
   typescriptEslint.configs.recommended,
   {

@@ -24,6 +24,9 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+/** Editor tools do not import React Native, so their tests run in the faster project. */
+const EDITOR_TOOL_DIRECTORY = '<rootDir>/apps/mobile/lib/editor-tools';
+
 const swcTransform = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const moduleNameMapper = {
@@ -38,7 +41,7 @@ module.exports = {
   projects: [
     {
       displayName: 'packages',
-      roots: ['<rootDir>/packages', '<rootDir>/scripts'],
+      roots: ['<rootDir>/packages', '<rootDir>/scripts', EDITOR_TOOL_DIRECTORY],
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
       transform: { '\\.[jt]s$': swcTransform },
@@ -49,6 +52,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       roots: ['<rootDir>/apps', '<rootDir>/dev'],
       testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: [EDITOR_TOOL_DIRECTORY],
       testEnvironment: '<rootDir>/test/setup/canvasKitEnvironment.js',
       resolver: 'react-native-worklets/jest/resolver.js',
       moduleNameMapper,

@@ -1,0 +1,19 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+import { Asset } from 'expo-asset';
+
+import { restrictWebGlToExpoGl } from './browser/expoGlRestrictions';
+import { defineCurrentlyFocusedInput } from './browser/textInputState';
+
+async function startBrowserPreview(): Promise<void> {
+  restrictWebGlToExpoGl();
+  defineCurrentlyFocusedInput();
+
+  // Skia reads the CanvasKit global when it is imported, so the app is imported afterwards.
+  const canvasKitAsset = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));
+  await LoadSkiaWeb({ locateFile: () => canvasKitAsset.uri });
+  const { DevApp } = await import('./DevApp');
+  registerRootComponent(DevApp);
+}
+
+void startBrowserPreview();

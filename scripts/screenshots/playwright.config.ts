@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import e2eConfig from '../../e2e/playwright.config';
+import type { PhoneOptions } from '../../e2e/support/fixtures';
+
+const LOCALES = { en: 'en-US', es: 'es-ES' };
+const PHONES = [
+  { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } },
+  { viewport: { width: 360, height: 640 }, safeAreaInsets: { top: 24, bottom: 16 } },
+];
+
+export default defineConfig<PhoneOptions>({
+  ...e2eConfig,
+  testDir: __dirname,
+  timeout: 600_000,
+  projects: PHONES.flatMap((phone) =>
+    Object.entries(LOCALES).map(([language, locale]) => ({
+      name: `${language}-${phone.viewport.width}`,
+      use: { ...phone, locale, deviceScaleFactor: 1.5 },
+    })),
+  ),
+});
