@@ -24,8 +24,10 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
-/** Editor tools do not import React Native, so their tests run in the faster project. */
-const EDITOR_TOOL_DIRECTORY = '<rootDir>/apps/mobile/lib/editor-tools';
+/** App code that does not import React Native. Its tests run in the faster `packages` project. */
+const PLAIN_APP_DIRECTORIES = ['editor-tools', 'i18n', 'projects', 'storage', 'stores'].map(
+  (name) => `<rootDir>/apps/mobile/lib/${name}/`,
+);
 
 const swcTransform = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
@@ -41,7 +43,7 @@ module.exports = {
   projects: [
     {
       displayName: 'packages',
-      roots: ['<rootDir>/packages', '<rootDir>/scripts', EDITOR_TOOL_DIRECTORY],
+      roots: ['<rootDir>/packages', '<rootDir>/scripts', ...PLAIN_APP_DIRECTORIES],
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
       transform: { '\\.[jt]s$': swcTransform },
@@ -52,7 +54,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       roots: ['<rootDir>/apps', '<rootDir>/dev'],
       testMatch: ['**/*.test.ts?(x)'],
-      testPathIgnorePatterns: [EDITOR_TOOL_DIRECTORY],
+      testPathIgnorePatterns: PLAIN_APP_DIRECTORIES,
       testEnvironment: '<rootDir>/test/setup/canvasKitEnvironment.js',
       resolver: 'react-native-worklets/jest/resolver.js',
       moduleNameMapper,
