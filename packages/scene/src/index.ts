@@ -7,4 +7,5 @@ export * from './exporters';
 export * from './meshes';
 export * from './project-scene';
 export * from './tasks';
+export * from './video';
 export * from './walking';

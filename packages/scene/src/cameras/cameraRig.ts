@@ -1,15 +1,15 @@
-import { getVectorAngle, type Floor, type Point, type Project } from '@atrio/engine';
+import { type Floor, type Point, type Project } from '@atrio/engine';
 import { MathUtils } from 'three';
 
 import type { ProjectScene } from '../project-scene/projectScene';
-import { getEntrances } from '../walking/entrances';
+import { getEntranceHeading } from '../walking/entrances';
 import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
 import { getWalkStart } from '../walking/walkStart';
 import { WalkWorld } from '../walking/walkWorld';
 import { interpolatePose, type CameraPose } from './cameraPose';
 import { NO_MOVEMENT, type MovementInput } from './firstPerson';
 import { FlyController } from './flyController';
-import { DEFAULT_FRAMING, frameBounds } from './orbit';
+import { frameBounds } from './orbit';
 import { OrbitController } from './orbitController';
 import { WalkController } from './walkController';
 
@@ -30,10 +30,7 @@ interface Transition {
 
 /** Returns the heading from which the front door and a second facade are in view. */
 export function getFrontHeading(project: Project): number {
-  const [entrance] = getEntrances(project);
-  return entrance
-    ? getVectorAngle(entrance.outwardDirection) + 180 + ENTRANCE_VIEW_ANGLE
-    : DEFAULT_FRAMING.heading;
+  return getEntranceHeading(project) + ENTRANCE_VIEW_ANGLE;
 }
 
 /**
@@ -50,8 +47,10 @@ export class CameraRig {
   constructor(
     private scene: ProjectScene,
     private readonly aspect: number,
+    mode: CameraMode = 'orbit',
   ) {
     this.orbitController = this.createOrbitController(null);
+    if (mode !== 'orbit') this.setMode(mode);
   }
 
   /** Keeps the view after the project was edited. */

@@ -1,4 +1,4 @@
-import type { Season } from '@atrio/engine';
+import { getFloor, type Project, type Season } from '@atrio/engine';
 
 import type { MeshPart, PartRole } from '../meshes/meshPart';
 
@@ -12,7 +12,7 @@ export type Section =
   | { type: 'vertical'; direction: number; offset: number; isFlipped: boolean };
 
 export interface DisplayOptions {
-  /** The only floor to show, without its roof or the terrain; `null` shows all. */
+  /** The floor to show from above, without roofs, higher floors or the site; `null` shows all. */
   floorId: string | null;
   isXray: boolean;
   section: Section | null;
@@ -37,8 +37,25 @@ export function getSingleFloorParts(parts: MeshPart[], floorId: string): MeshPar
   return buildingParts.length > 0 ? buildingParts : floorParts;
 }
 
-export function getVisibleParts(parts: MeshPart[], options: DisplayOptions, season: Season): MeshPart[] {
-  const candidates = options.floorId === null ? parts : getSingleFloorParts(parts, options.floorId);
+/** Includes the floors below, so that a stairwell leads somewhere. */
+function getPartsUpToFloor(project: Project, parts: MeshPart[], floorId: string): MeshPart[] {
+  const { elevation } = getFloor(project, floorId);
+  const lowerParts = parts.filter(
+    (part) =>
+      part.floorId !== null &&
+      SINGLE_FLOOR_ROLES.includes(part.role) &&
+      getFloor(project, part.floorId).elevation < elevation,
+  );
+  return [...lowerParts, ...getSingleFloorParts(parts, floorId)];
+}
+
+export function getVisibleParts(
+  project: Project,
+  parts: MeshPart[],
+  options: DisplayOptions,
+  season: Season,
+): MeshPart[] {
+  const candidates = options.floorId === null ? parts : getPartsUpToFloor(project, parts, options.floorId);
   return candidates.filter(({ role, surface }) => {
     if (options.isXray && XRAY_HIDDEN_ROLES.includes(role)) return false;
     return !(season === 'winter' && surface.type === 'model' && surface.id === 'deciduous');

@@ -30,7 +30,7 @@ function getEditableSurface(
   const solid = face && part.solidRanges.find(({ start, end }) => face.a >= start && face.a < end)?.solid;
   if (!solid || part.floorId === null) return null;
   const planPoint = toPlanPoint(toEnginePoint(point));
-  if (solid.layer === 'roofs') return { kind: 'roof', id: solid.elementId };
+  if (findEntity(project, 'roofs', solid.elementId)) return { kind: 'roof', id: solid.elementId };
 
   const wall = findEntity(project, 'walls', solid.elementId);
   if (wall) {

@@ -118,3 +118,12 @@ export function getOvercastPalette(clearPalette: SkyPalette, brightness: number)
   });
   return Object.fromEntries(entries);
 }
+
+const TWILIGHT_ALTITUDE_RANGE = 12;
+
+/** Returns the hex color that represents a clear sky with the sun at `altitude` degrees. */
+export function getSkySwatch(altitude: number): string {
+  const { zenith, horizon, halo } = getClearPalette(altitude);
+  const twilightRatio = 1 - MathUtils.smoothstep(Math.abs(altitude), 0, TWILIGHT_ALTITUDE_RANGE);
+  return `#${zenith.lerp(horizon, 0.4).lerp(halo, twilightRatio).getHexString()}`;
+}

@@ -109,6 +109,12 @@ vec4 fineNoise = sampleNoise(noisePosition * 1.13);
   diffuseColor.rgb *= 0.88 + 0.15 * coarseNoise.r + 0.09 * fineNoise.r;
 #endif
 
+#ifdef SURFACE_TERRAIN
+  // Gentle slopes are shaded as steeper ones, or a high sun would flatten them.
+  normal = normalize(normal + 1.3 * (viewMatrix * vec4(faceNormal.x, 0.0, faceNormal.z, 0.0)).xyz);
+  diffuseColor.rgb *= 1.0 - 0.16 * smoothstep(0.0, 0.5, length(faceNormal.xz));
+#endif
+
 #ifdef SURFACE_DECIDUOUS
   float hueBlend = smoothstep(0.3, 0.7, 0.7 * coarseNoise.g + 0.3 * fineNoise.g);
   diffuseColor.rgb = replaceHue(diffuseColor.rgb, mix(foliageHues[0], foliageHues[1], hueBlend), foliageHueRatio);

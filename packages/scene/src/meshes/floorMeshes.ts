@@ -28,13 +28,11 @@ export async function buildFloorParts(
   completeStep: CompleteStep,
 ): Promise<MeshPart[]> {
   const solids = getFloorSolids(project, floorId);
-  // Gable infill is on the walls layer, but it is shown and hidden with its roof.
-  const roofIds = new Set(project.roofs.map((roof) => roof.id));
   const batches = new Map<string, { role: PartRole; builder: SolidMeshBuilder }>();
   for (let index = 0; index < solids.length; index++) {
     if (index % SOLIDS_PER_STEP === 0) await completeStep(index / solids.length);
     const solid = solids[index];
-    const role = roofIds.has(solid.elementId) ? 'roof' : getSolidRole(solid);
+    const role = getSolidRole(solid);
     const key = solid.motion ? `${role}/leaves` : role;
     const batch = batches.get(key) ?? { role, builder: new SolidMeshBuilder() };
     batches.set(key, batch);

@@ -90,10 +90,10 @@ export class ProjectScene {
   configureView(display: Partial<DisplayOptions> = {}, environment: Partial<Environment> = {}): void {
     const options = { ...DEFAULT_DISPLAY_OPTIONS, ...display };
     const fullEnvironment = { ...DEFAULT_ENVIRONMENT, ...environment };
-    const { meshesByPart, uniforms, bounds } = this.contents;
+    const { project, meshesByPart, uniforms, bounds } = this.contents;
     const isSingleFloor = options.floorId !== null;
-    const casterBounds = isSingleFloor ? this.getFocusBounds(options.floorId) : bounds;
-    const visibleParts = new Set(getVisibleParts(this.parts, options, fullEnvironment.season));
+    const visibleParts = new Set(getVisibleParts(project, this.parts, options, fullEnvironment.season));
+    const casterBounds = isSingleFloor && visibleParts.size > 0 ? getPartBounds([...visibleParts]) : bounds;
     meshesByPart.forEach((mesh, part) => {
       mesh.visible = visibleParts.has(part);
       if (part.role === 'ceiling') mesh.castShadow = options.isInterior;

@@ -2,6 +2,7 @@ import {
   getDirection,
   getFloorGeometry,
   getSpanAt,
+  getVectorAngle,
   getWallOpenings,
   getWallPoint,
   type Floor,
@@ -19,6 +20,7 @@ export interface Entrance {
   width: number;
 }
 
+export const NORTH_HEADING = 90;
 /** Garage and patio doors are much wider than this, and service doors narrower. */
 const FRONT_DOOR_WIDTH = 1.15;
 
@@ -44,4 +46,10 @@ export function getEntrances(project: Project): Entrance[] {
         Math.abs(a.elevation) - Math.abs(b.elevation) ||
         Math.abs(a.width - FRONT_DOOR_WIDTH) - Math.abs(b.width - FRONT_DOOR_WIDTH),
     );
+}
+
+/** Returns the heading of a person who enters through the front door; north without one. */
+export function getEntranceHeading(project: Project): number {
+  const [entrance] = getEntrances(project);
+  return entrance ? getVectorAngle(entrance.outwardDirection) + 180 : NORTH_HEADING;
 }

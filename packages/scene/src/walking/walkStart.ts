@@ -10,7 +10,7 @@ import {
 } from '@atrio/engine';
 import type { Box3 } from 'three';
 
-import { getEntrances } from './entrances';
+import { getEntrances, NORTH_HEADING } from './entrances';
 import { WALKER_RADIUS, type WalkWorld } from './walkWorld';
 
 export interface WalkStart {
@@ -21,7 +21,6 @@ export interface WalkStart {
 
 /** Far enough to see the entrance, and for its door to be closed. */
 const APPROACH_DISTANCE = 3.5;
-const NORTH_HEADING = 90;
 
 function findEntranceStart(world: WalkWorld): WalkStart | null {
   for (const { position, elevation, outwardDirection } of getEntrances(world.project)) {

@@ -1,0 +1,4 @@
+export {
+  ViewerErrorScreen as ErrorBoundary,
+  ViewerScreen as default,
+} from '@/components/screens/ViewerScreen';

@@ -1,0 +1,105 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LoadingState, Screen } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import { getEnvironment } from '@/lib/viewer/environmentSettings';
+
+import { CameraGestures } from './canvas/CameraGestures';
+import { SceneCanvas } from './canvas/SceneCanvas';
+import { CaptureDialog } from './capture/CaptureDialog';
+import { RecordingBar } from './capture/RecordingBar';
+import { useMediaCapture, type MediaCapture } from './capture/useMediaCapture';
+import { CameraControls } from './controls/CameraControls';
+import { FloorChips } from './controls/FloorChips';
+import { ModeHint } from './controls/ModeHint';
+import { SceneCaption } from './controls/SceneCaption';
+import { ViewerToolbar } from './controls/ViewerToolbar';
+import { ViewerTopBar } from './controls/ViewerTopBar';
+import { WalkCaption } from './controls/WalkCaption';
+import { ActiveSheet } from './sheets/ActiveSheet';
+import { useProjectScene } from './useProjectScene';
+import { useViewerState } from './viewerContext';
+
+function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdating: boolean }): ReactNode {
+  const { t } = useTranslation('viewer');
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const mode = useViewerState((state) => state.mode);
+  const hasSheet = useViewerState((state) => state.sheet !== null);
+  const isNight = useViewerState((state) => getEnvironment(state).sunDirection[2] < 0);
+  const isRecording = capture.state.status === 'recording';
+
+  return (
+    <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom }]}>
+      {isFocused && isNight && <StatusBar style="light" />}
+      <View style={styles.stack}>
+        <ViewerTopBar isRecording={isRecording} />
+        {mode === 'orbit' && !isRecording && !hasSheet && <FloorChips />}
+        {!hasSheet && <WalkCaption />}
+        {isUpdating ? <SceneCaption>{t('states.updating')}</SceneCaption> : null}
+        <ModeHint />
+      </View>
+      {!hasSheet && (
+        <View style={styles.stack}>
+          <CameraControls />
+          {isRecording ? (
+            <RecordingBar onStop={capture.stopRecording} />
+          ) : (
+            <ViewerToolbar
+              isCaptureBusy={capture.state.status === 'busy'}
+              onTakePhoto={capture.takePhoto}
+              onRecordVideo={capture.startRecording}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The scene with its controls. `onError` must keep its identity, or the canvas is configured again. */
+export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void }): ReactNode {
+  const { t } = useTranslation('viewer');
+  const sceneViewRef = useRef<View>(null);
+  const { scene, progress } = useProjectScene(onError);
+  const capture = useMediaCapture(sceneViewRef);
+
+  return (
+    <View style={styles.workspace}>
+      <View ref={sceneViewRef} collapsable={false} style={StyleSheet.absoluteFill}>
+        <SceneCanvas onError={onError} />
+      </View>
+      {scene ? (
+        <>
+          <CameraGestures isTapEnabled={capture.state.status === 'idle'} />
+          <ViewerOverlay capture={capture} isUpdating={progress !== null} />
+          <ActiveSheet scene={scene} />
+          <CaptureDialog state={capture.state} onClose={capture.dismiss} />
+        </>
+      ) : (
+        <Screen title={t('title')} isScrollable={false}>
+          <LoadingState message={t('states.building')} progress={progress ?? 0} />
+        </Screen>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1, backgroundColor: colors.background },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'space-between',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  stack: { gap: spacing.sm, pointerEvents: 'box-none' },
+});

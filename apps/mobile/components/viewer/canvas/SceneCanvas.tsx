@@ -1,0 +1,52 @@
+import { RENDERER_PARAMETERS } from '@atrio/scene';
+import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
+import { useIsFocused } from 'expo-router';
+import { memo, useEffect, type ReactNode } from 'react';
+
+import { useIsAppActive } from '@/lib/hooks';
+
+import { useViewer } from '../viewerContext';
+
+interface SceneCanvasProps {
+  onError: (error: unknown) => void;
+}
+
+/** A priority above 0 replaces React Three Fiber's own render call. */
+const RENDER_PRIORITY = 1;
+
+function FrameLoop({ onError }: SceneCanvasProps): null {
+  const { runtime } = useViewer();
+  const { gl: renderer, invalidate, frameloop } = useThree();
+
+  useEffect(() => {
+    if (frameloop === 'never') return;
+    runtime.setSurface({ renderer, requestFrame: () => invalidate() });
+    return () => runtime.setSurface(null);
+  }, [frameloop, invalidate, renderer, runtime]);
+
+  useFrame(({ size }) => {
+    try {
+      runtime.drawFrame(size);
+    } catch (error) {
+      onError(error);
+    }
+  }, RENDER_PRIORITY);
+  return null;
+}
+
+/** The GL view. It draws on demand, and not at all behind another screen or in the background. */
+export const SceneCanvas = memo(function SceneCanvas({ onError }: SceneCanvasProps): ReactNode {
+  const isAppActive = useIsAppActive();
+  const isFocused = useIsFocused();
+  return (
+    <Canvas
+      flat
+      shadows="percentage"
+      gl={RENDERER_PARAMETERS}
+      frameloop={isAppActive && isFocused ? 'demand' : 'never'}
+      pointerEvents="none"
+    >
+      <FrameLoop onError={onError} />
+    </Canvas>
+  );
+});

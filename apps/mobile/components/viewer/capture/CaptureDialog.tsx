@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog, ProgressBar } from '@/components/ui';
+import { useServices } from '@/lib/hooks';
+
+import type { CaptureState } from './useMediaCapture';
+
+interface CaptureDialogProps {
+  state: CaptureState;
+  onClose: () => void;
+}
+
+/** Reports the encoding progress, or why a photo or video was not saved. */
+export function CaptureDialog({ state, onClose }: CaptureDialogProps): ReactNode {
+  const { t } = useTranslation(['viewer', 'common']);
+  const { systemSettings } = useServices();
+
+  function openSettings(): void {
+    onClose();
+    void systemSettings.openAppSettings();
+  }
+
+  switch (state.status) {
+    case 'encoding':
+      return (
+        <Dialog
+          title={t('capture.encodingTitle')}
+          message={t('capture.encodingMessage')}
+          closeLabel={t('common:actions.cancel')}
+          onClose={onClose}
+        >
+          <ProgressBar label={t('capture.encodingTitle')} progress={state.progress} />
+        </Dialog>
+      );
+    case 'denied':
+      return (
+        <Dialog
+          title={t('capture.deniedTitle')}
+          message={t('capture.deniedMessage')}
+          confirm={{ label: t('openSettings'), onPress: openSettings }}
+          onClose={onClose}
+        />
+      );
+    case 'unavailable':
+      return (
+        <Dialog
+          title={t('capture.unavailableTitle')}
+          message={t('capture.unavailableMessage')}
+          onClose={onClose}
+        />
+      );
+    case 'storageFull':
+    case 'failed': {
+      const isStorageFull = state.status === 'storageFull';
+      return (
+        <Dialog
+          title={t(isStorageFull ? 'common:storageFull.title' : 'capture.failedTitle')}
+          message={t(isStorageFull ? 'common:storageFull.message' : 'capture.failedMessage')}
+          confirm={{ label: t('common:actions.retry'), onPress: state.retry }}
+          onClose={onClose}
+        />
+      );
+    }
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,69 @@
+import { MAX_VIDEO_SECONDS } from '@atrio/scene';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, ProgressBar } from '@/components/ui';
+import { colors, radius, spacing } from '@/constants/theme';
+import { useBackHandler, useIsAppActive } from '@/lib/hooks';
+import { formatDuration } from '@/lib/viewer/calendar';
+
+import { floatingStyles } from '../controls/floatingStyles';
+
+const TIMER_INTERVAL_MS = 200;
+
+/** Shows the recording time. Calls `onStop` at the time limit and when the app leaves the foreground. */
+export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
+  const { t } = useTranslation('viewer');
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const mustStop = !useIsAppActive() || elapsedSeconds >= MAX_VIDEO_SECONDS;
+  const stopRecording = useEffectEvent(onStop);
+  useBackHandler(onStop);
+
+  useEffect(() => {
+    const startTime = performance.now();
+    const timer = setInterval(
+      () => setElapsedSeconds(Math.floor((performance.now() - startTime) / 1000)),
+      TIMER_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, []);
+
+  useEffect(() => {
+    if (mustStop) stopRecording();
+  }, [mustStop]);
+
+  return (
+    <View style={[floatingStyles.surface, styles.bar]}>
+      <View style={styles.status}>
+        <View role="timer" style={styles.time}>
+          <View style={styles.dot} />
+          <AppText variant="rowTitle">{formatDuration(elapsedSeconds)}</AppText>
+          <AppText color="textSecondary">/ {formatDuration(MAX_VIDEO_SECONDS)}</AppText>
+        </View>
+        <ProgressBar label={t('capture.recording')} progress={elapsedSeconds / MAX_VIDEO_SECONDS} />
+      </View>
+      <Button variant="danger" icon="stop" label={t('capture.stop')} onPress={onStop} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.sheet,
+  },
+  status: { flex: 1, gap: spacing.sm },
+  time: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: {
+    width: spacing.md,
+    height: spacing.md,
+    marginRight: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Sheet } from '@/components/ui';
+
+import { useViewer, useViewerState } from '../viewerContext';
+
+const MAX_HEIGHT_RATIO = 0.56;
+
+type SceneSheetProps = Omit<ComponentProps<typeof Sheet>, 'onClose'> & { onClose?: () => void };
+
+/** A sheet that leaves the scene usable, and centered in the area above it. */
+export function SceneSheet(props: SceneSheetProps): ReactNode {
+  const { store } = useViewer();
+  const closeSheet = useViewerState((state) => state.closeSheet);
+  return (
+    <Sheet
+      isModal={false}
+      maxHeightRatio={MAX_HEIGHT_RATIO}
+      onClose={closeSheet}
+      onHeightChange={(sheetHeight) => store.setState({ sheetHeight })}
+      {...props}
+    />
+  );
+}

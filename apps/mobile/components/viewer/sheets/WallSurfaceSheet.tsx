@@ -1,0 +1,82 @@
+import { findEntity, setWallFinish, setWallMaterial } from '@atrio/engine';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MaterialPicker } from '@/components/plan-editor/materials/MaterialPicker';
+import { useRoomName } from '@/components/plan-editor/useElementNames';
+import { Button, SegmentedControl } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useApplyCommand, useProject } from '@/lib/hooks';
+import { copyWallSurface, findWallSpan, type WallSurface } from '@/lib/viewer/wallSurfaceCommands';
+
+import { SceneSheet } from './SceneSheet';
+
+type WallProperty = 'finish' | 'material';
+const WALL_PROPERTIES: WallProperty[] = ['finish', 'material'];
+
+interface WallSurfaceSheetProps {
+  surface: WallSurface;
+  headerActions: ReactNode;
+}
+
+export function WallSurfaceSheet({ surface, headerActions }: WallSurfaceSheetProps): ReactNode {
+  const { t } = useTranslation('viewer');
+  const project = useProject();
+  const applyCommand = useApplyCommand();
+  const getRoomName = useRoomName();
+  const [chosenProperty, setChosenProperty] = useState<WallProperty | null>(null);
+  const target = findWallSpan(project, surface);
+  if (!target) return null;
+
+  const { wall, span } = target;
+  const room = span.roomId === null ? undefined : findEntity(project, 'rooms', span.roomId);
+  const property = chosenProperty ?? (span.isExterior || span.finishId === null ? 'material' : 'finish');
+  const canCopy = span.isExterior || (room !== undefined && span.finishId !== null);
+
+  return (
+    <SceneSheet
+      title={t('material.wall')}
+      subtitle={room ? getRoomName(room) : t('material.outerSide')}
+      headerActions={headerActions}
+    >
+      <SegmentedControl
+        options={WALL_PROPERTIES.map((value) => ({ value, label: t(`material.${value}`) }))}
+        value={property}
+        onChange={setChosenProperty}
+      />
+      {property === 'finish' ? (
+        <MaterialPicker
+          key={property}
+          label={t('material.finish')}
+          usage="wallFinish"
+          materialId={span.finishId ?? wall.materialId}
+          onSelect={(id) => applyCommand((current) => setWallFinish(current, wall.id, surface.side, id))}
+        />
+      ) : (
+        <MaterialPicker
+          key={property}
+          label={t('material.material')}
+          usage="wall"
+          materialId={wall.materialId}
+          onSelect={(id) =>
+            applyCommand((current) => setWallMaterial(current, { wallId: wall.id }, id, surface.side))
+          }
+        />
+      )}
+      {canCopy && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t(span.isExterior ? 'material.applyToFacades' : 'material.applyToRoom')}
+          onPress={() => applyCommand((current) => copyWallSurface(current, surface))}
+          style={styles.copyButton}
+        />
+      )}
+    </SceneSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  copyButton: { marginTop: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import type { Project } from '@atrio/engine';
+import { buildProjectScene, type AssetCache, type ProjectScene } from '@atrio/scene';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+
+import { useProject, useProjectStore, useServices } from '@/lib/hooks';
+import { createSceneAssets } from '@/lib/viewer/sceneAssets';
+
+import { useViewer } from './viewerContext';
+
+interface SceneStatus {
+  /** The latest finished scene. It stays on screen while the next one builds. */
+  scene: ProjectScene | null;
+  /** From 0 to 1, or null while no build runs. */
+  progress: number | null;
+}
+
+/** Returns the fields that the geometry depends on, so that changing the site or a price rebuilds nothing. */
+function getGeometryFields(project: Project): unknown[] {
+  const { floors, walls, openings, rooms, stairs, ramps, elevators, roofs, terrainFeatures, objects } =
+    project;
+  return [floors, walls, openings, rooms, stairs, ramps, elevators, roofs, terrainFeatures, objects];
+}
+
+/** Builds the scene of the open project, again after each edit, and frees it on unmount. */
+export function useProjectScene(onError: (error: unknown) => void): SceneStatus {
+  const { runtime } = useViewer();
+  const { assetReader } = useServices();
+  const { width, height } = useWindowDimensions();
+  const project = useProject();
+  const geometryFields = useProjectStore(useShallow((state) => getGeometryFields(state.project)));
+  const [assets] = useState<AssetCache>(() => createSceneAssets(assetReader));
+  const [scene, setScene] = useState<ProjectScene | null>(null);
+  const [progress, setProgress] = useState<number | null>(0);
+
+  const buildScene = useEffectEvent(async (signal: AbortSignal) => {
+    try {
+      const builtScene = await buildProjectScene(project, assets, { signal, onProgress: setProgress });
+      runtime.setScene(builtScene, width / height);
+      setScene(builtScene);
+      setProgress(null);
+    } catch (error) {
+      if (!signal.aborted) onError(error);
+    }
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void buildScene(controller.signal);
+    return () => controller.abort();
+  }, [geometryFields]);
+
+  useEffect(
+    () => () => {
+      runtime.dispose();
+      assets.dispose();
+    },
+    [assets, runtime],
+  );
+
+  return { scene, progress };
+}

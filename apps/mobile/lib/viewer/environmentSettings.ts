@@ -1,0 +1,69 @@
+import {
+  computeSunPosition,
+  getDotProduct,
+  getSeason,
+  getSiteInstant,
+  getSunDirection,
+  getUnitVector,
+  resolveSite,
+  toPlanPoint,
+  type CalendarDate,
+  type Project,
+  type Site,
+  type SiteFields,
+  type SunPosition,
+} from '@atrio/engine';
+import { getEntranceHeading, type Environment } from '@atrio/scene';
+
+import type { EnvironmentSettings } from './viewerStore';
+
+/** Late summer, when plants are in leaf and the sun is low enough to light the facades. */
+const INITIAL_DAYS = { northern: { month: 8, day: 21 }, southern: { month: 2, day: 21 } };
+const INITIAL_MINUTES = { morning: 9.5 * 60, afternoon: 14.5 * 60 };
+const LIGHTS_ON_ALTITUDE = 5;
+const COORDINATE_STEPS_PER_DEGREE = 10;
+
+export function getSiteSunPosition(site: Site, date: CalendarDate, minuteOfDay: number): SunPosition {
+  return computeSunPosition(getSiteInstant(site, date, minuteOfDay), site.latitude, site.longitude);
+}
+
+export function getEnvironment(settings: EnvironmentSettings): Environment {
+  const site = resolveSite(settings.site);
+  const sunPosition = getSiteSunPosition(site, settings.date, settings.minuteOfDay);
+  return {
+    sunDirection: getSunDirection(sunPosition, site.northAngle),
+    weather: settings.weather,
+    season: settings.chosenSeason ?? getSeason(settings.date, site.latitude),
+    areLightsOn: settings.chosenLightsState ?? sunPosition.altitude < LIGHTS_ON_ALTITUDE,
+  };
+}
+
+/** Returns a clear summer day, in the morning or the afternoon, whichever lights the entrance better. */
+export function getInitialSettings(project: Project, year: number): EnvironmentSettings {
+  const { latitude, longitude, utcOffset, northAngle } = project;
+  const site = resolveSite(project);
+  const date = { year, ...(site.latitude < 0 ? INITIAL_DAYS.southern : INITIAL_DAYS.northern) };
+  const outwardDirection = getUnitVector(getEntranceHeading(project) + 180);
+
+  function getEntranceExposure(minuteOfDay: number): number {
+    const sunDirection = getSunDirection(getSiteSunPosition(site, date, minuteOfDay), northAngle);
+    return getDotProduct(toPlanPoint(sunDirection), outwardDirection);
+  }
+
+  const { morning, afternoon } = INITIAL_MINUTES;
+  return {
+    site: { latitude, longitude, utcOffset, northAngle },
+    date,
+    minuteOfDay: getEntranceExposure(morning) > getEntranceExposure(afternoon) ? morning : afternoon,
+    weather: 'clear',
+    chosenSeason: null,
+    chosenLightsState: null,
+  };
+}
+
+/** Returns the site at the device's position. It is rounded to 0.1°, because project files get shared. */
+export function getDeviceSite(latitude: number, longitude: number): Partial<SiteFields> {
+  const roundCoordinate = (degrees: number): number =>
+    Math.round(degrees * COORDINATE_STEPS_PER_DEGREE) / COORDINATE_STEPS_PER_DEGREE;
+  return { latitude: roundCoordinate(latitude), longitude: roundCoordinate(longitude), utcOffset: 'device' };
+}

@@ -1,0 +1,26 @@
+import { AssetCache } from '@atrio/scene';
+// On a phone this import patches TextureLoader to produce images that expo-gl can upload.
+import '@react-three/fiber/native';
+import { Asset } from 'expo-asset';
+import { TextureLoader } from 'three';
+
+import { modelAssets } from '@/assets/models';
+import { textureAssets } from '@/assets/textures';
+
+import type { AssetReader } from '../services/assetReader';
+
+/** Returns a cache that reads the app's bundled textures and models on demand. */
+export function createSceneAssets(assetReader: AssetReader): AssetCache {
+  return new AssetCache({
+    async loadTexture(materialId, kind) {
+      const assetModule = textureAssets.get(materialId)?.[kind];
+      return assetModule === undefined
+        ? null
+        : new TextureLoader().loadAsync(Asset.fromModule(assetModule).uri);
+    },
+    async loadModel(catalogId) {
+      const assetModule = modelAssets.get(catalogId)?.();
+      return assetModule === undefined ? null : assetReader.readAsset(assetModule);
+    },
+  });
+}

@@ -1,0 +1,52 @@
+import type { CalendarDate, Season, SiteFields } from '@atrio/engine';
+import type { CameraMode, EditableSurface, Section, WalkLocation, Weather } from '@atrio/scene';
+import { createStore, type StoreApi } from 'zustand';
+
+export type ViewerSheet =
+  { type: 'section' | 'environment' | 'date' | 'location' } | { type: 'material'; surface: EditableSurface };
+
+export interface EnvironmentSettings {
+  site: SiteFields;
+  date: CalendarDate;
+  minuteOfDay: number;
+  weather: Weather;
+  /** Null follows the date and hemisphere. */
+  chosenSeason: Season | null;
+  /** Null turns the lights on from dusk to dawn. */
+  chosenLightsState: boolean | null;
+}
+
+/** The view state of one opening of the viewer. None of it is saved with the project except `site`. */
+export interface ViewerState extends EnvironmentSettings {
+  mode: CameraMode;
+  floorId: string | null;
+  isXray: boolean;
+  section: Section | null;
+  sheet: ViewerSheet | null;
+  /** The height that the open sheet covers, in points. */
+  sheetHeight: number;
+  walkLocation: WalkLocation | null;
+  selectMode: (mode: CameraMode) => void;
+  openSheet: (sheet: ViewerSheet) => void;
+  closeSheet: () => void;
+}
+
+export type ViewerStore = StoreApi<ViewerState>;
+
+export function createViewerStore(settings: EnvironmentSettings, mode: CameraMode): ViewerStore {
+  return createStore<ViewerState>((setState) => ({
+    ...settings,
+    mode,
+    floorId: null,
+    isXray: false,
+    section: null,
+    sheet: null,
+    sheetHeight: 0,
+    walkLocation: null,
+    // The floor selector belongs to orbit mode, and a sheet would cover the joystick.
+    selectMode: (nextMode) =>
+      setState((state) => (state.mode === nextMode ? state : { mode: nextMode, floorId: null, sheet: null })),
+    openSheet: (sheet) => setState({ sheet }),
+    closeSheet: () => setState({ sheet: null }),
+  }));
+}

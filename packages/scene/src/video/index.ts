@@ -1,0 +1,2 @@
+export * from './cameraRecording';
+export * from './offscreenTarget';

@@ -1,0 +1,45 @@
+import { SRGBColorSpace, WebGLRenderTarget, type WebGLRenderer } from 'three';
+
+import type { ProjectScene } from '../project-scene/projectScene';
+import type { CameraSample } from './cameraRecording';
+
+/** In pixels. */
+export interface FrameSize {
+  width: number;
+  height: number;
+}
+
+/** An sRGB image in `framebuffer`, valid until the next frame is rendered. */
+export interface RenderedFrame extends FrameSize {
+  context: WebGLRenderingContext | WebGL2RenderingContext;
+  framebuffer: WebGLFramebuffer;
+}
+
+/** Renders video frames at a size that is independent of the screen. */
+export class OffscreenTarget {
+  private readonly target: WebGLRenderTarget;
+
+  constructor(private readonly size: FrameSize) {
+    // three writes linear colors to a render target; an sRGB attachment makes the GPU encode them.
+    this.target = new WebGLRenderTarget(size.width, size.height, {
+      colorSpace: SRGBColorSpace,
+      stencilBuffer: true,
+    });
+  }
+
+  renderFrame(renderer: WebGLRenderer, scene: ProjectScene, { pose, time }: CameraSample): RenderedFrame {
+    renderer.setRenderTarget(this.target);
+    try {
+      scene.renderFrame(renderer, { pose, time, aspect: this.size.width / this.size.height });
+    } finally {
+      renderer.setRenderTarget(null);
+    }
+    // expo-gl needs the framebuffer for a snapshot and cannot report FRAMEBUFFER_BINDING.
+    const properties = renderer.properties.get(this.target) as { __webglFramebuffer: WebGLFramebuffer };
+    return { ...this.size, context: renderer.getContext(), framebuffer: properties.__webglFramebuffer };
+  }
+
+  dispose(): void {
+    this.target.dispose();
+  }
+}
