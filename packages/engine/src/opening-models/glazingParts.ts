@@ -1,10 +1,14 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
+import type { Point } from '../math/point';
+import { createRectangle } from '../math/polygon';
 import { createDepthRange, type OpeningPart } from './openingPart';
 import {
+  clipConvexPolygon,
   countDivisions,
   createPanelPart,
   cropPanel,
+  getPanelOutline,
   type Panel,
   splitIntoColumns,
   splitIntoRows,
@@ -15,6 +19,7 @@ const BAR_HALF_WIDTH = 0.011;
 const BAR_THICKNESS = 0.03;
 const MAX_PANE_WIDTH = 0.34;
 const MAX_PANE_HEIGHT = 0.42;
+const FAN_BAR_ANGLES = [45, 90, 135];
 
 export function createGlassPart(panel: Panel, centerDepth: number): OpeningPart {
   return createPanelPart(panel, createDepthRange(centerDepth, GLASS_THICKNESS), FIXTURE_APPEARANCES.glass.id);
@@ -33,4 +38,18 @@ export function createGlazingBars(panel: Panel, centerDepth: number, materialId:
       cropPanel(panel, { minY: bounds.minY - BAR_HALF_WIDTH, maxY: bounds.minY + BAR_HALF_WIDTH }),
     ),
   ].map((bar) => createPanelPart(bar, createDepthRange(centerDepth, BAR_THICKNESS), materialId));
+}
+
+/** Returns the bars that radiate from the middle of the bottom edge of `panel`. */
+export function createFanBars(panel: Panel, centerDepth: number, materialId: string): OpeningPart[] {
+  const { minX, minY, maxX } = panel.bounds;
+  const hub: Point = [(minX + maxX) / 2, minY];
+  return FAN_BAR_ANGLES.map((angle) => ({
+    outline: clipConvexPolygon(
+      getPanelOutline(panel),
+      createRectangle(hub, 2 * (maxX - minX), 2 * BAR_HALF_WIDTH, angle),
+    ),
+    depth: createDepthRange(centerDepth, BAR_THICKNESS),
+    materialId,
+  }));
 }

@@ -2,7 +2,7 @@ import { FIXTURE_APPEARANCES, type WindowStyle } from '@atrio/catalog';
 
 import { getBoundsCenter, getBoundsCorners } from '../math/bounds';
 import { createRectangle } from '../math/polygon';
-import { createGlassPart, createGlazingBars } from './glazingParts';
+import { createFanBars, createGlassPart, createGlazingBars } from './glazingParts';
 import { createDepthRange, type OpeningPart, type OpeningSize } from './openingPart';
 import { getSpringHeight } from './openingProfile';
 import {
@@ -21,6 +21,7 @@ import { createStainedGlassParts } from './stainedGlassParts';
 interface Light {
   panel: Panel;
   centerDepth: number;
+  isFanlight?: boolean;
 }
 
 const { sillStone, steel } = FIXTURE_APPEARANCES;
@@ -66,10 +67,11 @@ function layOutLights(style: WindowStyle, inside: Panel, { width, height }: Open
   }
   if (style.shape === 'roundArch') {
     const springHeight = getSpringHeight(style.shape, inside.bounds);
-    const fanlight = cropPanel(inside, { minY: springHeight });
-    return [...splitIntoColumns(cropPanel(inside, { maxY: springHeight }), bayCount), fanlight].map(
-      toCenteredLight,
-    );
+    const bays = splitIntoColumns(cropPanel(inside, { maxY: springHeight }), bayCount);
+    return [
+      ...bays.map(toCenteredLight),
+      { panel: cropPanel(inside, { minY: springHeight }), centerDepth: 0, isFanlight: true },
+    ];
   }
   const rowCount = style.glazing === 'clear' ? countDivisions(height, MAX_LIGHT_HEIGHT) : 1;
   return splitIntoRows(inside, rowCount).flatMap((row) =>
@@ -77,13 +79,14 @@ function layOutLights(style: WindowStyle, inside: Panel, { width, height }: Open
   );
 }
 
-function createLightParts({ panel, centerDepth }: Light, style: WindowStyle): OpeningPart[] {
+function createLightParts({ panel, centerDepth, isFanlight }: Light, style: WindowStyle): OpeningPart[] {
   const isFixed = style.operation === 'fixed';
   const pane = insetPanel(panel, isFixed ? MULLION_HALF_WIDTH : SASH_WIDTH);
   const depth = createDepthRange(centerDepth, isFixed ? MULLION_THICKNESS : SASH_THICKNESS);
   const sash = createPanelPart(panel, depth, style.frameMaterialId, [pane]);
   if (style.glazing === 'stained') return [sash, ...createStainedGlassParts(pane)];
-  const bars = style.glazing === 'gridded' ? createGlazingBars(pane, centerDepth, style.frameMaterialId) : [];
+  const createBars = isFanlight ? createFanBars : createGlazingBars;
+  const bars = style.glazing === 'gridded' ? createBars(pane, centerDepth, style.frameMaterialId) : [];
   return [sash, createGlassPart(pane, centerDepth), ...bars];
 }
 

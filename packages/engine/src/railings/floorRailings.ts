@@ -1,6 +1,6 @@
-import { getFloorGeometry } from '../building/floorGeometry';
-import { findFloorBelow, getFloor } from '../floors/floorQueries';
+import { getFloor } from '../floors/floorQueries';
 import type { Floor } from '../floors/floorSchema';
+import { getSlabOutline } from '../floors/slabRegions';
 import { doBoundsIntersect, expandBounds, getBounds } from '../math/bounds';
 import type { Point3, Region } from '../math/point';
 import { isPointInRegion } from '../math/polygon';
@@ -83,11 +83,9 @@ const buildRailing = memoizeByReference(
   }),
 );
 
-/** A floor's slab covers its own footprint and that of the floor below. */
-const trimToSlab = memoizeByReference((guards: RailingSegment[], ...footprints: Region[][]) => {
-  const regions = footprints.flat();
+const trimToSlab = memoizeByReference((guards: RailingSegment[], slabRegions: Region[]) => {
   const isOnSlab = (point: Point3): boolean =>
-    regions.some((region) => isPointInRegion(toPlanPoint(point), region));
+    slabRegions.some((region) => isPointInRegion(toPlanPoint(point), region));
   return guards.flatMap((segment) => trimSegment(segment, isOnSlab));
 });
 
@@ -108,9 +106,8 @@ export function getElementRailings(
   }
   const slabVoid = geometry.voids.find((candidate) => candidate.floor.id === floorId);
   if (slabVoid) {
-    const slabFloors = [floor, findFloorBelow(project, floorId) ?? floor];
-    const footprints = slabFloors.map(({ id }) => getFloorGeometry(project, id).footprint);
-    railings.push(buildRailing(trimToSlab(slabVoid.guards, ...footprints), element, floor, walls, 0));
+    const guards = trimToSlab(slabVoid.guards, getSlabOutline(project, floorId));
+    railings.push(buildRailing(guards, element, floor, walls, 0));
   }
   return railings;
 }

@@ -35,6 +35,9 @@ const MAX_BALUSTER_SPACING = 0.12;
 const MAX_BALUSTERS_PER_SEGMENT = 300;
 /** Shorter segments are the facets of a curve. */
 export const MIN_STRAIGHT_RUN_LENGTH = 0.4;
+/** A plate extends past its segment by these fractions of its thickness, which closes the joint with the next one. */
+const CORNER_OVERLAP_RATIO = 0.5;
+const FACET_OVERLAP_RATIO = 0.07;
 
 /** Returns the faces of a vertical plate that follows the slope of `segment`. */
 export function createPlate(
@@ -42,8 +45,12 @@ export function createPlate(
   { bottom, top, thickness, materialId }: PlateSection,
 ): Face[] {
   const normal = toPoint3(getLeftNormal(getPlanDirection(segment)), 0);
-  const [start, end] = [segment.start, segment.end].map((point) =>
-    offsetPoint3(point, normal, -thickness / 2),
+  const length = getPlanLength(segment);
+  const overlap = thickness * (length < MIN_STRAIGHT_RUN_LENGTH ? FACET_OVERLAP_RATIO : CORNER_OVERLAP_RATIO);
+  const span = subtractVectors3(segment.end, segment.start);
+  const origin = offsetPoint3(segment.start, normal, -thickness / 2);
+  const [start, end] = [-overlap, length + overlap].map((distance) =>
+    offsetPoint3(origin, span, distance / length),
   );
   const profile = [
     offsetPoint3(start, UP, bottom),
@@ -65,8 +72,7 @@ function createBalustrade(segment: RailingSegment, footDepth: number): Face[][] 
     return createBeam({ start, end, width, height: width, widthAxis, materialId: darkSteel.id });
   };
   const balusterCount = Math.min(Math.ceil(length / MAX_BALUSTER_SPACING), MAX_BALUSTERS_PER_SEGMENT);
-  const postRatio = POST_WIDTH / 2 / length;
-  const postRatios = length < MIN_STRAIGHT_RUN_LENGTH ? [] : [postRatio, 1 - postRatio];
+  const postRatios = length < MIN_STRAIGHT_RUN_LENGTH ? [] : [0, 1];
   return [
     createPlate(segment, HANDRAIL),
     ...postRatios.map((ratio) => createUpright(ratio, POST_WIDTH)),
