@@ -1,0 +1,45 @@
+import { type CommandResult, MAX_COORDINATE, normalizeDegrees } from '@atrio/engine';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FieldRow, LengthField, NumberField, SectionHeader } from '@/components/ui';
+
+interface PoseFieldsProps {
+  pose: { x: number; y: number; rotation: number };
+  onMove: (position: { x: number } | { y: number }) => CommandResult;
+  onRotate: (rotation: number) => CommandResult;
+}
+
+const COORDINATE_RANGE = { min: -MAX_COORDINATE, max: MAX_COORDINATE };
+
+export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactElement {
+  const { t } = useTranslation('structures');
+  const commitRotation = (degrees: number): CommandResult => onRotate(normalizeDegrees(degrees));
+  return (
+    <>
+      <SectionHeader
+        title={t('position')}
+        trailing={
+          <Button
+            variant="link"
+            isCompact
+            icon="refresh-outline"
+            label={t('rotateQuarterTurn')}
+            onPress={() => commitRotation(pose.rotation - 90)}
+          />
+        }
+      />
+      <FieldRow>
+        <LengthField label="X" value={pose.x} {...COORDINATE_RANGE} onCommit={(x) => onMove({ x })} />
+        <LengthField label="Y" value={pose.y} {...COORDINATE_RANGE} onCommit={(y) => onMove({ y })} />
+        <NumberField
+          label={t('rotation')}
+          value={pose.rotation}
+          suffix="°"
+          isSigned
+          onCommit={commitRotation}
+        />
+      </FieldRow>
+    </>
+  );
+}

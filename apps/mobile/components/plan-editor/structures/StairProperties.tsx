@@ -1,0 +1,115 @@
+import {
+  type CommandResult,
+  type EntityChanges,
+  findEntity,
+  formatLength,
+  getStairGeometry,
+  MAX_COMFORTABLE_RISER,
+  reshapeStair,
+  type Stair,
+  TOLERANCE,
+  updateStair,
+} from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow, LengthField, NoticeBanner, SegmentedControl } from '@/components/ui';
+import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+
+import type { ElementPropertiesProps } from '../features/editorFeature';
+import { MaterialPicker } from '../materials/MaterialPicker';
+import { ElementSheet } from '../properties/ElementSheet';
+import { FloorChoice } from './FloorChoice';
+import { PoseFields } from './PoseFields';
+import { RailingChoice } from './RailingChoice';
+import { StairShapeChoice } from './StairShapeChoice';
+import { structureStyles } from './structureStyles';
+
+const TURNS: Stair['turn'][] = ['left', 'right'];
+
+export function StairProperties({ elementId }: ElementPropertiesProps): ReactNode {
+  const { t } = useTranslation('structures');
+  const project = useProject();
+  const displayFormat = useDisplayFormat();
+  const applyCommand = useApplyCommand();
+  const stair = findEntity(project, 'stairs', elementId);
+  if (!stair) return null;
+
+  const { treads, builtRiser, builtTread } = getStairGeometry(project, stair);
+  const formatStep = (length: number): string => formatLength(length, displayFormat, 'inches');
+  const applyChanges = (changes: EntityChanges<'stairs'>): CommandResult =>
+    applyCommand((current) => updateStair(current, elementId, changes));
+  const applyInPlace = (changes: EntityChanges<'stairs'>): CommandResult =>
+    applyCommand((current) => reshapeStair(current, elementId, changes));
+
+  return (
+    <ElementSheet
+      element={{ kind: 'stair', id: elementId }}
+      title={t('stair.title')}
+      subtitle={t('stair.summary', { count: treads.length, riser: formatStep(builtRiser) })}
+    >
+      <StairShapeChoice shape={stair.shape} turn={stair.turn} onChange={(shape) => applyInPlace({ shape })} />
+      {stair.shape !== 'straight' && (
+        <SegmentedControl
+          options={TURNS.map((value) => ({ value, label: t(`stair.turn.${value}`) }))}
+          value={stair.turn}
+          onChange={(turn) => applyInPlace({ turn })}
+          accessibilityLabel={t('stair.turn.label')}
+          style={structureStyles.block}
+        />
+      )}
+      <FieldRow>
+        <LengthField label={t('width')} value={stair.width} onCommit={(width) => applyChanges({ width })} />
+        <LengthField
+          label={t('stair.riser')}
+          value={stair.riser}
+          imperialUnit="inches"
+          onCommit={(riser) => applyChanges({ riser })}
+        />
+        <LengthField
+          label={t('stair.tread')}
+          value={stair.tread}
+          imperialUnit="inches"
+          onCommit={(tread) => applyChanges({ tread })}
+        />
+      </FieldRow>
+      {builtRiser > MAX_COMFORTABLE_RISER + Number.EPSILON && (
+        <NoticeBanner
+          tone="warning"
+          message={t('stair.steepRiser', { limit: formatStep(MAX_COMFORTABLE_RISER) })}
+          style={structureStyles.block}
+        />
+      )}
+      {builtTread < stair.tread - TOLERANCE && (
+        <NoticeBanner
+          message={t('stair.reducedTread', { tread: formatStep(builtTread) })}
+          style={structureStyles.block}
+        />
+      )}
+      <PoseFields pose={stair} onMove={applyChanges} onRotate={(rotation) => applyInPlace({ rotation })} />
+      {project.floors.length > 2 && (
+        <>
+          <FloorChoice
+            label={t('startsOn')}
+            floorId={stair.floorId}
+            excludedFloorId={stair.toFloorId}
+            onChange={(floorId) => applyChanges({ floorId })}
+          />
+          <FloorChoice
+            label={t('leadsTo')}
+            floorId={stair.toFloorId}
+            excludedFloorId={stair.floorId}
+            onChange={(toFloorId) => applyChanges({ toFloorId })}
+          />
+        </>
+      )}
+      <RailingChoice railing={stair.railing} onChange={(railing) => applyChanges({ railing })} />
+      <MaterialPicker
+        label={t('stair.material')}
+        usage="floor"
+        materialId={stair.materialId}
+        onSelect={(materialId) => applyChanges({ materialId })}
+      />
+    </ElementSheet>
+  );
+}
