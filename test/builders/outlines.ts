@@ -21,6 +21,14 @@ function buildRadialOutline(radii: number[]): Point[] {
   return radii.map((radius, index) => scaleVector(getUnitVector((360 * index) / radii.length), radius));
 }
 
+/** Returns a bar with `wingCount` wings on one side, which has four corners for each wing. */
+export function buildCombOutline(wingCount: number): Point[] {
+  const wings = Array.from({ length: wingCount }, (_, index) =>
+    buildRectangleOutline(8 * index, 0, 8 * index + 4, 11),
+  );
+  return joinWings(buildRectangleOutline(0, 0, 8 * wingCount - 4, 5), ...wings);
+}
+
 export const OUTLINES = {
   rectangle: buildRectangleOutline(0, 0, 12, 7),
   L: joinWings(buildRectangleOutline(0, 0, 10, 4), buildRectangleOutline(0, 0, 5, 9)),
@@ -39,6 +47,13 @@ export const OUTLINES = {
   angled: joinWings(buildRectangleOutline(0, 0, 10, 6), createRectangle([10, 6], 9, 4, 45)),
   tower: buildRadialOutline(Array(24).fill(4)),
 };
+
+export const SELF_CROSSING_OUTLINE: Point[] = [
+  [0, 0],
+  [6, 4],
+  [6, 0],
+  [0, 4],
+];
 
 const wingArbitrary = fc
   .tuple(fc.nat(8), fc.nat(8), fc.integer({ min: 2, max: 7 }), fc.integer({ min: 2, max: 7 }))

@@ -2,7 +2,7 @@ import type { Point, Region } from './point';
 import { getPolygonArea, getPolygonEdges, getRegionArea, getRegionRings } from './polygon';
 import { sumBy, TOLERANCE } from './scalar';
 import type { Segment } from './segment';
-import { getDirection, getDistance, getLeftNormal, interpolatePoint } from './vector';
+import { getDirection, getDistance, getLeftNormal, interpolatePoint, offsetPoint } from './vector';
 
 export function getRegionEdges(region: Region): Segment[] {
   return getRegionRings(region).flatMap(getPolygonEdges);
@@ -15,6 +15,13 @@ export function getTotalLength(segments: Segment[]): number {
 /** Returns the unit normal of a region's edge that points out of the region. */
 export function getOutwardNormal([start, end]: Segment): Point {
   return getLeftNormal(getDirection(end, start));
+}
+
+/** Returns the rectangle on the outer side of a region's edge, or on its inner side for a negative `depth`. */
+export function createOutwardStrip(edge: Segment, depth: number): Point[] {
+  const [start, end] = edge;
+  const normal = getOutwardNormal(edge);
+  return [start, offsetPoint(start, normal, depth), offsetPoint(end, normal, depth), end];
 }
 
 function isThinTriangle(a: Point, b: Point, c: Point): boolean {

@@ -3,7 +3,7 @@ import type { Point } from '../math/point';
 import { getPolygonDistance, getRegionRings } from '../math/polygon';
 import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
 import { type EntityChanges, type EntityInput, findEntity, getFloorEntities } from '../project/entities';
-import { addEntities, updateEntity } from '../project/entityCommands';
+import { addEntities, updateEntities, updateEntity } from '../project/entityCommands';
 import { isDeepEqual } from '../project/equality';
 import { rejectInvalidOutline } from '../project/outlineValidation';
 import type { Project } from '../project/projectSchema';
@@ -100,4 +100,9 @@ export function updateRoof(project: Project, roofId: string, changes: RoofChange
     ...changes,
   });
   return result.ok ? acceptCommand(syncRoofs(result.project)) : result;
+}
+
+export function setFloorRoofMaterial(project: Project, floorId: string, materialId: string): CommandResult {
+  const roofs = getFloorEntities(project.roofs, floorId);
+  return updateEntities(project, 'roofs', new Map(roofs.map((roof) => [roof.id, { materialId }])));
 }

@@ -2,7 +2,7 @@ import { intersectShapes, offsetShapes, subtractShapes, unionShapes } from '../m
 import type { Point, Region } from '../math/point';
 import type { Segment } from '../math/segment';
 import { getDirection, getDistance, offsetPoint } from '../math/vector';
-import { getOutwardNormal, getRegionEdges, removeSlivers } from '../math/regionEdges';
+import { createOutwardStrip, getRegionEdges, removeSlivers } from '../math/regionEdges';
 import type { RoofShape } from './roofSchema';
 import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
 
@@ -48,12 +48,6 @@ function extendAtCorners([start, end]: Segment, corners: Point[], distance: numb
   ];
 }
 
-function createOutwardStrip(segment: Segment, depth: number): Point[] {
-  const [start, end] = segment;
-  const normal = getOutwardNormal(segment);
-  return [start, offsetPoint(start, normal, depth), offsetPoint(end, normal, depth), end];
-}
-
 /** Offsets too far and back again, so that two overhangs that just touch become one. */
 function addOverhang(regions: Region[], overhang: number): Region[] {
   return removeSlivers(
@@ -63,7 +57,7 @@ function addOverhang(regions: Region[], overhang: number): Region[] {
 
 export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): RoofCoverage {
   const { upperRegions, adjoiningRegions, higherWalls } = obstacles;
-  const outlineRegions = removeSlivers(unionShapes([getOutlineRegion(roof)]));
+  const outlineRegions = removeSlivers(subtractShapes([roof.outline], roof.holes ?? []));
   const eaveRegions = addOverhang(outlineRegions, roof.overhang);
   const obstacleRegions = [...upperRegions, ...adjoiningRegions];
   const obstacleEdges = obstacleRegions.flatMap(getRegionEdges);
@@ -82,9 +76,14 @@ export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): 
   const extendedContacts = contacts.map((contact) => extendAtCorners(contact, corners, stripDepth));
   const strips = extendedContacts.map((contact) => createOutwardStrip(contact, stripDepth));
   const removedRegions = [...subtractShapes(strips, outlineRegions), ...obstacleRegions];
-  const regions = removeSlivers(subtractShapes(eaveRegions, removedRegions), EDGE_TOLERANCE);
-  const skeletonRegions = addOverhang([...outlineRegions, ...upperRegions], roof.overhang).filter(
-    (region) => intersectShapes([region], regions).length > 0,
-  );
-  return { regions, skeletonRegions, contacts, abutments: [...extendedContacts, ...obstacleEdges] };
+  const buildingRegions = addOverhang([...outlineRegions, ...upperRegions], roof.overhang);
+  const overlapsOutline = (region: Region): boolean =>
+    removeSlivers(intersectShapes([region], outlineRegions)).length > 0;
+  const regions = subtractShapes(intersectShapes(eaveRegions, buildingRegions), removedRegions);
+  return {
+    regions: removeSlivers(regions, EDGE_TOLERANCE).filter(overlapsOutline),
+    skeletonRegions: buildingRegions.filter(overlapsOutline),
+    contacts,
+    abutments: [...extendedContacts, ...obstacleEdges],
+  };
 }

@@ -1,7 +1,9 @@
+import { findMinimum } from '../math/collections';
 import type { Region } from '../math/point';
 import { getRegionArea } from '../math/polygon';
-import { roundToStep, sumBy, toRadians } from '../math/scalar';
 import { getTotalLength } from '../math/regionEdges';
+import { roundCoordinate, roundToStep, sumBy, toRadians } from '../math/scalar';
+import { getVectorAngle } from '../math/vector';
 import { computeRoofCoverage, NO_OBSTACLES, type RoofObstacles } from './roofCoverage';
 import { computeRoofLines, type RoofLine } from './roofLines';
 import { computeRoofPlanes, getPlaneRise, type RoofPlane } from './roofPlanes';
@@ -19,9 +21,11 @@ export interface RoofGeometry {
   defaultDownpipeCount: number;
   /** Height of the highest point above the lowest eave. */
   ridgeRise: number;
+  /** Downhill direction of the largest plane, in degrees from +x. */
+  direction: number;
 }
 
-const GUTTER_LENGTH_PER_DOWNPIPE = 10;
+export const GUTTER_LENGTH_PER_DOWNPIPE = 10;
 const MIN_DOWNPIPE_COUNT = 2;
 const GUTTER_LENGTH_STEP = 0.01;
 
@@ -39,6 +43,7 @@ export function computeRoofGeometry(roof: RoofShape, obstacles: RoofObstacles = 
   const eaves = lines.filter((line) => line.kind === 'eave');
   const gutterLength = getTotalLength(eaves.map((eave) => eave.segment));
   const rises = planes.flatMap((plane) => plane.region.polygon.map((point) => getPlaneRise(plane, point)));
+  const largestPlane = findMinimum(planes, (plane) => -getRegionArea(plane.region));
   return {
     regions: coverage.regions,
     planes,
@@ -48,5 +53,6 @@ export function computeRoofGeometry(roof: RoofShape, obstacles: RoofObstacles = 
     gutterLength,
     defaultDownpipeCount: getDefaultDownpipeCount(gutterLength),
     ridgeRise: Math.max(0, ...rises),
+    direction: roof.direction ?? roundCoordinate(getVectorAngle(largestPlane?.uphill ?? [0, 1]) + 180),
   };
 }

@@ -8,7 +8,7 @@ import { createGableWallSolid } from './gableWallSolid';
 import { getPlacedRoofs } from './placedRoof';
 
 const getGableWallSolids = memoizeByReference((gableWalls: GableWall[]) =>
-  gableWalls.map(createGableWallSolid).filter((solid) => solid.faces.length > 0),
+  gableWalls.map(createGableWallSolid).filter((solid) => solid !== null),
 );
 
 /** Returns the roofs of a floor with their gable walls, gutters and downpipes. */

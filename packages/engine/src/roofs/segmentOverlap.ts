@@ -1,3 +1,4 @@
+import { getIntervalLength, getValueRange, subtractIntervals } from '../math/interval';
 import type { Point } from '../math/point';
 import { interpolateValue } from '../math/scalar';
 import { getProjectionRatio, type Segment } from '../math/segment';
@@ -6,6 +7,7 @@ import {
   getDirection,
   getDistance,
   interpolatePoint,
+  offsetPoint,
   subtractVectors,
 } from '../math/vector';
 
@@ -49,17 +51,9 @@ export function getSegmentOverlap(
 
 /** Returns the parts of `segment` outside `overlaps`, which are results of `getSegmentOverlap` for it. */
 export function subtractOverlaps([start, end]: Segment, overlaps: Segment[]): Segment[] {
-  const ranges = overlaps
-    .map((overlap) => overlap.map((point) => getProjectionRatio(point, start, end)))
-    .sort((a, b) => a[0] - b[0]);
-  const minGapRatio = EDGE_TOLERANCE / getDistance(start, end);
-  const parts: Segment[] = [];
-  let coveredRatio = 0;
-  for (const [minRatio, maxRatio] of [...ranges, [1, 1]]) {
-    if (minRatio - coveredRatio > minGapRatio) {
-      parts.push([interpolatePoint(start, end, coveredRatio), interpolatePoint(start, end, minRatio)]);
-    }
-    coveredRatio = Math.max(coveredRatio, maxRatio);
-  }
-  return parts;
+  const direction = getDirection(start, end);
+  const cuts = overlaps.map((overlap) => getValueRange(overlap.map((point) => getDistance(start, point))));
+  return subtractIntervals({ start: 0, end: getDistance(start, end) }, cuts)
+    .filter((part) => getIntervalLength(part) > EDGE_TOLERANCE)
+    .map((part) => [offsetPoint(start, direction, part.start), offsetPoint(start, direction, part.end)]);
 }

@@ -1,5 +1,5 @@
 export * from './earthworks';
-export * from './featureGradient';
+export * from './featureSurface';
 export * from './terrainCommands';
 export * from './terrainContours';
 export * from './terrainFeatureSchema';

@@ -53,7 +53,7 @@ function createMoundRelief(feature: TerrainFeature): Relief {
   // Unlike the distance to the nearest edge, this blend of all edge distances has no creases.
   const getSmoothDistance = (point: Point): number =>
     isPointInPolygon(point, polygon)
-      ? 1 / Math.sqrt(sumBy(edges, (edge) => 1 / getSegmentDistance(point, edge[0], edge[1]) ** 2))
+      ? 1 / sumBy(edges, (edge) => 1 / getSegmentDistance(point, edge[0], edge[1]))
       : 0;
   const grid = createSampleGrid(getBounds(polygon));
   const peakDistance = getGridPoints(grid).reduce(

@@ -22,6 +22,8 @@ export interface TerrainCut {
   regions: Region[];
   bounds: Bounds;
   getHeight: HeightField;
+  /** Set for an access ramp. */
+  downhill?: Point;
 }
 
 interface LevelCut {
@@ -87,6 +89,7 @@ function createRampCut(
   const upperElevation = Math.min(...upperCorners.map(getGroundHeight));
   return {
     ...area,
+    downhill,
     source: { type: 'feature', feature },
     getHeight: (point) => interpolateValue(upperElevation, -feature.depthOrHeight, getDescentRatio(point)),
   };

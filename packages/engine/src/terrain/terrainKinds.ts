@@ -17,7 +17,7 @@ export const TERRAIN_KIND_TRAITS: Record<TerrainKind, TerrainKindTraits> = {
   mound: {
     isCut: false,
     hasDirection: false,
-    defaultDepthOrHeight: 1.2,
+    defaultDepthOrHeight: 1.5,
     defaultMaterialId: LAWN_MATERIAL_ID,
   },
   excavation: {

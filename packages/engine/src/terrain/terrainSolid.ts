@@ -1,7 +1,8 @@
-import type { Bounds, Point3 } from '../math/point';
-import { getOutwardNormal } from '../math/regionEdges';
-import type { Segment } from '../math/segment';
-import { interpolatePoint, offsetPoint } from '../math/vector';
+import type { Bounds, Point, Point3 } from '../math/point';
+import { createOutwardStrip, getOutwardNormal } from '../math/regionEdges';
+import { interpolateValue } from '../math/scalar';
+import { getProjectionRatio, type Segment } from '../math/segment';
+import { getDirection, interpolatePoint, offsetPoint } from '../math/vector';
 import {
   getCrossProduct3,
   normalizeVector3,
@@ -24,6 +25,9 @@ import { getTerrainSite } from './terrainSite';
 const BASE_THICKNESS = 1;
 /** Distance beyond the lawn's edge at which the adjacent cut is looked up. */
 const PROBE_DISTANCE = 0.02;
+const COPING_WIDTH = 0.15;
+const COPING_HEIGHT = 0.08;
+const MIN_COPED_WALL_HEIGHT = 0.2;
 const LAWN_TEXTURE_AXIS: Point3 = [1, 0, 0];
 
 /** Returns the area-weighted mean of the normals of the triangles around each vertex. */
@@ -50,21 +54,37 @@ function createLawnFaces(lawn: LawnMesh): Face[] {
   }));
 }
 
+/** Returns the cap of the retaining wall from `start` to `end`, if `cut` has such a wall there. */
+function createCopingFaces(start: Point3, end: Point3, cut: TerrainCut): Face[] {
+  const edge: Segment = [toPlanPoint(start), toPlanPoint(end)];
+  const wallHeight = Math.max(start[2] - cut.getHeight(edge[0]), end[2] - cut.getHeight(edge[1]));
+  const { sideId } = getCutMaterialIds(cut);
+  if (cut.source.type !== 'feature' || sideId === SOIL_MATERIAL_ID || wallHeight < MIN_COPED_WALL_HEIGHT)
+    return [];
+  const getLawnHeight = (point: Point): number =>
+    interpolateValue(start[2], end[2], getProjectionRatio(point, ...edge));
+  // Each cap passes the end of its wall to fill the corner with the next one.
+  const extendedEnd = offsetPoint(edge[1], getDirection(...edge), COPING_WIDTH);
+  return createPrism({
+    outline: createOutwardStrip([edge[0], extendedEnd], -COPING_WIDTH),
+    bottom: getLawnHeight,
+    top: (point) => getLawnHeight(point) + COPING_HEIGHT,
+    materialId: sideId,
+  });
+}
+
 /** Returns the sides and the bottom of the earth beneath one connected area of lawn. */
 function createEarthFaces(rings: Point3[][], cuts: TerrainCut[], bottom: number): Face[] {
   const toBottom = ([x, y]: Point3): Point3 => [x, y, bottom];
   const sideFaces = rings.flatMap((ring) =>
-    ring.map((start, index): Face => {
+    ring.flatMap((start, index): Face[] => {
       const end = ring[(index + 1) % ring.length];
       const edge: Segment = [toPlanPoint(start), toPlanPoint(end)];
-      const cut = findCutAt(
-        cuts,
-        offsetPoint(interpolatePoint(...edge, 0.5), getOutwardNormal(edge), PROBE_DISTANCE),
-      );
-      return {
-        materialId: cut ? getCutMaterialIds(cut).sideId : SOIL_MATERIAL_ID,
-        vertices: [toBottom(start), toBottom(end), end, start],
-      };
+      const probePoint = offsetPoint(interpolatePoint(...edge, 0.5), getOutwardNormal(edge), PROBE_DISTANCE);
+      const cut = findCutAt(cuts, probePoint);
+      const vertices = [toBottom(start), toBottom(end), end, start];
+      if (!cut) return [{ materialId: SOIL_MATERIAL_ID, vertices }];
+      return [{ materialId: getCutMaterialIds(cut).sideId, vertices }, ...createCopingFaces(start, end, cut)];
     }),
   );
   const [vertices, ...holes] = rings.map((ring) => ring.map(toBottom));

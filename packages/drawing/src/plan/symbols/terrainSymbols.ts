@@ -1,8 +1,91 @@
-import type { Project } from '@atrio/engine';
+import {
+  type DisplayFormat,
+  findMinimum,
+  formatLength,
+  formatNumber,
+  getFeatureSurface,
+  getFloor,
+  getGroundFloor,
+  getTerrainContours,
+  getTerrainHeight,
+  getTerrainMaterialId,
+  getUnitVector,
+  type Point,
+  type Project,
+  TERRAIN_KIND_TRAITS,
+  type TerrainContour,
+  type TerrainFeature,
+  TOLERANCE,
+} from '@atrio/engine';
 
 import type { Primitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
+import { drawSlopeMark } from './slopeMark';
 
-export function drawTerrain(_project: Project, _floorId: string, _options: SymbolOptions): Primitive[] {
-  return [];
+const CONTOUR_TEXT_SCALE = 0.85;
+
+function formatElevation(elevation: number, displayFormat: DisplayFormat): string {
+  return `${elevation < 0 ? '-' : '+'}${formatLength(Math.abs(elevation), displayFormat)}`;
+}
+
+function drawElevation(elevation: number, position: Point, options: SymbolOptions): Primitive {
+  return {
+    type: 'text',
+    layer: 'terrain',
+    text: formatElevation(elevation, options.displayFormat),
+    position,
+    size: options.textSize,
+    rotation: 0,
+    alignment: 'center',
+    emphasis: 'regular',
+  };
+}
+
+/** Returns the line, with its elevation above its northernmost point. */
+function drawContour({ elevation, points }: TerrainContour, options: SymbolOptions): Primitive[] {
+  const textSize = options.textSize * CONTOUR_TEXT_SCALE;
+  const [x, y] = findMinimum(points, (point) => -point[1]) ?? points[0];
+  return [
+    { type: 'polyline', layer: 'terrain', points, lineWeight: 'hairline' },
+    drawElevation(elevation, [x, y + options.textSize / 2], { ...options, textSize }),
+  ];
+}
+
+function drawFeature(project: Project, feature: TerrainFeature, options: SymbolOptions): Primitive[] {
+  const { isCut, hasDirection } = TERRAIN_KIND_TRAITS[feature.kind];
+  const { regions, center, direction, gradientPercent } = getFeatureSurface(project, feature);
+  const tag = { layer: 'terrain', elementId: feature.id } as const;
+  const style = isCut
+    ? ({ lineWeight: 'medium', fill: { materialId: getTerrainMaterialId(feature) } } as const)
+    : ({ lineWeight: 'thin', isDashed: true } as const);
+  const outlines = regions.map(({ polygon, holes }): Primitive => ({
+    ...tag,
+    ...style,
+    type: 'polygon',
+    points: polygon,
+    holes,
+  }));
+  if (regions.length === 0) return [];
+  if (hasDirection) {
+    const text = `${formatNumber(gradientPercent, options.displayFormat.language, { fractionDigits: 0 })}%`;
+    return [
+      ...outlines,
+      ...drawSlopeMark({ ...tag, center, downhill: getUnitVector(direction), text }, options.textSize),
+    ];
+  }
+  const elevation = getTerrainHeight(project, center);
+  return Math.abs(elevation) < TOLERANCE
+    ? outlines
+    : [...outlines, drawElevation(elevation, center, options)];
+}
+
+/** Returns the terrain features and contour lines, which appear on the ground floor and the basements. */
+export function drawTerrain(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
+  if (getFloor(project, floorId).index > getGroundFloor(project).index) return [];
+  return [
+    ...project.terrainFeatures.flatMap((feature) => drawFeature(project, feature, options)),
+    ...getTerrainContours(project, options.displayFormat.unitSystem).flatMap((contour) =>
+      drawContour(contour, options),
+    ),
+  ];
 }

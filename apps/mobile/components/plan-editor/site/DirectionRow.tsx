@@ -1,0 +1,51 @@
+import { normalizeDegrees } from '@atrio/engine';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, IconButton, ListRow } from '@/components/ui';
+
+import { siteStyles } from './siteStyles';
+import { useCompassName } from './useCompassName';
+
+interface DirectionRowProps {
+  /** The downhill direction in effect, in degrees from +x. */
+  direction: number;
+  isCustom: boolean;
+  /** Replaces the default text, which names the compass point of `direction`. */
+  labels?: { title: string; subtitle: string };
+  /** Receives undefined to restore the default direction. */
+  onChange: (direction: number | undefined) => void;
+}
+
+const CLOCKWISE_QUARTER_TURN = -90;
+
+export function DirectionRow({ direction, isCustom, labels, onChange }: DirectionRowProps): ReactElement {
+  const { t } = useTranslation('site');
+  const getCompassName = useCompassName();
+  return (
+    <ListRow
+      title={labels?.title ?? t('direction.fallsTowards')}
+      subtitle={labels?.subtitle ?? getCompassName(direction)}
+      trailing={
+        <View style={siteStyles.buttonRow}>
+          {isCustom && (
+            <IconButton
+              icon="arrow-undo-outline"
+              color="accent"
+              label={t('direction.reset')}
+              onPress={() => onChange(undefined)}
+            />
+          )}
+          <Button
+            variant="secondary"
+            isCompact
+            icon="refresh-outline"
+            label={t('direction.turn')}
+            onPress={() => onChange(normalizeDegrees(direction + CLOCKWISE_QUARTER_TURN))}
+          />
+        </View>
+      }
+    />
+  );
+}

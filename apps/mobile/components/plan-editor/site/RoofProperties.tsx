@@ -1,0 +1,112 @@
+import {
+  type CommandResult,
+  findEntity,
+  formatArea,
+  formatLength,
+  getPlacedRoof,
+  type RoofChanges,
+  setFloorRoofMaterial,
+  updateRoof,
+} from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow, LengthField, NoticeBanner, NumberField, SwitchRow } from '@/components/ui';
+import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+
+import type { ElementPropertiesProps } from '../features/editorFeature';
+import { MaterialPicker } from '../materials/MaterialPicker';
+import { ElementSheet } from '../properties/ElementSheet';
+import { DirectionRow } from './DirectionRow';
+import { RoofDrainageFields } from './RoofDrainageFields';
+import { RoofTypeChoice } from './RoofTypeChoice';
+import { siteStyles } from './siteStyles';
+import { useCompassName } from './useCompassName';
+
+const MIN_BASE_HEIGHT = 0.1;
+
+export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode {
+  const { t } = useTranslation('site');
+  const project = useProject();
+  const displayFormat = useDisplayFormat();
+  const applyCommand = useApplyCommand();
+  const getCompassName = useCompassName();
+  const roof = findEntity(project, 'roofs', elementId);
+  if (!roof) return null;
+
+  const { geometry, baseHeight } = getPlacedRoof(project, roof);
+  const { direction } = geometry;
+  const hasCustomDirection = roof.direction !== undefined;
+  const hasSiblings = project.roofs.some((other) => other !== roof && other.floorId === roof.floorId);
+  const applyChanges = (changes: RoofChanges): CommandResult =>
+    applyCommand((current) => updateRoof(current, elementId, changes));
+  const applyMaterialToFloor = (materialId: string): CommandResult =>
+    applyCommand((current) => setFloorRoofMaterial(current, roof.floorId, materialId));
+  const ridgeLabels = {
+    title: t('roof.ridge'),
+    subtitle: hasCustomDirection
+      ? t('roof.ridgeAxis', { from: getCompassName(direction + 90), to: getCompassName(direction - 90) })
+      : t('roof.automaticRidge'),
+  };
+  const summary = t('roof.summary', {
+    area: formatArea(geometry.area, displayFormat),
+    rise: formatLength(geometry.ridgeRise, displayFormat),
+  });
+
+  return (
+    <ElementSheet element={{ kind: 'roof', id: elementId }} title={t('roof.title')} subtitle={summary}>
+      <RoofTypeChoice type={roof.type} onChange={(type) => applyChanges({ type })} />
+      {geometry.planes.length === 0 && <NoticeBanner message={t('roof.covered')} style={siteStyles.block} />}
+      <FieldRow>
+        <NumberField
+          label={t('roof.pitch')}
+          value={roof.pitch}
+          suffix="°"
+          onCommit={(pitch) => applyChanges({ pitch })}
+        />
+        <LengthField
+          label={t('roof.overhang')}
+          value={roof.overhang}
+          onCommit={(overhang) => applyChanges({ overhang })}
+        />
+        <LengthField
+          label={t('roof.baseHeight')}
+          value={baseHeight}
+          min={MIN_BASE_HEIGHT}
+          onCommit={(height) => applyChanges({ baseHeight: height })}
+        />
+      </FieldRow>
+      {roof.baseHeight !== undefined && (
+        <SwitchRow
+          title={t('roof.restsOnWalls')}
+          subtitle={t('roof.restsOnWallsHint')}
+          value={false}
+          onChange={() => applyChanges({ baseHeight: undefined })}
+        />
+      )}
+      {roof.type !== 'hip' && roof.type !== 'mansard' && (
+        <DirectionRow
+          direction={direction}
+          isCustom={hasCustomDirection}
+          labels={roof.type === 'gable' ? ridgeLabels : undefined}
+          onChange={(angle) => applyChanges({ direction: angle })}
+        />
+      )}
+      <MaterialPicker
+        label={t('roof.material')}
+        usage="roof"
+        materialId={roof.materialId}
+        onSelect={(materialId) => applyChanges({ materialId })}
+        onApplyToFloor={hasSiblings ? applyMaterialToFloor : undefined}
+      />
+      <RoofDrainageFields roof={roof} onChange={applyChanges} />
+      <SwitchRow
+        title={t('roof.followsWalls')}
+        subtitle={t('roof.followsWallsHint')}
+        value={roof.followsWalls ?? false}
+        hasDivider={false}
+        onChange={(followsWalls) => applyChanges({ followsWalls })}
+      />
+    </ElementSheet>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import type { TerrainToolOptions } from '@/lib/editor-tools/site/terrainTool';
+
+import type { ToolOptionsProps } from '../features/editorFeature';
+import { TerrainKindChoice } from './TerrainKindChoice';
+
+export function TerrainOptionsBar({
+  options,
+  onOptionsChange,
+}: ToolOptionsProps<TerrainToolOptions>): ReactElement {
+  return <TerrainKindChoice kind={options.kind} onChange={(kind) => onOptionsChange({ kind })} />;
+}

@@ -1,0 +1,20 @@
+import { type Face, getSignedArea, type Point, type Point3, rotatePoint } from '@atrio/engine';
+
+import type { ColoredPolygon } from '../structures/PolygonPicture';
+
+const FORESHORTENING = 0.55;
+
+/** Projects `faces`, which are ordered from back to front, and omits those that face away from the viewer. */
+export function createAxonometricView(
+  faces: Face[],
+  viewAngle: number,
+  getColor: (face: Face) => string,
+): ColoredPolygon[] {
+  const projectVertex = ([x, y, z]: Point3): Point => {
+    const [viewX, viewY] = rotatePoint([x, y], viewAngle);
+    return [viewX, viewY * FORESHORTENING + z];
+  };
+  return faces
+    .map((face) => ({ outline: face.vertices.map(projectVertex), color: getColor(face) }))
+    .filter(({ outline }) => getSignedArea(outline) > 0);
+}

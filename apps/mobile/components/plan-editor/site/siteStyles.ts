@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+export const siteStyles = StyleSheet.create({
+  block: { marginTop: spacing.sm },
+  buttonRow: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,58 @@
+import { getAppearance } from '@atrio/catalog';
+import {
+  type Bounds,
+  createPrism,
+  createRectangle,
+  getDistance,
+  isPointInBounds,
+  type Point,
+  type PrismOptions,
+  type TerrainKind,
+} from '@atrio/engine';
+
+import type { ColoredPolygon } from '../structures/PolygonPicture';
+import { createAxonometricView } from './axonometricView';
+
+type CellSurface = Pick<PrismOptions, 'top' | 'topMaterialId'>;
+
+const CELLS_PER_SIDE = 6;
+const CENTER: Point = [CELLS_PER_SIDE / 2, CELLS_PER_SIDE / 2];
+const VIEW_ANGLE = -38;
+const LOW_LEVEL = 0.5;
+const HIGH_LEVEL = 1.8;
+const RELIEF_HEIGHT = 2.2;
+/** The cuts open towards the viewer, who is to the south-east. */
+const CUTS: Partial<Record<TerrainKind, CellSurface & { bounds: Bounds }>> = {
+  excavation: { bounds: { minX: 1, minY: 1, maxX: 5, maxY: 5 }, top: 0.9, topMaterialId: 'sand' },
+  basement: { bounds: { minX: 2, minY: 0, maxX: 6, maxY: 4 }, top: 0.2, topMaterialId: 'concrete' },
+  accessRamp: {
+    bounds: { minX: 3, minY: 0, maxX: 6, maxY: 5 },
+    top: ([, y]) => (HIGH_LEVEL * y) / 5,
+    topMaterialId: 'asphalt',
+  },
+};
+
+function getLawnHeight(kind: TerrainKind, point: Point): number {
+  if (kind === 'slope') return LOW_LEVEL + (RELIEF_HEIGHT * point[1]) / CELLS_PER_SIDE;
+  if (kind !== 'mound') return HIGH_LEVEL;
+  const radiusRatio = Math.min(getDistance(point, CENTER) / CENTER[0], 1);
+  return LOW_LEVEL + RELIEF_HEIGHT * (1 - radiusRatio ** 2) ** 2;
+}
+
+/** Returns a picture of a block of ground with a feature of `kind`, built from columns of earth. */
+export function createTerrainPicture(kind: TerrainKind): ColoredPolygon[] {
+  const cut = CUTS[kind];
+  const lawn: CellSurface = { top: (point) => getLawnHeight(kind, point), topMaterialId: 'grass' };
+  const cellCenters = Array.from({ length: CELLS_PER_SIDE ** 2 }, (_, index): Point => [
+    (index % CELLS_PER_SIDE) + 0.5,
+    CELLS_PER_SIDE - Math.floor(index / CELLS_PER_SIDE) - 0.5,
+  ]);
+  const faces = cellCenters.flatMap((center) => {
+    const surface = cut && isPointInBounds(center, cut.bounds) ? cut : lawn;
+    return createPrism({ ...surface, outline: createRectangle(center, 1, 1), bottom: 0, materialId: 'soil' });
+  });
+  return createAxonometricView(faces, VIEW_ANGLE, ({ materialId, vertices }) => {
+    const isInnerSide = materialId === 'soil' && vertices.some(([x, y]) => x < CELLS_PER_SIDE && y > 0);
+    return getAppearance(isInnerSide && kind !== 'excavation' ? 'stucco-white' : materialId).color;
+  });
+}

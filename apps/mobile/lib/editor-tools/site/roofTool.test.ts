@@ -1,0 +1,49 @@
+import { buildEmptyProject, buildGardenHouse, buildRectangleProject } from '@test/builders/projects';
+import { ToolDriver } from '@test/editor-tools/toolDriver';
+
+import { roofTool } from './roofTool';
+
+describe('roofTool in cover mode', () => {
+  it('covers the floor with the chosen type in one edit', () => {
+    const options = { type: 'mansard', mode: 'cover' };
+
+    const driver = new ToolDriver(roofTool, buildRectangleProject(), { options }).tapPoint([2, 1]);
+
+    expect(driver).toMatchObject({
+      editCount: 1,
+      project: { roofs: [{ type: 'mansard', followsWalls: true }] },
+    });
+  });
+
+  it('selects the roof under a tap', () => {
+    const driver = new ToolDriver(roofTool, buildGardenHouse()).tapPoint([2, 1]);
+
+    expect(driver).toMatchObject({ editCount: 0, selection: { kind: 'roof', id: 'roof-0' } });
+  });
+
+  it('reports a floor without rooms', () => {
+    expect(new ToolDriver(roofTool, buildEmptyProject()).tapPoint([2, 1]).lastError.code).toBe(
+      'noUncoveredFootprint',
+    );
+  });
+
+  it('draws a rectangular roof with a drag', () => {
+    expect(
+      new ToolDriver(roofTool, buildEmptyProject()).dragPointer([0, 0], [4, 3]).project.roofs,
+    ).toHaveLength(1);
+  });
+
+  it('adds nothing when a press is cancelled', () => {
+    const driver = new ToolDriver(roofTool, buildRectangleProject()).pressPointer([2, 1]).cancelGesture();
+
+    expect(driver).toMatchObject({ editCount: 0, state: roofTool.initialState });
+  });
+
+  it.each([
+    ['site:hints.noRooms', buildEmptyProject],
+    ['site:hints.coverFloor', buildRectangleProject],
+    ['site:hints.selectRoof', buildGardenHouse],
+  ])('shows %s', (expectedHint, buildProject) => {
+    expect(new ToolDriver(roofTool, buildProject()).feedback.hint).toBe(expectedHint);
+  });
+});
