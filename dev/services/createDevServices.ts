@@ -10,6 +10,7 @@ import { downloadFile, pickBrowserFile } from './browserFiles';
 import { createCanvasCapture } from './canvasCapture';
 import { assertFreeStorage } from './deviceState';
 import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createFakeSceneRecorder } from './fakeSceneRecorder';
 import { createMemoryFileStorage } from './memoryFileStorage';
 import { createMemoryThumbnailCache } from './memoryThumbnailCache';
 import { addRepositoryFaults } from './repositoryFaults';
@@ -42,6 +43,7 @@ export function createDevServices(): Services {
       },
     },
     projectRepository: addRepositoryFaults(sqliteRepository, deviceState),
+    sceneRecorder: createFakeSceneRecorder(deviceState, fileStorage),
     settingsStorage: AsyncStorage,
     shareSheet: { shareFile: (uri) => downloadFile(fileStorage, uri) },
     systemSettings: { openAppSettings: async () => console.info('A phone opens the system settings here.') },

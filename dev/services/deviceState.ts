@@ -7,6 +7,7 @@ export interface DeviceState {
   /** The outcome of a location request. */
   location: 'granted' | 'denied' | 'unavailable';
   photoPermission: 'granted' | 'denied';
+  hasVideoEncoder: boolean;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -14,6 +15,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isDatabaseUnavailable: false,
   location: 'granted',
   photoPermission: 'granted',
+  hasVideoEncoder: true,
 };
 
 export function assertFreeStorage(deviceState: DeviceState): void {

@@ -2,6 +2,7 @@ import type { Services } from '@/lib/services/services';
 
 import { assertFreeStorage, DEFAULT_DEVICE_STATE } from '../../dev/services/deviceState';
 import { createFakeLocationProvider } from '../../dev/services/fakeLocationProvider';
+import { createFakeSceneRecorder } from '../../dev/services/fakeSceneRecorder';
 import { createMemoryFileStorage, getFileName } from '../../dev/services/memoryFileStorage';
 import { createMemoryThumbnailCache } from '../../dev/services/memoryThumbnailCache';
 import { addRepositoryFaults } from '../../dev/services/repositoryFaults';
@@ -27,6 +28,7 @@ export function createFakeServices() {
       saveFile: jest.fn(async () => assertFreeStorage(deviceState)),
     },
     projectRepository: addRepositoryFaults(createMemoryProjectRepository(projectRows), deviceState),
+    sceneRecorder: createFakeSceneRecorder(deviceState, fileStorage),
     settingsStorage: {
       getItem: async (key) => settings.get(key) ?? null,
       async setItem(key, value) {

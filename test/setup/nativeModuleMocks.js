@@ -1,5 +1,19 @@
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createElement, Fragment } = require('react');
+  return {
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+    // The library's mock omits the handle, which holds the header of the app's sheets.
+    default: ({ handleComponent, children }) =>
+      createElement(Fragment, null, createElement(handleComponent), children),
+  };
+});
+
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
 }));
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+require('react-native').AppState.currentState = 'active';

@@ -12,7 +12,11 @@ export function RootLayout(): ReactNode {
     <SaveFailureFrame>
       <StatusBar style="dark" />
       <OverlayHost>
-        <Stack screenOptions={STACK_OPTIONS} />
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="index" />
+          {/* The back swipe of iOS would intercept a wall that starts at the edge of the canvas. */}
+          <Stack.Screen name="project/[id]" options={{ gestureEnabled: false }} />
+        </Stack>
       </OverlayHost>
       <ToastHost />
     </SaveFailureFrame>

@@ -1,15 +1,22 @@
-import { createFloorPlan, getPrimitiveBounds, PALETTES, type PlanOptions } from '@atrio/drawing';
-import { getGroundFloor, getSortedFloors, type Floor, type Project } from '@atrio/engine';
+import {
+  createFloorPlan,
+  getPrimitiveBounds,
+  PALETTES,
+  type PlanOptions,
+  type Primitive,
+} from '@atrio/drawing';
+import { getGroundFloor, getSortedFloors, type Floor, type Layer, type Project } from '@atrio/engine';
 
 import type { PlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
 import { renderPlanImage } from '@/components/plan-editor/rendering/renderPlanImage';
 import { fitViewport, insetRect } from '@/lib/editor-tools/viewport';
 
 /** `width`, `height` and `padding` are in points. */
-export const THUMBNAIL_FRAME = { width: 356, height: 200, padding: 16, pixelRatio: 3 };
-const LABEL_SIZE = 8;
+const FRAME = { width: 356, height: 200, padding: 14, pixelRatio: 3 };
+const LABEL_SIZE_POINTS = 8;
 /** Text size in meters for measuring the plan, before its scale is known. */
 const NOMINAL_TEXT_SIZE = 0.3;
+const HIDDEN_LAYERS = new Set<Layer>(['roofs', 'drainage', 'terrain']);
 
 interface ThumbnailOptions extends Pick<PlanOptions, 'displayFormat' | 'getRoomName'> {
   typefaces: PlanTypefaces;
@@ -30,14 +37,25 @@ export function renderThumbnail(
   { typefaces, ...labelOptions }: ThumbnailOptions,
 ): string | null {
   const floorId = selectThumbnailFloor(project).id;
-  const options: PlanOptions = { ...labelOptions, dimensionMode: 'none', textSize: NOMINAL_TEXT_SIZE };
-  const bounds = getPrimitiveBounds(createFloorPlan(project, floorId, options));
-  if (!bounds) return null;
 
-  const { scale } = fitViewport(
+  function drawPlan(textSize: number): Primitive[] {
+    const primitives = createFloorPlan(project, floorId, {
+      ...labelOptions,
+      dimensionMode: 'none',
+      textSize,
+    });
+    return project.walls.length > 0
+      ? primitives.filter(({ layer }) => !HIDDEN_LAYERS.has(layer))
+      : primitives;
+  }
+
+  const bounds = getPrimitiveBounds(drawPlan(NOMINAL_TEXT_SIZE));
+  if (!bounds) return null;
+  const { scale } = fitViewport(bounds, insetRect({ x: 0, y: 0, ...FRAME }, FRAME.padding));
+  return renderPlanImage(drawPlan(LABEL_SIZE_POINTS / scale), {
+    ...FRAME,
     bounds,
-    insetRect({ x: 0, y: 0, ...THUMBNAIL_FRAME }, THUMBNAIL_FRAME.padding),
-  );
-  const primitives = createFloorPlan(project, floorId, { ...options, textSize: LABEL_SIZE / scale });
-  return renderPlanImage(primitives, { ...THUMBNAIL_FRAME, bounds, palette: PALETTES.standard, typefaces });
+    palette: PALETTES.standard,
+    typefaces,
+  });
 }

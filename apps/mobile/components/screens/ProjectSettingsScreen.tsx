@@ -1,4 +1,4 @@
-import { acceptCommand } from '@atrio/engine';
+import { updateProject } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
 import { useApplyCommand, useProject } from '@/lib/hooks';
@@ -11,18 +11,17 @@ export function ProjectSettingsScreen(): ReactNode {
   const project = useProject();
   const applyCommand = useApplyCommand();
 
-  function updateProject({
+  function changeProject({
     unitSystem: unit = project.unit,
     palette = project.palette,
   }: Partial<Settings>): void {
-    if (unit === project.unit && palette === project.palette) return;
-    applyCommand((currentProject) => acceptCommand({ ...currentProject, unit, palette }));
+    applyCommand((currentProject) => updateProject(currentProject, { unit, palette }));
   }
 
   return (
     <SettingsScreen
       projectSettings={{ unitSystem: project.unit, palette: project.palette }}
-      onChange={updateProject}
+      onChange={changeProject}
     />
   );
 }

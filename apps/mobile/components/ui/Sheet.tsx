@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
+import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
@@ -45,7 +46,7 @@ interface SheetProps {
   maxHeightRatio?: number;
   headerActions?: ReactNode;
   footer?: ReactNode;
-  /** Receives the height that the sheet covers, and 0 on unmount. */
+  /** Receives the height that the sheet and the keyboard cover, and 0 on unmount. */
   onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
@@ -65,6 +66,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = useWindowDimensions().height * maxHeightRatio;
   const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
   const [contentHeight, setContentHeight] = useState(0);
@@ -76,8 +78,8 @@ export function Sheet({
 
   const reportHeight = useEffectEvent((coveredHeight: number) => onHeightChange?.(coveredHeight));
   useEffect(() => {
-    reportHeight(height);
-  }, [height]);
+    reportHeight(height + keyboardHeight);
+  }, [height, keyboardHeight]);
   useEffect(() => () => reportHeight(0), []);
   useBackHandler(onClose);
 

@@ -6,6 +6,7 @@ import type { LocationProvider } from './locationProvider';
 import type { PdfPrinter } from './pdfPrinter';
 import type { PhotoLibrary } from './photoLibrary';
 import type { ProjectRepository } from './projectRepository';
+import type { SceneRecorder } from './sceneRecorder';
 import type { SettingsStorage } from './settingsStorage';
 import type { ShareSheet } from './shareSheet';
 import type { SystemSettings } from './systemSettings';
@@ -22,6 +23,7 @@ export interface Services {
   pdfPrinter: PdfPrinter;
   photoLibrary: PhotoLibrary;
   projectRepository: ProjectRepository;
+  sceneRecorder: SceneRecorder;
   settingsStorage: SettingsStorage;
   shareSheet: ShareSheet;
   systemSettings: SystemSettings;

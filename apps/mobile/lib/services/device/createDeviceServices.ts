@@ -11,6 +11,7 @@ import { deviceFileStorage } from './deviceFileStorage';
 import { deviceLocationProvider } from './deviceLocationProvider';
 import { devicePdfPrinter } from './devicePdfPrinter';
 import { devicePhotoLibrary } from './devicePhotoLibrary';
+import { deviceSceneRecorder } from './deviceSceneRecorder';
 import { deviceShareSheet } from './deviceShareSheet';
 import { deviceThumbnailCache } from './deviceThumbnailCache';
 import { deviceViewCapture } from './deviceViewCapture';
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     pdfPrinter: devicePdfPrinter,
     photoLibrary: devicePhotoLibrary,
     projectRepository: createSqliteProjectRepository(() => openDatabaseAsync(DATABASE_NAME)),
+    sceneRecorder: deviceSceneRecorder,
     settingsStorage: AsyncStorage,
     shareSheet: deviceShareSheet,
     systemSettings: { openAppSettings: openSettings },

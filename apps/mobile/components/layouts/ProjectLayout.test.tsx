@@ -1,0 +1,184 @@
+import { acceptCommand } from '@atrio/engine';
+import { buildEmptyProject } from '@test/builders/projects';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { AppState, Text } from 'react-native';
+
+import { Button } from '@/components/ui';
+import { useApplyCommand, useProject, useSaveStatus, useUndoToast } from '@/lib/hooks';
+import { navigateBack, navigateToProject } from '@/lib/navigation';
+import { AUTOSAVE_DELAY_MS } from '@/lib/stores/autosaveStore';
+
+const PROJECT = buildEmptyProject();
+const TEMPLATE_PROJECT_ID = 'template-garden-house';
+
+function EditorScreen() {
+  const project = useProject();
+  const saveStatus = useSaveStatus();
+  const applyCommand = useApplyCommand();
+  const showUndoToast = useUndoToast();
+  const [editCount, setEditCount] = useState(0);
+  const [hasCrashed, setHasCrashed] = useState(false);
+  if (hasCrashed) throw new Error('render failure');
+
+  function editProject() {
+    setEditCount(editCount + 1);
+    applyCommand((current) => acceptCommand({ ...current, northAngle: current.northAngle + 10 }));
+  }
+
+  return (
+    <>
+      <Text>{saveStatus}</Text>
+      <Text>northAngle {project.northAngle}</Text>
+      <Text>editCount {editCount}</Text>
+      <Button label="Edit" onPress={editProject} />
+      <Button label="Offer undo" onPress={() => showUndoToast('Edited')} />
+      <Button label="Budget" onPress={() => navigateToProject(project.id, 'budget')} />
+      <Button label="Crash" onPress={() => setHasCrashed(true)} />
+      <Button label="Leave" onPress={navigateBack} />
+    </>
+  );
+}
+
+function renderEditor(projectId = PROJECT.id) {
+  const routes = {
+    index: () => <Text>Home</Text>,
+    'project/[id]/index': EditorScreen,
+    'project/[id]/budget': EditorScreen,
+  };
+  return renderApp({ routes, initialUrl: `/project/${projectId}`, projects: [PROJECT] });
+}
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) {
+    fireEvent.press(await screen.findByRole('button', { name }));
+    await advanceTime(0);
+  }
+}
+
+function setAppState(state: string) {
+  AppState.currentState = state;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
+afterEach(() => setAppState('active'));
+
+describe('autosave', () => {
+  it.each(['Leave', 'Budget'])('saves at once on navigation through %s', async (buttonName) => {
+    const { projectRepository } = await renderEditor();
+    await pressButtons('Edit', buttonName);
+
+    expect(await projectRepository.loadProject(PROJECT.id)).toMatchObject({ northAngle: 10 });
+  });
+
+  it('saves at once when the app goes to the background', async () => {
+    const { projectRepository } = await renderEditor();
+    await pressButtons('Edit');
+    setAppState('background');
+    await advanceTime(0);
+
+    expect(await projectRepository.loadProject(PROJECT.id)).toMatchObject({ northAngle: 10 });
+  });
+
+  it('reports a full disk', async () => {
+    const { deviceState } = await renderEditor();
+    deviceState.isStorageFull = true;
+    await pressButtons('Edit');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
+  });
+
+  it('reopens a project with the edits that failed to save', async () => {
+    const { deviceState } = await renderEditor();
+    deviceState.isStorageFull = true;
+    await pressButtons('Edit', 'Leave');
+    act(() => navigateToProject(PROJECT.id));
+
+    expect(await screen.findByText('northAngle 10')).toBeOnTheScreen();
+  });
+});
+
+describe('template', () => {
+  it('stores nothing while it is only viewed', async () => {
+    const { projectRows } = await renderEditor(TEMPLATE_PROJECT_ID);
+    await pressButtons('Budget', 'Leave', 'Leave');
+
+    expect([...projectRows.keys()]).toEqual([PROJECT.id]);
+  });
+
+  it('keeps the notice of the copy beside the toast of the edit', async () => {
+    await renderEditor(TEMPLATE_PROJECT_ID);
+    await pressButtons('Edit', 'Offer undo');
+
+    expect(screen.getByText('You are now editing your own copy')).toBeOnTheScreen();
+  });
+
+  it('does not remount the screen when it is copied', async () => {
+    await renderEditor(TEMPLATE_PROJECT_ID);
+    await pressButtons('Edit');
+
+    expect(screen.getByText('editCount 1')).toBeOnTheScreen();
+  });
+
+  it('shares one copy between its screens', async () => {
+    const { projectRows } = await renderEditor(TEMPLATE_PROJECT_ID);
+    await pressButtons('Edit', 'Budget', 'Edit', 'Leave');
+
+    expect(screen.getByText('northAngle 20')).toBeOnTheScreen();
+    expect(projectRows.size).toBe(2);
+  });
+});
+
+describe('undo toast', () => {
+  it('reverts the edit', async () => {
+    await renderEditor();
+    await pressButtons('Edit', 'Offer undo', 'Undo');
+
+    expect(screen.getByText('northAngle 0')).toBeOnTheScreen();
+  });
+
+  it('closes on the next edit', async () => {
+    await renderEditor();
+    await pressButtons('Edit', 'Offer undo', 'Edit');
+
+    expect(screen.queryByText('Edited')).toBeNull();
+  });
+});
+
+describe('error boundary', () => {
+  let consoleError;
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  it('saves the project', async () => {
+    const { projectRepository } = await renderEditor();
+    await pressButtons('Edit', 'Crash');
+
+    expect(screen.getByText('Your work is saved.')).toBeOnTheScreen();
+    expect(await projectRepository.loadProject(PROJECT.id)).toMatchObject({ northAngle: 10 });
+  });
+
+  it('returns to the home screen', async () => {
+    await renderEditor();
+    await pressButtons('Crash', 'Back to projects');
+
+    expect(screen.getByText('Home')).toBeOnTheScreen();
+  });
+
+  it('reopens the copy of a template on Retry', async () => {
+    await renderEditor(TEMPLATE_PROJECT_ID);
+    await pressButtons('Edit', 'Crash', 'Retry');
+
+    expect(await screen.findByText('northAngle 10')).toBeOnTheScreen();
+  });
+});
+
+it('explains that a deleted project cannot be found', async () => {
+  await renderEditor('deleted-project');
+
+  expect(await screen.findByText('Project not found')).toBeOnTheScreen();
+});

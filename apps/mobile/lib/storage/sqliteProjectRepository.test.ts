@@ -1,0 +1,115 @@
+import { assignProjectId, ProjectFileError } from '@atrio/engine';
+import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
+import { adaptNodeDatabase } from '@test/fakes/nodeSqlDatabase';
+import { buildProjectRevision } from '@test/storage/projectRevisions';
+import Database from 'better-sqlite3';
+
+import { StorageFullError } from '../services/storageFullError';
+import { createSqliteProjectRepository } from './sqliteProjectRepository';
+
+const SMALL_PROJECT = buildEmptyProject();
+const LARGE_PROJECT = buildProjectRevision(0);
+
+let database;
+let repository;
+
+beforeEach(() => {
+  database = new Database(':memory:');
+  repository = createSqliteProjectRepository(async () => adaptNodeDatabase(database));
+});
+
+afterEach(() => database.close());
+
+/** Makes SQLite report a full disk for LARGE_PROJECT, but not for SMALL_PROJECT. */
+function limitDatabaseSize() {
+  database.pragma('max_page_count = 20');
+}
+
+describe('sqliteProjectRepository', () => {
+  it('loads a saved project after a restart', async () => {
+    const project = { ...buildGardenHouse(), name: `Baño '); DROP TABLE projects; --` };
+    await repository.saveProjects([project]);
+
+    const restartedRepository = createSqliteProjectRepository(async () => adaptNodeDatabase(database));
+    expect(await restartedRepository.loadProject(project.id)).toEqual(project);
+  });
+
+  it('replaces the summary of a project that is saved again', async () => {
+    await repository.saveProjects([SMALL_PROJECT]);
+    await repository.saveProjects([{ ...buildEmptyProject(2), name: 'Loft' }]);
+
+    expect(await repository.listProjects()).toEqual([
+      { id: SMALL_PROJECT.id, name: 'Loft', floorCount: 2, updatedAt: SMALL_PROJECT.updatedAt },
+    ]);
+  });
+
+  it('lists the latest update first, whatever its UTC offset', async () => {
+    await repository.saveProjects([
+      { ...SMALL_PROJECT, id: 'earlier', updatedAt: '2027-01-01T12:00:00+09:00' },
+      { ...SMALL_PROJECT, id: 'later', updatedAt: '2027-01-01T08:00:00Z' },
+    ]);
+
+    expect((await repository.listProjects()).map((summary) => summary.id)).toEqual(['later', 'earlier']);
+  });
+
+  it('lists 500 projects whose documents cannot be parsed', async () => {
+    await repository.saveProjects(
+      Array.from({ length: 500 }, (_, index) => assignProjectId(SMALL_PROJECT, `project-${index}`)),
+    );
+    database.exec(`UPDATE projects SET document = 'damaged'`);
+
+    expect(await repository.listProjects()).toHaveLength(500);
+  });
+
+  it('rejects with ProjectFileError for a damaged document', async () => {
+    await repository.saveProjects([SMALL_PROJECT]);
+    database.exec(`UPDATE projects SET document = 'damaged'`);
+
+    await expect(repository.loadProject(SMALL_PROJECT.id)).rejects.toThrow(ProjectFileError);
+  });
+
+  it('returns null for a deleted project', async () => {
+    await repository.saveProjects([SMALL_PROJECT]);
+    await repository.deleteProject(SMALL_PROJECT.id);
+
+    expect(await repository.loadProject(SMALL_PROJECT.id)).toBeNull();
+  });
+
+  it('keeps the previous version when the disk is full', async () => {
+    await repository.saveProjects([SMALL_PROJECT]);
+    limitDatabaseSize();
+
+    await expect(repository.saveProjects([LARGE_PROJECT])).rejects.toThrow(StorageFullError);
+    expect(await repository.loadProject(SMALL_PROJECT.id)).toEqual(SMALL_PROJECT);
+  });
+
+  it('stores none of several projects when the last does not fit', async () => {
+    limitDatabaseSize();
+
+    await expect(repository.saveProjects([buildGardenHouse(), LARGE_PROJECT])).rejects.toThrow(
+      StorageFullError,
+    );
+    expect(await repository.listProjects()).toEqual([]);
+  });
+
+  it('commits a save that is requested during a failing transaction', async () => {
+    limitDatabaseSize();
+    await Promise.allSettled([
+      repository.saveProjects([buildGardenHouse(), LARGE_PROJECT]),
+      repository.saveProjects([SMALL_PROJECT]),
+    ]);
+
+    expect(await repository.loadProject(SMALL_PROJECT.id)).toEqual(SMALL_PROJECT);
+  });
+
+  it('opens the database again after a failed attempt', async () => {
+    const openDatabase = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('locked'))
+      .mockResolvedValue(adaptNodeDatabase(database));
+    const retryingRepository = createSqliteProjectRepository(openDatabase);
+
+    await expect(retryingRepository.listProjects()).rejects.toThrow('locked');
+    expect(await retryingRepository.listProjects()).toEqual([]);
+  });
+});

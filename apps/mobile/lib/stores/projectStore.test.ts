@@ -1,0 +1,68 @@
+import { acceptCommand, rejectCommand } from '@atrio/engine';
+import { buildEmptyProject } from '@test/builders/projects';
+
+import { createProjectStore } from './projectStore';
+
+function setUpStore({ isTemplate = false } = {}) {
+  const savedProjects = [];
+  let copyCount = 0;
+  const store = createProjectStore({
+    project: buildEmptyProject(),
+    isTemplate,
+    createProjectId: () => `copy-${++copyCount}`,
+    scheduleSave: (project) => savedProjects.push(project),
+  });
+  const renameProject = (name) =>
+    store.getState().applyCommand((project) => acceptCommand({ ...project, name }));
+  return { store, savedProjects, renameProject };
+}
+
+describe('projectStore', () => {
+  it('schedules a save for an edit, its undo and its redo', () => {
+    const { store, savedProjects, renameProject } = setUpStore();
+    renameProject('Loft');
+    store.getState().undo();
+    store.getState().redo();
+
+    expect(savedProjects.map((project) => project.name)).toEqual(['Loft', 'Test', 'Loft']);
+  });
+
+  it('sets updatedAt on an edit', () => {
+    const { store, renameProject } = setUpStore();
+    renameProject('Loft');
+
+    expect(store.getState().project.updatedAt).not.toBe(buildEmptyProject().updatedAt);
+  });
+
+  it.each([
+    ['a rejected command', (state) => state.applyCommand(() => rejectCommand('wallTooShort'))],
+    ['a command that changes nothing', (state) => state.applyCommand(acceptCommand)],
+    ['an undo without history', (state) => state.undo()],
+  ])('neither copies nor saves a template for %s', (_, runAction) => {
+    const { store, savedProjects } = setUpStore({ isTemplate: true });
+    runAction(store.getState());
+
+    expect(store.getState()).toBe(store.getInitialState());
+    expect(savedProjects).toEqual([]);
+  });
+
+  it('creates exactly one copy of a template', () => {
+    const { store, savedProjects, renameProject } = setUpStore({ isTemplate: true });
+    renameProject('Loft');
+    store.getState().undo();
+    renameProject('Cabin');
+
+    expect(savedProjects.map(({ id, name }) => [id, name])).toEqual([
+      ['copy-1', 'Loft'],
+      ['copy-1', 'Test'],
+      ['copy-1', 'Cabin'],
+    ]);
+  });
+
+  it('points the floors of a copy at its new id', () => {
+    const { store, renameProject } = setUpStore({ isTemplate: true });
+    renameProject('Loft');
+
+    expect(store.getState().project.floors[0].projectId).toBe('copy-1');
+  });
+});

@@ -1,0 +1,74 @@
+import gardenHouse from '../test/fixtures/garden-house.json';
+import { expect, test } from './support/fixtures';
+import {
+  captureSharedFile,
+  getButton,
+  importFile,
+  openHome,
+  openProjectMenu,
+  tapButton,
+} from './support/projects';
+
+const LONG_NAME = 'Ampliación de la casa de la abuela con garaje y con estudio';
+
+test('acceptance 12: menus appear in Spanish and a long label scrolls to its end', async ({ page }) => {
+  await importFile(page, { ...gardenHouse, name: LONG_NAME });
+  await tapButton(page, 'Settings');
+  await page.getByRole('radio', { name: 'Español' }).tap();
+  await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
+  await tapButton(page, 'Atrás');
+  await expect(page.getByRole('tab', { name: 'Proyectos' })).toBeVisible();
+
+  await tapButton(page, `Acciones de ${LONG_NAME}`);
+  for (const label of ['Abrir', 'Duplicar', 'Cambiar nombre', 'Eliminar']) {
+    await expect(getButton(page, label)).toBeVisible();
+  }
+
+  const title = page.getByRole('heading', { name: LONG_NAME });
+  const closeButtonLeft = (await getButton(page, 'Cerrar').boundingBox())!.x;
+  const getTitleRight = () => title.evaluate((element) => element.getBoundingClientRect().right);
+  expect((await title.boundingBox())!.width).toBeGreaterThan(closeButtonLeft);
+  await expect.poll(getTitleRight, { intervals: [200] }).toBeLessThan(closeButtonLeft);
+});
+
+test('with reduced motion a long label wraps', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await importFile(page, { ...gardenHouse, name: LONG_NAME });
+
+  await expect(page.getByText(LONG_NAME)).toBeInViewport({ ratio: 1 });
+});
+
+test('the units of Settings are the default of a new project after a restart', async ({ page }) => {
+  await openHome(page);
+  await tapButton(page, 'Settings');
+  await page.getByRole('radio', { name: 'Imperial' }).tap();
+  await page.goto('/');
+  await tapButton(page, 'New project');
+
+  await expect(page.getByRole('radio', { name: 'Imperial' })).toBeChecked();
+});
+
+test('Settings opened from a template changes one copy of it', async ({ page }) => {
+  await page.goto('/project/template-garden-house/settings');
+  await page.getByRole('radio', { name: 'Imperial' }).tap();
+  await page.getByRole('radio', { name: 'CAD' }).tap();
+  await tapButton(page, 'Back');
+  await openProjectMenu(page, 'Garden house');
+  const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share as JSON'));
+
+  expect(JSON.parse(String(bytes))).toMatchObject({
+    unit: 'imperial',
+    palette: 'cad',
+    sourceTemplateId: 'garden-house',
+  });
+});
+
+test.describe('on a Spanish device', () => {
+  test.use({ locale: 'es-MX' });
+
+  test('the app starts in Spanish', async ({ page }) => {
+    await page.goto('/');
+
+    await expect(page.getByText('Aún no hay proyectos')).toBeVisible();
+  });
+});

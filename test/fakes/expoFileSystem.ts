@@ -1,0 +1,91 @@
+// An in-memory stand-in for the parts of expo-file-system that the device adapters use.
+import { sumBy } from '@atrio/engine';
+
+const DEFAULT_CAPACITY_BYTES = 1_000_000_000;
+const DEFAULT_CACHE_URI = 'file:///container/cache';
+
+export const fakeDisk = {
+  files: new Map<string, Buffer>(),
+  capacityBytes: DEFAULT_CAPACITY_BYTES,
+  cacheUri: DEFAULT_CACHE_URI,
+};
+
+export function resetFakeDisk() {
+  Object.assign(fakeDisk, {
+    files: new Map(),
+    capacityBytes: DEFAULT_CAPACITY_BYTES,
+    cacheUri: DEFAULT_CACHE_URI,
+  });
+}
+
+class FileSystemEntry {
+  uri: string;
+
+  constructor(...segments: (string | FileSystemEntry)[]) {
+    this.uri = segments.map((segment) => (typeof segment === 'string' ? segment : segment.uri)).join('/');
+  }
+
+  get exists() {
+    return this.listFileUris().length > 0;
+  }
+
+  delete() {
+    if (!this.exists) throw new Error(`Nothing exists at uri ${this.uri}`);
+    for (const uri of this.listFileUris()) fakeDisk.files.delete(uri);
+  }
+
+  private listFileUris() {
+    return [...fakeDisk.files.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
+  }
+}
+
+export class Directory extends FileSystemEntry {
+  create() {}
+}
+
+export class File extends FileSystemEntry {
+  get size() {
+    return this.readContents().length;
+  }
+
+  create() {
+    fakeDisk.files.set(this.uri, Buffer.alloc(0));
+  }
+
+  open() {
+    return {
+      writeBytes: (bytes: Uint8Array) =>
+        fakeDisk.files.set(this.uri, Buffer.concat([this.readContents(), bytes])),
+      close: () => {},
+    };
+  }
+
+  async text() {
+    return this.readContents().toString();
+  }
+
+  async arrayBuffer() {
+    return new Uint8Array(this.readContents()).buffer;
+  }
+
+  async move(destination: File) {
+    fakeDisk.files.set(destination.uri, this.readContents());
+    this.delete();
+    this.uri = destination.uri;
+  }
+
+  private readContents() {
+    const contents = fakeDisk.files.get(this.uri);
+    if (!contents) throw new Error(`No file exists at uri ${this.uri}`);
+    return contents;
+  }
+}
+
+export const Paths = {
+  get cache() {
+    return new Directory(fakeDisk.cacheUri);
+  },
+  get availableDiskSpace() {
+    return fakeDisk.capacityBytes - sumBy([...fakeDisk.files.values()], (contents) => contents.length);
+  },
+};
