@@ -1,4 +1,4 @@
-import { getGroundFloor, getSortedFloors } from '../floors/floorQueries';
+import { getFloor, getGroundFloor, getSortedFloors } from '../floors/floorQueries';
 import { getWallOpenings } from '../openings/openingQueries';
 import type { ElementKind, ElementRef } from '../project/elementRef';
 import { type CollectionName, type Entity, findEntity, getFloorEntities } from '../project/entities';
@@ -49,6 +49,7 @@ function toElementRefs(kind: ElementKind, entities: { id: string }[]): ElementRe
 /** Returns the elements in a floor's plan, including the stairs that arrive there. */
 export function getFloorElements(project: Project, floorId: string): ElementRef[] {
   const walls = getFloorEntities(project.walls, floorId);
+  const isAboveGround = getFloor(project, floorId).index > getGroundFloor(project).index;
   return [
     ...toElementRefs('wall', walls),
     ...toElementRefs(
@@ -66,7 +67,7 @@ export function getFloorElements(project: Project, floorId: string): ElementRef[
       project.elevators.filter((elevator) => elevator.floorIds.includes(floorId)),
     ),
     ...toElementRefs('roof', getFloorEntities(project.roofs, floorId)),
-    ...toElementRefs('terrainFeature', getGroundFloor(project).id === floorId ? project.terrainFeatures : []),
+    ...toElementRefs('terrainFeature', isAboveGround ? [] : project.terrainFeatures),
     ...toElementRefs('object', getFloorEntities(project.objects, floorId)),
   ];
 }

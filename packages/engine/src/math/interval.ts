@@ -35,3 +35,20 @@ export function subtractIntervals(interval: Interval, cuts: readonly Interval[])
     });
   return [...parts, { start, end: interval.end }].filter((part) => getIntervalLength(part) > TOLERANCE);
 }
+
+export function createCenteredInterval(center: number, length: number): Interval {
+  return { start: center - length / 2, end: center + length / 2 };
+}
+
+export function doIntervalsOverlap(a: Interval, b: Interval): boolean {
+  return getIntervalLength(intersectIntervals(a, b)) > TOLERANCE;
+}
+
+/** Returns the interior positions that divide `interval` into equal parts of at most `maxLength`. */
+export function divideInterval({ start, end }: Interval, maxLength: number): number[] {
+  const partCount = Math.ceil((end - start) / maxLength);
+  return Array.from(
+    { length: partCount - 1 },
+    (_, index) => start + ((end - start) * (index + 1)) / partCount,
+  );
+}

@@ -50,7 +50,7 @@ function miterCorner(first: Endpoint, second: Endpoint): void {
 /** Returns true if `host` has a flat face as high as `body` and is not itself cut off at `body`. */
 function canCoverEnd(host: WallBody, body: WallBody): boolean {
   return (
-    host.wall.buildingSystem === 'conventional' &&
+    host.wall.buildingSystem !== 'log' &&
     host.wall.height >= body.wall.height - TOLERANCE &&
     host.endpoints[0].abuttedBody !== body &&
     host.endpoints[1].abuttedBody !== body

@@ -1,4 +1,4 @@
-import { buildConventionalWall } from '../building-systems/conventionalWall';
+import { buildWallPiece } from '../building-systems/buildWallPiece';
 import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { getSlabOutline } from '../floors/slabRegions';
@@ -80,7 +80,7 @@ const buildWallSolids = memoizeByReference(
       .filter((profile) => profile.length > 0);
     const isFacade = geometry.exteriorSide !== null;
     return getWallPieces(geometry, limits)
-      .flatMap((piece) => buildConventionalWall(piece, profiles))
+      .flatMap((piece) => buildWallPiece(piece, profiles))
       .map((faces) => ({ elementId: wall.id, layer: 'walls', faces, isFacade }));
   },
 );
