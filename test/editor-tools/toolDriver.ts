@@ -3,6 +3,7 @@ import type { CommandError, ElementRef, Point, Project } from '@atrio/engine';
 import type {
   EditorContext,
   EditorTool,
+  LengthEdit,
   ToolContext,
   ToolEvent,
   ToolFeedback,
@@ -18,6 +19,7 @@ export function createEditorContext(project: Project, overrides: Partial<EditorC
     selection: null,
     displayFormat: { unitSystem: project.unit, language: 'en' },
     metersPerPoint: DEFAULT_METERS_PER_POINT,
+    dimensions: [],
     ...overrides,
   };
 }
@@ -29,6 +31,7 @@ export class ToolDriver<State, Options> {
   /** Number of commands that changed the project, which equals the number of undo steps. */
   editCount = 0;
   lastError: CommandError | null = null;
+  lengthEdit: LengthEdit | undefined;
   private downPoint: Point = [0, 0];
   private pointerPoint: Point = [0, 0];
 
@@ -86,8 +89,13 @@ export class ToolDriver<State, Options> {
   }
 
   private sendEvent(event: ToolEvent): this {
-    const { state, command, createdKind, selection } = this.tool.handleEvent(this.state, event, this.context);
+    const { state, command, createdKind, selection, lengthEdit } = this.tool.handleEvent(
+      this.state,
+      event,
+      this.context,
+    );
     this.state = state;
+    this.lengthEdit = lengthEdit;
     if (selection !== undefined) this.context = { ...this.context, selection };
     const result = command?.(this.project);
     if (!result) return this;

@@ -1,4 +1,4 @@
-import type { Primitive } from '@atrio/drawing';
+import type { DimensionPrimitive, Primitive } from '@atrio/drawing';
 import type { Command, DisplayFormat, ElementKind, ElementRef, Point, Project } from '@atrio/engine';
 import type { ParseKeys } from 'i18next';
 
@@ -14,6 +14,8 @@ export interface EditorContext {
   displayFormat: DisplayFormat;
   /** Plan distance that one screen point covers at the current zoom. */
   metersPerPoint: number;
+  /** The dimensions that the plan displays. */
+  dimensions: DimensionPrimitive[];
 }
 
 export interface ToolContext<Options = null> extends EditorContext {
@@ -38,18 +40,32 @@ export interface PointerSnap {
   key: string | null;
 }
 
+/** A displayed length that the user can replace by typing. */
+export interface LengthEdit {
+  title: EditorTextKey;
+  length: number;
+  createCommand: (length: number) => Command;
+}
+
 /** A measurement in a pill beside `position`. */
 export interface PreviewLabel {
   text: string;
   position: Point;
   /** Unit vector from `position` towards the pill. Defaults to +y. */
   direction?: Point;
+  lengthEdit?: LengthEdit;
+}
+
+export interface HandleMarker {
+  type: 'vertex' | 'midpoint' | 'rotation' | 'size';
+  position: Point;
 }
 
 /** Temporary graphics over the plan, drawn in the accent color. */
 export interface ToolPreview {
   primitives?: Primitive[];
   vertices?: Point[];
+  handles?: HandleMarker[];
   labels?: PreviewLabel[];
   snap?: PointerSnap | null;
   /** Draws the preview in the danger color. */
@@ -61,6 +77,8 @@ export interface ToolFeedback {
   preview?: ToolPreview;
   /** Shows the Done button, which sends `finish`. */
   canFinish?: boolean;
+  /** Lets the finger that is down pan the canvas. The tool receives `cancel` when the pan starts. */
+  allowsPan?: boolean;
 }
 
 export interface ToolTransition<State> {
@@ -71,6 +89,10 @@ export interface ToolTransition<State> {
   createdKind?: ElementKind;
   /** Replaces the selection; `null` clears it. */
   selection?: ElementRef | null;
+  /** Activates the Select tool with `selection`. */
+  activatesSelect?: boolean;
+  /** Asks the user to type a length. */
+  lengthEdit?: LengthEdit;
 }
 
 /** A pure state machine. Activating the tool or changing the floor resets it to `initialState`. */

@@ -1,6 +1,6 @@
 import type { Command, Point } from '@atrio/engine';
 
-import type { EditorContext, ToolPreview } from './editorTool';
+import type { EditorContext, HandleMarker, PreviewLabel, ToolPreview } from './editorTool';
 
 /** The state of a drag at one pointer position. `command` runs only when the finger lifts. */
 export interface DragResult {
@@ -8,11 +8,7 @@ export interface DragResult {
   preview: ToolPreview;
 }
 
-export type HandleType = 'vertex' | 'midpoint' | 'rotation' | 'size';
-
-export interface ElementHandle {
-  type: HandleType;
-  position: Point;
+export interface ElementHandle extends HandleMarker {
   /** `target` is the unsnapped position that the handle is dragged to. */
   getDragResult: (target: Point) => DragResult;
 }
@@ -20,6 +16,8 @@ export interface ElementHandle {
 /** How the Select tool manipulates one kind of element. */
 export interface ElementManipulator {
   getHandles?: (elementId: string, context: EditorContext) => ElementHandle[];
+  /** Returns the measurements that are shown beside the selected element. */
+  getLabels?: (elementId: string, context: EditorContext) => PreviewLabel[];
   /** Replaces the default drag, which translates the element by `offset` in grid steps. */
   getMoveResult?: (elementId: string, offset: Point, context: EditorContext) => DragResult | null;
 }

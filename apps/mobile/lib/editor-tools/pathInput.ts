@@ -1,4 +1,4 @@
-import { getDistance, type Point, TOLERANCE } from '@atrio/engine';
+import { getBounds, getBoundsCorners, getDistance, type Point, TOLERANCE } from '@atrio/engine';
 
 import type { EditorContext, PointerSnap, ToolEvent, ToolPreview } from './editorTool';
 import { createLengthLabel, createLinePreview, createOutlinePreview } from './previewShapes';
@@ -25,20 +25,8 @@ export const EMPTY_PATH: PathState = { points: [], cursor: null, dragStart: null
 
 const MIN_POINT_COUNTS: Record<PathShape, number> = { polyline: 2, polygon: 3 };
 
-/** Returns the counter-clockwise corners of the axis-aligned rectangle between `a` and `b`. */
-export function getRectangleCorners(a: Point, b: Point): Point[] {
-  const [minX, maxX] = [Math.min(a[0], b[0]), Math.max(a[0], b[0])];
-  const [minY, maxY] = [Math.min(a[1], b[1]), Math.max(a[1], b[1])];
-  return [
-    [minX, minY],
-    [maxX, minY],
-    [maxX, maxY],
-    [minX, maxY],
-  ];
-}
-
 function getDraggedPoints(start: Point, end: Point, shape: PathShape): Point[] {
-  return shape === 'polygon' ? getRectangleCorners(start, end) : [start, end];
+  return shape === 'polygon' ? getBoundsCorners(getBounds([start, end])) : [start, end];
 }
 
 export function canFinishPath(state: PathState, shape: PathShape): boolean {

@@ -7,6 +7,7 @@ import {
   offsetPoint,
   type Point,
   rotatePoint,
+  roundToStep,
   subtractVectors,
 } from '@atrio/engine';
 
@@ -37,7 +38,7 @@ export function createRotationHandle(shape: RotatableShape, context: EditorConte
     position: offsetPoint(center, direction, extent + HANDLE_GAP_POINTS * context.metersPerPoint),
     getDragResult: (target) => {
       const angle = getVectorAngle(subtractVectors(target, center)) - 90;
-      const rotation = normalizeDegrees(Math.round(angle / ROTATION_STEP_DEGREES) * ROTATION_STEP_DEGREES);
+      const rotation = normalizeDegrees(roundToStep(angle, ROTATION_STEP_DEGREES));
       const rotatedOutline = outline.map((point) => rotatePoint(point, rotation - shape.rotation, center));
       return {
         command: shape.createCommand(rotation),

@@ -1,17 +1,19 @@
-import type { Point } from '@atrio/engine';
+import { type Point, type SnapOptions, snapPoint } from '@atrio/engine';
 
 import type { EditorContext, PointerSnap } from './editorTool';
+import { getSnapStep } from './grid';
 
-export interface PointerSnapOptions {
-  /** The previous vertex, from which angles snap. */
-  origin?: Point;
-}
+const SNAP_DISTANCE_POINTS = 10;
 
 /** Snaps `point` to endpoints, walls, angles and the grid, with tolerances that suit the zoom. */
 export function snapPointer(
   point: Point,
-  _context: EditorContext,
-  _options: PointerSnapOptions = {},
+  { project, floorId, metersPerPoint }: EditorContext,
+  options: Pick<SnapOptions, 'origin' | 'excludedWallIds'> = {},
 ): PointerSnap {
-  return { point: [Math.round(point[0] * 10) / 10, Math.round(point[1] * 10) / 10], guides: [], key: null };
+  return snapPoint(project, floorId, point, {
+    ...options,
+    tolerance: SNAP_DISTANCE_POINTS * metersPerPoint,
+    gridSize: getSnapStep(project.unit, metersPerPoint),
+  });
 }

@@ -1,6 +1,7 @@
 import type { ElementRef, Point } from '@atrio/engine';
 import { create } from 'zustand';
 
+import type { LengthEdit } from '@/lib/editor-tools/editorTool';
 import type { ToolId } from '@/lib/editor-tools/toolId';
 
 interface EditorState {
@@ -10,10 +11,14 @@ interface EditorState {
   /** Options that the user changed. They outlast the tool's activation. */
   toolOptions: Partial<Record<ToolId, unknown>>;
   selection: ElementRef | null;
-  /** The element that the canvas was last asked to center. Each request is a new object. */
+  /** The canvas centers the selection while it is this same object. */
   focusRequest: ElementRef | null;
   /** The plan point at the center of the canvas, updated when a pan or zoom ends. */
   canvasCenter: Point;
+  /** Height of the open properties sheet in points, or 0. */
+  sheetHeight: number;
+  /** The length that the user is typing. */
+  lengthEdit: LengthEdit | null;
 }
 
 interface EditorActions {
@@ -27,6 +32,8 @@ interface EditorActions {
   /** Selects `element` on `floorId` and centers the canvas on it. */
   focusElement: (element: ElementRef, floorId: string) => void;
   setCanvasCenter: (canvasCenter: Point) => void;
+  setSheetHeight: (sheetHeight: number) => void;
+  setLengthEdit: (lengthEdit: LengthEdit | null) => void;
   resetEditor: () => void;
 }
 
@@ -37,6 +44,8 @@ const INITIAL_STATE: EditorState = {
   selection: null,
   focusRequest: null,
   canvasCenter: [0, 0],
+  sheetHeight: 0,
+  lengthEdit: null,
 };
 
 /** View state of the plan editor. The project and its history are in the project store. */
@@ -54,7 +63,9 @@ export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
   setSelection: (selection) => set({ selection }),
   selectElement: (element) => set({ toolId: 'select', selection: element }),
   focusElement: (element, floorId) =>
-    set({ floorId, toolId: 'select', selection: element, focusRequest: { ...element } }),
+    set({ floorId, toolId: 'select', selection: element, focusRequest: element }),
   setCanvasCenter: (canvasCenter) => set({ canvasCenter }),
+  setSheetHeight: (sheetHeight) => set({ sheetHeight }),
+  setLengthEdit: (lengthEdit) => set({ lengthEdit }),
   resetEditor: () => set(INITIAL_STATE),
 }));

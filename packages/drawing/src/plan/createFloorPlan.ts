@@ -9,7 +9,7 @@ import { drawElevators } from './symbols/elevatorSymbols';
 import { drawObjects } from './symbols/objectSymbols';
 import { drawOpenings } from './symbols/openingSymbols';
 import { drawRamps } from './symbols/rampSymbols';
-import { drawRoofs } from './symbols/roofSymbols';
+import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
 import { drawStairs } from './symbols/stairSymbols';
 import { drawTerrain } from './symbols/terrainSymbols';
 import { drawOuterWallDimensions, drawPartitionDimensions } from './wallDimensions';
@@ -24,24 +24,28 @@ export function createFloorPlan(project: Project, floorId: string, options: Plan
     drawElevators(project, floorId),
   ];
   const openings = drawOpenings(project, floorId);
+  const roofPlan = options.showsRoofPlan ? drawRoofPlan(project, floorId, options) : [];
   const symbols = drawTerrain(project, floorId, options).concat(
     drawFlooring(project, floorId),
     ...contents,
     drawWalls(project, floorId),
     openings,
-    drawRoofs(project, floorId, options),
+    roofPlan.length > 0 ? roofPlan : drawRoofs(project, floorId, options),
   );
 
   const layout = new LabelLayout([...contents, openings]);
   const hasWallDimensions = options.dimensionMode === 'walls';
+  const labeledRooms = roofPlan.length > 0 ? [] : getFloorGeometry(project, floorId).rooms;
   return [
     ...symbols.filter((symbol) => symbol.type !== 'text'),
     ...(options.dimensionMode === 'exterior'
       ? drawExteriorDimensions(project, floorId, layout, options)
       : []),
     ...(hasWallDimensions ? drawOuterWallDimensions(project, floorId, layout, options) : []),
-    ...getFloorGeometry(project, floorId).rooms.flatMap((room) => drawRoomLabel(room, layout, options)),
+    ...labeledRooms.flatMap((room) => drawRoomLabel(room, layout, options)),
     ...symbols.filter((symbol) => symbol.type === 'text' && layout.reserveText(symbol)),
-    ...(hasWallDimensions ? drawPartitionDimensions(project, floorId, layout, options) : []),
+    ...(hasWallDimensions && labeledRooms.length > 0
+      ? drawPartitionDimensions(project, floorId, layout, options)
+      : []),
   ];
 }

@@ -14,6 +14,8 @@ export interface SymbolOptions {
 
 export interface PlanOptions extends SymbolOptions {
   dimensionMode: DimensionMode;
+  /** Draws the roofs from above, in place of their dashed eaves and the labels beneath them. */
+  showsRoofPlan?: boolean;
   /** Returns the displayed name of `room`, which is a localized default if `room.name` is empty. */
   getRoomName: (room: Room) => string;
 }

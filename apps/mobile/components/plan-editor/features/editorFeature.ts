@@ -47,5 +47,5 @@ export interface EditorFeature {
   /** An additional way to start, offered on a floor without elements. */
   EmptyFloorAction?: ComponentType<FloorProps>;
   /** Additional rows in the floor's sheet. */
-  FloorSheetSection?: ComponentType<FloorProps>;
+  FloorSheetSection?: ComponentType<FloorProps & { onClose: () => void }>;
 }

@@ -1,0 +1,121 @@
+import { createFloorPlan } from '@atrio/drawing';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
+import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
+import { useDisplayFormat, useProject } from '@/lib/hooks';
+import { useEditorStore } from '@/lib/stores/editorStore';
+
+import { PlanCanvas } from './canvas/PlanCanvas';
+import { useSelectionFraming } from './canvas/useSelectionFraming';
+import { useToolSession } from './canvas/useToolSession';
+import { useViewport } from './canvas/useViewport';
+import { EditorNotice } from './EditorNotice';
+import { EmptyFloorCard } from './floors/EmptyFloorCard';
+import { FloorSelector } from './floors/FloorSelector';
+import { CanvasControls } from './toolbar/CanvasControls';
+import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
+import { useActiveFloor } from './useActiveFloor';
+import { useActiveTool } from './useActiveTool';
+import { useKeyboardHeight } from './useKeyboardHeight';
+import { useRoomName } from './useElementNames';
+import { useSelection } from './useSelection';
+
+interface EditorWorkspaceProps {
+  width: number;
+  height: number;
+  /** Height of the tool bar below the workspace, which a sheet or the keyboard covers first. */
+  toolbarHeight: number;
+}
+
+const PLAN_FONT_SIZE = 12;
+const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
+
+/** The canvas and the controls that float over it. */
+export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspaceProps): ReactNode {
+  const project = useProject();
+  const floorId = useActiveFloor().id;
+  const displayFormat = useDisplayFormat();
+  const getRoomName = useRoomName();
+  const selection = useSelection();
+  const { definition, options } = useActiveTool();
+
+  const sheetHeight = useEditorStore((state) => state.sheetHeight);
+  const coveredHeight = Math.max(sheetHeight + useKeyboardHeight() - toolbarHeight, 0);
+  const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
+  const visibleTop = sheetHeight > 0 ? 0 : CONTROL_ROW_HEIGHT;
+  const visibleHeight = Math.max(height - visibleTop - coveredHeight - controlsHeight, 3 * sizes.touchTarget);
+  const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);
+  const visibleRect = useMemo(
+    (): CanvasRect => ({ x: 0, y: visibleTop, width, height: visibleHeight }),
+    [visibleHeight, visibleTop, width],
+  );
+
+  const viewportController = useViewport(() => frameBounds(getBuildingBounds(project, floorId), visibleRect));
+  const { viewport, animateViewport } = viewportController;
+  useSelectionFraming(selection, canvasRect, visibleRect, viewportController);
+  useEffect(() => {
+    useEditorStore.getState().setCanvasCenter(toPlanPoint(getRectCenter(canvasRect), viewport));
+  }, [canvasRect, viewport]);
+
+  const showsRoofPlan = useEditorStore((state) => state.toolId === 'roof') || selection?.kind === 'roof';
+  const metersPerPoint = 1 / viewport.scale;
+  const primitives = useMemo(
+    () =>
+      createFloorPlan(project, floorId, {
+        displayFormat,
+        getRoomName,
+        textSize: PLAN_FONT_SIZE * metersPerPoint,
+        dimensionMode: 'walls',
+        showsRoofPlan,
+      }),
+    [displayFormat, floorId, getRoomName, metersPerPoint, project, showsRoofPlan],
+  );
+  const toolContext = useMemo(() => {
+    const dimensions = primitives.filter((primitive) => primitive.type === 'dimension');
+    return { project, floorId, selection, displayFormat, metersPerPoint, dimensions, options };
+  }, [displayFormat, floorId, metersPerPoint, options, primitives, project, selection]);
+  const sendToolEvent = useToolSession(definition.tool, toolContext);
+
+  /** Frames the building, or the whole site if the building is framed already. */
+  function fitToView(): void {
+    const buildingViewport = frameBounds(getBuildingBounds(project, floorId), visibleRect);
+    const isFramed =
+      buildingViewport.originX === viewport.originX && buildingViewport.originY === viewport.originY;
+    animateViewport(isFramed ? frameBounds(getSiteBounds(project, floorId), visibleRect) : buildingViewport);
+  }
+
+  return (
+    <>
+      <PlanCanvas
+        floorId={floorId}
+        primitives={primitives}
+        canvasRect={canvasRect}
+        visibleRect={visibleRect}
+        viewportController={viewportController}
+        onToolEvent={sendToolEvent}
+      />
+      {primitives.length === 0 && <EmptyFloorCard floorId={floorId} />}
+      {sheetHeight === 0 && (
+        <View style={styles.topControls}>
+          <FloorSelector />
+          <EditorNotice />
+        </View>
+      )}
+      <View
+        style={[styles.bottomControls, { bottom: coveredHeight }]}
+        onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+      >
+        <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView} />
+        <ToolOptionsBar />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  topControls: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
+  bottomControls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

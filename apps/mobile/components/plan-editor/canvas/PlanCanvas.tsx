@@ -1,0 +1,116 @@
+import { createMonochromePalette, drawWalls, PALETTES, type Primitive } from '@atrio/drawing';
+import { findFloorBelow, formatLength } from '@atrio/engine';
+import { Canvas, Group, Picture, type Transforms3d } from '@shopify/react-native-skia';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+
+import type { ToolEvent } from '@/lib/editor-tools/editorTool';
+import { GRID_LEVELS } from '@/lib/editor-tools/grid';
+import { type CanvasRect, getPlanTransform, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
+import { useDisplayFormat, useProject } from '@/lib/hooks';
+
+import { EDITOR_FEATURES } from '../features/editorFeatures';
+import { usePlanTypefaces } from '../rendering/planTypefaces';
+import { recordPlanPicture } from '../rendering/recordPlanPicture';
+import { GridLines } from './GridLines';
+import { useToolFeedbackStore } from './toolFeedbackStore';
+import { useCanvasGesture } from './useCanvasGesture';
+import { usePreviewPicture } from './usePreviewPicture';
+import type { ViewportController } from './useViewport';
+
+interface PlanCanvasProps {
+  floorId: string;
+  primitives: Primitive[];
+  canvasRect: CanvasRect;
+  /** The part of the canvas that no control covers. */
+  visibleRect: CanvasRect;
+  viewportController: ViewportController;
+  onToolEvent: (event: ToolEvent) => void;
+}
+
+export function PlanCanvas({
+  floorId,
+  primitives,
+  canvasRect,
+  visibleRect,
+  viewportController,
+  onToolEvent,
+}: PlanCanvasProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const project = useProject();
+  const displayFormat = useDisplayFormat();
+  const typefaces = usePlanTypefaces();
+  const { liveViewport, viewport, isAnimating, setViewport } = viewportController;
+  const { scale } = viewport;
+  const palette = PALETTES[project.palette];
+
+  const allowsPan = useSharedValue(false);
+  useEffect(
+    () => useToolFeedbackStore.subscribe(({ feedback }) => allowsPan.set(feedback.allowsPan ?? false)),
+    [allowsPan],
+  );
+  const gesture = useCanvasGesture({ liveViewport, allowsPan, onToolEvent, onViewportChange: setViewport });
+
+  const floorBelow = findFloorBelow(project, floorId);
+  const wallsBelow = floorBelow && drawWalls(project, floorBelow.id);
+  const floorBelowPicture = useMemo(
+    () =>
+      recordPlanPicture(
+        { palette: createMonochromePalette(palette, palette.floorBelow), scale, typefaces: null },
+        (painter) => painter.paintPrimitives(wallsBelow ?? []),
+      ),
+    [palette, scale, wallsBelow],
+  );
+  const planPicture = useMemo(
+    () => recordPlanPicture({ palette, scale, typefaces }, (painter) => painter.paintPrimitives(primitives)),
+    [palette, primitives, scale, typefaces],
+  );
+  const previewPicture = usePreviewPicture(viewport, visibleRect, typefaces);
+  const planTransform = useDerivedValue((): Transforms3d => getPlanTransform(liveViewport.get()));
+
+  const [centerX, centerY] = toPlanPoint(getRectCenter(canvasRect), viewport);
+  const description = t('canvas.description', {
+    width: formatLength(canvasRect.width / scale, displayFormat),
+    x: formatLength(centerX, displayFormat),
+    y: formatLength(centerY, displayFormat),
+  });
+  const gridProps = {
+    levels: GRID_LEVELS[project.unit],
+    canvasExtent: Math.max(canvasRect.width, canvasRect.height),
+    liveViewport,
+  };
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}>
+      {EDITOR_FEATURES.map(
+        ({ Underlay }, index) =>
+          Underlay && <Underlay key={index} floorId={floorId} planTransform={planTransform} />,
+      )}
+      <Canvas style={styles.canvas}>
+        <GridLines {...gridProps} lineKind="minor" color={palette.minorGrid} />
+        <GridLines {...gridProps} lineKind="major" color={palette.majorGrid} />
+        <Group transform={planTransform}>
+          <Picture picture={planPicture} />
+          <Picture picture={floorBelowPicture} />
+          <Picture picture={previewPicture} />
+        </Group>
+      </Canvas>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={description}
+          aria-busy={isAnimating}
+          testID="plan-canvas"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ canvas: { flex: 1 } });

@@ -1,0 +1,123 @@
+import { createMonochromePalette, type Palette, PALETTES } from '@atrio/drawing';
+import { getBoundsCenter, type Point } from '@atrio/engine';
+import { Skia, type SkPicture } from '@shopify/react-native-skia';
+
+import { colors, previewColors } from '@/constants/theme';
+import type { HandleMarker, ToolPreview } from '@/lib/editor-tools/editorTool';
+import {
+  type ActivePointer,
+  LABEL_FONT_SIZE,
+  type PlacedLabel,
+  placeLabels,
+} from '@/lib/editor-tools/labelPlacement';
+
+import type { PlanPainter } from '../rendering/planPainter';
+import type { PlanTypefaces } from '../rendering/planTypefaces';
+import { recordPlanPicture } from '../rendering/recordPlanPicture';
+
+interface PreviewOptions {
+  scale: number;
+  typefaces: PlanTypefaces | null;
+  pointer: ActivePointer | null;
+}
+
+// Sizes are in screen points.
+const HANDLE_RADII: Record<HandleMarker['type'], number> = { vertex: 10, midpoint: 6, rotation: 13, size: 8 };
+const HANDLE_BORDER_WIDTH = 2.5;
+const VERTEX_RADIUS = 6;
+const CURSOR_HALO_RADIUS = 24;
+const ROTATION_ICON_RADIUS = 6;
+const ROTATION_ARROW_SIZE = 3.5;
+
+function createPreviewPalette({ stroke, fill }: { stroke: string; fill: string }): Palette {
+  return { ...createMonochromePalette(PALETTES.standard, stroke), mask: fill };
+}
+
+const VALID_PALETTE = createPreviewPalette(previewColors.valid);
+const INVALID_PALETTE = createPreviewPalette(previewColors.invalid);
+
+function getStrokeColor(painter: PlanPainter): string {
+  return painter.options.palette.layerColors.annotations;
+}
+
+function paintDisc(painter: PlanPainter, position: Point, radius: number, color: string): void {
+  painter.canvas.drawCircle(...painter.toCanvasPoint(position), radius, painter.getFillPaint(color));
+}
+
+function paintRing(painter: PlanPainter, position: Point, radius: number): void {
+  paintDisc(painter, position, radius, getStrokeColor(painter));
+  paintDisc(painter, position, radius - HANDLE_BORDER_WIDTH, colors.surface);
+}
+
+/** Paints a circular arrow on a disc. */
+function paintRotationHandle(painter: PlanPainter, position: Point): void {
+  const color = getStrokeColor(painter);
+  const [x, y] = painter.toCanvasPoint(position);
+  paintDisc(painter, position, HANDLE_RADII.rotation, color);
+  paintDisc(painter, position, ROTATION_ICON_RADIUS + 1, colors.surface);
+  paintDisc(painter, position, ROTATION_ICON_RADIUS - 1, color);
+  const gap = { x, y, width: ROTATION_ICON_RADIUS + ROTATION_ARROW_SIZE, height: ROTATION_ARROW_SIZE };
+  painter.canvas.drawRect(gap, painter.getFillPaint(color));
+  const tipX = x + ROTATION_ICON_RADIUS;
+  const arrowHead = Skia.PathBuilder.Make()
+    .moveTo(tipX - ROTATION_ARROW_SIZE, y - ROTATION_ARROW_SIZE / 2)
+    .lineTo(tipX + ROTATION_ARROW_SIZE, y - ROTATION_ARROW_SIZE / 2)
+    .lineTo(tipX, y + ROTATION_ARROW_SIZE / 2)
+    .detach();
+  painter.canvas.drawPath(arrowHead, painter.getFillPaint(colors.surface));
+}
+
+function paintLabel(painter: PlanPainter, { label, bounds }: PlacedLabel): void {
+  const [left, top] = painter.toCanvasPoint([bounds.minX, bounds.maxY]);
+  const [right, bottom] = painter.toCanvasPoint([bounds.maxX, bounds.minY]);
+  const cornerRadius = (bottom - top) / 2;
+  const rect = { x: left, y: top, width: right - left, height: bottom - top };
+  painter.canvas.drawRRect(
+    { rect, rx: cornerRadius, ry: cornerRadius },
+    painter.getFillPaint(getStrokeColor(painter)),
+  );
+  painter.paintText(
+    {
+      type: 'text',
+      layer: 'annotations',
+      text: label.text,
+      position: getBoundsCenter(bounds),
+      size: LABEL_FONT_SIZE / painter.options.scale,
+      rotation: 0,
+      alignment: 'center',
+      emphasis: 'strong',
+    },
+    colors.inverseText,
+  );
+}
+
+export function recordPreviewPicture(
+  preview: ToolPreview,
+  { scale, typefaces, pointer }: PreviewOptions,
+): SkPicture {
+  const { primitives = [], vertices = [], handles = [], labels = [], snap } = preview;
+  const palette = preview.isInvalid ? INVALID_PALETTE : VALID_PALETTE;
+
+  return recordPlanPicture({ palette, scale, typefaces }, (painter) => {
+    painter.paintPrimitives(
+      (snap?.guides ?? []).map((guide) => ({
+        type: 'polyline',
+        layer: 'annotations',
+        points: [...guide],
+        lineWeight: 'thin',
+        isDashed: true,
+      })),
+    );
+    painter.paintPrimitives(primitives);
+    for (const vertex of vertices) paintRing(painter, vertex, VERTEX_RADIUS);
+    for (const { type, position } of handles) {
+      if (type === 'rotation') paintRotationHandle(painter, position);
+      else paintRing(painter, position, HANDLE_RADII[type]);
+    }
+    if (snap) {
+      paintDisc(painter, snap.point, CURSOR_HALO_RADIUS, palette.mask);
+      paintRing(painter, snap.point, HANDLE_RADII.vertex);
+    }
+    for (const placedLabel of placeLabels(labels, 1 / scale, pointer)) paintLabel(painter, placedLabel);
+  });
+}

@@ -1,0 +1,60 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { EditorTool, ToolContext, ToolEvent } from '@/lib/editor-tools/editorTool';
+import { useProjectStoreApi, useServices } from '@/lib/hooks';
+import { useEditorStore } from '@/lib/stores/editorStore';
+
+import { useRunCommand } from '../useRunCommand';
+import { useToolFeedbackStore } from './toolFeedbackStore';
+
+/** Runs the state machine of `tool` outside React state. Returns the function that sends it an event. */
+export function useToolSession(
+  tool: EditorTool<unknown, unknown>,
+  context: ToolContext<unknown>,
+): (event: ToolEvent) => void {
+  const runCommand = useRunCommand();
+  const { haptics } = useServices();
+  const projectStore = useProjectStoreApi();
+  const sessionRef = useRef({ tool, context, state: tool.initialState });
+
+  useLayoutEffect(() => {
+    const previous = sessionRef.current;
+    // An edit from elsewhere, such as an undo, may have removed what the state refers to.
+    const isContinued =
+      previous.tool === tool &&
+      previous.context.floorId === context.floorId &&
+      previous.context.project === context.project;
+    const state = isContinued ? previous.state : tool.initialState;
+    sessionRef.current = { tool, context, state };
+    useToolFeedbackStore.setState({ feedback: tool.getFeedback(state, context) });
+  }, [tool, context]);
+
+  return useCallback(
+    (event) => {
+      if (event.type === 'pointerDown') Keyboard.dismiss();
+      const session = sessionRef.current;
+      const editor = useEditorStore.getState();
+      const { state, command, createdKind, selection, activatesSelect, lengthEdit } =
+        session.tool.handleEvent(session.state, event, session.context);
+      const result = command && runCommand(command);
+      session.state = result?.ok === false ? session.tool.initialState : state;
+      if (selection && activatesSelect) editor.selectElement(selection);
+      else if (selection !== undefined) editor.setSelection(selection);
+      if (event.type === 'pointerUp') editor.setLengthEdit(lengthEdit ?? null);
+      if (result?.ok) {
+        session.context = { ...session.context, project: projectStore.getState().project };
+        if (createdKind && result.createdId)
+          editor.selectElement({ kind: createdKind, id: result.createdId });
+      }
+
+      const feedback = session.tool.getFeedback(session.state, session.context);
+      const snapKey = feedback.preview?.snap?.key;
+      if (snapKey && snapKey !== useToolFeedbackStore.getState().feedback.preview?.snap?.key)
+        haptics.playTick();
+      const isPointerDown = event.type === 'pointerDown' || event.type === 'pointerMove';
+      useToolFeedbackStore.setState({ feedback, pointerPoint: isPointerDown ? event.point : null });
+    },
+    [haptics, projectStore, runCommand],
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button } from '@/components/ui';
+import { colors, radius, shadows, spacing } from '@/constants/theme';
+import { useEditorStore } from '@/lib/stores/editorStore';
+
+import type { FloorProps } from '../features/editorFeature';
+import { EDITOR_FEATURES } from '../features/editorFeatures';
+import { TOOL_ICONS } from '../toolbar/toolIcons';
+
+/** Offers the ways to start a floor, until the user picks a tool. */
+export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const isSelectActive = useEditorStore((state) => state.toolId === 'select');
+  const activateTool = useEditorStore((state) => state.activateTool);
+  if (!isSelectActive) return null;
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.container]}>
+      <View style={styles.card}>
+        <AppText role="heading" variant="sheetTitle" align="center">
+          {t('emptyFloor.title')}
+        </AppText>
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          {t('emptyFloor.message')}
+        </AppText>
+        <Button
+          icon={TOOL_ICONS.wall}
+          label={t('emptyFloor.drawWalls')}
+          onPress={() => activateTool('wall')}
+        />
+        <Button
+          variant="secondary"
+          icon={TOOL_ICONS.room}
+          label={t('emptyFloor.addRoom')}
+          onPress={() => activateTool('room')}
+        />
+        {EDITOR_FEATURES.map(
+          ({ EmptyFloorAction }, index) =>
+            EmptyFloorAction && <EmptyFloorAction key={index} floorId={floorId} />,
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center', paddingHorizontal: spacing.xxxl, pointerEvents: 'box-none' },
+  card: {
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  message: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,74 @@
+import { getSortedFloors } from '@atrio/engine';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChoiceScroller } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useProject } from '@/lib/hooks';
+import { useEditorStore } from '@/lib/stores/editorStore';
+
+import { BudgetTotalChip } from '../top-bar/BudgetTotalChip';
+import { useActiveFloor } from '../useActiveFloor';
+import { useFloorName } from '../useElementNames';
+import { AddFloorSheet } from './AddFloorSheet';
+import { FloorSheet } from './FloorSheet';
+
+const MAX_CHIP_WIDTH = 150;
+
+/** A chip for each floor. A tap on the active floor's chip opens its sheet. */
+export function FloorSelector(): ReactNode {
+  const { t } = useTranslation('editor');
+  const floors = getSortedFloors(useProject());
+  const activeFloor = useActiveFloor();
+  const getFloorName = useFloorName();
+  const activateFloor = useEditorStore((state) => state.activateFloor);
+  const [openSheet, setOpenSheet] = useState<'add' | 'edit' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <View style={styles.row}>
+      <ChoiceScroller
+        options={floors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }))}
+        value={activeFloor.id}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+        renderOption={({ value, label }) => (
+          <View style={styles.chip}>
+            {value === activeFloor.id ? (
+              <Chip
+                isSelected
+                icon="options-outline"
+                label={label}
+                accessibilityLabel={t('floors.edit', { name: label })}
+                onPress={() => setOpenSheet('edit')}
+              />
+            ) : (
+              <Chip label={label} onPress={() => activateFloor(value)} />
+            )}
+          </View>
+        )}
+      />
+      <View style={styles.fixedChips}>
+        <Chip label={t('floors.addChip')} onPress={() => setOpenSheet('add')} />
+        <BudgetTotalChip />
+      </View>
+      {openSheet === 'add' && <AddFloorSheet onClose={closeSheet} />}
+      {openSheet === 'edit' && <FloorSheet floor={activeFloor} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.md, pointerEvents: 'box-none' },
+  scroller: { flexShrink: 1 },
+  chips: { gap: spacing.sm, paddingLeft: spacing.md },
+  chip: { maxWidth: MAX_CHIP_WIDTH },
+  fixedChips: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

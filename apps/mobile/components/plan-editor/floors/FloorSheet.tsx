@@ -1,0 +1,109 @@
+import {
+  type CommandResult,
+  deleteFloor,
+  type Floor,
+  type FloorChanges,
+  formatArea,
+  getFloorGeometry,
+  MAX_HEIGHT,
+  MAX_NAME_LENGTH,
+  MIN_FLOOR_HEIGHT,
+  roundCoordinate,
+  SLAB_THICKNESS,
+  sumBy,
+  updateFloor,
+} from '@atrio/engine';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog, DraftField, FieldRow, LengthField, ListRow, Sheet } from '@/components/ui';
+import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+
+import { EDITOR_FEATURES } from '../features/editorFeatures';
+import { useFloorName } from '../useElementNames';
+import { useRunCommand } from '../useRunCommand';
+
+interface FloorSheetProps {
+  floor: Floor;
+  onClose: () => void;
+}
+
+export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
+  const { t } = useTranslation(['editor', 'common']);
+  const currentProject = useProject();
+  const displayFormat = useDisplayFormat();
+  const getFloorName = useFloorName();
+  const applyCommand = useApplyCommand();
+  const runCommand = useRunCommand();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const area = sumBy(getFloorGeometry(currentProject, floor.id).rooms, (room) => room.area);
+
+  function changeFloor(changes: FloorChanges): CommandResult {
+    return applyCommand((project) => updateFloor(project, floor.id, changes));
+  }
+
+  function confirmDeletion(): void {
+    onClose();
+    runCommand((project) => deleteFloor(project, floor.id));
+  }
+
+  return (
+    <>
+      <Sheet title={getFloorName(floor)} subtitle={formatArea(area, displayFormat)} onClose={onClose}>
+        <FieldRow>
+          <DraftField
+            label={t('fields.name')}
+            value={floor.name}
+            placeholder={getFloorName({ ...floor, name: '' })}
+            maxLength={MAX_NAME_LENGTH}
+            onCommit={(name) => changeFloor({ name: name.trim() })}
+          />
+          <LengthField
+            label={t('floors.elevation')}
+            isSigned
+            value={floor.elevation}
+            onCommit={(elevation) => changeFloor({ elevation })}
+          />
+        </FieldRow>
+        <FieldRow>
+          <LengthField
+            label={t('floors.height')}
+            value={floor.height}
+            onCommit={(height) => changeFloor({ height })}
+          />
+          <LengthField
+            label={t('floors.ceilingHeight')}
+            value={floor.height - SLAB_THICKNESS}
+            min={MIN_FLOOR_HEIGHT - SLAB_THICKNESS}
+            max={MAX_HEIGHT - SLAB_THICKNESS}
+            onCommit={(ceilingHeight) =>
+              changeFloor({ height: roundCoordinate(ceilingHeight + SLAB_THICKNESS) })
+            }
+          />
+        </FieldRow>
+        {EDITOR_FEATURES.map(
+          ({ FloorSheetSection }, index) =>
+            FloorSheetSection && <FloorSheetSection key={index} floorId={floor.id} onClose={onClose} />,
+        )}
+        {currentProject.floors.length > 1 && (
+          <ListRow
+            icon="trash-outline"
+            color="danger"
+            title={t('floors.delete')}
+            trailing={null}
+            hasDivider={false}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </Sheet>
+      {isConfirmingDeletion && (
+        <Dialog
+          title={t('floors.deleteTitle', { name: getFloorName(floor) })}
+          message={t('floors.deleteMessage')}
+          confirm={{ label: t('common:actions.delete'), isDestructive: true, onPress: confirmDeletion }}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </>
+  );
+}

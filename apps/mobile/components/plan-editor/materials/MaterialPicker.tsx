@@ -1,0 +1,117 @@
+import { findMaterial, getMaterialsByUsage, type Material, type MaterialUsage } from '@atrio/catalog';
+import { groupItems } from '@atrio/engine';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, PictureChoice, type PictureOption, SectionHeader } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useLanguage } from '@/lib/hooks';
+import { showToast } from '@/lib/stores/toastStore';
+
+import { createMaterialOptions } from './materialOptions';
+import { MaterialSheet } from './MaterialSheet';
+import { MaterialSwatch } from './MaterialSwatch';
+
+interface MaterialPickerProps {
+  label: string;
+  usage: MaterialUsage;
+  materialId: string;
+  /** Choices that are not catalog materials, such as an object's original finish. */
+  leadingOptions?: PictureOption<string>[];
+  onSelect: (materialId: string) => void;
+  onApplyToFloor?: (materialId: string) => void;
+}
+
+const QUICK_MATERIAL_COUNT = 12;
+const TILE_WIDTH = 82;
+const SWATCH_ASPECT_RATIO = 1.45;
+
+/** Returns the first materials of every category in turn, so that a short row shows the variety. */
+function getQuickMaterials(usage: MaterialUsage): Material[] {
+  const materials = getMaterialsByUsage(usage);
+  if (usage === 'wallFinish') return materials.filter(({ category }) => category === 'paint');
+  return [...groupItems(materials, (material) => material.category).values()]
+    .flatMap((group) => group.map((material, index) => ({ material, index })))
+    .sort((a, b) => a.index - b.index)
+    .slice(0, QUICK_MATERIAL_COUNT)
+    .map(({ material }) => material);
+}
+
+/** A row of swatches, with a sheet of all materials. */
+export function MaterialPicker({
+  label,
+  usage,
+  materialId,
+  leadingOptions,
+  onSelect,
+  onApplyToFloor,
+}: MaterialPickerProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const language = useLanguage();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const options = [...(leadingOptions ?? []), ...createMaterialOptions(getQuickMaterials(usage), language)];
+  if (!options.some((option) => option.value === materialId)) {
+    options.unshift({
+      value: materialId,
+      label: findMaterial(materialId)?.name[language] ?? t('materials.unknown', { id: materialId }),
+      picture: <MaterialSwatch materialId={materialId} />,
+    });
+  }
+
+  function applyToFloor(): void {
+    onApplyToFloor?.(materialId);
+    showToast({ message: t('materials.appliedToFloor') });
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={label}
+        trailing={
+          <Button
+            variant="link"
+            isCompact
+            label={t('materials.showAll')}
+            accessibilityLabel={t('materials.showAllLabel', { label })}
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.showAll}
+          />
+        }
+      />
+      <PictureChoice
+        accessibilityLabel={label}
+        options={options}
+        value={materialId}
+        tileWidth={TILE_WIDTH}
+        aspectRatio={SWATCH_ASPECT_RATIO}
+        onChange={onSelect}
+      />
+      {onApplyToFloor && (
+        <Button
+          variant="link"
+          isCompact
+          label={t('materials.applyToFloor')}
+          onPress={applyToFloor}
+          style={styles.applyToFloor}
+        />
+      )}
+      {isSheetOpen && (
+        <MaterialSheet
+          title={label}
+          usage={usage}
+          materialId={materialId}
+          leadingOptions={leadingOptions}
+          onSelect={onSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  showAll: { marginTop: -spacing.md, marginBottom: -spacing.md, marginRight: -spacing.md },
+  applyToFloor: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+});

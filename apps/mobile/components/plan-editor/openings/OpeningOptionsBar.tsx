@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import type { OpeningToolOptions } from '@/lib/editor-tools/openings/openingTool';
+
+import type { ToolOptionsProps } from '../features/editorFeature';
+import { OpeningStyleChoice } from './OpeningStyleChoice';
+
+export function OpeningOptionsBar({
+  options,
+  onOptionsChange,
+}: ToolOptionsProps<OpeningToolOptions>): ReactNode {
+  return (
+    <OpeningStyleChoice
+      key={options.kind}
+      {...options}
+      onChange={(styleId) => onOptionsChange({ ...options, styleId })}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { findOpeningStyle, getDefaultOpeningStyle, type OpeningKind } from '@atrio/catalog';
+import {
+  type CommandResult,
+  findEntity,
+  formatLength,
+  type OpeningChanges,
+  setOpeningStyle,
+  updateOpening,
+} from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FieldRow, LengthField, SectionHeader, SegmentedControl, SwitchRow } from '@/components/ui';
+import { useApplyCommand, useDisplayFormat, useLanguage, useProject } from '@/lib/hooks';
+
+import type { ElementPropertiesProps } from '../features/editorFeature';
+import { ElementSheet } from '../properties/ElementSheet';
+import { useRunCommand } from '../useRunCommand';
+import { OpeningStyleChoice } from './OpeningStyleChoice';
+
+const OPENING_KINDS: OpeningKind[] = ['door', 'window'];
+
+export function OpeningProperties({ elementId: openingId }: ElementPropertiesProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const language = useLanguage();
+  const displayFormat = useDisplayFormat();
+  const applyCommand = useApplyCommand();
+  const runCommand = useRunCommand();
+  const opening = findEntity(useProject(), 'openings', openingId);
+  if (!opening) return null;
+
+  const styleName =
+    findOpeningStyle(opening.styleId)?.shortName[language] ?? t('materials.unknown', { id: opening.styleId });
+  const sizeText = [opening.width, opening.height]
+    .map((length) => formatLength(length, displayFormat, 'inches'))
+    .join(' × ');
+
+  function changeOpening(changes: OpeningChanges): CommandResult {
+    return applyCommand((project) => updateOpening(project, openingId, changes));
+  }
+
+  function selectStyle(styleId: string): void {
+    runCommand((project) => setOpeningStyle(project, openingId, styleId));
+  }
+
+  return (
+    <ElementSheet
+      element={{ kind: 'opening', id: openingId }}
+      title={t(`opening.${opening.kind}`)}
+      subtitle={`${styleName} · ${sizeText}`}
+    >
+      <FieldRow>
+        <LengthField
+          label={t('fields.width')}
+          imperialUnit="inches"
+          value={opening.width}
+          onCommit={(width) => changeOpening({ width })}
+        />
+        <LengthField
+          label={t('fields.height')}
+          imperialUnit="inches"
+          value={opening.height}
+          onCommit={(height) => changeOpening({ height })}
+        />
+        <LengthField
+          label={t('opening.sill')}
+          imperialUnit="inches"
+          value={opening.sill}
+          onCommit={(sill) => changeOpening({ sill })}
+        />
+      </FieldRow>
+      <FieldRow>
+        <Button
+          variant="secondary"
+          isCompact
+          icon="swap-horizontal-outline"
+          label={t('opening.flipHinge')}
+          onPress={() => changeOpening({ hingeSide: opening.hingeSide === 'start' ? 'end' : 'start' })}
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          icon="swap-vertical-outline"
+          label={t('opening.flipSwing')}
+          onPress={() => changeOpening({ swingSide: opening.swingSide === 'left' ? 'right' : 'left' })}
+        />
+      </FieldRow>
+      <SectionHeader title={t('opening.style')} />
+      <OpeningStyleChoice kind={opening.kind} styleId={opening.styleId} onChange={selectStyle} />
+      <SectionHeader title={t('opening.kind')} />
+      <FieldRow>
+        <SegmentedControl
+          accessibilityLabel={t('opening.kind')}
+          options={OPENING_KINDS.map((kind) => ({ value: kind, label: t(`opening.${kind}`) }))}
+          value={opening.kind}
+          onChange={(kind) => kind !== opening.kind && selectStyle(getDefaultOpeningStyle(kind).id)}
+        />
+      </FieldRow>
+      <FieldRow>
+        <LengthField
+          label={t('opening.offset')}
+          value={opening.offset}
+          onCommit={(offset) => changeOpening({ offset })}
+        />
+      </FieldRow>
+      <SwitchRow
+        title={t('opening.existing')}
+        subtitle={t('opening.existingDescription')}
+        hasDivider={false}
+        value={opening.isExisting}
+        onChange={(isExisting) => changeOpening({ isExisting })}
+      />
+    </ElementSheet>
+  );
+}

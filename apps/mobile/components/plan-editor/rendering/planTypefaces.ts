@@ -1,0 +1,30 @@
+import { loadData, Skia, type SkTypeface } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+
+import { fontAssets, fontFamilies } from '@/constants/typography';
+
+export interface PlanTypefaces {
+  regular: SkTypeface | null;
+  strong: SkTypeface | null;
+}
+
+let typefacesPromise: Promise<PlanTypefaces> | undefined;
+
+async function loadTypefaces(): Promise<PlanTypefaces> {
+  const [regular, strong] = await Promise.all(
+    [fontFamilies.medium, fontFamilies.semibold].map((family) =>
+      loadData(fontAssets[family], (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)),
+    ),
+  );
+  return { regular, strong };
+}
+
+/** Returns the typefaces of plan labels, which load once for all canvases, or `null` until then. */
+export function usePlanTypefaces(): PlanTypefaces | null {
+  const [typefaces, setTypefaces] = useState<PlanTypefaces | null>(null);
+  useEffect(() => {
+    typefacesPromise ??= loadTypefaces();
+    void typefacesPromise.then(setTypefaces);
+  }, []);
+  return typefaces;
+}

@@ -1,0 +1,105 @@
+import {
+  type CommandResult,
+  findEntity,
+  formatArea,
+  formatLength,
+  getDistance,
+  getPolygonEdges,
+  getRegionArea,
+  MAX_NAME_LENGTH,
+  ROOM_TYPES,
+  type RoomProperties as RoomFields,
+  rotateElement,
+  sumBy,
+  updateFloorRooms,
+  updateRoom,
+} from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipRow, DraftField, ListRow, SwitchRow } from '@/components/ui';
+import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+
+import type { ElementPropertiesProps } from '../features/editorFeature';
+import { MaterialPicker } from '../materials/MaterialPicker';
+import { ElementSheet } from '../properties/ElementSheet';
+import { useRoomName } from '../useElementNames';
+import { useRunCommand } from '../useRunCommand';
+import { RoomLengthFields } from './RoomLengthFields';
+
+const CLOCKWISE_QUARTER_TURN = -90;
+
+export function RoomProperties({ elementId: roomId, floorId }: ElementPropertiesProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const displayFormat = useDisplayFormat();
+  const getRoomName = useRoomName();
+  const applyCommand = useApplyCommand();
+  const runCommand = useRunCommand();
+  const room = findEntity(useProject(), 'rooms', roomId);
+  if (!room) return null;
+
+  const element = { kind: 'room', id: roomId } as const;
+  const perimeter = sumBy(getPolygonEdges(room.polygon), (edge) => getDistance(...edge));
+  const summary = t('room.summary', {
+    area: formatArea(getRegionArea(room), displayFormat),
+    perimeter: formatLength(perimeter, displayFormat),
+  });
+
+  function changeRoom(changes: Partial<RoomFields>): CommandResult {
+    return applyCommand((project) => updateRoom(project, roomId, changes));
+  }
+
+  return (
+    <ElementSheet element={element} title={getRoomName(room)} subtitle={summary}>
+      <RoomLengthFields room={room} />
+      <DraftField
+        label={t('fields.name')}
+        value={room.name}
+        placeholder={getRoomName({ ...room, name: '' })}
+        maxLength={MAX_NAME_LENGTH}
+        onCommit={(name) => changeRoom({ name: name.trim() })}
+      />
+      <ChipRow
+        accessibilityLabel={t('room.type')}
+        options={[
+          { value: 'none', label: t('room.noType') },
+          ...ROOM_TYPES.map((value) => ({ value, label: t(`roomTypes.${value}`) })),
+        ]}
+        value={room.templateType ?? 'none'}
+        onChange={(value) => changeRoom({ templateType: value === 'none' ? null : value })}
+      />
+      <MaterialPicker
+        label={t('room.floorMaterial')}
+        usage="floor"
+        materialId={room.floorMaterialId}
+        onSelect={(floorMaterialId) => changeRoom({ floorMaterialId })}
+        onApplyToFloor={(floorMaterialId) =>
+          runCommand((project) => updateFloorRooms(project, floorId, { floorMaterialId }))
+        }
+      />
+      <MaterialPicker
+        label={t('room.wallPaint')}
+        usage="wallFinish"
+        materialId={room.wallPaintId}
+        onSelect={(wallPaintId) => changeRoom({ wallPaintId })}
+        onApplyToFloor={(wallPaintId) =>
+          runCommand((project) => updateFloorRooms(project, floorId, { wallPaintId }))
+        }
+      />
+      <SwitchRow
+        title={t('room.outdoor')}
+        subtitle={t('room.outdoorDescription')}
+        value={room.isOutdoor}
+        onChange={(isOutdoor) => changeRoom({ isOutdoor })}
+      />
+      <ListRow
+        icon="refresh-outline"
+        color="accent"
+        title={t('rotate')}
+        trailing={null}
+        hasDivider={false}
+        onPress={() => runCommand((project) => rotateElement(project, element, CLOCKWISE_QUARTER_TURN))}
+      />
+    </ElementSheet>
+  );
+}

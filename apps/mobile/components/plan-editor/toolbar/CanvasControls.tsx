@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, IconButton } from '@/components/ui';
+import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { EDITOR_NAMESPACES } from '@/lib/editor-tools/editorTool';
+import { useProjectStore } from '@/lib/hooks';
+
+import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
+
+interface CanvasControlsProps {
+  onFinish: () => void;
+  onFitToView: () => void;
+}
+
+/** Undo and redo, the active tool's hint, and Done or Fit to view. */
+export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): ReactNode {
+  const { t } = useTranslation([...EDITOR_NAMESPACES, 'common']);
+  const { undo, redo, canUndo, canRedo } = useProjectStore((state) => state);
+  const hint = useToolFeedbackStore((state) => state.feedback.hint);
+  const canFinish = useToolFeedbackStore((state) => state.feedback.canFinish ?? false);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.history}>
+        <IconButton
+          icon="arrow-undo-outline"
+          label={t('common:actions.undo')}
+          isDisabled={!canUndo}
+          onPress={undo}
+        />
+        <IconButton
+          icon="arrow-redo-outline"
+          label={t('common:actions.redo')}
+          isDisabled={!canRedo}
+          onPress={redo}
+        />
+      </View>
+      {hint && (
+        <View style={styles.hint}>
+          <AppText aria-live="polite" variant="caption" color="inverseText" align="center">
+            {t(hint)}
+          </AppText>
+        </View>
+      )}
+      {canFinish ? (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('common:actions.done')}
+          onPress={onFinish}
+          style={shadows.floating}
+        />
+      ) : (
+        <IconButton icon="scan-outline" label={t('canvas.fitToView')} isFloating onPress={onFitToView} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  history: {
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineOffset: -1,
+    outlineColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  hint: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverseSurface,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, IconButton, MarqueeText, ToolButton } from '@/components/ui';
+import { colors, opacity, sizes, spacing } from '@/constants/theme';
+import { typography } from '@/constants/typography';
+import { useProjectStore, useSaveStatus } from '@/lib/hooks';
+import { navigateBack, navigateToProject } from '@/lib/navigation';
+
+import { ReviewButton } from './ReviewButton';
+
+export function EditorTopBar(): ReactNode {
+  const { t } = useTranslation(['editor', 'common']);
+  const insets = useSafeAreaInsets();
+  const projectId = useProjectStore((state) => state.project.id);
+  const projectName = useProjectStore((state) => state.project.name);
+  const saveStatus = useSaveStatus();
+  const statusText = t(`common:saveStatus.${saveStatus}`);
+
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top + spacing.xs / 2 }]}>
+      <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={navigateBack} />
+      <Pressable
+        role="button"
+        aria-label={t('topBar.settings')}
+        aria-valuetext={`${projectName}, ${statusText}`}
+        onPress={() => navigateToProject(projectId, 'settings')}
+        style={({ pressed }) => [styles.title, pressed && styles.pressed]}
+      >
+        <MarqueeText variant="rowTitle">{projectName}</MarqueeText>
+        <View style={styles.status}>
+          <Icon name="settings-outline" size={typography.label.fontSize} color="textSecondary" />
+          <MarqueeText variant="caption" color={saveStatus === 'failed' ? 'danger' : 'textSecondary'}>
+            {statusText}
+          </MarqueeText>
+        </View>
+      </Pressable>
+      <ToolButton
+        icon="cube-outline"
+        label={t('topBar.viewer')}
+        onPress={() => navigateToProject(projectId, 'viewer')}
+      />
+      <ReviewButton onPress={() => navigateToProject(projectId, 'review')} />
+      <ToolButton
+        icon="wallet-outline"
+        label={t('topBar.budget')}
+        onPress={() => navigateToProject(projectId, 'budget')}
+      />
+      <ToolButton
+        icon="share-outline"
+        label={t('topBar.export')}
+        onPress={() => navigateToProject(projectId, 'export')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs / 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pressed: { opacity: opacity.pressed },
+});

@@ -1,0 +1,95 @@
+import { addParallelWall, type CommandResult, findWallGeometry, parseLength } from '@atrio/engine';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, FieldRow, LengthField, SegmentedControl, Sheet } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { getParallelPlacement, type ParallelToolOptions } from '@/lib/editor-tools/walls/parallelWallTool';
+import { useProject } from '@/lib/hooks';
+import { useEditorStore } from '@/lib/stores/editorStore';
+
+import type { ToolOptionsProps } from '../features/editorFeature';
+import { useRunCommand } from '../useRunCommand';
+import { useSelection } from '../useSelection';
+
+export function ParallelWallSheet({
+  options,
+  onOptionsChange,
+}: ToolOptionsProps<ParallelToolOptions>): ReactNode {
+  const { t } = useTranslation('editor');
+  const project = useProject();
+  const runCommand = useRunCommand();
+  const selection = useSelection();
+  const { selectElement, setSelection, setSheetHeight } = useEditorStore.getState();
+  const [isDraftValid, setIsDraftValid] = useState(true);
+
+  const source = selection && findWallGeometry(project, selection.id);
+  if (!source) return null;
+  const { wall } = source;
+  const placement = getParallelPlacement(source, options, project.unit);
+  const minDistance = options.isClearDistance ? 0 : wall.thickness;
+
+  /** Follows each keystroke, so that the preview and the Add button use the text before it is submitted. */
+  function previewDraft(text: string): void {
+    const distance = parseLength(text, project.unit);
+    const isValid = distance !== null && distance >= minDistance;
+    setIsDraftValid(isValid);
+    if (isValid) onOptionsChange({ ...options, distance });
+  }
+
+  function validateDistance(distance: number): CommandResult {
+    return addParallelWall(project, wall.id, { ...placement, distance });
+  }
+
+  function addWall(): void {
+    const result = runCommand((currentProject) => addParallelWall(currentProject, wall.id, placement));
+    if (result.ok && result.createdId) selectElement({ kind: 'wall', id: result.createdId });
+  }
+
+  return (
+    <Sheet
+      title={t('tools.parallelWall')}
+      isModal={false}
+      onHeightChange={setSheetHeight}
+      onClose={() => setSelection(null)}
+    >
+      <View style={styles.row}>
+        <LengthField
+          label={t('fields.distance')}
+          value={placement.distance}
+          min={minDistance}
+          onChange={(event) => previewDraft(event.nativeEvent.text)}
+          onEndEditing={() => setIsDraftValid(true)}
+          onCommit={validateDistance}
+          containerStyle={styles.distance}
+        />
+        <SegmentedControl
+          accessibilityLabel={t('parallelWall.measuredBetween')}
+          options={[
+            { value: 'centerLines', label: t('parallelWall.centerLines') },
+            { value: 'clear', label: t('parallelWall.clear') },
+          ]}
+          value={options.isClearDistance ? 'clear' : 'centerLines'}
+          onChange={(value) => onOptionsChange({ ...options, isClearDistance: value === 'clear' })}
+          style={styles.reference}
+        />
+      </View>
+      <FieldRow>
+        <Button
+          variant="secondary"
+          icon="swap-vertical-outline"
+          label={t('parallelWall.flip')}
+          onPress={() => onOptionsChange({ ...options, isFlipped: !options.isFlipped })}
+        />
+        <Button label={t('parallelWall.add')} isDisabled={!isDraftValid} onPress={addWall} />
+      </FieldRow>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, marginBottom: spacing.sm },
+  distance: { flex: 1 },
+  reference: { flex: 2, marginTop: spacing.xl },
+});

@@ -1,0 +1,110 @@
+import { findMaterial } from '@atrio/catalog';
+import {
+  EXPOSED_FINISH_ID,
+  findEntity,
+  getSpanAt,
+  setFacadeFinish,
+  setWallFinish,
+  type WallGeometry,
+  type WallSide,
+} from '@atrio/engine';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, SwitchRow } from '@/components/ui';
+import { useLanguage, useProject } from '@/lib/hooks';
+
+import { MaterialSheet } from '../materials/MaterialSheet';
+import { MaterialSwatch } from '../materials/MaterialSwatch';
+import { useRunCommand } from '../useRunCommand';
+
+interface WallFinishRowProps {
+  geometry: WallGeometry;
+  side: WallSide;
+}
+
+/** The picker's value for a side without a finish of its own. */
+const INHERITED_FINISH = 'inherited';
+
+function getTitleKey(
+  { direction: [x, y], exteriorSide }: WallGeometry,
+  side: WallSide,
+): 'outsideFinish' | 'insideFinish' | `sideFinish.${'north' | 'south' | 'east' | 'west'}` {
+  if (exteriorSide) return side === exteriorSide ? 'outsideFinish' : 'insideFinish';
+  const sign = side === 'left' ? 1 : -1;
+  if (Math.abs(x) >= Math.abs(y)) return x * sign > 0 ? 'sideFinish.north' : 'sideFinish.south';
+  return y * sign > 0 ? 'sideFinish.west' : 'sideFinish.east';
+}
+
+export function WallFinishRow({ geometry, side }: WallFinishRowProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const project = useProject();
+  const language = useLanguage();
+  const runCommand = useRunCommand();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isWholeFloor, setIsWholeFloor] = useState(false);
+
+  const { wall } = geometry;
+  const span = getSpanAt(geometry[side], geometry.length / 2);
+  const room = span.roomId ? findEntity(project, 'rooms', span.roomId) : undefined;
+  const finishId = wall[`${side}FinishId`] ?? (room ? INHERITED_FINISH : span.finishId) ?? EXPOSED_FINISH_ID;
+  const title = t(`wall.${getTitleKey(geometry, side)}`);
+  const leadingOptions = [
+    {
+      value: EXPOSED_FINISH_ID,
+      label: t('wall.exposedFinish'),
+      picture: <MaterialSwatch materialId={wall.materialId} />,
+    },
+  ];
+  if (room)
+    leadingOptions.unshift({
+      value: INHERITED_FINISH,
+      label: t('wall.roomFinish'),
+      picture: <MaterialSwatch materialId={room.wallPaintId} />,
+    });
+  const finishName =
+    leadingOptions.find(({ value }) => value === finishId)?.label ?? findMaterial(finishId)?.name[language];
+
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+    setIsWholeFloor(false);
+  }
+
+  function selectFinish(value: string): void {
+    const selectedId = value === INHERITED_FINISH ? null : value;
+    runCommand((currentProject) =>
+      isWholeFloor
+        ? setFacadeFinish(currentProject, wall.floorId, selectedId)
+        : setWallFinish(currentProject, wall.id, side, selectedId),
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        value={finishName ?? t('materials.unknown', { id: finishId })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <MaterialSheet
+          title={title}
+          usage="wallFinish"
+          materialId={finishId}
+          leadingOptions={leadingOptions}
+          onSelect={selectFinish}
+          onClose={closeSheet}
+        >
+          {side === geometry.exteriorSide && (
+            <SwitchRow
+              title={t('materials.applyToFloor')}
+              hasDivider={false}
+              value={isWholeFloor}
+              onChange={setIsWholeFloor}
+            />
+          )}
+        </MaterialSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  getVectorAngle,
+  getWallDirection,
+  getWallEnd,
+  getWallStart,
+  moveCorner,
+  normalizeDegrees,
+  rotateElement,
+  type Wall,
+} from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow, LengthField, NumberField, SectionHeader } from '@/components/ui';
+import { useApplyCommand } from '@/lib/hooks';
+
+export function WallPositionFields({ wall }: { wall: Wall }): ReactNode {
+  const { t } = useTranslation('editor');
+  const applyCommand = useApplyCommand();
+  const angle = normalizeDegrees(getVectorAngle(getWallDirection(wall)));
+  const corners = [
+    { end: 'start', point: getWallStart(wall), xLabel: t('wall.x1'), yLabel: t('wall.y1') },
+    { end: 'end', point: getWallEnd(wall), xLabel: t('wall.x2'), yLabel: t('wall.y2') },
+  ] as const;
+
+  return (
+    <>
+      <SectionHeader title={t('wall.position')} />
+      {corners.map(({ end, point, xLabel, yLabel }) => (
+        <FieldRow key={end}>
+          <LengthField
+            label={xLabel}
+            isSigned
+            value={point[0]}
+            onCommit={(x) => applyCommand((project) => moveCorner(project, wall.id, end, [x, point[1]]))}
+          />
+          <LengthField
+            label={yLabel}
+            isSigned
+            value={point[1]}
+            onCommit={(y) => applyCommand((project) => moveCorner(project, wall.id, end, [point[0], y]))}
+          />
+        </FieldRow>
+      ))}
+      <FieldRow>
+        <NumberField
+          label={t('wall.angle')}
+          suffix="°"
+          isSigned
+          value={angle}
+          onCommit={(typedAngle) =>
+            applyCommand((project) =>
+              rotateElement(project, { kind: 'wall', id: wall.id }, typedAngle - angle, getWallStart(wall)),
+            )
+          }
+        />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  type CommandResult,
+  computeNetWallArea,
+  findWallGeometry,
+  formatArea,
+  getWallOpenings,
+  setWallLength,
+  setWallMaterial,
+  splitWall,
+  updateWall,
+  type WallProperties as WallFields,
+  type WallSide,
+} from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow, LengthField, ListRow, SwitchRow } from '@/components/ui';
+import { useApplyCommand, useDisplayFormat, useProject, useUndoToast } from '@/lib/hooks';
+
+import type { ElementPropertiesProps } from '../features/editorFeature';
+import { MaterialPicker } from '../materials/MaterialPicker';
+import { ElementSheet } from '../properties/ElementSheet';
+import { useRunCommand } from '../useRunCommand';
+import { BuildingSystemRow } from './BuildingSystemRow';
+import { WallFinishRow } from './WallFinishRow';
+import { WallPositionFields } from './WallPositionFields';
+
+export function WallProperties({ elementId: wallId, floorId }: ElementPropertiesProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const currentProject = useProject();
+  const displayFormat = useDisplayFormat();
+  const applyCommand = useApplyCommand();
+  const runCommand = useRunCommand();
+  const showUndoToast = useUndoToast();
+
+  const geometry = findWallGeometry(currentProject, wallId);
+  if (!geometry) return null;
+  const { wall, length, exteriorSide } = geometry;
+  const openings = getWallOpenings(currentProject, wallId);
+  const areaText = t('wall.area', { area: formatArea(computeNetWallArea(wall, openings), displayFormat) });
+  const sides: WallSide[] = exteriorSide === 'right' ? ['right', 'left'] : ['left', 'right'];
+
+  function changeWall(changes: Partial<WallFields>): CommandResult {
+    return applyCommand((project) => updateWall(project, wallId, changes));
+  }
+
+  function splitInTwo(): void {
+    if (runCommand((project) => splitWall(project, wallId)).ok) showUndoToast(t('wall.splitDone'));
+  }
+
+  return (
+    <ElementSheet
+      element={{ kind: 'wall', id: wallId }}
+      title={t('wall.title')}
+      subtitle={
+        openings.length > 0 ? `${areaText} · ${t('wall.openingCount', { count: openings.length })}` : areaText
+      }
+    >
+      <FieldRow>
+        <LengthField
+          label={t('fields.length')}
+          value={length}
+          onCommit={(typedLength) => applyCommand((project) => setWallLength(project, wallId, typedLength))}
+        />
+        <LengthField
+          label={t('fields.thickness')}
+          imperialUnit="inches"
+          value={wall.thickness}
+          onCommit={(thickness) => changeWall({ thickness })}
+        />
+        <LengthField
+          label={t('fields.height')}
+          value={wall.height}
+          onCommit={(height) => changeWall({ height })}
+        />
+      </FieldRow>
+      <MaterialPicker
+        label={t('wall.material')}
+        usage="wall"
+        materialId={wall.materialId}
+        onSelect={(materialId) => runCommand((project) => setWallMaterial(project, { wallId }, materialId))}
+        onApplyToFloor={(materialId) =>
+          runCommand((project) => setWallMaterial(project, { floorId }, materialId))
+        }
+      />
+      <BuildingSystemRow wall={wall} />
+      {sides.map((side) => (
+        <WallFinishRow key={side} geometry={geometry} side={side} />
+      ))}
+      <SwitchRow
+        title={t('wall.existing')}
+        subtitle={t('wall.existingDescription')}
+        value={wall.isExisting}
+        onChange={(isExisting) => changeWall({ isExisting })}
+      />
+      <ListRow
+        icon="cut-outline"
+        color="accent"
+        title={t('wall.split')}
+        trailing={null}
+        onPress={splitInTwo}
+      />
+      <WallPositionFields wall={wall} />
+    </ElementSheet>
+  );
+}

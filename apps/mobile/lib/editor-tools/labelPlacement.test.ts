@@ -1,0 +1,28 @@
+import { doBoundsIntersect } from '@atrio/engine';
+
+import { placeLabels } from './labelPlacement';
+
+const METERS_PER_POINT = 0.02;
+const VISIBLE_BOUNDS = { minX: -4, minY: -6, maxX: 4, maxY: 6 };
+const POINTER = { point: [0, 0], visibleBounds: VISIBLE_BOUNDS };
+
+describe('placeLabels', () => {
+  it('moves a label from under the finger to above it', () => {
+    const [{ bounds }] = placeLabels([{ text: '0.40 m', position: [0, -1] }], METERS_PER_POINT, POINTER);
+
+    expect(bounds.minY).toBeGreaterThan(30 * METERS_PER_POINT);
+  });
+
+  it('keeps the label of a long wall on screen', () => {
+    const [{ bounds }] = placeLabels([{ text: '40.00 m', position: [-20, 0] }], METERS_PER_POINT, POINTER);
+
+    expect(bounds.minX).toBeCloseTo(VISIBLE_BOUNDS.minX);
+  });
+
+  it('separates two labels at the same position', () => {
+    const label = { text: '1.00 m', position: [2, 2] };
+    const [first, second] = placeLabels([label, label], METERS_PER_POINT, POINTER);
+
+    expect(doBoundsIntersect(first.bounds, second.bounds)).toBe(false);
+  });
+});

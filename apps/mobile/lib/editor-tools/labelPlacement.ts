@@ -1,0 +1,76 @@
+import { measureText } from '@atrio/drawing';
+import {
+  type Bounds,
+  clampValue,
+  doBoundsIntersect,
+  expandBounds,
+  offsetPoint,
+  type Point,
+} from '@atrio/engine';
+
+import type { PreviewLabel } from './editorTool';
+
+export interface PlacedLabel {
+  label: PreviewLabel;
+  bounds: Bounds;
+}
+
+export interface ActivePointer {
+  point: Point;
+  visibleBounds: Bounds;
+}
+
+// Sizes are in screen points.
+export const LABEL_FONT_SIZE = 13;
+const LABEL_HEIGHT = 26;
+const LABEL_PADDING = 9;
+const LABEL_GAP = 14;
+const FINGER_RADIUS = 34;
+const FINGER_LENGTH = 140;
+
+/** Returns the area that a finger hides: around `point` and from there towards the bottom of the screen. */
+function getFingerBounds([x, y]: Point, metersPerPoint: number): Bounds {
+  return expandBounds(
+    { minX: x, maxX: x, minY: y - FINGER_LENGTH * metersPerPoint, maxY: y },
+    FINGER_RADIUS * metersPerPoint,
+  );
+}
+
+/** Returns the pills of `labels` in plan coordinates: apart from each other and, during a gesture, on screen and clear of the finger. */
+export function placeLabels(
+  labels: PreviewLabel[],
+  metersPerPoint: number,
+  pointer: ActivePointer | null = null,
+): PlacedLabel[] {
+  const obstacles = pointer ? [getFingerBounds(pointer.point, metersPerPoint)] : [];
+  const halfHeight = (LABEL_HEIGHT / 2) * metersPerPoint;
+
+  return labels.flatMap((label) => {
+    const { direction = [0, 1] } = label;
+    const halfWidth = (measureText(label.text, LABEL_FONT_SIZE) / 2 + LABEL_PADDING) * metersPerPoint;
+    const distance =
+      LABEL_GAP * metersPerPoint + Math.abs(direction[0]) * halfWidth + Math.abs(direction[1]) * halfHeight;
+    let [x, y] = offsetPoint(label.position, direction, distance);
+    const getPillBounds = (): Bounds => ({
+      minX: x - halfWidth,
+      minY: y - halfHeight,
+      maxX: x + halfWidth,
+      maxY: y + halfHeight,
+    });
+    const findObstacle = (): Bounds | undefined =>
+      obstacles.find((bounds) => doBoundsIntersect(bounds, getPillBounds()));
+
+    if (pointer) {
+      const { minX, minY, maxX, maxY } = pointer.visibleBounds;
+      x = clampValue(x, minX + halfWidth, maxX - halfWidth);
+      y = clampValue(y, minY + halfHeight, maxY - halfHeight);
+      for (let obstacle = findObstacle(); obstacle; obstacle = findObstacle()) {
+        y = obstacle.maxY + halfHeight + metersPerPoint;
+      }
+    } else if (findObstacle()) {
+      return [];
+    }
+    obstacles.push(getPillBounds());
+    return [{ label, bounds: getPillBounds() }];
+  });
+}

@@ -1,0 +1,76 @@
+import {
+  type Bounds,
+  clampValue,
+  getBounds,
+  getBoundsCenter,
+  getBoundsCorners,
+  getFloorEntities,
+  getObjectOutline,
+  getWallEnd,
+  getWallStart,
+  isPointInBounds,
+  type Point,
+  type Project,
+  type Wall,
+} from '@atrio/engine';
+
+import {
+  type CanvasRect,
+  fitViewport,
+  getVisibleBounds,
+  insetRect,
+  revealBounds,
+  type Viewport,
+} from './viewport';
+
+/** The area that an empty project shows. */
+const DEFAULT_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 10, maxY: 8 };
+/** Space around framed elements for their dimensions and handles, in points. */
+const FRAME_PADDING = 42;
+/** Leaves space to draw beside a small plan, in points for one meter. */
+const MAX_FRAME_SCALE = 70;
+
+function getEndpoints(walls: Wall[]): Point[] {
+  return walls.flatMap((wall) => [getWallStart(wall), getWallEnd(wall)]);
+}
+
+export function frameBounds(bounds: Bounds, visibleRect: CanvasRect): Viewport {
+  return fitViewport(bounds, insetRect(visibleRect, FRAME_PADDING), MAX_FRAME_SCALE);
+}
+
+/** Returns the bounds of all walls and terrain features, and of a floor's objects and ramps. */
+export function getSiteBounds(project: Project, floorId: string): Bounds {
+  const points = [
+    ...getEndpoints(project.walls),
+    ...getFloorEntities(project.objects, floorId).flatMap(getObjectOutline),
+    ...getFloorEntities(project.ramps, floorId).flatMap((ramp) => ramp.path),
+    ...project.terrainFeatures.flatMap((feature) => feature.polygon),
+  ];
+  return points.length > 0 ? getBounds(points) : DEFAULT_BOUNDS;
+}
+
+/** Returns the bounds of a floor's walls, or of the site if it has none. */
+export function getBuildingBounds(project: Project, floorId: string): Bounds {
+  const points = getEndpoints(getFloorEntities(project.walls, floorId));
+  return points.length > 0 ? getBounds(points) : getSiteBounds(project, floorId);
+}
+
+export function isOnCanvas(bounds: Bounds, canvasRect: CanvasRect, viewport: Viewport): boolean {
+  const canvasBounds = getVisibleBounds(canvasRect, viewport);
+  return getBoundsCorners(bounds).every((corner) => isPointInBounds(corner, canvasBounds));
+}
+
+/** Returns the nearest viewport that shows all of `bounds`, zooming out if necessary. */
+export function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
+  return revealBounds(bounds, insetRect(visibleRect, FRAME_PADDING), viewport);
+}
+
+/** Returns the nearest viewport at the same zoom that shows a part of `bounds`. */
+export function revealPart(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
+  const [x, y] = getBoundsCenter(getVisibleBounds(visibleRect, viewport));
+  const nearestPoint: Point = [
+    clampValue(x, bounds.minX, bounds.maxX),
+    clampValue(y, bounds.minY, bounds.maxY),
+  ];
+  return revealAll(getBounds([nearestPoint]), visibleRect, viewport);
+}

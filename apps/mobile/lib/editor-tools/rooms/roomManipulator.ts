@@ -1,0 +1,40 @@
+import {
+  findEntity,
+  getBounds,
+  getDirection,
+  getLeftNormal,
+  getRoomEdges,
+  scaleVector,
+  setRoomEdgeLength,
+} from '@atrio/engine';
+
+import type { ElementManipulator } from '../elementHandle';
+import { createLengthLabel } from '../previewShapes';
+
+/** A room that is smaller on screen has its labels outside. Sizes are in points. */
+const MIN_INSIDE_LABEL_SIZE = { width: 230, height: 130 };
+const MIN_LABELED_EDGE_POINTS = 12;
+
+export const roomManipulator: ElementManipulator = {
+  getLabels(roomId, { project, displayFormat, metersPerPoint }) {
+    const room = findEntity(project, 'rooms', roomId);
+    if (!room) return [];
+    const { minX, minY, maxX, maxY } = getBounds(room.polygon);
+    const hasSpaceInside =
+      maxX - minX >= MIN_INSIDE_LABEL_SIZE.width * metersPerPoint &&
+      maxY - minY >= MIN_INSIDE_LABEL_SIZE.height * metersPerPoint;
+    return getRoomEdges(project, room)
+      .filter(({ isEditable, length }) => isEditable && length >= MIN_LABELED_EDGE_POINTS * metersPerPoint)
+      .sort((a, b) => b.length - a.length)
+      .map(({ index, start, end, length }) => ({
+        ...createLengthLabel(start, end, displayFormat),
+        direction: scaleVector(getLeftNormal(getDirection(start, end)), hasSpaceInside ? 1 : -1),
+        lengthEdit: {
+          title: 'editor:lengthDialog.roomEdge',
+          length,
+          createCommand: (typedLength) => (currentProject) =>
+            setRoomEdgeLength(currentProject, roomId, index, typedLength),
+        },
+      }));
+  },
+};

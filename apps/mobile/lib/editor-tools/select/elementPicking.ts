@@ -1,0 +1,42 @@
+import {
+  type ElementKind,
+  type ElementRef,
+  findElementAt,
+  getDistance,
+  getElementOutline,
+  getFloorGeometry,
+  getPolygonDistance,
+  type Point,
+} from '@atrio/engine';
+
+import type { EditorContext } from '../editorTool';
+import { getTouchRadius } from '../touchTarget';
+
+/** Kinds that count as empty space, where a drag pans, unless they are selected. */
+const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
+/** Share of the touch radius within which a tap is directly on an element. */
+const DIRECT_HIT_RATIO = 0.25;
+
+export function findTappedElement(point: Point, context: EditorContext): ElementRef | null {
+  const { project, floorId } = context;
+  const touchRadius = getTouchRadius(context);
+  const directHit = findElementAt(project, floorId, point, DIRECT_HIT_RATIO * touchRadius);
+  // The touch targets of its walls can cover all of a small room, so a room keeps its center.
+  const isRoomCenter = getFloorGeometry(project, floorId).rooms.some(
+    ({ room, labelPosition }) =>
+      room.id === directHit?.id && getDistance(labelPosition, point) <= touchRadius,
+  );
+  return isRoomCenter ? directHit : findElementAt(project, floorId, point, touchRadius);
+}
+
+export function findDraggedElement(point: Point, context: EditorContext): ElementRef | null {
+  const { project, selection } = context;
+  const isOnSelection =
+    selection !== null &&
+    getPolygonDistance(point, getElementOutline(project, selection)) <= getTouchRadius(context);
+  // The walls and contents of a selected room remain draggable.
+  if (isOnSelection && selection.kind !== 'room') return selection;
+  const element = findTappedElement(point, context);
+  if (element && !AREA_KINDS.includes(element.kind)) return element;
+  return isOnSelection ? selection : null;
+}

@@ -1,0 +1,110 @@
+import {
+  addVectors,
+  type ElementKind,
+  type ElementRef,
+  findMinimum,
+  getBounds,
+  getBoundsCenter,
+  getDistance,
+  getElementOutline,
+  type Point,
+  subtractVectors,
+} from '@atrio/engine';
+
+import type { EditorContext, EditorTool, ToolPreview, ToolTransition } from '../editorTool';
+import type { DragResult, ElementHandle, ElementManipulator } from '../elementHandle';
+import { findDimensionEdit, findLabelEdit } from '../lengthEdits';
+import { createOutlinePreview } from '../previewShapes';
+import { getTouchRadius } from '../touchTarget';
+import { findDraggedElement, findTappedElement } from './elementPicking';
+import { getTranslationResult } from './translation';
+
+/** Computes a drag's result from the pointer's offset since `pointerDown`. */
+type DragFunction = (offset: Point) => DragResult;
+
+interface SelectState {
+  /** `null` while no finger is down, `pan` on empty space. */
+  drag: DragFunction | 'pan' | null;
+  result: DragResult | null;
+}
+
+type ManipulatorLookup = (kind: ElementKind) => ElementManipulator | undefined;
+
+const IDLE_STATE: SelectState = { drag: null, result: null };
+
+/** Selects elements by tap, and moves them or their handles by drag. */
+export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool<SelectState> {
+  function getHandles(element: ElementRef, context: EditorContext): ElementHandle[] {
+    return findManipulator(element.kind)?.getHandles?.(element.id, context) ?? [];
+  }
+
+  function getSelectionPreview(context: EditorContext): ToolPreview {
+    const { project, selection } = context;
+    if (!selection) return {};
+    return {
+      primitives: [createOutlinePreview(getElementOutline(project, selection))],
+      handles: getHandles(selection, context),
+      labels: findManipulator(selection.kind)?.getLabels?.(selection.id, context),
+    };
+  }
+
+  function findHandle(point: Point, context: EditorContext): ElementHandle | undefined {
+    const { project, selection } = context;
+    if (!selection) return undefined;
+    // The center of a small element stays draggable even though its handles are within reach.
+    const centerDistance = getDistance(
+      point,
+      getBoundsCenter(getBounds(getElementOutline(project, selection))),
+    );
+    return findMinimum(
+      getHandles(selection, context),
+      (handle) => getDistance(handle.position, point),
+      Math.min(getTouchRadius(context), centerDistance),
+    );
+  }
+
+  function startDrag(point: Point, context: EditorContext): DragFunction | 'pan' {
+    const handle = findHandle(point, context);
+    if (handle) return (offset) => handle.getDragResult(addVectors(handle.position, offset));
+    const element = findDraggedElement(point, context);
+    if (!element) return 'pan';
+    const manipulator = findManipulator(element.kind);
+    return (offset) =>
+      manipulator?.getMoveResult?.(element.id, offset, context) ??
+      getTranslationResult(element, offset, context);
+  }
+
+  function handleTap(point: Point, context: EditorContext): ToolTransition<SelectState> {
+    const lengthEdit =
+      findLabelEdit(getSelectionPreview(context).labels ?? [], point, context) ??
+      findDimensionEdit(point, context);
+    return lengthEdit
+      ? { state: IDLE_STATE, lengthEdit }
+      : { state: IDLE_STATE, selection: findTappedElement(point, context) };
+  }
+
+  return {
+    initialState: IDLE_STATE,
+    defaultOptions: null,
+
+    handleEvent({ drag }, event, context) {
+      if (event.type === 'cancel' || event.type === 'finish') return { state: IDLE_STATE };
+      if (event.type === 'pointerDown')
+        return { state: { drag: startDrag(event.point, context), result: null } };
+      if (event.type === 'pointerUp' && event.isTap) return handleTap(event.point, context);
+      const result = typeof drag === 'function' ? drag(subtractVectors(event.point, event.downPoint)) : null;
+      return event.type === 'pointerMove'
+        ? { state: { drag, result } }
+        : { state: IDLE_STATE, command: result?.command };
+    },
+
+    getFeedback({ drag, result }, context) {
+      if (result) return { hint: 'editor:hints.moveRelease', preview: result.preview };
+      return {
+        hint: context.selection ? null : 'editor:hints.select',
+        preview: getSelectionPreview(context),
+        allowsPan: drag === 'pan',
+      };
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import {
+  addVectors,
+  findEntity,
+  findWallGeometry,
+  formatLength,
+  getCrossProduct,
+  getLeftNormal,
+  getWallDirection,
+  getWallEnd,
+  getWallLength,
+  getWallPoint,
+  getWallStart,
+  moveCorner,
+  moveWall,
+  type Point,
+  previewCornerMove,
+  previewWallMove,
+  scaleVector,
+  subtractVectors,
+  TOLERANCE,
+  type Wall,
+  type WallEnd,
+} from '@atrio/engine';
+
+import type { EditorContext, PreviewLabel } from '../editorTool';
+import type { DragResult, ElementManipulator } from '../elementHandle';
+import { createWallLengthEdit } from '../lengthEdits';
+import { createLengthLabel } from '../previewShapes';
+import { snapPointer } from '../snapPointer';
+import { createWallLabel, createWallPreview } from './wallPreview';
+
+const MAX_DRAG_LABEL_COUNT = 3;
+
+function createDragLabels(walls: Wall[], context: EditorContext): PreviewLabel[] {
+  return walls.slice(0, MAX_DRAG_LABEL_COUNT).map((wall) => createWallLabel(wall, context.displayFormat));
+}
+
+function dragCorner(wall: Wall, end: WallEnd, target: Point, context: EditorContext): DragResult {
+  const excludedWallIds = [wall, ...previewCornerMove(context.project, wall.id, end, target)].map(
+    ({ id }) => id,
+  );
+  const origin = end === 'start' ? getWallEnd(wall) : getWallStart(wall);
+  const snap = snapPointer(target, context, { origin, excludedWallIds });
+  const movedWalls = previewCornerMove(context.project, wall.id, end, snap.point);
+  return {
+    command: (project) => moveCorner(project, wall.id, end, snap.point),
+    preview: {
+      primitives: movedWalls.map(createWallPreview),
+      labels: createDragLabels(movedWalls, context),
+      snap,
+    },
+  };
+}
+
+function dragWall(wall: Wall, pointerOffset: Point, context: EditorContext): DragResult {
+  const start = getWallStart(wall);
+  const unsnappedWalls = previewWallMove(context.project, wall.id, pointerOffset);
+  const excludedWallIds = [wall, ...unsnappedWalls].map(({ id }) => id);
+  const unsnappedWall = unsnappedWalls.find(({ id }) => id === wall.id) ?? wall;
+  const snap = snapPointer(getWallStart(unsnappedWall), context, { origin: start, excludedWallIds });
+  const offset = subtractVectors(snap.point, start);
+  const movedWalls = previewWallMove(context.project, wall.id, offset);
+  const stretchedWalls = movedWalls.filter(
+    (moved) => Math.abs(getCrossProduct(getWallDirection(moved), getWallDirection(wall))) > TOLERANCE,
+  );
+  const center = getWallPoint(wall, getWallLength(wall) / 2);
+  const labels =
+    stretchedWalls.length > 0
+      ? createDragLabels(stretchedWalls, context)
+      : [createLengthLabel(center, addVectors(center, offset), context.displayFormat)];
+  return {
+    command: (project) => moveWall(project, wall.id, offset),
+    preview: { primitives: movedWalls.map(createWallPreview), labels, snap },
+  };
+}
+
+export const wallManipulator: ElementManipulator = {
+  getHandles(wallId, context) {
+    const wall = findEntity(context.project, 'walls', wallId);
+    if (!wall) return [];
+    return [
+      {
+        type: 'vertex',
+        position: getWallStart(wall),
+        getDragResult: (target) => dragCorner(wall, 'start', target, context),
+      },
+      {
+        type: 'vertex',
+        position: getWallEnd(wall),
+        getDragResult: (target) => dragCorner(wall, 'end', target, context),
+      },
+    ];
+  },
+
+  getLabels(wallId, { project, displayFormat }) {
+    const geometry = findWallGeometry(project, wallId);
+    if (!geometry) return [];
+    const { wall, length, direction, exteriorSide } = geometry;
+    const side = exteriorSide === 'right' ? -1 : 1;
+    return [
+      {
+        text: formatLength(length, displayFormat),
+        position: getWallPoint(wall, length / 2, (side * wall.thickness) / 2),
+        direction: scaleVector(getLeftNormal(direction), side),
+        lengthEdit: createWallLengthEdit(wall),
+      },
+    ];
+  },
+
+  getMoveResult(wallId, offset, context) {
+    const wall = findEntity(context.project, 'walls', wallId);
+    return wall ? dragWall(wall, offset, context) : null;
+  },
+};

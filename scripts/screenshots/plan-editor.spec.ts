@@ -1,0 +1,86 @@
+import { buildGardenHouse } from '@test/builders/projects';
+
+import { expect, test } from '../../e2e/support/planEditor';
+import {
+  createProject,
+  getTexts,
+  importProject,
+  simulateDevice,
+  tapButton,
+} from '../../e2e/support/projects';
+import { saveScreenshot } from './saveScreenshot';
+
+test('editor: drawing', async ({ page, editor, touch }) => {
+  const texts = getTexts().editor;
+  await createProject(page);
+  await editor.getView();
+  await saveScreenshot(page, 'editor-empty');
+  await editor.drawRectangle(6, 4);
+  await editor.tapPoints([6, 4], [6, 8]);
+  await editor.startDrag([6, 8], [0, 8]);
+  await saveScreenshot(page, 'editor-wall-drag');
+  await touch.releasePointer();
+  await editor.activateTool('door');
+  await editor.startDrag([1, 0], [2, 0]);
+  await saveScreenshot(page, 'editor-door-drag');
+  await touch.releasePointer();
+  await editor.activateTool('room');
+  await editor.startDrag([6, 4], [10, 0]);
+  await saveScreenshot(page, 'editor-room-drag');
+  await touch.releasePointer();
+  await editor.activateTool('measure');
+  await editor.dragPointer([0, 0], [6, 8]);
+  await saveScreenshot(page, 'editor-measure');
+  await editor.activateTool('parallelWall');
+  await editor.tapPoints([2, 8]);
+  await editor.submitField(texts.fields.distance, '2');
+  await editor.getView();
+  await saveScreenshot(page, 'editor-parallel-wall');
+  await simulateDevice(page, { isStorageFull: true });
+  await tapButton(page, texts.parallelWall.add);
+  await editor.closeSheet();
+  await expect(page.getByText(texts.saveFailure.storageFull)).toBeVisible();
+  await saveScreenshot(page, 'editor-storage-full');
+});
+
+test('editor: sheets', async ({ page, editor }) => {
+  const { editor: texts, common } = getTexts();
+
+  async function saveModalScreenshot(name) {
+    const closeButton = page.getByRole('button', { name: common.actions.close }).last();
+    await closeButton.tap({ trial: true });
+    await saveScreenshot(page, name);
+    await closeButton.tap();
+  }
+
+  await page.goto('/project/template-garden-house');
+  await editor.getView();
+  await saveScreenshot(page, 'editor-template');
+  await tapButton(page, texts.allTools);
+  await saveModalScreenshot('editor-all-tools');
+  await tapButton(page, texts.floors.addChip);
+  await saveModalScreenshot('editor-add-floor');
+  await page.getByRole('button', { name: texts.floors.edit.replace('{{name}}', '') }).tap();
+  await saveModalScreenshot('editor-floor');
+  for (const [name, point] of [
+    ['length', [5, -1]],
+    ['room', [3.3, 4]],
+    ['door', [5.2, 0]],
+    ['wall', [0, 1.5]],
+  ]) {
+    await editor.selectElementAt(point);
+    await editor.getView();
+    await saveScreenshot(page, `editor-${name}-sheet`);
+  }
+  await tapButton(page, texts.materials.showAllLabel.replace('{{label}}', texts.wall.material));
+  await saveModalScreenshot('editor-materials');
+  await page.getByRole('button', { name: texts.wall.buildingSystem }).tap();
+  await saveModalScreenshot('editor-building-systems');
+});
+
+test('editor: CAD palette, imperial units and a long name', async ({ page, editor }) => {
+  const name = 'The garden house by the old mill, second proposal, June 2027';
+  await importProject(page, { ...buildGardenHouse(), name, palette: 'cad', unit: 'imperial' });
+  await editor.getView();
+  await saveScreenshot(page, 'editor-cad');
+});
