@@ -6,5 +6,8 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 
 /** Writes `output/screenshots/<language>-<width>/<name>.png`. */
 export async function saveScreenshot(page: Page, name: string) {
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`) });
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
+    animations: 'disabled',
+  });
 }

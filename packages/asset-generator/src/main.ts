@@ -1,0 +1,27 @@
+// Usage: npm run generate:assets [-- GENERATOR_NAME...]
+import { generateHomeIllustration } from './branding/generateHomeIllustration';
+import { generateIcons } from './branding/generateIcons';
+import { generateModels } from './models/generateModels';
+import { generateTextures } from './textures/generateTextures';
+
+/** In dependency order: a generator may read the files of those before it. */
+const generators = new Map<string, () => Promise<void>>([
+  ['icons', generateIcons],
+  ['textures', generateTextures],
+  ['models', generateModels],
+  ['illustration', generateHomeIllustration],
+]);
+
+async function main(): Promise<void> {
+  const requestedNames = process.argv.slice(2);
+  const allNames = [...generators.keys()];
+  for (const name of requestedNames.length > 0 ? requestedNames : allNames) {
+    const generateAssets = generators.get(name);
+    if (!generateAssets)
+      throw new Error(`Generator name must be one of ${allNames.join(', ')}; received ${name}`);
+    console.log(`Generating ${name}`);
+    await generateAssets();
+  }
+}
+
+void main();
