@@ -22,7 +22,7 @@ export function getSolidVertices(solids: Solid[]): Point3[] {
 }
 
 /** Returns the volume by the divergence theorem. It is negative if the faces point inwards. */
-function getSolidVolume({ faces }: Solid): number {
+export function getSolidVolume({ faces }: Solid): number {
   const toLocal = (vertex: Point3) => subtractVectors3(vertex, faces[0].vertices[0]);
   return sumBy(faces, (face) =>
     sumBy(

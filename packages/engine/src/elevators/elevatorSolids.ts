@@ -39,6 +39,7 @@ const DOOR_HEIGHT = 2.1;
 const LINING_HALF_SIZE = CABIN_HALF_SIZE - 0.02;
 const FRONT_Y = -SHAFT_HALF_SIZE;
 const CABIN_RANGE: Range = [-CABIN_HALF_SIZE, CABIN_HALF_SIZE];
+const CABIN_FLOOR_RANGE: Range = [-0.1, 0.012];
 const PORTAL_DEPTH: Range = [FRONT_Y - 0.02, FRONT_Y + 0.03];
 const PORTAL_INNER_X = DOOR_HALF_WIDTH - 0.01;
 const PORTAL_OUTER_X = DOOR_HALF_WIDTH + 0.08;
@@ -49,7 +50,13 @@ const jamb = { y: PORTAL_DEPTH, z: [0, PORTAL_HEIGHT], materialId: darkSteel.id 
 const leaf = { y: [FRONT_Y + 0.04, FRONT_Y + 0.08], z: [0, DOOR_HEIGHT], materialId: steel.id } as const;
 
 const FITTINGS = {
-  cabinFloor: { x: CABIN_RANGE, y: CABIN_RANGE, z: [-0.1, 0.012], materialId: 'granite-gray' },
+  cabinFloor: { x: CABIN_RANGE, y: CABIN_RANGE, z: CABIN_FLOOR_RANGE, materialId: 'granite-gray' },
+  threshold: {
+    x: [-DOOR_HALF_WIDTH, DOOR_HALF_WIDTH],
+    y: [FRONT_Y - 0.02, -CABIN_HALF_SIZE],
+    z: CABIN_FLOOR_RANGE,
+    materialId: steel.id,
+  },
   cabinCeiling: {
     x: CABIN_RANGE,
     y: CABIN_RANGE,
@@ -127,12 +134,6 @@ const buildStorySolids = memoizeByReference(
         [0, DOOR_HEIGHT],
         lightWood.id,
       ),
-      createFitting({
-        x: [-DOOR_HALF_WIDTH, DOOR_HALF_WIDTH],
-        y: [FRONT_Y, -CABIN_HALF_SIZE],
-        z: FITTINGS.cabinFloor.z,
-        materialId: steel.id,
-      }),
       ...Object.values(FITTINGS).map(createFitting),
     ];
   },

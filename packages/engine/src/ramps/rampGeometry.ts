@@ -9,7 +9,13 @@ import { memoizeByReference } from '../project/referenceCache';
 import { MIN_HEADROOM, type RailingSegment, type SlabVoid } from '../railings/railing';
 import { createRailingSegments } from '../railings/railingSegments';
 import type { Ramp } from './rampSchema';
-import { getRampSections, getSectionsOutline, type RampPlan, sliceSections } from './rampSections';
+import {
+  getRampSections,
+  getSectionsOutline,
+  getSurfaceSections,
+  type RampPlan,
+  sliceSections,
+} from './rampSections';
 
 export interface RampGeometry {
   /** Plan length of the center line. */
@@ -46,7 +52,7 @@ function createRampVoid(ramp: Ramp, startElevation: number, length: number, floo
     floor.elevation + SLAB_THICKNESS,
   ].map((elevation) => clampValue(((elevation - startElevation) * 100) / ramp.slope, 0, length));
   const sections = sliceSections(
-    getRampSections(ramp),
+    getSurfaceSections(ramp),
     Math.min(lowDistance, highDistance),
     Math.max(lowDistance, highDistance),
   );
@@ -66,7 +72,7 @@ function createRampVoid(ramp: Ramp, startElevation: number, length: number, floo
 }
 
 const computeRampGeometry = memoizeByReference((ramp: Ramp, floor: Floor, floors: Floor[]): RampGeometry => {
-  const sections = getRampSections(ramp);
+  const sections = getSurfaceSections(ramp);
   const length = sections[sections.length - 1].distance;
   const rise = (length * ramp.slope) / 100;
   const [leftEdge, walkLine, rightEdge] = (['left', 'center', 'right'] as const).map((line) =>

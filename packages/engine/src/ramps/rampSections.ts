@@ -1,7 +1,15 @@
 import type { Point } from '../math/point';
 import { orientCounterClockwise } from '../math/polygon';
 import { interpolateValue, TOLERANCE } from '../math/scalar';
-import { getDirection, getDistance, interpolatePoint, offsetPoint } from '../math/vector';
+import {
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getLeftNormal,
+  interpolatePoint,
+  offsetPoint,
+  subtractVectors,
+} from '../math/vector';
 import { memoizeByReference } from '../project/referenceCache';
 import { getMiterVector } from '../railings/railingSegments';
 import type { Ramp } from './rampSchema';
@@ -25,6 +33,15 @@ function removeRepeatedPoints(path: Point[]): Point[] {
   return points.length > 1 ? points : [points[0], offsetPoint(points[0], [1, 0], 10 * TOLERANCE)];
 }
 
+function createSection(center: Point, leftVector: Point, width: number, distance: number): RampSection {
+  return {
+    left: offsetPoint(center, leftVector, width / 2),
+    center,
+    right: offsetPoint(center, leftVector, -width / 2),
+    distance,
+  };
+}
+
 /** Returns a mitered section at each vertex of the path. */
 export const getRampSections = memoizeByReference(({ path, width }: RampPlan): RampSection[] => {
   const points = removeRepeatedPoints(path);
@@ -33,12 +50,7 @@ export const getRampSections = memoizeByReference(({ path, width }: RampPlan): R
   return points.map((center, index) => {
     distance += getDistance(center, points[index - 1] ?? center);
     const miter = getMiterVector(directions[index - 1] ?? directions[0], directions[index]);
-    return {
-      left: offsetPoint(center, miter, width / 2),
-      center,
-      right: offsetPoint(center, miter, -width / 2),
-      distance,
-    };
+    return createSection(center, miter, width, distance);
   });
 });
 
@@ -56,6 +68,35 @@ function interpolateSection(sections: RampSection[], distance: number): RampSect
     distance: interpolateValue(start.distance, end.distance, ratio),
   };
 }
+
+/**
+ * Returns the sections of the ramp's surface. A square section on each side of a bend confines the twist of its
+ * miter to the bend, so that the straight runs have no cross slope.
+ */
+export const getSurfaceSections = memoizeByReference((ramp: RampPlan): RampSection[] =>
+  getRampSections(ramp).flatMap((start, index, sections) => {
+    const end = sections.at(index + 1);
+    if (!end) return [start];
+    const direction = getDirection(start.center, end.center);
+    const normal = getLeftNormal(direction);
+    const length = end.distance - start.distance;
+    const getTwistLength = ({ left, right }: RampSection): number =>
+      Math.abs(getDotProduct(subtractVectors(left, right), direction));
+    const [runStart, runEnd] = [getTwistLength(start), length - getTwistLength(end)];
+    if (runEnd - runStart < TOLERANCE) return [start];
+    const squareSections = [runStart, runEnd]
+      .filter((offset) => offset > TOLERANCE && offset < length - TOLERANCE)
+      .map((offset) =>
+        createSection(
+          offsetPoint(start.center, direction, offset),
+          normal,
+          ramp.width,
+          start.distance + offset,
+        ),
+      );
+    return [start, ...squareSections];
+  }),
+);
 
 /** Returns the part of `sections` between two distances that lie within the path's length. */
 export function sliceSections(

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 
 import { getBounds } from '../math/bounds';
 import { getPolygonArea } from '../math/polygon';
+import { getFaceNormal } from '../solids/faces';
 import { getSlabVoids } from '../stairs/slabVoids';
 import { addRamp, fitRampToFloor, isRampFolded, updateRamp } from './rampCommands';
 import { getRampGeometry, getRampOutline } from './rampGeometry';
@@ -28,6 +29,11 @@ describe('geometry', () => {
     const outline = getRampOutline(buildRamp({ path: BENT_PATH, width: 1 }));
     expect(outline).toContainEqual([9.5, 4.5]);
     expect(getPolygonArea(outline)).toBeCloseTo(7);
+  });
+
+  it('has no cross slope on the run before a bend', () => {
+    const [, vertices] = getRampGeometry(hall, buildRamp({ path: BENT_PATH })).surfaces;
+    expect(getFaceNormal({ vertices })[1]).toBeCloseTo(0, 9);
   });
 
   it('reaches a floor that is within one step of its end', () => {

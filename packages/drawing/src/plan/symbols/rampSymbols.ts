@@ -5,13 +5,13 @@ import {
   getLeftNormal,
   getRampGeometry,
   getRampOutline,
+  getRampSections,
   getUnitVector,
   interpolatePoint,
   offsetPoint,
   type Project,
   type Ramp,
-  type RampGeometry,
-  toPlanPoint,
+  type SlabVoid,
 } from '@atrio/engine';
 
 import { getReadableAngle } from '../../primitives/expandDimension';
@@ -25,10 +25,10 @@ const LABEL_SIZE_RATIO = 0.8;
 
 function drawSlopeLabel(
   ramp: Ramp,
-  { walkLine }: RampGeometry,
+
   { displayFormat, textSize }: SymbolOptions,
 ): Primitive {
-  const [start, end] = walkLine.map(toPlanPoint);
+  const [start, end] = getRampSections(ramp).map(({ center }) => center);
   const rotation = getReadableAngle(getDirection(start, end));
   const size = textSize * LABEL_SIZE_RATIO;
   const slope = formatNumber(Math.abs(ramp.slope), displayFormat.language, {
@@ -52,13 +52,23 @@ function drawSlopeLabel(
   };
 }
 
-/** The arrow points uphill. */
-function drawRampBody(ramp: Ramp, { leftEdge, rightEdge, walkLine }: RampGeometry): Primitive[] {
+/** The part outside `slabVoid` lies under the slab and is dashed. The arrow points uphill. */
+function drawRampBody(ramp: Ramp, slabVoid: SlabVoid | undefined): Primitive[] {
   const tag = { layer: 'ramps', elementId: ramp.id } as const;
-  const path = walkLine.map(toPlanPoint);
-  const bendLines = leftEdge.map((left, index) => [left, rightEdge[index]].map(toPlanPoint)).slice(1, -1);
+  const sections = getRampSections(ramp);
+  const outline = getRampOutline(ramp);
+  const path = sections.map(({ center }) => center);
+  const bendLines = sections.slice(1, -1).map(({ left, right }) => [left, right]);
+  const hiddenOutline: Primitive = {
+    type: 'polygon',
+    points: outline,
+    lineWeight: 'hairline',
+    isDashed: true,
+    ...tag,
+  };
   return [
-    { type: 'polygon', points: getRampOutline(ramp), fill: 'background', lineWeight: 'thin', ...tag },
+    ...(slabVoid ? [hiddenOutline] : []),
+    { type: 'polygon', points: slabVoid?.polygon ?? outline, fill: 'background', lineWeight: 'thin', ...tag },
     ...bendLines.map((points): Primitive => ({ type: 'polyline', points, lineWeight: 'hairline', ...tag })),
     ...(ramp.slope === 0
       ? []
@@ -69,12 +79,12 @@ function drawRampBody(ramp: Ramp, { leftEdge, rightEdge, walkLine }: RampGeometr
 export function drawRamps(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
   return project.ramps.flatMap((ramp) => {
     const geometry = getRampGeometry(project, ramp);
-    const floorIds = [ramp.floorId, geometry.toFloor?.id, ...geometry.voids.map(({ floor }) => floor.id)];
-    if (!floorIds.includes(floorId)) return [];
+    const slabVoid = geometry.voids.find(({ floor }) => floor.id === floorId);
+    if (!slabVoid && ramp.floorId !== floorId && geometry.toFloor?.id !== floorId) return [];
     return [
-      ...drawRampBody(ramp, geometry),
+      ...drawRampBody(ramp, slabVoid),
       ...getElementRailings(project, floorId, ramp, geometry).flatMap(drawRailing),
-      drawSlopeLabel(ramp, geometry, options),
+      drawSlopeLabel(ramp, options),
     ];
   });
 }
