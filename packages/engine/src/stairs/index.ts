@@ -1,3 +1,5 @@
+export * from './blockedStairEnd';
+export * from './formatStepLength';
 export * from './slabVoids';
 export * from './stairCommands';
 export {

@@ -36,7 +36,7 @@ const SPIRAL_LANDING_ANGLE = 90;
 const SPIRAL_WALK_LINE_RATIO = 2 / 3;
 const MAX_SPIRAL_TREAD_ANGLE = 45;
 const MAX_ARC_SEGMENT_ANGLE = 12;
-const SAMPLE_STEP_COUNTS: Record<StairShape, number> = { straight: 8, L: 9, U: 9, spiral: 12 };
+const SAMPLE_STEP_COUNTS: Record<StairShape, number> = { straight: 8, L: 11, U: 11, spiral: 12 };
 
 interface Flight {
   /** Ends of the first riser. */

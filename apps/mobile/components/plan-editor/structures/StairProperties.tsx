@@ -1,8 +1,9 @@
 import {
   type CommandResult,
   type EntityChanges,
+  findBlockedStairEnd,
   findEntity,
-  formatLength,
+  formatStepLength,
   getStairGeometry,
   MAX_COMFORTABLE_RISER,
   reshapeStair,
@@ -36,7 +37,8 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
   if (!stair) return null;
 
   const { treads, builtRiser, builtTread } = getStairGeometry(project, stair);
-  const formatStep = (length: number): string => formatLength(length, displayFormat, 'inches');
+  const blockedEnd = findBlockedStairEnd(project, stair);
+  const formatStep = (length: number): string => formatStepLength(length, displayFormat);
   const applyChanges = (changes: EntityChanges<'stairs'>): CommandResult =>
     applyCommand((current) => updateStair(current, elementId, changes));
   const applyInPlace = (changes: EntityChanges<'stairs'>): CommandResult =>
@@ -48,6 +50,13 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
       title={t('stair.title')}
       subtitle={t('stair.summary', { count: treads.length, riser: formatStep(builtRiser) })}
     >
+      {blockedEnd && (
+        <NoticeBanner
+          tone="warning"
+          message={t(`stair.blocked.${blockedEnd}`)}
+          style={structureStyles.block}
+        />
+      )}
       <StairShapeChoice shape={stair.shape} turn={stair.turn} onChange={(shape) => applyInPlace({ shape })} />
       {stair.shape !== 'straight' && (
         <SegmentedControl

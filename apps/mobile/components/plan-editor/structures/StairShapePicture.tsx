@@ -16,10 +16,10 @@ import { type ColoredPolygon, PolygonPicture } from './PolygonPicture';
 type StairShapePictureProps = Pick<Stair, 'shape' | 'turn'>;
 
 const { lightWood, sillStone, whiteTrim } = FIXTURE_APPEARANCES;
-const STEP_HEIGHT = 0.17;
+const STEP_HEIGHT = 0.1;
 /** The plan rotation from which each left-turning shape is easiest to recognize. */
-const VIEW_ANGLES: Record<Stair['shape'], number> = { straight: -45, L: -25, U: -20, spiral: -70 };
-const FORESHORTENING = 0.55;
+const VIEW_ANGLES: Record<Stair['shape'], number> = { straight: -45, L: -5, U: -12, spiral: -85 };
+const FORESHORTENING = 0.85;
 
 function getFaceColor([x, y, z]: Point3): string {
   if (z > 0) return lightWood.color;

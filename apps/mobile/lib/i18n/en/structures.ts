@@ -25,6 +25,10 @@ export default {
     riser: 'Max. riser',
     tread: 'Tread',
     material: 'Tread material',
+    blocked: {
+      bottom: 'A wall blocks the first step. Move or rotate the stair.',
+      top: 'A wall blocks the last step. Move or rotate the stair.',
+    },
     steepRiser: 'Steps higher than {{limit}} are hard to climb.',
     reducedTread: 'The treads are built {{tread}} deep, to leave headroom under the next turn.',
   },

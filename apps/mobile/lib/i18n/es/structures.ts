@@ -27,6 +27,10 @@ export default {
     riser: 'Tabica máx.',
     tread: 'Huella',
     material: 'Material de los peldaños',
+    blocked: {
+      bottom: 'Un muro bloquea el primer peldaño. Mueve o gira la escalera.',
+      top: 'Un muro bloquea el último peldaño. Mueve o gira la escalera.',
+    },
     steepRiser: 'Cuesta subir peldaños de más de {{limit}}.',
     reducedTread: 'La huella queda en {{tread}} para dejar altura libre bajo la siguiente vuelta.',
   },

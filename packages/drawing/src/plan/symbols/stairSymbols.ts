@@ -1,5 +1,5 @@
 import {
-  formatLength,
+  formatStepLength,
   getDirection,
   getElementRailings,
   getLeftNormal,
@@ -65,13 +65,18 @@ function drawWalkLine(treads: StairTread[], tag: StairTag): Primitive[] {
   return [drawCircle(start, START_MARK_RADIUS, tag), ...drawArrow(path, ARROWHEAD_LENGTH, tag)];
 }
 
-function drawBreakLine({ innerEdge, outerEdge }: StairTread, tag: StairTag): Primitive {
+/** Returns the lower half of a tread, and the break line along its diagonal. */
+function drawBrokenTread({ innerEdge, outerEdge }: StairTread, tag: StairTag): Primitive[] {
   const [start, end] = [innerEdge[0], outerEdge[outerEdge.length - 1]];
   const normal = getLeftNormal(getDirection(start, end));
   const points = BREAK_LINE.map(([ratio, offset]) =>
     offsetPoint(interpolatePoint(start, end, ratio), normal, offset),
   );
-  return { type: 'polyline', points, lineWeight: 'medium', ...tag };
+  return [
+    { type: 'polygon', points: [start, ...outerEdge], fill: 'background', ...tag },
+    { type: 'polyline', points: [start, ...outerEdge], lineWeight: 'thin', ...tag },
+    { type: 'polyline', points, lineWeight: 'medium', ...tag },
+  ];
 }
 
 function drawFromBelow({ treads, outline }: StairGeometry, tag: StairTag): Primitive[] {
@@ -79,15 +84,13 @@ function drawFromBelow({ treads, outline }: StairGeometry, tag: StairTag): Primi
   const overhead = { lineWeight: 'hairline', isDashed: true, ...tag } as const;
   return [
     { type: 'polygon', points: outline, ...overhead },
-    ...treads
-      .slice(breakIndex + 1)
-      .map((tread): Primitive => ({
-        type: 'polyline',
-        points: [tread.innerEdge[0], tread.outerEdge[0]],
-        ...overhead,
-      })),
+    ...treads.slice(breakIndex + 1).map((tread): Primitive => ({
+      type: 'polyline',
+      points: [tread.innerEdge[0], tread.outerEdge[0]],
+      ...overhead,
+    })),
     ...drawTreads(treads.slice(0, breakIndex), tag),
-    drawBreakLine(treads[breakIndex], tag),
+    ...drawBrokenTread(treads[breakIndex], tag),
     ...drawWalkLine(treads, tag),
   ];
 }
@@ -119,7 +122,7 @@ function drawRiserLabel(
   geometry: StairGeometry,
   { displayFormat, textSize }: SymbolOptions,
 ): Primitive[] {
-  const text = `${geometry.treads.length} × ${formatLength(geometry.builtRiser, displayFormat, 'inches')}`;
+  const text = `${geometry.treads.length} × ${formatStepLength(geometry.builtRiser, displayFormat)}`;
   const size = textSize * LABEL_SIZE_RATIO;
   if (geometry.well || measureText(text, size) > stair.width * MAX_LABEL_WIDTH_RATIO) return [];
   const riserDirection = getUnitVector(stair.rotation);

@@ -1,0 +1,38 @@
+import type { Point } from '../math/point';
+import { getSegmentDistance, intersectSegments } from '../math/segment';
+import { toPlanPoint } from '../math/vector3';
+import { getWallOpenings } from '../openings/openingQueries';
+import { getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { getWallEnd, getWallStart, toWallCoordinates } from '../walls/wallAxis';
+import type { Wall } from '../walls/wallSchema';
+import { getStairGeometry } from './stairGeometry';
+import type { Stair } from './stairSchema';
+
+const MIN_WALL_CLEARANCE = 0.25;
+
+function hasDoorAt(project: Project, wall: Wall, point: Point): boolean {
+  const [distance] = toWallCoordinates(wall, point);
+  return getWallOpenings(project, wall.id).some(
+    ({ kind, offset, width }) => kind === 'door' && distance > offset && distance < offset + width,
+  );
+}
+
+function isApproachBlocked(project: Project, floorId: string, [approachPoint, treadPoint]: Point[]): boolean {
+  return getFloorEntities(project.walls, floorId).some((wall) => {
+    const [start, end] = [getWallStart(wall), getWallEnd(wall)];
+    const isObstacle =
+      getSegmentDistance(approachPoint, start, end) < wall.thickness / 2 + MIN_WALL_CLEARANCE ||
+      intersectSegments(approachPoint, treadPoint, start, end) !== null;
+    return isObstacle && !hasDoorAt(project, wall, approachPoint);
+  });
+}
+
+/** Returns the end of `stair` at which a wall without a door leaves no room to stand, or null. */
+export function findBlockedStairEnd(project: Project, stair: Stair): 'bottom' | 'top' | null {
+  const { lowerFloor, upperFloor, walkLine } = getStairGeometry(project, stair);
+  if (isApproachBlocked(project, lowerFloor.id, walkLine.slice(0, 2).map(toPlanPoint))) return 'bottom';
+  return isApproachBlocked(project, upperFloor.id, walkLine.slice(-2).reverse().map(toPlanPoint))
+    ? 'top'
+    : null;
+}
