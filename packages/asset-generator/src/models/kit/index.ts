@@ -2,7 +2,7 @@ export { addBox, addCushion, addRoundedBox } from './boxes';
 export { addFrontProfile, addPrism, addSideProfile, offsetOutline } from './extrusions';
 export { asPrimary, createFinish, FINISHES, type Finish } from './finishes';
 export { addCylinder, addLathe, addSphere, addTorus } from './lathes';
-export { addBeam, addLoft, addPolygon, addRod, addSurface, addTube } from './lofts';
+export { addBeam, addLoft, addPolygon, addRod, addSurface, addTube, createGridFaces } from './lofts';
 export { addMesh, type PartOptions } from './mesh';
 export { addWalkableSurface, createModel, setGroundCut, setLightPosition, setSurfaceHeight } from './model';
 export type { Model, ModelPart, Vec2, Vec3 } from './model';

@@ -19,7 +19,7 @@ interface LatheOptions extends RevolutionOptions {
 /** Revolves `profile` about the z axis. */
 export function addLathe(model: Model, options: LatheOptions): void {
   const { profile, segments = 16, startAngle = 0, endAngle = startAngle + 360 } = options;
-  const isFull = endAngle - startAngle >= 360;
+  const isFull = endAngle >= startAngle + 360;
   const columnCount = isFull ? segments : segments + 1;
   const vertices = profile.flatMap(([radius, z]) =>
     liftOutline(createArc({ radius, startAngle, endAngle, segments }).slice(0, columnCount), z),

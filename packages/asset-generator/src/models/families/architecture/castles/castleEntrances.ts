@@ -1,0 +1,139 @@
+import { getDistance, getVectorAngle, subtractVectors } from '@atrio/engine';
+import {
+  addBox,
+  addTorus,
+  addWalkableSurface,
+  asPrimary,
+  createFinish,
+  createRectangle,
+  FINISHES,
+  getCellCenters,
+  mirrorX,
+  mirrorY,
+  spaceEvenly,
+  withTransform,
+} from '../../../kit';
+import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { addSlats } from '../../construction/carpentry';
+import { addPolygonalLathe } from '../../construction/roofing';
+import { addBasin, WATER_LEVEL } from '../../outdoor/pools/shared/basin';
+import { addStrapRosette } from '../../outdoor/vegetation/shared/fronds';
+import { createEvergreen } from '../../outdoor/vegetation/shared/leaves';
+import { CASTLE_STONE } from '../shared/stonework';
+
+const GATE_WIDTH = 3.6;
+
+function buildDrawbridge(model: Model): void {
+  const length = 7;
+  const deckHeight = 0.2;
+  const frameHeight = 5.5;
+  addSlats(model, {
+    size: [GATE_WIDTH, length, deckHeight],
+    count: 20,
+    coverage: 0.95,
+    material: asPrimary(FINISHES.teak),
+  });
+  addWalkableSurface(model, { outline: createRectangle({ size: [GATE_WIDTH, length] }), height: deckHeight });
+  addBox(model, {
+    size: [GATE_WIDTH + 1.1, 0.4, 0.4],
+    position: [0, length / 2 - 0.2, frameHeight],
+    material: FINISHES.walnut,
+  });
+  mirrorX(model, () => {
+    const edgeX = GATE_WIDTH / 2 - 0.15;
+    const chainStart: Vec2 = [-length / 2 + 0.4, deckHeight];
+    const chainEnd: Vec2 = [length / 2 - 0.3, frameHeight];
+    const linkCount = 28;
+    addBox(model, { size: [0.16, length, 0.04], position: [edgeX, 0, deckHeight], material: FINISHES.black });
+    addBox(model, {
+      size: [0.36, 0.36, frameHeight],
+      position: [GATE_WIDTH / 2 + 0.18, length / 2 - 0.2, 0],
+      material: FINISHES.walnut,
+    });
+    withTransform(
+      model,
+      {
+        position: [edgeX, ...chainStart],
+        rotation: [getVectorAngle(subtractVectors(chainEnd, chainStart)), 0, 0],
+      },
+      () =>
+        spaceEvenly(linkCount, 0.1, getDistance(chainStart, chainEnd)).forEach((y, index) =>
+          addTorus(model, {
+            radius: 0.09,
+            tubeRadius: 0.03,
+            position: [0, y, 0],
+            rotation: [0, index * 90, 0],
+            scale: [1, 2, 1],
+            segments: 4,
+            tubeSegments: 3,
+            creaseAngle: 180,
+            material: FINISHES.black,
+          }),
+        ),
+    );
+  });
+}
+
+function buildPortcullis(model: Model): void {
+  const height = 4.2;
+  const spikeLength = 0.35;
+  const iron = asPrimary(FINISHES.charcoal);
+  for (const x of getCellCenters(8, GATE_WIDTH))
+    addPolygonalLathe(model, {
+      profile: [
+        [0, 0],
+        [0.06, spikeLength],
+        [0.06, height],
+        [0, height],
+      ],
+      sideCount: 4,
+      position: [x, 0, 0],
+      material: iron,
+    });
+  for (const z of spaceEvenly(8, 0.65, height - 0.3))
+    addBox(model, { size: [GATE_WIDTH, 0.07, 0.11], position: [0, -0.06, z], material: iron });
+}
+
+function buildMoat(model: Model): void {
+  const length = 20;
+  const width = 5.5;
+  addBasin(model, {
+    outline: createRectangle({ size: [length, width] }),
+    depth: 2,
+    copingWidth: 0.5,
+    coping: CASTLE_STONE,
+    lining: FINISHES.slate,
+    water: createFinish('#4A8580', 'water'),
+  });
+  mirrorY(model, () => {
+    for (const x of [-8.5, -5, 4.5, 8]) {
+      addStrapRosette(model, {
+        origin: [x + model.random(-0.5, 0.5), width / 2 - 0.5, WATER_LEVEL],
+        count: 14,
+        minElevation: 68,
+        droop: 20,
+        length: 1.5,
+        width: 0.12,
+        segments: 2,
+        material: createEvergreen('#6A9444'),
+      });
+    }
+  });
+}
+
+export const castleEntrances: ModelFamily = {
+  kind: 'castle-entrance',
+  category: 'architecture',
+  name: { en: 'Drawbridges and moats', es: 'Puentes levadizos y fosos' },
+  keywords: ['castle', 'medieval', 'castillo'],
+  variants: [
+    {
+      id: 'drawbridge',
+      name: { en: 'Drawbridge', es: 'Puente levadizo' },
+      price: 36000,
+      build: buildDrawbridge,
+    },
+    { id: 'portcullis', name: { en: 'Portcullis', es: 'Rastrillo' }, price: 8500, build: buildPortcullis },
+    { id: 'moat', name: { en: 'Moat', es: 'Foso' }, price: 42000, build: buildMoat },
+  ],
+};
