@@ -2,12 +2,16 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 
+import { suppressEmulatedMouseEvents } from './browser/emulatedMouseEvents';
 import { restrictWebGlToExpoGl } from './browser/expoGlRestrictions';
+import { imitatePhoneViews } from './browser/phoneBehavior';
 import { defineCurrentlyFocusedInput } from './browser/textInputState';
 
 async function startBrowserPreview(): Promise<void> {
   restrictWebGlToExpoGl();
   defineCurrentlyFocusedInput();
+  imitatePhoneViews();
+  suppressEmulatedMouseEvents();
 
   // Skia reads the CanvasKit global when it is imported, so the app is imported afterwards.
   const canvasKitAsset = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));
