@@ -11,7 +11,16 @@ import {
   tapButton,
 } from './support/projects';
 
-const SOFA = { id: 'sofa', floorId: 'floor-0', catalogId: 'sofa', x: 2, y: 2, z: 0, rotation: 90, scale: 1 };
+const SOFA = {
+  id: 'sofa',
+  floorId: 'floor-0',
+  catalogId: 'sofa-three-seat',
+  x: 2,
+  y: 2,
+  z: 0,
+  rotation: 90,
+  scale: 1,
+};
 const FURNISHED_HOUSE = { ...gardenHouse, objects: [SOFA] };
 
 async function exportGardenHouse(page: Page) {

@@ -6,7 +6,7 @@ import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { iconFontAssets } from '@/components/ui';
+import { commitPendingDraft, iconFontAssets } from '@/components/ui';
 import { fontAssets } from '@/constants/typography';
 import { AutosaveStoreContext } from '@/lib/hooks/useAutosave';
 import { useIsAppActive } from '@/lib/hooks/useIsAppActive';
@@ -63,7 +63,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     <ServicesContext value={services}>
       <SettingsStoreContext value={settingsStore}>
         <AutosaveStoreContext value={autosaveStore}>
-          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+          <GestureHandlerRootView onTouchStart={commitPendingDraft}>{children}</GestureHandlerRootView>
         </AutosaveStoreContext>
       </SettingsStoreContext>
     </ServicesContext>

@@ -37,7 +37,7 @@ export function ProjectMenu({ summary, runTask, onRename, onDelete, onClose }: P
   const actions: MenuAction[] = [
     { label: t('open'), icon: 'open-outline', onPress: () => navigateToProject(summary.id) },
     { label: t('common:actions.duplicate'), icon: 'copy-outline', onPress: () => runTask(duplicateProject) },
-    { label: t('common:actions.rename'), icon: 'pencil-outline', onPress: onRename },
+    { label: t('common:actions.rename'), icon: 'create-outline', onPress: onRename },
     { label: t('shareJson'), icon: 'share-outline', onPress: () => runTask(shareProject) },
     { label: t('common:actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: onDelete },
   ];

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useCommandErrorMessage } from '@/lib/hooks/useCommandErrorMessage';
 import { showToast } from '@/lib/stores/toastStore';
 
+import { usePendingDraft } from './pendingDraft';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** A failed command or an error message rejects the value. Anything else accepts it. */
@@ -20,8 +21,8 @@ export interface DraftFieldProps extends Omit<
 }
 
 /**
- * A field that commits edited text on submit, blur or unmount. After a rejection it displays the message and
- * `value` again.
+ * A field that commits edited text on submit, blur, unmount or a touch elsewhere. After a rejection it displays
+ * the message and `value` again.
  */
 export function DraftField({ value, onCommit, formatLimit, ...fieldProps }: DraftFieldProps): ReactNode {
   const getCommandErrorMessage = useCommandErrorMessage();
@@ -56,6 +57,7 @@ export function DraftField({ value, onCommit, formatLimit, ...fieldProps }: Draf
     if (message) showToast({ message, tone: 'danger' });
   });
   useEffect(() => () => commitOnUnmount(), []);
+  usePendingDraft(draft !== null, finishEditing);
 
   return (
     <TextField
@@ -64,6 +66,8 @@ export function DraftField({ value, onCommit, formatLimit, ...fieldProps }: Draf
       onChangeText={updateDraft}
       onSubmitEditing={finishEditing}
       onBlur={finishEditing}
+      // A touch that moves the cursor must not reach commitPendingDraft.
+      onTouchStart={(event) => event.stopPropagation()}
       {...fieldProps}
     />
   );

@@ -58,6 +58,14 @@ describe('LengthField', () => {
     expect(onCommit.mock.calls).toEqual([[2]]);
   });
 
+  it('commits its draft when a touch starts elsewhere', async () => {
+    const { input, onCommit } = await renderField();
+    fireEvent.changeText(input, '2');
+    fireEvent(screen.getByRole('button', { name: 'Close' }), 'touchStart');
+
+    expect(onCommit.mock.calls).toEqual([[2]]);
+  });
+
   it('displays the message and the previous value after a rejection', async () => {
     const { input, onCommit } = await renderField();
     onCommit.mockReturnValue(rejectCommand('openingDoesNotFit'));

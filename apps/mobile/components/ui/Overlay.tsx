@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 type Overlays = ReadonlyMap<string, ReactNode>;
 
@@ -51,6 +51,8 @@ export function Overlay({ children }: PropsWithChildren): ReactNode {
   }, [id, children, setOverlays]);
 
   useLayoutEffect(() => {
+    // The keyboard of a field beneath the overlay would cover it.
+    Keyboard.dismiss();
     return () => setOverlays((overlays) => new Map([...overlays].filter(([overlayId]) => overlayId !== id)));
   }, [id, setOverlays]);
 

@@ -41,6 +41,7 @@ export function PictureTile({
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'accent' : 'textSecondary'}
         align="center"
+        containerStyle={styles.label}
       >
         {label}
       </MarqueeText>
@@ -50,6 +51,7 @@ export function PictureTile({
 
 const styles = StyleSheet.create({
   tile: { gap: 2 },
+  label: { paddingHorizontal: 2 * RING_WIDTH },
   pressed: { opacity: opacity.pressed },
   ring: {
     padding: RING_WIDTH,

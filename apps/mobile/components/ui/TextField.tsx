@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { MarqueeText } from './MarqueeText';
 
@@ -47,11 +48,7 @@ export function TextField({
         style={[suffixText && styles.inputWithSuffix, style]}
         {...inputProps}
       />
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <FieldError fieldLabel={label} message={errorMessage} /> : null}
     </View>
   );
 }

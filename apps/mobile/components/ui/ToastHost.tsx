@@ -12,8 +12,8 @@ import { Icon } from './Icon';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-/** Distance from the bottom inset that clears a tool bar or a footer. */
-const BOTTOM_OFFSET = 84;
+/** Distance from the bottom inset that clears the editor's tool bar and undo buttons. */
+const BOTTOM_OFFSET = 124;
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'inverseSuccess' },

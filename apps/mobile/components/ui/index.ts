@@ -20,6 +20,7 @@ export { MarqueeText } from './MarqueeText';
 export { NoticeBanner } from './NoticeBanner';
 export { NumberField } from './NumberField';
 export { OverlayHost } from './Overlay';
+export { commitPendingDraft } from './pendingDraft';
 export { PictureCard } from './PictureCard';
 export { PictureChoice, type PictureOption } from './PictureChoice';
 export { PictureTile } from './PictureTile';

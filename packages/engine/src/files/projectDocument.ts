@@ -22,14 +22,17 @@ export function assertSchemaVersion(
   document: unknown,
   path: DocumentPath,
 ): asserts document is Record<string, unknown> {
+  const versionPath = [...path, 'schemaVersion'];
   if (typeof document !== 'object' || document === null || !('schemaVersion' in document)) {
     throw path.length === 0
       ? new ProjectFileError('notAProject')
-      : new ProjectFileError('missingValue', { path: [...path, 'schemaVersion'] });
+      : new ProjectFileError('missingValue', { path: versionPath });
   }
+  if (typeof document.schemaVersion !== 'number')
+    throw new ProjectFileError('wrongType', { path: versionPath });
   if (document.schemaVersion !== SCHEMA_VERSION) {
     throw new ProjectFileError('unknownVersion', {
-      path: [...path, 'schemaVersion'],
+      path: versionPath,
       value: document.schemaVersion,
     });
   }
@@ -47,7 +50,7 @@ function assertEntityCounts(document: Record<string, unknown>, path: DocumentPat
 
 function convertIssue(issue: z.core.$ZodIssue, documentPath: DocumentPath): ProjectFileError {
   const path = [...documentPath, ...issue.path];
-  if (issue.input === undefined) return new ProjectFileError('missingValue', { path });
+  if (issue.input === undefined || issue.input === '') return new ProjectFileError('missingValue', { path });
   switch (issue.code) {
     case 'invalid_type':
       return new ProjectFileError('wrongType', { path });

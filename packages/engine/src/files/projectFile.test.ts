@@ -76,6 +76,8 @@ describe('parseProjectFile', () => {
     ['unknownVersion', 'schemaVersion', { ...gardenHouse, schemaVersion: 2 }],
     ['missingValue', 'walls', { ...gardenHouse, walls: undefined }],
     ['wrongType', 'walls[0].x1', changeFirstEntity('walls', { x1: '0' })],
+    ['missingValue', 'name', { ...gardenHouse, name: '' }],
+    ['wrongType', 'schemaVersion', { ...gardenHouse, schemaVersion: '1' }],
     ['wrongType', 'projects', { schemaVersion: 1, projects: {} }],
     ['invalidValue', 'unit', { ...gardenHouse, unit: 'cubits' }],
     ['valueOutOfRange', 'walls[0].thickness', changeFirstEntity('walls', { thickness: 1.5 })],

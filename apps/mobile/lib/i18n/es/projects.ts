@@ -2,7 +2,7 @@ import type english from '../en/projects';
 
 export default {
   tabs: { projects: 'Proyectos', templates: 'Plantillas' },
-  libraryMenu: 'Importar y hacer copia',
+  libraryMenu: 'Importación y copias',
   projectMenu: 'Acciones de {{name}}',
   newProject: 'Nuevo proyecto',
   browseTemplates: 'Ver plantillas',

@@ -14,7 +14,6 @@ import { devicePhotoLibrary } from './devicePhotoLibrary';
 import { deviceThumbnailCache } from './deviceThumbnailCache';
 import { deleteTemporaryFiles } from './temporaryFiles';
 
-jest.unmock('expo-asset');
 jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expoFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: {} }));
@@ -132,10 +131,9 @@ describe('deviceAssetReader', () => {
     jest
       .spyOn(Asset, 'fromModule')
       .mockReturnValue(Object.assign(asset, { localUri: resourceName, downloaded: true }));
-    jest
-      .requireActual('expo')
-      .requireNativeModule('ExpoAsset')
-      .downloadAsync.mockResolvedValue(writeNativeFile('JFIF'));
+    jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function () {
+      return this.downloaded ? this : Object.assign(this, { localUri: writeNativeFile('JFIF') });
+    });
 
     expect(Buffer.from(await deviceAssetReader.readAsset(1)).toString()).toBe('JFIF');
   });

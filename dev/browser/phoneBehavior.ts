@@ -1,0 +1,23 @@
+/** Removes the browser's focus outline from text fields, which draw their own. */
+function hideInputOutlines(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('input { outline: none; }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
+/** A browser scrolls even a clipping view to reveal a focused element, which displaces a sheet that is opening. */
+function preventScrollingOfClippingViews(): void {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden')
+        target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+}
+
+export function imitatePhoneViews(): void {
+  hideInputOutlines();
+  preventScrollingOfClippingViews();
+}
