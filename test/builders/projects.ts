@@ -102,3 +102,14 @@ export function buildRectangleProject({ width = 4, depth = 3, floorCount = 1 } =
   );
   return buildProjectWithWalls(walls, floorCount);
 }
+
+/** Returns an 8 × 6 m rectangle whose partition `wall-4` at `partitionX` separates the rooms `West` and `East`. */
+export function buildTwoRoomProject(partitionX = 3): Project {
+  const { walls } = buildRectangleProject({ width: 8, depth: 6 });
+  const project = buildProjectWithWalls([...walls, buildWall([partitionX, 0], [partitionX, 6])]);
+  const rooms = project.rooms.map((room) => {
+    const name = room.polygon[0][0] < partitionX ? 'West' : 'East';
+    return { ...room, id: name.toLowerCase(), name };
+  });
+  return { ...project, rooms };
+}

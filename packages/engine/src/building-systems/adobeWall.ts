@@ -8,7 +8,7 @@ import type { Face } from '../solids/solid';
 import { createSideFace, getEdgeMaterialId, projectProfileRing } from '../walls/wallExtrusion';
 import type { WallCut } from '../walls/wallGeometry';
 import type { WallPiece } from '../walls/wallPieces';
-import { getPieceProfile } from '../walls/wallProfile';
+import { getPieceProfile, isRectangularOpening } from '../walls/wallProfile';
 import { buildMembers, createMember, getProfileArea, isSharpCorner, type Member } from './wallMembers';
 
 const MAX_EDGE_RADIUS = 0.11;
@@ -29,7 +29,6 @@ const SECTIONS = [
   return { side, cosine, sine };
 });
 const LINTEL = { height: 0.17, bearing: 0.26, projection: 0.015, drop: 0.005 };
-const RECTANGLE_CORNER_COUNT = 4;
 
 function getMinimumGap(values: number[]): number {
   const gaps = [...values]
@@ -138,7 +137,7 @@ function createLintel(piece: WallPiece, opening: Point[], openings: Point[][]): 
 export function buildAdobeWall(piece: WallPiece, openings: Point[][]): Face[][] {
   const radius = getEdgeRadius(piece, openings);
   const lintels = openings
-    .filter(({ length }) => length === RECTANGLE_CORNER_COUNT)
+    .filter(isRectangularOpening)
     .map((opening) => createLintel(piece, opening, openings));
   return [
     ...getPieceProfile(piece, openings).map((profile) => buildRoundedSolid(piece, profile, radius)),

@@ -1,12 +1,12 @@
 import { offsetShapes, unionShapes } from '../math/clipping';
 import type { Point, Region } from '../math/point';
-import { getPolygonArea, getPolygonEdges, removeCollinearPoints } from '../math/polygon';
+import { getPolygonArea, removeCollinearPoints } from '../math/polygon';
 import { offsetRingEdges } from '../math/ringOffset';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import type { Room } from '../rooms/roomSchema';
-import { findFaceContacts } from '../walls/wallFaces';
+import { findEdgeWalls } from '../walls/wallFaces';
 import { getWallGraph, type WallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
 
@@ -17,10 +17,8 @@ const MIN_COURTYARD_AREA = 1;
 const COLLINEAR_TOLERANCE = 0.005;
 
 function expandToCenterLines(graph: WallGraph, ring: Point[]): Point[] {
-  const offsets = getPolygonEdges(ring).map(
-    ([start, end]) => findFaceContacts(graph, start, end)[0]?.body.halfThickness ?? 0,
-  );
-  return offsetRingEdges(ring, (edgeIndex) => offsets[edgeIndex]);
+  const walls = findEdgeWalls(graph, ring);
+  return offsetRingEdges(ring, (edgeIndex) => walls[edgeIndex]?.halfThickness ?? 0);
 }
 
 function simplifyRing(ring: Point[]): Point[] {

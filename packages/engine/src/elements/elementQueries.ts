@@ -1,8 +1,10 @@
+import { getElevatorGeometry } from '../elevators/elevatorGeometry';
 import { getFloor, getGroundFloor, getSortedFloors } from '../floors/floorQueries';
 import { getWallOpenings } from '../openings/openingQueries';
 import type { ElementKind, ElementRef } from '../project/elementRef';
 import { type CollectionName, type Entity, findEntity, getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
+import { getRampGeometry } from '../ramps/rampGeometry';
 
 export const ELEMENT_COLLECTIONS = {
   wall: 'walls',
@@ -46,7 +48,7 @@ function toElementRefs(kind: ElementKind, entities: { id: string }[]): ElementRe
   return entities.map(({ id }) => ({ kind, id }));
 }
 
-/** Returns the elements in a floor's plan, including the stairs that arrive there. */
+/** Returns the elements in a floor's plan, including the stairs, ramps and elevators that reach it. */
 export function getFloorElements(project: Project, floorId: string): ElementRef[] {
   const walls = getFloorEntities(project.walls, floorId);
   const isAboveGround = getFloor(project, floorId).index > getGroundFloor(project).index;
@@ -61,10 +63,17 @@ export function getFloorElements(project: Project, floorId: string): ElementRef[
       'stair',
       project.stairs.filter((stair) => stair.floorId === floorId || stair.toFloorId === floorId),
     ),
-    ...toElementRefs('ramp', getFloorEntities(project.ramps, floorId)),
+    ...toElementRefs(
+      'ramp',
+      project.ramps.filter(
+        (ramp) => ramp.floorId === floorId || getRampGeometry(project, ramp).toFloor?.id === floorId,
+      ),
+    ),
     ...toElementRefs(
       'elevator',
-      project.elevators.filter((elevator) => elevator.floorIds.includes(floorId)),
+      project.elevators.filter((elevator) =>
+        getElevatorGeometry(project, elevator).crossedFloors.some(({ id }) => id === floorId),
+      ),
     ),
     ...toElementRefs('roof', getFloorEntities(project.roofs, floorId)),
     ...toElementRefs('terrainFeature', isAboveGround ? [] : project.terrainFeatures),

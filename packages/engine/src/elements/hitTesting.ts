@@ -4,7 +4,9 @@ import { expandBounds, getBounds } from '../math/bounds';
 import { offsetShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
 import type { Bounds, Point } from '../math/point';
-import { getPolygonArea, getPolygonDistance } from '../math/polygon';
+import { getPolygonArea, getPolygonDistance, getPolygonEdges } from '../math/polygon';
+import { sumBy } from '../math/scalar';
+import { getDistance } from '../math/vector';
 import type { ElementKind, ElementRef } from '../project/elementRef';
 import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
@@ -19,7 +21,7 @@ interface HitTarget extends Bounds {
 
 /** Areas that lie under other elements, by descending priority. Every other kind has priority over them. */
 const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
-/** The factor by which a target at the limit of the tolerance counts as larger than one under the point. */
+/** The factor by which a target at the limit of the tolerance counts as wider than one under the point. */
 const MAX_DISTANCE_PENALTY = 8;
 
 /** A roof is selected at its overhang, because rooms and walls lie under the rest of it. */
@@ -38,13 +40,17 @@ const getHitIndex = memoizeByReference((project: Project, floorId: string) =>
   ),
 );
 
+function getMeanWidth(outline: Point[]): number {
+  return (2 * getPolygonArea(outline)) / sumBy(getPolygonEdges(outline), (edge) => getDistance(...edge));
+}
+
 function isHit({ element, outline }: HitTarget, point: Point, tolerance: number): boolean {
   return getPolygonDistance(point, outline) <= (element.kind === 'room' ? 0 : tolerance);
 }
 
 /**
  * Returns the element of a floor's plan within `tolerance` meters of `point`, optionally among `kinds` only.
- * Small elements have priority over large ones, and near ones over distant ones.
+ * Narrow elements have priority over wide ones, and near ones over distant ones.
  */
 export function findElementAt(
   project: Project,
@@ -63,7 +69,7 @@ export function findElementAt(
       const distance = getPolygonDistance(point, outline);
       // An opening can be as large as its wall.
       if (element.kind === 'opening' && distance === 0) return 0;
-      return getPolygonArea(outline) * (distance === 0 ? 1 : MAX_DISTANCE_PENALTY ** (distance / tolerance));
+      return getMeanWidth(outline) * (distance === 0 ? 1 : MAX_DISTANCE_PENALTY ** (distance / tolerance));
     },
   );
   return hit?.element ?? null;

@@ -76,11 +76,12 @@ export function isPointInRegion(point: Point, region: Region): boolean {
 
 /** Returns the distance from `point` to the nearest edge of `polygon`. */
 export function getOutlineDistance(point: Point, polygon: readonly Point[]): number {
-  return polygon.reduce(
-    (distance, start, index) =>
-      Math.min(distance, getSegmentDistance(point, start, polygon[(index + 1) % polygon.length])),
-    Infinity,
-  );
+  let minDistance = Infinity;
+  for (let previous = polygon.length - 1, index = 0; index < polygon.length; previous = index++) {
+    const distance = getSegmentDistance(point, polygon[previous], polygon[index]);
+    if (distance < minDistance) minDistance = distance;
+  }
+  return minDistance;
 }
 
 /** Returns the distance from `point` to the area of `polygon`, which is 0 inside it. */

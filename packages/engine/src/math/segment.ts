@@ -1,6 +1,6 @@
 import type { Point } from './point';
 import { clampValue } from './scalar';
-import { getCrossProduct, getDistance, interpolatePoint, offsetPoint, subtractVectors } from './vector';
+import { getCrossProduct, interpolatePoint, offsetPoint, subtractVectors } from './vector';
 
 export type Segment = readonly [start: Point, end: Point];
 
@@ -19,7 +19,18 @@ export function getClosestSegmentPoint(point: Point, start: Point, end: Point): 
 }
 
 export function getSegmentDistance(point: Point, start: Point, end: Point): number {
-  return getDistance(point, getClosestSegmentPoint(point, start, end));
+  const dx = end[0] - start[0];
+  const dy = end[1] - start[1];
+  let x = point[0] - start[0];
+  let y = point[1] - start[1];
+  const projection = x * dx + y * dy;
+  if (projection > 0) {
+    const squaredLength = dx * dx + dy * dy;
+    const ratio = projection < squaredLength ? projection / squaredLength : 1;
+    x -= dx * ratio;
+    y -= dy * ratio;
+  }
+  return Math.sqrt(x * x + y * y);
 }
 
 /** Returns the intersection of two infinite lines, or null if they are parallel. */

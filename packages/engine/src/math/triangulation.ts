@@ -1,15 +1,21 @@
 import earcut from 'earcut';
 
-import type { Region } from './point';
+import type { Point, Point3, Region } from './point';
 import { getRegionRings } from './polygon';
+
+/** Triangulates an outline and its holes in the plane of the coordinates `uAxis` and `vAxis`. */
+export function triangulateRings(rings: (Point | Point3)[][], uAxis: number, vAxis: number): number[] {
+  const coordinates: number[] = [];
+  const holeStarts: number[] = [];
+  rings.forEach((ring, ringIndex) => {
+    if (ringIndex > 0) holeStarts.push(coordinates.length / 2);
+    for (let index = 0; index < ring.length; index++)
+      coordinates.push(ring[index][uAxis], ring[index][vAxis]);
+  });
+  return earcut(coordinates, holeStarts);
+}
 
 /** Returns counter-clockwise triangles as index triples into the vertices of `polygon` followed by `holes`. */
 export function triangulateRegion(region: Region): number[] {
-  const coordinates: number[] = [];
-  const ringStarts: number[] = [];
-  for (const ring of getRegionRings(region)) {
-    ringStarts.push(coordinates.length / 2);
-    ring.forEach((point) => coordinates.push(point[0], point[1]));
-  }
-  return earcut(coordinates, ringStarts.slice(1));
+  return triangulateRings(getRegionRings(region), 0, 1);
 }

@@ -32,7 +32,9 @@ export function getVectorLength(vector: Point): number {
 }
 
 export function getDistance(a: Point, b: Point): number {
-  return Math.hypot(b[0] - a[0], b[1] - a[1]);
+  const dx = b[0] - a[0];
+  const dy = b[1] - a[1];
+  return Math.sqrt(dx * dx + dy * dy);
 }
 
 /** Returns the unit vector from `start` to `end`, or +x if they are equal. */

@@ -4,10 +4,11 @@ import { getBounds } from '../math/bounds';
 import { unionShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
 import type { Bounds, Point, Region } from '../math/point';
-import { getPolygonArea, isPointInPolygon, removeCollinearPoints } from '../math/polygon';
+import { getPolygonArea, getPolygonEdges, isPointInPolygon, removeCollinearPoints } from '../math/polygon';
 import { offsetRingEdges } from '../math/ringOffset';
 import { roundCoordinate, TOLERANCE } from '../math/scalar';
-import { roundPoint } from '../math/vector';
+import { intersectLines } from '../math/segment';
+import { getDirection, getDistance, roundPoint } from '../math/vector';
 import { memoizeByReference } from '../project/referenceCache';
 import { getWallGraph } from '../walls/wallGraph';
 import { getMergedOutlines } from '../walls/wallOutline';
@@ -29,10 +30,31 @@ export const MIN_ROOM_AREA = 0.25;
 /** Outlines grow by this distance before the union, so that bodies within TOLERANCE of each other overlap. */
 const OVERLAP_MARGIN = 0.6 * TOLERANCE;
 const COLLINEAR_TOLERANCE = 0.3 * TOLERANCE;
+/** The grown tips of a miter leave edges below this length at the corner. */
+const MIN_EDGE_LENGTH = 1.5 * TOLERANCE;
+const MAX_CORNER_DISPLACEMENT = 10 * TOLERANCE;
+
+/** Replaces each run of very short edges with the intersection of the edges around it. */
+function collapseShortEdges(ring: Point[]): Point[] {
+  const edges = getPolygonEdges(ring).filter((edge) => getDistance(edge[0], edge[1]) > MIN_EDGE_LENGTH);
+  if (edges.length === ring.length) return ring;
+  const corners = edges.map(([start, end], index) => {
+    const [previousStart, previousEnd] = edges[(index + edges.length - 1) % edges.length];
+    const corner = intersectLines(
+      previousEnd,
+      getDirection(previousStart, previousEnd),
+      start,
+      getDirection(start, end),
+    );
+    return corner && getDistance(corner, start) < MAX_CORNER_DISPLACEMENT ? corner : start;
+  });
+  return removeCollinearPoints(corners, COLLINEAR_TOLERANCE);
+}
 
 function removeMargin(ring: Point[]): Point[] {
   const corners = removeCollinearPoints(ring, COLLINEAR_TOLERANCE);
-  return corners.length < 3 ? [] : offsetRingEdges(corners, () => -OVERLAP_MARGIN).map(roundPoint);
+  if (corners.length < 3) return [];
+  return collapseShortEdges(offsetRingEdges(corners, () => -OVERLAP_MARGIN)).map(roundPoint);
 }
 
 /** Reverses `ring` and starts it at its south-west vertex, so that equal rooms have equal arrays. */
@@ -46,9 +68,9 @@ function unionWallBodies(walls: readonly Wall[]): Region[] {
   return unionShapes(outlines.map((outline) => offsetRingEdges(outline, () => OVERLAP_MARGIN)))
     .map(({ polygon, holes }) => ({
       polygon: removeMargin(polygon),
-      holes: holes.map(removeMargin).filter((hole) => hole.length > 0),
+      holes: holes.map(removeMargin).filter((hole) => hole.length >= 3),
     }))
-    .filter(({ polygon }) => polygon.length > 0);
+    .filter(({ polygon }) => polygon.length >= 3);
 }
 
 /** Cuts each of the `wallRegions` out of the innermost enclosure around it. Returns those in no enclosure. */

@@ -4,7 +4,7 @@ import { getBounds } from '../math/bounds';
 import { intersectShapes } from '../math/clipping';
 import { groupItems } from '../math/collections';
 import type { Bounds, Point, Region } from '../math/point';
-import { getPolygonEdges, getRegionArea } from '../math/polygon';
+import { getRegionArea } from '../math/polygon';
 import { sumBy } from '../math/scalar';
 import { findFaceContacts } from '../walls/wallFaces';
 import { getWallGraph } from '../walls/wallGraph';
@@ -63,10 +63,7 @@ function findEqualOutlines(rooms: Room[], regions: Region[]): Candidate[] {
 }
 
 function getFaceKeys(region: Region, walls: Wall[]): string[] {
-  const graph = getWallGraph(walls);
-  const contacts = getPolygonEdges(region.polygon).flatMap(([start, end]) =>
-    findFaceContacts(graph, start, end),
-  );
+  const contacts = findFaceContacts(getWallGraph(walls), region.polygon);
   return [...new Set(contacts.map(({ body, side }) => `${side}:${body.wall.id}`))];
 }
 

@@ -3,11 +3,11 @@ import type { Point } from '../math/point';
 import { getPolygonEdges, isPointInRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
 import { getDirection, getDistance, scaleVector } from '../math/vector';
-import { type CommandResult, rejectCommand } from '../project/commandResult';
+import { type Command, type CommandResult, rejectCommand } from '../project/commandResult';
 import { findEntity, getFloorEntities } from '../project/entities';
 import { updateEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
-import { findFaceContacts } from '../walls/wallFaces';
+import { findEdgeWalls } from '../walls/wallFaces';
 import { getFloorWallGraph, type WallBody } from '../walls/wallGraph';
 import { isFreeEnd } from '../walls/wallMotion';
 import { moveWall, setWallLength } from '../walls/wallMoveCommands';
@@ -62,10 +62,8 @@ export function updateFloorRooms(
   );
 }
 
-/** Returns the wall along each edge of `room`, or undefined where the edge is the end of a wall. */
 function getEdgeWalls(project: Project, room: Room): (WallBody | undefined)[] {
-  const graph = getFloorWallGraph(project, room.floorId);
-  return getPolygonEdges(room.polygon).map(([start, end]) => findFaceContacts(graph, start, end)[0]?.body);
+  return findEdgeWalls(getFloorWallGraph(project, room.floorId), room.polygon);
 }
 
 export function getRoomEdges(project: Project, room: Room): RoomEdge[] {
@@ -79,7 +77,10 @@ export function getRoomEdges(project: Project, room: Room): RoomEdge[] {
   }));
 }
 
-/** Sets the inside length of a room's edge by moving the wall at its north or east end. */
+/**
+ * Sets the inside length of a room's edge by moving the wall at its north or east end, or the wall at its
+ * other end if that would eliminate a room.
+ */
 export function setRoomEdgeLength(
   project: Project,
   roomId: string,
@@ -97,17 +98,20 @@ export function setRoomEdgeLength(
   const lengthChange = length - getDistance(start, end);
   const startWall = walls.at(edgeIndex - 1);
   const endWall = walls[(edgeIndex + 1) % walls.length];
-  const movedWall = direction[0] + direction[1] > 0 ? (endWall ?? startWall) : (startWall ?? endWall);
-  const endsAtFreeEnd = !(startWall && endWall) && edgeWall.endpoints.some(isFreeEnd);
-  const result =
-    movedWall && !endsAtFreeEnd
-      ? moveWall(
-          project,
-          movedWall.wall.id,
-          scaleVector(direction, movedWall === endWall ? lengthChange : -lengthChange),
-        )
-      : setWallLength(project, edgeWall.wall.id, edgeWall.length + lengthChange);
-  return result.ok && !findEntity(result.project, 'rooms', roomId)
-    ? rejectCommand('outlineTooSmall')
-    : result;
+  const commands: Command[] = [];
+  if (endWall) commands.push((next) => moveWall(next, endWall.wall.id, scaleVector(direction, lengthChange)));
+  if (startWall)
+    commands.push((next) => moveWall(next, startWall.wall.id, scaleVector(direction, -lengthChange)));
+  if (direction[0] + direction[1] < 0) commands.reverse();
+  if (commands.length < 2 && edgeWall.endpoints.some(isFreeEnd)) {
+    commands.unshift((next) => setWallLength(next, edgeWall.wall.id, edgeWall.length + lengthChange));
+  }
+
+  let rejection = rejectCommand('outlineTooSmall');
+  for (const command of commands) {
+    const result = command(project);
+    if (!result.ok) rejection = result;
+    else if (project.rooms.every(({ id }) => findEntity(result.project, 'rooms', id))) return result;
+  }
+  return rejection;
 }

@@ -149,8 +149,8 @@ function findCopyOffset(project: Project, room: Room): Point {
   const { minX, minY, maxX, maxY } = getBounds(getEndpoints(roomWalls));
   const sideOffsets: Point[] = [
     [maxX - minX, 0],
-    [0, minY - maxY],
     [minX - maxX, 0],
+    [0, minY - maxY],
     [0, maxY - minY],
   ];
   const occupiedBounds = getFloorEntities(project.rooms, room.floorId).map(({ polygon }) =>

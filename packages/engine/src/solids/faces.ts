@@ -1,5 +1,5 @@
 import type { Point, Point3, Region } from '../math/point';
-import { triangulateRegion } from '../math/triangulation';
+import { triangulateRings } from '../math/triangulation';
 import { normalizeVector3 } from '../math/vector3';
 import type { Face } from './solid';
 
@@ -51,7 +51,8 @@ function getProjectionAxes(normal: Point3): [number, number] {
 
 /** Returns triangles with the winding of `face`, as index triples into its `vertices` followed by its `holes`. */
 export function triangulateFace(face: Face): readonly number[] {
-  const { vertices, holes } = face;
+  const { vertices, holes, triangles } = face;
+  if (triangles) return triangles;
   if (!holes?.length) {
     if (vertices.length === 3) return TRIANGLE_INDICES;
     if (vertices.length === 4) {
@@ -60,9 +61,8 @@ export function triangulateFace(face: Face): readonly number[] {
         : FLIPPED_QUAD_INDICES;
     }
   }
-  const [uAxis, vAxis] = getProjectionAxes(getFaceNormal(face));
-  const projectRing = (ring: Point3[]): Point[] => ring.map((vertex) => [vertex[uAxis], vertex[vAxis]]);
-  return triangulateRegion({ polygon: projectRing(vertices), holes: holes?.map(projectRing) ?? [] });
+  const axes = getProjectionAxes(getFaceNormal(face));
+  return triangulateRings(holes ? [vertices].concat(holes) : [vertices], axes[0], axes[1]);
 }
 
 /** Returns `face` as seen from its other side. */

@@ -26,6 +26,8 @@ export interface Face {
   /** Counter-clockwise when seen from outside the solid. */
   vertices: Point3[];
   holes?: Point3[][];
+  /** The result of `triangulateFace`, where the producer of the face knows it. */
+  triangles?: readonly number[];
   /** One shading normal for each vertex, on a facet of a curved surface. */
   normals?: Point3[];
   /** Direction of the texture's u axis. Defaults to the horizontal direction in the face's plane. */

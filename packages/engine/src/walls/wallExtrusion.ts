@@ -1,9 +1,10 @@
-import type { Point, Point3, Region } from '../math/point';
+import type { Point, Point3 } from '../math/point';
 import { interpolateValue, TOLERANCE } from '../math/scalar';
 import type { Face } from '../solids/solid';
 import type { WallCut } from './wallGeometry';
 import { hasCenterVertex } from './wallOutline';
 import type { WallPiece } from './wallPieces';
+import type { Profile } from './wallProfile';
 
 /** Returns the distance of `cut` at `sideRatio`, which is 1 on the left face and -1 on the right face. */
 export function getCutDistance(cut: WallCut, sideRatio: number): number {
@@ -81,7 +82,7 @@ function appendEdgeFaces(
 }
 
 /** Returns the faces of the closed solid that `profile` sweeps across `thickness`, centered on the wall. */
-export function extrudeProfile(piece: WallPiece, profile: Region, thickness: number): Face[] {
+export function extrudeProfile(piece: WallPiece, profile: Profile, thickness: number): Face[] {
   const faces: Face[] = [];
   const rightRings: Point3[][] = [];
   const leftRings: Point3[][] = [];
@@ -93,15 +94,13 @@ export function extrudeProfile(piece: WallPiece, profile: Region, thickness: num
     leftRings.push(left.reverse());
   });
   faces.push(
-    createSideFace(piece.rightMaterialId, rightRings),
-    createSideFace(piece.leftMaterialId, leftRings),
+    createSideFace(piece.rightMaterialId, rightRings, profile.triangles),
+    createSideFace(piece.leftMaterialId, leftRings, profile.triangles),
   );
   return faces;
 }
 
 /** Returns the face whose outline is the first of `rings` and whose holes are the others. */
-export function createSideFace(materialId: string, rings: Point3[][]): Face {
-  return rings.length === 1
-    ? { materialId, vertices: rings[0] }
-    : { materialId, vertices: rings[0], holes: rings.slice(1) };
+export function createSideFace(materialId: string, rings: Point3[][], triangles?: readonly number[]): Face {
+  return { materialId, vertices: rings[0], holes: rings.length > 1 ? rings.slice(1) : undefined, triangles };
 }

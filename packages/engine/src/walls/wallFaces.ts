@@ -10,35 +10,66 @@ export interface FaceContact {
   side: WallSide;
   start: number;
   end: number;
+  edgeIndex: number;
 }
 
 const CONTACT_TOLERANCE = 2 * TOLERANCE;
 
-/** Returns the wall faces that lie along a room edge. The room is to the left of `edgeStart` → `edgeEnd`. */
-export function findFaceContacts(graph: WallGraph, edgeStart: Point, edgeEnd: Point): FaceContact[] {
-  const contacts: FaceContact[] = [];
-  graph.index.search(getBounds([edgeStart, edgeEnd])).forEach((body) => {
-    const { wall, direction } = body;
-    const dx = direction[0];
-    const dy = direction[1];
-    const startX = edgeStart[0] - wall.x1;
-    const startY = edgeStart[1] - wall.y1;
-    const endX = edgeEnd[0] - wall.x1;
-    const endY = edgeEnd[1] - wall.y1;
-    const startDistance = startX * dx + startY * dy;
-    const endDistance = endX * dx + endY * dy;
-    const isLeft = endDistance > startDistance;
-    const start = Math.max(isLeft ? startDistance : endDistance, 0);
-    const end = Math.min(isLeft ? endDistance : startDistance, body.length);
-    if (end - start < CONTACT_TOLERANCE) return;
+/** For a ring with at most this many edges, one index search is faster than a search for each edge. */
+const MAX_EDGES_PER_SEARCH = 12;
 
-    const startOffset = startY * dx - startX * dy;
-    const slope = (endY * dx - endX * dy - startOffset) / (endDistance - startDistance);
-    const faceGap = startOffset - (isLeft ? body.halfThickness : -body.halfThickness);
-    const isOnFace =
-      Math.abs(faceGap + slope * (start - startDistance)) < CONTACT_TOLERANCE &&
-      Math.abs(faceGap + slope * (end - startDistance)) < CONTACT_TOLERANCE;
-    if (isOnFace) contacts.push({ body, side: isLeft ? 'left' : 'right', start, end });
+function findFaceContact(
+  body: WallBody,
+  edgeStart: Point,
+  edgeEnd: Point,
+  edgeIndex: number,
+): FaceContact | null {
+  const { wall, direction } = body;
+  const dx = direction[0];
+  const dy = direction[1];
+  const edgeX = edgeEnd[0] - edgeStart[0];
+  const edgeY = edgeEnd[1] - edgeStart[1];
+  const run = edgeX * dx + edgeY * dy;
+  if (run < CONTACT_TOLERANCE && run > -CONTACT_TOLERANCE) return null;
+
+  const startX = edgeStart[0] - wall.x1;
+  const startY = edgeStart[1] - wall.y1;
+  const startDistance = startX * dx + startY * dy;
+  const isLeft = run > 0;
+  const start = Math.max(isLeft ? startDistance : startDistance + run, 0);
+  const end = Math.min(isLeft ? startDistance + run : startDistance, body.length);
+  if (end - start < CONTACT_TOLERANCE) return null;
+
+  const slope = (edgeY * dx - edgeX * dy) / run;
+  const faceGap = startY * dx - startX * dy - (isLeft ? body.halfThickness : -body.halfThickness);
+  const isOnFace =
+    Math.abs(faceGap + slope * (start - startDistance)) < CONTACT_TOLERANCE &&
+    Math.abs(faceGap + slope * (end - startDistance)) < CONTACT_TOLERANCE;
+  return isOnFace ? { body, side: isLeft ? 'left' : 'right', start, end, edgeIndex } : null;
+}
+
+/** Returns the wall faces that lie along the edges of a room's `ring`. The room is to the left of each edge. */
+export function findFaceContacts({ index }: WallGraph, ring: Point[]): FaceContact[] {
+  const contacts: FaceContact[] = [];
+  const ringBodies = ring.length <= MAX_EDGES_PER_SEARCH ? index.search(getBounds(ring)) : null;
+  ring.forEach((start, edgeIndex) => {
+    const end = ring[(edgeIndex + 1) % ring.length];
+    const bounds = getBounds([start, end]);
+    const { minX, minY, maxX, maxY } = bounds;
+    const bodies = ringBodies ?? index.search(bounds);
+    for (let bodyIndex = 0; bodyIndex < bodies.length; bodyIndex++) {
+      const body = bodies[bodyIndex];
+      if (body.minX > maxX || body.maxX < minX || body.minY > maxY || body.maxY < minY) continue;
+      const contact = findFaceContact(body, start, end, edgeIndex);
+      if (contact) contacts.push(contact);
+    }
   });
   return contacts;
+}
+
+/** Returns a wall along each edge of a room's `ring`, or undefined where the edge is the end of a wall. */
+export function findEdgeWalls(graph: WallGraph, ring: Point[]): (WallBody | undefined)[] {
+  const walls = ring.map((): WallBody | undefined => undefined);
+  findFaceContacts(graph, ring).forEach(({ body, edgeIndex }) => (walls[edgeIndex] ??= body));
+  return walls;
 }

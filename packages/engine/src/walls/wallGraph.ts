@@ -117,7 +117,7 @@ function connectJunction(point: Point, index: RBush<WallBody>): void {
     endpoint.hosts = hosts;
   });
   hosts.forEach((host) => host.hostedEndpoints.push(...junction));
-  cutJunction(junction);
+  cutJunction(junction, hosts);
 }
 
 /** Returns false for a wall that is too short to have a direction. Only imported files contain such walls. */

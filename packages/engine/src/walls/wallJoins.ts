@@ -1,6 +1,5 @@
 import { TOLERANCE } from '../math/scalar';
-import { getCrossProduct, getDotProduct } from '../math/vector';
-import { toWallCoordinates } from './wallAxis';
+import { getCrossProduct, getDotProduct, subtractVectors } from '../math/vector';
 import type { Endpoint, WallBody } from './wallGraph';
 
 /** An outer corner is beveled when its miter is longer than this many half thicknesses. */
@@ -64,7 +63,9 @@ function abutEndpoint(endpoint: Endpoint, host: WallBody, margin: number): boole
   if (Math.abs(sine) < MIN_ABUTMENT_SINE || !canCoverEnd(host, body)) return false;
 
   const cosine = getDotProduct(host.direction, direction);
-  const [hostDistance, hostOffset] = toWallCoordinates(host.wall, endpoint.point);
+  const position = subtractVectors(endpoint.point, host.endpoints[0].point);
+  const hostDistance = getDotProduct(host.direction, position);
+  const hostOffset = getCrossProduct(host.direction, position);
   const center = (Math.sign(sine) * host.halfThickness - hostOffset) / sine;
   const skew = (body.halfThickness * cosine) / sine;
   const contactCenter = hostDistance + center * cosine;
@@ -86,52 +87,67 @@ function isContinuation(first: Endpoint, second: Endpoint): boolean {
   );
 }
 
-/** Lets the first collinear pair of the mitered `endpoints` run through the junction with square ends. */
-function joinCollinearPair(endpoints: Endpoint[]): void {
+/** Lets the first collinear pair of `endpoints` run through the junction with square ends, and returns one of the two. */
+function linkCollinearPair(endpoints: Endpoint[]): Endpoint | null {
   for (let firstIndex = 0; firstIndex < endpoints.length; firstIndex++) {
-    const first = endpoints[firstIndex];
-    const second = endpoints.find((endpoint) => isContinuation(first, endpoint));
-    if (!second) continue;
-    setCut(first, 0, 0);
-    setCut(second, 0, 0);
-    first.continuation = second;
-    second.continuation = first;
-    endpoints.forEach((endpoint) => {
-      if (!endpoint.continuation) abutEndpoint(endpoint, first.body, second.body.length);
-    });
-    return;
+    for (let secondIndex = firstIndex + 1; secondIndex < endpoints.length; secondIndex++) {
+      const first = endpoints[firstIndex];
+      const second = endpoints[secondIndex];
+      if (!isContinuation(first, second)) continue;
+      first.continuation = second;
+      second.continuation = first;
+      return first;
+    }
   }
+  return null;
 }
 
-function miterEndpoints(endpoints: Endpoint[]): void {
-  endpoints.forEach((endpoint) => setCut(endpoint, 0, 0));
-  endpoints.forEach((endpoint, index) => miterCorner(endpoint, endpoints[(index + 1) % endpoints.length]));
-}
-
-/** Joins `endpoints`, sorted counter-clockwise. The highest walls form the corner, so no miter shows above a lower wall. */
-function joinEndpoints(endpoints: Endpoint[]): void {
-  miterEndpoints(endpoints);
-  const maxHeight = endpoints.reduce((height, { body }) => Math.max(height, body.wall.height), 0);
-  const lower = endpoints.filter(({ body }) => body.wall.height < maxHeight - TOLERANCE);
-  if (lower.length === 0) return joinCollinearPair(endpoints);
-
-  const highest = endpoints.filter((endpoint) => !lower.includes(endpoint));
-  if (highest.length > 1) return joinEndpoints(highest);
-  const cutDistance = Math.min(highest[0].left, highest[0].center, highest[0].right);
-  setCut(highest[0], cutDistance, cutDistance);
-  lower.forEach((endpoint) => abutEndpoint(endpoint, highest[0].body, TOLERANCE - cutDistance));
+/** Cuts `endpoint` square if it is part of the collinear pair of `throughEnd`, or else at the pair's face. */
+function cutAtPair(endpoint: Endpoint, throughEnd: Endpoint): boolean {
+  if (!endpoint.continuation)
+    return abutEndpoint(endpoint, throughEnd.body, throughEnd.continuation?.body.length ?? 0);
+  setCut(endpoint, 0, 0);
+  return true;
 }
 
 function getEndpointAngle({ direction }: Endpoint): number {
   return Math.atan2(direction[1], direction[0]);
 }
 
-/** Sets the end cut of each endpoint of `junction`. */
-export function cutJunction(junction: Endpoint[]): void {
-  const uncutEndpoints = junction.filter(
-    (endpoint) => !endpoint.hosts.some((host) => abutEndpoint(endpoint, host, TOLERANCE)),
+function miterEndpoints(endpoints: Endpoint[]): void {
+  endpoints.sort((a, b) => getEndpointAngle(a) - getEndpointAngle(b));
+  endpoints.forEach((endpoint) => setCut(endpoint, 0, 0));
+  endpoints.forEach((endpoint, index) => miterCorner(endpoint, endpoints[(index + 1) % endpoints.length]));
+}
+
+function joinEqualHeights(endpoints: Endpoint[]): void {
+  const throughEnd = linkCollinearPair(endpoints);
+  if (throughEnd && endpoints.every((endpoint) => cutAtPair(endpoint, throughEnd))) return;
+  miterEndpoints(endpoints);
+  if (throughEnd) endpoints.forEach((endpoint) => cutAtPair(endpoint, throughEnd));
+}
+
+/** Joins `endpoints` so that the highest walls form the corner and no miter shows above a lower wall. */
+function joinEndpoints(endpoints: Endpoint[]): void {
+  const maxHeight = endpoints.reduce((height, { body }) => Math.max(height, body.wall.height), 0);
+  const isLower = ({ body }: Endpoint): boolean => body.wall.height < maxHeight - TOLERANCE;
+  if (!endpoints.some(isLower)) return joinEqualHeights(endpoints);
+
+  miterEndpoints(endpoints);
+  const highest = endpoints.filter((endpoint) => !isLower(endpoint));
+  if (highest.length > 1) return joinEqualHeights(highest);
+  const cutDistance = Math.min(highest[0].left, highest[0].center, highest[0].right);
+  setCut(highest[0], cutDistance, cutDistance);
+  endpoints
+    .filter(isLower)
+    .forEach((endpoint) => abutEndpoint(endpoint, highest[0].body, TOLERANCE - cutDistance));
+}
+
+/** Sets the end cut of each endpoint of `junction`, which lies in the bodies of `hosts`. */
+export function cutJunction(junction: Endpoint[], hosts: WallBody[]): void {
+  const uncutEndpoints = hosts.reduce(
+    (endpoints, host) => endpoints.filter((endpoint) => !abutEndpoint(endpoint, host, TOLERANCE)),
+    junction,
   );
-  if (uncutEndpoints.length > 1) {
-    joinEndpoints(uncutEndpoints.sort((a, b) => getEndpointAngle(a) - getEndpointAngle(b)));
-  }
+  if (uncutEndpoints.length > 1) joinEndpoints(uncutEndpoints);
 }

@@ -4,10 +4,22 @@ import type { Bounds, Point, Region } from '../math/point';
 import { TOLERANCE } from '../math/scalar';
 import type { WallPiece } from './wallPieces';
 
-// A profile is a polygon in the plane of a wall: [distance from the wall's start, height above its base].
+/** A region in the plane of a wall, as [distance from the wall's start, height above its base]. */
+export interface Profile extends Region {
+  triangles?: readonly number[];
+}
+
+// Around one rectangular opening, vertex `index` of the wall is connected to vertex `7 - index` of the opening.
+// That also holds for the reversed rings of the other side.
+const SINGLE_NOTCH_TRIANGLES = [0, 1, 6, 0, 6, 7, 1, 2, 5, 1, 5, 6, 2, 3, 4, 2, 4, 5];
+const SINGLE_HOLE_TRIANGLES = [...SINGLE_NOTCH_TRIANGLES, 3, 0, 7, 3, 7, 4];
 
 export function getPieceBounds({ start, end, height }: WallPiece): Bounds {
   return { minX: start, minY: 0, maxX: end, maxY: height };
+}
+
+export function isRectangularOpening(opening: Point[]): boolean {
+  return opening.length === 4;
 }
 
 function hasBaseEdge(opening: Point[]): boolean {
@@ -15,19 +27,24 @@ function hasBaseEdge(opening: Point[]): boolean {
 }
 
 /** Returns `bounds` with a notch or a hole for each of the separate, sorted `openings`. */
-function assembleProfile(bounds: Bounds, openings: Point[][]): Region {
-  const polygon: Point[] = [[bounds.minX, bounds.minY]];
+function assembleProfile({ minX, minY, maxX, maxY }: Bounds, openings: Point[][]): Profile {
+  const polygon: Point[] = [
+    [maxX, minY],
+    [maxX, maxY],
+    [minX, maxY],
+    [minX, minY],
+  ];
   const holes: Point[][] = [];
   openings.forEach((opening) => {
     if (hasBaseEdge(opening)) polygon.push(opening[0], ...opening.slice(1).reverse());
     else holes.push(opening.slice().reverse());
   });
-  polygon.push([bounds.maxX, bounds.minY], [bounds.maxX, bounds.maxY], [bounds.minX, bounds.maxY]);
-  return { polygon, holes };
+  if (openings.length !== 1 || !isRectangularOpening(openings[0])) return { polygon, holes };
+  return { polygon, holes, triangles: holes.length === 0 ? SINGLE_NOTCH_TRIANGLES : SINGLE_HOLE_TRIANGLES };
 }
 
 /** Returns the profile of `piece` minus the `openings` of its wall, which are sorted by distance. */
-export function getPieceProfile(piece: WallPiece, openings: Point[][]): Region[] {
+export function getPieceProfile(piece: WallPiece, openings: Point[][]): Profile[] {
   const bounds = getPieceBounds(piece);
   const pieceOpenings: Point[][] = [];
   let freeStart = bounds.minX;

@@ -73,7 +73,7 @@ function getWallPieces(
 }
 
 const buildWallSolids = memoizeByReference(
-  (geometry: WallGeometry, openings: Opening[], limits: WallLimits): Solid[] => {
+  (limits: WallLimits, openings: Opening[], geometry: WallGeometry): Solid[] => {
     const { wall } = geometry;
     const profiles = openings
       .map((opening) => getOpeningProfile(opening, wall))
@@ -91,6 +91,6 @@ export function getWallSolids(project: Project, floorId: string): Solid[] {
   return concatSolids(
     getFloorWalls(project, floorId)
       .walls.filter(hasVolume)
-      .map((geometry) => buildWallSolids(geometry, getWallOpenings(project, geometry.wall.id), limits)),
+      .map((geometry) => buildWallSolids(limits, getWallOpenings(project, geometry.wall.id), geometry)),
   );
 }

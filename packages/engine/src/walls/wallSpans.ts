@@ -40,10 +40,8 @@ export function findRoomContacts(graph: WallGraph, rooms: readonly Room[]): Map<
   graph.bodies.forEach((body) => contactsByBody.set(body, []));
   rooms.forEach((room) =>
     getRegionRings(room).forEach((ring) =>
-      ring.forEach((point, index) =>
-        findFaceContacts(graph, point, ring[(index + 1) % ring.length]).forEach(
-          ({ body, side, start, end }) => contactsByBody.get(body)?.push({ side, start, end, room }),
-        ),
+      findFaceContacts(graph, ring).forEach(({ body, side, start, end }) =>
+        contactsByBody.get(body)?.push({ side, start, end, room }),
       ),
     ),
   );

@@ -1,0 +1,81 @@
+import { findSolidDefects, getSolidVolume } from '@test/assertions/solids';
+import {
+  buildDoor,
+  buildGardenHouse,
+  buildRectangleProject,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+  UPPER_FLOOR_ID,
+} from '@test/builders/projects';
+
+import { addElevator } from '../elevators/elevatorCommands';
+import type { Point } from '../math/point';
+import { isPointInRegion } from '../math/polygon';
+import { sumBy } from '../math/scalar';
+import { toPlanPoint } from '../math/vector3';
+import type { Project } from '../project/projectSchema';
+import { getFaceNormal } from '../solids/faces';
+import { setFacadeFinish } from '../walls/wallFinishCommands';
+import { getSlabSolids } from './slabSolids';
+
+function getTopMaterialIds(project: Project, floorId: string, point: Point) {
+  return getSlabSolids(project, floorId)
+    .flatMap((solid) => solid.faces)
+    .filter((face) => getFaceNormal(face)[2] > 0.5)
+    .filter(({ vertices, holes = [] }) =>
+      isPointInRegion(point, {
+        polygon: vertices.map(toPlanPoint),
+        holes: holes.map((hole) => hole.map(toPlanPoint)),
+      }),
+    )
+    .map((face) => face.materialId);
+}
+
+function buildStackedOutdoorRooms() {
+  const project = buildRectangleProject({ floorCount: 2 });
+  return { ...project, rooms: project.rooms.map((room) => ({ ...room, isOutdoor: true })) };
+}
+
+describe('getSlabSolids', () => {
+  it('returns closed solids', () => {
+    expect(findSolidDefects(getSlabSolids(buildGardenHouse(), GROUND_FLOOR_ID))).toEqual([]);
+  });
+
+  it('fills the footprint to the outer faces exactly once', () => {
+    expect(sumBy(getSlabSolids(buildGardenHouse(), GROUND_FLOOR_ID), getSolidVolume)).toBeCloseTo(
+      10.2 * 8.2 * 0.2,
+      6,
+    );
+  });
+
+  it('shows the floor material of a room', () => {
+    expect(getTopMaterialIds(buildGardenHouse(), GROUND_FLOOR_ID, [8, 4])).toEqual(['porcelain-tile']);
+  });
+
+  it('continues the floor of the larger room through a doorway', () => {
+    expect(getTopMaterialIds(buildGardenHouse(), GROUND_FLOOR_ID, [6.03, 4.3])).toEqual(['oak-boards']);
+  });
+
+  it('continues the facade finish over the slab edge', () => {
+    const project = unwrapProject(
+      setFacadeFinish(buildRectangleProject({ floorCount: 2 }), UPPER_FLOOR_ID, 'cedar'),
+    );
+    const faces = getSlabSolids(project, UPPER_FLOOR_ID).flatMap((solid) => solid.faces);
+    const southEdge = faces.filter((face) => face.vertices.every(([, y]) => y === -0.1));
+    expect(southEdge).toMatchObject([{ materialId: 'cedar' }]);
+  });
+
+  it('has a void for an elevator', () => {
+    const project = unwrapProject(addElevator(buildRectangleProject({ floorCount: 2 }), { x: 2, y: 1.5 }));
+    expect(getTopMaterialIds(project, UPPER_FLOOR_ID, [2, 1.5])).toEqual([]);
+  });
+
+  it('leaves a two-story courtyard open', () => {
+    expect(getTopMaterialIds(buildStackedOutdoorRooms(), UPPER_FLOOR_ID, [2, 1.5])).toEqual([]);
+  });
+
+  it('gives a floor to a balcony with a door above a terrace', () => {
+    const project = { ...buildStackedOutdoorRooms(), openings: [buildDoor({ wallId: 'wall-4' })] };
+    expect(getTopMaterialIds(project, UPPER_FLOOR_ID, [2, 1.5])).toEqual(['oak-boards']);
+  });
+});

@@ -1,0 +1,89 @@
+import {
+  buildEmptyProject,
+  buildRectangleProject,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+} from '@test/builders/projects';
+
+import { getBounds } from '../math/bounds';
+import type { Point } from '../math/point';
+import { createRectangle, getRegionArea } from '../math/polygon';
+import { sumBy } from '../math/scalar';
+import type { Project } from '../project/projectSchema';
+import { ROOM_TYPES } from '../rooms/roomSchema';
+import { METERS_PER_FOOT } from '../units/conversions';
+import { getWallLength } from '../walls/wallAxis';
+import { findWallGeometry } from '../walls/wallGeometry';
+import { addRoomTemplate } from './addRoomTemplate';
+import { getRoomPresetOutline } from './presetOutline';
+import { isRoomType, type RoomPreset } from './roomTemplates';
+
+const floorId = GROUND_FLOOR_ID;
+
+function addPreset(project: Project, preset: RoomPreset, center: Point = [0, 0]) {
+  const outline = getRoomPresetOutline(project, floorId, preset, center, 0.1);
+  return unwrapProject(
+    addRoomTemplate(project, { floorId, outline, roomType: isRoomType(preset) ? preset : undefined }),
+  );
+}
+
+describe('addRoomTemplate', () => {
+  it.each([
+    { shape: 'rectangle', area: 12 },
+    { shape: 'L', area: 21 },
+    { shape: 'T', area: 24 },
+    { shape: 'U', area: 30 },
+  ] as const)('encloses $area m² with the $shape shape', ({ shape, area }) => {
+    expect(addPreset(buildEmptyProject(), shape).rooms.map(getRegionArea)).toEqual([expect.closeTo(area, 6)]);
+  });
+
+  it.each(ROOM_TYPES)('gives a %s a door and a window', (roomType) => {
+    expect(addPreset(buildEmptyProject(), roomType).openings.map(({ kind }) => kind)).toEqual([
+      'door',
+      'window',
+    ]);
+  });
+
+  it('sets the type and finishes', () => {
+    expect(addPreset(buildEmptyProject(), 'bathroom').rooms).toMatchObject([
+      { templateType: 'bathroom', floorMaterialId: 'porcelain-tile' },
+    ]);
+  });
+
+  it('shares the part of an existing wall that it runs along', () => {
+    const outline = createRectangle([5.5, 2.5], 3, 3);
+    const { walls } = unwrapProject(addRoomTemplate(buildRectangleProject(), { floorId, outline }));
+    expect(sumBy(walls.slice(4), getWallLength)).toBe(10);
+  });
+
+  it.each([4.5, 6])('moves a preset tapped at x = %d against the wall at x = 4', (x) => {
+    const { rooms } = addPreset(buildRectangleProject(), 'office', [x, 1.5]);
+    expect(getBounds(rooms[1].polygon)).toMatchObject({ minX: 4.1, maxX: 7.1 });
+  });
+
+  it('puts the door in the shared wall', () => {
+    expect(addPreset(buildRectangleProject(), 'office', [5.6, 1.5]).openings[0]).toMatchObject({
+      kind: 'door',
+      wallId: 'wall-1',
+    });
+  });
+
+  it('puts a garage door in an outer wall', () => {
+    const project = addPreset(buildRectangleProject(), 'garage', [6, 3]);
+    expect(findWallGeometry(project, project.openings[0].wallId)?.isExterior).toBe(true);
+  });
+
+  it('has whole half-foot dimensions in an imperial project', () => {
+    const { minX, maxX } = getBounds(
+      addPreset({ ...buildEmptyProject(), unit: 'imperial' }, 'bedroom').rooms[0].polygon,
+    );
+    expect((maxX - minX) / METERS_PER_FOOT).toBeCloseTo(13, 6);
+  });
+
+  it('rejects an outline that encloses no room', () => {
+    const outline = createRectangle([0, 0], 0.5, 0.5);
+    expect(addRoomTemplate(buildEmptyProject(), { floorId, outline })).toMatchObject({
+      error: { code: 'outlineTooSmall' },
+    });
+  });
+});

@@ -1,0 +1,64 @@
+import { buildGardenHouse, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
+
+import { setBuildingSystem, setFacadeFinish, setWallMaterial } from './wallFinishCommands';
+
+const project = buildGardenHouse();
+
+describe('setWallMaterial', () => {
+  it('exposes the outer side of a facade', () => {
+    const { walls } = unwrapProject(setWallMaterial(project, { wallId: 'wall-0' }, 'limestone'));
+    expect(walls[0]).toMatchObject({ materialId: 'limestone', leftFinishId: null, rightFinishId: 'exposed' });
+  });
+
+  it('exposes both sides of a partition', () => {
+    const { walls } = unwrapProject(setWallMaterial(project, { wallId: 'wall-4' }, 'limestone'));
+    expect(walls[4]).toMatchObject({ leftFinishId: 'exposed', rightFinishId: 'exposed' });
+  });
+
+  it('exposes only the given side', () => {
+    const { walls } = unwrapProject(setWallMaterial(project, { wallId: 'wall-0' }, 'limestone', 'left'));
+    expect(walls[0]).toMatchObject({ leftFinishId: 'exposed', rightFinishId: null });
+  });
+
+  it('applies to every wall of a floor', () => {
+    const { walls } = unwrapProject(setWallMaterial(project, { floorId: GROUND_FLOOR_ID }, 'limestone'));
+    expect(new Set(walls.map((wall) => wall.materialId))).toEqual(new Set(['limestone']));
+  });
+});
+
+describe('setFacadeFinish', () => {
+  it('leaves the partitions unchanged', () => {
+    const { walls } = unwrapProject(setFacadeFinish(project, GROUND_FLOOR_ID, 'cedar'));
+    expect(walls.map((wall) => wall.rightFinishId)).toEqual([
+      'cedar',
+      'cedar',
+      'cedar',
+      'cedar',
+      null,
+      null,
+      null,
+    ]);
+  });
+});
+
+describe('setBuildingSystem', () => {
+  const adobeProject = unwrapProject(setBuildingSystem(project, { floorId: GROUND_FLOOR_ID }, 'adobe'));
+
+  it('applies the material and thickness of the system', () => {
+    expect(adobeProject.walls[0]).toMatchObject({
+      materialId: 'adobe-plaster',
+      thickness: 0.4,
+      rightFinishId: 'exposed',
+    });
+  });
+
+  it('keeps a thickness that is not the default', () => {
+    expect(adobeProject.walls[4].thickness).toBe(0.12);
+  });
+
+  it('restores painted brick with the conventional system', () => {
+    expect(
+      unwrapProject(setBuildingSystem(adobeProject, { floorId: GROUND_FLOOR_ID }, 'conventional')).walls,
+    ).toEqual(project.walls);
+  });
+});

@@ -1,0 +1,102 @@
+import { findSolidDefects, getSolidVertices, getSolidVolume } from '@test/assertions/solids';
+import {
+  buildDoor,
+  buildGardenHouse,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildTwoRoomProject,
+  buildWall,
+  buildWallLoop,
+  buildWindow,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+  UPPER_FLOOR_ID,
+} from '@test/builders/projects';
+
+import { getFloorSolids } from '../building/floorSolids';
+import { createRectangle } from '../math/polygon';
+import { sumBy } from '../math/scalar';
+import type { Opening } from '../openings/openingSchema';
+import { updateRoom } from '../rooms/roomCommands';
+import { addWall } from './wallCommands';
+import { moveWall } from './wallMoveCommands';
+import { getWallSolids } from './wallSolids';
+
+const WALL_AREA = 4 * 2.7;
+
+function buildSolidsWithOpenings(openings: Opening[]) {
+  return getWallSolids({ ...buildProjectWithWalls([buildWall([0, 0], [4, 0])]), openings }, GROUND_FLOOR_ID);
+}
+
+describe.each([
+  { name: 'a door', openings: [buildDoor()], openingArea: 1.89 },
+  { name: 'a window', openings: [buildWindow()], openingArea: 1.44 },
+  { name: 'a door at its start', openings: [buildDoor({ offset: 0 })], openingArea: 1.89 },
+  {
+    name: 'a window on top of a door',
+    openings: [buildDoor(), buildWindow({ sill: 2.1, height: 0.4 })],
+    openingArea: 2.37,
+  },
+  { name: 'a window that extends past its end', openings: [buildWindow({ offset: 3.5 })], openingArea: 0.6 },
+  { name: 'a window beyond its end', openings: [buildWindow({ offset: 5 })], openingArea: 0 },
+  { name: 'a door of its full height', openings: [buildDoor({ height: 2.7 })], openingArea: 2.43 },
+])('a wall with $name', ({ openings, openingArea }) => {
+  it('is closed', () => {
+    expect(findSolidDefects(buildSolidsWithOpenings(openings))).toEqual([]);
+  });
+
+  it('has the volume of its net area', () => {
+    expect(sumBy(buildSolidsWithOpenings(openings), getSolidVolume)).toBeCloseTo(
+      (WALL_AREA - openingArea) * 0.2,
+      6,
+    );
+  });
+});
+
+describe('getWallSolids', () => {
+  it('stops walls under the slab above', () => {
+    const vertices = getSolidVertices(
+      getWallSolids(buildRectangleProject({ floorCount: 2 }), GROUND_FLOOR_ID),
+    );
+    expect(Math.max(...vertices.map(([, , z]) => z))).toBeCloseTo(2.5);
+  });
+
+  it('keeps the full height beyond the edge of a smaller slab', () => {
+    const upperWalls = buildWallLoop(createRectangle([1, 1.5], 2, 3), { floorId: UPPER_FLOOR_ID });
+    const project = buildProjectWithWalls([...buildRectangleProject().walls, ...upperWalls], 2);
+    const topVertices = getSolidVertices(getWallSolids(project, GROUND_FLOOR_ID)).filter(
+      ([, , z]) => z === 2.7,
+    );
+    expect(Math.min(...topVertices.map(([x]) => x))).toBeCloseTo(2.1);
+  });
+
+  it('applies the paint of a room only along that room', () => {
+    const project = unwrapProject(updateRoom(buildTwoRoomProject(), 'east', { wallPaintId: 'paint-sage' }));
+    const faces = getWallSolids(project, GROUND_FLOOR_ID).flatMap((solid) => solid.faces);
+    const paintedVertices = faces
+      .filter((face) => face.materialId === 'paint-sage')
+      .flatMap((face) => face.vertices);
+    expect(Math.min(...paintedVertices.map(([x]) => x))).toBe(3);
+  });
+
+  it('marks only the outer walls as facades', () => {
+    const facades = getWallSolids(buildGardenHouse(), GROUND_FLOOR_ID).filter((solid) => solid.isFacade);
+    expect(facades.map((solid) => solid.elementId)).toEqual(['wall-0', 'wall-1', 'wall-2', 'wall-3']);
+  });
+
+  it('reuses the solids of the walls that an edit does not touch', () => {
+    const project = buildGardenHouse();
+    const previousSolids = getWallSolids(project, GROUND_FLOOR_ID);
+    const solids = getWallSolids(unwrapProject(moveWall(project, 'wall-5', [0, -0.1])), GROUND_FLOOR_ID);
+    expect(solids.filter((solid) => !previousSolids.includes(solid)).map((solid) => solid.elementId)).toEqual(
+      ['wall-1', 'wall-4', 'wall-5'],
+    );
+  });
+
+  it('keeps the solids of a floor when the floor below changes', () => {
+    const project = buildRectangleProject({ floorCount: 2 });
+    const previousSolids = getFloorSolids(project, UPPER_FLOOR_ID);
+    const edited = unwrapProject(addWall(project, { floorId: GROUND_FLOOR_ID, start: [2, 0], end: [2, 3] }));
+    expect(getFloorSolids(edited, UPPER_FLOOR_ID)).toBe(previousSolids);
+  });
+});

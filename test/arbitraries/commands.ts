@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+
+import * as engine from '@atrio/engine';
+import type { Command, CommandResult, ElementRef, Point, Project } from '@atrio/engine';
+
+const gridCoordinate = fc.integer({ min: -4, max: 24 }).map((value) => value / 2);
+const offGridCoordinate = fc.integer({ min: -2000, max: 12_000 }).map((value) => value / 1000);
+const coordinate = fc.oneof({ arbitrary: gridCoordinate, weight: 3 }, offGridCoordinate);
+const point: fc.Arbitrary<Point> = fc.tuple(coordinate, coordinate);
+
+/** The random values of one command. `index` selects among the entities that exist when it runs. */
+const commandInput = fc.record({
+  index: fc.noBias(fc.nat(1000)),
+  start: point,
+  end: point,
+  delta: point.map(([x, y]): Point => [(x - 5) / 2, (y - 5) / 2]),
+  length: fc.integer({ min: 0, max: 120 }).map((value) => value / 20),
+  degrees: fc.constantFrom(90, 180, 15, -33.3),
+  flag: fc.boolean(),
+});
+type CommandInput = typeof commandInput extends fc.Arbitrary<infer Input> ? Input : never;
+
+interface CommandContext extends CommandInput {
+  project: Project;
+  floorId: string;
+  wallId: string;
+  roomId: string;
+  openingId: string;
+  element: ElementRef;
+  selectItem: <Item>(items: readonly Item[]) => Item;
+}
+
+function createContext(project: Project, input: CommandInput): CommandContext {
+  const selectItem = <Item>(items: readonly Item[]) => items[input.index % items.length];
+  const selectId = (entities: { id: string }[]) => selectItem(entities)?.id ?? 'missing';
+  const floorId = selectId(project.floors);
+  const elementsByKind = engine.groupItems(engine.getFloorElements(project, floorId), ({ kind }) => kind);
+  return {
+    ...input,
+    project,
+    floorId,
+    wallId: selectId(project.walls),
+    roomId: selectId(project.rooms),
+    openingId: selectId(project.openings),
+    element: selectItem(selectItem([...elementsByKind.values()]) ?? [{ kind: 'wall', id: 'missing' }]),
+    selectItem,
+  };
+}
+
+const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
+  addWall: ({ project, floorId, start, end }) => engine.addWall(project, { floorId, start, end }),
+  addSnappedWall: ({ project, floorId, start, end }) =>
+    engine.addWall(project, {
+      floorId,
+      start: engine.snapPoint(project, floorId, start, { tolerance: 1.5 }).point,
+      end: engine.snapPoint(project, floorId, end, { tolerance: 1.5, origin: start }).point,
+    }),
+  setWallThickness: ({ project, wallId, length }) =>
+    engine.updateWall(project, wallId, { thickness: length / 5 }),
+  setWallHeight: ({ project, wallId, length }) => engine.updateWall(project, wallId, { height: length }),
+  setWallLength: ({ project, wallId, length }) => engine.setWallLength(project, wallId, 2 * length),
+  setBuildingSystem: ({ project, wallId, length }) =>
+    engine.setBuildingSystem(project, { wallId }, engine.BUILDING_SYSTEMS[Math.round(length)]),
+  moveWall: ({ project, wallId, delta }) => engine.moveWall(project, wallId, delta),
+  moveCorner: ({ project, wallId, flag, start }) =>
+    engine.moveCorner(project, wallId, flag ? 'start' : 'end', start),
+  splitWall: ({ project, wallId, length }) => engine.splitWall(project, wallId, length),
+  addParallelWall: ({ project, wallId, length, flag }) =>
+    engine.addParallelWall(project, wallId, { distance: length, side: 'left', isClearDistance: flag }),
+  addOpening: ({ project, wallId, length, flag }) =>
+    engine.addOpening(project, { wallId, kind: flag ? 'door' : 'window', offset: length }),
+  setOpeningWidth: ({ project, openingId, length }) =>
+    engine.updateOpening(project, openingId, { width: length }),
+  setOpeningStyle: ({ project, openingId, flag }) =>
+    engine.setOpeningStyle(project, openingId, flag ? 'door-arched' : 'window-round'),
+  addRoomTemplate: ({ project, floorId, start, flag, selectItem }) => {
+    const roomType = selectItem(engine.ROOM_TYPES);
+    const outline = engine.getRoomPresetOutline(
+      project,
+      floorId,
+      flag ? roomType : selectItem(engine.ROOM_SHAPES),
+      start,
+      0.1,
+    );
+    return engine.addRoomTemplate(project, { floorId, outline, roomType });
+  },
+  updateRoom: ({ project, roomId, flag }) =>
+    engine.updateRoom(project, roomId, { isOutdoor: flag, wallPaintId: 'paint-sage' }),
+  setRoomEdgeLength: ({ project, roomId, flag, length }) =>
+    engine.setRoomEdgeLength(project, roomId, Number(flag), length),
+  addFloor: ({ project, flag, length }) =>
+    engine.addFloor(project, { position: flag ? 'above' : 'basement', copiesOuterWalls: length > 1 }),
+  setFloorHeight: ({ project, floorId, length }) => engine.updateFloor(project, floorId, { height: length }),
+  deleteFloor: ({ project, floorId }) => engine.deleteFloor(project, floorId),
+  addStair: ({ project, floorId, start: [x, y], selectItem }) =>
+    engine.addStair(project, { floorId, x, y, shape: selectItem(engine.STAIR_SHAPES) }),
+  addRamp: ({ project, floorId, start, end }) => engine.addRamp(project, { floorId, path: [start, end] }),
+  addElevator: ({ project, start: [x, y] }) => engine.addElevator(project, { x, y }),
+  coverFloor: ({ project, floorId, selectItem }) =>
+    engine.coverFloor(project, { floorId, type: selectItem(engine.ROOF_TYPES) }),
+  addTerrainFeature: ({ project, start, length, degrees, selectItem }) =>
+    engine.addTerrainFeature(project, {
+      kind: selectItem(engine.TERRAIN_KINDS),
+      polygon: engine.createRectangle(start, length, 2 * length, degrees),
+    }),
+  moveElement: ({ project, element, delta }) => engine.moveElement(project, element, delta),
+  rotateElement: ({ project, element, degrees }) => engine.rotateElement(project, element, degrees),
+  duplicateElement: ({ project, element }) => engine.duplicateElement(project, element),
+  deleteElement: ({ project, element }) => engine.deleteElement(project, element),
+};
+
+export type CommandStep = [commandName: string, input: CommandInput];
+
+export const commandSequence: fc.Arbitrary<CommandStep[]> = fc.array(
+  fc.tuple(fc.noBias(fc.constantFrom(...Object.keys(COMMANDS))), commandInput),
+  { maxLength: 40, size: 'max' },
+);
+
+export function createCommand([commandName, input]: CommandStep): Command {
+  return (project) => COMMANDS[commandName](createContext(project, input));
+}
