@@ -58,15 +58,6 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
         />
       )}
       <StairShapeChoice shape={stair.shape} turn={stair.turn} onChange={(shape) => applyInPlace({ shape })} />
-      {stair.shape !== 'straight' && (
-        <SegmentedControl
-          options={TURNS.map((value) => ({ value, label: t(`stair.turn.${value}`) }))}
-          value={stair.turn}
-          onChange={(turn) => applyInPlace({ turn })}
-          accessibilityLabel={t('stair.turn.label')}
-          style={structureStyles.block}
-        />
-      )}
       <FieldRow>
         <LengthField label={t('width')} value={stair.width} onCommit={(width) => applyChanges({ width })} />
         <LengthField
@@ -82,6 +73,15 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
           onCommit={(tread) => applyChanges({ tread })}
         />
       </FieldRow>
+      {stair.shape !== 'straight' && (
+        <SegmentedControl
+          options={TURNS.map((value) => ({ value, label: t(`stair.turn.${value}`) }))}
+          value={stair.turn}
+          onChange={(turn) => applyInPlace({ turn })}
+          accessibilityLabel={t('stair.turn.label')}
+          style={structureStyles.block}
+        />
+      )}
       {builtRiser > MAX_COMFORTABLE_RISER + Number.EPSILON && (
         <NoticeBanner
           tone="warning"
