@@ -9,6 +9,7 @@ test('roof tool and sheet', async ({ page, editor }) => {
   const { roof } = getTexts().site;
   await importProject(page, buildRoofedHouse(OUTLINES.L, { type: 'gable' }));
   await editor.activateTool('roof');
+  await expect(page.getByText(getTexts().projects.import.success_one)).toBeHidden();
   await editor.getView();
   await saveScreenshot(page, 'roof-tool');
 

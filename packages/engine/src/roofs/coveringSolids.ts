@@ -1,15 +1,18 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
+import { intersectShapes } from '../math/clipping';
+import { groupItems } from '../math/collections';
 import type { Point } from '../math/point';
+import { clipToHalfPlane, createOutwardStrip, removeSlivers } from '../math/regionEdges';
 import { getSegmentDistance } from '../math/segment';
 import { getDirection, getLeftNormal, interpolatePoint, offsetPoint, scaleVector } from '../math/vector';
 import { toPlanPoint } from '../math/vector3';
-import { groupItems } from '../math/collections';
 import { memoizeByReference } from '../project/referenceCache';
 import { createPrism } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
 import { sweepRoofLine } from './lineSweep';
 import { getSurfaceElevation, getUndersideElevation, type PlacedRoof } from './placedRoof';
+import { getOutlineRegion } from './roofCoverage';
 import { getCrossSlope, type RoofLine, type RoofLineKind } from './roofLines';
 import type { RoofPlane } from './roofPlanes';
 import { EDGE_TOLERANCE } from './segmentOverlap';
@@ -41,6 +44,8 @@ const TRIM_SECTIONS: Partial<Record<RoofLineKind, TrimSection>> = {
 /** Position of the crown along a wing, as a fraction of its width. */
 const CROWN_RATIO = 0.3;
 const BOARD_MATERIAL_ID = FIXTURE_APPEARANCES.whiteTrim.id;
+const CLOSURE_MATERIAL_ID = 'clapboard-white';
+const CLOSURE_THICKNESS = 0.02;
 const FOLD: Point = [0, 0];
 
 function getTrimProfile({ segment, plane, adjacentPlane }: RoofLine, section: TrimSection): Point[] {
@@ -85,6 +90,20 @@ function createSlabFaces(placedRoof: PlacedRoof, plane: RoofPlane, freeLines: Ro
   ];
 }
 
+/** Returns a panel that closes the attic along an abutment, for where no wall reaches the roof. */
+function createClosureFaces(placedRoof: PlacedRoof, { kind, segment, plane }: RoofLine): Face[][] {
+  if (kind !== 'abutment') return [];
+  const { roof, baseElevation: bottom } = placedRoof;
+  const getTopElevation = (point: Point): number => getUndersideElevation(placedRoof, plane, point);
+  const strip = clipToHalfPlane(
+    createOutwardStrip(segment, -CLOSURE_THICKNESS),
+    (point) => getTopElevation(point) - bottom - EDGE_TOLERANCE,
+  );
+  return removeSlivers(intersectShapes([strip], [getOutlineRegion(roof)])).map((outline) =>
+    createPrism({ outline, bottom, top: getTopElevation, materialId: CLOSURE_MATERIAL_ID }),
+  );
+}
+
 /** Returns the slabs of a roof, and its ridge, hip, verge and valley trim. */
 export const getCoveringSolids = memoizeByReference((placedRoof: PlacedRoof): Solid[] => {
   const { planes, lines } = placedRoof.geometry;
@@ -95,5 +114,6 @@ export const getCoveringSolids = memoizeByReference((placedRoof: PlacedRoof): So
   return [
     ...planes.map((plane) => createSlabFaces(placedRoof, plane, freeLinesByPlane.get(plane) ?? [])),
     ...lines.flatMap((line) => createTrimFaces(placedRoof, line)),
+    ...lines.flatMap((line) => createClosureFaces(placedRoof, line)),
   ].map((faces) => ({ elementId: placedRoof.roof.id, layer: 'roofs', faces }));
 });

@@ -111,6 +111,12 @@ describe('computeRoofGeometry', () => {
       expect(computeGeometry({ overhang: 0.5 }, obstacles).planes).toHaveLength(3);
     });
 
+    it('runs the ridge of a short gable wing into that edge', () => {
+      const outline = buildRectangleOutline(0, 0, 5, 7);
+
+      expect(computeGeometry({ type: 'gable', outline }, obstacles).gutterLength).toBeCloseTo(2 * 5);
+    });
+
     it('slopes a modern roof away from that edge', () => {
       expect(computeGeometry({ type: 'modern' }, obstacles).planes[0].uphill[0]).toBeCloseTo(-1);
     });

@@ -102,7 +102,10 @@ function findSkeletonFaces(roof: RoofShape, coverage: RoofCoverage): SkeletonFac
   if (isGable && wingEnds.length === 0 && !hasCourtyard) return null;
   const abuttingEdges = faces.map((face) => face.edge).filter((edge) => isEdgeAbutting(edge, roof, coverage));
   const isEnclosed = abuttingEdges.length === faces.length;
-  return createGableEnds(faces, isEnclosed ? wingEnds : [...wingEnds, ...abuttingEdges]);
+  const freeFaces = isEnclosed ? faces : createGableEnds(faces, abuttingEdges);
+  // A ridge runs into a higher wall, unless the roof is so shallow that it only leans against it.
+  const freeWingEnds = isGable ? findWingEnds(freeFaces) : [];
+  return createGableEnds(freeFaces, freeWingEnds.length > 0 ? freeWingEnds : wingEnds);
 }
 
 interface PlanePart extends Omit<RoofPlane, 'region'> {

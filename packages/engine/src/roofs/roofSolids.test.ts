@@ -4,10 +4,12 @@ import { buildGardenHouse, GROUND_FLOOR_ID, unwrapProject, UPPER_FLOOR_ID } from
 import { addOneTapRoof, buildCourtyardHouse, buildRoofedHouse, buildWingedHouse } from '@test/builders/sites';
 import fc from 'fast-check';
 
+import { getCrossProduct3, getDotProduct3, normalizeVector3 } from '../math/vector3';
 import { syncRooms } from '../rooms/syncRooms';
 import { getFaceNormal } from '../solids/faces';
 import { updateWall } from '../walls/wallCommands';
 import { getDownpipes } from './downpipes';
+import { updateRoof } from './roofCommands';
 import { getRoofElevation } from './roofElevation';
 import { ROOF_TYPES } from './roofSchema';
 import { getRoofSolids } from './roofSolids';
@@ -36,10 +38,16 @@ describe('getRoofSolids', () => {
     expect(findSolidDefects(getRoofSolids(project, GROUND_FLOOR_ID))).toEqual([]);
   });
 
-  it('lays the courses of every plane level, and so parallel to its eave', () => {
-    const planeSolids = getRoofSolids(buildGardenHouse(), GROUND_FLOOR_ID).slice(0, 4);
+  it('lays the courses of every plane parallel to its eave', () => {
+    const tops = getRoofSolids(buildGardenHouse(), GROUND_FLOOR_ID)
+      .slice(0, 4)
+      .map(({ faces }) => faces[0]);
 
-    expect(planeSolids.map(({ faces }) => faces[0].textureAxis[2])).toEqual([0, 0, 0, 0]);
+    const alignments = tops.map((top) =>
+      getDotProduct3(top.textureAxis, normalizeVector3(getCrossProduct3([0, 0, 1], getFaceNormal(top)))),
+    );
+
+    expect(alignments).toEqual(Array(4).fill(expect.closeTo(1)));
   });
 
   it('finishes a gable wall like the outer side of the wall beneath it', () => {
@@ -52,6 +60,15 @@ describe('getRoofSolids', () => {
       .flatMap(({ faces }) => faces.filter((face) => getFaceNormal(face)[0] > 0.99));
 
     expect(outerFaces.map((face) => face.materialId)).toEqual(['cedar', 'cedar']);
+  });
+
+  it('closes a gable that ends above a room without a wall', () => {
+    const changes = { type: 'gable', direction: 90, pitch: 45, outline: buildRectangleOutline(0, 0, 4, 8) };
+    const project = unwrapProject(updateRoof(buildGardenHouse(), 'roof-0', changes));
+
+    const vertices = getSolidVertices(getRoofSolids(project, GROUND_FLOOR_ID));
+
+    expect(vertices).toContainEqual([expect.closeTo(4), expect.closeTo(4), expect.closeTo(2.7)]);
   });
 
   it('runs the downpipes of an upper roof to the ground', () => {

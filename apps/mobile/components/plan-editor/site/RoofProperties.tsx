@@ -10,6 +10,7 @@ import {
 } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FieldRow, LengthField, NoticeBanner, NumberField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
@@ -55,7 +56,9 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
 
   return (
     <ElementSheet element={{ kind: 'roof', id: elementId }} title={t('roof.title')} subtitle={summary}>
-      <RoofTypeChoice type={roof.type} onChange={(type) => applyChanges({ type })} />
+      <View style={siteStyles.choice}>
+        <RoofTypeChoice type={roof.type} onChange={(type) => applyChanges({ type })} />
+      </View>
       {geometry.planes.length === 0 && <NoticeBanner message={t('roof.covered')} style={siteStyles.block} />}
       <FieldRow>
         <NumberField

@@ -14,6 +14,7 @@ import {
 } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText, FieldRow, LengthField, NoticeBanner } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
@@ -58,7 +59,9 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
       title={t(`terrain.kinds.${feature.kind}`)}
       subtitle={summaryParts.join(' · ')}
     >
-      <TerrainKindChoice kind={feature.kind} onChange={(kind) => applyChanges({ kind })} />
+      <View style={siteStyles.choice}>
+        <TerrainKindChoice kind={feature.kind} onChange={(kind) => applyChanges({ kind })} />
+      </View>
       <FieldRow>
         <LengthField
           label={t(isCut ? 'terrain.depth' : 'terrain.height')}

@@ -6,8 +6,6 @@ import {
   type Face,
   getFaceNormal,
   getPlaneRise,
-  type Point,
-  type RoofPlane,
   type RoofShape,
   type RoofType,
 } from '@atrio/engine';
@@ -18,7 +16,9 @@ import { createAxonometricView } from './axonometricView';
 const OUTLINE = createRectangle([0, 0], 7.5, 5.5);
 const WALL_HEIGHT = 2;
 const VIEW_ANGLE = -38;
-const ROOFING_MATERIAL_ID = 'clay-tile';
+const ROOFING_ID = 'clay-tile';
+const SHADED_ROOFING_ID = 'clay-tile-flat';
+const { sillStone, whiteTrim } = FIXTURE_APPEARANCES;
 const SAMPLE_SLOPES: Record<RoofType, Pick<RoofShape, 'pitch' | 'direction'>> = {
   flat: { pitch: 0 },
   gable: { pitch: 42 },
@@ -28,28 +28,23 @@ const SAMPLE_SLOPES: Record<RoofType, Pick<RoofShape, 'pitch' | 'direction'>> = 
 };
 
 function getFaceColor(face: Face): string {
-  const [x, , z] = getFaceNormal(face);
-  if (z > 0.1) return getAppearance(ROOFING_MATERIAL_ID).color;
-  return (x > 0.5 ? FIXTURE_APPEARANCES.sillStone : FIXTURE_APPEARANCES.whiteTrim).color;
-}
-
-/** A plane that rises towards the viewer, who is to the south-east, lies at the back. */
-function getViewDepth({ uphill, pitch }: RoofPlane): number {
-  return (uphill[0] - uphill[1]) * pitch;
+  const isShadedWall = face.materialId === whiteTrim.id && getFaceNormal(face)[0] > 0.5;
+  return (isShadedWall ? sillStone : getAppearance(face.materialId)).color;
 }
 
 /** Returns a picture of a small house with a roof of `type`. */
 export function createRoofPicture(type: RoofType): ColoredPolygon[] {
   const { planes } = computeRoofGeometry({ type, outline: OUTLINE, overhang: 0, ...SAMPLE_SLOPES[type] });
-  const faces = planes
-    .sort((a, b) => getViewDepth(b) - getViewDepth(a))
-    .flatMap((plane) =>
-      createPrism({
-        outline: plane.region,
-        bottom: 0,
-        top: (point: Point) => WALL_HEIGHT + getPlaneRise(plane, point),
-        materialId: ROOFING_MATERIAL_ID,
-      }),
-    );
+  const prisms = planes.map((plane) =>
+    createPrism({
+      outline: plane.region,
+      bottom: 0,
+      top: (point) => WALL_HEIGHT + getPlaneRise(plane, point),
+      materialId: whiteTrim.id,
+      topMaterialId: Math.abs(plane.uphill[0]) > 0.5 ? SHADED_ROOFING_ID : ROOFING_ID,
+    }),
+  );
+  // The planes are painted last, over the prism sides that lie inside the house.
+  const faces = [...prisms.flatMap((prism) => prism.slice(1)), ...prisms.map(([top]) => top)];
   return createAxonometricView(faces, VIEW_ANGLE, getFaceColor);
 }

@@ -32,7 +32,8 @@ function handleCoverTap(
   const tappedRoof = getFloorEntities(project.roofs, floorId).find((roof) =>
     getRoofGeometry(project, roof).regions.some((region) => isPointInRegion(point, region)),
   );
-  if (tappedRoof) return { state: EMPTY_PATH, selection: { kind: 'roof', id: tappedRoof.id } };
+  if (tappedRoof)
+    return { state: EMPTY_PATH, selection: { kind: 'roof', id: tappedRoof.id }, activatesSelect: true };
   return {
     state: EMPTY_PATH,
     command: (current) => coverFloor(current, { floorId, type: options.type }, point),
