@@ -22,6 +22,13 @@ export const CATALOG_CATEGORIES = [
 ] as const;
 export type CatalogCategory = (typeof CATALOG_CATEGORIES)[number];
 
+/** A heading of the catalog sheet, such as "Sofas and armchairs". */
+export interface CatalogSection {
+  id: string;
+  category: CatalogCategory;
+  name: LocalizedText;
+}
+
 /** The material names that a model may use. Models store their colors in vertex attributes. */
 export const MODEL_MATERIAL_NAMES = [
   /** The main surface, which `PlacedObject.materialId` replaces. */
@@ -58,10 +65,11 @@ export type Mounting =
 export interface CatalogItem {
   id: string;
   category: CatalogCategory;
+  sectionId: string;
   /** Identifier shared by the variants of one kind of object, such as `armchair`. */
   kind: string;
   name: LocalizedText;
-  /** Search synonyms in both languages. */
+  /** Search synonyms in both languages, in the form that `normalizeSearchText` returns. */
   keywords: string[];
   /** Bounding box width, depth and height, in meters. */
   footprint: { w: number; d: number; h: number };

@@ -1,1 +1,5 @@
 export * from './catalogItem';
+export * from './catalogItems';
+export * from './categoryNames';
+export * from './planSymbols';
+export * from './searchCatalogItems';

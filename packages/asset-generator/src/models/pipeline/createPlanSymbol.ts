@@ -1,0 +1,184 @@
+import type { CatalogCategory, PlanSymbol } from '@atrio/catalog';
+import {
+  getDistance,
+  getPolygonArea,
+  getRegionArea,
+  getRegionRings,
+  groupItems,
+  intersectShapes,
+  offsetShapes,
+  subtractShapes,
+  sumBy,
+  unionShapes,
+  type Point,
+  type Region,
+} from '@atrio/engine';
+import { Vector3, type Box3 } from 'three';
+import type { ModelPart } from '../kit';
+import type { BuiltItem } from './buildItem';
+import { createConventionalMarks } from './conventionalMarks';
+import { getPartBounds, getPartTriangles } from './partGeometry';
+import { clipPolylines, closeRing, simplifyPolyline } from './polylines';
+
+/** The smallest distance between two lines, as a fraction of the geometric mean of width and depth. */
+const RESOLUTION_RATIO = 0.009;
+/** Lengths in multiples of the resolution, and areas in multiples of its square. */
+const SIMPLIFICATION_TOLERANCE = 0.4;
+const FOLIAGE_GAP_WIDTH = 8;
+const MIN_LINE_LENGTH = 8;
+const MIN_REGION_AREA = 20;
+const MIN_FEATURE_AREA = 400;
+
+const MAX_RING_POINT_COUNT = 96;
+const MAX_DETAIL_POINT_COUNT = 180;
+const MIN_UPWARD_NORMAL_Z = 0.01;
+const MIN_LEVEL_NORMAL_Z = 0.97;
+const MIN_FLAT_SHADING_COSINE = 0.9995;
+
+/** In these categories, parts above `CUT_HEIGHT` (wall cabinets, shower heads) would hide the fixtures below. */
+const CUT_CATEGORIES: CatalogCategory[] = ['kitchen', 'bathroom'];
+const CUT_HEIGHT = 1.35;
+
+interface ProjectedFace {
+  ring: Point[];
+  normal: Vector3;
+  height: number;
+  isFlatShaded: boolean;
+}
+
+interface ProjectedPart {
+  faces: ProjectedFace[];
+  silhouette: Region[];
+  bounds: Box3;
+  isFoliage: boolean;
+  isOpaque: boolean;
+}
+
+interface Layer {
+  regions: Region[];
+  height: number;
+  isOpaque: boolean;
+}
+
+function unionFaces(faces: ProjectedFace[]): Region[] {
+  return unionShapes(faces.map((face) => face.ring));
+}
+
+function projectPart(part: ModelPart): ProjectedPart {
+  const { material } = part.finish;
+  const isFoliage = material === 'evergreen' || material === 'deciduous';
+  const faces = getPartTriangles(part)
+    .map((triangle, index) => {
+      const normal = triangle.getNormal(new Vector3());
+      const vertexNormal = new Vector3().fromArray(part.normals, 3 * part.indices[3 * index]);
+      const ring = [triangle.a, triangle.b, triangle.c].map(({ x, y }): Point => [x, y]);
+      return {
+        ring,
+        normal,
+        height: triangle.a.z,
+        isFlatShaded: normal.dot(vertexNormal) > MIN_FLAT_SHADING_COSINE,
+      };
+    })
+    .filter(({ normal }) => isFoliage || normal.z > MIN_UPWARD_NORMAL_Z);
+  return {
+    faces,
+    silhouette: unionFaces(faces),
+    bounds: getPartBounds(part),
+    isFoliage,
+    isOpaque: material !== 'glass' && material !== 'water',
+  };
+}
+
+/** Fills the gaps of `regions` that are narrower than `gapWidth`. */
+function closeGaps(regions: Region[], gapWidth: number): Region[] {
+  return offsetShapes(offsetShapes(regions, gapWidth / 2, 2), -gapWidth / 2, 2);
+}
+
+function simplifyRing(ring: Point[], tolerance: number): Point[] {
+  const simplified = simplifyPolyline(closeRing(ring), tolerance).slice(0, -1);
+  if (simplified.length < 3) return ring;
+  return simplified.length <= MAX_RING_POINT_COUNT ? simplified : simplifyRing(ring, tolerance * 1.4);
+}
+
+function createSilhouette(parts: ProjectedPart[], resolution: number): Region[] {
+  const leaves = parts.filter((part) => part.isFoliage).flatMap((part) => part.silhouette);
+  const solids = parts.filter((part) => !part.isFoliage).flatMap((part) => part.silhouette);
+  const tolerance = SIMPLIFICATION_TOLERANCE * resolution;
+  return closeGaps(unionShapes([...solids, ...closeGaps(leaves, FOLIAGE_GAP_WIDTH * resolution)]), resolution)
+    .filter(({ polygon }) => getPolygonArea(polygon) > MIN_REGION_AREA * resolution ** 2)
+    .map(({ polygon, holes }) => ({
+      polygon: simplifyRing(polygon, tolerance),
+      holes: holes
+        .filter((hole) => getPolygonArea(hole) > MIN_FEATURE_AREA * resolution ** 2)
+        .map((hole) => simplifyRing(hole, tolerance)),
+    }));
+}
+
+/** Splits `part` into its large sloped planes, its silhouette without basins, and the floors of its basins. */
+function createLayers({ faces, silhouette, bounds, isOpaque }: ProjectedPart, resolution: number): Layer[] {
+  const levelFaces = faces.filter(({ normal }) => normal.z >= MIN_LEVEL_NORMAL_Z);
+  const slopedFaces = faces.filter(
+    ({ normal, isFlatShaded }) => isFlatShaded && normal.z < MIN_LEVEL_NORMAL_Z,
+  );
+  const facesByNormal = groupItems(slopedFaces, ({ normal }) =>
+    normal.clone().multiplyScalar(100).round().toArray().join(),
+  );
+  const slopedPlanes = [...facesByNormal.values()]
+    .map(unionFaces)
+    .filter((regions) => sumBy(regions, getRegionArea) > MIN_FEATURE_AREA * resolution ** 2);
+  const basins = unionFaces(levelFaces).flatMap((rim) => rim.holes);
+  const layers = [...slopedPlanes, subtractShapes(silhouette, basins)].map((regions) => ({
+    regions,
+    height: bounds.max.z,
+    isOpaque,
+  }));
+  if (basins.length === 0) return layers;
+  const floorHeight = Math.min(...levelFaces.map((face) => face.height));
+  return [...layers, { regions: intersectShapes(silhouette, basins), height: floorHeight, isOpaque }];
+}
+
+/** Outlines `layers` from the highest to the lowest. An opaque layer hides the lines below it. */
+function traceVisibleLines(layers: Layer[], silhouette: Region[], resolution: number): Point[][] {
+  const lines: Point[][] = [];
+  let visibleRegions = offsetShapes(silhouette, -resolution);
+  for (const { regions, isOpaque } of [...layers].sort((a, b) => b.height - a.height)) {
+    if (visibleRegions.length === 0) break;
+    lines.push(...clipPolylines(regions.flatMap(getRegionRings).map(closeRing), visibleRegions));
+    if (isOpaque) visibleRegions = subtractShapes(visibleRegions, offsetShapes(regions, resolution));
+  }
+  return lines;
+}
+
+function getLineLength(line: Point[]): number {
+  return line.slice(1).reduce((length, point, index) => length + getDistance(line[index], point), 0);
+}
+
+/** Returns the longest `lines` that have at most `MAX_DETAIL_POINT_COUNT` points together. */
+function selectLongestLines(lines: Point[][]): Point[][] {
+  const selectedLines: Point[][] = [];
+  let pointCount = 0;
+  for (const line of [...lines].sort((a, b) => getLineLength(b) - getLineLength(a))) {
+    pointCount += line.length;
+    if (pointCount > MAX_DETAIL_POINT_COUNT) break;
+    selectedLines.push(line);
+  }
+  return selectedLines;
+}
+
+/** Draws an item from above. Foliage adds only to the silhouette, so that a tree shows its branches. */
+export function createPlanSymbol({ item, parts }: BuiltItem): PlanSymbol {
+  const resolution = RESOLUTION_RATIO * Math.sqrt(item.footprint.w * item.footprint.d);
+  const cutHeight = CUT_CATEGORIES.includes(item.category) ? CUT_HEIGHT : Infinity;
+  const projectedParts = parts.map(projectPart);
+  const regions = createSilhouette(projectedParts, resolution);
+  const layers = projectedParts
+    .filter(({ isFoliage, bounds }) => !isFoliage && bounds.min.z < cutHeight)
+    .flatMap((part) => createLayers(part, resolution));
+  const lines = traceVisibleLines(layers, regions, resolution)
+    .filter((line) => getLineLength(line) > MIN_LINE_LENGTH * resolution)
+    .map((line) => simplifyPolyline(line, SIMPLIFICATION_TOLERANCE * resolution));
+  return {
+    regions,
+    detailLines: [...selectLongestLines(lines), ...clipPolylines(createConventionalMarks(item), regions)],
+  };
+}

@@ -1,0 +1,121 @@
+import type { Language, LocalizedText } from '../localizedText';
+import type { CatalogItem } from './catalogItem';
+import { catalogItems } from './catalogItems';
+import { CATALOG_CATEGORY_NAMES } from './categoryNames';
+
+/** Each text is normalized and has a space at both ends, so that a space marks every word boundary. */
+interface IndexEntry {
+  item: CatalogItem;
+  names: LocalizedText;
+  /** Both names and the keywords. */
+  allWords: string;
+}
+
+const STOP_WORDS = new Set([
+  'a',
+  'and',
+  'for',
+  'of',
+  'the',
+  'with',
+  'con',
+  'de',
+  'del',
+  'el',
+  'en',
+  'la',
+  'para',
+  'un',
+  'una',
+  'y',
+]);
+const PLURAL_SUFFIXES = [
+  { plural: 's', singular: '' },
+  { plural: 'es', singular: '' },
+  { plural: 'ies', singular: 'y' },
+  { plural: 'ves', singular: 'f' },
+  { plural: 'ces', singular: 'z' },
+];
+const MIN_SINGULAR_LENGTH = 2;
+const SCORES = {
+  headNoun: 6,
+  nameWord: 5,
+  keyword: 4,
+  namePrefix: 3,
+  keywordPrefix: 2,
+  category: 1,
+  none: 0,
+};
+
+let searchIndex: IndexEntry[] | undefined;
+
+/** Returns the words of `text` in lowercase without diacritics, separated by single spaces. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[\s\-_.,;:'’"()/¿?¡!]+/g, ' ')
+    .trim();
+}
+
+function createWordList(text: string): string {
+  return ` ${normalizeSearchText(text)} `;
+}
+
+function createIndexEntry(item: CatalogItem): IndexEntry {
+  const names = { en: createWordList(item.name.en), es: createWordList(item.name.es) };
+  return { item, names, allWords: `${names.en}${names.es}${item.keywords.join(' ')} ` };
+}
+
+/** Returns `term` and its possible singular forms, each between spaces. */
+function getWordForms(term: string): string[] {
+  const singulars = PLURAL_SUFFIXES.filter(({ plural }) => term.endsWith(plural))
+    .map(({ plural, singular }) => term.slice(0, -plural.length) + singular)
+    .filter((singular) => singular.length >= MIN_SINGULAR_LENGTH);
+  return [term, ...singulars].map((word) => ` ${word} `);
+}
+
+function createTermScorer(term: string, language: Language): (entry: IndexEntry) => number {
+  const wordForms = getWordForms(term);
+  const prefix = ` ${term}`;
+  const hasWord = (wordList: string): boolean => wordForms.some((word) => wordList.includes(word));
+  const matchingCategories = Object.entries(CATALOG_CATEGORY_NAMES)
+    .filter(([, name]) => hasWord(createWordList(`${name.en} ${name.es}`)))
+    .map(([category]) => category);
+
+  return ({ item, names, allWords }) => {
+    const name = names[language];
+    if (hasWord(allWords)) {
+      // The head noun ends an English name ("table lamp") and starts a Spanish one ("lámpara de mesa").
+      const isHeadNoun = wordForms.some((word) =>
+        language === 'en' ? name.endsWith(word) : name.startsWith(word),
+      );
+      if (isHeadNoun) return SCORES.headNoun;
+      return hasWord(name) ? SCORES.nameWord : SCORES.keyword;
+    }
+    if (allWords.includes(prefix)) return name.includes(prefix) ? SCORES.namePrefix : SCORES.keywordPrefix;
+    return matchingCategories.includes(item.category) ? SCORES.category : SCORES.none;
+  };
+}
+
+/**
+ * Returns the items that match every word of `query` in either language, best match first. Names in
+ * `language` rank above synonyms. Case, diacritics and plurals are ignored. A blank query matches all items.
+ */
+export function searchCatalogItems(query: string, language: Language): CatalogItem[] {
+  const words = [...new Set(normalizeSearchText(query).split(' '))];
+  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
+  searchIndex ??= catalogItems.map(createIndexEntry);
+
+  let matches = searchIndex.map((entry) => ({ entry, score: 0 }));
+  for (const term of significantWords.length > 0 ? significantWords : words) {
+    if (matches.length === 0) break;
+    const getTermScore = createTermScorer(term, language);
+    matches = matches.flatMap(({ entry, score }) => {
+      const termScore = getTermScore(entry);
+      return termScore === SCORES.none ? [] : { entry, score: score + termScore };
+    });
+  }
+  return matches.sort((a, b) => b.score - a.score).map(({ entry }) => entry.item);
+}
