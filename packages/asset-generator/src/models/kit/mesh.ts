@@ -12,7 +12,7 @@ export interface PartOptions extends Transform {
   creaseAngle?: number;
 }
 
-export interface MeshOptions extends PartOptions {
+interface MeshOptions extends PartOptions {
   vertices: readonly Vec3[];
   /** Convex polygons as indices into `vertices`, counter-clockwise from outside. */
   faces: readonly number[][];

@@ -3,9 +3,9 @@ import { addLoft, addMesh, createEllipse, getCellCenters, spaceEvenly } from '..
 import type { Model, PartOptions, Vec2, Vec3 } from '../../kit';
 
 /** Maximum change of brightness between the stones of a wall. */
-const STONE_VARIATION = 0.16;
+const STONE_VARIATION = 0.2;
 
-export interface MasonryOptions extends PartOptions {
+interface MasonryOptions extends PartOptions {
   outline: readonly Vec2[];
   height: number;
   /** Length and height of one stone. */

@@ -3,7 +3,7 @@ import type { Finish, Model, PartOptions, Vec2 } from '../../kit';
 
 const MAX_RISER = 0.19;
 
-export interface StepsOptions extends PartOptions {
+interface StepsOptions extends PartOptions {
   width: number;
   height: number;
   tread?: number;

@@ -20,17 +20,9 @@ const RING_THICKNESS = 0.36;
 /** Adds two piers and a ring of voussoirs that alternate between `stones`. */
 function addStoneArch(model: Model, arch: Arch, stones: Finish[]): void {
   const { span, springHeight } = arch;
-  const ring = { ...arch, segments: 7 };
-  const intrados = createArchCurve(ring).slice(1, -1);
-  const extrados = createArchCurve({ ...ring, span: span + 2 * RING_THICKNESS }).slice(1, -1);
-  if (arch.shape === 'segmental')
-    extrados.forEach(
-      ([x, z], index) =>
-        (extrados[index] = [
-          x,
-          z + RING_THICKNESS * Math.sin((Math.PI * index) / (extrados.length - 1)) ** 0.3,
-        ]),
-    );
+  const opening = createArchCurve({ ...arch, segments: 7 });
+  const intrados = opening.slice(1, -1);
+  const extrados = offsetOutline(opening, RING_THICKNESS).slice(1, -1);
   intrados.slice(1).forEach((point, index) => {
     const stoneIndex = Math.min(index, intrados.length - 2 - index);
     addFrontProfile(model, {

@@ -124,7 +124,7 @@ function buildMoonGate(model: Model): void {
   });
   addGableRoof(model, {
     size: [0.85, width + 0.2, 0.25],
-    position: [0, 0, height - 0.1],
+    position: [0, 0, height - 0.18],
     rotation: [0, 0, 90],
     courseCount: 3,
     material: FINISHES.slate,

@@ -44,7 +44,7 @@ function addAlcove(model: Model, options: { size: Vec3; span: number; level: num
       material: INLAY,
     });
     addBox(model, {
-      size: [width, 0.4, height * 0.02],
+      size: [width - 0.2, 0.4, height * 0.02],
       position: [0, -depth / 2, height * 0.94],
       material: STONE_TRIM,
     });

@@ -102,7 +102,7 @@ function buildMoat(model: Model): void {
     depth: 2,
     copingWidth: 0.5,
     coping: CASTLE_STONE,
-    lining: FINISHES.slate,
+    lining: asPrimary(FINISHES.slate),
     water: createFinish('#4A8580', 'water'),
   });
   mirrorY(model, () => {

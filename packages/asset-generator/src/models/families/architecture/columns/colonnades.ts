@@ -1,10 +1,23 @@
-import { addLathe, addPrism, createArc, createCircle, getCellCenters, withTransform } from '../../../kit';
+import {
+  addFrontProfile,
+  addLathe,
+  addPrism,
+  createArc,
+  createCircle,
+  createRectangle,
+  FINISHES,
+  getCellCenters,
+  mirrorX,
+  spaceEvenly,
+  withTransform,
+} from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { createRingSector } from '../../construction/shapes';
+import { addGableRoof } from '../../construction/roofing';
+import { createGableOutline, createRingSector, createSymmetricOutline } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
 import { addColumn, addEntablatureBeam, createEntablatureSection } from '../shared/orders';
 import type { Column } from '../shared/orders';
-import { addCornice, addMolding, MARBLE, VERDIGRIS } from '../shared/stonework';
+import { addCornice, addMolding, MARBLE, STONE_TRIM, VERDIGRIS } from '../shared/stonework';
 
 const COLUMN: Column = { order: 'tuscan', height: 4, diameter: 0.52 };
 const ENTABLATURE_HEIGHT = 0.85;
@@ -62,6 +75,44 @@ function buildRoundTemple(model: Model): void {
   });
 }
 
+function buildPortico(model: Model): void {
+  const width = 6.6;
+  const depth = 2.6;
+  const rise = 1.35;
+  const overhang = 0.2;
+  const outline = createRectangle({ size: [width, depth] });
+  const gable = createGableOutline({ width: width + 2 * overhang, eaveHeight: 0.2, rise });
+  const columnX = (width - THICKNESS) / 2;
+  const columnY = (depth - THICKNESS) / 2;
+  for (const x of spaceEvenly(4, -columnX, columnX))
+    addColumn(model, { ...COLUMN, position: [x, -columnY, 0] });
+  mirrorX(model, () => addColumn(model, { ...COLUMN, position: [columnX, columnY, 0] }));
+  addMolding(model, {
+    outline,
+    profile: createEntablatureSection(ENTABLATURE_HEIGHT, THICKNESS),
+    position: [0, 0, COLUMN.height],
+    material: MARBLE,
+  });
+  withTransform(model, { position: [0, 0, COLUMN.height + ENTABLATURE_HEIGHT] }, () => {
+    const tympanum = createSymmetricOutline([
+      [width / 2 - 0.5, 0.2],
+      [0, rise - 0.05],
+    ]);
+    addFrontProfile(model, {
+      outline: gable,
+      holes: [tympanum],
+      depth: depth + 2 * overhang,
+      material: MARBLE,
+    });
+    addFrontProfile(model, { outline: tympanum, depth, material: STONE_TRIM });
+    addGableRoof(model, {
+      size: [width + 3 * overhang, depth + 3 * overhang, rise],
+      position: [0, 0, 0.2],
+      material: FINISHES.slate,
+    });
+  });
+}
+
 export const colonnades: ModelFamily = {
   kind: 'colonnade',
   category: 'architecture',
@@ -85,6 +136,13 @@ export const colonnades: ModelFamily = {
       name: { en: 'Round temple', es: 'Templete circular' },
       price: 46000,
       build: buildRoundTemple,
+    },
+    {
+      id: 'colonnade-portico',
+      name: { en: 'Entrance portico', es: 'Pórtico de entrada' },
+      price: 28000,
+      snapsToWall: true,
+      build: buildPortico,
     },
   ],
 };

@@ -10,6 +10,7 @@ import {
   FINISHES,
   mirrorX,
   mirrorXY,
+  offsetOutline,
   repeatRadially,
   spaceEvenly,
 } from '../../../kit';
@@ -30,6 +31,14 @@ function buildBrickPier(model: Model): void {
     stoneSize: [0.24, 0.09],
     material: asPrimary(FINISHES.brick),
   });
+  for (const z of spaceEvenly(3, 0.8, HEIGHT - 0.75)) {
+    addPrism(model, {
+      outline: offsetOutline(outline, 0.02),
+      height: 0.1,
+      position: [0, 0, z],
+      material: FINISHES.limestone,
+    });
+  }
   addCornice(model, { outline, top: HEIGHT, size: 0.1, material: FINISHES.limestone });
 }
 

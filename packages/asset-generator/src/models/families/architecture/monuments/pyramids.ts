@@ -36,6 +36,16 @@ const CASTILLO = {
 };
 const MAYAN_STONE: Finish = { color: '#BDB29A', material: 'primary', partVariation: 0.08 };
 
+const SERPENT_HEAD: Vec2[] = [
+  [1, 0],
+  [1, 1.6],
+  [-1.2, 1.7],
+  [-1.9, 1.2],
+  [-0.7, 0.7],
+  [-1.8, 0.3],
+  [-1.8, 0],
+];
+
 function addMayanTerrace(model: Model, width: number, height: number): void {
   const batter = 0.6;
   const profile: Vec2[] = [
@@ -104,16 +114,6 @@ function buildMayanPyramid(model: Model): void {
     });
   });
 }
-
-const SERPENT_HEAD: Vec2[] = [
-  [1, 0],
-  [1, 1.6],
-  [-1.2, 1.7],
-  [-1.9, 1.2],
-  [-0.7, 0.7],
-  [-1.8, 0.3],
-  [-1.8, 0],
-];
 
 function buildMayanTemple(model: Model): void {
   const width = 13.4;

@@ -63,7 +63,7 @@ function buildBarrelDormer(model: Model): void {
   });
 }
 
-function buildShedDormer(model: Model): void {
+function buildFlatDormer(model: Model): void {
   const width = 3;
   addDormer(model, createSymmetricOutline([[width / 2, WALL_HEIGHT + 0.1]]), FINISHES.slate);
   for (const x of getCellCenters(3, width - 0.2))
@@ -100,7 +100,7 @@ export const dormers: ModelFamily = {
       id: 'dormer-flat',
       name: { en: 'Flat-roofed dormer', es: 'Buhardilla de cubierta plana' },
       price: 8400,
-      build: buildShedDormer,
+      build: buildFlatDormer,
     },
     {
       id: 'dormer-barrel',

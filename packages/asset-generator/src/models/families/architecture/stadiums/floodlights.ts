@@ -12,12 +12,15 @@ import { addLatticeMast } from '../shared/trusses';
 
 const STEEL = asPrimary(FINISHES.gray);
 
+interface LampBank {
+  level: number;
+  columnCount: number;
+  rowCount: number;
+  lampSize: number;
+}
+
 /** Adds a frame of lamps at `level` that faces the front and down. */
-function addLampBank(
-  model: Model,
-  options: { level: number; columnCount: number; rowCount: number; lampSize: number },
-): void {
-  const { level, columnCount, rowCount, lampSize } = options;
+function addLampBank(model: Model, { level, columnCount, rowCount, lampSize }: LampBank): void {
   const width = columnCount * lampSize;
   withTransform(model, { position: [0, -lampSize * 0.2, level - lampSize / 2], rotation: [15, 0, 0] }, () => {
     addBox(model, {
@@ -42,7 +45,7 @@ function addLampBank(
   setLightPosition(model, [0, -2 * lampSize, level]);
 }
 
-function addPoleFloodlight(model: Model, bank: Parameters<typeof addLampBank>[1]): void {
+function addPoleFloodlight(model: Model, bank: LampBank): void {
   const radius = bank.level * 0.02;
   addCylinder(model, { radius: radius * 2.2, height: radius, segments: 8, material: FINISHES.concrete });
   addCylinder(model, { radius, topRadius: radius / 2, height: bank.level, segments: 10, material: STEEL });

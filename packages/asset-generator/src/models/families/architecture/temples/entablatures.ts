@@ -30,7 +30,7 @@ function addEntablatureRing(
 
 function addTriglyphs(model: Model, length: number): void {
   const width = 0.85;
-  const end = (length - width) / 2;
+  const end = (length - width) / 2 - 0.1;
   for (const x of spaceEvenly(Math.round(length / TRIGLYPH_SPACING) + 1, -end, end)) {
     addBox(model, {
       size: [width, 0.36, HEIGHT * 0.4],

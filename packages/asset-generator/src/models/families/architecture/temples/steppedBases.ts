@@ -30,8 +30,8 @@ import {
 
 const PARTHENON_STYLOBATE: Vec2 = [30.88, 69.5];
 
-/** Adds `count` steps all around `outline`, which is the edge of the top step. */
-function addSteppedPlatform(
+/** Adds all but the top one of `count` steps around `outline`, which is the edge of the top step. */
+function addLowerSteps(
   model: Model,
   options: { outline: Vec2[]; count: number; riser: number; tread: number },
 ): void {
@@ -79,7 +79,7 @@ function addPodium(model: Model, options: { size: Vec2; slabSize: number; height
 function buildCrepidoma(model: Model): void {
   const steps = { count: 3, riser: 0.55, tread: 0.7 };
   const height = steps.count * steps.riser;
-  addSteppedPlatform(model, { ...steps, outline: createRectangle({ size: PARTHENON_STYLOBATE }) });
+  addLowerSteps(model, { ...steps, outline: createRectangle({ size: PARTHENON_STYLOBATE }) });
   addPodium(model, { size: PARTHENON_STYLOBATE, slabSize: 4.3, height });
   mirrorY(model, () =>
     addSteps(model, { width: 4, height, position: [0, -PARTHENON_STYLOBATE[1] / 2, 0], material: MARBLE }),
@@ -112,7 +112,7 @@ function buildRomanPodium(model: Model): void {
 
 function buildRoundBase(model: Model): void {
   const steps = { outline: createCircle({ radius: 3, segments: 32 }), count: 4, riser: 0.18, tread: 0.4 };
-  addSteppedPlatform(model, steps);
+  addLowerSteps(model, steps);
   addPlatform(model, { outline: steps.outline, top: steps.count * steps.riser, material: MARBLE });
 }
 
@@ -144,15 +144,7 @@ function buildMughalPlinth(model: Model): void {
 function buildPagodaBase(model: Model): void {
   const width = 12;
   const height = 1.1;
-  const outline = createPolygonPlan(width, 4);
-  addMasonry(model, {
-    outline: offsetOutline(outline, -0.12),
-    height: height - 0.2,
-    stoneSize: [1.2, 0.45],
-    capped: false,
-    material: CASTLE_STONE,
-  });
-  addPlatform(model, { outline, bottom: height - 0.2, top: height, material: CASTLE_STONE });
+  addPodium(model, { size: [width, width], slabSize: 1.2, height });
   repeatOnFaces(model, { count: 4, width }, () => {
     addSteps(model, { width: 2.8, height, material: FINISHES.limestone });
     mirrorX(model, () =>

@@ -42,7 +42,11 @@ function addGreenhouse(model: Model, options: { outline: Vec2[]; length: number;
     material,
   });
   mirrorX(model, () => {
-    addBox(model, { size: [0.6, length - 0.3, 0.25], position: [bedX, 0, 0], material: FINISHES.soil });
+    addBox(model, {
+      size: [0.6, length - 0.3, 0.25],
+      position: [bedX, 0, 0],
+      material: asPrimary(FINISHES.walnut),
+    });
     for (const y of getCellCenters(4, length - 0.4)) {
       addStrapRosette(model, {
         origin: [bedX, y, 0.25],

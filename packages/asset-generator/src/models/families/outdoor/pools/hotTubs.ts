@@ -101,7 +101,7 @@ function buildBarrelTub(model: Model): void {
     height: 1.3,
     position: [radius + 0.25, 0.3, 0.7],
     segments: 8,
-    material: FINISHES.steel,
+    material: FINISHES.gray,
   });
   addSteps(model, {
     width: 0.65,

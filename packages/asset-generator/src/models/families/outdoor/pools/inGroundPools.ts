@@ -16,7 +16,8 @@ import { addPlatform } from '../../construction/steps';
 import { addBasin, addPoolLadder } from './shared/basin';
 
 const DEPTH = 1.4;
-const STEP_COUNT = 3;
+/** From the top step down. */
+const STEP_COLORS = ['#E4F6F8', '#C8EDF3', '#ABE2ED'];
 const STEP_SIZE = 0.32;
 const KIDNEY_OUTLINE: Vec2[] = [
   [4, 0],
@@ -41,13 +42,13 @@ const L_OUTLINE: Vec2[] = [
 /** Adds a pool with underwater steps that spread from the area `entry`. */
 function addSteppedPool(model: Model, outline: Vec2[], entry: Vec2[]): void {
   addBasin(model, { outline, depth: DEPTH });
-  for (let step = 0; step < STEP_COUNT; step++) {
+  for (let step = 0; step < STEP_COLORS.length; step++) {
     for (const { polygon } of intersectShapes([outline], [offsetOutline(entry, step * STEP_SIZE)])) {
       addPlatform(model, {
         outline: polygon,
         bottom: -DEPTH,
         top: -(step + 0.8) * STEP_SIZE,
-        material: createFinish(['#E4F6F8', '#C8EDF3', '#ABE2ED'][step]),
+        material: createFinish(STEP_COLORS[step]),
       });
     }
   }

@@ -15,8 +15,8 @@ interface Grass {
 const STALK_COUNT = 14;
 const PAMPAS: Grass = {
   bladeLength: 1.4,
-  minElevation: 50,
-  droop: 115,
+  minElevation: 58,
+  droop: 108,
   color: '#86A058',
   head: { length: 0.6, radius: 0.085, endRadius: 0.015, color: '#F0E5CC' },
 };

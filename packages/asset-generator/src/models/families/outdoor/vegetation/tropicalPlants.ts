@@ -83,8 +83,8 @@ function buildFern(model: Model): void {
   addFrondRosette(model, {
     origin: [0, 0, 0],
     count: 22,
-    minElevation: 42,
-    droop: 85,
+    minElevation: 48,
+    droop: 80,
     length: 0.95,
     leaflets: { pairCount: 16, length: 0.15, lift: -0.1 },
     material: createEvergreen('#579A40'),

@@ -24,7 +24,7 @@ export interface StandPlan {
   blockCount: number;
 }
 
-export interface Tier {
+interface Tier {
   rowCount: number;
   /** Distance of the first row behind the front edge of the stand. */
   setback: number;
@@ -48,9 +48,9 @@ export const LOWER_TIER: Tier = {
   seatWidth: 0.62,
   seats: createFinish('#2F66B8'),
 };
-export const UPPER_TIER: Tier = {
+const UPPER_TIER: Tier = {
   rowCount: 12,
-  setback: 14 * ROW_DEPTH,
+  setback: LOWER_TIER.rowCount * ROW_DEPTH,
   level: 8.4,
   seatWidth: 0.62,
   seats: createFinish('#C8382F'),
@@ -60,13 +60,13 @@ export function createStraightPlan(width: number, blockCount: number): StandPlan
   return { blockCount, getPoint: (along, depth) => [(along - 0.5) * width, depth] };
 }
 
-/** Returns a plan that curves around the origin, clockwise from `sweep` degrees to +x. */
+/** Returns a plan that curves around the origin, clockwise from -x through `sweep` degrees. */
 export function createCurvedPlan(options: { radius: number; blockCount: number; sweep?: number }): StandPlan {
   const { radius, blockCount, sweep = 90 } = options;
-  return { blockCount, getPoint: (along, depth) => getPolarPoint(radius + depth, sweep * (1 - along)) };
+  return { blockCount, getPoint: (along, depth) => getPolarPoint(radius + depth, 180 - sweep * along) };
 }
 
-export function getRowPath(plan: StandPlan, depth: number): Vec2[] {
+function getRowPath(plan: StandPlan, depth: number): Vec2[] {
   return spaceEvenly(plan.blockCount + 1, 0, 1).map((along) => plan.getPoint(along, depth));
 }
 
@@ -133,7 +133,7 @@ export function addTier(model: Model, plan: StandPlan, tier: Tier): void {
 }
 
 /** Adds the outer wall behind `tier`, with piers and entrances. */
-export function addRearFacade(model: Model, plan: StandPlan, tier: Tier): void {
+function addRearFacade(model: Model, plan: StandPlan, tier: Tier): void {
   const back = tier.setback + tier.rowCount * ROW_DEPTH;
   const height = tier.level + tier.rowCount * ROW_RISE + 1.1;
   const thickness = 0.3;
@@ -152,8 +152,8 @@ export function addRearFacade(model: Model, plan: StandPlan, tier: Tier): void {
     });
     mirrorX(model, () =>
       addBox(model, {
-        size: [0.6, 0.6, height - 0.2],
-        position: [length * 0.38, 0, 0],
+        size: [0.6, 0.4, height - 0.2],
+        position: [length * 0.38, 0.1, 0],
         material: FINISHES.white,
       }),
     );

@@ -18,9 +18,10 @@ import { addLadder } from '../../../construction/carpentry';
 import { addRegion } from '../../../construction/regions';
 import { closePath } from '../../../construction/shapes';
 
-export const COPING_HEIGHT = 0.07;
+const COPING_HEIGHT = 0.07;
 export const WATER_LEVEL = -0.12;
 export const POOL_LINING = createFinish('#8ED6E6');
+const LADDER_STEEL = createFinish('#C9CED4');
 const COPING_STONE_LENGTH = 0.7;
 const FLOOR_THICKNESS = 0.25;
 
@@ -109,7 +110,7 @@ export function addPoolLadder(model: Model, transform: Transform): void {
     [0.25, -0.14, 0],
   ];
   withTransform(model, transform, () => {
-    mirrorX(model, () => addTube(model, { path: handrail, radius: 0.025, material: FINISHES.steel }));
-    addLadder(model, { height: 1, run: 0, position: [0, -0.14, -1], material: FINISHES.steel });
+    mirrorX(model, () => addTube(model, { path: handrail, radius: 0.025, material: LADDER_STEEL }));
+    addLadder(model, { height: 1, run: 0, position: [0, -0.14, -1], material: LADDER_STEEL });
   });
 }
