@@ -34,7 +34,7 @@ export const DOOR_HALF_WIDTH = 0.43;
 const APPROACH_DISTANCE = 0.5;
 
 /** Converts a point of the elevator's frame, in which the door faces -y, to the plan. */
-export function toElevatorPoint({ x, y, rotation }: ElevatorPose, point: Point): Point {
+function toElevatorPoint({ x, y, rotation }: ElevatorPose, point: Point): Point {
   return addVectors([x, y], rotatePoint(point, rotation));
 }
 

@@ -34,7 +34,7 @@ interface Fitting {
   travel?: number;
 }
 
-const { amberGlass, darkFrame, darkSteel, frostedGlass, lightWood, steel, whiteTrim } = FIXTURE_APPEARANCES;
+const { amberGlass, darkFrame, darkSteel, frostedGlass, steel, whiteTrim } = FIXTURE_APPEARANCES;
 const DOOR_HEIGHT = 2.1;
 const LINING_HALF_SIZE = CABIN_HALF_SIZE - 0.02;
 const FRONT_Y = -SHAFT_HALF_SIZE;
@@ -48,6 +48,11 @@ const LEAF_GAP = 0.006;
 
 const jamb = { y: PORTAL_DEPTH, z: [0, PORTAL_HEIGHT], materialId: darkSteel.id } as const;
 const leaf = { y: [FRONT_Y + 0.04, FRONT_Y + 0.08], z: [0, DOOR_HEIGHT], materialId: steel.id } as const;
+const button = {
+  x: [LINING_HALF_SIZE - 0.028, LINING_HALF_SIZE],
+  y: [-0.41, -0.37],
+  materialId: steel.id,
+} as const;
 
 const FITTINGS = {
   cabinFloor: { x: CABIN_RANGE, y: CABIN_RANGE, z: CABIN_FLOOR_RANGE, materialId: 'granite-gray' },
@@ -81,6 +86,10 @@ const FITTINGS = {
     z: [0.9, 1.6],
     materialId: darkFrame.id,
   },
+  display: { ...button, y: [-0.46, -0.32], z: [1.45, 1.54], materialId: amberGlass.id },
+  upperButton: { ...button, z: [1.26, 1.3] },
+  middleButton: { ...button, z: [1.16, 1.2] },
+  lowerButton: { ...button, z: [1.06, 1.1] },
   leftJamb: { ...jamb, x: [-PORTAL_OUTER_X, -PORTAL_INNER_X] },
   rightJamb: { ...jamb, x: [PORTAL_INNER_X, PORTAL_OUTER_X] },
   header: { ...jamb, x: [-PORTAL_OUTER_X, PORTAL_OUTER_X], z: [PORTAL_HEIGHT, DOOR_HEIGHT + 0.18] },
@@ -132,7 +141,7 @@ const buildStorySolids = memoizeByReference(
       createSolid(
         getShaftWallOutline(elevator, LINING_HALF_SIZE, CABIN_HALF_SIZE),
         [0, DOOR_HEIGHT],
-        lightWood.id,
+        'oak-slats',
       ),
       ...Object.values(FITTINGS).map(createFitting),
     ];
