@@ -34,7 +34,7 @@ interface Fitting {
   travel?: number;
 }
 
-const { amberGlass, darkFrame, darkSteel, frostedGlass, steel, whiteTrim } = FIXTURE_APPEARANCES;
+const { amberGlass, darkFrame, darkSteel, steel, whiteTrim } = FIXTURE_APPEARANCES;
 const DOOR_HEIGHT = 2.1;
 const LINING_HALF_SIZE = CABIN_HALF_SIZE - 0.02;
 const FRONT_Y = -SHAFT_HALF_SIZE;
@@ -72,7 +72,7 @@ const FITTINGS = {
     x: [-0.55, 0.55],
     y: [LINING_HALF_SIZE - 0.015, LINING_HALF_SIZE],
     z: [1, 2],
-    materialId: frostedGlass.id,
+    materialId: steel.id,
   },
   handrail: {
     x: [-LINING_HALF_SIZE, LINING_HALF_SIZE],
