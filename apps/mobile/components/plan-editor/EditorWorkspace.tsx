@@ -1,15 +1,15 @@
-import { createFloorPlan } from '@atrio/drawing';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
 import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
-import { useDisplayFormat, useProject } from '@/lib/hooks';
+import { useProject } from '@/lib/hooks';
+import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { PlanCanvas } from './canvas/PlanCanvas';
-import { useSelectionFraming } from './canvas/useSelectionFraming';
+import { useAutoFraming } from './canvas/useAutoFraming';
 import { useToolSession } from './canvas/useToolSession';
 import { useViewport } from './canvas/useViewport';
 import { EditorNotice } from './EditorNotice';
@@ -19,8 +19,7 @@ import { CanvasControls } from './toolbar/CanvasControls';
 import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
 import { useActiveFloor } from './useActiveFloor';
 import { useActiveTool } from './useActiveTool';
-import { useKeyboardHeight } from './useKeyboardHeight';
-import { useRoomName } from './useElementNames';
+import { useFloorPlan } from './useFloorPlan';
 import { useSelection } from './useSelection';
 
 interface EditorWorkspaceProps {
@@ -30,20 +29,17 @@ interface EditorWorkspaceProps {
   toolbarHeight: number;
 }
 
-const PLAN_FONT_SIZE = 12;
 const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 
 /** The canvas and the controls that float over it. */
 export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspaceProps): ReactNode {
   const project = useProject();
   const floorId = useActiveFloor().id;
-  const displayFormat = useDisplayFormat();
-  const getRoomName = useRoomName();
   const selection = useSelection();
   const { definition, options } = useActiveTool();
 
   const sheetHeight = useEditorStore((state) => state.sheetHeight);
-  const coveredHeight = Math.max(sheetHeight + useKeyboardHeight() - toolbarHeight, 0);
+  const coveredHeight = Math.max(sheetHeight, useKeyboardHeight(), toolbarHeight) - toolbarHeight;
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
   const visibleTop = sheetHeight > 0 ? 0 : CONTROL_ROW_HEIGHT;
   const visibleHeight = Math.max(height - visibleTop - coveredHeight - controlsHeight, 3 * sizes.touchTarget);
@@ -55,28 +51,15 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
 
   const viewportController = useViewport(() => frameBounds(getBuildingBounds(project, floorId), visibleRect));
   const { viewport, animateViewport } = viewportController;
-  useSelectionFraming(selection, canvasRect, visibleRect, viewportController);
+  const isCanvasCovered = sheetHeight > 0 || definition.OptionsBar !== undefined;
+  const subject = selection ?? (isCanvasCovered ? 'building' : null);
+  useAutoFraming({ floorId, subject, canvasRect, visibleRect }, viewportController);
   useEffect(() => {
     useEditorStore.getState().setCanvasCenter(toPlanPoint(getRectCenter(canvasRect), viewport));
   }, [canvasRect, viewport]);
 
-  const showsRoofPlan = useEditorStore((state) => state.toolId === 'roof') || selection?.kind === 'roof';
-  const metersPerPoint = 1 / viewport.scale;
-  const primitives = useMemo(
-    () =>
-      createFloorPlan(project, floorId, {
-        displayFormat,
-        getRoomName,
-        textSize: PLAN_FONT_SIZE * metersPerPoint,
-        dimensionMode: 'walls',
-        showsRoofPlan,
-      }),
-    [displayFormat, floorId, getRoomName, metersPerPoint, project, showsRoofPlan],
-  );
-  const toolContext = useMemo(() => {
-    const dimensions = primitives.filter((primitive) => primitive.type === 'dimension');
-    return { project, floorId, selection, displayFormat, metersPerPoint, dimensions, options };
-  }, [displayFormat, floorId, metersPerPoint, options, primitives, project, selection]);
+  const { primitives, context } = useFloorPlan(floorId, selection, 1 / viewport.scale);
+  const toolContext = useMemo(() => ({ ...context, options }), [context, options]);
   const sendToolEvent = useToolSession(definition.tool, toolContext);
 
   /** Frames the building, or the whole site if the building is framed already. */

@@ -7,7 +7,6 @@ export interface GridLevel {
 }
 
 export const MIN_GRID_CELL_POINTS = 12;
-const MIN_SNAP_STEP_POINTS = 2.5;
 
 function createLevels(unitLength: number, spacings: [minor: number, major: number][]): GridLevel[] {
   return spacings.map(([minor, major]) => ({ minor: minor * unitLength, major: major * unitLength }));
@@ -34,9 +33,22 @@ export const GRID_LEVELS: Record<UnitSystem, GridLevel[]> = {
   ]),
 };
 
-const SNAP_STEPS: Record<UnitSystem, number[]> = {
-  metric: [0.01, 0.05, 0.1, 0.5, 1],
-  imperial: [0.5, 1, 3, 6, 12].map((inches) => inches * METERS_PER_INCH),
+/** Each step in meters applies from a zoom of `minScale` points for one meter. */
+const SNAP_STEPS: Record<UnitSystem, { step: number; minScale: number }[]> = {
+  metric: [
+    { step: 0.01, minScale: 280 },
+    { step: 0.05, minScale: 75 },
+    { step: 0.1, minScale: 18 },
+    { step: 0.5, minScale: 6 },
+    { step: 1, minScale: 0 },
+  ],
+  imperial: [
+    { step: METERS_PER_INCH / 2, minScale: 280 },
+    { step: METERS_PER_INCH, minScale: 100 },
+    { step: 3 * METERS_PER_INCH, minScale: 45 },
+    { step: 6 * METERS_PER_INCH, minScale: 15 },
+    { step: METERS_PER_FOOT, minScale: 0 },
+  ],
 };
 
 /** Returns the finest of `levels` whose lines are distinct at `scale` points for one meter. */
@@ -48,5 +60,5 @@ export function getGridLevel(levels: GridLevel[], scale: number): GridLevel {
 /** Returns the finest step in meters that a finger can control at the zoom of `metersPerPoint`. */
 export function getSnapStep(unitSystem: UnitSystem, metersPerPoint: number): number {
   const steps = SNAP_STEPS[unitSystem];
-  return steps.find((step) => step >= MIN_SNAP_STEP_POINTS * metersPerPoint) ?? steps[steps.length - 1];
+  return (steps.find(({ minScale }) => 1 / metersPerPoint >= minScale) ?? steps[steps.length - 1]).step;
 }

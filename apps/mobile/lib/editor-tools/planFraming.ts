@@ -29,6 +29,7 @@ const DEFAULT_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 10, maxY: 8 };
 const FRAME_PADDING = 42;
 /** Leaves space to draw beside a small plan, in points for one meter. */
 const MAX_FRAME_SCALE = 70;
+const MIN_BUILDING_SCALE_RATIO = 0.85;
 
 function getEndpoints(walls: Wall[]): Point[] {
   return walls.flatMap((wall) => [getWallStart(wall), getWallEnd(wall)]);
@@ -61,7 +62,7 @@ export function isOnCanvas(bounds: Bounds, canvasRect: CanvasRect, viewport: Vie
 }
 
 /** Returns the nearest viewport that shows all of `bounds`, zooming out if necessary. */
-export function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
+function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
   return revealBounds(bounds, insetRect(visibleRect, FRAME_PADDING), viewport);
 }
 
@@ -73,4 +74,20 @@ export function revealPart(bounds: Bounds, visibleRect: CanvasRect, viewport: Vi
     clampValue(y, bounds.minY, bounds.maxY),
   ];
   return revealAll(getBounds([nearestPoint]), visibleRect, viewport);
+}
+
+/** Returns the nearest viewport that shows `bounds`, together with `buildingBounds` if that costs little zoom. */
+export function revealWithBuilding(
+  bounds: Bounds,
+  buildingBounds: Bounds,
+  visibleRect: CanvasRect,
+  viewport: Viewport,
+): Viewport {
+  const closeViewport = revealAll(bounds, visibleRect, viewport);
+  const wideViewport = revealAll(
+    getBounds([bounds, buildingBounds].flatMap(getBoundsCorners)),
+    visibleRect,
+    viewport,
+  );
+  return wideViewport.scale >= MIN_BUILDING_SCALE_RATIO * closeViewport.scale ? wideViewport : closeViewport;
 }

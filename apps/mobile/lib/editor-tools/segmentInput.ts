@@ -6,7 +6,7 @@ import { snapPointer } from './snapPointer';
 export interface SegmentState {
   /** The point of an earlier tap, from which the next tap draws a segment. */
   anchor: Point | null;
-  /** The gesture in progress. Its `start` is `anchor` for a tap and the touch-down point for a drag. */
+  /** The gesture in progress. Its `start` is `anchor`, or else the touch-down point of a drag. */
   gesture: { start: Point | null; cursor: PointerSnap; isDrag: boolean } | null;
 }
 
@@ -29,7 +29,7 @@ export function handleSegmentEvent(
   if (event.type === 'finish') return { state: NO_SEGMENT };
   if (event.type === 'cancel') return { state: { anchor, gesture: null } };
 
-  const startsDrag = event.type === 'pointerMove' && !gesture?.isDrag;
+  const startsDrag = event.type === 'pointerMove' && !anchor && !gesture?.isDrag;
   const start = startsDrag ? snapPointer(event.downPoint, context).point : (gesture?.start ?? anchor);
   const cursor = snapPointer(event.point, context, { origin: start ?? undefined });
   if (event.type !== 'pointerUp') {

@@ -75,20 +75,21 @@ export function fitViewport(bounds: Bounds, rect: CanvasRect, maxScale: number =
 
 /** Returns the viewport nearest to `viewport` that shows `bounds` in `rect`: the same object if it already does. */
 export function revealBounds(bounds: Bounds, rect: CanvasRect, viewport: Viewport): Viewport {
-  const fittedViewport = fitViewport(bounds, rect, viewport.scale);
-  if (fittedViewport.scale < viewport.scale) return fittedViewport;
-  const { scale } = viewport;
+  const { scale } = fitViewport(bounds, rect, viewport.scale);
+  const center = getRectCenter(rect);
+  const zoomed =
+    scale < viewport.scale ? anchorViewport(toPlanPoint(center, viewport), center, scale) : viewport;
   const originX = clampValue(
-    viewport.originX,
+    zoomed.originX,
     rect.x - bounds.minX * scale,
     rect.x + rect.width - bounds.maxX * scale,
   );
   const originY = clampValue(
-    viewport.originY,
+    zoomed.originY,
     rect.y + bounds.maxY * scale,
     rect.y + rect.height + bounds.minY * scale,
   );
-  return originX === viewport.originX && originY === viewport.originY
-    ? viewport
+  return Math.hypot(originX - zoomed.originX, originY - zoomed.originY) < 1
+    ? zoomed
     : { originX, originY, scale };
 }

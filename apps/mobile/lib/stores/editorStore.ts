@@ -31,6 +31,7 @@ interface EditorActions {
   selectElement: (element: ElementRef) => void;
   /** Selects `element` on `floorId` and centers the canvas on it. */
   focusElement: (element: ElementRef, floorId: string) => void;
+  releaseFocus: () => void;
   setCanvasCenter: (canvasCenter: Point) => void;
   setSheetHeight: (sheetHeight: number) => void;
   setLengthEdit: (lengthEdit: LengthEdit | null) => void;
@@ -64,6 +65,7 @@ export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
   selectElement: (element) => set({ toolId: 'select', selection: element }),
   focusElement: (element, floorId) =>
     set({ floorId, toolId: 'select', selection: element, focusRequest: element }),
+  releaseFocus: () => set({ focusRequest: null }),
   setCanvasCenter: (canvasCenter) => set({ canvasCenter }),
   setSheetHeight: (sheetHeight) => set({ sheetHeight }),
   setLengthEdit: (lengthEdit) => set({ lengthEdit }),

@@ -34,7 +34,8 @@ export function createFloorPlan(project: Project, floorId: string, options: Plan
   );
 
   const layout = new LabelLayout([...contents, openings]);
-  const hasWallDimensions = options.dimensionMode === 'walls';
+  options.reservedBounds?.forEach((bounds) => layout.reserveBounds(bounds));
+  const hasWallDimensions = options.dimensionMode === 'walls' && roofPlan.length === 0;
   const labeledRooms = roofPlan.length > 0 ? [] : getFloorGeometry(project, floorId).rooms;
   return [
     ...symbols.filter((symbol) => symbol.type !== 'text'),
@@ -44,8 +45,6 @@ export function createFloorPlan(project: Project, floorId: string, options: Plan
     ...(hasWallDimensions ? drawOuterWallDimensions(project, floorId, layout, options) : []),
     ...labeledRooms.flatMap((room) => drawRoomLabel(room, layout, options)),
     ...symbols.filter((symbol) => symbol.type === 'text' && layout.reserveText(symbol)),
-    ...(hasWallDimensions && labeledRooms.length > 0
-      ? drawPartitionDimensions(project, floorId, layout, options)
-      : []),
+    ...(hasWallDimensions ? drawPartitionDimensions(project, floorId, layout, options) : []),
   ];
 }

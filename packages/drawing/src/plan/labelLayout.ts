@@ -1,4 +1,4 @@
-import { type Bounds, expandBounds, groupItems, memoizeByReference } from '@atrio/engine';
+import { type Bounds, expandBounds, groupItems, internArray, memoizeByReference } from '@atrio/engine';
 import RBush from 'rbush';
 
 import { getTextBounds } from '../primitives/measureText';
@@ -8,11 +8,12 @@ import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 /** Clearance around a label, as a multiple of its font size. */
 const LABEL_MARGIN = 0.15;
 
-const getElementBounds = memoizeByReference((symbols: Primitive[]): Bounds[] =>
-  [...groupItems(symbols, (symbol) => symbol.elementId).values()].flatMap(
-    (group) => getPrimitiveBounds(group) ?? [],
-  ),
-);
+const getSymbolBounds = memoizeByReference(getPrimitiveBounds);
+
+function getElementBounds(symbols: Primitive[]): Bounds[] {
+  const groups = [...groupItems(symbols, (symbol) => symbol.elementId).values()];
+  return groups.flatMap((group) => getSymbolBounds(internArray(group)) ?? []);
+}
 
 /** Tracks the space that labels occupy, so that no two of them collide. */
 export class LabelLayout {
@@ -28,8 +29,8 @@ export class LabelLayout {
     return this.labelIndex.collides(bounds);
   }
 
-  overlapsSymbol(bounds: Bounds): boolean {
-    return this.symbolIndex.collides(bounds);
+  searchSymbols(bounds: Bounds): Bounds[] {
+    return this.symbolIndex.search(bounds);
   }
 
   reserveBounds(bounds: Bounds): void {

@@ -1,4 +1,4 @@
-import type { DisplayFormat, Room } from '@atrio/engine';
+import type { Bounds, DisplayFormat, Room } from '@atrio/engine';
 
 /**
  * `walls` measures center lines, the lengths that the editor changes.
@@ -16,6 +16,8 @@ export interface PlanOptions extends SymbolOptions {
   dimensionMode: DimensionMode;
   /** Draws the roofs from above, in place of their dashed eaves and the labels beneath them. */
   showsRoofPlan?: boolean;
+  /** Areas that the caller paints over, which labels keep clear of. */
+  reservedBounds?: Bounds[];
   /** Returns the displayed name of `room`, which is a localized default if `room.name` is empty. */
   getRoomName: (room: Room) => string;
 }

@@ -1,11 +1,12 @@
 import {
   type Bounds,
+  doBoundsIntersect,
   formatArea,
   getBounds,
+  getBoundsCenter,
   getBoundsCorners,
-  getDistance,
   getRegionRings,
-  interpolateValue,
+  getVectorLength,
   isPointInBounds,
   isPointInRegion,
   type Point,
@@ -30,7 +31,11 @@ interface LabelBlock {
 const LINE_HEIGHT = 1.25;
 /** The smallest legible label, relative to `textSize`. */
 const COMPACT_SIZE_RATIO = 0.8;
-const CANDIDATE_RATIOS = [0.15, 0.25, 0.37, 0.5, 0.63, 0.75, 0.85];
+const CANDIDATE_RATIOS = [0, 0.3, -0.3, 0.6, -0.6, 0.9, -0.9];
+/** Offsets from a room's center as fractions of the space around the label, nearest first. */
+const CANDIDATE_OFFSETS = CANDIDATE_RATIOS.flatMap((x) => CANDIDATE_RATIOS.map((y): Point => [x, y])).sort(
+  (a, b) => getVectorLength(a) - getVectorLength(b),
+);
 
 /** Splits `text` at the space nearest to its middle. */
 function wrapText(text: string): string[] {
@@ -74,17 +79,6 @@ function isInsideRoom(bounds: Bounds, room: Room): boolean {
   );
 }
 
-/** Yields `preferredPosition`, then a grid over `bounds` in order of distance from it. */
-function* generatePositions(preferredPosition: Point, { minX, minY, maxX, maxY }: Bounds): Generator<Point> {
-  yield preferredPosition;
-  yield* CANDIDATE_RATIOS.flatMap((xRatio) =>
-    CANDIDATE_RATIOS.map((yRatio): Point => [
-      interpolateValue(minX, maxX, xRatio),
-      interpolateValue(minY, maxY, yRatio),
-    ]),
-  ).sort((a, b) => getDistance(a, preferredPosition) - getDistance(b, preferredPosition));
-}
-
 /** Returns a position inside the room that is free of labels and, if there is one, free of symbols. */
 function findBlockPosition(
   block: LabelBlock,
@@ -92,18 +86,31 @@ function findBlockPosition(
   roomBounds: Bounds,
   layout: LabelLayout,
 ): Point | null {
-  if (block.width > roomBounds.maxX - roomBounds.minX || block.height > roomBounds.maxY - roomBounds.minY)
-    return null;
-  let fallbackPosition: Point | null = null;
-  for (const position of generatePositions(geometry.labelPosition, roomBounds)) {
+  const [centerX, centerY] = getBoundsCenter(roomBounds);
+  const rangeX = (roomBounds.maxX - roomBounds.minX - block.width) / 2;
+  const rangeY = (roomBounds.maxY - roomBounds.minY - block.height) / 2;
+  if (rangeX < 0 || rangeY < 0) return null;
+  const symbolBounds = layout.searchSymbols(roomBounds);
+
+  function isFree(position: Point, obstacles: Bounds[]): boolean {
     const bounds = getBlockBounds(block, position);
-    const overlapsSymbol = layout.overlapsSymbol(bounds);
-    if (overlapsSymbol && fallbackPosition) continue;
-    if (!isInsideRoom(bounds, geometry.room) || layout.overlapsLabel(bounds)) continue;
-    if (!overlapsSymbol) return position;
-    fallbackPosition = position;
+    return (
+      !obstacles.some((obstacle) => doBoundsIntersect(obstacle, bounds)) &&
+      isInsideRoom(bounds, geometry.room) &&
+      !layout.overlapsLabel(bounds)
+    );
   }
-  return fallbackPosition;
+
+  if (isFree(geometry.labelPosition, symbolBounds)) return geometry.labelPosition;
+  const positions = CANDIDATE_OFFSETS.map((offset): Point => [
+    centerX + offset[0] * rangeX,
+    centerY + offset[1] * rangeY,
+  ]);
+  return (
+    positions.find((position) => isFree(position, symbolBounds)) ??
+    [geometry.labelPosition, ...positions].find((position) => isFree(position, [])) ??
+    null
+  );
 }
 
 /** Returns the name and area of a room in the largest form that fits, or nothing if none does. */

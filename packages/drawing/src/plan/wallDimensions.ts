@@ -1,11 +1,16 @@
 import {
+  getBounds,
+  getBoundsCenter,
   getDotProduct,
   getFloorGeometry,
   getUnitVector,
   getWallEnd,
   getWallPoint,
   getWallStart,
+  type Point,
   type Project,
+  TOLERANCE,
+  toWallCoordinates,
   type WallGeometry,
 } from '@atrio/engine';
 
@@ -22,8 +27,12 @@ const INNER_GAP = 0.6;
 /** Partitions are dimensioned only at a zoom where text is this small, in meters. */
 const MAX_PARTITION_TEXT_SIZE = 0.22;
 
-function getOffset({ wall, exteriorSide }: WallGeometry, gap: number): number {
-  return (exteriorSide === 'right' ? -1 : 1) * (wall.thickness / 2 + gap);
+/** Returns 1 for the left side and -1 for the right: the outside of a facade, or else the side away from `planCenter`. */
+function getOuterSideSign({ wall, direction, exteriorSide }: WallGeometry, planCenter: Point): number {
+  if (exteriorSide) return exteriorSide === 'left' ? 1 : -1;
+  const [, centerOffset] = toWallCoordinates(wall, planCenter);
+  if (Math.abs(centerOffset) > TOLERANCE) return -Math.sign(centerOffset);
+  return direction[0] >= 0 ? 1 : -1;
 }
 
 function createWallDimension(
@@ -87,11 +96,13 @@ export function drawOuterWallDimensions(
   const outerWalls = walls
     .filter((geometry) => geometry.isExterior)
     .map((geometry) => ({ geometry, partitions: getPartitionDistances(geometry) }));
+  const planCenter = getBoundsCenter(getBounds(outerWalls.flatMap(({ geometry }) => geometry.outline)));
   const dimensionedIntervals = new Set<string>();
   return outerWalls
     .sort((a, b) => a.partitions.length - b.partitions.length)
     .flatMap(({ geometry, partitions }) => {
-      const offset = getOffset(geometry, OUTER_GAP * options.textSize);
+      const offset =
+        getOuterSideSign(geometry, planCenter) * (geometry.wall.thickness / 2 + OUTER_GAP * options.textSize);
       const intervalKey = getIntervalKey(geometry);
       const isRepeated = dimensionedIntervals.has(intervalKey);
       dimensionedIntervals.add(intervalKey);
@@ -114,7 +125,7 @@ export function drawPartitionDimensions(
     if (geometry.isExterior) return [];
     const [dimension] = createWallDimension(
       geometry,
-      getOffset(geometry, INNER_GAP * options.textSize),
+      geometry.wall.thickness / 2 + INNER_GAP * options.textSize,
       options,
     );
     if (!dimension) return [];
@@ -122,7 +133,7 @@ export function drawPartitionDimensions(
     return (
       candidates.find((candidate) => {
         const text = getDimensionText(candidate);
-        return !layout.overlapsSymbol(getTextBounds(text)) && layout.reserveText(text);
+        return layout.searchSymbols(getTextBounds(text)).length === 0 && layout.reserveText(text);
       }) ?? []
     );
   });

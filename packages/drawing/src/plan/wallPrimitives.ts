@@ -3,9 +3,9 @@ import {
   type FloorGeometry,
   getClippedOpeningSize,
   getFloorGeometry,
+  getOpeningOutline,
   getSpanAt,
   getWallOpenings,
-  getWallPoint,
   internArray,
   memoizeByReference,
   type Opening,
@@ -21,17 +21,12 @@ import type { Primitive } from '../primitives/primitive';
 /** Distance by which a gap extends past the wall faces, so that no sliver of wall remains. */
 const GAP_OVERLAP = 3 * TOLERANCE;
 
-const getOpeningGap = memoizeByReference((opening: Opening, wall: Wall): Point[] => {
-  const start = opening.offset;
-  const end = start + getClippedOpeningSize(opening, wall).width;
-  const halfDepth = wall.thickness / 2 + GAP_OVERLAP;
-  return [
-    getWallPoint(wall, start, -halfDepth),
-    getWallPoint(wall, end, -halfDepth),
-    getWallPoint(wall, end, halfDepth),
-    getWallPoint(wall, start, halfDepth),
-  ];
-});
+const getOpeningGap = memoizeByReference((opening: Opening, wall: Wall): Point[] =>
+  getOpeningOutline(
+    { ...opening, ...getClippedOpeningSize(opening, wall) },
+    { ...wall, thickness: wall.thickness + 2 * GAP_OVERLAP },
+  ),
+);
 
 const cutWalls = memoizeByReference(
   (wallRegions: FloorGeometry['wallRegions'], gaps: Point[][]): Primitive[] =>

@@ -4,7 +4,7 @@ import type { TextPrimitive } from './primitive';
 
 /** Upper bounds of Inter SemiBold's glyph advances in ems, which also cover Helvetica and Roboto. */
 const ADVANCE_CLASSES = [
-  { characters: " .,:;!'Iijlí", advance: 0.32 },
+  { characters: " .,·:;!'Iijlí", advance: 0.32 },
   { characters: 'frt()/²³', advance: 0.42 },
   { characters: '"-°', advance: 0.52 },
   { characters: 'acehksvxyzáé', advance: 0.6 },

@@ -32,9 +32,12 @@ export function useToolSession(
 
   return useCallback(
     (event) => {
-      if (event.type === 'pointerDown') Keyboard.dismiss();
       const session = sessionRef.current;
       const editor = useEditorStore.getState();
+      if (event.type === 'pointerDown') {
+        Keyboard.dismiss();
+        editor.releaseFocus();
+      }
       const { state, command, createdKind, selection, activatesSelect, lengthEdit } =
         session.tool.handleEvent(session.state, event, session.context);
       const result = command && runCommand(command);

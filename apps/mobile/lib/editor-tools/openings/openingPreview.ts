@@ -2,9 +2,12 @@ import { drawOpening } from '@atrio/drawing';
 import {
   findWallGeometry,
   getCornerDistances,
+  getLeftNormal,
   getOpeningOutline,
+  getWallDirection,
   getWallPoint,
   type Opening,
+  scaleVector,
   TOLERANCE,
   updateOpening,
   type Wall,
@@ -13,7 +16,7 @@ import {
 import type { EditorContext, PreviewLabel, ToolPreview } from '../editorTool';
 import { createLengthLabel, createOutlinePreview } from '../previewShapes';
 
-/** Returns the distances from `opening` to the corners on both sides. Typing one slides the opening. */
+/** Returns the distances from `opening` to the corners on both sides, opposite its swing. Typing one slides the opening. */
 export function createCornerLabels(opening: Opening, wall: Wall, context: EditorContext): PreviewLabel[] {
   const { id, offset, width } = opening;
   const corners = getCornerDistances(context.project, wall, offset + width / 2);
@@ -21,10 +24,12 @@ export function createCornerLabels(opening: Opening, wall: Wall, context: Editor
     { start: corners.start, end: offset, getOffset: (length: number) => corners.start + length },
     { start: offset + width, end: corners.end, getOffset: (length: number) => corners.end - length - width },
   ];
+  const direction = scaleVector(getLeftNormal(getWallDirection(wall)), opening.swingSide === 'left' ? -1 : 1);
   return gaps
     .filter(({ start, end }) => end - start > -TOLERANCE)
     .map(({ start, end, getOffset }) => ({
       ...createLengthLabel(getWallPoint(wall, start), getWallPoint(wall, end), context.displayFormat),
+      direction,
       lengthEdit: {
         title: 'editor:lengthDialog.corner',
         length: end - start,

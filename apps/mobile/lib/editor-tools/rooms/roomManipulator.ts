@@ -12,7 +12,7 @@ import type { ElementManipulator } from '../elementHandle';
 import { createLengthLabel } from '../previewShapes';
 
 /** A room that is smaller on screen has its labels outside. Sizes are in points. */
-const MIN_INSIDE_LABEL_SIZE = { width: 230, height: 130 };
+const MIN_INSIDE_LABEL_SIZE = { width: 170, height: 130 };
 const MIN_LABELED_EDGE_POINTS = 12;
 
 export const roomManipulator: ElementManipulator = {

@@ -18,7 +18,12 @@ const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
 const DIRECT_HIT_RATIO = 0.25;
 
 export function findTappedElement(point: Point, context: EditorContext): ElementRef | null {
-  const { project, floorId } = context;
+  const { project, floorId, selection } = context;
+  // A selected roof is drawn from above and hides what lies beneath it.
+  if (selection?.kind === 'roof') {
+    const roof = findElementAt(project, floorId, point, 0, ['roof']);
+    if (roof) return roof;
+  }
   const touchRadius = getTouchRadius(context);
   const directHit = findElementAt(project, floorId, point, DIRECT_HIT_RATIO * touchRadius);
   // The touch targets of its walls can cover all of a small room, so a room keeps its center.

@@ -101,7 +101,7 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
     getFeedback({ drag, result }, context) {
       if (result) return { hint: 'editor:hints.moveRelease', preview: result.preview };
       return {
-        hint: context.selection ? null : 'editor:hints.select',
+        hint: context.selection || context.project.walls.length === 0 ? null : 'editor:hints.select',
         preview: getSelectionPreview(context),
         allowsPan: drag === 'pan',
       };

@@ -10,14 +10,17 @@ import {
   getWallLength,
   getWallPoint,
   getWallStart,
+  memoizeByReference,
   moveCorner,
   moveWall,
   type Point,
   previewCornerMove,
   previewWallMove,
+  type Project,
   scaleVector,
   subtractVectors,
   TOLERANCE,
+  toWallCoordinates,
   type Wall,
   type WallEnd,
 } from '@atrio/engine';
@@ -52,16 +55,30 @@ function dragCorner(wall: Wall, end: WallEnd, target: Point, context: EditorCont
   };
 }
 
+/** Returns the walls that follow `wall`, and whether its joins restrict it to moving sideways. */
+const getMoveConstraints = memoizeByReference((project: Project, wall: Wall) => {
+  const direction = getWallDirection(wall);
+  const movedWalls = previewWallMove(project, wall.id, addVectors(direction, getLeftNormal(direction)));
+  const movedWall = movedWalls.find(({ id }) => id === wall.id) ?? wall;
+  const [slideDistance] = toWallCoordinates(wall, getWallStart(movedWall));
+  return {
+    excludedWallIds: [wall, ...movedWalls].map(({ id }) => id),
+    isSidewaysOnly: Math.abs(slideDistance - 1) > TOLERANCE,
+  };
+});
+
 function dragWall(wall: Wall, pointerOffset: Point, context: EditorContext): DragResult {
   const start = getWallStart(wall);
-  const unsnappedWalls = previewWallMove(context.project, wall.id, pointerOffset);
-  const excludedWallIds = [wall, ...unsnappedWalls].map(({ id }) => id);
-  const unsnappedWall = unsnappedWalls.find(({ id }) => id === wall.id) ?? wall;
-  const snap = snapPointer(getWallStart(unsnappedWall), context, { origin: start, excludedWallIds });
+  const direction = getWallDirection(wall);
+  const { excludedWallIds, isSidewaysOnly } = getMoveConstraints(context.project, wall);
+  const allowedOffset = isSidewaysOnly
+    ? scaleVector(getLeftNormal(direction), getCrossProduct(direction, pointerOffset))
+    : pointerOffset;
+  const snap = snapPointer(addVectors(start, allowedOffset), context, { origin: start, excludedWallIds });
   const offset = subtractVectors(snap.point, start);
   const movedWalls = previewWallMove(context.project, wall.id, offset);
   const stretchedWalls = movedWalls.filter(
-    (moved) => Math.abs(getCrossProduct(getWallDirection(moved), getWallDirection(wall))) > TOLERANCE,
+    (moved) => Math.abs(getCrossProduct(getWallDirection(moved), direction)) > TOLERANCE,
   );
   const center = getWallPoint(wall, getWallLength(wall) / 2);
   const labels =

@@ -1,13 +1,13 @@
 import type { Primitive } from '@atrio/drawing';
 import {
-  createRectangle,
+  addVectors,
   type DisplayFormat,
-  getVectorAngle,
-  getWallDirection,
+  getDirection,
+  getLeftNormal,
   getWallEnd,
-  getWallLength,
-  getWallPoint,
   getWallStart,
+  scaleVector,
+  subtractVectors,
   type Wall,
 } from '@atrio/engine';
 
@@ -15,13 +15,14 @@ import type { PreviewLabel } from '../editorTool';
 import { createLengthLabel } from '../previewShapes';
 
 export function createWallPreview(wall: Wall): Primitive {
-  const length = getWallLength(wall);
-  const points = createRectangle(
-    getWallPoint(wall, length / 2),
-    length,
-    wall.thickness,
-    getVectorAngle(getWallDirection(wall)),
-  );
+  const [start, end] = [getWallStart(wall), getWallEnd(wall)];
+  const side = scaleVector(getLeftNormal(getDirection(start, end)), wall.thickness / 2);
+  const points = [
+    subtractVectors(start, side),
+    subtractVectors(end, side),
+    addVectors(end, side),
+    addVectors(start, side),
+  ];
   return { type: 'polygon', layer: 'walls', points, fill: 'layer', lineWeight: 'thin' };
 }
 

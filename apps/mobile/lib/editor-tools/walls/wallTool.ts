@@ -63,7 +63,7 @@ export const wallTool: EditorTool<SegmentState> = {
     const [start, end] = completedSegment;
     const { floorId } = context;
     const continuesChain =
-      !previousState.gesture?.isDrag && !findWallAt(context.project, floorId, end, TOLERANCE);
+      previousState.anchor !== null && !findWallAt(context.project, floorId, end, TOLERANCE);
     return {
       state: continuesChain ? { anchor: end, gesture: null } : state,
       command: (project) => addWall(project, { floorId, start, end }),

@@ -17,7 +17,7 @@ export default {
   },
   emptyFloor: {
     title: 'Start your plan',
-    message: 'Draw walls with a finger, or place a ready-made room.',
+    message: 'Draw walls with your finger, or start from a room template.',
     drawWalls: 'Draw walls',
     addRoom: 'Add a room',
   },
@@ -52,7 +52,7 @@ export default {
     windowStart: 'Tap a wall to add a window, or a window to edit it',
     windowRelease: 'Lift to place the window',
     openingNoSpace: 'No room for it on this wall',
-    measureStart: 'Drag between two points, or tap each',
+    measureStart: 'Tap two points, or drag',
     measureNext: 'Tap the second point',
     moveRelease: 'Lift to keep it here',
   },

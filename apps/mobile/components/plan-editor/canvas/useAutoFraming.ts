@@ -1,0 +1,85 @@
+import { getPrimitiveBounds } from '@atrio/drawing';
+import { type Bounds, type ElementRef, isDeepEqual } from '@atrio/engine';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import {
+  frameBounds,
+  getBuildingBounds,
+  isOnCanvas,
+  revealPart,
+  revealWithBuilding,
+} from '@/lib/editor-tools/planFraming';
+import type { CanvasRect, Viewport } from '@/lib/editor-tools/viewport';
+import { useProject } from '@/lib/hooks';
+import { useEditorStore } from '@/lib/stores/editorStore';
+
+import { useToolFeedbackStore } from './toolFeedbackStore';
+import type { ViewportController } from './useViewport';
+
+interface FramingOptions {
+  floorId: string;
+  /** What must stay visible: the selection, or the building while a panel covers part of the canvas. */
+  subject: ElementRef | 'building' | null;
+  canvasRect: CanvasRect;
+  visibleRect: CanvasRect;
+}
+
+interface Framing extends Pick<FramingOptions, 'subject'> {
+  bounds: Bounds;
+  /** The viewport that the user chose before the canvas moved to `framedViewport`. */
+  userViewport: Viewport;
+  framedViewport: Viewport;
+}
+
+/**
+ * Keeps `subject` inside `visibleRect` while a sheet or the keyboard opens and while it is edited.
+ * Without a subject the canvas returns to the previous view, unless the user has panned or zoomed since.
+ */
+export function useAutoFraming(
+  { floorId, subject, canvasRect, visibleRect }: FramingOptions,
+  { viewport, animateViewport }: ViewportController,
+): void {
+  const project = useProject();
+  const isFocused = useEditorStore((state) => state.focusRequest === subject);
+  const toolOptions = useEditorStore((state) => state.toolOptions);
+  const framingRef = useRef<Framing | null>(null);
+
+  function computeFraming(previous: Framing | null, userViewport: Viewport): Framing {
+    const buildingBounds = getBuildingBounds(project, floorId);
+    const { preview } = useToolFeedbackStore.getState().feedback;
+    const bounds =
+      (subject === 'building' ? null : getPrimitiveBounds(preview?.primitives ?? [])) ?? buildingBounds;
+    if (isFocused) {
+      const framedViewport = frameBounds(bounds, visibleRect);
+      return { subject, bounds, userViewport: framedViewport, framedViewport };
+    }
+    // A user who zoomed in on a part of the subject keeps that zoom.
+    if (!isOnCanvas(previous?.subject === subject ? previous.bounds : bounds, canvasRect, viewport)) {
+      const framedViewport = subject === 'building' ? viewport : revealPart(bounds, visibleRect, viewport);
+      return { subject, bounds, userViewport, framedViewport };
+    }
+    const framedViewport = revealWithBuilding(bounds, buildingBounds, visibleRect, userViewport);
+    const hasOutgrownView = !isOnCanvas(bounds, canvasRect, userViewport);
+    return {
+      subject,
+      bounds,
+      userViewport: hasOutgrownView
+        ? revealWithBuilding(bounds, buildingBounds, canvasRect, userViewport)
+        : userViewport,
+      framedViewport,
+    };
+  }
+
+  const updateFraming = useEffectEvent(() => {
+    const previous = framingRef.current;
+    const userViewport =
+      previous && isDeepEqual(previous.framedViewport, viewport) ? previous.userViewport : viewport;
+    framingRef.current = subject && computeFraming(previous, userViewport);
+    const target = framingRef.current?.framedViewport ?? userViewport;
+    if (!isDeepEqual(target, viewport)) animateViewport(target);
+  });
+  useEffect(() => {
+    // A longer hint changes `visibleRect`, but the plan must not move under a finger.
+    if (!useToolFeedbackStore.getState().pointerPoint) updateFraming();
+  }, [project, subject, toolOptions, visibleRect]);
+}

@@ -1,0 +1,53 @@
+import { getRegionArea } from '@atrio/engine';
+import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
+import { ToolDriver } from '@test/editor-tools/toolDriver';
+
+import { roomTool } from './roomTool';
+
+function createDriver(preset = 'rectangle', project = buildEmptyProject()) {
+  return new ToolDriver(roomTool, project, { options: preset });
+}
+
+describe('roomTool', () => {
+  it('adds the walls of a dragged rectangle in one undo step', () => {
+    const driver = createDriver().dragPointer([4, 3], [0, 0]);
+
+    expect([driver.editCount, getRegionArea(driver.project.rooms[0])]).toEqual([1, expect.closeTo(10.64)]);
+  });
+
+  it('selects the new room', () => {
+    const driver = createDriver().tapPoint([2, 2]);
+
+    expect(driver.selection).toEqual({ kind: 'room', id: driver.project.rooms[0].id });
+  });
+
+  it('keeps the corners of a shape that is dragged to size', () => {
+    expect(createDriver('U').dragPointer([0, 0], [9, 7]).project.rooms[0].polygon).toHaveLength(8);
+  });
+
+  it('gives a room type its door and window', () => {
+    const { openings } = createDriver('bedroom').tapPoint([2, 2]).project;
+
+    expect(openings.map(({ kind }) => kind).sort()).toEqual(['door', 'window']);
+  });
+
+  it('shares the wall that the room is drawn against', () => {
+    const driver = createDriver('rectangle', buildRectangleProject()).dragPointer([4, 0], [7, 3]);
+
+    expect(driver.project.walls).toHaveLength(7);
+  });
+
+  it('rejects a drag that has no area', () => {
+    expect(createDriver().dragPointer([0, 0], [4, 0]).lastError).toEqual({ code: 'outlineTooSmall' });
+  });
+
+  it('adds nothing after a cancel during a press', () => {
+    expect(createDriver().pressPointer([0, 0]).cancelGesture()).toMatchObject({ editCount: 0, state: null });
+  });
+
+  it('adds nothing after a cancel during a drag', () => {
+    const driver = createDriver().pressPointer([0, 0]).movePointer([4, 3]).cancelGesture();
+
+    expect(driver).toMatchObject({ editCount: 0, state: null });
+  });
+});

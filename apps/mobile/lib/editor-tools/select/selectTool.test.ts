@@ -1,0 +1,151 @@
+import { createFloorPlan, getDimensionText } from '@atrio/drawing';
+import { findEntity, getBoundsCenter, getRegionArea } from '@atrio/engine';
+import {
+  buildDoor,
+  buildGardenHouse,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildWall,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+} from '@test/builders/projects';
+import { ToolDriver } from '@test/editor-tools/toolDriver';
+
+import { placeLabels } from '../labelPlacement';
+import { openingManipulator } from '../openings/openingManipulator';
+import { roomManipulator } from '../rooms/roomManipulator';
+import { wallManipulator } from '../walls/wallManipulator';
+import { createSelectTool } from './selectTool';
+
+const MANIPULATORS = { wall: wallManipulator, opening: openingManipulator, room: roomManipulator };
+const selectTool = createSelectTool((kind) => MANIPULATORS[kind]);
+
+function createDriver(project = buildRectangleProject(), metersPerPoint = 0.02) {
+  const dimensions = createFloorPlan(project, GROUND_FLOOR_ID, {
+    displayFormat: { unitSystem: 'metric', language: 'en' },
+    textSize: 12 * metersPerPoint,
+    dimensionMode: 'walls',
+    getRoomName: (room) => room.name,
+  }).filter(({ type }) => type === 'dimension');
+  return new ToolDriver(selectTool, project, { dimensions, metersPerPoint });
+}
+
+function tapDimension(driver, text) {
+  return driver.tapPoint(
+    getDimensionText(driver.context.dimensions.find((dimension) => dimension.text === text)).position,
+  );
+}
+
+function tapLabel(driver, text) {
+  const placedLabels = placeLabels(driver.feedback.preview.labels, driver.context.metersPerPoint);
+  return driver.tapPoint(getBoundsCenter(placedLabels.find(({ label }) => label.text === text).bounds));
+}
+
+function submitLength(driver, length) {
+  return unwrapProject(driver.lengthEdit.createCommand(length)(driver.project));
+}
+
+describe('selecting', () => {
+  it.each([
+    ['a door before its wall', [5.2, 0], 'opening'],
+    ['a wall before its room', [0.3, 1.5], 'wall'],
+    ['a room', [3, 4], 'room'],
+  ])('selects %s', (_name, point, expectedKind) => {
+    expect(createDriver(buildGardenHouse()).tapPoint(point).selection.kind).toBe(expectedKind);
+  });
+
+  it('selects a room at its center when it is smaller than the touch targets of its walls', () => {
+    expect(createDriver(buildRectangleProject(), 0.1).tapPoint([2, 1.5]).selection.kind).toBe('room');
+  });
+
+  it('clears the selection with a tap on empty space', () => {
+    expect(createDriver().tapPoint([1, 0]).tapPoint([20, 20]).selection).toBeNull();
+  });
+
+  it('pans from a room that is not selected', () => {
+    expect(createDriver().pressPointer([2, 1.5]).feedback.allowsPan).toBe(true);
+  });
+});
+
+describe('dragging', () => {
+  it('brings the joined walls along with a wall', () => {
+    const { rooms } = createDriver().dragPointer([4, 1], [5.02, 1.3]).project;
+
+    expect(getRegionArea(rooms[0])).toBeCloseTo(4.8 * 2.8);
+  });
+
+  it('moves both walls of a corner', () => {
+    const { walls } = createDriver().tapPoint([1, 0]).dragPointer([4, 0], [5, 0]).project;
+
+    expect([walls[0].x2, walls[1].x1]).toEqual([5, 5]);
+  });
+
+  it('moves a selected room with its walls', () => {
+    const { walls } = createDriver().tapPoint([2, 1.5]).dragPointer([2, 1.5], [12, 2.5]).project;
+
+    expect(walls).toContainEqual(expect.objectContaining({ x1: 10, y1: 1, x2: 14, y2: 1 }));
+  });
+
+  it('keeps a door on its wall when the finger drifts 0.2 m towards a parallel wall', () => {
+    const project = {
+      ...buildProjectWithWalls([buildWall([0, 0], [6, 0]), buildWall([0, 0.3], [6, 0.3])]),
+      openings: [buildDoor({ wallId: 'wall-0', offset: 1, width: 1 })],
+    };
+
+    expect(createDriver(project).dragPointer([1.5, 0], [4.5, 0.2]).project.openings).toMatchObject([
+      { wallId: 'wall-0', offset: 4 },
+    ]);
+  });
+
+  it('adds no undo step for a wall that returns to its position', () => {
+    expect(
+      createDriver().pressPointer([4, 1]).movePointer([6, 1]).movePointer([4.01, 1]).releasePointer()
+        .editCount,
+    ).toBe(0);
+  });
+
+  it.each([
+    ['a press', (driver) => driver.pressPointer([4, 1])],
+    ['a pan', (driver) => driver.pressPointer([9, 9]).movePointer([10, 9])],
+    ['an element drag', (driver) => driver.pressPointer([4, 1]).movePointer([5, 1])],
+    ['a handle drag', (driver) => driver.tapPoint([1, 0]).pressPointer([4, 0]).movePointer([5, 0])],
+  ])('changes nothing after a cancel during %s', (_name, startGesture) => {
+    expect(startGesture(createDriver()).cancelGesture()).toMatchObject({
+      editCount: 0,
+      state: selectTool.initialState,
+    });
+  });
+});
+
+describe('typing a length', () => {
+  it('turns a 4 × 3 m room into a 5 × 3 m room from a wall dimension', () => {
+    const { rooms } = submitLength(tapDimension(createDriver(), '4.00 m'), 5);
+
+    expect(getRegionArea(rooms[0])).toBeCloseTo(4.8 * 2.8);
+  });
+
+  it.each([
+    ['6.00 m', 5.5, 5.5],
+    ['4.00 m', 3, 7],
+  ])('moves the partition at the end of the %s dimension', (text, length, expectedX) => {
+    const project = submitLength(tapDimension(createDriver(buildGardenHouse(), 0.03), text), length);
+
+    expect(findEntity(project, 'walls', 'wall-4')).toMatchObject({ x1: expectedX, x2: expectedX });
+  });
+
+  it('sets the inside length of a room edge', () => {
+    const { rooms } = submitLength(tapLabel(createDriver().tapPoint([2, 1.5]), '3.80 m'), 4);
+
+    expect(getRegionArea(rooms[0])).toBeCloseTo(4 * 2.8);
+  });
+
+  it('slides a door to its typed distance from the corner', () => {
+    const project = {
+      ...buildRectangleProject(),
+      openings: [buildDoor({ wallId: 'wall-0', offset: 1.1, width: 1 })],
+    };
+    const { openings } = submitLength(tapLabel(createDriver(project).tapPoint([1.6, 0]), '1.80 m'), 0.5);
+
+    expect(openings[0].offset).toBeCloseTo(2.4);
+  });
+});
