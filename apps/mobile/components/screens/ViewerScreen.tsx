@@ -1,7 +1,7 @@
 import type { Project } from '@atrio/engine';
 import { CAMERA_MODES } from '@atrio/scene';
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ErrorState, Screen } from '@/components/ui';
@@ -45,6 +45,12 @@ export function ViewerScreen(): ReactNode {
     console.warn('Failed to build or draw the scene', error);
     setViewer(null);
   }, []);
+
+  // Undo can change the project's site while the viewer is open.
+  const { latitude, longitude, utcOffset, northAngle } = project;
+  useEffect(() => {
+    viewer?.store.setState({ site: { latitude, longitude, utcOffset, northAngle } });
+  }, [viewer, latitude, longitude, utcOffset, northAngle]);
 
   if (!hasElements(project)) {
     return (

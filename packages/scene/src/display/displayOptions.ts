@@ -30,6 +30,11 @@ export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
 const XRAY_HIDDEN_ROLES: PartRole[] = ['facade', 'roof', 'ceiling'];
 const SINGLE_FLOOR_ROLES: PartRole[] = ['facade', 'interior', 'indoorObjects'];
 
+/** Sections leave the ground solid, with the pools that are set into it. */
+export function canCutPart({ role }: MeshPart): boolean {
+  return role !== 'terrain' && role !== 'sunkenObjects';
+}
+
 /** Returns the parts of one floor seen from above. A floor without a building shows its objects. */
 export function getSingleFloorParts(parts: MeshPart[], floorId: string): MeshPart[] {
   const floorParts = parts.filter((part) => part.floorId === floorId);

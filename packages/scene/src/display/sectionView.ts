@@ -24,9 +24,9 @@ import { createPartMesh } from '../meshes/partMesh';
 import type { Section } from './displayOptions';
 
 const CUT_PART_TINT = new Color('#DCE9FA');
-const CUT_PART_TINT_RATIO = 0.4;
+const CUT_PART_TINT_RATIO = 0.25;
 /** Objects have many overlapping layers, so each layer is fainter than a building's. */
-const CUT_PART_OPACITY = { building: 0.17, object: 0.06 };
+const CUT_PART_OPACITY = { building: 0.2, object: 0.06 };
 /** Both follow the opaque meshes and the sky. */
 const STENCIL_RENDER_ORDER = 2;
 const CAP_RENDER_ORDER = 3;

@@ -48,9 +48,9 @@ const SEASON_STYLES: Record<Season, SeasonStyle> = {
 
 /** `fogDistance` is in meters. */
 const WEATHER_STYLES: Record<Weather, { brightness: number; fogDistance: number; hazeRatio: number }> = {
-  clear: { brightness: 1, fogDistance: 420, hazeRatio: 0.36 },
-  rain: { brightness: 0.72, fogDistance: 130, hazeRatio: 0.75 },
-  snow: { brightness: 1.1, fogDistance: 110, hazeRatio: 0.6 },
+  clear: { brightness: 1, fogDistance: 640, hazeRatio: 0.36 },
+  rain: { brightness: 0.72, fogDistance: 190, hazeRatio: 0.75 },
+  snow: { brightness: 1.1, fogDistance: 170, hazeRatio: 0.6 },
 };
 
 const LAND_COLOR = new Color('#5F8557');
@@ -58,8 +58,10 @@ const SNOW_COLOR = new Color('#EDF1F7');
 /** The color of light that the ground reflects. It is far less green than grass, so that white walls stay white. */
 const BOUNCE_COLOR = new Color('#8F8C7E');
 const SNOW_BOUNCE_COLOR = new Color('#CDD0D6');
-const LAMP_COLOR = new Color('#FFE2BA');
-const INDOOR_EXPOSURE = 1.22;
+const LAMP_COLOR = new Color('#FFE8C8');
+/** A low sun is brightened, as a camera's exposure would do. */
+const LOW_SUN_GAIN = 0.8;
+const INDOOR_EXPOSURE = 1.32;
 /** Lamps are dimmed by day, as an eye adapted to daylight sees them. */
 const LAMP_INTENSITY = { night: 1.1, day: 0.3 };
 /** Sun altitudes between which the stars fade. */
@@ -137,5 +139,5 @@ export function applyEnvironment(uniforms: SceneUniforms, environment: Environme
   uniforms.lampLight.value = LAMP_COLOR.clone().multiplyScalar(areLightsOn ? lampIntensity : 0);
   uniforms.snowRatio.value = weather === 'snow' ? 1 : 0;
   uniforms.wetRatio.value = weather === 'rain' ? 1 : 0;
-  return { direction, color: palette.directLight };
+  return { direction, color: palette.directLight.multiplyScalar(1 + LOW_SUN_GAIN * (1 - direction.y) ** 2) };
 }

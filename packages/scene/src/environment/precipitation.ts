@@ -1,17 +1,10 @@
-import {
-  DoubleSide,
-  InstancedBufferAttribute,
-  InstancedBufferGeometry,
-  MathUtils,
-  Mesh,
-  PlaneGeometry,
-  ShaderMaterial,
-} from 'three';
+import { MathUtils, type Mesh } from 'three';
 
 import { getPlanMapUniforms, type PlanMap } from '../lighting/planMap';
 import type { SceneUniforms } from '../materials/sceneUniforms';
+import { BILLBOARD_VALUE_COUNT, createBillboards } from './billboards';
 
-const PARTICLE_COUNT = 9_000;
+const PARTICLE_COUNT = 6_000;
 const PARTICLE_SEED = 11;
 
 const VERTEX_SHADER = /* glsl */ `
@@ -20,7 +13,8 @@ uniform float snowRatio;
 uniform sampler2D siteMap;
 uniform vec4 siteTransform;
 uniform vec2 siteRange;
-attribute vec4 seed;
+// Four random values.
+attribute vec4 billboard;
 varying vec2 vCorner;
 varying float vOpacity;
 
@@ -31,10 +25,10 @@ const vec2 RAIN_SIZE = vec2(0.016, 0.55);
 const vec2 SNOW_SIZE = vec2(0.075);
 
 void main() {
-  float variation = 0.7 + 0.6 * seed.w;
+  float variation = 0.7 + 0.6 * billboard.w;
   vec3 velocity = mix(RAIN_VELOCITY, SNOW_VELOCITY, snowRatio) * variation;
-  vec3 center = seed.xyz * VOLUME_SIZE + velocity * time;
-  center.xz += snowRatio * 0.3 * sin(time * variation + seed.zx * 40.0);
+  vec3 center = billboard.xyz * VOLUME_SIZE + velocity * time;
+  center.xz += snowRatio * 0.3 * sin(time * variation + billboard.zx * 40.0);
 
   // Particles wrap around inside a cube in front of the camera.
   vec3 forward = -vec3(viewMatrix[0].z, viewMatrix[1].z, viewMatrix[2].z);
@@ -69,23 +63,10 @@ void main() {
 /** Returns rain or snow, animated in the vertex shader. Particles under a roof or ceiling are not drawn. */
 export function createPrecipitation(uniforms: SceneUniforms, siteMap: PlanMap): Mesh {
   MathUtils.seededRandom(PARTICLE_SEED);
-  const seeds = new Float32Array(PARTICLE_COUNT * 4).map(() => MathUtils.seededRandom());
-  const quad = new PlaneGeometry();
-  const geometry = new InstancedBufferGeometry();
-  geometry.setIndex(quad.index);
-  geometry.setAttribute('position', quad.attributes.position);
-  geometry.setAttribute('seed', new InstancedBufferAttribute(seeds, 4));
-  geometry.instanceCount = PARTICLE_COUNT;
-
-  const material = new ShaderMaterial({
+  const values = new Float32Array(PARTICLE_COUNT * BILLBOARD_VALUE_COUNT).map(() => MathUtils.seededRandom());
+  return createBillboards(values, {
     uniforms: { ...uniforms, ...getPlanMapUniforms('site', siteMap) },
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
-    side: DoubleSide,
-    transparent: true,
-    depthWrite: false,
   });
-  const precipitation = new Mesh(geometry, material);
-  precipitation.frustumCulled = false;
-  return precipitation;
 }

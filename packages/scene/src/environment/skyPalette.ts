@@ -105,8 +105,8 @@ const OVERCAST_FACTORS: Record<PaletteKey, number> = {
   horizon: 0.85,
   halo: 0.1,
   cloud: 0.62,
-  directLight: 0.14,
-  skyLight: 1.55,
+  directLight: 0.24,
+  skyLight: 1.45,
   indoorLight: 0.9,
 };
 

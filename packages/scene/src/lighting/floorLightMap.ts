@@ -10,7 +10,7 @@ import {
   type Room,
 } from '@atrio/engine';
 
-import { getCeilingElevation } from '../meshes/ceilings';
+import { getRoomCeilings } from '../meshes/ceilings';
 import { getKnownObjects } from '../objects/objectPlacement';
 import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
@@ -27,9 +27,10 @@ const MAX_CELLS_PER_SIDE = 160;
 /** A room's light extends this far into its walls, which covers door thresholds and inner reveals. */
 const WALL_OVERLAP = 0.16;
 const MAX_WALL_DISTANCE = 0.6;
+const MAX_ATTIC_HEIGHT = 10;
 
 const BASE_DAYLIGHT = 0.56;
-const BASE_LAMP_LIGHT = 0.26;
+const BASE_LAMP_LIGHT = 0.3;
 const WINDOW_LIGHT = { radius: 4.5, strengthPerArea: 0.11, maxStrength: 0.36 };
 const CEILING_LIGHT = { radius: 3, strength: 0.32, spacing: 3.6 };
 const LAMP_LIGHT = { radius: 2, strength: 0.5 };
@@ -104,6 +105,13 @@ function getCeilingLightPositions(room: Room, minSpacing: number): Point[] {
   return divideRange(minX, maxX).flatMap((x) => divideRange(minY, maxY).map((y): Point => [x, y]));
 }
 
+function getMaxIndoorElevation(project: Project, floor: Floor): number {
+  const ceilings = getRoomCeilings(project, floor);
+  const isAttic = ceilings.length === 0 && getFloorEntities(project.roofs, floor.id).length > 0;
+  if (isAttic) return floor.elevation + MAX_ATTIC_HEIGHT;
+  return ceilings.reduce((maxElevation, { elevation }) => Math.max(maxElevation, elevation), floor.elevation);
+}
+
 /**
  * Bakes the indirect light of a floor's rooms. The cost of a fragment stays the same for any number of
  * rooms and lamps, and no light passes through a wall.
@@ -130,5 +138,5 @@ export function createFloorLightMap(project: Project, floor: Floor, windowLights
     if (object.z > MAX_SHADING_BASE_HEIGHT || item.footprint.h < MIN_SHADING_OBJECT_HEIGHT) continue;
     paintContactShadow(grid, knownObject, CONTACT_SHADOW);
   }
-  return grid.createMap(floor.elevation, getCeilingElevation(project, floor));
+  return grid.createMap(floor.elevation, getMaxIndoorElevation(project, floor));
 }

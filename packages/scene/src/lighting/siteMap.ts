@@ -1,8 +1,6 @@
 import {
   expandBounds,
   getBounds,
-  getFaceNormal,
-  getFloor,
   getFloorGeometry,
   getFloorSolids,
   getGroundFloor,
@@ -18,7 +16,8 @@ import {
 import type { Box3 } from 'three';
 
 import { toEnginePoint } from '../coordinates';
-import { getCeilingElevation } from '../meshes/ceilings';
+import { getRoomCeilings } from '../meshes/ceilings';
+import { isUpwardFace, projectFace } from '../meshes/planSurface';
 import { getKnownObjects, getModelScale, transformItemPosition } from '../objects/objectPlacement';
 import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
@@ -34,7 +33,6 @@ const LAMP_ELEVATION_CHANNEL = 3;
 const MIN_CELL_SIZE = 0.2;
 const MAX_CELLS_PER_SIDE = 320;
 const MARGIN = 5;
-const MIN_COVER_NORMAL_Z = 0.2;
 const WALL_OCCLUSION_DISTANCE = 1.3;
 /** Objects and windows higher than this above the terrain neither shade nor light it. */
 const MAX_GROUND_CLEARANCE = 1.5;
@@ -65,14 +63,10 @@ class SiteGrid {
   }
 
   addCover(face: Face): void {
-    const [normalX, normalY, normalZ] = getFaceNormal(face);
-    if (normalZ < MIN_COVER_NORMAL_Z) return;
-    const [originX, originY, originZ] = face.vertices[0];
-    const rings = [face.vertices, ...(face.holes ?? [])].map((ring) => ring.map(toPlanPoint));
-    this.grid.visitRings(rings, (offset, x, y) => {
-      const elevation = originZ - ((x - originX) * normalX + (y - originY) * normalY) / normalZ;
-      this.raiseElevation(offset + COVER_CHANNEL, elevation);
-    });
+    const { region, getElevation } = projectFace(face);
+    this.grid.visitRings(getRegionRings(region), (offset, x, y) =>
+      this.raiseElevation(offset + COVER_CHANNEL, getElevation(x, y)),
+    );
   }
 
   addLight(position: Point3, { radius, strength }: { radius: number; strength: number }): void {
@@ -87,11 +81,10 @@ function paintCover(site: SiteGrid, project: Project): void {
   for (const floor of project.floors) {
     for (const solid of getFloorSolids(project, floor.id)) {
       if (solid.layer === 'roofs' || solid.layer === 'slabs')
-        solid.faces.forEach((face) => site.addCover(face));
+        solid.faces.filter(isUpwardFace).forEach((face) => site.addCover(face));
     }
   }
-  for (const room of project.rooms.filter(({ isOutdoor }) => !isOutdoor)) {
-    const elevation = getCeilingElevation(project, getFloor(project, room.floorId));
+  for (const { room, elevation } of project.floors.flatMap((floor) => getRoomCeilings(project, floor))) {
     site.grid.visitRings([room.polygon, ...room.holes], (offset) =>
       site.raiseElevation(offset + COVER_CHANNEL, elevation),
     );

@@ -12,6 +12,13 @@ uniform vec3 zenithColor;
 uniform vec3 horizonColor;
 uniform vec3 haloColor;
 uniform vec3 fogColor;
+uniform vec2 fogRange;
+uniform vec3 skyLight;
+uniform float snowRatio;
+uniform vec3 grassHue;
+uniform float grassHueRatio;
+uniform vec3 foliageHues[2];
+uniform float foliageHueRatio;
 
 const float NOISE_SIZE = ${NOISE_SIZE}.0;
 
@@ -31,6 +38,14 @@ vec3 getSkyColor(vec3 direction) {
   float sunProximity = max(dot(direction, sunDirection) * 0.5 + 0.5, 0.0);
   vec3 halo = haloColor * pow(sunProximity, 6.0) * (0.2 + 0.8 * horizonWeight);
   return mix(zenithColor, horizonColor, horizonWeight) + halo;
+}
+
+vec3 replaceHue(vec3 color, vec3 hue, float ratio) {
+  return mix(color, hue * luminance(color), ratio);
+}
+
+vec3 applyFog(vec3 color, float viewDistance) {
+  return mix(fogColor, color, exp(-max(viewDistance - fogRange.x, 0.0) / fogRange.y));
 }
 
 // Linear up to the shoulder, so materials keep their catalog colors; highlights compress towards white.

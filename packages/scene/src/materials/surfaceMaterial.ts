@@ -15,8 +15,10 @@ export interface LightMaps {
 
 const ROLE_FEATURES: Partial<Record<PartRole, SurfaceFeature[]>> = {
   terrain: ['SURFACE_TERRAIN'],
+  roof: ['SURFACE_ROOF'],
   indoorObjects: ['SURFACE_OBJECT'],
   outdoorObjects: ['SURFACE_OBJECT'],
+  sunkenObjects: ['SURFACE_OBJECT'],
 };
 const MAX_SPECULAR = 0.08;
 const MIN_SHININESS = 4;
@@ -45,6 +47,7 @@ export function createSurfaceMaterial(
     // With back faces alone, sunlight leaks into rooms where a wall meets the floor.
     shadowSide: DoubleSide,
     clipShadows: true,
+    dithering: !style.colorMap,
   });
   material.defines = Object.fromEntries(features.map((feature) => [feature, '']));
   material.onBeforeCompile = (shader) => {

@@ -6,6 +6,7 @@ import { COMMON_SHADER } from './commonShader';
 export type SurfaceFeature =
   | 'SURFACE_TERRAIN'
   | 'SURFACE_GRASS'
+  | 'SURFACE_ROOF'
   | 'SURFACE_OBJECT'
   | 'SURFACE_FOLIAGE'
   | 'SURFACE_DECIDUOUS'
@@ -28,18 +29,11 @@ vScenePosition = (modelMatrix * scenePosition).xyz;
 const FRAGMENT_DECLARATIONS = /* glsl */ `
 ${VARYINGS}
 ${COMMON_SHADER}
-uniform vec2 fogRange;
-uniform vec3 skyLight;
 uniform vec3 groundLight;
 uniform vec3 indoorDaylight;
 uniform float indoorSunRatio;
 uniform vec3 lampLight;
-uniform float snowRatio;
 uniform float wetRatio;
-uniform vec3 grassHue;
-uniform float grassHueRatio;
-uniform vec3 foliageHues[2];
-uniform float foliageHueRatio;
 uniform float glossiness;
 uniform float metalness;
 
@@ -56,10 +50,6 @@ uniform vec2 lowerFloorRange;
 
 vec4 samplePlanMap(sampler2D planMap, vec4 transform, vec2 planPosition) {
   return textureLod(planMap, (planPosition - transform.xy) * transform.zw, 0.0);
-}
-
-vec3 replaceHue(vec3 color, vec3 hue, float ratio) {
-  return mix(color, hue * luminance(color), ratio);
 }
 `;
 
@@ -89,6 +79,9 @@ vec2 roomRange = floorRange;
   }
 #endif
 float indoorRatio = smoothstep(0.08, 0.3, room.g) * step(elevation + 0.1 * faceNormal.y, roomRange.y + 0.05);
+#ifdef SURFACE_ROOF
+  indoorRatio *= step(faceNormal.y, 0.1);
+#endif
 `;
 
 const ALBEDO = /* glsl */ `
@@ -122,13 +115,16 @@ vec4 fineNoise = sampleNoise(noisePosition * 1.13);
 
 float surfaceGloss = glossiness;
 #if defined(SURFACE_WATER)
-  vec4 wave = sampleSmoothNoise(vScenePosition.xz * 2.3 + time * 0.35);
-  vec4 ripple = sampleSmoothNoise(mat2(0.8, 0.6, -0.6, 0.8) * vScenePosition.xz * 3.7 - time * 0.3);
-  vec2 slope = (wave.rg + ripple.rg - 1.0) * 0.11;
+  vec4 wave = sampleSmoothNoise(vScenePosition.xz * 2.9 + time * 0.35);
+  vec4 ripple = sampleSmoothNoise(mat2(0.8, 0.6, -0.6, 0.8) * vScenePosition.xz * 4.7 - time * 0.3);
+  vec2 slope = (wave.rg + ripple.rg - 1.0) * 0.2;
   normal = normalize(normal + (viewMatrix * vec4(slope.x, 0.0, slope.y, 0.0)).xyz);
   float caustic = pow(1.0 - abs(wave.b - ripple.b), 9.0);
-  diffuseColor.rgb = diffuseColor.rgb * (0.72 + 0.25 * fineNoise.a) + caustic * vec3(0.12, 0.2, 0.19);
-#elif !defined(SURFACE_GLASS)
+  diffuseColor.rgb = diffuseColor.rgb * (0.55 + 0.3 * fineNoise.a) + caustic * wave.a * vec3(0.16, 0.3, 0.3);
+#elif defined(SURFACE_GLASS)
+  // Clear glass darkens what is behind it; only nearly opaque glass scatters light.
+  diffuseColor.rgb *= smoothstep(0.1, 0.8, diffuseColor.a);
+#else
   float exposureRatio = (1.0 - shelterRatio) * (1.0 - indoorRatio);
   float upwardRatio = smoothstep(0.25, 0.5, faceNormal.y + 0.2 * (fineNoise.a - 0.5));
   float wetness = wetRatio * exposureRatio;
@@ -137,7 +133,7 @@ float surfaceGloss = glossiness;
     surfaceGloss = max(surfaceGloss, wetness * upwardRatio * (0.45 + 0.5 * fineNoise.g));
   #endif
   float snowCover = snowRatio * exposureRatio * upwardRatio;
-  vec3 snowColor = vec3(0.86, 0.89, 0.94) * (0.92 + 0.05 * coarseNoise.a + 0.04 * fineNoise.g);
+  vec3 snowColor = vec3(0.88, 0.9, 0.93) * (0.88 + 0.08 * coarseNoise.a + 0.05 * fineNoise.g);
   diffuseColor.rgb = mix(diffuseColor.rgb, snowColor, 0.96 * snowCover);
   normal = normalize(mix(normal, nonPerturbedNormal, 0.7 * snowCover));
   surfaceGloss *= 1.0 - snowCover;
@@ -167,13 +163,14 @@ float floorDistance = elevation - roomRange.x;
 float edgeDistance = min(floorDistance, roomRange.y - elevation);
 float occlusion = 1.0 - 0.24 * sideRatio * (1.0 - smoothstep(-0.15, 0.55, edgeDistance));
 #ifdef SURFACE_OBJECT
-  occlusion *= 0.86 + 0.24 * sceneNormal.y;
+  occlusion *= 0.84 + dot(sceneNormal, vec3(-0.1, 0.3, 0.05));
+  occlusion *= mix(0.75, 1.0, smoothstep(0.0, 0.6, floorDistance + 0.6 * max(faceNormal.y, 0.0)));
 #else
   occlusion *= mix(0.68, 1.0, smoothstep(-0.2, 0.75, room.b));
-  occlusion *= 1.0 - 0.55 * room.a * (1.0 - smoothstep(0.0, 0.5, floorDistance));
+  occlusion *= 1.0 - 0.62 * room.a * (1.0 - smoothstep(0.0, 0.5, floorDistance));
 #endif
 float lampFalloff = 1.0 - 0.3 * sideRatio * (1.0 - smoothstep(0.0, 1.8, floorDistance));
-vec3 indoorLight = (indoorDaylight * room.g + lampLight * 1.6 * room.r * lampFalloff) * occlusion;
+vec3 indoorLight = (indoorDaylight * room.g + lampLight * 1.35 * room.r * lampFalloff) * occlusion;
 
 reflectedLight.directDiffuse *= mix(1.0, indoorSunRatio, indoorRatio);
 irradiance = PI * orientationFactor * mix(outdoorLight, indoorLight, indoorRatio);
@@ -189,7 +186,7 @@ vec3 outdoorReflection = mix(0.6 * groundLight, getSkyColor(reflectedRay), smoot
 vec3 reflection = mix(outdoorReflection, indoorLight * (0.7 + 0.3 * reflectedRay.y), indoorRatio);
 float grazingRatio = pow(1.0 - min(abs(dot(viewRay, sceneNormal)), 1.0), 4.0);
 #if defined(SURFACE_GLASS)
-  float reflectance = surfaceGloss * mix(0.3 * (1.0 - indoorRatio), 0.9, grazingRatio);
+  float reflectance = surfaceGloss * mix(0.22 * (1.0 - indoorRatio), 0.9, grazingRatio);
   // Seen from a room, clear glass hardly veils the view.
   diffuseColor.a *= mix(1.0, diffuseColor.a, indoorRatio);
 #else
@@ -203,14 +200,16 @@ diffuseColor.a = coverage;
 #if defined(SURFACE_GLASS) && !defined(SURFACE_OBJECT)
   vec2 behindPosition = (vScenePosition.xz - faceNormal.xz * 0.6) * vec2(1.0, -1.0);
   float lampBehind = samplePlanMap(floorMap, floorTransform, behindPosition).r;
-  outgoingLight += (1.0 - indoorRatio) * lampBehind * lampLight * lampLight * (0.8 + 3.0 * diffuseColor.rgb) * vec3(1.0, 0.8, 0.5);
+  outgoingLight += (1.0 - indoorRatio) * lampBehind * lampLight * lampLight * (1.7 + 4.0 * diffuseColor.rgb) * vec3(1.0, 0.8, 0.5);
+#endif
+#ifdef SURFACE_WATER
+  outgoingLight += 0.4 * lampLight.r * lampLight.r * diffuseColor.rgb;
 #endif
 #ifdef SURFACE_EMISSIVE
   outgoingLight += 2.5 * sqrt(lampLight) * diffuseColor.rgb;
 #endif
 
-float fogRatio = 1.0 - exp(-max(viewDistance - fogRange.x, 0.0) / fogRange.y);
-outgoingLight = applyToneMapping(mix(outgoingLight, fogColor, fogRatio));
+outgoingLight = applyToneMapping(applyFog(outgoingLight, viewDistance));
 `;
 
 function insertBefore(source: string, chunkName: string, code: string): string {

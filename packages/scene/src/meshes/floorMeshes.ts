@@ -1,6 +1,7 @@
 import { getFloorSolids, type Project, type Solid } from '@atrio/engine';
 
 import type { CompleteStep } from '../tasks/taskScheduler';
+import { setGeometryBounds } from './geometryBounds';
 import type { MeshPart, PartRole } from './meshPart';
 import { SolidMeshBuilder, type SolidMesh } from './solidMeshBuilder';
 
@@ -16,7 +17,7 @@ export function createSolidParts(meshes: SolidMesh[], role: PartRole, floorId: s
     role,
     floorId,
     surface: { type: 'appearance', id: materialId },
-    geometry,
+    geometry: setGeometryBounds(geometry),
     solidRanges,
   }));
 }

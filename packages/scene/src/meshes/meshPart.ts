@@ -5,7 +5,15 @@ import type { SolidRange } from './solidMeshBuilder';
 
 /** The unit that display options show or hide. */
 export type PartRole =
-  'facade' | 'interior' | 'roof' | 'ceiling' | 'terrain' | 'indoorObjects' | 'outdoorObjects';
+  | 'facade'
+  | 'interior'
+  | 'roof'
+  | 'ceiling'
+  | 'terrain'
+  | 'indoorObjects'
+  | 'outdoorObjects'
+  /** Objects that fill a pit in the terrain, such as pools. */
+  | 'sunkenObjects';
 
 export type Surface =
   /** A catalog `Appearance`. The geometry has a `uv` attribute. */

@@ -2,8 +2,6 @@ import { getAppearance } from '@atrio/catalog';
 import { getFaceNormal, triangulateFace, type Face, type Point3, type Solid } from '@atrio/engine';
 import { BufferAttribute, BufferGeometry } from 'three';
 
-import { setGeometryBounds } from './geometryBounds';
-
 /** The vertices from `start` (inclusive) to `end` (exclusive) belong to `solid`. */
 export interface SolidRange {
   solid: Solid;
@@ -36,7 +34,7 @@ function getHorizontalAxis(normal: Point3): Point3 {
   return length < MIN_HORIZONTAL_LENGTH ? EAST : [-normal[1] / length, normal[0] / length, 0];
 }
 
-function appendFace(buffers: VertexBuffers, face: Face, isTerrain: boolean): void {
+function appendPolygon(buffers: VertexBuffers, face: Face, isTerrain: boolean): void {
   const { positions, normals, uvs, indices, tilesPerMeter } = buffers;
   const faceNormal = getFaceNormal(face);
   // Smooth terrain facets share the plan projection, so the texture has no seams on a mound.
@@ -72,6 +70,41 @@ function appendFace(buffers: VertexBuffers, face: Face, isTerrain: boolean): voi
   }
 }
 
+/** Appends a quad whose edges `b`–`c` and `d`–`a` are vertical. */
+function appendUprightQuad(buffers: VertexBuffers, a: Point3, b: Point3, c: Point3, d: Point3): void {
+  const { positions, tilesPerMeter: scale } = buffers;
+  const startX = a[0];
+  const startY = a[1];
+  const endX = b[0];
+  const endY = b[1];
+  const length = Math.hypot(endX - startX, endY - startY);
+  if (length === 0) return;
+  const signedLength = c[2] + d[2] > a[2] + b[2] ? length : -length;
+  const axisX = (endX - startX) / signedLength;
+  const axisY = (endY - startY) / signedLength;
+  const startU = (startX * axisX + startY * axisY) * scale;
+  const endU = startU + signedLength * scale;
+  const first = positions.length / 3;
+  positions.push(startX, a[2], -startY, endX, b[2], -endY, endX, c[2], -endY, startX, d[2], -startY);
+  buffers.normals.push(axisY, 0, axisX, axisY, 0, axisX, axisY, 0, axisX, axisY, 0, axisX);
+  buffers.uvs.push(startU, a[2] * scale, endU, b[2] * scale, endU, c[2] * scale, startU, d[2] * scale);
+  buffers.indices.push(first, first + 1, first + 2, first, first + 2, first + 3);
+}
+
+function isVerticalEdge(start: Point3, end: Point3): boolean {
+  return start[0] === end[0] && start[1] === end[1];
+}
+
+/** Most faces of a building are upright quads, which need neither a general normal nor triangulation. */
+function appendFace(buffers: VertexBuffers, face: Face, isTerrain: boolean): void {
+  if (face.vertices.length === 4 && !face.holes?.length && !face.normals && !face.textureAxis) {
+    const { 0: a, 1: b, 2: c, 3: d } = face.vertices;
+    if (isVerticalEdge(b, c) && isVerticalEdge(d, a)) return appendUprightQuad(buffers, a, b, c, d);
+    if (isVerticalEdge(c, d) && isVerticalEdge(a, b)) return appendUprightQuad(buffers, b, c, d, a);
+  }
+  appendPolygon(buffers, face, isTerrain);
+}
+
 function createVertexBuffers(materialId: string): VertexBuffers {
   const tilesPerMeter = 1 / (getAppearance(materialId).texture?.tileSize ?? 1);
   return { tilesPerMeter, positions: [], normals: [], uvs: [], indices: [], solidRanges: [] };
@@ -91,29 +124,32 @@ export class SolidMeshBuilder {
 
   addSolid(solid: Solid): void {
     const isTerrain = solid.layer === 'terrain';
-    for (const face of solid.faces) {
-      let buffers = this.buffersByMaterialId.get(face.materialId);
-      if (!buffers) {
-        buffers = createVertexBuffers(face.materialId);
-        this.buffersByMaterialId.set(face.materialId, buffers);
-      }
-      const { positions, solidRanges } = buffers;
-      let range = solidRanges[solidRanges.length - 1];
-      if (range?.solid !== solid) {
-        range = { solid, start: positions.length / 3, end: 0 };
-        solidRanges.push(range);
-      }
-      appendFace(buffers, face, isTerrain);
-      range.end = positions.length / 3;
+    const { faces } = solid;
+    for (let index = 0; index < faces.length;) {
+      const { materialId } = faces[index];
+      const buffers = this.getBuffers(materialId);
+      const start = buffers.positions.length / 3;
+      while (index < faces.length && faces[index].materialId === materialId)
+        appendFace(buffers, faces[index++], isTerrain);
+      buffers.solidRanges.push({ solid, start, end: buffers.positions.length / 3 });
     }
   }
 
   createMeshes(): SolidMesh[] {
     return [...this.buffersByMaterialId].map(([materialId, buffers]) => ({
       materialId,
-      geometry: setGeometryBounds(createGeometry(buffers)),
+      geometry: createGeometry(buffers),
       solidRanges: buffers.solidRanges,
     }));
+  }
+
+  private getBuffers(materialId: string): VertexBuffers {
+    let buffers = this.buffersByMaterialId.get(materialId);
+    if (!buffers) {
+      buffers = createVertexBuffers(materialId);
+      this.buffersByMaterialId.set(materialId, buffers);
+    }
+    return buffers;
   }
 }
 

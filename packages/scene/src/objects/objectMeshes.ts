@@ -1,10 +1,11 @@
+import { findCatalogItem } from '@atrio/catalog';
 import { groupItems, sumBy, type PlacedObject, type Project } from '@atrio/engine';
 import { Matrix4 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
 import { isInsideBuilding } from '../meshes/footprint';
 import { setGeometryBounds } from '../meshes/geometryBounds';
-import { getSurfaceKey, type MeshPart, type Surface } from '../meshes/meshPart';
+import { getSurfaceKey, type MeshPart, type PartRole, type Surface } from '../meshes/meshPart';
 import type { CompleteStep } from '../tasks/taskScheduler';
 import type { ModelPrimitive } from './model';
 import { mergePlacements, type PrimitivePlacement } from './objectMeshBuilder';
@@ -22,6 +23,11 @@ export function isOutdoorObject(project: Project, object: PlacedObject): boolean
   return !isInsideBuilding(project, object.floorId, [object.x, object.y]);
 }
 
+function getObjectRole(project: Project, object: PlacedObject): PartRole {
+  if (!isOutdoorObject(project, object)) return 'indoorObjects';
+  return findCatalogItem(object.catalogId)?.groundCut ? 'sunkenObjects' : 'outdoorObjects';
+}
+
 function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: PlacedObject): Surface {
   return materialName === 'primary' && materialId
     ? { type: 'appearance', id: materialId }
@@ -31,7 +37,7 @@ function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: P
 /** Returns a batch for each primitive of `copies`, which differ only in position and rotation. */
 function createBatches(project: Project, copies: PlacedObject[], primitives: ModelPrimitive[]): PartBatch[] {
   const [object] = copies;
-  const role = isOutdoorObject(project, object) ? 'outdoorObjects' : 'indoorObjects';
+  const role = getObjectRole(project, object);
   const scale = getModelScale(object);
   const poses = copies.map((copy) => getModelPose(project, copy));
   return primitives.map((primitive): PartBatch => {

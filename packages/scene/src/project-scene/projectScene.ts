@@ -1,4 +1,4 @@
-import type { Point3, Project } from '@atrio/engine';
+import { getTerrainBounds, type Point3, type Project } from '@atrio/engine';
 import {
   NoToneMapping,
   PCFShadowMap,
@@ -12,6 +12,7 @@ import {
 import { applyCameraPose, type CameraPose } from '../cameras/cameraPose';
 import { BACKDROP_COLOR, createShadowPlane, fitShadowPlane } from '../display/backdrop';
 import {
+  canCutPart,
   DEFAULT_DISPLAY_OPTIONS,
   getSingleFloorParts,
   getVisibleParts,
@@ -20,6 +21,7 @@ import {
 import { DoorAnimator } from '../display/doorAnimator';
 import { getSectionPlane, SectionView } from '../display/sectionView';
 import { applyEnvironment } from '../environment/applyEnvironment';
+import { createDistantTrees } from '../environment/distantTrees';
 import { DEFAULT_ENVIRONMENT, type Environment } from '../environment/environment';
 import { createPrecipitation } from '../environment/precipitation';
 import { createSky } from '../environment/sky';
@@ -75,9 +77,9 @@ export class ProjectScene {
   private doorAnimator: DoorAnimator | null = null;
 
   constructor(readonly contents: SceneContents) {
-    const { meshesByPart, uniforms, siteMap } = contents;
+    const { project, meshesByPart, uniforms, siteMap } = contents;
     this.parts = [...meshesByPart.keys()];
-    this.sky = createSky(uniforms);
+    this.sky = createSky(uniforms).add(createDistantTrees(uniforms, getTerrainBounds(project)));
     this.precipitation = createPrecipitation(uniforms, siteMap);
     // Phong divides the light by π.
     this.sunLight.intensity = Math.PI;
@@ -172,7 +174,7 @@ export class ProjectScene {
   private applySection({ section }: DisplayOptions): void {
     const { meshesByPart, bounds, buildingBounds } = this.contents;
     if (section && !this.sectionView) {
-      this.sectionView = new SectionView(this.parts.filter((part) => part.role !== 'terrain'));
+      this.sectionView = new SectionView(this.parts.filter(canCutPart));
       this.root.add(this.sectionView.root);
     }
     if (!this.sectionView) return;
@@ -180,7 +182,7 @@ export class ProjectScene {
     this.sectionView.root.visible = section !== null;
     const clippingPlanes = section ? [this.sectionView.keptPlane] : null;
     meshesByPart.forEach((mesh, part) => {
-      if (part.role !== 'terrain') mesh.material.clippingPlanes = clippingPlanes;
+      if (canCutPart(part)) mesh.material.clippingPlanes = clippingPlanes;
     });
   }
 }

@@ -1,24 +1,21 @@
 import {
   getElevatorGeometry,
-  getFaceNormal,
+  getRoofSolids,
   getRampGeometry,
   getSlabRegions,
   getStairGeometry,
   SLAB_THICKNESS,
-  toPlanPoint,
   toRegion,
-  type Point,
-  type Point3,
+  type Face,
   type Project,
   type Region,
 } from '@atrio/engine';
 
+import { isUpwardFace, projectFace, type PlanSurface } from '../meshes/planSurface';
 import { getKnownObjects, transformItemPosition } from '../objects/objectPlacement';
 
 /** A planar surface that the walker can stand on. */
-export interface Platform {
-  region: Region;
-  getElevation: (point: Point) => number;
+export interface Platform extends PlanSurface {
   /** Distance to its underside, for head clearance. */
   thickness: number;
 }
@@ -33,14 +30,8 @@ function createLevelPlatform(
   return { region, thickness, getElevation: () => elevation };
 }
 
-function createPlanarPlatform(vertices: Point3[]): Platform {
-  const [normalX, normalY, normalZ] = getFaceNormal({ vertices });
-  const [originX, originY, originZ] = vertices[0];
-  return {
-    region: toRegion(vertices.map(toPlanPoint)),
-    thickness: THIN_PLATFORM_THICKNESS,
-    getElevation: ([x, y]) => originZ - ((x - originX) * normalX + (y - originY) * normalY) / normalZ,
-  };
+function createPlanarPlatform(face: Pick<Face, 'vertices' | 'holes'>): Platform {
+  return { ...projectFace(face), thickness: THIN_PLATFORM_THICKNESS };
 }
 
 export function getPlatforms(project: Project): Platform[] {
@@ -54,15 +45,23 @@ export function getPlatforms(project: Project): Platform[] {
     .map((tread) => createLevelPlatform(toRegion(tread.polygon), tread.elevation));
   const ramps = project.ramps
     .flatMap((ramp) => getRampGeometry(project, ramp).surfaces)
-    .map(createPlanarPlatform);
+    .map((vertices) => createPlanarPlatform({ vertices }));
   const cabins = project.elevators.flatMap((elevator) => {
     const { cabin, servedFloors } = getElevatorGeometry(project, elevator);
     return servedFloors.map((floor) => createLevelPlatform(toRegion(cabin), floor.elevation));
   });
+  // Roofs stop the head under an attic's slope.
+  const roofs = project.floors
+    .flatMap((floor) => getRoofSolids(project, floor.id))
+    .flatMap((solid) => (solid.layer === 'roofs' ? solid.faces : []))
+    .filter(isUpwardFace)
+    .map((face) => ({ ...createPlanarPlatform(face), thickness: SLAB_THICKNESS }));
   const objectSurfaces = getKnownObjects(project.objects).flatMap(({ object, item }) =>
     (item.walkableSurfaces ?? []).map(({ outline, height }) =>
-      createPlanarPlatform(outline.map(([x, y]) => transformItemPosition(project, object, [x, y, height]))),
+      createPlanarPlatform({
+        vertices: outline.map(([x, y]) => transformItemPosition(project, object, [x, y, height])),
+      }),
     ),
   );
-  return [...slabs, ...treads, ...ramps, ...cabins, ...objectSurfaces];
+  return [...slabs, ...treads, ...ramps, ...cabins, ...roofs, ...objectSurfaces];
 }

@@ -5,6 +5,7 @@ import {
   getClosestSegmentPoint,
   getDirection,
   getDistance,
+  getDistance3,
   getProjectionRatio,
   getTerrainHeight,
   getVectorLength,
@@ -62,6 +63,8 @@ export class WalkWorld {
     for (let index = 0; index < substepCount; index++) {
       const nextPosition = this.slideSubstep(currentPosition, direction, distance / substepCount);
       if (!nextPosition) break;
+      // A walker that is pushed back to where it stood will not move in later substeps either.
+      if (getDistance3(currentPosition, nextPosition) < CONTACT_MARGIN) break;
       currentPosition = nextPosition;
     }
     return currentPosition;
@@ -105,7 +108,7 @@ export class WalkWorld {
   /** Returns the highest surface at `point` within one step of `elevation`. */
   private findSupportElevation(point: Point, elevation: number): number | null {
     const surfaceElevations = this.getPlatformsAt(point)
-      .map((platform) => platform.getElevation(point))
+      .map((platform) => platform.getElevation(point[0], point[1]))
       .concat(getTerrainHeight(this.project, point))
       .filter((surfaceElevation) => Math.abs(surfaceElevation - elevation) <= MAX_STEP_HEIGHT);
     return surfaceElevations.length > 0 ? Math.max(...surfaceElevations) : null;
@@ -115,7 +118,7 @@ export class WalkWorld {
   private isObstructed(point: Point, elevation: number, minHeight: number): boolean {
     if (getTerrainHeight(this.project, point) > elevation + minHeight) return true;
     return this.getPlatformsAt(point).some((platform) => {
-      const height = platform.getElevation(point) - elevation;
+      const height = platform.getElevation(point[0], point[1]) - elevation;
       return height > minHeight && height - platform.thickness < HEAD_HEIGHT;
     });
   }

@@ -1,11 +1,11 @@
 import { MAX_VIDEO_SECONDS } from '@atrio/scene';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import { AppText, Button, ProgressBar } from '@/components/ui';
 import { colors, radius, spacing } from '@/constants/theme';
-import { useBackHandler, useIsAppActive } from '@/lib/hooks';
+import { useBackHandler } from '@/lib/hooks';
 import { formatDuration } from '@/lib/viewer/calendar';
 
 import { floatingStyles } from '../controls/floatingStyles';
@@ -16,7 +16,7 @@ const TIMER_INTERVAL_MS = 200;
 export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
   const { t } = useTranslation('viewer');
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
-  const mustStop = !useIsAppActive() || elapsedSeconds >= MAX_VIDEO_SECONDS;
+  const isAtLimit = elapsedSeconds >= MAX_VIDEO_SECONDS;
   const stopRecording = useEffectEvent(onStop);
   useBackHandler(onStop);
 
@@ -30,8 +30,16 @@ export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
   }, []);
 
   useEffect(() => {
-    if (mustStop) stopRecording();
-  }, [mustStop]);
+    if (isAtLimit) stopRecording();
+  }, [isAtLimit]);
+
+  // Only a change counts, because the app may still be inactive from the permission dialog at the start.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') stopRecording();
+    });
+    return () => subscription.remove();
+  }, []);
 
   return (
     <View style={[floatingStyles.surface, styles.bar]}>

@@ -32,6 +32,7 @@ export function WallSurfaceSheet({ surface, headerActions }: WallSurfaceSheetPro
   const { wall, span } = target;
   const room = span.roomId === null ? undefined : findEntity(project, 'rooms', span.roomId);
   const property = chosenProperty ?? (span.isExterior || span.finishId === null ? 'material' : 'finish');
+  const visibleMaterialId = span.finishId ?? wall.materialId;
   const canCopy = span.isExterior || (room !== undefined && span.finishId !== null);
 
   return (
@@ -50,7 +51,7 @@ export function WallSurfaceSheet({ surface, headerActions }: WallSurfaceSheetPro
           key={property}
           label={t('material.finish')}
           usage="wallFinish"
-          materialId={span.finishId ?? wall.materialId}
+          materialId={visibleMaterialId}
           onSelect={(id) => applyCommand((current) => setWallFinish(current, wall.id, surface.side, id))}
         />
       ) : (
@@ -58,7 +59,7 @@ export function WallSurfaceSheet({ surface, headerActions }: WallSurfaceSheetPro
           key={property}
           label={t('material.material')}
           usage="wall"
-          materialId={wall.materialId}
+          materialId={visibleMaterialId}
           onSelect={(id) =>
             applyCommand((current) => setWallMaterial(current, { wallId: wall.id }, id, surface.side))
           }

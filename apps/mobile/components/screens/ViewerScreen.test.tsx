@@ -1,0 +1,100 @@
+import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
+import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createSceneAssets } from '@/lib/viewer/sceneAssets';
+
+import { ViewerScreen } from './ViewerScreen';
+
+// Jest has no GL view.
+jest.mock('@/components/viewer/canvas/SceneCanvas', () => ({ SceneCanvas: () => null }));
+jest.mock('@/lib/viewer/sceneAssets', () => ({ createSceneAssets: jest.fn() }));
+
+const AUTOSAVE_DELAY_MS = 2000;
+
+async function renderViewer({ project = buildGardenHouse(), projectId = project.id } = {}) {
+  const services = await renderApp({
+    routes: { 'project/[id]/viewer': ViewerScreen },
+    initialUrl: `/project/${projectId}/viewer`,
+    projects: [project],
+  });
+  await advanceTime(100);
+  return services;
+}
+
+async function pressButtons(...names) {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('button', { name }));
+    await advanceTime(0);
+  }
+}
+
+beforeEach(() => createSceneAssets.mockImplementation(createFileSceneAssets));
+
+describe('ViewerScreen', () => {
+  it('explains that an empty project has nothing to show', async () => {
+    await renderViewer({ project: buildEmptyProject() });
+
+    expect(screen.getByText('Nothing to show yet')).toBeOnTheScreen();
+  });
+
+  it('recovers with Retry after a texture fails to load', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    createSceneAssets.mockReturnValueOnce({
+      getTexture: () => Promise.reject(new Error('unreadable')),
+      dispose() {},
+    });
+    await renderViewer();
+    await pressButtons('Retry');
+
+    expect(screen.getByRole('button', { name: 'X-ray' })).toBeOnTheScreen();
+  });
+
+  it("saves the device's rounded location with the project", async () => {
+    const services = await renderViewer();
+    const saveProjects = jest.spyOn(services.projectRepository, 'saveProjects');
+    await pressButtons('Sun', 'Change', 'Use my location');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(saveProjects.mock.lastCall[0]).toMatchObject([{ latitude: -33.4, longitude: -70.7 }]);
+  });
+
+  it('creates no copy when the location of a template changes', async () => {
+    const services = await renderViewer({ projectId: 'template-garden-house' });
+    await pressButtons('Sun', 'Change', 'Use my location');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(screen.getByDisplayValue(/33\.4/)).toBeOnTheScreen();
+    expect(services.projectRows.size).toBe(1);
+  });
+
+  it.each([
+    { tool: 'Photo', deviceState: { photoPermission: 'denied' }, message: 'Allow access to your photos' },
+    { tool: 'Photo', deviceState: { isStorageFull: true }, message: 'Not enough space' },
+    { tool: 'Video', deviceState: { photoPermission: 'denied' }, message: 'Allow access to your photos' },
+    { tool: 'Video', deviceState: { isStorageFull: true }, message: 'Not enough space' },
+    { tool: 'Video', deviceState: { hasVideoEncoder: false }, message: 'Video is not available' },
+  ])('answers $tool with "$message" when $deviceState', async ({ tool, deviceState, message }) => {
+    const services = await renderViewer();
+    Object.assign(services.deviceState, deviceState);
+    await pressButtons(tool);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('stops recording after 60 seconds', async () => {
+    await renderViewer();
+    await pressButtons('Video');
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Creating your video')).toBeOnTheScreen();
+  });
+
+  it('returns to the tools when the encoding is canceled', async () => {
+    await renderViewer();
+    await pressButtons('Video', 'Stop', 'Cancel');
+
+    expect(screen.queryByText('Creating your video')).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,73 @@
+import { createFakeServices } from '@test/fakes/fakeServices';
+import { createFakeRenderer } from '@test/fakes/fakeWebGl';
+
+import { StorageFullError } from '../services/storageFullError';
+import { moveToLibrary, saveVideo } from './mediaSaving';
+
+const FRAME_COUNT = 3;
+
+/** Saves a short video, and calls `interrupt` after its first frame was captured. */
+function saveTestVideo(services, { interrupt = () => {}, signal = undefined } = {}) {
+  const frame = { context: createFakeRenderer().renderer.getContext(), framebuffer: {}, width: 2, height: 2 };
+  async function* renderFrames() {
+    yield frame;
+    interrupt();
+    yield* Array(FRAME_COUNT - 1).fill(frame);
+  }
+  return saveVideo(services, renderFrames(), FRAME_COUNT, { signal });
+}
+
+describe('saveVideo', () => {
+  it('saves the encoded video to the photo library', async () => {
+    const services = createFakeServices();
+    await saveTestVideo(services);
+
+    expect(services.photoLibrary.saveFile.mock.calls).toEqual([[expect.stringContaining('video')]]);
+  });
+
+  it('deletes its temporary files after saving', async () => {
+    const services = createFakeServices();
+    await saveTestVideo(services);
+
+    expect(services.fileStorage.files.size).toBe(0);
+  });
+
+  it('refuses before the first frame when the frames would not fit', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.fileStorage, 'getAvailableBytes').mockReturnValue(100);
+    const interrupt = jest.fn();
+
+    await expect(saveTestVideo(services, { interrupt })).rejects.toThrow(StorageFullError);
+    expect(interrupt).not.toHaveBeenCalled();
+  });
+
+  it('leaves no file when the disk fills between frames', async () => {
+    const services = createFakeServices();
+    const interrupt = () => (services.deviceState.isStorageFull = true);
+
+    await expect(saveTestVideo(services, { interrupt })).rejects.toThrow(StorageFullError);
+    expect(services.fileStorage.files.size).toBe(0);
+  });
+
+  it('saves nothing and leaves no file when it is canceled', async () => {
+    const services = createFakeServices();
+    const controller = new AbortController();
+
+    await expect(
+      saveTestVideo(services, { interrupt: () => controller.abort(), signal: controller.signal }),
+    ).rejects.toThrow();
+    expect(services.photoLibrary.saveFile).not.toHaveBeenCalled();
+    expect(services.fileStorage.files.size).toBe(0);
+  });
+});
+
+describe('moveToLibrary', () => {
+  it('deletes the temporary file when the library has no space', async () => {
+    const services = createFakeServices();
+    const uri = await services.viewCapture.captureView();
+    services.deviceState.isStorageFull = true;
+
+    await expect(moveToLibrary(services, uri)).rejects.toThrow(StorageFullError);
+    expect(services.fileStorage.files.size).toBe(0);
+  });
+});

@@ -1,0 +1,84 @@
+import { buildTownHouse } from '../test/builders/townHouse';
+import { expect, test } from './support/fixtures';
+import { captureSharedFile, getButton, importProject, simulateDevice, tapButton } from './support/projects';
+import {
+  captureScene,
+  getElementPoint,
+  getSceneView,
+  JOYSTICK_POINTER_ID,
+  openViewer,
+  pushJoystickForward,
+  selectOption,
+} from './support/viewer';
+
+// Chromium may render in software, so the canvas has few pixels.
+test.use({ deviceScaleFactor: 0.4 });
+
+test('walks in at the front door, up the stair, and takes the elevator down', async ({ page, touch }) => {
+  await importProject(page, buildTownHouse());
+  await openViewer(page);
+  await selectOption(page, 'Walk');
+  await expect(page.getByText('Outside')).toBeVisible();
+
+  await pushJoystickForward(page, touch);
+  await expect(page.getByText('Ground · Hall')).toBeVisible();
+  await expect(page.getByText('Floor 1 · Studio')).toBeVisible();
+  await expect(getButton(page, 'Ground')).toBeVisible();
+  await touch.releasePointer(JOYSTICK_POINTER_ID);
+
+  await tapButton(page, 'Ground');
+  await expect(page.getByText('Ground · Hall')).toBeVisible();
+});
+
+test('accepts the joystick and a look drag at the same time', async ({ page, touch }) => {
+  await openViewer(page, 'garden-house');
+  await selectOption(page, 'Walk');
+  const originalImage = await captureScene(page);
+  const joystickCenter = await getElementPoint(getButton(page, 'Joystick'));
+
+  await touch.pressPointer(joystickCenter, JOYSTICK_POINTER_ID);
+  await touch.pressPointer({ x: 280, y: 300 });
+  await touch.movePointer({ x: 280, y: 380 });
+  expect((await captureScene(page)) === originalImage).toBe(false);
+
+  await touch.movePointer({ ...joystickCenter, y: joystickCenter.y - 50 }, JOYSTICK_POINTER_ID);
+  await expect(page.getByText('Ground · Living room')).toBeVisible();
+});
+
+test('acceptance check 10: denied location uses the default coordinates, with a notice', async ({ page }) => {
+  await openViewer(page, 'garden-house');
+  await simulateDevice(page, { location: 'denied' });
+
+  await tapButton(page, 'Sun');
+  await expect(page.getByText('No location set. Using latitude 40, longitude 0')).toBeVisible();
+
+  await tapButton(page, 'Change');
+  await tapButton(page, 'Use my location');
+  await expect(page.getByText('Location access is off. Using latitude 40, longitude 0')).toBeVisible();
+});
+
+test('changes the material of a tapped wall in place', async ({ page, touch }) => {
+  await openViewer(page, 'garden-house');
+  await selectOption(page, 'Walk');
+  const originalImage = await captureScene(page);
+
+  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.85, 0.45));
+  await selectOption(page, 'Brick');
+  await tapButton(page, 'Close');
+
+  await expect.poll(async () => (await captureScene(page)) === originalImage).toBe(false);
+});
+
+test('saves a photo and a video to the library', async ({ page }) => {
+  await openViewer(page, 'garden-house');
+
+  const photo = await captureSharedFile(page, () => tapButton(page, 'Photo'));
+  expect(photo.name).toBe('photo.jpg');
+
+  await tapButton(page, 'Video');
+  await expect(page.getByRole('timer')).toBeVisible();
+  const video = await captureSharedFile(page, () => tapButton(page, 'Stop'));
+  // A blank frame has only a few distinct byte values.
+  expect(new Set(video.bytes).size).toBeGreaterThan(200);
+  await expect(page.getByText('Video saved to your library')).toBeVisible();
+});

@@ -1,0 +1,152 @@
+import { getDistance3, getTerrainHeight } from '@atrio/engine';
+import { buildGardenHouse, buildRectangleProject, FLOOR_HEIGHT } from '@test/builders/projects';
+import { buildHillsideHouse } from '@test/builders/sites';
+import { buildTownHouse } from '@test/builders/townHouse';
+import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
+import { Vector3 } from 'three';
+
+import { toEnginePoint } from '../coordinates';
+import { getBoxCorners } from '../meshes/geometryBounds';
+import { buildProjectScene } from '../project-scene/buildProjectScene';
+import { CameraRig } from './cameraRig';
+
+const ASPECT = 390 / 844;
+const FRAME_SECONDS = 1 / 30;
+
+function advanceFrames(rig, seconds) {
+  for (let time = 0; time < seconds; time += FRAME_SECONDS) rig.advanceTime(FRAME_SECONDS);
+}
+
+async function createRig(mode, project = buildGardenHouse()) {
+  const scene = await buildProjectScene(project, createFileSceneAssets());
+  const rig = new CameraRig(scene, ASPECT, mode);
+  advanceFrames(rig, 1);
+  return { scene, rig };
+}
+
+function moveForward(rig, seconds) {
+  rig.setInput({ joystick: [0, 1] });
+  advanceFrames(rig, seconds);
+  rig.setInput({ joystick: [0, 0] });
+}
+
+describe('orbit mode', () => {
+  it('starts with the building filling the width of the view', async () => {
+    const { scene, rig } = await createRig('orbit');
+    scene.updateCamera({ pose: rig.getPose(), aspect: ASPECT });
+    const offsets = getBoxCorners(scene.contents.buildingBounds).map((corner) =>
+      Math.abs(corner.project(scene.camera).x),
+    );
+
+    expect(Math.max(...offsets)).toBeCloseTo(0.95, 1);
+  });
+
+  it('halves its distance when a pinch doubles', async () => {
+    const { scene, rig } = await createRig('orbit');
+    const center = toEnginePoint(scene.contents.buildingBounds.getCenter(new Vector3()));
+    const distance = getDistance3(rig.getPose().position, center);
+    rig.zoomView(2);
+
+    expect(getDistance3(rig.getPose().position, center)).toBeCloseTo(distance / 2);
+  });
+
+  it('keeps turning after a flick', async () => {
+    const { rig } = await createRig('orbit');
+    const { heading } = rig.getPose();
+    rig.setRotationVelocity([1, 0]);
+    advanceFrames(rig, 0.5);
+
+    expect(rig.getPose().heading).toBeLessThan(heading - 30);
+  });
+
+  it('comes to rest after a flick', async () => {
+    const { rig } = await createRig('orbit');
+    rig.setRotationVelocity([1, 0]);
+    advanceFrames(rig, 2);
+
+    expect(rig.advanceTime(FRAME_SECONDS)).toBe(false);
+  });
+
+  it('stays above a hillside at its lowest angle', async () => {
+    const project = buildHillsideHouse();
+    const { rig } = await createRig('orbit', project);
+    rig.zoomView(3);
+    rig.panView([0, -5]);
+    const clearances = Array.from({ length: 60 }, () => {
+      rig.rotateView([0.02, -1]);
+      const { position } = rig.getPose();
+      return position[2] - getTerrainHeight(project, position);
+    });
+
+    expect(Math.min(...clearances)).toBeCloseTo(0.5);
+  });
+});
+
+describe('fly mode', () => {
+  it('moves towards the building that it looks at', async () => {
+    const { rig } = await createRig('fly');
+    const distance = getDistance3(rig.getPose().position, [5, 4, 2]);
+    moveForward(rig, 1);
+
+    expect(getDistance3(rig.getPose().position, [5, 4, 2])).toBeLessThan(distance - 3);
+  });
+
+  it('descends no lower than 0.5 m above the ground', async () => {
+    const { rig } = await createRig('fly');
+    rig.setInput({ lift: -1 });
+    advanceFrames(rig, 10);
+
+    expect(rig.getPose().position[2]).toBeCloseTo(0.5);
+  });
+});
+
+describe('walk mode', () => {
+  it('starts in front of the entrance, facing it, with the eye at 1.6 m', async () => {
+    const { rig } = await createRig('walk');
+
+    expect(rig.getPose()).toMatchObject({
+      position: [5.2, -3.85, 1.6].map((value) => expect.closeTo(value)),
+      heading: 90,
+    });
+  });
+
+  it('starts inside a house that has no entrance', async () => {
+    const { rig } = await createRig('walk', buildRectangleProject());
+
+    expect(rig.getWalkLocation().isInBuilding).toBe(true);
+  });
+
+  it('has the eye 1.6 m above the upper floor after the stair', async () => {
+    const { rig } = await createRig('walk', buildTownHouse());
+    moveForward(rig, 10);
+
+    expect(rig.getPose().position[2]).toBeCloseTo(FLOOR_HEIGHT + 1.6);
+  });
+
+  it('changes floor in an elevator', async () => {
+    const project = buildTownHouse();
+    const { rig } = await createRig('walk', project);
+    moveForward(rig, 10);
+    rig.rideElevator(project.floors[0]);
+    advanceFrames(rig, 2);
+
+    expect(rig.getPose().position).toEqual([2, 9.6, 1.6]);
+  });
+
+  it('does not change floor outside an elevator', async () => {
+    const project = buildTownHouse();
+    const { rig } = await createRig('walk', project);
+    rig.rideElevator(project.floors[1]);
+
+    expect(rig.getWalkLocation().floor).toBe(project.floors[0]);
+  });
+
+  it('keeps its position when the scene is rebuilt', async () => {
+    const { rig } = await createRig('walk');
+    moveForward(rig, 3);
+    const pose = rig.getPose();
+    rig.setScene(await buildProjectScene(buildGardenHouse(), createFileSceneAssets()));
+
+    expect(rig.getPose()).toEqual(pose);
+  });
+});

@@ -1,0 +1,61 @@
+import { catalogItems } from '@atrio/catalog';
+import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildEmptyProject, FLOOR_HEIGHT, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
+import { Vector3 } from 'three';
+
+import { getPartBounds } from '../meshes/geometryBounds';
+import { buildObjectParts } from './objectMeshes';
+
+const sofa = catalogItems.find((item) => item.kind === 'sofa');
+
+function buildParts(objects) {
+  return buildObjectParts(buildEmptyProject(2), objects, createFileSceneAssets(), async () => {});
+}
+
+function expectVector(vector, expected) {
+  expect(vector.toArray()).toEqual(expected.map((value) => expect.closeTo(value, 1)));
+}
+
+describe('buildObjectParts', () => {
+  it('places a model at its plan position, above its floor', async () => {
+    const parts = await buildParts([
+      buildPlacedObject(sofa.id, { floorId: UPPER_FLOOR_ID, x: 5, y: 7, z: 0.5 }),
+    ]);
+
+    expectVector(getPartBounds(parts).getCenter(new Vector3()), [
+      5,
+      FLOOR_HEIGHT + 0.5 + sofa.footprint.h / 2,
+      -7,
+    ]);
+  });
+
+  it('scales a model along its own axes before rotating it', async () => {
+    const { w, d, h } = sofa.footprint;
+    const parts = await buildParts([
+      buildPlacedObject(sofa.id, { rotation: 90, scale: 2, axisScale: [1, 3, 0.5] }),
+    ]);
+
+    expectVector(getPartBounds(parts).getSize(new Vector3()), [6 * d, h, 2 * w]);
+  });
+
+  it('gives the primary surface the chosen material', async () => {
+    const parts = await buildParts([buildPlacedObject(sofa.id, { materialId: 'oak-boards' })]);
+    const surfaceIds = parts.map((part) => part.surface.id);
+
+    expect(surfaceIds).toContain('oak-boards');
+    expect(surfaceIds).not.toContain('primary');
+  });
+
+  it('instances a model that has many copies', async () => {
+    const parts = await buildParts(Array.from({ length: 200 }, (_, x) => buildPlacedObject(sofa.id, { x })));
+
+    expect(parts.find((part) => part.surface.id === 'primary').instanceMatrices).toHaveLength(200);
+  });
+
+  it('draws a placeholder for an unknown catalog id', async () => {
+    const parts = await buildParts([buildPlacedObject('__proto__', { x: 3 })]);
+
+    expectVector(getPartBounds(parts).getCenter(new Vector3()), [3, 0.25, 0]);
+  });
+});

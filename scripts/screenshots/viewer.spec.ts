@@ -1,0 +1,135 @@
+import { test } from '../../e2e/support/fixtures';
+import {
+  createProject,
+  getButton,
+  getTexts,
+  importProject,
+  openProjectScreen,
+  simulateDevice,
+  tapButton,
+} from '../../e2e/support/projects';
+import {
+  getElementPoint,
+  getSceneView,
+  JOYSTICK_POINTER_ID,
+  openViewer,
+  pushJoystickForward,
+  selectOption,
+  tapSlider,
+  waitUntilIdle,
+} from '../../e2e/support/viewer';
+import { buildTownHouse } from '../../test/builders/townHouse';
+import { saveScreenshot } from './saveScreenshot';
+
+/** Positions on the time slider. */
+const TIMES_OF_DAY = { dawn: 0.255, dusk: 0.75, night: 0.92, noon: 0.5 };
+
+async function saveScene(page, name: string) {
+  await waitUntilIdle(page);
+  await saveScreenshot(page, `viewer-${name}`);
+}
+
+test('viewer tools', async ({ page, touch }) => {
+  const { common, viewer } = getTexts();
+  await openViewer(page, 'garden-house');
+  await saveScene(page, 'orbit');
+
+  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.45, 0.53));
+  await saveScene(page, 'material');
+  await tapButton(page, common.actions.close);
+
+  await tapButton(page, viewer.tools.xray);
+  await saveScene(page, 'xray');
+  await tapButton(page, viewer.tools.xray);
+
+  await tapButton(page, viewer.tools.section);
+  await saveScene(page, 'section-horizontal');
+  await selectOption(page, viewer.section.vertical);
+  await saveScene(page, 'section-vertical');
+  await tapButton(page, viewer.section.remove);
+
+  await selectOption(page, viewer.modes.fly);
+  await saveScene(page, 'fly');
+  await selectOption(page, viewer.modes.orbit);
+  await page.getByLabel(viewer.floors.label).getByRole('button').last().tap();
+  await saveScene(page, 'floor');
+});
+
+test('viewer environment', async ({ page }) => {
+  const { common, viewer } = getTexts();
+  const { environment } = viewer;
+  await openViewer(page, 'garden-house');
+  await tapButton(page, viewer.tools.sun);
+  for (const [name, ratio] of Object.entries(TIMES_OF_DAY)) {
+    await tapSlider(page, environment.time, ratio);
+    await saveScene(page, name);
+  }
+
+  await page.getByRole('button', { name: viewer.date.title }).tap();
+  await saveScene(page, 'date');
+  await tapButton(page, common.actions.close);
+
+  await simulateDevice(page, { location: 'denied' });
+  await tapButton(page, viewer.location.change);
+  await tapButton(page, viewer.location.useDevice);
+  await saveScene(page, 'location-denied');
+  await tapButton(page, common.actions.close);
+
+  for (const season of ['spring', 'autumn', 'winter']) {
+    await selectOption(page, environment.season[season]);
+    await saveScene(page, season);
+  }
+  for (const weather of ['rain', 'snow']) {
+    await selectOption(page, environment.weather[weather]);
+    await saveScreenshot(page, `viewer-${weather}`);
+  }
+});
+
+test('viewer walk', async ({ page, touch }) => {
+  const { editor, viewer } = getTexts();
+  await importProject(page, buildTownHouse());
+  await openViewer(page);
+  await selectOption(page, viewer.modes.walk);
+  await saveScene(page, 'walk');
+
+  await pushJoystickForward(page, touch);
+  await getButton(page, editor.floors.ground).waitFor({ timeout: 0 });
+  await touch.releasePointer(JOYSTICK_POINTER_ID);
+  await tapButton(page, editor.floors.ground);
+  await saveScene(page, 'elevator');
+});
+
+test('viewer states', async ({ page }) => {
+  const { common, viewer } = getTexts();
+  await openViewer(page, 'garden-house');
+  await tapButton(page, viewer.tools.video);
+  await saveScreenshot(page, 'viewer-recording');
+  await tapButton(page, viewer.capture.stop);
+  await saveScreenshot(page, 'viewer-encoding');
+  await page.getByText(viewer.capture.videoSaved).waitFor({ timeout: 0 });
+
+  const faults = {
+    'storage-full': { isStorageFull: true },
+    'photos-denied': { photoPermission: 'denied' },
+    'video-unavailable': { hasVideoEncoder: false },
+  } as const;
+  for (const [name, deviceState] of Object.entries(faults)) {
+    await simulateDevice(page, deviceState);
+    await tapButton(page, viewer.tools.video);
+    await saveScene(page, name);
+    await page.getByRole('dialog').getByRole('button').first().tap();
+  }
+
+  const textureRoutes = [];
+  await page.route(/textures/, (route) => textureRoutes.push(route));
+  await Promise.all([page.waitForRequest(/textures/), page.reload()]);
+  await saveScreenshot(page, 'viewer-loading');
+  await textureRoutes[0].fulfill({ body: 'not an image' });
+  await getButton(page, common.actions.retry).waitFor();
+  await saveScreenshot(page, 'viewer-error');
+
+  await createProject(page);
+  await openProjectScreen(page, 'viewer');
+  await page.getByText(viewer.states.emptyTitle).waitFor();
+  await saveScreenshot(page, 'viewer-empty');
+});

@@ -1,0 +1,40 @@
+import { catalogItems, type CatalogCategory } from '@atrio/catalog';
+import { placedObjectSchema, type PlacedObject, type Project } from '@atrio/engine';
+
+import { buildGardenHouse, GROUND_FLOOR_ID } from './projects';
+
+const INDOOR_CATEGORIES: CatalogCategory[] = [
+  'living',
+  'dining',
+  'bedroom',
+  'kitchen',
+  'bathroom',
+  'lighting',
+];
+const OUTDOOR_CATEGORIES: CatalogCategory[] = ['vegetation', 'garden'];
+const ITEMS_PER_CATEGORY = 8;
+
+export function buildPlacedObject(catalogId: string, fields: Partial<PlacedObject> = {}): PlacedObject {
+  const pose = { x: 0, y: 0, z: 0, rotation: 0, scale: 1 };
+  return placedObjectSchema.parse({ id: catalogId, floorId: GROUND_FLOOR_ID, catalogId, ...pose, ...fields });
+}
+
+/** Returns a row of items that are spread evenly over `category`. */
+function buildObjectRow(category: CatalogCategory, y: number): PlacedObject[] {
+  const items = catalogItems.filter((item) => item.category === category);
+  return Array.from({ length: ITEMS_PER_CATEGORY }, (_, index) =>
+    buildPlacedObject(items[Math.floor((index * items.length) / ITEMS_PER_CATEGORY)].id, {
+      x: 1 + 1.1 * index,
+      y,
+    }),
+  );
+}
+
+/** Returns the garden house with 64 different catalog models in and behind it. */
+export function buildFurnishedHouse(): Project {
+  const indoorObjects = INDOOR_CATEGORIES.flatMap((category, index) => buildObjectRow(category, 0.5 + index));
+  const outdoorObjects = OUTDOOR_CATEGORIES.flatMap((category, index) =>
+    buildObjectRow(category, 12 + 4 * index),
+  );
+  return { ...buildGardenHouse(), objects: [...indoorObjects, ...outdoorObjects] };
+}
