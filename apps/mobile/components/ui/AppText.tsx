@@ -4,6 +4,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '@/constants/theme';
 import { MAX_FONT_SCALE, typography, type TextVariant } from '@/constants/typography';
 
+/** Inter's tabular figures also widen the hyphen, which splits a compound word visually. */
+const HYPHENATED_WORD_PATTERN = /-[a-z]/i;
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -17,15 +20,22 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
+  const hasHyphenatedWord =
+    typeof props.children === 'string' && HYPHENATED_WORD_PATTERN.test(props.children);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        !hasHyphenatedWord && styles.tabularFigures,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  tabularFigures: { fontVariant: ['tabular-nums'] },
 });

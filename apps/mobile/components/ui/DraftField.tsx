@@ -46,10 +46,12 @@ export function DraftField({ value, onCommit, formatLimit, ...fieldProps }: Draf
     setRejection(null);
   }
 
-  function finishEditing(): void {
+  /** Returns false if the draft is rejected. */
+  function finishEditing(): boolean {
     const message = commitDraft();
     setDraft(null);
     if (message) setRejection({ message, retainedValue: value });
+    return !message;
   }
 
   const commitOnUnmount = useEffectEvent(() => {

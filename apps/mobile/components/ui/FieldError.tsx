@@ -2,12 +2,15 @@ import {
   createContext,
   useContext,
   useLayoutEffect,
+  useRef,
   type Dispatch,
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { RevealViewContext } from './FormScrollView';
 
 /** The error messages of a FieldRow by field label. */
 export type RowErrors = ReadonlyMap<string, string>;
@@ -22,6 +25,8 @@ interface FieldErrorProps {
 /** The error message of a field. Inside a FieldRow it is displayed below the row, where it has the full width. */
 export function FieldError({ fieldLabel, message }: FieldErrorProps): ReactNode {
   const setRowErrors = useContext(SetRowErrorsContext);
+  const revealView = useContext(RevealViewContext);
+  const viewRef = useRef<View>(null);
 
   useLayoutEffect(() => {
     if (!setRowErrors) return;
@@ -31,8 +36,10 @@ export function FieldError({ fieldLabel, message }: FieldErrorProps): ReactNode 
 
   if (setRowErrors) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-      {message}
-    </AppText>
+    <View ref={viewRef} onLayout={() => revealView?.(viewRef.current)}>
+      <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        {message}
+      </AppText>
+    </View>
   );
 }

@@ -1,33 +1,47 @@
-import { useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, TextInput, type HostInstance, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-/** A vertical scroll view that keeps the focused field visible when the keyboard reduces its height. */
+type RevealView = (view: Pick<HostInstance, 'measureInWindow'> | null) => void;
+
+/** Scrolls the nearest FormScrollView down until a view inside it is visible. */
+export const RevealViewContext = createContext<RevealView | null>(null);
+
+/** A vertical scroll view that keeps error messages, and the focused field above the keyboard, visible. */
 export function FormScrollView(props: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
 
-  function revealFocusedField(viewportHeight: number): void {
+  const revealView = useCallback<RevealView>((view) => {
     const scrollView = scrollViewRef.current;
-    const nativeView = scrollView?.getNativeScrollRef();
-    if (!scrollView || !nativeView || !Keyboard.isVisible()) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(nativeView, (_left, top, _width, height) => {
-      const minOffset = top + height + spacing.xxxl - viewportHeight;
-      if (minOffset > scrollOffsetRef.current) scrollView.scrollTo({ y: minOffset, animated: false });
-    });
+    scrollView
+      ?.getNativeScrollRef()
+      ?.measureInWindow((_viewportLeft, viewportTop, _viewportWidth, viewportHeight) => {
+        view?.measureInWindow((_left, top, _width, height) => {
+          const hiddenHeight = top + height + spacing.sm - (viewportTop + viewportHeight);
+          if (hiddenHeight > 0)
+            scrollView.scrollTo({ y: scrollOffsetRef.current + hiddenHeight, animated: false });
+        });
+      });
+  }, []);
+
+  function revealFocusedField(): void {
+    if (Keyboard.isVisible()) revealView(TextInput.State.currentlyFocusedInput());
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
-      onScroll={(event) => {
-        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-      }}
-      onLayout={(event) => revealFocusedField(event.nativeEvent.layout.height)}
-      {...props}
-    />
+    <RevealViewContext value={revealView}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={(event) => {
+          scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        }}
+        onLayout={revealFocusedField}
+        {...props}
+      />
+    </RevealViewContext>
   );
 }

@@ -1,21 +1,22 @@
 import { useEffect, useEffectEvent } from 'react';
 
-const commitCallbacks = new Set<() => void>();
+const commitCallbacks = new Set<() => boolean>();
 
 /**
  * Commits the text that is being typed in a DraftField. The root view calls it when a touch starts, because on a
  * phone a tap on a button does not blur the field, and the button would act on the previous value.
+ * Returns false if the draft is rejected.
  */
-export function commitPendingDraft(): void {
-  for (const commitDraft of commitCallbacks) commitDraft();
+export function commitPendingDraft(): boolean {
+  return [...commitCallbacks].every((commitDraft) => commitDraft());
 }
 
-export function usePendingDraft(hasDraft: boolean, onCommit: () => void): void {
+export function usePendingDraft(hasDraft: boolean, onCommit: () => boolean): void {
   const handleCommit = useEffectEvent(onCommit);
 
   useEffect(() => {
     if (!hasDraft) return;
-    const commitDraft = (): void => handleCommit();
+    const commitDraft = (): boolean => handleCommit();
     commitCallbacks.add(commitDraft);
     return () => {
       commitCallbacks.delete(commitDraft);
