@@ -6,8 +6,8 @@ import { clipArea } from './wallMembers';
 
 /** The repeating heights of the lifts. They are equal in every wall, so the layers continue around corners. */
 const LIFT_HEIGHTS = [0.42, 0.28, 0.48, 0.24, 0.38, 0.32];
-const JOINT_HEIGHT = 0.025;
-const JOINT_THICKNESS_RATIO = 0.9;
+const JOINT_HEIGHT = 0.035;
+const JOINT_THICKNESS_RATIO = 0.84;
 
 /** Builds horizontal lifts of compacted earth, separated by recessed joints. */
 export function buildRammedEarthWall(piece: WallPiece, openings: Point[][]): Face[][] {

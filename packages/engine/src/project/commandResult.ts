@@ -7,6 +7,7 @@ export type CommandErrorCode =
   | 'countLimitExceeded'
   | 'invalidName'
   | 'wallTooShort'
+  | 'blockedByWalls'
   | 'openingDoesNotFit'
   | 'selfIntersectingOutline'
   | 'outlineTooSmall'

@@ -2,3 +2,4 @@ export * from './roomSchema';
 export { type DetectedRoom, detectRooms } from './detectRooms';
 export * from './syncRooms';
 export * from './roomCommands';
+export * from './roomEdges';

@@ -1,10 +1,9 @@
 import { findSolidDefects, getSolidVolume } from '@test/assertions/solids';
+import { findReversedTriangles } from '@test/assertions/triangles';
 
 import { subtractShapes } from '../math/clipping';
 import type { Point3 } from '../math/point';
 import { createRectangle } from '../math/polygon';
-import { getDotProduct3 } from '../math/vector3';
-import { getFaceNormal, triangulateFace } from './faces';
 import { createBeam, createBox, createCylinder, createExtrusion, createPrism } from './primitives';
 import type { Solid } from './solid';
 
@@ -59,14 +58,7 @@ describe.each([
     expect(getSolidVolume(solid)).toBeCloseTo(volume, 6);
   });
 
-  it('has triangles with the winding of their face', () => {
-    for (const face of faces) {
-      const faceVertices = face.vertices.concat(...(face.holes ?? []));
-      const corners = triangulateFace(face).map((index) => faceVertices[index]);
-      for (let index = 0; index < corners.length; index += 3) {
-        const normal = getFaceNormal({ vertices: corners.slice(index, index + 3) });
-        expect(getDotProduct3(normal, getFaceNormal(face))).toBeCloseTo(1);
-      }
-    }
+  it('has no reversed triangle', () => {
+    expect(findReversedTriangles([solid])).toEqual([]);
   });
 });

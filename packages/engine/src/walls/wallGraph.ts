@@ -103,15 +103,26 @@ function isPointInBody(point: Point, { wall, direction, length, halfThickness }:
   );
 }
 
+/** Returns true if the wall of `endpoint` is a step that is joined to an end of `body` and too short to leave it. */
+function isStepTo(endpoint: Endpoint, body: WallBody): boolean {
+  const { point } = getOppositeEndpoint(endpoint);
+  return endpoint.body.length <= body.wall.thickness && findEndpointAt(body, point) !== undefined;
+}
+
+function findEndpointAt(body: WallBody, point: Point): Endpoint | undefined {
+  return body.endpoints.find((endpoint) => getDistance(endpoint.point, point) <= TOLERANCE);
+}
+
 /** Links the endpoints at `point` that are in no junction yet, and cuts them. */
 function connectJunction(point: Point, index: RBush<WallBody>): void {
   const junction: Endpoint[] = [];
-  const hosts: WallBody[] = [];
+  const containingBodies: WallBody[] = [];
   index.search({ minX: point[0], minY: point[1], maxX: point[0], maxY: point[1] }).forEach((body) => {
-    const endpoint = body.endpoints.find((candidate) => getDistance(candidate.point, point) <= TOLERANCE);
+    const endpoint = findEndpointAt(body, point);
     if (endpoint?.junction.length === 0) junction.push(endpoint);
-    else if (isPointInBody(point, body)) hosts.push(body);
+    else if (isPointInBody(point, body)) containingBodies.push(body);
   });
+  const hosts = containingBodies.filter((body) => !junction.some((endpoint) => isStepTo(endpoint, body)));
   junction.forEach((endpoint) => {
     endpoint.junction = junction;
     endpoint.hosts = hosts;

@@ -31,6 +31,7 @@ const EXACT_JOINS = {
     eastWall,
     buildWall([0, 0], [-4, 0.2], { thickness: 0.5 }),
   ],
+  'walls 20° apart': [eastWall, buildWall([0, 0], [4, 1.46])],
   'a T on the center line': [eastWall, buildWall([2, 0], [2, 3])],
   'an oblique T on the face': [eastWall, buildWall([2, 0.1], [4, 3])],
   'a T inside the body': [eastWall, buildWall([2, -0.04], [2, 3])],
@@ -40,7 +41,6 @@ const EXACT_JOINS = {
 const ALL_JOINS = {
   ...EXACT_JOINS,
   'walls 1° apart': [eastWall, buildWall([0, 0], [4, 0.07])],
-  'walls 20° apart': [eastWall, buildWall([0, 0], [4, 1.46])],
   'a corner where both walls end on the outer faces': [
     buildWall([-0.1, 0], [4, 0]),
     buildWall([0, -0.1], [0, 3]),

@@ -14,14 +14,11 @@ function setCut(endpoint: Endpoint, left: number, right: number): void {
   endpoint.right = right;
 }
 
-/** Cuts both walls along one line that is perpendicular to the bisector of their acute angle. */
-function bevelCorner(first: Endpoint, second: Endpoint, cosine: number): void {
-  const halfAngle = Math.acos(Math.min(cosine, 1)) / 2;
-  const center = -Math.max(first.body.halfThickness, second.body.halfThickness) / Math.cos(halfAngle);
-  first.center = center;
-  second.center = center;
-  first.left = center + first.body.halfThickness * Math.tan(halfAngle);
-  second.right = center + second.body.halfThickness * Math.tan(halfAngle);
+/** Cuts both walls along the line through their junction that is perpendicular to the bisector of their angle. */
+function bevelCorner(first: Endpoint, second: Endpoint, sine: number, cosine: number): void {
+  const halfAngleTangent = Math.abs(sine) / (1 + cosine);
+  first.left = first.body.halfThickness * halfAngleTangent;
+  second.right = second.body.halfThickness * halfAngleTangent;
 }
 
 /** Joins the left face of `first` to the right face of `second`, the next wall counter-clockwise. */
@@ -39,7 +36,7 @@ function miterCorner(first: Endpoint, second: Endpoint): void {
     if (firstHalf < secondHalf) first.left = (-firstHalf * sine) / cosine;
     else second.right = (-secondHalf * sine) / cosine;
   } else if (Math.min(firstDistance, secondDistance) < -MITER_LIMIT * Math.max(firstHalf, secondHalf)) {
-    bevelCorner(first, second, cosine);
+    bevelCorner(first, second, sine, cosine);
   } else if (firstDistance <= first.body.length / 2 && secondDistance <= second.body.length / 2) {
     first.left = firstDistance;
     second.right = secondDistance;

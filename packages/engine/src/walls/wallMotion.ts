@@ -9,6 +9,7 @@ import {
   getDotProduct,
   getLeftNormal,
   scaleVector,
+  subtractVectors,
 } from '../math/vector';
 import { createWallAxis, getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from './wallAxis';
 import type { Endpoint, WallBody } from './wallGraph';
@@ -21,24 +22,52 @@ type Motion = Map<Endpoint, Point>;
 const MIN_TRANSVERSE_SINE = 0.45;
 const MIN_DISPLACEMENT = 1e-7;
 
-function getNeighbors({ junction, hosts, body }: Endpoint): WallBody[] {
-  return [...junction.map((endpoint) => endpoint.body), ...hosts].filter((neighbor) => neighbor !== body);
+/** Returns the endpoints that form one corner with `endpoint`. In a traced plan they miss each other slightly. */
+function getCornerEndpoints(endpoint: Endpoint): Endpoint[] {
+  const { junction, hosts, point } = endpoint;
+  const bodies = junction.map(({ body }) => body);
+  const radius = Math.max(...[...bodies, ...hosts].map((body) => body.halfThickness));
+  const isJoinedByWall = (other: Endpoint): boolean =>
+    other.junction.some(({ body }) => bodies.includes(body));
+  const nearMisses = [
+    ...hosts.flatMap((host) => host.endpoints),
+    ...bodies.flatMap((body) => body.hostedEndpoints),
+  ]
+    .filter((other) => getDistance(other.point, point) <= radius && !isJoinedByWall(other))
+    .flatMap((other) => other.junction);
+  return [endpoint, ...junction, ...nearMisses];
+}
+
+function getNeighbors(endpoint: Endpoint): WallBody[] {
+  return [...getCornerEndpoints(endpoint).map(({ body }) => body), ...endpoint.hosts].filter(
+    (body) => body !== endpoint.body,
+  );
+}
+
+function isTransverse(a: Point, b: Point): boolean {
+  return Math.abs(getCrossProduct(a, b)) >= MIN_TRANSVERSE_SINE;
 }
 
 export function isFreeEnd(endpoint: Endpoint): boolean {
   return getNeighbors(endpoint).length === 0;
 }
 
+function isContinued(endpoint: Endpoint): boolean {
+  return getNeighbors(endpoint).some(({ direction }) => areParallel(direction, endpoint.direction));
+}
+
 function findTransverseNeighbor(endpoint: Endpoint): WallBody | undefined {
-  return getNeighbors(endpoint).find(
-    ({ direction }) => Math.abs(getCrossProduct(direction, endpoint.direction)) >= MIN_TRANSVERSE_SINE,
-  );
+  return getNeighbors(endpoint).find(({ direction }) => isTransverse(direction, endpoint.direction));
 }
 
 /** Moves the junction of `endpoint` to `target`, unless `motion` already moves it. */
 function moveJunction(motion: Motion, endpoint: Endpoint, target: Point): void {
   if (motion.has(endpoint) || getDistance(endpoint.point, target) < MIN_DISPLACEMENT) return;
-  [endpoint, ...endpoint.junction].forEach((member) => motion.set(member, target));
+  getCornerEndpoints(endpoint)
+    .filter((member) => !motion.has(member))
+    .forEach((member) =>
+      motion.set(member, addVectors(target, subtractVectors(member.point, endpoint.point))),
+    );
 }
 
 function applyMotion(motion: Motion, { wall, endpoints }: WallBody): Wall {
@@ -55,18 +84,19 @@ function moveHostedEndpoints(motion: Motion, host: WallBody, nextHost: Wall): vo
       nextHost.thickness / 2,
     );
     const hostDirection = getWallDirection(nextHost);
-    const crossing = areParallel(endpoint.direction, host.direction)
-      ? null
-      : intersectLines(
+    const crossing = isTransverse(endpoint.direction, host.direction)
+      ? intersectLines(
           endpoint.point,
           endpoint.direction,
           getWallPoint(nextHost, 0, leftOffset),
           hostDirection,
-        );
+        )
+      : null;
+    const [startMargin, endMargin] = host.endpoints.map((end) => (isContinued(end) ? Infinity : 0));
     const distance = clampValue(
       toWallCoordinates(nextHost, crossing ?? endpoint.point)[0],
-      0,
-      getWallLength(nextHost),
+      -startMargin,
+      getWallLength(nextHost) + endMargin,
     );
     moveJunction(motion, endpoint, getWallPoint(nextHost, distance, leftOffset));
   });

@@ -44,6 +44,13 @@ describe('setWallLength', () => {
     });
   });
 
+  it('lengthens a step that is shorter than the thickness of its neighbors', () => {
+    const walls = [buildWall([2, 0], [2, 0.1]), buildWall([0, 0], [2, 0]), buildWall([2, 0.1], [4, 0.1])];
+    expect(
+      unwrapProject(setWallLength(buildProjectWithWalls(walls), 'wall-0', 1)).walls.map(getWallLength),
+    ).toEqual([1, 2, 2]);
+  });
+
   it.each([0.05, -2])('rejects a length of %d m', (length) => {
     expect(setWallLength(buildRectangleProject(), 'wall-0', length)).toMatchObject({
       error: { code: 'wallTooShort' },
@@ -92,6 +99,24 @@ describe('moveWall', () => {
   it('keeps a partition on the face of the wall', () => {
     const project = buildProjectWithWalls([...buildRectangleProject().walls, buildWall([2, 0.1], [2, 2.9])]);
     expect(unwrapProject(moveWall(project, 'wall-0', [0, -1])).walls[4]).toMatchObject({ x1: 2, y1: -0.9 });
+  });
+
+  it('keeps a corner closed whose endpoints miss each other by 2 cm', () => {
+    const [southWall, , ...otherWalls] = buildRectangleProject().walls;
+    const project = buildProjectWithWalls([southWall, buildWall([4, 0.02], [4, 3]), ...otherWalls]);
+    expect(getRoomAreasByName(unwrapProject(moveWall(project, 'wall-1', [1, 0])))).toEqual({ '': 13.44 });
+  });
+
+  it('brings along a slightly rotated wall that lies inside it', () => {
+    const project = buildProjectWithWalls([
+      ...buildRectangleProject().walls,
+      buildWall([1, -0.03], [2, 0.02]),
+    ]);
+    expect(unwrapProject(moveWall(project, 'wall-0', [0, -1])).walls[4]).toMatchObject({
+      x1: 1,
+      y1: -1.03,
+      x2: 2,
+    });
   });
 
   it('moves the collinear parts of a split wall together', () => {

@@ -1,6 +1,6 @@
 import { syncBuilding } from '../building/syncBuilding';
 import type { Point } from '../math/point';
-import { roundCoordinate } from '../math/scalar';
+import { roundCoordinate, TOLERANCE } from '../math/scalar';
 import { getDotProduct } from '../math/vector';
 import { slideOpenings } from '../openings/openingFit';
 import { getWallOpenings } from '../openings/openingQueries';
@@ -77,7 +77,10 @@ export function moveCorner(project: Project, wallId: string, end: WallEnd, targe
 export function setWallLength(project: Project, wallId: string, length: number): CommandResult {
   const body = findWallBody(project, wallId);
   if (!body) return rejectCommand('elementNotFound');
-  return length >= MIN_WALL_LENGTH
-    ? stretchWalls(project, computeLengthChange(body, length))
-    : rejectShortWall();
+  if (length < MIN_WALL_LENGTH) return rejectShortWall();
+  const movedWalls = computeLengthChange(body, length);
+  const isInexact = movedWalls.some(
+    (wall) => wall.id === wallId && Math.abs(getWallLength(wall) - length) > TOLERANCE,
+  );
+  return isInexact ? rejectCommand('blockedByWalls') : stretchWalls(project, movedWalls);
 }

@@ -36,8 +36,9 @@ function assembleProfile({ minX, minY, maxX, maxY }: Bounds, openings: Point[][]
   ];
   const holes: Point[][] = [];
   openings.forEach((opening) => {
-    if (hasBaseEdge(opening)) polygon.push(opening[0], ...opening.slice(1).reverse());
-    else holes.push(opening.slice().reverse());
+    const clockwiseRing = [opening[0]].concat(opening.slice(1).reverse());
+    if (hasBaseEdge(opening)) polygon.push(...clockwiseRing);
+    else holes.push(clockwiseRing);
   });
   if (openings.length !== 1 || !isRectangularOpening(openings[0])) return { polygon, holes };
   return { polygon, holes, triangles: holes.length === 0 ? SINGLE_NOTCH_TRIANGLES : SINGLE_HOLE_TRIANGLES };

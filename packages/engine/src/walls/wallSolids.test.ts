@@ -1,4 +1,5 @@
 import { findSolidDefects, getSolidVertices, getSolidVolume } from '@test/assertions/solids';
+import { findReversedTriangles } from '@test/assertions/triangles';
 import {
   buildDoor,
   buildGardenHouse,
@@ -45,6 +46,10 @@ describe.each([
     expect(findSolidDefects(buildSolidsWithOpenings(openings))).toEqual([]);
   });
 
+  it('has no reversed triangle', () => {
+    expect(findReversedTriangles(buildSolidsWithOpenings(openings))).toEqual([]);
+  });
+
   it('has the volume of its net area', () => {
     expect(sumBy(buildSolidsWithOpenings(openings), getSolidVolume)).toBeCloseTo(
       (WALL_AREA - openingArea) * 0.2,
@@ -68,6 +73,17 @@ describe('getWallSolids', () => {
       ([, , z]) => z === 2.7,
     );
     expect(Math.min(...topVertices.map(([x]) => x))).toBeCloseTo(2.1);
+  });
+
+  it('covers the ledge beside a thinner upper wall with the facade finish', () => {
+    const outline = createRectangle([2, 1.5], 4, 3);
+    const project = buildProjectWithWalls(
+      [...buildWallLoop(outline, { thickness: 0.6 }), ...buildWallLoop(outline, { floorId: UPPER_FLOOR_ID })],
+      2,
+    );
+    const faces = getWallSolids(project, GROUND_FLOOR_ID).flatMap((solid) => solid.faces);
+    const ledgeTops = faces.filter((face) => face.vertices.every(([, , z]) => z === 2.7));
+    expect(ledgeTops.map((face) => face.materialId)).toEqual(Array(4).fill('paint-white'));
   });
 
   it('applies the paint of a room only along that room', () => {

@@ -17,6 +17,7 @@ import type { Solid } from '../solids/solid';
 import { getWallEnd, getWallPoint, getWallStart } from './wallAxis';
 import { getFloorWalls, type WallGeometry } from './wallGeometry';
 import { hasVolume } from './wallGraph';
+import { buildLedges } from './wallLedges';
 import { createWallPiece, splitIntoPieces, type WallPiece } from './wallPieces';
 
 /** The vertical extent that is available to the walls of one floor. */
@@ -80,7 +81,7 @@ const buildWallSolids = memoizeByReference(
       .filter((profile) => profile.length > 0);
     const isFacade = geometry.exteriorSide !== null;
     return getWallPieces(geometry, limits)
-      .flatMap((piece) => buildWallPiece(piece, profiles))
+      .flatMap((piece) => buildWallPiece(piece, profiles).concat(buildLedges(piece, limits.slabAbove)))
       .map((faces) => ({ elementId: wall.id, layer: 'walls', faces, isFacade }));
   },
 );
