@@ -11,9 +11,10 @@ import {
 import { addOneTapRoof, buildCourtyardHouse, buildRoofedHouse, buildWingedHouse } from '@test/builders/sites';
 
 import { deleteElement } from '../elements/elementCommands';
+import { addFloor } from '../floors/floorCommands';
 import { getBounds } from '../math/bounds';
 import { getPolygonArea } from '../math/polygon';
-import { addRoomTemplate } from '../room-templates';
+import { addRoomTemplate } from '../room-templates/addRoomTemplate';
 import { moveWall } from '../walls/wallMoveCommands';
 import { addRoof, coverFloor, setFloorRoofMaterial, updateRoof } from './roofCommands';
 import { syncRoofs } from './syncRoofs';
@@ -173,6 +174,12 @@ describe('syncRoofs', () => {
     );
 
     expect(getOutlineAreas(project)).toEqual([84]);
+  });
+
+  it('moves a one-tap roof onto a new floor that covers it', () => {
+    const result = addFloor(buildRoofedHouse(OUTLINES.L), { position: 'above', copiesOuterWalls: true });
+
+    expect(unwrapProject(result).roofs).toMatchObject([{ floorId: result.createdId }]);
   });
 
   it('splits a roof that an upper floor divides', () => {

@@ -15,9 +15,9 @@ import { getUncoveredFootprint } from './uncoveredFootprint';
 export type RoofChanges = Omit<EntityChanges<'roofs'>, 'floorId'>;
 export type RoofInput = Pick<Roof, 'floorId' | 'type' | 'outline'> & RoofChanges;
 
-export const DEFAULT_ROOF_OVERHANG = 0.5;
+const DEFAULT_ROOF_OVERHANG = 0.5;
 
-export const ROOF_TYPE_DEFAULTS: Record<RoofType, Pick<Roof, 'pitch' | 'materialId'>> = {
+const ROOF_TYPE_DEFAULTS: Record<RoofType, Pick<Roof, 'pitch' | 'materialId'>> = {
   flat: { pitch: 2, materialId: 'roof-membrane' },
   gable: { pitch: 30, materialId: 'clay-tile' },
   hip: { pitch: 30, materialId: 'slate' },

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { heightSchema, idSchema, polygonSchema } from '../project/fieldSchemas';
 
-export const MAX_ROOF_PITCH = 60;
+const MAX_ROOF_PITCH = 60;
 export const MAX_ROOF_CORNER_COUNT = 200;
 
 export const ROOF_TYPES = ['flat', 'gable', 'hip', 'mansard', 'modern'] as const;

@@ -1,8 +1,11 @@
+import { getCenterLineFootprint } from '../building/centerLineFootprint';
+import { findFloorAbove } from '../floors/floorQueries';
 import { doBoundsIntersect, getBounds } from '../math/bounds';
-import { intersectShapes } from '../math/clipping';
+import { intersectShapes, subtractShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
 import type { Region } from '../math/point';
 import { getRegionArea, getRegionRings } from '../math/polygon';
+import { removeSlivers } from '../math/regionEdges';
 import { sumBy, TOLERANCE } from '../math/scalar';
 import { getFloorEntities } from '../project/entities';
 import { isDeepEqual } from '../project/equality';
@@ -11,7 +14,7 @@ import type { Project } from '../project/projectSchema';
 import { getRoofGeometry } from './placedRoof';
 import { getOutlineRegion } from './roofCoverage';
 import { MAX_ROOF_CORNER_COUNT, type Roof } from './roofSchema';
-import { getUncoveredFootprint } from './uncoveredFootprint';
+import { getUncoveredFootprint, MIN_ROOF_WIDTH } from './uncoveredFootprint';
 
 function getOverlapArea(roof: Roof, region: Region): number {
   if (!doBoundsIntersect(getBounds(roof.outline), getBounds(region.polygon))) return 0;
@@ -53,7 +56,11 @@ function matchRoofsToFootprint(project: Project, floorId: string): [Roof, Roof[]
   });
 }
 
-function replaceRoofs(project: Project, roofs: Roof[]): Project {
+function replaceRoofs(
+  project: Project,
+  getReplacement: (project: Project, roof: Roof) => Roof | Roof[],
+): Project {
+  const roofs = project.roofs.flatMap((roof) => getReplacement(project, roof));
   const isUnchanged =
     roofs.length === project.roofs.length && roofs.every((roof, index) => roof === project.roofs[index]);
   return isUnchanged ? project : { ...project, roofs };
@@ -65,16 +72,26 @@ function syncDownpipeCount(project: Project, roof: Roof): Roof {
   return downpipeCount === roof.downpipeCount ? roof : { ...roof, downpipeCount };
 }
 
-/** Updates the outlines that follow walls and the automatic downpipe counts. Returns `project` if none changes. */
+/** Moves a roof that follows the walls onto the floor above once the rooms there cover all of it. */
+function raiseCoveredRoof(project: Project, roof: Roof): Roof {
+  const floorAbove = roof.followsWalls && findFloorAbove(project, roof.floorId);
+  if (!floorAbove) return roof;
+  const exposedRegions = subtractShapes(
+    [getOutlineRegion(roof)],
+    getCenterLineFootprint(project, floorAbove.id),
+  );
+  return removeSlivers(exposedRegions, MIN_ROOF_WIDTH / 2).length > 0
+    ? roof
+    : { ...roof, floorId: floorAbove.id };
+}
+
+function syncOutlines(project: Project): Project {
+  const replacements = new Map(project.floors.flatMap((floor) => matchRoofsToFootprint(project, floor.id)));
+  return replaceRoofs(project, (_, roof) => replacements.get(roof) ?? roof);
+}
+
+/** Updates the roofs that follow walls and the automatic downpipe counts. Returns `project` if none changes. */
 export function syncRoofs(project: Project): Project {
   if (project.roofs.length === 0) return project;
-  const replacements = new Map(project.floors.flatMap((floor) => matchRoofsToFootprint(project, floor.id)));
-  const outlinedProject = replaceRoofs(
-    project,
-    project.roofs.flatMap((roof) => replacements.get(roof) ?? [roof]),
-  );
-  return replaceRoofs(
-    outlinedProject,
-    outlinedProject.roofs.map((roof) => syncDownpipeCount(outlinedProject, roof)),
-  );
+  return replaceRoofs(syncOutlines(replaceRoofs(project, raiseCoveredRoof)), syncDownpipeCount);
 }

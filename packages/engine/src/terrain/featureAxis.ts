@@ -1,6 +1,11 @@
 import { findMinimum } from '../math/collections';
 import type { Point } from '../math/point';
-import { getPolygonDistance, getPolygonEdges, orientCounterClockwise } from '../math/polygon';
+import {
+  getPolygonDistance,
+  getPolygonEdges,
+  orientCounterClockwise,
+  removeCollinearPoints,
+} from '../math/polygon';
 import { getOutwardNormal } from '../math/regionEdges';
 import { TOLERANCE } from '../math/scalar';
 import type { Segment } from '../math/segment';
@@ -19,8 +24,9 @@ export function getDownhillVector(feature: TerrainFeature, destinations: Point[]
     const midpoint = interpolatePoint(...edge, 0.5);
     return Math.min(...destinations.map((destination) => getPolygonDistance(midpoint, destination)));
   };
-  const edges = getPolygonEdges(orientCounterClockwise(feature.polygon));
-  return getOutwardNormal(findMinimum(edges, getEdgeRank) ?? edges[0]);
+  const corners = removeCollinearPoints(orientCounterClockwise(feature.polygon));
+  const lowEdge = findMinimum(getPolygonEdges(corners), getEdgeRank);
+  return lowEdge ? getOutwardNormal(lowEdge) : [0, -1];
 }
 
 /** The extent of a polygon along its downhill direction. */

@@ -63,10 +63,8 @@ function createMoundRelief(feature: TerrainFeature): Relief {
   return {
     feature,
     grid,
-    getHeight: (point) => {
-      const ratio = Math.min(getSmoothDistance(point) / peakDistance, 1);
-      return height * ratio * ratio * (2 - ratio);
-    },
+    // The cube flattens the foot of the mound into the lawn.
+    getHeight: (point) => height * Math.min(getSmoothDistance(point) / peakDistance, 1) ** 3,
   };
 }
 

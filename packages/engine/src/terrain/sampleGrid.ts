@@ -1,4 +1,5 @@
 import type { Bounds, Point } from '../math/point';
+import { clampValue } from '../math/scalar';
 
 /** A rectangle in which the ground is curved, with the spacing of the mesh vertices there. */
 export interface SampleGrid {
@@ -6,12 +7,15 @@ export interface SampleGrid {
   step: number;
 }
 
-const SAMPLE_COUNT = 500;
-const MIN_STEP = 0.2;
+const PREFERRED_STEP = 0.5;
+const MIN_SAMPLE_COUNT = 150;
+const MAX_SAMPLE_COUNT = 450;
+const MIN_STEP = 0.1;
 
 export function createSampleGrid(bounds: Bounds): SampleGrid {
   const area = (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
-  return { bounds, step: Math.max(Math.sqrt(area / SAMPLE_COUNT), MIN_STEP) };
+  const sampleCount = clampValue(area / PREFERRED_STEP ** 2, MIN_SAMPLE_COUNT, MAX_SAMPLE_COUNT);
+  return { bounds, step: Math.max(Math.sqrt(area / sampleCount), MIN_STEP) };
 }
 
 /** Returns staggered rows of points that cover the bounds, so that their triangles are nearly equilateral. */

@@ -105,36 +105,43 @@ function toLevelCut(feature: TerrainFeature, getGroundHeight: HeightField): Leve
   };
 }
 
-/** Where cuts overlap, buildings take precedence, then pools, then ramps, then the deepest feature. */
+function getStructureCuts({ foundations, pits }: TerrainSite, getGroundHeight: HeightField): LevelCut[] {
+  const sunkenPits = pits.filter(({ polygon, bottomElevation }) =>
+    polygon.some((point) => getGroundHeight(point) > bottomElevation),
+  );
+  return [
+    ...foundations.map(({ floorId, region, elevation }): LevelCut => ({
+      source: { type: 'foundation', floorId },
+      shape: region,
+      elevation: elevation - SLAB_THICKNESS,
+    })),
+    ...sunkenPits.map(({ polygon, bottomElevation }): LevelCut => ({
+      source: { type: 'pit' },
+      shape: polygon,
+      elevation: bottomElevation - PIT_CLEARANCE,
+    })),
+  ];
+}
+
+/** Where cuts overlap, buildings and pools take precedence, then ramps, and otherwise the deepest cut. */
 export function createTerrainCuts(
   features: TerrainFeature[],
   site: TerrainSite,
   getGroundHeight: HeightField,
 ): TerrainCut[] {
   const cuts: TerrainCut[] = [];
-  const addLevelCut = ({ source, shape, elevation }: LevelCut): void => {
-    cuts.push({ ...getFreeArea(shape, cuts), source, getHeight: () => elevation });
+  const addLevelCuts = (levelCuts: LevelCut[]): void => {
+    for (const { source, shape, elevation } of levelCuts.sort((a, b) => a.elevation - b.elevation)) {
+      cuts.push({ ...getFreeArea(shape, cuts), source, getHeight: () => elevation });
+    }
   };
 
-  for (const { floorId, region, elevation } of site.foundations) {
-    addLevelCut({
-      source: { type: 'foundation', floorId },
-      shape: region,
-      elevation: elevation - SLAB_THICKNESS,
-    });
-  }
-  for (const { polygon, bottomElevation } of site.pits) {
-    if (polygon.every((point) => getGroundHeight(point) <= bottomElevation)) continue;
-    addLevelCut({ source: { type: 'pit' }, shape: polygon, elevation: bottomElevation - PIT_CLEARANCE });
-  }
+  addLevelCuts(getStructureCuts(site, getGroundHeight));
   const destinations = getRampDestinations(features, site).map(({ polygon }) => polygon);
   for (const ramp of features.filter(({ kind }) => kind === 'accessRamp')) {
     cuts.push(createRampCut(ramp, destinations, cuts, getGroundHeight));
   }
-  features
-    .filter(({ kind }) => kind === 'excavation' || kind === 'basement')
-    .map((feature) => toLevelCut(feature, getGroundHeight))
-    .sort((a, b) => a.elevation - b.elevation)
-    .forEach(addLevelCut);
+  const levelFeatures = features.filter(({ kind }) => kind === 'excavation' || kind === 'basement');
+  addLevelCuts(levelFeatures.map((feature) => toLevelCut(feature, getGroundHeight)));
   return cuts.filter((cut) => cut.regions.length > 0);
 }

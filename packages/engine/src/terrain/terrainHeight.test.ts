@@ -1,8 +1,15 @@
 import { catalogItems } from '@atrio/catalog';
 import { buildRectangleOutline } from '@test/builders/outlines';
-import { buildEmptyProject, buildGardenHouse, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
+import {
+  buildEmptyProject,
+  buildGardenHouse,
+  buildRectangleProject,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+} from '@test/builders/projects';
 import { addTerrainFeatures, buildBasementHouse } from '@test/builders/sites';
 
+import { getSlabRegions } from '../floors/slabRegions';
 import { addEntity } from '../project/entityCommands';
 import { getTerrainHeight } from './terrainHeight';
 
@@ -96,10 +103,15 @@ describe('getTerrainHeight', () => {
   describe('at a pool', () => {
     const pool = catalogItems.find((item) => item.category === 'pools' && item.groundCut);
     const placement = { floorId: GROUND_FLOOR_ID, x: 20, y: 20, z: 0, rotation: 30, scale: 1 };
-    const buildPool = (fields = {}) =>
-      unwrapProject(
-        addEntity(buildEmptyProject(), 'objects', { ...placement, catalogId: pool.id, ...fields }),
-      );
+    const buildPool = (fields = {}, project = buildEmptyProject()) =>
+      unwrapProject(addEntity(project, 'objects', { ...placement, catalogId: pool.id, ...fields }));
+
+    it('is the bottom of its pit through a hole in the slab of a room', () => {
+      const project = buildPool({}, buildRectangleProject({ width: 40, depth: 40 }));
+
+      expect(getSlabRegions(project, GROUND_FLOOR_ID)[0].holes).toHaveLength(1);
+      expect(getTerrainHeight(project, [20, 20])).toBeCloseTo(-pool.groundCut.depth, 1);
+    });
 
     it('is the bottom of its pit', () => {
       expect(getTerrainHeight(buildPool(), [20, 20])).toBeCloseTo(-pool.groundCut.depth, 1);

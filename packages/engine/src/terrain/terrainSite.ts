@@ -1,5 +1,3 @@
-import { findCatalogItem } from '@atrio/catalog';
-
 import { getFloorGeometry } from '../building/floorGeometry';
 import { getGroundFloor, getSortedFloors } from '../floors/floorQueries';
 import type { Floor } from '../floors/floorSchema';
@@ -8,12 +6,10 @@ import { subtractShapes } from '../math/clipping';
 import type { Bounds, Point, Region } from '../math/point';
 import { removeSlivers } from '../math/regionEdges';
 import { roundToStep } from '../math/scalar';
-import { addVectors, rotatePoint } from '../math/vector';
-import type { PlacedObject } from '../objects/placedObjectSchema';
-import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
+import { getPits, type Pit } from './pits';
 import { getNaturalHeight, getReliefs } from './reliefs';
 
 /** A part of a floor's footprint that rests on or in the ground. */
@@ -21,12 +17,6 @@ export interface Foundation {
   floorId: string;
   region: Region;
   elevation: number;
-}
-
-/** The hollow of an object that is sunk into the ground, such as a pool. */
-export interface Pit {
-  polygon: Point[];
-  bottomElevation: number;
 }
 
 /** Everything other than the terrain features that shapes the ground. */
@@ -68,16 +58,6 @@ function getFoundations(project: Project): Foundation[] {
   return foundations;
 }
 
-function getObjectPits(object: PlacedObject, floor: Floor): Pit[] {
-  const groundCut = findCatalogItem(object.catalogId)?.groundCut;
-  if (!groundCut) return [];
-  const [widthScale, depthScale, heightScale] = object.axisScale.map((factor) => factor * object.scale);
-  const polygon = groundCut.outline.map(([x, y]) =>
-    addVectors([object.x, object.y], rotatePoint([x * widthScale, y * depthScale], object.rotation)),
-  );
-  return [{ polygon, bottomElevation: floor.elevation + object.z - groundCut.depth * heightScale }];
-}
-
 function getSiteBounds({ walls, objects, terrainFeatures }: Project): Bounds {
   const contentBounds = getBounds([
     [0, 0],
@@ -104,8 +84,6 @@ export const getTerrainSite = memoizeByReference((project: Project): TerrainSite
     bounds: getSiteBounds(project),
     groundFloorElevation: groundFloor.elevation,
     foundations: getFoundations(project),
-    pits: getFloorEntities(project.objects, groundFloor.id).flatMap((object) =>
-      getObjectPits(object, groundFloor),
-    ),
+    pits: getPits(project, groundFloor.id),
   };
 });

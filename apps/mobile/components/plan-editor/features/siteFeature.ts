@@ -11,7 +11,7 @@ import type { EditorFeature } from './editorFeature';
 export const siteFeature: EditorFeature = {
   tools: {
     roof: { tool: roofTool, OptionsBar: RoofOptionsBar },
-    terrain: { tool: terrainTool, OptionsBar: TerrainOptionsBar },
+    terrain: { tool: terrainTool, OptionsBar: TerrainOptionsBar, groundMargin: 4 },
   },
   elementEditors: {
     roof: { Properties: RoofProperties, getHandles: getRoofHandles },

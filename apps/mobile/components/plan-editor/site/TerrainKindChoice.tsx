@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PictureChoice } from '@/components/ui';
 
-import { PolygonPicture } from '../structures/PolygonPicture';
+import { PolygonPicture } from '../pictures/PolygonPicture';
 import { createTerrainPicture } from './terrainPicture';
 
 interface TerrainKindChoiceProps {

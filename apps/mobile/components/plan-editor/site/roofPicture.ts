@@ -10,8 +10,8 @@ import {
   type RoofType,
 } from '@atrio/engine';
 
-import type { ColoredPolygon } from '../structures/PolygonPicture';
-import { createAxonometricView } from './axonometricView';
+import type { ColoredPolygon } from '../pictures/PolygonPicture';
+import { createAxonometricView } from '../pictures/axonometricView';
 
 const OUTLINE = createRectangle([0, 0], 7.5, 5.5);
 const WALL_HEIGHT = 2;

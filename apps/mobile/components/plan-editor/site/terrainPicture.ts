@@ -10,8 +10,8 @@ import {
   type TerrainKind,
 } from '@atrio/engine';
 
-import type { ColoredPolygon } from '../structures/PolygonPicture';
-import { createAxonometricView } from './axonometricView';
+import type { ColoredPolygon } from '../pictures/PolygonPicture';
+import { createAxonometricView } from '../pictures/axonometricView';
 
 type CellSurface = Pick<PrismOptions, 'top' | 'topMaterialId'>;
 

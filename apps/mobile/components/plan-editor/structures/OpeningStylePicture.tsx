@@ -2,7 +2,7 @@ import { getAppearance, type OpeningStyle } from '@atrio/catalog';
 import { DEFAULT_WALL_THICKNESS, getOpeningParts } from '@atrio/engine';
 import type { ReactElement } from 'react';
 
-import { type ColoredPolygon, PolygonPicture } from './PolygonPicture';
+import { type ColoredPolygon, PolygonPicture } from '../pictures/PolygonPicture';
 
 function createElevation(openingStyle: OpeningStyle): ColoredPolygon[] {
   const parts = getOpeningParts(openingStyle, {

@@ -14,7 +14,7 @@ import {
 } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
-import { type ColoredPolygon, PolygonPicture } from '../structures/PolygonPicture';
+import { type ColoredPolygon, PolygonPicture } from '../pictures/PolygonPicture';
 
 const SAMPLE_WALL = { start: [0, 0], end: [2.4, 0], height: 1.9 } as const;
 /** A face is visible from the south if the y component of its normal is below this value. */

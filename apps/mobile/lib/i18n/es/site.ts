@@ -56,14 +56,14 @@ export default {
     kinds: {
       slope: 'Ladera',
       mound: 'Montículo',
-      excavation: 'Excavación',
+      excavation: 'Vaciado',
       basement: 'Sótano',
-      accessRamp: 'Rampa de acceso',
+      accessRamp: 'Rampa',
     },
     height: 'Altura',
     depth: 'Profundidad',
     surface: 'Acabado',
-    gradient: '{{percent}} % de pendiente',
+    gradient: '{{percent}} %',
     volume: '{{volume}} de tierra',
     steepRamp: 'Demasiado empinada para un coche. Alarga la rampa hasta bajar del {{percent}} %.',
     descriptions: {

@@ -23,7 +23,7 @@ const DOWNPIPE_RADIUS = 0.35;
 const getPlaneCenter = memoizeByReference((plane: RoofPlane) => getLabelPosition(plane.region));
 
 /** Returns the dashed eave line of each roof, which is all that a floor plan shows of it. */
-export function drawRoofs(project: Project, floorId: string, _options?: SymbolOptions): Primitive[] {
+export function drawRoofs(project: Project, floorId: string): Primitive[] {
   return getFloorEntities(project.roofs, floorId).flatMap((roof) =>
     getRoofGeometry(project, roof).regions.map(({ polygon, holes }): Primitive => ({
       type: 'polygon',
