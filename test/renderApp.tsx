@@ -25,7 +25,7 @@ export async function renderApp({
   services = createFakeServices(),
 }: RenderAppOptions) {
   if (projects.length > 0) await services.projectRepository.saveProjects(projects);
-  const wrapper = ({ children }: PropsWithChildren) => (
+  const TestProviders = ({ children }: PropsWithChildren) => (
     <AppProviders services={services}>{children}</AppProviders>
   );
 
@@ -37,7 +37,7 @@ export async function renderApp({
       'project/[id]/index': () => null,
       ...routes,
     },
-    { initialUrl, wrapper },
+    { initialUrl, wrapper: TestProviders },
   );
   await advanceTime(0);
   return services;

@@ -1,7 +1,10 @@
-/** Removes the browser's focus outline from text fields, which draw their own. */
-function hideInputOutlines(): void {
+/** Removes the browser's focus outline from text fields, and react-native-web's teal from switch thumbs. */
+function overrideBrowserStyles(): void {
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync('input { outline: none; }');
+  styleSheet.replaceSync(`
+    input { outline: none; }
+    div:has(+ input[role='switch']) { background-color: white !important; }
+  `);
   document.adoptedStyleSheets.push(styleSheet);
 }
 
@@ -18,6 +21,6 @@ function preventScrollingOfClippingViews(): void {
 }
 
 export function imitatePhoneViews(): void {
-  hideInputOutlines();
+  overrideBrowserStyles();
   preventScrollingOfClippingViews();
 }

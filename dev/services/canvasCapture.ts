@@ -3,17 +3,20 @@ import type { ViewCapture } from '@/lib/services/viewCapture';
 
 import { writeBlob } from './browserFiles';
 
-/** A browser clears a WebGL canvas after presenting it, while a phone's GL view keeps its last frame. */
-function preserveDrawingBuffers(): void {
+/** Unlike a browser's default WebGL canvas, a phone's GL view keeps its last frame and has a stencil buffer. */
+function applyPhoneContextAttributes(): void {
   HTMLCanvasElement.prototype.getContext = new Proxy(HTMLCanvasElement.prototype.getContext, {
     apply: (getContext, canvas, [contextId, attributes]) =>
-      Reflect.apply(getContext, canvas, [contextId, { ...attributes, preserveDrawingBuffer: true }]),
+      Reflect.apply(getContext, canvas, [
+        contextId,
+        { ...attributes, preserveDrawingBuffer: true, stencil: true },
+      ]),
   });
 }
 
 /** Returns a ViewCapture that captures the first canvas inside a view. */
 export function createCanvasCapture(fileStorage: FileStorage): ViewCapture {
-  preserveDrawingBuffers();
+  applyPhoneContextAttributes();
   return {
     async captureView(view) {
       const canvas = view instanceof HTMLElement ? view.querySelector('canvas') : null;

@@ -33,6 +33,7 @@ export default {
     countLimitExceeded: 'This project cannot hold any more of these',
     invalidName: 'Enter a name of 1 to 60 characters',
     wallTooShort: 'This wall would be too short',
+    blockedByWalls: 'The joined walls cannot move to that length',
     openingDoesNotFit: 'Opening does not fit the wall',
     selfIntersectingOutline: 'The outline cannot cross itself',
     outlineTooSmall: 'This outline is too small',

@@ -35,6 +35,7 @@ export default {
     countLimitExceeded: 'El proyecto no admite más elementos de este tipo',
     invalidName: 'Escribe un nombre de 1 a 60 caracteres',
     wallTooShort: 'El muro quedaría demasiado corto',
+    blockedByWalls: 'Los muros unidos no permiten esa medida',
     openingDoesNotFit: 'El hueco no cabe en el muro',
     selfIntersectingOutline: 'El contorno no puede cruzarse consigo mismo',
     outlineTooSmall: 'El contorno es demasiado pequeño',
