@@ -14,9 +14,12 @@ import {
 // Chromium may render in software, so the canvas has few pixels.
 test.use({ deviceScaleFactor: 0.4 });
 
-test('walks in at the front door, up the stair, and takes the elevator down', async ({ page, touch }) => {
+test.beforeEach(async ({ page }) => {
   await importProject(page, buildTownHouse());
   await openViewer(page);
+});
+
+test('walks in at the front door, up the stair, and takes the elevator down', async ({ page, touch }) => {
   await selectOption(page, 'Walk');
   await expect(page.getByText('Outside')).toBeVisible();
 
@@ -30,8 +33,17 @@ test('walks in at the front door, up the stair, and takes the elevator down', as
   await expect(page.getByText('Ground · Hall')).toBeVisible();
 });
 
+test('zooms with a pinch and returns to the framed view', async ({ page, touch }) => {
+  const framedImage = await captureScene(page);
+
+  await touch.pinchPointers(await getElementPoint(getSceneView(page)), 80, 240);
+  expect(await captureScene(page)).not.toBe(framedImage);
+
+  await tapButton(page, 'Centre the view');
+  expect(await captureScene(page)).toBe(framedImage);
+});
+
 test('accepts the joystick and a look drag at the same time', async ({ page, touch }) => {
-  await openViewer(page, 'garden-house');
   await selectOption(page, 'Walk');
   const originalImage = await captureScene(page);
   const joystickCenter = await getElementPoint(getButton(page, 'Joystick'));
@@ -39,14 +51,13 @@ test('accepts the joystick and a look drag at the same time', async ({ page, tou
   await touch.pressPointer(joystickCenter, JOYSTICK_POINTER_ID);
   await touch.pressPointer({ x: 280, y: 300 });
   await touch.movePointer({ x: 280, y: 380 });
-  expect((await captureScene(page)) === originalImage).toBe(false);
+  expect(await captureScene(page)).not.toBe(originalImage);
 
   await touch.movePointer({ ...joystickCenter, y: joystickCenter.y - 50 }, JOYSTICK_POINTER_ID);
-  await expect(page.getByText('Ground · Living room')).toBeVisible();
+  await expect(page.getByText('Ground · Hall')).toBeVisible();
 });
 
 test('acceptance check 10: denied location uses the default coordinates, with a notice', async ({ page }) => {
-  await openViewer(page, 'garden-house');
   await simulateDevice(page, { location: 'denied' });
 
   await tapButton(page, 'Sun');
@@ -58,7 +69,6 @@ test('acceptance check 10: denied location uses the default coordinates, with a 
 });
 
 test('changes the material of a tapped wall in place', async ({ page, touch }) => {
-  await openViewer(page, 'garden-house');
   await selectOption(page, 'Walk');
   const originalImage = await captureScene(page);
 
@@ -66,12 +76,10 @@ test('changes the material of a tapped wall in place', async ({ page, touch }) =
   await selectOption(page, 'Brick');
   await tapButton(page, 'Close');
 
-  await expect.poll(async () => (await captureScene(page)) === originalImage).toBe(false);
+  await expect.poll(() => captureScene(page)).not.toBe(originalImage);
 });
 
 test('saves a photo and a video to the library', async ({ page }) => {
-  await openViewer(page, 'garden-house');
-
   const photo = await captureSharedFile(page, () => tapButton(page, 'Photo'));
   expect(photo.name).toBe('photo.jpg');
 

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { Locator, Page } from '@playwright/test';
 
 import { getButton, getTexts, openProjectScreen } from './projects';
@@ -49,13 +51,14 @@ export async function openViewer(page: Page, templateId?: string) {
   await waitUntilIdle(page);
 }
 
-/** Returns the canvas, without the controls above it, as a data URL. */
+/** Returns a hash of the canvas's pixels, without the controls above it. */
 export async function captureScene(page: Page) {
   await waitUntilIdle(page);
-  return page
+  const dataUrl = await page
     .locator('canvas')
     .last()
     .evaluate((canvas: HTMLCanvasElement) => canvas.toDataURL());
+  return createHash('sha256').update(dataUrl).digest('hex');
 }
 
 export async function selectOption(page: Page, name: string) {

@@ -38,6 +38,8 @@ export function useProjectScene(onError: (error: unknown) => void): SceneStatus 
     try {
       const builtScene = await buildProjectScene(project, assets, { signal, onProgress: setProgress });
       runtime.setScene(builtScene, width / height);
+      // The first frame compiles the shaders, so the progress stays on screen until it is drawn.
+      await new Promise(requestAnimationFrame);
       setScene(builtScene);
       setProgress(null);
     } catch (error) {

@@ -29,6 +29,8 @@ const FIRST_FRAME_SECONDS = 1 / 60;
 const MAX_FRAME_SECONDS = 0.25;
 /** Speed at which the image moves clear of a sheet, in view heights a second. */
 const SHIFT_SPEED = 1;
+/** The fraction of a sheet's height that the image moves by. At a half, the sky would leave the view. */
+const SHIFT_RATIO = 0.3;
 
 /** Returns the part of `state` that lighting and visibility depend on. */
 function getSceneSettings({ sheet, sheetHeight, walkLocation, ...settings }: ViewerState): object {
@@ -51,6 +53,8 @@ export class ViewerRuntime {
   private resumeVideo: (() => void) | null = null;
   private readonly startTimestamp = performance.now();
   private previousFrameTime: number | null = null;
+  /** Stands still between frames, so that water does not jump after an idle period. */
+  private animationTime = 0;
   private verticalShift = 0;
   private recording: CameraSample[] | null = null;
   private isRenderingVideo = false;
@@ -102,12 +106,14 @@ export class ViewerRuntime {
       MAX_FRAME_SECONDS,
     );
 
+    this.animationTime += seconds;
     const isCameraMoving = rig.advanceTime(seconds);
     const sample = this.sampleCamera(rig);
     const hasDoorMoved = advanceDoors(scene, sample, seconds);
     const isShifting = this.advanceShift(size, seconds);
     scene.renderFrame(surface.renderer, {
-      ...sample,
+      pose: sample.pose,
+      time: this.animationTime,
       aspect: size.width / size.height,
       verticalShift: this.verticalShift,
     });
@@ -186,9 +192,9 @@ export class ViewerRuntime {
     );
   }
 
-  /** Moves the image towards the center of the area above the sheet. Returns true until it is there. */
+  /** Moves the image into the area above the sheet. Returns true until it is there. */
   private advanceShift(size: FrameSize, seconds: number): boolean {
-    const targetShift = this.store.getState().sheetHeight / size.height / 2;
+    const targetShift = (SHIFT_RATIO * this.store.getState().sheetHeight) / size.height;
     const maxChange = SHIFT_SPEED * seconds;
     this.verticalShift = clampValue(
       targetShift,

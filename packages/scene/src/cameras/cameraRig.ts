@@ -6,10 +6,10 @@ import { getEntranceHeading } from '../walking/entrances';
 import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
 import { getWalkStart } from '../walking/walkStart';
 import { WalkWorld } from '../walking/walkWorld';
-import { interpolatePose, type CameraPose } from './cameraPose';
+import { interpolatePose, type CameraPose, type ViewAngles } from './cameraPose';
 import { NO_MOVEMENT, type MovementInput } from './firstPerson';
 import { FlyController } from './flyController';
-import { frameBounds } from './orbit';
+import { DEFAULT_FRAMING, frameBounds } from './orbit';
 import { OrbitController } from './orbitController';
 import { WalkController } from './walkController';
 
@@ -18,6 +18,8 @@ export type CameraMode = (typeof CAMERA_MODES)[number];
 
 /** Degrees between the entrance's axis and the first view, which shows two facades. */
 const ENTRANCE_VIEW_ANGLE = 28;
+/** Steep enough to look into a building without a roof. */
+const OPEN_ROOMS_PITCH = -42;
 const SINGLE_FLOOR_FRAMING = { heading: 104, pitch: -56, fieldOfView: 45 };
 const TRANSITION_SECONDS = 0.6;
 const ELEVATOR_RIDE_SECONDS = 1.6;
@@ -31,6 +33,14 @@ interface Transition {
 /** Returns the heading from which the front door and a second facade are in view. */
 export function getFrontHeading(project: Project): number {
   return getEntranceHeading(project) + ENTRANCE_VIEW_ANGLE;
+}
+
+function getBuildingAngles(project: Project): ViewAngles {
+  const hasOpenRooms = project.rooms.length > 0 && project.roofs.length === 0;
+  return {
+    heading: getFrontHeading(project),
+    pitch: hasOpenRooms ? OPEN_ROOMS_PITCH : DEFAULT_FRAMING.pitch,
+  };
 }
 
 /**
@@ -141,8 +151,7 @@ export class CameraRig {
   }
 
   private createOrbitController(floorId: string | null): OrbitController {
-    const framing =
-      floorId === null ? { heading: getFrontHeading(this.scene.contents.project) } : SINGLE_FLOOR_FRAMING;
+    const framing = floorId === null ? getBuildingAngles(this.scene.contents.project) : SINGLE_FLOOR_FRAMING;
     return new OrbitController(frameBounds(this.scene.getFocusBounds(floorId), this.aspect, framing));
   }
 

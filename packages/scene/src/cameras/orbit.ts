@@ -19,7 +19,7 @@ export interface FramingOptions extends ViewAngles {
 }
 
 /** From the south-south-east, low enough for a portrait view to include the horizon. */
-export const DEFAULT_FRAMING: FramingOptions = { heading: 118, pitch: -17, fieldOfView: 56, fillRatio: 0.94 };
+export const DEFAULT_FRAMING: FramingOptions = { heading: 118, pitch: -13, fieldOfView: 56, fillRatio: 0.94 };
 const NEAR_DISTANCE_RATIO = 0.08;
 
 /** Returns the closest orbit from which all of `bounds` is in view. */

@@ -17,7 +17,7 @@ interface SeasonStyle {
 
 const SEASON_STYLES: Record<Season, SeasonStyle> = {
   spring: {
-    grassHue: '#62B23A',
+    grassHue: '#68AC45',
     grassHueRatio: 0.55,
     foliageHues: ['#8CCB3C', '#B4D653'],
     foliageHueRatio: 0.75,
@@ -56,7 +56,7 @@ const WEATHER_STYLES: Record<Weather, { brightness: number; fogDistance: number;
 const LAND_COLOR = new Color('#5F8557');
 const SNOW_COLOR = new Color('#EDF1F7');
 /** The color of light that the ground reflects. It is far less green than grass, so that white walls stay white. */
-const BOUNCE_COLOR = new Color('#8F8C7E');
+const BOUNCE_COLOR = new Color('#A19D8E');
 const SNOW_BOUNCE_COLOR = new Color('#CDD0D6');
 const LAMP_COLOR = new Color('#FFE8C8');
 /** A low sun is brightened, as a camera's exposure would do. */

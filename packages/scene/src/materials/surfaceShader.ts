@@ -48,8 +48,8 @@ uniform sampler2D lowerFloorMap;
 uniform vec4 lowerFloorTransform;
 uniform vec2 lowerFloorRange;
 
-vec4 samplePlanMap(sampler2D planMap, vec4 transform, vec2 planPosition) {
-  return textureLod(planMap, (planPosition - transform.xy) * transform.zw, 0.0);
+vec4 samplePlanMap(sampler2D planMap, vec4 transform, vec3 position) {
+  return textureLod(planMap, (vec2(position.x, -position.z) - transform.xy) * transform.zw, 0.0);
 }
 `;
 
@@ -62,9 +62,13 @@ float elevation = vScenePosition.y;
 #else
   const float SAMPLE_OFFSET = 0.4;
 #endif
-vec2 planPosition = (vScenePosition.xz + faceNormal.xz * SAMPLE_OFFSET) * vec2(1.0, -1.0);
-vec4 site = samplePlanMap(siteMap, siteTransform, planPosition);
+vec3 frontPosition = vScenePosition + faceNormal * SAMPLE_OFFSET;
+vec4 site = samplePlanMap(siteMap, siteTransform, vScenePosition);
 float coverDistance = mix(siteRange.x, siteRange.y, site.r) - elevation;
+#ifdef SURFACE_ROOF
+  // The map is too coarse to tell a steep roof from the space under it.
+  coverDistance *= step(faceNormal.y, 0.1);
+#endif
 float shelterRatio = smoothstep(0.35, 0.9, coverDistance) * step(0.002, site.r);
 
 vec4 room = vec4(0.0);
@@ -72,10 +76,10 @@ vec2 roomRange = floorRange;
 #ifndef SURFACE_TERRAIN
   // The underside of a slab is the ceiling of the floor below.
   if (elevation < floorRange.x - 0.05) {
-    room = samplePlanMap(lowerFloorMap, lowerFloorTransform, planPosition);
+    room = samplePlanMap(lowerFloorMap, lowerFloorTransform, frontPosition);
     roomRange = lowerFloorRange;
   } else {
-    room = samplePlanMap(floorMap, floorTransform, planPosition);
+    room = samplePlanMap(floorMap, floorTransform, frontPosition);
   }
 #endif
 float indoorRatio = smoothstep(0.08, 0.3, room.g) * step(elevation + 0.1 * faceNormal.y, roomRange.y + 0.05);
@@ -127,10 +131,10 @@ float surfaceGloss = glossiness;
 #else
   float exposureRatio = (1.0 - shelterRatio) * (1.0 - indoorRatio);
   float upwardRatio = smoothstep(0.25, 0.5, faceNormal.y + 0.2 * (fineNoise.a - 0.5));
-  float wetness = wetRatio * exposureRatio;
+  float wetness = wetRatio * exposureRatio * upwardRatio;
   diffuseColor.rgb *= 1.0 - 0.25 * wetness;
   #if !defined(SURFACE_GRASS) && !defined(SURFACE_FOLIAGE)
-    surfaceGloss = max(surfaceGloss, wetness * upwardRatio * (0.45 + 0.5 * fineNoise.g));
+    surfaceGloss = max(surfaceGloss, wetness * (0.45 + 0.5 * fineNoise.g));
   #endif
   float snowCover = snowRatio * exposureRatio * upwardRatio;
   vec3 snowColor = vec3(0.88, 0.9, 0.93) * (0.88 + 0.08 * coarseNoise.a + 0.05 * fineNoise.g);
@@ -147,7 +151,7 @@ float orientationFactor = 1.0 + 0.09 * dot(sceneNormal.xz, vec2(0.35, 0.94));
 float sideRatio = 1.0 - abs(faceNormal.y);
 
 vec3 outdoorLight = mix(groundLight, skyLight, 0.5 + 0.5 * sceneNormal.y);
-outdoorLight *= 1.0 - 0.4 * shelterRatio * (1.0 - smoothstep(0.5, 3.0, coverDistance));
+outdoorLight *= 1.0 - 0.25 * shelterRatio * max(faceNormal.y, 0.0);
 #ifdef SURFACE_TERRAIN
   outdoorLight *= 1.0 - 0.6 * site.g;
   reflectedLight.directDiffuse *= 1.0 - 0.3 * site.g;
@@ -198,7 +202,7 @@ outgoingLight = mix(outgoingLight, reflection, reflectance / coverage);
 diffuseColor.a = coverage;
 
 #if defined(SURFACE_GLASS) && !defined(SURFACE_OBJECT)
-  vec2 behindPosition = (vScenePosition.xz - faceNormal.xz * 0.6) * vec2(1.0, -1.0);
+  vec3 behindPosition = vScenePosition - faceNormal * 0.6;
   float lampBehind = samplePlanMap(floorMap, floorTransform, behindPosition).r;
   outgoingLight += (1.0 - indoorRatio) * lampBehind * lampLight * lampLight * (1.7 + 4.0 * diffuseColor.rgb) * vec3(1.0, 0.8, 0.5);
 #endif

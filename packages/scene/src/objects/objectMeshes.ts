@@ -28,7 +28,7 @@ function getObjectRole(project: Project, object: PlacedObject): PartRole {
   return findCatalogItem(object.catalogId)?.groundCut ? 'sunkenObjects' : 'outdoorObjects';
 }
 
-function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: PlacedObject): Surface {
+export function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: PlacedObject): Surface {
   return materialName === 'primary' && materialId
     ? { type: 'appearance', id: materialId }
     : { type: 'model', id: materialName };

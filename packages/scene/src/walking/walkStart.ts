@@ -20,7 +20,7 @@ export interface WalkStart {
 }
 
 /** Far enough to see the entrance, and for its door to be closed. */
-const APPROACH_DISTANCE = 3.5;
+const APPROACH_DISTANCE = 5;
 
 function findEntranceStart(world: WalkWorld): WalkStart | null {
   for (const { position, elevation, outwardDirection } of getEntrances(world.project)) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +24,10 @@ export function ViewerToolbar({ isCaptureBusy, onTakePhoto, onRecordVideo }: Vie
   const hasSection = useViewerState((state) => state.section !== null);
   const openSheet = useViewerState((state) => state.openSheet);
 
+  function toggleXray(): void {
+    store.setState({ isXray: !isXray });
+  }
+
   function openSection(): void {
     if (!hasSection)
       store.setState({
@@ -32,42 +36,22 @@ export function ViewerToolbar({ isCaptureBusy, onTakePhoto, onRecordVideo }: Vie
     openSheet({ type: 'section' });
   }
 
+  const tools: ComponentProps<typeof ToolButton>[] = [
+    { icon: 'eye-outline', label: t('tools.xray'), isSelected: isXray, onPress: toggleXray },
+    { icon: 'cut-outline', label: t('tools.section'), isSelected: hasSection, onPress: openSection },
+    {
+      icon: 'partly-sunny-outline',
+      label: t('tools.sun'),
+      onPress: () => openSheet({ type: 'environment' }),
+    },
+    { icon: 'camera-outline', label: t('tools.photo'), isDisabled: isCaptureBusy, onPress: onTakePhoto },
+    { icon: 'videocam-outline', label: t('tools.video'), isDisabled: isCaptureBusy, onPress: onRecordVideo },
+  ];
   return (
     <View role="toolbar" style={[floatingStyles.surface, styles.toolbar]}>
-      <ToolButton
-        icon="eye-outline"
-        label={t('tools.xray')}
-        isSelected={isXray}
-        onPress={() => store.setState({ isXray: !isXray })}
-        style={styles.tool}
-      />
-      <ToolButton
-        icon="cut-outline"
-        label={t('tools.section')}
-        isSelected={hasSection}
-        onPress={openSection}
-        style={styles.tool}
-      />
-      <ToolButton
-        icon="partly-sunny-outline"
-        label={t('tools.sun')}
-        onPress={() => openSheet({ type: 'environment' })}
-        style={styles.tool}
-      />
-      <ToolButton
-        icon="camera-outline"
-        label={t('tools.photo')}
-        isDisabled={isCaptureBusy}
-        onPress={onTakePhoto}
-        style={styles.tool}
-      />
-      <ToolButton
-        icon="videocam-outline"
-        label={t('tools.video')}
-        isDisabled={isCaptureBusy}
-        onPress={onRecordVideo}
-        style={styles.tool}
-      />
+      {tools.map((tool) => (
+        <ToolButton key={tool.label} {...tool} style={styles.tool} />
+      ))}
     </View>
   );
 }

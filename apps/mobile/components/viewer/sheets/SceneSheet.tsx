@@ -8,7 +8,7 @@ const MAX_HEIGHT_RATIO = 0.56;
 
 type SceneSheetProps = Omit<ComponentProps<typeof Sheet>, 'onClose'> & { onClose?: () => void };
 
-/** A sheet that leaves the scene usable, and centered in the area above it. */
+/** A sheet that leaves the scene usable, with the building visible above it. */
 export function SceneSheet(props: SceneSheetProps): ReactNode {
   const { store } = useViewer();
   const closeSheet = useViewerState((state) => state.closeSheet);
