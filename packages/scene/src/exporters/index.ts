@@ -1,1 +1,6 @@
-export {};
+export * from './exportGlb';
+export type { ExportLoaders } from './exportLoaders';
+export { EmptyModelError, type ModelExportOptions } from './exportModel';
+export * from './exportObj';
+export * from './exportStl';
+export * from './sceneSolids';

@@ -1,0 +1,176 @@
+import { findCatalogItem, type Language } from '@atrio/catalog';
+import {
+  type Floor,
+  getFloorEntities,
+  getFloorSolids,
+  getSortedFloors,
+  getTerrainSolid,
+  groupItems,
+  type PlacedObject,
+  type Project,
+  type Solid,
+} from '@atrio/engine';
+import { type BufferGeometry, Matrix4 } from 'three';
+
+import type { AssetCache } from '../assets/assetCache';
+import type { Surface } from '../meshes/meshPart';
+import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
+import { mergePlacements } from '../objects/objectMeshBuilder';
+import { getPrimitiveSurface } from '../objects/objectMeshes';
+import { getModelPose, getModelScale } from '../objects/objectPlacement';
+import { type CompleteStep, createSubtask, type TaskOptions } from '../tasks/taskScheduler';
+import { createModelCache, type ExportLoaders } from './exportLoaders';
+import { type ExportMaterial, getMaterialName, loadExportMaterial } from './exportMaterial';
+import { removeTJunctions } from './tJunctions';
+
+export interface ModelExportOptions extends TaskOptions {
+  /** Architecture pieces belong to the building and are exported regardless. */
+  includesFurniture: boolean;
+  includesTerrain: boolean;
+  /** Default: true. */
+  includesBasements?: boolean;
+  /** The language of the objects' node names. Default: English. */
+  language?: Language;
+  getFloorName?: (floor: Floor) => string;
+}
+
+/** Indexed triangles in meters with Y up. Copies of an object share their parts. */
+export interface ExportPart {
+  geometry: BufferGeometry;
+  material: ExportMaterial;
+}
+
+/** One layer of a floor, or one object. */
+export interface ExportNode {
+  name: string;
+  parts: ExportPart[];
+  /** Rotation and translation. */
+  pose: Matrix4;
+}
+
+/** A floor, or the site. */
+export interface ExportGroup {
+  name: string;
+  nodes: ExportNode[];
+}
+
+export class EmptyModelError extends Error {
+  constructor() {
+    super('The project has no geometry that includesFurniture, includesTerrain and includesBasements select');
+  }
+}
+
+/** The fraction of an export's progress that `buildExportGroups` takes. */
+export const MODEL_PROGRESS = 0.3;
+/** Bounds the size of a part, which an exporter writes in one step. */
+const MAX_PART_FACE_COUNT = 1000;
+
+class NodeBuilder {
+  private readonly models: AssetCache;
+  private readonly materialsByName = new Map<string, ExportMaterial>();
+  private readonly partsByVariant = new Map<string, ExportPart[]>();
+
+  constructor(private readonly loaders: ExportLoaders) {
+    this.models = createModelCache(loaders);
+  }
+
+  /** Returns one node for each layer of `solids`. */
+  async buildLayerNodes(solids: Solid[], completeStep: CompleteStep): Promise<ExportNode[]> {
+    const nodes: ExportNode[] = [];
+    const solidsByLayer = groupItems(solids, (solid) => solid.layer);
+    for (const [layer, layerSolids] of solidsByLayer) {
+      const faces = layerSolids.flatMap((solid) => solid.faces);
+      const parts: ExportPart[] = [];
+      for (let start = 0; start < faces.length; start += MAX_PART_FACE_COUNT) {
+        await completeStep((nodes.length + start / faces.length) / solidsByLayer.size);
+        const batch = faces.slice(start, start + MAX_PART_FACE_COUNT).map(removeTJunctions);
+        for (const { materialId, geometry } of buildSolidMeshes([
+          { elementId: layer, layer, faces: batch },
+        ])) {
+          const material = await this.getMaterial({ type: 'appearance', id: materialId });
+          if (geometry.index?.count) parts.push({ geometry, material });
+        }
+      }
+      nodes.push({ name: layer, parts, pose: new Matrix4() });
+    }
+    return nodes;
+  }
+
+  async getObjectParts(object: PlacedObject): Promise<ExportPart[]> {
+    const variantKey = JSON.stringify([object.catalogId, object.materialId, object.scale, object.axisScale]);
+    const parts = this.partsByVariant.get(variantKey) ?? (await this.buildObjectParts(object));
+    this.partsByVariant.set(variantKey, parts);
+    return parts;
+  }
+
+  private async buildObjectParts(object: PlacedObject): Promise<ExportPart[]> {
+    const parts: ExportPart[] = [];
+    for (const primitive of await this.models.getModel(object.catalogId)) {
+      const surface = getPrimitiveSurface(primitive, object);
+      const placement = { primitive, scale: getModelScale(object), pose: new Matrix4() };
+      const geometry = await mergePlacements([placement], surface, async () => {});
+      parts.push({ geometry, material: await this.getMaterial(surface) });
+    }
+    return parts;
+  }
+
+  private async getMaterial(surface: Surface): Promise<ExportMaterial> {
+    const name = getMaterialName(surface);
+    const material = this.materialsByName.get(name) ?? (await loadExportMaterial(surface, this.loaders));
+    this.materialsByName.set(name, material);
+    return material;
+  }
+}
+
+async function buildFloorNodes(
+  project: Project,
+  floorId: string,
+  builder: NodeBuilder,
+  { includesFurniture, language = 'en' }: ModelExportOptions,
+  completeStep: CompleteStep,
+): Promise<ExportNode[]> {
+  const solids = getFloorSolids(project, floorId);
+  const nodes = await builder.buildLayerNodes(solids, createSubtask(completeStep, 0, 0.5));
+  const completeObjectStep = createSubtask(completeStep, 0.5, 1);
+  const objects = getFloorEntities(project.objects, floorId);
+  for (const [index, object] of objects.entries()) {
+    const item = findCatalogItem(object.catalogId);
+    if (!includesFurniture && item?.category !== 'architecture') continue;
+    await completeObjectStep(index / objects.length);
+    nodes.push({
+      name: item?.name[language] ?? object.catalogId,
+      parts: await builder.getObjectParts(object),
+      pose: getModelPose(project, object),
+    });
+  }
+  return nodes;
+}
+
+/** Returns the geometry that every 3D format writes. Rejects with `EmptyModelError` if there is none. */
+export async function buildExportGroups(
+  project: Project,
+  loaders: ExportLoaders,
+  options: ModelExportOptions,
+  completeStep: CompleteStep,
+): Promise<ExportGroup[]> {
+  const { includesTerrain, includesBasements = true, getFloorName } = options;
+  const builder = new NodeBuilder(loaders);
+  const floors = getSortedFloors(project).filter((floor) => includesBasements || floor.index >= 0);
+  const groupProgress = MODEL_PROGRESS / (floors.length + (includesTerrain ? 1 : 0));
+  const groups: ExportGroup[] = [];
+  const createGroupTask = (): CompleteStep =>
+    createSubtask(completeStep, groups.length * groupProgress, (groups.length + 1) * groupProgress);
+
+  for (const floor of floors) {
+    const nodes = await buildFloorNodes(project, floor.id, builder, options, createGroupTask());
+    groups.push({ name: getFloorName?.(floor) ?? `floor ${floor.index}`, nodes });
+  }
+  if (includesTerrain) {
+    const nodes = await builder.buildLayerNodes([getTerrainSolid(project)], createGroupTask());
+    groups.push({ name: 'site', nodes });
+  }
+
+  const populatedGroups = groups.filter((group) => group.nodes.length > 0);
+  if (populatedGroups.length === 0) throw new EmptyModelError();
+  return populatedGroups;
+}
