@@ -1,19 +1,44 @@
 import type { CatalogItem } from '@atrio/catalog';
-import type { Point } from '@atrio/engine';
+import {
+  findMinimum,
+  getVectorAngle,
+  getVectorLength,
+  groupItems,
+  normalizeDegrees,
+  scaleVector,
+  type Point,
+  type Region,
+} from '@atrio/engine';
 import { createCircle, getCellCenters, getPolarPoint } from '../kit';
-import { closeRing } from './polylines';
+import { clipPolylines, closeRing } from './polylines';
 
 const EDGE_MARGIN = 0.05;
 const HANGER_SPACING = 0.12;
+const BOOK_SPACING = 0.07;
+const DRAIN_RADIUS = 0.05;
+const CROWN_RAY_SPACING_DEGREES = 30;
 
 /** Returns lines that are centered on the origin and fit `halfWidth` and `halfDepth`. */
 type MarkFactory = (halfWidth: number, halfDepth: number) => Point[][];
+
+function createCircleLine(radius: number): Point[] {
+  return closeRing(createCircle({ radius, segments: 20 }));
+}
 
 function createDiagonals(halfWidth: number, halfDepth: number): Point[][] {
   return [halfDepth, -halfDepth].map((y) => [
     [-halfWidth, -y],
     [halfWidth, y],
   ]);
+}
+
+function createShowerMarks(halfWidth: number, halfDepth: number): Point[][] {
+  return [...createDiagonals(halfWidth, halfDepth), createCircleLine(DRAIN_RADIUS)];
+}
+
+function createLampMarks(halfWidth: number, halfDepth: number): Point[][] {
+  const radius = 0.7 * Math.min(halfWidth, halfDepth);
+  return [...createDiagonals(radius, radius), createCircleLine(radius)];
 }
 
 function createHangers(halfWidth: number, halfDepth: number): Point[][] {
@@ -32,28 +57,57 @@ function createHangers(halfWidth: number, halfDepth: number): Point[][] {
   ];
 }
 
+function createBooks(halfWidth: number, halfDepth: number): Point[][] {
+  const bookPositions = getCellCenters(Math.round((2 * halfWidth) / BOOK_SPACING), 2 * halfWidth);
+  return bookPositions.map((x, index) => [
+    [x, halfDepth],
+    [x, -halfDepth * (index % 3 === 0 ? 0.3 : 0.7)],
+  ]);
+}
+
 function createSnowflake(halfWidth: number, halfDepth: number): Point[][] {
   const radius = 0.5 * Math.min(halfWidth, halfDepth);
   return [30, 90, 150].map((angle) => [getPolarPoint(radius, angle), getPolarPoint(-radius, angle)]);
 }
 
 function createDrum(halfWidth: number, halfDepth: number): Point[][] {
-  return [0.8, 0.55].map((ratio) =>
-    closeRing(createCircle({ radius: ratio * Math.min(halfWidth, halfDepth), segments: 20 })),
-  );
+  return [0.8, 0.55].map((ratio) => createCircleLine(ratio * Math.min(halfWidth, halfDepth)));
 }
 
 const MARKS_BY_KIND = new Map<string, MarkFactory>([
-  ['wardrobe', createHangers],
-  ['wall-cabinet', createDiagonals],
-  ['tall-cabinet', createDiagonals],
-  ['shower', createDiagonals],
+  ['bookcase', createBooks],
+  ['ceiling-light', createLampMarks],
+  ['dishwasher', createDiagonals],
+  ['pendant-lamp', createLampMarks],
   ['refrigerator', createSnowflake],
+  ['shower', createShowerMarks],
+  ['table-lamp', createLampMarks],
+  ['tall-cabinet', createDiagonals],
+  ['wall-cabinet', createDiagonals],
+  ['wardrobe', createHangers],
   ['washing-machine', createDrum],
-  ['dishwasher', createDrum],
 ]);
 
-/** Returns the lines that drafting convention adds to an item whose top view is a plain rectangle. */
-export function createConventionalMarks({ kind, footprint }: CatalogItem): Point[][] {
-  return MARKS_BY_KIND.get(kind)?.(footprint.w / 2 - EDGE_MARGIN, footprint.d / 2 - EDGE_MARGIN) ?? [];
+/** Returns the lines that drafting convention draws in place of the top view of `kind`, if it has any. */
+export function findConventionalMarks(
+  { kind, footprint }: CatalogItem,
+  silhouette: Region[],
+): Point[][] | undefined {
+  const createMarks = MARKS_BY_KIND.get(kind);
+  return (
+    createMarks &&
+    clipPolylines(createMarks(footprint.w / 2 - EDGE_MARGIN, footprint.d / 2 - EDGE_MARGIN), silhouette)
+  );
+}
+
+/** Returns a plant's symbol: a trunk, and a ray towards the farthest point of `crown` in each sector. */
+export function createCrownMarks(crown: Point[]): Point[][] {
+  const sectors = groupItems(crown, (point) =>
+    Math.floor(normalizeDegrees(getVectorAngle(point)) / CROWN_RAY_SPACING_DEGREES),
+  );
+  const tips = [...sectors.values()].map(
+    (points) => findMinimum(points, (point) => -getVectorLength(point)) ?? points[0],
+  );
+  const rays = tips.map((tip) => [scaleVector(tip, 0.16), scaleVector(tip, 0.8)]);
+  return [createCircleLine(0.07 * Math.max(...tips.map(getVectorLength))), ...rays];
 }

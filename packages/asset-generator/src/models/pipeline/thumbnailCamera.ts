@@ -1,5 +1,5 @@
 import type { CatalogItem } from '@atrio/catalog';
-import { Box3, MathUtils, PerspectiveCamera, Sphere, Vector3 } from 'three';
+import { Box3, MathUtils, PerspectiveCamera, Sphere, type Vector3 } from 'three';
 
 const FIELD_OF_VIEW = 24;
 const DISTANCE_IN_RADII = 5;
@@ -20,6 +20,13 @@ function getViewAngles({ mounting, footprint, groundCut }: CatalogItem): {
   return { azimuth: 30, altitude: isFlat || groundCut ? 42 : 24 };
 }
 
+function getShadowVertices({ mounting, footprint }: CatalogItem, vertices: Vector3[]): Vector3[] {
+  if (mounting.type === 'ceiling') return [];
+  return vertices.map((vertex) =>
+    mounting.type === 'wall' ? vertex.clone().setZ(-footprint.d / 2) : vertex.clone().setY(0),
+  );
+}
+
 /** Returns a camera that centers `vertices` and their contact shadow in a square image. */
 export function createThumbnailCamera(item: CatalogItem, vertices: Vector3[]): PerspectiveCamera {
   const { center, radius } = new Sphere().setFromPoints(vertices);
@@ -32,8 +39,7 @@ export function createThumbnailCamera(item: CatalogItem, vertices: Vector3[]): P
   camera.lookAt(center);
   camera.updateMatrixWorld();
 
-  const standsOnGround = item.mounting.type === 'floor' || item.mounting.type === 'surface';
-  const shadowVertices = standsOnGround ? vertices.map((vertex) => vertex.clone().setY(0)) : [];
+  const shadowVertices = getShadowVertices(item, vertices);
   const { min, max } = new Box3().setFromPoints(
     [...vertices, ...shadowVertices].map((vertex) => vertex.clone().project(camera)),
   );

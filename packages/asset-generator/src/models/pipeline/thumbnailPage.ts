@@ -38,6 +38,8 @@ const CAST_SHADOW = { opacity: 0.1, blurRadius: 7, slant: 0.11 };
 const renderer = new WebGLRenderer({ alpha: true, antialias: true });
 renderer.setSize(IMAGE_SIZE, IMAGE_SIZE);
 renderer.shadowMap.enabled = true;
+const downwardAmbientLight = new HemisphereLight('#FFFFFF', '#B9B0A4', 1.7);
+const upwardAmbientLight = new HemisphereLight('#B9B0A4', '#FFFFFF', 2.3);
 const shadowMaterial = new MeshBasicMaterial({ color: '#1E293B' });
 const depthOnlyMaterial = new MeshBasicMaterial({ colorWrite: false });
 
@@ -142,7 +144,8 @@ export async function renderImage({ item, modelUrl }: ThumbnailRequest): Promise
   if (item.mounting.type !== 'ceiling' && !item.groundCut) drawShadows(context, model, item, camera);
 
   const lights = createLights(boundingSphere);
-  const scene = new Scene().add(model, new HemisphereLight('#FFFFFF', '#B9B0A4', 1.7), ...lights);
+  const ambientLight = item.mounting.type === 'ceiling' ? upwardAmbientLight : downwardAmbientLight;
+  const scene = new Scene().add(model, ambientLight, ...lights);
   if (item.groundCut) scene.add(createGroundMask(item.groundCut.outline, boundingSphere.radius));
   renderer.render(scene, camera);
   context.drawImage(renderer.domElement, 0, 0);

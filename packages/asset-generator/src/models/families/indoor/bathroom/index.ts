@@ -3,6 +3,7 @@ import { bathroomAccessories } from './bathroomAccessories';
 import { bathroomCabinets } from './bathroomCabinets';
 import { bathtubs } from './bathtubs';
 import { bidets } from './bidets';
+import { saunas } from './saunas';
 import { showerColumns } from './showerColumns';
 import { showers } from './showers';
 import { toilets } from './toilets';
@@ -15,7 +16,7 @@ export const bathroomSections: ModelSection[] = [
   {
     id: 'showers-and-bathtubs',
     name: { en: 'Showers and bathtubs', es: 'Duchas y bañeras' },
-    families: [showers, showerColumns, bathtubs],
+    families: [showers, showerColumns, bathtubs, saunas],
   },
   {
     id: 'basins-and-toilets',

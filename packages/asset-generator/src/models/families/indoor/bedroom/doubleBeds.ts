@@ -115,7 +115,7 @@ function buildCanopyBed(model: Model): void {
   addBedBase(model, {
     width,
     material,
-    legs: { shape: 'square', material },
+
     duvetMaterial: FINISHES.cream,
     throwMaterial: INDOOR_FINISHES.plum,
   });
@@ -177,7 +177,7 @@ function buildIronBed(model: Model): void {
   addBedBase(model, {
     width,
     material: asPrimary(FINISHES.blackMetal),
-    legs: { shape: 'round', thickness: 0.03, material: FINISHES.blackMetal },
+
     duvetMaterial: FINISHES.blush,
   });
   addIronBedEnd(model, { width: width + 0.08, height: 1.1, y: HEADBOARD_Y });

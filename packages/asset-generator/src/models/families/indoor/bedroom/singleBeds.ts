@@ -11,7 +11,7 @@ function buildSpindleBed(model: Model): void {
   addBedBase(model, {
     width: WIDTH,
     material,
-    legs: { shape: 'square', material },
+
     duvetMaterial: INDOOR_FINISHES.denim,
   });
   addSpindlePanel(model, { width: WIDTH + 0.06, height: 0.95, position: [0, HEADBOARD_Y, 0], material });

@@ -53,6 +53,7 @@ export const wallCabinets: ModelFamily = {
       build: (model) =>
         addCornerCarcass(model, {
           side: UNIT_WIDTH,
+          isGlazed: true,
           unitDepth: WALL_UNIT_DEPTH,
           height: TALL_UNIT_HEIGHT - WALL_UNIT_ELEVATION,
           elevation: WALL_UNIT_ELEVATION,

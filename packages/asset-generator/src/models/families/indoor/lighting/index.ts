@@ -8,6 +8,7 @@ import { floorLamps } from './floorLamps';
 import { pendantLamps } from './pendantLamps';
 import { spotlights } from './spotlights';
 import { tableLamps } from './tableLamps';
+import { torches } from './torches';
 import { wallLamps } from './wallLamps';
 
 export const lightingSections: ModelSection[] = [
@@ -24,6 +25,6 @@ export const lightingSections: ModelSection[] = [
   {
     id: 'wall-lamps',
     name: { en: 'Wall lamps and candles', es: 'Apliques y velas' },
-    families: [wallLamps, candles],
+    families: [wallLamps, torches, candles],
   },
 ];

@@ -60,7 +60,7 @@ function buildWingbackChair(model: Model): void {
   });
 }
 
-export function addTubChair(model: Model, material: Finish): void {
+function addTubChair(model: Model, material: Finish): void {
   const radius = 0.33;
   const legHeight = 0.2;
   addLegs(model, {

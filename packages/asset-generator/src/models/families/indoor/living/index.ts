@@ -13,6 +13,7 @@ import { shoeRacks } from './shoeRacks';
 import { sideTables } from './sideTables';
 import { sofas } from './sofas';
 import { tvStands } from './tvStands';
+import { umbrellaStands } from './umbrellaStands';
 import { wallShelves } from './wallShelves';
 
 export const livingSections: ModelSection[] = [
@@ -34,6 +35,6 @@ export const livingSections: ModelSection[] = [
   {
     id: 'hallway',
     name: { en: 'Hallway', es: 'Recibidor' },
-    families: [consoleTables, hallBenches, coatRacks, shoeRacks],
+    families: [consoleTables, hallBenches, coatRacks, shoeRacks, umbrellaStands],
   },
 ];

@@ -70,19 +70,20 @@ export function addBedding(model: Model, options: BeddingOptions): void {
   });
 }
 
-/** Adds a frame on legs and its bedding. */
+/** Adds a frame and its bedding. Without `legs`, the caller adds the posts that carry the frame. */
 export function addBedBase(
   model: Model,
-  options: BeddingOptions & { material: Finish; legs: LegStyle },
+  options: BeddingOptions & { material: Finish; legs?: LegStyle },
 ): void {
   const { width, material, legs } = options;
   const legHeight = 0.16;
-  addLegs(model, {
-    thickness: 0.06,
-    ...legs,
-    span: [width - 0.06, MATTRESS_LENGTH - 0.06],
-    height: legHeight,
-  });
+  if (legs)
+    addLegs(model, {
+      thickness: 0.06,
+      ...legs,
+      span: [width - 0.06, MATTRESS_LENGTH - 0.06],
+      height: legHeight,
+    });
   addBox(model, {
     size: [width + 0.08, MATTRESS_LENGTH + 0.08, BED_FRAME_HEIGHT - legHeight],
     position: [0, 0, legHeight],
@@ -112,7 +113,7 @@ export function addSpindlePanel(
 }
 
 /** Adds two rails along x with vertical bars between them. */
-export function addRailing(model: Model, options: PartOptions & { width: number; height: number }): void {
+function addRailing(model: Model, options: PartOptions & { width: number; height: number }): void {
   const { width, height, material } = options;
   const railHeight = 0.045;
   const barSpacing = 0.1;

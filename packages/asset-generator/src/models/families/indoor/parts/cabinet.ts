@@ -30,6 +30,7 @@ import { addFlatShape, addRail } from './panels';
 const PANEL_THICKNESS = 0.02;
 const FRONT_GAP = 0.007;
 const PLINTH_SETBACK = 0.04;
+const SINK_CLEARANCE = 0.15;
 
 /** The default share of a column's height that each type of compartment takes. */
 const COMPARTMENT_WEIGHTS = {
@@ -51,7 +52,7 @@ type CompartmentType = keyof typeof COMPARTMENT_WEIGHTS;
 
 export type Compartment = CompartmentType | { type: CompartmentType; weight: number };
 
-export interface CabinetOptions extends PartOptions {
+interface CabinetOptions extends PartOptions {
   /** The overall size, including the base and the top. */
   size: Vec3;
   /** Columns from left to right, each with its compartments from top to bottom. */
@@ -174,13 +175,18 @@ function addColumns(
 ): void {
   const { columns, columnWeights = columns.map(() => 1), material } = options;
   const dividerDepth = depth - PANEL_THICKNESS;
+  const dividerHeight = options.top === 'none' ? height - SINK_CLEARANCE : height;
   divideLength(width, columnWeights).forEach((column, columnIndex) => {
     const left = column.start - width / 2;
     const x = left + column.length / 2;
     const isLastOfSeveral = columnIndex > 0 && columnIndex === columns.length - 1;
     const handleSide = columnIndex % 2 === 1 || isLastOfSeveral ? -1 : 1;
     if (columnIndex > 0)
-      addBox(model, { size: [PANEL_THICKNESS, dividerDepth, height], position: [left, 0, bottom], material });
+      addBox(model, {
+        size: [PANEL_THICKNESS, dividerDepth, dividerHeight],
+        position: [left, 0, bottom],
+        material,
+      });
 
     const compartments = columns[columnIndex]
       .map((entry) =>

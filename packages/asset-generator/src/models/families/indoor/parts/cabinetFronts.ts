@@ -2,6 +2,7 @@ import { clampValue } from '@atrio/engine';
 import {
   addBox,
   addFrontProfile,
+  addMesh,
   addSphere,
   addTube,
   createRectangle,
@@ -15,10 +16,13 @@ import {
   type Vec3,
 } from '../../../kit';
 import { INDOOR_FINISHES } from './indoorFinishes';
-import { addFlatShape, addFrontDisc, addMirrorHighlights } from './panels';
+import { createFrontPath } from './outlines';
+import { addFrontDisc, addMirrorHighlights } from './panels';
 
 const FRONT_THICKNESS = 0.018;
 const HANDLE_MARGIN = 0.045;
+/** Darkens a framed panel towards its two top corners, where the frame shades it. */
+const RECESSED_PANEL_BRIGHTNESS = [0.76, 0.76, 0.9, 0.9];
 
 /** The height above the floor at which a door handle is most comfortable. */
 const REACH_HEIGHT = 1.05;
@@ -89,7 +93,12 @@ function addFrontPanel(model: Model, { profile, material }: FrontStyle, size: Ve
       depth: FRONT_THICKNESS,
       material,
     });
-    addFlatShape(model, { outline: opening, material: panelMaterial });
+    addMesh(model, {
+      vertices: createFrontPath(opening),
+      faces: [[0, 1, 2, 3]],
+      brightness: RECESSED_PANEL_BRIGHTNESS,
+      material: panelMaterial,
+    });
   } else {
     addBox(model, {
       size: [width, FRONT_THICKNESS, height],

@@ -22,7 +22,7 @@ export function addDrape(
       segments: [4 * foldCount, tieHeight === undefined ? 1 : 7],
       getPoint: (u, v) => [
         u * width * getWidthRatio(v * height),
-        FOLD_DEPTH * Math.sin(2 * Math.PI * foldCount * u),
+        FOLD_DEPTH * (1 - 0.4 * v) * Math.sin(2 * Math.PI * foldCount * u),
         v * height,
       ],
       creaseAngle: 130,

@@ -15,6 +15,7 @@ export const INDOOR_FINISHES = {
   paper: createFinish('#FAF7EE'),
   /** The unlit interior that shows between doors and drawers. */
   recess: createFinish('#2B2724'),
+  portholeGlass: createFinish('#35506B', 'gloss'),
   tile: createFinish('#C9D6D8', 'gloss'),
   bathWater: createFinish('#A5D8E6', 'gloss'),
   tintedGlass: createFinish('#8FC3D2', 'glass'),

@@ -7,6 +7,7 @@ import {
   FINISHES,
   offsetOutline,
   setSurfaceHeight,
+  spaceEvenly,
   withTransform,
   type Finish,
   type Model,
@@ -15,6 +16,7 @@ import {
 } from '../../../kit';
 import { addCabinet, type Compartment } from './cabinet';
 import { addDoorFront, type FrontStyle } from './cabinetFronts';
+import { addDishes } from './contents';
 import { addInductionHob, addOvenFront } from './cooking';
 import { addArchedFaucet, addBasin } from './plumbing';
 
@@ -53,7 +55,7 @@ export const KITCHEN_STYLES = {
   modern: {
     front: {
       profile: 'flat',
-      material: asPrimary(FINISHES.white),
+      material: asPrimary(INDOOR_FINISHES.stone),
       handle: { shape: 'bar', material: FINISHES.blackMetal },
     },
     worktop: createFinish(FINISHES.oak.color),
@@ -68,7 +70,7 @@ export const KITCHEN_STYLES = {
   },
 } satisfies Record<string, KitchenStyle>;
 
-export interface UnitOptions extends Transform {
+interface UnitOptions extends Transform {
   width?: number;
   columns: Compartment[][];
   style?: KitchenStyle;
@@ -172,36 +174,59 @@ export function addTallUnit(model: Model, options: UnitOptions): void {
   });
 }
 
-/** Returns a square of `side` against the left and back walls, with its front corner cut off for a door. */
+/** Returns a square of `side` against the left and back walls, whose closing edge is a diagonal for a door. */
 export function createCornerOutline(side: number, unitDepth: number): Vec2[] {
   const half = side / 2;
   return [
+    [half, half - unitDepth],
     [half, half],
     [-half, half],
     [-half, -half],
     [unitDepth - half, -half],
-    [half, half - unitDepth],
   ];
 }
 
 /** Adds a carcass with the outline of `createCornerOutline` and a door on its diagonal. */
 export function addCornerCarcass(
   model: Model,
-  options: Transform & { side: number; unitDepth: number; height: number; elevation: number },
+  options: Transform & {
+    side: number;
+    unitDepth: number;
+    height: number;
+    elevation: number;
+    isGlazed?: boolean;
+  },
 ): void {
-  const { side, unitDepth, height, elevation } = options;
+  const { side, unitDepth, height, elevation, isGlazed = false } = options;
+  const outline = createCornerOutline(side, unitDepth);
+  const panelThickness = 0.02;
+  const shelfHeights = spaceEvenly(3, 0, height - panelThickness);
   const { front } = KITCHEN_STYLES.standard;
   withTransform(model, options, () => {
     addPrism(model, {
-      outline: createCornerOutline(side, unitDepth),
+      outline: [...outline, ...offsetOutline(outline, -panelThickness).reverse()],
       height,
-      bevel: 0.003,
       material: front.material,
     });
+    for (const z of shelfHeights)
+      addPrism(model, {
+        outline: offsetOutline(outline, -0.002),
+        height: panelThickness - 0.001,
+        position: [0, 0, z],
+        material: front.material,
+      });
+    if (isGlazed) {
+      for (const z of shelfHeights.slice(0, -1))
+        addDishes(model, {
+          size: [0.42, 0.2, height / 2],
+          position: [0.06, -0.06, z + panelThickness],
+          rotation: [0, 0, 45],
+        });
+    }
     withTransform(model, { position: [unitDepth / 2, -unitDepth / 2, 0], rotation: [0, 0, 45] }, () =>
       addDoorFront(model, {
-        style: front,
-        size: [(side - unitDepth) * Math.SQRT2 - 0.05, height - 0.03],
+        style: isGlazed ? { ...front, profile: 'glass' } : front,
+        size: [(side - unitDepth) * Math.SQRT2 - 0.03, height - 0.03],
         position: [0, -0.008, height / 2],
         handleSide: 1,
         elevation: elevation + height / 2,

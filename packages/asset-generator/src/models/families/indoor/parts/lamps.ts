@@ -22,7 +22,7 @@ export function addBulb(
   model: Model,
   { position, radius = 0.035 }: { position: Vec3; radius?: number },
 ): void {
-  addSphere(model, { radius, position, segments: radius > 0.06 ? 14 : 8, material: INDOOR_FINISHES.bulb });
+  addSphere(model, { radius, position, segments: radius > 0.08 ? 20 : 10, material: INDOOR_FINISHES.bulb });
   setLightPosition(model, position);
 }
 

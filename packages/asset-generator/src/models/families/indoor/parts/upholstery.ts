@@ -84,9 +84,7 @@ export function addCurvedBack(model: Model, options: CurvedBackOptions): void {
   };
   const endInset = thickness / 4;
   const endRatio = 1 + endInset / (radius * toRadians(sweep / 2));
-  const middleSections = spaceEvenly(radius * toRadians(sweep) > 0.8 ? 15 : 7, -1, 1).map((ratio) =>
-    createSection(ratio, 0),
-  );
+  const middleSections = spaceEvenly(13, -1, 1).map((ratio) => createSection(ratio, 0));
   addLoft(model, {
     ...options,
     sections: [createSection(-endRatio, endInset), ...middleSections, createSection(endRatio, endInset)],

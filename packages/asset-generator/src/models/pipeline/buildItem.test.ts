@@ -1,0 +1,41 @@
+import { buildTestItem } from '@test/catalog/buildTestItem';
+import { addBox, createRectangle, FINISHES, setGroundCut, setLightPosition } from '../kit';
+import { getModelBounds } from './partGeometry';
+
+function addOffsetBox(model) {
+  addBox(model, { size: [2, 1, 0.5], position: [5, 3, -0.25], material: FINISHES.oak });
+}
+
+describe('buildItem', () => {
+  it('measures the footprint from the geometry', () => {
+    expect(buildTestItem(addOffsetBox).item.footprint).toEqual({ w: 2, d: 1, h: 0.5 });
+  });
+
+  it('moves the origin to the center of the base', () => {
+    expect(getModelBounds(buildTestItem(addOffsetBox).parts).min.toArray()).toEqual([-1, -0.5, 0]);
+  });
+
+  it('moves the light position with the geometry', () => {
+    const { item } = buildTestItem((model) => {
+      addOffsetBox(model);
+      setLightPosition(model, [5.5, 3, 0]);
+    });
+
+    expect(item.lightPosition).toEqual([0.5, 0, 0.25]);
+  });
+
+  it('keeps an item with a ground cut below z = 0', () => {
+    const { parts } = buildTestItem((model) => {
+      addOffsetBox(model);
+      setGroundCut(model, { outline: createRectangle({ size: [2, 1], center: [5, 3] }), depth: 0.25 });
+    });
+
+    expect(getModelBounds(parts).min.z).toBe(-0.25);
+  });
+
+  it('snaps a wall-mounted item to walls by default', () => {
+    expect(buildTestItem(addOffsetBox, { mounting: { type: 'wall', elevation: 1 } }).item.snapsToWall).toBe(
+      true,
+    );
+  });
+});
