@@ -8,7 +8,7 @@ import {
   offsetOutline,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily } from '../../../kit';
+import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addMasonry } from '../../construction/masonry';
@@ -22,7 +22,12 @@ function addStoneArch(model: Model, arch: Arch, stones: Finish[]): void {
   const { span, springHeight } = arch;
   const opening = createArchCurve({ ...arch, segments: 7 });
   const intrados = opening.slice(1, -1);
-  const extrados = offsetOutline(opening, RING_THICKNESS).slice(1, -1);
+  const outerX = span / 2 + RING_THICKNESS;
+  const extrados: Vec2[] = [
+    [outerX, springHeight],
+    ...offsetOutline(opening, RING_THICKNESS).slice(2, -2),
+    [-outerX, springHeight],
+  ];
   intrados.slice(1).forEach((point, index) => {
     const stoneIndex = Math.min(index, intrados.length - 2 - index);
     addFrontProfile(model, {

@@ -14,6 +14,7 @@ import { ROMAN_BRICK, ROTUNDA } from './cofferedDome';
 
 const DOOR_HALF_ANGLE = 6;
 const DOOR_HEIGHT = 11;
+const LINING_THICKNESS = 0.2;
 
 function buildRotunda(model: Model): void {
   const { innerRadius, outerRadius, height, segments } = ROTUNDA;
@@ -29,6 +30,12 @@ function buildRotunda(model: Model): void {
     height: height - DOOR_HEIGHT,
     position: [0, 0, DOOR_HEIGHT],
     material: ROMAN_BRICK,
+  });
+  const lining = { innerRadius: innerRadius - LINING_THICKNESS, outerRadius: innerRadius, segments };
+  addPrism(model, {
+    outline: createRingSector({ ...lining, startAngle: doorEnd, endAngle: doorStart + 360 }),
+    height,
+    material: FINISHES.limestone,
   });
   for (const top of [13, height - 0.1]) {
     addLathe(model, {
@@ -50,7 +57,7 @@ function buildRotunda(model: Model): void {
       material: FINISHES.marble,
     });
   }
-  repeatOnFaces(model, { count: 8, width: 2 * innerRadius - 0.4 }, (index) => {
+  repeatOnFaces(model, { count: 8, width: 2 * lining.innerRadius - 0.4 }, (index) => {
     if (index > 0)
       addBlindArch(model, {
         shape: 'round',

@@ -19,7 +19,7 @@ import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import { addRegion } from '../../construction/regions';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
-import { addPlatform } from '../../construction/steps';
+import { addPlatform, addSteps } from '../../construction/steps';
 import { STONE_TRIM, TRAVERTINE } from '../shared/stonework';
 
 /** Dimensions of the Colosseum. */
@@ -34,6 +34,7 @@ const CORNICE_HEIGHT = 1;
 const PODIUM_HEIGHT = 4;
 const SEATING_HEIGHT = 22;
 const SEATING_TIER_COUNT = 14;
+const SEATING_STEP_COUNT = 70;
 const ROMAN_CONCRETE: Finish = { color: '#B8987A', material: 'matte', partVariation: 0.12 };
 
 /** Adds one bay of the lowest `storyCount` stories. The fourth story is the attic. */
@@ -115,7 +116,7 @@ function buildRuinedFacade(model: Model): void {
   addArcadedRing(model, INNER_WALL_SIZE, (bay) => (bay < standingBayCount ? 0 : 2), ROMAN_CONCRETE);
 }
 
-/** Adds the seating in four quadrants, with a passage along each axis. */
+/** Adds the seating in four quadrants, divided by three passages and a stair at the back. */
 function buildSeating(model: Model): void {
   const passageHalfWidth = 2;
   const depth = (INNER_WALL_SIZE[1] - ARENA_SIZE[1]) / 2 - WALL_THICKNESS;
@@ -133,12 +134,20 @@ function buildSeating(model: Model): void {
       const [front, back] = [tier, tier + 1].map((edge) =>
         createQuadrant((depth * edge) / SEATING_TIER_COUNT),
       );
-      addPrism(model, {
+      addPlatform(model, {
         outline: [...front, ...back.reverse()],
-        height: PODIUM_HEIGHT + tier * rise,
+        top: PODIUM_HEIGHT + tier * rise,
         material: tier % 5 === 4 ? ROMAN_CONCRETE : TRAVERTINE,
       });
     }
+  });
+  addSteps(model, {
+    width: 2 * passageHalfWidth,
+    height: SEATING_HEIGHT,
+    stepCount: SEATING_STEP_COUNT,
+    tread: depth / SEATING_STEP_COUNT,
+    position: [0, ARENA_SIZE[1] / 2 + depth, 0],
+    material: FINISHES.limestone,
   });
 }
 

@@ -64,6 +64,11 @@ function buildPlayTower(model: Model): void {
     count: 9,
     material: timber,
   });
+  mirrorX(model, () => {
+    for (const z of [deckHeight - 0.2, eaveHeight + 0.08]) {
+      addBox(model, { size: [0.08, size, 0.12], position: [size / 2, 0, z], material: timber });
+    }
+  });
   addGableRoof(model, {
     size: [size + 0.5, size + 0.3, 0.65],
     position: [0, 0, eaveHeight],

@@ -1,3 +1,4 @@
+import { getVectorAngle, subtractVectors } from '@atrio/engine';
 import {
   addBox,
   addLoft,
@@ -15,6 +16,7 @@ import {
 } from '../../../../kit';
 import type { Finish, Model, PartOptions, Vec2, Vec3 } from '../../../../kit';
 import { repeatAlongEdges } from '../../../construction/shapes';
+import { addSteps } from '../../../construction/steps';
 import { RECESS } from '../../shared/stonework';
 
 /** Maps a fraction along a stand and a distance behind its front edge to a plan position. */
@@ -165,9 +167,20 @@ export function addSingleTierStand(model: Model, plan: StandPlan, tier: Tier = L
   addRearFacade(model, plan, tier);
 }
 
-/** Adds both tiers, with a band of glazed boxes between them. */
+/** Adds both tiers, with a band of glazed boxes between them and a stair in the middle aisle. */
 export function addTwoTierStand(model: Model, plan: StandPlan, seatWidth: number): void {
   const { setback, level } = UPPER_TIER;
+  const stairTop = plan.getPoint(0.5, setback);
+  const aisleAngle = getVectorAngle(subtractVectors(stairTop, plan.getPoint(0.5, 0)));
+  addSteps(model, {
+    width: 2 * AISLE_HALF_WIDTH,
+    height: level,
+    stepCount: Math.round(level / ROW_RISE),
+    tread: ROW_DEPTH / 2,
+    position: [...stairTop, 0],
+    rotation: [0, 0, aisleAngle - 90],
+    material: CONCRETE,
+  });
   addTier(model, plan, { ...LOWER_TIER, seatWidth });
   addSingleTierStand(model, plan, { ...UPPER_TIER, seatWidth });
   repeatAlongEdges(model, getRowPath(plan, setback), (length) =>

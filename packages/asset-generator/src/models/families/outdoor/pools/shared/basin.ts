@@ -1,4 +1,4 @@
-import { getDistance, interpolatePoint } from '@atrio/engine';
+import { getDirection, getDistance, getLeftNormal, interpolatePoint, offsetPoint } from '@atrio/engine';
 import {
   addLoft,
   addPrism,
@@ -11,6 +11,7 @@ import {
   mirrorX,
   offsetOutline,
   setGroundCut,
+  spaceEvenly,
   withTransform,
 } from '../../../../kit';
 import type { Finish, Model, Transform, Vec2, Vec3 } from '../../../../kit';
@@ -22,6 +23,7 @@ const COPING_HEIGHT = 0.07;
 export const WATER_LEVEL = -0.12;
 export const POOL_LINING = createFinish('#8ED6E6');
 const LADDER_STEEL = createFinish('#C9CED4');
+const COPING_OVERHANG = 0.03;
 const COPING_STONE_LENGTH = 0.7;
 const FLOOR_THICKNESS = 0.25;
 
@@ -61,19 +63,24 @@ export function addCoping(
   model: Model,
   options: { outline: Vec2[]; width: number; level: number; material: Finish },
 ): void {
-  const inner = closePath(offsetOutline(options.outline, -0.03));
+  const inner = closePath(offsetOutline(options.outline, -COPING_OVERHANG));
   const outer = closePath(offsetOutline(options.outline, options.width));
   const stoneLength = Math.max(COPING_STONE_LENGTH, 2 * options.width);
-  inner.slice(1).forEach((_, edge) => {
-    const stoneCount = Math.ceil(getDistance(inner[edge], inner[edge + 1]) / stoneLength);
-    const getJoint = (ring: Vec2[], stone: number): Vec2 =>
-      interpolatePoint(ring[edge], ring[edge + 1], stone / stoneCount);
+  inner.slice(1).forEach((end, edge) => {
+    const start = inner[edge];
+    const stoneCount = Math.ceil(getDistance(start, end) / stoneLength);
+    const outward = getLeftNormal(getDirection(end, start));
+    const innerJoints = spaceEvenly(stoneCount + 1, 0, 1).map((ratio) => interpolatePoint(start, end, ratio));
+    const squareJoints = innerJoints
+      .slice(1, -1)
+      .map((joint) => offsetPoint(joint, outward, options.width + COPING_OVERHANG));
+    const outerJoints = [outer[edge], ...squareJoints, outer[edge + 1]];
     for (let stone = 0; stone < stoneCount; stone++) {
       const outline = [
-        getJoint(inner, stone),
-        getJoint(outer, stone),
-        getJoint(outer, stone + 1),
-        getJoint(inner, stone + 1),
+        innerJoints[stone],
+        outerJoints[stone],
+        outerJoints[stone + 1],
+        innerJoints[stone + 1],
       ];
       addPrism(model, {
         outline,
