@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NoticeBanner } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
 import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
-import { useProject } from '@/lib/hooks';
+import { useProject, useProjectStore } from '@/lib/hooks';
 import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
@@ -12,7 +14,6 @@ import { PlanCanvas } from './canvas/PlanCanvas';
 import { useAutoFraming } from './canvas/useAutoFraming';
 import { useToolSession } from './canvas/useToolSession';
 import { useViewport } from './canvas/useViewport';
-import { EditorNotice } from './EditorNotice';
 import { EmptyFloorCard } from './floors/EmptyFloorCard';
 import { FloorSelector } from './floors/FloorSelector';
 import { CanvasControls } from './toolbar/CanvasControls';
@@ -33,7 +34,9 @@ const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 
 /** The canvas and the controls that float over it. */
 export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspaceProps): ReactNode {
+  const { t } = useTranslation('editor');
   const project = useProject();
+  const isTemplate = useProjectStore((state) => state.isTemplate);
   const floorId = useActiveFloor().id;
   const selection = useSelection();
   const { definition, options } = useActiveTool();
@@ -53,7 +56,10 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
   const { viewport, animateViewport } = viewportController;
   const isCanvasCovered = sheetHeight > 0 || definition.OptionsBar !== undefined;
   const subject = selection ?? (isCanvasCovered ? 'building' : null);
-  useAutoFraming({ floorId, subject, canvasRect, visibleRect }, viewportController);
+  useAutoFraming(
+    { floorId, subject, margin: definition.groundMargin ?? 0, canvasRect, visibleRect },
+    viewportController,
+  );
   useEffect(() => {
     useEditorStore.getState().setCanvasCenter(toPlanPoint(getRectCenter(canvasRect), viewport));
   }, [canvasRect, viewport]);
@@ -84,7 +90,9 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
       {sheetHeight === 0 && (
         <View style={styles.topControls}>
           <FloorSelector />
-          <EditorNotice />
+          {isTemplate && (
+            <NoticeBanner icon="lock-closed-outline" message={t('templateNotice')} style={styles.notice} />
+          )}
         </View>
       )}
       <View
@@ -100,5 +108,6 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
 
 const styles = StyleSheet.create({
   topControls: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
+  notice: { marginHorizontal: spacing.md, pointerEvents: 'none' },
   bottomControls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

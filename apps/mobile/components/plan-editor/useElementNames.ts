@@ -1,26 +1,14 @@
-import type { Floor, Room } from '@atrio/engine';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Returns a function that gives a floor's name, or the localized default for its index. */
-export function useFloorName(): (floor: Pick<Floor, 'name' | 'index'>) => string {
+import { getFloorName, getRoomName, type NamedFloor, type NamedRoom } from '@/lib/i18n/elementNames';
+
+export function useFloorName(): (floor: NamedFloor) => string {
   const { t } = useTranslation('editor');
-  return useCallback(
-    ({ name, index }) => {
-      if (name) return name;
-      if (index === 0) return t('floors.ground');
-      if (index === -1) return t('floors.basement');
-      return t(index > 0 ? 'floors.upper' : 'floors.lowerBasement', { number: Math.abs(index) });
-    },
-    [t],
-  );
+  return useCallback((floor) => getFloorName(t, floor), [t]);
 }
 
-/** Returns a function that gives a room's name, or the localized default for its type. */
-export function useRoomName(): (room: Pick<Room, 'name' | 'templateType'>) => string {
+export function useRoomName(): (room: NamedRoom) => string {
   const { t } = useTranslation('editor');
-  return useCallback(
-    ({ name, templateType }) => name || t(templateType ? `roomTypes.${templateType}` : 'room.defaultName'),
-    [t],
-  );
+  return useCallback((room) => getRoomName(t, room), [t]);
 }

@@ -27,7 +27,7 @@ export function PlanEditorScreen(): ReactNode {
   return (
     <View style={styles.container}>
       <EditorTopBar />
-      <View style={styles.container} onLayout={updateWorkspaceLayout}>
+      <View testID="plan-workspace" style={styles.container} onLayout={updateWorkspaceLayout}>
         {workspaceLayout && (
           <EditorWorkspace
             width={workspaceLayout.width}

@@ -1,5 +1,5 @@
 import type { DimensionPrimitive, Primitive } from '@atrio/drawing';
-import type { Command, DisplayFormat, ElementKind, ElementRef, Point, Project } from '@atrio/engine';
+import type { Command, DisplayFormat, ElementKind, ElementRef, Point, Project, Segment } from '@atrio/engine';
 import type { ParseKeys } from 'i18next';
 
 export const EDITOR_NAMESPACES = ['editor', 'structures', 'site', 'objects', 'importer'] as const;
@@ -35,7 +35,7 @@ export type ToolEvent =
 
 export interface PointerSnap {
   point: Point;
-  guides: (readonly [Point, Point])[];
+  guides: Segment[];
   /** Identifies the snap target; `null` for the grid. A new key triggers one haptic tick. */
   key: string | null;
 }
@@ -43,7 +43,8 @@ export interface PointerSnap {
 /** A displayed length that the user can replace by typing. */
 export interface LengthEdit {
   title: EditorTextKey;
-  length: number;
+  /** The ends of the measured length. */
+  segment: Segment;
   createCommand: (length: number) => Command;
 }
 

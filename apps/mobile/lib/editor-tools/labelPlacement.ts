@@ -13,6 +13,8 @@ import type { PreviewLabel } from './editorTool';
 export interface PlacedLabel {
   label: PreviewLabel;
   bounds: Bounds;
+  /** An editable length follows a vertical edge, as the plan's dimensions do. */
+  isVertical: boolean;
 }
 
 export interface ActivePointer {
@@ -24,9 +26,11 @@ export interface ActivePointer {
 export const LABEL_FONT_SIZE = 13;
 const LABEL_HEIGHT = 26;
 const LABEL_PADDING = 9;
-const LABEL_GAP = 14;
+const LABEL_GAP = 10;
 const FINGER_RADIUS = 34;
 const FINGER_LENGTH = 140;
+
+const MIN_VERTICAL_COSINE = 0.9;
 
 /** Returns the area that a finger hides: around `point` and from there towards the bottom of the screen. */
 function getFingerBounds([x, y]: Point, metersPerPoint: number): Bounds {
@@ -43,11 +47,14 @@ export function placeLabels(
   pointer: ActivePointer | null = null,
 ): PlacedLabel[] {
   const obstacles = pointer ? [getFingerBounds(pointer.point, metersPerPoint)] : [];
-  const halfHeight = (LABEL_HEIGHT / 2) * metersPerPoint;
+  const halfThickness = (LABEL_HEIGHT / 2) * metersPerPoint;
 
   return labels.flatMap((label) => {
     const { direction = [0, 1] } = label;
-    const halfWidth = (measureText(label.text, LABEL_FONT_SIZE) / 2 + LABEL_PADDING) * metersPerPoint;
+    const halfLength = (measureText(label.text, LABEL_FONT_SIZE) / 2 + LABEL_PADDING) * metersPerPoint;
+    const isVertical =
+      !pointer && label.lengthEdit !== undefined && Math.abs(direction[0]) > MIN_VERTICAL_COSINE;
+    const [halfWidth, halfHeight] = isVertical ? [halfThickness, halfLength] : [halfLength, halfThickness];
     const distance =
       LABEL_GAP * metersPerPoint + Math.abs(direction[0]) * halfWidth + Math.abs(direction[1]) * halfHeight;
     let [x, y] = offsetPoint(label.position, direction, distance);
@@ -71,6 +78,6 @@ export function placeLabels(
       return [];
     }
     obstacles.push(getPillBounds());
-    return [{ label, bounds: getPillBounds() }];
+    return [{ label, bounds: getPillBounds(), isVertical }];
   });
 }

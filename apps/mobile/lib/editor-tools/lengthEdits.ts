@@ -26,7 +26,7 @@ import { getTouchRadius } from './touchTarget';
 export function createWallLengthEdit(wall: Wall): LengthEdit {
   return {
     title: 'editor:lengthDialog.wall',
-    length: getWallLength(wall),
+    segment: [getWallStart(wall), getWallEnd(wall)],
     createCommand: (length) => (project) => setWallLength(project, wall.id, length),
   };
 }
@@ -46,7 +46,7 @@ function findSpacingEdit(
   const spacing = getDistance(start, end);
   return {
     title: 'editor:lengthDialog.spacing',
-    length: spacing,
+    segment: [start, end],
     createCommand: (length) => (currentProject) =>
       moveWall(currentProject, partition.id, scaleVector(getDirection(start, end), length - spacing)),
   };

@@ -66,8 +66,10 @@ function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport):
   return revealBounds(bounds, insetRect(visibleRect, FRAME_PADDING), viewport);
 }
 
-/** Returns the nearest viewport at the same zoom that shows a part of `bounds`. */
+/** Returns the nearest viewport at the same zoom that shows `bounds`, or a part of it if it is too large. */
 export function revealPart(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
+  const completeViewport = revealAll(bounds, visibleRect, viewport);
+  if (completeViewport.scale === viewport.scale) return completeViewport;
   const [x, y] = getBoundsCenter(getVisibleBounds(visibleRect, viewport));
   const nearestPoint: Point = [
     clampValue(x, bounds.minX, bounds.maxX),

@@ -30,7 +30,7 @@ export function createFloorPlan(project: Project, floorId: string, options: Plan
     ...contents,
     drawWalls(project, floorId),
     openings,
-    roofPlan.length > 0 ? roofPlan : drawRoofs(project, floorId, options),
+    roofPlan.length > 0 ? roofPlan : drawRoofs(project, floorId),
   );
 
   const layout = new LabelLayout([...contents, openings]);

@@ -35,7 +35,7 @@ const MIN_FACING_COSINE = 0.7;
 const SIDE_ANGLES = [0, 90, 180, 270];
 
 /** Returns the angle in [0°, 90°) that the greatest length of `walls` is parallel or perpendicular to. */
-function getPrincipalAngle(walls: WallGeometry[]): number {
+export function getPrincipalAngle(walls: WallGeometry[]): number {
   const getAngle = (wall: WallGeometry): number => normalizeDegrees(getVectorAngle(wall.direction)) % 90;
   const groups = [...groupItems(walls, (wall) => Math.round(getAngle(wall)) % 90).values()];
   const longestGroup = findMinimum(groups, (group) => -sumBy(group, (wall) => wall.length));

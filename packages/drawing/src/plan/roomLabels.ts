@@ -72,7 +72,7 @@ function getBlockBounds({ width, height }: LabelBlock, center: Point): Bounds {
   };
 }
 
-function isInsideRoom(bounds: Bounds, room: Room): boolean {
+export function isInsideRoom(bounds: Bounds, room: Room): boolean {
   return (
     getBoundsCorners(bounds).every((corner) => isPointInRegion(corner, room)) &&
     !getRegionRings(room).some((ring) => ring.some((vertex) => isPointInBounds(vertex, bounds)))

@@ -1,8 +1,10 @@
 import {
+  findEntity,
   getBounds,
   getBoundsCenter,
   getDotProduct,
   getFloorGeometry,
+  getSpanAt,
   getUnitVector,
   getWallEnd,
   getWallPoint,
@@ -20,6 +22,7 @@ import type { DimensionPrimitive } from '../primitives/primitive';
 import { fitDimension } from './fitDimension';
 import type { LabelLayout } from './labelLayout';
 import type { SymbolOptions } from './planOptions';
+import { isInsideRoom } from './roomLabels';
 
 // Gaps between a wall face and its dimension line are multiples of `textSize`.
 const OUTER_GAP = 1.3;
@@ -129,12 +132,22 @@ export function drawPartitionDimensions(
       options,
     );
     if (!dimension) return [];
-    const candidates = [dimension, { ...dimension, offset: -dimension.offset }];
-    return (
-      candidates.find((candidate) => {
-        const text = getDimensionText(candidate);
-        return layout.searchSymbols(getTextBounds(text)).length === 0 && layout.reserveText(text);
-      }) ?? []
-    );
+    const sides = [
+      { spans: geometry.left, candidate: dimension },
+      { spans: geometry.right, candidate: { ...dimension, offset: -dimension.offset } },
+    ];
+    const freeSide = sides.find(({ spans, candidate }) => {
+      const { roomId } = getSpanAt(spans, geometry.length / 2);
+      const room = roomId ? findEntity(project, 'rooms', roomId) : undefined;
+      const text = getDimensionText(candidate);
+      const bounds = getTextBounds(text);
+      return (
+        room &&
+        isInsideRoom(bounds, room) &&
+        layout.searchSymbols(bounds).length === 0 &&
+        layout.reserveText(text)
+      );
+    });
+    return freeSide ? [freeSide.candidate] : [];
   });
 }

@@ -6,7 +6,6 @@ import {
   interpolatePoint,
   offsetPoint,
   type Point,
-  TOLERANCE,
 } from '@atrio/engine';
 
 import type { DimensionPrimitive, LineWeight, PolylinePrimitive, TextPrimitive } from './primitive';
@@ -17,11 +16,14 @@ const TICK_HALF_SIZE = 0.28;
 const EXTENSION_OVERSHOOT = 0.4;
 const MAX_EXTENSION_LENGTH = 1;
 
-/** Returns the angle of `direction` in (-90°, 90°], at which text reads from the bottom or the right. */
+/** Beyond 90°, so that the labels of almost vertical lines all read in one direction. */
+const MAX_READABLE_ANGLE = 97;
+
+/** Returns the angle of `direction` at which text reads from the bottom or the right. */
 export function getReadableAngle(direction: Point): number {
   const angle = getVectorAngle(direction);
-  if (angle > 90 + TOLERANCE) return angle - 180;
-  return angle <= -90 + TOLERANCE ? angle + 180 : angle;
+  if (angle > MAX_READABLE_ANGLE) return angle - 180;
+  return angle <= MAX_READABLE_ANGLE - 180 ? angle + 180 : angle;
 }
 
 /** Returns the label of `dimension`, on the side of its line that faces away from the measured points. */

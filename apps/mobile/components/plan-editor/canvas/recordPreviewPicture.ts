@@ -67,10 +67,10 @@ function paintRotationHandle(painter: PlanPainter, position: Point): void {
   painter.canvas.drawPath(arrowHead, painter.getFillPaint(colors.surface));
 }
 
-function paintLabel(painter: PlanPainter, { label, bounds }: PlacedLabel): void {
+function paintLabel(painter: PlanPainter, { label, bounds, isVertical }: PlacedLabel): void {
   const [left, top] = painter.toCanvasPoint([bounds.minX, bounds.maxY]);
   const [right, bottom] = painter.toCanvasPoint([bounds.maxX, bounds.minY]);
-  const cornerRadius = (bottom - top) / 2;
+  const cornerRadius = Math.min(right - left, bottom - top) / 2;
   const rect = { x: left, y: top, width: right - left, height: bottom - top };
   painter.canvas.drawRRect(
     { rect, rx: cornerRadius, ry: cornerRadius },
@@ -83,7 +83,7 @@ function paintLabel(painter: PlanPainter, { label, bounds }: PlacedLabel): void 
       text: label.text,
       position: getBoundsCenter(bounds),
       size: LABEL_FONT_SIZE / painter.options.scale,
-      rotation: 0,
+      rotation: isVertical ? 90 : 0,
       alignment: 'center',
       emphasis: 'strong',
     },

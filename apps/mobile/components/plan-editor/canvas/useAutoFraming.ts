@@ -1,5 +1,5 @@
 import { getPrimitiveBounds } from '@atrio/drawing';
-import { type Bounds, type ElementRef, isDeepEqual } from '@atrio/engine';
+import { type Bounds, type ElementRef, expandBounds, isDeepEqual } from '@atrio/engine';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import {
@@ -20,6 +20,8 @@ interface FramingOptions {
   floorId: string;
   /** What must stay visible: the selection, or the building while a panel covers part of the canvas. */
   subject: ElementRef | 'building' | null;
+  /** Space to show around the subject, in meters. */
+  margin: number;
   canvasRect: CanvasRect;
   visibleRect: CanvasRect;
 }
@@ -36,7 +38,7 @@ interface Framing extends Pick<FramingOptions, 'subject'> {
  * Without a subject the canvas returns to the previous view, unless the user has panned or zoomed since.
  */
 export function useAutoFraming(
-  { floorId, subject, canvasRect, visibleRect }: FramingOptions,
+  { floorId, subject, margin, canvasRect, visibleRect }: FramingOptions,
   { viewport, animateViewport }: ViewportController,
 ): void {
   const project = useProject();
@@ -58,7 +60,12 @@ export function useAutoFraming(
       const framedViewport = subject === 'building' ? viewport : revealPart(bounds, visibleRect, viewport);
       return { subject, bounds, userViewport, framedViewport };
     }
-    const framedViewport = revealWithBuilding(bounds, buildingBounds, visibleRect, userViewport);
+    const framedViewport = revealWithBuilding(
+      expandBounds(bounds, margin),
+      buildingBounds,
+      visibleRect,
+      userViewport,
+    );
     const hasOutgrownView = !isOnCanvas(bounds, canvasRect, userViewport);
     return {
       subject,
@@ -81,5 +88,5 @@ export function useAutoFraming(
   useEffect(() => {
     // A longer hint changes `visibleRect`, but the plan must not move under a finger.
     if (!useToolFeedbackStore.getState().pointerPoint) updateFraming();
-  }, [project, subject, toolOptions, visibleRect]);
+  }, [margin, project, subject, toolOptions, visibleRect]);
 }

@@ -48,6 +48,7 @@ export function useCanvasGesture({
     }
 
     return Gesture.Manual()
+      .withTestId('plan-canvas')
       .onTouchesDown((event, stateManager) => {
         allowsPan.set(false);
         applyTransition(pressTouches(touchState.get(), event.changedTouches, liveViewport.get()));

@@ -18,6 +18,8 @@ export interface ToolOptionsProps<Options> extends FloorProps {
 
 export interface ToolDefinition<Options = unknown> {
   tool: EditorTool<unknown, Options>;
+  /** Ground around the building that the canvas zooms out to show with `OptionsBar`, in meters. */
+  groundMargin?: number;
   /** A compact panel above the tool bar, shown while the tool is active. */
   OptionsBar?(props: ToolOptionsProps<Options>): ReactNode;
   /** A sheet or dialog over the whole screen, mounted while the tool is active. */

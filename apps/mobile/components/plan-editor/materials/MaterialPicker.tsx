@@ -24,8 +24,8 @@ interface MaterialPickerProps {
 }
 
 const QUICK_MATERIAL_COUNT = 12;
-const TILE_WIDTH = 82;
-const SWATCH_ASPECT_RATIO = 1.45;
+const TILE_WIDTH = 98;
+const SWATCH_ASPECT_RATIO = 1.75;
 
 /** Returns the first materials of every category in turn, so that a short row shows the variety. */
 function getQuickMaterials(usage: MaterialUsage): Material[] {

@@ -1,4 +1,9 @@
-import { findOpeningStyle, getDefaultOpeningStyle, type OpeningKind } from '@atrio/catalog';
+import {
+  findOpeningStyle,
+  getDefaultOpeningStyle,
+  type OpeningKind,
+  resolveOpeningStyle,
+} from '@atrio/catalog';
 import {
   type CommandResult,
   findEntity,
@@ -34,6 +39,8 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
   const sizeText = [opening.width, opening.height]
     .map((length) => formatLength(length, displayFormat, 'inches'))
     .join(' × ');
+  const { operation } = resolveOpeningStyle(opening);
+  const hasLeaf = operation !== 'none' && operation !== 'fixed';
 
   function changeOpening(changes: OpeningChanges): CommandResult {
     return applyCommand((project) => updateOpening(project, openingId, changes));
@@ -69,22 +76,26 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
           onCommit={(sill) => changeOpening({ sill })}
         />
       </FieldRow>
-      <FieldRow>
-        <Button
-          variant="secondary"
-          isCompact
-          icon="swap-horizontal-outline"
-          label={t('opening.flipHinge')}
-          onPress={() => changeOpening({ hingeSide: opening.hingeSide === 'start' ? 'end' : 'start' })}
-        />
-        <Button
-          variant="secondary"
-          isCompact
-          icon="swap-vertical-outline"
-          label={t('opening.flipSwing')}
-          onPress={() => changeOpening({ swingSide: opening.swingSide === 'left' ? 'right' : 'left' })}
-        />
-      </FieldRow>
+      {hasLeaf && (
+        <FieldRow>
+          <Button
+            variant="secondary"
+            isCompact
+            icon="swap-horizontal-outline"
+            label={t('opening.flipHinge')}
+            onPress={() => changeOpening({ hingeSide: opening.hingeSide === 'start' ? 'end' : 'start' })}
+          />
+          {opening.kind === 'door' && (
+            <Button
+              variant="secondary"
+              isCompact
+              icon="swap-vertical-outline"
+              label={t('opening.flipSwing')}
+              onPress={() => changeOpening({ swingSide: opening.swingSide === 'left' ? 'right' : 'left' })}
+            />
+          )}
+        </FieldRow>
+      )}
       <SectionHeader title={t('opening.style')} />
       <OpeningStyleChoice kind={opening.kind} styleId={opening.styleId} onChange={selectStyle} />
       <SectionHeader title={t('opening.kind')} />

@@ -1,13 +1,15 @@
-import type { CommandResult } from '@atrio/engine';
-import { type ReactNode, useRef } from 'react';
+import { type CommandResult, getDistance } from '@atrio/engine';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, LengthField, Sheet } from '@/components/ui';
+import { LengthField, Sheet } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { EDITOR_NAMESPACES, type LengthEdit } from '@/lib/editor-tools/editorTool';
 import { useApplyCommand } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
+
+import { SubmitButton } from './SubmitButton';
 
 /** Asks for the new value of a dimension that the user tapped. */
 export function LengthEditSheet({ lengthEdit }: { lengthEdit: LengthEdit }): ReactNode {
@@ -15,19 +17,11 @@ export function LengthEditSheet({ lengthEdit }: { lengthEdit: LengthEdit }): Rea
   const applyCommand = useApplyCommand();
   const setLengthEdit = useEditorStore((state) => state.setLengthEdit);
   const setSheetHeight = useEditorStore((state) => state.setSheetHeight);
-  const hasDraftRef = useRef(false);
 
   function commitLength(length: number): CommandResult {
     const result = applyCommand(lengthEdit.createCommand(length));
     if (result.ok) setLengthEdit(null);
     return result;
-  }
-
-  function applyDraft(): void {
-    // The field commits its draft when it loses focus.
-    if (hasDraftRef.current) Keyboard.dismiss();
-    else setLengthEdit(null);
-    hasDraftRef.current = false;
   }
 
   return (
@@ -39,18 +33,16 @@ export function LengthEditSheet({ lengthEdit }: { lengthEdit: LengthEdit }): Rea
     >
       <View style={styles.row}>
         <LengthField
+          key={lengthEdit.segment.join()}
           label={t(lengthEdit.title)}
           isLabelHidden
           autoFocus
-          value={lengthEdit.length}
+          value={getDistance(...lengthEdit.segment)}
           min={0}
-          onChange={() => {
-            hasDraftRef.current = true;
-          }}
           onCommit={commitLength}
           containerStyle={styles.field}
         />
-        <Button label={t('lengthDialog.apply')} onPress={applyDraft} />
+        <SubmitButton label={t('lengthDialog.apply')} onSubmit={() => setLengthEdit(null)} />
       </View>
     </Sheet>
   );

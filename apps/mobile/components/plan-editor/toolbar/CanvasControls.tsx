@@ -6,6 +6,7 @@ import { AppText, Button, IconButton } from '@/components/ui';
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { EDITOR_NAMESPACES } from '@/lib/editor-tools/editorTool';
 import { useProjectStore } from '@/lib/hooks';
+import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
 
@@ -19,6 +20,7 @@ export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): 
   const { t } = useTranslation([...EDITOR_NAMESPACES, 'common']);
   const { undo, redo, canUndo, canRedo } = useProjectStore((state) => state);
   const hint = useToolFeedbackStore((state) => state.feedback.hint);
+  const isTypingLength = useEditorStore((state) => state.lengthEdit !== null);
   const canFinish = useToolFeedbackStore((state) => state.feedback.canFinish ?? false);
 
   return (
@@ -37,7 +39,7 @@ export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): 
           onPress={redo}
         />
       </View>
-      {hint && (
+      {hint && !isTypingLength && (
         <View style={styles.hint}>
           <AppText aria-live="polite" variant="caption" color="inverseText" align="center">
             {t(hint)}

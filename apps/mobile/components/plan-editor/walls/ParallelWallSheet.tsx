@@ -1,5 +1,5 @@
-import { addParallelWall, type CommandResult, findWallGeometry, parseLength } from '@atrio/engine';
-import { type ReactNode, useState } from 'react';
+import { addParallelWall, findWallGeometry, MAX_COORDINATE, parseLength } from '@atrio/engine';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import type { ToolOptionsProps } from '../features/editorFeature';
+import { SubmitButton } from '../properties/SubmitButton';
 import { useRunCommand } from '../useRunCommand';
 import { useSelection } from '../useSelection';
 
@@ -22,7 +23,6 @@ export function ParallelWallSheet({
   const runCommand = useRunCommand();
   const selection = useSelection();
   const { selectElement, setSelection, setSheetHeight } = useEditorStore.getState();
-  const [isDraftValid, setIsDraftValid] = useState(true);
 
   const source = selection && findWallGeometry(project, selection.id);
   if (!source) return null;
@@ -30,16 +30,10 @@ export function ParallelWallSheet({
   const placement = getParallelPlacement(source, options, project.unit);
   const minDistance = options.isClearDistance ? 0 : wall.thickness;
 
-  /** Follows each keystroke, so that the preview and the Add button use the text before it is submitted. */
   function previewDraft(text: string): void {
     const distance = parseLength(text, project.unit);
-    const isValid = distance !== null && distance >= minDistance;
-    setIsDraftValid(isValid);
-    if (isValid) onOptionsChange({ ...options, distance });
-  }
-
-  function validateDistance(distance: number): CommandResult {
-    return addParallelWall(project, wall.id, { ...placement, distance });
+    if (distance !== null && distance >= minDistance && distance <= MAX_COORDINATE)
+      onOptionsChange({ ...options, distance });
   }
 
   function addWall(): void {
@@ -59,9 +53,9 @@ export function ParallelWallSheet({
           label={t('fields.distance')}
           value={placement.distance}
           min={minDistance}
+          max={MAX_COORDINATE}
           onChange={(event) => previewDraft(event.nativeEvent.text)}
-          onEndEditing={() => setIsDraftValid(true)}
-          onCommit={validateDistance}
+          onCommit={(distance) => onOptionsChange({ ...options, distance })}
           containerStyle={styles.distance}
         />
         <SegmentedControl
@@ -82,7 +76,7 @@ export function ParallelWallSheet({
           label={t('parallelWall.flip')}
           onPress={() => onOptionsChange({ ...options, isFlipped: !options.isFlipped })}
         />
-        <Button label={t('parallelWall.add')} isDisabled={!isDraftValid} onPress={addWall} />
+        <SubmitButton label={t('parallelWall.add')} onSubmit={addWall} />
       </FieldRow>
     </Sheet>
   );

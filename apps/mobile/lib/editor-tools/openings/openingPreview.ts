@@ -32,7 +32,7 @@ export function createCornerLabels(opening: Opening, wall: Wall, context: Editor
       direction,
       lengthEdit: {
         title: 'editor:lengthDialog.corner',
-        length: end - start,
+        segment: [getWallPoint(wall, start), getWallPoint(wall, end)],
         createCommand: (length) => (project) => updateOpening(project, id, { offset: getOffset(length) }),
       },
     }));

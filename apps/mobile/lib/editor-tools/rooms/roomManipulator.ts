@@ -12,7 +12,7 @@ import type { ElementManipulator } from '../elementHandle';
 import { createLengthLabel } from '../previewShapes';
 
 /** A room that is smaller on screen has its labels outside. Sizes are in points. */
-const MIN_INSIDE_LABEL_SIZE = { width: 170, height: 130 };
+const MIN_INSIDE_LABEL_SIZE = { width: 150, height: 130 };
 const MIN_LABELED_EDGE_POINTS = 12;
 
 export const roomManipulator: ElementManipulator = {
@@ -31,7 +31,7 @@ export const roomManipulator: ElementManipulator = {
         direction: scaleVector(getLeftNormal(getDirection(start, end)), hasSpaceInside ? 1 : -1),
         lengthEdit: {
           title: 'editor:lengthDialog.roomEdge',
-          length,
+          segment: [start, end],
           createCommand: (typedLength) => (currentProject) =>
             setRoomEdgeLength(currentProject, roomId, index, typedLength),
         },

@@ -1,5 +1,12 @@
 import { createFloorPlan, getDimensionText } from '@atrio/drawing';
-import { findEntity, getBoundsCenter, getRegionArea } from '@atrio/engine';
+import {
+  addEntity,
+  findEntity,
+  getBounds,
+  getElementOutline,
+  getBoundsCenter,
+  getRegionArea,
+} from '@atrio/engine';
 import {
   buildDoor,
   buildGardenHouse,
@@ -17,6 +24,12 @@ import { roomManipulator } from '../rooms/roomManipulator';
 import { wallManipulator } from '../walls/wallManipulator';
 import { createSelectTool } from './selectTool';
 
+const SQUARE = [
+  [20, 20],
+  [24, 20],
+  [24, 24],
+  [20, 24],
+];
 const MANIPULATORS = { wall: wallManipulator, opening: openingManipulator, room: roomManipulator };
 const selectTool = createSelectTool((kind) => MANIPULATORS[kind]);
 
@@ -95,6 +108,55 @@ describe('dragging', () => {
     expect(createDriver(project).dragPointer([1.5, 0], [4.5, 0.2]).project.openings).toMatchObject([
       { wallId: 'wall-0', offset: 4 },
     ]);
+  });
+
+  it.each([
+    [
+      'stair',
+      'stairs',
+      {
+        toFloorId: 'floor-1',
+        shape: 'straight',
+        x: 20,
+        y: 20,
+        rotation: 0,
+        width: 1,
+        riser: 0.18,
+        tread: 0.28,
+      },
+    ],
+    ['ramp', 'ramps', { path: SQUARE.slice(0, 2), width: 1, slope: 8 }],
+    ['elevator', 'elevators', { x: 20, y: 20, floorIds: ['floor-0', 'floor-1'] }],
+    [
+      'roof',
+      'roofs',
+      {
+        type: 'hip',
+        outline: SQUARE,
+        pitch: 30,
+        overhang: 0.5,
+        materialId: 'slate',
+        gutters: true,
+        downpipeCount: 2,
+      },
+    ],
+    ['terrainFeature', 'terrainFeatures', { kind: 'mound', polygon: SQUARE, depthOrHeight: 1 }],
+    ['object', 'objects', { catalogId: 'unknown-item', x: 20, y: 20, z: 0, rotation: 0, scale: 1 }],
+  ])('moves a selected %s in grid steps', (kind, collectionName, fields) => {
+    const house = buildRectangleProject({ floorCount: 2 });
+    const { project, createdId } = addEntity(house, collectionName, {
+      projectId: house.id,
+      floorId: GROUND_FLOOR_ID,
+      ...fields,
+    });
+    const getCenter = (currentProject) =>
+      getBoundsCenter(getBounds(getElementOutline(currentProject, { kind, id: createdId })));
+    const [x, y] = getCenter(project);
+    const driver = createDriver(project)
+      .tapPoint([x, y])
+      .dragPointer([x, y], [x + 2.02, y - 0.97]);
+
+    expect(getCenter(driver.project)).toEqual([expect.closeTo(x + 2), expect.closeTo(y - 1)]);
   });
 
   it('adds no undo step for a wall that returns to its position', () => {

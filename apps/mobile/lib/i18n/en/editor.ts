@@ -10,11 +10,7 @@ export default {
     description: 'Floor plan. Visible width: {{width}}; centre east: {{x}}; centre north: {{y}}',
     fitToView: 'Fit to view',
   },
-  templateNotice: 'This is a template. Your first edit saves a copy.',
-  saveFailure: {
-    storageFull: 'Not enough space. Your edits are kept until they can be saved.',
-    unknown: 'Saving failed. Your edits are kept until they can be saved.',
-  },
+  templateNotice: 'Your first edit saves your own copy',
   emptyFloor: {
     title: 'Start your plan',
     message: 'Draw walls with your finger, or start from a room template.',
@@ -62,7 +58,6 @@ export default {
     thickness: 'Thickness',
     height: 'Height',
     width: 'Width',
-    depth: 'Depth',
     distance: 'Distance',
   },
   lengthDialog: {

@@ -12,11 +12,7 @@ export default {
     description: 'Plano de planta. Ancho visible: {{width}}; centro al este: {{x}}; centro al norte: {{y}}',
     fitToView: 'Encuadrar el plano',
   },
-  templateNotice: 'Es una plantilla. Al editarla se guarda una copia.',
-  saveFailure: {
-    storageFull: 'No hay espacio suficiente. Tus cambios se conservan hasta poder guardarlos.',
-    unknown: 'No se pudo guardar. Tus cambios se conservan hasta poder guardarlos.',
-  },
+  templateNotice: 'Al editar se guarda tu propia copia',
   emptyFloor: {
     title: 'Empieza tu plano',
     message: 'Dibuja muros con el dedo o coloca una estancia ya hecha.',
@@ -41,7 +37,7 @@ export default {
   },
   shortToolNames: { parallelWall: 'Paralelo', room: 'Estancia' },
   hints: {
-    select: 'Toca para editar, arrastra para mover',
+    select: 'Toca para editar o arrastra',
     wallStart: 'Arrastra un muro o toca cada esquina',
     wallNext: 'Toca la siguiente esquina',
     wallRelease: 'Suelta para colocar el muro',
@@ -54,7 +50,7 @@ export default {
     windowStart: 'Toca un muro para añadirla o una ventana para editarla',
     windowRelease: 'Suelta para colocar la ventana',
     openingNoSpace: 'No cabe en este muro',
-    measureStart: 'Arrastra entre dos puntos o tócalos',
+    measureStart: 'Toca dos puntos o arrastra',
     measureNext: 'Toca el segundo punto',
     moveRelease: 'Suelta para dejarlo aquí',
   },
@@ -64,7 +60,6 @@ export default {
     thickness: 'Espesor',
     height: 'Altura',
     width: 'Ancho',
-    depth: 'Fondo',
     distance: 'Distancia',
   },
   lengthDialog: {
@@ -127,7 +122,7 @@ export default {
     measuredBetween: 'Medida entre',
     centerLines: 'Entre ejes',
     clear: 'Luz libre',
-    flip: 'Cambiar de lado',
+    flip: 'Otro lado',
     add: 'Añadir muro',
   },
   opening: {

@@ -1,0 +1,118 @@
+import { buildRectangleProject, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
+import { Button } from '@/components/ui';
+import { AUTOSAVE_DELAY_MS } from '@/lib/stores/autosaveStore';
+
+import { PlanEditorScreen } from './PlanEditorScreen';
+
+const STATE_MANAGER = { activate: () => {}, end: () => {} };
+
+const PROJECT = buildRectangleProject({ floorCount: 2 });
+
+function UpperRoomLink() {
+  const showElementInPlan = useShowElementInPlan();
+  const { id } = PROJECT.rooms.find(({ floorId }) => floorId === UPPER_FLOOR_ID);
+  return <Button label="Show the upper room" onPress={() => showElementInPlan({ kind: 'room', id })} />;
+}
+
+async function renderEditor() {
+  const onRender = jest.fn();
+  const ProfiledScreen = () => (
+    <Profiler id="editor" onRender={onRender}>
+      <PlanEditorScreen />
+    </Profiler>
+  );
+  const services = await renderApp({
+    routes: { 'project/[id]/index': ProfiledScreen, 'project/[id]/review': UpperRoomLink },
+    initialUrl: `/project/${PROJECT.id}`,
+    projects: [PROJECT],
+  });
+  fireEvent(screen.getByTestId('plan-workspace'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 640 } },
+  });
+  await advanceTime(0);
+  return { services, onRender };
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(0);
+}
+
+async function sendTouch(callbackName, x, y) {
+  act(() =>
+    getByGestureTestId('plan-canvas').handlers[callbackName](
+      { changedTouches: [{ id: 0, x, y }] },
+      STATE_MANAGER,
+    ),
+  );
+  await advanceTime(0);
+}
+
+async function startWallDrag() {
+  await pressButton('Wall');
+  await sendTouch('onTouchesDown', 100, 520);
+  await sendTouch('onTouchesMove', 150, 520);
+}
+
+describe('PlanEditorScreen', () => {
+  it('renders nothing while a drag continues', async () => {
+    const { onRender } = await renderEditor();
+    await startWallDrag();
+    expect(screen.getByText('Lift to place the wall')).toBeOnTheScreen();
+    onRender.mockClear();
+
+    await sendTouch('onTouchesMove', 220, 540);
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('gives one haptic tick while the pointer slides along a snap guide', async () => {
+    const { services } = await renderEditor();
+    const playTick = jest.spyOn(services.haptics, 'playTick');
+
+    await startWallDrag();
+    await sendTouch('onTouchesMove', 220, 521);
+
+    expect(playTick).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows an edit as not saved when the disk is full', async () => {
+    const { services } = await renderEditor();
+    services.deviceState.isStorageFull = true;
+
+    await startWallDrag();
+    await sendTouch('onTouchesUp', 150, 520);
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+
+  it('opens the sheet and the floor of an element that another screen links to', async () => {
+    await renderEditor();
+    await pressButton(/^Review/);
+    await pressButton('Show the upper room');
+    expect(screen.getByRole('heading', { name: 'Room' })).toBeOnTheScreen();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Floor 1: floor settings' })).toBeOnTheScreen();
+  });
+
+  it('deletes a floor after a confirmation and returns to the ground floor', async () => {
+    await renderEditor();
+    await pressButton('Floor 1');
+    await pressButton('Floor 1: floor settings');
+    await pressButton('Delete floor');
+    await pressButton('Delete');
+
+    expect(screen.getAllByRole('button', { name: /^(Ground|Floor 1)/ })).toEqual([
+      screen.getByRole('button', { name: 'Ground: floor settings' }),
+    ]);
+  });
+});
