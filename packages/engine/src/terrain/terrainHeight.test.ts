@@ -117,6 +117,10 @@ describe('getTerrainHeight', () => {
       expect(getTerrainHeight(buildPool(), [20, 20])).toBeCloseTo(-pool.groundCut.depth, 1);
     });
 
+    it('is the bottom of a pit that is far larger than the margin of the site', () => {
+      expect(getTerrainHeight(buildPool({ scale: 50 }), [20, 20])).toBeCloseTo(-50 * pool.groundCut.depth, 1);
+    });
+
     it('is the surrounding level with `ignoresPits`', () => {
       expect(getTerrainHeight(buildPool(), [20, 20], { ignoresPits: true })).toBe(0);
     });

@@ -3,9 +3,10 @@ import { getGroundFloor, getSortedFloors } from '../floors/floorQueries';
 import type { Floor } from '../floors/floorSchema';
 import { expandBounds, getBounds, getBoundsCorners } from '../math/bounds';
 import { subtractShapes } from '../math/clipping';
-import type { Bounds, Point, Region } from '../math/point';
+import type { Bounds, Region } from '../math/point';
 import { removeSlivers } from '../math/regionEdges';
 import { roundToStep } from '../math/scalar';
+import { getObjectOutline } from '../elements/elementOutline';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
@@ -58,12 +59,16 @@ function getFoundations(project: Project): Foundation[] {
   return foundations;
 }
 
+const getObjectCorners = memoizeByReference((objects: Project['objects']) =>
+  objects.flatMap((object) => getObjectOutline(object)),
+);
+
 function getSiteBounds({ walls, objects, terrainFeatures }: Project): Bounds {
   const contentBounds = getBounds([
     [0, 0],
     ...walls.map(getWallStart),
     ...walls.map(getWallEnd),
-    ...objects.map(({ x, y }): Point => [x, y]),
+    ...getObjectCorners(objects),
     ...terrainFeatures.flatMap((feature) => feature.polygon),
     ...getReliefs(terrainFeatures).flatMap(({ grid }) =>
       getBoundsCorners(expandBounds(grid.bounds, grid.step)),
