@@ -3,8 +3,8 @@ import { addBox, addFrontProfile, FINISHES, getCellCenters, spaceEvenly, withTra
 import type { Finish, Model, ModelFamily, PartOptions, Vec3 } from '../../../kit';
 import { createArchBand, createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
-import { addColumn } from '../shared/orders';
-import { CASTLE_STONE, MARBLE, STONE_TRIM, TRAVERTINE } from '../shared/stonework';
+import { addColumn } from '../parts/orders';
+import { CASTLE_STONE, MARBLE, STONE_TRIM, TRAVERTINE } from '../parts/stonework';
 
 interface Arcade extends PartOptions {
   bayCount: number;

@@ -12,7 +12,7 @@ import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addMasonry } from '../../construction/masonry';
-import { addCornice, CASTLE_STONE, MARBLE, STONE_TRIM, TRAVERTINE } from '../shared/stonework';
+import { addCornice, CASTLE_STONE, MARBLE, STONE_TRIM, TRAVERTINE } from '../parts/stonework';
 
 const DEPTH = 0.55;
 const RING_THICKNESS = 0.36;

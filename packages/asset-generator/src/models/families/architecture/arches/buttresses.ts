@@ -1,8 +1,8 @@
 import { addBeam, addSideProfile, createArc, createRectangle } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
-import { addPinnacle } from '../shared/pinnacles';
-import { CASTLE_STONE, STONE_TRIM } from '../shared/stonework';
+import { addPinnacle } from '../parts/pinnacles';
+import { CASTLE_STONE, STONE_TRIM } from '../parts/stonework';
 
 const WIDTH = 0.9;
 

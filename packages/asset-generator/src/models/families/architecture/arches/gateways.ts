@@ -17,8 +17,8 @@ import { createArchBand, createArchCurve, createArchedWallOutline } from '../../
 import type { Arch } from '../../construction/archCurves';
 import { addGableRoof } from '../../construction/roofing';
 import { createRingSector } from '../../construction/shapes';
-import { addColumn } from '../shared/orders';
-import { addCornice, MARBLE, STONE_TRIM, TRAVERTINE, VERMILION } from '../shared/stonework';
+import { addColumn } from '../parts/orders';
+import { addCornice, MARBLE, STONE_TRIM, TRAVERTINE, VERMILION } from '../parts/stonework';
 
 /** Adds a triumphal arch whose bays have the given `spans`, with a column on each pier. */
 function addTriumphalArch(model: Model, spans: number[]): void {

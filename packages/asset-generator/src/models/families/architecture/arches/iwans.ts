@@ -2,8 +2,8 @@ import { addBox, addCylinder, addFrontProfile, createFinish, mirrorX, withTransf
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
 import { createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import { createSymmetricOutline } from '../../construction/shapes';
-import { addOnionDome } from '../shared/domeShapes';
-import { addBlindArch, STONE_TRIM, WHITE_MARBLE } from '../shared/stonework';
+import { addOnionDome } from '../parts/domeShapes';
+import { addBlindArch, STONE_TRIM, WHITE_MARBLE } from '../parts/stonework';
 
 const INLAY = createFinish('#77706A');
 const ALCOVE = createFinish('#D3CBBB');

@@ -12,8 +12,8 @@ import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addRegion } from '../../construction/regions';
 import { createRingSector } from '../../construction/shapes';
-import { addArrowSlit, addCorbels, addParapet, CASTLE_STONE_SIZE } from '../shared/fortification';
-import { CASTLE_STONE, STONE_TRIM } from '../shared/stonework';
+import { addArrowSlit, addCorbels, addParapet, CASTLE_STONE_SIZE } from '../parts/fortification';
+import { CASTLE_STONE, STONE_TRIM } from '../parts/stonework';
 
 const LENGTH = 10;
 const THICKNESS = 2.2;

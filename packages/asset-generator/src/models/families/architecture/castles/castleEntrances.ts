@@ -16,10 +16,10 @@ import {
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 import { addPolygonalLathe } from '../../construction/roofing';
-import { addBasin, WATER_LEVEL } from '../../outdoor/pools/shared/basin';
-import { addStrapRosette } from '../../outdoor/vegetation/shared/fronds';
-import { createEvergreen } from '../../outdoor/vegetation/shared/leaves';
-import { CASTLE_STONE } from '../shared/stonework';
+import { addBasin, WATER_LEVEL } from '../../outdoor/pools/parts/basin';
+import { addStrapRosette } from '../../outdoor/vegetation/parts/fronds';
+import { createEvergreen } from '../../outdoor/vegetation/parts/leaves';
+import { CASTLE_STONE } from '../parts/stonework';
 
 const GATE_WIDTH = 3.6;
 

@@ -10,7 +10,7 @@ import {
   addCrenellatedTower,
   addParapet,
   addTowerWalls,
-} from '../shared/fortification';
+} from '../parts/fortification';
 import {
   addBlindArch,
   addCornice,
@@ -19,7 +19,7 @@ import {
   RECESS,
   repeatOnFaces,
   STONE_TRIM,
-} from '../shared/stonework';
+} from '../parts/stonework';
 
 const BLUE_SLATE = createFinish('#48607F');
 

@@ -11,8 +11,8 @@ import {
   addFightingPlatform,
   addTurretBody,
   CASTLE_STONE_SIZE,
-} from '../shared/fortification';
-import { CASTLE_STONE, STONE_TRIM } from '../shared/stonework';
+} from '../parts/fortification';
+import { CASTLE_STONE, STONE_TRIM } from '../parts/stonework';
 
 const PASSAGE: Arch = { shape: 'pointed', span: 3.6, springHeight: 2.8 };
 const DEPTH = 6;

@@ -1,8 +1,8 @@
 import { addLathe, createArc, FINISHES } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addFinial } from '../../construction/roofing';
-import { addConicalCap, addFightingPlatform, addTurretBody } from '../shared/fortification';
-import { addCornice, CASTLE_STONE, createPolygonPlan, STONE_TRIM, TRAVERTINE } from '../shared/stonework';
+import { addConicalCap, addFightingPlatform, addTurretBody } from '../parts/fortification';
+import { addCornice, CASTLE_STONE, createPolygonPlan, STONE_TRIM, TRAVERTINE } from '../parts/stonework';
 
 const WIDTH = 2.4;
 

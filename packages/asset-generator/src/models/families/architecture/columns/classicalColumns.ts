@@ -14,8 +14,8 @@ import {
 } from '../../../kit';
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { createStar } from '../../construction/shapes';
-import { addColumn, addColumnEnds } from '../shared/orders';
-import type { Column } from '../shared/orders';
+import { addColumn, addColumnEnds } from '../parts/orders';
+import type { Column } from '../parts/orders';
 
 const PARTHENON_COLUMN: Column = { order: 'doric', height: 10.43, diameter: 1.9, isFluted: true };
 const PANTHEON_COLUMN: Column = {

@@ -15,9 +15,9 @@ import type { Model, ModelFamily } from '../../../kit';
 import { addGableRoof } from '../../construction/roofing';
 import { createGableOutline, createRingSector, createSymmetricOutline } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
-import { addColumn, addEntablatureBeam, createEntablatureSection } from '../shared/orders';
-import type { Column } from '../shared/orders';
-import { addCornice, addMolding, MARBLE, STONE_TRIM, VERDIGRIS } from '../shared/stonework';
+import { addColumn, addEntablatureBeam, createEntablatureSection } from '../parts/orders';
+import type { Column } from '../parts/orders';
+import { addCornice, addMolding, MARBLE, STONE_TRIM, VERDIGRIS } from '../parts/stonework';
 
 const COLUMN: Column = { order: 'tuscan', height: 4, diameter: 0.52 };
 const ENTABLATURE_HEIGHT = 0.85;

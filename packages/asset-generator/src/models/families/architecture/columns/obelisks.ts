@@ -2,7 +2,7 @@ import { addPrism, createFinish, FINISHES, offsetOutline } from '../../../kit';
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addPolygonalLathe } from '../../construction/roofing';
 import { addPlatform } from '../../construction/steps';
-import { addCornice, createPolygonPlan } from '../shared/stonework';
+import { addCornice, createPolygonPlan } from '../parts/stonework';
 
 const PEDESTAL_WIDTH = 2;
 const PEDESTAL_HEIGHT = 2.4;

@@ -18,7 +18,7 @@ import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addPolygonalLathe } from '../../construction/roofing';
 import { createSymmetricOutline } from '../../construction/shapes';
-import { addCornice, createPolygonPlan, STONE_TRIM, TRAVERTINE } from '../shared/stonework';
+import { addCornice, createPolygonPlan, STONE_TRIM, TRAVERTINE } from '../parts/stonework';
 
 const HEIGHT = 2.7;
 

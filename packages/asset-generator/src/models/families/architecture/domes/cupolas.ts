@@ -14,8 +14,8 @@ import {
 import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { addCornerPosts } from '../../construction/carpentry';
 import { addFinial, addPointedRoof } from '../../construction/roofing';
-import { addChhatri } from '../shared/domeShapes';
-import { RECESS, repeatOnFaces, VERDIGRIS } from '../shared/stonework';
+import { addChhatri } from '../parts/domeShapes';
+import { RECESS, repeatOnFaces, VERDIGRIS } from '../parts/stonework';
 
 function buildLouveredCupola(model: Model): void {
   const width = 1;

@@ -21,7 +21,7 @@ import { addGeodesicStruts, createGeodesicTriangles } from '../../construction/g
 import { addFramedPanel } from '../../construction/panels';
 import { addFinial, addPointedRoof } from '../../construction/roofing';
 import { closePath, createStar, repeatAlongEdges } from '../../construction/shapes';
-import { addArchedPavilion, addDomeRibs, addOnionDome, createOnionProfile } from '../shared/domeShapes';
+import { addArchedPavilion, addDomeRibs, addOnionDome, createOnionProfile } from '../parts/domeShapes';
 import {
   addBlindArch,
   addCornice,
@@ -33,7 +33,7 @@ import {
   STONE_TRIM,
   VERDIGRIS,
   WHITE_MARBLE,
-} from '../shared/stonework';
+} from '../parts/stonework';
 import { buildCofferedDome } from './cofferedDome';
 
 function buildRibbedDome(model: Model): void {

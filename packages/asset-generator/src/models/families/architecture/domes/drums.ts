@@ -1,7 +1,7 @@
 import { addCylinder, addLathe, addPrism, createFinish, createRectangle, FINISHES } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
-import { addArchedPavilion } from '../shared/domeShapes';
+import { addArchedPavilion } from '../parts/domeShapes';
 import {
   addBlindArch,
   addMolding,
@@ -9,7 +9,7 @@ import {
   MARBLE,
   repeatOnFaces,
   STONE_TRIM,
-} from '../shared/stonework';
+} from '../parts/stonework';
 import { ROMAN_BRICK, ROTUNDA } from './cofferedDome';
 
 const DOOR_HALF_ANGLE = 6;

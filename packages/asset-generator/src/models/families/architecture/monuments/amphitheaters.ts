@@ -20,7 +20,7 @@ import { createArchCurve, createArchedWallOutline } from '../../construction/arc
 import { addRegion } from '../../construction/regions';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
 import { addPlatform, addSteps } from '../../construction/steps';
-import { STONE_TRIM, TRAVERTINE } from '../shared/stonework';
+import { STONE_TRIM, TRAVERTINE } from '../parts/stonework';
 
 /** Dimensions of the Colosseum. */
 const FACADE_SIZE: Vec2 = [186.5, 153.5];

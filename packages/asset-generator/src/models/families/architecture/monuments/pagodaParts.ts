@@ -21,7 +21,7 @@ import { addFramedPanel } from '../../construction/panels';
 import { addRailing } from '../../construction/railings';
 import { closePath, createSymmetricOutline } from '../../construction/shapes';
 import { addSteps } from '../../construction/steps';
-import { CASTLE_STONE, createPolygonPlan, repeatOnFaces, VERMILION } from '../shared/stonework';
+import { CASTLE_STONE, createPolygonPlan, repeatOnFaces, VERMILION } from '../parts/stonework';
 
 /** Proportions follow the five-story pagoda of Hōryū-ji. */
 const STORY_WIDTH = 6.4;

@@ -23,7 +23,7 @@ import { addMasonry } from '../../construction/masonry';
 import { addFramedPanel } from '../../construction/panels';
 import { addPointedRoof, addPolygonalLathe } from '../../construction/roofing';
 import { addStepProfile, addSteps } from '../../construction/steps';
-import { addCornice, createPolygonPlan, GILDING, repeatOnFaces, STONE_TRIM } from '../shared/stonework';
+import { addCornice, createPolygonPlan, GILDING, repeatOnFaces, STONE_TRIM } from '../parts/stonework';
 
 /** Dimensions of El Castillo at Chichén Itzá. */
 const CASTILLO = {

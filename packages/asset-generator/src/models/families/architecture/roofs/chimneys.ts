@@ -16,7 +16,7 @@ import { addCornerPosts } from '../../construction/carpentry';
 import { addMasonry } from '../../construction/masonry';
 import { addPointedRoof } from '../../construction/roofing';
 import { createStar } from '../../construction/shapes';
-import { addBlindArch, addCornice, CASTLE_STONE, createPolygonPlan, STONE_TRIM } from '../shared/stonework';
+import { addBlindArch, addCornice, CASTLE_STONE, createPolygonPlan, STONE_TRIM } from '../parts/stonework';
 
 const BRICK = asPrimary(FINISHES.brick);
 const BRICK_SIZE: Vec2 = [0.23, 0.09];

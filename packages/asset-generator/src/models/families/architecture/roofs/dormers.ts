@@ -10,7 +10,7 @@ import {
 import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { addCasement, addFramedPanel, WINDOW_GLASS } from '../../construction/panels';
 import { createSymmetricOutline } from '../../construction/shapes';
-import { VERDIGRIS } from '../shared/stonework';
+import { VERDIGRIS } from '../parts/stonework';
 
 const WALL_HEIGHT = 1.3;
 /** Rise divided by run of the roof that the dormers fit. */

@@ -14,7 +14,7 @@ import {
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
 import { addGableRoof } from '../../construction/roofing';
 import { createGableOutline } from '../../construction/shapes';
-import { GILDING } from '../shared/stonework';
+import { GILDING } from '../parts/stonework';
 
 const TILES = createFinish('#59616B', 'primary');
 const RIDGE_TILES = createFinish('#7B838C');

@@ -19,7 +19,7 @@ import { addCasement } from '../../construction/panels';
 import { addRoofSlope } from '../../construction/roofing';
 import { createRingSector } from '../../construction/shapes';
 import { addThatch, THATCH } from '../../construction/thatch';
-import { addConicalCap } from '../shared/fortification';
+import { addConicalCap } from '../parts/fortification';
 
 const ZINC = createFinish('#8995A0', 'primary');
 

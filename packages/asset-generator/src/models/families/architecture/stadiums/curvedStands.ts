@@ -1,7 +1,7 @@
 import { createCircle, FINISHES, getPolarPoint, spaceEvenly } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addPlatform, addStepProfile } from '../../construction/steps';
-import { MARBLE, TRAVERTINE } from '../shared/stonework';
+import { MARBLE, TRAVERTINE } from '../parts/stonework';
 import {
   addSingleTierStand,
   addTier,
@@ -10,7 +10,7 @@ import {
   LOWER_TIER,
   ROW_DEPTH,
   ROW_RISE,
-} from './shared/seating';
+} from './parts/seating';
 
 const CORNER_PLAN = createCurvedPlan({ radius: 6, blockCount: 4 });
 /** Fits around the bend of the 400 m track. */

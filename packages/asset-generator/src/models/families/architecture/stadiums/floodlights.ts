@@ -8,7 +8,7 @@ import {
   withTransform,
 } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { addLatticeMast } from '../shared/trusses';
+import { addLatticeMast } from '../parts/trusses';
 
 const STEEL = asPrimary(FINISHES.gray);
 

@@ -12,7 +12,7 @@ import {
 } from '../../../kit';
 import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { addFramedPanel } from '../../construction/panels';
-import { addLatticeMast } from '../shared/trusses';
+import { addLatticeMast } from '../parts/trusses';
 
 const AMBER = createFinish('#FFB72E', 'emissive');
 /** Centers of the strokes of a seven-segment digit that is 1 wide and 2 high. */

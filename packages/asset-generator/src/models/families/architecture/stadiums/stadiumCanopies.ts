@@ -15,9 +15,9 @@ import {
   spaceEvenly,
 } from '../../../kit';
 import type { Finish, Model, ModelFamily, Vec3 } from '../../../kit';
-import { addTruss } from '../shared/trusses';
-import { addStandSection, createCurvedPlan, createStraightPlan } from './shared/seating';
-import type { StandPlan } from './shared/seating';
+import { addTruss } from '../parts/trusses';
+import { addStandSection, createCurvedPlan, createStraightPlan } from './parts/seating';
+import type { StandPlan } from './parts/seating';
 
 const STEEL = asPrimary(FINISHES.gray);
 const MEMBRANE = createFinish('#E6E8E6');

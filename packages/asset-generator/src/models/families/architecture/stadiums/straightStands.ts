@@ -21,7 +21,7 @@ import {
   LOWER_TIER,
   ROW_DEPTH,
   ROW_RISE,
-} from './shared/seating';
+} from './parts/seating';
 
 const STAND_PLAN = createStraightPlan(20, 2);
 

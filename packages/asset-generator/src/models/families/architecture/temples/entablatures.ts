@@ -9,8 +9,8 @@ import {
 } from '../../../kit';
 import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
-import { addEntablatureBeam, createEntablatureSection } from '../shared/orders';
-import { addMolding, MARBLE, STONE_TRIM } from '../shared/stonework';
+import { addEntablatureBeam, createEntablatureSection } from '../parts/orders';
+import { addMolding, MARBLE, STONE_TRIM } from '../parts/stonework';
 
 const HEIGHT = 3.3;
 const PARTHENON_PLAN: Vec2 = [30.6, 69.2];

@@ -15,7 +15,7 @@ import {
 import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { addFinial } from '../../construction/roofing';
 import { createGableOutline, createRingSector, createSymmetricOutline } from '../../construction/shapes';
-import { GILDING, MARBLE, STONE_TRIM } from '../shared/stonework';
+import { GILDING, MARBLE, STONE_TRIM } from '../parts/stonework';
 
 interface TempleRoof {
   width: number;

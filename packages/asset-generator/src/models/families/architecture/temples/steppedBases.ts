@@ -26,7 +26,7 @@ import {
   STONE_TRIM,
   TRAVERTINE,
   WHITE_MARBLE,
-} from '../shared/stonework';
+} from '../parts/stonework';
 
 const PARTHENON_STYLOBATE: Vec2 = [30.88, 69.5];
 

@@ -13,7 +13,7 @@ import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFramedPanel } from '../../construction/panels';
 import { addFinial, addPointedRoof } from '../../construction/roofing';
-import { addArchedPavilion } from '../shared/domeShapes';
+import { addArchedPavilion } from '../parts/domeShapes';
 import {
   addBlindArch,
   addCornice,
@@ -23,7 +23,7 @@ import {
   STONE_TRIM,
   TRAVERTINE,
   VERDIGRIS,
-} from '../shared/stonework';
+} from '../parts/stonework';
 
 function addTowerShaft(
   model: Model,

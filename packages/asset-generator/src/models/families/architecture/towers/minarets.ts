@@ -13,8 +13,8 @@ import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFinial, addPointedRoof, addPolygonalLathe } from '../../construction/roofing';
 import { closePath, createStar } from '../../construction/shapes';
-import { addChhatri, addOnionDome } from '../shared/domeShapes';
-import { addMerlons } from '../shared/fortification';
+import { addChhatri, addOnionDome } from '../parts/domeShapes';
+import { addMerlons } from '../parts/fortification';
 import {
   addBlindArch,
   createPolygonPlan,
@@ -23,7 +23,7 @@ import {
   repeatOnFaces,
   STONE_TRIM,
   WHITE_MARBLE,
-} from '../shared/stonework';
+} from '../parts/stonework';
 
 function addGallery(model: Model, { radius, level }: { radius: number; level: number }): void {
   const profile: Vec2[] = [

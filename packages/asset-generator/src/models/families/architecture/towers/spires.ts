@@ -1,9 +1,9 @@
 import { addBox, addPrism, asPrimary, FINISHES, mirrorXY, smoothOutline } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addFinial, addPointedRoof, addPolygonalLathe } from '../../construction/roofing';
-import { addArchedPavilion, addOnionDome } from '../shared/domeShapes';
-import { addCrocketedSpire, addPinnacle } from '../shared/pinnacles';
-import { addCornice, CASTLE_STONE, createPolygonPlan, GILDING, VERDIGRIS } from '../shared/stonework';
+import { addArchedPavilion, addOnionDome } from '../parts/domeShapes';
+import { addCrocketedSpire, addPinnacle } from '../parts/pinnacles';
+import { addCornice, CASTLE_STONE, createPolygonPlan, GILDING, VERDIGRIS } from '../parts/stonework';
 
 function buildGothicSpire(model: Model): void {
   const width = 5;

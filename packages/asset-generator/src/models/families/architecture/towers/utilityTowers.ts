@@ -19,8 +19,8 @@ import { addRailing } from '../../construction/railings';
 import { addPointedRoof } from '../../construction/roofing';
 import { closePath } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
-import { addBlindArch, addCornice, createPolygonPlan, RECESS, STONE_TRIM } from '../shared/stonework';
-import { addLatticeMast } from '../shared/trusses';
+import { addBlindArch, addCornice, createPolygonPlan, RECESS, STONE_TRIM } from '../parts/stonework';
+import { addLatticeMast } from '../parts/trusses';
 
 function buildLighthouse(model: Model): void {
   const height = 16;

@@ -18,7 +18,7 @@ import {
   SURFACE_HEIGHT,
 } from '../../construction/markedSurface';
 import { addPlatform } from '../../construction/steps';
-import { addPaving, createRunningBond } from './shared/paving';
+import { addPaving, createRunningBond } from './parts/paving';
 
 const ASPHALT = createFinish('#55585D');
 const CURB_WIDTH = 0.18;

@@ -12,7 +12,7 @@ import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 import { createRingSector } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
-import { addPaving, createRadialBond, createRunningBond, PAVING_HEIGHT } from './shared/paving';
+import { addPaving, createRadialBond, createRunningBond, PAVING_HEIGHT } from './parts/paving';
 
 const PATH_WIDTH = 1.2;
 const PATH_LENGTH = 4;

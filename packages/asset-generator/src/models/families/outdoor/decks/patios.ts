@@ -7,7 +7,7 @@ import {
   spaceEvenly,
 } from '../../../kit';
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
-import { addPaving, createRadialBond, createRunningBond } from './shared/paving';
+import { addPaving, createRadialBond, createRunningBond } from './parts/paving';
 
 function buildSlabPatio(model: Model): void {
   const outline = createRectangle({ size: [4.5, 3.6] });

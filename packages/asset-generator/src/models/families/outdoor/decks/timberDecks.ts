@@ -12,8 +12,8 @@ import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { addRailing } from '../../construction/railings';
 import { createSymmetricOutline } from '../../construction/shapes';
 import { addSteps } from '../../construction/steps';
-import { addStrapRosette } from '../vegetation/shared/fronds';
-import { addDecking } from './shared/paving';
+import { addStrapRosette } from '../vegetation/parts/fronds';
+import { addDecking } from './parts/paving';
 
 const STEP_HEIGHT = 0.18;
 const L_OUTLINE: Vec2[] = [

@@ -25,7 +25,7 @@ import { addCornerPosts, addGrille } from '../../construction/carpentry';
 import { addMasonry } from '../../construction/masonry';
 import { addPolygonalLathe } from '../../construction/roofing';
 import { createSymmetricOutline } from '../../construction/shapes';
-import { addLogStack } from './shared/firewood';
+import { addLogStack } from './parts/firewood';
 
 const COUNTER_HEIGHT = 0.88;
 

@@ -10,8 +10,8 @@ import {
 } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addGrille } from '../../construction/carpentry';
-import { createRunningBond } from '../decks/shared/paving';
-import { addFencePosts, addFenceRails, addPickets, addSpearBars } from './shared/fencing';
+import { createRunningBond } from '../decks/parts/paving';
+import { addFencePosts, addFenceRails, addPickets, addSpearBars } from './parts/fencing';
 
 const PANEL_WIDTH = 2.2;
 

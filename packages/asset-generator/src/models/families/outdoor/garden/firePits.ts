@@ -1,7 +1,7 @@
 import { addCylinder, addLathe, addRod, asPrimary, FINISHES, repeatRadially } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addRock } from '../../construction/masonry';
-import { addFlames } from './shared/firewood';
+import { addFlames } from './parts/firewood';
 
 function addLogFire(model: Model, level: number): void {
   repeatRadially(model, 5, () =>

@@ -20,7 +20,7 @@ import { createArchBand, createArchCurve } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addRegion } from '../../construction/regions';
 import { addFinial } from '../../construction/roofing';
-import { addCoping, addLining } from '../pools/shared/basin';
+import { addCoping, addLining } from '../pools/parts/basin';
 
 const STONE = asPrimary(FINISHES.limestone);
 const SPRAY = createFinish('#A9DDF0', 'water');

@@ -17,7 +17,7 @@ import { addFlag } from '../../construction/flags';
 import { addMasonry } from '../../construction/masonry';
 import { addGableRoof } from '../../construction/roofing';
 import { createGableOutline } from '../../construction/shapes';
-import { addCoping, addLining } from '../pools/shared/basin';
+import { addCoping, addLining } from '../pools/parts/basin';
 
 function buildWell(model: Model): void {
   const radius = 0.62;

@@ -12,7 +12,7 @@ import {
   mirrorXY,
 } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { addWheel } from '../vehicles/shared/wheels';
+import { addWheel } from '../vehicles/parts/wheels';
 
 function buildWheelbarrow(model: Model): void {
   const createTraySection = (width: number, length: number, z: number): Vec3[] =>

@@ -12,7 +12,7 @@ import {
 } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
-import { addFencePosts, addFenceRails, addPickets, addSpearBars } from './shared/fencing';
+import { addFencePosts, addFenceRails, addPickets, addSpearBars } from './parts/fencing';
 
 function buildPicketGate(model: Model): void {
   const leaf = { width: 1, material: asPrimary(FINISHES.white) };

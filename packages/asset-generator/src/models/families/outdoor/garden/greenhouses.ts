@@ -14,8 +14,8 @@ import {
 import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { createGableOutline } from '../../construction/shapes';
-import { addStrapRosette } from '../vegetation/shared/fronds';
-import { createEvergreen } from '../vegetation/shared/leaves';
+import { addStrapRosette } from '../vegetation/parts/fronds';
+import { createEvergreen } from '../vegetation/parts/leaves';
 
 /** Adds glazing with the front view `outline`, its frames, a door and two planted beds. */
 function addGreenhouse(model: Model, options: { outline: Vec2[]; length: number; frame: Finish }): void {

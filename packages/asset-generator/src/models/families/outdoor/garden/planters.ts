@@ -11,8 +11,8 @@ import {
 import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
-import { addStrapRosette, createRosette, getSpinePath } from '../vegetation/shared/fronds';
-import { createEvergreen } from '../vegetation/shared/leaves';
+import { addStrapRosette, createRosette, getSpinePath } from '../vegetation/parts/fronds';
+import { createEvergreen } from '../vegetation/parts/leaves';
 
 function addBloomingMound(model: Model, options: { position: Vec3; radius: number; color: string }): void {
   const { position, radius, color } = options;

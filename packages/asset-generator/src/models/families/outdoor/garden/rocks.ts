@@ -2,8 +2,8 @@ import { interpolateValue } from '@atrio/engine';
 import { asPrimary, createCircle, FINISHES, getPolarPoint, spaceEvenly } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addRock } from '../../construction/masonry';
-import { addStrapRosette } from '../vegetation/shared/fronds';
-import { GOLDEN_ANGLE } from '../vegetation/shared/leaves';
+import { addStrapRosette } from '../vegetation/parts/fronds';
+import { GOLDEN_ANGLE } from '../vegetation/parts/leaves';
 
 const STONE = { ...asPrimary(FINISHES.granite), vertexVariation: 0.15 };
 

@@ -15,7 +15,7 @@ import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { addCasement, addFramedPanel } from '../../construction/panels';
 import { addGableRoof } from '../../construction/roofing';
 import { closePath, createGableOutline, repeatAlongEdges } from '../../construction/shapes';
-import { addLogStack } from './shared/firewood';
+import { addLogStack } from './parts/firewood';
 
 const BOARD_WIDTH = 0.16;
 

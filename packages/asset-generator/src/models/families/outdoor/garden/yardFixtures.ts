@@ -23,7 +23,7 @@ import {
 import type { Model, ModelFamily } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { addGrille } from '../../construction/carpentry';
-import { addWheel } from '../vehicles/shared/wheels';
+import { addWheel } from '../vehicles/parts/wheels';
 
 function buildMailbox(model: Model): void {
   const postHeight = 1;

@@ -3,7 +3,7 @@ import type { Finish, Model, ModelFamily, Vec3 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { addCornerPosts, addGrille, addSlats } from '../../construction/carpentry';
 import { addGableRoof } from '../../construction/roofing';
-import { addVine } from './shared/vines';
+import { addVine } from './parts/vines';
 
 const SPAN = 1.3;
 const DEPTH = 0.6;

@@ -19,7 +19,7 @@ import {
 import type { Finish, Model, ModelFamily, PartOptions, Vec2, Vec3 } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { createRingSector, createSymmetricOutline } from '../../construction/shapes';
-import { addVine } from './shared/vines';
+import { addVine } from './parts/vines';
 
 const WIDTH = 3.8;
 const DEPTH = 3;

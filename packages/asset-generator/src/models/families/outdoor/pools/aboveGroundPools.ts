@@ -15,7 +15,7 @@ import type { Model, ModelFamily } from '../../../kit';
 import { addLadder, addSlats } from '../../construction/carpentry';
 import { addRegion } from '../../construction/regions';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
-import { addCoping, addLining, POOL_LINING } from './shared/basin';
+import { addCoping, addLining, POOL_LINING } from './parts/basin';
 
 function addStepOverLadder(model: Model, wallY: number, wallHeight: number): void {
   withTransform(model, { position: [0, wallY, 0] }, () =>

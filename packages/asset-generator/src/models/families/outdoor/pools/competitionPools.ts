@@ -1,6 +1,6 @@
 import { addBox, addRod, createRectangle, FINISHES, getCellCenters, mirrorX } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { addBasin, addPoolLadder, WATER_LEVEL } from './shared/basin';
+import { addBasin, addPoolLadder, WATER_LEVEL } from './parts/basin';
 
 const LENGTH = 25;
 const LANE_WIDTH = 2.1;

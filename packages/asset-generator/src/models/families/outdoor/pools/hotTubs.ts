@@ -12,7 +12,7 @@ import {
 import type { Model, ModelFamily } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { addSteps } from '../../construction/steps';
-import { addLining } from './shared/basin';
+import { addLining } from './parts/basin';
 
 function buildSquareSpa(model: Model): void {
   const size = 2.1;

@@ -13,7 +13,7 @@ import {
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { createSymmetricOutline } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
-import { addBasin, addPoolLadder } from './shared/basin';
+import { addBasin, addPoolLadder } from './parts/basin';
 
 const DEPTH = 1.4;
 /** From the top step down. */

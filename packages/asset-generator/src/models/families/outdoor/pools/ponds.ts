@@ -20,7 +20,7 @@ import {
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addRock } from '../../construction/masonry';
 import { createStar } from '../../construction/shapes';
-import { addBasin, WATER_LEVEL } from './shared/basin';
+import { addBasin, WATER_LEVEL } from './parts/basin';
 
 const POND = { depth: 0.5, lining: createFinish('#47665A'), water: createFinish('#4C97A0', 'water') };
 const NATURAL_OUTLINE: Vec2[] = [

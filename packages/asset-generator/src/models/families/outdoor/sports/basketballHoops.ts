@@ -1,6 +1,6 @@
 import { addBeam, addRod, addRoundedBox, addTube, asPrimary, FINISHES, mirrorX } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { addBackboard, addBasketballPost } from './shared/fieldEquipment';
+import { addBackboard, addBasketballPost } from './parts/fieldEquipment';
 
 function buildPortableHoop(model: Model): void {
   const steel = asPrimary(FINISHES.charcoal);

@@ -1,6 +1,6 @@
 import { addRod, asPrimary, FINISHES, mirrorX, spaceEvenly } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { addGoal, addRugbyPosts, SOCCER_GOAL } from './shared/fieldEquipment';
+import { addGoal, addRugbyPosts, SOCCER_GOAL } from './parts/fieldEquipment';
 
 const HANDBALL_GOAL: Vec3 = [3, 1, 2];
 

@@ -21,13 +21,13 @@ import {
   TURF,
 } from '../../construction/markedSurface';
 import { closePath, createRingSector } from '../../construction/shapes';
-import { addGoal, addRugbyPosts, repeatAtFieldEnds } from './shared/fieldEquipment';
+import { addGoal, addRugbyPosts, repeatAtFieldEnds } from './parts/fieldEquipment';
 import {
   addSoccerEquipment,
   createSoccerMarkings,
   FIELD_LINE_WIDTH,
   SOCCER_FIELD_SIZE,
-} from './shared/soccerField';
+} from './parts/soccerField';
 
 function buildSoccerPitch(model: Model): void {
   const layers = [

@@ -17,7 +17,7 @@ import {
   mirrorPaths,
 } from '../../construction/markedSurface';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
-import { addCourtNet } from './shared/fieldEquipment';
+import { addCourtNet } from './parts/fieldEquipment';
 
 const LINE_WIDTH = 0.08;
 

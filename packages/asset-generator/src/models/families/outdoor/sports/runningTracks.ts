@@ -13,7 +13,7 @@ import {
   createSoccerMarkings,
   FIELD_LINE_WIDTH,
   SOCCER_FIELD_SIZE,
-} from './shared/soccerField';
+} from './parts/soccerField';
 
 const STRAIGHT_LENGTH = 84.39;
 const INNER_RADIUS = 36.5;

@@ -31,7 +31,7 @@ function addChute(
 ): void {
   const run = height * 1.8;
   const sections = spaceEvenly(11, 0, 1).map((ratio) => {
-    const level = interpolateValue(height, 0.04, MathUtils.smoothstep(ratio, 0, 1));
+    const level = interpolateValue(height, 0.03, MathUtils.smoothstep(ratio, 0, 1));
     return CHUTE_SECTION.map(([x, z]): Vec3 => [x, startY - run * ratio, level + z]);
   });
   addLoft(model, { sections, material });
@@ -81,7 +81,7 @@ function buildPlayTower(model: Model): void {
     position: [0, 0, deckHeight],
     material: timber,
   });
-  addChute(model, { height: deckHeight, startY: -size / 2 }, FINISHES.mustard);
+  addChute(model, { height: deckHeight, startY: 0.02 - size / 2 }, FINISHES.mustard);
   addLadder(model, {
     height: deckHeight,
     run: 0.6,

@@ -18,7 +18,7 @@ import {
   SURFACE_HEIGHT,
 } from '../../construction/markedSurface';
 import { closePath } from '../../construction/shapes';
-import { addBasketballPost, addCourtNet, repeatAtFieldEnds } from './shared/fieldEquipment';
+import { addBasketballPost, addCourtNet, repeatAtFieldEnds } from './parts/fieldEquipment';
 
 const COURT_LENGTH = 28;
 const COURT_WIDTH = 15;

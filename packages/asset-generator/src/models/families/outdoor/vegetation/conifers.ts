@@ -1,12 +1,12 @@
 import { interpolateValue } from '@atrio/engine';
 import { addCylinder, spaceEvenly } from '../../../kit';
 import type { Finish, Model, ModelFamily } from '../../../kit';
-import { createBark } from './shared/branches';
-import { createFrond } from './shared/fronds';
-import type { Spine } from './shared/fronds';
-import { addLeaves, createEvergreen, GOLDEN_ANGLE } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import { createFrond } from './parts/fronds';
+import type { Spine } from './parts/fronds';
+import { addLeaves, createEvergreen, GOLDEN_ANGLE } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 const STONE_PINE: TreeSpecies = {
   trunk: { habit: 'forked', height: 6, radius: 0.32, crookedness: 0.14, bark: createBark('#7D5840') },

@@ -14,9 +14,9 @@ import {
   withTransform,
 } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { createStrapLeaf } from './shared/fronds';
-import { addLeaves, createEvergreen, getSphericalDirection, GOLDEN_ANGLE } from './shared/leaves';
-import type { Leaf } from './shared/leaves';
+import { createStrapLeaf } from './parts/fronds';
+import { addLeaves, createEvergreen, getSphericalDirection, GOLDEN_ANGLE } from './parts/leaves';
+import type { Leaf } from './parts/leaves';
 
 const STEM_GREEN = createEvergreen('#548A40');
 

@@ -1,9 +1,9 @@
 import { createFinish } from '../../../kit';
 import type { ModelFamily } from '../../../kit';
-import { createBark } from './shared/branches';
-import { createDeciduous, createEvergreen } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import { createDeciduous, createEvergreen } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 const APPLE: TreeSpecies = {
   trunk: { habit: 'forked', height: 1.2, radius: 0.15, crookedness: 0.3, bark: createBark('#63503E') },

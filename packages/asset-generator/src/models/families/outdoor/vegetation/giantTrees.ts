@@ -1,9 +1,9 @@
 import { addTube, repeatRadially } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { createBark } from './shared/branches';
-import { createDeciduous } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import { createDeciduous } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 /** The trunk is clear up to 8 m, which leaves room for a treehouse on a platform at 3 to 4 m. */
 const GIANT_OAK: TreeSpecies = {

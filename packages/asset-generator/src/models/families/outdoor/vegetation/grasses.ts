@@ -1,7 +1,7 @@
 import { addRod, addTube, createFinish } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { addStrapRosette, createRosette, getSpinePath, traceSpine } from './shared/fronds';
-import { createEvergreen } from './shared/leaves';
+import { addStrapRosette, createRosette, getSpinePath, traceSpine } from './parts/fronds';
+import { createEvergreen } from './parts/leaves';
 
 interface Grass {
   bladeLength: number;

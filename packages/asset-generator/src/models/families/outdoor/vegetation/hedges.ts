@@ -2,8 +2,8 @@ import { addBox, addCylinder, addFrontProfile, addLathe, addPrism, getCellCenter
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import { createRingSector } from '../../construction/shapes';
-import { createBark } from './shared/branches';
-import { addLeafCover, CLIPPED_CORE } from './shared/clippedFoliage';
+import { createBark } from './parts/branches';
+import { addLeafCover, CLIPPED_CORE } from './parts/clippedFoliage';
 
 const BOXWOOD = { leafCount: 900, leafLength: 0.11, color: '#5A9038' };
 const YEW = { leafCount: 1500, leafLength: 0.17, color: '#457A36' };

@@ -1,9 +1,9 @@
 import { createFinish } from '../../../kit';
 import type { ModelFamily } from '../../../kit';
-import { createBark } from './shared/branches';
-import { createDeciduous, createEvergreen } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import { createDeciduous, createEvergreen } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 const CHERRY: TreeSpecies = {
   trunk: { habit: 'forked', height: 1.6, radius: 0.2, crookedness: 0.22, bark: createBark('#4A3530') },

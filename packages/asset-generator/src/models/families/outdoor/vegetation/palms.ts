@@ -11,11 +11,11 @@ import {
   withTransform,
 } from '../../../kit';
 import type { Model, ModelFamily, Random, Vec3 } from '../../../kit';
-import { createBark } from './shared/branches';
-import { addFrondRosette, createRosette, traceSpine } from './shared/fronds';
-import type { Spine } from './shared/fronds';
-import { addLeaves, createEvergreen, GOLDEN_ANGLE, UP } from './shared/leaves';
-import type { Leaf } from './shared/leaves';
+import { createBark } from './parts/branches';
+import { addFrondRosette, createRosette, traceSpine } from './parts/fronds';
+import type { Spine } from './parts/fronds';
+import { addLeaves, createEvergreen, GOLDEN_ANGLE, UP } from './parts/leaves';
+import type { Leaf } from './parts/leaves';
 
 const PALM_BARK = createBark('#8A7254');
 const FAN_SEGMENT_COUNT = 15;

@@ -1,8 +1,8 @@
 import type { ModelFamily } from '../../../kit';
-import { createBark } from './shared/branches';
-import { createDeciduous } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import { createDeciduous } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 const OAK: TreeSpecies = {
   trunk: { habit: 'forked', height: 2.8, radius: 0.42, crookedness: 0.28, bark: createBark('#5E4B39') },

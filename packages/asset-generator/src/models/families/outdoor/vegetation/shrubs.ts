@@ -1,9 +1,9 @@
 import type { ModelFamily } from '../../../kit';
-import { createBark } from './shared/branches';
-import type { Trunk } from './shared/branches';
-import { createDeciduous, createEvergreen } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import type { Trunk } from './parts/branches';
+import { createDeciduous, createEvergreen } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 const STEMS: Trunk = {
   habit: 'forked',

@@ -1,8 +1,8 @@
 import { addCylinder, addTube, repeatRadially } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { createBark } from './shared/branches';
-import { addStrapRosette } from './shared/fronds';
-import { createEvergreen } from './shared/leaves';
+import { createBark } from './parts/branches';
+import { addStrapRosette } from './parts/fronds';
+import { createEvergreen } from './parts/leaves';
 
 function buildAgave(model: Model): void {
   addStrapRosette(model, {

@@ -10,7 +10,7 @@ import {
   spaceEvenly,
 } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { addLeafCover, CLIPPED_CORE } from './shared/clippedFoliage';
+import { addLeafCover, CLIPPED_CORE } from './parts/clippedFoliage';
 
 const POT_HEIGHT = 0.36;
 const LEAF_COVER = { leafCount: 650, leafLength: 0.075, color: '#558C38' };

@@ -1,8 +1,8 @@
 import { addCylinder, addTube, getPolarPoint, spaceEvenly } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { createBark } from './shared/branches';
-import { addFrondRosette, addStrapRosette, getSpinePath, traceSpine } from './shared/fronds';
-import type { Spine } from './shared/fronds';
+import { createBark } from './parts/branches';
+import { addFrondRosette, addStrapRosette, getSpinePath, traceSpine } from './parts/fronds';
+import type { Spine } from './parts/fronds';
 import {
   addLeaves,
   createBlade,
@@ -10,8 +10,8 @@ import {
   getRandomDirection,
   GOLDEN_ANGLE,
   UP,
-} from './shared/leaves';
-import type { Leaf } from './shared/leaves';
+} from './parts/leaves';
+import type { Leaf } from './parts/leaves';
 
 const BAMBOO_CULM_COUNT = 16;
 const BAMBOO_NODE_COUNT = 8;

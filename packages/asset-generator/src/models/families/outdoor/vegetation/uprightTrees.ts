@@ -1,8 +1,8 @@
 import type { ModelFamily } from '../../../kit';
-import { createBark } from './shared/branches';
-import { createDeciduous, createEvergreen } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import { createDeciduous, createEvergreen } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 const BIRCH: TreeSpecies = {
   trunk: { habit: 'leader', height: 2.4, radius: 0.16, crookedness: 0.14, bark: createBark('#E4E1D6', 0.3) },

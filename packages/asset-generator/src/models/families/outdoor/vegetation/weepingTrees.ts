@@ -2,11 +2,11 @@ import { getVectorAngle } from '@atrio/engine';
 import type { Vector3 } from 'three';
 import { spaceEvenly } from '../../../kit';
 import type { Model, ModelFamily, Random } from '../../../kit';
-import { createBark } from './shared/branches';
-import { addLeaves, createDeciduous, getSphericalDirection, UP } from './shared/leaves';
-import type { Leaf } from './shared/leaves';
-import { addTree } from './shared/tree';
-import type { TreeSpecies } from './shared/tree';
+import { createBark } from './parts/branches';
+import { addLeaves, createDeciduous, getSphericalDirection, UP } from './parts/leaves';
+import type { Leaf } from './parts/leaves';
+import { addTree } from './parts/tree';
+import type { TreeSpecies } from './parts/tree';
 
 const WILLOW: TreeSpecies = {
   trunk: { habit: 'forked', height: 2.3, radius: 0.38, crookedness: 0.22, bark: createBark('#62543F') },

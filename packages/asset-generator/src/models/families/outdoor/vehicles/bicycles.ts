@@ -12,8 +12,8 @@ import {
 } from '../../../kit';
 import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
-import { createPaint } from './shared/carBody';
-import { addWireWheel } from './shared/wheels';
+import { createPaint } from './parts/carBody';
+import { addWireWheel } from './parts/wheels';
 
 const WHEEL_RADIUS = 0.35;
 const FRONT_HUB: Vec3 = [0.05, -0.55, WHEEL_RADIUS];

@@ -16,8 +16,8 @@ import {
 } from '../../../kit';
 import type { Finish, Model, ModelFamily, Transform, Vec2, Vec3 } from '../../../kit';
 import { createSymmetricOutline } from '../../construction/shapes';
-import { createPaint } from './shared/carBody';
-import { addSideWindows } from './shared/fittings';
+import { createPaint } from './parts/carBody';
+import { addSideWindows } from './parts/fittings';
 
 interface Hull {
   length: number;

@@ -8,9 +8,9 @@ import {
   mirrorX,
 } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { createPaint, VEHICLE_GLASS } from './shared/carBody';
-import { addSideWindows } from './shared/fittings';
-import { addWheel } from './shared/wheels';
+import { createPaint, VEHICLE_GLASS } from './parts/carBody';
+import { addSideWindows } from './parts/fittings';
+import { addWheel } from './parts/wheels';
 
 function buildCaravan(model: Model): void {
   const bodyWidth = 2.1;

@@ -12,9 +12,9 @@ import {
   withTransform,
 } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { addCar, addCarBody, createPaint } from './shared/carBody';
-import type { Car, CarBody } from './shared/carBody';
-import { addRoofRails } from './shared/fittings';
+import { addCar, addCarBody, createPaint } from './parts/carBody';
+import type { Car, CarBody } from './parts/carBody';
+import { addRoofRails } from './parts/fittings';
 
 const SEDAN: Car = {
   length: 4.7,

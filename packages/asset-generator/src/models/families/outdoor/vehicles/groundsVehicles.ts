@@ -14,8 +14,8 @@ import {
 } from '../../../kit';
 import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
-import { createPaint, HEADLIGHT } from './shared/carBody';
-import { addWheel } from './shared/wheels';
+import { createPaint, HEADLIGHT } from './parts/carBody';
+import { addWheel } from './parts/wheels';
 
 function addDriverSeat(
   model: Model,

@@ -8,8 +8,8 @@ import {
   withTransform,
 } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { addCar, createPaint, VEHICLE_GLASS } from './shared/carBody';
-import type { Car } from './shared/carBody';
+import { addCar, createPaint, VEHICLE_GLASS } from './parts/carBody';
+import type { Car } from './parts/carBody';
 
 const BUS: Car = {
   length: 11,

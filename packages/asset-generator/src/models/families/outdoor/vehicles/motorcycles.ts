@@ -12,8 +12,8 @@ import {
 } from '../../../kit';
 import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
-import { createPaint, HEADLIGHT } from './shared/carBody';
-import { addWheel, addWireWheel } from './shared/wheels';
+import { createPaint, HEADLIGHT } from './parts/carBody';
+import { addWheel, addWireWheel } from './parts/wheels';
 
 function addHandlebar(model: Model, position: Vec3): void {
   withTransform(model, { position }, () => {

@@ -9,10 +9,10 @@ import {
   withTransform,
 } from '../../../kit';
 import type { Model, ModelFamily, Vec3 } from '../../../kit';
-import { addCar, createPaint } from './shared/carBody';
-import type { Car } from './shared/carBody';
-import { addRoofRails } from './shared/fittings';
-import { addWheel } from './shared/wheels';
+import { addCar, createPaint } from './parts/carBody';
+import type { Car } from './parts/carBody';
+import { addRoofRails } from './parts/fittings';
+import { addWheel } from './parts/wheels';
 
 const SUV: Car = {
   length: 4.7,

@@ -1,8 +1,8 @@
 import { addBox, addRoundedBox, addSideProfile, FINISHES } from '../../../kit';
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
-import { addCar, createPaint } from './shared/carBody';
-import type { Car } from './shared/carBody';
-import { addSideWindows } from './shared/fittings';
+import { addCar, createPaint } from './parts/carBody';
+import type { Car } from './parts/carBody';
+import { addSideWindows } from './parts/fittings';
 
 const VAN: Car = {
   length: 5.3,

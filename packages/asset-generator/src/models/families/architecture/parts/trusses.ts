@@ -37,17 +37,15 @@ export function addTruss(
 ): void {
   const { chords, radius, material } = options;
   for (const path of chords) addTube(model, { path, radius, segments: 4, material });
-  chords[0]
-    .slice(1)
-    .forEach((_, index) =>
-      addRod(model, {
-        start: chords[index % 2][index],
-        end: chords[(index + 1) % 2][index + 1],
-        radius: radius * 0.6,
-        segments: 3,
-        capped: false,
-        creaseAngle: 180,
-        material,
-      }),
-    );
+  chords[0].slice(1).forEach((_, index) =>
+    addRod(model, {
+      start: chords[index % 2][index],
+      end: chords[(index + 1) % 2][index + 1],
+      radius: radius * 0.6,
+      segments: 3,
+      capped: false,
+      creaseAngle: 180,
+      material,
+    }),
+  );
 }

@@ -7,8 +7,8 @@ import {
   createDeciduous,
   getRandomDirection,
   UP,
-} from '../../vegetation/shared/leaves';
-import type { Leaf } from '../../vegetation/shared/leaves';
+} from '../../vegetation/parts/leaves';
+import type { Leaf } from '../../vegetation/parts/leaves';
 
 /** Adds a woody climber along `path`, with leaves scattered within `spread` of it. */
 export function addVine(

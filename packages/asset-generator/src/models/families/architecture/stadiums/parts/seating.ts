@@ -17,7 +17,7 @@ import {
 import type { Finish, Model, PartOptions, Vec2, Vec3 } from '../../../../kit';
 import { repeatAlongEdges } from '../../../construction/shapes';
 import { addSteps } from '../../../construction/steps';
-import { RECESS } from '../../shared/stonework';
+import { RECESS } from '../../parts/stonework';
 
 /** Maps a fraction along a stand and a distance behind its front edge to a plan position. */
 export interface StandPlan {
