@@ -24,7 +24,7 @@ export interface Member {
   grainDirection: Point;
 }
 
-export const FRAME_MATERIAL_ID = 'oak-beam';
+const FRAME_MATERIAL_ID = 'oak-beam';
 /** The ratio of a miter's length to the wall's thickness at which the wall turns by 45°. */
 const SHARP_MITER_RATIO = 0.4;
 

@@ -10,7 +10,7 @@ import { getDistance } from '../math/vector';
 import type { ElementKind, ElementRef } from '../project/elementRef';
 import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
+import { memoizeByFloor } from '../project/referenceCache';
 import { getElementOutline } from './elementOutline';
 import { getFloorElements } from './elementQueries';
 
@@ -31,13 +31,15 @@ function getHitOutline(project: Project, element: ElementRef): Point[] {
   return offsetShapes([roof.outline], roof.overhang)[0]?.polygon ?? roof.outline;
 }
 
-const getHitIndex = memoizeByReference((project: Project, floorId: string) =>
-  new RBush<HitTarget>().load(
-    getFloorElements(project, floorId)
-      .map((element) => ({ element, outline: getHitOutline(project, element) }))
-      .filter(({ outline }) => outline.length > 0)
-      .map((target) => Object.assign(getBounds(target.outline), target)),
-  ),
+const getHitIndex = memoizeByFloor(
+  (project: Project, floorId: string) =>
+    new RBush<HitTarget>().load(
+      getFloorElements(project, floorId)
+        .map((element) => ({ element, outline: getHitOutline(project, element) }))
+        .filter(({ outline }) => outline.length > 0)
+        .map((target) => Object.assign(getBounds(target.outline), target)),
+    ),
+  (_, floorId) => floorId,
 );
 
 function getMeanWidth(outline: Point[]): number {

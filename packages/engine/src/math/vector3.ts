@@ -39,6 +39,6 @@ export function getDistance3(a: Point3, b: Point3): number {
 
 /** Returns the unit vector along `vector`, or +z for the zero vector. */
 export function normalizeVector3(vector: Point3): Point3 {
-  const length = Math.hypot(vector[0], vector[1], vector[2]);
+  const length = Math.sqrt(getDotProduct3(vector, vector));
   return length === 0 ? [0, 0, 1] : [vector[0] / length, vector[1] / length, vector[2] / length];
 }

@@ -1,4 +1,4 @@
-import { internArray, memoizeByReference } from './referenceCache';
+import { internArray, memoizeByFloor, memoizeByReference } from './referenceCache';
 
 describe('memoizeByReference', () => {
   const createPair = memoizeByReference((source: object, label: string) => [source, label]);
@@ -14,6 +14,35 @@ describe('memoizeByReference', () => {
 
   it('distinguishes equal objects', () => {
     expect(createPair({}, 'a')).not.toBe(createPair({}, 'a'));
+  });
+});
+
+describe('memoizeByFloor', () => {
+  const createPair = memoizeByFloor(
+    (source: object, floorId: string) => [source, floorId],
+    (_, floorId) => floorId,
+  );
+  const laterSources = Array.from({ length: 20 }, () => ({}));
+
+  it('releases an entry after many later ones of its floor', () => {
+    const source = {};
+    const result = createPair(source, 'ground');
+    laterSources.forEach((other) => createPair(other, 'ground'));
+    expect(createPair(source, 'ground')).not.toBe(result);
+  });
+
+  it('keeps an entry that stays in use', () => {
+    const source = {};
+    const result = createPair(source, 'ground');
+    laterSources.flatMap((other) => [other, source]).forEach((other) => createPair(other, 'ground'));
+    expect(createPair(source, 'ground')).toBe(result);
+  });
+
+  it('keeps an entry while another floor changes', () => {
+    const source = {};
+    const result = createPair(source, 'ground');
+    laterSources.forEach((other) => createPair(other, 'attic'));
+    expect(createPair(source, 'ground')).toBe(result);
   });
 });
 

@@ -14,6 +14,10 @@ function getChildNode<Result>(node: CacheNode<Result>, key: unknown): CacheNode<
   return child;
 }
 
+function getLeafNode<Result>(root: CacheNode<Result>, keys: unknown[]): CacheNode<Result> {
+  return keys.reduce<CacheNode<Result>>(getChildNode, root);
+}
+
 /**
  * Caches the results of the pure function `computeResult` by the identity of its arguments.
  * An entry is released with any of its object arguments. Callers must not mutate a result.
@@ -23,8 +27,45 @@ export function memoizeByReference<Arguments extends [object, ...unknown[]], Res
 ): (...args: Arguments) => Result {
   const root: CacheNode<Result> = {};
   return (...args) => {
-    const node = args.reduce<CacheNode<Result>>(getChildNode, root);
+    const node = getLeafNode(root, args);
     node.entry ??= { result: computeResult(...args) };
+    return node.entry.result;
+  };
+}
+
+interface CacheGenerations<Result> {
+  current: CacheNode<Result>;
+  previous: CacheNode<Result>;
+  currentEntryCount: number;
+}
+
+const ENTRIES_PER_GENERATION = 4;
+
+/**
+ * Like `memoizeByReference`, but keeps only the recently used entries of each floor. It is for results that
+ * describe a whole floor, of which the undo history would otherwise retain one for each step.
+ */
+export function memoizeByFloor<Arguments extends [object, ...unknown[]], Result>(
+  computeResult: (...args: Arguments) => Result,
+  getFloorId: NoInfer<(...args: Arguments) => string | undefined>,
+): (...args: Arguments) => Result {
+  const generationsByFloorId = new Map<string | undefined, CacheGenerations<Result>>();
+  return (...args) => {
+    const floorId = getFloorId(...args);
+    const generations = generationsByFloorId.get(floorId) ?? {
+      current: {},
+      previous: {},
+      currentEntryCount: 0,
+    };
+    const node = getLeafNode(generations.current, args);
+    if (node.entry) return node.entry.result;
+
+    node.entry = getLeafNode(generations.previous, args).entry ?? { result: computeResult(...args) };
+    const isFull = ++generations.currentEntryCount === ENTRIES_PER_GENERATION;
+    generationsByFloorId.set(
+      floorId,
+      isFull ? { current: {}, previous: generations.current, currentEntryCount: 0 } : generations,
+    );
     return node.entry.result;
   };
 }

@@ -9,7 +9,7 @@ import { offsetRingEdges } from '../math/ringOffset';
 import { roundCoordinate, TOLERANCE } from '../math/scalar';
 import { intersectLines } from '../math/segment';
 import { getDirection, getDistance, roundPoint } from '../math/vector';
-import { memoizeByReference } from '../project/referenceCache';
+import { memoizeByFloor } from '../project/referenceCache';
 import { getWallGraph } from '../walls/wallGraph';
 import { getMergedOutlines } from '../walls/wallOutline';
 import type { Wall } from '../walls/wallSchema';
@@ -26,7 +26,7 @@ export interface WallUnion {
   footprint: Region[];
 }
 
-export const MIN_ROOM_AREA = 0.25;
+const MIN_ROOM_AREA = 0.25;
 /** Outlines grow by this distance before the union, so that bodies within TOLERANCE of each other overlap. */
 const OVERLAP_MARGIN = 0.6 * TOLERANCE;
 const COLLINEAR_TOLERANCE = 0.3 * TOLERANCE;
@@ -98,20 +98,23 @@ function subtractNestedRegions(enclosures: DetectedRoom[], wallRegions: Region[]
   });
 }
 
-export const getWallUnion = memoizeByReference((walls: readonly Wall[]): WallUnion => {
-  const wallRegions = unionWallBodies(walls);
-  const enclosures = wallRegions
-    .flatMap((region) => region.holes)
-    .map((hole): DetectedRoom => ({
-      polygon: toRoomRing(hole),
-      holes: [],
-      area: roundCoordinate(getPolygonArea(hole)),
-    }));
-  const footprint = subtractNestedRegions(enclosures, wallRegions)
-    .filter(({ holes }) => holes.some((hole) => getPolygonArea(hole) >= MIN_ROOM_AREA))
-    .map(({ polygon }) => ({ polygon, holes: [] }));
-  return { wallRegions, rooms: enclosures.filter(({ area }) => area >= MIN_ROOM_AREA), footprint };
-});
+export const getWallUnion = memoizeByFloor(
+  (walls: readonly Wall[]): WallUnion => {
+    const wallRegions = unionWallBodies(walls);
+    const enclosures = wallRegions
+      .flatMap((region) => region.holes)
+      .map((hole): DetectedRoom => ({
+        polygon: toRoomRing(hole),
+        holes: [],
+        area: roundCoordinate(getPolygonArea(hole)),
+      }));
+    const footprint = subtractNestedRegions(enclosures, wallRegions)
+      .filter(({ holes }) => holes.some((hole) => getPolygonArea(hole) >= MIN_ROOM_AREA))
+      .map(({ polygon }) => ({ polygon, holes: [] }));
+    return { wallRegions, rooms: enclosures.filter(({ area }) => area >= MIN_ROOM_AREA), footprint };
+  },
+  (walls) => walls[0]?.floorId,
+);
 
 /** Returns the regions that the `walls` of one floor enclose, along their inner faces. */
 export function detectRooms(walls: readonly Wall[]): DetectedRoom[] {

@@ -1,25 +1,33 @@
 import type { Point, Point3, Region } from '../math/point';
 import { triangulateRings } from '../math/triangulation';
-import { normalizeVector3 } from '../math/vector3';
 import type { Face } from './solid';
 
 const TRIANGLE_INDICES = [0, 1, 2];
 const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
 const FLIPPED_QUAD_INDICES = [1, 2, 3, 1, 3, 0];
 
-/** Returns the outward unit normal of `face` by Newell's method. */
+/** Returns the outward unit normal of `face`, from the cross products of the diagonals of a fan of quads. */
 export function getFaceNormal({ vertices }: Pick<Face, 'vertices'>): Point3 {
+  const origin = vertices[0];
   let x = 0;
   let y = 0;
   let z = 0;
-  for (let index = 0, start = vertices[vertices.length - 1]; index < vertices.length; index++) {
-    const end = vertices[index];
-    x += (start[1] - end[1]) * (start[2] + end[2]);
-    y += (start[2] - end[2]) * (start[0] + end[0]);
-    z += (start[0] - end[0]) * (start[1] + end[1]);
-    start = end;
+  for (let index = 2; index < vertices.length; index += 2) {
+    const previous = vertices[index - 1];
+    const current = vertices[index];
+    const next = vertices[(index + 1) % vertices.length];
+    const ax = current[0] - origin[0];
+    const ay = current[1] - origin[1];
+    const az = current[2] - origin[2];
+    const bx = next[0] - previous[0];
+    const by = next[1] - previous[1];
+    const bz = next[2] - previous[2];
+    x += ay * bz - az * by;
+    y += az * bx - ax * bz;
+    z += ax * by - ay * bx;
   }
-  return normalizeVector3([x, y, z]);
+  const length = Math.sqrt(x * x + y * y + z * z);
+  return length === 0 ? [0, 0, 1] : [x / length, y / length, z / length];
 }
 
 /** Returns true if vertices `b` and `d` of a planar quad lie on opposite sides of the diagonal `a`–`c`. */

@@ -14,6 +14,7 @@ export const LAYERS = [
   'drainage',
   'terrain',
   'objects',
+  'hatching',
   'dimensions',
   'annotations',
 ] as const;

@@ -84,15 +84,13 @@ function appendEdgeFaces(
 /** Returns the faces of the closed solid that `profile` sweeps across `thickness`, centered on the wall. */
 export function extrudeProfile(piece: WallPiece, profile: Profile, thickness: number): Face[] {
   const faces: Face[] = [];
-  const rightRings: Point3[][] = [];
-  const leftRings: Point3[][] = [];
-  [profile.polygon].concat(profile.holes).forEach((ring) => {
-    const right = projectProfileRing(piece, ring, -thickness / 2);
-    const left = projectProfileRing(piece, ring, thickness / 2);
-    appendEdgeFaces(faces, piece, ring, right, left);
-    rightRings.push(right);
-    leftRings.push(left.reverse());
-  });
+  const rings = [profile.polygon].concat(profile.holes);
+  const rightRings = rings.map((ring) => projectProfileRing(piece, ring, -thickness / 2));
+  const leftRings = rings.map((ring) => projectProfileRing(piece, ring, thickness / 2));
+  for (let index = 0; index < rings.length; index++) {
+    appendEdgeFaces(faces, piece, rings[index], rightRings[index], leftRings[index]);
+    leftRings[index].reverse();
+  }
   faces.push(
     createSideFace(piece.rightMaterialId, rightRings, profile.triangles),
     createSideFace(piece.leftMaterialId, leftRings, profile.triangles),

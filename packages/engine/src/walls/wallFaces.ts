@@ -54,9 +54,11 @@ export function findFaceContacts({ index }: WallGraph, ring: Point[]): FaceConta
   const ringBodies = ring.length <= MAX_EDGES_PER_SEARCH ? index.search(getBounds(ring)) : null;
   ring.forEach((start, edgeIndex) => {
     const end = ring[(edgeIndex + 1) % ring.length];
-    const bounds = getBounds([start, end]);
-    const { minX, minY, maxX, maxY } = bounds;
-    const bodies = ringBodies ?? index.search(bounds);
+    const minX = Math.min(start[0], end[0]);
+    const minY = Math.min(start[1], end[1]);
+    const maxX = Math.max(start[0], end[0]);
+    const maxY = Math.max(start[1], end[1]);
+    const bodies = ringBodies ?? index.search({ minX, minY, maxX, maxY });
     for (let bodyIndex = 0; bodyIndex < bodies.length; bodyIndex++) {
       const body = bodies[bodyIndex];
       if (body.minX > maxX || body.maxX < minX || body.minY > maxY || body.maxY < minY) continue;

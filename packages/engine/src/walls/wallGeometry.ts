@@ -2,7 +2,7 @@ import type { Point } from '../math/point';
 import { sumBy } from '../math/scalar';
 import { findEntity, getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
+import { memoizeByFloor } from '../project/referenceCache';
 import type { Room } from '../rooms/roomSchema';
 import type { WallSide } from './wallAxis';
 import { type EndCut, type Endpoint, getWallGraph, type WallBody } from './wallGraph';
@@ -35,6 +35,7 @@ export interface WallGeometry {
 }
 
 export interface FloorWalls {
+  /** In the order of the project's walls and of the wall graph's bodies. */
   walls: WallGeometry[];
   wallsById: Map<string, WallGeometry>;
 }
@@ -111,19 +112,22 @@ function internGeometry(geometry: WallGeometry): WallGeometry {
   return geometry;
 }
 
-const computeFloorWalls = memoizeByReference((floorWalls: Wall[], rooms: Room[]): FloorWalls => {
-  const graph = getWallGraph(floorWalls);
-  const contactsByBody = findRoomContacts(graph, rooms);
-  const wallsById = new Map<string, WallGeometry>();
-  const walls = graph.bodies.map((body) => {
-    const contacts = contactsByBody.get(body) ?? [];
-    const left = createSideSpans(graph, body, 'left', contacts);
-    const right = createSideSpans(graph, body, 'right', contacts);
-    return internGeometry(createWallGeometry(body, left, right));
-  });
-  walls.forEach((geometry) => wallsById.set(geometry.wall.id, geometry));
-  return { walls, wallsById };
-});
+const computeFloorWalls = memoizeByFloor(
+  (floorWalls: Wall[], rooms: Room[]): FloorWalls => {
+    const graph = getWallGraph(floorWalls);
+    const contactsByBody = findRoomContacts(graph, rooms);
+    const wallsById = new Map<string, WallGeometry>();
+    const walls = graph.bodies.map((body) => {
+      const contacts = contactsByBody.get(body) ?? [];
+      const left = createSideSpans(graph, body, 'left', contacts);
+      const right = createSideSpans(graph, body, 'right', contacts);
+      return internGeometry(createWallGeometry(body, left, right));
+    });
+    walls.forEach((geometry) => wallsById.set(geometry.wall.id, geometry));
+    return { walls, wallsById };
+  },
+  (walls) => walls[0]?.floorId,
+);
 
 export function getFloorWalls(project: Project, floorId: string): FloorWalls {
   return computeFloorWalls(

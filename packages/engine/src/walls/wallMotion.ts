@@ -25,8 +25,11 @@ const MIN_DISPLACEMENT = 1e-7;
 /** Returns the endpoints that form one corner with `endpoint`. In a traced plan they miss each other slightly. */
 function getCornerEndpoints(endpoint: Endpoint): Endpoint[] {
   const { junction, hosts, point } = endpoint;
+  const isIsolated = hosts.length === 0 && junction.every(({ body }) => body.hostedEndpoints.length === 0);
+  if (isIsolated) return junction.length > 0 ? junction : [endpoint];
+
   const bodies = junction.map(({ body }) => body);
-  const radius = Math.max(...[...bodies, ...hosts].map((body) => body.halfThickness));
+  const radius = Math.max(...bodies.concat(hosts).map((body) => body.halfThickness));
   const isJoinedByWall = (other: Endpoint): boolean =>
     other.junction.some(({ body }) => bodies.includes(body));
   const nearMisses = [
@@ -35,13 +38,14 @@ function getCornerEndpoints(endpoint: Endpoint): Endpoint[] {
   ]
     .filter((other) => getDistance(other.point, point) <= radius && !isJoinedByWall(other))
     .flatMap((other) => other.junction);
-  return [endpoint, ...junction, ...nearMisses];
+  return junction.concat(nearMisses);
 }
 
 function getNeighbors(endpoint: Endpoint): WallBody[] {
-  return [...getCornerEndpoints(endpoint).map(({ body }) => body), ...endpoint.hosts].filter(
-    (body) => body !== endpoint.body,
-  );
+  return getCornerEndpoints(endpoint)
+    .map(({ body }) => body)
+    .concat(endpoint.hosts)
+    .filter((body) => body !== endpoint.body);
 }
 
 function isTransverse(a: Point, b: Point): boolean {
@@ -71,8 +75,8 @@ function moveJunction(motion: Motion, endpoint: Endpoint, target: Point): void {
 }
 
 function applyMotion(motion: Motion, { wall, endpoints }: WallBody): Wall {
-  const [start, end] = endpoints.map((endpoint) => motion.get(endpoint) ?? endpoint.point);
-  return { ...wall, ...createWallAxis(start, end) };
+  const points = endpoints.map((endpoint) => motion.get(endpoint) ?? endpoint.point);
+  return { ...wall, ...createWallAxis(points[0], points[1]) };
 }
 
 /** Extends or shortens the walls that end in `host`, so that they end in `nextHost`. */
@@ -108,7 +112,7 @@ function resolveMotion(motion: Motion): Wall[] {
   // Map.forEach also visits the endpoints that are added during the iteration.
   motion.forEach((_, { body }) => {
     movedBodies.add(body);
-    moveHostedEndpoints(motion, body, applyMotion(motion, body));
+    if (body.hostedEndpoints.length > 0) moveHostedEndpoints(motion, body, applyMotion(motion, body));
   });
   return [...movedBodies].map((body) => applyMotion(motion, body));
 }

@@ -14,7 +14,7 @@ export interface Profile extends Region {
 const SINGLE_NOTCH_TRIANGLES = [0, 1, 6, 0, 6, 7, 1, 2, 5, 1, 5, 6, 2, 3, 4, 2, 4, 5];
 const SINGLE_HOLE_TRIANGLES = [...SINGLE_NOTCH_TRIANGLES, 3, 0, 7, 3, 7, 4];
 
-export function getPieceBounds({ start, end, height }: WallPiece): Bounds {
+function getPieceBounds({ start, end, height }: WallPiece): Bounds {
   return { minX: start, minY: 0, maxX: end, maxY: height };
 }
 

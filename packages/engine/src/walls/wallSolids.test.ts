@@ -59,6 +59,15 @@ describe.each([
 });
 
 describe('getWallSolids', () => {
+  it('cuts a window through a second wall that overlaps its own', () => {
+    const project = {
+      ...buildProjectWithWalls([buildWall([0, 0], [4, 0]), buildWall([5.6, 0], [1.6, 0])]),
+      openings: [buildWindow()],
+    };
+    const [, overlappingSolid] = getWallSolids(project, GROUND_FLOOR_ID);
+    expect(getSolidVolume(overlappingSolid)).toBeCloseTo((WALL_AREA - 0.6 * 1.2) * 0.2, 6);
+  });
+
   it('stops walls under the slab above', () => {
     const vertices = getSolidVertices(
       getWallSolids(buildRectangleProject({ floorCount: 2 }), GROUND_FLOOR_ID),

@@ -8,15 +8,15 @@ import { TOLERANCE } from '../math/scalar';
 import { intersectSegments } from '../math/segment';
 import { getDistance } from '../math/vector';
 import { getOpeningProfile } from '../opening-models/openingProfile';
-import { getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { concatSolids } from '../solids/concatSolids';
-import type { Solid } from '../solids/solid';
+import type { Face, Solid } from '../solids/solid';
 import { getWallEnd, getWallPoint, getWallStart } from './wallAxis';
 import { getFloorWalls, type WallGeometry } from './wallGeometry';
-import { hasVolume } from './wallGraph';
+import { getFloorWallGraph, hasVolume } from './wallGraph';
+import { getWallHoles } from './wallHoles';
 import { buildLedges } from './wallLedges';
 import { createWallPiece, splitIntoPieces, type WallPiece } from './wallPieces';
 
@@ -75,23 +75,30 @@ function getWallPieces(
 
 const buildWallSolids = memoizeByReference(
   (limits: WallLimits, openings: Opening[], geometry: WallGeometry): Solid[] => {
+    if (!hasVolume(geometry)) return [];
     const { wall } = geometry;
     const profiles = openings
       .map((opening) => getOpeningProfile(opening, wall))
       .filter((profile) => profile.length > 0);
     const isFacade = geometry.exteriorSide !== null;
-    return getWallPieces(geometry, limits)
-      .flatMap((piece) => buildWallPiece(piece, profiles).concat(buildLedges(piece, limits.slabAbove)))
-      .map((faces) => ({ elementId: wall.id, layer: 'walls', faces, isFacade }));
+    const solids: Solid[] = [];
+    const appendSolid = (faces: Face[]): number =>
+      solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
+    getWallPieces(geometry, limits).forEach((piece) => {
+      buildWallPiece(piece, profiles).forEach(appendSolid);
+      buildLedges(piece, limits.slabAbove).forEach(appendSolid);
+    });
+    return solids;
   },
 );
 
 /** Returns the solids of a floor's walls. A wall is built again only if an edit affects it. */
 export function getWallSolids(project: Project, floorId: string): Solid[] {
   const limits = getWallLimits(project, floorId);
+  const { walls } = getFloorWalls(project, floorId);
   return concatSolids(
-    getFloorWalls(project, floorId)
-      .walls.filter(hasVolume)
-      .map((geometry) => buildWallSolids(limits, getWallOpenings(project, geometry.wall.id), geometry)),
+    getFloorWallGraph(project, floorId).bodies.map((body, index) =>
+      buildWallSolids(limits, getWallHoles(project, body), walls[index]),
+    ),
   );
 }

@@ -1,0 +1,53 @@
+import { getCrossProduct, getDotProduct } from '../math/vector';
+import { getWallOpenings } from '../openings/openingQueries';
+import type { Opening } from '../openings/openingSchema';
+import type { Project } from '../project/projectSchema';
+import { internArray, memoizeByReference } from '../project/referenceCache';
+import { getWallLength, getWallPoint, toWallCoordinates } from './wallAxis';
+import type { WallBody } from './wallGraph';
+import type { Wall } from './wallSchema';
+
+const MAX_OVERLAP_SINE = 0.1;
+
+/** Returns the walls that may run inside `body`. A wall can be listed more than once. */
+function findOverlappingWalls({ endpoints, hostedEndpoints, direction }: WallBody): Wall[] {
+  const candidates = hostedEndpoints.map(({ body }) => body).concat(endpoints[0].hosts, endpoints[1].hosts);
+  endpoints.forEach((endpoint) => {
+    const { junction } = endpoint;
+    for (let index = 0; index < junction.length; index++) {
+      const other = junction[index];
+      if (other !== endpoint && getDotProduct(other.direction, endpoint.direction) > 0)
+        candidates.push(other.body);
+    }
+  });
+  return candidates
+    .filter((candidate) => Math.abs(getCrossProduct(candidate.direction, direction)) < MAX_OVERLAP_SINE)
+    .map(({ wall }) => wall);
+}
+
+const projectOpenings = memoizeByReference((openings: Opening[], source: Wall, target: Wall): Opening[] =>
+  openings.flatMap((opening) => {
+    const [center, leftOffset] = toWallCoordinates(
+      target,
+      getWallPoint(source, opening.offset + opening.width / 2),
+    );
+    const offset = center - opening.width / 2;
+    const isObstructed =
+      opening.offset + opening.width <= getWallLength(source) &&
+      Math.abs(leftOffset) < (source.thickness + target.thickness) / 2 &&
+      offset + opening.width > 0 &&
+      offset < getWallLength(target);
+    return isObstructed ? { ...opening, offset } : [];
+  }),
+);
+
+/** Returns the openings of a wall and those of the walls that overlap it, which it would otherwise obstruct. */
+export function getWallHoles(project: Project, body: WallBody): Opening[] {
+  const openings = getWallOpenings(project, body.wall.id);
+  const overlappingWalls = findOverlappingWalls(body);
+  if (overlappingWalls.length === 0) return openings;
+  const projected = [...new Set(overlappingWalls)].flatMap((wall) =>
+    projectOpenings(getWallOpenings(project, wall.id), wall, body.wall),
+  );
+  return internArray([...openings, ...projected].sort((a, b) => a.offset - b.offset));
+}
