@@ -1,0 +1,76 @@
+import type { LocalizedText } from '../localizedText';
+import type { QuantityUnit } from '../materials/material';
+
+/** Priced work that is not a material, an opening style or a catalog item. */
+interface ConstructionItem {
+  name: LocalizedText;
+  unit: QuantityUnit;
+  /** Estimated price in USD for one `unit`. */
+  unitPrice: number;
+}
+
+/** By id. The price of a building system is added to the price of the wall's material. */
+export const CONSTRUCTION_ITEMS = {
+  'system-log': { name: { en: 'Log wall assembly', es: 'Montaje de troncos' }, unit: 'm2', unitPrice: 55 },
+  'system-timber-frame': {
+    name: { en: 'Timber frame', es: 'Entramado de madera' },
+    unit: 'm2',
+    unitPrice: 85,
+  },
+  'system-post-beam': {
+    name: { en: 'Post and beam frame', es: 'Estructura de poste y viga' },
+    unit: 'm2',
+    unitPrice: 110,
+  },
+  'system-adobe': { name: { en: 'Adobe blockwork', es: 'Fábrica de adobe' }, unit: 'm2', unitPrice: 52 },
+  'system-rammed-earth': {
+    name: { en: 'Rammed earth formwork', es: 'Encofrado de tapial' },
+    unit: 'm2',
+    unitPrice: 45,
+  },
+  'system-quincha': { name: { en: 'Quincha frame', es: 'Armazón de quincha' }, unit: 'm2', unitPrice: 36 },
+  'gable-walls': { name: { en: 'Gable walls', es: 'Hastiales' }, unit: 'm2', unitPrice: 75 },
+  gutter: { name: { en: 'Gutter', es: 'Canalón' }, unit: 'm', unitPrice: 18 },
+  downpipe: { name: { en: 'Downpipe', es: 'Bajante' }, unit: 'unit', unitPrice: 45 },
+  'stair-step-straight': {
+    name: { en: 'Straight stair step', es: 'Peldaño de escalera recta' },
+    unit: 'unit',
+    unitPrice: 140,
+  },
+  'stair-step-l': {
+    name: { en: 'L-shaped stair step', es: 'Peldaño de escalera en L' },
+    unit: 'unit',
+    unitPrice: 170,
+  },
+  'stair-step-u': {
+    name: { en: 'U-shaped stair step', es: 'Peldaño de escalera en U' },
+    unit: 'unit',
+    unitPrice: 190,
+  },
+  'stair-step-spiral': {
+    name: { en: 'Spiral stair step', es: 'Peldaño de escalera de caracol' },
+    unit: 'unit',
+    unitPrice: 240,
+  },
+  'handrail-balusters': {
+    name: { en: 'Baluster railing', es: 'Barandilla de barrotes' },
+    unit: 'm',
+    unitPrice: 120,
+  },
+  'handrail-glass': {
+    name: { en: 'Glass panel railing', es: 'Barandilla acristalada' },
+    unit: 'm',
+    unitPrice: 290,
+  },
+  'ramp-slab': { name: { en: 'Ramp slab', es: 'Losa de rampa' }, unit: 'm2', unitPrice: 130 },
+  elevator: { name: { en: 'Elevator', es: 'Ascensor' }, unit: 'unit', unitPrice: 22_000 },
+  'elevator-stop': {
+    name: { en: 'Elevator stop', es: 'Parada de ascensor' },
+    unit: 'unit',
+    unitPrice: 4_500,
+  },
+  'earthwork-cut': { name: { en: 'Excavation', es: 'Excavación' }, unit: 'm3', unitPrice: 28 },
+  'earthwork-fill': { name: { en: 'Earth fill', es: 'Relleno de tierras' }, unit: 'm3', unitPrice: 22 },
+} satisfies Record<string, ConstructionItem>;
+
+export type ConstructionItemId = keyof typeof CONSTRUCTION_ITEMS;

@@ -1,0 +1,94 @@
+import type { ConstructionItemId } from '@atrio/catalog';
+
+import { getElevatorGeometry } from '../elevators/elevatorGeometry';
+import type { Elevator } from '../elevators/elevatorSchema';
+import { getPolygonArea } from '../math/polygon';
+import { sumBy } from '../math/scalar';
+import { getDistance3 } from '../math/vector3';
+import type { Project } from '../project/projectSchema';
+import { getElementRailings } from '../railings/floorRailings';
+import { getRampGeometry, type RampGeometry } from '../ramps/rampGeometry';
+import type { Ramp } from '../ramps/rampSchema';
+import { getStairGeometry, type StairGeometry } from '../stairs/stairGeometry';
+import type { Stair, StairShape } from '../stairs/stairSchema';
+import { getBudgetItem, getConstructionItem } from './budgetItems';
+import { createTerms, type Measurement } from './measurement';
+
+const STEP_ITEM_IDS: Record<StairShape, ConstructionItemId> = {
+  straight: 'stair-step-straight',
+  L: 'stair-step-l',
+  U: 'stair-step-u',
+  spiral: 'stair-step-spiral',
+};
+
+function createSource(
+  kind: 'stair' | 'ramp' | 'elevator',
+  id: string,
+  floorId: string,
+): Omit<Measurement, 'item' | 'terms'> {
+  return { groupId: 'circulation', element: { kind, id }, floorId };
+}
+
+/** Returns one term for the sloped railing, and one for the guard around each slab void. */
+function measureRailings(
+  project: Project,
+  element: Stair | Ramp,
+  geometry: StairGeometry | RampGeometry,
+): Pick<Measurement, 'item' | 'terms'> {
+  const lengths = project.floors
+    .flatMap((floor) => getElementRailings(project, floor.id, element, geometry))
+    .map(({ segments }) => sumBy(segments, ({ start, end }) => getDistance3(start, end)))
+    .filter((length) => length > 0);
+  return {
+    item: getConstructionItem(element.railing === 'glass' ? 'handrail-glass' : 'handrail-balusters'),
+    terms: createTerms(...lengths),
+  };
+}
+
+function measureStair(project: Project, stair: Stair): Measurement[] {
+  const geometry = getStairGeometry(project, stair);
+  const source = createSource('stair', stair.id, stair.floorId);
+  const treadArea = sumBy(geometry.treads, (tread) => getPolygonArea(tread.polygon));
+  return [
+    {
+      ...source,
+      item: getConstructionItem(STEP_ITEM_IDS[stair.shape]),
+      terms: createTerms(geometry.treads.length),
+    },
+    { ...source, item: getBudgetItem('material', stair.materialId), terms: createTerms(treadArea) },
+    { ...source, ...measureRailings(project, stair, geometry) },
+  ];
+}
+
+function measureRamp(project: Project, ramp: Ramp): Measurement[] {
+  const geometry = getRampGeometry(project, ramp);
+  const source = createSource('ramp', ramp.id, ramp.floorId);
+  const terms = [{ operands: [Math.hypot(geometry.length, geometry.rise), ramp.width] }];
+  return [
+    { ...source, item: getConstructionItem('ramp-slab'), terms },
+    { ...source, item: getBudgetItem('material', ramp.materialId), terms },
+    { ...source, ...measureRailings(project, ramp, geometry) },
+  ];
+}
+
+function measureElevator(project: Project, elevator: Elevator): Measurement[] {
+  const { servedFloors } = getElevatorGeometry(project, elevator);
+  const countItem = (itemId: ConstructionItemId, floorId: string): Measurement => ({
+    ...createSource('elevator', elevator.id, floorId),
+    item: getConstructionItem(itemId),
+    terms: createTerms(1),
+  });
+  return [
+    countItem('elevator', servedFloors[0].id),
+    ...servedFloors.map((floor) => countItem('elevator-stop', floor.id)),
+  ];
+}
+
+/** Measures all stairs, ramps and elevators. */
+export function measureCirculation(project: Project): Measurement[] {
+  return [
+    ...project.stairs.flatMap((stair) => measureStair(project, stair)),
+    ...project.ramps.flatMap((ramp) => measureRamp(project, ramp)),
+    ...project.elevators.flatMap((elevator) => measureElevator(project, elevator)),
+  ];
+}

@@ -1,0 +1,45 @@
+import { getGroundFloor } from '../floors/floorQueries';
+import type { Project } from '../project/projectSchema';
+import { type Earthwork, getEarthworks } from '../terrain/earthworks';
+import type { TerrainFeature } from '../terrain/terrainFeatureSchema';
+import { getTerrainMaterialId, SOIL_MATERIAL_ID, TERRAIN_KIND_TRAITS } from '../terrain/terrainKinds';
+import { getBudgetItem, getConstructionItem } from './budgetItems';
+import { createAreaTerm, createTerms, type Measurement } from './measurement';
+
+function measureVolumes(
+  { featureId, floorId, cutVolume, fillVolume }: Earthwork,
+  groundFloorId: string,
+): Measurement[] {
+  const source: Omit<Measurement, 'item' | 'terms'> = {
+    groupId: 'earthworks',
+    element: featureId ? { kind: 'terrainFeature', id: featureId } : null,
+    floorId: floorId ?? groundFloorId,
+  };
+  return [
+    { ...source, item: getConstructionItem('earthwork-cut'), terms: createTerms(cutVolume) },
+    { ...source, item: getConstructionItem('earthwork-fill'), terms: createTerms(fillVolume) },
+  ];
+}
+
+function isPaved(feature: TerrainFeature): boolean {
+  return TERRAIN_KIND_TRAITS[feature.kind].isCut && getTerrainMaterialId(feature) !== SOIL_MATERIAL_ID;
+}
+
+function measurePaving(feature: TerrainFeature, floorId: string): Measurement {
+  return {
+    groupId: 'earthworks',
+    item: getBudgetItem('material', getTerrainMaterialId(feature)),
+    element: { kind: 'terrainFeature', id: feature.id },
+    floorId,
+    terms: [createAreaTerm(feature.polygon)],
+  };
+}
+
+/** Measures moved earth and paving. All of it belongs to the ground floor, except the pit of a basement floor. */
+export function measureEarthworks(project: Project): Measurement[] {
+  const groundFloorId = getGroundFloor(project).id;
+  return [
+    ...getEarthworks(project).flatMap((earthwork) => measureVolumes(earthwork, groundFloorId)),
+    ...project.terrainFeatures.filter(isPaved).map((feature) => measurePaving(feature, groundFloorId)),
+  ];
+}
