@@ -65,3 +65,6 @@ export const previewColors = {
   valid: { stroke: colors.accent, fill: 'rgba(37, 99, 235, 0.16)' },
   invalid: { stroke: '#DC2626', fill: 'rgba(220, 38, 38, 0.16)' },
 } as const;
+
+/** The segments of a chart, from the largest to the smallest. */
+export const chartColors = [colors.primary, colors.accent, '#60A5FA', colors.borderStrong] as const;
