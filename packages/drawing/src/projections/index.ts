@@ -1,1 +1,1 @@
-export {};
+export type { Task } from './task';

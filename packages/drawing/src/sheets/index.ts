@@ -1,1 +1,3 @@
-export {};
+export * from './createSheets';
+export { PAPER_NAMES, PAPER_SIZES, type PaperName } from './paper';
+export type { Sheet, SheetInput, SheetLabels } from './sheet';

@@ -1,1 +1,2 @@
-export {};
+export * from './printDocument';
+export { PRINT_PALETTE } from './printStyle';

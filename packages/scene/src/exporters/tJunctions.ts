@@ -1,19 +1,27 @@
-import { type Face, getDistance3, type Point3, triangulateFace } from '@atrio/engine';
+import {
+  type Face,
+  getDistance3,
+  offsetPoint3,
+  type Point3,
+  subtractVectors3,
+  triangulateFace,
+} from '@atrio/engine';
 
-/** A vertex lies on an edge if the path through it is at most this much longer, in meters. */
-const MAX_DETOUR = 1e-10;
+/** Distance in meters within which a vertex lies on an edge. It allows for floating-point error only. */
+const MAX_EDGE_DISTANCE = 1e-9;
 
-/** Splits the triangle `corners` at each of `vertices` that lies inside one of its edges. */
+function isInsideEdge(vertex: Point3, start: Point3, end: Point3): boolean {
+  const ratio = getDistance3(start, vertex) / getDistance3(start, end);
+  if (!(ratio > 0 && ratio < 1)) return false;
+  return getDistance3(vertex, offsetPoint3(start, subtractVectors3(end, start), ratio)) < MAX_EDGE_DISTANCE;
+}
+
+/** Splits the triangle `corners` at each of `candidates` that lies inside an edge. Both index `vertices`. */
 function splitTriangle(corners: number[], vertices: Point3[], candidates: number[]): number[] {
   for (let side = 0; side < 3; side++) {
     const [start, end, opposite] = [0, 1, 2].map((offset) => corners[(side + offset) % 3]);
-    const length = getDistance3(vertices[start], vertices[end]);
-    const inner = candidates.find((index) => {
-      const startDistance = getDistance3(vertices[start], vertices[index]);
-      if (startDistance === 0 || startDistance >= length) return false;
-      return startDistance + getDistance3(vertices[index], vertices[end]) - length < MAX_DETOUR;
-    });
-    if (inner === undefined || inner === opposite) continue;
+    const inner = candidates.find((index) => isInsideEdge(vertices[index], vertices[start], vertices[end]));
+    if (inner === undefined) continue;
     const remaining = candidates.filter((index) => index !== inner);
     return [
       ...splitTriangle([start, inner, opposite], vertices, remaining),

@@ -1,0 +1,83 @@
+import { EmptyModelError } from '@atrio/scene';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Dialog, MarqueeText, NoticeBanner, ProgressBar } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import type { ExportOptions } from '@/lib/export/exportOptions';
+import type { ExportSource } from '@/lib/export/sheetInput';
+import { useBackHandler } from '@/lib/hooks';
+import { StorageFullError } from '@/lib/services/storageFullError';
+
+import { useExport } from './useExport';
+
+interface ExportFooterProps {
+  source: ExportSource;
+  options: ExportOptions;
+}
+
+function getFailureKey(error: unknown): 'common:storageFull' | 'emptyModel' | 'failure' {
+  if (error instanceof StorageFullError) return 'common:storageFull';
+  return error instanceof EmptyModelError ? 'emptyModel' : 'failure';
+}
+
+/** The Export button, which the progress replaces. It owns the export's state, so progress renders nothing else. */
+export function ExportFooter({ source, options }: ExportFooterProps): ReactNode {
+  const { t } = useTranslation(['export', 'common']);
+  const { state, startExport, shareFile, resetExport } = useExport(source, options);
+  useBackHandler(resetExport, state.status === 'running');
+
+  if (state.status === 'running') {
+    const { stage, format, progress } = state;
+    const label =
+      stage.type === 'drawing'
+        ? t('stages.drawing', stage)
+        : t(`stages.${stage.type}`, { format: format.toUpperCase() });
+    return (
+      <View style={styles.row}>
+        <View style={styles.progress}>
+          <MarqueeText variant="bodyStrong">{label}</MarqueeText>
+          <ProgressBar label={label} progress={progress} />
+        </View>
+        <Button variant="secondary" label={t('common:actions.cancel')} onPress={resetExport} />
+      </View>
+    );
+  }
+
+  const failureKey = state.status === 'failed' ? getFailureKey(state.error) : null;
+  return (
+    <>
+      {state.status === 'succeeded' && (
+        <NoticeBanner
+          tone="success"
+          icon="checkmark-circle-outline"
+          message={t('ready', { fileName: state.file.name })}
+          action={{ label: t('shareAgain'), onPress: () => shareFile(state.file) }}
+        />
+      )}
+      <Button
+        icon="share-outline"
+        label={t('start', { format: options.format.toUpperCase() })}
+        onPress={startExport}
+      />
+      {failureKey && (
+        <Dialog
+          title={t(`${failureKey}.title`)}
+          message={t(`${failureKey}.message`)}
+          confirm={
+            failureKey === 'emptyModel'
+              ? undefined
+              : { label: t('common:actions.retry'), onPress: startExport }
+          }
+          onClose={resetExport}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  progress: { flex: 1, gap: spacing.sm },
+});

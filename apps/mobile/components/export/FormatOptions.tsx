@@ -1,0 +1,65 @@
+import { PAPER_NAMES } from '@atrio/drawing';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl, SwitchRow } from '@/components/ui';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { type ExportFormat, type ExportOptions, PRINT_SCALES } from '@/lib/export/exportOptions';
+import { useProject } from '@/lib/hooks';
+
+const SWITCH_NAMES = {
+  pdf: ['includesFurniture', 'includesBudget'],
+  dxf: ['includesFurniture'],
+  glb: ['includesFurniture', 'includesTerrain'],
+  obj: ['includesFurniture', 'includesTerrain'],
+  stl: ['includesFurniture', 'includesTerrain'],
+  json: [],
+} satisfies Record<ExportFormat, (keyof ExportOptions)[]>;
+
+export interface FormatOptionsProps {
+  options: ExportOptions;
+  onChange: (changes: Partial<ExportOptions>) => void;
+}
+
+/** The options of the selected format, indented beneath its row. */
+export function FormatOptions({ options, onChange }: FormatOptionsProps): ReactNode {
+  const { t } = useTranslation('export');
+  const { unit } = useProject();
+  return (
+    <View style={styles.container}>
+      {options.format === 'pdf' && (
+        <SegmentedControl
+          accessibilityLabel={t('options.paper')}
+          options={PAPER_NAMES.map((value) => ({ value, label: t(`options.paperNames.${value}`) }))}
+          value={options.paperName}
+          onChange={(paperName) => onChange({ paperName })}
+        />
+      )}
+      {options.format === 'stl' && (
+        <SegmentedControl
+          accessibilityLabel={t('options.printScale')}
+          options={PRINT_SCALES[unit].map((value) => ({ value, label: `1:${value}` }))}
+          value={options.printScale}
+          onChange={(printScale) => onChange({ printScale })}
+        />
+      )}
+      <View style={styles.switches}>
+        {SWITCH_NAMES[options.format].map((name) => (
+          <SwitchRow
+            key={name}
+            title={t(`options.${name}`)}
+            hasDivider={false}
+            value={options[name]}
+            onChange={(value) => onChange({ [name]: value })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  switches: { paddingLeft: sizes.icon + spacing.md },
+});

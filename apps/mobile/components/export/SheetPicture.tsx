@@ -1,0 +1,61 @@
+import { PAPER_SIZES, type PaperName, PRINT_PALETTE, type Sheet } from '@atrio/drawing';
+import { type ReactNode, useCallback } from 'react';
+import { ActivityIndicator, Image, PixelRatio, StyleSheet, View } from 'react-native';
+
+import { usePlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
+import { renderPlanImage } from '@/components/plan-editor/rendering/renderPlanImage';
+import { colors, shadows } from '@/constants/theme';
+import { runInSlices } from '@/lib/runInSlices';
+
+import { PreviewFailure } from './PreviewFailure';
+import { useAbortableValue } from './useAbortableValue';
+
+/** At this size the painter's strokes, which are in points, are as wide as the printed ones. */
+const POINTS_PER_MILLIMETER = 3.5;
+
+interface SheetPictureProps {
+  sheet: Sheet;
+  paperName: PaperName;
+  height: number;
+}
+
+/** Draws `sheet` in slices and displays it as a page. */
+export function SheetPicture({ sheet, paperName, height }: SheetPictureProps): ReactNode {
+  const typefaces = usePlanTypefaces();
+  const paper = PAPER_SIZES[paperName];
+  const renderSheet = useCallback(
+    async (signal: AbortSignal) =>
+      renderPlanImage(await runInSlices(sheet.draw(), { signal }), {
+        bounds: { minX: 0, minY: 0, maxX: paper.width, maxY: paper.height },
+        width: paper.width * POINTS_PER_MILLIMETER,
+        height: paper.height * POINTS_PER_MILLIMETER,
+        padding: 0,
+        pixelRatio: (PixelRatio.get() * height) / (paper.height * POINTS_PER_MILLIMETER),
+        palette: PRINT_PALETTE,
+        typefaces,
+      }),
+    [sheet, paper, height, typefaces],
+  );
+  const image = useAbortableValue(renderSheet);
+
+  if (image.status === 'failed') return <PreviewFailure onRetry={image.reload} />;
+  return (
+    <View style={[styles.page, { height, aspectRatio: paper.width / paper.height }]}>
+      {image.status === 'loading' ? (
+        <ActivityIndicator color={colors.textDisabled} />
+      ) : (
+        <Image
+          accessible
+          aria-label={sheet.title}
+          source={{ uri: image.value }}
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { justifyContent: 'center', backgroundColor: colors.surface, ...shadows.floating },
+});

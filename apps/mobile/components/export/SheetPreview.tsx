@@ -1,0 +1,121 @@
+import { clampValue } from '@atrio/engine';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText, IconButton, MarqueeText } from '@/components/ui';
+import { colors, radius, spacing } from '@/constants/theme';
+import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
+
+import { PreviewFailure } from './PreviewFailure';
+import { SheetPicture } from './SheetPicture';
+import type { SheetSet } from './useSheets';
+
+const BORDER_WIDTH = 1;
+/** A page's height, as the smaller of these fractions of the window's width and height. */
+const PAGE_HEIGHT_RATIOS = { width: 0.5, height: 0.22 };
+
+interface SheetPreviewProps {
+  sheetSet: AsyncValue<SheetSet>;
+}
+
+/** A pager of the sheets. Only the visible sheet and its neighbors are drawn. */
+export function SheetPreview({ sheetSet }: SheetPreviewProps): ReactNode {
+  const { t } = useTranslation('export');
+  const windowSize = useWindowDimensions();
+  const listRef = useRef<FlatList>(null);
+  const [scrollIndex, setScrollIndex] = useState(0);
+
+  const width = windowSize.width - 2 * (spacing.lg + BORDER_WIDTH);
+  const pageHeight = Math.round(
+    Math.min(windowSize.width * PAGE_HEIGHT_RATIOS.width, windowSize.height * PAGE_HEIGHT_RATIOS.height),
+  );
+  const slideStyle = [styles.slide, { width, height: pageHeight + 2 * spacing.md }];
+  const sheets = sheetSet.status === 'loaded' ? sheetSet.value.sheets : [];
+  const index = clampValue(scrollIndex, 0, sheets.length - 1);
+  const scrollToSheet = (sheetIndex: number): void =>
+    listRef.current?.scrollToOffset({ offset: sheetIndex * width });
+
+  return (
+    <View style={styles.card}>
+      {sheetSet.status === 'loaded' ? (
+        <FlatList
+          ref={listRef}
+          aria-label={t('preview.label')}
+          data={sheets}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          initialNumToRender={1}
+          windowSize={3}
+          keyExtractor={(_, sheetIndex) => `${sheetSet.value.paperName} ${sheetIndex}`}
+          getItemLayout={(_, sheetIndex) => ({
+            length: width,
+            offset: sheetIndex * width,
+            index: sheetIndex,
+          })}
+          onScroll={({ nativeEvent }) => setScrollIndex(Math.round(nativeEvent.contentOffset.x / width))}
+          renderItem={({ item }) => (
+            <View style={slideStyle}>
+              <SheetPicture sheet={item} paperName={sheetSet.value.paperName} height={pageHeight} />
+            </View>
+          )}
+        />
+      ) : (
+        <View style={slideStyle}>
+          {sheetSet.status === 'failed' ? (
+            <PreviewFailure onRetry={sheetSet.reload} />
+          ) : (
+            <ActivityIndicator color={colors.textDisabled} />
+          )}
+        </View>
+      )}
+      {sheetSet.status !== 'failed' && (
+        <View style={styles.caption}>
+          <IconButton
+            icon="chevron-back"
+            label={t('preview.previous')}
+            isDisabled={index <= 0}
+            onPress={() => scrollToSheet(index - 1)}
+          />
+          <View style={styles.captionTexts}>
+            <MarqueeText variant="label" align="center">
+              {sheets[index]?.title ?? t('stages.preparing')}
+            </MarqueeText>
+            {sheets.length > 0 && (
+              <AppText variant="caption" color="textSecondary" align="center">
+                {t('preview.position', { number: index + 1, total: sheets.length })}
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            icon="chevron-forward"
+            label={t('preview.next')}
+            isDisabled={index === sheets.length - 1}
+            onPress={() => scrollToSheet(index + 1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginTop: spacing.lg,
+    overflow: 'hidden',
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+  slide: { alignItems: 'center', justifyContent: 'center' },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  captionTexts: { flex: 1, paddingVertical: spacing.xs },
+});

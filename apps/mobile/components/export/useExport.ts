@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { ExportFormat, ExportOptions } from '@/lib/export/exportOptions';
+import { type ExportedFile, exportProject, type ExportStage } from '@/lib/export/exportProject';
+import type { ExportSource } from '@/lib/export/sheetInput';
+import { useServices } from '@/lib/hooks';
+
+type ExportState =
+  | { status: 'idle' }
+  | { status: 'running'; format: ExportFormat; stage: ExportStage; progress: number }
+  | { status: 'succeeded'; file: ExportedFile }
+  | { status: 'failed'; error: unknown };
+
+interface ExportController {
+  state: ExportState;
+  startExport: () => Promise<void>;
+  shareFile: (file: ExportedFile) => Promise<void>;
+  /** Cancels a running export, or dismisses the result of the last one. */
+  resetExport: () => void;
+}
+
+/** Runs one export at a time and opens the share sheet for its file. Unmounting cancels it. */
+export function useExport(source: ExportSource, options: ExportOptions): ExportController {
+  const services = useServices();
+  const [state, setState] = useState<ExportState>({ status: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function resetExport(): void {
+    controllerRef.current?.abort();
+    setState({ status: 'idle' });
+  }
+
+  async function shareFile({ uri, mimeType }: ExportedFile): Promise<void> {
+    await services.shareSheet
+      .shareFile(uri, mimeType)
+      .catch((error: unknown) => setState({ status: 'failed', error }));
+  }
+
+  async function startExport(): Promise<void> {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const onProgress = (stage: ExportStage, progress: number): void => {
+      if (!signal.aborted) setState({ status: 'running', format: options.format, stage, progress });
+    };
+    try {
+      const file = await exportProject(services, { ...source, options, onProgress, signal });
+      setState({ status: 'succeeded', file });
+      await shareFile(file);
+    } catch (error) {
+      if (!signal.aborted) setState({ status: 'failed', error });
+    }
+  }
+
+  return { state, startExport, shareFile, resetExport };
+}

@@ -1,0 +1,26 @@
+import { createSheets, type PaperName, type Sheet } from '@atrio/drawing';
+import { useCallback } from 'react';
+
+import { type ExportSource, loadSheetInput, type SheetOptions } from '@/lib/export/sheetInput';
+import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
+import { runInSlices } from '@/lib/runInSlices';
+
+import { useAbortableValue } from './useAbortableValue';
+
+export interface SheetSet {
+  sheets: Sheet[];
+  paperName: PaperName;
+}
+
+/** Lays out the sheets that a PDF export with `options` would print. */
+export function useSheets(source: ExportSource, options: SheetOptions): AsyncValue<SheetSet> {
+  const { paperName, includesFurniture, includesBudget } = options;
+  const loadSheetSet = useCallback(
+    async (signal: AbortSignal) => {
+      const input = await loadSheetInput(source, { paperName, includesFurniture, includesBudget }, signal);
+      return { sheets: await runInSlices(createSheets(input), { signal }), paperName };
+    },
+    [source, paperName, includesFurniture, includesBudget],
+  );
+  return useAbortableValue(loadSheetSet);
+}

@@ -1,0 +1,49 @@
+import { getProjectBounds } from '@atrio/engine';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportFooter } from '@/components/export/ExportFooter';
+import { FormatList } from '@/components/export/FormatList';
+import { SheetPreview } from '@/components/export/SheetPreview';
+import { useSheets } from '@/components/export/useSheets';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { createExportLoaders } from '@/lib/export/exportLoaders';
+import { type ExportOptions, getDefaultExportOptions } from '@/lib/export/exportOptions';
+import { useLanguage, useProject, useServices } from '@/lib/hooks';
+import { navigateBack } from '@/lib/navigation';
+
+export function ExportScreen(): ReactNode {
+  const { t } = useTranslation('export');
+  const project = useProject();
+  const language = useLanguage();
+  const { assetReader } = useServices();
+  const source = useMemo(
+    () => ({ project, language, loaders: createExportLoaders(assetReader) }),
+    [project, language, assetReader],
+  );
+  const isEmpty = useMemo(() => getProjectBounds(project) === null, [project]);
+
+  const [changes, setChanges] = useState<Partial<ExportOptions>>({});
+  const format = isEmpty ? 'json' : (changes.format ?? 'pdf');
+  const options = { ...getDefaultExportOptions(format, project.unit), ...changes, format };
+  const sheetSet = useSheets(source, { ...getDefaultExportOptions('pdf', project.unit), ...changes });
+
+  return (
+    <Screen title={t('title')} footer={<ExportFooter source={source} options={options} />}>
+      {isEmpty ? (
+        <EmptyState icon={{ material: 'pencil-ruler' }} title={t('empty.title')} message={t('empty.message')}>
+          <Button variant="secondary" label={t('empty.action')} onPress={navigateBack} />
+        </EmptyState>
+      ) : (
+        <>
+          <SheetPreview sheetSet={sheetSet} />
+          <FormatList
+            options={options}
+            scaleLabel={sheetSet.status === 'loaded' ? sheetSet.value.sheets[0]?.scale?.label : undefined}
+            onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { createDxf, createPrintDocument, createSheets, PAPER_SIZES, renderSheetSvg } from '@atrio/drawing';
+import { createFileName, serializeProject } from '@atrio/engine';
+import { exportGlb, exportObj, exportStl, type StlExportOptions } from '@atrio/scene';
+
+import { getFloorName } from '../i18n/elementNames';
+import { i18n } from '../i18n/i18n';
+import { CancellationError, runInSlices } from '../runInSlices';
+import type { FileChunks } from '../services/fileStorage';
+import type { Services } from '../services/services';
+import type { ExportFormat, ExportOptions } from './exportOptions';
+import { type ExportSource, loadSheetInput } from './sheetInput';
+
+export type ExportStage =
+  { type: 'preparing' | 'writing' } | { type: 'drawing'; sheetNumber: number; sheetCount: number };
+
+export interface ExportJob extends ExportSource {
+  options: ExportOptions;
+  /** `progress` runs from 0 to 1. */
+  onProgress?: (stage: ExportStage, progress: number) => void;
+  signal?: AbortSignal;
+}
+
+export interface ExportServices extends Pick<Services, 'pdfPrinter'> {
+  fileStorage: Pick<Services['fileStorage'], 'writeFile' | 'deleteFile'>;
+}
+
+export interface ExportedFile {
+  name: string;
+  uri: string;
+  mimeType: string;
+}
+
+const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string }> = {
+  pdf: { extension: 'pdf', mimeType: 'application/pdf' },
+  dxf: { extension: 'dxf', mimeType: 'application/dxf' },
+  glb: { extension: 'glb', mimeType: 'model/gltf-binary' },
+  obj: { extension: 'zip', mimeType: 'application/zip' },
+  stl: { extension: 'stl', mimeType: 'model/stl' },
+  json: { extension: 'json', mimeType: 'application/json' },
+};
+const MODEL_EXPORTERS = { glb: exportGlb, obj: exportObj, stl: exportStl };
+const POINTS_PER_MILLIMETER = 72 / 25.4;
+
+async function printSheets(
+  { pdfPrinter }: ExportServices,
+  fileName: string,
+  job: ExportJob,
+): Promise<string> {
+  const { project, options, onProgress, signal } = job;
+  onProgress?.({ type: 'preparing' }, 0);
+  const sheets = await runInSlices(createSheets(await loadSheetInput(job, options, signal)), { signal });
+  // The layout and the printing each count as one sheet.
+  const stepCount = sheets.length + 2;
+  const sheetSvgs: string[] = [];
+  for (const sheet of sheets) {
+    const stage = { type: 'drawing', sheetNumber: sheetSvgs.length + 1, sheetCount: sheets.length } as const;
+    const reportProgress = (progress: number): void =>
+      onProgress?.(stage, (stage.sheetNumber + progress) / stepCount);
+    reportProgress(0);
+    sheetSvgs.push(
+      await runInSlices(renderSheetSvg(sheet, options.paperName), { onProgress: reportProgress, signal }),
+    );
+  }
+
+  onProgress?.({ type: 'writing' }, 1 - 1 / stepCount);
+  const { width, height } = PAPER_SIZES[options.paperName];
+  return pdfPrinter.printToFile({
+    html: createPrintDocument(sheetSvgs, project.name, options.paperName),
+    fileName,
+    pageWidth: width * POINTS_PER_MILLIMETER,
+    pageHeight: height * POINTS_PER_MILLIMETER,
+  });
+}
+
+async function createFileChunks(format: Exclude<ExportFormat, 'pdf'>, job: ExportJob): Promise<FileChunks> {
+  const { project, language, loaders, options, signal } = job;
+  const onProgress = (progress: number): void => job.onProgress?.({ type: 'writing' }, progress);
+  onProgress(0);
+  if (format === 'json') return [serializeProject(project)];
+  if (format === 'dxf')
+    return runInSlices(createDxf(await loadSheetInput(job, options, signal)), { onProgress, signal });
+  const modelOptions: StlExportOptions = {
+    ...options,
+    scaleDenominator: options.printScale,
+    language,
+    getFloorName: (floor) => getFloorName(i18n.getFixedT(language, 'editor'), floor),
+    onProgress,
+    signal,
+  };
+  return MODEL_EXPORTERS[format](project, loaders, modelOptions);
+}
+
+/** Writes a temporary file that is named after the project. After a failure or an abort, no file remains. */
+export async function exportProject(services: ExportServices, job: ExportJob): Promise<ExportedFile> {
+  const { format } = job.options;
+  const { extension, mimeType } = FILE_TYPES[format];
+  const name = createFileName(job.project.name, extension);
+  const uri =
+    format === 'pdf'
+      ? await printSheets(services, name, job)
+      : await services.fileStorage.writeFile(name, await createFileChunks(format, job));
+  if (job.signal?.aborted) {
+    await services.fileStorage.deleteFile(uri);
+    throw new CancellationError();
+  }
+  return { name, uri, mimeType };
+}

@@ -1,0 +1,94 @@
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
+import {
+  type Bounds,
+  expandBounds,
+  getBoundsCorners,
+  getRegionEdges,
+  groupItems,
+  interpolatePoint,
+  intersectShapes,
+  isPointInBounds,
+  type Layer,
+  offsetShapes,
+  type Region,
+  removeSlivers,
+  type Shape,
+  type Solid,
+  TOLERANCE,
+} from '@atrio/engine';
+
+import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
+import { cutSolid } from './cutSolid';
+import { drawHatching } from './hatching';
+import { flatMapInSteps, type Task } from './task';
+import type { ViewPlane } from './viewPlane';
+
+export interface Cut {
+  regions: Region[];
+  primitives: Primitive[];
+}
+
+type CutStyle = Pick<PolygonPrimitive, 'fill' | 'lineWeight'>;
+
+const STRUCTURE_STYLE: CutStyle = { fill: 'layer', lineWeight: 'medium' };
+const JOINERY_STYLE: CutStyle = { fill: 'background', lineWeight: 'thin' };
+const CUT_STYLES: Partial<Record<Layer, CutStyle>> = {
+  doors: JOINERY_STYLE,
+  windows: JOINERY_STYLE,
+  drainage: JOINERY_STYLE,
+  railings: JOINERY_STYLE,
+  objects: { fill: { materialId: FIXTURE_APPEARANCES.wallCap.id }, lineWeight: 'medium' },
+};
+const EARTH_FILL = { materialId: FIXTURE_APPEARANCES.slab.id };
+const EARTH_HATCH_ANGLE = 45;
+
+/** Returns the union of `shapes`, closed across the cracks that rounding leaves between adjacent solids. */
+function joinShapes(shapes: Shape[]): Region[] {
+  return removeSlivers(offsetShapes(offsetShapes(shapes, TOLERANCE), -TOLERANCE));
+}
+
+function drawRegions(regions: Region[], layer: Layer, style: CutStyle): Primitive[] {
+  return regions.map(({ polygon, holes }) => ({ type: 'polygon', layer, points: polygon, holes, ...style }));
+}
+
+/** Returns the filled cut through `solids`, joined by layer. */
+export function* cutBuilding(solids: Solid[], plane: ViewPlane): Task<Cut> {
+  const solidCuts = yield* flatMapInSteps(solids, (solid) => [
+    { layer: solid.layer, ...cutSolid(solid, plane) },
+  ]);
+  const cut: Cut = { regions: [], primitives: [] };
+  for (const [layer, layerCuts] of groupItems(solidCuts, (solidCut) => solidCut.layer)) {
+    const regions = joinShapes(layerCuts.flatMap(({ shapes }) => shapes));
+    const lines = layerCuts
+      .flatMap(({ openPaths }) => openPaths)
+      .map((points): Primitive => ({ type: 'polyline', layer, points, lineWeight: 'medium' }));
+    cut.regions = cut.regions.concat(regions);
+    cut.primitives = cut.primitives.concat(
+      lines,
+      drawRegions(regions, layer, CUT_STYLES[layer] ?? STRUCTURE_STYLE),
+    );
+    yield 1;
+  }
+  return cut;
+}
+
+function drawGroundLine(regions: Region[], bounds: Bounds): Primitive[] {
+  const interior = expandBounds(bounds, -TOLERANCE);
+  return regions
+    .flatMap(getRegionEdges)
+    .filter(([start, end]) => isPointInBounds(interpolatePoint(start, end, 0.5), interior))
+    .map((edge) => ({ type: 'polyline', layer: 'terrain', points: [...edge], lineWeight: 'heavy' }));
+}
+
+/** Returns the hatched cut through the earth, with the ground line along its top. */
+export function cutGround(terrain: Solid, plane: ViewPlane, hatchSpacing: number): Cut {
+  const regions = intersectShapes(joinShapes(cutSolid(terrain, plane).shapes), [
+    getBoundsCorners(plane.bounds),
+  ]);
+  const primitives = [
+    ...drawRegions(regions, 'hatching', { fill: EARTH_FILL }),
+    ...drawHatching(regions, { angle: EARTH_HATCH_ANGLE, spacing: hatchSpacing }),
+    ...drawGroundLine(regions, plane.bounds),
+  ];
+  return { regions, primitives };
+}

@@ -1,0 +1,21 @@
+import { type Bounds, getLeftNormal, offsetPoint, type Point, type Point3, scaleVector } from '@atrio/engine';
+
+/** The vertical plane of an elevation or a section. What lies in front of it is removed. */
+export interface ViewPlane {
+  /** The plan direction that points to the right in the drawing. */
+  right: Point;
+  /** Position of the plane along the viewing direction. */
+  depth: number;
+  /** The drawn area. Its y axis is the elevation. */
+  bounds: Bounds;
+}
+
+/** Returns the drawing's x and y of `point`, and its depth along the viewing direction. */
+export function toViewPoint(point: Point3, right: Point): Point3 {
+  return [point[0] * right[0] + point[1] * right[1], point[2], point[1] * right[0] - point[0] * right[1]];
+}
+
+/** Returns the plan position that appears at `x` and lies at `depth`. */
+export function toPlanPosition(x: number, depth: number, right: Point): Point {
+  return offsetPoint(scaleVector(right, x), getLeftNormal(right), depth);
+}

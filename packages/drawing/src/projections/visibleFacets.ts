@@ -1,0 +1,70 @@
+import { doBoundsIntersect, expandBounds, type Solid, TOLERANCE } from '@atrio/engine';
+import RBush from 'rbush';
+
+import type { BoxedSolid } from './buildingModel';
+import { DepthBuffer } from './depthBuffer';
+import { createFacets, type Facet } from './facet';
+import { splitIntoBatches, type Task } from './task';
+import type { ViewPlane } from './viewPlane';
+
+export interface VisibleFacets {
+  /** Every facet that is at least partly visible, and some hidden ones. */
+  facets: Facet[];
+  depthBuffer: DepthBuffer;
+  /** Returns the other facets, including those of the cut, that can touch or hide `facet`. */
+  findNeighbors(facet: Facet): Facet[];
+}
+
+/** Geometry is culled only this far behind a surface, in meters, so a groove between two samples stays closed. */
+const CULLING_DEPTH = 0.05;
+const FACES_PER_STEP = 400;
+
+/** Projects `solids`, whose boxes are in the frame of `plane`, from front to back behind the faces of `cap`. */
+export function* findVisibleFacets(
+  solids: BoxedSolid[],
+  terrain: Solid,
+  cap: Solid,
+  plane: ViewPlane,
+): Task<VisibleFacets> {
+  const depthBuffer = new DepthBuffer(plane.bounds);
+  const isExposed = (facet: Facet): boolean =>
+    doBoundsIntersect(facet, plane.bounds) && !depthBuffer.isHidden(facet, facet.minDepth - CULLING_DEPTH);
+  const candidates: Facet[] = [];
+
+  function* addSolid(solid: Solid, progress: number): Task<void> {
+    for (const faces of splitIntoBatches(solid.faces, FACES_PER_STEP)) {
+      for (const facet of createFacets(faces, solid, plane).filter(isExposed)) {
+        depthBuffer.addFacet(facet);
+        candidates.push(facet);
+      }
+      yield progress;
+    }
+  }
+
+  const capFacets = createFacets(cap.faces, cap, { ...plane, depth: -Infinity });
+  capFacets.forEach((facet) => depthBuffer.addFacet(facet));
+  const sortedSolids = solids
+    .filter(({ box }) => box.maxY > plane.depth)
+    .sort((a, b) => a.box.minY - b.box.minY);
+  for (let index = 0; index < sortedSolids.length; index++) {
+    const { solid, box } = sortedSolids[index];
+    const area = { minX: box.minX, maxX: box.maxX, minY: box.minElevation, maxY: box.maxElevation };
+    if (depthBuffer.isHidden(area, box.minY - CULLING_DEPTH)) yield index / sortedSolids.length;
+    else yield* addSolid(solid, index / sortedSolids.length);
+  }
+  yield* addSolid(terrain, 1);
+
+  const facets: Facet[] = [];
+  const facetIndex = new RBush<Facet>().load(capFacets);
+  for (const batch of splitIntoBatches(candidates, FACES_PER_STEP)) {
+    const exposedFacets = batch.filter(isExposed);
+    facets.push(...exposedFacets);
+    facetIndex.load(exposedFacets);
+    yield 1;
+  }
+  const findNeighbors = (facet: Facet): Facet[] =>
+    facetIndex
+      .search(expandBounds(facet, TOLERANCE))
+      .filter((other) => other !== facet && other.minDepth <= facet.maxDepth + TOLERANCE);
+  return { facets, depthBuffer, findNeighbors };
+}

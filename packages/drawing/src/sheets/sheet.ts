@@ -1,0 +1,39 @@
+import type { Primitive } from '../primitives/primitive';
+import type { Task } from '../projections/task';
+import type { DrawingInput, ViewLabels } from '../views/view';
+import type { PaperName } from './paper';
+import type { Scale } from './scales';
+
+export interface SheetLabels extends ViewLabels {
+  titleBlock: Record<'project' | 'drawing' | 'scale' | 'date' | 'sheet' | 'north' | 'noScale', string>;
+  roomSchedule: Record<
+    'title' | 'room' | 'floorFinish' | 'wallFinish' | 'perimeter' | 'area' | 'total',
+    string
+  >;
+  openingSchedule: Record<'title' | 'tag' | 'type' | 'width' | 'height' | 'sill' | 'count', string>;
+  budget: Record<'title' | 'item' | 'quantity' | 'unitPrice' | 'amount' | 'total', string>;
+}
+
+export interface SheetInput extends DrawingInput {
+  labels: SheetLabels;
+  paperName: PaperName;
+  dateText: string;
+  includesBudget: boolean;
+}
+
+/** What lies inside a sheet's frame. */
+export interface SheetContent {
+  title: string;
+  /** Null for tables. */
+  scale: Scale | null;
+  hasNorthArrow: boolean;
+  /** Returns primitives in millimeters of paper, with y up. */
+  draw(): Task<Primitive[]>;
+}
+
+/** A page of the set. It is drawn on demand, with its frame and title block. */
+export type Sheet = Omit<SheetContent, 'hasNorthArrow'>;
+
+export function joinTitles(titles: string[]): string {
+  return titles.join(' · ');
+}

@@ -1,0 +1,40 @@
+import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '../projections/task';
+import { PAPER_SIZES, type PaperName } from '../sheets/paper';
+import type { Sheet } from '../sheets/sheet';
+import { escapeMarkup, formatSvgElements } from './formatSvg';
+
+/** A sheet as tall as its page would overflow onto a blank one, so this many millimeters of its margin are cut. */
+const PAGE_CLEARANCE = 2;
+const DRAWING_PROGRESS = 0.9;
+const PRIMITIVES_PER_STEP = 50;
+
+/** Draws `sheet` as an SVG element whose user unit is the millimeter. */
+export function* renderSheetSvg(sheet: Sheet, paperName: PaperName): Task<string> {
+  const { width, height } = PAPER_SIZES[paperName];
+  const primitives = yield* runSubtask(sheet.draw(), 0, DRAWING_PROGRESS);
+  const formatTask = flatMapInSteps(splitIntoBatches(primitives, PRIMITIVES_PER_STEP), (batch) =>
+    batch.map(formatSvgElements),
+  );
+  const elements = yield* runSubtask(formatTask, DRAWING_PROGRESS, 1);
+  return `<svg viewBox="0 ${-height} ${width} ${height - PAGE_CLEARANCE}">${elements.join('')}</svg>`;
+}
+
+/** Returns the HTML that prints each of `sheetSvgs` across the whole width of its own page. It loads no resource. */
+export function createPrintDocument(sheetSvgs: string[], title: string, paperName: PaperName): string {
+  const { width, height } = PAPER_SIZES[paperName];
+  return `<!DOCTYPE html>
+<html>
+<head>
+<meta charset="utf-8">
+<title>${escapeMarkup(title)}</title>
+<style>
+@page { size: ${width}mm ${height}mm; margin: 0; }
+body { margin: 0; font-family: Helvetica, Arial, sans-serif; text-rendering: geometricPrecision; }
+svg { display: block; width: 100%; break-inside: avoid; }
+svg { fill: none; fill-rule: evenodd; stroke-linecap: round; stroke-linejoin: round; }
+svg + svg { break-before: page; }
+</style>
+</head>
+<body>${sheetSvgs.join('')}</body>
+</html>`;
+}

@@ -1,0 +1,117 @@
+import {
+  type Bounds,
+  type DisplayFormat,
+  formatLength,
+  getFloor,
+  getSortedFloors,
+  type Point,
+  TOLERANCE,
+} from '@atrio/engine';
+
+import { createChain } from '../plan/exteriorDimensions';
+import { LabelLayout } from '../plan/labelLayout';
+import type { Primitive } from '../primitives/primitive';
+import type { Box } from '../projections/buildingModel';
+import { createLine, createParagraph, createShape, createText, wrapLines } from './annotations';
+import type { DrawingInput } from './view';
+
+export interface Level {
+  name: string;
+  elevation: number;
+}
+
+// Lengths are multiples of `textSize`.
+export const LEVEL_MARK_WIDTH = 12;
+export const HEIGHT_CHAINS_WIDTH = 5.5;
+const VIEW_GAP = 0.6;
+const TRIANGLE_OFFSET = 1.5;
+const TRIANGLE_SIZE = 0.9;
+const TEXT_INDENT = 2.6;
+const TEXT_OFFSET = 0.75;
+const NAME_SIZE = 0.85;
+const MAX_NAME_LINE_COUNT = 2;
+const CHAIN_OFFSETS = { levels: 1.6, overall: 3.8 };
+
+function formatLevel(elevation: number, displayFormat: DisplayFormat): string {
+  const length = formatLength(Math.abs(elevation), displayFormat);
+  if (Math.abs(elevation) < TOLERANCE) return `±${length}`;
+  return `${elevation < 0 ? '-' : '+'}${length}`;
+}
+
+/** Returns the floors within the building's `box`, its highest point and the top of its walls, by importance. */
+export function getLevels({ project, labels }: DrawingInput, box: Box): Level[] {
+  const wallTop = project.walls.reduce(
+    (top, wall) => Math.max(top, getFloor(project, wall.floorId).elevation + wall.height),
+    -Infinity,
+  );
+  return [
+    ...getSortedFloors(project).map((floor) => ({
+      name: labels.getFloorName(floor),
+      elevation: floor.elevation,
+    })),
+    ...(box.maxElevation > wallTop + TOLERANCE
+      ? [{ name: labels.highestPoint, elevation: box.maxElevation }]
+      : []),
+    { name: labels.wallTop, elevation: wallTop },
+  ].filter(
+    ({ elevation }) => elevation > box.minElevation - TOLERANCE && elevation < box.maxElevation + TOLERANCE,
+  );
+}
+
+/** Returns the marks to the right of `bounds`. A mark, or its name, is omitted where it would collide with an earlier one. */
+export function drawLevelMarks(
+  levels: Level[],
+  { maxX }: Bounds,
+  displayFormat: DisplayFormat,
+  textSize: number,
+): Primitive[] {
+  const layout = new LabelLayout();
+  const getPoint = ({ elevation }: Level, x: number, y: number): Point => [
+    maxX + x * textSize,
+    elevation + y * textSize,
+  ];
+
+  const marks = levels.flatMap((level) => {
+    const position = getPoint(level, TEXT_INDENT, TEXT_OFFSET);
+    const value = createText(formatLevel(level.elevation, displayFormat), position, textSize, {
+      alignment: 'left',
+      emphasis: 'strong',
+    });
+    return layout.reserveText(value) ? [{ level, value }] : [];
+  });
+  return marks.flatMap(({ level, value }) => {
+    const triangle = [
+      getPoint(level, TRIANGLE_OFFSET, 0),
+      getPoint(level, TRIANGLE_OFFSET + TRIANGLE_SIZE / 2, TRIANGLE_SIZE),
+      getPoint(level, TRIANGLE_OFFSET - TRIANGLE_SIZE / 2, TRIANGLE_SIZE),
+    ];
+    const lines = wrapLines(level.name, NAME_SIZE, LEVEL_MARK_WIDTH - TEXT_INDENT);
+    const name = createParagraph(lines, getPoint(level, TEXT_INDENT, -TEXT_OFFSET), NAME_SIZE * textSize, {
+      alignment: 'left',
+      emphasis: 'muted',
+    });
+    const hasName = lines.length <= MAX_NAME_LINE_COUNT && name.every((text) => layout.reserveText(text));
+    return [
+      createLine([getPoint(level, VIEW_GAP, 0), getPoint(level, LEVEL_MARK_WIDTH, 0)], 'hairline'),
+      createShape(triangle, 'layer'),
+      value,
+      ...(hasName ? name : []),
+    ];
+  });
+}
+
+/** Returns the chain of heights between `levels`, and the overall height, to the left of `bounds`. */
+export function drawHeightChains(
+  levels: Level[],
+  { minX }: Bounds,
+  displayFormat: DisplayFormat,
+  textSize: number,
+): Primitive[] {
+  const options = { displayFormat, textSize };
+  const points = levels.map(({ elevation }): Point => [minX, elevation]).sort((a, b) => a[1] - b[1]);
+  const chain = createChain(points, CHAIN_OFFSETS.levels * textSize, options);
+  if (chain.length < 2) return chain;
+  return chain.concat(
+    createChain([points[0], points[points.length - 1]], CHAIN_OFFSETS.overall * textSize, options),
+  );
+}

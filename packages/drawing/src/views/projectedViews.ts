@@ -1,0 +1,98 @@
+import {
+  getBoundsCorners,
+  getDotProduct,
+  getFloorGeometry,
+  getValueRange,
+  intersectShapes,
+  type Project,
+  type Region,
+  SLAB_THICKNESS,
+} from '@atrio/engine';
+
+import { LabelLayout } from '../plan/labelLayout';
+import type { Primitive } from '../primitives/primitive';
+import { turnBox } from '../projections/buildingModel';
+import { type BuildingPlane, createBuildingPlane, projectBuilding } from '../projections/projectBuilding';
+import type { Building } from './building';
+import {
+  drawHeightChains,
+  drawLevelMarks,
+  getLevels,
+  HEIGHT_CHAINS_WIDTH,
+  LEVEL_MARK_WIDTH,
+} from './levelMarks';
+import { drawProjectedTags } from './openingTags';
+import { drawSectionRoomLabels } from './sectionRoomLabels';
+import type { DrawingInput, View } from './view';
+
+/** Distance in meters from the building to the plane of an elevation. */
+const ELEVATION_GAP = 0.05;
+const ELEVATION_TURN_COUNTS = [0, 1, 2, 3];
+/** Space for the texts of the highest and the lowest level mark, as multiples of `textSize`. */
+const TEXT_MARGINS = { top: 1.3, bottom: 2.3 };
+/** As a multiple of `textSize`. */
+const MIN_HATCH_SPACING = 0.5;
+
+/** Returns the dashed outline of the floors where they lie behind `groundRegions`. */
+function drawBuriedOutline(project: Project, { right }: BuildingPlane, groundRegions: Region[]): Primitive[] {
+  const floorOutlines = project.floors.flatMap(({ id, elevation, height }) =>
+    getFloorGeometry(project, id).footprint.map(({ polygon }) => {
+      const { start, end } = getValueRange(polygon.map((point) => getDotProduct(point, right)));
+      return getBoundsCorners({
+        minX: start,
+        maxX: end,
+        minY: elevation - SLAB_THICKNESS,
+        maxY: elevation + height,
+      });
+    }),
+  );
+  return intersectShapes(floorOutlines, groundRegions).map(({ polygon }) => ({
+    type: 'polygon',
+    layer: 'walls',
+    points: polygon,
+    lineWeight: 'thin',
+    isDashed: true,
+  }));
+}
+
+/** Returns the four elevations, counter-clockwise from the one nearest to plan south, and then the sections. */
+export function createProjectedViews(input: DrawingInput, { model, box, sections }: Building): View[] {
+  const { project, displayFormat, labels } = input;
+  const levels = getLevels(input, box);
+
+  const createView = (title: string, plane: BuildingPlane, kind: 'elevation' | 'section'): View => ({
+    title,
+    getBounds: (textSize) => ({
+      minX: plane.bounds.minX - HEIGHT_CHAINS_WIDTH * textSize,
+      maxX: plane.bounds.maxX + LEVEL_MARK_WIDTH * textSize,
+      minY: Math.min(plane.bounds.minY, box.minElevation - TEXT_MARGINS.bottom * textSize),
+      maxY: Math.max(plane.bounds.maxY, box.maxElevation + TEXT_MARGINS.top * textSize),
+    }),
+    *draw(textSize) {
+      const { primitives, depthBuffer, groundRegions } = yield* projectBuilding(
+        model,
+        plane,
+        MIN_HATCH_SPACING * textSize,
+      );
+      yield 1;
+      const layout = new LabelLayout();
+      return primitives.concat(
+        drawProjectedTags(input, plane, depthBuffer, layout, textSize).flatMap((tag) => tag.primitives),
+        kind === 'section'
+          ? drawSectionRoomLabels(input, plane, layout, textSize)
+          : drawBuriedOutline(project, plane, groundRegions),
+        drawLevelMarks(levels, plane.bounds, displayFormat, textSize),
+        drawHeightChains(levels, plane.bounds, displayFormat, textSize),
+      );
+    },
+  });
+
+  const elevations = ELEVATION_TURN_COUNTS.map((turnCount) => {
+    const depth = turnBox(box, turnCount).minY - ELEVATION_GAP;
+    const title = labels.getElevationTitle(model.angle + (turnCount - 1) * 90);
+    return createView(title, createBuildingPlane(project, model, box, { turnCount, depth }), 'elevation');
+  });
+  return elevations.concat(
+    sections.map(({ letter, plane }) => createView(labels.getSectionTitle(letter), plane, 'section')),
+  );
+}

@@ -1,0 +1,52 @@
+import { getLeftNormal, offsetPoint, type Point, scaleVector } from '@atrio/engine';
+
+import type { Primitive } from '../primitives/primitive';
+import { type Box, turnBox } from '../projections/buildingModel';
+import type { BuildingPlane } from '../projections/projectBuilding';
+import { toPlanPosition } from '../projections/viewPlane';
+import { createLine, createShape, createText } from './annotations';
+
+export interface Section {
+  letter: string;
+  plane: BuildingPlane;
+}
+
+// Lengths are multiples of `textSize`.
+export const SECTION_MARK_LENGTH = 3;
+const ARROW_WIDTH = 1.4;
+const ARROW_LENGTH = 1.1;
+const LETTER_SIZE = 1.4;
+const LETTER_OFFSET = 2.1;
+
+function drawMark(
+  letter: string,
+  start: Point,
+  outward: Point,
+  forward: Point,
+  textSize: number,
+): Primitive[] {
+  const getPoint = (outwardOffset: number, forwardOffset: number): Point =>
+    offsetPoint(offsetPoint(start, outward, outwardOffset * textSize), forward, forwardOffset * textSize);
+  const end = getPoint(SECTION_MARK_LENGTH, 0);
+  const arrowAxis = SECTION_MARK_LENGTH - ARROW_WIDTH / 2;
+  return [
+    createLine([start, end], 'heavy'),
+    createShape(
+      [end, getPoint(arrowAxis, ARROW_LENGTH), getPoint(SECTION_MARK_LENGTH - ARROW_WIDTH, 0)],
+      'layer',
+    ),
+    createText(letter, getPoint(arrowAxis, LETTER_OFFSET), LETTER_SIZE * textSize, { emphasis: 'strong' }),
+  ];
+}
+
+/** Returns both ends of each section's line, outside `box`, with arrows in the viewing direction. */
+export function drawSectionMarks(sections: Section[], box: Box, textSize: number): Primitive[] {
+  return sections.flatMap(({ letter, plane: { right, depth, turnCount } }) => {
+    const { minX, maxX } = turnBox(box, turnCount);
+    const forward = getLeftNormal(right);
+    return [
+      ...drawMark(letter, toPlanPosition(minX, depth, right), scaleVector(right, -1), forward, textSize),
+      ...drawMark(letter, toPlanPosition(maxX, depth, right), right, forward, textSize),
+    ];
+  });
+}

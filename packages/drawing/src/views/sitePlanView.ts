@@ -1,0 +1,166 @@
+import {
+  expandBounds,
+  type Floor,
+  getBounds,
+  getBoundsCorners,
+  getFloorEntities,
+  getFloorGeometry,
+  getGroundFloor,
+  getRoofGeometry,
+  getSortedFloors,
+  getTerrainContours,
+  isPointInRegion,
+  type Point,
+  type Bounds,
+  type Project,
+  type Region,
+  subtractShapes,
+} from '@atrio/engine';
+
+import { LabelLayout } from '../plan/labelLayout';
+import type { SymbolOptions } from '../plan/planOptions';
+import { drawObjects } from '../plan/symbols/objectSymbols';
+import { drawRamps } from '../plan/symbols/rampSymbols';
+import { drawRoofPlan } from '../plan/symbols/roofSymbols';
+import { drawStairs } from '../plan/symbols/stairSymbols';
+import { drawTerrain } from '../plan/symbols/terrainSymbols';
+import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
+import { getPrimitiveBounds } from '../primitives/primitiveBounds';
+import type { Task } from '../projections/task';
+import type { Building } from './building';
+import {
+  drawDimensionChains,
+  getAnnotatedCorners,
+  getDimensionedBox,
+  isArchitecturePiece,
+} from './planAnnotations';
+import { drawSectionMarks } from './sectionMarks';
+import type { DrawingInput, View } from './view';
+
+/** Space for the labels at the edge of the site, as a multiple of `textSize`. */
+const LABEL_MARGIN = 3;
+
+/** Returns what the sky sees of a floor, apart from its roofs. `cover` is what lies above the floor. */
+function drawUncoveredParts(
+  input: DrawingInput,
+  floor: Floor,
+  cover: Region[],
+  options: SymbolOptions,
+): Primitive[] {
+  const isUncovered = (point: Point): boolean => !cover.some((region) => isPointInRegion(point, region));
+  const { stairs, ramps, objects } = input.project;
+  const project: Project = {
+    ...input.project,
+    stairs: getFloorEntities(stairs, floor.id).filter(({ x, y }) => isUncovered([x, y])),
+    ramps: getFloorEntities(ramps, floor.id).filter(({ path }) => path.some(isUncovered)),
+    objects: getFloorEntities(objects, floor.id).filter(
+      (object) =>
+        (input.includesFurniture || isArchitecturePiece(object)) && isUncovered([object.x, object.y]),
+    ),
+  };
+  const drawRegions = (
+    regions: Region[],
+    style: Pick<PolygonPrimitive, 'fill' | 'lineWeight'>,
+  ): Primitive[] =>
+    subtractShapes(regions, cover).map(({ polygon, holes }) => ({
+      type: 'polygon',
+      layer: 'walls',
+      points: polygon,
+      holes,
+      ...style,
+    }));
+
+  const { footprint, wallRegions } = getFloorGeometry(input.project, floor.id);
+  return drawRegions(footprint, { fill: 'background' }).concat(
+    drawRamps(project, floor.id, options),
+    drawStairs(project, floor.id, options),
+    drawRegions(wallRegions, { fill: 'background', lineWeight: 'medium' }),
+    drawObjects(project, floor.id, options),
+  );
+}
+
+/** Returns the architecture pieces under `cover` that rise above the top of the roofs, such as domes and chimneys. */
+function drawRooftopPieces(
+  project: Project,
+  { model }: Building,
+  cover: Region[],
+  options: SymbolOptions,
+): Primitive[] {
+  const topElevations = new Map<string, number>();
+  let eaveElevation = -Infinity;
+  for (const { solid, box } of model.solids) {
+    if (solid.layer === 'roofs') eaveElevation = Math.max(eaveElevation, box.minElevation);
+    topElevations.set(
+      solid.elementId,
+      Math.max(box.maxElevation, topElevations.get(solid.elementId) ?? -Infinity),
+    );
+  }
+  const objects = project.objects.filter(
+    ({ id, x, y }) =>
+      (topElevations.get(id) ?? -Infinity) > eaveElevation &&
+      cover.some((region) => isPointInRegion([x, y], region)),
+  );
+  return getSortedFloors(project).flatMap((floor) => drawObjects({ ...project, objects }, floor.id, options));
+}
+
+function* drawSitePlan(input: DrawingInput, building: Building | null, textSize: number): Task<Primitive[]> {
+  const { project, displayFormat } = input;
+  const options = { displayFormat, textSize };
+  const groundFloorId = getGroundFloor(project).id;
+  const annotations = building
+    ? [
+        ...drawDimensionChains({ ...input, project: { ...project, openings: [] } }, groundFloorId, textSize),
+        ...drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize),
+      ]
+    : [];
+  const layout = new LabelLayout();
+  annotations
+    .flatMap((annotation) => getPrimitiveBounds([annotation]) ?? [])
+    .forEach((bounds) => layout.reserveBounds(bounds));
+  const isPlaced = (primitive: Primitive): boolean =>
+    primitive.type !== 'text' || layout.reserveText(primitive);
+
+  // Floors are visited from the top, so that a label is omitted where something higher covers it.
+  const floors = [...getSortedFloors(project)].reverse();
+  const roofCover: Region[] = [];
+  let cover: Region[] = [];
+  let primitives: Primitive[] = [];
+  for (const [index, floor] of floors.entries()) {
+    const roofRegions = getFloorEntities(project.roofs, floor.id).flatMap(
+      (roof) => getRoofGeometry(project, roof).regions,
+    );
+    const parts = drawUncoveredParts(input, floor, cover.concat(roofRegions), options);
+    primitives = parts
+      .concat(drawRoofPlan(project, floor.id, options))
+      .filter(isPlaced)
+      .concat(primitives);
+    const floorCover = roofRegions.concat(getFloorGeometry(project, floor.id).footprint);
+    floorCover.forEach(({ polygon }) => layout.reserveBounds(getBounds(polygon)));
+    roofCover.push(...roofRegions);
+    cover = cover.concat(floorCover);
+    yield (index + 1) / (floors.length + 1);
+  }
+  const terrain = drawTerrain(project, groundFloorId, options).filter(isPlaced);
+  const rooftopPieces = building ? drawRooftopPieces(project, building, roofCover, options) : [];
+  return terrain.concat(primitives, rooftopPieces, annotations);
+}
+
+/** Returns the view from above of the roofs, the terrain and the garden, whose elements lie within `projectBounds`. */
+export function createSitePlanView(
+  input: DrawingInput,
+  building: Building | null,
+  projectBounds: Bounds,
+): View {
+  const { project, displayFormat, labels } = input;
+  const contourPoints = getTerrainContours(project, displayFormat.unitSystem).flatMap(({ points }) => points);
+  const siteBounds = getBounds(contourPoints.concat(getBoundsCorners(projectBounds)));
+  return {
+    title: labels.sitePlan,
+    getBounds: (textSize) =>
+      getBounds([
+        ...getBoundsCorners(expandBounds(siteBounds, LABEL_MARGIN * textSize)),
+        ...(building ? getAnnotatedCorners(project, building, textSize) : []),
+      ]),
+    draw: (textSize) => drawSitePlan(input, building, textSize),
+  };
+}

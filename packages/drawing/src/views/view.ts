@@ -1,0 +1,41 @@
+import type { Bounds, DisplayFormat, Floor, Opening, Project, Room, Solid } from '@atrio/engine';
+
+import type { Primitive } from '../primitives/primitive';
+import type { Task } from '../projections/task';
+
+/** The texts of the views, in the user's language. */
+export interface ViewLabels {
+  getFloorName(floor: Floor): string;
+  getRoomName(room: Room): string;
+  /** `direction` is the plan direction that the facade faces, in degrees from +x. */
+  getElevationTitle(direction: number): string;
+  getSectionTitle(letter: string): string;
+  sitePlan: string;
+  wallTop: string;
+  highestPoint: string;
+  tagPrefixes: Record<Opening['kind'], string>;
+}
+
+export interface DrawingInput {
+  project: Project;
+  /** Solids that the engine does not produce: ceilings and architecture pieces. */
+  sceneSolids: Solid[];
+  /** Architecture pieces belong to the building and are drawn regardless. */
+  includesFurniture: boolean;
+  displayFormat: DisplayFormat;
+  labels: ViewLabels;
+}
+
+/** One annotated drawing in meters. `textSize` is the font size in meters, which the drawing's scale determines. */
+export interface View {
+  title: string;
+  /** Returns bounds that hold everything that `draw` returns, without drawing it. */
+  getBounds(textSize: number): Bounds;
+  draw(textSize: number): Task<Primitive[]>;
+}
+
+/** Views that share a scale. */
+export interface ViewGroup {
+  kind: 'plan' | 'projection';
+  views: View[];
+}

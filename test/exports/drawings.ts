@@ -1,0 +1,32 @@
+import { createSheets, type Primitive, type SheetInput, type Task } from '@atrio/drawing';
+import type { Project } from '@atrio/engine';
+
+import { loadSheetInput } from '@/lib/export/sheetInput';
+
+import { fileLoaders } from './modelFiles';
+
+export function runTask<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
+/** Returns the app's drawing input, by default in English for A3 with furniture and without the budget. */
+export function buildSheetInput(project: Project, { language = 'en', ...options } = {}): Promise<SheetInput> {
+  const sheetOptions = { paperName: 'a3', includesFurniture: true, includesBudget: false, ...options };
+  return loadSheetInput({ project, language, loaders: fileLoaders }, sheetOptions);
+}
+
+export async function layOutSheets(project: Project, options = {}) {
+  return runTask(createSheets(await buildSheetInput(project, options)));
+}
+
+/** Returns the primitives of the first sheet whose title contains `title`. */
+export async function drawSheet(project: Project, title: string, options = {}): Promise<Primitive[]> {
+  const sheets = await layOutSheets(project, options);
+  return runTask(sheets.find((sheet) => sheet.title.includes(title))!.draw());
+}
+
+export function getTexts(primitives: Primitive[], type: 'text' | 'dimension' = 'text'): string[] {
+  return primitives.flatMap((primitive) => (primitive.type === type ? primitive.text : []));
+}
