@@ -1,5 +1,6 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
+import { SLAB_THICKNESS } from '../floors/floorSchema';
 import {
   createCenteredInterval,
   doIntervalsOverlap,
@@ -29,6 +30,8 @@ const LOG_RADIUS = 0.128;
 const FACETS_PER_SIDE = 4;
 /** Length of a log beyond the outer face of a corner. */
 const CORNER_PROJECTION = 0.22;
+/** Logs continue into the slab above, so that a crossed corner has no gap there. */
+const SLAB_PENETRATION = SLAB_THICKNESS - 0.02;
 const SPANDREL_THICKNESS_RATIO = 0.6;
 
 /** Returns the part of a log's cross-section within `heights`: up the left side, then down the right side. */
@@ -66,6 +69,7 @@ function extendAtCorners(piece: WallPiece): WallPiece {
   return {
     ...piece,
     geometry: { ...geometry, startCut, endCut },
+    height: Math.min(geometry.wall.height, piece.height + SLAB_PENETRATION),
     start: piece.start <= geometry.startCut.center ? Math.min(startCut.left, startCut.right) : piece.start,
     end: piece.end >= geometry.endCut.center ? Math.max(endCut.left, endCut.right) : piece.end,
   };
@@ -143,8 +147,8 @@ function buildCourse(piece: WallPiece, axisHeight: number, openings: WallArea[])
 export function buildLogWall(piece: WallPiece, openings: Point[][]): Face[][] {
   const { wall, direction } = piece.geometry;
   const firstAxisHeight = Math.abs(direction[0]) >= Math.abs(direction[1]) ? COURSE_HEIGHT / 2 : 0;
-  const courseCount = Math.ceil(piece.height / COURSE_HEIGHT) + 1;
   const logPiece = extendAtCorners(piece);
+  const courseCount = Math.ceil(logPiece.height / COURSE_HEIGHT) + 1;
   const openingAreas = openings.map(getProfileArea);
   const logs = Array.from({ length: courseCount }, (_, index) =>
     buildCourse(logPiece, firstAxisHeight + index * COURSE_HEIGHT, openingAreas),

@@ -4,12 +4,17 @@ import { buildConventionalWall } from '../building-systems/conventionalWall';
 import { doBoundsIntersect, getBounds } from '../math/bounds';
 import { subtractShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
-import type { Point, Region } from '../math/point';
+import { isInInterval } from '../math/interval';
+import type { Point } from '../math/point';
 import { getRegionArea, isPointInRegion } from '../math/polygon';
+import { TOLERANCE } from '../math/scalar';
+import { getWallOpenings } from '../openings/openingQueries';
+import type { Opening } from '../openings/openingSchema';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { internArray, memoizeByReference } from '../project/referenceCache';
 import type { Room } from '../rooms/roomSchema';
+import { concatSolids } from '../solids/concatSolids';
 import { createPrism } from '../solids/primitives';
 import type { Solid } from '../solids/solid';
 import { getSlabVoids } from '../stairs/slabVoids';
@@ -45,47 +50,64 @@ function getThresholdMaterialId({ left, right }: WallGeometry, rooms: Room[], di
   );
 }
 
-/** Builds the slab under a wall. Its sides continue the facade, and its top is the threshold of each doorway. */
+/**
+ * Builds the slab under a wall. Its sides continue the facade, and its top is the threshold of each doorway.
+ * Elsewhere on a facade the top has the facade's finish, because the edge of a hidden face shows as a dotted line.
+ */
 const buildWallSlab = memoizeByReference(
-  (geometry: WallGeometry, rooms: Room[], elevation: number): Solid[] =>
-    splitIntoPieces(geometry, [], (distance) => ({
-      ...createWallPiece(geometry, distance, elevation - SLAB_THICKNESS, SLAB_THICKNESS),
-      topMaterialId: getThresholdMaterialId(geometry, rooms, distance),
-      bottomMaterialId: FIXTURE_APPEARANCES.ceiling.id,
-    }))
+  (openings: Opening[], rooms: Room[], geometry: WallGeometry, elevation: number): Solid[] => {
+    const isFacade = geometry.exteriorSide !== null;
+    const doorways = openings
+      .filter(({ sill }) => isFacade && sill < TOLERANCE)
+      .map(({ offset, width }) => ({ start: offset, end: offset + width }));
+    const pieces = splitIntoPieces(
+      geometry,
+      doorways.flatMap(({ start, end }) => [start, end]),
+      (distance) => {
+        const piece = createWallPiece(geometry, distance, elevation - SLAB_THICKNESS, SLAB_THICKNESS);
+        const showsFloor = !isFacade || doorways.some((doorway) => isInInterval(distance, doorway));
+        return {
+          ...piece,
+          topMaterialId: showsFloor
+            ? getThresholdMaterialId(geometry, rooms, distance)
+            : piece.edgeMaterialId,
+          bottomMaterialId: isFacade ? piece.edgeMaterialId : FIXTURE_APPEARANCES.ceiling.id,
+        };
+      },
+    );
+    return pieces
       .flatMap((piece) => buildConventionalWall(piece, []))
-      .map((faces) => ({ elementId: geometry.wall.floorId, layer: 'slabs', faces })),
-);
-
-const buildSlab = memoizeByReference(
-  (walls: WallGeometry[], rooms: Room[], outline: Region[], voids: Point[][], elevation: number): Solid[] => {
-    const roomsById = new Map<string | null, Room>(rooms.map((room) => [room.id, room]));
-    const roomSlabs = rooms.flatMap((room) => {
-      const roomVoids = voids.filter((polygon) =>
-        doBoundsIntersect(getBounds(polygon), getBounds(room.polygon)),
-      );
-      return buildRoomSlab(room, internArray(roomVoids), elevation);
-    });
-    const wallSlabs = walls.filter(hasVolume).flatMap((geometry) => {
-      const adjacentRooms = geometry.left
-        .concat(geometry.right)
-        .flatMap((span) => roomsById.get(span.roomId) ?? []);
-      const midpoint = getWallPoint(geometry.wall, geometry.length / 2);
-      const isOnSlab =
-        adjacentRooms.length > 0 || outline.some((region) => isPointInRegion(midpoint, region));
-      return isOnSlab ? buildWallSlab(geometry, internArray(adjacentRooms), elevation) : [];
-    });
-    return roomSlabs.concat(wallSlabs);
+      .map((faces) => ({ elementId: geometry.wall.floorId, layer: 'slabs', faces }));
   },
 );
 
-/** Returns a floor's slab as one solid for each room, with the room's id, and one under each wall, with the floor's id. */
+/** Returns a floor's slab as solids for each room, with the room's id, and under each wall, with the floor's id. */
 export function getSlabSolids(project: Project, floorId: string): Solid[] {
-  return buildSlab(
-    getFloorWalls(project, floorId).walls,
-    internArray(getFloorEntities(project.rooms, floorId).filter((room) => !isOpenToBelow(project, room))),
-    getSlabOutline(project, floorId),
-    getSlabVoids(project, floorId),
-    getFloor(project, floorId).elevation,
-  );
+  const { elevation } = getFloor(project, floorId);
+  const outline = getSlabOutline(project, floorId);
+  const voids = getSlabVoids(project, floorId);
+  const rooms = getFloorEntities(project.rooms, floorId).filter((room) => !isOpenToBelow(project, room));
+  const roomsById = new Map<string | null, Room>(rooms.map((room) => [room.id, room]));
+
+  const roomSlabs = rooms.map((room) => {
+    const roomVoids = voids.filter((polygon) =>
+      doBoundsIntersect(getBounds(polygon), getBounds(room.polygon)),
+    );
+    return buildRoomSlab(room, internArray(roomVoids), elevation);
+  });
+  const wallSlabs = getFloorWalls(project, floorId)
+    .walls.filter(hasVolume)
+    .flatMap((geometry) => {
+      const { wall, length, left, right } = geometry;
+      const adjacentRooms = internArray(
+        left.concat(right).flatMap((span) => roomsById.get(span.roomId) ?? []),
+      );
+      const isOnSlab =
+        adjacentRooms.length > 0 ||
+        outline.some((region) => isPointInRegion(getWallPoint(wall, length / 2), region));
+      return isOnSlab
+        ? [buildWallSlab(getWallOpenings(project, wall.id), adjacentRooms, geometry, elevation)]
+        : [];
+    });
+  return concatSolids(roomSlabs.concat(wallSlabs));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { exchangeRateSchema } from '../budget/exchangeRateSchema';
 import { priceOverrideSchema } from '../budget/priceOverrideSchema';
 import { elevatorSchema } from '../elevators/elevatorSchema';
 import { floorSchema } from '../floors/floorSchema';
@@ -32,7 +33,7 @@ export const projectSchema = z.object({
   /** ISO 4217 code. */
   currency: z.string().regex(/^[A-Z]{3}$/),
   /** Units of `currency` for one US dollar. Without it, default prices apply only to USD projects. */
-  exchangeRate: z.number().positive().nullish(),
+  exchangeRate: exchangeRateSchema.nullish(),
   palette: z.enum(PALETTE_NAMES),
   latitude: z.number().min(-90).max(90).nullish(),
   longitude: z.number().min(-180).max(180).nullish(),

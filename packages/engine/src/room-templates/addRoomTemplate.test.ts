@@ -14,6 +14,7 @@ import { ROOM_TYPES } from '../rooms/roomSchema';
 import { METERS_PER_FOOT } from '../units/conversions';
 import { getWallLength } from '../walls/wallAxis';
 import { findWallGeometry } from '../walls/wallGeometry';
+import { getSpanAt } from '../walls/wallSpans';
 import { addRoomTemplate } from './addRoomTemplate';
 import { getRoomPresetOutline } from './presetOutline';
 import { isRoomType, type RoomPreset } from './roomTemplates';
@@ -66,6 +67,12 @@ describe('addRoomTemplate', () => {
       kind: 'door',
       wallId: 'wall-1',
     });
+  });
+
+  it('moves a window that the new room covers to an outer wall', () => {
+    const project = addPreset(addPreset(buildEmptyProject(), 'livingRoom'), 'bathroom', [0, 3]);
+    const { wallId, offset } = project.openings.find(({ styleId }) => styleId === 'window-picture')!;
+    expect(getSpanAt(findWallGeometry(project, wallId)!.right, offset + 1).isExterior).toBe(true);
   });
 
   it('puts a garage door in an outer wall', () => {

@@ -1,0 +1,97 @@
+import { resolveOpeningStyle } from '@atrio/catalog';
+
+import { getIntervalLength, isInInterval } from '../math/interval';
+import { addOpening, type OpeningChanges, updateOpening } from '../openings/openingCommands';
+import { placeOpening, type PlacementOptions, type WallPlacement } from '../openings/openingPlacement';
+import { getWallOpenings } from '../openings/openingQueries';
+import type { Opening } from '../openings/openingSchema';
+import { acceptCommand, chainCommands, type Command, type CommandResult } from '../project/commandResult';
+import { findEntity } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { type BoundaryPart, getRoomBoundary } from '../rooms/roomBoundary';
+import type { Room } from '../rooms/roomSchema';
+import { getWallPoint } from '../walls/wallAxis';
+import type { RoomTemplate } from './roomTemplates';
+
+type OpeningType = Pick<Opening, 'kind' | 'styleId'>;
+
+function getPartCenter({ start, end }: BoundaryPart): number {
+  return (start + end) / 2;
+}
+
+function getPartY(part: BoundaryPart): number {
+  return getWallPoint(part.wall, getPartCenter(part))[1];
+}
+
+function getPartOpenings(project: Project, part: BoundaryPart, kind: Opening['kind']): Opening[] {
+  return getWallOpenings(project, part.wall.id).filter(
+    (opening) => opening.kind === kind && isInInterval(opening.offset + opening.width / 2, part),
+  );
+}
+
+/** Returns the outer walls of `room` from south to north. */
+function getOuterParts(project: Project, room: Room): BoundaryPart[] {
+  return getRoomBoundary(project, room)
+    .filter((part) => part.oppositeSpan.isExterior)
+    .sort((a, b) => getPartY(a) - getPartY(b));
+}
+
+/** Returns a position in the first of `parts` that has space for an opening. */
+function findPosition(
+  project: Project,
+  parts: BoundaryPart[],
+  options: PlacementOptions,
+): (WallPlacement['position'] & OpeningChanges) | undefined {
+  for (const part of parts) {
+    const placement = placeOpening(project, part.wall.id, getPartCenter(part), options);
+    if (!placement?.fits) continue;
+    const { position } = placement;
+    if (isInInterval(position.offset + position.width / 2, part))
+      return { ...position, swingSide: part.side };
+  }
+  return undefined;
+}
+
+/** Adds an opening to one of `parts`, unless one of them has that kind already. */
+function ensureOpening(project: Project, parts: BoundaryPart[], type: OpeningType): CommandResult {
+  if (parts.some((part) => getPartOpenings(project, part, type.kind).length > 0))
+    return acceptCommand(project);
+  const { defaultSize } = resolveOpeningStyle(type);
+  const position =
+    findPosition(project, parts, defaultSize) ??
+    findPosition(project, parts, { ...defaultSize, allowsShrinking: true });
+  return position ? addOpening(project, { ...type, ...position }) : acceptCommand(project);
+}
+
+/** Returns commands that move the windows in `sharedPart` to the neighbor's remaining outer walls, where they fit. */
+function getWindowRelocations(project: Project, sharedPart: BoundaryPart): Command[] {
+  const neighbor = findEntity(project, 'rooms', sharedPart.oppositeSpan.roomId ?? '');
+  return getPartOpenings(project, sharedPart, 'window').map((opening) => (next) => {
+    const position =
+      neighbor && findPosition(next, getOuterParts(next, neighbor), { ...opening, openingId: opening.id });
+    return position ? updateOpening(next, opening.id, position) : acceptCommand(next);
+  });
+}
+
+/** Adds a door towards the adjoining room or else the south, and a window in an outer wall without a door. */
+export function addTemplateOpenings(project: Project, room: Room, template: RoomTemplate): CommandResult {
+  const outerParts = getOuterParts(project, room);
+  const sharedParts = getRoomBoundary(project, room)
+    .filter(
+      ({ oppositeSpan }) =>
+        !oppositeSpan.isExterior && oppositeSpan.roomId !== null && oppositeSpan.roomId !== room.id,
+    )
+    .sort((a, b) => getIntervalLength(b) - getIntervalLength(a));
+  const doorParts = template.hasExteriorDoor ? outerParts : [...sharedParts, ...outerParts];
+  return chainCommands(
+    acceptCommand(project),
+    ...sharedParts.flatMap((part) => getWindowRelocations(project, part)),
+    (next) => ensureOpening(next, doorParts, { kind: 'door', styleId: template.doorStyleId }),
+    (next) => {
+      const windowParts = outerParts
+        .filter((part) => getPartOpenings(next, part, 'door').length === 0)
+        .reverse();
+      return ensureOpening(next, windowParts, { kind: 'window', styleId: template.windowStyleId });
+    },
+  );
+}
