@@ -83,4 +83,7 @@ test('editor: CAD palette, imperial units and a long name', async ({ page, edito
   await importProject(page, { ...buildGardenHouse(), name, palette: 'cad', unit: 'imperial' });
   await editor.getView();
   await saveScreenshot(page, 'editor-cad');
+  await editor.tapPoints([5, 8]);
+  await editor.submitField(getTexts().editor.fields.thickness, '90');
+  await saveScreenshot(page, 'editor-rejected-value');
 });

@@ -68,7 +68,7 @@ function getFacadePoints(
 }
 
 /** Joins sorted collinear `points`. A link that is too short for its text merges with a neighbor, so the chain adds up. */
-function createChain(points: Point[], offset: number, options: SymbolOptions): DimensionPrimitive[] {
+export function createChain(points: Point[], offset: number, options: SymbolOptions): DimensionPrimitive[] {
   const chain: DimensionPrimitive[] = [];
   for (const end of points) {
     const link = fitDimension({ start: chain.at(-1)?.end ?? points[0], end, offset }, options);

@@ -9,7 +9,6 @@ import {
   MAX_NAME_LENGTH,
   ROOM_TYPES,
   type RoomProperties as RoomFields,
-  rotateElement,
   sumBy,
   updateFloorRooms,
   updateRoom,
@@ -17,17 +16,16 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, DraftField, ListRow, SwitchRow } from '@/components/ui';
+import { ChipRow, DraftField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { RotationRow } from '../properties/RotationRow';
 import { useRoomName } from '../useElementNames';
 import { useRunCommand } from '../useRunCommand';
 import { RoomLengthFields } from './RoomLengthFields';
-
-const CLOCKWISE_QUARTER_TURN = -90;
 
 export function RoomProperties({ elementId: roomId, floorId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('editor');
@@ -92,14 +90,7 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
         value={room.isOutdoor}
         onChange={(isOutdoor) => changeRoom({ isOutdoor })}
       />
-      <ListRow
-        icon="refresh-outline"
-        color="accent"
-        title={t('rotate')}
-        trailing={null}
-        hasDivider={false}
-        onPress={() => runCommand((project) => rotateElement(project, element, CLOCKWISE_QUARTER_TURN))}
-      />
+      <RotationRow element={element} />
     </ElementSheet>
   );
 }

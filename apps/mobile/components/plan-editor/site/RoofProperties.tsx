@@ -18,6 +18,7 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { RotationRow } from '../properties/RotationRow';
 import { DirectionRow } from './DirectionRow';
 import { RoofDrainageFields } from './RoofDrainageFields';
 import { RoofTypeChoice } from './RoofTypeChoice';
@@ -110,6 +111,7 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
         hasDivider={false}
         onChange={(followsWalls) => applyChanges({ followsWalls })}
       />
+      <RotationRow element={{ kind: 'roof', id: elementId }} />
     </ElementSheet>
   );
 }

@@ -22,6 +22,7 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { RotationRow } from '../properties/RotationRow';
 import { DirectionRow } from './DirectionRow';
 import { siteStyles } from './siteStyles';
 import { TerrainKindChoice } from './TerrainKindChoice';
@@ -95,6 +96,7 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
           onSelect={(materialId) => applyChanges({ materialId })}
         />
       )}
+      <RotationRow element={{ kind: 'terrainFeature', id: elementId }} />
     </ElementSheet>
   );
 }

@@ -26,7 +26,7 @@ export const roomManipulator: ElementManipulator = {
     return getRoomEdges(project, room)
       .filter(({ isEditable, length }) => isEditable && length >= MIN_LABELED_EDGE_POINTS * metersPerPoint)
       .sort((a, b) => b.length - a.length)
-      .map(({ index, start, end, length }) => ({
+      .map(({ index, start, end }) => ({
         ...createLengthLabel(start, end, displayFormat),
         direction: scaleVector(getLeftNormal(getDirection(start, end)), hasSpaceInside ? 1 : -1),
         lengthEdit: {
