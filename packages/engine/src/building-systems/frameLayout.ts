@@ -3,6 +3,7 @@ import {
   divideInterval,
   doIntervalsOverlap,
   type Interval,
+  mergeIntervals,
   subtractIntervals,
 } from '../math/interval';
 import type { Point } from '../math/point';
@@ -80,7 +81,7 @@ function getTrimmerAreas({ distances, heights, openings }: Bay, trimmerWidth: nu
     { start: start - trimmerWidth, end: start },
     { start: end, end: end + trimmerWidth },
   ]);
-  return subtractIntervals(heights, subtractIntervals(heights, trimmers)).map((trimmer) => ({
+  return mergeIntervals(trimmers, heights).map((trimmer) => ({
     distances,
     heights: trimmer,
   }));

@@ -4,6 +4,7 @@ export * from './collections';
 export * from './interval';
 export * from './point';
 export * from './polygon';
+export * from './random';
 export * from './regionEdges';
 export * from './scalar';
 export * from './segment';

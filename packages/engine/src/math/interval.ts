@@ -36,6 +36,11 @@ export function subtractIntervals(interval: Interval, cuts: readonly Interval[])
   return [...parts, { start, end: interval.end }].filter((part) => getIntervalLength(part) > TOLERANCE);
 }
 
+/** Returns the union of `intervals` within `limits`, in ascending order. */
+export function mergeIntervals(intervals: readonly Interval[], limits: Interval): Interval[] {
+  return subtractIntervals(limits, subtractIntervals(limits, intervals));
+}
+
 export function createCenteredInterval(center: number, length: number): Interval {
   return { start: center - length / 2, end: center + length / 2 };
 }

@@ -84,3 +84,10 @@ const MAX_PARALLEL_SINE = 0.02;
 export function areParallel(a: Point, b: Point): boolean {
   return Math.abs(getCrossProduct(a, b)) < MAX_PARALLEL_SINE;
 }
+
+const MIN_TRANSVERSE_SINE = 0.45;
+
+/** Returns true if the lines of the unit vectors `a` and `b` cross at about 27° or more. */
+export function areTransverse(a: Point, b: Point): boolean {
+  return Math.abs(getCrossProduct(a, b)) >= MIN_TRANSVERSE_SINE;
+}

@@ -1,5 +1,5 @@
 import { groupItems } from '../math/collections';
-import { getIntervalLength, intersectIntervals, type Interval, subtractIntervals } from '../math/interval';
+import { getIntervalLength, intersectIntervals, type Interval, mergeIntervals } from '../math/interval';
 import { TOLERANCE } from '../math/scalar';
 import type { Project } from '../project/projectSchema';
 import { getWallLength, type WallSide } from '../walls/wallAxis';
@@ -44,6 +44,6 @@ export function getRoomBoundary(project: Project, room: Room): BoundaryPart[] {
 export function mergeBoundaryParts(parts: BoundaryPart[]): { wall: Wall; intervals: Interval[] }[] {
   return [...groupItems(parts, (part) => part.wall)].map(([wall, wallParts]) => {
     const wholeWall = { start: 0, end: getWallLength(wall) };
-    return { wall, intervals: subtractIntervals(wholeWall, subtractIntervals(wholeWall, wallParts)) };
+    return { wall, intervals: mergeIntervals(wallParts, wholeWall) };
   });
 }

@@ -1,7 +1,7 @@
 import { findMinimum } from '../math/collections';
 import type { Point } from '../math/point';
 import { roundToStep, TOLERANCE } from '../math/scalar';
-import { getClosestSegmentPoint, getSegmentDistance, intersectLines, type Segment } from '../math/segment';
+import { getClosestSegmentPoint, intersectLines, type Segment } from '../math/segment';
 import {
   getCrossProduct,
   getDistance,
@@ -15,7 +15,7 @@ import {
 import type { Project, UnitSystem } from '../project/projectSchema';
 import { METERS_PER_INCH } from '../units/conversions';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
-import type { WallBody } from '../walls/wallGraph';
+import { getCenterLineDistance } from '../walls/wallQueries';
 import {
   createWallSearches,
   findAlignedEndpoint,
@@ -76,7 +76,7 @@ function findRay(searchWalls: WallSearch, origin: Point, point: Point, tolerance
   const vector = subtractVectors(point, origin);
   const angle = getVectorAngle(vector);
   const wallAngles = searchAround(searchWalls, origin, 0)
-    .filter((body) => getCenterLineDistance(body, origin) <= TOLERANCE)
+    .filter((body) => getCenterLineDistance(body.wall, origin) <= TOLERANCE)
     .map((body) => getVectorAngle(body.direction))
     .map((wallAngle) => wallAngle + roundToStep(angle - wallAngle, RIGHT_ANGLE))
     .filter((candidate) => Math.abs(candidate - angle) <= ANGLE_STEP / 2);
@@ -84,10 +84,6 @@ function findRay(searchWalls: WallSearch, origin: Point, point: Point, tolerance
     .map(getUnitVector)
     .find((candidate) => Math.abs(getCrossProduct(candidate, vector)) <= tolerance);
   return direction && { origin, direction };
-}
-
-function getCenterLineDistance({ wall }: WallBody, point: Point): number {
-  return getSegmentDistance(point, getWallStart(wall), getWallEnd(wall));
 }
 
 function snapToEndpoint({ point, tolerance }: SnapQuery, searchWalls: WallSearch): Snap | undefined {
@@ -99,9 +95,9 @@ function snapToEndpoint({ point, tolerance }: SnapQuery, searchWalls: WallSearch
 function snapToWall(query: SnapQuery, searchWalls: WallSearch): Snap | undefined {
   const { point, tolerance, ray } = query;
   const nearBodies = searchAround(searchWalls, point, tolerance).filter(
-    (body) => getCenterLineDistance(body, point) <= Math.max(tolerance, body.halfThickness),
+    (body) => getCenterLineDistance(body.wall, point) <= Math.max(tolerance, body.halfThickness),
   );
-  const body = findMinimum(nearBodies, (candidate) => getCenterLineDistance(candidate, point));
+  const body = findMinimum(nearBodies, (candidate) => getCenterLineDistance(candidate.wall, point));
   if (!body) return undefined;
   const centerLine: Segment = [getWallStart(body.wall), getWallEnd(body.wall)];
   const crossing = ray && intersectLines(ray.origin, ray.direction, centerLine[0], body.direction);

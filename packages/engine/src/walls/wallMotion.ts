@@ -4,7 +4,7 @@ import { intersectLines } from '../math/segment';
 import {
   addVectors,
   areParallel,
-  getCrossProduct,
+  areTransverse,
   getDistance,
   getDotProduct,
   getLeftNormal,
@@ -18,8 +18,6 @@ import type { Wall } from './wallSchema';
 /** The new position of each endpoint that an edit moves. */
 type Motion = Map<Endpoint, Point>;
 
-/** A moved wall slides along a neighbor that it meets at this sine or more, so the neighbor keeps its direction. */
-const MIN_TRANSVERSE_SINE = 0.45;
 const MIN_DISPLACEMENT = 1e-7;
 
 /** Returns the endpoints that form one corner with `endpoint`. In a traced plan they miss each other slightly. */
@@ -48,10 +46,6 @@ function getNeighbors(endpoint: Endpoint): WallBody[] {
     .filter((body) => body !== endpoint.body);
 }
 
-function isTransverse(a: Point, b: Point): boolean {
-  return Math.abs(getCrossProduct(a, b)) >= MIN_TRANSVERSE_SINE;
-}
-
 export function isFreeEnd(endpoint: Endpoint): boolean {
   return getNeighbors(endpoint).length === 0;
 }
@@ -61,7 +55,7 @@ function isContinued(endpoint: Endpoint): boolean {
 }
 
 function findTransverseNeighbor(endpoint: Endpoint): WallBody | undefined {
-  return getNeighbors(endpoint).find(({ direction }) => isTransverse(direction, endpoint.direction));
+  return getNeighbors(endpoint).find(({ direction }) => areTransverse(direction, endpoint.direction));
 }
 
 /** Moves the junction of `endpoint` to `target`, unless `motion` already moves it. */
@@ -88,7 +82,7 @@ function moveHostedEndpoints(motion: Motion, host: WallBody, nextHost: Wall): vo
       nextHost.thickness / 2,
     );
     const hostDirection = getWallDirection(nextHost);
-    const crossing = isTransverse(endpoint.direction, host.direction)
+    const crossing = areTransverse(endpoint.direction, host.direction)
       ? intersectLines(
           endpoint.point,
           endpoint.direction,

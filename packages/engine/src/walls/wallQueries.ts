@@ -3,18 +3,19 @@ import type { Interval } from '../math/interval';
 import type { Point } from '../math/point';
 import { TOLERANCE } from '../math/scalar';
 import { getSegmentDistance } from '../math/segment';
-import { getCrossProduct, getDotProduct } from '../math/vector';
+import { areTransverse, getCrossProduct, getDotProduct } from '../math/vector';
 import type { Project } from '../project/projectSchema';
 import { getWallEnd, getWallStart, toWallCoordinates } from './wallAxis';
 import { getFloorWallGraph, searchWallBodies, type WallBody, type WallGraph } from './wallGraph';
 import type { Wall } from './wallSchema';
 
-/** A wall that meets another at a smaller sine continues it. */
-const MIN_JOIN_SINE = 0.45;
+export function getCenterLineDistance(wall: Wall, point: Point): number {
+  return getSegmentDistance(point, getWallStart(wall), getWallEnd(wall));
+}
 
 /** Returns the distance from `point` to the body of `wall`, which is negative inside it. */
 export function getWallFaceDistance(wall: Wall, point: Point): number {
-  return getSegmentDistance(point, getWallStart(wall), getWallEnd(wall)) - wall.thickness / 2;
+  return getCenterLineDistance(wall, point) - wall.thickness / 2;
 }
 
 /** Returns the nearest wall of a floor whose body is within `tolerance` of `point`. */
@@ -33,8 +34,8 @@ export function findWallAt(
 /** Returns the width that each corner, T-junction and crossing occupies along `body`, centered on the other wall. */
 export function getJoinIntervals(graph: WallGraph, body: WallBody): Interval[] {
   return graph.index.search(body).flatMap((other) => {
+    if (!areTransverse(body.direction, other.direction)) return [];
     const sine = getCrossProduct(body.direction, other.direction);
-    if (Math.abs(sine) < MIN_JOIN_SINE) return [];
     const [startDistance, startOffset] = toWallCoordinates(body.wall, getWallStart(other.wall));
     const endOffset = startOffset + sine * other.length;
     const contactOffset = body.halfThickness + TOLERANCE;
