@@ -10,6 +10,7 @@ import {
   transformPose,
 } from '../math/transform';
 import { getDotProduct } from '../math/vector';
+import { duplicateObject, updateObject } from '../objects/objectCommands';
 import { duplicateOpening, updateOpening } from '../openings/openingCommands';
 import { placeOpening } from '../openings/openingPlacement';
 import type { Opening } from '../openings/openingSchema';
@@ -90,6 +91,8 @@ function transformElement(project: Project, element: ElementRef, transform: Plan
         polygon: transformRing(entity.polygon),
         direction: transformDirection(entity.direction),
       });
+    case 'object':
+      return updateObject(project, entity.id, transformPose(entity, transform));
     default:
       return updateEntity(project, ELEMENT_COLLECTIONS[kind], entity.id, transformPose(entity, transform));
   }
@@ -122,6 +125,7 @@ export function duplicateElement(project: Project, element: ElementRef): Command
   const { kind, entity } = resolved;
   if (kind === 'wall') return duplicateWall(project, entity);
   if (kind === 'opening') return duplicateOpening(project, entity);
+  if (kind === 'object') return duplicateObject(project, entity);
   if (kind === 'room') return duplicateRoom(project, entity);
 
   const copy = kind === 'roof' ? { ...entity, followsWalls: false } : entity;

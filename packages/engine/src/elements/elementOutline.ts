@@ -1,10 +1,8 @@
-import { findCatalogItem } from '@atrio/catalog';
-
 import { getElevatorOutline } from '../elevators/elevatorGeometry';
 import type { Point } from '../math/point';
 import { createRectangle } from '../math/polygon';
 import { getVectorAngle } from '../math/vector';
-import type { PlacedObject } from '../objects/placedObjectSchema';
+import { getObjectOutline } from '../objects/objectGeometry';
 import type { Opening } from '../openings/openingSchema';
 import type { ElementRef } from '../project/elementRef';
 import { findEntity } from '../project/entities';
@@ -15,14 +13,6 @@ import { getWallDirection, getWallPoint } from '../walls/wallAxis';
 import { findWallGeometry } from '../walls/wallGeometry';
 import type { Wall } from '../walls/wallSchema';
 import { resolveElement } from './elementQueries';
-
-/** The size of an object whose catalog id is unknown, in meters. */
-export const PLACEHOLDER_FOOTPRINT = { w: 0.6, d: 0.6, h: 0.6 };
-
-export function getObjectOutline({ catalogId, x, y, rotation, scale, axisScale }: PlacedObject): Point[] {
-  const { w, d } = findCatalogItem(catalogId)?.footprint ?? PLACEHOLDER_FOOTPRINT;
-  return createRectangle([x, y], w * scale * axisScale[0], d * scale * axisScale[1], rotation);
-}
 
 export function getOpeningOutline({ offset, width }: Pick<Opening, 'offset' | 'width'>, wall: Wall): Point[] {
   return createRectangle(

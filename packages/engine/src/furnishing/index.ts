@@ -1,1 +1,7 @@
-export {};
+export { FURNISHING_STYLES, type FurnishingStyle } from './furnishingStyles';
+export * from './furnishRoom';
+export * from './groups';
+export * from './pieces';
+export * from './placement';
+export * from './recipes/decoration';
+export { type LayoutOptions, placeGroup, type RoomLayout } from './roomLayout';

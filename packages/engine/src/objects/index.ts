@@ -1,1 +1,6 @@
+export * from './ceilingHeight';
+export * from './objectCommands';
+export * from './objectGeometry';
+export * from './objectSnapping';
+export { getBaseHeight, getRestingHeight, RESTING_TOLERANCE } from './objectSupport';
 export * from './placedObjectSchema';

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import { coordinateSchema, idSchema } from '../project/fieldSchemas';
 
-const scaleSchema = z.number().min(0.01).max(100);
+export const MIN_OBJECT_SCALE = 0.01;
+export const MAX_OBJECT_SCALE = 100;
+
+const scaleSchema = z.number().min(MIN_OBJECT_SCALE).max(MAX_OBJECT_SCALE);
 
 export const placedObjectSchema = z.object({
   id: idSchema,

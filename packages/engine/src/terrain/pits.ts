@@ -2,7 +2,7 @@ import { findCatalogItem } from '@atrio/catalog';
 
 import { getFloor } from '../floors/floorQueries';
 import type { Point } from '../math/point';
-import { addVectors, rotatePoint } from '../math/vector';
+import { createItemTransform } from '../objects/objectGeometry';
 import type { PlacedObject } from '../objects/placedObjectSchema';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
@@ -17,10 +17,8 @@ export interface Pit {
 const findObjectPit = memoizeByReference((object: PlacedObject, floorElevation: number): Pit | undefined => {
   const groundCut = findCatalogItem(object.catalogId)?.groundCut;
   if (!groundCut) return undefined;
-  const [widthScale, depthScale, heightScale] = object.axisScale.map((factor) => factor * object.scale);
-  const polygon = groundCut.outline.map(([x, y]) =>
-    addVectors([object.x, object.y], rotatePoint([x * widthScale, y * depthScale], object.rotation)),
-  );
+  const heightScale = object.scale * object.axisScale[2];
+  const polygon = groundCut.outline.map(createItemTransform(object));
   return { polygon, bottomElevation: floorElevation + object.z - groundCut.depth * heightScale };
 });
 

@@ -1,6 +1,7 @@
 import { findMinimum } from '../math/collections';
 import type { Point } from '../math/point';
 import { getPolygonDistance } from '../math/polygon';
+import { syncObjects } from '../objects/syncObjects';
 import type { CommandResult } from '../project/commandResult';
 import type { EntityChanges } from '../project/entities';
 import { addEntity, updateEntity } from '../project/entityCommands';
@@ -29,11 +30,14 @@ function getDefaultDepthOrHeight(project: Project, kind: TerrainKind, polygon: P
 export function addTerrainFeature(project: Project, input: TerrainFeatureInput): CommandResult {
   return (
     rejectInvalidOutline(input.polygon, MAX_TERRAIN_CORNER_COUNT) ??
-    addEntity(project, 'terrainFeatures', {
-      ...input,
-      projectId: project.id,
-      depthOrHeight: input.depthOrHeight ?? getDefaultDepthOrHeight(project, input.kind, input.polygon),
-    })
+    syncObjects(
+      project,
+      addEntity(project, 'terrainFeatures', {
+        ...input,
+        projectId: project.id,
+        depthOrHeight: input.depthOrHeight ?? getDefaultDepthOrHeight(project, input.kind, input.polygon),
+      }),
+    )
   );
 }
 
@@ -43,5 +47,5 @@ export function updateTerrainFeature(
   changes: TerrainFeatureChanges,
 ): CommandResult {
   const rejection = changes.polygon && rejectInvalidOutline(changes.polygon, MAX_TERRAIN_CORNER_COUNT);
-  return rejection ?? updateEntity(project, 'terrainFeatures', featureId, changes);
+  return rejection ?? syncObjects(project, updateEntity(project, 'terrainFeatures', featureId, changes));
 }

@@ -6,7 +6,7 @@ import { subtractShapes } from '../math/clipping';
 import type { Bounds, Region } from '../math/point';
 import { removeSlivers } from '../math/regionEdges';
 import { roundToStep } from '../math/scalar';
-import { getObjectOutline } from '../elements/elementOutline';
+import { getObjectOutline } from '../objects/objectGeometry';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';

@@ -17,7 +17,7 @@ export {
   smoothOutline,
   smoothPath,
 } from './outlines';
-export { pickRandom, type Random } from './random';
+export { pickRandom, type Random } from '@atrio/engine';
 export {
   getCellCenters,
   mirrorX,

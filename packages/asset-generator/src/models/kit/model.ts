@@ -1,7 +1,7 @@
 import type { CatalogItem, ItemOutline, ItemPosition } from '@atrio/catalog';
 import { Matrix4, Vector3 } from 'three';
 import type { Finish } from './finishes';
-import { createRandom, type Random } from './random';
+import { createRandom, type Random } from '@atrio/engine';
 
 /** Meters in the item's frame: x right, y towards the back (the front faces -y), z up. */
 export type Vec3 = ItemPosition;

@@ -1,0 +1,164 @@
+import { pickRandom } from '../../math/random';
+import { getItemSize } from '../../objects/objectGeometry';
+import { createWallGroup } from '../groups';
+import {
+  createClearance,
+  createPiece,
+  createStackedPiece,
+  createWallPiece,
+  type FurnitureGroup,
+} from '../pieces';
+import {
+  getCenterCost,
+  getCornerCost,
+  getNearestDistance,
+  placeAgainstWall,
+  placeFreestanding,
+  type PositionCost,
+} from '../placement';
+import type { RoomLayout } from '../roomLayout';
+import { applyPose, overlapsAny } from '../volume';
+import { placeCeilingLight, placeCurtains, placeInCorner, placeOnFreeWall, placePlant } from './decoration';
+import { placeDesk } from './office';
+
+/** -1 is the left of a bed and 1 its right, as seen from its foot. */
+type SideSign = -1 | 1;
+
+const MIN_DOUBLE_BEDROOM_AREA = 8.5;
+const MIN_SUITE_AREA = 17;
+const NIGHTSTAND_GAP = 0.04;
+const BEDSIDE_WIDTH = 0.56;
+const BEDSIDE_LENGTH = 1.1;
+const RUG_MARGIN = 0.42;
+const RUG_DEPTH = 1.7;
+const PICTURE_GAP = 0.25;
+const WINDOW_BEHIND_BED_COST = 2;
+const DOOR_DISTANCE_WEIGHT = 0.4;
+
+function createBedGroup(
+  { selection, floorArea }: RoomLayout,
+  bedId: string,
+  openSides: SideSign[],
+): FurnitureGroup {
+  const bed = createWallPiece(bedId);
+  const nightstandOffset = (bed.width + getItemSize(selection.nightstand).width) / 2 + NIGHTSTAND_GAP;
+  const nightstands = openSides.map((sign) =>
+    createWallPiece(selection.nightstand, { x: sign * nightstandOffset }),
+  );
+  const extras = [[createWallPiece(selection.picture, { z: bed.height + PICTURE_GAP })]];
+  if (openSides.length === 2) {
+    const width = bed.width + 2 * RUG_MARGIN;
+    for (const footMargin of [RUG_MARGIN, 0])
+      extras.push([
+        createPiece(selection.rug, { y: RUG_DEPTH / 2 - bed.depth - footMargin, width, depth: RUG_DEPTH }),
+      ]);
+  }
+  if (openSides.length === 2 && floorArea >= MIN_SUITE_AREA) {
+    const bench = createWallPiece('bed-bench', { materialId: selection.fabricColor });
+    extras.push([{ ...bench, y: bench.y - bed.depth - NIGHTSTAND_GAP }]);
+  }
+  return {
+    pieces: [
+      bed,
+      ...nightstands,
+      ...nightstands.map((nightstand) => createStackedPiece(selection.tableLamp, nightstand)),
+    ],
+    clearances: openSides.map((sign) =>
+      createClearance({
+        x: (sign * (bed.width + BEDSIDE_WIDTH)) / 2,
+        y: -bed.depth / 2,
+        width: BEDSIDE_WIDTH,
+        depth: BEDSIDE_LENGTH,
+      }),
+    ),
+    extras,
+  };
+}
+
+/** Prefers a headboard on a solid wall, far from the door. */
+function createBedCost({ windows, entrances }: RoomLayout, getAlignmentCost: PositionCost): PositionCost {
+  const headboard = createClearance({ x: 0, y: 0, width: 1.6, depth: 0.2 });
+  return (position) =>
+    getAlignmentCost(position) +
+    (overlapsAny(applyPose(headboard, position), windows) ? WINDOW_BEHIND_BED_COST : 0) -
+    DOOR_DISTANCE_WEIGHT * getNearestDistance(position, entrances);
+}
+
+function placeWardrobe(layout: RoomLayout): boolean {
+  const wardrobes = [layout.selection.wardrobe, 'wardrobe'].map((id) =>
+    createWallGroup(id, { clearance: 0.6 }),
+  );
+  return placeInCorner(layout, wardrobes) || placeAgainstWall(layout, wardrobes, { getCost: getCornerCost });
+}
+
+/** Places a bed so that a wardrobe also fits, or else alone. An open bed has a nightstand on both sides if possible. */
+function placeBed(layout: RoomLayout, bedIds: string[], isOpen: boolean): boolean {
+  const centered = isOpen ? bedIds.map((id) => createBedGroup(layout, id, [-1, 1])) : [];
+  const cornered = bedIds.flatMap((id) => [
+    createBedGroup(layout, id, [1]),
+    createBedGroup(layout, id, [-1]),
+  ]);
+  return [() => placeWardrobe(layout), undefined].some(
+    (placeDependents) =>
+      placeAgainstWall(layout, centered, {
+        getCost: createBedCost(layout, getCenterCost),
+        placeDependents,
+      }) ||
+      cornered.some((group, index) => {
+        const getCost = createBedCost(
+          layout,
+          ({ leftGap, rightGap }) => 2 * (index % 2 === 0 ? leftGap : rightGap),
+        );
+        return placeAgainstWall(layout, [group], { getCost, placeDependents });
+      }),
+  );
+}
+
+function placeSingleBed(layout: RoomLayout, bedId: string): void {
+  if (placeBed(layout, [...new Set([bedId, 'bed-single-storage'])], false)) return;
+  placeAgainstWall(layout, [createWallGroup('bed-single-storage', { clearance: 0 })], {
+    getCost: getCornerCost,
+  });
+}
+
+export function furnishSingleBedroom(layout: RoomLayout): void {
+  placeSingleBed(layout, layout.selection.singleBed);
+  placeDesk(layout, ['desk-writing']);
+  placeCurtains(layout);
+  placeOnFreeWall(layout, [createWallGroup(layout.selection.bookcase)]);
+  placeFreestanding(layout, [{ pieces: [createPiece('rug-round')] }], { maxDistance: 0.6 });
+  placeCeilingLight(layout);
+}
+
+export function furnishChildBedroom(layout: RoomLayout): void {
+  placeSingleBed(layout, pickRandom(layout.random, ['bunk-bed', 'house-bed', 'race-car-bed']));
+  placeOnFreeWall(layout, [createWallGroup('childrens-desk', { seatId: 'childrens-chair' })]);
+  placeCurtains(layout);
+  placeOnFreeWall(layout, [createWallGroup('toy-bins', { aboveId: 'wall-shelf-hexagons' })]);
+  placeInCorner(
+    layout,
+    ['play-tent', 'rocking-horse'].map((id) => createWallGroup(id, { clearance: 0 })),
+  );
+  placeFreestanding(layout, [{ pieces: [createPiece('rug-round')] }], { maxDistance: 0.6 });
+  placeCeilingLight(layout);
+}
+
+export function furnishBedroom(layout: RoomLayout): void {
+  const { selection, floorArea } = layout;
+  if (
+    floorArea < MIN_DOUBLE_BEDROOM_AREA ||
+    !placeBed(layout, [...new Set([selection.doubleBed, 'bed-double'])], true)
+  ) {
+    furnishSingleBedroom(layout);
+    return;
+  }
+  placeCurtains(layout);
+  const dresserOptions = { topIds: [selection.ornament, 'photo-frame'], aboveId: selection.mirror };
+  placeOnFreeWall(
+    layout,
+    [selection.dresser, 'dresser'].map((id) => createWallGroup(id, dresserOptions)),
+  );
+  if (floorArea >= MIN_SUITE_AREA) placeInCorner(layout, [createWallGroup(selection.armchair)]);
+  placePlant(layout);
+  placeCeilingLight(layout);
+}

@@ -1,0 +1,148 @@
+import { resolveOpeningStyle } from '@atrio/catalog';
+
+import { getElevatorGeometry, getElevatorOutline } from '../elevators/elevatorGeometry';
+import { getFloor } from '../floors/floorQueries';
+import { intersectShapes, subtractShapes } from '../math/clipping';
+import { doIntervalsOverlap, getIntervalLength, type Interval } from '../math/interval';
+import type { Point, Region } from '../math/point';
+import { getOutlineDistance, getRegionRings, isPointInRegion } from '../math/polygon';
+import { getRegionEdges } from '../math/regionEdges';
+import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../math/vector';
+import type { ObjectPose } from '../objects/objectGeometry';
+import { getWallOpenings } from '../openings/openingQueries';
+import type { Opening } from '../openings/openingSchema';
+import type { Project } from '../project/projectSchema';
+import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
+import { type BoundaryPart, getRoomBoundary } from '../rooms/roomBoundary';
+import type { Room } from '../rooms/roomSchema';
+import { getSlabVoids } from '../stairs/slabVoids';
+import { getStairGeometry } from '../stairs/stairGeometry';
+import { getWallDirection, getWallPoint } from '../walls/wallAxis';
+import { createClearance } from './pieces';
+import { createSpace, type Space, type Volume } from './volume';
+
+/** A wall face. Its pose is at its left end as seen from the room, with the room at negative y. */
+export interface RoomSide extends ObjectPose {
+  length: number;
+}
+
+/** The parts of a building that constrain the furniture of one room. */
+export interface RoomShell {
+  /** The room without its stairs, ramps, elevators and slab voids. */
+  floorSpace: Space;
+  /** The part of `floorSpace` that receives furniture. */
+  furnishedSpace: Space;
+  sides: RoomSide[];
+  /** The space in front of each door, including its swing, and at each end of a stair or ramp. */
+  entrances: Volume[];
+  /** The space in front of each window, from its sill to its head. */
+  windows: Volume[];
+  /** The space above each wall, in which nothing can hang. */
+  wallTops: Volume[];
+}
+
+const DOOR_APPROACH_DEPTH = 0.75;
+const GARAGE_DOOR_DEPTH = 0.55;
+/** Keeps furniture off the frame of an opening. */
+const FRAME_MARGIN = 0.06;
+const WINDOW_DEPTH = 0.5;
+const WALL_TOP_DEPTH = 0.02;
+const LANDING_SIZE = 1;
+const ON_WALL_TOLERANCE = 0.002;
+
+function createFaceVolume(
+  { wall, side }: BoundaryPart,
+  range: Interval,
+  extent: Pick<Volume, 'z' | 'depth' | 'height'>,
+): Volume {
+  const leftOffset = ((side === 'left' ? 1 : -1) * (wall.thickness + extent.depth)) / 2;
+  const [x, y] = getWallPoint(wall, (range.start + range.end) / 2, leftOffset);
+  const rotation = getVectorAngle(getWallDirection(wall)) + (side === 'left' ? 180 : 0);
+  return { x, y, rotation, width: getIntervalLength(range), ...extent };
+}
+
+function getOpeningDepth(opening: Opening, part: BoundaryPart): number {
+  const style = resolveOpeningStyle(opening);
+  if (style.kind === 'window') return WINDOW_DEPTH;
+  if (style.operation === 'overhead') return GARAGE_DOOR_DEPTH;
+  const isHinged = style.operation === 'hinged' || style.operation === 'doubleHinged';
+  if (!isHinged || opening.swingSide !== part.side) return DOOR_APPROACH_DEPTH;
+  const leafWidth = style.operation === 'hinged' ? opening.width : opening.width / 2;
+  return Math.max(DOOR_APPROACH_DEPTH, leafWidth);
+}
+
+function getOpeningVolumes(project: Project, boundary: BoundaryPart[], kind: Opening['kind']): Volume[] {
+  return boundary.flatMap((part) =>
+    getWallOpenings(project, part.wall.id).flatMap((opening) => {
+      const { offset, width, sill, height } = opening;
+      if (opening.kind !== kind || !doIntervalsOverlap({ start: offset, end: offset + width }, part))
+        return [];
+      const range = { start: offset - FRAME_MARGIN, end: offset + width + FRAME_MARGIN };
+      return createFaceVolume(part, range, { z: sill, height, depth: getOpeningDepth(opening, part) });
+    }),
+  );
+}
+
+/** Returns the outlines of the stairs, ramps and elevators on a floor, and the points at which people enter them. */
+function getCirculation(project: Project, floorId: string): { outlines: Point[][]; entries: Point[] } {
+  const floor = getFloor(project, floorId);
+  const flights = [
+    ...project.stairs.map((stair) => getStairGeometry(project, stair)),
+    ...project.ramps.map((ramp) => ({ ...getRampGeometry(project, ramp), outline: getRampOutline(ramp) })),
+  ];
+  const elevators = project.elevators.filter((elevator) =>
+    getElevatorGeometry(project, elevator).crossedFloors.some(({ id }) => id === floorId),
+  );
+  const flightEnds = flights
+    .flatMap(({ walkLine }) => [...walkLine.slice(0, 1), ...walkLine.slice(-1)])
+    .filter((point) => Math.abs(point[2] - floor.elevation) < floor.height / 2);
+  return {
+    outlines: [
+      ...flights.filter(({ lowerFloor }) => lowerFloor.id === floorId).map(({ outline }) => outline),
+      ...elevators.map(getElevatorOutline),
+      ...getSlabVoids(project, floorId),
+    ],
+    entries: [
+      ...flightEnds.map(([x, y]): Point => [x, y]),
+      ...elevators.map((elevator) => getElevatorGeometry(project, elevator).entry),
+    ],
+  };
+}
+
+export function isOnWallFace(point: Point, room: Region): boolean {
+  return getRegionRings(room).some((ring) => getOutlineDistance(point, ring) < ON_WALL_TOLERANCE);
+}
+
+function getSides(regions: Region[], room: Room): RoomSide[] {
+  return regions
+    .flatMap(getRegionEdges)
+    .filter(([start, end]) =>
+      [start, interpolatePoint(start, end, 0.5), end].every((point) => isOnWallFace(point, room)),
+    )
+    .map(([start, end]) => ({
+      x: end[0],
+      y: end[1],
+      rotation: getVectorAngle(getDirection(end, start)),
+      length: getDistance(start, end),
+    }));
+}
+
+/** `area` limits the furniture to a part of `room`. */
+export function createRoomShell(project: Project, room: Room, area?: Point[]): RoomShell {
+  const boundary = getRoomBoundary(project, room);
+  const { outlines, entries } = getCirculation(project, room.floorId);
+  const furnishedRegions = area ? intersectShapes([room], [area]) : [room];
+  const landings = entries
+    .filter((entry) => isPointInRegion(entry, room))
+    .map(([x, y]) => createClearance({ x, y, width: LANDING_SIZE, depth: LANDING_SIZE }));
+  return {
+    floorSpace: createSpace(subtractShapes([room], outlines)),
+    furnishedSpace: createSpace(subtractShapes(furnishedRegions, outlines)),
+    sides: getSides(furnishedRegions, room),
+    entrances: [...getOpeningVolumes(project, boundary, 'door'), ...landings],
+    windows: getOpeningVolumes(project, boundary, 'window'),
+    wallTops: boundary.map((part) =>
+      createFaceVolume(part, part, { z: part.wall.height, depth: WALL_TOP_DEPTH, height: Infinity }),
+    ),
+  };
+}

@@ -1,0 +1,140 @@
+import type { Point } from '../math/point';
+import { createRotation, transformPose } from '../math/transform';
+import { addVectors, getUnitVector, offsetPoint, roundPoint } from '../math/vector';
+import { type CommandResult, rejectCommand } from '../project/commandResult';
+import { type EntityChanges, findEntity, getFloorEntities } from '../project/entities';
+import { addEntity, updateEntities } from '../project/entityCommands';
+import type { Project } from '../project/projectSchema';
+import { findRoomAt } from '../rooms/roomCommands';
+import {
+  getAxisScale,
+  getMountingType,
+  getObjectSize,
+  type ObjectPose,
+  type ObjectSize,
+} from './objectGeometry';
+import { snapObjectToWall } from './objectSnapping';
+import { findSupportSurface, getRestingHeight, type ObjectDraft, RESTING_TOLERANCE } from './objectSupport';
+import { MAX_OBJECT_SCALE, MIN_OBJECT_SCALE, type PlacedObject } from './placedObjectSchema';
+import { getHeightRule, syncObjects } from './syncObjects';
+
+export type ObjectChanges = EntityChanges<'objects'>;
+
+export interface ObjectInput extends Partial<ObjectDraft> {
+  floorId: string;
+  catalogId: string;
+  x: number;
+  y: number;
+  /** Dimensions in meters that replace the item's own. */
+  size?: Partial<ObjectSize>;
+  /** Puts the back of an item that snaps to walls against a wall within this many meters. */
+  snapTolerance?: number;
+}
+
+/** Clear distance between a freestanding object and its duplicate. */
+const DUPLICATE_GAP = 0.2;
+
+/** Adds an object. Without `z` it stands on what is under it, or hangs at its wall or ceiling height. */
+export function addObject(
+  project: Project,
+  { size = {}, snapTolerance, ...fields }: ObjectInput,
+): CommandResult {
+  if (!findEntity(project, 'floors', fields.floorId)) return rejectCommand('elementNotFound');
+  const { rotation = 0, scale = 1, axisScale = [1, 1, 1] } = fields;
+  const unsized: ObjectDraft = { ...fields, z: 0, rotation, scale, axisScale };
+  const resolveHeight = (object: ObjectDraft): ObjectDraft => ({
+    ...object,
+    z: fields.z ?? getRestingHeight(project, object),
+  });
+  const draft = resolveHeight({ ...unsized, axisScale: getAxisScale(unsized, size) });
+  const snap = snapTolerance === undefined ? null : snapObjectToWall(project, draft, snapTolerance);
+  return addEntity(project, 'objects', snap ? resolveHeight({ ...draft, ...snap.pose }) : draft);
+}
+
+/** Returns the poses that the objects on the tabletop of `object` have after it moves to `pose`. */
+function getCarriedPoses(project: Project, object: PlacedObject, pose: ObjectPose): [string, ObjectPose][] {
+  const rotation = createRotation(pose.rotation - object.rotation, [object.x, object.y]);
+  const translation = addVectors(rotation.translation, [pose.x - object.x, pose.y - object.y]);
+  if (rotation.degrees === 0 && pose.x === object.x && pose.y === object.y) return [];
+  return getFloorEntities(project.objects, object.floorId)
+    .filter((other) => {
+      const surface =
+        getMountingType(other.catalogId) === 'surface' ? findSupportSurface(project, other) : undefined;
+      return (
+        surface?.objectId === object.id &&
+        !surface.isWalkable &&
+        Math.abs(other.z - surface.height) < RESTING_TOLERANCE
+      );
+    })
+    .map((other) => [other.id, transformPose(other, { ...rotation, translation })]);
+}
+
+/** Changes an object. It stays on what is under it unless `changes` sets `z`, and it carries what is on its tabletop. */
+export function updateObject(project: Project, objectId: string, changes: ObjectChanges): CommandResult {
+  const object = findEntity(project, 'objects', objectId);
+  if (!object) return rejectCommand('elementNotFound');
+  const changesById = new Map<string, ObjectChanges>([
+    [objectId, changes],
+    ...getCarriedPoses(project, object, { ...object, ...changes }),
+  ]);
+  return syncObjects(project, updateEntities(project, 'objects', changesById));
+}
+
+export interface ObjectResize {
+  dimension: keyof ObjectSize;
+  /** In meters. */
+  length: number;
+  keepsProportions: boolean;
+}
+
+/** Sets one dimension of an object. An object that stands against a wall stays against it. */
+export function resizeObject(
+  project: Project,
+  objectId: string,
+  { dimension, length, keepsProportions }: ObjectResize,
+): CommandResult {
+  const object = findEntity(project, 'objects', objectId);
+  if (!object) return rejectCommand('elementNotFound');
+  const unitLength = getObjectSize(
+    keepsProportions ? { ...object, scale: 1 } : { ...object, axisScale: [1, 1, 1] },
+  )[dimension];
+  const range = { min: unitLength * MIN_OBJECT_SCALE, max: unitLength * MAX_OBJECT_SCALE };
+  if (length < range.min || length > range.max)
+    return rejectCommand('valueOutOfRange', { field: dimension, ...range });
+
+  const changes = keepsProportions
+    ? { scale: length / unitLength }
+    : { axisScale: getAxisScale(object, { [dimension]: length }) };
+  const depthChange = getObjectSize({ ...object, ...changes }).depth - getObjectSize(object).depth;
+  const frontShift = isAgainstWall(project, object) ? depthChange / 2 : 0;
+  const [x, y] = roundPoint(
+    offsetPoint([object.x, object.y], getUnitVector(object.rotation - 90), frontShift),
+  );
+  return updateObject(project, objectId, { ...changes, x, y });
+}
+
+function isAgainstWall(project: Project, object: PlacedObject): boolean {
+  return snapObjectToWall(project, object, RESTING_TOLERANCE) !== null;
+}
+
+/** Adds a copy beside an object, on a side where it is in the same room. Copies along a wall form a gapless run. */
+export function duplicateObject(project: Project, object: PlacedObject): CommandResult {
+  const center: Point = [object.x, object.y];
+  const { width, depth } = getObjectSize(object);
+  const sideGap = isAgainstWall(project, object) ? 0 : DUPLICATE_GAP;
+  const [right, ...alternatives] = [
+    { direction: getUnitVector(object.rotation), distance: width + sideGap },
+    { direction: getUnitVector(object.rotation + 180), distance: width + sideGap },
+    { direction: getUnitVector(object.rotation - 90), distance: depth + DUPLICATE_GAP },
+  ];
+  const room = findRoomAt(project, object.floorId, center);
+  const { direction, distance } =
+    [right, ...alternatives].find((side) => {
+      const farEdge = offsetPoint(center, side.direction, 1.5 * side.distance - RESTING_TOLERANCE);
+      return findRoomAt(project, object.floorId, farEdge) === room;
+    }) ?? right;
+
+  const [x, y] = roundPoint(offsetPoint(center, direction, distance));
+  const copy = { ...object, x, y };
+  return addEntity(project, 'objects', { ...copy, z: getHeightRule(project, object)(project, copy) });
+}

@@ -1,0 +1,106 @@
+import { findCatalogItem } from '@atrio/catalog';
+
+import { getFloorGeometry } from '../building/floorGeometry';
+import { getGroundFloor } from '../floors/floorQueries';
+import { getBounds, isPointInBounds } from '../math/bounds';
+import type { Bounds, Point } from '../math/point';
+import { isPointInPolygon, isPointInRegion } from '../math/polygon';
+import { clampValue, roundCoordinate } from '../math/scalar';
+import { getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { memoizeByReference } from '../project/referenceCache';
+import { getTerrainHeight } from '../terrain/terrainHeight';
+import { getCeilingHeightAt } from './ceilingHeight';
+import { createItemTransform, getObjectOutline, getObjectSize } from './objectGeometry';
+import type { PlacedObject } from './placedObjectSchema';
+
+/** An object that is not necessarily part of a project. */
+export type ObjectDraft = Omit<PlacedObject, 'id'>;
+
+/** A horizontal face of an object that other objects can stand on. */
+interface SupportSurface {
+  objectId: string;
+  footprintArea: number;
+  polygon: Point[];
+  bounds: Bounds;
+  /** Above the floor's elevation. */
+  height: number;
+  /** False for a tabletop, which supports only items with `surface` mounting. */
+  isWalkable: boolean;
+}
+
+/** An object within this many meters of a surface rests on it. */
+export const RESTING_TOLERANCE = 0.005;
+
+function getFootprintArea(object: ObjectDraft): number {
+  const { width, depth } = getObjectSize(object);
+  return width * depth;
+}
+
+const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurface[] => {
+  const { surfaceHeight, walkableSurfaces = [] } = findCatalogItem(object.catalogId) ?? {};
+  const createSurface = (polygon: Point[], itemHeight: number, isWalkable: boolean): SupportSurface => ({
+    objectId: object.id,
+    footprintArea: getFootprintArea(object),
+    polygon,
+    bounds: getBounds(polygon),
+    height: object.z + itemHeight * object.scale * object.axisScale[2],
+    isWalkable,
+  });
+  const surfaces = walkableSurfaces.map(({ outline, height }) =>
+    createSurface(outline.map(createItemTransform(object)), height, true),
+  );
+  return surfaceHeight
+    ? [...surfaces, createSurface(getObjectOutline(object), surfaceHeight, false)]
+    : surfaces;
+});
+
+/** Returns the surfaces of `objects` from the highest to the lowest. */
+const getSurfaces = memoizeByReference((objects: PlacedObject[]) => {
+  const all = objects.flatMap((object) => getObjectSurfaces(object)).sort((a, b) => b.height - a.height);
+  return { all, walkable: all.filter((surface) => surface.isWalkable) };
+});
+
+/** Returns the highest surface under the center of `object`. Only a larger object supports it, which prevents cycles. */
+export function findSupportSurface(project: Project, object: ObjectDraft): SupportSurface | undefined {
+  const { mounting, groundCut } = findCatalogItem(object.catalogId) ?? {};
+  if (groundCut || mounting?.type === 'wall' || mounting?.type === 'ceiling') return undefined;
+  const surfaces = getSurfaces(getFloorEntities(project.objects, object.floorId));
+  const center: Point = [object.x, object.y];
+  return (mounting?.type === 'surface' ? surfaces.all : surfaces.walkable).find(
+    ({ bounds, footprintArea, polygon }) =>
+      isPointInBounds(center, bounds) &&
+      footprintArea > getFootprintArea(object) &&
+      isPointInPolygon(center, polygon),
+  );
+}
+
+const getGroundLevel = memoizeByReference((project: Project) => {
+  const floor = getGroundFloor(project);
+  const builtRegions = project.floors
+    .filter(({ index }) => index <= floor.index)
+    .flatMap(({ id }) => getFloorGeometry(project, id).footprint);
+  return { floor, builtRegions };
+});
+
+/** Returns the height of the slab or terrain under `object`, above the elevation of its floor. */
+export function getBaseHeight(project: Project, { floorId, x, y }: ObjectDraft): number {
+  const { floor, builtRegions } = getGroundLevel(project);
+  if (floorId !== floor.id || builtRegions.some((region) => isPointInRegion([x, y], region))) return 0;
+  const isFlat = project.terrainFeatures.length === 0;
+  return (isFlat ? 0 : getTerrainHeight(project, [x, y], { ignoresPits: true })) - floor.elevation;
+}
+
+/** Returns the `z` at which `object` stands on what is under it, or hangs on its wall or ceiling. */
+export function getRestingHeight(project: Project, object: ObjectDraft): number {
+  const mounting = findCatalogItem(object.catalogId)?.mounting;
+  const baseHeight = getBaseHeight(project, object);
+  if (mounting?.type !== 'wall' && mounting?.type !== 'ceiling')
+    return roundCoordinate(Math.max(baseHeight, findSupportSurface(project, object)?.height ?? -Infinity));
+
+  const ceilingHeight = getCeilingHeightAt(project, object.floorId, [object.x, object.y]);
+  const maxHeight = Math.max(0, ceilingHeight - getObjectSize(object).height);
+  return roundCoordinate(
+    baseHeight + (mounting.type === 'wall' ? clampValue(mounting.elevation, 0, maxHeight) : maxHeight),
+  );
+}

@@ -1,0 +1,48 @@
+import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
+import type { CommandResult } from '../project/commandResult';
+import { findEntity } from '../project/entities';
+import { MAX_COORDINATE } from '../project/limits';
+import type { Project } from '../project/projectSchema';
+import { getBaseHeight, getRestingHeight, RESTING_TOLERANCE } from './objectSupport';
+import type { PlacedObject } from './placedObjectSchema';
+
+/** Computes the `z` that an object has in `project`. */
+type HeightRule = (project: Project, object: PlacedObject) => number;
+
+/** Each pass updates one level of a stack, such as a deck, a table on it and a lamp on the table. */
+const MAX_PASS_COUNT = 5;
+
+export function getHeightRule(previousProject: Project, { id, z }: PlacedObject): HeightRule {
+  const previousObject = findEntity(previousProject, 'objects', id);
+  if (previousObject?.z !== z) return () => z;
+  if (Math.abs(z - getRestingHeight(previousProject, previousObject)) < RESTING_TOLERANCE)
+    return getRestingHeight;
+  const heightAboveBase = z - getBaseHeight(previousProject, previousObject);
+  return (project, object) => roundCoordinate(getBaseHeight(project, object) + heightAboveBase);
+}
+
+function applyHeightRules(project: Project, rules: HeightRule[]): Project {
+  const objects = project.objects.map((object, index) => {
+    const z = clampValue(rules[index](project, object), -MAX_COORDINATE, MAX_COORDINATE);
+    return Math.abs(z - object.z) < TOLERANCE ? object : { ...object, z };
+  });
+  return objects.some((object, index) => object !== project.objects[index])
+    ? { ...project, objects }
+    : project;
+}
+
+/**
+ * Updates the heights of the objects in the `result` of an edit to `previousProject`. An object that was at its
+ * resting height stays there, and any other keeps its height above the slab or terrain. A `z` that the edit set is kept.
+ */
+export function syncObjects(previousProject: Project, result: CommandResult): CommandResult {
+  if (!result.ok || result.project === previousProject) return result;
+  const rules = result.project.objects.map((object) => getHeightRule(previousProject, object));
+  let { project } = result;
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
+    const nextProject = applyHeightRules(project, rules);
+    if (nextProject === project) break;
+    project = nextProject;
+  }
+  return { ...result, project };
+}
