@@ -1,22 +1,14 @@
 import type { Point } from '../math/point';
 import { getSegmentDistance, intersectSegments } from '../math/segment';
 import { toPlanPoint } from '../math/vector3';
-import { getWallOpenings } from '../openings/openingQueries';
+import { findDoorAt } from '../openings/findDoorAt';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import { getWallEnd, getWallStart, toWallCoordinates } from '../walls/wallAxis';
-import type { Wall } from '../walls/wallSchema';
+import { getWallEnd, getWallStart } from '../walls/wallAxis';
 import { getStairGeometry } from './stairGeometry';
 import type { Stair } from './stairSchema';
 
 const MIN_WALL_CLEARANCE = 0.25;
-
-function hasDoorAt(project: Project, wall: Wall, point: Point): boolean {
-  const [distance] = toWallCoordinates(wall, point);
-  return getWallOpenings(project, wall.id).some(
-    ({ kind, offset, width }) => kind === 'door' && distance > offset && distance < offset + width,
-  );
-}
 
 function isApproachBlocked(project: Project, floorId: string, [approachPoint, treadPoint]: Point[]): boolean {
   return getFloorEntities(project.walls, floorId).some((wall) => {
@@ -24,7 +16,7 @@ function isApproachBlocked(project: Project, floorId: string, [approachPoint, tr
     const isObstacle =
       getSegmentDistance(approachPoint, start, end) < wall.thickness / 2 + MIN_WALL_CLEARANCE ||
       intersectSegments(approachPoint, treadPoint, start, end) !== null;
-    return isObstacle && !hasDoorAt(project, wall, approachPoint);
+    return isObstacle && !findDoorAt(project, wall, approachPoint);
   });
 }
 

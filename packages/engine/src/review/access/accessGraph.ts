@@ -1,0 +1,144 @@
+import RBush from 'rbush';
+
+import { getFloorGeometry } from '../../building/floorGeometry';
+import { getFloor } from '../../floors/floorQueries';
+import { expandBounds, getBounds } from '../../math/bounds';
+import type { Point } from '../../math/point';
+import { getPolygonDistance, isPointInRegion } from '../../math/polygon';
+import { findDoorAt } from '../../openings/findDoorAt';
+import { getClippedOpeningSize, getWallOpenings } from '../../openings/openingQueries';
+import type { Opening } from '../../openings/openingSchema';
+import { findEntity } from '../../project/entities';
+import type { Project } from '../../project/projectSchema';
+import type { Room } from '../../rooms/roomSchema';
+import type { WallSide } from '../../walls/wallAxis';
+import { getFloorWalls, type WallGeometry } from '../../walls/wallGeometry';
+import { findWallAt } from '../../walls/wallQueries';
+import { getSpanAt, type WallSpan } from '../../walls/wallSpans';
+import { getFacePoint, WALL_SIDES } from '../zones';
+import { DisjointSets } from './disjointSets';
+import { getGroundElevation } from './groundElevation';
+import { getPlatforms, MAX_STEP_HEIGHT, type Platform, type PlatformOwner } from './platforms';
+
+/** A `WallSpan` stands for a part of a wall that is low enough to step over. */
+type AccessNode = 'outside' | Room | PlatformOwner | Opening | WallSpan;
+
+/** A position at which a person crosses a wall. */
+interface Threshold {
+  geometry: WallGeometry;
+  /** From the wall's start. */
+  distance: number;
+  sill: number;
+}
+
+/** The widest horizontal gap between two surfaces that meet. */
+const MAX_STEP_LENGTH = 0.3;
+/** Distance from a wall's face at which a second wall counts as built against it. */
+const ADJACENT_WALL_DISTANCE = 0.02;
+
+function isWithinStep(elevationA: number, elevationB: number): boolean {
+  return Math.abs(elevationA - elevationB) <= MAX_STEP_HEIGHT;
+}
+
+function hasVertexNear(platform: Platform, other: Platform): boolean {
+  return platform.polygon.some((point) => getPolygonDistance(point, other.polygon) <= MAX_STEP_LENGTH);
+}
+
+/** The parts of a project between which a person can walk. */
+export class AccessGraph {
+  private readonly components = new DisjointSets<AccessNode>();
+  private readonly nodesWithDoors = new Set<AccessNode>();
+  private readonly platformIndex = new RBush<Platform>();
+  private readonly project: Project;
+
+  constructor(project: Project) {
+    this.project = project;
+    const platforms = getPlatforms(project);
+    this.platformIndex.load(platforms);
+    platforms.forEach((platform) => this.connectPlatform(platform));
+    project.floors.forEach(({ id }) =>
+      getFloorWalls(project, id).walls.forEach((geometry) => this.connectAcrossWall(geometry)),
+    );
+  }
+
+  isReachable(node: AccessNode): boolean {
+    return this.areConnected(node, 'outside');
+  }
+
+  areConnected(a: AccessNode, b: AccessNode): boolean {
+    return this.components.areJoined(a, b);
+  }
+
+  hasDoor(room: Room): boolean {
+    return this.nodesWithDoors.has(room);
+  }
+
+  /** Returns the room, ground, platforms or second door that a person steps onto from one side of a threshold. */
+  findAdjacentNodes({ geometry, distance, sill }: Threshold, side: WallSide): AccessNode[] {
+    const { project } = this;
+    const { wall } = geometry;
+    const room = findEntity(project, 'rooms', getSpanAt(geometry[side], distance).roomId ?? '');
+    if (room) return [room];
+
+    const facePoint = getFacePoint(wall, side, distance, ADJACENT_WALL_DISTANCE);
+    const adjacentWall = findWallAt(project, wall.floorId, facePoint, 0);
+    if (adjacentWall)
+      return [findDoorAt(project, adjacentWall, facePoint)].filter((door) => door !== undefined);
+
+    const point = getFacePoint(wall, side, distance, MAX_STEP_LENGTH);
+    const elevation = getFloor(project, wall.floorId).elevation + sill;
+    const owners = this.platformIndex
+      .search(expandBounds(getBounds([point]), MAX_STEP_LENGTH))
+      .filter((platform) => !platform.room && isWithinStep(platform.elevation, elevation))
+      .filter(({ polygon }) => getPolygonDistance(point, polygon) <= MAX_STEP_LENGTH)
+      .map(({ owner }) => owner);
+    return isWithinStep(getGroundElevation(project, point), elevation) ? ['outside', ...owners] : owners;
+  }
+
+  private connectThreshold(node: AccessNode, threshold: Threshold): void {
+    WALL_SIDES.flatMap((side) => this.findAdjacentNodes(threshold, side)).forEach((adjacentNode) => {
+      this.components.joinNodes(node, adjacentNode);
+      this.nodesWithDoors.add(adjacentNode);
+    });
+  }
+
+  private connectAcrossWall(geometry: WallGeometry): void {
+    const { wall, left, right } = geometry;
+    getWallOpenings(this.project, wall.id).forEach((opening) => {
+      const { width } = getClippedOpeningSize(opening, wall);
+      if (opening.kind === 'door' && width > 0)
+        this.connectThreshold(opening, {
+          geometry,
+          distance: opening.offset + width / 2,
+          sill: opening.sill,
+        });
+    });
+    if (wall.height > MAX_STEP_HEIGHT) return;
+    [...left, ...right].forEach((span) =>
+      this.connectThreshold(span, { geometry, distance: (span.start + span.end) / 2, sill: 0 }),
+    );
+  }
+
+  private meetsGround({ floor, samplePoints, elevation }: Platform): boolean {
+    const { footprint } = getFloorGeometry(this.project, floor.id);
+    return samplePoints.some(
+      (point) =>
+        isWithinStep(getGroundElevation(this.project, point), elevation) &&
+        !footprint.some((region) => isPointInRegion(point, region)),
+    );
+  }
+
+  private connectPlatform(platform: Platform): void {
+    const { owner, room, floor, elevation } = platform;
+    if (room && isWithinStep(floor.elevation, elevation)) this.components.joinNodes(owner, room);
+    if (!room && this.meetsGround(platform)) this.components.joinNodes(owner, 'outside');
+    this.platformIndex.search(expandBounds(platform, MAX_STEP_LENGTH)).forEach((other) => {
+      const isNewNeighbor =
+        other.room === room &&
+        isWithinStep(other.elevation, elevation) &&
+        !this.areConnected(owner, other.owner) &&
+        hasVertexNear(platform, other);
+      if (isNewNeighbor) this.components.joinNodes(owner, other.owner);
+    });
+  }
+}

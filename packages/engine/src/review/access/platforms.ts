@@ -1,0 +1,115 @@
+import { findCatalogItem } from '@atrio/catalog';
+
+import { getElevatorGeometry, getElevatorOutline } from '../../elevators/elevatorGeometry';
+import type { Elevator } from '../../elevators/elevatorSchema';
+import { getFloor, getSortedFloors } from '../../floors/floorQueries';
+import type { Floor } from '../../floors/floorSchema';
+import { getBounds } from '../../math/bounds';
+import type { Bounds, Point } from '../../math/point';
+import { isPointInRegion } from '../../math/polygon';
+import { clampValue } from '../../math/scalar';
+import { interpolatePoint } from '../../math/vector';
+import { createItemTransform } from '../../objects/objectGeometry';
+import type { PlacedObject } from '../../objects/placedObjectSchema';
+import type { Project } from '../../project/projectSchema';
+import { getRampGeometry } from '../../ramps/rampGeometry';
+import type { Ramp } from '../../ramps/rampSchema';
+import { getSectionsOutline, getSurfaceSections, sliceSections } from '../../ramps/rampSections';
+import { getPlacedRoof } from '../../roofs/placedRoof';
+import type { Roof } from '../../roofs/roofSchema';
+import { findRoomAt } from '../../rooms/roomCommands';
+import type { Room } from '../../rooms/roomSchema';
+import { getStairGeometry } from '../../stairs/stairGeometry';
+import type { Stair } from '../../stairs/stairSchema';
+
+export type PlatformOwner = Stair | Ramp | Elevator | PlacedObject | Roof;
+
+interface WalkingSurface {
+  /** A person can walk between all surfaces of one owner. */
+  owner: PlatformOwner;
+  polygon: Point[];
+  elevation: number;
+  /** The points that decide which room or ground the surface stands in. */
+  samplePoints: Point[];
+}
+
+/** A level walking surface other than a room or the ground. */
+export interface Platform extends WalkingSurface, Bounds {
+  /** The highest floor that is at most one step above the platform. */
+  floor: Floor;
+  /** The room of `floor` that contains the platform. */
+  room: Room | undefined;
+}
+
+/** The largest difference in elevation between two surfaces that meet. */
+export const MAX_STEP_HEIGHT = 0.5;
+const RAMP_PLATFORM_RISE = 0.2;
+const MAX_RAMP_PLATFORM_COUNT = 200;
+
+function getStairSurfaces(project: Project, stair: Stair): WalkingSurface[] {
+  return getStairGeometry(project, stair).treads.map(({ polygon, elevation, walkPoints }) => ({
+    owner: stair,
+    polygon,
+    elevation,
+    samplePoints: walkPoints,
+  }));
+}
+
+/** Approximates a ramp by level steps. */
+function getRampSurfaces(project: Project, ramp: Ramp): WalkingSurface[] {
+  const { length, rise } = getRampGeometry(project, ramp);
+  const count = clampValue(Math.ceil(Math.abs(rise) / RAMP_PLATFORM_RISE), 1, MAX_RAMP_PLATFORM_COUNT);
+  const rampSections = getSurfaceSections(ramp);
+  return Array.from({ length: count }, (_, index) => {
+    const sections = sliceSections(rampSections, (length * index) / count, (length * (index + 1)) / count);
+    return {
+      owner: ramp,
+      polygon: getSectionsOutline(sections),
+      elevation: getFloor(project, ramp.floorId).elevation + (rise * (index + 0.5)) / count,
+      samplePoints: [interpolatePoint(sections[0].center, sections[1].center, 0.5)],
+    };
+  });
+}
+
+function getElevatorSurfaces(project: Project, elevator: Elevator): WalkingSurface[] {
+  return getElevatorGeometry(project, elevator).servedFloors.map(({ elevation }) => ({
+    owner: elevator,
+    polygon: getElevatorOutline(elevator),
+    elevation,
+    samplePoints: [[elevator.x, elevator.y]],
+  }));
+}
+
+function getObjectSurfaces(project: Project, object: PlacedObject): WalkingSurface[] {
+  return (findCatalogItem(object.catalogId)?.walkableSurfaces ?? []).map(({ outline, height }) => {
+    const polygon = outline.map(createItemTransform(object));
+    const baseElevation = getFloor(project, object.floorId).elevation + object.z;
+    const elevation = baseElevation + height * object.scale * object.axisScale[2];
+    return { owner: object, polygon, elevation, samplePoints: polygon };
+  });
+}
+
+function getFlatRoofSurface(project: Project, roof: Roof): WalkingSurface {
+  const elevation = getPlacedRoof(project, roof).eaveElevation;
+  return { owner: roof, polygon: roof.outline, elevation, samplePoints: roof.outline };
+}
+
+function createPlatform(project: Project, surface: WalkingSurface): Platform {
+  const { polygon, elevation, samplePoints } = surface;
+  const floor = getSortedFloors(project).reduce((lower, upper) =>
+    upper.elevation <= elevation + MAX_STEP_HEIGHT ? upper : lower,
+  );
+  const room = findRoomAt(project, floor.id, samplePoints[0]);
+  const isInRoom = room && samplePoints.every((point) => isPointInRegion(point, room));
+  return { ...surface, ...getBounds(polygon), floor, room: isInRoom ? room : undefined };
+}
+
+export function getPlatforms(project: Project): Platform[] {
+  return [
+    ...project.stairs.flatMap((stair) => getStairSurfaces(project, stair)),
+    ...project.ramps.flatMap((ramp) => getRampSurfaces(project, ramp)),
+    ...project.elevators.flatMap((elevator) => getElevatorSurfaces(project, elevator)),
+    ...project.objects.flatMap((object) => getObjectSurfaces(project, object)),
+    ...project.roofs.filter(({ type }) => type === 'flat').map((roof) => getFlatRoofSurface(project, roof)),
+  ].map((surface) => createPlatform(project, surface));
+}

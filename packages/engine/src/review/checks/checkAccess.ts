@@ -1,0 +1,55 @@
+import { getFloorGeometry } from '../../building/floorGeometry';
+import { getGroundFloor } from '../../floors/floorQueries';
+import { findMinimum } from '../../math/collections';
+import type { Project } from '../../project/projectSchema';
+import { getRampGeometry } from '../../ramps/rampGeometry';
+import type { Room } from '../../rooms/roomSchema';
+import { AccessGraph } from '../access/accessGraph';
+import { DisjointSets } from '../access/disjointSets';
+import { isElevatorShaft } from '../access/elevatorShaft';
+import { createIssue, type ReviewIssue, type ReviewMessageKey } from '../reviewIssue';
+
+/** Returns the floors that stairs, ramps and elevators connect to the ground floor or to a reachable room. */
+function getServedFloorIds(project: Project, graph: AccessGraph): Set<string> {
+  const groundFloorId = getGroundFloor(project).id;
+  const floorSets = new DisjointSets<string>();
+  const connections = [
+    ...project.rooms.filter((room) => graph.isReachable(room)).map(({ floorId }) => [groundFloorId, floorId]),
+    ...project.stairs.map(({ floorId, toFloorId }) => [floorId, toFloorId]),
+    ...project.ramps.map((ramp) => [
+      ramp.floorId,
+      getRampGeometry(project, ramp).toFloor?.id ?? ramp.floorId,
+    ]),
+    ...project.elevators.map(({ floorIds }) => floorIds),
+  ];
+  connections.forEach((floorIds) => floorIds.forEach((id) => floorSets.joinNodes(id, floorIds[0])));
+  return new Set(project.floors.map(({ id }) => id).filter((id) => floorSets.areJoined(id, groundFloorId)));
+}
+
+export function checkAccess(project: Project): ReviewIssue[] {
+  const graph = new AccessGraph(project);
+  const servedFloorIds = getServedFloorIds(project, graph);
+
+  function getMessageKey(room: Room): ReviewMessageKey {
+    if (!servedFloorIds.has(room.floorId)) return 'roomOnUnreachableFloor';
+    return graph.hasDoor(room) ? 'roomWithUnreachableDoor' : 'roomWithoutAccess';
+  }
+
+  return project.floors.flatMap(({ id: floorId }) => {
+    const unreachableRooms = getFloorGeometry(project, floorId).rooms.filter(
+      ({ room }) => !room.isOutdoor && !graph.isReachable(room) && !isElevatorShaft(project, room),
+    );
+    const roomIssues = unreachableRooms.map(({ room, labelPosition: position }) =>
+      createIssue('roomWithoutAccess', {
+        elementId: room.id,
+        floorId,
+        position,
+        messageKey: getMessageKey(room),
+      }),
+    );
+    const largestRoom = findMinimum(unreachableRooms, ({ area }) => -area);
+    if (!largestRoom || servedFloorIds.has(floorId)) return roomIssues;
+    const { id: elementId, polygon } = largestRoom.room;
+    return [createIssue('floorWithoutAccess', { elementId, floorId, position: polygon[0] }), ...roomIssues];
+  });
+}

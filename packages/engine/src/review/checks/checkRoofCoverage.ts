@@ -1,0 +1,55 @@
+import { findCatalogItem } from '@atrio/catalog';
+
+import { getFloorGeometry } from '../../building/floorGeometry';
+import { getFloor } from '../../floors/floorQueries';
+import type { Floor } from '../../floors/floorSchema';
+import { getSlabOutline } from '../../floors/slabRegions';
+import { intersectShapes, type Shape, subtractShapes } from '../../math/clipping';
+import { getLabelPosition, getRegionArea } from '../../math/polygon';
+import { sumBy } from '../../math/scalar';
+import { getObjectOutline, getObjectSize } from '../../objects/objectGeometry';
+import type { PlacedObject } from '../../objects/placedObjectSchema';
+import { getFloorEntities } from '../../project/entities';
+import type { Project } from '../../project/projectSchema';
+import { MIN_HEADROOM } from '../../railings/railing';
+import { getPlacedRoof } from '../../roofs/placedRoof';
+import { getUncoveredFootprint } from '../../roofs/uncoveredFootprint';
+import { createIssue, type ReviewIssue } from '../reviewIssue';
+
+const MIN_UNCOVERED_AREA = 0.2;
+
+function getTopElevation(project: Project, object: PlacedObject): number {
+  return getFloor(project, object.floorId).elevation + object.z + getObjectSize(object).height;
+}
+
+/** Returns the roofs, slabs and architecture pieces, such as domes, that are above `floor`. */
+function getCoverShapes(project: Project, floor: Floor): Shape[] {
+  const roofRegions = project.roofs
+    .map((roof) => getPlacedRoof(project, roof))
+    .filter(({ baseElevation }) => baseElevation > floor.elevation)
+    .flatMap(({ geometry }) => geometry.regions);
+  const slabRegions = project.floors
+    .filter(({ index }) => index > floor.index)
+    .flatMap(({ id }) => getSlabOutline(project, id));
+  const pieceOutlines = project.objects
+    .filter(({ catalogId }) => findCatalogItem(catalogId)?.category === 'architecture')
+    .filter((object) => getTopElevation(project, object) > floor.elevation + MIN_HEADROOM)
+    .map(getObjectOutline);
+  return [...roofRegions, ...slabRegions, ...pieceOutlines];
+}
+
+/** Reports the indoor rooms that are open to the sky, in a project that has a roof. */
+export function checkRoofCoverage(project: Project, floorId: string): ReviewIssue[] {
+  if (project.roofs.length === 0) return [];
+  const exposedFootprint = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
+  if (exposedFootprint.length === 0) return [];
+  const openRegions = subtractShapes(exposedFootprint, getCoverShapes(project, getFloor(project, floorId)));
+
+  return getFloorGeometry(project, floorId).rooms.flatMap(({ room }) => {
+    const regions = room.isOutdoor ? [] : intersectShapes([room], openRegions);
+    const area = sumBy(regions, getRegionArea);
+    if (area < MIN_UNCOVERED_AREA) return [];
+    const position = getLabelPosition(regions[0]);
+    return createIssue('uncoveredRoom', { elementId: room.id, floorId, position, measurement: area });
+  });
+}

@@ -1,0 +1,44 @@
+import { type DoorLeafDesign, resolveOpeningStyle } from '@atrio/catalog';
+
+import { getFloorGeometry } from '../../building/floorGeometry';
+import { getIntervalLength, intersectIntervals } from '../../math/interval';
+import { getWallOpenings } from '../../openings/openingQueries';
+import type { Opening } from '../../openings/openingSchema';
+import type { Project } from '../../project/projectSchema';
+import type { WallGeometry } from '../../walls/wallGeometry';
+import type { WallSpan } from '../../walls/wallSpans';
+import { createIssue, type ReviewIssue } from '../reviewIssue';
+import { isHabitable } from '../roomUsage';
+
+const GLAZED_LEAF_DESIGNS: DoorLeafDesign[] = ['glazed', 'gridded'];
+/** A window that spans a partition lights each room that has this much of its width. */
+const MIN_GLAZED_WIDTH = 0.3;
+
+function isGlazedDoor(opening: Opening): boolean {
+  const style = resolveOpeningStyle(opening);
+  return style.kind === 'door' && style.leaf !== null && GLAZED_LEAF_DESIGNS.includes(style.leaf.design);
+}
+
+/** Returns the spans on both sides of a window or of a glazed door to the outside. */
+function getGlazedSpans({ left, right }: WallGeometry, opening: Opening): WallSpan[] {
+  const { kind, offset, width } = opening;
+  const spans = [...left, ...right].filter(
+    (span) =>
+      getIntervalLength(intersectIntervals(span, { start: offset, end: offset + width })) >=
+      Math.min(MIN_GLAZED_WIDTH, width / 2),
+  );
+  return kind === 'window' || (isGlazedDoor(opening) && spans.some((span) => span.isExterior)) ? spans : [];
+}
+
+export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
+  const { walls, rooms } = getFloorGeometry(project, floorId);
+  const glazedSpans = walls.flatMap((geometry) =>
+    getWallOpenings(project, geometry.wall.id).flatMap((opening) => getGlazedSpans(geometry, opening)),
+  );
+  const glazedRoomIds = new Set(glazedSpans.map((span) => span.roomId));
+  return rooms
+    .filter(({ room }) => !glazedRoomIds.has(room.id) && isHabitable(room))
+    .map(({ room, labelPosition: position }) =>
+      createIssue('missingWindow', { elementId: room.id, floorId, position }),
+    );
+}

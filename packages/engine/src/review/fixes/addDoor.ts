@@ -1,0 +1,129 @@
+import { getDefaultOpeningStyle } from '@atrio/catalog';
+
+import { addOpening } from '../../openings/openingCommands';
+import type { Opening } from '../../openings/openingSchema';
+import { findEntity } from '../../project/entities';
+import type { Project } from '../../project/projectSchema';
+import type { Room } from '../../rooms/roomSchema';
+import { AccessGraph } from '../access/accessGraph';
+import { findBlockingWall } from '../checks/checkOpenings';
+import { getApproachZones, getDoorClearances, getPassageHeights, getSwingZones } from '../doorClearance';
+import { searchObstacles } from '../obstacles';
+import type { ReviewIssue } from '../reviewIssue';
+import { getRoomUsages, type RoomUsage } from '../roomUsage';
+import { intersectsZone } from '../zones';
+import type { ReviewFix } from './reviewFix';
+import { getCirculationOutlines, getRoomSlots, getSlotOffsets, type WallSlot } from './wallSlots';
+
+/** In order of preference. A sliding door needs no room to swing. */
+const DOOR_VARIANTS = [
+  { styleId: 'door-hinged', width: 0.9, opensInward: true },
+  { styleId: 'door-hinged', width: 0.8, opensInward: true },
+  { styleId: 'door-hinged', width: 0.8, opensInward: false },
+  { styleId: 'door-sliding', width: 0.8, opensInward: true },
+  { styleId: 'door-hinged', width: 0.6, opensInward: false },
+];
+
+/** How unsuitable a room is as the way to another one. */
+const PASSAGE_COSTS: Record<RoomUsage | 'unknown' | 'outside', number> = {
+  hall: 0,
+  livingRoom: 1,
+  diningRoom: 2,
+  kitchen: 3,
+  unknown: 3,
+  office: 4,
+  laundry: 5,
+  garage: 5,
+  bedroom: 6,
+  outside: 7,
+  auxiliary: 8,
+  bathroom: 9,
+};
+/** Breaks a tie in favor of a door into the reported room. */
+const DETOUR_COST = 0.5;
+
+function getPassageCost(room: Room | undefined): number {
+  return PASSAGE_COSTS[!room || room.isOutdoor ? 'outside' : (getRoomUsages(room)[0] ?? 'unknown')];
+}
+
+function* generateDoors(slot: WallSlot): Generator<Opening, void> {
+  const { wall } = slot.geometry;
+  for (const { styleId, width, opensInward } of DOOR_VARIANTS) {
+    const offsets = getSlotOffsets(slot, width);
+    // An interior door goes beside a corner, which leaves the rest of the wall for furniture.
+    for (const offset of slot.oppositeRoom ? offsets.reverse() : offsets) {
+      yield {
+        id: '',
+        wallId: wall.id,
+        kind: 'door',
+        styleId,
+        offset,
+        width,
+        height: Math.min(getDefaultOpeningStyle('door').defaultSize.height, wall.height),
+        sill: 0,
+        hingeSide: offset - slot.start <= slot.end - (offset + width) ? 'start' : 'end',
+        swingSide: opensInward ? slot.roomSide : slot.oppositeSide,
+        isExisting: false,
+      };
+    }
+  }
+}
+
+function isDoorClear(
+  project: Project,
+  { geometry: { wall }, roomSide, oppositeRoom }: WallSlot,
+  door: Opening,
+): boolean {
+  const volume = { floorId: wall.floorId, heights: getPassageHeights(door) };
+  const [leftZone, rightZone] = getApproachZones(wall, door);
+  // Outside, a stair or ramp in front of the door is the way to it.
+  const indoorZones = oppositeRoom ? [leftZone, rightZone] : [roomSide === 'left' ? leftZone : rightZone];
+  const floorZones = [...indoorZones, ...getSwingZones(wall, door)];
+  return (
+    getDoorClearances(wall, door).every(
+      (zone) => searchObstacles(project, { ...volume, zone }).length === 0,
+    ) &&
+    !findBlockingWall(project, wall, door) &&
+    !getCirculationOutlines(project, wall.floorId).some((outline) =>
+      floorZones.some((zone) => intersectsZone(outline, zone)),
+    )
+  );
+}
+
+function findDoor(project: Project, graph: AccessGraph, slot: WallSlot): Opening | undefined {
+  for (const door of generateDoors(slot)) {
+    const threshold = { geometry: slot.geometry, distance: door.offset + door.width / 2, sill: door.sill };
+    const leadsOut = graph
+      .findAdjacentNodes(threshold, slot.oppositeSide)
+      .some((node) => graph.isReachable(node));
+    if (leadsOut && isDoorClear(project, slot, door)) return door;
+  }
+  return undefined;
+}
+
+/** Adds a door from somewhere reachable into the reported room, or into a room that is connected to it. */
+export function* generateDoorFixes(project: Project, issue: ReviewIssue): Generator<ReviewFix, void> {
+  const reportedRoom = findEntity(project, 'rooms', issue.elementId);
+  if (!reportedRoom) return;
+  const graph = new AccessGraph(project);
+  const rankedSlots = project.rooms
+    .filter((room) => graph.areConnected(room, reportedRoom))
+    .flatMap((room) => getRoomSlots(project, room))
+    .filter(({ oppositeRoom }) => !oppositeRoom || graph.isReachable(oppositeRoom))
+    .map((slot) => ({
+      slot,
+      cost:
+        getPassageCost(slot.oppositeRoom) +
+        getPassageCost(slot.room) +
+        (slot.room === reportedRoom ? 0 : DETOUR_COST),
+    }))
+    .sort((a, b) => a.cost - b.cost);
+
+  for (const { slot } of rankedSlots) {
+    const door = findDoor(project, graph, slot);
+    const result = door && addOpening(project, door);
+    if (!result?.ok) continue;
+    const fromRoomId = slot.oppositeRoom?.id ?? null;
+    yield { project: result.project, action: { type: 'addDoor', roomId: slot.room.id, fromRoomId } };
+  }
+}

@@ -1,0 +1,42 @@
+import type { Interval } from '../math/interval';
+import type { Point } from '../math/point';
+import { getPolygonArea, getPolygonEdges } from '../math/polygon';
+import { clipToHalfPlane } from '../math/regionEdges';
+import { getCrossProduct, getDirection, subtractVectors } from '../math/vector';
+import { getWallPoint, type WallSide } from '../walls/wallAxis';
+import type { Wall } from '../walls/wallSchema';
+
+/** A convex, counter-clockwise plan polygon that must stay free of obstacles. */
+export type Zone = Point[];
+
+export const WALL_SIDES: WallSide[] = ['left', 'right'];
+
+const MIN_INTRUSION_AREA = 1e-5;
+
+/** Returns the part of `polygon` inside `zone`, or an empty array if they only touch. */
+export function clipToZone(polygon: Point[], zone: Zone): Point[] {
+  const clippedPolygon = getPolygonEdges(zone).reduce((remainder, [start, end]) => {
+    const direction = getDirection(start, end);
+    return clipToHalfPlane(remainder, (point) => getCrossProduct(direction, subtractVectors(point, start)));
+  }, polygon);
+  return getPolygonArea(clippedPolygon) > MIN_INTRUSION_AREA ? clippedPolygon : [];
+}
+
+export function intersectsZone(polygon: Point[], zone: Zone): boolean {
+  return clipToZone(polygon, zone).length > 0;
+}
+
+/** Returns the rectangle that covers `distances` along `wall` and `leftOffsets` across it. */
+export function createWallZone(wall: Wall, distances: Interval, leftOffsets: Interval): Zone {
+  return [
+    getWallPoint(wall, distances.start, leftOffsets.start),
+    getWallPoint(wall, distances.end, leftOffsets.start),
+    getWallPoint(wall, distances.end, leftOffsets.end),
+    getWallPoint(wall, distances.start, leftOffsets.end),
+  ];
+}
+
+/** Returns the point at `distance` along `wall` that is `faceDistance` in front of its `side`. */
+export function getFacePoint(wall: Wall, side: WallSide, distance: number, faceDistance: number): Point {
+  return getWallPoint(wall, distance, (wall.thickness / 2 + faceDistance) * (side === 'left' ? 1 : -1));
+}
