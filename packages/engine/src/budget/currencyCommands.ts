@@ -3,21 +3,37 @@ import { type Project, projectSchema } from '../project/projectSchema';
 import { rejectInvalidField } from '../project/validation';
 import { BASE_CURRENCY, getExchangeRate } from './currencies';
 
+/** Units for one US dollar, by ISO 4217 code. */
+export type ExchangeRates = Partial<Record<string, number>>;
+
 const currencyFieldsSchema = projectSchema.pick({ currency: true, exchangeRate: true, priceOverrides: true });
 
+function convertsOverrides(project: Project, currency: string): boolean {
+  return currency !== project.currency && project.priceOverrides.length > 0;
+}
+
+/** Returns the codes that `setCurrency` needs in its `rates` to change `project` to `currency`. */
+export function getCurrenciesNeedingRate(project: Project, currency: string): string[] {
+  const needsCurrentRate = convertsOverrides(project, currency) && getExchangeRate(project) === null;
+  const codes = needsCurrentRate ? [project.currency, currency] : [currency];
+  return codes.filter((code) => code !== BASE_CURRENCY);
+}
+
 /**
- * Sets the project's `currency` and its units for one US dollar. Price overrides are amounts in the project's
- * currency: a new currency converts them, and a new rate for the same currency leaves them unchanged.
- * The conversion needs a rate for the current currency, and the command is rejected without one.
+ * Sets the project's `currency` and its exchange rate. Price overrides are amounts in the project's currency:
+ * a new currency converts them, and a new rate for the same currency leaves them unchanged.
  */
-export function setCurrency(project: Project, currency: string, unitsPerDollar: number): CommandResult {
-  const previousRate = getExchangeRate(project);
-  const exchangeRate = currency === BASE_CURRENCY ? 1 : unitsPerDollar;
-  if (currency === project.currency && exchangeRate === previousRate) return acceptCommand(project);
+export function setCurrency(project: Project, currency: string, rates: ExchangeRates = {}): CommandResult {
+  const missingRate = rejectCommand('valueOutOfRange', { field: 'exchangeRate' });
+  const exchangeRate = currency === BASE_CURRENCY ? 1 : rates[currency];
+  if (exchangeRate === undefined) return missingRate;
+  if (currency === project.currency && exchangeRate === getExchangeRate(project))
+    return acceptCommand(project);
 
   const nextProject = { ...project, currency, exchangeRate };
-  if (currency !== project.currency && project.priceOverrides.length > 0) {
-    if (previousRate === null) return rejectCommand('valueOutOfRange', { field: 'exchangeRate' });
+  if (convertsOverrides(project, currency)) {
+    const previousRate = getExchangeRate(project) ?? rates[project.currency];
+    if (previousRate === undefined) return missingRate;
     nextProject.priceOverrides = project.priceOverrides.map((override) => ({
       ...override,
       unitPrice: (override.unitPrice / previousRate) * exchangeRate,

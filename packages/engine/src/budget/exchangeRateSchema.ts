@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const EXCHANGE_RATE_RANGE = { min: 0.01, max: 10_000_000 };
+const MIN_EXCHANGE_RATE = 0.01;
+const MAX_EXCHANGE_RATE = 10_000_000;
 
 /** Units of a currency for one US dollar. */
-export const exchangeRateSchema = z.number().min(EXCHANGE_RATE_RANGE.min).max(EXCHANGE_RATE_RANGE.max);
+export const exchangeRateSchema = z.number().min(MIN_EXCHANGE_RATE).max(MAX_EXCHANGE_RATE);

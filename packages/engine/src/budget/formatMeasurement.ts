@@ -1,8 +1,10 @@
 import type { Language, LocalizedText } from '@atrio/catalog';
 
+import { sumBy } from '../math/scalar';
 import type { UnitSystem } from '../project/projectSchema';
 import { type DisplayFormat, formatNumber } from '../units/numberFormat';
 import { formatDisplayQuantity, getUnitSymbol } from './bomFormat';
+import type { BomLine } from './computeBom';
 import {
   evaluateMeasurement,
   type Measurement,
@@ -25,8 +27,14 @@ const SIDES_TEXT: LocalizedText = { en: 'sides', es: 'caras' };
 const COATS_TEXT: LocalizedText = { en: 'coats', es: 'manos' };
 
 /** Returns the quantity of `measurement` in the displayed unit, rounded to 2 decimals. */
-export function getDisplayQuantity(measurement: Measurement, unitSystem: UnitSystem): number {
+function getDisplayQuantity(measurement: Measurement, unitSystem: UnitSystem): number {
   return roundDecimal(evaluateMeasurement(measurement) / getUnitSize(measurement.item.unit, unitSystem));
+}
+
+/** Returns true if the printed results of the measurements do not sum to the printed quantity of `line`. */
+export function hasRoundingDifference(line: BomLine, unitSystem: UnitSystem): boolean {
+  const sum = sumBy(line.measurements, (measurement) => getDisplayQuantity(measurement, unitSystem));
+  return roundDecimal(sum) !== line.displayQuantity;
 }
 
 /** Converts and rounds the operands, to the fewest decimals from `fractionDigits` that reproduce the result. */

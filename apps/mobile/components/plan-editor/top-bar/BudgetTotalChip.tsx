@@ -1,5 +1,25 @@
-import type { ReactNode } from 'react';
+import { computeBudget, formatMoney, type Project } from '@atrio/engine';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@/components/ui';
+import { useLanguage, useProject } from '@/lib/hooks';
+import { navigateToProject } from '@/lib/navigation';
+
+/** The running total. It is computed in a deferred render, after the one that displays an edit. */
 export function BudgetTotalChip(): ReactNode {
-  return null;
+  const { t } = useTranslation('budget');
+  const language = useLanguage();
+  const project = useDeferredValue<Project | null>(useProject(), null);
+  const total = useMemo(() => (project ? computeBudget(project).total : 0), [project]);
+  if (!project || total === 0) return null;
+
+  const totalText = formatMoney(total, { currency: project.currency, language }, { fractionDigits: 0 });
+  return (
+    <Chip
+      label={totalText}
+      accessibilityLabel={t('totalChip', { total: totalText })}
+      onPress={() => navigateToProject(project.id, 'budget')}
+    />
+  );
 }

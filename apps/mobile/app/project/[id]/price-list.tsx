@@ -1,0 +1,1 @@
+export { PriceListScreen as default } from '@/components/screens/PriceListScreen';

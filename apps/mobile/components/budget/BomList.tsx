@@ -1,0 +1,78 @@
+import { type BomGroup, type BomLine, formatBomLine } from '@atrio/engine';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+import { BomGroupHeader } from './BomGroupHeader';
+import { BomLineRow } from './BomLineRow';
+import { BomLineSheet } from './BomLineSheet';
+import { usePriceFieldWidth } from './PriceField';
+import { PriceRowList } from './PriceRowList';
+import { useAmountWidth } from './useAmountWidth';
+import { useBudgetFormat } from './useBudgetFormat';
+
+type BomRow = { type: 'group'; key: string; group: BomGroup } | { type: 'line'; key: string; line: BomLine };
+
+/** The width of a row's picture, gaps and screen padding. */
+const FIXED_ROW_WIDTH = 96;
+const MIN_NAME_WIDTH = 98;
+
+interface BomListProps {
+  groups: BomGroup[];
+  floorId: string | undefined;
+  header: ReactElement;
+}
+
+function createGroupRows(group: BomGroup): BomRow[] {
+  return [
+    { type: 'group', key: group.id, group },
+    ...group.lines.map((line): BomRow => ({ type: 'line', key: line.key, line })),
+  ];
+}
+
+/** Returns null if a column of totals would leave too little space for the names. */
+function useTotalColumnWidth(lines: BomLine[]): number | null {
+  const format = useBudgetFormat();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const lineTexts = lines.map((line) => formatBomLine(line, format));
+  const totalWidth = useAmountWidth(lineTexts.map((texts) => texts.total));
+  const priceWidth = usePriceFieldWidth(lineTexts.map((texts) => texts.unitPrice));
+  const nameWidth = windowWidth - FIXED_ROW_WIDTH - priceWidth - totalWidth;
+  return nameWidth < MIN_NAME_WIDTH * fontScale ? null : totalWidth;
+}
+
+/** The grouped lines of a budget. A tap on a line opens its arithmetic. */
+export function BomList({ groups, floorId, header }: BomListProps): ReactNode {
+  const [openLineKey, setOpenLineKey] = useState<string | null>(null);
+  const lines = groups.flatMap((group) => group.lines);
+  const openLine = lines.find((line) => line.key === openLineKey);
+  const totalWidth = useTotalColumnWidth(lines);
+
+  function openLineSheet(lineKey: string): void {
+    Keyboard.dismiss();
+    setOpenLineKey(lineKey);
+  }
+
+  function renderRow(row: BomRow, onFocus: () => void): ReactElement {
+    if (row.type === 'group') return <BomGroupHeader group={row.group} />;
+    return (
+      <BomLineRow
+        line={row.line}
+        totalWidth={totalWidth}
+        onPress={() => openLineSheet(row.key)}
+        onFocus={onFocus}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PriceRowList
+        rows={groups.flatMap(createGroupRows)}
+        renderRow={renderRow}
+        filterKey={floorId}
+        header={header}
+      />
+      {openLine && <BomLineSheet line={openLine} onClose={() => setOpenLineKey(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { type Budget, formatMoney, formatQuantity, getUnitSymbol } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Badge, Chip, MarqueeText } from '@/components/ui';
+import { colors, radius, spacing } from '@/constants/theme';
+
+import { BreakdownBar } from './BreakdownBar';
+import { useBudgetFormat } from './useBudgetFormat';
+
+/** A longer total does not fit a small phone at the largest type size. */
+const MAX_LARGE_TOTAL_LENGTH = 15;
+
+interface BudgetSummaryProps {
+  budget: Budget;
+  onPressCurrency: () => void;
+}
+
+export function BudgetSummary({ budget, onPressCurrency }: BudgetSummaryProps): ReactNode {
+  const { t } = useTranslation('budget');
+  const format = useBudgetFormat();
+  const { total, excludedTotal, unpricedLineCount, costPerArea, floorArea } = budget;
+  const totalText = formatMoney(total, format);
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.heading}>
+        <AppText variant="caption" color="textSecondary">
+          {t('summary.total')}
+        </AppText>
+        <Chip
+          icon="swap-horizontal"
+          label={format.currency}
+          accessibilityLabel={t('currency.change', { currency: format.currency })}
+          onPress={onPressCurrency}
+        />
+      </View>
+      <MarqueeText
+        testID="budget-total"
+        aria-live="polite"
+        variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'screenTitle' : 'total'}
+      >
+        {totalText}
+      </MarqueeText>
+      {costPerArea !== null && total > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {t('summary.costPerArea', {
+            cost: formatMoney(costPerArea, format),
+            unit: getUnitSymbol('m2', format),
+            area: formatQuantity(floorArea, 'm2', format),
+          })}
+        </AppText>
+      )}
+      <BreakdownBar budget={budget} />
+      {(excludedTotal > 0 || unpricedLineCount > 0) && (
+        <View style={styles.badges}>
+          {excludedTotal > 0 && (
+            <Badge label={t('summary.excluded', { amount: formatMoney(excludedTotal, format) })} />
+          )}
+          {unpricedLineCount > 0 && (
+            <Badge tone="warning" label={t('summary.unpriced', { count: unpricedLineCount })} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginTop: spacing.lg,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.md },
+});

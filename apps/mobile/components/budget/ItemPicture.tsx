@@ -1,0 +1,79 @@
+import { type ConstructionItemId, findOpeningStyle } from '@atrio/catalog';
+import type { BudgetItem } from '@atrio/engine';
+import { memo, type ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { thumbnailAssets } from '@/assets/thumbnails';
+import { MaterialSwatch } from '@/components/plan-editor/materials/MaterialSwatch';
+import { OpeningStylePicture } from '@/components/plan-editor/structures/OpeningStylePicture';
+import { Icon, type IconName } from '@/components/ui';
+import { colors, radius } from '@/constants/theme';
+
+type ItemPictureProps = Pick<BudgetItem, 'itemId' | 'itemKind'>;
+
+const PICTURE_SIZE = 36;
+
+const CONSTRUCTION_ICONS: Record<ConstructionItemId, IconName> = {
+  'system-log': { material: 'view-sequential-outline' },
+  'system-timber-frame': { material: 'fence' },
+  'system-post-beam': { material: 'pillar' },
+  'system-adobe': { material: 'wall' },
+  'system-rammed-earth': { material: 'layers-triple-outline' },
+  'system-quincha': { material: 'grid' },
+  'gable-walls': { material: 'triangle-outline' },
+  gutter: 'rainy-outline',
+  downpipe: { material: 'pipe' },
+  'stair-step-straight': { material: 'stairs' },
+  'stair-step-l': { material: 'stairs' },
+  'stair-step-u': { material: 'stairs' },
+  'stair-step-spiral': { material: 'stairs' },
+  'handrail-balusters': { material: 'fence' },
+  'handrail-glass': { material: 'mirror-rectangle' },
+  'ramp-slab': { material: 'slope-uphill' },
+  elevator: { material: 'elevator-passenger-outline' },
+  'elevator-stop': { material: 'elevator' },
+  'earthwork-cut': { material: 'excavator' },
+  'earthwork-fill': { material: 'dump-truck' },
+};
+
+function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
+  switch (itemKind) {
+    case 'material':
+      return <MaterialSwatch materialId={itemId} />;
+    case 'construction':
+      return <Icon name={CONSTRUCTION_ICONS[itemId as ConstructionItemId]} color="primary" />;
+    case 'opening': {
+      const openingStyle = findOpeningStyle(itemId);
+      return (
+        <View style={styles.fill}>{openingStyle && <OpeningStylePicture openingStyle={openingStyle} />}</View>
+      );
+    }
+    case 'object':
+      return <Image source={thumbnailAssets.get(itemId)?.()} resizeMode="contain" style={styles.fill} />;
+    case 'unknown':
+      return <Icon name="help-outline" color="textSecondary" />;
+  }
+}
+
+export const ItemPicture = memo(function ItemPicture(props: ItemPictureProps): ReactNode {
+  return (
+    <View aria-hidden style={styles.frame}>
+      <PictureContent {...props} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
+  fill: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,73 @@
+import { formatUnitPrice, parseMoney, type PricedItem, setPrice, BOM_TEXTS } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { type CommitResult, DraftField } from '@/components/ui';
+import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from '@/components/ui/numericInput';
+import { colors, spacing } from '@/constants/theme';
+import { fontFamilies, typography } from '@/constants/typography';
+import { useApplyCommand } from '@/lib/hooks';
+
+import { useAmountWidth } from './useAmountWidth';
+import { useBudgetFormat } from './useBudgetFormat';
+
+/** Fields with a price up to this one have equal widths. */
+const TYPICAL_PRICE = 999;
+
+interface PriceFieldProps {
+  item: PricedItem;
+  onFocus: () => void;
+}
+
+/** Returns the width of a field that fits each of `priceTexts`. */
+export function usePriceFieldWidth(priceTexts: string[]): number {
+  return useAmountWidth([...priceTexts, formatUnitPrice(TYPICAL_PRICE, useBudgetFormat())]) + spacing.lg;
+}
+
+/** The editable price of one displayed unit of `item`. An override is highlighted and bold. */
+export function PriceField({ item, onFocus }: PriceFieldProps): ReactNode {
+  const { t } = useTranslation('budget');
+  const format = useBudgetFormat();
+  const applyCommand = useApplyCommand();
+  const priceText = formatUnitPrice(item.displayPrice, format);
+  const width = usePriceFieldWidth([priceText]);
+
+  function commitPrice(text: string): CommitResult {
+    const price = parseMoney(text, format);
+    if (typeof price === 'string') return t(`price.errors.${price}`, { currency: format.currency });
+    return applyCommand((project) => setPrice(project, item, price));
+  }
+
+  return (
+    <DraftField
+      // The list recycles its rows, and a draft must not pass to another item.
+      key={item.itemId}
+      {...NUMERIC_INPUT_PROPS}
+      isLabelHidden
+      label={t('price.label', { name: item.name[format.language] })}
+      accessibilityHint={item.isOverridden ? BOM_TEXTS.overridden[format.language] : undefined}
+      placeholder={t('price.placeholder')}
+      keyboardType={KEYBOARD_TYPES.unsigned}
+      value={priceText}
+      formatLimit={(limit) => formatUnitPrice(limit, format)}
+      onCommit={commitPrice}
+      onFocus={onFocus}
+      containerStyle={{ width }}
+      boxStyle={item.isOverridden && styles.overriddenBox}
+      style={[styles.input, item.isOverridden && styles.overriddenInput]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+    fontSize: typography.body.fontSize,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'right',
+  },
+  overriddenBox: { borderColor: colors.accentBorder, backgroundColor: colors.accentBackground },
+  overriddenInput: { color: colors.accent, fontFamily: fontFamilies.semibold },
+});

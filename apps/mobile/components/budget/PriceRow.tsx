@@ -1,0 +1,85 @@
+import type { PricedItem } from '@atrio/engine';
+import { type ReactNode, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { FieldError, type RowErrors, SetRowErrorsContext } from '@/components/ui/FieldError';
+import { colors, opacity, sizes, spacing } from '@/constants/theme';
+import { useLanguage } from '@/lib/hooks';
+
+import { ItemPicture } from './ItemPicture';
+
+const DISCLOSURE_MARK = '\u00a0›';
+
+interface PriceRowProps {
+  item: PricedItem;
+  caption: string;
+  isMuted?: boolean;
+  onPress?: () => void;
+  /** A PriceField and the controls beside it. Its error message is displayed below the whole row. */
+  children: ReactNode;
+}
+
+export function PriceRow({ item, caption, isMuted = false, onPress, children }: PriceRowProps): ReactNode {
+  const name = item.name[useLanguage()];
+  const [errors, setErrors] = useState<RowErrors>(new Map());
+
+  return (
+    <View style={styles.row}>
+      {/* The button lies behind the content, so that the price field is not nested in it. */}
+      {onPress && (
+        <Pressable
+          role="button"
+          aria-label={`${name}, ${caption}`}
+          onPress={onPress}
+          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        />
+      )}
+      <View style={styles.columns}>
+        <View aria-hidden={onPress !== undefined} style={styles.label}>
+          <View style={isMuted && styles.muted}>
+            <ItemPicture itemId={item.itemId} itemKind={item.itemKind} />
+          </View>
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong" color={isMuted ? 'textSecondary' : 'text'}>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {onPress ? caption + DISCLOSURE_MARK : caption}
+            </AppText>
+          </View>
+        </View>
+        <SetRowErrorsContext value={setErrors}>
+          <View style={styles.amounts}>{children}</View>
+        </SetRowErrorsContext>
+      </View>
+      {[...errors].map(([fieldLabel, message]) => (
+        <FieldError key={fieldLabel} fieldLabel={fieldLabel} message={message} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  columns: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  label: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    pointerEvents: 'none',
+  },
+  texts: { flex: 1 },
+  amounts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  muted: { opacity: opacity.disabled },
+  button: { position: 'absolute', top: 0, bottom: 0, left: -spacing.lg, right: -spacing.lg },
+  pressed: { backgroundColor: colors.border },
+});

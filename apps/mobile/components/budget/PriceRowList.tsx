@@ -1,0 +1,69 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+interface ListRowData {
+  key: string;
+  /** The list recycles a row only as another of the same type. */
+  type: string;
+}
+
+interface PriceRowListProps<Row> {
+  rows: Row[];
+  /** The row's price field must call `onFocus`. */
+  renderRow: (row: Row, onFocus: () => void) => ReactElement;
+  /** Identifies the active filter. The list scrolls to its top when it changes. */
+  filterKey?: string;
+  header: ReactElement | null;
+  emptyState?: ReactElement;
+}
+
+/** A virtualized list that keeps the focused price field above the keyboard. */
+export function PriceRowList<Row extends ListRowData>({
+  rows,
+  renderRow,
+  filterKey,
+  header,
+  emptyState,
+}: PriceRowListProps<Row>): ReactNode {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const focusRef = useRef<{ index: number; input: unknown } | null>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterKey]);
+
+  function recordFocus(index: number): void {
+    focusRef.current = { index, input: TextInput.State.currentlyFocusedInput() };
+  }
+
+  function revealFocusedRow(): void {
+    const focus = focusRef.current;
+    if (!focus || !Keyboard.isVisible() || focus.input !== TextInput.State.currentlyFocusedInput()) return;
+    void listRef.current?.scrollToIndex({ index: focus.index, viewPosition: 0.5, animated: true });
+  }
+
+  return (
+    <View style={styles.viewport} onLayout={revealFocusedRow}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item, index }) => renderRow(item, () => recordFocus(index))}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxxl },
+});

@@ -1,0 +1,51 @@
+import { type Budget, createBudgetCsv, createFileName } from '@atrio/engine';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeFailure, type Notice } from '@/components/projects/describeFailure';
+import { Dialog, IconButton } from '@/components/ui';
+import { useServices } from '@/lib/hooks';
+
+import { useBudgetFormat } from './useBudgetFormat';
+
+const CSV_MIME_TYPE = 'text/csv';
+
+interface ShareCsvButtonProps {
+  budget: Budget;
+  /** The name of the project, and of the floor if `budget` covers only one. */
+  title: string;
+}
+
+export function ShareCsvButton({ budget, title }: ShareCsvButtonProps): ReactNode {
+  const { t } = useTranslation(['budget', 'common']);
+  const format = useBudgetFormat();
+  const { fileStorage, shareSheet } = useServices();
+  const [isSharing, setIsSharing] = useState(false);
+  const [failure, setFailure] = useState<Notice | null>(null);
+
+  async function shareCsv(): Promise<void> {
+    setFailure(null);
+    setIsSharing(true);
+    try {
+      const fileName = createFileName(t('fileName', { name: title }), 'csv');
+      const uri = await fileStorage.writeFile(fileName, [createBudgetCsv(budget, title, format)]);
+      await shareSheet.shareFile(uri, CSV_MIME_TYPE);
+    } catch (error) {
+      setFailure(describeFailure(error));
+    }
+    setIsSharing(false);
+  }
+
+  return (
+    <>
+      <IconButton icon="share-outline" label={t('share')} isDisabled={isSharing} onPress={shareCsv} />
+      {failure && (
+        <Dialog
+          {...failure}
+          confirm={{ label: t('common:actions.retry'), onPress: shareCsv }}
+          onClose={() => setFailure(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { computeBudget } from '@atrio/engine';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BomList } from '@/components/budget/BomList';
+import { BudgetSummary } from '@/components/budget/BudgetSummary';
+import { CurrencyPicker } from '@/components/budget/CurrencyPicker';
+import { FloorFilter } from '@/components/budget/FloorFilter';
+import { PriceNotices } from '@/components/budget/PriceNotices';
+import { ShareCsvButton } from '@/components/budget/ShareCsvButton';
+import { useFloorName } from '@/components/plan-editor/useElementNames';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { useProject } from '@/lib/hooks';
+import { navigateToProject } from '@/lib/navigation';
+
+export function BudgetScreen(): ReactNode {
+  const { t } = useTranslation('budget');
+  const { id: routeId } = useLocalSearchParams<{ id: string }>();
+  const project = useProject();
+  const getFloorName = useFloorName();
+  const [floorId, setFloorId] = useState<string>();
+  const [isPickingCurrency, setIsPickingCurrency] = useState(false);
+  const budget = useMemo(() => computeBudget(project, floorId), [project, floorId]);
+  const floor = project.floors.find(({ id }) => id === floorId);
+  const isEmpty = budget.groups.length === 0;
+
+  const headerActions = (
+    <>
+      <Button
+        variant="link"
+        isCompact
+        label={t('priceList.title')}
+        onPress={() => navigateToProject(project.id, 'price-list')}
+      />
+      {!isEmpty && (
+        <ShareCsvButton
+          budget={budget}
+          title={floor ? `${project.name} (${getFloorName(floor)})` : project.name}
+        />
+      )}
+    </>
+  );
+  const listHeader = (
+    <>
+      <BudgetSummary budget={budget} onPressCurrency={() => setIsPickingCurrency(true)} />
+      <PriceNotices />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      isScrollable={false}
+      headerActions={headerActions}
+      subheader={<FloorFilter floorId={floorId} onChange={setFloorId} />}
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon="wallet-outline"
+          title={t(floor ? 'empty.floorTitle' : 'empty.title')}
+          message={t('empty.message')}
+        >
+          <Button label={t('empty.action')} onPress={() => router.dismissTo(`/project/${routeId}`)} />
+        </EmptyState>
+      ) : (
+        <BomList groups={budget.groups} floorId={floorId} header={listHeader} />
+      )}
+      {isPickingCurrency && <CurrencyPicker onClose={() => setIsPickingCurrency(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { buildWallWithDoor, getBomLine, overridePrice } from '@test/builders/budgets';
+import { unwrapProject } from '@test/builders/projects';
+
+import { computeBudget } from './computeBudget';
+import { getCurrenciesNeedingRate, setCurrency } from './currencyCommands';
+
+const dollarProject = overridePrice(buildWallWithDoor(), 'brick', 50);
+const euroProject = unwrapProject(setCurrency(dollarProject, 'EUR', { EUR: 0.9 }));
+const projectWithoutRate = { ...dollarProject, currency: 'EUR' };
+
+describe('setCurrency', () => {
+  it('converts default prices', () => {
+    expect(getBomLine(euroProject, 'door-hinged').unitPrice).toBe(252); // 280 × 0.9
+  });
+
+  it('converts overrides through the dollar', () => {
+    const pesoProject = unwrapProject(setCurrency(euroProject, 'MXN', { MXN: 18 }));
+    expect(getBomLine(pesoProject, 'brick').displayPrice).toBe(900); // 45 ÷ 0.9 × 18
+  });
+
+  it('keeps overrides when only the rate changes', () => {
+    const project = unwrapProject(setCurrency(euroProject, 'EUR', { EUR: 0.5 }));
+    expect(getBomLine(project, 'brick').displayPrice).toBe(45);
+    expect(getBomLine(project, 'door-hinged').displayPrice).toBe(140);
+  });
+
+  it('restores an override after a round trip', () => {
+    const poundProject = unwrapProject(
+      setCurrency(overridePrice(dollarProject, 'brick', 33.37), 'GBP', { GBP: 0.7863 }),
+    );
+    expect(getBomLine(unwrapProject(setCurrency(poundProject, 'USD')), 'brick').displayPrice).toBe(33.37);
+  });
+
+  it('returns the same project for the current currency and rate', () => {
+    expect(unwrapProject(setCurrency(dollarProject, 'USD'))).toBe(dollarProject);
+    expect(unwrapProject(setCurrency(euroProject, 'EUR', { EUR: 0.9 }))).toBe(euroProject);
+  });
+
+  it.each([undefined, 0, -1, NaN, 1e300])('rejects the rate %p', (rate) => {
+    expect(setCurrency(buildWallWithDoor(), 'EUR', { EUR: rate }).ok).toBe(false);
+  });
+});
+
+describe('an imported project', () => {
+  it('counts only its overrides if its currency has no rate', () => {
+    expect(computeBudget(projectWithoutRate)).toMatchObject({ total: 405.5, unpricedLineCount: 2 });
+  });
+
+  it('needs the missing rate to convert its overrides', () => {
+    expect(getCurrenciesNeedingRate(projectWithoutRate, 'GBP')).toEqual(['EUR', 'GBP']);
+    expect(setCurrency(projectWithoutRate, 'GBP', { GBP: 0.8 }).ok).toBe(false);
+  });
+
+  it('converts its overrides with the supplied rate', () => {
+    const project = unwrapProject(setCurrency(projectWithoutRate, 'USD', { EUR: 0.8 }));
+    expect(getBomLine(project, 'brick').displayPrice).toBe(62.5); // 50 ÷ 0.8
+  });
+
+  it('ignores exchangeRate if its currency is the dollar', () => {
+    expect(getBomLine({ ...dollarProject, exchangeRate: 3 }, 'door-hinged').unitPrice).toBe(280);
+  });
+});

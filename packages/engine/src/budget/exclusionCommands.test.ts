@@ -1,0 +1,52 @@
+import { getBomLine } from '@test/builders/budgets';
+import { buildGardenHouse, unwrapProject } from '@test/builders/projects';
+import { buildTownHouse } from '@test/builders/townHouse';
+
+import type { Project } from '../project/projectSchema';
+import { computeBom } from './computeBom';
+import { computeBudget } from './computeBudget';
+import { setBomGroupExcluded, setBomLineExcluded } from './exclusionCommands';
+
+const house = buildGardenHouse();
+const gutterLine = getBomLine(house, 'gutter');
+const houseWithoutGutter = unwrapProject(setBomLineExcluded(house, gutterLine, true));
+const houseWithoutRoof = unwrapProject(setBomGroupExcluded(house, 'roof', true));
+
+function getExcludedKeys(project: Project) {
+  return computeBom(project).flatMap((line) => (line.isExcluded ? line.key : []));
+}
+
+describe('exclusions', () => {
+  it('moves the cost of an excluded line from total to excludedTotal', () => {
+    const { total, excludedTotal } = computeBudget(houseWithoutGutter);
+    expect(excludedTotal).toBe(720);
+    expect(total).toBeCloseTo(computeBudget(house).total - 720);
+  });
+
+  it('excludes every line of a group', () => {
+    expect(getExcludedKeys(houseWithoutRoof)).toEqual(['roof:slate', 'roof:gutter', 'roof:downpipe']);
+  });
+
+  it('includes one line of an excluded group', () => {
+    expect(getExcludedKeys(unwrapProject(setBomLineExcluded(houseWithoutRoof, gutterLine, false)))).toEqual([
+      'roof:slate',
+      'roof:downpipe',
+    ]);
+  });
+
+  it('includes excluded lines with their group', () => {
+    expect(getExcludedKeys(unwrapProject(setBomGroupExcluded(houseWithoutGutter, 'roof', false)))).toEqual(
+      [],
+    );
+  });
+
+  it('keeps the same item in another group', () => {
+    const townHouse = buildTownHouse();
+    const project = unwrapProject(setBomLineExcluded(townHouse, getBomLine(townHouse, 'oak-boards'), true));
+    expect(getExcludedKeys(project)).toEqual(['floors:oak-boards']);
+  });
+
+  it('returns the same project if the line is already excluded', () => {
+    expect(unwrapProject(setBomLineExcluded(houseWithoutRoof, gutterLine, true))).toBe(houseWithoutRoof);
+  });
+});

@@ -1,0 +1,118 @@
+import { findMaterial } from '@atrio/catalog';
+import type { Page } from '@playwright/test';
+
+import { getTotal, importBudget, openBudget, openLine, submitPrice } from '../../e2e/support/budget';
+import { expect, test } from '../../e2e/support/fixtures';
+import { createProject, getButton, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
+import { buildFurnishedHouse, buildPlacedObject } from '../../test/builders/furnishedHouse';
+import { buildGridProject } from '../../test/builders/grids';
+import { buildGardenHouse } from '../../test/builders/projects';
+import { buildTownHouse } from '../../test/builders/townHouse';
+import { saveScreenshot } from './saveScreenshot';
+
+function getMaterialName(id: string) {
+  return findMaterial(id)!.name[test.info().project.name.startsWith('es') ? 'es' : 'en'];
+}
+
+/** Waits for the sheet's animation: a trial tap needs a stable element. */
+async function saveSheetScreenshot(page: Page, name: string) {
+  await getButton(page, getTexts().common.actions.close).tap({ trial: true });
+  await saveScreenshot(page, name);
+}
+
+test('empty budget', async ({ page }) => {
+  await createProject(page);
+  await openBudget(page);
+  await expect(page.getByText(getTexts().budget.empty.title)).toBeVisible();
+  await saveScreenshot(page, 'budget-empty');
+});
+
+test('budget lines', async ({ page }) => {
+  const { budget, common } = getTexts();
+  await importBudget(page, buildGardenHouse());
+  await submitPrice(page, getMaterialName('brick'), '50');
+  await saveScreenshot(page, 'budget');
+
+  await openLine(page, getMaterialName('brick'));
+  await saveSheetScreenshot(page, 'budget-arithmetic');
+  await tapButton(page, common.actions.close);
+
+  await page.getByRole('checkbox').nth(1).tap();
+  await submitPrice(page, getMaterialName('brick'), '-5');
+  await saveScreenshot(page, 'budget-invalid-price');
+
+  await simulateDevice(page, { isStorageFull: true });
+  await tapButton(page, budget.share);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await saveScreenshot(page, 'budget-storage-full');
+});
+
+test('currency', async ({ page }) => {
+  const { budget, common } = getTexts();
+  await importBudget(page, buildGardenHouse());
+  await submitPrice(page, getMaterialName('brick'), '50');
+  await tapButton(page, budget.currency.change.replace('{{currency}}', 'USD'));
+  await saveSheetScreenshot(page, 'budget-currencies');
+
+  await page.getByRole('radio', { name: /colombian/i }).tap();
+  await page.getByRole('dialog').getByRole('textbox').fill('4100');
+  await saveScreenshot(page, 'budget-exchange-rate');
+
+  await tapButton(page, budget.currency.apply);
+  await saveScreenshot(page, 'budget-large-amounts');
+
+  await tapButton(page, common.actions.back);
+  await saveScreenshot(page, 'budget-running-total');
+});
+
+test('missing exchange rate', async ({ page }) => {
+  await importBudget(page, { ...buildGardenHouse(), currency: 'EUR' });
+  await saveScreenshot(page, 'budget-missing-rate');
+});
+
+test('imperial project with two floors', async ({ page }) => {
+  const objects = ['shower-walk-in', 'antique-loom'].map((catalogId) => buildPlacedObject(catalogId));
+  await importBudget(page, { ...buildTownHouse(), unit: 'imperial', objects });
+  await saveScreenshot(page, 'budget-imperial');
+
+  await expect(async () => {
+    await page.mouse.move(100, 400);
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('antique-loom')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await saveScreenshot(page, 'budget-unknown-item');
+});
+
+test('line with many elements', async ({ page }) => {
+  await importBudget(page, buildGridProject(220));
+  await openLine(page, getMaterialName('paint-white'));
+  await saveSheetScreenshot(page, 'budget-many-elements');
+});
+
+test('template budget', async ({ page }) => {
+  await page.goto('/project/template-garden-house/budget');
+  await expect(getTotal(page)).toBeVisible();
+  await saveScreenshot(page, 'budget-template');
+});
+
+test('price list', async ({ page }) => {
+  const { budget, common } = getTexts();
+  await importBudget(page, buildFurnishedHouse());
+  await tapButton(page, budget.priceList.title);
+  await page.getByRole('tab').last().tap();
+  await saveScreenshot(page, 'price-list-no-overrides');
+
+  await page.getByRole('tab').first().tap();
+  await submitPrice(page, getMaterialName('brick'), '50');
+  await saveScreenshot(page, 'price-list');
+
+  await tapButton(page, budget.priceList.resetAll);
+  await saveScreenshot(page, 'price-list-reset-all');
+  await tapButton(page, common.actions.cancel);
+
+  await page.getByPlaceholder(budget.priceList.search).fill('sliding');
+  await saveScreenshot(page, 'price-list-search');
+
+  await page.getByPlaceholder(budget.priceList.search).fill('zzz');
+  await saveScreenshot(page, 'price-list-no-results');
+});
