@@ -1,19 +1,27 @@
-// Usage: npm run generate:assets [-- GENERATOR_NAME...]
+// Usage: npm run generate:assets [-- GENERATOR_NAME... [--only TEMPLATE_ID_OR_CATEGORY,...]]
+import { parseArgs } from 'node:util';
+
 import { generateHomeIllustration } from './branding/generateHomeIllustration';
 import { generateIcons } from './branding/generateIcons';
 import { generateModels } from './models/generateModels';
+import { generateTemplates } from './templates/generateTemplates';
 import { generateTextures } from './textures/generateTextures';
+
+const { positionals: requestedNames, values: options } = parseArgs({
+  allowPositionals: true,
+  options: { only: { type: 'string' } },
+});
 
 /** In dependency order: a generator may read the files of those before it. */
 const generators = new Map<string, () => Promise<void>>([
   ['icons', generateIcons],
   ['textures', generateTextures],
   ['models', generateModels],
+  ['templates', (): Promise<void> => generateTemplates(options.only?.split(','))],
   ['illustration', generateHomeIllustration],
 ]);
 
 async function main(): Promise<void> {
-  const requestedNames = process.argv.slice(2);
   const allNames = [...generators.keys()];
   for (const name of requestedNames.length > 0 ? requestedNames : allNames) {
     const generateAssets = generators.get(name);

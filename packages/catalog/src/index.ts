@@ -3,3 +3,4 @@ export * from './items';
 export * from './localizedText';
 export * from './materials';
 export * from './opening-styles';
+export * from './templates';

@@ -1,0 +1,5 @@
+export type { FloorBuilder, RoofOptions, RoomPlan } from './floorBuilder';
+export { createRegularPolygon, spaceEvenly, type Area, type Range } from './shapes';
+export type { Template } from './template';
+export type { TemplateBuilder } from './templateBuilder';
+export type { WallStyle } from './wallStyle';
