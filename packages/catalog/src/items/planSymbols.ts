@@ -8,12 +8,9 @@ export interface PlanSymbol<Path = ItemOutline> {
   detailLines: Path[];
 }
 
-/** The stored form, in which each path is a flat array of x, y pairs in integer millimeters. */
-export type EncodedPlanSymbol = PlanSymbol<number[]>;
-
 const MILLIMETERS_PER_METER = 1000;
 
-let encodedSymbols: Map<string, EncodedPlanSymbol> | undefined;
+let encodedSymbols: Map<string, string> | undefined;
 const decodedSymbols = new Map<string, PlanSymbol>();
 
 function mapPaths<Input, Output>(
@@ -36,14 +33,21 @@ function decodePath(coordinates: number[]): ItemOutline {
   ]);
 }
 
-export function encodePlanSymbol(symbol: PlanSymbol): EncodedPlanSymbol {
-  return mapPaths(symbol, (path) => path.flat().map((meters) => Math.round(meters * MILLIMETERS_PER_METER)));
+function encodePath(path: ItemOutline): number[] {
+  return path.flat().map((meters) => Math.round(meters * MILLIMETERS_PER_METER));
+}
+
+/** Returns the stored form: JSON text, parsed on demand, whose paths are flat arrays of integer millimeters. */
+export function encodePlanSymbol(symbol: PlanSymbol): string {
+  return JSON.stringify(mapPaths(symbol, encodePath));
 }
 
 /** Returns the symbol of the item `id`, or undefined for an unknown id. The first call loads the symbol data. */
 export function getPlanSymbol(id: string): PlanSymbol | undefined {
   encodedSymbols ??= new Map(require('../generated/planSymbols.json'));
   const encodedSymbol = encodedSymbols.get(id);
-  if (encodedSymbol && !decodedSymbols.has(id)) decodedSymbols.set(id, mapPaths(encodedSymbol, decodePath));
+  if (encodedSymbol && !decodedSymbols.has(id)) {
+    decodedSymbols.set(id, mapPaths(JSON.parse(encodedSymbol), decodePath));
+  }
   return decodedSymbols.get(id);
 }

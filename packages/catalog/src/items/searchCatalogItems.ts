@@ -46,6 +46,8 @@ const SCORES = {
   category: 1,
   none: 0,
 };
+/** Added if the term says what the item is, which ranks an oak above a cat tree for "tree". */
+const KIND_BONUS = 3;
 
 let searchIndex: IndexEntry[] | undefined;
 
@@ -84,15 +86,16 @@ function createTermScorer(term: string, language: Language): (entry: IndexEntry)
     .filter(([, name]) => hasWord(createWordList(`${name.en} ${name.es}`)))
     .map(([category]) => category);
 
+  // The head noun ends an English phrase ("table lamp") and starts a Spanish one ("lámpara de mesa").
+  const hasHeadNoun = (phrase: string): boolean =>
+    wordForms.some((word) => (language === 'en' ? phrase.endsWith(word) : phrase.startsWith(word)));
+
   return ({ item, names, allWords }) => {
     const name = names[language];
     if (hasWord(allWords)) {
-      // The head noun ends an English name ("table lamp") and starts a Spanish one ("lámpara de mesa").
-      const isHeadNoun = wordForms.some((word) =>
-        language === 'en' ? name.endsWith(word) : name.startsWith(word),
-      );
-      if (isHeadNoun) return SCORES.headNoun;
-      return hasWord(name) ? SCORES.nameWord : SCORES.keyword;
+      const kindScore = item.keywords.some((keyword) => hasHeadNoun(` ${keyword} `)) ? KIND_BONUS : 0;
+      if (hasHeadNoun(name)) return kindScore + SCORES.headNoun;
+      return kindScore + (hasWord(name) ? SCORES.nameWord : SCORES.keyword);
     }
     if (allWords.includes(prefix)) return name.includes(prefix) ? SCORES.namePrefix : SCORES.keywordPrefix;
     return matchingCategories.includes(item.category) ? SCORES.category : SCORES.none;

@@ -58,7 +58,7 @@ describe('createPlanSymbol', () => {
     expect(getBounds(detailLines.flat())).toEqual(BOX_BOUNDS);
   });
 
-  it('marks a shower with two diagonals', () => {
-    expect(drawBoxes([TABLE_TOP], { kind: 'shower' }).detailLines).toHaveLength(2);
+  it('marks a wall cabinet with two diagonals', () => {
+    expect(drawBoxes([TABLE_TOP], { kind: 'wall-cabinet' }).detailLines).toHaveLength(2);
   });
 });

@@ -24,8 +24,10 @@ function buildIndoorUnit(model: Model): void {
     [-0.21, 0.1],
     [-0.14, 0],
   ];
+  // Case
   addSideProfile(model, { outline: profile, width, bevel: 0.012, material: asPrimary(FINISHES.white) });
   withTransform(model, { position: [0, -0.175, 0.05], rotation: [35, 0, 0] }, () => {
+    // Air outlet
     addDecal(model, { size: [width - 0.08, 0.08], material: FINISHES.charcoal });
     addVentSlots(model, {
       size: [width - 0.09, 0.06],
@@ -34,6 +36,7 @@ function buildIndoorUnit(model: Model): void {
       material: asPrimary(FINISHES.white),
     });
   });
+  // Display
   addDecal(model, { size: [0.06, 0.028], position: [0.32, -0.208, 0.16], material: INDOOR_FINISHES.display });
 }
 
@@ -44,6 +47,7 @@ function buildOutdoorUnit(model: Model): void {
   const fanRadius = 0.23;
   const fanX = -0.12;
   const centerHeight = footHeight + height / 2;
+  // Feet
   mirrorX(model, () =>
     addBox(model, {
       size: [0.07, depth + 0.06, footHeight],
@@ -52,12 +56,14 @@ function buildOutdoorUnit(model: Model): void {
       material: FINISHES.charcoal,
     }),
   );
+  // Case
   addRoundedBox(model, {
     size: [0.84, depth, height],
     position: [0, 0, footHeight],
     radius: 0.018,
     material: asPrimary(FINISHES.white),
   });
+  // Fan
   addFrontDisc(model, {
     radius: fanRadius,
     depth: 0.004,
@@ -70,6 +76,7 @@ function buildOutdoorUnit(model: Model): void {
     material: FINISHES.gray,
     guardMaterial: FINISHES.chrome,
   });
+  // Side vents
   addVentSlots(model, {
     size: [0.18, 0.4],
     count: 9,

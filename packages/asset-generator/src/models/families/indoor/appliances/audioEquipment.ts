@@ -21,7 +21,9 @@ function addSpeakerBox(model: Model, options: PartOptions & { size: Vec3; driver
   const [width, depth, height] = size;
   const driverGap = 0.035;
   withTransform(model, options, () => {
+    // Case
     addBox(model, { size, bevel: 0.008, material });
+    // Baffle
     addDecal(model, {
       size: [width - 0.02, height - 0.02],
       position: [0, -depth / 2, height / 2],
@@ -30,6 +32,7 @@ function addSpeakerBox(model: Model, options: PartOptions & { size: Vec3; driver
     let top = height;
     for (const radius of driverRadii) {
       const position: Vec3 = [0, -depth / 2 - 0.003, top - driverGap - radius];
+      // Driver
       addFrontRing(model, { radius, tubeRadius: 0.006, segments: 14, position, material: FINISHES.steel });
       addFrontDisc(model, { radius, depth: 0.003, segments: 14, position, material: FINISHES.black });
       addSphere(model, { radius: 0.35 * radius, segments: 6, position, material: FINISHES.copper });
@@ -63,12 +66,14 @@ function buildTurntable(model: Model): void {
   const deckTop = 0.075;
   const platterX = -0.045;
   addLegs(model, { shape: 'round', span: [0.35, 0.26], height: 0.02, material: FINISHES.black });
+  // Deck
   addBox(model, {
     size: [0.44, 0.35, deckTop - 0.02],
     position: [0, 0, 0.02],
     bevel: 0.006,
     material: asPrimary(FINISHES.teak),
   });
+  // Platter
   addCylinder(model, {
     radius: 0.155,
     height: 0.014,
@@ -76,6 +81,7 @@ function buildTurntable(model: Model): void {
     position: [platterX, 0, deckTop],
     material: FINISHES.steel,
   });
+  // Record and label
   addCylinder(model, {
     radius: 0.15,
     height: 0.004,
@@ -89,6 +95,7 @@ function buildTurntable(model: Model): void {
     position: [platterX, 0, deckTop + 0.018],
     material: FINISHES.red,
   });
+  // Tonearm
   addCylinder(model, {
     radius: 0.022,
     height: 0.045,
@@ -108,6 +115,7 @@ function buildTurntable(model: Model): void {
     radius: 0.006,
     material: FINISHES.chrome,
   });
+  // Speed knob
   addCylinder(model, {
     radius: 0.016,
     height: 0.012,

@@ -26,7 +26,9 @@ export function addEspressoMachine(model: Model, options: PartOptions & { groupC
   const trayHeight = 0.05;
   const headBottom = 0.22;
   withTransform(model, options, () => {
+    // Drip tray
     addBox(model, { size: [width, 0.34, trayHeight], bevel: 0.008, material: FINISHES.steel });
+    // Housing
     addBox(model, { size: [width, 0.18, headBottom], position: [0, 0.08, 0.01], bevel: 0.01, material });
     addRoundedBox(model, {
       size: [width + 0.004, 0.3, 0.13],
@@ -35,6 +37,7 @@ export function addEspressoMachine(model: Model, options: PartOptions & { groupC
       material,
     });
     for (const x of getCellCenters(groupCount, width - 0.1)) {
+      // Group head and its handle
       addCylinder(model, {
         radius: 0.028,
         topRadius: 0.038,
@@ -58,6 +61,7 @@ export function addEspressoMachine(model: Model, options: PartOptions & { groupC
       });
       addCup(model, { position: [x, -0.085, trayHeight], material: FINISHES.white });
     }
+    // Steam wand
     addTube(model, {
       path: [
         [width / 2 - 0.03, -0.08, headBottom],
@@ -79,17 +83,20 @@ function buildFilterMachine(model: Model): void {
     [0.072, 0.09],
     [0.052, 0.135],
   ];
+  // Hot plate
   addRoundedBox(model, {
     size: [0.19, 0.26, baseHeight],
     radius: 0.015,
     material: asPrimary(FINISHES.charcoal),
   });
+  // Water tank
   addRoundedBox(model, {
     size: [0.19, 0.09, headBottom + 0.02],
     position: [0, 0.085, 0.01],
     radius: 0.02,
     material: asPrimary(FINISHES.charcoal),
   });
+  // Filter head
   addRoundedBox(model, {
     size: [0.195, 0.25, 0.11],
     position: [0, 0.007, headBottom],
@@ -97,14 +104,17 @@ function buildFilterMachine(model: Model): void {
     material: FINISHES.steel,
   });
   withTransform(model, { position: [0, -0.042, baseHeight] }, () => {
+    // Coffee and the glass above it
     addLathe(model, { profile: jugProfile.slice(0, 3), material: createFinish('#4A2A17', 'gloss') });
     addLathe(model, { profile: jugProfile.slice(2), material: INDOOR_FINISHES.mirror });
+    // Lid
     addCylinder(model, {
       radius: 0.055,
       height: 0.02,
       position: [0, 0, 0.135],
       material: asPrimary(FINISHES.charcoal),
     });
+    // Handle
     addTube(model, {
       path: createBentPath(
         createFrontPath([

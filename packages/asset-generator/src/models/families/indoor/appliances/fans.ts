@@ -29,6 +29,7 @@ export function addFanRotor(
   const { radius, material, guardMaterial } = options;
   const guardDepth = 0.22 * radius;
   withTransform(model, { ...options, rotation: [90, 0, 0] }, () => {
+    // Blades
     repeatRadially(model, 3, () =>
       addPolygon(model, {
         points: liftOutline(
@@ -39,12 +40,14 @@ export function addFanRotor(
         material,
       }),
     );
+    // Hub
     addCylinder(model, {
       radius: 0.18 * radius,
       height: guardDepth + 0.006,
       segments: 10,
       material: guardMaterial,
     });
+    // Guard
     addTorus(model, { radius, tubeRadius: 0.008, segments: 24, tubeSegments: 4, material: guardMaterial });
     repeatRadially(model, 16, () =>
       addTube(model, {

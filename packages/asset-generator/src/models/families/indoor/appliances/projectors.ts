@@ -7,6 +7,7 @@ function buildProjector(model: Model): void {
   const bodyHeight = 0.11;
   const frontY = -0.135;
   const mountHeight = 0.2;
+  // Case
   addRoundedBox(model, {
     size: [0.36, 0.27, bodyHeight],
     radius: 0.025,
@@ -20,6 +21,7 @@ function buildProjector(model: Model): void {
     rotation: [180, 0, 0],
     material: FINISHES.charcoal,
   });
+  // Lens
   addFrontDisc(model, {
     radius: 0.045,
     depth: 0.035,
@@ -33,6 +35,7 @@ function buildProjector(model: Model): void {
     position: [0.08, frontY, bodyHeight / 2],
     material: INDOOR_FINISHES.display,
   });
+  // Vents
   addVentSlots(model, {
     size: [0.14, 0.06],
     count: 5,
@@ -44,18 +47,22 @@ function buildProjector(model: Model): void {
 function buildProjectionScreen(model: Model): void {
   const width = 2.2;
   const height = 1.35;
+  // Cassette
   addRoundedBox(model, {
     size: [width + 0.14, 0.09, 0.09],
     position: [0, 0, height],
     radius: 0.025,
     material: asPrimary(FINISHES.gray),
   });
+  // Border
   addBox(model, { size: [width, 0.008, height], material: FINISHES.black });
+  // Screen
   addDecal(model, {
     size: [width - 0.1, height - 0.16],
     position: [0, -0.004, height / 2 - 0.02],
     material: INDOOR_FINISHES.paper,
   });
+  // Bottom bar and pull ring
   addRail(model, { length: width + 0.05, radius: 0.016, material: asPrimary(FINISHES.gray) });
   addFrontRing(model, {
     radius: 0.035,

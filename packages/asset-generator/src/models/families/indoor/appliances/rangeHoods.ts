@@ -24,18 +24,21 @@ function buildGlassHood(model: Model): void {
     0.25 - 0.5 * v,
     0.075 - 0.3 * (u - 0.5) ** 2,
   ];
+  // Body
   addBox(model, {
     size: [0.56, 0.4, 0.055],
     position: [0, 0.05, 0],
     bevel: 0.006,
     material: asPrimary(FINISHES.steel),
   });
+  // Flue
   addBox(model, {
     size: [0.26, 0.24, HEIGHT - 0.05],
     position: [0, 0.13, 0.05],
     bevel: 0.006,
     material: asPrimary(FINISHES.steel),
   });
+  // Glass canopy
   addSurface(model, { segments: [8, 1], getPoint: getCanopyPoint, material: INDOOR_FINISHES.tintedGlass });
   addTube(model, {
     path: spaceEvenly(9, 0, 1).map((u) => getCanopyPoint(u, 1)),
@@ -55,6 +58,7 @@ function buildGlassHood(model: Model): void {
 function buildAngledHood(model: Model): void {
   const bodyHeight = 0.4;
   const tilt = 38;
+  // Body
   addSideProfile(model, {
     outline: [
       [0, 0],
@@ -66,6 +70,7 @@ function buildAngledHood(model: Model): void {
     bevel: 0.005,
     material: asPrimary(FINISHES.steel),
   });
+  // Flue
   addBox(model, {
     size: [0.28, 0.22, HEIGHT - bodyHeight],
     position: [0, -0.11, bodyHeight],
@@ -73,6 +78,7 @@ function buildAngledHood(model: Model): void {
     material: asPrimary(FINISHES.steel),
   });
   withTransform(model, { position: [0, -0.075, -0.005], rotation: [tilt, 0, 0] }, () => {
+    // Glass front
     addBox(model, { size: [WIDTH, 0.02, 0.52], bevel: 0.005, material: FINISHES.darkGlass });
     addDecal(model, { size: [WIDTH - 0.02, 0.014], position: [0, -0.01, 0.16], material: FINISHES.steel });
     addKnobRow(model, {

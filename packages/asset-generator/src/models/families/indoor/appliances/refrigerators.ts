@@ -36,13 +36,16 @@ function addRefrigerator(
   const { size, doors, material, edgeRadius = 0.014 } = options;
   const [width, depth, height] = size;
   const frontY = -depth / 2 - DOOR_THICKNESS;
+  // Kick plate
   addBox(model, { size: [width - 0.04, depth - 0.02, KICK_HEIGHT], material: FINISHES.black });
+  // Cabinet
   addRoundedBox(model, {
     size: [width, depth, height - KICK_HEIGHT + 0.01],
     position: [0, 0, KICK_HEIGHT - 0.01],
     radius: edgeRadius,
     material,
   });
+  // Dark gasket that shows between the doors
   addDecal(model, {
     size: [width - 0.04, height - 0.14],
     position: [0, -depth / 2, (height + KICK_HEIGHT) / 2],

@@ -29,14 +29,18 @@ function buildKettle(model: Model): void {
     [0.055, 0.195],
     [0, 0.21],
   ];
+  // Base
   addCylinder(model, { radius: 0.09, height: 0.022, bevel: 0.005, segments: 20, material: FINISHES.steel });
+  // Body
   addLathe(model, {
     profile: bodyProfile,
     segments: 20,
     creaseAngle: 70,
     material: asPrimary(INDOOR_FINISHES.sky),
   });
+  // Lid knob
   addSphere(model, { radius: 0.014, segments: 8, position: [0, 0, 0.218], material: FINISHES.steel });
+  // Spout
   addRod(model, {
     start: [-0.06, 0, 0.12],
     end: [-0.118, 0, 0.19],
@@ -45,6 +49,7 @@ function buildKettle(model: Model): void {
     segments: 8,
     material: FINISHES.steel,
   });
+  // Handle
   addTube(model, {
     path: createFrontPath([
       [0.055, 0.185],
@@ -61,7 +66,9 @@ function buildKettle(model: Model): void {
 function buildToaster(model: Model): void {
   const length = 0.29;
   const height = 0.18;
+  // Base
   addBox(model, { size: [length - 0.01, 0.165, 0.02], bevel: 0.006, material: FINISHES.steel });
+  // Body
   addRoundedBox(model, {
     size: [length, 0.175, height - 0.01],
     position: [0, 0, 0.01],
@@ -70,11 +77,13 @@ function buildToaster(model: Model): void {
     material: asPrimary(INDOOR_FINISHES.mint),
   });
   mirrorY(model, () => {
+    // Slot
     addBox(model, {
       size: [0.17, 0.03, 0.004],
       position: [0, 0.028, height - 0.002],
       material: FINISHES.black,
     });
+    // Toast
     addFrame(model, {
       outline: createUprightRectangle(0.12, 0.1, 0.025),
       border: 0.008,
@@ -84,6 +93,7 @@ function buildToaster(model: Model): void {
       panelMaterial: INDOOR_FINISHES.cane,
     });
   });
+  // Lever and its guide
   addBox(model, { size: [0.004, 0.01, 0.09], position: [length / 2, 0, 0.05], material: FINISHES.black });
   addBox(model, {
     size: [0.03, 0.04, 0.014],
@@ -91,6 +101,7 @@ function buildToaster(model: Model): void {
     bevel: 0.005,
     material: FINISHES.steel,
   });
+  // Browning dial
   addFrontDisc(model, {
     radius: 0.018,
     depth: 0.012,
@@ -102,6 +113,7 @@ function buildToaster(model: Model): void {
 function buildBlender(model: Model): void {
   const baseHeight = 0.13;
   const jugHeight = 0.23;
+  // Motor base and dial
   addCylinder(model, {
     radius: 0.09,
     topRadius: 0.065,
@@ -110,6 +122,7 @@ function buildBlender(model: Model): void {
     material: asPrimary(FINISHES.steel),
   });
   addFrontDisc(model, { radius: 0.022, depth: 0.025, position: [0, -0.07, 0.06], material: FINISHES.black });
+  // Contents
   addCylinder(model, {
     radius: 0.046,
     topRadius: 0.06,
@@ -117,6 +130,7 @@ function buildBlender(model: Model): void {
     position: [0, 0, baseHeight],
     material: createFinish('#D9526B'),
   });
+  // Jug
   addCylinder(model, {
     radius: 0.05,
     topRadius: 0.075,
@@ -124,6 +138,7 @@ function buildBlender(model: Model): void {
     position: [0, 0, baseHeight],
     material: INDOOR_FINISHES.tintedGlass,
   });
+  // Lid
   addCylinder(model, {
     radius: 0.078,
     height: 0.022,
@@ -131,6 +146,7 @@ function buildBlender(model: Model): void {
     position: [0, 0, baseHeight + jugHeight],
     material: FINISHES.black,
   });
+  // Handle
   addTube(model, {
     path: createBentPath(
       createFrontPath([
@@ -148,13 +164,16 @@ function buildBlender(model: Model): void {
 
 function buildStandMixer(model: Model): void {
   const material = asPrimary(FINISHES.red);
+  // Base
   addPrism(model, {
     outline: createRectangle({ size: [0.33, 0.21], radius: 0.09 }),
     height: 0.03,
     bevel: 0.01,
     material,
   });
+  // Column
   addRoundedBox(model, { size: [0.09, 0.11, 0.24], position: [0.11, 0, 0.015], radius: 0.035, material });
+  // Motor head
   addRoundedBox(model, {
     size: [0.34, 0.135, 0.125],
     position: [0, 0, 0.235],
@@ -169,6 +188,7 @@ function buildStandMixer(model: Model): void {
     position: [-0.06, 0, 0.03],
     material: FINISHES.steel,
   });
+  // Beater
   addCylinder(model, {
     radius: 0.008,
     topRadius: 0.028,
@@ -178,6 +198,7 @@ function buildStandMixer(model: Model): void {
     material: FINISHES.chrome,
   });
   addSphere(model, { radius: 0.04, segments: 8, position: [-0.06, 0, 0.13], material: FINISHES.chrome });
+  // Speed knob
   addFrontDisc(model, {
     radius: 0.016,
     depth: 0.018,

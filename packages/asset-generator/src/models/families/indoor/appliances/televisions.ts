@@ -58,12 +58,14 @@ function buildVintageTelevision(model: Model): void {
     thickness: 0.04,
     material: asPrimary(FINISHES.teak),
   });
+  // Cabinet
   addRoundedBox(model, {
     size: [0.72, 0.4, caseHeight],
     position: [0, 0, legHeight],
     radius: 0.03,
     material: asPrimary(FINISHES.teak),
   });
+  // Screen
   addFrame(model, {
     outline: createRectangle({ size: [0.52, 0.4], radius: 0.07 }),
     border: 0.022,
@@ -72,6 +74,7 @@ function buildVintageTelevision(model: Model): void {
     material: FINISHES.cream,
     panelMaterial: INDOOR_FINISHES.portholeGlass,
   });
+  // Tuning knobs
   for (const z of [0.05, 0.14])
     addFrontDisc(model, {
       radius: 0.03,
@@ -79,12 +82,14 @@ function buildVintageTelevision(model: Model): void {
       position: [0.265, frontY, centerHeight + z],
       material: FINISHES.brass,
     });
+  // Speaker
   addVentSlots(model, {
     size: [0.1, 0.16],
     count: 6,
     position: [0.265, frontY, centerHeight - 0.1],
     material: INDOOR_FINISHES.recess,
   });
+  // Antenna
   mirrorX(model, () =>
     addRod(model, {
       start: [0, 0.05, legHeight + caseHeight],

@@ -24,6 +24,7 @@ function buildCanisterVacuum(model: Model): void {
     [-0.3, -0.02, 0.72],
   ];
   const nozzle: Vec3 = [-0.5, -0.1, 0.03];
+  // Canister
   addRoundedBox(model, {
     size: [0.42, 0.27, 0.23],
     position: [0.14, 0, 0.02],
@@ -31,6 +32,7 @@ function buildCanisterVacuum(model: Model): void {
     segments: 3,
     material: asPrimary(FINISHES.red),
   });
+  // Wheels
   mirrorY(model, () =>
     addFrontDisc(model, {
       radius: 0.09,
@@ -41,8 +43,11 @@ function buildCanisterVacuum(model: Model): void {
       material: FINISHES.charcoal,
     }),
   );
+  // Hose
   addTube(model, { path: hose, radius: 0.02, subdivisions: 3, material: FINISHES.charcoal });
+  // Wand
   addRod(model, { start: hose[4], end: nozzle, radius: 0.015, material: FINISHES.steel });
+  // Nozzle
   addBox(model, {
     size: [0.11, 0.28, 0.04],
     position: [nozzle[0], nozzle[1], 0],
@@ -55,6 +60,7 @@ function buildCanisterVacuum(model: Model): void {
 function buildRobotVacuum(model: Model): void {
   const radius = 0.17;
   const height = 0.08;
+  // Body and bumper
   addCylinder(model, {
     radius,
     height,
@@ -72,6 +78,7 @@ function buildRobotVacuum(model: Model): void {
     rotation: [0, 0, 180],
     material: FINISHES.charcoal,
   });
+  // Sensor turret
   addCylinder(model, {
     radius: 0.042,
     height: 0.02,
@@ -79,6 +86,7 @@ function buildRobotVacuum(model: Model): void {
     position: [0, 0.04, height],
     material: FINISHES.charcoal,
   });
+  // Button
   addCylinder(model, {
     radius: 0.016,
     height: 0.003,
@@ -86,6 +94,7 @@ function buildRobotVacuum(model: Model): void {
     position: [0, -0.09, height],
     material: INDOOR_FINISHES.display,
   });
+  // Charging dock
   addRoundedBox(model, {
     size: [0.2, 0.08, 0.15],
     position: [0, radius + 0.035, 0],

@@ -30,7 +30,9 @@ function addFrontLoader(
   const doorHeight = 0.44;
   const doorRadius = 0.185;
   withTransform(model, options, () => {
+    // Case
     addRoundedBox(model, { size: [WIDTH, DEPTH, HEIGHT], radius: 0.018, material });
+    // Door
     addFrontRing(model, {
       radius: doorRadius,
       tubeRadius: 0.034,
@@ -45,6 +47,7 @@ function addFrontLoader(
       position: [0, frontY, doorHeight],
       material: INDOOR_FINISHES.portholeGlass,
     });
+    // Control panel: seam, detergent drawer, dial and display
     addDecal(model, { size: [WIDTH - 0.03, 0.005], position: [0, frontY, 0.71], material: FINISHES.gray });
     addDecal(model, {
       size: [0.15, 0.06],
@@ -64,6 +67,7 @@ function addFrontLoader(
       position: [0.175, frontY, panelHeight],
       material: FINISHES.darkGlass,
     });
+    // Vent or filter hatch
     if (hasVent)
       addVentSlots(model, {
         size: [0.46, 0.1],
@@ -102,12 +106,14 @@ function buildTopLoader(model: Model): void {
     height: 0.03,
     material: FINISHES.black,
   });
+  // Case
   addRoundedBox(model, {
     size: [width, depth, height - 0.03],
     position: [0, 0, 0.03],
     radius: 0.025,
     material: asPrimary(FINISHES.white),
   });
+  // Lid and its window
   addPrism(model, {
     outline: createRectangle({ size: [width - 0.08, 0.47], radius: 0.05 }),
     height: 0.025,
@@ -122,12 +128,14 @@ function buildTopLoader(model: Model): void {
     position: [0, -0.07, height + 0.025],
     material: INDOOR_FINISHES.portholeGlass,
   });
+  // Seam
   addDecal(model, {
     size: [width - 0.05, 0.006],
     position: [0, -depth / 2, height - 0.08],
     material: FINISHES.gray,
   });
   withTransform(model, { position: [0, 0.235, height - 0.01], rotation: [-15, 0, 0] }, () => {
+    // Control panel
     addRoundedBox(model, { size: [width, 0.1, 0.17], radius: 0.02, material: asPrimary(FINISHES.white) });
     addDecal(model, { size: [width - 0.07, 0.1], position: [0, -0.05, 0.09], material: FINISHES.charcoal });
     addKnobRow(model, {

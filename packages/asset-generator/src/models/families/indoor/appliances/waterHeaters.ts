@@ -29,8 +29,11 @@ function addSupplyPipes(model: Model, { spacing, length }: { spacing: number; le
 function buildStorageHeater(model: Model): void {
   const radius = 0.225;
   const height = 0.8;
+  // Tank
   addCylinder(model, { radius, height, bevel: 0.05, segments: 24, material: asPrimary(FINISHES.white) });
+  // Wall bracket
   addBox(model, { size: [0.28, 0.08, 0.06], position: [0, radius - 0.03, 0.6], material: FINISHES.steel });
+  // Temperature gauge
   addFrontDisc(model, {
     radius: 0.05,
     depth: 0.02,
@@ -43,6 +46,7 @@ function buildStorageHeater(model: Model): void {
     rotation: [0, 35, 0],
     material: FINISHES.red,
   });
+  // Thermostat
   addFrontDisc(model, {
     radius: 0.028,
     depth: 0.03,
@@ -55,7 +59,9 @@ function buildStorageHeater(model: Model): void {
 function buildBoiler(model: Model): void {
   const depth = 0.3;
   const height = 0.72;
+  // Case
   addRoundedBox(model, { size: [0.42, depth, height], radius: 0.02, material: asPrimary(FINISHES.white) });
+  // Flue
   addTube(model, {
     path: createBentPath(
       createSidePath([
@@ -69,6 +75,7 @@ function buildBoiler(model: Model): void {
     segments: 10,
     material: FINISHES.steel,
   });
+  // Control panel
   addDecal(model, {
     size: [0.36, 0.11],
     radius: 0.01,

@@ -27,6 +27,7 @@ function buildPaperHolder(model: Model): void {
   const rollRadius = 0.055;
   const rollWidth = 0.1;
   const axisY = -0.07;
+  // Wall plate and arm
   addFrontDisc(model, {
     radius: 0.025,
     depth: 0.01,
@@ -45,6 +46,7 @@ function buildPaperHolder(model: Model): void {
     radius: 0.007,
     material: asPrimary(FINISHES.blackMetal),
   });
+  // Roll and its core
   addRail(model, {
     length: rollWidth,
     radius: rollRadius,
@@ -58,6 +60,7 @@ function buildPaperHolder(model: Model): void {
     position: [0, axisY, -0.01],
     material: INDOOR_FINISHES.cork,
   });
+  // Loose sheet
   addBox(model, {
     size: [rollWidth, 0.002, 0.12],
     position: [0, axisY - rollRadius + 0.001, -0.13],
@@ -86,12 +89,14 @@ function buildGrabBar(model: Model): void {
 
 function buildSoapSet(model: Model): void {
   const trayHeight = 0.012;
+  // Tray
   addPrism(model, {
     outline: createRectangle({ size: [0.24, 0.11], radius: 0.04 }),
     height: trayHeight,
     bevel: 0.003,
     material: FINISHES.teak,
   });
+  // Soap dispenser
   addCylinder(model, {
     radius: 0.036,
     height: 0.12,
@@ -122,6 +127,7 @@ function buildSoapSet(model: Model): void {
     { angle: 12, finish: FINISHES.blush },
   ]) {
     withTransform(model, { position: [0.055, 0, 0.02], rotation: [0, angle, 0] }, () => {
+      // Toothbrush
       addBox(model, { size: [0.01, 0.006, 0.18], material: finish });
       addBox(model, { size: [0.01, 0.012, 0.028], position: [0, -0.009, 0.15], material: FINISHES.white });
     });

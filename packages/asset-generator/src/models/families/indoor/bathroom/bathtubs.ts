@@ -108,12 +108,14 @@ function buildClawfootBathtub(model: Model): void {
     position: [0, 0, footHeight],
     material: FINISHES.ceramic,
   });
+  // Painted outer shell
   addLoft(model, {
     sections: createScaledSections(outline, shellProfile),
     capped: false,
     creaseAngle: 60,
     material: asPrimary(FINISHES.navy),
   });
+  // Rolled rim
   addTube(model, {
     path: liftOutline(outline, rimHeight - 0.01),
     closed: true,
@@ -122,6 +124,7 @@ function buildClawfootBathtub(model: Model): void {
   });
   addBathWater(model, offsetOutline(outline, -rimWidth), rimHeight - 0.1);
   mirrorXY(model, () => {
+    // Foot
     addTube(model, {
       path: [
         [0.48, 0.2, 0.22],

@@ -37,6 +37,7 @@ function buildSauna(model: Model): void {
     x === jambX ? x : x - Math.sign(x) * wallThickness,
     index === 0 ? y : y - Math.sign(y) * wallThickness,
   ]);
+  // Walls
   for (let board = 0; board < boardCount; board++) {
     addPrism(model, {
       outline: [...outerFace, ...[...innerFace].reverse()],
@@ -45,12 +46,14 @@ function buildSauna(model: Model): void {
       material: asPrimary({ ...FINISHES.oak, partVariation: 0.16 }),
     });
   }
+  // Roof
   addBox(model, {
     size: [width + 0.04, depth + 0.04, 0.05],
     position: [0, 0, height],
     bevel: 0.008,
     material: FINISHES.teak,
   });
+  // Glazed front
   for (const x of getCellCenters(2, glazedWidth - wallThickness))
     addFrame(model, {
       outline: createUprightRectangle((glazedWidth - wallThickness) / 2, height),
@@ -79,6 +82,7 @@ function buildSauna(model: Model): void {
       postMaterial: FINISHES.teak,
     });
   }
+  // Heater and its stones
   addCylinder(model, {
     radius: 0.17,
     height: 0.6,

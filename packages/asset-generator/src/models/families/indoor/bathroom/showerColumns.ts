@@ -4,7 +4,7 @@ import { addShowerColumn } from '../parts/showerFittings';
 export const showerColumns: ModelFamily = {
   kind: 'shower-column',
   category: 'bathroom',
-  name: { en: 'Shower column', es: 'Columna de ducha' },
+  name: { en: 'Shower fitting', es: 'Grifería de ducha' },
   keywords: ['shower head', 'rociador', 'regadera'],
   mounting: { type: 'wall', elevation: 0.77 },
   variants: [

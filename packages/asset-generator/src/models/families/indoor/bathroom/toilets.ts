@@ -138,6 +138,7 @@ function buildHighTankToilet(model: Model): void {
   const tankY = 0.3;
   addSanitaryBowl(model, { hasFoot: true });
   addSeat(model, FINISHES.walnut);
+  // Raised lid
   addPrism(model, {
     outline: BOWL_OUTLINE,
     height: 0.018,
@@ -146,18 +147,21 @@ function buildHighTankToilet(model: Model): void {
     rotation: [-95, 0, 0],
     material: FINISHES.walnut,
   });
+  // Flush pipe
   addRod(model, {
     start: [0, tankY + 0.04, RIM_HEIGHT],
     end: [0, tankY + 0.04, tankBottom],
     radius: 0.018,
     material: FINISHES.brass,
   });
+  // Tank
   addRoundedBox(model, {
     size: [0.44, 0.19, 0.26],
     position: [0, tankY, tankBottom],
     radius: 0.03,
     material: asPrimary(FINISHES.ceramic),
   });
+  // Pull chain
   addRod(model, {
     start: [0.19, tankY - 0.05, tankBottom + 0.01],
     end: [0.19, tankY - 0.05, 1.25],

@@ -152,7 +152,9 @@ function addIronBedEnd(
   const material = asPrimary(FINISHES.blackMetal);
   const getRailHeight = (x: number): number => height - 0.08 + 0.16 * Math.cos((Math.PI * x) / width);
   const barPositions = spaceEvenly(11, -width / 2, width / 2);
+  // Top rail
   addTube(model, { path: barPositions.map((x) => [x, y, getRailHeight(x)]), radius: 0.014, material });
+  // Bars
   for (const x of barPositions.slice(1, -1))
     addRod(model, {
       start: [x, y, BED_FRAME_HEIGHT - 0.02],
@@ -161,6 +163,7 @@ function addIronBedEnd(
       segments: 5,
       material,
     });
+  // Posts and finials
   addUprights(model, { count: 2, width, height, radius: 0.02, position: [0, y, 0], material });
   mirrorX(model, () =>
     addSphere(model, {

@@ -45,7 +45,7 @@ export const nightstands: ModelFamily = {
   kind: 'nightstand',
   category: 'bedroom',
   name: { en: 'Nightstand', es: 'Mesita de noche' },
-  keywords: ['bedside table', 'mesilla', 'mesa de luz', 'buró', 'velador'],
+  keywords: ['bedside table', 'night stand', 'mesilla', 'mesa de luz', 'buró', 'velador'],
   snapsToWall: true,
   variants: [
     {

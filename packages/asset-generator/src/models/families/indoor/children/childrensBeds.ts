@@ -55,6 +55,7 @@ function addRaisedBunk(model: Model, material: Finish, duvetMaterial: Finish): v
   });
   addBunk(model, { height: deckHeight, material, duvetMaterial });
   for (const z of [deckHeight + 0.12, deckHeight + guardHeight - 0.06]) {
+    // Guard rails
     mirrorY(model, () =>
       addBox(model, { size: [2 * SIDE_X, 0.022, 0.06], position: [0, HEADBOARD_Y, z], material }),
     );
@@ -69,6 +70,7 @@ function addRaisedBunk(model: Model, material: Finish, duvetMaterial: Finish): v
     model,
     { position: [SIDE_X + 0.025, ladderWidth / 2 + 0.06 - HEADBOARD_Y, 0], rotation: [0, 0, 90] },
     () => {
+      // Ladder
       addUprights(model, {
         count: 2,
         width: ladderWidth,
@@ -163,6 +165,7 @@ function buildRaceCarBed(model: Model): void {
     [-0.9, 0.42],
     [-1.2, 0.24],
   ];
+  // Deck
   addBox(model, { size: [WIDTH, 2, 0.16], position: [0, 0, 0.05], material });
   addBedding(model, {
     width: WIDTH - 0.08,
@@ -171,6 +174,7 @@ function buildRaceCarBed(model: Model): void {
     position: [0, 0.08, 0.21],
     duvetMaterial: FINISHES.navy,
   });
+  // Hood
   addSideProfile(model, {
     outline: [
       [-1.2, 0.05],
@@ -182,7 +186,9 @@ function buildRaceCarBed(model: Model): void {
     width: WIDTH,
     material,
   });
+  // Tail
   addBox(model, { size: [WIDTH, 0.08, 0.52], position: [0, 1, 0.05], material });
+  // Spoiler
   addBox(model, {
     size: [WIDTH + 0.2, 0.24, 0.03],
     position: [0, 0.98, 0.7],
@@ -191,6 +197,7 @@ function buildRaceCarBed(model: Model): void {
     material: FINISHES.charcoal,
   });
   mirrorX(model, () => {
+    // Side panel
     addSideProfile(model, {
       outline: sideOutline,
       width: 0.07,
@@ -198,7 +205,9 @@ function buildRaceCarBed(model: Model): void {
       position: [WIDTH / 2 + 0.02, 0, 0],
       material,
     });
+    // Spoiler strut
     addBox(model, { size: [0.03, 0.08, 0.15], position: [0.3, 1, 0.56], material: FINISHES.charcoal });
+    // Headlight
     addSphere(model, {
       radius: 0.06,
       segments: 8,
@@ -207,6 +216,7 @@ function buildRaceCarBed(model: Model): void {
       material: FINISHES.cream,
     });
     for (const y of [-0.72, 0.68]) {
+      // Tire and hub
       addRail(model, {
         length: 0.07,
         radius: wheelRadius,

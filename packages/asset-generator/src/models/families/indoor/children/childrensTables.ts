@@ -27,6 +27,7 @@ function addBunnyChair(model: Model, material: Finish): void {
     thickness: 0.034,
     material: FINISHES.pine,
   });
+  // Seat
   addPrism(model, {
     outline: createRectangle({ size: [0.3, 0.29], radius: 0.05 }),
     height: 0.022,
@@ -35,8 +36,10 @@ function addBunnyChair(model: Model, material: Finish): void {
     material,
   });
   withTransform(model, { position: [0, 0.13, seatHeight], rotation: [-7, 0, 0] }, () => {
+    // Head
     addFrontProfile(model, { outline: createArchedOutline(0.25, 0.2), depth: 0.018, material });
     mirrorX(model, () => {
+      // Ear
       addFrontProfile(model, {
         outline: createEllipse({ size: [0.07, 0.2], segments: 10 }),
         depth: 0.016,
@@ -44,6 +47,7 @@ function addBunnyChair(model: Model, material: Finish): void {
         rotation: [0, 12, 0],
         material,
       });
+      // Eye
       addFrontDisc(model, {
         radius: 0.01,
         depth: 0.012,

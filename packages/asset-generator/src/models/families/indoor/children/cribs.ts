@@ -57,6 +57,7 @@ function buildCradle(model: Model): void {
   const hoodRadius = 0.235;
   const rocker = createArc({ radius: 0.7, center: [0, 0.715], startAngle: -115, endAngle: -65, segments: 6 });
   mirrorX(model, () => {
+    // Rocker and legs
     addTube(model, { path: createSidePath(rocker, 0.28), radius: 0.016, material: FINISHES.oak });
     mirrorY(model, () =>
       addRod(model, {
@@ -75,6 +76,7 @@ function buildCradle(model: Model): void {
     position: [0, 0, standHeight - 0.04],
     material: asPrimary(FINISHES.rattan),
   });
+  // Mattress
   addRoundPad(model, {
     radius: 0.19,
     height: 0.06,
@@ -82,6 +84,7 @@ function buildCradle(model: Model): void {
     position: [0, 0, standHeight + 0.1],
     material: FINISHES.white,
   });
+  // Hood
   addSurface(model, {
     segments: [8, 4],
     getPoint: (u, v) => {

@@ -1,4 +1,3 @@
-import { toRadians } from '@atrio/engine';
 import {
   addBox,
   addCylinder,
@@ -6,12 +5,11 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
-  mirrorY,
-  withTransform,
   type Model,
   type ModelFamily,
 } from '../../../kit';
 import { TOY_FINISHES } from '../parts/indoorFinishes';
+import { addAFrame } from '../parts/legs';
 import { addLandscape } from '../parts/screens';
 
 function buildEasel(model: Model): void {
@@ -19,43 +17,40 @@ function buildEasel(model: Model): void {
   const height = 1.15;
   const lean = 12;
   const trayHeight = 0.5;
-  mirrorY(model, () =>
-    withTransform(
-      model,
-      { position: [0, -height * Math.sin(toRadians(lean)), 0], rotation: [-lean, 0, 0] },
-      () => {
-        mirrorX(model, () =>
-          addBox(model, {
-            size: [0.04, 0.022, height],
-            position: [width / 2, 0, 0],
-            bevel: 0.004,
-            material: asPrimary(FINISHES.pine),
-          }),
-        );
-        addBox(model, {
-          size: [width, 0.012, 0.58],
-          position: [0, 0, trayHeight + 0.03],
-          material: FINISHES.white,
-        });
-        addLandscape(model, { size: [0.42, 0.38], position: [0, -0.006, 0.67] });
-        addBox(model, {
-          size: [width, 0.1, 0.03],
-          position: [0, -0.045, trayHeight],
-          bevel: 0.005,
-          material: asPrimary(FINISHES.pine),
-        });
-        getCellCenters(4, width - 0.1).forEach((x, index) =>
-          addCylinder(model, {
-            radius: 0.028,
-            height: 0.06,
-            segments: 8,
-            position: [x, -0.055, trayHeight + 0.03],
-            material: TOY_FINISHES[index],
-          }),
-        );
-      },
-    ),
-  );
+  addAFrame(model, { height, lean }, () => {
+    // Legs
+    mirrorX(model, () =>
+      addBox(model, {
+        size: [0.04, 0.022, height],
+        position: [width / 2, 0, 0],
+        bevel: 0.004,
+        material: asPrimary(FINISHES.pine),
+      }),
+    );
+    // Board
+    addBox(model, {
+      size: [width, 0.012, 0.58],
+      position: [0, 0, trayHeight + 0.03],
+      material: FINISHES.white,
+    });
+    addLandscape(model, { size: [0.42, 0.38], position: [0, -0.006, 0.67] });
+    // Paint tray
+    addBox(model, {
+      size: [width, 0.1, 0.03],
+      position: [0, -0.045, trayHeight],
+      bevel: 0.005,
+      material: asPrimary(FINISHES.pine),
+    });
+    getCellCenters(4, width - 0.1).forEach((x, index) =>
+      addCylinder(model, {
+        radius: 0.028,
+        height: 0.06,
+        segments: 8,
+        position: [x, -0.055, trayHeight + 0.03],
+        material: TOY_FINISHES[index],
+      }),
+    );
+  });
 }
 
 export const easels: ModelFamily = {

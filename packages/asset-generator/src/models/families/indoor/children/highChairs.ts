@@ -23,6 +23,7 @@ function buildHighChair(model: Model): void {
     thickness: 0.036,
     material: FINISHES.oak,
   });
+  // Seat
   addRoundPad(model, {
     radius: 0.2,
     height: 0.045,
@@ -39,6 +40,7 @@ function buildHighChair(model: Model): void {
     position: [0, 0, seatHeight + 0.02],
     material: asPrimary(INDOOR_FINISHES.mint),
   });
+  // Tray and its post
   addPrism(model, {
     outline: createRectangle({ size: [0.44, 0.24], radius: 0.08 }),
     height: 0.028,
@@ -52,6 +54,7 @@ function buildHighChair(model: Model): void {
     radius: 0.018,
     material: asPrimary(INDOOR_FINISHES.mint),
   });
+  // Footrest
   addBox(model, {
     size: [0.36, 0.09, 0.018],
     position: [0, -0.18, 0.3],

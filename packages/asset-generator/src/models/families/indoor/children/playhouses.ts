@@ -35,18 +35,22 @@ function buildTeepee(model: Model): void {
   ]);
   const doorTop: Vec3 = [0, 0.35 * left[1], 0.65 * apexHeight];
   repeatRadially(model, sideCount, (index) => {
+    // Pole
     addRod(model, {
       start: [left[0], left[1], 0],
       end: [-0.18 * left[0], -0.18 * left[1], 1.18 * apexHeight],
       radius: 0.014,
       material: FINISHES.oak,
     });
+    // Cloth side
     if (index > 0) addPolygon(model, { points: [left, right, apex], material: asPrimary(FINISHES.cream) });
   });
   mirrorX(model, () => {
+    // Door opening and its folded flap
     addPolygon(model, { points: [right, apex, doorTop], material: asPrimary(FINISHES.cream) });
     addPolygon(model, { points: [right, doorTop, [0.24, right[1] + 0.05, 0.3]], material: FINISHES.teal });
   });
+  // Floor mat
   addRoundPad(model, { radius: 0.55, height: 0.04, material: INDOOR_FINISHES.mint });
   addThrowPillow(model, { position: [-0.05, -0.1, 0.04], material: FINISHES.mustard });
 }
@@ -71,6 +75,7 @@ function buildPlayKitchen(model: Model): void {
     material: FINISHES.white,
     handleMaterial: FINISHES.oak,
   });
+  // Oven control panel
   addBox(model, { size: [0.37, 0.03, 0.08], position: [0.19, -depth / 2, 0.445], material: FINISHES.white });
   addKnobRow(model, {
     count: 3,
@@ -78,6 +83,7 @@ function buildPlayKitchen(model: Model): void {
     position: [0.19, -depth / 2 - 0.015, 0.485],
     material: FINISHES.red,
   });
+  // Burners
   for (const x of [0.1, 0.28])
     addCylinder(model, {
       radius: 0.07,
@@ -92,12 +98,14 @@ function buildPlayKitchen(model: Model): void {
     material: FINISHES.steel,
   });
   addLeverFaucet(model, { position: [-0.2, 0.1, counterHeight], material: FINISHES.steel });
+  // Back panel
   addFrontProfile(model, {
     outline: createArchedOutline(width, height - counterHeight, 0.14),
     depth: 0.018,
     position: [0, depth / 2 - 0.01, counterHeight],
     material: INDOOR_FINISHES.mint,
   });
+  // Shelf
   addBox(model, {
     size: [width - 0.1, 0.1, 0.016],
     position: [0, depth / 2 - 0.065, 0.8],
@@ -121,6 +129,7 @@ function buildDollhouse(model: Model): void {
     ],
     material: asPrimary(FINISHES.cream),
   });
+  // Gable
   addFrontProfile(model, {
     outline: [
       [-width / 2, 0],
@@ -131,6 +140,7 @@ function buildDollhouse(model: Model): void {
     position: [0, 0, wallHeight],
     material: asPrimary(FINISHES.cream),
   });
+  // Attic window
   addFrame(model, {
     outline: createCircle({ radius: 0.055, segments: 12 }),
     border: 0.012,
@@ -139,11 +149,13 @@ function buildDollhouse(model: Model): void {
     material: FINISHES.white,
     panelMaterial: INDOOR_FINISHES.sky,
   });
+  // Chimney
   addBox(model, {
     size: [0.07, 0.07, 0.18],
     position: [0.19, 0, wallHeight + 0.1],
     material: FINISHES.brick,
   });
+  // Roof
   mirrorX(model, () =>
     addBeam(model, {
       start: [width / 2 + 0.04, 0, wallHeight - 0.02],
@@ -156,11 +168,13 @@ function buildDollhouse(model: Model): void {
   [0.02, wallHeight / 2].forEach((z, floorIndex) =>
     [-0.16, 0.16].forEach((x, roomIndex) => {
       const material = TOY_FINISHES[2 * floorIndex + roomIndex];
+      // Window
       addDecal(model, {
         size: [0.1, 0.1],
         position: [x, depth / 2 - 0.012, z + 0.14],
         material: INDOOR_FINISHES.sky,
       });
+      // Sofa
       addBox(model, { size: [0.17, 0.09, 0.045], position: [x, -0.07, z], bevel: 0.01, material });
       addBox(model, { size: [0.17, 0.025, 0.095], position: [x, -0.02, z], bevel: 0.01, material });
     }),

@@ -30,12 +30,14 @@ function buildRockingHorse(model: Model): void {
     [-0.24, 0.38],
   ];
   mirrorY(model, () => {
+    // Rocker
     addTube(model, {
       path: createFrontPath(rocker),
       radius: 0.02,
       position: [0, 0.14, 0],
       material: FINISHES.red,
     });
+    // Legs
     mirrorX(model, () =>
       addRod(model, {
         start: [0.27, 0.14, 0.07],
@@ -45,6 +47,7 @@ function buildRockingHorse(model: Model): void {
         material,
       }),
     );
+    // Eye
     addSphere(model, {
       radius: 0.011,
       segments: 6,
@@ -52,16 +55,22 @@ function buildRockingHorse(model: Model): void {
       material: FINISHES.black,
     });
   });
+  // Body
   addRoundedBox(model, { size: [0.5, 0.16, 0.15], position: [0, 0, 0.31], radius: 0.07, material });
+  // Head
   addFrontProfile(model, { outline: headOutline, depth: 0.07, bevel: 0.014, material });
+  // Saddle
   addRoundedBox(model, {
     size: [0.19, 0.175, 0.1],
     position: [0.03, 0, 0.375],
     radius: 0.04,
     material: FINISHES.red,
   });
+  // Mane
   addRod(model, { start: [-0.19, 0, 0.69], end: [-0.09, 0, 0.46], radius: 0.028, material: FINISHES.walnut });
+  // Hand grip
   addFrontDisc(model, { radius: 0.011, depth: 0.24, position: [-0.21, 0.12, 0.56], material: FINISHES.red });
+  // Tail
   addTube(model, {
     path: createFrontPath([
       [0.23, 0.42],

@@ -39,6 +39,7 @@ function buildBookDisplay(model: Model): void {
   const width = 0.7;
   const stepDepth = 0.09;
   const stepRise = 0.2;
+  // Sides
   mirrorX(model, () =>
     addSideProfile(model, {
       outline: [
@@ -56,9 +57,11 @@ function buildBookDisplay(model: Model): void {
   );
   for (let row = 0; row < 3; row++) {
     withTransform(model, { position: [0, (row - 1) * stepDepth - 0.02, 0.06 + row * stepRise] }, () => {
+      // Shelf
       addBox(model, { size: [width, stepDepth, 0.07], material: asPrimary(FINISHES.pine) });
       getCellCenters(3, width - 0.04).forEach((x, index) =>
         withTransform(model, { position: [x, 0, 0.05], rotation: [-8, 0, 0] }, () => {
+          // Book and its cover picture
           addBox(model, {
             size: [0.19, 0.016, 0.22],
             material: getCyclicFinish(TOY_FINISHES, index + 2 * row),

@@ -19,10 +19,14 @@ import { addFrontDisc, addRail } from '../parts/panels';
 
 function buildTeddyBear(model: Model): void {
   const fur = asPrimary(createFinish('#B9834F'));
+  // Body
   addSphere(model, { radius: 0.1, scale: [1, 0.9, 1.15], position: [0, 0, 0.115], material: fur });
+  // Head
   addSphere(model, { radius: 0.082, position: [0, -0.01, 0.285], material: fur });
+  // Muzzle and nose
   addSphere(model, { radius: 0.036, segments: 8, position: [0, -0.078, 0.27], material: FINISHES.cream });
   addSphere(model, { radius: 0.012, segments: 6, position: [0, -0.11, 0.28], material: FINISHES.black });
+  // Collar
   addTorus(model, {
     radius: 0.056,
     tubeRadius: 0.014,
@@ -32,6 +36,7 @@ function buildTeddyBear(model: Model): void {
     material: FINISHES.red,
   });
   mirrorX(model, () => {
+    // Ear
     addSphere(model, {
       radius: 0.032,
       segments: 8,
@@ -39,7 +44,9 @@ function buildTeddyBear(model: Model): void {
       position: [0.06, 0, 0.352],
       material: fur,
     });
+    // Eye
     addSphere(model, { radius: 0.008, segments: 6, position: [0.03, -0.08, 0.31], material: FINISHES.black });
+    // Arm
     addSphere(model, {
       radius: 0.035,
       segments: 8,
@@ -48,6 +55,7 @@ function buildTeddyBear(model: Model): void {
       rotation: [-30, -35, 0],
       material: fur,
     });
+    // Leg
     addSphere(model, {
       radius: 0.042,
       segments: 8,
@@ -64,8 +72,10 @@ function buildTrain(model: Model): void {
   const wheelRadius = 0.024;
   const deckTop = 0.045;
   const carPositions = [-0.19, 0, 0.19];
+  // Couplings
   addRail(model, { length: 0.4, radius: 0.005, position: [0, 0, 0.035], material: FINISHES.charcoal });
   for (const x of carPositions) {
+    // Chassis and wheels
     addBox(model, {
       size: [carLength, 0.07, 0.02],
       position: [x, 0, deckTop - 0.02],
@@ -84,6 +94,7 @@ function buildTrain(model: Model): void {
       ),
     );
   }
+  // Locomotive
   addRail(model, {
     length: 0.1,
     radius: 0.03,
@@ -111,6 +122,7 @@ function buildTrain(model: Model): void {
     bevel: 0.004,
     material: FINISHES.red,
   });
+  // Crates
   mirrorX(model, () =>
     addBox(model, {
       size: [0.06, 0.06, 0.055],
@@ -119,6 +131,7 @@ function buildTrain(model: Model): void {
       material: FINISHES.mustard,
     }),
   );
+  // Tank
   addRail(model, {
     length: 0.14,
     radius: 0.03,
@@ -130,6 +143,7 @@ function buildTrain(model: Model): void {
 
 function buildBlockCastle(model: Model): void {
   const side = 0.07;
+  // Foundation
   getCellCenters(4, 4.1 * side).forEach((x, index) =>
     addBox(model, {
       size: [side, side, side],
@@ -138,12 +152,14 @@ function buildBlockCastle(model: Model): void {
       material: TOY_FINISHES[index],
     }),
   );
+  // Lintel
   addBox(model, {
     size: [4 * side, side, side / 2],
     position: [0, 0, 2.4 * side],
     bevel: 0.004,
     material: asPrimary(FINISHES.pine),
   });
+  // Gable
   addFrontProfile(model, {
     outline: [
       [-side, 0],
@@ -156,6 +172,7 @@ function buildBlockCastle(model: Model): void {
     material: FINISHES.red,
   });
   mirrorX(model, () => {
+    // Column and spire
     addCylinder(model, {
       radius: 0.42 * side,
       height: 1.4 * side,
@@ -176,8 +193,10 @@ function buildBlockCastle(model: Model): void {
 
 function buildStackingRings(model: Model): void {
   const ringThickness = 0.034;
+  // Base and post
   addCylinder(model, { radius: 0.085, height: 0.016, bevel: 0.004, material: asPrimary(FINISHES.pine) });
   addCylinder(model, { radius: 0.014, height: 0.2, segments: 8, material: asPrimary(FINISHES.pine) });
+  // Rings
   TOY_FINISHES.slice(0, 5).forEach((material, index) =>
     addTorus(model, {
       radius: 0.062 - 0.009 * index,
@@ -186,6 +205,7 @@ function buildStackingRings(model: Model): void {
       material,
     }),
   );
+  // Top ball
   addSphere(model, { radius: 0.026, position: [0, 0, 0.208], material: FINISHES.red });
 }
 

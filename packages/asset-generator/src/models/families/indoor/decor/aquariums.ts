@@ -60,21 +60,25 @@ function buildAquarium(model: Model): void {
     material: asPrimary(FINISHES.oak),
     plinthHeight: 0.06,
   });
+  // Gravel
   addBox(model, {
     size: [width - 0.02, depth - 0.02, 0.05],
     position: [0, 0, standHeight],
     material: INDOOR_FINISHES.cane,
   });
+  // Backdrop
   addBox(model, {
     size: [width - 0.02, 0.01, tankHeight],
     position: [0, depth / 2 - 0.015, standHeight],
     material: createFinish('#2B86B5'),
   });
+  // Glass
   addBox(model, {
     size: [width, depth, tankHeight],
     position: [0, 0, standHeight + 0.002],
     material: INDOOR_FINISHES.tintedGlass,
   });
+  // Lid
   addBox(model, {
     size: [width + 0.01, depth + 0.01, 0.05],
     position: [0, 0, standHeight + tankHeight],

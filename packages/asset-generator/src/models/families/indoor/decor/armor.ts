@@ -40,8 +40,11 @@ function addSword(model: Model, options: Transform): void {
     [0.03, 0],
   ]);
   withTransform(model, options, () => {
+    // Blade
     addFrontProfile(model, { outline: bladeOutline, depth: 0.012, material: FINISHES.chrome });
+    // Cross guard
     addRail(model, { length: 0.22, radius: 0.014, material: FINISHES.brass });
+    // Grip and pommel
     addCylinder(model, { radius: 0.016, height: 0.14, segments: 6, material: FINISHES.leather });
     addSphere(model, { radius: 0.026, segments: 6, position: [0, 0, 0.15], material: FINISHES.brass });
   });
@@ -103,8 +106,11 @@ function buildSuitOfArmor(model: Model): void {
     [0.29, -0.03, 1.17],
     [0.04, -0.22, 1.07],
   ];
+  // Plinth
   addBox(model, { size: [0.6, 0.56, 0.07], bevel: 0.012, material: FINISHES.walnut });
+  // Cuirass
   addLathe(model, { profile: cuirassProfile, segments: 12, scale: [1, 0.72, 1], material });
+  // Helmet and visor slit
   addLathe(model, { profile: helmetProfile, segments: 12, material });
   addLathe(model, {
     profile: [
@@ -116,6 +122,7 @@ function buildSuitOfArmor(model: Model): void {
     segments: 4,
     material: FINISHES.black,
   });
+  // Plume
   addTube(model, {
     path: createSidePath([
       [0, 1.84],
@@ -129,11 +136,14 @@ function buildSuitOfArmor(model: Model): void {
   });
   addSword(model, { position: [0, -0.22, 0.97] });
   mirrorX(model, () => {
+    // Limbs
     addTube(model, { path: leg, radius: 0.05, endRadius: 0.09, segments: 8, material });
     addTube(model, { path: arm, radius: 0.06, endRadius: 0.04, segments: 8, material });
+    // Shoulder, knee and elbow plates
     addSphere(model, { radius: 0.095, segments: 8, position: arm[0], material });
     for (const position of [leg[1], arm[1]])
       addSphere(model, { radius: 0.078, segments: 6, position, material: FINISHES.brass });
+    // Foot
     addBox(model, { size: [0.11, 0.26, 0.07], position: [0.11, -0.06, 0.07], bevel: 0.03, material });
   });
 }

@@ -66,6 +66,7 @@ function buildRomanBlind(model: Model): void {
 function buildRollerBlind(model: Model): void {
   const height = 1;
   addHeadRail(model, { height, material: FINISHES.gray });
+  // Roll
   addRail(model, {
     length: WIDTH,
     radius: 0.05,
@@ -73,6 +74,7 @@ function buildRollerBlind(model: Model): void {
     position: [0, -0.02, height + 0.02],
     material: asPrimary(FINISHES.slate),
   });
+  // Striped cloth
   addBox(model, { size: [WIDTH, 0.004, height], material: INDOOR_FINISHES.paper });
   addVentSlots(model, {
     size: [WIDTH, height],
@@ -80,6 +82,7 @@ function buildRollerBlind(model: Model): void {
     position: [0, -0.002, height / 2],
     material: asPrimary(FINISHES.slate),
   });
+  // Bottom bar
   addRail(model, { length: WIDTH + 0.01, radius: 0.016, material: FINISHES.gray });
 }
 

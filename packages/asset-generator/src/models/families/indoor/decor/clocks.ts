@@ -28,7 +28,9 @@ function addClockFace(model: Model, options: PartOptions & { radius: number }): 
     { angle: -60, length: 0.75 * radius },
   ];
   withTransform(model, { ...options, rotation: [90, 0, 0] }, () => {
+    // Dial
     addCylinder(model, { radius, height: 0.012, segments: 24, material: INDOOR_FINISHES.paper });
+    // Bezel
     addTorus(model, {
       radius,
       tubeRadius: 0.07 * radius,
@@ -37,6 +39,7 @@ function addClockFace(model: Model, options: PartOptions & { radius: number }): 
       position: [0, 0, 0.012],
       material,
     });
+    // Hour marks
     repeatRadially(model, 12, () =>
       addBox(model, {
         size: [0.04 * radius, 0.14 * radius, 0.003],
@@ -44,6 +47,7 @@ function addClockFace(model: Model, options: PartOptions & { radius: number }): 
         material: FINISHES.black,
       }),
     );
+    // Hands
     for (const { angle, length } of hands)
       withTransform(model, { rotation: [0, 0, angle] }, () =>
         addBox(model, {
@@ -60,8 +64,11 @@ function buildGrandfatherClock(model: Model): void {
   const waistHeight = 1.05;
   const hoodBottom = baseHeight + waistHeight;
   const material = asPrimary(FINISHES.walnut);
+  // Base
   addBox(model, { size: [0.52, 0.32, baseHeight], bevel: 0.02, material });
+  // Waist
   addBox(model, { size: [0.4, 0.25, waistHeight], position: [0, 0.02, baseHeight], bevel: 0.008, material });
+  // Pendulum window
   addFrame(model, {
     outline: createArchedOutline(0.3, waistHeight - 0.12),
     border: 0.018,
@@ -70,8 +77,10 @@ function buildGrandfatherClock(model: Model): void {
     material: FINISHES.teak,
     panelMaterial: INDOOR_FINISHES.recess,
   });
+  // Pendulum
   addBox(model, { size: [0.014, 0.01, 0.65], position: [0, -0.113, 0.72], material: FINISHES.brass });
   addFrontDisc(model, { radius: 0.075, depth: 0.016, position: [0, -0.108, 0.68], material: FINISHES.brass });
+  // Hood
   addFrontProfile(model, {
     outline: createArchedOutline(0.52, 0.58, 0.16),
     depth: 0.32,

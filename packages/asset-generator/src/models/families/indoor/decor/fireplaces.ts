@@ -123,6 +123,7 @@ function buildStoneFireplace(model: Model): void {
     depth,
     material: FINISHES.cream,
   });
+  // Hearth
   for (const x of getCellCenters(4, width + 0.1))
     addBox(model, {
       size: [(width + 0.1) / 4, depth + 0.3, hearthHeight],
@@ -130,6 +131,7 @@ function buildStoneFireplace(model: Model): void {
       bevel: 0.02,
       material: stone,
     });
+  // Jambs
   for (let course = 0; course < 5; course++) {
     const z = hearthHeight + course * courseHeight;
     const stoneWidth = (width - openingWidth) / 2 + (course % 2 === 0 ? 0.04 : 0.01);
@@ -142,12 +144,14 @@ function buildStoneFireplace(model: Model): void {
       }),
     );
   }
+  // Lintel
   addBox(model, {
     size: [openingWidth, 0.1, courseHeight + 0.04],
     position: [0, 0.01 - depth / 2, mantelHeight - courseHeight - 0.04],
     bevel: 0.02,
     material: stone,
   });
+  // Mantel
   addBox(model, {
     size: [width + 0.14, depth + 0.14, 0.13],
     position: [0, -0.068, mantelHeight],

@@ -40,6 +40,7 @@ function buildPoolTable(model: Model): void {
     thickness: 0.2,
     material: asPrimary(FINISHES.walnut),
   });
+  // Rails
   addPrism(model, {
     outline,
     holes: [playingArea],
@@ -48,12 +49,14 @@ function buildPoolTable(model: Model): void {
     position: [0, 0, 0.55],
     material: asPrimary(FINISHES.walnut),
   });
+  // Bed
   addPrism(model, {
     outline: offsetOutline(playingArea, 0.02),
     height: 0.2,
     position: [0, 0, bedHeight - 0.2],
     material: BAIZE,
   });
+  // Pockets
   for (const x of spaceEvenly(3, railWidth - length / 2, length / 2 - railWidth)) {
     mirrorY(model, () =>
       addCylinder(model, {
@@ -65,6 +68,7 @@ function buildPoolTable(model: Model): void {
       }),
     );
   }
+  // Racked balls
   for (let row = 0; row < 4; row++) {
     getCellCenters(row + 1, 2 * ballRadius * (row + 1)).forEach((y, index) =>
       addSphere(model, {
@@ -75,12 +79,14 @@ function buildPoolTable(model: Model): void {
       }),
     );
   }
+  // Cue ball
   addSphere(model, {
     radius: ballRadius,
     segments: 6,
     position: [-0.5, 0, bedHeight + ballRadius],
     material: FINISHES.white,
   });
+  // Cue
   addRod(model, {
     start: [-1, -0.42, bedHeight + 0.014],
     end: [0.35, -0.25, bedHeight + 0.008],
@@ -104,6 +110,7 @@ function buildFoosballTable(model: Model): void {
     thickness: 0.09,
     material: FINISHES.charcoal,
   });
+  // Cabinet
   addPrism(model, {
     outline,
     holes: [offsetOutline(outline, -0.04)],
@@ -112,6 +119,7 @@ function buildFoosballTable(model: Model): void {
     position: [0, 0, 0.6],
     material: asPrimary(FINISHES.oak),
   });
+  // Field
   addPrism(model, {
     outline: offsetOutline(outline, -0.03),
     height: 0.12,
@@ -120,6 +128,7 @@ function buildFoosballTable(model: Model): void {
   });
   getCellCenters(playerCounts.length, length - 0.14).forEach((x, index) => {
     const side = index % 2 === 0 ? 1 : -1;
+    // Rod and grip
     addRod(model, {
       start: [x, -0.48, rodHeight],
       end: [x, 0.48, rodHeight],
@@ -133,6 +142,7 @@ function buildFoosballTable(model: Model): void {
       material: FINISHES.black,
     });
     for (const y of getCellCenters(playerCounts[index], width - 0.14)) {
+      // Player
       addBox(model, {
         size: [0.028, 0.042, 0.11],
         position: [x, y, rodHeight - 0.085],

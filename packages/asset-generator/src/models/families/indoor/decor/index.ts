@@ -13,6 +13,7 @@ import { drumKits } from './drumKits';
 import { fireplaces } from './fireplaces';
 import { floorPlants } from './floorPlants';
 import { gameTables } from './gameTables';
+import { harps } from './harps';
 import { mirrors } from './mirrors';
 import { ornaments } from './ornaments';
 import { petFurniture } from './petFurniture';
@@ -49,7 +50,7 @@ export const decorSections: ModelSection[] = [
   {
     id: 'music-and-games',
     name: { en: 'Music and games', es: 'Música y juegos' },
-    families: [pianos, stringInstruments, drumKits, gameTables, dartboards],
+    families: [pianos, stringInstruments, harps, drumKits, gameTables, dartboards],
   },
   {
     id: 'castle-decor',

@@ -98,8 +98,11 @@ function buildBust(model: Model): void {
     [0, 0.3],
   ];
   addPedestal(model, { radius: 0.085, height: 0.1, stemRadius: 0.03, material: FINISHES.charcoal });
+  // Chest
   addLathe(model, { profile: chestProfile, scale: [1, 0.55, 1], creaseAngle: 70, material });
+  // Neck
   addCylinder(model, { radius: 0.038, height: 0.08, segments: 10, position: [0, 0, 0.27], material });
+  // Head
   addSphere(model, {
     radius: 0.072,
     segments: 14,
@@ -107,6 +110,7 @@ function buildBust(model: Model): void {
     position: [0, -0.012, 0.4],
     material,
   });
+  // Nose
   addSideProfile(model, {
     outline: [
       [0, 0.03],
@@ -117,6 +121,7 @@ function buildBust(model: Model): void {
     position: [0, -0.08, 0.395],
     material,
   });
+  // Hair
   addSphere(model, {
     radius: 0.075,
     scale: [0.98, 1, 0.9],
@@ -124,6 +129,7 @@ function buildBust(model: Model): void {
     material: FINISHES.sandstone,
   });
   addSphere(model, { radius: 0.038, segments: 8, position: [0, 0.09, 0.44], material: FINISHES.sandstone });
+  // Eyes
   mirrorX(model, () =>
     addSphere(model, {
       radius: 0.008,
@@ -167,7 +173,7 @@ export const ornaments: ModelFamily = {
       id: 'book-stack',
       name: { en: 'Stack of books', es: 'Pila de libros' },
       price: 70,
-      build: (model) => addBookStack(model, { count: 4 }),
+      build: (model) => addBookStack(model, { count: 4, topCoverMaterial: asPrimary(FINISHES.rust) }),
     },
   ],
 };

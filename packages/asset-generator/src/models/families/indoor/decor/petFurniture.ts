@@ -45,7 +45,9 @@ function buildCatTree(model: Model): void {
     { x: 0.2, y: -0.08, bottom: baseHeight, top: 0.95 },
     { x: -0.16, y: 0.05, bottom: denBottom + denHeight, top: 1.28 },
   ];
+  // Base
   addBox(model, { size: [0.72, 0.5, baseHeight], bevel: 0.015, material: asPrimary(INDOOR_FINISHES.stone) });
+  // Den on its post
   addCylinder(model, {
     radius: 0.045,
     height: denBottom - baseHeight,
@@ -65,6 +67,7 @@ function buildCatTree(model: Model): void {
     position: [-0.16, -0.13, denBottom + denHeight / 2],
     material: INDOOR_FINISHES.recess,
   });
+  // Perch on its post
   for (const { x, y, bottom, top } of perches) {
     addCylinder(model, {
       radius: 0.045,
@@ -82,6 +85,7 @@ function buildCatTree(model: Model): void {
     });
   }
   addCord(model, { length: 0.26, position: [0.34, -0.14, 0.99], material: FINISHES.cream });
+  // Toy on the cord
   addSphere(model, { radius: 0.03, segments: 8, position: [0.34, -0.14, 0.71], material: FINISHES.red });
 }
 

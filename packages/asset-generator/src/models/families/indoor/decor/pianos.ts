@@ -89,24 +89,28 @@ function buildUprightPiano(model: Model): void {
   const height = 1.22;
   const frontY = -caseDepth / 2;
   const material = asPrimary(FINISHES.walnut);
+  // Case
   addBox(model, { size: [width, caseDepth, height - 0.03], bevel: 0.008, material });
   addTableTop(model, {
     outline: createRectangle({ size: [width + 0.03, caseDepth + 0.02], center: [0, -0.01] }),
     height,
     material,
   });
+  // Key bed
   addBox(model, {
     size: [width, 0.26, 0.07],
     position: [0, frontY - 0.12, KEY_HEIGHT - 0.07],
     bevel: 0.008,
     material,
   });
+  // Fallboard
   addBox(model, {
     size: [width, 0.09, 0.09],
     position: [0, frontY - 0.04, KEY_HEIGHT],
     bevel: 0.015,
     material,
   });
+  // Legs
   mirrorX(model, () =>
     addCylinder(model, {
       radius: 0.025,
@@ -146,6 +150,7 @@ function buildGrandPiano(model: Model): void {
     [0.64, 0.02],
     [-0.33, 1.38],
   ];
+  // Rim
   addPrism(model, {
     outline,
     holes: [offsetOutline(outline, -0.05)],
@@ -153,12 +158,14 @@ function buildGrandPiano(model: Model): void {
     position: [0, 0, caseBottom],
     material,
   });
+  // Frame
   addPrism(model, {
     outline: offsetOutline(outline, -0.04),
     height: 0.24,
     position: [0, 0, caseBottom + 0.01],
     material: FINISHES.brass,
   });
+  // Lid and its prop
   withTransform(model, { position: [-halfWidth, 0, caseTop], rotation: [0, -lidAngle, 0] }, () =>
     addPrism(model, { outline, height: 0.025, bevel: 0.006, position: [halfWidth, 0, 0], material }),
   );
@@ -168,6 +175,7 @@ function buildGrandPiano(model: Model): void {
     radius: 0.012,
     material,
   });
+  // Legs
   for (const position of liftOutline(legPositions, 0))
     addCylinder(model, {
       radius: 0.03,
@@ -177,6 +185,7 @@ function buildGrandPiano(model: Model): void {
       position,
       material,
     });
+  // Key bed
   addBox(model, {
     size: [2 * halfWidth, 0.2, KEY_HEIGHT - caseBottom],
     position: [0, -0.09, caseBottom],
@@ -184,6 +193,7 @@ function buildGrandPiano(model: Model): void {
     material,
   });
   addKeyboard(model, [0, -0.02, KEY_HEIGHT]);
+  // Pedal lyre
   addBox(model, { size: [0.26, 0.04, caseBottom - 0.04], position: [0, 0.08, 0.05], material });
   addPedals(model, 0.07);
   addPianoBench(model, { y: -0.55, material });

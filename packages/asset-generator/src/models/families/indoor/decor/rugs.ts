@@ -27,7 +27,7 @@ import { createLobedOutline, createSymmetricOutline } from '../parts/outlines';
 
 const PILE_HEIGHT = 0.012;
 
-/** The height between stacked pattern layers, which keeps them apart in a 16-bit depth buffer. */
+/** The height between stacked pattern layers, which must not be coplanar. */
 const LAYER_HEIGHT = 0.002;
 
 function addPile(model: Model, outline: readonly Vec2[], material: Finish): void {

@@ -1,7 +1,6 @@
 import { interpolateValue } from '@atrio/engine';
 import {
   addBox,
-  addCylinder,
   addFrontProfile,
   addRod,
   addRoundedBox,
@@ -11,7 +10,6 @@ import {
   FINISHES,
   mirrorX,
   smoothOutline,
-  smoothPath,
   withTransform,
   type Finish,
   type Model,
@@ -76,6 +74,7 @@ function addInstrument(
   { body, depth, bridgeHeight, nutHeight, material }: InstrumentOptions,
 ): void {
   const neckBottom = interpolateValue(bridgeHeight, nutHeight, 0.36);
+  // Body
   addFrontProfile(model, {
     outline: smoothOutline(body, 3, true),
     depth,
@@ -83,12 +82,14 @@ function addInstrument(
     position: [0, depth / 2, 0],
     material,
   });
+  // Neck
   addBox(model, {
     size: [0.052, 0.03, nutHeight - neckBottom],
     position: [0, 0.005, neckBottom],
     bevel: 0.006,
     material: INDOOR_FINISHES.recess,
   });
+  // Head and tuning pegs
   addBox(model, { size: [0.072, 0.022, 0.16], position: [0, 0.008, nutHeight], bevel: 0.008, material });
   addRungs(model, {
     count: 3,
@@ -98,11 +99,13 @@ function addInstrument(
     position: [0, 0.008, nutHeight + 0.04],
     material: FINISHES.steel,
   });
+  // Bridge
   addBox(model, {
     size: [0.12, 0.014, 0.025],
     position: [0, -0.006, bridgeHeight - 0.02],
     material: INDOOR_FINISHES.recess,
   });
+  // Strings
   addUprights(model, {
     count: 4,
     width: 0.034,
@@ -160,7 +163,9 @@ function buildElectricGuitar(model: Model): void {
       nutHeight: 0.78,
       material: asPrimary(FINISHES.red),
     });
+    // Pickguard
     addDecal(model, { size: [0.14, 0.2], radius: 0.05, position: [0.01, 0, 0.24], material: FINISHES.white });
+    // Pickups
     addVentSlots(model, {
       size: [0.075, 0.15],
       count: 3,
@@ -168,6 +173,7 @@ function buildElectricGuitar(model: Model): void {
       material: FINISHES.black,
     });
   });
+  // Amplifier
   addRoundedBox(model, {
     size: [0.46, 0.24, 0.42],
     position: [amplifierX, 0.15, 0],
@@ -223,55 +229,6 @@ function buildCello(model: Model): void {
   });
 }
 
-function buildHarp(model: Model): void {
-  const material = asPrimary(FINISHES.teak);
-  const soundboxFoot: Vec3 = [-0.25, 0, 0.08];
-  const neck = smoothPath(
-    createFrontPath([
-      [-0.36, 1.66],
-      [-0.12, 1.64],
-      [0.12, 1.38],
-      [0.32, 1.4],
-      [0.45, 1.3],
-    ]),
-    4,
-  );
-  const shoulder = neck[neck.length - 1];
-  addCylinder(model, { radius: 0.2, height: 0.09, bevel: 0.02, position: [-0.28, 0, 0], material });
-  addRod(model, { start: [-0.36, 0, 0.08], end: neck[0], radius: 0.032, segments: 10, material });
-  addCylinder(model, {
-    radius: 0.04,
-    topRadius: 0.065,
-    height: 0.14,
-    segments: 10,
-    position: [-0.36, 0, 1.6],
-    material: FINISHES.brass,
-  });
-  addRod(model, {
-    start: soundboxFoot,
-    end: shoulder,
-    radius: 0.11,
-    endRadius: 0.04,
-    segments: 10,
-    material,
-  });
-  addTube(model, { path: neck, radius: 0.042, material });
-  for (const [x, , z] of neck.slice(2, -1)) {
-    const bottom = interpolateValue(
-      soundboxFoot[2],
-      shoulder[2],
-      (x - soundboxFoot[0]) / (shoulder[0] - soundboxFoot[0]),
-    );
-    addRod(model, {
-      start: [x, 0, bottom],
-      end: [x, 0, z],
-      radius: 0.004,
-      segments: 3,
-      material: FINISHES.brass,
-    });
-  }
-}
-
 export const stringInstruments: ModelFamily = {
   kind: 'string-instrument',
   category: 'decor',
@@ -295,12 +252,6 @@ export const stringInstruments: ModelFamily = {
       name: { en: 'Cello', es: 'Violonchelo' },
       price: 1900,
       build: buildCello,
-    },
-    {
-      id: 'harp',
-      name: { en: 'Harp', es: 'Arpa' },
-      price: 6500,
-      build: buildHarp,
     },
   ],
 };

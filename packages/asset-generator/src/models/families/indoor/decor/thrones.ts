@@ -27,13 +27,16 @@ function buildThrone(model: Model): void {
     [0.2, backHeight + 0.12],
     [0, backHeight + 0.26],
   ]);
+  // Base
   addBox(model, { size: [width, depth, seatHeight - 0.08], position: [0, 0, 0.08], bevel: 0.01, material });
+  // Cushion
   addRoundedBox(model, {
     size: [width - postThickness, depth, 0.1],
     position: [0, -0.01, seatHeight],
     radius: 0.045,
     material: FINISHES.red,
   });
+  // Back
   addFrame(model, {
     outline: backOutline,
     border: 0.06,
@@ -49,6 +52,7 @@ function buildThrone(model: Model): void {
     position: [0, depth / 2, 1.08],
     material: FINISHES.brass,
   });
+  // Carved arches
   for (const x of getCellCenters(3, width - 0.12))
     addFrame(model, {
       outline: createArchedOutline(0.16, 0.24),
@@ -58,6 +62,7 @@ function buildThrone(model: Model): void {
       material: FINISHES.brass,
     });
   mirrorX(model, () => {
+    // Armrest
     addBox(model, {
       size: [postThickness - 0.01, depth, 0.06],
       position: [width / 2, 0, armHeight - 0.07],
@@ -68,6 +73,7 @@ function buildThrone(model: Model): void {
       { y: -depth / 2, height: armHeight },
       { y: depth / 2, height: backHeight },
     ]) {
+      // Post and finial
       addBox(model, {
         size: [postThickness, postThickness, height],
         position: [width / 2, y, 0],

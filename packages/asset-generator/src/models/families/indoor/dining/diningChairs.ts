@@ -33,12 +33,14 @@ function buildWishboneChair(model: Model): void {
     [0, 0.6],
   ]);
   addLegs(model, { shape: 'tapered', span: [0.42, 0.36], height: seatHeight, thickness: 0.04, material });
+  // Seat
   addBox(model, {
     size: [0.44, 0.42, 0.04],
     position: [0, 0, seatHeight - 0.035],
     bevel: 0.015,
     material: INDOOR_FINISHES.cane,
   });
+  // Arm rail and its supports
   addTube(model, {
     path: liftOutline(
       createArc({ radius: railRadius, startAngle: -10, endAngle: 190, segments: 12 }),
@@ -55,8 +57,10 @@ function buildWishboneChair(model: Model): void {
       endRadius: 0.013,
       material,
     });
+    // Stretcher
     addBox(model, { size: [0.014, 0.36, 0.03], position: [0.21, 0, 0.24], material });
   });
+  // Splat
   addFrontProfile(model, {
     outline: splatOutline,
     depth: 0.012,
@@ -72,6 +76,7 @@ function buildCrossBackChair(model: Model): void {
   const postX = 0.19;
   const material = asPrimary(FINISHES.sage);
   addLegs(model, { shape: 'turned', span: [2 * postX, 0.36], height: seatHeight - 0.03, material });
+  // Seat
   addBox(model, {
     size: [0.45, 0.43, 0.03],
     position: [0, 0, seatHeight - 0.03],
@@ -79,13 +84,16 @@ function buildCrossBackChair(model: Model): void {
     material: FINISHES.oak,
   });
   withTransform(model, { position: [0, 0.18, seatHeight], rotation: [-9, 0, 0] }, () => {
+    // Posts
     addUprights(model, { count: 2, width: 2 * postX, height: backHeight, radius: 0.018, material });
+    // Crest rail
     addFrontProfile(model, {
       outline: createArchedOutline(0.44, 0.08, 0.03),
       depth: 0.04,
       position: [0, 0, backHeight - 0.04],
       material,
     });
+    // Cross
     mirrorX(model, () =>
       addBeam(model, {
         start: [-postX, 0, 0.02],

@@ -63,7 +63,7 @@ export const diningSets: ModelFamily = {
   kind: 'dining-set',
   category: 'dining',
   name: { en: 'Dining set', es: 'Conjunto de comedor' },
-  keywords: ['table', 'chairs', 'mesa', 'sillas'],
+  keywords: ['dining table', 'chairs', 'mesa', 'sillas'],
   variants: [
     {
       id: 'dining-set-two',

@@ -14,6 +14,7 @@ function buildFoldingChair(model: Model): void {
   const width = 0.42;
   const seatHeight = 0.44;
   mirrorX(model, () => {
+    // Crossed legs
     addBeam(model, {
       start: [width / 2, -0.24, 0],
       end: [width / 2, 0.22, 0.82],
@@ -28,12 +29,14 @@ function buildFoldingChair(model: Model): void {
       height: 0.035,
       material: asPrimary(FINISHES.pine),
     });
+    // Seat rail
     addBox(model, {
       size: [0.02, 0.36, 0.025],
       position: [width / 2 - 0.04, -0.08, seatHeight - 0.025],
       material: asPrimary(FINISHES.pine),
     });
   });
+  // Seat slats
   for (const y of spaceEvenly(5, -0.24, 0.06))
     addBox(model, {
       size: [width - 0.02, 0.062, 0.014],
@@ -41,6 +44,7 @@ function buildFoldingChair(model: Model): void {
       bevel: 0.003,
       material: asPrimary(FINISHES.pine),
     });
+  // Back slats
   for (const [y, z] of [
     [0.11, 0.64],
     [0.165, 0.74],

@@ -67,6 +67,7 @@ function buildSpiceRack(model: Model): void {
     FINISHES.leather,
     FINISHES.cream,
   ];
+  // Sides
   mirrorX(model, () =>
     addBox(model, {
       size: [0.014, depth, height],
@@ -76,6 +77,7 @@ function buildSpiceRack(model: Model): void {
     }),
   );
   [0.012, height / 2 + 0.012].forEach((z, rowIndex) => {
+    // Shelf and guard rail
     addBox(model, {
       size: [width, depth, 0.012],
       position: [0, 0, z - 0.012],
@@ -88,6 +90,7 @@ function buildSpiceRack(model: Model): void {
       material: FINISHES.blackMetal,
     });
     getCellCenters(6, width - 0.03).forEach((x, index) => {
+      // Jar and lid
       addCylinder(model, {
         radius: 0.025,
         height: jarHeight,

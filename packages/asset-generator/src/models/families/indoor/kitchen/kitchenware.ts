@@ -126,6 +126,7 @@ function buildCasserole(model: Model): void {
     [0.7 * radius, 0.03],
     [0, 0.04],
   ];
+  // Pot
   addCylinder(model, {
     radius: radius - 0.01,
     topRadius: radius,
@@ -134,6 +135,7 @@ function buildCasserole(model: Model): void {
     segments: 20,
     material: asPrimary(FINISHES.rust),
   });
+  // Lid and knob
   addLathe(model, {
     profile: lidProfile,
     segments: 20,
@@ -148,6 +150,7 @@ function buildCasserole(model: Model): void {
     position: [0, 0, height + 0.036],
     material: FINISHES.steel,
   });
+  // Handles
   mirrorX(model, () =>
     addTorus(model, {
       radius: 0.035,
@@ -163,6 +166,7 @@ function buildStorageJars(model: Model): void {
   const radius = 0.055;
   getCellCenters(3, 0.38).forEach((x, index) => {
     const height = 0.2 - 0.04 * index;
+    // Jar
     addCylinder(model, {
       radius,
       height,
@@ -170,6 +174,7 @@ function buildStorageJars(model: Model): void {
       position: [x, 0, 0],
       material: asPrimary(FINISHES.teal),
     });
+    // Lid and knob
     addCylinder(model, {
       radius: radius + 0.002,
       height: 0.016,
@@ -182,6 +187,7 @@ function buildStorageJars(model: Model): void {
       position: [x, 0, height + 0.025],
       material: FINISHES.oak,
     });
+    // Label
     addLathe(model, {
       profile: [
         [radius + 0.002, 0],
@@ -199,6 +205,7 @@ function buildStorageJars(model: Model): void {
 function buildTeaSet(model: Model): void {
   const trayHeight = 0.015;
   const potRadius = 0.075;
+  // Tray
   addPrism(model, {
     outline: createRectangle({ size: [0.44, 0.28], radius: 0.05 }),
     height: trayHeight,
@@ -206,6 +213,7 @@ function buildTeaSet(model: Model): void {
     material: FINISHES.teak,
   });
   withTransform(model, { position: [-0.07, 0.03, trayHeight] }, () => {
+    // Teapot and lid knob
     addSphere(model, {
       radius: potRadius,
       scale: [1, 1, 0.85],
@@ -213,6 +221,7 @@ function buildTeaSet(model: Model): void {
       material: asPrimary(INDOOR_FINISHES.denim),
     });
     addSphere(model, { radius: 0.013, segments: 6, position: [0, 0, 0.132], material: FINISHES.white });
+    // Spout
     addTube(model, {
       path: createFrontPath([
         [0.06, 0.04],
@@ -224,6 +233,7 @@ function buildTeaSet(model: Model): void {
       endRadius: 0.008,
       material: asPrimary(INDOOR_FINISHES.denim),
     });
+    // Handle
     addFrontRing(model, {
       radius: 0.036,
       tubeRadius: 0.007,

@@ -18,7 +18,9 @@ import { addFrontRing } from '../parts/panels';
 function buildPedalBin(model: Model): void {
   const radius = 0.15;
   const height = 0.58;
+  // Base
   addCylinder(model, { radius: radius + 0.004, height: 0.04, segments: 20, material: FINISHES.black });
+  // Body
   addCylinder(model, {
     radius,
     height: height - 0.04,
@@ -26,6 +28,7 @@ function buildPedalBin(model: Model): void {
     position: [0, 0, 0.04],
     material: asPrimary(FINISHES.steel),
   });
+  // Lid
   addCylinder(model, {
     radius: radius + 0.004,
     height: 0.02,
@@ -40,6 +43,7 @@ function buildPedalBin(model: Model): void {
     position: [0, 0, height + 0.02],
     material: asPrimary(FINISHES.steel),
   });
+  // Pedal
   addBox(model, {
     size: [0.1, 0.07, 0.015],
     position: [0, -radius - 0.02, 0.02],
@@ -57,13 +61,16 @@ function buildRecyclingBins(model: Model): void {
   const outline = createRectangle({ size: [binWidth - 0.015, depth], radius: 0.03 });
   getCellCenters(3, 3 * binWidth).forEach((x, index) =>
     withTransform(model, { position: [x, 0, 0] }, () => {
+      // Body
       addPrism(model, { outline, height, material: asPrimary(INDOOR_FINISHES.stone) });
+      // Lid
       addRoundedBox(model, {
         size: [binWidth - 0.005, depth + 0.015, 0.06],
         position: [0, 0, height - 0.01],
         radius: 0.02,
         material: lidFinishes[index],
       });
+      // Recycling mark
       addFrontRing(model, {
         radius: 0.05,
         tubeRadius: 0.009,
@@ -71,6 +78,7 @@ function buildRecyclingBins(model: Model): void {
         position: [0, -depth / 2, 0.32],
         material: lidFinishes[index],
       });
+      // Pedal
       addBox(model, {
         size: [0.1, 0.05, 0.014],
         position: [0, -depth / 2 - 0.02, 0.02],

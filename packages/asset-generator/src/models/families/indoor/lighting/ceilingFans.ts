@@ -26,6 +26,7 @@ function addCeilingFan(
 ): void {
   const motorBottom = -0.27;
   const motorHeight = 0.11;
+  // Canopy and downrod
   addCylinder(model, {
     radius: 0.03,
     topRadius: 0.07,
@@ -40,6 +41,7 @@ function addCeilingFan(
     radius: 0.014,
     material: motorMaterial,
   });
+  // Motor
   addCylinder(model, {
     radius: 0.11,
     height: motorHeight,
@@ -47,6 +49,7 @@ function addCeilingFan(
     position: [0, 0, motorBottom],
     material: motorMaterial,
   });
+  // Blades
   repeatRadially(model, bladeCount, () =>
     addPrism(model, {
       outline: bladeOutline,

@@ -52,6 +52,7 @@ function buildHaloLight(model: Model): void {
     { radius: 0.32, z: -0.16 },
     { radius: 0.2, z: -0.27 },
   ];
+  // Canopy
   addCylinder(model, {
     radius: 0.08,
     height: 0.03,
@@ -59,6 +60,7 @@ function buildHaloLight(model: Model): void {
     material: asPrimary(FINISHES.blackMetal),
   });
   for (const { radius, z } of rings) {
+    // Ring and its diffuser
     addPrism(model, {
       outline: createCircle({ radius: radius + 0.016 }),
       holes: [createCircle({ radius: radius - 0.016 })],
@@ -74,6 +76,7 @@ function buildHaloLight(model: Model): void {
       position: [0, 0, z],
       material: INDOOR_FINISHES.bulb,
     });
+    // Wires
     repeatRadially(model, 3, () =>
       addRod(model, {
         start: [0.05, 0, -0.02],

@@ -15,6 +15,7 @@ import { addFrontDisc } from '../parts/panels';
 
 function buildWallTorch(model: Model): void {
   const length = 0.42;
+  // Wall bracket
   addFrontProfile(model, {
     outline: createEllipse({ size: [0.13, 0.32], segments: 4 }),
     depth: 0.015,
@@ -28,6 +29,7 @@ function buildWallTorch(model: Model): void {
     material: asPrimary(FINISHES.blackMetal),
   });
   withTransform(model, { position: [0, -0.025, 0], rotation: [20, 0, 0] }, () => {
+    // Handle
     addCylinder(model, {
       radius: 0.012,
       topRadius: 0.028,
@@ -35,6 +37,7 @@ function buildWallTorch(model: Model): void {
       segments: 8,
       material: FINISHES.walnut,
     });
+    // Collar
     addTorus(model, {
       radius: 0.026,
       tubeRadius: 0.008,

@@ -94,8 +94,11 @@ function buildRecliner(model: Model): void {
   const armWidth = 0.19;
   const padHeight = 0.25;
   const material = asPrimary(FINISHES.leather);
+  // Base
   addBox(model, { size: [seatWidth + 0.2, 0.72, 0.32], bevel: 0.02, material });
+  // Seat
   addRoundedBox(model, { size: [seatWidth, 0.66, 0.18], position: [0, -0.08, 0.3], radius: 0.07, material });
+  // Arms
   mirrorX(model, () =>
     addRoundedBox(model, {
       size: [armWidth, 0.82, 0.6],
@@ -104,6 +107,7 @@ function buildRecliner(model: Model): void {
       material,
     }),
   );
+  // Back
   withTransform(model, { position: [0, 0.26, 0.4], rotation: [-25, 0, 0] }, () => {
     for (const z of spaceEvenly(3, 0, 0.44))
       addRoundedBox(model, {
@@ -113,6 +117,7 @@ function buildRecliner(model: Model): void {
         material,
       });
   });
+  // Footrest and its linkage
   mirrorX(model, () =>
     addBeam(model, {
       start: [0.18, -0.34, 0.2],

@@ -118,13 +118,16 @@ function buildChaiseLongue(model: Model): void {
     thickness: 0.065,
     material: FINISHES.walnut,
   });
+  // Frame
   addBox(model, { size: [length, depth, 0.12], position: [0, 0, legHeight], bevel: 0.02, material });
+  // Seat
   addRoundedBox(model, {
     size: [length - 0.1, depth, 0.14],
     position: [0.05, 0, legHeight + 0.12],
     radius: 0.06,
     material,
   });
+  // Headrest
   addFrontProfile(model, {
     outline: headrestOutline,
     depth: depth + 0.02,
@@ -132,6 +135,7 @@ function buildChaiseLongue(model: Model): void {
     creaseAngle: 60,
     material,
   });
+  // Backrest
   addFrontProfile(model, {
     outline: [[-0.82, 0.25], [0.45, 0.25], ...backrestCurve],
     depth: 0.11,

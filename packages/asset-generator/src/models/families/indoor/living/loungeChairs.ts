@@ -30,7 +30,9 @@ function buildRockingChair(model: Model): void {
   const material = asPrimary(FINISHES.teak);
   const rocker = createArc({ radius: 1.1, center: [0, 1.12], startAngle: -110, endAngle: -63 });
   mirrorX(model, () => {
+    // Rocker
     addTube(model, { path: createSidePath(rocker, width / 2), radius: 0.02, material });
+    // Legs
     addRod(model, { start: [width / 2, -0.22, 0.04], end: [width / 2, -0.2, 0.65], radius: 0.018, material });
     addRod(model, {
       start: [width / 2, 0.24, 0.04],
@@ -38,8 +40,10 @@ function buildRockingChair(model: Model): void {
       radius: 0.018,
       material,
     });
+    // Armrest
     addBox(model, { size: [0.06, 0.54, 0.022], position: [width / 2, 0.01, 0.645], bevel: 0.008, material });
   });
+  // Seat
   addBox(model, {
     size: [width + 0.02, 0.48, 0.035],
     position: [0, 0, seatHeight - 0.035],
@@ -52,6 +56,7 @@ function buildRockingChair(model: Model): void {
     material: FINISHES.cream,
   });
   withTransform(model, { position: [0, 0.21, seatHeight], rotation: [-14, 0, 0] }, () => {
+    // Spindles and crest rail
     addUprights(model, { count: 7, width: width - 0.04, height: backHeight, radius: 0.012, material });
     addFrontProfile(model, {
       outline: createArchedOutline(width + 0.04, 0.12, 0.05),

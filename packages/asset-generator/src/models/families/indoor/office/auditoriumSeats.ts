@@ -21,12 +21,14 @@ function buildTheaterRow(model: Model): void {
   const seatPitch = 0.58;
   const rowWidth = seatCount * seatPitch;
   for (const x of getCellCenters(seatCount, rowWidth)) {
+    // Seat
     addRoundedBox(model, {
       size: [seatPitch - 0.07, 0.5, 0.14],
       position: [x, -0.06, 0.32],
       radius: 0.055,
       material: asPrimary(FINISHES.red),
     });
+    // Back
     addRoundedBox(model, {
       size: [seatPitch - 0.05, 0.14, 0.7],
       position: [x, 0.2, 0.34],
@@ -36,6 +38,7 @@ function buildTheaterRow(model: Model): void {
     });
   }
   for (const x of spaceEvenly(seatCount + 1, -rowWidth / 2, rowWidth / 2)) {
+    // Standard
     addSideProfile(model, {
       outline: [
         [-0.12, 0],
@@ -47,6 +50,7 @@ function buildTheaterRow(model: Model): void {
       position: [x, 0, 0],
       material: FINISHES.charcoal,
     });
+    // Armrest
     addBox(model, {
       size: [0.085, 0.52, 0.035],
       position: [x, 0.02, 0.6],
@@ -72,6 +76,7 @@ function buildPew(model: Model): void {
       3,
     ),
   ];
+  // Ends
   mirrorX(model, () =>
     addSideProfile(model, {
       outline: endOutline,
@@ -81,6 +86,7 @@ function buildPew(model: Model): void {
       material: asPrimary(FINISHES.teak),
     }),
   );
+  // Seat and cushion
   addBox(model, {
     size: [length, 0.44, 0.045],
     position: [0, -0.01, 0.4],
@@ -93,6 +99,7 @@ function buildPew(model: Model): void {
     radius: 0.018,
     material: INDOOR_FINISHES.plum,
   });
+  // Back panels
   withTransform(model, { position: [0, 0.19, 0.44], rotation: [-9, 0, 0] }, () => {
     for (const x of getCellCenters(4, length))
       addFrame(model, {

@@ -132,6 +132,7 @@ function buildPastryCase(model: Model): void {
     }),
     [-DEPTH / 2, 0],
   ];
+  // Base
   addBox(model, { size: [width, DEPTH, baseHeight], bevel: 0.01, material: asPrimary(FINISHES.oak) });
   addVentSlots(model, {
     size: [width - 0.2, 0.1],
@@ -139,6 +140,7 @@ function buildPastryCase(model: Model): void {
     position: [0, -DEPTH / 2, 0.12],
     material: FINISHES.charcoal,
   });
+  // Glass and its frame
   addSideProfile(model, {
     outline: glassProfile,
     width: width - 0.02,
@@ -154,6 +156,7 @@ function buildPastryCase(model: Model): void {
       material: FINISHES.charcoal,
     }),
   );
+  // Shelf
   addBox(model, {
     size: [width - 0.03, 0.36, 0.012],
     position: [0, 0.12, shelfHeight - 0.012],

@@ -41,24 +41,28 @@ function buildBooth(model: Model): void {
   const benchOffset = 0.68;
   const channelCount = 5;
   mirrorX(model, () => {
+    // Base
     addBox(model, {
       size: [0.56, length, 0.32],
       position: [benchOffset + 0.03, 0, 0],
       bevel: 0.008,
       material: FINISHES.walnut,
     });
+    // Seat
     addRoundedBox(model, {
       size: [0.52, length, 0.14],
       position: [benchOffset - 0.03, 0, 0.32],
       radius: 0.045,
       material: asPrimary(FINISHES.red),
     });
+    // Back panel
     addBox(model, {
       size: [0.04, length, 0.76],
       position: [benchOffset + 0.29, 0, 0.32],
       bevel: 0.008,
       material: FINISHES.walnut,
     });
+    // Back cushions
     for (const y of getCellCenters(channelCount, length))
       addRoundedBox(model, {
         size: [0.12, length / channelCount + 0.01, 0.62],

@@ -118,12 +118,14 @@ function buildStandingDesk(model: Model): void {
     material: asPrimary(FINISHES.teak),
   });
   mirrorX(model, () => {
+    // Foot
     addBox(model, {
       size: [0.08, 0.66, 0.03],
       position: [columnX, 0, 0],
       bevel: 0.01,
       material: FINISHES.charcoal,
     });
+    // Telescopic column
     addBox(model, {
       size: [0.075, 0.075, 0.55],
       position: [columnX, 0, 0.03],
@@ -136,11 +138,13 @@ function buildStandingDesk(model: Model): void {
       material: FINISHES.steel,
     });
   });
+  // Cross beam
   addBox(model, {
     size: [2 * columnX, 0.06, 0.05],
     position: [0, 0, height - 0.08],
     material: FINISHES.charcoal,
   });
+  // Height control
   addBox(model, {
     size: [0.13, 0.05, 0.025],
     position: [0.5, -0.345, height - 0.055],

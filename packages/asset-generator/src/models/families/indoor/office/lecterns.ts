@@ -15,7 +15,9 @@ import { createSymmetricOutline } from '../parts/outlines';
 
 function buildLectern(model: Model): void {
   const columnHeight = 1.04;
+  // Base
   addBox(model, { size: [0.56, 0.44, 0.04], bevel: 0.01, material: asPrimary(FINISHES.walnut) });
+  // Column
   addFrontProfile(model, {
     outline: createSymmetricOutline([
       [0.13, 0.04],
@@ -26,8 +28,10 @@ function buildLectern(model: Model): void {
     material: asPrimary(FINISHES.walnut),
   });
   withTransform(model, { position: [0, 0, columnHeight - 0.01], rotation: [18, 0, 0] }, () => {
+    // Desk and ledge
     addBox(model, { size: [0.6, 0.42, 0.04], bevel: 0.008, material: asPrimary(FINISHES.walnut) });
     addBox(model, { size: [0.56, 0.02, 0.025], position: [0, -0.19, 0.04], material: FINISHES.brass });
+    // Open book
     mirrorX(model, () =>
       addBox(model, {
         size: [0.2, 0.28, 0.018],
@@ -37,6 +41,7 @@ function buildLectern(model: Model): void {
       }),
     );
   });
+  // Microphone
   addTube(model, {
     path: [
       [0.25, 0.17, columnHeight + 0.07],

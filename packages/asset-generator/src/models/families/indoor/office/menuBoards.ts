@@ -1,17 +1,15 @@
-import { toRadians } from '@atrio/engine';
 import {
   addBox,
   asPrimary,
   createArc,
   FINISHES,
   mirrorX,
-  mirrorY,
   spaceEvenly,
-  withTransform,
   type Model,
   type ModelFamily,
 } from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
+import { addAFrame } from '../parts/legs';
 import { addDecal, addFlatShape, addFrame, addFrontRing, createUprightRectangle } from '../parts/panels';
 
 function buildMenuBoard(model: Model): void {
@@ -19,45 +17,43 @@ function buildMenuBoard(model: Model): void {
   const height = 1;
   const lean = 13;
   const legHeight = 0.14;
-  mirrorY(model, () =>
-    withTransform(
-      model,
-      { position: [0, -height * Math.sin(toRadians(lean)), 0], rotation: [-lean, 0, 0] },
-      () => {
-        mirrorX(model, () =>
-          addBox(model, {
-            size: [0.045, 0.025, legHeight],
-            position: [width / 2 - 0.0225, 0, 0],
-            material: asPrimary(FINISHES.oak),
-          }),
-        );
-        addFrame(model, {
-          outline: createUprightRectangle(width, height - legHeight),
-          border: 0.045,
-          depth: 0.025,
-          position: [0, 0, legHeight],
-          material: asPrimary(FINISHES.oak),
-          panelMaterial: FINISHES.charcoal,
-        });
-        addFlatShape(model, {
-          outline: createArc({ radius: 0.09, startAngle: 180, endAngle: 360 }),
-          position: [0, -0.003, 0.85],
-          material: INDOOR_FINISHES.paper,
-        });
-        addFrontRing(model, {
-          radius: 0.028,
-          tubeRadius: 0.006,
-          segments: 8,
-          position: [0.1, 0, 0.815],
-          material: INDOOR_FINISHES.paper,
-        });
-        for (const z of spaceEvenly(4, 0.3, 0.64)) {
-          addDecal(model, { size: [0.25, 0.02], position: [-0.06, 0, z], material: INDOOR_FINISHES.paper });
-          addDecal(model, { size: [0.06, 0.02], position: [0.15, 0, z], material: FINISHES.mustard });
-        }
-      },
-    ),
-  );
+  addAFrame(model, { height, lean }, () => {
+    // Legs
+    mirrorX(model, () =>
+      addBox(model, {
+        size: [0.045, 0.025, legHeight],
+        position: [width / 2 - 0.0225, 0, 0],
+        material: asPrimary(FINISHES.oak),
+      }),
+    );
+    // Board
+    addFrame(model, {
+      outline: createUprightRectangle(width, height - legHeight),
+      border: 0.045,
+      depth: 0.025,
+      position: [0, 0, legHeight],
+      material: asPrimary(FINISHES.oak),
+      panelMaterial: FINISHES.charcoal,
+    });
+    // Chalk cup
+    addFlatShape(model, {
+      outline: createArc({ radius: 0.09, startAngle: 180, endAngle: 360 }),
+      position: [0, -0.003, 0.85],
+      material: INDOOR_FINISHES.paper,
+    });
+    addFrontRing(model, {
+      radius: 0.028,
+      tubeRadius: 0.006,
+      segments: 8,
+      position: [0.1, 0, 0.815],
+      material: INDOOR_FINISHES.paper,
+    });
+    for (const z of spaceEvenly(4, 0.3, 0.64)) {
+      // Dish and price
+      addDecal(model, { size: [0.25, 0.02], position: [-0.06, 0, z], material: INDOOR_FINISHES.paper });
+      addDecal(model, { size: [0.06, 0.02], position: [0.15, 0, z], material: FINISHES.mustard });
+    }
+  });
 }
 
 export const menuBoards: ModelFamily = {

@@ -27,6 +27,7 @@ function addSwivelSeat(
 ): void {
   const armHeight = 0.67;
   const armX = 0.29;
+  // Arm bracket
   addRail(model, {
     length: 2 * armX,
     radius: 0.015,
@@ -34,9 +35,11 @@ function addSwivelSeat(
     material: baseMaterial,
   });
   addStarBase(model, { radius: 0.31, height: SEAT_BOTTOM, material: baseMaterial, hasCasters: true });
+  // Seat
   addRoundedBox(model, { size: [0.5, 0.48, 0.085], position: [0, 0, SEAT_BOTTOM], radius: 0.04, material });
 
   mirrorX(model, () => {
+    // Arm
     addRod(model, {
       start: [armX, 0.04, SEAT_BOTTOM - 0.015],
       end: [armX, 0.04, armHeight],
@@ -96,6 +99,7 @@ function buildGamingChair(model: Model): void {
     [0.12, 0.84],
   ]);
   addSwivelSeat(model, { material: FINISHES.charcoal, baseMaterial: FINISHES.blackMetal });
+  // Seat bolsters
   mirrorX(model, () =>
     addRoundedBox(model, {
       size: [0.08, 0.47, 0.09],
@@ -105,6 +109,7 @@ function buildGamingChair(model: Model): void {
     }),
   );
   withTransform(model, { position: [0, 0.23, SEAT_BOTTOM + 0.05], rotation: [-9, 0, 0] }, () => {
+    // Back and its center panel
     addFrontProfile(model, {
       outline: backOutline,
       depth: 0.08,
@@ -120,6 +125,7 @@ function buildGamingChair(model: Model): void {
       creaseAngle: 60,
       material: FINISHES.charcoal,
     });
+    // Headrest
     addRoundedBox(model, {
       size: [0.2, 0.07, 0.11],
       position: [0, -0.06, 0.64],

@@ -16,13 +16,16 @@ import { addDecal } from '../parts/panels';
 function addPrinterBody(model: Model, options: PartOptions & { size: Vec3 }): void {
   const [width, depth, height] = options.size;
   withTransform(model, options, () => {
+    // Case
     addRoundedBox(model, { size: options.size, radius: 0.018, material: options.material });
+    // Scanner lid
     addBox(model, {
       size: [width, depth - 0.07, 0.03],
       position: [0, 0.035, height],
       bevel: 0.01,
       material: FINISHES.charcoal,
     });
+    // Output slot, tray and paper
     addDecal(model, {
       size: [0.7 * width, 0.35 * height],
       position: [0, -depth / 2, 0.42 * height],
@@ -38,11 +41,13 @@ function addPrinterBody(model: Model, options: PartOptions & { size: Vec3 }): vo
       position: [0, -depth / 2 - 0.06, 0.27 * height + 0.008],
       material: INDOOR_FINISHES.paper,
     });
+    // Display
     addDecal(model, {
       size: [0.09, 0.04],
       position: [0.28 * width, -depth / 2, 0.78 * height],
       material: INDOOR_FINISHES.display,
     });
+    // Paper feed
     addBox(model, {
       size: [0.21, 0.006, 0.15],
       position: [0, depth / 2 - 0.06, height + 0.02],

@@ -60,6 +60,7 @@ function buildStraightReception(model: Model): void {
   const counterWidth = 1.6;
   const counterX = -0.35;
   const width = 2.3;
+  // Low desk panels
   addBox(model, {
     size: [width, 0.05, DESK_HEIGHT - 0.03],
     position: [0, -0.33, 0],
@@ -77,6 +78,7 @@ function buildStraightReception(model: Model): void {
     height: DESK_HEIGHT,
     material: FINISHES.white,
   });
+  // Slatted counter
   addBox(model, {
     size: [counterWidth, 0.12, COUNTER_HEIGHT - 0.04],
     position: [counterX, -0.36, 0],
@@ -88,6 +90,7 @@ function buildStraightReception(model: Model): void {
       position: [counterX + x, -0.43, 0.06],
       material: asPrimary(FINISHES.oak),
     });
+  // Counter top
   addBox(model, {
     size: [counterWidth + 0.06, 0.32, 0.04],
     position: [counterX, -0.33, COUNTER_HEIGHT - 0.04],
@@ -123,17 +126,20 @@ function buildCurvedReception(model: Model): void {
     ...createArc({ radius: outerRadius, startAngle: -140, endAngle: -40, segments: 14 }),
     ...createArc({ radius: innerRadius, startAngle: -40, endAngle: -140, segments: 14 }),
   ];
+  // Plinth
   addPrism(model, {
     outline: createBand(radius - 0.03, radius - 0.1),
     height: 0.1,
     material: FINISHES.brass,
   });
+  // Front
   addPrism(model, {
     outline: createBand(radius, radius - 0.1),
     height: COUNTER_HEIGHT - 0.14,
     position: [0, 0, 0.1],
     material: asPrimary(FINISHES.navy),
   });
+  // Trim bands
   for (const z of [0.72, 0.8])
     addPrism(model, {
       outline: createBand(radius + 0.008, radius - 0.01),
@@ -141,6 +147,7 @@ function buildCurvedReception(model: Model): void {
       position: [0, 0, z],
       material: FINISHES.brass,
     });
+  // Counter top
   addPrism(model, {
     outline: createBand(radius + 0.06, radius - 0.26),
     height: 0.04,
@@ -153,6 +160,7 @@ function buildCurvedReception(model: Model): void {
     height: DESK_HEIGHT,
     material: FINISHES.oak,
   });
+  // End panels
   mirrorX(model, () =>
     addBox(model, {
       size: [0.62, 0.04, DESK_HEIGHT - 0.03],

@@ -26,12 +26,14 @@ function buildSafe(model: Model): void {
     thickness: 0.06,
     material: FINISHES.black,
   });
+  // Body
   addRoundedBox(model, {
     size: [side, side, height],
     position: [0, 0, footHeight],
     radius: 0.025,
     material: asPrimary(INDOOR_FINISHES.forest),
   });
+  // Door
   addFrame(model, {
     outline: createUprightRectangle(side - 0.09, height - 0.1),
     border: 0.012,
@@ -40,6 +42,7 @@ function buildSafe(model: Model): void {
     material: FINISHES.brass,
     panelMaterial: asPrimary(INDOOR_FINISHES.forest),
   });
+  // Dial
   addFrontDisc(model, {
     radius: 0.05,
     depth: 0.04,
@@ -48,6 +51,7 @@ function buildSafe(model: Model): void {
     material: FINISHES.chrome,
   });
   withTransform(model, { position: [0, doorFront - 0.02, 0.32], rotation: [90, 0, 0] }, () => {
+    // Handwheel
     addCylinder(model, {
       radius: 0.022,
       height: 0.05,

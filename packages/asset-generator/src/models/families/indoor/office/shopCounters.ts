@@ -19,6 +19,7 @@ import { addTableTop } from '../parts/tables';
 export function addCashRegister(model: Model, options: PartOptions): void {
   const drawerHeight = 0.1;
   withTransform(model, options, () => {
+    // Cash drawer
     addBox(model, { size: [0.4, 0.38, drawerHeight], bevel: 0.008, material: options.material });
     addDecal(model, { size: [0.36, 0.06], position: [0, -0.19, drawerHeight / 2], material: FINISHES.gray });
     addFrontDisc(model, {
@@ -27,6 +28,7 @@ export function addCashRegister(model: Model, options: PartOptions): void {
       position: [0, -0.19, drawerHeight / 2],
       material: FINISHES.chrome,
     });
+    // Touch screen on its stand
     addBox(model, {
       size: [0.06, 0.04, 0.14],
       position: [-0.05, 0.07, drawerHeight],
@@ -44,6 +46,7 @@ export function addCashRegister(model: Model, options: PartOptions): void {
         ),
       );
     });
+    // Receipt printer
     addBox(model, {
       size: [0.09, 0.14, 0.07],
       position: [0.145, -0.05, drawerHeight],
@@ -80,7 +83,9 @@ function buildCheckout(model: Model): void {
   const length = 2.4;
   const depth = 0.7;
   const height = 0.86;
+  // Plinth
   addBox(model, { size: [length - 0.08, depth - 0.08, 0.1], material: FINISHES.charcoal });
+  // Body
   addRoundedBox(model, {
     size: [length, depth, height - 0.12],
     position: [0, 0, 0.09],
@@ -93,8 +98,11 @@ function buildCheckout(model: Model): void {
     thickness: 0.04,
     material: FINISHES.chrome,
   });
+  // Conveyor belt
   addBox(model, { size: [1.3, 0.5, 0.008], position: [-0.5, -0.04, height], material: FINISHES.black });
+  // Scanner
   addBox(model, { size: [0.26, 0.3, 0.006], position: [0.36, -0.16, height], material: FINISHES.darkGlass });
+  // Bumper
   addRail(model, {
     length: length - 0.1,
     radius: 0.02,
@@ -103,6 +111,7 @@ function buildCheckout(model: Model): void {
   });
   addCashRegister(model, { position: [0.42, 0.17, height], material: FINISHES.charcoal });
   addBottleRow(model, { size: [0.3, 0.3, 0.33], position: [-0.3, 0, height + 0.008] });
+  // Cereal box
   addBox(model, {
     size: [0.2, 0.08, 0.28],
     position: [-0.75, 0, height + 0.008],

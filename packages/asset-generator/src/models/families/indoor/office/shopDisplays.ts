@@ -105,6 +105,7 @@ function buildProduceStand(model: Model): void {
     FINISHES.green,
   ];
   const crateOutline = createRectangle({ size: [width / 3 - 0.02, crateDepth] });
+  // Sides
   mirrorX(model, () =>
     addSideProfile(model, {
       outline: [
@@ -119,6 +120,7 @@ function buildProduceStand(model: Model): void {
       material: asPrimary(FINISHES.teak),
     }),
   );
+  // Front
   addBox(model, {
     size: [width, 0.025, 0.42],
     position: [0, -0.38, 0.06],
@@ -131,6 +133,7 @@ function buildProduceStand(model: Model): void {
     getCellCenters(3, width).forEach((x, column) =>
       withTransform(model, { position: [x, y, z], rotation: [18, 0, 0] }, () => {
         const material = produce[3 * row + column];
+        // Crate and its contents
         addPrism(model, {
           outline: offsetOutline(crateOutline, 0.01),
           holes: [offsetOutline(crateOutline, -0.01)],

@@ -45,6 +45,7 @@ function buildShoppingCart(model: Model): void {
     height: casterHeight,
     material: FINISHES.steel,
   });
+  // Basket
   for (const ratio of spaceEvenly(5, 0, 1))
     addTube(model, {
       path: createRim(ratio),
@@ -68,6 +69,7 @@ function buildShoppingCart(model: Model): void {
       material: FINISHES.gray,
     });
   }
+  // Frame
   mirrorY(model, () =>
     addTube(model, {
       path: createBentPath(createFrontPath(frame), 0.04),
@@ -82,6 +84,7 @@ function buildShoppingCart(model: Model): void {
     radius: 0.012,
     material: FINISHES.gray,
   });
+  // Handle
   addFrontDisc(model, {
     radius: 0.022,
     depth: 2 * halfWidth + 0.05,

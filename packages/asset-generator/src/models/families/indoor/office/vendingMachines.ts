@@ -21,7 +21,9 @@ function buildVendingMachine(model: Model): void {
   const windowX = -0.1;
   const frontY = -depth / 2;
   const panelX = 0.34;
+  // Cabinet
   addRoundedBox(model, { size: [width, depth, height], radius: 0.02, material: asPrimary(FINISHES.red) });
+  // Display window
   addDecal(model, {
     size: [windowWidth, 1.25],
     position: [windowX, frontY, 1.1],
@@ -35,6 +37,7 @@ function buildVendingMachine(model: Model): void {
     material: FINISHES.black,
   });
   spaceEvenly(5, 0.52, 1.48).forEach((z, row) => {
+    // Shelf of cans
     addBox(model, {
       size: [windowWidth - 0.04, 0.08, 0.018],
       position: [windowX, frontY - 0.04, z - 0.018],
@@ -51,6 +54,7 @@ function buildVendingMachine(model: Model): void {
       }),
     );
   });
+  // Display and keypad
   addDecal(model, {
     size: [0.13, 0.07],
     position: [panelX, frontY, 1.45],
@@ -64,6 +68,7 @@ function buildVendingMachine(model: Model): void {
       position: [panelX, frontY, z],
       material: FINISHES.chrome,
     });
+  // Delivery flap
   addBox(model, {
     size: [windowWidth - 0.06, 0.04, 0.18],
     position: [windowX, frontY, 0.18],

@@ -58,7 +58,9 @@ function buildRoundBanquette(model: Model): void {
   const material = asPrimary(FINISHES.teal);
   const seatCount = 6;
   const backTop = 0.85;
+  // Plinth
   addCylinder(model, { radius: 0.76, height: 0.08, segments: 24, material: FINISHES.brass });
+  // Base
   addCylinder(model, {
     radius: 0.82,
     height: 0.22,
@@ -69,6 +71,7 @@ function buildRoundBanquette(model: Model): void {
   });
   const createSeatArc = (radius: number): Vec2[] =>
     createArc({ radius, startAngle: 0, endAngle: 360 / seatCount, segments: 4 });
+  // Seat cushions
   repeatRadially(model, seatCount, () =>
     addPrism(model, {
       outline: [...createSeatArc(0.85), ...createSeatArc(0.3).reverse()],
@@ -81,6 +84,7 @@ function buildRoundBanquette(model: Model): void {
   repeatRadially(model, 3, () =>
     addThrowPillow(model, { position: [0, -0.53, 0.44], rotation: [-18, 0, 0], material: FINISHES.mustard }),
   );
+  // Back
   addRoundPad(model, { radius: 0.38, height: backTop, material });
   addPot(model, {
     shape: 'round',

@@ -25,20 +25,25 @@ function buildWaterCooler(model: Model): void {
     [0.1, 0.4],
     [0, 0.4],
   ];
+  // Cabinet
   addRoundedBox(model, { size: [side, side, height], radius: 0.025, material: asPrimary(FINISHES.white) });
+  // Bottle
   addLathe(model, { profile: bottleProfile, position: [0, 0, height], material: INDOOR_FINISHES.display });
+  // Recess
   addDecal(model, {
     size: [0.22, 0.26],
     radius: 0.02,
     position: [0, -side / 2, 0.72],
     material: FINISHES.gray,
   });
+  // Drip tray
   addBox(model, {
     size: [0.22, 0.08, 0.025],
     position: [0, -side / 2 - 0.035, 0.57],
     bevel: 0.008,
     material: FINISHES.charcoal,
   });
+  // Taps
   [FINISHES.red, FINISHES.blue].forEach((material, index) =>
     addBox(model, {
       size: [0.035, 0.05, 0.055],

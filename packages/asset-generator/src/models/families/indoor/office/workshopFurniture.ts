@@ -20,6 +20,7 @@ import { addFrame, addFrontDisc, createUprightRectangle } from '../parts/panels'
 import { addRack, addTable } from '../parts/tables';
 
 function addHangingTools(model: Model): void {
+  // Hammer
   addBox(model, { size: [0.03, 0.025, 0.3], position: [-0.55, 0, -0.15], material: FINISHES.teak });
   addBox(model, {
     size: [0.13, 0.035, 0.045],
@@ -28,6 +29,7 @@ function addHangingTools(model: Model): void {
     material: FINISHES.charcoal,
   });
   spaceEvenly(4, -0.35, -0.08).forEach((x, index) => {
+    // Screwdriver
     addRod(model, { start: [x, 0, 0.15], end: [x, 0, 0.04], radius: 0.017, material: TOY_FINISHES[index] });
     addRod(model, {
       start: [x, 0, 0.04],
@@ -36,6 +38,7 @@ function addHangingTools(model: Model): void {
       material: FINISHES.steel,
     });
   });
+  // Saw
   addFrontProfile(model, {
     outline: [
       [0.08, 0.1],
@@ -67,6 +70,7 @@ function buildWorkbench(model: Model): void {
     legs: { shape: 'square', thickness: 0.07, material: FINISHES.navy },
     hasApron: true,
   });
+  // Shelf
   addBox(model, {
     size: [width - 0.12, depth - 0.12, 0.025],
     position: [0, 0, shelfHeight - 0.025],
@@ -77,6 +81,7 @@ function buildWorkbench(model: Model): void {
     position: [-0.3, -0.06, shelfHeight],
     material: FINISHES.red,
   });
+  // Pegboard
   addFrame(model, {
     outline: createUprightRectangle(width, 0.7),
     border: 0.035,
@@ -86,6 +91,7 @@ function buildWorkbench(model: Model): void {
     panelMaterial: INDOOR_FINISHES.cork,
   });
   withTransform(model, { position: [0, depth / 2 - 0.025, height + 0.38] }, () => addHangingTools(model));
+  // Vise
   for (const y of [-0.32, -0.24])
     addBox(model, {
       size: [0.14, 0.05, 0.11],

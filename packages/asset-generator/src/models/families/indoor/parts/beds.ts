@@ -39,13 +39,16 @@ export function addBedding(model: Model, options: BeddingOptions): void {
   const duvetEdge = duvetLength - length / 2;
   const hemHeight = 0.15 * thickness;
   withTransform(model, options, () => {
+    // Mattress
     addRoundedBox(model, { size: [width, length, thickness], radius: 0.05, material: FINISHES.white });
+    // Duvet
     addRoundedBox(model, {
       size: [width + 0.04, duvetLength + 0.02, thickness],
       position: [0, duvetEdge - duvetLength / 2 - 0.01, hemHeight],
       radius: 0.06,
       material: duvetMaterial,
     });
+    // Turned-down sheet
     addRoundedBox(model, {
       size: [width + 0.06, 0.24, thickness + 0.018],
       position: [0, duvetEdge - 0.09, hemHeight],

@@ -237,6 +237,7 @@ export function addCabinet(model: Model, options: CabinetOptions): void {
         position: [0, PLINTH_SETBACK / 2, 0],
         material,
       });
+    // Sides
     mirrorX(model, () =>
       addBox(model, {
         size: [PANEL_THICKNESS, depth, carcassHeight],
@@ -245,12 +246,15 @@ export function addCabinet(model: Model, options: CabinetOptions): void {
         material,
       }),
     );
+    // Bottom
     addBox(model, { size: [innerWidth, depth, PANEL_THICKNESS], position: [0, 0, bottom], material });
+    // Back
     addBox(model, {
       size: [innerWidth, PANEL_THICKNESS / 2, innerHeight],
       position: [0, depth / 2 - PANEL_THICKNESS / 4, innerBottom],
       material,
     });
+    // Top
     if (!top)
       addBox(model, {
         size: [innerWidth, depth, PANEL_THICKNESS],

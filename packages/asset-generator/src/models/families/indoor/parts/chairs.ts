@@ -39,6 +39,7 @@ export function addLadderBackChair(
   const postX = (SEAT_WIDTH - postThickness) / 2;
   const postY = (SEAT_DEPTH - postThickness) / 2;
   const backHeight = 0.48;
+  // Legs
   mirrorXY(model, () =>
     addBox(model, {
       size: [postThickness, postThickness, SEAT_HEIGHT - 0.01],
@@ -46,9 +47,11 @@ export function addLadderBackChair(
       material,
     }),
   );
+  // Stretchers
   mirrorX(model, () =>
     addBox(model, { size: [0.018, 2 * postY, 0.025], position: [postX, 0, 0.17], material }),
   );
+  // Seat
   addBox(model, {
     size: [SEAT_WIDTH + 0.01, SEAT_DEPTH, 0.04],
     position: [0, -0.012, SEAT_HEIGHT - 0.035],
@@ -56,6 +59,7 @@ export function addLadderBackChair(
     material: seatMaterial,
   });
   withTransform(model, { position: [0, postY, SEAT_HEIGHT - 0.015], rotation: [-8, 0, 0] }, () => {
+    // Back posts and slats
     mirrorX(model, () =>
       addBox(model, {
         size: [postThickness, postThickness, backHeight],
@@ -149,6 +153,7 @@ export function addBentwoodChair(model: Model, material: Finish): void {
     thickness: 0.032,
     material,
   });
+  // Seat and its cane panel
   addCylinder(model, { radius: seatRadius, height: 0.035, position: [0, 0, SEAT_HEIGHT - 0.035], material });
   addCylinder(model, {
     radius: seatRadius - 0.03,
@@ -157,6 +162,7 @@ export function addBentwoodChair(model: Model, material: Finish): void {
     material: INDOOR_FINISHES.cane,
   });
   withTransform(model, { position: [0, 0.13, SEAT_HEIGHT - 0.02], rotation: [-12, 0, 0] }, () => {
+    // Outer and inner back hoops
     addTube(model, { path: createHoop(0.18, 0.46), radius: 0.014, segments: 5, subdivisions: 2, material });
     addTube(model, {
       path: createHoop(0.08, 0.42),
@@ -211,6 +217,7 @@ export function addCantileverChair(model: Model, material: Finish): void {
     [reach, SEAT_HEIGHT - 0.03],
     [reach + 0.03, 0.8],
   ];
+  // Frame
   mirrorX(model, () =>
     addTube(model, {
       path: createBentPath(createSidePath(frame, SEAT_WIDTH / 2), 0.05),
@@ -226,12 +233,14 @@ export function addCantileverChair(model: Model, material: Finish): void {
     position: [0, reach + 0.04, tubeRadius],
     material: FINISHES.steel,
   });
+  // Seat
   addBox(model, {
     size: [SEAT_WIDTH + 0.02, SEAT_DEPTH, 0.045],
     position: [0, -0.01, SEAT_HEIGHT - 0.025],
     bevel: 0.016,
     material,
   });
+  // Back
   addBox(model, {
     size: [SEAT_WIDTH + 0.03, 0.035, 0.22],
     position: [0, reach - 0.005, backBottom],

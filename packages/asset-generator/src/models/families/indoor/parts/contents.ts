@@ -46,14 +46,21 @@ export function addBookRow(model: Model, options: ContentOptions): void {
   });
 }
 
-export function addBookStack(model: Model, options: Transform & { count: number }): void {
+export function addBookStack(
+  model: Model,
+  options: Transform & { count: number; topCoverMaterial?: Finish },
+): void {
+  const { count, topCoverMaterial } = options;
   const thickness = 0.032;
   const coverThickness = 0.005;
   withTransform(model, options, () => {
-    for (let index = 0; index < options.count; index++) {
+    for (let index = 0; index < count; index++) {
       const width = 0.27 - 0.02 * index;
       const depth = 0.2 - 0.012 * index;
-      const material = pickRandom(model.random, ACCENT_FINISHES);
+      const material =
+        index === count - 1 && topCoverMaterial
+          ? topCoverMaterial
+          : pickRandom(model.random, ACCENT_FINISHES);
       withTransform(
         model,
         { position: [0, 0, index * thickness], rotation: [0, 0, model.random(-14, 14)] },

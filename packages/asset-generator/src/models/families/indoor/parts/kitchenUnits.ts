@@ -18,6 +18,7 @@ import { addCabinet, type Compartment } from './cabinet';
 import { addDoorFront, type FrontStyle } from './cabinetFronts';
 import { addDishes } from './contents';
 import { addInductionHob, addOvenFront } from './cooking';
+import { INDOOR_FINISHES } from './indoorFinishes';
 import { addArchedFaucet, addBasin } from './plumbing';
 
 export const UNIT_WIDTH = 0.6;

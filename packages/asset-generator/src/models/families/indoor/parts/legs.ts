@@ -1,3 +1,4 @@
+import { toRadians } from '@atrio/engine';
 import {
   addBox,
   addCylinder,
@@ -9,6 +10,7 @@ import {
   FINISHES,
   mirrorX,
   mirrorXY,
+  mirrorY,
   offsetOutline,
   repeatRadially,
   withTransform,
@@ -208,4 +210,14 @@ export function addStarBase(
     segments: 8,
     material,
   });
+}
+
+/** Adds an upright side of `height` twice, leaning by `lean` degrees so that the two tops meet. */
+export function addAFrame(
+  model: Model,
+  { height, lean }: { height: number; lean: number },
+  addSide: () => void,
+): void {
+  const position: Vec3 = [0, -height * Math.sin(toRadians(lean)), 0];
+  mirrorY(model, () => withTransform(model, { position, rotation: [-lean, 0, 0] }, addSide));
 }

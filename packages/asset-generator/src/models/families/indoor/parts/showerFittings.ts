@@ -21,6 +21,7 @@ export function addShowerColumn(model: Model, options: PartOptions & { bottom: n
   const headHeight = 2.02;
   const reach = 0.36;
   withTransform(model, options, () => {
+    // Riser
     addTube(model, {
       path: createBentPath(
         createSidePath([
@@ -34,6 +35,7 @@ export function addShowerColumn(model: Model, options: PartOptions & { bottom: n
       radius: 0.014,
       material,
     });
+    // Rain head
     addCylinder(model, {
       radius: 0.125,
       topRadius: 0.1,
@@ -41,7 +43,9 @@ export function addShowerColumn(model: Model, options: PartOptions & { bottom: n
       position: [0, -reach, headHeight - 0.015],
       material,
     });
+    // Mixer
     addRail(model, { length: 0.28, radius: 0.026, position: [0, -0.015, mixerHeight], material });
+    // Hose and hand shower
     addTube(model, {
       path: [
         [0.06, -0.02, mixerHeight],

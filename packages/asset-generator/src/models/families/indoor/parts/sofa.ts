@@ -177,12 +177,14 @@ export function addWoodFrameSofa(
     thickness: 0.05,
     material: frameMaterial,
   });
+  // Seat frame
   addBox(model, {
     size: [width - 0.06, depth - 0.06, 0.05],
     position: [0, 0, railHeight],
     bevel: 0.008,
     material: frameMaterial,
   });
+  // Armrests
   mirrorX(model, () =>
     addBox(model, {
       size: [0.07, depth, 0.028],
@@ -192,6 +194,7 @@ export function addWoodFrameSofa(
     }),
   );
   withTransform(model, { position: [0, depth / 2 - 0.06, railHeight], rotation: [-14, 0, 0] }, () => {
+    // Back frame
     addUprights(model, {
       count: 4 * seatCount,
       width: seatingWidth,
@@ -202,6 +205,7 @@ export function addWoodFrameSofa(
     addRail(model, { length: width - 0.06, radius: 0.022, position: [0, 0, 0.5], material: frameMaterial });
   });
   for (const x of getCellCenters(seatCount, seatingWidth)) {
+    // Seat and back cushions
     addRoundedBox(model, {
       size: [seatingWidth / seatCount, depth - 0.08, 0.13],
       position: [x, -0.04, railHeight + 0.05],
