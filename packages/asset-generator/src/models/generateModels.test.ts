@@ -14,6 +14,8 @@ import { listItemSources } from './pipeline/buildItem';
 import { getModelPath, getThumbnailPath } from './pipeline/itemPaths';
 
 const UNIT_BOX_CELL_COUNT = 32;
+// Each access to a global is slow in Jest's sandbox, and this function runs for every vertex.
+const { round } = Math;
 
 /** Hashes the grid cells that contain a vertex after `geometries` are scaled together to a unit box. */
 function hashUnitBoxShape(geometries) {
@@ -23,8 +25,8 @@ function hashUnitBoxShape(geometries) {
   for (const { attributes } of geometries) {
     for (let index = 0; index < attributes.position.count; index++) {
       bounds.getParameter(point.fromBufferAttribute(attributes.position, index), point);
-      const { x, y, z } = point.multiplyScalar(UNIT_BOX_CELL_COUNT - 1).round();
-      cells[(x * UNIT_BOX_CELL_COUNT + y) * UNIT_BOX_CELL_COUNT + z] = 1;
+      const { x, y, z } = point.multiplyScalar(UNIT_BOX_CELL_COUNT - 1);
+      cells[(round(x) * UNIT_BOX_CELL_COUNT + round(y)) * UNIT_BOX_CELL_COUNT + round(z)] = 1;
     }
   }
   return createHash('sha1').update(cells).digest('hex');

@@ -88,7 +88,7 @@ const MARKS_BY_KIND = new Map<string, MarkFactory>([
   ['washing-machine', createDrum],
 ]);
 
-/** Returns the lines that drafting convention draws in place of the top view of `kind`, if it has any. */
+/** Returns the lines that drafting convention draws in place of the top view of `kind`, or undefined. */
 export function findConventionalMarks(
   { kind, footprint }: CatalogItem,
   silhouette: Region[],

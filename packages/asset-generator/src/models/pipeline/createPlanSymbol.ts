@@ -113,13 +113,15 @@ function simplifyRing(ring: Point[], tolerance: number, maxPointCount: number): 
 
 /** Drops the small regions and holes of `regions`, and simplifies each ring to at most `maxPointCount` points. */
 function simplifyRegions(regions: Region[], resolution: number, maxPointCount: number): Region[] {
-  const simplify = (ring: Point[]): Point[] =>
+  const simplifyOutline = (ring: Point[]): Point[] =>
     simplifyRing(ring, SIMPLIFICATION_TOLERANCE * resolution, maxPointCount);
   return regions
     .filter(({ polygon }) => getPolygonArea(polygon) > MIN_REGION_AREA * resolution ** 2)
     .map(({ polygon, holes }) => ({
-      polygon: simplify(polygon),
-      holes: holes.filter((hole) => getPolygonArea(hole) > MIN_FEATURE_AREA * resolution ** 2).map(simplify),
+      polygon: simplifyOutline(polygon),
+      holes: holes
+        .filter((hole) => getPolygonArea(hole) > MIN_FEATURE_AREA * resolution ** 2)
+        .map(simplifyOutline),
     }));
 }
 
