@@ -24,6 +24,9 @@ import { saveScreenshot } from './saveScreenshot';
 /** Positions on the time slider. */
 const TIMES_OF_DAY = { dawn: 0.255, dusk: 0.75, night: 0.92, noon: 0.5 };
 
+// Chromium may render in software.
+test.use({ deviceScaleFactor: 1 });
+
 async function saveScene(page, name: string) {
   await waitUntilIdle(page);
   await saveScreenshot(page, `viewer-${name}`);
@@ -34,7 +37,7 @@ test('viewer tools', async ({ page, touch }) => {
   await openViewer(page, 'garden-house');
   await saveScene(page, 'orbit');
 
-  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.45, 0.53));
+  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.6, 0.6));
   await saveScene(page, 'material');
   await tapButton(page, common.actions.close);
 
@@ -86,7 +89,7 @@ test('viewer environment', async ({ page }) => {
 });
 
 test('viewer walk', async ({ page, touch }) => {
-  const { editor, viewer } = getTexts();
+  const { common, editor, viewer } = getTexts();
   await importProject(page, buildTownHouse());
   await openViewer(page);
   await selectOption(page, viewer.modes.walk);
@@ -96,7 +99,12 @@ test('viewer walk', async ({ page, touch }) => {
   await getButton(page, editor.floors.ground).waitFor({ timeout: 0 });
   await touch.releasePointer(JOYSTICK_POINTER_ID);
   await tapButton(page, editor.floors.ground);
-  await saveScene(page, 'elevator');
+  await saveScene(page, 'interior-day');
+
+  await tapButton(page, viewer.tools.sun);
+  await tapSlider(page, viewer.environment.time, TIMES_OF_DAY.night);
+  await tapButton(page, common.actions.close);
+  await saveScene(page, 'interior-night');
 });
 
 test('viewer states', async ({ page }) => {
@@ -106,7 +114,7 @@ test('viewer states', async ({ page }) => {
   await saveScreenshot(page, 'viewer-recording');
   await tapButton(page, viewer.capture.stop);
   await saveScreenshot(page, 'viewer-encoding');
-  await page.getByText(viewer.capture.videoSaved).waitFor({ timeout: 0 });
+  await tapButton(page, common.actions.cancel);
 
   const faults = {
     'storage-full': { isStorageFull: true },
@@ -127,7 +135,10 @@ test('viewer states', async ({ page }) => {
   await textureRoutes[0].fulfill({ body: 'not an image' });
   await getButton(page, common.actions.retry).waitFor();
   await saveScreenshot(page, 'viewer-error');
+});
 
+test('viewer of an empty project', async ({ page }) => {
+  const { viewer } = getTexts();
   await createProject(page);
   await openProjectScreen(page, 'viewer');
   await page.getByText(viewer.states.emptyTitle).waitFor();

@@ -13,13 +13,13 @@ import {
   type SiteFields,
   type SunPosition,
 } from '@atrio/engine';
-import { getEntranceHeading, type Environment } from '@atrio/scene';
+import { getFrontHeading, type Environment } from '@atrio/scene';
 
 import type { EnvironmentSettings } from './viewerStore';
 
 /** Late summer, when plants are in leaf and the sun is low enough to light the facades. */
-const INITIAL_DAYS = { northern: { month: 8, day: 21 }, southern: { month: 2, day: 21 } };
-const INITIAL_MINUTES = { morning: 9.5 * 60, afternoon: 14.5 * 60 };
+const INITIAL_DAYS = { northern: { month: 8, day: 28 }, southern: { month: 2, day: 28 } };
+const INITIAL_MINUTES = { morning: 9 * 60, afternoon: 15 * 60 };
 const LIGHTS_ON_ALTITUDE = 5;
 const COORDINATE_STEPS_PER_DEGREE = 10;
 
@@ -38,23 +38,23 @@ export function getEnvironment(settings: EnvironmentSettings): Environment {
   };
 }
 
-/** Returns a clear summer day, in the morning or the afternoon, whichever lights the entrance better. */
+/** Returns a clear summer day, in the morning or the afternoon, whichever lights the first view better. */
 export function getInitialSettings(project: Project, year: number): EnvironmentSettings {
   const { latitude, longitude, utcOffset, northAngle } = project;
   const site = resolveSite(project);
   const date = { year, ...(site.latitude < 0 ? INITIAL_DAYS.southern : INITIAL_DAYS.northern) };
-  const outwardDirection = getUnitVector(getEntranceHeading(project) + 180);
+  const cameraDirection = getUnitVector(getFrontHeading(project) + 180);
 
-  function getEntranceExposure(minuteOfDay: number): number {
+  function getFrontExposure(minuteOfDay: number): number {
     const sunDirection = getSunDirection(getSiteSunPosition(site, date, minuteOfDay), northAngle);
-    return getDotProduct(toPlanPoint(sunDirection), outwardDirection);
+    return getDotProduct(toPlanPoint(sunDirection), cameraDirection);
   }
 
   const { morning, afternoon } = INITIAL_MINUTES;
   return {
     site: { latitude, longitude, utcOffset, northAngle },
     date,
-    minuteOfDay: getEntranceExposure(morning) > getEntranceExposure(afternoon) ? morning : afternoon,
+    minuteOfDay: getFrontExposure(morning) > getFrontExposure(afternoon) ? morning : afternoon,
     weather: 'clear',
     chosenSeason: null,
     chosenLightsState: null,

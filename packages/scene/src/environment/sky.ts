@@ -1,4 +1,4 @@
-import { BackSide, BoxGeometry, Mesh, ShaderMaterial } from 'three';
+import { Mesh, PlaneGeometry, ShaderMaterial } from 'three';
 
 import { COMMON_SHADER } from '../materials/commonShader';
 import type { SceneUniforms } from '../materials/sceneUniforms';
@@ -7,9 +7,10 @@ const VERTEX_SHADER = /* glsl */ `
 varying vec3 vDirection;
 
 void main() {
-  vDirection = position;
-  // z = w puts the box on the far plane.
-  gl_Position = (projectionMatrix * vec4(mat3(viewMatrix) * position, 1.0)).xyww;
+  // The quad fills the view on the far plane. Each corner is unprojected to its view ray.
+  vec2 slope = (position.xy + projectionMatrix[2].xy) / vec2(projectionMatrix[0].x, projectionMatrix[1].y);
+  vDirection = vec3(slope, -1.0) * mat3(viewMatrix);
+  gl_Position = vec4(position.xy, 1.0, 1.0);
 }
 `;
 
@@ -86,11 +87,10 @@ export function createSky(uniforms: SceneUniforms): Mesh {
     uniforms: { ...uniforms },
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
-    side: BackSide,
     depthWrite: false,
     dithering: true,
   });
-  const sky = new Mesh(new BoxGeometry(), material);
+  const sky = new Mesh(new PlaneGeometry(2, 2), material);
   sky.frustumCulled = false;
   // Drawn after the other opaque meshes, so that the depth test skips its hidden fragments.
   sky.renderOrder = 1;

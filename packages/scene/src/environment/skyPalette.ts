@@ -105,9 +105,9 @@ const OVERCAST_FACTORS: Record<PaletteKey, number> = {
   horizon: 0.85,
   halo: 0.1,
   cloud: 0.62,
-  directLight: 0.24,
-  skyLight: 1.45,
-  indoorLight: 0.9,
+  directLight: 0.42,
+  skyLight: 1.3,
+  indoorLight: 1.05,
 };
 
 export function getOvercastPalette(clearPalette: SkyPalette, brightness: number): SkyPalette {

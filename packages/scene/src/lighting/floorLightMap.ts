@@ -2,7 +2,9 @@ import {
   expandBounds,
   getBounds,
   getFloorEntities,
+  getObjectSize,
   getPolygonEdges,
+  getRoomCeilings,
   toPlanPoint,
   type Floor,
   type Point,
@@ -10,8 +12,6 @@ import {
   type Room,
 } from '@atrio/engine';
 
-import { getRoomCeilings } from '../meshes/ceilings';
-import { getKnownObjects } from '../objects/objectPlacement';
 import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
 import { CHANNEL_COUNT, createEmptyPlanMap, MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
@@ -133,10 +133,10 @@ export function createFloorLightMap(project: Project, floor: Floor, windowLights
   for (const position of getLampPositions(project, objects)) {
     roomGrid.addLight(LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
   }
-  for (const knownObject of getKnownObjects(objects)) {
-    const { object, item } = knownObject;
-    if (object.z > MAX_SHADING_BASE_HEIGHT || item.footprint.h < MIN_SHADING_OBJECT_HEIGHT) continue;
-    paintContactShadow(grid, knownObject, CONTACT_SHADOW);
+  for (const object of objects) {
+    if (object.z > MAX_SHADING_BASE_HEIGHT || getObjectSize(object).height < MIN_SHADING_OBJECT_HEIGHT)
+      continue;
+    paintContactShadow(grid, object, CONTACT_SHADOW);
   }
   return grid.createMap(floor.elevation, getMaxIndoorElevation(project, floor));
 }

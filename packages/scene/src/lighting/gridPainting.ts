@@ -1,13 +1,14 @@
 import {
-  createRectangle,
   expandBounds,
   getBounds,
+  getObjectOutline,
+  getObjectSize,
   getUnitVector,
+  type PlacedObject,
   type Point,
   type Segment,
 } from '@atrio/engine';
 
-import { getModelScale, type KnownObject } from '../objects/objectPlacement';
 import { MAX_CHANNEL_VALUE, type PlanGrid } from './planMap';
 
 /** Visits the cells within `radius` of `center`, with a weight that falls smoothly from 1 to 0. */
@@ -54,15 +55,13 @@ interface ContactShadowOptions {
 /** Darkens the cells under an object. */
 export function paintContactShadow(
   grid: PlanGrid,
-  { object, item }: KnownObject,
+  object: PlacedObject,
   { channel, blurRadius, strength }: ContactShadowOptions,
 ): void {
   const { values } = grid;
-  const scale = getModelScale(object);
-  const width = item.footprint.w * scale.x;
-  const depth = item.footprint.d * scale.z;
+  const { width, depth } = getObjectSize(object);
   const [cosine, sine] = getUnitVector(object.rotation);
-  const outline = createRectangle([object.x, object.y], width, depth, object.rotation);
+  const outline = getObjectOutline(object);
   grid.visitBounds(expandBounds(getBounds(outline), blurRadius), (offset, x, y) => {
     const excessX = Math.abs((x - object.x) * cosine + (y - object.y) * sine) - width / 2 + blurRadius;
     const excessY = Math.abs((y - object.y) * cosine - (x - object.x) * sine) - depth / 2 + blurRadius;

@@ -4,9 +4,11 @@ import {
   getFloorGeometry,
   getFloorSolids,
   getGroundFloor,
+  getObjectSize,
   getPolygonEdges,
   getRegionRings,
   getTerrainHeight,
+  getRoomCeilings,
   toPlanPoint,
   type Face,
   type PlacedObject,
@@ -16,9 +18,8 @@ import {
 import type { Box3 } from 'three';
 
 import { toEnginePoint } from '../coordinates';
-import { getRoomCeilings } from '../meshes/ceilings';
 import { isUpwardFace, projectFace } from '../meshes/planSurface';
-import { getKnownObjects, getModelScale, transformItemPosition } from '../objects/objectPlacement';
+import { getKnownObjects, transformItemPosition } from '../objects/objectPlacement';
 import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
 import { MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
@@ -102,17 +103,16 @@ function paintGroundOcclusion(site: SiteGrid, project: Project, outdoorObjects: 
       site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, (1 - distance / WALL_OCCLUSION_DISTANCE) ** 2),
     );
   }
-  for (const knownObject of getKnownObjects(outdoorObjects)) {
-    const { object, item } = knownObject;
+  for (const { object, item } of getKnownObjects(outdoorObjects)) {
     if (item.groundCut || item.footprint.h < MIN_SHADING_OBJECT_HEIGHT) continue;
     if (!isNearGround(project, transformItemPosition(project, object, [0, 0, 0]))) continue;
     if (item.category === 'vegetation') {
-      const radius = item.footprint.w * getModelScale(object).x * PLANT_SHADOW_RADIUS_RATIO;
+      const radius = getObjectSize(object).width * PLANT_SHADOW_RADIUS_RATIO;
       visitDisc(site.grid, [object.x, object.y], radius, (offset, weight) =>
         site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, weight),
       );
     } else {
-      paintContactShadow(site.grid, knownObject, CONTACT_SHADOW);
+      paintContactShadow(site.grid, object, CONTACT_SHADOW);
     }
   }
 }

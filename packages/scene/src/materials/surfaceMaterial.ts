@@ -1,3 +1,4 @@
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import { Color, DoubleSide, FrontSide, MeshPhongMaterial, Uniform } from 'three';
 
 import { getPlanMapUniforms, type PlanMap } from '../lighting/planMap';
@@ -47,6 +48,10 @@ export function createSurfaceMaterial(
     // With back faces alone, sunlight leaks into rooms where a wall meets the floor.
     shadowSide: DoubleSide,
     clipShadows: true,
+    // The edge of a wall cap under a slab or gable would show as a dotted line on the facade.
+    polygonOffset: part.surface.id === FIXTURE_APPEARANCES.wallCap.id,
+    polygonOffsetFactor: 1,
+    polygonOffsetUnits: 2,
     dithering: !style.colorMap,
   });
   material.defines = Object.fromEntries(features.map((feature) => [feature, '']));

@@ -138,6 +138,11 @@ float surfaceGloss = glossiness;
   #endif
   float snowCover = snowRatio * exposureRatio * upwardRatio;
   vec3 snowColor = vec3(0.88, 0.9, 0.93) * (0.88 + 0.08 * coarseNoise.a + 0.05 * fineNoise.g);
+  // An overcast sky casts little shade, so slopes that face away from the sun are tinted instead.
+  snowColor *= mix(vec3(1.0), vec3(0.56, 0.63, 0.77), smoothstep(0.0, 0.4, -dot(faceNormal.xz, sunDirection.xz)));
+  #ifdef SURFACE_TERRAIN
+    snowColor *= vec3(0.84, 0.87, 0.91);
+  #endif
   diffuseColor.rgb = mix(diffuseColor.rgb, snowColor, 0.96 * snowCover);
   normal = normalize(mix(normal, nonPerturbedNormal, 0.7 * snowCover));
   surfaceGloss *= 1.0 - snowCover;

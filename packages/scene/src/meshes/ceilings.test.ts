@@ -1,6 +1,7 @@
+import { getRoomCeilings } from '@atrio/engine';
 import { buildGardenHouse, buildRectangleProject } from '@test/builders/projects';
 
-import { createCeilingSolids, getRoomCeilings } from './ceilings';
+import { createCeilingSolids } from './ceilings';
 
 function getCeilingElevations(wallId, height) {
   const house = buildGardenHouse();

@@ -1,6 +1,6 @@
 import { catalogItems } from '@atrio/catalog';
 import { buildPlacedObject } from '@test/builders/furnishedHouse';
-import { buildEmptyProject, FLOOR_HEIGHT, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { buildRectangleProject, FLOOR_HEIGHT, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 import { Vector3 } from 'three';
 
@@ -10,7 +10,12 @@ import { buildObjectParts } from './objectMeshes';
 const sofa = catalogItems.find((item) => item.kind === 'sofa');
 
 function buildParts(objects) {
-  return buildObjectParts(buildEmptyProject(2), objects, createFileSceneAssets(), async () => {});
+  return buildObjectParts(
+    buildRectangleProject({ floorCount: 2 }),
+    objects,
+    createFileSceneAssets(),
+    async () => {},
+  );
 }
 
 function expectVector(vector, expected) {
@@ -48,14 +53,24 @@ describe('buildObjectParts', () => {
   });
 
   it('instances a model that has many copies', async () => {
-    const parts = await buildParts(Array.from({ length: 200 }, (_, x) => buildPlacedObject(sofa.id, { x })));
+    const parts = await buildParts(
+      Array.from({ length: 200 }, (_, x) => buildPlacedObject(sofa.id, { x, y: -5 })),
+    );
 
     expect(parts.find((part) => part.surface.id === 'primary').instanceMatrices).toHaveLength(200);
+  });
+
+  it('assigns an object above the rooms to the roof', async () => {
+    const parts = await buildParts(
+      [0, FLOOR_HEIGHT].map((z) => buildPlacedObject(sofa.id, { x: 2, y: 1, z })),
+    );
+
+    expect(new Set(parts.map((part) => part.role))).toEqual(new Set(['indoorObjects', 'roof']));
   });
 
   it('draws a placeholder for an unknown catalog id', async () => {
     const parts = await buildParts([buildPlacedObject('__proto__', { x: 3 })]);
 
-    expectVector(getPartBounds(parts).getCenter(new Vector3()), [3, 0.25, 0]);
+    expectVector(getPartBounds(parts).getCenter(new Vector3()), [3, 0.3, 0]);
   });
 });

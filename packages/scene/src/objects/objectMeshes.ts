@@ -1,5 +1,5 @@
 import { findCatalogItem } from '@atrio/catalog';
-import { groupItems, sumBy, type PlacedObject, type Project } from '@atrio/engine';
+import { getFloor, groupItems, sumBy, type PlacedObject, type Project } from '@atrio/engine';
 import { Matrix4 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
@@ -24,8 +24,11 @@ export function isOutdoorObject(project: Project, object: PlacedObject): boolean
 }
 
 function getObjectRole(project: Project, object: PlacedObject): PartRole {
-  if (!isOutdoorObject(project, object)) return 'indoorObjects';
-  return findCatalogItem(object.catalogId)?.groundCut ? 'sunkenObjects' : 'outdoorObjects';
+  if (isOutdoorObject(project, object)) {
+    return findCatalogItem(object.catalogId)?.groundCut ? 'sunkenObjects' : 'outdoorObjects';
+  }
+  // Chimneys, dormers and domes are hidden with the roof that they stand on.
+  return object.z >= getFloor(project, object.floorId).height ? 'roof' : 'indoorObjects';
 }
 
 export function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: PlacedObject): Surface {
@@ -74,14 +77,7 @@ export async function buildObjectParts(
 ): Promise<MeshPart[]> {
   const copyGroups = groupItems(objects, (object) => {
     const { catalogId, floorId, materialId, scale, axisScale } = object;
-    return JSON.stringify([
-      catalogId,
-      floorId,
-      materialId,
-      scale,
-      axisScale,
-      isOutdoorObject(project, object),
-    ]);
+    return JSON.stringify([catalogId, floorId, materialId, scale, axisScale, getObjectRole(project, object)]);
   });
   const batchesByGroup: PartBatch[][] = [];
   for (const copies of copyGroups.values()) {

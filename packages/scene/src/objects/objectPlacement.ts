@@ -1,7 +1,7 @@
 import { findCatalogItem, type CatalogItem, type ItemPosition } from '@atrio/catalog';
 import {
+  createItemTransform,
   getFloor,
-  rotatePoint,
   toRadians,
   type PlacedObject,
   type Point3,
@@ -11,7 +11,7 @@ import { Matrix4, Vector3 } from 'three';
 
 import { toSceneVector } from '../coordinates';
 
-export interface KnownObject {
+interface KnownObject {
   object: PlacedObject;
   item: CatalogItem;
 }
@@ -35,10 +35,9 @@ export function transformItemPosition(
   object: PlacedObject,
   position: ItemPosition,
 ): Point3 {
-  const scale = getModelScale(object);
-  const offset = rotatePoint([position[0] * scale.x, position[1] * scale.z], object.rotation);
+  const [x, y] = createItemTransform(object)([position[0], position[1]]);
   const baseElevation = getFloor(project, object.floorId).elevation + object.z;
-  return [object.x + offset[0], object.y + offset[1], baseElevation + position[2] * scale.y];
+  return [x, y, baseElevation + position[2] * getModelScale(object).y];
 }
 
 /** Returns the rotation and translation of `object` in three's axes. */

@@ -1,4 +1,5 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
+import { PLACEHOLDER_FOOTPRINT } from '@atrio/engine';
 import {
   BoxGeometry,
   Color,
@@ -11,10 +12,10 @@ import {
 
 import { createModelPrimitive, type ModelPrimitive } from './model';
 
-const BOX_SIZE = 0.5;
+const BOX_SIZE = PLACEHOLDER_FOOTPRINT.w;
 const HOOK_RADIUS = 0.08;
-const HOOK_HEIGHT = 0.31;
-const DOT_HEIGHT = 0.12;
+const HOOK_HEIGHT = 0.37;
+const DOT_HEIGHT = 0.19;
 const STROKE_RADIUS = 0.025;
 const SEGMENT_COUNT = 10;
 

@@ -1,4 +1,4 @@
-import { getSortedFloors, type Project } from '@atrio/engine';
+import { getObjectSize, getSortedFloors, type Project } from '@atrio/engine';
 import { Box3, Vector3 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
@@ -17,7 +17,7 @@ import type { MeshPart } from '../meshes/meshPart';
 import { createPartMesh, type PartMesh } from '../meshes/partMesh';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { buildObjectParts, isOutdoorObject } from '../objects/objectMeshes';
-import { getKnownObjects, getModelPose, getModelScale } from '../objects/objectPlacement';
+import { getKnownObjects, getModelPose } from '../objects/objectPlacement';
 import {
   createSubtask,
   createTaskScheduler,
@@ -49,10 +49,8 @@ function getBuildingBounds(project: Project, buildingParts: MeshPart[]): Box3 {
   const bounds = getPartBounds(buildingParts);
   for (const { object, item } of getKnownObjects(project.objects)) {
     if (item.category !== 'architecture') continue;
-    const size = new Vector3(item.footprint.w, item.footprint.h, item.footprint.d).multiply(
-      getModelScale(object),
-    );
-    const box = new Box3().setFromCenterAndSize(new Vector3(0, size.y / 2, 0), size);
+    const { width, depth, height } = getObjectSize(object);
+    const box = new Box3(new Vector3(-width / 2, 0, -depth / 2), new Vector3(width / 2, height, depth / 2));
     bounds.union(box.applyMatrix4(getModelPose(project, object)));
   }
   return bounds;

@@ -1,4 +1,3 @@
-export { getEntranceHeading } from './entrances';
 export type { WalkLocation } from './walkLocation';
 export * from './walkStart';
 export * from './walkWorld';
