@@ -25,7 +25,7 @@ const REACT_NATIVE_PACKAGES = [
 ];
 
 /** App code that does not import React Native. Its tests run in the faster `packages` project. */
-const PLAIN_APP_DIRECTORIES = ['editor-tools', 'i18n', 'projects', 'storage', 'stores'].map(
+const PLAIN_APP_DIRECTORIES = ['editor-tools', 'export', 'i18n', 'projects', 'storage', 'stores'].map(
   (name) => `<rootDir>/apps/mobile/lib/${name}/`,
 );
 
