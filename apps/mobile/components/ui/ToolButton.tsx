@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, opacity, radius, sizes, spacing } from '@/constants/theme';
+import { colors, opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +15,7 @@ interface ToolButtonProps {
   onPress: () => void;
   accessibilityLabel?: string;
   badgeCount?: number;
+  badgeColor?: ColorName;
   isSelected?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -27,6 +28,7 @@ export function ToolButton({
   onPress,
   accessibilityLabel = label,
   badgeCount = 0,
+  badgeColor = 'danger',
   isSelected = false,
   isDisabled = false,
   style,
@@ -52,7 +54,7 @@ export function ToolButton({
         {label}
       </MarqueeText>
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
           <AppText variant="toolLabel" color="inverseText" align="center" maxFontSizeMultiplier={1}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </AppText>
@@ -83,6 +85,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: 1,
     borderRadius: radius.full,
-    backgroundColor: colors.danger,
   },
 });

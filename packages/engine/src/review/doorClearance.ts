@@ -7,6 +7,7 @@ import { getUnitVector, scaleVector } from '../math/vector';
 import { getOpeningPlacement, getPlacementPoint } from '../opening-models/openingPlacement';
 import type { OpeningRectangle } from '../openings/openingFit';
 import type { Opening } from '../openings/openingSchema';
+import { memoizeByReference } from '../project/referenceCache';
 import type { Wall } from '../walls/wallSchema';
 import { createWallZone, type Zone } from './zones';
 
@@ -41,7 +42,7 @@ export function getApproachZones(
 }
 
 /** Returns the sector that each hinged leaf of `door` sweeps. */
-export function getSwingZones(wall: Wall, door: Opening): Zone[] {
+export const getSwingZones = memoizeByReference((wall: Wall, door: Opening): Zone[] => {
   const placement = getOpeningPlacement(door, wall, null);
   const leafCount = placement?.style.kind === 'door' && LEAF_COUNTS[placement.style.operation];
   if (!placement || !leafCount) return [];
@@ -61,7 +62,7 @@ export function getSwingZones(wall: Wall, door: Opening): Zone[] {
       ),
     ),
   );
-}
+});
 
 /** Returns the plan polygons in which an object can block `door`. */
 export function getDoorClearances(wall: Wall, door: Opening): Zone[] {

@@ -13,8 +13,15 @@ export const WALL_SIDES: WallSide[] = ['left', 'right'];
 
 const MIN_INTRUSION_AREA = 1e-5;
 
+function isOutsideEdge(polygon: Point[], start: Point, end: Point): boolean {
+  const dx = end[0] - start[0];
+  const dy = end[1] - start[1];
+  return polygon.every((point) => dx * (point[1] - start[1]) <= dy * (point[0] - start[0]));
+}
+
 /** Returns the part of `polygon` inside `zone`, or an empty array if they only touch. */
 export function clipToZone(polygon: Point[], zone: Zone): Point[] {
+  if (zone.some((start, index) => isOutsideEdge(polygon, start, zone[(index + 1) % zone.length]))) return [];
   const clippedPolygon = getPolygonEdges(zone).reduce((remainder, [start, end]) => {
     const direction = getDirection(start, end);
     return clipToHalfPlane(remainder, (point) => getCrossProduct(direction, subtractVectors(point, start)));

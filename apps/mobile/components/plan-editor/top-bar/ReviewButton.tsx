@@ -1,9 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReviewReport } from '@/components/review/useReviewReport';
 import { ToolButton } from '@/components/ui';
 
 export function ReviewButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation('editor');
-  return <ToolButton icon="shield-checkmark-outline" label={t('topBar.review')} onPress={onPress} />;
+  const { t } = useTranslation(['editor', 'review']);
+  const report = useReviewReport({ maxEntryCount: 0 });
+  const issues = report.status === 'loaded' ? report.value.issues : [];
+  const label = t('topBar.review');
+  return (
+    <ToolButton
+      icon="shield-checkmark-outline"
+      label={label}
+      accessibilityLabel={
+        issues.length > 0 ? `${label}, ${t('review:issueCount', { count: issues.length })}` : label
+      }
+      badgeCount={issues.length}
+      badgeColor={issues.some(({ severity }) => severity === 'error') ? 'danger' : 'warning'}
+      onPress={onPress}
+    />
+  );
 }

@@ -1,1 +1,120 @@
-export default {};
+export default {
+  title: 'Review',
+  loading: 'Checking your plan',
+  failure: { title: 'The review could not finish', message: 'Your project has not changed.' },
+  empty: {
+    title: 'Nothing to review yet',
+    message: 'Draw a few walls, and Atrio checks the rooms, doors, windows and stairs as you go.',
+    action: 'Start drawing',
+  },
+  success: {
+    title: 'Everything checks out',
+    message: 'No problems found in this plan.',
+    checklist: 'What was checked',
+    disclaimer: 'These checks are a guide. They do not replace your local building rules.',
+  },
+  checks: {
+    access: 'Every room and floor can be reached',
+    walls: 'Walls meet without gaps or overlaps',
+    openings: 'Doors and windows fit their walls',
+    windows: 'Living spaces have daylight',
+    stairs: 'No stair is steep, low or blocked',
+    roofs: 'No roof leaves a room uncovered',
+    objects: 'Nothing blocks a door or crosses a wall',
+  },
+  issueCount_one: '{{count}} thing to check',
+  issueCount_other: '{{count}} things to check',
+  errorCount_one: '{{count}} error',
+  errorCount_other: '{{count}} errors',
+  warningCount_one: '{{count}} warning',
+  warningCount_other: '{{count}} warnings',
+  severities: { error: 'Error', warning: 'Warning' },
+  templateNotice: 'This is a template. Your first fix saves a copy to your projects.',
+  floorMap: 'Plan of {{floor}} with the problems marked',
+  openingKinds: { door: 'Door', window: 'Window' },
+  issues: {
+    floorWithoutAccess: {
+      title: '{{floor}} cannot be reached',
+      detail: 'Add a stair, ramp or elevator to this floor',
+    },
+    roomWithoutAccess: {
+      title: '{{element}} has no way in',
+      detail: 'It needs a door from somewhere you can reach',
+    },
+    roomWithUnreachableDoor: {
+      title: '{{element}} cannot be reached',
+      detail: 'No route from outside leads to its door',
+    },
+    roomOnUnreachableFloor: {
+      title: '{{element}} has no way in',
+      detail: 'Connect this floor first',
+    },
+    overlappingWalls: {
+      title: 'Two walls overlap',
+      detail: 'They run inside each other for {{length}}',
+    },
+    openingExceedsWallLength: {
+      title: '{{element}} does not fit its wall',
+      detail: 'It runs {{size}} past the end',
+    },
+    openingExceedsWallHeight: {
+      title: '{{element}} does not fit its wall',
+      detail: 'It rises {{size}} above the top',
+    },
+    overlappingOpenings: {
+      title: '{{element}} overlaps another opening',
+      detail: 'They share the same part of a wall',
+    },
+    wallGap: { title: 'Wall just misses another', detail: 'It leaves a gap of {{size}}' },
+    riserExceedsLimit: {
+      title: 'Stair is too steep',
+      detail: 'Steps rise {{size}}. The limit is {{maxRiser}}',
+    },
+    insufficientHeadroom: {
+      title: 'Stair has too little headroom',
+      detail: 'The lowest point has {{length}}. It needs {{minHeadroom}}',
+    },
+    blockedStair: { title: 'A wall crosses the stair', detail: 'Move the stair or the wall' },
+    blockedStairBottom: { title: 'Stair starts against a wall', detail: 'Leave room before the first step' },
+    blockedStairTop: { title: 'Stair ends against a wall', detail: 'Leave room after the last step' },
+    missingWindow: {
+      title: '{{element}} has no window',
+      detail: 'It has no free outside wall to put one on',
+    },
+    uncoveredRoom: {
+      title: '{{element}} is open to the sky',
+      detail: '{{area}} has no roof. Cover it, or mark the room as outdoor',
+    },
+    blockedDoor: { title: 'A wall blocks a door', detail: 'Move the door or change the way it opens' },
+    doorBlockedByObject: {
+      title: '{{obstacle}} blocks a door',
+      detail: 'Move it clear of the doorway and the swing',
+    },
+    objectThroughWall: {
+      title: '{{element}} goes through a wall',
+      detail: 'Move it, turn it or make it smaller',
+    },
+  },
+  fix: {
+    action: 'Fix',
+    actionLabel: 'Fix: {{issue}}',
+  },
+  fixes: {
+    addDoor: { preview: 'Fix adds a door from {{fromRoom}}', result: 'Door added to {{room}}' },
+    addConnectingDoor: {
+      preview: 'Fix adds a door between {{fromRoom}} and {{room}}',
+      result: 'Door added to {{room}}',
+    },
+    addOutsideDoor: { preview: 'Fix adds a door from outside', result: 'Door added to {{room}}' },
+    addEntranceDoor: { preview: 'Fix adds an outside door to {{room}}', result: 'Door added to {{room}}' },
+    addWindow: { preview: 'Fix adds one on the {{direction}} wall', result: 'Window added to {{room}}' },
+    mergeWalls: { preview: 'Fix merges them and keeps their doors and windows', result: 'Walls merged' },
+    fitOpening: { preview: 'Fix moves or resizes it to fit', result: 'Opening fitted to its wall' },
+    lowerRiser: { preview: 'Fix adds steps to lower them', result: 'Steps lowered' },
+    closeGap: { preview: 'Fix joins the two walls', result: 'Gap closed' },
+    closeGapWithDoor: {
+      preview: 'Fix joins them and adds a door to the new room',
+      result: 'Gap closed and door added',
+    },
+  },
+};

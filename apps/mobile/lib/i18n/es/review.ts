@@ -1,3 +1,131 @@
 import type english from '../en/review';
 
-export default {} satisfies typeof english;
+export default {
+  title: 'Revisión',
+  loading: 'Revisando tu plano',
+  failure: { title: 'No se pudo terminar la revisión', message: 'Tu proyecto no ha cambiado.' },
+  empty: {
+    title: 'Aún no hay nada que revisar',
+    message: 'Dibuja unos muros y Atrio irá comprobando estancias, puertas, ventanas y escaleras.',
+    action: 'Empezar a dibujar',
+  },
+  success: {
+    title: 'Todo en orden',
+    message: 'No hay ningún problema en este plano.',
+    checklist: 'Qué se ha comprobado',
+    disclaimer: 'Estas comprobaciones son orientativas y no sustituyen a la normativa local.',
+  },
+  checks: {
+    access: 'Se llega a todas las estancias y plantas',
+    walls: 'Los muros se unen sin holguras ni solapes',
+    openings: 'Puertas y ventanas caben en sus muros',
+    windows: 'Las estancias habitables tienen luz natural',
+    stairs: 'Las escaleras son cómodas y están despejadas',
+    roofs: 'Las cubiertas no dejan estancias al aire',
+    objects: 'Nada bloquea puertas ni atraviesa muros',
+  },
+  issueCount_one: '{{count}} punto por revisar',
+  issueCount_other: '{{count}} puntos por revisar',
+  errorCount_one: '{{count}} error',
+  errorCount_other: '{{count}} errores',
+  warningCount_one: '{{count}} aviso',
+  warningCount_other: '{{count}} avisos',
+  severities: { error: 'Error', warning: 'Aviso' },
+  templateNotice: 'Es una plantilla. Al corregir algo se guarda una copia en tus proyectos.',
+  floorMap: 'Plano de {{floor}} con los problemas señalados',
+  openingKinds: { door: 'La puerta', window: 'La ventana' },
+  issues: {
+    floorWithoutAccess: {
+      title: '{{floor}} sin acceso',
+      detail: 'Añade una escalera, una rampa o un ascensor hasta esta planta',
+    },
+    roomWithoutAccess: {
+      title: '{{element}} sin acceso',
+      detail: 'Necesita una puerta desde un lugar al que se pueda llegar',
+    },
+    roomWithUnreachableDoor: {
+      title: '{{element}} sin acceso',
+      detail: 'Ningún recorrido desde el exterior lleva a su puerta',
+    },
+    roomOnUnreachableFloor: {
+      title: '{{element}} sin acceso',
+      detail: 'Comunica antes esta planta',
+    },
+    overlappingWalls: {
+      title: 'Dos muros se solapan',
+      detail: 'Coinciden a lo largo de {{length}}',
+    },
+    openingExceedsWallLength: {
+      title: '{{element}} no cabe en su muro',
+      detail: 'Sobresale {{size}} por el extremo',
+    },
+    openingExceedsWallHeight: {
+      title: '{{element}} no cabe en su muro',
+      detail: 'Sobresale {{size}} por arriba',
+    },
+    overlappingOpenings: {
+      title: '{{element}} se solapa con otro hueco',
+      detail: 'Ocupan el mismo tramo de muro',
+    },
+    wallGap: { title: 'Un muro no llega a tocar otro', detail: 'Queda una holgura de {{size}}' },
+    riserExceedsLimit: {
+      title: 'Escalera demasiado empinada',
+      detail: 'La tabica mide {{size}}. El máximo es {{maxRiser}}',
+    },
+    insufficientHeadroom: {
+      title: 'Escalera con poca altura libre',
+      detail: 'En el punto más bajo hay {{length}}. Necesita {{minHeadroom}}',
+    },
+    blockedStair: { title: 'Un muro corta la escalera', detail: 'Mueve la escalera o el muro' },
+    blockedStairBottom: {
+      title: 'La escalera arranca contra un muro',
+      detail: 'Deja espacio antes del primer peldaño',
+    },
+    blockedStairTop: {
+      title: 'La escalera acaba contra un muro',
+      detail: 'Deja espacio tras el último peldaño',
+    },
+    missingWindow: {
+      title: '{{element}} sin ventana',
+      detail: 'No tiene un muro exterior libre donde abrirla',
+    },
+    uncoveredRoom: {
+      title: '{{element}} sin cubrir',
+      detail: 'Hay {{area}} sin cubierta. Cúbrelos o marca la estancia como exterior',
+    },
+    blockedDoor: {
+      title: 'Un muro bloquea una puerta',
+      detail: 'Mueve la puerta o cambia su sentido de apertura',
+    },
+    doorBlockedByObject: {
+      title: '{{obstacle}}: bloquea una puerta',
+      detail: 'Deja libres el paso y el giro de la hoja',
+    },
+    objectThroughWall: { title: '{{element}}: atraviesa un muro', detail: 'Mueve, gira o reduce el objeto' },
+  },
+  fix: {
+    action: 'Corregir',
+    actionLabel: 'Corregir: {{issue}}',
+  },
+  fixes: {
+    addDoor: { preview: 'Se añadirá una puerta desde {{fromRoom}}', result: 'Puerta añadida en {{room}}' },
+    addConnectingDoor: {
+      preview: 'Se añadirá una puerta entre {{fromRoom}} y {{room}}',
+      result: 'Puerta añadida en {{room}}',
+    },
+    addOutsideDoor: { preview: 'Se añadirá una puerta al exterior', result: 'Puerta añadida en {{room}}' },
+    addEntranceDoor: {
+      preview: 'Se añadirá una puerta exterior en {{room}}',
+      result: 'Puerta añadida en {{room}}',
+    },
+    addWindow: { preview: 'Se abrirá una en el muro {{direction}}', result: 'Ventana añadida en {{room}}' },
+    mergeWalls: { preview: 'Se unirán y conservarán sus puertas y ventanas', result: 'Muros unidos' },
+    fitOpening: { preview: 'Se moverá o reducirá para que quepa', result: 'Hueco ajustado a su muro' },
+    lowerRiser: { preview: 'Se añadirán peldaños para suavizarla', result: 'Tabica reducida' },
+    closeGap: { preview: 'Se unirán los dos muros', result: 'Holgura cerrada' },
+    closeGapWithDoor: {
+      preview: 'Se unirán y se añadirá una puerta a la nueva estancia',
+      result: 'Holgura cerrada y puerta añadida',
+    },
+  },
+} satisfies typeof english;

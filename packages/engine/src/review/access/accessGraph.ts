@@ -3,7 +3,6 @@ import RBush from 'rbush';
 import { getFloorGeometry } from '../../building/floorGeometry';
 import { getFloor } from '../../floors/floorQueries';
 import { expandBounds, getBounds } from '../../math/bounds';
-import type { Point } from '../../math/point';
 import { getPolygonDistance, isPointInRegion } from '../../math/polygon';
 import { findDoorAt } from '../../openings/findDoorAt';
 import { getClippedOpeningSize, getWallOpenings } from '../../openings/openingQueries';

@@ -1,5 +1,6 @@
 import { getDefaultOpeningStyle } from '@atrio/catalog';
 
+import { clampValue } from '../../math/scalar';
 import { addOpening } from '../../openings/openingCommands';
 import type { Opening } from '../../openings/openingSchema';
 import { findEntity } from '../../project/entities';
@@ -41,6 +42,7 @@ const PASSAGE_COSTS: Record<RoomUsage | 'unknown' | 'outside', number> = {
 };
 /** Breaks a tie in favor of a door into the reported room. */
 const DETOUR_COST = 0.5;
+const LANDING_MARGIN = 0.2;
 
 function getPassageCost(room: Room | undefined): number {
   return PASSAGE_COSTS[!room || room.isOutdoor ? 'outside' : (getRoomUsages(room)[0] ?? 'unknown')];
@@ -90,13 +92,19 @@ function isDoorClear(
   );
 }
 
+/** Tests beyond both jambs, so that a door is in line with a stair that is no wider than itself. */
+function leadsToReachableNode(graph: AccessGraph, slot: WallSlot, { offset, width, sill }: Opening): boolean {
+  const { geometry, oppositeSide, start, end } = slot;
+  return [offset - LANDING_MARGIN, offset + width / 2, offset + width + LANDING_MARGIN].every((distance) =>
+    graph
+      .findAdjacentNodes({ geometry, distance: clampValue(distance, start, end), sill }, oppositeSide)
+      .some((node) => graph.isReachable(node)),
+  );
+}
+
 function findDoor(project: Project, graph: AccessGraph, slot: WallSlot): Opening | undefined {
   for (const door of generateDoors(slot)) {
-    const threshold = { geometry: slot.geometry, distance: door.offset + door.width / 2, sill: door.sill };
-    const leadsOut = graph
-      .findAdjacentNodes(threshold, slot.oppositeSide)
-      .some((node) => graph.isReachable(node));
-    if (leadsOut && isDoorClear(project, slot, door)) return door;
+    if (leadsToReachableNode(graph, slot, door) && isDoorClear(project, slot, door)) return door;
   }
   return undefined;
 }

@@ -1,0 +1,99 @@
+import type { Project } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
+import { AppText, Button, Icon } from '@/components/ui';
+import { colors, opacity, radius, sizes, spacing, tones } from '@/constants/theme';
+import { describeFix, describeIssue } from '@/lib/review/issueTexts';
+import type { ReviewEntry } from '@/lib/review/reviewReport';
+
+import { IssueMarker } from './IssueMarker';
+import { SEVERITY_STYLES } from './severityStyles';
+import { useFixIssue } from './useFixIssue';
+import { useReviewLocale } from './useReviewLocale';
+
+const ICON_BACKGROUND_SIZE = 38;
+
+interface IssueRowProps {
+  project: Project;
+  entry: ReviewEntry;
+  issueNumber: number;
+}
+
+export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: IssueRowProps): ReactNode {
+  const locale = useReviewLocale();
+  const showElementInPlan = useShowElementInPlan();
+  const fixIssue = useFixIssue();
+  const { t } = locale;
+  const { tone, icon } = SEVERITY_STYLES[issue.severity];
+  const { text: iconColor, ...iconSurfaceColors } = tones[tone];
+  const { title, detail } = describeIssue(locale, project, issue);
+  const fixPreview = fixAction && describeFix(locale, project, issue, fixAction).preview;
+  // The detail of a room's issue explains why it has no fix.
+  const showsDetail = !fixPreview || issue.elementKind !== 'room';
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        aria-label={`${t(`severities.${issue.severity}`)}: ${title}`}
+        accessibilityHint={showsDetail ? detail : fixPreview}
+        onPress={() => showElementInPlan({ kind: issue.elementKind, id: issue.elementId })}
+        style={({ pressed }) => [styles.issue, pressed && styles.pressed]}
+      >
+        <View style={[styles.iconBackground, iconSurfaceColors]}>
+          <Icon name={icon} color={iconColor} />
+          <IssueMarker issueNumber={issueNumber} severity={issue.severity} style={styles.marker} />
+        </View>
+        <View style={styles.labels}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {showsDetail && (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+          {fixPreview ? (
+            <AppText variant="caption" color="textSecondary">
+              {fixPreview}
+            </AppText>
+          ) : null}
+        </View>
+        {!fixAction && <Icon name="chevron-forward" size={sizes.smallIcon} color="textDisabled" />}
+      </Pressable>
+      {fixAction && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('fix.action')}
+          accessibilityLabel={t('fix.actionLabel', { issue: title })}
+          onPress={() => fixIssue(issue)}
+          style={styles.fixButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  issue: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: 14 },
+  pressed: { opacity: opacity.pressed },
+  iconBackground: {
+    width: ICON_BACKGROUND_SIZE,
+    height: ICON_BACKGROUND_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 1,
+  },
+  marker: { right: -spacing.sm, bottom: -spacing.sm },
+  labels: { flex: 1, gap: 2 },
+  fixButton: { minWidth: 56 },
+});

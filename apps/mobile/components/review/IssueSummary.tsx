@@ -1,0 +1,42 @@
+import type { ReviewIssue } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Badge, NoticeBanner } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useProjectStore } from '@/lib/hooks';
+
+export function IssueSummary({ issues }: { issues: ReviewIssue[] }): ReactNode {
+  const { t } = useTranslation('review');
+  const isTemplate = useProjectStore((state) => state.isTemplate);
+  const errorCount = issues.filter(({ severity }) => severity === 'error').length;
+  const warningCount = issues.length - errorCount;
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.counts}>
+        <AppText role="heading" aria-live="polite" variant="sheetTitle">
+          {t('issueCount', { count: issues.length })}
+        </AppText>
+        <View style={styles.badges}>
+          {errorCount > 0 && <Badge tone="danger" label={t('errorCount', { count: errorCount })} />}
+          {warningCount > 0 && <Badge tone="warning" label={t('warningCount', { count: warningCount })} />}
+        </View>
+      </View>
+      {isTemplate && <NoticeBanner message={t('templateNotice')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingTop: spacing.lg },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  badges: { flexDirection: 'row', gap: spacing.sm },
+});

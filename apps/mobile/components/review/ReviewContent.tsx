@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { navigateBack } from '@/lib/navigation';
+
+import { IssueList } from './IssueList';
+import { ReviewSuccess } from './ReviewSuccess';
+import { useReviewReport } from './useReviewReport';
+
+const PAGE_SIZE = 20;
+
+export function ReviewContent(): ReactNode {
+  const { t } = useTranslation('review');
+  const [maxEntryCount, setMaxEntryCount] = useState(PAGE_SIZE);
+  const report = useReviewReport({ maxEntryCount });
+
+  if (report.status === 'loading') return <LoadingState message={t('loading')} />;
+  if (report.status === 'failed')
+    return <ErrorState title={t('failure.title')} message={t('failure.message')} onRetry={report.reload} />;
+
+  const { project, issues, entries } = report.value;
+  if (issues.length > 0)
+    return (
+      <IssueList report={report.value} onLoadMore={() => setMaxEntryCount(entries.length + PAGE_SIZE)} />
+    );
+  if (project.walls.length + project.stairs.length + project.objects.length > 0) return <ReviewSuccess />;
+  return (
+    <EmptyState icon="shield-outline" title={t('empty.title')} message={t('empty.message')}>
+      <Button label={t('empty.action')} onPress={navigateBack} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,107 @@
+import { findCatalogItem } from '@atrio/catalog';
+import {
+  type DisplayFormat,
+  type ElementKind,
+  formatArea,
+  formatLength,
+  formatNumber,
+  getFloor,
+  MAX_COMFORTABLE_RISER,
+  MIN_HEADROOM,
+  type Project,
+  resolveElement,
+  type ReviewFixAction,
+  type ReviewIssue,
+  roundToStep,
+} from '@atrio/engine';
+import type { TFunction } from 'i18next';
+
+import { getCompassName } from '../i18n/compassNames';
+import { getFloorName, getRoomName } from '../i18n/elementNames';
+import type reviewTexts from '../i18n/en/review';
+
+export interface ReviewLocale {
+  displayFormat: DisplayFormat;
+  t: TFunction<'review'>;
+  editorT: TFunction<'editor'>;
+  siteT: TFunction<'site'>;
+}
+
+const CENTIMETERS_PER_METER = 100;
+
+function formatSmallLength(meters: number, format: DisplayFormat): string {
+  if (format.unitSystem === 'imperial') return formatLength(meters, format, 'inches');
+  const centimeters = roundToStep(meters * CENTIMETERS_PER_METER, 0.1);
+  const fractionDigits = Number.isInteger(centimeters) ? 0 : 1;
+  return `${formatNumber(centimeters, format.language, { fractionDigits })} cm`;
+}
+
+function getElementName(
+  locale: ReviewLocale,
+  project: Project,
+  kind: ElementKind,
+  id?: string | null,
+): string {
+  const element = id ? resolveElement(project, { kind, id }) : undefined;
+  switch (element?.kind) {
+    case 'room':
+      return getRoomName(locale.editorT, element.entity);
+    case 'opening':
+      return locale.t(`openingKinds.${element.entity.kind}`);
+    case 'object': {
+      const { catalogId } = element.entity;
+      return findCatalogItem(catalogId)?.name[locale.displayFormat.language] ?? catalogId;
+    }
+    default:
+      return '';
+  }
+}
+
+export function describeIssue(
+  locale: ReviewLocale,
+  project: Project,
+  issue: ReviewIssue,
+): { title: string; detail: string } {
+  const { t, editorT, displayFormat } = locale;
+  const { messageKey, measurement = 0 } = issue;
+  const values = {
+    element: getElementName(locale, project, issue.elementKind, issue.elementId),
+    obstacle: getElementName(locale, project, 'object', issue.relatedElementId),
+    floor: getFloorName(editorT, getFloor(project, issue.floorId)),
+    length: formatLength(measurement, displayFormat),
+    size: formatSmallLength(measurement, displayFormat),
+    area: formatArea(measurement, displayFormat),
+    maxRiser: formatSmallLength(MAX_COMFORTABLE_RISER, displayFormat),
+    minHeadroom: formatLength(MIN_HEADROOM, displayFormat),
+  };
+  return { title: t(`issues.${messageKey}.title`, values), detail: t(`issues.${messageKey}.detail`, values) };
+}
+
+function getFixTextKey(issue: ReviewIssue, action: ReviewFixAction): keyof typeof reviewTexts.fixes {
+  if (action.type === 'closeGap') return action.addsDoor ? 'closeGapWithDoor' : 'closeGap';
+  if (action.type !== 'addDoor') return action.type;
+  const entersReportedRoom = action.roomId === issue.elementId;
+  if (action.fromRoomId === null) return entersReportedRoom ? 'addOutsideDoor' : 'addEntranceDoor';
+  return entersReportedRoom ? 'addDoor' : 'addConnectingDoor';
+}
+
+/** Returns the text that announces a fix, and the one that confirms it. */
+export function describeFix(
+  locale: ReviewLocale,
+  project: Project,
+  issue: ReviewIssue,
+  action: ReviewFixAction,
+): { preview: string; result: string } {
+  const { t, siteT } = locale;
+  const door = action.type === 'addDoor' ? action : undefined;
+  const values = {
+    room: getElementName(locale, project, 'room', door?.roomId ?? issue.elementId),
+    fromRoom: getElementName(locale, project, 'room', door?.fromRoomId),
+    direction:
+      action.type === 'addWindow'
+        ? getCompassName(siteT, action.direction, project.northAngle).toLowerCase()
+        : '',
+  };
+  const key = getFixTextKey(issue, action);
+  return { preview: t(`fixes.${key}.preview`, values), result: t(`fixes.${key}.result`, values) };
+}

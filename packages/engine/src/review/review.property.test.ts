@@ -1,0 +1,80 @@
+import { doorlessPlanArbitrary, faultyPlanArbitrary } from '@test/arbitraries/reviewPlans';
+import { buildProjectWithWalls, buildWall, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { getIssues } from '@test/builders/reviewCases';
+import fc from 'fast-check';
+
+import { parseProjectFile, serializeProject } from '../files/projectFile';
+import { getUnitVector, offsetPoint, rotatePoint } from '../math/vector';
+import { getWallOpenings } from '../openings/openingQueries';
+import type { Project } from '../project/projectSchema';
+import { mapWallAxis } from '../walls/wallAxis';
+import { getFloorWalls } from '../walls/wallGeometry';
+import { fixReviewIssue } from './fixReviewIssue';
+import { getReviewIssueKey } from './reviewIssue';
+import { reviewProject } from './reviewProject';
+
+const PARAMETERS = { seed: 7, numRuns: 25 };
+
+function getErrorKeys(project: Project) {
+  return reviewProject(project)
+    .filter(({ severity }) => severity === 'error')
+    .map(getReviewIssueKey);
+}
+
+function fixAccessRepeatedly(project: Project): Project {
+  for (const issue of getIssues(project, 'roomWithoutAccess').reverse()) {
+    const fixedProject = fixReviewIssue(project, issue);
+    if (fixedProject) return fixAccessRepeatedly(fixedProject);
+  }
+  return project;
+}
+
+it('removes the issue and adds no error with each of the six fixes', () => {
+  const fixedCodes = new Set();
+  const property = fc.property(faultyPlanArbitrary, (project) => {
+    for (const issue of reviewProject(project)) {
+      const fixedProject = fixReviewIssue(project, issue);
+      if (!fixedProject) continue;
+      const [reloadedProject] = parseProjectFile(serializeProject(fixedProject));
+      expect(reviewProject(reloadedProject).map(getReviewIssueKey)).not.toContain(getReviewIssueKey(issue));
+      expect(getErrorKeys(project)).toEqual(expect.arrayContaining(getErrorKeys(reloadedProject)));
+      fixedCodes.add(issue.code);
+    }
+  });
+  fc.assert(property, PARAMETERS);
+  expect(fixedCodes.size).toBe(6);
+});
+
+it('makes every room of a doorless plan reachable by repeated fixes', () => {
+  const property = fc.property(doorlessPlanArbitrary, (project) => {
+    expect(getErrorKeys(fixAccessRepeatedly(project))).toEqual([]);
+  });
+  fc.assert(property, PARAMETERS);
+});
+
+it('never gives an upper room a door into the air', () => {
+  const property = fc.property(doorlessPlanArbitrary, fc.boolean(), (plan, hasStair) => {
+    const project = fixAccessRepeatedly(hasStair ? plan : { ...plan, stairs: [] });
+    const facades = getFloorWalls(project, UPPER_FLOOR_ID).walls.filter(({ isExterior }) => isExterior);
+    expect(facades.flatMap(({ wall }) => getWallOpenings(project, wall.id))).toEqual([]);
+  });
+  fc.assert(property, PARAMETERS);
+});
+
+it('never reports a corner or a T-junction', () => {
+  const thicknessArbitrary = fc.integer({ min: 5, max: 100 }).map((centimeters) => centimeters / 100);
+  const junctionArbitrary = fc.record({
+    x: fc.integer({ min: 0, max: 6 }),
+    angle: fc.integer({ min: 5, max: 175 }),
+    rotation: fc.integer({ min: 0, max: 359 }),
+    thicknesses: fc.tuple(thicknessArbitrary, thicknessArbitrary),
+  });
+  const property = fc.property(junctionArbitrary, ({ x, angle, rotation, thicknesses }) => {
+    const walls = [
+      buildWall([0, 0], [6, 0], { thickness: thicknesses[0] }),
+      buildWall([x, 0], offsetPoint([x, 0], getUnitVector(angle), 4), { thickness: thicknesses[1] }),
+    ].map((wall) => mapWallAxis(wall, (point) => rotatePoint(point, rotation)));
+    expect(getIssues(buildProjectWithWalls(walls), 'overlappingWalls')).toEqual([]);
+  });
+  fc.assert(property, { ...PARAMETERS, numRuns: 300 });
+});

@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../../e2e/support/planEditor';
+import { createProject, getTexts, importProject } from '../../e2e/support/projects';
+import { buildPlacedObject } from '../../test/builders/furnishedHouse';
+import { buildGardenHouse, buildWall, buildWindow } from '../../test/builders/projects';
+import { appendWalls, buildFaultyHouse, updateRoomAt } from '../../test/builders/reviewCases';
+import { saveScreenshot } from './saveScreenshot';
+
+async function openReview(page: Page) {
+  await page.getByRole('button', { name: getTexts().editor.topBar.review }).tap();
+  await expect(page.getByText(getTexts().projects.import.success_one)).toBeHidden();
+}
+
+function getFixButtons(page: Page) {
+  return page.getByRole('button', { name: `${getTexts().review.fix.action}:` });
+}
+
+test('review issues', async ({ page, editor }) => {
+  const { review } = getTexts();
+  const formatIssueCount = (count: number) => review.issueCount_other.replace('{{count}}', String(count));
+  await importProject(page, buildFaultyHouse());
+  await page.getByRole('button', { name: formatIssueCount(4) }).tap();
+  await getFixButtons(page).first().waitFor();
+  await saveScreenshot(page, 'review-issues');
+
+  await getFixButtons(page).first().tap();
+  await expect(page.getByText(formatIssueCount(3))).toBeVisible();
+  await saveScreenshot(page, 'review-fixed');
+
+  await page.getByRole('button', { name: review.issues.riserExceedsLimit.title }).first().tap();
+  await editor.getView();
+  await saveScreenshot(page, 'review-element-in-plan');
+});
+
+test('review with long names and imperial units', async ({ page }) => {
+  const house = updateRoomAt(buildFaultyHouse(), [8, 6], {
+    name: 'Guest bedroom for the grandparents on the north garden side',
+  });
+  await importProject(page, {
+    ...appendWalls(house, buildWall([1, 7], [3, 7]), buildWall([3, 0.25], [3, 2])),
+    unit: 'imperial',
+    stairs: [],
+    openings: [...house.openings, buildWindow({ wallId: 'wall-3', offset: 6.2 })],
+    objects: [buildPlacedObject('sofa-three-seat', { x: 0.6, y: 4 })],
+  });
+  await openReview(page);
+  await getFixButtons(page).first().waitFor();
+  await saveScreenshot(page, 'review-many-issues');
+});
+
+test('review success', async ({ page }) => {
+  await importProject(page, buildGardenHouse());
+  await openReview(page);
+  await expect(page.getByText(getTexts().review.success.title)).toBeVisible();
+  await saveScreenshot(page, 'review-success');
+});
+
+test('review of an empty project', async ({ page }) => {
+  await createProject(page);
+  await openReview(page);
+  await expect(page.getByText(getTexts().review.empty.title)).toBeVisible();
+  await saveScreenshot(page, 'review-empty');
+});
