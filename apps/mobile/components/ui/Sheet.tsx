@@ -71,9 +71,9 @@ export function Sheet({
   const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const height = Math.ceil(
-    isScrollable ? Math.min(headerHeight + contentHeight + footerHeight, maxHeight) : maxHeight,
-  );
+  // On a covered screen every measured height can be 0, which BottomSheet rejects as a snap point.
+  const measuredHeight = Math.max(headerHeight + contentHeight + footerHeight, sizes.header);
+  const height = Math.ceil(isScrollable ? Math.min(measuredHeight, maxHeight) : maxHeight);
   const snapPoints = useMemo(() => [height], [height]);
 
   const reportHeight = useEffectEvent((coveredHeight: number) => onHeightChange?.(coveredHeight));
@@ -113,7 +113,7 @@ export function Sheet({
             <FormScrollView
               style={styles.body}
               contentContainerStyle={styles.content}
-              onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
+              onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
             >
               {children}
             </FormScrollView>
