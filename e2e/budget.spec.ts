@@ -59,8 +59,9 @@ test('a measurement opens its element on its floor', async ({ page, editor }) =>
   await openLine(page, 'Brick');
   await tapButton(page, 'Outside wall · East · Floor 1');
 
-  await expect(getButton(page, 'Floor 1: floor settings')).toBeVisible();
   await expect(editor.getField('Length')).toHaveValue('3.00');
+  await editor.closeSheet();
+  await expect(getButton(page, 'Floor 1: floor settings')).toBeVisible();
 });
 
 test('price edits on a template create one copy', async ({ page }) => {
