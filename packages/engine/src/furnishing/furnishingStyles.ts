@@ -41,7 +41,8 @@ const SCANDINAVIAN_CHOICES = {
   pendant: ['pendant-dome', 'pendant-rattan'],
   ceilingLight: ['ceiling-light'],
   fabricColor: ['paint-gray', 'paint-sage', 'paint-sky', 'paint-linen'],
-  cabinetColor: ['paint-white', 'paint-sage', 'paint-sky'],
+  accentColor: ['paint-ochre', 'paint-blush'],
+  cabinetColor: ['paint-sage', 'paint-sky'],
 };
 
 const MODERN_CHOICES: StyleChoices = {
@@ -75,9 +76,10 @@ const MODERN_CHOICES: StyleChoices = {
   tableLamp: ['table-lamp-mushroom', 'table-lamp-globe'],
   floorLamp: ['floor-lamp-uplighter', 'floor-lamp-paper'],
   pendant: ['chandelier-ring', 'pendant-cluster'],
-  ceilingLight: ['ceiling-light-halo'],
+  ceilingLight: ['ceiling-light-halo', 'spotlight-plate'],
   fabricColor: ['paint-charcoal', 'paint-navy', 'paint-ochre', 'paint-cream'],
-  cabinetColor: ['paint-white', 'paint-charcoal', 'paint-navy'],
+  accentColor: ['paint-terracotta', 'paint-sage'],
+  cabinetColor: ['paint-gray', 'paint-charcoal', 'paint-navy'],
 };
 
 const CLASSIC_CHOICES: StyleChoices = {
@@ -113,6 +115,7 @@ const CLASSIC_CHOICES: StyleChoices = {
   pendant: ['chandelier-classic', 'chandelier-crystal'],
   ceilingLight: ['ceiling-light'],
   fabricColor: ['paint-burgundy', 'paint-forest', 'paint-navy', 'paint-blush'],
+  accentColor: ['paint-cream', 'paint-ochre'],
   cabinetColor: ['paint-cream', 'paint-navy', 'paint-forest'],
 };
 
@@ -149,6 +152,7 @@ const RUSTIC_CHOICES: StyleChoices = {
   pendant: ['pendant-rattan', 'pendant-drum'],
   ceilingLight: ['ceiling-light'],
   fabricColor: ['paint-terracotta', 'paint-linen', 'paint-ochre', 'paint-sage'],
+  accentColor: ['paint-forest', 'paint-burgundy'],
   cabinetColor: ['paint-sage', 'paint-cream', 'paint-terracotta'],
 };
 
@@ -185,6 +189,7 @@ const INDUSTRIAL_CHOICES: StyleChoices = {
   pendant: ['pendant-triple', 'pendant-dome'],
   ceilingLight: ['spotlight-plate', 'track-light'],
   fabricColor: ['paint-terracotta', 'paint-charcoal', 'paint-forest'],
+  accentColor: ['paint-ochre', 'paint-gray'],
   cabinetColor: ['paint-charcoal', 'paint-gray', 'paint-forest'],
 };
 

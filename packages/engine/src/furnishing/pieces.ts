@@ -8,7 +8,7 @@ import { applyPose, IDENTITY_POSE, type Volume } from './volume';
 export interface Piece extends Volume {
   catalogId: string;
   materialId?: string;
-  /** Allows the piece in front of a window. */
+  /** Allows the piece in front of a window and in a clearance. */
   isWindowTreatment?: boolean;
 }
 

@@ -1,7 +1,9 @@
 import { getBounds } from '../math/bounds';
+import { subtractShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
 import { divideInterval, getValueRange, type Interval, isInInterval } from '../math/interval';
 import type { Point } from '../math/point';
+import { getLabelPosition, getRegionArea } from '../math/polygon';
 import { roundCoordinate } from '../math/scalar';
 import { getDistance, rotatePoint, subtractVectors } from '../math/vector';
 import type { ObjectPose } from '../objects/objectGeometry';
@@ -131,6 +133,16 @@ export function placeAgainstWall(
   options: WallPlacementOptions = {},
 ): boolean {
   return alternatives.some((group) => placeGroupAgainstWall(layout, group, options));
+}
+
+/** Returns the point of the furnished space that is farthest from its edges and its furniture. */
+export function getEmptiestPoint({ furnishedSpace, contents, center }: RoomLayout): Point {
+  const regions = subtractShapes(
+    furnishedSpace.regions,
+    [...contents.solids, ...contents.rugs].map(getVolumeOutline),
+  );
+  const largestRegion = findMinimum(regions, (region) => -getRegionArea(region));
+  return largestRegion ? getLabelPosition(largestRegion) : center;
 }
 
 function getGridOffsets({ start, end }: Interval, maxDistance: number): number[] {

@@ -6,7 +6,7 @@ import { createRandom, pickRandom, type Random } from '../math/random';
 import { sumBy } from '../math/scalar';
 import { getCeilingHeightAt } from '../objects/ceilingHeight';
 import { getMountingType, getObjectSize, isFloorCovering, type ObjectPose } from '../objects/objectGeometry';
-import { getFloorEntities } from '../project/entities';
+import { getRoomObjects } from '../objects/objectQueries';
 import type { Project } from '../project/projectSchema';
 import type { Room } from '../rooms/roomSchema';
 import {
@@ -58,6 +58,8 @@ export interface RoomLayout extends RoomShell {
 
 /** A faucet, a lamp or the back of a sofa may rise this far above a window sill. */
 const MAX_HEIGHT_ABOVE_SILL = 0.35;
+/** The edge of a rug may reach this far into the space in front of a door. */
+const MAX_RUG_INTRUSION = 0.3;
 const CENTER_TOLERANCE = 0.05;
 
 /** Returns the point farthest from the edges. Where there are many, as in a rectangle, it returns the middle one. */
@@ -78,9 +80,11 @@ function addPieces(contents: LayoutContents, pieces: Piece[]): LayoutContents {
 }
 
 function createContents(project: Project, room: Room, { floorSpace, entrances }: RoomShell): LayoutContents {
-  const existingPieces = getFloorEntities(project.objects, room.floorId)
-    .filter((object) => isPointInRegion(getPosition(object), room))
-    .map((object) => ({ ...object, ...getObjectSize(object), materialId: undefined }));
+  const existingPieces = getRoomObjects(project, room).map((object) => ({
+    ...object,
+    ...getObjectSize(object),
+    materialId: undefined,
+  }));
   const empty = { addedPieces: [], solids: [], rugs: [], clearances: [], accessPoints: [] };
   const { solids, rugs } = addPieces(empty, existingPieces);
   return {
@@ -111,22 +115,25 @@ export function createRoomLayout(project: Project, room: Room, options: LayoutOp
 }
 
 function blocksWindow({ windows }: RoomLayout, piece: Piece): boolean {
-  if (piece.isWindowTreatment) return false;
   const allowance = getMountingType(piece.catalogId) === 'wall' ? 0 : MAX_HEIGHT_ABOVE_SILL;
   return overlapsAny({ ...piece, z: piece.z - allowance }, windows);
+}
+
+function doesRugFit({ furnishedSpace, contents, entrances }: RoomLayout, rug: Piece): boolean {
+  const core = { ...rug, width: rug.width - 2 * MAX_RUG_INTRUSION, depth: rug.depth - 2 * MAX_RUG_INTRUSION };
+  return !overlapsAny(rug, contents.rugs) && !overlapsAny(core, entrances) && isInSpace(rug, furnishedSpace);
 }
 
 /** Returns true if `piece`, in plan coordinates, is inside the room and clear of everything in it. */
 export function doesPieceFit(layout: RoomLayout, piece: Piece): boolean {
   const { contents, entrances, furnishedSpace, wallTops, ceilingHeight } = layout;
+  if (isFloorCovering(piece.catalogId)) return doesRugFit(layout, piece);
   if (overlapsAny(piece, entrances) || !isInSpace(piece, furnishedSpace)) return false;
-  if (isFloorCovering(piece.catalogId)) return !overlapsAny(piece, contents.rugs);
   const mountingType = getMountingType(piece.catalogId);
   return (
     (mountingType === 'ceiling' ? piece.z > 0 : piece.z + piece.height <= ceilingHeight) &&
     !overlapsAny(piece, contents.solids) &&
-    !overlapsAny(piece, contents.clearances) &&
-    !blocksWindow(layout, piece) &&
+    (piece.isWindowTreatment || !(overlapsAny(piece, contents.clearances) || blocksWindow(layout, piece))) &&
     !(mountingType === 'wall' && overlapsAny(piece, wallTops))
   );
 }

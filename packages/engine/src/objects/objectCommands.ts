@@ -13,7 +13,7 @@ import {
   type ObjectPose,
   type ObjectSize,
 } from './objectGeometry';
-import { snapObjectToWall } from './objectSnapping';
+import { areRotationsEqual, snapObjectToWall } from './objectSnapping';
 import { findSupportSurface, getRestingHeight, type ObjectDraft, RESTING_TOLERANCE } from './objectSupport';
 import { MAX_OBJECT_SCALE, MIN_OBJECT_SCALE, type PlacedObject } from './placedObjectSchema';
 import { getHeightRule, syncObjects } from './syncObjects';
@@ -105,16 +105,28 @@ export function resizeObject(
   const changes = keepsProportions
     ? { scale: length / unitLength }
     : { axisScale: getAxisScale(object, { [dimension]: length }) };
+  return scaleObject(project, object, changes);
+}
+
+export function resetObjectSize(project: Project, objectId: string): CommandResult {
+  const object = findEntity(project, 'objects', objectId);
+  return object
+    ? scaleObject(project, object, { scale: 1, axisScale: [1, 1, 1] })
+    : rejectCommand('elementNotFound');
+}
+
+function scaleObject(project: Project, object: PlacedObject, changes: ObjectChanges): CommandResult {
   const depthChange = getObjectSize({ ...object, ...changes }).depth - getObjectSize(object).depth;
   const frontShift = isAgainstWall(project, object) ? depthChange / 2 : 0;
   const [x, y] = roundPoint(
     offsetPoint([object.x, object.y], getUnitVector(object.rotation - 90), frontShift),
   );
-  return updateObject(project, objectId, { ...changes, x, y });
+  return updateObject(project, object.id, { ...changes, x, y });
 }
 
 function isAgainstWall(project: Project, object: PlacedObject): boolean {
-  return snapObjectToWall(project, object, RESTING_TOLERANCE) !== null;
+  const snap = snapObjectToWall(project, object, RESTING_TOLERANCE);
+  return snap !== null && areRotationsEqual(snap.pose.rotation, object.rotation);
 }
 
 /** Adds a copy beside an object, on a side where it is in the same room. Copies along a wall form a gapless run. */

@@ -36,6 +36,10 @@ interface FaceContact {
 /** Neighbors attract from a shorter distance than walls, so that a small gap remains possible. */
 const NEIGHBOR_TOLERANCE_RATIO = 0.5;
 
+export function areRotationsEqual(a: number, b: number): boolean {
+  return getDotProduct(getUnitVector(a), getUnitVector(b)) > 1 - TOLERANCE;
+}
+
 function getFaceContact(body: WallBody, object: ObjectDraft): FaceContact {
   const [distance, leftOffset] = toWallCoordinates(body.wall, [object.x, object.y]);
   const sideSign = leftOffset < 0 ? -1 : 1;
@@ -102,9 +106,8 @@ export function snapObjectToWall(
     .map((body) => getFaceContact(body, object))
     .filter(({ body, distance, gap }) => gap <= tolerance && distance >= 0 && distance <= body.length);
   // In a corner the object stays on the wall that it already faces away from.
-  const heading = getUnitVector(object.rotation);
   const contact = findMinimum(contacts, ({ gap, rotation }) =>
-    getDotProduct(getUnitVector(rotation), heading) > 1 - TOLERANCE ? gap - depth / 2 : gap,
+    areRotationsEqual(rotation, object.rotation) ? gap - depth / 2 : gap,
   );
   if (!contact) return null;
 

@@ -5,24 +5,26 @@ import {
   isSelfIntersecting,
   orientCounterClockwise,
 } from '../math/polygon';
-import { chainCommands, type CommandResult, rejectCommand } from '../project/commandResult';
+import { chainCommands, type Command, type CommandResult, rejectCommand } from '../project/commandResult';
 import { findEntity } from '../project/entities';
 import { polygonSchema } from '../project/fieldSchemas';
 import { MAX_COORDINATE } from '../project/limits';
 import type { Project } from '../project/projectSchema';
+import { getRoomBoundary } from '../rooms/roomBoundary';
 import type { RoomProperties } from '../rooms/roomCommands';
 import { addRoomWalls } from '../rooms/roomLayoutCommands';
-import type { RoomType } from '../rooms/roomSchema';
+import type { Room, RoomType } from '../rooms/roomSchema';
 import { createWall } from '../walls/wallCommands';
 import { isTooShort } from '../walls/wallMoveCommands';
 import { ROOM_TEMPLATES } from './roomTemplates';
+import { addTemplateFurniture, hasTemplateFurniture, removeRoomObjects } from './templateFurniture';
 import { addTemplateOpenings } from './templateOpenings';
 
 export interface RoomTemplateInput {
   floorId: string;
   /** The center lines of the walls. */
   outline: Point[];
-  /** Adds the finishes, the door and the window of this type. */
+  /** Adds the finishes, the door, the window and the furniture of this type. */
   roomType?: RoomType;
   name?: string;
 }
@@ -30,6 +32,29 @@ export interface RoomTemplateInput {
 function getTypeProperties(templateType: RoomType): Partial<RoomProperties> {
   const { floorMaterialId, wallPaintId } = ROOM_TEMPLATES[templateType];
   return { templateType, floorMaterialId, wallPaintId };
+}
+
+/** Adds the openings and furniture of `room`. A neighbor with unedited furniture is rearranged around the new door. */
+function completeRoom(
+  previousProject: Project,
+  project: Project,
+  room: Room,
+  roomType: RoomType,
+): CommandResult {
+  const neighborIds = new Set(getRoomBoundary(project, room).map(({ oppositeSpan }) => oppositeSpan.roomId));
+  const rearrangedRooms = previousProject.rooms.filter(
+    (other) =>
+      (other.id === room.id || neighborIds.has(other.id)) && hasTemplateFurniture(previousProject, other),
+  );
+  const furnishedIds = new Set([room, ...rearrangedRooms].map(({ id }) => id));
+  return chainCommands(
+    addTemplateOpenings(removeRoomObjects(project, rearrangedRooms), room, ROOM_TEMPLATES[roomType]),
+    ...[...furnishedIds].map(
+      (roomId): Command =>
+        (next) =>
+          addTemplateFurniture(next, roomId),
+    ),
+  );
 }
 
 /** Adds the walls of a room, sharing the existing walls that `outline` runs along. `createdId` is the room. */
@@ -49,6 +74,6 @@ export function addRoomTemplate(
   const result = addRoomWalls(project, fragments, getLabelPosition({ polygon, holes: [] }), properties);
   const room = result.ok && findEntity(result.project, 'rooms', result.createdId ?? '');
   return room && roomType
-    ? chainCommands(result, (next) => addTemplateOpenings(next, room, ROOM_TEMPLATES[roomType]))
+    ? chainCommands(result, (next) => completeRoom(project, next, room, roomType))
     : result;
 }

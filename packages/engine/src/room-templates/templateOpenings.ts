@@ -1,6 +1,6 @@
 import { resolveOpeningStyle } from '@atrio/catalog';
 
-import { getIntervalLength, isInInterval } from '../math/interval';
+import { divideInterval, getIntervalLength, isInInterval } from '../math/interval';
 import { addOpening, type OpeningChanges, updateOpening } from '../openings/openingCommands';
 import { placeOpening, type PlacementOptions, type WallPlacement } from '../openings/openingPlacement';
 import { getWallOpenings } from '../openings/openingQueries';
@@ -8,12 +8,17 @@ import type { Opening } from '../openings/openingSchema';
 import { acceptCommand, chainCommands, type Command, type CommandResult } from '../project/commandResult';
 import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
+import { getApproachZones, getPassageHeights } from '../review/doorClearance';
+import { searchObstacles } from '../review/obstacles';
 import { type BoundaryPart, getRoomBoundary } from '../rooms/roomBoundary';
 import type { Room } from '../rooms/roomSchema';
 import { getWallPoint } from '../walls/wallAxis';
 import type { RoomTemplate } from './roomTemplates';
 
 type OpeningType = Pick<Opening, 'kind' | 'styleId'>;
+
+const POSITION_STEP = 0.2;
+const MAX_POSITION_COUNT = 40;
 
 function getPartCenter({ start, end }: BoundaryPart): number {
   return (start + end) / 2;
@@ -36,18 +41,41 @@ function getOuterParts(project: Project, room: Room): BoundaryPart[] {
     .sort((a, b) => getPartY(a) - getPartY(b));
 }
 
-/** Returns a position in the first of `parts` that has space for an opening. */
+/** Returns positions along `part`, from its middle outwards. */
+function getCandidateDistances(part: BoundaryPart): number[] {
+  const center = getPartCenter(part);
+  const step = Math.max(POSITION_STEP, getIntervalLength(part) / MAX_POSITION_COUNT);
+  return [center, ...divideInterval(part, step)].sort((a, b) => Math.abs(a - center) - Math.abs(b - center));
+}
+
+function isBlockedByObject(
+  project: Project,
+  { wall }: BoundaryPart,
+  position: WallPlacement['position'],
+): boolean {
+  const heights = getPassageHeights(position);
+  return getApproachZones(wall, position).some(
+    (zone) => searchObstacles(project, { floorId: wall.floorId, zone, heights }).length > 0,
+  );
+}
+
+/** Returns a position in the first of `parts` that has space for an opening, clear of furniture. */
 function findPosition(
   project: Project,
   parts: BoundaryPart[],
   options: PlacementOptions,
 ): (WallPlacement['position'] & OpeningChanges) | undefined {
   for (const part of parts) {
-    const placement = placeOpening(project, part.wall.id, getPartCenter(part), options);
-    if (!placement?.fits) continue;
-    const { position } = placement;
-    if (isInInterval(position.offset + position.width / 2, part))
-      return { ...position, swingSide: part.side };
+    for (const distance of getCandidateDistances(part)) {
+      const placement = placeOpening(project, part.wall.id, distance, options);
+      if (!placement?.fits) continue;
+      const { position } = placement;
+      if (
+        isInInterval(position.offset + position.width / 2, part) &&
+        !isBlockedByObject(project, part, position)
+      )
+        return { ...position, swingSide: part.side };
+    }
   }
   return undefined;
 }

@@ -7,7 +7,7 @@ import { getLabelPosition, isPointInRegion } from '../math/polygon';
 import { sumBy, TOLERANCE } from '../math/scalar';
 import { createTranslation, type PlanTransform, transformPoint, transformPose } from '../math/transform';
 import { addVectors, getVectorLength } from '../math/vector';
-import type { PlacedObject } from '../objects/placedObjectSchema';
+import { getRoomObjects } from '../objects/objectQueries';
 import {
   acceptCommand,
   chainCommands,
@@ -60,10 +60,6 @@ function copyRoomWalls(project: Project, room: Room, transform: PlanTransform): 
       wall: mapWallAxis(wall, (point) => transformPoint(point, transform)),
       openings,
     }));
-}
-
-function getRoomObjects(project: Project, room: Room): PlacedObject[] {
-  return getFloorEntities(project.objects, room.floorId).filter(({ x, y }) => isPointInRegion([x, y], room));
 }
 
 /** Adds `fragments` and sets `properties` on the room that they enclose at `interiorPoint`, which is `createdId`. */

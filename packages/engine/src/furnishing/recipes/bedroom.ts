@@ -24,12 +24,14 @@ import { placeDesk } from './office';
 /** -1 is the left of a bed and 1 its right, as seen from its foot. */
 type SideSign = -1 | 1;
 
+const UPHOLSTERED_BED_IDS = ['bed-upholstered', 'bed-single-upholstered'];
 const MIN_DOUBLE_BEDROOM_AREA = 8.5;
 const MIN_SUITE_AREA = 17;
 const NIGHTSTAND_GAP = 0.04;
 const BEDSIDE_WIDTH = 0.56;
 const BEDSIDE_LENGTH = 1.1;
-const RUG_MARGIN = 0.42;
+/** How far a rug extends beyond the bed, by preference. */
+const RUG_MARGINS = [0.5, 0.3];
 const RUG_DEPTH = 1.7;
 const PICTURE_GAP = 0.25;
 const WINDOW_BEHIND_BED_COST = 2;
@@ -40,18 +42,23 @@ function createBedGroup(
   bedId: string,
   openSides: SideSign[],
 ): FurnitureGroup {
-  const bed = createWallPiece(bedId);
+  const bed = createWallPiece(bedId, {
+    materialId: UPHOLSTERED_BED_IDS.includes(bedId) ? selection.fabricColor : undefined,
+  });
   const nightstandOffset = (bed.width + getItemSize(selection.nightstand).width) / 2 + NIGHTSTAND_GAP;
   const nightstands = openSides.map((sign) =>
     createWallPiece(selection.nightstand, { x: sign * nightstandOffset }),
   );
   const extras = [[createWallPiece(selection.picture, { z: bed.height + PICTURE_GAP })]];
   if (openSides.length === 2) {
-    const width = bed.width + 2 * RUG_MARGIN;
-    for (const footMargin of [RUG_MARGIN, 0])
-      extras.push([
-        createPiece(selection.rug, { y: RUG_DEPTH / 2 - bed.depth - footMargin, width, depth: RUG_DEPTH }),
-      ]);
+    const rugs = RUG_MARGINS.map((margin) =>
+      createPiece(selection.rug, {
+        y: RUG_DEPTH / 2 - bed.depth - margin,
+        width: bed.width + 2 * margin,
+        depth: RUG_DEPTH,
+      }),
+    );
+    extras.push(...rugs.map((rug) => [rug]));
   }
   if (openSides.length === 2 && floorArea >= MIN_SUITE_AREA) {
     const bench = createWallPiece('bed-bench', { materialId: selection.fabricColor });
@@ -158,7 +165,8 @@ export function furnishBedroom(layout: RoomLayout): void {
     layout,
     [selection.dresser, 'dresser'].map((id) => createWallGroup(id, dresserOptions)),
   );
-  if (floorArea >= MIN_SUITE_AREA) placeInCorner(layout, [createWallGroup(selection.armchair)]);
+  if (floorArea >= MIN_SUITE_AREA)
+    placeInCorner(layout, [createWallGroup(selection.armchair, { materialId: selection.accentColor })]);
   placePlant(layout);
   placeCeilingLight(layout);
 }

@@ -1,4 +1,4 @@
-import { getItemSize } from '../../objects/objectGeometry';
+import { getItemSize, getMountingType } from '../../objects/objectGeometry';
 import { createWallGroup } from '../groups';
 import { createPiece, type FurnitureGroup } from '../pieces';
 import {
@@ -34,8 +34,9 @@ export function placeCurtains(layout: RoomLayout): void {
   }
 }
 
-/** Hangs a light in the middle of the room: `catalogId`, or else a pendant where the ceiling is high enough. */
+/** Hangs a light in the middle of a room that has none: `catalogId`, or else a pendant where the ceiling is high enough. */
 export function placeCeilingLight(layout: RoomLayout, catalogId?: string): void {
+  if (layout.contents.addedPieces.some((piece) => getMountingType(piece.catalogId) === 'ceiling')) return;
   const { pendant, ceilingLight } = layout.selection;
   const hasHighCeiling = layout.ceilingHeight - getItemSize(pendant).height >= MIN_PENDANT_CLEARANCE;
   const ids = [catalogId ?? (hasHighCeiling ? pendant : ceilingLight), 'ceiling-light'];

@@ -34,8 +34,7 @@ export function furnishDiningRoom(layout: RoomLayout): void {
     ...tables,
     smallTable,
   ]);
-  if (!layout.contents.addedPieces.some(({ catalogId }) => catalogId === selection.pendant))
-    placeCeilingLight(layout);
+  placeCeilingLight(layout);
 
   placeCurtains(layout);
   placeOnFreeWall(layout, [

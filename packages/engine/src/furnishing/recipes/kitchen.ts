@@ -2,7 +2,7 @@ import { findMinimum } from '../../math/collections';
 import { getIntervalLength } from '../../math/interval';
 import { createTableGroup, createWallGroup } from '../groups';
 import { createFrontClearance, createPiece, createStackedPiece } from '../pieces';
-import { getCornerCost, placeAgainstWall, placeFreestanding } from '../placement';
+import { getCornerCost, getEmptiestPoint, placeAgainstWall, placeFreestanding } from '../placement';
 import { placeGroup, type RoomLayout } from '../roomLayout';
 import { applyPose, getPosition, IDENTITY_POSE } from '../volume';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall } from './decoration';
@@ -10,6 +10,7 @@ import { AISLE_WIDTH, type CounterPlan, getCounterPlans } from './kitchenRuns';
 import { createKitchenUnits } from './kitchenUnits';
 
 const MIN_ISLAND_AREA = 13;
+const MIN_ISLAND_AND_TABLE_AREA = 26;
 /** From the wall behind the counter to the near edge of the island. */
 const ISLAND_DISTANCE = 1.65;
 const MAX_ISLAND_SHIFT = 0.6;
@@ -59,7 +60,8 @@ function placeBreakfastTable(layout: RoomLayout): boolean {
     centerpieceId: 'fruit-bowl',
   });
   return (
-    (layout.floorArea >= MIN_ISLAND_AREA && placeFreestanding(layout, [roundTable])) ||
+    (layout.floorArea >= MIN_ISLAND_AREA &&
+      placeFreestanding(layout, [roundTable], { target: getEmptiestPoint(layout) })) ||
     placeOnFreeWall(layout, [createWallGroup('dining-set-two', { aboveId: 'clock-wall' })])
   );
 }
@@ -67,7 +69,9 @@ function placeBreakfastTable(layout: RoomLayout): boolean {
 export function furnishKitchen(layout: RoomLayout): void {
   const plan = placeCounter(layout) ?? [];
   const hasIsland = layout.floorArea >= MIN_ISLAND_AREA && placeIsland(layout, plan);
-  if (!hasIsland && !layout.isOpenPlan) placeBreakfastTable(layout);
-  if (!layout.isOpenPlan) placeInCorner(layout, [createWallGroup('pedal-bin', { clearance: 0 })]);
+  if (!layout.isOpenPlan) {
+    if (!hasIsland || layout.floorArea >= MIN_ISLAND_AND_TABLE_AREA) placeBreakfastTable(layout);
+    placeInCorner(layout, [createWallGroup('pedal-bin', { clearance: 0 })]);
+  }
   placeCeilingLight(layout, layout.selection.ceilingLight);
 }

@@ -13,6 +13,7 @@ import {
 } from '../pieces';
 import {
   getCenterCost,
+  getEmptiestPoint,
   getNearestDistance,
   placeAgainstWall,
   placeFreestanding,
@@ -33,6 +34,7 @@ import {
 /** Distances in meters from the television's wall to the back of the sofa. */
 const WALL_TO_WALL_SPAN = { start: 2.5, end: 4.6 };
 const FREESTANDING_SPANS = [3.6, 3.1];
+const MAX_CENTERED_OFFSET = 0.9;
 const LEG_ROOM = 0.4;
 const SIDE_GAP = 0.08;
 const ARMCHAIR_GAP = 0.6;
@@ -42,6 +44,7 @@ const PICTURE_GAP = 0.35;
 const TELEVISION_CLEARANCE = 0.6;
 const MIN_TWO_ARMCHAIR_AREA = 22;
 const MIN_PIANO_AREA = 42;
+const MIN_SECOND_SEATING_AREA = 65;
 
 /** Creates a sofa with its back at y = 0, and the tables, lamps, armchairs and rug around it. */
 function createSeating(
@@ -64,6 +67,7 @@ function createSeating(
       x: sideSign * armchairOffset,
       y: tableY - SIDE_GAP,
       rotation: -90 * sideSign,
+      materialId: selection.accentColor,
     }),
   ]);
   const rugs = [RUG_MARGIN, 0].map((margin) => [
@@ -129,9 +133,12 @@ function getWallSpans({ sides }: RoomLayout): number[] {
   );
 }
 
-function placeSeatingWithTelevision(layout: RoomLayout, sofaId: string): boolean {
+/** `maxOffset` limits the distance of the television from the middle of its wall. */
+function placeSeatingWithTelevision(layout: RoomLayout, sofaId: string, maxOffset: number): boolean {
   const getCost: PositionCost = (position) =>
-    getCenterCost(position) - getNearestDistance(position, layout.entrances) / 4;
+    getCenterCost(position) > maxOffset
+      ? Infinity
+      : getCenterCost(position) - getNearestDistance(position, layout.entrances) / 4;
   const halfWidth = getItemSize(sofaId).width / 2;
   const placeAtSpan = (span: number, hasWall: boolean): boolean =>
     placeAgainstWall(layout, [createTelevisionGroup(layout, createSeating(layout, sofaId, hasWall), span)], {
@@ -153,7 +160,11 @@ function placeSeatingWithTelevision(layout: RoomLayout, sofaId: string): boolean
 function placeSeating(layout: RoomLayout): boolean {
   const sofaIds = [layout.selection.sofa, 'sofa-loveseat'];
   return (
-    sofaIds.some((sofaId) => placeSeatingWithTelevision(layout, sofaId)) ||
+    sofaIds.some((sofaId) =>
+      [MAX_CENTERED_OFFSET, Infinity].some((maxOffset) =>
+        placeSeatingWithTelevision(layout, sofaId, maxOffset),
+      ),
+    ) ||
     placeAgainstWall(
       layout,
       sofaIds.map((sofaId) => createSeating(layout, sofaId, true)),
@@ -170,6 +181,10 @@ export function furnishLivingRoom(layout: RoomLayout): void {
   placeSeating(layout);
   placeCurtains(layout);
   if (floorArea >= MIN_PIANO_AREA) placeInCorner(layout, [createWallGroup('piano-grand')]);
+  if (floorArea >= MIN_SECOND_SEATING_AREA)
+    placeFreestanding(layout, [createSeating(layout, 'sofa-loveseat', false)], {
+      target: getEmptiestPoint(layout),
+    });
   placePlant(layout);
   if (floorArea >= MIN_TWO_ARMCHAIR_AREA) {
     placeOnFreeWall(layout, [

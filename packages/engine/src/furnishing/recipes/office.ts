@@ -53,7 +53,9 @@ export function furnishOffice(layout: RoomLayout): void {
     createWallGroup('bookcase-ladder'),
   ]);
   if (floorArea >= MIN_READING_CORNER_AREA)
-    placeOnFreeWall(layout, [createWallGroup(selection.armchair, { aboveId: selection.picture })]);
+    placeOnFreeWall(layout, [
+      createWallGroup(selection.armchair, { aboveId: selection.picture, materialId: selection.accentColor }),
+    ]);
   placePlant(layout);
   placeInCorner(layout, [createWallGroup('filing-cabinet')]);
   placePicture(layout);

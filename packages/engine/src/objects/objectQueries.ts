@@ -1,0 +1,10 @@
+import { isPointInRegion } from '../math/polygon';
+import { getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import type { Room } from '../rooms/roomSchema';
+import type { PlacedObject } from './placedObjectSchema';
+
+/** Returns the objects whose center is in `room`. */
+export function getRoomObjects(project: Project, room: Room): PlacedObject[] {
+  return getFloorEntities(project.objects, room.floorId).filter(({ x, y }) => isPointInRegion([x, y], room));
+}
