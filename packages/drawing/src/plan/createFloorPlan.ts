@@ -1,12 +1,11 @@
 import { getFloorGeometry, type Project } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
-import { drawExteriorDimensions } from './exteriorDimensions';
 import { LabelLayout } from './labelLayout';
 import type { PlanOptions } from './planOptions';
 import { drawRoomLabel } from './roomLabels';
 import { drawElevators } from './symbols/elevatorSymbols';
-import { drawObjects } from './symbols/objectSymbols';
+import { drawFloorCoverings, drawRaisedObjects } from './symbols/objectSymbols';
 import { drawOpenings } from './symbols/openingSymbols';
 import { drawRamps } from './symbols/rampSymbols';
 import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
@@ -19,7 +18,7 @@ import { drawFlooring, drawWalls } from './wallPrimitives';
 export function createFloorPlan(project: Project, floorId: string, options: PlanOptions): Primitive[] {
   const contents = [
     drawRamps(project, floorId, options),
-    drawObjects(project, floorId, options),
+    drawRaisedObjects(project, floorId, options),
     drawStairs(project, floorId, options),
     drawElevators(project, floorId),
   ];
@@ -27,6 +26,7 @@ export function createFloorPlan(project: Project, floorId: string, options: Plan
   const roofPlan = options.showsRoofPlan ? drawRoofPlan(project, floorId, options) : [];
   const symbols = drawTerrain(project, floorId, options).concat(
     drawFlooring(project, floorId),
+    drawFloorCoverings(project, floorId, options),
     ...contents,
     drawWalls(project, floorId),
     openings,
@@ -39,9 +39,6 @@ export function createFloorPlan(project: Project, floorId: string, options: Plan
   const labeledRooms = roofPlan.length > 0 ? [] : getFloorGeometry(project, floorId).rooms;
   return [
     ...symbols.filter((symbol) => symbol.type !== 'text'),
-    ...(options.dimensionMode === 'exterior'
-      ? drawExteriorDimensions(project, floorId, layout, options)
-      : []),
     ...(hasWallDimensions ? drawOuterWallDimensions(project, floorId, layout, options) : []),
     ...labeledRooms.flatMap((room) => drawRoomLabel(room, layout, options)),
     ...symbols.filter((symbol) => symbol.type === 'text' && layout.reserveText(symbol)),

@@ -2,7 +2,7 @@ export * from './createFloorPlan';
 export * from './labelLayout';
 export * from './planOptions';
 export * from './symbols/elevatorSymbols';
-export * from './symbols/objectSymbols';
+export { drawObject, drawObjects } from './symbols/objectSymbols';
 export * from './symbols/openingSymbols';
 export * from './symbols/rampSymbols';
 export * from './symbols/roofSymbols';

@@ -12,6 +12,7 @@ import {
   type Point,
   type Room,
   type RoomGeometry,
+  sumBy,
 } from '@atrio/engine';
 
 import { measureText } from '../primitives/measureText';
@@ -79,7 +80,15 @@ export function isInsideRoom(bounds: Bounds, room: Room): boolean {
   );
 }
 
-/** Returns a position inside the room that is free of labels and, if there is one, free of symbols. */
+function getOverlapArea(a: Bounds, b: Bounds): number {
+  if (!doBoundsIntersect(a, b)) return 0;
+  return (
+    (Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX)) *
+    (Math.min(a.maxY, b.maxY) - Math.max(a.minY, b.minY))
+  );
+}
+
+/** Returns the position inside the room that is free of labels and covers the least area of symbols. */
 function findBlockPosition(
   block: LabelBlock,
   geometry: RoomGeometry,
@@ -92,25 +101,19 @@ function findBlockPosition(
   if (rangeX < 0 || rangeY < 0) return null;
   const symbolBounds = layout.searchSymbols(roomBounds);
 
-  function isFree(position: Point, obstacles: Bounds[]): boolean {
+  let best: { position: Point; coveredArea: number } | null = null;
+  for (const offset of [null, ...CANDIDATE_OFFSETS]) {
+    const position: Point = offset
+      ? [centerX + offset[0] * rangeX, centerY + offset[1] * rangeY]
+      : geometry.labelPosition;
     const bounds = getBlockBounds(block, position);
-    return (
-      !obstacles.some((obstacle) => doBoundsIntersect(obstacle, bounds)) &&
-      isInsideRoom(bounds, geometry.room) &&
-      !layout.overlapsLabel(bounds)
-    );
+    const coveredArea = sumBy(symbolBounds, (symbol) => getOverlapArea(symbol, bounds));
+    if (best && coveredArea >= best.coveredArea) continue;
+    if (!isInsideRoom(bounds, geometry.room) || layout.overlapsLabel(bounds)) continue;
+    if (coveredArea === 0) return position;
+    best = { position, coveredArea };
   }
-
-  if (isFree(geometry.labelPosition, symbolBounds)) return geometry.labelPosition;
-  const positions = CANDIDATE_OFFSETS.map((offset): Point => [
-    centerX + offset[0] * rangeX,
-    centerY + offset[1] * rangeY,
-  ]);
-  return (
-    positions.find((position) => isFree(position, symbolBounds)) ??
-    [geometry.labelPosition, ...positions].find((position) => isFree(position, [])) ??
-    null
-  );
+  return best?.position ?? null;
 }
 
 /** Returns the name and area of a room in the largest form that fits, or nothing if none does. */

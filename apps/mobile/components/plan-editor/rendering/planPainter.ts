@@ -44,6 +44,9 @@ interface Stroke {
 const STROKE_WIDTHS: Record<LineWeight, number> = { hairline: 0.7, thin: 1, medium: 1.3, heavy: 2 };
 const DASH_INTERVALS = [5, 4];
 const CAP_HEIGHT_EMS = 0.73;
+/** A halo keeps a label legible over furniture. */
+const HALO_WIDTH = 3.5;
+const HALO_OPACITY = 0.85;
 
 /** Paints primitives on a Skia canvas whose units are screen points, with the plan origin at (0, 0). */
 export class PlanPainter {
@@ -79,7 +82,11 @@ export class PlanPainter {
     return this.fillPaint;
   }
 
-  paintText({ text, position, size, rotation, alignment, emphasis }: TextPrimitive, color: string): void {
+  paintText(
+    { text, position, size, rotation, alignment, emphasis }: TextPrimitive,
+    color: string,
+    haloColor?: string,
+  ): void {
     const typeface = this.options.typefaces?.[emphasis === 'strong' ? 'strong' : 'regular'];
     if (!typeface) return;
     const fontSize = size * this.options.scale;
@@ -90,13 +97,9 @@ export class PlanPainter {
     this.canvas.translate(...this.toCanvasPoint(position));
     this.canvas.rotate(-rotation, 0, 0);
     const baseline = (fontSize * CAP_HEIGHT_EMS) / 2;
-    this.canvas.drawText(
-      text,
-      -width * ALIGNMENT_RATIOS[alignment],
-      baseline,
-      this.getFillPaint(color),
-      font,
-    );
+    const left = -width * ALIGNMENT_RATIOS[alignment];
+    if (haloColor) this.canvas.drawText(text, left, baseline, this.getHaloPaint(haloColor), font);
+    this.canvas.drawText(text, left, baseline, this.getFillPaint(color), font);
     this.canvas.restore();
     font.dispose();
   }
@@ -115,7 +118,11 @@ export class PlanPainter {
         return this.paintPolygon(primitive);
       case 'text':
         this.flushLines();
-        return this.paintText(primitive, getTextColor(primitive, this.options.palette));
+        return this.paintText(
+          primitive,
+          getTextColor(primitive, this.options.palette),
+          this.options.palette.background,
+        );
       case 'dimension':
         return expandDimension(primitive).forEach((part) => this.paintPrimitive(part));
     }
@@ -174,6 +181,14 @@ export class PlanPainter {
     this.strokePaint.setStrokeWidth(STROKE_WIDTHS[lineWeight]);
     this.strokePaint.setPathEffect(isDashed ? this.dashEffect : null);
     this.canvas.drawPath(path, this.strokePaint);
+  }
+
+  private getHaloPaint(color: string): SkPaint {
+    this.strokePaint.setColor(this.getColor(color));
+    this.strokePaint.setAlphaf(HALO_OPACITY);
+    this.strokePaint.setStrokeWidth(HALO_WIDTH);
+    this.strokePaint.setPathEffect(null);
+    return this.strokePaint;
   }
 
   private getColor(color: string): SkColor {

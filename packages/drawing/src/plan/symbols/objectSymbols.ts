@@ -1,8 +1,168 @@
-import type { Project } from '@atrio/engine';
+import { type CatalogCategory, findCatalogItem, getPlanSymbol, type PlanSymbol } from '@atrio/catalog';
+import {
+  createItemTransform,
+  createRectangle,
+  getBounds,
+  getFloorEntities,
+  getItemSize,
+  getMountingType,
+  getObjectSize,
+  isFloorCovering,
+  memoizeByReference,
+  type PlacedObject,
+  type Point,
+  type Project,
+} from '@atrio/engine';
 
-import type { Primitive } from '../../primitives/primitive';
+import type { Fill, Primitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
 
-export function drawObjects(_project: Project, _floorId: string, _options: SymbolOptions): Primitive[] {
-  return [];
+/** Height in meters at which a plan cuts the building. Wall items above it are dashed. */
+const CUT_HEIGHT = 1.3;
+/** Detail lines smaller than this fraction of the text size are omitted. */
+const MIN_DETAIL_RATIO = 0.45;
+const RUG_BORDER_RATIO = 0.9;
+const PLACEHOLDER_TEXT_RATIO = 0.8;
+const MAX_PLACEHOLDER_TEXT_LENGTH = 40;
+
+const CATEGORY_FILLS: Partial<Record<CatalogCategory, Fill>> = {
+  vegetation: { materialId: 'grass' },
+  pools: { materialId: 'mosaic-blue' },
+  decks: { materialId: 'deck-boards' },
+};
+const RUG_FILL: Fill = { materialId: 'carpet-oatmeal' };
+
+function createPlaceholderSymbol(catalogId: string): PlanSymbol {
+  const { width, depth } = getItemSize(catalogId);
+  const corners = createRectangle([0, 0], width, depth);
+  const diagonals = [0, 1].map((index) => [corners[index], corners[index + 2]]);
+  return { regions: [{ polygon: corners, holes: [] }], detailLines: diagonals };
+}
+
+const getVisibleLines = memoizeByReference(({ detailLines }: PlanSymbol, minSize: number): Point[][] =>
+  detailLines.filter((line) => {
+    const { minX, minY, maxX, maxY } = getBounds(line);
+    return Math.hypot(maxX - minX, maxY - minY) >= minSize;
+  }),
+);
+
+/** A border replaces the pattern of a rug, which would compete with the furniture and the label on it. */
+function getRugBorders({ regions }: PlanSymbol): Point[][] {
+  return regions.map(({ polygon }) =>
+    [...polygon, polygon[0]].map(([x, y]) => [x * RUG_BORDER_RATIO, y * RUG_BORDER_RATIO]),
+  );
+}
+
+function isRug(catalogId: string): boolean {
+  return findCatalogItem(catalogId)?.kind === 'rug';
+}
+
+function isOverhead({ catalogId, z }: PlacedObject): boolean {
+  const mountingType = getMountingType(catalogId);
+  return mountingType === 'ceiling' || (mountingType === 'wall' && z > CUT_HEIGHT);
+}
+
+function getFill({ catalogId, materialId }: PlacedObject): Fill {
+  if (materialId) return { materialId };
+  if (isRug(catalogId)) return RUG_FILL;
+  const category = findCatalogItem(catalogId)?.category;
+  return (category && CATEGORY_FILLS[category]) ?? 'background';
+}
+
+/** Returns the symbol of `object` without the detail lines that are smaller than `minDetailSize` meters. */
+export function drawObject(object: PlacedObject, minDetailSize: number): Primitive[] {
+  const { id: elementId, catalogId, scale } = object;
+  const symbol = getPlanSymbol(catalogId) ?? createPlaceholderSymbol(catalogId);
+  const transformPoint = createItemTransform(object);
+  const silhouette = symbol.regions.map(({ polygon, holes }) => ({
+    type: 'polygon' as const,
+    layer: 'objects' as const,
+    elementId,
+    points: polygon.map(transformPoint),
+    holes: holes.map((hole) => hole.map(transformPoint)),
+  }));
+  if (isOverhead(object))
+    return silhouette.map((region) => ({ ...region, lineWeight: 'hairline', isDashed: true }));
+
+  const lineWeight =
+    isFloorCovering(catalogId) || getMountingType(catalogId) === 'surface' ? 'hairline' : 'thin';
+  const detailLines = isRug(catalogId)
+    ? getRugBorders(symbol)
+    : getVisibleLines(symbol, roundToPowerOfTwo(minDetailSize / scale));
+  return [
+    ...silhouette.map((region): Primitive => ({ ...region, lineWeight, fill: getFill(object) })),
+    ...detailLines.map((line): Primitive => ({
+      type: 'polyline',
+      layer: 'objects',
+      elementId,
+      points: line.map(transformPoint),
+      lineWeight: 'hairline',
+    })),
+  ];
+}
+
+const drawCachedObject = memoizeByReference(drawObject);
+
+/** Limits the number of detail levels that the caches hold. */
+function roundToPowerOfTwo(value: number): number {
+  return 2 ** Math.round(Math.log2(value));
+}
+
+/** Returns the height by which symbols are stacked. An object on a worktop is above it, whatever its faucet's height. */
+function getStackingHeight(object: PlacedObject): number {
+  const item = findCatalogItem(object.catalogId);
+  const itemHeight =
+    item?.walkableSurfaces?.[0]?.height ?? item?.surfaceHeight ?? getItemSize(object.catalogId).height;
+  return object.z + itemHeight * object.scale * object.axisScale[2];
+}
+
+const getPaintingOrder = memoizeByReference((objects: PlacedObject[]) => {
+  const sorted = objects
+    .map((object) => ({ object, height: getStackingHeight(object) }))
+    .sort((a, b) => a.height - b.height)
+    .map(({ object }) => object);
+  const isOnFloor = ({ catalogId, z }: PlacedObject): boolean => z <= 0 && isFloorCovering(catalogId);
+  return {
+    coverings: sorted.filter(isOnFloor),
+    raisedObjects: sorted.filter((object) => !isOnFloor(object)),
+  };
+});
+
+function drawSymbols(objects: PlacedObject[], { textSize }: SymbolOptions): Primitive[] {
+  const minDetailSize = roundToPowerOfTwo(MIN_DETAIL_RATIO * textSize);
+  return objects.flatMap((object) => drawCachedObject(object, minDetailSize));
+}
+
+function drawPlaceholderLabel(object: PlacedObject, { textSize }: SymbolOptions): Primitive {
+  const { width, depth } = getObjectSize(object);
+  const size = PLACEHOLDER_TEXT_RATIO * textSize;
+  return {
+    type: 'text',
+    layer: 'objects',
+    elementId: object.id,
+    text: object.catalogId.replace(/\s+/g, ' ').slice(0, MAX_PLACEHOLDER_TEXT_LENGTH),
+    position: [object.x, object.y - Math.max(width, depth) / 2 - size],
+    size,
+    rotation: 0,
+    alignment: 'center',
+    emphasis: 'muted',
+  };
+}
+
+/** Returns the rugs and paving of a floor, which lie under every other symbol. */
+export function drawFloorCoverings(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
+  return drawSymbols(getPaintingOrder(getFloorEntities(project.objects, floorId)).coverings, options);
+}
+
+/** Returns the objects other than floor coverings, from the lowest to the highest. */
+export function drawRaisedObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
+  const { raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
+  const unknownObjects = raisedObjects.filter(({ catalogId }) => !findCatalogItem(catalogId));
+  return drawSymbols(raisedObjects, options).concat(
+    unknownObjects.map((object) => drawPlaceholderLabel(object, options)),
+  );
+}
+
+export function drawObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
+  return drawFloorCoverings(project, floorId, options).concat(drawRaisedObjects(project, floorId, options));
 }

@@ -1,0 +1,80 @@
+import { catalogItems } from '@atrio/catalog';
+import { getBounds, getObjectOutline } from '@atrio/engine';
+import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildRectangleProject, GROUND_FLOOR_ID } from '@test/builders/projects';
+
+import { getPrimitiveBounds } from '../../primitives/primitiveBounds';
+import { createFloorPlan } from '../createFloorPlan';
+import { drawObjects } from './objectSymbols';
+
+const OPTIONS = { displayFormat: { unitSystem: 'metric', language: 'en' }, textSize: 0.2 } as const;
+const room = buildRectangleProject({ width: 6, depth: 5 });
+
+const drawSymbols = (objects, options = {}) =>
+  drawObjects({ ...room, objects }, GROUND_FLOOR_ID, { ...OPTIONS, ...options });
+
+it('has a silhouette for every catalog item', () => {
+  expect(
+    catalogItems.filter(({ id }) => drawSymbols([buildPlacedObject(id)])[0]?.type !== 'polygon'),
+  ).toEqual([]);
+});
+
+it('fits the symbol to a moved, rotated and stretched object', () => {
+  const bed = buildPlacedObject('bed-double', { x: 3, y: 2, rotation: 90, axisScale: [1.5, 1, 1] });
+  const { minX, maxY } = getBounds(getObjectOutline(bed));
+  expect(getPrimitiveBounds(drawSymbols([bed]))).toMatchObject({
+    minX: expect.closeTo(minX, 1),
+    maxY: expect.closeTo(maxY, 1),
+  });
+});
+
+it('paints a rug, a table and a lamp from the lowest to the highest', () => {
+  const objects = [
+    buildPlacedObject('table-lamp', { z: 0.75 }),
+    buildPlacedObject('dining-table'),
+    buildPlacedObject('rug-round'),
+  ];
+  expect([...new Set(drawSymbols(objects).map(({ elementId }) => elementId))]).toEqual([
+    'rug-round',
+    'dining-table',
+    'table-lamp',
+  ]);
+});
+
+it.each(['kitchen-wall', 'pendant-dome'])('draws an overhead %s dashed and unfilled', (catalogId) => {
+  const [symbol] = drawSymbols([buildPlacedObject(catalogId, { z: 1.45 })]);
+  expect(symbol).toMatchObject({ isDashed: true });
+  expect(symbol).not.toHaveProperty('fill');
+});
+
+it('omits small details at a distant zoom', () => {
+  const objects = [buildPlacedObject('kitchen-hob-gas')];
+  expect(drawSymbols(objects, { textSize: 2 }).length).toBeLessThan(
+    drawSymbols(objects, { textSize: 0.05 }).length,
+  );
+});
+
+it.each(['old-piano', '__proto__'])('labels a placeholder with the unknown id %s', (catalogId) => {
+  expect(drawSymbols([buildPlacedObject(catalogId)])).toMatchObject([
+    { type: 'polygon' },
+    { type: 'polyline' },
+    { type: 'polyline' },
+    { text: catalogId },
+  ]);
+});
+
+it('reuses the primitives of an unchanged object', () => {
+  const stool = buildPlacedObject('stool');
+  expect(drawSymbols([stool, buildPlacedObject('wardrobe')])[0]).toBe(drawSymbols([stool])[0]);
+});
+
+it('moves the room label off a bed in the middle of the room', () => {
+  const project = { ...room, objects: [buildPlacedObject('bed-double', { x: 3, y: 2.5 })] };
+  const plan = createFloorPlan(project, GROUND_FLOOR_ID, {
+    ...OPTIONS,
+    dimensionMode: 'none',
+    getRoomName: () => 'Bedroom',
+  });
+  const [x, y] = plan.find((primitive) => primitive.type === 'text').position;
+  expect(Math.hypot(x - 3, y - 2.5)).toBeGreaterThan(1.2);
+});
