@@ -12,6 +12,8 @@ const settingsSchema = z.object({
   language: z.enum(LANGUAGES).nullable().catch(null),
   unitSystem: z.enum(UNIT_SYSTEMS).catch('metric'),
   palette: z.enum(PALETTE_NAMES).catch('standard'),
+  /** The catalog items that were placed last, newest first. */
+  recentCatalogIds: z.array(z.string()).catch([]),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -19,6 +19,8 @@ interface MaterialPickerProps {
   materialId: string;
   /** Choices that are not catalog materials, such as an object's original finish. */
   leadingOptions?: PictureOption<string>[];
+  /** The materials in the row. The default is a sample of every category of `usage`. */
+  quickMaterials?: Material[];
   onSelect: (materialId: string) => void;
   onApplyToFloor?: (materialId: string) => void;
 }
@@ -44,6 +46,7 @@ export function MaterialPicker({
   usage,
   materialId,
   leadingOptions,
+  quickMaterials = getQuickMaterials(usage),
   onSelect,
   onApplyToFloor,
 }: MaterialPickerProps): ReactNode {
@@ -51,7 +54,7 @@ export function MaterialPicker({
   const language = useLanguage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const options = [...(leadingOptions ?? []), ...createMaterialOptions(getQuickMaterials(usage), language)];
+  const options = [...(leadingOptions ?? []), ...createMaterialOptions(quickMaterials, language)];
   if (!options.some((option) => option.value === materialId)) {
     options.unshift({
       value: materialId,

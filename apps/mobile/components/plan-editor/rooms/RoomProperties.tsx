@@ -21,6 +21,7 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
+import { FurnishRoomRow } from '../objects/FurnishRoomRow';
 import { ElementSheet } from '../properties/ElementSheet';
 import { RotationRow } from '../properties/RotationRow';
 import { useRoomName } from '../useElementNames';
@@ -66,6 +67,7 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
         value={room.templateType ?? 'none'}
         onChange={(value) => changeRoom({ templateType: value === 'none' ? null : value })}
       />
+      <FurnishRoomRow room={room} />
       <MaterialPicker
         label={t('room.floorMaterial')}
         usage="floor"

@@ -31,7 +31,11 @@ export function findTappedElement(point: Point, context: EditorContext): Element
     ({ room, labelPosition }) =>
       room.id === directHit?.id && getDistance(labelPosition, point) <= touchRadius,
   );
-  return isRoomCenter ? directHit : findElementAt(project, floorId, point, touchRadius);
+  if (isRoomCenter) return directHit;
+  const nearHit = findElementAt(project, floorId, point, touchRadius);
+  // The touch targets of furniture overlap each other and cover most of a room, so the direct hit decides.
+  const involvesObject = directHit?.kind === 'object' || nearHit?.kind === 'object';
+  return involvesObject ? (directHit ?? nearHit) : nearHit;
 }
 
 export function findDraggedElement(point: Point, context: EditorContext): ElementRef | null {

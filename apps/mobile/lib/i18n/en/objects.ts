@@ -1,1 +1,50 @@
-export default {};
+export default {
+  catalog: {
+    title: 'Catalog',
+    search: 'Search furniture, plants, columns',
+    categories: 'Categories',
+    recent: 'Recent',
+    recentHeading: 'Recently placed',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
+    noResults: {
+      title: 'Nothing matches your search',
+      message: 'Check the spelling, or try a more general word such as “table” or “tree”.',
+      action: 'Clear search',
+    },
+    noRecentItems: {
+      title: 'No recent objects',
+      message: 'The objects that you place appear here, ready to use again.',
+      action: 'Browse the catalog',
+    },
+  },
+  properties: {
+    unknownTitle: 'Unknown object',
+    unknownMessage: 'This object is not in the catalog. It stays in the project and is drawn as a box.',
+    width: 'Width',
+    depth: 'Depth',
+    height: 'Height',
+    keepProportions: 'Keep proportions',
+    resetSize: 'Original size',
+    elevation: 'Height above the floor',
+    resetElevation: 'Reset height',
+    raise: 'Raise',
+    lower: 'Lower',
+    material: 'Material',
+    originalMaterial: 'Original',
+  },
+  furnishing: {
+    action: 'Furnish this room',
+    title: 'Choose a style',
+    confirm: 'Furnish',
+    done: 'Room furnished',
+    noSpace: 'No furniture fits in this room',
+    styles: {
+      scandinavian: 'Scandinavian',
+      modern: 'Modern',
+      classic: 'Classic',
+      rustic: 'Rustic',
+      industrial: 'Industrial',
+    },
+  },
+};

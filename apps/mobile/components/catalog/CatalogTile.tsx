@@ -1,0 +1,52 @@
+import type { CatalogItem } from '@atrio/catalog';
+import { getItemSize } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { colors, opacity, radius, spacing } from '@/constants/theme';
+import { formatFootprint } from '@/lib/catalog/formatFootprint';
+import { useDisplayFormat } from '@/lib/hooks';
+
+import { ItemThumbnail } from './ItemThumbnail';
+
+interface CatalogTileProps {
+  item: CatalogItem;
+  width: number;
+  onPress: () => void;
+}
+
+const PICTURE_ASPECT_RATIO = 1.08;
+
+export function CatalogTile({ item, width, onPress }: CatalogTileProps): ReactNode {
+  const displayFormat = useDisplayFormat();
+  const name = item.name[displayFormat.language];
+  const footprint = formatFootprint(getItemSize(item.id), displayFormat);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${name}, ${footprint}`}
+      onPress={onPress}
+      style={({ pressed }) => [{ width }, pressed && styles.pressed]}
+    >
+      <View style={styles.picture}>
+        <ItemThumbnail catalogId={item.id} />
+      </View>
+      <AppText variant="label">{name}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {footprint}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacity.pressed },
+  picture: {
+    aspectRatio: PICTURE_ASPECT_RATIO,
+    marginBottom: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+});

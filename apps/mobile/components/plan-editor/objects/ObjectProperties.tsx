@@ -1,0 +1,65 @@
+import { CATALOG_CATEGORY_NAMES, findCatalogItem, getMaterialsByUsage } from '@atrio/catalog';
+import { type CommandResult, findEntity, type ObjectChanges, updateObject } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
+import { NoticeBanner } from '@/components/ui';
+import { useApplyCommand, useLanguage, useProject } from '@/lib/hooks';
+
+import type { ElementPropertiesProps } from '../features/editorFeature';
+import { MaterialPicker } from '../materials/MaterialPicker';
+import { ElementSheet } from '../properties/ElementSheet';
+import { PoseFields } from '../structures/PoseFields';
+import { structureStyles } from '../structures/structureStyles';
+import { ObjectElevationField } from './ObjectElevationField';
+import { ObjectSizeFields } from './ObjectSizeFields';
+
+/** The picker's value for the model's own colors. No material has an empty id. */
+const ORIGINAL_MATERIAL = '';
+const FURNITURE_MATERIALS = getMaterialsByUsage('object').filter(
+  ({ category }) => category === 'paint' || category === 'timber',
+);
+
+export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNode {
+  const { t } = useTranslation('objects');
+  const language = useLanguage();
+  const applyCommand = useApplyCommand();
+  const object = findEntity(useProject(), 'objects', elementId);
+  if (!object) return null;
+
+  const item = findCatalogItem(object.catalogId);
+  const applyChanges = (changes: ObjectChanges): CommandResult =>
+    applyCommand((project) => updateObject(project, elementId, changes));
+
+  return (
+    <ElementSheet
+      element={{ kind: 'object', id: elementId }}
+      title={item?.name[language] ?? t('properties.unknownTitle')}
+      subtitle={item ? CATALOG_CATEGORY_NAMES[item.category][language] : object.catalogId}
+    >
+      {!item && <NoticeBanner message={t('properties.unknownMessage')} style={structureStyles.block} />}
+      <ObjectSizeFields object={object} />
+      {item && (
+        <MaterialPicker
+          label={t('properties.material')}
+          usage="object"
+          quickMaterials={item.category === 'architecture' ? undefined : FURNITURE_MATERIALS}
+          materialId={object.materialId ?? ORIGINAL_MATERIAL}
+          leadingOptions={[
+            {
+              value: ORIGINAL_MATERIAL,
+              label: t('properties.originalMaterial'),
+              picture: <ItemThumbnail catalogId={item.id} />,
+            },
+          ]}
+          onSelect={(materialId) =>
+            applyChanges({ materialId: materialId === ORIGINAL_MATERIAL ? undefined : materialId })
+          }
+        />
+      )}
+      <PoseFields pose={object} onMove={applyChanges} onRotate={(rotation) => applyChanges({ rotation })} />
+      <ObjectElevationField object={object} />
+    </ElementSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Page } from '@playwright/test';
+
+import { buildRectangleProject } from '../test/builders/projects';
+import { expect, type PlanEditor, test } from './support/planEditor';
+import { getButton, importProject, tapButton } from './support/projects';
+import { captureScene, openViewer } from './support/viewer';
+
+function getSofaTile(page: Page) {
+  return getButton(page, '3-seat sofa, 2.30 × 0.91 m');
+}
+
+async function placeSofa(page: Page, editor: PlanEditor) {
+  await editor.activateTool('object');
+  await page.getByRole('searchbox').fill('sofá');
+  await expect(page.getByRole('heading', { name: /\d+ results/ })).toBeVisible();
+  await getSofaTile(page).tap();
+}
+
+test.beforeEach(async ({ page }) => {
+  await importProject(page, buildRectangleProject({ width: 6, depth: 5 }));
+});
+
+test('a sofa that is found by search and moved to a wall is in the budget and in 3D', async ({
+  page,
+  editor,
+}) => {
+  const editorUrl = page.url();
+  await openViewer(page);
+  const emptyScene = await captureScene(page);
+  await page.goto(editorUrl);
+
+  await placeSofa(page, editor);
+  await editor.dragPointer([3, 2.5], [5.3, 2.5]);
+  await expect(editor.getField('X')).toHaveValue('5.445');
+  await expect(editor.getField('Rotation')).toHaveValue('270');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+
+  await tapButton(page, 'Budget');
+  await expect(page.getByText('3-seat sofa', { exact: true }).filter({ visible: true })).toBeVisible();
+
+  await openViewer(page);
+  expect(await captureScene(page)).not.toBe(emptyScene);
+});
+
+test('a placed item is among the recent items after a restart', async ({ page, editor }) => {
+  await placeSofa(page, editor);
+  await expect(editor.getField('Width')).toHaveValue('2.30');
+  await page.reload();
+
+  await editor.activateTool('object');
+  await tapButton(page, 'Recent');
+  await expect(page.getByRole('heading', { name: 'Recently placed' })).toBeVisible();
+  await expect(getSofaTile(page)).toBeVisible();
+});

@@ -1,0 +1,79 @@
+import { CATALOG_CATEGORY_NAMES, findCatalogItem } from '@atrio/catalog';
+import type { Page } from '@playwright/test';
+
+import { test } from '../../e2e/support/planEditor';
+import { getTexts, importProject, tapButton } from '../../e2e/support/projects';
+import { selectOption } from '../../e2e/support/viewer';
+import { buildPlacedObject } from '../../test/builders/furnishedHouse';
+import { buildHouseWithFurnishedRooms } from '../../test/builders/furnishedRooms';
+import { buildRectangleProject } from '../../test/builders/projects';
+import { saveScreenshot } from './saveScreenshot';
+
+function getLanguage() {
+  return test.info().project.name.startsWith('es') ? 'es' : 'en';
+}
+
+async function saveCatalogScreenshot(page: Page, name: string) {
+  await page.getByRole('searchbox').tap({ trial: true });
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await saveScreenshot(page, name);
+}
+
+test('catalog and object properties', async ({ page, editor, touch }) => {
+  const { catalog, properties } = getTexts().objects;
+  const project = buildRectangleProject({ width: 6, depth: 5 });
+  await importProject(page, { ...project, objects: [buildPlacedObject('old-piano', { x: 1, y: 1.2 })] });
+
+  await editor.activateTool('object');
+  await saveCatalogScreenshot(page, 'catalog');
+  await tapButton(page, catalog.recent);
+  await saveCatalogScreenshot(page, 'catalog-recent-empty');
+  await tapButton(page, CATALOG_CATEGORY_NAMES.architecture[getLanguage()]);
+  await saveCatalogScreenshot(page, 'catalog-architecture');
+  await page.getByRole('searchbox').fill('zzz');
+  await saveCatalogScreenshot(page, 'catalog-no-results');
+  await page.getByRole('searchbox').fill('couch');
+  await saveCatalogScreenshot(page, 'catalog-search');
+
+  await page.getByRole('button', { name: findCatalogItem('sofa-three-seat')!.name[getLanguage()] }).tap();
+  await editor.getView();
+  await saveScreenshot(page, 'object-properties');
+  await editor.startDrag([3, 2.5], [5.3, 2.5]);
+  await saveScreenshot(page, 'object-drag');
+  await touch.releasePointer();
+  await editor.submitField(properties.depth, '1.2');
+  await editor.submitField(properties.width, '0');
+  await saveScreenshot(page, 'object-properties-error');
+  await tapButton(page, properties.raise);
+  await saveScreenshot(page, 'object-properties-position');
+  await editor.selectElementAt([1, 1.2]);
+  await editor.getView();
+  await saveScreenshot(page, 'object-unknown');
+});
+
+test('catalog in an imperial project', async ({ page }) => {
+  const project = buildRectangleProject({ width: 6, depth: 5 });
+  await importProject(page, { ...project, unit: 'imperial' });
+  await tapButton(page, getTexts().editor.tools.object);
+  await saveCatalogScreenshot(page, 'catalog-imperial');
+});
+
+test('furnished plan', async ({ page, editor }) => {
+  await importProject(page, buildHouseWithFurnishedRooms());
+  await editor.getView();
+  await saveScreenshot(page, 'object-plan');
+});
+
+test('furnishing a room', async ({ page, editor }) => {
+  const { editor: editorTexts, objects } = getTexts();
+  await importProject(page, buildRectangleProject({ width: 6, depth: 4.6 }));
+  await editor.selectElementAt([3, 2.3]);
+  await tapButton(page, editorTexts.roomTypes.livingRoom);
+  await tapButton(page, objects.furnishing.action);
+  await selectOption(page, objects.furnishing.styles.modern);
+  await saveScreenshot(page, 'object-furnishing-styles');
+  await tapButton(page, objects.furnishing.confirm);
+  await editor.closeSheet();
+  await editor.getView();
+  await saveScreenshot(page, 'object-furnished-room');
+});
