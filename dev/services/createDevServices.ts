@@ -5,6 +5,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { Services } from '@/lib/services/services';
 import { createSqliteProjectRepository, DATABASE_NAME } from '@/lib/storage/sqliteProjectRepository';
 
+import { createBrowserArServices } from './ar/browserArServices';
 import { createBrowserDeviceState } from './browserDeviceState';
 import { downloadFile, pickBrowserFile } from './browserFiles';
 import { createCanvasCapture } from './canvasCapture';
@@ -28,6 +29,7 @@ export function createDevServices(): Services {
   const sqliteRepository = createSqliteProjectRepository(() => openDatabaseAsync(DATABASE_NAME));
 
   return {
+    ...createBrowserArServices(deviceState, fileStorage),
     assetReader: { readAsset: fetchAsset },
     filePicker: { pickFile: () => pickBrowserFile(fileStorage) },
     fileStorage,

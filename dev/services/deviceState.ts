@@ -1,4 +1,14 @@
+import type { TrackingState } from '@/lib/services/arSession';
 import { StorageFullError } from '@/lib/services/storageFullError';
+
+/** In meters and degrees. At `yaw` 0 the camera faces -Z, and a negative `pitch` points it down. */
+export interface SimulatedPhonePose {
+  x: number;
+  z: number;
+  height: number;
+  yaw: number;
+  pitch: number;
+}
 
 /** The conditions that the stand-ins simulate. They read them on every call. */
 export interface DeviceState {
@@ -8,6 +18,11 @@ export interface DeviceState {
   location: 'granted' | 'denied' | 'unavailable';
   photoPermission: 'granted' | 'denied';
   hasVideoEncoder: boolean;
+  /** The answer to a request for the camera. */
+  cameraPermission: 'granted' | 'denied';
+  arPlatform: 'android' | 'ios' | 'unsupported';
+  arTracking: TrackingState | 'noPlane' | 'interrupted' | 'failed';
+  phonePose: SimulatedPhonePose;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -16,6 +31,10 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   location: 'granted',
   photoPermission: 'granted',
   hasVideoEncoder: true,
+  cameraPermission: 'granted',
+  arPlatform: 'android',
+  arTracking: 'normal',
+  phonePose: { x: 0, z: 0, height: 1.5, yaw: 0, pitch: -6 },
 };
 
 export function assertFreeStorage(deviceState: DeviceState): void {

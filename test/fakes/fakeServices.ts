@@ -1,5 +1,7 @@
 import type { Services } from '@/lib/services/services';
 
+import { createFakeArSession } from '../../dev/services/ar/fakeArSession';
+import { createFakeCamera } from '../../dev/services/ar/fakeCamera';
 import { assertFreeStorage, DEFAULT_DEVICE_STATE } from '../../dev/services/deviceState';
 import { createFakeLocationProvider } from '../../dev/services/fakeLocationProvider';
 import { createFakeSceneRecorder } from '../../dev/services/fakeSceneRecorder';
@@ -17,7 +19,9 @@ export function createFakeServices() {
   const sharedFiles: { name: string; uri: string; mimeType: string }[] = [];
 
   const services = {
+    arSession: createFakeArSession(deviceState),
     assetReader: { readAsset: jest.fn(async () => new ArrayBuffer(0)) },
+    camera: createFakeCamera(deviceState),
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     fileStorage,
     haptics: { playTick: jest.fn() },

@@ -1,4 +1,6 @@
+import type { ArSession } from './arSession';
 import type { AssetReader } from './assetReader';
+import type { Camera } from './camera';
 import type { FilePicker } from './filePicker';
 import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
@@ -15,7 +17,9 @@ import type { ViewCapture } from './viewCapture';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface Services {
+  arSession: ArSession;
   assetReader: AssetReader;
+  camera: Camera;
   filePicker: FilePicker;
   fileStorage: FileStorage;
   haptics: Haptics;

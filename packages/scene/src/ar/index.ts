@@ -1,1 +1,4 @@
-export {};
+export * from './arModel';
+export * from './arPose';
+export type { ByteRange, MeshEntry } from './meshFile';
+export * from './modelLayout';

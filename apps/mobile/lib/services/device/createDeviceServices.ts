@@ -5,7 +5,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createSqliteProjectRepository, DATABASE_NAME } from '../../storage/sqliteProjectRepository';
 import type { Services } from '../services';
+import { deviceArSession } from './deviceArSession';
 import { deviceAssetReader } from './deviceAssetReader';
+import { deviceCamera } from './deviceCamera';
 import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFileStorage } from './deviceFileStorage';
 import { deviceLocationProvider } from './deviceLocationProvider';
@@ -20,7 +22,9 @@ import { deleteTemporaryFiles } from './temporaryFiles';
 export function createDeviceServices(): Services {
   deleteTemporaryFiles();
   return {
+    arSession: deviceArSession,
     assetReader: deviceAssetReader,
+    camera: deviceCamera,
     filePicker: deviceFilePicker,
     fileStorage: deviceFileStorage,
     haptics: { playTick: () => void selectionAsync() },

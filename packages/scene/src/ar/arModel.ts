@@ -1,0 +1,94 @@
+import { getBaseHeight, groupItems, type Project, sumBy } from '@atrio/engine';
+import { Matrix4 } from 'three';
+
+import { encodeGlb } from '../exporters/exportGlb';
+import type { ExportLoaders } from '../exporters/exportLoaders';
+import { buildExportGroups, type ExportPart, MODEL_PROGRESS } from '../exporters/exportModel';
+import { getPlacedParts, type PlacedPart } from '../exporters/placedParts';
+import { type CompleteStep, createTaskScheduler, type TaskOptions } from '../tasks/taskScheduler';
+import { getArSolids } from './arSolids';
+import { mergeParts } from './mergeParts';
+import { encodeMeshFile } from './meshFile';
+import type { ArModelLayout } from './modelLayout';
+
+/** SceneView reads `glb`. SceneKit cannot, and gets `meshes`. Each name is also the file extension. */
+export type ArModelFormat = 'glb' | 'meshes';
+
+export interface ArModel {
+  /** One mesh for each material, in the frame of the model's layout. */
+  meshes: ExportPart[];
+  /** True if the furniture was left out to respect the triangle limit. */
+  omitsFurniture: boolean;
+}
+
+export interface ArModelOptions extends TaskOptions {
+  maxTriangleCount?: number;
+}
+
+/** About 100 MB of mesh buffers. */
+const MAX_TRIANGLE_COUNT = 1_500_000;
+
+export class ArModelTooLargeError extends Error {
+  constructor(maxTriangleCount: number) {
+    super(`The model without furniture exceeds maxTriangleCount, which is ${maxTriangleCount}`);
+  }
+}
+
+/** Returns `project` without terrain, with the objects that stood on it at the level of the ground floor. */
+function removeTerrain(project: Project): Project {
+  const objects = project.objects.map((object) => ({
+    ...object,
+    z: object.z - getBaseHeight(project, object),
+  }));
+  return { ...project, objects, terrainFeatures: [] };
+}
+
+async function buildMeshes(
+  parts: PlacedPart[],
+  { matrix }: ArModelLayout,
+  completeStep: CompleteStep,
+): Promise<ExportPart[]> {
+  let progress = MODEL_PROGRESS;
+  const completePart = (): Promise<void> => completeStep((progress += (1 - MODEL_PROGRESS) / parts.length));
+  const meshes: ExportPart[] = [];
+  for (const [material, materialParts] of groupItems(parts, (part) => part.material)) {
+    meshes.push({ material, geometry: await mergeParts(materialParts, matrix, completePart) });
+  }
+  return meshes;
+}
+
+/** Builds the part of `project` that is above ground. Rejects with `ArModelTooLargeError` past the triangle limit. */
+export async function buildArModel(
+  project: Project,
+  layout: ArModelLayout,
+  loaders: ExportLoaders,
+  { maxTriangleCount = MAX_TRIANGLE_COUNT, ...taskOptions }: ArModelOptions = {},
+): Promise<ArModel> {
+  const completeStep = createTaskScheduler(taskOptions);
+  const levelProject = removeTerrain(project);
+  for (const includesFurniture of [true, false]) {
+    const options = {
+      includesFurniture,
+      includesTerrain: false,
+      includesBasements: false,
+      getSolids: getArSolids,
+    };
+    const parts = getPlacedParts(await buildExportGroups(levelProject, loaders, options, completeStep));
+    if (sumBy(parts, (part) => part.indices.length / 3) <= maxTriangleCount) {
+      return { meshes: await buildMeshes(parts, layout, completeStep), omitsFurniture: !includesFurniture };
+    }
+  }
+  throw new ArModelTooLargeError(maxTriangleCount);
+}
+
+/** Returns the chunks of a model file. Encode a model once: the GLB encoder changes its geometry. */
+export function encodeArModel(
+  { meshes }: ArModel,
+  format: ArModelFormat,
+  signal?: AbortSignal,
+): AsyncIterable<Uint8Array> {
+  const completeStep = createTaskScheduler({ signal });
+  if (format === 'meshes') return encodeMeshFile(meshes, completeStep);
+  const name = 'model';
+  return encodeGlb(name, [{ name, nodes: [{ name, parts: meshes, pose: new Matrix4() }] }], completeStep);
+}
