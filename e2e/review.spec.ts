@@ -41,8 +41,9 @@ test('tapping an issue centers the plan on its element, on its floor', async ({ 
   await tapButton(page, 'Warning: Bedroom has no window');
 
   await expect(editor.getField('Name')).toHaveValue('Bedroom');
-  await expect(page.getByRole('button', { name: /Floor 1.*floor settings/ })).toBeVisible();
   expect((await editor.getView()).centerX).toBeCloseTo(8, 0);
+  await editor.closeSheet();
+  await expect(page.getByRole('button', { name: /Floor 1.*floor settings/ })).toBeVisible();
 });
 
 test('a long list loads further issues while it scrolls', async ({ page }) => {

@@ -12,7 +12,6 @@ import {
   resolveElement,
   type ReviewFixAction,
   type ReviewIssue,
-  roundToStep,
 } from '@atrio/engine';
 import type { TFunction } from 'i18next';
 
@@ -28,12 +27,16 @@ export interface ReviewLocale {
 }
 
 const CENTIMETERS_PER_METER = 100;
+const NO_BREAK_SPACE = '\u00a0';
 
 function formatSmallLength(meters: number, format: DisplayFormat): string {
   if (format.unitSystem === 'imperial') return formatLength(meters, format, 'inches');
-  const centimeters = roundToStep(meters * CENTIMETERS_PER_METER, 0.1);
-  const fractionDigits = Number.isInteger(centimeters) ? 0 : 1;
-  return `${formatNumber(centimeters, format.language, { fractionDigits })} cm`;
+  const options = { fractionDigits: 1, minFractionDigits: 0 };
+  return `${formatNumber(meters * CENTIMETERS_PER_METER, format.language, options)} cm`;
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, NO_BREAK_SPACE);
 }
 
 function getElementName(
@@ -68,11 +71,11 @@ export function describeIssue(
     element: getElementName(locale, project, issue.elementKind, issue.elementId),
     obstacle: getElementName(locale, project, 'object', issue.relatedElementId),
     floor: getFloorName(editorT, getFloor(project, issue.floorId)),
-    length: formatLength(measurement, displayFormat),
-    size: formatSmallLength(measurement, displayFormat),
-    area: formatArea(measurement, displayFormat),
-    maxRiser: formatSmallLength(MAX_COMFORTABLE_RISER, displayFormat),
-    minHeadroom: formatLength(MIN_HEADROOM, displayFormat),
+    length: preventLineBreaks(formatLength(measurement, displayFormat)),
+    size: preventLineBreaks(formatSmallLength(measurement, displayFormat)),
+    area: preventLineBreaks(formatArea(measurement, displayFormat)),
+    maxRiser: preventLineBreaks(formatSmallLength(MAX_COMFORTABLE_RISER, displayFormat)),
+    minHeadroom: preventLineBreaks(formatLength(MIN_HEADROOM, displayFormat)),
   };
   return { title: t(`issues.${messageKey}.title`, values), detail: t(`issues.${messageKey}.detail`, values) };
 }

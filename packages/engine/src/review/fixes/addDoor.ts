@@ -1,5 +1,6 @@
 import { getDefaultOpeningStyle } from '@atrio/catalog';
 
+import { isOpenToBelow } from '../../floors/slabRegions';
 import { clampValue } from '../../math/scalar';
 import { addOpening } from '../../openings/openingCommands';
 import type { Opening } from '../../openings/openingSchema';
@@ -109,13 +110,11 @@ function findDoor(project: Project, graph: AccessGraph, slot: WallSlot): Opening
   return undefined;
 }
 
-/** Adds a door from somewhere reachable into the reported room, or into a room that is connected to it. */
-export function* generateDoorFixes(project: Project, issue: ReviewIssue): Generator<ReviewFix, void> {
-  const reportedRoom = findEntity(project, 'rooms', issue.elementId);
-  if (!reportedRoom) return;
+/** Adds a door from somewhere reachable into `targetRoom`, or into a room that is connected to it. */
+function* generateRoomFixes(project: Project, targetRoom: Room): Generator<ReviewFix, void> {
   const graph = new AccessGraph(project);
   const rankedSlots = project.rooms
-    .filter((room) => graph.areConnected(room, reportedRoom))
+    .filter((room) => graph.areConnected(room, targetRoom))
     .flatMap((room) => getRoomSlots(project, room))
     .filter(({ oppositeRoom }) => !oppositeRoom || graph.isReachable(oppositeRoom))
     .map((slot) => ({
@@ -123,7 +122,7 @@ export function* generateDoorFixes(project: Project, issue: ReviewIssue): Genera
       cost:
         getPassageCost(slot.oppositeRoom) +
         getPassageCost(slot.room) +
-        (slot.room === reportedRoom ? 0 : DETOUR_COST),
+        (slot.room === targetRoom ? 0 : DETOUR_COST),
     }))
     .sort((a, b) => a.cost - b.cost);
 
@@ -133,5 +132,22 @@ export function* generateDoorFixes(project: Project, issue: ReviewIssue): Genera
     if (!result?.ok) continue;
     const fromRoomId = slot.oppositeRoom?.id ?? null;
     yield { project: result.project, action: { type: 'addDoor', roomId: slot.room.id, fromRoomId } };
+  }
+}
+
+/** Adds one door, or two if the way leads through a walled garden without a gate, which has no issue of its own. */
+export function* generateDoorFixes(project: Project, issue: ReviewIssue): Generator<ReviewFix, void> {
+  const room = findEntity(project, 'rooms', issue.elementId);
+  if (!room) return;
+  yield* generateRoomFixes(project, room);
+
+  const neighbors = new Set(getRoomSlots(project, room).map((slot) => slot.oppositeRoom));
+  for (const neighbor of neighbors) {
+    const needsGate =
+      neighbor?.isOutdoor &&
+      !isOpenToBelow(project, neighbor) &&
+      !new AccessGraph(project).isReachable(neighbor);
+    const [gateFix] = needsGate ? generateRoomFixes(project, neighbor) : [];
+    if (gateFix) yield* generateRoomFixes(gateFix.project, room);
   }
 }

@@ -1,12 +1,20 @@
 import { buildPlacedObject } from '@test/builders/furnishedHouse';
 import { buildGridProject } from '@test/builders/grids';
+import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildDoor,
   buildRectangleProject,
   buildTwoRoomProject,
+  buildWallLoop,
   UPPER_FLOOR_ID,
 } from '@test/builders/projects';
-import { buildFaultyHouse, fixFirstIssue, getIssues, updateRoomAt } from '@test/builders/reviewCases';
+import {
+  appendWalls,
+  buildFaultyHouse,
+  fixFirstIssue,
+  getIssues,
+  updateRoomAt,
+} from '@test/builders/reviewCases';
 import { BASEMENT_FLOOR_ID, buildBasementHouse } from '@test/builders/sites';
 import { buildStair } from '@test/builders/structures';
 
@@ -53,6 +61,17 @@ describe('adding a door', () => {
     expect(
       reviewProject(fixFirstIssue({ ...buildRectangleProject(), objects }, 'roomWithoutAccess')),
     ).toEqual([]);
+  });
+
+  it('also adds a gate to a walled garden around the house', () => {
+    const gardenWalls = buildWallLoop(buildRectangleOutline(-3, -3, 8, 8), { height: 1.5 });
+    const project = updateRoomAt(appendWalls(buildRectangleProject(), ...gardenWalls), [-1, -1], {
+      isOutdoor: true,
+    });
+    expect(fixFirstIssue(project, 'roomWithoutAccess').openings).toMatchObject([
+      { height: 1.5 },
+      { height: 2.1 },
+    ]);
   });
 
   it('adds no door into the air', () => {

@@ -56,6 +56,14 @@ it('keeps the protruding part of a wall with a different thickness', () => {
   ]);
 });
 
+it('splits a longer garden wall around a higher house wall', () => {
+  expect(mergeWalls([longWall, buildWall([0, 0], [12, 0], { height: 1 })]).walls).toMatchObject([
+    { x1: 2, x2: 8, height: 2.7 },
+    { x1: 0, x2: 2, height: 1 },
+    { x1: 8, x2: 12, height: 1 },
+  ]);
+});
+
 it('keeps the rooms', () => {
   const project = appendWalls(buildTwoRoomProject(), buildWall([3, 1], [3, 5]));
   expect(fixFirstIssue(project, 'overlappingWalls').rooms).toEqual(project.rooms);

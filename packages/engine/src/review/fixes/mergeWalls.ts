@@ -2,12 +2,14 @@ import { syncBuilding } from '../../building/syncBuilding';
 import { getIntervalLength, type Interval, isInInterval, subtractIntervals } from '../../math/interval';
 import { getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
+import { acceptCommand } from '../../project/commandResult';
 import { findEntity } from '../../project/entities';
-import { updateEntities } from '../../project/entityCommands';
+import { createId } from '../../project/ids';
+import { MAX_WALL_COUNT } from '../../project/limits';
 import type { Project } from '../../project/projectSchema';
 import { createWallAxis, getWallPoint, toWallCoordinates } from '../../walls/wallAxis';
 import { findWallBody, getFloorWallGraph, type WallBody } from '../../walls/wallGraph';
-import { MIN_WALL_LENGTH, type Wall } from '../../walls/wallSchema';
+import { MIN_WALL_LENGTH, type Wall, wallSchema } from '../../walls/wallSchema';
 import { findWallOverlaps, isShorter, projectWall } from '../checks/checkWallOverlaps';
 import type { ReviewIssue } from '../reviewIssue';
 import { findAddedIssues } from './addedIssues';
@@ -15,14 +17,30 @@ import { closeWallGaps } from './closeGap';
 import type { ReviewFix } from './reviewFix';
 import { combineOpenings, projectOpening } from './transferOpenings';
 
-const CONSTRUCTION_FIELDS = ['thickness', 'height', 'materialId', 'buildingSystem', 'isExisting'] as const;
+const CONSTRUCTION_FIELDS = [
+  'thickness',
+  'height',
+  'materialId',
+  'buildingSystem',
+  'leftFinishId',
+  'rightFinishId',
+  'isExisting',
+] as const;
 const MAX_COLLINEAR_OFFSET = 0.03;
+/** Bounds the time of one fix. The walls that remain keep their own issues. */
+const MAX_MERGE_COUNT = 12;
 
-function canBeOneWall(longer: WallBody, shorter: WallBody): boolean {
+/** The higher, then the thicker, then the longer of two walls keeps the part that they share. */
+function takesPrecedence(body: WallBody, other: WallBody): boolean {
+  const sizeDifference = body.wall.height - other.wall.height || body.wall.thickness - other.wall.thickness;
+  return sizeDifference === 0 ? isShorter(other, body) : sizeDifference > 0;
+}
+
+function canBeOneWall(primary: WallBody, secondary: WallBody): boolean {
   return (
-    CONSTRUCTION_FIELDS.every((field) => longer.wall[field] === shorter.wall[field]) &&
-    shorter.endpoints.every(
-      ({ point }) => Math.abs(toWallCoordinates(longer.wall, point)[1]) <= MAX_COLLINEAR_OFFSET,
+    CONSTRUCTION_FIELDS.every((field) => primary.wall[field] === secondary.wall[field]) &&
+    secondary.endpoints.every(
+      ({ point }) => Math.abs(toWallCoordinates(primary.wall, point)[1]) <= MAX_COLLINEAR_OFFSET,
     )
   );
 }
@@ -31,72 +49,68 @@ function resizeWall(wall: Wall, { start, end }: Interval): Wall {
   return { ...wall, ...createWallAxis(getWallPoint(wall, start), getWallPoint(wall, end)) };
 }
 
-/** Returns the part of `shorter` beyond `longer`, if it has to remain a wall of its own. */
-function findRemainder(longer: WallBody, shorter: WallBody): Interval | undefined {
-  if (canBeOneWall(longer, shorter)) return undefined;
-  return subtractIntervals({ start: 0, end: shorter.length }, [projectWall(longer.wall, shorter.wall)]).find(
-    (part) => getIntervalLength(part) >= MIN_WALL_LENGTH,
-  );
+/** Returns `primary` extended over `secondary`, or else followed by the parts of `secondary` beyond its ends. */
+function getMergedWalls(primary: WallBody, secondary: WallBody): Wall[] {
+  const remainders = subtractIntervals({ start: 0, end: secondary.length }, [
+    projectWall(primary.wall, secondary.wall),
+  ])
+    .filter((part) => getIntervalLength(part) >= MIN_WALL_LENGTH)
+    .map((part, index) => ({
+      ...resizeWall(secondary.wall, part),
+      id: index === 0 ? secondary.wall.id : createId(),
+    }));
+  if (remainders.length > 0 && !canBeOneWall(primary, secondary)) return [primary.wall, ...remainders];
+  const { start, end } = projectWall(secondary.wall, primary.wall);
+  return [resizeWall(primary.wall, { start: Math.min(start, 0), end: Math.max(end, primary.length) })];
 }
 
-/** Merges `shorter` into `longer`. Returns null if an opening would be lost. */
-function mergeWallPair(project: Project, longer: WallBody, shorter: WallBody): Project | null {
-  const remainder = findRemainder(longer, shorter);
-  const { start, end } = projectWall(shorter.wall, longer.wall);
-  const mergedWall = remainder
-    ? longer.wall
-    : resizeWall(longer.wall, { start: Math.min(start, 0), end: Math.max(end, longer.length) });
-  const trimmedWall = remainder && resizeWall(shorter.wall, remainder);
+/** Returns null if an opening would be lost or a limit exceeded. It does not update rooms or roofs. */
+function mergeWallPair(project: Project, primary: WallBody, secondary: WallBody): Project | null {
+  const mergedWalls = getMergedWalls(primary, secondary);
+  const [mainWall, ...remainders] = mergedWalls;
+  const getHostWall = ({ offset, width }: Opening): Wall =>
+    remainders.find((wall) => isInInterval(offset + width / 2, projectWall(wall, secondary.wall))) ??
+    mainWall;
+  const isUnaffected = (wallId: string): boolean =>
+    wallId !== primary.wall.id && wallId !== secondary.wall.id;
 
-  const isInRemainder = ({ offset, width }: Opening): boolean =>
-    remainder !== undefined && isInInterval(offset + width / 2, remainder);
-  const shorterOpenings = getWallOpenings(project, shorter.wall.id);
-  const mergedOpenings = combineOpenings(
-    mergedWall,
-    getWallOpenings(project, longer.wall.id).map((opening) =>
-      projectOpening(opening, longer.wall, mergedWall),
-    ),
-    shorterOpenings
-      .filter((opening) => !isInRemainder(opening))
-      .map((opening) => projectOpening(opening, shorter.wall, mergedWall)),
-  );
-  const trimmedOpenings = trimmedWall
-    ? combineOpenings(
-        trimmedWall,
-        [],
-        shorterOpenings
-          .filter(isInRemainder)
-          .map((opening) => projectOpening(opening, shorter.wall, trimmedWall)),
-      )
-    : [];
-  if (!mergedOpenings || !trimmedOpenings) return null;
-
-  const walls = trimmedWall ? project.walls : project.walls.filter((wall) => wall !== shorter.wall);
-  const openings = project.openings
-    .filter(({ wallId }) => wallId !== longer.wall.id && wallId !== shorter.wall.id)
-    .concat(mergedOpenings, trimmedOpenings);
-  const changedWalls = trimmedWall ? [mergedWall, trimmedWall] : [mergedWall];
-  const changesById = new Map(changedWalls.map((wall) => [wall.id, wall]));
-  const result = updateEntities({ ...project, walls, openings }, 'walls', changesById);
-  const syncedResult = syncBuilding(project, result);
-  return syncedResult.ok ? syncedResult.project : null;
+  const openings = project.openings.filter(({ wallId }) => isUnaffected(wallId));
+  for (const wall of mergedWalls) {
+    const ownOpenings = wall === mainWall ? getWallOpenings(project, primary.wall.id) : [];
+    const additions = getWallOpenings(project, secondary.wall.id).filter(
+      (opening) => getHostWall(opening) === wall,
+    );
+    const wallOpenings = combineOpenings(
+      wall,
+      ownOpenings.map((opening) => projectOpening(opening, primary.wall, wall)),
+      additions.map((opening) => projectOpening(opening, secondary.wall, wall)),
+    );
+    if (!wallOpenings || !wallSchema.safeParse(wall).success) return null;
+    openings.push(...wallOpenings);
+  }
+  const walls = project.walls.filter(({ id }) => isUnaffected(id)).concat(mergedWalls);
+  return walls.length > MAX_WALL_COUNT ? null : { ...project, walls, openings };
 }
 
 /** Merges a wall with each wall that overlaps it, including those that it overlaps once it is longer. */
-function mergeOverlaps(project: Project, wallId: string): Project | null {
+function mergeOverlaps(project: Project, wallId: string, mergeCount: number = 0): Project {
   const body = findWallBody(project, wallId);
-  const [overlap] = body ? findWallOverlaps(getFloorWallGraph(project, body.wall.floorId), body) : [];
-  if (!body || !overlap) return project;
-  const [longer, shorter] = isShorter(body, overlap.other) ? [overlap.other, body] : [body, overlap.other];
-  const mergedProject = mergeWallPair(project, longer, shorter);
-  if (!mergedProject) return null;
-  return mergeOverlaps(mergedProject, findEntity(mergedProject, 'walls', wallId) ? wallId : longer.wall.id);
+  if (!body || mergeCount === MAX_MERGE_COUNT) return project;
+  const [overlap] = findWallOverlaps(getFloorWallGraph(project, body.wall.floorId), body);
+  if (!overlap) return project;
+  const [primary, secondary] = takesPrecedence(body, overlap.other)
+    ? [body, overlap.other]
+    : [overlap.other, body];
+  const mergedProject = mergeWallPair(project, primary, secondary);
+  if (!mergedProject) return project;
+  const nextWallId = findEntity(mergedProject, 'walls', wallId) ? wallId : primary.wall.id;
+  return mergeOverlaps(mergedProject, nextWallId, mergeCount + 1);
 }
 
 /** Merges overlapping walls, and extends the walls that ended on a removed part to the merged wall. */
 export function* generateMergeFixes(project: Project, issue: ReviewIssue): Generator<ReviewFix, void> {
-  const mergedProject = mergeOverlaps(project, issue.elementId);
-  if (!mergedProject) return;
-  const gapIssues = findAddedIssues(project, mergedProject).filter(({ code }) => code === 'wallGap');
-  yield { project: gapIssues.reduce(closeWallGaps, mergedProject), action: { type: 'mergeWalls' } };
+  const result = syncBuilding(project, acceptCommand(mergeOverlaps(project, issue.elementId)));
+  if (!result.ok) return;
+  const gapIssues = findAddedIssues(project, result.project).filter(({ code }) => code === 'wallGap');
+  yield { project: gapIssues.reduce(closeWallGaps, result.project), action: { type: 'mergeWalls' } };
 }
