@@ -1,0 +1,68 @@
+import RBush from 'rbush';
+
+import { getBounds } from '../math/bounds';
+import { intersectShapes } from '../math/clipping';
+import { groupItems } from '../math/collections';
+import type { Bounds } from '../math/point';
+import { getPolygonArea, getRegionArea } from '../math/polygon';
+import { sumBy } from '../math/scalar';
+import { getRoomUsages } from '../review/roomUsage';
+import { ROOM_TEMPLATES } from '../room-templates/roomTemplates';
+import { type Room, ROOM_TYPES } from '../rooms/roomSchema';
+import type { HomeRoom } from './homeSchema';
+import type { PlacedItem } from './importFloors';
+import type { ImportReport } from './importReport';
+import { importName, normalizeWords } from './itemNames';
+
+/** The share of a polygon in the file that must be inside a room for the room to take its name. */
+const MIN_INSIDE_RATIO = 0.5;
+/** A larger relative difference between a room's area and that of its polygon in the file is reported. */
+const MAX_AREA_DEVIATION = 0.05;
+const NAME_SEPARATOR = ' / ';
+const OUTDOOR_PATTERN = /terra(ce|za|sse)|balcon|patio|courtyard|garden|jardin|deck/;
+
+function isInsideRoom({ floor, points }: PlacedItem<HomeRoom>, room: Room): boolean {
+  return (
+    room.floorId === floor.id &&
+    sumBy(intersectShapes([points], [room]), getRegionArea) > MIN_INSIDE_RATIO * getPolygonArea(points)
+  );
+}
+
+function nameRoom(room: Room, sources: HomeRoom[], report: ImportReport): Room {
+  const largestFirst = [...sources].sort((a, b) => getPolygonArea(b.points) - getPolygonArea(a.points));
+  const names = new Set(largestFirst.map((source) => source.name).filter(Boolean));
+  const name = importName('room', [...names].join(NAME_SEPARATOR), report);
+  const [largest] = largestFirst;
+  if (sources.length > 1) {
+    report.adjustedItems.push({ kind: 'room', name, reason: 'roomsMerged' });
+  } else if (Math.abs(getRegionArea(room) / getPolygonArea(largest.points) - 1) > MAX_AREA_DEVIATION) {
+    report.adjustedItems.push({ kind: 'room', name, reason: 'roomReshaped' });
+  }
+
+  const [usage] = getRoomUsages({ ...room, name });
+  const templateType = ROOM_TYPES.find((type) => type === usage);
+  return {
+    ...room,
+    ...(templateType && { templateType, floorMaterialId: ROOM_TEMPLATES[templateType].floorMaterialId }),
+    name,
+    isOutdoor: !largest.ceilingVisible && OUTDOOR_PATTERN.test(normalizeWords(largest.name)),
+  };
+}
+
+/** Gives the `rooms` that walls enclose the names of the `sources` inside them, which are independent of walls. */
+export function importRooms(rooms: Room[], sources: PlacedItem<HomeRoom>[], report: ImportReport): Room[] {
+  const index = new RBush<Bounds & { room: Room }>().load(
+    rooms.map((room) => ({ ...getBounds(room.polygon), room })),
+  );
+  const sourcesByRoom = groupItems(
+    sources,
+    (source) => index.search(getBounds(source.points)).find(({ room }) => isInsideRoom(source, room))?.room,
+  );
+  for (const { name } of sourcesByRoom.get(undefined) ?? []) {
+    report.skippedItems.push({ kind: 'room', name, reason: 'notEnclosed' });
+  }
+  return rooms.map((room) => {
+    const roomSources = sourcesByRoom.get(room);
+    return roomSources ? nameRoom(room, roomSources, report) : room;
+  });
+}

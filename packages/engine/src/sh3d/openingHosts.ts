@@ -1,0 +1,93 @@
+import RBush from 'rbush';
+
+import { expandBounds, getBounds } from '../math/bounds';
+import { findMinimum } from '../math/collections';
+import type { Bounds, Point } from '../math/point';
+import { toRadians } from '../math/scalar';
+import { getCrossProduct, getUnitVector, offsetPoint } from '../math/vector';
+import type { OpeningRectangle } from '../openings/openingFit';
+import {
+  getWallDirection,
+  getWallEnd,
+  getWallLength,
+  getWallStart,
+  toWallCoordinates,
+} from '../walls/wallAxis';
+import type { Wall } from '../walls/wallSchema';
+import type { HomePiece } from './homeSchema';
+import type { PlacedItem } from './importFloors';
+import type { ImportedWall } from './importWalls';
+
+export interface OpeningHost {
+  wall: Wall;
+  /** The cut-out of the piece in the wall's coordinates. It can extend beyond the wall. */
+  cutOut: OpeningRectangle;
+  /** The fraction of `cutOut` that is inside the wall. */
+  coverage: number;
+  centerLineDistance: number;
+}
+
+/** How far a piece can be turned from a wall, in degrees, and clear of its face, in meters. */
+const STRAIGHT_TOLERANCE = { angle: 5, gap: 0.02 };
+const ARC_TOLERANCE = { angle: 20, gap: 0.25 };
+const MIN_COVERAGE = 0.25;
+/** The coverage that one meter of distance outweighs. It decides between walls of about equal coverage. */
+const DISTANCE_PENALTY = 0.1;
+
+function getInsideLength(start: number, length: number, limit: number): number {
+  return Math.max(0, Math.min(start + length, limit) - Math.max(start, 0));
+}
+
+function measureHost(
+  piece: PlacedItem<HomePiece>,
+  { wall, floorElevation, isArcSegment }: ImportedWall,
+): OpeningHost | null {
+  const tolerance = isArcSegment ? ARC_TOLERANCE : STRAIGHT_TOLERANCE;
+  const direction = getUnitVector(piece.angle);
+  if (Math.abs(getCrossProduct(direction, getWallDirection(wall))) > Math.sin(toRadians(tolerance.angle)))
+    return null;
+
+  const centerOffset = (piece.wallLeft + piece.wallWidth / 2 - 0.5) * piece.width;
+  const center = offsetPoint(
+    [piece.x, piece.y],
+    direction,
+    piece.modelMirrored ? -centerOffset : centerOffset,
+  );
+  const [distance, leftOffset] = toWallCoordinates(wall, center);
+  const centerLineDistance = Math.abs(leftOffset);
+  if (centerLineDistance > (wall.thickness + piece.depth) / 2 + tolerance.gap) return null;
+
+  const width = piece.width * piece.wallWidth;
+  const height = piece.height * piece.wallHeight;
+  const offset = distance - width / 2;
+  const top = piece.floor.elevation + piece.elevation + piece.height * (1 - piece.wallTop);
+  const sill = top - height - floorElevation;
+  const insideArea =
+    getInsideLength(offset, width, getWallLength(wall)) * getInsideLength(sill, height, wall.height);
+  const coverage = insideArea / (width * height);
+  return coverage >= MIN_COVERAGE
+    ? { wall, cutOut: { offset, width, sill, height }, coverage, centerLineDistance }
+    : null;
+}
+
+/** Returns a function that finds the wall of a door or window. A tall wall of another floor qualifies too. */
+export function createHostFinder(
+  walls: ImportedWall[],
+): (piece: PlacedItem<HomePiece>) => OpeningHost | undefined {
+  const index = new RBush<Bounds & { importedWall: ImportedWall }>().load(
+    walls.map((importedWall) => {
+      const { wall } = importedWall;
+      return {
+        ...expandBounds(getBounds([getWallStart(wall), getWallEnd(wall)]), wall.thickness),
+        importedWall,
+      };
+    }),
+  );
+  return (piece) => {
+    const center: Point = [piece.x, piece.y];
+    const hosts = index
+      .search(expandBounds(getBounds([center]), (piece.width + piece.depth) / 2))
+      .flatMap(({ importedWall }) => measureHost(piece, importedWall) ?? []);
+    return findMinimum(hosts, (host) => DISTANCE_PENALTY * host.centerLineDistance - host.coverage);
+  };
+}
