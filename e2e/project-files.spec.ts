@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import gardenHouse from '../test/fixtures/garden-house.json';
+import { exportFile, openExportScreen } from './support/exportScreen';
 import { expect, test } from './support/fixtures';
 import {
   captureSharedFile,
   getButton,
   importFile,
+  openProject,
   openProjectMenu,
   simulateDevice,
   tapButton,
@@ -24,8 +26,11 @@ const SOFA = {
 const FURNISHED_HOUSE = { ...gardenHouse, objects: [SOFA] };
 
 async function exportGardenHouse(page: Page) {
-  await openProjectMenu(page, 'Garden house');
-  const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share as JSON'));
+  await openProject(page, 'Garden house');
+  await openExportScreen(page);
+  const { bytes } = await exportFile(page, 'json');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
   return bytes;
 }
 
@@ -53,6 +58,14 @@ test('acceptance 11: a project that is exported, deleted and imported matches th
     walls,
     objects,
   });
+});
+
+test("a project's menu shares its JSON file", async ({ page }) => {
+  await importFile(page, gardenHouse);
+  await openProjectMenu(page, 'Garden house');
+  const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share as JSON'));
+
+  expect(JSON.parse(String(bytes))).toMatchObject({ walls: gardenHouse.walls });
 });
 
 test('an invalid file shows its cause and imports nothing', async ({ page }) => {

@@ -30,6 +30,7 @@ export function createNodeServices(outputDirectory: string): ExportServices {
       },
       deleteFile: (filePath) => rm(filePath, { force: true }),
     },
+    projectRepository: { loadImage: async () => null },
     pdfPrinter: {
       async printToFile({ html, fileName }) {
         await printHtml(html, getOutputPath(fileName));

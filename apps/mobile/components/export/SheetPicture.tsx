@@ -5,10 +5,10 @@ import { ActivityIndicator, Image, PixelRatio, StyleSheet, View } from 'react-na
 import { usePlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
 import { renderPlanImage } from '@/components/plan-editor/rendering/renderPlanImage';
 import { colors, shadows } from '@/constants/theme';
+import { useAsyncValue } from '@/lib/hooks';
 import { runInSlices } from '@/lib/runInSlices';
 
 import { PreviewFailure } from './PreviewFailure';
-import { useAbortableValue } from './useAbortableValue';
 
 /** At this size the painter's strokes, which are in points, are as wide as the printed ones. */
 const POINTS_PER_MILLIMETER = 3.5;
@@ -36,7 +36,7 @@ export function SheetPicture({ sheet, paperName, height }: SheetPictureProps): R
       }),
     [sheet, paper, height, typefaces],
   );
-  const image = useAbortableValue(renderSheet);
+  const image = useAsyncValue(renderSheet);
 
   if (image.status === 'failed') return <PreviewFailure onRetry={image.reload} />;
   return (

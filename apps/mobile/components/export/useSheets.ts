@@ -2,10 +2,8 @@ import { createSheets, type PaperName, type Sheet } from '@atrio/drawing';
 import { useCallback } from 'react';
 
 import { type ExportSource, loadSheetInput, type SheetOptions } from '@/lib/export/sheetInput';
-import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
+import { type AsyncValue, useAsyncValue } from '@/lib/hooks/useAsyncValue';
 import { runInSlices } from '@/lib/runInSlices';
-
-import { useAbortableValue } from './useAbortableValue';
 
 export interface SheetSet {
   sheets: Sheet[];
@@ -22,5 +20,5 @@ export function useSheets(source: ExportSource, options: SheetOptions): AsyncVal
     },
     [source, paperName, includesFurniture, includesBudget],
   );
-  return useAbortableValue(loadSheetSet);
+  return useAsyncValue(loadSheetSet);
 }

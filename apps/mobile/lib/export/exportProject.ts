@@ -1,9 +1,10 @@
 import { createDxf, createPrintDocument, createSheets, PAPER_SIZES, renderSheetSvg } from '@atrio/drawing';
-import { createFileName, serializeProject } from '@atrio/engine';
+import { createFileName, serializeProjectBundle } from '@atrio/engine';
 import { exportGlb, exportObj, exportStl, type StlExportOptions } from '@atrio/scene';
 
 import { getFloorName } from '../i18n/elementNames';
 import { i18n } from '../i18n/i18n';
+import { loadProjectBundle } from '../projects/projectBundles';
 import { CancellationError, runInSlices } from '../runInSlices';
 import type { FileChunks } from '../services/fileStorage';
 import type { Services } from '../services/services';
@@ -22,6 +23,7 @@ export interface ExportJob extends ExportSource {
 
 export interface ExportServices extends Pick<Services, 'pdfPrinter'> {
   fileStorage: Pick<Services['fileStorage'], 'writeFile' | 'deleteFile'>;
+  projectRepository: Pick<Services['projectRepository'], 'loadImage'>;
 }
 
 export interface ExportedFile {
@@ -72,11 +74,15 @@ async function printSheets(
   });
 }
 
-async function createFileChunks(format: Exclude<ExportFormat, 'pdf'>, job: ExportJob): Promise<FileChunks> {
+async function createFileChunks(
+  { projectRepository }: ExportServices,
+  format: Exclude<ExportFormat, 'pdf'>,
+  job: ExportJob,
+): Promise<FileChunks> {
   const { project, language, loaders, options, signal } = job;
   const onProgress = (progress: number): void => job.onProgress?.({ type: 'writing' }, progress);
   onProgress(0);
-  if (format === 'json') return [serializeProject(project)];
+  if (format === 'json') return [serializeProjectBundle(await loadProjectBundle(projectRepository, project))];
   if (format === 'dxf')
     return runInSlices(createDxf(await loadSheetInput(job, options, signal)), { onProgress, signal });
   const modelOptions: StlExportOptions = {
@@ -98,7 +104,7 @@ export async function exportProject(services: ExportServices, job: ExportJob): P
   const uri =
     format === 'pdf'
       ? await printSheets(services, name, job)
-      : await services.fileStorage.writeFile(name, await createFileChunks(format, job));
+      : await services.fileStorage.writeFile(name, await createFileChunks(services, format, job));
   if (job.signal?.aborted) {
     await services.fileStorage.deleteFile(uri);
     throw new CancellationError();

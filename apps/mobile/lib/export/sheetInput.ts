@@ -23,6 +23,7 @@ function createSheetLabels({ project, language }: ExportSource): SheetLabels {
   return {
     getFloorName: (floor) => getFloorName(translateEditorText, floor),
     getRoomName: (room) => getRoomName(translateEditorText, room),
+    getPlanTitle: (floorName) => t('sheets.floorPlan', { floorName }),
     getElevationTitle: (direction) =>
       t('sheets.elevation', { direction: getCompassName(translateSiteText, direction, project.northAngle) }),
     getSectionTitle: (letter) => t('sheets.section', { letter }),

@@ -29,7 +29,7 @@ interface TableRecord {
   handle?: string;
 }
 
-/** The AutoCAD Color Index nearest to each layer's color, for programs that ignore true colors. */
+/** A distinct AutoCAD Color Index in the hue of each layer's color, for programs that ignore true colors. */
 const COLOR_INDICES: Record<Layer, number> = {
   walls: 7,
   doors: 2,

@@ -1,11 +1,4 @@
-import {
-  doBoundsIntersect,
-  getDistance,
-  getRegionArea,
-  isPointInRegion,
-  rotatePoint,
-  sumBy,
-} from '@atrio/engine';
+import { doBoundsIntersect, getRegionArea, isPointInRegion } from '@atrio/engine';
 import { buildGridProject } from '@test/builders/grids';
 import {
   buildDoor,
@@ -13,7 +6,6 @@ import {
   buildProjectWithWalls,
   buildRectangleProject,
   buildWall,
-  buildWallLoop,
   GROUND_FLOOR_ID,
 } from '@test/builders/projects';
 
@@ -86,32 +78,6 @@ describe('createFloorPlan', () => {
     const texts = getTexts(drawPlan(buildGardenHouse()), 'dimension');
 
     expect(texts.sort()).toEqual(['1.80 m', '10.00 m', '3.00 m', '3.20 m', '4.00 m', '6.00 m', '8.00 m']);
-  });
-
-  it('measures exterior dimensions between outer faces', () => {
-    const texts = getTexts(drawPlan(buildRectangleProject(), { dimensionMode: 'exterior' }), 'dimension');
-
-    expect(texts).toEqual(['4.20 m', '3.20 m', '4.20 m', '3.20 m']);
-  });
-
-  it('aligns exterior dimensions with a rotated building', () => {
-    const outline = [
-      [0, 0],
-      [4, 0],
-      [4, 3],
-      [0, 3],
-    ].map((point) => rotatePoint(point, 30));
-    const primitives = drawPlan(buildProjectWithWalls(buildWallLoop(outline)), { dimensionMode: 'exterior' });
-
-    expect(getTexts(primitives, 'dimension')).toEqual(['4.20 m', '3.20 m', '4.20 m', '3.20 m']);
-  });
-
-  it('draws three exterior chains that each add up to the overall length', () => {
-    const southDimensions = drawPlan(buildGardenHouse(), { dimensionMode: 'exterior', textSize: 0.2 }).filter(
-      ({ type, start, end }) => type === 'dimension' && start[1] < 0 && end[1] < 0,
-    );
-
-    expect(sumBy(southDimensions, ({ start, end }) => getDistance(start, end))).toBeCloseTo(3 * 10.2, 1);
   });
 
   describe.each([

@@ -20,10 +20,8 @@ import {
   type WallGeometry,
 } from '@atrio/engine';
 
-import { getDimensionText } from '../primitives/expandDimension';
 import type { DimensionPrimitive } from '../primitives/primitive';
 import { fitDimension } from './fitDimension';
-import type { LabelLayout } from './labelLayout';
 import type { SymbolOptions } from './planOptions';
 import { getPartitionDistances } from './wallDimensions';
 
@@ -123,7 +121,6 @@ function drawSideChains(
 export function drawExteriorDimensions(
   project: Project,
   floorId: string,
-  layout: LabelLayout,
   options: SymbolOptions,
 ): DimensionPrimitive[] {
   const { walls, wallRegions, footprint } = getFloorGeometry(project, floorId);
@@ -134,5 +131,5 @@ export function drawExteriorDimensions(
   const principalAngle = getPrincipalAngle(walls);
   return SIDE_ANGLES.flatMap((angle) =>
     drawSideChains(project, walls, edges, getUnitVector(principalAngle + angle), options),
-  ).filter((dimension) => layout.reserveText(getDimensionText(dimension)));
+  );
 }

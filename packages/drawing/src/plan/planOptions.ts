@@ -1,10 +1,7 @@
 import type { Bounds, DisplayFormat, Room } from '@atrio/engine';
 
-/**
- * `walls` measures center lines, the lengths that the editor changes.
- * `exterior` draws the chains of a technical drawing (openings, walls, overall) on the outer faces.
- */
-export type DimensionMode = 'none' | 'walls' | 'exterior';
+/** `walls` measures center lines, the lengths that the editor changes. */
+export type DimensionMode = 'none' | 'walls';
 
 export interface SymbolOptions {
   displayFormat: DisplayFormat;

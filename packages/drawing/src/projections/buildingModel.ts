@@ -1,3 +1,4 @@
+import { findCatalogItem } from '@atrio/catalog';
 import {
   type Bounds,
   getBounds,
@@ -8,6 +9,7 @@ import {
   getTerrainSolid,
   getUnitVector,
   getWallSolids,
+  type PlacedObject,
   type Point,
   type Project,
   rotatePoint,
@@ -33,6 +35,10 @@ export interface BuildingModel {
   angle: number;
   solids: BoxedSolid[];
   terrain: Solid;
+}
+
+export function isArchitecturePiece({ catalogId }: PlacedObject): boolean {
+  return findCatalogItem(catalogId)?.category === 'architecture';
 }
 
 function getSolidBox({ faces }: Solid, [cosine, sine]: Point): Box {

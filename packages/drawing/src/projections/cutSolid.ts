@@ -2,6 +2,7 @@ import {
   type Face,
   getDotProduct,
   getFaceNormal,
+  getPolygonArea,
   getSignedArea,
   groupItems,
   type Point,
@@ -10,6 +11,8 @@ import {
   type Shape,
   type Solid,
   subtractShapes,
+  subtractVectors,
+  TOLERANCE,
   toPlanPoint,
 } from '@atrio/engine';
 
@@ -56,11 +59,20 @@ function getPointKey(point: Point): string {
 function joinSegments(segments: Segment[]): Point[][] {
   const unusedByStart = groupItems(segments, (segment) => getPointKey(segment[0]));
   const takeSegment = (start: Point): Segment | undefined => unusedByStart.get(getPointKey(start))?.pop();
-  return segments.flatMap(([start]) => {
+  const endKeys = new Set(segments.map((segment) => getPointKey(segment[1])));
+  const starts = segments.map((segment) => segment[0]);
+  const openStarts = starts.filter((start) => !endKeys.has(getPointKey(start)));
+  return openStarts.concat(starts).flatMap((start) => {
     const path = [start];
     for (let next = takeSegment(start); next; next = takeSegment(next[1])) path.push(next[1]);
     return path.length > 1 ? [path] : [];
   });
+}
+
+/** Models omit the faces that rest on or against something, so a path whose ends are level or plumb is closed too. */
+function enclosesArea(path: Point[]): boolean {
+  const gap = subtractVectors(path[0], path[path.length - 1]);
+  return Math.min(...gap.map(Math.abs)) < TOLERANCE && getPolygonArea(path) > TOLERANCE ** 2;
 }
 
 /** Returns the intersection of `solid` and `plane`, in the coordinates of the drawing. */
@@ -69,9 +81,9 @@ export function cutSolid(solid: Solid, plane: ViewPlane): SolidCut {
   const holes: Point[][] = [];
   const openPaths: Point[][] = [];
   for (const path of joinSegments(solid.faces.flatMap((face) => cutFace(face, plane)))) {
-    if (getPointKey(path[0]) !== getPointKey(path[path.length - 1])) openPaths.push(path);
-    else if (getSignedArea(path) > 0) outlines.push(path.slice(1));
-    else holes.push(path.slice(1));
+    if (!enclosesArea(path)) openPaths.push(path);
+    else if (getSignedArea(path) > 0) outlines.push(path);
+    else holes.push(path);
   }
   return { shapes: holes.length > 0 ? subtractShapes(outlines, holes) : outlines, openPaths };
 }

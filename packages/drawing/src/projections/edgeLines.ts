@@ -22,7 +22,15 @@ import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from './task'
 import { getVisibleEdges } from './visibleEdges';
 import type { VisibleFacets } from './visibleFacets';
 
-const STRUCTURE_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs', 'ramps']);
+const SILHOUETTE_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs', 'ramps', 'objects']);
+const STRUCTURE_LAYERS: ReadonlySet<Layer> = new Set([
+  'walls',
+  'slabs',
+  'roofs',
+  'ramps',
+  'stairs',
+  'terrain',
+]);
 /** An edge is a silhouette if the surface beyond it is at least this much farther away, in meters. */
 const MIN_SILHOUETTE_DEPTH = 1;
 /** Collinear lines join across a gap of this length, and shorter lines are omitted. In meters. */
@@ -42,9 +50,8 @@ function isSilhouette(edge: Segment, facet: Facet, depthBuffer: DepthBuffer): bo
 
 function getLineWeight(edge: Segment, facet: Facet, depthBuffer: DepthBuffer): LineWeight {
   const { layer } = facet.solid;
-  if (STRUCTURE_LAYERS.has(layer)) return isSilhouette(edge, facet, depthBuffer) ? 'medium' : 'thin';
-  if (layer === 'objects') return isSilhouette(edge, facet, depthBuffer) ? 'thin' : 'hairline';
-  return layer === 'terrain' || layer === 'stairs' ? 'thin' : 'hairline';
+  if (SILHOUETTE_LAYERS.has(layer) && isSilhouette(edge, facet, depthBuffer)) return 'medium';
+  return STRUCTURE_LAYERS.has(layer) ? 'thin' : 'hairline';
 }
 
 function getLineKey({ points: [start, end], layer, lineWeight }: PolylinePrimitive): string {

@@ -10,7 +10,7 @@ import {
   toPoint3,
 } from '@atrio/engine';
 
-import type { Primitive } from '../primitives/primitive';
+import type { PolylinePrimitive, Primitive } from '../primitives/primitive';
 import { type Box, type BuildingModel, turnBox } from './buildingModel';
 import { cutBuilding, cutGround } from './cuts';
 import type { DepthBuffer } from './depthBuffer';
@@ -28,6 +28,8 @@ export interface BuildingPlane extends ViewPlane {
 
 export interface Projection {
   primitives: Primitive[];
+  /** The visible edges among `primitives`. */
+  edges: PolylinePrimitive[];
   depthBuffer: DepthBuffer;
   /** The cut through the earth. */
   groundRegions: Region[];
@@ -102,6 +104,7 @@ export function* projectBuilding(
   const surfaces = yield* runSubtask(drawSurfaces(visibleFacets, minHatchSpacing), STAGE_ENDS.edges, 1);
   return {
     primitives: surfaces.concat(edges, ground.primitives, building.primitives),
+    edges,
     depthBuffer: visibleFacets.depthBuffer,
     groundRegions: ground.regions,
   };

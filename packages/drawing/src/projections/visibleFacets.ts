@@ -1,4 +1,4 @@
-import { doBoundsIntersect, expandBounds, type Solid, TOLERANCE } from '@atrio/engine';
+import { doBoundsIntersect, expandBounds, type Layer, type Solid, TOLERANCE } from '@atrio/engine';
 import RBush from 'rbush';
 
 import type { BoxedSolid } from './buildingModel';
@@ -17,6 +17,8 @@ export interface VisibleFacets {
 
 /** Geometry is culled only this far behind a surface, in meters, so a groove between two samples stays closed. */
 const CULLING_DEPTH = 0.05;
+/** These stay out of the depth buffer: they hide little, and a wall's corner beside one is still a silhouette. */
+const SLENDER_LAYERS: ReadonlySet<Layer> = new Set(['drainage', 'railings']);
 const FACES_PER_STEP = 400;
 
 /** Projects `solids`, whose boxes are in the frame of `plane`, from front to back behind the faces of `cap`. */
@@ -34,7 +36,7 @@ export function* findVisibleFacets(
   function* addSolid(solid: Solid, progress: number): Task<void> {
     for (const faces of splitIntoBatches(solid.faces, FACES_PER_STEP)) {
       for (const facet of createFacets(faces, solid, plane).filter(isExposed)) {
-        depthBuffer.addFacet(facet);
+        if (!SLENDER_LAYERS.has(solid.layer)) depthBuffer.addFacet(facet);
         candidates.push(facet);
       }
       yield progress;

@@ -41,7 +41,7 @@ interface TableBlock {
 const FONT_SIZE = 2.8;
 const TITLE_SIZE = 4.2;
 const TITLE_HEIGHT = 8;
-const CELL_PADDING = 1.6;
+const CELL_PADDING = 2;
 const TABLE_GAP = 12;
 const MIN_TABLE_WIDTH = 170;
 const RULE_WEIGHTS: Record<WrappedRow['emphasis'], LineWeight> = {
@@ -64,7 +64,12 @@ function wrapRow(cells: string[], emphasis: WrappedRow['emphasis'], columnWidths
 }
 
 /** Distributes `tables` over columns of `width` and `height`. A table repeats its title and headings in each. */
-function* flowTables(tables: Table[], width: number, height: number): Task<TableBlock[][]> {
+function* flowTables(
+  tables: Table[],
+  width: number,
+  height: number,
+  columnsPerSheet: number,
+): Task<TableBlock[][]> {
   const columns: TableBlock[][] = [];
   let offset = Infinity;
   for (const table of tables) {
@@ -93,7 +98,8 @@ function* flowTables(tables: Table[], width: number, height: number): Task<Table
       offset += row.height;
       yield 1;
     }
-    if (block) offset += TABLE_GAP;
+    const hasFreeColumn = columns.length % columnsPerSheet !== 0;
+    if (block) offset = hasFreeColumn ? Infinity : offset + TABLE_GAP;
   }
   return columns;
 }
@@ -135,7 +141,7 @@ export function* createTableSheets(tables: Table[], paperName: PaperName): Task<
   const availableWidth = area.maxX - area.minX + TABLE_GAP;
   const columnCount = Math.floor(availableWidth / (MIN_TABLE_WIDTH + TABLE_GAP));
   const width = availableWidth / columnCount - TABLE_GAP;
-  const columns = yield* flowTables(tables, width, area.maxY - area.minY);
+  const columns = yield* flowTables(tables, width, area.maxY - area.minY, columnCount);
 
   return splitIntoBatches(columns, columnCount).map((sheetColumns) => ({
     title: joinTitles([...new Set(sheetColumns.flat().map(({ table }) => table.title))]),

@@ -13,7 +13,8 @@ export const PEN_WIDTHS: Record<LineWeight, number> = {
 export const CAP_HEIGHT = 0.72;
 
 const INK = '#161C28';
-const LIGHT_INK = '#5A6474';
+const LIGHT_INK = '#4A5361';
+const HATCH_INK = '#A3A3A3';
 
 /** Sheets print in ink on white paper, whatever the project's palette. */
 export const PRINT_PALETTE: Palette = {
@@ -21,6 +22,7 @@ export const PRINT_PALETTE: Palette = {
   layerColors: {
     ...createMonochromePalette(PALETTES.standard, INK).layerColors,
     objects: LIGHT_INK,
-    hatching: PALETTES.standard.layerColors.hatching,
+    terrain: LIGHT_INK,
+    hatching: HATCH_INK,
   },
 };

@@ -20,9 +20,10 @@ export function* createViewGroups(input: DrawingInput): Task<ViewGroup[]> {
   const site: ViewGroup = { kind: 'plan', views: [createSitePlanView(input, building, projectBounds)] };
   if (!building) return [site];
   yield 1;
-  return [
+  const groups: ViewGroup[] = [
     { kind: 'plan', views: createFloorPlanViews(input, building) },
     site,
     { kind: 'projection', views: createProjectedViews(input, building) },
   ];
+  return groups.filter(({ views }) => views.length > 0);
 }

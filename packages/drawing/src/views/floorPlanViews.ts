@@ -1,23 +1,28 @@
 import {
+  expandBounds,
+  findEntity,
   type Floor,
   getBounds,
+  getFloor,
   getObjectOutline,
   getProjectBounds,
   getSortedFloors,
   isPointInPolygon,
+  type PlacedObject,
   type Project,
-  expandBounds,
 } from '@atrio/engine';
 
 import { createFloorPlan } from '../plan/createFloorPlan';
-import { getPlanCorners } from '../projections/buildingModel';
+import type { Primitive } from '../primitives/primitive';
+import { getPlanCorners, isArchitecturePiece } from '../projections/buildingModel';
+import { createTextMask } from './annotations';
 import type { Building } from './building';
 import { drawPlanTags } from './openingTags';
 import {
   drawDimensionChains,
+  drawOverallDimensions,
   getAnnotatedCorners,
   getDimensionedBox,
-  isArchitecturePiece,
 } from './planAnnotations';
 import { drawSectionMarks } from './sectionMarks';
 import type { DrawingInput, View } from './view';
@@ -25,15 +30,22 @@ import type { DrawingInput, View } from './view';
 /** Distance in meters by which an object may pass the building's box and still be on a floor plan. */
 const OBJECT_TOLERANCE = 0.1;
 
-/** Returns `project` without the terrain and the garden, which the site plan shows. */
+/** Returns `project` without what only the site plan shows: the terrain, the garden and objects on the roof. */
 function removeSite({ project, includesFurniture }: DrawingInput, { box, model }: Building): Project {
   const outline = getPlanCorners(expandBounds(box, OBJECT_TOLERANCE), model);
-  const objects = project.objects.filter(
-    (object) =>
-      isArchitecturePiece(object) ||
-      (includesFurniture && getObjectOutline(object).every((corner) => isPointInPolygon(corner, outline))),
-  );
+  const isInBuilding = (object: PlacedObject): boolean =>
+    getObjectOutline(object).every((corner) => isPointInPolygon(corner, outline));
+  const objects = project.objects
+    .filter(({ z, floorId }) => z < getFloor(project, floorId).height)
+    .filter((object) => isArchitecturePiece(object) || (includesFurniture && isInBuilding(object)));
   return { ...project, terrainFeatures: [], objects };
+}
+
+/** Puts the tint of its floor behind a room's label, so that no line of the furniture crosses the text. */
+function maskRoomLabel(project: Project, primitive: Primitive): Primitive[] {
+  if (primitive.type !== 'text' || primitive.layer !== 'rooms' || !primitive.elementId) return [primitive];
+  const room = findEntity(project, 'rooms', primitive.elementId);
+  return [{ ...createTextMask(primitive), fill: room && { materialId: room.floorMaterialId } }, primitive];
 }
 
 /** Returns the plan of each floor that has an element, from the lowest. All have the same bounds, so they overlay. */
@@ -42,7 +54,7 @@ export function createFloorPlanViews(input: DrawingInput, building: Building): V
   const project = removeSite(input, building);
 
   const createView = (floor: Floor): View => ({
-    title: labels.getFloorName(floor),
+    title: labels.getPlanTitle(labels.getFloorName(floor)),
     getBounds: (textSize) => getBounds(getAnnotatedCorners(project, building, textSize)),
     *draw(textSize) {
       const tags = drawPlanTags(input, floor.id, textSize);
@@ -55,8 +67,11 @@ export function createFloorPlanViews(input: DrawingInput, building: Building): V
         getRoomName: labels.getRoomName,
       });
       yield 0.8;
-      return plan.concat(
-        drawDimensionChains(input, floor.id, textSize),
+      const maskedPlan = plan.flatMap((primitive) => maskRoomLabel(project, primitive));
+      return maskedPlan.concat(
+        project.walls.length > 0
+          ? drawDimensionChains(input, floor.id, textSize)
+          : drawOverallDimensions(building, { displayFormat, textSize }),
         tags.flatMap((tag) => tag.primitives),
         drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize),
       );

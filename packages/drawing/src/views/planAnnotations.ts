@@ -1,17 +1,17 @@
-import { findCatalogItem } from '@atrio/catalog';
 import {
   expandBounds,
   getBounds,
   getBoundsCorners,
-  type PlacedObject,
+  getPolygonEdges,
   type Point,
   type Project,
 } from '@atrio/engine';
 
 import { drawExteriorDimensions } from '../plan/exteriorDimensions';
-import { LabelLayout } from '../plan/labelLayout';
+import { fitDimension } from '../plan/fitDimension';
+import type { SymbolOptions } from '../plan/planOptions';
 import type { DimensionPrimitive } from '../primitives/primitive';
-import { type Box, getPlanCorners } from '../projections/buildingModel';
+import { type Box, getPlanCorners, turnBox } from '../projections/buildingModel';
 import type { Building } from './building';
 import { SECTION_MARK_LENGTH } from './sectionMarks';
 import type { DrawingInput } from './view';
@@ -19,11 +19,9 @@ import type { DrawingInput } from './view';
 // Lengths are multiples of `textSize`.
 const TAG_CLEARANCE = 1.3;
 /** From the wall's face to the far side of the third chain's text. */
-const CHAINS_DEPTH = 8.5;
-
-export function isArchitecturePiece({ catalogId }: PlacedObject): boolean {
-  return findCatalogItem(catalogId)?.category === 'architecture';
-}
+const CHAINS_DEPTH = 9;
+const OVERALL_GAP = 2;
+const OVERALL_DEPTH = 4;
 
 /** Returns the distance by which the dimension chains move outwards to clear the opening tags and the eaves. */
 function getChainClearance({ roofs }: Project, textSize: number): number {
@@ -37,21 +35,38 @@ export function drawDimensionChains(
 ): DimensionPrimitive[] {
   const { project, displayFormat } = input;
   const clearance = getChainClearance(project, textSize);
-  return drawExteriorDimensions(project, floorId, new LabelLayout(), { displayFormat, textSize }).map(
-    (dimension) => ({ ...dimension, offset: dimension.offset + clearance }),
-  );
+  return drawExteriorDimensions(project, floorId, { displayFormat, textSize }).map((dimension) => ({
+    ...dimension,
+    offset: dimension.offset + clearance,
+  }));
 }
 
-/** Returns the box around the building and its dimension chains. */
+/** Returns the size of the building's body on each side, beyond everything that projects from it. */
+export function drawOverallDimensions(
+  { model, box, bodyBox }: Building,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  return getPolygonEdges(getPlanCorners(bodyBox, model)).flatMap(([start, end], turnCount) => {
+    const projection = turnBox(bodyBox, turnCount).minY - turnBox(box, turnCount).minY;
+    return fitDimension({ start, end, offset: -projection - OVERALL_GAP * options.textSize }, options) ?? [];
+  });
+}
+
+/** Returns the box around the building and its dimensions. */
 export function getDimensionedBox(project: Project, { box, wallBox }: Building, textSize: number): Box {
-  const chainBounds = expandBounds(wallBox, getChainClearance(project, textSize) + CHAINS_DEPTH * textSize);
-  const parts =
-    project.walls.length > 0 ? [expandBounds(box, textSize), chainBounds] : [expandBounds(box, textSize)];
+  const chainsDepth =
+    project.walls.length > 0 ? getChainClearance(project, textSize) + CHAINS_DEPTH * textSize : 0;
+  const parts = [expandBounds(box, OVERALL_DEPTH * textSize), expandBounds(wallBox, chainsDepth)];
   return { ...box, ...getBounds(parts.flatMap(getBoundsCorners)) };
 }
 
-/** Returns the plan corners of the area that holds the building, its dimension chains and its section marks. */
+/** Returns the plan corners of the cross that holds the building, its dimension chains and its section marks. */
 export function getAnnotatedCorners(project: Project, building: Building, textSize: number): Point[] {
   const bounds = expandBounds(getDimensionedBox(project, building, textSize), SECTION_MARK_LENGTH * textSize);
-  return getPlanCorners(bounds, building.model);
+  const { minX, minY, maxX, maxY } = building.box;
+  const crossArms = [
+    { ...bounds, minX, maxX },
+    { ...bounds, minY, maxY },
+  ];
+  return crossArms.flatMap((arm) => getPlanCorners(arm, building.model));
 }

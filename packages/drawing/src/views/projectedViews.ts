@@ -6,6 +6,7 @@ import {
   intersectShapes,
   type Project,
   type Region,
+  removeSlivers,
   SLAB_THICKNESS,
 } from '@atrio/engine';
 
@@ -33,7 +34,7 @@ const TEXT_MARGINS = { top: 1.3, bottom: 2.3 };
 /** As a multiple of `textSize`. */
 const MIN_HATCH_SPACING = 0.5;
 
-/** Returns the dashed outline of the floors where they lie behind `groundRegions`. */
+/** Returns the dashed outline of the floors where more than their slab lies behind `groundRegions`. */
 function drawBuriedOutline(project: Project, { right }: BuildingPlane, groundRegions: Region[]): Primitive[] {
   const floorOutlines = project.floors.flatMap(({ id, elevation, height }) =>
     getFloorGeometry(project, id).footprint.map(({ polygon }) => {
@@ -46,7 +47,7 @@ function drawBuriedOutline(project: Project, { right }: BuildingPlane, groundReg
       });
     }),
   );
-  return intersectShapes(floorOutlines, groundRegions).map(({ polygon }) => ({
+  return removeSlivers(intersectShapes(floorOutlines, groundRegions), SLAB_THICKNESS).map(({ polygon }) => ({
     type: 'polygon',
     layer: 'walls',
     points: polygon,
@@ -69,18 +70,16 @@ export function createProjectedViews(input: DrawingInput, { model, box, sections
       maxY: Math.max(plane.bounds.maxY, box.maxElevation + TEXT_MARGINS.top * textSize),
     }),
     *draw(textSize) {
-      const { primitives, depthBuffer, groundRegions } = yield* projectBuilding(
-        model,
-        plane,
-        MIN_HATCH_SPACING * textSize,
-      );
+      const projection = yield* projectBuilding(model, plane, MIN_HATCH_SPACING * textSize);
       yield 1;
       const layout = new LabelLayout();
-      return primitives.concat(
-        drawProjectedTags(input, plane, depthBuffer, layout, textSize).flatMap((tag) => tag.primitives),
+      return projection.primitives.concat(
+        drawProjectedTags(input, plane, projection.depthBuffer, layout, textSize).flatMap(
+          (tag) => tag.primitives,
+        ),
         kind === 'section'
-          ? drawSectionRoomLabels(input, plane, layout, textSize)
-          : drawBuriedOutline(project, plane, groundRegions),
+          ? drawSectionRoomLabels(input, plane, projection, layout, textSize)
+          : drawBuriedOutline(project, plane, projection.groundRegions),
         drawLevelMarks(levels, plane.bounds, displayFormat, textSize),
         drawHeightChains(levels, plane.bounds, displayFormat, textSize),
       );

@@ -1,23 +1,29 @@
 import {
   findMinimum,
+  getBounds,
   getFloor,
+  getIntervalLength,
   getRegionEdges,
   type Interval,
-  getIntervalLength,
   type Room,
+  SLAB_THICKNESS,
   toPoint3,
 } from '@atrio/engine';
+import RBush from 'rbush';
 
 import type { LabelLayout } from '../plan/labelLayout';
-import { measureText } from '../primitives/measureText';
-import type { Primitive } from '../primitives/primitive';
+import { getTextBounds, measureText } from '../primitives/measureText';
+import type { Primitive, TextPrimitive } from '../primitives/primitive';
 import { interpolateViewPoint } from '../projections/facet';
+import type { Projection } from '../projections/projectBuilding';
 import { toViewPoint, type ViewPlane } from '../projections/viewPlane';
 import { createText, createTextMask, toSingleLine } from './annotations';
 import type { DrawingInput } from './view';
 
-/** Heights at which a label is tried, as fractions of the floor's height. The first is above most doors. */
-const HEIGHT_RATIOS = [0.85, 0.6, 0.15];
+// Offsets from a room's center at which a label is tried, as fractions of the free space. The first clears most doors.
+const VERTICAL_OFFSETS = [0.42, 0, -0.35];
+const HORIZONTAL_OFFSETS = [0, -0.2, 0.2, -0.4, 0.4];
+const LABEL_STYLE = { layer: 'rooms', emphasis: 'strong' } as const;
 
 /** Returns the widest range of the drawing's x in which `plane` cuts `room`. */
 function findCutSpan(room: Room, { right, depth }: ViewPlane): Interval | undefined {
@@ -34,25 +40,36 @@ function findCutSpan(room: Room, { right, depth }: ViewPlane): Interval | undefi
   return findMinimum(spans, (span) => -getIntervalLength(span));
 }
 
-/** Returns the name of each room that `plane` cuts, where it fits. */
+/** Returns the name of each room that `plane` cuts, where it fits, preferably against a plain wall. */
 export function drawSectionRoomLabels(
   { project, labels }: DrawingInput,
   plane: ViewPlane,
+  { edges, depthBuffer }: Projection,
   layout: LabelLayout,
   textSize: number,
 ): Primitive[] {
+  const edgeIndex = new RBush().load(edges.map(({ points }) => getBounds(points)));
+  const hasPlainBackground = (text: TextPrimitive): boolean =>
+    depthBuffer.getDepth(text.position) > plane.depth && !edgeIndex.collides(getTextBounds(text));
+
   return project.rooms.flatMap((room) => {
     const span = findCutSpan(room, plane);
     if (!span) return [];
     const name = toSingleLine(labels.getRoomName(room));
-    if (measureText(name, textSize) > getIntervalLength(span)) return [];
     const { elevation, height } = getFloor(project, room.floorId);
-    const label = HEIGHT_RATIOS.map((ratio) =>
-      createText(name, [(span.start + span.end) / 2, elevation + height * ratio], textSize, {
-        layer: 'rooms',
-        emphasis: 'strong',
-      }),
-    ).find((text) => layout.reserveText(text));
+    const freeWidth = getIntervalLength(span) - measureText(name, textSize);
+    const freeHeight = height - SLAB_THICKNESS - textSize;
+    if (freeWidth < 0 || freeHeight < 0) return [];
+
+    const centerX = (span.start + span.end) / 2;
+    const centerY = elevation + (height - SLAB_THICKNESS) / 2;
+    const candidates = VERTICAL_OFFSETS.flatMap((y) =>
+      HORIZONTAL_OFFSETS.map((x) =>
+        createText(name, [centerX + x * freeWidth, centerY + y * freeHeight], textSize, LABEL_STYLE),
+      ),
+    );
+    const plainCandidates = candidates.filter(hasPlainBackground);
+    const label = [...plainCandidates, ...candidates].find((text) => layout.reserveText(text));
     return label ? [createTextMask(label), label] : [];
   });
 }

@@ -24,16 +24,14 @@ import { drawRamps } from '../plan/symbols/rampSymbols';
 import { drawRoofPlan } from '../plan/symbols/roofSymbols';
 import { drawStairs } from '../plan/symbols/stairSymbols';
 import { drawTerrain } from '../plan/symbols/terrainSymbols';
+import { getDimensionText } from '../primitives/expandDimension';
 import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
+import { isArchitecturePiece } from '../projections/buildingModel';
 import type { Task } from '../projections/task';
+import { createTextMask } from './annotations';
 import type { Building } from './building';
-import {
-  drawDimensionChains,
-  getAnnotatedCorners,
-  getDimensionedBox,
-  isArchitecturePiece,
-} from './planAnnotations';
+import { drawOverallDimensions, getAnnotatedCorners, getDimensionedBox } from './planAnnotations';
 import { drawSectionMarks } from './sectionMarks';
 import type { DrawingInput, View } from './view';
 
@@ -103,16 +101,20 @@ function drawRooftopPieces(
   return getSortedFloors(project).flatMap((floor) => drawObjects({ ...project, objects }, floor.id, options));
 }
 
+/** Returns the overall dimensions and the section marks, over masks that hide the terrain's lines. */
+function drawAnnotations(project: Project, building: Building, options: SymbolOptions): Primitive[] {
+  const { textSize } = options;
+  const dimensions = drawOverallDimensions(building, options);
+  const marks = drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize);
+  const texts = [...dimensions.map(getDimensionText), ...marks.filter((mark) => mark.type === 'text')];
+  return [...texts.map(createTextMask), ...dimensions, ...marks];
+}
+
 function* drawSitePlan(input: DrawingInput, building: Building | null, textSize: number): Task<Primitive[]> {
   const { project, displayFormat } = input;
   const options = { displayFormat, textSize };
   const groundFloorId = getGroundFloor(project).id;
-  const annotations = building
-    ? [
-        ...drawDimensionChains({ ...input, project: { ...project, openings: [] } }, groundFloorId, textSize),
-        ...drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize),
-      ]
-    : [];
+  const annotations = building ? drawAnnotations(project, building, options) : [];
   const layout = new LabelLayout();
   annotations
     .flatMap((annotation) => getPrimitiveBounds([annotation]) ?? [])

@@ -7,6 +7,7 @@ import type { Task } from '../projections/task';
 export interface ViewLabels {
   getFloorName(floor: Floor): string;
   getRoomName(room: Room): string;
+  getPlanTitle(floorName: string): string;
   /** `direction` is the plan direction that the facade faces, in degrees from +x. */
   getElevationTitle(direction: number): string;
   getSectionTitle(letter: string): string;

@@ -11,11 +11,12 @@ import {
   Texture,
 } from 'three';
 
-import { createTaskScheduler } from '../tasks/taskScheduler';
+import { type CompleteStep, createTaskScheduler } from '../tasks/taskScheduler';
 import type { ExportLoaders } from './exportLoaders';
 import type { ExportMaterial } from './exportMaterial';
 import {
   buildExportGroups,
+  type ExportGroup,
   type ExportNode,
   type ExportPart,
   MODEL_PROGRESS,
@@ -60,17 +61,14 @@ function createNodeObject({ name, parts, pose }: ExportNode): Group {
   return group;
 }
 
-/** Yields the chunks of a GLB file in meters with Y up. Its nodes are floors, then layers and objects. */
-export async function* exportGlb(
-  project: Project,
-  loaders: ExportLoaders,
-  options: ModelExportOptions,
+/** Yields the chunks of the GLB file of `groups`, whose texture coordinates it modifies. */
+export async function* encodeGlb(
+  sceneName: string,
+  groups: ExportGroup[],
+  completeStep: CompleteStep,
 ): AsyncGenerator<Uint8Array> {
-  const completeStep = createTaskScheduler(options);
-  const groups = await buildExportGroups(project, loaders, options, completeStep);
-
   const scene = new Scene();
-  scene.name = project.name;
+  scene.name = sceneName;
   for (const { name, nodes } of groups) {
     const group = new Group();
     group.name = name;
@@ -91,4 +89,15 @@ export async function* exportGlb(
     yield chunk;
     await completeStep(1);
   }
+}
+
+/** Yields the chunks of a GLB file in meters with Y up. Its nodes are floors, then layers and objects. */
+export async function* exportGlb(
+  project: Project,
+  loaders: ExportLoaders,
+  options: ModelExportOptions,
+): AsyncGenerator<Uint8Array> {
+  const completeStep = createTaskScheduler(options);
+  const groups = await buildExportGroups(project, loaders, options, completeStep);
+  yield* encodeGlb(project.name, groups, completeStep);
 }

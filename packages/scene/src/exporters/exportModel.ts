@@ -21,6 +21,7 @@ import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { type CompleteStep, createSubtask, type TaskOptions } from '../tasks/taskScheduler';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
 import { type ExportMaterial, getMaterialName, loadExportMaterial } from './exportMaterial';
+import { splitGeometry } from './splitGeometry';
 import { removeTJunctions } from './tJunctions';
 
 export interface ModelExportOptions extends TaskOptions {
@@ -32,6 +33,8 @@ export interface ModelExportOptions extends TaskOptions {
   /** The language of the objects' node names. Default: English. */
   language?: Language;
   getFloorName?: (floor: Floor) => string;
+  /** Default: `getFloorSolids`. */
+  getSolids?: (project: Project, floorId: string) => Solid[];
 }
 
 /** Indexed triangles in meters with Y up. Copies of an object share their parts. */
@@ -63,7 +66,7 @@ export class EmptyModelError extends Error {
 /** The fraction of an export's progress that `buildExportGroups` takes. */
 export const MODEL_PROGRESS = 0.3;
 /** Bounds the size of a part, which an exporter writes in one step. */
-const MAX_PART_FACE_COUNT = 1000;
+const MAX_PART_FACE_COUNT = 800;
 
 class NodeBuilder {
   private readonly models: AssetCache;
@@ -109,7 +112,8 @@ class NodeBuilder {
       const surface = getPrimitiveSurface(primitive, object);
       const placement = { primitive, scale: getModelScale(object), pose: new Matrix4() };
       const geometry = await mergePlacements([placement], surface, async () => {});
-      parts.push({ geometry, material: await this.getMaterial(surface) });
+      const material = await this.getMaterial(surface);
+      parts.push(...splitGeometry(geometry, MAX_PART_FACE_COUNT).map((run) => ({ geometry: run, material })));
     }
     return parts;
   }
@@ -126,10 +130,10 @@ async function buildFloorNodes(
   project: Project,
   floorId: string,
   builder: NodeBuilder,
-  { includesFurniture, language = 'en' }: ModelExportOptions,
+  { includesFurniture, language = 'en', getSolids = getFloorSolids }: ModelExportOptions,
   completeStep: CompleteStep,
 ): Promise<ExportNode[]> {
-  const solids = getFloorSolids(project, floorId);
+  const solids = getSolids(project, floorId);
   const nodes = await builder.buildLayerNodes(solids, createSubtask(completeStep, 0, 0.5));
   const completeObjectStep = createSubtask(completeStep, 0.5, 1);
   const objects = getFloorEntities(project.objects, floorId);

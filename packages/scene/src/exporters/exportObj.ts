@@ -3,18 +3,12 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import { createTaskScheduler } from '../tasks/taskScheduler';
 import type { ExportLoaders } from './exportLoaders';
-import { buildExportGroups, type ModelExportOptions } from './exportModel';
+import { buildExportGroups, MODEL_PROGRESS, type ModelExportOptions } from './exportModel';
 import { getTexturePath, ObjWriter } from './objWriter';
 import { getPlacedParts } from './placedParts';
 
 const MATERIAL_LIBRARY_NAME = 'materials.mtl';
-
-function addEntry(zip: Zip, path: string): ZipDeflate {
-  // Without a JIT compiler, compression takes several times as long as the rest of the export.
-  const entry = new ZipDeflate(path, { level: 0 });
-  zip.add(entry);
-  return entry;
-}
+const BYTES_PER_STEP = 50_000;
 
 /** Yields the chunks of a zip archive with an OBJ file (meters, Y up), its MTL file and its textures. */
 export async function* exportObj(
@@ -31,22 +25,35 @@ export async function* exportObj(
     pendingChunks.push(chunk);
   });
 
-  const modelEntry = addEntry(zip, createFileName(project.name, 'obj'));
-  modelEntry.push(strToU8(`# Units: meters. Up axis: Y.\nmtllib ${MATERIAL_LIBRARY_NAME}\n`));
-  for (const part of getPlacedParts(groups)) {
-    const text = writer.formatPart(part);
-    await completeStep(part.progress);
-    modelEntry.push(strToU8(text));
-    yield* pendingChunks.splice(0);
-    await completeStep(part.progress);
-  }
-  modelEntry.push(new Uint8Array(), true);
+  let progress = MODEL_PROGRESS;
 
-  addEntry(zip, MATERIAL_LIBRARY_NAME).push(strToU8(writer.formatMaterialLibrary()), true);
+  function* formatModel(): Generator<Uint8Array> {
+    yield strToU8(`# Units: meters. Up axis: Y.\nmtllib ${MATERIAL_LIBRARY_NAME}\n`);
+    for (const part of getPlacedParts(groups)) {
+      yield strToU8(writer.formatPart(part));
+      progress = part.progress;
+    }
+  }
+
+  async function* writeEntry(path: string, chunks: Iterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+    // Without a JIT compiler, compression takes longer than the rest of the export.
+    const entry = new ZipDeflate(path, { level: 0 });
+    zip.add(entry);
+    for (const chunk of chunks) {
+      for (let offset = 0; offset < chunk.length; offset += BYTES_PER_STEP) {
+        await completeStep(progress);
+        entry.push(chunk.subarray(offset, offset + BYTES_PER_STEP));
+        yield* pendingChunks.splice(0);
+      }
+      await completeStep(progress);
+    }
+    entry.push(new Uint8Array(), true);
+  }
+
+  yield* writeEntry(createFileName(project.name, 'obj'), formatModel());
+  yield* writeEntry(MATERIAL_LIBRARY_NAME, [strToU8(writer.formatMaterialLibrary())]);
   for (const material of writer.getMaterials()) {
-    if (material.image) addEntry(zip, getTexturePath(material)).push(material.image, true);
-    yield* pendingChunks.splice(0);
-    await completeStep(1);
+    if (material.image) yield* writeEntry(getTexturePath(material), [material.image]);
   }
   zip.end();
   yield* pendingChunks;

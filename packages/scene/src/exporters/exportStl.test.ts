@@ -8,6 +8,7 @@ import {
 import { buildHillsideHouse } from '@test/builders/sites';
 import { buildTownHouse } from '@test/builders/townHouse';
 import {
+  buildDecoratedHouse,
   BUILDING_ONLY,
   collectChunks,
   expectCloseValues,
@@ -52,6 +53,7 @@ it.each([
   ['the garden house', buildGardenHouse()],
   ['a stair and an elevator', buildTownHouse()],
   ['a house on a slope', buildHillsideHouse()],
+  ['furniture and an architecture piece', buildDecoratedHouse()],
 ])('writes closed solids for %s', async (_name, project) => {
   expect(findOpenEdges(await readPositions(project, WHOLE_SITE))).toEqual([]);
 });

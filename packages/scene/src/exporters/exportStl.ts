@@ -1,9 +1,10 @@
-import type { Project } from '@atrio/engine';
+import { groupItems, type Project } from '@atrio/engine';
 import { Matrix4, Vector3 } from 'three';
 
 import { createTaskScheduler } from '../tasks/taskScheduler';
 import type { ExportLoaders } from './exportLoaders';
 import { buildExportGroups, type ModelExportOptions } from './exportModel';
+import { OpenEdges } from './openEdges';
 import { getPlacedParts, transformCoordinates } from './placedParts';
 import { formatNameToken, formatVectorLines, roundValue } from './textFormat';
 
@@ -13,6 +14,7 @@ export interface StlExportOptions extends ModelExportOptions {
 }
 
 const MILLIMETERS_PER_METER = 1000;
+const CLOSING_TRIANGLES_PER_STEP = 300;
 const Y_UP_TO_Z_UP = new Matrix4().makeBasis(
   new Vector3(1, 0, 0),
   new Vector3(0, 0, 1),
@@ -34,7 +36,7 @@ function formatNormal(positions: Float64Array, a: number, b: number, c: number):
   return `${roundValue(x / length)} ${roundValue(y / length)} ${roundValue(z / length)}`;
 }
 
-function formatFacets(positions: Float64Array, indices: ArrayLike<number>): string {
+function formatFacets(positions: Float64Array, indices: ArrayLike<number>, openEdges?: OpenEdges): string {
   const lines = formatVectorLines('vertex', positions, 3);
   const facets: string[] = [];
   for (let index = 0, end = indices.length; index < end; index += 3) {
@@ -43,10 +45,18 @@ function formatFacets(positions: Float64Array, indices: ArrayLike<number>): stri
     const c = indices[index + 2];
     const isDegenerate = lines[a] === lines[b] || lines[b] === lines[c] || lines[c] === lines[a];
     if (isDegenerate) continue;
+    openEdges?.addTriangle(lines[a], lines[b], lines[c]);
     const normal = formatNormal(positions, a * 3, b * 3, c * 3);
     facets.push(`facet normal ${normal}\nouter loop\n${lines[a]}${lines[b]}${lines[c]}endloop\nendfacet\n`);
   }
   return facets.join('');
+}
+
+/** Each of `triangles` consists of three vertex lines. */
+function formatTriangles(triangles: string[][]): string {
+  const vertexLines = triangles.flat();
+  const positions = Float64Array.from(vertexLines.flatMap((line) => line.split(' ').slice(1).map(Number)));
+  return formatFacets(positions, [...vertexLines.keys()]);
 }
 
 /** Yields the chunks of a text STL file, in millimeters of the print with Z up. */
@@ -64,10 +74,23 @@ export async function* exportStl(
   const name = formatNameToken(asciiName.replace(/solid|facet/g, (keyword) => keyword.toUpperCase()));
 
   yield `solid ${name}\n`;
-  for (const { geometry, indices, node, progress } of getPlacedParts(groups)) {
+  for (const [node, parts] of groupItems(getPlacedParts(groups), (part) => part.node)) {
     const matrix = printMatrix.clone().multiply(node.pose);
-    yield formatFacets(transformCoordinates(geometry.attributes.position.array, matrix), indices);
-    await completeStep(progress);
+    const openEdges = new OpenEdges();
+    for (const { geometry, indices, progress } of parts) {
+      yield formatFacets(
+        transformCoordinates(geometry.attributes.position.array, matrix),
+        indices,
+        openEdges,
+      );
+      await completeStep(progress);
+    }
+    // Catalog models omit faces that are never seen, such as their undersides. A print needs them.
+    const closingTriangles = openEdges.closeHoles();
+    while (closingTriangles.length > 0) {
+      yield formatTriangles(closingTriangles.splice(0, CLOSING_TRIANGLES_PER_STEP));
+      await completeStep(parts[parts.length - 1].progress);
+    }
   }
   yield `endsolid ${name}\n`;
 }

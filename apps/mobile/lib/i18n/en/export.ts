@@ -46,6 +46,7 @@ export default {
     action: 'Back to the plan',
   },
   sheets: {
+    floorPlan: 'Floor plan: {{floorName}}',
     sitePlan: 'Roof and site plan',
     elevation: '{{direction}} elevation',
     section: 'Section {{letter}}–{{letter}}',

@@ -44,10 +44,11 @@ export default {
   },
   empty: {
     title: 'Aún no hay nada que dibujar',
-    message: 'Dibuja un muro o coloca un objeto y vuelve para obtener planos y modelos 3D.',
+    message: 'Dibuja un muro o coloca un objeto para obtener planos y modelos 3D.',
     action: 'Volver al plano',
   },
   sheets: {
+    floorPlan: 'Distribución y cotas: {{floorName}}',
     sitePlan: 'Cubiertas y emplazamiento',
     elevation: 'Alzado {{direction}}',
     section: 'Sección {{letter}}–{{letter}}',

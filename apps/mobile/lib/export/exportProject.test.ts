@@ -1,0 +1,76 @@
+import { buildRectangleProject } from '@test/builders/projects';
+import { fileLoaders } from '@test/exports/modelFiles';
+import { createFakeServices } from '@test/fakes/fakeServices';
+
+import { StorageFullError } from '../services/storageFullError';
+import { getDefaultExportOptions } from './exportOptions';
+import { exportProject } from './exportProject';
+
+function buildJob(format, fields = {}) {
+  const project = { ...buildRectangleProject(), name: 'Baño: 1/2\n' };
+  return {
+    project,
+    language: 'en',
+    loaders: fileLoaders,
+    options: getDefaultExportOptions(format, 'metric'),
+    ...fields,
+  };
+}
+
+describe.each([
+  ['pdf', 'Baño 1 2.pdf'],
+  ['dxf', 'Baño 1 2.dxf'],
+  ['glb', 'Baño 1 2.glb'],
+  ['obj', 'Baño 1 2.zip'],
+  ['stl', 'Baño 1 2.stl'],
+  ['json', 'Baño 1 2.json'],
+])('%s', (format, expectedName) => {
+  it(`writes "${expectedName}"`, async () => {
+    const services = createFakeServices();
+    await exportProject(services, buildJob(format));
+    expect([...services.fileStorage.files.keys()]).toEqual([`memory://1/${expectedName}`]);
+  });
+
+  it('rejects with StorageFullError on a full disk', async () => {
+    const services = createFakeServices();
+    services.deviceState.isStorageFull = true;
+    await expect(exportProject(services, buildJob(format))).rejects.toThrow(StorageFullError);
+  });
+
+  it('leaves no file when it is aborted while it writes', async () => {
+    const services = createFakeServices();
+    const controller = new AbortController();
+    const onProgress = (stage) => stage.type === 'writing' && controller.abort();
+
+    await expect(
+      exportProject(services, buildJob(format, { onProgress, signal: controller.signal })),
+    ).rejects.toThrow(/signal/i);
+    expect(services.fileStorage.files.size).toBe(0);
+  });
+});
+
+it('passes the size of an A3 page in points to the printer', async () => {
+  const services = createFakeServices();
+  await exportProject(services, buildJob('pdf'));
+  expect(services.pdfPrinter.printToFile).toHaveBeenCalledWith(
+    expect.objectContaining({ pageWidth: expect.closeTo(1190.55), pageHeight: expect.closeTo(841.89) }),
+  );
+});
+
+it('reports each sheet of a PDF', async () => {
+  const services = createFakeServices();
+  const onProgress = jest.fn();
+  const { uri } = await exportProject(services, buildJob('pdf', { onProgress }));
+
+  const sheetNumbers = new Set(onProgress.mock.calls.flatMap(([stage]) => stage.sheetNumber ?? []));
+  expect((await services.fileStorage.readText(uri)).match(/<svg /g)).toHaveLength(sheetNumbers.size);
+});
+
+it('reports a progress that never decreases', async () => {
+  const values = [];
+  await exportProject(
+    createFakeServices(),
+    buildJob('pdf', { onProgress: (_stage, progress) => values.push(progress) }),
+  );
+  expect(values).toEqual([...values].sort((a, b) => a - b));
+});

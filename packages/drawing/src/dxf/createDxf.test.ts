@@ -1,0 +1,111 @@
+import { getBounds, LAYERS } from '@atrio/engine';
+import {
+  buildGardenHouse,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildWall,
+} from '@test/builders/projects';
+import { buildSheetInput, runTask } from '@test/exports/drawings';
+import DxfParser from 'dxf-parser';
+
+import { PALETTES } from '../palettes/palettes';
+import { createDxf } from './createDxf';
+
+async function writeDxf(project) {
+  return runTask(createDxf(await buildSheetInput(project))).join('');
+}
+
+async function readDxf(project) {
+  return new DxfParser().parseSync(await writeDxf(project));
+}
+
+function getEntities(dxf, type, layer) {
+  return dxf.entities.filter((entity) => entity.type === type && entity.layer === layer);
+}
+
+async function readRoomTexts(name) {
+  const project = buildRectangleProject();
+  const dxf = await readDxf({ ...project, rooms: [{ ...project.rooms[0], name }] });
+  return getEntities(dxf, 'TEXT', 'ROOMS').map(({ text }) => text);
+}
+
+describe('the garden house', () => {
+  let dxf;
+  beforeAll(async () => {
+    dxf = await readDxf(buildGardenHouse());
+  });
+
+  it('has each layer in its own indexed color', () => {
+    const colors = LAYERS.map((layer) => dxf.tables.layer.layers[layer.toUpperCase()].color);
+    expect(new Set(colors).size).toBe(LAYERS.length);
+  });
+
+  it.each([
+    ['WALLS', 'white', 0xffffff],
+    ['DOORS', 'yellow', 0xffff00],
+    ['WINDOWS', 'cyan', 0x00ffff],
+    ['ROOFS', 'red', 0xff0000],
+    ['DIMENSIONS', 'green', 0x00ff00],
+  ])('has the layer %s in %s, as the CAD palette does', (layerName, _colorName, expectedColor) => {
+    expect(dxf.tables.layer.layers[layerName].color).toBe(expectedColor);
+  });
+
+  it('has the plans, elevations and sections', () => {
+    expect(getEntities(dxf, 'TEXT', 'ANNOTATIONS').map(({ text }) => text)).toEqual(
+      expect.arrayContaining(['Floor plan: Ground', 'Roof and site plan', 'West elevation', 'Section B–B']),
+    );
+  });
+
+  it('has an arc for the swing of each door', () => {
+    expect(getEntities(dxf, 'ARC', 'DOORS')).toHaveLength(4);
+  });
+
+  it('has a closed polyline for each room', () => {
+    expect(getEntities(dxf, 'LWPOLYLINE', 'ROOMS').filter(({ shape }) => shape)).toHaveLength(4);
+  });
+
+  it('has DIMENSION entities whose pictures show the distance between their definition points', () => {
+    const dimensions = getEntities(dxf, 'DIMENSION', 'DIMENSIONS');
+    const pictureTexts = dimensions.map(({ block }) => dxf.blocks[block].entities.at(-1).text);
+    const lengths = dimensions.map(({ linearOrAngularPoint1: start, linearOrAngularPoint2: end }) =>
+      Math.hypot(end.x - start.x, end.y - start.y),
+    );
+
+    expect(pictureTexts).toContain('10.20 m');
+    expect(pictureTexts).toEqual(lengths.map((length) => `${length.toFixed(2)} m`));
+  });
+});
+
+it.each([
+  ['metric', 6, 4],
+  ['imperial', 1, 4 / 0.0254],
+])(
+  'draws a 4 m wall of a %s project with $INSUNITS %i as %d units',
+  async (unit, expectedUnits, expectedLength) => {
+    const dxf = await readDxf({ ...buildProjectWithWalls([buildWall([0, 0], [4, 0])]), unit });
+    const [wall] = getEntities(dxf, 'LWPOLYLINE', 'WALLS');
+
+    expect(dxf.header.$INSUNITS).toBe(expectedUnits);
+    expect(getBounds(wall.vertices.map(({ x, y }) => [x, y]))).toMatchObject({
+      minX: expect.closeTo(0, 4),
+      maxX: expect.closeTo(expectedLength, 4),
+    });
+  },
+);
+
+it("writes the CAD palette's exact color as a layer's true color, which dxf-parser ignores", async () => {
+  const [, trueColor] = /\nDOORS\n.*?\n420\n(\d+)/s.exec(await writeDxf(buildRectangleProject()));
+  expect(Number(trueColor)).toBe(parseInt(PALETTES.cad.layerColors.doors.slice(1), 16));
+});
+
+it('keeps "Baño" and "m²"', async () => {
+  expect(await readRoomTexts('Baño')).toEqual(expect.arrayContaining(['Baño', '10.64 m²']));
+});
+
+it.each([
+  ['a line break', 'Bath\n0\nEOF', 'Bath 0 EOF'],
+  ['markup', '</text><script>', '</text><script>'],
+  ['control codes', '%%d ^J \\U+0041', '%%%%%%d ^ J \\U+005CU+0041'],
+])('keeps a room name with %s as text', async (_description, name, expectedText) => {
+  expect(await readRoomTexts(name)).toContain(expectedText);
+});

@@ -1,0 +1,208 @@
+import {
+  createRectangle,
+  expandBounds,
+  getBoundsCenter,
+  getBoundsCorners,
+  intersectShapes,
+  doBoundsIntersect,
+  isPointInBounds,
+  MAX_COORDINATE,
+} from '@atrio/engine';
+import { buildFurnishedHouse, buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildGridProject } from '@test/builders/grids';
+import {
+  buildEmptyProject,
+  buildGardenHouse,
+  buildProjectWithWalls,
+  buildWall,
+  buildWallLoop,
+} from '@test/builders/projects';
+import { buildThreeLevelHouse } from '@test/builders/threeLevelHouse';
+import { drawSheet, getTexts, layOutSheets, runTask } from '@test/exports/drawings';
+import { buildDecoratedHouse, SOFA_ITEM, COLUMN_ITEM } from '@test/exports/modelFiles';
+
+import { getDimensionText } from '../primitives/expandDimension';
+import { getTextBounds, measureText } from '../primitives/measureText';
+import { getPrimitiveBounds } from '../primitives/primitiveBounds';
+import { getFrameBounds } from './paper';
+
+const LONG_NAME = 'W'.repeat(60);
+
+function findCollidingTexts(primitives) {
+  const texts = primitives
+    .map((primitive) => (primitive.type === 'dimension' ? getDimensionText(primitive) : primitive))
+    .filter(({ type }) => type === 'text')
+    .map((text) => ({ ...text, bounds: getTextBounds(text) }));
+  const getOutline = ({ bounds, text, size, rotation }) =>
+    createRectangle(getBoundsCenter(bounds), measureText(text, size), size, rotation);
+  const doCollide = (a, b) =>
+    doBoundsIntersect(a.bounds, b.bounds) && intersectShapes([getOutline(a)], [getOutline(b)]).length > 0;
+  return getTexts(texts.filter((a) => texts.some((b) => a !== b && doCollide(a, b))));
+}
+
+function buildHouseWithLongNames() {
+  const project = buildGardenHouse();
+  const renameAll = (entities) => entities.map((entity) => ({ ...entity, name: LONG_NAME }));
+  return { ...project, name: LONG_NAME, floors: renameAll(project.floors), rooms: renameAll(project.rooms) };
+}
+
+function getTags(primitives) {
+  return getTexts(primitives)
+    .filter((text) => /^[DW]\d+$/.test(text))
+    .sort();
+}
+
+describe('contents', () => {
+  it('has a plan of each floor, a site plan, four elevations, two sections and the schedules', async () => {
+    const sheets = await layOutSheets(buildThreeLevelHouse());
+    expect(sheets.map(({ title }) => title)).toEqual([
+      'Floor plan: Basement',
+      'Floor plan: Ground',
+      'Floor plan: Floor 1',
+      'Roof and site plan',
+      'South elevation',
+      'East elevation',
+      'North elevation',
+      'West elevation',
+      'Section A–A',
+      'Section B–B',
+      'Room schedule · Door and window schedule',
+    ]);
+  });
+
+  it('has no sheet for an empty project', async () => {
+    expect(await layOutSheets(buildEmptyProject())).toEqual([]);
+  });
+
+  it('has only a site plan for a project without a building', async () => {
+    const sheets = await layOutSheets({ ...buildEmptyProject(), objects: [buildPlacedObject(SOFA_ITEM.id)] });
+    expect(sheets.map(({ title }) => title)).toEqual(['Roof and site plan']);
+  });
+
+  it('names an elevation after true north', async () => {
+    const primitives = await drawSheet({ ...buildGardenHouse(), northAngle: 90 }, 'East elevation');
+    expect(getTags(primitives)).toContain('D1');
+  });
+
+  it('marks the level of each floor in a section', async () => {
+    expect(getTexts(await drawSheet(buildThreeLevelHouse(), 'Section A'))).toEqual(
+      expect.arrayContaining(['-2.70 m', '±0.00 m', '+2.70 m', '+5.40 m']),
+    );
+  });
+
+  it('names the rooms that a section cuts', async () => {
+    const labels = (await drawSheet(buildThreeLevelHouse(), 'Section B')).filter(
+      ({ layer }) => layer === 'rooms',
+    );
+    expect(getTexts(labels).sort()).toEqual(['Cellar', 'Hall', 'Landing']);
+  });
+
+  it.each(['Floor plan', 'site plan', 'South elevation'])(
+    'draws an architecture piece on the "%s" sheet without furniture',
+    async (title) => {
+      const primitives = await drawSheet(buildDecoratedHouse(), title, { includesFurniture: false });
+      expect(primitives.some(({ layer }) => layer === 'objects')).toBe(true);
+    },
+  );
+
+  it.each([
+    [true, [COLUMN_ITEM.id, SOFA_ITEM.id]],
+    [false, [COLUMN_ITEM.id]],
+  ])('with includesFurniture %s, draws %j in the floor plan', async (includesFurniture, expectedIds) => {
+    const primitives = await drawSheet(buildDecoratedHouse(), 'Floor plan', { includesFurniture });
+    const ids = primitives.filter(({ layer }) => layer === 'objects').map(({ elementId }) => elementId);
+    expect(new Set(ids)).toEqual(new Set(expectedIds));
+  });
+
+  it.each([
+    ['Floor plan', false],
+    ['site plan', true],
+  ])('on the "%s" sheet, the presence of a chimney on the roof is %s', async (title, isExpected) => {
+    const objects = [buildPlacedObject('chimney-brick', { x: 3, y: 4, z: 4 })];
+    const primitives = await drawSheet({ ...buildGardenHouse(), objects }, title);
+    expect(primitives.some(({ layer }) => layer === 'objects')).toBe(isExpected);
+  });
+
+  it('uses feet and inches for an imperial project', async () => {
+    const primitives = await drawSheet({ ...buildGardenHouse(), unit: 'imperial' }, 'Floor plan');
+    expect(getTexts(primitives, 'dimension')).toContain(`33' 5 5/8"`);
+  });
+
+  it('uses Spanish texts and decimal commas', async () => {
+    const primitives = await drawSheet(buildGardenHouse(), 'Cuadro de superficies', { language: 'es' });
+    expect(getTexts(primitives)).toEqual(expect.arrayContaining(['Superficie', '45,55 m²', 'P1', 'V1']));
+  });
+});
+
+describe('schedules', () => {
+  it('tags each opening of the plan', async () => {
+    const project = buildGardenHouse();
+    expect(getTags(await drawSheet(project, 'Floor plan'))).toHaveLength(project.openings.length);
+  });
+
+  it("lists each of the plan's tags once", async () => {
+    const planTags = getTags(await drawSheet(buildGardenHouse(), 'Floor plan'));
+    expect(getTags(await drawSheet(buildGardenHouse(), 'window schedule'))).toEqual([...new Set(planTags)]);
+  });
+
+  it('tags only the visible openings of an elevation', async () => {
+    expect(getTags(await drawSheet(buildGardenHouse(), 'South elevation'))).toEqual(['D1', 'W1', 'W3']);
+  });
+
+  it('continues a long schedule on further sheets without losing a row', async () => {
+    const project = buildGridProject(220);
+    const sheets = (await layOutSheets(project, { paperName: 'a4' })).filter(({ scale }) => !scale);
+    const texts = sheets.flatMap((sheet) => getTexts(runTask(sheet.draw())));
+    expect(texts.filter((text) => text === '14.44 m²')).toHaveLength(project.rooms.length);
+  });
+
+  it('prints the quantities of the budget when includesBudget is true', async () => {
+    const primitives = await drawSheet(buildGardenHouse(), 'Budget', { includesBudget: true });
+    expect(getTexts(primitives)).toEqual(expect.arrayContaining(['118.23 m² per side', 'Estimated total']));
+  });
+});
+
+describe('scale', () => {
+  it.each([
+    ['metric', 'a3', '1:50'],
+    ['metric', 'a4', '1:100'],
+    ['imperial', 'tabloid', `3/16" = 1'-0"`],
+    ['imperial', 'letter', `1/8" = 1'-0"`],
+  ])('draws the %s garden house on %s at %s', async (unit, paperName, expectedLabel) => {
+    const [planSheet] = await layOutSheets({ ...buildGardenHouse(), unit }, { paperName });
+    expect(planSheet.scale.label).toBe(expectedLabel);
+  });
+});
+
+describe.each([
+  ['a furnished house', buildFurnishedHouse(), 'a3', 'en'],
+  ['three levels on a slope', buildThreeLevelHouse(), 'a4', 'es'],
+  ['an imperial house', { ...buildThreeLevelHouse(), unit: 'imperial' }, 'tabloid', 'en'],
+  ['names of 60 characters', buildHouseWithLongNames(), 'letter', 'es'],
+  ['a grid of 60 walls', buildGridProject(60), 'a4', 'en'],
+  ['a rotated room', buildProjectWithWalls(buildWallLoop(createRectangle([0, 0], 9, 5, 40))), 'a4', 'en'],
+  ['the shortest wall', buildProjectWithWalls([buildWall([0, 0], [0.1, 0])]), 'a4', 'en'],
+  [
+    'the longest wall',
+    buildProjectWithWalls([buildWall([0, -MAX_COORDINATE], [0, MAX_COORDINATE])]),
+    'a4',
+    'es',
+  ],
+])('layout of %s', (_name, project, paperName, language) => {
+  let sheetPrimitives;
+  beforeAll(async () => {
+    sheetPrimitives = (await layOutSheets(project, { paperName, language })).map((sheet) =>
+      runTask(sheet.draw()),
+    );
+  });
+
+  it('has no colliding texts', () => {
+    expect(sheetPrimitives.flatMap(findCollidingTexts)).toEqual([]);
+  });
+
+  it('stays inside the frame', () => {
+    const corners = sheetPrimitives.flatMap((primitives) => getBoundsCorners(getPrimitiveBounds(primitives)));
+    const frame = expandBounds(getFrameBounds(paperName), 0.01);
+    expect(corners.filter((corner) => !isPointInBounds(corner, frame))).toEqual([]);
+  });
+});

@@ -1,0 +1,41 @@
+import { exportFile, openExportScreen, startExport } from '../../e2e/support/exportScreen';
+import { expect, test } from '../../e2e/support/fixtures';
+import { createProject, getButton, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
+import { saveScreenshot } from './saveScreenshot';
+
+const SLOW_CPU_RATE = 6;
+
+test('export', async ({ page, devToolsSession }) => {
+  const { common, export: texts } = getTexts();
+  const sheetImages = page.getByLabel(texts.preview.label).getByRole('img');
+  await page.goto('/project/template-garden-house/export');
+  await sheetImages.first().waitFor();
+  await saveScreenshot(page, 'export');
+
+  for (const sheetIndex of [1, 2]) {
+    await tapButton(page, texts.preview.next);
+    await page
+      .getByText(texts.preview.position.replace('{{number}}', `${sheetIndex + 1}`).replace('{{total}}', ''))
+      .waitFor();
+  }
+  await devToolsSession.send('Emulation.setCPUThrottlingRate', { rate: SLOW_CPU_RATE });
+  await startExport(page, 'pdf');
+  await page.getByText(texts.stages.drawing.replace(/{{.*/, '')).waitFor();
+  await saveScreenshot(page, 'export-progress');
+  await devToolsSession.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+
+  await getButton(page, texts.shareAgain).waitFor();
+  await exportFile(page, 'stl');
+  await saveScreenshot(page, 'export-success');
+
+  await simulateDevice(page, { isStorageFull: true });
+  await startExport(page, 'json');
+  await expect(page.getByText(common.storageFull.title)).toBeVisible();
+  await saveScreenshot(page, 'export-storage-full');
+});
+
+test('export of an empty project', async ({ page }) => {
+  await createProject(page);
+  await openExportScreen(page);
+  await saveScreenshot(page, 'export-empty');
+});
