@@ -16,7 +16,7 @@ export async function writeBlob(fileStorage: FileStorage, fileName: string, blob
   return fileStorage.writeFile(fileName, [new Uint8Array(await blob.arrayBuffer())]);
 }
 
-function showFileChooser(): Promise<File | null> {
+export function showFileChooser(): Promise<File | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';

@@ -8,6 +8,7 @@ import { createSqliteProjectRepository, DATABASE_NAME } from '@/lib/storage/sqli
 import { createBrowserArServices } from './ar/browserArServices';
 import { createBrowserDeviceState } from './browserDeviceState';
 import { downloadFile, pickBrowserFile } from './browserFiles';
+import { browserImagePicker } from './browserImagePicker';
 import { createCanvasCapture } from './canvasCapture';
 import { assertFreeStorage } from './deviceState';
 import { createFakeLocationProvider } from './fakeLocationProvider';
@@ -34,6 +35,7 @@ export function createDevServices(): Services {
     filePicker: { pickFile: () => pickBrowserFile(fileStorage) },
     fileStorage,
     haptics: { playTick: () => {} },
+    imagePicker: browserImagePicker,
     locationProvider: createFakeLocationProvider(deviceState),
     // The file holds the HTML that a phone would print.
     pdfPrinter: { printToFile: ({ fileName, html }) => fileStorage.writeFile(`${fileName}.html`, [html]) },

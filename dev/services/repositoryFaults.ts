@@ -16,10 +16,12 @@ export function addRepositoryFaults(
   return {
     listProjects: async () => getAvailableRepository().listProjects(),
     loadProject: async (id) => getAvailableRepository().loadProject(id),
-    async saveProjects(projects) {
+    async saveProjects(projects, newImages) {
       assertFreeStorage(deviceState);
-      await getAvailableRepository().saveProjects(projects);
+      await getAvailableRepository().saveProjects(projects, newImages);
     },
     deleteProject: async (id) => getAvailableRepository().deleteProject(id),
+    loadImage: async (id) => getAvailableRepository().loadImage(id),
+    deleteUnusedImages: async (retainedIds) => getAvailableRepository().deleteUnusedImages(retainedIds),
   };
 }

@@ -25,6 +25,7 @@ export function createFakeServices() {
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     fileStorage,
     haptics: { playTick: jest.fn() },
+    imagePicker: { pickImage: jest.fn().mockResolvedValue(null) },
     locationProvider: createFakeLocationProvider(deviceState),
     pdfPrinter: { printToFile: jest.fn(({ fileName, html }) => fileStorage.writeFile(fileName, [html])) },
     photoLibrary: {

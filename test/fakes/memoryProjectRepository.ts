@@ -1,4 +1,4 @@
-import { parseStoredProject, serializeProject } from '@atrio/engine';
+import { getImageIds, parseStoredProject, serializeProject, type StoredImage } from '@atrio/engine';
 
 import {
   summarizeProject,
@@ -6,9 +6,10 @@ import {
   type ProjectSummary,
 } from '@/lib/services/projectRepository';
 
-export type ProjectRows = Map<string, { summary: ProjectSummary; document: string }>;
+export type ProjectRows = Map<string, { summary: ProjectSummary; document: string; imageIds: string[] }>;
 
 export function createMemoryProjectRepository(rows: ProjectRows): ProjectRepository {
+  const images = new Map<string, StoredImage>();
   return {
     async listProjects() {
       return [...rows.values()]
@@ -19,13 +20,23 @@ export function createMemoryProjectRepository(rows: ProjectRows): ProjectReposit
       const row = rows.get(id);
       return row ? parseStoredProject(row.document) : null;
     },
-    async saveProjects(projects) {
+    async saveProjects(projects, newImages = []) {
+      for (const image of newImages) images.set(image.id, image);
       for (const project of projects) {
-        rows.set(project.id, { summary: summarizeProject(project), document: serializeProject(project) });
+        rows.set(project.id, {
+          summary: summarizeProject(project),
+          document: serializeProject(project),
+          imageIds: getImageIds(project),
+        });
       }
     },
     async deleteProject(id) {
       rows.delete(id);
+    },
+    loadImage: async (id) => images.get(id) ?? null,
+    async deleteUnusedImages(retainedIds) {
+      const usedIds = new Set([...retainedIds, ...[...rows.values()].flatMap((row) => row.imageIds)]);
+      for (const id of images.keys()) if (!usedIds.has(id)) images.delete(id);
     },
   };
 }

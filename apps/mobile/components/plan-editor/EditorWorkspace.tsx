@@ -18,6 +18,9 @@ import { EmptyFloorCard } from './floors/EmptyFloorCard';
 import { FloorSelector } from './floors/FloorSelector';
 import { CanvasControls } from './toolbar/CanvasControls';
 import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
+import { TraceCanvasControl } from './trace/TraceCanvasControl';
+import { useTraceBitmap } from './trace/useTraceBitmap';
+import { useTraceFraming } from './trace/useTraceFraming';
 import { useActiveFloor } from './useActiveFloor';
 import { useActiveTool } from './useActiveTool';
 import { useFloorPlan } from './useFloorPlan';
@@ -37,7 +40,8 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
   const { t } = useTranslation('editor');
   const project = useProject();
   const isTemplate = useProjectStore((state) => state.isTemplate);
-  const floorId = useActiveFloor().id;
+  const { id: floorId, traceImage } = useActiveFloor();
+  const traceBitmap = useTraceBitmap(traceImage?.isVisible ? traceImage.imageId : undefined);
   const selection = useSelection();
   const { definition, options } = useActiveTool();
 
@@ -60,6 +64,7 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
     { floorId, subject, margin: definition.groundMargin ?? 0, canvasRect, visibleRect },
     viewportController,
   );
+  useTraceFraming(traceImage, visibleRect, viewportController);
   useEffect(() => {
     useEditorStore.getState().setCanvasCenter(toPlanPoint(getRectCenter(canvasRect), viewport));
   }, [canvasRect, viewport]);
@@ -81,18 +86,20 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
       <PlanCanvas
         floorId={floorId}
         primitives={primitives}
+        traceBitmap={traceBitmap.image}
         canvasRect={canvasRect}
         visibleRect={visibleRect}
         viewportController={viewportController}
         onToolEvent={sendToolEvent}
       />
-      {primitives.length === 0 && <EmptyFloorCard floorId={floorId} />}
+      {primitives.length === 0 && !traceImage?.isVisible && <EmptyFloorCard floorId={floorId} />}
       {sheetHeight === 0 && (
         <View style={styles.topControls}>
           <FloorSelector />
           {isTemplate && (
             <NoticeBanner icon="lock-closed-outline" message={t('templateNotice')} style={styles.notice} />
           )}
+          {traceImage && <TraceCanvasControl traceImage={traceImage} bitmap={traceBitmap} />}
         </View>
       )}
       <View

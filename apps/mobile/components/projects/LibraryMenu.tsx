@@ -1,10 +1,11 @@
+import type { Sh3dImport } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '@/components/ui';
-import { useServices } from '@/lib/hooks';
+import { useServices, useSettings } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
-import { importProjectFile } from '@/lib/projects/projectImport';
+import { importProjectFile, importSh3dFile } from '@/lib/projects/projectImport';
 import { shareBackup } from '@/lib/projects/projectSharing';
 import { showToast } from '@/lib/stores/toastStore';
 
@@ -13,6 +14,7 @@ import type { RunLibraryTask } from './useLibraryTask';
 interface LibraryMenuProps {
   hasProjects: boolean;
   runTask: RunLibraryTask;
+  onHomeImport: (result: Sh3dImport) => void;
   onClose: () => void;
 }
 
@@ -23,8 +25,9 @@ function formatFileDate(date: Date): string {
     .join('-');
 }
 
-export function LibraryMenu({ hasProjects, runTask, onClose }: LibraryMenuProps): ReactNode {
-  const { t } = useTranslation('projects');
+export function LibraryMenu({ hasProjects, runTask, onHomeImport, onClose }: LibraryMenuProps): ReactNode {
+  const { t } = useTranslation(['projects', 'importer']);
+  const { settings } = useSettings();
   const services = useServices();
   const library = useProjectLibrary();
 
@@ -38,20 +41,32 @@ export function LibraryMenu({ hasProjects, runTask, onClose }: LibraryMenuProps)
     });
   }
 
+  function importHome(): Promise<void> {
+    return runTask(async (reportProgress) => {
+      const file = await services.filePicker.pickFile();
+      if (!file) return;
+      reportProgress({ title: t('import.inProgress') });
+      const { unitSystem: unit, palette } = settings;
+      onHomeImport(await importSh3dFile(library, services.fileStorage, file, { unit, palette }));
+    });
+  }
+
   function backUpLibrary(): Promise<void> {
     return runTask(async (reportProgress) => {
       const controller = new AbortController();
-      const { skippedNames } = await shareBackup(services, library, {
+      const { fileCount, skippedNames } = await shareBackup(services, library, {
         title: t('backup.fileName', { date: formatFileDate(new Date()) }),
         onProgress: (progress) =>
           reportProgress({ title: t('backup.inProgress'), progress, onCancel: () => controller.abort() }),
         signal: controller.signal,
       });
-      if (skippedNames.length === 0) return;
-      return {
-        title: t('backup.incomplete'),
-        message: t('backup.skipped', { names: skippedNames.join(', ') }),
-      };
+      if (skippedNames.length > 0) {
+        return {
+          title: t('backup.incomplete'),
+          message: t('backup.skipped', { names: skippedNames.join(', ') }),
+        };
+      }
+      if (fileCount > 1) return { title: t('backup.split', { fileCount }), message: t('backup.splitAdvice') };
     });
   }
 
@@ -61,6 +76,12 @@ export function LibraryMenu({ hasProjects, runTask, onClose }: LibraryMenuProps)
       description: t('import.description'),
       icon: 'download-outline',
       onPress: importFile,
+    },
+    {
+      label: t('importer:sh3d.action'),
+      description: t('importer:sh3d.description'),
+      icon: 'home-outline',
+      onPress: importHome,
     },
   ];
   if (hasProjects) {

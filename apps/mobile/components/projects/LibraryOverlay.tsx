@@ -1,6 +1,8 @@
+import type { Sh3dImport } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportSummarySheet } from '@/components/importing/ImportSummarySheet';
 import { Dialog } from '@/components/ui';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import type { ProjectSummary } from '@/lib/services/projectRepository';
@@ -15,6 +17,7 @@ import type { RunLibraryTask } from './useLibraryTask';
 export type LibraryOverlayState =
   | { kind: 'newProject' }
   | { kind: 'libraryMenu' }
+  | { kind: 'importSummary'; result: Sh3dImport }
   | { kind: 'projectMenu' | 'rename' | 'delete'; summary: ProjectSummary };
 
 interface LibraryOverlayProps {
@@ -56,7 +59,16 @@ export function LibraryOverlay({
     case 'newProject':
       return <NewProjectDialog onClose={closeOverlay} />;
     case 'libraryMenu':
-      return <LibraryMenu hasProjects={hasProjects} runTask={runTask} onClose={closeOverlay} />;
+      return (
+        <LibraryMenu
+          hasProjects={hasProjects}
+          runTask={runTask}
+          onHomeImport={(result) => onOverlayChange({ kind: 'importSummary', result })}
+          onClose={closeOverlay}
+        />
+      );
+    case 'importSummary':
+      return <ImportSummarySheet result={overlay.result} onClose={closeOverlay} />;
     case 'projectMenu':
       return (
         <ProjectMenu

@@ -1,4 +1,4 @@
-import { ProjectFileError } from '@atrio/engine';
+import { ProjectFileError, Sh3dFileError } from '@atrio/engine';
 
 import { i18n } from '@/lib/i18n/i18n';
 import { StorageFullError } from '@/lib/services/storageFullError';
@@ -19,6 +19,9 @@ export function describeFailure(error: unknown): Notice {
       title: i18n.t('projects:import.invalid'),
       message: i18n.t(`projects:fileErrors.${code}`, { path, value }),
     };
+  }
+  if (error instanceof Sh3dFileError) {
+    return { title: i18n.t('importer:sh3d.failed'), message: i18n.t(`importer:fileErrors.${error.code}`) };
   }
   return { title: i18n.t('projects:actionFailed.title'), message: i18n.t('projects:actionFailed.message') };
 }

@@ -1,5 +1,14 @@
 import type { DimensionPrimitive, Primitive } from '@atrio/drawing';
-import type { Command, DisplayFormat, ElementKind, ElementRef, Point, Project, Segment } from '@atrio/engine';
+import type {
+  Command,
+  DisplayFormat,
+  ElementKind,
+  ElementRef,
+  Point,
+  Project,
+  Segment,
+  TraceImage,
+} from '@atrio/engine';
 import type { ParseKeys } from 'i18next';
 
 export const EDITOR_NAMESPACES = ['editor', 'structures', 'site', 'objects', 'importer'] as const;
@@ -71,6 +80,8 @@ export interface ToolPreview {
   snap?: PointerSnap | null;
   /** Draws the preview in the danger color. */
   isInvalid?: boolean;
+  /** Replaces the placement of the floor's picture. */
+  traceImage?: TraceImage;
 }
 
 export interface ToolFeedback {
@@ -80,6 +91,8 @@ export interface ToolFeedback {
   canFinish?: boolean;
   /** Lets the finger that is down pan the canvas. The tool receives `cancel` when the pan starts. */
   allowsPan?: boolean;
+  /** Present while the tool's options bar asks for a length. */
+  createLengthCommand?: (length: number) => Command;
 }
 
 export interface ToolTransition<State> {

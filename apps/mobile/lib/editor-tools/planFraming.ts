@@ -1,11 +1,13 @@
 import {
   type Bounds,
   clampValue,
+  findVisibleTraceImage,
   getBounds,
   getBoundsCenter,
   getBoundsCorners,
   getFloorEntities,
   getObjectOutline,
+  getTraceImageOutline,
   getWallEnd,
   getWallStart,
   isPointInBounds,
@@ -35,14 +37,20 @@ function getEndpoints(walls: Wall[]): Point[] {
   return walls.flatMap((wall) => [getWallStart(wall), getWallEnd(wall)]);
 }
 
+function getPictureCorners(project: Project, floorId: string): Point[] {
+  const traceImage = findVisibleTraceImage(project, floorId);
+  return traceImage ? getTraceImageOutline(traceImage) : [];
+}
+
 export function frameBounds(bounds: Bounds, visibleRect: CanvasRect): Viewport {
   return fitViewport(bounds, insetRect(visibleRect, FRAME_PADDING), MAX_FRAME_SCALE);
 }
 
-/** Returns the bounds of all walls and terrain features, and of a floor's objects and ramps. */
+/** Returns the bounds of all walls and terrain features, and of a floor's objects, ramps and picture. */
 export function getSiteBounds(project: Project, floorId: string): Bounds {
   const points = [
     ...getEndpoints(project.walls),
+    ...getPictureCorners(project, floorId),
     ...getFloorEntities(project.objects, floorId).flatMap(getObjectOutline),
     ...getFloorEntities(project.ramps, floorId).flatMap((ramp) => ramp.path),
     ...project.terrainFeatures.flatMap((feature) => feature.polygon),
@@ -50,9 +58,12 @@ export function getSiteBounds(project: Project, floorId: string): Bounds {
   return points.length > 0 ? getBounds(points) : DEFAULT_BOUNDS;
 }
 
-/** Returns the bounds of a floor's walls, or of the site if it has none. */
+/** Returns the bounds of a floor's walls and picture, or of the site if it has neither. */
 export function getBuildingBounds(project: Project, floorId: string): Bounds {
-  const points = getEndpoints(getFloorEntities(project.walls, floorId));
+  const points = [
+    ...getEndpoints(getFloorEntities(project.walls, floorId)),
+    ...getPictureCorners(project, floorId),
+  ];
   return points.length > 0 ? getBounds(points) : getSiteBounds(project, floorId);
 }
 

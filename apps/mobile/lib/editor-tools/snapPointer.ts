@@ -1,9 +1,11 @@
-import { type Point, type SnapOptions, snapPoint } from '@atrio/engine';
+import { findVisibleTraceImage, type Point, type SnapOptions, snapPoint } from '@atrio/engine';
 
 import type { EditorContext, PointerSnap } from './editorTool';
 import { getSnapStep } from './grid';
 
 const SNAP_DISTANCE_POINTS = 10;
+/** The walls in a picture do not lie on the grid, so tracing uses the snap step of this much more zoom. */
+const TRACING_ZOOM_FACTOR = 20;
 
 /** Snaps `point` to endpoints, walls, angles and the grid, with tolerances that suit the zoom. */
 export function snapPointer(
@@ -11,9 +13,10 @@ export function snapPointer(
   { project, floorId, metersPerPoint }: EditorContext,
   options: Pick<SnapOptions, 'origin' | 'excludedWallIds'> = {},
 ): PointerSnap {
+  const zoomFactor = findVisibleTraceImage(project, floorId) ? TRACING_ZOOM_FACTOR : 1;
   return snapPoint(project, floorId, point, {
     ...options,
     tolerance: SNAP_DISTANCE_POINTS * metersPerPoint,
-    gridSize: getSnapStep(project.unit, metersPerPoint),
+    gridSize: getSnapStep(project.unit, metersPerPoint / zoomFactor),
   });
 }

@@ -122,6 +122,7 @@ describe('shareBackup', () => {
     services.projectRows.get(HOUSE.id).document = 'damaged';
 
     expect(await shareBackup(services, library, { title: 'Backup' })).toEqual({
+      fileCount: 1,
       skippedNames: ['Garden house'],
     });
     expect(parseProjectFile(await readSharedFile())).toEqual([LOFT]);

@@ -1,4 +1,11 @@
-import { assignProjectId, createProject, type NewProjectInput, type Project } from '@atrio/engine';
+import {
+  assignProjectId,
+  createProject,
+  getImageIds,
+  type NewProjectInput,
+  type Project,
+  type StoredImage,
+} from '@atrio/engine';
 
 import { summarizeProject, type ProjectSummary } from '../services/projectRepository';
 import type { Services } from '../services/services';
@@ -18,10 +25,12 @@ export interface ProjectLibrary {
   /** Returns the id of the new project. */
   createProject(input: Omit<NewProjectInput, 'id'>): Promise<string>;
   /** Adds all `projects` or none, each under a new id, and returns them as stored. */
-  addProjects(projects: Project[]): Promise<Project[]>;
+  addProjects(projects: Project[], newImages?: StoredImage[]): Promise<Project[]>;
   duplicateProject(id: string, name: string): Promise<void>;
   renameProject(id: string, name: string): Promise<void>;
   deleteProject(id: string): Promise<void>;
+  /** Call it only while no project is open, because an undo history can refer to a removed image. */
+  deleteUnusedImages(): Promise<void>;
 }
 
 export function createProjectLibrary(
@@ -36,15 +45,22 @@ export function createProjectLibrary(
     return project;
   }
 
-  async function addProjects(projects: Project[]): Promise<Project[]> {
+  async function addProjects(projects: Project[], newImages?: StoredImage[]): Promise<Project[]> {
     const addedProjects = projects.map((project) => assignProjectId(project, createProjectId()));
-    await projectRepository.saveProjects(addedProjects);
+    await projectRepository.saveProjects(addedProjects, newImages);
     return addedProjects;
+  }
+
+  async function deleteUnusedImages(): Promise<void> {
+    const unsavedImageIds = [...autosaveStore.getState().unsavedProjects.values()].flatMap(getImageIds);
+    // A failure loses nothing, and the next call deletes the images.
+    await projectRepository.deleteUnusedImages(unsavedImageIds).catch(() => undefined);
   }
 
   return {
     loadProject,
     addProjects,
+    deleteUnusedImages,
     async listProjects() {
       const { unsavedProjects } = autosaveStore.getState();
       const storedSummaries = await projectRepository.listProjects();
@@ -69,6 +85,7 @@ export function createProjectLibrary(
     async deleteProject(id) {
       await autosaveStore.getState().supersedeSave(id, () => projectRepository.deleteProject(id));
       thumbnailCache.deleteThumbnail(id);
+      await deleteUnusedImages();
     },
   };
 }

@@ -1,19 +1,27 @@
-import { createFileName, serializeBackupFiles, serializeProject, type Project } from '@atrio/engine';
+import {
+  createFileName,
+  serializeBackupFiles,
+  serializeProjectBundle,
+  type Project,
+  type ProjectBundle,
+} from '@atrio/engine';
 
 import { CancellationError } from '../runInSlices';
 import type { Services } from '../services/services';
+import { loadProjectBundle } from './projectBundles';
 import type { ProjectLibrary } from './projectLibrary';
 
 const JSON_MIME_TYPE = 'application/json';
 
-type SharingServices = Pick<Services, 'fileStorage' | 'shareSheet'>;
+type SharingServices = Pick<Services, 'fileStorage' | 'projectRepository' | 'shareSheet'>;
 
 /** Writes the project file of `project` and opens the share sheet. Rejects with StorageFullError on a full disk. */
 export async function shareProjectFile(
-  { fileStorage, shareSheet }: SharingServices,
+  { fileStorage, projectRepository, shareSheet }: SharingServices,
   project: Project,
 ): Promise<void> {
-  const uri = await fileStorage.writeFile(createFileName(project.name, 'json'), [serializeProject(project)]);
+  const text = serializeProjectBundle(await loadProjectBundle(projectRepository, project));
+  const uri = await fileStorage.writeFile(createFileName(project.name, 'json'), [text]);
   await shareSheet.shareFile(uri, JSON_MIME_TYPE);
 }
 
@@ -26,23 +34,23 @@ interface BackupOptions {
 }
 
 /**
- * Writes every readable project to backup files, then shares each file. Returns the names of the unreadable
+ * Writes every readable project to backup files, then shares each file. `skippedNames` are the unreadable
  * projects. If a write fails or `signal` aborts, no file remains.
  */
 export async function shareBackup(
-  { fileStorage, shareSheet }: SharingServices,
+  { fileStorage, projectRepository, shareSheet }: SharingServices,
   library: ProjectLibrary,
   { title, onProgress, signal }: BackupOptions,
-): Promise<{ skippedNames: string[] }> {
+): Promise<{ fileCount: number; skippedNames: string[] }> {
   const summaries = await library.listProjects();
   const skippedNames: string[] = [];
   const uris: string[] = [];
 
-  async function* loadReadableProjects(): AsyncGenerator<Project> {
+  async function* loadReadableProjects(): AsyncGenerator<ProjectBundle> {
     for (const [index, { id, name }] of summaries.entries()) {
       if (signal?.aborted) throw new CancellationError();
       const project = await library.loadProject(id).catch(() => null);
-      if (project) yield project;
+      if (project) yield await loadProjectBundle(projectRepository, project);
       else skippedNames.push(name);
       onProgress?.((index + 1) / summaries.length);
     }
@@ -59,5 +67,5 @@ export async function shareBackup(
   }
 
   for (const uri of uris) await shareSheet.shareFile(uri, JSON_MIME_TYPE);
-  return { skippedNames };
+  return { fileCount: uris.length, skippedNames };
 }

@@ -1,4 +1,4 @@
-import type { Project } from '@atrio/engine';
+import type { Project, StoredImage } from '@atrio/engine';
 
 export interface ProjectSummary {
   id: string;
@@ -12,9 +12,13 @@ export interface ProjectRepository {
   listProjects(): Promise<ProjectSummary[]>;
   /** Returns null for an unknown `id`, and rejects with ProjectFileError for an unreadable document. */
   loadProject(id: string): Promise<Project | null>;
-  /** Inserts or replaces all `projects` or none. Rejects with StorageFullError on a full disk. */
-  saveProjects(projects: Project[]): Promise<void>;
+  /** Inserts or replaces `projects` and inserts `newImages`, all or none. Rejects with StorageFullError on a full disk. */
+  saveProjects(projects: Project[], newImages?: StoredImage[]): Promise<void>;
   deleteProject(id: string): Promise<void>;
+  /** Returns null for an unknown `id`. */
+  loadImage(id: string): Promise<StoredImage | null>;
+  /** Deletes the images that no stored project refers to, except those in `retainedIds`. */
+  deleteUnusedImages(retainedIds: string[]): Promise<void>;
 }
 
 export function summarizeProject({ id, name, floors, updatedAt }: Project): ProjectSummary {

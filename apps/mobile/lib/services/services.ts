@@ -4,6 +4,7 @@ import type { Camera } from './camera';
 import type { FilePicker } from './filePicker';
 import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
+import type { ImagePicker } from './imagePicker';
 import type { LocationProvider } from './locationProvider';
 import type { PdfPrinter } from './pdfPrinter';
 import type { PhotoLibrary } from './photoLibrary';
@@ -23,6 +24,7 @@ export interface Services {
   filePicker: FilePicker;
   fileStorage: FileStorage;
   haptics: Haptics;
+  imagePicker: ImagePicker;
   locationProvider: LocationProvider;
   pdfPrinter: PdfPrinter;
   photoLibrary: PhotoLibrary;

@@ -21,6 +21,15 @@ const MIGRATIONS: Migration[] = [
       CREATE INDEX project_summaries ON projects (updated_at DESC, name, floor_count, id);
     `,
   },
+  {
+    version: 2,
+    // image_ids is a JSON array. Its index lets the references be read without reading the documents.
+    sql: `
+      CREATE TABLE images (id TEXT PRIMARY KEY NOT NULL, base64 TEXT NOT NULL);
+      ALTER TABLE projects ADD COLUMN image_ids TEXT NOT NULL DEFAULT '[]';
+      CREATE INDEX project_image_ids ON projects (image_ids);
+    `,
+  },
 ];
 
 /** Configures the connection and applies each pending migration in its own transaction. */

@@ -1,4 +1,10 @@
-import { parseStoredProject, serializeProject, type Project } from '@atrio/engine';
+import {
+  getImageIds,
+  parseStoredProject,
+  serializeProject,
+  type Project,
+  type StoredImage,
+} from '@atrio/engine';
 
 import { summarizeProject, type ProjectRepository, type ProjectSummary } from '../services/projectRepository';
 import { StorageFullError } from '../services/storageFullError';
@@ -16,22 +22,32 @@ const LIST_SQL = `
   FROM projects ORDER BY updated_at DESC, name`;
 
 const UPSERT_SQL = `
-  INSERT INTO projects (id, name, floor_count, updated_at, document) VALUES (?, ?, ?, ?, ?)
+  INSERT INTO projects (id, name, floor_count, updated_at, document, image_ids) VALUES (?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     name = excluded.name,
     floor_count = excluded.floor_count,
     updated_at = excluded.updated_at,
-    document = excluded.document`;
+    document = excluded.document,
+    image_ids = excluded.image_ids`;
+
+const DELETE_UNUSED_IMAGES_SQL = `
+  DELETE FROM images WHERE id NOT IN (
+    SELECT value FROM projects, json_each(projects.image_ids) UNION SELECT value FROM json_each(?)
+  )`;
 
 async function upsertProject(database: SqlDatabase, project: Project): Promise<void> {
   const { id, name, floorCount, updatedAt } = summarizeProject(project);
-  await database.runAsync(UPSERT_SQL, [id, name, floorCount, updatedAt, serializeProject(project)]);
+  const imageIds = JSON.stringify(getImageIds(project));
+  await database.runAsync(UPSERT_SQL, [id, name, floorCount, updatedAt, serializeProject(project), imageIds]);
 }
 
-function upsertProjects(database: SqlDatabase, projects: Project[]): Promise<void> {
+function upsertProjects(database: SqlDatabase, projects: Project[], newImages: StoredImage[]): Promise<void> {
   // One statement is atomic by itself, and it completes even if the app is suspended right after the call.
-  if (projects.length === 1) return upsertProject(database, projects[0]);
+  if (projects.length === 1 && newImages.length === 0) return upsertProject(database, projects[0]);
   return runTransaction(database, async () => {
+    for (const { id, base64 } of newImages) {
+      await database.runAsync('INSERT INTO images (id, base64) VALUES (?, ?)', [id, base64]);
+    }
     for (const project of projects) await upsertProject(database, project);
   });
 }
@@ -66,9 +82,21 @@ export function createSqliteProjectRepository(openDatabase: () => Promise<SqlDat
       );
       return rows.length === 0 ? null : parseStoredProject(rows[0].document);
     },
-    saveProjects: (projects) => runOperation((database) => upsertProjects(database, projects)),
+    saveProjects: (projects, newImages = []) =>
+      runOperation((database) => upsertProjects(database, projects, newImages)),
     async deleteProject(id) {
       await runOperation((database) => database.runAsync('DELETE FROM projects WHERE id = ?', [id]));
+    },
+    async loadImage(id) {
+      const rows = await runOperation((database) =>
+        database.getAllAsync<StoredImage>('SELECT id, base64 FROM images WHERE id = ?', [id]),
+      );
+      return rows[0] ?? null;
+    },
+    async deleteUnusedImages(retainedIds) {
+      await runOperation((database) =>
+        database.runAsync(DELETE_UNUSED_IMAGES_SQL, [JSON.stringify(retainedIds)]),
+      );
     },
   };
 }

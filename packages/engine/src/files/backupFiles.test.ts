@@ -11,7 +11,8 @@ const SMALL_FILE_BYTES = 1800;
 
 async function collectFiles(maxFileBytes?: number) {
   const files: string[] = [];
-  for await (const chunks of serializeBackupFiles(PROJECTS, maxFileBytes)) files.push(chunks.join(''));
+  const bundles = PROJECTS.map((project) => ({ project, images: [] }));
+  for await (const chunks of serializeBackupFiles(bundles, maxFileBytes)) files.push(chunks.join(''));
   return files;
 }
 

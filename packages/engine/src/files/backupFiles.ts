@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES } from '../project/limits';
-import { SCHEMA_VERSION, type Project } from '../project/projectSchema';
-import { serializeProject } from './projectFile';
+import { SCHEMA_VERSION } from '../project/projectSchema';
+import { type ProjectBundle, serializeProjectBundle } from './projectBundle';
 
 const HEADER = `{"schemaVersion":${SCHEMA_VERSION},"projects":[`;
 const SEPARATOR = ',';
@@ -15,15 +15,15 @@ function createBackupChunks(documents: string[]): string[] {
  * every file can be imported and only one is held in memory.
  */
 export async function* serializeBackupFiles(
-  projects: Iterable<Project> | AsyncIterable<Project>,
+  bundles: Iterable<ProjectBundle> | AsyncIterable<ProjectBundle>,
   maxFileBytes = MAX_FILE_BYTES,
 ): AsyncGenerator<string[], void> {
   const capacity = maxFileBytes - HEADER.length - FOOTER.length;
   let documents: string[] = [];
   let usedBytes = 0;
 
-  for await (const project of projects) {
-    const text = serializeProject(project);
+  for await (const bundle of bundles) {
+    const text = serializeProjectBundle(bundle);
     const byteCount = new TextEncoder().encode(text).length + SEPARATOR.length;
     if (documents.length > 0 && usedBytes + byteCount > capacity) {
       yield createBackupChunks(documents);

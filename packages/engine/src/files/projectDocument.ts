@@ -63,11 +63,19 @@ function convertIssue(issue: z.core.$ZodIssue, documentPath: DocumentPath): Proj
   }
 }
 
+export function parseFields<Fields>(
+  schema: z.ZodType<Fields>,
+  document: unknown,
+  path: DocumentPath,
+): Fields {
+  const result = schema.safeParse(document, { reportInput: true });
+  if (!result.success) throw convertIssue(result.error.issues[0], path);
+  return result.data;
+}
+
 /** Validates the fields of the project at `path`, fills in defaults and drops unknown keys. */
 export function parseProjectDocument(document: unknown, path: DocumentPath): Project {
   assertSchemaVersion(document, path);
   assertEntityCounts(document, path);
-  const result = projectSchema.safeParse(document, { reportInput: true });
-  if (!result.success) throw convertIssue(result.error.issues[0], path);
-  return result.data;
+  return parseFields(projectSchema, document, path);
 }

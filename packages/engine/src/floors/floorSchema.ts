@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { coordinateSchema, heightSchema, idSchema, nameSchema } from '../project/fieldSchemas';
+import { traceImageSchema } from '../trace-images/traceImageSchema';
 
 export const DEFAULT_FLOOR_HEIGHT = 2.7;
 /** A floor's slab spans from `elevation - SLAB_THICKNESS` to `elevation`. */
@@ -18,5 +19,6 @@ export const floorSchema = z.object({
   height: heightSchema.default(DEFAULT_FLOOR_HEIGHT),
   /** Empty for a floor that displays the localized default name of its `index`. */
   name: nameSchema,
+  traceImage: traceImageSchema.optional(),
 });
 export type Floor = z.infer<typeof floorSchema>;

@@ -1,1 +1,3 @@
-export {};
+export * from './traceImageCommands';
+export * from './traceImageQueries';
+export * from './traceImageSchema';

@@ -1,6 +1,6 @@
 import { createMonochromePalette, drawWalls, PALETTES, type Primitive } from '@atrio/drawing';
-import { findFloorBelow, formatLength } from '@atrio/engine';
-import { Canvas, Group, Picture, type Transforms3d } from '@shopify/react-native-skia';
+import { findFloorBelow, findVisibleTraceImage, formatLength } from '@atrio/engine';
+import { Canvas, Group, Picture, type SkImage, type Transforms3d } from '@shopify/react-native-skia';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,9 +12,9 @@ import { GRID_LEVELS } from '@/lib/editor-tools/grid';
 import { type CanvasRect, getPlanTransform, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
 import { useDisplayFormat, useProject } from '@/lib/hooks';
 
-import { EDITOR_FEATURES } from '../features/editorFeatures';
 import { usePlanTypefaces } from '../rendering/planTypefaces';
 import { recordPlanPicture } from '../rendering/recordPlanPicture';
+import { TraceImageLayer } from '../trace/TraceImageLayer';
 import { GridLines } from './GridLines';
 import { useToolFeedbackStore } from './toolFeedbackStore';
 import { useCanvasGesture } from './useCanvasGesture';
@@ -24,6 +24,8 @@ import type { ViewportController } from './useViewport';
 interface PlanCanvasProps {
   floorId: string;
   primitives: Primitive[];
+  /** The pixels of the floor's picture. */
+  traceBitmap: SkImage | null;
   canvasRect: CanvasRect;
   /** The part of the canvas that no control covers. */
   visibleRect: CanvasRect;
@@ -31,9 +33,14 @@ interface PlanCanvasProps {
   onToolEvent: (event: ToolEvent) => void;
 }
 
+function isFlooring({ type, layer }: Primitive): boolean {
+  return type === 'polygon' && layer === 'rooms';
+}
+
 export function PlanCanvas({
   floorId,
   primitives,
+  traceBitmap,
   canvasRect,
   visibleRect,
   viewportController,
@@ -64,10 +71,16 @@ export function PlanCanvas({
       ),
     [palette, scale, wallsBelow],
   );
-  const planPicture = useMemo(
-    () => recordPlanPicture({ palette, scale, typefaces }, (painter) => painter.paintPrimitives(primitives)),
-    [palette, primitives, scale, typefaces],
-  );
+  const traceImage = findVisibleTraceImage(project, floorId);
+  const planPicture = useMemo(() => {
+    // Flooring would cover the part of the picture that is still to be traced.
+    const visiblePrimitives = traceBitmap
+      ? primitives.filter((primitive) => !isFlooring(primitive))
+      : primitives;
+    return recordPlanPicture({ palette, scale, typefaces }, (painter) =>
+      painter.paintPrimitives(visiblePrimitives),
+    );
+  }, [palette, primitives, scale, traceBitmap, typefaces]);
   const previewPicture = usePreviewPicture(viewport, visibleRect, typefaces);
   const planTransform = useDerivedValue((): Transforms3d => getPlanTransform(liveViewport.get()));
 
@@ -85,14 +98,11 @@ export function PlanCanvas({
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}>
-      {EDITOR_FEATURES.map(
-        ({ Underlay }, index) =>
-          Underlay && <Underlay key={index} floorId={floorId} planTransform={planTransform} />,
-      )}
       <Canvas style={styles.canvas}>
         <GridLines {...gridProps} lineKind="minor" color={palette.minorGrid} />
         <GridLines {...gridProps} lineKind="major" color={palette.majorGrid} />
         <Group transform={planTransform}>
+          {traceImage && traceBitmap && <TraceImageLayer traceImage={traceImage} image={traceBitmap} />}
           <Picture picture={planPicture} />
           <Picture picture={floorBelowPicture} />
           <Picture picture={previewPicture} />

@@ -1,7 +1,5 @@
 import type { ElementKind } from '@atrio/engine';
-import type { Transforms3d } from '@shopify/react-native-skia';
 import type { ComponentType, ReactNode } from 'react';
-import type { DerivedValue } from 'react-native-reanimated';
 
 import type { EditorTool } from '@/lib/editor-tools/editorTool';
 import type { ElementManipulator } from '@/lib/editor-tools/elementHandle';
@@ -35,17 +33,10 @@ export interface ElementEditor extends ElementManipulator {
   Properties: ComponentType<ElementPropertiesProps>;
 }
 
-export interface UnderlayProps extends FloorProps {
-  /** Maps plan meters (y up) to canvas points, for a Skia `Group`. */
-  planTransform: DerivedValue<Transforms3d>;
-}
-
 /** Everything that one subject, such as stairs or roofs, adds to the plan editor. */
 export interface EditorFeature {
   tools?: Partial<Record<ToolId, ToolDefinition>>;
   elementEditors?: Partial<Record<ElementKind, ElementEditor>>;
-  /** Fills the canvas area beneath the plan. */
-  Underlay?: ComponentType<UnderlayProps>;
   /** An additional way to start, offered on a floor without elements. */
   EmptyFloorAction?: ComponentType<FloorProps>;
   /** Additional rows in the floor's sheet. */

@@ -64,6 +64,8 @@ export default {
     description: 'Save a copy of every project',
     fileName: 'Atrio backup {{date}}',
     inProgress: 'Backing up',
+    split: 'This backup has {{fileCount}} files',
+    splitAdvice: 'Keep them all. To restore every project, import each file.',
     incomplete: 'Some projects were left out',
     skipped: 'These projects could not be read: {{names}}',
   },

@@ -66,6 +66,8 @@ export default {
     description: 'Guarda una copia de todos los proyectos',
     fileName: 'Copia de Atrio {{date}}',
     inProgress: 'Creando la copia',
+    split: 'Esta copia consta de {{fileCount}} archivos',
+    splitAdvice: 'Guárdalos todos. Para recuperar todos los proyectos, importa cada archivo.',
     incomplete: 'Faltan proyectos en la copia',
     skipped: 'No se pudieron leer estos proyectos: {{names}}',
   },

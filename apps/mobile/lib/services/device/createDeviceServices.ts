@@ -10,6 +10,7 @@ import { deviceAssetReader } from './deviceAssetReader';
 import { deviceCamera } from './deviceCamera';
 import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFileStorage } from './deviceFileStorage';
+import { deviceImagePicker } from './deviceImagePicker';
 import { deviceLocationProvider } from './deviceLocationProvider';
 import { devicePdfPrinter } from './devicePdfPrinter';
 import { devicePhotoLibrary } from './devicePhotoLibrary';
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     filePicker: deviceFilePicker,
     fileStorage: deviceFileStorage,
     haptics: { playTick: () => void selectionAsync() },
+    imagePicker: deviceImagePicker,
     locationProvider: deviceLocationProvider,
     pdfPrinter: devicePdfPrinter,
     photoLibrary: devicePhotoLibrary,

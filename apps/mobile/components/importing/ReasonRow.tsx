@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText, Badge, Icon } from '@/components/ui';
+import { colors, opacity, sizes, spacing, type Tone } from '@/constants/theme';
+import type { ReasonGroup } from '@/lib/projects/importSummary';
+
+interface ReasonRowProps {
+  title: string;
+  group: ReasonGroup<unknown>;
+  tone: Tone;
+}
+
+/** One reason for adjusting or skipping items. A tap lists them. */
+export function ReasonRow({ title, group, tone }: ReasonRowProps): ReactNode {
+  const { t } = useTranslation('importer');
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  function formatEntry({ kind, name, count }: ReasonGroup<unknown>['entries'][number]): string {
+    const kindName = t(`itemKinds.${kind}`);
+    const needsKind = kind !== 'furniture' && kind !== 'opening';
+    const label = name && needsKind ? `${kindName}: ${name}` : name || kindName;
+    return count > 1 ? `${label} × ${count}` : label;
+  }
+
+  return (
+    <View style={styles.container}>
+      <Pressable
+        role="button"
+        aria-label={`${title}, ${group.count}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <AppText style={styles.title}>{title}</AppText>
+        <View>
+          <Badge label={String(group.count)} tone={tone} />
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={sizes.smallIcon} color="textDisabled" />
+      </Pressable>
+      {isExpanded && (
+        <AppText color="textSecondary" style={styles.entries}>
+          {group.entries.map(formatEntry).join('\n')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  pressed: { opacity: opacity.pressed },
+  title: { flex: 1 },
+  entries: {
+    marginBottom: spacing.md,
+    paddingLeft: spacing.md,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.border,
+  },
+});

@@ -1,0 +1,46 @@
+import { findTraceImage } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ListRow } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { useProject } from '@/lib/hooks';
+import { useEditorStore } from '@/lib/stores/editorStore';
+
+import type { FloorProps } from '../features/editorFeature';
+import { useChooseTraceImage } from './useChooseTraceImage';
+
+export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('importer');
+  const project = useProject();
+  const hasPicture = findTraceImage(project, floorId) !== undefined;
+  const activateTool = useEditorStore((state) => state.activateTool);
+  const { chooseImage, isBusy } = useChooseTraceImage(floorId);
+
+  function adjustPicture(): void {
+    onClose();
+    activateTool('trace');
+  }
+
+  return (
+    <>
+      {hasPicture && (
+        <ListRow
+          icon="image-outline"
+          title={t('trace.adjust')}
+          subtitle={t('trace.adjustDescription')}
+          onPress={adjustPicture}
+        />
+      )}
+      <ListRow
+        icon={hasPicture ? 'images-outline' : 'image-outline'}
+        title={t(hasPicture ? 'trace.replace' : 'trace.start')}
+        subtitle={t('trace.startDescription')}
+        trailing={isBusy ? <ActivityIndicator color={colors.primary} /> : undefined}
+        hasDivider={project.floors.length > 1}
+        onPress={isBusy ? undefined : () => chooseImage().then(onClose)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { toRadians, type TraceImage } from '@atrio/engine';
+import { FilterMode, Group, Image, MipmapMode, Rect, type SkImage } from '@shopify/react-native-skia';
+import { type ReactElement, useEffect } from 'react';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+
+import { colors } from '@/constants/theme';
+
+import { type ToolFeedbackState, useToolFeedbackStore } from '../canvas/toolFeedbackStore';
+
+interface TraceImageLayerProps {
+  traceImage: TraceImage;
+  image: SkImage;
+}
+
+const RADIANS_PER_DEGREE = toRadians(1);
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+/** Lets the dark lines of a transparent image show on the black canvas of the CAD palette. */
+const BACKING_OPACITY = 0.4;
+
+/** Draws a floor's picture in plan coordinates. It follows the tool's preview without a React render. */
+export function TraceImageLayer({ traceImage, image }: TraceImageLayerProps): ReactElement {
+  const placement = useSharedValue(traceImage);
+  useEffect(() => {
+    function updatePlacement({ feedback }: ToolFeedbackState): void {
+      placement.set(feedback.preview?.traceImage ?? traceImage);
+    }
+    updatePlacement(useToolFeedbackStore.getState());
+    return useToolFeedbackStore.subscribe(updatePlacement);
+  }, [placement, traceImage]);
+
+  const opacity = useDerivedValue(() => placement.get().opacity);
+  const transform = useDerivedValue(() => {
+    const { x, y, rotation } = placement.get();
+    return [{ translateX: x }, { translateY: y }, { rotate: rotation * RADIANS_PER_DEGREE }, { scaleY: -1 }];
+  });
+  const { width, height } = traceImage;
+  const rect = { x: -width / 2, y: -height / 2, width, height };
+
+  return (
+    <Group transform={transform} opacity={opacity}>
+      <Rect rect={rect} color={colors.surface} opacity={BACKING_OPACITY} />
+      <Image image={image} rect={rect} fit="fill" sampling={SAMPLING} />
+    </Group>
+  );
+}

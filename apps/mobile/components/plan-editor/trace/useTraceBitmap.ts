@@ -1,0 +1,37 @@
+import { MAX_IMAGE_SIDE } from '@atrio/engine';
+import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { useCallback } from 'react';
+
+import { useAsyncValue, useServices } from '@/lib/hooks';
+import type { ProjectRepository } from '@/lib/services/projectRepository';
+
+export interface TraceBitmap {
+  /** Null while the image loads, after a failure, and without an `imageId`. */
+  image: SkImage | null;
+  hasFailed: boolean;
+  reload: () => void;
+}
+
+async function decodeImage(repository: ProjectRepository, imageId: string): Promise<SkImage | null> {
+  const storedImage = await repository.loadImage(imageId);
+  const image = storedImage && Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(storedImage.base64));
+  // Skia has read only the header so far. A small imported file can declare gigabytes of pixels.
+  return image && Math.max(image.width(), image.height()) <= MAX_IMAGE_SIDE ? image : null;
+}
+
+export function useTraceBitmap(imageId: string | undefined): TraceBitmap {
+  const { projectRepository } = useServices();
+  const result = useAsyncValue(
+    useCallback(
+      async () => ({
+        imageId,
+        image: imageId ? await decodeImage(projectRepository, imageId).catch(() => null) : null,
+      }),
+      [imageId, projectRepository],
+    ),
+  );
+  // The result for the previous floor stays in place until the next one is loaded.
+  const isCurrent = imageId !== undefined && result.status === 'loaded' && result.value.imageId === imageId;
+  const image = isCurrent ? result.value.image : null;
+  return { image, hasFailed: isCurrent && !image, reload: result.reload };
+}

@@ -1,0 +1,33 @@
+import { groupItems, type Project, type ReportedItem } from '@atrio/engine';
+
+export interface ReasonGroup<Reason> {
+  reason: Reason;
+  count: number;
+  /** The distinct items, the most frequent first. */
+  entries: (ReportedItem<Reason> & { count: number })[];
+}
+
+export const IMPORTED_KINDS = ['floors', 'rooms', 'walls', 'doors', 'windows', 'stairs', 'objects'] as const;
+
+export function countImportedElements(project: Project): Record<(typeof IMPORTED_KINDS)[number], number> {
+  const doors = project.openings.filter(({ kind }) => kind === 'door').length;
+  return {
+    floors: project.floors.length,
+    rooms: project.rooms.length,
+    walls: project.walls.length,
+    doors,
+    windows: project.openings.length - doors,
+    stairs: project.stairs.length,
+    objects: project.objects.length,
+  };
+}
+
+export function groupByReason<Reason>(items: ReportedItem<Reason>[]): ReasonGroup<Reason>[] {
+  return [...groupItems(items, (item) => item.reason)].map(([reason, group]) => ({
+    reason,
+    count: group.length,
+    entries: [...groupItems(group, ({ kind, name }) => `${kind} ${name}`).values()]
+      .map((equalItems) => ({ ...equalItems[0], count: equalItems.length }))
+      .sort((a, b) => b.count - a.count),
+  }));
+}
