@@ -18,6 +18,7 @@ import { getFloorSolids } from '../building/floorSolids';
 import { createRectangle } from '../math/polygon';
 import { sumBy } from '../math/scalar';
 import type { Opening } from '../openings/openingSchema';
+import { coverFloor } from '../roofs/roofCommands';
 import { updateRoom } from '../rooms/roomCommands';
 import { addWall } from './wallCommands';
 import { moveWall } from './wallMoveCommands';
@@ -124,4 +125,13 @@ describe('getWallSolids', () => {
     const edited = unwrapProject(addWall(project, { floorId: GROUND_FLOOR_ID, start: [2, 0], end: [2, 3] }));
     expect(getFloorSolids(edited, UPPER_FLOOR_ID)).toBe(previousSolids);
   });
+});
+
+it('finishes the top of a parapet like its facade', () => {
+  const walls = buildWallLoop(createRectangle([0, 0], 4, 3), { height: 3.4 });
+  const roof = { floorId: GROUND_FLOOR_ID, type: 'flat', baseHeight: 2.7 } as const;
+  const project = unwrapProject(coverFloor(buildProjectWithWalls(walls), roof));
+  const faces = getWallSolids(project, GROUND_FLOOR_ID).flatMap((solid) => solid.faces);
+
+  expect(new Set(faces.map((face) => face.materialId))).toEqual(new Set(['paint-white']));
 });

@@ -9,6 +9,7 @@ import { intersectSegments } from '../math/segment';
 import { getDistance } from '../math/vector';
 import { getOpeningProfile } from '../opening-models/openingProfile';
 import type { Opening } from '../openings/openingSchema';
+import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { concatSolids } from '../solids/concatSolids';
@@ -26,15 +27,18 @@ interface WallLimits {
   slabAbove: Region[];
   /** Height of the underside of `slabAbove` over `elevation`. */
   ceilingHeight: number;
+  /** A higher wall rises past a flat roof as its parapet, so its top is in view and has its finish. */
+  roofHeight: number;
 }
 
 const NO_SLAB: Region[] = [];
 
 const internLimits = memoizeByReference(
-  (slabAbove: Region[], elevation: number, ceilingHeight: number): WallLimits => ({
+  (slabAbove: Region[], elevation: number, ceilingHeight: number, roofHeight: number): WallLimits => ({
     slabAbove,
     elevation,
     ceilingHeight,
+    roofHeight,
   }),
 );
 
@@ -43,11 +47,13 @@ const getSlabEdges = memoizeByReference((slab: Region[]) =>
 );
 
 function getWallLimits(project: Project, floorId: string): WallLimits {
-  const { elevation } = getFloor(project, floorId);
+  const { elevation, height } = getFloor(project, floorId);
+  const flatRoofs = getFloorEntities(project.roofs, floorId).filter((roof) => roof.type === 'flat');
+  const roofHeight = Math.max(height, Math.min(...flatRoofs.map((roof) => roof.baseHeight ?? Infinity)));
   const floorAbove = findFloorAbove(project, floorId);
-  if (!floorAbove) return internLimits(NO_SLAB, elevation, Infinity);
+  if (!floorAbove) return internLimits(NO_SLAB, elevation, Infinity, roofHeight);
   const ceilingHeight = Math.max(floorAbove.elevation - SLAB_THICKNESS - elevation, TOLERANCE);
-  return internLimits(getSlabOutline(project, floorAbove.id), elevation, ceilingHeight);
+  return internLimits(getSlabOutline(project, floorAbove.id), elevation, ceilingHeight, roofHeight);
 }
 
 /** Divides a wall at each change of finish and where it passes under the edge of the slab above. */
@@ -85,7 +91,8 @@ const buildWallSolids = memoizeByReference(
     const appendSolid = (faces: Face[]): number =>
       solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
     getWallPieces(geometry, limits).forEach((piece) => {
-      buildWallPiece(piece, profiles).forEach(appendSolid);
+      const topMaterialId = piece.height > limits.roofHeight ? piece.edgeMaterialId : piece.topMaterialId;
+      buildWallPiece({ ...piece, topMaterialId }, profiles).forEach(appendSolid);
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
     });
     return solids;
