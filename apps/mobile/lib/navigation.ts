@@ -17,6 +17,19 @@ export function navigateToProject(projectId: string, screenName?: ProjectScreenN
   router.navigate(screenName ? `/project/${projectId}/${screenName}` : `/project/${projectId}`);
 }
 
+/** Opens the plan editor of `projectId` in place of the current screen. */
+export function replaceWithProject(projectId: string): void {
+  router.replace(`/project/${projectId}`);
+}
+
+export function navigateToWalkMode(projectId: string): void {
+  router.navigate(`/project/${projectId}/viewer?mode=walk`);
+}
+
+export function navigateToTemplate(templateId: string): void {
+  router.navigate(`/template/${templateId}`);
+}
+
 export function navigateToSettings(): void {
   router.navigate('/settings');
 }

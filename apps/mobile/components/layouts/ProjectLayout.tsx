@@ -7,7 +7,8 @@ import { useAsyncValue } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateHome } from '@/lib/navigation';
 import { ProjectNotFoundError } from '@/lib/projects/projectLibrary';
-import { isTemplateProjectId, loadTemplateProject } from '@/lib/templates/templateProjects';
+import { isTemplateProjectId } from '@/lib/templates/templateProjects';
+import { useTemplateLoader } from '@/lib/templates/useTemplateLoader';
 
 import { ProjectStack } from './ProjectStack';
 
@@ -15,13 +16,13 @@ import { ProjectStack } from './ProjectStack';
 export function ProjectLayout(): ReactNode {
   const { t } = useTranslation('projects');
   const library = useProjectLibrary();
+  const loadTemplate = useTemplateLoader();
   // The parameter changes when a template becomes the user's copy, which must not reload the project.
   const [projectId] = useState(useLocalSearchParams<{ id: string }>().id);
   const result = useAsyncValue(
     useCallback(
-      async () =>
-        isTemplateProjectId(projectId) ? loadTemplateProject(projectId) : library.loadProject(projectId),
-      [library, projectId],
+      () => (isTemplateProjectId(projectId) ? loadTemplate(projectId) : library.loadProject(projectId)),
+      [library, loadTemplate, projectId],
     ),
   );
 

@@ -5,9 +5,10 @@ import { EmptyLibrary } from '@/components/projects/EmptyLibrary';
 import { LibraryOverlay, type LibraryOverlayState } from '@/components/projects/LibraryOverlay';
 import { LibraryTaskDialog } from '@/components/projects/LibraryTaskDialog';
 import { ProjectList } from '@/components/projects/ProjectList';
+import { useImageCleanup } from '@/components/projects/useImageCleanup';
 import { useLibraryTask } from '@/components/projects/useLibraryTask';
 import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
-import { TemplateList } from '@/components/templates/TemplateList';
+import { TemplateGallery } from '@/components/templates/TemplateGallery';
 import { Button, ErrorState, IconButton, LoadingState, Screen, Tabs } from '@/components/ui';
 import { useBackHandler } from '@/lib/hooks';
 import { navigateToSettings } from '@/lib/navigation';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
   const task = useLibraryTask(showCurrentProjects);
   const hasProjects = summaries.status === 'loaded' && summaries.value.length > 0;
   useBackHandler(showCurrentProjects, tab === 'templates');
+  useImageCleanup();
 
   function showCurrentProjects(): void {
     setTab('projects');
@@ -84,7 +86,7 @@ export function HomeScreen(): ReactNode {
         hasProjects && <Button icon="add" label={t('newProject')} onPress={openNewProjectDialog} />
       }
     >
-      {tab === 'projects' ? renderProjects() : <TemplateList />}
+      {tab === 'projects' ? renderProjects() : <TemplateGallery />}
       {overlay && (
         <LibraryOverlay
           overlay={overlay}

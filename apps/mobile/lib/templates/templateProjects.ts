@@ -1,12 +1,29 @@
-import { assignProjectId, projectSchema, syncRooms, type Project } from '@atrio/engine';
+import type { Language } from '@atrio/catalog';
+import {
+  assignProjectId,
+  projectSchema,
+  type PaletteName,
+  type Project,
+  type UnitSystem,
+} from '@atrio/engine';
+import { z } from 'zod';
 
-import { i18n } from '../i18n/i18n';
+import { bundledTemplates, type BundledTemplate } from '@/assets/templates';
+
 import { ProjectNotFoundError } from '../projects/projectLibrary';
 
 /** Distinguishes an open template from the user's projects, whose ids are UUIDs. */
 const PROJECT_ID_PREFIX = 'template-';
 
-export const GARDEN_HOUSE_TEMPLATE_ID = 'garden-house';
+const templateFileSchema = projectSchema.extend({
+  localizedNames: z.array(z.object({ id: z.string(), en: z.string(), es: z.string() })),
+});
+
+export interface TemplatePreferences {
+  language: Language;
+  unitSystem: UnitSystem;
+  palette: PaletteName;
+}
 
 export function getTemplateProjectId(templateId: string): string {
   return PROJECT_ID_PREFIX + templateId;
@@ -16,13 +33,27 @@ export function isTemplateProjectId(projectId: string): boolean {
   return projectId.startsWith(PROJECT_ID_PREFIX);
 }
 
-/** Returns the read-only template `projectId`, named in the app's language. Its file is evaluated on first use. */
-export function loadTemplateProject(projectId: string): Project {
-  if (projectId !== getTemplateProjectId(GARDEN_HOUSE_TEMPLATE_ID)) throw new ProjectNotFoundError(projectId);
-  const template = syncRooms(projectSchema.parse(require('@/assets/templates/garden-house.json')));
-  return {
-    ...assignProjectId(template, projectId),
-    name: i18n.t('templates:gardenHouse.name'),
-    sourceTemplateId: GARDEN_HOUSE_TEMPLATE_ID,
+export function findTemplate(templateId: string): BundledTemplate | undefined {
+  return bundledTemplates.find(({ summary }) => summary.id === templateId);
+}
+
+/** Returns the read-only template `projectId`. Throws `ProjectNotFoundError` if the app has no such template. */
+export function loadTemplateProject(
+  projectId: string,
+  { language, unitSystem, palette }: TemplatePreferences,
+): Project {
+  const template = findTemplate(projectId.slice(PROJECT_ID_PREFIX.length));
+  if (!template) throw new ProjectNotFoundError(projectId);
+  const { localizedNames, ...project } = templateFileSchema.parse(template.loadDocument());
+  const namesById = new Map(localizedNames.map((names) => [names.id, names[language]]));
+  const localizedProject: Project = {
+    ...project,
+    name: template.summary.name[language],
+    unit: unitSystem,
+    palette,
+    sourceTemplateId: template.summary.id,
+    floors: project.floors.map((floor) => ({ ...floor, name: namesById.get(floor.id) ?? floor.name })),
+    rooms: project.rooms.map((room) => ({ ...room, name: namesById.get(room.id) ?? room.name })),
   };
+  return assignProjectId(localizedProject, projectId);
 }

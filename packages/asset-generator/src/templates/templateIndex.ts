@@ -1,38 +1,34 @@
-import { findCatalogItem, type TemplateCategory, type TemplateSummary } from '@atrio/catalog';
-import { getBounds, getObjectOutline, getRegionArea, getWallStart, sumBy, type Project } from '@atrio/engine';
+import type { TemplateCategory, TemplateSummary } from '@atrio/catalog';
+import {
+  getBoundsCorners,
+  getPolygonArea,
+  getRegionArea,
+  getStructureBounds,
+  sumBy,
+  type Project,
+} from '@atrio/engine';
 
 import type { Template } from './kit/template';
 
 /** These are mostly architecture pieces and open ground, so their rooms say little about their size. */
 const OPEN_AIR_CATEGORIES: TemplateCategory[] = ['castles', 'stadiums', 'landmarks'];
 
-/** Returns the area of the rectangle around the walls, architecture pieces and playing fields. */
-function getSiteArea(project: Project): number {
-  const structures = project.objects.filter(({ catalogId }) => {
-    const category = findCatalogItem(catalogId)?.category;
-    return category === 'architecture' || category === 'sports';
-  });
-  const { minX, minY, maxX, maxY } = getBounds([
-    ...project.walls.map(getWallStart),
-    ...structures.flatMap(getObjectOutline),
-  ]);
-  return (maxX - minX) * (maxY - minY);
-}
-
 export function summarizeTemplate(
   { id, name, description }: Template,
   category: TemplateCategory,
   project: Project,
 ): TemplateSummary {
-  const isOpenAir = OPEN_AIR_CATEGORIES.includes(category);
+  const siteBounds = OPEN_AIR_CATEGORIES.includes(category) ? getStructureBounds(project) : null;
   const indoorRooms = project.rooms.filter((room) => !room.isOutdoor);
   return {
     id,
     category,
     name,
     description,
-    area: Math.round(isOpenAir ? getSiteArea(project) : sumBy(indoorRooms, getRegionArea)),
-    areaKind: isOpenAir ? 'site' : 'floor',
+    area: Math.round(
+      siteBounds ? getPolygonArea(getBoundsCorners(siteBounds)) : sumBy(indoorRooms, getRegionArea),
+    ),
+    areaKind: siteBounds ? 'site' : 'floor',
     floorCount: Math.max(1, new Set(indoorRooms.map((room) => room.floorId)).size),
     bedroomCount: indoorRooms.filter((room) => room.templateType === 'bedroom').length,
   };

@@ -1,4 +1,5 @@
 import type { Language, LocalizedText } from '../localizedText';
+import { createWordList, getSearchTerms, getWordForms } from '../searchWords';
 import type { CatalogItem } from './catalogItem';
 import { catalogItems } from './catalogItems';
 import { CATALOG_CATEGORY_NAMES } from './categoryNames';
@@ -11,32 +12,6 @@ interface IndexEntry {
   allWords: string;
 }
 
-const STOP_WORDS = new Set([
-  'a',
-  'and',
-  'for',
-  'of',
-  'the',
-  'with',
-  'con',
-  'de',
-  'del',
-  'el',
-  'en',
-  'la',
-  'para',
-  'un',
-  'una',
-  'y',
-]);
-const PLURAL_SUFFIXES = [
-  { plural: 's', singular: '' },
-  { plural: 'es', singular: '' },
-  { plural: 'ies', singular: 'y' },
-  { plural: 'ves', singular: 'f' },
-  { plural: 'ces', singular: 'z' },
-];
-const MIN_SINGULAR_LENGTH = 2;
 const SCORES = {
   headNoun: 6,
   nameWord: 5,
@@ -51,31 +26,9 @@ const KIND_BONUS = 3;
 
 let searchIndex: IndexEntry[] | undefined;
 
-/** Returns the words of `text` in lowercase without diacritics, separated by single spaces. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/[\s\-_.,;:'’"()/¿?¡!]+/g, ' ')
-    .trim();
-}
-
-function createWordList(text: string): string {
-  return ` ${normalizeSearchText(text)} `;
-}
-
 function createIndexEntry(item: CatalogItem): IndexEntry {
   const names = { en: createWordList(item.name.en), es: createWordList(item.name.es) };
   return { item, names, allWords: `${names.en}${names.es}${item.keywords.join(' ')} ` };
-}
-
-/** Returns `term` and its possible singular forms, each between spaces. */
-function getWordForms(term: string): string[] {
-  const singulars = PLURAL_SUFFIXES.filter(({ plural }) => term.endsWith(plural))
-    .map(({ plural, singular }) => term.slice(0, -plural.length) + singular)
-    .filter((singular) => singular.length >= MIN_SINGULAR_LENGTH);
-  return [term, ...singulars].map((word) => ` ${word} `);
 }
 
 function createTermScorer(term: string, language: Language): (entry: IndexEntry) => number {
@@ -107,12 +60,10 @@ function createTermScorer(term: string, language: Language): (entry: IndexEntry)
  * `language` rank above synonyms. Case, diacritics and plurals are ignored. A blank query matches all items.
  */
 export function searchCatalogItems(query: string, language: Language): CatalogItem[] {
-  const words = [...new Set(normalizeSearchText(query).split(' '))];
-  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
   searchIndex ??= catalogItems.map(createIndexEntry);
 
   let matches = searchIndex.map((entry) => ({ entry, score: 0 }));
-  for (const term of significantWords.length > 0 ? significantWords : words) {
+  for (const term of getSearchTerms(query)) {
     if (matches.length === 0) break;
     const getTermScore = createTermScorer(term, language);
     matches = matches.flatMap(({ entry, score }) => {

@@ -1,1 +1,2 @@
+export * from './searchTemplates';
 export * from './templateSummary';

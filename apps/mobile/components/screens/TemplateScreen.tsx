@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TemplateActions } from '@/components/templates/TemplateActions';
+import { TemplateOverview } from '@/components/templates/TemplateOverview';
+import { TemplatePlans } from '@/components/templates/TemplatePlans';
+import { Button, ErrorState, LoadingState, NoticeBanner, Screen, SectionHeader } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useAsyncValue, useLanguage } from '@/lib/hooks';
+import { navigateHome } from '@/lib/navigation';
+import { findTemplate, getTemplateProjectId } from '@/lib/templates/templateProjects';
+import { useTemplateLoader } from '@/lib/templates/useTemplateLoader';
+
+/** The preview of the template in the route's `id` parameter. */
+export function TemplateScreen(): ReactNode {
+  const { t } = useTranslation(['templates', 'projects', 'common']);
+  const language = useLanguage();
+  const { id: templateId } = useLocalSearchParams<{ id: string }>();
+  const template = findTemplate(templateId);
+  const projectId = getTemplateProjectId(templateId);
+  const loadTemplate = useTemplateLoader();
+  const project = useAsyncValue(useCallback(() => loadTemplate(projectId), [loadTemplate, projectId]));
+
+  if (!template) {
+    return (
+      <Screen title={t('projects:tabs.templates')} isScrollable={false}>
+        <ErrorState title={t('notFound.title')} message={t('notFound.message')}>
+          <Button variant="secondary" label={t('projects:backToProjects')} onPress={navigateHome} />
+        </ErrorState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={template.summary.name[language]} footer={<TemplateActions projectId={projectId} />}>
+      <TemplateOverview template={template} />
+      <SectionHeader title={t('plans')} />
+      {project.status === 'loading' && <LoadingState />}
+      {project.status === 'failed' && (
+        <NoticeBanner
+          tone="danger"
+          message={t('planError')}
+          action={{ label: t('common:actions.retry'), onPress: project.reload }}
+        />
+      )}
+      {project.status === 'loaded' && (
+        <TemplatePlans key={project.value.id} project={project.value} areaKind={template.summary.areaKind} />
+      )}
+      <NoticeBanner message={t('readOnlyNotice')} style={styles.notice} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.lg },
+});

@@ -1,0 +1,92 @@
+import { TEMPLATE_CATEGORY_NAMES, type TemplateCategory } from '@atrio/catalog';
+import { groupItems } from '@atrio/engine';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { BundledTemplate } from '@/assets/templates';
+import { Button, MarqueeText } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useLanguage } from '@/lib/hooks';
+
+import { TemplateCard } from './TemplateCard';
+
+/** Leaves a part of the next card in view. */
+const CARD_WIDTH_RATIO = 0.7;
+const MAX_CARD_WIDTH = 320;
+const CARD_GAP = spacing.md;
+/** Covers are large images, so the lists mount only the items near the visible ones. */
+const VIRTUALIZATION = { initialNumToRender: 2, windowSize: 3 };
+
+interface CategoryCarouselsProps {
+  templates: BundledTemplate[];
+  onSelectCategory: (category: TemplateCategory) => void;
+}
+
+/** One horizontally scrolling row of cards for each category. */
+export function CategoryCarousels({ templates, onSelectCategory }: CategoryCarouselsProps): ReactNode {
+  const { t } = useTranslation('templates');
+  const language = useLanguage();
+  const cardWidth = Math.min(Math.round(useWindowDimensions().width * CARD_WIDTH_RATIO), MAX_CARD_WIDTH);
+
+  function renderCarousel(category: TemplateCategory, categoryTemplates: BundledTemplate[]): ReactElement {
+    const categoryName = TEMPLATE_CATEGORY_NAMES[category][language];
+    return (
+      <View style={styles.carousel}>
+        <View style={styles.header}>
+          <MarqueeText role="heading" variant="sheetTitle" containerStyle={styles.title}>
+            {categoryName}
+          </MarqueeText>
+          <Button
+            variant="link"
+            isCompact
+            label={t('seeAll')}
+            accessibilityLabel={t('seeCategory', { category: categoryName })}
+            onPress={() => onSelectCategory(category)}
+          />
+        </View>
+        <FlatList
+          {...VIRTUALIZATION}
+          horizontal
+          data={categoryTemplates}
+          keyExtractor={({ summary }) => summary.id}
+          showsHorizontalScrollIndicator={false}
+          snapToInterval={cardWidth + CARD_GAP}
+          decelerationRate="fast"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.cards}
+          renderItem={({ item }) => (
+            <View style={[styles.card, { width: cardWidth }]}>
+              <TemplateCard template={item} />
+            </View>
+          )}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      {...VIRTUALIZATION}
+      data={[...groupItems(templates, ({ summary }) => summary.category)]}
+      keyExtractor={([category]) => category}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      renderItem={({ item }) => renderCarousel(...item)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: { paddingBottom: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+  title: { flex: 1 },
+  cards: { paddingLeft: spacing.lg, paddingRight: spacing.lg - CARD_GAP },
+  card: { marginRight: CARD_GAP },
+});

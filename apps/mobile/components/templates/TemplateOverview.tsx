@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import type { BundledTemplate } from '@/assets/templates';
+import { AppText, Button, Icon } from '@/components/ui';
+import { colors, shadows, sizes, spacing } from '@/constants/theme';
+import { useLanguage } from '@/lib/hooks';
+import { navigateToProject } from '@/lib/navigation';
+import { getTemplateProjectId } from '@/lib/templates/templateProjects';
+
+import { COVER_ASPECT_RATIO } from './TemplateCard';
+import { useTemplateFacts } from './useTemplateFacts';
+
+/** The cover, key figures and description. The cover extends over its parent's screen padding. */
+export function TemplateOverview({ template }: { template: BundledTemplate }): ReactNode {
+  const { t } = useTranslation('templates');
+  const { summary } = template;
+  const language = useLanguage();
+  const facts = useTemplateFacts(summary);
+
+  return (
+    <>
+      <View style={styles.cover}>
+        <Image source={template.loadCover()} style={styles.image} />
+        <Button
+          variant="secondary"
+          isCompact
+          icon="cube-outline"
+          label={t('viewIn3d')}
+          style={styles.viewerButton}
+          onPress={() => navigateToProject(getTemplateProjectId(summary.id), 'viewer')}
+        />
+      </View>
+      <View style={styles.facts}>
+        {facts.map(({ icon, text }) => (
+          <View key={text} style={styles.fact}>
+            <Icon name={icon} size={sizes.smallIcon} color="textSecondary" />
+            <AppText variant="bodyStrong">{text}</AppText>
+          </View>
+        ))}
+      </View>
+      <AppText color="textSecondary">{summary.description[language]}</AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { marginHorizontal: -spacing.lg, backgroundColor: colors.surfaceMuted },
+  image: { width: '100%', height: 'auto', aspectRatio: COVER_ASPECT_RATIO },
+  viewerButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md, ...shadows.floating },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
