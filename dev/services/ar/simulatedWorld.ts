@@ -2,12 +2,13 @@ import { toRadians } from '@atrio/engine';
 import type { ArPose } from '@atrio/scene';
 import { Asset } from 'expo-asset';
 import {
+  CanvasTexture,
   Color,
   DirectionalLight,
   Fog,
-  GridHelper,
   Group,
   HemisphereLight,
+  ImageLoader,
   Mesh,
   MeshBasicMaterial,
   PerspectiveCamera,
@@ -15,7 +16,7 @@ import {
   RepeatWrapping,
   Scene,
   SRGBColorSpace,
-  TextureLoader,
+  Texture,
   Vector3,
   WebGLRenderer,
 } from 'three';
@@ -29,11 +30,29 @@ const FIELD_OF_VIEW = 65;
 const NEAR_DISTANCE = 0.05;
 /** In meters. */
 const GROUND_SIZE = 200;
-const GROUND_TILE_SIZE = 3;
+const GRID_LINE_WIDTH = 0.02;
+const GRID_COLOR = '#FFFFFF55';
 const GROUND_MATERIAL_ID = 'grass';
 const SKY_COLOR = '#C5DAEC';
 const WHITE = '#FFFFFF';
 const BOUNCE_LIGHT_COLOR = '#CFC8BA';
+
+/** Returns grass in outlined tiles of 1 m. */
+async function loadGroundTexture(): Promise<Texture> {
+  const assetModule = textureAssets.get(GROUND_MATERIAL_ID)?.color;
+  if (assetModule === undefined) throw new Error(`The material ${GROUND_MATERIAL_ID} has no texture`);
+  const image = await new ImageLoader().loadAsync(Asset.fromModule(assetModule).uri);
+  const canvas = new OffscreenCanvas(image.width, image.height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('OffscreenCanvas has no 2d context');
+  context.drawImage(image, 0, 0);
+  Object.assign(context, { strokeStyle: GRID_COLOR, lineWidth: image.width * GRID_LINE_WIDTH });
+  context.strokeRect(0, 0, image.width, image.height);
+
+  const texture = new CanvasTexture(canvas, Texture.DEFAULT_MAPPING, RepeatWrapping, RepeatWrapping);
+  texture.repeat.setScalar(GROUND_SIZE);
+  return Object.assign(texture, { colorSpace: SRGBColorSpace, anisotropy: 4 });
+}
 
 /** A lawn with a 1 m grid, which stands for the camera image, and the model that is drawn over it. */
 export class SimulatedWorld {
@@ -54,15 +73,8 @@ export class SimulatedWorld {
   }
 
   async loadGround(): Promise<void> {
-    const assetModule = textureAssets.get(GROUND_MATERIAL_ID)?.color;
-    if (assetModule === undefined) throw new Error(`The material ${GROUND_MATERIAL_ID} has no texture`);
-    const map = await new TextureLoader().loadAsync(Asset.fromModule(assetModule).uri);
-    Object.assign(map, { wrapS: RepeatWrapping, wrapT: RepeatWrapping, colorSpace: SRGBColorSpace });
-    map.repeat.setScalar(GROUND_SIZE / GROUND_TILE_SIZE);
     const plane = new PlaneGeometry(GROUND_SIZE, GROUND_SIZE).rotateX(-Math.PI / 2);
-    const grid = new GridHelper(GROUND_SIZE / 5, GROUND_SIZE / 5, WHITE, WHITE);
-    grid.material.setValues({ transparent: true, opacity: 0.25 });
-    this.surroundings.add(new Mesh(plane, new MeshBasicMaterial({ map, depthWrite: false })), grid);
+    this.surroundings.add(new Mesh(plane, new MeshBasicMaterial({ map: await loadGroundTexture() })));
   }
 
   addModel(model: Group): void {

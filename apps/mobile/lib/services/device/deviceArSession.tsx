@@ -48,12 +48,12 @@ export const deviceArSession: ArSession = {
     if (!arSessionModule) throw new Error('This build does not contain the ArSession module');
     removeSubscriptions();
     subscriptions = [
-      arSessionModule.addListener('onFrame', (event) => {
+      arSessionModule.addListener('onArFrame', (event) => {
         if (event.trackingState === 'CAMERA_UNAVAILABLE') listener.onInterruption();
         else listener.onFrame(toFrame(event));
       }),
-      arSessionModule.addListener('onInterruption', () => listener.onInterruption()),
-      arSessionModule.addListener('onError', ({ message }) => listener.onError(new Error(message))),
+      arSessionModule.addListener('onArInterruption', () => listener.onInterruption()),
+      arSessionModule.addListener('onArError', ({ message }) => listener.onError(new Error(message))),
     ];
     await arSessionModule.start(modelUri);
   },

@@ -1,0 +1,1 @@
+export { ArScreen as default } from '@/components/screens/ArScreen';

@@ -1,0 +1,58 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { navigateBack } from '@/lib/navigation';
+
+interface CameraFrameProps {
+  /** Fills the screen under the controls. */
+  background?: ReactNode;
+  /** Controls beside the exit button. */
+  topControls?: ReactNode;
+  /** Controls at the bottom edge. */
+  children: ReactNode;
+}
+
+/** The full-screen layout of the states that show the camera image. */
+export function CameraFrame({ background, topControls, children }: CameraFrameProps): ReactNode {
+  const { t } = useTranslation('ar');
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <StatusBar style="light" />
+      {background}
+      <LinearGradient
+        colors={[colors.backdrop, colors.transparent]}
+        style={[styles.statusBarShade, { height: insets.top + sizes.header }]}
+      />
+      <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom }]}>
+        <View style={styles.topBar}>
+          <IconButton isFloating icon="close" label={t('exit')} onPress={navigateBack} />
+          {topControls}
+        </View>
+        <View style={styles.bottomControls}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.inverseSurface },
+  statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'space-between',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  topBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  bottomControls: { gap: spacing.sm, pointerEvents: 'box-none' },
+});

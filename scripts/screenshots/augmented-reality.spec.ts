@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import {
+  movePhone,
+  openArScreen,
+  placeModel,
+  setAppVisibility,
+  waitForSimulatedFrame,
+} from '../../e2e/support/augmentedReality';
+import { test } from '../../e2e/support/fixtures';
+import {
+  createProject,
+  getTexts,
+  openProjectScreen,
+  simulateDevice,
+  tapButton,
+} from '../../e2e/support/projects';
+import { selectOption } from '../../e2e/support/viewer';
+import { saveScreenshot } from './saveScreenshot';
+
+async function saveNotice(page: Page, name: string, text: string) {
+  await page.getByText(text).waitFor();
+  await saveScreenshot(page, `ar-${name}`);
+}
+
+async function saveCameraView(page: Page, name: string, text: string) {
+  await page.getByText(text).waitFor();
+  await waitForSimulatedFrame(page);
+  await saveScreenshot(page, `ar-${name}`);
+}
+
+/** Delays the catalog models, and with them the preparation, until the returned function is called. */
+async function holdModelRequests(page: Page) {
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(/\.glb/, (route) => release.then(() => route.continue()));
+  return releaseRequests;
+}
+
+test('augmented reality', async ({ page }) => {
+  const { ar, common } = getTexts();
+  await openArScreen(page, { cameraPermission: 'denied', arTracking: 'noPlane', isStorageFull: true });
+  await saveNotice(page, 'introduction', ar.introduction.title);
+
+  await tapButton(page, ar.introduction.action);
+  await saveNotice(page, 'denied', ar.permissionDenied.title);
+  await simulateDevice(page, { cameraPermission: 'granted' });
+  await setAppVisibility(page, 'visible');
+  await saveCameraView(page, 'preview', ar.preview.title);
+
+  const releaseRequests = await holdModelRequests(page);
+  await tapButton(page, ar.preview.action);
+  await saveNotice(page, 'preparing', ar.preparing);
+  releaseRequests();
+  await saveNotice(page, 'storage-full', common.storageFull.title);
+  await simulateDevice(page, { isStorageFull: false });
+  await tapButton(page, common.actions.retry);
+  await saveCameraView(page, 'scanning', ar.scanning.fullSize);
+
+  await simulateDevice(page, { arTracking: 'normal' });
+  await saveCameraView(page, 'aiming', ar.hints.fullSize);
+  await simulateDevice(page, { arTracking: 'insufficientLight' });
+  await saveCameraView(page, 'too-dark', ar.tracking.insufficientLight.title);
+  await simulateDevice(page, { arTracking: 'normal' });
+  await placeModel(page);
+  await saveCameraView(page, 'placed', ar.tools.reset);
+  await simulateDevice(page, { arTracking: 'lost' });
+  await saveCameraView(page, 'tracking-lost', ar.tracking.lost.title);
+  await simulateDevice(page, { arTracking: 'normal' });
+  await movePhone(page, { z: -16, yaw: 35, pitch: -10 });
+  await saveCameraView(page, 'inside', ar.tools.reset);
+
+  await movePhone(page, { height: 0.45, pitch: -35 });
+  await selectOption(page, ar.scale.tabletop);
+  await placeModel(page);
+  await tapButton(page, ar.tools.rotateRight);
+  await saveCameraView(page, 'tabletop', ar.tools.reset);
+
+  await simulateDevice(page, { arTracking: 'interrupted' });
+  await saveNotice(page, 'interrupted', ar.interrupted.title);
+  await simulateDevice(page, { arTracking: 'failed' });
+  await tapButton(page, ar.interrupted.action);
+  await saveNotice(page, 'error', ar.sessionFailed.title);
+});
+
+test('augmented reality without support', async ({ page }) => {
+  await openArScreen(page, { arPlatform: 'unsupported' });
+  await saveNotice(page, 'unsupported', getTexts().ar.unsupported.title);
+});
+
+test('augmented reality of an empty project', async ({ page }) => {
+  await createProject(page);
+  await openProjectScreen(page, 'ar');
+  await saveNotice(page, 'empty', getTexts().ar.empty.title);
+});
