@@ -24,10 +24,8 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
-/** App code that does not import React Native. Its tests run in the faster `packages` project. */
-const PLAIN_APP_DIRECTORIES = ['editor-tools', 'export', 'i18n', 'projects', 'storage', 'stores'].map(
-  (name) => `<rootDir>/apps/mobile/lib/${name}/`,
-);
+/** Device adapters are the only modules in lib/ whose tests need React Native. */
+const DEVICE_ADAPTER_DIRECTORY = '<rootDir>/apps/mobile/lib/services/';
 
 const swcTransform = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
@@ -43,8 +41,9 @@ module.exports = {
   projects: [
     {
       displayName: 'packages',
-      roots: ['<rootDir>/packages', '<rootDir>/scripts', ...PLAIN_APP_DIRECTORIES],
+      roots: ['<rootDir>/packages', '<rootDir>/scripts', '<rootDir>/apps/mobile/lib'],
       testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [DEVICE_ADAPTER_DIRECTORY],
       moduleNameMapper,
       transform: { '\\.[jt]s$': swcTransform },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
@@ -52,9 +51,8 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo/ios',
-      roots: ['<rootDir>/apps', '<rootDir>/dev'],
+      roots: ['<rootDir>/apps/mobile/components', '<rootDir>/dev', DEVICE_ADAPTER_DIRECTORY],
       testMatch: ['**/*.test.ts?(x)'],
-      testPathIgnorePatterns: PLAIN_APP_DIRECTORIES,
       testEnvironment: '<rootDir>/test/setup/canvasKitEnvironment.js',
       resolver: 'react-native-worklets/jest/resolver.js',
       moduleNameMapper,

@@ -42,7 +42,7 @@ export const test = base.extend<PhoneOptions & PhoneFixtures>({
           errors.push(`Request to another origin: ${request.url()}`);
       });
       // Against a development server, Fast Refresh would reload the page in the middle of a test.
-      await page.routeWebSocket(/\/(hot|message)/, () => {});
+      await page.routeWebSocket(/\/(expo-dev-plugins|hot|message)/, () => {});
       await use();
       expect(errors).toEqual([]);
     },
