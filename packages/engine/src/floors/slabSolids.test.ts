@@ -2,7 +2,9 @@ import { findSolidDefects, getSolidVolume } from '@test/assertions/solids';
 import {
   buildDoor,
   buildGardenHouse,
+  buildProjectWithWalls,
   buildRectangleProject,
+  buildWallLoop,
   GROUND_FLOOR_ID,
   unwrapProject,
   UPPER_FLOOR_ID,
@@ -10,7 +12,7 @@ import {
 
 import { addElevator } from '../elevators/elevatorCommands';
 import type { Point } from '../math/point';
-import { isPointInRegion } from '../math/polygon';
+import { createRectangle, isPointInRegion } from '../math/polygon';
 import { sumBy } from '../math/scalar';
 import { toPlanPoint } from '../math/vector3';
 import type { Project } from '../project/projectSchema';
@@ -78,4 +80,16 @@ describe('getSlabSolids', () => {
     const project = { ...buildStackedOutdoorRooms(), openings: [buildDoor({ wallId: 'wall-4' })] };
     expect(getTopMaterialIds(project, UPPER_FLOOR_ID, [2, 1.5])).toEqual(['oak-boards']);
   });
+});
+
+it('shows no facade finish in the ceiling under a floor that is set back', () => {
+  const lowerWalls = buildWallLoop(createRectangle([0, 0], 10, 10));
+  const upperWalls = buildWallLoop(createRectangle([0, 0], 4, 4), { floorId: UPPER_FLOOR_ID });
+  const tower = buildProjectWithWalls([...lowerWalls, ...upperWalls], 2);
+  const project = unwrapProject(setFacadeFinish(tower, UPPER_FLOOR_ID, 'cedar'));
+  const facesSeenFromBelow = getSlabSolids(project, UPPER_FLOOR_ID)
+    .flatMap((solid) => solid.faces)
+    .filter((face) => getFaceNormal(face)[2] < -0.5);
+
+  expect(facesSeenFromBelow.map((face) => face.materialId)).not.toContain('cedar');
 });

@@ -1,11 +1,12 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
+import { getCenterLineFootprint } from '../building/centerLineFootprint';
 import { buildConventionalWall } from '../building-systems/conventionalWall';
 import { doBoundsIntersect, getBounds } from '../math/bounds';
 import { subtractShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
-import { isInInterval } from '../math/interval';
-import type { Point } from '../math/point';
+import { isInInterval, type Interval } from '../math/interval';
+import type { Point, Region } from '../math/point';
 import { getRegionArea, isPointInRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
 import { getWallOpenings } from '../openings/openingQueries';
@@ -21,11 +22,17 @@ import { getSlabVoids } from '../stairs/slabVoids';
 import { getWallPoint } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { hasVolume } from '../walls/wallGraph';
-import { createWallPiece, splitIntoPieces } from '../walls/wallPieces';
+import { createWallPiece, getCrossingDistances, splitIntoPieces } from '../walls/wallPieces';
 import { getSpanAt } from '../walls/wallSpans';
-import { getFloor } from './floorQueries';
+import { findFloorBelow, getFloor } from './floorQueries';
 import { SLAB_THICKNESS } from './floorSchema';
 import { getSlabOutline, isOpenToBelow } from './slabRegions';
+
+const CEILING_MATERIALS = {
+  leftMaterialId: FIXTURE_APPEARANCES.ceiling.id,
+  rightMaterialId: FIXTURE_APPEARANCES.ceiling.id,
+  bottomMaterialId: FIXTURE_APPEARANCES.ceiling.id,
+};
 
 const buildRoomSlab = memoizeByReference((room: Room, voids: Point[][], elevation: number): Solid[] =>
   (voids.length === 0 ? [room] : subtractShapes([room], voids)).map((outline) => ({
@@ -50,28 +57,54 @@ function getThresholdMaterialId({ left, right }: WallGeometry, rooms: Room[], di
   );
 }
 
+/** Returns the parts of a facade whose outer face stands over `interiorBelow`. */
+const getSetbacks = memoizeByReference((geometry: WallGeometry, interiorBelow: Region[]): Interval[] => {
+  const { wall, length, exteriorSide } = geometry;
+  if (!exteriorSide) return internArray<Interval>([]);
+  const faceOffset = (exteriorSide === 'left' ? wall.thickness : -wall.thickness) / 2;
+  const distances = [0, ...getCrossingDistances(geometry, interiorBelow, faceOffset), length].sort(
+    (a, b) => a - b,
+  );
+  const parts = distances.slice(1).map((end, index) => ({ start: distances[index], end }));
+  return internArray(
+    parts.filter(({ start, end }) => {
+      const facePoint = getWallPoint(wall, (start + end) / 2, faceOffset);
+      return interiorBelow.some((region) => isPointInRegion(facePoint, region));
+    }),
+  );
+});
+
 /**
  * Builds the slab under a wall. Its sides continue the facade, and its top is the threshold of each doorway.
  * Elsewhere on a facade the top has the facade's finish, because the edge of a hidden face shows as a dotted line.
+ * Along `setbacks` the slab is part of the ceiling of the floor below.
  */
 const buildWallSlab = memoizeByReference(
-  (openings: Opening[], rooms: Room[], geometry: WallGeometry, elevation: number): Solid[] => {
+  (
+    openings: Opening[],
+    rooms: Room[],
+    geometry: WallGeometry,
+    setbacks: Interval[],
+    elevation: number,
+  ): Solid[] => {
     const isFacade = geometry.exteriorSide !== null;
     const doorways = openings
       .filter(({ sill }) => isFacade && sill < TOLERANCE)
       .map(({ offset, width }) => ({ start: offset, end: offset + width }));
     const pieces = splitIntoPieces(
       geometry,
-      doorways.flatMap(({ start, end }) => [start, end]),
+      doorways.concat(setbacks).flatMap(({ start, end }) => [start, end]),
       (distance) => {
         const piece = createWallPiece(geometry, distance, elevation - SLAB_THICKNESS, SLAB_THICKNESS);
         const showsFloor = !isFacade || doorways.some((doorway) => isInInterval(distance, doorway));
+        const isSetBack = setbacks.some((setback) => isInInterval(distance, setback));
         return {
           ...piece,
           topMaterialId: showsFloor
             ? getThresholdMaterialId(geometry, rooms, distance)
             : piece.edgeMaterialId,
           bottomMaterialId: isFacade ? piece.edgeMaterialId : FIXTURE_APPEARANCES.ceiling.id,
+          ...(isSetBack && CEILING_MATERIALS),
         };
       },
     );
@@ -86,6 +119,8 @@ export function getSlabSolids(project: Project, floorId: string): Solid[] {
   const { elevation } = getFloor(project, floorId);
   const outline = getSlabOutline(project, floorId);
   const voids = getSlabVoids(project, floorId);
+  const floorBelow = findFloorBelow(project, floorId);
+  const interiorBelow = floorBelow ? getCenterLineFootprint(project, floorBelow.id) : [];
   const rooms = getFloorEntities(project.rooms, floorId).filter((room) => !isOpenToBelow(project, room));
   const roomsById = new Map<string | null, Room>(rooms.map((room) => [room.id, room]));
 
@@ -106,7 +141,15 @@ export function getSlabSolids(project: Project, floorId: string): Solid[] {
         adjacentRooms.length > 0 ||
         outline.some((region) => isPointInRegion(getWallPoint(wall, length / 2), region));
       return isOnSlab
-        ? [buildWallSlab(getWallOpenings(project, wall.id), adjacentRooms, geometry, elevation)]
+        ? [
+            buildWallSlab(
+              getWallOpenings(project, wall.id),
+              adjacentRooms,
+              geometry,
+              getSetbacks(geometry, interiorBelow),
+              elevation,
+            ),
+          ]
         : [];
     });
   return concatSolids(roomSlabs.concat(wallSlabs));

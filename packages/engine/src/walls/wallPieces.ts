@@ -1,6 +1,12 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
+import type { Region } from '../math/point';
+import { getPolygonEdges, getRegionRings } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
+import { intersectSegments } from '../math/segment';
+import { getDistance } from '../math/vector';
+import { memoizeByReference } from '../project/referenceCache';
+import { getWallPoint } from './wallAxis';
 import type { WallGeometry } from './wallGeometry';
 import { getSpanAt } from './wallSpans';
 
@@ -46,6 +52,24 @@ export function createWallPiece(
       leftSpan.isExterior && rightSpan.isExterior ? edgeMaterialId : FIXTURE_APPEARANCES.wallCap.id,
     bottomMaterialId: edgeMaterialId,
   };
+}
+
+const getOutlineEdges = memoizeByReference((regions: Region[]) =>
+  regions.flatMap(getRegionRings).flatMap(getPolygonEdges),
+);
+
+/** Returns the distances at which a line along a wall, `leftOffset` from its axis, enters or leaves `regions`. */
+export function getCrossingDistances(
+  { wall, length }: WallGeometry,
+  regions: Region[],
+  leftOffset: number = 0,
+): number[] {
+  const start = getWallPoint(wall, 0, leftOffset);
+  const end = getWallPoint(wall, length, leftOffset);
+  return getOutlineEdges(regions).flatMap((edge) => {
+    const crossing = intersectSegments(start, end, edge[0], edge[1]);
+    return crossing ? getDistance(start, crossing) : [];
+  });
 }
 
 function canMergePieces(a: WallPiece, b: WallPiece): boolean {

@@ -3,10 +3,8 @@ import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { getSlabOutline } from '../floors/slabRegions';
 import type { Region } from '../math/point';
-import { getPolygonEdges, getRegionRings, isPointInRegion } from '../math/polygon';
+import { isPointInRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
-import { intersectSegments } from '../math/segment';
-import { getDistance } from '../math/vector';
 import { getOpeningProfile } from '../opening-models/openingProfile';
 import type { Opening } from '../openings/openingSchema';
 import { getFloorEntities } from '../project/entities';
@@ -14,12 +12,12 @@ import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { concatSolids } from '../solids/concatSolids';
 import type { Face, Solid } from '../solids/solid';
-import { getWallEnd, getWallPoint, getWallStart } from './wallAxis';
+import { getWallPoint } from './wallAxis';
 import { getFloorWalls, type WallGeometry } from './wallGeometry';
 import { getFloorWallGraph, hasVolume } from './wallGraph';
 import { getWallHoles } from './wallHoles';
 import { buildLedges } from './wallLedges';
-import { createWallPiece, splitIntoPieces, type WallPiece } from './wallPieces';
+import { createWallPiece, getCrossingDistances, splitIntoPieces, type WallPiece } from './wallPieces';
 
 /** The vertical extent that is available to the walls of one floor. */
 interface WallLimits {
@@ -40,10 +38,6 @@ const internLimits = memoizeByReference(
     ceilingHeight,
     roofHeight,
   }),
-);
-
-const getSlabEdges = memoizeByReference((slab: Region[]) =>
-  slab.flatMap(getRegionRings).flatMap(getPolygonEdges),
 );
 
 function getWallLimits(project: Project, floorId: string): WallLimits {
@@ -67,13 +61,7 @@ function getWallPieces(
       createWallPiece(geometry, distance, elevation, wall.height),
     );
   }
-  const start = getWallStart(wall);
-  const end = getWallEnd(wall);
-  const edgeDistances = getSlabEdges(slabAbove).flatMap((edge) => {
-    const crossing = intersectSegments(start, end, edge[0], edge[1]);
-    return crossing ? getDistance(start, crossing) : [];
-  });
-  return splitIntoPieces(geometry, edgeDistances, (distance) => {
+  return splitIntoPieces(geometry, getCrossingDistances(geometry, slabAbove), (distance) => {
     const isCovered = slabAbove.some((region) => isPointInRegion(getWallPoint(wall, distance), region));
     return createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
   });
