@@ -62,3 +62,12 @@ test('review of an empty project', async ({ page }) => {
   await expect(page.getByText(getTexts().review.empty.title)).toBeVisible();
   await saveScreenshot(page, 'review-empty');
 });
+
+test('review in progress', async ({ page }) => {
+  await createProject(page);
+  await page.getByRole('toolbar').waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await openReview(page);
+  await expect(page.getByText(getTexts().review.loading)).toBeVisible();
+  await saveScreenshot(page, 'review-loading');
+});

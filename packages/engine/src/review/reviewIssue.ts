@@ -24,6 +24,7 @@ export type ReviewCode = keyof typeof ISSUE_TYPES;
 export type ReviewMessageKey =
   | ReviewCode
   | 'roomWithUnreachableDoor'
+  | 'roomWithDeadEndDoor'
   | 'roomOnUnreachableFloor'
   | 'openingExceedsWallHeight'
   | 'overlappingOpenings'

@@ -45,6 +45,10 @@ export default {
       title: '{{element}} cannot be reached',
       detail: 'No route from outside leads to its door',
     },
+    roomWithDeadEndDoor: {
+      title: '{{element}} cannot be reached',
+      detail: 'Its outside door does not meet the ground. Add steps or a ramp',
+    },
     roomOnUnreachableFloor: {
       title: '{{element}} has no way in',
       detail: 'Connect this floor first',

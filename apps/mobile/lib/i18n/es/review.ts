@@ -47,6 +47,10 @@ export default {
       title: '{{element}} sin acceso',
       detail: 'Ningún recorrido desde el exterior lleva a su puerta',
     },
+    roomWithDeadEndDoor: {
+      title: '{{element}} sin acceso',
+      detail: 'Su puerta exterior no está a nivel del terreno. Añade peldaños o una rampa',
+    },
     roomOnUnreachableFloor: {
       title: '{{element}} sin acceso',
       detail: 'Comunica antes esta planta',

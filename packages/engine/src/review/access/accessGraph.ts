@@ -47,6 +47,7 @@ function hasVertexNear(platform: Platform, other: Platform): boolean {
 export class AccessGraph {
   private readonly components = new DisjointSets<AccessNode>();
   private readonly nodesWithDoors = new Set<AccessNode>();
+  private readonly nodesWithDeadEnds = new Set<AccessNode>();
   private readonly platformIndex = new RBush<Platform>();
   private readonly project: Project;
 
@@ -72,6 +73,11 @@ export class AccessGraph {
     return this.nodesWithDoors.has(room);
   }
 
+  /** Returns true if an outside door of `room` opens into the air or the soil. */
+  hasDeadEndDoor(room: Room): boolean {
+    return this.nodesWithDeadEnds.has(room);
+  }
+
   /** Returns the room, ground, platforms or second door that a person steps onto from one side of a threshold. */
   findAdjacentNodes({ geometry, distance, sill }: Threshold, side: WallSide): AccessNode[] {
     const { project } = this;
@@ -95,9 +101,12 @@ export class AccessGraph {
   }
 
   private connectThreshold(node: AccessNode, threshold: Threshold): void {
-    WALL_SIDES.flatMap((side) => this.findAdjacentNodes(threshold, side)).forEach((adjacentNode) => {
+    const sideNodes = WALL_SIDES.map((side) => this.findAdjacentNodes(threshold, side));
+    const isDeadEnd = threshold.geometry.isExterior && sideNodes.some((nodes) => nodes.length === 0);
+    sideNodes.flat().forEach((adjacentNode) => {
       this.components.joinNodes(node, adjacentNode);
       this.nodesWithDoors.add(adjacentNode);
+      if (isDeadEnd) this.nodesWithDeadEnds.add(adjacentNode);
     });
   }
 

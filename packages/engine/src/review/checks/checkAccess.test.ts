@@ -122,7 +122,9 @@ describe('outside doors', () => {
   });
 
   it('does not count the door of a raised floor', () => {
-    expect(getUnreachableFloorIds(buildRaisedHouse(0.9))).toHaveLength(1);
+    expect(reviewProject(buildRaisedHouse(0.9))).toMatchObject([
+      { code: 'roomWithoutAccess', messageKey: 'roomWithDeadEndDoor' },
+    ]);
   });
 
   it('counts a door at a ramp to the ground', () => {

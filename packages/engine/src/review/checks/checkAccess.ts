@@ -31,6 +31,7 @@ export function checkAccess(project: Project): ReviewIssue[] {
   const servedFloorIds = getServedFloorIds(project, graph);
 
   function getMessageKey(room: Room): ReviewMessageKey {
+    if (graph.hasDeadEndDoor(room)) return 'roomWithDeadEndDoor';
     if (!servedFloorIds.has(room.floorId)) return 'roomOnUnreachableFloor';
     return graph.hasDoor(room) ? 'roomWithUnreachableDoor' : 'roomWithoutAccess';
   }

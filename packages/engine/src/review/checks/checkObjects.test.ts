@@ -1,5 +1,5 @@
 import { buildPlacedObject } from '@test/builders/furnishedHouse';
-import { buildRectangleProject } from '@test/builders/projects';
+import { buildRectangleProject, buildWindow } from '@test/builders/projects';
 import { getIssues } from '@test/builders/reviewCases';
 
 const house = buildRectangleProject({ width: 8, depth: 6 });
@@ -26,4 +26,9 @@ it.each([
   ['an unknown item, whose size is unknown', buildPlacedObject('unknown-item', { x: 4, y: 0 })],
 ])('does not report %s', (_, object) => {
   expect(getIssues({ ...house, objects: [object] }, 'objectThroughWall')).toEqual([]);
+});
+
+it('does not report a plant on a window sill', () => {
+  const objects = [buildPlacedObject('plant-succulent', { x: 1.5, y: 0.05, z: 0.9 })];
+  expect(getIssues({ ...house, openings: [buildWindow()], objects }, 'objectThroughWall')).toEqual([]);
 });

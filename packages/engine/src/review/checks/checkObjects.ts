@@ -1,4 +1,5 @@
-import { createCenteredInterval, type Interval } from '../../math/interval';
+import { createCenteredInterval, type Interval, subtractIntervals } from '../../math/interval';
+import { getWallOpenings } from '../../openings/openingQueries';
 import type { Project } from '../../project/projectSchema';
 import { getWallLength } from '../../walls/wallAxis';
 import type { Wall } from '../../walls/wallSchema';
@@ -13,14 +14,29 @@ const MIN_CORE_THICKNESS = 0.01;
 /** These kinds, and all wall-mounted items, may be recessed into a wall. */
 const BUILT_IN_KINDS = ['fireplace', 'fence', 'safe'];
 
-function isThroughWall(obstacle: Obstacle, wall: Wall): boolean {
-  const { item, heights } = obstacle;
-  const distances = { start: MAX_PENETRATION, end: getWallLength(wall) - MAX_PENETRATION };
-  const isAtWallHeight = heights.start < wall.height - MAX_PENETRATION && heights.end > MAX_PENETRATION;
-  if (!isAtWallHeight || distances.end <= distances.start) return false;
+/** Returns the parts along `wall` without an opening that contains `heights`, such as a window for a vase on its sill. */
+function getSolidIntervals(project: Project, wall: Wall, heights: Interval): Interval[] {
+  const openIntervals = getWallOpenings(project, wall.id)
+    .filter(
+      ({ sill, height }) =>
+        heights.start > sill - MAX_PENETRATION && heights.end < sill + height + MAX_PENETRATION,
+    )
+    .map(({ offset, width }) => ({ start: offset - MAX_PENETRATION, end: offset + width + MAX_PENETRATION }));
+  return subtractIntervals(
+    { start: MAX_PENETRATION, end: getWallLength(wall) - MAX_PENETRATION },
+    openIntervals,
+  );
+}
 
+function isThroughWall(project: Project, obstacle: Obstacle, wall: Wall): boolean {
+  const { item, heights } = obstacle;
+  if (heights.start > wall.height - MAX_PENETRATION || heights.end < MAX_PENETRATION) return false;
+
+  const solidIntervals = getSolidIntervals(project, wall, heights);
   const reachesOffsets = (leftOffsets: Interval): boolean =>
-    clipObstacle(obstacle, createWallZone(wall, distances, leftOffsets)).length > 0;
+    solidIntervals.some(
+      (distances) => clipObstacle(obstacle, createWallZone(wall, distances, leftOffsets)).length > 0,
+    );
   const coreThickness = Math.max(wall.thickness - 2 * MAX_PENETRATION, MIN_CORE_THICKNESS);
   if (!reachesOffsets(createCenteredInterval(0, coreThickness))) return false;
 
@@ -40,7 +56,7 @@ export function checkObjects(project: Project, floorId: string): ReviewIssue[] {
   return getFloorObstacles(project, floorId)
     .filter(({ item }) => item.category !== 'architecture')
     .flatMap((obstacle) => {
-      const body = index.search(obstacle).find(({ wall }) => isThroughWall(obstacle, wall));
+      const body = index.search(obstacle).find(({ wall }) => isThroughWall(project, obstacle, wall));
       if (!body) return [];
       const { id: elementId, x, y } = obstacle.object;
       return createIssue('objectThroughWall', {
