@@ -3,20 +3,21 @@ import type { Floor } from '../floors/floorSchema';
 import { getSlabOutline } from '../floors/slabRegions';
 import { doBoundsIntersect, expandBounds, getBounds } from '../math/bounds';
 import type { Point3, Region } from '../math/point';
-import { isPointInRegion } from '../math/polygon';
+import { isPointInPolygon, isPointInRegion } from '../math/polygon';
 import { getSegmentDistance } from '../math/segment';
 import { getCrossProduct } from '../math/vector';
 import { offsetPoint3, subtractVectors3, toPlanPoint } from '../math/vector3';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
+import { internArray, memoizeByReference } from '../project/referenceCache';
 import { getRampGeometry, type RampGeometry } from '../ramps/rampGeometry';
 import type { Ramp } from '../ramps/rampSchema';
 import { getStairGeometry, type StairGeometry } from '../stairs/stairGeometry';
 import type { Stair } from '../stairs/stairSchema';
+import type { StairTread } from '../stairs/stairTread';
 import { getWallDirection, getWallEnd, getWallStart } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
-import type { RailingSegment, RailingStyle } from './railing';
+import { MIN_HEADROOM, type RailingSegment, type RailingStyle } from './railing';
 import { getPlanDirection, getPlanLength } from './railingSegments';
 import { MIN_STRAIGHT_RUN_LENGTH } from './railingSolids';
 
@@ -83,11 +84,24 @@ const buildRailing = memoizeByReference(
   }),
 );
 
-const trimToSlab = memoizeByReference((guards: RailingSegment[], slabRegions: Region[]) => {
-  const isOnSlab = (point: Point3): boolean =>
-    slabRegions.some((region) => isPointInRegion(toPlanPoint(point), region));
-  return guards.flatMap((segment) => trimSegment(segment, isOnSlab));
-});
+/** Returns the treads that rise from `floor` and leave no headroom under them. The array is a valid cache key. */
+function getLowTreads(project: Project, floor: Floor): StairTread[] {
+  const treads = project.stairs
+    .map((stair) => getStairGeometry(project, stair))
+    .filter(({ lowerFloor }) => lowerFloor.id === floor.id)
+    .flatMap((geometry) => geometry.treads);
+  return internArray(treads.filter(({ elevation }) => elevation < floor.elevation + MIN_HEADROOM));
+}
+
+/** Keeps the parts of `guards` that stand on the slab and do not block a stair that continues upwards. */
+const trimGuards = memoizeByReference(
+  (guards: RailingSegment[], slabRegions: Region[], lowTreads: StairTread[]) => {
+    const isOnFreeSlab = (point: Point3): boolean =>
+      slabRegions.some((region) => isPointInRegion(toPlanPoint(point), region)) &&
+      !lowTreads.some(({ polygon }) => isPointInPolygon(toPlanPoint(point), polygon));
+    return guards.flatMap((segment) => trimSegment(segment, isOnFreeSlab));
+  },
+);
 
 /** Returns the railing of `element` if it rises from the floor, and its guard if it cuts the floor's slab. */
 export function getElementRailings(
@@ -106,7 +120,11 @@ export function getElementRailings(
   }
   const slabVoid = geometry.voids.find((candidate) => candidate.floor.id === floorId);
   if (slabVoid) {
-    const guards = trimToSlab(slabVoid.guards, getSlabOutline(project, floorId));
+    const guards = trimGuards(
+      slabVoid.guards,
+      getSlabOutline(project, floorId),
+      getLowTreads(project, floor),
+    );
     railings.push(buildRailing(guards, element, floor, walls, 0));
   }
   return railings;
