@@ -4,6 +4,7 @@ import {
   getPolygonArea,
   getRegionArea,
   getStructureBounds,
+  roundCoordinate,
   sumBy,
   type Project,
 } from '@atrio/engine';
@@ -25,7 +26,7 @@ export function summarizeTemplate(
     category,
     name,
     description,
-    area: Math.round(
+    area: roundCoordinate(
       siteBounds ? getPolygonArea(getBoundsCorners(siteBounds)) : sumBy(indoorRooms, getRegionArea),
     ),
     areaKind: siteBounds ? 'site' : 'floor',
