@@ -1,6 +1,5 @@
 import {
   type Bounds,
-  doBoundsIntersect,
   formatArea,
   getBounds,
   getBoundsCenter,
@@ -12,7 +11,6 @@ import {
   type Point,
   type Room,
   type RoomGeometry,
-  sumBy,
 } from '@atrio/engine';
 
 import { measureText } from '../primitives/measureText';
@@ -80,12 +78,16 @@ export function isInsideRoom(bounds: Bounds, room: Room): boolean {
   );
 }
 
-function getOverlapArea(a: Bounds, b: Bounds): number {
-  if (!doBoundsIntersect(a, b)) return 0;
-  return (
-    (Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX)) *
-    (Math.min(a.maxY, b.maxY) - Math.max(a.minY, b.minY))
-  );
+/** Returns the total area of `symbols` inside `bounds`. It stops adding at `maxArea`. */
+function getCoveredArea({ minX, minY, maxX, maxY }: Bounds, symbols: Bounds[], maxArea: number): number {
+  let area = 0;
+  for (const symbol of symbols) {
+    if (symbol.minX >= maxX || symbol.maxX <= minX || symbol.minY >= maxY || symbol.maxY <= minY) continue;
+    const width = Math.min(maxX, symbol.maxX) - Math.max(minX, symbol.minX);
+    area += width * (Math.min(maxY, symbol.maxY) - Math.max(minY, symbol.minY));
+    if (area >= maxArea) break;
+  }
+  return area;
 }
 
 /** Returns the position inside the room that is free of labels and covers the least area of symbols. */
@@ -101,19 +103,21 @@ function findBlockPosition(
   if (rangeX < 0 || rangeY < 0) return null;
   const symbolBounds = layout.searchSymbols(roomBounds);
 
-  let best: { position: Point; coveredArea: number } | null = null;
+  let bestPosition: Point | null = null;
+  let minCoveredArea = Infinity;
   for (const offset of [null, ...CANDIDATE_OFFSETS]) {
     const position: Point = offset
       ? [centerX + offset[0] * rangeX, centerY + offset[1] * rangeY]
       : geometry.labelPosition;
     const bounds = getBlockBounds(block, position);
-    const coveredArea = sumBy(symbolBounds, (symbol) => getOverlapArea(symbol, bounds));
-    if (best && coveredArea >= best.coveredArea) continue;
+    const coveredArea = getCoveredArea(bounds, symbolBounds, minCoveredArea);
+    if (coveredArea >= minCoveredArea) continue;
     if (!isInsideRoom(bounds, geometry.room) || layout.overlapsLabel(bounds)) continue;
     if (coveredArea === 0) return position;
-    best = { position, coveredArea };
+    bestPosition = position;
+    minCoveredArea = coveredArea;
   }
-  return best?.position ?? null;
+  return bestPosition;
 }
 
 /** Returns the name and area of a room in the largest form that fits, or nothing if none does. */

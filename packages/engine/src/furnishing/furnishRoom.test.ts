@@ -49,7 +49,7 @@ describe.each(FURNISHING_STYLES)('in the %s style', (style) => {
     },
     { type: 'livingRoom', size: [5.7, 4.7], expected: ['sofa', '^tv$', 'coffee-table', 'rug'] },
     { type: 'diningRoom', size: [4.2, 3.7], expected: ['dining-table', 'chair', 'pendant|chandelier'] },
-    { type: 'office', size: [3.2, 3.2], expected: ['^desk', 'chair', 'bookcase|cabinet'] },
+    { type: 'office', size: [3.2, 3.2], expected: ['^desk', 'chair', 'computer|laptop', 'bookcase'] },
     { type: 'garage', size: [3.8, 6.2], expected: ['car-', 'ceiling-light'] },
     { type: 'laundry', size: [2.2, 2.4], expected: ['washing-machine', 'tumble-dryer'] },
     { type: 'hall', size: [2, 4.5], expected: ['console-table', 'mirror'] },

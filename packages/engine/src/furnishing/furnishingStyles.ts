@@ -88,7 +88,7 @@ const CLASSIC_CHOICES: StyleChoices = {
   coffeeTable: ['coffee-table', 'coffee-table-oval'],
   sideTable: ['side-table-two-tier', 'side-table-pedestal'],
   tvStand: ['tv-stand'],
-  bookcase: ['bookcase-tall', 'display-cabinet'],
+  bookcase: ['bookcase-tall'],
   sideboard: ['sideboard-cane', 'sideboard-farmhouse'],
   diningTable: ['dining-table-oval', 'dining-table-farmhouse'],
   diningChair: ['chair-upholstered', 'chair-cross-back'],

@@ -60,6 +60,8 @@ export interface RoomLayout extends RoomShell {
 const MAX_HEIGHT_ABOVE_SILL = 0.35;
 /** The edge of a rug may reach this far into the space in front of a door. */
 const MAX_RUG_INTRUSION = 0.3;
+/** A rim or an inlay can make an item this much taller than its top surface. */
+const SURFACE_RELIEF = 0.03;
 const CENTER_TOLERANCE = 0.05;
 
 /** Returns the point farthest from the edges. Where there are many, as in a rectangle, it returns the middle one. */
@@ -132,7 +134,10 @@ export function doesPieceFit(layout: RoomLayout, piece: Piece): boolean {
   const mountingType = getMountingType(piece.catalogId);
   return (
     (mountingType === 'ceiling' ? piece.z > 0 : piece.z + piece.height <= ceilingHeight) &&
-    !overlapsAny(piece, contents.solids) &&
+    !overlapsAny(
+      mountingType === 'surface' ? { ...piece, z: piece.z + SURFACE_RELIEF } : piece,
+      contents.solids,
+    ) &&
     (piece.isWindowTreatment || !(overlapsAny(piece, contents.clearances) || blocksWindow(layout, piece))) &&
     !(mountingType === 'wall' && overlapsAny(piece, wallTops))
   );

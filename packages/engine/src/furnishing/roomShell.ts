@@ -7,6 +7,7 @@ import { doIntervalsOverlap, getIntervalLength, type Interval } from '../math/in
 import type { Point, Region } from '../math/point';
 import { getOutlineDistance, getRegionRings, isPointInRegion } from '../math/polygon';
 import { getRegionEdges } from '../math/regionEdges';
+import { normalizeDegrees } from '../math/scalar';
 import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../math/vector';
 import type { ObjectPose } from '../objects/objectGeometry';
 import { getWallOpenings } from '../openings/openingQueries';
@@ -48,6 +49,7 @@ const FRAME_MARGIN = 0.06;
 const WINDOW_DEPTH = 0.5;
 const WALL_TOP_DEPTH = 0.02;
 const LANDING_SIZE = 1;
+const ANGLE_TOLERANCE_DEGREES = 0.05;
 const ON_WALL_TOLERANCE = 0.002;
 
 function createFaceVolume(
@@ -107,6 +109,11 @@ function getCirculation(project: Project, floorId: string): { outlines: Point[][
       ...elevators.map((elevator) => getElevatorGeometry(project, elevator).entry),
     ],
   };
+}
+
+/** Returns true if `side` is turned `degrees` counter-clockwise from `other`. */
+export function isAtAngle(side: RoomSide, other: RoomSide, degrees: number): boolean {
+  return Math.abs(normalizeDegrees(side.rotation - other.rotation) - degrees) < ANGLE_TOLERANCE_DEGREES;
 }
 
 export function isOnWallFace(point: Point, room: Region): boolean {

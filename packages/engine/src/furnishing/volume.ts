@@ -63,7 +63,7 @@ function hasSeparatingAxis(volume: Volume, other: Volume): boolean {
 }
 
 /** Volumes that only touch do not overlap. */
-export function doVolumesOverlap(a: Volume, b: Volume): boolean {
+function doVolumesOverlap(a: Volume, b: Volume): boolean {
   const reach = (a.width + a.depth + b.width + b.depth) / 2;
   if (Math.abs(a.x - b.x) > reach || Math.abs(a.y - b.y) > reach) return false;
   if (a.z + a.height < b.z + TOLERANCE || b.z + b.height < a.z + TOLERANCE) return false;

@@ -8,6 +8,8 @@ import { deleteElement, duplicateElement, moveElement, rotateElement } from '../
 import { updateFloor } from '../floors/floorCommands';
 import { updateTerrainFeature } from '../terrain/terrainCommands';
 import { getTerrainHeight } from '../terrain/terrainHeight';
+import { updateWall } from '../walls/wallCommands';
+import { moveWall } from '../walls/wallMoveCommands';
 import { addObject, resetObjectSize, resizeObject, updateObject } from './objectCommands';
 import { getItemSize, getObjectSize } from './objectGeometry';
 
@@ -117,6 +119,26 @@ describe('a table with a lamp', () => {
   });
 });
 
+describe('an edit of the wall behind a sideboard', () => {
+  const sideboard = addTestObject(room, 'sideboard', [3, 4.6], { snapTolerance: 0.3 });
+  const project = addTestObject(addTestObject(sideboard, 'table-lamp', [3, 4.65]), 'stool', [1, 4.5]);
+  const getShifts = (result) =>
+    unwrapProject(result).objects.map(({ y }, index) => y - project.objects[index].y);
+
+  it('moves the sideboard and its lamp with the wall, but not a freestanding stool', () => {
+    expect(getShifts(moveWall(project, 'wall-2', [0, 1]))).toEqual([expect.closeTo(1), expect.closeTo(1), 0]);
+  });
+
+  it('keeps the sideboard on the face of a thicker wall', () => {
+    expect(getShifts(updateWall(project, 'wall-2', { thickness: 0.4 }))[0]).toBeCloseTo(-0.1);
+  });
+
+  it('moves every object once when the whole room moves', () => {
+    const result = moveElement(project, { kind: 'room', id: project.rooms[0].id }, [0, 2]);
+    expect(getShifts(result)).toEqual(project.objects.map(() => expect.closeTo(2)));
+  });
+});
+
 describe('resizeObject', () => {
   const project = addTestObject(room, 'sofa-three-seat', [3, 4.4], { snapTolerance: 0.3 });
   const { id } = getLastObject(project);
@@ -170,6 +192,16 @@ describe('duplicating a unit against a wall', () => {
 
   it('continues the run without a gap', () => {
     expect(duplicateUnit(2).x).toBeCloseTo(2.6);
+  });
+
+  it('skips a side that a copy occupies', () => {
+    const project = [2, 2.6].reduce(
+      (next, x) => addTestObject(next, 'kitchen-base', [x, 4.5], { snapTolerance: 0.3 }),
+      room,
+    );
+    expect(getLastObject(unwrapProject(duplicateElement(project, getObjectRef(project, 0)))).x).toBeCloseTo(
+      1.4,
+    );
   });
 
   it('goes to the other side in a corner', () => {

@@ -1,20 +1,20 @@
 import type { Point } from '../math/point';
-import { createRotation, transformPose } from '../math/transform';
-import { addVectors, getUnitVector, offsetPoint, roundPoint } from '../math/vector';
+import { getDistance, getUnitVector, offsetPoint, roundPoint } from '../math/vector';
 import { type CommandResult, rejectCommand } from '../project/commandResult';
 import { type EntityChanges, findEntity, getFloorEntities } from '../project/entities';
 import { addEntity, updateEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import { findRoomAt } from '../rooms/roomCommands';
+import { getCarriedPoses, isAgainstWall } from './carriedObjects';
 import {
   getAxisScale,
-  getMountingType,
+  getFrontDirection,
   getObjectSize,
   type ObjectPose,
   type ObjectSize,
 } from './objectGeometry';
-import { areRotationsEqual, snapObjectToWall } from './objectSnapping';
-import { findSupportSurface, getRestingHeight, type ObjectDraft, RESTING_TOLERANCE } from './objectSupport';
+import { snapObjectToWall } from './objectSnapping';
+import { getRestingHeight, type ObjectDraft, RESTING_TOLERANCE } from './objectSupport';
 import { MAX_OBJECT_SCALE, MIN_OBJECT_SCALE, type PlacedObject } from './placedObjectSchema';
 import { getHeightRule, syncObjects } from './syncObjects';
 
@@ -49,24 +49,6 @@ export function addObject(
   const draft = resolveHeight({ ...unsized, axisScale: getAxisScale(unsized, size) });
   const snap = snapTolerance === undefined ? null : snapObjectToWall(project, draft, snapTolerance);
   return addEntity(project, 'objects', snap ? resolveHeight({ ...draft, ...snap.pose }) : draft);
-}
-
-/** Returns the poses that the objects on the tabletop of `object` have after it moves to `pose`. */
-function getCarriedPoses(project: Project, object: PlacedObject, pose: ObjectPose): [string, ObjectPose][] {
-  const rotation = createRotation(pose.rotation - object.rotation, [object.x, object.y]);
-  const translation = addVectors(rotation.translation, [pose.x - object.x, pose.y - object.y]);
-  if (rotation.degrees === 0 && pose.x === object.x && pose.y === object.y) return [];
-  return getFloorEntities(project.objects, object.floorId)
-    .filter((other) => {
-      const surface =
-        getMountingType(other.catalogId) === 'surface' ? findSupportSurface(project, other) : undefined;
-      return (
-        surface?.objectId === object.id &&
-        !surface.isWalkable &&
-        Math.abs(other.z - surface.height) < RESTING_TOLERANCE
-      );
-    })
-    .map((other) => [other.id, transformPose(other, { ...rotation, translation })]);
 }
 
 /** Changes an object. It stays on what is under it unless `changes` sets `z`, and it carries what is on its tabletop. */
@@ -117,33 +99,37 @@ export function resetObjectSize(project: Project, objectId: string): CommandResu
 
 function scaleObject(project: Project, object: PlacedObject, changes: ObjectChanges): CommandResult {
   const depthChange = getObjectSize({ ...object, ...changes }).depth - getObjectSize(object).depth;
-  const frontShift = isAgainstWall(project, object) ? depthChange / 2 : 0;
-  const [x, y] = roundPoint(
-    offsetPoint([object.x, object.y], getUnitVector(object.rotation - 90), frontShift),
-  );
+  const frontShift = isAgainstAnyWall(project, object) ? depthChange / 2 : 0;
+  const [x, y] = roundPoint(offsetPoint([object.x, object.y], getFrontDirection(object), frontShift));
   return updateObject(project, object.id, { ...changes, x, y });
 }
 
-function isAgainstWall(project: Project, object: PlacedObject): boolean {
-  const snap = snapObjectToWall(project, object, RESTING_TOLERANCE);
-  return snap !== null && areRotationsEqual(snap.pose.rotation, object.rotation);
+function isAgainstAnyWall(project: Project, object: PlacedObject): boolean {
+  return getFloorEntities(project.walls, object.floorId).some((wall) => isAgainstWall(object, wall));
 }
 
-/** Adds a copy beside an object, on a side where it is in the same room. Copies along a wall form a gapless run. */
+function hasCopyAt(project: Project, { floorId, catalogId }: PlacedObject, position: Point): boolean {
+  return getFloorEntities(project.objects, floorId).some(
+    (other) => other.catalogId === catalogId && getDistance([other.x, other.y], position) < RESTING_TOLERANCE,
+  );
+}
+
+/** Adds a copy on a free side of an object, in the same room. Copies along a wall form a gapless run. */
 export function duplicateObject(project: Project, object: PlacedObject): CommandResult {
   const center: Point = [object.x, object.y];
   const { width, depth } = getObjectSize(object);
-  const sideGap = isAgainstWall(project, object) ? 0 : DUPLICATE_GAP;
+  const sideGap = isAgainstAnyWall(project, object) ? 0 : DUPLICATE_GAP;
   const [right, ...alternatives] = [
     { direction: getUnitVector(object.rotation), distance: width + sideGap },
     { direction: getUnitVector(object.rotation + 180), distance: width + sideGap },
-    { direction: getUnitVector(object.rotation - 90), distance: depth + DUPLICATE_GAP },
+    { direction: getFrontDirection(object), distance: depth + DUPLICATE_GAP },
   ];
   const room = findRoomAt(project, object.floorId, center);
   const { direction, distance } =
     [right, ...alternatives].find((side) => {
-      const farEdge = offsetPoint(center, side.direction, 1.5 * side.distance - RESTING_TOLERANCE);
-      return findRoomAt(project, object.floorId, farEdge) === room;
+      const position = offsetPoint(center, side.direction, side.distance);
+      const farEdge = offsetPoint(position, side.direction, side.distance / 2 - RESTING_TOLERANCE);
+      return findRoomAt(project, object.floorId, farEdge) === room && !hasCopyAt(project, object, position);
     }) ?? right;
 
   const [x, y] = roundPoint(offsetPoint(center, direction, distance));

@@ -49,6 +49,10 @@ export function getAxisScale(object: ScaledItem, size: Partial<ObjectSize>): Pla
   return [getFactor('width', 0), getFactor('depth', 1), getFactor('height', 2)];
 }
 
+export function getFrontDirection({ rotation }: ObjectPose): Point {
+  return getUnitVector(rotation - 90);
+}
+
 export function getObjectOutline(object: ScaledItem & ObjectPose): Point[] {
   const { width, depth } = getObjectSize(object);
   return createRectangle([object.x, object.y], width, depth, object.rotation);

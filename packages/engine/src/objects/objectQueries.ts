@@ -8,3 +8,8 @@ import type { PlacedObject } from './placedObjectSchema';
 export function getRoomObjects(project: Project, room: Room): PlacedObject[] {
   return getFloorEntities(project.objects, room.floorId).filter(({ x, y }) => isPointInRegion([x, y], room));
 }
+
+export function removeRoomObjects(project: Project, rooms: Room[]): Project {
+  const removedObjects = new Set(rooms.flatMap((room) => getRoomObjects(project, room)));
+  return { ...project, objects: project.objects.filter((object) => !removedObjects.has(object)) };
+}

@@ -1,8 +1,10 @@
+import { getGroundFloor } from '../floors/floorQueries';
 import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
 import type { CommandResult } from '../project/commandResult';
-import { findEntity } from '../project/entities';
+import { type CollectionName, findEntity } from '../project/entities';
 import { MAX_COORDINATE } from '../project/limits';
 import type { Project } from '../project/projectSchema';
+import { getMountingType } from './objectGeometry';
 import { getBaseHeight, getRestingHeight, RESTING_TOLERANCE } from './objectSupport';
 import type { PlacedObject } from './placedObjectSchema';
 
@@ -21,10 +23,29 @@ export function getHeightRule(previousProject: Project, { id, z }: PlacedObject)
   return (project, object) => roundCoordinate(getBaseHeight(project, object) + heightAboveBase);
 }
 
-function applyHeightRules(project: Project, rules: HeightRule[]): Project {
-  const objects = project.objects.map((object, index) => {
-    const z = clampValue(rules[index](project, object), -MAX_COORDINATE, MAX_COORDINATE);
-    return Math.abs(z - object.z) < TOLERANCE ? object : { ...object, z };
+function isLevelSite(project: Project): boolean {
+  return project.terrainFeatures.length === 0 && getGroundFloor(project).elevation === 0;
+}
+
+/** Omits the objects whose height the edit cannot have changed. */
+function getAffectedObjects(previousProject: Project, project: Project): PlacedObject[] {
+  if (!isLevelSite(previousProject) || !isLevelSite(project)) return project.objects;
+  const hasChanged = (name: CollectionName): boolean => project[name] !== previousProject[name];
+  const haveCeilingsChanged = hasChanged('walls') || hasChanged('floors') || hasChanged('rooms');
+  const haveSupportsChanged = hasChanged('objects');
+  return project.objects.filter((object) => {
+    const mountingType = getMountingType(object.catalogId);
+    if (mountingType === 'floor' || mountingType === 'surface') return haveSupportsChanged;
+    return haveCeilingsChanged || findEntity(previousProject, 'objects', object.id) !== object;
+  });
+}
+
+function applyHeightRules(project: Project, rulesById: Map<string, HeightRule>): Project {
+  const objects = project.objects.map((object) => {
+    const z = rulesById.get(object.id)?.(project, object) ?? object.z;
+    return Math.abs(z - object.z) < TOLERANCE
+      ? object
+      : { ...object, z: clampValue(z, -MAX_COORDINATE, MAX_COORDINATE) };
   });
   return objects.some((object, index) => object !== project.objects[index])
     ? { ...project, objects }
@@ -37,10 +58,15 @@ function applyHeightRules(project: Project, rules: HeightRule[]): Project {
  */
 export function syncObjects(previousProject: Project, result: CommandResult): CommandResult {
   if (!result.ok || result.project === previousProject) return result;
-  const rules = result.project.objects.map((object) => getHeightRule(previousProject, object));
+  const rulesById = new Map(
+    getAffectedObjects(previousProject, result.project).map((object) => [
+      object.id,
+      getHeightRule(previousProject, object),
+    ]),
+  );
   let { project } = result;
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-    const nextProject = applyHeightRules(project, rules);
+    const nextProject = applyHeightRules(project, rulesById);
     if (nextProject === project) break;
     project = nextProject;
   }

@@ -5,6 +5,7 @@ import {
   isSelfIntersecting,
   orientCounterClockwise,
 } from '../math/polygon';
+import { removeRoomObjects } from '../objects/objectQueries';
 import { chainCommands, type Command, type CommandResult, rejectCommand } from '../project/commandResult';
 import { findEntity } from '../project/entities';
 import { polygonSchema } from '../project/fieldSchemas';
@@ -17,7 +18,7 @@ import type { Room, RoomType } from '../rooms/roomSchema';
 import { createWall } from '../walls/wallCommands';
 import { isTooShort } from '../walls/wallMoveCommands';
 import { ROOM_TEMPLATES } from './roomTemplates';
-import { addTemplateFurniture, hasTemplateFurniture, removeRoomObjects } from './templateFurniture';
+import { addTemplateFurniture, hasTemplateFurniture } from './templateFurniture';
 import { addTemplateOpenings } from './templateOpenings';
 
 export interface RoomTemplateInput {

@@ -7,10 +7,13 @@ import {
   unwrapProject,
 } from '@test/builders/projects';
 
+import { deleteElement } from '../elements/elementCommands';
+import { getRoomObjects } from '../objects/objectQueries';
 import { reviewProject } from '../review/reviewProject';
 import { ROOM_TYPES } from '../rooms/roomSchema';
 import { addRoomTemplate } from './addRoomTemplate';
 import { ROOM_TEMPLATES } from './roomTemplates';
+import { resizeRoom } from './templateFurniture';
 
 function addRoom(project, roomType, minX = 0) {
   const { width, depth } = ROOM_TEMPLATES[roomType];
@@ -52,4 +55,29 @@ it('puts the door beside a wardrobe that stands in the middle of the shared wall
   const project = addRoom(neighbor, 'bedroom', 4);
   expect(countDoorsAt(project, 4)).toBe(1);
   expect(reviewProject(project).map(({ code }) => code)).not.toContain('blockedDoor');
+});
+
+describe('resizeRoom', () => {
+  const kitchen = addRoom(buildEmptyProject(), 'kitchen');
+  const shortenEdge = (project) => unwrapProject(resizeRoom(project, project.rooms[0].id, 0, 2.5));
+
+  it('rearranges unedited furniture to fit a smaller room', () => {
+    const project = shortenEdge(kitchen);
+    expect(getRoomObjects(project, project.rooms[0])).toContainEqual(
+      expect.objectContaining({ catalogId: 'kitchen-sink' }),
+    );
+    expect(reviewProject(project)).toEqual([]);
+  });
+
+  it('keeps every object of an edited room', () => {
+    const edited = addTestObject(kitchen, 'stool', [2, 1.5]);
+    expect(shortenEdge(edited).objects.map(({ id }) => id)).toEqual(edited.objects.map(({ id }) => id));
+  });
+});
+
+it('deletes the furniture with its room', () => {
+  const project = addRoom(buildEmptyProject(), 'bedroom');
+  expect(unwrapProject(deleteElement(project, { kind: 'room', id: project.rooms[0].id })).objects).toEqual(
+    [],
+  );
 });

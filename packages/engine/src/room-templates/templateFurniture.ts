@@ -1,18 +1,15 @@
 import { furnishRoom } from '../furnishing/furnishRoom';
-import { getRoomObjects } from '../objects/objectQueries';
+import { getRoomObjects, removeRoomObjects } from '../objects/objectQueries';
 import type { PlacedObject } from '../objects/placedObjectSchema';
-import type { CommandResult } from '../project/commandResult';
+import { chainCommands, type CommandResult } from '../project/commandResult';
+import { findEntity } from '../project/entities';
 import { isDeepEqual } from '../project/equality';
 import type { Project } from '../project/projectSchema';
+import { setRoomEdgeLength } from '../rooms/roomEdges';
 import type { Room } from '../rooms/roomSchema';
 
 export function addTemplateFurniture(project: Project, roomId: string): CommandResult {
   return furnishRoom(project, roomId, { style: 'scandinavian' });
-}
-
-export function removeRoomObjects(project: Project, rooms: Room[]): Project {
-  const removedObjects = new Set(rooms.flatMap((room) => getRoomObjects(project, room)));
-  return { ...project, objects: project.objects.filter((object) => !removedObjects.has(object)) };
 }
 
 function omitIds(objects: PlacedObject[]): PlacedObject[] {
@@ -25,4 +22,21 @@ export function hasTemplateFurniture(project: Project, room: Room): boolean {
   if (objects.length === 0) return false;
   const result = addTemplateFurniture(removeRoomObjects(project, [room]), room.id);
   return result.ok && isDeepEqual(omitIds(getRoomObjects(result.project, room)), omitIds(objects));
+}
+
+/** Sets the inside length of a room's edge, and rearranges its furniture if that is the template's, unedited. */
+export function resizeRoom(
+  project: Project,
+  roomId: string,
+  edgeIndex: number,
+  length: number,
+): CommandResult {
+  const result = setRoomEdgeLength(project, roomId, edgeIndex, length);
+  const room = findEntity(project, 'rooms', roomId);
+  if (!result.ok || result.project === project || !room || !hasTemplateFurniture(project, room))
+    return result;
+  return chainCommands(
+    setRoomEdgeLength(removeRoomObjects(project, [room]), roomId, edgeIndex, length),
+    (next) => addTemplateFurniture(next, roomId),
+  );
 }

@@ -3,11 +3,11 @@ import { doBoundsIntersect, getBounds } from '../math/bounds';
 import { findMinimum, groupItems } from '../math/collections';
 import { getIntervalLength } from '../math/interval';
 import type { Point } from '../math/point';
-import { getLabelPosition, isPointInRegion } from '../math/polygon';
+import { getLabelPosition } from '../math/polygon';
 import { sumBy, TOLERANCE } from '../math/scalar';
 import { createTranslation, type PlanTransform, transformPoint, transformPose } from '../math/transform';
 import { addVectors, getVectorLength } from '../math/vector';
-import { getRoomObjects } from '../objects/objectQueries';
+import { getRoomObjects, removeRoomObjects } from '../objects/objectQueries';
 import {
   acceptCommand,
   chainCommands,
@@ -78,7 +78,10 @@ export function addRoomWalls(
   );
 }
 
-/** Removes the walls that only `room` uses. A room without an outer wall merges with the neighbor that it shares most with. */
+/**
+ * Removes the objects of `room` and the walls that only it uses. A room without an outer wall instead merges, with
+ * its objects, into the neighbor that it shares most with.
+ */
 export function deleteRoom(project: Project, room: Room): CommandResult {
   const boundary = getRoomBoundary(project, room);
   const ownParts = boundary.filter((part) => !isShared(part, room));
@@ -95,7 +98,10 @@ export function deleteRoom(project: Project, room: Room): CommandResult {
   const rooms = project.rooms.filter((other) => other !== room);
   return syncBuilding(
     project,
-    removeBoundaryParts({ ...project, rooms }, [...ownParts, ...(partition ?? [])]),
+    removeBoundaryParts({ ...removeRoomObjects(project, hasOuterWall ? [room] : []), rooms }, [
+      ...ownParts,
+      ...(partition ?? []),
+    ]),
   );
 }
 

@@ -40,7 +40,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
     >
       {!item && <NoticeBanner message={t('properties.unknownMessage')} style={structureStyles.block} />}
       <ObjectSizeFields object={object} />
-      {item && (
+      {item && item.category !== 'vegetation' && (
         <MaterialPicker
           label={t('properties.material')}
           usage="object"

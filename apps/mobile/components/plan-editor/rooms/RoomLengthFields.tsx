@@ -1,4 +1,4 @@
-import { getRoomEdges, type Room, type RoomEdge, setRoomEdgeLength, TOLERANCE } from '@atrio/engine';
+import { getRoomEdges, type Room, type RoomEdge, resizeRoom, TOLERANCE } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,9 +32,7 @@ export function RoomLengthFields({ room }: { room: Room }): ReactNode {
             key={labels[index]}
             label={labels[index]}
             value={edge.length}
-            onCommit={(length) =>
-              applyCommand((project) => setRoomEdgeLength(project, room.id, edge.index, length))
-            }
+            onCommit={(length) => applyCommand((project) => resizeRoom(project, room.id, edge.index, length))}
           />
         ))
       ) : (

@@ -5,7 +5,7 @@ import {
   getLeftNormal,
   getRoomEdges,
   scaleVector,
-  setRoomEdgeLength,
+  resizeRoom,
 } from '@atrio/engine';
 
 import type { ElementManipulator } from '../elementHandle';
@@ -33,7 +33,7 @@ export const roomManipulator: ElementManipulator = {
           title: 'editor:lengthDialog.roomEdge',
           segment: [start, end],
           createCommand: (typedLength) => (currentProject) =>
-            setRoomEdgeLength(currentProject, roomId, index, typedLength),
+            resizeRoom(currentProject, roomId, index, typedLength),
         },
       }));
   },

@@ -1,4 +1,4 @@
-import { createWallGroup } from '../groups';
+import { createWallGroup, type WallGroupOptions } from '../groups';
 import { createClearance, createFrontClearance, createWallPiece, type FurnitureGroup } from '../pieces';
 import { getCornerCost, getNearestDistance, placeAgainstWall } from '../placement';
 import type { RoomLayout } from '../roomLayout';
@@ -10,13 +10,17 @@ const MIN_BATHTUB_AND_SHOWER_AREA = 7.5;
 const MIN_DOUBLE_VANITY_AREA = 9;
 /** The square in front of a fixture in which a person stands. */
 const STANDING_SIZE = 0.56;
+const COMPACT_SHOWER_SIZE = { width: 0.75, depth: 0.75 };
+const STANDING_WIDTH = 0.66;
+const ELBOW_SPACE_DEPTH = 0.4;
+const BASIN_SIDE_GAP = 0.3;
 const TOILET_BAY_WIDTH = 0.76;
 
-function createFixtureGroup(catalogId: string, aboveId?: string): FurnitureGroup {
-  const group = createWallGroup(catalogId, { aboveId });
+function createFixtureGroup(catalogId: string, options?: WallGroupOptions): FurnitureGroup {
+  const group = createWallGroup(catalogId, options);
   return {
     ...group,
-    clearances: [createFrontClearance(group.pieces[0], STANDING_SIZE, STANDING_SIZE + 0.1)],
+    clearances: [createFrontClearance(group.pieces[0], STANDING_SIZE, STANDING_WIDTH)],
   };
 }
 
@@ -27,9 +31,9 @@ function createToiletGroup(catalogId: string): FurnitureGroup {
   const sideClearances = [-1, 1].map((sign) =>
     createClearance({
       x: (sign * (toilet.width + sideWidth)) / 2,
-      y: -0.7 * toilet.depth,
+      y: ELBOW_SPACE_DEPTH / 2 - toilet.depth,
       width: sideWidth,
-      depth: 0.6 * toilet.depth,
+      depth: ELBOW_SPACE_DEPTH,
     }),
   );
   return {
@@ -54,40 +58,45 @@ function placeBasinAndToilet(layout: RoomLayout): boolean {
   ];
   return placeAgainstWall(
     layout,
-    [...new Set(basinIds)].map((id) => createFixtureGroup(id, selection.mirror)),
+    [...new Set(basinIds)].map((id) => createFixtureGroup(id, { aboveId: selection.mirror })),
     {
       // A window above the basin would leave no wall for its mirror.
       getCost: (position) =>
-        -2 * Math.min(1, getNearestDistance(position, windows)) - Math.min(0.3, getCornerCost(position)),
+        -2 * Math.min(1, getNearestDistance(position, windows)) -
+        Math.min(BASIN_SIDE_GAP, getCornerCost(position)),
       placeDependents: () => placeToilet(layout),
     },
   );
 }
 
 /** The models of showers and bathtubs have their fittings on the left, so they belong in a left corner. */
-function placeBath(layout: RoomLayout, catalogIds: string[], placeDependents?: () => boolean): boolean {
-  return placeAgainstWall(
-    layout,
-    [...new Set(catalogIds)].map((id) => createFixtureGroup(id)),
-    {
-      getCost: (position) =>
-        position.leftGap > 0 ? Infinity : -getNearestDistance(position, layout.entrances),
-      placeDependents,
-    },
-  );
+function placeBath(
+  layout: RoomLayout,
+  alternatives: FurnitureGroup[],
+  placeDependents?: () => boolean,
+): boolean {
+  return placeAgainstWall(layout, alternatives, {
+    getCost: (position) =>
+      position.leftGap > 0 ? Infinity : -getNearestDistance(position, layout.entrances),
+    placeDependents,
+  });
 }
 
 export function furnishBathroom(layout: RoomLayout): void {
   const { selection, floorArea } = layout;
-  const showerIds = [selection.shower, 'shower-square'];
+  const bathtubs = [...new Set([selection.bathtub, 'bathtub'])].map((id) => createFixtureGroup(id));
+  const showers = [
+    createFixtureGroup(selection.shower),
+    createFixtureGroup('shower-square'),
+    createFixtureGroup('shower-quadrant', COMPACT_SHOWER_SIZE),
+  ];
   const placeFixtures = (): boolean => placeBasinAndToilet(layout);
-  const hasBathtub =
-    floorArea >= MIN_BATHTUB_AREA && placeBath(layout, [selection.bathtub, 'bathtub'], placeFixtures);
-  const hasBath = hasBathtub || (floorArea >= MIN_SHOWER_AREA && placeBath(layout, showerIds, placeFixtures));
+  const hasBathtub = floorArea >= MIN_BATHTUB_AREA && placeBath(layout, bathtubs, placeFixtures);
+  const hasBath = hasBathtub || (floorArea >= MIN_SHOWER_AREA && placeBath(layout, showers, placeFixtures));
   if (!hasBath && !placeFixtures()) placeToilet(layout);
 
   if (floorArea >= MIN_BATHTUB_AND_SHOWER_AREA) {
-    if (hasBathtub) placeBath(layout, showerIds);
+    if (hasBathtub) placeBath(layout, showers);
     placeInCorner(layout, [createWallGroup('linen-tower')]);
     placePlant(layout);
   }

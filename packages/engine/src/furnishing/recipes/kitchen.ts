@@ -6,13 +6,14 @@ import { getCornerCost, getEmptiestPoint, placeAgainstWall, placeFreestanding } 
 import { placeGroup, type RoomLayout } from '../roomLayout';
 import { applyPose, getPosition, IDENTITY_POSE } from '../volume';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall } from './decoration';
-import { AISLE_WIDTH, type CounterPlan, getCounterPlans } from './kitchenRuns';
+import { type CounterPlan, getCounterPlans } from './kitchenRuns';
 import { createKitchenUnits } from './kitchenUnits';
 
 const MIN_ISLAND_AREA = 13;
 const MIN_ISLAND_AND_TABLE_AREA = 26;
 /** From the wall behind the counter to the near edge of the island. */
 const ISLAND_DISTANCE = 1.65;
+const STOOL_CLEARANCE = 0.6;
 const MAX_ISLAND_SHIFT = 0.6;
 
 /** Places the best counter that includes a fridge, or else the best counter and a separate fridge. */
@@ -42,7 +43,7 @@ function placeIsland(layout: RoomLayout, plan: CounterPlan): boolean {
     );
     const group = {
       pieces: [island],
-      clearances: [createFrontClearance(island, AISLE_WIDTH * 0.75)],
+      clearances: [createFrontClearance(island, STOOL_CLEARANCE)],
       extras: [[createStackedPiece('fruit-bowl', island)], [createPiece('pendant-triple')]],
     };
     return placeFreestanding(layout, [group], {

@@ -1,9 +1,9 @@
 import { getIntervalLength, type Interval, subtractIntervals } from '../../math/interval';
-import { normalizeDegrees, sumBy, TOLERANCE } from '../../math/scalar';
+import { sumBy, TOLERANCE } from '../../math/scalar';
 import { getDistance } from '../../math/vector';
 import { createFrontClearance, createWallPiece } from '../pieces';
 import { doesPieceFit, type RoomLayout } from '../roomLayout';
-import type { RoomSide } from '../roomShell';
+import { isAtAngle, type RoomSide } from '../roomShell';
 import { applyPose, getPosition, isInSpace, overlapsAny } from '../volume';
 
 /** A stretch of wall for base units, measured from the left end of `side`. */
@@ -50,7 +50,7 @@ function getFreeRuns(layout: RoomLayout, side: RoomSide): CounterRun[] {
 
 function formsCorner(left: CounterRun, right: CounterRun): boolean {
   const leftEnd = getPosition(applyPose({ x: left.end, y: 0, rotation: 0 }, left.side));
-  const isRightAngle = Math.abs(normalizeDegrees(left.side.rotation - right.side.rotation) - 90) < 0.05;
+  const isRightAngle = isAtAngle(left.side, right.side, 90);
   return isRightAngle && right.start === 0 && getDistance(leftEnd, getPosition(right.side)) < TOLERANCE;
 }
 

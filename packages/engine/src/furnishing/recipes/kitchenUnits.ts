@@ -23,6 +23,8 @@ const MIN_FILLER_WIDTH = 0.15;
 const MIN_LENGTH_FOR_PANTRY = 4.8;
 /** The distance between the centers of the sink and the hob that leaves a worktop between them. */
 const SINK_TO_HOB_DISTANCE = 1.4;
+/** Comparable to a distance error in meters. */
+const COSTS = { sinkWithoutWindow: 1.5, sinkAtEnd: 0.4, hobWithoutHood: 4, hobAtEnd: 1.2 };
 const COUNTERTOP_ITEM_IDS = ['espresso-machine', 'fruit-bowl', 'toaster', 'storage-jars'];
 
 function createUnit(catalogId: string, slot: Slot, fields: PieceFields = {}): Piece {
@@ -87,8 +89,10 @@ function chooseWorkSlots(layout: RoomLayout, slots: Slot[]): { sink: Slot; hob: 
   const best = findMinimum(pairs, ({ sink, hob }) => {
     const spacingError = getNearestDistance(sink.unit, [hob.unit]) - SINK_TO_HOB_DISTANCE;
     const spacingCost = spacingError < 0 ? -2 * spacingError : spacingError / 2;
-    const sinkCost = Math.min(1.5, getNearestDistance(sink.unit, layout.windows)) + (sink.isAtEnd ? 0.4 : 0);
-    const hobCost = (hob.fitsHood ? 0 : 4) + (hob.isAtEnd ? 1.2 : 0);
+    const sinkCost =
+      Math.min(COSTS.sinkWithoutWindow, getNearestDistance(sink.unit, layout.windows)) +
+      (sink.isAtEnd ? COSTS.sinkAtEnd : 0);
+    const hobCost = (hob.fitsHood ? 0 : COSTS.hobWithoutHood) + (hob.isAtEnd ? COSTS.hobAtEnd : 0);
     return spacingCost + sinkCost + hobCost;
   });
   return best && { sink: best.sink.slot, hob: best.hob.slot };

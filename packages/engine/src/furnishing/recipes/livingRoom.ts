@@ -1,5 +1,5 @@
 import { isInInterval } from '../../math/interval';
-import { normalizeDegrees, roundToStep, TOLERANCE } from '../../math/scalar';
+import { roundToStep, TOLERANCE } from '../../math/scalar';
 import { rotatePoint } from '../../math/vector';
 import { getItemSize } from '../../objects/objectGeometry';
 import { createRunGroup, createWallGroup } from '../groups';
@@ -20,7 +20,7 @@ import {
   type PositionCost,
 } from '../placement';
 import type { RoomLayout } from '../roomLayout';
-import { isOnWallFace } from '../roomShell';
+import { isAtAngle, isOnWallFace } from '../roomShell';
 import { applyPose, getPosition } from '../volume';
 import {
   placeCeilingLight,
@@ -35,6 +35,7 @@ import {
 const WALL_TO_WALL_SPAN = { start: 2.5, end: 4.6 };
 const FREESTANDING_SPANS = [3.6, 3.1];
 const MAX_CENTERED_OFFSET = 0.9;
+const DOOR_DISTANCE_WEIGHT = 0.25;
 const LEG_ROOM = 0.4;
 const SIDE_GAP = 0.08;
 const ARMCHAIR_GAP = 0.6;
@@ -125,7 +126,7 @@ function createTelevisionGroup(
 function getWallSpans({ sides }: RoomLayout): number[] {
   const spans = sides.flatMap((side) =>
     sides
-      .filter((other) => Math.abs(normalizeDegrees(other.rotation - side.rotation) - 180) < 0.1)
+      .filter((other) => isAtAngle(other, side, 180))
       .map((other) => -rotatePoint([other.x - side.x, other.y - side.y], -side.rotation)[1]),
   );
   return [...new Set(spans.map((span) => roundToStep(span, TOLERANCE)))].filter((span) =>
@@ -138,7 +139,7 @@ function placeSeatingWithTelevision(layout: RoomLayout, sofaId: string, maxOffse
   const getCost: PositionCost = (position) =>
     getCenterCost(position) > maxOffset
       ? Infinity
-      : getCenterCost(position) - getNearestDistance(position, layout.entrances) / 4;
+      : getCenterCost(position) - DOOR_DISTANCE_WEIGHT * getNearestDistance(position, layout.entrances);
   const halfWidth = getItemSize(sofaId).width / 2;
   const placeAtSpan = (span: number, hasWall: boolean): boolean =>
     placeAgainstWall(layout, [createTelevisionGroup(layout, createSeating(layout, sofaId, hasWall), span)], {

@@ -12,6 +12,7 @@ import {
   placePlant,
 } from './decoration';
 
+const CENTERING_WEIGHT = 0.25;
 const AREA_PER_DESK = 12;
 const MAX_DESK_COUNT = 8;
 const MIN_READING_CORNER_AREA = 8.5;
@@ -36,7 +37,8 @@ export function placeDesk(layout: RoomLayout, deskIds: string[]): boolean {
     layout,
     deskIds.map((id) => createDeskGroup(layout, id)),
     {
-      getCost: (position) => getNearestDistance(position, layout.windows) + getCenterCost(position) / 4,
+      getCost: (position) =>
+        getNearestDistance(position, layout.windows) + CENTERING_WEIGHT * getCenterCost(position),
     },
   );
 }
