@@ -39,8 +39,9 @@ function formatLineArithmetic(
   return `${quantity} × ${formatUnitPrice(displayPrice, format)} = ${formatMoney(total, format)}`;
 }
 
-function preventResultWrapping(equation: string): string {
-  return equation.replace(/= .*/, (result) => result.replace(/ /g, '\u00a0'));
+/** Keeps each product, and the result, on one line. */
+function insertNoBreakSpaces(equation: string): string {
+  return equation.replace(/ [×÷] |= .*/g, (part) => part.replace(/ /g, '\u00a0'));
 }
 
 function MeasurementRow({
@@ -55,7 +56,7 @@ function MeasurementRow({
   const showElementInPlan = useShowElementInPlan();
   const texts = {
     title: getMeasurementName(measurement),
-    subtitle: preventResultWrapping(formatMeasurement(measurement, format)),
+    subtitle: insertNoBreakSpaces(formatMeasurement(measurement, format)),
   };
   const { element } = measurement;
   if (!element) return <ListRow {...texts} />;

@@ -7,6 +7,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BudgetScreen } from './BudgetScreen';
 import { PriceListScreen } from './PriceListScreen';
 
+// Views have no size in Jest, so FlashList would render all of its rows. Its own jestSetup fails in 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+
 function renderScreen(screenName: 'budget' | 'price-list', project: Project = buildWallWithDoor()) {
   return renderApp({
     routes: { 'project/[id]/budget': BudgetScreen, 'project/[id]/price-list': PriceListScreen },
