@@ -37,7 +37,7 @@ test('viewer tools', async ({ page, touch }) => {
   await openViewer(page, 'garden-house');
   await saveScene(page, 'orbit');
 
-  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.6, 0.6));
+  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.5, 0.48));
   await saveScene(page, 'material');
   await tapButton(page, common.actions.close);
 

@@ -7,6 +7,7 @@ import type { ChoiceProps } from './choiceOption';
 import { MarqueeText } from './MarqueeText';
 
 const SEGMENT_INSET = 3;
+const MAX_WIDE_SEGMENT_COUNT = 3;
 
 interface SegmentedControlProps<Value extends string | number> extends ChoiceProps<Value> {
   /** Adds a shadow, for use over a canvas. */
@@ -40,7 +41,14 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.touchTarget}
           >
             {({ pressed }) => (
-              <View style={[styles.segment, isSelected && styles.selected, pressed && styles.pressed]}>
+              <View
+                style={[
+                  styles.segment,
+                  options.length > MAX_WIDE_SEGMENT_COUNT && styles.narrowSegment,
+                  isSelected && styles.selected,
+                  pressed && styles.pressed,
+                ]}
+              >
                 <MarqueeText variant="bodyStrong" color={isSelected ? 'accent' : 'text'} align="center">
                   {option.label}
                 </MarqueeText>
@@ -74,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.card - SEGMENT_INSET,
   },
+  narrowSegment: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.accentBackground },
   pressed: { backgroundColor: colors.border },
 });

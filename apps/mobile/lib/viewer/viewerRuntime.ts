@@ -31,6 +31,8 @@ const MAX_FRAME_SECONDS = 0.25;
 const SHIFT_SPEED = 1;
 /** The fraction of a sheet's height that the image moves by. At a half, the sky would leave the view. */
 const SHIFT_RATIO = 0.3;
+/** Minimum distance from the center of the image to a sheet, in view heights. */
+const MIN_SHEET_CLEARANCE = 0.16;
 
 /** Returns the part of `state` that lighting and visibility depend on. */
 function getSceneSettings({ sheet, sheetHeight, walkLocation, ...settings }: ViewerState): object {
@@ -85,6 +87,10 @@ export class ViewerRuntime {
   controlCamera(changeCamera: (rig: CameraRig) => void): void {
     if (this.content) changeCamera(this.content.rig);
     this.surface?.requestFrame();
+  }
+
+  stopInertia(): void {
+    this.content?.rig.setRotationVelocity([0, 0]);
   }
 
   getCameraHeading(): number {
@@ -194,7 +200,8 @@ export class ViewerRuntime {
 
   /** Moves the image into the area above the sheet. Returns true until it is there. */
   private advanceShift(size: FrameSize, seconds: number): boolean {
-    const targetShift = (SHIFT_RATIO * this.store.getState().sheetHeight) / size.height;
+    const coveredRatio = this.store.getState().sheetHeight / size.height;
+    const targetShift = Math.max(SHIFT_RATIO * coveredRatio, coveredRatio + MIN_SHEET_CLEARANCE - 0.5);
     const maxChange = SHIFT_SPEED * seconds;
     this.verticalShift = clampValue(
       targetShift,

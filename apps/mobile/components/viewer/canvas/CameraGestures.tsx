@@ -23,7 +23,7 @@ function createGesture(
     .minDistance(DRAG_THRESHOLD)
     .onBegin(() => {
       wasMultiTouch = false;
-      runtime.controlCamera((rig) => rig.setRotationVelocity([0, 0]));
+      runtime.stopInertia();
     })
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       // The finger that is lifted last after a pinch must not spin the view.

@@ -2,7 +2,7 @@ import type english from '../en/viewer';
 
 export default {
   title: 'Vista 3D',
-  modes: { label: 'Modo de cámara', orbit: 'Orbitar', fly: 'Volar', walk: 'Caminar' },
+  modes: { label: 'Modo de cámara', orbit: 'Órbita', fly: 'Vuelo', walk: 'Paseo' },
   hints: {
     orbit: 'Arrastra para girar. Toca una superficie para cambiar su material.',
     fly: 'Muévete con el joystick. Arrastra para mirar.',
