@@ -3,25 +3,22 @@ import {
   DEFAULT_WALL_PAINT_ID,
   groupItems,
   type Layer,
-  type Point,
-  type Region,
   removeSlivers,
-  subtractShapes,
-  TOLERANCE,
-  toPlanPoint,
+  type Shape,
   unionShapes,
 } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
-import { clipPolygon, type Facet, getPlaneDistance } from './facet';
+import type { Facet } from './facet';
 import { drawHatching, type HatchPattern } from './hatching';
 import { flatMapInSteps, runSubtask, type Task } from './task';
 import type { VisibleFacets } from './visibleFacets';
+import { getVisibleShapes } from './visibleShapes';
 
 interface Surface {
   materialId: string;
   hasPattern: boolean;
-  regions: Region[];
+  shapes: Shape[];
 }
 
 const PATTERNED_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs']);
@@ -69,26 +66,15 @@ function isLarge({ minX, minY, maxX, maxY }: Facet): boolean {
   return Math.max(maxX - minX, maxY - minY) > MIN_TINTED_SIZE;
 }
 
-/** Returns the visible part of the coplanar `facets`. */
-function getVisibleSurface(facets: Facet[], { findNeighbors }: VisibleFacets): Surface {
-  const [facet] = facets;
-  const occluders = [...new Set(facets.flatMap(findNeighbors))]
-    .map(({ points }) => clipPolygon(points, (point) => getPlaneDistance(point, facet) - TOLERANCE))
-    .filter((points) => points.length > 2);
-  const toOutline = (points: Facet['points']): Point[] => points.map(toPlanPoint);
-  return {
-    materialId: facet.face.materialId,
-    hasPattern: PATTERNED_LAYERS.has(facet.solid.layer),
-    regions: subtractShapes(
-      facets.map(({ points }) => toOutline(points)),
-      occluders.map(toOutline),
-    ),
-  };
+function createSurface(facets: Facet[], visibleFacets: VisibleFacets): Surface {
+  const [{ face, solid }] = facets;
+  const shapes = getVisibleShapes(facets, visibleFacets);
+  return { materialId: face.materialId, hasPattern: PATTERNED_LAYERS.has(solid.layer), shapes };
 }
 
 function drawMaterial(surfaces: Surface[], minSpacing: number): Primitive[] {
   const [{ materialId, hasPattern }] = surfaces;
-  const regions = removeSlivers(unionShapes(surfaces.flatMap((surface) => surface.regions)));
+  const regions = removeSlivers(unionShapes(surfaces.flatMap((surface) => surface.shapes)));
   const tints = regions.map(({ polygon, holes }): Primitive => ({
     type: 'polygon',
     layer: 'hatching',
@@ -106,7 +92,7 @@ function drawMaterial(surfaces: Surface[], minSpacing: number): Primitive[] {
 export function* drawSurfaces(visibleFacets: VisibleFacets, minSpacing: number): Task<Primitive[]> {
   const facetGroups = groupItems(visibleFacets.facets.filter(isTinted), (facet) => facet.face);
   const surfaceTask = flatMapInSteps([...facetGroups.values()], (facets) =>
-    facets.some(isLarge) ? [getVisibleSurface(facets, visibleFacets)] : [],
+    facets.some(isLarge) ? [createSurface(facets, visibleFacets)] : [],
   );
   const surfaces = yield* runSubtask(surfaceTask, 0, 0.8);
   const surfaceGroups = groupItems(surfaces, ({ materialId, hasPattern }) => `${hasPattern} ${materialId}`);
