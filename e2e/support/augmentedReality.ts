@@ -16,6 +16,14 @@ export async function openArScreen(page: Page, deviceState: Partial<DeviceState>
   await page.goto('/project/template-garden-house/ar');
 }
 
+/** Delays the catalog models, and with them the preparation, until the returned function is called. */
+export async function holdModelRequests(page: Page) {
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(/\.glb/, (route) => release.then(() => route.continue()));
+  return releaseRequests;
+}
+
 export async function startArSession(page: Page) {
   const { ar } = getTexts();
   await tapButton(page, ar.introduction.action);

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import {
+  holdModelRequests,
   movePhone,
   openArScreen,
   placeModel,
   setAppVisibility,
+  startArSession,
   waitForSimulatedFrame,
 } from '../../e2e/support/augmentedReality';
 import { test } from '../../e2e/support/fixtures';
@@ -27,14 +29,6 @@ async function saveCameraView(page: Page, name: string, text: string) {
   await page.getByText(text).waitFor();
   await waitForSimulatedFrame(page);
   await saveScreenshot(page, `ar-${name}`);
-}
-
-/** Delays the catalog models, and with them the preparation, until the returned function is called. */
-async function holdModelRequests(page: Page) {
-  let releaseRequests = () => {};
-  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await page.route(/\.glb/, (route) => release.then(() => route.continue()));
-  return releaseRequests;
 }
 
 test('augmented reality', async ({ page }) => {
@@ -81,6 +75,16 @@ test('augmented reality', async ({ page }) => {
   await simulateDevice(page, { arTracking: 'failed' });
   await tapButton(page, ar.interrupted.action);
   await saveNotice(page, 'error', ar.sessionFailed.title);
+});
+
+test('augmented reality with the model file of iOS', async ({ page }) => {
+  const { hints, tools } = getTexts().ar;
+  await openArScreen(page, { arPlatform: 'ios' });
+  await startArSession(page);
+  await placeModel(page);
+  await tapButton(page, tools.rotateRight);
+  await tapButton(page, tools.move);
+  await saveCameraView(page, 'moving', hints.moving);
 });
 
 test('augmented reality without support', async ({ page }) => {

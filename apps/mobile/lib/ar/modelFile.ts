@@ -1,4 +1,4 @@
-import type { Project } from '@atrio/engine';
+import { interpolateValue, type Project } from '@atrio/engine';
 import {
   type ArModelFormat,
   type ArModelLayout,
@@ -21,14 +21,22 @@ export interface ModelFile {
   omitsFurniture: boolean;
 }
 
+/** The fraction of the time that building takes. Encoding takes the rest. */
+const BUILD_PROGRESS: Record<ArModelFormat, number> = { glb: 0.35, meshes: 0.95 };
+
 /** Writes the temporary file that the native session loads. */
 export async function writeModelFile(
   { project, layout, loaders }: ModelSource,
   format: ArModelFormat,
   fileStorage: FileStorage,
-  options: TaskOptions,
+  { signal, onProgress }: TaskOptions,
 ): Promise<ModelFile> {
-  const model = await buildArModel(project, layout, loaders, options);
-  const uri = await fileStorage.writeFile(`model.${format}`, encodeArModel(model, format, options.signal));
+  const createStageOptions = (start: number, end: number): TaskOptions => ({
+    signal,
+    onProgress: (progress) => onProgress?.(interpolateValue(start, end, progress)),
+  });
+  const model = await buildArModel(project, layout, loaders, createStageOptions(0, BUILD_PROGRESS[format]));
+  const chunks = encodeArModel(model, format, createStageOptions(BUILD_PROGRESS[format], 1));
+  const uri = await fileStorage.writeFile(`model.${format}`, chunks);
   return { uri, omitsFurniture: model.omitsFurniture };
 }

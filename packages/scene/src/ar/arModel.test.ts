@@ -1,4 +1,4 @@
-import { addObject } from '@atrio/engine';
+import { addObject, sumBy } from '@atrio/engine';
 import { buildPlacedObject } from '@test/builders/furnishedHouse';
 import {
   buildDoor,
@@ -120,9 +120,23 @@ it('writes a valid GLB file', async () => {
   expect(issues.messages.filter((message) => message.severity <= 1)).toEqual([]);
 });
 
-it('builds one mesh for each material', async () => {
+it('merges a small building into one mesh for each material', async () => {
   const names = (await buildModel(buildDecoratedHouse())).meshes.map(({ material }) => material.name);
   expect(names).toEqual([...new Set(names)]);
+});
+
+it('splits a large mesh without losing triangles', async () => {
+  const getTriangleCounts = async (sofaCount) => {
+    const objects = Array.from({ length: sofaCount }, (_, x) =>
+      buildPlacedObject(SOFA_ITEM.id, { id: `${x}`, x }),
+    );
+    const { meshes } = await buildModel({ ...buildEmptyProject(), objects });
+    return meshes.map(({ geometry }) => geometry.index.count / 3);
+  };
+  const triangleCounts = await getTriangleCounts(100);
+
+  expect(Math.max(...triangleCounts)).toBeLessThan(9000);
+  expect(sumBy(triangleCounts, Number)).toBe(100 * sumBy(await getTriangleCounts(1), Number));
 });
 
 it('omits the terrain', async () => {

@@ -15,7 +15,7 @@ import type { ArModelLayout } from './modelLayout';
 export type ArModelFormat = 'glb' | 'meshes';
 
 export interface ArModel {
-  /** One mesh for each material, in the frame of the model's layout. */
+  /** Merged by material, in the frame of the model's layout. */
   meshes: ExportPart[];
   /** True if the furniture was left out to respect the triangle limit. */
   omitsFurniture: boolean;
@@ -27,6 +27,8 @@ export interface ArModelOptions extends TaskOptions {
 
 /** About 100 MB of mesh buffers. */
 const MAX_TRIANGLE_COUNT = 1_500_000;
+/** The GLB encoder writes a mesh in one step, so a larger mesh would block the UI for longer. */
+const MESH_TRIANGLE_COUNT = 8000;
 
 export class ArModelTooLargeError extends Error {
   constructor(maxTriangleCount: number) {
@@ -43,6 +45,22 @@ function removeTerrain(project: Project): Project {
   return { ...project, objects, terrainFeatures: [] };
 }
 
+function getTriangleCount({ indices }: PlacedPart): number {
+  return indices.length / 3;
+}
+
+/** Returns batches of parts that share a material and hold about `MESH_TRIANGLE_COUNT` triangles. */
+function batchParts(parts: PlacedPart[]): PlacedPart[][] {
+  return [...groupItems(parts, (part) => part.material).values()].flatMap((materialParts) => {
+    let triangleCount = 0;
+    const batches = groupItems(materialParts, (part) => {
+      triangleCount += getTriangleCount(part);
+      return Math.floor(triangleCount / MESH_TRIANGLE_COUNT);
+    });
+    return [...batches.values()];
+  });
+}
+
 async function buildMeshes(
   parts: PlacedPart[],
   { matrix }: ArModelLayout,
@@ -51,8 +69,8 @@ async function buildMeshes(
   let progress = MODEL_PROGRESS;
   const completePart = (): Promise<void> => completeStep((progress += (1 - MODEL_PROGRESS) / parts.length));
   const meshes: ExportPart[] = [];
-  for (const [material, materialParts] of groupItems(parts, (part) => part.material)) {
-    meshes.push({ material, geometry: await mergeParts(materialParts, matrix, completePart) });
+  for (const batch of batchParts(parts)) {
+    meshes.push({ material: batch[0].material, geometry: await mergeParts(batch, matrix, completePart) });
   }
   return meshes;
 }
@@ -74,7 +92,7 @@ export async function buildArModel(
       getSolids: getArSolids,
     };
     const parts = getPlacedParts(await buildExportGroups(levelProject, loaders, options, completeStep));
-    if (sumBy(parts, (part) => part.indices.length / 3) <= maxTriangleCount) {
+    if (sumBy(parts, getTriangleCount) <= maxTriangleCount) {
       return { meshes: await buildMeshes(parts, layout, completeStep), omitsFurniture: !includesFurniture };
     }
   }
@@ -85,9 +103,9 @@ export async function buildArModel(
 export function encodeArModel(
   { meshes }: ArModel,
   format: ArModelFormat,
-  signal?: AbortSignal,
+  options: TaskOptions = {},
 ): AsyncIterable<Uint8Array> {
-  const completeStep = createTaskScheduler({ signal });
+  const completeStep = createTaskScheduler(options);
   if (format === 'meshes') return encodeMeshFile(meshes, completeStep);
   const name = 'model';
   return encodeGlb(name, [{ name, nodes: [{ name, parts: meshes, pose: new Matrix4() }] }], completeStep);

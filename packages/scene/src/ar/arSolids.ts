@@ -15,19 +15,22 @@ import {
 
 import { createCeilingSolids } from '../meshes/ceilings';
 
-function applyLeafMotion(face: Face, motion: LeafMotion): Face {
-  const rotateAround = (point: Point3, pivot?: Point): Point3 =>
-    motion.type === 'rotation'
-      ? toPoint3(rotatePoint(toPlanPoint(point), motion.degrees, pivot), point[2])
-      : point;
-  const movePoint = (point: Point3): Point3 =>
-    motion.type === 'rotation' ? rotateAround(point, motion.pivot) : offsetPoint3(point, motion.offset, 1);
+function moveFace(face: Face, movePoint: (point: Point3) => Point3): Face {
   return {
     ...face,
     vertices: face.vertices.map(movePoint),
     holes: face.holes?.map((hole) => hole.map(movePoint)),
-    normals: face.normals?.map((normal) => rotateAround(normal)),
-    textureAxis: face.textureAxis && rotateAround(face.textureAxis),
+  };
+}
+
+function applyLeafMotion(face: Face, motion: LeafMotion): Face {
+  if (motion.type === 'translation') return moveFace(face, (point) => offsetPoint3(point, motion.offset, 1));
+  const rotateInPlan = (point: Point3, center?: Point): Point3 =>
+    toPoint3(rotatePoint(toPlanPoint(point), motion.degrees, center), point[2]);
+  return {
+    ...moveFace(face, (point) => rotateInPlan(point, motion.pivot)),
+    normals: face.normals?.map((normal) => rotateInPlan(normal)),
+    textureAxis: face.textureAxis && rotateInPlan(face.textureAxis),
   };
 }
 
