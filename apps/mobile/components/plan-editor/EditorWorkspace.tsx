@@ -19,6 +19,7 @@ import { FloorSelector } from './floors/FloorSelector';
 import { CanvasControls } from './toolbar/CanvasControls';
 import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
 import { TraceCanvasControl } from './trace/TraceCanvasControl';
+import { TraceImageLayer } from './trace/TraceImageLayer';
 import { useTraceBitmap } from './trace/useTraceBitmap';
 import { useTraceFraming } from './trace/useTraceFraming';
 import { useActiveFloor } from './useActiveFloor';
@@ -86,12 +87,15 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
       <PlanCanvas
         floorId={floorId}
         primitives={primitives}
-        traceBitmap={traceBitmap.image}
         canvasRect={canvasRect}
         visibleRect={visibleRect}
         viewportController={viewportController}
         onToolEvent={sendToolEvent}
-      />
+      >
+        {traceImage && traceBitmap.image && (
+          <TraceImageLayer traceImage={traceImage} image={traceBitmap.image} />
+        )}
+      </PlanCanvas>
       {primitives.length === 0 && !traceImage?.isVisible && <EmptyFloorCard floorId={floorId} />}
       {sheetHeight === 0 && (
         <View style={styles.topControls}>
@@ -99,7 +103,13 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
           {isTemplate && (
             <NoticeBanner icon="lock-closed-outline" message={t('templateNotice')} style={styles.notice} />
           )}
-          {traceImage && <TraceCanvasControl traceImage={traceImage} bitmap={traceBitmap} />}
+          {traceImage && (
+            <TraceCanvasControl
+              traceImage={traceImage}
+              hasFailed={traceBitmap.hasFailed}
+              onRetry={traceBitmap.reload}
+            />
+          )}
         </View>
       )}
       <View

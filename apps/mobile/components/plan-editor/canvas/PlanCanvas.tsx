@@ -1,6 +1,6 @@
 import { createMonochromePalette, drawWalls, PALETTES, type Primitive } from '@atrio/drawing';
 import { findFloorBelow, findVisibleTraceImage, formatLength } from '@atrio/engine';
-import { Canvas, Group, Picture, type SkImage, type Transforms3d } from '@shopify/react-native-skia';
+import { Canvas, Group, Picture, type Transforms3d } from '@shopify/react-native-skia';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,6 @@ import { useDisplayFormat, useProject } from '@/lib/hooks';
 
 import { usePlanTypefaces } from '../rendering/planTypefaces';
 import { recordPlanPicture } from '../rendering/recordPlanPicture';
-import { TraceImageLayer } from '../trace/TraceImageLayer';
 import { GridLines } from './GridLines';
 import { useToolFeedbackStore } from './toolFeedbackStore';
 import { useCanvasGesture } from './useCanvasGesture';
@@ -24,13 +23,13 @@ import type { ViewportController } from './useViewport';
 interface PlanCanvasProps {
   floorId: string;
   primitives: Primitive[];
-  /** The pixels of the floor's picture. */
-  traceBitmap: SkImage | null;
   canvasRect: CanvasRect;
   /** The part of the canvas that no control covers. */
   visibleRect: CanvasRect;
   viewportController: ViewportController;
   onToolEvent: (event: ToolEvent) => void;
+  /** Skia nodes in plan coordinates, drawn between the grid and the plan. */
+  children: ReactNode;
 }
 
 function isFlooring({ type, layer }: Primitive): boolean {
@@ -40,11 +39,11 @@ function isFlooring({ type, layer }: Primitive): boolean {
 export function PlanCanvas({
   floorId,
   primitives,
-  traceBitmap,
   canvasRect,
   visibleRect,
   viewportController,
   onToolEvent,
+  children,
 }: PlanCanvasProps): ReactNode {
   const { t } = useTranslation('editor');
   const project = useProject();
@@ -71,16 +70,16 @@ export function PlanCanvas({
       ),
     [palette, scale, wallsBelow],
   );
-  const traceImage = findVisibleTraceImage(project, floorId);
+  const isTracing = findVisibleTraceImage(project, floorId) !== undefined;
   const planPicture = useMemo(() => {
     // Flooring would cover the part of the picture that is still to be traced.
-    const visiblePrimitives = traceBitmap
+    const visiblePrimitives = isTracing
       ? primitives.filter((primitive) => !isFlooring(primitive))
       : primitives;
     return recordPlanPicture({ palette, scale, typefaces }, (painter) =>
       painter.paintPrimitives(visiblePrimitives),
     );
-  }, [palette, primitives, scale, traceBitmap, typefaces]);
+  }, [isTracing, palette, primitives, scale, typefaces]);
   const previewPicture = usePreviewPicture(viewport, visibleRect, typefaces);
   const planTransform = useDerivedValue((): Transforms3d => getPlanTransform(liveViewport.get()));
 
@@ -102,7 +101,7 @@ export function PlanCanvas({
         <GridLines {...gridProps} lineKind="minor" color={palette.minorGrid} />
         <GridLines {...gridProps} lineKind="major" color={palette.majorGrid} />
         <Group transform={planTransform}>
-          {traceImage && traceBitmap && <TraceImageLayer traceImage={traceImage} image={traceBitmap} />}
+          {children}
           <Picture picture={planPicture} />
           <Picture picture={floorBelowPicture} />
           <Picture picture={previewPicture} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChoiceScroller, IconButton, Sheet, ToolButton } from '@/components/ui';
@@ -21,6 +21,15 @@ export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: num
   const activateTool = useEditorStore((state) => state.activateTool);
   const [isGridOpen, setIsGridOpen] = useState(false);
 
+  const reportHeight = (event: LayoutChangeEvent): void => onHeightChange(event.nativeEvent.layout.height);
+
+  // The picture's controls replace the tools.
+  if (activeToolId === 'trace') {
+    return (
+      <View style={{ height: insets.bottom, backgroundColor: colors.surface }} onLayout={reportHeight} />
+    );
+  }
+
   // Half of a tool at the edge shows that the bar scrolls.
   const scrollerWidth = width - PINNED_BUTTON_WIDTH - spacing.xs;
   const toolWidth = scrollerWidth / (Math.floor(scrollerWidth / (MIN_TOOL_WIDTH * fontScale) - 0.5) + 0.5);
@@ -30,7 +39,7 @@ export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: num
     <View
       role="toolbar"
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      onLayout={reportHeight}
     >
       <ChoiceScroller
         options={options}

@@ -8,21 +8,21 @@ import { spacing } from '@/constants/theme';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { startCalibration } from './startCalibration';
-import type { TraceBitmap } from './useTraceBitmap';
 
 interface TraceCanvasControlProps {
   traceImage: TraceImage;
-  bitmap: TraceBitmap;
+  hasFailed: boolean;
+  onRetry: () => void;
 }
 
 /** The floating button that opens a picture's controls, or a notice if the picture cannot be traced yet. */
-export function TraceCanvasControl({ traceImage, bitmap }: TraceCanvasControlProps): ReactNode {
+export function TraceCanvasControl({ traceImage, hasFailed, onRetry }: TraceCanvasControlProps): ReactNode {
   const { t } = useTranslation(['importer', 'common']);
   const isTraceToolActive = useEditorStore((state) => state.toolId === 'trace');
   const activateTool = useEditorStore((state) => state.activateTool);
 
-  if (bitmap.hasFailed) {
-    const action = { label: t('common:actions.retry'), onPress: bitmap.reload };
+  if (hasFailed) {
+    const action = { label: t('common:actions.retry'), onPress: onRetry };
     return (
       <NoticeBanner tone="danger" message={t('trace.loadFailed')} action={action} style={styles.notice} />
     );

@@ -5,8 +5,11 @@ import { useCallback } from 'react';
 import { useAsyncValue, useServices } from '@/lib/hooks';
 import type { ProjectRepository } from '@/lib/services/projectRepository';
 
-export interface TraceBitmap {
-  /** Null while the image loads, after a failure, and without an `imageId`. */
+interface TraceBitmap {
+  /**
+   * Null while the image loads, after a failure, and without an `imageId`. Pass it only to Skia nodes: React's
+   * development build enumerates the props of other components, which on CanvasKit includes its whole heap.
+   */
   image: SkImage | null;
   hasFailed: boolean;
   reload: () => void;

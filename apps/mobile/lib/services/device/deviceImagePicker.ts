@@ -24,11 +24,12 @@ async function readSize(context: ImageManipulatorContext): Promise<PixelSize> {
 /** Encodes pixels only, which drops the metadata. WebP keeps a transparent background, which JPEG turns black. */
 async function encodeImage(context: ImageManipulatorContext, size: PixelSize): Promise<string> {
   const image = await context.resize(size).renderAsync();
-  const { uri } = await image
-    .saveAsync({ format: SaveFormat.WEBP, compress: IMAGE_QUALITY })
+  const { uri, base64 } = await image
+    .saveAsync({ format: SaveFormat.WEBP, compress: IMAGE_QUALITY, base64: true })
     .finally(() => image.release());
-  const file = new File(uri);
-  return file.base64().finally(() => deleteIfExists(file));
+  deleteIfExists(new File(uri));
+  if (!base64) throw new Error(`saveAsync returned no base64 for ${uri}`);
+  return base64;
 }
 
 async function pickImage(): Promise<PickedImage | null> {
