@@ -21,6 +21,7 @@ describe('settingsStore', () => {
       language: null,
       unitSystem: 'metric',
       palette: 'standard',
+      recentCatalogIds: [],
     });
   });
 

@@ -6,13 +6,7 @@ import { addEntity, updateEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import { findRoomAt } from '../rooms/roomCommands';
 import { getCarriedPoses, isAgainstWall } from './carriedObjects';
-import {
-  getAxisScale,
-  getFrontDirection,
-  getObjectSize,
-  type ObjectPose,
-  type ObjectSize,
-} from './objectGeometry';
+import { getAxisScale, getFrontDirection, getObjectSize, type ObjectSize } from './objectGeometry';
 import { snapObjectToWall } from './objectSnapping';
 import { getRestingHeight, type ObjectDraft, RESTING_TOLERANCE } from './objectSupport';
 import { MAX_OBJECT_SCALE, MIN_OBJECT_SCALE, type PlacedObject } from './placedObjectSchema';

@@ -5,7 +5,7 @@ import { buildRectangleProject, GROUND_FLOOR_ID } from '@test/builders/projects'
 
 import { getPrimitiveBounds } from '../../primitives/primitiveBounds';
 import { createFloorPlan } from '../createFloorPlan';
-import { drawObjects } from './objectSymbols';
+import { drawObjects, drawRaisedObjects } from './objectSymbols';
 
 const OPTIONS = { displayFormat: { unitSystem: 'metric', language: 'en' }, textSize: 0.2 } as const;
 const room = buildRectangleProject({ width: 6, depth: 5 });
@@ -45,6 +45,14 @@ it.each(['kitchen-wall', 'pendant-dome'])('draws an overhead %s dashed and unfil
   const [symbol] = drawSymbols([buildPlacedObject(catalogId, { z: 1.45 })]);
   expect(symbol).toMatchObject({ isDashed: true });
   expect(symbol).not.toHaveProperty('fill');
+});
+
+it.each([
+  { position: 'above a room', x: 3, expected: { layer: 'roofs', isDashed: true } },
+  { position: 'on a hill beside the house', x: 12, expected: { layer: 'objects', fill: 'background' } },
+])('draws an object $position on the $expected.layer layer', ({ x, expected }) => {
+  const objects = [buildPlacedObject('heat-pump', { x, y: 2, z: 3 })];
+  expect(drawRaisedObjects({ ...room, objects }, GROUND_FLOOR_ID, OPTIONS)[0]).toMatchObject(expected);
 });
 
 it('omits small details at a distant zoom', () => {

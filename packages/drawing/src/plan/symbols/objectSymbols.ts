@@ -3,11 +3,14 @@ import {
   createItemTransform,
   createRectangle,
   getBounds,
+  getFloor,
   getFloorEntities,
+  getFloorGeometry,
   getItemSize,
   getMountingType,
   getObjectSize,
   isFloorCovering,
+  isPointInRegion,
   memoizeByReference,
   type PlacedObject,
   type Point,
@@ -16,6 +19,8 @@ import {
 
 import type { Fill, Primitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
+
+type RoofTest = (object: PlacedObject) => boolean;
 
 /** Height in meters at which a plan cuts the building. Wall items above it are dashed. */
 const CUT_HEIGHT = 1.3;
@@ -70,18 +75,22 @@ function getFill({ catalogId, materialId }: PlacedObject): Fill {
 }
 
 /** Returns the symbol of `object` without the detail lines that are smaller than `minDetailSize` meters. */
-export function drawObject(object: PlacedObject, minDetailSize: number): Primitive[] {
+export function drawObject(
+  object: PlacedObject,
+  minDetailSize: number,
+  isOnRoof: boolean = false,
+): Primitive[] {
   const { id: elementId, catalogId, scale } = object;
   const symbol = getPlanSymbol(catalogId) ?? createPlaceholderSymbol(catalogId);
   const transformPoint = createItemTransform(object);
   const silhouette = symbol.regions.map(({ polygon, holes }) => ({
     type: 'polygon' as const,
-    layer: 'objects' as const,
+    layer: isOnRoof ? ('roofs' as const) : ('objects' as const),
     elementId,
     points: polygon.map(transformPoint),
     holes: holes.map((hole) => hole.map(transformPoint)),
   }));
-  if (isOverhead(object))
+  if (isOnRoof || isOverhead(object))
     return silhouette.map((region) => ({ ...region, lineWeight: 'hairline', isDashed: true }));
 
   const lineWeight =
@@ -128,12 +137,19 @@ const getPaintingOrder = memoizeByReference((objects: PlacedObject[]) => {
   };
 });
 
-function drawSymbols(objects: PlacedObject[], { textSize }: SymbolOptions): Primitive[] {
+function drawSymbols(
+  objects: PlacedObject[],
+  { textSize }: SymbolOptions,
+  isOnRoof: RoofTest = () => false,
+): Primitive[] {
   const minDetailSize = roundToPowerOfTwo(MIN_DETAIL_RATIO * textSize);
-  return objects.flatMap((object) => drawCachedObject(object, minDetailSize));
+  const unknownObjects = objects.filter(({ catalogId }) => !findCatalogItem(catalogId));
+  return objects
+    .flatMap((object) => drawCachedObject(object, minDetailSize, isOnRoof(object)))
+    .concat(unknownObjects.map((object) => drawPlaceholderLabel(object, textSize)));
 }
 
-function drawPlaceholderLabel(object: PlacedObject, { textSize }: SymbolOptions): Primitive {
+function drawPlaceholderLabel(object: PlacedObject, textSize: number): Primitive {
   const { width, depth } = getObjectSize(object);
   const size = PLACEHOLDER_TEXT_RATIO * textSize;
   return {
@@ -154,15 +170,18 @@ export function drawFloorCoverings(project: Project, floorId: string, options: S
   return drawSymbols(getPaintingOrder(getFloorEntities(project.objects, floorId)).coverings, options);
 }
 
-/** Returns the objects other than floor coverings, from the lowest to the highest. */
+/** Returns the objects other than floor coverings, from the lowest to the highest. Those above the rooms are dashed. */
 export function drawRaisedObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
   const { raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
-  const unknownObjects = raisedObjects.filter(({ catalogId }) => !findCatalogItem(catalogId));
-  return drawSymbols(raisedObjects, options).concat(
-    unknownObjects.map((object) => drawPlaceholderLabel(object, options)),
-  );
+  const { height } = getFloor(project, floorId);
+  const { footprint } = getFloorGeometry(project, floorId);
+  const isOnRoof: RoofTest = ({ x, y, z }) =>
+    z >= height && footprint.some((region) => isPointInRegion([x, y], region));
+  return drawSymbols(raisedObjects, options, isOnRoof);
 }
 
+/** Returns all objects of a floor as seen from above its roof. */
 export function drawObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  return drawFloorCoverings(project, floorId, options).concat(drawRaisedObjects(project, floorId, options));
+  const { coverings, raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
+  return drawSymbols([...coverings, ...raisedObjects], options);
 }
