@@ -51,13 +51,11 @@ export function areRegionsEqual(a: Region, b: Region): boolean {
 }
 
 function findEqualOutlines(rooms: Room[], regions: Region[]): Candidate[] {
-  const roomsByStartX = groupItems(rooms, (room) => room.polygon[0][0]);
+  const roomsByStartPoint = groupItems(rooms, (room) => room.polygon[0].join());
   return regions.flatMap((region) => {
-    const room = roomsByStartX
-      .get(region.polygon[0][0])
-      ?.find(
-        ({ polygon }) => polygon[0][1] === region.polygon[0][1] && areRingsEqual(polygon, region.polygon),
-      );
+    const room = roomsByStartPoint
+      .get(region.polygon[0].join())
+      ?.find(({ polygon }) => areRingsEqual(polygon, region.polygon));
     return room ? [{ room, region, score: 1 }] : [];
   });
 }
