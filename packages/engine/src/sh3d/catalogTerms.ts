@@ -42,6 +42,8 @@ export const PREFERRED_ITEMS: [names: string[], catalogIds: string[]][] = [
     ['cabinet', 'cupboard', 'mueble', 'meuble'],
     ['sideboard', 'wardrobe', 'kitchen-wall'],
   ],
+  [['glass door cabinet'], ['display-cabinet', 'kitchen-wall-glass']],
+  [['micro wave'], ['microwave']],
   [['tv unit'], ['tv-stand']],
   [
     ['frame', 'painting', 'cadre'],
@@ -109,5 +111,5 @@ export const VAGUE_TERMS = new Set([
   'wall',
 ]);
 
-/** Invisible light sources and parts of roofs, which no catalog item can replace. */
-export const UNMATCHED_PATTERN = /light source|\b(roof|tejado|toit)\b/;
+/** Invisible light sources and ducts, which no catalog item can replace. */
+export const UNMATCHED_PATTERN = /light source|\b(pipe|tube|vent)\b/;

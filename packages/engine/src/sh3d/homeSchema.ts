@@ -52,6 +52,7 @@ export type HomeWall = z.infer<typeof homeWallSchema>;
 export const homeRoomSchema = z.object({
   level: levelId,
   name,
+  floorVisible: flag.default(true),
   ceilingVisible: flag.default(true),
   points: z.array(z.object({ x: planX, y: planY }).transform(({ x, y }): Point => [x, y])).min(3),
 });

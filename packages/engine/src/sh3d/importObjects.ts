@@ -1,13 +1,11 @@
-import { clampValue } from '../math/scalar';
+import { clampValue, normalizeDegrees } from '../math/scalar';
 import { getAxisScale } from '../objects/objectGeometry';
 import { MAX_OBJECT_SCALE, MIN_OBJECT_SCALE, type PlacedObject } from '../objects/placedObjectSchema';
 import { createId } from '../project/ids';
-import { MAX_OBJECT_COUNT } from '../project/limits';
 import { findNearestCatalogItem } from './catalogMatching';
 import type { HomePiece } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
-import { assertCountLimit } from './sh3dFileError';
 
 /** Returns `piece` with the size of its upright bounding box. */
 function removeTilt(piece: HomePiece): HomePiece {
@@ -19,9 +17,14 @@ function removeTilt(piece: HomePiece): HomePiece {
   };
 }
 
+/** The catalog's corner sofa turns on the left and Sweet Home 3D's on the right. A quarter turn mirrors it. */
+function orientCornerSofa(piece: HomePiece, catalogId: string): HomePiece {
+  if (catalogId !== 'sofa-corner' || piece.modelMirrored) return piece;
+  return { ...piece, width: piece.depth, depth: piece.width, angle: normalizeDegrees(piece.angle - 90) };
+}
+
 /** Replaces each of `pieces` with the nearest catalog item, stretched to the size of the piece. */
 export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportReport): PlacedObject[] {
-  assertCountLimit('object', pieces.length, MAX_OBJECT_COUNT);
   return pieces.flatMap((piece): PlacedObject[] => {
     const item = { kind: 'furniture', name: piece.name } as const;
     const uprightPiece = removeTilt(piece);
@@ -33,9 +36,10 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
     report.adjustedItems.push({ ...item, reason: 'catalogSubstituted' });
     if (piece.pitch !== 0 || piece.roll !== 0) report.adjustedItems.push({ ...item, reason: 'tiltRemoved' });
 
+    const orientedPiece = orientCornerSofa(uprightPiece, catalogId);
     const [widthScale, depthScale, heightScale] = getAxisScale(
       { catalogId, scale: 1, axisScale: [1, 1, 1] },
-      uprightPiece,
+      orientedPiece,
     ).map((factor) => clampValue(factor, MIN_OBJECT_SCALE, MAX_OBJECT_SCALE));
     return [
       {
@@ -45,7 +49,7 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
         x: piece.x,
         y: piece.y,
         z: piece.elevation,
-        rotation: piece.angle,
+        rotation: orientedPiece.angle,
         scale: 1,
         axisScale: [widthScale, depthScale, heightScale],
       },

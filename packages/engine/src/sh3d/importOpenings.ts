@@ -1,17 +1,17 @@
 import { findMinimum } from '../math/collections';
 import { doIntervalsOverlap, getIntervalLength, subtractIntervals } from '../math/interval';
-import { clampValue, roundCoordinate } from '../math/scalar';
+import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
 import { getDotProduct, getUnitVector } from '../math/vector';
 import { doesOpeningFit, findFreeOffset, type OpeningRectangle } from '../openings/openingFit';
 import type { Opening } from '../openings/openingSchema';
 import { createId } from '../project/ids';
-import { getWallDirection, getWallLength } from '../walls/wallAxis';
+import { getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 import type { HomePiece } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
 import type { ImportedWall } from './importWalls';
-import { createHostFinder } from './openingHosts';
+import { createHostFinder, type OpeningHost } from './openingHosts';
 import { chooseOpeningStyle, isBareFrame } from './openingStyles';
 
 const RECTANGLE_FIELDS = ['offset', 'width', 'sill', 'height'] as const;
@@ -19,8 +19,9 @@ const RECTANGLE_FIELDS = ['offset', 'width', 'sill', 'height'] as const;
 const MAX_SLIDE_DISTANCE = 0.2;
 /** An opening that would keep less of its height beside another one is a duplicate. */
 const MIN_TRIMMED_HEIGHT_RATIO = 0.5;
-const MIN_OPENING_SIZE = 0.01;
 const MIN_REPORTED_CHANGE = 0.005;
+const MIN_LAYER_COVERAGE = 0.9;
+const LAYER_STYLE_IDS = { door: 'door-doorway', window: 'window-picture' };
 
 function clampToWall(cutOut: OpeningRectangle, wall: Wall): OpeningRectangle {
   const wallLength = getWallLength(wall);
@@ -86,35 +87,30 @@ function sortByPrecedence(pieces: PlacedItem<HomePiece>[]): PlacedItem<HomePiece
     .map(({ piece }) => piece);
 }
 
+/** Returns true if `other` is a further layer of the wall of `host`, such as insulation, that would block the opening. */
+function isParallelLayer(host: OpeningHost, other: OpeningHost): boolean {
+  const [, leftOffset] = toWallCoordinates(other.wall, getWallPoint(host.wall, host.cutOut.offset));
+  const contactDistance = (host.wall.thickness + other.wall.thickness) / 2;
+  return other.coverage >= MIN_LAYER_COVERAGE && Math.abs(leftOffset) >= contactDistance - TOLERANCE;
+}
+
 export function importOpenings(
   pieces: PlacedItem<HomePiece>[],
   walls: ImportedWall[],
   report: ImportReport,
 ): Opening[] {
-  const findHost = createHostFinder(walls);
+  const findHosts = createHostFinder(walls);
   const openingsByWall = new Map<Wall, Opening[]>();
 
-  for (const piece of sortByPrecedence(pieces)) {
-    const item = { kind: 'opening', name: piece.name } as const;
-    const host = findHost(piece);
-    if (!host) {
-      report.skippedItems.push({ ...item, reason: 'noWall' });
-      continue;
-    }
-    const { wall, cutOut } = host;
-    if (Math.min(cutOut.width, cutOut.height) < MIN_OPENING_SIZE) {
-      report.skippedItems.push({ ...item, reason: 'invalidValues' });
-      continue;
-    }
+  /** Returns null if other openings leave no space. */
+  function addOpening(
+    piece: HomePiece,
+    { wall, cutOut }: OpeningHost,
+    overrides?: Partial<Opening>,
+  ): Opening | null {
     const neighbors = openingsByWall.get(wall) ?? [];
     const rectangle = fitOpening(cutOut, wall, neighbors);
-    if (!rectangle) {
-      report.skippedItems.push({ ...item, reason: 'overlappingOpening' });
-      continue;
-    }
-    if (RECTANGLE_FIELDS.some((field) => Math.abs(rectangle[field] - cutOut[field]) >= MIN_REPORTED_CHANGE)) {
-      report.adjustedItems.push({ ...item, reason: 'openingFitted' });
-    }
+    if (!rectangle) return null;
     const opening: Opening = {
       id: createId(),
       wallId: wall.id,
@@ -122,8 +118,31 @@ export function importOpenings(
       ...chooseOpeningStyle(piece, rectangle),
       ...getSwing(piece, wall),
       isExisting: false,
+      ...overrides,
     };
     openingsByWall.set(wall, [...neighbors, opening]);
+    return opening;
+  }
+
+  for (const piece of sortByPrecedence(pieces)) {
+    const item = { kind: 'opening', name: piece.name } as const;
+    const [host, ...otherHosts] = findHosts(piece);
+    const opening = host && addOpening(piece, host);
+    if (!opening) {
+      report.skippedItems.push({ ...item, reason: host ? 'overlappingOpening' : 'noWall' });
+      continue;
+    }
+    if (
+      RECTANGLE_FIELDS.some((field) => Math.abs(opening[field] - host.cutOut[field]) >= MIN_REPORTED_CHANGE)
+    ) {
+      report.adjustedItems.push({ ...item, reason: 'openingFitted' });
+    }
+    // An existing opening is not priced, so the budget counts the piece once.
+    const layerFields = { kind: opening.kind, styleId: LAYER_STYLE_IDS[opening.kind], isExisting: true };
+    for (const layer of otherHosts.filter((other) => isParallelLayer(host, other))) {
+      if (addOpening(piece, layer, layerFields))
+        report.adjustedItems.push({ ...item, reason: 'openingRepeated' });
+    }
   }
   return [...openingsByWall.values()].flat();
 }

@@ -50,7 +50,11 @@ function nameRoom(room: Room, sources: HomeRoom[], report: ImportReport): Room {
 }
 
 /** Gives the `rooms` that walls enclose the names of the `sources` inside them, which are independent of walls. */
-export function importRooms(rooms: Room[], sources: PlacedItem<HomeRoom>[], report: ImportReport): Room[] {
+export function importRooms(
+  rooms: Room[],
+  sources: PlacedItem<HomeRoom>[],
+  report: ImportReport,
+): { rooms: Room[]; unenclosedRooms: PlacedItem<HomeRoom>[] } {
   const index = new RBush<Bounds & { room: Room }>().load(
     rooms.map((room) => ({ ...getBounds(room.polygon), room })),
   );
@@ -58,11 +62,9 @@ export function importRooms(rooms: Room[], sources: PlacedItem<HomeRoom>[], repo
     sources,
     (source) => index.search(getBounds(source.points)).find(({ room }) => isInsideRoom(source, room))?.room,
   );
-  for (const { name } of sourcesByRoom.get(undefined) ?? []) {
-    report.skippedItems.push({ kind: 'room', name, reason: 'notEnclosed' });
-  }
-  return rooms.map((room) => {
+  const namedRooms = rooms.map((room) => {
     const roomSources = sourcesByRoom.get(room);
     return roomSources ? nameRoom(room, roomSources, report) : room;
   });
+  return { rooms: namedRooms, unenclosedRooms: sourcesByRoom.get(undefined) ?? [] };
 }

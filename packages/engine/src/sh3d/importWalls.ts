@@ -1,12 +1,15 @@
 import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { groupItems } from '../math/collections';
 import type { Point } from '../math/point';
+import { isPointInPolygon } from '../math/polygon';
 import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
 import { getDirection, getDistance, interpolatePoint, offsetPoint } from '../math/vector';
 import type { Opening } from '../openings/openingSchema';
 import { createId } from '../project/ids';
 import { MAX_COORDINATE, MAX_WALL_COUNT } from '../project/limits';
 import type { Project } from '../project/projectSchema';
+import type { Roof } from '../roofs/roofSchema';
+import { getWallLength, getWallPoint } from '../walls/wallAxis';
 import { createWall } from '../walls/wallCommands';
 import { MAX_WALL_THICKNESS, MIN_WALL_LENGTH, MIN_WALL_THICKNESS, type Wall } from '../walls/wallSchema';
 import type { HomePiece, HomeWall } from './homeSchema';
@@ -19,7 +22,8 @@ export interface ImportedWall {
   /** A sloping wall has the height of its higher end, until `levelWalls` lowers it. */
   wall: Wall;
   floorElevation: number;
-  meanHeight: number;
+  /** The difference between the heights of the two ends in the file. */
+  rise: number;
   isArcSegment: boolean;
 }
 
@@ -32,6 +36,7 @@ interface WallSource {
 /** A shorter wall is an accidental click. A longer one can close a room, so it is extended to MIN_WALL_LENGTH. */
 const MIN_SOURCE_LENGTH = 0.01;
 const MIN_ARC_DEGREES = 1;
+const MIN_LEVELED_HEIGHT = 0.05;
 
 function getVertices(source: HomeWall, openings: HomePiece[]): Point[] {
   const start: Point = [source.xStart, source.yStart];
@@ -84,7 +89,7 @@ function importWall(
       id: createId(),
     },
     floorElevation: floor.elevation,
-    meanHeight: leavesGap ? height : (startHeight + heightAtEnd) / 2,
+    rise: Math.abs(heightAtEnd - startHeight),
     isArcSegment,
   }));
 }
@@ -101,11 +106,23 @@ export function importWalls(project: Project, source: WallSource, report: Import
   return walls;
 }
 
-/** Gives each sloping wall its mean height, which keeps its area, or the height that its `openings` need. */
-export function levelWalls(walls: ImportedWall[], openings: Opening[]): Wall[] {
+function isUnderRoof(wall: Wall, roofs: Roof[]): boolean {
+  const midpoint = getWallPoint(wall, getWallLength(wall) / 2);
+  return roofs.some(
+    ({ floorId, outline }) => floorId === wall.floorId && isPointInPolygon(midpoint, outline),
+  );
+}
+
+/**
+ * Gives each sloping wall its mean height, which keeps its area, or its lower height under one of the `roofs`, whose
+ * gable fills the remainder. A wall stays high enough for its `openings`.
+ */
+export function levelWalls(walls: ImportedWall[], openings: Opening[], roofs: Roof[]): Wall[] {
   const openingsByWallId = groupItems(openings, (opening) => opening.wallId);
-  return walls.map(({ wall, meanHeight }) => {
+  return walls.map(({ wall, rise }) => {
+    if (rise === 0) return wall;
+    const leveledHeight = wall.height - (isUnderRoof(wall, roofs) ? rise : rise / 2);
     const openingTops = (openingsByWallId.get(wall.id) ?? []).map(({ sill, height }) => sill + height);
-    return { ...wall, height: roundCoordinate(Math.max(meanHeight, ...openingTops)) };
+    return { ...wall, height: roundCoordinate(Math.max(leveledHeight, MIN_LEVELED_HEIGHT, ...openingTops)) };
   });
 }

@@ -1,7 +1,6 @@
 import RBush from 'rbush';
 
 import { expandBounds, getBounds } from '../math/bounds';
-import { findMinimum } from '../math/collections';
 import type { Bounds, Point } from '../math/point';
 import { toRadians } from '../math/scalar';
 import { getCrossProduct, getUnitVector, offsetPoint } from '../math/vector';
@@ -24,12 +23,13 @@ export interface OpeningHost {
   cutOut: OpeningRectangle;
   /** The fraction of `cutOut` that is inside the wall. */
   coverage: number;
-  centerLineDistance: number;
+  score: number;
 }
 
 /** How far a piece can be turned from a wall, in degrees, and clear of its face, in meters. */
 const STRAIGHT_TOLERANCE = { angle: 5, gap: 0.02 };
 const ARC_TOLERANCE = { angle: 20, gap: 0.25 };
+const MIN_CUT_OUT_SIZE = 0.01;
 const MIN_COVERAGE = 0.25;
 /** The coverage that one meter of distance outweighs. It decides between walls of about equal coverage. */
 const DISTANCE_PENALTY = 0.1;
@@ -59,6 +59,7 @@ function measureHost(
 
   const width = piece.width * piece.wallWidth;
   const height = piece.height * piece.wallHeight;
+  if (Math.min(width, height) < MIN_CUT_OUT_SIZE) return null;
   const offset = distance - width / 2;
   const top = piece.floor.elevation + piece.elevation + piece.height * (1 - piece.wallTop);
   const sill = top - height - floorElevation;
@@ -66,14 +67,17 @@ function measureHost(
     getInsideLength(offset, width, getWallLength(wall)) * getInsideLength(sill, height, wall.height);
   const coverage = insideArea / (width * height);
   return coverage >= MIN_COVERAGE
-    ? { wall, cutOut: { offset, width, sill, height }, coverage, centerLineDistance }
+    ? {
+        wall,
+        cutOut: { offset, width, sill, height },
+        coverage,
+        score: coverage - DISTANCE_PENALTY * centerLineDistance,
+      }
     : null;
 }
 
-/** Returns a function that finds the wall of a door or window. A tall wall of another floor qualifies too. */
-export function createHostFinder(
-  walls: ImportedWall[],
-): (piece: PlacedItem<HomePiece>) => OpeningHost | undefined {
+/** Returns a function that finds the walls of any floor that a door or window cuts, the best match first. */
+export function createHostFinder(walls: ImportedWall[]): (piece: PlacedItem<HomePiece>) => OpeningHost[] {
   const index = new RBush<Bounds & { importedWall: ImportedWall }>().load(
     walls.map((importedWall) => {
       const { wall } = importedWall;
@@ -85,9 +89,9 @@ export function createHostFinder(
   );
   return (piece) => {
     const center: Point = [piece.x, piece.y];
-    const hosts = index
+    return index
       .search(expandBounds(getBounds([center]), (piece.width + piece.depth) / 2))
-      .flatMap(({ importedWall }) => measureHost(piece, importedWall) ?? []);
-    return findMinimum(hosts, (host) => DISTANCE_PENALTY * host.centerLineDistance - host.coverage);
+      .flatMap(({ importedWall }) => measureHost(piece, importedWall) ?? [])
+      .sort((a, b) => b.score - a.score);
   };
 }

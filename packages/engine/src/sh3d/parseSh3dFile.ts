@@ -3,7 +3,7 @@ import { strFromU8 } from 'fflate';
 import { groupItems } from '../math/collections';
 import { createProject } from '../project/createProject';
 import { createId } from '../project/ids';
-import { MAX_FILE_BYTES } from '../project/limits';
+import { MAX_FILE_BYTES, MAX_OBJECT_COUNT } from '../project/limits';
 import type { PaletteName, Project, UnitSystem } from '../project/projectSchema';
 import { syncRooms } from '../rooms/syncRooms';
 import type { Home, HomePiece } from './homeSchema';
@@ -12,13 +12,15 @@ import { importFloors } from './importFloors';
 import { importObjects } from './importObjects';
 import { importOpenings } from './importOpenings';
 import type { ImportItemKind, ImportReport } from './importReport';
+import { importRoofs, isRoofPiece } from './importRoofs';
 import { importRooms } from './importRooms';
 import { importStairs, isStairPiece } from './importStairs';
+import { importTerraces } from './importTerraces';
 import { importWalls, levelWalls } from './importWalls';
 import { truncateName } from './itemNames';
 import { isOpeningPiece } from './openingStyles';
 import { readHome } from './readHome';
-import { Sh3dFileError } from './sh3dFileError';
+import { assertCountLimit, Sh3dFileError } from './sh3dFileError';
 import { extractZipEntry } from './zipEntry';
 
 interface Sh3dImportOptions {
@@ -52,6 +54,7 @@ function getProjectName(filePath: string): string {
 
 function getPieceKind(piece: HomePiece): ImportItemKind {
   if (isOpeningPiece(piece)) return 'opening';
+  if (isRoofPiece(piece)) return 'roof';
   return isStairPiece(piece) ? 'stair' : 'furniture';
 }
 
@@ -65,9 +68,9 @@ function importCompass(project: Project, { compass }: Home, report: ImportReport
 function importBuilding(emptyProject: Project, home: Home, report: ImportReport): Project {
   const { floors, placeItems } = importFloors(home, emptyProject.id, report);
   const piecesByKind = groupItems(home.pieces, getPieceKind);
-  const [openingPieces, stairPieces, furniturePieces] = (['opening', 'stair', 'furniture'] as const).map(
-    (kind) => placeItems(kind, piecesByKind.get(kind) ?? []),
-  );
+  const [openingPieces, stairPieces, roofPieces, furniturePieces] = (
+    ['opening', 'stair', 'roof', 'furniture'] as const
+  ).map((kind) => placeItems(kind, piecesByKind.get(kind) ?? []));
 
   const wallSource = {
     walls: placeItems('wall', home.walls),
@@ -76,17 +79,22 @@ function importBuilding(emptyProject: Project, home: Home, report: ImportReport)
   };
   const importedWalls = importWalls({ ...emptyProject, floors }, wallSource, report);
   const openings = importOpenings(openingPieces, importedWalls, report);
+  const roofs = importRoofs(roofPieces, report);
   const project = syncRooms({
     ...emptyProject,
     floors,
-    walls: levelWalls(importedWalls, openings),
+    walls: levelWalls(importedWalls, openings, roofs),
     openings,
   });
+  const { rooms, unenclosedRooms } = importRooms(project.rooms, placeItems('room', home.rooms), report);
+  const terraces = importTerraces(project, unenclosedRooms, report);
+  assertCountLimit('object', furniturePieces.length + terraces.length, MAX_OBJECT_COUNT);
   return {
     ...project,
-    rooms: importRooms(project.rooms, placeItems('room', home.rooms), report),
+    rooms,
     stairs: importStairs(project, stairPieces, report),
-    objects: importObjects(furniturePieces, report),
+    roofs,
+    objects: [...importObjects(furniturePieces, report), ...terraces],
   };
 }
 

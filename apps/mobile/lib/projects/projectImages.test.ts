@@ -1,0 +1,185 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import {
+  getImageIds,
+  MAX_FILE_BYTES,
+  MAX_IMAGE_BASE64_LENGTH,
+  parseProjectBundles,
+  serializeProject,
+  serializeProjectBundle,
+} from '@atrio/engine';
+import { buildEmptyProject } from '@test/builders/projects';
+import { buildTracedProject, PLAN_IMAGE } from '@test/builders/tracedProjects';
+import { createFakeServices } from '@test/fakes/fakeServices';
+import { adaptNodeDatabase } from '@test/fakes/nodeSqlDatabase';
+import Database from 'better-sqlite3';
+
+import { StorageFullError } from '../services/storageFullError';
+import { createSqliteProjectRepository } from '../storage/sqliteProjectRepository';
+import { createAutosaveStore } from '../stores/autosaveStore';
+import { importProjectFile } from './projectImport';
+import { createProjectLibrary } from './projectLibrary';
+import { shareBackup, shareProjectFile } from './projectSharing';
+
+const PROJECT = buildTracedProject();
+
+let database;
+let repository;
+let services;
+let autosaveStore;
+let library;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  database = new Database(':memory:');
+  repository = createSqliteProjectRepository(async () => adaptNodeDatabase(database));
+  services = { ...createFakeServices(), projectRepository: repository };
+  autosaveStore = createAutosaveStore(repository);
+  library = createProjectLibrary(services, autosaveStore, randomUUID);
+  await repository.saveProjects([PROJECT], [PLAN_IMAGE]);
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  database.close();
+});
+
+function countRows(tableName: string) {
+  return database.prepare(`SELECT count(*) FROM ${tableName}`).pluck().get();
+}
+
+async function loadBase64(project) {
+  return (await repository.loadImage(getImageIds(project)[0]))?.base64;
+}
+
+async function importContent(content: string | Uint8Array) {
+  return importProjectFile(library, services.fileStorage, await services.preparePickedFile(content));
+}
+
+function serializeWithImage(base64: string) {
+  return serializeProjectBundle({ project: PROJECT, images: [{ ...PLAN_IMAGE, base64 }] });
+}
+
+async function autosaveProject(project) {
+  autosaveStore.getState().scheduleSave(project);
+  await autosaveStore.getState().flushSaves();
+}
+
+describe('a stored image', () => {
+  it('is not rewritten by an autosave', async () => {
+    const countChanges = () => database.prepare('SELECT total_changes()').pluck().get();
+    const initialCount = countChanges();
+
+    await autosaveProject({ ...PROJECT, northAngle: 90 });
+
+    expect(countChanges() - initialCount).toBe(1);
+    expect(database.prepare('SELECT document FROM projects').pluck().get()).not.toContain(PLAN_IMAGE.base64);
+  });
+
+  it('is deleted with its project', async () => {
+    await library.deleteProject(PROJECT.id);
+
+    expect(countRows('images')).toBe(0);
+  });
+
+  it('stays for a duplicate when the original is deleted', async () => {
+    await library.duplicateProject(PROJECT.id, 'Copy');
+    await library.deleteProject(PROJECT.id);
+
+    const [{ id }] = await library.listProjects();
+    expect(await loadBase64(await library.loadProject(id))).toBe(PLAN_IMAGE.base64);
+  });
+
+  it('stays for undo after the removal of its picture is saved', async () => {
+    await autosaveProject(buildEmptyProject());
+
+    expect(await loadBase64(PROJECT)).toBe(PLAN_IMAGE.base64);
+  });
+
+  it('is deleted by the cleanup after its picture is removed', async () => {
+    await autosaveProject(buildEmptyProject());
+    await library.deleteUnusedImages();
+
+    expect(countRows('images')).toBe(0);
+  });
+
+  it('survives the cleanup while only an unsaved project refers to it', async () => {
+    await autosaveProject(buildEmptyProject());
+    autosaveStore.getState().scheduleSave(PROJECT);
+    await library.deleteUnusedImages();
+
+    expect(countRows('images')).toBe(1);
+  });
+
+  it('can be added to a version 1 database, whose project stays unchanged', async () => {
+    const oldDatabase = new Database(readFileSync('test/fixtures/version-1/atrio.db'));
+    const oldProject = JSON.parse(oldDatabase.prepare('SELECT document FROM projects').pluck().get());
+    const oldRepository = createSqliteProjectRepository(async () => adaptNodeDatabase(oldDatabase));
+
+    await oldRepository.saveProjects([], [PLAN_IMAGE]);
+
+    expect(await oldRepository.loadImage(PLAN_IMAGE.id)).toEqual(PLAN_IMAGE);
+    expect(await oldRepository.loadProject(oldProject.id)).toEqual(oldProject);
+  });
+});
+
+describe('an image in a file', () => {
+  it('is part of the shared project', async () => {
+    await shareProjectFile(services, PROJECT);
+
+    const text = await services.fileStorage.readText(services.sharedFiles[0].uri);
+    expect(parseProjectBundles(text)).toEqual([{ project: PROJECT, images: [PLAN_IMAGE] }]);
+  });
+
+  it('does not replace a stored image with the same id', async () => {
+    const [importedProject] = await importContent(serializeWithImage('T3RoZXI='));
+
+    expect([await loadBase64(PROJECT), await loadBase64(importedProject)]).toEqual([
+      PLAN_IMAGE.base64,
+      'T3RoZXI=',
+    ]);
+  });
+
+  it.each([
+    ['missing', 'danglingReference', serializeProject(PROJECT)],
+    ['not base64', 'invalidValue', serializeWithImage('file:///plan.png')],
+    ['too large', 'valueOutOfRange', serializeWithImage('A'.repeat(MAX_IMAGE_BASE64_LENGTH + 1))],
+  ])('that is %s is rejected with %s', async (_, code, text) => {
+    await expect(importContent(text)).rejects.toMatchObject({ code });
+  });
+
+  it('that does not fit the disk adds no project', async () => {
+    database.pragma('max_page_count = 20');
+
+    await expect(importContent(serializeWithImage('A'.repeat(MAX_IMAGE_BASE64_LENGTH)))).rejects.toThrow(
+      StorageFullError,
+    );
+    expect([countRows('projects'), countRows('images')]).toEqual([1, 1]);
+  });
+
+  it('is restored for each of 200 projects from backup files within the size limit', async () => {
+    const projectCount = 200;
+    const buildBase64 = (name: string) => name.padEnd(MAX_IMAGE_BASE64_LENGTH, 'A');
+    await library.deleteProject(PROJECT.id);
+    for (let index = 0; index < projectCount; index++) {
+      const name = String(index);
+      await library.addProjects(
+        [buildTracedProject({ ...PROJECT, name }, name)],
+        [{ id: name, base64: buildBase64(name) }],
+      );
+    }
+    await shareBackup(services, library, { title: 'Backup' });
+    database.exec('DELETE FROM projects; DELETE FROM images');
+
+    let restoredCount = 0;
+    for (const { uri } of services.sharedFiles) {
+      const bytes = await services.fileStorage.readBytes(uri);
+      expect(bytes.length).toBeLessThanOrEqual(MAX_FILE_BYTES);
+      for (const project of await importContent(bytes)) {
+        if ((await loadBase64(project)) === buildBase64(project.name)) restoredCount += 1;
+      }
+    }
+    expect(restoredCount).toBe(projectCount);
+  });
+});
