@@ -79,7 +79,7 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
           <CameraGestures isTapEnabled={capture.state.status === 'idle'} />
           <ViewerOverlay capture={capture} isUpdating={progress !== null} />
           <ActiveSheet scene={scene} />
-          <CaptureDialog state={capture.state} onClose={capture.dismiss} />
+          <CaptureDialog state={capture.state} onClose={capture.dismissCapture} />
         </>
       ) : (
         <Screen title={t('title')} isScrollable={false}>

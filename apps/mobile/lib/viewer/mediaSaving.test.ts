@@ -6,12 +6,12 @@ import { moveToLibrary, saveVideo } from './mediaSaving';
 
 const FRAME_COUNT = 3;
 
-/** Saves a short video, and calls `interrupt` after its first frame was captured. */
-function saveTestVideo(services, { interrupt = () => {}, signal = undefined } = {}) {
+/** Saves a short video, and calls `onFirstFrame` after its first frame was captured. */
+function saveTestVideo(services, { onFirstFrame = () => {}, signal = undefined } = {}) {
   const frame = { context: createFakeRenderer().renderer.getContext(), framebuffer: {}, width: 2, height: 2 };
   async function* renderFrames() {
     yield frame;
-    interrupt();
+    onFirstFrame();
     yield* Array(FRAME_COUNT - 1).fill(frame);
   }
   return saveVideo(services, renderFrames(), FRAME_COUNT, { signal });
@@ -35,17 +35,17 @@ describe('saveVideo', () => {
   it('refuses before the first frame when the frames would not fit', async () => {
     const services = createFakeServices();
     jest.spyOn(services.fileStorage, 'getAvailableBytes').mockReturnValue(100);
-    const interrupt = jest.fn();
+    const onFirstFrame = jest.fn();
 
-    await expect(saveTestVideo(services, { interrupt })).rejects.toThrow(StorageFullError);
-    expect(interrupt).not.toHaveBeenCalled();
+    await expect(saveTestVideo(services, { onFirstFrame })).rejects.toThrow(StorageFullError);
+    expect(onFirstFrame).not.toHaveBeenCalled();
   });
 
   it('leaves no file when the disk fills between frames', async () => {
     const services = createFakeServices();
-    const interrupt = () => (services.deviceState.isStorageFull = true);
+    const onFirstFrame = () => (services.deviceState.isStorageFull = true);
 
-    await expect(saveTestVideo(services, { interrupt })).rejects.toThrow(StorageFullError);
+    await expect(saveTestVideo(services, { onFirstFrame })).rejects.toThrow(StorageFullError);
     expect(services.fileStorage.files.size).toBe(0);
   });
 
@@ -54,7 +54,7 @@ describe('saveVideo', () => {
     const controller = new AbortController();
 
     await expect(
-      saveTestVideo(services, { interrupt: () => controller.abort(), signal: controller.signal }),
+      saveTestVideo(services, { onFirstFrame: () => controller.abort(), signal: controller.signal }),
     ).rejects.toThrow();
     expect(services.photoLibrary.saveFile).not.toHaveBeenCalled();
     expect(services.fileStorage.files.size).toBe(0);

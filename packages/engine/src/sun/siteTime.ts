@@ -2,8 +2,8 @@ import { getTimes } from 'suncalc';
 
 import type { Project } from '../project/projectSchema';
 
-export const DEFAULT_LATITUDE = 40;
-export const DEFAULT_LONGITUDE = 0;
+const DEFAULT_LATITUDE = 40;
+const DEFAULT_LONGITUDE = 0;
 export const MINUTES_PER_DAY = 1440;
 const MINUTES_PER_HOUR = 60;
 const MILLISECONDS_PER_MINUTE = 60_000;

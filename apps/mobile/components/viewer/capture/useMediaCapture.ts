@@ -21,7 +21,7 @@ export interface MediaCapture {
   startRecording: () => void;
   stopRecording: () => void;
   /** Cancels the running task or closes the message about the last one. */
-  dismiss: () => void;
+  dismissCapture: () => void;
 }
 
 /** Performs a step of a capture and resolves to the next state. */
@@ -82,7 +82,7 @@ export function useMediaCapture(sceneViewRef: RefObject<View | null>): MediaCapt
       const samples = runtime.stopRecording();
       if (samples.length > 0) void runTask((signal) => saveRecording(samples, signal));
     },
-    dismiss() {
+    dismissCapture() {
       abortControllerRef.current?.abort();
       setState({ status: 'idle' });
     },
