@@ -1,5 +1,12 @@
 // Runs in the browser; see openRenderPage.
-import { AssetCache, buildProjectScene, frameBounds, getOrbitPose, RENDERER_PARAMETERS } from '@atrio/scene';
+import {
+  AssetCache,
+  buildProjectScene,
+  frameBounds,
+  getOrbitPose,
+  RENDERER_PARAMETERS,
+  type ProjectScene,
+} from '@atrio/scene';
 import { TextureLoader, WebGLRenderer } from 'three';
 
 import type { ProjectView } from './projectView';
@@ -10,6 +17,7 @@ const assets = new AssetCache({
     new TextureLoader().loadAsync(`textures/${materialId}${kind === 'normal' ? '-normal' : ''}.jpg`),
   loadModel: async (catalogId) => (await fetch(`models/${catalogId}.glb`)).arrayBuffer(),
 });
+let previousScene: ProjectScene | undefined;
 
 export async function renderImage(view: ProjectView): Promise<string> {
   const scene = await buildProjectScene(view.project, assets);
@@ -21,7 +29,8 @@ export async function renderImage(view: ProjectView): Promise<string> {
     view.pose ?? getOrbitPose(frameBounds(scene.getFocusBounds(view.display?.floorId), aspect, view.framing));
   renderer.setSize(view.width, view.height);
   scene.renderFrame(renderer, { pose, aspect });
-  const dataUrl = renderer.domElement.toDataURL();
-  scene.dispose();
-  return dataUrl;
+  // Disposing of a scene only after the next one has rendered keeps their shared shader programs compiled.
+  previousScene?.dispose();
+  previousScene = scene;
+  return renderer.domElement.toDataURL();
 }
