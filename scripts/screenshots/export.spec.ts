@@ -3,7 +3,7 @@ import { expect, test } from '../../e2e/support/fixtures';
 import { createProject, getButton, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
 import { saveScreenshot } from './saveScreenshot';
 
-const SLOW_CPU_RATE = 6;
+const SLOW_CPU_RATE = 4;
 
 test('export', async ({ page, devToolsSession }) => {
   const { common, export: texts } = getTexts();

@@ -13,6 +13,7 @@ import {
 } from '@atrio/engine';
 
 import { createFloorPlan } from '../plan/createFloorPlan';
+import { getDimensionText } from '../primitives/expandDimension';
 import type { Primitive } from '../primitives/primitive';
 import { getPlanCorners, isArchitecturePiece } from '../projections/buildingModel';
 import { createTextMask } from './annotations';
@@ -67,11 +68,14 @@ export function createFloorPlanViews(input: DrawingInput, building: Building): V
         getRoomName: labels.getRoomName,
       });
       yield 0.8;
-      const maskedPlan = plan.flatMap((primitive) => maskRoomLabel(project, primitive));
-      return maskedPlan.concat(
+      const dimensions =
         project.walls.length > 0
           ? drawDimensionChains(input, floor.id, textSize)
-          : drawOverallDimensions(building, { displayFormat, textSize }),
+          : drawOverallDimensions(building, { displayFormat, textSize });
+      const maskedPlan = plan.flatMap((primitive) => maskRoomLabel(project, primitive));
+      return maskedPlan.concat(
+        dimensions.map(getDimensionText).map(createTextMask),
+        dimensions,
         tags.flatMap((tag) => tag.primitives),
         drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize),
       );
