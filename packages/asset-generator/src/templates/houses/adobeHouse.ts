@@ -143,7 +143,7 @@ function addDesert(builder: TemplateBuilder, ground: FloorBuilder): void {
       [-4, -1],
       [20, 10],
     ],
-    materialId: 'sandstone-red',
+    materialId: 'stucco-terracotta',
   });
 }
 
@@ -156,7 +156,7 @@ export const adobeHouse: Template = {
   },
   site: { latitude: 32.2, longitude: -110.9 },
   furnishingStyle: 'rustic',
-  cover: { heading: 116, pitch: -12, fillRatio: 0.78, sun: { azimuth: 215, altitude: 34 } },
+  cover: { heading: 102, pitch: -12, fillRatio: 0.78, sun: { azimuth: 215, altitude: 34 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: FLOOR_HEIGHT });
     const upper = builder.addFloor();

@@ -117,17 +117,16 @@ export const courtyardHouse: Template = {
   site: { latitude: 37.9, longitude: -4.8 },
   furnishingStyle: 'rustic',
   cover: {
-    heading: 68,
-    pitch: -20,
-    fieldOfView: 58,
-    focus: { target: [AXIS_X + 0.3, 8.2, 1.9], distance: 5.8 },
-    sun: { azimuth: 205, altitude: 60 },
+    heading: 104,
+    pitch: -38,
+    focus: { target: [AXIS_X, 6, 2], distance: 29 },
+    sun: { azimuth: 175, altitude: 62 },
   },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: 3.1 });
     addRooms(ground);
     addOpenings(ground);
-    ground.coverWithRoof({ type: 'hip', materialId: 'clay-tile', pitch: 22, overhang: 0.45 });
+    ground.coverWithRoof({ type: 'hip', materialId: 'clay-tile', pitch: 18, overhang: 0.3 });
     addGarden(builder, ground);
   },
 };

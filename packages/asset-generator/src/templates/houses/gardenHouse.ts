@@ -84,7 +84,7 @@ export const gardenHouse: Template = {
     es: 'Una casa compacta de ladrillo visto con cubierta de pizarra a cuatro aguas. El salón se abre a una pérgola, a unos pasos de la piscina.',
   },
   furnishingStyle: 'scandinavian',
-  cover: { heading: 116, pitch: -15, focus: { target: [6.4, 0, 1.6], distance: 23 } },
+  cover: { heading: 116, pitch: -10, focus: { target: [6.4, 0, 2.1], distance: 24 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor();
     addHouse(ground);

@@ -182,6 +182,7 @@ function addHillside(builder: TemplateBuilder, ground: FloorBuilder): void {
     direction: 90,
     materialId: 'pavers',
   });
+  builder.addTerrain({ kind: 'mound', x: [-40, 36], y: [DEPTH + 2, 60], depthOrHeight: 8 });
   builder.addPaving('asphalt', { x: [-20, 32], y: [-15, -10] });
   ground.addObjects('garden-dining-set', { x: 4.75, y: -1.7, scale: 0.9 });
   ground.addObjects('planter-trough', { x: [0.9, 8.5], y: -2.5 });
@@ -229,7 +230,7 @@ export const hillsideHouse: Template = {
     es: 'Tres niveles encajados en una ladera arbolada. La rampa baja al garaje del sótano, cuya cubierta es la terraza del salón.',
   },
   site: { latitude: 46, longitude: 8.9 },
-  cover: { heading: 128, pitch: -9, fillRatio: 0.8, sun: { azimuth: 160, altitude: 40 } },
+  cover: { heading: 132, pitch: -6, fillRatio: 0.8, sun: { azimuth: 160, altitude: 40 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ elevation: GROUND_ELEVATION, height: FLOOR_HEIGHT });
     const basement = builder.addFloor({ position: 'basement' });

@@ -10,6 +10,7 @@ const EAST = [6.9, WIDTH] as const;
 const FRONT = [0, 4.2] as const;
 const BACK = [4.2, DEPTH] as const;
 const BATHROOM_DEPTH = 2.9;
+const LAUNDRY_SOUTH = 7;
 const SIDE_BAYS = [1.3, 3.3, 8.1, 10.1];
 const TALL_WINDOW = { width: 1, height: 1.9, sill: 0.6 };
 
@@ -39,7 +40,8 @@ function addStories(ground: FloorBuilder, middle: FloorBuilder, top: FloorBuilde
   addStory(middle, 'stucco-sand', [
     ...upperCore,
     { kind: 'mainBedroom', x: WEST, y: FRONT, wallPaintId: 'paint-blush' },
-    { kind: 'laundry', x: WEST, y: BACK },
+    { kind: 'laundry', x: WEST, y: [LAUNDRY_SOUTH, DEPTH] },
+    { kind: 'bathroom', x: WEST, y: [BACK[0], LAUNDRY_SOUTH], floorMaterialId: 'marble-carrara' },
     { kind: 'livingRoom', name: { en: 'Sitting room', es: 'Sala de estar' }, x: EAST, y: FRONT },
     { kind: 'office', x: EAST, y: BACK, wallPaintId: 'paint-forest' },
   ]);
@@ -50,13 +52,15 @@ function addStories(ground: FloorBuilder, middle: FloorBuilder, top: FloorBuilde
     { kind: 'childBedroom', x: EAST, y: FRONT, wallPaintId: 'paint-sky' },
     { kind: 'guestRoom', x: EAST, y: BACK },
   ]);
+  middle.addOpenings('door-hinged', { x: 3.8, y: LAUNDRY_SOUTH, width: 0.8, height: 2.3 });
   ground.addOpenings('door-arched', { x: AXIS_X, y: 0, width: 1.3, height: 2.5 });
   for (const floor of [middle, top]) {
-    floor.addOpenings('window-cottage', { x: AXIS_X, y: 0, ...TALL_WINDOW });
+    floor.addOpenings('window-cottage', { x: AXIS_X, y: [0, DEPTH], ...TALL_WINDOW });
     floor.addOpenings('door-hinged', { x: AXIS_X, y: BATHROOM_DEPTH, width: 0.75, height: 2.3 });
   }
   for (const floor of [ground, middle])
     floor.addStair({ shape: 'U', x: 6.25, y: 5.6, width: 1.1, materialId: 'walnut-boards' });
+  ground.addObjects('piano-grand', { x: 2, y: 1.6, rotation: 90 });
   middle.addObjects('balcony-juliet', { x: [...SIDE_BAYS, AXIS_X], y: -0.35, z: -0.2, scale: 0.9 });
 }
 
@@ -118,7 +122,7 @@ export const mansardTownHouse: Template = {
   },
   site: { latitude: 48.9, longitude: 2.3 },
   furnishingStyle: 'classic',
-  cover: { heading: 110, pitch: -6, fillRatio: 0.74 },
+  cover: { heading: 110, pitch: -4, focus: { target: [AXIS_X, 2, 5.7], distance: 30 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: FLOOR_HEIGHT });
     const middle = builder.addFloor();

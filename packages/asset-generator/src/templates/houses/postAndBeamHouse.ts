@@ -169,7 +169,7 @@ export const postAndBeamHouse: Template = {
   cover: {
     heading: 112,
     pitch: -12,
-    focus: { target: [9.6, 2, 1.4], distance: 27 },
+    focus: { target: [9.6, 2, 2], distance: 26 },
     sun: { azimuth: 165, altitude: 28 },
   },
   buildProject(builder): void {

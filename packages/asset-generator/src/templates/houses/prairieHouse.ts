@@ -131,7 +131,13 @@ export const prairieHouse: Template = {
     es: 'Una planta en cruz en torno a la chimenea, con cubiertas bajas de cobre, aleros muy profundos y ventanas corridas.',
   },
   site: { latitude: 41.9, longitude: -87.8 },
-  cover: { heading: 120, pitch: -9, fillRatio: 0.98, season: 'autumn', sun: { azimuth: 170, altitude: 24 } },
+  cover: {
+    heading: 120,
+    pitch: -9,
+    focus: { target: [12.4, 3, 2.6], distance: 28 },
+    season: 'autumn',
+    sun: { azimuth: 170, altitude: 24 },
+  },
   buildProject(builder): void {
     const ground = builder.addGroundFloor();
     const upper = builder.addFloor();

@@ -77,6 +77,7 @@ function addHouse(ground: FloorBuilder): void {
     width: 0.8,
   });
   ground.coverWithRoof({ type: 'hip', materialId: 'green-roof', pitch: 20, overhang: 0.9, downpipeCount: 2 });
+  ground.addObjects('papasan-chair', { x: 2, y: -5, rotation: 200 });
   ground.addObjects('cupola-weathervane', { x: 0, y: 0, z: 4.9 });
 }
 
@@ -120,7 +121,7 @@ export const quinchaHouse: Template = {
   cover: {
     heading: 108,
     pitch: -12,
-    focus: { target: [0.4, -2, 1.8], distance: 25 },
+    focus: { target: [0.4, -2, 2.3], distance: 25 },
     sun: { azimuth: 175, altitude: 28 },
   },
   buildProject(builder): void {

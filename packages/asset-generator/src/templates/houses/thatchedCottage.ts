@@ -12,7 +12,7 @@ function addCottage(ground: FloorBuilder): void {
     facade: { materialId: 'fieldstone', thickness: 0.4 },
     finishes: { floorMaterialId: 'flagstone', wallPaintId: 'lime-plaster' },
     rooms: [
-      { kind: 'livingRoom', x: PARLOR, y: [0, DEPTH], floorMaterialId: 'oak-boards' },
+      { kind: 'livingRoom', x: PARLOR, y: [0, DEPTH], floorMaterialId: 'oak-boards', furnishing: null },
       {
         kind: 'kitchenDiner',
         x: KITCHEN,
@@ -63,9 +63,21 @@ function addCottage(ground: FloorBuilder): void {
     height: 0.9,
   });
   ground.coverWithRoof({ type: 'hip', materialId: 'thatch', pitch: 50, overhang: 0.55, gutters: false });
-  ground.addObjects('fireplace-stone', { x: 0.6, y: DEPTH / 2, rotation: 90, scale: 0.95 });
-  ground.addObjects('chimney-stone', { x: 1.2, y: DEPTH / 2, z: 3.5, size: { height: 3.2 } });
-  ground.addObjects('dormer-eyebrow', { x: [4.4, 8.4], y: 0.95, z: 3.2, materialId: 'thatch' });
+  ground.addObjects('chimney-stone', { x: 1.2, y: DEPTH / 2, z: 3.5, size: { height: 4 } });
+}
+
+function furnishParlor(ground: FloorBuilder): void {
+  const hearthY = DEPTH / 2;
+  ground.addObjects('fireplace-stone', { x: 0.6, y: hearthY, rotation: 90, size: { height: 2.8 } });
+  ground.addObjects('rug-medallion', { x: 2.3, y: hearthY, rotation: 90 });
+  ground.addObjects('coffee-table-storage', { x: 2.3, y: hearthY });
+  ground.addObjects('tea-set', { x: 2.3, y: hearthY });
+  ground.addObjects('sofa-camelback', { x: 2.3, y: 4.4, materialId: 'paint-sage' });
+  ground.addObjects('armchair-wingback', { x: 2.8, y: 1.2, rotation: 200 });
+  ground.addObjects('rocking-chair', { x: 1.5, y: 1.2, rotation: 170 });
+  ground.addObjects('bookcase-tall', { x: 3.8, y: 5.4 });
+  ground.addObjects('floor-lamp', { x: 0.7, y: 5 });
+  ground.addObjects('pendant-drum', { x: 2.3, y: hearthY });
 }
 
 function addCottageGarden(builder: TemplateBuilder, ground: FloorBuilder): void {
@@ -122,10 +134,11 @@ export const thatchedCottage: Template = {
   },
   site: { latitude: 52, longitude: -1.8 },
   furnishingStyle: 'rustic',
-  cover: { heading: 110, pitch: -11, focus: { target: [6.8, 1, 2.3], distance: 22 } },
+  cover: { heading: 110, pitch: -7, focus: { target: [6.8, 1, 2.8], distance: 24 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: 2.8 });
     addCottage(ground);
+    furnishParlor(ground);
     addCottageGarden(builder, ground);
   },
 };

@@ -28,6 +28,9 @@ function addGroundFloor(ground: FloorBuilder): void {
   ground.addOpenings('door-hinged', { x: EAST[0], y: 5, width: 0.8 });
   ground.addStair({ shape: 'U', x: 7.2, y: 5.6, width: 1.4, materialId: 'walnut-boards' });
   ground.addObjects('fireplace-classic', { x: 0.45, y: SPINE_Y, rotation: 90 });
+  ground.addObjects('armchair-wingback', { x: 1.7, y: 3.3, rotation: 220 });
+  ground.addObjects('piano-grand', { x: 3.4, y: 1.4, rotation: 270 });
+  ground.addObjects('clock-grandfather', { x: 0.35, y: 0.7, rotation: 90 });
 }
 
 function addUpperFloor(upper: FloorBuilder): void {
