@@ -1,0 +1,26 @@
+import { buildCabinXml, zipHomeXml } from '@test/builders/sweetHomes';
+import { zipSync } from 'fflate';
+
+import { expect, test } from './support/fixtures';
+import { importHome } from './support/importing';
+import { getButton, tapButton } from './support/projects';
+
+test('lists what a Sweet Home 3D import kept, adjusted and skipped, and opens the plan', async ({ page }) => {
+  await importHome(page, zipHomeXml(buildCabinXml()));
+
+  await expect(page.getByText('2 doors')).toBeVisible();
+  await expect(getButton(page, 'Curved walls are now short straight walls, 1')).toBeVisible();
+  await tapButton(page, 'Objects with nothing like them in the catalog, 1');
+  await expect(page.getByText('Tubería')).toBeVisible();
+
+  await tapButton(page, 'Open plan');
+  await expect(page.getByText('Ático')).toBeVisible();
+});
+
+test('names the cause for a file without Home.xml and adds no project', async ({ page }) => {
+  await importHome(page, zipSync({ Home: new Uint8Array(8) }));
+
+  await expect(page.getByText('It has no Home.xml')).toBeVisible();
+  await tapButton(page, 'Close');
+  await expect(page.getByText('No projects yet')).toBeVisible();
+});
