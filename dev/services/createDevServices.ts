@@ -17,8 +17,12 @@ import { createMemoryFileStorage } from './memoryFileStorage';
 import { createMemoryThumbnailCache } from './memoryThumbnailCache';
 import { addRepositoryFaults } from './repositoryFaults';
 
+async function getAssetUri(assetModule: number): Promise<string> {
+  return Asset.fromModule(assetModule).uri;
+}
+
 async function fetchAsset(assetModule: number): Promise<ArrayBuffer> {
-  const response = await fetch(Asset.fromModule(assetModule).uri);
+  const response = await fetch(await getAssetUri(assetModule));
   if (!response.ok) throw new Error(`Request for ${response.url} failed with status ${response.status}`);
   return response.arrayBuffer();
 }
@@ -31,7 +35,7 @@ export function createDevServices(): Services {
 
   return {
     ...createBrowserArServices(deviceState, fileStorage),
-    assetReader: { readAsset: fetchAsset },
+    assetReader: { getAssetUri, readAsset: fetchAsset },
     filePicker: { pickFile: () => pickBrowserFile(fileStorage) },
     fileStorage,
     haptics: { playTick: () => {} },

@@ -20,7 +20,10 @@ export function createFakeServices() {
 
   const services = {
     arSession: createFakeArSession(deviceState),
-    assetReader: { readAsset: jest.fn(async () => new ArrayBuffer(0)) },
+    assetReader: {
+      getAssetUri: async (assetModule) => `asset:${assetModule}`,
+      readAsset: jest.fn(async () => new ArrayBuffer(0)),
+    },
     camera: createFakeCamera(deviceState),
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     fileStorage,

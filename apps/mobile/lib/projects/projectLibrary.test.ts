@@ -104,6 +104,15 @@ describe('importProjectFile', () => {
     expect(readText).not.toHaveBeenCalled();
   });
 
+  it('adds no project and leaves no file when the disk is full', async () => {
+    const file = await services.preparePickedFile(serializeProject(HOUSE));
+    services.deviceState.isStorageFull = true;
+
+    await expect(importProjectFile(library, services.fileStorage, file)).rejects.toThrow(StorageFullError);
+    expect(await listNames()).toEqual(['Garden house', 'Loft']);
+    expect(services.fileStorage.files.size).toBe(0);
+  });
+
   it('deletes the temporary copy of the picked file', async () => {
     await importText(serializeProject(HOUSE));
 

@@ -1,4 +1,6 @@
+/** Bundled files. An `assetModule` is the value of a file's `require()` call. */
 export interface AssetReader {
-  /** Returns the contents of a bundled file, given the value of its `require()` call. */
+  /** Returns a URI that three's loaders can read. */
+  getAssetUri(assetModule: number): Promise<string>;
   readAsset(assetModule: number): Promise<ArrayBuffer>;
 }

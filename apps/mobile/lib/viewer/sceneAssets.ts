@@ -1,7 +1,6 @@
 import { AssetCache } from '@atrio/scene';
 // On a phone this import patches TextureLoader to produce images that expo-gl can upload.
 import '@react-three/fiber/native';
-import { Asset } from 'expo-asset';
 import { TextureLoader } from 'three';
 
 import { modelAssets } from '@/assets/models';
@@ -16,7 +15,7 @@ export function createSceneAssets(assetReader: AssetReader): AssetCache {
       const assetModule = textureAssets.get(materialId)?.[kind];
       return assetModule === undefined
         ? null
-        : new TextureLoader().loadAsync(Asset.fromModule(assetModule).uri);
+        : new TextureLoader().loadAsync(await assetReader.getAssetUri(assetModule));
     },
     async loadModel(catalogId) {
       const assetModule = modelAssets.get(catalogId)?.();

@@ -2,12 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import type { FilePicker } from '../filePicker';
-import { guardDiskSpace } from './diskSpace';
+import { guardModuleWrite } from './temporaryFiles';
 
 export const deviceFilePicker: FilePicker = {
   async pickFile() {
     // Android can label a JSON file as a binary type, so every type is offered and the content is validated.
-    const result = await guardDiskSpace(0, () =>
+    const result = await guardModuleWrite('DocumentPicker', 0, () =>
       getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }),
     );
     if (result.canceled) return null;

@@ -23,10 +23,17 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 beforeEach(resetFakeDisk);
 
 /** Writes a file as a native module would, and returns its URI. */
-function writeNativeFile(contents: string) {
-  const uri = `${fakeDisk.cacheUri}/native-output`;
+function writeNativeFile(contents: string, directoryName = 'Module') {
+  const uri = `${fakeDisk.cacheUri}/${directoryName}/output`;
   fakeDisk.files.set(uri, Buffer.from(contents));
   return uri;
+}
+
+/** Fails as a native module does when the disk fills up during its write. */
+async function failDuringWrite(directoryName?: string) {
+  writeNativeFile('partial', directoryName);
+  fakeDisk.capacityBytes = 0;
+  throw new Error('native failure');
 }
 
 describe('deviceFileStorage', () => {
@@ -73,7 +80,26 @@ describe('deviceFileStorage', () => {
   });
 });
 
+describe('deleteTemporaryFiles', () => {
+  it.each(['DocumentPicker', 'GLView', 'ImageManipulator', 'ImagePicker', 'Print'])(
+    'deletes what an interrupted task left in %s',
+    (directoryName) => {
+      writeNativeFile('contents', directoryName);
+      deleteTemporaryFiles();
+
+      expect(fakeDisk.files.size).toBe(0);
+    },
+  );
+});
+
 describe('deviceFilePicker', () => {
+  it('deletes the partial copy when the disk fills up', async () => {
+    getDocumentAsync.mockImplementation(() => failDuringWrite('DocumentPicker'));
+
+    await expect(deviceFilePicker.pickFile()).rejects.toThrow(StorageFullError);
+    expect(fakeDisk.files.size).toBe(0);
+  });
+
   it('measures a file whose provider reports no size', async () => {
     const uri = writeNativeFile('12345');
     getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'house.json' }] });
@@ -99,6 +125,13 @@ describe('devicePdfPrinter', () => {
     expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 842, height: 595 }));
   });
 
+  it('deletes the partial file when the disk fills up', async () => {
+    printToFileAsync.mockImplementation(() => failDuringWrite('Print'));
+
+    await expect(devicePdfPrinter.printToFile(PRINT_JOB)).rejects.toThrow(StorageFullError);
+    expect(fakeDisk.files.size).toBe(0);
+  });
+
   it('leaves only a file named fileName', async () => {
     await devicePdfPrinter.printToFile(PRINT_JOB);
 
@@ -115,17 +148,15 @@ describe('devicePhotoLibrary', () => {
   });
 
   it('reports a native failure that leaves no free space as a full disk', async () => {
-    LibraryAsset.create.mockImplementation(async () => {
-      fakeDisk.capacityBytes = 0;
-      throw new Error('native failure');
-    });
+    LibraryAsset.create.mockImplementation(() => failDuringWrite());
 
     await expect(devicePhotoLibrary.saveFile(writeNativeFile('image'))).rejects.toThrow(StorageFullError);
   });
 });
 
 describe('deviceAssetReader', () => {
-  it('reads an image whose localUri is an Android resource name', async () => {
+  // An image in an Android release, whose localUri is a resource name.
+  beforeEach(() => {
     const resourceName = 'assets_textures_brick';
     const asset = new Asset({ name: 'brick', type: 'jpg', hash: 'hash', uri: resourceName });
     jest
@@ -134,8 +165,26 @@ describe('deviceAssetReader', () => {
     jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function () {
       return this.downloaded ? this : Object.assign(this, { localUri: writeNativeFile('JFIF') });
     });
+  });
 
+  it('reads an Android resource', async () => {
     expect(Buffer.from(await deviceAssetReader.readAsset(1)).toString()).toBe('JFIF');
+  });
+
+  it('returns a file URI for an Android resource', async () => {
+    expect(await deviceAssetReader.getAssetUri(1)).toMatch(/^file:/);
+  });
+
+  it('passes the hash by which expo-asset detects a stale or truncated copy', async () => {
+    await deviceAssetReader.getAssetUri(1);
+
+    expect(Asset.prototype.downloadAsync.mock.contexts.at(-1).hash).toBe('hash');
+  });
+
+  it('rejects with StorageFullError when the copy fills the disk', async () => {
+    Asset.prototype.downloadAsync.mockImplementation(() => failDuringWrite());
+
+    await expect(deviceAssetReader.readAsset(1)).rejects.toThrow(StorageFullError);
   });
 });
 

@@ -2,8 +2,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import type { PdfPrinter, PrintJob } from '../pdfPrinter';
-import { guardDiskSpace } from './diskSpace';
-import { deleteIfExists, reserveTemporaryFile } from './temporaryFiles';
+import { guardModuleWrite, reserveTemporaryFile } from './temporaryFiles';
 
 async function printNamedFile({ html, fileName, pageWidth, pageHeight }: PrintJob): Promise<string> {
   const { uri } = await printToFileAsync({
@@ -14,15 +13,11 @@ async function printNamedFile({ html, fileName, pageWidth, pageHeight }: PrintJo
     // Android otherwise applies the system's text size to the page.
     textZoom: 100,
   });
-  try {
-    const namedFile = reserveTemporaryFile(fileName);
-    await new File(uri).move(namedFile);
-    return namedFile.uri;
-  } finally {
-    deleteIfExists(new File(uri));
-  }
+  const namedFile = reserveTemporaryFile(fileName);
+  await new File(uri).move(namedFile);
+  return namedFile.uri;
 }
 
 export const devicePdfPrinter: PdfPrinter = {
-  printToFile: (job) => guardDiskSpace(job.html.length, () => printNamedFile(job)),
+  printToFile: (job) => guardModuleWrite('Print', job.html.length, () => printNamedFile(job)),
 };

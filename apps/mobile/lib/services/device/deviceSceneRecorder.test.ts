@@ -41,6 +41,16 @@ describe('captureFrame', () => {
     });
   });
 
+  it('deletes the partial file of a failed snapshot', async () => {
+    GLView.takeSnapshotAsync.mockImplementationOnce(async () => {
+      fakeDisk.files.set(`${fakeDisk.cacheUri}/GLView/frame.jpeg`, Buffer.from('partial'));
+      throw new Error('write failed');
+    });
+
+    await expect(deviceSceneRecorder.captureFrame(FRAME)).rejects.toThrow('write failed');
+    expect(fakeDisk.files.size).toBe(0);
+  });
+
   it('rejects when the snapshot wrote no file', async () => {
     await expect(deviceSceneRecorder.captureFrame(FRAME)).rejects.toThrow('wrote no file');
   });

@@ -6,7 +6,7 @@ import { videoEncoderModule } from '@/modules/video-encoder';
 
 import type { SceneRecorder } from '../sceneRecorder';
 import { guardDiskSpace } from './diskSpace';
-import { deleteIfExists, reserveTemporaryFile } from './temporaryFiles';
+import { deleteIfExists, guardModuleWrite, reserveTemporaryFile } from './temporaryFiles';
 
 /** iOS takes snapshots in whole points at a scale of 2 or 3, so both sides are divisible by 6. */
 const FRAME_SIZE = { width: 1080, height: 1920 };
@@ -55,6 +55,6 @@ async function encodeVideo(
 export const deviceSceneRecorder: SceneRecorder = {
   isAvailable: videoEncoderModule !== null,
   frameSize: FRAME_SIZE,
-  captureFrame: (frame) => guardDiskSpace(MAX_JPEG_BYTES, () => writeSnapshot(frame)),
+  captureFrame: (frame) => guardModuleWrite('GLView', MAX_JPEG_BYTES, () => writeSnapshot(frame)),
   encodeVideo,
 };

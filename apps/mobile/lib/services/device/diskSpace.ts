@@ -9,10 +9,12 @@ export function getAvailableBytes(): number {
   return Math.max(0, Paths.availableDiskSpace - RESERVED_BYTES);
 }
 
-/**
- * Runs `write`, which needs about `byteCount` bytes. Expo modules have no error code for a full disk, so the free
- * space is checked before the write and again after a failure.
- */
+/** Expo modules have no error code for a full disk, so `error` counts as one if `byteCount` bytes do not fit. */
+export function classifyWriteError(error: unknown, byteCount: number): unknown {
+  return getAvailableBytes() <= byteCount ? new StorageFullError({ cause: error }) : error;
+}
+
+/** Runs `write`, which needs about `byteCount` bytes. Rejects with StorageFullError on a full disk. */
 export async function guardDiskSpace<Result>(
   byteCount: number,
   write: () => Result | Promise<Result>,
@@ -21,6 +23,6 @@ export async function guardDiskSpace<Result>(
   try {
     return await write();
   } catch (error) {
-    throw getAvailableBytes() <= byteCount ? new StorageFullError({ cause: error }) : error;
+    throw classifyWriteError(error, byteCount);
   }
 }

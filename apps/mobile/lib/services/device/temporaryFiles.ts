@@ -1,13 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-function getRootDirectory(): Directory {
-  return new Directory(Paths.cache, 'temporary');
-}
+import { guardDiskSpace } from './diskSpace';
+
+const APP_DIRECTORY_NAME = 'temporary';
+/** The cache directories that Expo modules write their results to, on both platforms. No module empties its own. */
+const MODULE_DIRECTORY_NAMES = [
+  'DocumentPicker',
+  'GLView',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+] as const;
 
 /** Returns a file that does not exist yet, in a new directory so that `fileName` is never taken. */
 export function reserveTemporaryFile(fileName: string): File {
-  const directory = new Directory(getRootDirectory(), randomUUID());
+  const directory = new Directory(Paths.cache, APP_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
   return new File(directory, fileName);
 }
@@ -16,11 +24,37 @@ export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Called at launch, because the app that receives a shared file can read it after the share sheet closes. */
-export function deleteTemporaryFiles(): void {
+function deleteCacheDirectory(directoryName: string): void {
   try {
-    deleteIfExists(getRootDirectory());
+    deleteIfExists(new Directory(Paths.cache, directoryName));
   } catch (error) {
-    console.warn('Failed to delete the temporary files of the previous launch', error);
+    console.warn(`Failed to delete the cache directory ${directoryName}`, error);
+  }
+}
+
+/**
+ * As `guardDiskSpace`, for a `write` by an Expo module. A module that fails does not report the URI of its partial
+ * file, so its whole directory is deleted.
+ */
+export async function guardModuleWrite<Result>(
+  directoryName: (typeof MODULE_DIRECTORY_NAMES)[number],
+  byteCount: number,
+  write: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await guardDiskSpace(byteCount, write);
+  } catch (error) {
+    deleteCacheDirectory(directoryName);
+    throw error;
+  }
+}
+
+/**
+ * Called at launch, because the app that receives a shared file can read it after the share sheet closes, and
+ * because the system can end the app in the middle of a task.
+ */
+export function deleteTemporaryFiles(): void {
+  for (const directoryName of [APP_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
+    deleteCacheDirectory(directoryName);
   }
 }
