@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { selectionAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -10,6 +9,7 @@ import { deviceAssetReader } from './deviceAssetReader';
 import { deviceCamera } from './deviceCamera';
 import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFileStorage } from './deviceFileStorage';
+import { deviceHaptics } from './deviceHaptics';
 import { deviceImagePicker } from './deviceImagePicker';
 import { deviceLocationProvider } from './deviceLocationProvider';
 import { devicePdfPrinter } from './devicePdfPrinter';
@@ -28,7 +28,7 @@ export function createDeviceServices(): Services {
     camera: deviceCamera,
     filePicker: deviceFilePicker,
     fileStorage: deviceFileStorage,
-    haptics: { playTick: () => void selectionAsync() },
+    haptics: deviceHaptics,
     imagePicker: deviceImagePicker,
     locationProvider: deviceLocationProvider,
     pdfPrinter: devicePdfPrinter,
