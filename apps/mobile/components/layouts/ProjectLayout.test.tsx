@@ -46,6 +46,7 @@ function renderEditor(projectId = PROJECT.id) {
     index: () => <Text>Home</Text>,
     'project/[id]/index': EditorScreen,
     'project/[id]/budget': EditorScreen,
+    'project/[id]/viewer': EditorScreen,
   };
   return renderApp({ routes, initialUrl: `/project/${projectId}`, projects: [PROJECT] });
 }
@@ -60,6 +61,12 @@ async function pressButtons(...names: string[]) {
 function setAppState(state: string) {
   AppState.currentState = state;
   act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
+/** Reports an error as React Native does when a gesture callback or a timer throws. */
+async function reportFatalError() {
+  act(() => ErrorUtils.reportFatalError(new Error('gesture failure')));
+  await advanceTime(0);
 }
 
 afterEach(() => setAppState('active'));
@@ -162,6 +169,30 @@ describe('error boundary', () => {
     expect(await projectRepository.loadProject(PROJECT.id)).toMatchObject({ northAngle: 10 });
   });
 
+  it('saves the project after an uncaught error outside rendering', async () => {
+    const { projectRepository } = await renderEditor();
+    await pressButtons('Edit');
+    await reportFatalError();
+
+    expect(await projectRepository.loadProject(PROJECT.id)).toMatchObject({ northAngle: 10 });
+  });
+
+  it('stays open after a second uncaught error', async () => {
+    await renderEditor();
+    await reportFatalError();
+    await reportFatalError();
+
+    expect(screen.getByText('Your work is saved.')).toBeOnTheScreen();
+  });
+
+  it('restarts at the home screen on Retry after an uncaught error', async () => {
+    await renderEditor();
+    await reportFatalError();
+    await pressButtons('Retry');
+
+    expect(await screen.findByText('Home')).toBeOnTheScreen();
+  });
+
   it('returns to the home screen', async () => {
     await renderEditor();
     await pressButtons('Crash', 'Back to projects');
@@ -175,6 +206,16 @@ describe('error boundary', () => {
 
     expect(await screen.findByText('northAngle 10')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['budget', true],
+  ['viewer', false],
+])('sets the iOS back swipe of the %s screen to %s', async (screenName, isEnabled) => {
+  await renderEditor();
+  act(() => navigateToProject(PROJECT.id, screenName));
+
+  expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1)).toHaveProp('gestureEnabled', isEnabled);
 });
 
 it('explains that a deleted project cannot be found', async () => {

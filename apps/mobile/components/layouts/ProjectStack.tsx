@@ -1,6 +1,11 @@
 import type { Project } from '@atrio/engine';
 import { randomUUID } from 'expo-crypto';
-import { Stack, useNavigation, type NativeStackNavigationProp } from 'expo-router';
+import {
+  Stack,
+  useNavigation,
+  type NativeStackNavigationOptions,
+  type NativeStackNavigationProp,
+} from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +19,13 @@ import { isTemplateProjectId } from '@/lib/templates/templateProjects';
 import { STACK_OPTIONS } from './stackOptions';
 
 type ProjectNavigation = NativeStackNavigationProp<{ 'project/[id]': { id: string } }>;
+
+/** On these screens the back swipe of iOS would intercept the joystick, or a drag that starts at the edge. */
+const CAMERA_ROUTE_NAMES = ['viewer', 'ar'];
+
+function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  return { ...STACK_OPTIONS, gestureEnabled: !CAMERA_ROUTE_NAMES.includes(route.name) };
+}
 
 interface ProjectStackProps {
   initialProject: Project;
@@ -55,7 +67,7 @@ export function ProjectStack({ initialProject }: ProjectStackProps): ReactNode {
   return (
     <ProjectStoreContext value={store}>
       <OverlayHost>
-        <Stack screenOptions={STACK_OPTIONS} screenListeners={{ blur: flushSaves }} />
+        <Stack screenOptions={getScreenOptions} screenListeners={{ blur: flushSaves }} />
       </OverlayHost>
     </ProjectStoreContext>
   );

@@ -1,13 +1,19 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { OverlayHost, ToastHost } from '@/components/ui';
+import { useFatalErrorHandler } from '@/lib/hooks/useFatalErrorHandler';
 
 import { SaveFailureFrame } from './SaveFailureFrame';
 import { STACK_OPTIONS } from './stackOptions';
 
 export function RootLayout(): ReactNode {
+  const [fatalError, setFatalError] = useState<unknown>(null);
+  useFatalErrorHandler(setFatalError);
+  // The route's error boundary saves the project and offers Retry.
+  if (fatalError) throw fatalError;
+
   return (
     <SaveFailureFrame>
       <StatusBar style="dark" />

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorState } from '@/components/ui';
 import { useAutosave } from '@/lib/hooks/useAutosave';
+import { useFatalErrorHandler } from '@/lib/hooks/useFatalErrorHandler';
 import { navigateHome } from '@/lib/navigation';
 
-/** Replaces a screen that threw while rendering, and saves all pending edits. */
+/** Replaces a screen that threw an error, and saves all pending edits. */
 export function CrashScreen({ retry, children }: PropsWithChildren<ErrorBoundaryProps>): ReactNode {
   const { t } = useTranslation('projects');
   const flushSaves = useAutosave((state) => state.flushSaves);
@@ -18,6 +19,8 @@ export function CrashScreen({ retry, children }: PropsWithChildren<ErrorBoundary
   useEffect(() => {
     void flushSaves();
   }, [flushSaves]);
+  // Events that were already queued can throw again, and must not end the app during the save.
+  useFatalErrorHandler(console.error);
 
   return (
     <ErrorState title={t('crash.title')} message={t(`crash.${saveStatus}`)} onRetry={retry}>
