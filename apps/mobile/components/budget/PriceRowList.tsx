@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useKeyboardShowHandler } from '@/lib/hooks/useKeyboardShowHandler';
 
 interface ListRowData {
   key: string;
@@ -44,6 +45,7 @@ export function PriceRowList<Row extends ListRowData>({
     if (!focus || !Keyboard.isVisible() || focus.input !== TextInput.State.currentlyFocusedInput()) return;
     void listRef.current?.scrollToIndex({ index: focus.index, viewPosition: 0.5, animated: true });
   }
+  useKeyboardShowHandler(revealFocusedRow);
 
   return (
     <View style={styles.viewport} onLayout={revealFocusedRow}>

@@ -35,7 +35,13 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
     <Overlay>
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
         <Backdrop onPress={Keyboard.dismiss} />
-        <Animated.View role="dialog" aria-label={title} aria-modal style={{ ...styles.dialog, ...FADE_IN }}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={{ ...styles.dialog, marginBottom: insets.bottom + spacing.lg, ...FADE_IN }}
+        >
           <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="sheetTitle">
               {title}
@@ -74,7 +80,7 @@ const styles = StyleSheet.create({
     width: '88%',
     maxWidth: 400,
     flexShrink: 1,
-    marginVertical: spacing.lg,
+    marginTop: spacing.lg,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     ...shadows.dialog,

@@ -1,13 +1,14 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useLayoutEffect,
   useRef,
   type Dispatch,
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { RevealViewContext } from './FormScrollView';
@@ -34,10 +35,15 @@ export function FieldError({ fieldLabel, message }: FieldErrorProps): ReactNode 
     return () => setRowErrors((errors) => new Map([...errors].filter(([label]) => label !== fieldLabel)));
   }, [fieldLabel, message, setRowErrors]);
 
+  // iOS has no live regions.
+  useEffect(() => {
+    if (!setRowErrors) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, setRowErrors]);
+
   if (setRowErrors) return null;
   return (
     <View ref={viewRef} onLayout={() => revealView?.(viewRef.current)}>
-      <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+      <AppText role="alert" variant="caption" color="danger">
         {message}
       </AppText>
     </View>

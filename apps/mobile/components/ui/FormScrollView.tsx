@@ -2,6 +2,7 @@ import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, TextInput, type HostInstance, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useKeyboardShowHandler } from '@/lib/hooks/useKeyboardShowHandler';
 
 type RevealView = (view: Pick<HostInstance, 'measureInWindow'> | null) => void;
 
@@ -29,6 +30,7 @@ export function FormScrollView(props: ScrollViewProps): ReactNode {
   function revealFocusedField(): void {
     if (Keyboard.isVisible()) revealView(TextInput.State.currentlyFocusedInput());
   }
+  useKeyboardShowHandler(revealFocusedField);
 
   return (
     <RevealViewContext value={revealView}>

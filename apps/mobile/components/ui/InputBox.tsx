@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
@@ -32,6 +33,7 @@ export function InputBox({
   onBlur,
   ...inputProps
 }: InputBoxProps): ReactNode {
+  const { t } = useTranslation();
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
 
@@ -43,6 +45,8 @@ export function InputBox({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         returnKeyType="done"
+        // The button that React Native adds above an iOS number pad is otherwise always in English.
+        inputAccessoryViewButtonLabel={t('actions.done')}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -3,6 +3,7 @@ import { buildEmptyProject } from '@test/builders/projects';
 import { renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { LengthField } from './LengthField';
 import { Sheet } from './Sheet';
@@ -36,6 +37,13 @@ function submitText(input, text: string) {
 }
 
 describe('LengthField', () => {
+  it('announces the message of a rejected value to screen readers', async () => {
+    const { input } = await renderField({ onCommit: () => 'Too wide' });
+    submitText(input, '9');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Too wide');
+  });
+
   it('commits once for a submit that is followed by a blur', async () => {
     const { input, onCommit } = await renderField();
     submitText(input, '3,5');

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, opacity, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import { dismissAllToasts, dismissToast, useToasts, type Toast } from '@/lib/stores/toastStore';
 
 import { FADE_IN } from './animations';
@@ -25,10 +26,11 @@ const TONE_ICONS = {
 export function ToastHost(): ReactNode {
   const toasts = useToasts();
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom + BOTTOM_OFFSET, useKeyboardHeight() + spacing.sm);
   useEffect(() => dismissAllToasts, []);
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View testID="toast-host" style={[styles.host, { bottom }]}>
       {toasts.map((toast) => (
         <ToastBar key={toast.message} toast={toast} />
       ))}

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 function subscribeToKeyboard(onChange: () => void): () => void {
   const subscriptions = [
@@ -13,6 +14,10 @@ function getKeyboardHeight(): number {
   return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
 }
 
+/** Returns the distance from the top of the keyboard to the bottom of the screen, or 0 without a keyboard. */
 export function useKeyboardHeight(): number {
-  return useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
+  const insets = useSafeAreaInsets();
+  const reportedHeight = useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
+  // Android subtracts its navigation bar, although the app is drawn edge to edge behind that bar.
+  return Platform.OS === 'android' && reportedHeight > 0 ? reportedHeight + insets.bottom : reportedHeight;
 }
