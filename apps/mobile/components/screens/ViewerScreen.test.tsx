@@ -1,6 +1,7 @@
 import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { useKeepAwake } from 'expo-keep-awake';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createSceneAssets } from '@/lib/viewer/sceneAssets';
@@ -10,6 +11,7 @@ import { ViewerScreen } from './ViewerScreen';
 // Jest has no GL view.
 jest.mock('@/components/viewer/canvas/SceneCanvas', () => ({ SceneCanvas: () => null }));
 jest.mock('@/lib/viewer/sceneAssets', () => ({ createSceneAssets: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const AUTOSAVE_DELAY_MS = 2000;
 
@@ -89,6 +91,14 @@ describe('ViewerScreen', () => {
     await advanceTime(60_000);
 
     expect(screen.getByText('Creating your video')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen on while it creates a video', async () => {
+    await renderViewer();
+    useKeepAwake.mockClear();
+    await pressButtons('Video', 'Stop');
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('returns to the tools when the encoding is canceled', async () => {

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,23 @@ import type { CaptureState } from './useMediaCapture';
 interface CaptureDialogProps {
   state: CaptureState;
   onClose: () => void;
+}
+
+function EncodingDialog({ progress, onCancel }: { progress: number; onCancel: () => void }): ReactNode {
+  const { t } = useTranslation(['viewer', 'common']);
+  // A long video outlasts the screen timeout, and a locked phone stops rendering.
+  useKeepAwake('videoEncoding', { suppressDeactivateWarnings: true });
+
+  return (
+    <Dialog
+      title={t('capture.encodingTitle')}
+      message={t('capture.encodingMessage')}
+      closeLabel={t('common:actions.cancel')}
+      onClose={onCancel}
+    >
+      <ProgressBar label={t('capture.encodingTitle')} progress={progress} />
+    </Dialog>
+  );
 }
 
 /** Reports the encoding progress, or why a photo or video was not saved. */
@@ -23,16 +41,7 @@ export function CaptureDialog({ state, onClose }: CaptureDialogProps): ReactNode
 
   switch (state.status) {
     case 'encoding':
-      return (
-        <Dialog
-          title={t('capture.encodingTitle')}
-          message={t('capture.encodingMessage')}
-          closeLabel={t('common:actions.cancel')}
-          onClose={onClose}
-        >
-          <ProgressBar label={t('capture.encodingTitle')} progress={state.progress} />
-        </Dialog>
-      );
+      return <EncodingDialog progress={state.progress} onCancel={onClose} />;
     case 'denied':
       return (
         <Dialog
