@@ -18,6 +18,7 @@ import {
   PaintStyle,
   type SkCanvas,
   type SkColor,
+  type SkFont,
   Skia,
   type SkPaint,
   type SkPath,
@@ -47,6 +48,16 @@ const CAP_HEIGHT_EMS = 0.73;
 /** A halo keeps a label legible over furniture. */
 const HALO_WIDTH = 3.5;
 const HALO_OPACITY = 0.85;
+const MISSING_GLYPH_ID = 0;
+
+/** `drawText` has no font fallback, so an emoji in a room's name would be drawn as a box. */
+function omitMissingGlyphs(text: string, font: SkFont): string {
+  const glyphIds = font.getGlyphIDs(text);
+  return [...text]
+    .filter((_, index) => glyphIds[index] !== MISSING_GLYPH_ID)
+    .join('')
+    .trim();
+}
 
 /** Paints primitives on a Skia canvas whose units are screen points, with the plan origin at (0, 0). */
 export class PlanPainter {
@@ -92,14 +103,15 @@ export class PlanPainter {
     const fontSize = size * this.options.scale;
     const font = Skia.Font(typeface, fontSize);
     font.setLinearMetrics(true);
-    const width = sumBy(font.getGlyphWidths(font.getGlyphIDs(text)), (advance) => advance);
+    const label = omitMissingGlyphs(text, font);
+    const width = sumBy(font.getGlyphWidths(font.getGlyphIDs(label)), (advance) => advance);
     this.canvas.save();
     this.canvas.translate(...this.toCanvasPoint(position));
     this.canvas.rotate(-rotation, 0, 0);
     const baseline = (fontSize * CAP_HEIGHT_EMS) / 2;
     const left = -width * ALIGNMENT_RATIOS[alignment];
-    if (haloColor) this.canvas.drawText(text, left, baseline, this.getHaloPaint(haloColor), font);
-    this.canvas.drawText(text, left, baseline, this.getFillPaint(color), font);
+    if (haloColor) this.canvas.drawText(label, left, baseline, this.getHaloPaint(haloColor), font);
+    this.canvas.drawText(label, left, baseline, this.getFillPaint(color), font);
     this.canvas.restore();
     font.dispose();
   }
