@@ -33,8 +33,14 @@ export function formatMoney(
   return symbol === currency ? symbol + NO_BREAK_SPACE + amountText : symbol + amountText;
 }
 
-/** Returns the non-negative amount in `text`. A currency sign or code in it must match `currency`. */
-export function parseMoney(text: string, { currency, language }: MoneyFormat): number | MoneyInputError {
+/** Converts a known currency code in `text` to uppercase. Any other word, such as "mil", stays unreadable. */
+function normalizeCurrencyCode(text: string): string {
+  return text.replace(/[a-z]+/i, (word) => findCurrency(word.toUpperCase())?.code ?? word);
+}
+
+/** Returns the non-negative amount in `typedText`. A currency sign or code in it must match `currency`. */
+export function parseMoney(typedText: string, { currency, language }: MoneyFormat): number | MoneyInputError {
+  const text = normalizeCurrencyCode(typedText);
   const unsignedText = text.replace(/^(\D*)[-−–]/, '$1');
   const amount = parsePrice(unsignedText, language);
   if (amount === null) return 'unreadable';

@@ -13,6 +13,12 @@ describe('parseLength', () => {
   it.each([
     ['3 m 50', 'metric', 3.5],
     ['3m 5cm', 'metric', 3.05],
+    ['2,400 mm', 'metric', 2.4],
+    ['2.400 mm', 'metric', 2.4],
+    ['1 250 cm', 'metric', 12.5],
+    ['2,400 m', 'metric', 2.4],
+    ['3 metros y 20', 'metric', 3.2],
+    ['12 feet, 6 inches', 'imperial', 3.81],
     ['2,5 metros', 'metric', 2.5],
     ['90\u00a0cm', 'metric', 0.9],
     ['−1,5', 'metric', -1.5],
@@ -36,6 +42,10 @@ describe('parseLength', () => {
     ['3 x 4', 'metric'],
   ])('rejects the ambiguous or unknown form %s in a %s project', (text, unitSystem) => {
     expect(parseLength(text, unitSystem)).toBeNull();
+  });
+
+  it('returns a length without floating-point error', () => {
+    expect(parseLength(`12' 6"`, 'imperial')).toBe(3.81);
   });
 
   it('reads a bare number as inches in an inch field', () => {

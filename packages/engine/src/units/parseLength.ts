@@ -1,3 +1,4 @@
+import { roundCoordinate } from '../math/scalar';
 import type { UnitSystem } from '../project/projectSchema';
 import { METERS_PER_FOOT, METERS_PER_INCH } from './conversions';
 import type { ImperialUnit } from './lengthFormat';
@@ -19,9 +20,13 @@ const UNIT = String.raw`([a-zí]+|['"])(?:\.(?!\d))?`;
 /** Matches an amount with an optional unit; a second amount and unit can follow a unit. */
 const LENGTH_PATTERN = new RegExp(`^([-+])? ?(${AMOUNT}) ?(?:${UNIT}(?:[ -]*(${AMOUNT}) ?(?:${UNIT})?)?)?$`);
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
+/** Nobody types thousandths of a centimeter, so `2,400 mm` and `1.250 cm` have a digit group separator. */
+const GROUPED_AMOUNT_PATTERN = /^([-+]?[1-9]\d{0,2})[., ](?=\d{3}(?:[.,]\d)? ?(?:mm|mil|cm|cent))/;
+/** Matches the comma or conjunction after the first unit of `12 feet, 6 inches` and `3 metros y 20`. */
+const CONJUNCTION_PATTERN = /([a-z'])(?:,| and| y| con) /;
 const MAX_TEXT_LENGTH = 40;
 
-/** Replaces typographic quotes, dashes and fractions with their ASCII forms. */
+/** Replaces typographic quotes, dashes and fractions with ASCII, and removes group separators and conjunctions. */
 function normalizeText(text: string): string {
   return text
     .toLowerCase()
@@ -30,7 +35,9 @@ function normalizeText(text: string): string {
     .replace(/[”“″]|''/g, '"')
     .replace(/[−–—]/g, '-')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(GROUPED_AMOUNT_PATTERN, '$1')
+    .replace(CONJUNCTION_PATTERN, '$1 ');
 }
 
 function parseAmount(text: string): number {
@@ -83,5 +90,5 @@ export function parseLength(
   }
 
   if (!Number.isFinite(meters)) return null;
-  return sign === '-' && meters > 0 ? -meters : meters;
+  return roundCoordinate(sign === '-' ? -meters : meters);
 }
