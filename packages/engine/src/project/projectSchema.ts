@@ -23,7 +23,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export const PALETTE_NAMES = ['standard', 'cad'] as const;
 export type PaletteName = (typeof PALETTE_NAMES)[number];
 
-const timestampSchema = z.iso.datetime({ offset: true });
+const timestampSchema = z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]);
 
 export const projectSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
@@ -47,7 +47,8 @@ export const projectSchema = z.object({
   floors: z.array(floorSchema).min(1).max(MAX_FLOOR_COUNT),
   walls: z.array(wallSchema).max(MAX_WALL_COUNT),
   openings: z.array(openingSchema),
-  rooms: z.array(roomSchema),
+  /** Import detects the rooms that a file omits. */
+  rooms: z.array(roomSchema).default([]),
   /** Rooms that walls no longer enclose. Closing the walls again restores their id, name and finishes. */
   detachedRooms: z.array(roomSchema).default([]),
   stairs: z.array(stairSchema),
