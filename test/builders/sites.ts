@@ -82,3 +82,9 @@ export function buildHillsideHouse(): Project {
     { kind: 'excavation', polygon: buildRectangleOutline(9, -10, 15, -6) },
   );
 }
+
+/** Returns a 4 × 3 m courtyard with walls on two floors. */
+export function buildStackedOutdoorRooms(): Project {
+  const project = buildRectangleProject({ floorCount: 2 });
+  return { ...project, rooms: project.rooms.map((room) => ({ ...room, isOutdoor: true })) };
+}

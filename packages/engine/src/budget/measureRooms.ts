@@ -1,10 +1,12 @@
+import { isOpenToBelow } from '../floors/slabRegions';
 import type { Project } from '../project/projectSchema';
 import { getBudgetItem } from './budgetItems';
 import { createAreaTerm, type Measurement } from './measurement';
 
-/** Measures the flooring of all rooms. */
+/** Measures the flooring of all rooms that have a slab. */
 export function measureRooms(project: Project): Measurement[] {
-  return project.rooms.map(({ id, floorId, floorMaterialId, polygon, holes }) => ({
+  const rooms = project.rooms.filter((room) => !isOpenToBelow(project, room));
+  return rooms.map(({ id, floorId, floorMaterialId, polygon, holes }) => ({
     groupId: 'floors',
     item: getBudgetItem('material', floorMaterialId),
     element: { kind: 'room', id },

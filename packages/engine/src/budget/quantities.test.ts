@@ -11,7 +11,12 @@ import {
   buildWall,
   buildWindow,
 } from '@test/builders/projects';
-import { addOneTapRoof, addTerrainFeatures, buildCourtyardHouse } from '@test/builders/sites';
+import {
+  addOneTapRoof,
+  addTerrainFeatures,
+  buildCourtyardHouse,
+  buildStackedOutdoorRooms,
+} from '@test/builders/sites';
 import { buildElevator, buildRamp, buildStair } from '@test/builders/structures';
 
 import type { Project } from '../project/projectSchema';
@@ -137,6 +142,12 @@ const CASES: { name: string; project: Project; expected: Record<string, number> 
     name: 'an elevator that skips a floor',
     project: { ...buildEmptyProject(3), elevators: [buildElevator({ floorIds: ['floor-0', 'floor-2'] })] },
     expected: { 'circulation:elevator': 1, 'circulation:elevator-stop': 2 },
+  },
+  {
+    name: 'the floor of a two-story courtyard once',
+    project: buildStackedOutdoorRooms(),
+    // 3.8 × 2.8
+    expected: { 'floors:oak-boards': 10.64 },
   },
   {
     name: 'a graveled excavation',

@@ -4,11 +4,15 @@ import {
   buildGardenHouse,
   buildProjectWithWalls,
   buildRectangleProject,
+  buildWall,
   buildWallLoop,
   GROUND_FLOOR_ID,
   unwrapProject,
   UPPER_FLOOR_ID,
 } from '@test/builders/projects';
+import { appendWalls } from '@test/builders/reviewCases';
+import { buildStackedOutdoorRooms } from '@test/builders/sites';
+import { buildHall, buildStair } from '@test/builders/structures';
 
 import { addElevator } from '../elevators/elevatorCommands';
 import type { Point } from '../math/point';
@@ -33,9 +37,9 @@ function getTopMaterialIds(project: Project, floorId: string, point: Point) {
     .map((face) => face.materialId);
 }
 
-function buildStackedOutdoorRooms() {
-  const project = buildRectangleProject({ floorCount: 2 });
-  return { ...project, rooms: project.rooms.map((room) => ({ ...room, isOutdoor: true })) };
+function buildWallOverStair() {
+  const partition = buildWall([0, 13.5], [20, 13.5], { id: 'partition', floorId: UPPER_FLOOR_ID });
+  return appendWalls(buildHall({ stairs: [buildStair()] }), partition);
 }
 
 describe('getSlabSolids', () => {
@@ -70,6 +74,15 @@ describe('getSlabSolids', () => {
   it('has a void for an elevator', () => {
     const project = unwrapProject(addElevator(buildRectangleProject({ floorCount: 2 }), { x: 2, y: 1.5 }));
     expect(getTopMaterialIds(project, UPPER_FLOOR_ID, [2, 1.5])).toEqual([]);
+  });
+
+  it('has no threshold in a doorway that a stair rises through', () => {
+    const project = { ...buildWallOverStair(), openings: [buildDoor({ wallId: 'partition', offset: 9.55 })] };
+    expect(getTopMaterialIds(project, UPPER_FLOOR_ID, [10, 13.5])).toEqual([]);
+  });
+
+  it('supports a solid wall that crosses a stair void', () => {
+    expect(getTopMaterialIds(buildWallOverStair(), UPPER_FLOOR_ID, [10, 13.5])).toHaveLength(1);
   });
 
   it('leaves a two-story courtyard open', () => {

@@ -1,11 +1,17 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
-import { getCenterLineFootprint } from '../building/centerLineFootprint';
 import { buildConventionalWall } from '../building-systems/conventionalWall';
+import { getCenterLineFootprint } from '../building/centerLineFootprint';
 import { doBoundsIntersect, getBounds } from '../math/bounds';
-import { subtractShapes } from '../math/clipping';
+import { subtractShapes, toRegion } from '../math/clipping';
 import { findMinimum } from '../math/collections';
-import { isInInterval, type Interval } from '../math/interval';
+import {
+  getIntervalLength,
+  intersectIntervals,
+  type Interval,
+  isInInterval,
+  splitInterval,
+} from '../math/interval';
 import type { Point, Region } from '../math/point';
 import { getRegionArea, isPointInRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
@@ -57,27 +63,32 @@ function getThresholdMaterialId({ left, right }: WallGeometry, rooms: Room[], di
   );
 }
 
+/** Returns the parts of a line along a wall, `leftOffset` from its axis, that are inside `regions`. */
+function getIntervalsInRegions(geometry: WallGeometry, regions: Region[], leftOffset: number): Interval[] {
+  const { wall, length } = geometry;
+  return splitInterval({ start: 0, end: length }, getCrossingDistances(geometry, regions, leftOffset)).filter(
+    ({ start, end }) => {
+      const midpoint = getWallPoint(wall, (start + end) / 2, leftOffset);
+      return regions.some((region) => isPointInRegion(midpoint, region));
+    },
+  );
+}
+
 /** Returns the parts of a facade whose outer face stands over `interiorBelow`. */
 const getSetbacks = memoizeByReference((geometry: WallGeometry, interiorBelow: Region[]): Interval[] => {
-  const { wall, length, exteriorSide } = geometry;
-  if (!exteriorSide) return internArray<Interval>([]);
+  const { wall, exteriorSide } = geometry;
   const faceOffset = (exteriorSide === 'left' ? wall.thickness : -wall.thickness) / 2;
-  const distances = [0, ...getCrossingDistances(geometry, interiorBelow, faceOffset), length].sort(
-    (a, b) => a - b,
-  );
-  const parts = distances.slice(1).map((end, index) => ({ start: distances[index], end }));
-  return internArray(
-    parts.filter(({ start, end }) => {
-      const facePoint = getWallPoint(wall, (start + end) / 2, faceOffset);
-      return interiorBelow.some((region) => isPointInRegion(facePoint, region));
-    }),
-  );
+  return internArray(exteriorSide ? getIntervalsInRegions(geometry, interiorBelow, faceOffset) : []);
 });
+
+function getVoidsNear(voids: Point[][], outline: Point[]): Point[][] {
+  return internArray(voids.filter((polygon) => doBoundsIntersect(getBounds(polygon), getBounds(outline))));
+}
 
 /**
  * Builds the slab under a wall. Its sides continue the facade, and its top is the threshold of each doorway.
  * Elsewhere on a facade the top has the facade's finish, because the edge of a hidden face shows as a dotted line.
- * Along `setbacks` the slab is part of the ceiling of the floor below.
+ * Along `setbacks` the slab is part of the ceiling of the floor below. A doorway has no threshold inside `voids`.
  */
 const buildWallSlab = memoizeByReference(
   (
@@ -85,17 +96,22 @@ const buildWallSlab = memoizeByReference(
     rooms: Room[],
     geometry: WallGeometry,
     setbacks: Interval[],
+    voids: Point[][],
     elevation: number,
   ): Solid[] => {
     const isFacade = geometry.exteriorSide !== null;
     const doorways = openings
-      .filter(({ sill }) => isFacade && sill < TOLERANCE)
+      .filter(({ sill }) => sill < TOLERANCE)
       .map(({ offset, width }) => ({ start: offset, end: offset + width }));
+    const gaps = getIntervalsInRegions(geometry, voids.map(toRegion), 0)
+      .flatMap((interval) => doorways.map((doorway) => intersectIntervals(interval, doorway)))
+      .filter((gap) => getIntervalLength(gap) > TOLERANCE);
     const pieces = splitIntoPieces(
       geometry,
-      doorways.concat(setbacks).flatMap(({ start, end }) => [start, end]),
+      gaps.concat(isFacade ? doorways : [], setbacks).flatMap(({ start, end }) => [start, end]),
       (distance) => {
         const piece = createWallPiece(geometry, distance, elevation - SLAB_THICKNESS, SLAB_THICKNESS);
+        if (gaps.some((gap) => isInInterval(distance, gap))) return { ...piece, height: 0 };
         const showsFloor = !isFacade || doorways.some((doorway) => isInInterval(distance, doorway));
         const isSetBack = setbacks.some((setback) => isInInterval(distance, setback));
         return {
@@ -109,6 +125,7 @@ const buildWallSlab = memoizeByReference(
       },
     );
     return pieces
+      .filter((piece) => piece.height > 0)
       .flatMap((piece) => buildConventionalWall(piece, []))
       .map((faces) => ({ elementId: geometry.wall.floorId, layer: 'slabs', faces }));
   },
@@ -124,12 +141,7 @@ export function getSlabSolids(project: Project, floorId: string): Solid[] {
   const rooms = getFloorEntities(project.rooms, floorId).filter((room) => !isOpenToBelow(project, room));
   const roomsById = new Map<string | null, Room>(rooms.map((room) => [room.id, room]));
 
-  const roomSlabs = rooms.map((room) => {
-    const roomVoids = voids.filter((polygon) =>
-      doBoundsIntersect(getBounds(polygon), getBounds(room.polygon)),
-    );
-    return buildRoomSlab(room, internArray(roomVoids), elevation);
-  });
+  const roomSlabs = rooms.map((room) => buildRoomSlab(room, getVoidsNear(voids, room.polygon), elevation));
   const wallSlabs = getFloorWalls(project, floorId)
     .walls.filter(hasVolume)
     .flatMap((geometry) => {
@@ -147,6 +159,7 @@ export function getSlabSolids(project: Project, floorId: string): Solid[] {
               adjacentRooms,
               geometry,
               getSetbacks(geometry, interiorBelow),
+              getVoidsNear(voids, geometry.outline),
               elevation,
             ),
           ]

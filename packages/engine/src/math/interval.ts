@@ -57,3 +57,11 @@ export function divideInterval({ start, end }: Interval, maxLength: number): num
     (_, index) => start + ((end - start) * (index + 1)) / partCount,
   );
 }
+
+/** Divides `interval` at the `positions` inside it. Returns the parts longer than TOLERANCE, in ascending order. */
+export function splitInterval(interval: Interval, positions: readonly number[]): Interval[] {
+  const cuts = positions
+    .filter((position) => isInInterval(position, interval))
+    .map((position) => ({ start: position, end: position }));
+  return subtractIntervals(interval, cuts);
+}
