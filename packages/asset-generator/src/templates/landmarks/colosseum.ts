@@ -1,0 +1,81 @@
+import { getUnitVector, roundPoint, type Point } from '@atrio/engine';
+
+import { scatterPlants, spaceEvenly, type FloorBuilder, type Template, type TemplateBuilder } from '../kit';
+
+interface Radii {
+  x: number;
+  y: number;
+}
+
+const ARENA: Radii = { x: 43.4, y: 27.4 };
+const SEATING: Radii = { x: 79, y: 63 };
+const PIAZZA: Radii = { x: 122, y: 104 };
+const PASSAGE_HALF_WIDTH = 2;
+const PODIUM_WALL = { materialId: 'travertine', innerFinishId: 'exposed', thickness: 0.6, height: 4.9 };
+
+function getEllipsePoints(radii: Radii, angles: number[]): Point[] {
+  return angles.map(getUnitVector).map(([x, y]) => roundPoint([x * radii.x, y * radii.y]));
+}
+
+/** Adds the wall that lines the arena and the four axial passages, in mirrored quadrants. */
+function addPodiumWalls(arena: FloorBuilder): void {
+  const quadrant: Point[] = [
+    [SEATING.x, PASSAGE_HALF_WIDTH],
+    [ARENA.x, PASSAGE_HALF_WIDTH],
+    ...getEllipsePoints(ARENA, spaceEvenly({ from: 14.6, to: 77, count: 7 })),
+    [PASSAGE_HALF_WIDTH, ARENA.y],
+    [PASSAGE_HALF_WIDTH, SEATING.y],
+  ];
+  for (const signX of [-1, 1]) {
+    for (const signY of [-1, 1])
+      arena.addWalls({ ...PODIUM_WALL, path: quadrant.map(([x, y]) => [signX * x, signY * y]) });
+  }
+}
+
+function addSurroundings(builder: TemplateBuilder, arena: FloorBuilder): void {
+  const archOfConstantine = { x: -122, y: -52, size: { width: 25.9, depth: 7.4, height: 21 } };
+  builder.addPaving('cobblestone', {
+    polygon: getEllipsePoints(PIAZZA, spaceEvenly({ from: 0, to: 351, count: 40 })),
+  });
+  builder.addPaving('cobblestone', { x: [-137, -107], y: [-170, 10] });
+  arena.addObjects('gateway-triumphal-triple', archOfConstantine);
+  arena.addRun('arcade-aqueduct', {
+    path: [
+      [-100, -160],
+      [-16, -160],
+    ],
+  });
+  arena.addRun('colonnade-straight', {
+    path: [
+      [-146, -20],
+      [-146, 40],
+    ],
+    scale: 2,
+  });
+  scatterPlants(arena, 'tree-stone-pine', { radii: [130, 190], angles: [-30, 160], count: 40, scale: 1.7 });
+  scatterPlants(arena, 'tree-cypress', { radii: [116, 128], angles: [235, 310], count: 12, scale: 1.6 });
+}
+
+export const colosseum: Template = {
+  id: 'colosseum',
+  name: { en: 'Colosseum', es: 'Coliseo' },
+  description: {
+    en: 'Rome’s great amphitheatre opened in AD 80 and held some 50,000 spectators. It appears as it stands today, with half of its outer wall and the hypogeum laid bare.',
+    es: 'El gran anfiteatro de Roma se inauguró en el año 80 y acogía a unos 50 000 espectadores. Aparece tal como está hoy, con media fachada en pie y el hipogeo a la vista.',
+  },
+  site: { latitude: 41.9, longitude: 12.5 },
+  cover: {
+    heading: 165,
+    pitch: -19,
+    focus: { target: [8, -4, 12], distance: 255 },
+    sun: { azimuth: 115, altitude: 34 },
+  },
+  buildProject(builder): void {
+    const arena = builder.addGroundFloor({ name: { en: 'Arena', es: 'Arena' }, height: 10.5 });
+    addPodiumWalls(arena);
+    for (const catalogId of ['amphitheater-facade-ruined', 'amphitheater-seating', 'amphitheater-arena']) {
+      arena.addObjects(catalogId, { x: 0, y: 0, z: 0 });
+    }
+    addSurroundings(builder, arena);
+  },
+};
