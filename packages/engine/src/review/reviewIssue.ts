@@ -14,6 +14,7 @@ const ISSUE_TYPES = {
   blockedStair: { severity: 'warning', elementKind: 'stair' },
   missingWindow: { severity: 'warning', elementKind: 'room' },
   uncoveredRoom: { severity: 'warning', elementKind: 'room' },
+  selfIntersectingRoof: { severity: 'warning', elementKind: 'roof' },
   blockedDoor: { severity: 'warning', elementKind: 'opening' },
   objectThroughWall: { severity: 'warning', elementKind: 'object' },
 } as const satisfies Record<string, { severity: ReviewSeverity; elementKind: ElementKind }>;

@@ -6,6 +6,7 @@ import { checkAccess } from './checks/checkAccess';
 import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
 import { checkRoofCoverage } from './checks/checkRoofCoverage';
+import { checkRoofOutlines } from './checks/checkRoofOutlines';
 import { checkStairs } from './checks/checkStairs';
 import { checkWallGaps } from './checks/checkWallGaps';
 import { checkWallOverlaps } from './checks/checkWallOverlaps';
@@ -18,6 +19,7 @@ const FLOOR_CHECKS = [
   checkOpenings,
   checkStairs,
   checkWindows,
+  checkRoofOutlines,
   checkRoofCoverage,
   checkObjects,
 ];

@@ -85,6 +85,10 @@ export default {
       title: '{{element}} has no window',
       detail: 'It has no free outside wall to put one on',
     },
+    selfIntersectingRoof: {
+      title: 'A roof outline crosses itself',
+      detail: 'Its shape and area may be wrong. Move its corners, or delete it and draw it again',
+    },
     uncoveredRoom: {
       title: '{{element}} is open to the sky',
       detail: '{{area}} has no roof. Cover it, or mark the room as outdoor',

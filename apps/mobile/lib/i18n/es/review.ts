@@ -93,6 +93,11 @@ export default {
       title: '{{element}} sin ventana',
       detail: 'No tiene un muro exterior libre donde abrirla',
     },
+    selfIntersectingRoof: {
+      title: 'El contorno de una cubierta se cruza',
+      detail:
+        'Su forma y su superficie pueden ser erróneas. Mueve sus esquinas, o elimínala y dibújala de nuevo',
+    },
     uncoveredRoom: {
       title: '{{element}} sin cubrir',
       detail: 'Hay {{area}} sin cubierta. Cúbrelos o marca la estancia como exterior',

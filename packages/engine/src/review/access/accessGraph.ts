@@ -9,7 +9,10 @@ import { getClippedOpeningSize, getWallOpenings } from '../../openings/openingQu
 import type { Opening } from '../../openings/openingSchema';
 import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
+import { findRoomAt } from '../../rooms/roomCommands';
 import type { Room } from '../../rooms/roomSchema';
+import { getStairGeometry } from '../../stairs/stairGeometry';
+import type { Stair } from '../../stairs/stairSchema';
 import type { WallSide } from '../../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../walls/wallGeometry';
 import { findWallAt } from '../../walls/wallQueries';
@@ -56,6 +59,7 @@ export class AccessGraph {
     const platforms = getPlatforms(project);
     this.platformIndex.load(platforms);
     platforms.forEach((platform) => this.connectPlatform(platform));
+    project.stairs.forEach((stair) => this.connectProtrudingStair(stair));
     project.floors.forEach(({ id }) =>
       getFloorWalls(project, id).walls.forEach((geometry) => this.connectAcrossWall(geometry)),
     );
@@ -125,6 +129,17 @@ export class AccessGraph {
     [...left, ...right].forEach((span) =>
       this.connectThreshold(span, { geometry, distance: (span.start + span.end) / 2, sill: 0 }),
     );
+  }
+
+  /** Connects an indoor stair whose top passes the outer wall, which `blockedStair` reports as the one cause. */
+  private connectProtrudingStair(stair: Stair): void {
+    const { project } = this;
+    const { lowerFloor, upperFloor, treads } = getStairGeometry(project, stair);
+    const points = treads.flatMap((tread) => tread.walkPoints);
+    const upperRooms = points.map((point) => findRoomAt(project, upperFloor.id, point));
+    const lastRoom = upperRooms.findLast((room) => room !== undefined);
+    const startsIndoors = findRoomAt(project, lowerFloor.id, points[0])?.isOutdoor === false;
+    if (startsIndoors && lastRoom && !upperRooms.at(-1)) this.components.joinNodes(stair, lastRoom);
   }
 
   private meetsGround({ floor, samplePoints, elevation }: Platform): boolean {

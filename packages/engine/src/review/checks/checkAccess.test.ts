@@ -196,6 +196,11 @@ describe('floor access', () => {
     expect(reviewProject(buildTwoFloorHouse(fields))).toEqual([]);
   });
 
+  it('reports only the stair when it runs through the outer wall', () => {
+    const issues = reviewProject(buildTwoFloorHouse({ stairs: [buildStair({ y: 17.5 })] }));
+    expect(issues.map((issue) => issue.code)).toEqual(['insufficientHeadroom', 'blockedStair']);
+  });
+
   it('reports a floor whose ramp ends short of it', () => {
     expect(
       getIssues(buildTwoFloorHouse({ ramps: [buildRamp({ slope: 10 })] }), 'floorWithoutAccess'),
