@@ -51,7 +51,7 @@ function isHit({ element, outline }: HitTarget, point: Point, tolerance: number)
 }
 
 /**
- * Returns the element of a floor's plan within `tolerance` meters of `point`, optionally among `kinds` only.
+ * Returns the element of a floor's plan within `tolerance` meters of `point`, among those that `isCandidate` accepts.
  * Narrow elements have priority over wide ones, and near ones over distant ones.
  */
 export function findElementAt(
@@ -59,11 +59,11 @@ export function findElementAt(
   floorId: string,
   point: Point,
   tolerance: number,
-  kinds?: readonly ElementKind[],
+  isCandidate: (element: ElementRef) => boolean = () => true,
 ): ElementRef | null {
   const hits = getHitIndex(project, floorId)
     .search(expandBounds(getBounds([point]), tolerance))
-    .filter((target) => (kinds?.includes(target.element.kind) ?? true) && isHit(target, point, tolerance));
+    .filter((target) => isCandidate(target.element) && isHit(target, point, tolerance));
   const topRank = Math.min(...hits.map(({ element }) => AREA_KINDS.indexOf(element.kind)));
   const hit = findMinimum(
     hits.filter(({ element }) => AREA_KINDS.indexOf(element.kind) === topRank),

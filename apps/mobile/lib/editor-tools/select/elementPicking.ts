@@ -2,11 +2,15 @@ import {
   type ElementKind,
   type ElementRef,
   findElementAt,
+  findEntity,
   getDistance,
   getElementOutline,
   getFloorGeometry,
+  getMountingType,
   getPolygonDistance,
+  isPointInRegion,
   type Point,
+  type Project,
 } from '@atrio/engine';
 
 import type { EditorContext } from '../editorTool';
@@ -17,25 +21,43 @@ const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
 /** Share of the touch radius within which a tap is directly on an element. */
 const DIRECT_HIT_RATIO = 0.25;
 
-export function findTappedElement(point: Point, context: EditorContext): ElementRef | null {
+function isCeilingItem(project: Project, { kind, id }: ElementRef): boolean {
+  const object = kind === 'object' ? findEntity(project, 'objects', id) : undefined;
+  return object !== undefined && getMountingType(object.catalogId) === 'ceiling';
+}
+
+/** Returns the element under `point`. At the center of a room, where its lamp hangs, it ignores ceiling items. */
+function findPointedElement(point: Point, context: EditorContext): ElementRef | null {
   const { project, floorId, selection } = context;
   // A selected roof is drawn from above and hides what lies beneath it.
   if (selection?.kind === 'roof') {
-    const roof = findElementAt(project, floorId, point, 0, ['roof']);
+    const roof = findElementAt(project, floorId, point, 0, ({ kind }) => kind === 'roof');
     if (roof) return roof;
   }
   const touchRadius = getTouchRadius(context);
-  const directHit = findElementAt(project, floorId, point, DIRECT_HIT_RATIO * touchRadius);
-  // The touch targets of its walls can cover all of a small room, so a room keeps its center.
-  const isRoomCenter = getFloorGeometry(project, floorId).rooms.some(
+  const centeredRoom = getFloorGeometry(project, floorId).rooms.find(
     ({ room, labelPosition }) =>
-      room.id === directHit?.id && getDistance(labelPosition, point) <= touchRadius,
-  );
-  if (isRoomCenter) return directHit;
-  const nearHit = findElementAt(project, floorId, point, touchRadius);
+      getDistance(labelPosition, point) <= touchRadius && isPointInRegion(point, room),
+  )?.room;
+  const isCandidate = (element: ElementRef): boolean => !centeredRoom || !isCeilingItem(project, element);
+  const directHit = findElementAt(project, floorId, point, DIRECT_HIT_RATIO * touchRadius, isCandidate);
+  // The touch targets of its walls can cover all of a small room, so a room keeps its center.
+  if (directHit && directHit.id === centeredRoom?.id) return directHit;
+  const nearHit = findElementAt(project, floorId, point, touchRadius, isCandidate);
   // The touch targets of furniture overlap each other and cover most of a room, so the direct hit decides.
   const involvesObject = directHit?.kind === 'object' || nearHit?.kind === 'object';
   return involvesObject ? (directHit ?? nearHit) : nearHit;
+}
+
+/** Returns the element that a tap selects. A second tap on it selects the ceiling item above it, if there is one. */
+export function findTappedElement(point: Point, context: EditorContext): ElementRef | null {
+  const { project, floorId, selection } = context;
+  const element = findPointedElement(point, context);
+  if (!element || element.id !== selection?.id || element.kind === 'roof') return element;
+  const tolerance = DIRECT_HIT_RATIO * getTouchRadius(context);
+  return (
+    findElementAt(project, floorId, point, tolerance, (other) => isCeilingItem(project, other)) ?? element
+  );
 }
 
 export function findDraggedElement(point: Point, context: EditorContext): ElementRef | null {
@@ -45,7 +67,7 @@ export function findDraggedElement(point: Point, context: EditorContext): Elemen
     getPolygonDistance(point, getElementOutline(project, selection)) <= getTouchRadius(context);
   // The walls and contents of a selected room remain draggable.
   if (isOnSelection && selection.kind !== 'room') return selection;
-  const element = findTappedElement(point, context);
+  const element = findPointedElement(point, context);
   if (element && !AREA_KINDS.includes(element.kind)) return element;
   return isOnSelection ? selection : null;
 }

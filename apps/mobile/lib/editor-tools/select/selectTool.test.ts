@@ -3,10 +3,11 @@ import {
   addEntity,
   findEntity,
   getBounds,
-  getElementOutline,
   getBoundsCenter,
+  getElementOutline,
   getRegionArea,
 } from '@atrio/engine';
+import { addTestObject } from '@test/builders/objects';
 import {
   buildDoor,
   buildGardenHouse,
@@ -77,6 +78,18 @@ describe('selecting', () => {
 
   it('pans from a room that is not selected', () => {
     expect(createDriver().pressPointer([2, 1.5]).feedback.allowsPan).toBe(true);
+  });
+});
+
+describe('a room with a lamp at its center', () => {
+  const project = addTestObject(buildRectangleProject(), 'ceiling-light', [2, 1.5]);
+
+  it('is selected by the first tap on its center', () => {
+    expect(createDriver(project).tapPoint([2, 1.5]).selection.kind).toBe('room');
+  });
+
+  it('passes the selection to the lamp on the second tap', () => {
+    expect(createDriver(project).tapPoint([2, 1.5]).tapPoint([2, 1.5]).selection.kind).toBe('object');
   });
 });
 
