@@ -1,4 +1,4 @@
-import { type Floor, type Point, type Project } from '@atrio/engine';
+import type { Floor, Point, Project } from '@atrio/engine';
 import { MathUtils } from 'three';
 
 import type { ProjectScene } from '../project-scene/projectScene';
@@ -6,8 +6,8 @@ import { getEntranceHeading } from '../walking/entrances';
 import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
 import { getWalkStart } from '../walking/walkStart';
 import { WalkWorld } from '../walking/walkWorld';
-import { interpolatePose, type CameraPose, type ViewAngles } from './cameraPose';
-import { NO_MOVEMENT, type MovementInput } from './firstPerson';
+import { type CameraPose, interpolatePose, type ViewAngles } from './cameraPose';
+import { type MovementInput, NO_MOVEMENT } from './firstPerson';
 import { FlyController } from './flyController';
 import { DEFAULT_FRAMING, frameBounds } from './orbit';
 import { OrbitController } from './orbitController';
@@ -156,8 +156,8 @@ export class CameraRig {
   }
 
   private createWalkController(previousController: WalkController | null): WalkController {
-    const { project, buildingBounds } = this.scene.contents;
-    const world = new WalkWorld(project);
+    const { project, architectureModels, buildingBounds } = this.scene.contents;
+    const world = new WalkWorld(project, architectureModels);
     return (
       previousController?.transferToWorld(world) ??
       new WalkController(world, getWalkStart(world, buildingBounds))

@@ -13,7 +13,7 @@ export interface PrimitivePlacement {
   pose: Matrix4;
 }
 
-function writePositions(target: Float32Array, source: AttributeView, matrix: Matrix4): void {
+export function writePositions(target: Float32Array, source: AttributeView, matrix: Matrix4): void {
   const { array, stride, scale } = source;
   const [xx, xy, xz, , yx, yy, yz, , zx, zy, zz] = matrix.elements.map((element) => element * scale);
   const [translationX, translationY, translationZ] = matrix.elements.slice(12);

@@ -16,12 +16,13 @@ import { buildGroundParts } from '../meshes/groundMeshes';
 import type { MeshPart } from '../meshes/meshPart';
 import { createPartMesh, type PartMesh } from '../meshes/partMesh';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
+import { loadArchitectureModels } from '../objects/architectureModels';
 import { buildObjectParts, isOutdoorObject } from '../objects/objectMeshes';
 import { getKnownObjects, getModelPose } from '../objects/objectPlacement';
 import {
+  type CompleteStep,
   createSubtask,
   createTaskScheduler,
-  type CompleteStep,
   type TaskOptions,
 } from '../tasks/taskScheduler';
 import { ProjectScene } from './projectScene';
@@ -113,6 +114,7 @@ export async function buildProjectScene(
   return new ProjectScene({
     project,
     meshesByPart,
+    architectureModels: await loadArchitectureModels(project, assets),
     uniforms,
     siteMap: terrainMaps.site,
     floorMaps: [terrainMaps, ...mapsByFloorId.values()].map((maps) => maps.floor),

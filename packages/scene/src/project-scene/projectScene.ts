@@ -1,11 +1,11 @@
 import { getTerrainBounds, type Point3, type Project } from '@atrio/engine';
 import {
+  type Box3,
+  type Mesh,
   NoToneMapping,
   PCFShadowMap,
   PerspectiveCamera,
   Scene,
-  type Box3,
-  type Mesh,
   type WebGLRenderer,
 } from 'three';
 
@@ -14,9 +14,9 @@ import { BACKDROP_COLOR, createShadowPlane, fitShadowPlane } from '../display/ba
 import {
   canCutPart,
   DEFAULT_DISPLAY_OPTIONS,
+  type DisplayOptions,
   getSingleFloorParts,
   getVisibleParts,
-  type DisplayOptions,
 } from '../display/displayOptions';
 import { DoorAnimator } from '../display/doorAnimator';
 import { getSectionPlane, SectionView } from '../display/sectionView';
@@ -32,6 +32,7 @@ import type { SceneUniforms } from '../materials/sceneUniforms';
 import { getPartBounds } from '../meshes/geometryBounds';
 import type { MeshPart } from '../meshes/meshPart';
 import { disposeMeshes, type PartMesh } from '../meshes/partMesh';
+import type { ArchitectureModels } from '../objects/architectureModels';
 
 /** The parameters that a renderer of a `ProjectScene` is created with. Sections need the stencil buffer. */
 export const RENDERER_PARAMETERS = { antialias: true, stencil: true, alpha: false };
@@ -44,6 +45,7 @@ const FOG_START_RATIO = 0.8;
 export interface SceneContents {
   project: Project;
   meshesByPart: Map<MeshPart, PartMesh>;
+  architectureModels: ArchitectureModels;
   uniforms: SceneUniforms;
   siteMap: PlanMap;
   floorMaps: PlanMap[];

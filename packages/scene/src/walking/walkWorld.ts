@@ -1,6 +1,8 @@
 import {
+  type Bounds,
   clampValue,
   expandBounds,
+  findMinimum,
   getBounds,
   getClosestSegmentPoint,
   getDirection,
@@ -12,18 +14,19 @@ import {
   interpolateValue,
   isPointInRegion,
   offsetPoint,
+  type Point,
+  type Point3,
+  type Project,
   rotatePoint,
   toPlanPoint,
   toPoint3,
   toRadians,
-  type Bounds,
-  type Point,
-  type Point3,
-  type Project,
 } from '@atrio/engine';
 import RBush from 'rbush';
 
-import { getBarriers, type Barrier } from './barriers';
+import type { ArchitectureModels } from '../objects/architectureModels';
+import { type BoundedCollider, createArchitectureColliders } from './architectureColliders';
+import { type Barrier, getBarriers } from './barriers';
 import { getPlatforms, type Platform } from './platforms';
 
 export const EYE_HEIGHT = 1.6;
@@ -44,8 +47,14 @@ const SLIDE_ANGLES = [0, 30, -30, 60, -60];
 export class WalkWorld {
   private readonly barrierIndex = new RBush<Bounds & Barrier>();
   private readonly platformIndex = new RBush<Bounds & Platform>();
+  private readonly colliderIndex = new RBush<BoundedCollider>();
 
-  constructor(readonly project: Project) {
+  /** The objects that have one of `architectureModels` stop the walker where they reach the eye. */
+  constructor(
+    readonly project: Project,
+    architectureModels: ArchitectureModels = new Map(),
+  ) {
+    this.colliderIndex.load(createArchitectureColliders(project, architectureModels));
     this.barrierIndex.load(
       getBarriers(project).map((barrier) => ({ ...barrier, ...getBounds([barrier.start, barrier.end]) })),
     );
@@ -75,7 +84,10 @@ export class WalkWorld {
     let candidate = point;
     for (let pushCount = 0; pushCount <= MAX_PUSH_COUNT; pushCount++) {
       const supportElevation = this.findSupportElevation(candidate, elevation);
-      const contact = this.findClosestContact(candidate, supportElevation ?? elevation);
+      const feetElevation = supportElevation ?? elevation;
+      const contact =
+        this.findBarrierContact(candidate, feetElevation) ??
+        this.findArchitectureContact(candidate, feetElevation);
       if (!contact) {
         const canStand =
           supportElevation !== null && !this.isObstructed(candidate, supportElevation, MAX_STEP_HEIGHT);
@@ -123,8 +135,18 @@ export class WalkWorld {
     });
   }
 
+  /** Returns the closest point of the architecture pieces at eye height that is within the walker's radius. */
+  private findArchitectureContact(point: Point, elevation: number): Point | undefined {
+    const bounds = expandBounds(getBounds([point]), WALKER_RADIUS);
+    const contacts = this.colliderIndex
+      .search(bounds)
+      .flatMap(({ collider }) => collider.searchSection(bounds, elevation + EYE_HEIGHT))
+      .map((segment) => getClosestSegmentPoint(point, ...segment));
+    return findMinimum(contacts, (contact) => getDistance(point, contact), WALKER_RADIUS);
+  }
+
   /** Returns the closest point of the barriers that intersect the walker's body. */
-  private findClosestContact(point: Point, elevation: number): Point | null {
+  private findBarrierContact(point: Point, elevation: number): Point | null {
     let closestContact: Point | null = null;
     let minDistance = WALKER_RADIUS;
     for (const barrier of this.barrierIndex.search(expandBounds(getBounds([point]), WALKER_RADIUS))) {
