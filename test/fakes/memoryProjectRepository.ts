@@ -3,10 +3,10 @@ import { getImageIds, parseStoredProject, serializeProject, type StoredImage } f
 import {
   summarizeProject,
   type ProjectRepository,
-  type ProjectSummary,
+  type ListedProject,
 } from '@/lib/services/projectRepository';
 
-export type ProjectRows = Map<string, { summary: ProjectSummary; document: string; imageIds: string[] }>;
+export type ProjectRows = Map<string, { summary: ListedProject; document: string; imageIds: string[] }>;
 
 export function createMemoryProjectRepository(rows: ProjectRows): ProjectRepository {
   const images = new Map<string, StoredImage>();

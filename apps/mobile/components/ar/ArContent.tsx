@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState, Screen } from '@/components/ui';
+import { LoadingView, Screen } from '@/components/ui';
 
 import { useArState } from './arContext';
 import { ArNotice } from './ArNotice';
@@ -26,7 +26,7 @@ export function ArContent(): ReactNode {
     default:
       return (
         <Screen title={t('title')} isScrollable={false}>
-          {status === 'checking' ? <LoadingState /> : <ArNotice status={status} />}
+          {status === 'checking' ? <LoadingView /> : <ArNotice status={status} />}
         </Screen>
       );
   }

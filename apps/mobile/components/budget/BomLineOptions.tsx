@@ -2,7 +2,7 @@ import { type BomLine, formatUnitPrice, setBomLineExcluded } from '@atrio/engine
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, ListRow, SectionHeader, SwitchRow } from '@/components/ui';
+import { AppText, ListRow, SectionHeading, SwitchRow } from '@/components/ui';
 import { useApplyCommand } from '@/lib/hooks';
 
 import { useBudgetFormat } from './useBudgetFormat';
@@ -32,7 +32,7 @@ export function BomLineOptions({ line }: { line: BomLine }): ReactNode {
           onPress={() => resetPrice(line.itemId)}
         />
       )}
-      <SectionHeader
+      <SectionHeading
         title={t('line.elements')}
         trailing={
           <AppText variant="caption" color="textSecondary">

@@ -2,7 +2,7 @@ import { type Budget, createBudgetCsv, createFileName } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeFailure, type Notice } from '@/components/projects/describeFailure';
+import { getFailureNotice, type Notice } from '@/components/projects/getFailureNotice';
 import { Dialog, IconButton } from '@/components/ui';
 import { useServices } from '@/lib/hooks';
 
@@ -31,7 +31,7 @@ export function ShareCsvButton({ budget, title }: ShareCsvButtonProps): ReactNod
       const uri = await fileStorage.writeFile(fileName, [createBudgetCsv(budget, title, format)]);
       await shareSheet.shareFile(uri, CSV_MIME_TYPE);
     } catch (error) {
-      setFailure(describeFailure(error));
+      setFailure(getFailureNotice(error));
     }
     setIsSharing(false);
   }

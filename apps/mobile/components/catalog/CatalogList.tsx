@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SectionHeader } from '@/components/ui';
+import { SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { type CatalogRow, createCatalogRows, type ItemGroup } from '@/lib/catalog/catalogRows';
 
@@ -36,7 +36,7 @@ export function CatalogList({ groups, onSelect }: CatalogListProps): ReactNode {
   }, [groups]);
 
   function renderRow({ item: row }: { item: CatalogRow }): ReactElement {
-    if (row.type === 'heading') return <SectionHeader title={row.title} />;
+    if (row.type === 'heading') return <SectionHeading title={row.title} />;
     return (
       <View style={styles.row}>
         {row.items.map((item, columnIndex) => (

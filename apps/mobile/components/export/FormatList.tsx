@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, type IconName, RadioRow, SectionHeader } from '@/components/ui';
+import { Icon, type IconName, RadioRow, SectionHeading } from '@/components/ui';
 import type { ExportFormat } from '@/lib/export/exportOptions';
 
 import { FormatOptions, type FormatOptionsProps } from './FormatOptions';
@@ -36,7 +36,7 @@ export function FormatList({ options, onChange, scaleLabel }: FormatListProps): 
 
   return FORMAT_GROUPS.map(({ name, formats }) => (
     <Fragment key={name}>
-      <SectionHeader title={t(`groups.${name}`)} />
+      <SectionHeading title={t(`groups.${name}`)} />
       {formats.map((format) => {
         const isSelected = format === options.format;
         return (

@@ -2,7 +2,7 @@ import type { Sh3dImport } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SectionHeader, Sheet } from '@/components/ui';
+import { Button, SectionHeading, Sheet } from '@/components/ui';
 import { navigateToProject } from '@/lib/navigation';
 import { groupByReason } from '@/lib/projects/importSummary';
 
@@ -32,13 +32,13 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
       onClose={onClose}
       footer={<Button label={t('summary.open')} onPress={openProject} />}
     >
-      <SectionHeader title={t('summary.imported')} />
+      <SectionHeading title={t('summary.imported')} />
       <ImportedElements project={project} />
-      {skippedItems.length > 0 && <SectionHeader title={t('summary.skipped')} />}
+      {skippedItems.length > 0 && <SectionHeading title={t('summary.skipped')} />}
       {groupByReason(skippedItems).map((group) => (
         <ReasonRow key={group.reason} title={t(`skipReasons.${group.reason}`)} group={group} tone="warning" />
       ))}
-      {adjustedItems.length > 0 && <SectionHeader title={t('summary.adjusted')} />}
+      {adjustedItems.length > 0 && <SectionHeading title={t('summary.adjusted')} />}
       {groupByReason(adjustedItems).map((group) => (
         <ReasonRow
           key={group.reason}

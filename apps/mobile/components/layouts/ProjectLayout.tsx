@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorState, LoadingState } from '@/components/ui';
+import { Button, ErrorState, LoadingView } from '@/components/ui';
 import { useAsyncValue } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateHome } from '@/lib/navigation';
@@ -26,7 +26,7 @@ export function ProjectLayout(): ReactNode {
     ),
   );
 
-  if (result.status === 'loading') return <LoadingState message={t('opening')} />;
+  if (result.status === 'loading') return <LoadingView message={t('opening')} />;
   if (result.status === 'loaded') return <ProjectStack initialProject={result.value} />;
 
   const cause = result.error instanceof ProjectNotFoundError ? 'missing' : 'unreadable';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ImportSummarySheet } from '@/components/importing/ImportSummarySheet';
 import { Dialog } from '@/components/ui';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
-import type { ProjectSummary } from '@/lib/services/projectRepository';
+import type { ListedProject } from '@/lib/services/projectRepository';
 import { showToast } from '@/lib/stores/toastStore';
 
 import { LibraryMenu } from './LibraryMenu';
@@ -18,7 +18,7 @@ export type LibraryOverlayState =
   | { kind: 'newProject' }
   | { kind: 'libraryMenu' }
   | { kind: 'importSummary'; result: Sh3dImport }
-  | { kind: 'projectMenu' | 'rename' | 'delete'; summary: ProjectSummary };
+  | { kind: 'projectMenu' | 'rename' | 'delete'; summary: ListedProject };
 
 interface LibraryOverlayProps {
   overlay: LibraryOverlayState;
@@ -43,13 +43,13 @@ export function LibraryOverlay({
     onOverlayChange(null);
   }
 
-  async function renameProject(summary: ProjectSummary, name: string): Promise<void> {
+  async function renameProject(summary: ListedProject, name: string): Promise<void> {
     if (name === summary.name) return;
     await library.renameProject(summary.id, name);
     onLibraryChange();
   }
 
-  async function deleteProject(summary: ProjectSummary): Promise<void> {
+  async function deleteProject(summary: ListedProject): Promise<void> {
     closeOverlay();
     await library.deleteProject(summary.id);
     showToast({ message: t('deleted') });

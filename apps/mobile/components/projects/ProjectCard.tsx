@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, PictureCard } from '@/components/ui';
 import { useLanguage } from '@/lib/hooks';
 import { navigateToProject } from '@/lib/navigation';
-import type { ProjectSummary } from '@/lib/services/projectRepository';
+import type { ListedProject } from '@/lib/services/projectRepository';
 
 import { formatUpdateDate } from './formatUpdateDate';
 import { ProjectThumbnail } from './ProjectThumbnail';
 
 interface ProjectCardProps {
-  summary: ProjectSummary;
-  onOpenMenu: (summary: ProjectSummary) => void;
+  summary: ListedProject;
+  onOpenMenu: (summary: ListedProject) => void;
 }
 
 export function ProjectCard({ summary, onOpenMenu }: ProjectCardProps): ReactNode {

@@ -3,17 +3,17 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import type { ProjectSummary } from '@/lib/services/projectRepository';
+import type { ListedProject } from '@/lib/services/projectRepository';
 
 import { ProjectCard } from './ProjectCard';
 
 interface ProjectListProps {
-  summaries: ProjectSummary[];
-  onOpenMenu: (summary: ProjectSummary) => void;
+  summaries: ListedProject[];
+  onOpenMenu: (summary: ListedProject) => void;
 }
 
 export function ProjectList({ summaries, onOpenMenu }: ProjectListProps): ReactNode {
-  const listRef = useRef<FlashListRef<ProjectSummary>>(null);
+  const listRef = useRef<FlashListRef<ListedProject>>(null);
   const firstProjectId = summaries[0].id;
 
   // A project that was just added, renamed or edited becomes the first.

@@ -7,13 +7,13 @@ import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateToProject } from '@/lib/navigation';
 import { appendNameSuffix } from '@/lib/projects/projectNames';
 import { shareProjectFile } from '@/lib/projects/projectSharing';
-import type { ProjectSummary } from '@/lib/services/projectRepository';
+import type { ListedProject } from '@/lib/services/projectRepository';
 import { showToast } from '@/lib/stores/toastStore';
 
 import type { RunLibraryTask } from './useLibraryTask';
 
 interface ProjectMenuProps {
-  summary: ProjectSummary;
+  summary: ListedProject;
   runTask: RunLibraryTask;
   onRename: () => void;
   onDelete: () => void;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, NoticeBanner, TextField } from '@/components/ui';
 import { parseProjectName } from '@/lib/projects/projectNames';
 
-import { describeFailure, type Notice } from './describeFailure';
+import { getFailureNotice, type Notice } from './getFailureNotice';
 
 interface ProjectNameDialogProps {
   title: string;
@@ -40,7 +40,7 @@ export function ProjectNameDialog({
       await onSubmit(name);
       onClose();
     } catch (error) {
-      setFailure(describeFailure(error));
+      setFailure(getFailureNotice(error));
       setIsBusy(false);
     }
   }

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import { AppText, Icon } from '@/components/ui';
-import type { ProjectSummary } from '@/lib/services/projectRepository';
+import type { ListedProject } from '@/lib/services/projectRepository';
 
 import { useThumbnail } from './useThumbnail';
 
 const PLACEHOLDER_ICON_SIZE = 40;
 
 interface ProjectThumbnailProps {
-  summary: ProjectSummary;
+  summary: ListedProject;
 }
 
 export function ProjectThumbnail({ summary }: ProjectThumbnailProps): ReactNode {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { CancellationError } from '@/lib/runInSlices';
 
-import { describeFailure, type Notice } from './describeFailure';
+import { getFailureNotice, type Notice } from './getFailureNotice';
 
 interface TaskProgress {
   title: string;
@@ -31,7 +31,7 @@ export function useLibraryTask(onTaskEnd: () => void): LibraryTaskState {
     try {
       setNotice((await task(setProgress)) ?? null);
     } catch (error) {
-      if (!(error instanceof CancellationError)) setNotice(describeFailure(error));
+      if (!(error instanceof CancellationError)) setNotice(getFailureNotice(error));
     } finally {
       setProgress(null);
       onTaskEnd();

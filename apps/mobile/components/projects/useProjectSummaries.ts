@@ -4,10 +4,10 @@ import { useCallback } from 'react';
 import { useAsyncValue, type AsyncValue } from '@/lib/hooks/useAsyncValue';
 import { useAutosaveStoreApi } from '@/lib/hooks/useAutosave';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
-import type { ProjectSummary } from '@/lib/services/projectRepository';
+import type { ListedProject } from '@/lib/services/projectRepository';
 
 /** Returns the project list, which is kept current while the screen is focused. */
-export function useProjectSummaries(): AsyncValue<ProjectSummary[]> {
+export function useProjectSummaries(): AsyncValue<ListedProject[]> {
   const autosaveStore = useAutosaveStoreApi();
   const summaries = useAsyncValue(useProjectLibrary().listProjects);
   const { reload } = summaries;

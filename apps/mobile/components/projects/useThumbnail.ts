@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useLanguage, useServices } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
-import type { ProjectSummary } from '@/lib/services/projectRepository';
+import type { ListedProject } from '@/lib/services/projectRepository';
 import { createTaskQueue } from '@/lib/storage/taskQueue';
 
 import { useThumbnailRenderer } from './useThumbnailRenderer';
@@ -13,7 +13,7 @@ type Thumbnail = { status: 'ready'; uri: string } | { status: 'loading' | 'empty
 const enqueueTask = createTaskQueue();
 
 /** Returns the cached thumbnail of a project, and renders it if the project has changed since. */
-export function useThumbnail({ id, updatedAt }: ProjectSummary): Thumbnail {
+export function useThumbnail({ id, updatedAt }: ListedProject): Thumbnail {
   const { thumbnailCache } = useServices();
   const library = useProjectLibrary();
   const language = useLanguage();

@@ -14,7 +14,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlanPreview } from '@/components/plan-editor/rendering/PlanPreview';
 import { useFloorName, useRoomName } from '@/components/plan-editor/useElementNames';
-import { SectionHeader } from '@/components/ui';
+import { SectionHeading } from '@/components/ui';
 import { colors, radius, spacing } from '@/constants/theme';
 import { fitViewport, insetRect } from '@/lib/editor-tools/viewport';
 import { useDisplayFormat } from '@/lib/hooks';
@@ -71,7 +71,7 @@ export function FloorMap({ project, floor, issues, firstIssueNumber }: FloorMapP
 
   return (
     <View>
-      <SectionHeader title={floorName} />
+      <SectionHeading title={floorName} />
       <View accessible role="img" aria-label={t('floorMap', { floor: floorName })} style={styles.card}>
         <PlanPreview
           primitives={primitives}

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LoadingState } from '@/components/ui';
+import { LoadingView } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ReviewEntry, ReviewReport } from '@/lib/review/reviewReport';
 
@@ -66,7 +66,7 @@ export function IssueList({ report: { project, issues, entries }, onLoadMore }: 
         )
       }
       ListHeaderComponent={<IssueSummary issues={issues} />}
-      ListFooterComponent={hasMore ? <LoadingState /> : null}
+      ListFooterComponent={hasMore ? <LoadingView /> : null}
       onEndReached={hasMore ? onLoadMore : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { Button, EmptyState, ErrorState, LoadingView } from '@/components/ui';
 import { navigateBack } from '@/lib/navigation';
 
 import { IssueList } from './IssueList';
@@ -15,7 +15,7 @@ export function ReviewContent(): ReactNode {
   const [maxEntryCount, setMaxEntryCount] = useState(PAGE_SIZE);
   const report = useReviewReport({ maxEntryCount });
 
-  if (report.status === 'loading') return <LoadingState message={t('loading')} />;
+  if (report.status === 'loading') return <LoadingView message={t('loading')} />;
   if (report.status === 'failed')
     return <ErrorState title={t('failure.title')} message={t('failure.message')} onRetry={report.reload} />;
 

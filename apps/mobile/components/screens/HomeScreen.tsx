@@ -9,7 +9,7 @@ import { useImageCleanup } from '@/components/projects/useImageCleanup';
 import { useLibraryTask } from '@/components/projects/useLibraryTask';
 import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
 import { TemplateGallery } from '@/components/templates/TemplateGallery';
-import { Button, ErrorState, IconButton, LoadingState, Screen, Tabs } from '@/components/ui';
+import { Button, ErrorState, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
 import { useBackHandler } from '@/lib/hooks';
 import { navigateToSettings } from '@/lib/navigation';
 
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
   }
 
   function renderProjects(): ReactNode {
-    if (summaries.status === 'loading') return <LoadingState />;
+    if (summaries.status === 'loading') return <LoadingView />;
     if (summaries.status === 'failed') {
       return (
         <ErrorState

@@ -7,7 +7,7 @@ import { CurrencyPicker } from '@/components/budget/CurrencyPicker';
 import { PriceListRow } from '@/components/budget/PriceListRow';
 import { PriceNotices } from '@/components/budget/PriceNotices';
 import { PriceRowList } from '@/components/budget/PriceRowList';
-import { Button, EmptyState, ListRow, Screen, SearchField, SectionHeader, Tabs } from '@/components/ui';
+import { Button, EmptyState, ListRow, Screen, SearchField, SectionHeading, Tabs } from '@/components/ui';
 import { ResetAllButton } from '@/components/budget/ResetAllButton';
 import { spacing } from '@/constants/theme';
 import { groupPriceList, type PriceListSection, searchPriceList } from '@/lib/budget/priceListSections';
@@ -24,7 +24,7 @@ function createSectionRows({ title, entries }: PriceListSection): Row[] {
 
 function renderRow(row: Row, onFocus: () => void): ReactElement {
   return row.type === 'section' ? (
-    <SectionHeader title={row.title} />
+    <SectionHeading title={row.title} />
   ) : (
     <PriceListRow item={row.entry} onFocus={onFocus} />
   );

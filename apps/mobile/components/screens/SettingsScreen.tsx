@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { LanguageRows } from '@/components/settings/LanguageRows';
 import { LocationPermissionRow } from '@/components/settings/LocationPermissionRow';
 import { PaletteChoice } from '@/components/settings/PaletteChoice';
-import { AppText, NoticeBanner, RadioRow, Screen, SectionHeader } from '@/components/ui';
+import { AppText, NoticeBanner, RadioRow, Screen, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSettings } from '@/lib/hooks';
 import type { Settings } from '@/lib/stores/settingsStore';
@@ -30,10 +30,10 @@ export function SettingsScreen({ projectSettings, onChange }: SettingsScreenProp
 
   return (
     <Screen title={t('title')}>
-      <SectionHeader title={t('language.title')} />
+      <SectionHeading title={t('language.title')} />
       <LanguageRows value={language} onChange={(value) => changeSettings({ language: value })} />
 
-      <SectionHeader title={t('units.title')} />
+      <SectionHeading title={t('units.title')} />
       {UNIT_SYSTEMS.map((value) => (
         <RadioRow
           key={value}
@@ -44,13 +44,13 @@ export function SettingsScreen({ projectSettings, onChange }: SettingsScreenProp
         />
       ))}
 
-      <SectionHeader title={t('palette.title')} />
+      <SectionHeading title={t('palette.title')} />
       <PaletteChoice value={palette} onChange={(value) => changeSettings({ palette: value })} />
       <AppText variant="caption" color="textSecondary" style={styles.note}>
         {t(projectSettings ? 'scope.openProject' : 'scope.newProjects')}
       </AppText>
 
-      <SectionHeader title={t('location.title')} />
+      <SectionHeading title={t('location.title')} />
       <LocationPermissionRow />
       <NoticeBanner tone="neutral" icon="lock-closed-outline" message={t('privacy')} style={styles.note} />
     </Screen>

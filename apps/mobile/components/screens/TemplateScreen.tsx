@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { TemplateActions } from '@/components/templates/TemplateActions';
 import { TemplateOverview } from '@/components/templates/TemplateOverview';
 import { TemplatePlans } from '@/components/templates/TemplatePlans';
-import { Button, ErrorState, LoadingState, NoticeBanner, Screen, SectionHeader } from '@/components/ui';
+import { Button, ErrorState, LoadingView, NoticeBanner, Screen, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useAsyncValue, useLanguage } from '@/lib/hooks';
 import { navigateHome } from '@/lib/navigation';
@@ -36,8 +36,8 @@ export function TemplateScreen(): ReactNode {
   return (
     <Screen title={template.summary.name[language]} footer={<TemplateActions projectId={projectId} />}>
       <TemplateOverview template={template} />
-      <SectionHeader title={t('plans')} />
-      {project.status === 'loading' && <LoadingState />}
+      <SectionHeading title={t('plans')} />
+      {project.status === 'loading' && <LoadingView />}
       {project.status === 'failed' && (
         <NoticeBanner
           tone="danger"

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeFailure, type Notice } from '@/components/projects/describeFailure';
+import { getFailureNotice, type Notice } from '@/components/projects/getFailureNotice';
 import { Button, Dialog } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
@@ -27,7 +27,7 @@ export function TemplateActions({ projectId }: { projectId: string }): ReactNode
       replaceWithProject(copy.id);
       showToast({ message: t('copySaved') });
     } catch (error) {
-      setFailure(describeFailure(error));
+      setFailure(getFailureNotice(error));
       setIsSaving(false);
     }
   }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LoadingState, Screen } from '@/components/ui';
+import { LoadingView, Screen } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { getEnvironment } from '@/lib/viewer/environmentSettings';
 
@@ -83,7 +83,7 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
         </>
       ) : (
         <Screen title={t('title')} isScrollable={false}>
-          <LoadingState message={t('states.building')} progress={progress ?? 0} />
+          <LoadingView message={t('states.building')} progress={progress ?? 0} />
         </Screen>
       )}
     </View>

@@ -36,7 +36,7 @@ const STATUS_BY_PERMISSION: Record<PermissionStatus, ArStatus> = {
   undetermined: 'permissionRequired',
 };
 
-function getFailureStatus(error: unknown): ArFailureStatus {
+function classifyFailure(error: unknown): ArFailureStatus {
   if (error instanceof StorageFullError) return 'storageFull';
   return error instanceof ArModelTooLargeError ? 'modelTooLarge' : 'sessionFailed';
 }
@@ -193,6 +193,6 @@ export class ArController {
 
   private handleFailure(error: unknown): void {
     console.warn('The AR session failed', error);
-    this.setStatus(getFailureStatus(error));
+    this.setStatus(classifyFailure(error));
   }
 }

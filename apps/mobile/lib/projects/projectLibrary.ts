@@ -7,7 +7,7 @@ import {
   type StoredImage,
 } from '@atrio/engine';
 
-import { summarizeProject, type ProjectSummary } from '../services/projectRepository';
+import { summarizeProject, type ListedProject } from '../services/projectRepository';
 import type { Services } from '../services/services';
 import type { AutosaveStore } from '../stores/autosaveStore';
 
@@ -20,7 +20,7 @@ export class ProjectNotFoundError extends Error {
 
 /** The user's projects, including edits that are not saved yet. A failed operation changes nothing. */
 export interface ProjectLibrary {
-  listProjects(): Promise<ProjectSummary[]>;
+  listProjects(): Promise<ListedProject[]>;
   loadProject(id: string): Promise<Project>;
   /** Returns the id of the new project. */
   createProject(input: Omit<NewProjectInput, 'id'>): Promise<string>;

@@ -1,6 +1,6 @@
 import type { Project, StoredImage } from '@atrio/engine';
 
-export interface ProjectSummary {
+export interface ListedProject {
   id: string;
   name: string;
   floorCount: number;
@@ -9,7 +9,7 @@ export interface ProjectSummary {
 
 export interface ProjectRepository {
   /** Returns the most recently updated project first, without reading any document. */
-  listProjects(): Promise<ProjectSummary[]>;
+  listProjects(): Promise<ListedProject[]>;
   /** Returns null for an unknown `id`, and rejects with ProjectFileError for an unreadable document. */
   loadProject(id: string): Promise<Project | null>;
   /** Inserts or replaces `projects` and inserts `newImages`, all or none. Rejects with StorageFullError on a full disk. */
@@ -21,7 +21,7 @@ export interface ProjectRepository {
   deleteUnusedImages(retainedIds: string[]): Promise<void>;
 }
 
-export function summarizeProject({ id, name, floors, updatedAt }: Project): ProjectSummary {
+export function summarizeProject({ id, name, floors, updatedAt }: Project): ListedProject {
   // Timestamps are converted to UTC so that they sort as text.
   return { id, name, floorCount: floors.length, updatedAt: new Date(updatedAt).toISOString() };
 }

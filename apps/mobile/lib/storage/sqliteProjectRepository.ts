@@ -6,7 +6,7 @@ import {
   type StoredImage,
 } from '@atrio/engine';
 
-import { summarizeProject, type ProjectRepository, type ProjectSummary } from '../services/projectRepository';
+import { summarizeProject, type ProjectRepository, type ListedProject } from '../services/projectRepository';
 import { StorageFullError } from '../services/storageFullError';
 import { migrateDatabase } from './migrations';
 import { runTransaction, type SqlDatabase } from './sqlDatabase';
@@ -75,7 +75,7 @@ export function createSqliteProjectRepository(openDatabase: () => Promise<SqlDat
   }
 
   return {
-    listProjects: () => runOperation((database) => database.getAllAsync<ProjectSummary>(LIST_SQL, [])),
+    listProjects: () => runOperation((database) => database.getAllAsync<ListedProject>(LIST_SQL, [])),
     async loadProject(id) {
       const rows = await runOperation((database) =>
         database.getAllAsync<{ document: string }>('SELECT document FROM projects WHERE id = ?', [id]),

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, PictureChoice, type PictureOption, SectionHeader } from '@/components/ui';
+import { Button, PictureChoice, type PictureOption, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 import { showToast } from '@/lib/stores/toastStore';
@@ -70,7 +70,7 @@ export function MaterialPicker({
 
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={label}
         trailing={
           <Button

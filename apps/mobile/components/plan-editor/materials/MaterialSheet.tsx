@@ -9,7 +9,7 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChipRow, PictureChoice, type PictureOption, SectionHeader, Sheet } from '@/components/ui';
+import { ChipRow, PictureChoice, type PictureOption, SectionHeading, Sheet } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 
@@ -82,7 +82,7 @@ export function MaterialSheet({
           .filter((section) => filter === 'all' || section.value === filter)
           .map((section) => (
             <Fragment key={section.value}>
-              <SectionHeader title={section.label} />
+              <SectionHeading title={section.label} />
               {renderGrid(createMaterialOptions(section.materials, language))}
             </Fragment>
           ))}

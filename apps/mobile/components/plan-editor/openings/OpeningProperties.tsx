@@ -15,7 +15,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldRow, LengthField, SectionHeader, SegmentedControl, SwitchRow } from '@/components/ui';
+import { Button, FieldRow, LengthField, SectionHeading, SegmentedControl, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useLanguage, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../features/editorFeature';
@@ -96,9 +96,9 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
           )}
         </FieldRow>
       )}
-      <SectionHeader title={t('opening.style')} />
+      <SectionHeading title={t('opening.style')} />
       <OpeningStyleChoice kind={opening.kind} styleId={opening.styleId} onChange={selectStyle} />
-      <SectionHeader title={t('opening.kind')} />
+      <SectionHeading title={t('opening.kind')} />
       <FieldRow>
         <SegmentedControl
           accessibilityLabel={t('opening.kind')}

@@ -1,7 +1,7 @@
 import { getSortedFloors } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
-import { ChipRow, SectionHeader } from '@/components/ui';
+import { ChipRow, SectionHeading } from '@/components/ui';
 import { useProject } from '@/lib/hooks';
 
 import { useFloorName } from '../useElementNames';
@@ -22,7 +22,7 @@ export function FloorChoice({ label, floorId, excludedFloorId, onChange }: Floor
   if (options.length === 0) return null;
   return (
     <>
-      <SectionHeader title={label} />
+      <SectionHeading title={label} />
       <ChipRow options={options} value={floorId} onChange={onChange} accessibilityLabel={label} />
     </>
   );

@@ -2,7 +2,7 @@ import { type CommandResult, MAX_COORDINATE, normalizeDegrees } from '@atrio/eng
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldRow, LengthField, NumberField, SectionHeader } from '@/components/ui';
+import { Button, FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
 
 interface PoseFieldsProps {
   pose: { x: number; y: number; rotation: number };
@@ -17,7 +17,7 @@ export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactEl
   const commitRotation = (degrees: number): CommandResult => onRotate(normalizeDegrees(degrees));
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('position')}
         trailing={
           <Button

@@ -2,7 +2,7 @@ import { RAILING_STYLES, type RailingStyle } from '@atrio/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionHeader, SegmentedControl } from '@/components/ui';
+import { SectionHeading, SegmentedControl } from '@/components/ui';
 
 interface RailingChoiceProps {
   railing: RailingStyle;
@@ -14,7 +14,7 @@ export function RailingChoice({ railing, onChange }: RailingChoiceProps): ReactE
   const options = RAILING_STYLES.map((value) => ({ value, label: t(`railing.${value}`) }));
   return (
     <>
-      <SectionHeader title={t('railing.label')} />
+      <SectionHeading title={t('railing.label')} />
       <SegmentedControl
         options={options}
         value={railing}

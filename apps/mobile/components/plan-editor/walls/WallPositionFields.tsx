@@ -11,7 +11,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, LengthField, NumberField, SectionHeader } from '@/components/ui';
+import { FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
 import { useApplyCommand } from '@/lib/hooks';
 
 export function WallPositionFields({ wall }: { wall: Wall }): ReactNode {
@@ -25,7 +25,7 @@ export function WallPositionFields({ wall }: { wall: Wall }): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('wall.position')} />
+      <SectionHeading title={t('wall.position')} />
       {corners.map(({ end, point, xLabel, yLabel }) => (
         <FieldRow key={end}>
           <LengthField

@@ -10,7 +10,7 @@ interface SectionHeaderProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNode {
+export function SectionHeading({ title, trailing }: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <MarqueeText role="heading" variant="label" color="textSecondary">

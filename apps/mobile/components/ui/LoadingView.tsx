@@ -13,7 +13,7 @@ interface LoadingStateProps {
   progress?: number;
 }
 
-export function LoadingState({ message, progress }: LoadingStateProps): ReactNode {
+export function LoadingView({ message, progress }: LoadingStateProps): ReactNode {
   const { t } = useTranslation();
   const label = message ?? t('loading');
   return (

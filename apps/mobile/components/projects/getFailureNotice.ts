@@ -9,7 +9,7 @@ export interface Notice {
 }
 
 /** Returns the user's description of a failed library operation. */
-export function describeFailure(error: unknown): Notice {
+export function getFailureNotice(error: unknown): Notice {
   if (error instanceof StorageFullError) {
     return { title: i18n.t('storageFull.title'), message: i18n.t('storageFull.message') };
   }
