@@ -4,18 +4,21 @@ import { SLAB_THICKNESS } from '../floors/floorSchema';
 import {
   createCenteredInterval,
   doIntervalsOverlap,
+  getIntervalLength,
   intersectIntervals,
   type Interval,
+  splitInterval,
   subtractIntervals,
 } from '../math/interval';
 import type { Point, Point3 } from '../math/point';
-import { clampValue, interpolateValue } from '../math/scalar';
+import { clampValue, interpolateValue, TOLERANCE } from '../math/scalar';
 import { normalizeVector3 } from '../math/vector3';
 import type { Face } from '../solids/solid';
 import { extrudeProfile, getCutDistance } from '../walls/wallExtrusion';
 import type { WallCut } from '../walls/wallGeometry';
 import { hasCenterVertex } from '../walls/wallOutline';
 import type { WallPiece } from '../walls/wallPieces';
+import { type Gable, type GableStyle, getDistancesBelowRake } from './gable';
 import { clipArea, getProfileArea, isSharpCorner, type WallArea } from './wallMembers';
 
 interface SectionPoint {
@@ -33,6 +36,8 @@ const CORNER_PROJECTION = 0.22;
 /** Logs continue into the slab above, so that a crossed corner has no gap there. */
 const SLAB_PENETRATION = SLAB_THICKNESS - 0.02;
 const SPANDREL_THICKNESS_RATIO = 0.6;
+/** Thinner than the joint between two logs, so that it shows only beyond their ends. */
+const GABLE_CORE_THICKNESS_RATIO = 0.4;
 
 /** Returns the part of a log's cross-section within `heights`: up the left side, then down the right side. */
 function createSection({ geometry }: WallPiece, axisHeight: number, heights: Interval): SectionPoint[] {
@@ -131,10 +136,7 @@ function buildCourse(piece: WallPiece, axisHeight: number, openings: WallArea[])
   });
   const courseOpenings = openings.filter((opening) => doIntervalsOverlap(opening.heights, heights));
   const limits = courseOpenings.flatMap(({ distances }) => [distances.start, distances.end]);
-  return subtractIntervals(
-    piece,
-    limits.map((limit) => createCenteredInterval(limit, 0)),
-  ).flatMap((distances) => {
+  return splitInterval(piece, limits).flatMap((distances) => {
     const gaps = courseOpenings.filter((opening) => doIntervalsOverlap(opening.distances, distances));
     return subtractIntervals(
       heights,
@@ -143,18 +145,38 @@ function buildCourse(piece: WallPiece, axisHeight: number, openings: WallArea[])
   });
 }
 
-/** Builds stacked round logs. North–south walls are offset by half a course, so that logs interlock at corners. */
-export function buildLogWall(piece: WallPiece, openings: Point[][]): Face[][] {
-  const { wall, direction } = piece.geometry;
+/** North–south walls are offset by half a course, so that logs interlock at corners. */
+function getAxisHeights({ geometry: { direction }, height }: WallPiece): number[] {
   const firstAxisHeight = Math.abs(direction[0]) >= Math.abs(direction[1]) ? COURSE_HEIGHT / 2 : 0;
+  const courseCount = Math.ceil(height / COURSE_HEIGHT) + 1;
+  return Array.from({ length: courseCount }, (_, index) => firstAxisHeight + index * COURSE_HEIGHT);
+}
+
+/** Continues the courses of a wall into `gable`. Each log ends where its middle reaches the roof. */
+function buildLogGable({ piece, rake }: Gable): Face[][] {
+  const logPiece = { ...extendAtCorners(piece), height: piece.height };
+  const gableHeights = { start: piece.geometry.wall.height, end: piece.height };
+  return getAxisHeights(logPiece).flatMap((axisHeight) => {
+    const heights = intersectIntervals(createCenteredInterval(axisHeight, COURSE_HEIGHT), gableHeights);
+    const distances = getDistancesBelowRake({ piece: logPiece, rake }, (heights.start + heights.end) / 2);
+    if (Math.min(getIntervalLength(heights), getIntervalLength(distances)) <= TOLERANCE) return [];
+    return [buildLog(logPiece, createSection(logPiece, axisHeight, heights), distances)];
+  });
+}
+
+/** Builds stacked round logs. */
+export function buildLogWall(piece: WallPiece, openings: Point[][]): Face[][] {
+  const { wall } = piece.geometry;
   const logPiece = extendAtCorners(piece);
-  const courseCount = Math.ceil(logPiece.height / COURSE_HEIGHT) + 1;
   const openingAreas = openings.map(getProfileArea);
-  const logs = Array.from({ length: courseCount }, (_, index) =>
-    buildCourse(logPiece, firstAxisHeight + index * COURSE_HEIGHT, openingAreas),
-  );
+  const logs = getAxisHeights(logPiece).map((axisHeight) => buildCourse(logPiece, axisHeight, openingAreas));
   const spandrels = openingAreas
     .flatMap((area) => clipArea(piece, area, openings))
     .map((profile) => extrudeProfile(piece, profile, wall.thickness * SPANDREL_THICKNESS_RATIO));
   return [...logs.flat(), ...spandrels];
 }
+
+export const LOG_GABLE: GableStyle = {
+  coreThicknessRatio: GABLE_CORE_THICKNESS_RATIO,
+  buildTimbers: buildLogGable,
+};

@@ -3,6 +3,8 @@ import type { Point } from '../math/point';
 import type { Face } from '../solids/solid';
 import type { WallPiece } from '../walls/wallPieces';
 import { type Bay, buildInfill, type Frame, type FrameDimensions, layOutFrame } from './frameLayout';
+import type { GableStyle } from './gable';
+import { buildGableFrame } from './gableFrame';
 import { buildMembers, clipArea, createBrace, type Member } from './wallMembers';
 
 const FRAME: FrameDimensions = {
@@ -52,3 +54,8 @@ export function buildPostBeamWall(piece: WallPiece, openings: Point[][]): Face[]
     ...buildInfill(piece, frame.members, openings, thickness * INFILL_THICKNESS_RATIO),
   ];
 }
+
+export const POST_BEAM_GABLE: GableStyle = {
+  coreThicknessRatio: INFILL_THICKNESS_RATIO,
+  buildTimbers: (gable) => buildGableFrame(gable, FRAME),
+};

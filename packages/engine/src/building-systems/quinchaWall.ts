@@ -17,6 +17,8 @@ import type { Face } from '../solids/solid';
 import { getWallPoint } from '../walls/wallAxis';
 import type { WallPiece } from '../walls/wallPieces';
 import { type Bay, buildInfill, type FrameDimensions, layOutFrame } from './frameLayout';
+import type { GableStyle } from './gable';
+import { buildGableFrame } from './gableFrame';
 import { buildMembers, createMember, getMemberOutlines, type Member } from './wallMembers';
 
 const FRAME: FrameDimensions = {
@@ -97,3 +99,8 @@ export function buildQuinchaWall(piece: WallPiece, openings: Point[][]): Face[][
     ...buildMembers(piece, laths, 2 * (caneRadius + LATH_PROJECTION), FIXTURE_APPEARANCES.wood.id),
   ];
 }
+
+export const QUINCHA_GABLE: GableStyle = {
+  coreThicknessRatio: PLASTER_THICKNESS_RATIO,
+  buildTimbers: (gable) => buildGableFrame(gable, FRAME),
+};

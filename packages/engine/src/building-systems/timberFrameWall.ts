@@ -3,6 +3,8 @@ import type { Point } from '../math/point';
 import type { Face } from '../solids/solid';
 import type { WallPiece } from '../walls/wallPieces';
 import { type Bay, buildInfill, type FrameDimensions, layOutFrame } from './frameLayout';
+import type { GableStyle } from './gable';
+import { buildGableFrame } from './gableFrame';
 import {
   buildMembers,
   clipArea,
@@ -82,3 +84,8 @@ export function buildTimberFrameWall(piece: WallPiece, openings: Point[][]): Fac
     ...buildInfill(piece, members, openings, thickness * INFILL_THICKNESS_RATIO),
   ];
 }
+
+export const TIMBER_FRAME_GABLE: GableStyle = {
+  coreThicknessRatio: INFILL_THICKNESS_RATIO,
+  buildTimbers: (gable) => buildGableFrame(gable, FRAME, MAX_RAIL_SPACING),
+};

@@ -1,4 +1,7 @@
+import { findGableStyle } from '../building-systems/buildWallPiece';
+import type { Gable } from '../building-systems/gable';
 import { findMinimum } from '../math/collections';
+import type { Interval } from '../math/interval';
 import type { Point } from '../math/point';
 import { clipToHalfPlane, removeSpikes } from '../math/regionEdges';
 import { TOLERANCE } from '../math/scalar';
@@ -9,8 +12,9 @@ import { memoizeByReference } from '../project/referenceCache';
 import { getFaceNormal } from '../solids/faces';
 import { createPrism } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
-import { toWallCoordinates } from '../walls/wallAxis';
+import { getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
+import { createWallPiece, getWallExtent } from '../walls/wallPieces';
 import { getSpanAt } from '../walls/wallSpans';
 import { type GableWall, getGableWalls } from './gableWalls';
 import { getUndersideElevation } from './placedRoof';
@@ -20,6 +24,8 @@ import { EDGE_TOLERANCE } from './segmentOverlap';
 const MIN_SIDE_SINE = 0.99;
 /** A wedge reaches this far into the roof, so that even its thin edge has a height. */
 const ROOF_OVERLAP = 2 * TOLERANCE;
+/** A lower gable, such as the wedge under an eave, has no timbers. */
+const MIN_TIMBERED_HEIGHT = 0.25;
 
 /** Returns the finish of the longest exterior part of the facades among `walls`. */
 function findFacadeFinishId(walls: WallGeometry[]): string | undefined {
@@ -40,30 +46,75 @@ function getFinishId({ wallGeometry, start, end }: GableWall, face: Face, facade
   return (span.isExterior ? span.finishId : facadeFinishId) ?? wallGeometry.wall.materialId;
 }
 
-/** Returns the wedge of `gableWall` with the joins and finishes of its wall, or null if a join cuts all of it. */
-function createGableWallSolid(gableWall: GableWall, facadeFinishId?: string): Solid | null {
-  const { wallGeometry, placedRoof, plane, start, end, bottomElevation: bottom } = gableWall;
-  const { wall, length } = wallGeometry;
-  const getHeight = (point: Point): number => getUndersideElevation(placedRoof, plane, point) - bottom;
-  const getPosition = (point: Point): number => toWallCoordinates(wall, point)[0];
+function getGableHeight({ placedRoof, plane, bottomElevation }: GableWall, point: Point): number {
+  return getUndersideElevation(placedRoof, plane, point) - bottomElevation;
+}
 
-  let outline = clipToHalfPlane(wallGeometry.outline, getHeight);
-  if (start > EDGE_TOLERANCE) outline = clipToHalfPlane(outline, (point) => getPosition(point) - start);
-  if (end < length - EDGE_TOLERANCE) outline = clipToHalfPlane(outline, (point) => end - getPosition(point));
-  outline = removeSpikes(outline);
-  if (outline.length === 0) return null;
-  const faces = createPrism({
-    outline,
-    bottom,
-    top: (point) => bottom + getHeight(point) + ROOF_OVERLAP,
-    materialId: wall.materialId,
-  }).map((face) => ({ ...face, materialId: getFinishId(gableWall, face, facadeFinishId) }));
-  return { elementId: wall.id, layer: 'roofs', faces, isFacade: true };
+/** Returns the distances at which `gableWall` ends. Where it reaches an end of its wall, the join limits it instead. */
+function getDistanceLimits({ wallGeometry, start, end }: GableWall): Interval {
+  const wholeWall = getWallExtent(wallGeometry);
+  return {
+    start: start > EDGE_TOLERANCE ? start : wholeWall.start,
+    end: end < wallGeometry.length - EDGE_TOLERANCE ? end : wholeWall.end,
+  };
+}
+
+/** Builds the wedge of `gableWall` with the joins and finishes of its wall, unless a join cuts all of it. */
+function buildWedge(gableWall: GableWall, thickness: number, facadeFinishId?: string): Face[][] {
+  const { wallGeometry, bottomElevation: bottom } = gableWall;
+  const { wall } = wallGeometry;
+  const { start, end } = getDistanceLimits(gableWall);
+  const halfPlanes: ((wallPoint: Point) => number)[] = [
+    ([distance]) => distance - start,
+    ([distance]) => end - distance,
+    ([, leftOffset]) => thickness / 2 - leftOffset,
+    ([, leftOffset]) => thickness / 2 + leftOffset,
+  ];
+  const outline = removeSpikes(
+    halfPlanes.reduce(
+      (polygon, getValue) => clipToHalfPlane(polygon, (point) => getValue(toWallCoordinates(wall, point))),
+      clipToHalfPlane(wallGeometry.outline, (point) => getGableHeight(gableWall, point)),
+    ),
+  );
+  if (outline.length === 0) return [];
+  const getTopElevation = (point: Point): number => bottom + getGableHeight(gableWall, point) + ROOF_OVERLAP;
+  const faces = createPrism({ outline, bottom, top: getTopElevation, materialId: wall.materialId });
+  return [faces.map((face) => ({ ...face, materialId: getFinishId(gableWall, face, facadeFinishId) }))];
+}
+
+function createGable(gableWall: GableWall): Gable {
+  const { wallGeometry, start, end, bottomElevation } = gableWall;
+  const { wall } = wallGeometry;
+  const limits = getDistanceLimits(gableWall);
+  const getHeight = (distance: number): number => getGableHeight(gableWall, getWallPoint(wall, distance));
+  // The rake continues into a corner only if the roof is still above the wall there.
+  const [rakeStart, rakeEnd] = [
+    getHeight(limits.start) > 0 ? limits.start : start,
+    getHeight(limits.end) > 0 ? limits.end : end,
+  ].map((distance): Point => [distance, wall.height + getHeight(distance)]);
+  const piece = createWallPiece(
+    wallGeometry,
+    (start + end) / 2,
+    bottomElevation - wall.height,
+    Math.max(rakeStart[1], rakeEnd[1]),
+  );
+  return { piece: { ...piece, ...limits }, rake: [rakeStart, rakeEnd] };
+}
+
+function buildGableWall(gableWall: GableWall, facadeFinishId?: string): Solid[] {
+  const { wall } = gableWall.wallGeometry;
+  const gable = createGable(gableWall);
+  const isTimbered = gable.piece.height - wall.height >= MIN_TIMBERED_HEIGHT;
+  const style = isTimbered ? findGableStyle(gableWall.wallGeometry) : undefined;
+  return [
+    ...buildWedge(gableWall, wall.thickness * (style?.coreThicknessRatio ?? 1), facadeFinishId),
+    ...(style?.buildTimbers(gable) ?? []),
+  ].map((faces) => ({ elementId: wall.id, layer: 'roofs', faces, isFacade: true }));
 }
 
 const createGableWallSolids = memoizeByReference((gableWalls: GableWall[], walls: WallGeometry[]) => {
   const facadeFinishId = findFacadeFinishId(walls);
-  return gableWalls.flatMap((gableWall) => createGableWallSolid(gableWall, facadeFinishId) ?? []);
+  return gableWalls.flatMap((gableWall) => buildGableWall(gableWall, facadeFinishId));
 });
 
 export function getGableWallSolids(project: Project, floorId: string): Solid[] {

@@ -54,6 +54,21 @@ function getTipVertices(piece: WallPiece, ring: Point[]): (Point3 | undefined)[]
   });
 }
 
+/** Returns true for a sloped profile edge that a cut shortens on one side only, which warps the face across it. */
+function isWarpedEdge({ geometry: { startCut, endCut } }: WallPiece, start: Point, end: Point): boolean {
+  if (start[0] === end[0] || start[1] === end[1]) return false;
+  return (
+    Math.min(start[0], end[0]) < Math.max(startCut.left, startCut.right) ||
+    Math.max(start[0], end[0]) > Math.min(endCut.left, endCut.right)
+  );
+}
+
+function createTriangleFan({ materialId, vertices }: Face): Face[] {
+  return vertices
+    .slice(2)
+    .map((vertex, index) => ({ materialId, vertices: [vertices[0], vertices[index + 1], vertex] }));
+}
+
 /** Appends the faces that connect the edges of `ring` on the `right` and `left` sides of the wall. */
 function appendEdgeFaces(
   faces: Face[],
@@ -76,7 +91,9 @@ function appendEdgeFaces(
       const vertices = [right[end], right[start], left[start], left[end]];
       if (startTip) vertices.splice(2, 0, startTip);
       if (endTip) vertices.push(endTip);
-      faces.push({ materialId, vertices });
+      const face = { materialId, vertices };
+      if (isWarpedEdge(piece, ring[start], ring[end])) faces.push(...createTriangleFan(face));
+      else faces.push(face);
     }
   }
 }

@@ -1,5 +1,6 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
+import type { Interval } from '../math/interval';
 import type { Region } from '../math/point';
 import { getPolygonEdges, getRegionRings } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
@@ -26,6 +27,14 @@ export interface WallPiece {
   bottomMaterialId: string;
 }
 
+/** Returns the distances of the outermost points of a wall's two cuts. */
+export function getWallExtent({ startCut, endCut }: WallGeometry): Interval {
+  return {
+    start: Math.min(startCut.left, startCut.center, startCut.right),
+    end: Math.max(endCut.left, endCut.center, endCut.right),
+  };
+}
+
 /** Returns a piece that covers the whole wall, with the finishes that the wall has at `distance`. */
 export function createWallPiece(
   geometry: WallGeometry,
@@ -33,7 +42,8 @@ export function createWallPiece(
   elevation: number,
   height: number,
 ): WallPiece {
-  const { wall, startCut, endCut } = geometry;
+  const { wall } = geometry;
+  const { start, end } = getWallExtent(geometry);
   const leftSpan = getSpanAt(geometry.left, distance);
   const rightSpan = getSpanAt(geometry.right, distance);
   const leftMaterialId = leftSpan.finishId ?? wall.materialId;
@@ -41,8 +51,8 @@ export function createWallPiece(
   const edgeMaterialId = rightSpan.isExterior ? rightMaterialId : leftMaterialId;
   return {
     geometry,
-    start: Math.min(startCut.left, startCut.center, startCut.right),
-    end: Math.max(endCut.left, endCut.center, endCut.right),
+    start,
+    end,
     elevation,
     height,
     leftMaterialId,

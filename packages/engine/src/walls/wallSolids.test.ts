@@ -135,3 +135,10 @@ it('finishes the top of a parapet like its facade', () => {
 
   expect(new Set(faces.map((face) => face.materialId))).toEqual(new Set(['paint-white']));
 });
+
+it('builds planar faces around a round window that reaches into a mitered corner', () => {
+  const openings = [buildWindow({ styleId: 'window-round', offset: 0 })];
+  expect(findSolidDefects(getWallSolids({ ...buildRectangleProject(), openings }, GROUND_FLOOR_ID))).toEqual(
+    [],
+  );
+});

@@ -1,0 +1,45 @@
+import { findSolidDefects, getSolidVertices } from '@test/assertions/solids';
+import { OUTLINES } from '@test/builders/outlines';
+import { buildProjectWithWalls, buildWallLoop, GROUND_FLOOR_ID } from '@test/builders/projects';
+import { addOneTapRoof } from '@test/builders/sites';
+
+import { toPlanPoint } from '../math/vector3';
+import type { BuildingSystem } from '../walls/wallSchema';
+import { getGableWallSolids } from './gableWallSolids';
+import { getRoofElevation } from './roofElevation';
+import type { RoofType } from './roofSchema';
+
+const TIMBER_SYSTEMS = ['log', 'timberFrame', 'postBeam', 'quincha'] as const;
+
+function buildHouse(buildingSystem: BuildingSystem, type: RoofType = 'gable') {
+  return addOneTapRoof(buildProjectWithWalls(buildWallLoop(OUTLINES.angled, { buildingSystem })), { type });
+}
+
+function getGableFaces(buildingSystem: BuildingSystem) {
+  return getGableWallSolids(buildHouse(buildingSystem), GROUND_FLOOR_ID).flatMap((solid) => solid.faces);
+}
+
+describe('getGableWallSolids', () => {
+  it('continues round logs into a gable', () => {
+    expect(getGableFaces('log').filter((face) => face.normals)).not.toEqual([]);
+  });
+
+  it.each(['timberFrame', 'postBeam', 'quincha'] as const)('continues a %s frame into a gable', (system) => {
+    expect(getGableFaces(system).map((face) => face.materialId)).toContain('oak-beam');
+  });
+
+  describe.each(['gable', 'modern'] as const)('under a %s roof', (type) => {
+    it.each(TIMBER_SYSTEMS)('builds closed solids for %s walls', (system) => {
+      expect(findSolidDefects(getGableWallSolids(buildHouse(system, type), GROUND_FLOOR_ID))).toEqual([]);
+    });
+
+    it.each(TIMBER_SYSTEMS)('keeps %s walls below the upper surface', (system) => {
+      const project = buildHouse(system, type);
+      const vertices = getSolidVertices(getGableWallSolids(project, GROUND_FLOOR_ID));
+
+      expect(vertices.filter((vertex) => vertex[2] > getRoofElevation(project, toPlanPoint(vertex)))).toEqual(
+        [],
+      );
+    });
+  });
+});
