@@ -101,6 +101,7 @@ export class ToolDriver<State, Options> {
     if (!result) return this;
     if (!result.ok) {
       this.lastError = result.error;
+      this.state = this.tool.initialState;
       return this;
     }
     if (result.project !== this.project) this.editCount += 1;

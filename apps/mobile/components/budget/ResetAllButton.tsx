@@ -2,19 +2,17 @@ import { resetAllPrices } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRunUndoableCommand } from '@/components/plan-editor/useRunUndoableCommand';
 import { Button, Dialog } from '@/components/ui';
-import { useApplyCommand, useUndoToast } from '@/lib/hooks';
 
 export function ResetAllButton({ overrideCount }: { overrideCount: number }): ReactNode {
   const { t } = useTranslation('budget');
-  const applyCommand = useApplyCommand();
-  const showUndoToast = useUndoToast();
+  const runUndoableCommand = useRunUndoableCommand();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmReset(): void {
     setIsConfirming(false);
-    applyCommand(resetAllPrices);
-    showUndoToast(t('priceList.resetAllDone'));
+    runUndoableCommand(resetAllPrices, t('priceList.resetAllDone'));
   }
 
   return (

@@ -1,15 +1,11 @@
 import { resetPrice } from '@atrio/engine';
 import { useTranslation } from 'react-i18next';
 
-import { useApplyCommand, useUndoToast } from '@/lib/hooks';
+import { useRunUndoableCommand } from '@/components/plan-editor/useRunUndoableCommand';
 
 /** Returns a function that removes the price override of an item and offers Undo. */
 export function useResetPrice(): (itemId: string) => void {
   const { t } = useTranslation('budget');
-  const applyCommand = useApplyCommand();
-  const showUndoToast = useUndoToast();
-  return (itemId) => {
-    applyCommand((project) => resetPrice(project, itemId));
-    showUndoToast(t('price.resetDone'));
-  };
+  const runUndoableCommand = useRunUndoableCommand();
+  return (itemId) => runUndoableCommand((project) => resetPrice(project, itemId), t('price.resetDone'));
 }

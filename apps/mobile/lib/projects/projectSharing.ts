@@ -61,6 +61,7 @@ export async function shareBackup(
       const numberedTitle = uris.length === 0 ? title : `${title} (${uris.length + 1})`;
       uris.push(await fileStorage.writeFile(createFileName(numberedTitle, 'json'), chunks));
     }
+    if (signal?.aborted) throw new CancellationError();
   } catch (error) {
     await Promise.all(uris.map((uri) => fileStorage.deleteFile(uri)));
     throw error;

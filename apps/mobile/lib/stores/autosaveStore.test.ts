@@ -69,6 +69,19 @@ describe('autosaveStore', () => {
     expect(store.getState()).toMatchObject({ failure: null, unsavedProjects: new Map() });
   });
 
+  it.each([
+    [FIRST_EDIT.id, null],
+    ['other-project', 'storageFull'],
+  ])('after the deletion of "%s" reports the failure %s', async (projectId, expectedFailure) => {
+    const { store, scheduleSave, flushSaves, supersedeSave, saveProjects } = setUpStore();
+    saveProjects.mockRejectedValue(new StorageFullError());
+    scheduleSave(FIRST_EDIT);
+    await flushSaves();
+    await supersedeSave(projectId, async () => {});
+
+    expect(store.getState().failure).toBe(expectedFailure);
+  });
+
   it('does not save an edit after its project is deleted', async () => {
     const { scheduleSave, flushSaves, supersedeSave, saveProjects } = setUpStore();
     scheduleSave(FIRST_EDIT);

@@ -11,7 +11,7 @@ export const RETRY_DELAY_MS = 5000;
 export interface AutosaveState {
   /** The latest version of each project with unsaved edits, by project id. */
   unsavedProjects: ReadonlyMap<string, Project>;
-  /** The cause of the last failed save, until a save succeeds. */
+  /** The cause of the last failed save, until a save succeeds or no unsaved project remains. */
   failure: 'storageFull' | 'unknown' | null;
   scheduleSave: (project: Project) => void;
   /** Saves at once. It never rejects: a failure sets `failure` and schedules a retry. */
@@ -35,7 +35,7 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
 
     function removeProjects(shouldRemove: (project: Project) => boolean): void {
       const entries = [...getState().unsavedProjects].filter(([, project]) => !shouldRemove(project));
-      setState({ unsavedProjects: new Map(entries), failure: null });
+      setState({ unsavedProjects: new Map(entries) });
     }
 
     async function saveProjects(): Promise<void> {
@@ -44,6 +44,7 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
       try {
         await repository.saveProjects(projects);
         removeProjects((project) => projects.includes(project));
+        setState({ failure: null });
       } catch (error) {
         setState({ failure: error instanceof StorageFullError ? 'storageFull' : 'unknown' });
         restartTimer(RETRY_DELAY_MS);
@@ -67,6 +68,7 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
         enqueueTask(async () => {
           await write();
           removeProjects((project) => project.id === projectId);
+          if (getState().unsavedProjects.size === 0) setState({ failure: null });
         }),
     };
   });

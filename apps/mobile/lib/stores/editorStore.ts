@@ -23,6 +23,8 @@ interface EditorState {
 
 interface EditorActions {
   activateFloor: (floorId: string) => void;
+  /** Replaces the id of a deleted floor, so that restoring that floor does not display it under the selection. */
+  setFloorId: (floorId: string) => void;
   activateTool: (toolId: ToolId) => void;
   setToolOptions: (toolId: ToolId, options: unknown) => void;
   /** Replaces the selection and keeps the active tool. */
@@ -53,6 +55,7 @@ const INITIAL_STATE: EditorState = {
 export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
   ...INITIAL_STATE,
   activateFloor: (floorId) => set({ floorId, selection: null }),
+  setFloorId: (floorId) => set({ floorId }),
   activateTool: (toolId) =>
     set(({ selection }) => ({
       toolId,

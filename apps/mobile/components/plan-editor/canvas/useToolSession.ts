@@ -38,6 +38,7 @@ export function useToolSession(
       if (event.type === 'pointerDown') {
         Keyboard.dismiss();
         editor.releaseFocus();
+        editor.setFloorId(session.context.floorId);
       }
       const { state, command, createdKind, selection, activatesSelect, lengthEdit } =
         session.tool.handleEvent(session.state, event, session.context);

@@ -1,5 +1,5 @@
 import { findMaterial, getMaterialsByUsage, type Material, type MaterialUsage } from '@atrio/catalog';
-import { groupItems } from '@atrio/engine';
+import { type Command, groupItems } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import { Button, PictureChoice, type PictureOption, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
-import { showToast } from '@/lib/stores/toastStore';
 
+import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { createMaterialOptions } from './materialOptions';
 import { MaterialSheet } from './MaterialSheet';
 import { MaterialSwatch } from './MaterialSwatch';
@@ -22,7 +22,8 @@ interface MaterialPickerProps {
   /** The materials in the row. The default is a sample of every category of `usage`. */
   quickMaterials?: Material[];
   onSelect: (materialId: string) => void;
-  onApplyToFloor?: (materialId: string) => void;
+  /** Adds a button that applies `materialId` to the whole floor with this command. */
+  createFloorCommand?: (materialId: string) => Command;
 }
 
 const QUICK_MATERIAL_COUNT = 12;
@@ -48,10 +49,11 @@ export function MaterialPicker({
   leadingOptions,
   quickMaterials = getQuickMaterials(usage),
   onSelect,
-  onApplyToFloor,
+  createFloorCommand,
 }: MaterialPickerProps): ReactNode {
   const { t } = useTranslation('editor');
   const language = useLanguage();
+  const runUndoableCommand = useRunUndoableCommand();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const options = [...(leadingOptions ?? []), ...createMaterialOptions(quickMaterials, language)];
@@ -61,11 +63,6 @@ export function MaterialPicker({
       label: findMaterial(materialId)?.name[language] ?? t('materials.unknown', { id: materialId }),
       picture: <MaterialSwatch materialId={materialId} />,
     });
-  }
-
-  function applyToFloor(): void {
-    onApplyToFloor?.(materialId);
-    showToast({ message: t('materials.appliedToFloor') });
   }
 
   return (
@@ -91,12 +88,12 @@ export function MaterialPicker({
         aspectRatio={SWATCH_ASPECT_RATIO}
         onChange={onSelect}
       />
-      {onApplyToFloor && (
+      {createFloorCommand && (
         <Button
           variant="link"
           isCompact
           label={t('materials.applyToFloor')}
-          onPress={applyToFloor}
+          onPress={() => runUndoableCommand(createFloorCommand(materialId), t('materials.appliedToFloor'))}
           style={styles.applyToFloor}
         />
       )}

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Sheet } from '@/components/ui';
-import { useUndoToast } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useRunCommand } from '../useRunCommand';
+import { useRunUndoableCommand } from '../useRunUndoableCommand';
 
 interface ElementSheetProps {
   element: ElementRef;
@@ -21,7 +21,7 @@ const MAX_HEIGHT_RATIO = 0.44;
 export function ElementSheet({ element, title, subtitle, children }: ElementSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const runCommand = useRunCommand();
-  const showUndoToast = useUndoToast();
+  const runUndoableCommand = useRunUndoableCommand();
   const setSelection = useEditorStore((state) => state.setSelection);
   const setSheetHeight = useEditorStore((state) => state.setSheetHeight);
 
@@ -31,9 +31,11 @@ export function ElementSheet({ element, title, subtitle, children }: ElementShee
   }
 
   function deleteSelection(): void {
-    if (!runCommand((project) => deleteElement(project, element)).ok) return;
-    setSelection(null);
-    showUndoToast(t(`deleted.${element.kind}`));
+    const result = runUndoableCommand(
+      (project) => deleteElement(project, element),
+      t(`deleted.${element.kind}`),
+    );
+    if (result.ok) setSelection(null);
   }
 
   return (

@@ -8,7 +8,7 @@ export interface PlanTypefaces {
   strong: SkTypeface | null;
 }
 
-let typefacesPromise: Promise<PlanTypefaces> | undefined;
+let typefacesPromise: Promise<PlanTypefaces | null> | undefined;
 
 async function loadTypefaces(): Promise<PlanTypefaces> {
   const [regular, strong] = await Promise.all(
@@ -19,11 +19,18 @@ async function loadTypefaces(): Promise<PlanTypefaces> {
   return { regular, strong };
 }
 
+/** Discards the cached promise, so that the next canvas loads the typefaces again. */
+function handleLoadFailure(error: unknown): null {
+  console.warn('Failed to load the typefaces of plan labels', error);
+  typefacesPromise = undefined;
+  return null;
+}
+
 /** Returns the typefaces of plan labels, which load once for all canvases, or `null` until then. */
 export function usePlanTypefaces(): PlanTypefaces | null {
   const [typefaces, setTypefaces] = useState<PlanTypefaces | null>(null);
   useEffect(() => {
-    typefacesPromise ??= loadTypefaces();
+    typefacesPromise ??= loadTypefaces().catch(handleLoadFailure);
     void typefacesPromise.then(setTypefaces);
   }, []);
   return typefaces;

@@ -25,7 +25,6 @@ import { FurnishRoomRow } from '../objects/FurnishRoomRow';
 import { ElementSheet } from '../properties/ElementSheet';
 import { RotationRow } from '../properties/RotationRow';
 import { useRoomName } from '../useElementNames';
-import { useRunCommand } from '../useRunCommand';
 import { RoomLengthFields } from './RoomLengthFields';
 
 export function RoomProperties({ elementId: roomId, floorId }: ElementPropertiesProps): ReactNode {
@@ -33,7 +32,7 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
   const displayFormat = useDisplayFormat();
   const getRoomName = useRoomName();
   const applyCommand = useApplyCommand();
-  const runCommand = useRunCommand();
+
   const room = findEntity(useProject(), 'rooms', roomId);
   if (!room) return null;
 
@@ -73,8 +72,8 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
         usage="floor"
         materialId={room.floorMaterialId}
         onSelect={(floorMaterialId) => changeRoom({ floorMaterialId })}
-        onApplyToFloor={(floorMaterialId) =>
-          runCommand((project) => updateFloorRooms(project, floorId, { floorMaterialId }))
+        createFloorCommand={(floorMaterialId) => (project) =>
+          updateFloorRooms(project, floorId, { floorMaterialId })
         }
       />
       <MaterialPicker
@@ -82,9 +81,7 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
         usage="wallFinish"
         materialId={room.wallPaintId}
         onSelect={(wallPaintId) => changeRoom({ wallPaintId })}
-        onApplyToFloor={(wallPaintId) =>
-          runCommand((project) => updateFloorRooms(project, floorId, { wallPaintId }))
-        }
+        createFloorCommand={(wallPaintId) => (project) => updateFloorRooms(project, floorId, { wallPaintId })}
       />
       <SwitchRow
         title={t('room.outdoor')}

@@ -1,4 +1,5 @@
 import {
+  type Command,
   type CommandResult,
   findEntity,
   formatArea,
@@ -42,8 +43,10 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
   const hasSiblings = project.roofs.some((other) => other !== roof && other.floorId === roof.floorId);
   const applyChanges = (changes: RoofChanges): CommandResult =>
     applyCommand((current) => updateRoof(current, elementId, changes));
-  const applyMaterialToFloor = (materialId: string): CommandResult =>
-    applyCommand((current) => setFloorRoofMaterial(current, roof.floorId, materialId));
+  const createFloorCommand =
+    (materialId: string): Command =>
+    (current) =>
+      setFloorRoofMaterial(current, roof.floorId, materialId);
   const ridgeLabels = {
     title: t('roof.ridge'),
     subtitle: hasCustomDirection
@@ -101,7 +104,7 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
         usage="roof"
         materialId={roof.materialId}
         onSelect={(materialId) => applyChanges({ materialId })}
-        onApplyToFloor={hasSiblings ? applyMaterialToFloor : undefined}
+        createFloorCommand={hasSiblings ? createFloorCommand : undefined}
       />
       <RoofDrainageFields roof={roof} onChange={applyChanges} />
       <SwitchRow

@@ -15,12 +15,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow, LengthField, ListRow, SwitchRow } from '@/components/ui';
-import { useApplyCommand, useDisplayFormat, useProject, useUndoToast } from '@/lib/hooks';
+import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { useRunCommand } from '../useRunCommand';
+import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { BuildingSystemRow } from './BuildingSystemRow';
 import { WallFinishRow } from './WallFinishRow';
 import { WallPositionFields } from './WallPositionFields';
@@ -31,7 +32,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   const displayFormat = useDisplayFormat();
   const applyCommand = useApplyCommand();
   const runCommand = useRunCommand();
-  const showUndoToast = useUndoToast();
+  const runUndoableCommand = useRunUndoableCommand();
 
   const geometry = findWallGeometry(currentProject, wallId);
   if (!geometry) return null;
@@ -45,7 +46,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   }
 
   function splitInTwo(): void {
-    if (runCommand((project) => splitWall(project, wallId)).ok) showUndoToast(t('wall.splitDone'));
+    runUndoableCommand((project) => splitWall(project, wallId), t('wall.splitDone'));
   }
 
   return (
@@ -79,9 +80,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
         usage="wall"
         materialId={wall.materialId}
         onSelect={(materialId) => runCommand((project) => setWallMaterial(project, { wallId }, materialId))}
-        onApplyToFloor={(materialId) =>
-          runCommand((project) => setWallMaterial(project, { floorId }, materialId))
-        }
+        createFloorCommand={(materialId) => (project) => setWallMaterial(project, { floorId }, materialId)}
       />
       <BuildingSystemRow wall={wall} />
       {sides.map((side) => (

@@ -1,4 +1,5 @@
 import { getUtcOffset, normalizeDegrees } from '@atrio/engine';
+import { useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,6 +21,7 @@ const UTC_OFFSET_RANGE = { min: -12, max: 14 };
 export function LocationSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('viewer');
   const { locationProvider, systemSettings } = useServices();
+  const navigation = useNavigation();
   const { site, coordinateTexts, changeSite } = useSite();
   const date = useViewerState((state) => state.date);
   const [requestStatus, setRequestStatus] = useState<LocationResult['status'] | 'pending' | null>(null);
@@ -28,7 +30,9 @@ export function LocationSheet({ onClose }: { onClose: () => void }): ReactNode {
   async function requestDeviceLocation(): Promise<void> {
     setRequestStatus('pending');
     const result = await locationProvider.requestLocation();
-    if (result.status === 'granted') changeSite(getDeviceSite(result.latitude, result.longitude));
+    // An edit of a closed project would overwrite its later edits, or restore it after its deletion.
+    if (result.status === 'granted' && navigation.isFocused())
+      changeSite(getDeviceSite(result.latitude, result.longitude));
     setRequestStatus(result.status);
   }
 
