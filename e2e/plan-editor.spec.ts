@@ -11,8 +11,8 @@ test('acceptance 3: a parallel wall of equal length appears 3 m away', async ({ 
   await tapButton(page, 'Add wall');
 
   await expect(editor.getField('Length')).toHaveValue('4.00');
-  await expect(editor.getField('Start north')).toHaveValue('5.00');
-  await expect(editor.getField('End north')).toHaveValue('5.00');
+  await expect(editor.getField('Start Y')).toHaveValue('5.00');
+  await expect(editor.getField('End Y')).toHaveValue('5.00');
 });
 
 test('acceptance 4: a window wider than its wall is rejected', async ({ page, editor }) => {

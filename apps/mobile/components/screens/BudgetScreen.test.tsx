@@ -39,7 +39,7 @@ function getTotal() {
 describe('BudgetScreen', () => {
   it('offers the plan if there is nothing to price', async () => {
     await renderScreen('budget', buildEmptyProject());
-    pressControl('Open the plan');
+    pressControl('Back to the plan');
 
     expect(screen).toHavePathname('/project/project');
   });

@@ -20,7 +20,7 @@ export default {
     title: 'Nothing to price yet',
     message: 'Draw a wall or add a room, and its materials and cost appear here.',
     floorTitle: 'Nothing to price on this floor',
-    action: 'Open the plan',
+    action: 'Back to the plan',
   },
   group: { include: 'Include {{name}} in the total' },
   line: {
@@ -67,7 +67,7 @@ export default {
     resetAllMessage_other: 'The {{count}} prices that you typed go back to their estimates.',
     resetAllConfirm: 'Reset',
     resetAllDone: 'All prices reset',
-    noResults: 'No prices match',
+    noResults: 'No prices found',
     noResultsMessage: 'Check the spelling, or try a shorter word.',
     clearSearch: 'Clear search',
     noOverrides: 'No prices of your own yet',

@@ -34,11 +34,11 @@ export default {
   shareAgain: 'Share',
   failure: {
     title: 'The export failed',
-    message: 'Your project is unchanged. Please try again.',
+    message: 'Your project has not changed. Try again.',
   },
   emptyModel: {
     title: 'Nothing to export',
-    message: 'This project has no building. Switch on furniture or terrain.',
+    message: 'This project has no building. Turn on furniture or terrain.',
   },
   empty: {
     title: 'Nothing to draw yet',

@@ -8,7 +8,7 @@ export default {
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
     noResults: {
-      title: 'Nothing matches your search',
+      title: 'No objects found',
       message: 'Check the spelling, or try a more general word such as “table” or “tree”.',
       action: 'Clear search',
     },

@@ -38,7 +38,7 @@ export default {
     title: 'Delete this project?',
     message: '“{{name}}” will be deleted from this device. This cannot be undone.',
   },
-  actionFailed: { title: 'That did not work', message: 'Nothing was changed. Please try again.' },
+  actionFailed: { title: 'That did not work', message: 'Nothing has changed. Try again.' },
   import: {
     action: 'Import JSON',
     description: 'A project or a backup from Atrio',
@@ -79,7 +79,7 @@ export default {
   },
   backToProjects: 'Back to projects',
   saveFailure: {
-    storageFull: 'Not enough space. Keep Atrio open: your changes will be saved once there is room.',
+    storageFull: 'Not enough space. Keep Atrio open: your changes will be saved once you free some up.',
     unknown: 'Your changes could not be saved. Keep Atrio open while it tries again.',
   },
   crash: {

@@ -79,8 +79,8 @@ export default {
       detail: 'The lowest point has {{length}}. It needs {{minHeadroom}}',
     },
     blockedStair: { title: 'A wall crosses the stair', detail: 'Move the stair or the wall' },
-    blockedStairBottom: { title: 'Stair starts against a wall', detail: 'Leave room before the first step' },
-    blockedStairTop: { title: 'Stair ends against a wall', detail: 'Leave room after the last step' },
+    blockedStairBottom: { title: 'Stair starts against a wall', detail: 'Leave space before the first step' },
+    blockedStairTop: { title: 'Stair ends against a wall', detail: 'Leave space after the last step' },
     missingWindow: {
       title: '{{element}} has no window',
       detail: 'It has no free outside wall to put one on',
@@ -100,7 +100,7 @@ export default {
     },
     objectThroughWall: {
       title: '{{element}} goes through a wall',
-      detail: 'Move it, turn it or make it smaller',
+      detail: 'Move it, rotate it or make it smaller',
     },
   },
   fix: {

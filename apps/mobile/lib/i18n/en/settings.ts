@@ -15,7 +15,7 @@ export default {
   location: {
     title: 'Location',
     permission: 'Location permission',
-    purpose: 'Used only to compute the sun',
+    purpose: 'Used only to work out where the sun is',
     granted: 'Allowed',
     denied: 'Denied',
     undetermined: 'Not asked',

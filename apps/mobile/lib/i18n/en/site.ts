@@ -20,7 +20,7 @@ export default {
   },
   direction: {
     fallsTowards: 'Falls towards',
-    turn: 'Turn',
+    turn: 'Rotate',
     reset: 'Reset',
   },
   roof: {

@@ -35,7 +35,7 @@ export default {
   newFloor: {
     title: 'Add a floor above?',
     message: 'This is the top floor. A new one will be added when you place the stair.',
-    copyWalls: 'Copy the outer walls',
+    copyWalls: 'Copy the outside walls',
     confirm: 'Add floor',
     goDown: 'Go down to {{floorName}} instead',
   },
@@ -47,7 +47,7 @@ export default {
     rise: 'Height',
     material: 'Surface',
     tooShort: 'The ramp is too short to reach {{floorName}}',
-    steepSlope: 'A slope above {{limit}} % is too steep for a wheelchair.',
+    steepSlope: 'A slope above {{limit}}% is too steep for a wheelchair.',
   },
   elevator: {
     title: 'Elevator',

@@ -1,7 +1,7 @@
 export default {
-  readOnlyNotice: 'Explore freely. Your first edit saves a copy in your projects.',
+  readOnlyNotice: 'Explore freely. Your first edit saves a copy to your projects.',
   copyCreated: 'You are now editing your own copy',
-  copySaved: 'Copy saved in your projects',
+  copySaved: 'Copy saved to your projects',
   search: 'Search houses, lofts, castles',
   categories: 'Categories',
   allCategories: 'All',

@@ -67,13 +67,13 @@ export default {
   },
   material: {
     wall: 'Wall',
-    room: 'Floor',
+    room: 'Flooring',
     roof: 'Roof',
-    outerSide: 'Outer side',
+    outerSide: 'Outside',
     finish: 'Paint or finish',
     material: 'Material',
-    applyToRoom: 'Use for the whole room',
-    applyToFacades: 'Use for all facades',
+    applyToRoom: 'Apply to the whole room',
+    applyToFacades: 'Apply to all outside walls',
   },
   capture: {
     photoSaved: 'Photo saved to your library',

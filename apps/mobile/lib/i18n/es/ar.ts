@@ -36,7 +36,7 @@ export default {
   tools: {
     place: 'Colocar aquí',
     rotateLeft: 'Girar izq.',
-    rotateRight: 'Girar der.',
+    rotateRight: 'Girar dcha.',
     move: 'Mover',
     reset: 'Reiniciar',
   },
@@ -56,7 +56,7 @@ export default {
   },
   empty: {
     title: 'Aún no hay nada que colocar',
-    message: 'La RA muestra lo construido sobre rasante. Dibuja antes unos muros o añade una habitación.',
+    message: 'La RA muestra lo construido sobre rasante. Dibuja antes unos muros o añade una estancia.',
     action: 'Volver al plano',
   },
   unsupported: {

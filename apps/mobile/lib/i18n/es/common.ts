@@ -21,7 +21,7 @@ export default {
   saveStatus: { saved: 'Guardado', saving: 'Guardando', failed: 'Sin guardar', template: 'Plantilla' },
   storageFull: {
     title: 'No hay espacio suficiente',
-    message: 'Libera espacio en este dispositivo y vuelve a intentarlo.',
+    message: 'Libera espacio en este dispositivo e inténtalo de nuevo.',
   },
   input: {
     invalidNumber: 'Escribe un número',
@@ -30,7 +30,7 @@ export default {
   },
   commandErrors: {
     elementNotFound: 'Este elemento ya no existe',
-    valueOutOfRange: 'Este valor está fuera del límite',
+    valueOutOfRange: 'Este valor está fuera de rango',
     coordinateOutOfRange: 'Queda demasiado lejos del centro del plano',
     countLimitExceeded: 'El proyecto no admite más elementos de este tipo',
     invalidName: 'Escribe un nombre de 1 a 60 caracteres',

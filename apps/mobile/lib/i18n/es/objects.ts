@@ -3,14 +3,14 @@ import type english from '../en/objects';
 export default {
   catalog: {
     title: 'Catálogo',
-    search: 'Busca muebles, plantas, columnas',
+    search: 'Buscar muebles, plantas, columnas',
     categories: 'Categorías',
     recent: 'Recientes',
     recentHeading: 'Colocados recientemente',
     resultCount_one: '{{count}} resultado',
     resultCount_other: '{{count}} resultados',
     noResults: {
-      title: 'No hay resultados',
+      title: 'Ningún objeto coincide',
       message: 'Revisa la ortografía o prueba con una palabra más general, como «mesa» o «árbol».',
       action: 'Borrar búsqueda',
     },

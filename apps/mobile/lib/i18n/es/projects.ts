@@ -40,10 +40,10 @@ export default {
     title: '¿Eliminar este proyecto?',
     message: '«{{name}}» se eliminará de este dispositivo. No se puede deshacer.',
   },
-  actionFailed: { title: 'No se pudo completar', message: 'No ha cambiado nada. Vuelve a intentarlo.' },
+  actionFailed: { title: 'No se pudo completar', message: 'No ha cambiado nada. Inténtalo de nuevo.' },
   import: {
     action: 'Importar JSON',
-    description: 'Un proyecto o una copia de Atrio',
+    description: 'Un proyecto o una copia de seguridad de Atrio',
     inProgress: 'Importando',
     success_one: 'Proyecto importado',
     success_other: '{{count}} proyectos importados',
@@ -81,7 +81,7 @@ export default {
   },
   backToProjects: 'Volver a los proyectos',
   saveFailure: {
-    storageFull: 'No hay espacio suficiente. No cierres Atrio: guardará tus cambios cuando haya sitio.',
+    storageFull: 'No hay espacio suficiente. No cierres Atrio: guardará tus cambios cuando liberes espacio.',
     unknown: 'No se pudieron guardar tus cambios. No cierres Atrio mientras lo reintenta.',
   },
   crash: {

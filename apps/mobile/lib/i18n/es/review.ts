@@ -53,7 +53,7 @@ export default {
     },
     roomOnUnreachableFloor: {
       title: '{{element}} sin acceso',
-      detail: 'Comunica antes esta planta',
+      detail: 'Primero da acceso a esta planta',
     },
     overlappingWalls: {
       title: 'Dos muros se solapan',

@@ -63,9 +63,9 @@ export default {
     height: 'Altura',
     depth: 'Profundidad',
     surface: 'Acabado',
-    gradient: '{{percent}} %',
+    gradient: '{{percent}}\u00a0%',
     volume: '{{volume}} de tierra',
-    steepRamp: 'Demasiado empinada para un coche. Alarga la rampa hasta bajar del {{percent}} %.',
+    steepRamp: 'Demasiado empinada para un coche. Alarga la rampa hasta bajar del {{percent}}\u00a0%.',
     descriptions: {
       slope: 'Con altura negativa, cae por debajo de la planta baja.',
       mound: 'Con altura negativa, forma una hondonada.',

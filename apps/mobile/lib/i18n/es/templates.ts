@@ -4,7 +4,7 @@ export default {
   readOnlyNotice: 'Explora a tu aire. Al primer cambio se guarda una copia en tus proyectos.',
   copyCreated: 'Ahora editas tu propia copia',
   copySaved: 'Copia guardada en tus proyectos',
-  search: 'Busca casas, lofts, castillos',
+  search: 'Buscar casas, lofts, castillos',
   categories: 'Categorías',
   allCategories: 'Todas',
   seeAll: 'Ver todo',

@@ -24,7 +24,7 @@ export default {
     building: 'Creando el modelo 3D',
     updating: 'Actualizando el modelo',
     emptyTitle: 'Aún no hay nada que ver',
-    emptyMessage: 'Dibuja unos muros o añade una habitación y la verás aquí en 3D.',
+    emptyMessage: 'Dibuja unos muros o añade una estancia y la verás aquí en 3D.',
     openPlan: 'Volver al plano',
     errorTitle: 'No se pudo mostrar la vista 3D',
     errorMessage:
@@ -70,13 +70,13 @@ export default {
   },
   material: {
     wall: 'Muro',
-    room: 'Suelo',
+    room: 'Pavimento',
     roof: 'Cubierta',
     outerSide: 'Cara exterior',
     finish: 'Pintura o acabado',
     material: 'Material',
-    applyToRoom: 'Usar en toda la habitación',
-    applyToFacades: 'Usar en todas las fachadas',
+    applyToRoom: 'Aplicar a toda la estancia',
+    applyToFacades: 'Aplicar a todas las fachadas',
   },
   capture: {
     photoSaved: 'Foto guardada en tu galería',
