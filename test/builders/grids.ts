@@ -3,7 +3,7 @@ import type { Project, Wall } from '@atrio/engine';
 import { buildDoor, buildProjectWithWalls, buildWall, buildWindow } from './projects';
 
 export const GRID_WALL_COUNTS = [60, 220, 840];
-export const GRID_ROOM_SIZE = 4;
+const GRID_ROOM_SIZE = 4;
 
 /**
  * Returns the square grid of 4 m rooms whose wall count is nearest to `wallCount`, with an opening on every

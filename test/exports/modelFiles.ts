@@ -8,7 +8,7 @@ export { fileLoaders } from '../../scripts/export-project/fileLoaders';
 
 export const BUILDING_ONLY = { includesFurniture: false, includesTerrain: false };
 export const WHOLE_SITE = { includesFurniture: true, includesTerrain: true };
-export const HOSTILE_NAME = '</text><script>\nv 9 9 9';
+export const INJECTION_NAME = '</text><script>\nv 9 9 9';
 
 export const SOFA_ITEM = catalogItems.find((item) => item.category === 'living')!;
 export const COLUMN_ITEM = catalogItems.find(

@@ -1,4 +1,4 @@
-import { doBoundsIntersect, getRegionArea, isPointInRegion } from '@atrio/engine';
+import { doBoundsIntersect, getRegionArea, isPointInAnyRegion } from '@atrio/engine';
 import { buildGridProject } from '@test/builders/grids';
 import {
   buildDoor,
@@ -46,7 +46,7 @@ describe('createFloorPlan', () => {
       openings: [buildDoor({ wallId: 'wall-0', offset: 1, width: 0.9 })],
     };
     const regions = getWallRegions(drawPlan(project));
-    const isWallAt = (x) => regions.some((region) => isPointInRegion([x, 0], region));
+    const isWallAt = (x) => isPointInAnyRegion([x, 0], regions);
 
     expect([0.95, 1.05, 1.85, 1.95].map(isWallAt)).toEqual([true, false, false, true]);
   });

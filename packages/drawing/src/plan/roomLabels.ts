@@ -71,7 +71,7 @@ function getBlockBounds({ width, height }: LabelBlock, center: Point): Bounds {
   };
 }
 
-export function isInsideRoom(bounds: Bounds, room: Room): boolean {
+export function areBoundsInRoom(bounds: Bounds, room: Room): boolean {
   return (
     getBoundsCorners(bounds).every((corner) => isPointInRegion(corner, room)) &&
     !getRegionRings(room).some((ring) => ring.some((vertex) => isPointInBounds(vertex, bounds)))
@@ -112,7 +112,7 @@ function findBlockPosition(
     const bounds = getBlockBounds(block, position);
     const coveredArea = getCoveredArea(bounds, symbolBounds, minCoveredArea);
     if (coveredArea >= minCoveredArea) continue;
-    if (!isInsideRoom(bounds, geometry.room) || layout.overlapsLabel(bounds)) continue;
+    if (!areBoundsInRoom(bounds, geometry.room) || layout.overlapsLabel(bounds)) continue;
     if (coveredArea === 0) return position;
     bestPosition = position;
     minCoveredArea = coveredArea;

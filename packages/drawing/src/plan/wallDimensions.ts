@@ -8,6 +8,7 @@ import {
   getUnitVector,
   getWallEnd,
   getWallPoint,
+  getWallSegment,
   getWallStart,
   type Point,
   type Project,
@@ -22,7 +23,7 @@ import type { DimensionPrimitive } from '../primitives/primitive';
 import { fitDimension } from './fitDimension';
 import type { LabelLayout } from './labelLayout';
 import type { SymbolOptions } from './planOptions';
-import { isInsideRoom } from './roomLabels';
+import { areBoundsInRoom } from './roomLabels';
 
 // Gaps between a wall face and its dimension line are multiples of `textSize`.
 const OUTER_GAP = 1.3;
@@ -79,7 +80,7 @@ function createPartitionChain(
 function getIntervalKey({ wall, direction }: WallGeometry): string {
   const angle = getReadableAngle(direction);
   const axis = getUnitVector(angle);
-  const positions = [getWallStart(wall), getWallEnd(wall)].map((point) => getDotProduct(point, axis));
+  const positions = getWallSegment(wall).map((point) => getDotProduct(point, axis));
   return [angle, Math.min(...positions), Math.max(...positions)]
     .map((value) => Math.round(value * 100))
     .join();
@@ -143,7 +144,7 @@ export function drawPartitionDimensions(
       const bounds = getTextBounds(text);
       return (
         room &&
-        isInsideRoom(bounds, room) &&
+        areBoundsInRoom(bounds, room) &&
         layout.searchSymbols(bounds).length === 0 &&
         layout.reserveText(text)
       );

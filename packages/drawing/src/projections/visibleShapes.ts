@@ -45,7 +45,7 @@ function findOccluders(facet: Facet, neighbors: Facet[]): Map<Facet, Point3[]> |
   return occluders;
 }
 
-/** Returns the visible part of the coplanar `facets`. Convex tests spare most of them the polygon subtraction. */
+/** Returns the visible part of the coplanar `facets`. Convex tests avoid the polygon subtraction for most of them. */
 export function getVisibleShapes(facets: Facet[], { findNeighbors }: VisibleFacets): Shape[] {
   const outlines: Shape[] = [];
   const occluders = new Map<Facet, Shape>();

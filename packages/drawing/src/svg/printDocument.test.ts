@@ -1,7 +1,7 @@
 import { getBounds } from '@atrio/engine';
 import { buildGardenHouse, buildProjectWithWalls, buildWall } from '@test/builders/projects';
 import { layOutSheets, runTask } from '@test/exports/drawings';
-import { HOSTILE_NAME } from '@test/exports/modelFiles';
+import { INJECTION_NAME } from '@test/exports/modelFiles';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { createPrintDocument, renderSheetSvg } from './printDocument';
@@ -47,10 +47,10 @@ it('draws the 2 m mark of a 1:50 scale bar 40 mm from its zero', async () => {
 
 describe('with markup and a line break in every name', () => {
   const house = buildGardenHouse();
-  const renameAll = (entities) => entities.map((entity) => ({ ...entity, name: HOSTILE_NAME }));
+  const renameAll = (entities) => entities.map((entity) => ({ ...entity, name: INJECTION_NAME }));
   const project = {
     ...house,
-    name: HOSTILE_NAME,
+    name: INJECTION_NAME,
     floors: renameAll(house.floors),
     rooms: renameAll(house.rooms),
   };

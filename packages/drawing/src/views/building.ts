@@ -5,7 +5,7 @@ import { createBuildingPlane } from '../projections/projectBuilding';
 import { findSectionDepth } from '../projections/sectionDepth';
 import type { Section } from './sectionMarks';
 
-/** What the plans and the projections of a project agree on. */
+/** The model, boxes and section planes that the plans and projections of a project share. */
 export interface Building {
   model: BuildingModel;
   box: Box;

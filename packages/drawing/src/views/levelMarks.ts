@@ -1,7 +1,7 @@
 import {
   type Bounds,
   type DisplayFormat,
-  formatLength,
+  formatElevation,
   getFloor,
   getSortedFloors,
   type Point,
@@ -31,12 +31,6 @@ const TEXT_OFFSET = 0.75;
 const NAME_SIZE = 0.85;
 const MAX_NAME_LINE_COUNT = 2;
 const CHAIN_OFFSETS = { levels: 1.6, overall: 3.8 };
-
-function formatLevel(elevation: number, displayFormat: DisplayFormat): string {
-  const length = formatLength(Math.abs(elevation), displayFormat);
-  if (Math.abs(elevation) < TOLERANCE) return `±${length}`;
-  return `${elevation < 0 ? '-' : '+'}${length}`;
-}
 
 /** Returns the floors within the building's `box`, its highest point and the top of its walls, by importance. */
 export function getLevels({ project, labels }: DrawingInput, box: Box): Level[] {
@@ -73,7 +67,7 @@ export function drawLevelMarks(
 
   const marks = levels.flatMap((level) => {
     const position = getPoint(level, TEXT_INDENT, TEXT_OFFSET);
-    const value = createText(formatLevel(level.elevation, displayFormat), position, textSize, {
+    const value = createText(formatElevation(level.elevation, displayFormat), position, textSize, {
       alignment: 'left',
       emphasis: 'strong',
     });

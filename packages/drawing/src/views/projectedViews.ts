@@ -35,7 +35,11 @@ const TEXT_MARGINS = { top: 1.3, bottom: 2.3 };
 const MIN_HATCH_SPACING = 0.5;
 
 /** Returns the dashed outline of the floors where more than their slab lies behind `groundRegions`. */
-function drawBuriedOutline(project: Project, { right }: BuildingPlane, groundRegions: Region[]): Primitive[] {
+function drawUndergroundOutline(
+  project: Project,
+  { right }: BuildingPlane,
+  groundRegions: Region[],
+): Primitive[] {
   const floorOutlines = project.floors.flatMap(({ id, elevation, height }) =>
     getFloorGeometry(project, id).footprint.map(({ polygon }) => {
       const { start, end } = getValueRange(polygon.map((point) => getDotProduct(point, right)));
@@ -79,7 +83,7 @@ export function createProjectedViews(input: DrawingInput, { model, box, sections
         ),
         kind === 'section'
           ? drawSectionRoomLabels(input, plane, projection, layout, textSize)
-          : drawBuriedOutline(project, plane, projection.groundRegions),
+          : drawUndergroundOutline(project, plane, projection.groundRegions),
         drawLevelMarks(levels, plane.bounds, displayFormat, textSize),
         drawHeightChains(levels, plane.bounds, displayFormat, textSize),
       );

@@ -1,4 +1,5 @@
 import {
+  type Bounds,
   expandBounds,
   type Floor,
   getBounds,
@@ -9,9 +10,8 @@ import {
   getRoofGeometry,
   getSortedFloors,
   getTerrainContours,
-  isPointInRegion,
+  isPointInAnyRegion,
   type Point,
-  type Bounds,
   type Project,
   type Region,
   subtractShapes,
@@ -38,14 +38,14 @@ import type { DrawingInput, View } from './view';
 /** Space for the labels at the edge of the site, as a multiple of `textSize`. */
 const LABEL_MARGIN = 3;
 
-/** Returns what the sky sees of a floor, apart from its roofs. `cover` is what lies above the floor. */
+/** Returns the parts of a floor that are visible from above, without its roofs. `cover` is what lies above the floor. */
 function drawUncoveredParts(
   input: DrawingInput,
   floor: Floor,
   cover: Region[],
   options: SymbolOptions,
 ): Primitive[] {
-  const isUncovered = (point: Point): boolean => !cover.some((region) => isPointInRegion(point, region));
+  const isUncovered = (point: Point): boolean => !isPointInAnyRegion(point, cover);
   const { stairs, ramps, objects } = input.project;
   const project: Project = {
     ...input.project,
@@ -95,8 +95,7 @@ function drawRooftopPieces(
   }
   const objects = project.objects.filter(
     ({ id, x, y }) =>
-      (topElevations.get(id) ?? -Infinity) > eaveElevation &&
-      cover.some((region) => isPointInRegion([x, y], region)),
+      (topElevations.get(id) ?? -Infinity) > eaveElevation && isPointInAnyRegion([x, y], cover),
   );
   return getSortedFloors(project).flatMap((floor) => drawObjects({ ...project, objects }, floor.id, options));
 }

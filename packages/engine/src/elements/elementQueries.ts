@@ -1,4 +1,4 @@
-import { getElevatorGeometry } from '../elevators/elevatorGeometry';
+import { getFloorElevators } from '../elevators/elevatorGeometry';
 import { getFloor, getGroundFloor, getSortedFloors } from '../floors/floorQueries';
 import { getWallOpenings } from '../openings/openingQueries';
 import type { ElementKind, ElementRef } from '../project/elementRef';
@@ -69,12 +69,7 @@ export function getFloorElements(project: Project, floorId: string): ElementRef[
         (ramp) => ramp.floorId === floorId || getRampGeometry(project, ramp).toFloor?.id === floorId,
       ),
     ),
-    ...toElementRefs(
-      'elevator',
-      project.elevators.filter((elevator) =>
-        getElevatorGeometry(project, elevator).crossedFloors.some(({ id }) => id === floorId),
-      ),
-    ),
+    ...toElementRefs('elevator', getFloorElevators(project, floorId)),
     ...toElementRefs('roof', getFloorEntities(project.roofs, floorId)),
     ...toElementRefs('terrainFeature', isAboveGround ? [] : project.terrainFeatures),
     ...toElementRefs('object', getFloorEntities(project.objects, floorId)),

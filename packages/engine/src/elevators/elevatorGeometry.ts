@@ -97,3 +97,10 @@ const computeElevatorGeometry = memoizeByReference(
 export function getElevatorGeometry(project: Project, elevator: Elevator): ElevatorGeometry {
   return computeElevatorGeometry(elevator, getSortedFloors(project));
 }
+
+/** Returns the elevators whose shaft is on a floor, with or without a stop there. */
+export function getFloorElevators(project: Project, floorId: string): Elevator[] {
+  return project.elevators.filter((elevator) =>
+    getElevatorGeometry(project, elevator).crossedFloors.some(({ id }) => id === floorId),
+  );
+}

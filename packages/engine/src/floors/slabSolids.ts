@@ -13,7 +13,7 @@ import {
   splitInterval,
 } from '../math/interval';
 import type { Point, Region } from '../math/point';
-import { getRegionArea, isPointInRegion } from '../math/polygon';
+import { getRegionArea, isPointInAnyRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
 import { getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
@@ -69,7 +69,7 @@ function getIntervalsInRegions(geometry: WallGeometry, regions: Region[], leftOf
   return splitInterval({ start: 0, end: length }, getCrossingDistances(geometry, regions, leftOffset)).filter(
     ({ start, end }) => {
       const midpoint = getWallPoint(wall, (start + end) / 2, leftOffset);
-      return regions.some((region) => isPointInRegion(midpoint, region));
+      return isPointInAnyRegion(midpoint, regions);
     },
   );
 }
@@ -150,8 +150,7 @@ export function getSlabSolids(project: Project, floorId: string): Solid[] {
         left.concat(right).flatMap((span) => roomsById.get(span.roomId) ?? []),
       );
       const isOnSlab =
-        adjacentRooms.length > 0 ||
-        outline.some((region) => isPointInRegion(getWallPoint(wall, length / 2), region));
+        adjacentRooms.length > 0 || isPointInAnyRegion(getWallPoint(wall, length / 2), outline);
       return isOnSlab
         ? [
             buildWallSlab(

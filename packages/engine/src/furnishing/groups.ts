@@ -3,9 +3,9 @@ import {
   createClearance,
   createFrontClearance,
   createPiece,
+  createPieceAgainstWall,
   createRun,
   createStackedPiece,
-  createWallPiece,
   type FurnitureGroup,
   type Piece,
   type PieceFields,
@@ -43,12 +43,12 @@ const RUG_MARGIN = 0.1;
 /** Creates one item against a wall, with what stands on it, hangs above it and sits at it. */
 export function createWallGroup(catalogId: string, options: WallGroupOptions = {}): FurnitureGroup {
   const { clearance = DEFAULT_CLEARANCE, topIds = [], aboveId, seatId, ...fields } = options;
-  const base = createWallPiece(catalogId, fields);
+  const base = createPieceAgainstWall(catalogId, fields);
   const extras = topIds.map((topId, index) => [
     createStackedPiece(topId, base, { x: base.width * ((index + 0.5) / topIds.length - 0.5) }),
   ]);
   if (aboveId) {
-    const above = createWallPiece(aboveId);
+    const above = createPieceAgainstWall(aboveId);
     const tops = [base, ...extras.flat()].map(({ z, height }) => z + height + GAP_ABOVE_FURNITURE);
     extras.push([{ ...above, z: Math.max(above.z, ...tops) }]);
   }
@@ -70,7 +70,7 @@ export function createWallGroup(catalogId: string, options: WallGroupOptions = {
 
 /** Creates a gapless run of units against a wall, from left to right as seen from the room. */
 export function createRunGroup(catalogIds: string[], fields: PieceFields = {}): FurnitureGroup {
-  const pieces = createRun(catalogIds.map((catalogId) => createWallPiece(catalogId, fields)));
+  const pieces = createRun(catalogIds.map((catalogId) => createPieceAgainstWall(catalogId, fields)));
   return { pieces, clearances: pieces.map((piece) => createFrontClearance(piece, DEFAULT_CLEARANCE)) };
 }
 

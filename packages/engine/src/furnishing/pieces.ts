@@ -35,7 +35,7 @@ export function createPiece(catalogId: string, fields: PieceFields = {}): Piece 
 }
 
 /** Creates a piece whose back is at y = 0. */
-export function createWallPiece(catalogId: string, fields: PieceFields = {}): Piece {
+export function createPieceAgainstWall(catalogId: string, fields: PieceFields = {}): Piece {
   const piece = createPiece(catalogId, fields);
   return { ...piece, y: -piece.depth / 2 };
 }

@@ -136,7 +136,7 @@ export function placeAgainstWall(
 }
 
 /** Returns the point of the furnished space that is farthest from its edges and its furniture. */
-export function getEmptiestPoint({ furnishedSpace, contents, center }: RoomLayout): Point {
+export function getFreeAreaCenter({ furnishedSpace, contents, center }: RoomLayout): Point {
   const regions = subtractShapes(
     furnishedSpace.regions,
     [...contents.solids, ...contents.rugs].map(getVolumeOutline),

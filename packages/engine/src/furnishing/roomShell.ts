@@ -1,6 +1,7 @@
 import { resolveOpeningStyle } from '@atrio/catalog';
 
-import { getElevatorGeometry, getElevatorOutline } from '../elevators/elevatorGeometry';
+import { getCirculationOutlines } from '../building/circulationOutlines';
+import { getElevatorGeometry, getFloorElevators } from '../elevators/elevatorGeometry';
 import { getFloor } from '../floors/floorQueries';
 import { intersectShapes, subtractShapes } from '../math/clipping';
 import { doIntervalsOverlap, getIntervalLength, type Interval } from '../math/interval';
@@ -9,14 +10,14 @@ import { getOutlineDistance, getRegionRings, isPointInRegion } from '../math/pol
 import { getRegionEdges } from '../math/regionEdges';
 import { normalizeDegrees } from '../math/scalar';
 import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../math/vector';
+import { toPlanPoint } from '../math/vector3';
 import type { ObjectPose } from '../objects/objectGeometry';
 import { getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import type { Project } from '../project/projectSchema';
-import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
+import { getRampGeometry } from '../ramps/rampGeometry';
 import { type BoundaryPart, getRoomBoundary } from '../rooms/roomBoundary';
 import type { Room } from '../rooms/roomSchema';
-import { getSlabVoids } from '../stairs/slabVoids';
 import { getStairGeometry } from '../stairs/stairGeometry';
 import { getWallDirection, getWallPoint } from '../walls/wallAxis';
 import { createClearance } from './pieces';
@@ -85,30 +86,20 @@ function getOpeningVolumes(project: Project, boundary: BoundaryPart[], kind: Ope
   );
 }
 
-/** Returns the outlines of the stairs, ramps and elevators on a floor, and the points at which people enter them. */
-function getCirculation(project: Project, floorId: string): { outlines: Point[][]; entries: Point[] } {
+/** Returns the points at which people enter the stairs, ramps and elevators of a floor. */
+function getCirculationEntries(project: Project, floorId: string): Point[] {
   const floor = getFloor(project, floorId);
-  const flights = [
-    ...project.stairs.map((stair) => getStairGeometry(project, stair)),
-    ...project.ramps.map((ramp) => ({ ...getRampGeometry(project, ramp), outline: getRampOutline(ramp) })),
+  const walkLines = [
+    ...project.stairs.map((stair) => getStairGeometry(project, stair).walkLine),
+    ...project.ramps.map((ramp) => getRampGeometry(project, ramp).walkLine),
   ];
-  const elevators = project.elevators.filter((elevator) =>
-    getElevatorGeometry(project, elevator).crossedFloors.some(({ id }) => id === floorId),
-  );
-  const flightEnds = flights
-    .flatMap(({ walkLine }) => [...walkLine.slice(0, 1), ...walkLine.slice(-1)])
-    .filter((point) => Math.abs(point[2] - floor.elevation) < floor.height / 2);
-  return {
-    outlines: [
-      ...flights.filter(({ lowerFloor }) => lowerFloor.id === floorId).map(({ outline }) => outline),
-      ...elevators.map(getElevatorOutline),
-      ...getSlabVoids(project, floorId),
-    ],
-    entries: [
-      ...flightEnds.map(([x, y]): Point => [x, y]),
-      ...elevators.map((elevator) => getElevatorGeometry(project, elevator).entry),
-    ],
-  };
+  return walkLines
+    .flatMap((walkLine) => [...walkLine.slice(0, 1), ...walkLine.slice(-1)])
+    .filter((point) => Math.abs(point[2] - floor.elevation) < floor.height / 2)
+    .map(toPlanPoint)
+    .concat(
+      getFloorElevators(project, floorId).map((elevator) => getElevatorGeometry(project, elevator).entry),
+    );
 }
 
 /** Returns true if `side` is turned `degrees` counter-clockwise from `other`. */
@@ -137,9 +128,9 @@ function getSides(regions: Region[], room: Room): RoomSide[] {
 /** `area` limits the furniture to a part of `room`. */
 export function createRoomShell(project: Project, room: Room, area?: Point[]): RoomShell {
   const boundary = getRoomBoundary(project, room);
-  const { outlines, entries } = getCirculation(project, room.floorId);
+  const outlines = getCirculationOutlines(project, room.floorId);
   const furnishedRegions = area ? intersectShapes([room], [area]) : [room];
-  const landings = entries
+  const landings = getCirculationEntries(project, room.floorId)
     .filter((entry) => isPointInRegion(entry, room))
     .map(([x, y]) => createClearance({ x, y, width: LANDING_SIZE, depth: LANDING_SIZE }));
   return {

@@ -1,5 +1,5 @@
 import type { Point, Region } from '../math/point';
-import { createRectangle, isPointInRegion } from '../math/polygon';
+import { createRectangle, isPointInAnyRegion } from '../math/polygon';
 import { getRegionEdges } from '../math/regionEdges';
 import { TOLERANCE } from '../math/scalar';
 import { transformPose } from '../math/transform';
@@ -84,7 +84,5 @@ export function createSpace(regions: Region[]): Space {
 }
 
 export function isInSpace(volume: Volume, { regions, edges }: Space): boolean {
-  return (
-    regions.some((region) => isPointInRegion(getPosition(volume), region)) && !overlapsAny(volume, edges)
-  );
+  return isPointInAnyRegion(getPosition(volume), regions) && !overlapsAny(volume, edges);
 }

@@ -74,6 +74,10 @@ export function isPointInRegion(point: Point, region: Region): boolean {
   );
 }
 
+export function isPointInAnyRegion(point: Point, regions: readonly Region[]): boolean {
+  return regions.some((region) => isPointInRegion(point, region));
+}
+
 /** Returns the distance from `point` to the nearest edge of `polygon`. */
 export function getOutlineDistance(point: Point, polygon: readonly Point[]): number {
   let minDistance = Infinity;
@@ -123,4 +127,10 @@ export function getLabelPosition(region: Region): Point {
   const rings = getRegionRings(region).map((ring) => ring.map(([x, y]): [number, number] => [x, y]));
   const [x, y] = polylabel(rings, precision);
   return [x, y];
+}
+
+/** Returns the distance from `point` to the area of `region`, which is 0 inside it. */
+export function getRegionDistance(point: Point, region: Region): number {
+  if (isPointInRegion(point, region)) return 0;
+  return Math.min(...getRegionRings(region).map((ring) => getOutlineDistance(point, ring)));
 }

@@ -70,3 +70,16 @@ export function createItemTransform(object: ScaledItem & ObjectPose): (point: Po
     return [x + right * cosine - back * sine, y + right * sine + back * cosine];
   };
 }
+
+/** Converts a height in the frame of the catalog item of `object` to a height above the object's floor. */
+export function getHeightAboveFloor({ z, scale, axisScale }: PlacedObject, itemHeight: number): number {
+  return z + itemHeight * scale * axisScale[2];
+}
+
+/** Returns the plan polygon of each surface of `object` that a person can stand on, with its height above the floor. */
+export function getWalkableSurfaces(object: PlacedObject): { polygon: Point[]; height: number }[] {
+  return (findCatalogItem(object.catalogId)?.walkableSurfaces ?? []).map(({ outline, height }) => ({
+    polygon: outline.map(createItemTransform(object)),
+    height: getHeightAboveFloor(object, height),
+  }));
+}

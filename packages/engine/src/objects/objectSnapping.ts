@@ -33,7 +33,7 @@ interface FaceContact {
   gap: number;
 }
 
-/** Neighbors attract from a shorter distance than walls, so that a small gap remains possible. */
+/** Neighbors have a shorter snap distance than walls, so that a small gap remains possible. */
 const NEIGHBOR_TOLERANCE_RATIO = 0.5;
 
 export function areRotationsEqual(a: number, b: number): boolean {

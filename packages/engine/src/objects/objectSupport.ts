@@ -4,14 +4,14 @@ import { getFloorGeometry } from '../building/floorGeometry';
 import { getGroundFloor } from '../floors/floorQueries';
 import { getBounds, isPointInBounds } from '../math/bounds';
 import type { Bounds, Point } from '../math/point';
-import { isPointInPolygon, isPointInRegion } from '../math/polygon';
+import { isPointInAnyRegion, isPointInPolygon } from '../math/polygon';
 import { clampValue, roundCoordinate } from '../math/scalar';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getTerrainHeight } from '../terrain/terrainHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
-import { createItemTransform, getObjectOutline, getObjectSize } from './objectGeometry';
+import { getHeightAboveFloor, getObjectOutline, getObjectSize, getWalkableSurfaces } from './objectGeometry';
 import type { PlacedObject } from './placedObjectSchema';
 
 /** An object that is not necessarily part of a project. */
@@ -38,20 +38,23 @@ function getFootprintArea(object: ObjectDraft): number {
 }
 
 const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurface[] => {
-  const { surfaceHeight, walkableSurfaces = [] } = findCatalogItem(object.catalogId) ?? {};
-  const createSurface = (polygon: Point[], itemHeight: number, isWalkable: boolean): SupportSurface => ({
+  const surfaceHeight = findCatalogItem(object.catalogId)?.surfaceHeight;
+  const createSurface = (polygon: Point[], height: number, isWalkable: boolean): SupportSurface => ({
     objectId: object.id,
     footprintArea: getFootprintArea(object),
     polygon,
     bounds: getBounds(polygon),
-    height: object.z + itemHeight * object.scale * object.axisScale[2],
+    height,
     isWalkable,
   });
-  const surfaces = walkableSurfaces.map(({ outline, height }) =>
-    createSurface(outline.map(createItemTransform(object)), height, true),
+  const surfaces = getWalkableSurfaces(object).map(({ polygon, height }) =>
+    createSurface(polygon, height, true),
   );
   return surfaceHeight
-    ? [...surfaces, createSurface(getObjectOutline(object), surfaceHeight, false)]
+    ? [
+        ...surfaces,
+        createSurface(getObjectOutline(object), getHeightAboveFloor(object, surfaceHeight), false),
+      ]
     : surfaces;
 });
 
@@ -86,7 +89,7 @@ const getGroundLevel = memoizeByReference((project: Project) => {
 /** Returns the height of the slab or terrain under `object`, above the elevation of its floor. */
 export function getBaseHeight(project: Project, { floorId, x, y }: ObjectDraft): number {
   const { floor, builtRegions } = getGroundLevel(project);
-  if (floorId !== floor.id || builtRegions.some((region) => isPointInRegion([x, y], region))) return 0;
+  if (floorId !== floor.id || isPointInAnyRegion([x, y], builtRegions)) return 0;
   const isFlat = project.terrainFeatures.length === 0;
   return (isFlat ? 0 : getTerrainHeight(project, [x, y], { ignoresPits: true })) - floor.elevation;
 }

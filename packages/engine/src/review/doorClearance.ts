@@ -11,7 +11,7 @@ import { memoizeByReference } from '../project/referenceCache';
 import type { Wall } from '../walls/wallSchema';
 import { createWallZone, type Zone } from './zones';
 
-export const APPROACH_DEPTH = 0.5;
+const APPROACH_DEPTH = 0.5;
 /** An obstacle may reach this far past a jamb or into the arc of a leaf. */
 export const CLEARANCE_TOLERANCE = 0.1;
 /** Zones start this far from the wall's face, so that they exclude the walls that continue it. */

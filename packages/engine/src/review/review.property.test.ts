@@ -29,20 +29,31 @@ function fixAccessRepeatedly(project: Project): Project {
   return project;
 }
 
-it('removes the issue and adds no error with each of the six fixes', () => {
-  const fixedCodes = new Set();
-  const property = fc.property(faultyPlanArbitrary, (project) => {
-    for (const issue of reviewProject(project)) {
+describe('the fixes of random faulty plans', () => {
+  const fixes = fc.sample(faultyPlanArbitrary, PARAMETERS).flatMap((project) =>
+    reviewProject(project).flatMap((issue) => {
       const fixedProject = fixReviewIssue(project, issue);
-      if (!fixedProject) continue;
-      const [reloadedProject] = parseProjectFile(serializeProject(fixedProject));
+      return fixedProject
+        ? { project, issue, reloadedProject: parseProjectFile(serializeProject(fixedProject))[0] }
+        : [];
+    }),
+  );
+
+  it('cover the six codes that have a fix', () => {
+    expect(new Set(fixes.map(({ issue }) => issue.code)).size).toBe(6);
+  });
+
+  it('remove their issue', () => {
+    for (const { issue, reloadedProject } of fixes) {
       expect(reviewProject(reloadedProject).map(getReviewIssueKey)).not.toContain(getReviewIssueKey(issue));
-      expect(getErrorKeys(project)).toEqual(expect.arrayContaining(getErrorKeys(reloadedProject)));
-      fixedCodes.add(issue.code);
     }
   });
-  fc.assert(property, PARAMETERS);
-  expect(fixedCodes.size).toBe(6);
+
+  it('add no error', () => {
+    for (const { project, reloadedProject } of fixes) {
+      expect(getErrorKeys(project)).toEqual(expect.arrayContaining(getErrorKeys(reloadedProject)));
+    }
+  });
 });
 
 it('makes every room of a doorless plan reachable by repeated fixes', () => {

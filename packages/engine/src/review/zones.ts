@@ -9,8 +9,6 @@ import type { Wall } from '../walls/wallSchema';
 /** A convex, counter-clockwise plan polygon that must stay free of obstacles. */
 export type Zone = Point[];
 
-export const WALL_SIDES: WallSide[] = ['left', 'right'];
-
 const MIN_INTRUSION_AREA = 1e-5;
 
 function isOutsideEdge(polygon: Point[], start: Point, end: Point): boolean {

@@ -2,7 +2,7 @@ import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
 import { getFloorGeometry } from '../building/floorGeometry';
 import type { Point, Point3 } from '../math/point';
-import { isPointInRegion } from '../math/polygon';
+import { isPointInAnyRegion } from '../math/polygon';
 import { clampValue } from '../math/scalar';
 import {
   getCrossProduct,
@@ -110,9 +110,7 @@ function getBottomElevation(project: Project, { position, eaveElevation }: Downp
   const maxElevation = eaveElevation - GUTTER_DROP - GUTTER_RADIUS;
   const terraceElevations = project.floors
     .filter(({ elevation }) => elevation < maxElevation)
-    .filter(({ id }) =>
-      getFloorGeometry(project, id).footprint.some((region) => isPointInRegion(position, region)),
-    )
+    .filter(({ id }) => isPointInAnyRegion(position, getFloorGeometry(project, id).footprint))
     .map(({ elevation }) => elevation);
   const roofElevation = getRoofElevation(project, position, maxElevation) ?? -Infinity;
   return Math.max(getTerrainHeight(project, position), roofElevation, ...terraceElevations);

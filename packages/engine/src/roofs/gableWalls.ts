@@ -1,20 +1,20 @@
 import { getFloor } from '../floors/floorQueries';
 import { expandBounds, getBounds } from '../math/bounds';
 import { findMinimum } from '../math/collections';
-import type { Point, Region } from '../math/point';
-import { getOutlineDistance, getRegionRings, isPointInRegion } from '../math/polygon';
+import { type Interval, splitInterval } from '../math/interval';
+import type { Region } from '../math/point';
+import { getRegionDistance, getRegionRings } from '../math/polygon';
 import { getRegionEdges } from '../math/regionEdges';
 import { interpolateValue, TOLERANCE } from '../math/scalar';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
-import { getWallPoint, toWallCoordinates } from '../walls/wallAxis';
+import { getWallPoint, getWallSegment, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import type { Wall } from '../walls/wallSchema';
 import {
   boundsIndoorRoom,
   getPlacedRoofs,
   getUndersideElevation,
-  getWallSegment,
   isWallOnEdges,
   type PlacedRoof,
 } from './placedRoof';
@@ -40,24 +40,8 @@ export interface GableWall extends Cover {
   area: number;
 }
 
-type Range = readonly [start: number, end: number];
-
-function getRegionDistance(point: Point, region: Region): number {
-  if (isPointInRegion(point, region)) return 0;
-  return Math.min(...getRegionRings(region).map((ring) => getOutlineDistance(point, ring)));
-}
-
-function getWallReach(wall: Wall): number {
+function getContactDistance(wall: Wall): number {
   return wall.thickness / 2 + TOLERANCE;
-}
-
-function splitRange([start, end]: Range, positions: number[]): Range[] {
-  const bounds = [start, ...positions.filter((position) => position > start && position < end), end];
-  return bounds
-    .sort((a, b) => a - b)
-    .slice(1)
-    .map((position, index): Range => [bounds[index], position])
-    .filter((range) => range[1] - range[0] > TOLERANCE);
 }
 
 /** Returns the distances along `wall` at which the boundary of `region` crosses it or has a corner on it. */
@@ -67,7 +51,7 @@ function getBoundaryPositions(wall: Wall, region: Region): number[] {
       .map((point) => toWallCoordinates(wall, point))
       .flatMap((start, index, points) => {
         const end = points[(index + 1) % points.length];
-        const positions = Math.abs(start[1]) <= getWallReach(wall) ? [start[0]] : [];
+        const positions = Math.abs(start[1]) <= getContactDistance(wall) ? [start[0]] : [];
         if (start[1] * end[1] < 0)
           positions.push(interpolateValue(start[0], end[0], start[1] / (start[1] - end[1])));
         return positions;
@@ -78,19 +62,22 @@ function getBoundaryPositions(wall: Wall, region: Region): number[] {
 /** Returns the parts of `range` in which the highest of `covers` is above the top of the wall. */
 function createGableWalls(
   wallGeometry: WallGeometry,
-  range: Range,
+  range: Interval,
   covers: Cover[],
   bottomElevation: number,
 ): GableWall[] {
   const getHeight = ({ placedRoof, plane }: Cover, position: number): number =>
     getUndersideElevation(placedRoof, plane, getWallPoint(wallGeometry.wall, position)) - bottomElevation;
-  const profiles = [[0, 0], ...covers.map((cover) => range.map((position) => getHeight(cover, position)))];
+  const profiles = [
+    [0, 0],
+    ...covers.map((cover) => [getHeight(cover, range.start), getHeight(cover, range.end)]),
+  ];
   const crossings = profiles.flatMap((a, index) =>
     profiles
       .slice(0, index)
-      .map((b) => interpolateValue(...range, (a[0] - b[0]) / (a[0] - b[0] - a[1] + b[1]))),
+      .map((b) => interpolateValue(range.start, range.end, (a[0] - b[0]) / (a[0] - b[0] - a[1] + b[1]))),
   );
-  return splitRange(range, crossings).flatMap(([start, end]) => {
+  return splitInterval(range, crossings).flatMap(({ start, end }) => {
     const middle = (start + end) / 2;
     const cover = findMinimum(covers, (candidate) => -getHeight(candidate, middle), -EDGE_TOLERANCE);
     if (!cover) return [];
@@ -107,8 +94,8 @@ function computeWallInfill(
   floorElevation: number,
 ): GableWall[] {
   const { wall, length } = wallGeometry;
-  const reach = getWallReach(wall);
-  const wallBounds = expandBounds(getBounds(getWallSegment(wall)), reach);
+  const contactDistance = getContactDistance(wall);
+  const wallBounds = expandBounds(getBounds(getWallSegment(wall)), contactDistance);
   const roofsAbove = placedRoofs
     .map((placedRoof) => ({
       placedRoof,
@@ -122,13 +109,13 @@ function computeWallInfill(
   ]);
   const positions = [...regions, ...upperRegions].flatMap((region) => getBoundaryPositions(wall, region));
 
-  return splitRange([0, length], positions).flatMap((range) => {
-    const midpoint = getWallPoint(wall, (range[0] + range[1]) / 2);
-    const isInReach = (region: Region): boolean => getRegionDistance(midpoint, region) <= reach;
-    if (upperRegions.some(isInReach)) return [];
+  return splitInterval({ start: 0, end: length }, positions).flatMap((range) => {
+    const midpoint = getWallPoint(wall, (range.start + range.end) / 2);
+    const touchesRegion = (region: Region): boolean => getRegionDistance(midpoint, region) <= contactDistance;
+    if (upperRegions.some(touchesRegion)) return [];
     const covers = roofsAbove.flatMap(({ placedRoof, outline, planes }) => {
-      const plane = findMinimum(planes, ({ region }) => getRegionDistance(midpoint, region), reach);
-      return plane && isInReach(outline) ? [{ placedRoof, plane }] : [];
+      const plane = findMinimum(planes, ({ region }) => getRegionDistance(midpoint, region), contactDistance);
+      return plane && touchesRegion(outline) ? [{ placedRoof, plane }] : [];
     });
     return createGableWalls(wallGeometry, range, covers, floorElevation + wall.height);
   });
@@ -140,7 +127,7 @@ const computeGableWalls = memoizeByReference(
     return walls
       .filter(({ wall, exteriorSide }) => exteriorSide || isWallOnEdges(wall, outlineEdges))
       .flatMap((wallGeometry) => {
-        // A low wall around a porch stays low.
+        // A wall that bounds no indoor room gets infill only if it reaches the roof's base.
         const carriedRoofs = boundsIndoorRoom(wallGeometry)
           ? placedRoofs
           : placedRoofs.filter(({ baseHeight }) => wallGeometry.wall.height > baseHeight - TOLERANCE);

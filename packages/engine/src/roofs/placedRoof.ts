@@ -12,7 +12,7 @@ import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { internArray, memoizeByReference } from '../project/referenceCache';
 import { memoizeByValue } from '../project/valueCache';
-import { getWallEnd, getWallPoint, getWallStart } from '../walls/wallAxis';
+import { getWallPoint, getWallSegment } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import type { Wall } from '../walls/wallSchema';
 import { getOutlineRegion, type RoofObstacles, WALL_CONTACT_DISTANCE } from './roofCoverage';
@@ -48,10 +48,6 @@ const ROOF_THICKNESS = 0.18;
 const MAX_BEARING_STEP = 0.5;
 /** Minimum vertical distance from the top of a thick wall to the roof's upper surface. */
 const MIN_WALL_COVER = 0.04;
-
-export function getWallSegment(wall: Wall): Segment {
-  return [getWallStart(wall), getWallEnd(wall)];
-}
 
 export function isWallOnEdges(wall: Wall, edges: Segment[]): boolean {
   const segment = getWallSegment(wall);

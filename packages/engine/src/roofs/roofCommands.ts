@@ -73,7 +73,7 @@ export function hasAutomaticDownpipes(project: Project, roof: Roof): boolean {
   );
 }
 
-/** A pitch or material that the user chose survives a change of type, except the pitch of a flat roof. */
+/** A pitch or material that the user chose is kept when the type changes, except the pitch of a flat roof. */
 function getTypeChanges(roof: Roof, type: RoofType): RoofChanges {
   if (type === roof.type) return {};
   const [previous, next] = [ROOF_TYPE_DEFAULTS[roof.type], ROOF_TYPE_DEFAULTS[type]];

@@ -2,7 +2,7 @@ import { groupItems } from '../math/collections';
 import { getIntervalLength, intersectIntervals, type Interval, mergeIntervals } from '../math/interval';
 import { TOLERANCE } from '../math/scalar';
 import type { Project } from '../project/projectSchema';
-import { getWallLength, type WallSide } from '../walls/wallAxis';
+import { getOppositeSide, getWallLength, WALL_SIDES, type WallSide } from '../walls/wallAxis';
 import { alignToJoins } from '../walls/wallFragments';
 import { getFloorWalls } from '../walls/wallGeometry';
 import { getFloorWallGraph } from '../walls/wallGraph';
@@ -18,19 +18,14 @@ export interface BoundaryPart extends Interval {
   oppositeSpan: WallSpan;
 }
 
-const OPPOSITE_SIDES = [
-  ['left', 'right'],
-  ['right', 'left'],
-] as const;
-
 export function getRoomBoundary(project: Project, room: Room): BoundaryPart[] {
   const graph = getFloorWallGraph(project, room.floorId);
   return getFloorWalls(project, room.floorId).walls.flatMap((geometry, index) =>
-    OPPOSITE_SIDES.flatMap(([side, oppositeSide]) =>
+    WALL_SIDES.flatMap((side) =>
       geometry[side]
         .filter((span) => span.roomId === room.id)
         .flatMap((span) =>
-          geometry[oppositeSide].map((oppositeSpan) => {
+          geometry[getOppositeSide(side)].map((oppositeSpan) => {
             const interval = alignToJoins(graph, graph.bodies[index], intersectIntervals(span, oppositeSpan));
             return { ...interval, wall: geometry.wall, side, oppositeSpan };
           }),

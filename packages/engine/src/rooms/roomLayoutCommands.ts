@@ -19,7 +19,7 @@ import { getFloorEntities } from '../project/entities';
 import { addEntities, updateEntities, updateEntity } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import { getWallAlignment } from '../snapping/wallAlignment';
-import { getWallEnd, getWallStart, mapWallAxis } from '../walls/wallAxis';
+import { getWallSegment, mapWallAxis } from '../walls/wallAxis';
 import {
   cutWall,
   getWallFragment,
@@ -142,7 +142,7 @@ export function transformRoom(
 }
 
 function getEndpoints(walls: Wall[]): Point[] {
-  return walls.flatMap((wall) => [getWallStart(wall), getWallEnd(wall)]);
+  return walls.flatMap((wall) => getWallSegment(wall));
 }
 
 /** Returns the offset to the first free side of `room`, or to the east of the whole floor. */

@@ -14,7 +14,7 @@ import {
 } from '../math/vector';
 import type { Project, UnitSystem } from '../project/projectSchema';
 import { METERS_PER_INCH } from '../units/conversions';
-import { getWallEnd, getWallStart } from '../walls/wallAxis';
+import { getWallSegment } from '../walls/wallAxis';
 import { getCenterLineDistance } from '../walls/wallQueries';
 import {
   createWallSearches,
@@ -59,7 +59,7 @@ interface SnapQuery {
   ray: Ray | undefined;
 }
 
-export const ENDPOINT_SNAP_DISTANCE = 0.15;
+const ENDPOINT_SNAP_DISTANCE = 0.15;
 const ANGLE_STEP = 15;
 const RIGHT_ANGLE = 90;
 /** Alignment has a smaller snap distance, because a plan has many endpoints to align with. */
@@ -99,7 +99,7 @@ function snapToWall(query: SnapQuery, searchWalls: WallSearch): Snap | undefined
   );
   const body = findMinimum(nearBodies, (candidate) => getCenterLineDistance(candidate.wall, point));
   if (!body) return undefined;
-  const centerLine: Segment = [getWallStart(body.wall), getWallEnd(body.wall)];
+  const centerLine = getWallSegment(body.wall);
   const crossing = ray && intersectLines(ray.origin, ray.direction, centerLine[0], body.direction);
   const isOnRay = ray && crossing && getDistance(crossing, point) <= 2 * tolerance + body.halfThickness;
   const position = roundPoint(

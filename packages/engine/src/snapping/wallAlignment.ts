@@ -5,9 +5,8 @@ import type { Point } from '../math/point';
 import { addVectors, areParallel, getLeftNormal, scaleVector } from '../math/vector';
 import {
   getWallDirection,
-  getWallEnd,
   getWallLength,
-  getWallStart,
+  getWallSegment,
   mapWallAxis,
   toWallCoordinates,
   type WallAxis,
@@ -29,7 +28,7 @@ function findAlignments(
   const direction = getWallDirection(axis);
   const interiorOffset = interiorPoint ? toWallCoordinates(axis, interiorPoint)[1] : 0;
   return graph.index
-    .search(expandBounds(getBounds([getWallStart(axis), getWallEnd(axis)]), Math.max(radius, interiorOffset)))
+    .search(expandBounds(getBounds(getWallSegment(axis)), Math.max(radius, interiorOffset)))
     .filter((body) => areParallel(body.direction, direction))
     .flatMap(({ endpoints }) => {
       const [start, end] = endpoints.map(({ point }) => toWallCoordinates(axis, point));

@@ -34,15 +34,6 @@ export interface ExtrusionOptions {
   materialId: string;
 }
 
-export interface BoxOptions {
-  center: Point3;
-  /** Extents along x, y and z before `rotation`. */
-  size: Point3;
-  /** Degrees counter-clockwise around the vertical axis. */
-  rotation?: number;
-  materialId: string;
-}
-
 export interface BeamOptions {
   start: Point3;
   end: Point3;
@@ -116,16 +107,6 @@ export function createExtrusion({ profile, holes, offset, materialId }: Extrusio
     ring.map((vertex) => offsetPoint3(vertex, offset, 1)),
   );
   return createLoft(start, { materialId, vertices, holes: endHoles }, materialId);
-}
-
-export function createBox({
-  center: [x, y, z],
-  size: [width, depth, height],
-  rotation,
-  materialId,
-}: BoxOptions): Face[] {
-  const outline = createRectangle([x, y], width, depth, rotation);
-  return createPrism({ outline, bottom: z - height / 2, top: z + height / 2, materialId });
 }
 
 /** Converts the points of a cross-section to vectors perpendicular to the unit vector `axis`. */

@@ -4,7 +4,7 @@ import { toPlanPoint } from '../math/vector3';
 import { findDoorAt } from '../openings/findDoorAt';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import { getWallEnd, getWallStart } from '../walls/wallAxis';
+import { getWallSegment } from '../walls/wallAxis';
 import { getStairGeometry } from './stairGeometry';
 import type { Stair } from './stairSchema';
 
@@ -12,7 +12,7 @@ const MIN_WALL_CLEARANCE = 0.25;
 
 function isApproachBlocked(project: Project, floorId: string, [approachPoint, treadPoint]: Point[]): boolean {
   return getFloorEntities(project.walls, floorId).some((wall) => {
-    const [start, end] = [getWallStart(wall), getWallEnd(wall)];
+    const [start, end] = getWallSegment(wall);
     const isObstacle =
       getSegmentDistance(approachPoint, start, end) < wall.thickness / 2 + MIN_WALL_CLEARANCE ||
       intersectSegments(approachPoint, treadPoint, start, end) !== null;

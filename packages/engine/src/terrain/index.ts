@@ -4,5 +4,5 @@ export * from './terrainCommands';
 export * from './terrainContours';
 export * from './terrainFeatureSchema';
 export * from './terrainHeight';
-export { getTerrainMaterialId, TERRAIN_KIND_TRAITS } from './terrainKinds';
+export { getTerrainMaterialId, LAWN_MATERIAL_ID, TERRAIN_KIND_TRAITS } from './terrainKinds';
 export * from './terrainSolid';

@@ -10,7 +10,13 @@ import {
 } from '../math/bounds';
 import { offsetShapes, subtractShapes } from '../math/clipping';
 import type { Bounds, Point, Point3, Region } from '../math/point';
-import { getOutlineDistance, getPolygonEdges, getRegionRings, isPointInRegion } from '../math/polygon';
+import {
+  getOutlineDistance,
+  getPolygonEdges,
+  getRegionRings,
+  isPointInAnyRegion,
+  isPointInRegion,
+} from '../math/polygon';
 import { getDistance, interpolatePoint } from '../math/vector';
 import { toPoint3 } from '../math/vector3';
 import type { HeightField } from './reliefs';
@@ -111,7 +117,7 @@ export function createLawnMesh(
   const isOnLawn = (a: number, b: number, c: number): boolean => {
     if (Math.max(a, b, c) >= ringPoints.length) return true;
     const centroid = interpolatePoint(interpolatePoint(points[a], points[b], 1 / 2), points[c], 1 / 3);
-    return regions.some((region) => isPointInRegion(centroid, region));
+    return isPointInAnyRegion(centroid, regions);
   };
   const triangles: Triangle[] = [];
   const clockwiseIndices = triangulation.triangles;

@@ -1,5 +1,6 @@
+import { TOLERANCE } from '../math/scalar';
 import { INCHES_PER_FOOT, METERS_PER_INCH } from './conversions';
-import { formatNumber, type DisplayFormat } from './numberFormat';
+import { type DisplayFormat, formatNumber } from './numberFormat';
 
 /** The unit of an imperial field: feet for lengths; inches for openings, thicknesses and steps. */
 export type ImperialUnit = 'feet' | 'inches';
@@ -41,4 +42,11 @@ export function formatLengthInput(meters: number, format: DisplayFormat, imperia
   return format.unitSystem === 'metric'
     ? formatNumber(meters, format.language, { fractionDigits: 3, minFractionDigits: 2, hasGrouping: false })
     : formatImperialLength(meters, imperialUnit);
+}
+
+/** Formats an elevation with its sign: `+2.70 m`, `-0.60 m` or `±0.00 m`. */
+export function formatElevation(meters: number, format: DisplayFormat): string {
+  const length = formatLength(Math.abs(meters), format);
+  if (Math.abs(meters) < TOLERANCE) return `±${length}`;
+  return `${meters < 0 ? '-' : '+'}${length}`;
 }

@@ -20,7 +20,7 @@ const UNIT = String.raw`([a-zí]+|['"])(?:\.(?!\d))?`;
 /** Matches an amount with an optional unit; a second amount and unit can follow a unit. */
 const LENGTH_PATTERN = new RegExp(`^([-+])? ?(${AMOUNT}) ?(?:${UNIT}(?:[ -]*(${AMOUNT}) ?(?:${UNIT})?)?)?$`);
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
-/** Nobody types thousandths of a centimeter, so `2,400 mm` and `1.250 cm` have a digit group separator. */
+/** Matches the digit group separator of `2,400 mm` and `1.250 cm`. These units never have three decimals. */
 const GROUPED_AMOUNT_PATTERN = /^([-+]?[1-9]\d{0,2})[., ](?=\d{3}(?:[.,]\d)? ?(?:mm|mil|cm|cent))/;
 /** Matches the comma or conjunction after the first unit of `12 feet, 6 inches` and `3 metros y 20`. */
 const CONJUNCTION_PATTERN = /([a-z'])(?:,| and| y| con) /;
@@ -48,7 +48,7 @@ function parseAmount(text: string): number {
 }
 
 /** Returns the size of the unit `name` in meters, or NaN for an unknown unit. */
-function getUnitSize(name: string): number {
+function getNamedUnitSize(name: string): number {
   return UNIT_NAMES.find(({ pattern }) => pattern.test(name))?.size ?? NaN;
 }
 
@@ -79,11 +79,11 @@ export function parseLength(
   if (!match) return null;
   const [, sign, majorAmount, majorUnit, minorAmount, minorUnit] = match;
 
-  const majorSize = majorUnit ? getUnitSize(majorUnit) : getFieldUnitSize(unitSystem, imperialUnit);
+  const majorSize = majorUnit ? getNamedUnitSize(majorUnit) : getFieldUnitSize(unitSystem, imperialUnit);
   let meters = parseAmount(majorAmount) * majorSize;
   if (minorAmount) {
     const minorSize = minorUnit
-      ? getUnitSize(minorUnit)
+      ? getNamedUnitSize(minorUnit)
       : getImpliedUnitSize(majorSize, minorAmount, unitSystem);
     if (minorSize >= majorSize) return null;
     meters += parseAmount(minorAmount) * minorSize;

@@ -1,4 +1,5 @@
 import type { Point } from '../math/point';
+import type { Segment } from '../math/segment';
 import { getDirection, roundPoint } from '../math/vector';
 import type { Wall } from './wallSchema';
 
@@ -7,12 +8,22 @@ export type WallSide = 'left' | 'right';
 export type WallEnd = 'start' | 'end';
 export type WallAxis = Pick<Wall, 'x1' | 'y1' | 'x2' | 'y2'>;
 
+export const WALL_SIDES: WallSide[] = ['left', 'right'];
+
+export function getOppositeSide(side: WallSide): WallSide {
+  return side === 'left' ? 'right' : 'left';
+}
+
 export function getWallStart(wall: WallAxis): Point {
   return [wall.x1, wall.y1];
 }
 
 export function getWallEnd(wall: WallAxis): Point {
   return [wall.x2, wall.y2];
+}
+
+export function getWallSegment(wall: Wall): Segment {
+  return [getWallStart(wall), getWallEnd(wall)];
 }
 
 export function getWallLength(wall: WallAxis): number {

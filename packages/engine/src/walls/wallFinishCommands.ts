@@ -2,15 +2,13 @@ import { BUILDING_SYSTEM_DEFAULTS } from '../building-systems/buildingSystemDefa
 import { type CommandResult, rejectCommand } from '../project/commandResult';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import type { WallSide } from './wallAxis';
+import { WALL_SIDES, type WallSide } from './wallAxis';
 import { updateWall, updateWalls, type WallProperties } from './wallCommands';
 import { findWallGeometry, type WallGeometry } from './wallGeometry';
 import { type BuildingSystem, EXPOSED_FINISH_ID } from './wallSchema';
 
 /** One wall, or all the walls of a floor. */
 export type WallScope = { wallId: string } | { floorId: string };
-
-const BOTH_SIDES: WallSide[] = ['left', 'right'];
 
 function createFinishChanges(sides: WallSide[], finishId: string | null): Partial<WallProperties> {
   return {
@@ -45,7 +43,7 @@ export function setWallMaterial(
     const exposedSide = side ?? exteriorSide;
     return {
       materialId,
-      ...createFinishChanges(exposedSide ? [exposedSide] : BOTH_SIDES, EXPOSED_FINISH_ID),
+      ...createFinishChanges(exposedSide ? [exposedSide] : WALL_SIDES, EXPOSED_FINISH_ID),
     };
   });
 }
@@ -81,7 +79,7 @@ export function setBuildingSystem(
       buildingSystem,
       materialId,
       thickness: hasDefaultThickness ? thickness : wall.thickness,
-      ...createFinishChanges(BOTH_SIDES, buildingSystem === 'conventional' ? null : EXPOSED_FINISH_ID),
+      ...createFinishChanges(WALL_SIDES, buildingSystem === 'conventional' ? null : EXPOSED_FINISH_ID),
     };
   });
 }

@@ -8,20 +8,20 @@ import {
   subtractIntervals,
 } from '../math/interval';
 import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
-import { areParallel, getDotProduct } from '../math/vector';
+import { areParallel } from '../math/vector';
 import { addOpening } from '../openings/openingCommands';
 import { getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
+import { projectOpening } from '../openings/projectOpening';
 import { acceptCommand, chainCommands, type Command, type CommandResult } from '../project/commandResult';
 import { addEntities, addEntity } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import {
   createWallAxis,
   getWallDirection,
-  getWallEnd,
   getWallLength,
   getWallPoint,
-  getWallStart,
+  getWallSegment,
   toWallCoordinates,
 } from './wallAxis';
 import { getFloorWallGraph, type WallBody, type WallGraph } from './wallGraph';
@@ -123,7 +123,7 @@ export function cutWall(project: Project, wall: Wall, cuts: Interval[]): Command
 function findSharedIntervals(graph: WallGraph, wall: Wall): SharedInterval[] {
   const length = getWallLength(wall);
   return graph.index
-    .search(expandBounds(getBounds([getWallStart(wall), getWallEnd(wall)]), TOLERANCE))
+    .search(expandBounds(getBounds(getWallSegment(wall)), TOLERANCE))
     .map((body) => {
       const distances = body.endpoints.map(({ point }) =>
         clampValue(toWallCoordinates(wall, point)[0], 0, length),
@@ -142,17 +142,7 @@ function findSharedIntervals(graph: WallGraph, wall: Wall): SharedInterval[] {
 
 /** Adds an opening of `wall` to the `existingWall` that replaces it, if it fits there. */
 function transferOpening(project: Project, opening: Opening, wall: Wall, existingWall: Wall): CommandResult {
-  const [center] = toWallCoordinates(existingWall, getWallPoint(wall, getOpeningCenter(opening, wall)));
-  const transferred = {
-    ...opening,
-    wallId: existingWall.id,
-    offset: roundCoordinate(center - opening.width / 2),
-  };
-  if (getDotProduct(getWallDirection(wall), getWallDirection(existingWall)) < 0) {
-    transferred.hingeSide = opening.hingeSide === 'start' ? 'end' : 'start';
-    transferred.swingSide = opening.swingSide === 'left' ? 'right' : 'left';
-  }
-  const result = addOpening(project, transferred);
+  const result = addOpening(project, projectOpening(opening, wall, existingWall));
   return result.ok ? result : acceptCommand(project);
 }
 

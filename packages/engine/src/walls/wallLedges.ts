@@ -1,7 +1,7 @@
 import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { subtractShapes } from '../math/clipping';
 import type { Point, Region } from '../math/point';
-import { getRegionArea, isPointInRegion } from '../math/polygon';
+import { getRegionArea, isPointInAnyRegion } from '../math/polygon';
 import { toPlanPoint } from '../math/vector3';
 import { createPrism } from '../solids/primitives';
 import type { Face } from '../solids/solid';
@@ -22,7 +22,7 @@ export function buildLedges(piece: WallPiece, slabAbove: Region[]): Face[][] {
     (start + end) / 2,
     outwardSign * (wall.thickness / 2 - MIN_LEDGE_WIDTH),
   );
-  if (slabAbove.some((region) => isPointInRegion(outerPoint, region))) return [];
+  if (isPointInAnyRegion(outerPoint, slabAbove)) return [];
 
   const baseLine: Point[] = [
     [start, 0],

@@ -3,7 +3,7 @@ import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { getSlabOutline } from '../floors/slabRegions';
 import type { Region } from '../math/point';
-import { isPointInRegion } from '../math/polygon';
+import { isPointInAnyRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
 import { getOpeningProfile } from '../opening-models/openingProfile';
 import type { Opening } from '../openings/openingSchema';
@@ -62,7 +62,7 @@ function getWallPieces(
     );
   }
   return splitIntoPieces(geometry, getCrossingDistances(geometry, slabAbove), (distance) => {
-    const isCovered = slabAbove.some((region) => isPointInRegion(getWallPoint(wall, distance), region));
+    const isCovered = isPointInAnyRegion(getWallPoint(wall, distance), slabAbove);
     return createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
   });
 }

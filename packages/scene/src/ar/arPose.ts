@@ -27,7 +27,7 @@ export interface ArPose {
 export const AR_SCALE_DENOMINATORS = { fullSize: 1, tabletop: 50 } as const;
 export type ArScaleMode = keyof typeof AR_SCALE_DENOMINATORS;
 
-/** Beyond this distance in meters, a tremor of the hand moves the target by meters. */
+/** Beyond this distance in meters, a small rotation of the phone moves the target by meters. */
 const MAX_TARGET_DISTANCE = 30;
 /** The height of a phone camera's view, in meters at a distance of 1 m. */
 const VIEW_HEIGHT_PER_METER = 1.2;

@@ -1,22 +1,22 @@
 import {
   clampValue,
+  type Elevator,
+  type Floor,
   getDirection,
   getElevatorGeometry,
   getVectorAngle,
   getVectorLength,
   interpolateValue,
-  toPlanPoint,
-  TOLERANCE,
-  type Elevator,
-  type Floor,
   type Point,
   type Point3,
+  TOLERANCE,
+  toPlanPoint,
 } from '@atrio/engine';
 
 import type { WalkStart } from '../walking/walkStart';
 import { EYE_HEIGHT, type WalkWorld } from '../walking/walkWorld';
 import type { CameraPose, ViewAngles } from './cameraPose';
-import { getJoystickDisplacement, turnView, type MovementInput } from './firstPerson';
+import { getJoystickDisplacement, type MovementInput, turnView } from './firstPerson';
 
 const FIELD_OF_VIEW = 88;
 /** The corners of the near plane stay inside the walker's radius. */
@@ -30,7 +30,7 @@ const MAX_EYE_LAG = 0.3;
 
 export class WalkController {
   private feetPosition: Point3;
-  /** Follows the elevation of the feet, so that steps do not jolt the view. */
+  /** The low-pass filtered elevation of the feet, which is continuous across steps. */
   private smoothedElevation: number;
   private angles: ViewAngles;
 

@@ -2,6 +2,7 @@ import { FIXTURE_APPEARANCES, getAppearance } from '@atrio/catalog';
 import { getUnitVector, toPoint3 } from '@atrio/engine';
 import {
   BackSide,
+  type Box3,
   Color,
   DecrementWrapStencilOp,
   FrontSide,
@@ -12,10 +13,9 @@ import {
   NotEqualStencilFunc,
   Plane,
   PlaneGeometry,
-  Vector3,
-  type Box3,
   type Side,
   type StencilOp,
+  Vector3,
 } from 'three';
 
 import { toSceneVector } from '../coordinates';
@@ -25,7 +25,7 @@ import type { Section } from './displayOptions';
 
 const CUT_PART_TINT = new Color('#DCE9FA');
 const CUT_PART_TINT_RATIO = 0.25;
-/** Objects have many overlapping layers, so each layer is fainter than a building's. */
+/** Objects have many overlapping layers, so each layer has a lower opacity than a building's. */
 const CUT_PART_OPACITY = { building: 0.2, object: 0.06 };
 /** Both follow the opaque meshes and the sky. */
 const STENCIL_RENDER_ORDER = 2;

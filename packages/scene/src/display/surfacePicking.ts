@@ -1,14 +1,13 @@
 import {
   findEntity,
-  getFloorEntities,
-  isPointInRegion,
-  toPlanPoint,
-  toWallCoordinates,
+  findRoomAt,
   type Point,
   type Project,
+  toPlanPoint,
+  toWallCoordinates,
   type WallSide,
 } from '@atrio/engine';
-import { Raycaster, Vector2, type Intersection } from 'three';
+import { type Intersection, Raycaster, Vector2 } from 'three';
 
 import { toEnginePoint } from '../coordinates';
 import type { MeshPart } from '../meshes/meshPart';
@@ -39,9 +38,7 @@ function getEditableSurface(
   }
 
   const isFloor = (solid.layer === 'rooms' || solid.layer === 'slabs') && face.normal.y > MIN_FLOOR_NORMAL_Y;
-  const room = getFloorEntities(project.rooms, part.floorId).find((candidate) =>
-    isPointInRegion(planPoint, candidate),
-  );
+  const room = findRoomAt(project, part.floorId, planPoint);
   return isFloor && room ? { kind: 'room', id: room.id } : null;
 }
 

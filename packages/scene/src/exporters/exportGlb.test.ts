@@ -9,7 +9,7 @@ import {
   COLUMN_ITEM,
   expectCloseValues,
   fileLoaders,
-  HOSTILE_NAME,
+  INJECTION_NAME,
   SOFA_ITEM,
   WHOLE_SITE,
 } from '@test/exports/modelFiles';
@@ -69,9 +69,9 @@ it('embeds the texture of a material', async () => {
 });
 
 it('names the nodes of floors, layers and objects', async () => {
-  const options = { ...WHOLE_SITE, language: 'es', getFloorName: () => HOSTILE_NAME };
+  const options = { ...WHOLE_SITE, language: 'es', getFloorName: () => INJECTION_NAME };
   expect(await exportNodeNames(buildDecoratedHouse(), options)).toEqual(
-    expect.arrayContaining([HOSTILE_NAME, 'walls', 'roofs', 'terrain', SOFA_ITEM.name.es]),
+    expect.arrayContaining([INJECTION_NAME, 'walls', 'roofs', 'terrain', SOFA_ITEM.name.es]),
   );
 });
 

@@ -6,7 +6,7 @@ import {
   collectChunks,
   expectCloseValues,
   fileLoaders,
-  HOSTILE_NAME,
+  INJECTION_NAME,
   SOFA_ITEM,
   WHOLE_SITE,
 } from '@test/exports/modelFiles';
@@ -53,7 +53,7 @@ it('contains the texture file that a material refers to', async () => {
 });
 
 it('keeps a floor name with a line break on one line', async () => {
-  const options = { ...BUILDING_ONLY, getFloorName: () => HOSTILE_NAME };
+  const options = { ...BUILDING_ONLY, getFloorName: () => INJECTION_NAME };
   const { model } = await readArchive(buildRectangleProject(), options);
   expect(model.children[0].name).toBe('</text><script>_v_9_9_9_walls_1');
 });

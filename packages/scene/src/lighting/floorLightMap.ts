@@ -1,15 +1,16 @@
 import {
   expandBounds,
+  type Floor,
   getBounds,
   getFloorEntities,
   getObjectSize,
   getPolygonEdges,
+  getRegionRings,
   getRoomCeilings,
-  toPlanPoint,
-  type Floor,
   type Point,
   type Project,
   type Room,
+  toPlanPoint,
 } from '@atrio/engine';
 
 import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
@@ -53,7 +54,7 @@ class RoomGrid {
     rooms.forEach((room, index) => this.paintEdges(room, index + 1));
   }
 
-  /** Adds a pool of light to the room that contains `position`. */
+  /** Adds a light with radial falloff to the room that contains `position`. */
   addLight(
     channel: number,
     position: Point,
@@ -75,7 +76,7 @@ class RoomGrid {
   }
 
   private paintInterior(room: Room, roomNumber: number): void {
-    this.grid.visitRings([room.polygon, ...room.holes], (offset) => {
+    this.grid.visitRings(getRegionRings(room), (offset) => {
       this.assignCell(offset, roomNumber);
       this.grid.values[offset + WALL_DISTANCE_CHANNEL] = MAX_CHANNEL_VALUE;
     });
@@ -83,7 +84,7 @@ class RoomGrid {
 
   private paintEdges(room: Room, roomNumber: number): void {
     const { grid, roomNumbers } = this;
-    for (const edge of [room.polygon, ...room.holes].flatMap(getPolygonEdges)) {
+    for (const edge of getRegionRings(room).flatMap(getPolygonEdges)) {
       visitSegment(grid, edge, MAX_WALL_DISTANCE, (offset, distance) => {
         if (distance < WALL_OVERLAP && roomNumbers[offset / CHANNEL_COUNT] === 0)
           this.assignCell(offset, roomNumber);

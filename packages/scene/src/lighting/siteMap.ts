@@ -1,5 +1,6 @@
 import {
   expandBounds,
+  type Face,
   getBounds,
   getFloorGeometry,
   getFloorSolids,
@@ -7,13 +8,12 @@ import {
   getObjectSize,
   getPolygonEdges,
   getRegionRings,
-  getTerrainHeight,
   getRoomCeilings,
-  toPlanPoint,
-  type Face,
+  getTerrainHeight,
   type PlacedObject,
   type Point3,
   type Project,
+  toPlanPoint,
 } from '@atrio/engine';
 import type { Box3 } from 'three';
 
@@ -86,7 +86,7 @@ function paintCover(site: SiteGrid, project: Project): void {
     }
   }
   for (const { room, elevation } of project.floors.flatMap((floor) => getRoomCeilings(project, floor))) {
-    site.grid.visitRings([room.polygon, ...room.holes], (offset) =>
+    site.grid.visitRings(getRegionRings(room), (offset) =>
       site.raiseElevation(offset + COVER_CHANNEL, elevation),
     );
   }

@@ -107,7 +107,7 @@ vec4 fineNoise = sampleNoise(noisePosition * 1.13);
 #endif
 
 #ifdef SURFACE_TERRAIN
-  // Gentle slopes are shaded as steeper ones, or a high sun would flatten them.
+  // Shallow slopes are shaded as steeper ones, or a high sun would flatten them.
   normal = normalize(normal + 1.3 * (viewMatrix * vec4(faceNormal.x, 0.0, faceNormal.z, 0.0)).xyz);
   diffuseColor.rgb *= 1.0 - 0.16 * smoothstep(0.0, 0.5, length(faceNormal.xz));
 #endif
@@ -196,7 +196,7 @@ vec3 reflection = mix(outdoorReflection, indoorLight * (0.7 + 0.3 * reflectedRay
 float grazingRatio = pow(1.0 - min(abs(dot(viewRay, sceneNormal)), 1.0), 4.0);
 #if defined(SURFACE_GLASS)
   float reflectance = surfaceGloss * mix(0.22 * (1.0 - indoorRatio), 0.9, grazingRatio);
-  // Seen from a room, clear glass hardly veils the view.
+  // Clear glass has a lower opacity when it is seen from a room.
   diffuseColor.a *= mix(1.0, diffuseColor.a, indoorRatio);
 #else
   float reflectance = surfaceGloss * mix(0.05, 0.7, grazingRatio);

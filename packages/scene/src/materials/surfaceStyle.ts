@@ -1,8 +1,8 @@
 import { getAppearance, type ModelMaterialName } from '@atrio/catalog';
+import { LAWN_MATERIAL_ID } from '@atrio/engine';
 import type { Texture } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
-import { GRASS_MATERIAL_ID } from '../meshes/groundMeshes';
 import type { Surface } from '../meshes/meshPart';
 import type { SurfaceFeature } from './surfaceShader';
 
@@ -44,7 +44,7 @@ export async function loadSurfaceStyle(surface: Surface, assets: AssetCache): Pr
     texture?.hasNormalMap ? assets.getTexture(id, 'normal') : null,
   ]);
   const features: SurfaceFeature[] = [];
-  if (id === GRASS_MATERIAL_ID) features.push('SURFACE_GRASS');
+  if (id === LAWN_MATERIAL_ID) features.push('SURFACE_GRASS');
   if (opacity < 1) features.push('SURFACE_GLASS');
   return { color: colorMap ? WHITE : color, colorMap, normalMap, roughness, metalness, opacity, features };
 }

@@ -1,6 +1,6 @@
-import { getFloorGeometry, isPointInRegion, type Point, type Project } from '@atrio/engine';
+import { getFloorGeometry, isPointInAnyRegion, type Point, type Project } from '@atrio/engine';
 
 /** Returns true if `point` is within the outer faces of the walls of a floor. */
 export function isInsideBuilding(project: Project, floorId: string, point: Point): boolean {
-  return getFloorGeometry(project, floorId).footprint.some((region) => isPointInRegion(point, region));
+  return isPointInAnyRegion(point, getFloorGeometry(project, floorId).footprint);
 }

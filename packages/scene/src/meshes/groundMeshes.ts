@@ -1,19 +1,19 @@
 import {
   expandBounds,
+  type Face,
   getBoundsCorners,
   getTerrainBounds,
   getTerrainSolid,
-  toPoint3,
-  type Face,
+  LAWN_MATERIAL_ID,
   type Project,
   type Solid,
+  toPoint3,
 } from '@atrio/engine';
 
 import { createSolidParts } from './floorMeshes';
 import type { MeshPart } from './meshPart';
 import { buildSolidMeshes } from './solidMeshBuilder';
 
-export const GRASS_MATERIAL_ID = 'grass';
 export const HORIZON_DISTANCE = 6_000;
 /**
  * Distances from the terrain's boundary to each ring of the lawn. The first overlaps the terrain to hide
@@ -30,7 +30,7 @@ function createLawn(project: Project, terrain: Solid): Solid {
     rings[ringIndex].map((_, index, inner): Face => {
       const nextIndex = (index + 1) % inner.length;
       return {
-        materialId: GRASS_MATERIAL_ID,
+        materialId: LAWN_MATERIAL_ID,
         vertices: [outer[index], outer[nextIndex], inner[nextIndex], inner[index]],
       };
     }),

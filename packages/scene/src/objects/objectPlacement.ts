@@ -1,11 +1,12 @@
-import { findCatalogItem, type CatalogItem, type ItemPosition } from '@atrio/catalog';
+import { type CatalogItem, findCatalogItem, type ItemPosition } from '@atrio/catalog';
 import {
   createItemTransform,
   getFloor,
-  toRadians,
+  getHeightAboveFloor,
   type PlacedObject,
   type Point3,
   type Project,
+  toRadians,
 } from '@atrio/engine';
 import { Matrix4, Vector3 } from 'three';
 
@@ -36,8 +37,7 @@ export function transformItemPosition(
   position: ItemPosition,
 ): Point3 {
   const [x, y] = createItemTransform(object)([position[0], position[1]]);
-  const baseElevation = getFloor(project, object.floorId).elevation + object.z;
-  return [x, y, baseElevation + position[2] * getModelScale(object).y];
+  return [x, y, getFloor(project, object.floorId).elevation + getHeightAboveFloor(object, position[2])];
 }
 
 /** Returns the rotation and translation of `object` in three's axes. */

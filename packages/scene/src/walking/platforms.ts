@@ -1,18 +1,19 @@
 import {
+  type Face,
   getElevatorGeometry,
-  getRoofSolids,
+  getFloor,
   getRampGeometry,
+  getRoofSolids,
   getSlabRegions,
   getStairGeometry,
-  SLAB_THICKNESS,
-  toRegion,
-  type Face,
+  getWalkableSurfaces,
   type Project,
   type Region,
+  SLAB_THICKNESS,
+  toRegion,
 } from '@atrio/engine';
 
-import { isUpwardFace, projectFace, type PlanSurface } from '../meshes/planSurface';
-import { getKnownObjects, transformItemPosition } from '../objects/objectPlacement';
+import { isUpwardFace, type PlanSurface, projectFace } from '../meshes/planSurface';
 
 /** A planar surface that the walker can stand on. */
 export interface Platform extends PlanSurface {
@@ -56,11 +57,9 @@ export function getPlatforms(project: Project): Platform[] {
     .flatMap((solid) => (solid.layer === 'roofs' ? solid.faces : []))
     .filter(isUpwardFace)
     .map((face) => ({ ...createPlanarPlatform(face), thickness: SLAB_THICKNESS }));
-  const objectSurfaces = getKnownObjects(project.objects).flatMap(({ object, item }) =>
-    (item.walkableSurfaces ?? []).map(({ outline, height }) =>
-      createPlanarPlatform({
-        vertices: outline.map(([x, y]) => transformItemPosition(project, object, [x, y, height])),
-      }),
+  const objectSurfaces = project.objects.flatMap((object) =>
+    getWalkableSurfaces(object).map(({ polygon, height }) =>
+      createLevelPlatform(toRegion(polygon), getFloor(project, object.floorId).elevation + height),
     ),
   );
   return [...slabs, ...treads, ...ramps, ...cabins, ...roofs, ...objectSurfaces];

@@ -1,17 +1,16 @@
 import {
+  type Elevator,
+  findRoomAt,
+  type Floor,
   getElevatorGeometry,
-  getFloorEntities,
   getSortedFloors,
   isPointInPolygon,
-  isPointInRegion,
-  toPlanPoint,
-  TOLERANCE,
-  type Elevator,
-  type Floor,
   type Point,
   type Point3,
   type Project,
   type Room,
+  TOLERANCE,
+  toPlanPoint,
 } from '@atrio/engine';
 
 import { isInsideBuilding } from '../meshes/footprint';
@@ -36,7 +35,7 @@ export function getWalkLocation(project: Project, feetPosition: Point3): WalkLoc
   const floor = floors.findLast(({ elevation }) => elevation <= feetPosition[2] + TOLERANCE) ?? floors[0];
   return {
     floor,
-    room: getFloorEntities(project.rooms, floor.id).find((room) => isPointInRegion(point, room)) ?? null,
+    room: findRoomAt(project, floor.id, point) ?? null,
     isInBuilding: isInsideBuilding(project, floor.id, point),
     elevator: project.elevators.find((elevator) => isInCabin(project, elevator, floor, point)) ?? null,
   };

@@ -15,11 +15,15 @@ const house = buildRectangleProject({ width: 8, floorCount: 2 });
 const drawSymbol = (opening) => drawOpenings({ ...house, openings: [opening] }, GROUND_FLOOR_ID);
 const getArcs = (opening) => drawSymbol(opening).filter((primitive) => primitive.type === 'arc');
 
-it.each(openingStyles)('spans the width of $id on the layer of its kind', ({ id, kind, defaultSize }) => {
+it.each(openingStyles)('spans the width of $id', ({ id, kind, defaultSize }) => {
   const primitives = drawSymbol(buildDoor({ kind, styleId: id, ...defaultSize }));
   const { minX, maxX } = getPrimitiveBounds(primitives);
   expect(minX).toBeLessThanOrEqual(1);
   expect(maxX).toBeGreaterThan(0.999 + defaultSize.width);
+});
+
+it.each(openingStyles)('draws $id on the layer of its kind', ({ id, kind, defaultSize }) => {
+  const primitives = drawSymbol(buildDoor({ kind, styleId: id, ...defaultSize }));
   expect(new Set(primitives.map((primitive) => primitive.layer))).toEqual(new Set([`${kind}s`]));
 });
 

@@ -1,7 +1,6 @@
 import {
-  type DisplayFormat,
   findMinimum,
-  formatLength,
+  formatElevation,
   formatNumber,
   getFeatureSurface,
   getFloor,
@@ -23,10 +22,6 @@ import type { SymbolOptions } from '../planOptions';
 import { drawSlopeMark } from './slopeMark';
 
 const CONTOUR_TEXT_SCALE = 0.85;
-
-function formatElevation(elevation: number, displayFormat: DisplayFormat): string {
-  return `${elevation < 0 ? '-' : '+'}${formatLength(Math.abs(elevation), displayFormat)}`;
-}
 
 function drawElevation(elevation: number, position: Point, options: SymbolOptions): Primitive {
   return {

@@ -1,5 +1,10 @@
 import { createWallGroup, type WallGroupOptions } from '../groups';
-import { createClearance, createFrontClearance, createWallPiece, type FurnitureGroup } from '../pieces';
+import {
+  createClearance,
+  createFrontClearance,
+  createPieceAgainstWall,
+  type FurnitureGroup,
+} from '../pieces';
 import { getCornerCost, getNearestDistance, placeAgainstWall } from '../placement';
 import type { RoomLayout } from '../roomLayout';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall, placePlant } from './decoration';
@@ -25,8 +30,8 @@ function createFixtureGroup(catalogId: string, options?: WallGroupOptions): Furn
 }
 
 function createToiletGroup(catalogId: string): FurnitureGroup {
-  const toilet = createWallPiece(catalogId);
-  const holder = createWallPiece('toilet-paper-holder');
+  const toilet = createPieceAgainstWall(catalogId);
+  const holder = createPieceAgainstWall('toilet-paper-holder');
   const sideWidth = (TOILET_BAY_WIDTH - toilet.width) / 2;
   const sideClearances = [-1, 1].map((sign) =>
     createClearance({

@@ -4,8 +4,8 @@ import { createWallGroup } from '../groups';
 import {
   createClearance,
   createPiece,
+  createPieceAgainstWall,
   createStackedPiece,
-  createWallPiece,
   type FurnitureGroup,
 } from '../pieces';
 import {
@@ -42,14 +42,14 @@ function createBedGroup(
   bedId: string,
   openSides: SideSign[],
 ): FurnitureGroup {
-  const bed = createWallPiece(bedId, {
+  const bed = createPieceAgainstWall(bedId, {
     materialId: UPHOLSTERED_BED_IDS.includes(bedId) ? selection.fabricColor : undefined,
   });
   const nightstandOffset = (bed.width + getItemSize(selection.nightstand).width) / 2 + NIGHTSTAND_GAP;
   const nightstands = openSides.map((sign) =>
-    createWallPiece(selection.nightstand, { x: sign * nightstandOffset }),
+    createPieceAgainstWall(selection.nightstand, { x: sign * nightstandOffset }),
   );
-  const extras = [[createWallPiece(selection.picture, { z: bed.height + PICTURE_GAP })]];
+  const extras = [[createPieceAgainstWall(selection.picture, { z: bed.height + PICTURE_GAP })]];
   if (openSides.length === 2) {
     const rugs = RUG_MARGINS.map((margin) =>
       createPiece(selection.rug, {
@@ -61,7 +61,7 @@ function createBedGroup(
     extras.push(...rugs.map((rug) => [rug]));
   }
   if (openSides.length === 2 && floorArea >= MIN_SUITE_AREA) {
-    const bench = createWallPiece('bed-bench', { materialId: selection.fabricColor });
+    const bench = createPieceAgainstWall('bed-bench', { materialId: selection.fabricColor });
     extras.push([{ ...bench, y: bench.y - bed.depth - NIGHTSTAND_GAP }]);
   }
   return {

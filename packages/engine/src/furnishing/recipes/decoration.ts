@@ -61,7 +61,7 @@ export function placePlant(layout: RoomLayout): void {
   );
 }
 
-/** Places the first of `alternatives` that fits, in the middle of the emptiest stretch of wall. */
+/** Places the first of `alternatives` that fits, at the wall position that is farthest from furniture and openings. */
 export function placeOnFreeWall(layout: RoomLayout, alternatives: FurnitureGroup[]): boolean {
   const obstacles = [...layout.contents.solids, ...layout.entrances, ...layout.windows];
   return placeAgainstWall(layout, alternatives, {

@@ -2,7 +2,7 @@ import { findMinimum } from '../../math/collections';
 import { getIntervalLength } from '../../math/interval';
 import { createTableGroup, createWallGroup } from '../groups';
 import { createFrontClearance, createPiece, createStackedPiece } from '../pieces';
-import { getCornerCost, getEmptiestPoint, placeAgainstWall, placeFreestanding } from '../placement';
+import { getCornerCost, getFreeAreaCenter, placeAgainstWall, placeFreestanding } from '../placement';
 import { placeGroup, type RoomLayout } from '../roomLayout';
 import { applyPose, getPosition, IDENTITY_POSE } from '../volume';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall } from './decoration';
@@ -62,7 +62,7 @@ function placeBreakfastTable(layout: RoomLayout): boolean {
   });
   return (
     (layout.floorArea >= MIN_ISLAND_AREA &&
-      placeFreestanding(layout, [roundTable], { target: getEmptiestPoint(layout) })) ||
+      placeFreestanding(layout, [roundTable], { target: getFreeAreaCenter(layout) })) ||
     placeOnFreeWall(layout, [createWallGroup('dining-set-two', { aboveId: 'clock-wall' })])
   );
 }

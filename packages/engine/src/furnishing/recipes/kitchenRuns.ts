@@ -1,7 +1,7 @@
 import { getIntervalLength, type Interval, subtractIntervals } from '../../math/interval';
 import { sumBy, TOLERANCE } from '../../math/scalar';
 import { getDistance } from '../../math/vector';
-import { createFrontClearance, createWallPiece } from '../pieces';
+import { createFrontClearance, createPieceAgainstWall } from '../pieces';
 import { doesPieceFit, type RoomLayout } from '../roomLayout';
 import { isAtAngle, type RoomSide } from '../roomShell';
 import { applyPose, getPosition, isInSpace, overlapsAny } from '../volume';
@@ -37,7 +37,10 @@ function getFreeRuns(layout: RoomLayout, side: RoomSide): CounterRun[] {
     start: index * width,
     end: (index + 1) * width,
   })).filter(({ start }) => {
-    const probe = applyPose(createWallPiece('kitchen-hob-oven', { x: start + width / 2, width }), side);
+    const probe = applyPose(
+      createPieceAgainstWall('kitchen-hob-oven', { x: start + width / 2, width }),
+      side,
+    );
     return (
       !doesPieceFit(layout, probe) || !isInSpace(createFrontClearance(probe, AISLE_WIDTH), layout.floorSpace)
     );
@@ -73,7 +76,7 @@ function createStraightPlan(run: CounterRun): CounterPlan {
 }
 
 function isUnderWindow({ windows }: RoomLayout, run: CounterRun): boolean {
-  const wallUnits = createWallPiece('kitchen-wall', {
+  const wallUnits = createPieceAgainstWall('kitchen-wall', {
     x: (run.start + run.end) / 2,
     width: getIntervalLength(run),
   });

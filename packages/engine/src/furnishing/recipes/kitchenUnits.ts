@@ -4,8 +4,8 @@ import { sumBy } from '../../math/scalar';
 import { getItemSize } from '../../objects/objectGeometry';
 import {
   createFrontClearance,
+  createPieceAgainstWall,
   createStackedPiece,
-  createWallPiece,
   type FurnitureGroup,
   type Piece,
   type PieceFields,
@@ -29,7 +29,10 @@ const COUNTERTOP_ITEM_IDS = ['espresso-machine', 'fruit-bowl', 'toaster', 'stora
 
 function createUnit(catalogId: string, slot: Slot, fields: PieceFields = {}): Piece {
   const x = (slot.start + slot.end) / 2;
-  return applyPose(createWallPiece(catalogId, { x, width: getIntervalLength(slot), ...fields }), slot.side);
+  return applyPose(
+    createPieceAgainstWall(catalogId, { x, width: getIntervalLength(slot), ...fields }),
+    slot.side,
+  );
 }
 
 /** Divides `run` into equal slots that are as near to the standard width as possible. */

@@ -6,14 +6,14 @@ import { createRunGroup, createWallGroup } from '../groups';
 import {
   createClearance,
   createPiece,
+  createPieceAgainstWall,
   createStackedPiece,
-  createWallPiece,
   type FurnitureGroup,
   type Piece,
 } from '../pieces';
 import {
   getCenterCost,
-  getEmptiestPoint,
+  getFreeAreaCenter,
   getNearestDistance,
   placeAgainstWall,
   placeFreestanding,
@@ -53,7 +53,7 @@ function createSeating(
   sofaId: string,
   hasWall: boolean,
 ): Required<FurnitureGroup> {
-  const sofa = createWallPiece(sofaId, { materialId: selection.fabricColor });
+  const sofa = createPieceAgainstWall(sofaId, { materialId: selection.fabricColor });
   const tableY = -(sofa.depth + LEG_ROOM + getItemSize(selection.coffeeTable).depth / 2);
   const table = createPiece(selection.coffeeTable, { y: tableY });
   const createEndPiece = (catalogId: string, sideSign: number): Piece =>
@@ -89,7 +89,7 @@ function createSeating(
       [sideTable, createStackedPiece(selection.tableLamp, sideTable)],
       [createEndPiece(selection.floorLamp, -1)],
       ...armchairs,
-      hasWall ? [createWallPiece(selection.picture, { z: sofa.height + PICTURE_GAP })] : [],
+      hasWall ? [createPieceAgainstWall(selection.picture, { z: sofa.height + PICTURE_GAP })] : [],
     ],
   };
 }
@@ -100,7 +100,7 @@ function createTelevisionGroup(
   seating: Required<FurnitureGroup>,
   span: number,
 ): FurnitureGroup {
-  const stand = createWallPiece(selection.tvStand);
+  const stand = createPieceAgainstWall(selection.tvStand);
   const seatingPose = { x: 0, y: -span, rotation: 180 };
   const viewArea = {
     x: 0,
@@ -184,7 +184,7 @@ export function furnishLivingRoom(layout: RoomLayout): void {
   if (floorArea >= MIN_PIANO_AREA) placeInCorner(layout, [createWallGroup('piano-grand')]);
   if (floorArea >= MIN_SECOND_SEATING_AREA)
     placeFreestanding(layout, [createSeating(layout, 'sofa-loveseat', false)], {
-      target: getEmptiestPoint(layout),
+      target: getFreeAreaCenter(layout),
     });
   placePlant(layout);
   if (floorArea >= MIN_TWO_ARMCHAIR_AREA) {

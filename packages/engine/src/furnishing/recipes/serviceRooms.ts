@@ -2,7 +2,7 @@ import { findMinimum } from '../../math/collections';
 import { pickRandom } from '../../math/random';
 import { getItemSize } from '../../objects/objectGeometry';
 import { createRunGroup, createWallGroup } from '../groups';
-import { createPiece, createWallPiece, type FurnitureGroup } from '../pieces';
+import { createPiece, createPieceAgainstWall, type FurnitureGroup } from '../pieces';
 import { getCornerCost, placeAgainstWall, placeFreestanding } from '../placement';
 import type { RoomLayout } from '../roomLayout';
 import { applyPose, getPosition, type Volume } from '../volume';
@@ -78,7 +78,9 @@ export function furnishLaundry(layout: RoomLayout): void {
     return {
       pieces: pieces.map((piece) => (piece.catalogId === 'kitchen-sink' ? { ...piece, materialId } : piece)),
       clearances,
-      extras: pieces.map(({ x, width }) => [createWallPiece('kitchen-wall', { x, width, materialId })]),
+      extras: pieces.map(({ x, width }) => [
+        createPieceAgainstWall('kitchen-wall', { x, width, materialId }),
+      ]),
     };
   });
   placeAgainstWall(layout, runs, { getCost: getCornerCost });

@@ -3,7 +3,7 @@ import RBush from 'rbush';
 import { getFloorGeometry } from '../../building/floorGeometry';
 import { getFloor } from '../../floors/floorQueries';
 import { expandBounds, getBounds } from '../../math/bounds';
-import { getPolygonDistance, isPointInRegion } from '../../math/polygon';
+import { getPolygonDistance, isPointInAnyRegion } from '../../math/polygon';
 import { findDoorAt } from '../../openings/findDoorAt';
 import { getClippedOpeningSize, getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
@@ -13,11 +13,11 @@ import { findRoomAt } from '../../rooms/roomCommands';
 import type { Room } from '../../rooms/roomSchema';
 import { getStairGeometry } from '../../stairs/stairGeometry';
 import type { Stair } from '../../stairs/stairSchema';
-import type { WallSide } from '../../walls/wallAxis';
+import { WALL_SIDES, type WallSide } from '../../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../walls/wallGeometry';
 import { findWallAt } from '../../walls/wallQueries';
 import { getSpanAt, type WallSpan } from '../../walls/wallSpans';
-import { getFacePoint, WALL_SIDES } from '../zones';
+import { getFacePoint } from '../zones';
 import { DisjointSets } from './disjointSets';
 import { getGroundElevation } from './groundElevation';
 import { getPlatforms, MAX_STEP_HEIGHT, type Platform, type PlatformOwner } from './platforms';
@@ -147,7 +147,7 @@ export class AccessGraph {
     return samplePoints.some(
       (point) =>
         isWithinStep(getGroundElevation(this.project, point), elevation) &&
-        !footprint.some((region) => isPointInRegion(point, region)),
+        !isPointInAnyRegion(point, footprint),
     );
   }
 

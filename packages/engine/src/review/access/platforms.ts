@@ -1,5 +1,3 @@
-import { findCatalogItem } from '@atrio/catalog';
-
 import { getElevatorGeometry, getElevatorOutline } from '../../elevators/elevatorGeometry';
 import type { Elevator } from '../../elevators/elevatorSchema';
 import { getFloor, getSortedFloors } from '../../floors/floorQueries';
@@ -9,7 +7,7 @@ import type { Bounds, Point } from '../../math/point';
 import { isPointInRegion } from '../../math/polygon';
 import { clampValue } from '../../math/scalar';
 import { interpolatePoint } from '../../math/vector';
-import { createItemTransform } from '../../objects/objectGeometry';
+import { getWalkableSurfaces } from '../../objects/objectGeometry';
 import type { PlacedObject } from '../../objects/placedObjectSchema';
 import type { Project } from '../../project/projectSchema';
 import { getRampGeometry } from '../../ramps/rampGeometry';
@@ -81,12 +79,12 @@ function getElevatorSurfaces(project: Project, elevator: Elevator): WalkingSurfa
 }
 
 function getObjectSurfaces(project: Project, object: PlacedObject): WalkingSurface[] {
-  return (findCatalogItem(object.catalogId)?.walkableSurfaces ?? []).map(({ outline, height }) => {
-    const polygon = outline.map(createItemTransform(object));
-    const baseElevation = getFloor(project, object.floorId).elevation + object.z;
-    const elevation = baseElevation + height * object.scale * object.axisScale[2];
-    return { owner: object, polygon, elevation, samplePoints: polygon };
-  });
+  return getWalkableSurfaces(object).map(({ polygon, height }) => ({
+    owner: object,
+    polygon,
+    elevation: getFloor(project, object.floorId).elevation + height,
+    samplePoints: polygon,
+  }));
 }
 
 function getFlatRoofSurface(project: Project, roof: Roof): WalkingSurface {

@@ -3,7 +3,7 @@ import { getIntervalLength, getValueRange, intersectIntervals, type Interval } f
 import { roundCoordinate } from '../../math/scalar';
 import { areParallel } from '../../math/vector';
 import type { Project } from '../../project/projectSchema';
-import { getWallEnd, getWallPoint, getWallStart, toWallCoordinates } from '../../walls/wallAxis';
+import { getWallPoint, getWallSegment, toWallCoordinates } from '../../walls/wallAxis';
 import { getFloorWallGraph, type WallBody, type WallGraph } from '../../walls/wallGraph';
 import type { Wall } from '../../walls/wallSchema';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
@@ -18,9 +18,7 @@ const MAX_WALL_OVERLAP = 0.05;
 
 /** Returns the distances along `wall` between which `other` runs. */
 export function projectWall(other: Wall, wall: Wall): Interval {
-  return getValueRange(
-    [getWallStart(other), getWallEnd(other)].map((point) => toWallCoordinates(wall, point)[0]),
-  );
+  return getValueRange(getWallSegment(other).map((point) => toWallCoordinates(wall, point)[0]));
 }
 
 /** Returns the parallel walls that run inside `body`. Walls that touch face to face do not overlap. */

@@ -2,16 +2,17 @@ import { SLAB_THICKNESS } from '../../floors/floorSchema';
 import { getSlabRegions } from '../../floors/slabRegions';
 import { doBoundsIntersect, getBounds } from '../../math/bounds';
 import type { Point, Point3 } from '../../math/point';
-import { isPointInPolygon, isPointInRegion } from '../../math/polygon';
+import { isPointInAnyRegion, isPointInPolygon, isPointInRegion } from '../../math/polygon';
 import { TOLERANCE } from '../../math/scalar';
 import { intersectSegments } from '../../math/segment';
 import { toPlanPoint } from '../../math/vector3';
 import { findDoorAt } from '../../openings/findDoorAt';
 import type { Project } from '../../project/projectSchema';
 import { MIN_HEADROOM } from '../../railings/railing';
-import { getPlacedRoof, getUndersideElevation, getWallSegment } from '../../roofs/placedRoof';
+import { getPlacedRoof, getUndersideElevation } from '../../roofs/placedRoof';
 import { searchRoofPlanes } from '../../roofs/roofElevation';
 import { getStairGeometry, type StairGeometry, TREAD_THICKNESS } from '../../stairs/stairGeometry';
+import { getWallSegment } from '../../walls/wallAxis';
 import { getFloorWallGraph } from '../../walls/wallGraph';
 import { MAX_STEP_HEIGHT } from '../access/platforms';
 
@@ -42,7 +43,7 @@ function createSlabQuery(project: Project, { upperFloor }: StairGeometry): Under
   );
   return (point) =>
     floors
-      .filter(({ id }) => getSlabRegions(project, id).some((region) => isPointInRegion(point, region)))
+      .filter(({ id }) => isPointInAnyRegion(point, getSlabRegions(project, id)))
       .map(({ elevation }) => elevation - SLAB_THICKNESS);
 }
 

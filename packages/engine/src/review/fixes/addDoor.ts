@@ -1,5 +1,6 @@
 import { getDefaultOpeningStyle } from '@atrio/catalog';
 
+import { getCirculationOutlines } from '../../building/circulationOutlines';
 import { isOpenToBelow } from '../../floors/slabRegions';
 import { clampValue } from '../../math/scalar';
 import { addOpening } from '../../openings/openingCommands';
@@ -15,7 +16,7 @@ import type { ReviewIssue } from '../reviewIssue';
 import { getRoomUsages, type RoomUsage } from '../roomUsage';
 import { intersectsZone } from '../zones';
 import type { ReviewFix } from './reviewFix';
-import { getCirculationOutlines, getRoomSlots, getSlotOffsets, type WallSlot } from './wallSlots';
+import { getRoomSlots, getSlotOffsets, type WallSlot } from './wallSlots';
 
 /** In order of preference. A sliding door needs no room to swing. */
 const DOOR_VARIANTS = [

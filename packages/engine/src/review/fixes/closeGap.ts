@@ -3,7 +3,7 @@ import type { Point } from '../../math/point';
 import { getClosestSegmentPoint, intersectLines } from '../../math/segment';
 import { getDistance } from '../../math/vector';
 import type { Project } from '../../project/projectSchema';
-import { getWallSegment } from '../../roofs/placedRoof';
+import { getWallSegment } from '../../walls/wallAxis';
 import { type Endpoint, findWallBody, getFloorWallGraph } from '../../walls/wallGraph';
 import { isFreeEnd } from '../../walls/wallMotion';
 import { moveCorner } from '../../walls/wallMoveCommands';

@@ -2,6 +2,7 @@ import { syncBuilding } from '../../building/syncBuilding';
 import { getIntervalLength, type Interval, isInInterval, subtractIntervals } from '../../math/interval';
 import { getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
+import { projectOpening } from '../../openings/projectOpening';
 import { acceptCommand } from '../../project/commandResult';
 import { findEntity } from '../../project/entities';
 import { createId } from '../../project/ids';
@@ -15,7 +16,7 @@ import type { ReviewIssue } from '../reviewIssue';
 import { findAddedIssues } from './addedIssues';
 import { closeWallGaps } from './closeGap';
 import type { ReviewFix } from './reviewFix';
-import { combineOpenings, projectOpening } from './transferOpenings';
+import { combineOpenings } from './transferOpenings';
 
 const CONSTRUCTION_FIELDS = [
   'thickness',

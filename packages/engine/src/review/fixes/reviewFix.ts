@@ -1,7 +1,7 @@
 import type { Project } from '../../project/projectSchema';
 import type { ReviewIssue } from '../reviewIssue';
 
-/** What a fix does, for the app to put into words. */
+/** The edit that a fix makes, from which the app builds its localized message. */
 export type ReviewFixAction =
   /** `fromRoomId` is null for a door to the outside. `roomId` may be a room on the way to the reported one. */
   | { type: 'addDoor'; roomId: string; fromRoomId: string | null }

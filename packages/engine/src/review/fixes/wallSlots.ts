@@ -1,20 +1,14 @@
-import { getElevatorGeometry, getElevatorOutline } from '../../elevators/elevatorGeometry';
 import { expandBounds, getBounds } from '../../math/bounds';
 import { getIntervalLength, intersectIntervals, type Interval, subtractIntervals } from '../../math/interval';
-import type { Point } from '../../math/point';
 import { roundToStep, TOLERANCE } from '../../math/scalar';
 import { getWallOpenings } from '../../openings/openingQueries';
-import { findEntity, getFloorEntities } from '../../project/entities';
+import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
-import { getRampOutline } from '../../ramps/rampGeometry';
 import type { Room } from '../../rooms/roomSchema';
-import { getSlabVoids } from '../../stairs/slabVoids';
-import { getStairGeometry } from '../../stairs/stairGeometry';
-import type { WallSide } from '../../walls/wallAxis';
+import { getOppositeSide, WALL_SIDES, type WallSide } from '../../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../walls/wallGeometry';
 import { getFloorWallGraph, type WallBody } from '../../walls/wallGraph';
 import { getJoinIntervals } from '../../walls/wallQueries';
-import { WALL_SIDES } from '../zones';
 
 /** A part of a room's wall that is free of joins and openings, with one room or the outside behind it. */
 export interface WallSlot extends Interval {
@@ -39,7 +33,7 @@ function getWallSlots(project: Project, room: Room, body: WallBody, geometry: Wa
     })),
   ];
   return WALL_SIDES.flatMap((roomSide) => {
-    const oppositeSide = roomSide === 'left' ? 'right' : 'left';
+    const oppositeSide = getOppositeSide(roomSide);
     const roomSpans = geometry[roomSide].filter((span) => span.roomId === room.id);
     const openSpans = geometry[oppositeSide].filter((span) => span.isExterior || span.roomId !== null);
     return openSpans.flatMap((openSpan) =>
@@ -79,21 +73,4 @@ export function getSlotOffsets(slot: WallSlot, width: number): number[] {
   return [0, ...shifts.flatMap((shift) => [-shift, shift])].map((shift) =>
     roundToStep(slot.start + slack / 2 + shift, TOLERANCE),
   );
-}
-
-/** Returns the outlines of the stairs, ramps, elevators and slab voids that take up the area of a floor. */
-export function getCirculationOutlines(project: Project, floorId: string): Point[][] {
-  return [
-    ...project.stairs
-      .map((stair) => getStairGeometry(project, stair))
-      .filter(({ lowerFloor }) => lowerFloor.id === floorId)
-      .map(({ outline }) => outline),
-    ...getFloorEntities(project.ramps, floorId).map(getRampOutline),
-    ...project.elevators
-      .filter((elevator) =>
-        getElevatorGeometry(project, elevator).crossedFloors.some(({ id }) => id === floorId),
-      )
-      .map(getElevatorOutline),
-    ...getSlabVoids(project, floorId),
-  ];
 }

@@ -1,0 +1,21 @@
+import { roundCoordinate } from '../math/scalar';
+import { getDotProduct } from '../math/vector';
+import { getOppositeSide, getWallDirection, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
+import type { Wall } from '../walls/wallSchema';
+import type { Opening } from './openingSchema';
+
+/** Returns `opening` on the parallel wall `target`, with the plan position, hinge and swing that it has on `source`. */
+export function projectOpening(opening: Opening, source: Wall, target: Wall): Opening {
+  const [center] = toWallCoordinates(target, getWallPoint(source, opening.offset + opening.width / 2));
+  const projected = {
+    ...opening,
+    wallId: target.id,
+    offset: Math.max(roundCoordinate(center - opening.width / 2), 0),
+  };
+  if (getDotProduct(getWallDirection(source), getWallDirection(target)) > 0) return projected;
+  return {
+    ...projected,
+    hingeSide: opening.hingeSide === 'start' ? 'end' : 'start',
+    swingSide: getOppositeSide(opening.swingSide),
+  };
+}
