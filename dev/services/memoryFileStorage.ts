@@ -6,7 +6,7 @@ import { assertFreeStorage, type DeviceState } from './deviceState';
 
 const AVAILABLE_BYTES = 10_000_000_000;
 
-export interface MemoryFileStorage extends FileStorage {
+interface MemoryFileStorage extends FileStorage {
   /** File contents by URI. */
   files: Map<string, Uint8Array>;
 }

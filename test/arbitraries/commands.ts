@@ -109,7 +109,7 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
   deleteElement: ({ project, element }) => engine.deleteElement(project, element),
 };
 
-export type CommandStep = [commandName: string, input: CommandInput];
+type CommandStep = [commandName: string, input: CommandInput];
 
 export const commandSequence: fc.Arbitrary<CommandStep[]> = fc.array(
   fc.tuple(fc.noBias(fc.constantFrom(...Object.keys(COMMANDS))), commandInput),

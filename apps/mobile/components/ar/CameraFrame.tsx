@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui';
+import { SceneOverlay } from '@/components/viewer/controls/SceneOverlay';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigation';
 
@@ -30,13 +31,13 @@ export function CameraFrame({ background, topControls, children }: CameraFramePr
         colors={[colors.backdrop, colors.transparent]}
         style={[styles.statusBarShade, { height: insets.top + sizes.header }]}
       />
-      <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom }]}>
+      <SceneOverlay>
         <View style={styles.topBar}>
           <IconButton isFloating icon="close" label={t('exit')} onPress={navigateBack} />
           {topControls}
         </View>
         <View style={styles.bottomControls}>{children}</View>
-      </View>
+      </SceneOverlay>
     </View>
   );
 }
@@ -44,15 +45,6 @@ export function CameraFrame({ background, topControls, children }: CameraFramePr
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.inverseSurface },
   statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  overlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    justifyContent: 'space-between',
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
-  },
   topBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
   bottomControls: { gap: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -11,7 +11,7 @@ import { useArController } from './arContext';
 const DRAG_THRESHOLD = 12;
 
 function createGesture(controller: ArController, viewHeight: number): ComposedGesture {
-  const twist = Gesture.Rotation()
+  const rotation = Gesture.Rotation()
     .runOnJS(true)
     // The gesture's angle is clockwise.
     .onChange(({ rotationChange }) =>
@@ -28,7 +28,7 @@ function createGesture(controller: ArController, viewHeight: number): ComposedGe
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
     .onStart(() => controller.dispatch({ type: 'place' }));
-  return Gesture.Race(Gesture.Simultaneous(twist, drag), tap);
+  return Gesture.Race(Gesture.Simultaneous(rotation, drag), tap);
 }
 
 /** The touch surface over the native view. Each gesture has a button as its accessible equivalent. */

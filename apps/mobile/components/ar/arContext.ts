@@ -7,7 +7,7 @@ import { useRequiredContext } from '@/lib/hooks/useRequiredContext';
 export const ArContext = createContext<ArController | null>(null);
 
 export function useArController(): ArController {
-  return useRequiredContext(ArContext, 'ArContext');
+  return useRequiredContext(ArContext, 'ArProvider');
 }
 
 export function useArState<Value>(selectValue: (state: ArState) => Value): Value {

@@ -1,9 +1,9 @@
 import { type ConstructionItemId, findOpeningStyle } from '@atrio/catalog';
 import type { BudgetItem } from '@atrio/engine';
 import { memo, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { thumbnailAssets } from '@/assets/thumbnails';
+import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
 import { MaterialSwatch } from '@/components/plan-editor/materials/MaterialSwatch';
 import { OpeningStylePicture } from '@/components/plan-editor/structures/OpeningStylePicture';
 import { Icon, type IconName } from '@/components/ui';
@@ -49,7 +49,7 @@ function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
       );
     }
     case 'object':
-      return <Image source={thumbnailAssets.get(itemId)?.()} resizeMode="contain" style={styles.fill} />;
+      return <ItemThumbnail catalogId={itemId} />;
     case 'unknown':
       return <Icon name="help-outline" color="textSecondary" />;
   }

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { Dialog, ProgressBar } from '@/components/ui';
-import { colors } from '@/constants/theme';
+import { Dialog, ProgressIndicator } from '@/components/ui';
 
 import type { LibraryTaskState } from './useLibraryTask';
 
@@ -20,11 +18,7 @@ export function LibraryTaskDialog({ task }: LibraryTaskDialogProps): ReactNode {
   const { title, progress, onCancel } = task.progress;
   return (
     <Dialog title={title} closeLabel={t('actions.cancel')} onClose={onCancel}>
-      {progress === undefined ? (
-        <ActivityIndicator aria-label={title} size="large" color={colors.primary} />
-      ) : (
-        <ProgressBar label={title} progress={progress} />
-      )}
+      <ProgressIndicator label={title} progress={progress} />
     </Dialog>
   );
 }

@@ -1,5 +1,4 @@
 import { computeBudget } from '@atrio/engine';
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +10,12 @@ import { PriceNotices } from '@/components/budget/PriceNotices';
 import { ShareCsvButton } from '@/components/budget/ShareCsvButton';
 import { useFloorName } from '@/components/plan-editor/useElementNames';
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { useProject } from '@/lib/hooks';
+import { useProject, useReturnToPlan } from '@/lib/hooks';
 import { navigateToProject } from '@/lib/navigation';
 
 export function BudgetScreen(): ReactNode {
   const { t } = useTranslation('budget');
-  const { id: routeId } = useLocalSearchParams<{ id: string }>();
+  const returnToPlan = useReturnToPlan();
   const project = useProject();
   const getFloorName = useFloorName();
   const [floorId, setFloorId] = useState<string>();
@@ -61,7 +60,7 @@ export function BudgetScreen(): ReactNode {
           title={t(floor ? 'empty.floorTitle' : 'empty.title')}
           message={t('empty.message')}
         >
-          <Button label={t('empty.action')} onPress={() => router.dismissTo(`/project/${routeId}`)} />
+          <Button label={t('empty.action')} onPress={returnToPlan} />
         </EmptyState>
       ) : (
         <BomList groups={budget.groups} floorId={floorId} header={listHeader} />

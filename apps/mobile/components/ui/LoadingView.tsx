@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { ProgressBar } from './ProgressBar';
+import { ProgressIndicator } from './ProgressIndicator';
 
 interface LoadingStateProps {
   message?: string;
@@ -18,11 +18,7 @@ export function LoadingView({ message, progress }: LoadingStateProps): ReactNode
   const label = message ?? t('loading');
   return (
     <View style={styles.container}>
-      {progress === undefined ? (
-        <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
-      ) : (
-        <ProgressBar label={label} progress={progress} />
-      )}
+      <ProgressIndicator label={label} progress={progress} />
       <AppText color="textSecondary" align="center">
         {label}
       </AppText>

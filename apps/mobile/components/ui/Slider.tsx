@@ -1,4 +1,4 @@
-import { clampValue, interpolateValue } from '@atrio/engine';
+import { clampValue, interpolateValue, roundToStep } from '@atrio/engine';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,8 +9,6 @@ const THUMB_SIZE = 28;
 const ACTIVATION_DISTANCE = 4;
 const ACCESSIBILITY_STEP_COUNT = 20;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** Significant digits that remove the floating-point error of a multiple of `step`. */
-const VALUE_PRECISION = 12;
 
 interface SliderProps {
   /** The accessibility label. */
@@ -44,12 +42,12 @@ export function Slider({
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const ratio = max > min ? clampValue(((draggedValue ?? value) - min) / (max - min), 0, 1) : 0;
 
-  function roundToStep(rawValue: number): number {
-    return clampValue(Number((Math.round(rawValue / step) * step).toPrecision(VALUE_PRECISION)), min, max);
+  function snapValue(rawValue: number): number {
+    return clampValue(roundToStep(rawValue, step), min, max);
   }
 
   function getValueAt(x: number): number {
-    return roundToStep(interpolateValue(min, max, (x - THUMB_SIZE / 2) / travelWidth));
+    return snapValue(interpolateValue(min, max, (x - THUMB_SIZE / 2) / travelWidth));
   }
 
   function previewValue(nextValue: number): void {
@@ -63,7 +61,7 @@ export function Slider({
   }
 
   function adjustValue(direction: number): void {
-    commitValue(roundToStep(value + direction * Math.max(step, (max - min) / ACCESSIBILITY_STEP_COUNT)));
+    commitValue(snapValue(value + direction * Math.max(step, (max - min) / ACCESSIBILITY_STEP_COUNT)));
   }
 
   const pan = Gesture.Pan()

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadingView, Screen } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
@@ -18,6 +17,7 @@ import { CameraControls } from './controls/CameraControls';
 import { FloorChips } from './controls/FloorChips';
 import { ModeHint } from './controls/ModeHint';
 import { SceneCaption } from './controls/SceneCaption';
+import { SceneOverlay } from './controls/SceneOverlay';
 import { ViewerToolbar } from './controls/ViewerToolbar';
 import { ViewerTopBar } from './controls/ViewerTopBar';
 import { WalkCaption } from './controls/WalkCaption';
@@ -27,7 +27,6 @@ import { useViewerState } from './viewerContext';
 
 function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdating: boolean }): ReactNode {
   const { t } = useTranslation('viewer');
-  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const mode = useViewerState((state) => state.mode);
   const hasSheet = useViewerState((state) => state.sheet !== null);
@@ -35,7 +34,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const isRecording = capture.state.status === 'recording';
 
   return (
-    <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom }]}>
+    <SceneOverlay>
       {isFocused && isNight && <StatusBar style="light" />}
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />
@@ -58,7 +57,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
           )}
         </View>
       )}
-    </View>
+    </SceneOverlay>
   );
 }
 
@@ -92,14 +91,5 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
 
 const styles = StyleSheet.create({
   workspace: { flex: 1, backgroundColor: colors.background },
-  overlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    justifyContent: 'space-between',
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
-  },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
 });

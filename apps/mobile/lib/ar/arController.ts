@@ -9,7 +9,7 @@ import { createPlacement, type Placement, type PlacementAction, reducePlacement 
 
 export type ArFailureStatus = 'storageFull' | 'modelTooLarge' | 'sessionFailed';
 
-export type ArStatus =
+type ArStatus =
   | 'checking'
   | 'unsupported'
   | 'permissionRequired'

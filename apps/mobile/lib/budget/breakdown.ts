@@ -1,6 +1,6 @@
 import { type BomGroup, type Budget, sumBy } from '@atrio/engine';
 
-export interface BreakdownSegment {
+interface BreakdownSegment {
   /** Null for the sum of the smaller groups. */
   group: BomGroup | null;
   amount: number;

@@ -16,7 +16,7 @@ export interface PriceListSection {
 }
 
 /** The titles of the sections that are not a material or catalog category. */
-export type SectionTitles = Record<'used' | 'construction' | 'opening' | 'unknown', string>;
+type SectionTitles = Record<'used' | 'construction' | 'opening' | 'unknown', string>;
 
 const getWordList = memoizeByReference(
   (name: LocalizedText) => ` ${normalizeSearchText(`${name.en} ${name.es}`)}`,

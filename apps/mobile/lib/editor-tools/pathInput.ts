@@ -15,7 +15,7 @@ export interface PathState {
   dragStart: Point | null;
 }
 
-export interface PathTransition {
+interface PathTransition {
   state: PathState;
   /** The vertices, once the shape is complete. */
   completedPoints?: Point[];

@@ -10,7 +10,7 @@ export interface SegmentState {
   gesture: { start: Point | null; cursor: PointerSnap; isDrag: boolean } | null;
 }
 
-export interface SegmentTransition {
+interface SegmentTransition {
   state: SegmentState;
   completedSegment?: Segment;
 }

@@ -9,7 +9,7 @@ const pressed = pressTouches(IDLE_TOUCH_STATE, [FIRST_TOUCH], VIEWPORT);
 const pinched = pressTouches(pressed.state, [SECOND_TOUCH], VIEWPORT);
 
 describe('touchTracker', () => {
-  it('reports a tap at the touch-down point when the finger barely moves', () => {
+  it('reports a tap at the touch-down point for a move within the tap distance', () => {
     const { state } = moveTouches(pressed.state, [{ ...FIRST_TOUCH, x: 105 }], VIEWPORT, false);
 
     expect(releaseTouches(state, [FIRST_TOUCH], VIEWPORT).toolEvent).toMatchObject({
@@ -30,7 +30,7 @@ describe('touchTracker', () => {
     expect(viewport).toEqual({ ...VIEWPORT, originX: 30 });
   });
 
-  it('cancels the tool when a second finger lands', () => {
+  it('cancels the tool when a second touch starts', () => {
     expect(pinched.toolEvent).toEqual({ type: 'cancel' });
   });
 
@@ -53,7 +53,7 @@ describe('touchTracker', () => {
     ]);
   });
 
-  it('cancels the tool when the system takes the touch', () => {
+  it('cancels the tool when the system cancels the touch', () => {
     expect(cancelTouches(pressed.state).toolEvent).toEqual({ type: 'cancel' });
   });
 });

@@ -4,13 +4,13 @@ import type { ToolEvent } from './editorTool';
 import { anchorViewport, toPlanPoint, type Viewport } from './viewport';
 
 /** A finger's position in canvas points. */
-export interface Touch {
+interface Touch {
   id: number;
   x: number;
   y: number;
 }
 
-export interface TouchState {
+interface TouchState {
   touches: Touch[];
   /** `press` and `drag` belong to the tool. `viewport` lasts until every finger has lifted. */
   mode: 'press' | 'drag' | 'viewport';
@@ -28,12 +28,12 @@ export const IDLE_TOUCH_STATE: TouchState = { touches: [], mode: 'viewport', dow
 const MAX_TAP_DISTANCE_POINTS = 8;
 
 /** Returns the center of the first two `touches` and the distance between them, which is 1 for a single touch. */
-function measureTouches(touches: Touch[]): { center: Point; spread: number } {
+function measureTouches(touches: Touch[]): { center: Point; pinchDistance: number } {
   'worklet';
   const [first, second = first] = touches;
   return {
     center: [(first.x + second.x) / 2, (first.y + second.y) / 2],
-    spread: Math.max(Math.hypot(second.x - first.x, second.y - first.y), 1),
+    pinchDistance: Math.max(Math.hypot(second.x - first.x, second.y - first.y), 1),
   };
 }
 
@@ -73,7 +73,7 @@ export function moveTouches(
   if (state.touches.length === 0) return { state };
   const { mode, downPosition } = state;
   const touches = state.touches.map((touch) => changedTouches.find(({ id }) => id === touch.id) ?? touch);
-  const { center, spread } = measureTouches(touches);
+  const { center, pinchDistance } = measureTouches(touches);
   const dragDistance = Math.hypot(center[0] - downPosition[0], center[1] - downPosition[1]);
   if (mode === 'press' && dragDistance <= MAX_TAP_DISTANCE_POINTS) return { state: { ...state, touches } };
 
@@ -94,7 +94,7 @@ export function moveTouches(
     viewport: anchorViewport(
       toPlanPoint(previous.center, viewport),
       center,
-      (viewport.scale * spread) / previous.spread,
+      (viewport.scale * pinchDistance) / previous.pinchDistance,
     ),
   };
 }

@@ -5,6 +5,7 @@ export { useDisplayFormat } from './useDisplayFormat';
 export { useIsAppActive } from './useIsAppActive';
 export { useLanguage } from './useLanguage';
 export { useApplyCommand, useProject, useProjectStore, useProjectStoreApi } from './useProject';
+export { useReturnToPlan } from './useReturnToPlan';
 export { useSaveStatus } from './useSaveStatus';
 export { useServices } from './useServices';
 export { useSettings } from './useSettings';

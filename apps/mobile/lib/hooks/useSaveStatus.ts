@@ -1,7 +1,7 @@
 import { useAutosave } from './useAutosave';
 import { useProjectStore } from './useProject';
 
-export type SaveStatus = 'template' | 'saved' | 'saving' | 'failed';
+type SaveStatus = 'template' | 'saved' | 'saving' | 'failed';
 
 export function useSaveStatus(): SaveStatus {
   const projectId = useProjectStore((state) => state.project.id);

@@ -10,13 +10,13 @@ export interface ReasonGroup<Reason> {
 export const IMPORTED_KINDS = ['floors', 'rooms', 'walls', 'doors', 'windows', 'stairs', 'objects'] as const;
 
 export function countImportedElements(project: Project): Record<(typeof IMPORTED_KINDS)[number], number> {
-  const doors = project.openings.filter(({ kind }) => kind === 'door').length;
+  const doorCount = project.openings.filter(({ kind }) => kind === 'door').length;
   return {
     floors: project.floors.length,
     rooms: project.rooms.length,
     walls: project.walls.length,
-    doors,
-    windows: project.openings.length - doors,
+    doors: doorCount,
+    windows: project.openings.length - doorCount,
     stairs: project.stairs.length,
     objects: project.objects.length,
   };

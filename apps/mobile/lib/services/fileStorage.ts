@@ -1,5 +1,5 @@
 /** A string is encoded as UTF-8. */
-export type FileChunk = string | Uint8Array;
+type FileChunk = string | Uint8Array;
 /** Each chunk costs one native call, so a chunk should hold many kilobytes. */
 export type FileChunks = Iterable<FileChunk> | AsyncIterable<FileChunk>;
 

@@ -1,4 +1,4 @@
-export const MAX_UNDO_STEPS = 100;
+const MAX_UNDO_STEPS = 100;
 
 export interface History<State> {
   past: State[];

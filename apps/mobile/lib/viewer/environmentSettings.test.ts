@@ -25,7 +25,9 @@ describe('getEnvironment', () => {
   });
 
   it('keeps a chosen season when the date changes', () => {
-    expect(getEnvironment({ ...settings, date: JANUARY_DATE, chosenSeason: 'spring' }).season).toBe('spring');
+    expect(getEnvironment({ ...settings, date: JANUARY_DATE, seasonOverride: 'spring' }).season).toBe(
+      'spring',
+    );
   });
 
   it('turns the lights on at night', () => {
@@ -33,7 +35,7 @@ describe('getEnvironment', () => {
   });
 
   it('keeps the lights off at night once the user switched them off', () => {
-    expect(getEnvironment({ ...settings, minuteOfDay: 0, chosenLightsState: false }).areLightsOn).toBe(false);
+    expect(getEnvironment({ ...settings, minuteOfDay: 0, lightsOverride: false }).areLightsOn).toBe(false);
   });
 });
 

@@ -1,17 +1,18 @@
 import {
+  type CalendarDate,
   computeSunPosition,
   getDotProduct,
   getSeason,
   getSiteInstant,
   getSunDirection,
   getUnitVector,
-  resolveSite,
-  toPlanPoint,
-  type CalendarDate,
   type Project,
+  resolveSite,
+  roundToStep,
   type Site,
   type SiteFields,
   type SunPosition,
+  toPlanPoint,
 } from '@atrio/engine';
 import { getFrontHeading, type Environment } from '@atrio/scene';
 
@@ -21,7 +22,7 @@ import type { EnvironmentSettings } from './viewerStore';
 const INITIAL_DAYS = { northern: { month: 8, day: 28 }, southern: { month: 2, day: 28 } };
 const INITIAL_MINUTES = { morning: 9 * 60, afternoon: 15 * 60 };
 const LIGHTS_ON_ALTITUDE = 5;
-const COORDINATE_STEPS_PER_DEGREE = 10;
+const COORDINATE_STEP_DEGREES = 0.1;
 
 export function getSiteSunPosition(site: Site, date: CalendarDate, minuteOfDay: number): SunPosition {
   return computeSunPosition(getSiteInstant(site, date, minuteOfDay), site.latitude, site.longitude);
@@ -33,8 +34,8 @@ export function getEnvironment(settings: EnvironmentSettings): Environment {
   return {
     sunDirection: getSunDirection(sunPosition, site.northAngle),
     weather: settings.weather,
-    season: settings.chosenSeason ?? getSeason(settings.date, site.latitude),
-    areLightsOn: settings.chosenLightsState ?? sunPosition.altitude < LIGHTS_ON_ALTITUDE,
+    season: settings.seasonOverride ?? getSeason(settings.date, site.latitude),
+    areLightsOn: settings.lightsOverride ?? sunPosition.altitude < LIGHTS_ON_ALTITUDE,
   };
 }
 
@@ -56,14 +57,16 @@ export function getInitialSettings(project: Project, year: number): EnvironmentS
     date,
     minuteOfDay: getFrontExposure(morning) > getFrontExposure(afternoon) ? morning : afternoon,
     weather: 'clear',
-    chosenSeason: null,
-    chosenLightsState: null,
+    seasonOverride: null,
+    lightsOverride: null,
   };
 }
 
 /** Returns the site at the device's position. It is rounded to 0.1°, because project files get shared. */
 export function getDeviceSite(latitude: number, longitude: number): Partial<SiteFields> {
-  const roundCoordinate = (degrees: number): number =>
-    Math.round(degrees * COORDINATE_STEPS_PER_DEGREE) / COORDINATE_STEPS_PER_DEGREE;
-  return { latitude: roundCoordinate(latitude), longitude: roundCoordinate(longitude), utcOffset: 'device' };
+  return {
+    latitude: roundToStep(latitude, COORDINATE_STEP_DEGREES),
+    longitude: roundToStep(longitude, COORDINATE_STEP_DEGREES),
+    utcOffset: 'device',
+  };
 }

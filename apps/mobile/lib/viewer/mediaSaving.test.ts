@@ -32,7 +32,7 @@ describe('saveVideo', () => {
     expect(services.fileStorage.files.size).toBe(0);
   });
 
-  it('refuses before the first frame when the frames would not fit', async () => {
+  it('rejects before the first frame when the frames would not fit', async () => {
     const services = createFakeServices();
     jest.spyOn(services.fileStorage, 'getAvailableBytes').mockReturnValue(100);
     const onFirstFrame = jest.fn();

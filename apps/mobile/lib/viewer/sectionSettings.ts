@@ -1,4 +1,11 @@
-import { getFloor, getGroundFloor, getUnitVector, normalizeDegrees, type Project } from '@atrio/engine';
+import {
+  getFloor,
+  getGroundFloor,
+  getUnitVector,
+  normalizeDegrees,
+  type Project,
+  roundToStep,
+} from '@atrio/engine';
 import type { Section } from '@atrio/scene';
 import type { Box3 } from 'three';
 
@@ -15,7 +22,7 @@ export function createSection(
 ): Section {
   const floor = floorId === null ? getGroundFloor(project) : getFloor(project, floorId);
   if (type === 'horizontal') return { type, elevation: floor.elevation + PLAN_CUT_HEIGHT };
-  const direction = normalizeDegrees(Math.round((cameraHeading + 180) / RIGHT_ANGLE) * RIGHT_ANGLE);
+  const direction = normalizeDegrees(roundToStep(cameraHeading + 180, RIGHT_ANGLE));
   return { type, direction, offset: 0, isFlipped: false };
 }
 

@@ -19,7 +19,7 @@ import { getEnvironment } from './environmentSettings';
 import type { ViewerState, ViewerStore } from './viewerStore';
 
 /** A GL view that is allowed to draw. */
-export interface RenderSurface {
+interface RenderSurface {
   renderer: WebGLRenderer;
   requestFrame: () => void;
 }

@@ -2,7 +2,7 @@ import type { CalendarDate, Season, SiteFields } from '@atrio/engine';
 import type { CameraMode, EditableSurface, Section, WalkLocation, Weather } from '@atrio/scene';
 import { createStore, type StoreApi } from 'zustand';
 
-export type ViewerSheet =
+type ViewerSheet =
   { type: 'section' | 'environment' | 'date' | 'location' } | { type: 'material'; surface: EditableSurface };
 
 export interface EnvironmentSettings {
@@ -11,9 +11,9 @@ export interface EnvironmentSettings {
   minuteOfDay: number;
   weather: Weather;
   /** Null follows the date and hemisphere. */
-  chosenSeason: Season | null;
+  seasonOverride: Season | null;
   /** Null turns the lights on from dusk to dawn. */
-  chosenLightsState: boolean | null;
+  lightsOverride: boolean | null;
 }
 
 /** The view state of one opening of the viewer. None of it is saved with the project except `site`. */

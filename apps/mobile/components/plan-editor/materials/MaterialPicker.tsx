@@ -20,24 +20,24 @@ interface MaterialPickerProps {
   /** Choices that are not catalog materials, such as an object's original finish. */
   leadingOptions?: PictureOption<string>[];
   /** The materials in the row. The default is a sample of every category of `usage`. */
-  quickMaterials?: Material[];
+  featuredMaterials?: Material[];
   onSelect: (materialId: string) => void;
   /** Adds a button that applies `materialId` to the whole floor with this command. */
   createFloorCommand?: (materialId: string) => Command;
 }
 
-const QUICK_MATERIAL_COUNT = 12;
+const FEATURED_MATERIAL_COUNT = 12;
 const TILE_WIDTH = 98;
 const SWATCH_ASPECT_RATIO = 1.75;
 
 /** Returns the first materials of every category in turn, so that a short row shows the variety. */
-function getQuickMaterials(usage: MaterialUsage): Material[] {
+function getFeaturedMaterials(usage: MaterialUsage): Material[] {
   const materials = getMaterialsByUsage(usage);
   if (usage === 'wallFinish') return materials.filter(({ category }) => category === 'paint');
   return [...groupItems(materials, (material) => material.category).values()]
     .flatMap((group) => group.map((material, index) => ({ material, index })))
     .sort((a, b) => a.index - b.index)
-    .slice(0, QUICK_MATERIAL_COUNT)
+    .slice(0, FEATURED_MATERIAL_COUNT)
     .map(({ material }) => material);
 }
 
@@ -47,7 +47,7 @@ export function MaterialPicker({
   usage,
   materialId,
   leadingOptions,
-  quickMaterials = getQuickMaterials(usage),
+  featuredMaterials = getFeaturedMaterials(usage),
   onSelect,
   createFloorCommand,
 }: MaterialPickerProps): ReactNode {
@@ -56,7 +56,7 @@ export function MaterialPicker({
   const runUndoableCommand = useRunUndoableCommand();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const options = [...(leadingOptions ?? []), ...createMaterialOptions(quickMaterials, language)];
+  const options = [...(leadingOptions ?? []), ...createMaterialOptions(featuredMaterials, language)];
   if (!options.some((option) => option.value === materialId)) {
     options.unshift({
       value: materialId,

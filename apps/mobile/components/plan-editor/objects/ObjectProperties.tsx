@@ -44,7 +44,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
         <MaterialPicker
           label={t('properties.material')}
           usage="object"
-          quickMaterials={item.category === 'architecture' ? undefined : FURNITURE_MATERIALS}
+          featuredMaterials={item.category === 'architecture' ? undefined : FURNITURE_MATERIALS}
           materialId={object.materialId ?? ORIGINAL_MATERIAL}
           leadingOptions={[
             {

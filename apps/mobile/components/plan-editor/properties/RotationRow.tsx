@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui';
 
 import { useRunCommand } from '../useRunCommand';
 
-const CLOCKWISE_QUARTER_TURN = -90;
+export const CLOCKWISE_QUARTER_TURN = -90;
 
 /** Rotates an element that is defined by its outline and has no angle field. */
 export function RotationRow({ element }: { element: ElementRef }): ReactNode {

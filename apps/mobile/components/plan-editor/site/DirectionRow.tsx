@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button, IconButton, ListRow } from '@/components/ui';
 
+import { CLOCKWISE_QUARTER_TURN } from '../properties/RotationRow';
 import { siteStyles } from './siteStyles';
 import { useCompassName } from './useCompassName';
 
@@ -17,8 +18,6 @@ interface DirectionRowProps {
   /** Receives undefined to restore the default direction. */
   onChange: (direction: number | undefined) => void;
 }
-
-const CLOCKWISE_QUARTER_TURN = -90;
 
 export function DirectionRow({ direction, isCustom, labels, onChange }: DirectionRowProps): ReactElement {
   const { t } = useTranslation('site');

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
 
+import { CLOCKWISE_QUARTER_TURN } from '../properties/RotationRow';
+
 interface PoseFieldsProps {
   pose: { x: number; y: number; rotation: number };
   onMove: (position: { x: number } | { y: number }) => CommandResult;
@@ -25,7 +27,7 @@ export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactEl
             isCompact
             icon="refresh-outline"
             label={t('rotateQuarterTurn')}
-            onPress={() => commitRotation(pose.rotation - 90)}
+            onPress={() => commitRotation(pose.rotation + CLOCKWISE_QUARTER_TURN)}
           />
         }
       />

@@ -50,7 +50,7 @@ export function EnvironmentSheet(): ReactNode {
           accessibilityLabel={t('environment.season.label')}
           options={SEASONS.map((value) => ({ value, label: t(`environment.season.${value}`) }))}
           value={season}
-          onChange={(value) => store.setState({ chosenSeason: value })}
+          onChange={(value) => store.setState({ seasonOverride: value })}
         />
       </View>
       <SwitchRow
@@ -58,7 +58,7 @@ export function EnvironmentSheet(): ReactNode {
         title={t('environment.lights')}
         hasDivider={false}
         value={areLightsOn}
-        onChange={(value) => store.setState({ chosenLightsState: value })}
+        onChange={(value) => store.setState({ lightsOverride: value })}
       />
       <NoticeBanner
         tone={site.isDefaultLocation ? 'info' : 'neutral'}

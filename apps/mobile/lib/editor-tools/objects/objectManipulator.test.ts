@@ -75,12 +75,12 @@ it('hides the edge handles of an object that is small on screen', () => {
   expect(selectSofa({ metersPerPoint: 0.04 }).feedback.preview.handles).toHaveLength(2);
 });
 
-it('changes nothing when a move is cancelled', () => {
+it('changes nothing when a move is canceled', () => {
   expect(selectSofa().pressPointer([4, 3]).movePointer([7.3, 3]).cancelGesture().project).toBe(project);
 });
 
 it.each(Object.keys(HANDLE_INDICES))(
-  'changes nothing when a drag of the %s handle is cancelled',
+  'changes nothing when a drag of the %s handle is canceled',
   (handleName) => {
     expect(startHandleDrag(handleName, [1, -1]).cancelGesture().releasePointer().project).toBe(project);
   },

@@ -44,7 +44,7 @@ describe.each([
     expect(tapCorners(SELF_CROSSING_OUTLINE).feedback.preview.isInvalid).toBe(true);
   });
 
-  it('refuses a crossing outline', () => {
+  it('rejects a crossing outline', () => {
     expect(tapCorners(SELF_CROSSING_OUTLINE).pressDone()).toMatchObject({
       editCount: 0,
       lastError: { code: 'selfIntersectingOutline' },
@@ -55,7 +55,7 @@ describe.each([
     it.each([
       ['press', (driver) => driver.pressPointer([8, 8])],
       ['drag', (driver) => driver.pressPointer([8, 8]).movePointer([3, 9])],
-    ])('restores its state when a %s is cancelled', (_, startGesture) => {
+    ])('restores its state when a %s is canceled', (_, startGesture) => {
       const driver = tapCorners(OUTLINES.rectangle.slice(0, cornerCount));
       const expectedState = driver.state;
 

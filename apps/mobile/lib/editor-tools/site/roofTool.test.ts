@@ -33,7 +33,7 @@ describe('roofTool in cover mode', () => {
     ).toHaveLength(1);
   });
 
-  it('adds nothing when a press is cancelled', () => {
+  it('adds nothing when a press is canceled', () => {
     const driver = new ToolDriver(roofTool, buildRectangleProject()).pressPointer([2, 1]).cancelGesture();
 
     expect(driver).toMatchObject({ editCount: 0, state: roofTool.initialState });

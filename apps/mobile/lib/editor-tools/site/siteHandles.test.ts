@@ -29,7 +29,7 @@ describe('getRoofHandles', () => {
     ]);
   });
 
-  it('refuses a corner that makes the outline cross itself', () => {
+  it('rejects a corner that makes the outline cross itself', () => {
     expect(dragHandle(buildGardenHouse(), 'vertex', [14, 4]).error.code).toBe('selfIntersectingOutline');
   });
 

@@ -14,6 +14,7 @@ import {
   MAX_WALL_THICKNESS,
   offsetPoint,
   type Point,
+  snapToGrid,
   TOLERANCE,
   toWallCoordinates,
   type Wall,
@@ -44,7 +45,7 @@ function findNearestContact(contacts: WallContact[]): WallContact | undefined {
 /** Rounds the translation `offset` to the grid, then adjusts it to rest `outline` against a nearby wall or corner. */
 export function snapToWalls(outline: Point[], offset: Point, context: EditorContext): Point {
   const step = getSnapStep(context.displayFormat.unitSystem, context.metersPerPoint);
-  const gridOffset: Point = [Math.round(offset[0] / step) * step, Math.round(offset[1] / step) * step];
+  const gridOffset = snapToGrid(offset, step);
   const movedOutline = outline.map((point) => addVectors(point, gridOffset));
   const searchBounds = expandBounds(getBounds(movedOutline), MAX_SNAP_DISTANCE + MAX_WALL_THICKNESS / 2);
   const contacts = getFloorEntities(context.project.walls, context.floorId)

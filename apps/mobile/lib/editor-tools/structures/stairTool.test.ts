@@ -5,7 +5,7 @@ import { ToolDriver } from '@test/editor-tools/toolDriver';
 
 import { stairTool } from './stairTool';
 
-const bungalow = buildRectangleProject({ width: 8, depth: 8 });
+const singleFloorHouse = buildRectangleProject({ width: 8, depth: 8 });
 
 function createDriver({ project = buildHall(), floorId = GROUND_FLOOR_ID, ...options } = {}) {
   return new ToolDriver(stairTool, project, {
@@ -40,25 +40,29 @@ it('connects the floor below when the direction is down', () => {
 describe('on the top floor', () => {
   const newFloor = { aboveFloorId: GROUND_FLOOR_ID, copiesOuterWalls: true };
 
-  it('adds the agreed floor and the stair as one edit', () => {
-    const { project, editCount, selection } = createDriver({ project: bungalow, newFloor }).tapPoint([4, 4]);
+  it('adds the confirmed floor and the stair as one edit', () => {
+    const { project, editCount, selection } = createDriver({ project: singleFloorHouse, newFloor }).tapPoint([
+      4, 4,
+    ]);
     expect(project.stairs).toMatchObject([{ id: selection.id, toFloorId: project.floors[1].id }]);
     expect(editCount).toBe(1);
   });
 
   it('copies the outer walls to the new floor', () => {
-    const { project } = createDriver({ project: bungalow, newFloor }).tapPoint([4, 4]);
+    const { project } = createDriver({ project: singleFloorHouse, newFloor }).tapPoint([4, 4]);
     expect(getFloorEntities(project.walls, project.floors[1].id)).toHaveLength(4);
   });
 
   it('previews the stair before the floor exists', () => {
-    const { feedback, editCount } = createDriver({ project: bungalow, newFloor }).pressPointer([4, 4]);
+    const { feedback, editCount } = createDriver({ project: singleFloorHouse, newFloor }).pressPointer([
+      4, 4,
+    ]);
     expect(feedback.preview.primitives).not.toEqual([]);
     expect(editCount).toBe(0);
   });
 
-  it('adds no floor that the user did not agree to', () => {
-    expect(createDriver({ project: bungalow }).tapPoint([4, 4]).lastError.code).toBe('noFloorAbove');
+  it('adds no floor that the user did not confirm', () => {
+    expect(createDriver({ project: singleFloorHouse }).tapPoint([4, 4]).lastError.code).toBe('noFloorAbove');
   });
 });
 
