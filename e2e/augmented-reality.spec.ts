@@ -10,8 +10,14 @@ import {
   waitForSimulatedFrame,
 } from './support/augmentedReality';
 import { expect, test } from './support/fixtures';
-import { createProject, getButton, openProjectScreen, simulateDevice, tapButton } from './support/projects';
-import { selectOption } from './support/viewer';
+import {
+  createProject,
+  getButton,
+  openProjectScreen,
+  selectOption,
+  simulateDevice,
+  tapButton,
+} from './support/projects';
 
 test('finds the ground, then places, turns, moves and resets the house', async ({ page, touch }) => {
   await openArScreen(page, { arTracking: 'noPlane' });
@@ -21,7 +27,7 @@ test('finds the ground, then places, turns, moves and resets the house', async (
     await expect(page.getByText(/Google Play Services for AR.*diagnostics/)).toBeVisible();
   });
 
-  await test.step('coaches until a plane is found', async () => {
+  await test.step('displays guidance until a plane is found', async () => {
     await tapButton(page, 'Start');
     await expect(page.getByText('Looking for the ground')).toBeVisible();
     await simulateDevice(page, { arTracking: 'normal' });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/planEditor';
-import { createProject, simulateDevice, tapButton } from './support/projects';
+import { createProject, simulateDevice, tapButton, waitUntilSaved } from './support/projects';
 
 test('the thumbnail shows an edit as soon as the editor closes', async ({ page, editor }) => {
   await createProject(page, 'Cabin');
@@ -17,7 +17,7 @@ test('an edit on a full disk is saved once there is space', async ({ page, edito
   await expect(page.getByText('Not enough space')).toBeVisible();
 
   await simulateDevice(page, { isStorageFull: false });
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await waitUntilSaved(page);
   await page.goto('/');
   await expect(page.getByRole('img', { name: 'Plan of Cabin' })).toBeVisible();
 });

@@ -11,7 +11,14 @@ import {
   submitPrice,
 } from './support/budget';
 import { expect, test } from './support/planEditor';
-import { createProject, getButton, openProjectScreen, tapButton } from './support/projects';
+import {
+  createProject,
+  getButton,
+  openProjectScreen,
+  selectOption,
+  tapButton,
+  waitUntilSaved,
+} from './support/projects';
 
 test('acceptance 2: a 4 × 2.5 m wall with a door has 8.11 m² per side', async ({ page, editor }) => {
   await createProject(page);
@@ -32,7 +39,7 @@ test('acceptance 5: a 30° gable roof on a 10 × 10 m room has 115.47 m²', asyn
   await createProject(page);
   await editor.drawRectangle(10, 10);
   await editor.activateTool('roof');
-  await page.getByRole('radio', { name: 'Gable' }).tap();
+  await selectOption(page, 'Gable');
   await editor.tapPoints([5, 7]);
   await editor.submitField('Pitch', '30');
   await editor.submitField('Overhang', '0');
@@ -47,8 +54,7 @@ test('acceptance 6: a brick price of 50 updates the totals and survives a restar
   await expect(getLineTotal(page, 'brick')).toHaveText('$405.50');
   await expect(getTotal(page)).toHaveText('$716.28');
 
-  // The save status is in the plan editor, behind the budget.
-  await expect(page.getByText('Saved', { exact: true })).toBeAttached();
+  await waitUntilSaved(page);
   await openProjectScreen(page, 'budget');
   await expect(getPriceField(page, 'Brick')).toHaveValue('$50.00');
   await expect(getTotal(page)).toHaveText('$716.28');
@@ -77,7 +83,7 @@ test('price edits on a template create one copy', async ({ page }) => {
     .getByRole('button', { name: /^Outside wall/ })
     .first()
     .tap();
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await waitUntilSaved(page);
   await tapButton(page, 'Back');
 
   await expect(getButton(page, 'Garden house')).toHaveCount(1);

@@ -6,11 +6,12 @@ import {
   createProject,
   getButton,
   importProject,
+  openHome,
+  selectOption,
   simulateDevice,
   tapButton,
-  openHome,
 } from './support/projects';
-import { getSceneView, selectOption } from './support/viewer';
+import { getSceneView } from './support/viewer';
 
 async function openGardenHouseExport(page: Page) {
   await importProject(page, 'test/fixtures/garden-house.json');

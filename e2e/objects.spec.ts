@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildRectangleProject } from '../test/builders/projects';
 import { expect, type PlanEditor, test } from './support/planEditor';
-import { getButton, importProject, tapButton } from './support/projects';
+import { getButton, importProject, tapButton, waitUntilSaved } from './support/projects';
 import { captureScene, openViewer } from './support/viewer';
 
 function getSofaTile(page: Page) {
@@ -33,7 +33,7 @@ test('a sofa that is found by search and moved to a wall is in the budget and in
   await editor.dragPointer([3, 2.5], [5.3, 2.5]);
   await expect(editor.getField('X')).toHaveValue('5.445');
   await expect(editor.getField('Rotation')).toHaveValue('270');
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await waitUntilSaved(page);
 
   await tapButton(page, 'Budget');
   await expect(page.getByText('3-seat sofa', { exact: true }).filter({ visible: true })).toBeVisible();

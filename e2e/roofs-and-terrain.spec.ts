@@ -1,11 +1,11 @@
 import { expect, test } from './support/planEditor';
-import { createProject, tapButton } from './support/projects';
+import { createProject, selectOption, tapButton } from './support/projects';
 
 test('a one-tap roof follows a moved wall', async ({ page, editor }) => {
   await createProject(page);
   await editor.drawRectangle(6, 8);
   await editor.activateTool('roof');
-  await page.getByRole('radio', { name: 'Hip' }).tap();
+  await selectOption(page, 'Hip');
   await editor.tapPoints([3, 6]);
   // (6 + 1) × (8 + 1) / cos 30°
   await expect(page.getByText('72.75 m²')).toBeVisible();
@@ -19,10 +19,10 @@ test('a one-tap roof follows a moved wall', async ({ page, editor }) => {
   await expect(page.getByText('93.53 m²')).toBeVisible();
 });
 
-test('a roof outline that crosses itself is refused', async ({ page, editor }) => {
+test('a roof outline that crosses itself is rejected', async ({ page, editor }) => {
   await createProject(page);
   await editor.activateTool('roof');
-  await page.getByRole('radio', { name: 'Draw outline' }).tap();
+  await selectOption(page, 'Draw outline');
   await editor.tapPoints([1, 4], [6, 9], [6, 4], [1, 9]);
   await tapButton(page, 'Done');
 
@@ -32,7 +32,7 @@ test('a roof outline that crosses itself is refused', async ({ page, editor }) =
 test('the volume of an excavation follows its depth', async ({ page, editor }) => {
   await createProject(page);
   await editor.activateTool('terrain');
-  await page.getByRole('radio', { name: 'Excavation' }).tap();
+  await selectOption(page, 'Excavation');
   await editor.dragPointer([2, 4], [7, 8]);
   await editor.submitField('Depth', '150 cm');
 

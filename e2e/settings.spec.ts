@@ -6,6 +6,7 @@ import {
   importFile,
   openHome,
   openProjectMenu,
+  selectOption,
   tapButton,
 } from './support/projects';
 
@@ -14,7 +15,7 @@ const LONG_NAME = 'Ampliación de la casa de la abuela con garaje y con estudio'
 test('acceptance 12: menus appear in Spanish and a long label scrolls to its end', async ({ page }) => {
   await importFile(page, { ...gardenHouse, name: LONG_NAME });
   await tapButton(page, 'Settings');
-  await page.getByRole('radio', { name: 'Español' }).tap();
+  await selectOption(page, 'Español');
   await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
   await tapButton(page, 'Atrás');
   await expect(page.getByRole('tab', { name: 'Proyectos' })).toBeVisible();
@@ -41,7 +42,7 @@ test('with reduced motion a long label wraps', async ({ page }) => {
 test('the units of Settings are the default of a new project after a restart', async ({ page }) => {
   await openHome(page);
   await tapButton(page, 'Settings');
-  await page.getByRole('radio', { name: 'Imperial' }).tap();
+  await selectOption(page, 'Imperial');
   await page.goto('/');
   await tapButton(page, 'New project');
 
@@ -50,8 +51,8 @@ test('the units of Settings are the default of a new project after a restart', a
 
 test('Settings opened from a template changes one copy of it', async ({ page }) => {
   await page.goto('/project/template-garden-house/settings');
-  await page.getByRole('radio', { name: 'Imperial' }).tap();
-  await page.getByRole('radio', { name: 'CAD' }).tap();
+  await selectOption(page, 'Imperial');
+  await selectOption(page, 'CAD');
   await tapButton(page, 'Back');
   await openProjectMenu(page, 'Garden house');
   const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share as JSON'));

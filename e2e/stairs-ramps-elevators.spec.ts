@@ -1,6 +1,6 @@
 import { buildRectangleProject } from '../test/builders/projects';
 import { expect, test } from './support/planEditor';
-import { getButton, importProject, tapButton } from './support/projects';
+import { getButton, importProject, selectOption, tapButton } from './support/projects';
 
 const buildHouse = (floorCount: number) => buildRectangleProject({ width: 8, depth: 8, floorCount });
 
@@ -8,7 +8,7 @@ test('adds a stair and the floor above it as one undo step', async ({ page, edit
   await importProject(page, buildHouse(1));
   await editor.activateTool('stair');
   await page.getByRole('dialog').getByRole('button', { name: 'Add floor' }).tap();
-  await page.getByRole('radio', { name: 'L-shaped' }).tap();
+  await selectOption(page, 'L-shaped');
   await editor.tapPoints([4, 4]);
   await expect(page.getByText('15 risers of 0.18 m')).toBeVisible();
   await editor.closeSheet();

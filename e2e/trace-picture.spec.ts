@@ -12,6 +12,7 @@ import {
   openProjectMenu,
   simulateDevice,
   tapButton,
+  waitUntilSaved,
 } from './support/projects';
 
 const EXIF_ROTATE_CLOCKWISE = 6;
@@ -79,7 +80,7 @@ test('restores a removed picture with Undo after it was autosaved', async ({ pag
   await tapButton(page, 'Adjust picture');
   await tapButton(page, 'Remove');
   await expect(getButton(page, 'Trace a picture')).toBeVisible();
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await waitUntilSaved(page);
 
   await getButton(page, 'Undo').first().tap();
 

@@ -1,6 +1,13 @@
 import { buildTownHouse } from '../test/builders/townHouse';
 import { expect, test } from './support/fixtures';
-import { captureSharedFile, getButton, importProject, simulateDevice, tapButton } from './support/projects';
+import {
+  captureSharedFile,
+  getButton,
+  importProject,
+  selectOption,
+  simulateDevice,
+  tapButton,
+} from './support/projects';
 import {
   captureScene,
   getElementPoint,
@@ -8,7 +15,6 @@ import {
   JOYSTICK_POINTER_ID,
   openViewer,
   pushJoystickForward,
-  selectOption,
 } from './support/viewer';
 
 // Chromium may render in software, so the canvas has few pixels.
@@ -57,7 +63,7 @@ test('accepts the joystick and a look drag at the same time', async ({ page, tou
   await expect(page.getByText('Ground · Hall')).toBeVisible();
 });
 
-test('acceptance check 10: denied location uses the default coordinates, with a notice', async ({ page }) => {
+test('acceptance 10: denied location uses the default coordinates, with a notice', async ({ page }) => {
   await simulateDevice(page, { location: 'denied' });
 
   await tapButton(page, 'Sun');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ExportFormat } from '../../apps/mobile/lib/export/exportOptions';
-import { captureSharedFile, getTexts, tapButton } from './projects';
+import { captureSharedFile, getTexts, selectOption, tapButton } from './projects';
 
 /** Opens the Export screen from the plan editor. */
 export async function openExportScreen(page: Page) {
@@ -10,7 +10,7 @@ export async function openExportScreen(page: Page) {
 }
 
 export async function selectFormat(page: Page, format: ExportFormat) {
-  await page.getByRole('radio', { name: getTexts().export.formats[format].title }).tap();
+  await selectOption(page, getTexts().export.formats[format].title);
 }
 
 export async function startExport(page: Page, format: ExportFormat) {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { PlanEditor } from './planEditor';
-import { getTexts, openHome, tapButton } from './projects';
+import { getTexts, openHome, pickFile, tapButton } from './projects';
 
 /** The plan in the test picture: its size, and the center lines of its outer walls, in meters from the top left. */
 export const PICTURE = { width: 9, height: 7.2 };
@@ -11,8 +11,7 @@ export const PICTURED_ROOM = { left: 1.3, top: 1.4, width: 6.43, depth: 4.27 };
 /** A new picture covers 10 m of an empty plan, from the origin. */
 const INITIAL_SCALE = 10 / PICTURE.width;
 
-/** Renders the plan at `pixelWidth`. */
-export function renderPlanPicture(pixelWidth = 1500) {
+function renderPlanPicture() {
   const { left, top, width, depth } = PICTURED_ROOM;
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="1500" height="1200" viewBox="0 0 ${PICTURE.width} ${PICTURE.height}">
@@ -26,7 +25,7 @@ export function renderPlanPicture(pixelWidth = 1500) {
         </g>
       </g>
     </svg>`;
-  return sharp(Buffer.from(svg)).resize(pixelWidth);
+  return sharp(Buffer.from(svg));
 }
 
 /** Returns the room's corners, counter-clockwise from its south-west one, about which calibration scales. */
@@ -42,18 +41,11 @@ export function getRoomCorners(scale: number): Point[] {
   ];
 }
 
-async function chooseFile(page: Page, buttonName: string, name: string, bytes: Uint8Array) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, buttonName)]);
-  await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
-}
-
 export async function choosePicture(page: Page, bytes?: Uint8Array) {
-  await chooseFile(
-    page,
-    getTexts().importer.trace.start,
-    'plan.jpg',
-    bytes ?? (await renderPlanPicture().jpeg().toBuffer()),
-  );
+  await pickFile(page, getTexts().importer.trace.start, {
+    name: 'plan.jpg',
+    bytes: bytes ?? (await renderPlanPicture().jpeg().toBuffer()),
+  });
 }
 
 /** Marks both ends of the south wall in a new picture. */
@@ -66,5 +58,5 @@ export async function importHome(page: Page, bytes: Uint8Array, fileName = 'Caba
   const { projects, importer } = getTexts();
   await openHome(page);
   await tapButton(page, projects.libraryMenu);
-  await chooseFile(page, importer.sh3d.action, fileName, bytes);
+  await pickFile(page, importer.sh3d.action, { name: fileName, bytes });
 }

@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { ToolbarToolId } from '../../apps/mobile/lib/editor-tools/toolId';
 import { test as base } from './fixtures';
-import { getTexts } from './projects';
+import { getButton, getTexts } from './projects';
 import type { ScreenPoint, TouchInput } from './touch';
 
 /** Drives the plan editor by touch. Points are plan coordinates in meters. */
@@ -53,7 +53,7 @@ export class PlanEditor {
 
   async closeSheet() {
     await this.getView();
-    const closeButton = this.page.getByRole('button', { name: getTexts().common.actions.close, exact: true });
+    const closeButton = getButton(this.page, getTexts().common.actions.close);
     if (await closeButton.isVisible()) await closeButton.tap();
   }
 

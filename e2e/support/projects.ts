@@ -8,9 +8,13 @@ import es from '../../apps/mobile/lib/i18n/es';
 import type { ProjectScreenName } from '../../apps/mobile/lib/navigation';
 import type { DeviceState } from '../../dev/services/deviceState';
 
-/** Returns the app's texts in the locale of the running Playwright project. */
+/** Returns the app's language in the locale of the running Playwright project. */
+export function getLanguage() {
+  return test.info().project.use.locale?.startsWith('es') ? 'es' : 'en';
+}
+
 export function getTexts() {
-  return test.info().project.use.locale?.startsWith('es') ? es : en;
+  return { en, es }[getLanguage()];
 }
 
 export function getButton(page: Page, name: string) {
@@ -19,6 +23,25 @@ export function getButton(page: Page, name: string) {
 
 export async function tapButton(page: Page, name: string) {
   await getButton(page, name).tap();
+}
+
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).tap();
+}
+
+/** Taps the button that opens a picker, and picks `file`. */
+export async function pickFile(page: Page, buttonName: string, file: { name: string; bytes: Uint8Array }) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, buttonName)]);
+  await fileChooser.setFiles({
+    name: file.name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(file.bytes),
+  });
+}
+
+/** Waits for the save status of the plan editor, which may be behind another screen. */
+export async function waitUntilSaved(page: Page) {
+  await expect(page.getByText(getTexts().common.saveStatus.saved, { exact: true })).toBeAttached();
 }
 
 /** Changes the conditions that the stand-ins simulate. The app must be open. */
@@ -39,9 +62,14 @@ export async function createProject(page: Page, name = 'My house', unit: UnitSys
   await openHome(page);
   await tapButton(page, projects.newProject);
   await page.getByRole('textbox', { name: projects.form.name }).fill(name);
-  await page.getByRole('radio', { name: common.unitSystems[unit] }).tap();
+  await selectOption(page, common.unitSystems[unit]);
   await tapButton(page, projects.form.create);
   await page.waitForURL(/\/project\//);
+}
+
+async function readSource(source: string | Buffer | object) {
+  if (typeof source === 'string') return readFile(source);
+  return Buffer.isBuffer(source) ? source : Buffer.from(JSON.stringify(source));
 }
 
 /** Picks a file in Import JSON. `source` is a file path, the file's bytes, or a value to serialize as JSON. */
@@ -49,14 +77,7 @@ export async function importFile(page: Page, source: string | Buffer | object) {
   const { projects } = getTexts();
   await openHome(page);
   await tapButton(page, projects.libraryMenu);
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tapButton(page, projects.import.action),
-  ]);
-  if (typeof source === 'string') return fileChooser.setFiles(source);
-
-  const buffer = Buffer.isBuffer(source) ? source : Buffer.from(JSON.stringify(source));
-  return fileChooser.setFiles({ name: 'project.json', mimeType: 'application/json', buffer });
+  await pickFile(page, projects.import.action, { name: 'project.json', bytes: await readSource(source) });
 }
 
 /** Opens the plan editor of the first project named `name`. */
@@ -74,7 +95,7 @@ export async function importProject(page: Page, source: Project | string) {
   await openProject(page, project.name);
 }
 
-/** Restarts the app on a screen of the open project. Wait for "Saved" first, or the last edits are lost. */
+/** Restarts the app on a screen of the open project. Call `waitUntilSaved` first, or the last edits are lost. */
 export async function openProjectScreen(page: Page, screenName: ProjectScreenName) {
   const [projectPath] = /\/project\/[^/?]+/.exec(page.url())!;
   await page.goto(`${projectPath}/${screenName}`);

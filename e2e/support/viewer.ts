@@ -61,10 +61,6 @@ export async function captureScene(page: Page) {
   return createHash('sha256').update(dataUrl).digest('hex');
 }
 
-export async function selectOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).tap();
-}
-
 /** Returns the point at the given fractions of the width and height of an element. */
 export async function getElementPoint(locator: Locator, widthRatio = 0.5, heightRatio = 0.5) {
   const box = (await locator.boundingBox())!;

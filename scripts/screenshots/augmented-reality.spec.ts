@@ -14,10 +14,10 @@ import {
   createProject,
   getTexts,
   openProjectScreen,
+  selectOption,
   simulateDevice,
   tapButton,
 } from '../../e2e/support/projects';
-import { selectOption } from '../../e2e/support/viewer';
 import { saveScreenshot } from './saveScreenshot';
 
 async function saveNotice(page: Page, name: string, text: string) {

@@ -3,7 +3,14 @@ import type { Page } from '@playwright/test';
 
 import { getTotal, importBudget, openBudget, openLine, submitPrice } from '../../e2e/support/budget';
 import { expect, test } from '../../e2e/support/fixtures';
-import { createProject, getButton, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
+import {
+  createProject,
+  getButton,
+  getLanguage,
+  getTexts,
+  simulateDevice,
+  tapButton,
+} from '../../e2e/support/projects';
 import { buildFurnishedHouse, buildPlacedObject } from '../../test/builders/furnishedHouse';
 import { buildGridProject } from '../../test/builders/grids';
 import { buildGardenHouse } from '../../test/builders/projects';
@@ -11,7 +18,7 @@ import { buildTownHouse } from '../../test/builders/townHouse';
 import { saveScreenshot } from './saveScreenshot';
 
 function getMaterialName(id: string) {
-  return findMaterial(id)!.name[test.info().project.name.startsWith('es') ? 'es' : 'en'];
+  return findMaterial(id)!.name[getLanguage()];
 }
 
 /** Waits for the sheet's animation: a trial tap needs a stable element. */

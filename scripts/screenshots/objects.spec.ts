@@ -2,16 +2,11 @@ import { CATALOG_CATEGORY_NAMES, findCatalogItem } from '@atrio/catalog';
 import type { Page } from '@playwright/test';
 
 import { test } from '../../e2e/support/planEditor';
-import { getTexts, importProject, tapButton } from '../../e2e/support/projects';
-import { selectOption } from '../../e2e/support/viewer';
+import { getLanguage, getTexts, importProject, selectOption, tapButton } from '../../e2e/support/projects';
 import { buildPlacedObject } from '../../test/builders/furnishedHouse';
 import { buildHouseWithFurnishedRooms } from '../../test/builders/furnishedRooms';
 import { buildRectangleProject } from '../../test/builders/projects';
 import { saveScreenshot } from './saveScreenshot';
-
-function getLanguage() {
-  return test.info().project.name.startsWith('es') ? 'es' : 'en';
-}
 
 async function saveCatalogScreenshot(page: Page, name: string) {
   await page.getByRole('searchbox').tap({ trial: true });

@@ -1,5 +1,5 @@
 import { test } from '../../e2e/support/planEditor';
-import { getTexts, importProject, tapButton } from '../../e2e/support/projects';
+import { getTexts, importProject, selectOption, tapButton } from '../../e2e/support/projects';
 import { buildRectangleProject } from '../../test/builders/projects';
 import { buildStair } from '../../test/builders/structures';
 import { saveScreenshot } from './saveScreenshot';
@@ -13,7 +13,7 @@ test('stairs, ramps and elevators', async ({ page, editor }) => {
   await editor.getView();
   await saveScreenshot(page, 'stair-new-floor');
   await confirmButton.tap();
-  await page.getByRole('radio', { name: structures.stair.shapes.L }).tap();
+  await selectOption(page, structures.stair.shapes.L);
   await saveScreenshot(page, 'stair-tool');
 
   await editor.tapPoints([6.4, 6.4]);
@@ -22,7 +22,7 @@ test('stairs, ramps and elevators', async ({ page, editor }) => {
   await editor.submitField(structures.stair.riser, '0.25');
   await editor.submitField(structures.stair.tread, '5');
   await saveScreenshot(page, 'stair-properties-messages');
-  await page.getByRole('radio', { name: structures.railing.glass, exact: true }).tap();
+  await selectOption(page, structures.railing.glass);
   await saveScreenshot(page, 'stair-properties-finishes');
 
   await editor.activateTool('ramp');

@@ -5,6 +5,7 @@ import {
   getTexts,
   importProject,
   openProjectScreen,
+  selectOption,
   simulateDevice,
   tapButton,
 } from '../../e2e/support/projects';
@@ -14,7 +15,6 @@ import {
   JOYSTICK_POINTER_ID,
   openViewer,
   pushJoystickForward,
-  selectOption,
   tapSlider,
   waitUntilIdle,
 } from '../../e2e/support/viewer';

@@ -1,7 +1,7 @@
 import { expect, test } from './support/planEditor';
-import { createProject, tapButton } from './support/projects';
+import { createProject, selectOption, tapButton, waitUntilSaved } from './support/projects';
 
-test('a two-storey house with a basement, an L stair and an elevator survives a reload', async ({
+test('a two-story house with a basement, an L stair and an elevator survives a reload', async ({
   page,
   editor,
 }) => {
@@ -18,12 +18,12 @@ test('a two-storey house with a basement, an L stair and an elevator survives a 
   }
   await tapButton(page, 'Ground');
   await editor.activateTool('stair');
-  await page.getByRole('radio', { name: 'L-shaped' }).tap();
+  await selectOption(page, 'L-shaped');
   await editor.tapPoints([2.5, 4]);
   await editor.activateTool('elevator');
   await editor.tapPoints([6.5, 2]);
   await expect(page.getByText('3 stops')).toBeVisible();
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await waitUntilSaved(page);
 
   await page.reload();
 
