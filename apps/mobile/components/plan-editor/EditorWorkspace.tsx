@@ -60,7 +60,9 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
   const viewportController = useViewport(() => frameBounds(getBuildingBounds(project, floorId), visibleRect));
   const { viewport, animateViewport } = viewportController;
   const isCanvasCovered = sheetHeight > 0 || definition.OptionsBar !== undefined;
-  const subject = selection ?? (isCanvasCovered ? 'building' : null);
+  // A view that followed a dragged picture would appear to undo the drag.
+  const isAdjustingPicture = useEditorStore((state) => state.toolId === 'trace');
+  const subject = selection ?? (isCanvasCovered && !isAdjustingPicture ? 'building' : null);
   useAutoFraming(
     { floorId, subject, margin: definition.groundMargin ?? 0, canvasRect, visibleRect },
     viewportController,

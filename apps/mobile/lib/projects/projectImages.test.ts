@@ -15,6 +15,7 @@ import { createFakeServices } from '@test/fakes/fakeServices';
 import { adaptNodeDatabase } from '@test/fakes/nodeSqlDatabase';
 import Database from 'better-sqlite3';
 
+import { exportProject } from '../export/exportProject';
 import { StorageFullError } from '../services/storageFullError';
 import { createSqliteProjectRepository } from '../storage/sqliteProjectRepository';
 import { createAutosaveStore } from '../stores/autosaveStore';
@@ -130,6 +131,14 @@ describe('an image in a file', () => {
 
     const text = await services.fileStorage.readText(services.sharedFiles[0].uri);
     expect(parseProjectBundles(text)).toEqual([{ project: PROJECT, images: [PLAN_IMAGE] }]);
+  });
+
+  it('is part of the JSON export', async () => {
+    const { uri } = await exportProject(services, { project: PROJECT, options: { format: 'json' } });
+
+    expect(parseProjectBundles(await services.fileStorage.readText(uri))).toMatchObject([
+      { images: [PLAN_IMAGE] },
+    ]);
   });
 
   it('does not replace a stored image with the same id', async () => {
