@@ -44,18 +44,19 @@ function fitFlights(
   stepCount: number,
 ): Pick<Stair, 'width' | 'tread'> {
   const flightStepCount = Math.floor(stepCount / 2);
+  const shorterSide = Math.min(width, depth);
   switch (shape) {
     case 'straight':
       return { width, tread: depth / stepCount };
     case 'L':
       return {
         width: DEFAULT_STAIR_SIZE.width,
-        tread: (Math.min(width, depth) - DEFAULT_STAIR_SIZE.width) / flightStepCount,
+        tread: (shorterSide - DEFAULT_STAIR_SIZE.width) / flightStepCount,
       };
     case 'U':
-      return { width: width / 2, tread: (depth - width / 2) / flightStepCount };
+      return { width: shorterSide / 2, tread: (depth - shorterSide / 2) / flightStepCount };
     case 'spiral':
-      return { width: Math.min(width, depth) / 2 - SPIRAL_COLUMN_RADIUS, tread: DEFAULT_STAIR_SIZE.tread };
+      return { width: shorterSide / 2 - SPIRAL_COLUMN_RADIUS, tread: DEFAULT_STAIR_SIZE.tread };
   }
 }
 
