@@ -2,11 +2,13 @@ import { buildRectangleProject, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
 import { Button } from '@/components/ui';
 import { AUTOSAVE_DELAY_MS } from '@/lib/stores/autosaveStore';
+import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { PlanEditorScreen } from './PlanEditorScreen';
 
@@ -114,5 +116,55 @@ describe('PlanEditorScreen', () => {
     expect(screen.getAllByRole('button', { name: /^(Ground|Floor 1)/ })).toEqual([
       screen.getByRole('button', { name: 'Ground: floor settings' }),
     ]);
+  });
+});
+
+describe("Android's Back", () => {
+  const backHandlers = new Set();
+
+  /** Calls the handlers from the last one, as Android does. Returns false if the app would be left. */
+  async function pressBack() {
+    let isHandled;
+    act(() => {
+      isHandled = [...backHandlers].reverse().some((handleBack) => handleBack());
+    });
+    await advanceTime(0);
+    return isHandled;
+  }
+
+  beforeEach(async () => {
+    Platform.OS = 'android';
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handleBack) => {
+      backHandlers.add(handleBack);
+      return { remove: () => backHandlers.delete(handleBack) };
+    });
+    await renderEditor();
+    await pressButton('Wall');
+    await pressButton('Ground: floor settings');
+  });
+
+  afterEach(() => {
+    Platform.OS = 'ios';
+  });
+
+  it('first closes the sheet', async () => {
+    await pressBack();
+
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(useEditorStore.getState().toolId).toBe('wall');
+  });
+
+  it('then returns to the Select tool', async () => {
+    await pressBack();
+    await pressBack();
+
+    expect(useEditorStore.getState().toolId).toBe('select');
+  });
+
+  it('finally leaves the screen', async () => {
+    await pressBack();
+    await pressBack();
+
+    expect(await pressBack()).toBe(false);
   });
 });
