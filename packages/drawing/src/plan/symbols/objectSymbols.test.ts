@@ -49,6 +49,7 @@ it.each(['kitchen-wall', 'pendant-dome'])('draws an overhead %s dashed and unfil
 
 it.each([
   { position: 'above a room', x: 3, expected: { layer: 'roofs', isDashed: true } },
+  { position: 'partly above a room', x: 6.3, expected: { layer: 'roofs', isDashed: true } },
   { position: 'on a hill beside the house', x: 12, expected: { layer: 'objects', fill: 'background' } },
 ])('draws an object $position on the $expected.layer layer', ({ x, expected }) => {
   const objects = [buildPlacedObject('heat-pump', { x, y: 2, z: 3 })];

@@ -8,9 +8,10 @@ import {
   getFloorGeometry,
   getItemSize,
   getMountingType,
+  getObjectOutline,
   getObjectSize,
+  intersectShapes,
   isFloorCovering,
-  isPointInRegion,
   memoizeByReference,
   type PlacedObject,
   type Point,
@@ -175,8 +176,8 @@ export function drawRaisedObjects(project: Project, floorId: string, options: Sy
   const { raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
   const { height } = getFloor(project, floorId);
   const { footprint } = getFloorGeometry(project, floorId);
-  const isOnRoof: RoofTest = ({ x, y, z }) =>
-    z >= height && footprint.some((region) => isPointInRegion([x, y], region));
+  const isOnRoof: RoofTest = (object) =>
+    object.z >= height && intersectShapes([getObjectOutline(object)], footprint).length > 0;
   return drawSymbols(raisedObjects, options, isOnRoof);
 }
 
