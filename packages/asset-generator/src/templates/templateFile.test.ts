@@ -1,4 +1,4 @@
-import { findRoomAt, getWallPoint, parseProjectFile } from '@atrio/engine';
+import { computeBom, findRoomAt, getWallPoint, parseProjectFile } from '@atrio/engine';
 
 import type { FloorBuilder, Template } from './kit';
 import { createTemplateFile } from './templateFile';
@@ -58,6 +58,12 @@ it('furnishes a room for its kind', () => {
   expect(buildProject().objects.map(({ catalogId }) => catalogId)).toContainEqual(
     expect.stringMatching(/^bed-/),
   );
+});
+
+it('excludes vehicles from the budget', () => {
+  const project = buildProject((ground) => ground.addObjects('car-sedan', { x: 12, y: 2 }));
+
+  expect(computeBom(project).filter((line) => line.isExcluded)).toMatchObject([{ itemId: 'car-sedan' }]);
 });
 
 it('throws the name and error code of a rejected command', () => {

@@ -1,4 +1,4 @@
-import { findCatalogItem, findMaterial } from '@atrio/catalog';
+import { catalogItems, findCatalogItem, findMaterial } from '@atrio/catalog';
 import {
   createProject,
   EXPOSED_FINISH_ID,
@@ -14,6 +14,7 @@ import { TemplateBuilder } from './kit/templateBuilder';
 
 const CREATED_AT = '2027-01-01T00:00:00.000Z';
 const FRACTION_DIGITS = 4;
+const VEHICLE_IDS = catalogItems.filter((item) => item.category === 'vehicles').map((item) => item.id);
 /** Schema defaults, which a template file omits. */
 const DEFAULT_VALUES = new Map<string, unknown>([
   ['axisScale', [1, 1, 1]],
@@ -45,10 +46,12 @@ function buildDraft(template: Template): ProjectDraft {
   const { id, name, site = {}, furnishingStyle = 'modern' } = template;
   const draft = new ProjectDraft(createProject({ id, name: name.en, unit: 'metric', createdAt: CREATED_AT }));
   draft.runCommand(updateProject, site);
-  template.buildProject(new TemplateBuilder(draft));
+  const builder = new TemplateBuilder(draft);
+  template.buildProject(builder);
   for (const { roomId, options } of draft.furnishings) {
     draft.runCommand(furnishRoom, roomId, { style: furnishingStyle, seed: id, ...options });
   }
+  builder.excludeFromBudget(VEHICLE_IDS);
   const unknownIds = new Set(findUnknownIds(draft.project));
   if (unknownIds.size > 0)
     throw draft.createError(`unknown material or catalog ids ${[...unknownIds].join(', ')}`);

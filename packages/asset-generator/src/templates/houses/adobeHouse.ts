@@ -164,5 +164,6 @@ export const adobeHouse: Template = {
     addUpperFloor(upper);
     for (const floor of [ground, upper]) floor.coverWithRoof(ROOF);
     addDesert(builder, ground);
+    builder.excludeFromBudget(['sand']);
   },
 };

@@ -167,5 +167,6 @@ export const beachHouse: Template = {
     addLookout(lookout);
     for (const floor of [main, lookout]) floor.coverWithRoof(ROOF);
     addBeach(builder, ground);
+    builder.excludeFromBudget(['sand']);
   },
 };

@@ -126,5 +126,6 @@ export const canalHouse: Template = {
     builder.addElevator({ x: 1.02, y: 6, rotation: 90 });
     for (const floor of [first, top]) floor.coverWithRoof(ROOF);
     addQuay(builder, ground);
+    builder.excludeFromBudget(['moat', 'bridge-arched', 'brick-herringbone']);
   },
 };

@@ -241,5 +241,6 @@ export const hillsideHouse: Template = {
     for (const floor of [basement, ground])
       floor.addStair({ shape: 'U', x: 8.75, y: 5.9, width: 1.1, railing: 'glass' });
     addHillside(builder, ground);
+    builder.excludeFromBudget(['earthwork-fill', 'asphalt']);
   },
 };

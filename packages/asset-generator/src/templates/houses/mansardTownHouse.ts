@@ -130,5 +130,6 @@ export const mansardTownHouse: Template = {
     addStories(ground, middle, top);
     addRoof(top);
     addStreet(builder, ground);
+    builder.excludeFromBudget(['cobblestone', 'pavers']);
   },
 };

@@ -3,9 +3,11 @@ import {
   addElevator,
   addFloor,
   addTerrainFeature,
+  computeBom,
   getFloor,
   getGroundFloor,
   getRampSections,
+  setBomLineExcluded,
   updateFloor,
   type ElevatorInput,
   type FloorInput,
@@ -70,6 +72,13 @@ export class TemplateBuilder {
     const sections = getRampSections(strip);
     const polygon = [...sections.map(({ right }) => right), ...sections.map(({ left }) => left).reverse()];
     this.addPaving(materialId, { polygon });
+  }
+
+  /** Omits the budget lines of scenery that is already added, such as a desert's sand or a public street. */
+  excludeFromBudget(itemIds: string[]): void {
+    for (const line of computeBom(this.draft.project)) {
+      if (itemIds.includes(line.itemId)) this.draft.runCommand(setBomLineExcluded, line, true);
+    }
   }
 
   private createFloorBuilder(floorId: string, name?: LocalizedText): FloorBuilder {
