@@ -93,7 +93,7 @@ function createSlabFaces(placedRoof: PlacedRoof, plane: RoofPlane, freeLines: Ro
 /** Returns a panel that closes the attic along an abutment, for where no wall reaches the roof. */
 function createClosureFaces(placedRoof: PlacedRoof, { kind, segment, plane }: RoofLine): Face[][] {
   if (kind !== 'abutment') return [];
-  const { roof, baseElevation: bottom } = placedRoof;
+  const { roof, atticElevation: bottom } = placedRoof;
   const getTopElevation = (point: Point): number => getUndersideElevation(placedRoof, plane, point);
   const strip = clipToHalfPlane(
     createOutwardStrip(segment, -CLOSURE_THICKNESS),

@@ -27,6 +27,7 @@ interface RoofSupport {
   obstacles: RoofObstacles;
   floorElevation: number;
   baseHeight: number;
+  atticHeight: number;
   maxWallThickness: number;
 }
 
@@ -37,6 +38,8 @@ export interface PlacedRoof {
   /** Height of the bearing above the roof's floor. */
   baseHeight: number;
   baseElevation: number;
+  /** Bottom of the space under the roof that no room uses. It is above the base if the eaves reach below the ceilings. */
+  atticElevation: number;
   /** Elevation of the upper surface at the lowest eave. */
   eaveElevation: number;
   /** Vertical distance from the upper surface to the underside. */
@@ -90,7 +93,8 @@ function getRoofSupport(project: Project, roof: Roof): RoofSupport {
   const { walls } = getFloorWalls(project, floor.id);
   const outlineWalls = walls.filter(({ wall }) => isWallOnEdges(wall, edges));
   const bearingWalls = findBearingWalls(walls, outlineWalls, outline);
-  const baseHeight = roof.baseHeight ?? getBearingHeight(bearingWalls) ?? floor.height;
+  const bearingHeight = getBearingHeight(bearingWalls);
+  const baseHeight = roof.baseHeight ?? bearingHeight ?? floor.height;
 
   const floorAbove = findFloorAbove(project, floor.id);
   const upperWalls = floorAbove ? getFloorEntities(project.walls, floorAbove.id) : [];
@@ -113,12 +117,13 @@ function getRoofSupport(project: Project, roof: Roof): RoofSupport {
     },
     floorElevation: floor.elevation,
     baseHeight,
+    atticHeight: Math.max(baseHeight, Math.min(bearingHeight ?? 0, floor.height)),
     maxWallThickness: Math.max(0, ...bearingWalls.map(({ wall }) => wall.thickness)),
   };
 }
 
 const placeRoof = memoizeByValue((roof: Roof, support: RoofSupport): PlacedRoof => {
-  const { obstacles, floorElevation, baseHeight, maxWallThickness } = support;
+  const { obstacles, floorElevation, baseHeight, atticHeight, maxWallThickness } = support;
   const baseElevation = floorElevation + baseHeight;
   const slope = Math.tan(toRadians(roof.pitch));
   const depth = ROOF_THICKNESS / Math.cos(toRadians(roof.pitch));
@@ -126,7 +131,15 @@ const placeRoof = memoizeByValue((roof: Roof, support: RoofSupport): PlacedRoof 
   // A mansard stands on a level soffit, because its steep overhang would otherwise hang over the windows.
   const eaveRise = roof.type === 'mansard' ? ROOF_THICKNESS : outlineRise - slope * roof.overhang;
   const geometry = computeRoofGeometry(roof, obstacles);
-  return { roof, geometry, baseHeight, baseElevation, eaveElevation: baseElevation + eaveRise, depth };
+  return {
+    roof,
+    geometry,
+    baseHeight,
+    baseElevation,
+    atticElevation: floorElevation + atticHeight,
+    eaveElevation: baseElevation + eaveRise,
+    depth,
+  };
 });
 
 /** Returns the same object for as long as `roof` and the parts of the building that it touches are unchanged. */

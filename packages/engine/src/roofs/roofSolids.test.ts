@@ -1,6 +1,13 @@
 import { findSolidDefects, getSolidVertices } from '@test/assertions/solids';
 import { buildRectangleOutline, outlineArbitrary, OUTLINES } from '@test/builders/outlines';
-import { buildGardenHouse, GROUND_FLOOR_ID, unwrapProject, UPPER_FLOOR_ID } from '@test/builders/projects';
+import {
+  buildGardenHouse,
+  buildProjectWithWalls,
+  buildWallLoop,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+  UPPER_FLOOR_ID,
+} from '@test/builders/projects';
 import { addOneTapRoof, buildCourtyardHouse, buildRoofedHouse, buildWingedHouse } from '@test/builders/sites';
 import fc from 'fast-check';
 
@@ -23,6 +30,26 @@ function updateAllWalls(project, fields) {
 }
 
 describe('getRoofSolids', () => {
+  it('keeps the closure panel of a roof with low eaves above the rooms', () => {
+    const walls = [
+      ...buildWallLoop(buildRectangleOutline(8, 6)),
+      ...buildWallLoop(buildRectangleOutline(4, 6), { floorId: UPPER_FLOOR_ID }),
+    ];
+    const project = addOneTapRoof(buildProjectWithWalls(walls, 2), {
+      type: 'modern',
+      direction: 0,
+      pitch: 60,
+      baseHeight: 0.2,
+    });
+
+    const elevations = getRoofSolids(project, GROUND_FLOOR_ID)
+      .flatMap(({ faces }) => faces)
+      .filter(({ materialId }) => materialId === 'clapboard-white')
+      .flatMap(({ vertices }) => vertices.map((vertex) => vertex[2]));
+
+    expect(Math.min(...elevations)).toBeCloseTo(2.7);
+  });
+
   it.each(ROOF_TYPES)('builds closed solids with planar faces for a %s roof on a random outline', (type) => {
     const property = fc.property(outlineArbitrary, fc.constantFrom(0, 0.5), (outline, overhang) => {
       const project = buildRoofedHouse(outline, { type, overhang });
