@@ -26,3 +26,21 @@ it.each(['straight', 'L', 'U'] as const)(
     expect(crossingRailings).toEqual([]);
   },
 );
+
+it('puts no guard across the entry of a spiral stair that starts where the landing below ends', () => {
+  const landingEnd = { x: 9.951, y: 10.232, rotation: 24 };
+  const upperStair = buildStair({
+    id: 'upper-stair',
+    shape: 'spiral',
+    floorId: UPPER_FLOOR_ID,
+    toFloorId: 'floor-2',
+    ...landingEnd,
+  });
+  const project = { ...buildHall(), stairs: [buildStair({ shape: 'spiral' }), upperStair] };
+  const [entry, firstStep] = getStairGeometry(project, upperStair).walkLine.map(toPlanPoint);
+  const crossingRailings = getRailings(project, UPPER_FLOOR_ID).filter(({ start, end }) =>
+    intersectSegments(entry, firstStep, toPlanPoint(start), toPlanPoint(end)),
+  );
+
+  expect(crossingRailings).toEqual([]);
+});

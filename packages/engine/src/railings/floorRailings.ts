@@ -35,6 +35,8 @@ const MAX_SAMPLE_COUNT = 200;
 /** A parallel wall whose face is within this distance replaces the railing. */
 const MAX_WALL_GAP = 0.2;
 const MAX_PARALLEL_SINE = 0.2;
+/** A guard within this distance of a riser stands across the step. */
+const MIN_RISER_DISTANCE = 0.1;
 
 /** Returns the parts of `segment` whose points satisfy `isKept`. */
 function trimSegment(segment: RailingSegment, isKept: (point: Point3) => boolean): RailingSegment[] {
@@ -84,21 +86,29 @@ const buildRailing = memoizeByReference(
   }),
 );
 
-/** Returns the treads that rise from `floor` and leave no headroom under them. The array is a valid cache key. */
-function getLowTreads(project: Project, floor: Floor): StairTread[] {
-  const treads = project.stairs
-    .map((stair) => getStairGeometry(project, stair))
-    .filter(({ lowerFloor }) => lowerFloor.id === floor.id)
-    .flatMap((geometry) => geometry.treads);
-  return internArray(treads.filter(({ elevation }) => elevation < floor.elevation + MIN_HEADROOM));
+/** Returns the stairs that rise from a floor. The array is a valid cache key. */
+function getRisingStairs(project: Project, floorId: string): StairGeometry[] {
+  const stairs = project.stairs.map((stair) => getStairGeometry(project, stair));
+  return internArray(stairs.filter(({ lowerFloor }) => lowerFloor.id === floorId));
+}
+
+/** Returns the treads that leave no headroom under them. */
+function getLowTreads({ treads, lowerFloor }: StairGeometry): StairTread[] {
+  return treads.filter(({ elevation }) => elevation < lowerFloor.elevation + MIN_HEADROOM);
 }
 
 /** Keeps the parts of `guards` that stand on the slab and do not block a stair that continues upwards. */
 const trimGuards = memoizeByReference(
-  (guards: RailingSegment[], slabRegions: Region[], lowTreads: StairTread[]) => {
+  (guards: RailingSegment[], slabRegions: Region[], risingStairs: StairGeometry[]) => {
+    const lowTreads = risingStairs.flatMap(getLowTreads);
+    const firstTreads = risingStairs.map(({ treads }) => treads[0]);
     const isOnFreeSlab = (point: Point3): boolean =>
       slabRegions.some((region) => isPointInRegion(toPlanPoint(point), region)) &&
-      !lowTreads.some(({ polygon }) => isPointInPolygon(toPlanPoint(point), polygon));
+      !lowTreads.some(({ polygon }) => isPointInPolygon(toPlanPoint(point), polygon)) &&
+      !firstTreads.some(
+        ({ innerEdge, outerEdge }) =>
+          getSegmentDistance(toPlanPoint(point), innerEdge[0], outerEdge[0]) < MIN_RISER_DISTANCE,
+      );
     return guards.flatMap((segment) => trimSegment(segment, isOnFreeSlab));
   },
 );
@@ -123,7 +133,7 @@ export function getElementRailings(
     const guards = trimGuards(
       slabVoid.guards,
       getSlabOutline(project, floorId),
-      getLowTreads(project, floor),
+      getRisingStairs(project, floorId),
     );
     railings.push(buildRailing(guards, element, floor, walls, 0));
   }
