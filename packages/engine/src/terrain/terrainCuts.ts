@@ -142,6 +142,7 @@ export function createTerrainCuts(
     cuts.push(createRampCut(ramp, destinations, cuts, getGroundHeight));
   }
   const levelFeatures = features.filter(({ kind }) => kind === 'excavation' || kind === 'basement');
-  addLevelCuts(levelFeatures.map((feature) => toLevelCut(feature, getGroundHeight)));
+  // Reversed, so that the latest feature takes precedence among those at the same elevation.
+  addLevelCuts(levelFeatures.map((feature) => toLevelCut(feature, getGroundHeight)).reverse());
   return cuts.filter((cut) => cut.regions.length > 0);
 }

@@ -4,7 +4,7 @@ import { buildEmptyProject, buildGardenHouse, unwrapProject } from '@test/builde
 import { addTerrainFeatures, buildBasementHouse, buildHillsideHouse } from '@test/builders/sites';
 import fc from 'fast-check';
 
-import { isPointInBounds } from '../math/bounds';
+import { getBoundsCorners, isPointInBounds } from '../math/bounds';
 import { getPolygonArea } from '../math/polygon';
 import { sumBy } from '../math/scalar';
 import { toPlanPoint } from '../math/vector3';
@@ -89,6 +89,17 @@ describe('getTerrainSolid', () => {
       .map((vertex) => vertex[2]);
 
     expect(new Set(elevations)).toEqual(new Set([0]));
+  });
+
+  it('shows paving that is added inside a larger paved area', () => {
+    const paving = { kind: 'excavation', depthOrHeight: 0 } as const;
+    const project = addTerrainFeatures(
+      buildEmptyProject(),
+      { ...paving, materialId: 'sand', polygon: getBoundsCorners({ minX: 0, minY: 0, maxX: 10, maxY: 10 }) },
+      { ...paving, materialId: 'pavers', polygon: getBoundsCorners({ minX: 2, minY: 2, maxX: 4, maxY: 4 }) },
+    );
+
+    expect(getTerrainSolid(project).faces.map(({ materialId }) => materialId)).toContain('pavers');
   });
 
   it('returns the same object after an edit of a partition', () => {
