@@ -1,11 +1,13 @@
 import { type FloorGeometry, getFloorGeometry } from '../building/floorGeometry';
 import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { type Floor, SLAB_THICKNESS } from '../floors/floorSchema';
-import type { Point } from '../math/point';
+import type { Point, Region } from '../math/point';
 import { isPointInRegion } from '../math/polygon';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import type { Room } from '../rooms/roomSchema';
+import { getWallPoint } from '../walls/wallAxis';
+import type { WallGeometry } from '../walls/wallGeometry';
 
 export interface RoomCeiling {
   room: Room;
@@ -17,17 +19,32 @@ const MIN_BEARING_WALL_HEIGHT = 2;
 /** Keeps a ceiling clear of a flat roof's underside in a 16-bit depth buffer. */
 const CEILING_DROP = 0.03;
 
-const computeRoomCeilings = memoizeByReference(
-  ({ walls, rooms }: FloorGeometry, floor: Floor): RoomCeiling[] => {
-    const heightsByRoomId = new Map<string | null, number>();
-    for (const { wall, left, right } of walls) {
-      if (wall.height < MIN_BEARING_WALL_HEIGHT) continue;
-      for (const { roomId } of left.concat(right)) {
-        heightsByRoomId.set(roomId, Math.min(wall.height, heightsByRoomId.get(roomId) ?? Infinity));
-      }
+const NO_REGIONS: Region[] = [];
+
+function getBearingHeightsByRoomId(walls: WallGeometry[]): Map<string | null, number> {
+  const heightsByRoomId = new Map<string | null, number>();
+  for (const { wall, left, right } of walls) {
+    if (wall.height < MIN_BEARING_WALL_HEIGHT) continue;
+    for (const { roomId } of left.concat(right)) {
+      heightsByRoomId.set(roomId, Math.min(wall.height, heightsByRoomId.get(roomId) ?? Infinity));
     }
+  }
+  return heightsByRoomId;
+}
+
+function getSlabRegionsAbove(project: Project, floorId: string): Region[] {
+  const floorAbove = findFloorAbove(project, floorId);
+  return floorAbove ? getFloorGeometry(project, floorAbove.id).footprint : NO_REGIONS;
+}
+
+const computeRoomCeilings = memoizeByReference(
+  ({ walls, rooms }: FloorGeometry, floor: Floor, slabRegions: Region[]): RoomCeiling[] => {
+    const isUnderSlab = ({ wall, length }: WallGeometry): boolean =>
+      slabRegions.some((region) => isPointInRegion(getWallPoint(wall, length / 2), region));
+    const uncoveredWallHeights = getBearingHeightsByRoomId(walls.filter((wall) => !isUnderSlab(wall)));
+    const wallHeights = getBearingHeightsByRoomId(walls);
     return rooms.flatMap(({ room }) => {
-      const height = heightsByRoomId.get(room.id);
+      const height = uncoveredWallHeights.get(room.id) ?? wallHeights.get(room.id);
       return room.isOutdoor || height === undefined
         ? []
         : [{ room, elevation: floor.elevation + height - CEILING_DROP }];
@@ -35,16 +52,23 @@ const computeRoomCeilings = memoizeByReference(
   },
 );
 
-/** Returns the ceiling of each indoor room, which rests on the room's lowest bearing wall. */
+/**
+ * Returns the ceiling of each indoor room, which rests on the room's lowest bearing wall. A wall under the floor
+ * above, such as the front of a mezzanine, counts only if the room has no other.
+ */
 export function getRoomCeilings(project: Project, floor: Floor): RoomCeiling[] {
-  return computeRoomCeilings(getFloorGeometry(project, floor.id), floor);
+  return computeRoomCeilings(
+    getFloorGeometry(project, floor.id),
+    floor,
+    getSlabRegionsAbove(project, floor.id),
+  );
 }
 
 /** Returns the height above a floor of the slab or ceiling over `point`, or the floor's height if there is none. */
 export function getCeilingHeightAt(project: Project, floorId: string, point: Point): number {
   const floor = getFloor(project, floorId);
   const floorAbove = findFloorAbove(project, floorId);
-  const slabRegions = floorAbove ? getFloorGeometry(project, floorAbove.id).footprint : [];
+  const slabRegions = getSlabRegionsAbove(project, floorId);
   if (floorAbove && slabRegions.some((region) => isPointInRegion(point, region)))
     return floorAbove.elevation - SLAB_THICKNESS - floor.elevation;
   const ceiling = getRoomCeilings(project, floor).find(({ room }) => isPointInRegion(point, room));

@@ -1,5 +1,12 @@
-import { getRoomCeilings } from '@atrio/engine';
-import { buildGardenHouse, buildRectangleProject } from '@test/builders/projects';
+import { getBoundsCorners, getRoomCeilings } from '@atrio/engine';
+import {
+  buildGardenHouse,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildWall,
+  buildWallLoop,
+  UPPER_FLOOR_ID,
+} from '@test/builders/projects';
 
 import { createCeilingSolids } from './ceilings';
 
@@ -16,6 +23,24 @@ describe('ceilings', () => {
 
   it('ignore a half-height partition', () => {
     expect(getCeilingElevations('wall-5', 1.1)).toEqual(Array(4).fill(expect.closeTo(2.67)));
+  });
+
+  it('stay high in a double-height room beside a mezzanine', () => {
+    const hall = getBoundsCorners({ minX: 0, minY: 0, maxX: 10, maxY: 5 });
+    const mezzanine = getBoundsCorners({ minX: 7, minY: 0, maxX: 10, maxY: 5 });
+    const project = buildProjectWithWalls(
+      [
+        ...buildWallLoop(hall, { height: 5.4 }),
+        buildWall([7, 0], [7, 5]),
+        ...buildWallLoop(mezzanine, { floorId: UPPER_FLOOR_ID }),
+      ],
+      2,
+    );
+    const westCeiling = getRoomCeilings(project, project.floors[0]).find(
+      ({ room }) => room.polygon[0][0] < 7,
+    );
+
+    expect(westCeiling.elevation).toBeCloseTo(5.37);
   });
 
   it('are added only where no slab is above', () => {
