@@ -1,3 +1,4 @@
+export { isGlazedDoor } from './glazedDoor';
 export * from './openingSchema';
 export * from './openingQueries';
 export * from './openingCommands';

@@ -1,7 +1,6 @@
-import { type DoorLeafDesign, resolveOpeningStyle } from '@atrio/catalog';
-
 import { getFloorGeometry } from '../../building/floorGeometry';
 import { getIntervalLength, intersectIntervals } from '../../math/interval';
+import { isGlazedDoor } from '../../openings/glazedDoor';
 import { getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
 import type { Project } from '../../project/projectSchema';
@@ -10,14 +9,8 @@ import type { WallSpan } from '../../walls/wallSpans';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
 import { isHabitable } from '../roomUsage';
 
-const GLAZED_LEAF_DESIGNS: DoorLeafDesign[] = ['glazed', 'gridded'];
 /** A window that spans a partition lights each room that has this much of its width. */
 const MIN_GLAZED_WIDTH = 0.3;
-
-function isGlazedDoor(opening: Opening): boolean {
-  const style = resolveOpeningStyle(opening);
-  return style.kind === 'door' && style.leaf !== null && GLAZED_LEAF_DESIGNS.includes(style.leaf.design);
-}
 
 /** Returns the spans on both sides of a window or of a glazed door to the outside. */
 function getGlazedSpans({ left, right }: WallGeometry, opening: Opening): WallSpan[] {
