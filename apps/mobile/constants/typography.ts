@@ -15,7 +15,7 @@ export const fontAssets: Record<(typeof fontFamilies)[keyof typeof fontFamilies]
   [fontFamilies.bold]: require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
 };
 
-export const typography = {
+export const textStyles = {
   total: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   screenTitle: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   sheetTitle: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
@@ -28,7 +28,7 @@ export const typography = {
   captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
   toolLabel: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;
-export type TextVariant = keyof typeof typography;
+export type TextVariant = keyof typeof textStyles;
 
 /** Largest factor by which the system text size scales the app's text. */
 export const MAX_FONT_SCALE = 1.5;

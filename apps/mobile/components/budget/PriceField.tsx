@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { type CommitResult, DraftField } from '@/components/ui';
 import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from '@/components/ui/numericInput';
 import { colors, spacing } from '@/constants/theme';
-import { fontFamilies, typography } from '@/constants/typography';
+import { fontFamilies, textStyles } from '@/constants/typography';
 import { useApplyCommand } from '@/lib/hooks';
 
 import { useAmountWidth } from './useAmountWidth';
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   input: {
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
-    fontSize: typography.body.fontSize,
+    fontSize: textStyles.body.fontSize,
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
   },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, type ColorName } from '@/constants/theme';
-import { MAX_FONT_SCALE, typography, type TextVariant } from '@/constants/typography';
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '@/constants/typography';
 
 /** Inter's tabular figures also widen the hyphen, which splits a compound word visually. */
 const HYPHENATED_WORD_PATTERN = /-[a-z]/i;
@@ -27,7 +27,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         !hasHyphenatedWord && styles.tabularFigures,
-        typography[variant],
+        textStyles[variant],
         { color: colors[color], textAlign: align },
         style,
       ]}

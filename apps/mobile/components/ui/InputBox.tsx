@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 
 import { colors, radius, sizes, spacing } from '@/constants/theme';
-import { fontFamilies, MAX_FONT_SCALE, typography } from '@/constants/typography';
+import { fontFamilies, MAX_FONT_SCALE, textStyles } from '@/constants/typography';
 
 export const IsInSheetContext = createContext(false);
 
@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     color: colors.text,
     fontFamily: fontFamilies.regular,
-    fontSize: typography.row.fontSize,
+    fontSize: textStyles.row.fontSize,
   },
 });

@@ -19,7 +19,7 @@ const templateFileSchema = projectSchema.extend({
   localizedNames: z.array(z.object({ id: z.string(), en: z.string(), es: z.string() })),
 });
 
-export interface TemplatePreferences {
+interface TemplatePreferences {
   language: Language;
   unitSystem: UnitSystem;
   palette: PaletteName;

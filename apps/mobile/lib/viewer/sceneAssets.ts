@@ -3,9 +3,9 @@ import { AssetCache } from '@atrio/scene';
 import '@react-three/fiber/native';
 import { TextureLoader } from 'three';
 
-import { modelAssets } from '@/assets/models';
 import { textureAssets } from '@/assets/textures';
 
+import { createExportLoaders } from '../export/exportLoaders';
 import type { AssetReader } from '../services/assetReader';
 
 /** Returns a cache that reads the app's bundled textures and models on demand. */
@@ -17,9 +17,6 @@ export function createSceneAssets(assetReader: AssetReader): AssetCache {
         ? null
         : new TextureLoader().loadAsync(await assetReader.getAssetUri(assetModule));
     },
-    async loadModel(catalogId) {
-      const assetModule = modelAssets.get(catalogId)?.();
-      return assetModule === undefined ? null : assetReader.readAsset(assetModule);
-    },
+    loadModel: createExportLoaders(assetReader).loadModel,
   });
 }

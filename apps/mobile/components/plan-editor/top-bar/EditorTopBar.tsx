@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, IconButton, MarqueeText, ToolButton } from '@/components/ui';
 import { colors, opacity, sizes, spacing } from '@/constants/theme';
-import { typography } from '@/constants/typography';
+import { textStyles } from '@/constants/typography';
 import { useProjectStore, useSaveStatus } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
 
@@ -31,7 +31,7 @@ export function EditorTopBar(): ReactNode {
       >
         <MarqueeText variant="rowTitle">{projectName}</MarqueeText>
         <View style={styles.status}>
-          <Icon name="settings-outline" size={typography.label.fontSize} color="textSecondary" />
+          <Icon name="settings-outline" size={textStyles.label.fontSize} color="textSecondary" />
           <MarqueeText variant="caption" color={saveStatus === 'failed' ? 'danger' : 'textSecondary'}>
             {statusText}
           </MarqueeText>
