@@ -1,5 +1,5 @@
 import type { Project } from '@atrio/engine';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ComponentType, PropsWithChildren } from 'react';
 
 import * as rootLayout from '@/app/_layout';
@@ -41,6 +41,14 @@ export async function renderApp({
   );
   await advanceTime(0);
   return services;
+}
+
+/** Presses each button in turn, and renders its result before the next. */
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    fireEvent.press(await screen.findByRole('button', { name }));
+    await advanceTime(0);
+  }
 }
 
 /** Advances the fake timers, and renders the updates of every promise that settles meanwhile. */

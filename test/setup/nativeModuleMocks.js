@@ -11,6 +11,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
 
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  useFrameCallback: () => require('react').useMemo(() => ({ setActive: () => {} }), []),
   useReducedMotion: () => false,
 }));
 

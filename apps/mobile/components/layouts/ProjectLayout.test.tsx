@@ -1,7 +1,7 @@
 import { acceptCommand } from '@atrio/engine';
 import { buildEmptyProject } from '@test/builders/projects';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AppState, Text } from 'react-native';
 
@@ -49,13 +49,6 @@ function renderEditor(projectId = PROJECT.id) {
     'project/[id]/viewer': EditorScreen,
   };
   return renderApp({ routes, initialUrl: `/project/${projectId}`, projects: [PROJECT] });
-}
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-    await advanceTime(0);
-  }
 }
 
 function setAppState(state: string) {

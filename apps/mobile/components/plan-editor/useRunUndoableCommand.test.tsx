@@ -1,7 +1,7 @@
 import { acceptCommand, rejectCommand, updateProject } from '@atrio/engine';
 import { buildEmptyProject } from '@test/builders/projects';
-import { renderApp } from '@test/renderApp';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { pressButtons, renderApp } from '@test/renderApp';
+import { screen } from 'expo-router/testing-library';
 
 import { Button } from '@/components/ui';
 
@@ -18,7 +18,7 @@ async function runCommandInApp(command) {
     initialUrl: `/project/${project.id}`,
     projects: [project],
   });
-  fireEvent.press(screen.getByRole('button', { name: 'Run' }));
+  await pressButtons('Run');
 }
 
 describe('useRunUndoableCommand', () => {

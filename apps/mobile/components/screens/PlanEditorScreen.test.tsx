@@ -1,5 +1,5 @@
 import { buildRectangleProject, UPPER_FLOOR_ID } from '@test/builders/projects';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -41,11 +41,6 @@ async function renderEditor() {
   return { services, onRender };
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
 async function sendTouch(callbackName, x, y) {
   act(() =>
     getByGestureTestId('plan-canvas').handlers[callbackName](
@@ -57,9 +52,13 @@ async function sendTouch(callbackName, x, y) {
 }
 
 async function startWallDrag() {
-  await pressButton('Wall');
+  await pressButtons('Wall');
   await sendTouch('onTouchesDown', 100, 520);
   await sendTouch('onTouchesMove', 150, 520);
+}
+
+async function deleteUpperFloor() {
+  await pressButtons('Floor 1', 'Floor 1: floor settings', 'Delete floor', 'Delete');
 }
 
 describe('PlanEditorScreen', () => {
@@ -97,21 +96,29 @@ describe('PlanEditorScreen', () => {
 
   it('opens the sheet and the floor of an element that another screen links to', async () => {
     await renderEditor();
-    await pressButton(/^Review/);
-    await pressButton('Show the upper room');
+    await pressButtons(/^Review/);
+    await pressButtons('Show the upper room');
     expect(screen.getByRole('heading', { name: 'Room' })).toBeOnTheScreen();
 
-    await pressButton('Close');
+    await pressButtons('Close');
 
     expect(screen.getByRole('button', { name: 'Floor 1: floor settings' })).toBeOnTheScreen();
   });
 
+  it('stays on the floor of the selection when Undo restores a deleted floor', async () => {
+    await renderEditor();
+    await deleteUpperFloor();
+    await sendTouch('onTouchesDown', 195, 320);
+    await sendTouch('onTouchesUp', 195, 320);
+
+    await pressButtons('Undo', 'Close');
+
+    expect(screen.getByRole('button', { name: 'Ground: floor settings' })).toBeOnTheScreen();
+  });
+
   it('deletes a floor after a confirmation and returns to the ground floor', async () => {
     await renderEditor();
-    await pressButton('Floor 1');
-    await pressButton('Floor 1: floor settings');
-    await pressButton('Delete floor');
-    await pressButton('Delete');
+    await deleteUpperFloor();
 
     expect(screen.getAllByRole('button', { name: /^(Ground|Floor 1)/ })).toEqual([
       screen.getByRole('button', { name: 'Ground: floor settings' }),
@@ -139,8 +146,8 @@ describe("Android's Back", () => {
       return { remove: () => backHandlers.delete(handleBack) };
     });
     await renderEditor();
-    await pressButton('Wall');
-    await pressButton('Ground: floor settings');
+    await pressButtons('Wall');
+    await pressButtons('Ground: floor settings');
   });
 
   afterEach(() => {

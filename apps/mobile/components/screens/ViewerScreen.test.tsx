@@ -1,9 +1,10 @@
 import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
 import { useKeepAwake } from 'expo-keep-awake';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import { AUTOSAVE_DELAY_MS } from '@/lib/stores/autosaveStore';
 import { createSceneAssets } from '@/lib/viewer/sceneAssets';
 
 import { ViewerScreen } from './ViewerScreen';
@@ -13,8 +14,6 @@ jest.mock('@/components/viewer/canvas/SceneCanvas', () => ({ SceneCanvas: () => 
 jest.mock('@/lib/viewer/sceneAssets', () => ({ createSceneAssets: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
-const AUTOSAVE_DELAY_MS = 2000;
-
 async function renderViewer({ project = buildGardenHouse(), projectId = project.id } = {}) {
   const services = await renderApp({
     routes: { 'project/[id]/viewer': ViewerScreen },
@@ -23,13 +22,6 @@ async function renderViewer({ project = buildGardenHouse(), projectId = project.
   });
   await advanceTime(100);
   return services;
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime(0);
-  }
 }
 
 beforeEach(() => createSceneAssets.mockImplementation(createFileSceneAssets));
@@ -62,6 +54,19 @@ describe('ViewerScreen', () => {
     expect(saveProjects.mock.lastCall[0]).toMatchObject([{ latitude: -33.4, longitude: -70.7 }]);
   });
 
+  it('ignores a location that arrives after the project is closed', async () => {
+    const services = await renderViewer();
+    const saveProjects = jest.spyOn(services.projectRepository, 'saveProjects');
+    let resolveLocation;
+    services.locationProvider.requestLocation = () => new Promise((resolve) => (resolveLocation = resolve));
+    await pressButtons('Sun', 'Change', 'Use my location', 'Back');
+
+    resolveLocation({ status: 'granted', latitude: 10, longitude: 20 });
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(saveProjects).not.toHaveBeenCalled();
+  });
+
   it('creates no copy when the location of a template changes', async () => {
     const services = await renderViewer({ projectId: 'template-garden-house' });
     await pressButtons('Sun', 'Change', 'Use my location');
@@ -77,7 +82,7 @@ describe('ViewerScreen', () => {
     { tool: 'Video', deviceState: { photoPermission: 'denied' }, message: 'Allow access to your photos' },
     { tool: 'Video', deviceState: { isStorageFull: true }, message: 'Not enough space' },
     { tool: 'Video', deviceState: { hasVideoEncoder: false }, message: 'Video is not available' },
-  ])('answers $tool with "$message" when $deviceState', async ({ tool, deviceState, message }) => {
+  ])('displays "$message" for $tool when $deviceState', async ({ tool, deviceState, message }) => {
     const services = await renderViewer();
     Object.assign(services.deviceState, deviceState);
     await pressButtons(tool);

@@ -144,9 +144,10 @@ describe('shareBackup', () => {
     expect(services.sharedFiles).toEqual([]);
   });
 
-  it('leaves no file when it is canceled', async () => {
+  it.each([0.5, 1])('leaves no file when it is canceled at progress %d', async (abortProgress) => {
     const controller = new AbortController();
-    const options = { title: 'Backup', signal: controller.signal, onProgress: () => controller.abort() };
+    const onProgress = (progress) => progress === abortProgress && controller.abort();
+    const options = { title: 'Backup', signal: controller.signal, onProgress };
 
     await expect(shareBackup(services, library, options)).rejects.toThrow(CancellationError);
     expect(services.fileStorage.files.size).toBe(0);

@@ -71,7 +71,7 @@ describe('deviceFileStorage', () => {
     expect(fakeDisk.files.size).toBe(0);
   });
 
-  it('loses only its own files at the next launch', async () => {
+  it('deletes only its own files at the next launch', async () => {
     const otherUri = writeNativeFile('asset');
     await deviceFileStorage.writeFile('plan.txt', ['text']);
     deleteTemporaryFiles();

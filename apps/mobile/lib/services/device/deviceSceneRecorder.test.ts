@@ -17,7 +17,7 @@ jest.mock('@/modules/video-encoder', () => ({
 const FRAME = { context: {}, framebuffer: { id: 7 }, width: 1080, height: 1920 };
 const FRAME_URI = 'file:///frame.jpeg';
 
-/** Starts an encoding that has written part of its file and settles when the test says so. */
+/** Starts an encoding that has written part of its file and settles through `nativeCall`. */
 function startEncoding(options = {}) {
   const nativeCall = {};
   videoEncoderModule.encodeVideo.mockImplementation((_frameUris, _framesPerSecond, outputUri) => {
