@@ -80,6 +80,20 @@ describe('createFloorPlan', () => {
     expect(texts.sort()).toEqual(['1.80 m', '10.00 m', '3.00 m', '3.20 m', '4.00 m', '6.00 m', '8.00 m']);
   });
 
+  it('dimensions only the outside part of a facade that has a room built against it', () => {
+    const annexWalls = [
+      buildWall([4, 0], [6.5, 0]),
+      buildWall([6.5, 0], [6.5, 1.6]),
+      buildWall([6.5, 1.6], [4, 1.6]),
+    ];
+    const project = buildProjectWithWalls([...buildRectangleProject().walls, ...annexWalls]);
+    const eastWallPrimitives = drawPlan(project, { textSize: 0.1 }).filter(
+      ({ elementId }) => elementId === 'wall-1',
+    );
+
+    expect(getTexts(eastWallPrimitives, 'dimension')).toEqual(['1.40 m']);
+  });
+
   describe.each([
     ['the garden house', buildGardenHouse()],
     ['a grid of 60 walls', buildGridProject(60)],

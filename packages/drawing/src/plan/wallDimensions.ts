@@ -1,5 +1,6 @@
 import {
   findEntity,
+  findExposedIntervals,
   getBounds,
   getBoundsCenter,
   getDotProduct,
@@ -10,6 +11,7 @@ import {
   getWallPoint,
   getWallSegment,
   getWallStart,
+  type Interval,
   type Point,
   type Project,
   TOLERANCE,
@@ -57,23 +59,24 @@ export function getPartitionDistances({ exteriorSide, left, right }: WallGeometr
   return exteriorSide ? innerSpans.slice(1).map((span) => span.start) : [];
 }
 
-/** Divides a wall at the partition `distances`. The `end` of each dimension is at a partition. */
-function createPartitionChain(
+/** Returns a dimension for each of the `intervals` of a wall. The `end` of each dimension is at a joined wall. */
+function createIntervalDimensions(
   { wall, length }: WallGeometry,
-  distances: number[],
+  intervals: Interval[],
   offset: number,
   options: SymbolOptions,
 ): DimensionPrimitive[] {
-  const links = distances.map((end, index) => ({ start: distances[index - 1] ?? 0, end, offset }));
-  links.push({ start: length, end: distances[distances.length - 1], offset: -offset });
-  return links.flatMap((link) => {
-    const span = {
-      start: getWallPoint(wall, link.start),
-      end: getWallPoint(wall, link.end),
-      offset: link.offset,
-    };
+  return intervals.flatMap((interval) => {
+    const start = getWallPoint(wall, interval.start);
+    const end = getWallPoint(wall, interval.end);
+    const span =
+      interval.end === length ? { start: end, end: start, offset: -offset } : { start, end, offset };
     return fitDimension({ ...span, elementId: wall.id }, options) ?? [];
   });
+}
+
+function divideLength(length: number, distances: number[]): Interval[] {
+  return [...distances, length].map((end, index) => ({ start: distances[index - 1] ?? 0, end }));
 }
 
 /** Returns a key that is equal for parallel walls that cover the same interval, such as opposite sides of a rectangle. */
@@ -87,7 +90,7 @@ function getIntervalKey({ wall, direction }: WallGeometry): string {
 }
 
 /**
- * Returns the center-line length of each facade and freestanding wall.
+ * Returns the center-line length of each freestanding wall and of the outside parts of each facade.
  * A facade that would repeat the length of the opposite one shows the spacing of its partitions instead.
  */
 export function drawOuterWallDimensions(
@@ -107,11 +110,13 @@ export function drawOuterWallDimensions(
     .flatMap(({ geometry, partitions }) => {
       const offset =
         getOuterSideSign(geometry, planCenter) * (geometry.wall.thickness / 2 + OUTER_GAP * options.textSize);
+      const exposedIntervals = findExposedIntervals(project, geometry);
+      if (exposedIntervals) return createIntervalDimensions(geometry, exposedIntervals, offset, options);
       const intervalKey = getIntervalKey(geometry);
       const isRepeated = dimensionedIntervals.has(intervalKey);
       dimensionedIntervals.add(intervalKey);
       return isRepeated && partitions.length > 0
-        ? createPartitionChain(geometry, partitions, offset, options)
+        ? createIntervalDimensions(geometry, divideLength(geometry.length, partitions), offset, options)
         : createWallDimension(geometry, offset, options);
     })
     .filter((dimension) => layout.reserveText(getDimensionText(dimension)));

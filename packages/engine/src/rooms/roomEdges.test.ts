@@ -1,15 +1,19 @@
 import { getRoomAreasByName } from '@test/assertions/plans';
+import { buildRectangleOutline } from '@test/builders/outlines';
 import {
+  buildEmptyProject,
   buildProjectWithWalls,
   buildRectangleProject,
   buildTwoRoomProject,
   buildWall,
   buildWallLoop,
+  GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
 
 import { getRegionArea } from '../math/polygon';
 import { rotatePoint } from '../math/vector';
+import { addRoomTemplate } from '../room-templates/addRoomTemplate';
 import { getRoomEdges, setRoomEdgeLength } from './roomEdges';
 
 describe('setRoomEdgeLength', () => {
@@ -53,5 +57,36 @@ describe('setRoomEdgeLength', () => {
   it('moves the opposite wall when the partition has no space to move', () => {
     const project = unwrapProject(setRoomEdgeLength(buildTwoRoomProject(), 'west', 0, 10));
     expect(getRoomAreasByName(project)).toEqual({ West: 58, East: 27.84 });
+  });
+});
+
+describe('setRoomEdgeLength in a plan that is drawn room by room', () => {
+  const WIDTH_EDGE = 0;
+  const DEPTH_EDGE = 1;
+
+  function addRoom(project, name, outline) {
+    return unwrapProject(addRoomTemplate(project, { floorId: GROUND_FLOOR_ID, outline, name }));
+  }
+
+  function resizeKitchen(kitchenOutline, edgeIndex, length) {
+    const livingRoom = addRoom(buildEmptyProject(), 'Living', buildRectangleOutline(0, 0, 5.2, 4.2));
+    const project = addRoom(livingRoom, 'Kitchen', kitchenOutline);
+    const kitchen = project.rooms.find(({ name }) => name === 'Kitchen');
+    return getRoomAreasByName(unwrapProject(setRoomEdgeLength(project, kitchen.id, edgeIndex, length)));
+  }
+
+  it('keeps the neighbor that shares the east wall', () => {
+    const outline = buildRectangleOutline(-3.2, 0, 0, 4.2);
+    expect(resizeKitchen(outline, WIDTH_EDGE, 2.5)).toEqual({ Living: 20, Kitchen: 10 });
+  });
+
+  it('keeps the neighbor whose wall continues the east wall', () => {
+    const outline = buildRectangleOutline(2, 4.2, 5.2, 7.4);
+    expect(resizeKitchen(outline, WIDTH_EDGE, 2.5)).toEqual({ Living: 20, Kitchen: 7.5 });
+  });
+
+  it.each([3, 5])('steps the facade for a depth of %d m beside a neighbor of 4 m', (depth) => {
+    const outline = buildRectangleOutline(5.2, 0, 8.4, 4.2);
+    expect(resizeKitchen(outline, DEPTH_EDGE, depth)).toEqual({ Living: 20, Kitchen: 3 * depth });
   });
 });

@@ -1,15 +1,15 @@
 import { findMinimum } from '../math/collections';
 import type { Point } from '../math/point';
-import { getPolygonEdges } from '../math/polygon';
+import { getPolygonEdges, getRegionArea } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
 import { areParallel, getDirection, getDistance, scaleVector } from '../math/vector';
-import { type CommandResult, rejectCommand } from '../project/commandResult';
+import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
 import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { findEdgeWalls, findFaceContacts } from '../walls/wallFaces';
 import { getFloorWallGraph, type WallBody } from '../walls/wallGraph';
 import { isFreeEnd } from '../walls/wallMotion';
-import { moveWall, setWallLength } from '../walls/wallMoveCommands';
+import { moveSingleWall, moveWall, setWallLength } from '../walls/wallMoveCommands';
 import type { Room } from './roomSchema';
 
 /** The edge of a room's polygon from vertex `index` to the next vertex. The room is to its left. */
@@ -22,11 +22,17 @@ export interface RoomEdge {
   isEditable: boolean;
 }
 
-/** An edit that lengthens a room's edge by approximately `lengthChange`. */
-type EdgeResizer = (lengthChange: number) => CommandResult;
+interface EdgeResizer {
+  /** Lengthens a room's edge by approximately `lengthChange`. */
+  resizeEdge: (lengthChange: number) => CommandResult;
+  /** True if the moved wall divides a larger space, whose outer walls stay. */
+  movesPartition: boolean;
+}
 
 /** A wall move is exact for walls that keep their directions. At shallow corners it needs corrections. */
 const MAX_RESIZE_ATTEMPTS = 5;
+/** In m². */
+const AREA_TOLERANCE = 0.005;
 
 /** Returns the wall along each edge of `room` and the walls across its two ends, where there are any. */
 function getEdgeWalls(
@@ -55,20 +61,35 @@ export function getRoomEdges(project: Project, room: Room): RoomEdge[] {
   }));
 }
 
-/** Returns the ways to resize `edge`, by preference: at a free end, at its north or east end, at its other end. */
+function isPartition({ endpoints }: WallBody): boolean {
+  return endpoints.every(({ hosts }) => hosts.length > 0);
+}
+
+/**
+ * Returns the ways to resize `edge`, by preference: at a free end, at its north or east end, at its other end, and
+ * then at either end with a step in a line of walls.
+ */
 function getEdgeResizers(project: Project, room: Room, { index, start, end }: RoomEdge): EdgeResizer[] {
   const { edgeWall, startWall, endWall } = getEdgeWalls(project, room)[index];
   const direction = getDirection(start, end);
-  const resizers: EdgeResizer[] = [];
-  if (endWall) resizers.push((change) => moveWall(project, endWall.wall.id, scaleVector(direction, change)));
-  if (startWall)
-    resizers.push((change) => moveWall(project, startWall.wall.id, scaleVector(direction, -change)));
-  if (direction[0] + direction[1] < 0) resizers.reverse();
+  const crossWalls = [
+    ...(endWall ? [{ body: endWall, outward: direction }] : []),
+    ...(startWall ? [{ body: startWall, outward: scaleVector(direction, -1) }] : []),
+  ];
+  if (direction[0] + direction[1] < 0) crossWalls.reverse();
+  const resizers = [moveWall, moveSingleWall].flatMap((moveCrossWall) =>
+    crossWalls.map(({ body, outward }): EdgeResizer => ({
+      resizeEdge: (change) => moveCrossWall(project, body.wall.id, scaleVector(outward, change)),
+      movesPartition: isPartition(body),
+    })),
+  );
   if (!edgeWall) return resizers;
-  const resizeEdgeWall: EdgeResizer = (change) =>
-    setWallLength(project, edgeWall.wall.id, edgeWall.length + change);
-  const hasFreeEnd = resizers.length < 2 && edgeWall.endpoints.some(isFreeEnd);
-  return hasFreeEnd ? [resizeEdgeWall, ...resizers] : [...resizers, resizeEdgeWall];
+  const edgeWallResizer: EdgeResizer = {
+    resizeEdge: (change) => setWallLength(project, edgeWall.wall.id, edgeWall.length + change),
+    movesPartition: false,
+  };
+  const hasFreeEnd = crossWalls.length < 2 && edgeWall.endpoints.some(isFreeEnd);
+  return hasFreeEnd ? [edgeWallResizer, ...resizers] : [...resizers, edgeWallResizer];
 }
 
 /** Returns the length of the edge of `room` in `nextProject` that corresponds to `edge`, or undefined if any room is lost. */
@@ -90,7 +111,38 @@ function measureResizedEdge(
   return findMinimum(candidates, ({ index }) => Math.abs(index - edge.index))?.length;
 }
 
-/** Sets the inside length of a room's edge by moving walls, without eliminating any room. */
+/** Returns the project in which `resizeEdge` gives `edge` exactly `length`, if it can. */
+function findResizedProject(
+  project: Project,
+  room: Room,
+  edge: RoomEdge,
+  length: number,
+  { resizeEdge }: EdgeResizer,
+): Project | undefined {
+  let lengthChange = length - edge.length;
+  for (let attempt = 0; attempt < MAX_RESIZE_ATTEMPTS && Number.isFinite(lengthChange); attempt++) {
+    const result = resizeEdge(lengthChange);
+    if (!result.ok) break;
+    const actualLength = measureResizedEdge(project, result.project, room, edge);
+    if (actualLength === undefined) break;
+    if (Math.abs(actualLength - length) < TOLERANCE / 2) return result.project;
+    lengthChange *= (length - edge.length) / (actualLength - edge.length);
+  }
+  return undefined;
+}
+
+function keepsOtherRooms(project: Project, nextProject: Project, room: Room): boolean {
+  return nextProject.rooms.every((nextRoom) => {
+    const previousRoom = findEntity(project, 'rooms', nextRoom.id);
+    if (previousRoom === room || previousRoom === nextRoom) return true;
+    return previousRoom && Math.abs(getRegionArea(nextRoom) - getRegionArea(previousRoom)) < AREA_TOLERANCE;
+  });
+}
+
+/**
+ * Sets the inside length of a room's edge by moving walls, without eliminating any room. A partition moves at the
+ * expense of the neighbor. Otherwise the other rooms keep their sizes where that is possible.
+ */
 export function setRoomEdgeLength(
   project: Project,
   roomId: string,
@@ -102,15 +154,12 @@ export function setRoomEdgeLength(
   if (!edge) return rejectCommand('elementNotFound');
   if (length < TOLERANCE) return rejectCommand('outlineTooSmall');
 
-  for (const resizeEdge of getEdgeResizers(project, room, edge)) {
-    let lengthChange = length - edge.length;
-    for (let attempt = 0; attempt < MAX_RESIZE_ATTEMPTS && Number.isFinite(lengthChange); attempt++) {
-      const result = resizeEdge(lengthChange);
-      const actualLength = result.ok ? measureResizedEdge(project, result.project, room, edge) : undefined;
-      if (actualLength === undefined) break;
-      if (Math.abs(actualLength - length) < TOLERANCE / 2) return result;
-      lengthChange *= (length - edge.length) / (actualLength - edge.length);
-    }
+  let fallbackProject: Project | undefined;
+  for (const resizer of getEdgeResizers(project, room, edge)) {
+    const nextProject = findResizedProject(project, room, edge, length, resizer);
+    if (nextProject && (resizer.movesPartition || keepsOtherRooms(project, nextProject, room)))
+      return acceptCommand(nextProject);
+    fallbackProject ??= nextProject;
   }
-  return rejectCommand('blockedByWalls');
+  return fallbackProject ? acceptCommand(fallbackProject) : rejectCommand('blockedByWalls');
 }

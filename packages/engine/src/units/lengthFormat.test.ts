@@ -38,3 +38,7 @@ describe('formatLengthInput', () => {
     expect(formatLengthInput(meters, { unitSystem: 'metric', language: 'en' }, 'feet')).toBe(expected);
   });
 });
+
+it('writes 0 inches between feet and a fraction', () => {
+  expect(formatLength(3.9846, { unitSystem: 'imperial', language: 'en' })).toBe(`13' 0 7/8"`);
+});

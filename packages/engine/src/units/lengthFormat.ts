@@ -23,7 +23,9 @@ function formatImperialLength(meters: number, imperialUnit: ImperialUnit): strin
 
   const feetText = `${sign}${Math.floor(eighthCount / EIGHTHS_PER_FOOT)}'`;
   const remainder = eighthCount % EIGHTHS_PER_FOOT;
-  return remainder === 0 ? feetText : `${feetText} ${formatInches(remainder)}`;
+  if (remainder === 0) return feetText;
+  // Without the zero, 13' 7/8" is easily read as 13' 7".
+  return `${feetText} ${remainder < EIGHTHS_PER_INCH ? '0 ' : ''}${formatInches(remainder)}`;
 }
 
 /** Formats `meters` for a label: `3.82 m`, or `12' 6 1/2"` to the nearest eighth of an inch. */

@@ -35,7 +35,8 @@ describe('parseLength', () => {
   it.each([
     ['3 m 5', 'metric'],
     ["3'5", 'metric'],
-    ['12 6', 'imperial'],
+    ['12 15', 'imperial'],
+    ['12 6', 'metric'],
     [`6" 12'`, 'imperial'],
     ['3 yards', 'imperial'],
     ['1e3', 'metric'],
@@ -59,5 +60,16 @@ describe('parseLength', () => {
       expect(error).toBeLessThan(METERS_PER_INCH / 16 + 1e-9);
     });
     fc.assert(property, { seed: 1, numRuns: 500 });
+  });
+});
+
+describe('feet and inches without marks', () => {
+  it.each([
+    ['12 6', 3.81],
+    ['12-6', 3.81],
+    ['12 6"', 3.81],
+    ['12 6 1/2', 3.8227],
+  ])('reads %s in an imperial project', (text, expected) => {
+    expect(parseLength(text, 'imperial')).toBeCloseTo(expected, 6);
   });
 });

@@ -24,6 +24,8 @@ const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 const GROUPED_AMOUNT_PATTERN = /^([-+]?[1-9]\d{0,2})[., ](?=\d{3}(?:[.,]\d)? ?(?:mm|mil|cm|cent))/;
 /** Matches the comma or conjunction after the first unit of `12 feet, 6 inches` and `3 metros y 20`. */
 const CONJUNCTION_PATTERN = /([a-z'])(?:,| and| y| con) /;
+/** Matches the feet of `12 6` and `12-6 1/2`, as tape measurements are noted without marks. */
+const UNMARKED_FEET_PATTERN = /^(\d+)[ -](?=(?:1[01]|\d)(?![\d/]))/;
 const MAX_TEXT_LENGTH = 40;
 
 /** Replaces typographic quotes, dashes and fractions with ASCII, and removes group separators and conjunctions. */
@@ -75,7 +77,11 @@ export function parseLength(
   unitSystem: UnitSystem,
   imperialUnit: ImperialUnit = 'feet',
 ): number | null {
-  const match = text.length <= MAX_TEXT_LENGTH ? LENGTH_PATTERN.exec(normalizeText(text)) : null;
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  const normalizedText = normalizeText(text);
+  const match = LENGTH_PATTERN.exec(
+    unitSystem === 'imperial' ? normalizedText.replace(UNMARKED_FEET_PATTERN, "$1' ") : normalizedText,
+  );
   if (!match) return null;
   const [, sign, majorAmount, majorUnit, minorAmount, minorUnit] = match;
 

@@ -1,3 +1,4 @@
+export * from './facadeIntervals';
 export * from './wallSchema';
 export * from './wallAxis';
 export * from './wallGeometry';

@@ -147,6 +147,28 @@ export function computeWallMove(body: WallBody, delta: Point): Wall[] {
   return resolveMotion(motion);
 }
 
+/** Returns the walls that change when `body` moves sideways by `shift` and the walls that continue it stay. */
+export function computeSingleWallMove(body: WallBody, shift: Point): Wall[] {
+  const motion: Motion = new Map();
+  for (const endpoint of body.endpoints) {
+    const target = addVectors(endpoint.point, shift);
+    if (!isContinued(endpoint)) {
+      moveJunction(motion, endpoint, target);
+      continue;
+    }
+    motion.set(endpoint, target);
+    const transverseEndpoints = getCornerEndpoints(endpoint).filter(({ direction }) =>
+      areTransverse(direction, body.direction),
+    );
+    const slidesAlongWall =
+      endpoint.hosts.length > 0 ||
+      transverseEndpoints.some(({ direction }) => getDotProduct(direction, shift) > 0);
+    if (!slidesAlongWall)
+      transverseEndpoints.forEach((other) => motion.set(other, addVectors(other.point, shift)));
+  }
+  return resolveMotion(motion);
+}
+
 /** Returns the walls that change when the junctions of `endpoints` move to their images under `mapPoint`. */
 export function computeEndpointMove(endpoints: Endpoint[], mapPoint: (point: Point) => Point): Wall[] {
   const motion: Motion = new Map();

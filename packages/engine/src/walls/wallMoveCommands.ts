@@ -10,7 +10,12 @@ import { updateEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import { getWallDirection, getWallLength, type WallAxis, type WallEnd } from './wallAxis';
 import { findWallBody } from './wallGraph';
-import { computeEndpointMove, computeLengthChange, computeWallMove } from './wallMotion';
+import {
+  computeEndpointMove,
+  computeLengthChange,
+  computeSingleWallMove,
+  computeWallMove,
+} from './wallMotion';
 import { MIN_WALL_LENGTH, type Wall } from './wallSchema';
 
 export function isTooShort(wall: WallAxis): boolean {
@@ -59,6 +64,12 @@ export function previewWallMove(project: Project, wallId: string, delta: Point):
 export function moveWall(project: Project, wallId: string, delta: Point): CommandResult {
   if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
   return stretchWalls(project, previewWallMove(project, wallId, delta));
+}
+
+/** Moves a wall sideways without the walls that continue it, which leaves a step in their line. */
+export function moveSingleWall(project: Project, wallId: string, shift: Point): CommandResult {
+  const body = findWallBody(project, wallId);
+  return body ? stretchWalls(project, computeSingleWallMove(body, shift)) : rejectCommand('elementNotFound');
 }
 
 /** Returns the walls that `moveCorner` would change, without validation. It is fast enough for each pointer event. */
