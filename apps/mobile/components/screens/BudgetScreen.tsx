@@ -7,6 +7,7 @@ import { BudgetSummary } from '@/components/budget/BudgetSummary';
 import { CurrencyPicker } from '@/components/budget/CurrencyPicker';
 import { FloorFilter } from '@/components/budget/FloorFilter';
 import { PriceNotices } from '@/components/budget/PriceNotices';
+import { ScopeChoice } from '@/components/budget/ScopeChoice';
 import { ShareCsvButton } from '@/components/budget/ShareCsvButton';
 import { useFloorName } from '@/components/plan-editor/useElementNames';
 import { Button, EmptyState, Screen } from '@/components/ui';
@@ -43,6 +44,7 @@ export function BudgetScreen(): ReactNode {
   const listHeader = (
     <>
       <BudgetSummary budget={budget} onPressCurrency={() => setIsPickingCurrency(true)} />
+      <ScopeChoice />
       <PriceNotices />
     </>
   );

@@ -5,7 +5,12 @@ import { buildTownHouse } from '@test/builders/townHouse';
 import type { Project } from '../project/projectSchema';
 import { computeBom } from './computeBom';
 import { computeBudget } from './computeBudget';
-import { setBomGroupExcluded, setBomLineExcluded } from './exclusionCommands';
+import {
+  findBudgetScope,
+  setBomGroupExcluded,
+  setBomLineExcluded,
+  setBudgetScope,
+} from './exclusionCommands';
 
 const house = buildGardenHouse();
 const gutterLine = getBomLine(house, 'gutter');
@@ -48,5 +53,22 @@ describe('exclusions', () => {
 
   it('returns the same project if the line is already excluded', () => {
     expect(unwrapProject(setBomLineExcluded(houseWithoutRoof, gutterLine, true))).toBe(houseWithoutRoof);
+  });
+});
+
+describe('budget scopes', () => {
+  const finishesOnly = unwrapProject(setBudgetScope(house, 'finishes'));
+
+  it('counts only paint and floors in the finishes scope', () => {
+    const includedLines = computeBom(finishesOnly).filter((line) => !line.isExcluded);
+    expect(includedLines.map((line) => line.itemId)).toEqual(['paint-white', 'oak-boards', 'porcelain-tile']);
+  });
+
+  it('finds the scope only while its groups are unchanged', () => {
+    expect([house, finishesOnly, houseWithoutRoof].map(findBudgetScope)).toEqual([
+      'everything',
+      'finishes',
+      undefined,
+    ]);
   });
 });

@@ -1,7 +1,32 @@
 import { acceptCommand, type CommandResult } from '../project/commandResult';
+import { isDeepEqual } from '../project/equality';
 import type { Project } from '../project/projectSchema';
-import { type BomGroupId, getBomLineKey } from './bomGroups';
+import { BOM_GROUP_IDS, type BomGroupId, getBomLineKey } from './bomGroups';
 import { type BomLine, computeBom } from './computeBom';
+
+export const BUDGET_SCOPES = ['everything', 'construction', 'finishes'] as const;
+
+export type BudgetScope = (typeof BUDGET_SCOPES)[number];
+
+const SCOPE_GROUP_IDS: Record<BudgetScope, BomGroupId[]> = {
+  everything: BOM_GROUP_IDS,
+  construction: [
+    'walls',
+    'finishes',
+    'roof',
+    'floors',
+    'openings',
+    'circulation',
+    'earthworks',
+    'architecture',
+    'bathroom',
+  ],
+  finishes: ['finishes', 'floors'],
+};
+
+function getExcludedGroupIds(scope: BudgetScope): BomGroupId[] {
+  return BOM_GROUP_IDS.filter((groupId) => !SCOPE_GROUP_IDS[scope].includes(groupId));
+}
 
 function setExcludedKeys(project: Project, keys: Set<string>): CommandResult {
   const isUnchanged =
@@ -20,6 +45,17 @@ export function setBomGroupExcluded(
   if (isExcluded) keys.add(groupId);
   else keys.delete(groupId);
   return setExcludedKeys(project, keys);
+}
+
+/** Includes the groups of `scope` in the total, with all of their lines, and omits every other group. */
+export function setBudgetScope(project: Project, scope: BudgetScope): CommandResult {
+  return setExcludedKeys(project, new Set(getExcludedGroupIds(scope)));
+}
+
+/** Returns the scope that omits the same groups as `project`, if there is one. */
+export function findBudgetScope({ excludedBomKeys }: Project): BudgetScope | undefined {
+  const excludedGroupIds = BOM_GROUP_IDS.filter((groupId) => excludedBomKeys.includes(groupId));
+  return BUDGET_SCOPES.find((scope) => isDeepEqual(getExcludedGroupIds(scope), excludedGroupIds));
 }
 
 /** Omits a line from the total, or includes it again. The other lines of an excluded group stay excluded. */

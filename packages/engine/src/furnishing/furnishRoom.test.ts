@@ -9,7 +9,7 @@ import { normalizeDegrees } from '../math/scalar';
 import { getObjectOutline } from '../objects/objectGeometry';
 import { getStairOutline } from '../stairs/stairGeometry';
 import { CHOICES_BY_STYLE, FURNISHING_STYLES } from './furnishingStyles';
-import { arrangeRoom, furnishRoom } from './furnishRoom';
+import { arrangeRoom, furnishRoom, removeRoomFurniture } from './furnishRoom';
 import { createRunGroup, createTableGroup, createWallGroup } from './groups';
 import { createPiece } from './pieces';
 import { placeAgainstWall, placeFreestanding } from './placement';
@@ -174,4 +174,25 @@ it.each([
   expect(filterObjects(createTableGroup({ tableId, chairId: 'chair-shell' }).pieces, /^chair/)).toHaveLength(
     expectedCount,
   );
+});
+
+describe('removeRoomFurniture', () => {
+  function getRemainingIds(templateType) {
+    const project = addTestObject(
+      addTestObject(buildRoom(6, 5), 'kitchen-sink', [1, 4]),
+      'dining-table',
+      [4, 2],
+    );
+    const room = { ...project.rooms[0], templateType };
+    const { objects } = unwrapProject(removeRoomFurniture({ ...project, rooms: [room] }, room.id));
+    return objects.map(({ catalogId }) => catalogId);
+  }
+
+  it('keeps the kitchen of an open-plan living room', () => {
+    expect(getRemainingIds('livingRoom')).toEqual(['kitchen-sink']);
+  });
+
+  it('removes the units of a kitchen', () => {
+    expect(getRemainingIds('kitchen')).toEqual([]);
+  });
 });

@@ -1,10 +1,14 @@
+import { type CatalogCategory, findCatalogItem } from '@atrio/catalog';
+
 import { roundCoordinate } from '../math/scalar';
 import { getAxisScale } from '../objects/objectGeometry';
-import { type CommandResult, rejectCommand } from '../project/commandResult';
+import { getRoomObjects } from '../objects/objectQueries';
+import type { PlacedObject } from '../objects/placedObjectSchema';
+import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
 import { type EntityInput, findEntity } from '../project/entities';
 import { addEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
-import type { RoomType } from '../rooms/roomSchema';
+import type { Room, RoomType } from '../rooms/roomSchema';
 import type { Piece } from './pieces';
 import { furnishBathroom } from './recipes/bathroom';
 import { furnishBedroom, furnishChildBedroom, furnishSingleBedroom } from './recipes/bedroom';
@@ -36,6 +40,8 @@ const RECIPES: Record<FurnishingType, FurnishingRecipe> = {
   laundry: furnishLaundry,
   hall: furnishHall,
 };
+
+const KITCHEN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances'];
 
 function toObjectInput(piece: Piece, floorId: string): EntityInput<'objects'> {
   const { catalogId, x, y, z, rotation, materialId } = piece;
@@ -86,4 +92,21 @@ export function furnishRoom(
     },
     options,
   );
+}
+
+/** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen. */
+export function getRoomFurniture(project: Project, room: Room): PlacedObject[] {
+  const isLivingSpace = room.templateType === 'livingRoom' || room.templateType === 'diningRoom';
+  const fixedCategories = ['architecture', ...(isLivingSpace ? KITCHEN_CATEGORIES : [])];
+  return getRoomObjects(project, room).filter(
+    ({ catalogId }) => !fixedCategories.some((category) => category === findCatalogItem(catalogId)?.category),
+  );
+}
+
+export function removeRoomFurniture(project: Project, roomId: string): CommandResult {
+  const room = findEntity(project, 'rooms', roomId);
+  if (!room) return rejectCommand('elementNotFound');
+  const furniture = new Set(getRoomFurniture(project, room));
+  if (furniture.size === 0) return acceptCommand(project);
+  return acceptCommand({ ...project, objects: project.objects.filter((object) => !furniture.has(object)) });
 }

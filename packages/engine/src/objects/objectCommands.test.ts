@@ -10,7 +10,7 @@ import { updateTerrainFeature } from '../terrain/terrainCommands';
 import { getTerrainHeight } from '../terrain/terrainHeight';
 import { updateWall } from '../walls/wallCommands';
 import { moveWall } from '../walls/wallMoveCommands';
-import { addObject, resetObjectSize, resizeObject, updateObject } from './objectCommands';
+import { addObject, replaceObject, resetObjectSize, resizeObject, updateObject } from './objectCommands';
 import { getItemSize, getObjectSize } from './objectGeometry';
 
 const room = buildRectangleProject({ width: 6, depth: 5 });
@@ -219,5 +219,26 @@ it('returns the same project for an update that changes nothing', () => {
 it('rejects an object on a floor that does not exist', () => {
   expect(addObject(room, { floorId: 'attic', catalogId: 'stool', x: 0, y: 0 })).toMatchObject({
     error: { code: 'elementNotFound' },
+  });
+});
+
+describe('replaceObject', () => {
+  const replaceFirstObject = (project, catalogId) =>
+    unwrapProject(replaceObject(project, project.objects[0].id, catalogId)).objects;
+
+  it('keeps the back of a deeper item against the wall', () => {
+    const project = addTestObject(room, 'wardrobe', [3, 4.6], { snapTolerance: 0.3 });
+    const [table] = replaceFirstObject(project, 'dining-table');
+    expect(table.y + getItemSize('dining-table').depth / 2).toBeCloseTo(4.9);
+  });
+
+  it('lowers a lamp with the table that it stands on', () => {
+    const [table, lamp] = replaceFirstObject(buildLampOnTable(), 'coffee-table');
+    expect(lamp.z).toBeCloseTo(getTop(table));
+  });
+
+  it('does not stand a lamp on the table that it replaces', () => {
+    const [lamp] = replaceFirstObject(addTestObject(room, 'dining-table', [2, 2]), 'table-lamp');
+    expect(lamp.z).toBe(0);
   });
 });

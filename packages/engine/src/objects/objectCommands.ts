@@ -81,17 +81,28 @@ export function resizeObject(
   const changes = keepsProportions
     ? { scale: length / unitLength }
     : { axisScale: getAxisScale(object, { [dimension]: length }) };
-  return scaleObject(project, object, changes);
+  return reshapeObject(project, object, changes);
 }
 
 export function resetObjectSize(project: Project, objectId: string): CommandResult {
   const object = findEntity(project, 'objects', objectId);
   return object
-    ? scaleObject(project, object, { scale: 1, axisScale: [1, 1, 1] })
+    ? reshapeObject(project, object, { scale: 1, axisScale: [1, 1, 1] })
     : rejectCommand('elementNotFound');
 }
 
-function scaleObject(project: Project, object: PlacedObject, changes: ObjectChanges): CommandResult {
+/** Puts another catalog item, at its own size and in its own material, in the position of an object. */
+export function replaceObject(project: Project, objectId: string, catalogId: string): CommandResult {
+  const object = findEntity(project, 'objects', objectId);
+  if (!object) return rejectCommand('elementNotFound');
+  const changes: ObjectChanges = { catalogId, scale: 1, axisScale: [1, 1, 1], materialId: undefined };
+  const objects = project.objects.filter((other) => other !== object);
+  const z = getRestingHeight({ ...project, objects }, { ...object, ...changes });
+  return reshapeObject(project, object, { ...changes, z });
+}
+
+/** Applies `changes` that alter the size of `object`, and keeps its back against its wall. */
+function reshapeObject(project: Project, object: PlacedObject, changes: ObjectChanges): CommandResult {
   const depthChange = getObjectSize({ ...object, ...changes }).depth - getObjectSize(object).depth;
   const frontShift = isAgainstAnyWall(project, object) ? depthChange / 2 : 0;
   const [x, y] = roundPoint(offsetPoint([object.x, object.y], getFrontDirection(object), frontShift));

@@ -3,7 +3,7 @@ import { buildEmptyProject } from '@test/builders/projects';
 import { addTerrainFeatures } from '@test/builders/sites';
 
 import { getFeatureSurface } from './featureSurface';
-import { addTerrainFeature, updateTerrainFeature } from './terrainCommands';
+import { addTerrainFeature, setAccessRampGradient, updateTerrainFeature } from './terrainCommands';
 
 function buildPitWithRamp() {
   return addTerrainFeatures(
@@ -40,5 +40,14 @@ describe('updateTerrainFeature', () => {
     expect(updateTerrainFeature(project, project.terrainFeatures[0].id, changes).error.code).toBe(
       expectedCode,
     );
+  });
+});
+
+describe('setAccessRampGradient', () => {
+  it('lengthens a ramp away from its basement', () => {
+    const original = buildPitWithRamp();
+    const { project } = setAccessRampGradient(original, original.terrainFeatures[1].id, 10);
+
+    expect(project.terrainFeatures[1].polygon).toEqual(buildRectangleOutline(12, 2, 27, 5));
   });
 });

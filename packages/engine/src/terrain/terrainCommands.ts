@@ -1,12 +1,14 @@
 import { findMinimum } from '../math/collections';
 import type { Point } from '../math/point';
 import { getPolygonDistance } from '../math/polygon';
+import { getDotProduct, getUnitVector, offsetPoint, roundPoint } from '../math/vector';
 import { syncObjects } from '../objects/syncObjects';
-import type { CommandResult } from '../project/commandResult';
-import type { EntityChanges } from '../project/entities';
+import { type CommandResult, rejectCommand } from '../project/commandResult';
+import { type EntityChanges, findEntity } from '../project/entities';
 import { addEntity, updateEntity } from '../project/entityCommands';
 import { rejectInvalidOutline } from '../project/outlineValidation';
 import type { Project } from '../project/projectSchema';
+import { getFeatureSurface } from './featureSurface';
 import { getRampDestinations } from './rampDestinations';
 import { MAX_TERRAIN_CORNER_COUNT, type TerrainFeature, type TerrainKind } from './terrainFeatureSchema';
 import { TERRAIN_KIND_TRAITS } from './terrainKinds';
@@ -48,4 +50,24 @@ export function updateTerrainFeature(
 ): CommandResult {
   const rejection = changes.polygon && rejectInvalidOutline(changes.polygon, MAX_TERRAIN_CORNER_COUNT);
   return rejection ?? syncObjects(project, updateEntity(project, 'terrainFeatures', featureId, changes));
+}
+
+/** Stretches an access ramp from its low end until it has `gradientPercent`. */
+export function setAccessRampGradient(
+  project: Project,
+  featureId: string,
+  gradientPercent: number,
+): CommandResult {
+  const feature = findEntity(project, 'terrainFeatures', featureId);
+  if (!feature) return rejectCommand('elementNotFound');
+  const surface = getFeatureSurface(project, feature);
+  const downhill = getUnitVector(surface.direction);
+  const corners = surface.regions.flatMap((region) => region.polygon);
+  const lowEndDistance = Math.max(...corners.map((corner) => getDotProduct(corner, downhill)));
+  const stretchRatio = surface.gradientPercent / gradientPercent;
+  const polygon = feature.polygon.map((point) => {
+    const uphillDistance = Math.max(lowEndDistance - getDotProduct(point, downhill), 0);
+    return roundPoint(offsetPoint(point, downhill, uphillDistance * (1 - stretchRatio)));
+  });
+  return updateTerrainFeature(project, featureId, { polygon });
 }

@@ -1,8 +1,10 @@
 import {
+  chainCommands,
   FURNISHING_STYLES,
   type FurnishingStyle,
   furnishRoom,
-  getRoomObjects,
+  getRoomFurniture,
+  removeRoomFurniture,
   type Room,
 } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
@@ -24,7 +26,7 @@ const STYLE_SAMPLE_IDS: Record<FurnishingStyle, string> = {
 };
 const STYLE_TILE_WIDTH = 98;
 
-/** Offers to furnish a room that has a type and no objects. */
+/** Offers to furnish a room that has a type, or to replace or remove its furniture. */
 export function FurnishRoomRow({ room }: { room: Room }): ReactNode {
   const { t } = useTranslation('objects');
   const project = useProject();
@@ -32,28 +34,45 @@ export function FurnishRoomRow({ room }: { room: Room }): ReactNode {
   const showUndoToast = useUndoToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [style, setStyle] = useState<FurnishingStyle>(FURNISHING_STYLES[0]);
-  if (!room.templateType || getRoomObjects(project, room).length > 0) return null;
+  if (!room.templateType) return null;
+  const furnitureCount = getRoomFurniture(project, room).length;
 
   function addFurniture(): void {
     setIsSheetOpen(false);
-    const result = runCommand((current) => furnishRoom(current, room.id, { style }));
+    const result = runCommand((current) =>
+      chainCommands(removeRoomFurniture(current, room.id), (next) => furnishRoom(next, room.id, { style })),
+    );
     if (!result.ok) return;
-    if (result.createdId) showUndoToast(t('furnishing.done'));
+    if (getRoomFurniture(result.project, room).length > 0) showUndoToast(t('furnishing.done'));
     else showToast({ tone: 'info', message: t('furnishing.noSpace') });
+  }
+
+  function removeFurniture(): void {
+    setIsSheetOpen(false);
+    if (runCommand((current) => removeRoomFurniture(current, room.id)).ok)
+      showUndoToast(t('furnishing.removed'));
   }
 
   return (
     <>
       <ListRow
         icon={{ material: 'sofa-outline' }}
-        title={t('furnishing.action')}
+        title={t(furnitureCount > 0 ? 'furnishing.replaceAction' : 'furnishing.action')}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <Sheet
           title={t('furnishing.title')}
+          subtitle={furnitureCount > 0 ? t('furnishing.replaces', { count: furnitureCount }) : undefined}
           onClose={() => setIsSheetOpen(false)}
-          footer={<Button label={t('furnishing.confirm')} onPress={addFurniture} />}
+          footer={
+            <>
+              <Button label={t('furnishing.confirm')} onPress={addFurniture} />
+              {furnitureCount > 0 && (
+                <Button variant="secondary" label={t('furnishing.remove')} onPress={removeFurniture} />
+              )}
+            </>
+          }
         >
           <PictureChoice
             accessibilityLabel={t('furnishing.title')}

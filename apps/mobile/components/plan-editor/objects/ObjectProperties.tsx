@@ -14,6 +14,7 @@ import { PoseFields } from '../structures/PoseFields';
 import { structureStyles } from '../structures/structureStyles';
 import { ObjectElevationField } from './ObjectElevationField';
 import { ObjectSizeFields } from './ObjectSizeFields';
+import { ReplaceObjectButton } from './ReplaceObjectButton';
 
 /** The picker's value for the model's own colors. No material has an empty id. */
 const ORIGINAL_MATERIAL = '';
@@ -37,6 +38,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
       element={{ kind: 'object', id: elementId }}
       title={item?.name[language] ?? t('properties.unknownTitle')}
       subtitle={item ? CATALOG_CATEGORY_NAMES[item.category][language] : object.catalogId}
+      headerAction={<ReplaceObjectButton object={object} />}
     >
       {!item && <NoticeBanner message={t('properties.unknownMessage')} style={structureStyles.block} />}
       <ObjectSizeFields object={object} />

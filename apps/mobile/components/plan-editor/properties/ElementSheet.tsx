@@ -12,13 +12,21 @@ interface ElementSheetProps {
   element: ElementRef;
   title: string;
   subtitle?: string;
+  /** A button before Duplicate. */
+  headerAction?: ReactNode;
   children: ReactNode;
 }
 
 const MAX_HEIGHT_RATIO = 0.44;
 
 /** The frame of every properties sheet, with Duplicate and Delete. The canvas keeps `element` visible above it. */
-export function ElementSheet({ element, title, subtitle, children }: ElementSheetProps): ReactNode {
+export function ElementSheet({
+  element,
+  title,
+  subtitle,
+  headerAction,
+  children,
+}: ElementSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const runCommand = useRunCommand();
   const runUndoableCommand = useRunUndoableCommand();
@@ -48,6 +56,7 @@ export function ElementSheet({ element, title, subtitle, children }: ElementShee
       onClose={() => setSelection(null)}
       headerActions={
         <>
+          {headerAction}
           <IconButton
             icon="copy-outline"
             label={t('common:actions.duplicate')}

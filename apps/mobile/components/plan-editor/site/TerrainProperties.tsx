@@ -8,6 +8,7 @@ import {
   getFeatureSurface,
   getPolygonArea,
   getTerrainMaterialId,
+  setAccessRampGradient,
   TERRAIN_KIND_TRAITS,
   type TerrainFeatureChanges,
   updateTerrainFeature,
@@ -23,17 +24,20 @@ import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { RotationRow } from '../properties/RotationRow';
+import { useRunCommand } from '../useRunCommand';
 import { DirectionRow } from './DirectionRow';
 import { siteStyles } from './siteStyles';
 import { TerrainKindChoice } from './TerrainKindChoice';
 
 const MAX_DRIVABLE_GRADIENT_PERCENT = 25;
+const COMFORTABLE_GRADIENT_PERCENT = 20;
 
 export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('site');
   const project = useProject();
   const displayFormat = useDisplayFormat();
   const applyCommand = useApplyCommand();
+  const runCommand = useRunCommand();
   const feature = findEntity(project, 'terrainFeatures', elementId);
   if (!feature) return null;
 
@@ -42,6 +46,8 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
   const earthwork = getEarthworks(project).find(({ featureId }) => featureId === elementId);
   const applyChanges = (changes: TerrainFeatureChanges): CommandResult =>
     applyCommand((current) => updateTerrainFeature(current, elementId, changes));
+  const lengthenRamp = (): CommandResult =>
+    runCommand((current) => setAccessRampGradient(current, elementId, COMFORTABLE_GRADIENT_PERCENT));
   const summaryParts = [
     hasDirection
       ? t('terrain.gradient', {
@@ -60,6 +66,14 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
       title={t(`terrain.kinds.${feature.kind}`)}
       subtitle={summaryParts.join(' · ')}
     >
+      {feature.kind === 'accessRamp' && gradientPercent > MAX_DRIVABLE_GRADIENT_PERCENT && (
+        <NoticeBanner
+          tone="warning"
+          message={t('terrain.steepRamp', { percent: MAX_DRIVABLE_GRADIENT_PERCENT })}
+          action={{ label: t('terrain.lengthenRamp'), onPress: lengthenRamp }}
+          style={siteStyles.choice}
+        />
+      )}
       <View style={siteStyles.choice}>
         <TerrainKindChoice kind={feature.kind} onChange={(kind) => applyChanges({ kind })} />
       </View>
@@ -74,13 +88,6 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
       <AppText variant="caption" color="textSecondary">
         {t(`terrain.descriptions.${feature.kind}`)}
       </AppText>
-      {feature.kind === 'accessRamp' && gradientPercent > MAX_DRIVABLE_GRADIENT_PERCENT && (
-        <NoticeBanner
-          tone="warning"
-          message={t('terrain.steepRamp', { percent: MAX_DRIVABLE_GRADIENT_PERCENT })}
-          style={siteStyles.block}
-        />
-      )}
       {hasDirection && (
         <DirectionRow
           direction={direction}

@@ -14,6 +14,15 @@ export default {
     otherGroups: 'Other',
     share: '{{name}} {{percent}}%',
   },
+  scope: {
+    label: 'What the total counts',
+    names: { everything: 'All', construction: 'Building', finishes: 'Floors and paint' },
+    results: {
+      everything: 'Counting everything',
+      construction: 'Counting the building work only',
+      finishes: 'Counting floors and paint only',
+    },
+  },
   estimateNote: 'Default prices are estimates in USD. Tap one to type yours.',
   convertedEstimateNote: 'Default prices are estimates in USD, at {{rate}}. Tap one to type yours.',
   empty: {

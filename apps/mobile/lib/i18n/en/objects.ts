@@ -19,6 +19,7 @@ export default {
     },
   },
   properties: {
+    replace: 'Replace',
     unknownTitle: 'Unknown object',
     unknownMessage: 'This object is not in the catalog. It stays in the project and is drawn as a box.',
     width: 'Width',
@@ -35,6 +36,11 @@ export default {
   },
   furnishing: {
     action: 'Furnish this room',
+    replaceAction: 'Refurnish this room',
+    replaces_one: 'Replaces {{count}} object',
+    replaces_other: 'Replaces {{count}} objects',
+    remove: 'Empty the room',
+    removed: 'Furniture removed',
     title: 'Choose a style',
     confirm: 'Furnish',
     done: 'Room furnished',

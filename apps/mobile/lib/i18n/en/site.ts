@@ -63,7 +63,8 @@ export default {
     surface: 'Surface',
     gradient: '{{percent}}% gradient',
     volume: '{{volume}} of earth',
-    steepRamp: 'Too steep for most cars. Lengthen the ramp until it is under {{percent}}%.',
+    steepRamp: 'Over {{percent}}% is too steep for a car.',
+    lengthenRamp: 'Lengthen',
     descriptions: {
       slope: 'A negative height falls below the ground floor.',
       mound: 'A negative height makes a hollow.',

@@ -16,6 +16,15 @@ export default {
     otherGroups: 'Otros',
     share: '{{name}} {{percent}}\u00a0%',
   },
+  scope: {
+    label: 'Qué incluye el total',
+    names: { everything: 'Todo', construction: 'Obra', finishes: 'Suelos y pintura' },
+    results: {
+      everything: 'El total lo incluye todo',
+      construction: 'El total incluye solo la obra',
+      finishes: 'El total incluye solo suelos y pintura',
+    },
+  },
   estimateNote: 'Los precios iniciales son estimaciones en USD. Toca uno para poner el tuyo.',
   convertedEstimateNote:
     'Los precios iniciales son estimaciones en USD, a {{rate}}. Toca uno para poner el tuyo.',

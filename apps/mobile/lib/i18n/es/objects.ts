@@ -21,6 +21,7 @@ export default {
     },
   },
   properties: {
+    replace: 'Sustituir',
     unknownTitle: 'Objeto desconocido',
     unknownMessage:
       'Este objeto no está en el catálogo. Se conserva en el proyecto y se dibuja como una caja.',
@@ -38,6 +39,11 @@ export default {
   },
   furnishing: {
     action: 'Amueblar esta estancia',
+    replaceAction: 'Cambiar los muebles',
+    replaces_one: 'Sustituye {{count}} objeto',
+    replaces_other: 'Sustituye {{count}} objetos',
+    remove: 'Vaciar la estancia',
+    removed: 'Muebles retirados',
     title: 'Elige un estilo',
     confirm: 'Amueblar',
     done: 'Estancia amueblada',

@@ -65,7 +65,8 @@ export default {
     surface: 'Acabado',
     gradient: '{{percent}}\u00a0%',
     volume: '{{volume}} de tierra',
-    steepRamp: 'Demasiado empinada para un coche. Alarga la rampa hasta bajar del {{percent}}\u00a0%.',
+    steepRamp: 'Más del {{percent}}\u00a0% es demasiado para un coche.',
+    lengthenRamp: 'Alargar',
     descriptions: {
       slope: 'Con altura negativa, cae por debajo de la planta baja.',
       mound: 'Con altura negativa, forma una hondonada.',
