@@ -8,6 +8,7 @@ import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tool
 import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
 import { useProject, useProjectStore } from '@/lib/hooks';
 import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
+import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { PlanCanvas } from './canvas/PlanCanvas';
@@ -49,6 +50,8 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
   const sheetHeight = useEditorStore((state) => state.sheetHeight);
   const coveredHeight = Math.max(sheetHeight, useKeyboardHeight(), toolbarHeight) - toolbarHeight;
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
+  // The canvas above a sheet is too small to share with a toast.
+  useToastClearance(sheetHeight > 0 ? 0 : toolbarHeight + controlsHeight);
   const visibleTop = sheetHeight > 0 ? 0 : CONTROL_ROW_HEIGHT;
   const visibleHeight = Math.max(height - visibleTop - coveredHeight - controlsHeight, 3 * sizes.touchTarget);
   const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);

@@ -19,12 +19,15 @@ export function ChoiceScroller<Option extends ChoiceOption<string | number>>({
 }: ChoiceScrollerProps<Option>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const layoutsRef = useRef(new Map<typeof value, LayoutRectangle>());
+  const centeredValueRef = useRef(value);
   const [viewportWidth, setViewportWidth] = useState(0);
 
   const scrollToSelection = useCallback(() => {
     const layout = layoutsRef.current.get(value);
     if (!layout || viewportWidth === 0) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x + (layout.width - viewportWidth) / 2) });
+    const x = Math.max(0, layout.x + (layout.width - viewportWidth) / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: value !== centeredValueRef.current });
+    centeredValueRef.current = value;
   }, [value, viewportWidth]);
 
   useEffect(scrollToSelection, [scrollToSelection]);

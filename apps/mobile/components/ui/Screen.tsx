@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { navigateBack } from '@/lib/navigation';
 
 import { FormScrollView } from './FormScrollView';
@@ -35,6 +36,8 @@ export function Screen({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const contentInset = footer ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footer ? footerHeight : 0);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -63,7 +66,12 @@ export function Screen({
         <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+        <View
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

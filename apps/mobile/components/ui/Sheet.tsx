@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
 import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
+import { dismissAllToasts } from '@/lib/stores/toastStore';
 
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
@@ -82,6 +83,11 @@ export function Sheet({
   }, [height, keyboardHeight]);
   useEffect(() => () => reportHeight(0), []);
   useBackHandler(onClose);
+  const hasFooter = Boolean(footer);
+  useEffect(() => {
+    // An earlier toast would cover the footer's buttons.
+    if (hasFooter) dismissAllToasts();
+  }, [hasFooter]);
 
   const header = (
     <SheetHeader title={title} subtitle={subtitle} onHeightChange={setHeaderHeight}>

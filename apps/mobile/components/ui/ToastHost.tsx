@@ -5,7 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, opacity, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
-import { dismissAllToasts, dismissToast, useToasts, type Toast } from '@/lib/stores/toastStore';
+import {
+  dismissAllToasts,
+  dismissToast,
+  useToastOffset,
+  useToasts,
+  type Toast,
+} from '@/lib/stores/toastStore';
 
 import { FADE_IN } from './animations';
 import { AppText } from './AppText';
@@ -13,8 +19,6 @@ import { Icon } from './Icon';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-/** Distance from the bottom inset that clears the editor's tool bar and undo buttons. */
-const BOTTOM_OFFSET = 124;
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'inverseSuccess' },
@@ -26,7 +30,7 @@ const TONE_ICONS = {
 export function ToastHost(): ReactNode {
   const toasts = useToasts();
   const insets = useSafeAreaInsets();
-  const bottom = Math.max(insets.bottom + BOTTOM_OFFSET, useKeyboardHeight() + spacing.sm);
+  const bottom = Math.max(insets.bottom, useToastOffset(), useKeyboardHeight()) + spacing.sm;
   useEffect(() => dismissAllToasts, []);
 
   return (

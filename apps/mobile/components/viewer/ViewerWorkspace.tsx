@@ -3,9 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadingView, Screen } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
+import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { getEnvironment } from '@/lib/viewer/environmentSettings';
 
 import { CameraGestures } from './canvas/CameraGestures';
@@ -25,6 +27,9 @@ import { ActiveSheet } from './sheets/ActiveSheet';
 import { useProjectScene } from './useProjectScene';
 import { useViewerState } from './viewerContext';
 
+/** Height of the tool bar and the row of buttons above it. */
+const BOTTOM_CONTROLS_HEIGHT = 124;
+
 function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdating: boolean }): ReactNode {
   const { t } = useTranslation('viewer');
   const isFocused = useIsFocused();
@@ -32,6 +37,8 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const hasSheet = useViewerState((state) => state.sheet !== null);
   const isNight = useViewerState((state) => getEnvironment(state).sunDirection[2] < 0);
   const isRecording = capture.state.status === 'recording';
+  const insets = useSafeAreaInsets();
+  useToastClearance(hasSheet ? 0 : insets.bottom + BOTTOM_CONTROLS_HEIGHT);
 
   return (
     <SceneOverlay>

@@ -19,6 +19,13 @@ describe('placeLabels', () => {
     expect(bounds.minX).toBeCloseTo(VISIBLE_BOUNDS.minX);
   });
 
+  it('moves a colliding label of the selection to the other side of its edge', () => {
+    const label = { text: '1.00 m', position: [2, 2] };
+    const [, second] = placeLabels([label, label], METERS_PER_POINT);
+
+    expect(second.bounds.maxY).toBeLessThan(2);
+  });
+
   it('separates two labels at the same position', () => {
     const label = { text: '1.00 m', position: [2, 2] };
     const [first, second] = placeLabels([label, label], METERS_PER_POINT, POINTER);

@@ -75,7 +75,8 @@ export function placeLabels(
         y = obstacle.maxY + halfHeight + metersPerPoint;
       }
     } else if (findObstacle()) {
-      return [];
+      [x, y] = offsetPoint(label.position, direction, -distance);
+      if (findObstacle()) return [];
     }
     obstacles.push(getPillBounds());
     return [{ label, bounds: getPillBounds(), isVertical }];

@@ -17,8 +17,10 @@ import {
 } from '@atrio/engine';
 
 import {
+  anchorViewport,
   type CanvasRect,
   fitViewport,
+  getRectCenter,
   getVisibleBounds,
   insetRect,
   revealBounds,
@@ -89,11 +91,14 @@ export function revealPart(bounds: Bounds, visibleRect: CanvasRect, viewport: Vi
   return revealAll(getBounds([nearestPoint]), visibleRect, viewport);
 }
 
-/** Returns the nearest viewport that shows `bounds`, together with `buildingBounds` if that costs little zoom. */
+/**
+ * Returns a viewport that shows `bounds`, together with `buildingBounds` if that costs little zoom. Otherwise a
+ * building that was all on the canvas stays as near to the center of `visibleRect` as `bounds` allows.
+ */
 export function revealWithBuilding(
   bounds: Bounds,
   buildingBounds: Bounds,
-  visibleRect: CanvasRect,
+  { canvasRect, visibleRect }: { canvasRect: CanvasRect; visibleRect: CanvasRect },
   viewport: Viewport,
 ): Viewport {
   const closeViewport = revealAll(bounds, visibleRect, viewport);
@@ -102,5 +107,12 @@ export function revealWithBuilding(
     visibleRect,
     viewport,
   );
-  return wideViewport.scale >= MIN_BUILDING_SCALE_RATIO * closeViewport.scale ? wideViewport : closeViewport;
+  if (wideViewport.scale >= MIN_BUILDING_SCALE_RATIO * closeViewport.scale) return wideViewport;
+  if (!isOnCanvas(buildingBounds, canvasRect, viewport)) return closeViewport;
+  const centeredViewport = anchorViewport(
+    getBoundsCenter(buildingBounds),
+    getRectCenter(visibleRect),
+    closeViewport.scale,
+  );
+  return revealAll(bounds, visibleRect, centeredViewport);
 }

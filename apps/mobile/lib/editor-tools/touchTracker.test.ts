@@ -1,4 +1,11 @@
-import { cancelTouches, IDLE_TOUCH_STATE, moveTouches, pressTouches, releaseTouches } from './touchTracker';
+import {
+  cancelTouches,
+  IDLE_TOUCH_STATE,
+  moveTouches,
+  pressTouches,
+  releaseTouches,
+  scrollAtEdge,
+} from './touchTracker';
 import { toPlanPoint } from './viewport';
 
 const VIEWPORT = { originX: 0, originY: 400, scale: 50 };
@@ -55,5 +62,30 @@ describe('touchTracker', () => {
 
   it('cancels the tool when the system cancels the touch', () => {
     expect(cancelTouches(pressed.state).toolEvent).toEqual({ type: 'cancel' });
+  });
+});
+
+describe('scrollAtEdge', () => {
+  const RECT = { x: 0, y: 0, width: 400, height: 400 };
+  const DURATION_MS = 500;
+
+  function dragAndHold(start, end) {
+    const { state } = pressTouches(IDLE_TOUCH_STATE, [{ id: 0, ...start }], VIEWPORT);
+    const moved = moveTouches(state, [{ id: 0, ...end }], VIEWPORT, false);
+    return scrollAtEdge(moved.state, VIEWPORT, RECT, DURATION_MS);
+  }
+
+  it('extends a drag from its original plan point', () => {
+    const { toolEvent } = dragAndHold({ x: 100, y: 300 }, { x: 400, y: 300 });
+
+    expect(toolEvent).toEqual({ type: 'pointerMove', point: [11, 2], downPoint: [2, 2] });
+  });
+
+  it('does not scroll away from the edges', () => {
+    expect(dragAndHold({ x: 100, y: 300 }, { x: 360, y: 300 }).viewport).toBeUndefined();
+  });
+
+  it('does not scroll for a drag along an edge', () => {
+    expect(dragAndHold({ x: 15, y: 300 }, { x: 10, y: 100 }).viewport).toBeUndefined();
   });
 });

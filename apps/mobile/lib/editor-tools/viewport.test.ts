@@ -17,4 +17,10 @@ describe('revealBounds', () => {
   it('zooms out for bounds that are larger than the rectangle', () => {
     expect(revealBounds({ minX: 0, minY: 0, maxX: 2, maxY: 8 }, RECT, VIEWPORT).scale).toBe(25);
   });
+
+  it('centers the bounds when it zooms out', () => {
+    const viewport = revealBounds({ minX: 0, minY: 0, maxX: 2, maxY: 8 }, RECT, VIEWPORT);
+
+    expect(getVisibleBounds(RECT, viewport)).toMatchObject({ minX: -7, maxX: 9 });
+  });
 });

@@ -73,23 +73,25 @@ export function fitViewport(bounds: Bounds, rect: CanvasRect, maxScale: number =
   );
 }
 
-/** Returns the viewport nearest to `viewport` that shows `bounds` in `rect`: the same object if it already does. */
+/**
+ * Returns a viewport that shows `bounds` in `rect`: `viewport` itself, or else the nearest one at its scale, or else
+ * one that zooms out and centers `bounds`.
+ */
 export function revealBounds(bounds: Bounds, rect: CanvasRect, viewport: Viewport): Viewport {
-  const { scale } = fitViewport(bounds, rect, viewport.scale);
-  const center = getRectCenter(rect);
-  const zoomed =
-    scale < viewport.scale ? anchorViewport(toPlanPoint(center, viewport), center, scale) : viewport;
+  const { scale } = viewport;
+  const centeredViewport = fitViewport(bounds, rect, scale);
+  if (centeredViewport.scale < scale) return centeredViewport;
   const originX = clampValue(
-    zoomed.originX,
+    viewport.originX,
     rect.x - bounds.minX * scale,
     rect.x + rect.width - bounds.maxX * scale,
   );
   const originY = clampValue(
-    zoomed.originY,
+    viewport.originY,
     rect.y + bounds.maxY * scale,
     rect.y + rect.height + bounds.minY * scale,
   );
-  return Math.hypot(originX - zoomed.originX, originY - zoomed.originY) < 1
-    ? zoomed
+  return Math.hypot(originX - viewport.originX, originY - viewport.originY) < 1
+    ? viewport
     : { originX, originY, scale };
 }

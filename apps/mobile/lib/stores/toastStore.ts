@@ -9,7 +9,13 @@ export interface Toast {
   isPinned?: boolean;
 }
 
-const toastStore = createStore<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+interface ToastState {
+  toasts: Toast[];
+  /** Height of the controls at the bottom of the screen that toasts stay above, with the safe area. */
+  bottomOffset: number;
+}
+
+const toastStore = createStore<ToastState>(() => ({ toasts: [], bottomOffset: 0 }));
 
 function removeToasts(shouldRemove: (toast: Toast) => boolean): void {
   const { toasts } = toastStore.getState();
@@ -36,4 +42,12 @@ export function dismissAllToasts(): void {
 
 export function useToasts(): Toast[] {
   return useStore(toastStore, (state) => state.toasts);
+}
+
+export function setToastOffset(bottomOffset: number): void {
+  toastStore.setState({ bottomOffset });
+}
+
+export function useToastOffset(): number {
+  return useStore(toastStore, (state) => state.bottomOffset);
 }

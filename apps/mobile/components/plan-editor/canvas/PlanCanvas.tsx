@@ -58,7 +58,13 @@ export function PlanCanvas({
     () => useToolFeedbackStore.subscribe(({ feedback }) => allowsPan.set(feedback.allowsPan ?? false)),
     [allowsPan],
   );
-  const gesture = useCanvasGesture({ liveViewport, allowsPan, onToolEvent, onViewportChange: setViewport });
+  const gesture = useCanvasGesture({
+    liveViewport,
+    allowsPan,
+    visibleRect,
+    onToolEvent,
+    onViewportChange: setViewport,
+  });
 
   const floorBelow = findFloorBelow(project, floorId);
   const wallsBelow = floorBelow && drawWalls(project, floorBelow.id);
@@ -80,7 +86,7 @@ export function PlanCanvas({
       painter.paintPrimitives(visiblePrimitives),
     );
   }, [isTracing, palette, primitives, scale, typefaces]);
-  const previewPicture = usePreviewPicture(viewport, visibleRect, typefaces);
+  const previewPicture = usePreviewPicture(viewportController, visibleRect, typefaces);
   const planTransform = useDerivedValue((): Transforms3d => getPlanTransform(liveViewport.get()));
 
   const [centerX, centerY] = toPlanPoint(getRectCenter(canvasRect), viewport);

@@ -56,14 +56,15 @@ export function useAutoFraming(
       return { subject, bounds, userViewport: framedViewport, framedViewport };
     }
     // A user who zoomed in on a part of the subject keeps that zoom.
-    if (!isOnCanvas(previous?.subject === subject ? previous.bounds : bounds, canvasRect, viewport)) {
+    const boundsBeforeEdit = previous?.subject === subject ? previous.bounds : bounds;
+    if (![viewport, userViewport].some((candidate) => isOnCanvas(boundsBeforeEdit, canvasRect, candidate))) {
       const framedViewport = subject === 'building' ? viewport : revealPart(bounds, visibleRect, viewport);
       return { subject, bounds, userViewport, framedViewport };
     }
     const framedViewport = revealWithBuilding(
       expandBounds(bounds, margin),
       buildingBounds,
-      visibleRect,
+      { canvasRect, visibleRect },
       userViewport,
     );
     const hasOutgrownView = !isOnCanvas(bounds, canvasRect, userViewport);
@@ -71,7 +72,7 @@ export function useAutoFraming(
       subject,
       bounds,
       userViewport: hasOutgrownView
-        ? revealWithBuilding(bounds, buildingBounds, canvasRect, userViewport)
+        ? revealWithBuilding(bounds, buildingBounds, { canvasRect, visibleRect: canvasRect }, userViewport)
         : userViewport,
       framedViewport,
     };

@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
-import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ToolEvent } from '@/lib/editor-tools/editorTool';
@@ -10,13 +10,21 @@ import {
   moveTouches,
   pressTouches,
   releaseTouches,
+  scrollAtEdge,
   type TouchTransition,
 } from '@/lib/editor-tools/touchTracker';
-import type { Viewport } from '@/lib/editor-tools/viewport';
+import type { CanvasRect, Viewport } from '@/lib/editor-tools/viewport';
+
+import { useToolFeedbackStore } from './toolFeedbackStore';
+
+/** Limits the scroll distance after a dropped frame. */
+const MAX_FRAME_DURATION_MS = 50;
 
 interface CanvasGestureOptions {
   liveViewport: SharedValue<Viewport>;
   allowsPan: SharedValue<boolean>;
+  /** A drag scrolls the plan at the edges of this rectangle. */
+  visibleRect: CanvasRect;
   onToolEvent: (event: ToolEvent) => void;
   /** Called when the last finger of a pan or zoom lifts. */
   onViewportChange: (viewport: Viewport) => void;
@@ -26,27 +34,39 @@ interface CanvasGestureOptions {
 export function useCanvasGesture({
   liveViewport,
   allowsPan,
+  visibleRect,
   onToolEvent,
   onViewportChange,
 }: CanvasGestureOptions): ManualGesture {
   const touchState = useSharedValue(IDLE_TOUCH_STATE);
   const hasViewportChanged = useSharedValue(false);
 
-  return useMemo(() => {
-    function applyTransition({ state, toolEvent, viewport }: TouchTransition): void {
+  const applyTransition = useCallback(
+    ({ state, toolEvent, viewport }: TouchTransition): void => {
       'worklet';
       touchState.set(state);
-      if (toolEvent) scheduleOnRN(onToolEvent, toolEvent);
       if (viewport) {
         liveViewport.set(viewport);
         hasViewportChanged.set(true);
       }
+      // The viewport is reported first, so that the result of a drag is framed from where it scrolled to.
       if (state.touches.length === 0 && hasViewportChanged.get()) {
         hasViewportChanged.set(false);
         scheduleOnRN(onViewportChange, liveViewport.get());
       }
-    }
+      if (toolEvent) scheduleOnRN(onToolEvent, toolEvent);
+    },
+    [hasViewportChanged, liveViewport, onToolEvent, onViewportChange, touchState],
+  );
 
+  const edgeScrolling = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const durationMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
+    applyTransition(scrollAtEdge(touchState.get(), liveViewport.get(), visibleRect, durationMs));
+  }, false);
+  const isPointerDown = useToolFeedbackStore((state) => state.pointerPoint !== null);
+  useEffect(() => edgeScrolling.setActive(isPointerDown), [edgeScrolling, isPointerDown]);
+
+  return useMemo(() => {
     return Gesture.Manual()
       .withTestId('plan-canvas')
       .onTouchesDown((event, stateManager) => {
@@ -66,5 +86,5 @@ export function useCanvasGesture({
       .onTouchesCancelled(() => {
         applyTransition(cancelTouches(touchState.get()));
       });
-  }, [allowsPan, hasViewportChanged, liveViewport, onToolEvent, onViewportChange, touchState]);
+  }, [allowsPan, applyTransition, liveViewport, touchState]);
 }

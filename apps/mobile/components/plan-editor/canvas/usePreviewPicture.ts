@@ -3,22 +3,21 @@ import { useEffect } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { createLinePreview } from '@/lib/editor-tools/previewShapes';
-import { type CanvasRect, getVisibleBounds, type Viewport } from '@/lib/editor-tools/viewport';
+import { type CanvasRect, getVisibleBounds } from '@/lib/editor-tools/viewport';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import type { PlanTypefaces } from '../rendering/planTypefaces';
 import { recordPreviewPicture } from './recordPreviewPicture';
 import { type ToolFeedbackState, useToolFeedbackStore } from './toolFeedbackStore';
+import type { ViewportController } from './useViewport';
 
 /** Returns the active tool's preview as a picture that updates without a React render. */
 export function usePreviewPicture(
-  viewport: Viewport,
+  { viewport: { scale }, liveViewport }: ViewportController,
   visibleRect: CanvasRect,
   typefaces: PlanTypefaces | null,
 ): SharedValue<SkPicture> {
-  const picture = useSharedValue(() =>
-    recordPreviewPicture({}, { scale: viewport.scale, typefaces, pointer: null }),
-  );
+  const picture = useSharedValue(() => recordPreviewPicture({}, { scale, typefaces, pointer: null }));
   const editedSegment = useEditorStore((state) => state.lengthEdit?.segment);
 
   useEffect(() => {
@@ -26,12 +25,14 @@ export function usePreviewPicture(
       primitives: [createLinePreview([...editedSegment])],
       vertices: [...editedSegment],
     };
-    const visibleBounds = getVisibleBounds(visibleRect, viewport);
     function updatePicture({ feedback, pointerPoint }: ToolFeedbackState): void {
-      const pointer = pointerPoint && { point: pointerPoint, visibleBounds };
+      const pointer = pointerPoint && {
+        point: pointerPoint,
+        visibleBounds: getVisibleBounds(visibleRect, liveViewport.get()),
+      };
       picture.set(
         recordPreviewPicture(editPreview ?? feedback.preview ?? {}, {
-          scale: viewport.scale,
+          scale,
           typefaces,
           pointer,
         }),
@@ -39,7 +40,7 @@ export function usePreviewPicture(
     }
     updatePicture(useToolFeedbackStore.getState());
     return useToolFeedbackStore.subscribe(updatePicture);
-  }, [editedSegment, picture, typefaces, viewport, visibleRect]);
+  }, [editedSegment, liveViewport, picture, scale, typefaces, visibleRect]);
 
   return picture;
 }

@@ -16,7 +16,7 @@ import { FloorSheet } from './FloorSheet';
 
 const MAX_CHIP_WIDTH = 150;
 
-/** A chip for each floor. A tap on the active floor's chip opens its sheet. */
+/** A chip for each floor. A tap on the active floor's chip opens its sheet. The total wraps when the floors fill the row. */
 export function FloorSelector(): ReactNode {
   const { t } = useTranslation('editor');
   const floors = getSortedFloors(useProject());
@@ -28,31 +28,33 @@ export function FloorSelector(): ReactNode {
 
   return (
     <View style={styles.row}>
-      <ChoiceScroller
-        options={floors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }))}
-        value={activeFloor.id}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-        renderOption={({ value, label }) => (
-          <View style={styles.chip}>
-            {value === activeFloor.id ? (
-              <Chip
-                isSelected
-                icon="options-outline"
-                label={label}
-                accessibilityLabel={t('floors.edit', { name: label })}
-                onPress={() => setOpenSheet('edit')}
-              />
-            ) : (
-              <Chip label={label} onPress={() => activateFloor(value)} />
-            )}
-          </View>
-        )}
-      />
-      <View style={styles.fixedChips}>
-        <Chip label={t('floors.addChip')} onPress={() => setOpenSheet('add')} />
-        <BudgetTotalChip />
+      <View style={styles.floors}>
+        <ChoiceScroller
+          options={floors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }))}
+          value={activeFloor.id}
+          style={styles.scroller}
+          contentContainerStyle={styles.chips}
+          renderOption={({ value, label }) => (
+            <View style={styles.chip}>
+              {value === activeFloor.id ? (
+                <Chip
+                  isSelected
+                  icon="options-outline"
+                  label={label}
+                  accessibilityLabel={t('floors.edit', { name: label })}
+                  onPress={() => setOpenSheet('edit')}
+                />
+              ) : (
+                <Chip label={label} onPress={() => activateFloor(value)} />
+              )}
+            </View>
+          )}
+        />
+        <View style={styles.chip}>
+          <Chip label={t('floors.addChip')} onPress={() => setOpenSheet('add')} />
+        </View>
       </View>
+      <BudgetTotalChip />
       {openSheet === 'add' && <AddFloorSheet onClose={closeSheet} />}
       {openSheet === 'edit' && <FloorSheet floor={activeFloor} onClose={closeSheet} />}
     </View>
@@ -60,15 +62,16 @@ export function FloorSelector(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.md, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingRight: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  floors: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
   scroller: { flexShrink: 1 },
   chips: { gap: spacing.sm, paddingLeft: spacing.md },
   chip: { maxWidth: MAX_CHIP_WIDTH },
-  fixedChips: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
 });

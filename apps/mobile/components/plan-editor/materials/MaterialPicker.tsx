@@ -1,11 +1,12 @@
-import { findMaterial, getMaterialsByUsage, type Material, type MaterialUsage } from '@atrio/catalog';
-import { type Command, groupItems } from '@atrio/engine';
+import { findMaterial, type Material, type MaterialUsage } from '@atrio/catalog';
+import type { Command } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, PictureChoice, type PictureOption, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { getFeaturedMaterials } from '@/lib/catalog/featuredMaterials';
 import { useLanguage } from '@/lib/hooks';
 
 import { useRunUndoableCommand } from '../useRunUndoableCommand';
@@ -19,27 +20,15 @@ interface MaterialPickerProps {
   materialId: string;
   /** Choices that are not catalog materials, such as an object's original finish. */
   leadingOptions?: PictureOption<string>[];
-  /** The materials in the row. The default is a sample of every category of `usage`. */
+  /** The materials in the row. The default is the common choices for `usage`. */
   featuredMaterials?: Material[];
   onSelect: (materialId: string) => void;
   /** Adds a button that applies `materialId` to the whole floor with this command. */
   createFloorCommand?: (materialId: string) => Command;
 }
 
-const FEATURED_MATERIAL_COUNT = 12;
 const TILE_WIDTH = 98;
 const SWATCH_ASPECT_RATIO = 1.75;
-
-/** Returns the first materials of every category in turn, so that a short row shows the variety. */
-function getFeaturedMaterials(usage: MaterialUsage): Material[] {
-  const materials = getMaterialsByUsage(usage);
-  if (usage === 'wallFinish') return materials.filter(({ category }) => category === 'paint');
-  return [...groupItems(materials, (material) => material.category).values()]
-    .flatMap((group) => group.map((material, index) => ({ material, index })))
-    .sort((a, b) => a.index - b.index)
-    .slice(0, FEATURED_MATERIAL_COUNT)
-    .map(({ material }) => material);
-}
 
 /** A row of swatches, with a sheet of all materials. */
 export function MaterialPicker({
