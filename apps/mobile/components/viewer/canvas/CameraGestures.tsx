@@ -16,23 +16,27 @@ function createGesture(
   { width, height }: ViewSize,
   isTapEnabled: boolean,
 ): ComposedGesture {
-  let wasMultiTouch = false;
+  // The worklets Babel plugin gives each callback its own copy of a captured variable, even with runOnJS.
+  const dragState = { wasMultiTouch: false };
   const drag = Gesture.Pan()
+    .withTestId('camera-drag')
     .runOnJS(true)
     .averageTouches(true)
     .minDistance(DRAG_THRESHOLD)
     .onBegin(() => {
-      wasMultiTouch = false;
+      dragState.wasMultiTouch = false;
       runtime.stopInertia();
     })
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       // The finger that is lifted last after a pinch must not spin the view.
-      wasMultiTouch ||= numberOfPointers > 1;
+      dragState.wasMultiTouch ||= numberOfPointers > 1;
       const change: Point = [changeX / height, changeY / height];
-      runtime.controlCamera((rig) => (wasMultiTouch ? rig.panView(change) : rig.rotateView(change)));
+      runtime.controlCamera((rig) =>
+        dragState.wasMultiTouch ? rig.panView(change) : rig.rotateView(change),
+      );
     })
     .onEnd(({ velocityX, velocityY }) => {
-      if (wasMultiTouch) return;
+      if (dragState.wasMultiTouch) return;
       runtime.controlCamera((rig) => rig.setRotationVelocity([velocityX / height, velocityY / height]));
     });
   const pinch = Gesture.Pinch()
