@@ -104,7 +104,7 @@ function addUpperFloor(upper: FloorBuilder): void {
 
 function addDesert(builder: TemplateBuilder, ground: FloorBuilder): void {
   builder.addPaving('sand', {
-    polygon: createRegularPolygon({ center: [7, 5], radius: 260, cornerCount: 20 }),
+    polygon: createRegularPolygon({ center: [3, 22], radius: 62, cornerCount: 20 }),
   });
   ground.addObjects('path-stepping-stones', { x: 7.3, y: [-0.3, -4.2] });
   ground.addObjects('pergola-lean-to', { x: 3, y: -1.6, size: { width: 5.8, depth: 2.7 } });

@@ -120,7 +120,7 @@ function addLookout(lookout: FloorBuilder): void {
 
 function addBeach(builder: TemplateBuilder, ground: FloorBuilder): void {
   builder.addPaving('sand', {
-    polygon: createRegularPolygon({ center: [7, -12], radius: 90, cornerCount: 24 }),
+    polygon: createRegularPolygon({ center: [3, 6], radius: 60, cornerCount: 24 }),
   });
   ground.addObjects('path-boardwalk', { x: 14.8, y: [-4, -8] });
   ground.addObjects('hammock', { x: 2.4, y: -1.6 });

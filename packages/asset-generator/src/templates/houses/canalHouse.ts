@@ -5,7 +5,8 @@ const HOUSE = [0, 6.6] as const;
 const WAREHOUSE = [6.6, 11.6] as const;
 const STAIR_HALL = [4.8, 7.2] as const;
 const FRONT = { x: HOUSE, y: [0, STAIR_HALL[0]] } as const;
-const BACK = { x: HOUSE, y: [STAIR_HALL[1], DEPTH] } as const;
+const BACK = { x: [0, 4.2], y: [STAIR_HALL[1], DEPTH] } as const;
+const BACK_ANNEX = { x: [BACK.x[1], HOUSE[1]], y: BACK.y } as const;
 const WINDOW_BAYS = [1.3, 3.3, 5.3];
 const WAREHOUSE_AXIS_X = 9.1;
 const SASH = { width: 1.2, height: 2, sill: 0.55 };
@@ -18,6 +19,7 @@ function addStory(floor: FloorBuilder, rooms: RoomPlan[]): void {
     rooms: [{ kind: 'landing', x: HOUSE, y: STAIR_HALL }, ...rooms],
   });
   floor.addOpenings('door-hinged', { x: 2.6, y: STAIR_HALL });
+  floor.addOpenings('door-hinged', { x: BACK.x[1], y: 8.2 });
   floor.addOpenings('window-sash', { x: [1.3, 5.3], y: DEPTH, ...SASH });
 }
 
@@ -31,6 +33,7 @@ function addLowerStories(ground: FloorBuilder, first: FloorBuilder): void {
   addStory(ground, [
     { kind: 'hall', ...FRONT, floorMaterialId: 'checker-tile' },
     { kind: 'guestRoom', ...BACK },
+    { kind: 'bathroom', ...BACK_ANNEX, floorMaterialId: 'checker-tile' },
     {
       kind: 'kitchenDiner',
       ...warehouse,
@@ -45,6 +48,7 @@ function addLowerStories(ground: FloorBuilder, first: FloorBuilder): void {
   addStory(first, [
     { kind: 'office', ...FRONT },
     { kind: 'childBedroom', ...BACK },
+    { kind: 'bathroom', ...BACK_ANNEX },
     { kind: 'livingRoom', ...warehouse, zones: [{ type: 'livingRoom', x: WAREHOUSE, y: [5.6, DEPTH] }] },
   ]);
   first.addObjects('pool-table', { x: WAREHOUSE_AXIS_X + 0.2, y: 2.8, rotation: 90 });
@@ -71,13 +75,11 @@ function addLowerStories(ground: FloorBuilder, first: FloorBuilder): void {
 }
 
 function addTopStory(top: FloorBuilder): void {
-  const laundryWest = 4.2;
   addStory(top, [
     { kind: 'mainBedroom', ...FRONT, wallPaintId: 'paint-navy' },
-    { kind: 'bathroom', x: [0, laundryWest], y: BACK.y },
-    { kind: 'laundry', x: [laundryWest, HOUSE[1]], y: BACK.y },
+    { kind: 'bathroom', ...BACK },
+    { kind: 'laundry', ...BACK_ANNEX },
   ]);
-  top.addOpenings('door-hinged', { x: laundryWest, y: 8.2 });
 }
 
 function addQuay(builder: TemplateBuilder, ground: FloorBuilder): void {
