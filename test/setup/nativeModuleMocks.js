@@ -9,11 +9,18 @@ jest.mock('@gorhom/bottom-sheet', () => {
   };
 });
 
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useFrameCallback: () => require('react').useMemo(() => ({ setActive: () => {} }), []),
-  useReducedMotion: () => false,
-}));
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = require('react');
+  const libraryMock = jest.requireActual('react-native-reanimated/mock');
+  const frameCallback = { setActive: () => {} };
+  return {
+    ...libraryMock,
+    useFrameCallback: () => frameCallback,
+    useReducedMotion: () => false,
+    // The library's mock resets a shared value on every render.
+    useSharedValue: (initialValue) => useState(() => libraryMock.useSharedValue(initialValue))[0],
+  };
+});
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
