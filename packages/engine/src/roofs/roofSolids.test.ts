@@ -32,8 +32,8 @@ function updateAllWalls(project, fields) {
 describe('getRoofSolids', () => {
   it('keeps the closure panel of a roof with low eaves above the rooms', () => {
     const walls = [
-      ...buildWallLoop(buildRectangleOutline(8, 6)),
-      ...buildWallLoop(buildRectangleOutline(4, 6), { floorId: UPPER_FLOOR_ID }),
+      ...buildWallLoop(buildRectangleOutline(0, 0, 8, 6)),
+      ...buildWallLoop(buildRectangleOutline(0, 0, 4, 6), { floorId: UPPER_FLOOR_ID }),
     ];
     const project = addOneTapRoof(buildProjectWithWalls(walls, 2), {
       type: 'modern',
