@@ -26,15 +26,18 @@ export function useExport(source: ExportSource, options: ExportOptions): ExportC
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  function reportFailure(error: unknown): void {
+    console.warn(`The export with format ${options.format} failed`, error);
+    setState({ status: 'failed', error });
+  }
+
   function resetExport(): void {
     controllerRef.current?.abort();
     setState({ status: 'idle' });
   }
 
   async function shareFile({ uri, mimeType }: ExportedFile): Promise<void> {
-    await services.shareSheet
-      .shareFile(uri, mimeType)
-      .catch((error: unknown) => setState({ status: 'failed', error }));
+    await services.shareSheet.shareFile(uri, mimeType).catch(reportFailure);
   }
 
   async function startExport(): Promise<void> {
@@ -49,7 +52,7 @@ export function useExport(source: ExportSource, options: ExportOptions): ExportC
       setState({ status: 'succeeded', file });
       await shareFile(file);
     } catch (error) {
-      if (!signal.aborted) setState({ status: 'failed', error });
+      if (!signal.aborted) reportFailure(error);
     }
   }
 

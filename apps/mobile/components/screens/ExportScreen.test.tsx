@@ -21,6 +21,8 @@ async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }, EXPORT_TIMEOUT));
 }
 
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
+
 it('opens the share sheet again for the same file', async () => {
   const { sharedFiles } = await renderSofaExport();
   await pressControl('button', 'Export PDF');

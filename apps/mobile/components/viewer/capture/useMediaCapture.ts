@@ -27,6 +27,13 @@ export interface MediaCapture {
 /** Performs a step of a capture and resolves to the next state. */
 type CaptureTask = (signal: AbortSignal) => Promise<CaptureState>;
 
+/** Logs an unexpected `error`, whose cause the user's message does not name. */
+function classifyFailure(error: unknown, signal: AbortSignal): 'storageFull' | 'failed' {
+  if (error instanceof StorageFullError) return 'storageFull';
+  if (!signal.aborted) console.warn('Failed to save a photo or video', error);
+  return 'failed';
+}
+
 /** Saves photos of the view in `sceneViewRef` and videos of the camera's path to the photo library. */
 export function useMediaCapture(sceneViewRef: RefObject<View | null>): MediaCapture {
   const { t } = useTranslation('viewer');
@@ -41,7 +48,7 @@ export function useMediaCapture(sceneViewRef: RefObject<View | null>): MediaCapt
     const { signal } = abortControllerRef.current;
     setState({ status: 'busy' });
     const nextState = await task(signal).catch((error: unknown): CaptureState => ({
-      status: error instanceof StorageFullError ? 'storageFull' : 'failed',
+      status: classifyFailure(error, signal),
       retry: () => void runTask(task),
     }));
     if (!signal.aborted) setState(nextState);
