@@ -7,13 +7,13 @@ import { spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { ProgressIndicator } from './ProgressIndicator';
 
-interface LoadingStateProps {
+interface LoadingViewProps {
   message?: string;
   /** From 0 to 1. Without it, a spinner is displayed. */
   progress?: number;
 }
 
-export function LoadingView({ message, progress }: LoadingStateProps): ReactNode {
+export function LoadingView({ message, progress }: LoadingViewProps): ReactNode {
   const { t } = useTranslation();
   const label = message ?? t('loading');
   return (

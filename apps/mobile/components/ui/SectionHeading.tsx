@@ -5,12 +5,12 @@ import { spacing } from '@/constants/theme';
 
 import { MarqueeText } from './MarqueeText';
 
-interface SectionHeaderProps {
+interface SectionHeadingProps {
   title: string;
   trailing?: ReactNode;
 }
 
-export function SectionHeading({ title, trailing }: SectionHeaderProps): ReactNode {
+export function SectionHeading({ title, trailing }: SectionHeadingProps): ReactNode {
   return (
     <View style={styles.header}>
       <MarqueeText role="heading" variant="label" color="textSecondary">
