@@ -1,5 +1,5 @@
 import { expect, test } from './support/planEditor';
-import { createProject, getButton, tapButton } from './support/projects';
+import { createProject, getButton, importProject, tapButton } from './support/projects';
 
 test('acceptance 3: a parallel wall of equal length appears 3 m away', async ({ page, editor }) => {
   await createProject(page);
@@ -60,7 +60,7 @@ test('a second finger during a wall drag zooms and adds no wall', async ({ page,
 });
 
 test('one finger on empty space pans with Select', async ({ page, editor }) => {
-  await page.goto('/project/template-garden-house');
+  await importProject(page, 'test/fixtures/garden-house.json');
   const initialView = await editor.getView();
   await editor.dragPointer([1, -3], [7, -3]);
 
