@@ -1,6 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const appConfig = require('../apps/mobile/metro.config');
+
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('glb', 'wasm');
+config.resolver.assetExts = [...appConfig.resolver.assetExts, 'wasm'];
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;
