@@ -31,6 +31,19 @@ describe('findBundleViolations', () => {
     ]);
   });
 
+  it.each([
+    ['bed-side.glb', 'bedside.glb'],
+    ['oak.jpg', 'oak.webp'],
+  ])('rejects %s beside %s, which is the same Android resource', (...assetPaths) => {
+    expect(findBundleViolations([...VALID_SOURCE_PATHS, ...assetPaths])).toEqual([
+      expect.stringContaining('Android resource'),
+    ]);
+  });
+
+  it('accepts a model and an image with the same name', () => {
+    expect(findBundleViolations([...VALID_SOURCE_PATHS, 'bed.glb', 'bed.webp'])).toEqual([]);
+  });
+
   it('rejects an entry that imports another module before the polyfills', () => {
     const sourcePaths = VALID_SOURCE_PATHS.toSpliced(1, 0, 'apps/mobile/App.tsx');
 

@@ -12,6 +12,26 @@ function isDevelopmentPath(sourcePath: string): boolean {
   );
 }
 
+/** Returns the Android resource that an asset becomes, or null for another module. Its name has no hyphens. */
+function getResourceName(sourcePath: string): string | null {
+  const match = /^(.*)\.(glb|ttf|jpg|png|webp)$/.exec(sourcePath);
+  if (!match) return null;
+  const [, basePath, extension] = match;
+  const resourceType = ['glb', 'ttf'].includes(extension) ? 'raw' : 'drawable';
+  return `${resourceType}/${basePath.toLowerCase().replaceAll('/', '_').replace(/\W/g, '')}`;
+}
+
+function findResourceCollisions(sourcePaths: string[]): string[] {
+  const pathsByResource = new Map<string, string>();
+  return sourcePaths.flatMap((sourcePath) => {
+    const resourceName = getResourceName(sourcePath);
+    if (!resourceName) return [];
+    const otherPath = pathsByResource.get(resourceName);
+    pathsByResource.set(resourceName, sourcePath);
+    return otherPath ? [`gives ${otherPath} and ${sourcePath} the same Android resource name`] : [];
+  });
+}
+
 /** `sourcePaths` are the modules of a release bundle in load order, relative to the repository root. */
 export function findBundleViolations(sourcePaths: string[]): string[] {
   const violations = sourcePaths
@@ -28,5 +48,5 @@ export function findBundleViolations(sourcePaths: string[]): string[] {
   if (sourcePaths[sourcePaths.indexOf(ENTRY_PATH) + 1] !== POLYFILL_PATH) {
     violations.push(`does not load ${POLYFILL_PATH} as the first import of ${ENTRY_PATH}`);
   }
-  return violations;
+  return [...violations, ...findResourceCollisions(sourcePaths)];
 }
