@@ -97,12 +97,13 @@ export const barcelonaApartment: Template = {
   },
   site: { latitude: 41.4, longitude: 2.2, northAngle: 315 },
   furnishingStyle: 'rustic',
-  cover: { floorIndex: 0, heading: 118, pitch: -54, fillRatio: 1.02, sun: { azimuth: 130, altitude: 52 } },
+  cover: { floorIndex: 0, heading: 110, pitch: -62, fillRatio: 1, sun: { azimuth: 130, altitude: 52 } },
   buildProject(builder): void {
     const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' } });
     addRooms(floor);
     addOpenings(floor);
     furnishPatios(floor);
     builder.addPaving('pavers', { x: [-3, TERRACE[1] + 2], y: [-2, DEPTH + 4] });
+    builder.excludeFromBudget(['pavers']);
   },
 };

@@ -71,11 +71,12 @@ export const compactStudio: Template = {
   },
   site: { latitude: 55.7, longitude: 12.6 },
   furnishingStyle: 'scandinavian',
-  cover: { floorIndex: 0, heading: 72, pitch: -54, fillRatio: 0.98 },
+  cover: { floorIndex: 0, heading: 80, pitch: -68, fillRatio: 0.95 },
   buildProject(builder): void {
     const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' }, height: 2.5 });
     addRooms(floor);
     furnishBalcony(floor);
     builder.addPaving('pavers', { x: [-2, WIDTH + 2], y: [BALCONY.south - 2, DEPTH + 4] });
+    builder.excludeFromBudget(['pavers']);
   },
 };

@@ -129,7 +129,7 @@ export const fanApartment: Template = {
   },
   site: { latitude: 41.9, longitude: -87.6 },
   furnishingStyle: 'modern',
-  cover: { floorIndex: 0, heading: 90, pitch: -54, fillRatio: 1.02 },
+  cover: { floorIndex: 0, heading: 90, pitch: -63, fillRatio: 1.02 },
   buildProject(builder): void {
     const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' }, height: 2.6 });
     addRooms(floor);
@@ -137,5 +137,6 @@ export const fanApartment: Template = {
     builder.addPaving('pavers', {
       polygon: createRegularPolygon({ center: [0, -10], radius: 11, cornerCount: 32 }),
     });
+    builder.excludeFromBudget(['pavers']);
   },
 };

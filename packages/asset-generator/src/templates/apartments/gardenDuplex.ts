@@ -121,7 +121,7 @@ export const gardenDuplex: Template = {
   },
   site: { latitude: 52.5, longitude: 13.4 },
   furnishingStyle: 'scandinavian',
-  cover: { floorIndex: 1, heading: 52, pitch: -42, fillRatio: 1 },
+  cover: { floorIndex: 1, heading: 50, pitch: -42, focus: { target: [4.6, 2, 1.4], distance: 25.5 } },
   buildProject(builder): void {
     const lower = builder.addGroundFloor();
     const upper = builder.addFloor();

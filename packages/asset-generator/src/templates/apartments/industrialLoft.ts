@@ -103,7 +103,8 @@ function addMezzanine(mezzanine: FloorBuilder): void {
 
 function addYard(builder: TemplateBuilder, ground: FloorBuilder): void {
   builder.addPaving('cobblestone', { x: [-5, WIDTH + 6], y: [-8, DEPTH + 4] });
-  ground.addObjects('chimney-factory', { x: WIDTH + 2, y: 4, scale: 0.6 });
+  ground.addObjects('chimney-factory', { x: WIDTH + 2, y: 4, scale: 0.6, ...BRICK });
+  builder.excludeFromBudget(['cobblestone', 'chimney-factory']);
   ground.addObjects('garden-string-lights', { x: [3, 7.2], y: -4.2 });
   ground.addObjects('garden-table-picnic', { x: 3, y: -2.4 });
   ground.addObjects('garden-sofa-two-seat', { x: 7, y: -1.2 });

@@ -121,12 +121,13 @@ export const parisApartment: Template = {
   },
   site: { latitude: 48.9, longitude: 2.3 },
   furnishingStyle: 'classic',
-  cover: { floorIndex: 0, heading: 68, pitch: -54, fillRatio: 1.02 },
+  cover: { floorIndex: 0, heading: 68, pitch: -60, fillRatio: 1.08 },
   buildProject(builder): void {
     const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' }, height: 3 });
     addRooms(floor);
     addOpenings(floor);
     addFurniture(floor);
     builder.addPaving('cobblestone', { x: [-4, WIDTH + 3], y: [-4, DEPTH + 4] });
+    builder.excludeFromBudget(['cobblestone']);
   },
 };

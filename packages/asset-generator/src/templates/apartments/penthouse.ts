@@ -149,10 +149,10 @@ export const penthouse: Template = {
   furnishingStyle: 'modern',
   cover: {
     floorIndex: 0,
-    heading: 62,
-    pitch: -42,
-    fillRatio: 1.02,
-    sun: { azimuth: 235, altitude: 28 },
+    heading: 72,
+    pitch: -50,
+    focus: { target: [10.9, 5.7, 0.6], distance: 30 },
+    sun: { azimuth: 235, altitude: 42 },
     areLightsOn: true,
   },
   buildProject(builder): void {
@@ -161,5 +161,6 @@ export const penthouse: Template = {
     addOpenings(floor);
     furnishTerrace(floor);
     builder.addPaving('gravel', { x: [-2, WIDTH + 2], y: [-2, DEPTH + 4] });
+    builder.excludeFromBudget(['gravel']);
   },
 };

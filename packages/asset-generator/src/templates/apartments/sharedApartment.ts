@@ -85,5 +85,6 @@ export const sharedApartment: Template = {
     floor.addObjects('barbecue-kettle', { x: 2.3, y: -2.3 });
     floor.addObjects('bicycle-city', { x: [4, 4.8, 5.6, 6.4], y: 10.1 });
     builder.addPaving('brick-herringbone', { x: [-9, 9], y: [TERRACE_SOUTH - 2, COMMON_ROOM_DEPTH + 4] });
+    builder.excludeFromBudget(['brick-herringbone']);
   },
 };

@@ -6,6 +6,9 @@ const DEPTH = 9;
 const STORY_HEIGHT = 2.7;
 /** Distances from the ridge, which lies on x = 0. */
 const HALF_WIDTH = { loft: 1.7, ground: 3, roof: 4.5 };
+const WEST_SLOPE = [-HALF_WIDTH.roof, -HALF_WIDTH.loft] as const;
+const LOFT = [-HALF_WIDTH.loft, HALF_WIDTH.loft] as const;
+const EAST_SLOPE = [HALF_WIDTH.loft, HALF_WIDTH.roof] as const;
 const BATHROOM = { east: -0.4, south: 6.6 };
 const EAVE_HEIGHT = 0.15;
 const ROOF = {
@@ -61,17 +64,16 @@ function addGroundFloor(ground: FloorBuilder): void {
 }
 
 function addLoft(loft: FloorBuilder): void {
-  const x = [-HALF_WIDTH.loft, HALF_WIDTH.loft] as const;
   loft.addRooms({
     ...SHELL,
     rooms: [
       {
         kind: 'bedroom',
-        x,
+        x: LOFT,
         y: [0, DEPTH],
         zones: [
-          { type: 'bedroom', x, y: [0, 4] },
-          { type: 'office', x, y: [6.4, DEPTH] },
+          { type: 'bedroom', x: LOFT, y: [0, 4] },
+          { type: 'office', x: LOFT, y: [6.4, DEPTH] },
         ],
       },
     ],
@@ -82,9 +84,9 @@ function addLoft(loft: FloorBuilder): void {
 
 function addRoofs(ground: FloorBuilder, loft: FloorBuilder): void {
   const lowerSlope = { ...ROOF, type: 'modern', baseHeight: EAVE_HEIGHT } as const;
-  ground.addRoof({ ...lowerSlope, x: [-HALF_WIDTH.roof, -HALF_WIDTH.loft], direction: 180 });
-  ground.addRoof({ ...lowerSlope, x: [HALF_WIDTH.loft, HALF_WIDTH.roof], direction: 0 });
-  loft.addRoof({ ...ROOF, type: 'gable', x: [-HALF_WIDTH.loft, HALF_WIDTH.loft], direction: 0 });
+  ground.addRoof({ ...lowerSlope, x: WEST_SLOPE, direction: 180 });
+  ground.addRoof({ ...lowerSlope, x: EAST_SLOPE, direction: 0 });
+  loft.addRoof({ ...ROOF, type: 'gable', x: LOFT, direction: 0 });
   ground.addObjects('chimney-steel-flue', { x: 2.5, y: 2, z: 3.4, size: { height: 3 } });
 }
 

@@ -72,6 +72,7 @@ function addCamp(builder: TemplateBuilder, ground: FloorBuilder): void {
   builder.addPaving('sand', {
     polygon: createRegularPolygon({ center: [6, 0], radius: 400, cornerCount: 24 }),
   });
+  builder.excludeFromBudget(['sand']);
   builder.addPaving('deck-boards', { x: [1.5, BEDROOM_WING[0]], y: [-4.6, 0] });
   ground.addObjects('butterfly-chair', { x: [7, 8.4], y: -2.6 });
   ground.addObjects('fire-bowl', { x: 7.7, y: -3.9 });
@@ -108,7 +109,7 @@ export const containerCabin: Template = {
   },
   site: { latitude: -24.5, longitude: 15.8, northAngle: 180 },
   furnishingStyle: 'industrial',
-  cover: { heading: 62, pitch: -13, focus: { target: [5.6, -1, 1.5], distance: 20 } },
+  cover: { heading: 62, pitch: -13, focus: { target: [5, -1, 1.9], distance: 21 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: CONTAINER.height });
     addContainers(ground);

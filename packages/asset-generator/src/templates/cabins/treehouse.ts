@@ -96,7 +96,7 @@ function addClearing(builder: TemplateBuilder, ground: FloorBuilder): void {
     width: 1.2,
   });
   ground.addObjects('swing-nest', { x: -6.6, y: -4, rotation: 20 });
-  ground.addObjects('fire-pit-stone', { x: 1, y: -7 });
+  ground.addObjects('garden-table-picnic', { x: -3, y: -4.6 });
   ground.addPlants('garden-fern', {
     points: [
       [-3, -2],
@@ -127,7 +127,7 @@ export const treehouse: Template = {
   cover: {
     heading: 104,
     pitch: -5,
-    focus: { target: [0, 0, 6], distance: 26 },
+    focus: { target: [0, 0, 5.7], distance: 27 },
     sun: { azimuth: 185, altitude: 22 },
   },
   buildProject(builder): void {

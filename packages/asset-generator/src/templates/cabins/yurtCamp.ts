@@ -50,7 +50,7 @@ function addYurts(ground: FloorBuilder): void {
   });
   for (const yurt of [MAIN_YURT, BATH_YURT]) {
     ground.addOpenings('door-arched', { points: getSideCenters(yurt, [270]), width: 0.9, height: 2.05 });
-    ground.addObjects('ceiling-light', { points: [yurt.center] });
+    ground.addObjects('ceiling-light', { x: yurt.center[0], y: yurt.center[1] - 1 });
   }
   ground.addOpenings('window-cottage', {
     points: getSideCenters(MAIN_YURT, [45, 135, 225, 315]),
@@ -74,7 +74,7 @@ function addYurts(ground: FloorBuilder): void {
 }
 
 function furnishYurts(ground: FloorBuilder): void {
-  ground.addObjects('wood-stove-round', { points: [MAIN_YURT.center] });
+  ground.addObjects('wood-stove-round', { points: [MAIN_YURT.center], size: { height: WALL_HEIGHT } });
   ground.addObjects('bed-double', { x: 0, y: 2.7, materialId: 'paint-burgundy' });
   ground.addObjects('nightstand-classic', { x: [-1.25, 1.25], y: 3.2 });
   ground.addObjects('table-lamp', { x: [-1.25, 1.25], y: 3.2 });
@@ -110,7 +110,6 @@ function addMeadow(builder: TemplateBuilder, ground: FloorBuilder): void {
     points: [
       [10.4, -2],
       [11.4, -0.6],
-      [4.4, -3],
     ],
   });
   ground.addPlants('tree-poplar', { x: [-16, -11, -6, 8, 13], y: 22, scale: 0.7 });
@@ -126,8 +125,8 @@ export const yurtCamp: Template = {
   site: { latitude: 42.2, longitude: 77.3 },
   cover: {
     heading: 98,
-    pitch: -12,
-    focus: { target: [2.2, -2, 1.7], distance: 20 },
+    pitch: -9,
+    focus: { target: [2.2, -2, 2.3], distance: 20 },
     sun: { azimuth: 225, altitude: 24 },
   },
   buildProject(builder): void {

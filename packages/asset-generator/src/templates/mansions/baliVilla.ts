@@ -135,7 +135,13 @@ export const baliVilla: Template = {
   },
   site: { latitude: -8.5, longitude: 115.3 },
   furnishingStyle: 'rustic',
-  cover: { heading: 108, pitch: -20, focus: { target: [0.6, 4, 1.8], distance: 41 } },
+  cover: {
+    heading: 108,
+    pitch: -12,
+    focus: { target: [1, 4, 3], distance: 38 },
+    sun: { azimuth: 160, altitude: 20 },
+    areLightsOn: true,
+  },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: WALL_HEIGHT });
     addPavilions(ground);

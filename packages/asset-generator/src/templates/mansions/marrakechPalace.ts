@@ -1,6 +1,12 @@
 import type { Point } from '@atrio/engine';
 
-import type { FloorBuilder, RoomPlan, Template, TemplateBuilder } from '../kit';
+import {
+  createRegularPolygon,
+  type FloorBuilder,
+  type RoomPlan,
+  type Template,
+  type TemplateBuilder,
+} from '../kit';
 
 const STORY_HEIGHT = 3.4;
 const HALF_WIDTH = 13;
@@ -144,6 +150,10 @@ function addRoofs(upper: FloorBuilder): void {
 }
 
 function addCourt(builder: TemplateBuilder, ground: FloorBuilder): void {
+  builder.addPaving('sand', {
+    polygon: createRegularPolygon({ center: [0, 0], radius: 400, cornerCount: 24 }),
+  });
+  builder.excludeFromBudget(['sand']);
   builder.addPaving('flagstone', { x: COURT.x, y: [-9, COURT.y[1]] });
   ground.addRun('arcade-moorish', {
     path: [
@@ -155,7 +165,7 @@ function addCourt(builder: TemplateBuilder, ground: FloorBuilder): void {
   ground.addObjects('pond-reflecting', { x: 0, y: 0, rotation: 90, size: { width: 14, depth: 4 } });
   ground.addObjects('candle-lantern', { x: [-2.6, 2.6], y: [-6, -2, 2, 6], scale: 1.8 });
   ground.addPlants('tree-orange', { x: [-4.9, 4.9], y: [-6, 0.5], scale: 0.8 });
-  ground.addPlants('shrub-rose', { x: [-12, -10.25, -8.5, 8.5, 10.25, 12], y: -1.4 });
+  ground.addPlants('garden-agave', { x: [-12, -10.25, -8.5, 8.5, 10.25, 12], y: -1.4 });
   ground.addPlants('palm-date', {
     points: [
       [-17, 3],

@@ -155,7 +155,7 @@ export const palladianVilla: Template = {
   },
   site: { latitude: 45.5, longitude: 11.6 },
   furnishingStyle: 'classic',
-  cover: { heading: 102, pitch: -13, focus: { target: [0.6, 2, 4.6], distance: 47 } },
+  cover: { heading: 102, pitch: -10, focus: { target: [0.6, 2, 5], distance: 44 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: STORY_HEIGHT });
     const upper = builder.addFloor();

@@ -146,7 +146,7 @@ function addRoofsAndPorch(ground: FloorBuilder, upper: FloorBuilder): void {
   const porchHeight = 2.8;
   upper.coverWithRoof({ type: 'gable', materialId: 'slate', pitch: 42, overhang: 0.4 });
   upper.addObjects('dormer-gable', { x: 6.6, y: 2, z: STORY_HEIGHT + 0.6 });
-  upper.addObjects('chimney-tudor', { x: [3, 13], y: PARLOR_NORTH, z: STORY_HEIGHT + 4.2 });
+  upper.addObjects('chimney-tudor', { x: [4.2, 10.8], y: PARLOR_NORTH, z: STORY_HEIGHT + 3.5, rotation: 90 });
   ground.coverWithRoof({ type: 'hip', materialId: 'copper-patina', pitch: 28, overhang: 0.3 });
   ground.addRoof({
     ...porch,
@@ -207,7 +207,7 @@ export const victorianMansion: Template = {
   id: 'victorian-mansion',
   name: { en: 'Victorian mansion', es: 'Mansión victoriana' },
   description: {
-    en: 'Red brick, steep slate gables and a conservatory full of palms. A spiral stair climbs from the main bedroom to the top of the turret.',
+    en: 'Red brick, steep slate roofs and a conservatory full of palms. A spiral stair climbs from the main bedroom to the top of the turret.',
     es: 'Ladrillo rojo, empinados tejados de pizarra y un jardín de invierno con palmeras. Una escalera de caracol sube del dormitorio principal al torreón.',
   },
   site: { latitude: 42.4, longitude: -71.1 },
