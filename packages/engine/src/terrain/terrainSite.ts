@@ -64,8 +64,7 @@ const getObjectCorners = memoizeByReference((objects: Project['objects']) =>
 );
 
 function getSiteBounds({ walls, objects, terrainFeatures }: Project): Bounds {
-  const contentBounds = getBounds([
-    [0, 0],
+  const points = [
     ...walls.map(getWallStart),
     ...walls.map(getWallEnd),
     ...getObjectCorners(objects),
@@ -73,7 +72,8 @@ function getSiteBounds({ walls, objects, terrainFeatures }: Project): Bounds {
     ...getReliefs(terrainFeatures).flatMap(({ grid }) =>
       getBoundsCorners(expandBounds(grid.bounds, grid.step)),
     ),
-  ]);
+  ];
+  const contentBounds = getBounds(points.length > 0 ? points : [[0, 0]]);
   const { minX, minY, maxX, maxY } = expandBounds(contentBounds, SITE_MARGIN);
   return {
     minX: roundToStep(minX, SITE_STEP),

@@ -22,7 +22,7 @@ export function getWallEnd(wall: WallAxis): Point {
   return [wall.x2, wall.y2];
 }
 
-export function getWallSegment(wall: Wall): Segment {
+export function getWallSegment(wall: WallAxis): Segment {
   return [getWallStart(wall), getWallEnd(wall)];
 }
 
