@@ -19,7 +19,6 @@ const REACT_NATIVE_PACKAGES = [
   '@react-native',
   '@shopify',
   'expo',
-  'immer',
   'react-native',
   'standard-navigation',
 ];
