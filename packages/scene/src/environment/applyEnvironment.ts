@@ -88,6 +88,7 @@ function applySeason(uniforms: SceneUniforms, season: Season): void {
     setHue(uniforms.foliageHues.value[index], hue, style.foliageBrightness),
   );
   uniforms.foliageHueRatio.value = style.foliageHueRatio;
+  uniforms.blossomHueRatio.value = season === 'spring' ? 0 : style.foliageHueRatio;
 }
 
 function getLandColor(uniforms: SceneUniforms, weather: Weather): Color {

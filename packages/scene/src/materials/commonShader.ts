@@ -19,6 +19,7 @@ uniform vec3 grassHue;
 uniform float grassHueRatio;
 uniform vec3 foliageHues[2];
 uniform float foliageHueRatio;
+uniform float blossomHueRatio;
 
 const float NOISE_SIZE = ${NOISE_SIZE}.0;
 

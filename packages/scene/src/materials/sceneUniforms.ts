@@ -36,4 +36,6 @@ export class SceneUniforms {
   readonly grassHueRatio = new Uniform(0);
   readonly foliageHues = new Uniform([new Color(), new Color()]);
   readonly foliageHueRatio = new Uniform(0);
+  /** Replaces `foliageHueRatio` for foliage that is more red than green, such as blossom. */
+  readonly blossomHueRatio = new Uniform(0);
 }

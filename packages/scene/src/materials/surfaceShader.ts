@@ -114,7 +114,8 @@ vec4 fineNoise = sampleNoise(noisePosition * 1.13);
 
 #ifdef SURFACE_DECIDUOUS
   float hueBlend = smoothstep(0.3, 0.7, 0.7 * coarseNoise.g + 0.3 * fineNoise.g);
-  diffuseColor.rgb = replaceHue(diffuseColor.rgb, mix(foliageHues[0], foliageHues[1], hueBlend), foliageHueRatio);
+  float seasonHueRatio = diffuseColor.r > diffuseColor.g ? blossomHueRatio : foliageHueRatio;
+  diffuseColor.rgb = replaceHue(diffuseColor.rgb, mix(foliageHues[0], foliageHues[1], hueBlend), seasonHueRatio);
 #endif
 
 float surfaceGloss = glossiness;
