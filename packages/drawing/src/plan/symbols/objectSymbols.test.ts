@@ -56,6 +56,16 @@ it.each([
   expect(drawRaisedObjects({ ...room, objects }, GROUND_FLOOR_ID, OPTIONS)[0]).toMatchObject(expected);
 });
 
+it.each(['canopy-cantilever', 'roof-pagoda-tier', 'entablature-doric', 'pediment-greek'])(
+  'draws a %s dashed although its base is below the ceiling',
+  (catalogId) => {
+    const objects = [buildPlacedObject(catalogId)];
+    expect(drawRaisedObjects({ ...room, objects }, GROUND_FLOOR_ID, OPTIONS)[0]).toMatchObject({
+      isDashed: true,
+    });
+  },
+);
+
 it('omits small details at a distant zoom', () => {
   const objects = [buildPlacedObject('kitchen-hob-gas')];
   expect(drawSymbols(objects, { textSize: 2 }).length).toBeLessThan(

@@ -31,6 +31,9 @@ const RUG_BORDER_RATIO = 0.9;
 const PLACEHOLDER_TEXT_RATIO = 0.8;
 const MAX_PLACEHOLDER_TEXT_LENGTH = 40;
 
+/** These cover what is under them at any `z`, so a filled symbol would hide stands, columns and furniture. */
+const ROOF_KINDS = new Set(['stadium-canopy', 'pagoda-roof', 'entablature', 'pediment']);
+
 const CATEGORY_FILLS: Partial<Record<CatalogCategory, Fill>> = {
   vegetation: { materialId: 'grass' },
   pools: { materialId: 'mosaic-blue' },
@@ -61,6 +64,10 @@ function getRugBorders({ regions }: PlanSymbol): Point[][] {
 
 function isRug(catalogId: string): boolean {
   return findCatalogItem(catalogId)?.kind === 'rug';
+}
+
+function isRoofPiece(catalogId: string): boolean {
+  return ROOF_KINDS.has(findCatalogItem(catalogId)?.kind ?? '');
 }
 
 function isOverhead({ catalogId, z }: PlacedObject): boolean {
@@ -177,7 +184,8 @@ export function drawRaisedObjects(project: Project, floorId: string, options: Sy
   const { height } = getFloor(project, floorId);
   const { footprint } = getFloorGeometry(project, floorId);
   const isOnRoof: RoofTest = (object) =>
-    object.z >= height && intersectShapes([getObjectOutline(object)], footprint).length > 0;
+    isRoofPiece(object.catalogId) ||
+    (object.z >= height && intersectShapes([getObjectOutline(object)], footprint).length > 0);
   return drawSymbols(raisedObjects, options, isOnRoof);
 }
 
