@@ -107,6 +107,7 @@ function addPalace(ground: FloorBuilder): void {
     y: PALACE.south,
     ...WINDOW,
   });
+  ground.addOpenings('window-arched', { x: mirrorValue(COURT.x), y: [-6.5, -5, 5, 6.5], ...WINDOW });
   ground.addObjects('pond-reflecting', { x: 0, y: 0, rotation: 90, size: { width: 15 } });
   for (const side of [-1, 1]) {
     ground.addRun('arcade-moorish', {
@@ -159,8 +160,10 @@ function addTower([ground, first, second, terrace]: FloorBuilder[]): void {
       width: 1.6,
       materialId: 'terracotta-tile',
     });
+    floor.addObjects('candle-lantern', { x: x - 1, y: north - 1, scale: 2 });
     for (const seatingX of mirrorValue(4)) addSeating(floor, [seatingX, 16.5]);
   }
+  first.addObjects('bed-canopy', { x: 0, y: stairWallY - 1.3 });
   for (const floor of [first, second])
     floor.addOpenings('window-arched', { x: [-4, -0.75, 0.75, 4], y: south, ...WINDOW });
 }
@@ -203,6 +206,7 @@ function addOasis(builder: TemplateBuilder, ground: FloorBuilder): void {
   ground.addPlants('tree-orange', { x: [-14, -9.5, -5, 5, 9.5, 14], y: -23 });
   ground.addPlants('palm-date', { x: mirrorValue(22), y: [-10, 0, 10], scale: 1.2 });
   scatterPlants(ground, 'palm-date', { radii: [42, 66], angles: [-45, 215], count: 24, scale: 1.3 });
+  builder.excludeFromBudget(['sand']);
 }
 
 export const alcazar: Template = {

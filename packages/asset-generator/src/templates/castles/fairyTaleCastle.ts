@@ -53,7 +53,7 @@ const STATE_ROOMS: RoomPlan[][] = [
       wallPaintId: 'paint-navy',
       selection: { doubleBed: 'bed-canopy' },
     },
-    { kind: 'office', ...EAST_ROOM, wallPaintId: 'paint-forest' },
+    { kind: 'other', name: { en: 'Library', es: 'Biblioteca' }, ...EAST_ROOM, wallPaintId: 'paint-forest' },
   ],
   [
     { kind: 'other', name: { en: 'Singers’ hall', es: 'Sala de los cantores' }, ...WEST_ROOM },
@@ -85,12 +85,20 @@ function addStory(floor: FloorBuilder, index: number): void {
   floor.addObjects('suit-of-armor', { x: [6.35, 9, 11.65], y: 5.2 });
 }
 
-function addFurniture([ground, first, , top]: FloorBuilder[]): void {
+function addFurniture([ground, first, second, top]: FloorBuilder[]): void {
   addBanquetTable(ground, [-14, 1]);
   ground.addObjects('suit-of-armor', { x: -9.3, y: [0, 2, 4], rotation: 90 });
   ground.addObjects('suit-of-armor', { x: -2.7, y: [0, 2, 4], rotation: 270 });
   ground.addObjects('chandelier-classic', { x: [-14, -6], y: 0.5, scale: 2 });
   addThrone(first, [-14, DEPTH[1] - 0.3]);
+  second.addObjects('bookcase-library', { x: -9.6, y: [-0.2, 2.1, 4.4], rotation: 90 });
+  second.addObjects('bookcase-library', { x: -2.4, y: [-0.2, 2.1, 4.4], rotation: 270 });
+  second.addObjects('chess-table', { x: -6, y: 2 });
+  second.addObjects('armchair-wingback', { x: -6, y: 3 });
+  second.addObjects('armchair-wingback', { x: -6, y: 1, rotation: 180 });
+  second.addObjects('chandelier-classic', { x: -6, y: 2, scale: 2 });
+  second.addObjects('rug-medallion', { x: [-14, -6], y: 0.6, scale: 1.6 });
+  second.addObjects('chaise-longue', { x: -14, y: 0.6 });
   top.addObjects('piano-grand', { x: -15, y: 3.8 });
   top.addObjects('harp', { x: -12.4, y: 3.8 });
   top.addObjects('pew', { x: [-15.8, -12.4], y: [-0.8, 0.7], rotation: 180 });
@@ -118,6 +126,13 @@ function addTowers(ground: FloorBuilder, top: FloorBuilder): void {
   });
 }
 
+function addWoods(ground: FloorBuilder): void {
+  scatterPlants(ground, 'boulders', { radii: [21, 34], angles: [170, 325], count: 12, scale: 2.4 });
+  scatterPlants(ground, 'tree-spruce', { radii: [27, 44], angles: [15, 225], count: 34, scale: 1.3 });
+  scatterPlants(ground, 'tree-spruce', { radii: [36, 60], angles: [225, 345], count: 16 });
+  scatterPlants(ground, 'tree-maple', { radii: [27, 40], angles: [15, 340], count: 20 });
+}
+
 export const fairyTaleCastle: Template = {
   id: 'fairy-tale-castle',
   name: { en: 'Fairy-tale castle', es: 'Castillo de cuento' },
@@ -129,9 +144,9 @@ export const fairyTaleCastle: Template = {
   furnishingStyle: 'classic',
   cover: {
     heading: 108,
-    pitch: -7,
+    pitch: -2,
     season: 'autumn',
-    focus: { target: [0, 0, HILL_HEIGHT + 16], distance: 98 },
+    focus: { target: [0, 0, HILL_HEIGHT + 17], distance: 88 },
     sun: { azimuth: 200, altitude: 30 },
   },
   buildProject(builder): void {
@@ -146,8 +161,7 @@ export const fairyTaleCastle: Template = {
     first.coverWithRoof({ type: 'gable', materialId: 'copper-patina', pitch: 48, gutters: false });
     addFurniture(floors);
     addTowers(ground, top);
-    scatterPlants(ground, 'boulders', { radii: [25, 33], angles: [170, 325], count: 16, scale: 3.2 });
-    scatterPlants(ground, 'tree-spruce', { radii: [33, 62], angles: [10, 335], count: 44 });
-    scatterPlants(ground, 'tree-maple', { radii: [33, 55], angles: [10, 335], count: 16 });
+    addWoods(ground);
+    builder.excludeFromBudget(['earthwork-fill', 'boulders']);
   },
 };

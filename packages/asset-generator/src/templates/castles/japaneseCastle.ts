@@ -19,6 +19,8 @@ const OUTER_WALL_HEIGHT = 3.4;
 const EAVE = { z: 2.8, overhang: 2.6 };
 /** Half widths of the stories. The core of each story carries the outer walls of the next. */
 const EXTENTS = { ground: 11.3, middle: 8.3, top: 5.3 };
+/** Half the width of the opening in a roof tier, relative to the width of the tier. */
+const HALL_EXTENT_RATIO = 0.168;
 const PLASTER: WallStyle = { materialId: 'stucco-white', thickness: 0.4 };
 const TIMBER_ROOM = { kind: 'other', floorMaterialId: 'walnut-boards', wallPaintId: 'cedar' } as const;
 
@@ -45,6 +47,21 @@ function addOuterWalls(floor: FloorBuilder, extent: number): void {
   });
 }
 
+/** Adds the tall central room, which rises through the opening in the roof. */
+function addHall(floor: FloorBuilder, extent: number, name: LocalizedText): void {
+  const tableXs = mirrorValue(2.5);
+  floor.addWalls({ materialId: 'cedar', path: getSidePoints(extent, [-extent]), isClosed: true });
+  floor.describeRoom([0, 0], { ...TIMBER_ROOM, name, floorMaterialId: 'ash-boards' });
+  floor.addOpenings('door-doorway', {
+    points: getSidePoints(extent, [0]),
+    width: 2 * extent - 0.8,
+    height: 2.5,
+  });
+  floor.addStair({ shape: 'U', x: 0.6, y: -2.4, width: 1.2, materialId: 'walnut-boards' });
+  floor.addObjects('coffee-table', { x: tableXs, y: 0, rotation: 90 });
+  floor.addObjects('floor-cushions', { x: tableXs, y: mirrorValue(1.2) });
+}
+
 function addLowerStory(
   floor: FloorBuilder,
   { extent, coreExtent, name }: { extent: number; coreExtent: number; name: LocalizedText },
@@ -52,18 +69,14 @@ function addLowerStory(
   const roofWidth = 2 * (extent + EAVE.overhang);
   addOuterWalls(floor, extent);
   addSquareWalls(floor, coreExtent, STORY_HEIGHT);
-  floor.describeRoom([0, 0], {
-    kind: 'other',
-    name,
-    floorMaterialId: 'ash-boards',
-    wallPaintId: 'paint-linen',
-  });
+  addHall(floor, HALL_EXTENT_RATIO * roofWidth, name);
+  floor.describeRoom([0, coreExtent - 0.6], { ...TIMBER_ROOM, name: { en: 'Aisle', es: 'Corredor' } });
   floor.describeRoom([0, extent - 1], {
     ...TIMBER_ROOM,
     name: { en: 'Guards’ gallery', es: 'Galería de guardia' },
   });
   floor.addOpenings('door-doorway', { points: getSidePoints(coreExtent, [0]), width: 2.4, height: 2.3 });
-  floor.addStair({ shape: 'U', x: 0.6, y: -2.4, width: 1.2, materialId: 'walnut-boards' });
+
   floor.addObjects('roof-pagoda-tier', {
     x: 0,
     y: 0,
@@ -73,13 +86,13 @@ function addLowerStory(
   addRadialObjects(floor, 'roof-hip-and-gable', {
     count: SIDE_COUNT,
     x: 0,
-    y: -coreExtent - 1.4,
+    y: -coreExtent - 1.6,
     z: EAVE.z + 0.15,
-    size: { width: 12, depth: 7, height: 3 },
+    size: { width: 12, depth: 6, height: 3 },
   });
+  addRadialObjects(floor, 'floor-lamp-paper', { count: SIDE_COUNT, x: extent - 0.7, y: extent - 0.7 });
   floor.addObjects('folding-screen', { x: mirrorValue(3.2), y: coreExtent - 0.6 });
-  floor.addObjects('coffee-table', { x: mirrorValue(3.2), y: coreExtent - 2.6 });
-  floor.addObjects('floor-cushions', { x: mirrorValue(3.2), y: [coreExtent - 1.6, coreExtent - 3.6] });
+
   addRadialObjects(floor, 'floor-lamp-paper', {
     count: SIDE_COUNT,
     x: coreExtent - 0.7,
@@ -123,7 +136,7 @@ export const japaneseCastle: Template = {
     es: 'Una torre blanca de tres niveles sobre un talud de piedra, entre cerezos. Las galerías de guardia rodean las salas y la escalera termina en un mirador.',
   },
   site: { latitude: 34.8, longitude: 134.7 },
-  cover: { heading: 62, pitch: -11, season: 'spring', focus: { target: [0, -3, 10], distance: 80 } },
+  cover: { heading: 62, pitch: -9, season: 'spring', focus: { target: [0, -3, 10], distance: 74 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ elevation: FLOOR_ELEVATION, height: STORY_HEIGHT });
     const middle = builder.addFloor();

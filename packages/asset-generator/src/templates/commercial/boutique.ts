@@ -39,7 +39,13 @@ function addShop(ground: FloorBuilder): void {
   const shopWindow = { width: 2.6, height: 3, sill: 0.25 };
   addStory(
     ground,
-    { kind: 'other', name: { en: 'Shop', es: 'Tienda' }, ...SALES_FLOOR, floorMaterialId: 'terrazzo' },
+    {
+      kind: 'other',
+      name: { en: 'Shop', es: 'Tienda' },
+      ...SALES_FLOOR,
+      floorMaterialId: 'terrazzo',
+      wallPaintId: 'paint-sage',
+    },
     'limestone',
   );
   ground.addOpenings('door-french', { x: AXIS_X, y: 0, width: 1.8, height: 2.7 });
@@ -151,5 +157,6 @@ export const boutique: Template = {
     addShop(ground);
     addAtelier(upper);
     addStreet(builder, ground);
+    builder.excludeFromBudget(['flagstone', 'street-section']);
   },
 };

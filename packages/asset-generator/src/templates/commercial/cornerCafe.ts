@@ -148,5 +148,6 @@ export const cornerCafe: Template = {
     addBuilding(ground);
     addFurniture(ground);
     addTerrace(builder, ground);
+    builder.excludeFromBudget(['pavers', 'cobblestone']);
   },
 };

@@ -184,7 +184,8 @@ function addForecourt(builder: TemplateBuilder, ground: FloorBuilder): void {
   builder.addPaving('pavers', { x: [-3, 27], y: [-7, DEPTH + 2] });
   builder.addPaving('asphalt', { x: [27, 40], y: [-30, DEPTH + 2] });
   ground.addObjects('parking-bays', { x: 30, y: 8, rotation: 90 });
-  ground.addObjects('car-hatchback', { x: 30.2, y: [4.2, 9.3], rotation: 270 });
+  ground.addObjects('car-hatchback', { x: 30.2, y: 4.2, rotation: 270 });
+  ground.addObjects('car-sedan', { x: 30.2, y: 9.3, rotation: 270 });
   ground.addObjects('pond-reflecting', { x: 5, y: -3.6, size: { width: 12, depth: 3 } });
   ground.addObjects('bicycle-city', { x: [20, 21, 22], y: -2 });
   ground.addPlants('tree-birch', {

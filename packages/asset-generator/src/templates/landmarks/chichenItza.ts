@@ -84,6 +84,7 @@ function addPlaza(builder: TemplateBuilder, plaza: FloorBuilder): void {
   scatterPlants(plaza, 'tree-oak', { ...jungle, count: 46, scale: 1.6 });
   scatterPlants(plaza, 'tree-acacia', { ...jungle, count: 30, scale: 2 });
   scatterPlants(plaza, 'palm-coconut', { ...jungle, radii: [72, 82], count: 18, scale: 1.3 });
+  builder.excludeFromBudget(['sand']);
 }
 
 export const chichenItza: Template = {
@@ -96,7 +97,7 @@ export const chichenItza: Template = {
   site: { latitude: 20.7, longitude: -88.6, northAngle: 160 },
   cover: {
     heading: 120,
-    pitch: -8,
+    pitch: -5,
     focus: { target: [0, 0, 11], distance: 108 },
     sun: { azimuth: 205, altitude: 38 },
   },

@@ -33,27 +33,28 @@ function addPodiumWalls(arena: FloorBuilder): void {
 }
 
 function addSurroundings(builder: TemplateBuilder, arena: FloorBuilder): void {
-  const archOfConstantine = { x: -122, y: -52, size: { width: 25.9, depth: 7.4, height: 21 } };
+  const archOfConstantine = { x: -112, y: -62, rotation: 300, size: { width: 25.9, depth: 7.4, height: 21 } };
   builder.addPaving('cobblestone', {
     polygon: getEllipsePoints(PIAZZA, spaceEvenly({ from: 0, to: 351, count: 40 })),
   });
-  builder.addPaving('cobblestone', { x: [-137, -107], y: [-170, 10] });
+  builder.addPath('cobblestone', {
+    path: [
+      [-86, -47],
+      [-190, -107],
+    ],
+    width: 32,
+  });
   arena.addObjects('gateway-triumphal-triple', archOfConstantine);
   arena.addRun('arcade-aqueduct', {
     path: [
-      [-100, -160],
-      [-16, -160],
+      [124, -76],
+      [124, 8],
     ],
   });
-  arena.addRun('colonnade-straight', {
-    path: [
-      [-146, -20],
-      [-146, 40],
-    ],
-    scale: 2,
-  });
-  scatterPlants(arena, 'tree-stone-pine', { radii: [130, 190], angles: [-30, 160], count: 40, scale: 1.7 });
+
+  scatterPlants(arena, 'tree-stone-pine', { radii: [146, 195], angles: [-70, 130], count: 40, scale: 1.7 });
   scatterPlants(arena, 'tree-cypress', { radii: [116, 128], angles: [235, 310], count: 12, scale: 1.6 });
+  builder.excludeFromBudget(['cobblestone', 'gateway-triumphal-triple', 'arcade-aqueduct']);
 }
 
 export const colosseum: Template = {
@@ -65,10 +66,10 @@ export const colosseum: Template = {
   },
   site: { latitude: 41.9, longitude: 12.5 },
   cover: {
-    heading: 165,
-    pitch: -19,
-    focus: { target: [8, -4, 12], distance: 255 },
-    sun: { azimuth: 115, altitude: 34 },
+    heading: 14,
+    pitch: -16,
+    focus: { target: [-30, -8, 13], distance: 232 },
+    sun: { azimuth: 225, altitude: 34 },
   },
   buildProject(builder): void {
     const arena = builder.addGroundFloor({ name: { en: 'Arena', es: 'Arena' }, height: 10.5 });

@@ -118,6 +118,7 @@ function addPiazza(builder: TemplateBuilder, temple: FloorBuilder): void {
     scale: 1.5,
   });
   scatterPlants(temple, 'tree-stone-pine', { radii: [60, 95], angles: [-10, 215], count: 20, scale: 1.6 });
+  builder.excludeFromBudget(['cobblestone']);
 }
 
 export const pantheon: Template = {
@@ -130,8 +131,8 @@ export const pantheon: Template = {
   site: { latitude: 41.9, longitude: 12.5, northAngle: 180 },
   cover: {
     heading: 122,
-    pitch: -11,
-    focus: { target: [0, -22, 17], distance: 118 },
+    pitch: -9,
+    focus: { target: [0, -24, 15.5], distance: 122 },
     sun: { azimuth: 185, altitude: 36 },
   },
   buildProject(builder): void {

@@ -93,13 +93,13 @@ function addPeristyle(temple: FloorBuilder): void {
 }
 
 function addAcropolis(builder: TemplateBuilder, temple: FloorBuilder): void {
-  addPlateau(builder, { x: mirrorValue(34), y: mirrorValue(56) }, HILL_HEIGHT);
   builder.addPaving('flagstone', { x: mirrorValue(26), y: mirrorValue(49) });
   temple.addObjects('stand-greek-theater', { x: -76, y: -20, rotation: 270 });
   temple.addPlants('tree-olive', { x: mirrorValue(31), y: [-12, 8, 26, 44] });
   temple.addPlants('tree-cypress', { x: -30, y: [-44, -38, -31, -22], scale: 1.3 });
   scatterPlants(temple, 'boulders', { radii: [58, 70], count: 34, scale: 2.6, materialId: 'limestone' });
   scatterPlants(temple, 'tree-olive', { radii: [92, 120], count: 22, scale: 1.4 });
+  builder.excludeFromBudget(['earthwork-fill', 'boulders', 'stand-greek-theater']);
 }
 
 export const parthenon: Template = {
@@ -111,10 +111,10 @@ export const parthenon: Template = {
   },
   site: { latitude: 38, longitude: 23.7, northAngle: 90 },
   cover: {
-    heading: 122,
-    pitch: -8,
-    focus: { target: [2, -14, HILL_HEIGHT + 7], distance: 88 },
-    sun: { azimuth: 200, altitude: 28 },
+    heading: 124,
+    pitch: -4,
+    focus: { target: [2, -13, HILL_HEIGHT + 8], distance: 90 },
+    sun: { azimuth: 115, altitude: 26 },
   },
   buildProject(builder): void {
     const temple = builder.addGroundFloor({
@@ -122,6 +122,7 @@ export const parthenon: Template = {
       elevation: HILL_HEIGHT - GROUND_Z,
       height: 13,
     });
+    addPlateau(builder, { x: mirrorValue(34), y: mirrorValue(56) }, HILL_HEIGHT);
     addCella(temple);
     addInterior(temple);
     addPeristyle(temple);

@@ -66,10 +66,10 @@ export const athleticsStadium: Template = {
   },
   site: { latitude: 48.2, longitude: 11.5 },
   cover: {
-    heading: 158,
-    pitch: -27,
-    focus: { target: [4, -2, 0], distance: 255 },
-    sun: { azimuth: 130, altitude: 44 },
+    heading: 222,
+    pitch: -22,
+    focus: { target: [8, 18, -2], distance: 208 },
+    sun: { azimuth: 100, altitude: 44 },
   },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: 3.6 });

@@ -14,6 +14,7 @@ const CORNER_RADIUS = 6;
 /** Distances from the front edge or arc center of a piece to its center. */
 const OFFSETS = { stand: 6.25, corner: 9.19 };
 const SIDE_COURT_X = 47;
+const COURT_SURROUND = { materialId: 'paint-terracotta' };
 const FLOOR_HEIGHT = 3.8;
 const CLUBHOUSE: Pavilion = { frontY: 14, facade: { materialId: 'brick' } };
 
@@ -39,10 +40,10 @@ function addClubhouse(ground: FloorBuilder, upper: FloorBuilder): void {
 }
 
 function addCenterCourt(ground: FloorBuilder): void {
-  const seats = { z: 0, materialId: 'paint-forest' };
+  const seats = { z: 0, materialId: 'paint-linen' };
   const setback = CORNER_RADIUS + OFFSETS.stand;
   const corner = { ...seats, count: 2, y: CORNER.y + OFFSETS.corner };
-  ground.addObjects('court-tennis', { x: 0, y: 0 });
+  ground.addObjects('court-tennis', { ...COURT_SURROUND, x: 0, y: 0 });
   ground.addObjects('lifeguard-chair', { x: 0, y: 7.6 });
   ground.addObjects('garden-bench-teak', { x: mirrorValue(3), y: 7.8 });
   ground.addObjects('stand-single-tier', {
@@ -68,8 +69,8 @@ function addCenterCourt(ground: FloorBuilder): void {
 
 function addGrounds(builder: TemplateBuilder, ground: FloorBuilder): void {
   const tables = { x: [-28, -22, 22, 28], y: 29 };
-  builder.addPaving('brick-herringbone', { x: mirrorValue(37), y: [-28, 33] });
-  ground.addObjects('court-tennis', { x: mirrorValue(SIDE_COURT_X), y: 0, rotation: 90 });
+  builder.addPaving('pavers', { x: mirrorValue(37), y: [-28, 33] });
+  ground.addObjects('court-tennis', { ...COURT_SURROUND, x: mirrorValue(SIDE_COURT_X), y: 0, rotation: 90 });
   ground.addObjects('stand-covered', { x: mirrorValue(SIDE_COURT_X), y: 22, scale: 0.85 });
   ground.addObjects('cafe-table-set', tables);
   ground.addObjects('parasol-round', { ...tables, scale: 1.2 });
@@ -80,11 +81,11 @@ export const tennisStadium: Template = {
   id: 'tennis-stadium',
   name: { en: 'Tennis stadium', es: 'Estadio de tenis' },
   description: {
-    en: 'A bowl of green seats surrounds the centre court, between two outer courts. The clubhouse has changing rooms below and a bar with balconies above.',
-    es: 'Un graderío verde rodea la pista central, flanqueada por otras dos. La casa club tiene vestuarios en la planta baja y un bar con balcones en la alta.',
+    en: 'An oval of seats surrounds the centre court, with an outer court on each side. The clubhouse has changing rooms below and a bar with balconies above.',
+    es: 'Un graderío ovalado rodea la pista central, flanqueada por otras dos. La casa club tiene vestuarios en la planta baja y un bar con balcones en la alta.',
   },
   site: { latitude: 41.5, longitude: -71.3 },
-  cover: { heading: 104, pitch: -27, focus: { target: [0, 3, 1], distance: 104 } },
+  cover: { heading: 104, pitch: -27, focus: { target: [0, 3, 1], distance: 92 } },
   buildProject(builder): void {
     const ground = builder.addGroundFloor({ height: FLOOR_HEIGHT });
     addClubhouse(ground, builder.addFloor());
