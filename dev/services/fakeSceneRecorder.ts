@@ -1,4 +1,5 @@
-import type { RenderedFrame, TaskOptions } from '@atrio/scene';
+import type { TaskOptions } from '@atrio/engine';
+import type { RenderedFrame } from '@atrio/scene';
 
 import type { FileStorage } from '@/lib/services/fileStorage';
 import type { SceneRecorder } from '@/lib/services/sceneRecorder';

@@ -1,5 +1,5 @@
-import { createSheets, type Primitive, type SheetInput, type Task } from '@atrio/drawing';
-import type { Project } from '@atrio/engine';
+import { createSheets, type Primitive, type SheetInput } from '@atrio/drawing';
+import type { Project, Task } from '@atrio/engine';
 
 import { loadSheetInput } from '@/lib/export/sheetInput';
 

@@ -2,6 +2,5 @@ export * from './dxf';
 export * from './palettes';
 export * from './plan';
 export * from './primitives';
-export * from './projections';
 export * from './sheets';
 export * from './svg';

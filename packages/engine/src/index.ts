@@ -22,6 +22,7 @@ export * from './snapping';
 export * from './solids';
 export * from './stairs';
 export * from './sun';
+export * from './tasks';
 export * from './terrain';
 export * from './trace-images';
 export * from './units';

@@ -6,6 +6,5 @@ export * from './environment';
 export * from './exporters';
 export * from './meshes';
 export * from './project-scene';
-export * from './tasks';
 export * from './video';
 export * from './walking';

@@ -1,4 +1,5 @@
 import { PAPER_SIZES, type PaperName, PRINT_PALETTE, type Sheet } from '@atrio/drawing';
+import { runInSlices } from '@atrio/engine';
 import { type ReactNode, useCallback } from 'react';
 import { ActivityIndicator, Image, PixelRatio, StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,6 @@ import { usePlanTypefaces } from '@/components/plan-editor/rendering/planTypefac
 import { renderPlanImage } from '@/components/plan-editor/rendering/renderPlanImage';
 import { colors, shadows } from '@/constants/theme';
 import { useAsyncValue } from '@/lib/hooks';
-import { runInSlices } from '@/lib/runInSlices';
 
 import { PreviewFailure } from './PreviewFailure';
 

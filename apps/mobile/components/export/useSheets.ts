@@ -1,9 +1,9 @@
 import { createSheets, type PaperName, type Sheet } from '@atrio/drawing';
+import { runInSlices } from '@atrio/engine';
 import { useCallback } from 'react';
 
 import { type ExportSource, loadSheetInput, type SheetOptions } from '@/lib/export/sheetInput';
 import { type AsyncValue, useAsyncValue } from '@/lib/hooks/useAsyncValue';
-import { runInSlices } from '@/lib/runInSlices';
 
 export interface SheetSet {
   sheets: Sheet[];

@@ -1,6 +1,5 @@
+import { CancellationError } from '@atrio/engine';
 import { useState } from 'react';
-
-import { CancellationError } from '@/lib/runInSlices';
 
 import { getFailureNotice, type Notice } from './getFailureNotice';
 

@@ -1,11 +1,10 @@
-import { interpolateValue, type Project } from '@atrio/engine';
+import { interpolateValue, type Project, type TaskOptions } from '@atrio/engine';
 import {
   type ArModelFormat,
   type ArModelLayout,
   buildArModel,
   encodeArModel,
   type ExportLoaders,
-  type TaskOptions,
 } from '@atrio/scene';
 
 import type { FileStorage } from '../services/fileStorage';

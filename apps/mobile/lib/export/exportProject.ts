@@ -1,11 +1,10 @@
 import { createDxf, createPrintDocument, createSheets, PAPER_SIZES, renderSheetSvg } from '@atrio/drawing';
-import { createFileName, serializeProjectBundle } from '@atrio/engine';
+import { CancellationError, createFileName, runInSlices, serializeProjectBundle } from '@atrio/engine';
 import { exportGlb, exportObj, exportStl, type StlExportOptions } from '@atrio/scene';
 
 import { getFloorName } from '../i18n/elementNames';
 import { i18n } from '../i18n/i18n';
 import { loadProjectBundle } from '../projects/projectBundles';
-import { CancellationError, runInSlices } from '../runInSlices';
 import type { FileChunks } from '../services/fileStorage';
 import type { Services } from '../services/services';
 import type { ExportFormat, ExportOptions } from './exportOptions';

@@ -1,10 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import { assignProjectId, MAX_FILE_BYTES, parseProjectFile, serializeProject } from '@atrio/engine';
+import {
+  assignProjectId,
+  CancellationError,
+  MAX_FILE_BYTES,
+  parseProjectFile,
+  serializeProject,
+} from '@atrio/engine';
 import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
 import { createFakeServices } from '@test/fakes/fakeServices';
+import { randomUUID } from 'node:crypto';
 
-import { CancellationError } from '../runInSlices';
 import { StorageFullError } from '../services/storageFullError';
 import { createAutosaveStore } from '../stores/autosaveStore';
 import { importProjectFile } from './projectImport';

@@ -1,12 +1,12 @@
 import {
+  CancellationError,
   createFileName,
-  serializeBackupFiles,
-  serializeProjectBundle,
   type Project,
   type ProjectBundle,
+  serializeBackupFiles,
+  serializeProjectBundle,
 } from '@atrio/engine';
 
-import { CancellationError } from '../runInSlices';
 import type { Services } from '../services/services';
 import { loadProjectBundle } from './projectBundles';
 import type { ProjectLibrary } from './projectLibrary';

@@ -5,6 +5,7 @@ import {
   type ReviewFixAction,
   type ReviewIssue,
   reviewProject,
+  type Task,
 } from '@atrio/engine';
 
 export interface ReviewEntry {
@@ -26,15 +27,12 @@ const getReviewEntry = memoizeByReference((project: Project, issue: ReviewIssue)
   fixAction: findReviewFix(project, issue)?.action ?? null,
 }));
 
-/** A task for `runInSlices`. Verifying a fix takes one more review, so only `maxEntryCount` issues get one. */
-export function* createReviewReport(
-  project: Project,
-  maxEntryCount: number,
-): Generator<void, ReviewReport, undefined> {
+/** Verifying a fix takes one more review, so only `maxEntryCount` issues get one. */
+export function* createReviewReport(project: Project, maxEntryCount: number): Task<ReviewReport> {
   const issues = reviewProject(project);
   const entries: ReviewEntry[] = [];
   for (const issue of issues.slice(0, maxEntryCount)) {
-    yield;
+    yield entries.length / Math.min(issues.length, maxEntryCount);
     entries.push(getReviewEntry(project, issue));
   }
   return { project, issues, entries };

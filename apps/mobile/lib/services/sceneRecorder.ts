@@ -1,4 +1,5 @@
-import type { FrameSize, RenderedFrame, TaskOptions } from '@atrio/scene';
+import type { TaskOptions } from '@atrio/engine';
+import type { FrameSize, RenderedFrame } from '@atrio/scene';
 
 /** Turns rendered frames into a video file. Its writes reject with StorageFullError on a full disk. */
 export interface SceneRecorder {

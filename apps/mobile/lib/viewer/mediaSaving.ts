@@ -1,9 +1,5 @@
-import {
-  createTaskScheduler,
-  VIDEO_FRAMES_PER_SECOND,
-  type RenderedFrame,
-  type TaskOptions,
-} from '@atrio/scene';
+import { createTaskScheduler, type TaskOptions } from '@atrio/engine';
+import { type RenderedFrame, VIDEO_FRAMES_PER_SECOND } from '@atrio/scene';
 
 import type { Services } from '../services/services';
 import { StorageFullError } from '../services/storageFullError';

@@ -1,6 +1,15 @@
-import { addVectors, getBounds, getBoundsCorners, type Point, scaleVector } from '@atrio/engine';
+import {
+  addVectors,
+  flatMapInSteps,
+  getBounds,
+  getBoundsCorners,
+  type Point,
+  runSubtask,
+  scaleVector,
+  splitIntoBatches,
+  type Task,
+} from '@atrio/engine';
 
-import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '../projections/task';
 import { findGroupScale } from '../sheets/viewSheets';
 import { createParagraph, wrapLines } from '../views/annotations';
 import { createViewGroups } from '../views/createViewGroups';

@@ -1,6 +1,7 @@
 import { findCatalogItem } from '@atrio/catalog';
 import {
   type Bounds,
+  flatMapInSteps,
   getBounds,
   getBoundsCorners,
   getFloorGeometry,
@@ -14,10 +15,10 @@ import {
   type Project,
   rotatePoint,
   type Solid,
+  type Task,
 } from '@atrio/engine';
 
 import { getPrincipalAngle } from '../plan/exteriorDimensions';
-import { flatMapInSteps, type Task } from './task';
 
 /** A bounding box. Its plan bounds are in a frame whose x axis is rotated by some angle. */
 export interface Box extends Bounds {

@@ -2,6 +2,7 @@ import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import {
   type Bounds,
   expandBounds,
+  flatMapInSteps,
   getBoundsCorners,
   getRegionEdges,
   groupItems,
@@ -14,13 +15,13 @@ import {
   removeSlivers,
   type Shape,
   type Solid,
+  type Task,
   TOLERANCE,
 } from '@atrio/engine';
 
 import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { cutSolid } from './cutSolid';
 import { drawHatching } from './hatching';
-import { flatMapInSteps, type Task } from './task';
 import type { ViewPlane } from './viewPlane';
 
 export interface Cut {

@@ -1,4 +1,6 @@
 import {
+  type Bounds,
+  flatMapInSteps,
   getBoundsCorners,
   getCrossProduct,
   getDirection,
@@ -9,16 +11,17 @@ import {
   interpolatePoint,
   type Layer,
   offsetPoint,
-  type Bounds,
   type Point,
+  runSubtask,
   type Segment,
+  splitIntoBatches,
+  type Task,
   toPoint3,
 } from '@atrio/engine';
 
 import type { LineWeight, PolylinePrimitive } from '../primitives/primitive';
 import type { DepthBuffer } from './depthBuffer';
 import { type Facet, getCoveredInterval, getPlaneDistance } from './facet';
-import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from './task';
 import { getVisibleEdges } from './visibleEdges';
 import type { VisibleFacets } from './visibleFacets';
 

@@ -6,7 +6,9 @@ import {
   getUnitVector,
   type Project,
   type Region,
+  runSubtask,
   type Solid,
+  type Task,
   toPoint3,
 } from '@atrio/engine';
 
@@ -16,7 +18,6 @@ import { cutBuilding, cutGround } from './cuts';
 import type { DepthBuffer } from './depthBuffer';
 import { drawEdges } from './edgeLines';
 import { drawSurfaces } from './surfaces';
-import { runSubtask, type Task } from './task';
 import { toPlanPosition, type ViewPlane } from './viewPlane';
 import { findVisibleFacets } from './visibleFacets';
 

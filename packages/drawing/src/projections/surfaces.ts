@@ -1,17 +1,19 @@
 import { findMaterial, FIXTURE_APPEARANCES, type MaterialCategory } from '@atrio/catalog';
 import {
   DEFAULT_WALL_PAINT_ID,
+  flatMapInSteps,
   groupItems,
   type Layer,
   removeSlivers,
+  runSubtask,
   type Shape,
+  type Task,
   unionShapes,
 } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
 import type { Facet } from './facet';
 import { drawHatching, type HatchPattern } from './hatching';
-import { flatMapInSteps, runSubtask, type Task } from './task';
 import type { VisibleFacets } from './visibleFacets';
 import { getVisibleShapes } from './visibleShapes';
 

@@ -1,10 +1,17 @@
-import { doBoundsIntersect, expandBounds, type Layer, type Solid, TOLERANCE } from '@atrio/engine';
+import {
+  doBoundsIntersect,
+  expandBounds,
+  type Layer,
+  type Solid,
+  splitIntoBatches,
+  type Task,
+  TOLERANCE,
+} from '@atrio/engine';
 import RBush from 'rbush';
 
 import type { BoxedSolid } from './buildingModel';
 import { DepthBuffer } from './depthBuffer';
 import { createFacets, type Facet } from './facet';
-import { splitIntoBatches, type Task } from './task';
 import type { ViewPlane } from './viewPlane';
 
 export interface VisibleFacets {

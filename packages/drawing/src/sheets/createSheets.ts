@@ -1,4 +1,5 @@
-import type { Task } from '../projections/task';
+import type { Task } from '@atrio/engine';
+
 import { createViewGroups } from '../views/createViewGroups';
 import { createBudgetTable } from './budgetTable';
 import { createOpeningSchedule, createRoomSchedule } from './schedules';

@@ -1,5 +1,6 @@
+import type { Task } from '@atrio/engine';
+
 import type { Primitive } from '../primitives/primitive';
-import type { Task } from '../projections/task';
 import type { DrawingInput, ViewLabels } from '../views/view';
 import type { PaperName } from './paper';
 import type { Scale } from './scales';

@@ -1,7 +1,6 @@
-import { type Bounds, expandBounds, sumBy } from '@atrio/engine';
+import { type Bounds, expandBounds, flatMapInSteps, splitIntoBatches, sumBy, type Task } from '@atrio/engine';
 
 import type { LineWeight, Primitive, TextPrimitive } from '../primitives/primitive';
-import { flatMapInSteps, splitIntoBatches, type Task } from '../projections/task';
 import { createLine, createParagraph, createText, LINE_HEIGHT, wrapLines } from '../views/annotations';
 import { getContentBounds, type PaperName } from './paper';
 import { joinTitles, type SheetContent } from './sheet';

@@ -1,15 +1,18 @@
 import {
   type Bounds,
   expandBounds,
+  flatMapInSteps,
   getBoundsCenter,
   offsetPoint,
   type Point,
+  runSubtask,
+  splitIntoBatches,
+  type Task,
   type UnitSystem,
 } from '@atrio/engine';
 
 import { measureText } from '../primitives/measureText';
 import type { Primitive } from '../primitives/primitive';
-import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '../projections/task';
 import { createLine, createText } from '../views/annotations';
 import { transformPrimitive } from '../views/transformPrimitive';
 import type { View, ViewGroup } from '../views/view';

@@ -1,4 +1,5 @@
-import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '../projections/task';
+import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '@atrio/engine';
+
 import { PAPER_SIZES, type PaperName } from '../sheets/paper';
 import type { Sheet } from '../sheets/sheet';
 import { escapeMarkup, formatSvgElements } from './formatSvg';

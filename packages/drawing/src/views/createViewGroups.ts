@@ -1,7 +1,6 @@
-import { getProjectBounds } from '@atrio/engine';
+import { getProjectBounds, type Task } from '@atrio/engine';
 
 import { createBuildingModel } from '../projections/buildingModel';
-import type { Task } from '../projections/task';
 import { createBuilding } from './building';
 import { createFloorPlanViews } from './floorPlanViews';
 import { createProjectedViews } from './projectedViews';

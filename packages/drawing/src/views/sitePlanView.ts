@@ -15,6 +15,7 @@ import {
   type Project,
   type Region,
   subtractShapes,
+  type Task,
 } from '@atrio/engine';
 
 import { LabelLayout } from '../plan/labelLayout';
@@ -28,7 +29,6 @@ import { getDimensionText } from '../primitives/expandDimension';
 import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import { isArchitecturePiece } from '../projections/buildingModel';
-import type { Task } from '../projections/task';
 import { createTextMask } from './annotations';
 import type { Building } from './building';
 import { drawOverallDimensions, getAnnotatedCorners, getDimensionedBox } from './planAnnotations';

@@ -1,7 +1,6 @@
-import type { Bounds, DisplayFormat, Floor, Opening, Project, Room, Solid } from '@atrio/engine';
+import type { Bounds, DisplayFormat, Floor, Opening, Project, Room, Solid, Task } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
-import type { Task } from '../projections/task';
 
 /** The texts of the views, in the user's language. */
 export interface ViewLabels {

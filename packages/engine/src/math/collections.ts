@@ -27,3 +27,10 @@ export function findMinimum<Item>(
   });
   return minItem;
 }
+
+/** Splits `items` into arrays of at most `size` items. */
+export function splitIntoBatches<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

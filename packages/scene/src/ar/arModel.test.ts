@@ -1,4 +1,4 @@
-import { addObject, sumBy } from '@atrio/engine';
+import { addObject, CancellationError, sumBy } from '@atrio/engine';
 import { buildPlacedObject } from '@test/builders/furnishedHouse';
 import {
   buildDoor,
@@ -10,13 +10,12 @@ import {
   unwrapProject,
 } from '@test/builders/projects';
 import { addTerrainFeatures, buildHillsideHouse } from '@test/builders/sites';
-import { parseGlb } from '@test/exports/parseGlb';
 import { buildDecoratedHouse, collectChunks, fileLoaders, SOFA_ITEM } from '@test/exports/modelFiles';
+import { parseGlb } from '@test/exports/parseGlb';
 import { validateBytes } from 'gltf-validator';
 import { Box3 } from 'three';
 
 import { parseMeshFile } from '../../../../dev/services/ar/parseMeshFile';
-import { TaskAbortedError } from '../tasks/taskScheduler';
 import { ArModelTooLargeError, buildArModel, encodeArModel } from './arModel';
 import { getArModelLayout } from './modelLayout';
 
@@ -189,6 +188,6 @@ describe('above maxTriangleCount', () => {
 
 it('rejects when the signal is aborted', async () => {
   await expect(buildModel(buildRectangleProject(), { signal: AbortSignal.abort() })).rejects.toThrow(
-    TaskAbortedError,
+    CancellationError,
   );
 });

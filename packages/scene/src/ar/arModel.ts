@@ -1,11 +1,18 @@
-import { getBaseHeight, groupItems, type Project, sumBy } from '@atrio/engine';
+import {
+  type CompleteStep,
+  createTaskScheduler,
+  getBaseHeight,
+  groupItems,
+  type Project,
+  sumBy,
+  type TaskOptions,
+} from '@atrio/engine';
 import { Matrix4 } from 'three';
 
 import { encodeGlb } from '../exporters/exportGlb';
 import type { ExportLoaders } from '../exporters/exportLoaders';
 import { buildExportGroups, type ExportPart, MODEL_PROGRESS } from '../exporters/exportModel';
 import { getPlacedParts, type PlacedPart } from '../exporters/placedParts';
-import { type CompleteStep, createTaskScheduler, type TaskOptions } from '../tasks/taskScheduler';
 import { getArSolids } from './arSolids';
 import { mergeParts } from './mergeParts';
 import { encodeMeshFile } from './meshFile';

@@ -1,7 +1,7 @@
+import type { CompleteStep } from '@atrio/engine';
 import { Color, SRGBColorSpace, type TypedArray } from 'three';
 
 import type { ExportPart } from '../exporters/exportModel';
-import type { CompleteStep } from '../tasks/taskScheduler';
 
 /** A range of bytes, counted from the end of the JSON list. */
 export interface ByteRange {

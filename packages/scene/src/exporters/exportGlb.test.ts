@@ -1,3 +1,4 @@
+import { CancellationError } from '@atrio/engine';
 import { buildPlacedObject } from '@test/builders/furnishedHouse';
 import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
 import { buildBasementHouse, buildHillsideHouse } from '@test/builders/sites';
@@ -16,7 +17,6 @@ import {
 import { validateBytes } from 'gltf-validator';
 import { Box3, Vector3 } from 'three';
 
-import { TaskAbortedError } from '../tasks/taskScheduler';
 import { exportGlb } from './exportGlb';
 import { EmptyModelError } from './exportModel';
 
@@ -105,5 +105,5 @@ it('rejects when the options leave no geometry', async () => {
 
 it('rejects when the signal is aborted', async () => {
   const options = { ...WHOLE_SITE, signal: AbortSignal.abort() };
-  await expect(exportGltfJson(buildDecoratedHouse(), options)).rejects.toThrow(TaskAbortedError);
+  await expect(exportGltfJson(buildDecoratedHouse(), options)).rejects.toThrow(CancellationError);
 });

@@ -1,4 +1,10 @@
-import { memoizeByReference, type Project, sumBy } from '@atrio/engine';
+import {
+  type CompleteStep,
+  createTaskScheduler,
+  memoizeByReference,
+  type Project,
+  sumBy,
+} from '@atrio/engine';
 import {
   type BufferGeometry,
   DoubleSide,
@@ -11,7 +17,6 @@ import {
   Texture,
 } from 'three';
 
-import { type CompleteStep, createTaskScheduler } from '../tasks/taskScheduler';
 import type { ExportLoaders } from './exportLoaders';
 import type { ExportMaterial } from './exportMaterial';
 import {

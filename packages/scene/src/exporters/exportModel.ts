@@ -1,5 +1,7 @@
 import { findCatalogItem, type Language } from '@atrio/catalog';
 import {
+  type CompleteStep,
+  createSubtask,
   type Floor,
   getFloorEntities,
   getFloorSolids,
@@ -9,6 +11,7 @@ import {
   type PlacedObject,
   type Project,
   type Solid,
+  type TaskOptions,
 } from '@atrio/engine';
 import { type BufferGeometry, Matrix4 } from 'three';
 
@@ -18,7 +21,6 @@ import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { mergePlacements } from '../objects/objectMeshBuilder';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
-import { type CompleteStep, createSubtask, type TaskOptions } from '../tasks/taskScheduler';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
 import { type ExportMaterial, getMaterialName, loadExportMaterial } from './exportMaterial';
 import { splitGeometry } from './splitGeometry';

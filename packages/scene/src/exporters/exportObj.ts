@@ -1,7 +1,6 @@
-import { createFileName, type Project } from '@atrio/engine';
+import { createFileName, createTaskScheduler, type Project } from '@atrio/engine';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { createTaskScheduler } from '../tasks/taskScheduler';
 import type { ExportLoaders } from './exportLoaders';
 import { buildExportGroups, MODEL_PROGRESS, type ModelExportOptions } from './exportModel';
 import { getTexturePath, ObjWriter } from './objWriter';

@@ -1,7 +1,6 @@
-import { groupItems, type Project } from '@atrio/engine';
+import { createTaskScheduler, groupItems, type Project } from '@atrio/engine';
 import { Matrix4, Vector3 } from 'three';
 
-import { createTaskScheduler } from '../tasks/taskScheduler';
 import type { ExportLoaders } from './exportLoaders';
 import { buildExportGroups, type ModelExportOptions } from './exportModel';
 import { OpenEdges } from './openEdges';

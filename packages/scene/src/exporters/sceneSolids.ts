@@ -1,11 +1,13 @@
 import { findCatalogItem, FIXTURE_APPEARANCES } from '@atrio/catalog';
 import {
+  createTaskScheduler,
   type Face,
   getDotProduct3,
   type PlacedObject,
   type Point3,
   type Project,
   type Solid,
+  type TaskOptions,
 } from '@atrio/engine';
 import type { BufferGeometry } from 'three';
 
@@ -14,7 +16,6 @@ import type { ModelPrimitive } from '../objects/model';
 import { mergePlacements } from '../objects/objectMeshBuilder';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
-import { createTaskScheduler, type TaskOptions } from '../tasks/taskScheduler';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
 
 /** A triangle is flat if the dot products of its vertex normals reach this value. */

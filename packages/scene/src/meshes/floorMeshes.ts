@@ -1,9 +1,8 @@
-import { getFloorSolids, type Project, type Solid } from '@atrio/engine';
+import { type CompleteStep, getFloorSolids, type Project, type Solid } from '@atrio/engine';
 
-import type { CompleteStep } from '../tasks/taskScheduler';
 import { setGeometryBounds } from './geometryBounds';
 import type { MeshPart, PartRole } from './meshPart';
-import { SolidMeshBuilder, type SolidMesh } from './solidMeshBuilder';
+import { type SolidMesh, SolidMeshBuilder } from './solidMeshBuilder';
 
 const SOLIDS_PER_STEP = 64;
 

@@ -1,6 +1,6 @@
 import type { Project } from '@atrio/engine';
 
-import { AssetCache } from '../assets/assetCache';
+import type { AssetCache } from '../assets/assetCache';
 import type { ModelPrimitive } from './model';
 import { getKnownObjects } from './objectPlacement';
 

@@ -1,12 +1,18 @@
 import { findCatalogItem } from '@atrio/catalog';
-import { getFloor, groupItems, sumBy, type PlacedObject, type Project } from '@atrio/engine';
+import {
+  type CompleteStep,
+  getFloor,
+  groupItems,
+  type PlacedObject,
+  type Project,
+  sumBy,
+} from '@atrio/engine';
 import { Matrix4 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
 import { isInsideBuilding } from '../meshes/footprint';
 import { setGeometryBounds } from '../meshes/geometryBounds';
 import { getSurfaceKey, type MeshPart, type PartRole, type Surface } from '../meshes/meshPart';
-import type { CompleteStep } from '../tasks/taskScheduler';
 import type { ModelPrimitive } from './model';
 import { mergePlacements, type PrimitivePlacement } from './objectMeshBuilder';
 import { getModelPose, getModelScale } from './objectPlacement';

@@ -1,4 +1,12 @@
-import { getObjectSize, getSortedFloors, type Project } from '@atrio/engine';
+import {
+  type CompleteStep,
+  createSubtask,
+  createTaskScheduler,
+  getObjectSize,
+  getSortedFloors,
+  type Project,
+  type TaskOptions,
+} from '@atrio/engine';
 import { Box3, Vector3 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
@@ -19,12 +27,6 @@ import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { loadArchitectureModels } from '../objects/architectureModels';
 import { buildObjectParts, isOutdoorObject } from '../objects/objectMeshes';
 import { getKnownObjects, getModelPose } from '../objects/objectPlacement';
-import {
-  type CompleteStep,
-  createSubtask,
-  createTaskScheduler,
-  type TaskOptions,
-} from '../tasks/taskScheduler';
 import { ProjectScene } from './projectScene';
 
 /** The progress at which each stage ends. */
@@ -77,7 +79,7 @@ async function bakeLightMaps(
   return { terrainMaps: { site, floor: emptyMap, lowerFloor: emptyMap }, mapsByFloorId };
 }
 
-/** Builds the scene of `project` in slices. Rejects with `TaskAbortedError` if `options.signal` aborts. */
+/** Builds the scene of `project` in slices. Rejects with `CancellationError` if `options.signal` aborts. */
 export async function buildProjectScene(
   project: Project,
   assets: AssetCache,

@@ -1,4 +1,5 @@
 import { catalogItems } from '@atrio/catalog';
+import { CancellationError } from '@atrio/engine';
 import { buildFurnishedHouse, buildPlacedObject } from '@test/builders/furnishedHouse';
 import { buildGardenHouse, GROUND_FLOOR_ID } from '@test/builders/projects';
 import { buildTownHouse } from '@test/builders/townHouse';
@@ -7,7 +8,6 @@ import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 import { Raycaster, Vector3 } from 'three';
 
 import { frameBounds, getOrbitPose } from '../cameras/orbit';
-import { TaskAbortedError } from '../tasks/taskScheduler';
 import { buildProjectScene } from './buildProjectScene';
 
 const HORIZONTAL_SECTION = { type: 'horizontal', elevation: 1.4 };
@@ -151,6 +151,6 @@ describe('resources', () => {
       signal: AbortSignal.abort(),
     });
 
-    await expect(build).rejects.toThrow(TaskAbortedError);
+    await expect(build).rejects.toThrow(CancellationError);
   });
 });

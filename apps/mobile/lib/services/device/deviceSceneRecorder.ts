@@ -1,6 +1,7 @@
-import type { RenderedFrame, TaskOptions } from '@atrio/scene';
+import type { TaskOptions } from '@atrio/engine';
+import type { RenderedFrame } from '@atrio/scene';
 import { File } from 'expo-file-system';
-import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
+import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
 
 import { videoEncoderModule } from '@/modules/video-encoder';
 

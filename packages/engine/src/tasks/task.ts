@@ -23,10 +23,3 @@ export function* flatMapInSteps<Item, Result>(
   }
   return results;
 }
-
-/** Splits `items` into arrays of at most `size` items. */
-export function splitIntoBatches<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
