@@ -45,7 +45,7 @@ test('unknown template', async ({ page }) => {
 });
 
 test('preview of a site', async ({ page }) => {
-  await page.goto('/template/');
+  await page.goto('/template/football-stadium');
   await getPlanImage(page, '').waitFor({ state: 'attached' });
   await page.getByText(getTexts().templates.readOnlyNotice).scrollIntoViewIfNeeded();
   await saveWithCovers(page, 'templates-preview-site');
