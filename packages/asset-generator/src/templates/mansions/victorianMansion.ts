@@ -8,6 +8,8 @@ const DEPTH = 12;
 const HALL = { x: [6, 9.4], y: [0, 9.4] } as const;
 const EAST = [HALL.x[1], WIDTH] as const;
 const BAY_FRONT_Y = -2;
+/** In line with the east arch of the porch. */
+const ENTRANCE_X = 8.3;
 const PARLOR_NORTH = 7;
 const REAR_WEST_ROOM = { x: [0, HALL.x[0]], y: [PARLOR_NORTH, DEPTH] } as const;
 const REAR_CENTER_ROOM = { x: HALL.x, y: [HALL.y[1], DEPTH] } as const;
@@ -68,7 +70,7 @@ function addGroundFloor(ground: FloorBuilder): void {
       },
     ],
   });
-  ground.addOpenings('door-double', { x: 7.7, y: 0, height: 2.4 });
+  ground.addOpenings('door-double', { x: ENTRANCE_X, y: 0, height: 2.4 });
   ground.addOpenings('door-french', { x: WIDTH, y: 3.6 });
   ground.addOpenings('door-hinged', { x: 10.3, y: 5.4 });
   ground.addOpenings('window-cottage', {
@@ -110,7 +112,7 @@ function addUpperFloor(upper: FloorBuilder): void {
     ],
   });
   upper.addOpenings('door-hinged', { x: 10.3, y: bathroom[0] });
-  upper.addOpenings('window-stained-glass', { x: 7.7, y: 0, ...SASH, width: 1.3 });
+  upper.addOpenings('window-stained-glass', { x: ENTRANCE_X, y: 0, ...SASH, width: 1.3 });
   upper.addStair({ shape: 'spiral', x: 1.42, y: 0.9, width: 0.9, materialId: 'walnut-boards' });
 }
 
@@ -167,7 +169,7 @@ function addRoofsAndPorch(ground: FloorBuilder, upper: FloorBuilder): void {
 
 function addGrounds(builder: TemplateBuilder, ground: FloorBuilder): void {
   const fenceY = -9;
-  const drive = [5.5, 9.9] as const;
+  const drive = [ENTRANCE_X - 1.8, ENTRANCE_X + 1.8] as const;
   builder.addPaving('brick-herringbone', { x: [3.1, HALL.x[1]], y: [BAY_FRONT_Y, 0] });
   builder.addPaving('gravel', { x: drive, y: [-20, BAY_FRONT_Y] });
   ground.addRun('fence-iron', {
