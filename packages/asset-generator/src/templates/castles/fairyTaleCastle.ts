@@ -16,6 +16,7 @@ const STAIR_HALL = { x: [-2, 2], y: DEPTH } as const;
 const GALLERY = { x: [2, 16], y: [-0.6, DEPTH[1]] } as const;
 const FORECOURT = { x: GALLERY.x, y: [-8, GALLERY.y[0]] } as const;
 const GATE_Y = -4.3;
+const TURRET_OFFSET = 0.85;
 const GALLERY_STORY_COUNT = 2;
 const FACADE: WallStyle = { materialId: 'limestone', thickness: 0.6 };
 const WINDOW = { width: 1.1, height: 2.3, sill: 1 };
@@ -119,8 +120,8 @@ function addTowers(ground: FloorBuilder, top: FloorBuilder): void {
   });
   top.addObjects('turret-conical', {
     ...stone,
-    x: [WEST_ROOM.x[0] - 0.7, STAIR_HALL.x[1] + 0.7],
-    y: [DEPTH[0] - 0.7, DEPTH[1] + 0.7],
+    x: [WEST_ROOM.x[0] - TURRET_OFFSET, STAIR_HALL.x[1] + TURRET_OFFSET],
+    y: [DEPTH[0] - TURRET_OFFSET, DEPTH[1] + TURRET_OFFSET],
     z: 0,
     scale: 1.25,
   });

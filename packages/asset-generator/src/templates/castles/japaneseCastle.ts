@@ -103,7 +103,7 @@ function addLowerStory(
 function addLookout(top: FloorBuilder): void {
   addOuterWalls(top, EXTENTS.top);
   top.describeRoom([0, 0], { ...TIMBER_ROOM, name: { en: 'Lookout', es: 'Mirador' } });
-  top.addObjects('roof-hip-and-gable', { x: 0, y: 0, z: EAVE.z + 0.1, scale: 1.2 });
+  top.addObjects('roof-hip-and-gable', { x: 0, y: 0, z: OUTER_WALL_HEIGHT - 0.05, scale: 1.2 });
   addRadialObjects(top, 'floor-lamp-paper', {
     count: SIDE_COUNT,
     x: EXTENTS.top - 0.7,
