@@ -1,3 +1,4 @@
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import { findSolidDefects, getSolidVertices, getSolidVolume } from '@test/assertions/solids';
 import { findReversedTriangles } from '@test/assertions/triangles';
 import {
@@ -15,11 +16,13 @@ import {
 } from '@test/builders/projects';
 
 import { getFloorSolids } from '../building/floorSolids';
-import { createRectangle } from '../math/polygon';
+import { createRectangle, isPointInPolygon } from '../math/polygon';
 import { sumBy } from '../math/scalar';
+import { toPlanPoint } from '../math/vector3';
 import type { Opening } from '../openings/openingSchema';
 import { coverFloor } from '../roofs/roofCommands';
 import { updateRoom } from '../rooms/roomCommands';
+import { getFaceNormal } from '../solids/faces';
 import { addWall } from './wallCommands';
 import { moveWall } from './wallMoveCommands';
 import { getWallSolids } from './wallSolids';
@@ -141,4 +144,14 @@ it('builds planar faces around a round window that reaches into a mitered corner
   expect(findSolidDefects(getWallSolids({ ...buildRectangleProject(), openings }, GROUND_FLOOR_ID))).toEqual(
     [],
   );
+});
+
+it('gives the overlapping tops one material where a partition passes through a facade', () => {
+  const project = buildProjectWithWalls([...buildRectangleProject().walls, buildWall([2, -1], [2, 3])]);
+  const tops = getWallSolids(project, GROUND_FLOOR_ID)
+    .flatMap((solid) => solid.faces)
+    .filter(
+      (face) => getFaceNormal(face)[2] > 0.5 && isPointInPolygon([2, 0], face.vertices.map(toPlanPoint)),
+    );
+  expect(tops.map((face) => face.materialId)).toEqual(Array(2).fill(FIXTURE_APPEARANCES.wallCap.id));
 });

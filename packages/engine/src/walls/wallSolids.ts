@@ -1,7 +1,10 @@
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
+
 import { buildWallPiece } from '../building-systems/buildWallPiece';
 import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { getSlabOutline } from '../floors/slabRegions';
+import { getIntervalLength, intersectIntervals, type Interval, isInInterval } from '../math/interval';
 import type { Region } from '../math/point';
 import { isPointInAnyRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
@@ -14,10 +17,11 @@ import { concatSolids } from '../solids/concatSolids';
 import type { Face, Solid } from '../solids/solid';
 import { getWallPoint } from './wallAxis';
 import { getFloorWalls, type WallGeometry } from './wallGeometry';
-import { getFloorWallGraph, hasVolume } from './wallGraph';
+import { getFloorWallGraph, hasVolume, type WallBody, type WallGraph } from './wallGraph';
 import { getWallHoles } from './wallHoles';
 import { buildLedges } from './wallLedges';
 import { createWallPiece, getCrossingDistances, splitIntoPieces, type WallPiece } from './wallPieces';
+import { getJoinIntervals } from './wallQueries';
 
 /** The vertical extent that is available to the walls of one floor. */
 interface WallLimits {
@@ -30,6 +34,7 @@ interface WallLimits {
 }
 
 const NO_SLAB: Region[] = [];
+const NO_CROSSINGS: Interval[] = [];
 
 const internLimits = memoizeByReference(
   (slabAbove: Region[], elevation: number, ceilingHeight: number, roofHeight: number): WallLimits => ({
@@ -50,25 +55,45 @@ function getWallLimits(project: Project, floorId: string): WallLimits {
   return internLimits(getSlabOutline(project, floorAbove.id), elevation, ceilingHeight, roofHeight);
 }
 
-/** Divides a wall at each change of finish and where it passes under the edge of the slab above. */
+/** Returns the joins at which a wall leaves the building. Its top overlaps the facade's there, so both need one material. */
+const getFacadeCrossings = memoizeByReference(
+  (graph: WallGraph, body: WallBody, { left, right }: WallGeometry): Interval[] => {
+    const indoorSpans = left.concat(right).filter((span) => !span.isExterior);
+    return getJoinIntervals(graph, body).filter((join) =>
+      indoorSpans.some((span) => getIntervalLength(intersectIntervals(span, join)) > -TOLERANCE),
+    );
+  },
+);
+
+function leavesBuilding({ left, right }: WallGeometry): boolean {
+  return (
+    left.length + right.length > 2 &&
+    left.some((span) => span.isExterior) &&
+    right.some((span) => span.isExterior)
+  );
+}
+
+/** Divides a wall at each change of finish, at `crossings`, and where it passes under the edge of the slab above. */
 function getWallPieces(
   geometry: WallGeometry,
   { elevation, slabAbove, ceilingHeight }: WallLimits,
+  crossings: Interval[],
 ): WallPiece[] {
   const { wall } = geometry;
-  if (wall.height <= ceilingHeight) {
-    return splitIntoPieces(geometry, [], (distance) =>
-      createWallPiece(geometry, distance, elevation, wall.height),
-    );
-  }
-  return splitIntoPieces(geometry, getCrossingDistances(geometry, slabAbove), (distance) => {
-    const isCovered = isPointInAnyRegion(getWallPoint(wall, distance), slabAbove);
-    return createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
+  const reachesSlab = wall.height > ceilingHeight;
+  const breakDistances = reachesSlab ? getCrossingDistances(geometry, slabAbove) : [];
+  crossings.forEach(({ start, end }) => breakDistances.push(start, end));
+  return splitIntoPieces(geometry, breakDistances, (distance) => {
+    const isCovered = reachesSlab && isPointInAnyRegion(getWallPoint(wall, distance), slabAbove);
+    const piece = createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
+    return crossings.some((crossing) => isInInterval(distance, crossing))
+      ? { ...piece, topMaterialId: FIXTURE_APPEARANCES.wallCap.id }
+      : piece;
   });
 }
 
 const buildWallSolids = memoizeByReference(
-  (limits: WallLimits, openings: Opening[], geometry: WallGeometry): Solid[] => {
+  (limits: WallLimits, openings: Opening[], geometry: WallGeometry, crossings: Interval[]): Solid[] => {
     if (!hasVolume(geometry)) return [];
     const { wall } = geometry;
     const profiles = openings
@@ -78,7 +103,7 @@ const buildWallSolids = memoizeByReference(
     const solids: Solid[] = [];
     const appendSolid = (faces: Face[]): number =>
       solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
-    getWallPieces(geometry, limits).forEach((piece) => {
+    getWallPieces(geometry, limits, crossings).forEach((piece) => {
       const topMaterialId = piece.height > limits.roofHeight ? piece.edgeMaterialId : piece.topMaterialId;
       buildWallPiece({ ...piece, topMaterialId }, profiles).forEach(appendSolid);
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
@@ -91,9 +116,12 @@ const buildWallSolids = memoizeByReference(
 export function getWallSolids(project: Project, floorId: string): Solid[] {
   const limits = getWallLimits(project, floorId);
   const { walls } = getFloorWalls(project, floorId);
+  const graph = getFloorWallGraph(project, floorId);
   return concatSolids(
-    getFloorWallGraph(project, floorId).bodies.map((body, index) =>
-      buildWallSolids(limits, getWallHoles(project, body), walls[index]),
-    ),
+    graph.bodies.map((body, index) => {
+      const geometry = walls[index];
+      const crossings = leavesBuilding(geometry) ? getFacadeCrossings(graph, body, geometry) : NO_CROSSINGS;
+      return buildWallSolids(limits, getWallHoles(project, body), geometry, crossings);
+    }),
   );
 }
