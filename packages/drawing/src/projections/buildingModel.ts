@@ -1,4 +1,3 @@
-import { findCatalogItem } from '@atrio/catalog';
 import {
   type Bounds,
   flatMapInSteps,
@@ -10,7 +9,6 @@ import {
   getTerrainSolid,
   getUnitVector,
   getWallSolids,
-  type PlacedObject,
   type Point,
   type Project,
   rotatePoint,
@@ -36,10 +34,6 @@ export interface BuildingModel {
   angle: number;
   solids: BoxedSolid[];
   terrain: Solid;
-}
-
-export function isArchitecturePiece({ catalogId }: PlacedObject): boolean {
-  return findCatalogItem(catalogId)?.category === 'architecture';
 }
 
 function getSolidBox({ faces }: Solid, [cosine, sine]: Point): Box {

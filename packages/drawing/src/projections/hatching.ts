@@ -1,4 +1,11 @@
-import { getBounds, getRegionEdges, type Point, type Region, rotatePoint } from '@atrio/engine';
+import {
+  getBounds,
+  getRegionEdges,
+  getScanlineCrossings,
+  type Region,
+  rotatePoint,
+  type Segment,
+} from '@atrio/engine';
 
 import type { PolylinePrimitive } from '../primitives/primitive';
 
@@ -11,20 +18,17 @@ export interface HatchPattern {
 /** Returns the parallel lines of `pattern` inside `regions`. The lines of adjacent regions align. */
 export function drawHatching(regions: Region[], { angle, spacing }: HatchPattern): PolylinePrimitive[] {
   return regions.flatMap((region) => {
-    const edges = getRegionEdges(region).map((edge) => edge.map((point) => rotatePoint(point, -angle)));
+    const edges = getRegionEdges(region).map(([start, end]): Segment => [
+      rotatePoint(start, -angle),
+      rotatePoint(end, -angle),
+    ]);
     const { minY, maxY } = getBounds(edges.flat());
     const lines: PolylinePrimitive[] = [];
     for (let row = Math.floor(minY / spacing) + 1; row * spacing < maxY; row++) {
       const y = row * spacing;
-      const crossings = edges
-        .filter((edge) => edge[0][1] > y !== edge[1][1] > y)
-        .map(([start, end]): Point => [
-          start[0] + ((y - start[1]) * (end[0] - start[0])) / (end[1] - start[1]),
-          y,
-        ])
-        .sort((a, b) => a[0] - b[0]);
+      const crossings = getScanlineCrossings(edges, y);
       for (let index = 0; index < crossings.length; index += 2) {
-        const points = crossings.slice(index, index + 2).map((point) => rotatePoint(point, angle));
+        const points = crossings.slice(index, index + 2).map((x) => rotatePoint([x, y], angle));
         lines.push({ type: 'polyline', layer: 'hatching', points, lineWeight: 'hairline' });
       }
     }

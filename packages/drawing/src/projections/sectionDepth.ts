@@ -13,11 +13,10 @@ import {
   getWallPoint,
   getWallStart,
   type Interval,
+  isArchitecturePiece,
   type Point,
   type Project,
 } from '@atrio/engine';
-
-import { isArchitecturePiece } from './buildingModel';
 
 /** A range of depths, and the change in cost of a section inside it. */
 type CostRange = Interval & { cost: number };

@@ -7,6 +7,7 @@ import {
   getObjectOutline,
   getProjectBounds,
   getSortedFloors,
+  isArchitecturePiece,
   isPointInPolygon,
   type PlacedObject,
   type Project,
@@ -15,7 +16,7 @@ import {
 import { createFloorPlan } from '../plan/createFloorPlan';
 import { getDimensionText } from '../primitives/expandDimension';
 import type { Primitive } from '../primitives/primitive';
-import { getPlanCorners, isArchitecturePiece } from '../projections/buildingModel';
+import { getPlanCorners } from '../projections/buildingModel';
 import { createTextMask } from './annotations';
 import type { Building } from './building';
 import { drawPlanTags } from './openingTags';

@@ -10,6 +10,7 @@ import {
   getRoofGeometry,
   getSortedFloors,
   getTerrainContours,
+  isArchitecturePiece,
   isPointInAnyRegion,
   type Point,
   type Project,
@@ -28,7 +29,6 @@ import { drawTerrain } from '../plan/symbols/terrainSymbols';
 import { getDimensionText } from '../primitives/expandDimension';
 import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
-import { isArchitecturePiece } from '../projections/buildingModel';
 import { createTextMask } from './annotations';
 import type { Building } from './building';
 import { drawOverallDimensions, getAnnotatedCorners, getDimensionedBox } from './planAnnotations';

@@ -65,3 +65,13 @@ export function clipToHalfPlane(polygon: Point[], getValue: (point: Point) => nu
     return points;
   });
 }
+
+/** Returns the x coordinates at which `edges` cross the horizontal line at `y`, in ascending order. */
+export function getScanlineCrossings(edges: readonly Segment[], y: number): number[] {
+  const crossings: number[] = [];
+  edges.forEach(({ 0: start, 1: end }) => {
+    if (start[1] > y === end[1] > y) return;
+    crossings.push(start[0] + ((y - start[1]) / (end[1] - start[1])) * (end[0] - start[0]));
+  });
+  return crossings.sort((a, b) => a - b);
+}

@@ -32,6 +32,10 @@ export function isFloorCovering(catalogId: string): boolean {
   return getMountingType(catalogId) === 'floor' && getItemSize(catalogId).height <= MAX_FLOOR_COVERING_HEIGHT;
 }
 
+export function isArchitecturePiece({ catalogId }: PlacedObject): boolean {
+  return findCatalogItem(catalogId)?.category === 'architecture';
+}
+
 export function getObjectSize({ catalogId, scale, axisScale }: ScaledItem): ObjectSize {
   const { width, depth, height } = getItemSize(catalogId);
   return {

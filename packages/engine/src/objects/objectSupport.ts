@@ -1,14 +1,16 @@
 import { findCatalogItem } from '@atrio/catalog';
+import RBush from 'rbush';
 
 import { getFloorGeometry } from '../building/floorGeometry';
 import { getGroundFloor } from '../floors/floorQueries';
-import { getBounds, isPointInBounds } from '../math/bounds';
+import { getBounds } from '../math/bounds';
+import { findMinimum } from '../math/collections';
 import type { Bounds, Point } from '../math/point';
 import { isPointInAnyRegion, isPointInPolygon } from '../math/polygon';
 import { clampValue, roundCoordinate } from '../math/scalar';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
+import { memoizeByFloor, memoizeByReference } from '../project/referenceCache';
 import { getTerrainHeight } from '../terrain/terrainHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
 import { getHeightAboveFloor, getObjectOutline, getObjectSize, getWalkableSurfaces } from './objectGeometry';
@@ -18,11 +20,10 @@ import type { PlacedObject } from './placedObjectSchema';
 export type ObjectDraft = Omit<PlacedObject, 'id'>;
 
 /** A horizontal face of an object that other objects can stand on. */
-interface SupportSurface {
+interface SupportSurface extends Bounds {
   objectId: string;
   footprintArea: number;
   polygon: Point[];
-  bounds: Bounds;
   /** Above the floor's elevation. */
   height: number;
   /** False for a tabletop, which supports only items with `surface` mounting. */
@@ -43,7 +44,7 @@ const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurf
     objectId: object.id,
     footprintArea: getFootprintArea(object),
     polygon,
-    bounds: getBounds(polygon),
+    ...getBounds(polygon),
     height,
     isWalkable,
   });
@@ -58,24 +59,26 @@ const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurf
     : surfaces;
 });
 
-/** Returns the surfaces of `objects` from the highest to the lowest. */
-const getSurfaces = memoizeByReference((objects: PlacedObject[]) => {
-  const all = objects.flatMap((object) => getObjectSurfaces(object)).sort((a, b) => b.height - a.height);
-  return { all, walkable: all.filter((surface) => surface.isWalkable) };
-});
+const getSurfaceIndex = memoizeByFloor(
+  (objects: PlacedObject[]) =>
+    new RBush<SupportSurface>().load(objects.flatMap((object) => getObjectSurfaces(object))),
+  (objects) => objects[0]?.floorId,
+);
 
 /** Returns the highest surface under the center of `object`. Only a larger object supports it, which prevents cycles. */
 export function findSupportSurface(project: Project, object: ObjectDraft): SupportSurface | undefined {
   const { mounting, groundCut } = findCatalogItem(object.catalogId) ?? {};
   if (groundCut || mounting?.type === 'wall' || mounting?.type === 'ceiling') return undefined;
-  const surfaces = getSurfaces(getFloorEntities(project.objects, object.floorId));
   const center: Point = [object.x, object.y];
-  return (mounting?.type === 'surface' ? surfaces.all : surfaces.walkable).find(
-    ({ bounds, footprintArea, polygon }) =>
-      isPointInBounds(center, bounds) &&
-      footprintArea > getFootprintArea(object) &&
-      isPointInPolygon(center, polygon),
-  );
+  const supports = getSurfaceIndex(getFloorEntities(project.objects, object.floorId))
+    .search(getBounds([center]))
+    .filter(
+      ({ isWalkable, footprintArea, polygon }) =>
+        (isWalkable || mounting?.type === 'surface') &&
+        footprintArea > getFootprintArea(object) &&
+        isPointInPolygon(center, polygon),
+    );
+  return findMinimum(supports, ({ height }) => -height);
 }
 
 const getGroundLevel = memoizeByReference((project: Project) => {

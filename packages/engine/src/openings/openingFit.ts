@@ -5,7 +5,8 @@ import { getWallEnd, getWallLength, getWallStart } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 import type { Opening } from './openingSchema';
 
-export type OpeningRectangle = Pick<Opening, 'offset' | 'width' | 'sill' | 'height'>;
+export const RECTANGLE_FIELDS = ['offset', 'width', 'sill', 'height'] as const;
+export type OpeningRectangle = Pick<Opening, (typeof RECTANGLE_FIELDS)[number]>;
 
 /** Absorbs floating-point error only: an opening that is 1 mm too wide does not fit. */
 const FIT_TOLERANCE = 1e-6;

@@ -2,7 +2,12 @@ import { findMinimum } from '../math/collections';
 import { doIntervalsOverlap, getIntervalLength, subtractIntervals } from '../math/interval';
 import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
 import { getDotProduct, getUnitVector } from '../math/vector';
-import { doesOpeningFit, findFreeOffset, type OpeningRectangle } from '../openings/openingFit';
+import {
+  doesOpeningFit,
+  findFreeOffset,
+  type OpeningRectangle,
+  RECTANGLE_FIELDS,
+} from '../openings/openingFit';
 import type { Opening } from '../openings/openingSchema';
 import { createId } from '../project/ids';
 import { getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
@@ -14,7 +19,6 @@ import type { ImportedWall } from './importWalls';
 import { createHostFinder, type OpeningHost } from './openingHosts';
 import { chooseOpeningStyle, isBareFrame } from './openingStyles';
 
-const RECTANGLE_FIELDS = ['offset', 'width', 'sill', 'height'] as const;
 /** Frames of adjacent openings overlap by up to this length. */
 const MAX_SLIDE_DISTANCE = 0.2;
 /** An opening that would keep less of its height beside another one is a duplicate. */

@@ -5,13 +5,7 @@ import type { Bounds, Point } from '../math/point';
 import { toRadians } from '../math/scalar';
 import { getCrossProduct, getUnitVector, offsetPoint } from '../math/vector';
 import type { OpeningRectangle } from '../openings/openingFit';
-import {
-  getWallDirection,
-  getWallEnd,
-  getWallLength,
-  getWallStart,
-  toWallCoordinates,
-} from '../walls/wallAxis';
+import { getWallDirection, getWallLength, getWallSegment, toWallCoordinates } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 import type { HomePiece } from './homeSchema';
 import type { PlacedItem } from './importFloors';
@@ -82,7 +76,7 @@ export function createHostFinder(walls: ImportedWall[]): (piece: PlacedItem<Home
     walls.map((importedWall) => {
       const { wall } = importedWall;
       return {
-        ...expandBounds(getBounds([getWallStart(wall), getWallEnd(wall)]), wall.thickness),
+        ...expandBounds(getBounds(getWallSegment(wall)), wall.thickness),
         importedWall,
       };
     }),

@@ -1,4 +1,3 @@
-import { findCatalogItem } from '@atrio/catalog';
 import {
   getBounds,
   getBoundsCenter,
@@ -9,6 +8,7 @@ import {
   getObjectOutline,
   getProjectBounds,
   getVectorAngle,
+  isArchitecturePiece,
   type Point,
   type Project,
   rotatePoint,
@@ -38,7 +38,7 @@ function getStructurePoints(project: Project, floorId: string): Point[] {
     getElementOutline(project, { kind: 'wall', id }),
   );
   const piecePoints = getFloorEntities(project.objects, floorId)
-    .filter(({ catalogId }) => findCatalogItem(catalogId)?.category === 'architecture')
+    .filter(isArchitecturePiece)
     .flatMap((piece) => getObjectOutline(piece));
   return wallPoints.concat(piecePoints);
 }

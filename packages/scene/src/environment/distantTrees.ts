@@ -1,11 +1,17 @@
-import { getBoundsCenter, getUnitVector, interpolateValue, offsetPoint, type Bounds } from '@atrio/engine';
-import { MathUtils, type Mesh } from 'three';
+import {
+  type Bounds,
+  createRandom,
+  getBoundsCenter,
+  getUnitVector,
+  interpolateValue,
+  offsetPoint,
+} from '@atrio/engine';
+import type { Mesh } from 'three';
 
 import { COMMON_SHADER } from '../materials/commonShader';
 import type { SceneUniforms } from '../materials/sceneUniforms';
 import { createBillboards } from './billboards';
 
-const SEED = 3;
 const GROVE_COUNT = 150;
 const TREES_PER_GROVE = 12;
 const GROVE_RADIUS = 34;
@@ -50,13 +56,9 @@ void main() {
 }
 `;
 
-function getRandomValue({ min, max }: { min: number; max: number }): number {
-  return interpolateValue(min, max, MathUtils.seededRandom());
-}
-
 /** Returns groves far outside `terrainBounds`, which give the lawn depth and scale. */
 export function createDistantTrees(uniforms: SceneUniforms, terrainBounds: Bounds): Mesh {
-  MathUtils.seededRandom(SEED);
+  const random = createRandom('distant trees');
   const { minX, minY, maxX, maxY } = terrainBounds;
   const terrainRadius = Math.hypot(maxX - minX, maxY - minY) / 2;
   const values: number[] = [];
@@ -64,18 +66,10 @@ export function createDistantTrees(uniforms: SceneUniforms, terrainBounds: Bound
   for (let groveIndex = 0; groveIndex < GROVE_COUNT; groveIndex++) {
     const distance =
       terrainRadius + interpolateValue(GROVE_DISTANCE.max, GROVE_DISTANCE.min, groveIndex / GROVE_COUNT);
-    const center = offsetPoint(
-      getBoundsCenter(terrainBounds),
-      getUnitVector(360 * MathUtils.seededRandom()),
-      distance,
-    );
+    const center = offsetPoint(getBoundsCenter(terrainBounds), getUnitVector(random(0, 360)), distance);
     for (let treeIndex = 0; treeIndex < TREES_PER_GROVE; treeIndex++) {
-      const position = offsetPoint(
-        center,
-        getUnitVector(360 * MathUtils.seededRandom()),
-        GROVE_RADIUS * MathUtils.seededRandom(),
-      );
-      values.push(position[0], position[1], getRandomValue(TREE_HEIGHT), MathUtils.seededRandom());
+      const position = offsetPoint(center, getUnitVector(random(0, 360)), random(0, GROVE_RADIUS));
+      values.push(position[0], position[1], random(TREE_HEIGHT.min, TREE_HEIGHT.max), random());
     }
   }
   const trees = createBillboards(new Float32Array(values), {

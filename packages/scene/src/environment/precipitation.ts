@@ -1,11 +1,11 @@
-import { MathUtils, type Mesh } from 'three';
+import { createRandom } from '@atrio/engine';
+import type { Mesh } from 'three';
 
 import { getPlanMapUniforms, type PlanMap } from '../lighting/planMap';
 import type { SceneUniforms } from '../materials/sceneUniforms';
 import { BILLBOARD_VALUE_COUNT, createBillboards } from './billboards';
 
 const PARTICLE_COUNT = 6_000;
-const PARTICLE_SEED = 11;
 
 const VERTEX_SHADER = /* glsl */ `
 uniform float time;
@@ -62,8 +62,8 @@ void main() {
 
 /** Returns rain or snow, animated in the vertex shader. Particles under a roof or ceiling are not drawn. */
 export function createPrecipitation(uniforms: SceneUniforms, siteMap: PlanMap): Mesh {
-  MathUtils.seededRandom(PARTICLE_SEED);
-  const values = new Float32Array(PARTICLE_COUNT * BILLBOARD_VALUE_COUNT).map(() => MathUtils.seededRandom());
+  const random = createRandom('precipitation');
+  const values = new Float32Array(PARTICLE_COUNT * BILLBOARD_VALUE_COUNT).map(() => random());
   return createBillboards(values, {
     uniforms: { ...uniforms, ...getPlanMapUniforms('site', siteMap) },
     vertexShader: VERTEX_SHADER,

@@ -1,8 +1,9 @@
-import { findCatalogItem, FIXTURE_APPEARANCES } from '@atrio/catalog';
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import {
   createTaskScheduler,
   type Face,
   getDotProduct3,
+  isArchitecturePiece,
   type PlacedObject,
   type Point3,
   type Project,
@@ -75,9 +76,7 @@ export async function loadSceneSolids(
     solids.push(...createCeilingSolids(project, floor));
     await completeStep(0);
   }
-  const pieces = project.objects.filter(
-    ({ catalogId }) => findCatalogItem(catalogId)?.category === 'architecture',
-  );
+  const pieces = project.objects.filter(isArchitecturePiece);
   for (const [index, piece] of pieces.entries()) {
     for (const primitive of await models.getModel(piece.catalogId)) {
       solids.push(await createModelSolid(project, piece, primitive));

@@ -1,4 +1,4 @@
-import { getBounds, getPolygonEdges, type Bounds, type Point } from '@atrio/engine';
+import { type Bounds, getBounds, getPolygonEdges, getScanlineCrossings, type Point } from '@atrio/engine';
 import { DataTexture, LinearFilter, Uniform, Vector2, Vector4 } from 'three';
 
 /** Baked values over the plan, which the shaders look up by position. */
@@ -56,12 +56,7 @@ export class PlanGrid {
     const edges = rings.flatMap(getPolygonEdges);
     this.visitRows(getBounds(rings[0]), (row) => {
       const y = this.minY + (row + 0.5) * this.cellSize;
-      const crossings: number[] = [];
-      edges.forEach(({ 0: start, 1: end }) => {
-        if (start[1] > y === end[1] > y) return;
-        crossings.push(start[0] + ((y - start[1]) / (end[1] - start[1])) * (end[0] - start[0]));
-      });
-      crossings.sort((a, b) => a - b);
+      const crossings = getScanlineCrossings(edges, y);
       for (let index = 0; index < crossings.length; index += 2) {
         this.visitSpan(row, crossings[index], crossings[index + 1], visitCell);
       }

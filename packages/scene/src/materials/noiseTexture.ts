@@ -1,13 +1,13 @@
-import { DataTexture, LinearFilter, LinearMipmapLinearFilter, MathUtils, RepeatWrapping } from 'three';
+import { createRandom } from '@atrio/engine';
+import { DataTexture, LinearFilter, LinearMipmapLinearFilter, RepeatWrapping } from 'three';
 
 /** Edge length in texels. `sampleNoise` in the shaders depends on it. */
 export const NOISE_SIZE = 64;
-const NOISE_SEED = 7;
 
 /** Returns four independent channels of white noise, which the shaders interpolate into value noise. */
 export function createNoiseTexture(): DataTexture {
-  MathUtils.seededRandom(NOISE_SEED);
-  const texels = new Uint8Array(NOISE_SIZE * NOISE_SIZE * 4).map(() => MathUtils.seededRandom() * 256);
+  const random = createRandom('noise');
+  const texels = new Uint8Array(NOISE_SIZE * NOISE_SIZE * 4).map(() => random() * 256);
   const texture = new DataTexture(texels, NOISE_SIZE, NOISE_SIZE);
   texture.wrapS = RepeatWrapping;
   texture.wrapT = RepeatWrapping;

@@ -6,6 +6,7 @@ import {
   getFloor,
   getFloorEntities,
   getFloorGeometry,
+  getHeightAboveFloor,
   getItemSize,
   getMountingType,
   getObjectOutline,
@@ -55,7 +56,7 @@ const getVisibleLines = memoizeByReference(({ detailLines }: PlanSymbol, minSize
   }),
 );
 
-/** A border replaces the pattern of a rug, which would compete with the furniture and the label on it. */
+/** A border replaces the pattern of a rug, whose lines would obscure the furniture and the label on it. */
 function getRugBorders({ regions }: PlanSymbol): Point[][] {
   return regions.map(({ polygon }) =>
     [...polygon, polygon[0]].map(([x, y]) => [x * RUG_BORDER_RATIO, y * RUG_BORDER_RATIO]),
@@ -130,7 +131,7 @@ function getStackingHeight(object: PlacedObject): number {
   const item = findCatalogItem(object.catalogId);
   const itemHeight =
     item?.walkableSurfaces?.[0]?.height ?? item?.surfaceHeight ?? getItemSize(object.catalogId).height;
-  return object.z + itemHeight * object.scale * object.axisScale[2];
+  return getHeightAboveFloor(object, itemHeight);
 }
 
 const getPaintingOrder = memoizeByReference((objects: PlacedObject[]) => {

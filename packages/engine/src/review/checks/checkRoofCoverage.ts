@@ -1,5 +1,3 @@
-import { findCatalogItem } from '@atrio/catalog';
-
 import { getFloorGeometry } from '../../building/floorGeometry';
 import { getFloor } from '../../floors/floorQueries';
 import type { Floor } from '../../floors/floorSchema';
@@ -7,7 +5,7 @@ import { getSlabOutline } from '../../floors/slabRegions';
 import { intersectShapes, type Shape, subtractShapes } from '../../math/clipping';
 import { getLabelPosition, getRegionArea } from '../../math/polygon';
 import { sumBy } from '../../math/scalar';
-import { getObjectOutline, getObjectSize } from '../../objects/objectGeometry';
+import { getObjectOutline, getObjectSize, isArchitecturePiece } from '../../objects/objectGeometry';
 import type { PlacedObject } from '../../objects/placedObjectSchema';
 import { getFloorEntities } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
@@ -32,7 +30,7 @@ function getCoverShapes(project: Project, floor: Floor): Shape[] {
     .filter(({ index }) => index > floor.index)
     .flatMap(({ id }) => getSlabOutline(project, id));
   const pieceOutlines = project.objects
-    .filter(({ catalogId }) => findCatalogItem(catalogId)?.category === 'architecture')
+    .filter(isArchitecturePiece)
     .filter((object) => getTopElevation(project, object) > floor.elevation + MIN_HEADROOM)
     .map(getObjectOutline);
   return [...roofRegions, ...slabRegions, ...pieceOutlines];

@@ -1,8 +1,7 @@
-import { findFreeOffset } from '../../openings/openingFit';
+import { findFreeOffset, RECTANGLE_FIELDS } from '../../openings/openingFit';
 import type { Opening } from '../../openings/openingSchema';
 import type { Wall } from '../../walls/wallSchema';
 
-const RECTANGLE_FIELDS = ['offset', 'width', 'sill', 'height'] as const;
 /** Two openings of one kind whose rectangles differ by less than this are the same opening, drawn twice. */
 const DUPLICATE_TOLERANCE = 0.05;
 
