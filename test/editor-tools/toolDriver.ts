@@ -20,6 +20,7 @@ export function createEditorContext(project: Project, overrides: Partial<EditorC
     displayFormat: { unitSystem: project.unit, language: 'en' },
     metersPerPoint: DEFAULT_METERS_PER_POINT,
     dimensions: [],
+    roomLabels: [],
     ...overrides,
   };
 }

@@ -31,6 +31,7 @@ export function useFloorPlan(
       displayFormat,
       metersPerPoint,
       dimensions: [],
+      roomLabels: [],
     };
     const selectionLabels =
       selection && findElementEditor(selection.kind)?.getLabels?.(selection.id, context);
@@ -43,6 +44,9 @@ export function useFloorPlan(
       reservedBounds: placeLabels(selectionLabels ?? [], metersPerPoint).map(({ bounds }) => bounds),
     });
     const dimensions = primitives.filter((primitive) => primitive.type === 'dimension');
-    return { primitives, context: { ...context, dimensions } };
+    const roomLabels = primitives
+      .filter((primitive) => primitive.type === 'text')
+      .filter(({ layer }) => layer === 'rooms');
+    return { primitives, context: { ...context, dimensions, roomLabels } };
   }, [displayFormat, floorId, getRoomName, metersPerPoint, project, selection, showsRoofPlan]);
 }

@@ -1,4 +1,4 @@
-import type { DimensionPrimitive, Primitive } from '@atrio/drawing';
+import type { DimensionPrimitive, Primitive, TextPrimitive } from '@atrio/drawing';
 import type {
   Command,
   DisplayFormat,
@@ -25,6 +25,8 @@ export interface EditorContext {
   metersPerPoint: number;
   /** The dimensions that the plan displays. */
   dimensions: DimensionPrimitive[];
+  /** The lines of the room names and areas that the plan displays. */
+  roomLabels: TextPrimitive[];
 }
 
 export interface ToolContext<Options = null> extends EditorContext {

@@ -34,6 +34,7 @@ const FRAME_PADDING = 42;
 /** Leaves space to draw beside a small plan, in points for one meter. */
 const MAX_FRAME_SCALE = 70;
 const MIN_BUILDING_SCALE_RATIO = 0.85;
+const MIN_FULL_WIDTH_SCALE_RATIO = 0.7;
 
 function getEndpoints(walls: Wall[]): Point[] {
   return walls.flatMap((wall) => [getWallStart(wall), getWallEnd(wall)]);
@@ -91,28 +92,21 @@ export function revealPart(bounds: Bounds, visibleRect: CanvasRect, viewport: Vi
   return revealAll(getBounds([nearestPoint]), visibleRect, viewport);
 }
 
-/**
- * Returns a viewport that shows `bounds`, together with `buildingBounds` if that costs little zoom. Otherwise a
- * building that was all on the canvas stays as near to the center of `visibleRect` as `bounds` allows.
- */
+/** Returns a viewport that shows `bounds` with all of the building, or else its whole width, if that costs little zoom. */
 export function revealWithBuilding(
   bounds: Bounds,
   buildingBounds: Bounds,
-  { canvasRect, visibleRect }: { canvasRect: CanvasRect; visibleRect: CanvasRect },
+  visibleRect: CanvasRect,
   viewport: Viewport,
 ): Viewport {
   const closeViewport = revealAll(bounds, visibleRect, viewport);
-  const wideViewport = revealAll(
-    getBounds([bounds, buildingBounds].flatMap(getBoundsCorners)),
-    visibleRect,
-    viewport,
-  );
+  const combinedBounds = getBounds([bounds, buildingBounds].flatMap(getBoundsCorners));
+  const wideViewport = revealAll(combinedBounds, visibleRect, viewport);
   if (wideViewport.scale >= MIN_BUILDING_SCALE_RATIO * closeViewport.scale) return wideViewport;
-  if (!isOnCanvas(buildingBounds, canvasRect, viewport)) return closeViewport;
-  const centeredViewport = anchorViewport(
-    getBoundsCenter(buildingBounds),
-    getRectCenter(visibleRect),
-    closeViewport.scale,
-  );
-  return revealAll(bounds, visibleRect, centeredViewport);
+
+  const fullWidthBounds = { ...bounds, minX: combinedBounds.minX, maxX: combinedBounds.maxX };
+  const { scale } = revealAll(fullWidthBounds, visibleRect, viewport);
+  if (scale < MIN_FULL_WIDTH_SCALE_RATIO * closeViewport.scale) return closeViewport;
+  const centeredViewport = anchorViewport(getBoundsCenter(buildingBounds), getRectCenter(visibleRect), scale);
+  return revealAll(fullWidthBounds, visibleRect, centeredViewport);
 }

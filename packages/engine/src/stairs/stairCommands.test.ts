@@ -1,4 +1,10 @@
-import { buildEmptyProject, GROUND_FLOOR_ID, unwrapProject, UPPER_FLOOR_ID } from '@test/builders/projects';
+import {
+  buildEmptyProject,
+  buildRectangleProject,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+  UPPER_FLOOR_ID,
+} from '@test/builders/projects';
 import { buildStair } from '@test/builders/structures';
 
 import { addStair, reshapeStair, updateStair } from './stairCommands';
@@ -40,3 +46,12 @@ it.each([{ shape: 'spiral' }, { turn: 'right' }, { rotation: 45 }])(
     );
   },
 );
+
+it('turns away from the wall when a straight stair along it becomes an L', () => {
+  const stairs = [buildStair({ shape: 'straight', turn: 'left', width: 1, x: 0.6, y: 2, rotation: 0 })];
+  const house = { ...buildRectangleProject({ width: 6, depth: 8, floorCount: 2 }), stairs };
+
+  expect(unwrapProject(reshapeStair(house, 'stair', { shape: 'L' })).stairs).toMatchObject([
+    { turn: 'right', x: 0.6, y: 2 },
+  ]);
+});

@@ -1,14 +1,20 @@
 import { findFloorAbove } from '../floors/floorQueries';
+import { getPolygonEdges } from '../math/polygon';
+import { intersectSegments } from '../math/segment';
 import { subtractVectors } from '../math/vector';
 import { type CommandResult, rejectCommand } from '../project/commandResult';
-import { type EntityChanges, type EntityInput, findEntity } from '../project/entities';
+import { type EntityChanges, type EntityInput, findEntity, getFloorEntities } from '../project/entities';
 import { addEntity, updateEntity } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
-import { getStairCenter } from './stairGeometry';
+import { getWallSegment } from '../walls/wallAxis';
+import { findBlockedStairEnd } from './blockedStairEnd';
+import { getStairCenter, getStairOutline } from './stairGeometry';
 import { DEFAULT_STAIR_SIZE, type Stair } from './stairSchema';
 
 /** `toFloorId` defaults to the floor above `floorId`. */
 export type StairInput = Pick<Stair, 'floorId' | 'shape' | 'x' | 'y'> & Partial<EntityInput<'stairs'>>;
+
+type StairReshape = Partial<Pick<Stair, 'shape' | 'turn' | 'rotation'>>;
 
 export function addStair(project: Project, input: StairInput): CommandResult {
   if (!findEntity(project, 'floors', input.floorId)) return rejectCommand('elementNotFound');
@@ -30,17 +36,33 @@ export function updateStair(
   return updateEntity(project, 'stairs', stairId, changes);
 }
 
-/** Changes the shape, turn or rotation of a stair and moves it so that its center stays in place. */
-export function reshapeStair(
-  project: Project,
-  stairId: string,
-  changes: Partial<Pick<Stair, 'shape' | 'turn' | 'rotation'>>,
-): CommandResult {
-  const stair = findEntity(project, 'stairs', stairId);
-  if (!stair) return rejectCommand('elementNotFound');
+/** Returns `changes` with the position that keeps the center of `stair` in place. */
+function getCenteredChanges(project: Project, stair: Stair, changes: StairReshape): Partial<Stair> {
   const offset = subtractVectors(
     getStairCenter(project, stair),
     getStairCenter(project, { ...stair, ...changes }),
   );
-  return updateStair(project, stairId, { ...changes, x: stair.x + offset[0], y: stair.y + offset[1] });
+  return { ...changes, x: stair.x + offset[0], y: stair.y + offset[1] };
+}
+
+function isClearOfWalls(project: Project, stair: Stair): boolean {
+  const edges = getPolygonEdges(getStairOutline(project, stair));
+  const crossesWall = getFloorEntities(project.walls, stair.floorId).some((wall) =>
+    edges.some((edge) => intersectSegments(...edge, ...getWallSegment(wall))),
+  );
+  return !crossesWall && !findBlockedStairEnd(project, stair);
+}
+
+/**
+ * Changes the shape, turn or rotation of a stair around its center. A new shape that would run into a wall instead
+ * keeps the first step in place, and turns to the side that is free.
+ */
+export function reshapeStair(project: Project, stairId: string, changes: StairReshape): CommandResult {
+  const stair = findEntity(project, 'stairs', stairId);
+  if (!stair) return rejectCommand('elementNotFound');
+  const centeredChanges = getCenteredChanges(project, stair, changes);
+  const mirroredChanges: StairReshape = { turn: stair.turn === 'left' ? 'right' : 'left', ...changes };
+  const candidates = changes.shape ? [centeredChanges, changes, mirroredChanges] : [];
+  const clearChanges = candidates.find((candidate) => isClearOfWalls(project, { ...stair, ...candidate }));
+  return updateStair(project, stairId, clearChanges ?? centeredChanges);
 }

@@ -28,6 +28,7 @@ interface FramingOptions {
 
 interface Framing extends Pick<FramingOptions, 'subject'> {
   bounds: Bounds;
+  buildingBounds: Bounds;
   /** The viewport that the user chose before the canvas moved to `framedViewport`. */
   userViewport: Viewport;
   framedViewport: Viewport;
@@ -53,26 +54,31 @@ export function useAutoFraming(
       (subject === 'building' ? null : getPrimitiveBounds(preview?.primitives ?? [])) ?? buildingBounds;
     if (isFocused) {
       const framedViewport = frameBounds(bounds, visibleRect);
-      return { subject, bounds, userViewport: framedViewport, framedViewport };
+      return { subject, bounds, buildingBounds, userViewport: framedViewport, framedViewport };
     }
+    const wasOnCanvas = (area: Bounds): boolean =>
+      [viewport, userViewport].some((candidate) => isOnCanvas(area, canvasRect, candidate));
+    const hadOverview =
+      wasOnCanvas(previous?.subject === subject ? previous.bounds : bounds) ||
+      (previous !== null && wasOnCanvas(previous.buildingBounds));
     // A user who zoomed in on a part of the subject keeps that zoom.
-    const boundsBeforeEdit = previous?.subject === subject ? previous.bounds : bounds;
-    if (![viewport, userViewport].some((candidate) => isOnCanvas(boundsBeforeEdit, canvasRect, candidate))) {
+    if (!hadOverview) {
       const framedViewport = subject === 'building' ? viewport : revealPart(bounds, visibleRect, viewport);
-      return { subject, bounds, userViewport, framedViewport };
+      return { subject, bounds, buildingBounds, userViewport, framedViewport };
     }
     const framedViewport = revealWithBuilding(
       expandBounds(bounds, margin),
       buildingBounds,
-      { canvasRect, visibleRect },
+      visibleRect,
       userViewport,
     );
     const hasOutgrownView = !isOnCanvas(bounds, canvasRect, userViewport);
     return {
       subject,
       bounds,
+      buildingBounds,
       userViewport: hasOutgrownView
-        ? revealWithBuilding(bounds, buildingBounds, { canvasRect, visibleRect: canvasRect }, userViewport)
+        ? revealWithBuilding(bounds, buildingBounds, canvasRect, userViewport)
         : userViewport,
       framedViewport,
     };

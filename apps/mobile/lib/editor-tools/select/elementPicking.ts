@@ -1,3 +1,4 @@
+import { getTextBounds } from '@atrio/drawing';
 import {
   type ElementKind,
   type ElementRef,
@@ -8,6 +9,7 @@ import {
   getFloorGeometry,
   getMountingType,
   getPolygonDistance,
+  isPointInBounds,
   isPointInRegion,
   type Point,
   type Project,
@@ -49,9 +51,16 @@ function findPointedElement(point: Point, context: EditorContext): ElementRef | 
   return involvesObject ? (directHit ?? nearHit) : nearHit;
 }
 
-/** Returns the element that a tap selects. A second tap on it selects the ceiling item above it, if there is one. */
+/**
+ * Returns the element that a tap selects. A room's label selects the room, which furniture may cover. A second tap
+ * selects what is under the label, or the ceiling item above the selection.
+ */
 export function findTappedElement(point: Point, context: EditorContext): ElementRef | null {
   const { project, floorId, selection } = context;
+  const labeledRoomId = context.roomLabels.find((label) =>
+    isPointInBounds(point, getTextBounds(label)),
+  )?.elementId;
+  if (labeledRoomId && labeledRoomId !== selection?.id) return { kind: 'room', id: labeledRoomId };
   const element = findPointedElement(point, context);
   if (!element || element.id !== selection?.id || element.kind === 'roof') return element;
   const tolerance = DIRECT_HIT_RATIO * getTouchRadius(context);

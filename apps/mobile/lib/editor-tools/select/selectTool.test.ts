@@ -93,6 +93,33 @@ describe('a room with a lamp at its center', () => {
   });
 });
 
+describe('a room label over a table', () => {
+  const project = addTestObject(buildRectangleProject(), 'dining-table', [2, 1.5]);
+  const roomLabels = [
+    {
+      elementId: project.rooms[0].id,
+      text: 'Dining room',
+      position: [2, 1.5],
+      size: 0.24,
+      rotation: 0,
+      alignment: 'center',
+    },
+  ];
+
+  it('selects the room on the first tap', () => {
+    expect(new ToolDriver(selectTool, project, { roomLabels }).tapPoint([2, 1.5]).selection.kind).toBe(
+      'room',
+    );
+  });
+
+  it('selects the table on the second tap', () => {
+    expect(
+      new ToolDriver(selectTool, project, { roomLabels }).tapPoint([2, 1.5]).tapPoint([2, 1.5]).selection
+        .kind,
+    ).toBe('object');
+  });
+});
+
 describe('dragging', () => {
   it('brings the joined walls along with a wall', () => {
     const { rooms } = createDriver().dragPointer([4, 1], [5.02, 1.3]).project;
