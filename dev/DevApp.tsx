@@ -1,11 +1,22 @@
+import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { App } from '@/App';
 
+import { simulateFontScale } from './browser/fontScale';
+import { simulateSoftwareKeyboard } from './browser/softwareKeyboard';
+import { createBrowserDeviceState } from './services/browserDeviceState';
 import { createDevServices } from './services/createDevServices';
 
-const services = createDevServices();
+const deviceState = createBrowserDeviceState();
+const services = createDevServices(deviceState);
+simulateFontScale(deviceState.fontScale);
+if (deviceState.hasSoftwareKeyboard) simulateSoftwareKeyboard();
 
-export function DevApp(): ReactElement {
+function DevApp(): ReactElement {
   return <App services={services} />;
+}
+
+export function registerDevApp(): void {
+  registerRootComponent(DevApp);
 }

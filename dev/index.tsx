@@ -1,5 +1,7 @@
+// It installs the loader that `import()` needs in an exported build. A named import would be evaluated too late.
+import 'expo';
+
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
-import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 
 import { suppressEmulatedMouseEvents } from './browser/emulatedMouseEvents';
@@ -16,8 +18,8 @@ async function startBrowserPreview(): Promise<void> {
   // Skia reads the CanvasKit global when it is imported, so the app is imported afterwards.
   const canvasKitAsset = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));
   await LoadSkiaWeb({ locateFile: () => canvasKitAsset.uri });
-  const { DevApp } = await import('./DevApp');
-  registerRootComponent(DevApp);
+  const { registerDevApp } = await import('./DevApp');
+  registerDevApp();
 }
 
 void startBrowserPreview();

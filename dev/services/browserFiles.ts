@@ -3,10 +3,14 @@ import type { FileStorage } from '@/lib/services/fileStorage';
 
 import { getFileName } from './memoryFileStorage';
 
+export async function createObjectUrl(fileStorage: FileStorage, uri: string): Promise<string> {
+  return URL.createObjectURL(new Blob([new Uint8Array(await fileStorage.readBytes(uri))]));
+}
+
 /** Stands in for the share sheet and the photo library. */
 export async function downloadFile(fileStorage: FileStorage, uri: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([new Uint8Array(await fileStorage.readBytes(uri))]));
+  link.href = await createObjectUrl(fileStorage, uri);
   link.download = getFileName(uri);
   link.click();
   URL.revokeObjectURL(link.href);

@@ -6,11 +6,10 @@ import type { Services } from '@/lib/services/services';
 import { createSqliteProjectRepository, DATABASE_NAME } from '@/lib/storage/sqliteProjectRepository';
 
 import { createBrowserArServices } from './ar/browserArServices';
-import { createBrowserDeviceState } from './browserDeviceState';
-import { downloadFile, pickBrowserFile } from './browserFiles';
+import { createObjectUrl, downloadFile, pickBrowserFile } from './browserFiles';
 import { browserImagePicker } from './browserImagePicker';
 import { createCanvasCapture } from './canvasCapture';
-import { assertFreeStorage } from './deviceState';
+import { assertFreeStorage, type DeviceState } from './deviceState';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createFakeSceneRecorder } from './fakeSceneRecorder';
 import { createMemoryFileStorage } from './memoryFileStorage';
@@ -28,8 +27,7 @@ async function fetchAsset(assetModule: number): Promise<ArrayBuffer> {
 }
 
 /** Returns the services of the browser preview: real SQLite, and stand-ins for what a browser lacks. */
-export function createDevServices(): Services {
-  const deviceState = createBrowserDeviceState();
+export function createDevServices(deviceState: DeviceState): Services {
   const fileStorage = createMemoryFileStorage(deviceState);
   const sqliteRepository = createSqliteProjectRepository(() => openDatabaseAsync(DATABASE_NAME));
 
@@ -55,7 +53,7 @@ export function createDevServices(): Services {
     settingsStorage: AsyncStorage,
     shareSheet: { shareFile: (uri) => downloadFile(fileStorage, uri) },
     systemSettings: { openAppSettings: async () => console.info('A phone opens the system settings here.') },
-    thumbnailCache: createMemoryThumbnailCache(deviceState),
+    thumbnailCache: createMemoryThumbnailCache(deviceState, (uri) => createObjectUrl(fileStorage, uri)),
     viewCapture: createCanvasCapture(fileStorage),
   };
 }

@@ -23,6 +23,10 @@ export interface DeviceState {
   arPlatform: 'android' | 'ios' | 'unsupported';
   arTracking: TrackingState | 'noPlane' | 'interrupted' | 'failed';
   phonePose: SimulatedPhonePose;
+  /** The system's text size. It applies after a reload. */
+  fontScale: number;
+  /** Applies after a reload. */
+  hasSoftwareKeyboard: boolean;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -35,6 +39,8 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   arPlatform: 'android',
   arTracking: 'normal',
   phonePose: { x: 0, z: 0, height: 1.5, yaw: 0, pitch: -6 },
+  fontScale: 1,
+  hasSoftwareKeyboard: false,
 };
 
 export function assertFreeStorage(deviceState: DeviceState): void {

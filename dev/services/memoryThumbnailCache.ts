@@ -2,7 +2,12 @@ import type { ThumbnailCache } from '@/lib/services/thumbnailCache';
 
 import { assertFreeStorage, type DeviceState } from './deviceState';
 
-export function createMemoryThumbnailCache(deviceState: DeviceState): ThumbnailCache {
+/** `copyPhoto` returns a URI that an Image can display after the file at `photoUri` is deleted. */
+export function createMemoryThumbnailCache(
+  deviceState: DeviceState,
+  copyPhoto: (photoUri: string) => Promise<string>,
+): ThumbnailCache {
+  const coverUris = new Map<string, string>();
   const thumbnails = new Map<string, { version: string; uri: string }>();
   return {
     findThumbnail(projectId, version) {
@@ -14,7 +19,13 @@ export function createMemoryThumbnailCache(deviceState: DeviceState): ThumbnailC
       thumbnails.set(projectId, { version, uri });
       return uri;
     },
+    findCover: (projectId) => coverUris.get(projectId) ?? null,
+    async saveCover(projectId, photoUri) {
+      assertFreeStorage(deviceState);
+      coverUris.set(projectId, await copyPhoto(photoUri));
+    },
     deleteThumbnail(projectId) {
+      coverUris.delete(projectId);
       thumbnails.delete(projectId);
     },
   };

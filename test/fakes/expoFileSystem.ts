@@ -41,6 +41,10 @@ class FileSystemEntry {
 
 export class Directory extends FileSystemEntry {
   create() {}
+
+  list() {
+    return [...fakeDisk.files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
+  }
 }
 
 export class File extends FileSystemEntry {

@@ -50,7 +50,7 @@ export function createFakeServices() {
       },
     },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
-    thumbnailCache: createMemoryThumbnailCache(deviceState),
+    thumbnailCache: createMemoryThumbnailCache(deviceState, async (photoUri) => photoUri),
     viewCapture: { captureView: () => fileStorage.writeFile('photo.jpg', ['image']) },
   } satisfies Services;
 

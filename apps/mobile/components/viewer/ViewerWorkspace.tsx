@@ -24,6 +24,7 @@ import { ViewerToolbar } from './controls/ViewerToolbar';
 import { ViewerTopBar } from './controls/ViewerTopBar';
 import { WalkCaption } from './controls/WalkCaption';
 import { ActiveSheet } from './sheets/ActiveSheet';
+import { useCoverCapture } from './useCoverCapture';
 import { useProjectScene } from './useProjectScene';
 import { useViewerState } from './viewerContext';
 
@@ -74,6 +75,7 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
   const sceneViewRef = useRef<View>(null);
   const { scene, progress } = useProjectScene(onError);
   const capture = useMediaCapture(sceneViewRef);
+  useCoverCapture(sceneViewRef, scene !== null);
 
   return (
     <View style={styles.workspace}>

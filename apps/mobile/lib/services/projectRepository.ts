@@ -5,6 +5,7 @@ export interface ListedProject {
   name: string;
   floorCount: number;
   updatedAt: string;
+  sourceTemplateId: string | null;
 }
 
 export interface ProjectRepository {
@@ -21,7 +22,19 @@ export interface ProjectRepository {
   deleteUnusedImages(retainedIds: string[]): Promise<void>;
 }
 
-export function summarizeProject({ id, name, floors, updatedAt }: Project): ListedProject {
+export function summarizeProject({
+  id,
+  name,
+  floors,
+  updatedAt,
+  sourceTemplateId = null,
+}: Project): ListedProject {
   // Timestamps are converted to UTC so that they sort as text.
-  return { id, name, floorCount: floors.length, updatedAt: new Date(updatedAt).toISOString() };
+  return {
+    id,
+    name,
+    floorCount: floors.length,
+    updatedAt: new Date(updatedAt).toISOString(),
+    sourceTemplateId,
+  };
 }

@@ -30,6 +30,14 @@ const MIGRATIONS: Migration[] = [
       CREATE INDEX project_image_ids ON projects (image_ids);
     `,
   },
+  {
+    version: 3,
+    sql: `
+      ALTER TABLE projects ADD COLUMN source_template_id TEXT;
+      DROP INDEX project_summaries;
+      CREATE INDEX project_summaries ON projects (updated_at DESC, name, floor_count, id, source_template_id);
+    `,
+  },
 ];
 
 /** Configures the connection and applies each pending migration in its own transaction. */

@@ -36,10 +36,16 @@ describe('sqliteProjectRepository', () => {
 
   it('replaces the summary of a project that is saved again', async () => {
     await repository.saveProjects([SMALL_PROJECT]);
-    await repository.saveProjects([{ ...buildEmptyProject(2), name: 'Loft' }]);
+    await repository.saveProjects([{ ...buildEmptyProject(2), name: 'Loft', sourceTemplateId: 'penthouse' }]);
 
     expect(await repository.listProjects()).toEqual([
-      { id: SMALL_PROJECT.id, name: 'Loft', floorCount: 2, updatedAt: SMALL_PROJECT.updatedAt },
+      {
+        id: SMALL_PROJECT.id,
+        name: 'Loft',
+        floorCount: 2,
+        updatedAt: SMALL_PROJECT.updatedAt,
+        sourceTemplateId: 'penthouse',
+      },
     ]);
   });
 

@@ -18,15 +18,17 @@ export const DATABASE_NAME = 'atrio.db';
 const DISK_FULL_MESSAGE = 'database or disk is full';
 
 const LIST_SQL = `
-  SELECT id, name, floor_count AS floorCount, updated_at AS updatedAt
+  SELECT id, name, floor_count AS floorCount, updated_at AS updatedAt, source_template_id AS sourceTemplateId
   FROM projects ORDER BY updated_at DESC, name`;
 
 const UPSERT_SQL = `
-  INSERT INTO projects (id, name, floor_count, updated_at, document, image_ids) VALUES (?, ?, ?, ?, ?, ?)
+  INSERT INTO projects (id, name, floor_count, updated_at, source_template_id, document, image_ids)
+  VALUES (?, ?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     name = excluded.name,
     floor_count = excluded.floor_count,
     updated_at = excluded.updated_at,
+    source_template_id = excluded.source_template_id,
     document = excluded.document,
     image_ids = excluded.image_ids`;
 
@@ -36,9 +38,17 @@ const DELETE_UNUSED_IMAGES_SQL = `
   )`;
 
 async function upsertProject(database: SqlDatabase, project: Project): Promise<void> {
-  const { id, name, floorCount, updatedAt } = summarizeProject(project);
+  const { id, name, floorCount, updatedAt, sourceTemplateId } = summarizeProject(project);
   const imageIds = JSON.stringify(getImageIds(project));
-  await database.runAsync(UPSERT_SQL, [id, name, floorCount, updatedAt, serializeProject(project), imageIds]);
+  await database.runAsync(UPSERT_SQL, [
+    id,
+    name,
+    floorCount,
+    updatedAt,
+    sourceTemplateId,
+    serializeProject(project),
+    imageIds,
+  ]);
 }
 
 function upsertProjects(database: SqlDatabase, projects: Project[], newImages: StoredImage[]): Promise<void> {

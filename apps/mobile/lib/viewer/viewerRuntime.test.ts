@@ -44,6 +44,24 @@ describe('ViewerRuntime', () => {
     expect(surface.renderer.info.render.frame).toBe(0);
   });
 
+  it.each([
+    [{}, true],
+    [{ isXray: true }, false],
+    [{ mode: 'fly' }, false],
+  ])('in the state %j reports an exterior view: %s', async (state, expected) => {
+    const { store, runtime } = await createRuntime();
+    store.setState(state);
+    runtime.drawFrame(VIEW_SIZE);
+
+    expect(runtime.isShowingExterior()).toBe(expected);
+  });
+
+  it('reports no exterior view before the first frame', async () => {
+    const { runtime } = await createRuntime();
+
+    expect(runtime.isShowingExterior()).toBe(false);
+  });
+
   it('frees the geometries of a replaced scene', async () => {
     const { runtime, surface } = await createRuntime();
     runtime.drawFrame(VIEW_SIZE);

@@ -97,6 +97,13 @@ export class ViewerRuntime {
     return this.content?.rig.getPose().heading ?? 0;
   }
 
+  /** Returns true if the latest frame shows the whole building from the outside, clear of any sheet. */
+  isShowingExterior(): boolean {
+    const { mode, floorId, isXray, section, sheet } = this.store.getState();
+    const hasFrame = this.surface !== null && this.surface.renderer.info.render.frame > 0;
+    return hasFrame && mode === 'orbit' && floorId === null && !isXray && !section && !sheet;
+  }
+
   pickSurface(viewPoint: Point): EditableSurface | null {
     return this.content && pickSurface(this.content.scene, viewPoint);
   }

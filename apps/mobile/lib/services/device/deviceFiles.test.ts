@@ -191,7 +191,22 @@ describe('deviceAssetReader', () => {
 describe('deviceThumbnailCache', () => {
   beforeEach(() => {
     const image = { saveAsync: async () => ({ uri: writeNativeFile('image') }), release: () => {} };
-    ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release: () => {} });
+    const context = { resize: () => context, renderAsync: async () => image, release: () => {} };
+    ImageManipulator.manipulate.mockReturnValue(context);
+  });
+
+  it('keeps the cover when the thumbnail is replaced', async () => {
+    await deviceThumbnailCache.saveCover('project', 'file:///photo.jpg');
+    await deviceThumbnailCache.saveThumbnail('project', '1', 'data:');
+
+    expect(deviceThumbnailCache.findCover('project')).toContain('/covers/project/');
+  });
+
+  it('deletes the cover with the thumbnail', async () => {
+    await deviceThumbnailCache.saveCover('project', 'file:///photo.jpg');
+    deviceThumbnailCache.deleteThumbnail('project');
+
+    expect(deviceThumbnailCache.findCover('project')).toBeNull();
   });
 
   it('keeps only the latest version of a project', async () => {

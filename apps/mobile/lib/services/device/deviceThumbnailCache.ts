@@ -1,22 +1,23 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
 import type { ThumbnailCache } from '../thumbnailCache';
 import { deleteIfExists } from './temporaryFiles';
 
 const WEBP_QUALITY = 0.9;
+const COVER_WIDTH_PIXELS = 900;
+const DIRECTORY_NAMES = ['thumbnails', 'covers'] as const;
 
 // Paths are derived on each call and never stored, because iOS moves the app's container on every update.
-function getProjectDirectory(projectId: string): Directory {
-  return new Directory(Paths.cache, 'thumbnails', projectId);
+function getProjectDirectory(directoryName: (typeof DIRECTORY_NAMES)[number], projectId: string): Directory {
+  return new Directory(Paths.cache, directoryName, projectId);
 }
 
-function getThumbnailFile(projectId: string, version: string): File {
-  return new File(getProjectDirectory(projectId), `${version}.webp`);
+function getImageFile(directory: Directory, version: string): File {
+  return new File(directory, `${version}.webp`);
 }
 
-async function compressImage(imageDataUri: string): Promise<File> {
-  const context = ImageManipulator.manipulate(imageDataUri);
+async function compressImage(context: ImageManipulatorContext): Promise<File> {
   const image = await context.renderAsync();
   try {
     const { uri } = await image.saveAsync({ format: SaveFormat.WEBP, compress: WEBP_QUALITY });
@@ -27,19 +28,40 @@ async function compressImage(imageDataUri: string): Promise<File> {
   }
 }
 
+/** Makes the image of `context` the only file in `directory`, and returns its URI. */
+async function replaceImage(
+  directory: Directory,
+  version: string,
+  context: ImageManipulatorContext,
+): Promise<string> {
+  const compressedFile = await compressImage(context);
+  deleteIfExists(directory);
+  directory.create({ intermediates: true });
+  const imageFile = getImageFile(directory, version);
+  await compressedFile.move(imageFile);
+  return imageFile.uri;
+}
+
 export const deviceThumbnailCache: ThumbnailCache = {
   findThumbnail(projectId, version) {
-    const file = getThumbnailFile(projectId, version);
+    const file = getImageFile(getProjectDirectory('thumbnails', projectId), version);
     return file.exists ? file.uri : null;
   },
   async saveThumbnail(projectId, version, imageDataUri) {
-    const compressedFile = await compressImage(imageDataUri);
-    const directory = getProjectDirectory(projectId);
-    deleteIfExists(directory);
-    directory.create({ intermediates: true });
-    const thumbnailFile = getThumbnailFile(projectId, version);
-    await compressedFile.move(thumbnailFile);
-    return thumbnailFile.uri;
+    const context = ImageManipulator.manipulate(imageDataUri);
+    return replaceImage(getProjectDirectory('thumbnails', projectId), version, context);
   },
-  deleteThumbnail: (projectId) => deleteIfExists(getProjectDirectory(projectId)),
+  findCover(projectId) {
+    const directory = getProjectDirectory('covers', projectId);
+    return directory.exists ? (directory.list()[0]?.uri ?? null) : null;
+  },
+  async saveCover(projectId, photoUri) {
+    const context = ImageManipulator.manipulate(photoUri).resize({ width: COVER_WIDTH_PIXELS });
+    // Image caches by URI, so each cover needs a new file name.
+    await replaceImage(getProjectDirectory('covers', projectId), String(Date.now()), context);
+  },
+  deleteThumbnail(projectId) {
+    for (const directoryName of DIRECTORY_NAMES)
+      deleteIfExists(getProjectDirectory(directoryName, projectId));
+  },
 };
