@@ -39,17 +39,26 @@ export function getEdgeMaterialId(piece: WallPiece, start: Point, end: Point): s
   return start[1] > piece.height - TOLERANCE ? piece.topMaterialId : piece.edgeMaterialId;
 }
 
-/** Returns the center-line vertex of each point of `ring` that lies on a pointed cut. */
+/**
+ * Returns true if an end of `piece` has a vertex on the center line: at a pointed `cut`, and at a hidden joint in a wall
+ * with two finishes. There the edge of the hidden face shows as a seam, unless each half has the finish of its side.
+ */
+function isEndDivided(piece: WallPiece, cut: WallCut, reachesCut: boolean): boolean {
+  if (reachesCut && hasCenterVertex(cut)) return true;
+  return piece.leftMaterialId !== piece.rightMaterialId && (!reachesCut || cut.joinType === 'straight');
+}
+
+/** Returns the center-line vertex of each point of `ring` that lies on a divided end. */
 function getTipVertices(piece: WallPiece, ring: Point[]): (Point3 | undefined)[] {
   const { startCut, endCut } = piece.geometry;
-  const isStartPointed = hasCenterVertex(startCut) && piece.start <= startCut.center;
-  const isEndPointed = hasCenterVertex(endCut) && piece.end >= endCut.center;
-  if (!isStartPointed && !isEndPointed) return [];
+  const dividesStart = isEndDivided(piece, startCut, piece.start <= startCut.center);
+  const dividesEnd = isEndDivided(piece, endCut, piece.end >= endCut.center);
+  if (!dividesStart && !dividesEnd) return [];
   return projectProfileRing(piece, ring, 0).map((vertex, index) => {
     const distance = ring[index][0];
     const isTip =
-      (isStartPointed && distance < piece.start + TOLERANCE) ||
-      (isEndPointed && distance > piece.end - TOLERANCE);
+      (dividesStart && distance < piece.start + TOLERANCE) ||
+      (dividesEnd && distance > piece.end - TOLERANCE);
     return isTip ? vertex : undefined;
   });
 }
@@ -84,8 +93,8 @@ function appendEdgeFaces(
     const endTip = tips[end];
     if (startTip && endTip && ring[start][0] === ring[end][0]) {
       faces.push(
-        { materialId, vertices: [right[end], right[start], startTip, endTip] },
-        { materialId, vertices: [endTip, startTip, left[start], left[end]] },
+        { materialId: piece.rightMaterialId, vertices: [right[end], right[start], startTip, endTip] },
+        { materialId: piece.leftMaterialId, vertices: [endTip, startTip, left[start], left[end]] },
       );
     } else {
       const vertices = [right[end], right[start], left[start], left[end]];

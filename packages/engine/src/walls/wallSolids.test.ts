@@ -155,3 +155,15 @@ it('gives the overlapping tops one material where a partition passes through a f
     );
   expect(tops.map((face) => face.materialId)).toEqual(Array(2).fill(FIXTURE_APPEARANCES.wallCap.id));
 });
+
+it('has only the finish of a side along the joint of two collinear walls', () => {
+  const finishes = { leftFinishId: 'paint-navy', rightFinishId: 'paint-white' };
+  const project = buildProjectWithWalls([
+    buildWall([0, 0], [2, 0], finishes),
+    buildWall([2, 0], [4, 0], finishes),
+  ]);
+  const jointFaces = getWallSolids(project, GROUND_FLOOR_ID)
+    .flatMap((solid) => solid.faces)
+    .filter(({ vertices }) => vertices.filter(([x, y]) => x === 2 && y === 0.1).length === 2);
+  expect(new Set(jointFaces.map((face) => face.materialId))).toEqual(new Set(['paint-navy']));
+});
