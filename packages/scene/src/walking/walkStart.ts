@@ -1,12 +1,20 @@
 import {
   getFloorGeometry,
+  getObjectOutline,
   getTerrainHeight,
+  getUnitVector,
   getVectorAngle,
+  isFloorCovering,
+  isPointInAnyRegion,
   offsetPoint,
-  scaleVector,
-  toPoint3,
   type Point,
   type Point3,
+  type Project,
+  reviewProject,
+  scaleVector,
+  toPlanPoint,
+  toPoint3,
+  toRegion,
 } from '@atrio/engine';
 import type { Box3 } from 'three';
 
@@ -21,6 +29,44 @@ export interface WalkStart {
 
 /** Far enough to see the entrance, and for its door to be closed. */
 const APPROACH_DISTANCE = 5;
+/** A surface within this height of the terrain, such as paving, counts as ground. */
+const MAX_GROUND_HEIGHT = 0.1;
+const GROUND_SEARCH_STEP = 1;
+const MAX_GROUND_SEARCH_DISTANCE = 150;
+
+function isOnGround(project: Project, position: Point3): boolean {
+  return position[2] - getTerrainHeight(project, toPlanPoint(position)) <= MAX_GROUND_HEIGHT;
+}
+
+/** Returns the first position from `origin` along `direction` that is on the ground, outside all floors and objects. */
+function findOpenGround(world: WalkWorld, origin: Point, direction: Point): Point3 | null {
+  const { project } = world;
+  const occupiedRegions = [
+    ...project.floors.flatMap(({ id }) => getFloorGeometry(project, id).footprint),
+    ...project.objects
+      .filter(({ catalogId }) => !isFloorCovering(catalogId))
+      .map((object) => toRegion(getObjectOutline(object))),
+  ];
+  for (let distance = 0; distance <= MAX_GROUND_SEARCH_DISTANCE; distance += GROUND_SEARCH_STEP) {
+    const point = offsetPoint(origin, direction, distance);
+    if (isPointInAnyRegion(point, occupiedRegions)) continue;
+    const position = world.findFreePosition(point, getTerrainHeight(project, point));
+    if (position && isOnGround(project, position)) return position;
+  }
+  return null;
+}
+
+/** Moves a `start` on a podium, deck or courtyard out to the ground, provided that every room is reachable from there. */
+function moveToGround(world: WalkWorld, start: WalkStart, viewDistance: number): WalkStart {
+  const { project } = world;
+  if (isOnGround(project, start.position)) return start;
+  if (reviewProject(project).some(({ code }) => code === 'roomWithoutAccess')) return start;
+  const backward = getUnitVector(start.heading + 180);
+  const nearestGround = findOpenGround(world, toPlanPoint(start.position), backward);
+  if (!nearestGround) return start;
+  const viewPoint = offsetPoint(toPlanPoint(nearestGround), backward, viewDistance);
+  return { ...start, position: findOpenGround(world, viewPoint, backward) ?? nearestGround };
+}
 
 function findEntranceStart(world: WalkWorld): WalkStart | null {
   for (const { position, elevation, outwardDirection } of getEntrances(world.project)) {
@@ -53,9 +99,10 @@ function findRoomStart(world: WalkWorld): WalkStart | null {
 /** Returns a position in front of the entrance, else in the largest room, else south of `buildingBounds`. */
 export function getWalkStart(world: WalkWorld, buildingBounds: Box3): WalkStart {
   const { min, max } = buildingBounds;
-  const southPoint: Point = [(min.x + max.x) / 2, -max.z - Math.max(APPROACH_DISTANCE, max.y)];
+  const viewDistance = Math.max(APPROACH_DISTANCE, max.y - min.y);
+  const entranceStart = findEntranceStart(world);
+  if (entranceStart) return moveToGround(world, entranceStart, viewDistance);
+  const southPoint: Point = [(min.x + max.x) / 2, -max.z - viewDistance];
   const southPosition = toPoint3(southPoint, getTerrainHeight(world.project, southPoint));
-  return (
-    findEntranceStart(world) ?? findRoomStart(world) ?? { position: southPosition, heading: NORTH_HEADING }
-  );
+  return findRoomStart(world) ?? { position: southPosition, heading: NORTH_HEADING };
 }
