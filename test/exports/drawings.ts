@@ -1,15 +1,9 @@
 import { createSheets, type Primitive, type SheetInput } from '@atrio/drawing';
-import type { Project, Task } from '@atrio/engine';
+import { type Project, runTask } from '@atrio/engine';
 
 import { loadSheetInput } from '@/lib/export/sheetInput';
 
 import { fileLoaders } from './modelFiles';
-
-export function runTask<Result>(task: Task<Result>): Result {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
-}
 
 /** Returns the app's drawing input, by default in English for A3 with furniture and without the budget. */
 export function buildSheetInput(project: Project, { language = 'en', ...options } = {}): Promise<SheetInput> {

@@ -4,7 +4,8 @@ import {
   type Project,
   type ReviewFixAction,
   type ReviewIssue,
-  reviewProject,
+  reviewProjectInSteps,
+  runSubtask,
   type Task,
 } from '@atrio/engine';
 
@@ -29,7 +30,7 @@ const getReviewEntry = memoizeByReference((project: Project, issue: ReviewIssue)
 
 /** Verifying a fix takes one more review, so only `maxEntryCount` issues get one. */
 export function* createReviewReport(project: Project, maxEntryCount: number): Task<ReviewReport> {
-  const issues = reviewProject(project);
+  const issues = yield* runSubtask(reviewProjectInSteps(project), 0, 0);
   const entries: ReviewEntry[] = [];
   for (const issue of issues.slice(0, maxEntryCount)) {
     yield entries.length / Math.min(issues.length, maxEntryCount);

@@ -1,11 +1,11 @@
-import { getBounds, LAYERS } from '@atrio/engine';
+import { getBounds, LAYERS, runTask } from '@atrio/engine';
 import {
   buildGardenHouse,
   buildProjectWithWalls,
   buildRectangleProject,
   buildWall,
 } from '@test/builders/projects';
-import { buildSheetInput, runTask } from '@test/exports/drawings';
+import { buildSheetInput } from '@test/exports/drawings';
 import DxfParser from 'dxf-parser';
 
 import { PALETTES } from '../palettes/palettes';

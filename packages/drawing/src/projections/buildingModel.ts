@@ -5,13 +5,13 @@ import {
   getBoundsCorners,
   getFloorGeometry,
   getFloorSolids,
-  getOpeningSolids,
   getTerrainSolid,
   getUnitVector,
-  getWallSolids,
   type Point,
+  prepareFloorSolids,
   type Project,
   rotatePoint,
+  runSubtask,
   type Solid,
   type Task,
 } from '@atrio/engine';
@@ -86,16 +86,8 @@ export function getPlanCorners(bounds: Bounds, { angle }: BuildingModel): Point[
 
 /** Collects the solids of every floor, and `sceneSolids`. */
 export function* createBuildingModel(project: Project, sceneSolids: Solid[]): Task<BuildingModel> {
-  let solids = sceneSolids;
-  for (const { id } of project.floors) {
-    // The engine caches these results, so computing them first divides `getFloorSolids` into shorter steps.
-    for (const computeGeometry of [getFloorGeometry, getWallSolids, getOpeningSolids]) {
-      computeGeometry(project, id);
-      yield 0;
-    }
-    solids = solids.concat(getFloorSolids(project, id));
-    yield 0;
-  }
+  yield* runSubtask(prepareFloorSolids(project), 0, 0);
+  const solids = sceneSolids.concat(...project.floors.map(({ id }) => getFloorSolids(project, id)));
   const angle = getPrincipalAngle(project.floors.flatMap(({ id }) => getFloorGeometry(project, id).walls));
   const nearestAngle = angle > 45 ? angle - 90 : angle;
   const axis = getUnitVector(nearestAngle);

@@ -5,10 +5,11 @@ import {
   getBounds,
   getDistance,
   getPolygonArea,
+  getPolygonEdges,
   getSegmentDistance,
   interpolatePoint,
   intersectSegments,
-  getPolygonEdges,
+  runTask,
   sumBy,
 } from '@atrio/engine';
 import { buildRectangleOutline } from '@test/builders/outlines';
@@ -19,7 +20,6 @@ import {
   buildWindow,
 } from '@test/builders/projects';
 import { buildBasementHouse } from '@test/builders/sites';
-import { runTask } from '@test/exports/drawings';
 import fc from 'fast-check';
 
 import { createBuildingModel, mergeBoxes } from './buildingModel';

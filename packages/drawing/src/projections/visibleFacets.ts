@@ -2,6 +2,7 @@ import {
   doBoundsIntersect,
   expandBounds,
   type Layer,
+  memoizeByReference,
   type Solid,
   splitIntoBatches,
   type Task,
@@ -71,9 +72,12 @@ export function* findVisibleFacets(
     facetIndex.load(exposedFacets);
     yield 1;
   }
-  const findNeighbors = (facet: Facet): Facet[] =>
-    facetIndex
+  // Both the edges and the tint of a facet need its neighbors.
+  const findNeighbors = memoizeByReference((facet: Facet): Facet[] => {
+    const maxDepth = facet.maxDepth + TOLERANCE;
+    return facetIndex
       .search(expandBounds(facet, TOLERANCE))
-      .filter((other) => other !== facet && other.minDepth <= facet.maxDepth + TOLERANCE);
+      .filter((other) => other !== facet && other.minDepth <= maxDepth);
+  });
   return { facets, depthBuffer, findNeighbors };
 }

@@ -1,12 +1,13 @@
 import {
   createRectangle,
+  doBoundsIntersect,
   expandBounds,
   getBoundsCenter,
   getBoundsCorners,
   intersectShapes,
-  doBoundsIntersect,
   isPointInBounds,
   MAX_COORDINATE,
+  runTask,
 } from '@atrio/engine';
 import { buildFurnishedHouse, buildPlacedObject } from '@test/builders/furnishedHouse';
 import { buildGridProject } from '@test/builders/grids';
@@ -18,7 +19,7 @@ import {
   buildWallLoop,
 } from '@test/builders/projects';
 import { buildThreeLevelHouse } from '@test/builders/threeLevelHouse';
-import { drawSheet, getTexts, layOutSheets, runTask } from '@test/exports/drawings';
+import { drawSheet, getTexts, layOutSheets } from '@test/exports/drawings';
 import { buildDecoratedHouse, SOFA_ITEM, COLUMN_ITEM } from '@test/exports/modelFiles';
 
 import { getDimensionText } from '../primitives/expandDimension';

@@ -1,6 +1,6 @@
-import { getBounds } from '@atrio/engine';
+import { getBounds, runTask } from '@atrio/engine';
 import { buildGardenHouse, buildProjectWithWalls, buildWall } from '@test/builders/projects';
-import { layOutSheets, runTask } from '@test/exports/drawings';
+import { layOutSheets } from '@test/exports/drawings';
 import { INJECTION_NAME } from '@test/exports/modelFiles';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 

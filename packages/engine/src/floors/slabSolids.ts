@@ -131,38 +131,33 @@ const buildWallSlab = memoizeByReference(
   },
 );
 
-/** Returns a floor's slab as solids for each room, with the room's id, and under each wall, with the floor's id. */
-export function getSlabSolids(project: Project, floorId: string): Solid[] {
+/** Builds and yields the slab of each room, with the room's id, and under each wall, with the floor's id. */
+export function* generateSlabSolids(project: Project, floorId: string): Generator<Solid[]> {
   const { elevation } = getFloor(project, floorId);
   const outline = getSlabOutline(project, floorId);
   const voids = getSlabVoids(project, floorId);
   const floorBelow = findFloorBelow(project, floorId);
-  const interiorBelow = floorBelow ? getCenterLineFootprint(project, floorBelow.id) : [];
+  const interiorBelow = floorBelow ? getCenterLineFootprint(project, floorBelow.id) : internArray([]);
   const rooms = getFloorEntities(project.rooms, floorId).filter((room) => !isOpenToBelow(project, room));
   const roomsById = new Map<string | null, Room>(rooms.map((room) => [room.id, room]));
 
-  const roomSlabs = rooms.map((room) => buildRoomSlab(room, getVoidsNear(voids, room.polygon), elevation));
-  const wallSlabs = getFloorWalls(project, floorId)
-    .walls.filter(hasVolume)
-    .flatMap((geometry) => {
-      const { wall, length, left, right } = geometry;
-      const adjacentRooms = internArray(
-        left.concat(right).flatMap((span) => roomsById.get(span.roomId) ?? []),
-      );
-      const isOnSlab =
-        adjacentRooms.length > 0 || isPointInAnyRegion(getWallPoint(wall, length / 2), outline);
-      return isOnSlab
-        ? [
-            buildWallSlab(
-              getWallOpenings(project, wall.id),
-              adjacentRooms,
-              geometry,
-              getSetbacks(geometry, interiorBelow),
-              getVoidsNear(voids, geometry.outline),
-              elevation,
-            ),
-          ]
-        : [];
-    });
-  return concatSolids(roomSlabs.concat(wallSlabs));
+  for (const room of rooms) yield buildRoomSlab(room, getVoidsNear(voids, room.polygon), elevation);
+  for (const geometry of getFloorWalls(project, floorId).walls.filter(hasVolume)) {
+    const { wall, length, left, right } = geometry;
+    const adjacentRooms = internArray(left.concat(right).flatMap((span) => roomsById.get(span.roomId) ?? []));
+    const isOnSlab = adjacentRooms.length > 0 || isPointInAnyRegion(getWallPoint(wall, length / 2), outline);
+    if (!isOnSlab) continue;
+    yield buildWallSlab(
+      getWallOpenings(project, wall.id),
+      adjacentRooms,
+      geometry,
+      getSetbacks(geometry, interiorBelow),
+      getVoidsNear(voids, geometry.outline),
+      elevation,
+    );
+  }
+}
+
+export function getSlabSolids(project: Project, floorId: string): Solid[] {
+  return concatSolids([...generateSlabSolids(project, floorId)]);
 }

@@ -1,3 +1,4 @@
+import { expandBounds, getBounds, isPointInBounds } from '../math/bounds';
 import { TOLERANCE } from '../math/scalar';
 import { createRotation, transformPose } from '../math/transform';
 import {
@@ -13,7 +14,14 @@ import type { CommandResult } from '../project/commandResult';
 import { findEntity, getFloorEntities } from '../project/entities';
 import { updateEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
-import { getWallDirection, getWallLength, getWallStart, toWallCoordinates } from '../walls/wallAxis';
+import { memoizeByReference } from '../project/referenceCache';
+import {
+  getWallDirection,
+  getWallLength,
+  getWallSegment,
+  getWallStart,
+  toWallCoordinates,
+} from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 import { getFrontDirection, getMountingType, getObjectSize, type ObjectPose } from './objectGeometry';
 import { findSupportSurface, RESTING_TOLERANCE } from './objectSupport';
@@ -58,6 +66,22 @@ export function isAgainstWall(object: PlacedObject, wall: Wall): boolean {
   );
 }
 
+const getBackCenter = memoizeByReference((object: PlacedObject) =>
+  offsetPoint([object.x, object.y], getFrontDirection(object), -getObjectSize(object).depth / 2),
+);
+const getBackCenters = memoizeByReference((objects: PlacedObject[]) =>
+  objects.map((object) => getBackCenter(object)),
+);
+
+function findObjectsAgainstWall(project: Project, wall: Wall): PlacedObject[] {
+  const objects = getFloorEntities(project.objects, wall.floorId);
+  const backCenters = getBackCenters(objects);
+  const bounds = expandBounds(getBounds(getWallSegment(wall)), wall.thickness + RESTING_TOLERANCE);
+  return objects.filter(
+    (object, index) => isPointInBounds(backCenters[index], bounds) && isAgainstWall(object, wall),
+  );
+}
+
 function haveFacesShifted(previousWall: Wall, wall: Wall): boolean {
   if (previousWall === wall || !areParallel(getWallDirection(previousWall), getWallDirection(wall)))
     return false;
@@ -71,11 +95,8 @@ export function moveObjectsWithWalls(previousProject: Project, project: Project)
   const entries = changedWalls.flatMap((wall) => {
     const previousWall = findEntity(previousProject, 'walls', wall.id);
     if (!previousWall || !haveFacesShifted(previousWall, wall)) return [];
-    return getFloorEntities(previousProject.objects, wall.floorId)
-      .filter(
-        (object) =>
-          isAgainstWall(object, previousWall) && findEntity(project, 'objects', object.id) === object,
-      )
+    return findObjectsAgainstWall(previousProject, previousWall)
+      .filter((object) => findEntity(project, 'objects', object.id) === object)
       .flatMap((object): PoseEntry[] => {
         const [x, y] = roundPoint(
           offsetPoint([object.x, object.y], getFrontDirection(object), -getBackGap(object, wall)),

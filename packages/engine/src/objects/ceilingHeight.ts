@@ -1,10 +1,11 @@
 import { type FloorGeometry, getFloorGeometry } from '../building/floorGeometry';
 import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { type Floor, SLAB_THICKNESS } from '../floors/floorSchema';
+import { getBounds, isPointInBounds } from '../math/bounds';
 import type { Point, Region } from '../math/point';
-import { isPointInRegion } from '../math/polygon';
+import { isPointInAnyRegion, isPointInRegion } from '../math/polygon';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
+import { memoizeByFloor, memoizeByReference } from '../project/referenceCache';
 import type { Room } from '../rooms/roomSchema';
 import { getWallPoint } from '../walls/wallAxis';
 import type { WallGeometry } from '../walls/wallGeometry';
@@ -64,13 +65,31 @@ export function getRoomCeilings(project: Project, floor: Floor): RoomCeiling[] {
   );
 }
 
+/** Collects once what `getCeilingHeightAt` needs, because an edit to a wall queries it for every lamp. */
+const getOverheadSurfaces = memoizeByFloor(
+  (project: Project, floorId: string) => {
+    const floor = getFloor(project, floorId);
+    return {
+      floor,
+      floorAbove: findFloorAbove(project, floorId),
+      slabRegions: getSlabRegionsAbove(project, floorId),
+      ceilings: getRoomCeilings(project, floor).map(({ room, elevation }) => ({
+        room,
+        elevation,
+        bounds: getBounds(room.polygon),
+      })),
+    };
+  },
+  (_, floorId) => floorId,
+);
+
 /** Returns the height above a floor of the slab or ceiling over `point`, or the floor's height if there is none. */
 export function getCeilingHeightAt(project: Project, floorId: string, point: Point): number {
-  const floor = getFloor(project, floorId);
-  const floorAbove = findFloorAbove(project, floorId);
-  const slabRegions = getSlabRegionsAbove(project, floorId);
-  if (floorAbove && slabRegions.some((region) => isPointInRegion(point, region)))
+  const { floor, floorAbove, slabRegions, ceilings } = getOverheadSurfaces(project, floorId);
+  if (floorAbove && isPointInAnyRegion(point, slabRegions))
     return floorAbove.elevation - SLAB_THICKNESS - floor.elevation;
-  const ceiling = getRoomCeilings(project, floor).find(({ room }) => isPointInRegion(point, room));
+  const ceiling = ceilings.find(
+    ({ bounds, room }) => isPointInBounds(point, bounds) && isPointInRegion(point, room),
+  );
   return ceiling ? ceiling.elevation - floor.elevation : floor.height;
 }

@@ -72,16 +72,17 @@ const buildOpeningSolids = memoizeByReference(
   },
 );
 
-/** Returns the doors and windows of a floor. The solids of one leaf share one `motion` object. */
-export function getOpeningSolids(project: Project, floorId: string): Solid[] {
+/** Builds and yields the solids of each door and window of a floor. */
+export function* generateOpeningSolids(project: Project, floorId: string): Generator<Solid[]> {
   const { elevation } = getFloor(project, floorId);
   const { wallsById } = getFloorGeometry(project, floorId);
-  return concatSolids(
-    project.openings.flatMap((opening) => {
-      const host = wallsById.get(opening.wallId);
-      return host
-        ? [buildOpeningSolids(opening, host.wall, elevation, host.isExterior, host.exteriorSide)]
-        : [];
-    }),
-  );
+  for (const opening of project.openings) {
+    const host = wallsById.get(opening.wallId);
+    if (host) yield buildOpeningSolids(opening, host.wall, elevation, host.isExterior, host.exteriorSide);
+  }
+}
+
+/** Returns the doors and windows of a floor. The solids of one leaf share one `motion` object. */
+export function getOpeningSolids(project: Project, floorId: string): Solid[] {
+  return concatSolids([...generateOpeningSolids(project, floorId)]);
 }

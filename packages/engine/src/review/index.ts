@@ -1,4 +1,4 @@
 export type { ReviewFix, ReviewFixAction } from './fixes/reviewFix';
 export { findReviewFix, fixReviewIssue } from './fixReviewIssue';
 export { getReviewIssueKey, type ReviewCode, type ReviewIssue, type ReviewSeverity } from './reviewIssue';
-export { reviewProject } from './reviewProject';
+export { reviewProject, reviewProjectInSteps } from './reviewProject';

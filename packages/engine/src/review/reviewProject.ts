@@ -1,7 +1,8 @@
+import { preparePlanGeometry } from '../building/prepareGeometry';
 import { getSortedFloors } from '../floors/floorQueries';
 import { groupItems } from '../math/collections';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
+import { runTask, type Task } from '../tasks/task';
 import { checkAccess } from './checks/checkAccess';
 import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
@@ -26,12 +27,29 @@ const FLOOR_CHECKS = [
 
 const SEVERITY_RANKS = { error: 0, warning: 1 };
 
-/** Returns the design faults of `project` from the lowest floor to the highest, with a floor's errors first. */
-export const reviewProject = memoizeByReference((project: Project): ReviewIssue[] => {
+const issuesByProject = new WeakMap<Project, ReviewIssue[]>();
+
+/** Like `reviewProject`, with one step for each check of each floor. */
+export function* reviewProjectInSteps(project: Project): Task<ReviewIssue[]> {
+  const cachedIssues = issuesByProject.get(project);
+  if (cachedIssues) return cachedIssues;
+  yield* preparePlanGeometry(project);
   const accessIssuesByFloorId = groupItems(checkAccess(project), (issue) => issue.floorId);
-  return getSortedFloors(project).flatMap(({ id }) =>
-    (accessIssuesByFloorId.get(id) ?? [])
-      .concat(FLOOR_CHECKS.flatMap((checkFloor) => checkFloor(project, id)))
-      .sort((a, b) => SEVERITY_RANKS[a.severity] - SEVERITY_RANKS[b.severity]),
-  );
-});
+  const issuesByFloor: ReviewIssue[][] = [];
+  for (const { id } of getSortedFloors(project)) {
+    let floorIssues = accessIssuesByFloorId.get(id) ?? [];
+    for (const checkFloor of FLOOR_CHECKS) {
+      yield issuesByFloor.length / project.floors.length;
+      floorIssues = floorIssues.concat(checkFloor(project, id));
+    }
+    issuesByFloor.push(floorIssues.sort((a, b) => SEVERITY_RANKS[a.severity] - SEVERITY_RANKS[b.severity]));
+  }
+  const issues = issuesByFloor.flat();
+  issuesByProject.set(project, issues);
+  return issues;
+}
+
+/** Returns the design faults of `project` from the lowest floor to the highest, with a floor's errors first. */
+export function reviewProject(project: Project): ReviewIssue[] {
+  return runTask(reviewProjectInSteps(project));
+}

@@ -1,6 +1,7 @@
 import { getFloor } from '../floors/floorQueries';
+import { expandBounds, getBounds, isPointInBounds } from '../math/bounds';
 import { findMinimum } from '../math/collections';
-import type { Point } from '../math/point';
+import type { Bounds, Point } from '../math/point';
 import { getOutwardNormal } from '../math/regionEdges';
 import { interpolateValue } from '../math/scalar';
 import { getClosestSegmentPoint, type Segment } from '../math/segment';
@@ -33,6 +34,15 @@ interface Candidate {
   weight: number;
   /** Distance to the nearest chosen downpipe. */
   clearance: number;
+}
+
+/** The candidates along one eave. A new pipe changes only the groups near it. */
+interface CandidateGroup {
+  candidates: Candidate[];
+  /** Contains every position at which a new pipe would reduce the clearance of a candidate. */
+  reach: Bounds;
+  best: Candidate | undefined;
+  bestRank: number;
 }
 
 export const GUTTER_RADIUS = 0.075;
@@ -112,6 +122,26 @@ function crossesOpening(project: Project, { position, eaveElevation }: Downpipe)
   });
 }
 
+function createCandidateGroup(candidates: Candidate[], drainedRuns: Set<GutterRun>): CandidateGroup {
+  const getRank = ({ run, weight, clearance, downpipe }: Candidate): number =>
+    downpipe.eaveElevation - weight * (clearance + (drainedRuns.has(run) ? 0 : UNDRAINED_CLEARANCE));
+  const best = findMinimum(candidates, getRank);
+  const bounds = getBounds(candidates.map(({ downpipe }) => downpipe.position));
+  const maxClearance = candidates.reduce((max, { clearance }) => Math.max(max, clearance), 0);
+  return {
+    candidates,
+    reach: expandBounds(bounds, maxClearance),
+    best,
+    bestRank: best ? getRank(best) : Infinity,
+  };
+}
+
+function reduceClearances(candidates: Candidate[], { position }: Downpipe): void {
+  for (const candidate of candidates) {
+    candidate.clearance = Math.min(candidate.clearance, getDistance(candidate.downpipe.position, position));
+  }
+}
+
 /**
  * Returns up to `roof.downpipeCount` pipes that are clear of openings. Every gutter gets one first, and each
  * further pipe is as far as possible from the others, with a preference for corners and low points.
@@ -122,25 +152,30 @@ export const getDownpipes = memoizeByReference((project: Project, roof: Roof): D
   const walls = getFloorWalls(project, roof.floorId).walls.flatMap(({ wall, isExterior }) =>
     isExterior ? [wall] : [],
   );
-  let candidates = getGutterRuns(placedRoof.geometry.eaves).flatMap((run) =>
-    run.eaves.flatMap((eave) => getEaveCandidates(placedRoof, run, eave, walls)),
-  );
   const drainedRuns = new Set<GutterRun>();
-  const getRank = ({ run, weight, clearance, downpipe }: Candidate): number =>
-    downpipe.eaveElevation - weight * (clearance + (drainedRuns.has(run) ? 0 : UNDRAINED_CLEARANCE));
+  let groups = getGutterRuns(placedRoof.geometry.eaves).flatMap((run) =>
+    run.eaves.map((eave) =>
+      createCandidateGroup(getEaveCandidates(placedRoof, run, eave, walls), drainedRuns),
+    ),
+  );
 
   const downpipes: Downpipe[] = [];
   while (downpipes.length < roof.downpipeCount) {
-    const best = findMinimum(candidates, getRank);
-    if (!best) break;
-    candidates = candidates.filter((candidate) => candidate !== best);
-    if (crossesOpening(project, best.downpipe)) continue;
-    downpipes.push(best.downpipe);
-    drainedRuns.add(best.run);
-    for (const candidate of candidates) {
-      const distance = getDistance(candidate.downpipe.position, best.downpipe.position);
-      candidate.clearance = Math.min(candidate.clearance, distance);
-    }
+    const bestGroup = findMinimum(groups, (group) => group.bestRank);
+    if (!bestGroup?.best) break;
+    const { downpipe, run } = bestGroup.best;
+    const remainingCandidates = bestGroup.candidates.filter((candidate) => candidate !== bestGroup.best);
+    groups[groups.indexOf(bestGroup)] = createCandidateGroup(remainingCandidates, drainedRuns);
+    if (crossesOpening(project, downpipe)) continue;
+
+    const isFirstOnRun = !drainedRuns.has(run);
+    downpipes.push(downpipe);
+    drainedRuns.add(run);
+    groups = groups.map((group) => {
+      if (!isFirstOnRun && !isPointInBounds(downpipe.position, group.reach)) return group;
+      reduceClearances(group.candidates, downpipe);
+      return createCandidateGroup(group.candidates, drainedRuns);
+    });
   }
   return downpipes;
 });

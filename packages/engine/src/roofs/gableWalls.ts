@@ -1,9 +1,9 @@
 import { getFloor } from '../floors/floorQueries';
-import { expandBounds, getBounds } from '../math/bounds';
+import { doBoundsIntersect, expandBounds, getBounds } from '../math/bounds';
 import { findMinimum } from '../math/collections';
 import { type Interval, splitInterval } from '../math/interval';
-import type { Region } from '../math/point';
-import { getRegionDistance, getRegionRings } from '../math/polygon';
+import type { Bounds, Point, Region } from '../math/point';
+import { getPolygonEdges, getRegionDistance, getRegionRings } from '../math/polygon';
 import { getRegionEdges } from '../math/regionEdges';
 import { interpolateValue, TOLERANCE } from '../math/scalar';
 import type { Project } from '../project/projectSchema';
@@ -44,19 +44,23 @@ function getContactDistance(wall: Wall): number {
   return wall.thickness / 2 + TOLERANCE;
 }
 
+const getBoundedEdges = memoizeByReference((ring: Point[]) =>
+  getPolygonEdges(ring).map((edge) => ({ edge, bounds: getBounds(edge) })),
+);
+
 /** Returns the distances along `wall` at which the boundary of `region` crosses it or has a corner on it. */
-function getBoundaryPositions(wall: Wall, region: Region): number[] {
-  return getRegionRings(region).flatMap((ring) =>
-    ring
-      .map((point) => toWallCoordinates(wall, point))
-      .flatMap((start, index, points) => {
-        const end = points[(index + 1) % points.length];
-        const positions = Math.abs(start[1]) <= getContactDistance(wall) ? [start[0]] : [];
-        if (start[1] * end[1] < 0)
-          positions.push(interpolateValue(start[0], end[0], start[1] / (start[1] - end[1])));
-        return positions;
-      }),
-  );
+function getBoundaryPositions(wall: Wall, wallBounds: Bounds, region: Region): number[] {
+  const contactDistance = getContactDistance(wall);
+  return getRegionRings(region)
+    .flatMap((ring) => getBoundedEdges(ring).filter(({ bounds }) => doBoundsIntersect(bounds, wallBounds)))
+    .flatMap(({ edge }) => {
+      const start = toWallCoordinates(wall, edge[0]);
+      const end = toWallCoordinates(wall, edge[1]);
+      const positions = Math.abs(start[1]) <= contactDistance ? [start[0]] : [];
+      if (start[1] * end[1] < 0)
+        positions.push(interpolateValue(start[0], end[0], start[1] / (start[1] - end[1])));
+      return positions;
+    });
 }
 
 /** Returns the parts of `range` in which the highest of `covers` is above the top of the wall. */
@@ -107,7 +111,9 @@ function computeWallInfill(
     outline,
     ...planes.map((plane) => plane.region),
   ]);
-  const positions = [...regions, ...upperRegions].flatMap((region) => getBoundaryPositions(wall, region));
+  const positions = [...regions, ...upperRegions].flatMap((region) =>
+    getBoundaryPositions(wall, wallBounds, region),
+  );
 
   return splitInterval({ start: 0, end: length }, positions).flatMap((range) => {
     const midpoint = getWallPoint(wall, (range.start + range.end) / 2);

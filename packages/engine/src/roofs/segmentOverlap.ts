@@ -16,22 +16,22 @@ export const EDGE_TOLERANCE = 0.005;
 /** Sine of the largest angle between two segments that run along each other. */
 const MAX_PARALLEL_SINE = 0.1;
 
-/** Returns the distance between the ranges of two segments on the x or y axis, negative if they overlap. */
-function getAxisGap(start: Point, end: Point, other: Segment, axis: 0 | 1): number {
-  return (
-    Math.max(Math.min(start[axis], end[axis]), Math.min(other[0][axis], other[1][axis])) -
-    Math.min(Math.max(start[axis], end[axis]), Math.max(other[0][axis], other[1][axis]))
-  );
+/** Returns true if the ranges of two segments on the x or y axis are more than `tolerance` apart. */
+function areSeparated(a: Segment, b: Segment, axis: 0 | 1, tolerance: number): boolean {
+  const min = Math.min(a[0][axis], a[1][axis]) - tolerance;
+  if (b[0][axis] < min) return b[1][axis] < min;
+  const max = Math.max(a[0][axis], a[1][axis]) + tolerance;
+  return b[0][axis] > max && b[1][axis] > max;
 }
 
 /** Returns the part of `segment` that runs along `other` within `tolerance`, or null if there is none. */
 export function getSegmentOverlap(
-  [start, end]: Segment,
+  segment: Segment,
   other: Segment,
   tolerance: number = EDGE_TOLERANCE,
 ): Segment | null {
-  if (getAxisGap(start, end, other, 0) > tolerance || getAxisGap(start, end, other, 1) > tolerance)
-    return null;
+  if (areSeparated(segment, other, 0, tolerance) || areSeparated(segment, other, 1, tolerance)) return null;
+  const [start, end] = segment;
   const direction = getDirection(start, end);
   if (Math.abs(getCrossProduct(direction, getDirection(other[0], other[1]))) > MAX_PARALLEL_SINE) return null;
   const [ratioA, ratioB] = other.map((point) => getProjectionRatio(point, start, end));

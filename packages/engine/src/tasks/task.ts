@@ -1,6 +1,13 @@
 /** Work that a caller runs in slices. It yields its completed fraction, from 0 to 1, between steps. */
 export type Task<Result> = Generator<number, Result, undefined>;
 
+/** Runs `task` to its end in one call. */
+export function runTask<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
 /** Runs `task` as the range from `start` to `end` of the calling task's progress. */
 export function* runSubtask<Result>(task: Task<Result>, start: number, end: number): Task<Result> {
   let step = task.next();

@@ -7,7 +7,7 @@ import { memoizeByReference } from '../project/referenceCache';
 import { METERS_PER_FOOT } from '../units/conversions';
 import type { LawnMesh } from './lawnMesh';
 import { getReliefs } from './reliefs';
-import { getTerrainModel } from './terrainModel';
+import { getLawnMesh, getTerrainModel } from './terrainModel';
 
 export interface TerrainContour {
   elevation: number;
@@ -91,5 +91,5 @@ export function getTerrainContours(
   unitSystem: UnitSystem = project.unit,
 ): TerrainContour[] {
   if (getReliefs(project.terrainFeatures).length === 0) return [];
-  return computeContours(getTerrainModel(project).lawn, unitSystem);
+  return computeContours(getLawnMesh(getTerrainModel(project)), unitSystem);
 }

@@ -6,7 +6,7 @@ import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import type { LawnMesh } from './lawnMesh';
 import { findCutAt } from './terrainCuts';
-import { getTerrainModel } from './terrainModel';
+import { getLawnMesh, getTerrainModel } from './terrainModel';
 
 interface IndexedTriangle extends Bounds {
   corners: Point3[];
@@ -47,8 +47,9 @@ function getLawnHeight(lawn: LawnMesh, point: Point): number {
  * its lowest slab. With `ignoresPits` it is the level of the ground around a pool, where objects are placed.
  */
 export function getTerrainHeight(project: Project, point: Point, { ignoresPits = false } = {}): number {
-  const { cuts, lawn, getGroundHeight } = getTerrainModel(project);
+  const model = getTerrainModel(project);
+  const { reliefs, cuts, getGroundHeight } = model;
   const cut = findCutAt(cuts, point);
-  if (!cut) return getLawnHeight(lawn, point);
+  if (!cut) return reliefs.length === 0 ? 0 : getLawnHeight(getLawnMesh(model), point);
   return ignoresPits && cut.source.type === 'pit' ? getGroundHeight(point) : cut.getHeight(point);
 }

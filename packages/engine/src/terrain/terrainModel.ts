@@ -1,3 +1,4 @@
+import type { Bounds } from '../math/point';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { memoizeByValue } from '../project/valueCache';
@@ -16,7 +17,7 @@ export interface TerrainModel {
   /** The graded ground, as if there were no cuts. */
   getGroundHeight: HeightField;
   cuts: TerrainCut[];
-  lawn: LawnMesh;
+  bounds: Bounds;
 }
 
 const computeTerrainModel = memoizeByValue((features: TerrainFeature[], site: TerrainSite): TerrainModel => {
@@ -24,15 +25,18 @@ const computeTerrainModel = memoizeByValue((features: TerrainFeature[], site: Te
   const pads = createGradingPads(reliefs, site);
   const getGroundHeight: HeightField = (point) => getGradedHeight(reliefs, pads, point);
   const cuts = createTerrainCuts(features, site, getGroundHeight);
-  const grids = [...reliefs.map((relief) => relief.grid), ...pads.map((pad) => createSampleGrid(pad.bounds))];
-  return {
-    reliefs,
-    pads,
-    getGroundHeight,
-    cuts,
-    lawn: createLawnMesh(site.bounds, grids, cuts, getGroundHeight),
-  };
+  return { reliefs, pads, getGroundHeight, cuts, bounds: site.bounds };
 });
+
+export const getLawnMesh = memoizeByReference(
+  ({ reliefs, pads, getGroundHeight, cuts, bounds }: TerrainModel): LawnMesh => {
+    const grids = [
+      ...reliefs.map((relief) => relief.grid),
+      ...pads.map((pad) => createSampleGrid(pad.bounds)),
+    ];
+    return createLawnMesh(bounds, grids, cuts, getGroundHeight);
+  },
+);
 
 /** Returns the same object for as long as edits leave the ground unchanged. */
 export const getTerrainModel = memoizeByReference((project: Project) =>

@@ -18,7 +18,7 @@ import type { Face, Solid } from '../solids/solid';
 import type { LawnMesh } from './lawnMesh';
 import { findCutAt, getCutMaterialIds, type TerrainCut } from './terrainCuts';
 import { LAWN_MATERIAL_ID, SOIL_MATERIAL_ID } from './terrainKinds';
-import { getTerrainModel, type TerrainModel } from './terrainModel';
+import { getLawnMesh, getTerrainModel, type TerrainModel } from './terrainModel';
 import { getTerrainSite } from './terrainSite';
 
 /** Thickness of the ground beneath its lowest point. */
@@ -98,7 +98,9 @@ function createCutFaces(cut: TerrainCut, bottom: number): Face[] {
   );
 }
 
-const createTerrainSolid = memoizeByReference(({ lawn, cuts }: TerrainModel): Solid => {
+const createTerrainSolid = memoizeByReference((model: TerrainModel): Solid => {
+  const { cuts } = model;
+  const lawn = getLawnMesh(model);
   const elevations = [
     ...lawn.vertices.map((vertex) => vertex[2]),
     ...cuts.flatMap((cut) => cut.regions.flatMap((region) => region.polygon.map(cut.getHeight))),

@@ -1,6 +1,7 @@
 import { getBounds } from '../math/bounds';
 import type { Point } from '../math/point';
 import { TOLERANCE } from '../math/scalar';
+import { getDistance } from '../math/vector';
 import type { WallSide } from './wallAxis';
 import type { WallBody, WallGraph } from './wallGraph';
 
@@ -14,6 +15,7 @@ export interface FaceContact {
 }
 
 const CONTACT_TOLERANCE = 2 * TOLERANCE;
+const CORNER_INSET = 1.5 * TOLERANCE;
 
 /** For a ring with at most this many edges, one index search is faster than a search for each edge. */
 const MAX_EDGES_PER_SEARCH = 12;
@@ -54,10 +56,14 @@ export function findFaceContacts({ index }: WallGraph, ring: Point[]): FaceConta
   const ringBodies = ring.length <= MAX_EDGES_PER_SEARCH ? index.search(getBounds(ring)) : null;
   ring.forEach((start, edgeIndex) => {
     const end = ring[(edgeIndex + 1) % ring.length];
-    const minX = Math.min(start[0], end[0]);
-    const minY = Math.min(start[1], end[1]);
-    const maxX = Math.max(start[0], end[0]);
-    const maxY = Math.max(start[1], end[1]);
+    // The walls that meet at a corner of the room reach its edges by TOLERANCE, which is too little for a contact.
+    const insetRatio = CORNER_INSET / getDistance(start, end);
+    const insetX = Math.abs(end[0] - start[0]) * insetRatio;
+    const insetY = Math.abs(end[1] - start[1]) * insetRatio;
+    const minX = Math.min(start[0], end[0]) + insetX;
+    const minY = Math.min(start[1], end[1]) + insetY;
+    const maxX = Math.max(start[0], end[0]) - insetX;
+    const maxY = Math.max(start[1], end[1]) - insetY;
     const bodies = ringBodies ?? index.search({ minX, minY, maxX, maxY });
     for (let bodyIndex = 0; bodyIndex < bodies.length; bodyIndex++) {
       const body = bodies[bodyIndex];

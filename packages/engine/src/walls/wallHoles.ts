@@ -11,18 +11,22 @@ const MAX_OVERLAP_SINE = 0.1;
 
 /** Returns the walls that may run inside `body`. A wall can be listed more than once. */
 function findOverlappingWalls({ endpoints, hostedEndpoints, direction }: WallBody): Wall[] {
-  const candidates = hostedEndpoints.map(({ body }) => body).concat(endpoints[0].hosts, endpoints[1].hosts);
+  const walls: Wall[] = [];
+  const addIfParallel = (candidate: WallBody): void => {
+    if (Math.abs(getCrossProduct(candidate.direction, direction)) < MAX_OVERLAP_SINE)
+      walls.push(candidate.wall);
+  };
+  hostedEndpoints.forEach(({ body }) => addIfParallel(body));
   endpoints.forEach((endpoint) => {
-    const { junction } = endpoint;
+    const { hosts, junction } = endpoint;
+    hosts.forEach(addIfParallel);
     for (let index = 0; index < junction.length; index++) {
       const other = junction[index];
-      if (other !== endpoint && getDotProduct(other.direction, endpoint.direction) > 0)
-        candidates.push(other.body);
+      if (other === endpoint || other === endpoint.continuation) continue;
+      if (getDotProduct(other.direction, endpoint.direction) > 0) addIfParallel(other.body);
     }
   });
-  return candidates
-    .filter((candidate) => Math.abs(getCrossProduct(candidate.direction, direction)) < MAX_OVERLAP_SINE)
-    .map(({ wall }) => wall);
+  return walls;
 }
 
 const projectOpenings = memoizeByReference((openings: Opening[], source: Wall, target: Wall): Opening[] =>

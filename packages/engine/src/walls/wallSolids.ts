@@ -112,16 +112,19 @@ const buildWallSolids = memoizeByReference(
   },
 );
 
-/** Returns the solids of a floor's walls. A wall is built again only if an edit affects it. */
-export function getWallSolids(project: Project, floorId: string): Solid[] {
+/** Builds and yields the solids of each wall of a floor. A wall is built again only if an edit affects it. */
+export function* generateWallSolids(project: Project, floorId: string): Generator<Solid[]> {
   const limits = getWallLimits(project, floorId);
   const { walls } = getFloorWalls(project, floorId);
   const graph = getFloorWallGraph(project, floorId);
-  return concatSolids(
-    graph.bodies.map((body, index) => {
-      const geometry = walls[index];
-      const crossings = leavesBuilding(geometry) ? getFacadeCrossings(graph, body, geometry) : NO_CROSSINGS;
-      return buildWallSolids(limits, getWallHoles(project, body), geometry, crossings);
-    }),
-  );
+  for (let index = 0; index < walls.length; index++) {
+    const body = graph.bodies[index];
+    const geometry = walls[index];
+    const crossings = leavesBuilding(geometry) ? getFacadeCrossings(graph, body, geometry) : NO_CROSSINGS;
+    yield buildWallSolids(limits, getWallHoles(project, body), geometry, crossings);
+  }
+}
+
+export function getWallSolids(project: Project, floorId: string): Solid[] {
+  return concatSolids([...generateWallSolids(project, floorId)]);
 }

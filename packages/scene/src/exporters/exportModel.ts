@@ -9,6 +9,7 @@ import {
   getTerrainSolid,
   groupItems,
   type PlacedObject,
+  prepareFloorSolids,
   type Project,
   type Solid,
   type TaskOptions,
@@ -18,7 +19,7 @@ import { type BufferGeometry, Matrix4 } from 'three';
 import type { AssetCache } from '../assets/assetCache';
 import type { Surface } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
-import { mergePlacements } from '../objects/objectMeshBuilder';
+import { mergePlacements, normalizeNormals } from '../objects/objectMeshBuilder';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
@@ -101,19 +102,23 @@ class NodeBuilder {
     return nodes;
   }
 
-  async getObjectParts(object: PlacedObject): Promise<ExportPart[]> {
+  async getObjectParts(object: PlacedObject, completePrimitive: () => Promise<void>): Promise<ExportPart[]> {
     const variantKey = JSON.stringify([object.catalogId, object.materialId, object.scale, object.axisScale]);
-    const parts = this.partsByVariant.get(variantKey) ?? (await this.buildObjectParts(object));
+    const parts =
+      this.partsByVariant.get(variantKey) ?? (await this.buildObjectParts(object, completePrimitive));
     this.partsByVariant.set(variantKey, parts);
     return parts;
   }
 
-  private async buildObjectParts(object: PlacedObject): Promise<ExportPart[]> {
+  private async buildObjectParts(
+    object: PlacedObject,
+    completePrimitive: () => Promise<void>,
+  ): Promise<ExportPart[]> {
     const parts: ExportPart[] = [];
     for (const primitive of await this.models.getModel(object.catalogId)) {
       const surface = getPrimitiveSurface(primitive, object);
       const placement = { primitive, scale: getModelScale(object), pose: new Matrix4() };
-      const geometry = await mergePlacements([placement], surface, async () => {});
+      const geometry = normalizeNormals(await mergePlacements([placement], surface, completePrimitive));
       const material = await this.getMaterial(surface);
       parts.push(...splitGeometry(geometry, MAX_PART_FACE_COUNT).map((run) => ({ geometry: run, material })));
     }
@@ -145,7 +150,7 @@ async function buildFloorNodes(
     await completeObjectStep(index / objects.length);
     nodes.push({
       name: item?.name[language] ?? object.catalogId,
-      parts: await builder.getObjectParts(object),
+      parts: await builder.getObjectParts(object, () => completeObjectStep(index / objects.length)),
       pose: getModelPose(project, object),
     });
   }
@@ -167,6 +172,8 @@ export async function buildExportGroups(
   const createGroupTask = (): CompleteStep =>
     createSubtask(completeStep, groups.length * groupProgress, (groups.length + 1) * groupProgress);
 
+  const completePreparationStep = createSubtask(completeStep, 0, 0);
+  for (const progress of prepareFloorSolids(project)) await completePreparationStep(progress);
   for (const floor of floors) {
     const nodes = await buildFloorNodes(project, floor.id, builder, options, createGroupTask());
     groups.push({ name: getFloorName?.(floor) ?? `floor ${floor.index}`, nodes });

@@ -1,12 +1,14 @@
 import { createFileName, createTaskScheduler, type Project } from '@atrio/engine';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip } from 'fflate';
 
 import type { ExportLoaders } from './exportLoaders';
 import { buildExportGroups, MODEL_PROGRESS, type ModelExportOptions } from './exportModel';
 import { getTexturePath, ObjWriter } from './objWriter';
 import { getPlacedParts } from './placedParts';
+import { StoredBlockEntry } from './storedBlockEntry';
 
 const MATERIAL_LIBRARY_NAME = 'materials.mtl';
+/** Must fit one block of a `StoredBlockEntry`. */
 const BYTES_PER_STEP = 50_000;
 
 /** Yields the chunks of a zip archive with an OBJ file (meters, Y up), its MTL file and its textures. */
@@ -36,7 +38,7 @@ export async function* exportObj(
 
   async function* writeEntry(path: string, chunks: Iterable<Uint8Array>): AsyncGenerator<Uint8Array> {
     // Without a JIT compiler, compression takes longer than the rest of the export.
-    const entry = new ZipDeflate(path, { level: 0 });
+    const entry = new StoredBlockEntry(path);
     zip.add(entry);
     for (const chunk of chunks) {
       for (let offset = 0; offset < chunk.length; offset += BYTES_PER_STEP) {

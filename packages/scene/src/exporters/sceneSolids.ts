@@ -6,6 +6,7 @@ import {
   isArchitecturePiece,
   type PlacedObject,
   type Point3,
+  preparePlanGeometry,
   type Project,
   type Solid,
   type TaskOptions,
@@ -14,7 +15,7 @@ import type { BufferGeometry } from 'three';
 
 import { createCeilingSolids } from '../meshes/ceilings';
 import type { ModelPrimitive } from '../objects/model';
-import { mergePlacements } from '../objects/objectMeshBuilder';
+import { mergePlacements, normalizeNormals } from '../objects/objectMeshBuilder';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
@@ -58,7 +59,7 @@ async function createModelSolid(
 ): Promise<Solid> {
   const surface = getPrimitiveSurface(primitive, object);
   const placement = { primitive, scale: getModelScale(object), pose: getModelPose(project, object) };
-  const geometry = await mergePlacements([placement], surface, async () => {});
+  const geometry = normalizeNormals(await mergePlacements([placement], surface, async () => {}));
   const materialId = surface.type === 'appearance' ? surface.id : FIXTURE_APPEARANCES.slab.id;
   return { elementId: object.id, layer: 'objects', faces: createTriangleFaces(geometry, materialId) };
 }
@@ -72,6 +73,7 @@ export async function loadSceneSolids(
   const completeStep = createTaskScheduler(options);
   const models = createModelCache(loaders);
   const solids: Solid[] = [];
+  for (const progress of preparePlanGeometry(project)) await completeStep(progress);
   for (const floor of project.floors) {
     solids.push(...createCeilingSolids(project, floor));
     await completeStep(0);

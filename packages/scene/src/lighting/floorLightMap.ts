@@ -13,7 +13,7 @@ import {
   toPlanPoint,
 } from '@atrio/engine';
 
-import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
+import { paintContactShadow, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
 import { CHANNEL_COUNT, createEmptyPlanMap, MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
 
@@ -46,7 +46,7 @@ class RoomGrid {
   /** The 1-based index of each cell's room, or 0 outside all rooms. */
   private readonly roomNumbers: Uint32Array;
 
-  constructor(rooms: Room[]) {
+  constructor(private readonly rooms: Room[]) {
     const bounds = expandBounds(getBounds(rooms.flatMap((room) => room.polygon)), WALL_OVERLAP);
     this.grid = new PlanGrid(bounds, MIN_CELL_SIZE, MAX_CELLS_PER_SIDE);
     this.roomNumbers = new Uint32Array(this.grid.values.length / CHANNEL_COUNT);
@@ -63,9 +63,11 @@ class RoomGrid {
     const { grid, roomNumbers } = this;
     const roomNumber = roomNumbers[grid.getCellOffset(position) / CHANNEL_COUNT];
     if (roomNumber === 0) return;
-    visitDisc(grid, position, radius, (offset, weight) => {
-      if (roomNumbers[offset / CHANNEL_COUNT] !== roomNumber) return;
-      grid.values[offset + channel] += weight * strength * MAX_CHANNEL_VALUE;
+    const { values } = grid;
+    const peakValue = strength * MAX_CHANNEL_VALUE;
+    const limits = expandBounds(getBounds(this.rooms[roomNumber - 1].polygon), WALL_OVERLAP);
+    grid.visitDisc({ center: position, radius, limits }, (offset, weight) => {
+      if (roomNumbers[offset / CHANNEL_COUNT] === roomNumber) values[offset + channel] += weight * peakValue;
     });
   }
 

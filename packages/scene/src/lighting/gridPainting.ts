@@ -5,26 +5,10 @@ import {
   getObjectSize,
   getUnitVector,
   type PlacedObject,
-  type Point,
   type Segment,
 } from '@atrio/engine';
 
 import { MAX_CHANNEL_VALUE, type PlanGrid } from './planMap';
-
-/** Visits the cells within `radius` of `center`, with a weight that falls smoothly from 1 to 0. */
-export function visitDisc(
-  grid: PlanGrid,
-  center: Point,
-  radius: number,
-  visitCell: (offset: number, weight: number) => void,
-): void {
-  const [centerX, centerY] = center;
-  const squaredRadius = radius * radius;
-  grid.visitBounds(expandBounds(getBounds([center]), radius), (offset, x, y) => {
-    const ratio = ((x - centerX) * (x - centerX) + (y - centerY) * (y - centerY)) / squaredRadius;
-    if (ratio < 1) visitCell(offset, ((1 - ratio) * (1 - ratio)) / (1 + 4 * ratio));
-  });
-}
 
 /** Visits the cells within `maxDistance` of `segment`. */
 export function visitSegment(
@@ -39,8 +23,15 @@ export function visitSegment(
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   // The distance is computed inline, because allocating a point for each cell triples the time.
   grid.visitBounds(expandBounds(getBounds(segment), maxDistance), (offset, x, y) => {
-    const ratio = Math.max(0, Math.min(1, ((x - startX) * deltaX + (y - startY) * deltaY) / squaredLength));
-    const distance = Math.hypot(x - startX - ratio * deltaX, y - startY - ratio * deltaY);
+    let offsetX = x - startX;
+    let offsetY = y - startY;
+    const projection = offsetX * deltaX + offsetY * deltaY;
+    if (projection > 0) {
+      const ratio = projection < squaredLength ? projection / squaredLength : 1;
+      offsetX -= ratio * deltaX;
+      offsetY -= ratio * deltaY;
+    }
+    const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
     if (distance < maxDistance) visitCell(offset, distance);
   });
 }

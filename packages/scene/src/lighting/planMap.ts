@@ -1,4 +1,11 @@
-import { type Bounds, getBounds, getPolygonEdges, getScanlineCrossings, type Point } from '@atrio/engine';
+import {
+  type Bounds,
+  clampValue,
+  getBounds,
+  getPolygonEdges,
+  getScanlineCrossings,
+  type Point,
+} from '@atrio/engine';
 import { DataTexture, LinearFilter, Uniform, Vector2, Vector4 } from 'three';
 
 /** Baked values over the plan, which the shaders look up by position. */
@@ -13,11 +20,18 @@ export interface PlanMap {
 /** Receives the offset of a cell's first channel in `PlanGrid.values`, and the cell's center. */
 type CellVisitor = (offset: number, x: number, y: number) => void;
 
+interface Disc {
+  center: Point;
+  radius: number;
+  limits?: Bounds;
+}
+
 /** The stored value that the shaders read as 1. */
 export const MAX_CHANNEL_VALUE = 255;
 export const CHANNEL_COUNT = 4;
 /** The outermost cells stay 0, because the shaders repeat them outside the map. */
 const BORDER_CELL_COUNT = 1;
+const UNLIMITED_BOUNDS: Bounds = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
 
 /** A raster of RGBA cells over a plan area. */
 export class PlanGrid {
@@ -51,6 +65,38 @@ export class PlanGrid {
     this.visitRows(bounds, (row) => this.visitSpan(row, bounds.minX, bounds.maxX, visitCell));
   }
 
+  /**
+   * Visits the cells within `radius` of `center`, with a weight that falls smoothly from 1 to 0.
+   * Cells outside `limits` are skipped.
+   */
+  visitDisc(
+    { center: [centerX, centerY], radius, limits = UNLIMITED_BOUNDS }: Disc,
+    visitCell: (offset: number, weight: number) => void,
+  ): void {
+    const { cellSize, columnCount } = this;
+    const rowRange = {
+      minY: Math.max(centerY - radius, limits.minY),
+      maxY: Math.min(centerY + radius, limits.maxY),
+    };
+    // x and y are relative to the center, in multiples of the radius.
+    const xStep = cellSize / radius;
+    this.visitRows(rowRange, (row) => {
+      const squaredY = ((this.minY + (row + 0.5) * cellSize - centerY) / radius) ** 2;
+      const halfChord = radius * Math.sqrt(1 - squaredY);
+      const firstColumn = this.getColumn(Math.max(centerX - halfChord, limits.minX));
+      const endColumn = this.getColumn(Math.min(centerX + halfChord, limits.maxX));
+      let x = (this.minX + (firstColumn + 0.5) * cellSize - centerX) / radius;
+      for (let column = firstColumn; column < endColumn; column++, x += xStep) {
+        const squaredDistance = x * x + squaredY;
+        const falloff = 1 - squaredDistance;
+        visitCell(
+          (row * columnCount + column) * CHANNEL_COUNT,
+          (falloff * falloff) / (1 + 4 * squaredDistance),
+        );
+      }
+    });
+  }
+
   /** Visits the cells inside `rings` by the even-odd rule. */
   visitRings(rings: Point[][], visitCell: CellVisitor): void {
     const edges = rings.flatMap(getPolygonEdges);
@@ -76,7 +122,13 @@ export class PlanGrid {
     };
   }
 
-  private visitRows({ minY, maxY }: Bounds, visitRow: (row: number) => void): void {
+  /** Returns the first column inside the border whose center is beyond `x`. */
+  private getColumn(x: number): number {
+    const column = Math.round((x - this.minX) / this.cellSize);
+    return clampValue(column, BORDER_CELL_COUNT, this.columnCount - BORDER_CELL_COUNT);
+  }
+
+  private visitRows({ minY, maxY }: Pick<Bounds, 'minY' | 'maxY'>, visitRow: (row: number) => void): void {
     const firstRow = Math.max(Math.round((minY - this.minY) / this.cellSize), BORDER_CELL_COUNT);
     const endRow = Math.min(
       Math.round((maxY - this.minY) / this.cellSize),
@@ -88,9 +140,11 @@ export class PlanGrid {
   private visitSpan(row: number, startX: number, endX: number, visitCell: CellVisitor): void {
     const { cellSize, columnCount, minX } = this;
     const y = this.minY + (row + 0.5) * cellSize;
-    const firstColumn = Math.max(Math.round((startX - minX) / cellSize), BORDER_CELL_COUNT);
-    const endColumn = Math.min(Math.round((endX - minX) / cellSize), columnCount - BORDER_CELL_COUNT);
-    for (let column = firstColumn; column < endColumn; column++) {
+    for (
+      let column = this.getColumn(startX), endColumn = this.getColumn(endX);
+      column < endColumn;
+      column++
+    ) {
       visitCell((row * columnCount + column) * CHANNEL_COUNT, minX + (column + 0.5) * cellSize, y);
     }
   }

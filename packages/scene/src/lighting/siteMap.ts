@@ -20,7 +20,7 @@ import type { Box3 } from 'three';
 import { toEnginePoint } from '../coordinates';
 import { isUpwardFace, projectFace } from '../meshes/planSurface';
 import { getKnownObjects, transformItemPosition } from '../objects/objectPlacement';
-import { paintContactShadow, visitDisc, visitSegment } from './gridPainting';
+import { paintContactShadow, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
 import { MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
 
@@ -59,8 +59,7 @@ class SiteGrid {
   }
 
   raiseElevation(index: number, elevation: number): void {
-    const { min, max } = this.bounds;
-    this.raiseValue(index, (elevation - min.y) / (max.y - min.y));
+    this.raiseValue(index, this.getElevationRatio(elevation));
   }
 
   addCover(face: Face): void {
@@ -71,10 +70,20 @@ class SiteGrid {
   }
 
   addLight(position: Point3, { radius, strength }: { radius: number; strength: number }): void {
-    visitDisc(this.grid, toPlanPoint(position), radius, (offset, weight) => {
-      this.raiseValue(offset + LAMP_CHANNEL, Math.sqrt(weight) * strength);
-      this.raiseElevation(offset + LAMP_ELEVATION_CHANNEL, position[2]);
+    const { values } = this.grid;
+    const peakValue = strength * MAX_CHANNEL_VALUE;
+    const elevationValue = this.getElevationRatio(position[2]) * MAX_CHANNEL_VALUE;
+    this.grid.visitDisc({ center: toPlanPoint(position), radius }, (offset, weight) => {
+      const value = Math.sqrt(weight) * peakValue;
+      if (value > values[offset + LAMP_CHANNEL]) values[offset + LAMP_CHANNEL] = value;
+      if (elevationValue > values[offset + LAMP_ELEVATION_CHANNEL])
+        values[offset + LAMP_ELEVATION_CHANNEL] = elevationValue;
     });
+  }
+
+  private getElevationRatio(elevation: number): number {
+    const { min, max } = this.bounds;
+    return (elevation - min.y) / (max.y - min.y);
   }
 }
 
@@ -108,7 +117,7 @@ function paintGroundOcclusion(site: SiteGrid, project: Project, outdoorObjects: 
     if (!isNearGround(project, transformItemPosition(project, object, [0, 0, 0]))) continue;
     if (item.category === 'vegetation') {
       const radius = getObjectSize(object).width * PLANT_SHADOW_RADIUS_RATIO;
-      visitDisc(site.grid, [object.x, object.y], radius, (offset, weight) =>
+      site.grid.visitDisc({ center: [object.x, object.y], radius }, (offset, weight) =>
         site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, weight),
       );
     } else {

@@ -77,11 +77,13 @@ function appendUprightQuad(buffers: VertexBuffers, a: Point3, b: Point3, c: Poin
   const startY = a[1];
   const endX = b[0];
   const endY = b[1];
-  const length = Math.hypot(endX - startX, endY - startY);
+  const deltaX = endX - startX;
+  const deltaY = endY - startY;
+  const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
   if (length === 0) return;
   const signedLength = c[2] + d[2] > a[2] + b[2] ? length : -length;
-  const axisX = (endX - startX) / signedLength;
-  const axisY = (endY - startY) / signedLength;
+  const axisX = deltaX / signedLength;
+  const axisY = deltaY / signedLength;
   const startU = (startX * axisX + startY * axisY) * scale;
   const endU = startU + signedLength * scale;
   const first = positions.length / 3;
@@ -91,16 +93,41 @@ function appendUprightQuad(buffers: VertexBuffers, a: Point3, b: Point3, c: Poin
   buffers.indices.push(first, first + 1, first + 2, first, first + 2, first + 3);
 }
 
+/** Appends a level quad and returns true, unless the diagonal `a`–`c` lies outside it. */
+function appendLevelQuad(buffers: VertexBuffers, a: Point3, b: Point3, c: Point3, d: Point3): boolean {
+  const { positions, tilesPerMeter: uScale } = buffers;
+  const { 0: ax, 1: ay, 2: z } = a;
+  const { 0: bx, 1: by } = b;
+  const { 0: cx, 1: cy } = c;
+  const { 0: dx, 1: dy } = d;
+  const diagonalX = cx - ax;
+  const diagonalY = cy - ay;
+  const isUpward = (bx - ax) * diagonalY > (by - ay) * diagonalX;
+  const isSecondTriangleUpward = diagonalX * (dy - ay) > diagonalY * (dx - ax);
+  if (isUpward !== isSecondTriangleUpward) return false;
+  const normalY = isUpward ? 1 : -1;
+  const vScale = normalY * uScale;
+  const first = positions.length / 3;
+  positions.push(ax, z, -ay, bx, z, -by, cx, z, -cy, dx, z, -dy);
+  buffers.normals.push(0, normalY, 0, 0, normalY, 0, 0, normalY, 0, 0, normalY, 0);
+  buffers.uvs.push(ax * uScale, ay * vScale, bx * uScale, by * vScale);
+  buffers.uvs.push(cx * uScale, cy * vScale, dx * uScale, dy * vScale);
+  buffers.indices.push(first, first + 1, first + 2, first, first + 2, first + 3);
+  return true;
+}
+
 function isVerticalEdge(start: Point3, end: Point3): boolean {
   return start[0] === end[0] && start[1] === end[1];
 }
 
-/** Most faces of a building are upright quads, which need neither a general normal nor triangulation. */
+/** Most faces of a building are upright or level quads, which need neither a general normal nor triangulation. */
 function appendFace(buffers: VertexBuffers, face: Face, isTerrain: boolean): void {
   if (face.vertices.length === 4 && !face.holes?.length && !face.normals && !face.textureAxis) {
     const { 0: a, 1: b, 2: c, 3: d } = face.vertices;
-    if (isVerticalEdge(b, c) && isVerticalEdge(d, a)) return appendUprightQuad(buffers, a, b, c, d);
+    const z = a[2];
+    if (z === c[2] && z === b[2] && z === d[2] && appendLevelQuad(buffers, a, b, c, d)) return;
     if (isVerticalEdge(c, d) && isVerticalEdge(a, b)) return appendUprightQuad(buffers, b, c, d, a);
+    if (isVerticalEdge(b, c) && isVerticalEdge(d, a)) return appendUprightQuad(buffers, a, b, c, d);
   }
   appendPolygon(buffers, face, isTerrain);
 }

@@ -26,7 +26,7 @@ export interface ModelPrimitive {
   normals: AttributeView;
   colors: AttributeView;
   indices: ArrayLike<number>;
-  /** Transforms `positions` to meters in the model's frame. */
+  /** Transforms `positions` to meters in the model's frame, by a scale and a translation. */
   matrix: Matrix4;
 }
 

@@ -1,5 +1,5 @@
 import { getAppearance } from '@atrio/catalog';
-import { sumBy } from '@atrio/engine';
+import { memoizeByReference, sumBy } from '@atrio/engine';
 import { BufferAttribute, BufferGeometry, Matrix3, Matrix4, type Vector3 } from 'three';
 
 import type { Surface } from '../meshes/meshPart';
@@ -9,49 +9,67 @@ import type { AttributeView, ModelPrimitive } from './model';
 export interface PrimitivePlacement {
   primitive: ModelPrimitive;
   scale: Vector3;
-  /** Rotation and translation, applied after `scale`. */
+  /** Rotation about the vertical axis and translation, applied after `scale`. */
   pose: Matrix4;
 }
 
+/** `matrix` must keep the y axis vertical, as that of every object does. This halves the arithmetic. */
 export function writePositions(target: Float32Array, source: AttributeView, matrix: Matrix4): void {
   const { array, stride, scale } = source;
-  const [xx, xy, xz, , yx, yy, yz, , zx, zy, zz] = matrix.elements.map((element) => element * scale);
+  const [xx, , xz, , , yy, , , zx, , zz] = matrix.elements.map((element) => element * scale);
   const [translationX, translationY, translationZ] = matrix.elements.slice(12);
   for (let index = 0, offset = source.offset, end = target.length; index < end; offset += stride) {
     const x = array[offset];
-    const y = array[offset + 1];
     const z = array[offset + 2];
-    target[index++] = x * xx + y * yx + z * zx + translationX;
-    target[index++] = x * xy + y * yy + z * zy + translationY;
-    target[index++] = x * xz + y * yz + z * zz + translationZ;
+    target[index] = x * xx + z * zx + translationX;
+    target[index + 1] = array[offset + 1] * yy + translationY;
+    target[index + 2] = x * xz + z * zz + translationZ;
+    index += 3;
   }
 }
 
 function writeNormals(target: Float32Array, source: AttributeView, matrix: Matrix4): void {
-  const { array, stride } = source;
-  const [xx, xy, xz, yx, yy, yz, zx, zy, zz] = new Matrix3().getNormalMatrix(matrix).elements;
+  const { array, stride, scale } = source;
+  const { elements } = new Matrix3().getNormalMatrix(matrix);
+  // Lengths stay near 1, which a shader of medium precision can normalize.
+  const factor = scale / Math.hypot(...elements);
+  const [xx, , xz, , yy, , zx, , zz] = elements.map((element) => element * factor);
   for (let index = 0, offset = source.offset, end = target.length; index < end; offset += stride) {
-    const sourceX = array[offset];
-    const sourceY = array[offset + 1];
-    const sourceZ = array[offset + 2];
-    const x = sourceX * xx + sourceY * yx + sourceZ * zx;
-    const y = sourceX * xy + sourceY * yy + sourceZ * zy;
-    const z = sourceX * xz + sourceY * yz + sourceZ * zz;
-    const length = Math.sqrt(x * x + y * y + z * z);
-    target[index++] = x / length;
-    target[index++] = y / length;
-    target[index++] = z / length;
+    const x = array[offset];
+    const z = array[offset + 2];
+    target[index] = x * xx + z * zx;
+    target[index + 1] = array[offset + 1] * yy;
+    target[index + 2] = x * xz + z * zz;
+    index += 3;
   }
 }
 
-function writeColors(target: Float32Array, source: AttributeView): void {
-  const { array, stride, scale } = source;
-  for (let index = 0, offset = source.offset, end = target.length; index < end; offset += stride) {
-    target[index++] = array[offset] * scale;
-    target[index++] = array[offset + 1] * scale;
-    target[index++] = array[offset + 2] * scale;
+/** Gives the normals of a merged geometry unit length, in place. The shaders do not need that, but files do. */
+export function normalizeNormals(geometry: BufferGeometry): BufferGeometry {
+  const normals = geometry.attributes.normal.array;
+  for (let index = 0, end = normals.length; index < end; index += 3) {
+    const x = normals[index];
+    const y = normals[index + 1];
+    const z = normals[index + 2];
+    const length = Math.sqrt(x * x + y * y + z * z);
+    normals[index] = x / length;
+    normals[index + 1] = y / length;
+    normals[index + 2] = z / length;
   }
+  return geometry;
 }
+
+const getColors = memoizeByReference(({ colors: source, vertexCount }: ModelPrimitive): Float32Array => {
+  const { array, stride, scale } = source;
+  const colors = new Float32Array(vertexCount * 3);
+  for (let index = 0, offset = source.offset, end = colors.length; index < end; offset += stride) {
+    colors[index] = array[offset] * scale;
+    colors[index + 1] = array[offset + 1] * scale;
+    colors[index + 2] = array[offset + 2] * scale;
+    index += 3;
+  }
+  return colors;
+});
 
 /** Projects each vertex along the dominant axis of its normal, in the frame that `matrix` leads to. */
 function writeBoxUvs(
@@ -74,7 +92,7 @@ function writeBoxUvs(
   }
 }
 
-/** Merges `placements` into one geometry, and awaits `completePlacement` after each. */
+/** Merges `placements` into one geometry with unnormalized normals, and awaits `completePlacement` after each. */
 export async function mergePlacements(
   placements: PrimitivePlacement[],
   surface: Surface,
@@ -101,7 +119,7 @@ export async function mergePlacements(
     if (hasUvs) {
       writeBoxUvs(surfaceTarget, primitive, localMatrix, getAppearance(surface.id).texture?.tileSize ?? 1);
     } else {
-      writeColors(surfaceTarget, primitive.colors);
+      surfaceTarget.set(getColors(primitive));
     }
 
     const sourceIndices = primitive.indices;

@@ -4,6 +4,7 @@ import {
   createTaskScheduler,
   getObjectSize,
   getSortedFloors,
+  prepareFloorSolids,
   type Project,
   type TaskOptions,
 } from '@atrio/engine';
@@ -30,7 +31,7 @@ import { getKnownObjects, getModelPose } from '../objects/objectPlacement';
 import { ProjectScene } from './projectScene';
 
 /** The progress at which each stage ends. */
-const STAGE_ENDS = { building: 0.4, objects: 0.8, lighting: 0.95 };
+const STAGE_ENDS = { solids: 0.2, building: 0.4, objects: 0.8, lighting: 0.95 };
 /** The bounds of a project that has nothing but terrain. */
 const EMPTY_SITE_BOUNDS = new Box3(new Vector3(-10, 0, -10), new Vector3(10, 3, 10));
 
@@ -86,9 +87,10 @@ export async function buildProjectScene(
   options: TaskOptions = {},
 ): Promise<ProjectScene> {
   const completeStep = createTaskScheduler(options);
+  for (const progress of prepareFloorSolids(project)) await completeStep(progress * STAGE_ENDS.solids);
   const buildingParts = await buildBuildingParts(
     project,
-    createSubtask(completeStep, 0, STAGE_ENDS.building),
+    createSubtask(completeStep, STAGE_ENDS.solids, STAGE_ENDS.building),
   );
   const groundParts = buildGroundParts(project);
   const completeObjectStep = createSubtask(completeStep, STAGE_ENDS.building, STAGE_ENDS.objects);

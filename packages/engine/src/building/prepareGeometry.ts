@@ -1,0 +1,53 @@
+import { generateSlabSolids } from '../floors/slabSolids';
+import { generateOpeningSolids } from '../opening-models/openingSolids';
+import { getFloorEntities } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { getCoveringSolids } from '../roofs/coveringSolids';
+import { getGableWallSolids } from '../roofs/gableWallSolids';
+import { getPlacedRoof } from '../roofs/placedRoof';
+import { getRoofSolids } from '../roofs/roofSolids';
+import { getWallUnion } from '../rooms/detectRooms';
+import type { Task } from '../tasks/task';
+import { getLawnMesh, getTerrainModel } from '../terrain/terrainModel';
+import { getFloorWallGraph } from '../walls/wallGraph';
+import { generateWallSolids } from '../walls/wallSolids';
+import { getFloorGeometry } from './floorGeometry';
+import { getFloorSolids } from './floorSolids';
+
+const SOLID_GENERATORS = [generateWallSolids, generateSlabSolids, generateOpeningSolids];
+
+/** Fills the caches of `getFloorGeometry` and of the terrain in short steps. It reports no progress. */
+export function* preparePlanGeometry(project: Project): Task<void> {
+  for (const { id } of project.floors) {
+    getFloorWallGraph(project, id);
+    yield 0;
+    getWallUnion(getFloorEntities(project.walls, id));
+    yield 0;
+    getFloorGeometry(project, id);
+    yield 0;
+  }
+  const terrain = getTerrainModel(project);
+  yield 0;
+  if (terrain.reliefs.length > 0) getLawnMesh(terrain);
+  yield 0;
+}
+
+/** Fills the caches of `getFloorSolids` for every floor in short steps. */
+export function* prepareFloorSolids(project: Project): Task<void> {
+  yield* preparePlanGeometry(project);
+  for (const roof of project.roofs) {
+    getCoveringSolids(getPlacedRoof(project, roof));
+    yield 0;
+  }
+  for (const [index, { id }] of project.floors.entries()) {
+    const progress = index / project.floors.length;
+    for (const generateSolids of SOLID_GENERATORS) {
+      const generator = generateSolids(project, id);
+      while (!generator.next().done) yield progress;
+    }
+    for (const getSolids of [getGableWallSolids, getRoofSolids, getFloorSolids]) {
+      getSolids(project, id);
+      yield progress;
+    }
+  }
+}
