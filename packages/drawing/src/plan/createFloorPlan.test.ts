@@ -6,6 +6,7 @@ import {
   buildProjectWithWalls,
   buildRectangleProject,
   buildWall,
+  buildWallLoop,
   GROUND_FLOOR_ID,
 } from '@test/builders/projects';
 
@@ -92,6 +93,23 @@ describe('createFloorPlan', () => {
     );
 
     expect(getTexts(eastWallPrimitives, 'dimension')).toEqual(['1.40 m']);
+  });
+
+  it('omits the dimension of a facade where it would lie in another building', () => {
+    const shedWalls = buildWallLoop([
+      [4.4, 0.5],
+      [7, 0.5],
+      [7, 2.5],
+      [4.4, 2.5],
+    ]).map((wall) => ({ ...wall, id: `shed-${wall.id}` }));
+    const primitives = drawPlan(buildProjectWithWalls([...buildRectangleProject().walls, ...shedWalls]));
+
+    expect(
+      getTexts(
+        primitives.filter(({ elementId }) => elementId === 'wall-1'),
+        'dimension',
+      ),
+    ).toEqual([]);
   });
 
   describe.each([

@@ -1,6 +1,7 @@
 import {
   findEntity,
   findExposedIntervals,
+  findRoomAt,
   getBounds,
   getBoundsCenter,
   getDotProduct,
@@ -119,7 +120,11 @@ export function drawOuterWallDimensions(
         ? createIntervalDimensions(geometry, divideLength(geometry.length, partitions), offset, options)
         : createWallDimension(geometry, offset, options);
     })
-    .filter((dimension) => layout.reserveText(getDimensionText(dimension)));
+    .filter((dimension) => {
+      const text = getDimensionText(dimension);
+      const isOutside = findRoomAt(project, floorId, text.position)?.isOutdoor ?? true;
+      return isOutside && layout.reserveText(text);
+    });
 }
 
 /** Returns the length of each partition, on a side where its label covers nothing. */

@@ -1,6 +1,8 @@
 import {
   buildEmptyProject,
+  buildProjectWithWalls,
   buildRectangleProject,
+  buildWall,
   GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
@@ -92,5 +94,19 @@ describe('addRoomTemplate', () => {
     expect(addRoomTemplate(buildEmptyProject(), { floorId, outline })).toMatchObject({
       error: { code: 'outlineTooSmall' },
     });
+  });
+});
+
+describe('getRoomPresetOutline', () => {
+  it('moves a U shape out of the building that its wings overlap', () => {
+    const project = buildRectangleProject({ width: 3, depth: 4 });
+    const { minX, maxX, maxY } = getBounds(getRoomPresetOutline(project, floorId, 'U', [1.5, -1.5], 0.1));
+    expect([(minX + maxX) / 2, maxY]).toEqual([expect.closeTo(1.5), expect.closeTo(0)]);
+  });
+
+  it('prefers a wall that the room can share to a nearer one that it lines up with', () => {
+    const project = buildProjectWithWalls([buildWall([-3, 0], [0, 0]), buildWall([0, 3.6], [5, 3.6])]);
+    const outline = getRoomPresetOutline(project, floorId, 'rectangle', [2.1, 1.7], 0.1);
+    expect(getBounds(outline).maxY).toBeCloseTo(3.6);
   });
 });

@@ -2,11 +2,13 @@ import { expandBounds, getBounds } from '../math/bounds';
 import { findMinimum } from '../math/collections';
 import { getIntervalLength, getValueRange, intersectIntervals } from '../math/interval';
 import type { Point } from '../math/point';
-import { addVectors, areParallel, getLeftNormal, scaleVector } from '../math/vector';
+import { TOLERANCE } from '../math/scalar';
+import { addVectors, areParallel, getLeftNormal, getVectorLength, scaleVector } from '../math/vector';
 import {
   getWallDirection,
   getWallLength,
   getWallSegment,
+  getWallStart,
   mapWallAxis,
   toWallCoordinates,
   type WallAxis,
@@ -16,7 +18,13 @@ import type { WallGraph } from '../walls/wallGraph';
 interface Alignment {
   direction: Point;
   translation: Point;
+  /** True if the wall is inside the outline before `translation`. */
+  crossesInterior: boolean;
   cost: number;
+}
+
+function getCost({ cost }: Alignment): number {
+  return cost;
 }
 
 function findAlignments(
@@ -38,8 +46,15 @@ function findAlignments(
       const leftOffset = (start[1] + end[1]) / 2;
       const crossesInterior = overlap > radius && leftOffset > 0 && leftOffset < interiorOffset;
       if (!crossesInterior && (Math.abs(leftOffset) > radius || overlap < -radius)) return [];
-      const cost = crossesInterior ? -leftOffset : Math.abs(leftOffset);
-      return { direction, translation: scaleVector(getLeftNormal(direction), leftOffset), cost };
+      // Sharing a wall takes precedence over lining up with one, which would leave a narrow gap.
+      const unsharedCost = overlap > radius ? 0 : radius;
+      const cost = crossesInterior ? -leftOffset : Math.abs(leftOffset) + unsharedCost;
+      return {
+        direction,
+        translation: scaleVector(getLeftNormal(direction), leftOffset),
+        crossesInterior,
+        cost,
+      };
     });
 }
 
@@ -53,11 +68,23 @@ export function getWallAlignment(
   radius: number,
   interiorPoint?: Point,
 ): Point {
-  const findBest = (candidates: WallAxis[]): Alignment | undefined =>
-    findMinimum(
-      candidates.flatMap((axis) => findAlignments(graph, axis, radius, interiorPoint)),
-      ({ cost }) => cost,
+  // Moving the edge of a recess off a wall would push the rest of the outline further over that wall.
+  const isHullEdge = (axis: WallAxis): boolean =>
+    axes.every((other) => toWallCoordinates(axis, getWallStart(other))[1] > -TOLERANCE);
+  const findBest = (candidates: WallAxis[]): Alignment | undefined => {
+    const alignments = candidates.flatMap(
+      (axis) =>
+        findMinimum(
+          findAlignments(graph, axis, radius, isHullEdge(axis) ? interiorPoint : undefined),
+          getCost,
+        ) ?? [],
     );
+    const shortestSeparation = findMinimum(
+      alignments.filter(({ crossesInterior }) => crossesInterior),
+      ({ translation }) => getVectorLength(translation),
+    );
+    return shortestSeparation ?? findMinimum(alignments, getCost);
+  };
   const first = findBest(axes);
   if (!first) return [0, 0];
   const perpendicularAxes = axes

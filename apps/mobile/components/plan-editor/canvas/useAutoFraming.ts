@@ -84,10 +84,20 @@ export function useAutoFraming(
     };
   }
 
+  /** Returns the view that the user chose. A view of the whole building widens when the building outgrows it. */
+  function getUserViewport(previous: Framing | null): Viewport {
+    if (!previous || !isDeepEqual(previous.framedViewport, viewport)) return viewport;
+    const { userViewport } = previous;
+    const buildingBounds = getBuildingBounds(project, floorId);
+    const hasOutgrownView =
+      isOnCanvas(previous.buildingBounds, canvasRect, userViewport) &&
+      !isOnCanvas(buildingBounds, canvasRect, userViewport);
+    return hasOutgrownView ? frameBounds(buildingBounds, canvasRect) : userViewport;
+  }
+
   const updateFraming = useEffectEvent(() => {
     const previous = framingRef.current;
-    const userViewport =
-      previous && isDeepEqual(previous.framedViewport, viewport) ? previous.userViewport : viewport;
+    const userViewport = getUserViewport(previous);
     framingRef.current = subject && computeFraming(previous, userViewport);
     const target = framingRef.current?.framedViewport ?? userViewport;
     if (!isDeepEqual(target, viewport)) animateViewport(target);
