@@ -45,6 +45,7 @@ export function anchorViewport(planPoint: Point, canvasPoint: Point, scale: numb
 }
 
 export function getVisibleBounds({ x, y, width, height }: CanvasRect, viewport: Viewport): Bounds {
+  'worklet';
   const [minX, maxY] = toPlanPoint([x, y], viewport);
   const [maxX, minY] = toPlanPoint([x + width, y + height], viewport);
   return { minX, minY, maxX, maxY };

@@ -17,6 +17,7 @@ import { recordPlanPicture } from '../rendering/recordPlanPicture';
 import { GridLines } from './GridLines';
 import { useToolFeedbackStore } from './toolFeedbackStore';
 import { useCanvasGesture } from './useCanvasGesture';
+import { useDrawnPrimitives } from './useDrawnPrimitives';
 import { usePreviewPicture } from './usePreviewPicture';
 import type { ViewportController } from './useViewport';
 
@@ -77,15 +78,16 @@ export function PlanCanvas({
     [palette, scale, wallsBelow],
   );
   const isTracing = findVisibleTraceImage(project, floorId) !== undefined;
+  const drawnPrimitives = useDrawnPrimitives(primitives, canvasRect, viewportController);
   const planPicture = useMemo(() => {
     // Flooring would cover the part of the picture that is still to be traced.
     const visiblePrimitives = isTracing
-      ? primitives.filter((primitive) => !isFlooring(primitive))
-      : primitives;
+      ? drawnPrimitives.filter((primitive) => !isFlooring(primitive))
+      : drawnPrimitives;
     return recordPlanPicture({ palette, scale, typefaces }, (painter) =>
       painter.paintPrimitives(visiblePrimitives),
     );
-  }, [isTracing, palette, primitives, scale, typefaces]);
+  }, [drawnPrimitives, isTracing, palette, scale, typefaces]);
   const previewPicture = usePreviewPicture(viewportController, visibleRect, typefaces);
   const planTransform = useDerivedValue((): Transforms3d => getPlanTransform(liveViewport.get()));
 
