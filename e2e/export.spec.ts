@@ -94,6 +94,6 @@ test('an empty project has nothing to draw and offers only its JSON file', async
   await createProject(page);
   await openExportScreen(page);
 
-  await expect(page.getByText('Nothing to draw yet')).toBeVisible();
+  await expect(page.getByText('No drawings yet')).toBeVisible();
   await expect(getButton(page, 'Export JSON')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-/** BottomSheetTextInput calls `currentlyFocusedInput` on blur, and react-native-web has only its former name. */
+/** react-native-web lacks `currentlyFocusedInput`. As on a phone, it must already be set during `onFocus`. */
 export function defineCurrentlyFocusedInput(): void {
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.querySelector('input:focus') });
 }

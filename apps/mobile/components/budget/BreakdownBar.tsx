@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
   },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   legendEntry: {
-    width: '50%',
+    minWidth: '50%',
+    maxWidth: '100%',
     paddingRight: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,7 +32,9 @@ export function CatalogTile({ item, width, onPress }: CatalogTileProps): ReactNo
       <View style={styles.picture}>
         <ItemThumbnail catalogId={item.id} />
       </View>
-      <AppText variant="label">{name}</AppText>
+      <AppText variant="label" style={styles.name}>
+        {name}
+      </AppText>
       <AppText variant="caption" color="textSecondary">
         {footprint}
       </AppText>
@@ -42,6 +44,7 @@ export function CatalogTile({ item, width, onPress }: CatalogTileProps): ReactNo
 
 const styles = StyleSheet.create({
   pressed: { opacity: opacity.pressed },
+  name: { paddingRight: spacing.xs },
   picture: {
     aspectRatio: PICTURE_ASPECT_RATIO,
     marginBottom: spacing.sm,

@@ -52,7 +52,7 @@ export function TemplateGallery(): ReactNode {
       category === 'all'
         ? searchTemplates(bundledTemplates, query)
         : bundledTemplates.filter(({ summary }) => summary.category === category);
-    if (templates.length > 0) return <TemplateResults templates={templates} />;
+    if (templates.length > 0) return <TemplateResults templates={templates} isCompact={category === 'all'} />;
     return (
       <EmptyState icon="search-outline" title={t('noResults.title')} message={t('noResults.message')}>
         <Button variant="secondary" label={t('noResults.action')} onPress={clearFilter} />

@@ -8,8 +8,15 @@ import { AppText } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 import { TemplateCard } from './TemplateCard';
+import { TemplateRow } from './TemplateRow';
 
-export function TemplateResults({ templates }: { templates: BundledTemplate[] }): ReactNode {
+interface TemplateResultsProps {
+  templates: BundledTemplate[];
+  /** Displays rows in place of cards, so that several fit above the keyboard. */
+  isCompact: boolean;
+}
+
+export function TemplateResults({ templates, isCompact }: TemplateResultsProps): ReactNode {
   const { t } = useTranslation('templates');
   return (
     <FlashList
@@ -25,8 +32,8 @@ export function TemplateResults({ templates }: { templates: BundledTemplate[] })
         </AppText>
       }
       renderItem={({ item }) => (
-        <View style={styles.item}>
-          <TemplateCard template={item} />
+        <View style={[styles.item, !isCompact && styles.card]}>
+          {isCompact ? <TemplateRow template={item} /> : <TemplateCard template={item} />}
         </View>
       )}
     />
@@ -34,6 +41,7 @@ export function TemplateResults({ templates }: { templates: BundledTemplate[] })
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  count: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  item: { paddingHorizontal: spacing.lg },
+  card: { paddingVertical: spacing.sm },
 });

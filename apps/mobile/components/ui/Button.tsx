@@ -72,10 +72,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  compact: { minHeight: sizes.touchTarget },
   disabled: { opacity: opacity.disabled },
 });

@@ -10,7 +10,7 @@ type RevealView = (view: Pick<HostInstance, 'measureInWindow'> | null) => void;
 export const RevealViewContext = createContext<RevealView | null>(null);
 
 /** A vertical scroll view that keeps error messages, and the focused field above the keyboard, visible. */
-export function FormScrollView(props: ScrollViewProps): ReactNode {
+export function FormScrollView({ onScroll, ...props }: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
 
@@ -40,6 +40,7 @@ export function FormScrollView(props: ScrollViewProps): ReactNode {
         scrollEventThrottle={16}
         onScroll={(event) => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+          onScroll?.(event);
         }}
         onLayout={revealFocusedField}
         {...props}

@@ -37,6 +37,7 @@ export function PictureChoice<Value extends string | number>({
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
         aspectRatio={aspectRatio}
+        canLabelWrap={columnCount !== undefined && option.label.includes(' ')}
         style={{ width }}
       >
         {option.picture}

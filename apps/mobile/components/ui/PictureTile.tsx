@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'rea
 
 import { colors, opacity, radius } from '@/constants/theme';
 
+import { AppText } from './AppText';
 import { MarqueeText } from './MarqueeText';
 
 const RING_WIDTH = 2;
@@ -13,6 +14,8 @@ interface PictureTileProps {
   onPress: () => void;
   /** Width over height of the picture. */
   aspectRatio?: number;
+  /** When false, a label that does not fit scrolls in one line. */
+  canLabelWrap?: boolean;
   style?: StyleProp<ViewStyle>;
   /** The picture, centered and clipped. */
   children: ReactNode;
@@ -23,9 +26,11 @@ export function PictureTile({
   isSelected,
   onPress,
   aspectRatio = 1.2,
+  canLabelWrap = false,
   style,
   children,
 }: PictureTileProps): ReactNode {
+  const Label = canLabelWrap ? AppText : MarqueeText;
   return (
     <Pressable
       role="radio"
@@ -37,14 +42,15 @@ export function PictureTile({
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.picture, { aspectRatio }]}>{children}</View>
       </View>
-      <MarqueeText
-        variant={isSelected ? 'captionStrong' : 'caption'}
-        color={isSelected ? 'accent' : 'textSecondary'}
-        align="center"
-        containerStyle={styles.label}
-      >
-        {label}
-      </MarqueeText>
+      <View style={styles.label}>
+        <Label
+          variant={isSelected ? 'captionStrong' : 'caption'}
+          color={isSelected ? 'accent' : 'textSecondary'}
+          align="center"
+        >
+          {label}
+        </Label>
+      </View>
     </Pressable>
   );
 }

@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 
@@ -23,6 +30,8 @@ export function SegmentedControl<Value extends string | number>({
   isFloating = false,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const hasNarrowSegments = options.length > MAX_WIDE_SEGMENT_COUNT || fontScale > 1;
   return (
     <View
       role="radiogroup"
@@ -44,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
               <View
                 style={[
                   styles.segment,
-                  options.length > MAX_WIDE_SEGMENT_COUNT && styles.narrowSegment,
+                  hasNarrowSegments && styles.narrowSegment,
                   isSelected && styles.selected,
                   pressed && styles.pressed,
                 ]}
@@ -82,7 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.card - SEGMENT_INSET,
   },
-  narrowSegment: { paddingHorizontal: spacing.xs },
+  narrowSegment: { paddingHorizontal: SEGMENT_INSET },
   selected: { backgroundColor: colors.accentBackground },
   pressed: { backgroundColor: colors.border },
 });

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
-import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
+import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import { dismissAllToasts } from '@/lib/stores/toastStore';
 
 import { Backdrop } from './Backdrop';
@@ -26,6 +26,8 @@ import { SheetHeader } from './SheetHeader';
 
 const MODAL_HEIGHT_RATIO = 0.85;
 const NON_MODAL_HEIGHT_RATIO = 0.48;
+/** One row of fields with their labels and an error message. */
+const TYPING_CONTENT_HEIGHT = 100;
 const ANIMATION_CONFIG = { duration: 220 };
 
 // BottomSheet takes its drag handle as a component type. The context keeps that type constant across renders.
@@ -72,8 +74,12 @@ export function Sheet({
   const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  // At its full height above the keyboard, a non-modal sheet would hide what it edits.
+  const isTyping = useIsKeyboardVisible() && !isModal;
+  const bodyHeight = isTyping ? Math.min(contentHeight, TYPING_CONTENT_HEIGHT) : contentHeight;
   // On a covered screen every measured height can be 0, which BottomSheet rejects as a snap point.
-  const measuredHeight = Math.max(headerHeight + contentHeight + footerHeight, sizes.header);
+  const measuredHeight = Math.max(headerHeight + bodyHeight + footerHeight, sizes.header);
   const height = Math.ceil(isScrollable ? Math.min(measuredHeight, maxHeight) : maxHeight);
   const snapPoints = useMemo(() => [height], [height]);
 
@@ -119,6 +125,7 @@ export function Sheet({
             <FormScrollView
               style={styles.body}
               contentContainerStyle={styles.content}
+              onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
               onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
             >
               {children}
@@ -126,6 +133,7 @@ export function Sheet({
           ) : (
             <View style={styles.body}>{children}</View>
           )}
+          {isScrolled && <View style={styles.divider} />}
           <View
             style={{ paddingBottom: insets.bottom }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -154,6 +162,13 @@ const styles = StyleSheet.create({
     ...shadows.sheet,
   },
   body: { flex: 1 },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.borderStrong,
+  },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: {
     gap: spacing.sm,

@@ -4,13 +4,21 @@ import { placeLabels } from './labelPlacement';
 
 const METERS_PER_POINT = 0.02;
 const VISIBLE_BOUNDS = { minX: -4, minY: -6, maxX: 4, maxY: 6 };
-const POINTER = { point: [0, 0], visibleBounds: VISIBLE_BOUNDS };
+const POINTER = { pointerPoint: [0, 0], visibleBounds: VISIBLE_BOUNDS };
 
 describe('placeLabels', () => {
   it('moves a label from under the finger to above it', () => {
     const [{ bounds }] = placeLabels([{ text: '0.40 m', position: [0, -1] }], METERS_PER_POINT, POINTER);
 
     expect(bounds.minY).toBeGreaterThan(30 * METERS_PER_POINT);
+  });
+
+  it('keeps a measurement near the edge on screen after the gesture', () => {
+    const { minX } = POINTER.visibleBounds;
+    const label = { text: '10.00 m', position: [minX + 0.1, 0], direction: [-1, 0] };
+    const [{ bounds }] = placeLabels([label], METERS_PER_POINT, { ...POINTER, pointerPoint: null });
+
+    expect(bounds.minX).toBeCloseTo(minX);
   });
 
   it('keeps the label of a long wall on screen', () => {

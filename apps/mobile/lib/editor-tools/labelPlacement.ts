@@ -4,6 +4,7 @@ import {
   clampValue,
   doBoundsIntersect,
   expandBounds,
+  isPointInBounds,
   offsetPoint,
   type Point,
 } from '@atrio/engine';
@@ -17,8 +18,9 @@ export interface PlacedLabel {
   isVertical: boolean;
 }
 
-export interface ActivePointer {
-  point: Point;
+export interface LabelView {
+  /** The position of the finger, or null between gestures. */
+  pointerPoint: Point | null;
   visibleBounds: Bounds;
 }
 
@@ -40,20 +42,24 @@ function getFingerBounds([x, y]: Point, metersPerPoint: number): Bounds {
   );
 }
 
-/** Returns the pills of `labels` in plan coordinates: apart from each other and, during a gesture, on screen and clear of the finger. */
+/**
+ * Returns the pills of `labels` in plan coordinates: apart from each other, inside `view` and clear of the finger.
+ * Between gestures an editable length is a touch target, so its position does not depend on `view`.
+ */
 export function placeLabels(
   labels: PreviewLabel[],
   metersPerPoint: number,
-  pointer: ActivePointer | null = null,
+  view: LabelView | null = null,
 ): PlacedLabel[] {
-  const obstacles = pointer ? [getFingerBounds(pointer.point, metersPerPoint)] : [];
+  const pointerPoint = view?.pointerPoint;
+  const obstacles = pointerPoint ? [getFingerBounds(pointerPoint, metersPerPoint)] : [];
   const halfThickness = (LABEL_HEIGHT / 2) * metersPerPoint;
 
   return labels.flatMap((label) => {
     const { direction = [0, 1] } = label;
     const halfLength = (measureText(label.text, LABEL_FONT_SIZE) / 2 + LABEL_PADDING) * metersPerPoint;
     const isVertical =
-      !pointer && label.lengthEdit !== undefined && Math.abs(direction[0]) > MIN_VERTICAL_COSINE;
+      !pointerPoint && label.lengthEdit !== undefined && Math.abs(direction[0]) > MIN_VERTICAL_COSINE;
     const [halfWidth, halfHeight] = isVertical ? [halfThickness, halfLength] : [halfLength, halfThickness];
     const distance =
       LABEL_GAP * metersPerPoint + Math.abs(direction[0]) * halfWidth + Math.abs(direction[1]) * halfHeight;
@@ -67,10 +73,15 @@ export function placeLabels(
     const findObstacle = (): Bounds | undefined =>
       obstacles.find((bounds) => doBoundsIntersect(bounds, getPillBounds()));
 
-    if (pointer) {
-      const { minX, minY, maxX, maxY } = pointer.visibleBounds;
+    if (
+      view &&
+      (pointerPoint || (!label.lengthEdit && isPointInBounds(label.position, view.visibleBounds)))
+    ) {
+      const { minX, minY, maxX, maxY } = view.visibleBounds;
       x = clampValue(x, minX + halfWidth, maxX - halfWidth);
       y = clampValue(y, minY + halfHeight, maxY - halfHeight);
+    }
+    if (pointerPoint) {
       for (let obstacle = findObstacle(); obstacle; obstacle = findObstacle()) {
         y = obstacle.maxY + halfHeight + metersPerPoint;
       }

@@ -14,6 +14,10 @@ function getKeyboardHeight(): number {
   return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
 }
 
+export function useIsKeyboardVisible(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
+
 /** Returns the distance from the top of the keyboard to the bottom of the screen, or 0 without a keyboard. */
 export function useKeyboardHeight(): number {
   const insets = useSafeAreaInsets();

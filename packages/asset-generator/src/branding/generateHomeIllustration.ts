@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { getGroundFloor, getSunDirection, parseProjectFile } from '@atrio/engine';
+import { findRoomAt, getGroundFloor, getSunDirection, parseProjectFile } from '@atrio/engine';
 import sharp from 'sharp';
 
 import { ASSET_DIRECTORY } from '../assetDirectory';
@@ -9,19 +9,24 @@ import { openProjectRenderer } from '../rendering/projectRenderer';
 
 const IMAGE_SIZE = { width: 840, height: 660 };
 const SUPERSAMPLING_FACTOR = 2;
+/** In meters. Without a ceiling, its lamps would appear to float. */
+const CEILING_LAMP_MIN_HEIGHT = 2;
 
-/** Renders the garden house from above for the empty home screen. */
+/** Renders the garden house from above, without its garden, for the empty home screen. */
 export async function generateHomeIllustration(): Promise<void> {
   const [project] = parseProjectFile(
     await readFile(path.join(ASSET_DIRECTORY, 'templates/garden-house.json'), 'utf8'),
   );
+  const indoorObjects = project.objects.filter(
+    ({ floorId, x, y, z }) => z < CEILING_LAMP_MIN_HEIGHT && findRoomAt(project, floorId, [x, y]),
+  );
   const renderer = await openProjectRenderer();
   const image = await renderer.renderImage({
-    project,
+    project: { ...project, objects: indoorObjects },
     width: IMAGE_SIZE.width * SUPERSAMPLING_FACTOR,
     height: IMAGE_SIZE.height * SUPERSAMPLING_FACTOR,
     display: { floorId: getGroundFloor(project).id },
-    framing: { heading: 112, pitch: -54, fieldOfView: 28, fillRatio: 0.86 },
+    framing: { heading: 112, pitch: -62, fieldOfView: 28, fillRatio: 0.98 },
     environment: { sunDirection: getSunDirection({ azimuth: 215, altitude: 68 }, 0) },
     isTransparent: true,
   });

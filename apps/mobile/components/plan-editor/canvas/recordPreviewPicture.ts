@@ -5,8 +5,8 @@ import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import { colors, previewColors } from '@/constants/theme';
 import type { HandleMarker, ToolPreview } from '@/lib/editor-tools/editorTool';
 import {
-  type ActivePointer,
   LABEL_FONT_SIZE,
+  type LabelView,
   type PlacedLabel,
   placeLabels,
 } from '@/lib/editor-tools/labelPlacement';
@@ -18,7 +18,7 @@ import { recordPlanPicture } from '../rendering/recordPlanPicture';
 interface PreviewOptions {
   scale: number;
   typefaces: PlanTypefaces | null;
-  pointer: ActivePointer | null;
+  view: LabelView | null;
 }
 
 // Sizes are in screen points.
@@ -93,7 +93,7 @@ function paintLabel(painter: PlanPainter, { label, bounds, isVertical }: PlacedL
 
 export function recordPreviewPicture(
   preview: ToolPreview,
-  { scale, typefaces, pointer }: PreviewOptions,
+  { scale, typefaces, view }: PreviewOptions,
 ): SkPicture {
   const { primitives = [], vertices = [], handles = [], labels = [], snap } = preview;
   const palette = preview.isInvalid ? INVALID_PALETTE : VALID_PALETTE;
@@ -118,6 +118,6 @@ export function recordPreviewPicture(
       paintDisc(painter, snap.point, CURSOR_HALO_RADIUS, palette.mask);
       paintRing(painter, snap.point, HANDLE_RADII.vertex);
     }
-    for (const placedLabel of placeLabels(labels, 1 / scale, pointer)) paintLabel(painter, placedLabel);
+    for (const placedLabel of placeLabels(labels, 1 / scale, view)) paintLabel(painter, placedLabel);
   });
 }

@@ -17,7 +17,7 @@ export function usePreviewPicture(
   visibleRect: CanvasRect,
   typefaces: PlanTypefaces | null,
 ): SharedValue<SkPicture> {
-  const picture = useSharedValue(() => recordPreviewPicture({}, { scale, typefaces, pointer: null }));
+  const picture = useSharedValue(() => recordPreviewPicture({}, { scale, typefaces, view: null }));
   const editedSegment = useEditorStore((state) => state.lengthEdit?.segment);
 
   useEffect(() => {
@@ -26,17 +26,8 @@ export function usePreviewPicture(
       vertices: [...editedSegment],
     };
     function updatePicture({ feedback, pointerPoint }: ToolFeedbackState): void {
-      const pointer = pointerPoint && {
-        point: pointerPoint,
-        visibleBounds: getVisibleBounds(visibleRect, liveViewport.get()),
-      };
-      picture.set(
-        recordPreviewPicture(editPreview ?? feedback.preview ?? {}, {
-          scale,
-          typefaces,
-          pointer,
-        }),
-      );
+      const view = { pointerPoint, visibleBounds: getVisibleBounds(visibleRect, liveViewport.get()) };
+      picture.set(recordPreviewPicture(editPreview ?? feedback.preview ?? {}, { scale, typefaces, view }));
     }
     updatePicture(useToolFeedbackStore.getState());
     return useToolFeedbackStore.subscribe(updatePicture);

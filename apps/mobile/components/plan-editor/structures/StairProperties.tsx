@@ -13,6 +13,7 @@ import {
 } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FieldRow, LengthField, NoticeBanner, SegmentedControl } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
@@ -57,7 +58,13 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
           style={structureStyles.block}
         />
       )}
-      <StairShapeChoice shape={stair.shape} turn={stair.turn} onChange={(shape) => applyInPlace({ shape })} />
+      <View style={structureStyles.pictureRow}>
+        <StairShapeChoice
+          shape={stair.shape}
+          turn={stair.turn}
+          onChange={(shape) => applyInPlace({ shape })}
+        />
+      </View>
       <FieldRow>
         <LengthField label={t('width')} value={stair.width} onCommit={(width) => applyChanges({ width })} />
         <LengthField

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginRight: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pressed: { opacity: opacity.pressed },
 });

@@ -41,7 +41,7 @@ export default {
     message: 'This project has no building. Turn on furniture or terrain.',
   },
   empty: {
-    title: 'Nothing to draw yet',
+    title: 'No drawings yet',
     message: 'Draw a wall or place an object, then come back for drawings and 3D models.',
     action: 'Back to the plan',
   },

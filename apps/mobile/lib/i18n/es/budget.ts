@@ -1,14 +1,14 @@
 import type english from '../en/budget';
 
 export default {
-  title: 'Presupuesto',
+  title: 'Costes',
   totalChip: 'Total estimado: {{total}}',
   share: 'Compartir como hoja de cálculo (CSV)',
   fileName: 'Presupuesto de {{name}}',
   floorFilter: 'Planta',
   allFloors: 'Todo el proyecto',
   summary: {
-    total: 'Total estimado',
+    total: 'Presupuesto estimado',
     costPerArea: '{{cost}} por {{unit}} · {{area}}',
     excluded: '{{amount}} excluidos',
     unpriced_one: '{{count}} partida sin precio',

@@ -43,7 +43,7 @@ export default {
     message: 'Este proyecto no tiene edificio. Activa el mobiliario o el terreno.',
   },
   empty: {
-    title: 'Aún no hay nada que dibujar',
+    title: 'Aún no hay planos',
     message: 'Dibuja un muro o coloca un objeto para obtener planos y modelos 3D.',
     action: 'Volver al plano',
   },

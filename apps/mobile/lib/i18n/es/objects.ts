@@ -3,7 +3,7 @@ import type english from '../en/objects';
 export default {
   catalog: {
     title: 'Catálogo',
-    search: 'Buscar muebles, plantas, columnas',
+    search: 'Buscar muebles o plantas',
     categories: 'Categorías',
     recent: 'Recientes',
     recentHeading: 'Colocados recientemente',

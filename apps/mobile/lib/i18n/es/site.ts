@@ -3,7 +3,7 @@ import type english from '../en/site';
 export default {
   hints: {
     coverFloor: 'Toca el plano para cubrirlo',
-    selectRoof: 'Toca una cubierta para editarla',
+    selectRoof: 'Toca una cubierta y edítala',
     noRooms: 'Cierra una estancia o arrastra un área',
     startOutline: 'Arrastra un área o toca sus esquinas',
     finishRectangle: 'Suelta para terminar el área',
