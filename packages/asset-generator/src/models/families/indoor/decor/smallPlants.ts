@@ -156,20 +156,18 @@ function buildHangingPothos(model: Model): void {
       3,
     );
     addTube(model, { path: vine, radius: 0.003, segments: 3, material: LEAF });
-    vine
-      .slice(3)
-      .forEach((position, index) =>
-        addLeaf(model, {
-          shape: 'oval',
-          length: 0.085,
-          width: 0.06,
-          heading: index % 2 === 0 ? 55 : -55,
-          pitch: -20,
-          droop: 50,
-          position,
-          material: LEAF,
-        }),
-      );
+    vine.slice(3).forEach((position, index) =>
+      addLeaf(model, {
+        shape: 'oval',
+        length: 0.085,
+        width: 0.06,
+        heading: index % 2 === 0 ? 55 : -55,
+        pitch: -20,
+        droop: 50,
+        position,
+        material: LEAF,
+      }),
+    );
   });
 }
 

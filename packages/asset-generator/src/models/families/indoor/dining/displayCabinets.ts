@@ -54,16 +54,14 @@ function buildGlassShowcase(model: Model): void {
     position: [0, 0, 0.125],
     material: FINISHES.glass,
   });
-  shelfHeights
-    .slice(0, -1)
-    .forEach((z, index) =>
-      addVase(model, {
-        radius: 0.09,
-        height: 0.26,
-        position: [index % 2 === 0 ? 0.1 : -0.1, -0.03, z],
-        material: getCyclicFinish(ACCENT_FINISHES, index + 2),
-      }),
-    );
+  shelfHeights.slice(0, -1).forEach((z, index) =>
+    addVase(model, {
+      radius: 0.09,
+      height: 0.26,
+      position: [index % 2 === 0 ? 0.1 : -0.1, -0.03, z],
+      material: getCyclicFinish(ACCENT_FINISHES, index + 2),
+    }),
+  );
 }
 
 export const displayCabinets: ModelFamily = {
