@@ -99,9 +99,9 @@ describe('addRoomTemplate', () => {
 
 describe('getRoomPresetOutline', () => {
   it('moves a U shape out of the building that its wings overlap', () => {
-    const project = buildRectangleProject({ width: 3, depth: 4 });
-    const { minX, maxX, maxY } = getBounds(getRoomPresetOutline(project, floorId, 'U', [1.5, -1.5], 0.1));
-    expect([(minX + maxX) / 2, maxY]).toEqual([expect.closeTo(1.5), expect.closeTo(0)]);
+    const project = buildRectangleProject({ width: 3.4, depth: 4 });
+    const { minX, maxX, maxY } = getBounds(getRoomPresetOutline(project, floorId, 'U', [1.7, -1.5], 0.1));
+    expect([(minX + maxX) / 2, maxY]).toEqual([expect.closeTo(1.7), expect.closeTo(0)]);
   });
 
   it('prefers a wall that the room can share to a nearer one that it lines up with', () => {
