@@ -16,7 +16,7 @@ import { getFloorSolids } from './floorSolids';
 
 const SOLID_GENERATORS = [generateWallSolids, generateSlabSolids, generateOpeningSolids];
 
-/** Fills the caches of `getFloorGeometry` and of the terrain in short steps. It reports no progress. */
+/** Fills the caches of `getFloorGeometry`, the roofs and the terrain in short steps. It reports no progress. */
 export function* preparePlanGeometry(project: Project): Task<void> {
   for (const { id } of project.floors) {
     getFloorWallGraph(project, id);
@@ -24,6 +24,10 @@ export function* preparePlanGeometry(project: Project): Task<void> {
     getWallUnion(getFloorEntities(project.walls, id));
     yield 0;
     getFloorGeometry(project, id);
+    yield 0;
+  }
+  for (const roof of project.roofs) {
+    getPlacedRoof(project, roof);
     yield 0;
   }
   const terrain = getTerrainModel(project);

@@ -11,6 +11,7 @@ import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getWallSegment, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWalls } from '../walls/wallGeometry';
+import { getFloorWallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
 import { getGutterRuns, type GutterRun } from './gutterRuns';
 import { getPlacedRoof, getSurfaceElevation, type PlacedRoof } from './placedRoof';
@@ -152,10 +153,19 @@ export const getDownpipes = memoizeByReference((project: Project, roof: Roof): D
   const walls = getFloorWalls(project, roof.floorId).walls.flatMap(({ wall, isExterior }) =>
     isExterior ? [wall] : [],
   );
+  const findWallsNear = ({ segment }: RoofLine): Wall[] => {
+    const reach = expandBounds(getBounds(segment), roof.overhang + MAX_WALL_SETBACK);
+    const nearbyWalls = new Set(
+      getFloorWallGraph(project, roof.floorId)
+        .index.search(reach)
+        .map(({ wall }) => wall),
+    );
+    return walls.filter((wall) => nearbyWalls.has(wall));
+  };
   const drainedRuns = new Set<GutterRun>();
   let groups = getGutterRuns(placedRoof.geometry.eaves).flatMap((run) =>
     run.eaves.map((eave) =>
-      createCandidateGroup(getEaveCandidates(placedRoof, run, eave, walls), drainedRuns),
+      createCandidateGroup(getEaveCandidates(placedRoof, run, eave, findWallsNear(eave)), drainedRuns),
     ),
   );
 
@@ -172,7 +182,8 @@ export const getDownpipes = memoizeByReference((project: Project, roof: Roof): D
     downpipes.push(downpipe);
     drainedRuns.add(run);
     groups = groups.map((group) => {
-      if (!isFirstOnRun && !isPointInBounds(downpipe.position, group.reach)) return group;
+      const isNewlyDrained = isFirstOnRun && group.best?.run === run;
+      if (!isNewlyDrained && !isPointInBounds(downpipe.position, group.reach)) return group;
       reduceClearances(group.candidates, downpipe);
       return createCandidateGroup(group.candidates, drainedRuns);
     });

@@ -1,5 +1,4 @@
 import { getIntervalLength, getValueRange, subtractIntervals } from '../math/interval';
-import type { Point } from '../math/point';
 import { interpolateValue } from '../math/scalar';
 import { getProjectionRatio, type Segment } from '../math/segment';
 import {

@@ -7,6 +7,7 @@ import type { Bounds, Region } from '../math/point';
 import { removeSlivers } from '../math/regionEdges';
 import { roundToStep } from '../math/scalar';
 import { getObjectOutline } from '../objects/objectGeometry';
+import type { PlacedObject } from '../objects/placedObjectSchema';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
@@ -59,15 +60,13 @@ function getFoundations(project: Project): Foundation[] {
   return foundations;
 }
 
-const getObjectCorners = memoizeByReference((objects: Project['objects']) =>
-  objects.flatMap((object) => getObjectOutline(object)),
-);
+const getObjectCorners = memoizeByReference((object: PlacedObject) => getObjectOutline(object));
 
 function getSiteBounds({ walls, objects, terrainFeatures }: Project): Bounds {
   const points = [
     ...walls.map(getWallStart),
     ...walls.map(getWallEnd),
-    ...getObjectCorners(objects),
+    ...objects.flatMap((object) => getObjectCorners(object)),
     ...terrainFeatures.flatMap((feature) => feature.polygon),
     ...getReliefs(terrainFeatures).flatMap(({ grid }) =>
       getBoundsCorners(expandBounds(grid.bounds, grid.step)),

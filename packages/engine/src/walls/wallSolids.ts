@@ -13,6 +13,7 @@ import type { Opening } from '../openings/openingSchema';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
+import { memoizeByValue } from '../project/valueCache';
 import { concatSolids } from '../solids/concatSolids';
 import type { Face, Solid } from '../solids/solid';
 import { getWallPoint } from './wallAxis';
@@ -31,6 +32,13 @@ interface WallLimits {
   ceilingHeight: number;
   /** A higher wall rises past a flat roof as its parapet, so its top is in view and has its finish. */
   roofHeight: number;
+}
+
+/** Everything other than its own geometry that shapes a wall. */
+interface WallContext {
+  limits: WallLimits;
+  openings: Opening[];
+  crossings: Interval[];
 }
 
 const NO_SLAB: Region[] = [];
@@ -92,8 +100,8 @@ function getWallPieces(
   });
 }
 
-const buildWallSolids = memoizeByReference(
-  (limits: WallLimits, openings: Opening[], geometry: WallGeometry, crossings: Interval[]): Solid[] => {
+const buildWallSolids = memoizeByValue(
+  (geometry: WallGeometry, { limits, openings, crossings }: WallContext): Solid[] => {
     if (!hasVolume(geometry)) return [];
     const { wall } = geometry;
     const profiles = openings
@@ -104,8 +112,10 @@ const buildWallSolids = memoizeByReference(
     const appendSolid = (faces: Face[]): number =>
       solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
     getWallPieces(geometry, limits, crossings).forEach((piece) => {
-      const topMaterialId = piece.height > limits.roofHeight ? piece.edgeMaterialId : piece.topMaterialId;
-      buildWallPiece({ ...piece, topMaterialId }, profiles).forEach(appendSolid);
+      const isParapet = piece.height > limits.roofHeight;
+      buildWallPiece(isParapet ? { ...piece, topMaterialId: piece.edgeMaterialId } : piece, profiles).forEach(
+        appendSolid,
+      );
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
     });
     return solids;
@@ -121,7 +131,7 @@ export function* generateWallSolids(project: Project, floorId: string): Generato
     const body = graph.bodies[index];
     const geometry = walls[index];
     const crossings = leavesBuilding(geometry) ? getFacadeCrossings(graph, body, geometry) : NO_CROSSINGS;
-    yield buildWallSolids(limits, getWallHoles(project, body), geometry, crossings);
+    yield buildWallSolids(geometry, { limits, openings: getWallHoles(project, body), crossings });
   }
 }
 
