@@ -52,3 +52,13 @@ test('a placed item is among the recent items after a restart', async ({ page, e
   await expect(page.getByRole('heading', { name: 'Recently placed' })).toBeVisible();
   await expect(getSofaTile(page)).toBeVisible();
 });
+
+test('Replace puts another item in the position of the selected one', async ({ page, editor }) => {
+  await placeSofa(page, editor);
+  await editor.submitField('X', '2');
+  await tapButton(page, 'Replace');
+  await page.getByRole('button', { name: /^Loveseat/ }).tap();
+
+  await expect(page.getByRole('heading', { name: 'Loveseat' })).toBeVisible();
+  await expect(editor.getField('X')).toHaveValue('2.00');
+});

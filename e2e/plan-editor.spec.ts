@@ -1,5 +1,6 @@
+import { getLine, getLineTotal, openBudget } from './support/budget';
 import { expect, test } from './support/planEditor';
-import { createProject, getButton, importProject, tapButton } from './support/projects';
+import { createProject, getButton, importProject, selectOption, tapButton } from './support/projects';
 
 test('acceptance 3: a parallel wall of equal length appears 3 m away', async ({ page, editor }) => {
   await createProject(page);
@@ -57,6 +58,38 @@ test('a second finger during a wall drag zooms and adds no wall', async ({ page,
 
   expect((await editor.getView()).width).toBeCloseTo(initialView.width / 2, 1);
   await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
+test('a wall that is dragged to the edge of the canvas scrolls the plan', async ({ page, editor, touch }) => {
+  await createProject(page);
+  await editor.activateTool('wall');
+  const { centerX, width } = await editor.getView();
+  await editor.startDrag([2, 4], [centerX + 0.49 * width, 4]);
+  const [edgePosition] = await editor.toScreenPoints([centerX + 0.49 * width, 5]);
+  await touch.movePointer(edgePosition);
+  await touch.releasePointer();
+
+  await expect.poll(async () => (await editor.getView()).centerX).toBeGreaterThan(centerX);
+});
+
+test('rooms that are typed from tape measurements are priced for floors and paint', async ({
+  page,
+  editor,
+}) => {
+  await createProject(page, 'Flat', 'imperial');
+  await editor.activateTool('room');
+  await editor.dragPointer([4, 2], [9, 6]);
+  await editor.submitField('Inside width', '16');
+  await editor.submitField('Inside depth', '12 6');
+  await editor.activateTool('room');
+  await editor.dragPointer([1, 5], [4, 2]);
+  await editor.submitField('Inside width', `10' 3"`);
+  await editor.submitField('Inside depth', '8');
+  await openBudget(page);
+  await selectOption(page, 'Floors and paint');
+
+  await expect(getLine(page, 'Oak boards')).toHaveAccessibleName('Oak boards, 282.00 ft²');
+  await expect(getLineTotal(page, 'brick')).toHaveText('Left out');
 });
 
 test('one finger on empty space pans with Select', async ({ page, editor }) => {

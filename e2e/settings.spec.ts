@@ -4,6 +4,7 @@ import {
   captureSharedFile,
   getButton,
   importFile,
+  importProject,
   openHome,
   openProjectMenu,
   selectOption,
@@ -11,6 +12,27 @@ import {
 } from './support/projects';
 
 const LONG_NAME = 'Ampliación de la casa de la abuela con garaje y con estudio';
+const SPANISH_TOOL_NAMES = [
+  'Selección',
+  'Muro',
+  'Paralelo',
+  'Estancia',
+  'Puerta',
+  'Ventana',
+  'Escalera',
+  'Rampa',
+  'Ascensor',
+  'Cubierta',
+  'Terreno',
+  'Objeto',
+  'Medir',
+];
+const SPANISH_SCREENS = [
+  { button: 'Revisar', expectedText: 'Todo en orden' },
+  { button: 'Costes', expectedText: 'Ladrillo' },
+  { button: 'Exportar', expectedText: 'Planos en PDF' },
+  { button: '3D', expectedText: 'Rayos X' },
+];
 
 test('acceptance 12: menus appear in Spanish and a long label scrolls to its end', async ({ page }) => {
   await importFile(page, { ...gardenHouse, name: LONG_NAME });
@@ -30,6 +52,20 @@ test('acceptance 12: menus appear in Spanish and a long label scrolls to its end
   const getTitleRight = () => title.evaluate((element) => element.getBoundingClientRect().right);
   expect((await title.boundingBox())!.width).toBeGreaterThan(closeButtonLeft);
   await expect.poll(getTitleRight, { intervals: [200] }).toBeLessThan(closeButtonLeft);
+});
+
+test('acceptance 12: the tools and the screens of a project appear in Spanish', async ({ page }) => {
+  await importProject(page, 'test/fixtures/garden-house.json');
+  await tapButton(page, 'Project settings');
+  await selectOption(page, 'Español');
+  await tapButton(page, 'Atrás');
+  await expect(page.getByRole('toolbar').getByRole('button')).toContainText(SPANISH_TOOL_NAMES);
+
+  for (const { button, expectedText } of SPANISH_SCREENS) {
+    await tapButton(page, button);
+    await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
+    await tapButton(page, 'Atrás');
+  }
 });
 
 test('with reduced motion a long label wraps', async ({ page }) => {
