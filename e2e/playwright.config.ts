@@ -11,8 +11,8 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 const runningPreviewUrl = process.env.ATRIO_URL;
 
 const exportedPreviewServer = {
-  command: `expo export dev --platform web --output-dir dist && sirv dev/dist --single --quiet --port ${PORT}`,
-  cwd: ROOT_DIRECTORY,
+  command: `expo export --platform web && sirv dist --single --quiet --port ${PORT}`,
+  cwd: path.join(ROOT_DIRECTORY, 'dev'),
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   port: PORT,
   timeout: 600_000,
