@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useKeyboardShowHandler } from '@/lib/hooks/useKeyboardShowHandler';
 
 interface ListRowData {
@@ -29,6 +30,7 @@ export function PriceRowList<Row extends ListRowData>({
   header,
   emptyState,
 }: PriceRowListProps<Row>): ReactNode {
+  const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
   const focusRef = useRef<{ index: number; input: unknown } | null>(null);
 
@@ -43,7 +45,12 @@ export function PriceRowList<Row extends ListRowData>({
   function revealFocusedRow(): void {
     const focus = focusRef.current;
     if (!focus || !Keyboard.isVisible() || focus.input !== TextInput.State.currentlyFocusedInput()) return;
-    void listRef.current?.scrollToIndex({ index: focus.index, viewPosition: 0.5, animated: true });
+    // FlashList may not have measured its reduced height yet, so only its top edge is a reliable target.
+    void listRef.current?.scrollToIndex({
+      index: focus.index,
+      viewOffset: -sizes.touchTarget,
+      animated: false,
+    });
   }
   useKeyboardShowHandler(revealFocusedRow);
 
@@ -59,7 +66,7 @@ export function PriceRowList<Row extends ListRowData>({
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxxl }]}
       />
     </View>
   );
@@ -67,5 +74,5 @@ export function PriceRowList<Row extends ListRowData>({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxxl },
+  content: { paddingHorizontal: spacing.lg },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, EmptyState } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.3;
 
@@ -32,5 +33,5 @@ export function EmptyLibrary({ onNewProject, onBrowseTemplates }: EmptyLibraryPr
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: '100%' },
+  illustration: { width: '100%', marginBottom: spacing.sm },
 });

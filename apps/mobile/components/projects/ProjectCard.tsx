@@ -5,6 +5,7 @@ import { IconButton, PictureCard } from '@/components/ui';
 import { useLanguage } from '@/lib/hooks';
 import { navigateToProject } from '@/lib/navigation';
 import type { ListedProject } from '@/lib/services/projectRepository';
+import { dismissAllToasts } from '@/lib/stores/toastStore';
 
 import { formatUpdateDate } from './formatUpdateDate';
 import { ProjectThumbnail } from './ProjectThumbnail';
@@ -20,11 +21,17 @@ export function ProjectCard({ summary, onOpenMenu }: ProjectCardProps): ReactNod
   const floorCountText = t('card.floorCount', { count: summary.floorCount });
   const dateText = formatUpdateDate(new Date(summary.updatedAt), new Date(), language, t);
 
+  function openProject(): void {
+    // A message about the library would cover the plan.
+    dismissAllToasts();
+    navigateToProject(summary.id);
+  }
+
   return (
     <PictureCard
       title={summary.name}
       subtitle={`${floorCountText} · ${dateText}`}
-      onPress={() => navigateToProject(summary.id)}
+      onPress={openProject}
       action={
         <IconButton
           icon="ellipsis-horizontal"

@@ -3,6 +3,7 @@ import { groupItems } from '@atrio/engine';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BundledTemplate } from '@/assets/templates';
 import { Button, MarqueeText } from '@/components/ui';
@@ -26,6 +27,7 @@ interface CategoryCarouselsProps {
 /** One horizontally scrolling row of cards for each category. */
 export function CategoryCarousels({ templates, onSelectCategory }: CategoryCarouselsProps): ReactNode {
   const { t } = useTranslation('templates');
+  const insets = useSafeAreaInsets();
   const language = useLanguage();
   const cardWidth = Math.min(Math.round(useWindowDimensions().width * CARD_WIDTH_RATIO), MAX_CARD_WIDTH);
 
@@ -72,6 +74,7 @@ export function CategoryCarousels({ templates, onSelectCategory }: CategoryCarou
       keyExtractor={([category]) => category}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
       renderItem={({ item }) => renderCarousel(...item)}
     />
   );

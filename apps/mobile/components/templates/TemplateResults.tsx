@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BundledTemplate } from '@/assets/templates';
 import { AppText } from '@/components/ui';
@@ -18,6 +19,7 @@ interface TemplateResultsProps {
 
 export function TemplateResults({ templates, isCompact }: TemplateResultsProps): ReactNode {
   const { t } = useTranslation('templates');
+  const insets = useSafeAreaInsets();
   return (
     <FlashList
       // Other results start at the top.
@@ -26,6 +28,7 @@ export function TemplateResults({ templates, isCompact }: TemplateResultsProps):
       keyExtractor={({ summary }) => summary.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
       ListHeaderComponent={
         <AppText aria-live="polite" variant="label" color="textSecondary" style={styles.count}>
           {t('resultCount', { count: templates.length })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, tones, type Tone } from '@/constants/theme';
 
@@ -28,11 +29,12 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { text, ...surfaceColors } = tones[tone];
+  const insets = useSafeAreaInsets();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
     >
       {illustration}
       {icon && (
@@ -60,7 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xxxl,
-    paddingVertical: spacing.xxl,
+    paddingTop: spacing.xxl,
   },
   iconBackground: {
     width: ICON_BACKGROUND_SIZE,

@@ -19,7 +19,7 @@ interface ScreenProps {
   /** Content of the header below the title, such as tabs. */
   subheader?: ReactNode;
   footer?: ReactNode;
-  /** When false, `children` fill the screen without padding or scrolling. */
+  /** When false, `children` fill the screen down to its edge, and a list must pad its content by the bottom inset. */
   isScrollable?: boolean;
   children: ReactNode;
 }
@@ -63,7 +63,7 @@ export function Screen({
           {children}
         </FormScrollView>
       ) : (
-        <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
+        <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
         <View

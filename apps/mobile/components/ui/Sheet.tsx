@@ -27,7 +27,7 @@ import { SheetHeader } from './SheetHeader';
 const MODAL_HEIGHT_RATIO = 0.85;
 const NON_MODAL_HEIGHT_RATIO = 0.48;
 /** One row of fields with their labels and an error message. */
-const TYPING_CONTENT_HEIGHT = 100;
+const TYPING_CONTENT_HEIGHT = 92;
 const ANIMATION_CONFIG = { duration: 220 };
 
 // BottomSheet takes its drag handle as a component type. The context keeps that type constant across renders.

@@ -29,18 +29,16 @@ export function CameraControls(): ReactNode {
     );
   }
   return (
-    <>
+    <View style={styles.row}>
+      <Joystick />
       <ElevatorPanel />
-      <View style={styles.row}>
-        <Joystick />
-        {mode === 'fly' && (
-          <View style={styles.liftButtons}>
-            <LiftButton direction="rise" />
-            <LiftButton direction="descend" />
-          </View>
-        )}
-      </View>
-    </>
+      {mode === 'fly' && (
+        <View style={styles.liftButtons}>
+          <LiftButton direction="rise" />
+          <LiftButton direction="descend" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -50,6 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.md,
     padding: spacing.sm,
     pointerEvents: 'box-none',
   },

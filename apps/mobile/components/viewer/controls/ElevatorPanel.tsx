@@ -44,6 +44,6 @@ export function ElevatorPanel(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  panel: { flex: 1, paddingTop: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui';
 
 import { useViewer, useViewerState } from '../viewerContext';
 
-const MAX_HEIGHT_RATIO = 0.56;
+const MAX_HEIGHT_RATIO = 0.58;
 
 type SceneSheetProps = Omit<ComponentProps<typeof Sheet>, 'onClose'> & { onClose?: () => void };
 
