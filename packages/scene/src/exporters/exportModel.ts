@@ -2,6 +2,7 @@ import { findCatalogItem, type Language } from '@atrio/catalog';
 import {
   type CompleteStep,
   createSubtask,
+  type Face,
   type Floor,
   getFloorEntities,
   getFloorSolids,
@@ -88,8 +89,13 @@ class NodeBuilder {
       const faces = layerSolids.flatMap((solid) => solid.faces);
       const parts: ExportPart[] = [];
       for (let start = 0; start < faces.length; start += MAX_PART_FACE_COUNT) {
-        await completeStep((nodes.length + start / faces.length) / solidsByLayer.size);
-        const batch = faces.slice(start, start + MAX_PART_FACE_COUNT).map(removeTJunctions);
+        const progress = (nodes.length + start / faces.length) / solidsByLayer.size;
+        const batch: Face[] = [];
+        for (const face of faces.slice(start, start + MAX_PART_FACE_COUNT)) {
+          // One face of a timber frame has hundreds of vertices, so each face is a step.
+          batch.push(removeTJunctions(face));
+          await completeStep(progress);
+        }
         for (const { materialId, geometry } of buildSolidMeshes([
           { elementId: layer, layer, faces: batch },
         ])) {

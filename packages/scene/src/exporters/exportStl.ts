@@ -53,9 +53,14 @@ function formatFacets(positions: Float64Array, indices: ArrayLike<number>, openE
 
 /** Each of `triangles` consists of three vertex lines. */
 function formatTriangles(triangles: string[][]): string {
-  const vertexLines = triangles.flat();
-  const positions = Float64Array.from(vertexLines.flatMap((line) => line.split(' ').slice(1).map(Number)));
-  return formatFacets(positions, [...vertexLines.keys()]);
+  const cornerLines = triangles.flat();
+  const vertexLines = [...new Set(cornerLines)];
+  const indicesByLine = new Map(vertexLines.map((line, index) => [line, index]));
+  const positions = new Float64Array(vertexLines.flatMap((line) => line.split(' ').slice(1).map(Number)));
+  return formatFacets(
+    positions,
+    cornerLines.map((line) => indicesByLine.get(line) ?? 0),
+  );
 }
 
 /** Yields the chunks of a text STL file, in millimeters of the print with Z up. */

@@ -4,6 +4,7 @@ import {
   offsetPoint3,
   type Point3,
   subtractVectors3,
+  TOLERANCE,
   triangulateFace,
 } from '@atrio/engine';
 
@@ -11,6 +12,10 @@ import {
 const MAX_EDGE_DISTANCE = 1e-9;
 
 function isInsideEdge(vertex: Point3, start: Point3, end: Point3): boolean {
+  for (let axis = 2; axis >= 0; axis--) {
+    const isBeyondBothEnds = (vertex[axis] - start[axis]) * (vertex[axis] - end[axis]) > TOLERANCE;
+    if (isBeyondBothEnds) return false;
+  }
   const ratio = getDistance3(start, vertex) / getDistance3(start, end);
   if (!(ratio > 0 && ratio < 1)) return false;
   return getDistance3(vertex, offsetPoint3(start, subtractVectors3(end, start), ratio)) < MAX_EDGE_DISTANCE;
