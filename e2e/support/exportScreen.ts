@@ -10,7 +10,7 @@ export async function openExportScreen(page: Page) {
 }
 
 export async function selectFormat(page: Page, format: ExportFormat) {
-  await selectOption(page, format.toUpperCase());
+  await selectOption(page, getTexts().export.formats[format].title);
 }
 
 export async function startExport(page: Page, format: ExportFormat) {

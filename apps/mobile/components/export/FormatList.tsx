@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { type IconName, ListRow, SegmentedControl } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Icon, type IconName, RadioRow, SectionHeading } from '@/components/ui';
 import type { ExportFormat } from '@/lib/export/exportOptions';
 
 import { FormatOptions, type FormatOptionsProps } from './FormatOptions';
 
-const FORMATS: ExportFormat[] = ['pdf', 'dxf', 'glb', 'obj', 'stl', 'json'];
+const FORMAT_GROUPS = [
+  { name: 'drawings', formats: ['pdf', 'dxf'] },
+  { name: 'model', formats: ['glb', 'obj', 'stl'] },
+  { name: 'project', formats: ['json'] },
+] as const;
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
   pdf: 'document-text-outline',
@@ -24,30 +26,33 @@ interface FormatListProps extends FormatOptionsProps {
   scaleLabel?: string;
 }
 
-/** The formats in one row, above the description and the options of the selected one. */
 export function FormatList({ options, onChange, scaleLabel }: FormatListProps): ReactNode {
   const { t } = useTranslation('export');
-  const { format } = options;
-  const details = format === 'pdf' ? [t(`options.paperNames.${options.paperName}`), scaleLabel] : [];
 
-  return (
-    <>
-      <SegmentedControl
-        accessibilityLabel={t('format')}
-        options={FORMATS.map((value) => ({ value, label: value.toUpperCase() }))}
-        value={format}
-        onChange={(value) => onChange({ format: value })}
-        style={styles.formats}
-      />
-      <ListRow
-        icon={FORMAT_ICONS[format]}
-        title={t(`formats.${format}.title`)}
-        subtitle={[t(`formats.${format}.description`), ...details].filter(Boolean).join(' · ')}
-        hasDivider={false}
-      />
-      <FormatOptions options={options} onChange={onChange} />
-    </>
-  );
+  function getSubtitle(format: ExportFormat): string {
+    const details = format === 'pdf' ? [t(`options.paperNames.${options.paperName}`), scaleLabel] : [];
+    return [t(`formats.${format}.description`), ...details].filter(Boolean).join(' · ');
+  }
+
+  return FORMAT_GROUPS.map(({ name, formats }) => (
+    <Fragment key={name}>
+      <SectionHeading title={t(`groups.${name}`)} />
+      {formats.map((format) => {
+        const isSelected = format === options.format;
+        return (
+          <Fragment key={format}>
+            <RadioRow
+              title={t(`formats.${format}.title`)}
+              subtitle={getSubtitle(format)}
+              leading={<Icon name={FORMAT_ICONS[format]} color={isSelected ? 'accent' : 'primary'} />}
+              isSelected={isSelected}
+              hasDivider={!isSelected}
+              onPress={() => onChange({ format })}
+            />
+            {isSelected && <FormatOptions options={options} onChange={onChange} />}
+          </Fragment>
+        );
+      })}
+    </Fragment>
+  ));
 }
-
-const styles = StyleSheet.create({ formats: { marginTop: spacing.md } });

@@ -1,13 +1,13 @@
 export default {
   title: 'Export',
-  format: 'Format',
+  groups: { drawings: 'Drawings', model: '3D model', project: 'Project' },
   formats: {
     pdf: { title: 'PDF drawings', description: 'Plans, elevations, sections' },
-    dxf: { title: 'DXF drawings', description: 'Coloured layers for CAD' },
-    glb: { title: 'GLB model', description: 'With materials, for 3D viewers' },
-    obj: { title: 'OBJ model', description: 'Zip with textures, for modelling programs' },
-    stl: { title: 'STL model', description: 'For 3D printing' },
-    json: { title: 'Project file', description: 'Opens in Atrio on another phone' },
+    dxf: { title: 'DXF', description: 'Coloured layers for CAD' },
+    glb: { title: 'GLB', description: 'With materials, for 3D viewers' },
+    obj: { title: 'OBJ', description: 'Zip with textures, for modelling programs' },
+    stl: { title: 'STL', description: 'For 3D printing' },
+    json: { title: 'JSON', description: 'Opens in Atrio on another phone' },
   },
   options: {
     paper: 'Paper size',

@@ -2,14 +2,14 @@ import type english from '../en/export';
 
 export default {
   title: 'Exportar',
-  format: 'Formato',
+  groups: { drawings: 'Planos', model: 'Modelo 3D', project: 'Proyecto' },
   formats: {
     pdf: { title: 'Planos en PDF', description: 'Plantas, alzados y secciones' },
-    dxf: { title: 'Planos en DXF', description: 'Capas de colores para CAD' },
-    glb: { title: 'Modelo GLB', description: 'Con materiales, para visores 3D' },
-    obj: { title: 'Modelo OBJ', description: 'Zip con texturas, para modelado' },
-    stl: { title: 'Modelo STL', description: 'Para impresión 3D' },
-    json: { title: 'Archivo del proyecto', description: 'Se abre con Atrio en otro teléfono' },
+    dxf: { title: 'DXF', description: 'Capas de colores para CAD' },
+    glb: { title: 'GLB', description: 'Con materiales, para visores 3D' },
+    obj: { title: 'OBJ', description: 'Zip con texturas, para modelado' },
+    stl: { title: 'STL', description: 'Para impresión 3D' },
+    json: { title: 'JSON', description: 'Se abre con Atrio en otro teléfono' },
   },
   options: {
     paper: 'Tamaño del papel',
