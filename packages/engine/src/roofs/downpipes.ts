@@ -1,6 +1,6 @@
 import { getFloor } from '../floors/floorQueries';
 import { expandBounds, getBounds, isPointInBounds } from '../math/bounds';
-import { findMinimum } from '../math/collections';
+import { findMinimum, splitIntoBatches } from '../math/collections';
 import type { Bounds, Point } from '../math/point';
 import { getOutwardNormal } from '../math/regionEdges';
 import { interpolateValue } from '../math/scalar';
@@ -37,7 +37,7 @@ interface Candidate {
   clearance: number;
 }
 
-/** The candidates along one eave. A new pipe changes only the groups near it. */
+/** Adjacent candidates along one eave. A new pipe changes only the groups near it. */
 interface CandidateGroup {
   candidates: Candidate[];
   /** Contains every position at which a new pipe would reduce the clearance of a candidate. */
@@ -51,6 +51,7 @@ export const GUTTER_RADIUS = 0.075;
 const WALL_STANDOFF = 0.07;
 const CORNER_INSET = 0.2;
 const CANDIDATE_SPACING = 0.5;
+const MAX_GROUP_SIZE = 12;
 const OPENING_CLEARANCE = 0.15;
 /** A pipe reaches a wall that is up to this many meters behind the outline. */
 const MAX_WALL_SETBACK = 0.8;
@@ -163,11 +164,10 @@ export const getDownpipes = memoizeByReference((project: Project, roof: Roof): D
     return walls.filter((wall) => nearbyWalls.has(wall));
   };
   const drainedRuns = new Set<GutterRun>();
-  let groups = getGutterRuns(placedRoof.geometry.eaves).flatMap((run) =>
-    run.eaves.map((eave) =>
-      createCandidateGroup(getEaveCandidates(placedRoof, run, eave, findWallsNear(eave)), drainedRuns),
-    ),
-  );
+  let groups = getGutterRuns(placedRoof.geometry.eaves)
+    .flatMap((run) => run.eaves.map((eave) => getEaveCandidates(placedRoof, run, eave, findWallsNear(eave))))
+    .flatMap((candidates) => splitIntoBatches(candidates, MAX_GROUP_SIZE))
+    .map((candidates) => createCandidateGroup(candidates, drainedRuns));
 
   const downpipes: Downpipe[] = [];
   while (downpipes.length < roof.downpipeCount) {

@@ -5,6 +5,7 @@ import { doBoundsIntersect, expandBounds, getBounds } from '../math/bounds';
 import type { Segment } from '../math/segment';
 import { getCrossProduct, getDistance, getDotProduct } from '../math/vector';
 import { clipToHalfPlane } from '../math/regionEdges';
+import { memoizeByReference } from '../project/referenceCache';
 import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
 import { getEdgeDistance, type SkeletonFace } from './skeleton';
 
@@ -37,9 +38,10 @@ export function findWingEnds(faces: SkeletonFace[]): Segment[] {
   return [...ends].map((face) => face.edge);
 }
 
+const getPolygonBounds = memoizeByReference((polygon: Point[]) => getBounds(polygon));
+
 /** Returns the endpoints of the boundary that polygons `a` and `b` share. */
 function getSharedPoints(a: Point[], b: Point[]): Point[] {
-  if (!doBoundsIntersect(expandBounds(getBounds(a), EDGE_TOLERANCE), getBounds(b))) return [];
   const otherEdges = getPolygonEdges(b);
   return getPolygonEdges(a).flatMap((edge) =>
     otherEdges.flatMap((otherEdge) => getSegmentOverlap(edge, otherEdge) ?? []),
@@ -49,7 +51,9 @@ function getSharedPoints(a: Point[], b: Point[]): Point[] {
 /** Divides `removedFace` among its neighbors by their lower envelope, unless that would leave a step. */
 function absorbFace(faces: SkeletonFace[], removedFace: SkeletonFace): SkeletonFace[] {
   const otherFaces = faces.filter((face) => face !== removedFace);
+  const reach = expandBounds(getBounds(removedFace.polygon), EDGE_TOLERANCE);
   const contacts = otherFaces
+    .filter((face) => doBoundsIntersect(reach, getPolygonBounds(face.polygon)))
     .map((face) => ({ face, points: getSharedPoints(removedFace.polygon, face.polygon) }))
     .filter(({ points }) => points.length > 0);
   const neighbors = contacts.map(({ face }) => face);
