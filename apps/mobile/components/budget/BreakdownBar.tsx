@@ -50,9 +50,9 @@ const styles = StyleSheet.create({
   },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   legendEntry: {
-    minWidth: '50%',
+    minWidth: '38%',
     maxWidth: '100%',
-    paddingRight: spacing.xs,
+    paddingRight: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,5 +1,5 @@
 import { createFloorPlan, type Primitive } from '@atrio/drawing';
-import type { ElementRef } from '@atrio/engine';
+import { type Bounds, type ElementRef, expandBounds, getBounds } from '@atrio/engine';
 import { useMemo } from 'react';
 
 import type { EditorContext } from '@/lib/editor-tools/editorTool';
@@ -7,10 +7,26 @@ import { placeLabels } from '@/lib/editor-tools/labelPlacement';
 import { useDisplayFormat, useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
+import { HANDLE_RADII } from './canvas/recordPreviewPicture';
 import { findElementEditor } from './features/editorFeatures';
 import { useRoomName } from './useElementNames';
 
 const PLAN_FONT_SIZE = 12;
+
+/** Returns the areas that the labels and the rotation handle of `selection` cover. */
+function getCoveredBounds({ kind, id }: ElementRef, context: EditorContext): Bounds[] {
+  const elementEditor = findElementEditor(kind);
+  const labels = elementEditor?.getLabels?.(id, context) ?? [];
+  const handles = elementEditor?.getHandles?.(id, context) ?? [];
+  return [
+    ...placeLabels(labels, context.metersPerPoint).map(({ bounds }) => bounds),
+    ...handles
+      .filter(({ type }) => type === 'rotation')
+      .map(({ position }) =>
+        expandBounds(getBounds([position]), HANDLE_RADII.rotation * context.metersPerPoint),
+      ),
+  ];
+}
 
 /** Returns the plan of a floor with its labels laid out for the zoom, and the context that tools see it in. */
 export function useFloorPlan(
@@ -33,15 +49,13 @@ export function useFloorPlan(
       dimensions: [],
       roomLabels: [],
     };
-    const selectionLabels =
-      selection && findElementEditor(selection.kind)?.getLabels?.(selection.id, context);
     const primitives = createFloorPlan(project, floorId, {
       displayFormat,
       getRoomName,
       textSize: PLAN_FONT_SIZE * metersPerPoint,
       dimensionMode: 'walls',
       showsRoofPlan,
-      reservedBounds: placeLabels(selectionLabels ?? [], metersPerPoint).map(({ bounds }) => bounds),
+      reservedBounds: selection ? getCoveredBounds(selection, context) : [],
     });
     const dimensions = primitives.filter((primitive) => primitive.type === 'dimension');
     const roomLabels = primitives

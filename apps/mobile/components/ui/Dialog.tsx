@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
+import { dismissAllToasts } from '@/lib/stores/toastStore';
 
 import { FADE_IN } from './animations';
 import { AppText } from './AppText';
@@ -30,6 +31,8 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useBackHandler(() => onClose?.());
+  // An earlier toast would cover the buttons.
+  useEffect(() => dismissAllToasts(), []);
 
   return (
     <Overlay>

@@ -16,15 +16,16 @@ export function FormScrollView({ onScroll, ...props }: ScrollViewProps): ReactNo
 
   const revealView = useCallback<RevealView>((view) => {
     const scrollView = scrollViewRef.current;
-    scrollView
-      ?.getNativeScrollRef()
-      ?.measureInWindow((_viewportLeft, viewportTop, _viewportWidth, viewportHeight) => {
-        view?.measureInWindow((_left, top, _width, height) => {
-          const hiddenHeight = top + height + spacing.sm - (viewportTop + viewportHeight);
-          if (hiddenHeight > 0)
-            scrollView.scrollTo({ y: scrollOffsetRef.current + hiddenHeight, animated: false });
-        });
-      });
+    let viewport = { top: -Infinity, bottom: Infinity };
+    // Both measurements are requested together, because a moving sheet would shift a later one.
+    scrollView?.getNativeScrollRef()?.measureInWindow((_left, top, _width, height) => {
+      viewport = { top, bottom: top + height };
+    });
+    view?.measureInWindow((_left, top, _width, height) => {
+      const hiddenHeight = top + height + spacing.sm - viewport.bottom;
+      const distance = Math.min(hiddenHeight, top - viewport.top);
+      if (distance > 0) scrollView?.scrollTo({ y: scrollOffsetRef.current + distance, animated: false });
+    });
   }, []);
 
   function revealFocusedField(): void {

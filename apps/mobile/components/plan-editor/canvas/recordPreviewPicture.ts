@@ -22,7 +22,12 @@ interface PreviewOptions {
 }
 
 // Sizes are in screen points.
-const HANDLE_RADII: Record<HandleMarker['type'], number> = { vertex: 10, midpoint: 6, rotation: 13, size: 8 };
+export const HANDLE_RADII: Record<HandleMarker['type'], number> = {
+  vertex: 10,
+  midpoint: 6,
+  rotation: 13,
+  size: 8,
+};
 const HANDLE_BORDER_WIDTH = 2.5;
 const VERTEX_RADIUS = 6;
 const CURSOR_HALO_RADIUS = 24;
