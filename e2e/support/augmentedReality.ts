@@ -5,14 +5,11 @@ import {
   type DeviceState,
   type SimulatedPhonePose,
 } from '../../dev/services/deviceState';
-import { getButton, getTexts, simulateDevice, tapButton } from './projects';
+import { getButton, getTexts, setInitialDeviceState, simulateDevice, tapButton } from './projects';
 
 /** Opens the AR screen of the garden house on a device that starts in `deviceState`. */
 export async function openArScreen(page: Page, deviceState: Partial<DeviceState> = {}) {
-  await page.addInitScript(
-    (state) => sessionStorage.setItem('deviceState', JSON.stringify(state)),
-    deviceState,
-  );
+  await setInitialDeviceState(page, deviceState);
   await page.goto('/project/template-garden-house/ar');
 }
 

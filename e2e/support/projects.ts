@@ -49,6 +49,14 @@ export async function simulateDevice(page: Page, changes: Partial<DeviceState>) 
   await page.evaluate((stateChanges) => window.simulateDevice(stateChanges), changes);
 }
 
+/** Sets the conditions that the stand-ins simulate from each later start of the app. */
+export async function setInitialDeviceState(page: Page, deviceState: Partial<DeviceState>) {
+  await page.addInitScript(
+    (state) => sessionStorage.setItem('deviceState', JSON.stringify(state)),
+    deviceState,
+  );
+}
+
 /** Starts the app at the home screen, unless that screen is already displayed. */
 export async function openHome(page: Page) {
   const menuButton = getButton(page, getTexts().projects.libraryMenu);

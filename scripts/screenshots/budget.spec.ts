@@ -1,16 +1,8 @@
 import { findMaterial } from '@atrio/catalog';
-import type { Page } from '@playwright/test';
 
 import { getTotal, importBudget, openBudget, openLine, submitPrice } from '../../e2e/support/budget';
 import { expect, test } from '../../e2e/support/fixtures';
-import {
-  createProject,
-  getButton,
-  getLanguage,
-  getTexts,
-  simulateDevice,
-  tapButton,
-} from '../../e2e/support/projects';
+import { createProject, getLanguage, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
 import { buildFurnishedHouse, buildPlacedObject } from '../../test/builders/furnishedHouse';
 import { buildGridProject } from '../../test/builders/grids';
 import { buildGardenHouse } from '../../test/builders/projects';
@@ -19,12 +11,6 @@ import { saveScreenshot } from './saveScreenshot';
 
 function getMaterialName(id: string) {
   return findMaterial(id)!.name[getLanguage()];
-}
-
-/** Waits for the sheet's animation: a trial tap needs a stable element. */
-async function saveSheetScreenshot(page: Page, name: string) {
-  await getButton(page, getTexts().common.actions.close).tap({ trial: true });
-  await saveScreenshot(page, name);
 }
 
 test('empty budget', async ({ page }) => {
@@ -41,7 +27,7 @@ test('budget lines', async ({ page }) => {
   await saveScreenshot(page, 'budget');
 
   await openLine(page, getMaterialName('brick'));
-  await saveSheetScreenshot(page, 'budget-arithmetic');
+  await saveScreenshot(page, 'budget-arithmetic');
   await tapButton(page, common.actions.close);
 
   await page.getByRole('checkbox').nth(1).tap();
@@ -59,7 +45,7 @@ test('currency', async ({ page }) => {
   await importBudget(page, buildGardenHouse());
   await submitPrice(page, getMaterialName('brick'), '50');
   await tapButton(page, budget.currency.change.replace('{{currency}}', 'USD'));
-  await saveSheetScreenshot(page, 'budget-currencies');
+  await saveScreenshot(page, 'budget-currencies');
 
   await page.getByRole('radio', { name: /colombian/i }).tap();
   await page.getByRole('dialog').getByRole('textbox').fill('4100');
@@ -93,7 +79,7 @@ test('imperial project with two floors', async ({ page }) => {
 test('line with many elements', async ({ page }) => {
   await importBudget(page, buildGridProject(220));
   await openLine(page, getMaterialName('paint-white'));
-  await saveSheetScreenshot(page, 'budget-many-elements');
+  await saveScreenshot(page, 'budget-many-elements');
 });
 
 test('template budget', async ({ page }) => {

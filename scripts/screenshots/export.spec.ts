@@ -1,7 +1,7 @@
 import { exportFile, openExportScreen, startExport } from '../../e2e/support/exportScreen';
 import { expect, test } from '../../e2e/support/fixtures';
 import { createProject, getButton, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
-import { saveScreenshot } from './saveScreenshot';
+import { saveScreenshot, saveTransientScreenshot } from './saveScreenshot';
 
 const SLOW_CPU_RATE = 4;
 
@@ -21,7 +21,7 @@ test('export', async ({ page, devToolsSession }) => {
   await devToolsSession.send('Emulation.setCPUThrottlingRate', { rate: SLOW_CPU_RATE });
   await startExport(page, 'pdf');
   await page.getByText(texts.stages.drawing.replace(/{{.*/, '')).waitFor();
-  await saveScreenshot(page, 'export-progress');
+  await saveTransientScreenshot(page, 'export-progress');
   await devToolsSession.send('Emulation.setCPUThrottlingRate', { rate: 1 });
 
   await getButton(page, texts.shareAgain).waitFor();

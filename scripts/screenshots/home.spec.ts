@@ -9,9 +9,8 @@ import {
   tapButton,
 } from '../../e2e/support/projects';
 import gardenHouse from '../../test/fixtures/garden-house.json';
+import { LONGEST_NAME } from './longestName';
 import { saveScreenshot } from './saveScreenshot';
-
-const LONGEST_NAME = 'Grandmother’s farmhouse extension with a garage and a studio';
 
 test('empty library', async ({ page }) => {
   const { common, projects } = getTexts();
@@ -54,6 +53,28 @@ test('library with projects', async ({ page }) => {
   await importFile(page, { ...gardenHouse, walls: gardenHouse.walls.slice(1) });
   await expect(page.getByText(projects.import.invalid)).toBeVisible();
   await saveScreenshot(page, 'home-import-invalid');
+});
+
+test('copies of templates', async ({ page }) => {
+  const { common, projects, templates } = getTexts();
+  for (const templateId of ['thatched-cottage', 'cantilever-house']) {
+    await page.goto(`/template/${templateId}`);
+    await tapButton(page, templates.saveCopy);
+    await page.getByRole('toolbar').waitFor();
+  }
+  await tapButton(page, common.actions.back);
+  await expect(page.getByLabel(projects.card.planOf.replace('{{name}}', ''))).toHaveCount(2);
+  await expect(page.getByText(templates.copySaved)).toBeHidden();
+  await saveScreenshot(page, 'home-covers');
+});
+
+test('slow database', async ({ page }) => {
+  await page.context().route(/wa-sqlite/, () => {});
+  await openHome(page);
+  await saveScreenshot(page, 'home-loading');
+  await importFile(page, gardenHouse);
+  await page.getByRole('dialog').waitFor();
+  await saveScreenshot(page, 'home-importing');
 });
 
 test('storage errors', async ({ page }) => {

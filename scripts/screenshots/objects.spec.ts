@@ -1,5 +1,4 @@
 import { CATALOG_CATEGORY_NAMES, findCatalogItem } from '@atrio/catalog';
-import type { Page } from '@playwright/test';
 
 import { test } from '../../e2e/support/planEditor';
 import { getLanguage, getTexts, importProject, selectOption, tapButton } from '../../e2e/support/projects';
@@ -8,27 +7,21 @@ import { buildHouseWithFurnishedRooms } from '../../test/builders/furnishedRooms
 import { buildRectangleProject } from '../../test/builders/projects';
 import { saveScreenshot } from './saveScreenshot';
 
-async function saveCatalogScreenshot(page: Page, name: string) {
-  await page.getByRole('searchbox').tap({ trial: true });
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
-  await saveScreenshot(page, name);
-}
-
 test('catalog and object properties', async ({ page, editor, touch }) => {
   const { catalog, properties } = getTexts().objects;
   const project = buildRectangleProject({ width: 6, depth: 5 });
   await importProject(page, { ...project, objects: [buildPlacedObject('old-piano', { x: 1, y: 1.2 })] });
 
   await editor.activateTool('object');
-  await saveCatalogScreenshot(page, 'catalog');
+  await saveScreenshot(page, 'catalog');
   await tapButton(page, catalog.recent);
-  await saveCatalogScreenshot(page, 'catalog-recent-empty');
+  await saveScreenshot(page, 'catalog-recent-empty');
   await tapButton(page, CATALOG_CATEGORY_NAMES.architecture[getLanguage()]);
-  await saveCatalogScreenshot(page, 'catalog-architecture');
+  await saveScreenshot(page, 'catalog-architecture');
   await page.getByRole('searchbox').fill('zzz');
-  await saveCatalogScreenshot(page, 'catalog-no-results');
+  await saveScreenshot(page, 'catalog-no-results');
   await page.getByRole('searchbox').fill('couch');
-  await saveCatalogScreenshot(page, 'catalog-search');
+  await saveScreenshot(page, 'catalog-search');
 
   await page.getByRole('button', { name: findCatalogItem('sofa-three-seat')!.name[getLanguage()] }).tap();
   await editor.getView();
@@ -50,7 +43,7 @@ test('catalog in an imperial project', async ({ page }) => {
   const project = buildRectangleProject({ width: 6, depth: 5 });
   await importProject(page, { ...project, unit: 'imperial' });
   await tapButton(page, getTexts().editor.tools.object);
-  await saveCatalogScreenshot(page, 'catalog-imperial');
+  await saveScreenshot(page, 'catalog-imperial');
 });
 
 test('furnished plan', async ({ page, editor }) => {

@@ -8,6 +8,7 @@ import {
   simulateDevice,
   tapButton,
 } from '../../e2e/support/projects';
+import { LONGEST_NAME } from './longestName';
 import { saveScreenshot } from './saveScreenshot';
 
 test('editor: drawing', async ({ page, editor, touch }) => {
@@ -25,7 +26,7 @@ test('editor: drawing', async ({ page, editor, touch }) => {
   await saveScreenshot(page, 'editor-door-drag');
   await touch.releasePointer();
   await editor.activateTool('room');
-  await editor.startDrag([6, 4], [10, 0]);
+  await editor.startDrag([6, 4], [9, 0]);
   await saveScreenshot(page, 'editor-room-drag');
   await touch.releasePointer();
   await editor.activateTool('measure');
@@ -64,7 +65,7 @@ test('editor: sheets', async ({ page, editor }) => {
   await saveModalScreenshot('editor-floor');
   for (const [name, point] of [
     ['length', [5, -1]],
-    ['room', [3.3, 4]],
+    ['room', [4.9, 2.6]],
     ['door', [5.2, 0]],
     ['wall', [0, 1.5]],
   ]) {
@@ -79,8 +80,7 @@ test('editor: sheets', async ({ page, editor }) => {
 });
 
 test('editor: CAD palette, imperial units and a long name', async ({ page, editor }) => {
-  const name = 'The garden house by the old mill, second proposal, June 2027';
-  await importProject(page, { ...buildGardenHouse(), name, palette: 'cad', unit: 'imperial' });
+  await importProject(page, { ...buildGardenHouse(), name: LONGEST_NAME, palette: 'cad', unit: 'imperial' });
   await editor.getView();
   await saveScreenshot(page, 'editor-cad');
   await editor.tapPoints([5, 8]);

@@ -13,6 +13,14 @@ export default defineConfig<PhoneOptions>({
   ...e2eConfig,
   testDir: __dirname,
   timeout: 600_000,
+  use: {
+    ...e2eConfig.use,
+    // Without a GPU, this leaves the emulated one to the plan and the scene.
+    launchOptions: {
+      ...e2eConfig.use?.launchOptions,
+      args: ['--disable-gpu-compositing', '--disable-gpu-rasterization'],
+    },
+  },
   projects: PHONES.flatMap((phone) =>
     Object.entries(LOCALES).map(([language, locale]) => ({
       name: `${language}-${phone.viewport.width}`,

@@ -5,7 +5,7 @@ import { createProject, getTexts, importProject } from '../../e2e/support/projec
 import { buildPlacedObject } from '../../test/builders/furnishedHouse';
 import { buildGardenHouse, buildWall, buildWindow } from '../../test/builders/projects';
 import { appendWalls, buildFaultyHouse, updateRoomAt } from '../../test/builders/reviewCases';
-import { saveScreenshot } from './saveScreenshot';
+import { saveScreenshot, saveTransientScreenshot } from './saveScreenshot';
 
 async function openReview(page: Page) {
   await page.getByRole('button', { name: getTexts().editor.topBar.review }).tap();
@@ -69,5 +69,5 @@ test('review in progress', async ({ page }) => {
   await page.clock.pauseAt(Date.now() + 60_000);
   await openReview(page);
   await expect(page.getByText(getTexts().review.loading)).toBeVisible();
-  await saveScreenshot(page, 'review-loading');
+  await saveTransientScreenshot(page, 'review-loading');
 });

@@ -1,13 +1,37 @@
 import path from 'node:path';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+
+import { findContrastProblems } from './findContrastProblems';
+import { findControlProblems } from './findControlProblems';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 
-/** Writes `output/screenshots/<language>-<width>/<name>.png`. */
+/** Resolves once all images are loaded and no heading, such as that of an opening sheet, moves. */
+export async function waitUntilSettled(page: Page) {
+  await page.evaluate(async () => {
+    const getPositions = () =>
+      [...document.querySelectorAll('[role="heading"]')].map((node) => node.getBoundingClientRect().y).join();
+    let previousPositions;
+    do {
+      previousPositions = getPositions();
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    } while (getPositions() !== previousPositions || [...document.images].some((image) => !image.complete));
+  });
+}
+
+/** Writes `output/screenshots/<language>-<width>/<name>.png`, and checks the screen's accessibility. */
 export async function saveScreenshot(page: Page, name: string) {
+  await waitUntilSettled(page);
+  await saveTransientScreenshot(page, name);
+}
+
+/** As `saveScreenshot`, for a state that can end before the screen settles. */
+export async function saveTransientScreenshot(page: Page, name: string) {
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
     animations: 'disabled',
   });
+  expect.soft(await findControlProblems(page), `controls of ${name}`).toEqual([]);
+  expect.soft(await findContrastProblems(page), `texts of ${name}`).toEqual([]);
 }

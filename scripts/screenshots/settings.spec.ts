@@ -19,6 +19,7 @@ test('template copy on a full disk', async ({ page }) => {
   await page.goto('/project/template-garden-house/settings');
   const imperialOption = page.getByRole('radio', { name: common.unitSystems.imperial });
   await imperialOption.waitFor();
+  await saveScreenshot(page, 'settings-project');
   await simulateDevice(page, { isStorageFull: true });
   await imperialOption.tap();
   await expect(page.getByText(projects.saveFailure.storageFull)).toBeVisible();

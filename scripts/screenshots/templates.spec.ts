@@ -1,24 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../../e2e/support/fixtures';
 import { getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
 import { getPlanImage, openGallery } from '../../e2e/support/templates';
 import { saveScreenshot } from './saveScreenshot';
 
-async function saveWithCovers(page: Page, name: string) {
-  await page.waitForFunction(
-    () => document.images.length > 0 && [...document.images].every((image) => image.complete),
-  );
-  await saveScreenshot(page, name);
-}
-
 test('gallery and preview', async ({ page }) => {
   const { common, templates } = getTexts();
   await openGallery(page);
-  await saveWithCovers(page, 'templates-gallery');
+  await saveScreenshot(page, 'templates-gallery');
 
   await page.getByRole('button', { name: templates.seeAll }).first().tap();
-  await saveWithCovers(page, 'templates-category');
+  await saveScreenshot(page, 'templates-category');
 
   await page.getByRole('searchbox').fill('submarine');
   await expect(page.getByText(templates.noResults.title)).toBeVisible();
@@ -27,7 +18,7 @@ test('gallery and preview', async ({ page }) => {
   await page.getByRole('searchbox').fill('hillside');
   await page.getByRole('button', { name: /^(Hillside house|Casa en ladera)$/ }).tap();
   await getPlanImage(page, '').waitFor({ state: 'attached' });
-  await saveWithCovers(page, 'templates-preview');
+  await saveScreenshot(page, 'templates-preview');
 
   await page.getByText(templates.readOnlyNotice).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'templates-preview-plans');
@@ -48,5 +39,5 @@ test('preview of a site', async ({ page }) => {
   await page.goto('/template/football-stadium');
   await getPlanImage(page, '').waitFor({ state: 'attached' });
   await page.getByText(getTexts().templates.readOnlyNotice).scrollIntoViewIfNeeded();
-  await saveWithCovers(page, 'templates-preview-site');
+  await saveScreenshot(page, 'templates-preview-site');
 });

@@ -19,7 +19,7 @@ import {
   waitUntilIdle,
 } from '../../e2e/support/viewer';
 import { buildTownHouse } from '../../test/builders/townHouse';
-import { saveScreenshot } from './saveScreenshot';
+import { saveScreenshot, saveTransientScreenshot, waitUntilSettled } from './saveScreenshot';
 
 /** Positions on the time slider. */
 const TIMES_OF_DAY = { dawn: 0.255, dusk: 0.75, night: 0.92, noon: 0.5 };
@@ -30,6 +30,13 @@ test.use({ deviceScaleFactor: 1 });
 async function saveScene(page, name: string) {
   await waitUntilIdle(page);
   await saveScreenshot(page, `viewer-${name}`);
+}
+
+/** Closes a nested sheet and waits until the environment sheet has opened again. */
+async function returnToEnvironmentSheet(page) {
+  await tapButton(page, getTexts().common.actions.close);
+  await waitUntilIdle(page);
+  await waitUntilSettled(page);
 }
 
 test('viewer tools', async ({ page, touch }) => {
@@ -59,7 +66,7 @@ test('viewer tools', async ({ page, touch }) => {
 });
 
 test('viewer environment', async ({ page }) => {
-  const { common, viewer } = getTexts();
+  const { viewer } = getTexts();
   const { environment } = viewer;
   await openViewer(page, 'garden-house');
   await tapButton(page, viewer.tools.sun);
@@ -70,13 +77,13 @@ test('viewer environment', async ({ page }) => {
 
   await page.getByRole('button', { name: viewer.date.title }).tap();
   await saveScene(page, 'date');
-  await tapButton(page, common.actions.close);
+  await returnToEnvironmentSheet(page);
 
   await simulateDevice(page, { location: 'denied' });
   await tapButton(page, viewer.location.change);
   await tapButton(page, viewer.location.useDevice);
   await saveScene(page, 'location-denied');
-  await tapButton(page, common.actions.close);
+  await returnToEnvironmentSheet(page);
 
   for (const season of ['spring', 'autumn', 'winter']) {
     await selectOption(page, environment.season[season]);
@@ -105,6 +112,10 @@ test('viewer walk', async ({ page, touch }) => {
   await tapSlider(page, viewer.environment.time, TIMES_OF_DAY.night);
   await tapButton(page, common.actions.close);
   await saveScene(page, 'interior-night');
+
+  await tapButton(page, common.actions.back);
+  await page.getByLabel(getTexts().projects.card.planOf.replace('{{name}}', '')).first().waitFor();
+  await saveScreenshot(page, 'home-captured-cover');
 });
 
 test('viewer states', async ({ page }) => {
@@ -113,7 +124,7 @@ test('viewer states', async ({ page }) => {
   await tapButton(page, viewer.tools.video);
   await saveScreenshot(page, 'viewer-recording');
   await tapButton(page, viewer.capture.stop);
-  await saveScreenshot(page, 'viewer-encoding');
+  await saveTransientScreenshot(page, 'viewer-encoding');
   await tapButton(page, common.actions.cancel);
 
   const faults = {
