@@ -1,11 +1,10 @@
+import { holdModelRequests } from '../../e2e/support/augmentedReality';
 import { exportFile, openExportScreen, startExport } from '../../e2e/support/exportScreen';
 import { expect, test } from '../../e2e/support/fixtures';
 import { createProject, getButton, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
-import { saveScreenshot, saveTransientScreenshot } from './saveScreenshot';
+import { saveScreenshot } from './saveScreenshot';
 
-const SLOW_CPU_RATE = 4;
-
-test('export', async ({ page, devToolsSession }) => {
+test('export', async ({ page }) => {
   const { common, export: texts } = getTexts();
   const sheetImages = page.getByLabel(texts.preview.label).getByRole('img');
   await page.goto('/project/template-garden-house/export');
@@ -18,11 +17,11 @@ test('export', async ({ page, devToolsSession }) => {
       .getByText(texts.preview.position.replace('{{number}}', `${sheetIndex + 1}`).replace('{{total}}', ''))
       .waitFor();
   }
-  await devToolsSession.send('Emulation.setCPUThrottlingRate', { rate: SLOW_CPU_RATE });
-  await startExport(page, 'pdf');
-  await page.getByText(texts.stages.drawing.replace(/{{.*/, '')).waitFor();
-  await saveTransientScreenshot(page, 'export-progress');
-  await devToolsSession.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+  const releaseRequests = await holdModelRequests(page);
+  await startExport(page, 'glb');
+  await getButton(page, common.actions.cancel).waitFor();
+  await saveScreenshot(page, 'export-progress');
+  releaseRequests();
 
   await getButton(page, texts.shareAgain).waitFor();
   await exportFile(page, 'stl');

@@ -18,6 +18,7 @@ import {
   tapSlider,
   waitUntilIdle,
 } from '../../e2e/support/viewer';
+import { buildGardenHouse } from '../../test/builders/projects';
 import { buildTownHouse } from '../../test/builders/townHouse';
 import { saveScreenshot, saveTransientScreenshot, waitUntilSettled } from './saveScreenshot';
 
@@ -112,9 +113,22 @@ test('viewer walk', async ({ page, touch }) => {
   await tapSlider(page, viewer.environment.time, TIMES_OF_DAY.night);
   await tapButton(page, common.actions.close);
   await saveScene(page, 'interior-night');
+});
 
+test('cover from the 3D view', async ({ page }) => {
+  const { common, editor } = getTexts();
+  await importProject(page, buildGardenHouse());
+  // The stand-in for the thumbnail cache creates an object URL for each cover.
+  await page.evaluate(() => {
+    const { createObjectURL } = URL;
+    URL.createObjectURL = (blob) => (document.body.dataset.coverUrl = createObjectURL(blob));
+  });
+  await tapButton(page, editor.topBar.viewer);
+  await page.locator('body[data-cover-url]').waitFor();
   await tapButton(page, common.actions.back);
-  await page.getByLabel(getTexts().projects.card.planOf.replace('{{name}}', '')).first().waitFor();
+  await page.getByTestId('plan-canvas').waitFor();
+  await tapButton(page, common.actions.back);
+  await page.locator('img[src^="blob:"]').waitFor({ state: 'attached' });
   await saveScreenshot(page, 'home-captured-cover');
 });
 

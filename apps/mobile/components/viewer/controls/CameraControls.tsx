@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   reset: { alignSelf: 'flex-end' },
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: spacing.md,
     padding: spacing.sm,

@@ -1,15 +1,18 @@
-import { getElevatorGeometry, getFloor } from '@atrio/engine';
+import { getElevatorGeometry } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFloorName } from '@/components/plan-editor/useElementNames';
-import { AppText, ChipRow, Icon } from '@/components/ui';
+import { AppText, Chip, Icon } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useProject } from '@/lib/hooks';
 
 import { useViewer, useViewerState } from '../viewerContext';
 import { floatingStyles } from './floatingStyles';
+
+/** The half row indicates that the list scrolls. */
+const MAX_VISIBLE_FLOOR_COUNT = 4.5;
 
 /** The floor buttons of the elevator that the walker stands in. */
 export function ElevatorPanel(): ReactNode {
@@ -33,17 +36,22 @@ export function ElevatorPanel(): ReactNode {
           {t('movement.elevator')}
         </AppText>
       </View>
-      <ChipRow
-        accessibilityLabel={t('movement.elevator')}
-        options={servedFloors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }))}
-        value={location.floor.id}
-        onChange={(floorId) => runtime.controlCamera((rig) => rig.rideElevator(getFloor(project, floorId)))}
-      />
+      <ScrollView aria-label={t('movement.elevator')} style={styles.floors}>
+        {[...servedFloors].reverse().map((floor) => (
+          <Chip
+            key={floor.id}
+            label={getFloorName(floor)}
+            isSelected={floor.id === location.floor.id}
+            onPress={() => runtime.controlCamera((rig) => rig.rideElevator(floor))}
+          />
+        ))}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, paddingTop: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  panel: { flexShrink: 1, paddingTop: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  floors: { maxHeight: MAX_VISIBLE_FLOOR_COUNT * sizes.touchTarget },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
