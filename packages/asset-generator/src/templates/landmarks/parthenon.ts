@@ -92,12 +92,21 @@ function addPeristyle(temple: FloorBuilder): void {
   temple.addObjects('pediment-greek', { ...center, z: architraveZ + ENTABLATURE_HEIGHT });
 }
 
+/** The ring of boulders is open to the south, where the walk starts. */
+const BOULDER_ANGLES: [number, number] = [-65, 245];
+
 function addAcropolis(builder: TemplateBuilder, temple: FloorBuilder): void {
   builder.addPaving('flagstone', { x: mirrorValue(26), y: mirrorValue(49) });
   temple.addObjects('stand-greek-theater', { x: -76, y: -20, rotation: 270 });
   temple.addPlants('tree-olive', { x: mirrorValue(31), y: [-12, 8, 26, 44] });
   temple.addPlants('tree-cypress', { x: -30, y: [-44, -38, -31, -22], scale: 1.3 });
-  scatterPlants(temple, 'boulders', { radii: [58, 70], count: 34, scale: 2.6, materialId: 'limestone' });
+  scatterPlants(temple, 'boulders', {
+    radii: [58, 70],
+    angles: BOULDER_ANGLES,
+    count: 30,
+    scale: 2.6,
+    materialId: 'limestone',
+  });
   scatterPlants(temple, 'tree-olive', { radii: [92, 120], count: 22, scale: 1.4 });
   builder.excludeFromBudget(['earthwork-fill', 'boulders', 'stand-greek-theater']);
 }
