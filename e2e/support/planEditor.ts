@@ -45,10 +45,12 @@ export class PlanEditor {
   /** Closes an open properties sheet first, because it covers the tool bar. */
   async activateTool(toolId: ToolbarToolId) {
     await this.closeSheet();
-    await this.page
+    const toolButton = this.page
       .getByRole('toolbar')
-      .getByRole('button', { name: getTexts().editor.tools[toolId], exact: true })
-      .tap();
+      .getByRole('button', { name: getTexts().editor.tools[toolId], exact: true });
+    // A scroll event cancels a press, so the tool bar must scroll before the tap starts.
+    await toolButton.scrollIntoViewIfNeeded();
+    await toolButton.tap();
   }
 
   async closeSheet() {
