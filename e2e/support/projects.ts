@@ -59,9 +59,10 @@ export async function setInitialDeviceState(page: Page, deviceState: Partial<Dev
 
 /** Starts the app at the home screen, unless that screen is already displayed. */
 export async function openHome(page: Page) {
-  const menuButton = getButton(page, getTexts().projects.libraryMenu);
-  if (!(await menuButton.isVisible())) await page.goto('/');
-  await menuButton.waitFor();
+  const { libraryMenu } = getTexts().projects;
+  // getByRole ignores a button behind a dialog, and a restart would abort the import that the dialog shows.
+  if (!(await page.getByLabel(libraryMenu, { exact: true }).isVisible())) await page.goto('/');
+  await getButton(page, libraryMenu).waitFor();
 }
 
 /** Creates a project and leaves its plan editor open. */
