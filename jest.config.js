@@ -35,6 +35,8 @@ const moduleNameMapper = {
 };
 
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
