@@ -1,19 +1,19 @@
-import { acceptCommand, rejectCommand } from '@atrio/engine';
-import { buildEmptyProject } from '@test/builders/projects';
+import { acceptCommand, fixReviewIssue, rejectCommand, reviewProject } from '@atrio/engine';
+import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
 
 import { createProjectStore } from './projectStore';
 
-function setUpStore({ isTemplate = false } = {}) {
+function setUpStore({ isTemplate = false, project = buildEmptyProject() } = {}) {
   const savedProjects = [];
   let copyCount = 0;
   const store = createProjectStore({
-    project: buildEmptyProject(),
+    project,
     isTemplate,
     createProjectId: () => `copy-${++copyCount}`,
     scheduleSave: (project) => savedProjects.push(project),
   });
   const renameProject = (name) =>
-    store.getState().applyCommand((project) => acceptCommand({ ...project, name }));
+    store.getState().applyCommand((current) => acceptCommand({ ...current, name }));
   return { store, savedProjects, renameProject };
 }
 
@@ -57,6 +57,15 @@ describe('projectStore', () => {
       ['copy-1', 'Test'],
       ['copy-1', 'Cabin'],
     ]);
+  });
+
+  it('saves a review fix of a template in a copy', () => {
+    const template = buildRectangleProject();
+    const { store, savedProjects } = setUpStore({ isTemplate: true, project: template });
+    const [issue] = reviewProject(template);
+    store.getState().applyCommand((project) => acceptCommand(fixReviewIssue(project, issue)));
+
+    expect(savedProjects).toMatchObject([{ id: 'copy-1', openings: [{ kind: 'door' }] }]);
   });
 
   it('points the floors of a copy at its new id', () => {
