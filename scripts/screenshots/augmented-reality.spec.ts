@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildGardenHouse } from '@test/builders/projects';
 
 import {
   holdModelRequests,
@@ -13,8 +15,10 @@ import { test } from '../../e2e/support/fixtures';
 import {
   createProject,
   getTexts,
+  importProject,
   openProjectScreen,
   selectOption,
+  setInitialDeviceState,
   simulateDevice,
   tapButton,
 } from '../../e2e/support/projects';
@@ -29,6 +33,16 @@ async function saveCameraView(page: Page, name: string, text: string) {
   await page.getByText(text).waitFor();
   await waitForSimulatedFrame(page);
   await saveScreenshot(page, `ar-${name}`);
+}
+
+/** Opens the AR screen of an unfurnished house with `objectCount` objects of `catalogId`. */
+async function openHouseWithObjects(page: Page, catalogId: string, objectCount: number) {
+  const house = buildGardenHouse();
+  const objects = Array.from({ length: objectCount }, (_, index) =>
+    buildPlacedObject(catalogId, { id: `object-${index}`, floorId: house.floors[0].id, x: 20 + index }),
+  );
+  await importProject(page, { ...house, objects });
+  await openProjectScreen(page, 'ar');
 }
 
 test('augmented reality', async ({ page }) => {
@@ -85,6 +99,26 @@ test('augmented reality with the model file of iOS', async ({ page }) => {
   await tapButton(page, tools.rotateRight);
   await tapButton(page, tools.move);
   await saveCameraView(page, 'moving', hints.moving);
+});
+
+test('augmented reality with large text, of furniture past the triangle limit', async ({ page }) => {
+  const { ar } = getTexts();
+  await setInitialDeviceState(page, { fontScale: 1.3 });
+  await openHouseWithObjects(page, 'tree-giant-oak', 250);
+  await saveNotice(page, 'large-text-introduction', ar.introduction.title);
+  await tapButton(page, ar.introduction.action);
+  await saveCameraView(page, 'large-text-preview', ar.preview.title);
+  await tapButton(page, ar.preview.action);
+  await placeModel(page);
+  await saveCameraView(page, 'large-text-without-furniture', ar.hints.omitsFurniture);
+});
+
+test('augmented reality of a building past the triangle limit', async ({ page }) => {
+  const { ar } = getTexts();
+  await openHouseWithObjects(page, 'amphitheater-facade', 90);
+  await tapButton(page, ar.introduction.action);
+  await tapButton(page, ar.preview.action);
+  await saveNotice(page, 'too-large', ar.modelTooLarge.title);
 });
 
 test('augmented reality without support', async ({ page }) => {

@@ -12,7 +12,9 @@ const RING_FLATTENING = 0.26;
 
 /** A phone that shows a house, on rings that stand for the detected ground. */
 export function PhoneIllustration(): ReactNode {
-  const height = useWindowDimensions().height * SCREEN_HEIGHT_RATIO;
+  const { height: screenHeight, fontScale } = useWindowDimensions();
+  // The area of the text below grows with the square of fontScale.
+  const height = (screenHeight * SCREEN_HEIGHT_RATIO) / Math.max(1, fontScale) ** 2;
   return (
     <View aria-hidden style={[styles.container, { marginBottom: (height * RING_FLATTENING) / 2 }]}>
       {RING_RATIOS.map((ratio) => (
