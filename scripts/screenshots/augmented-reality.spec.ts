@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildGardenHouse } from '@test/builders/projects';
 
 import {

@@ -2,8 +2,8 @@ import { CATALOG_CATEGORY_NAMES, findCatalogItem } from '@atrio/catalog';
 
 import { test } from '../../e2e/support/planEditor';
 import { getLanguage, getTexts, importProject, selectOption, tapButton } from '../../e2e/support/projects';
-import { buildPlacedObject } from '../../test/builders/furnishedHouse';
 import { buildHouseWithFurnishedRooms } from '../../test/builders/furnishedRooms';
+import { buildPlacedObject } from '../../test/builders/objects';
 import { buildRectangleProject } from '../../test/builders/projects';
 import { saveScreenshot } from './saveScreenshot';
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../../e2e/support/planEditor';
 import { createProject, getTexts, importProject } from '../../e2e/support/projects';
-import { buildPlacedObject } from '../../test/builders/furnishedHouse';
+import { buildPlacedObject } from '../../test/builders/objects';
 import { buildGardenHouse, buildWall, buildWindow } from '../../test/builders/projects';
 import { appendWalls, buildFaultyHouse, updateRoomAt } from '../../test/builders/reviewCases';
 import { saveScreenshot, saveTransientScreenshot } from './saveScreenshot';

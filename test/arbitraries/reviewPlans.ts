@@ -10,7 +10,7 @@ import {
 } from '@atrio/engine';
 import fc from 'fast-check';
 
-import { buildPlacedObject } from '../builders/furnishedHouse';
+import { buildPlacedObject } from '../builders/objects';
 import { buildDoor, buildProjectWithWalls, buildWall, buildWindow } from '../builders/projects';
 import { buildStair } from '../builders/structures';
 

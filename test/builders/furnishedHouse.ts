@@ -1,7 +1,8 @@
 import { catalogItems, type CatalogCategory } from '@atrio/catalog';
-import { placedObjectSchema, type PlacedObject, type Project } from '@atrio/engine';
+import type { PlacedObject, Project } from '@atrio/engine';
 
-import { buildGardenHouse, GROUND_FLOOR_ID } from './projects';
+import { buildPlacedObject } from './objects';
+import { buildGardenHouse } from './projects';
 
 const INDOOR_CATEGORIES: CatalogCategory[] = [
   'living',
@@ -13,11 +14,6 @@ const INDOOR_CATEGORIES: CatalogCategory[] = [
 ];
 const OUTDOOR_CATEGORIES: CatalogCategory[] = ['vegetation', 'garden'];
 const ITEMS_PER_CATEGORY = 8;
-
-export function buildPlacedObject(catalogId: string, fields: Partial<PlacedObject> = {}): PlacedObject {
-  const pose = { x: 0, y: 0, z: 0, rotation: 0, scale: 1 };
-  return placedObjectSchema.parse({ id: catalogId, floorId: GROUND_FLOOR_ID, catalogId, ...pose, ...fields });
-}
 
 /** Returns a row of items that are spread evenly over `category`. */
 function buildObjectRow(category: CatalogCategory, y: number): PlacedObject[] {

@@ -12,7 +12,7 @@ import {
   type Wall,
 } from '@atrio/engine';
 
-import { buildPlacedObject } from './furnishedHouse';
+import { buildPlacedObject } from './objects';
 import {
   buildDoor,
   buildRectangleProject,

@@ -1,7 +1,7 @@
 import { catalogItems } from '@atrio/catalog';
 import type { Project } from '@atrio/engine';
 
-import { buildPlacedObject } from '../builders/furnishedHouse';
+import { buildPlacedObject } from '../builders/objects';
 import { buildGardenHouse } from '../builders/projects';
 
 export { fileLoaders } from '../../scripts/export-project/fileLoaders';

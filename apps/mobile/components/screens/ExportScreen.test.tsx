@@ -1,4 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildEmptyProject } from '@test/builders/projects';
 import { SOFA_ITEM } from '@test/exports/modelFiles';
 import { renderApp } from '@test/renderApp';

@@ -9,8 +9,9 @@ import {
   MAX_COORDINATE,
   runTask,
 } from '@atrio/engine';
-import { buildFurnishedHouse, buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildFurnishedHouse } from '@test/builders/furnishedHouse';
 import { buildGridProject } from '@test/builders/grids';
+import { buildPlacedObject } from '@test/builders/objects';
 import {
   buildEmptyProject,
   buildGardenHouse,

@@ -1,5 +1,5 @@
 import { buildWallWithDoor, getBomLine, overridePrice } from '@test/builders/budgets';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildDoor, buildGardenHouse, buildRectangleProject, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { buildCourtyardHouse } from '@test/builders/sites';
 import { buildTownHouse } from '@test/builders/townHouse';

@@ -1,5 +1,5 @@
 import { buildWallWithDoor } from '@test/builders/budgets';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildDoor,

@@ -1,5 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
-import { addTestObject } from '@test/builders/objects';
+import { addTestObject, buildPlacedObject } from '@test/builders/objects';
 import { buildProjectWithWalls, buildRectangleProject, buildWall } from '@test/builders/projects';
 
 import { getItemSize } from './objectGeometry';

@@ -1,5 +1,5 @@
 import { addObject, CancellationError, sumBy } from '@atrio/engine';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import {
   buildDoor,
   buildEmptyProject,

@@ -1,4 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildDoor, buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
 import { BASEMENT_FLOOR_ID, buildBasementHouse, buildHillsideHouse } from '@test/builders/sites';
 import { expectCloseValues, SOFA_ITEM } from '@test/exports/modelFiles';

@@ -1,5 +1,5 @@
 import { CancellationError } from '@atrio/engine';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
 import { buildBasementHouse, buildHillsideHouse } from '@test/builders/sites';
 import { buildTownHouse } from '@test/builders/townHouse';

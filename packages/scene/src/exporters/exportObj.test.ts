@@ -1,4 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
 import {
   buildDecoratedHouse,

@@ -1,5 +1,5 @@
 import { catalogItems } from '@atrio/catalog';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleProject, FLOOR_HEIGHT, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 import { Vector3 } from 'three';

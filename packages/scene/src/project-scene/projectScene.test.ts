@@ -1,6 +1,7 @@
 import { catalogItems } from '@atrio/catalog';
 import { CancellationError } from '@atrio/engine';
-import { buildFurnishedHouse, buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildFurnishedHouse } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildGardenHouse, GROUND_FLOOR_ID } from '@test/builders/projects';
 import { buildTownHouse } from '@test/builders/townHouse';
 import { createFakeRenderer } from '@test/fakes/fakeWebGl';

@@ -1,5 +1,5 @@
 import type { PlacedObject } from '@atrio/engine';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildEmptyProject } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 

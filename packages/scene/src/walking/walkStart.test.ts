@@ -1,5 +1,5 @@
 import type { Project } from '@atrio/engine';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildDoor, buildRectangleProject } from '@test/builders/projects';
 import { buildRamp } from '@test/builders/structures';
 import { Box3 } from 'three';

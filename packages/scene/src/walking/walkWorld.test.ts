@@ -6,7 +6,7 @@ import {
   STAIR_SHAPES,
   subtractVectors,
 } from '@atrio/engine';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import {
   buildEmptyProject,
   buildGardenHouse,

@@ -1,5 +1,5 @@
 import { addVectors, getBounds, getObjectOutline, getObjectSize } from '@atrio/engine';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleProject } from '@test/builders/projects';
 import { ToolDriver } from '@test/editor-tools/toolDriver';
 

@@ -1,6 +1,6 @@
 import { catalogItems } from '@atrio/catalog';
 import { getBounds, getObjectOutline } from '@atrio/engine';
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleProject, GROUND_FLOOR_ID } from '@test/builders/projects';
 
 import { getPrimitiveBounds } from '../../primitives/primitiveBounds';

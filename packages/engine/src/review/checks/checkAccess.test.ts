@@ -1,4 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildDoor,

@@ -1,4 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleProject, buildWindow } from '@test/builders/projects';
 import { getIssues } from '@test/builders/reviewCases';
 

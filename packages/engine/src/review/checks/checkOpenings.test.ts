@@ -1,4 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildDoor, buildRectangleProject, buildWall, buildWindow } from '@test/builders/projects';
 import { appendWalls, getIssues } from '@test/builders/reviewCases';
 

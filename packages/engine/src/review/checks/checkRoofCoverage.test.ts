@@ -1,4 +1,4 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
+import { buildPlacedObject } from '@test/builders/objects';
 import { GROUND_FLOOR_ID, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { getIssues } from '@test/builders/reviewCases';
 import { addOneTapRoof, buildCourtyardHouse, buildWingedHouse } from '@test/builders/sites';

@@ -1,5 +1,5 @@
-import { buildPlacedObject } from '@test/builders/furnishedHouse';
 import { buildGridProject } from '@test/builders/grids';
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildDoor,
