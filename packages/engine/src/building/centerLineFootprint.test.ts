@@ -10,7 +10,8 @@ import {
 
 import { getPolygonArea } from '../math/polygon';
 import type { Project } from '../project/projectSchema';
-import { findRoomAt, updateRoom } from '../rooms/roomCommands';
+import { updateRoom } from '../rooms/roomCommands';
+import { findRoomAt } from '../rooms/roomQueries';
 import { updateWall } from '../walls/wallCommands';
 import { getCenterLineFootprint } from './centerLineFootprint';
 

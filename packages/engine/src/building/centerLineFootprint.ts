@@ -1,4 +1,4 @@
-import { offsetShapes, unionShapes } from '../math/clipping';
+import { applyOffsets, unionShapes } from '../math/clipping';
 import type { Point, Region } from '../math/point';
 import { getPolygonArea, removeCollinearPoints } from '../math/polygon';
 import { offsetRingEdges } from '../math/ringOffset';
@@ -34,7 +34,7 @@ const computeCenterLineFootprint = memoizeByReference(
         polygon: expandToCenterLines(graph, room.polygon),
         holes: room.holes.map((hole) => expandToCenterLines(graph, hole)),
       }));
-    return offsetShapes(offsetShapes(unionShapes(expandedRooms), CLOSING_RADIUS), -CLOSING_RADIUS)
+    return applyOffsets(unionShapes(expandedRooms), [CLOSING_RADIUS, -CLOSING_RADIUS])
       .map(({ polygon, holes }) => ({
         polygon: simplifyRing(polygon),
         holes: holes.map(simplifyRing).filter((hole) => getPolygonArea(hole) >= MIN_COURTYARD_AREA),

@@ -36,6 +36,11 @@ const computeFloorGeometry = memoizeByReference(
   }),
 );
 
+/** Returns the `footprint` of `getFloorGeometry` without computing the rest. */
+export function getFloorFootprint(project: Project, floorId: string): Region[] {
+  return getWallUnion(getFloorEntities(project.walls, floorId)).footprint;
+}
+
 /** Returns the plan geometry of a floor. It keeps its identity until a wall or room of that floor changes. */
 export function getFloorGeometry(project: Project, floorId: string): FloorGeometry {
   return computeFloorGeometry(

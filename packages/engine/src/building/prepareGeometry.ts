@@ -32,7 +32,7 @@ export function* preparePlanGeometry(project: Project): Task<void> {
   }
   const terrain = getTerrainModel(project);
   yield 0;
-  if (terrain.reliefs.length > 0) getLawnMesh(terrain);
+  if (terrain.reliefs.length > 0) getLawnMesh(project);
   yield 0;
 }
 

@@ -1,11 +1,12 @@
+import { getFloorFootprint } from '../building/floorGeometry';
 import { subtractShapes } from '../math/clipping';
 import type { Point, Region } from '../math/point';
-import { getLabelPosition, isPointInRegion } from '../math/polygon';
+import { getLabelPosition } from '../math/polygon';
 import { getWallOpenings } from '../openings/openingQueries';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { internArray, memoizeByReference } from '../project/referenceCache';
-import { getWallUnion } from '../rooms/detectRooms';
+import { findRoomAt } from '../rooms/roomQueries';
 import type { Room } from '../rooms/roomSchema';
 import { getSlabVoids } from '../stairs/slabVoids';
 import { getFloorWalls } from '../walls/wallGeometry';
@@ -26,10 +27,7 @@ function hasDoor(project: Project, room: Room): boolean {
 export function isOpenToBelow(project: Project, room: Room): boolean {
   const floorBelow = room.isOutdoor && findFloorBelow(project, room.floorId);
   if (!floorBelow) return false;
-  const interiorPoint = getLabelPosition(room);
-  const roomBelow = getFloorEntities(project.rooms, floorBelow.id).find((other) =>
-    isPointInRegion(interiorPoint, other),
-  );
+  const roomBelow = findRoomAt(project, floorBelow.id, getLabelPosition(room));
   return roomBelow?.isOutdoor === true && !hasDoor(project, room);
 }
 
@@ -39,9 +37,8 @@ const subtractHoles = memoizeByReference((regions: Region[], holes: Region[] | P
 
 /** Returns the area of a floor's slab before stairs, ramps and elevators cut their voids. */
 export function getSlabOutline(project: Project, floorId: string): Region[] {
-  const { footprint } = getWallUnion(getFloorEntities(project.walls, floorId));
   const openRooms = getFloorEntities(project.rooms, floorId).filter((room) => isOpenToBelow(project, room));
-  return subtractHoles(footprint, internArray(openRooms));
+  return subtractHoles(getFloorFootprint(project, floorId), internArray(openRooms));
 }
 
 /** Returns the walkable area of a floor's slab, up to the outer wall faces. */

@@ -17,6 +17,23 @@ export function getBounds(points: readonly (Point | Point3)[]): Bounds {
   return { minX, minY, maxX, maxY };
 }
 
+/** Returns the smallest bounds that contain all of `boundsList`. */
+export function mergeBounds(boundsList: readonly Bounds[]): Bounds {
+  const merged = getBounds([]);
+  for (let index = 0; index < boundsList.length; index++) {
+    const { minX, minY, maxX, maxY } = boundsList[index];
+    if (minX < merged.minX) merged.minX = minX;
+    if (maxX > merged.maxX) merged.maxX = maxX;
+    if (minY < merged.minY) merged.minY = minY;
+    if (maxY > merged.maxY) merged.maxY = maxY;
+  }
+  return merged;
+}
+
+export function getBoundsArea({ minX, minY, maxX, maxY }: Bounds): number {
+  return (maxX - minX) * (maxY - minY);
+}
+
 export function expandBounds({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }

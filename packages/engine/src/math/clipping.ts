@@ -42,7 +42,9 @@ function toRing(node: PolyPath64): Point[] {
 }
 
 function getChildren(node: PolyPath64): PolyPath64[] {
-  return Array.from({ length: node.count }, (_, index) => node.child(index));
+  const children: PolyPath64[] = [];
+  for (let index = 0; index < node.count; index++) children.push(node.child(index));
+  return children;
 }
 
 function collectRegions(parent: PolyPath64): Region[] {
@@ -53,6 +55,7 @@ function collectRegions(parent: PolyPath64): Region[] {
 }
 
 function clipPaths(clipType: ClipType, subjects: Path64[], clips: Path64[] | null): Region[] {
+  if (subjects.length === 0) return [];
   const tree = new PolyTree64();
   booleanOpWithPolyTree(clipType, subjects, clips, tree, FillRule.NonZero);
   return collectRegions(tree);
@@ -70,13 +73,21 @@ export function intersectShapes(subjects: readonly Shape[], clips: readonly Shap
   return clipPaths(ClipType.Intersection, toPaths(subjects), toPaths(clips));
 }
 
-/** Moves the edges of `shapes` outwards by `distance`, or inwards if it is negative, with mitered corners. */
-export function offsetShapes(
+/** Like consecutive calls of `offsetShapes`, one for each of `distances`, but faster. */
+export function applyOffsets(
   shapes: readonly Shape[],
-  distance: number,
+  distances: number[],
   miterLimit: number = DEFAULT_MITER_LIMIT,
 ): Region[] {
-  const delta = distance * UNITS_PER_METER;
-  const paths = inflatePaths(toPaths(shapes), delta, JoinType.Miter, EndType.Polygon, miterLimit);
-  return clipPaths(ClipType.Union, paths, null);
+  const offsetPaths = distances.reduce(
+    (paths, distance) =>
+      inflatePaths(paths, distance * UNITS_PER_METER, JoinType.Miter, EndType.Polygon, miterLimit),
+    toPaths(shapes),
+  );
+  return clipPaths(ClipType.Union, offsetPaths, null);
+}
+
+/** Moves the edges of `shapes` outwards by `distance`, or inwards if it is negative, with mitered corners. */
+export function offsetShapes(shapes: readonly Shape[], distance: number, miterLimit?: number): Region[] {
+  return applyOffsets(shapes, [distance], miterLimit);
 }

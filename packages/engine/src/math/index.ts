@@ -3,6 +3,7 @@ export * from './clipping';
 export * from './collections';
 export * from './interval';
 export * from './point';
+export * from './pointLookup';
 export * from './polygon';
 export * from './random';
 export * from './regionEdges';

@@ -4,7 +4,7 @@ import { getBounds, getBoundsCorners } from './bounds';
 import type { Point, Region } from './point';
 import { sumBy, TOLERANCE } from './scalar';
 import { getSegmentDistance, intersectSegments, type Segment } from './segment';
-import { addVectors, getDistance, interpolatePoint, rotatePoint } from './vector';
+import { getDistance, getUnitVector, interpolatePoint } from './vector';
 
 /** Precision of a label position, as a fraction of the region's longer side. */
 const LABEL_PRECISION_RATIO = 0.02;
@@ -47,8 +47,12 @@ export function orientClockwise(polygon: Point[]): Point[] {
 
 /** Returns a counter-clockwise rectangle whose `width` lies along +x at a `rotation` of 0 degrees. */
 export function createRectangle(center: Point, width: number, depth: number, rotation: number = 0): Point[] {
+  const axis = getUnitVector(rotation);
   const corners = getBoundsCorners({ minX: -width / 2, minY: -depth / 2, maxX: width / 2, maxY: depth / 2 });
-  return corners.map((corner) => addVectors(center, rotatePoint(corner, rotation)));
+  return corners.map((corner) => [
+    center[0] + (corner[0] * axis[0] - corner[1] * axis[1]),
+    center[1] + (corner[0] * axis[1] + corner[1] * axis[0]),
+  ]);
 }
 
 export function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {

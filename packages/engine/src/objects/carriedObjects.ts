@@ -1,4 +1,4 @@
-import { expandBounds, getBounds, isPointInBounds } from '../math/bounds';
+import { expandBounds } from '../math/bounds';
 import { TOLERANCE } from '../math/scalar';
 import { createRotation, transformPose } from '../math/transform';
 import {
@@ -16,35 +16,45 @@ import { updateEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import {
+  getWallBounds,
   getWallDirection,
   getWallLength,
-  getWallSegment,
   getWallStart,
   toWallCoordinates,
 } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 import { getFrontDirection, getMountingType, getObjectSize, type ObjectPose } from './objectGeometry';
-import { findSupportSurface, RESTING_TOLERANCE } from './objectSupport';
+import { findObjectsOver, findSupportSurface, RESTING_TOLERANCE } from './objectSupport';
 import type { PlacedObject } from './placedObjectSchema';
 
 type PoseEntry = [objectId: string, pose: ObjectPose];
+
+const getSurfaceMountedObjects = memoizeByReference((objects: PlacedObject[]) =>
+  objects.filter(({ catalogId }) => getMountingType(catalogId) === 'surface'),
+);
+
+/** Returns the objects that rest on the tabletop of `object`. */
+export function getCarriedObjects(project: Project, object: PlacedObject): PlacedObject[] {
+  const candidates = getSurfaceMountedObjects(getFloorEntities(project.objects, object.floorId));
+  return findObjectsOver(candidates, [object]).filter((other) => {
+    const surface = findSupportSurface(project, other);
+    return (
+      surface?.objectId === object.id &&
+      !surface.isWalkable &&
+      Math.abs(other.z - surface.height) < RESTING_TOLERANCE
+    );
+  });
+}
 
 /** Returns the poses that the objects on the tabletop of `object` have after it moves to `pose`. */
 export function getCarriedPoses(project: Project, object: PlacedObject, pose: ObjectPose): PoseEntry[] {
   const rotation = createRotation(pose.rotation - object.rotation, [object.x, object.y]);
   const translation = addVectors(rotation.translation, [pose.x - object.x, pose.y - object.y]);
   if (rotation.degrees === 0 && pose.x === object.x && pose.y === object.y) return [];
-  return getFloorEntities(project.objects, object.floorId)
-    .filter((other) => {
-      const surface =
-        getMountingType(other.catalogId) === 'surface' ? findSupportSurface(project, other) : undefined;
-      return (
-        surface?.objectId === object.id &&
-        !surface.isWalkable &&
-        Math.abs(other.z - surface.height) < RESTING_TOLERANCE
-      );
-    })
-    .map((other) => [other.id, transformPose(other, { ...rotation, translation })]);
+  return getCarriedObjects(project, object).map((other) => [
+    other.id,
+    transformPose(other, { ...rotation, translation }),
+  ]);
 }
 
 /** Returns the distance from the back of `object` to the face of a parallel `wall` behind it. */
@@ -66,20 +76,20 @@ export function isAgainstWall(object: PlacedObject, wall: Wall): boolean {
   );
 }
 
-const getBackCenter = memoizeByReference((object: PlacedObject) =>
-  offsetPoint([object.x, object.y], getFrontDirection(object), -getObjectSize(object).depth / 2),
-);
-const getBackCenters = memoizeByReference((objects: PlacedObject[]) =>
-  objects.map((object) => getBackCenter(object)),
+const getHalfDepths = memoizeByReference((objects: PlacedObject[]) =>
+  objects.map((object) => getObjectSize(object).depth / 2),
 );
 
 function findObjectsAgainstWall(project: Project, wall: Wall): PlacedObject[] {
   const objects = getFloorEntities(project.objects, wall.floorId);
-  const backCenters = getBackCenters(objects);
-  const bounds = expandBounds(getBounds(getWallSegment(wall)), wall.thickness + RESTING_TOLERANCE);
-  return objects.filter(
-    (object, index) => isPointInBounds(backCenters[index], bounds) && isAgainstWall(object, wall),
-  );
+  const halfDepths = getHalfDepths(objects);
+  const { minX, minY, maxX, maxY } = expandBounds(getWallBounds(wall), wall.thickness + RESTING_TOLERANCE);
+  return objects.filter((object, index) => {
+    const { x, y } = object;
+    const reach = halfDepths[index];
+    const isNearWall = x + reach >= minX && x - reach <= maxX && y + reach >= minY && y - reach <= maxY;
+    return isNearWall && isAgainstWall(object, wall);
+  });
 }
 
 function haveFacesShifted(previousWall: Wall, wall: Wall): boolean {

@@ -1,8 +1,9 @@
-import { type FloorGeometry, getFloorGeometry } from '../building/floorGeometry';
+import { type FloorGeometry, getFloorFootprint, getFloorGeometry } from '../building/floorGeometry';
 import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { type Floor, SLAB_THICKNESS } from '../floors/floorSchema';
-import { getBounds, isPointInBounds } from '../math/bounds';
+import { getBounds } from '../math/bounds';
 import type { Point, Region } from '../math/point';
+import { createPointLookup } from '../math/pointLookup';
 import { isPointInAnyRegion, isPointInRegion } from '../math/polygon';
 import type { Project } from '../project/projectSchema';
 import { memoizeByFloor, memoizeByReference } from '../project/referenceCache';
@@ -35,7 +36,7 @@ function getBearingHeightsByRoomId(walls: WallGeometry[]): Map<string | null, nu
 
 function getSlabRegionsAbove(project: Project, floorId: string): Region[] {
   const floorAbove = findFloorAbove(project, floorId);
-  return floorAbove ? getFloorGeometry(project, floorAbove.id).footprint : NO_REGIONS;
+  return floorAbove ? getFloorFootprint(project, floorAbove.id) : NO_REGIONS;
 }
 
 const computeRoomCeilings = memoizeByReference(
@@ -73,11 +74,9 @@ const getOverheadSurfaces = memoizeByFloor(
       floor,
       floorAbove: findFloorAbove(project, floorId),
       slabRegions: getSlabRegionsAbove(project, floorId),
-      ceilings: getRoomCeilings(project, floor).map(({ room, elevation }) => ({
-        room,
-        elevation,
-        bounds: getBounds(room.polygon),
-      })),
+      findCeilingsNear: createPointLookup(getRoomCeilings(project, floor), ({ room }) =>
+        getBounds(room.polygon),
+      ),
     };
   },
   (_, floorId) => floorId,
@@ -85,11 +84,9 @@ const getOverheadSurfaces = memoizeByFloor(
 
 /** Returns the height above a floor of the slab or ceiling over `point`, or the floor's height if there is none. */
 export function getCeilingHeightAt(project: Project, floorId: string, point: Point): number {
-  const { floor, floorAbove, slabRegions, ceilings } = getOverheadSurfaces(project, floorId);
+  const { floor, floorAbove, slabRegions, findCeilingsNear } = getOverheadSurfaces(project, floorId);
   if (floorAbove && isPointInAnyRegion(point, slabRegions))
     return floorAbove.elevation - SLAB_THICKNESS - floor.elevation;
-  const ceiling = ceilings.find(
-    ({ bounds, room }) => isPointInBounds(point, bounds) && isPointInRegion(point, room),
-  );
+  const ceiling = findCeilingsNear(point).find(({ room }) => isPointInRegion(point, room));
   return ceiling ? ceiling.elevation - floor.elevation : floor.height;
 }

@@ -4,7 +4,7 @@ import { type CommandResult, rejectCommand } from '../project/commandResult';
 import { type EntityChanges, findEntity, getFloorEntities } from '../project/entities';
 import { addEntity, updateEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
-import { findRoomAt } from '../rooms/roomCommands';
+import { findRoomAt } from '../rooms/roomQueries';
 import { getCarriedPoses, isAgainstWall } from './carriedObjects';
 import { getAxisScale, getFrontDirection, getObjectSize, type ObjectSize } from './objectGeometry';
 import { snapObjectToWall } from './objectSnapping';

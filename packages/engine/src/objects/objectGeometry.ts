@@ -1,6 +1,6 @@
 import { findCatalogItem, type Mounting } from '@atrio/catalog';
 
-import type { Point } from '../math/point';
+import type { Bounds, Point } from '../math/point';
 import { createRectangle } from '../math/polygon';
 import { getUnitVector } from '../math/vector';
 import type { PlacedObject } from './placedObjectSchema';
@@ -60,6 +60,16 @@ export function getFrontDirection({ rotation }: ObjectPose): Point {
 export function getObjectOutline(object: ScaledItem & ObjectPose): Point[] {
   const { width, depth } = getObjectSize(object);
   return createRectangle([object.x, object.y], width, depth, object.rotation);
+}
+
+/** Returns the bounds of `getObjectOutline`. */
+export function getObjectBounds(object: ScaledItem & ObjectPose): Bounds {
+  const { x, y } = object;
+  const { width, depth } = getObjectSize(object);
+  const axis = getUnitVector(object.rotation);
+  const reachX = (Math.abs(axis[0]) * width + Math.abs(axis[1]) * depth) / 2;
+  const reachY = (Math.abs(axis[1]) * width + Math.abs(axis[0]) * depth) / 2;
+  return { minX: x - reachX, minY: y - reachY, maxX: x + reachX, maxY: y + reachY };
 }
 
 /** Returns a function that converts a point in the frame of the catalog item of `object` to plan coordinates. */

@@ -1,11 +1,12 @@
 import { findCatalogItem } from '@atrio/catalog';
 import RBush from 'rbush';
 
-import { getFloorGeometry } from '../building/floorGeometry';
+import { getFloorFootprint } from '../building/floorGeometry';
 import { getGroundFloor } from '../floors/floorQueries';
-import { getBounds } from '../math/bounds';
+import { getBounds, isPointInBounds } from '../math/bounds';
 import { findMinimum } from '../math/collections';
 import type { Bounds, Point } from '../math/point';
+import { createPointLookup, type PointLookup } from '../math/pointLookup';
 import { isPointInAnyRegion, isPointInPolygon } from '../math/polygon';
 import { clampValue, roundCoordinate } from '../math/scalar';
 import { getFloorEntities } from '../project/entities';
@@ -20,10 +21,11 @@ import type { PlacedObject } from './placedObjectSchema';
 export type ObjectDraft = Omit<PlacedObject, 'id'>;
 
 /** A horizontal face of an object that other objects can stand on. */
-interface SupportSurface extends Bounds {
+interface SupportSurface {
   objectId: string;
   footprintArea: number;
   polygon: Point[];
+  bounds: Bounds;
   /** Above the floor's elevation. */
   height: number;
   /** False for a tabletop, which supports only items with `surface` mounting. */
@@ -44,7 +46,7 @@ const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurf
     objectId: object.id,
     footprintArea: getFootprintArea(object),
     polygon,
-    ...getBounds(polygon),
+    bounds: getBounds(polygon),
     height,
     isWalkable,
   });
@@ -59,42 +61,60 @@ const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurf
     : surfaces;
 });
 
-const getSurfaceIndex = memoizeByFloor(
-  (objects: PlacedObject[]) =>
-    new RBush<SupportSurface>().load(objects.flatMap((object) => getObjectSurfaces(object))),
-  (objects) => objects[0]?.floorId,
-);
+function hasSurfaces({ catalogId }: PlacedObject): boolean {
+  const item = findCatalogItem(catalogId);
+  return Boolean(item?.surfaceHeight || item?.walkableSurfaces);
+}
+
+function createSurfaceLookup(objects: PlacedObject[]): PointLookup<SupportSurface> {
+  const surfaces = objects.filter(hasSurfaces).flatMap((object) => getObjectSurfaces(object));
+  return createPointLookup(surfaces, (surface) => surface.bounds);
+}
+
+const getSurfaceLookup = memoizeByFloor(createSurfaceLookup, (objects) => objects[0]?.floorId);
+
+/** Returns the `objects` whose centers are within the bounds of a surface of `baseObjects`, at any height. */
+export function findObjectsOver(objects: PlacedObject[], baseObjects: PlacedObject[]): PlacedObject[] {
+  if (!baseObjects.some(hasSurfaces)) return [];
+  const findSurfacesNear = createSurfaceLookup(baseObjects);
+  return objects.filter((object) => {
+    const center: Point = [object.x, object.y];
+    return findSurfacesNear(center).some(({ bounds }) => isPointInBounds(center, bounds));
+  });
+}
 
 /** Returns the highest surface under the center of `object`. Only a larger object supports it, which prevents cycles. */
 export function findSupportSurface(project: Project, object: ObjectDraft): SupportSurface | undefined {
   const { mounting, groundCut } = findCatalogItem(object.catalogId) ?? {};
   if (groundCut || mounting?.type === 'wall' || mounting?.type === 'ceiling') return undefined;
   const center: Point = [object.x, object.y];
-  const supports = getSurfaceIndex(getFloorEntities(project.objects, object.floorId))
-    .search(getBounds([center]))
-    .filter(
-      ({ isWalkable, footprintArea, polygon }) =>
-        (isWalkable || mounting?.type === 'surface') &&
-        footprintArea > getFootprintArea(object) &&
-        isPointInPolygon(center, polygon),
-    );
+  const findSurfacesNear = getSurfaceLookup(getFloorEntities(project.objects, object.floorId));
+  const supports = findSurfacesNear(center).filter(
+    ({ isWalkable, footprintArea, polygon }) =>
+      (isWalkable || mounting?.type === 'surface') &&
+      isPointInPolygon(center, polygon) &&
+      footprintArea > getFootprintArea(object),
+  );
   return findMinimum(supports, ({ height }) => -height);
 }
 
-const getGroundLevel = memoizeByReference((project: Project) => {
+/** Returns `getBaseHeight` for many objects of one project. */
+export const getBaseHeightField = memoizeByReference((project: Project) => {
   const floor = getGroundFloor(project);
   const builtRegions = project.floors
     .filter(({ index }) => index <= floor.index)
-    .flatMap(({ id }) => getFloorGeometry(project, id).footprint);
-  return { floor, builtRegions };
+    .flatMap(({ id }) => getFloorFootprint(project, id));
+  const isFlat = project.terrainFeatures.length === 0;
+  return ({ floorId, x, y }: ObjectDraft): number => {
+    const center: Point = [x, y];
+    if (floorId !== floor.id || isPointInAnyRegion(center, builtRegions)) return 0;
+    return (isFlat ? 0 : getTerrainHeight(project, center, { ignoresPits: true })) - floor.elevation;
+  };
 });
 
 /** Returns the height of the slab or terrain under `object`, above the elevation of its floor. */
-export function getBaseHeight(project: Project, { floorId, x, y }: ObjectDraft): number {
-  const { floor, builtRegions } = getGroundLevel(project);
-  if (floorId !== floor.id || isPointInAnyRegion([x, y], builtRegions)) return 0;
-  const isFlat = project.terrainFeatures.length === 0;
-  return (isFlat ? 0 : getTerrainHeight(project, [x, y], { ignoresPits: true })) - floor.elevation;
+export function getBaseHeight(project: Project, object: ObjectDraft): number {
+  return getBaseHeightField(project)(object);
 }
 
 /** Returns the `z` at which `object` stands on what is under it, or hangs on its wall or ceiling. */

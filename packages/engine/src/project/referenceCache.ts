@@ -4,18 +4,20 @@ interface CacheNode<Result> {
   entry?: { result: Result };
 }
 
-function getChildNode<Result>(node: CacheNode<Result>, key: unknown): CacheNode<Result> {
-  const isObject = typeof key === 'object' && key !== null;
-  const existingChild = isObject ? node.objectChildren?.get(key) : node.primitiveChildren?.get(key);
-  if (existingChild) return existingChild;
-  const child: CacheNode<Result> = {};
-  if (isObject) (node.objectChildren ??= new WeakMap()).set(key, child);
-  else (node.primitiveChildren ??= new Map()).set(key, child);
-  return child;
-}
-
 function getLeafNode<Result>(root: CacheNode<Result>, keys: unknown[]): CacheNode<Result> {
-  return keys.reduce<CacheNode<Result>>(getChildNode, root);
+  let node = root;
+  for (let index = 0; index < keys.length; index++) {
+    const key = keys[index];
+    const isObject = typeof key === 'object' && key !== null;
+    let child = isObject ? node.objectChildren?.get(key) : node.primitiveChildren?.get(key);
+    if (!child) {
+      child = {};
+      if (isObject) (node.objectChildren ??= new WeakMap()).set(key, child);
+      else (node.primitiveChildren ??= new Map()).set(key, child);
+    }
+    node = child;
+  }
+  return node;
 }
 
 /**

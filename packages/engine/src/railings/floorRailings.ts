@@ -2,8 +2,9 @@ import { getFloor } from '../floors/floorQueries';
 import type { Floor } from '../floors/floorSchema';
 import { getSlabOutline } from '../floors/slabRegions';
 import { doBoundsIntersect, expandBounds, getBounds } from '../math/bounds';
-import type { Point3, Region } from '../math/point';
-import { isPointInPolygon, isPointInRegion } from '../math/polygon';
+import type { Point, Point3, Region } from '../math/point';
+import { createPointLookup } from '../math/pointLookup';
+import { isPointInAnyRegion, isPointInPolygon } from '../math/polygon';
 import { getSegmentDistance } from '../math/segment';
 import { getCrossProduct } from '../math/vector';
 import { offsetPoint3, subtractVectors3, toPlanPoint } from '../math/vector3';
@@ -15,7 +16,8 @@ import type { Ramp } from '../ramps/rampSchema';
 import { getStairGeometry, type StairGeometry } from '../stairs/stairGeometry';
 import type { Stair } from '../stairs/stairSchema';
 import type { StairTread } from '../stairs/stairTread';
-import { getWallDirection, getWallEnd, getWallStart } from '../walls/wallAxis';
+import { getWallEnd, getWallStart } from '../walls/wallAxis';
+import { getWallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
 import { MIN_HEADROOM, type RailingSegment, type RailingStyle } from './railing';
 import { getPlanDirection, getPlanLength } from './railingSegments';
@@ -56,15 +58,11 @@ function trimSegment(segment: RailingSegment, isKept: (point: Point3) => boolean
 function trimAtWalls(segment: RailingSegment, floor: Floor, walls: Wall[]): RailingSegment[] {
   if (getPlanLength(segment) < MIN_STRAIGHT_RUN_LENGTH) return [segment];
   const direction = getPlanDirection(segment);
-  const bounds = getBounds([segment.start, segment.end]);
   const getReach = (wall: Wall): number => wall.thickness / 2 + MAX_WALL_GAP;
-  const parallelWalls = walls.filter(
-    (wall) =>
-      doBoundsIntersect(
-        expandBounds(bounds, getReach(wall)),
-        getBounds([getWallStart(wall), getWallEnd(wall)]),
-      ) && Math.abs(getCrossProduct(direction, getWallDirection(wall))) < MAX_PARALLEL_SINE,
-  );
+  const parallelWalls = getWallGraph(walls)
+    .index.search(expandBounds(getBounds([segment.start, segment.end]), MAX_WALL_GAP))
+    .filter((body) => Math.abs(getCrossProduct(direction, body.direction)) < MAX_PARALLEL_SINE)
+    .map((body) => body.wall);
   const isBesideWall = (point: Point3, wall: Wall): boolean =>
     point[2] < floor.elevation + wall.height &&
     getSegmentDistance(toPlanPoint(point), getWallStart(wall), getWallEnd(wall)) < getReach(wall);
@@ -100,16 +98,24 @@ function getLowTreads({ treads, lowerFloor }: StairGeometry): StairTread[] {
 /** Keeps the parts of `guards` that stand on the slab and do not block a stair that continues upwards. */
 const trimGuards = memoizeByReference(
   (guards: RailingSegment[], slabRegions: Region[], risingStairs: StairGeometry[]) => {
-    const lowTreads = risingStairs.flatMap(getLowTreads);
-    const firstTreads = risingStairs.map(({ treads }) => treads[0]);
-    const isOnFreeSlab = (point: Point3): boolean =>
-      slabRegions.some((region) => isPointInRegion(toPlanPoint(point), region)) &&
-      !lowTreads.some(({ polygon }) => isPointInPolygon(toPlanPoint(point), polygon)) &&
+    const reach = expandBounds(
+      getBounds(guards.flatMap(({ start, end }) => [start, end])),
+      MIN_RISER_DISTANCE,
+    );
+    const isInReach = (polygon: Point[]): boolean => doBoundsIntersect(reach, getBounds(polygon));
+    const nearbyRegions = slabRegions.filter(({ polygon }) => isInReach(polygon));
+    const nearbyStairs = risingStairs.filter(({ outline }) => isInReach(outline));
+    const lowTreads = nearbyStairs.flatMap(getLowTreads);
+    const findLowTreadsNear = createPointLookup(lowTreads, ({ polygon }) => getBounds(polygon));
+    const firstTreads = nearbyStairs.map(({ treads }) => treads[0]);
+    const isOnFreeSlab = (point: Point): boolean =>
+      isPointInAnyRegion(point, nearbyRegions) &&
+      !findLowTreadsNear(point).some(({ polygon }) => isPointInPolygon(point, polygon)) &&
       !firstTreads.some(
         ({ innerEdge, outerEdge }) =>
-          getSegmentDistance(toPlanPoint(point), innerEdge[0], outerEdge[0]) < MIN_RISER_DISTANCE,
+          getSegmentDistance(point, innerEdge[0], outerEdge[0]) < MIN_RISER_DISTANCE,
       );
-    return guards.flatMap((segment) => trimSegment(segment, isOnFreeSlab));
+    return guards.flatMap((segment) => trimSegment(segment, (point) => isOnFreeSlab(toPlanPoint(point))));
   },
 );
 

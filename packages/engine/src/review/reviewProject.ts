@@ -34,7 +34,7 @@ export function* reviewProjectInSteps(project: Project): Task<ReviewIssue[]> {
   const cachedIssues = issuesByProject.get(project);
   if (cachedIssues) return cachedIssues;
   yield* preparePlanGeometry(project);
-  const accessIssuesByFloorId = groupItems(checkAccess(project), (issue) => issue.floorId);
+  const accessIssuesByFloorId = groupItems(yield* checkAccess(project), (issue) => issue.floorId);
   const issuesByFloor: ReviewIssue[][] = [];
   for (const { id } of getSortedFloors(project)) {
     let floorIssues = accessIssuesByFloorId.get(id) ?? [];

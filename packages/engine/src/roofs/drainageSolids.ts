@@ -1,6 +1,6 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
-import { getFloorGeometry } from '../building/floorGeometry';
+import { getFloorFootprint } from '../building/floorGeometry';
 import type { Point, Point3 } from '../math/point';
 import { isPointInAnyRegion } from '../math/polygon';
 import { clampValue } from '../math/scalar';
@@ -110,7 +110,7 @@ function getBottomElevation(project: Project, { position, eaveElevation }: Downp
   const maxElevation = eaveElevation - GUTTER_DROP - GUTTER_RADIUS;
   const terraceElevations = project.floors
     .filter(({ elevation }) => elevation < maxElevation)
-    .filter(({ id }) => isPointInAnyRegion(position, getFloorGeometry(project, id).footprint))
+    .filter(({ id }) => isPointInAnyRegion(position, getFloorFootprint(project, id)))
     .map(({ elevation }) => elevation);
   const roofElevation = getRoofElevation(project, position, maxElevation) ?? -Infinity;
   return Math.max(getTerrainHeight(project, position), roofElevation, ...terraceElevations);

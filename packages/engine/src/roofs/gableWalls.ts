@@ -4,23 +4,17 @@ import { findMinimum } from '../math/collections';
 import { type Interval, splitInterval } from '../math/interval';
 import type { Bounds, Point, Region } from '../math/point';
 import { getPolygonEdges, getRegionDistance, getRegionRings } from '../math/polygon';
-import { getRegionEdges } from '../math/regionEdges';
 import { interpolateValue, TOLERANCE } from '../math/scalar';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
-import { getWallPoint, getWallSegment, toWallCoordinates } from '../walls/wallAxis';
+import { getWallBounds, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import type { Wall } from '../walls/wallSchema';
-import {
-  boundsIndoorRoom,
-  getPlacedRoofs,
-  getUndersideElevation,
-  isWallOnEdges,
-  type PlacedRoof,
-} from './placedRoof';
+import { getPlacedRoofs, getUndersideElevation, type PlacedRoof } from './placedRoof';
 import { getOutlineRegion } from './roofCoverage';
 import { searchRoofPlanes } from './roofElevation';
 import type { RoofPlane } from './roofPlanes';
+import { boundsIndoorRoom, createOutlineTest } from './roofSupport';
 import { EDGE_TOLERANCE } from './segmentOverlap';
 import { getUpperFootprint } from './uncoveredFootprint';
 
@@ -99,7 +93,7 @@ function computeWallInfill(
 ): GableWall[] {
   const { wall, length } = wallGeometry;
   const contactDistance = getContactDistance(wall);
-  const wallBounds = expandBounds(getBounds(getWallSegment(wall)), contactDistance);
+  const wallBounds = expandBounds(getWallBounds(wall), contactDistance);
   const roofsAbove = placedRoofs
     .map((placedRoof) => ({
       placedRoof,
@@ -129,9 +123,9 @@ function computeWallInfill(
 
 const computeGableWalls = memoizeByReference(
   (walls: WallGeometry[], placedRoofs: PlacedRoof[], upperRegions: Region[], floorElevation: number) => {
-    const outlineEdges = placedRoofs.flatMap(({ roof }) => getRegionEdges(getOutlineRegion(roof)));
+    const isOnOutline = createOutlineTest(placedRoofs.map(({ roof }) => roof));
     return walls
-      .filter(({ wall, exteriorSide }) => exteriorSide || isWallOnEdges(wall, outlineEdges))
+      .filter(({ wall, exteriorSide }) => exteriorSide || isOnOutline(wall))
       .flatMap((wallGeometry) => {
         // A wall that bounds no indoor room gets infill only if it reaches the roof's base.
         const carriedRoofs = boundsIndoorRoom(wallGeometry)

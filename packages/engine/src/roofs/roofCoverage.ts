@@ -1,8 +1,9 @@
-import { intersectShapes, offsetShapes, subtractShapes, unionShapes } from '../math/clipping';
+import { applyOffsets, intersectShapes, subtractShapes, unionShapes } from '../math/clipping';
 import type { Point, Region } from '../math/point';
+import { getOutlineDistance, getRegionRings, isPointInRegion } from '../math/polygon';
+import { createOutwardStrip, getRegionEdges, removeSlivers } from '../math/regionEdges';
 import type { Segment } from '../math/segment';
 import { getDirection, getDistance, offsetPoint } from '../math/vector';
-import { createOutwardStrip, getRegionEdges, removeSlivers } from '../math/regionEdges';
 import type { RoofShape } from './roofSchema';
 import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
 
@@ -50,8 +51,13 @@ function extendAtCorners([start, end]: Segment, corners: Point[], distance: numb
 
 /** Offsets too far and back again, so that two overhangs that just touch become one. */
 function addOverhang(regions: Region[], overhang: number): Region[] {
-  return removeSlivers(
-    offsetShapes(offsetShapes(unionShapes(regions), overhang + EDGE_TOLERANCE), -EDGE_TOLERANCE),
+  return removeSlivers(applyOffsets(regions, [overhang + EDGE_TOLERANCE, -EDGE_TOLERANCE]));
+}
+
+function isWellInside(point: Point, region: Region): boolean {
+  return (
+    isPointInRegion(point, region) &&
+    getRegionRings(region).every((ring) => getOutlineDistance(point, ring) > EDGE_TOLERANCE)
   );
 }
 
@@ -76,10 +82,17 @@ export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): 
   const extendedContacts = contacts.map((contact) => extendAtCorners(contact, corners, stripDepth));
   const strips = extendedContacts.map((contact) => createOutwardStrip(contact, stripDepth));
   const removedRegions = [...subtractShapes(strips, outlineRegions), ...obstacleRegions];
-  const buildingRegions = addOverhang([...outlineRegions, ...upperRegions], roof.overhang);
+  const hasFloorAbove = upperRegions.length > 0;
+  const buildingRegions = hasFloorAbove
+    ? addOverhang(unionShapes([...outlineRegions, ...upperRegions]), roof.overhang)
+    : eaveRegions;
   const overlapsOutline = (region: Region): boolean =>
+    corners.some((corner) => isWellInside(corner, region)) ||
     removeSlivers(intersectShapes([region], outlineRegions)).length > 0;
-  const regions = subtractShapes(intersectShapes(eaveRegions, buildingRegions), removedRegions);
+  const regions = subtractShapes(
+    hasFloorAbove ? intersectShapes(eaveRegions, buildingRegions) : eaveRegions,
+    removedRegions,
+  );
   return {
     regions: removeSlivers(regions, EDGE_TOLERANCE).filter(overlapsOutline),
     skeletonRegions: buildingRegions.filter(overlapsOutline),

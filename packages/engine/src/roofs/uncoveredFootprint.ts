@@ -1,6 +1,6 @@
 import { getCenterLineFootprint } from '../building/centerLineFootprint';
 import { findFloorAbove } from '../floors/floorQueries';
-import { offsetShapes, subtractShapes } from '../math/clipping';
+import { applyOffsets, subtractShapes } from '../math/clipping';
 import type { Region } from '../math/point';
 import { removeSlivers } from '../math/regionEdges';
 import type { Project } from '../project/projectSchema';
@@ -23,8 +23,8 @@ const subtractCoveredAreas = memoizeByReference(
   (footprint: Region[], upperFootprint: Region[], roofs: Roof[]): Region[] => {
     const coveredRegions = [...upperFootprint, ...roofs.map(getOutlineRegion)];
     if (coveredRegions.length === 0) return footprint;
-    const erodedRegions = offsetShapes(subtractShapes(footprint, coveredRegions), -MIN_ROOF_WIDTH / 2);
-    return removeSlivers(offsetShapes(erodedRegions, MIN_ROOF_WIDTH / 2));
+    const openRegions = subtractShapes(footprint, coveredRegions);
+    return removeSlivers(applyOffsets(openRegions, [-MIN_ROOF_WIDTH / 2, MIN_ROOF_WIDTH / 2]));
   },
 );
 

@@ -3,3 +3,4 @@ export { type DetectedRoom, detectRooms } from './detectRooms';
 export * from './syncRooms';
 export * from './roomCommands';
 export * from './roomEdges';
+export * from './roomQueries';

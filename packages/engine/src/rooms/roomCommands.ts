@@ -1,6 +1,4 @@
 import { syncBuilding } from '../building/syncBuilding';
-import type { Point } from '../math/point';
-import { isPointInRegion } from '../math/polygon';
 import type { CommandResult } from '../project/commandResult';
 import { getFloorEntities } from '../project/entities';
 import { updateEntities } from '../project/entityCommands';
@@ -11,10 +9,6 @@ export type RoomProperties = Pick<
   Room,
   'name' | 'templateType' | 'floorMaterialId' | 'wallPaintId' | 'isOutdoor'
 >;
-
-export function findRoomAt(project: Project, floorId: string, point: Point): Room | undefined {
-  return getFloorEntities(project.rooms, floorId).find((room) => isPointInRegion(point, room));
-}
 
 function updateRooms(project: Project, roomIds: string[], changes: Partial<RoomProperties>): CommandResult {
   const trimmedChanges = changes.name === undefined ? changes : { ...changes, name: changes.name.trim() };

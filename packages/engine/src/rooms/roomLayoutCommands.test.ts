@@ -13,7 +13,7 @@ import { deleteElement, duplicateElement, moveElement, rotateElement } from '../
 import { getBounds } from '../math/bounds';
 import { placedObjectSchema } from '../objects/placedObjectSchema';
 import type { ElementRef } from '../project/elementRef';
-import { findRoomAt } from './roomCommands';
+import { findRoomAt } from './roomQueries';
 
 const WEST_ROOM: ElementRef = { kind: 'room', id: 'west' };
 

@@ -30,7 +30,8 @@ import {
 import { getFloorWallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
 import { type BoundaryPart, getRoomBoundary, mergeBoundaryParts } from './roomBoundary';
-import { findRoomAt, type RoomProperties, updateRoom } from './roomCommands';
+import { type RoomProperties, updateRoom } from './roomCommands';
+import { findRoomAt } from './roomQueries';
 import type { Room } from './roomSchema';
 
 /** A moved room joins the parallel walls within this distance. */
@@ -51,7 +52,7 @@ function isShared({ oppositeSpan }: BoundaryPart, room: Room): boolean {
 }
 
 /** Returns the walls and openings around `room`, moved by `transform`. */
-function copyRoomWalls(project: Project, room: Room, transform: PlanTransform): WallFragment[] {
+export function copyRoomWalls(project: Project, room: Room, transform: PlanTransform): WallFragment[] {
   return mergeBoundaryParts(getRoomBoundary(project, room))
     .flatMap(({ wall, intervals }) =>
       intervals.map((interval) => sliceFragment(getWallFragment(project, wall), interval)),

@@ -11,7 +11,8 @@ import { createRectangle } from '../math/polygon';
 import type { Project } from '../project/projectSchema';
 import { addWall, deleteWall } from '../walls/wallCommands';
 import { moveWall } from '../walls/wallMoveCommands';
-import { findRoomAt, updateRoom } from './roomCommands';
+import { updateRoom } from './roomCommands';
+import { findRoomAt } from './roomQueries';
 import { syncRooms } from './syncRooms';
 
 function drawWall(project: Project, start: Point, end: Point) {

@@ -3,6 +3,7 @@ import { getLabelPosition, isPointInRegion } from '../math/polygon';
 import { getFloorEntities } from '../project/entities';
 import { createId } from '../project/ids';
 import type { Project } from '../project/projectSchema';
+import type { Task } from '../tasks/task';
 import { detectRooms } from './detectRooms';
 import { areRegionsEqual, matchRooms } from './matchRooms';
 import { DEFAULT_FLOOR_MATERIAL_ID, DEFAULT_WALL_PAINT_ID, type Room } from './roomSchema';
@@ -73,4 +74,14 @@ export function syncRooms(project: Project, previousProject?: Project): Project 
         getFloorEntities(previousProject.walls, id) !== getFloorEntities(project.walls, id),
     )
     .reduce((current, floor) => syncFloorRooms(current, floor.id, previousProject ?? project), project);
+}
+
+/** Like `syncRooms` for all floors, with one step for each. */
+export function* syncRoomsInSteps(project: Project): Task<Project> {
+  let syncedProject = project;
+  for (const [index, floor] of project.floors.entries()) {
+    syncedProject = syncFloorRooms(syncedProject, floor.id, project);
+    yield (index + 1) / project.floors.length;
+  }
+  return syncedProject;
 }

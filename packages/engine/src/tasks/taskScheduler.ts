@@ -1,7 +1,7 @@
 import type { Task } from './task';
 
 /** Maximum time that a task runs before it yields to the event loop. */
-const SLICE_DURATION_MS = 24;
+const SLICE_DURATION_MS = 16;
 
 export interface TaskOptions {
   /** Receives the completed fraction, from 0 to 1. */

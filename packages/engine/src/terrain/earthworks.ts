@@ -8,7 +8,7 @@ import { triangulateRegion } from '../math/triangulation';
 import { interpolatePoint } from '../math/vector';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
-import { getNaturalHeight, type HeightField } from './reliefs';
+import { getNaturalHeightField, type HeightField } from './reliefs';
 import type { TerrainKind } from './terrainFeatureSchema';
 import { getTerrainModel, type TerrainModel } from './terrainModel';
 
@@ -74,11 +74,12 @@ const computeEarthworks = memoizeByReference(({ reliefs, pads, cuts, getGroundHe
       ? [{ source: source.feature.kind, featureId: source.feature.id, ...volumes }]
       : [{ source: 'basementFloor', floorId: source.floorId, ...volumes }];
   });
+  const getNaturalHeight = getNaturalHeightField(reliefs);
   const gradingWork: Earthwork = {
     source: 'grading',
     ...integrateVolumes(
       unionShapes(pads.map((pad) => getBoundsCorners(pad.bounds))),
-      (point) => getGroundHeight(point) - getNaturalHeight(reliefs, point),
+      (point) => getGroundHeight(point) - getNaturalHeight(point),
     ),
   };
   return [...moundWorks, ...cutWorks, gradingWork].filter(

@@ -1,4 +1,3 @@
-import { subtractShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
 import type { Point, Region } from '../math/point';
 import { getLabelPosition, getRegionArea } from '../math/polygon';
@@ -7,6 +6,7 @@ import { getVectorAngle } from '../math/vector';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { createFeatureAxis, getDownhillVector } from './featureAxis';
+import { getFreeArea } from './terrainCuts';
 import type { TerrainFeature } from './terrainFeatureSchema';
 import { getTerrainModel, type TerrainModel } from './terrainModel';
 
@@ -14,8 +14,8 @@ import { getTerrainModel, type TerrainModel } from './terrainModel';
 export interface FeatureSurface {
   /** The parts that no building or other cut replaces. */
   regions: Region[];
-  /** A point well inside the largest region. */
-  center: Point;
+  /** Set for an excavation or basement, whose bottom is level. */
+  elevation?: number;
   /** Downhill direction of a slope or access ramp, in degrees from +x. */
   direction: number;
   /** Steepness of a slope or access ramp. */
@@ -25,20 +25,14 @@ export interface FeatureSurface {
 const computeFeatureSurface = memoizeByReference(
   ({ cuts }: TerrainModel, feature: TerrainFeature): FeatureSurface => {
     const cut = cuts.find(({ source }) => source.type === 'feature' && source.feature.id === feature.id);
-    const regions =
-      cut?.regions ??
-      subtractShapes(
-        [feature.polygon],
-        cuts.flatMap((other) => other.regions),
-      );
-    const largestRegion = findMinimum(regions, (region) => -getRegionArea(region));
+    const { regions } = cut ?? getFreeArea(feature.polygon, cuts);
     const downhill = cut?.downhill ?? getDownhillVector(feature);
     const corners = cut ? regions.flatMap((region) => region.polygon) : feature.polygon;
     const heights = cut ? corners.map(cut.getHeight) : [0, feature.depthOrHeight];
     const fall = Math.max(...heights) - Math.min(...heights);
     return {
       regions,
-      center: getLabelPosition(largestRegion ?? { polygon: feature.polygon, holes: [] }),
+      elevation: cut && !cut.downhill ? heights[0] : undefined,
       direction: normalizeDegrees(roundCoordinate(getVectorAngle(downhill))),
       gradientPercent: (100 * fall) / createFeatureAxis(corners, downhill).length,
     };
@@ -47,4 +41,13 @@ const computeFeatureSurface = memoizeByReference(
 
 export function getFeatureSurface(project: Project, feature: TerrainFeature): FeatureSurface {
   return computeFeatureSurface(getTerrainModel(project), feature);
+}
+
+const computeFeatureCenter = memoizeByReference((regions: Region[], polygon: Point[]) =>
+  getLabelPosition(findMinimum(regions, (region) => -getRegionArea(region)) ?? { polygon, holes: [] }),
+);
+
+/** Returns a point well inside the largest region of the surface of `feature`. */
+export function getFeatureCenter(project: Project, feature: TerrainFeature): Point {
+  return computeFeatureCenter(getFeatureSurface(project, feature).regions, feature.polygon);
 }

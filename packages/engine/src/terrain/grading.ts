@@ -1,8 +1,15 @@
 import { doBoundsIntersect, expandBounds, getBounds, getBoundsCenter, isPointInBounds } from '../math/bounds';
 import type { Bounds, Point } from '../math/point';
+import { createPointLookup } from '../math/pointLookup';
 import { getPolygonDistance } from '../math/polygon';
 import { clampValue, sumBy } from '../math/scalar';
-import { getBankProfile, getBankWidth, getNaturalHeight, type Relief } from './reliefs';
+import {
+  getBankProfile,
+  getBankWidth,
+  getNaturalHeightField,
+  type HeightField,
+  type Relief,
+} from './reliefs';
 import type { TerrainSite } from './terrainSite';
 
 /** An area around a building or pool in which the ground is kept between two elevations. */
@@ -17,18 +24,24 @@ export interface GradingPad {
 /** Width of the level strip between a pad's polygon and its bank. */
 const APRON_WIDTH = 1.5;
 
+function applyPad(
+  height: number,
+  { polygon, minElevation, maxElevation, bounds }: GradingPad,
+  point: Point,
+): number {
+  if ((height >= minElevation && height <= maxElevation) || !isPointInBounds(point, bounds)) return height;
+  const padHeight = clampValue(height, minElevation, maxElevation);
+  const excessHeight = height - padHeight;
+  const bankDistance = getPolygonDistance(point, polygon) - APRON_WIDTH;
+  return padHeight + excessHeight * getBankProfile(bankDistance / getBankWidth(excessHeight));
+}
+
 /** Returns the height of the ground after grading and before cuts. */
-export function getGradedHeight(reliefs: Relief[], pads: GradingPad[], point: Point): number {
-  return pads.reduce(
-    (height, pad) => {
-      const padHeight = clampValue(height, pad.minElevation, pad.maxElevation);
-      const excessHeight = height - padHeight;
-      if (excessHeight === 0 || !isPointInBounds(point, pad.bounds)) return height;
-      const bankDistance = getPolygonDistance(point, pad.polygon) - APRON_WIDTH;
-      return padHeight + excessHeight * getBankProfile(bankDistance / getBankWidth(excessHeight));
-    },
-    getNaturalHeight(reliefs, point),
-  );
+export function createGradedHeightField(reliefs: Relief[], pads: GradingPad[]): HeightField {
+  const getNaturalHeight = getNaturalHeightField(reliefs);
+  const findPadsNear = createPointLookup(pads, (pad) => pad.bounds);
+  return (point) =>
+    findPadsNear(point).reduce((height, pad) => applyPad(height, pad, point), getNaturalHeight(point));
 }
 
 /** Returns no pad where the ground is flat anyway. */
@@ -59,8 +72,9 @@ export function createGradingPads(reliefs: Relief[], site: TerrainSite): Grading
       maxElevation: Math.max(elevation, site.groundFloorElevation),
     });
   });
+  const getGradedHeight = createGradedHeightField(reliefs, buildingPads);
   const pitPads = site.pits.flatMap(({ polygon }) => {
-    const elevation = getGradedHeight(reliefs, buildingPads, getBoundsCenter(getBounds(polygon)));
+    const elevation = getGradedHeight(getBoundsCenter(getBounds(polygon)));
     return createPads(reliefs, { polygon, minElevation: elevation, maxElevation: elevation });
   });
   return [...buildingPads, ...pitPads];

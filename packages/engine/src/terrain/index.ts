@@ -1,5 +1,6 @@
 export * from './earthworks';
 export * from './featureSurface';
+export * from './terrainBounds';
 export * from './terrainCommands';
 export * from './terrainContours';
 export * from './terrainFeatureSchema';

@@ -8,7 +8,7 @@ import {
   getBoundsCorners,
   isPointInBounds,
 } from '../math/bounds';
-import { offsetShapes, subtractShapes } from '../math/clipping';
+import { applyOffsets, subtractShapes } from '../math/clipping';
 import type { Bounds, Point, Point3, Region } from '../math/point';
 import {
   getOutlineDistance,
@@ -41,15 +41,16 @@ const LAWN_OVERLAP = 0.001;
 /** Minimum distance of a sample from a cut or a finer grid, as a fraction of the grid step. */
 const SAMPLE_CLEARANCE_RATIO = 0.4;
 
+export function getCornerValues<Value>(triangle: Triangle, vertexValues: Value[]): Value[] {
+  return [vertexValues[triangle[0]], vertexValues[triangle[1]], vertexValues[triangle[2]]];
+}
+
 function getLawnRegions(bounds: Bounds, cuts: TerrainCut[]): Region[] {
-  const mergedCuts = offsetShapes(
+  const mergedCuts = applyOffsets(
     cuts.flatMap((cut) => cut.regions),
-    CUT_MERGE_DISTANCE,
+    [CUT_MERGE_DISTANCE, -CUT_MERGE_DISTANCE - LAWN_OVERLAP],
   );
-  return subtractShapes(
-    [getBoundsCorners(bounds)],
-    offsetShapes(mergedCuts, -CUT_MERGE_DISTANCE - LAWN_OVERLAP),
-  );
+  return subtractShapes([getBoundsCorners(bounds)], mergedCuts);
 }
 
 /** Divides each edge of `ring` at the step of the first of `grids` that it enters. */

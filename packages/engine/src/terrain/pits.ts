@@ -24,9 +24,9 @@ const findObjectPit = memoizeByReference((object: PlacedObject, floorElevation: 
 
 export function getPits(project: Project, floorId: string): Pit[] {
   const { elevation } = getFloor(project, floorId);
-  return getFloorEntities(project.objects, floorId).flatMap(
-    (object) => findObjectPit(object, elevation) ?? [],
-  );
+  return getFloorEntities(project.objects, floorId)
+    .filter(({ catalogId }) => findCatalogItem(catalogId)?.groundCut)
+    .flatMap((object) => findObjectPit(object, elevation) ?? []);
 }
 
 /** Returns the outlines of the pits that reach below a floor. */

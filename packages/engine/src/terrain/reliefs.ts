@@ -1,7 +1,8 @@
 import { expandBounds, getBounds, isPointInBounds } from '../math/bounds';
 import type { Point } from '../math/point';
+import { createPointLookup } from '../math/pointLookup';
 import { getPolygonDistance, getPolygonEdges, isPointInPolygon } from '../math/polygon';
-import { clampValue, interpolateValue, sumBy, TOLERANCE } from '../math/scalar';
+import { clampValue, interpolateValue, TOLERANCE } from '../math/scalar';
 import { getSegmentDistance } from '../math/segment';
 import { memoizeByReference } from '../project/referenceCache';
 import { createFeatureAxis, getDownhillVector } from './featureAxis';
@@ -53,7 +54,7 @@ function createMoundRelief(feature: TerrainFeature): Relief {
   // Unlike the distance to the nearest edge, this blend of all edge distances has no creases.
   const getSmoothDistance = (point: Point): number =>
     isPointInPolygon(point, polygon)
-      ? 1 / sumBy(edges, (edge) => 1 / getSegmentDistance(point, edge[0], edge[1]))
+      ? 1 / edges.reduce((sum, edge) => sum + 1 / getSegmentDistance(point, edge[0], edge[1]), 0)
       : 0;
   const grid = createSampleGrid(getBounds(polygon));
   const peakDistance = getGridPoints(grid).reduce(
@@ -77,8 +78,12 @@ function createReliefs(features: TerrainFeature[]): Relief[] {
 export const getReliefs = memoizeByReference(createReliefs);
 
 /** Returns the height of the ground before grading and cuts. */
-export function getNaturalHeight(reliefs: Relief[], point: Point): number {
-  return sumBy(reliefs, (relief) =>
-    isPointInBounds(point, relief.grid.bounds) ? relief.getHeight(point) : 0,
-  );
-}
+export const getNaturalHeightField = memoizeByReference((reliefs: Relief[]): HeightField => {
+  const findReliefsNear = createPointLookup(reliefs, (relief) => relief.grid.bounds);
+  return (point) =>
+    findReliefsNear(point).reduce(
+      (height, relief) =>
+        isPointInBounds(point, relief.grid.bounds) ? height + relief.getHeight(point) : height,
+      0,
+    );
+});

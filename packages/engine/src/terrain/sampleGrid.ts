@@ -1,3 +1,4 @@
+import { getBoundsArea } from '../math/bounds';
 import type { Bounds, Point } from '../math/point';
 import { clampValue } from '../math/scalar';
 
@@ -13,7 +14,7 @@ const MAX_SAMPLE_COUNT = 450;
 const MIN_STEP = 0.1;
 
 export function createSampleGrid(bounds: Bounds): SampleGrid {
-  const area = (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
+  const area = getBoundsArea(bounds);
   const sampleCount = clampValue(area / PREFERRED_STEP ** 2, MIN_SAMPLE_COUNT, MAX_SAMPLE_COUNT);
   return { bounds, step: Math.max(Math.sqrt(area / sampleCount), MIN_STEP) };
 }

@@ -1,13 +1,13 @@
-import type { Point } from '../math/point';
+import type { Point, Point3 } from '../math/point';
 import { roundCoordinate } from '../math/scalar';
 import { interpolatePoint } from '../math/vector';
 import { toPlanPoint } from '../math/vector3';
 import type { Project, UnitSystem } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { METERS_PER_FOOT } from '../units/conversions';
-import type { LawnMesh } from './lawnMesh';
+import type { LawnMesh, Triangle } from './lawnMesh';
 import { getReliefs } from './reliefs';
-import { getLawnMesh, getTerrainModel } from './terrainModel';
+import { getLawnMesh } from './terrainModel';
 
 export interface TerrainContour {
   elevation: number;
@@ -23,9 +23,27 @@ const MAX_LEVEL_COUNT = 10;
 /** Each contour is traced this much nearer to level 0, so that it outlines a plateau at exactly its elevation. */
 const PLATEAU_MARGIN = 0.002;
 
-/** Returns the lines along which `lawn` crosses `elevation`. */
-function traceLevel({ vertices, triangles }: LawnMesh, elevation: number): Point[][] {
-  const isAbove = vertices.map((vertex) => vertex[2] > elevation);
+/** Returns the triangles of `lawn` that cross each of the ascending `elevations`. */
+function findCrossingTriangles({ vertices, triangles }: LawnMesh, elevations: number[]): Triangle[][] {
+  const bands = vertices.map((vertex) => {
+    let band = 0;
+    while (band < elevations.length && vertex[2] > elevations[band]) band++;
+    return band;
+  });
+  const trianglesByLevel = elevations.map((): Triangle[] => []);
+  triangles.forEach((triangle) => {
+    const a = bands[triangle[0]];
+    const b = bands[triangle[1]];
+    const c = bands[triangle[2]];
+    if (a === b && b === c) return;
+    for (let index = Math.min(a, b, c); index < Math.max(a, b, c); index++)
+      trianglesByLevel[index].push(triangle);
+  });
+  return trianglesByLevel;
+}
+
+/** Returns the lines at `elevation` through `triangles`, all of which cross it. */
+function traceLevel(vertices: Point3[], triangles: Triangle[], elevation: number): Point[][] {
   const getEdgeKey = (upperIndex: number, lowerIndex: number): number =>
     upperIndex * vertices.length + lowerIndex;
   const getCrossing = (edgeKey: number): Point => {
@@ -41,15 +59,16 @@ function traceLevel({ vertices, triangles }: LawnMesh, elevation: number): Point
   // A line enters a triangle through its descending edge and leaves it through its ascending edge.
   const exitsByEntry = new Map<number, number>();
   triangles.forEach((triangle) => {
-    if (isAbove[triangle[0]] === isAbove[triangle[1]] && isAbove[triangle[1]] === isAbove[triangle[2]])
-      return;
     let entryKey = 0;
     let exitKey = 0;
-    triangle.forEach((start, index) => {
+    for (let index = 0; index < 3; index++) {
+      const start = triangle[index];
       const end = triangle[(index + 1) % 3];
-      if (isAbove[start] && !isAbove[end]) entryKey = getEdgeKey(start, end);
-      if (!isAbove[start] && isAbove[end]) exitKey = getEdgeKey(end, start);
-    });
+      const isStartAbove = vertices[start][2] > elevation;
+      const isEndAbove = vertices[end][2] > elevation;
+      if (isStartAbove && !isEndAbove) entryKey = getEdgeKey(start, end);
+      if (!isStartAbove && isEndAbove) exitKey = getEdgeKey(end, start);
+    }
     exitsByEntry.set(entryKey, exitKey);
   });
 
@@ -76,13 +95,17 @@ const computeContours = memoizeByReference((lawn: LawnMesh, unitSystem: UnitSyst
   const interval =
     intervals.find((candidate) => highest - lowest <= candidate * MAX_LEVEL_COUNT) ?? Math.max(...intervals);
 
-  const contours: TerrainContour[] = [];
+  const elevations: number[] = [];
   for (let level = Math.ceil(lowest / interval); level <= highest / interval; level++) {
-    const elevation = roundCoordinate(level * interval);
-    const lines = level === 0 ? [] : traceLevel(lawn, elevation - Math.sign(level) * PLATEAU_MARGIN);
-    contours.push(...lines.map((points) => ({ elevation, points })));
+    if (level !== 0) elevations.push(roundCoordinate(level * interval));
   }
-  return contours;
+  const tracedElevations = elevations.map((elevation) => elevation - Math.sign(elevation) * PLATEAU_MARGIN);
+  return findCrossingTriangles(lawn, tracedElevations).flatMap((triangles, index) =>
+    traceLevel(lawn.vertices, triangles, tracedElevations[index]).map((points) => ({
+      elevation: elevations[index],
+      points,
+    })),
+  );
 });
 
 /** Returns the contour lines of the lawn other than level 0, at a round interval of `unitSystem`. */
@@ -91,5 +114,5 @@ export function getTerrainContours(
   unitSystem: UnitSystem = project.unit,
 ): TerrainContour[] {
   if (getReliefs(project.terrainFeatures).length === 0) return [];
-  return computeContours(getLawnMesh(getTerrainModel(project)), unitSystem);
+  return computeContours(getLawnMesh(project), unitSystem);
 }

@@ -2,10 +2,12 @@ import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { doBoundsIntersect, getBounds, isPointInBounds } from '../math/bounds';
 import { type Shape, subtractShapes, toRegion } from '../math/clipping';
 import type { Bounds, Point, Region } from '../math/point';
-import { getPolygonDistance, isPointInRegion } from '../math/polygon';
+import { createPointLookup } from '../math/pointLookup';
+import { getPolygonDistance, isPointInAnyRegion } from '../math/polygon';
 import { removeSlivers } from '../math/regionEdges';
 import { interpolateValue } from '../math/scalar';
 import { offsetPoint } from '../math/vector';
+import { memoizeByValue } from '../project/valueCache';
 import { createFeatureAxis, getDownhillVector } from './featureAxis';
 import { getRampDestinations } from './rampDestinations';
 import type { HeightField } from './reliefs';
@@ -26,6 +28,8 @@ export interface TerrainCut {
   downhill?: Point;
 }
 
+export type CutQuery = (point: Point) => TerrainCut | undefined;
+
 interface LevelCut {
   source: CutSource;
   shape: Shape;
@@ -45,20 +49,25 @@ export function getCutMaterialIds({ source }: TerrainCut): { surfaceId: string; 
   };
 }
 
-export function findCutAt(cuts: TerrainCut[], point: Point): TerrainCut | undefined {
-  return cuts.find(
-    (cut) =>
-      isPointInBounds(point, cut.bounds) && cut.regions.some((region) => isPointInRegion(point, region)),
-  );
+export function createCutQuery(cuts: TerrainCut[]): CutQuery {
+  const findCutsNear = createPointLookup(cuts, (cut) => cut.bounds);
+  return (point) =>
+    findCutsNear(point).find(
+      (cut) => isPointInBounds(point, cut.bounds) && isPointInAnyRegion(point, cut.regions),
+    );
 }
 
-/** Returns the part of `shape` that none of `cuts` occupies. */
-function getFreeArea(shape: Shape, cuts: TerrainCut[]): Pick<TerrainCut, 'regions' | 'bounds'> {
+const subtractOccupiedRegions = memoizeByValue((shape: Shape, occupiedRegions: Region[]) =>
+  removeSlivers(subtractShapes([shape], occupiedRegions)),
+);
+
+/** Returns the part of `shape` that none of `cuts` occupies. The regions keep their identity until a nearby cut changes. */
+export function getFreeArea(shape: Shape, cuts: TerrainCut[]): Pick<TerrainCut, 'regions' | 'bounds'> {
   const bounds = getBounds(toRegion(shape).polygon);
   const occupiedRegions = cuts
     .filter((cut) => doBoundsIntersect(cut.bounds, bounds))
     .flatMap((cut) => cut.regions);
-  return { regions: removeSlivers(subtractShapes([shape], occupiedRegions)), bounds };
+  return { regions: subtractOccupiedRegions(shape, occupiedRegions), bounds };
 }
 
 function extendToDestination(polygon: Point[], downhill: Point, destinations: Point[][]): Point[] {

@@ -1,27 +1,21 @@
-import RBush from 'rbush';
-
 import { getBounds } from '../math/bounds';
-import type { Bounds, Point, Point3 } from '../math/point';
+import type { Point, Point3 } from '../math/point';
+import { createPointLookup } from '../math/pointLookup';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
-import type { LawnMesh } from './lawnMesh';
-import { findCutAt } from './terrainCuts';
+import { getCornerValues, type LawnMesh } from './lawnMesh';
 import { getLawnMesh, getTerrainModel } from './terrainModel';
-
-interface IndexedTriangle extends Bounds {
-  corners: Point3[];
-}
 
 /** Barycentric weights down to this value count as inside, so that a point on a shared edge is found. */
 const MIN_WEIGHT = -1e-9;
 
 /** Indexes the triangles that are not at level 0. */
-const getTriangleIndex = memoizeByReference(({ vertices, triangles }: LawnMesh) =>
-  new RBush<IndexedTriangle>().load(
+const getTriangleLookup = memoizeByReference(({ vertices, triangles }: LawnMesh) =>
+  createPointLookup(
     triangles
-      .map((triangle) => [vertices[triangle[0]], vertices[triangle[1]], vertices[triangle[2]]])
-      .filter((corners) => corners.some((corner) => corner[2] !== 0))
-      .map((corners) => Object.assign(getBounds(corners), { corners })),
+      .map((triangle) => getCornerValues(triangle, vertices))
+      .filter((corners) => corners[0][2] !== 0 || corners[1][2] !== 0 || corners[2][2] !== 0),
+    getBounds,
   ),
 );
 
@@ -30,8 +24,8 @@ function getDoubleArea(point: Point | Point3, start: Point3, end: Point3): numbe
 }
 
 function getLawnHeight(lawn: LawnMesh, point: Point): number {
-  for (const { corners } of getTriangleIndex(lawn).search(getBounds([point]))) {
-    const [a, b, c] = corners;
+  const findTrianglesNear = getTriangleLookup(lawn);
+  for (const { 0: a, 1: b, 2: c } of findTrianglesNear(point)) {
     const doubleArea = getDoubleArea(a, b, c);
     const weightA = getDoubleArea(point, b, c) / doubleArea;
     const weightB = getDoubleArea(point, c, a) / doubleArea;
@@ -47,9 +41,8 @@ function getLawnHeight(lawn: LawnMesh, point: Point): number {
  * its lowest slab. With `ignoresPits` it is the level of the ground around a pool, where objects are placed.
  */
 export function getTerrainHeight(project: Project, point: Point, { ignoresPits = false } = {}): number {
-  const model = getTerrainModel(project);
-  const { reliefs, cuts, getGroundHeight } = model;
-  const cut = findCutAt(cuts, point);
-  if (!cut) return reliefs.length === 0 ? 0 : getLawnHeight(getLawnMesh(model), point);
+  const { reliefs, findCutAt, getGroundHeight } = getTerrainModel(project);
+  const cut = findCutAt(point);
+  if (!cut) return reliefs.length === 0 ? 0 : getLawnHeight(getLawnMesh(project), point);
   return ignoresPits && cut.source.type === 'pit' ? getGroundHeight(point) : cut.getHeight(point);
 }

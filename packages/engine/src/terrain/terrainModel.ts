@@ -2,11 +2,12 @@ import type { Bounds } from '../math/point';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { memoizeByValue } from '../project/valueCache';
-import { createGradingPads, getGradedHeight, type GradingPad } from './grading';
+import { createGradedHeightField, createGradingPads, type GradingPad } from './grading';
 import { createLawnMesh, type LawnMesh } from './lawnMesh';
 import { getReliefs, type HeightField, type Relief } from './reliefs';
 import { createSampleGrid } from './sampleGrid';
-import { createTerrainCuts, type TerrainCut } from './terrainCuts';
+import { getTerrainBounds } from './terrainBounds';
+import { createCutQuery, createTerrainCuts, type CutQuery, type TerrainCut } from './terrainCuts';
 import type { TerrainFeature } from './terrainFeatureSchema';
 import { getTerrainSite, type TerrainSite } from './terrainSite';
 
@@ -17,19 +18,24 @@ export interface TerrainModel {
   /** The graded ground, as if there were no cuts. */
   getGroundHeight: HeightField;
   cuts: TerrainCut[];
-  bounds: Bounds;
+  findCutAt: CutQuery;
 }
 
 const computeTerrainModel = memoizeByValue((features: TerrainFeature[], site: TerrainSite): TerrainModel => {
   const reliefs = getReliefs(features);
   const pads = createGradingPads(reliefs, site);
-  const getGroundHeight: HeightField = (point) => getGradedHeight(reliefs, pads, point);
+  const getGroundHeight = createGradedHeightField(reliefs, pads);
   const cuts = createTerrainCuts(features, site, getGroundHeight);
-  return { reliefs, pads, getGroundHeight, cuts, bounds: site.bounds };
+  return { reliefs, pads, getGroundHeight, cuts, findCutAt: createCutQuery(cuts) };
 });
 
-export const getLawnMesh = memoizeByReference(
-  ({ reliefs, pads, getGroundHeight, cuts, bounds }: TerrainModel): LawnMesh => {
+/** Returns the same object for as long as edits leave the ground unchanged. */
+export const getTerrainModel = memoizeByReference((project: Project) =>
+  computeTerrainModel(project.terrainFeatures, getTerrainSite(project)),
+);
+
+const computeLawnMesh = memoizeByValue(
+  ({ reliefs, pads, getGroundHeight, cuts }: TerrainModel, bounds: Bounds): LawnMesh => {
     const grids = [
       ...reliefs.map((relief) => relief.grid),
       ...pads.map((pad) => createSampleGrid(pad.bounds)),
@@ -38,7 +44,7 @@ export const getLawnMesh = memoizeByReference(
   },
 );
 
-/** Returns the same object for as long as edits leave the ground unchanged. */
-export const getTerrainModel = memoizeByReference((project: Project) =>
-  computeTerrainModel(project.terrainFeatures, getTerrainSite(project)),
+/** Returns the same object for as long as edits leave the ground and its bounds unchanged. */
+export const getLawnMesh = memoizeByReference((project: Project) =>
+  computeLawnMesh(getTerrainModel(project), getTerrainBounds(project)),
 );

@@ -1,25 +1,18 @@
-import type { Bounds, Point, Point3 } from '../math/point';
+import type { Point, Point3 } from '../math/point';
 import { createOutwardStrip, getOutwardNormal } from '../math/regionEdges';
 import { interpolateValue } from '../math/scalar';
 import { getProjectionRatio, type Segment } from '../math/segment';
 import { getDirection, interpolatePoint, offsetPoint } from '../math/vector';
-import {
-  getCrossProduct3,
-  normalizeVector3,
-  offsetPoint3,
-  subtractVectors3,
-  toPlanPoint,
-} from '../math/vector3';
+import { getCrossProduct3, normalizeVector3, subtractVectors3, toPlanPoint } from '../math/vector3';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { reverseFace } from '../solids/faces';
 import { createPrism } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
-import type { LawnMesh } from './lawnMesh';
-import { findCutAt, getCutMaterialIds, type TerrainCut } from './terrainCuts';
+import { getCornerValues, type LawnMesh } from './lawnMesh';
+import { type CutQuery, getCutMaterialIds, type TerrainCut } from './terrainCuts';
 import { LAWN_MATERIAL_ID, SOIL_MATERIAL_ID } from './terrainKinds';
 import { getLawnMesh, getTerrainModel, type TerrainModel } from './terrainModel';
-import { getTerrainSite } from './terrainSite';
 
 /** Thickness of the ground beneath its lowest point. */
 const BASE_THICKNESS = 1;
@@ -32,14 +25,19 @@ const LAWN_TEXTURE_AXIS: Point3 = [1, 0, 0];
 
 /** Returns the area-weighted mean of the normals of the triangles around each vertex. */
 function computeVertexNormals({ vertices, triangles }: LawnMesh): Point3[] {
-  const sums = vertices.map((): Point3 => [0, 0, 0]);
+  const sums = vertices.map((): [number, number, number] => [0, 0, 0]);
   triangles.forEach((triangle) => {
     const origin = vertices[triangle[0]];
     const normal = getCrossProduct3(
       subtractVectors3(vertices[triangle[1]], origin),
       subtractVectors3(vertices[triangle[2]], origin),
     );
-    triangle.forEach((index) => (sums[index] = offsetPoint3(sums[index], normal, 1)));
+    for (let cornerIndex = 0; cornerIndex < 3; cornerIndex++) {
+      const sum = sums[triangle[cornerIndex]];
+      sum[0] += normal[0];
+      sum[1] += normal[1];
+      sum[2] += normal[2];
+    }
   });
   return sums.map(normalizeVector3);
 }
@@ -48,8 +46,8 @@ function createLawnFaces(lawn: LawnMesh): Face[] {
   const normals = computeVertexNormals(lawn);
   return lawn.triangles.map((triangle) => ({
     materialId: LAWN_MATERIAL_ID,
-    vertices: triangle.map((index) => lawn.vertices[index]),
-    normals: triangle.map((index) => normals[index]),
+    vertices: getCornerValues(triangle, lawn.vertices),
+    normals: getCornerValues(triangle, normals),
     textureAxis: LAWN_TEXTURE_AXIS,
   }));
 }
@@ -74,14 +72,14 @@ function createCopingFaces(start: Point3, end: Point3, cut: TerrainCut): Face[] 
 }
 
 /** Returns the sides and the bottom of the earth beneath one connected area of lawn. */
-function createEarthFaces(rings: Point3[][], cuts: TerrainCut[], bottom: number): Face[] {
+function createEarthFaces(rings: Point3[][], findCutAt: CutQuery, bottom: number): Face[] {
   const toBottom = ([x, y]: Point3): Point3 => [x, y, bottom];
   const sideFaces = rings.flatMap((ring) =>
     ring.flatMap((start, index): Face[] => {
       const end = ring[(index + 1) % ring.length];
       const edge: Segment = [toPlanPoint(start), toPlanPoint(end)];
       const probePoint = offsetPoint(interpolatePoint(...edge, 0.5), getOutwardNormal(edge), PROBE_DISTANCE);
-      const cut = findCutAt(cuts, probePoint);
+      const cut = findCutAt(probePoint);
       const vertices = [toBottom(start), toBottom(end), end, start];
       if (!cut) return [{ materialId: SOIL_MATERIAL_ID, vertices }];
       return [{ materialId: getCutMaterialIds(cut).sideId, vertices }, ...createCopingFaces(start, end, cut)];
@@ -98,9 +96,7 @@ function createCutFaces(cut: TerrainCut, bottom: number): Face[] {
   );
 }
 
-const createTerrainSolid = memoizeByReference((model: TerrainModel): Solid => {
-  const { cuts } = model;
-  const lawn = getLawnMesh(model);
+const createTerrainSolid = memoizeByReference(({ cuts, findCutAt }: TerrainModel, lawn: LawnMesh): Solid => {
   const elevations = [
     ...lawn.vertices.map((vertex) => vertex[2]),
     ...cuts.flatMap((cut) => cut.regions.flatMap((region) => region.polygon.map(cut.getHeight))),
@@ -108,7 +104,7 @@ const createTerrainSolid = memoizeByReference((model: TerrainModel): Solid => {
   const bottom = elevations.reduce((lowest, elevation) => Math.min(lowest, elevation), 0) - BASE_THICKNESS;
   const earthFaces = lawn.areas.flatMap((area) => {
     const rings = area.map((ring) => ring.map((index) => lawn.vertices[index]));
-    return createEarthFaces(rings, cuts, bottom);
+    return createEarthFaces(rings, findCutAt, bottom);
   });
   const faces = [
     ...createLawnFaces(lawn),
@@ -120,10 +116,5 @@ const createTerrainSolid = memoizeByReference((model: TerrainModel): Solid => {
 
 /** Returns the ground as one solid. It is the same object for as long as edits leave the ground unchanged. */
 export function getTerrainSolid(project: Project): Solid {
-  return createTerrainSolid(getTerrainModel(project));
-}
-
-/** Returns the plan rectangle of `getTerrainSolid`, along which the ground is lawn at level 0. */
-export function getTerrainBounds(project: Project): Bounds {
-  return getTerrainSite(project).bounds;
+  return createTerrainSolid(getTerrainModel(project), getLawnMesh(project));
 }

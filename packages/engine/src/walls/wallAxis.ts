@@ -1,4 +1,4 @@
-import type { Point } from '../math/point';
+import type { Bounds, Point } from '../math/point';
 import type { Segment } from '../math/segment';
 import { getDirection, roundPoint } from '../math/vector';
 import type { Wall } from './wallSchema';
@@ -24,6 +24,11 @@ export function getWallEnd(wall: WallAxis): Point {
 
 export function getWallSegment(wall: WallAxis): Segment {
   return [getWallStart(wall), getWallEnd(wall)];
+}
+
+/** Returns the bounds of the center line of `wall`. */
+export function getWallBounds({ x1, y1, x2, y2 }: WallAxis): Bounds {
+  return { minX: Math.min(x1, x2), minY: Math.min(y1, y2), maxX: Math.max(x1, x2), maxY: Math.max(y1, y2) };
 }
 
 export function getWallLength(wall: WallAxis): number {

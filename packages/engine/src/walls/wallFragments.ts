@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '../math/bounds';
+import { expandBounds } from '../math/bounds';
 import { findMinimum } from '../math/collections';
 import {
   getIntervalLength,
@@ -18,10 +18,10 @@ import { addEntities, addEntity } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import {
   createWallAxis,
+  getWallBounds,
   getWallDirection,
   getWallLength,
   getWallPoint,
-  getWallSegment,
   toWallCoordinates,
 } from './wallAxis';
 import { getFloorWallGraph, type WallBody, type WallGraph } from './wallGraph';
@@ -123,7 +123,7 @@ export function cutWall(project: Project, wall: Wall, cuts: Interval[]): Command
 function findSharedIntervals(graph: WallGraph, wall: Wall): SharedInterval[] {
   const length = getWallLength(wall);
   return graph.index
-    .search(expandBounds(getBounds(getWallSegment(wall)), TOLERANCE))
+    .search(expandBounds(getWallBounds(wall), TOLERANCE))
     .map((body) => {
       const distances = body.endpoints.map(({ point }) =>
         clampValue(toWallCoordinates(wall, point)[0], 0, length),

@@ -1,5 +1,6 @@
 import {
   findEntity,
+  getFeatureCenter,
   getFeatureSurface,
   getLabelPosition,
   getRoofGeometry,
@@ -50,7 +51,8 @@ export function getTerrainHandles(featureId: string, context: EditorContext): El
     context,
   );
   if (!TERRAIN_KIND_TRAITS[feature.kind].hasDirection) return vertexHandles;
-  const { center, direction } = getFeatureSurface(context.project, feature);
+  const { direction } = getFeatureSurface(context.project, feature);
+  const center = getFeatureCenter(context.project, feature);
   const directionHandle = createDirectionHandle(
     {
       center,

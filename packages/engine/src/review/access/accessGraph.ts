@@ -1,18 +1,20 @@
 import RBush from 'rbush';
 
-import { getFloorGeometry } from '../../building/floorGeometry';
+import { getFloorFootprint } from '../../building/floorGeometry';
 import { getFloor } from '../../floors/floorQueries';
 import { expandBounds, getBounds } from '../../math/bounds';
+import { splitIntoBatches } from '../../math/collections';
 import { getPolygonDistance, isPointInAnyRegion } from '../../math/polygon';
 import { findDoorAt } from '../../openings/findDoorAt';
 import { getClippedOpeningSize, getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
 import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
-import { findRoomAt } from '../../rooms/roomCommands';
+import { findRoomAt } from '../../rooms/roomQueries';
 import type { Room } from '../../rooms/roomSchema';
 import { getStairGeometry } from '../../stairs/stairGeometry';
 import type { Stair } from '../../stairs/stairSchema';
+import { runSubtask, type Task } from '../../tasks/task';
 import { WALL_SIDES, type WallSide } from '../../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../walls/wallGeometry';
 import { findWallAt } from '../../walls/wallQueries';
@@ -20,7 +22,7 @@ import { getSpanAt, type WallSpan } from '../../walls/wallSpans';
 import { getFacePoint } from '../zones';
 import { DisjointSets } from './disjointSets';
 import { getGroundElevation } from './groundElevation';
-import { getPlatforms, MAX_STEP_HEIGHT, type Platform, type PlatformOwner } from './platforms';
+import { createPlatforms, MAX_STEP_HEIGHT, type Platform, type PlatformOwner } from './platforms';
 
 /** A `WallSpan` stands for a part of a wall that is low enough to step over. */
 type AccessNode = 'outside' | Room | PlatformOwner | Opening | WallSpan;
@@ -37,6 +39,7 @@ interface Threshold {
 const MAX_STEP_LENGTH = 0.3;
 /** Distance from a wall's face at which a second wall counts as built against it. */
 const ADJACENT_WALL_DISTANCE = 0.02;
+const ELEMENTS_PER_STEP = 32;
 
 function isWithinStep(elevationA: number, elevationB: number): boolean {
   return Math.abs(elevationA - elevationB) <= MAX_STEP_HEIGHT;
@@ -54,15 +57,26 @@ export class AccessGraph {
   private readonly platformIndex = new RBush<Platform>();
   private readonly project: Project;
 
-  constructor(project: Project) {
+  private constructor(project: Project) {
     this.project = project;
-    const platforms = getPlatforms(project);
-    this.platformIndex.load(platforms);
-    platforms.forEach((platform) => this.connectPlatform(platform));
-    project.stairs.forEach((stair) => this.connectProtrudingStair(stair));
-    project.floors.forEach(({ id }) =>
-      getFloorWalls(project, id).walls.forEach((geometry) => this.connectAcrossWall(geometry)),
-    );
+  }
+
+  /** Builds the graph of `project` in short steps. It reports no progress. */
+  static *createGraph(project: Project): Task<AccessGraph> {
+    const graph = new AccessGraph(project);
+    const platforms = yield* runSubtask(createPlatforms(project), 0, 0);
+    graph.platformIndex.load(platforms);
+    for (const batch of splitIntoBatches(platforms, ELEMENTS_PER_STEP)) {
+      yield 0;
+      batch.forEach((platform) => graph.connectPlatform(platform));
+    }
+    project.stairs.forEach((stair) => graph.connectProtrudingStair(stair));
+    const walls = project.floors.flatMap(({ id }) => getFloorWalls(project, id).walls);
+    for (const batch of splitIntoBatches(walls, ELEMENTS_PER_STEP)) {
+      yield 0;
+      batch.forEach((geometry) => graph.connectAcrossWall(geometry));
+    }
+    return graph;
   }
 
   isReachable(node: AccessNode): boolean {
@@ -143,7 +157,7 @@ export class AccessGraph {
   }
 
   private meetsGround({ floor, samplePoints, elevation }: Platform): boolean {
-    const { footprint } = getFloorGeometry(this.project, floor.id);
+    const footprint = getFloorFootprint(this.project, floor.id);
     return samplePoints.some(
       (point) =>
         isWithinStep(getGroundElevation(this.project, point), elevation) &&
@@ -154,9 +168,11 @@ export class AccessGraph {
   private connectPlatform(platform: Platform): void {
     const { owner, room, floor, elevation } = platform;
     if (room && isWithinStep(floor.elevation, elevation)) this.components.joinNodes(owner, room);
-    if (!room && this.meetsGround(platform)) this.components.joinNodes(owner, 'outside');
+    if (!room && !this.isReachable(owner) && this.meetsGround(platform))
+      this.components.joinNodes(owner, 'outside');
     this.platformIndex.search(expandBounds(platform, MAX_STEP_LENGTH)).forEach((other) => {
       const isNewNeighbor =
+        other.owner !== owner &&
         other.room === room &&
         isWithinStep(other.elevation, elevation) &&
         !this.areConnected(owner, other.owner) &&

@@ -1,12 +1,11 @@
 import type { Point } from '../../math/point';
 import type { Project } from '../../project/projectSchema';
-import { findCutAt } from '../../terrain/terrainCuts';
 import { getTerrainModel } from '../../terrain/terrainModel';
 
 /** Returns the elevation of the lawn, excavation or access ramp at `point`, ignoring foundations and pools. */
 export function getGroundElevation(project: Project, point: Point): number {
   if (project.terrainFeatures.length === 0) return 0;
-  const { cuts, getGroundHeight } = getTerrainModel(project);
-  const cut = findCutAt(cuts, point);
+  const { findCutAt, getGroundHeight } = getTerrainModel(project);
+  const cut = findCutAt(point);
   return cut?.source.type === 'feature' ? cut.getHeight(point) : getGroundHeight(point);
 }

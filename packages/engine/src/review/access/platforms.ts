@@ -3,6 +3,7 @@ import type { Elevator } from '../../elevators/elevatorSchema';
 import { getFloor, getSortedFloors } from '../../floors/floorQueries';
 import type { Floor } from '../../floors/floorSchema';
 import { getBounds } from '../../math/bounds';
+import { splitIntoBatches } from '../../math/collections';
 import type { Bounds, Point } from '../../math/point';
 import { isPointInRegion } from '../../math/polygon';
 import { clampValue } from '../../math/scalar';
@@ -15,10 +16,11 @@ import type { Ramp } from '../../ramps/rampSchema';
 import { getSectionsOutline, getSurfaceSections, sliceSections } from '../../ramps/rampSections';
 import { getPlacedRoof } from '../../roofs/placedRoof';
 import type { Roof } from '../../roofs/roofSchema';
-import { findRoomAt } from '../../rooms/roomCommands';
+import { findRoomAt } from '../../rooms/roomQueries';
 import type { Room } from '../../rooms/roomSchema';
 import { getStairGeometry } from '../../stairs/stairGeometry';
 import type { Stair } from '../../stairs/stairSchema';
+import { flatMapInSteps, type Task } from '../../tasks/task';
 
 export type PlatformOwner = Stair | Ramp | Elevator | PlacedObject | Roof;
 
@@ -43,6 +45,7 @@ export interface Platform extends WalkingSurface, Bounds {
 export const MAX_STEP_HEIGHT = 0.5;
 const RAMP_PLATFORM_RISE = 0.2;
 const MAX_RAMP_PLATFORM_COUNT = 200;
+const SURFACES_PER_STEP = 64;
 
 function getStairSurfaces(project: Project, stair: Stair): WalkingSurface[] {
   return getStairGeometry(project, stair).treads.map(({ polygon, elevation, walkPoints }) => ({
@@ -102,12 +105,15 @@ function createPlatform(project: Project, surface: WalkingSurface): Platform {
   return { ...surface, ...getBounds(polygon), floor, room: isInRoom ? room : undefined };
 }
 
-export function getPlatforms(project: Project): Platform[] {
-  return [
+export function* createPlatforms(project: Project): Task<Platform[]> {
+  const surfaces = [
     ...project.stairs.flatMap((stair) => getStairSurfaces(project, stair)),
     ...project.ramps.flatMap((ramp) => getRampSurfaces(project, ramp)),
     ...project.elevators.flatMap((elevator) => getElevatorSurfaces(project, elevator)),
     ...project.objects.flatMap((object) => getObjectSurfaces(project, object)),
     ...project.roofs.filter(({ type }) => type === 'flat').map((roof) => getFlatRoofSurface(project, roof)),
-  ].map((surface) => createPlatform(project, surface));
+  ];
+  return yield* flatMapInSteps(splitIntoBatches(surfaces, SURFACES_PER_STEP), (batch) =>
+    batch.map((surface) => createPlatform(project, surface)),
+  );
 }

@@ -4,6 +4,7 @@ import { findMinimum } from '../../math/collections';
 import type { Project } from '../../project/projectSchema';
 import { getRampGeometry } from '../../ramps/rampGeometry';
 import type { Room } from '../../rooms/roomSchema';
+import type { Task } from '../../tasks/task';
 import { AccessGraph } from '../access/accessGraph';
 import { DisjointSets } from '../access/disjointSets';
 import { isElevatorShaft } from '../access/elevatorShaft';
@@ -26,8 +27,8 @@ function getServedFloorIds(project: Project, graph: AccessGraph): Set<string> {
   return new Set(project.floors.map(({ id }) => id).filter((id) => floorSets.areJoined(id, groundFloorId)));
 }
 
-export function checkAccess(project: Project): ReviewIssue[] {
-  const graph = new AccessGraph(project);
+export function* checkAccess(project: Project): Task<ReviewIssue[]> {
+  const graph = yield* AccessGraph.createGraph(project);
   const servedFloorIds = getServedFloorIds(project, graph);
 
   function getMessageKey(room: Room): ReviewMessageKey {

@@ -8,6 +8,7 @@ import type { Opening } from '../../openings/openingSchema';
 import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
 import type { Room } from '../../rooms/roomSchema';
+import { runTask } from '../../tasks/task';
 import { AccessGraph } from '../access/accessGraph';
 import { findBlockingWall } from '../checks/checkOpenings';
 import { getApproachZones, getDoorClearances, getPassageHeights, getSwingZones } from '../doorClearance';
@@ -113,7 +114,7 @@ function findDoor(project: Project, graph: AccessGraph, slot: WallSlot): Opening
 
 /** Adds a door from somewhere reachable into `targetRoom`, or into a room that is connected to it. */
 function* generateRoomFixes(project: Project, targetRoom: Room): Generator<ReviewFix, void> {
-  const graph = new AccessGraph(project);
+  const graph = runTask(AccessGraph.createGraph(project));
   const rankedSlots = project.rooms
     .filter((room) => graph.areConnected(room, targetRoom))
     .flatMap((room) => getRoomSlots(project, room))
@@ -147,7 +148,7 @@ export function* generateDoorFixes(project: Project, issue: ReviewIssue): Genera
     const needsGate =
       neighbor?.isOutdoor &&
       !isOpenToBelow(project, neighbor) &&
-      !new AccessGraph(project).isReachable(neighbor);
+      !runTask(AccessGraph.createGraph(project)).isReachable(neighbor);
     const [gateFix] = needsGate ? generateRoomFixes(project, neighbor) : [];
     if (gateFix) yield* generateRoomFixes(gateFix.project, room);
   }
