@@ -20,9 +20,9 @@ import { type BufferGeometry, Matrix4 } from 'three';
 import type { AssetCache } from '../assets/assetCache';
 import type { Surface } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
-import { mergePlacements, normalizeNormals } from '../objects/objectMeshBuilder';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
+import { createPrimitiveGeometry } from '../objects/primitiveGeometry';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
 import { type ExportMaterial, getMaterialName, loadExportMaterial } from './exportMaterial';
 import { splitGeometry } from './splitGeometry';
@@ -124,7 +124,8 @@ class NodeBuilder {
     for (const primitive of await this.models.getModel(object.catalogId)) {
       const surface = getPrimitiveSurface(primitive, object);
       const placement = { primitive, scale: getModelScale(object), pose: new Matrix4() };
-      const geometry = normalizeNormals(await mergePlacements([placement], surface, completePrimitive));
+      const geometry = createPrimitiveGeometry(placement, surface);
+      await completePrimitive();
       const material = await this.getMaterial(surface);
       parts.push(...splitGeometry(geometry, MAX_PART_FACE_COUNT).map((run) => ({ geometry: run, material })));
     }

@@ -1,9 +1,9 @@
 import { createTaskScheduler, groupItems, type Project } from '@atrio/engine';
 import { Matrix4, Vector3 } from 'three';
 
+import { OpenEdges } from '../meshes/openEdges';
 import type { ExportLoaders } from './exportLoaders';
 import { buildExportGroups, type ModelExportOptions } from './exportModel';
-import { OpenEdges } from './openEdges';
 import { getPlacedParts, transformCoordinates } from './placedParts';
 import { formatNameToken, formatVectorLines, roundValue } from './textFormat';
 
@@ -35,7 +35,11 @@ function formatNormal(positions: Float64Array, a: number, b: number, c: number):
   return `${roundValue(x / length)} ${roundValue(y / length)} ${roundValue(z / length)}`;
 }
 
-function formatFacets(positions: Float64Array, indices: ArrayLike<number>, openEdges?: OpenEdges): string {
+function formatFacets(
+  positions: Float64Array,
+  indices: ArrayLike<number>,
+  openEdges?: OpenEdges<string>,
+): string {
   const lines = formatVectorLines('vertex', positions, 3);
   const facets: string[] = [];
   for (let index = 0, end = indices.length; index < end; index += 3) {
@@ -80,7 +84,7 @@ export async function* exportStl(
   yield `solid ${name}\n`;
   for (const [node, parts] of groupItems(getPlacedParts(groups), (part) => part.node)) {
     const matrix = printMatrix.clone().multiply(node.pose);
-    const openEdges = new OpenEdges();
+    const openEdges = new OpenEdges<string>();
     for (const { geometry, indices, progress } of parts) {
       yield formatFacets(
         transformCoordinates(geometry.attributes.position.array, matrix),
