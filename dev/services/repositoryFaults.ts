@@ -16,9 +16,9 @@ export function addRepositoryFaults(
   return {
     listProjects: async () => getAvailableRepository().listProjects(),
     loadProject: async (id) => getAvailableRepository().loadProject(id),
-    async saveProjects(projects, newImages) {
+    async saveProjects(projects, newImages, completeStep) {
       assertFreeStorage(deviceState);
-      await getAvailableRepository().saveProjects(projects, newImages);
+      await getAvailableRepository().saveProjects(projects, newImages, completeStep);
     },
     deleteProject: async (id) => getAvailableRepository().deleteProject(id),
     loadImage: async (id) => getAvailableRepository().loadImage(id),

@@ -1,4 +1,6 @@
 // An in-memory stand-in for the parts of expo-file-system that the device adapters use.
+import { isUtf8 } from 'node:buffer';
+
 import { sumBy } from '@atrio/engine';
 
 const DEFAULT_CAPACITY_BYTES = 1_000_000_000;
@@ -64,7 +66,9 @@ export class File extends FileSystemEntry {
     };
   }
 
+  /** Rejects invalid UTF-8, as iOS does. */
   async text() {
+    if (!isUtf8(this.readContents())) throw new Error(`The text encoding of uri ${this.uri} is unknown`);
     return this.readContents().toString();
   }
 

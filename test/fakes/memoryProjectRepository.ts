@@ -20,7 +20,8 @@ export function createMemoryProjectRepository(rows: ProjectRows): ProjectReposit
       const row = rows.get(id);
       return row ? parseStoredProject(row.document) : null;
     },
-    async saveProjects(projects, newImages = []) {
+    async saveProjects(projects, newImages = [], completeStep) {
+      await completeStep?.(1);
       for (const image of newImages) images.set(image.id, image);
       for (const project of projects) {
         rows.set(project.id, {

@@ -26,6 +26,10 @@ export function ImportedElements({ project }: { project: Project }): ReactNode {
   const counts = countImportedElements(project);
   const { northAngle, latitude, longitude } = project;
 
+  function formatCoordinate(degrees: number, hemisphere: 'north' | 'south' | 'east' | 'west'): string {
+    return `${formatAngle(Math.abs(degrees), language)} ${t(`summary.hemispheres.${hemisphere}`)}`;
+  }
+
   const facts = IMPORTED_KINDS.filter((kind) => counts[kind] > 0).map(
     (kind): { icon: IconName; text: string } => ({
       icon: KIND_ICONS[kind],
@@ -37,10 +41,11 @@ export function ImportedElements({ project }: { project: Project }): ReactNode {
     text: t('summary.north', { angle: formatAngle(northAngle, language) }),
   });
   if (typeof latitude === 'number' && typeof longitude === 'number') {
-    facts.push({
-      icon: 'location-outline',
-      text: [latitude, longitude].map((angle) => formatAngle(angle, language)).join(' · '),
-    });
+    const coordinates = [
+      formatCoordinate(latitude, latitude < 0 ? 'south' : 'north'),
+      formatCoordinate(longitude, longitude < 0 ? 'west' : 'east'),
+    ];
+    facts.push({ icon: 'location-outline', text: coordinates.join(' · ') });
   }
 
   return (

@@ -32,34 +32,30 @@ export function LibraryMenu({ hasProjects, runTask, onHomeImport, onClose }: Lib
   const library = useProjectLibrary();
 
   function importFile(): Promise<void> {
-    return runTask(async (reportProgress) => {
+    return runTask(async (showProgress) => {
       const file = await services.filePicker.pickFile();
       if (!file) return;
-      reportProgress({ title: t('import.inProgress') });
-      const projects = await importProjectFile(library, services.fileStorage, file);
+      const options = showProgress({ title: t('import.inProgress'), message: file.name });
+      const projects = await importProjectFile(library, services.fileStorage, file, options);
       showToast({ message: t('import.success', { count: projects.length }) });
     });
   }
 
   function importHome(): Promise<void> {
-    return runTask(async (reportProgress) => {
+    return runTask(async (showProgress) => {
       const file = await services.filePicker.pickFile();
       if (!file) return;
-      reportProgress({ title: t('import.inProgress') });
+      const options = showProgress({ title: t('import.inProgress'), message: file.name });
       const { unitSystem: unit, palette } = settings;
-      onHomeImport(await importSh3dFile(library, services.fileStorage, file, { unit, palette }));
+      onHomeImport(await importSh3dFile(library, services.fileStorage, file, { ...options, unit, palette }));
     });
   }
 
   function backUpLibrary(): Promise<void> {
-    return runTask(async (reportProgress) => {
-      const controller = new AbortController();
-      const { fileCount, skippedNames } = await shareBackup(services, library, {
-        title: t('backup.fileName', { date: formatFileDate(new Date()) }),
-        onProgress: (progress) =>
-          reportProgress({ title: t('backup.inProgress'), progress, onCancel: () => controller.abort() }),
-        signal: controller.signal,
-      });
+    return runTask(async (showProgress) => {
+      const title = t('backup.fileName', { date: formatFileDate(new Date()) });
+      const options = showProgress({ title: t('backup.inProgress'), message: title });
+      const { fileCount, skippedNames } = await shareBackup(services, library, { ...options, title });
       if (skippedNames.length > 0) {
         return {
           title: t('backup.incomplete'),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog, ProgressIndicator } from '@/components/ui';
+import { Dialog, ProgressBar } from '@/components/ui';
 
 import type { LibraryTaskState } from './useLibraryTask';
 
@@ -13,12 +13,12 @@ interface LibraryTaskDialogProps {
 export function LibraryTaskDialog({ task }: LibraryTaskDialogProps): ReactNode {
   const { t } = useTranslation();
   if (task.notice) return <Dialog {...task.notice} onClose={task.dismissNotice} />;
-  if (!task.progress) return null;
+  if (!task.progressDialog) return null;
 
-  const { title, progress, onCancel } = task.progress;
+  const { title, message, onCancel } = task.progressDialog;
   return (
-    <Dialog title={title} closeLabel={t('actions.cancel')} onClose={onCancel}>
-      <ProgressIndicator label={title} progress={progress} />
+    <Dialog title={title} message={message} closeLabel={t('actions.cancel')} onClose={onCancel}>
+      <ProgressBar label={title} progress={task.progress} />
     </Dialog>
   );
 }

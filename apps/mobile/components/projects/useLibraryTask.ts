@@ -1,41 +1,58 @@
-import { CancellationError } from '@atrio/engine';
+import { CancellationError, roundToStep, type TaskOptions } from '@atrio/engine';
 import { useState } from 'react';
 
 import { getFailureNotice, type Notice } from './getFailureNotice';
 
-interface TaskProgress {
+/** Each change of the progress renders the home screen, so smaller changes are ignored. */
+const PROGRESS_STEP = 0.02;
+
+interface TaskLabels {
   title: string;
-  /** From 0 to 1, if it is known. */
-  progress?: number;
-  onCancel?: () => void;
+  message?: string;
 }
 
-/** An operation on the library. It can report progress, and can resolve to a notice for the user. */
-type LibraryTask = (reportProgress: (progress: TaskProgress) => void) => Promise<Notice | void>;
+/** Opens the progress dialog, and returns the options that connect a task to its bar and its Cancel button. */
+type ShowProgress = (labels: TaskLabels) => TaskOptions;
+
+/** An operation on the library. It can resolve to a notice for the user. */
+type LibraryTask = (showProgress: ShowProgress) => Promise<Notice | void>;
 
 export type RunLibraryTask = (task: LibraryTask) => Promise<void>;
 
 export interface LibraryTaskState {
-  progress: TaskProgress | null;
+  progressDialog: (TaskLabels & { onCancel: () => void }) | null;
+  /** From 0 to 1. */
+  progress: number;
   notice: Notice | null;
   runTask: RunLibraryTask;
   dismissNotice: () => void;
 }
 
 export function useLibraryTask(onTaskEnd: () => void): LibraryTaskState {
-  const [progress, setProgress] = useState<TaskProgress | null>(null);
+  const [progressDialog, setProgressDialog] = useState<LibraryTaskState['progressDialog']>(null);
+  const [progress, setProgress] = useState(0);
   const [notice, setNotice] = useState<Notice | null>(null);
+
+  function showProgress(labels: TaskLabels): TaskOptions {
+    const controller = new AbortController();
+    setProgress(0);
+    setProgressDialog({ ...labels, onCancel: () => controller.abort() });
+    return {
+      signal: controller.signal,
+      onProgress: (exactProgress) => setProgress(roundToStep(exactProgress, PROGRESS_STEP)),
+    };
+  }
 
   async function runTask(task: LibraryTask): Promise<void> {
     try {
-      setNotice((await task(setProgress)) ?? null);
+      setNotice((await task(showProgress)) ?? null);
     } catch (error) {
       if (!(error instanceof CancellationError)) setNotice(getFailureNotice(error));
     } finally {
-      setProgress(null);
+      setProgressDialog(null);
       onTaskEnd();
     }
   }
 
-  return { progress, notice, runTask, dismissNotice: () => setNotice(null) };
+  return { progressDialog, progress, notice, runTask, dismissNotice: () => setNotice(null) };
 }

@@ -6,6 +6,7 @@ import {
   MAX_FILE_BYTES,
   MAX_IMAGE_BASE64_LENGTH,
   parseProjectBundles,
+  runTask,
   serializeProject,
   serializeProjectBundle,
 } from '@atrio/engine';
@@ -32,7 +33,6 @@ let autosaveStore;
 let library;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   database = new Database(':memory:');
   repository = createSqliteProjectRepository(async () => adaptNodeDatabase(database));
   services = { ...createFakeServices(), projectRepository: repository };
@@ -68,6 +68,8 @@ async function autosaveProject(project) {
 }
 
 describe('a stored image', () => {
+  beforeEach(() => jest.useFakeTimers());
+
   it('is not rewritten by an autosave', async () => {
     const countChanges = () => database.prepare('SELECT total_changes()').pluck().get();
     const initialCount = countChanges();
@@ -130,13 +132,13 @@ describe('an image in a file', () => {
     await shareProjectFile(services, PROJECT);
 
     const text = await services.fileStorage.readText(services.sharedFiles[0].uri);
-    expect(parseProjectBundles(text)).toEqual([{ project: PROJECT, images: [PLAN_IMAGE] }]);
+    expect(runTask(parseProjectBundles(text))).toEqual([{ project: PROJECT, images: [PLAN_IMAGE] }]);
   });
 
   it('is part of the JSON export', async () => {
     const { uri } = await exportProject(services, { project: PROJECT, options: { format: 'json' } });
 
-    expect(parseProjectBundles(await services.fileStorage.readText(uri))).toMatchObject([
+    expect(runTask(parseProjectBundles(await services.fileStorage.readText(uri)))).toMatchObject([
       { images: [PLAN_IMAGE] },
     ]);
   });

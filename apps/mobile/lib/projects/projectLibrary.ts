@@ -1,5 +1,6 @@
 import {
   assignProjectId,
+  type CompleteStep,
   createProject,
   getImageIds,
   type NewProjectInput,
@@ -25,7 +26,11 @@ export interface ProjectLibrary {
   /** Returns the id of the new project. */
   createProject(input: Omit<NewProjectInput, 'id'>): Promise<string>;
   /** Adds all `projects` or none, each under a new id, and returns them as stored. */
-  addProjects(projects: Project[], newImages?: StoredImage[]): Promise<Project[]>;
+  addProjects(
+    projects: Project[],
+    newImages?: StoredImage[],
+    completeStep?: CompleteStep,
+  ): Promise<Project[]>;
   duplicateProject(id: string, name: string): Promise<void>;
   renameProject(id: string, name: string): Promise<void>;
   deleteProject(id: string): Promise<void>;
@@ -45,9 +50,13 @@ export function createProjectLibrary(
     return project;
   }
 
-  async function addProjects(projects: Project[], newImages?: StoredImage[]): Promise<Project[]> {
+  async function addProjects(
+    projects: Project[],
+    newImages?: StoredImage[],
+    completeStep?: CompleteStep,
+  ): Promise<Project[]> {
     const addedProjects = projects.map((project) => assignProjectId(project, createProjectId()));
-    await projectRepository.saveProjects(addedProjects, newImages);
+    await projectRepository.saveProjects(addedProjects, newImages, completeStep);
     return addedProjects;
   }
 
@@ -79,8 +88,10 @@ export function createProjectLibrary(
       await addProjects([{ ...(await loadProject(id)), name, createdAt: timestamp, updatedAt: timestamp }]);
     },
     async renameProject(id, name) {
-      const project = { ...(await loadProject(id)), name, updatedAt: new Date().toISOString() };
-      await autosaveStore.getState().supersedeSave(id, () => projectRepository.saveProjects([project]));
+      await autosaveStore.getState().supersedeSave(id, async () => {
+        const project = { ...(await loadProject(id)), name, updatedAt: new Date().toISOString() };
+        await projectRepository.saveProjects([project]);
+      });
     },
     async deleteProject(id) {
       await autosaveStore.getState().supersedeSave(id, () => projectRepository.deleteProject(id));

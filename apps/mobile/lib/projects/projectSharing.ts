@@ -1,10 +1,11 @@
 import {
-  CancellationError,
   createFileName,
+  createTaskScheduler,
   type Project,
   type ProjectBundle,
   serializeBackupFiles,
   serializeProjectBundle,
+  type TaskOptions,
 } from '@atrio/engine';
 
 import type { Services } from '../services/services';
@@ -25,12 +26,9 @@ export async function shareProjectFile(
   await shareSheet.shareFile(uri, JSON_MIME_TYPE);
 }
 
-interface BackupOptions {
+interface BackupOptions extends TaskOptions {
   /** The file name without its extension. Further files get a number. */
   title: string;
-  /** Receives the fraction of the projects that were read. */
-  onProgress?: (progress: number) => void;
-  signal?: AbortSignal;
 }
 
 /**
@@ -45,23 +43,32 @@ export async function shareBackup(
   const summaries = await library.listProjects();
   const skippedNames: string[] = [];
   const uris: string[] = [];
+  const completeStep = createTaskScheduler({ signal });
+  let progress = 0;
 
   async function* loadReadableProjects(): AsyncGenerator<ProjectBundle> {
     for (const [index, { id, name }] of summaries.entries()) {
-      if (signal?.aborted) throw new CancellationError();
       const project = await library.loadProject(id).catch(() => null);
       if (project) yield await loadProjectBundle(projectRepository, project);
       else skippedNames.push(name);
-      onProgress?.((index + 1) / summaries.length);
+      progress = (index + 1) / summaries.length;
+      onProgress?.(progress);
+      await completeStep(progress);
+    }
+  }
+
+  async function* streamInSlices(chunks: string[]): AsyncGenerator<string> {
+    for (const chunk of chunks) {
+      yield chunk;
+      await completeStep(progress);
     }
   }
 
   try {
     for await (const chunks of serializeBackupFiles(loadReadableProjects())) {
       const numberedTitle = uris.length === 0 ? title : `${title} (${uris.length + 1})`;
-      uris.push(await fileStorage.writeFile(createFileName(numberedTitle, 'json'), chunks));
+      uris.push(await fileStorage.writeFile(createFileName(numberedTitle, 'json'), streamInSlices(chunks)));
     }
-    if (signal?.aborted) throw new CancellationError();
   } catch (error) {
     await Promise.all(uris.map((uri) => fileStorage.deleteFile(uri)));
     throw error;

@@ -3,6 +3,13 @@ type FileChunk = string | Uint8Array;
 /** Each chunk costs one native call, so a chunk should hold many kilobytes. */
 export type FileChunks = Iterable<FileChunk> | AsyncIterable<FileChunk>;
 
+export class TextDecodingError extends Error {
+  constructor(uri: string, options?: ErrorOptions) {
+    super(`The file at uri ${uri} is not text`, options);
+    this.name = 'TextDecodingError';
+  }
+}
+
 /** Temporary files, such as exports. Those of earlier launches are deleted. */
 export interface FileStorage {
   /**
@@ -10,6 +17,7 @@ export interface FileStorage {
    * deleted. Rejects with StorageFullError on a full disk.
    */
   writeFile(fileName: string, chunks: FileChunks): Promise<string>;
+  /** For a file that is not text, it rejects with TextDecodingError or substitutes the invalid bytes. */
   readText(uri: string): Promise<string>;
   readBytes(uri: string): Promise<Uint8Array>;
   /** Does nothing if the file does not exist. */

@@ -1,4 +1,4 @@
-import type { Project, StoredImage } from '@atrio/engine';
+import type { CompleteStep, Project, StoredImage } from '@atrio/engine';
 
 export interface ListedProject {
   id: string;
@@ -13,8 +13,11 @@ export interface ProjectRepository {
   listProjects(): Promise<ListedProject[]>;
   /** Returns null for an unknown `id`, and rejects with ProjectFileError for an unreadable document. */
   loadProject(id: string): Promise<Project | null>;
-  /** Inserts or replaces `projects` and inserts `newImages`, all or none. Rejects with StorageFullError on a full disk. */
-  saveProjects(projects: Project[], newImages?: StoredImage[]): Promise<void>;
+  /**
+   * Inserts or replaces `projects` and inserts `newImages`, all or none. It awaits `completeStep` after each row, and
+   * stores nothing if that rejects. Rejects with StorageFullError on a full disk.
+   */
+  saveProjects(projects: Project[], newImages?: StoredImage[], completeStep?: CompleteStep): Promise<void>;
   deleteProject(id: string): Promise<void>;
   /** Returns null for an unknown `id`. */
   loadImage(id: string): Promise<StoredImage | null>;

@@ -1,4 +1,5 @@
 import {
+  type CompleteStep,
   getImageIds,
   parseStoredProject,
   serializeProject,
@@ -51,18 +52,34 @@ async function upsertProject(database: SqlDatabase, project: Project): Promise<v
   ]);
 }
 
-function upsertProjects(database: SqlDatabase, projects: Project[], newImages: StoredImage[]): Promise<void> {
+function upsertProjects(
+  database: SqlDatabase,
+  projects: Project[],
+  newImages: StoredImage[],
+  completeStep?: CompleteStep,
+): Promise<void> {
   // One statement is atomic by itself, and it completes even if the app is suspended right after the call.
-  if (projects.length === 1 && newImages.length === 0) return upsertProject(database, projects[0]);
+  if (projects.length === 1 && newImages.length === 0 && !completeStep)
+    return upsertProject(database, projects[0]);
+
+  const rowCount = newImages.length + projects.length;
   return runTransaction(database, async () => {
-    for (const { id, base64 } of newImages) {
+    for (const [index, { id, base64 }] of newImages.entries()) {
       await database.runAsync('INSERT INTO images (id, base64) VALUES (?, ?)', [id, base64]);
+      await completeStep?.((index + 1) / rowCount);
     }
-    for (const project of projects) await upsertProject(database, project);
+    for (const [index, project] of projects.entries()) {
+      await upsertProject(database, project);
+      await completeStep?.((newImages.length + index + 1) / rowCount);
+    }
   });
 }
 
-export function createSqliteProjectRepository(openDatabase: () => Promise<SqlDatabase>): ProjectRepository {
+/** `isDiskFull` explains the other errors of a full disk, such as a journal file that cannot be created. */
+export function createSqliteProjectRepository(
+  openDatabase: () => Promise<SqlDatabase>,
+  isDiskFull: () => boolean = () => false,
+): ProjectRepository {
   const enqueueTask = createTaskQueue();
   let migratedDatabase: SqlDatabase | undefined;
 
@@ -79,7 +96,9 @@ export function createSqliteProjectRepository(openDatabase: () => Promise<SqlDat
         migratedDatabase ??= await openMigratedDatabase();
         return await operation(migratedDatabase);
       } catch (error) {
-        throw String(error).includes(DISK_FULL_MESSAGE) ? new StorageFullError({ cause: error }) : error;
+        if (String(error).includes(DISK_FULL_MESSAGE) || isDiskFull())
+          throw new StorageFullError({ cause: error });
+        throw error;
       }
     });
   }
@@ -92,8 +111,8 @@ export function createSqliteProjectRepository(openDatabase: () => Promise<SqlDat
       );
       return rows.length === 0 ? null : parseStoredProject(rows[0].document);
     },
-    saveProjects: (projects, newImages = []) =>
-      runOperation((database) => upsertProjects(database, projects, newImages)),
+    saveProjects: (projects, newImages = [], completeStep) =>
+      runOperation((database) => upsertProjects(database, projects, newImages, completeStep)),
     async deleteProject(id) {
       await runOperation((database) => database.runAsync('DELETE FROM projects WHERE id = ?', [id]));
     },

@@ -1,13 +1,34 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
+import { placedObjectSchema } from '../objects/placedObjectSchema';
+import { openingSchema } from '../openings/openingSchema';
 import { MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from '../project/limits';
 import { projectSchema, SCHEMA_VERSION, type Project } from '../project/projectSchema';
+import { roomSchema } from '../rooms/roomSchema';
+import { runSubtask, type Task } from '../tasks/task';
+import { wallSchema } from '../walls/wallSchema';
 import { ProjectFileError } from './projectFileError';
 
 /** The keys that lead from the root of a file to a value. */
 export type DocumentPath = readonly PropertyKey[];
 
 const COUNT_LIMITS = { floors: MAX_FLOOR_COUNT, walls: MAX_WALL_COUNT, objects: MAX_OBJECT_COUNT };
+const ENTITIES_PER_STEP = 50;
+const PROGRESS_RANGES = {
+  walls: [0, 0.3],
+  openings: [0.3, 0.5],
+  rooms: [0.5, 0.7],
+  objects: [0.7, 1],
+} as const;
+
+const arraySchema = z.array(z.unknown());
+/** Leaves the entities of the arrays that can be long to `parseEntities`. */
+const shallowProjectSchema = projectSchema.extend({
+  walls: arraySchema,
+  openings: arraySchema,
+  rooms: arraySchema.default([]),
+  objects: arraySchema,
+});
 
 export function parseJson(text: string): unknown {
   try {
@@ -38,7 +59,7 @@ export function assertSchemaVersion(
   }
 }
 
-/** The schema has the same limits, but it validates every element before it checks an array's length. */
+/** Runs before the schema, which validates every element before it checks an array's length. */
 function assertEntityCounts(document: Record<string, unknown>, path: DocumentPath): void {
   for (const [key, limit] of Object.entries(COUNT_LIMITS)) {
     const entities = document[key];
@@ -73,9 +94,35 @@ export function parseFields<Fields>(
   return result.data;
 }
 
+function* parseEntities<Entity>(
+  schema: z.ZodType<Entity>,
+  documents: unknown[],
+  path: DocumentPath,
+): Task<Entity[]> {
+  const entities: Entity[] = [];
+  for (let index = 0; index < documents.length; index++) {
+    if (index % ENTITIES_PER_STEP === 0) yield index / documents.length;
+    entities.push(parseFields(schema, documents[index], [...path, index]));
+  }
+  return entities;
+}
+
 /** Validates the fields of the project at `path`, fills in defaults and drops unknown keys. */
-export function parseProjectDocument(document: unknown, path: DocumentPath): Project {
+export function* parseProjectDocument(document: unknown, path: DocumentPath): Task<Project> {
   assertSchemaVersion(document, path);
   assertEntityCounts(document, path);
-  return parseFields(projectSchema, document, path);
+  const fields = parseFields(shallowProjectSchema, document, path);
+
+  function parseArray<Entity>(key: keyof typeof PROGRESS_RANGES, schema: z.ZodType<Entity>): Task<Entity[]> {
+    const [start, end] = PROGRESS_RANGES[key];
+    return runSubtask(parseEntities(schema, fields[key], [...path, key]), start, end);
+  }
+
+  return {
+    ...fields,
+    walls: yield* parseArray('walls', wallSchema),
+    openings: yield* parseArray('openings', openingSchema),
+    rooms: yield* parseArray('rooms', roomSchema),
+    objects: yield* parseArray('objects', placedObjectSchema),
+  };
 }

@@ -1,48 +1,65 @@
 import { MAX_FILE_BYTES } from '../project/limits';
-import type { Project } from '../project/projectSchema';
-import { syncRooms } from '../rooms/syncRooms';
+import { type Project, projectSchema } from '../project/projectSchema';
+import { syncRoomsInSteps } from '../rooms/syncRooms';
+import { runSubtask, runTask, type Task } from '../tasks/task';
 import { assignProjectId } from './assignProjectId';
 import { parseBundledImages, type ProjectBundle } from './projectBundle';
-import { assertSchemaVersion, parseJson, parseProjectDocument, type DocumentPath } from './projectDocument';
+import {
+  assertSchemaVersion,
+  parseFields,
+  parseJson,
+  parseProjectDocument,
+  type DocumentPath,
+} from './projectDocument';
 import { ProjectFileError } from './projectFileError';
 import { assertReferences, assertUniqueIds } from './projectIntegrity';
+
+/** The fraction of a project's progress that validation takes. Room detection takes the rest. */
+const VALIDATION_PROGRESS = 0.5;
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw new ProjectFileError('fileTooLarge');
 }
 
-function parseImportedProject(document: unknown, path: DocumentPath): ProjectBundle {
-  const project = parseProjectDocument(document, path);
+function* parseImportedProject(document: unknown, path: DocumentPath): Task<ProjectBundle> {
+  const project = yield* runSubtask(parseProjectDocument(document, path), 0, VALIDATION_PROGRESS);
   assertUniqueIds(project, path);
   assertReferences(project, path);
   const images = parseBundledImages(document, project, path);
-  return { project: syncRooms(assignProjectId(project, project.id)), images };
+  const roomTask = syncRoomsInSteps(assignProjectId(project, project.id));
+  return { project: yield* runSubtask(roomTask, VALIDATION_PROGRESS, 1), images };
 }
 
 /**
  * Returns the project of a project file, or all projects of a backup, with rooms that match their walls.
  * Throws ProjectFileError for the first fault.
  */
-export function parseProjectBundles(text: string): ProjectBundle[] {
+export function* parseProjectBundles(text: string): Task<ProjectBundle[]> {
   assertFileSize(text.length);
   const document = parseJson(text);
   assertSchemaVersion(document, []);
 
   const isBackup = 'projects' in document && !('floors' in document);
-  if (!isBackup) return [parseImportedProject(document, [])];
+  if (!isBackup) return [yield* parseImportedProject(document, [])];
 
-  if (!Array.isArray(document.projects)) throw new ProjectFileError('wrongType', { path: ['projects'] });
-  return document.projects.map((project, index) => parseImportedProject(project, ['projects', index]));
+  const { projects } = document;
+  if (!Array.isArray(projects)) throw new ProjectFileError('wrongType', { path: ['projects'] });
+  const bundles: ProjectBundle[] = [];
+  for (const [index, project] of projects.entries()) {
+    const task = parseImportedProject(project, ['projects', index]);
+    bundles.push(yield* runSubtask(task, index / projects.length, (index + 1) / projects.length));
+  }
+  return bundles;
 }
 
-/** Like `parseProjectBundles`, without the images. */
+/** Runs `parseProjectBundles` in one call, and omits the images. */
 export function parseProjectFile(text: string): Project[] {
-  return parseProjectBundles(text).map(({ project }) => project);
+  return runTask(parseProjectBundles(text)).map(({ project }) => project);
 }
 
 /** Parses a document that the app saved itself, whose references and rooms are already consistent. */
 export function parseStoredProject(text: string): Project {
-  return parseProjectDocument(parseJson(text), []);
+  return parseFields(projectSchema, parseJson(text), []);
 }
 
 /** Returns the document without its images. A file for another device needs `serializeProjectBundle`. */

@@ -1,6 +1,8 @@
 import { XMLParser } from 'fast-xml-parser';
 
+import type { Task } from '../tasks/task';
 import { Sh3dFileError } from './sh3dFileError';
+import { splitXml } from './splitXml';
 
 export interface XmlElement {
   tag: string;
@@ -9,6 +11,8 @@ export interface XmlElement {
   text: string;
 }
 
+const ROOT_TAG = 'home';
+const CHARACTERS_PER_STEP = 16_384;
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
 
@@ -47,11 +51,20 @@ function parseElements(xml: string): XmlElement[] {
   }
 }
 
-/** Returns the root element of a Home.xml document. */
-export function parseHomeXml(xml: string): XmlElement {
-  const root = parseElements(xml).find(({ tag }) => tag === 'home');
-  if (!root) throw new Sh3dFileError('invalidXml', 'The root element of Home.xml is not <home>');
+function parseRootElement(xml: string): XmlElement {
+  const root = parseElements(xml).find(({ tag }) => tag === ROOT_TAG);
+  if (!root) throw new Sh3dFileError('invalidXml', `The root element of Home.xml is not <${ROOT_TAG}>`);
   return root;
+}
+
+/** Returns the root element of a Home.xml document. XMLParser cannot pause, so each step parses a part of `xml`. */
+export function* parseHomeXml(xml: string): Task<XmlElement> {
+  const roots: XmlElement[] = [];
+  for (const { document, endIndex } of splitXml(xml, ROOT_TAG, CHARACTERS_PER_STEP)) {
+    roots.push(parseRootElement(document));
+    yield endIndex / xml.length;
+  }
+  return { ...roots[0], children: roots.flatMap((root) => root.children) };
 }
 
 export function getChildElements(element: XmlElement, tag: string): XmlElement[] {

@@ -1,4 +1,4 @@
-import { type Floor, MIN_FLOOR_HEIGHT } from '../floors/floorSchema';
+import { type Floor, MIN_FLOOR_HEIGHT, SLAB_THICKNESS } from '../floors/floorSchema';
 import { findMinimum, groupItems } from '../math/collections';
 import { clampValue, roundCoordinate } from '../math/scalar';
 import { createId } from '../project/ids';
@@ -86,6 +86,8 @@ export function importFloors(home: Home, projectId: string, report: ImportReport
       report.skippedItems.push({ kind: 'level', name: level.name, reason: 'hidden' });
     } else if (!mainLevels.includes(level)) {
       report.adjustedItems.push({ kind: 'level', name: level.name, reason: 'levelMerged' });
+    } else if (level !== mainLevels[0] && level.floorThickness !== SLAB_THICKNESS) {
+      report.adjustedItems.push({ kind: 'level', name: level.name, reason: 'slabResized' });
     }
   }
 
@@ -93,11 +95,14 @@ export function importFloors(home: Home, projectId: string, report: ImportReport
     floors: placements.map(({ floor }) => floor),
     placeItems: (kind, items) =>
       items.flatMap((item) => {
+        const name = item.name ?? '';
         if (item.visible === false || hiddenLevelIds.has(item.level)) {
-          report.skippedItems.push({ kind, name: item.name ?? '', reason: 'hidden' });
+          report.skippedItems.push({ kind, name, reason: 'hidden' });
           return [];
         }
-        return [{ ...item, ...(placementsByLevelId.get(item.level) ?? placements[groundIndex]) }];
+        const placement = placementsByLevelId.get(item.level);
+        if (item.level && !placement) report.adjustedItems.push({ kind, name, reason: 'levelMissing' });
+        return [{ ...item, ...(placement ?? placements[groundIndex]) }];
       }),
   };
 }

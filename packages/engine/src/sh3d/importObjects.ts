@@ -2,10 +2,13 @@ import { clampValue, normalizeDegrees } from '../math/scalar';
 import { getAxisScale } from '../objects/objectGeometry';
 import { MAX_OBJECT_SCALE, MIN_OBJECT_SCALE, type PlacedObject } from '../objects/placedObjectSchema';
 import { createId } from '../project/ids';
+import { flatMapInSteps, type Task } from '../tasks/task';
 import { findNearestCatalogItem } from './catalogMatching';
 import type { HomePiece } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
+
+const CORNER_SOFA_ID = 'sofa-corner';
 
 /** Returns `piece` with the size of its upright bounding box. */
 function removeTilt(piece: HomePiece): HomePiece {
@@ -19,13 +22,13 @@ function removeTilt(piece: HomePiece): HomePiece {
 
 /** The catalog's corner sofa turns on the left and Sweet Home 3D's on the right. A quarter turn mirrors it. */
 function orientCornerSofa(piece: HomePiece, catalogId: string): HomePiece {
-  if (catalogId !== 'sofa-corner' || piece.modelMirrored) return piece;
+  if (catalogId !== CORNER_SOFA_ID || piece.modelMirrored) return piece;
   return { ...piece, width: piece.depth, depth: piece.width, angle: normalizeDegrees(piece.angle - 90) };
 }
 
 /** Replaces each of `pieces` with the nearest catalog item, stretched to the size of the piece. */
-export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportReport): PlacedObject[] {
-  return pieces.flatMap((piece): PlacedObject[] => {
+export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportReport): Task<PlacedObject[]> {
+  return flatMapInSteps(pieces, (piece): PlacedObject[] => {
     const item = { kind: 'furniture', name: piece.name } as const;
     const uprightPiece = removeTilt(piece);
     const catalogId = findNearestCatalogItem(uprightPiece)?.id;
@@ -35,12 +38,16 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
     }
     report.adjustedItems.push({ ...item, reason: 'catalogSubstituted' });
     if (piece.pitch !== 0 || piece.roll !== 0) report.adjustedItems.push({ ...item, reason: 'tiltRemoved' });
+    if (piece.modelMirrored && catalogId !== CORNER_SOFA_ID)
+      report.adjustedItems.push({ ...item, reason: 'mirroringRemoved' });
 
     const orientedPiece = orientCornerSofa(uprightPiece, catalogId);
-    const [widthScale, depthScale, heightScale] = getAxisScale(
-      { catalogId, scale: 1, axisScale: [1, 1, 1] },
-      orientedPiece,
-    ).map((factor) => clampValue(factor, MIN_OBJECT_SCALE, MAX_OBJECT_SCALE));
+    const exactScale = getAxisScale({ catalogId, scale: 1, axisScale: [1, 1, 1] }, orientedPiece);
+    if (exactScale.some((factor) => factor < MIN_OBJECT_SCALE || factor > MAX_OBJECT_SCALE))
+      report.adjustedItems.push({ ...item, reason: 'objectResized' });
+    const [widthScale, depthScale, heightScale] = exactScale.map((factor) =>
+      clampValue(factor, MIN_OBJECT_SCALE, MAX_OBJECT_SCALE),
+    );
     return [
       {
         id: createId(),

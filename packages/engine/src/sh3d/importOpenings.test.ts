@@ -49,7 +49,7 @@ describe('doors and windows', () => {
   it('moves a door that extends beyond its wall and reports it', () => {
     expect(importHomeElements(WALL, buildHomeDoor({ x: 30 }))).toMatchObject({
       project: { openings: [{ offset: 0, width: 0.9 }] },
-      adjustedItems: [{ reason: 'openingFitted' }],
+      adjustedItems: [{ reason: 'styleSubstituted' }, { reason: 'openingFitted' }],
     });
   });
 

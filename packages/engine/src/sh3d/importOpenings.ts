@@ -10,6 +10,7 @@ import {
 } from '../openings/openingFit';
 import type { Opening } from '../openings/openingSchema';
 import { createId } from '../project/ids';
+import { flatMapInSteps, type Task } from '../tasks/task';
 import { getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 import type { HomePiece } from './homeSchema';
@@ -102,7 +103,7 @@ export function importOpenings(
   pieces: PlacedItem<HomePiece>[],
   walls: ImportedWall[],
   report: ImportReport,
-): Opening[] {
+): Task<Opening[]> {
   const findHosts = createHostFinder(walls);
   const openingsByWall = new Map<Wall, Opening[]>();
 
@@ -128,14 +129,15 @@ export function importOpenings(
     return opening;
   }
 
-  for (const piece of sortByPrecedence(pieces)) {
+  return flatMapInSteps(sortByPrecedence(pieces), (piece) => {
     const item = { kind: 'opening', name: piece.name } as const;
     const [host, ...otherHosts] = findHosts(piece);
     const opening = host && addOpening(piece, host);
     if (!opening) {
       report.skippedItems.push({ ...item, reason: host ? 'overlappingOpening' : 'noWall' });
-      continue;
+      return [];
     }
+    report.adjustedItems.push({ ...item, reason: 'styleSubstituted' });
     if (
       RECTANGLE_FIELDS.some((field) => Math.abs(opening[field] - host.cutOut[field]) >= MIN_REPORTED_CHANGE)
     ) {
@@ -143,10 +145,10 @@ export function importOpenings(
     }
     // An existing opening is not priced, so the budget counts the piece once.
     const layerFields = { kind: opening.kind, styleId: LAYER_STYLE_IDS[opening.kind], isExisting: true };
-    for (const layer of otherHosts.filter((other) => isParallelLayer(host, other))) {
-      if (addOpening(piece, layer, layerFields))
-        report.adjustedItems.push({ ...item, reason: 'openingRepeated' });
-    }
-  }
-  return [...openingsByWall.values()].flat();
+    const layerOpenings = otherHosts
+      .filter((other) => isParallelLayer(host, other))
+      .flatMap((layer) => addOpening(piece, layer, layerFields) ?? []);
+    if (layerOpenings.length > 0) report.adjustedItems.push({ ...item, reason: 'openingRepeated' });
+    return [opening, ...layerOpenings];
+  });
 }

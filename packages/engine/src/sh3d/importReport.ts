@@ -12,7 +12,10 @@ export type ImportItemKind =
   | 'label'
   | 'polyline'
   | 'backgroundImage'
-  | 'camera';
+  | 'camera'
+  | 'baseboard'
+  | 'price'
+  | 'description';
 
 export type SkipReason =
   | 'invalidValues'
@@ -23,21 +26,29 @@ export type SkipReason =
   | 'notEnclosed'
   | 'noFloorAbove'
   | 'noCatalogMatch'
-  | 'unsupported';
+  | 'unsupported'
+  | 'unsupportedDetail';
 
 export type AdjustmentReason =
   | 'levelMerged'
+  | 'levelMissing'
+  | 'slabResized'
   | 'arcSegmented'
   | 'slopeLeveled'
   | 'wallResized'
   | 'openingFitted'
   | 'openingRepeated'
+  | 'styleSubstituted'
   | 'roomsMerged'
   | 'roomReshaped'
+  | 'surfaceAdded'
   | 'terracePaved'
   | 'stairRebuilt'
   | 'roofRebuilt'
   | 'tiltRemoved'
+  | 'mirroringRemoved'
+  | 'objectResized'
+  | 'groupSplit'
   | 'catalogSubstituted'
   | 'nameShortened'
   | 'finishesReplaced'

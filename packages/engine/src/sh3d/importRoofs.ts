@@ -3,6 +3,7 @@ import { normalizeDegrees, roundCoordinate, TOLERANCE } from '../math/scalar';
 import { roundPoint } from '../math/vector';
 import { createId } from '../project/ids';
 import { type Roof, roofSchema } from '../roofs/roofSchema';
+import { flatMapInSteps, type Task } from '../tasks/task';
 import type { HomePiece } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
@@ -43,12 +44,12 @@ function createRoofPlane(piece: PlacedItem<HomePiece>): Roof | undefined {
   } satisfies Roof).data;
 }
 
-export function importRoofs(pieces: PlacedItem<HomePiece>[], report: ImportReport): Roof[] {
-  return pieces.flatMap((piece) => {
+export function importRoofs(pieces: PlacedItem<HomePiece>[], report: ImportReport): Task<Roof[]> {
+  return flatMapInSteps(pieces, (piece) => {
     const item = { kind: 'roof', name: piece.name } as const;
     const roof = createRoofPlane(piece);
     if (roof) report.adjustedItems.push({ ...item, reason: 'roofRebuilt' });
     else report.skippedItems.push({ ...item, reason: 'noCatalogMatch' });
-    return roof ?? [];
+    return roof ? [roof] : [];
   });
 }

@@ -9,6 +9,7 @@ import { sumBy } from '../math/scalar';
 import { getRoomUsages } from '../review/roomUsage';
 import { ROOM_TEMPLATES } from '../room-templates/roomTemplates';
 import { type Room, ROOM_TYPES } from '../rooms/roomSchema';
+import { flatMapInSteps, type Task } from '../tasks/task';
 import type { HomeRoom } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
@@ -39,29 +40,34 @@ function nameRoom(room: Room, sources: HomeRoom[], report: ImportReport): Room {
     report.adjustedItems.push({ kind: 'room', name, reason: 'roomReshaped' });
   }
 
+  const isOutdoor = !largest.ceilingVisible && OUTDOOR_PATTERN.test(normalizeWords(largest.name));
+  if (sources.some((source) => !source.floorVisible || (!source.ceilingVisible && !isOutdoor)))
+    report.adjustedItems.push({ kind: 'room', name, reason: 'surfaceAdded' });
+
   const [usage] = getRoomUsages({ ...room, name });
   const templateType = ROOM_TYPES.find((type) => type === usage);
   return {
     ...room,
     ...(templateType && { templateType, floorMaterialId: ROOM_TEMPLATES[templateType].floorMaterialId }),
     name,
-    isOutdoor: !largest.ceilingVisible && OUTDOOR_PATTERN.test(normalizeWords(largest.name)),
+    isOutdoor,
   };
 }
 
 /** Gives the `rooms` that walls enclose the names of the `sources` inside them, which are independent of walls. */
-export function importRooms(
+export function* importRooms(
   rooms: Room[],
   sources: PlacedItem<HomeRoom>[],
   report: ImportReport,
-): { rooms: Room[]; unenclosedRooms: PlacedItem<HomeRoom>[] } {
+): Task<{ rooms: Room[]; unenclosedRooms: PlacedItem<HomeRoom>[] }> {
   const index = new RBush<Bounds & { room: Room }>().load(
     rooms.map((room) => ({ ...getBounds(room.polygon), room })),
   );
-  const sourcesByRoom = groupItems(
-    sources,
-    (source) => index.search(getBounds(source.points)).find(({ room }) => isInsideRoom(source, room))?.room,
-  );
+  const locatedSources = yield* flatMapInSteps(sources, (source) => {
+    const match = index.search(getBounds(source.points)).find(({ room }) => isInsideRoom(source, room));
+    return [{ ...source, enclosingRoom: match?.room }];
+  });
+  const sourcesByRoom = groupItems(locatedSources, (source) => source.enclosingRoom);
   const namedRooms = rooms.map((room) => {
     const roomSources = sourcesByRoom.get(room);
     return roomSources ? nameRoom(room, roomSources, report) : room;

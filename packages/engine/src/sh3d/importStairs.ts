@@ -6,6 +6,7 @@ import type { Project } from '../project/projectSchema';
 import { getStairCenter, MAX_COMFORTABLE_RISER } from '../stairs/stairGeometry';
 import { SPIRAL_COLUMN_RADIUS } from '../stairs/stairLayout';
 import { DEFAULT_STAIR_SIZE, type Stair, stairSchema, type StairShape } from '../stairs/stairSchema';
+import { flatMapInSteps, type Task } from '../tasks/task';
 import type { HomePiece } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
@@ -94,8 +95,8 @@ export function importStairs(
   project: Project,
   pieces: PlacedItem<HomePiece>[],
   report: ImportReport,
-): Stair[] {
-  return pieces.flatMap((piece) => {
+): Task<Stair[]> {
+  return flatMapInSteps(pieces, (piece) => {
     const item = { kind: 'stair', name: piece.name } as const;
     const bottom = piece.floor.elevation + Math.max(0, piece.elevation);
     const upperFloor = project.floors.find(

@@ -5,6 +5,7 @@ import { getAxisScale, getItemSize } from '../objects/objectGeometry';
 import { type PlacedObject, placedObjectSchema } from '../objects/placedObjectSchema';
 import { createId } from '../project/ids';
 import type { Project } from '../project/projectSchema';
+import { flatMapInSteps, type Task } from '../tasks/task';
 import type { HomeRoom } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
@@ -47,12 +48,12 @@ export function importTerraces(
   project: Project,
   unenclosedRooms: PlacedItem<HomeRoom>[],
   report: ImportReport,
-): PlacedObject[] {
-  return unenclosedRooms.flatMap((room) => {
+): Task<PlacedObject[]> {
+  return flatMapInSteps(unenclosedRooms, (room) => {
     const item = { kind: 'room', name: room.name } as const;
     const paving = createPaving(project, room);
     if (paving) report.adjustedItems.push({ ...item, reason: 'terracePaved' });
     else report.skippedItems.push({ ...item, reason: 'notEnclosed' });
-    return paving ?? [];
+    return paving ? [paving] : [];
   });
 }

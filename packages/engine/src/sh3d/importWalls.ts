@@ -9,6 +9,7 @@ import { createId } from '../project/ids';
 import { MAX_COORDINATE, MAX_WALL_COUNT } from '../project/limits';
 import type { Project } from '../project/projectSchema';
 import type { Roof } from '../roofs/roofSchema';
+import type { Task } from '../tasks/task';
 import { getWallLength, getWallPoint } from '../walls/wallAxis';
 import { createWall } from '../walls/wallCommands';
 import { MAX_WALL_THICKNESS, MIN_WALL_LENGTH, MIN_WALL_THICKNESS, type Wall } from '../walls/wallSchema';
@@ -94,14 +95,19 @@ function importWall(
   }));
 }
 
-export function importWalls(project: Project, source: WallSource, report: ImportReport): ImportedWall[] {
+export function* importWalls(
+  project: Project,
+  source: WallSource,
+  report: ImportReport,
+): Task<ImportedWall[]> {
   const openingsByFloor = groupItems(source.openings, (opening) => opening.floor);
   const walls: ImportedWall[] = [];
-  for (const wall of source.walls) {
+  for (const [index, wall] of source.walls.entries()) {
     walls.push(
       ...importWall(project, wall, { ...source, openings: openingsByFloor.get(wall.floor) ?? [] }, report),
     );
     assertCountLimit('wall', walls.length, MAX_WALL_COUNT);
+    yield (index + 1) / source.walls.length;
   }
   return walls;
 }

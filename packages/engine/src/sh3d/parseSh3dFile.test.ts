@@ -85,6 +85,13 @@ describe('parseSh3dFile', () => {
     expect(skippedItems[2999].name).toBe('X & Y');
   });
 
+  it('keeps multi-byte characters in a file of many steps', () => {
+    const name = '家'.repeat(50);
+    const { skippedItems } = importHomeElements(buildPiece({ name }).repeat(1000));
+
+    expect(skippedItems.filter((item) => item.name === name)).toHaveLength(1000);
+  });
+
   it('does not unpack other entries', () => {
     const archive = zipSync({ 'model.obj': new Uint8Array(1000), 'Home.xml': strToU8(CABIN_XML) });
 
@@ -106,6 +113,8 @@ describe('parseSh3dFile', () => {
     ],
     ['an oversized entry', 'entryTooLarge', declareEntrySize(zipHomeXml(CABIN_XML), MAX_HOME_XML_BYTES + 1)],
     ['truncated XML', 'invalidXml', zipHomeXml(CABIN_XML.replace('</home>', ''))],
+    ['an empty Home.xml', 'invalidXml', zipHomeXml('')],
+    ['long, truncated XML', 'invalidXml', zipHomeXml(`<home>${buildPiece().repeat(1000)}`)],
     ['another root element', 'invalidXml', zipHomeXml(buildHomeWall([0, 0], [1, 1]))],
     ['too many levels', 'countLimitExceeded', zipHomeXml(buildHomeXml(...levels))],
   ])('rejects %s with %s', (_, code, bytes) => {

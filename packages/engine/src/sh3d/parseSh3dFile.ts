@@ -1,27 +1,16 @@
-import { strFromU8 } from 'fflate';
-
-import { groupItems } from '../math/collections';
 import { createProject } from '../project/createProject';
 import { createId } from '../project/ids';
-import { MAX_FILE_BYTES, MAX_OBJECT_COUNT } from '../project/limits';
+import { MAX_FILE_BYTES } from '../project/limits';
 import type { PaletteName, Project, UnitSystem } from '../project/projectSchema';
-import { syncRooms } from '../rooms/syncRooms';
-import type { Home, HomePiece } from './homeSchema';
+import { runSubtask, runTask, type Task } from '../tasks/task';
+import type { Home } from './homeSchema';
 import { parseHomeXml } from './homeXml';
-import { importFloors } from './importFloors';
-import { importObjects } from './importObjects';
-import { importOpenings } from './importOpenings';
-import type { ImportItemKind, ImportReport } from './importReport';
-import { importRoofs, isRoofPiece } from './importRoofs';
-import { importRooms } from './importRooms';
-import { importStairs, isStairPiece } from './importStairs';
-import { importTerraces } from './importTerraces';
-import { importWalls, levelWalls } from './importWalls';
+import { importBuilding } from './importBuilding';
+import type { ImportReport } from './importReport';
 import { truncateName } from './itemNames';
-import { isOpeningPiece } from './openingStyles';
 import { readHome } from './readHome';
-import { assertCountLimit, Sh3dFileError } from './sh3dFileError';
-import { extractZipEntry } from './zipEntry';
+import { Sh3dFileError } from './sh3dFileError';
+import { readZipEntryText } from './zipEntry';
 
 interface Sh3dImportOptions {
   /** Names the project. Defaults to the name under which the home was saved. */
@@ -37,6 +26,12 @@ export interface Sh3dImport extends ImportReport {
 const HOME_ENTRY_NAME = 'Home.xml';
 export const MAX_HOME_XML_BYTES = 20_000_000;
 const FALLBACK_PROJECT_NAME = 'Sweet Home 3D';
+const PROGRESS_RANGES = {
+  zip: [0, 0.05],
+  xml: [0.05, 0.35],
+  items: [0.35, 0.6],
+  building: [0.6, 1],
+} as const;
 
 export function assertSh3dFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) {
@@ -52,12 +47,6 @@ function getProjectName(filePath: string): string {
   return truncateName(fileName.replace(/\.sh3[dx]$/i, '')) || FALLBACK_PROJECT_NAME;
 }
 
-function getPieceKind(piece: HomePiece): ImportItemKind {
-  if (isOpeningPiece(piece)) return 'opening';
-  if (isRoofPiece(piece)) return 'roof';
-  return isStairPiece(piece) ? 'stair' : 'furniture';
-}
-
 function importCompass(project: Project, { compass }: Home, report: ImportReport): Project {
   if (!compass) return project;
   const { northDirection, latitude, longitude, timeZone } = compass;
@@ -65,55 +54,33 @@ function importCompass(project: Project, { compass }: Home, report: ImportReport
   return { ...project, northAngle: northDirection, latitude, longitude };
 }
 
-function importBuilding(emptyProject: Project, home: Home, report: ImportReport): Project {
-  const { floors, placeItems } = importFloors(home, emptyProject.id, report);
-  const piecesByKind = groupItems(home.pieces, getPieceKind);
-  const [openingPieces, stairPieces, roofPieces, furniturePieces] = (
-    ['opening', 'stair', 'roof', 'furniture'] as const
-  ).map((kind) => placeItems(kind, piecesByKind.get(kind) ?? []));
-
-  const wallSource = {
-    walls: placeItems('wall', home.walls),
-    openings: openingPieces,
-    defaultHeight: home.wallHeight,
-  };
-  const importedWalls = importWalls({ ...emptyProject, floors }, wallSource, report);
-  const openings = importOpenings(openingPieces, importedWalls, report);
-  const roofs = importRoofs(roofPieces, report);
-  const project = syncRooms({
-    ...emptyProject,
-    floors,
-    walls: levelWalls(importedWalls, openings, roofs),
-    openings,
-  });
-  const { rooms, unenclosedRooms } = importRooms(project.rooms, placeItems('room', home.rooms), report);
-  const terraces = importTerraces(project, unenclosedRooms, report);
-  assertCountLimit('object', furniturePieces.length + terraces.length, MAX_OBJECT_COUNT);
-  return {
-    ...project,
-    rooms,
-    stairs: importStairs(project, stairPieces, report),
-    roofs,
-    objects: [...importObjects(furniturePieces, report), ...terraces],
-  };
-}
-
 /** Converts a Sweet Home 3D file to a project, and lists what it omits or changes. Throws Sh3dFileError. */
-export function parseSh3dFile(
+export function* parseSh3dFileInSteps(
   bytes: Uint8Array,
   { fileName, unit = 'metric', palette }: Sh3dImportOptions = {},
-): Sh3dImport {
+): Task<Sh3dImport> {
   assertSh3dFileSize(bytes.length);
-  const xmlBytes = extractZipEntry(bytes, HOME_ENTRY_NAME, MAX_HOME_XML_BYTES);
-  if (!xmlBytes) throw new Sh3dFileError('missingHomeXml', `The zip archive has no ${HOME_ENTRY_NAME} entry`);
+  const xml = yield* runSubtask(
+    readZipEntryText(bytes, HOME_ENTRY_NAME, MAX_HOME_XML_BYTES),
+    ...PROGRESS_RANGES.zip,
+  );
+  if (xml === null)
+    throw new Sh3dFileError('missingHomeXml', `The zip archive has no ${HOME_ENTRY_NAME} entry`);
 
   const report: ImportReport = { skippedItems: [], adjustedItems: [] };
-  const home = readHome(parseHomeXml(strFromU8(xmlBytes)), report);
+  const root = yield* runSubtask(parseHomeXml(xml), ...PROGRESS_RANGES.xml);
+  const home = yield* runSubtask(readHome(root, report), ...PROGRESS_RANGES.items);
   const emptyProject = createProject({
     id: createId(),
     name: getProjectName(fileName ?? home.name),
     unit,
     palette,
   });
-  return { project: importCompass(importBuilding(emptyProject, home, report), home, report), ...report };
+  const project = yield* runSubtask(importBuilding(emptyProject, home, report), ...PROGRESS_RANGES.building);
+  return { project: importCompass(project, home, report), ...report };
+}
+
+/** Runs `parseSh3dFileInSteps` in one call. */
+export function parseSh3dFile(bytes: Uint8Array, options?: Sh3dImportOptions): Sh3dImport {
+  return runTask(parseSh3dFileInSteps(bytes, options));
 }

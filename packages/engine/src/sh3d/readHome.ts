@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { flatMapInSteps, runSubtask, runTask, type Task } from '../tasks/task';
 import { findNearestCatalogItem } from './catalogMatching';
 import {
   compassSchema,
@@ -14,11 +15,16 @@ import {
 import { getChildElements, type XmlElement } from './homeXml';
 import type { ImportItemKind, ImportReport } from './importReport';
 import { isBasicShape } from './itemNames';
+import { reportUnsupportedContent } from './unsupportedContent';
 
 const DEFAULT_WALL_HEIGHT = 2.5;
 const PIECE_TAGS = new Set(['pieceOfFurniture', 'doorOrWindow', 'light', 'shelfUnit', 'furnitureGroup']);
-const UNSUPPORTED_TAGS = ['dimensionLine', 'label', 'polyline', 'backgroundImage'] as const;
-const COLOR_ATTRIBUTES = ['color', 'floorColor', 'ceilingColor', 'leftSideColor', 'rightSideColor'];
+const PROGRESS_RANGES = {
+  unsupportedContent: [0, 0.1],
+  walls: [0.1, 0.3],
+  rooms: [0.3, 0.4],
+  pieces: [0.4, 1],
+} as const;
 
 /** Returns the valid `fields` as the only item of an array, or reports them and returns no item. */
 function parseItem<Item>(
@@ -46,55 +52,44 @@ function isMadeOfBasicShapes(element: XmlElement): boolean {
 /** Returns the members of `group`, or the group itself if it models one object, such as a railing of boxes. */
 function readGroup(group: XmlElement, report: ImportReport): HomePiece[] {
   const piece = isMadeOfBasicShapes(group) && pieceSchema.safeParse({ ...group.attributes, sashes: [] }).data;
-  return piece && findNearestCatalogItem(piece) ? [piece] : readPieces(group, report);
+  if (piece && findNearestCatalogItem(piece)) return [piece];
+
+  const { name = '', level, visible } = group.attributes;
+  report.adjustedItems.push({ kind: 'furniture', name, reason: 'groupSplit' });
+  return getPieceElements(group).flatMap((member) =>
+    readPieces({ ...member, attributes: { level, visible, ...member.attributes } }, report),
+  );
 }
 
-function readPieces(parent: XmlElement, report: ImportReport): HomePiece[] {
-  const { level, visible } = parent.attributes;
-  return getPieceElements(parent).flatMap((element) => {
-    const attributes = { level, visible, ...element.attributes };
-    if (element.tag === 'furnitureGroup') return readGroup({ ...element, attributes }, report);
-    const sashes = getChildElements(element, 'sash').map((sash) => sash.attributes);
-    return element.tag === 'doorOrWindow'
-      ? parseItem('opening', pieceSchema, { ...attributes, sashes, doorOrWindow: 'true' }, report)
-      : parseItem('furniture', pieceSchema, { ...attributes, sashes }, report);
-  });
-}
-
-function reportUnsupportedElements(parent: XmlElement, report: ImportReport): void {
-  for (const element of parent.children) {
-    if (element.tag === 'level') reportUnsupportedElements(element, report);
-    const isStoredCamera = element.attributes.attribute === 'storedCamera';
-    const kind = isStoredCamera ? 'camera' : UNSUPPORTED_TAGS.find((tag) => tag === element.tag);
-    if (!kind) continue;
-    const name = element.attributes.name ?? getChildElements(element, 'text')[0]?.text ?? '';
-    report.skippedItems.push({ kind, name, reason: 'unsupported' });
-  }
-}
-
-function hasFinishes({ tag, attributes, children }: XmlElement): boolean {
-  return tag === 'texture' || COLOR_ATTRIBUTES.some((key) => attributes[key]) || children.some(hasFinishes);
+function readPieces(element: XmlElement, report: ImportReport): HomePiece[] {
+  const { tag, attributes } = element;
+  if (tag === 'furnitureGroup') return readGroup(element, report);
+  const sashes = getChildElements(element, 'sash').map((sash) => sash.attributes);
+  return tag === 'doorOrWindow'
+    ? parseItem('opening', pieceSchema, { ...attributes, sashes, doorOrWindow: 'true' }, report)
+    : parseItem('furniture', pieceSchema, { ...attributes, sashes }, report);
 }
 
 /** Returns the valid items of the `home` element, in meters and degrees with y up. */
-export function readHome(root: XmlElement, report: ImportReport): Home {
-  function readItems<Item>(tag: ImportItemKind, schema: z.ZodType<Item>): Item[] {
-    return getChildElements(root, tag).flatMap((element) => {
+export function* readHome(root: XmlElement, report: ImportReport): Task<Home> {
+  function readItems<Item>(tag: ImportItemKind, schema: z.ZodType<Item>): Task<Item[]> {
+    return flatMapInSteps(getChildElements(root, tag), (element) => {
       const points = getChildElements(element, 'point').map((point) => point.attributes);
       return parseItem(tag, schema, { ...element.attributes, points }, report);
     });
   }
 
-  reportUnsupportedElements(root, report);
-  if (hasFinishes(root))
-    report.adjustedItems.push({ kind: 'finishes', name: '', reason: 'finishesReplaced' });
+  yield* runSubtask(reportUnsupportedContent(root, report), ...PROGRESS_RANGES.unsupportedContent);
   return {
     name: root.attributes.name ?? '',
     wallHeight: defaultWallHeightSchema.safeParse(root.attributes.wallHeight).data ?? DEFAULT_WALL_HEIGHT,
-    compass: readItems('compass', compassSchema)[0],
-    levels: readItems('level', levelSchema),
-    walls: readItems('wall', homeWallSchema),
-    rooms: readItems('room', homeRoomSchema),
-    pieces: readPieces(root, report),
+    compass: runTask(readItems('compass', compassSchema))[0],
+    levels: runTask(readItems('level', levelSchema)),
+    walls: yield* runSubtask(readItems('wall', homeWallSchema), ...PROGRESS_RANGES.walls),
+    rooms: yield* runSubtask(readItems('room', homeRoomSchema), ...PROGRESS_RANGES.rooms),
+    pieces: yield* runSubtask(
+      flatMapInSteps(getPieceElements(root), (element) => readPieces(element, report)),
+      ...PROGRESS_RANGES.pieces,
+    ),
   };
 }

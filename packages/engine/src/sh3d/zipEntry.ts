@@ -1,5 +1,6 @@
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 
+import { runSubtask, type Task } from '../tasks/task';
 import { Sh3dFileError } from './sh3dFileError';
 
 // fflate's unzipSync neither verifies checksums nor stops at an entry's declared size, so the directory is read here.
@@ -29,8 +30,11 @@ const ARCHIVE_SIGNATURE = 'PK';
 const END_RECORD_SIGNATURE = 0x06054b50;
 const MAX_COMMENT_LENGTH = 0xffff;
 const STORED_METHOD = 0;
-/** Deflate expands data at most 1,032 times, so one chunk yields at most 17 MB. */
-const INFLATE_CHUNK_BYTES = 16_384;
+/** Deflate expands data at most 1,032 times, so one chunk yields at most 2.2 MB. */
+const INFLATE_CHUNK_BYTES = 2048;
+const DECODE_CHUNK_BYTES = 32_768;
+/** The fraction of the progress that inflating takes. Decoding takes the rest. */
+const INFLATE_PROGRESS = 0.5;
 
 function findEntry(archive: Uint8Array, entryName: string): ZipEntry | null {
   const view = new DataView(archive.buffer, archive.byteOffset, archive.byteLength);
@@ -70,7 +74,7 @@ function findEntry(archive: Uint8Array, entryName: string): ZipEntry | null {
 }
 
 /** Throws a RangeError as soon as the output exceeds `originalSize`. */
-function inflateEntry({ data, originalSize }: ZipEntry): Uint8Array {
+function* inflateEntry({ data, originalSize }: ZipEntry): Task<Uint8Array> {
   const output = new Uint8Array(originalSize);
   let outputLength = 0;
   const inflater = new Inflate((chunk) => {
@@ -78,21 +82,34 @@ function inflateEntry({ data, originalSize }: ZipEntry): Uint8Array {
     outputLength += chunk.length;
   });
   for (let start = 0; start < data.length; start += INFLATE_CHUNK_BYTES) {
+    yield start / data.length;
     const end = start + INFLATE_CHUNK_BYTES;
     inflater.push(data.subarray(start, end), end >= data.length);
   }
   return output;
 }
 
-function computeChecksum(bytes: Uint8Array): number {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => {};
-  stream.push(bytes, true);
-  return stream.crc;
+function* decodeText(bytes: Uint8Array): Task<{ text: string; checksum: number }> {
+  const decoder = new TextDecoder();
+  const checksumStream = new ZipPassThrough('');
+  checksumStream.ondata = () => {};
+  const parts: string[] = [];
+  for (let start = 0; start < bytes.length; start += DECODE_CHUNK_BYTES) {
+    yield start / bytes.length;
+    const chunk = bytes.subarray(start, start + DECODE_CHUNK_BYTES);
+    checksumStream.push(chunk);
+    parts.push(decoder.decode(chunk, { stream: true }));
+  }
+  checksumStream.push(new Uint8Array(), true);
+  return { text: parts.join(''), checksum: checksumStream.crc };
 }
 
-/** Returns the verified content of one entry, or null if `archive` has none named `entryName`. */
-export function extractZipEntry(archive: Uint8Array, entryName: string, maxBytes: number): Uint8Array | null {
+/** Returns the verified UTF-8 text of one entry, or null if `archive` has none named `entryName`. */
+export function* readZipEntryText(
+  archive: Uint8Array,
+  entryName: string,
+  maxBytes: number,
+): Task<string | null> {
   if (strFromU8(archive.subarray(0, ARCHIVE_SIGNATURE.length), true) !== ARCHIVE_SIGNATURE) {
     throw new Sh3dFileError('notAnArchive', 'The file is not a zip archive');
   }
@@ -105,9 +122,12 @@ export function extractZipEntry(archive: Uint8Array, entryName: string, maxBytes
         `${entryName} is too large: ${entry.originalSize} bytes exceed ${maxBytes}`,
       );
     }
-    const content = entry.isDeflated ? inflateEntry(entry) : entry.data.subarray(0, entry.originalSize);
-    if (computeChecksum(content) !== entry.checksum) throw new Error(`CRC-32 mismatch in ${entryName}`);
-    return content;
+    const bytes = entry.isDeflated
+      ? yield* runSubtask(inflateEntry(entry), 0, INFLATE_PROGRESS)
+      : entry.data.subarray(0, entry.originalSize);
+    const { text, checksum } = yield* runSubtask(decodeText(bytes), INFLATE_PROGRESS, 1);
+    if (checksum !== entry.checksum) throw new Error(`CRC-32 mismatch in ${entryName}`);
+    return text;
   } catch (error) {
     if (error instanceof Sh3dFileError) throw error;
     throw new Sh3dFileError('damagedArchive', `The zip archive is damaged (${error})`);

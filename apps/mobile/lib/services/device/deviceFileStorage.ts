@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-import { encodeChunk, type FileChunks, type FileStorage } from '../fileStorage';
+import { encodeChunk, type FileChunks, type FileStorage, TextDecodingError } from '../fileStorage';
 import { getAvailableBytes, guardDiskSpace } from './diskSpace';
 import { deleteIfExists, reserveTemporaryFile } from './temporaryFiles';
 
@@ -33,7 +34,11 @@ export const deviceFileStorage: FileStorage = {
       throw error;
     }
   },
-  readText: (uri) => new File(uri).text(),
+  readText: (uri) =>
+    new File(uri).text().catch((error: unknown) => {
+      // Only iOS rejects invalid bytes, with a translated message and no error code.
+      throw Platform.OS === 'ios' ? new TextDecodingError(uri, { cause: error }) : error;
+    }),
   readBytes: (uri) => new File(uri).bytes(),
   deleteFile: async (uri) => deleteIfExists(new File(uri)),
   getAvailableBytes,
