@@ -1,27 +1,30 @@
 import { readFileSync } from 'node:fs';
 
-import { parseProjectFile } from '@atrio/engine';
+import { parseProjectBundles, runTask } from '@atrio/engine';
 import { adaptNodeDatabase } from '@test/fakes/nodeSqlDatabase';
 import Database from 'better-sqlite3';
 
+import { loadProjectBundle } from '../projects/projectBundles';
 import { createSqliteProjectRepository } from './sqliteProjectRepository';
 
 // These fixtures stand for the files on users' devices. Never regenerate them.
-const PROJECT_TEXT = readFileSync('test/fixtures/version-1/project.json', 'utf8');
-const DATABASE_BYTES = readFileSync('test/fixtures/version-1/atrio.db');
+describe.each(['version-1', 'version-1-pictures'])('the project in test/fixtures/%s', (directoryName) => {
+  const projectText = readFileSync(`test/fixtures/${directoryName}/project.json`, 'utf8');
+  const { traceImages: expectedImages = [], ...expectedProject } = JSON.parse(projectText);
+  const expectedBundle = { project: expectedProject, images: expectedImages };
 
-describe('version 1 data with every kind of entity', () => {
-  const expectedProject = JSON.parse(PROJECT_TEXT);
-
-  it('opens from a project file', () => {
-    expect(parseProjectFile(PROJECT_TEXT)).toMatchObject([expectedProject]);
+  it('opens from its project file', () => {
+    expect(runTask(parseProjectBundles(projectText))).toMatchObject([expectedBundle]);
   });
 
-  it('opens from a database', async () => {
-    const repository = createSqliteProjectRepository(async () =>
-      adaptNodeDatabase(new Database(DATABASE_BYTES)),
-    );
+  it('opens from its database', async () => {
+    const database = new Database(readFileSync(`test/fixtures/${directoryName}/atrio.db`));
+    const repository = createSqliteProjectRepository(async () => adaptNodeDatabase(database));
 
-    expect(await repository.loadProject(expectedProject.id)).toMatchObject(expectedProject);
+    const [{ id }] = await repository.listProjects();
+
+    expect(await loadProjectBundle(repository, await repository.loadProject(id))).toMatchObject(
+      expectedBundle,
+    );
   });
 });
