@@ -1,4 +1,4 @@
-// Usage: npm run generate:assets [-- GENERATOR_NAME... [--only TEMPLATE_ID_OR_CATEGORY,...]]
+// Usage: npm run generate:assets [-- GENERATOR_NAME... [--only ID_OR_CATEGORY,...]]
 import { parseArgs } from 'node:util';
 
 import { generateHomeIllustration } from './branding/generateHomeIllustration';
@@ -11,13 +11,14 @@ const { positionals: requestedNames, values: options } = parseArgs({
   allowPositionals: true,
   options: { only: { type: 'string' } },
 });
+const filters = options.only?.split(',');
 
 /** In dependency order: a generator may read the files of those before it. */
 const generators = new Map<string, () => Promise<void>>([
   ['icons', generateIcons],
   ['textures', generateTextures],
-  ['models', generateModels],
-  ['templates', (): Promise<void> => generateTemplates(options.only?.split(','))],
+  ['models', (): Promise<void> => generateModels(filters)],
+  ['templates', (): Promise<void> => generateTemplates(filters)],
   ['illustration', generateHomeIllustration],
 ]);
 

@@ -9,10 +9,11 @@ import sharp, { type OverlayOptions } from 'sharp';
 import { Vector3 } from 'three';
 
 import { modelSections } from './families';
-import { buildItem, listItemSources, type BuiltItem } from './pipeline/buildItem';
+import { buildItem, type BuiltItem } from './pipeline/buildItem';
 import { createPlanSymbol } from './pipeline/createPlanSymbol';
 import { findFloatingParts } from './pipeline/floatingParts';
 import { getThumbnailPath } from './pipeline/itemPaths';
+import { filterItemSources, listItemSources } from './pipeline/itemSources';
 import { countTriangles } from './pipeline/partGeometry';
 import { writeItemFiles } from './pipeline/writeItemFiles';
 
@@ -86,13 +87,7 @@ async function writeContactSheets(): Promise<void> {
     options: { plan: { type: 'boolean', default: false } },
     allowPositionals: true,
   });
-  const builtItems = listItemSources(modelSections)
-    .filter(({ section, family, definition }) =>
-      [family.category, section.id, family.kind, definition.id].some((key) => filters.includes(key)),
-    )
-    .map(buildItem);
-  if (builtItems.length === 0)
-    throw new Error(`No category, section, kind or item matches the filters [${filters.join(', ')}]`);
+  const builtItems = filterItemSources(listItemSources(modelSections), filters).map(buildItem);
   builtItems.forEach(reportFloatingParts);
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -10,8 +10,8 @@ import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 
 import { ASSET_DIRECTORY } from '../assetDirectory';
 import { modelSections } from './families';
-import { listItemSources } from './pipeline/buildItem';
 import { getModelPath, getThumbnailPath } from './pipeline/itemPaths';
+import { listItemSources } from './pipeline/itemSources';
 
 const UNIT_BOX_CELL_COUNT = 32;
 // Each access to a global is slow in Jest's sandbox, and this function runs for every vertex.

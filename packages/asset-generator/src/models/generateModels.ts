@@ -1,13 +1,14 @@
-import { readdir, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { encodePlanSymbol, type CatalogSection } from '@atrio/catalog';
+import { catalogItems, encodePlanSymbol, type CatalogSection } from '@atrio/catalog';
 
 import { ASSET_DIRECTORY } from '../assetDirectory';
 import { modelSections } from './families';
-import { buildItem, listItemSources } from './pipeline/buildItem';
+import { buildItem } from './pipeline/buildItem';
 import { createPlanSymbol } from './pipeline/createPlanSymbol';
 import { getModelPath, getThumbnailPath } from './pipeline/itemPaths';
+import { filterItemSources, listItemSources } from './pipeline/itemSources';
 import { writeItemFiles } from './pipeline/writeItemFiles';
 
 const CATALOG_DATA_DIRECTORY = path.join(__dirname, '../../../catalog/src/generated');
@@ -36,30 +37,43 @@ async function writeAssetMap(exportName: string, filePaths: string[]): Promise<v
   }
 }
 
-/** Writes the models, thumbnails, asset maps, catalog data and plan symbols of all catalog items. */
-export async function generateModels(): Promise<void> {
-  const builtItems = listItemSources(modelSections).map(buildItem);
-  const items = builtItems.map(({ item }) => item);
+async function readPlanSymbols(): Promise<Map<string, unknown>> {
+  return new Map(JSON.parse(await readFile(path.join(CATALOG_DATA_DIRECTORY, 'planSymbols.json'), 'utf8')));
+}
+
+/** Writes the model, thumbnail, catalog record and plan symbol of each item, or of those that match `filters`. */
+export async function generateModels(filters?: string[]): Promise<void> {
+  const sources = listItemSources(modelSections);
+  const ids = sources.map(({ definition }) => definition.id);
+  const builtItems = (filters ? filterItemSources(sources, filters) : sources).map(buildItem);
   const sections = modelSections.map(({ id, name, families }): CatalogSection => ({
     id,
     category: families[0].category,
     name,
   }));
-  const planSymbols = builtItems.map((builtItem) => [
-    builtItem.item.id,
-    encodePlanSymbol(createPlanSymbol(builtItem)),
-  ]);
+  const itemsById = new Map(catalogItems.map((item) => [item.id, item]));
+  const planSymbolsById = await readPlanSymbols();
+  for (const builtItem of builtItems) {
+    itemsById.set(builtItem.item.id, builtItem.item);
+    planSymbolsById.set(builtItem.item.id, encodePlanSymbol(createPlanSymbol(builtItem)));
+  }
 
   await writeItemFiles(builtItems, ASSET_DIRECTORY);
   await writeAssetMap(
     'modelAssets',
-    items.map(({ id }) => getModelPath(ASSET_DIRECTORY, id)),
+    ids.map((id) => getModelPath(ASSET_DIRECTORY, id)),
   );
   await writeAssetMap(
     'thumbnailAssets',
-    items.map(({ id }) => getThumbnailPath(ASSET_DIRECTORY, id)),
+    ids.map((id) => getThumbnailPath(ASSET_DIRECTORY, id)),
   );
-  await writeCatalogData('items.json', items);
+  await writeCatalogData(
+    'items.json',
+    ids.map((id) => itemsById.get(id)),
+  );
   await writeCatalogData('sections.json', sections);
-  await writeCatalogData('planSymbols.json', planSymbols);
+  await writeCatalogData(
+    'planSymbols.json',
+    ids.map((id) => [id, planSymbolsById.get(id)]),
+  );
 }

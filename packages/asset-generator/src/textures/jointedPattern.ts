@@ -3,7 +3,7 @@ import { applySmoothStep, hashIntegers, hashSigned, sampleNoise } from './noise'
 import { adjustBrightness, mixColors, parseColor, type Pattern, type Rgb, type Texel } from './texel';
 
 /** A point on one cell. `u` runs along the cell's long axis, and `seed` differs between cells. */
-export interface SurfaceSample {
+interface SurfaceSample {
   u: number;
   v: number;
   color: Rgb;

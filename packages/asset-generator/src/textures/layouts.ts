@@ -51,7 +51,7 @@ function findInterval(position: number, count: number, jitter: number, seed: num
   };
 }
 
-export interface CourseOptions {
+interface CourseOptions {
   /** Cell size in meters. Without a `length`, a course has no cross joints. */
   length?: number;
   height: number;
@@ -178,7 +178,7 @@ export function createBasketLayout({
   };
 }
 
-export interface VoronoiOptions {
+interface VoronoiOptions {
   /** Mean cell size in meters. */
   length: number;
   height: number;

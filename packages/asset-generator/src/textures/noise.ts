@@ -24,7 +24,7 @@ export function applySmoothStep(start: number, end: number, value: number): numb
   return ratio * ratio * (3 - 2 * ratio);
 }
 
-export interface NoiseOptions {
+interface NoiseOptions {
   /** Lattice cells across the tile. It is rounded to an integer so that the noise tiles. */
   frequency: number;
   /** Lattice cells along v, if different from `frequency`. */

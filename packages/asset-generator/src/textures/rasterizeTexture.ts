@@ -2,7 +2,7 @@ import { wrapValue } from './noise';
 import type { TextureShader } from './texel';
 
 /** Square RGB images whose first row is the top of the tile. */
-export interface TexturePixels {
+interface TexturePixels {
   color: Uint8ClampedArray;
   /** Tangent-space normals with green pointing up, as three and glTF expect. */
   normal: Uint8ClampedArray;

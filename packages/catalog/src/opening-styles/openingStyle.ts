@@ -30,8 +30,8 @@ export interface DoorStyle extends OpeningStyleBase {
   leaf: { design: DoorLeafDesign; materialId: string } | null;
 }
 
-export type WindowOperation = 'fixed' | 'casement' | 'sliding' | 'sash' | 'awning';
-export type WindowGlazing = 'clear' | 'gridded' | 'stained';
+type WindowOperation = 'fixed' | 'casement' | 'sliding' | 'sash' | 'awning';
+type WindowGlazing = 'clear' | 'gridded' | 'stained';
 
 export interface WindowStyle extends OpeningStyleBase {
   kind: 'window';

@@ -12,6 +12,7 @@ export {
   createCircle,
   createEllipse,
   createRectangle,
+  createSymmetricOutline,
   getPolarPoint,
   liftOutline,
   smoothOutline,

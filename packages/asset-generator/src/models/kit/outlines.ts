@@ -2,6 +2,9 @@ import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
 import type { Vec2, Vec3 } from './model';
 import { spaceEvenly } from './transforms';
 
+/** A point within this distance of a mirror axis has no mirror image. */
+const AXIS_TOLERANCE = 1e-6;
+
 /** Returns the point at `radius` and `angle` degrees counter-clockwise from the first axis. */
 export function getPolarPoint(radius: number, angle: number): Vec2 {
   const radians = MathUtils.degToRad(angle);
@@ -62,6 +65,12 @@ export function createRectangle(options: {
       segments,
     });
   });
+}
+
+/** Completes `rightHalf` with its mirror image about the second axis. */
+export function createSymmetricOutline(rightHalf: readonly Vec2[]): Vec2[] {
+  const leftHalf = rightHalf.filter(([x]) => Math.abs(x) > AXIS_TOLERANCE).map(([x, y]): Vec2 => [-x, y]);
+  return [...rightHalf, ...leftHalf.reverse()];
 }
 
 /** Converts a plan outline to a horizontal loft section or tube path at `height`. */

@@ -1,29 +1,15 @@
 import { normalizeSearchText, type CatalogItem, type ItemOutline, type ItemPosition } from '@atrio/catalog';
 import { Vector3 } from 'three';
-import type { ModelSection } from '../families/modelSection';
-import { createModel, type ModelDefinition, type ModelFamily, type ModelPart } from '../kit';
+import { createModel, type ModelPart } from '../kit';
+import type { ItemSource } from './itemSources';
 import { getModelBounds } from './partGeometry';
 
 const MAX_MATERIAL_COUNT = 3;
-
-export interface ItemSource {
-  section: ModelSection;
-  family: ModelFamily;
-  definition: ModelDefinition;
-}
 
 /** A catalog record and its geometry, both in the item's frame. */
 export interface BuiltItem {
   item: CatalogItem;
   parts: ModelPart[];
-}
-
-export function listItemSources(sections: ModelSection[]): ItemSource[] {
-  return sections.flatMap((section) =>
-    section.families.flatMap((family) =>
-      family.variants.map((definition) => ({ section, family, definition })),
-    ),
-  );
 }
 
 function roundLength(meters: number): number {

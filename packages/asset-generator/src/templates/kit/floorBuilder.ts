@@ -36,7 +36,7 @@ import { getRoomWalls, type StyledEdge } from './roomWalls';
 import { extractOutline, extractPoints, type Area, type Positions } from './shapes';
 import { getWallProperties, type WallStyle } from './wallStyle';
 
-export interface RoomOptions extends Partial<RoomTraits>, Pick<FurnishingOptions, 'selection'> {
+interface RoomOptions extends Partial<RoomTraits>, Pick<FurnishingOptions, 'selection'> {
   kind: RoomKind;
   /** Furnishes the parts of an open-plan room separately, in this order. */
   zones?: (Area & { type: FurnishingType })[];
@@ -45,7 +45,7 @@ export interface RoomOptions extends Partial<RoomTraits>, Pick<FurnishingOptions
 /** The area follows the center lines of the walls. `facade` replaces the layout's facade or parapet for this room. */
 export type RoomPlan = RoomOptions & Area & { facade?: WallStyle };
 
-export interface FloorLayout {
+interface FloorLayout {
   facade: WallStyle;
   partition?: WallStyle;
   /** The free edges of outdoor rooms. Defaults to a low wall of the facade's material. */
@@ -56,7 +56,7 @@ export interface FloorLayout {
 }
 
 export type ObjectOptions = Omit<ObjectInput, 'floorId' | 'catalogId' | 'x' | 'y'>;
-export type OpeningOptions = Pick<OpeningChanges, 'width' | 'height' | 'sill' | 'hingeSide'> & {
+type OpeningOptions = Pick<OpeningChanges, 'width' | 'height' | 'sill' | 'hingeSide'> & {
   isSwingReversed?: boolean;
 };
 export type RoofOptions = Omit<RoofInput, 'floorId' | 'outline'>;

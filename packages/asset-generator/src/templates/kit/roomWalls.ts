@@ -11,7 +11,7 @@ import {
 
 import type { WallStyle } from './wallStyle';
 
-export interface OutlinedRoom {
+interface OutlinedRoom {
   outline: Point[];
   isOutdoor: boolean;
   /** The style of the edges that face the open air. */

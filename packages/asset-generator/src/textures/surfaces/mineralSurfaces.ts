@@ -2,7 +2,7 @@ import type { Surface } from '../jointedPattern';
 import { applySmoothStep, hashIntegers, hashSigned, sampleNoise, wrapValue } from '../noise';
 import { adjustBrightness, mixColors, parseColor } from '../texel';
 
-export interface MottledOptions {
+interface MottledOptions {
   /** Brightness amplitude and size in meters of the large blotches. */
   mottling: number;
   mottleSize?: number;

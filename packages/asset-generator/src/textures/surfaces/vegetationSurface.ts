@@ -2,7 +2,7 @@ import type { Surface } from '../jointedPattern';
 import { applySmoothStep, sampleNoise } from '../noise';
 import { adjustBrightness, mixColors, parseColor } from '../texel';
 
-export interface VegetationOptions {
+interface VegetationOptions {
   shadeColor: string;
   tipColor: string;
   patchColor: string;

@@ -2,7 +2,7 @@ import type { Surface } from '../jointedPattern';
 import { applySmoothStep, sampleNoise, wrapValue } from '../noise';
 import { adjustBrightness, mixColors, type Rgb } from '../texel';
 
-export interface WoodOptions {
+interface WoodOptions {
   /** Strength of the growth rings, in [0, 1]. */
   contrast: number;
   hasKnots?: boolean;

@@ -1,6 +1,4 @@
-import { createArc } from '../../kit';
-import type { Vec2 } from '../../kit';
-import { createSymmetricOutline } from './shapes';
+import { createArc, createSymmetricOutline, type Vec2 } from '../../kit';
 
 /** The right half of each arch with a half span of 1, from its springing point to its apex. */
 const UNIT_ARCHES = {

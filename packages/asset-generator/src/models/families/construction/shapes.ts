@@ -1,6 +1,14 @@
 import { getDistance, getVectorAngle, interpolatePoint, subtractVectors } from '@atrio/engine';
-import { createArc, getCellCenters, getPolarPoint, withTransform } from '../../kit';
-import type { Model, Transform, Vec2 } from '../../kit';
+import {
+  createArc,
+  createSymmetricOutline,
+  getCellCenters,
+  getPolarPoint,
+  withTransform,
+  type Model,
+  type Transform,
+  type Vec2,
+} from '../../kit';
 
 interface RingSectorOptions {
   innerRadius: number;
@@ -23,12 +31,6 @@ export function createStar(options: { radius: number; innerRadius: number; point
   return getCellCenters(options.pointCount * 2, 360).map((angle, index) =>
     getPolarPoint(index % 2 === 0 ? options.radius : options.innerRadius, angle),
   );
-}
-
-/** Completes `rightHalf` with its mirror image about the second axis. */
-export function createSymmetricOutline(rightHalf: readonly Vec2[]): Vec2[] {
-  const leftHalf = rightHalf.filter(([x]) => x > 1e-6).map(([x, y]): Vec2 => [-x, y]);
-  return [...rightHalf, ...leftHalf.reverse()];
 }
 
 /** Returns the front view of a gabled wall. */

@@ -1,7 +1,16 @@
-import { addBox, addCylinder, addFrontProfile, createFinish, mirrorX, withTransform } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import {
+  addBox,
+  addCylinder,
+  addFrontProfile,
+  createFinish,
+  createSymmetricOutline,
+  mirrorX,
+  withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec3,
+} from '../../../kit';
 import { createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { addOnionDome } from '../parts/domeShapes';
 import { addBlindArch, STONE_TRIM, WHITE_MARBLE } from '../parts/stonework';
 

@@ -1,9 +1,19 @@
 import { getBounds } from '@atrio/engine';
-import { addSideProfile, asPrimary, createArc, FINISHES, getCellCenters, offsetOutline } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import {
+  addSideProfile,
+  asPrimary,
+  createArc,
+  createSymmetricOutline,
+  FINISHES,
+  getCellCenters,
+  offsetOutline,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+} from '../../../kit';
 import { addRailing } from '../../construction/railings';
 import type { RailingOptions } from '../../construction/railings';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
 
 const SLAB_THICKNESS = 0.16;

@@ -16,7 +16,7 @@ import {
 import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 import { addPolygonalLathe } from '../../construction/roofing';
-import { addBasin, WATER_LEVEL } from '../../outdoor/pools/parts/basin';
+import { addSunkenBasin, WATER_LEVEL } from '../../outdoor/pools/parts/basin';
 import { addStrapRosette } from '../../outdoor/vegetation/parts/fronds';
 import { createEvergreen } from '../../outdoor/vegetation/parts/leaves';
 import { CASTLE_STONE } from '../parts/stonework';
@@ -97,7 +97,7 @@ function buildPortcullis(model: Model): void {
 function buildMoat(model: Model): void {
   const length = 20;
   const width = 5.5;
-  addBasin(model, {
+  addSunkenBasin(model, {
     outline: createRectangle({ size: [length, width] }),
     depth: 2,
     copingWidth: 0.5,

@@ -1,10 +1,18 @@
-import { addFrontProfile, createRectangle, FINISHES, mirrorX, mirrorY, withTransform } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import {
+  addFrontProfile,
+  createRectangle,
+  createSymmetricOutline,
+  FINISHES,
+  mirrorX,
+  mirrorY,
+  withTransform,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { createArchBand, createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addGrille } from '../../construction/carpentry';
 import { addMasonry } from '../../construction/masonry';
-import { createSymmetricOutline } from '../../construction/shapes';
 import {
   addConicalCap,
   addCrenellatedTower,

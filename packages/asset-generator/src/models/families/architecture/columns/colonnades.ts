@@ -5,15 +5,17 @@ import {
   createArc,
   createCircle,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   mirrorX,
   spaceEvenly,
   withTransform,
+  type Model,
+  type ModelFamily,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
 import { addGableRoof } from '../../construction/roofing';
-import { createGableOutline, createRingSector, createSymmetricOutline } from '../../construction/shapes';
+import { createGableOutline, createRingSector } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
 import { addColumn, addEntablatureBeam, createEntablatureSection } from '../parts/orders';
 import type { Column } from '../parts/orders';

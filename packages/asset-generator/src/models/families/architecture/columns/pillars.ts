@@ -7,17 +7,19 @@ import {
   asPrimary,
   createArc,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   mirrorXY,
   offsetOutline,
   repeatRadially,
   spaceEvenly,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addPolygonalLathe } from '../../construction/roofing';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { addCornice, createPolygonPlan, STONE_TRIM, TRAVERTINE } from '../parts/stonework';
 
 const HEIGHT = 2.7;

@@ -8,18 +8,20 @@ import {
   addWalkableSurface,
   createFinish,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   mirrorY,
   offsetOutline,
   smoothOutline,
   spaceEvenly,
+  type Model,
+  type ModelFamily,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFramedPanel } from '../../construction/panels';
 import { addRailing } from '../../construction/railings';
-import { closePath, createSymmetricOutline } from '../../construction/shapes';
+import { closePath } from '../../construction/shapes';
 import { addSteps } from '../../construction/steps';
 import { CASTLE_STONE, createPolygonPlan, repeatOnFaces, VERMILION } from '../parts/stonework';
 

@@ -5,15 +5,20 @@ import {
   addLathe,
   addSideProfile,
   createRectangle,
+  createSymmetricOutline,
   getCellCenters,
   offsetOutline,
   spaceEvenly,
   withTransform,
+  type Finish,
+  type Model,
+  type PartOptions,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Finish, Model, PartOptions, Vec2, Vec3 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFinial, addPointedRoof } from '../../construction/roofing';
-import { closePath, createSymmetricOutline, repeatAlongEdges } from '../../construction/shapes';
+import { closePath, repeatAlongEdges } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
 import { CASTLE_STONE, createPolygonPlan, GILDING, RECESS, repeatOnFaces, STONE_TRIM } from './stonework';
 

@@ -8,6 +8,7 @@ import {
   addSideProfile,
   addTube,
   createCircle,
+  createSymmetricOutline,
   getPolarPoint,
   liftOutline,
   mirrorX,
@@ -15,9 +16,13 @@ import {
   repeatRadially,
   spaceEvenly,
   withTransform,
+  type Finish,
+  type Model,
+  type Transform,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Finish, Model, Transform, Vec2, Vec3 } from '../../../kit';
-import { createStar, createSymmetricOutline } from '../../construction/shapes';
+import { createStar } from '../../construction/shapes';
 import { MARBLE, STONE_TRIM } from './stonework';
 
 export interface Column {

@@ -3,13 +3,17 @@ import {
   asPrimary,
   createArc,
   createCircle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   spaceEvenly,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { addCasement, addFramedPanel, WINDOW_GLASS } from '../../construction/panels';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { VERDIGRIS } from '../parts/stonework';
 
 const WALL_HEIGHT = 1.3;

@@ -5,14 +5,15 @@ import {
   asPrimary,
   createFinish,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   spaceEvenly,
+  type Model,
+  type ModelFamily,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
 import { addRailing } from '../../construction/railings';
 import { addGableRoof } from '../../construction/roofing';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
 import {
   addSingleTierStand,

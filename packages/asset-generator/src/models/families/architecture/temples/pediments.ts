@@ -7,14 +7,18 @@ import {
   addTube,
   createArc,
   createFinish,
+  createSymmetricOutline,
   getCellCenters,
   mirrorX,
   mirrorY,
   withTransform,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
 import { addFinial } from '../../construction/roofing';
-import { createGableOutline, createRingSector, createSymmetricOutline } from '../../construction/shapes';
+import { createGableOutline, createRingSector } from '../../construction/shapes';
 import { GILDING, MARBLE, STONE_TRIM } from '../parts/stonework';
 
 interface TempleRoof {

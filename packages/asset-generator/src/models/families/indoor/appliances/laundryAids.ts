@@ -4,6 +4,7 @@ import {
   addPrism,
   addTube,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   spaceEvenly,
@@ -13,12 +14,7 @@ import {
 } from '../../../kit';
 import { addHangingTowel } from '../bathroom/towelRails';
 import { ACCENT_FINISHES, getCyclicFinish, INDOOR_FINISHES } from '../parts/indoorFinishes';
-import {
-  createBentPath,
-  createScaledSections,
-  createSidePath,
-  createSymmetricOutline,
-} from '../parts/outlines';
+import { createBentPath, createScaledSections, createSidePath } from '../parts/outlines';
 import { addRail } from '../parts/panels';
 import { addCrossLegs } from '../parts/tables';
 

@@ -7,6 +7,7 @@ import {
   addRoundedBox,
   addSphere,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   offsetOutline,
   smoothOutline,
@@ -14,7 +15,7 @@ import {
   type Model,
   type ModelFamily,
 } from '../../../kit';
-import { createScaledSections, createSymmetricOutline } from '../parts/outlines';
+import { createScaledSections } from '../parts/outlines';
 import { addDecal, addKnobRow } from '../parts/panels';
 import { addBasin } from '../parts/plumbing';
 

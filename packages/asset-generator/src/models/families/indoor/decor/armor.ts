@@ -6,6 +6,7 @@ import {
   addSphere,
   addTube,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   smoothOutline,
@@ -17,7 +18,7 @@ import {
   type Vec2,
   type Vec3,
 } from '../../../kit';
-import { createSidePath, createSymmetricOutline } from '../parts/outlines';
+import { createSidePath } from '../parts/outlines';
 import { addFrame, addRail } from '../parts/panels';
 
 const SHIELD_OUTLINE = createSymmetricOutline([

@@ -1,5 +1,12 @@
-import { addSphere, asPrimary, FINISHES, mirrorX, type Model, type ModelFamily } from '../../../kit';
-import { createSymmetricOutline } from '../parts/outlines';
+import {
+  addSphere,
+  asPrimary,
+  createSymmetricOutline,
+  FINISHES,
+  mirrorX,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { addFrame, addRail } from '../parts/panels';
 import { addShield } from './armor';
 

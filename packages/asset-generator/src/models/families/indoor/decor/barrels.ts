@@ -4,6 +4,7 @@ import {
   addLathe,
   addTube,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   mirrorY,
   repeatRadially,
@@ -14,7 +15,7 @@ import {
   type Transform,
   type Vec2,
 } from '../../../kit';
-import { createBentPath, createSidePath, createSymmetricOutline } from '../parts/outlines';
+import { createBentPath, createSidePath } from '../parts/outlines';
 
 const LENGTH = 0.9;
 const BILGE_RADIUS = 0.34;

@@ -7,6 +7,7 @@ import {
   addTorus,
   asPrimary,
   createArc,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   repeatRadially,
@@ -17,7 +18,6 @@ import {
   type PartOptions,
 } from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
-import { createSymmetricOutline } from '../parts/outlines';
 import { addFrame, addFrontDisc, createArchedOutline } from '../parts/panels';
 
 /** Adds a dial with hour marks and hands that faces the front, centered on `position`. */

@@ -6,6 +6,7 @@ import {
   addSurface,
   asPrimary,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   getPolarPoint,
@@ -18,7 +19,6 @@ import {
 } from '../../../kit';
 import { addFlames, addLogFire } from '../parts/fire';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
-import { createSymmetricOutline } from '../parts/outlines';
 import { createArchedOutline, createUprightRectangle } from '../parts/panels';
 import { addTableTop } from '../parts/tables';
 

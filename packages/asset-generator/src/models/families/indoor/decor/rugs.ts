@@ -8,6 +8,7 @@ import {
   createEllipse,
   createFinish,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   liftOutline,
@@ -23,7 +24,7 @@ import {
   type Vec2,
 } from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
-import { createLobedOutline, createSymmetricOutline } from '../parts/outlines';
+import { createLobedOutline } from '../parts/outlines';
 
 const PILE_HEIGHT = 0.012;
 

@@ -7,6 +7,7 @@ import {
   addTube,
   asPrimary,
   createFinish,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   smoothOutline,
@@ -18,7 +19,7 @@ import {
   type Vec3,
 } from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
-import { createFrontPath, createSymmetricOutline } from '../parts/outlines';
+import { createFrontPath } from '../parts/outlines';
 import {
   addDecal,
   addFrontDisc,

@@ -3,13 +3,13 @@ import {
   addRoundedBox,
   addSphere,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   mirrorX,
   type Model,
   type ModelFamily,
 } from '../../../kit';
-import { createSymmetricOutline } from '../parts/outlines';
 import { addFrame, createArchedOutline } from '../parts/panels';
 import { addTufting } from '../parts/upholstery';
 

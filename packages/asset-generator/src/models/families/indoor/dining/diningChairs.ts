@@ -6,6 +6,7 @@ import {
   addTube,
   asPrimary,
   createArc,
+  createSymmetricOutline,
   FINISHES,
   getPolarPoint,
   liftOutline,
@@ -17,7 +18,6 @@ import {
 import { addBentwoodChair, addLadderBackChair, addUpholsteredChair, addWindsorChair } from '../parts/chairs';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addLegs } from '../parts/legs';
-import { createSymmetricOutline } from '../parts/outlines';
 import { addUprights, createArchedOutline } from '../parts/panels';
 
 function buildWishboneChair(model: Model): void {

@@ -2,6 +2,7 @@ import {
   addBox,
   addPrism,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   type Model,
@@ -16,7 +17,6 @@ import {
   WORKTOP_HEIGHT,
   WORKTOP_THICKNESS,
 } from '../parts/kitchenUnits';
-import { createSymmetricOutline } from '../parts/outlines';
 import { addArchedFaucet, addBasin } from '../parts/plumbing';
 import { addTableTop } from '../parts/tables';
 

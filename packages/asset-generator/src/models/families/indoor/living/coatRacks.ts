@@ -4,6 +4,7 @@ import {
   addRod,
   addTube,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   repeatRadially,
@@ -12,7 +13,7 @@ import {
   type ModelFamily,
   type PartOptions,
 } from '../../../kit';
-import { createSidePath, createSymmetricOutline } from '../parts/outlines';
+import { createSidePath } from '../parts/outlines';
 import { addTufting } from '../parts/upholstery';
 
 function addCoat(model: Model, options: PartOptions): void {

@@ -4,6 +4,7 @@ import {
   addSphere,
   addTube,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   withTransform,
@@ -11,7 +12,6 @@ import {
   type ModelFamily,
 } from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
-import { createSymmetricOutline } from '../parts/outlines';
 
 function buildLectern(model: Model): void {
   const columnHeight = 1.04;

@@ -5,6 +5,7 @@ import {
   addRoundedBox,
   addTube,
   asPrimary,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   spaceEvenly,
@@ -15,7 +16,7 @@ import {
 } from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addStarBase } from '../parts/legs';
-import { createBentPath, createSidePath, createSymmetricOutline } from '../parts/outlines';
+import { createBentPath, createSidePath } from '../parts/outlines';
 import { addFrame, addRail, createUprightRectangle } from '../parts/panels';
 import { addCurvedBack, addRoundPad } from '../parts/upholstery';
 

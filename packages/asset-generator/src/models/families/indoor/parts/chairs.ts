@@ -7,6 +7,7 @@ import {
   addTube,
   createArc,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   mirrorX,
@@ -22,7 +23,7 @@ import {
 } from '../../../kit';
 import { INDOOR_FINISHES } from './indoorFinishes';
 import { addLegs } from './legs';
-import { createBentPath, createFrontPath, createSidePath, createSymmetricOutline } from './outlines';
+import { createBentPath, createFrontPath, createSidePath } from './outlines';
 import { addRail } from './panels';
 import { addCurvedBack, addRoundPad } from './upholstery';
 

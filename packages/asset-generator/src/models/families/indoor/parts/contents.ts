@@ -4,6 +4,7 @@ import {
   addLathe,
   addRod,
   addSideProfile,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   pickRandom,
@@ -16,7 +17,6 @@ import {
   type Vec3,
 } from '../../../kit';
 import { ACCENT_FINISHES, INDOOR_FINISHES } from './indoorFinishes';
-import { createSymmetricOutline } from './outlines';
 import { addDecal, addFrontRing } from './panels';
 
 const BOTTLE_FINISHES = [FINISHES.green, INDOOR_FINISHES.plum, FINISHES.leather, INDOOR_FINISHES.olive];

@@ -1,12 +1,6 @@
 import { normalizeVector3, offsetPoint3, subtractVectors3 } from '@atrio/engine';
 import { getPolarPoint, type Vec2, type Vec3 } from '../../../kit';
 
-/** Closes `rightSide` with its reflection about the second axis. */
-export function createSymmetricOutline(rightSide: readonly Vec2[]): Vec2[] {
-  const leftSide = rightSide.filter(([x]) => x !== 0).map(([x, y]): Vec2 => [-x, y]);
-  return [...rightSide, ...leftSide.reverse()];
-}
-
 /** Returns a circle whose radius oscillates `lobeCount` times by `amplitude`. */
 export function createLobedOutline(options: {
   radius: number;

@@ -3,14 +3,16 @@ import {
   asPrimary,
   createCircle,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { addRailing } from '../../construction/railings';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { addSteps } from '../../construction/steps';
 import { addStrapRosette } from '../vegetation/parts/fronds';
 import { addDecking } from './parts/paving';

@@ -12,19 +12,21 @@ import {
   asPrimary,
   createArc,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   mirrorX,
   repeatRadially,
   withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { createArchBand, createArchCurve } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addCornerPosts, addGrille } from '../../construction/carpentry';
 import { addMasonry } from '../../construction/masonry';
 import { addPolygonalLathe } from '../../construction/roofing';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { addLogStack } from './parts/firewood';
 
 const COUNTER_HEIGHT = 0.88;

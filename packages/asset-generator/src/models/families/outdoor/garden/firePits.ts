@@ -1,7 +1,7 @@
 import { addCylinder, addLathe, addRod, asPrimary, FINISHES, repeatRadially } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
 import { addRock } from '../../construction/masonry';
-import { addFlames } from './parts/firewood';
+import { addFlameRing } from './parts/firewood';
 
 function addLogFire(model: Model, level: number): void {
   repeatRadially(model, 5, () =>
@@ -12,7 +12,7 @@ function addLogFire(model: Model, level: number): void {
       material: FINISHES.walnut,
     }),
   );
-  addFlames(model, [0, 0, level + 0.08]);
+  addFlameRing(model, [0, 0, level + 0.08]);
 }
 
 function buildFireBowl(model: Model): void {

@@ -7,6 +7,7 @@ import {
   asPrimary,
   createArc,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   getPolarPoint,
@@ -15,10 +16,15 @@ import {
   mirrorY,
   offsetOutline,
   spaceEvenly,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type PartOptions,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, PartOptions, Vec2, Vec3 } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
-import { createRingSector, createSymmetricOutline } from '../../construction/shapes';
+import { createRingSector } from '../../construction/shapes';
 import { addVine } from './parts/vines';
 
 const WIDTH = 3.8;

@@ -1,6 +1,6 @@
 import { addBox, addRod, createRectangle, FINISHES, getCellCenters, mirrorX } from '../../../kit';
 import type { Model, ModelFamily } from '../../../kit';
-import { addBasin, addPoolLadder, WATER_LEVEL } from './parts/basin';
+import { addSunkenBasin, addPoolLadder, WATER_LEVEL } from './parts/basin';
 
 const LENGTH = 25;
 const LANE_WIDTH = 2.1;
@@ -11,7 +11,11 @@ const END_ZONE_LENGTH = 5;
 function buildCompetitionPool(model: Model): void {
   const width = LANE_COUNT * LANE_WIDTH;
   const zoneX = LENGTH / 2 - END_ZONE_LENGTH;
-  addBasin(model, { outline: createRectangle({ size: [LENGTH, width] }), depth: DEPTH, copingWidth: 1.2 });
+  addSunkenBasin(model, {
+    outline: createRectangle({ size: [LENGTH, width] }),
+    depth: DEPTH,
+    copingWidth: 1.2,
+  });
   for (const y of getCellCenters(LANE_COUNT, width)) {
     addBox(model, { size: [LENGTH - 4, 0.25, 0.05], position: [0, y, -DEPTH], material: FINISHES.navy });
     addBox(model, { size: [0.4, 0.4, 0.6], position: [-LENGTH / 2 - 0.35, y, 0], material: FINISHES.white });

@@ -5,15 +5,17 @@ import {
   createCircle,
   createFinish,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   offsetOutline,
   smoothOutline,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
-import { addBasin, addPoolLadder } from './parts/basin';
+import { addSunkenBasin, addPoolLadder } from './parts/basin';
 
 const DEPTH = 1.4;
 /** From the top step down. */
@@ -41,7 +43,7 @@ const L_OUTLINE: Vec2[] = [
 
 /** Adds a pool with underwater steps that spread from the area `entry`. */
 function addSteppedPool(model: Model, outline: Vec2[], entry: Vec2[]): void {
-  addBasin(model, { outline, depth: DEPTH });
+  addSunkenBasin(model, { outline, depth: DEPTH });
   for (let step = 0; step < STEP_COLORS.length; step++) {
     for (const { polygon } of intersectShapes([outline], [offsetOutline(entry, step * STEP_SIZE)])) {
       addPlatform(model, {
@@ -90,14 +92,14 @@ function buildRomanPool(model: Model): void {
 
 function buildPlungePool(model: Model): void {
   const radius = 1.7;
-  addBasin(model, { outline: createCircle({ radius }), depth: DEPTH, coping: FINISHES.granite });
+  addSunkenBasin(model, { outline: createCircle({ radius }), depth: DEPTH, coping: FINISHES.granite });
   addPoolLadder(model, { position: [0, radius - 0.03, 0] });
 }
 
 function buildLapPool(model: Model): void {
   const length = 15;
   const width = 2.6;
-  addBasin(model, {
+  addSunkenBasin(model, {
     outline: createRectangle({ size: [length, width] }),
     depth: DEPTH,
     copingWidth: 0.6,

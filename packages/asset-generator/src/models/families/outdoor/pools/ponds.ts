@@ -2,8 +2,6 @@ import { rotatePoint } from '@atrio/engine';
 import {
   addCylinder,
   addLathe,
-  addLoft,
-  addPrism,
   asPrimary,
   createArc,
   createCircle,
@@ -11,16 +9,15 @@ import {
   createRectangle,
   FINISHES,
   getCellCenters,
-  liftOutline,
   offsetOutline,
-  repeatRadially,
   smoothOutline,
-  withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addRock } from '../../construction/masonry';
-import { createStar } from '../../construction/shapes';
-import { addBasin, WATER_LEVEL } from './parts/basin';
+import { addSunkenBasin } from './parts/basin';
+import { addWaterLily } from './parts/waterLily';
 
 const POND = { depth: 0.5, lining: createFinish('#47665A'), water: createFinish('#4C97A0', 'water') };
 const NATURAL_OUTLINE: Vec2[] = [
@@ -33,32 +30,9 @@ const NATURAL_OUTLINE: Vec2[] = [
   [1, -1.1],
 ];
 
-function addWaterLily(model: Model, [x, y]: Vec2): void {
-  withTransform(model, { position: [x, y, WATER_LEVEL] }, () => {
-    repeatRadially(model, 3, () => {
-      const pad: Vec2[] = [
-        [0, 0],
-        ...createArc({ radius: model.random(0.12, 0.18), startAngle: 20, endAngle: 340 }),
-      ];
-      addPrism(model, {
-        outline: pad,
-        height: 0.025,
-        position: [0.2, 0, 0],
-        material: createFinish('#5C9C46'),
-      });
-    });
-    addLoft(model, {
-      sections: [0.03, 0.11].map((radius, index) =>
-        liftOutline(createStar({ radius, innerRadius: radius / 2, pointCount: 7 }), index * 0.09),
-      ),
-      material: createFinish('#F4B6CE'),
-    });
-  });
-}
-
 function buildGardenPond(model: Model): void {
   const outline = smoothOutline(NATURAL_OUTLINE, 3, true);
-  addBasin(model, { ...POND, outline, copingWidth: 0.3, coping: FINISHES.granite });
+  addSunkenBasin(model, { ...POND, outline, copingWidth: 0.3, coping: FINISHES.granite });
   for (const [x, y] of offsetOutline(outline, 0.16)) {
     addRock(model, {
       size: [model.random(0.5, 0.7), 0.45, model.random(0.16, 0.34)],
@@ -73,7 +47,7 @@ function buildGardenPond(model: Model): void {
 function buildLilyPond(model: Model): void {
   const lobe = createArc({ radius: 0.9, center: [1.2, 0], startAngle: -90, endAngle: 90, segments: 6 });
   const quadrant: Vec2[] = [...lobe, [1.2, 1.2]];
-  addBasin(model, {
+  addSunkenBasin(model, {
     ...POND,
     outline: [0, 90, 180, 270].flatMap((angle) => quadrant.map((point) => rotatePoint(point, angle))),
     copingWidth: 0.25,
@@ -83,7 +57,7 @@ function buildLilyPond(model: Model): void {
 
 function buildReflectingPool(model: Model): void {
   const length = 20;
-  addBasin(model, {
+  addSunkenBasin(model, {
     outline: createRectangle({ size: [length, 4] }),
     depth: POND.depth,
     copingWidth: 0.7,

@@ -1,5 +1,12 @@
-import { createArc, createFinish, spaceEvenly } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import {
+  createArc,
+  createFinish,
+  createSymmetricOutline,
+  spaceEvenly,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+} from '../../../kit';
 import {
   addMarkedSurface,
   createMarkings,
@@ -7,7 +14,6 @@ import {
   LINE_PAINT,
   TURF,
 } from '../../construction/markedSurface';
-import { createSymmetricOutline } from '../../construction/shapes';
 import {
   addSoccerEquipment,
   createSoccerMarkings,

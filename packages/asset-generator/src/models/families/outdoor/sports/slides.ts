@@ -6,15 +6,19 @@ import {
   addTube,
   asPrimary,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   mirrorX,
   spaceEvenly,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { addCornerPosts, addLadder, addSlats } from '../../construction/carpentry';
 import { addRailing } from '../../construction/railings';
 import { addGableRoof } from '../../construction/roofing';
-import { createSymmetricOutline } from '../../construction/shapes';
 
 const CHUTE_SECTION: Vec2[] = createSymmetricOutline([
   [0.27, -0.03],

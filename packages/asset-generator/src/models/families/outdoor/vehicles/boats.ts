@@ -8,14 +8,19 @@ import {
   addSurface,
   addTube,
   createEllipse,
+  createSymmetricOutline,
   FINISHES,
   liftOutline,
   mirrorX,
   spaceEvenly,
   withTransform,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type Transform,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Transform, Vec2, Vec3 } from '../../../kit';
-import { createSymmetricOutline } from '../../construction/shapes';
 import { createPaint } from './parts/carBody';
 import { addSideWindows } from './parts/fittings';
 

@@ -3,13 +3,15 @@ import {
   addFrontProfile,
   addLathe,
   addRod,
+  createSymmetricOutline,
   FINISHES,
   getCellCenters,
   mirrorX,
+  type Finish,
+  type Model,
+  type Vec2,
 } from '../../../../kit';
-import type { Finish, Model, Vec2 } from '../../../../kit';
 import { addPolygonalLathe } from '../../../construction/roofing';
-import { createSymmetricOutline } from '../../../construction/shapes';
 
 interface InfillOptions {
   width: number;

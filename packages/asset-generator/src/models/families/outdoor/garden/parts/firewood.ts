@@ -32,7 +32,7 @@ export function addLogStack(model: Model, options: { size: Vec3; position: Vec3 
   });
 }
 
-export function addFlames(model: Model, position: Vec3): void {
+export function addFlameRing(model: Model, position: Vec3): void {
   const flameProfile: Vec2[] = [
     [0.03, 0],
     [0.08, 0.09],

@@ -93,7 +93,7 @@ export function addCoping(
 }
 
 /** Adds a basin that is sunk into the terrain. */
-export function addBasin(model: Model, options: BasinOptions): void {
+export function addSunkenBasin(model: Model, options: BasinOptions): void {
   const { outline, depth, copingWidth = 0.4, coping = FINISHES.limestone } = options;
   const pit = offsetOutline(outline, copingWidth * 0.75);
   addLining(model, { ...options, floor: -depth, waterLevel: WATER_LEVEL, top: 0 });

@@ -6,13 +6,16 @@ import {
   createArc,
   createFinish,
   createRectangle,
+  createSymmetricOutline,
   FINISHES,
   liftOutline,
   mirrorX,
   offsetOutline,
+  type Finish,
+  type Model,
+  type Vec2,
+  type Vec3,
 } from '../../../../kit';
-import type { Finish, Model, Vec2, Vec3 } from '../../../../kit';
-import { createSymmetricOutline } from '../../../construction/shapes';
 import { addWheel } from './wheels';
 
 const WHEEL_WIDTH = 0.23;
