@@ -88,8 +88,11 @@ function mixColors(start: string, end: string, ratio: number): string {
   return `#${channels.join('').toUpperCase()}`;
 }
 
-/** Returns the fill color of `polygon`, or `null` if it has no fill. */
-export function getFillColor({ fill, layer }: PolygonPrimitive, palette: Palette): string | null {
+/** Returns the color of `fill` on `layer`, or `null` if there is no fill. */
+export function getFillColor(
+  { fill, layer }: Pick<PolygonPrimitive, 'fill' | 'layer'>,
+  palette: Palette,
+): string | null {
   if (!fill) return null;
   if (fill === 'layer') return palette.layerColors[layer];
   if (fill === 'background' || palette.tintRatio === 0) return palette.mask;

@@ -1,47 +1,90 @@
-import { getFloorGeometry, type Project } from '@atrio/engine';
+import {
+  type Bounds,
+  getFloorGeometry,
+  groupItems,
+  isPointInAnyRegion,
+  type Project,
+  runTask,
+  type Task,
+} from '@atrio/engine';
 
-import type { Primitive } from '../primitives/primitive';
+import type { Primitive, TextPrimitive } from '../primitives/primitive';
+import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import { LabelLayout } from './labelLayout';
 import type { PlanOptions } from './planOptions';
 import { drawRoomLabel } from './roomLabels';
 import { drawElevators } from './symbols/elevatorSymbols';
-import { drawFloorCoverings, drawRaisedObjects } from './symbols/objectSymbols';
-import { drawOpenings } from './symbols/openingSymbols';
+import { drawFloorCoverings, drawRaisedObjects, getFurnitureBounds } from './symbols/objectSymbols';
+import { drawOpenings, getDoorBounds } from './symbols/openingSymbols';
 import { drawRamps } from './symbols/rampSymbols';
 import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
 import { drawStairs } from './symbols/stairSymbols';
 import { drawTerrain } from './symbols/terrainSymbols';
-import { drawOuterWallDimensions, drawPartitionDimensions } from './wallDimensions';
+import { drawEnclosedDimensions, drawOuterDimensions, getFacadeDimensions } from './wallDimensions';
 import { drawFlooring, drawWalls } from './wallPrimitives';
 
+const PROGRESS = { objects: 0.15, walls: 0.3, symbols: 0.4, roomLabels: 0.9 };
+
+function getElementBounds(symbols: Primitive[]): Bounds[] {
+  const groups = [...groupItems(symbols, (symbol) => symbol.elementId).values()];
+  return groups.flatMap((group) => getPrimitiveBounds(group) ?? []);
+}
+
 /** Returns the plan of a floor in painting order. A label that would collide with an earlier one is omitted. */
-export function createFloorPlan(project: Project, floorId: string, options: PlanOptions): Primitive[] {
-  const contents = [
-    drawRamps(project, floorId, options),
-    drawRaisedObjects(project, floorId, options),
-    drawStairs(project, floorId, options),
-    drawElevators(project, floorId),
-  ];
-  const openings = drawOpenings(project, floorId);
+export function* generateFloorPlan(
+  project: Project,
+  floorId: string,
+  options: PlanOptions,
+): Task<Primitive[]> {
+  const objects = drawRaisedObjects(project, floorId, options);
+  yield PROGRESS.objects;
+  const walls = drawWalls(project, floorId);
+  yield PROGRESS.walls;
+  const ramps = drawRamps(project, floorId, options);
+  const stairsAndElevators = drawStairs(project, floorId, options).concat(drawElevators(project, floorId));
   const roofPlan = options.showsRoofPlan ? drawRoofPlan(project, floorId, options) : [];
+  const isUnderRoof = roofPlan.length > 0;
   const symbols = drawTerrain(project, floorId, options).concat(
     drawFlooring(project, floorId),
     drawFloorCoverings(project, floorId, options),
-    ...contents,
-    drawWalls(project, floorId),
-    openings,
-    roofPlan.length > 0 ? roofPlan : drawRoofs(project, floorId),
+    ramps,
+    objects,
+    stairsAndElevators,
+    isUnderRoof ? [] : drawRoofs(project, floorId),
+    walls,
+    drawOpenings(project, floorId),
+    roofPlan,
   );
-
-  const layout = new LabelLayout([...contents, openings]);
+  const layout = new LabelLayout(
+    getFurnitureBounds(project, floorId).concat(
+      getDoorBounds(project, floorId),
+      getElementBounds(ramps.concat(stairsAndElevators)),
+    ),
+  );
   options.reservedBounds?.forEach((bounds) => layout.reserveBounds(bounds));
-  const hasWallDimensions = options.dimensionMode === 'walls' && roofPlan.length === 0;
-  const labeledRooms = roofPlan.length > 0 ? [] : getFloorGeometry(project, floorId).rooms;
-  return [
-    ...symbols.filter((symbol) => symbol.type !== 'text'),
-    ...(hasWallDimensions ? drawOuterWallDimensions(project, floorId, layout, options) : []),
-    ...labeledRooms.flatMap((room) => drawRoomLabel(room, layout, options)),
-    ...symbols.filter((symbol) => symbol.type === 'text' && layout.reserveText(symbol)),
-    ...(hasWallDimensions ? drawPartitionDimensions(project, floorId, layout, options) : []),
-  ];
+  yield PROGRESS.symbols;
+
+  const { rooms, footprint } = getFloorGeometry(project, floorId);
+  const hasDimensions = options.dimensionMode === 'walls' && !isUnderRoof;
+  const facadeDimensions = hasDimensions ? getFacadeDimensions(project, floorId, options) : [];
+  const labels: Primitive[] = drawOuterDimensions(facadeDimensions, layout);
+  for (const [index, room] of (isUnderRoof ? [] : rooms).entries()) {
+    labels.push(...drawRoomLabel(room, layout, options));
+    yield PROGRESS.symbols + ((PROGRESS.roomLabels - PROGRESS.symbols) * (index + 1)) / rooms.length;
+  }
+  const isUnderBuilding = ({ layer, position }: TextPrimitive): boolean =>
+    layer === 'terrain' && isPointInAnyRegion(position, footprint);
+  return symbols
+    .filter((symbol): boolean => symbol.type !== 'text')
+    .concat(
+      labels,
+      symbols.filter(
+        (symbol) => symbol.type === 'text' && !isUnderBuilding(symbol) && layout.reserveText(symbol),
+      ),
+      hasDimensions ? drawEnclosedDimensions(project, floorId, facadeDimensions, layout, options) : [],
+    );
+}
+
+export function createFloorPlan(project: Project, floorId: string, options: PlanOptions): Primitive[] {
+  return runTask(generateFloorPlan(project, floorId, options));
 }

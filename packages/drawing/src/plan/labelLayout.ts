@@ -1,32 +1,35 @@
-import { type Bounds, expandBounds, groupItems, internArray, memoizeByReference } from '@atrio/engine';
+import { type Bounds, expandBounds } from '@atrio/engine';
 import RBush from 'rbush';
 
 import { getTextBounds } from '../primitives/measureText';
-import type { Primitive, TextPrimitive } from '../primitives/primitive';
-import { getPrimitiveBounds } from '../primitives/primitiveBounds';
+import type { TextPrimitive } from '../primitives/primitive';
 
 /** Clearance around a label, as a multiple of its font size. */
 const LABEL_MARGIN = 0.15;
+/** The index is built for each plan and searched once for each room, so a shallow tree is fastest. */
+const SYMBOL_NODE_SIZE = 64;
 
-const getSymbolBounds = memoizeByReference(getPrimitiveBounds);
-
-function getElementBounds(symbols: Primitive[]): Bounds[] {
-  const groups = [...groupItems(symbols, (symbol) => symbol.elementId).values()];
-  return groups.flatMap((group) => getSymbolBounds(internArray(group)) ?? []);
+/** Returns the area that `text` occupies with its clearance. */
+export function getLabelBounds(text: TextPrimitive): Bounds {
+  return expandBounds(getTextBounds(text), LABEL_MARGIN * text.size);
 }
 
 /** Tracks the space that labels occupy, so that no two of them collide. */
 export class LabelLayout {
   private readonly labelIndex = new RBush<Bounds>();
-  private readonly symbolIndex = new RBush<Bounds>();
+  private readonly symbolIndex = new RBush<Bounds>(SYMBOL_NODE_SIZE);
 
-  /** `symbolGroups` contains the symbols that labels avoid where they can. */
-  constructor(symbolGroups: Primitive[][] = []) {
-    this.symbolIndex.load(symbolGroups.flatMap((symbols) => getElementBounds(symbols)));
+  /** Labels avoid `symbolBounds` where they can. */
+  constructor(symbolBounds: Bounds[] = []) {
+    this.symbolIndex.load(symbolBounds);
   }
 
   overlapsLabel(bounds: Bounds): boolean {
     return this.labelIndex.collides(bounds);
+  }
+
+  searchLabels(bounds: Bounds): Bounds[] {
+    return this.labelIndex.search(bounds);
   }
 
   searchSymbols(bounds: Bounds): Bounds[] {
@@ -39,9 +42,8 @@ export class LabelLayout {
 
   /** Reserves the space of `text` and returns true, unless another label occupies it. */
   reserveText(text: TextPrimitive): boolean {
-    const bounds = getTextBounds(text);
-    if (this.overlapsLabel(bounds)) return false;
-    this.reserveBounds(expandBounds(bounds, LABEL_MARGIN * text.size));
+    if (this.overlapsLabel(getTextBounds(text))) return false;
+    this.reserveBounds(getLabelBounds(text));
     return true;
   }
 }

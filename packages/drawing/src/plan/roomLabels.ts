@@ -2,148 +2,75 @@ import {
   type Bounds,
   formatArea,
   getBounds,
-  getBoundsCenter,
-  getBoundsCorners,
-  getRegionRings,
-  getVectorLength,
-  isPointInBounds,
-  isPointInRegion,
-  type Point,
-  type Room,
+  internArray,
+  memoizeByReference,
   type RoomGeometry,
 } from '@atrio/engine';
 
-import { measureText } from '../primitives/measureText';
 import type { TextPrimitive } from '../primitives/primitive';
+import { getBlockBounds, type PlacedBlock, placeNearTarget, placeOverSymbols } from './blockPlacement';
+import { getRoomSpaces, subtractObstacles } from './freeSpace';
+import { createCompactBlocks, createFullBlock, drawBlock, type LabelBlock, rotateBlock } from './labelBlocks';
 import type { LabelLayout } from './labelLayout';
 import type { PlanOptions } from './planOptions';
 
-type LabelLine = Pick<TextPrimitive, 'text' | 'emphasis'>;
+/** The search for free space is quadratic in the symbols, so a room with more only gets sampled positions. */
+const MAX_SUBTRACTED_SYMBOL_COUNT = 100;
+/** A label that would hide a larger fraction of a furnished room loses its area. */
+const MAX_HIDDEN_AREA_RATIO = 0.4;
 
-interface LabelBlock {
-  lines: LabelLine[];
-  size: number;
-  width: number;
-  height: number;
-}
-
-const LINE_HEIGHT = 1.25;
-/** The smallest legible label, relative to `textSize`. */
-const COMPACT_SIZE_RATIO = 0.8;
-const CANDIDATE_RATIOS = [0, 0.3, -0.3, 0.6, -0.6, 0.9, -0.9];
-/** Offsets from a room's center as fractions of the space around the label, nearest first. */
-const CANDIDATE_OFFSETS = CANDIDATE_RATIOS.flatMap((x) => CANDIDATE_RATIOS.map((y): Point => [x, y])).sort(
-  (a, b) => getVectorLength(a) - getVectorLength(b),
+const getFreeSpaces = memoizeByReference((geometry: RoomGeometry, symbols: Bounds[]): Bounds[] =>
+  symbols.length > MAX_SUBTRACTED_SYMBOL_COUNT ? [] : subtractObstacles(getRoomSpaces(geometry), symbols),
 );
 
-/** Splits `text` at the space nearest to its middle. */
-function wrapText(text: string): string[] {
-  const spaceIndices = [...text.matchAll(/ /g)].map((match) => match.index);
-  const middle = text.length / 2;
-  const [splitIndex] = spaceIndices.sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
-  return splitIndex === undefined ? [text] : [text.slice(0, splitIndex), text.slice(splitIndex + 1)];
-}
+/** Returns the most complete form of a room's label that fits. Each form prefers the free floor. */
+function placeRoomLabel(
+  geometry: RoomGeometry,
+  layout: LabelLayout,
+  options: PlanOptions,
+): PlacedBlock | null {
+  const { room, area, labelPosition } = geometry;
+  const { textSize } = options;
+  const name = options.getRoomName(room).replace(/\s+/g, ' ');
+  const areaText = formatArea(area, options.displayFormat);
+  const roomBounds = getBounds(room.polygon);
+  const labels = layout.searchLabels(roomBounds);
+  // The order of search results depends on the whole floor, so they are sorted to be a stable cache key.
+  const symbols = internArray(
+    layout.searchSymbols(roomBounds).sort((a, b) => a.minX - b.minX || a.minY - b.minY),
+  );
+  const freeSpaces = subtractObstacles(getFreeSpaces(geometry, symbols), labels);
+  const roomSpaces = subtractObstacles(getRoomSpaces(geometry), labels);
 
-/** Yields the forms of a label, from the most complete to the smallest. */
-function* generateBlocks(name: string, areaText: string, textSize: number): Generator<LabelBlock> {
-  const nameLine: LabelLine = { text: name, emphasis: 'strong' };
-  const areaLine: LabelLine = { text: areaText, emphasis: 'muted' };
-  const compactSize = textSize * COMPACT_SIZE_RATIO;
-  yield createBlock([nameLine, areaLine], textSize);
-  yield createBlock([nameLine, areaLine], compactSize);
-  const wrappedLines = wrapText(name).map((text) => ({ ...nameLine, text }));
-  yield createBlock([...wrappedLines, areaLine], compactSize);
-  yield createBlock([nameLine], compactSize);
-  yield createBlock([areaLine], compactSize);
-}
+  function placeBlocks(blocks: LabelBlock[], maxHiddenArea: number = Infinity): PlacedBlock | null {
+    const smallBlocks = blocks.filter(({ width, height }) => width * height <= maxHiddenArea);
+    return (
+      placeNearTarget(blocks, freeSpaces, labelPosition) ?? placeOverSymbols(smallBlocks, roomSpaces, symbols)
+    );
+  }
 
-function createBlock(lines: LabelLine[], size: number): LabelBlock {
-  const width = Math.max(...lines.map((line) => measureText(line.text, size)));
-  return { lines, size, width, height: lines.length * size * LINE_HEIGHT };
-}
+  function placeName(): PlacedBlock | null {
+    const blocks = name ? createCompactBlocks(name, '', textSize) : [];
+    return placeBlocks(blocks) ?? placeBlocks(blocks.map(rotateBlock));
+  }
 
-function getBlockBounds({ width, height }: LabelBlock, center: Point): Bounds {
-  return {
-    minX: center[0] - width / 2,
-    minY: center[1] - height / 2,
-    maxX: center[0] + width / 2,
-    maxY: center[1] + height / 2,
-  };
-}
-
-export function areBoundsInRoom(bounds: Bounds, room: Room): boolean {
   return (
-    getBoundsCorners(bounds).every((corner) => isPointInRegion(corner, room)) &&
-    !getRegionRings(room).some((ring) => ring.some((vertex) => isPointInBounds(vertex, bounds)))
+    placeNearTarget([createFullBlock(name, areaText, textSize)], freeSpaces, labelPosition) ??
+    placeBlocks(createCompactBlocks(name, areaText, textSize), MAX_HIDDEN_AREA_RATIO * area) ??
+    placeName() ??
+    placeNearTarget(createCompactBlocks('', areaText, textSize), freeSpaces, labelPosition)
   );
 }
 
-/** Returns the total area of `symbols` inside `bounds`. It stops adding at `maxArea`. */
-function getCoveredArea({ minX, minY, maxX, maxY }: Bounds, symbols: Bounds[], maxArea: number): number {
-  let area = 0;
-  for (const symbol of symbols) {
-    if (symbol.minX >= maxX || symbol.maxX <= minX || symbol.minY >= maxY || symbol.maxY <= minY) continue;
-    const width = Math.min(maxX, symbol.maxX) - Math.max(minX, symbol.minX);
-    area += width * (Math.min(maxY, symbol.maxY) - Math.max(minY, symbol.minY));
-    if (area >= maxArea) break;
-  }
-  return area;
-}
-
-/** Returns the position inside the room that is free of labels and covers the least area of symbols. */
-function findBlockPosition(
-  block: LabelBlock,
-  geometry: RoomGeometry,
-  roomBounds: Bounds,
-  layout: LabelLayout,
-): Point | null {
-  const [centerX, centerY] = getBoundsCenter(roomBounds);
-  const rangeX = (roomBounds.maxX - roomBounds.minX - block.width) / 2;
-  const rangeY = (roomBounds.maxY - roomBounds.minY - block.height) / 2;
-  if (rangeX < 0 || rangeY < 0) return null;
-  const symbolBounds = layout.searchSymbols(roomBounds);
-
-  let bestPosition: Point | null = null;
-  let minCoveredArea = Infinity;
-  for (const offset of [null, ...CANDIDATE_OFFSETS]) {
-    const position: Point = offset
-      ? [centerX + offset[0] * rangeX, centerY + offset[1] * rangeY]
-      : geometry.labelPosition;
-    const bounds = getBlockBounds(block, position);
-    const coveredArea = getCoveredArea(bounds, symbolBounds, minCoveredArea);
-    if (coveredArea >= minCoveredArea) continue;
-    if (!areBoundsInRoom(bounds, geometry.room) || layout.overlapsLabel(bounds)) continue;
-    if (coveredArea === 0) return position;
-    bestPosition = position;
-    minCoveredArea = coveredArea;
-  }
-  return bestPosition;
-}
-
-/** Returns the name and area of a room in the largest form that fits, or nothing if none does. */
+/** Returns the name and area of a room on a backing in the tint of its floor, or nothing if no form fits. */
 export function drawRoomLabel(
   geometry: RoomGeometry,
   layout: LabelLayout,
   options: PlanOptions,
 ): TextPrimitive[] {
-  const { room, area } = geometry;
-  const roomBounds = getBounds(room.polygon);
-  const name = options.getRoomName(room).replace(/\s+/g, ' ');
-  for (const block of generateBlocks(name, formatArea(area, options.displayFormat), options.textSize)) {
-    const center = findBlockPosition(block, geometry, roomBounds, layout);
-    if (!center) continue;
-    layout.reserveBounds(getBlockBounds(block, center));
-    return block.lines.map(({ text, emphasis }, index) => ({
-      type: 'text',
-      layer: 'rooms',
-      elementId: room.id,
-      text,
-      emphasis,
-      position: [center[0], center[1] + block.height / 2 - (index + 0.5) * block.size * LINE_HEIGHT],
-      size: block.size,
-      rotation: 0,
-      alignment: 'center',
-    }));
-  }
-  return [];
+  const placement = placeRoomLabel(geometry, layout, options);
+  if (!placement) return [];
+  layout.reserveBounds(getBlockBounds(placement));
+  const { id: elementId, floorMaterialId: materialId } = geometry.room;
+  return drawBlock(placement.block, placement.center, { layer: 'rooms', elementId, backing: { materialId } });
 }

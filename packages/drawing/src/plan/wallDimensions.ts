@@ -1,38 +1,53 @@
 import {
-  findEntity,
   findExposedIntervals,
   findRoomAt,
   getBounds,
   getBoundsCenter,
   getDotProduct,
   getFloorGeometry,
-  getSpanAt,
+  getSegmentDistance,
   getUnitVector,
   getWallEnd,
   getWallPoint,
   getWallSegment,
   getWallStart,
+  groupItems,
+  intersectSegments,
   type Interval,
+  offsetPoint,
   type Point,
   type Project,
+  type Room,
+  searchWalls,
   TOLERANCE,
   toWallCoordinates,
   type WallGeometry,
 } from '@atrio/engine';
 
 import { getDimensionText, getReadableAngle } from '../primitives/expandDimension';
-import { getTextBounds } from '../primitives/measureText';
-import type { DimensionPrimitive } from '../primitives/primitive';
+import { getTextBounds, measureText } from '../primitives/measureText';
+import type { DimensionPrimitive, TextPrimitive } from '../primitives/primitive';
 import { fitDimension } from './fitDimension';
 import type { LabelLayout } from './labelLayout';
 import type { SymbolOptions } from './planOptions';
-import { areBoundsInRoom } from './roomLabels';
+
+/** The dimension of a facade or a freestanding wall. */
+interface FacadeDimension {
+  dimension: DimensionPrimitive;
+  text: TextPrimitive;
+  /** The room that `text` lies in. */
+  room: Room | undefined;
+}
 
 // Gaps between a wall face and its dimension line are multiples of `textSize`.
 const OUTER_GAP = 1.3;
 const INNER_GAP = 0.6;
-/** Partitions are dimensioned only at a zoom where text is this small, in meters. */
-const MAX_PARTITION_TEXT_SIZE = 0.22;
+/** Partitions and every facet of a curve are dimensioned only at a zoom where text is this small, in meters. */
+const MAX_DETAIL_TEXT_SIZE = 0.22;
+/** Walls of one length at more angles than those of an octagon are the facets of a curve. */
+const MAX_POLYGON_ANGLE_COUNT = 4;
+/** Distance from the middle of a text to the top of its digits, as a multiple of its size. */
+const DIGIT_HALF_HEIGHT = 0.4;
 
 /** Returns 1 for the left side and -1 for the right: the outside of a facade, or else the side away from `planCenter`. */
 function getOuterSideSign({ wall, direction, exteriorSide }: WallGeometry, planCenter: Point): number {
@@ -52,6 +67,10 @@ function createWallDimension(
     options,
   );
   return dimension ? [dimension] : [];
+}
+
+function getBothSides(dimension: DimensionPrimitive): DimensionPrimitive[] {
+  return [dimension, { ...dimension, offset: -dimension.offset }];
 }
 
 /** Returns the distances from a facade's start at which two rooms meet behind it. */
@@ -90,75 +109,114 @@ function getIntervalKey({ wall, direction }: WallGeometry): string {
     .join();
 }
 
+function isTextOnWall(project: Project, floorId: string, text: TextPrimitive): boolean {
+  const halfLength = (measureText(text.text, text.size) - text.size) / 2;
+  const [start, end] = [-halfLength, halfLength].map((distance) =>
+    offsetPoint(text.position, getUnitVector(text.rotation), distance),
+  );
+  return searchWalls(project, floorId, getTextBounds(text)).some((wall) => {
+    const axis = getWallSegment(wall);
+    const distance = Math.min(
+      ...[start, end].map((point) => getSegmentDistance(point, ...axis)),
+      ...axis.map((point) => getSegmentDistance(point, start, end)),
+    );
+    return (
+      distance < wall.thickness / 2 + DIGIT_HALF_HEIGHT * text.size || intersectSegments(start, end, ...axis)
+    );
+  });
+}
+
+/** Keeps one dimension of each curve. */
+function omitRepeatedFacets(candidates: FacadeDimension[]): FacadeDimension[] {
+  const repeatedFacets = new Set(
+    [...groupItems(candidates, ({ text }) => text.text).values()]
+      .filter(
+        (group) => new Set(group.map(({ text }) => Math.round(text.rotation))).size > MAX_POLYGON_ANGLE_COUNT,
+      )
+      .flatMap((group) => group.sort((a, b) => b.text.position[1] - a.text.position[1]).slice(1)),
+  );
+  return candidates.filter((candidate) => !repeatedFacets.has(candidate));
+}
+
 /**
  * Returns the center-line length of each freestanding wall and of the outside parts of each facade.
  * A facade that would repeat the length of the opposite one shows the spacing of its partitions instead.
  */
-export function drawOuterWallDimensions(
+export function getFacadeDimensions(
   project: Project,
   floorId: string,
-  layout: LabelLayout,
   options: SymbolOptions,
-): DimensionPrimitive[] {
-  const { walls } = getFloorGeometry(project, floorId);
-  const outerWalls = walls
-    .filter((geometry) => geometry.isExterior)
-    .map((geometry) => ({ geometry, partitions: getPartitionDistances(geometry) }));
+): FacadeDimension[] {
+  const outerWalls = getFloorGeometry(project, floorId)
+    .walls.filter((geometry) => geometry.isExterior)
+    .map((geometry) => ({ geometry, partitions: getPartitionDistances(geometry) }))
+    .sort((a, b) => a.partitions.length - b.partitions.length);
   const planCenter = getBoundsCenter(getBounds(outerWalls.flatMap(({ geometry }) => geometry.outline)));
   const dimensionedIntervals = new Set<string>();
-  return outerWalls
-    .sort((a, b) => a.partitions.length - b.partitions.length)
-    .flatMap(({ geometry, partitions }) => {
-      const offset =
-        getOuterSideSign(geometry, planCenter) * (geometry.wall.thickness / 2 + OUTER_GAP * options.textSize);
-      const exposedIntervals = findExposedIntervals(project, geometry);
-      if (exposedIntervals) return createIntervalDimensions(geometry, exposedIntervals, offset, options);
-      const intervalKey = getIntervalKey(geometry);
-      const isRepeated = dimensionedIntervals.has(intervalKey);
-      dimensionedIntervals.add(intervalKey);
-      return isRepeated && partitions.length > 0
-        ? createIntervalDimensions(geometry, divideLength(geometry.length, partitions), offset, options)
-        : createWallDimension(geometry, offset, options);
-    })
-    .filter((dimension) => {
+
+  function createDimensions(geometry: WallGeometry, partitions: number[]): DimensionPrimitive[] {
+    const offset =
+      getOuterSideSign(geometry, planCenter) * (geometry.wall.thickness / 2 + OUTER_GAP * options.textSize);
+    const exposedIntervals = findExposedIntervals(project, geometry);
+    if (exposedIntervals) return createIntervalDimensions(geometry, exposedIntervals, offset, options);
+    const intervalKey = getIntervalKey(geometry);
+    const isRepeated = dimensionedIntervals.has(intervalKey);
+    dimensionedIntervals.add(intervalKey);
+    return isRepeated && partitions.length > 0
+      ? createIntervalDimensions(geometry, divideLength(geometry.length, partitions), offset, options)
+      : createWallDimension(geometry, offset, options);
+  }
+
+  const candidates = outerWalls.flatMap(({ geometry, partitions }) =>
+    createDimensions(geometry, partitions).flatMap((preferred): FacadeDimension[] => {
+      const sides = geometry.exteriorSide ? [preferred] : getBothSides(preferred);
+      const dimension = sides.find((side) => !isTextOnWall(project, floorId, getDimensionText(side)));
+      if (!dimension) return [];
       const text = getDimensionText(dimension);
-      const isOutside = findRoomAt(project, floorId, text.position)?.isOutdoor ?? true;
-      return isOutside && layout.reserveText(text);
-    });
+      return [{ dimension, text, room: findRoomAt(project, floorId, text.position) }];
+    }),
+  );
+  return options.textSize > MAX_DETAIL_TEXT_SIZE ? omitRepeatedFacets(candidates) : candidates;
 }
 
-/** Returns the length of each partition, on a side where its label covers nothing. */
-export function drawPartitionDimensions(
+/** Returns the `facadeDimensions` outside every room. They have priority over the other labels. */
+export function drawOuterDimensions(
+  facadeDimensions: FacadeDimension[],
+  layout: LabelLayout,
+): DimensionPrimitive[] {
+  return facadeDimensions
+    .filter(({ room, text }) => !room && layout.reserveText(text))
+    .map(({ dimension }) => dimension);
+}
+
+/** Reserves the space of `text` and returns true if it covers no symbol and no label. */
+function reserveFreeSpace(text: TextPrimitive, layout: LabelLayout): boolean {
+  return layout.searchSymbols(getTextBounds(text)).length === 0 && layout.reserveText(text);
+}
+
+/** Returns the `facadeDimensions` in courtyards and terraces and the lengths of partitions, where they cover nothing. */
+export function drawEnclosedDimensions(
   project: Project,
   floorId: string,
+  facadeDimensions: FacadeDimension[],
   layout: LabelLayout,
   options: SymbolOptions,
 ): DimensionPrimitive[] {
-  if (options.textSize > MAX_PARTITION_TEXT_SIZE) return [];
-  return getFloorGeometry(project, floorId).walls.flatMap((geometry) => {
-    if (geometry.isExterior) return [];
-    const [dimension] = createWallDimension(
-      geometry,
-      geometry.wall.thickness / 2 + INNER_GAP * options.textSize,
-      options,
+  const courtyardDimensions = facadeDimensions
+    .filter(({ room, text }) => room?.isOutdoor && reserveFreeSpace(text, layout))
+    .map(({ dimension }) => dimension);
+  if (options.textSize > MAX_DETAIL_TEXT_SIZE) return courtyardDimensions;
+  const partitionDimensions = getFloorGeometry(project, floorId)
+    .walls.filter((geometry) => !geometry.isExterior)
+    .flatMap((geometry) =>
+      createWallDimension(geometry, geometry.wall.thickness / 2 + INNER_GAP * options.textSize, options),
+    )
+    .flatMap(
+      (dimension) =>
+        getBothSides(dimension).find((side) => {
+          const text = getDimensionText(side);
+          return !isTextOnWall(project, floorId, text) && reserveFreeSpace(text, layout);
+        }) ?? [],
     );
-    if (!dimension) return [];
-    const sides = [
-      { spans: geometry.left, candidate: dimension },
-      { spans: geometry.right, candidate: { ...dimension, offset: -dimension.offset } },
-    ];
-    const freeSide = sides.find(({ spans, candidate }) => {
-      const { roomId } = getSpanAt(spans, geometry.length / 2);
-      const room = roomId ? findEntity(project, 'rooms', roomId) : undefined;
-      const text = getDimensionText(candidate);
-      const bounds = getTextBounds(text);
-      return (
-        room &&
-        areBoundsInRoom(bounds, room) &&
-        layout.searchSymbols(bounds).length === 0 &&
-        layout.reserveText(text)
-      );
-    });
-    return freeSide ? [freeSide.candidate] : [];
-  });
+  return courtyardDimensions.concat(partitionDimensions);
 }

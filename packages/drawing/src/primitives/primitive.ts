@@ -48,7 +48,13 @@ export interface TextPrimitive extends PrimitiveBase {
   rotation: number;
   alignment: 'left' | 'center' | 'right';
   emphasis: 'strong' | 'regular' | 'muted';
+  /** The surface that the text is written on. A patch of it hides the lines beneath the text. */
+  backing?: Fill;
 }
+
+// The height of a text's backing, and its extension past each end of the text, are multiples of the font size.
+export const BACKING_HEIGHT = 1.2;
+export const BACKING_PADDING = 0.15;
 
 /** An aligned dimension between `start` and `end`. */
 export interface DimensionPrimitive extends PrimitiveBase {

@@ -11,6 +11,8 @@ import type { ElementKind, ElementRef } from '../project/elementRef';
 import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { memoizeByFloor } from '../project/referenceCache';
+import { getFloorWallGraph } from '../walls/wallGraph';
+import type { Wall } from '../walls/wallSchema';
 import { getElementOutline } from './elementOutline';
 import { getFloorElements } from './elementQueries';
 
@@ -75,4 +77,11 @@ export function findElementAt(
     },
   );
   return hit?.element ?? null;
+}
+
+/** Returns the walls of a floor whose bounds intersect `bounds`. */
+export function searchWalls(project: Project, floorId: string, bounds: Bounds): Wall[] {
+  return getFloorWallGraph(project, floorId)
+    .index.search(bounds)
+    .map((body) => body.wall);
 }

@@ -6,13 +6,15 @@ import { findWallBody, getFloorWallGraph } from './wallGraph';
 
 /**
  * Returns the parts of a facade that face the outside, up to the center lines of the rooms built against it.
- * Returns null if no room is built against it.
+ * A balcony is such a room, unless the facade faces no open ground. Returns null if there is none.
  */
 export function findExposedIntervals(project: Project, geometry: WallGeometry): Interval[] | null {
   const { wall, exteriorSide } = geometry;
   const spans = exteriorSide ? geometry[exteriorSide] : [];
-  const body = spans.some((span) => !span.isExterior) && findWallBody(project, wall.id);
+  const openSpans = spans.filter((span) => span.isExterior && span.roomId === null);
+  const exposedSpans = openSpans.length > 0 ? openSpans : spans.filter((span) => span.isExterior);
+  const body = exposedSpans.length < spans.length && findWallBody(project, wall.id);
   if (!body) return null;
   const graph = getFloorWallGraph(project, wall.floorId);
-  return spans.filter((span) => span.isExterior).map((span) => alignToJoins(graph, body, span));
+  return exposedSpans.map((span) => alignToJoins(graph, body, span));
 }

@@ -1,6 +1,8 @@
 import {
   ALIGNMENT_RATIOS,
   type ArcPrimitive,
+  BACKING_HEIGHT,
+  BACKING_PADDING,
   expandDimension,
   getArcSweep,
   getFillColor,
@@ -12,7 +14,7 @@ import {
   type Primitive,
   type TextPrimitive,
 } from '@atrio/drawing';
-import { type Layer, type Point, sumBy } from '@atrio/engine';
+import { clampValue, type Layer, type Point, sumBy } from '@atrio/engine';
 import {
   FillType,
   PaintStyle,
@@ -43,11 +45,16 @@ interface Stroke {
 }
 
 const STROKE_WIDTHS: Record<LineWeight, number> = { hairline: 0.7, thin: 1, medium: 1.3, heavy: 2 };
+/** Layers of small symbols, whose lines would merge at a distant zoom and whose outlines are shorter than a dash. */
+const DETAIL_LAYERS = new Set<Layer>(['objects', 'doors', 'windows', 'stairs']);
+/** Below this many points for one meter, the lines of `DETAIL_LAYERS` get thinner. */
+const FULL_DETAIL_SCALE = 40;
+const MIN_DETAIL_WIDTH_RATIO = 0.6;
 const DASH_INTERVALS = [5, 4];
+const DETAIL_DASH_INTERVALS = [2.5, 1.5];
 const CAP_HEIGHT_EMS = 0.73;
-/** A halo keeps a label legible over furniture. */
-const HALO_WIDTH = 3.5;
-const HALO_OPACITY = 0.85;
+const BACKING_RADIUS_EMS = 0.3;
+const BACKING_OPACITY = 0.92;
 const MISSING_GLYPH_ID = 0;
 
 /** `drawText` has no font fallback, so an emoji in a room's name would be drawn as a box. */
@@ -65,9 +72,11 @@ export class PlanPainter {
   private readonly fillPaint = Skia.Paint();
   private readonly strokePaint = Skia.Paint();
   private readonly dashEffect = Skia.PathEffect.MakeDash(DASH_INTERVALS);
+  private readonly detailDashEffect = Skia.PathEffect.MakeDash(DETAIL_DASH_INTERVALS);
   private readonly colorCache = new Map<string, SkColor>();
   /** Style of the lines in `pathBuilder`. Consecutive lines of one style share a draw call. */
   private pendingStroke: Stroke | null = null;
+  private readonly pendingTexts: TextPrimitive[] = [];
 
   constructor(
     readonly canvas: SkCanvas,
@@ -78,9 +87,15 @@ export class PlanPainter {
     this.strokePaint.setStrokeCap(StrokeCap.Butt);
   }
 
+  /** Paints texts last, so that no line crosses one. */
   paintPrimitives(primitives: Primitive[]): void {
     for (const primitive of primitives) this.paintPrimitive(primitive);
     this.flushLines();
+    const { palette } = this.options;
+    for (const text of this.pendingTexts.splice(0)) {
+      const backingColor = getFillColor({ fill: text.backing, layer: text.layer }, palette);
+      this.paintText(text, getTextColor(text, palette), backingColor ?? palette.background);
+    }
   }
 
   toCanvasPoint([x, y]: Point): Point {
@@ -96,7 +111,7 @@ export class PlanPainter {
   paintText(
     { text, position, size, rotation, alignment, emphasis }: TextPrimitive,
     color: string,
-    haloColor?: string,
+    backingColor?: string,
   ): void {
     const typeface = this.options.typefaces?.[emphasis === 'strong' ? 'strong' : 'regular'];
     if (!typeface) return;
@@ -110,14 +125,15 @@ export class PlanPainter {
     this.canvas.rotate(-rotation, 0, 0);
     const baseline = (fontSize * CAP_HEIGHT_EMS) / 2;
     const left = -width * ALIGNMENT_RATIOS[alignment];
-    if (haloColor) this.canvas.drawText(label, left, baseline, this.getHaloPaint(haloColor), font);
+    if (backingColor) this.paintBacking(left, width, fontSize, backingColor);
     this.canvas.drawText(label, left, baseline, this.getFillPaint(color), font);
     this.canvas.restore();
     font.dispose();
   }
 
   dispose(): void {
-    for (const resource of [this.pathBuilder, this.fillPaint, this.strokePaint, this.dashEffect])
+    const { pathBuilder, fillPaint, strokePaint, dashEffect, detailDashEffect } = this;
+    for (const resource of [pathBuilder, fillPaint, strokePaint, dashEffect, detailDashEffect])
       resource.dispose();
   }
 
@@ -129,12 +145,8 @@ export class PlanPainter {
       case 'polygon':
         return this.paintPolygon(primitive);
       case 'text':
-        this.flushLines();
-        return this.paintText(
-          primitive,
-          getTextColor(primitive, this.options.palette),
-          this.options.palette.background,
-        );
+        this.pendingTexts.push(primitive);
+        return;
       case 'dimension':
         return expandDimension(primitive).forEach((part) => this.paintPrimitive(part));
     }
@@ -190,17 +202,25 @@ export class PlanPainter {
 
   private strokePath(path: SkPath, { layer, lineWeight, isDashed }: Stroke): void {
     this.strokePaint.setColor(this.getColor(this.options.palette.layerColors[layer]));
-    this.strokePaint.setStrokeWidth(STROKE_WIDTHS[lineWeight]);
-    this.strokePaint.setPathEffect(isDashed ? this.dashEffect : null);
+    const isDetail = DETAIL_LAYERS.has(layer);
+    const widthRatio = isDetail
+      ? clampValue(this.options.scale / FULL_DETAIL_SCALE, MIN_DETAIL_WIDTH_RATIO, 1)
+      : 1;
+    const dashEffect = isDetail ? this.detailDashEffect : this.dashEffect;
+    this.strokePaint.setStrokeWidth(widthRatio * STROKE_WIDTHS[lineWeight]);
+    this.strokePaint.setPathEffect(isDashed ? dashEffect : null);
     this.canvas.drawPath(path, this.strokePaint);
   }
 
-  private getHaloPaint(color: string): SkPaint {
-    this.strokePaint.setColor(this.getColor(color));
-    this.strokePaint.setAlphaf(HALO_OPACITY);
-    this.strokePaint.setStrokeWidth(HALO_WIDTH);
-    this.strokePaint.setPathEffect(null);
-    return this.strokePaint;
+  /** Paints a rounded patch that hides the lines behind a text. */
+  private paintBacking(left: number, textWidth: number, fontSize: number, color: string): void {
+    const padding = BACKING_PADDING * fontSize;
+    const height = BACKING_HEIGHT * fontSize;
+    const radius = BACKING_RADIUS_EMS * fontSize;
+    const rect = { x: left - padding, y: -height / 2, width: textWidth + 2 * padding, height };
+    const paint = this.getFillPaint(color);
+    paint.setAlphaf(BACKING_OPACITY);
+    this.canvas.drawRRect({ rect, rx: radius, ry: radius }, paint);
   }
 
   private getColor(color: string): SkColor {

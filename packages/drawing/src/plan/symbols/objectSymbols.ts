@@ -1,7 +1,9 @@
 import { type CatalogCategory, findCatalogItem, getPlanSymbol, type PlanSymbol } from '@atrio/catalog';
 import {
+  type Bounds,
   createItemTransform,
   createRectangle,
+  doBoundsIntersect,
   getBounds,
   getFloor,
   getFloorEntities,
@@ -9,14 +11,17 @@ import {
   getHeightAboveFloor,
   getItemSize,
   getMountingType,
+  getObjectBounds,
   getObjectOutline,
   getObjectSize,
   intersectShapes,
   isFloorCovering,
+  isPointInAnyRegion,
   memoizeByReference,
   type PlacedObject,
   type Point,
   type Project,
+  type Region,
 } from '@atrio/engine';
 
 import type { Fill, Primitive } from '../../primitives/primitive';
@@ -34,12 +39,13 @@ const MAX_PLACEHOLDER_TEXT_LENGTH = 40;
 
 /** These cover what is under them at any `z`, so a filled symbol would hide stands, columns and furniture. */
 const ROOF_KINDS = new Set(['stadium-canopy', 'pagoda-roof', 'entablature', 'pediment']);
+const HOUSEPLANT_KINDS = new Set(['floor-plant', 'small-plant']);
 
 const CATEGORY_FILLS: Partial<Record<CatalogCategory, Fill>> = {
-  vegetation: { materialId: 'grass' },
   pools: { materialId: 'mosaic-blue' },
   decks: { materialId: 'deck-boards' },
 };
+const FOLIAGE_FILL: Fill = { materialId: 'grass' };
 const RUG_FILL: Fill = { materialId: 'carpet-oatmeal' };
 
 function createPlaceholderSymbol(catalogId: string): PlanSymbol {
@@ -77,10 +83,12 @@ function isOverhead({ catalogId, z }: PlacedObject): boolean {
 }
 
 function getFill({ catalogId, materialId }: PlacedObject): Fill {
+  const item = findCatalogItem(catalogId);
+  // The `materialId` of a plant is that of its pot, which the leaves hide.
+  if (item && (item.category === 'vegetation' || HOUSEPLANT_KINDS.has(item.kind))) return FOLIAGE_FILL;
   if (materialId) return { materialId };
   if (isRug(catalogId)) return RUG_FILL;
-  const category = findCatalogItem(catalogId)?.category;
-  return (category && CATEGORY_FILLS[category]) ?? 'background';
+  return (item && CATEGORY_FILLS[item.category]) ?? 'background';
 }
 
 /** Returns the symbol of `object` without the detail lines that are smaller than `minDetailSize` meters. */
@@ -97,7 +105,7 @@ export function drawObject(
     layer: isOnRoof ? ('roofs' as const) : ('objects' as const),
     elementId,
     points: polygon.map(transformPoint),
-    holes: holes.map((hole) => hole.map(transformPoint)),
+    holes: isOnRoof ? [] : holes.map((hole) => hole.map(transformPoint)),
   }));
   if (isOnRoof || isOverhead(object))
     return silhouette.map((region) => ({ ...region, lineWeight: 'hairline', isDashed: true }));
@@ -120,6 +128,7 @@ export function drawObject(
 }
 
 const drawCachedObject = memoizeByReference(drawObject);
+const getCachedBounds = memoizeByReference(getObjectBounds);
 
 /** Limits the number of detail levels that the caches hold. */
 function roundToPowerOfTwo(value: number): number {
@@ -127,12 +136,12 @@ function roundToPowerOfTwo(value: number): number {
 }
 
 /** Returns the height by which symbols are stacked. An object on a worktop is above it, whatever its faucet's height. */
-function getStackingHeight(object: PlacedObject): number {
+const getStackingHeight = memoizeByReference((object: PlacedObject): number => {
   const item = findCatalogItem(object.catalogId);
   const itemHeight =
     item?.walkableSurfaces?.[0]?.height ?? item?.surfaceHeight ?? getItemSize(object.catalogId).height;
   return getHeightAboveFloor(object, itemHeight);
-}
+});
 
 const getPaintingOrder = memoizeByReference((objects: PlacedObject[]) => {
   const sorted = objects
@@ -174,6 +183,13 @@ function drawPlaceholderLabel(object: PlacedObject, textSize: number): Primitive
   };
 }
 
+function isOverFootprint(object: PlacedObject, footprint: Region[]): boolean {
+  if (isPointInAnyRegion([object.x, object.y], footprint)) return true;
+  const bounds = getObjectBounds(object);
+  const nearRegions = footprint.filter(({ polygon }) => doBoundsIntersect(getBounds(polygon), bounds));
+  return nearRegions.length > 0 && intersectShapes([getObjectOutline(object)], nearRegions).length > 0;
+}
+
 /** Returns the rugs and paving of a floor, which lie under every other symbol. */
 export function drawFloorCoverings(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
   return drawSymbols(getPaintingOrder(getFloorEntities(project.objects, floorId)).coverings, options);
@@ -185,9 +201,17 @@ export function drawRaisedObjects(project: Project, floorId: string, options: Sy
   const { height } = getFloor(project, floorId);
   const { footprint } = getFloorGeometry(project, floorId);
   const isOnRoof: RoofTest = (object) =>
-    isRoofPiece(object.catalogId) ||
-    (object.z >= height && intersectShapes([getObjectOutline(object)], footprint).length > 0);
+    isRoofPiece(object.catalogId) || (object.z >= height && isOverFootprint(object, footprint));
   return drawSymbols(raisedObjects, options, isOnRoof);
+}
+
+/** Returns the bounds of the raised objects below the ceiling. They keep their identity until their object changes. */
+export function getFurnitureBounds(project: Project, floorId: string): Bounds[] {
+  const { raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
+  const { height } = getFloor(project, floorId);
+  return raisedObjects
+    .filter(({ catalogId, z }) => z < height && !isRoofPiece(catalogId))
+    .map((object) => getCachedBounds(object));
 }
 
 /** Returns all objects of a floor as seen from above its roof. */

@@ -1,4 +1,5 @@
 import {
+  type Bounds,
   getFloorGeometry,
   getOpeningPlacement,
   memoizeByReference,
@@ -9,6 +10,7 @@ import {
 } from '@atrio/engine';
 
 import type { Primitive } from '../../primitives/primitive';
+import { getPrimitiveBounds } from '../../primitives/primitiveBounds';
 import { drawDoor } from './doorSymbol';
 import { createOpeningPen } from './openingPen';
 import { drawWindow } from './windowSymbol';
@@ -24,10 +26,25 @@ export const drawOpening = memoizeByReference(
   },
 );
 
-export function drawOpenings(project: Project, floorId: string): Primitive[] {
+const getSymbolBounds = memoizeByReference(getPrimitiveBounds);
+
+/** Returns the symbol of each of `openings` that is on a floor. */
+function drawSymbols(project: Project, floorId: string, openings: Opening[]): Primitive[][] {
   const { wallsById } = getFloorGeometry(project, floorId);
-  return project.openings.flatMap((opening) => {
-    const host = wallsById.get(opening.wallId);
-    return host ? drawOpening(opening, host.wall, host.exteriorSide) : [];
-  });
+  return openings
+    .map((opening) => {
+      const host = wallsById.get(opening.wallId);
+      return host && drawOpening(opening, host.wall, host.exteriorSide);
+    })
+    .filter((symbol) => symbol !== undefined);
+}
+
+export function drawOpenings(project: Project, floorId: string): Primitive[] {
+  return drawSymbols(project, floorId, project.openings).flat();
+}
+
+/** Returns the bounds of each door of a floor with its swing. They keep their identity until the door changes. */
+export function getDoorBounds(project: Project, floorId: string): Bounds[] {
+  const doors = project.openings.filter(({ kind }) => kind === 'door');
+  return drawSymbols(project, floorId, doors).flatMap((symbol) => getSymbolBounds(symbol) ?? []);
 }

@@ -2,6 +2,7 @@ import {
   findMinimum,
   formatElevation,
   formatNumber,
+  getFeatureCenter,
   getFeatureSurface,
   getFloor,
   getGroundFloor,
@@ -22,6 +23,8 @@ import type { SymbolOptions } from '../planOptions';
 import { drawSlopeMark } from './slopeMark';
 
 const CONTOUR_TEXT_SCALE = 0.85;
+/** In meters. A shallower cut is a path or a terrace, whose edge is not a drop. */
+const MAX_PAVING_DEPTH = 0.1;
 
 function drawElevation(elevation: number, position: Point, options: SymbolOptions): Primitive {
   return {
@@ -48,10 +51,19 @@ function drawContour({ elevation, points }: TerrainContour, options: SymbolOptio
 
 function drawFeature(project: Project, feature: TerrainFeature, options: SymbolOptions): Primitive[] {
   const { isCut, hasDirection } = TERRAIN_KIND_TRAITS[feature.kind];
-  const { regions, center, direction, gradientPercent } = getFeatureSurface(project, feature);
+  const {
+    regions,
+    elevation: bottomElevation,
+    direction,
+    gradientPercent,
+  } = getFeatureSurface(project, feature);
   const tag = { layer: 'terrain', elementId: feature.id } as const;
+  const isPaving = Math.abs(feature.depthOrHeight) < MAX_PAVING_DEPTH;
   const style = isCut
-    ? ({ lineWeight: 'medium', fill: { materialId: getTerrainMaterialId(feature) } } as const)
+    ? ({
+        lineWeight: isPaving ? 'hairline' : 'medium',
+        fill: { materialId: getTerrainMaterialId(feature) },
+      } as const)
     : ({ lineWeight: 'thin', isDashed: true } as const);
   const outlines = regions.map(({ polygon, holes }): Primitive => ({
     ...tag,
@@ -60,7 +72,8 @@ function drawFeature(project: Project, feature: TerrainFeature, options: SymbolO
     points: polygon,
     holes,
   }));
-  if (regions.length === 0) return [];
+  if (regions.length === 0 || bottomElevation === 0) return outlines;
+  const center = getFeatureCenter(project, feature);
   if (hasDirection) {
     const text = `${formatNumber(gradientPercent, options.displayFormat.language, { fractionDigits: 0 })}%`;
     return [
