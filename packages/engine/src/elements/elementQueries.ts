@@ -75,3 +75,11 @@ export function getFloorElements(project: Project, floorId: string): ElementRef[
     ...toElementRefs('object', getFloorEntities(project.objects, floorId)),
   ];
 }
+
+export function isElementOnFloor(project: Project, element: ElementRef, floorId: string): boolean {
+  if (getElementFloorId(project, element) === floorId) return true;
+  return (
+    findEntity(project, 'floors', floorId) !== undefined &&
+    getFloorElements(project, floorId).some(({ kind, id }) => kind === element.kind && id === element.id)
+  );
+}

@@ -1,4 +1,5 @@
 export * from './elementOutline';
-export { getElementFloorId, getFloorElements, resolveElement } from './elementQueries';
+export { getElementFloorId, getFloorElements, isElementOnFloor, resolveElement } from './elementQueries';
 export * from './hitTesting';
 export * from './elementCommands';
+export * from './moveElementToFloor';

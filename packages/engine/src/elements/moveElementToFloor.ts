@@ -1,0 +1,91 @@
+import { syncBuilding } from '../building/syncBuilding';
+import { getFloor } from '../floors/floorQueries';
+import type { Floor } from '../floors/floorSchema';
+import { getLabelPosition } from '../math/polygon';
+import { TOLERANCE } from '../math/scalar';
+import { createTranslation } from '../math/transform';
+import { getCarriedObjects } from '../objects/carriedObjects';
+import { getRoomObjects } from '../objects/objectQueries';
+import type { PlacedObject } from '../objects/placedObjectSchema';
+import { syncObjects } from '../objects/syncObjects';
+import { acceptCommand, chainCommands, type CommandResult, rejectCommand } from '../project/commandResult';
+import type { ElementKind, ElementRef } from '../project/elementRef';
+import { findEntity } from '../project/entities';
+import { updateEntities, updateEntity } from '../project/entityCommands';
+import type { Project } from '../project/projectSchema';
+import { addRoomWalls, copyRoomWalls, deleteRoom } from '../rooms/roomLayoutCommands';
+import type { Room } from '../rooms/roomSchema';
+import { updateWall } from '../walls/wallCommands';
+import type { Wall } from '../walls/wallSchema';
+import { getElementFloorId, resolveElement } from './elementQueries';
+
+/** An opening follows its wall, terrain has no floor, and stairs and elevators have several. */
+const SINGLE_FLOOR_KINDS: ElementKind[] = ['wall', 'room', 'ramp', 'roof', 'object'];
+
+export function canMoveToFloor({ kind }: ElementRef): boolean {
+  return SINGLE_FLOOR_KINDS.includes(kind);
+}
+
+/** A wall that is as high as its floor takes the height of `floor`. */
+function getMovedWallHeight(project: Project, wall: Wall, floor: Floor): number {
+  return Math.abs(wall.height - getFloor(project, wall.floorId).height) < TOLERANCE
+    ? floor.height
+    : wall.height;
+}
+
+function moveWallToFloor(project: Project, wall: Wall, floor: Floor): CommandResult {
+  const height = getMovedWallHeight(project, wall, floor);
+  return chainCommands(
+    syncBuilding(project, updateEntity(project, 'walls', wall.id, { floorId: floor.id })),
+    (next) => updateWall(next, wall.id, { height }),
+  );
+}
+
+function moveObjectsToFloor(project: Project, objects: PlacedObject[], floorId: string): CommandResult {
+  return syncObjects(
+    project,
+    updateEntities(project, 'objects', new Map(objects.map(({ id }) => [id, { floorId }]))),
+  );
+}
+
+function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandResult {
+  const { id, floorId, polygon, holes, ...properties } = room;
+  const fragments = copyRoomWalls(project, room, createTranslation([0, 0])).map(({ wall, openings }) => ({
+    wall: { ...wall, floorId: floor.id, height: getMovedWallHeight(project, wall, floor) },
+    openings,
+  }));
+  return chainCommands(
+    addRoomWalls(project, fragments, getLabelPosition(room), properties),
+    (next) => moveObjectsToFloor(next, getRoomObjects(project, room), floor.id),
+    (next) => deleteRoom(next, room),
+  );
+}
+
+/**
+ * Moves `element` to the same plan position on another floor, with its openings and contents.
+ * A room is built anew there, and `createdId` identifies it.
+ */
+export function moveElementToFloor(project: Project, element: ElementRef, floorId: string): CommandResult {
+  const resolved = resolveElement(project, element);
+  const floor = findEntity(project, 'floors', floorId);
+  if (!resolved || !floor) return rejectCommand('elementNotFound');
+  if (getElementFloorId(project, element) === floorId) return acceptCommand(project);
+  const { kind, entity } = resolved;
+  switch (kind) {
+    case 'wall':
+      return moveWallToFloor(project, entity, floor);
+    case 'room':
+      return moveRoomToFloor(project, entity, floor);
+    case 'ramp':
+      return updateEntity(project, 'ramps', entity.id, { floorId });
+    case 'roof':
+      return syncBuilding(
+        project,
+        updateEntity(project, 'roofs', entity.id, { floorId, followsWalls: false }),
+      );
+    case 'object':
+      return moveObjectsToFloor(project, [entity, ...getCarriedObjects(project, entity)], floorId);
+    default:
+      return rejectCommand('valueOutOfRange', { field: 'floorId' });
+  }
+}
