@@ -1,4 +1,5 @@
 import { LANGUAGES, type Language } from '@atrio/catalog';
+import { memoizeByReference } from '@atrio/engine';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -22,6 +23,9 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
+/** Android can recreate its activity, which mounts the app again. Edits that failed to save must outlive that. */
+const getAutosaveStore = memoizeByReference(createAutosaveStore);
+
 /** Returns the first of the device's preferred languages that the app supports. */
 function useDeviceLanguage(): Language {
   const supportedLanguages = useLocales().flatMap(({ languageCode }) =>
@@ -33,7 +37,7 @@ function useDeviceLanguage(): Language {
 /** Provides the services and the app-wide stores, and renders `children` once fonts and settings are loaded. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [settingsStore] = useState(() => createSettingsStore(services.settingsStorage));
-  const [autosaveStore] = useState(() => createAutosaveStore(services.projectRepository));
+  const autosaveStore = getAutosaveStore(services.projectRepository);
   const { settings, isLoaded: areSettingsLoaded, loadSettings } = useStore(settingsStore);
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   const deviceLanguage = useDeviceLanguage();
@@ -55,7 +59,10 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
   }, [isReady]);
 
   useEffect(() => {
-    if (!isAppActive) void autosaveStore.getState().flushSaves();
+    if (isAppActive) return;
+    // The system can end an app in the background without blurring its field.
+    commitPendingDraft();
+    void autosaveStore.getState().flushSaves();
   }, [isAppActive, autosaveStore]);
 
   if (!isReady) return null;

@@ -1,11 +1,11 @@
 import { acceptCommand } from '@atrio/engine';
 import { buildEmptyProject } from '@test/builders/projects';
 import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AppState, Text } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, DraftField } from '@/components/ui';
 import { useApplyCommand, useProject, useSaveStatus, useUndoToast } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
 import { AUTOSAVE_DELAY_MS } from '@/lib/stores/autosaveStore';
@@ -32,6 +32,11 @@ function EditorScreen() {
       <Text>{saveStatus}</Text>
       <Text>northAngle {project.northAngle}</Text>
       <Text>editCount {editCount}</Text>
+      <DraftField
+        label="Name"
+        value={project.name}
+        onCommit={(name) => applyCommand((current) => acceptCommand({ ...current, name }))}
+      />
       <Button label="Edit" onPress={editProject} />
       <Button label="Offer undo" onPress={() => showUndoToast('Edited')} />
       <Button label="Budget" onPress={() => navigateToProject(project.id, 'budget')} />
@@ -41,14 +46,14 @@ function EditorScreen() {
   );
 }
 
-function renderEditor(projectId = PROJECT.id) {
+function renderEditor(projectId = PROJECT.id, options = {}) {
   const routes = {
     index: () => <Text>Home</Text>,
     'project/[id]/index': EditorScreen,
     'project/[id]/budget': EditorScreen,
     'project/[id]/viewer': EditorScreen,
   };
-  return renderApp({ routes, initialUrl: `/project/${projectId}`, projects: [PROJECT] });
+  return renderApp({ routes, initialUrl: `/project/${projectId}`, projects: [PROJECT], ...options });
 }
 
 function setAppState(state: string) {
@@ -79,6 +84,25 @@ describe('autosave', () => {
     await advanceTime(0);
 
     expect(await projectRepository.loadProject(PROJECT.id)).toMatchObject({ northAngle: 10 });
+  });
+
+  it('saves the text of the focused field when the app goes to the background', async () => {
+    const { projectRepository } = await renderEditor();
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Loft');
+    setAppState('background');
+    await advanceTime(0);
+
+    expect(await projectRepository.loadProject(PROJECT.id)).toMatchObject({ name: 'Loft' });
+  });
+
+  it('keeps the edits that failed to save when the app is mounted again', async () => {
+    const services = await renderEditor();
+    services.deviceState.isStorageFull = true;
+    await pressButtons('Edit');
+    screen.unmount();
+    await renderEditor(PROJECT.id, { services, projects: [] });
+
+    expect(await screen.findByText('northAngle 10')).toBeOnTheScreen();
   });
 
   it('reports a full disk', async () => {

@@ -59,6 +59,27 @@ describe('autosaveStore', () => {
     });
   });
 
+  it('saves a project while another one fails', async () => {
+    const { store, scheduleSave, flushSaves, saveProjects } = setUpStore();
+    saveProjects.mockRejectedValueOnce(new StorageFullError());
+    scheduleSave(FIRST_EDIT);
+    scheduleSave({ ...FIRST_EDIT, id: 'other-project' });
+    await flushSaves();
+
+    expect(store.getState()).toMatchObject({
+      failure: 'storageFull',
+      unsavedProjects: new Map([[FIRST_EDIT.id, FIRST_EDIT]]),
+    });
+  });
+
+  it('saves an edit that is made during a superseding write', async () => {
+    const { scheduleSave, supersedeSave, saveProjects } = setUpStore();
+    await supersedeSave(FIRST_EDIT.id, async () => scheduleSave(SECOND_EDIT));
+    await jest.runAllTimersAsync();
+
+    expect(saveProjects).toHaveBeenCalledWith([SECOND_EDIT]);
+  });
+
   it('retries a failed save', async () => {
     const { store, scheduleSave, flushSaves, saveProjects } = setUpStore();
     saveProjects.mockRejectedValueOnce(new StorageFullError());

@@ -16,7 +16,7 @@ export interface AutosaveState {
   scheduleSave: (project: Project) => void;
   /** Saves at once. It never rejects: a failure sets `failure` and schedules a retry. */
   flushSaves: () => Promise<void>;
-  /** Runs `write`, which replaces or deletes the project, between saves. On success its pending save is dropped. */
+  /** Runs `write`, which replaces or deletes the project, between saves. On success its earlier edits are dropped. */
   supersedeSave: (projectId: string, write: () => Promise<void>) => Promise<void>;
 }
 
@@ -33,22 +33,27 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
       timer = setTimeout(flushSaves, delayMs);
     }
 
-    function removeProjects(shouldRemove: (project: Project) => boolean): void {
-      const entries = [...getState().unsavedProjects].filter(([, project]) => !shouldRemove(project));
+    /** Keeps a later version of `project`, which is still unsaved. */
+    function removeUnsavedProject(project: Project): void {
+      const entries = [...getState().unsavedProjects].filter(
+        ([, unsavedProject]) => unsavedProject !== project,
+      );
       setState({ unsavedProjects: new Map(entries) });
     }
 
+    /** Saves each project by itself, so that one that does not fit the disk does not block the others. */
     async function saveProjects(): Promise<void> {
-      const projects = [...getState().unsavedProjects.values()];
-      if (projects.length === 0) return;
-      try {
-        await repository.saveProjects(projects);
-        removeProjects((project) => projects.includes(project));
-        setState({ failure: null });
-      } catch (error) {
-        setState({ failure: error instanceof StorageFullError ? 'storageFull' : 'unknown' });
-        restartTimer(RETRY_DELAY_MS);
+      let failure: AutosaveState['failure'] = null;
+      for (const project of getState().unsavedProjects.values()) {
+        try {
+          await repository.saveProjects([project]);
+          removeUnsavedProject(project);
+        } catch (error) {
+          failure = error instanceof StorageFullError ? 'storageFull' : 'unknown';
+        }
       }
+      if (failure !== getState().failure) setState({ failure });
+      if (failure) restartTimer(RETRY_DELAY_MS);
     }
 
     function flushSaves(): Promise<void> {
@@ -66,8 +71,9 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
       flushSaves,
       supersedeSave: (projectId, write) =>
         enqueueTask(async () => {
+          const supersededProject = getState().unsavedProjects.get(projectId);
           await write();
-          removeProjects((project) => project.id === projectId);
+          if (supersededProject) removeUnsavedProject(supersededProject);
           if (getState().unsavedProjects.size === 0) setState({ failure: null });
         }),
     };
