@@ -1,5 +1,14 @@
-import { getBounds, getBoundsCenter, getBoundsCorners } from '../math/bounds';
-import type { Point } from '../math/point';
+import {
+  doBoundsIntersect,
+  expandBounds,
+  getBounds,
+  getBoundsArea,
+  getBoundsCenter,
+  getBoundsCorners,
+  isPointInBounds,
+} from '../math/bounds';
+import { findMinimum } from '../math/collections';
+import type { Bounds, Point } from '../math/point';
 import { getPolygonEdges } from '../math/polygon';
 import { offsetRingEdges } from '../math/ringOffset';
 import { addVectors, roundPoint, subtractVectors } from '../math/vector';
@@ -7,13 +16,15 @@ import type { Project, UnitSystem } from '../project/projectSchema';
 import { snapToGrid } from '../snapping/snapPoint';
 import { getWallAlignment } from '../snapping/wallAlignment';
 import { METERS_PER_FOOT } from '../units/conversions';
-import { createWallAxis } from '../walls/wallAxis';
-import { getFloorWallGraph } from '../walls/wallGraph';
+import { createWallAxis, getWallBounds } from '../walls/wallAxis';
+import { getFloorWallGraph, type WallGraph } from '../walls/wallGraph';
 import { DEFAULT_WALL_THICKNESS } from '../walls/wallSchema';
 import { isRoomType, ROOM_TEMPLATES, type RoomPreset, SHAPE_POLYGONS } from './roomTemplates';
 
 /** A preset joins the parallel walls within this distance. */
 const ALIGNMENT_RADIUS = 0.6;
+/** A preset does not shrink to a shorter distance between wall center lines. */
+const MIN_FITTED_SIZE = 1;
 /** Inside dimensions are multiples of this length. */
 const SIZE_STEPS: Record<UnitSystem, number> = { metric: 0.1, imperial: METERS_PER_FOOT / 2 };
 
@@ -23,7 +34,36 @@ function getInsidePolygon(preset: RoomPreset): Point[] {
   return getBoundsCorners({ minX: 0, minY: 0, maxX: width, maxY: depth });
 }
 
-/** Returns the wall center lines of `preset` around `center`, on the grid or against the nearby walls. */
+/** Returns the largest part of `bounds` beside `obstacle` that contains `center`, or else `bounds`. */
+function excludeObstacle(bounds: Bounds, obstacle: Bounds, center: Point): Bounds {
+  if (!doBoundsIntersect(expandBounds(bounds, -DEFAULT_WALL_THICKNESS / 2), obstacle)) return bounds;
+  const parts = [
+    { ...bounds, minX: obstacle.maxX },
+    { ...bounds, maxX: obstacle.minX },
+    { ...bounds, minY: obstacle.maxY },
+    { ...bounds, maxY: obstacle.minY },
+  ].filter(
+    (part) =>
+      isPointInBounds(center, part) &&
+      Math.min(part.maxX - part.minX, part.maxY - part.minY) >= MIN_FITTED_SIZE,
+  );
+  return findMinimum(parts, (part) => -getBoundsArea(part)) ?? bounds;
+}
+
+/** Shrinks `rectangle` towards `center`, so that the walls of `graph` do not run through it. */
+function fitBetweenWalls(graph: WallGraph, rectangle: Point[], center: Point): Point[] {
+  const bounds = getBounds(rectangle);
+  return getBoundsCorners(
+    graph.index
+      .search(bounds)
+      .reduce((remainder, { wall }) => excludeObstacle(remainder, getWallBounds(wall), center), bounds),
+  );
+}
+
+/**
+ * Returns the wall center lines of `preset` around `center`, on the grid or against the nearby walls. A rectangular
+ * preset shrinks to fit a smaller gap.
+ */
 export function getRoomPresetOutline(
   project: Project,
   floorId: string,
@@ -39,6 +79,8 @@ export function getRoomPresetOutline(
   );
   const gridOutline = outline.map((point) => addVectors(firstCorner, subtractVectors(point, outline[0])));
   const axes = getPolygonEdges(gridOutline).map(([start, end]) => createWallAxis(start, end));
-  const alignment = getWallAlignment(getFloorWallGraph(project, floorId), axes, ALIGNMENT_RADIUS, center);
-  return gridOutline.map((point) => roundPoint(addVectors(point, alignment)));
+  const graph = getFloorWallGraph(project, floorId);
+  const alignment = getWallAlignment(graph, axes, ALIGNMENT_RADIUS, center);
+  const alignedOutline = gridOutline.map((point) => roundPoint(addVectors(point, alignment)));
+  return alignedOutline.length === 4 ? fitBetweenWalls(graph, alignedOutline, center) : alignedOutline;
 }

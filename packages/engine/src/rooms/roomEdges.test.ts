@@ -85,6 +85,33 @@ describe('setRoomEdgeLength in a plan that is drawn room by room', () => {
     expect(resizeKitchen(outline, WIDTH_EDGE, 2.5)).toEqual({ Living: 20, Kitchen: 7.5 });
   });
 
+  it.each([1.75, 1.85])('keeps the neighbors when a depth of %d m removes a step in the facade', (depth) => {
+    const livingRoom = addRoom(buildEmptyProject(), 'Living', buildRectangleOutline(0, 0, 5.2, 5.2));
+    const kitchen = addRoom(livingRoom, 'Kitchen', buildRectangleOutline(5.2, 2, 8.4, 5.2));
+    const project = addRoom(kitchen, 'Bath', buildRectangleOutline(5.2, -0.2, 7.4, 2));
+    const bath = project.rooms.find(({ name }) => name === 'Bath');
+
+    const resized = unwrapProject(setRoomEdgeLength(project, bath.id, DEPTH_EDGE, depth));
+
+    expect(getRoomAreasByName(resized)).toEqual({ Living: 25, Kitchen: 9, Bath: 2 * depth });
+  });
+
+  it('keeps a neighbor of another depth whose wall ends in two T-junctions', () => {
+    const livingRoom = addRoom(buildEmptyProject(), 'Living', buildRectangleOutline(0, 0, 5.2, 4.2));
+    const bath = addRoom(livingRoom, 'Bath', buildRectangleOutline(3, 4.2, 5.2, 6.4));
+    const project = addRoom(bath, 'Kitchen', buildRectangleOutline(0.5, 4.2, 3, 6.47));
+    const kitchen = project.rooms.find(({ name }) => name === 'Kitchen');
+
+    const resized = unwrapProject(setRoomEdgeLength(project, kitchen.id, WIDTH_EDGE, 2.6));
+
+    expect(getRoomAreasByName(resized)).toMatchObject({ Living: 20, Bath: 4 });
+  });
+
+  it('keeps the neighbor across a step of a few centimeters in the facade', () => {
+    const outline = buildRectangleOutline(5.2, -0.04, 8.4, 4.27);
+    expect(resizeKitchen(outline, DEPTH_EDGE, 3)).toEqual({ Living: 20, Kitchen: 9 });
+  });
+
   it.each([3, 5])('steps the facade for a depth of %d m beside a neighbor of 4 m', (depth) => {
     const outline = buildRectangleOutline(5.2, 0, 8.4, 4.2);
     expect(resizeKitchen(outline, DEPTH_EDGE, depth)).toEqual({ Living: 20, Kitchen: 3 * depth });

@@ -1,7 +1,8 @@
+import { getFloorFootprint } from '../building/floorGeometry';
 import { findMinimum } from '../math/collections';
 import type { Point } from '../math/point';
 import { getPolygonEdges, getRegionArea } from '../math/polygon';
-import { TOLERANCE } from '../math/scalar';
+import { sumBy, TOLERANCE } from '../math/scalar';
 import { areParallel, getDirection, getDistance, scaleVector } from '../math/vector';
 import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
 import { findEntity } from '../project/entities';
@@ -25,7 +26,7 @@ export interface RoomEdge {
 interface EdgeResizer {
   /** Lengthens a room's edge by approximately `lengthChange`. */
   resizeEdge: (lengthChange: number) => CommandResult;
-  /** True if the moved wall divides a larger space, whose outer walls stay. */
+  /** True if both ends of the moved wall are T-junctions. */
   movesPartition: boolean;
 }
 
@@ -139,6 +140,13 @@ function keepsOtherRooms(project: Project, nextProject: Project, room: Room): bo
   });
 }
 
+function keepsFootprint(project: Project, nextProject: Project, { floorId }: Room): boolean {
+  const [area, nextArea] = [project, nextProject].map((revision) =>
+    sumBy(getFloorFootprint(revision, floorId), getRegionArea),
+  );
+  return Math.abs(nextArea - area) < AREA_TOLERANCE;
+}
+
 /**
  * Sets the inside length of a room's edge by moving walls, without eliminating any room. A partition moves at the
  * expense of the neighbor. Otherwise the other rooms keep their sizes where that is possible.
@@ -157,8 +165,9 @@ export function setRoomEdgeLength(
   let fallbackProject: Project | undefined;
   for (const resizer of getEdgeResizers(project, room, edge)) {
     const nextProject = findResizedProject(project, room, edge, length, resizer);
-    if (nextProject && (resizer.movesPartition || keepsOtherRooms(project, nextProject, room)))
-      return acceptCommand(nextProject);
+    if (!nextProject) continue;
+    const dividesSameSpace = resizer.movesPartition && keepsFootprint(project, nextProject, room);
+    if (dividesSameSpace || keepsOtherRooms(project, nextProject, room)) return acceptCommand(nextProject);
     fallbackProject ??= nextProject;
   }
   return fallbackProject ? acceptCommand(fallbackProject) : rejectCommand('blockedByWalls');

@@ -156,8 +156,11 @@ export function computeSingleWallMove(body: WallBody, shift: Point): Wall[] {
       moveJunction(motion, endpoint, target);
       continue;
     }
+    const cornerEndpoints = getCornerEndpoints(endpoint);
+    // Pinned, because `resolveMotion` would move those that end inside `body` at a step of a few centimeters.
+    cornerEndpoints.forEach((other) => motion.set(other, other.point));
     motion.set(endpoint, target);
-    const transverseEndpoints = getCornerEndpoints(endpoint).filter(({ direction }) =>
+    const transverseEndpoints = cornerEndpoints.filter(({ direction }) =>
       areTransverse(direction, body.direction),
     );
     const slidesAlongWall =

@@ -45,13 +45,15 @@ export function applyWallAxes(project: Project, movedWalls: Wall[]): CommandResu
   );
 }
 
+function isReversed(project: Project, movedWall: Wall): boolean {
+  const wall = findEntity(project, 'walls', movedWall.id) ?? movedWall;
+  return getDotProduct(getWallDirection(wall), getWallDirection(movedWall)) < 0;
+}
+
 /** Commits `movedWalls`, unless one of them was shortened past zero length. */
-function stretchWalls(project: Project, movedWalls: Wall[]): CommandResult {
-  const hasReversedWall = movedWalls.some((movedWall) => {
-    const wall = findEntity(project, 'walls', movedWall.id) ?? movedWall;
-    return getDotProduct(getWallDirection(wall), getWallDirection(movedWall)) < 0;
-  });
-  return hasReversedWall ? rejectShortWall() : syncBuilding(project, applyWallAxes(project, movedWalls));
+function stretchWalls(project: Project, movedWalls: Wall[], previousProject = project): CommandResult {
+  if (movedWalls.some((wall) => isReversed(project, wall))) return rejectShortWall();
+  return syncBuilding(previousProject, applyWallAxes(project, movedWalls));
 }
 
 /** Returns the walls that `moveWall` would change, without validation. It is fast enough for each pointer event. */
@@ -66,10 +68,24 @@ export function moveWall(project: Project, wallId: string, delta: Point): Comman
   return stretchWalls(project, previewWallMove(project, wallId, delta));
 }
 
-/** Moves a wall sideways without the walls that continue it, which leaves a step in their line. */
+/**
+ * Moves a wall sideways without the walls that continue it, which leaves a step in their line. It removes the joined
+ * walls without openings that `shift` leaves no length.
+ */
 export function moveSingleWall(project: Project, wallId: string, shift: Point): CommandResult {
   const body = findWallBody(project, wallId);
-  return body ? stretchWalls(project, computeSingleWallMove(body, shift)) : rejectCommand('elementNotFound');
+  if (!body) return rejectCommand('elementNotFound');
+  const movedWalls = computeSingleWallMove(body, shift);
+  const collapsedIds = movedWalls
+    .filter((wall) => isTooShort(wall) || isReversed(project, wall))
+    .map(({ id }) => id)
+    .filter((id) => getWallOpenings(project, id).length === 0);
+  if (collapsedIds.length === 0) return stretchWalls(project, movedWalls);
+
+  const remainder = { ...project, walls: project.walls.filter(({ id }) => !collapsedIds.includes(id)) };
+  const detachedBody = findWallBody(remainder, wallId);
+  if (!detachedBody) return rejectShortWall();
+  return stretchWalls(remainder, computeSingleWallMove(detachedBody, shift), project);
 }
 
 /** Returns the walls that `moveCorner` would change, without validation. It is fast enough for each pointer event. */
