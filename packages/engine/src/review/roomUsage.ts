@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@atrio/catalog';
 
 import type { Room, RoomType } from '../rooms/roomSchema';
 
-export type RoomUsage = RoomType | 'hall' | 'auxiliary';
+type RoomUsage = RoomType | 'hall' | 'auxiliary';
 
 /** In order of precedence, so that "Bedroom closet" is auxiliary and "Dining hall" is a dining room. */
 const USAGE_TERMS: [usage: RoomUsage, english: string, spanish: string][] = [
@@ -36,6 +36,21 @@ const CONJUNCTION_PATTERN = /[&+/,]| (?:and|with|y|con) /i;
 
 const HABITABLE_USAGES: RoomUsage[] = ['bedroom', 'livingRoom', 'diningRoom', 'kitchen', 'office'];
 
+const PASSAGE_COSTS: Record<RoomUsage | 'unknown' | 'outside', number> = {
+  hall: 0,
+  livingRoom: 1,
+  diningRoom: 2,
+  kitchen: 3,
+  unknown: 3,
+  office: 4,
+  laundry: 5,
+  garage: 5,
+  bedroom: 6,
+  outside: 7,
+  auxiliary: 8,
+  bathroom: 9,
+};
+
 /** Returns the usages that the `templateType` and the English or Spanish `name` of a room indicate. */
 export function getRoomUsages({ templateType, name }: Room): RoomUsage[] {
   const nameParts = name ? name.split(CONJUNCTION_PATTERN).map(normalizeSearchText) : [];
@@ -47,4 +62,9 @@ export function getRoomUsages({ templateType, name }: Room): RoomUsage[] {
 
 export function isHabitable(room: Room): boolean {
   return !room.isOutdoor && getRoomUsages(room).some((usage) => HABITABLE_USAGES.includes(usage));
+}
+
+/** Returns how unsuitable `room`, or the outside for `undefined`, is as the way to another room. */
+export function getPassageCost(room: Room | undefined): number {
+  return PASSAGE_COSTS[!room || room.isOutdoor ? 'outside' : (getRoomUsages(room)[0] ?? 'unknown')];
 }

@@ -1,3 +1,4 @@
+import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildEmptyProject,
   buildProjectWithWalls,
@@ -71,6 +72,19 @@ describe('addRoomTemplate', () => {
     });
   });
 
+  it('prefers a door from the hall to one in a longer wall of the kitchen', () => {
+    const rooms = [
+      { name: 'Hall', outline: buildRectangleOutline(0, 0, 2, 5) },
+      { name: 'Kitchen', outline: buildRectangleOutline(2, 2, 5, 5) },
+      { roomType: 'bathroom', outline: buildRectangleOutline(2, 0, 5, 2) },
+    ];
+    const project = rooms.reduce(
+      (current, room) => unwrapProject(addRoomTemplate(current, { floorId, ...room })),
+      buildEmptyProject(),
+    );
+    expect(findWallGeometry(project, project.openings[0].wallId)?.wall).toMatchObject({ x1: 2, x2: 2 });
+  });
+
   it('moves a window that the new room covers to an outer wall', () => {
     const project = addPreset(addPreset(buildEmptyProject(), 'livingRoom'), 'bathroom', [0, 3]);
     const { wallId, offset } = project.openings.find(({ styleId }) => styleId === 'window-picture')!;
@@ -102,6 +116,12 @@ describe('getRoomPresetOutline', () => {
     const project = buildRectangleProject({ width: 3.4, depth: 4 });
     const { minX, maxX, maxY } = getBounds(getRoomPresetOutline(project, floorId, 'U', [1.7, -1.5], 0.1));
     expect([(minX + maxX) / 2, maxY]).toEqual([expect.closeTo(1.7), expect.closeTo(0)]);
+  });
+
+  it('shrinks a rectangle to a narrower gap between two walls', () => {
+    const project = buildProjectWithWalls([buildWall([0, 0], [0, 6]), buildWall([1.6, 0], [1.6, 6])]);
+    const outline = getRoomPresetOutline(project, floorId, 'bedroom', [0.7, 3], 0.1);
+    expect(getBounds(outline)).toMatchObject({ minX: 0, maxX: 1.6 });
   });
 
   it('prefers a wall that the room can share to a nearer one that it lines up with', () => {

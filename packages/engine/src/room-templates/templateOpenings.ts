@@ -10,6 +10,7 @@ import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { getApproachZones, getPassageHeights } from '../review/doorClearance';
 import { searchObstacles } from '../review/obstacles';
+import { getPassageCost } from '../review/roomUsage';
 import { type BoundaryPart, getRoomBoundary } from '../rooms/roomBoundary';
 import type { Room } from '../rooms/roomSchema';
 import { getWallPoint } from '../walls/wallAxis';
@@ -32,6 +33,21 @@ function getPartOpenings(project: Project, part: BoundaryPart, kind: Opening['ki
   return getWallOpenings(project, part.wall.id).filter(
     (opening) => opening.kind === kind && isInInterval(opening.offset + opening.width / 2, part),
   );
+}
+
+function findNeighbor(project: Project, { oppositeSpan }: BoundaryPart): Room | undefined {
+  return findEntity(project, 'rooms', oppositeSpan.roomId ?? '');
+}
+
+/** Returns the walls between `room` and its indoor neighbors, from the best one for a door to the worst. */
+function getSharedParts(project: Project, room: Room): BoundaryPart[] {
+  const getCost = (part: BoundaryPart): number => getPassageCost(findNeighbor(project, part));
+  return getRoomBoundary(project, room)
+    .filter(
+      ({ oppositeSpan }) =>
+        !oppositeSpan.isExterior && oppositeSpan.roomId !== null && oppositeSpan.roomId !== room.id,
+    )
+    .sort((a, b) => getCost(a) - getCost(b) || getIntervalLength(b) - getIntervalLength(a));
 }
 
 /** Returns the outer walls of `room` from south to north. */
@@ -93,7 +109,7 @@ function ensureOpening(project: Project, parts: BoundaryPart[], type: OpeningTyp
 
 /** Returns commands that move the windows in `sharedPart` to the neighbor's remaining outer walls, where they fit. */
 function getWindowRelocations(project: Project, sharedPart: BoundaryPart): Command[] {
-  const neighbor = findEntity(project, 'rooms', sharedPart.oppositeSpan.roomId ?? '');
+  const neighbor = findNeighbor(project, sharedPart);
   return getPartOpenings(project, sharedPart, 'window').map((opening) => (next) => {
     const position =
       neighbor && findPosition(next, getOuterParts(next, neighbor), { ...opening, openingId: opening.id });
@@ -104,12 +120,7 @@ function getWindowRelocations(project: Project, sharedPart: BoundaryPart): Comma
 /** Adds a door towards the adjoining room or else the south, and a window in an outer wall without a door. */
 export function addTemplateOpenings(project: Project, room: Room, template: RoomTemplate): CommandResult {
   const outerParts = getOuterParts(project, room);
-  const sharedParts = getRoomBoundary(project, room)
-    .filter(
-      ({ oppositeSpan }) =>
-        !oppositeSpan.isExterior && oppositeSpan.roomId !== null && oppositeSpan.roomId !== room.id,
-    )
-    .sort((a, b) => getIntervalLength(b) - getIntervalLength(a));
+  const sharedParts = getSharedParts(project, room);
   const doorParts = template.hasExteriorDoor ? outerParts : [...sharedParts, ...outerParts];
   return chainCommands(
     acceptCommand(project),

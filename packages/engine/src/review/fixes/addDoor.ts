@@ -14,7 +14,7 @@ import { findBlockingWall } from '../checks/checkOpenings';
 import { getApproachZones, getDoorClearances, getPassageHeights, getSwingZones } from '../doorClearance';
 import { searchObstacles } from '../obstacles';
 import type { ReviewIssue } from '../reviewIssue';
-import { getRoomUsages, type RoomUsage } from '../roomUsage';
+import { getPassageCost } from '../roomUsage';
 import { intersectsZone } from '../zones';
 import type { ReviewFix } from './reviewFix';
 import { getRoomSlots, getSlotOffsets, type WallSlot } from './wallSlots';
@@ -28,28 +28,9 @@ const DOOR_VARIANTS = [
   { styleId: 'door-hinged', width: 0.6, opensInward: false },
 ];
 
-/** How unsuitable a room is as the way to another one. */
-const PASSAGE_COSTS: Record<RoomUsage | 'unknown' | 'outside', number> = {
-  hall: 0,
-  livingRoom: 1,
-  diningRoom: 2,
-  kitchen: 3,
-  unknown: 3,
-  office: 4,
-  laundry: 5,
-  garage: 5,
-  bedroom: 6,
-  outside: 7,
-  auxiliary: 8,
-  bathroom: 9,
-};
 /** Breaks a tie in favor of a door into the reported room. */
 const DETOUR_COST = 0.5;
 const LANDING_MARGIN = 0.2;
-
-function getPassageCost(room: Room | undefined): number {
-  return PASSAGE_COSTS[!room || room.isOutdoor ? 'outside' : (getRoomUsages(room)[0] ?? 'unknown')];
-}
 
 function* generateDoors(slot: WallSlot): Generator<Opening, void> {
   const { wall } = slot.geometry;
