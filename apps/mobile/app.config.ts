@@ -25,7 +25,7 @@ const config: ExpoConfig = {
     package: 'app.atrio.mobile',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/branding/logo.png', backgroundColor: BRAND_COLOR },
-    // This list also applies to Gradle dependencies: SceneView declares INTERNET and RECORD_AUDIO.
+    // This list also applies to Gradle dependencies: SceneView declares INTERNET.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_NETWORK_STATE',

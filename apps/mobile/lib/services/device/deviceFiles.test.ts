@@ -5,6 +5,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { Asset as LibraryAsset, requestPermissionsAsync } from 'expo-media-library';
 import { printToFileAsync } from 'expo-print';
 
+import { TextDecodingError } from '../fileStorage';
 import { StorageFullError } from '../storageFullError';
 import { deviceAssetReader } from './deviceAssetReader';
 import { deviceFilePicker } from './deviceFilePicker';
@@ -69,6 +70,12 @@ describe('deviceFileStorage', () => {
 
     await expect(deviceFileStorage.writeFile('plan.txt', generateChunks())).rejects.toThrow('export failure');
     expect(fakeDisk.files.size).toBe(0);
+  });
+
+  it('rejects with TextDecodingError when iOS cannot read a file as text', async () => {
+    const uri = await deviceFileStorage.writeFile('photo.jpg', [Uint8Array.of(0xff, 0xd8)]);
+
+    await expect(deviceFileStorage.readText(uri)).rejects.toThrow(TextDecodingError);
   });
 
   it('deletes only its own files at the next launch', async () => {
@@ -214,6 +221,15 @@ describe('deviceThumbnailCache', () => {
     const latestUri = await deviceThumbnailCache.saveThumbnail('project', '2', 'data:');
 
     expect([...fakeDisk.files.keys()]).toEqual([latestUri]);
+  });
+
+  it('writes no image to a full disk', async () => {
+    fakeDisk.capacityBytes = 0;
+
+    await expect(deviceThumbnailCache.saveThumbnail('project', '1', 'data:')).rejects.toThrow(
+      StorageFullError,
+    );
+    expect(fakeDisk.files.size).toBe(0);
   });
 
   it('finds a thumbnail after the app container has moved', async () => {

@@ -7,7 +7,7 @@ import { videoEncoderModule } from '@/modules/video-encoder';
 
 import type { SceneRecorder } from '../sceneRecorder';
 import { guardDiskSpace } from './diskSpace';
-import { deleteIfExists, guardModuleWrite, reserveTemporaryFile } from './temporaryFiles';
+import { deleteIfExists, guardModuleWrite, reserveMediaFile } from './temporaryFiles';
 
 /** iOS takes snapshots in whole points at a scale of 2 or 3, so both sides are divisible by 6. */
 const FRAME_SIZE = { width: 1080, height: 1920 };
@@ -35,7 +35,7 @@ async function encodeVideo(
 ): Promise<string> {
   const encoder = videoEncoderModule;
   if (!encoder) throw new Error('This build does not include the VideoEncoder module');
-  const file = reserveTemporaryFile('video.mp4');
+  const file = reserveMediaFile('mp4');
   const cancelEncoding = (): void => void encoder.cancelEncoding();
   signal?.addEventListener('abort', cancelEncoding);
   const pollTimer = setInterval(() => void encoder.getProgress().then(onProgress), PROGRESS_POLL_INTERVAL_MS);

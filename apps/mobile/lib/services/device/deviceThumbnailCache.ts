@@ -2,9 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
 import type { ThumbnailCache } from '../thumbnailCache';
+import { guardDiskSpace } from './diskSpace';
 import { deleteIfExists } from './temporaryFiles';
 
 const WEBP_QUALITY = 0.9;
+const MAX_WEBP_BYTES = 1_000_000;
 const COVER_WIDTH_PIXELS = 900;
 const DIRECTORY_NAMES = ['thumbnails', 'covers'] as const;
 
@@ -20,7 +22,10 @@ function getImageFile(directory: Directory, version: string): File {
 async function compressImage(context: ImageManipulatorContext): Promise<File> {
   const image = await context.renderAsync();
   try {
-    const { uri } = await image.saveAsync({ format: SaveFormat.WEBP, compress: WEBP_QUALITY });
+    // On a full disk, Android resolves to a truncated file.
+    const { uri } = await guardDiskSpace(MAX_WEBP_BYTES, () =>
+      image.saveAsync({ format: SaveFormat.WEBP, compress: WEBP_QUALITY }),
+    );
     return new File(uri);
   } finally {
     image.release();

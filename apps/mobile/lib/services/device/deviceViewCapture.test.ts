@@ -17,11 +17,18 @@ beforeEach(() => {
 it.each([
   ['iOS', '/cache/photo.jpg'],
   ['Android', 'file:///cache/photo.jpg'],
-])('returns a file URI for the result of %s', async (_platform, nativeResult) => {
-  captureRef.mockResolvedValue(nativeResult);
+])(
+  'moves the result of %s to a temporary file that is named after the app',
+  async (_platform, nativeResult) => {
+    fakeDisk.files.set('file:///cache/photo.jpg', Buffer.from('image'));
+    captureRef.mockResolvedValue(nativeResult);
 
-  expect(await deviceViewCapture.captureView(VIEW)).toBe('file:///cache/photo.jpg');
-});
+    const uri = await deviceViewCapture.captureView(VIEW);
+
+    expect(uri).toMatch(/\/temporary\/.+\/Atrio_\d+\.jpg$/);
+    expect([...fakeDisk.files.keys()]).toEqual([uri]);
+  },
+);
 
 it('captures nothing on a full disk', async () => {
   fakeDisk.capacityBytes = 0;

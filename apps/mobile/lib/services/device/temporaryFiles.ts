@@ -20,6 +20,11 @@ export function reserveTemporaryFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
+/** As `reserveTemporaryFile`, for a photo or video. The photo library keeps its name, such as `Atrio_1799461951000.jpg`. */
+export function reserveMediaFile(extension: string): File {
+  return reserveTemporaryFile(`Atrio_${Date.now()}.${extension}`);
+}
+
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
