@@ -4,6 +4,8 @@ import type { LocalizedText } from '@atrio/catalog';
 export const BOM_GROUP_NAMES = {
   walls: { en: 'Walls', es: 'Muros' },
   finishes: { en: 'Paint and finishes', es: 'Pintura y acabados' },
+  /** Separate from `finishes` only while the total omits it or one of its lines. */
+  facades: { en: 'Outside paint', es: 'Pintura exterior' },
   roof: { en: 'Roof', es: 'Cubierta' },
   floors: { en: 'Floors', es: 'Suelos' },
   openings: { en: 'Doors and windows', es: 'Puertas y ventanas' },
@@ -24,4 +26,9 @@ export const BOM_GROUP_IDS = Object.keys(BOM_GROUP_NAMES) as BomGroupId[];
 /** Returns the key of a line in `Project.excludedBomKeys`. The key of a group is its id. */
 export function getBomLineKey(groupId: BomGroupId, itemId: string): string {
   return `${groupId}:${itemId}`;
+}
+
+/** Returns true if `key` is that of the group `groupId` or of one of its lines. */
+export function isKeyInGroup(key: string, groupId: BomGroupId): boolean {
+  return key === groupId || key.startsWith(getBomLineKey(groupId, ''));
 }

@@ -1,5 +1,5 @@
 import { getBomLine } from '@test/builders/budgets';
-import { buildGardenHouse, unwrapProject } from '@test/builders/projects';
+import { buildGardenHouse, buildRectangleProject, unwrapProject } from '@test/builders/projects';
 import { buildTownHouse } from '@test/builders/townHouse';
 
 import type { Project } from '../project/projectSchema';
@@ -62,6 +62,20 @@ describe('budget scopes', () => {
   it('counts only paint and floors in the finishes scope', () => {
     const includedLines = computeBom(finishesOnly).filter((line) => !line.isExcluded);
     expect(includedLines.map((line) => line.itemId)).toEqual(['paint-white', 'oak-boards', 'porcelain-tile']);
+  });
+
+  it('omits the paint of the facades in the finishes scope', () => {
+    const project = unwrapProject(setBudgetScope(buildRectangleProject({ width: 4, depth: 3 }), 'finishes'));
+    // 14 m × 2.7 m ÷ 10 m²/L × 2 coats on each side.
+    expect(computeBom(project).filter((line) => line.unit === 'l')).toMatchObject([
+      { groupId: 'finishes', quantity: 7.56, isExcluded: false },
+      { groupId: 'facades', quantity: 7.56, isExcluded: true },
+    ]);
+  });
+
+  it('joins the paint of both sides when the facades are included again', () => {
+    const project = unwrapProject(setBomGroupExcluded(finishesOnly, 'facades', false));
+    expect(getBomLine(project, 'paint-white')).toMatchObject({ quantity: 47.29, isExcluded: false });
   });
 
   it('finds the scope only while its groups are unchanged', () => {

@@ -1,7 +1,7 @@
 import { acceptCommand, type CommandResult } from '../project/commandResult';
 import { isDeepEqual } from '../project/equality';
 import type { Project } from '../project/projectSchema';
-import { BOM_GROUP_IDS, type BomGroupId, getBomLineKey } from './bomGroups';
+import { BOM_GROUP_IDS, type BomGroupId, isKeyInGroup } from './bomGroups';
 import { type BomLine, computeBom } from './computeBom';
 
 export const BUDGET_SCOPES = ['everything', 'construction', 'finishes'] as const;
@@ -13,6 +13,7 @@ const SCOPE_GROUP_IDS: Record<BudgetScope, BomGroupId[]> = {
   construction: [
     'walls',
     'finishes',
+    'facades',
     'roof',
     'floors',
     'openings',
@@ -40,11 +41,8 @@ export function setBomGroupExcluded(
   groupId: BomGroupId,
   isExcluded: boolean,
 ): CommandResult {
-  const lineKeyPrefix = getBomLineKey(groupId, '');
-  const keys = new Set(project.excludedBomKeys.filter((key) => !key.startsWith(lineKeyPrefix)));
-  if (isExcluded) keys.add(groupId);
-  else keys.delete(groupId);
-  return setExcludedKeys(project, keys);
+  const keys = new Set(project.excludedBomKeys.filter((key) => !isKeyInGroup(key, groupId)));
+  return setExcludedKeys(project, isExcluded ? keys.add(groupId) : keys);
 }
 
 /** Includes the groups of `scope` in the total, with all of their lines, and omits every other group. */

@@ -1,11 +1,14 @@
 import type { ConstructionItemId } from '@atrio/catalog';
 
+import { groupItems } from '../math/collections';
 import { roundCoordinate } from '../math/scalar';
 import { getClippedOpeningSize, getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import type { Project } from '../project/projectSchema';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import type { BuildingSystem, Wall } from '../walls/wallSchema';
+import type { WallSpan } from '../walls/wallSpans';
+import { type BomGroupId, isKeyInGroup } from './bomGroups';
 import { type BudgetItem, getBudgetItem, getConstructionItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
 
@@ -34,16 +37,19 @@ function getStructureItems({ isExisting, materialId, buildingSystem }: Wall): Bu
     : [material, getConstructionItem(SYSTEM_ITEM_IDS[buildingSystem])];
 }
 
-/** Returns the length that each finish covers, summed over both sides. */
-function getLengthsByFinishId({ left, right }: WallGeometry): Map<string, number> {
+function getLengthsByFinishId(spans: WallSpan[]): Map<string, number> {
   const lengths = new Map<string, number>();
-  left.concat(right).forEach(({ finishId, start, end }) => {
+  spans.forEach(({ finishId, start, end }) => {
     if (finishId !== null) lengths.set(finishId, (lengths.get(finishId) ?? 0) + end - start);
   });
   return lengths;
 }
 
-function measureWall(geometry: WallGeometry, openings: Opening[]): Measurement[] {
+function measureWall(
+  geometry: WallGeometry,
+  openings: Opening[],
+  exteriorGroupId: BomGroupId,
+): Measurement[] {
   const { id, floorId } = geometry.wall;
   const element = { kind: 'wall', id } as const;
   const terms = getNetAreaTerms(geometry, openings);
@@ -54,14 +60,19 @@ function measureWall(geometry: WallGeometry, openings: Opening[]): Measurement[]
     floorId,
     terms,
   }));
-  const finishes = Array.from(getLengthsByFinishId(geometry), ([finishId, length]): Measurement => ({
-    groupId: 'finishes',
-    item: getBudgetItem('material', finishId),
-    element,
-    floorId,
-    terms,
-    sideCount: roundCoordinate(length / geometry.length),
-  }));
+  const spansByGroupId = groupItems(geometry.left.concat(geometry.right), (span) =>
+    span.isExterior ? exteriorGroupId : 'finishes',
+  );
+  const finishes = [...spansByGroupId].flatMap(([groupId, spans]) =>
+    Array.from(getLengthsByFinishId(spans), ([finishId, length]): Measurement => ({
+      groupId,
+      item: getBudgetItem('material', finishId),
+      element,
+      floorId,
+      terms,
+      sideCount: roundCoordinate(length / geometry.length),
+    })),
+  );
   return structure.concat(finishes);
 }
 
@@ -77,12 +88,13 @@ function measureOpening({ id, styleId }: Opening, floorId: string): Measurement 
 
 /** Measures the structure, finishes, doors and windows of all walls. */
 export function measureWalls(project: Project): Measurement[] {
+  const separatesFacades = project.excludedBomKeys.some((key) => isKeyInGroup(key, 'facades'));
   return project.floors
     .flatMap((floor) => getFloorWalls(project, floor.id).walls)
     .flatMap((geometry) => {
       const openings = getWallOpenings(project, geometry.wall.id);
       const newOpenings = openings.filter((opening) => !opening.isExisting);
-      return measureWall(geometry, openings).concat(
+      return measureWall(geometry, openings, separatesFacades ? 'facades' : 'finishes').concat(
         newOpenings.map((opening) => measureOpening(opening, geometry.wall.floorId)),
       );
     });
