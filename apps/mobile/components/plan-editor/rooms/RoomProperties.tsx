@@ -9,6 +9,7 @@ import {
   MAX_NAME_LENGTH,
   ROOM_TYPES,
   type RoomProperties as RoomFields,
+  setRoomType,
   sumBy,
   updateFloorRooms,
   updateRoom,
@@ -64,7 +65,9 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
           ...ROOM_TYPES.map((value) => ({ value, label: t(`roomTypes.${value}`) })),
         ]}
         value={room.templateType ?? 'none'}
-        onChange={(value) => changeRoom({ templateType: value === 'none' ? null : value })}
+        onChange={(value) =>
+          applyCommand((project) => setRoomType(project, roomId, value === 'none' ? null : value))
+        }
       />
       <FurnishRoomRow room={room} />
       <MaterialPicker

@@ -1,0 +1,24 @@
+import { type CommandResult, rejectCommand } from '../project/commandResult';
+import { findEntity } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import { updateRoom } from '../rooms/roomCommands';
+import { DEFAULT_FLOOR_MATERIAL_ID, type RoomType } from '../rooms/roomSchema';
+import { ROOM_TEMPLATES } from './roomTemplates';
+
+/** The types that the default timber flooring does not suit. */
+const WET_ROOM_TYPES: RoomType[] = ['bathroom', 'laundry', 'garage'];
+
+function getDefaultFlooringId(type: RoomType | null | undefined): string {
+  return type && WET_ROOM_TYPES.includes(type)
+    ? ROOM_TEMPLATES[type].floorMaterialId
+    : DEFAULT_FLOOR_MATERIAL_ID;
+}
+
+/** Sets the type of a room. Flooring that is the default of the previous type becomes that of `templateType`. */
+export function setRoomType(project: Project, roomId: string, templateType: RoomType | null): CommandResult {
+  const room = findEntity(project, 'rooms', roomId);
+  if (!room) return rejectCommand('elementNotFound');
+  const hasDefaultFlooring = room.floorMaterialId === getDefaultFlooringId(room.templateType);
+  const floorMaterialId = hasDefaultFlooring ? getDefaultFlooringId(templateType) : room.floorMaterialId;
+  return updateRoom(project, roomId, { templateType, floorMaterialId });
+}
