@@ -41,7 +41,8 @@ const RECIPES: Record<FurnishingType, FurnishingRecipe> = {
   hall: furnishHall,
 };
 
-const KITCHEN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances'];
+/** The recipes of living and dining rooms would not replace these. */
+const OPEN_PLAN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances', 'bedroom'];
 
 function toObjectInput(piece: Piece, floorId: string): EntityInput<'objects'> {
   const { catalogId, x, y, z, rotation, materialId } = piece;
@@ -94,10 +95,10 @@ export function furnishRoom(
   );
 }
 
-/** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen. */
+/** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen and beds. */
 export function getRoomFurniture(project: Project, room: Room): PlacedObject[] {
   const isLivingSpace = room.templateType === 'livingRoom' || room.templateType === 'diningRoom';
-  const fixedCategories = ['architecture', ...(isLivingSpace ? KITCHEN_CATEGORIES : [])];
+  const fixedCategories = ['architecture', ...(isLivingSpace ? OPEN_PLAN_CATEGORIES : [])];
   return getRoomObjects(project, room).filter(
     ({ catalogId }) => !fixedCategories.some((category) => category === findCatalogItem(catalogId)?.category),
   );

@@ -4,4 +4,5 @@ export * from './groups';
 export * from './pieces';
 export * from './placement';
 export * from './recipes/decoration';
+export * from './refurnishRoom';
 export { type LayoutOptions, placeGroup, type RoomLayout } from './roomLayout';

@@ -1,9 +1,8 @@
 import {
-  chainCommands,
   FURNISHING_STYLES,
   type FurnishingStyle,
-  furnishRoom,
   getRoomFurniture,
+  refurnishRoom,
   removeRoomFurniture,
   type Room,
 } from '@atrio/engine';
@@ -39,9 +38,7 @@ export function FurnishRoomRow({ room }: { room: Room }): ReactNode {
 
   function addFurniture(): void {
     setIsSheetOpen(false);
-    const result = runCommand((current) =>
-      chainCommands(removeRoomFurniture(current, room.id), (next) => furnishRoom(next, room.id, { style })),
-    );
+    const result = runCommand((current) => refurnishRoom(current, room.id, style));
     if (!result.ok) return;
     if (getRoomFurniture(result.project, room).length > 0) showUndoToast(t('furnishing.done'));
     else showToast({ tone: 'info', message: t('furnishing.noSpace') });

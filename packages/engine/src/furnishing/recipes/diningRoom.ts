@@ -14,7 +14,7 @@ import {
 const MIN_DISPLAY_CABINET_AREA = 16;
 const MIN_BANQUET_AREA = 30;
 
-export function furnishDiningRoom(layout: RoomLayout): void {
+export function placeDiningTable(layout: RoomLayout): void {
   const { selection, floorArea } = layout;
   const tables = [selection.diningTable, 'dining-table', 'dining-table-round'].map((tableId) =>
     createTableGroup({
@@ -34,8 +34,12 @@ export function furnishDiningRoom(layout: RoomLayout): void {
     ...tables,
     smallTable,
   ]);
-  placeCeilingLight(layout);
+}
 
+export function furnishDiningRoom(layout: RoomLayout): void {
+  const { selection, floorArea } = layout;
+  placeDiningTable(layout);
+  placeCeilingLight(layout);
   placeCurtains(layout);
   placeOnFreeWall(layout, [
     createWallGroup(selection.sideboard, {
