@@ -90,13 +90,14 @@ export class ToolDriver<State, Options> {
   }
 
   private sendEvent(event: ToolEvent): this {
-    const { state, command, createdKind, selection, lengthEdit } = this.tool.handleEvent(
+    const { state, command, createdKind, floorId, selection, lengthEdit } = this.tool.handleEvent(
       this.state,
       event,
       this.context,
     );
     this.state = state;
     this.lengthEdit = lengthEdit;
+    if (floorId) this.context = { ...this.context, floorId };
     if (selection !== undefined) this.context = { ...this.context, selection };
     const result = command?.(this.project);
     if (!result) return this;

@@ -80,6 +80,8 @@ export interface ToolPreview {
   handles?: HandleMarker[];
   labels?: PreviewLabel[];
   snap?: PointerSnap | null;
+  /** The preview does not follow the finger, so its labels stay where they are when they are touched. */
+  isStatic?: boolean;
   /** Draws the preview in the danger color. */
   isInvalid?: boolean;
   /** Replaces the placement of the floor's picture. */
@@ -103,6 +105,8 @@ export interface ToolTransition<State> {
   command?: Command;
   /** Selects the element that `command` creates and activates the Select tool. */
   createdKind?: ElementKind;
+  /** Displays this floor, for an element that is not on the active one. */
+  floorId?: string;
   /** Replaces the selection; `null` clears it. */
   selection?: ElementRef | null;
   /** Activates the Select tool with `selection`. */

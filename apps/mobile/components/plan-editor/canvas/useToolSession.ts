@@ -40,10 +40,11 @@ export function useToolSession(
         editor.releaseFocus();
         editor.setFloorId(session.context.floorId);
       }
-      const { state, command, createdKind, selection, activatesSelect, lengthEdit } =
+      const { state, command, createdKind, floorId, selection, activatesSelect, lengthEdit } =
         session.tool.handleEvent(session.state, event, session.context);
       const result = command && runCommand(command);
       session.state = result?.ok === false ? session.tool.initialState : state;
+      if (floorId) editor.setFloorId(floorId);
       if (selection && activatesSelect) editor.selectElement(selection);
       else if (selection !== undefined) editor.setSelection(selection);
       if (event.type === 'pointerUp') editor.setLengthEdit(lengthEdit ?? null);

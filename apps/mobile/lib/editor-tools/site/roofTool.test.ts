@@ -15,6 +15,13 @@ describe('roofTool in cover mode', () => {
     });
   });
 
+  it('roofs and displays the top floor from a floor that it covers', () => {
+    const driver = new ToolDriver(roofTool, buildRectangleProject({ floorCount: 3 })).tapPoint([2, 1]);
+
+    const floorId = driver.project.floors[2].id;
+    expect(driver).toMatchObject({ project: { roofs: [{ floorId }] }, context: { floorId } });
+  });
+
   it('selects the roof under a tap', () => {
     const driver = new ToolDriver(roofTool, buildGardenHouse()).tapPoint([2, 1]);
 

@@ -1,11 +1,13 @@
 import {
   addRoof,
   coverFloor,
+  findFloorAbove,
   getFloorEntities,
   getRoofGeometry,
   getUncoveredFootprint,
   isPointInRegion,
   type Point,
+  type Project,
   type RoofType,
 } from '@atrio/engine';
 
@@ -25,26 +27,40 @@ function isAwaitingCoverTap(state: PathState, { options }: ToolContext<RoofToolO
   return options.mode === 'cover' && state.points.length === 0 && !state.dragStart;
 }
 
-function handleCoverTap(
-  point: Point,
-  { project, floorId, options }: ToolContext<RoofToolOptions>,
-): ToolTransition<PathState> {
+/** Returns the lowest floor from `floorId` upwards that has a roof or needs one. */
+function findRoofFloorId(project: Project, floorId: string): string | undefined {
+  const roofs = getFloorEntities(project.roofs, floorId);
+  if (roofs.length > 0 || getUncoveredFootprint(project, floorId, roofs).length > 0) return floorId;
+  const upperFloor = findFloorAbove(project, floorId);
+  return upperFloor && findRoofFloorId(project, upperFloor.id);
+}
+
+function handleCoverTap(point: Point, context: ToolContext<RoofToolOptions>): ToolTransition<PathState> {
+  const { project, options } = context;
+  const floorId = findRoofFloorId(project, context.floorId) ?? context.floorId;
   const tappedRoof = getFloorEntities(project.roofs, floorId).find((roof) =>
     getRoofGeometry(project, roof).regions.some((region) => isPointInRegion(point, region)),
   );
   if (tappedRoof)
-    return { state: EMPTY_PATH, selection: { kind: 'roof', id: tappedRoof.id }, activatesSelect: true };
+    return {
+      state: EMPTY_PATH,
+      floorId,
+      selection: { kind: 'roof', id: tappedRoof.id },
+      activatesSelect: true,
+    };
   return {
     state: EMPTY_PATH,
+    floorId,
     command: (current) => coverFloor(current, { floorId, type: options.type }, point),
     createdKind: 'roof',
   };
 }
 
-function getCoverHint({ project, floorId }: EditorContext): EditorTextKey {
-  const roofs = getFloorEntities(project.roofs, floorId);
-  if (getUncoveredFootprint(project, floorId, roofs).length > 0) return 'site:hints.coverFloor';
-  return roofs.length > 0 ? 'site:hints.selectRoof' : 'site:hints.noRooms';
+function getCoverHint({ project, floorId: activeFloorId }: EditorContext): EditorTextKey {
+  const floorId = findRoofFloorId(project, activeFloorId);
+  if (!floorId) return 'site:hints.noRooms';
+  const uncoveredRegions = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
+  return uncoveredRegions.length > 0 ? 'site:hints.coverFloor' : 'site:hints.selectRoof';
 }
 
 export const roofTool: EditorTool<PathState, RoofToolOptions> = {
