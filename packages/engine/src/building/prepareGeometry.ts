@@ -5,6 +5,7 @@ import type { Project } from '../project/projectSchema';
 import { getCoveringSolids } from '../roofs/coveringSolids';
 import { getGableWallSolids } from '../roofs/gableWallSolids';
 import { getPlacedRoof } from '../roofs/placedRoof';
+import { getRoofPlacement } from '../roofs/roofPlacement';
 import { getRoofSolids } from '../roofs/roofSolids';
 import { getWallUnion } from '../rooms/detectRooms';
 import type { Task } from '../tasks/task';
@@ -26,9 +27,11 @@ export function* preparePlanGeometry(project: Project): Task<void> {
     getFloorGeometry(project, id);
     yield 0;
   }
-  for (const roof of project.roofs) {
-    getPlacedRoof(project, roof);
-    yield 0;
+  for (const computeRoofStage of [getRoofPlacement, getPlacedRoof]) {
+    for (const roof of project.roofs) {
+      computeRoofStage(project, roof);
+      yield 0;
+    }
   }
   const terrain = getTerrainModel(project);
   yield 0;

@@ -11,9 +11,10 @@ import { memoizeByReference } from '../project/referenceCache';
 import { createPrism } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
 import { sweepRoofLine } from './lineSweep';
-import { getSurfaceElevation, getUndersideElevation, type PlacedRoof } from './placedRoof';
+import type { PlacedRoof } from './placedRoof';
 import { getOutlineRegion } from './roofCoverage';
 import { getCrossSlope, type RoofLine, type RoofLineKind } from './roofLines';
+import { getSurfaceElevation, getUndersideElevation } from './roofPlacement';
 import type { RoofPlane } from './roofPlanes';
 import { EDGE_TOLERANCE } from './segmentOverlap';
 
@@ -90,17 +91,33 @@ function createSlabFaces(placedRoof: PlacedRoof, plane: RoofPlane, freeLines: Ro
   ];
 }
 
-/** Returns a panel that closes the attic along an abutment, for where no wall reaches the roof. */
-function createClosureFaces(placedRoof: PlacedRoof, { kind, segment, plane }: RoofLine): Face[][] {
+/**
+ * Returns a panel that closes the attic along an abutment, for where no wall reaches the roof. Against a higher
+ * roof, it stands on this roof and closes the attic of the other one.
+ */
+function createClosureFaces(
+  placedRoof: PlacedRoof,
+  { kind, segment, plane, hiddenPart }: RoofLine,
+): Face[][] {
   if (kind !== 'abutment') return [];
-  const { roof, atticElevation: bottom } = placedRoof;
-  const getTopElevation = (point: Point): number => getUndersideElevation(placedRoof, plane, point);
+  const { roof, atticElevation } = placedRoof;
+  const getBottomElevation = (point: Point): number =>
+    hiddenPart ? getSurfaceElevation(placedRoof, plane, point) : atticElevation;
+  const getTopElevation = (point: Point): number =>
+    hiddenPart
+      ? getSurfaceElevation(placedRoof, hiddenPart.upperPlane, point) - hiddenPart.upperDepth
+      : getUndersideElevation(placedRoof, plane, point);
   const strip = clipToHalfPlane(
     createOutwardStrip(segment, -CLOSURE_THICKNESS),
-    (point) => getTopElevation(point) - bottom - EDGE_TOLERANCE,
+    (point) => getTopElevation(point) - getBottomElevation(point) - EDGE_TOLERANCE,
   );
   return removeSlivers(intersectShapes([strip], [getOutlineRegion(roof)])).map((outline) =>
-    createPrism({ outline, bottom, top: getTopElevation, materialId: CLOSURE_MATERIAL_ID }),
+    createPrism({
+      outline,
+      bottom: getBottomElevation,
+      top: getTopElevation,
+      materialId: CLOSURE_MATERIAL_ID,
+    }),
   );
 }
 

@@ -14,8 +14,9 @@ import { getFloorWalls } from '../walls/wallGeometry';
 import { getFloorWallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
 import { getGutterRuns, type GutterRun } from './gutterRuns';
-import { getPlacedRoof, getSurfaceElevation, type PlacedRoof } from './placedRoof';
+import { getPlacedRoof, type PlacedRoof } from './placedRoof';
 import type { RoofLine } from './roofLines';
+import { getSurfaceElevation } from './roofPlacement';
 import type { Roof } from './roofSchema';
 import { getSegmentOverlap } from './segmentOverlap';
 

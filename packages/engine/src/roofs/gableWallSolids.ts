@@ -17,7 +17,7 @@ import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { createWallPiece, getWallExtent } from '../walls/wallPieces';
 import { getSpanAt } from '../walls/wallSpans';
 import { type GableWall, getGableWalls } from './gableWalls';
-import { getUndersideElevation } from './placedRoof';
+import { getUndersideElevation } from './roofPlacement';
 import { EDGE_TOLERANCE } from './segmentOverlap';
 
 /** A face is a side of its wall if the sine between its normal and the wall exceeds this. */
@@ -46,8 +46,8 @@ function getFinishId({ wallGeometry, start, end }: GableWall, face: Face, facade
   return (span.isExterior ? span.finishId : facadeFinishId) ?? wallGeometry.wall.materialId;
 }
 
-function getGableHeight({ placedRoof, plane, bottomElevation }: GableWall, point: Point): number {
-  return getUndersideElevation(placedRoof, plane, point) - bottomElevation;
+function getGableHeight({ placement, plane, bottomElevation }: GableWall, point: Point): number {
+  return getUndersideElevation(placement, plane, point) - bottomElevation;
 }
 
 /** Returns the distances at which `gableWall` ends. Where it reaches an end of its wall, the join limits it instead. */

@@ -10,9 +10,10 @@ import { memoizeByReference } from '../project/referenceCache';
 import { getWallBounds, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import type { Wall } from '../walls/wallSchema';
-import { getPlacedRoofs, getUndersideElevation, type PlacedRoof } from './placedRoof';
+import { getHiddenRoofParts } from './hiddenRoofParts';
 import { getOutlineRegion } from './roofCoverage';
-import { searchRoofPlanes } from './roofElevation';
+import { getRoofPlacements, getUndersideElevation, type RoofPlacement } from './roofPlacement';
+import { searchRoofPlanes } from './roofPlaneIndex';
 import type { RoofPlane } from './roofPlanes';
 import { boundsIndoorRoom, createOutlineTest } from './roofSupport';
 import { EDGE_TOLERANCE } from './segmentOverlap';
@@ -20,7 +21,7 @@ import { getUpperFootprint } from './uncoveredFootprint';
 
 /** A roof plane above a wall. */
 interface Cover {
-  placedRoof: PlacedRoof;
+  placement: RoofPlacement;
   plane: RoofPlane;
 }
 
@@ -64,8 +65,8 @@ function createGableWalls(
   covers: Cover[],
   bottomElevation: number,
 ): GableWall[] {
-  const getHeight = ({ placedRoof, plane }: Cover, position: number): number =>
-    getUndersideElevation(placedRoof, plane, getWallPoint(wallGeometry.wall, position)) - bottomElevation;
+  const getHeight = ({ placement, plane }: Cover, position: number): number =>
+    getUndersideElevation(placement, plane, getWallPoint(wallGeometry.wall, position)) - bottomElevation;
   const profiles = [
     [0, 0],
     ...covers.map((cover) => [getHeight(cover, range.start), getHeight(cover, range.end)]),
@@ -87,18 +88,18 @@ function createGableWalls(
 
 function computeWallInfill(
   wallGeometry: WallGeometry,
-  placedRoofs: PlacedRoof[],
+  placements: RoofPlacement[],
   upperRegions: Region[],
   floorElevation: number,
 ): GableWall[] {
   const { wall, length } = wallGeometry;
   const contactDistance = getContactDistance(wall);
   const wallBounds = expandBounds(getWallBounds(wall), contactDistance);
-  const roofsAbove = placedRoofs
-    .map((placedRoof) => ({
-      placedRoof,
-      outline: getOutlineRegion(placedRoof.roof),
-      planes: searchRoofPlanes(placedRoof.geometry, wallBounds),
+  const roofsAbove = placements
+    .map((placement) => ({
+      placement,
+      outline: getOutlineRegion(placement.roof),
+      planes: searchRoofPlanes(placement.surface.planes, wallBounds),
     }))
     .filter(({ planes }) => planes.length > 0);
   const regions = roofsAbove.flatMap(({ outline, planes }) => [
@@ -113,26 +114,44 @@ function computeWallInfill(
     const midpoint = getWallPoint(wall, (range.start + range.end) / 2);
     const touchesRegion = (region: Region): boolean => getRegionDistance(midpoint, region) <= contactDistance;
     if (upperRegions.some(touchesRegion)) return [];
-    const covers = roofsAbove.flatMap(({ placedRoof, outline, planes }) => {
+    const covers = roofsAbove.flatMap(({ placement, outline, planes }) => {
       const plane = findMinimum(planes, ({ region }) => getRegionDistance(midpoint, region), contactDistance);
-      return plane && touchesRegion(outline) ? [{ placedRoof, plane }] : [];
+      return plane && touchesRegion(outline) ? [{ placement, plane }] : [];
     });
     return createGableWalls(wallGeometry, range, covers, floorElevation + wall.height);
   });
 }
 
+/** Returns true for the infill above a partition that follows only a hidden edge of a lower roof. */
+function isInSharedAttic(
+  { wallGeometry, placement, start, end }: GableWall,
+  hiddenRegions: Region[],
+): boolean {
+  const { wall, exteriorSide } = wallGeometry;
+  const midpoint = getWallPoint(wall, (start + end) / 2);
+  return (
+    !exteriorSide &&
+    hiddenRegions.some((region) => getRegionDistance(midpoint, region) <= getContactDistance(wall)) &&
+    !createOutlineTest([placement.roof])(wall)
+  );
+}
+
 const computeGableWalls = memoizeByReference(
-  (walls: WallGeometry[], placedRoofs: PlacedRoof[], upperRegions: Region[], floorElevation: number) => {
-    const isOnOutline = createOutlineTest(placedRoofs.map(({ roof }) => roof));
+  (walls: WallGeometry[], placements: RoofPlacement[], upperRegions: Region[], floorElevation: number) => {
+    const isOnOutline = createOutlineTest(placements.map(({ roof }) => roof));
+    const hiddenRegions = placements
+      .flatMap((placement) => getHiddenRoofParts(placement, placements))
+      .map((part) => part.region);
     return walls
       .filter(({ wall, exteriorSide }) => exteriorSide || isOnOutline(wall))
       .flatMap((wallGeometry) => {
         // A wall that bounds no indoor room gets infill only if it reaches the roof's base.
         const carriedRoofs = boundsIndoorRoom(wallGeometry)
-          ? placedRoofs
-          : placedRoofs.filter(({ baseHeight }) => wallGeometry.wall.height > baseHeight - TOLERANCE);
+          ? placements
+          : placements.filter(({ baseHeight }) => wallGeometry.wall.height > baseHeight - TOLERANCE);
         return computeWallInfill(wallGeometry, carriedRoofs, upperRegions, floorElevation);
-      });
+      })
+      .filter((gableWall) => !isInSharedAttic(gableWall, hiddenRegions));
   },
 );
 
@@ -140,12 +159,12 @@ const NO_GABLE_WALLS: GableWall[] = [];
 
 /** Returns the infill between a floor's outer walls and its roofs. A wall under two roofs rises to the higher one. */
 export function getGableWalls(project: Project, floorId: string): GableWall[] {
-  const placedRoofs = getPlacedRoofs(project, floorId);
-  if (placedRoofs.length === 0) return NO_GABLE_WALLS;
+  const placements = getRoofPlacements(project, floorId);
+  if (placements.length === 0) return NO_GABLE_WALLS;
   const { walls } = getFloorWalls(project, floorId);
   return computeGableWalls(
     walls,
-    placedRoofs,
+    placements,
     getUpperFootprint(project, floorId),
     getFloor(project, floorId).elevation,
   );

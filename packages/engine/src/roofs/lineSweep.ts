@@ -5,8 +5,9 @@ import { getDirection, offsetPoint } from '../math/vector';
 import { normalizeVector3, subtractVectors3, toPoint3 } from '../math/vector3';
 import { createLoft } from '../solids/primitives';
 import type { Face } from '../solids/solid';
-import { getSurfaceElevation, type PlacedRoof } from './placedRoof';
+import type { PlacedRoof } from './placedRoof';
 import type { RoofLine } from './roofLines';
+import { getSurfaceElevation } from './roofPlacement';
 
 interface SweepOptions {
   /** The cross-section, as [distance to the right of the line, height above it]. */

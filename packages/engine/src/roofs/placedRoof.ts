@@ -1,72 +1,29 @@
-import type { Point } from '../math/point';
-import { toRadians } from '../math/scalar';
-import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import { internArray, memoizeByReference } from '../project/referenceCache';
-import { memoizeByValue } from '../project/valueCache';
-import { computeRoofGeometry, type RoofGeometry } from './roofGeometry';
-import { getPlaneRise, MANSARD_LOWER_PITCH, type RoofPlane } from './roofPlanes';
+import { memoizeByReference } from '../project/referenceCache';
+import { getHiddenRoofParts, type HiddenRoofPart } from './hiddenRoofParts';
+import { createRoofGeometry, type RoofGeometry } from './roofGeometry';
+import { getRoofPlacement, getRoofPlacements, type RoofPlacement } from './roofPlacement';
 import type { Roof } from './roofSchema';
-import { getRoofSupport, ROOF_THICKNESS, type RoofSupport } from './roofSupport';
 
-/** A roof on its building. */
-export interface PlacedRoof {
-  roof: Roof;
+/** A roof on its building, trimmed where it runs into the other roofs of its floor. */
+export interface PlacedRoof extends RoofPlacement {
   geometry: RoofGeometry;
-  /** Height of the bearing above the roof's floor. */
-  baseHeight: number;
-  baseElevation: number;
-  /** Bottom of the space under the roof that no room uses. It is above the base if the eaves reach below the ceilings. */
-  atticElevation: number;
-  /** Elevation of the upper surface at the lowest eave. */
-  eaveElevation: number;
-  /** Vertical distance from the upper surface to the underside. */
-  depth: number;
 }
 
-/** Minimum vertical distance from the top of a thick wall to the roof's upper surface. */
-const MIN_WALL_COVER = 0.04;
-
-const placeRoof = memoizeByValue((roof: Roof, support: RoofSupport): PlacedRoof => {
-  const { obstacles, floorElevation, baseHeight, atticHeight, maxWallThickness } = support;
-  const baseElevation = floorElevation + baseHeight;
-  const slope = Math.tan(toRadians(roof.pitch));
-  const depth = ROOF_THICKNESS / Math.cos(toRadians(roof.pitch));
-  const outlineRise = Math.max(depth, (slope * maxWallThickness) / 2 + MIN_WALL_COVER);
-  // A mansard stands on a level soffit, because its steep overhang would otherwise hang over the windows.
-  const eaveRise = roof.type === 'mansard' ? ROOF_THICKNESS : outlineRise - slope * roof.overhang;
-  const geometry = computeRoofGeometry(roof, obstacles);
-  return {
-    roof,
-    geometry,
-    baseHeight,
-    baseElevation,
-    atticElevation: floorElevation + atticHeight,
-    eaveElevation: baseElevation + eaveRise,
-    depth,
-  };
-});
-
-/** Returns the same object for as long as `roof` and the parts of the building that it touches are unchanged. */
-export const getPlacedRoof = memoizeByReference((project: Project, roof: Roof) =>
-  placeRoof(roof, getRoofSupport(project, roof)),
+const trimRoof = memoizeByReference(
+  (placement: RoofPlacement, hiddenParts: HiddenRoofPart[]): PlacedRoof => ({
+    ...placement,
+    geometry: createRoofGeometry(placement.roof, placement.surface, hiddenParts),
+  }),
 );
 
-export function getPlacedRoofs(project: Project, floorId: string): PlacedRoof[] {
-  return internArray(getFloorEntities(project.roofs, floorId).map((roof) => getPlacedRoof(project, roof)));
-}
+/** Returns the same object for as long as `roof` and the walls and roofs that it touches are unchanged. */
+export const getPlacedRoof = memoizeByReference((project: Project, roof: Roof): PlacedRoof => {
+  const placement = getRoofPlacement(project, roof);
+  return trimRoof(placement, getHiddenRoofParts(placement, getRoofPlacements(project, roof.floorId)));
+});
 
-/** Returns the geometry of `roof`, which has no overhang or gutter where it meets a higher wall. */
+/** Returns the geometry of `roof`, which has no overhang or gutter where it meets a higher wall or another roof. */
 export function getRoofGeometry(project: Project, roof: Roof): RoofGeometry {
   return getPlacedRoof(project, roof).geometry;
-}
-
-export function getSurfaceElevation(placedRoof: PlacedRoof, plane: RoofPlane, point: Point): number {
-  return placedRoof.eaveElevation + getPlaneRise(plane, point);
-}
-
-export function getUndersideElevation(placedRoof: PlacedRoof, plane: RoofPlane, point: Point): number {
-  return plane.pitch === MANSARD_LOWER_PITCH
-    ? placedRoof.baseElevation
-    : getSurfaceElevation(placedRoof, plane, point) - placedRoof.depth;
 }

@@ -1,25 +1,24 @@
-import RBush from 'rbush';
-
 import { getBounds } from '../math/bounds';
-import type { Bounds, Point } from '../math/point';
+import type { Point } from '../math/point';
 import { isPointInRegion } from '../math/polygon';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
-import { getPlacedRoof, getSurfaceElevation } from './placedRoof';
-import type { RoofGeometry } from './roofGeometry';
-import type { RoofPlane } from './roofPlanes';
+import { getPlacedRoof } from './placedRoof';
+import { getSurfaceElevation } from './roofPlacement';
+import { searchRoofPlanes } from './roofPlaneIndex';
 
-const getPlaneIndex = memoizeByReference(({ planes }: RoofGeometry) =>
-  new RBush<Bounds & { plane: RoofPlane }>().load(
-    planes.map((plane) => ({ ...getBounds(plane.region.polygon), plane })),
-  ),
-);
-
-/** Returns the planes whose bounds intersect `bounds`. */
-export function searchRoofPlanes(geometry: RoofGeometry, bounds: Bounds): RoofPlane[] {
-  return getPlaneIndex(geometry)
-    .search(bounds)
-    .map(({ plane }) => plane);
+/** Returns the result of `getElevation` at `point` for each roof plane over it. */
+export function getRoofElevations(
+  project: Project,
+  point: Point,
+  getElevation: typeof getSurfaceElevation,
+): number[] {
+  return project.roofs
+    .map((roof) => getPlacedRoof(project, roof))
+    .flatMap((placedRoof) =>
+      searchRoofPlanes(placedRoof.geometry.planes, getBounds([point]))
+        .filter((plane) => isPointInRegion(point, plane.region))
+        .map((plane) => getElevation(placedRoof, plane, point)),
+    );
 }
 
 /** Returns the elevation of the highest roof surface at `point` below `maxElevation`, or null if there is none. */
@@ -28,13 +27,8 @@ export function getRoofElevation(
   point: Point,
   maxElevation: number = Infinity,
 ): number | null {
-  const elevations = project.roofs
-    .map((roof) => getPlacedRoof(project, roof))
-    .flatMap((placedRoof) =>
-      searchRoofPlanes(placedRoof.geometry, getBounds([point]))
-        .filter((plane) => isPointInRegion(point, plane.region))
-        .map((plane) => getSurfaceElevation(placedRoof, plane, point)),
-    )
-    .filter((elevation) => elevation < maxElevation);
+  const elevations = getRoofElevations(project, point, getSurfaceElevation).filter(
+    (elevation) => elevation < maxElevation,
+  );
   return elevations.length > 0 ? Math.max(...elevations) : null;
 }

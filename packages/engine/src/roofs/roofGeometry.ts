@@ -1,16 +1,18 @@
-import { findMinimum } from '../math/collections';
+import { findMinimum, groupItems } from '../math/collections';
 import type { Region } from '../math/point';
 import { getRegionArea } from '../math/polygon';
 import { getTotalLength } from '../math/regionEdges';
 import { roundCoordinate, roundToStep, sumBy, toRadians } from '../math/scalar';
 import { getVectorAngle } from '../math/vector';
-import { computeRoofCoverage, NO_OBSTACLES, type RoofObstacles } from './roofCoverage';
+import { type HiddenRoofPart, subtractHiddenParts } from './hiddenRoofParts';
+import { NO_OBSTACLES, type RoofObstacles } from './roofCoverage';
 import { computeRoofLines, type RoofLine } from './roofLines';
-import { computeRoofPlanes, getPlaneRise, type RoofPlane } from './roofPlanes';
+import { getPlaneRise, type RoofPlane } from './roofPlanes';
 import type { RoofShape } from './roofSchema';
+import { computeRoofSurface, type RoofSurface } from './roofSurface';
 
 export interface RoofGeometry {
-  /** The plan extent, including the overhang. */
+  /** The plan extent, including the overhang. A roof that is entirely hidden keeps it, so that the plan shows it. */
   regions: Region[];
   planes: RoofPlane[];
   lines: RoofLine[];
@@ -35,17 +37,24 @@ function getDefaultDownpipeCount(gutterLength: number): number {
   return Math.max(MIN_DOWNPIPE_COUNT, Math.ceil(roundedLength / GUTTER_LENGTH_PER_DOWNPIPE));
 }
 
-/** Returns the surface of `roof`, with heights relative to its lowest eave. */
-export function computeRoofGeometry(roof: RoofShape, obstacles: RoofObstacles = NO_OBSTACLES): RoofGeometry {
-  const coverage = computeRoofCoverage(roof, obstacles);
-  const planes = computeRoofPlanes(roof, coverage);
-  const lines = computeRoofLines(roof.type, planes, coverage);
+export function createRoofGeometry(
+  roof: RoofShape,
+  surface: RoofSurface,
+  hiddenParts: HiddenRoofPart[],
+): RoofGeometry {
+  const { coverage } = surface;
+  const partsByPlane = groupItems(hiddenParts, (part) => part.plane);
+  const planes = surface.planes.flatMap((plane) => {
+    const parts = partsByPlane.get(plane);
+    return parts ? subtractHiddenParts([plane.region], parts).map((region) => ({ ...plane, region })) : plane;
+  });
+  const lines = computeRoofLines(roof.type, planes, coverage, hiddenParts);
   const eaves = lines.filter((line) => line.kind === 'eave');
   const gutterLength = getTotalLength(eaves.map((eave) => eave.segment));
   const rises = planes.flatMap((plane) => plane.region.polygon.map((point) => getPlaneRise(plane, point)));
-  const largestPlane = findMinimum(planes, (plane) => -getRegionArea(plane.region));
+  const largestPlane = findMinimum(surface.planes, (plane) => -getRegionArea(plane.region));
   return {
-    regions: coverage.regions,
+    regions: planes.length > 0 ? subtractHiddenParts(coverage.regions, hiddenParts) : coverage.regions,
     planes,
     lines,
     eaves,
@@ -55,4 +64,9 @@ export function computeRoofGeometry(roof: RoofShape, obstacles: RoofObstacles = 
     ridgeRise: Math.max(0, ...rises),
     direction: roof.direction ?? roundCoordinate(getVectorAngle(largestPlane?.uphill ?? [0, 1]) + 180),
   };
+}
+
+/** Returns the surface of `roof`, with heights relative to its lowest eave. */
+export function computeRoofGeometry(roof: RoofShape, obstacles: RoofObstacles = NO_OBSTACLES): RoofGeometry {
+  return createRoofGeometry(roof, computeRoofSurface(roof, obstacles), []);
 }

@@ -22,7 +22,7 @@ export function getRoofQuantities(project: Project, roof: Roof): RoofQuantities 
   const { area, planes, gutterLength } = getRoofGeometry(project, roof);
   const hasGutters = roof.gutters && gutterLength > 0;
   const gableWalls = getGableWalls(project, roof.floorId).filter(
-    ({ placedRoof }) => placedRoof.roof.id === roof.id,
+    ({ placement }) => placement.roof.id === roof.id,
   );
   return {
     area,

@@ -30,10 +30,12 @@ export function getSegmentOverlap(
   tolerance: number = EDGE_TOLERANCE,
 ): Segment | null {
   if (areSeparated(segment, other, 0, tolerance) || areSeparated(segment, other, 1, tolerance)) return null;
-  const [start, end] = segment;
+  const start = segment[0];
+  const end = segment[1];
   const direction = getDirection(start, end);
   if (Math.abs(getCrossProduct(direction, getDirection(other[0], other[1]))) > MAX_PARALLEL_SINE) return null;
-  const [ratioA, ratioB] = other.map((point) => getProjectionRatio(point, start, end));
+  const ratioA = getProjectionRatio(other[0], start, end);
+  const ratioB = getProjectionRatio(other[1], start, end);
   const minRatio = Math.max(Math.min(ratioA, ratioB), 0);
   const maxRatio = Math.min(Math.max(ratioA, ratioB), 1);
   if ((maxRatio - minRatio) * getDistance(start, end) < EDGE_TOLERANCE) return null;

@@ -2,15 +2,15 @@ import { SLAB_THICKNESS } from '../../floors/floorSchema';
 import { getSlabRegions } from '../../floors/slabRegions';
 import { doBoundsIntersect, getBounds } from '../../math/bounds';
 import type { Point, Point3 } from '../../math/point';
-import { isPointInAnyRegion, isPointInPolygon, isPointInRegion } from '../../math/polygon';
+import { isPointInAnyRegion, isPointInPolygon } from '../../math/polygon';
 import { TOLERANCE } from '../../math/scalar';
 import { intersectSegments } from '../../math/segment';
 import { toPlanPoint } from '../../math/vector3';
 import { findDoorAt } from '../../openings/findDoorAt';
 import type { Project } from '../../project/projectSchema';
 import { MIN_HEADROOM } from '../../railings/railing';
-import { getPlacedRoof, getUndersideElevation } from '../../roofs/placedRoof';
-import { searchRoofPlanes } from '../../roofs/roofElevation';
+import { getRoofElevations } from '../../roofs/roofElevation';
+import { getUndersideElevation } from '../../roofs/roofPlacement';
 import { getStairGeometry, type StairGeometry, TREAD_THICKNESS } from '../../stairs/stairGeometry';
 import { getWallSegment } from '../../walls/wallAxis';
 import { getFloorWallGraph } from '../../walls/wallGraph';
@@ -26,13 +26,7 @@ export interface HeadroomSample {
 type UndersideQuery = (point: Point) => number[];
 
 function createRoofQuery(project: Project): UndersideQuery {
-  const placedRoofs = project.roofs.map((roof) => getPlacedRoof(project, roof));
-  return (point) =>
-    placedRoofs.flatMap((placedRoof) =>
-      searchRoofPlanes(placedRoof.geometry, getBounds([point]))
-        .filter((plane) => isPointInRegion(point, plane.region))
-        .map((plane) => getUndersideElevation(placedRoof, plane, point)),
-    );
+  return (point) => getRoofElevations(project, point, getUndersideElevation);
 }
 
 /** The slabs that a stair crosses have voids, so only those above its upper floor can be too low. */
