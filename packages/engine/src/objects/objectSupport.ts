@@ -1,5 +1,4 @@
 import { findCatalogItem } from '@atrio/catalog';
-import RBush from 'rbush';
 
 import { getFloorFootprint } from '../building/floorGeometry';
 import { getGroundFloor } from '../floors/floorQueries';

@@ -9,9 +9,10 @@ import { getPolygonArea } from '../math/polygon';
 import { sumBy } from '../math/scalar';
 import { toPlanPoint } from '../math/vector3';
 import { updateWall } from '../walls/wallCommands';
+import { getTerrainBounds } from './terrainBounds';
 import { TERRAIN_KINDS } from './terrainFeatureSchema';
 import { getTerrainHeight } from './terrainHeight';
-import { getTerrainBounds, getTerrainSolid } from './terrainSolid';
+import { getTerrainSolid } from './terrainSolid';
 
 const RUN_OPTIONS = { seed: 4, numRuns: Number(process.env.TERRAIN_SITE_COUNT ?? 10) };
 const MIN_TRIANGLE_AREA = 0.05;

@@ -64,6 +64,11 @@ export function createWallPiece(
   };
 }
 
+/** A piece above `roofHeight` rises past a flat roof as its parapet, so its top is in view and takes its finish. */
+export function finishParapet(piece: WallPiece, roofHeight: number): WallPiece {
+  return piece.height > roofHeight ? { ...piece, topMaterialId: piece.edgeMaterialId } : piece;
+}
+
 const getOutlineEdges = memoizeByReference((regions: Region[]) =>
   regions.flatMap(getRegionRings).flatMap(getPolygonEdges),
 );

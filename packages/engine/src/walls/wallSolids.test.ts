@@ -146,14 +146,37 @@ it('builds planar faces around a round window that reaches into a mitered corner
   );
 });
 
-it('gives the overlapping tops one material where a partition passes through a facade', () => {
-  const project = buildProjectWithWalls([...buildRectangleProject().walls, buildWall([2, -1], [2, 3])]);
-  const tops = getWallSolids(project, GROUND_FLOOR_ID)
-    .flatMap((solid) => solid.faces)
-    .filter(
-      (face) => getFaceNormal(face)[2] > 0.5 && isPointInPolygon([2, 0], face.vertices.map(toPlanPoint)),
-    );
-  expect(tops.map((face) => face.materialId)).toEqual(Array(2).fill(FIXTURE_APPEARANCES.wallCap.id));
+describe('the overlapping tops of two walls', () => {
+  const NAVY_FINISHES = { leftFinishId: 'paint-navy', rightFinishId: 'paint-navy' };
+
+  function getTopMaterialIds(walls, point) {
+    return getWallSolids(buildProjectWithWalls(walls), GROUND_FLOOR_ID)
+      .flatMap((solid) => solid.faces)
+      .filter(
+        (face) => getFaceNormal(face)[2] > 0.5 && isPointInPolygon(point, face.vertices.map(toPlanPoint)),
+      )
+      .map((face) => face.materialId);
+  }
+
+  it('have one material where a partition passes through a facade', () => {
+    const walls = [...buildRectangleProject().walls, buildWall([2, -1], [2, 3])];
+    expect(getTopMaterialIds(walls, [2, 0])).toEqual(Array(2).fill(FIXTURE_APPEARANCES.wallCap.id));
+  });
+
+  it('have the finish of the earlier wall where two garden walls cross', () => {
+    const walls = [buildWall([0, 0], [4, 0], NAVY_FINISHES), buildWall([2, -2], [2, 2])];
+    expect(getTopMaterialIds(walls, [2, 0])).toEqual(['paint-navy', 'paint-navy']);
+  });
+
+  it('have one material in the acute corners of an oblique crossing', () => {
+    const walls = [buildWall([0, 0], [4, 0], NAVY_FINISHES), buildWall([0, -2], [4, 2])];
+    expect(getTopMaterialIds(walls, [2.22, 0.09])).toEqual(['paint-navy', 'paint-navy']);
+  });
+
+  it('keep their own finishes when one wall is higher', () => {
+    const walls = [buildWall([0, 0], [4, 0], { ...NAVY_FINISHES, height: 1 }), buildWall([2, -2], [2, 2])];
+    expect(getTopMaterialIds(walls, [2, 0])).toEqual(['paint-navy', 'paint-white']);
+  });
 });
 
 it('has only the finish of a side along the joint of two collinear walls', () => {

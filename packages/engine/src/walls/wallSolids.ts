@@ -1,10 +1,8 @@
-import { FIXTURE_APPEARANCES } from '@atrio/catalog';
-
 import { buildWallPiece } from '../building-systems/buildWallPiece';
 import { findFloorAbove, getFloor } from '../floors/floorQueries';
 import { SLAB_THICKNESS } from '../floors/floorSchema';
 import { getSlabOutline } from '../floors/slabRegions';
-import { getIntervalLength, intersectIntervals, type Interval, isInInterval } from '../math/interval';
+import { isInInterval } from '../math/interval';
 import type { Region } from '../math/point';
 import { isPointInAnyRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
@@ -17,12 +15,18 @@ import { memoizeByValue } from '../project/valueCache';
 import { concatSolids } from '../solids/concatSolids';
 import type { Face, Solid } from '../solids/solid';
 import { getWallPoint } from './wallAxis';
+import { getWallCrossings, type WallCrossing } from './wallCrossings';
 import { getFloorWalls, type WallGeometry } from './wallGeometry';
-import { getFloorWallGraph, hasVolume, type WallBody, type WallGraph } from './wallGraph';
+import { getFloorWallGraph, hasVolume } from './wallGraph';
 import { getWallHoles } from './wallHoles';
 import { buildLedges } from './wallLedges';
-import { createWallPiece, getCrossingDistances, splitIntoPieces, type WallPiece } from './wallPieces';
-import { getJoinIntervals } from './wallQueries';
+import {
+  createWallPiece,
+  finishParapet,
+  getCrossingDistances,
+  splitIntoPieces,
+  type WallPiece,
+} from './wallPieces';
 
 /** The vertical extent that is available to the walls of one floor. */
 interface WallLimits {
@@ -30,7 +34,7 @@ interface WallLimits {
   slabAbove: Region[];
   /** Height of the underside of `slabAbove` over `elevation`. */
   ceilingHeight: number;
-  /** A higher wall rises past a flat roof as its parapet, so its top is in view and has its finish. */
+  /** A higher wall is the parapet of a flat roof. */
   roofHeight: number;
 }
 
@@ -38,11 +42,10 @@ interface WallLimits {
 interface WallContext {
   limits: WallLimits;
   openings: Opening[];
-  crossings: Interval[];
+  crossings: WallCrossing[];
 }
 
 const NO_SLAB: Region[] = [];
-const NO_CROSSINGS: Interval[] = [];
 
 const internLimits = memoizeByReference(
   (slabAbove: Region[], elevation: number, ceilingHeight: number, roofHeight: number): WallLimits => ({
@@ -63,29 +66,11 @@ function getWallLimits(project: Project, floorId: string): WallLimits {
   return internLimits(getSlabOutline(project, floorAbove.id), elevation, ceilingHeight, roofHeight);
 }
 
-/** Returns the joins at which a wall leaves the building. Its top overlaps the facade's there, so both need one material. */
-const getFacadeCrossings = memoizeByReference(
-  (graph: WallGraph, body: WallBody, { left, right }: WallGeometry): Interval[] => {
-    const indoorSpans = left.concat(right).filter((span) => !span.isExterior);
-    return getJoinIntervals(graph, body).filter((join) =>
-      indoorSpans.some((span) => getIntervalLength(intersectIntervals(span, join)) > -TOLERANCE),
-    );
-  },
-);
-
-function leavesBuilding({ left, right }: WallGeometry): boolean {
-  return (
-    left.length + right.length > 2 &&
-    left.some((span) => span.isExterior) &&
-    right.some((span) => span.isExterior)
-  );
-}
-
 /** Divides a wall at each change of finish, at `crossings`, and where it passes under the edge of the slab above. */
 function getWallPieces(
   geometry: WallGeometry,
-  { elevation, slabAbove, ceilingHeight }: WallLimits,
-  crossings: Interval[],
+  { elevation, slabAbove, ceilingHeight, roofHeight }: WallLimits,
+  crossings: WallCrossing[],
 ): WallPiece[] {
   const { wall } = geometry;
   const reachesSlab = wall.height > ceilingHeight;
@@ -94,9 +79,8 @@ function getWallPieces(
   return splitIntoPieces(geometry, breakDistances, (distance) => {
     const isCovered = reachesSlab && isPointInAnyRegion(getWallPoint(wall, distance), slabAbove);
     const piece = createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
-    return crossings.some((crossing) => isInInterval(distance, crossing))
-      ? { ...piece, topMaterialId: FIXTURE_APPEARANCES.wallCap.id }
-      : piece;
+    const crossing = crossings.find((candidate) => isInInterval(distance, candidate));
+    return crossing ? { ...piece, topMaterialId: crossing.topMaterialId } : finishParapet(piece, roofHeight);
   });
 }
 
@@ -112,10 +96,7 @@ const buildWallSolids = memoizeByValue(
     const appendSolid = (faces: Face[]): number =>
       solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
     getWallPieces(geometry, limits, crossings).forEach((piece) => {
-      const isParapet = piece.height > limits.roofHeight;
-      buildWallPiece(isParapet ? { ...piece, topMaterialId: piece.edgeMaterialId } : piece, profiles).forEach(
-        appendSolid,
-      );
+      buildWallPiece(piece, profiles).forEach(appendSolid);
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
     });
     return solids;
@@ -125,13 +106,15 @@ const buildWallSolids = memoizeByValue(
 /** Builds and yields the solids of each wall of a floor. A wall is built again only if an edit affects it. */
 export function* generateWallSolids(project: Project, floorId: string): Generator<Solid[]> {
   const limits = getWallLimits(project, floorId);
-  const { walls } = getFloorWalls(project, floorId);
+  const floorWalls = getFloorWalls(project, floorId);
   const graph = getFloorWallGraph(project, floorId);
-  for (let index = 0; index < walls.length; index++) {
-    const body = graph.bodies[index];
-    const geometry = walls[index];
-    const crossings = leavesBuilding(geometry) ? getFacadeCrossings(graph, body, geometry) : NO_CROSSINGS;
-    yield buildWallSolids(geometry, { limits, openings: getWallHoles(project, body), crossings });
+  const crossingContext = { graph, floorWalls, roofHeight: limits.roofHeight };
+  for (let index = 0; index < graph.bodies.length; index++) {
+    yield buildWallSolids(floorWalls.walls[index], {
+      limits,
+      openings: getWallHoles(project, graph.bodies[index]),
+      crossings: getWallCrossings(crossingContext, index),
+    });
   }
 }
 
