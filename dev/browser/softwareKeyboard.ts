@@ -34,7 +34,8 @@ export function simulateSoftwareKeyboard(): void {
     if (!(target instanceof HTMLInputElement) || target.type === 'checkbox') return;
     keyboard.innerHTML = renderKeys(target.inputMode === 'decimal' ? KEY_ROWS.number : KEY_ROWS.text);
     document.body.append(keyboard);
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 0 } });
+    // As on a phone, the event follows the render that focused the field.
+    queueMicrotask(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 0 } }));
   });
   document.addEventListener('focusout', () => {
     keyboard.remove();

@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
 import { AppText, Button, Icon } from '@/components/ui';
 import { colors, opacity, radius, sizes, spacing, tones } from '@/constants/theme';
+import { useFontScale } from '@/lib/hooks/useFontScale';
 import { describeFix, describeIssue } from '@/lib/review/issueTexts';
 import type { ReviewEntry } from '@/lib/review/reviewReport';
 
@@ -14,6 +15,7 @@ import { useFixIssue } from './useFixIssue';
 import { useReviewLocale } from './useReviewLocale';
 
 const ICON_BACKGROUND_SIZE = 38;
+const MAX_INLINE_FONT_SCALE = 1.15;
 
 interface IssueRowProps {
   project: Project;
@@ -26,21 +28,23 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
   const showElementInPlan = useShowElementInPlan();
   const fixIssue = useFixIssue();
   const { t } = locale;
+  // Beside the button, large text would have room for only one word on each line.
+  const isStacked = useFontScale() > MAX_INLINE_FONT_SCALE;
   const { tone, icon } = SEVERITY_STYLES[issue.severity];
   const { text: iconColor, ...iconSurfaceColors } = tones[tone];
   const { title, detail } = describeIssue(locale, project, issue);
   const fixPreview = fixAction && describeFix(locale, project, issue, fixAction).preview;
   // The detail of a room's issue explains why it has no fix.
-  const showsDetail = !fixPreview || issue.elementKind !== 'room';
+  const hasDetail = !fixPreview || issue.elementKind !== 'room';
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isStacked && styles.inlineRow]}>
       <Pressable
         role="button"
         aria-label={`${t(`severities.${issue.severity}`)}: ${title}`}
-        accessibilityHint={showsDetail ? detail : fixPreview}
+        accessibilityHint={hasDetail ? detail : fixPreview}
         onPress={() => showElementInPlan({ kind: issue.elementKind, id: issue.elementId })}
-        style={({ pressed }) => [styles.issue, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.issue, !isStacked && styles.inlineIssue, pressed && styles.pressed]}
       >
         <View style={[styles.iconBackground, iconSurfaceColors]}>
           <Icon name={icon} color={iconColor} />
@@ -48,7 +52,7 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
         </View>
         <View style={styles.labels}>
           <AppText variant="rowTitle">{title}</AppText>
-          {showsDetail && (
+          {hasDetail && (
             <AppText variant="caption" color="textSecondary">
               {detail}
             </AppText>
@@ -68,7 +72,7 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
           label={t('fix.action')}
           accessibilityLabel={t('fix.actionLabel', { issue: title })}
           onPress={() => fixIssue(issue)}
-          style={styles.fixButton}
+          style={isStacked ? styles.stackedButton : styles.inlineButton}
         />
       )}
     </View>
@@ -76,14 +80,10 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-  },
-  issue: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: 14 },
+  row: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineIssue: { flex: 1 },
+  issue: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: 14 },
   pressed: { opacity: opacity.pressed },
   iconBackground: {
     width: ICON_BACKGROUND_SIZE,
@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
   },
   marker: { right: -spacing.sm, bottom: -spacing.sm },
   labels: { flex: 1, gap: 2 },
-  fixButton: { minWidth: 56 },
+  inlineButton: { minWidth: 56 },
+  stackedButton: { marginLeft: ICON_BACKGROUND_SIZE + spacing.lg, marginBottom: spacing.lg },
 });

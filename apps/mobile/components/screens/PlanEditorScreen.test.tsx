@@ -1,8 +1,8 @@
+import { pressBack, simulateAndroidBack } from '@test/androidBack';
 import { buildRectangleProject, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
@@ -127,31 +127,12 @@ describe('PlanEditorScreen', () => {
 });
 
 describe("Android's Back", () => {
-  const backHandlers = new Set();
-
-  /** Calls the handlers from the last one, as Android does. Returns false if the app would be left. */
-  async function pressBack() {
-    let isHandled;
-    act(() => {
-      isHandled = [...backHandlers].reverse().some((handleBack) => handleBack());
-    });
-    await advanceTime(0);
-    return isHandled;
-  }
+  simulateAndroidBack();
 
   beforeEach(async () => {
-    Platform.OS = 'android';
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handleBack) => {
-      backHandlers.add(handleBack);
-      return { remove: () => backHandlers.delete(handleBack) };
-    });
     await renderEditor();
     await pressButtons('Wall');
     await pressButtons('Ground: floor settings');
-  });
-
-  afterEach(() => {
-    Platform.OS = 'ios';
   });
 
   it('first closes the sheet', async () => {

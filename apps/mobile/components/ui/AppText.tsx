@@ -4,8 +4,8 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '@/constants/theme';
 import { MAX_FONT_SCALE, textStyles, type TextVariant } from '@/constants/typography';
 
-/** Inter's tabular figures also widen the hyphen, which splits a compound word visually. */
-const HYPHENATED_WORD_PATTERN = /-[a-z]/i;
+/** Inter's tabular figures also widen the hyphen, which splits a compound word or a date visually. */
+const HYPHENATED_WORD_PATTERN = /\S-\S/;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

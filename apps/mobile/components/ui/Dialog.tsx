@@ -1,17 +1,19 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { dismissAllToasts } from '@/lib/stores/toastStore';
 
 import { FADE_IN } from './animations';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 
@@ -30,6 +32,7 @@ interface DialogProps {
 export function Dialog({ title, message, onClose, closeLabel, confirm, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   useBackHandler(() => onClose?.());
   // An earlier toast would cover the buttons.
   useEffect(() => dismissAllToasts(), []);
@@ -43,7 +46,7 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
           aria-label={title}
           aria-modal
           onAccessibilityEscape={onClose}
-          style={{ ...styles.dialog, marginBottom: insets.bottom + spacing.lg, ...FADE_IN }}
+          style={{ ...styles.dialog, marginBottom: bottomInset + spacing.lg, ...FADE_IN }}
         >
           <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="sheetTitle">
@@ -53,12 +56,11 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
             {children}
           </FormScrollView>
           {onClose && (
-            <View style={styles.buttons}>
+            <ButtonRow style={styles.buttons}>
               <Button
                 variant="secondary"
                 label={closeLabel ?? t(confirm ? 'actions.cancel' : 'actions.close')}
                 onPress={onClose}
-                style={styles.button}
               />
               {confirm && (
                 <Button
@@ -66,10 +68,9 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
                   label={confirm.label}
                   isBusy={confirm.isBusy}
                   onPress={confirm.onPress}
-                  style={styles.button}
                 />
               )}
-            </View>
+            </ButtonRow>
           )}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -89,11 +90,5 @@ const styles = StyleSheet.create({
     ...shadows.dialog,
   },
   content: { gap: spacing.md, padding: spacing.xl },
-  buttons: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.xl,
-  },
-  button: { flex: 1 },
+  buttons: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

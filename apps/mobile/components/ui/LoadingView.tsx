@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 
+import { DELAYED_FADE_IN } from './animations';
 import { AppText } from './AppText';
-import { ProgressIndicator } from './ProgressIndicator';
+import { ProgressBar } from './ProgressBar';
 
 interface LoadingViewProps {
   message?: string;
@@ -17,12 +19,16 @@ export function LoadingView({ message, progress }: LoadingViewProps): ReactNode 
   const { t } = useTranslation();
   const label = message ?? t('loading');
   return (
-    <View style={styles.container}>
-      <ProgressIndicator label={label} progress={progress} />
+    <Animated.View style={{ ...styles.container, ...DELAYED_FADE_IN }}>
+      {progress === undefined ? (
+        <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
+      ) : (
+        <ProgressBar label={label} progress={progress} />
+      )}
       <AppText color="textSecondary" align="center">
         {label}
       </AppText>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/lib/hooks/useFontScale';
 
 import type { ChoiceOption, ChoiceProps } from './choiceOption';
 import { ChoiceScroller } from './ChoiceScroller';
 import { PictureTile } from './PictureTile';
+
+/** The distance from the window's edge to the selection ring of the first tile. */
+const SIDE_INSET = spacing.md;
 
 export interface PictureOption<Value extends string | number> extends ChoiceOption<Value> {
   picture: ReactNode;
 }
 
 interface PictureChoiceProps<Value extends string | number> extends ChoiceProps<Value, PictureOption<Value>> {
-  /** Lays out the tiles as a grid. Without it they form one scrolling row of `tileWidth` tiles. */
+  /** Lays out the tiles as a grid across the window. Without it they form one scrolling row of `tileWidth` tiles. */
   columnCount?: number;
   tileWidth?: number;
   aspectRatio?: number;
@@ -25,9 +29,13 @@ export function PictureChoice<Value extends string | number>({
   accessibilityLabel,
   columnCount,
   tileWidth = 80,
-  aspectRatio,
+  aspectRatio = 1.2,
 }: PictureChoiceProps<Value>): ReactNode {
-  const width: DimensionValue = columnCount ? `${100 / columnCount}%` : tileWidth;
+  const gridWidth = useWindowDimensions().width - 2 * SIDE_INSET;
+  const fontScale = useFontScale();
+  // With large text, the tiles of a row become wider and keep their height.
+  const widthScale = columnCount ? 1 : Math.max(1, fontScale);
+  const width = Math.floor(columnCount ? gridWidth / columnCount : tileWidth * widthScale);
 
   function renderTile(option: PictureOption<Value>): ReactNode {
     return (
@@ -36,9 +44,8 @@ export function PictureChoice<Value extends string | number>({
         label={option.label}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
-        aspectRatio={aspectRatio}
-        canLabelWrap={columnCount !== undefined && option.label.includes(' ')}
-        style={{ width }}
+        aspectRatio={aspectRatio * widthScale}
+        width={width}
       >
         {option.picture}
       </PictureTile>
@@ -63,7 +70,12 @@ export function PictureChoice<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: SIDE_INSET - spacing.lg,
+  },
   row: { marginHorizontal: -spacing.lg },
-  rowContent: { gap: 2, paddingHorizontal: spacing.md },
+  rowContent: { gap: 2, paddingHorizontal: SIDE_INSET },
 });

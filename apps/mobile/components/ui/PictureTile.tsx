@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, opacity, radius } from '@/constants/theme';
+import { useMeasureText } from '@/lib/hooks/useMeasureText';
 
 import { AppText } from './AppText';
 import { MarqueeText } from './MarqueeText';
 
 const RING_WIDTH = 2;
+const LABEL_PADDING = 2;
 
 interface PictureTileProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
   /** Width over height of the picture. */
-  aspectRatio?: number;
-  /** When false, a label that does not fit scrolls in one line. */
-  canLabelWrap?: boolean;
-  style?: StyleProp<ViewStyle>;
+  aspectRatio: number;
+  width: number;
   /** The picture, centered and clipped. */
   children: ReactNode;
 }
@@ -25,19 +25,21 @@ export function PictureTile({
   label,
   isSelected,
   onPress,
-  aspectRatio = 1.2,
-  canLabelWrap = false,
-  style,
+  aspectRatio,
+  width,
   children,
 }: PictureTileProps): ReactNode {
-  const Label = canLabelWrap ? AppText : MarqueeText;
+  const measureText = useMeasureText('captionStrong');
+  // Wrapping would split a word that is wider than the tile.
+  const canWrap = measureText(label.split(' ')) <= width - 2 * LABEL_PADDING;
+  const Label = canWrap ? AppText : MarqueeText;
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed, style]}
+      style={({ pressed }) => [styles.tile, { width }, pressed && styles.pressed]}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.picture, { aspectRatio }]}>{children}</View>
@@ -57,7 +59,7 @@ export function PictureTile({
 
 const styles = StyleSheet.create({
   tile: { gap: 2 },
-  label: { paddingHorizontal: 2 * RING_WIDTH },
+  label: { paddingHorizontal: LABEL_PADDING },
   pressed: { opacity: opacity.pressed },
   ring: {
     padding: RING_WIDTH,

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { navigateBack } from '@/lib/navigation';
 
@@ -13,6 +14,7 @@ import { MarqueeText } from './MarqueeText';
 
 interface ScreenProps {
   title: string;
+  subtitle?: string;
   /** The first screen has a larger title and no Back button. */
   isRoot?: boolean;
   headerActions?: ReactNode;
@@ -26,6 +28,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  subtitle,
   isRoot = false,
   headerActions,
   subheader,
@@ -35,7 +38,8 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const contentInset = footer ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
+  const contentInset = footer ? 0 : bottomInset;
   const [footerHeight, setFooterHeight] = useState(0);
   useToastClearance(footer ? footerHeight : 0);
 
@@ -44,13 +48,16 @@ export function Screen({
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <View style={[styles.titleRow, isRoot && styles.rootTitleRow]}>
           {!isRoot && <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigateBack} />}
-          <MarqueeText
-            role="heading"
-            variant={isRoot ? 'screenTitle' : 'sheetTitle'}
-            containerStyle={styles.fill}
-          >
-            {title}
-          </MarqueeText>
+          <View style={styles.fill}>
+            <MarqueeText role="heading" variant={isRoot ? 'screenTitle' : 'sheetTitle'}>
+              {title}
+            </MarqueeText>
+            {subtitle ? (
+              <MarqueeText variant="label" color="textSecondary">
+                {subtitle}
+              </MarqueeText>
+            ) : null}
+          </View>
           {headerActions}
         </View>
         {subheader}
@@ -67,7 +74,7 @@ export function Screen({
       )}
       {footer ? (
         <View
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
           {footer}

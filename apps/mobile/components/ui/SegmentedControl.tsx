@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { useFontScale } from '@/lib/hooks/useFontScale';
 
 import type { ChoiceProps } from './choiceOption';
 import { MarqueeText } from './MarqueeText';
@@ -30,7 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   isFloating = false,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasNarrowSegments = options.length > MAX_WIDE_SEGMENT_COUNT || fontScale > 1;
   return (
     <View

@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useFocusEffect } from 'expo-router';
 import {
   createContext,
   useContext,
@@ -14,8 +15,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
-import { dismissAllToasts } from '@/lib/stores/toastStore';
+import { registerOpenSheet } from '@/lib/stores/toastStore';
 
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
@@ -69,6 +71,9 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  // Without a footer, the content scrolls behind the home indicator.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = useWindowDimensions().height * maxHeightRatio;
   const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
@@ -89,11 +94,7 @@ export function Sheet({
   }, [height, keyboardHeight]);
   useEffect(() => () => reportHeight(0), []);
   useBackHandler(onClose);
-  const hasFooter = Boolean(footer);
-  useEffect(() => {
-    // An earlier toast would cover the footer's buttons.
-    if (hasFooter) dismissAllToasts();
-  }, [hasFooter]);
+  useFocusEffect(registerOpenSheet);
 
   const header = (
     <SheetHeader title={title} subtitle={subtitle} onHeightChange={setHeaderHeight}>
@@ -124,7 +125,7 @@ export function Sheet({
           {isScrollable ? (
             <FormScrollView
               style={styles.body}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, { paddingBottom: contentInset + spacing.lg }]}
               onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
               onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
             >
@@ -135,7 +136,7 @@ export function Sheet({
           )}
           {isScrolled && <View style={styles.divider} />}
           <View
-            style={{ paddingBottom: insets.bottom }}
+            style={{ paddingBottom: bottomInset - contentInset }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -169,7 +170,7 @@ const styles = StyleSheet.create({
     height: StyleSheet.hairlineWidth,
     backgroundColor: colors.borderStrong,
   },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingVertical: spacing.md,

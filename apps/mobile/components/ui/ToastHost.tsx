@@ -8,6 +8,7 @@ import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import {
   dismissAllToasts,
   dismissToast,
+  useHasOpenSheet,
   useToastOffset,
   useToasts,
   type Toast,
@@ -31,10 +32,12 @@ export function ToastHost(): ReactNode {
   const toasts = useToasts();
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, useToastOffset(), useKeyboardHeight()) + spacing.sm;
+  // Over the header, a toast covers neither the fields of a sheet nor the element that they edit.
+  const position = useHasOpenSheet() ? [styles.overHeader, { top: insets.top + spacing.xs }] : { bottom };
   useEffect(() => dismissAllToasts, []);
 
   return (
-    <View testID="toast-host" style={[styles.host, { bottom }]}>
+    <View testID="toast-host" style={[styles.host, position]}>
       {toasts.map((toast) => (
         <ToastBar key={toast.message} toast={toast} />
       ))}
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  overHeader: { left: spacing.xs, right: spacing.xs },
   toast: { minHeight: sizes.button, flexDirection: 'row', pointerEvents: 'box-none' },
   surface: {
     position: 'absolute',

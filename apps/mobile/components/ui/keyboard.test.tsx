@@ -1,5 +1,5 @@
 import { renderApp } from '@test/renderApp';
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { showToast } from '@/lib/stores/toastStore';
 
 import { FormScrollView } from './FormScrollView';
 import { NumberField } from './NumberField';
+import { Sheet } from './Sheet';
 
 const KEYBOARD_HEIGHT = 300;
 const INSETS = { top: 0, right: 0, bottom: 48, left: 0 };
@@ -17,12 +18,16 @@ function showKeyboard() {
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: KEYBOARD_HEIGHT } }));
 }
 
+function hideKeyboard() {
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+}
+
 function createMeasuredView({ top, height }) {
   return { measureInWindow: (onMeasure) => onMeasure(0, top, 390, height) };
 }
 
 afterEach(() => {
-  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  hideKeyboard();
   Platform.OS = 'ios';
 });
 
@@ -57,6 +62,28 @@ it('displays a toast above the keyboard', async () => {
   act(() => showToast({ message: 'Saved' }));
 
   expect(screen.getByTestId('toast-host')).toHaveStyle({ bottom: KEYBOARD_HEIGHT + 8 });
+});
+
+it('displays a toast at the top of the screen while a sheet is open', async () => {
+  const WallSheet = () => (
+    <Sheet title="Wall" onClose={() => {}}>
+      {null}
+    </Sheet>
+  );
+  await renderApp({ routes: { index: WallSheet } });
+  act(() => showToast({ message: 'Saved' }));
+
+  expect(screen.getByTestId('toast-host')).toHaveStyle({ top: 4 });
+});
+
+it('commits typed text when the keyboard hides without a blur', async () => {
+  const onCommit = jest.fn();
+  await renderApp({ routes: { index: () => <NumberField label="Pitch" value={30} onCommit={onCommit} /> } });
+  showKeyboard();
+  fireEvent.changeText(screen.getByLabelText('Pitch'), '45');
+  hideKeyboard();
+
+  expect(onCommit).toHaveBeenCalledWith(45);
 });
 
 it("labels the button above an iOS number pad in the app's language", async () => {

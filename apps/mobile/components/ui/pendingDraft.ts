@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
 
 const commitCallbacks = new Set<() => boolean>();
 
@@ -18,7 +19,10 @@ export function usePendingDraft(hasDraft: boolean, onCommit: () => boolean): voi
     if (!hasDraft) return;
     const commitDraft = (): boolean => handleCommit();
     commitCallbacks.add(commitDraft);
+    // Android's Back hides the keyboard without blurring the field.
+    const subscription = Keyboard.addListener('keyboardDidHide', commitDraft);
     return () => {
+      subscription.remove();
       commitCallbacks.delete(commitDraft);
     };
   }, [hasDraft]);

@@ -13,9 +13,11 @@ interface ToastState {
   toasts: Toast[];
   /** Height of the controls at the bottom of the screen that toasts stay above, with the safe area. */
   bottomOffset: number;
+  /** While a sheet is open, toasts are displayed at the top of the screen. */
+  openSheetCount: number;
 }
 
-const toastStore = createStore<ToastState>(() => ({ toasts: [], bottomOffset: 0 }));
+const toastStore = createStore<ToastState>(() => ({ toasts: [], bottomOffset: 0, openSheetCount: 0 }));
 
 function removeToasts(shouldRemove: (toast: Toast) => boolean): void {
   const { toasts } = toastStore.getState();
@@ -50,4 +52,14 @@ export function setToastOffset(bottomOffset: number): void {
 
 export function useToastOffset(): number {
   return useStore(toastStore, (state) => state.bottomOffset);
+}
+
+/** Returns the function that unregisters the sheet. */
+export function registerOpenSheet(): () => void {
+  toastStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1 }));
+  return () => toastStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
+}
+
+export function useHasOpenSheet(): boolean {
+  return useStore(toastStore, (state) => state.openSheetCount > 0);
 }
