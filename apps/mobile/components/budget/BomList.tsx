@@ -1,13 +1,15 @@
 import { type BomGroup, type BomLine, formatBomLine } from '@atrio/engine';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+
+import { useFontScale } from '@/lib/hooks/useFontScale';
+import { useMeasureText } from '@/lib/hooks/useMeasureText';
 
 import { BomGroupHeader } from './BomGroupHeader';
 import { BomLineRow } from './BomLineRow';
 import { BomLineSheet } from './BomLineSheet';
 import { usePriceFieldWidth } from './PriceField';
 import { PriceRowList } from './PriceRowList';
-import { useAmountWidth } from './useAmountWidth';
 import { useBudgetFormat } from './useBudgetFormat';
 
 type BomRow = { type: 'group'; key: string; group: BomGroup } | { type: 'line'; key: string; line: BomLine };
@@ -20,6 +22,7 @@ interface BomListProps {
   groups: BomGroup[];
   floorId: string | undefined;
   header: ReactElement;
+  onScroll: (offset: number) => void;
 }
 
 function createGroupRows(group: BomGroup): BomRow[] {
@@ -32,25 +35,22 @@ function createGroupRows(group: BomGroup): BomRow[] {
 /** Returns null if a column of totals would leave too little space for the names. */
 function useTotalColumnWidth(lines: BomLine[]): number | null {
   const format = useBudgetFormat();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const fontScale = useFontScale();
+  const measureText = useMeasureText('bodyStrong');
   const lineTexts = lines.map((line) => formatBomLine(line, format));
-  const totalWidth = useAmountWidth(lineTexts.map((texts) => texts.total));
+  const totalWidth = measureText(lineTexts.map((texts) => texts.total));
   const priceWidth = usePriceFieldWidth(lineTexts.map((texts) => texts.unitPrice));
   const nameWidth = windowWidth - FIXED_ROW_WIDTH - priceWidth - totalWidth;
   return nameWidth < MIN_NAME_WIDTH * fontScale ? null : totalWidth;
 }
 
 /** The grouped lines of a budget. A tap on a line opens its arithmetic. */
-export function BomList({ groups, floorId, header }: BomListProps): ReactNode {
+export function BomList({ groups, floorId, header, onScroll }: BomListProps): ReactNode {
   const [openLineKey, setOpenLineKey] = useState<string | null>(null);
   const lines = groups.flatMap((group) => group.lines);
   const openLine = lines.find((line) => line.key === openLineKey);
   const totalWidth = useTotalColumnWidth(lines);
-
-  function openLineSheet(lineKey: string): void {
-    Keyboard.dismiss();
-    setOpenLineKey(lineKey);
-  }
 
   function renderRow(row: BomRow, onFocus: () => void): ReactElement {
     if (row.type === 'group') return <BomGroupHeader group={row.group} />;
@@ -58,7 +58,7 @@ export function BomList({ groups, floorId, header }: BomListProps): ReactNode {
       <BomLineRow
         line={row.line}
         totalWidth={totalWidth}
-        onPress={() => openLineSheet(row.key)}
+        onPress={() => setOpenLineKey(row.key)}
         onFocus={onFocus}
       />
     );
@@ -71,6 +71,7 @@ export function BomList({ groups, floorId, header }: BomListProps): ReactNode {
         renderRow={renderRow}
         filterKey={floorId}
         header={header}
+        onScroll={onScroll}
       />
       {openLine && <BomLineSheet line={openLine} onClose={() => setOpenLineKey(null)} />}
     </>

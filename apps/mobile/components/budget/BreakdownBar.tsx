@@ -48,15 +48,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.full,
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  legendEntry: {
-    minWidth: '38%',
-    maxWidth: '100%',
-    paddingRight: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  legendEntry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   legendText: { flexShrink: 1 },
   marker: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radius.full },
 });

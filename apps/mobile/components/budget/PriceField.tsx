@@ -8,8 +8,8 @@ import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from '@/components/ui/numericInpu
 import { colors, spacing } from '@/constants/theme';
 import { fontFamilies, textStyles } from '@/constants/typography';
 import { useApplyCommand } from '@/lib/hooks';
+import { useMeasureText } from '@/lib/hooks/useMeasureText';
 
-import { useAmountWidth } from './useAmountWidth';
 import { useBudgetFormat } from './useBudgetFormat';
 
 /** Fields with a price up to this one have equal widths. */
@@ -22,7 +22,9 @@ interface PriceFieldProps {
 
 /** Returns the width of a field that fits each of `priceTexts`. */
 export function usePriceFieldWidth(priceTexts: string[]): number {
-  return useAmountWidth([...priceTexts, formatUnitPrice(TYPICAL_PRICE, useBudgetFormat())]) + spacing.lg;
+  const format = useBudgetFormat();
+  const measureText = useMeasureText('bodyStrong');
+  return measureText([...priceTexts, formatUnitPrice(TYPICAL_PRICE, format)]) + spacing.lg;
 }
 
 /** The editable price of one displayed unit of `item`. An override is highlighted and bold. */

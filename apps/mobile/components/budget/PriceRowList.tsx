@@ -20,6 +20,7 @@ interface PriceRowListProps<Row> {
   filterKey?: string;
   header: ReactElement | null;
   emptyState?: ReactElement;
+  onScroll?: (offset: number) => void;
 }
 
 /** A virtualized list that keeps the focused price field above the keyboard. */
@@ -29,6 +30,7 @@ export function PriceRowList<Row extends ListRowData>({
   filterKey,
   header,
   emptyState,
+  onScroll,
 }: PriceRowListProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
@@ -64,6 +66,7 @@ export function PriceRowList<Row extends ListRowData>({
         renderItem={({ item, index }) => renderRow(item, () => recordFocus(index))}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
+        onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxxl }]}

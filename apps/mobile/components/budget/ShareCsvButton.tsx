@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFailureNotice, type Notice } from '@/components/projects/getFailureNotice';
-import { Dialog, IconButton } from '@/components/ui';
+import { IconButton, NoticeDialog } from '@/components/ui';
 import { useServices } from '@/lib/hooks';
 
 import { useBudgetFormat } from './useBudgetFormat';
@@ -17,7 +17,7 @@ interface ShareCsvButtonProps {
 }
 
 export function ShareCsvButton({ budget, title }: ShareCsvButtonProps): ReactNode {
-  const { t } = useTranslation(['budget', 'common']);
+  const { t } = useTranslation('budget');
   const format = useBudgetFormat();
   const { fileStorage, shareSheet } = useServices();
   const [isSharing, setIsSharing] = useState(false);
@@ -39,13 +39,7 @@ export function ShareCsvButton({ budget, title }: ShareCsvButtonProps): ReactNod
   return (
     <>
       <IconButton icon="share-outline" label={t('share')} isDisabled={isSharing} onPress={shareCsv} />
-      {failure && (
-        <Dialog
-          {...failure}
-          confirm={{ label: t('common:actions.retry'), onPress: shareCsv }}
-          onClose={() => setFailure(null)}
-        />
-      )}
+      {failure && <NoticeDialog {...failure} onRetry={shareCsv} onClose={() => setFailure(null)} />}
     </>
   );
 }

@@ -56,6 +56,14 @@ describe('BudgetScreen', () => {
     expect(screen.getByLabelText('Price of Brick')).toHaveDisplayValue('$68.00');
   });
 
+  it('repeats the total in the header once the list has scrolled', async () => {
+    await renderScreen('budget');
+    const totalText = getTotal().props.children;
+    fireEvent.scroll(getTotal(), { nativeEvent: { contentOffset: { x: 0, y: 200 } } });
+
+    expect(screen.getAllByText(totalText)).toHaveLength(2);
+  });
+
   it('omits an unchecked group from the total', async () => {
     await renderScreen('budget');
     pressControl('Include Walls in the total');

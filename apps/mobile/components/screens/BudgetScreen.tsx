@@ -1,4 +1,4 @@
-import { computeBudget } from '@atrio/engine';
+import { computeBudget, formatMoney } from '@atrio/engine';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,21 +9,32 @@ import { FloorFilter } from '@/components/budget/FloorFilter';
 import { PriceNotices } from '@/components/budget/PriceNotices';
 import { ScopeChoice } from '@/components/budget/ScopeChoice';
 import { ShareCsvButton } from '@/components/budget/ShareCsvButton';
+import { useBudgetFormat } from '@/components/budget/useBudgetFormat';
 import { useFloorName } from '@/components/plan-editor/useElementNames';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useProject, useReturnToPlan } from '@/lib/hooks';
 import { navigateToProject } from '@/lib/navigation';
 
+/** Beyond this scroll offset the header covers the total of the summary, and repeats it. */
+const TOTAL_OFFSET = 72;
+
 export function BudgetScreen(): ReactNode {
   const { t } = useTranslation('budget');
   const returnToPlan = useReturnToPlan();
   const project = useProject();
+  const format = useBudgetFormat();
   const getFloorName = useFloorName();
   const [floorId, setFloorId] = useState<string>();
   const [isPickingCurrency, setIsPickingCurrency] = useState(false);
+  const [isTotalCovered, setIsTotalCovered] = useState(false);
   const budget = useMemo(() => computeBudget(project, floorId), [project, floorId]);
   const floor = project.floors.find(({ id }) => id === floorId);
   const isEmpty = budget.groups.length === 0;
+
+  function selectFloor(nextFloorId: string | undefined): void {
+    setFloorId(nextFloorId);
+    setIsTotalCovered(false);
+  }
 
   const headerActions = (
     <>
@@ -52,9 +63,10 @@ export function BudgetScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
+      subtitle={isTotalCovered ? formatMoney(budget.total, format) : undefined}
       isScrollable={false}
       headerActions={headerActions}
-      subheader={<FloorFilter floorId={floorId} onChange={setFloorId} />}
+      subheader={<FloorFilter floorId={floorId} onChange={selectFloor} />}
     >
       {isEmpty ? (
         <EmptyState
@@ -65,7 +77,12 @@ export function BudgetScreen(): ReactNode {
           <Button label={t('empty.action')} onPress={returnToPlan} />
         </EmptyState>
       ) : (
-        <BomList groups={budget.groups} floorId={floorId} header={listHeader} />
+        <BomList
+          groups={budget.groups}
+          floorId={floorId}
+          header={listHeader}
+          onScroll={(offset) => setIsTotalCovered(offset > TOTAL_OFFSET)}
+        />
       )}
       {isPickingCurrency && <CurrencyPicker onClose={() => setIsPickingCurrency(false)} />}
     </Screen>

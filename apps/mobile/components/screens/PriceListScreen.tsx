@@ -7,8 +7,8 @@ import { CurrencyPicker } from '@/components/budget/CurrencyPicker';
 import { PriceListRow } from '@/components/budget/PriceListRow';
 import { PriceNotices } from '@/components/budget/PriceNotices';
 import { PriceRowList } from '@/components/budget/PriceRowList';
-import { Button, EmptyState, ListRow, Screen, SearchField, SectionHeading, Tabs } from '@/components/ui';
 import { ResetAllButton } from '@/components/budget/ResetAllButton';
+import { Button, EmptyState, ListRow, Screen, SearchField, SectionHeading, Tabs } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { groupPriceList, type PriceListSection, searchPriceList } from '@/lib/budget/priceListSections';
 import { useLanguage, useProject } from '@/lib/hooks';
@@ -76,7 +76,9 @@ export function PriceListScreen(): ReactNode {
         icon="pricetag-outline"
         title={t('priceList.noOverrides')}
         message={t('priceList.noOverridesMessage')}
-      />
+      >
+        <Button variant="secondary" label={t('priceList.showAll')} onPress={() => setTab('all')} />
+      </EmptyState>
     ) : (
       <EmptyState
         icon="search-outline"

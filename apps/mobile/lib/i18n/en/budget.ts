@@ -81,6 +81,7 @@ export default {
     clearSearch: 'Clear search',
     noOverrides: 'No prices of your own yet',
     noOverridesMessage: 'Type over any estimate and it appears here.',
+    showAll: 'Show all prices',
   },
   currency: {
     title: 'Currency',

@@ -83,7 +83,8 @@ export default {
     noResultsMessage: 'Revisa la ortografía o prueba con una palabra más corta.',
     clearSearch: 'Borrar búsqueda',
     noOverrides: 'Aún no tienes precios propios',
-    noOverridesMessage: 'Escribe sobre cualquier estimación y aparecerá aquí.',
+    noOverridesMessage: 'Cambia cualquier precio estimado y aparecerá aquí.',
+    showAll: 'Ver todos los precios',
   },
   currency: {
     title: 'Moneda',
@@ -92,7 +93,7 @@ export default {
     missingRate: 'Las estimaciones están en USD. Indica el tipo de cambio para verlas en {{currency}}.',
     setRate: 'Indicar',
     rateTitle: 'Tipo de cambio',
-    rateMessage: 'Las estimaciones en dólares se convierten con este cambio.',
+    rateMessage: 'Con él se convierten los precios estimados en dólares.',
     overridesConverted: 'Los precios que escribiste también se convierten.',
     overridesKept: 'Los precios que escribiste no cambian.',
     rateLabel: '{{currency}} por 1 USD',
