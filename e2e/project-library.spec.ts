@@ -49,7 +49,7 @@ test.describe('with one project', () => {
     await simulateDevice(page, { isStorageFull: true });
     await tapButton(page, 'Duplicate');
     await expect(page.getByRole('dialog', { name: 'Not enough space' })).toBeVisible();
-    await tapButton(page, 'Close');
+    await tapButton(page, 'Cancel');
 
     await expect(page.getByRole('button', { name: /^Garden house/ })).toHaveCount(1);
   });

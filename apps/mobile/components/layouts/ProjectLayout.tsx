@@ -30,13 +30,18 @@ export function ProjectLayout(): ReactNode {
   if (result.status === 'loaded') return <ProjectStack initialProject={result.value} />;
 
   const cause = result.error instanceof ProjectNotFoundError ? 'missing' : 'unreadable';
+  const canRetry = cause === 'unreadable';
   return (
     <ErrorState
       title={t(`openErrors.${cause}.title`)}
       message={t(`openErrors.${cause}.message`)}
-      onRetry={cause === 'unreadable' ? result.reload : undefined}
+      onRetry={canRetry ? result.reload : undefined}
     >
-      <Button variant="secondary" label={t('backToProjects')} onPress={navigateHome} />
+      <Button
+        variant={canRetry ? 'secondary' : 'primary'}
+        label={t('backToProjects')}
+        onPress={navigateHome}
+      />
     </ErrorState>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog, ProgressBar } from '@/components/ui';
+import { Dialog, NoticeDialog, ProgressBar } from '@/components/ui';
 
 import type { LibraryTaskState } from './useLibraryTask';
 
@@ -12,7 +12,7 @@ interface LibraryTaskDialogProps {
 /** Displays the progress of the running task, or the notice of the last one. */
 export function LibraryTaskDialog({ task }: LibraryTaskDialogProps): ReactNode {
   const { t } = useTranslation();
-  if (task.notice) return <Dialog {...task.notice} onClose={task.dismissNotice} />;
+  if (task.notice) return <NoticeDialog {...task.notice} onClose={task.dismissNotice} />;
   if (!task.progressDialog) return null;
 
   const { title, message, onCancel } = task.progressDialog;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { IconButton, PictureCard } from '@/components/ui';
 import { useLanguage } from '@/lib/hooks';
@@ -24,6 +25,7 @@ export function ProjectCard({ summary, onOpenMenu }: ProjectCardProps): ReactNod
   function openProject(): void {
     // A message about the library would cover the plan.
     dismissAllToasts();
+    Keyboard.dismiss();
     navigateToProject(summary.id);
   }
 

@@ -7,7 +7,7 @@ import type { ListedProject } from '@/lib/services/projectRepository';
 
 import { ProjectCard } from './ProjectCard';
 
-interface ProjectListProps {
+export interface ProjectListProps {
   summaries: ListedProject[];
   onOpenMenu: (summary: ListedProject) => void;
 }
@@ -26,6 +26,8 @@ export function ProjectList({ summaries, onOpenMenu }: ProjectListProps): ReactN
       ref={listRef}
       data={summaries}
       keyExtractor={(summary) => summary.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (

@@ -8,6 +8,11 @@ export interface Notice {
   message: string;
 }
 
+/** A rejected file would be rejected again. */
+export function isRetryable(error: unknown): boolean {
+  return !(error instanceof ProjectFileError || error instanceof Sh3dFileError);
+}
+
 /** Returns the user's description of a failed library operation. */
 export function getFailureNotice(error: unknown): Notice {
   if (error instanceof StorageFullError) {

@@ -1,7 +1,7 @@
 import { CancellationError, roundToStep, type TaskOptions } from '@atrio/engine';
 import { useState } from 'react';
 
-import { getFailureNotice, type Notice } from './getFailureNotice';
+import { getFailureNotice, isRetryable, type Notice } from './getFailureNotice';
 
 /** Each change of the progress renders the home screen, so smaller changes are ignored. */
 const PROGRESS_STEP = 0.02;
@@ -23,7 +23,7 @@ export interface LibraryTaskState {
   progressDialog: (TaskLabels & { onCancel: () => void }) | null;
   /** From 0 to 1. */
   progress: number;
-  notice: Notice | null;
+  notice: (Notice & { onRetry?: () => void }) | null;
   runTask: RunLibraryTask;
   dismissNotice: () => void;
 }
@@ -31,7 +31,7 @@ export interface LibraryTaskState {
 export function useLibraryTask(onTaskEnd: () => void): LibraryTaskState {
   const [progressDialog, setProgressDialog] = useState<LibraryTaskState['progressDialog']>(null);
   const [progress, setProgress] = useState(0);
-  const [notice, setNotice] = useState<Notice | null>(null);
+  const [notice, setNotice] = useState<LibraryTaskState['notice']>(null);
 
   function showProgress(labels: TaskLabels): TaskOptions {
     const controller = new AbortController();
@@ -44,10 +44,15 @@ export function useLibraryTask(onTaskEnd: () => void): LibraryTaskState {
   }
 
   async function runTask(task: LibraryTask): Promise<void> {
+    setNotice(null);
     try {
       setNotice((await task(showProgress)) ?? null);
     } catch (error) {
-      if (!(error instanceof CancellationError)) setNotice(getFailureNotice(error));
+      if (error instanceof CancellationError) return;
+      setNotice({
+        ...getFailureNotice(error),
+        onRetry: isRetryable(error) ? () => runTask(task) : undefined,
+      });
     } finally {
       setProgressDialog(null);
       onTaskEnd();

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyLibrary } from '@/components/projects/EmptyLibrary';
 import { LibraryOverlay, type LibraryOverlayState } from '@/components/projects/LibraryOverlay';
 import { LibraryTaskDialog } from '@/components/projects/LibraryTaskDialog';
-import { ProjectList } from '@/components/projects/ProjectList';
+import { SearchableProjectList } from '@/components/projects/SearchableProjectList';
 import { useImageCleanup } from '@/components/projects/useImageCleanup';
 import { useLibraryTask } from '@/components/projects/useLibraryTask';
 import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
 import { TemplateGallery } from '@/components/templates/TemplateGallery';
 import { Button, ErrorState, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
 import { useBackHandler } from '@/lib/hooks';
+import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 import { navigateToSettings } from '@/lib/navigation';
 
 const APP_NAME = 'Atrio';
@@ -22,7 +23,9 @@ export function HomeScreen(): ReactNode {
   const [overlay, setOverlay] = useState<LibraryOverlayState | null>(null);
   const summaries = useProjectSummaries();
   const task = useLibraryTask(showCurrentProjects);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasProjects = summaries.status === 'loaded' && summaries.value.length > 0;
+  const hasFooter = tab === 'projects' && hasProjects && !isKeyboardVisible;
   useBackHandler(showCurrentProjects, tab === 'templates');
   useImageCleanup();
 
@@ -52,7 +55,7 @@ export function HomeScreen(): ReactNode {
       );
     }
     return (
-      <ProjectList
+      <SearchableProjectList
         summaries={summaries.value}
         onOpenMenu={(summary) => setOverlay({ kind: 'projectMenu', summary })}
       />
@@ -81,10 +84,7 @@ export function HomeScreen(): ReactNode {
           onChange={setTab}
         />
       }
-      footer={
-        tab === 'projects' &&
-        hasProjects && <Button icon="add" label={t('newProject')} onPress={openNewProjectDialog} />
-      }
+      footer={hasFooter && <Button icon="add" label={t('newProject')} onPress={openNewProjectDialog} />}
     >
       {tab === 'projects' ? renderProjects() : <TemplateGallery />}
       {overlay && (

@@ -1,12 +1,13 @@
 import { updateProject } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
+import { ProjectNameField } from '@/components/settings/ProjectNameField';
 import { useApplyCommand, useProject } from '@/lib/hooks';
 import type { Settings } from '@/lib/stores/settingsStore';
 
 import { SettingsScreen } from './SettingsScreen';
 
-/** Settings opened from a project, whose units and palette change too. */
+/** Settings opened from a project, whose name, units and palette they change. */
 export function ProjectSettingsScreen(): ReactNode {
   const project = useProject();
   const applyCommand = useApplyCommand();
@@ -22,6 +23,8 @@ export function ProjectSettingsScreen(): ReactNode {
     <SettingsScreen
       projectSettings={{ unitSystem: project.unit, palette: project.palette }}
       onChange={changeProject}
-    />
+    >
+      <ProjectNameField />
+    </SettingsScreen>
   );
 }

@@ -16,9 +16,11 @@ interface SettingsScreenProps {
   /** The values of the open project, which are displayed in place of those for new projects. */
   projectSettings?: Partial<Settings>;
   onChange?: (changes: Partial<Settings>) => void;
+  /** Further fields, above the settings. */
+  children?: ReactNode;
 }
 
-export function SettingsScreen({ projectSettings, onChange }: SettingsScreenProps): ReactNode {
+export function SettingsScreen({ projectSettings, onChange, children }: SettingsScreenProps): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { settings, updateSettings } = useSettings();
   const { language, unitSystem, palette } = { ...settings, ...projectSettings };
@@ -30,6 +32,7 @@ export function SettingsScreen({ projectSettings, onChange }: SettingsScreenProp
 
   return (
     <Screen title={t('title')}>
+      {children}
       <SectionHeading title={t('language.title')} />
       <LanguageRows value={language} onChange={(value) => changeSettings({ language: value })} />
 
@@ -53,6 +56,7 @@ export function SettingsScreen({ projectSettings, onChange }: SettingsScreenProp
       <SectionHeading title={t('location.title')} />
       <LocationPermissionRow />
       <NoticeBanner tone="neutral" icon="lock-closed-outline" message={t('privacy')} style={styles.note} />
+      <NoticeBanner tone="neutral" icon="archive-outline" message={t('backupAdvice')} style={styles.note} />
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function TemplateScreen(): ReactNode {
     return (
       <Screen title={t('projects:tabs.templates')} isScrollable={false}>
         <ErrorState title={t('notFound.title')} message={t('notFound.message')}>
-          <Button variant="secondary" label={t('projects:backToProjects')} onPress={navigateHome} />
+          <Button label={t('projects:backToProjects')} onPress={navigateHome} />
         </ErrorState>
       </Screen>
     );

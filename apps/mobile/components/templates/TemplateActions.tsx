@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getFailureNotice, type Notice } from '@/components/projects/getFailureNotice';
-import { Button, Dialog } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Button, ButtonRow, NoticeDialog } from '@/components/ui';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateToProject, navigateToWalkMode, replaceWithProject } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toastStore';
@@ -19,6 +17,7 @@ export function TemplateActions({ projectId }: { projectId: string }): ReactNode
   const [failure, setFailure] = useState<Notice | null>(null);
 
   async function saveCopy(): Promise<void> {
+    setFailure(null);
     setIsSaving(true);
     try {
       const template = await loadTemplate(projectId);
@@ -40,28 +39,16 @@ export function TemplateActions({ projectId }: { projectId: string }): ReactNode
         isDisabled={isSaving}
         onPress={() => navigateToWalkMode(projectId)}
       />
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('openPlan')}
           isDisabled={isSaving}
-          style={styles.button}
           onPress={() => navigateToProject(projectId)}
         />
-        <Button
-          variant="secondary"
-          label={t('saveCopy')}
-          isBusy={isSaving}
-          style={styles.button}
-          onPress={() => void saveCopy()}
-        />
-      </View>
-      {failure && <Dialog {...failure} onClose={() => setFailure(null)} />}
+        <Button variant="secondary" label={t('saveCopy')} isBusy={isSaving} onPress={saveCopy} />
+      </ButtonRow>
+      {failure && <NoticeDialog {...failure} onRetry={saveCopy} onClose={() => setFailure(null)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

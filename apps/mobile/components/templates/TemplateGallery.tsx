@@ -6,11 +6,9 @@ import {
 } from '@atrio/catalog';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { bundledTemplates } from '@/assets/templates';
-import { Button, ChipRow, EmptyState, SearchField, type ChoiceOption } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { Button, ChipRow, EmptyState, FilterBar, SearchField, type ChoiceOption } from '@/components/ui';
 import { useBackHandler, useLanguage } from '@/lib/hooks';
 
 import { CategoryCarousels } from './CategoryCarousels';
@@ -62,7 +60,7 @@ export function TemplateGallery(): ReactNode {
 
   return (
     <>
-      <View style={styles.filters}>
+      <FilterBar>
         <SearchField
           placeholder={t('search')}
           value={query}
@@ -74,20 +72,8 @@ export function TemplateGallery(): ReactNode {
           value={category}
           onChange={selectCategory}
         />
-      </View>
+      </FilterBar>
       {renderTemplates()}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-});

@@ -10,6 +10,12 @@ export default {
     title: 'No projects yet',
     message: 'Draw a plan, walk through it in 3D and see what it would cost.',
   },
+  search: {
+    placeholder: 'Search your projects',
+    noResults: 'No project matches',
+    noResultsMessage: 'Check the spelling or try a part of its name.',
+    clear: 'Show all projects',
+  },
   listError: {
     title: 'Your projects could not be loaded',
     message: 'They are still on this device.',
@@ -79,7 +85,7 @@ export default {
   },
   backToProjects: 'Back to projects',
   saveFailure: {
-    storageFull: 'Not enough space. Keep Atrio open: your changes will be saved once you free some up.',
+    storageFull: 'Not enough space to save. Keep Atrio open and free some up.',
     unknown: 'Your changes could not be saved. Keep Atrio open while it tries again.',
   },
   crash: {

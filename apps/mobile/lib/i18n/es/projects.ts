@@ -12,6 +12,12 @@ export default {
     title: 'Aún no hay proyectos',
     message: 'Dibuja un plano, recórrelo en 3D y descubre cuánto costaría.',
   },
+  search: {
+    placeholder: 'Buscar en tus proyectos',
+    noResults: 'Ningún proyecto coincide',
+    noResultsMessage: 'Revisa la ortografía o prueba con una parte del nombre.',
+    clear: 'Ver todos los proyectos',
+  },
   listError: {
     title: 'No se pudieron cargar tus proyectos',
     message: 'Siguen guardados en este dispositivo.',
@@ -81,7 +87,7 @@ export default {
   },
   backToProjects: 'Volver a los proyectos',
   saveFailure: {
-    storageFull: 'No hay espacio suficiente. No cierres Atrio: guardará tus cambios cuando liberes espacio.',
+    storageFull: 'No hay espacio suficiente para guardar. Libera espacio sin cerrar Atrio.',
     unknown: 'No se pudieron guardar tus cambios. No cierres Atrio mientras lo reintenta.',
   },
   crash: {
