@@ -42,7 +42,8 @@ interface IssueListProps {
   onLoadMore: () => void;
 }
 
-export function IssueList({ report: { project, issues, entries }, onLoadMore }: IssueListProps): ReactNode {
+export function IssueList({ report, onLoadMore }: IssueListProps): ReactNode {
+  const { project, issues, entries } = report;
   const items = useMemo(() => createListItems(entries), [entries]);
   const hasMore = entries.length < issues.length;
 
@@ -65,7 +66,7 @@ export function IssueList({ report: { project, issues, entries }, onLoadMore }: 
           <IssueRow project={project} entry={item.entry} issueNumber={item.issueNumber} />
         )
       }
-      ListHeaderComponent={<IssueSummary issues={issues} />}
+      ListHeaderComponent={<IssueSummary report={report} />}
       ListFooterComponent={hasMore ? <LoadingView /> : null}
       onEndReached={hasMore ? onLoadMore : undefined}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,3 @@
-import type { ReviewIssue } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,12 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, NoticeBanner } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useProjectStore } from '@/lib/hooks';
+import type { ReviewReport } from '@/lib/review/reviewReport';
 
-export function IssueSummary({ issues }: { issues: ReviewIssue[] }): ReactNode {
+import { FixAllButton } from './FixAllButton';
+
+export function IssueSummary({ report: { issues, entries } }: { report: ReviewReport }): ReactNode {
   const { t } = useTranslation('review');
   const isTemplate = useProjectStore((state) => state.isTemplate);
   const errorCount = issues.filter(({ severity }) => severity === 'error').length;
   const warningCount = issues.length - errorCount;
+  const fixCount = entries.filter(({ fixAction }) => fixAction !== null).length;
 
   return (
     <View style={styles.summary}>
@@ -25,6 +28,7 @@ export function IssueSummary({ issues }: { issues: ReviewIssue[] }): ReactNode {
         </View>
       </View>
       {isTemplate && <NoticeBanner message={t('templateNotice')} />}
+      {fixCount > 1 && <FixAllButton />}
     </View>
   );
 }

@@ -48,6 +48,24 @@ it('applies a fix once when Fix is tapped twice', async () => {
   expect(screen.getByText('4 things to check')).toBeOnTheScreen();
 });
 
+it('counts the issues that Fix all leaves', async () => {
+  await renderReview();
+  fireEvent.press(screen.getByRole('button', { name: 'Fix all' }));
+  await advanceTime(REVIEW_DELAY_MS);
+
+  expect(screen.getByText('Fixed all but 1')).toBeOnTheScreen();
+});
+
+it('undoes Fix all in one step', async () => {
+  await renderReview();
+  fireEvent.press(screen.getByRole('button', { name: 'Fix all' }));
+  await advanceTime(REVIEW_DELAY_MS);
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await advanceTime(REVIEW_DELAY_MS);
+
+  expect(screen.getByText('4 things to check')).toBeOnTheScreen();
+});
+
 it('does not show the success state for an empty project', async () => {
   await renderReview(buildEmptyProject());
   expect(screen.getByText('Nothing to review yet')).toBeOnTheScreen();

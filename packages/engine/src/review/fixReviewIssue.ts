@@ -1,4 +1,5 @@
 import type { Project } from '../project/projectSchema';
+import { generateAccessRampFixes } from './fixes/addAccessRamp';
 import { generateDoorFixes } from './fixes/addDoor';
 import { findAddedIssues } from './fixes/addedIssues';
 import { generateWindowFixes } from './fixes/addWindow';
@@ -17,6 +18,7 @@ const FIX_GENERATORS: Partial<Record<ReviewCode, FixGenerator>> = {
   openingExceedsWallLength: generateOpeningFixes,
   riserExceedsLimit: generateRiserFixes,
   wallGap: generateGapFixes,
+  blockedDoor: generateAccessRampFixes,
 };
 
 /** The checks that apply to a room only once its walls are closed. */

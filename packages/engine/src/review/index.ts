@@ -1,3 +1,4 @@
+export { fixAllReviewIssues } from './fixAllReviewIssues';
 export type { ReviewFix, ReviewFixAction } from './fixes/reviewFix';
 export { findReviewFix, fixReviewIssue } from './fixReviewIssue';
 export { getReviewIssueKey, type ReviewCode, type ReviewIssue, type ReviewSeverity } from './reviewIssue';

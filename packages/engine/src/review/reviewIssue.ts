@@ -31,7 +31,8 @@ export type ReviewMessageKey =
   | 'overlappingOpenings'
   | 'blockedStairBottom'
   | 'blockedStairTop'
-  | 'doorBlockedByObject';
+  | 'doorBlockedByObject'
+  | 'doorBlockedByGround';
 
 export interface ReviewIssue {
   code: ReviewCode;

@@ -14,6 +14,9 @@ import { MAX_TERRAIN_CORNER_COUNT, type TerrainFeature, type TerrainKind } from 
 import { TERRAIN_KIND_TRAITS } from './terrainKinds';
 import { getTerrainSite } from './terrainSite';
 
+/** The gradient of an access ramp that a car climbs with ease. */
+export const COMFORTABLE_GRADIENT_PERCENT = 20;
+
 export type TerrainFeatureChanges = Omit<EntityChanges<'terrainFeatures'>, 'projectId'>;
 export type TerrainFeatureInput = Pick<TerrainFeature, 'kind' | 'polygon'> & TerrainFeatureChanges;
 

@@ -98,6 +98,10 @@ export default {
       title: '{{obstacle}} blocks a door',
       detail: 'Move it clear of the doorway and the swing',
     },
+    doorBlockedByGround: {
+      title: 'A door opens into the ground',
+      detail: 'It needs a ramp or an excavation',
+    },
     objectThroughWall: {
       title: '{{element}} goes through a wall',
       detail: 'Move it, rotate it or make it smaller',
@@ -106,6 +110,12 @@ export default {
   fix: {
     action: 'Fix',
     actionLabel: 'Fix: {{issue}}',
+  },
+  fixAll: {
+    action: 'Fix all',
+    result: 'All problems fixed',
+    partialResult_one: 'Fixed all but {{count}}',
+    partialResult_other: 'Fixed all but {{count}}',
   },
   fixes: {
     addDoor: { preview: 'Fix adds a door from {{fromRoom}}', result: 'Door added to {{room}}' },
@@ -116,6 +126,7 @@ export default {
     addOutsideDoor: { preview: 'Fix adds a door from outside', result: 'Door added to {{room}}' },
     addEntranceDoor: { preview: 'Fix adds an outside door to {{room}}', result: 'Door added to {{room}}' },
     addWindow: { preview: 'Fix adds one on the {{direction}} wall', result: 'Window added to {{room}}' },
+    addAccessRamp: { preview: 'Fix digs the ramp', result: 'Access ramp added' },
     mergeWalls: { preview: 'Fix merges them and keeps their doors and windows', result: 'Walls merged' },
     fitOpening: { preview: 'Fix moves or resizes it to fit', result: 'Opening fitted to its wall' },
     lowerRiser: { preview: 'Fix adds steps to lower them', result: 'Steps lowered' },

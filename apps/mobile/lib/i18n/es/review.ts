@@ -110,11 +110,18 @@ export default {
       title: '{{obstacle}}: bloquea una puerta',
       detail: 'Deja libres el paso y el giro de la hoja',
     },
+    doorBlockedByGround: { title: 'Puerta enterrada', detail: 'Necesita una rampa o un vaciado' },
     objectThroughWall: { title: '{{element}}: atraviesa un muro', detail: 'Mueve, gira o reduce el objeto' },
   },
   fix: {
     action: 'Corregir',
     actionLabel: 'Corregir: {{issue}}',
+  },
+  fixAll: {
+    action: 'Corregir todo',
+    result: 'Todo corregido',
+    partialResult_one: 'Corregido todo salvo {{count}} punto',
+    partialResult_other: 'Corregido todo salvo {{count}} puntos',
   },
   fixes: {
     addDoor: { preview: 'Se añadirá una puerta desde {{fromRoom}}', result: 'Puerta añadida en {{room}}' },
@@ -128,6 +135,7 @@ export default {
       result: 'Puerta añadida en {{room}}',
     },
     addWindow: { preview: 'Se abrirá una en el muro {{direction}}', result: 'Ventana añadida en {{room}}' },
+    addAccessRamp: { preview: 'Se excavará la rampa', result: 'Rampa de acceso añadida' },
     mergeWalls: { preview: 'Se unirán y conservarán sus puertas y ventanas', result: 'Muros unidos' },
     fitOpening: { preview: 'Se moverá o reducirá para que quepa', result: 'Hueco ajustado a su muro' },
     lowerRiser: { preview: 'Se añadirán peldaños', result: 'Tabica reducida' },

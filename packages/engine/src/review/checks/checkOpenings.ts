@@ -7,6 +7,7 @@ import { getFloorEntities } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
 import { getWallLength, getWallPoint, toWallCoordinates } from '../../walls/wallAxis';
 import type { Wall } from '../../walls/wallSchema';
+import { findBuriedSide } from '../buriedDoors';
 import { CLEARANCE_TOLERANCE, getApproachZones, getPassageHeights, getSwingZones } from '../doorClearance';
 import { clipObstacle, type Obstacle, searchObstacles, searchWalls } from '../obstacles';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
@@ -68,7 +69,8 @@ function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause |
   const blockingWall = findBlockingWall(project, wall, door);
   if (blockingWall) return { messageKey: 'blockedDoor', relatedElementId: blockingWall.id };
   const obstacle = findBlockingObstacle(project, wall, door);
-  return obstacle ? { messageKey: 'doorBlockedByObject', relatedElementId: obstacle.object.id } : null;
+  if (obstacle) return { messageKey: 'doorBlockedByObject', relatedElementId: obstacle.object.id };
+  return findBuriedSide(project, door) ? { messageKey: 'doorBlockedByGround' } : null;
 }
 
 /** Reports the openings that do not fit their walls, and the doors that fit but are blocked. */

@@ -7,6 +7,7 @@ export type ReviewFixAction =
   | { type: 'addDoor'; roomId: string; fromRoomId: string | null }
   /** `direction` is the one that the window faces, in degrees from +x. */
   | { type: 'addWindow'; direction: number }
+  | { type: 'addAccessRamp' }
   | { type: 'mergeWalls' }
   | { type: 'fitOpening' }
   | { type: 'lowerRiser' }

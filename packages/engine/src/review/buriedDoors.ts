@@ -1,0 +1,31 @@
+import { getFloor } from '../floors/floorQueries';
+import type { Opening } from '../openings/openingSchema';
+import type { Project } from '../project/projectSchema';
+import { WALL_SIDES, type WallSide } from '../walls/wallAxis';
+import { findWallGeometry } from '../walls/wallGeometry';
+import type { Wall } from '../walls/wallSchema';
+import { getSpanAt } from '../walls/wallSpans';
+import { getGroundElevation } from './access/groundElevation';
+import { MAX_STEP_HEIGHT } from './access/platforms';
+import { getFacePoint } from './zones';
+
+/** The distance from a wall's face at which the ground is sampled. */
+const GROUND_SAMPLE_DISTANCE = 0.3;
+
+export function getSillElevation(project: Project, wall: Wall, { sill }: Opening): number {
+  return getFloor(project, wall.floorId).elevation + sill;
+}
+
+/** Returns the outer side of `door` on which the ground is more than one step above its sill, if there is one. */
+export function findBuriedSide(project: Project, door: Opening): WallSide | undefined {
+  const geometry = findWallGeometry(project, door.wallId);
+  if (!geometry?.isExterior) return undefined;
+  const distance = door.offset + door.width / 2;
+  const maxGroundElevation = getSillElevation(project, geometry.wall, door) + MAX_STEP_HEIGHT;
+  return WALL_SIDES.find((side) => {
+    const { roomId, isExterior } = getSpanAt(geometry[side], distance);
+    if (roomId !== null || !isExterior) return false;
+    const point = getFacePoint(geometry.wall, side, distance, GROUND_SAMPLE_DISTANCE);
+    return getGroundElevation(project, point) > maxGroundElevation;
+  });
+}

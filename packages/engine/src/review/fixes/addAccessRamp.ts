@@ -1,0 +1,67 @@
+import { getFloorFootprint } from '../../building/floorGeometry';
+import { getGroundFloor } from '../../floors/floorQueries';
+import type { Point } from '../../math/point';
+import { orientCounterClockwise } from '../../math/polygon';
+import { getDirection, getVectorAngle, roundPoint } from '../../math/vector';
+import { findEntity } from '../../project/entities';
+import type { Project } from '../../project/projectSchema';
+import { addTerrainFeature, COMFORTABLE_GRADIENT_PERCENT } from '../../terrain/terrainCommands';
+import { getGroundElevation } from '../access/groundElevation';
+import { findBuriedSide, getSillElevation } from '../buriedDoors';
+import type { ReviewIssue } from '../reviewIssue';
+import { getFacePoint, intersectsZone } from '../zones';
+import type { ReviewFix } from './reviewFix';
+
+/** The width that a ramp has beyond each jamb, in order of preference. */
+const JAMB_MARGINS = [0.3, 0];
+const LENGTH_STEP = 0.5;
+const MAX_RAMP_LENGTH = 40;
+
+/** Returns the shortest length at which a ramp from `sillElevation` meets the ground with a comfortable gradient. */
+function findRampLength(
+  project: Project,
+  sillElevation: number,
+  getAxisPoint: (distance: number) => Point,
+): number | undefined {
+  for (let length = LENGTH_STEP; length <= MAX_RAMP_LENGTH; length += LENGTH_STEP) {
+    const rise = getGroundElevation(project, getAxisPoint(length)) - sillElevation;
+    if (100 * rise <= COMFORTABLE_GRADIENT_PERCENT * length) return length;
+  }
+  return undefined;
+}
+
+/** Adds a straight access ramp from the ground down to a buried door. It passes through no building. */
+export function* generateAccessRampFixes(project: Project, issue: ReviewIssue): Generator<ReviewFix, void> {
+  const door = findEntity(project, 'openings', issue.elementId);
+  const wall = door && findEntity(project, 'walls', door.wallId);
+  const side = wall && findBuriedSide(project, door);
+  if (!side) return;
+
+  const center = door.offset + door.width / 2;
+  const getRampPoint = (distance: number, sideOffset = 0): Point =>
+    roundPoint(getFacePoint(wall, side, center + sideOffset, distance));
+  const sillElevation = getSillElevation(project, wall, door);
+  const length = findRampLength(project, sillElevation, getRampPoint);
+  if (length === undefined) return;
+
+  const buildings = [wall.floorId, getGroundFloor(project).id].flatMap((id) =>
+    getFloorFootprint(project, id),
+  );
+  for (const margin of JAMB_MARGINS) {
+    const halfWidth = door.width / 2 + margin;
+    const polygon = orientCounterClockwise([
+      getRampPoint(0, -halfWidth),
+      getRampPoint(0, halfWidth),
+      getRampPoint(length, halfWidth),
+      getRampPoint(length, -halfWidth),
+    ]);
+    if (buildings.some((building) => intersectsZone(building.polygon, polygon))) continue;
+    const result = addTerrainFeature(project, {
+      kind: 'accessRamp',
+      polygon,
+      depthOrHeight: -sillElevation,
+      direction: getVectorAngle(getDirection(getRampPoint(length), getRampPoint(0))),
+    });
+    if (result.ok) yield { project: result.project, action: { type: 'addAccessRamp' } };
+  }
+}
