@@ -1,4 +1,4 @@
-export type ProjectFileErrorCode =
+type ProjectFileErrorCode =
   | 'fileTooLarge'
   | 'invalidJson'
   | 'notAProject'

@@ -8,7 +8,7 @@ import type { ImportItemKind, ImportReport } from './importReport';
 import { importName } from './itemNames';
 import { assertCountLimit } from './sh3dFileError';
 
-export interface FloorPlacement {
+interface FloorPlacement {
   floor: Floor;
   /** Height of the underside of the level above in the file, whose slabs can have any thickness. */
   ceilingHeight: number;

@@ -17,7 +17,7 @@ export type ImportItemKind =
   | 'price'
   | 'description';
 
-export type SkipReason =
+type SkipReason =
   | 'invalidValues'
   | 'hidden'
   | 'zeroLength'
@@ -62,7 +62,7 @@ export interface ReportedItem<Reason> {
 }
 
 export type SkippedItem = ReportedItem<SkipReason>;
-export type AdjustedItem = ReportedItem<AdjustmentReason>;
+type AdjustedItem = ReportedItem<AdjustmentReason>;
 
 /** Each step of an import appends the items that it omits or changes. */
 export interface ImportReport {

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '@atrio/catalog';
 import { MAX_NAME_LENGTH } from '../project/limits';
 import type { ImportItemKind, ImportReport } from './importReport';
 
-export interface PieceNames {
+interface PieceNames {
   name: string;
   /** Such as `eTeks#doubleWindow126x123`. It is in English, whatever the language of `name`. */
   catalogId: string;

@@ -1,4 +1,4 @@
-export type Sh3dFileErrorCode =
+type Sh3dFileErrorCode =
   | 'fileTooLarge'
   | 'notAnArchive'
   | 'damagedArchive'

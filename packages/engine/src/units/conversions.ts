@@ -9,7 +9,7 @@ const METERS_PER_YARD = 0.9144;
 /** A metric unit in which quantities are stored. */
 export type MeasureUnit = 'm' | 'm2' | 'm3' | 'l';
 
-export interface DisplayUnit {
+interface DisplayUnit {
   symbol: string;
   /** Stored units in one displayed unit. Divide a quantity by it, and multiply a unit price by it. */
   size: number;
