@@ -1,15 +1,14 @@
 import { createFileName, createTaskScheduler, type Project } from '@atrio/engine';
-import { strToU8, Zip } from 'fflate';
+import { strToU8 } from 'fflate';
 
 import type { ExportLoaders } from './exportLoaders';
 import { buildExportGroups, MODEL_PROGRESS, type ModelExportOptions } from './exportModel';
-import { getTexturePath, ObjWriter } from './objWriter';
+import { formatMaterialLibrary, getTexturePath } from './materialLibrary';
+import { ObjWriter } from './objWriter';
 import { getPlacedParts } from './placedParts';
-import { StoredBlockEntry } from './storedBlockEntry';
+import { writeZip, type ZipEntry } from './zipWriter';
 
 const MATERIAL_LIBRARY_NAME = 'materials.mtl';
-/** Must fit one block of a `StoredBlockEntry`. */
-const BYTES_PER_STEP = 50_000;
 
 /** Yields the chunks of a zip archive with an OBJ file (meters, Y up), its MTL file and its textures. */
 export async function* exportObj(
@@ -20,12 +19,6 @@ export async function* exportObj(
   const completeStep = createTaskScheduler(options);
   const groups = await buildExportGroups(project, loaders, options, completeStep);
   const writer = new ObjWriter();
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    pendingChunks.push(chunk);
-  });
-
   let progress = MODEL_PROGRESS;
 
   function* formatModel(): Generator<Uint8Array> {
@@ -36,26 +29,17 @@ export async function* exportObj(
     }
   }
 
-  async function* writeEntry(path: string, chunks: Iterable<Uint8Array>): AsyncGenerator<Uint8Array> {
-    // Without a JIT compiler, compression takes longer than the rest of the export.
-    const entry = new StoredBlockEntry(path);
-    zip.add(entry);
-    for (const chunk of chunks) {
-      for (let offset = 0; offset < chunk.length; offset += BYTES_PER_STEP) {
-        await completeStep(progress);
-        entry.push(chunk.subarray(offset, offset + BYTES_PER_STEP));
-        yield* pendingChunks.splice(0);
-      }
-      await completeStep(progress);
+  function* createEntries(): Generator<ZipEntry> {
+    yield { path: createFileName(project.name, 'obj'), chunks: formatModel() };
+    const materials = writer.getMaterials();
+    yield { path: MATERIAL_LIBRARY_NAME, chunks: [strToU8(formatMaterialLibrary(materials))] };
+    for (const material of materials) {
+      if (material.image) yield { path: getTexturePath(material), chunks: [material.image] };
     }
-    entry.push(new Uint8Array(), true);
   }
 
-  yield* writeEntry(createFileName(project.name, 'obj'), formatModel());
-  yield* writeEntry(MATERIAL_LIBRARY_NAME, [strToU8(writer.formatMaterialLibrary())]);
-  for (const material of writer.getMaterials()) {
-    if (material.image) yield* writeEntry(getTexturePath(material), [material.image]);
+  for (const chunk of writeZip(createEntries())) {
+    yield chunk;
+    await completeStep(progress);
   }
-  zip.end();
-  yield* pendingChunks;
 }

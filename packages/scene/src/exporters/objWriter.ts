@@ -1,18 +1,20 @@
-import { groupItems } from '@atrio/engine';
-import { Color, Matrix4, SRGBColorSpace } from 'three';
+import { Color, Matrix4 } from 'three';
 
 import type { ExportMaterial } from './exportMaterial';
 import type { ExportNode } from './exportModel';
 import { type PlacedPart, transformCoordinates } from './placedParts';
-import { formatNameToken, formatVectorLines, roundValue } from './textFormat';
+import { formatNameToken, formatVectorLines, ROUNDING_FACTOR } from './textFormat';
+
+/** The `f` lines of one material. */
+interface FaceGroup {
+  material: ExportMaterial;
+  lines: string[];
+}
 
 /** Steps of each color channel. Similar vertex colors share a material. */
 const COLOR_STEP_COUNT = 24;
-const MAX_SPECULAR_EXPONENT = 1000;
-
-export function getTexturePath({ name }: ExportMaterial): string {
-  return `textures/${name}.jpg`;
-}
+/** The number of rounded values from -1 to 1. */
+const NORMAL_VALUE_COUNT = 2 * ROUNDING_FACTOR + 1;
 
 /** Returns a key that is equal for similar linear colors. The square root makes the steps perceptually even. */
 function getColorKey(colors: ArrayLike<number>, offset: number): number {
@@ -23,80 +25,92 @@ function getColorKey(colors: ArrayLike<number>, offset: number): number {
   return key;
 }
 
-/** Returns the offsets in `indices` of the triangles of each material. OBJ has no vertex colors, so they become materials. */
-function groupTriangles({ geometry, material, indices }: PlacedPart): [ExportMaterial, number[]][] {
-  const offsets = Array.from({ length: indices.length / 3 }, (_, index) => index * 3);
-  if (!geometry.hasAttribute('color')) return [[material, offsets]];
-  const colors = geometry.attributes.color.array;
-  return [...groupItems(offsets, (offset) => getColorKey(colors, indices[offset] * 3))].map(
-    ([key, group]) => {
-      const color = new Color().fromArray(colors, indices[group[0]] * 3);
-      return [{ ...material, name: `${material.name}-${key}`, color: `#${color.getHexString()}` }, group];
-    },
-  );
+function createColorMaterial(
+  material: ExportMaterial,
+  colors: ArrayLike<number>,
+  offset: number,
+): ExportMaterial {
+  const color = `#${new Color().fromArray(colors, offset).getHexString()}`;
+  return { ...material, name: `${material.name}-${getColorKey(colors, offset)}`, color };
 }
 
-function formatMaterial(material: ExportMaterial): string {
-  const { r, g, b } = new Color(material.color).getRGB(new Color(), SRGBColorSpace);
-  const smoothness = 1 - material.roughness;
-  const specular = roundValue(smoothness / 2);
-  return [
-    `newmtl ${material.name}`,
-    `Kd ${[r, g, b].map(roundValue).join(' ')}`,
-    `Ks ${specular} ${specular} ${specular}`,
-    `Ns ${roundValue(smoothness ** 2 * MAX_SPECULAR_EXPONENT)}`,
-    `d ${material.opacity}`,
-    'illum 2',
-    ...(material.image ? [`map_Kd ${getTexturePath(material)}`] : []),
-    '',
-  ].join('\n');
+/** Formats the triangles from the `references` of their vertices. OBJ has no vertex colors, so they become materials. */
+function formatFaces({ geometry, material, indices }: PlacedPart, references: string[]): FaceGroup[] {
+  const colors = geometry.hasAttribute('color') ? geometry.attributes.color.array : null;
+  const groups = new Map<number, FaceGroup>();
+  for (let offset = 0, end = indices.length; offset < end; offset += 3) {
+    const first = indices[offset];
+    const key = colors ? getColorKey(colors, first * 3) : 0;
+    let group = groups.get(key);
+    if (!group) {
+      group = { material: colors ? createColorMaterial(material, colors, first * 3) : material, lines: [] };
+      groups.set(key, group);
+    }
+    group.lines.push(
+      `f ${references[first]} ${references[indices[offset + 1]]} ${references[indices[offset + 2]]}\n`,
+    );
+  }
+  return [...groups.values()];
 }
 
 /** Formats the consecutive parts of one OBJ file, and collects their materials. */
 export class ObjWriter {
   private readonly materialsByName = new Map<string, ExportMaterial>();
   private readonly writtenNodes = new Set<ExportNode>();
+  private readonly normalNumbersByKey = new Map<number, number>();
   private vertexCount = 0;
   private uvCount = 0;
 
   formatPart(part: PlacedPart): string {
-    const { geometry, indices, node, groupName } = part;
+    const { geometry, node, groupName } = part;
     const { position, normal, uv } = geometry.attributes;
     const hasUvs = part.material.image !== null;
     const isNewNode = !this.writtenNodes.has(node);
     this.writtenNodes.add(node);
 
-    const rotation = new Matrix4().extractRotation(node.pose);
-    const name = formatNameToken(`${groupName} ${node.name} ${this.writtenNodes.size}`);
-    const lines = (isNewNode ? [`o ${name}\n`] : []).concat(
-      formatVectorLines('v', transformCoordinates(position.array, node.pose), 3),
-      formatVectorLines('vn', transformCoordinates(normal.array, rotation), 3),
-      hasUvs ? formatVectorLines('vt', uv.array, 2) : [],
+    const normals = this.formatNormals(
+      transformCoordinates(normal.array, new Matrix4().extractRotation(node.pose)),
     );
-    const references = Array.from({ length: position.count }, (_, index) => {
-      const vertexNumber = this.vertexCount + index + 1;
-      return `${vertexNumber}/${hasUvs ? this.uvCount + index + 1 : ''}/${vertexNumber}`;
-    });
+    const { vertexCount, uvCount } = this;
+    const references = normals.numbers.map(
+      (normalNumber, index) =>
+        `${vertexCount + index + 1}/${hasUvs ? uvCount + index + 1 : ''}/${normalNumber}`,
+    );
     this.vertexCount += position.count;
     if (hasUvs) this.uvCount += position.count;
+    const faceGroups = formatFaces(part, references);
+    faceGroups.forEach(({ material }) => this.materialsByName.set(material.name, material));
 
-    for (const [material, offsets] of groupTriangles(part)) {
-      this.materialsByName.set(material.name, material);
-      lines.push(`usemtl ${material.name}\n`);
-      for (const offset of offsets) {
-        lines.push(
-          `f ${references[indices[offset]]} ${references[indices[offset + 1]]} ${references[indices[offset + 2]]}\n`,
-        );
-      }
-    }
-    return lines.join('');
+    return [
+      isNewNode ? `o ${formatNameToken(`${groupName} ${node.name} ${this.writtenNodes.size}`)}\n` : '',
+      formatVectorLines('v', transformCoordinates(position.array, node.pose), 3).join(''),
+      normals.lines.join(''),
+      hasUvs ? formatVectorLines('vt', uv.array, 2).join('') : '',
+      ...faceGroups.map(({ material, lines }) => `usemtl ${material.name}\n${lines.join('')}`),
+    ].join('');
   }
 
   getMaterials(): ExportMaterial[] {
     return [...this.materialsByName.values()];
   }
 
-  formatMaterialLibrary(): string {
-    return this.getMaterials().map(formatMaterial).join('\n');
+  /** Returns the number of each normal in the file, and the lines of those that it does not have yet. */
+  private formatNormals(values: Float64Array): { numbers: number[]; lines: string[] } {
+    const numbers: number[] = [];
+    const lines: string[] = [];
+    for (let index = 0, end = values.length; index < end; index += 3) {
+      const x = Math.round(values[index] * ROUNDING_FACTOR);
+      const y = Math.round(values[index + 1] * ROUNDING_FACTOR);
+      const z = Math.round(values[index + 2] * ROUNDING_FACTOR);
+      const key = (x * NORMAL_VALUE_COUNT + y) * NORMAL_VALUE_COUNT + z;
+      let normalNumber = this.normalNumbersByKey.get(key);
+      if (normalNumber === undefined) {
+        normalNumber = this.normalNumbersByKey.size + 1;
+        this.normalNumbersByKey.set(key, normalNumber);
+        lines.push(`vn ${x / ROUNDING_FACTOR} ${y / ROUNDING_FACTOR} ${z / ROUNDING_FACTOR}\n`);
+      }
+      numbers.push(normalNumber);
+    }
+    return { numbers, lines };
   }
 }

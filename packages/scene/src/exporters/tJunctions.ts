@@ -4,6 +4,7 @@ import {
   offsetPoint3,
   type Point3,
   subtractVectors3,
+  sumBy,
   TOLERANCE,
   triangulateFace,
 } from '@atrio/engine';
@@ -36,6 +37,24 @@ function splitTriangle(corners: number[], vertices: Point3[], candidates: number
   return corners;
 }
 
+/** Returns a test for an edge of `triangles` that is neither shared by two of them nor a side of one of `rings`. */
+function createOpenEdgeTest(
+  triangles: readonly number[],
+  rings: Point3[][],
+): (start: number, end: number) => boolean {
+  const vertexCount = sumBy(rings, (ring) => ring.length);
+  const closedKeys = new Set(
+    triangles.map((end, offset) => triangles[offset + (offset % 3 === 2 ? -2 : 1)] * vertexCount + end),
+  );
+  let first = 0;
+  for (const { length } of rings) {
+    for (let index = 0; index < length; index++)
+      closedKeys.add((first + index) * vertexCount + first + ((index + 1) % length));
+    first += length;
+  }
+  return (start, end) => !closedKeys.has(start * vertexCount + end);
+}
+
 /**
  * Returns `face` with triangles that use all of its vertices. The triangulator omits collinear vertices, which
  * leaves edges that a slicer reports as open.
@@ -49,9 +68,12 @@ export function removeTJunctions(face: Face): Face {
   if (triangles.length === expectedTriangleCount * 3) return { ...face, triangles };
 
   const candidates = vertices.map((_, index) => index);
+  const isOpenEdge = createOpenEdgeTest(triangles, [face.vertices, ...holes]);
   const splitTriangles: number[] = [];
   for (let offset = 0; offset < triangles.length; offset += 3) {
-    splitTriangles.push(...splitTriangle(triangles.slice(offset, offset + 3), vertices, candidates));
+    const corners = triangles.slice(offset, offset + 3);
+    const isOpen = corners.some((corner, side) => isOpenEdge(corner, corners[(side + 1) % 3]));
+    splitTriangles.push(...(isOpen ? splitTriangle(corners, vertices, candidates) : corners));
   }
   return { ...face, triangles: splitTriangles };
 }

@@ -1,4 +1,4 @@
-const ROUNDING_FACTOR = 10_000;
+export const ROUNDING_FACTOR = 10_000;
 
 /** Rounds `value` to four decimals, at which it converts to text without an exponent. */
 export function roundValue(value: number): number {
