@@ -16,8 +16,7 @@ import {
   toPlanPoint,
 } from '@atrio/engine';
 
-import { interpolateViewPoint } from './facet';
-import { toViewPoint, type ViewPlane } from './viewPlane';
+import { interpolateViewPoint, toViewPoint, type ViewPlane } from './viewPlane';
 
 export interface SolidCut {
   shapes: Shape[];

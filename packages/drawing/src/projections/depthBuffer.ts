@@ -55,8 +55,9 @@ export class DepthBuffer {
     const { depths, columnCount } = this;
     const firstColumn = Math.floor(this.getColumn(area.minX));
     const lastColumn = Math.ceil(this.getColumn(area.maxX));
-    const lastRow = Math.ceil(this.getRow(area.maxY));
-    for (let row = Math.floor(this.getRow(area.minY)); row <= lastRow; row++) {
+    const firstRow = Math.floor(this.getRow(area.minY));
+    // The top of a partly hidden area is the most likely to be exposed.
+    for (let row = Math.ceil(this.getRow(area.maxY)); row >= firstRow; row--) {
       for (
         let index = row * columnCount + firstColumn, last = row * columnCount + lastColumn;
         index <= last;

@@ -3,15 +3,13 @@ import {
   type Face,
   getDotProduct3,
   getFaceNormal,
-  type Interval,
-  offsetPoint3,
   type Point,
   type Point3,
   type Solid,
-  subtractVectors3,
   triangulateFace,
 } from '@atrio/engine';
 
+import { clipPolygon, getSideProduct, isConvex, OUTLINE_TOLERANCE } from './convexPolygon';
 import { toViewPoint, type ViewPlane } from './viewPlane';
 
 /** A convex part of a face that points at the viewer, in view coordinates. */
@@ -27,56 +25,10 @@ export interface Facet extends Bounds {
   solid: Solid;
 }
 
-/** A facet covers the points within this distance of its outline, in meters. Thinner facets are omitted. */
-export const OUTLINE_TOLERANCE = 0.0003;
 const MIN_PROJECTED_AREA = 1e-7;
 
 export function getPlaneDistance(point: Point3, { normal, offset }: Facet): number {
   return normal[0] * point[0] + normal[1] * point[1] + normal[2] * point[2] - offset;
-}
-
-export function interpolateViewPoint(start: Point3, end: Point3, ratio: number): Point3 {
-  return offsetPoint3(start, subtractVectors3(end, start), ratio);
-}
-
-/** Returns twice the signed area of a triangle in the drawing: positive if `point` is left of `start` → `end`. */
-export function getSideProduct(start: Point3, end: Point3, point: Point3): number {
-  return (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]);
-}
-
-/** Returns the part of a convex polygon where the linear function `getValue` is not negative. */
-export function clipPolygon(points: Point3[], getValue: (point: Point3) => number): Point3[] {
-  const values = points.map(getValue);
-  const clippedPoints: Point3[] = [];
-  for (let index = 0; index < points.length; index++) {
-    const nextIndex = (index + 1) % points.length;
-    if (values[index] >= 0) clippedPoints.push(points[index]);
-    if (values[index] * values[nextIndex] >= 0) continue;
-    const ratio = values[index] / (values[index] - values[nextIndex]);
-    clippedPoints.push(interpolateViewPoint(points[index], points[nextIndex], ratio));
-  }
-  return clippedPoints;
-}
-
-/** Returns the part of the segment from `start` (0) to `end` (1) that `facet` covers in the drawing. */
-export function getCoveredInterval(
-  start: Point3,
-  end: Point3,
-  { points }: Pick<Facet, 'points'>,
-): Interval | null {
-  let minRatio = 0;
-  let maxRatio = 1;
-  for (let index = 0, corner = points[points.length - 1]; index < points.length; corner = points[index++]) {
-    const edgeX = points[index][0] - corner[0];
-    const edgeY = points[index][1] - corner[1];
-    const margin = OUTLINE_TOLERANCE * Math.sqrt(edgeX * edgeX + edgeY * edgeY);
-    const startValue = edgeX * (start[1] - corner[1]) - edgeY * (start[0] - corner[0]) + margin;
-    const endValue = edgeX * (end[1] - corner[1]) - edgeY * (end[0] - corner[0]) + margin;
-    if (startValue < 0 && endValue < 0) return null;
-    if (startValue < 0) minRatio = Math.max(minRatio, startValue / (startValue - endValue));
-    else if (endValue < 0) maxRatio = Math.min(maxRatio, startValue / (startValue - endValue));
-  }
-  return minRatio < maxRatio ? { start: minRatio, end: maxRatio } : null;
 }
 
 /** Returns the area of `vertices` in the drawing. It is negative for a face that points away from the viewer. */
@@ -91,15 +43,6 @@ function getProjectedArea(vertices: Point3[], right: Point): number {
     doubleArea += ((start[0] - end[0]) * right[0] + (start[1] - end[1]) * right[1]) * (start[2] + end[2]);
   }
   return doubleArea / 2;
-}
-
-function isConvex(points: Point3[]): boolean {
-  const count = points.length;
-  for (let index = 0; index < count; index++) {
-    if (getSideProduct(points[index], points[(index + 1) % count], points[(index + 2) % count]) < 0)
-      return false;
-  }
-  return true;
 }
 
 function splitIntoConvexPolygons(face: Face, right: Point): Point3[][] {

@@ -2,6 +2,7 @@ import {
   createCylinder,
   createPrism,
   createRectangle,
+  findMinimum,
   getBounds,
   getDistance,
   getPolygonArea,
@@ -9,6 +10,7 @@ import {
   getSegmentDistance,
   interpolatePoint,
   intersectSegments,
+  isPointInPolygon,
   runTask,
   sumBy,
 } from '@atrio/engine';
@@ -27,6 +29,11 @@ import { createBuildingPlane, projectBuilding } from './projectBuilding';
 
 const ELEVATION_DEPTH = -5;
 const HATCH_SPACING = 0.05;
+
+const randomLength = fc.integer({ min: 50, max: 600 }).map((centimeters) => centimeters / 100);
+const randomRectangle = fc
+  .tuple(fc.tuple(randomLength, randomLength), randomLength, randomLength, fc.integer({ min: 5, max: 85 }))
+  .map((values) => createRectangle(...values));
 
 /** Returns the view towards the north from the plane y = `depth`. */
 function drawNorthwardView(project, { solids = [], depth = ELEVATION_DEPTH } = {}) {
@@ -82,6 +89,14 @@ describe('hidden lines', () => {
     expect(getLines(drawSolids([frontBlock, adjacentBlock]), 'walls')).toHaveLength(5);
   });
 
+  it('draws a line that two layers share once', () => {
+    const frame = buildBlock(buildRectangleOutline(4, -0.1, 6, 1), { layer: 'windows' });
+    const primitives = drawSolids([frontBlock, frame]);
+    expect(getLineLength(primitives, 'walls') + getLineLength(primitives, 'windows')).toBeCloseTo(
+      2 * 6 + 3 * 2,
+    );
+  });
+
   it('draws the line where one block penetrates another', () => {
     const turnedBlock = buildBlock(createRectangle([2, 0.5], Math.SQRT2, Math.SQRT2, 45));
     const verticalLines = getLines(drawSolids([frontBlock, turnedBlock]), 'walls').filter(
@@ -111,12 +126,7 @@ describe('hidden lines', () => {
   });
 
   it('draws a vertical edge of random blocks if and only if a ray from the viewer reaches it', () => {
-    const length = fc.integer({ min: 50, max: 600 }).map((centimeters) => centimeters / 100);
-    const angle = fc.integer({ min: 5, max: 85 });
-    const rectangle = fc
-      .tuple(fc.tuple(length, length), length, length, angle)
-      .map((values) => createRectangle(...values));
-    const property = fc.property(fc.array(rectangle, { minLength: 2, maxLength: 5 }), (outlines) => {
+    const property = fc.property(fc.array(randomRectangle, { minLength: 2, maxLength: 5 }), (outlines) => {
       const lines = getLines(drawSolids(outlines.map((outline) => buildBlock(outline))), 'walls');
       const edges = outlines.flatMap(getPolygonEdges);
       const isReached = ([x, y]) =>
@@ -143,6 +153,32 @@ describe('surfaces', () => {
     const nearBlock = buildBlock(buildRectangleOutline(3, 0, 6, 1), { materialId: 'limestone' });
     const primitives = drawSolids([farBlock, nearBlock]);
     expect(getFilledArea(primitives, ({ fill }) => fill.materialId === 'brick')).toBeCloseTo(3 * 2);
+  });
+
+  it('paints each point of random blocks with the tint of the nearest one', () => {
+    const block = fc.record({
+      outline: randomRectangle,
+      materialId: fc.constantFrom('brick', 'concrete', 'lime-plaster', 'paint-white'),
+    });
+    const property = fc.property(fc.array(block, { minLength: 2, maxLength: 6 }), (blocks) => {
+      const tints = drawSolids(blocks.map(({ outline, materialId }) => buildBlock(outline, { materialId })));
+      const findNearestMaterial = (x) => {
+        const hits = blocks.flatMap(({ outline, materialId }) =>
+          getPolygonEdges(outline).map((edge) => ({
+            materialId,
+            depth: intersectSegments([x, ELEVATION_DEPTH], [x, 20], ...edge)?.[1] ?? Infinity,
+          })),
+        );
+        return findMinimum(hits, ({ depth }) => depth)?.materialId ?? 'paint-white';
+      };
+
+      for (const x of [1.003, 2.003, 3.003, 4.003, 5.003]) {
+        if (findNearestMaterial(x - 0.05) !== findNearestMaterial(x + 0.05)) continue;
+        const tint = tints.findLast(({ fill, points }) => fill && isPointInPolygon([x, 2], points));
+        expect(tint?.fill.materialId ?? 'paint-white').toBe(findNearestMaterial(x));
+      }
+    });
+    fc.assert(property, { seed: 1, numRuns: 50 });
   });
 
   it('draws a silhouette heavier than a crease', () => {

@@ -102,7 +102,11 @@ export function* projectBuilding(
     STAGE_ENDS.facets,
     STAGE_ENDS.edges,
   );
-  const surfaces = yield* runSubtask(drawSurfaces(visibleFacets, minHatchSpacing), STAGE_ENDS.edges, 1);
+  const surfaces = yield* runSubtask(
+    drawSurfaces(visibleFacets.facets, minHatchSpacing),
+    STAGE_ENDS.edges,
+    1,
+  );
   return {
     primitives: surfaces.concat(edges, ground.primitives, building.primitives),
     edges,

@@ -1,12 +1,12 @@
 import { findMaterial, FIXTURE_APPEARANCES, type MaterialCategory } from '@atrio/catalog';
 import {
   DEFAULT_WALL_PAINT_ID,
-  flatMapInSteps,
   groupItems,
   type Layer,
+  type Region,
   removeSlivers,
   runSubtask,
-  type Shape,
+  sumBy,
   type Task,
   unionShapes,
 } from '@atrio/engine';
@@ -14,13 +14,14 @@ import {
 import type { Primitive } from '../primitives/primitive';
 import type { Facet } from './facet';
 import { drawHatching, type HatchPattern } from './hatching';
-import type { VisibleFacets } from './visibleFacets';
-import { getVisibleShapes } from './visibleShapes';
+import type { LinkedFacet } from './linkFacets';
+import { findVisibleRegions } from './visibleRegions';
 
+/** The facets that share a material and a pattern. */
 interface Surface {
   materialId: string;
-  hasPattern: boolean;
-  shapes: Shape[];
+  pattern: HatchPattern | null;
+  facets: LinkedFacet[];
 }
 
 const PATTERNED_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs']);
@@ -68,15 +69,34 @@ function isLarge({ minX, minY, maxX, maxY }: Facet): boolean {
   return Math.max(maxX - minX, maxY - minY) > MIN_TINTED_SIZE;
 }
 
-function createSurface(facets: Facet[], visibleFacets: VisibleFacets): Surface {
+function createSurface(facets: LinkedFacet[]): Surface {
   const [{ face, solid }] = facets;
-  const shapes = getVisibleShapes(facets, visibleFacets);
-  return { materialId: face.materialId, hasPattern: PATTERNED_LAYERS.has(solid.layer), shapes };
+  const pattern = PATTERNED_LAYERS.has(solid.layer) ? findPattern(face.materialId) : null;
+  return { materialId: face.materialId, pattern, facets };
 }
 
-function drawMaterial(surfaces: Surface[], minSpacing: number): Primitive[] {
-  const [{ materialId, hasPattern }] = surfaces;
-  const regions = removeSlivers(unionShapes(surfaces.flatMap((surface) => surface.shapes)));
+/** Returns the surfaces in painting order: backgrounds such as plaster and glass, finer parts, and then patterns. */
+function createSurfaces(facets: LinkedFacet[]): Surface[] {
+  const tintedFaces = new Set(
+    facets.filter((facet) => isTinted(facet) && isLarge(facet)).map(({ face }) => face),
+  );
+  const groups = groupItems(
+    facets.filter(({ face }) => tintedFaces.has(face)),
+    ({ face, solid }) => `${PATTERNED_LAYERS.has(solid.layer)} ${face.materialId}`,
+  );
+  return [...groups.values()]
+    .map(createSurface)
+    .map((surface) => ({ surface, coarseness: surface.pattern ? 0 : getMeanWidth(surface.facets) }))
+    .sort((a, b) => b.coarseness - a.coarseness)
+    .map(({ surface }) => surface);
+}
+
+function getMeanWidth(facets: Facet[]): number {
+  return sumBy(facets, ({ minX, minY, maxX, maxY }) => Math.min(maxX - minX, maxY - minY)) / facets.length;
+}
+
+function drawSurface({ materialId, pattern }: Surface, parts: Region[], minSpacing: number): Primitive[] {
+  const regions = removeSlivers(pattern ? unionShapes(parts) : parts);
   const tints = regions.map(({ polygon, holes }): Primitive => ({
     type: 'polygon',
     layer: 'hatching',
@@ -84,23 +104,26 @@ function drawMaterial(surfaces: Surface[], minSpacing: number): Primitive[] {
     holes,
     fill: { materialId },
   }));
-  const pattern = hasPattern ? findPattern(materialId) : null;
   if (!pattern) return tints;
   const spacing = pattern.spacing * Math.ceil(minSpacing / pattern.spacing);
   return [...tints, ...drawHatching(regions, { ...pattern, spacing })];
 }
 
 /** Returns the tint of each visible material, with its courses or ribs at least `minSpacing` apart. */
-export function* drawSurfaces(visibleFacets: VisibleFacets, minSpacing: number): Task<Primitive[]> {
-  const facetGroups = groupItems(visibleFacets.facets.filter(isTinted), (facet) => facet.face);
-  const surfaceTask = flatMapInSteps([...facetGroups.values()], (facets) =>
-    facets.some(isLarge) ? [createSurface(facets, visibleFacets)] : [],
-  );
-  const surfaces = yield* runSubtask(surfaceTask, 0, 0.8);
-  const surfaceGroups = groupItems(surfaces, ({ materialId, hasPattern }) => `${hasPattern} ${materialId}`);
-  return yield* runSubtask(
-    flatMapInSteps([...surfaceGroups.values()], (group) => drawMaterial(group, minSpacing)),
-    0.8,
-    1,
-  );
+export function* drawSurfaces(facets: LinkedFacet[], minSpacing: number): Task<Primitive[]> {
+  const surfaces = createSurfaces(facets);
+  const underlyingFacets = new Set(facets);
+  surfaces.forEach((surface) => surface.facets.forEach((facet) => underlyingFacets.delete(facet)));
+  let primitives: Primitive[] = [];
+  for (const [index, surface] of surfaces.entries()) {
+    const ownFacets = new Set(surface.facets);
+    // A tint may continue beneath the cut and later tints, which saves most subtractions. A pattern may not: DXF has no tints.
+    const regionTask = findVisibleRegions(surface.facets, (neighbor) =>
+      surface.pattern ? !ownFacets.has(neighbor) : underlyingFacets.has(neighbor),
+    );
+    const regions = yield* runSubtask(regionTask, index / surfaces.length, (index + 1) / surfaces.length);
+    primitives = primitives.concat(drawSurface(surface, regions, minSpacing));
+    surface.facets.forEach((facet) => underlyingFacets.add(facet));
+  }
+  return primitives;
 }

@@ -19,3 +19,16 @@ export function toViewPoint(point: Point3, right: Point): Point3 {
 export function toPlanPosition(x: number, depth: number, right: Point): Point {
   return offsetPoint(scaleVector(right, x), getLeftNormal(right), depth);
 }
+
+export function interpolateViewPoint(start: Point3, end: Point3, ratio: number): Point3 {
+  return [
+    start[0] + (end[0] - start[0]) * ratio,
+    start[1] + (end[1] - start[1]) * ratio,
+    start[2] + (end[2] - start[2]) * ratio,
+  ];
+}
+
+/** Returns the distance between two view points in the drawing. */
+export function getProjectedDistance(start: Point3, end: Point3): number {
+  return Math.hypot(end[0] - start[0], end[1] - start[1]);
+}

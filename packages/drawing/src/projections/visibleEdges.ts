@@ -1,40 +1,19 @@
-import {
-  getDotProduct3,
-  intersectIntervals,
-  type Interval,
-  type Point3,
-  type Segment,
-  sumBy,
-  TOLERANCE,
-  toPlanPoint,
-  subtractIntervals,
-} from '@atrio/engine';
+import { type Interval, type Point3, subtractIntervals, sumBy, TOLERANCE } from '@atrio/engine';
 
-import {
-  type Facet,
-  getCoveredInterval,
-  getPlaneDistance,
-  getSideProduct,
-  interpolateViewPoint,
-  OUTLINE_TOLERANCE,
-} from './facet';
+import { getCoveredInterval, getSideProduct, OUTLINE_TOLERANCE } from './convexPolygon';
+import { type Facet, getPlaneDistance } from './facet';
+import { type Edge, isSameSurface } from './facetEdges';
+import { getProjectedDistance } from './viewPlane';
 
-const MIN_COPLANAR_COSINE = 0.9998;
-/** Facets of a curved surface that meet at more than about 50° form a crease. */
-const MIN_SMOOTH_COSINE = 0.64;
-
-/** Returns true if no line separates the two facets where they meet. */
-function isSameSurface(a: Facet, b: Facet): boolean {
-  if (a.face === b.face) return true;
-  const isJoinery = a.solid.layer === 'doors' || a.solid.layer === 'windows';
-  if (a.face.materialId !== b.face.materialId || (isJoinery && a.solid !== b.solid)) return false;
-  const isCurved = a.face.normals ?? b.face.normals;
-  return getDotProduct3(a.normal, b.normal) > (isCurved ? MIN_SMOOTH_COSINE : MIN_COPLANAR_COSINE);
+/** A part of an edge that a facet covers in the drawing, in meters from the edge's start. */
+interface Overlap extends Interval {
+  /** The facet, if its plane contains the edge. Otherwise the part is hidden behind it. */
+  touchingFacet: Facet | null;
 }
 
 /** Returns true if `neighbor`, whose plane contains an edge of `facet`, covers `facet` or continues its surface. */
 function hidesTouchingEdge(start: Point3, end: Point3, facet: Facet, neighbor: Facet): boolean {
-  const margin = OUTLINE_TOLERANCE * Math.hypot(end[0] - start[0], end[1] - start[1]);
+  const margin = OUTLINE_TOLERANCE * getProjectedDistance(start, end);
   let extendsInward = false;
   let extendsOutward = false;
   for (let index = 0; index < neighbor.points.length; index++) {
@@ -46,84 +25,56 @@ function hidesTouchingEdge(start: Point3, end: Point3, facet: Facet, neighbor: F
   return extendsInward && sumBy(facet.points, (point) => getPlaneDistance(point, neighbor)) < -2 * TOLERANCE;
 }
 
-/** Returns the part of an edge of `facet`, from `start` (0) to `end` (1), that `neighbor` hides. */
-function getHiddenInterval(start: Point3, end: Point3, facet: Facet, neighbor: Facet): Interval | null {
-  const startDistance = getPlaneDistance(start, neighbor);
-  const endDistance = getPlaneDistance(end, neighbor);
-  const isBehind = startDistance < -TOLERANCE || endDistance < -TOLERANCE;
-  const isInFront = startDistance > TOLERANCE || endDistance > TOLERANCE;
-  if (isInFront && !isBehind) return null;
-
-  const covered = getCoveredInterval(start, end, neighbor);
-  if (!covered) return null;
-  if (!isBehind) return hidesTouchingEdge(start, end, facet, neighbor) ? covered : null;
-  if (!isInFront) return covered;
-  const crossing = startDistance / (startDistance - endDistance);
-  return intersectIntervals(
-    covered,
-    startDistance < 0 ? { start: 0, end: crossing } : { start: crossing, end: 1 },
-  );
-}
-
-function getVisibleParts(start: Point3, end: Point3, facet: Facet, neighbors: Facet[]): Segment[] {
-  const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
-  const hiddenIntervals: Interval[] = [];
+/** Returns the parts of `edge` that lie behind or on its neighbors, or null if all of it lies behind one. */
+function findOverlaps({ start, end, twin, neighbors }: Edge, length: number): Overlap[] | null {
+  const minX = Math.min(start[0], end[0]) - TOLERANCE;
+  const maxX = Math.max(start[0], end[0]) + TOLERANCE;
+  const minY = Math.min(start[1], end[1]) - TOLERANCE;
+  const maxY = Math.max(start[1], end[1]) + TOLERANCE;
+  const overlaps: Overlap[] = [];
   for (let index = 0; index < neighbors.length; index++) {
-    const hidden = getHiddenInterval(start, end, facet, neighbors[index]);
-    if (!hidden || hidden.start >= hidden.end) continue;
-    if (hidden.start === 0 && hidden.end === 1) return [];
-    hiddenIntervals.push({ start: hidden.start * length, end: hidden.end * length });
+    const neighbor = neighbors[index];
+    if (neighbor.minY > maxY || neighbor.maxY < minY || neighbor.minX > maxX || neighbor.maxX < minX)
+      continue;
+    if (neighbor === twin || neighbor.isCovered) continue;
+    const covered = getCoveredInterval(start, end, neighbor.halfPlanes);
+    if (!covered || covered.end * length < TOLERANCE || (1 - covered.start) * length < TOLERANCE) continue;
+
+    const startDistance = getPlaneDistance(start, neighbor);
+    const endDistance = getPlaneDistance(end, neighbor);
+    const isBehind = startDistance < -TOLERANCE || endDistance < -TOLERANCE;
+    if (startDistance > TOLERANCE || endDistance > TOLERANCE) {
+      if (!isBehind) continue;
+      const crossing = startDistance / (startDistance - endDistance);
+      if (startDistance < 0) covered.end = Math.min(covered.end, crossing);
+      else covered.start = Math.max(covered.start, crossing);
+    }
+    if (isBehind && covered.start === 0 && covered.end === 1) return null;
+    if (covered.start >= covered.end) continue;
+    const touchingFacet = isBehind ? null : neighbor;
+    overlaps.push({ start: covered.start * length, end: covered.end * length, touchingFacet });
   }
-  return subtractIntervals({ start: 0, end: length }, hiddenIntervals).map((part) => [
-    toPlanPoint(interpolateViewPoint(start, end, part.start / length)),
-    toPlanPoint(interpolateViewPoint(start, end, part.end / length)),
-  ]);
+  return overlaps;
 }
 
-function crossesPlane({ points }: Facet, other: Facet): boolean {
-  let isBehind = false;
-  let isInFront = false;
-  for (let index = 0; index < points.length; index++) {
-    const distance = getPlaneDistance(points[index], other);
-    isBehind ||= distance < -TOLERANCE;
-    isInFront ||= distance > TOLERANCE;
-  }
-  return isBehind && isInFront;
-}
+/** Returns the visible parts of `edge`, in meters from its start in the drawing. They may overlap. */
+export function findVisibleParts(edge: Edge): Interval[] {
+  const { start, end, facet, twin } = edge;
+  if (twin && isSameSurface(facet, twin)) return [];
+  const span = { start: 0, end: getProjectedDistance(start, end) };
+  const overlaps = span.end > TOLERANCE && findOverlaps(edge, span.end);
+  if (!overlaps) return [];
+  if (overlaps.length === 0) return [span];
 
-/** Returns the two ends of the line along which `facet` passes through `neighbor`, or null. */
-function findPenetration(facet: Facet, neighbor: Facet): Point3[] | null {
-  if (neighbor.maxDepth < facet.minDepth || !crossesPlane(facet, neighbor)) return null;
-  if (!crossesPlane(neighbor, facet) || isSameSurface(facet, neighbor)) return null;
-  const [start, end] = facet.points.flatMap((point, index) => {
-    const next = facet.points[(index + 1) % facet.points.length];
-    const distance = getPlaneDistance(point, neighbor);
-    const nextDistance = getPlaneDistance(next, neighbor);
-    return distance > 0 === nextDistance > 0
-      ? []
-      : [interpolateViewPoint(point, next, distance / (distance - nextDistance))];
-  });
-  const covered = getCoveredInterval(start, end, neighbor);
-  return covered && [covered.start, covered.end].map((ratio) => interpolateViewPoint(start, end, ratio));
-}
-
-/**
- * Returns the visible parts of the outline of `facet`, counter-clockwise, and of the lines where it penetrates
- * another facet. `neighbors` must contain every other facet that touches or covers it in the drawing.
- */
-export function getVisibleEdges(facet: Facet, neighbors: Facet[]): Segment[] {
-  const { points } = facet;
-  const segments: Segment[] = [];
-  for (let index = 0, start = points[points.length - 1]; index < points.length; start = points[index++]) {
-    segments.push(...getVisibleParts(start, points[index], facet, neighbors));
-  }
-  for (let index = 0; index < neighbors.length; index++) {
-    const line = findPenetration(facet, neighbors[index]);
-    if (!line) continue;
-    const others = neighbors.filter(
-      (other) => other.face !== neighbors[index].face && other.face !== facet.face,
+  const findHiddenParts = (sideStart: Point3, sideEnd: Point3, sideFacet: Facet): Overlap[] =>
+    overlaps.filter(
+      ({ touchingFacet }) =>
+        !touchingFacet || hidesTouchingEdge(sideStart, sideEnd, sideFacet, touchingFacet),
     );
-    segments.push(...getVisibleParts(line[0], line[1], facet, others));
-  }
-  return segments;
+  const hiddenParts = findHiddenParts(start, end, facet);
+  const parts = subtractIntervals(span, hiddenParts);
+  // A touching facet can hide the side of `facet` and leave that of `twin` visible.
+  return twin && hiddenParts.some((part) => part.touchingFacet)
+    ? parts.concat(subtractIntervals(span, findHiddenParts(end, start, twin)))
+    : parts;
 }

@@ -1,33 +1,30 @@
 import {
   doBoundsIntersect,
-  expandBounds,
+  flatMapInSteps,
   type Layer,
-  memoizeByReference,
+  runSubtask,
   type Solid,
   splitIntoBatches,
   type Task,
-  TOLERANCE,
 } from '@atrio/engine';
-import RBush from 'rbush';
 
 import type { BoxedSolid } from './buildingModel';
 import { DepthBuffer } from './depthBuffer';
 import { createFacets, type Facet } from './facet';
+import { type LinkedFacet, linkFacets } from './linkFacets';
 import type { ViewPlane } from './viewPlane';
 
 export interface VisibleFacets {
   /** Every facet that is at least partly visible, and some hidden ones. */
-  facets: Facet[];
+  facets: LinkedFacet[];
   depthBuffer: DepthBuffer;
-  /** Returns the other facets, including those of the cut, that can touch or hide `facet`. */
-  findNeighbors(facet: Facet): Facet[];
 }
 
 /** Geometry is culled only this far behind a surface, in meters, so a groove between two samples stays closed. */
 const CULLING_DEPTH = 0.05;
 /** These stay out of the depth buffer: they hide little, and a wall's corner beside one is still a silhouette. */
 const SLENDER_LAYERS: ReadonlySet<Layer> = new Set(['drainage', 'railings']);
-const FACES_PER_STEP = 400;
+const FACES_PER_STEP = 200;
 
 /** Projects `solids`, whose boxes are in the frame of `plane`, from front to back behind the faces of `cap`. */
 export function* findVisibleFacets(
@@ -64,20 +61,10 @@ export function* findVisibleFacets(
   }
   yield* addSolid(terrain, 1);
 
-  const facets: Facet[] = [];
-  const facetIndex = new RBush<Facet>().load(capFacets);
-  for (const batch of splitIntoBatches(candidates, FACES_PER_STEP)) {
-    const exposedFacets = batch.filter(isExposed);
-    facets.push(...exposedFacets);
-    facetIndex.load(exposedFacets);
-    yield 1;
-  }
-  // Both the edges and the tint of a facet need its neighbors.
-  const findNeighbors = memoizeByReference((facet: Facet): Facet[] => {
-    const maxDepth = facet.maxDepth + TOLERANCE;
-    return facetIndex
-      .search(expandBounds(facet, TOLERANCE))
-      .filter((other) => other !== facet && other.minDepth <= maxDepth);
-  });
-  return { facets, depthBuffer, findNeighbors };
+  const cullingTask = flatMapInSteps(splitIntoBatches(candidates, FACES_PER_STEP), (batch) =>
+    batch.filter(isExposed),
+  );
+  const exposedFacets = yield* runSubtask(cullingTask, 1, 1);
+  const facets = yield* runSubtask(linkFacets(capFacets.concat(exposedFacets)), 1, 1);
+  return { facets: facets.filter((facet) => facet.solid !== cap), depthBuffer };
 }

@@ -14,9 +14,8 @@ import RBush from 'rbush';
 import type { LabelLayout } from '../plan/labelLayout';
 import { getTextBounds, measureText } from '../primitives/measureText';
 import type { Primitive, TextPrimitive } from '../primitives/primitive';
-import { interpolateViewPoint } from '../projections/facet';
 import type { Projection } from '../projections/projectBuilding';
-import { toViewPoint, type ViewPlane } from '../projections/viewPlane';
+import { interpolateViewPoint, toViewPoint, type ViewPlane } from '../projections/viewPlane';
 import { createText, createTextMask, toSingleLine } from './annotations';
 import type { DrawingInput } from './view';
 
