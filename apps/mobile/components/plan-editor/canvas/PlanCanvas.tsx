@@ -1,6 +1,6 @@
 import { createMonochromePalette, drawWalls, PALETTES, type Primitive } from '@atrio/drawing';
 import { findFloorBelow, findVisibleTraceImage, formatLength } from '@atrio/engine';
-import { Canvas, Group, Picture, type Transforms3d } from '@shopify/react-native-skia';
+import { Canvas, Group, Picture, type SkPicture, type Transforms3d } from '@shopify/react-native-skia';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,13 +12,14 @@ import { GRID_LEVELS } from '@/lib/editor-tools/grid';
 import { type CanvasRect, getPlanTransform, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
 import { useDisplayFormat, useProject } from '@/lib/hooks';
 
+import type { PaintOptions } from '../rendering/planPainter';
 import { usePlanTypefaces } from '../rendering/planTypefaces';
 import { recordPlanPicture } from '../rendering/recordPlanPicture';
 import { GridLines } from './GridLines';
 import { useToolFeedbackStore } from './toolFeedbackStore';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useDrawnPrimitives } from './useDrawnPrimitives';
-import { usePreviewPicture } from './usePreviewPicture';
+import { usePreviewOverlay } from './usePreviewOverlay';
 import type { ViewportController } from './useViewport';
 
 interface PlanCanvasProps {
@@ -33,8 +34,21 @@ interface PlanCanvasProps {
   children: ReactNode;
 }
 
+const NO_PRIMITIVES: Primitive[] = [];
+
 function isFlooring({ type, layer }: Primitive): boolean {
   return type === 'polygon' && layer === 'rooms';
+}
+
+function isLabel({ type }: Primitive): boolean {
+  return type === 'text' || type === 'dimension';
+}
+
+function usePlanPicture(primitives: Primitive[], { palette, scale, typefaces }: PaintOptions): SkPicture {
+  return useMemo(
+    () => recordPlanPicture({ palette, scale, typefaces }, (painter) => painter.paintPrimitives(primitives)),
+    [palette, primitives, scale, typefaces],
+  );
 }
 
 export function PlanCanvas({
@@ -68,27 +82,23 @@ export function PlanCanvas({
   });
 
   const floorBelow = findFloorBelow(project, floorId);
-  const wallsBelow = floorBelow && drawWalls(project, floorBelow.id);
-  const floorBelowPicture = useMemo(
-    () =>
-      recordPlanPicture(
-        { palette: createMonochromePalette(palette, palette.floorBelow), scale, typefaces: null },
-        (painter) => painter.paintPrimitives(wallsBelow ?? []),
-      ),
-    [palette, scale, wallsBelow],
-  );
+  const floorBelowPalette = useMemo(() => createMonochromePalette(palette, palette.floorBelow), [palette]);
+  const floorBelowPicture = usePlanPicture(floorBelow ? drawWalls(project, floorBelow.id) : NO_PRIMITIVES, {
+    palette: floorBelowPalette,
+    scale,
+    typefaces: null,
+  });
   const isTracing = findVisibleTraceImage(project, floorId) !== undefined;
   const drawnPrimitives = useDrawnPrimitives(primitives, canvasRect, viewportController);
-  const planPicture = useMemo(() => {
+  const labels = useMemo(() => drawnPrimitives.filter(isLabel), [drawnPrimitives]);
+  const symbols = useMemo(
     // Flooring would cover the part of the picture that is still to be traced.
-    const visiblePrimitives = isTracing
-      ? drawnPrimitives.filter((primitive) => !isFlooring(primitive))
-      : drawnPrimitives;
-    return recordPlanPicture({ palette, scale, typefaces }, (painter) =>
-      painter.paintPrimitives(visiblePrimitives),
-    );
-  }, [drawnPrimitives, isTracing, palette, scale, typefaces]);
-  const previewPicture = usePreviewPicture(viewportController, visibleRect, typefaces);
+    () => drawnPrimitives.filter((primitive) => !isLabel(primitive) && !(isTracing && isFlooring(primitive))),
+    [drawnPrimitives, isTracing],
+  );
+  const symbolPicture = usePlanPicture(symbols, { palette, scale, typefaces });
+  const labelPicture = usePlanPicture(labels, { palette, scale, typefaces });
+  const preview = usePreviewOverlay(labels, viewportController, visibleRect, typefaces);
   const planTransform = useDerivedValue((): Transforms3d => getPlanTransform(liveViewport.get()));
 
   const [centerX, centerY] = toPlanPoint(getRectCenter(canvasRect), viewport);
@@ -110,9 +120,12 @@ export function PlanCanvas({
         <GridLines {...gridProps} lineKind="major" color={palette.majorGrid} />
         <Group transform={planTransform}>
           {children}
-          <Picture picture={planPicture} />
+          <Picture picture={symbolPicture} />
           <Picture picture={floorBelowPicture} />
-          <Picture picture={previewPicture} />
+          <Group clip={preview.coveredTextPath} invertClip>
+            <Picture picture={labelPicture} />
+          </Group>
+          <Picture picture={preview.picture} />
         </Group>
       </Canvas>
       <GestureDetector gesture={gesture}>

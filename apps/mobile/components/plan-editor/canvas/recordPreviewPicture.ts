@@ -3,33 +3,15 @@ import { getBoundsCenter, type Point } from '@atrio/engine';
 import { Skia, type SkPicture } from '@shopify/react-native-skia';
 
 import { colors, previewColors } from '@/constants/theme';
-import type { HandleMarker, ToolPreview } from '@/lib/editor-tools/editorTool';
-import {
-  LABEL_FONT_SIZE,
-  type LabelView,
-  type PlacedLabel,
-  placeLabels,
-} from '@/lib/editor-tools/labelPlacement';
+import type { ToolPreview } from '@/lib/editor-tools/editorTool';
+import { LABEL_FONT_SIZE, type PlacedLabel } from '@/lib/editor-tools/labelPlacement';
+import { HANDLE_RADII, VERTEX_RADIUS } from '@/lib/editor-tools/previewCoverage';
 
-import type { PlanPainter } from '../rendering/planPainter';
-import type { PlanTypefaces } from '../rendering/planTypefaces';
+import type { PaintOptions, PlanPainter } from '../rendering/planPainter';
 import { recordPlanPicture } from '../rendering/recordPlanPicture';
 
-interface PreviewOptions {
-  scale: number;
-  typefaces: PlanTypefaces | null;
-  view: LabelView | null;
-}
-
 // Sizes are in screen points.
-export const HANDLE_RADII: Record<HandleMarker['type'], number> = {
-  vertex: 10,
-  midpoint: 6,
-  rotation: 13,
-  size: 8,
-};
 const HANDLE_BORDER_WIDTH = 2.5;
-const VERTEX_RADIUS = 6;
 const CURSOR_HALO_RADIUS = 24;
 const ROTATION_ICON_RADIUS = 6;
 const ROTATION_ARROW_SIZE = 3.5;
@@ -98,12 +80,13 @@ function paintLabel(painter: PlanPainter, { label, bounds, isVertical }: PlacedL
 
 export function recordPreviewPicture(
   preview: ToolPreview,
-  { scale, typefaces, view }: PreviewOptions,
+  placedLabels: PlacedLabel[],
+  options: Omit<PaintOptions, 'palette'>,
 ): SkPicture {
-  const { primitives = [], vertices = [], handles = [], labels = [], snap } = preview;
+  const { primitives = [], vertices = [], handles = [], snap } = preview;
   const palette = preview.isInvalid ? INVALID_PALETTE : VALID_PALETTE;
 
-  return recordPlanPicture({ palette, scale, typefaces }, (painter) => {
+  return recordPlanPicture({ ...options, palette }, (painter) => {
     painter.paintPrimitives(
       (snap?.guides ?? []).map((guide) => ({
         type: 'polyline',
@@ -123,6 +106,6 @@ export function recordPreviewPicture(
       paintDisc(painter, snap.point, CURSOR_HALO_RADIUS, palette.mask);
       paintRing(painter, snap.point, HANDLE_RADII.vertex);
     }
-    for (const placedLabel of placeLabels(labels, 1 / scale, view)) paintLabel(painter, placedLabel);
+    for (const placedLabel of placedLabels) paintLabel(painter, placedLabel);
   });
 }

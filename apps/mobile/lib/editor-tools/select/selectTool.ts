@@ -45,6 +45,7 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
       primitives: [createOutlinePreview(getElementOutline(project, selection))],
       handles: getHandles(selection, context),
       labels: findManipulator(selection.kind)?.getLabels?.(selection.id, context),
+      isStatic: true,
     };
   }
 
