@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
 import { MaterialSwatch } from '@/components/plan-editor/materials/MaterialSwatch';
-import { OpeningStylePicture } from '@/components/plan-editor/structures/OpeningStylePicture';
+import { OpeningStylePicture } from '@/components/plan-editor/openings/OpeningStylePicture';
 import { Icon, type IconName } from '@/components/ui';
 import { colors, radius } from '@/constants/theme';
 

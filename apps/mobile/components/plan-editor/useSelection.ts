@@ -1,12 +1,16 @@
-import { type ElementRef, getElementOutline } from '@atrio/engine';
+import { canMoveToFloor, type ElementRef, getElementOutline, isElementOnFloor } from '@atrio/engine';
 
 import { useProjectStore } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-/** Returns the selected element, or `null` once an edit or an undo has removed it. */
+import { useActiveFloor } from './useActiveFloor';
+
+/** Returns the selected element, or `null` once an edit or an undo has removed it or moved it to another floor. */
 export function useSelection(): ElementRef | null {
   const selection = useEditorStore((state) => state.selection);
-  return useProjectStore(({ project }) =>
-    selection && getElementOutline(project, selection).length > 0 ? selection : null,
-  );
+  const floorId = useActiveFloor().id;
+  return useProjectStore(({ project }) => {
+    if (!selection || getElementOutline(project, selection).length === 0) return null;
+    return canMoveToFloor(selection) && !isElementOnFloor(project, selection, floorId) ? null : selection;
+  });
 }

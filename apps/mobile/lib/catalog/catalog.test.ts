@@ -1,7 +1,8 @@
-import { CATALOG_CATEGORIES, catalogItems } from '@atrio/catalog';
+import { CATALOG_CATEGORIES, catalogItems, findCatalogItem } from '@atrio/catalog';
 
 import { createCatalogRows, getCategoryGroups } from './catalogRows';
 import { formatFootprint } from './formatFootprint';
+import { getMaterialChoice } from './objectMaterials';
 import { addRecentId, MAX_RECENT_ITEM_COUNT } from './recentItems';
 
 describe('catalog rows', () => {
@@ -43,4 +44,17 @@ it.each([
   { unitSystem: 'imperial', language: 'en', expected: `7' 7" × 3'` },
 ] as const)('formats a $unitSystem footprint in $language as $expected', ({ expected, ...format }) => {
   expect(formatFootprint({ width: 2.3, depth: 0.91 }, format)).toBe(expected);
+});
+
+it.each([
+  ['topiary-cone', 'pot'],
+  ['plant-monstera', 'pot'],
+  ['flower-bed-round', 'edging'],
+  ['dining-table', 'body'],
+])('offers materials for %s that replace its %s', (catalogId, expectedPart) => {
+  expect(getMaterialChoice(findCatalogItem(catalogId))?.part).toBe(expectedPart);
+});
+
+it('offers no material for a tree', () => {
+  expect(getMaterialChoice(findCatalogItem('tree-oak'))).toBeNull();
 });

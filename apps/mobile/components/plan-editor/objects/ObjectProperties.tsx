@@ -1,26 +1,24 @@
-import { CATALOG_CATEGORY_NAMES, findCatalogItem, getMaterialsByUsage } from '@atrio/catalog';
+import { CATALOG_CATEGORY_NAMES, findCatalogItem } from '@atrio/catalog';
 import { type CommandResult, findEntity, type ObjectChanges, updateObject } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
 import { NoticeBanner } from '@/components/ui';
+import { getMaterialChoice } from '@/lib/catalog/objectMaterials';
 import { useApplyCommand, useLanguage, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
-import { PoseFields } from '../structures/PoseFields';
-import { structureStyles } from '../structures/structureStyles';
+import { PoseFields } from '../properties/PoseFields';
+import { propertyStyles } from '../properties/propertyStyles';
 import { ObjectElevationField } from './ObjectElevationField';
 import { ObjectSizeFields } from './ObjectSizeFields';
 import { ReplaceObjectButton } from './ReplaceObjectButton';
 
 /** The picker's value for the model's own colors. No material has an empty id. */
 const ORIGINAL_MATERIAL = '';
-const FURNITURE_MATERIALS = getMaterialsByUsage('object').filter(
-  ({ category }) => category === 'paint' || category === 'timber',
-);
 
 export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('objects');
@@ -30,6 +28,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
   if (!object) return null;
 
   const item = findCatalogItem(object.catalogId);
+  const materialChoice = item && getMaterialChoice(item);
   const applyChanges = (changes: ObjectChanges): CommandResult =>
     applyCommand((project) => updateObject(project, elementId, changes));
 
@@ -40,13 +39,13 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
       subtitle={item ? CATALOG_CATEGORY_NAMES[item.category][language] : object.catalogId}
       headerAction={<ReplaceObjectButton object={object} />}
     >
-      {!item && <NoticeBanner message={t('properties.unknownMessage')} style={structureStyles.block} />}
+      {!item && <NoticeBanner message={t('properties.unknownMessage')} style={propertyStyles.block} />}
       <ObjectSizeFields object={object} />
-      {item && item.category !== 'vegetation' && (
+      {materialChoice && (
         <MaterialPicker
-          label={t('properties.material')}
+          label={t(`properties.materialParts.${materialChoice.part}`)}
           usage="object"
-          featuredMaterials={item.category === 'architecture' ? undefined : FURNITURE_MATERIALS}
+          featuredMaterials={materialChoice.featuredMaterials}
           materialId={object.materialId ?? ORIGINAL_MATERIAL}
           leadingOptions={[
             {

@@ -70,7 +70,7 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
           onCommit={(height) => changeOpening({ height })}
         />
         <LengthField
-          label={t('opening.sill')}
+          label={t(opening.kind === 'door' ? 'opening.threshold' : 'opening.sill')}
           imperialUnit="inches"
           value={opening.sill}
           onCommit={(sill) => changeOpening({ sill })}

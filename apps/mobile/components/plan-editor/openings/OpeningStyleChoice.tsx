@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PictureChoice } from '@/components/ui';
 import { useLanguage } from '@/lib/hooks';
 
-import { OpeningStylePicture } from '../structures/OpeningStylePicture';
+import { OpeningStylePicture } from './OpeningStylePicture';
 
 interface OpeningStyleChoiceProps {
   kind: OpeningKind;

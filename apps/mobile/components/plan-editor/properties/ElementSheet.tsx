@@ -1,4 +1,4 @@
-import { deleteElement, duplicateElement, type ElementRef } from '@atrio/engine';
+import { canMoveToFloor, deleteElement, duplicateElement, type ElementRef } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useRunCommand } from '../useRunCommand';
 import { useRunUndoableCommand } from '../useRunUndoableCommand';
+import { ElementFloorChoice } from './ElementFloorChoice';
 
 interface ElementSheetProps {
   element: ElementRef;
@@ -72,6 +73,7 @@ export function ElementSheet({
       }
     >
       {children}
+      {canMoveToFloor(element) && <ElementFloorChoice element={element} />}
     </Sheet>
   );
 }

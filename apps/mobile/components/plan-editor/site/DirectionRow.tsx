@@ -1,12 +1,11 @@
 import { normalizeDegrees } from '@atrio/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, ListRow } from '@/components/ui';
 
 import { CLOCKWISE_QUARTER_TURN } from '../properties/RotationRow';
-import { siteStyles } from './siteStyles';
 import { useCompassName } from './useCompassName';
 
 interface DirectionRowProps {
@@ -27,7 +26,7 @@ export function DirectionRow({ direction, isCustom, labels, onChange }: Directio
       title={labels?.title ?? t('direction.fallsTowards')}
       subtitle={labels?.subtitle ?? getCompassName(direction)}
       trailing={
-        <View style={siteStyles.buttonRow}>
+        <View style={styles.buttons}>
           {isCustom && (
             <IconButton
               icon="arrow-undo-outline"
@@ -48,3 +47,5 @@ export function DirectionRow({ direction, isCustom, labels, onChange }: Directio
     />
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', alignItems: 'center' } });

@@ -6,7 +6,6 @@ import { ROOF_TOOL_MODES, type RoofToolOptions } from '@/lib/editor-tools/site/r
 
 import type { ToolOptionsProps } from '../features/editorFeature';
 import { RoofTypeChoice } from './RoofTypeChoice';
-import { siteStyles } from './siteStyles';
 
 export function RoofOptionsBar({
   options,
@@ -21,7 +20,6 @@ export function RoofOptionsBar({
         options={ROOF_TOOL_MODES.map((value) => ({ value, label: t(`roof.modes.${value}`) }))}
         value={options.mode}
         onChange={(mode) => onOptionsChange({ ...options, mode })}
-        style={siteStyles.block}
       />
     </>
   );

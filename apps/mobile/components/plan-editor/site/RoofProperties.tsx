@@ -19,11 +19,11 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { propertyStyles } from '../properties/propertyStyles';
 import { RotationRow } from '../properties/RotationRow';
 import { DirectionRow } from './DirectionRow';
 import { RoofDrainageFields } from './RoofDrainageFields';
 import { RoofTypeChoice } from './RoofTypeChoice';
-import { siteStyles } from './siteStyles';
 import { useCompassName } from './useCompassName';
 
 const MIN_BASE_HEIGHT = 0.1;
@@ -60,10 +60,12 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
 
   return (
     <ElementSheet element={{ kind: 'roof', id: elementId }} title={t('roof.title')} subtitle={summary}>
-      <View style={siteStyles.choice}>
+      <View style={propertyStyles.leadingBlock}>
         <RoofTypeChoice type={roof.type} onChange={(type) => applyChanges({ type })} />
       </View>
-      {geometry.planes.length === 0 && <NoticeBanner message={t('roof.covered')} style={siteStyles.block} />}
+      {geometry.planes.length === 0 && (
+        <NoticeBanner message={t('roof.covered')} style={propertyStyles.block} />
+      )}
       <FieldRow>
         <NumberField
           label={t('roof.pitch')}

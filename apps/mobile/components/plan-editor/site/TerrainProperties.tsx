@@ -1,4 +1,5 @@
 import {
+  COMFORTABLE_GRADIENT_PERCENT,
   type CommandResult,
   findEntity,
   formatArea,
@@ -23,14 +24,13 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { propertyStyles } from '../properties/propertyStyles';
 import { RotationRow } from '../properties/RotationRow';
 import { useRunCommand } from '../useRunCommand';
 import { DirectionRow } from './DirectionRow';
-import { siteStyles } from './siteStyles';
 import { TerrainKindChoice } from './TerrainKindChoice';
 
 const MAX_DRIVABLE_GRADIENT_PERCENT = 25;
-const COMFORTABLE_GRADIENT_PERCENT = 20;
 
 export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('site');
@@ -71,10 +71,10 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
           tone="warning"
           message={t('terrain.steepRamp', { percent: MAX_DRIVABLE_GRADIENT_PERCENT })}
           action={{ label: t('terrain.lengthenRamp'), onPress: lengthenRamp }}
-          style={siteStyles.choice}
+          style={propertyStyles.leadingBlock}
         />
       )}
-      <View style={siteStyles.choice}>
+      <View style={propertyStyles.leadingBlock}>
         <TerrainKindChoice kind={feature.kind} onChange={(kind) => applyChanges({ kind })} />
       </View>
       <FieldRow>

@@ -15,9 +15,9 @@ import { showToast } from '@/lib/stores/toastStore';
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { PoseFields } from '../properties/PoseFields';
+import { propertyStyles } from '../properties/propertyStyles';
 import { useFloorName } from '../useElementNames';
-import { PoseFields } from './PoseFields';
-import { structureStyles } from './structureStyles';
 
 export function ElevatorProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('structures');
@@ -44,7 +44,7 @@ export function ElevatorProperties({ elementId }: ElementPropertiesProps): React
       subtitle={t('elevator.summary', { count: elevator.floorIds.length })}
     >
       {elevator.floorIds.length === 1 && (
-        <NoticeBanner message={t('elevator.singleStop')} style={structureStyles.block} />
+        <NoticeBanner message={t('elevator.singleStop')} style={propertyStyles.block} />
       )}
       {[...getSortedFloors(project)].reverse().map((floor) => (
         <SwitchRow

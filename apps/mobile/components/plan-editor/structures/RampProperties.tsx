@@ -19,11 +19,11 @@ import { showToast } from '@/lib/stores/toastStore';
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { FloorChoice } from '../properties/FloorChoice';
+import { propertyStyles } from '../properties/propertyStyles';
 import { useFloorName } from '../useElementNames';
 import { DirectionChoice } from './DirectionChoice';
-import { FloorChoice } from './FloorChoice';
 import { RailingChoice } from './RailingChoice';
-import { structureStyles } from './structureStyles';
 
 const MAX_ACCESSIBLE_SLOPE = 10;
 
@@ -80,14 +80,14 @@ export function RampProperties({ elementId }: ElementPropertiesProps): ReactNode
       {steepness > MAX_ACCESSIBLE_SLOPE && (
         <NoticeBanner
           message={t('ramp.steepSlope', { limit: MAX_ACCESSIBLE_SLOPE })}
-          style={structureStyles.block}
+          style={propertyStyles.block}
         />
       )}
       {steepness > 0 && (
         <DirectionChoice
           direction={isDescending ? 'down' : 'up'}
           onChange={(direction) => applyChanges({ slope: direction === 'down' ? -steepness : steepness })}
-          style={structureStyles.block}
+          style={propertyStyles.block}
         />
       )}
       <FloorChoice

@@ -21,11 +21,11 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import type { ElementPropertiesProps } from '../features/editorFeature';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
-import { FloorChoice } from './FloorChoice';
-import { PoseFields } from './PoseFields';
+import { FloorChoice } from '../properties/FloorChoice';
+import { PoseFields } from '../properties/PoseFields';
+import { propertyStyles } from '../properties/propertyStyles';
 import { RailingChoice } from './RailingChoice';
 import { StairShapeChoice } from './StairShapeChoice';
-import { structureStyles } from './structureStyles';
 
 const TURNS: Stair['turn'][] = ['left', 'right'];
 
@@ -55,10 +55,10 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
         <NoticeBanner
           tone="warning"
           message={t(`stair.blocked.${blockedEnd}`)}
-          style={structureStyles.block}
+          style={propertyStyles.block}
         />
       )}
-      <View style={structureStyles.pictureRow}>
+      <View style={propertyStyles.leadingBlock}>
         <StairShapeChoice
           shape={stair.shape}
           turn={stair.turn}
@@ -86,20 +86,20 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
           value={stair.turn}
           onChange={(turn) => applyInPlace({ turn })}
           accessibilityLabel={t('stair.turn.label')}
-          style={structureStyles.block}
+          style={propertyStyles.block}
         />
       )}
       {builtRiser > MAX_COMFORTABLE_RISER + Number.EPSILON && (
         <NoticeBanner
           tone="warning"
           message={t('stair.steepRiser', { limit: formatStep(MAX_COMFORTABLE_RISER) })}
-          style={structureStyles.block}
+          style={propertyStyles.block}
         />
       )}
       {builtTread < stair.tread - TOLERANCE && (
         <NoticeBanner
           message={t('stair.reducedTread', { tread: formatStep(builtTread) })}
-          style={structureStyles.block}
+          style={propertyStyles.block}
         />
       )}
       <PoseFields pose={stair} onMove={applyChanges} onRotate={(rotation) => applyInPlace({ rotation })} />

@@ -17,7 +17,7 @@ import type { PointerSnap } from '../editorTool';
 import type { ElementManipulator } from '../elementHandle';
 import { getSnapStep } from '../grid';
 import { createRotationHandle, type RotatableShape } from '../rotationHandle';
-import { snapToWalls } from '../structures/snapToWalls';
+import { snapToWalls } from '../snapToWalls';
 import { createObjectDragResult } from './objectPreview';
 import { createSizeHandles } from './sizeHandles';
 

@@ -1,7 +1,7 @@
 import { getBounds, getBoundsCenter, type Point, subtractVectors } from '@atrio/engine';
 
 import type { EditorContext, ToolEvent } from '../editorTool';
-import { snapToWalls } from './snapToWalls';
+import { snapToWalls } from '../snapToWalls';
 
 /** The pointer position while a finger positions a new element, otherwise null. */
 export type PlacementState = Point | null;

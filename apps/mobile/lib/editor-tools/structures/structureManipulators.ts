@@ -13,8 +13,8 @@ import {
 
 import type { ElementManipulator } from '../elementHandle';
 import { createRotationHandle, type RotatableShape } from '../rotationHandle';
+import { snapToWalls } from '../snapToWalls';
 import { createVertexHandles, type EditablePath } from '../vertexHandles';
-import { snapToWalls } from './snapToWalls';
 
 export const stairManipulator: ElementManipulator = {
   getHandles(stairId, context) {

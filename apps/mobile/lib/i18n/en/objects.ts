@@ -1,7 +1,7 @@
 export default {
   catalog: {
     title: 'Catalog',
-    search: 'Search furniture, plants, columns',
+    search: 'Search the catalog',
     categories: 'Categories',
     recent: 'Recent',
     recentHeading: 'Recently placed',
@@ -31,7 +31,7 @@ export default {
     resetElevation: 'Reset height',
     raise: 'Raise',
     lower: 'Lower',
-    material: 'Material',
+    materialParts: { body: 'Material', pot: 'Pot', edging: 'Edging' },
     originalMaterial: 'Original',
   },
   furnishing: {

@@ -3,7 +3,7 @@ import type english from '../en/objects';
 export default {
   catalog: {
     title: 'Catálogo',
-    search: 'Buscar muebles o plantas',
+    search: 'Buscar en el catálogo',
     categories: 'Categorías',
     recent: 'Recientes',
     recentHeading: 'Colocados recientemente',
@@ -34,7 +34,7 @@ export default {
     resetElevation: 'Restablecer altura',
     raise: 'Subir',
     lower: 'Bajar',
-    material: 'Material',
+    materialParts: { body: 'Material', pot: 'Maceta', edging: 'Bordillo' },
     originalMaterial: 'Original',
   },
   furnishing: {

@@ -9,8 +9,8 @@ import { useFloorName } from '../useElementNames';
 interface FloorChoiceProps {
   label: string;
   floorId: string | null;
-  /** The floor at the other end of the stair or ramp, which is not offered. */
-  excludedFloorId: string;
+  /** The floor at the other end of a stair or ramp, which is not offered. */
+  excludedFloorId?: string;
   onChange: (floorId: string) => void;
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
 
-import { CLOCKWISE_QUARTER_TURN } from '../properties/RotationRow';
+import { CLOCKWISE_QUARTER_TURN } from './RotationRow';
 
 interface PoseFieldsProps {
   pose: { x: number; y: number; rotation: number };

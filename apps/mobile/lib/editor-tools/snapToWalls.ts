@@ -20,8 +20,8 @@ import {
   type Wall,
 } from '@atrio/engine';
 
-import type { EditorContext } from '../editorTool';
-import { getSnapStep } from '../grid';
+import type { EditorContext } from './editorTool';
+import { getSnapStep } from './grid';
 
 /** The translation that brings an outline against a wall's face. */
 interface WallContact {

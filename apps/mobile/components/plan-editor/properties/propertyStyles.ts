@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+export const propertyStyles = StyleSheet.create({
+  /** Separates a control or notice that has no section heading from its neighbors. */
+  block: { marginVertical: spacing.sm },
+  /** A control or notice at the top of a sheet. */
+  leadingBlock: { marginBottom: spacing.sm },
+});
