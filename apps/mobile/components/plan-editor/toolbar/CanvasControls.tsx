@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, IconButton } from '@/components/ui';
+import { Button, IconButton, MarqueeText } from '@/components/ui';
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { EDITOR_NAMESPACES } from '@/lib/editor-tools/editorTool';
 import { useProjectStore } from '@/lib/hooks';
@@ -41,9 +41,9 @@ export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): 
       </View>
       {hint && !isTypingLength && (
         <View style={styles.hint}>
-          <AppText aria-live="polite" variant="caption" color="inverseText" align="center">
+          <MarqueeText aria-live="polite" variant="caption" color="inverseText" align="center">
             {t(hint)}
-          </AppText>
+          </MarqueeText>
         </View>
       )}
       {canFinish ? (

@@ -1,12 +1,12 @@
 export default {
   hints: {
-    coverFloor: 'Tap the plan to add the roof',
+    coverFloor: 'Tap the plan to add a roof',
     selectRoof: 'Tap a roof to edit it',
-    noRooms: 'Close a room, or drag out a roof',
-    startOutline: 'Drag an area, or tap its corners',
+    noRooms: 'Drag to draw a roof',
+    startOutline: 'Drag an area, or tap corners',
     finishRectangle: 'Lift to finish the area',
     nextCorner: 'Tap the next corner',
-    closeOutline: 'Tap the first corner to finish',
+    closeOutline: 'Tap a corner, or Done',
   },
   compass: {
     north: 'North',

@@ -1,10 +1,10 @@
 export default {
   hints: {
     placeStair: 'Tap where the stair goes',
-    placeStairAndFloor: 'Tap to add the stair and its floor',
+    placeStairAndFloor: 'Tap to add stair and floor',
     placeElevator: 'Tap where the elevator goes',
     liftToPlace: 'Lift to place it',
-    startRamp: 'Drag from the bottom, or tap each bend',
+    startRamp: 'Drag uphill, or tap each bend',
     continueRamp: 'Tap the next point',
   },
   width: 'Width',

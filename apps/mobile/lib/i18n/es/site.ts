@@ -4,11 +4,11 @@ export default {
   hints: {
     coverFloor: 'Toca el plano para cubrirlo',
     selectRoof: 'Toca una cubierta y edítala',
-    noRooms: 'Cierra una estancia o arrastra un área',
-    startOutline: 'Arrastra un área o toca sus esquinas',
+    noRooms: 'Arrastra para trazarla',
+    startOutline: 'Arrastra o toca cada esquina',
     finishRectangle: 'Suelta para terminar el área',
     nextCorner: 'Toca la siguiente esquina',
-    closeOutline: 'Toca la primera esquina para cerrar',
+    closeOutline: 'Toca otra esquina o Listo',
   },
   compass: {
     north: 'Norte',

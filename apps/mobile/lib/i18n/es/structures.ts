@@ -3,10 +3,10 @@ import type english from '../en/structures';
 export default {
   hints: {
     placeStair: 'Toca donde irá la escalera',
-    placeStairAndFloor: 'Toca para añadir escalera y planta',
+    placeStairAndFloor: 'Toca donde irá la escalera',
     placeElevator: 'Toca donde irá el ascensor',
     liftToPlace: 'Suelta para colocar',
-    startRamp: 'Arrastra desde abajo o toca cada giro',
+    startRamp: 'Traza la rampa desde abajo',
     continueRamp: 'Toca el siguiente punto',
   },
   width: 'Ancho',
@@ -55,7 +55,7 @@ export default {
     title: 'Ascensor',
     summary_one: '{{count}} parada',
     summary_other: '{{count}} paradas',
-    stop: 'Parada en {{floorName}}',
+    stop: 'Para en «{{floorName}}»',
     material: 'Acabado de la caja',
     singleStop: 'Un ascensor necesita una segunda parada. Elige otra planta o añade una con «+ planta».',
     lastStop: 'Un ascensor necesita al menos una parada',
