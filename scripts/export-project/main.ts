@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { LANGUAGES } from '@atrio/catalog';
 import { PAPER_NAMES } from '@atrio/drawing';
-import { getProjectBounds, parseProjectFile } from '@atrio/engine';
+import { getProjectBounds, parseProjectFile, UNIT_SYSTEMS } from '@atrio/engine';
 import { unzipSync } from 'fflate';
 
 import { getDefaultExportOptions } from '@/lib/export/exportOptions';
@@ -13,7 +13,7 @@ import { exportProject } from '@/lib/export/exportProject';
 import { fileLoaders } from './fileLoaders';
 import { createNodeServices } from './nodeServices';
 
-const USAGE = `Usage: npm run export:project -- FILE OUTPUT_DIRECTORY [--language ${LANGUAGES.join('|')}] [--paper ${PAPER_NAMES.join('|')}] [--budget]`;
+const USAGE = `Usage: npm run export:project -- FILE OUTPUT_DIRECTORY [--language ${LANGUAGES.join('|')}] [--paper ${PAPER_NAMES.join('|')}] [--units ${UNIT_SYSTEMS.join('|')}] [--budget]`;
 const FORMATS = ['pdf', 'dxf', 'obj', 'glb', 'stl'] as const;
 
 /** Replaces the OBJ archive with its files, and returns the path of `project.obj`. */
@@ -35,12 +35,15 @@ async function exportAllFormats(): Promise<void> {
     options: {
       language: { type: 'string', default: 'en' },
       paper: { type: 'string' },
+      units: { type: 'string' },
       budget: { type: 'boolean', default: false },
     },
   });
   const language = LANGUAGES.find((name) => name === values.language);
   const paperName = PAPER_NAMES.find((name) => name === values.paper);
-  if (positionals.length !== 2 || !language || paperName !== values.paper) throw new Error(USAGE);
+  const unitSystem = UNIT_SYSTEMS.find((name) => name === values.units);
+  if (positionals.length !== 2 || !language || paperName !== values.paper || unitSystem !== values.units)
+    throw new Error(USAGE);
 
   // npm runs scripts in the repository's root, and stores the caller's directory in INIT_CWD.
   const [projectPath, outputDirectory] = positionals.map((argument) =>
@@ -48,7 +51,7 @@ async function exportAllFormats(): Promise<void> {
   );
   const projects = parseProjectFile(await readFile(projectPath, 'utf8'));
   if (projects.length !== 1) throw new Error(`FILE must contain one project, received ${projects.length}`);
-  const [project] = projects;
+  const project = { ...projects[0], unit: unitSystem ?? projects[0].unit };
   if (!getProjectBounds(project)) throw new Error(`The project in ${projectPath} has no element to draw`);
 
   await mkdir(outputDirectory, { recursive: true });

@@ -1,4 +1,4 @@
-import { createDxf, createPrintDocument, createSheets, PAPER_SIZES, renderSheetSvg } from '@atrio/drawing';
+import { createPrintDocument, createSheets, exportDxf, PAPER_SIZES, renderSheetSvg } from '@atrio/drawing';
 import { CancellationError, createFileName, runInSlices, serializeProjectBundle } from '@atrio/engine';
 import { exportGlb, exportObj, exportStl, type StlExportOptions } from '@atrio/scene';
 
@@ -82,8 +82,7 @@ async function createFileChunks(
   const onProgress = (progress: number): void => job.onProgress?.({ type: 'writing' }, progress);
   onProgress(0);
   if (format === 'json') return [serializeProjectBundle(await loadProjectBundle(projectRepository, project))];
-  if (format === 'dxf')
-    return runInSlices(createDxf(await loadSheetInput(job, options, signal)), { onProgress, signal });
+  if (format === 'dxf') return exportDxf(await loadSheetInput(job, options, signal), { onProgress, signal });
   const modelOptions: StlExportOptions = {
     ...options,
     scaleDenominator: options.printScale,

@@ -16,6 +16,10 @@ export interface ExportSource {
 
 export type SheetOptions = Pick<ExportOptions, 'paperName' | 'includesFurniture' | 'includesBudget'>;
 
+function toSentenceCase(text: string): string {
+  return text[0] + text.slice(1).toLowerCase();
+}
+
 function createSheetLabels({ project, language }: ExportSource): SheetLabels {
   const t = i18n.getFixedT(language, 'export');
   const translateEditorText = i18n.getFixedT(language, 'editor');
@@ -25,10 +29,15 @@ function createSheetLabels({ project, language }: ExportSource): SheetLabels {
     getRoomName: (room) => getRoomName(translateEditorText, room),
     getPlanTitle: (floorName) => t('sheets.floorPlan', { floorName }),
     getElevationTitle: (direction) =>
-      t('sheets.elevation', { direction: getCompassName(translateSiteText, direction, project.northAngle) }),
+      toSentenceCase(
+        t('sheets.elevation', {
+          direction: getCompassName(translateSiteText, direction, project.northAngle),
+        }),
+      ),
     getSectionTitle: (letter) => t('sheets.section', { letter }),
     sitePlan: t('sheets.sitePlan'),
     wallTop: t('sheets.wallTop'),
+    roofTop: t('sheets.roofTop'),
     highestPoint: t('sheets.highestPoint'),
     tagPrefixes: t('sheets.tagPrefixes', { returnObjects: true }),
     titleBlock: t('sheets.titleBlock', { returnObjects: true }),

@@ -1,18 +1,16 @@
 import { getDirection, getDistance, getLeftNormal, type Layer, offsetPoint, type Point } from '@atrio/engine';
 
-import { expandDimension, getDimensionText } from '../primitives/expandDimension';
+import { getDimensionText } from '../primitives/expandDimension';
 import type {
   ArcPrimitive,
   DimensionPrimitive,
-  LineWeight,
   PolygonPrimitive,
-  Primitive,
   TextPrimitive,
 } from '../primitives/primitive';
 import { getArcSweep } from '../primitives/primitiveBounds';
-import { CAP_HEIGHT, PEN_WIDTHS } from '../svg/printStyle';
+import { CAP_HEIGHT } from '../svg/printStyle';
 import { toSingleLine } from '../views/annotations';
-import { CODES, createPointTags, formatTags, type HandleSequence, type Tag } from './dxfTags';
+import { CODES, createPointTags, type Tag } from './dxfTags';
 
 export const DASHED_LINE_TYPE = 'DASHED';
 export const STYLE_NAME = 'Standard';
@@ -23,7 +21,7 @@ export interface Block {
   content: string;
 }
 
-interface Entity {
+export interface Entity {
   type: string;
   /** The tags that follow those common to all entities. */
   tags: Tag[];
@@ -35,7 +33,6 @@ const MIDDLE_ALIGNMENT = 2;
 const ALIGNED_DIMENSION_FLAGS = 33;
 const MIDDLE_CENTER_ATTACHMENT = 5;
 const POLYLINE_BOUNDARY = 2;
-const LINE_WEIGHTS_PER_MILLIMETER = 100;
 
 export function getLayerName(layer: Layer): string {
   return layer.toUpperCase();
@@ -49,7 +46,7 @@ function escapeText(text: string): string {
     .replace(/%{2,}/g, (signs) => '%%%'.repeat(signs.length));
 }
 
-function createPolyline(points: Point[], isClosed: boolean): Entity {
+export function createPolyline(points: Point[], isClosed: boolean): Entity {
   if (points.length === 2) {
     const ends = [...createPointTags(points[0]), ...createPointTags(points[1], CODES.secondPoint)];
     return { type: 'LINE', tags: [[CODES.subclass, 'AcDbLine'], ...ends] };
@@ -106,7 +103,7 @@ function createSolidHatch(rings: Point[][]): Entity {
 }
 
 /** Tints and masks have no entity, but a room keeps its outline so that CAD programs can measure it. */
-function createPolygonEntities({
+export function createPolygonEntities({
   points,
   holes = [],
   fill,
@@ -122,7 +119,7 @@ function createPolygonEntities({
   ];
 }
 
-function createArc(arc: ArcPrimitive): Entity {
+export function createArc(arc: ArcPrimitive): Entity {
   const codes = { radius: 40, startAngle: 50, endAngle: 51 };
   const tags: Tag[] = [
     [CODES.subclass, 'AcDbCircle'],
@@ -134,7 +131,7 @@ function createArc(arc: ArcPrimitive): Entity {
   return { type: 'ARC', tags };
 }
 
-function createTextEntity({ text, position, size, rotation, alignment }: TextPrimitive): Entity {
+export function createTextEntity({ text, position, size, rotation, alignment }: TextPrimitive): Entity {
   const codes = { height: 40, rotation: 50, horizontalAlignment: 72, verticalAlignment: 73 };
   const tags: Tag[] = [
     [CODES.subclass, 'AcDbText'],
@@ -151,7 +148,7 @@ function createTextEntity({ text, position, size, rotation, alignment }: TextPri
 }
 
 /** The entity has no text override, so a CAD program updates the value when the dimension is stretched. */
-function createDimension(dimension: DimensionPrimitive, blockName: string): Entity {
+export function createDimension(dimension: DimensionPrimitive, blockName: string): Entity {
   const { start, end, offset } = dimension;
   const codes = { style: 3, start: 13, end: 14, measurement: 42, attachment: 71 };
   const tags: Tag[] = [
@@ -168,65 +165,4 @@ function createDimension(dimension: DimensionPrimitive, blockName: string): Enti
     ...createPointTags(end, codes.end),
   ];
   return { type: 'DIMENSION', tags };
-}
-
-/** Formats primitives as entities, and collects the block that holds the picture of each dimension. */
-export class EntityWriter {
-  readonly blocks: Block[];
-
-  constructor(private readonly handles: HandleSequence) {
-    this.blocks = ['*Model_Space', '*Paper_Space'].map((name) => ({
-      name,
-      recordHandle: handles.createHandle(),
-      content: '',
-    }));
-  }
-
-  formatPrimitive(primitive: Primitive, owner: Block = this.blocks[0]): string {
-    return this.createEntities(primitive)
-      .map((entity) => this.formatEntity(entity, primitive, owner))
-      .join('');
-  }
-
-  private createEntities(primitive: Primitive): Entity[] {
-    switch (primitive.type) {
-      case 'polyline':
-        return [createPolyline(primitive.points, false)];
-      case 'polygon':
-        return createPolygonEntities(primitive);
-      case 'arc':
-        return [createArc(primitive)];
-      case 'text':
-        return [createTextEntity(primitive)];
-      case 'dimension':
-        return [createDimension(primitive, this.addDimensionBlock(primitive).name)];
-    }
-  }
-
-  private addDimensionBlock(dimension: DimensionPrimitive): Block {
-    const block = { name: `*D${this.blocks.length}`, recordHandle: this.handles.createHandle(), content: '' };
-    block.content = expandDimension(dimension)
-      .map((part) => this.formatPrimitive(part, block))
-      .join('');
-    this.blocks.push(block);
-    return block;
-  }
-
-  private formatEntity(
-    { type, tags }: Entity,
-    { layer, lineWeight, isDashed }: { layer: Layer; lineWeight?: LineWeight; isDashed?: boolean },
-    owner: Block,
-  ): string {
-    const commonTags: Tag[] = [
-      [CODES.type, type],
-      [CODES.handle, this.handles.createHandle()],
-      [CODES.owner, owner.recordHandle],
-      [CODES.subclass, 'AcDbEntity'],
-      [CODES.layer, getLayerName(layer)],
-    ];
-    if (isDashed) commonTags.push([CODES.lineType, DASHED_LINE_TYPE]);
-    if (lineWeight)
-      commonTags.push([CODES.lineWeight, Math.round(PEN_WIDTHS[lineWeight] * LINE_WEIGHTS_PER_MILLIMETER)]);
-    return formatTags(commonTags.concat(tags));
-  }
 }

@@ -42,14 +42,6 @@ export function formatTags(tags: Tag[]): string {
     .join('');
 }
 
-export function formatSection(name: string, chunks: string[]): string[] {
-  const start = formatTags([
-    [CODES.type, 'SECTION'],
-    [CODES.name, name],
-  ]);
-  return [start, ...chunks, formatTags([[CODES.type, 'ENDSEC']])];
-}
-
 /** Issues the hexadecimal handles that identify the records of one file. */
 export class HandleSequence {
   private count = 0;

@@ -1,1 +1,1 @@
-export * from './createDxf';
+export * from './exportDxf';

@@ -16,7 +16,7 @@ import {
   toPlanPoint,
 } from '@atrio/engine';
 
-import { interpolateViewPoint, toViewPoint, type ViewPlane } from './viewPlane';
+import { interpolateViewPoint, toViewPoint, type CutPlane } from './viewPlane';
 
 export interface SolidCut {
   shapes: Shape[];
@@ -28,7 +28,7 @@ export interface SolidCut {
 const POINT_KEY_FACTOR = 1e6;
 
 /** Returns the segments along which `plane` cuts `face`. The solid lies to the left of each. */
-function cutFace(face: Face, { right, depth }: ViewPlane): Segment[] {
+function cutFace(face: Face, { right, depth }: CutPlane): Segment[] {
   const isNear = (vertex: Point3): boolean => vertex[1] * right[0] - vertex[0] * right[1] < depth;
   const crossings: Point[] = [];
   for (const ring of face.holes ? [face.vertices, ...face.holes] : [face.vertices]) {
@@ -75,7 +75,7 @@ function enclosesArea(path: Point[]): boolean {
 }
 
 /** Returns the intersection of `solid` and `plane`, in the coordinates of the drawing. */
-export function cutSolid(solid: Solid, plane: ViewPlane): SolidCut {
+export function cutSolid(solid: Solid, plane: CutPlane): SolidCut {
   const outlines: Point[][] = [];
   const holes: Point[][] = [];
   const openPaths: Point[][] = [];

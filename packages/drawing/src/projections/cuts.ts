@@ -11,6 +11,7 @@ import {
   isPointInBounds,
   type Layer,
   offsetShapes,
+  type Point3,
   type Region,
   removeSlivers,
   type Shape,
@@ -22,7 +23,7 @@ import {
 import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { cutSolid } from './cutSolid';
 import { drawHatching } from './hatching';
-import type { ViewPlane } from './viewPlane';
+import type { CutPlane, ViewPlane } from './viewPlane';
 
 export interface Cut {
   regions: Region[];
@@ -44,8 +45,10 @@ const EARTH_FILL = { materialId: FIXTURE_APPEARANCES.slab.id };
 const EARTH_HATCH_ANGLE = 45;
 
 /** Returns the union of `shapes`, closed across the cracks that rounding leaves between adjacent solids. */
-function joinShapes(shapes: Shape[]): Region[] {
-  return removeSlivers(offsetShapes(offsetShapes(shapes, TOLERANCE), -TOLERANCE));
+function* joinShapes(shapes: Shape[]): Task<Region[]> {
+  const expandedRegions = offsetShapes(shapes, TOLERANCE);
+  yield 1;
+  return removeSlivers(offsetShapes(expandedRegions, -TOLERANCE));
 }
 
 function drawRegions(regions: Region[], layer: Layer, style: CutStyle): Primitive[] {
@@ -53,13 +56,13 @@ function drawRegions(regions: Region[], layer: Layer, style: CutStyle): Primitiv
 }
 
 /** Returns the filled cut through `solids`, joined by layer. */
-export function* cutBuilding(solids: Solid[], plane: ViewPlane): Task<Cut> {
+export function* cutBuilding(solids: Solid[], plane: CutPlane): Task<Cut> {
   const solidCuts = yield* flatMapInSteps(solids, (solid) => [
     { layer: solid.layer, ...cutSolid(solid, plane) },
   ]);
   const cut: Cut = { regions: [], primitives: [] };
   for (const [layer, layerCuts] of groupItems(solidCuts, (solidCut) => solidCut.layer)) {
-    const regions = joinShapes(layerCuts.flatMap(({ shapes }) => shapes));
+    const regions = yield* joinShapes(layerCuts.flatMap(({ shapes }) => shapes));
     const lines = layerCuts
       .flatMap(({ openPaths }) => openPaths)
       .map((points): Primitive => ({ type: 'polyline', layer, points, lineWeight: 'medium' }));
@@ -73,6 +76,21 @@ export function* cutBuilding(solids: Solid[], plane: ViewPlane): Task<Cut> {
   return cut;
 }
 
+/** Returns the filled cut through `solids` at `elevation`, in plan coordinates. */
+export function cutHorizontally(solids: Solid[], elevation: number): Task<Cut> {
+  // After a quarter turn about the x axis, the view towards the north is the view from above.
+  const turnRing = (ring: Point3[]): Point3[] => ring.map((point) => [point[0], -point[2], point[1]]);
+  const turnedSolids = solids.map((solid) => ({
+    ...solid,
+    faces: solid.faces.map(({ materialId, vertices, holes }) => ({
+      materialId,
+      vertices: turnRing(vertices),
+      holes: holes?.map(turnRing),
+    })),
+  }));
+  return cutBuilding(turnedSolids, { right: [1, 0], depth: -elevation });
+}
+
 function drawGroundLine(regions: Region[], bounds: Bounds): Primitive[] {
   const interior = expandBounds(bounds, -TOLERANCE);
   return regions
@@ -82,8 +100,8 @@ function drawGroundLine(regions: Region[], bounds: Bounds): Primitive[] {
 }
 
 /** Returns the hatched cut through the earth, with the ground line along its top. */
-export function cutGround(terrain: Solid, plane: ViewPlane, hatchSpacing: number): Cut {
-  const regions = intersectShapes(joinShapes(cutSolid(terrain, plane).shapes), [
+export function* cutGround(terrain: Solid, plane: ViewPlane, hatchSpacing: number): Task<Cut> {
+  const regions = intersectShapes(yield* joinShapes(cutSolid(terrain, plane).shapes), [
     getBoundsCorners(plane.bounds),
   ]);
   const primitives = [

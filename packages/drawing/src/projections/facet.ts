@@ -10,7 +10,7 @@ import {
 } from '@atrio/engine';
 
 import { clipPolygon, getSideProduct, isConvex, OUTLINE_TOLERANCE } from './convexPolygon';
-import { toViewPoint, type ViewPlane } from './viewPlane';
+import { toViewPoint, type CutPlane } from './viewPlane';
 
 /** A convex part of a face that points at the viewer, in view coordinates. */
 export interface Facet extends Bounds {
@@ -26,6 +26,10 @@ export interface Facet extends Bounds {
 }
 
 const MIN_PROJECTED_AREA = 1e-7;
+
+export function isJoinery({ layer }: Solid): boolean {
+  return layer === 'doors' || layer === 'windows';
+}
 
 export function getPlaneDistance(point: Point3, { normal, offset }: Facet): number {
   return normal[0] * point[0] + normal[1] * point[1] + normal[2] * point[2] - offset;
@@ -79,7 +83,7 @@ function createFacet(points: Point3[], normal: Point3, face: Face, solid: Solid)
 }
 
 /** Returns the facets of those `faces` of `solid` that point at the viewer, without the parts in front of `plane`. */
-export function createFacets(faces: Face[], solid: Solid, { right, depth }: ViewPlane): Facet[] {
+export function createFacets(faces: Face[], solid: Solid, { right, depth }: CutPlane): Facet[] {
   const facets: Facet[] = [];
   for (let index = 0; index < faces.length; index++) {
     const face = faces[index];

@@ -1,7 +1,7 @@
 import { getDistance3, getDotProduct3, type Point3, type Task, TOLERANCE } from '@atrio/engine';
 
 import { getCoveredInterval, OUTLINE_TOLERANCE } from './convexPolygon';
-import { type Facet, getPlaneDistance } from './facet';
+import { type Facet, getPlaneDistance, isJoinery } from './facet';
 import type { LinkedFacet } from './linkFacets';
 import { interpolateViewPoint } from './viewPlane';
 
@@ -26,8 +26,7 @@ const FACETS_PER_STEP = 20;
 /** Returns true if no line separates the two facets where they meet. */
 export function isSameSurface(a: Facet, b: Facet): boolean {
   if (a.face === b.face) return true;
-  const isJoinery = a.solid.layer === 'doors' || a.solid.layer === 'windows';
-  if (a.face.materialId !== b.face.materialId || (isJoinery && a.solid !== b.solid)) return false;
+  if (a.face.materialId !== b.face.materialId || (isJoinery(a.solid) && a.solid !== b.solid)) return false;
   const isCurved = a.face.normals ?? b.face.normals;
   return getDotProduct3(a.normal, b.normal) > (isCurved ? MIN_SMOOTH_COSINE : MIN_COPLANAR_COSINE);
 }

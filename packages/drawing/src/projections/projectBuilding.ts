@@ -29,6 +29,8 @@ export interface BuildingPlane extends ViewPlane {
 
 export interface Projection {
   primitives: Primitive[];
+  /** The tints and patterns among `primitives`. */
+  surfaces: Primitive[];
   /** The visible edges among `primitives`. */
   edges: PolylinePrimitive[];
   depthBuffer: DepthBuffer;
@@ -46,7 +48,7 @@ const GROUND_SAMPLE_COUNT = 40;
 /** Spacing of the earth's hatching, as a multiple of `minHatchSpacing`. */
 const EARTH_SPACING_RATIO = 1.5;
 /** The progress at which each stage ends. */
-const STAGE_ENDS = { cuts: 0.1, facets: 0.4, edges: 0.8 };
+const STAGE_ENDS = { cuts: 0.1, facets: 0.35, edges: 0.6 };
 
 /** Returns the plane at `depth` whose bounds hold the building's `box` and the ground in front of it. */
 export function createBuildingPlane(
@@ -91,7 +93,11 @@ export function* projectBuilding(
     .filter(({ box }) => box.minY < plane.depth && box.maxY > plane.depth)
     .map(({ solid }) => solid);
   yield 0;
-  const ground = cutGround(model.terrain, plane, minHatchSpacing * EARTH_SPACING_RATIO);
+  const ground = yield* runSubtask(
+    cutGround(model.terrain, plane, minHatchSpacing * EARTH_SPACING_RATIO),
+    0,
+    0,
+  );
   const building = yield* runSubtask(cutBuilding(cutSolids, plane), 0, STAGE_ENDS.cuts);
 
   const cap = createCap([...ground.regions, ...building.regions], plane);
@@ -109,6 +115,7 @@ export function* projectBuilding(
   );
   return {
     primitives: surfaces.concat(edges, ground.primitives, building.primitives),
+    surfaces,
     edges,
     depthBuffer: visibleFacets.depthBuffer,
     groundRegions: ground.regions,

@@ -12,7 +12,7 @@ import {
 } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
-import type { Facet } from './facet';
+import { type Facet, isJoinery } from './facet';
 import { drawHatching, type HatchPattern } from './hatching';
 import type { LinkedFacet } from './linkFacets';
 import { findVisibleRegions } from './visibleRegions';
@@ -25,13 +25,13 @@ interface Surface {
 }
 
 const PATTERNED_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs']);
-const TINTED_LAYERS: ReadonlySet<Layer> = new Set([...PATTERNED_LAYERS, 'doors', 'windows']);
+const TINTED_LAYERS: ReadonlySet<Layer> = new Set([...PATTERNED_LAYERS, 'doors', 'windows', 'objects']);
 const WHITE_MATERIAL_IDS = new Set([
   DEFAULT_WALL_PAINT_ID,
   FIXTURE_APPEARANCES.whiteTrim.id,
   FIXTURE_APPEARANCES.ceiling.id,
 ]);
-/** Faces that fit in a square of this size, such as those of handles, get no tint. In meters. */
+/** Faces of joinery that fit in a square of this size, such as those of handles, get no tint. In meters. */
 const MIN_TINTED_SIZE = 0.15;
 
 /** Heights of one course, in meters. */
@@ -61,12 +61,9 @@ function findPattern(materialId: string): HatchPattern | null {
   return spacing ? { angle: 0, spacing } : null;
 }
 
-function isTinted({ face, solid }: Facet): boolean {
-  return TINTED_LAYERS.has(solid.layer) && !WHITE_MATERIAL_IDS.has(face.materialId);
-}
-
-function isLarge({ minX, minY, maxX, maxY }: Facet): boolean {
-  return Math.max(maxX - minX, maxY - minY) > MIN_TINTED_SIZE;
+function isTinted({ face, solid, minX, minY, maxX, maxY }: Facet): boolean {
+  const isHardware = isJoinery(solid) && Math.max(maxX - minX, maxY - minY) <= MIN_TINTED_SIZE;
+  return TINTED_LAYERS.has(solid.layer) && !WHITE_MATERIAL_IDS.has(face.materialId) && !isHardware;
 }
 
 function createSurface(facets: LinkedFacet[]): Surface {
@@ -77,9 +74,7 @@ function createSurface(facets: LinkedFacet[]): Surface {
 
 /** Returns the surfaces in painting order: backgrounds such as plaster and glass, finer parts, and then patterns. */
 function createSurfaces(facets: LinkedFacet[]): Surface[] {
-  const tintedFaces = new Set(
-    facets.filter((facet) => isTinted(facet) && isLarge(facet)).map(({ face }) => face),
-  );
+  const tintedFaces = new Set(facets.filter(isTinted).map(({ face }) => face));
   const groups = groupItems(
     facets.filter(({ face }) => tintedFaces.has(face)),
     ({ face, solid }) => `${PATTERNED_LAYERS.has(solid.layer)} ${face.materialId}`,

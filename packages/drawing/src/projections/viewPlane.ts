@@ -1,11 +1,15 @@
 import { type Bounds, getLeftNormal, offsetPoint, type Point, type Point3, scaleVector } from '@atrio/engine';
 
-/** The vertical plane of an elevation or a section. What lies in front of it is removed. */
-export interface ViewPlane {
+/** A vertical plane. What lies in front of it is removed. */
+export interface CutPlane {
   /** The plan direction that points to the right in the drawing. */
   right: Point;
   /** Position of the plane along the viewing direction. */
   depth: number;
+}
+
+/** The plane of an elevation or a section. */
+export interface ViewPlane extends CutPlane {
   /** The drawn area. Its y axis is the elevation. */
   bounds: Bounds;
 }

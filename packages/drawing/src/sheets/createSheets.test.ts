@@ -1,3 +1,4 @@
+import { catalogItems } from '@atrio/catalog';
 import {
   createRectangle,
   doBoundsIntersect,
@@ -46,6 +47,12 @@ function buildHouseWithLongNames() {
   const project = buildGardenHouse();
   const renameAll = (entities) => entities.map((entity) => ({ ...entity, name: LONG_NAME }));
   return { ...project, name: LONG_NAME, floors: renameAll(project.floors), rooms: renameAll(project.rooms) };
+}
+
+function buildHouseWithArch() {
+  const archItem = catalogItems.find(({ kind }) => kind === 'arch');
+  const objects = [buildPlacedObject(archItem.id, { x: 5, y: -archItem.footprint.w / 2, rotation: 90 })];
+  return { ...buildGardenHouse(), objects };
 }
 
 function getTags(primitives) {
@@ -125,6 +132,37 @@ describe('contents', () => {
     expect(primitives.some(({ layer }) => layer === 'objects')).toBe(isExpected);
   });
 
+  it('marks the top of the roof beneath a higher chimney', async () => {
+    const objects = [buildPlacedObject('chimney-brick', { x: 3, y: 4, z: 4 })];
+    expect(getTexts(await drawSheet({ ...buildGardenHouse(), objects }, 'South elevation'))).toEqual(
+      expect.arrayContaining(['Top of roof', 'Highest point']),
+    );
+  });
+
+  it('tints an architecture piece with its material in an elevation', async () => {
+    const primitives = await drawSheet(buildDecoratedHouse(), 'South elevation');
+    expect(primitives.map(({ fill }) => fill?.materialId)).toContain('marble-carrara');
+  });
+
+  it('cuts through both piers of an arch in the floor plan', async () => {
+    const primitives = await drawSheet(buildHouseWithArch(), 'Floor plan');
+    expect(primitives.filter(({ layer, fill }) => layer === 'objects' && fill)).toHaveLength(2);
+  });
+
+  it('moves the dimension chains past an arch that projects from the facade', async () => {
+    const primitives = await drawSheet(buildHouseWithArch(), 'Floor plan');
+    const archBounds = getPrimitiveBounds(primitives.filter(({ layer }) => layer === 'objects'));
+    const dimensions = primitives.filter(({ type }) => type === 'dimension');
+    expect(
+      dimensions.filter((dimension) => doBoundsIntersect(getPrimitiveBounds([dimension]), archBounds)),
+    ).toEqual([]);
+  });
+
+  it('writes a compass point in lower case in Spanish', async () => {
+    const sheets = await layOutSheets(buildGardenHouse(), { language: 'es' });
+    expect(sheets.map(({ title }) => title)).toContain('Alzado sur');
+  });
+
   it('uses feet and inches for an imperial project', async () => {
     const primitives = await drawSheet({ ...buildGardenHouse(), unit: 'imperial' }, 'Floor plan');
     expect(getTexts(primitives, 'dimension')).toContain(`33' 5 5/8"`);
@@ -149,6 +187,13 @@ describe('schedules', () => {
 
   it('tags only the visible openings of an elevation', async () => {
     expect(getTags(await drawSheet(buildGardenHouse(), 'South elevation'))).toEqual(['D1', 'W1', 'W3']);
+  });
+
+  it("leaves an outdoor room out of its floor's area", async () => {
+    const project = buildGardenHouse();
+    const rooms = project.rooms.map((room) => ({ ...room, isOutdoor: room.name.startsWith('Bath') }));
+    const texts = getTexts(await drawSheet({ ...project, rooms }, 'Room schedule'));
+    expect(texts[texts.indexOf('Ground') + 1]).toBe('68.13 m²');
   });
 
   it('continues a long schedule on further sheets without losing a row', async () => {

@@ -14,7 +14,10 @@ export function* createSheets(input: SheetInput): Task<Sheet[]> {
   const groups = yield* createViewGroups(input);
   const contents = [
     ...groups.flatMap((group) => createViewSheets(group, paperName, displayFormat.unitSystem)),
-    ...(yield* createTableSheets([createRoomSchedule(input), createOpeningSchedule(input)], paperName)),
+    ...(yield* createTableSheets(
+      [yield* createRoomSchedule(input), createOpeningSchedule(input)],
+      paperName,
+    )),
     ...(yield* createTableSheets(includesBudget ? [createBudgetTable(input)] : [], paperName)),
   ];
   return contents.map((content, index) => ({

@@ -1,21 +1,25 @@
 import { findMaterial, findOpeningStyle } from '@atrio/catalog';
 import {
+  flatMapInSteps,
   formatArea,
   formatLength,
   getFloorGeometry,
   getRegionEdges,
   getSortedFloors,
   getTotalLength,
+  groupItems,
   type RoomGeometry,
+  runSubtask,
   sumBy,
+  type Task,
 } from '@atrio/engine';
 
 import { getOpeningTypes } from '../views/openingTypes';
 import type { SheetInput } from './sheet';
 import type { Table, TableRow } from './tables';
 
-/** Returns the rooms by floor, with each floor's area and the total. */
-export function createRoomSchedule({ project, displayFormat, labels }: SheetInput): Table {
+/** Returns the rooms by floor, with each floor's area and the total. Outdoor rooms follow, as they count in neither. */
+export function* createRoomSchedule({ project, displayFormat, labels }: SheetInput): Task<Table> {
   const texts = labels.roomSchedule;
   const getMaterialName = (id: string): string => findMaterial(id)?.name[displayFormat.language] ?? id;
 
@@ -30,20 +34,26 @@ export function createRoomSchedule({ project, displayFormat, labels }: SheetInpu
     return { cells: [name, '', '', '', formatArea(area, displayFormat)], isStrong: true };
   }
 
-  const floors = getSortedFloors(project)
-    .map((floor) => ({ name: labels.getFloorName(floor), rooms: getFloorGeometry(project, floor.id).rooms }))
-    .filter(({ rooms }) => rooms.length > 0);
-  const rows = floors.flatMap(({ name, rooms }) => [
-    createTotalRow(name, rooms),
-    ...rooms.map(createRoomRow),
-  ]);
-  if (floors.length > 1)
-    rows.push(
-      createTotalRow(
-        texts.total,
-        floors.flatMap(({ rooms }) => rooms),
-      ),
+  function* createGroupRows(name: string, rooms: RoomGeometry[]): Task<TableRow[]> {
+    const roomRows = yield* runSubtask(
+      flatMapInSteps(rooms, (room) => [createRoomRow(room)]),
+      1,
+      1,
     );
+    return rooms.length > 0 ? [createTotalRow(name, rooms), ...roomRows] : [];
+  }
+
+  const floors = getSortedFloors(project);
+  const allRooms = floors.flatMap(({ id }) => getFloorGeometry(project, id).rooms);
+  const indoorRooms = allRooms.filter(({ room }) => !room.isOutdoor);
+  const outdoorRooms = allRooms.filter(({ room }) => room.isOutdoor);
+  const roomsByFloorId = groupItems(indoorRooms, ({ room }) => room.floorId);
+  const rows: TableRow[] = [];
+  for (const floor of floors) {
+    rows.push(...(yield* createGroupRows(labels.getFloorName(floor), roomsByFloorId.get(floor.id) ?? [])));
+  }
+  if (roomsByFloorId.size > 1) rows.push(createTotalRow(texts.total, indoorRooms));
+  rows.push(...(yield* createGroupRows(texts.outdoor, outdoorRooms)));
   return {
     title: texts.title,
     columns: [

@@ -11,9 +11,10 @@ import {
   type UnitSystem,
 } from '@atrio/engine';
 
+import { getDimensionText } from '../primitives/expandDimension';
 import { measureText } from '../primitives/measureText';
 import type { Primitive } from '../primitives/primitive';
-import { createLine, createText } from '../views/annotations';
+import { createLine, createText, createTextBacking } from '../views/annotations';
 import { transformPrimitive } from '../views/transformPrimitive';
 import type { View, ViewGroup } from '../views/view';
 import { getContentBounds, PAPER_TEXT_SIZE, type PaperName } from './paper';
@@ -80,7 +81,12 @@ function* drawPlacedView(view: View, scale: Scale, [x, y]: Point, captionHeight:
   const { millimetersPerMeter, textSize } = scale;
   const bounds = view.getBounds(textSize);
   const translation = offsetPoint([x, y + captionHeight / 2], getBoundsCenter(bounds), -millimetersPerMeter);
-  const primitives = yield* view.draw(textSize);
+  const dimensions = view.drawDimensions(textSize);
+  const backings = dimensions.map((dimension) =>
+    createTextBacking(getDimensionText(dimension), 'background'),
+  );
+  yield 0;
+  const primitives = (yield* view.draw(textSize)).concat(backings, dimensions);
   const transformTask = flatMapInSteps(splitIntoBatches(primitives, PRIMITIVES_PER_STEP), (batch) =>
     batch.map((primitive) => transformPrimitive(primitive, millimetersPerMeter, translation)),
   );

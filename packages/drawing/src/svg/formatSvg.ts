@@ -10,7 +10,7 @@ import type {
   TextPrimitive,
 } from '../primitives/primitive';
 import { getArcSweep } from '../primitives/primitiveBounds';
-import { toSingleLine } from '../views/annotations';
+import { createTextBacking, toSingleLine } from '../views/annotations';
 import { CAP_HEIGHT, PEN_WIDTHS, PRINT_PALETTE } from './printStyle';
 
 const ROUNDING_FACTOR = 100;
@@ -61,7 +61,7 @@ function formatStroke({
 }
 
 function formatText(primitive: TextPrimitive): string {
-  const { text, position, size, rotation, alignment, emphasis } = primitive;
+  const { text, position, size, rotation, alignment, emphasis, backing } = primitive;
   const attributes = [
     `transform="translate(${formatPoint(position)}) rotate(${roundLength(-rotation)})"`,
     `y="${roundLength((size * CAP_HEIGHT) / 2)}"`,
@@ -70,7 +70,8 @@ function formatText(primitive: TextPrimitive): string {
     `text-anchor="${TEXT_ANCHORS[alignment]}"`,
     `fill="${getTextColor(primitive, PRINT_PALETTE)}"`,
   ];
-  return `<text ${attributes.join(' ')}>${escapeMarkup(text)}</text>`;
+  const backingElement = backing ? formatSvgElements(createTextBacking(primitive, backing)) : '';
+  return `${backingElement}<text ${attributes.join(' ')}>${escapeMarkup(text)}</text>`;
 }
 
 /** Returns the SVG elements of `primitive`, whose unit is the millimeter. SVG's y is the negative of its y. */

@@ -1,15 +1,17 @@
-import { getBoundsCorners, getUnitVector, offsetPoint, type Point } from '@atrio/engine';
+import { createRectangle, getBoundsCenter, getUnitVector, offsetPoint, type Point } from '@atrio/engine';
 
 import { getTextBounds, measureText } from '../primitives/measureText';
-import type {
-  Fill,
-  LineWeight,
-  PolygonPrimitive,
-  PolylinePrimitive,
-  TextPrimitive,
+import {
+  BACKING_HEIGHT,
+  BACKING_PADDING,
+  type Fill,
+  type LineWeight,
+  type PolygonPrimitive,
+  type PolylinePrimitive,
+  type TextPrimitive,
 } from '../primitives/primitive';
 
-export type TextStyle = Partial<Pick<TextPrimitive, 'alignment' | 'emphasis' | 'layer'>>;
+export type TextStyle = Partial<Pick<TextPrimitive, 'alignment' | 'emphasis' | 'layer' | 'backing'>>;
 
 /** Distance between the lines of a paragraph, as a multiple of the font size. */
 export const LINE_HEIGHT = 1.3;
@@ -79,11 +81,14 @@ export function createParagraph(
 }
 
 /** Returns the shape that hides the lines beneath `text`. */
-export function createTextMask(text: TextPrimitive): PolygonPrimitive {
-  return {
-    type: 'polygon',
-    layer: text.layer,
-    points: getBoundsCorners(getTextBounds(text)),
-    fill: 'background',
-  };
+export function createTextBacking(primitive: TextPrimitive, fill: Fill): PolygonPrimitive {
+  const { text, size, rotation, layer } = primitive;
+  const center = getBoundsCenter(getTextBounds(primitive));
+  const points = createRectangle(
+    center,
+    measureText(text, size) + BACKING_PADDING * size,
+    BACKING_HEIGHT * size,
+    rotation,
+  );
+  return { type: 'polygon', layer, points, fill };
 }

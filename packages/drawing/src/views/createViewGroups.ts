@@ -1,4 +1,4 @@
-import { getProjectBounds, type Task } from '@atrio/engine';
+import { getProjectBounds, runSubtask, type Task } from '@atrio/engine';
 
 import { createBuildingModel } from '../projections/buildingModel';
 import { createBuilding } from './building';
@@ -14,7 +14,7 @@ export function* createViewGroups(input: DrawingInput): Task<ViewGroup[]> {
   yield 1;
   const projectBounds = getProjectBounds(project);
   if (!projectBounds) return [];
-  const building = createBuilding(project, model);
+  const building = yield* runSubtask(createBuilding(project, model), 1, 1);
   yield 1;
   const site: ViewGroup = { kind: 'plan', views: [createSitePlanView(input, building, projectBounds)] };
   if (!building) return [site];

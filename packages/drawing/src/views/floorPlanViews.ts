@@ -1,6 +1,5 @@
 import {
   expandBounds,
-  findEntity,
   type Floor,
   getBounds,
   getFloor,
@@ -13,11 +12,8 @@ import {
   type Project,
 } from '@atrio/engine';
 
-import { createFloorPlan } from '../plan/createFloorPlan';
-import { getDimensionText } from '../primitives/expandDimension';
-import type { Primitive } from '../primitives/primitive';
+import { generateFloorPlan } from '../plan/createFloorPlan';
 import { getPlanCorners } from '../projections/buildingModel';
-import { createTextMask } from './annotations';
 import type { Building } from './building';
 import { drawPlanTags } from './openingTags';
 import {
@@ -26,6 +22,7 @@ import {
   getAnnotatedCorners,
   getDimensionedBox,
 } from './planAnnotations';
+import { cutArchitecturePieces } from './planCuts';
 import { drawSectionMarks } from './sectionMarks';
 import type { DrawingInput, View } from './view';
 
@@ -43,13 +40,6 @@ function removeSite({ project, includesFurniture }: DrawingInput, { box, model }
   return { ...project, terrainFeatures: [], objects };
 }
 
-/** Puts the tint of its floor behind a room's label, so that no line of the furniture crosses the text. */
-function maskRoomLabel(project: Project, primitive: Primitive): Primitive[] {
-  if (primitive.type !== 'text' || primitive.layer !== 'rooms' || !primitive.elementId) return [primitive];
-  const room = findEntity(project, 'rooms', primitive.elementId);
-  return [{ ...createTextMask(primitive), fill: room && { materialId: room.floorMaterialId } }, primitive];
-}
-
 /** Returns the plan of each floor that has an element, from the lowest. All have the same bounds, so they overlay. */
 export function createFloorPlanViews(input: DrawingInput, building: Building): View[] {
   const { displayFormat, labels } = input;
@@ -58,25 +48,22 @@ export function createFloorPlanViews(input: DrawingInput, building: Building): V
   const createView = (floor: Floor): View => ({
     title: labels.getPlanTitle(labels.getFloorName(floor)),
     getBounds: (textSize) => getBounds(getAnnotatedCorners(project, building, textSize)),
+    drawDimensions: (textSize) =>
+      project.walls.length > 0
+        ? drawDimensionChains(project, floor.id, building, { displayFormat, textSize })
+        : drawOverallDimensions(building, { displayFormat, textSize }),
     *draw(textSize) {
       const tags = drawPlanTags(input, floor.id, textSize);
-      yield 0.2;
-      const plan = createFloorPlan(project, floor.id, {
+      yield 0;
+      const plan = yield* generateFloorPlan(project, floor.id, {
         displayFormat,
         textSize,
         dimensionMode: 'none',
         reservedBounds: tags.map((tag) => tag.bounds),
         getRoomName: labels.getRoomName,
       });
-      yield 0.8;
-      const dimensions =
-        project.walls.length > 0
-          ? drawDimensionChains(input, floor.id, textSize)
-          : drawOverallDimensions(building, { displayFormat, textSize });
-      const maskedPlan = plan.flatMap((primitive) => maskRoomLabel(project, primitive));
-      return maskedPlan.concat(
-        dimensions.map(getDimensionText).map(createTextMask),
-        dimensions,
+      yield 1;
+      return (yield* cutArchitecturePieces(plan, project, floor, building.model)).concat(
         tags.flatMap((tag) => tag.primitives),
         drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize),
       );

@@ -10,9 +10,9 @@ import {
 
 import { createChain } from '../plan/exteriorDimensions';
 import { LabelLayout } from '../plan/labelLayout';
-import type { Primitive } from '../primitives/primitive';
-import type { Box } from '../projections/buildingModel';
+import type { DimensionPrimitive, Primitive } from '../primitives/primitive';
 import { createLine, createParagraph, createShape, createText, wrapLines } from './annotations';
+import type { Building } from './building';
 import type { DrawingInput } from './view';
 
 export interface Level {
@@ -32,18 +32,22 @@ const NAME_SIZE = 0.85;
 const MAX_NAME_LINE_COUNT = 2;
 const CHAIN_OFFSETS = { levels: 1.6, overall: 3.8 };
 
-/** Returns the floors within the building's `box`, its highest point and the top of its walls, by importance. */
-export function getLevels({ project, labels }: DrawingInput, box: Box): Level[] {
+/** Returns the building's floors, the top of its roofs, its highest point and the top of its walls, by importance. */
+export function getLevels({ project, labels }: DrawingInput, { model, box }: Building): Level[] {
   const wallTop = project.walls.reduce(
     (top, wall) => Math.max(top, getFloor(project, wall.floorId).elevation + wall.height),
     -Infinity,
   );
+  const roofTop = model.solids
+    .filter(({ solid }) => solid.layer === 'roofs')
+    .reduce((top, roof) => Math.max(top, roof.box.maxElevation), wallTop);
   return [
     ...getSortedFloors(project).map((floor) => ({
       name: labels.getFloorName(floor),
       elevation: floor.elevation,
     })),
-    ...(box.maxElevation > wallTop + TOLERANCE
+    ...(roofTop > wallTop + TOLERANCE ? [{ name: labels.roofTop, elevation: roofTop }] : []),
+    ...(box.maxElevation > roofTop + TOLERANCE
       ? [{ name: labels.highestPoint, elevation: box.maxElevation }]
       : []),
     { name: labels.wallTop, elevation: wallTop },
@@ -100,7 +104,7 @@ export function drawHeightChains(
   { minX }: Bounds,
   displayFormat: DisplayFormat,
   textSize: number,
-): Primitive[] {
+): DimensionPrimitive[] {
   const options = { displayFormat, textSize };
   const points = levels.map(({ elevation }): Point => [minX, elevation]).sort((a, b) => a[1] - b[1]);
   const chain = createChain(points, CHAIN_OFFSETS.levels * textSize, options);

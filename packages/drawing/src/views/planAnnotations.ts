@@ -2,9 +2,13 @@ import {
   expandBounds,
   getBounds,
   getBoundsCorners,
+  getDirection,
+  getDotProduct,
+  getLeftNormal,
   getPolygonEdges,
   type Point,
   type Project,
+  subtractVectors,
 } from '@atrio/engine';
 
 import { drawExteriorDimensions } from '../plan/exteriorDimensions';
@@ -14,7 +18,6 @@ import type { DimensionPrimitive } from '../primitives/primitive';
 import { type Box, getPlanCorners, turnBox } from '../projections/buildingModel';
 import type { Building } from './building';
 import { SECTION_MARK_LENGTH } from './sectionMarks';
-import type { DrawingInput } from './view';
 
 // Lengths are multiples of `textSize`.
 const TAG_CLEARANCE = 1.3;
@@ -29,16 +32,23 @@ function getChainClearance({ roofs }: Project, textSize: number): number {
 }
 
 export function drawDimensionChains(
-  input: DrawingInput,
+  project: Project,
   floorId: string,
-  textSize: number,
+  { model, attachments }: Building,
+  options: SymbolOptions,
 ): DimensionPrimitive[] {
-  const { project, displayFormat } = input;
-  const clearance = getChainClearance(project, textSize);
-  return drawExteriorDimensions(project, floorId, { displayFormat, textSize }).map((dimension) => ({
-    ...dimension,
-    offset: dimension.offset + clearance,
-  }));
+  const clearance = getChainClearance(project, options.textSize);
+  const corners = attachments
+    .filter((attachment) => attachment.floorId === floorId)
+    .flatMap(({ bounds }) => getPlanCorners(bounds, model));
+  return drawExteriorDimensions(project, floorId, options).map((dimension) => {
+    const { start, end, offset } = dimension;
+    const outward = getLeftNormal(getDirection(start, end));
+    const clearances = corners.map(
+      (corner) => getDotProduct(subtractVectors(corner, start), outward) - options.textSize,
+    );
+    return { ...dimension, offset: offset + Math.max(clearance, ...clearances) };
+  });
 }
 
 /** Returns the size of the building's body on each side, beyond everything that projects from it. */
@@ -53,10 +63,19 @@ export function drawOverallDimensions(
 }
 
 /** Returns the box around the building and its dimensions. */
-export function getDimensionedBox(project: Project, { box, wallBox }: Building, textSize: number): Box {
-  const chainsDepth =
-    project.walls.length > 0 ? getChainClearance(project, textSize) + CHAINS_DEPTH * textSize : 0;
-  const parts = [expandBounds(box, OVERALL_DEPTH * textSize), expandBounds(wallBox, chainsDepth)];
+export function getDimensionedBox(
+  project: Project,
+  { box, wallBox, attachments }: Building,
+  textSize: number,
+): Box {
+  const chainParts = [
+    expandBounds(wallBox, getChainClearance(project, textSize)),
+    ...attachments.map(({ bounds }) => expandBounds(bounds, -textSize)),
+  ].map((bounds) => expandBounds(bounds, CHAINS_DEPTH * textSize));
+  const parts = [
+    expandBounds(box, OVERALL_DEPTH * textSize),
+    ...(project.walls.length > 0 ? chainParts : []),
+  ];
   return { ...box, ...getBounds(parts.flatMap(getBoundsCorners)) };
 }
 

@@ -2,11 +2,17 @@ import {
   getBoundsCorners,
   getDotProduct,
   getFloorGeometry,
+  getOutwardNormal,
+  getRegionEdges,
   getValueRange,
+  interpolatePoint,
   intersectShapes,
+  isPointInAnyRegion,
+  offsetPoint,
   type Project,
   type Region,
   removeSlivers,
+  type Segment,
   SLAB_THICKNESS,
 } from '@atrio/engine';
 
@@ -28,6 +34,8 @@ import type { DrawingInput, View } from './view';
 
 /** Distance in meters from the building to the plane of an elevation. */
 const ELEVATION_GAP = 0.05;
+/** An edge within this distance of the ground line, in meters, coincides with it. */
+const GROUND_LINE_DISTANCE = 0.01;
 const ELEVATION_TURN_COUNTS = [0, 1, 2, 3];
 /** Space for the texts of the highest and the lowest level mark, as multiples of `textSize`. */
 const TEXT_MARGINS = { top: 1.3, bottom: 2.3 };
@@ -51,19 +59,28 @@ function drawUndergroundOutline(
       });
     }),
   );
-  return removeSlivers(intersectShapes(floorOutlines, groundRegions), SLAB_THICKNESS).map(({ polygon }) => ({
-    type: 'polygon',
-    layer: 'walls',
-    points: polygon,
-    lineWeight: 'thin',
-    isDashed: true,
-  }));
+  const isBelowGroundLine = (edge: Segment): boolean =>
+    isPointInAnyRegion(
+      offsetPoint(interpolatePoint(...edge, 0.5), getOutwardNormal(edge), GROUND_LINE_DISTANCE),
+      groundRegions,
+    );
+  return removeSlivers(intersectShapes(floorOutlines, groundRegions), SLAB_THICKNESS)
+    .flatMap(getRegionEdges)
+    .filter(isBelowGroundLine)
+    .map((edge) => ({
+      type: 'polyline',
+      layer: 'walls',
+      points: [...edge],
+      lineWeight: 'thin',
+      isDashed: true,
+    }));
 }
 
 /** Returns the four elevations, counter-clockwise from the one nearest to plan south, and then the sections. */
-export function createProjectedViews(input: DrawingInput, { model, box, sections }: Building): View[] {
+export function createProjectedViews(input: DrawingInput, building: Building): View[] {
+  const { model, box, sections } = building;
   const { project, displayFormat, labels } = input;
-  const levels = getLevels(input, box);
+  const levels = getLevels(input, building);
 
   const createView = (title: string, plane: BuildingPlane, kind: 'elevation' | 'section'): View => ({
     title,
@@ -73,19 +90,19 @@ export function createProjectedViews(input: DrawingInput, { model, box, sections
       minY: Math.min(plane.bounds.minY, box.minElevation - TEXT_MARGINS.bottom * textSize),
       maxY: Math.max(plane.bounds.maxY, box.maxElevation + TEXT_MARGINS.top * textSize),
     }),
+    drawDimensions: (textSize) => drawHeightChains(levels, plane.bounds, displayFormat, textSize),
     *draw(textSize) {
       const projection = yield* projectBuilding(model, plane, MIN_HATCH_SPACING * textSize);
       yield 1;
       const layout = new LabelLayout();
+      const tags = drawProjectedTags(input, plane, projection.depthBuffer, layout, textSize);
+      yield 1;
       return projection.primitives.concat(
-        drawProjectedTags(input, plane, projection.depthBuffer, layout, textSize).flatMap(
-          (tag) => tag.primitives,
-        ),
+        tags.flatMap((tag) => tag.primitives),
         kind === 'section'
           ? drawSectionRoomLabels(input, plane, projection, layout, textSize)
           : drawUndergroundOutline(project, plane, projection.groundRegions),
         drawLevelMarks(levels, plane.bounds, displayFormat, textSize),
-        drawHeightChains(levels, plane.bounds, displayFormat, textSize),
       );
     },
   });

@@ -35,7 +35,10 @@ function drawMark(
       [end, getPoint(arrowAxis, ARROW_LENGTH), getPoint(SECTION_MARK_LENGTH - ARROW_WIDTH, 0)],
       'layer',
     ),
-    createText(letter, getPoint(arrowAxis, LETTER_OFFSET), LETTER_SIZE * textSize, { emphasis: 'strong' }),
+    createText(letter, getPoint(arrowAxis, LETTER_OFFSET), LETTER_SIZE * textSize, {
+      emphasis: 'strong',
+      backing: 'background',
+    }),
   ];
 }
 

@@ -5,6 +5,8 @@ import {
   getIntervalLength,
   getRegionEdges,
   type Interval,
+  isPointInRegion,
+  type Point,
   type Room,
   SLAB_THICKNESS,
   toPoint3,
@@ -13,14 +15,14 @@ import RBush from 'rbush';
 
 import type { LabelLayout } from '../plan/labelLayout';
 import { getTextBounds, measureText } from '../primitives/measureText';
-import type { Primitive, TextPrimitive } from '../primitives/primitive';
+import type { Fill, Primitive, TextPrimitive } from '../primitives/primitive';
 import type { Projection } from '../projections/projectBuilding';
 import { interpolateViewPoint, toViewPoint, type ViewPlane } from '../projections/viewPlane';
-import { createText, createTextMask, toSingleLine } from './annotations';
+import { createText, toSingleLine } from './annotations';
 import type { DrawingInput } from './view';
 
-// Offsets from a room's center at which a label is tried, as fractions of the free space. The first clears most doors.
-const VERTICAL_OFFSETS = [0.42, 0, -0.35];
+// Offsets from a room's center at which a label is tried, as fractions of the free space.
+const VERTICAL_OFFSETS = { indoor: [0.42, 0, -0.35], outdoor: [0, -0.35] };
 const HORIZONTAL_OFFSETS = [0, -0.2, 0.2, -0.4, 0.4];
 const LABEL_STYLE = { layer: 'rooms', emphasis: 'strong' } as const;
 
@@ -39,11 +41,18 @@ function findCutSpan(room: Room, { right, depth }: ViewPlane): Interval | undefi
   return findMinimum(spans, (span) => -getIntervalLength(span));
 }
 
+function findTint(surfaces: Primitive[], point: Point): Fill {
+  const tint = surfaces
+    .filter((surface) => surface.type === 'polygon')
+    .findLast(({ points, holes = [] }) => isPointInRegion(point, { polygon: points, holes }));
+  return tint?.fill ?? 'background';
+}
+
 /** Returns the name of each room that `plane` cuts, where it fits, preferably against a plain wall. */
 export function drawSectionRoomLabels(
   { project, labels }: DrawingInput,
   plane: ViewPlane,
-  { edges, depthBuffer }: Projection,
+  { surfaces, edges, depthBuffer }: Projection,
   layout: LabelLayout,
   textSize: number,
 ): Primitive[] {
@@ -62,13 +71,13 @@ export function drawSectionRoomLabels(
 
     const centerX = (span.start + span.end) / 2;
     const centerY = elevation + (height - SLAB_THICKNESS) / 2;
-    const candidates = VERTICAL_OFFSETS.flatMap((y) =>
+    const candidates = VERTICAL_OFFSETS[room.isOutdoor ? 'outdoor' : 'indoor'].flatMap((y) =>
       HORIZONTAL_OFFSETS.map((x) =>
         createText(name, [centerX + x * freeWidth, centerY + y * freeHeight], textSize, LABEL_STYLE),
       ),
     );
     const plainCandidates = candidates.filter(hasPlainBackground);
     const label = [...plainCandidates, ...candidates].find((text) => layout.reserveText(text));
-    return label ? [createTextMask(label), label] : [];
+    return label ? { ...label, backing: findTint(surfaces, label.position) } : [];
   });
 }

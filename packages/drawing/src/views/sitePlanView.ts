@@ -26,10 +26,8 @@ import { drawRamps } from '../plan/symbols/rampSymbols';
 import { drawRoofPlan } from '../plan/symbols/roofSymbols';
 import { drawStairs } from '../plan/symbols/stairSymbols';
 import { drawTerrain } from '../plan/symbols/terrainSymbols';
-import { getDimensionText } from '../primitives/expandDimension';
 import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
-import { createTextMask } from './annotations';
 import type { Building } from './building';
 import { drawOverallDimensions, getAnnotatedCorners, getDimensionedBox } from './planAnnotations';
 import { drawSectionMarks } from './sectionMarks';
@@ -100,22 +98,23 @@ function drawRooftopPieces(
   return getSortedFloors(project).flatMap((floor) => drawObjects({ ...project, objects }, floor.id, options));
 }
 
-/** Returns the overall dimensions and the section marks, over masks that hide the terrain's lines. */
-function drawAnnotations(project: Project, building: Building, options: SymbolOptions): Primitive[] {
-  const { textSize } = options;
-  const dimensions = drawOverallDimensions(building, options);
-  const marks = drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize);
-  const texts = [...dimensions.map(getDimensionText), ...marks.filter((mark) => mark.type === 'text')];
-  return [...texts.map(createTextMask), ...dimensions, ...marks];
+/** Returns the terrain without the dashed outlines of slopes and mounds, which would read as plot boundaries. */
+function drawGround(project: Project, options: SymbolOptions): Primitive[] {
+  return drawTerrain(project, getGroundFloor(project).id, options).filter(
+    (primitive) => !(primitive.type === 'polygon' && primitive.isDashed),
+  );
 }
 
 function* drawSitePlan(input: DrawingInput, building: Building | null, textSize: number): Task<Primitive[]> {
   const { project, displayFormat } = input;
   const options = { displayFormat, textSize };
-  const groundFloorId = getGroundFloor(project).id;
-  const annotations = building ? drawAnnotations(project, building, options) : [];
+  const dimensions = building ? drawOverallDimensions(building, options) : [];
+  const sectionMarks = building
+    ? drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize)
+    : [];
   const layout = new LabelLayout();
-  annotations
+  sectionMarks
+    .concat(dimensions)
     .flatMap((annotation) => getPrimitiveBounds([annotation]) ?? [])
     .forEach((bounds) => layout.reserveBounds(bounds));
   const isPlaced = (primitive: Primitive): boolean =>
@@ -141,9 +140,9 @@ function* drawSitePlan(input: DrawingInput, building: Building | null, textSize:
     cover = cover.concat(floorCover);
     yield (index + 1) / (floors.length + 1);
   }
-  const terrain = drawTerrain(project, groundFloorId, options).filter(isPlaced);
+  const terrain = drawGround(project, options).filter(isPlaced);
   const rooftopPieces = building ? drawRooftopPieces(project, building, roofCover, options) : [];
-  return terrain.concat(primitives, rooftopPieces, annotations);
+  return terrain.concat(primitives, rooftopPieces, sectionMarks);
 }
 
 /** Returns the view from above of the roofs, the terrain and the garden, whose elements lie within `projectBounds`. */
@@ -162,6 +161,8 @@ export function createSitePlanView(
         ...getBoundsCorners(expandBounds(siteBounds, LABEL_MARGIN * textSize)),
         ...(building ? getAnnotatedCorners(project, building, textSize) : []),
       ]),
+    drawDimensions: (textSize) =>
+      building ? drawOverallDimensions(building, { displayFormat, textSize }) : [],
     draw: (textSize) => drawSitePlan(input, building, textSize),
   };
 }

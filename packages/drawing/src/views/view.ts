@@ -1,6 +1,6 @@
 import type { Bounds, DisplayFormat, Floor, Opening, Project, Room, Solid, Task } from '@atrio/engine';
 
-import type { Primitive } from '../primitives/primitive';
+import type { DimensionPrimitive, Primitive } from '../primitives/primitive';
 
 /** The texts of the views, in the user's language. */
 export interface ViewLabels {
@@ -12,6 +12,7 @@ export interface ViewLabels {
   getSectionTitle(letter: string): string;
   sitePlan: string;
   wallTop: string;
+  roofTop: string;
   highestPoint: string;
   tagPrefixes: Record<Opening['kind'], string>;
 }
@@ -29,9 +30,11 @@ export interface DrawingInput {
 /** One annotated drawing in meters. `textSize` is the font size in meters, which the drawing's scale determines. */
 export interface View {
   title: string;
-  /** Returns bounds that hold everything that `draw` returns, without drawing it. */
+  /** Returns bounds that hold the drawing and its dimensions, without drawing them. */
   getBounds(textSize: number): Bounds;
   draw(textSize: number): Task<Primitive[]>;
+  /** Separate from `draw`, because a DXF file defines every dimension before its first entity. */
+  drawDimensions(textSize: number): DimensionPrimitive[];
 }
 
 /** Views that share a scale. */

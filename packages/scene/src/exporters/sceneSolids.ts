@@ -21,7 +21,10 @@ function createModelSolid(project: Project, object: PlacedObject, primitive: Mod
   const surface = getPrimitiveSurface(primitive, object);
   const placement = { primitive, scale: getModelScale(object), pose: getModelPose(project, object) };
   const geometry = createPrimitiveGeometry(placement, surface);
-  const materialId = surface.type === 'appearance' ? surface.id : FIXTURE_APPEARANCES.slab.id;
+  const { glass, whiteTrim } = FIXTURE_APPEARANCES;
+  // Drawings tint by material, so a surface that has only vertex colors stays white.
+  const defaultAppearance = primitive.materialName === 'glass' ? glass : whiteTrim;
+  const materialId = surface.type === 'appearance' ? surface.id : defaultAppearance.id;
   return { elementId: object.id, layer: 'objects', faces: createModelFaces(geometry, materialId) };
 }
 

@@ -51,6 +51,7 @@ export default {
     elevation: '{{direction}} elevation',
     section: 'Section {{letter}}–{{letter}}',
     wallTop: 'Top of wall',
+    roofTop: 'Top of roof',
     highestPoint: 'Highest point',
     tagPrefixes: { door: 'D', window: 'W' },
     titleBlock: {
@@ -70,6 +71,7 @@ export default {
       perimeter: 'Perimeter',
       area: 'Area',
       total: 'Total',
+      outdoor: 'Outdoor areas',
     },
     openingSchedule: {
       title: 'Door and window schedule',

@@ -53,6 +53,7 @@ export default {
     elevation: 'Alzado {{direction}}',
     section: 'Sección {{letter}}–{{letter}}',
     wallTop: 'Coronación',
+    roofTop: 'Cubierta',
     highestPoint: 'Altura máxima',
     tagPrefixes: { door: 'P', window: 'V' },
     titleBlock: {
@@ -72,6 +73,7 @@ export default {
       perimeter: 'Perímetro',
       area: 'Superficie',
       total: 'Total',
+      outdoor: 'Espacios exteriores',
     },
     openingSchedule: {
       title: 'Cuadro de carpinterías',

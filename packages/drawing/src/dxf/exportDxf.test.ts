@@ -1,4 +1,4 @@
-import { getBounds, LAYERS, runTask } from '@atrio/engine';
+import { getBounds, LAYERS } from '@atrio/engine';
 import {
   buildGardenHouse,
   buildProjectWithWalls,
@@ -6,13 +6,14 @@ import {
   buildWall,
 } from '@test/builders/projects';
 import { buildSheetInput } from '@test/exports/drawings';
+import { collectChunks } from '@test/exports/modelFiles';
 import DxfParser from 'dxf-parser';
 
 import { PALETTES } from '../palettes/palettes';
-import { createDxf } from './createDxf';
+import { exportDxf } from './exportDxf';
 
 async function writeDxf(project) {
-  return runTask(createDxf(await buildSheetInput(project))).join('');
+  return (await collectChunks(exportDxf(await buildSheetInput(project)))).toString();
 }
 
 async function readDxf(project) {
@@ -96,6 +97,16 @@ it.each([
 it("writes the CAD palette's exact color as a layer's true color, which dxf-parser ignores", async () => {
   const [, trueColor] = /\nDOORS\n.*?\n420\n(\d+)/s.exec(await writeDxf(buildRectangleProject()));
   expect(Number(trueColor)).toBe(parseInt(PALETTES.cad.layerColors.doors.slice(1), 16));
+});
+
+it('yields the first entities before it draws the sections', async () => {
+  const input = await buildSheetInput(buildRectangleProject());
+  const getRoomName = jest.spyOn(input.labels, 'getRoomName');
+  const callCounts = [];
+  for await (const chunk of exportDxf(input)) {
+    if (chunk.includes('LWPOLYLINE')) callCounts.push(getRoomName.mock.calls.length);
+  }
+  expect(callCounts[0]).toBeLessThan(callCounts.at(-1));
 });
 
 it('keeps "Baño" and "m²"', async () => {

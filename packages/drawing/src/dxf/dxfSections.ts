@@ -1,22 +1,32 @@
 import type { Bounds, UnitSystem } from '@atrio/engine';
 
 import type { Block } from './dxfEntities';
-import { formatTables, type TableSettings } from './dxfTables';
-import { CODES, createPointTags, formatSection, formatTags, type HandleSequence, type Tag } from './dxfTags';
+import { CODES, createPointTags, formatTags, type HandleSequence, type Tag } from './dxfTags';
 import { DXF_UNITS } from './dxfUnits';
 
 /** AutoCAD 2007, the first version whose text is UTF-8. */
 const DXF_VERSION = 'AC1021';
+/** The header precedes the entities, so it names a handle that no file reaches. */
+const FIRST_UNUSED_HANDLE = '10000000';
 
-function formatHeader(
-  { minX, minY, maxX, maxY }: Bounds,
-  unitSystem: UnitSystem,
-  nextHandle: string,
-): string {
+export const SECTION_END = formatTags([[CODES.type, 'ENDSEC']]);
+
+export function formatSectionStart(name: string): string {
+  return formatTags([
+    [CODES.type, 'SECTION'],
+    [CODES.name, name],
+  ]);
+}
+
+export function formatSection(name: string, content: string): string {
+  return formatSectionStart(name) + content + SECTION_END;
+}
+
+export function formatHeader({ minX, minY, maxX, maxY }: Bounds, unitSystem: UnitSystem): string {
   const { insertionUnits, measurement, lengthFormat } = DXF_UNITS[unitSystem];
   const variables: Record<string, Tag[]> = {
     $ACADVER: [[CODES.text, DXF_VERSION]],
-    $HANDSEED: [[CODES.handle, nextHandle]],
+    $HANDSEED: [[CODES.handle, FIRST_UNUSED_HANDLE]],
     $INSUNITS: [[CODES.flags, insertionUnits]],
     $MEASUREMENT: [[CODES.flags, measurement]],
     $LUNITS: [[CODES.flags, lengthFormat]],
@@ -28,7 +38,7 @@ function formatHeader(
   );
 }
 
-function formatBlock({ name, recordHandle, content }: Block, handles: HandleSequence): string {
+export function formatBlock({ name, recordHandle, content }: Block, handles: HandleSequence): string {
   const createMarkerTags = (type: string, subclass: string): Tag[] => [
     [CODES.type, type],
     [CODES.handle, handles.createHandle()],
@@ -48,7 +58,7 @@ function formatBlock({ name, recordHandle, content }: Block, handles: HandleSequ
 }
 
 /** Returns the objects that AutoCAD requires: the root and group dictionaries, and the layers' plot style. */
-function formatObjects(plotStyleHandle: string, handles: HandleSequence): string {
+export function formatObjects(plotStyleHandle: string, handles: HandleSequence): string {
   const [rootHandle, groupsHandle, plotStylesHandle] = Array.from({ length: 3 }, () =>
     handles.createHandle(),
   );
@@ -76,23 +86,4 @@ function formatObjects(plotStyleHandle: string, handles: HandleSequence): string
     [codes.defaultEntry, plotStyleHandle],
     ...createObjectTags('ACDBPLACEHOLDER', plotStyleHandle, plotStylesHandle),
   ]);
-}
-
-/** Returns the chunks of the file whose model space holds `entityChunks`. */
-export function formatDxfFile(
-  entityChunks: string[],
-  settings: Omit<TableSettings, 'plotStyleHandle'>,
-  handles: HandleSequence,
-): string[] {
-  const plotStyleHandle = handles.createHandle();
-  const body = [
-    ...formatSection('CLASSES', []),
-    ...formatSection('TABLES', [formatTables({ ...settings, plotStyleHandle }, handles)]),
-    ...formatSection('BLOCKS', [settings.blocks.map((block) => formatBlock(block, handles)).join('')]),
-    ...formatSection('ENTITIES', entityChunks),
-    ...formatSection('OBJECTS', [formatObjects(plotStyleHandle, handles)]),
-  ];
-  // The header is formatted last, because it names the first unused handle.
-  const header = formatHeader(settings.bounds, settings.displayFormat.unitSystem, handles.createHandle());
-  return [...formatSection('HEADER', [header]), ...body, formatTags([[CODES.type, 'EOF']])];
 }

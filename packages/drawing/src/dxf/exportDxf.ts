@@ -1,0 +1,85 @@
+import {
+  type CompleteStep,
+  createSubtask,
+  createTaskScheduler,
+  type Point,
+  scaleVector,
+  splitIntoBatches,
+  type Task,
+  type TaskOptions,
+} from '@atrio/engine';
+
+import type { Primitive } from '../primitives/primitive';
+import { findGroupScale } from '../sheets/viewSheets';
+import { createViewGroups } from '../views/createViewGroups';
+import { transformPrimitive } from '../views/transformPrimitive';
+import type { DrawingInput } from '../views/view';
+import { DXF_UNITS } from './dxfUnits';
+import { DxfWriter } from './dxfWriter';
+import { drawViewTitle, getLayoutBounds, placeViews } from './viewLayout';
+
+/** Annotations have the size that they would have on this paper. */
+const ANNOTATION_PAPER_NAME = 'a3';
+const LAYOUT_PROGRESS = 0.1;
+const PRIMITIVES_PER_CHUNK = 100;
+const DIMENSIONS_PER_CHUNK = 20;
+
+async function completeTask<Result>(task: Task<Result>, completeStep: CompleteStep): Promise<Result> {
+  let step = task.next();
+  while (!step.done) {
+    await completeStep(step.value);
+    step = task.next();
+  }
+  return step.value;
+}
+
+/** Yields the chunks of a DXF file with every plan, elevation and section at 1:1. The project must not be empty. */
+export async function* exportDxf(input: DrawingInput, options: TaskOptions = {}): AsyncGenerator<string> {
+  const { displayFormat } = input;
+  const { unitsPerMeter } = DXF_UNITS[displayFormat.unitSystem];
+  const completeStep = createTaskScheduler(options);
+  const groups = await completeTask(createViewGroups(input), createSubtask(completeStep, 0, LAYOUT_PROGRESS));
+  if (groups.length === 0) throw new RangeError(`Project ${input.project.id} has no element to draw`);
+  const { textSize } = findGroupScale(groups[0], ANNOTATION_PAPER_NAME, displayFormat.unitSystem);
+  const placedViews = placeViews(groups, textSize);
+  const writer = new DxfWriter();
+  const formatPrimitives = (primitives: Primitive[], translation: Point): string => {
+    const offset = scaleVector(translation, unitsPerMeter);
+    return primitives
+      .map((primitive) => writer.formatPrimitive(transformPrimitive(primitive, unitsPerMeter, offset)))
+      .join('');
+  };
+
+  // The start of the file defines a block for each dimension, so only the dimensions are formatted ahead of it.
+  const dimensionChunks: string[] = [];
+  for (const { view, translation } of placedViews) {
+    for (const batch of splitIntoBatches(view.drawDimensions(textSize), DIMENSIONS_PER_CHUNK)) {
+      await completeStep(LAYOUT_PROGRESS);
+      dimensionChunks.push(formatPrimitives(batch, translation));
+    }
+  }
+  const bounds = getLayoutBounds(placedViews, textSize, unitsPerMeter);
+  for (const chunk of writer.formatFileStart({ bounds, textSize: textSize * unitsPerMeter, displayFormat })) {
+    yield chunk;
+    await completeStep(LAYOUT_PROGRESS);
+  }
+  yield* dimensionChunks;
+
+  const completeViewsStep = createSubtask(completeStep, LAYOUT_PROGRESS, 1);
+  for (const [index, { view, translation }] of placedViews.entries()) {
+    const completeViewStep = createSubtask(
+      completeViewsStep,
+      index / placedViews.length,
+      (index + 1) / placedViews.length,
+    );
+    const primitives = await completeTask(view.draw(textSize), completeViewStep);
+    for (const batch of splitIntoBatches(
+      primitives.concat(drawViewTitle(view, textSize)),
+      PRIMITIVES_PER_CHUNK,
+    )) {
+      yield formatPrimitives(batch, translation);
+      await completeViewStep(1);
+    }
+  }
+  yield writer.formatFileEnd();
+}

@@ -1,0 +1,49 @@
+import { findCatalogItem } from '@atrio/catalog';
+import { type Floor, getFloorEntities, groupItems, type Project, runSubtask, type Task } from '@atrio/engine';
+
+import type { Primitive } from '../primitives/primitive';
+import type { BuildingModel } from '../projections/buildingModel';
+import { cutHorizontally } from '../projections/cuts';
+
+/** In meters above the floor, and off the round heights at which vertices lie. */
+const CUT_HEIGHT = 1.3037;
+/** People walk between the supports of these architecture pieces, which their symbols from above do not show. */
+const CUT_KINDS = new Set(['classical-column', 'pillar', 'colonnade', 'arch', 'arcade', 'gateway']);
+
+/** Replaces the symbol of each column and arch in `plan` with its cut and the dashed outline of what is overhead. */
+export function* cutArchitecturePieces(
+  plan: Primitive[],
+  project: Project,
+  floor: Floor,
+  { solids }: BuildingModel,
+): Task<Primitive[]> {
+  const pieceIds = new Set(
+    getFloorEntities(project.objects, floor.id)
+      .filter(({ catalogId }) => CUT_KINDS.has(findCatalogItem(catalogId)?.kind ?? ''))
+      .map(({ id }) => id),
+  );
+  const pieceSolids = solids.map(({ solid }) => solid).filter(({ elementId }) => pieceIds.has(elementId));
+  const cutsById = new Map<string | undefined, Primitive[]>();
+  for (const [elementId, group] of groupItems(pieceSolids, (solid) => solid.elementId)) {
+    const { regions, primitives } = yield* runSubtask(
+      cutHorizontally(group, floor.elevation + CUT_HEIGHT),
+      1,
+      1,
+    );
+    if (regions.length > 0)
+      cutsById.set(
+        elementId,
+        primitives.map((primitive) => ({ ...primitive, elementId })),
+      );
+  }
+
+  return plan.flatMap((primitive): Primitive | Primitive[] => {
+    const pendingCut = cutsById.get(primitive.elementId);
+    if (!pendingCut) return primitive;
+    if (primitive.type !== 'polygon') return [];
+    return [
+      { ...primitive, fill: undefined, lineWeight: 'hairline', isDashed: true },
+      ...pendingCut.splice(0),
+    ];
+  });
+}
