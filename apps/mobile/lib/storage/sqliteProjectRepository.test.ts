@@ -89,6 +89,16 @@ describe('sqliteProjectRepository', () => {
     expect(await repository.loadProject(SMALL_PROJECT.id)).toEqual(SMALL_PROJECT);
   });
 
+  it('rejects with StorageFullError when a full disk has no space for the journal file', async () => {
+    const runAsync = jest.fn().mockRejectedValue(new Error('unable to open database file'));
+    const fullRepository = createSqliteProjectRepository(
+      async () => ({ ...adaptNodeDatabase(database), runAsync }),
+      () => true,
+    );
+
+    await expect(fullRepository.saveProjects([SMALL_PROJECT])).rejects.toThrow(StorageFullError);
+  });
+
   it('stores none of several projects when the last does not fit', async () => {
     limitDatabaseSize();
 

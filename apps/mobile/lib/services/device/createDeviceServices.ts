@@ -18,6 +18,7 @@ import { deviceSceneRecorder } from './deviceSceneRecorder';
 import { deviceShareSheet } from './deviceShareSheet';
 import { deviceThumbnailCache } from './deviceThumbnailCache';
 import { deviceViewCapture } from './deviceViewCapture';
+import { getAvailableBytes } from './diskSpace';
 import { deleteTemporaryFiles } from './temporaryFiles';
 
 export function createDeviceServices(): Services {
@@ -33,7 +34,10 @@ export function createDeviceServices(): Services {
     locationProvider: deviceLocationProvider,
     pdfPrinter: devicePdfPrinter,
     photoLibrary: devicePhotoLibrary,
-    projectRepository: createSqliteProjectRepository(() => openDatabaseAsync(DATABASE_NAME)),
+    projectRepository: createSqliteProjectRepository(
+      () => openDatabaseAsync(DATABASE_NAME),
+      () => getAvailableBytes() === 0,
+    ),
     sceneRecorder: deviceSceneRecorder,
     settingsStorage: AsyncStorage,
     shareSheet: deviceShareSheet,
