@@ -1,10 +1,9 @@
 import { findCatalogItem } from '@atrio/catalog';
 
-import { findFloorAbove, getGroundFloor } from '../floors/floorQueries';
+import { getAffectedFloors } from '../building/affectedFloors';
+import { getGroundFloor } from '../floors/floorQueries';
 import { type CollectionName, getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
-import type { Room } from '../rooms/roomSchema';
-import type { Wall } from '../walls/wallSchema';
 import { getMountingType } from './objectGeometry';
 import { findObjectsOver, getBaseHeightField } from './objectSupport';
 import type { PlacedObject } from './placedObjectSchema';
@@ -41,22 +40,6 @@ function findRegradedObjects(previousProject: Project, project: Project): Placed
   return project.objects.filter((object) => getPreviousHeight(object) !== getHeight(object));
 }
 
-/** Returns the objects that hang on a floor whose ceilings the edit can have moved. */
-function findAffectedHangingObjects(previousProject: Project, project: Project): PlacedObject[] {
-  const hasChanged = (name: 'walls' | 'rooms', floorId: string): boolean =>
-    getFloorEntities<Wall | Room>(project[name], floorId) !==
-    getFloorEntities<Wall | Room>(previousProject[name], floorId);
-  return project.floors
-    .filter(
-      ({ id }) =>
-        project.floors !== previousProject.floors ||
-        hasChanged('walls', id) ||
-        hasChanged('rooms', id) ||
-        hasChanged('walls', findFloorAbove(project, id)?.id ?? id),
-    )
-    .flatMap(({ id }) => getFloorEntities(project.objects, id).filter(isHanging));
-}
-
 /** Returns `baseObjects` and the `objects` that can be part of a stack on them. */
 function findStackedObjects(objects: PlacedObject[], baseObjects: PlacedObject[]): Set<PlacedObject> {
   const stack = new Set(baseObjects);
@@ -79,6 +62,8 @@ export function getAffectedObjects(previousProject: Project, project: Project): 
     editedObjects.some(({ catalogId }) => findCatalogItem(catalogId)?.groundCut);
   const regradedObjects = hasSiteChanged ? findRegradedObjects(previousProject, project) : [];
   const affectedObjects = findStackedObjects(project.objects, [...editedObjects, ...regradedObjects]);
-  findAffectedHangingObjects(previousProject, project).forEach((object) => affectedObjects.add(object));
+  getAffectedFloors(previousProject, project)
+    .flatMap(({ id }) => getFloorEntities(project.objects, id).filter(isHanging))
+    .forEach((object) => affectedObjects.add(object));
   return project.objects.filter((object) => affectedObjects.has(object));
 }

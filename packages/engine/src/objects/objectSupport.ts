@@ -11,7 +11,8 @@ import { clampValue, roundCoordinate } from '../math/scalar';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { memoizeByFloor, memoizeByReference } from '../project/referenceCache';
-import { getTerrainHeight } from '../terrain/terrainHeight';
+import type { HeightField } from '../terrain/reliefs';
+import { createTerrainHeightField } from '../terrain/terrainHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
 import { getHeightAboveFloor, getObjectOutline, getObjectSize, getWalkableSurfaces } from './objectGeometry';
 import type { PlacedObject } from './placedObjectSchema';
@@ -103,11 +104,12 @@ export const getBaseHeightField = memoizeByReference((project: Project) => {
   const builtRegions = project.floors
     .filter(({ index }) => index <= floor.index)
     .flatMap(({ id }) => getFloorFootprint(project, id));
-  const isFlat = project.terrainFeatures.length === 0;
+  const getGroundHeight: HeightField =
+    project.terrainFeatures.length === 0 ? () => 0 : createTerrainHeightField(project, { ignoresPits: true });
   return ({ floorId, x, y }: ObjectDraft): number => {
     const center: Point = [x, y];
     if (floorId !== floor.id || isPointInAnyRegion(center, builtRegions)) return 0;
-    return (isFlat ? 0 : getTerrainHeight(project, center, { ignoresPits: true })) - floor.elevation;
+    return getGroundHeight(center) - floor.elevation;
   };
 });
 

@@ -1,3 +1,4 @@
+import { getAffectedFloors } from '../building/affectedFloors';
 import { getCenterLineFootprint } from '../building/centerLineFootprint';
 import { findFloorAbove } from '../floors/floorQueries';
 import { doBoundsIntersect, getBounds } from '../math/bounds';
@@ -58,9 +59,12 @@ function matchRoofsToFootprint(project: Project, floorId: string): [Roof, Roof[]
 
 function replaceRoofs(
   project: Project,
+  floorIds: string[],
   getReplacement: (project: Project, roof: Roof) => Roof | Roof[],
 ): Project {
-  const roofs = project.roofs.flatMap((roof) => getReplacement(project, roof));
+  const roofs = project.roofs.flatMap((roof) =>
+    floorIds.includes(roof.floorId) ? getReplacement(project, roof) : roof,
+  );
   const isUnchanged =
     roofs.length === project.roofs.length && roofs.every((roof, index) => roof === project.roofs[index]);
   return isUnchanged ? project : { ...project, roofs };
@@ -85,13 +89,22 @@ function raiseCoveredRoof(project: Project, roof: Roof): Roof {
     : { ...roof, floorId: floorAbove.id };
 }
 
-function syncOutlines(project: Project): Project {
-  const replacements = new Map(project.floors.flatMap((floor) => matchRoofsToFootprint(project, floor.id)));
-  return replaceRoofs(project, (_, roof) => replacements.get(roof) ?? roof);
+function syncOutlines(project: Project, floorIds: string[]): Project {
+  const replacements = new Map(floorIds.flatMap((floorId) => matchRoofsToFootprint(project, floorId)));
+  return replaceRoofs(project, floorIds, (_, roof) => replacements.get(roof) ?? roof);
 }
 
-/** Updates the roofs that follow walls and the automatic downpipe counts. Returns `project` if none changes. */
-export function syncRoofs(project: Project): Project {
+/**
+ * Updates the roofs that follow walls and the automatic downpipe counts. Returns `project` if none changes.
+ * With `previousProject`, the project before an edit, only the floors that the edit affects are processed.
+ */
+export function syncRoofs(project: Project, previousProject?: Project): Project {
   if (project.roofs.length === 0) return project;
-  return replaceRoofs(syncOutlines(replaceRoofs(project, raiseCoveredRoof)), syncDownpipeCount);
+  const getFloorIds = (nextProject: Project): string[] =>
+    (previousProject ? getAffectedFloors(previousProject, nextProject) : nextProject.floors).map(
+      ({ id }) => id,
+    );
+  const withRaisedRoofs = replaceRoofs(project, getFloorIds(project), raiseCoveredRoof);
+  const floorIds = getFloorIds(withRaisedRoofs);
+  return replaceRoofs(syncOutlines(withRaisedRoofs, floorIds), floorIds, syncDownpipeCount);
 }

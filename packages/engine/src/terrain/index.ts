@@ -4,6 +4,6 @@ export * from './terrainBounds';
 export * from './terrainCommands';
 export * from './terrainContours';
 export * from './terrainFeatureSchema';
-export * from './terrainHeight';
+export { getTerrainHeight } from './terrainHeight';
 export { getTerrainMaterialId, LAWN_MATERIAL_ID, TERRAIN_KIND_TRAITS } from './terrainKinds';
 export * from './terrainSolid';

@@ -4,6 +4,7 @@ import { createPointLookup } from '../math/pointLookup';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { getCornerValues, type LawnMesh } from './lawnMesh';
+import type { HeightField } from './reliefs';
 import { getLawnMesh, getTerrainModel } from './terrainModel';
 
 /** Barycentric weights down to this value count as inside, so that a point on a shared edge is found. */
@@ -36,13 +37,24 @@ function getLawnHeight(lawn: LawnMesh, point: Point): number {
   return 0;
 }
 
+/** Returns `getTerrainHeight` for many points of one project. */
+export function createTerrainHeightField(project: Project, { ignoresPits = false } = {}): HeightField {
+  const { reliefs, findCutAt, getGroundHeight } = getTerrainModel(project);
+  return (point) => {
+    const cut = findCutAt(point);
+    if (!cut) return reliefs.length === 0 ? 0 : getLawnHeight(getLawnMesh(project), point);
+    return ignoresPits && cut.source.type === 'pit' ? getGroundHeight(point) : cut.getHeight(point);
+  };
+}
+
 /**
  * Returns the elevation of the top of `getTerrainSolid` at `point`, which under a building is the underside of
  * its lowest slab. With `ignoresPits` it is the level of the ground around a pool, where objects are placed.
  */
-export function getTerrainHeight(project: Project, point: Point, { ignoresPits = false } = {}): number {
-  const { reliefs, findCutAt, getGroundHeight } = getTerrainModel(project);
-  const cut = findCutAt(point);
-  if (!cut) return reliefs.length === 0 ? 0 : getLawnHeight(getLawnMesh(project), point);
-  return ignoresPits && cut.source.type === 'pit' ? getGroundHeight(point) : cut.getHeight(point);
+export function getTerrainHeight(
+  project: Project,
+  point: Point,
+  options?: { ignoresPits?: boolean },
+): number {
+  return createTerrainHeightField(project, options)(point);
 }
