@@ -56,7 +56,6 @@ export function SettingsScreen({ projectSettings, onChange, children }: Settings
       <SectionHeading title={t('location.title')} />
       <LocationPermissionRow />
       <NoticeBanner tone="neutral" icon="lock-closed-outline" message={t('privacy')} style={styles.note} />
-      <NoticeBanner tone="neutral" icon="archive-outline" message={t('backupAdvice')} style={styles.note} />
     </Screen>
   );
 }

@@ -20,6 +20,5 @@ export default {
     denied: 'Denied',
     undetermined: 'Not asked',
   },
-  backupAdvice: 'Your phone’s own backup leaves your projects out. Use Backup all before you change phones.',
   privacy: 'Atrio works offline. Your projects stay on this device, and nothing is collected or shared.',
 };

@@ -22,8 +22,6 @@ export default {
     denied: 'Denegado',
     undetermined: 'Sin solicitar',
   },
-  backupAdvice:
-    'La copia del teléfono no incluye tus proyectos. Haz una copia de seguridad desde Atrio antes de cambiar de teléfono.',
   privacy:
     'Atrio funciona sin conexión. Tus proyectos se quedan en este dispositivo y no se recopila ni se comparte nada.',
 } satisfies typeof english;
