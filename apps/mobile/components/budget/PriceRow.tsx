@@ -1,9 +1,8 @@
 import type { PricedItem } from '@atrio/engine';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
-import { FieldError, type RowErrors, SetRowErrorsContext } from '@/components/ui/FieldError';
+import { AppText, FieldErrorGroup } from '@/components/ui';
 import { colors, opacity, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 
@@ -22,7 +21,6 @@ interface PriceRowProps {
 
 export function PriceRow({ item, caption, isMuted = false, onPress, children }: PriceRowProps): ReactNode {
   const name = item.name[useLanguage()];
-  const [errors, setErrors] = useState<RowErrors>(new Map());
 
   return (
     <View style={styles.row}>
@@ -35,27 +33,24 @@ export function PriceRow({ item, caption, isMuted = false, onPress, children }: 
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         />
       )}
-      <View style={styles.columns}>
-        <View aria-hidden={onPress !== undefined} style={styles.label}>
-          <View style={isMuted && styles.muted}>
-            <ItemPicture itemId={item.itemId} itemKind={item.itemKind} />
+      <FieldErrorGroup>
+        <View style={styles.columns}>
+          <View aria-hidden={onPress !== undefined} style={styles.label}>
+            <View style={isMuted && styles.muted}>
+              <ItemPicture itemId={item.itemId} itemKind={item.itemKind} />
+            </View>
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong" color={isMuted ? 'textSecondary' : 'text'}>
+                {name}
+              </AppText>
+              <AppText variant="caption" color="textSecondary">
+                {onPress ? caption + DISCLOSURE_MARK : caption}
+              </AppText>
+            </View>
           </View>
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong" color={isMuted ? 'textSecondary' : 'text'}>
-              {name}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {onPress ? caption + DISCLOSURE_MARK : caption}
-            </AppText>
-          </View>
-        </View>
-        <SetRowErrorsContext value={setErrors}>
           <View style={styles.amounts}>{children}</View>
-        </SetRowErrorsContext>
-      </View>
-      {[...errors].map(([fieldLabel, message]) => (
-        <FieldError key={fieldLabel} fieldLabel={fieldLabel} message={message} />
-      ))}
+        </View>
+      </FieldErrorGroup>
     </View>
   );
 }

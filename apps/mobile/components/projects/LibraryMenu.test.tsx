@@ -15,7 +15,7 @@ function LibraryScreen() {
   const task = useLibraryTask(jest.fn());
   return (
     <>
-      <LibraryMenu hasProjects runTask={task.runTask} onHomeImport={jest.fn()} onClose={jest.fn()} />
+      <LibraryMenu hasProjects runTask={task.runTask} onSh3dImport={jest.fn()} onClose={jest.fn()} />
       <LibraryTaskDialog task={task} />
     </>
   );

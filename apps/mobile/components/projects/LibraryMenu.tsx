@@ -14,7 +14,7 @@ import type { RunLibraryTask } from './useLibraryTask';
 interface LibraryMenuProps {
   hasProjects: boolean;
   runTask: RunLibraryTask;
-  onHomeImport: (result: Sh3dImport) => void;
+  onSh3dImport: (result: Sh3dImport) => void;
   onClose: () => void;
 }
 
@@ -25,13 +25,13 @@ function formatFileDate(date: Date): string {
     .join('-');
 }
 
-export function LibraryMenu({ hasProjects, runTask, onHomeImport, onClose }: LibraryMenuProps): ReactNode {
+export function LibraryMenu({ hasProjects, runTask, onSh3dImport, onClose }: LibraryMenuProps): ReactNode {
   const { t } = useTranslation(['projects', 'importer']);
   const { settings } = useSettings();
   const services = useServices();
   const library = useProjectLibrary();
 
-  function importFile(): Promise<void> {
+  function importJson(): Promise<void> {
     return runTask(async (showProgress) => {
       const file = await services.filePicker.pickFile();
       if (!file) return;
@@ -41,13 +41,13 @@ export function LibraryMenu({ hasProjects, runTask, onHomeImport, onClose }: Lib
     });
   }
 
-  function importHome(): Promise<void> {
+  function importSh3d(): Promise<void> {
     return runTask(async (showProgress) => {
       const file = await services.filePicker.pickFile();
       if (!file) return;
       const options = showProgress({ title: t('import.inProgress'), message: file.name });
       const { unitSystem: unit, palette } = settings;
-      onHomeImport(await importSh3dFile(library, services.fileStorage, file, { ...options, unit, palette }));
+      onSh3dImport(await importSh3dFile(library, services.fileStorage, file, { ...options, unit, palette }));
     });
   }
 
@@ -71,13 +71,13 @@ export function LibraryMenu({ hasProjects, runTask, onHomeImport, onClose }: Lib
       label: t('import.action'),
       description: t('import.description'),
       icon: 'download-outline',
-      onPress: importFile,
+      onPress: importJson,
     },
     {
       label: t('importer:sh3d.action'),
       description: t('importer:sh3d.description'),
       icon: 'home-outline',
-      onPress: importHome,
+      onPress: importSh3d,
     },
   ];
   if (hasProjects) {

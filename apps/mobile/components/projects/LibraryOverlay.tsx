@@ -63,7 +63,7 @@ export function LibraryOverlay({
         <LibraryMenu
           hasProjects={hasProjects}
           runTask={runTask}
-          onHomeImport={(result) => onOverlayChange({ kind: 'importSummary', result })}
+          onSh3dImport={(result) => onOverlayChange({ kind: 'importSummary', result })}
           onClose={closeOverlay}
         />
       );

@@ -4,7 +4,9 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
   type Dispatch,
+  type PropsWithChildren,
   type ReactNode,
   type SetStateAction,
 } from 'react';
@@ -13,39 +15,51 @@ import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from './AppText';
 import { RevealViewContext } from './FormScrollView';
 
-/** The error messages of a FieldRow by field label. */
-export type RowErrors = ReadonlyMap<string, string>;
+/** The error messages of a FieldErrorGroup by field label. */
+type GroupErrors = ReadonlyMap<string, string>;
 
-export const SetRowErrorsContext = createContext<Dispatch<SetStateAction<RowErrors>> | null>(null);
+const SetGroupErrorsContext = createContext<Dispatch<SetStateAction<GroupErrors>> | null>(null);
 
 interface FieldErrorProps {
   fieldLabel: string;
   message: string;
 }
 
-/** The error message of a field. Inside a FieldRow it is displayed below the row, where it has the full width. */
 export function FieldError({ fieldLabel, message }: FieldErrorProps): ReactNode {
-  const setRowErrors = useContext(SetRowErrorsContext);
+  const setGroupErrors = useContext(SetGroupErrorsContext);
   const revealView = useContext(RevealViewContext);
   const viewRef = useRef<View>(null);
 
   useLayoutEffect(() => {
-    if (!setRowErrors) return;
-    setRowErrors((errors) => new Map(errors).set(fieldLabel, message));
-    return () => setRowErrors((errors) => new Map([...errors].filter(([label]) => label !== fieldLabel)));
-  }, [fieldLabel, message, setRowErrors]);
+    if (!setGroupErrors) return;
+    setGroupErrors((errors) => new Map(errors).set(fieldLabel, message));
+    return () => setGroupErrors((errors) => new Map([...errors].filter(([label]) => label !== fieldLabel)));
+  }, [fieldLabel, message, setGroupErrors]);
 
   // iOS has no live regions.
   useEffect(() => {
-    if (!setRowErrors) AccessibilityInfo.announceForAccessibility(message);
-  }, [message, setRowErrors]);
+    if (!setGroupErrors) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, setGroupErrors]);
 
-  if (setRowErrors) return null;
+  if (setGroupErrors) return null;
   return (
     <View ref={viewRef} onLayout={() => revealView?.(viewRef.current)}>
       <AppText role="alert" variant="caption" color="danger">
         {message}
       </AppText>
     </View>
+  );
+}
+
+/** Displays the error messages of the fields in `children` after them, where they have the full width. */
+export function FieldErrorGroup({ children }: PropsWithChildren): ReactNode {
+  const [errors, setErrors] = useState<GroupErrors>(new Map());
+  return (
+    <>
+      <SetGroupErrorsContext value={setErrors}>{children}</SetGroupErrorsContext>
+      {[...errors].map(([fieldLabel, message]) => (
+        <FieldError key={fieldLabel} fieldLabel={fieldLabel} message={message} />
+      ))}
+    </>
   );
 }

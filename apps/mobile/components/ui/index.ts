@@ -11,6 +11,7 @@ export { Dialog } from './Dialog';
 export { DraftField, type CommitResult } from './DraftField';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
+export { FieldErrorGroup } from './FieldError';
 export { FieldRow } from './FieldRow';
 export { FilterBar } from './FilterBar';
 export { Icon, iconFontAssets, type IconName } from './Icon';
