@@ -17,7 +17,7 @@ export async function openArScreen(page: Page, deviceState: Partial<DeviceState>
 export async function holdModelRequests(page: Page) {
   let releaseRequests = () => {};
   const release = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await page.route(/\.glb/, (route) => release.then(() => route.continue()));
+  await page.route(/\.glb/, (route) => release.then(() => route.fallback()));
   return releaseRequests;
 }
 

@@ -1,7 +1,17 @@
+import { buildPlacedObject } from '@test/builders/objects';
+import { buildRectangleProject } from '@test/builders/projects';
+
 import { holdModelRequests } from '../../e2e/support/augmentedReality';
 import { exportFile, openExportScreen, startExport } from '../../e2e/support/exportScreen';
 import { expect, test } from '../../e2e/support/fixtures';
-import { createProject, getButton, getTexts, simulateDevice, tapButton } from '../../e2e/support/projects';
+import {
+  createProject,
+  getButton,
+  getTexts,
+  importProject,
+  simulateDevice,
+  tapButton,
+} from '../../e2e/support/projects';
 import { saveScreenshot } from './saveScreenshot';
 
 test('export', async ({ page }) => {
@@ -17,6 +27,9 @@ test('export', async ({ page }) => {
       .getByText(texts.preview.position.replace('{{number}}', `${sheetIndex + 1}`).replace('{{total}}', ''))
       .waitFor();
   }
+  await sheetImages.first().waitFor();
+  await saveScreenshot(page, 'export-elevation');
+
   const releaseRequests = await holdModelRequests(page);
   await startExport(page, 'glb');
   await getButton(page, common.actions.cancel).waitFor();
@@ -31,6 +44,23 @@ test('export', async ({ page }) => {
   await startExport(page, 'json');
   await expect(page.getByText(common.storageFull.title)).toBeVisible();
   await saveScreenshot(page, 'export-storage-full');
+});
+
+test('export with an unreadable model', async ({ page }) => {
+  const { failure, preview } = getTexts().export;
+  await importProject(page, { ...buildRectangleProject(), objects: [buildPlacedObject('column-doric')] });
+  await page.route(/\.glb/, (route) => route.fulfill({ body: 'not a model' }));
+  const releaseRequests = await holdModelRequests(page);
+  await openExportScreen(page);
+  await saveScreenshot(page, 'export-loading');
+
+  releaseRequests();
+  await page.getByText(preview.failed).waitFor();
+  await saveScreenshot(page, 'export-preview-error');
+
+  await startExport(page, 'pdf');
+  await page.getByText(failure.title).waitFor();
+  await saveScreenshot(page, 'export-error');
 });
 
 test('export of an empty project', async ({ page }) => {

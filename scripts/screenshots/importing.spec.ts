@@ -23,7 +23,6 @@ test('trace: calibration and adjustment', async ({ page, editor }) => {
   }
 
   await createProject(page);
-  await saveCanvas('trace-empty-floor');
   await choosePicture(page);
   await page.getByText(trace.notCalibrated).waitFor();
   await saveCanvas('trace-new-picture');
@@ -68,6 +67,9 @@ test('Sweet Home 3D import', async ({ page }) => {
   await saveScreenshot(page, 'import-failure');
   await tapButton(page, common.actions.close);
   await importHome(page, zipHomeXml(buildCabinXml()));
-  await page.getByRole('button', { name: importer.skipReasons.notEnclosed }).tap();
+  const reasonRow = page.getByRole('button', { name: importer.skipReasons.notEnclosed });
+  await reasonRow.waitFor();
   await saveScreenshot(page, 'import-summary');
+  await reasonRow.tap();
+  await saveScreenshot(page, 'import-skipped-items');
 });

@@ -8,6 +8,7 @@ import {
   getTexts,
   importProject,
   openHome,
+  selectOption,
   setInitialDeviceState,
   tapButton,
 } from '../../e2e/support/projects';
@@ -35,13 +36,24 @@ test('keyboard: home screens', async ({ page }) => {
 });
 
 test('keyboard: project screens', async ({ page, editor }) => {
+  const { budget, common, editor: editorTexts } = getTexts();
   await importProject(page, buildGardenHouse());
+  await tapButton(page, editorTexts.topBar.settings);
+  await saveFocusedField(page.getByRole('textbox'), 'project-name', LONGEST_NAME);
+  await tapButton(page, common.actions.back);
+
   await editor.selectElementAt([0, 1.5]);
   await editor.getView();
-  await saveFocusedField(editor.getField(getTexts().editor.fields.thickness), 'properties', '0.3');
+  await saveFocusedField(editor.getField(editorTexts.fields.thickness), 'properties', '0.3');
   await editor.activateTool('object');
   await saveFocusedField(page.getByRole('searchbox'), 'catalog', 'sofa');
   await editor.closeSheet();
   await openBudget(page);
   await saveFocusedField(getPriceField(page, findMaterial('brick')!.name[getLanguage()]), 'price', '50');
+  await tapButton(page, budget.currency.change.replace('{{currency}}', 'USD'));
+  await selectOption(page, 'Euro');
+  await saveFocusedField(page.getByRole('dialog').getByRole('textbox'), 'exchange-rate', '0.92');
+  await tapButton(page, common.actions.cancel);
+  await tapButton(page, budget.priceList.title);
+  await saveFocusedField(page.getByRole('searchbox'), 'price-list', 'zzz');
 });

@@ -66,6 +66,7 @@ test('editor: sheets', async ({ page, editor }) => {
   for (const [name, point] of [
     ['length', [5, -1]],
     ['room', [4.9, 2.6]],
+    ['window', [8, 8]],
     ['door', [5.2, 0]],
     ['wall', [0, 1.5]],
   ]) {
@@ -77,6 +78,19 @@ test('editor: sheets', async ({ page, editor }) => {
   await saveModalScreenshot('editor-materials');
   await page.getByRole('button', { name: texts.wall.buildingSystem }).tap();
   await saveModalScreenshot('editor-building-systems');
+
+  await editor.submitField(texts.fields.thickness, '0.3');
+  await saveScreenshot(page, 'editor-template-copy');
+});
+
+test('editor: several floors', async ({ page, editor }) => {
+  const { floors } = getTexts().editor;
+  await page.goto('/project/template-hillside-house');
+  await editor.getView();
+  await saveScreenshot(page, 'editor-floors');
+  await page.getByRole('button', { name: floors.edit.replace('{{name}}', '') }).tap();
+  await tapButton(page, floors.delete);
+  await saveScreenshot(page, 'editor-delete-floor');
 });
 
 test('editor: CAD palette, imperial units and a long name', async ({ page, editor }) => {

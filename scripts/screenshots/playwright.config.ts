@@ -13,6 +13,8 @@ export default defineConfig<PhoneOptions>({
   ...e2eConfig,
   testDir: __dirname,
   timeout: 600_000,
+  fullyParallel: true,
+  workers: e2eConfig.webServer ? '100%' : 1,
   use: {
     ...e2eConfig.use,
     // Without a GPU, this leaves the emulated one to the plan and the scene.
