@@ -6,6 +6,7 @@ import {
   scaleVector,
 } from '@atrio/engine';
 import { buildGridProject } from '@test/builders/grids';
+import { buildPlacedObject } from '@test/builders/objects';
 import {
   buildDoor,
   buildGardenHouse,
@@ -57,6 +58,34 @@ describe('createFloorPlan', () => {
     const isWallAt = (x) => isPointInAnyRegion([x, 0], regions);
 
     expect([0.95, 1.05, 1.85, 1.95].map(isWallAt)).toEqual([true, false, false, true]);
+  });
+
+  it('paints an architecture piece that lies below the floor under the rooms', () => {
+    const project = {
+      ...buildRectangleProject(),
+      objects: [buildPlacedObject('entablature-doric', { z: -9 })],
+    };
+
+    expect(drawPlan(project)[0].elementId).toBe('entablature-doric');
+  });
+
+  it('reuses the dimensions after an object is added', () => {
+    const project = buildRectangleProject();
+    const findDimension = (primitives) => primitives.find(({ type }) => type === 'dimension');
+
+    expect(findDimension(drawPlan({ ...project, objects: [buildPlacedObject('stool')] }))).toBe(
+      findDimension(drawPlan(project)),
+    );
+  });
+
+  it('formats the labels anew in another language', () => {
+    const project = buildRectangleProject();
+    drawPlan(project);
+    const primitives = drawPlan(project, { displayFormat: { unitSystem: 'metric', language: 'es' } });
+
+    expect(primitives.flatMap(({ text }) => text ?? [])).toEqual(
+      expect.arrayContaining(['4,00 m', '10,64 m²']),
+    );
   });
 
   it('shows the length of a freestanding wall in feet and inches', () => {

@@ -11,10 +11,15 @@ import {
 import type { Primitive, TextPrimitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import { LabelLayout } from './labelLayout';
-import type { PlanOptions } from './planOptions';
+import { internSymbolOptions, type PlanOptions } from './planOptions';
 import { drawRoomLabel } from './roomLabels';
 import { drawElevators } from './symbols/elevatorSymbols';
-import { drawFloorCoverings, drawRaisedObjects, getFurnitureBounds } from './symbols/objectSymbols';
+import {
+  drawFloorCoverings,
+  drawPlinths,
+  drawRaisedObjects,
+  getFurnitureBounds,
+} from './symbols/objectSymbols';
 import { drawOpenings, getDoorBounds } from './symbols/openingSymbols';
 import { drawRamps } from './symbols/rampSymbols';
 import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
@@ -45,6 +50,7 @@ export function* generateFloorPlan(
   const roofPlan = options.showsRoofPlan ? drawRoofPlan(project, floorId, options) : [];
   const isUnderRoof = roofPlan.length > 0;
   const symbols = drawTerrain(project, floorId, options).concat(
+    drawPlinths(project, floorId, options),
     drawFlooring(project, floorId),
     drawFloorCoverings(project, floorId, options),
     ramps,
@@ -65,11 +71,12 @@ export function* generateFloorPlan(
   yield PROGRESS.symbols;
 
   const { rooms, footprint } = getFloorGeometry(project, floorId);
+  const labelOptions = internSymbolOptions(options);
   const hasDimensions = options.dimensionMode === 'walls' && !isUnderRoof;
-  const facadeDimensions = hasDimensions ? getFacadeDimensions(project, floorId, options) : [];
+  const facadeDimensions = hasDimensions ? getFacadeDimensions(project, floorId, labelOptions) : [];
   const labels: Primitive[] = drawOuterDimensions(facadeDimensions, layout);
-  for (const [index, room] of (isUnderRoof ? [] : rooms).entries()) {
-    labels.push(...drawRoomLabel(room, layout, options));
+  for (const [index, geometry] of (isUnderRoof ? [] : rooms).entries()) {
+    labels.push(...drawRoomLabel(geometry, options.getRoomName(geometry.room), layout, labelOptions));
     yield PROGRESS.symbols + ((PROGRESS.roomLabels - PROGRESS.symbols) * (index + 1)) / rooms.length;
   }
   const isUnderBuilding = ({ layer, position }: TextPrimitive): boolean =>

@@ -4,7 +4,7 @@ import { measureText } from '../primitives/measureText';
 import type { DimensionPrimitive } from '../primitives/primitive';
 import type { SymbolOptions } from './planOptions';
 
-export type DimensionSpan = Pick<DimensionPrimitive, 'start' | 'end' | 'offset' | 'elementId'>;
+type DimensionSpan = Pick<DimensionPrimitive, 'start' | 'end' | 'offset' | 'elementId'>;
 
 /** Size of dimension text, relative to `textSize`. */
 const TEXT_SIZE_RATIO = 0.92;

@@ -1,7 +1,7 @@
-import type { Bounds, DisplayFormat, Room } from '@atrio/engine';
+import { type Bounds, type DisplayFormat, isDeepEqual, type Room } from '@atrio/engine';
 
 /** `walls` measures center lines, the lengths that the editor changes. */
-export type DimensionMode = 'none' | 'walls';
+type DimensionMode = 'none' | 'walls';
 
 export interface SymbolOptions {
   displayFormat: DisplayFormat;
@@ -17,4 +17,13 @@ export interface PlanOptions extends SymbolOptions {
   reservedBounds?: Bounds[];
   /** Returns the displayed name of `room`, which is a localized default if `room.name` is empty. */
   getRoomName: (room: Room) => string;
+}
+
+let latestOptions: SymbolOptions | undefined;
+
+/** Returns the same object until the zoom or the format changes. As a cache key, it releases the results of other zooms. */
+export function internSymbolOptions({ displayFormat, textSize }: SymbolOptions): SymbolOptions {
+  const options = { displayFormat, textSize };
+  if (!latestOptions || !isDeepEqual(latestOptions, options)) latestOptions = options;
+  return latestOptions;
 }

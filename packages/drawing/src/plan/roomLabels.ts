@@ -12,7 +12,7 @@ import { getBlockBounds, type PlacedBlock, placeNearTarget, placeOverSymbols } f
 import { getRoomSpaces, subtractObstacles } from './freeSpace';
 import { createCompactBlocks, createFullBlock, drawBlock, type LabelBlock, rotateBlock } from './labelBlocks';
 import type { LabelLayout } from './labelLayout';
-import type { PlanOptions } from './planOptions';
+import type { SymbolOptions } from './planOptions';
 
 /** The search for free space is quadratic in the symbols, so a room with more only gets sampled positions. */
 const MAX_SUBTRACTED_SYMBOL_COUNT = 100;
@@ -26,19 +26,13 @@ const getFreeSpaces = memoizeByReference((geometry: RoomGeometry, symbols: Bound
 /** Returns the most complete form of a room's label that fits. Each form prefers the free floor. */
 function placeRoomLabel(
   geometry: RoomGeometry,
-  layout: LabelLayout,
-  options: PlanOptions,
+  symbols: Bounds[],
+  labels: Bounds[],
+  { displayFormat, textSize }: SymbolOptions,
+  name: string,
 ): PlacedBlock | null {
-  const { room, area, labelPosition } = geometry;
-  const { textSize } = options;
-  const name = options.getRoomName(room).replace(/\s+/g, ' ');
-  const areaText = formatArea(area, options.displayFormat);
-  const roomBounds = getBounds(room.polygon);
-  const labels = layout.searchLabels(roomBounds);
-  // The order of search results depends on the whole floor, so they are sorted to be a stable cache key.
-  const symbols = internArray(
-    layout.searchSymbols(roomBounds).sort((a, b) => a.minX - b.minX || a.minY - b.minY),
-  );
+  const { area, labelPosition } = geometry;
+  const areaText = formatArea(area, displayFormat);
   const freeSpaces = subtractObstacles(getFreeSpaces(geometry, symbols), labels);
   const roomSpaces = subtractObstacles(getRoomSpaces(geometry), labels);
 
@@ -62,15 +56,24 @@ function placeRoomLabel(
   );
 }
 
-/** Returns the name and area of a room on a backing in the tint of its floor, or nothing if no form fits. */
+const getCachedPlacement = memoizeByReference(placeRoomLabel);
+const getCachedBounds = memoizeByReference(getBlockBounds);
+
+/** Returns `name` and the area of a room on a backing in the tint of its floor, or nothing if no form fits. */
 export function drawRoomLabel(
   geometry: RoomGeometry,
+  name: string,
   layout: LabelLayout,
-  options: PlanOptions,
+  options: SymbolOptions,
 ): TextPrimitive[] {
-  const placement = placeRoomLabel(geometry, layout, options);
+  const { id: elementId, floorMaterialId: materialId, polygon } = geometry.room;
+  const roomBounds = getBounds(polygon);
+  // The order of search results depends on the whole floor, so they are sorted to be stable cache keys.
+  const [symbols, labels] = [layout.searchSymbols(roomBounds), layout.searchLabels(roomBounds)].map(
+    (results) => internArray(results.sort((a, b) => a.minX - b.minX || a.minY - b.minY)),
+  );
+  const placement = getCachedPlacement(geometry, symbols, labels, options, name.replace(/\s+/g, ' '));
   if (!placement) return [];
-  layout.reserveBounds(getBlockBounds(placement));
-  const { id: elementId, floorMaterialId: materialId } = geometry.room;
+  layout.reserveBounds(getCachedBounds(placement));
   return drawBlock(placement.block, placement.center, { layer: 'rooms', elementId, backing: { materialId } });
 }

@@ -1,6 +1,7 @@
 import {
   findExposedIntervals,
   findRoomAt,
+  type FloorGeometry,
   getBounds,
   getBoundsCenter,
   getDotProduct,
@@ -142,7 +143,7 @@ function omitRepeatedFacets(candidates: FacadeDimension[]): FacadeDimension[] {
  * Returns the center-line length of each freestanding wall and of the outside parts of each facade.
  * A facade that would repeat the length of the opposite one shows the spacing of its partitions instead.
  */
-export function getFacadeDimensions(
+function createFacadeDimensions(
   project: Project,
   floorId: string,
   options: SymbolOptions,
@@ -177,6 +178,25 @@ export function getFacadeDimensions(
     }),
   );
   return options.textSize > MAX_DETAIL_TEXT_SIZE ? omitRepeatedFacets(candidates) : candidates;
+}
+
+const latestFacadeDimensions = new WeakMap<
+  FloorGeometry,
+  { options: SymbolOptions; dimensions: FacadeDimension[] }
+>();
+
+/** Reuses the previous result while the walls and rooms of the floor and the identity of `options` stay the same. */
+export function getFacadeDimensions(
+  project: Project,
+  floorId: string,
+  options: SymbolOptions,
+): FacadeDimension[] {
+  const geometry = getFloorGeometry(project, floorId);
+  const latest = latestFacadeDimensions.get(geometry);
+  if (latest?.options === options) return latest.dimensions;
+  const dimensions = createFacadeDimensions(project, floorId, options);
+  latestFacadeDimensions.set(geometry, { options, dimensions });
+  return dimensions;
 }
 
 /** Returns the `facadeDimensions` outside every room. They have priority over the other labels. */

@@ -46,9 +46,9 @@ interface Stroke {
 
 const STROKE_WIDTHS: Record<LineWeight, number> = { hairline: 0.7, thin: 1, medium: 1.3, heavy: 2 };
 /** Layers of small symbols, whose lines would merge at a distant zoom and whose outlines are shorter than a dash. */
-const DETAIL_LAYERS = new Set<Layer>(['objects', 'doors', 'windows', 'stairs']);
+const DETAIL_LAYERS = new Set<Layer>(['objects', 'windows', 'stairs']);
 /** Below this many points for one meter, the lines of `DETAIL_LAYERS` get thinner. */
-const FULL_DETAIL_SCALE = 40;
+const FULL_DETAIL_SCALE = 32;
 const MIN_DETAIL_WIDTH_RATIO = 0.6;
 const DASH_INTERVALS = [5, 4];
 const DETAIL_DASH_INTERVALS = [2.5, 1.5];

@@ -1,8 +1,6 @@
-import { type CatalogCategory, findCatalogItem, getPlanSymbol, type PlanSymbol } from '@atrio/catalog';
+import { findCatalogItem } from '@atrio/catalog';
 import {
   type Bounds,
-  createItemTransform,
-  createRectangle,
   doBoundsIntersect,
   getBounds,
   getFloor,
@@ -10,129 +8,41 @@ import {
   getFloorGeometry,
   getHeightAboveFloor,
   getItemSize,
-  getMountingType,
   getObjectBounds,
   getObjectOutline,
   getObjectSize,
+  groupItems,
   intersectShapes,
+  isArchitecturePiece,
   isFloorCovering,
   isPointInAnyRegion,
   memoizeByReference,
   type PlacedObject,
-  type Point,
   type Project,
   type Region,
 } from '@atrio/engine';
 
-import type { Fill, Primitive } from '../../primitives/primitive';
+import type { Primitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
+import { drawObject, roundToPowerOfTwo } from './itemSymbol';
 
 type RoofTest = (object: PlacedObject) => boolean;
 
-/** Height in meters at which a plan cuts the building. Wall items above it are dashed. */
-const CUT_HEIGHT = 1.3;
+/** Height in meters above the floor up to which an architecture piece counts as under it. */
+const MAX_PLINTH_HEIGHT = 0.05;
 /** Detail lines smaller than this fraction of the text size are omitted. */
 const MIN_DETAIL_RATIO = 0.45;
-const RUG_BORDER_RATIO = 0.9;
 const PLACEHOLDER_TEXT_RATIO = 0.8;
 const MAX_PLACEHOLDER_TEXT_LENGTH = 40;
 
 /** These cover what is under them at any `z`, so a filled symbol would hide stands, columns and furniture. */
 const ROOF_KINDS = new Set(['stadium-canopy', 'pagoda-roof', 'entablature', 'pediment']);
-const HOUSEPLANT_KINDS = new Set(['floor-plant', 'small-plant']);
-
-const CATEGORY_FILLS: Partial<Record<CatalogCategory, Fill>> = {
-  pools: { materialId: 'mosaic-blue' },
-  decks: { materialId: 'deck-boards' },
-};
-const FOLIAGE_FILL: Fill = { materialId: 'grass' };
-const RUG_FILL: Fill = { materialId: 'carpet-oatmeal' };
-
-function createPlaceholderSymbol(catalogId: string): PlanSymbol {
-  const { width, depth } = getItemSize(catalogId);
-  const corners = createRectangle([0, 0], width, depth);
-  const diagonals = [0, 1].map((index) => [corners[index], corners[index + 2]]);
-  return { regions: [{ polygon: corners, holes: [] }], detailLines: diagonals };
-}
-
-const getVisibleLines = memoizeByReference(({ detailLines }: PlanSymbol, minSize: number): Point[][] =>
-  detailLines.filter((line) => {
-    const { minX, minY, maxX, maxY } = getBounds(line);
-    return Math.hypot(maxX - minX, maxY - minY) >= minSize;
-  }),
-);
-
-/** A border replaces the pattern of a rug, whose lines would obscure the furniture and the label on it. */
-function getRugBorders({ regions }: PlanSymbol): Point[][] {
-  return regions.map(({ polygon }) =>
-    [...polygon, polygon[0]].map(([x, y]) => [x * RUG_BORDER_RATIO, y * RUG_BORDER_RATIO]),
-  );
-}
-
-function isRug(catalogId: string): boolean {
-  return findCatalogItem(catalogId)?.kind === 'rug';
-}
-
-function isRoofPiece(catalogId: string): boolean {
-  return ROOF_KINDS.has(findCatalogItem(catalogId)?.kind ?? '');
-}
-
-function isOverhead({ catalogId, z }: PlacedObject): boolean {
-  const mountingType = getMountingType(catalogId);
-  return mountingType === 'ceiling' || (mountingType === 'wall' && z > CUT_HEIGHT);
-}
-
-function getFill({ catalogId, materialId }: PlacedObject): Fill {
-  const item = findCatalogItem(catalogId);
-  // The `materialId` of a plant is that of its pot, which the leaves hide.
-  if (item && (item.category === 'vegetation' || HOUSEPLANT_KINDS.has(item.kind))) return FOLIAGE_FILL;
-  if (materialId) return { materialId };
-  if (isRug(catalogId)) return RUG_FILL;
-  return (item && CATEGORY_FILLS[item.category]) ?? 'background';
-}
-
-/** Returns the symbol of `object` without the detail lines that are smaller than `minDetailSize` meters. */
-export function drawObject(
-  object: PlacedObject,
-  minDetailSize: number,
-  isOnRoof: boolean = false,
-): Primitive[] {
-  const { id: elementId, catalogId, scale } = object;
-  const symbol = getPlanSymbol(catalogId) ?? createPlaceholderSymbol(catalogId);
-  const transformPoint = createItemTransform(object);
-  const silhouette = symbol.regions.map(({ polygon, holes }) => ({
-    type: 'polygon' as const,
-    layer: isOnRoof ? ('roofs' as const) : ('objects' as const),
-    elementId,
-    points: polygon.map(transformPoint),
-    holes: isOnRoof ? [] : holes.map((hole) => hole.map(transformPoint)),
-  }));
-  if (isOnRoof || isOverhead(object))
-    return silhouette.map((region) => ({ ...region, lineWeight: 'hairline', isDashed: true }));
-
-  const lineWeight =
-    isFloorCovering(catalogId) || getMountingType(catalogId) === 'surface' ? 'hairline' : 'thin';
-  const detailLines = isRug(catalogId)
-    ? getRugBorders(symbol)
-    : getVisibleLines(symbol, roundToPowerOfTwo(minDetailSize / scale));
-  return [
-    ...silhouette.map((region): Primitive => ({ ...region, lineWeight, fill: getFill(object) })),
-    ...detailLines.map((line): Primitive => ({
-      type: 'polyline',
-      layer: 'objects',
-      elementId,
-      points: line.map(transformPoint),
-      lineWeight: 'hairline',
-    })),
-  ];
-}
 
 const drawCachedObject = memoizeByReference(drawObject);
 const getCachedBounds = memoizeByReference(getObjectBounds);
 
-/** Limits the number of detail levels that the caches hold. */
-function roundToPowerOfTwo(value: number): number {
-  return 2 ** Math.round(Math.log2(value));
+function isRoofPiece(catalogId: string): boolean {
+  return ROOF_KINDS.has(findCatalogItem(catalogId)?.kind ?? '');
 }
 
 /** Returns the height by which symbols are stacked. An object on a worktop is above it, whatever its faucet's height. */
@@ -143,15 +53,22 @@ const getStackingHeight = memoizeByReference((object: PlacedObject): number => {
   return getHeightAboveFloor(object, itemHeight);
 });
 
+function getPaintingLevel(object: PlacedObject): 'plinth' | 'covering' | 'raised' {
+  if (object.z < 0 && isArchitecturePiece(object) && getStackingHeight(object) < MAX_PLINTH_HEIGHT)
+    return 'plinth';
+  return object.z <= 0 && isFloorCovering(object.catalogId) ? 'covering' : 'raised';
+}
+
 const getPaintingOrder = memoizeByReference((objects: PlacedObject[]) => {
   const sorted = objects
     .map((object) => ({ object, height: getStackingHeight(object) }))
     .sort((a, b) => a.height - b.height)
     .map(({ object }) => object);
-  const isOnFloor = ({ catalogId, z }: PlacedObject): boolean => z <= 0 && isFloorCovering(catalogId);
+  const levels = groupItems(sorted, getPaintingLevel);
   return {
-    coverings: sorted.filter(isOnFloor),
-    raisedObjects: sorted.filter((object) => !isOnFloor(object)),
+    plinths: levels.get('plinth') ?? [],
+    coverings: levels.get('covering') ?? [],
+    raisedObjects: levels.get('raised') ?? [],
   };
 });
 
@@ -190,6 +107,11 @@ function isOverFootprint(object: PlacedObject, footprint: Region[]): boolean {
   return nearRegions.length > 0 && intersectShapes([getObjectOutline(object)], nearRegions).length > 0;
 }
 
+/** Returns the architecture pieces that a floor stands on, which lie under its rooms. */
+export function drawPlinths(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
+  return drawSymbols(getPaintingOrder(getFloorEntities(project.objects, floorId)).plinths, options);
+}
+
 /** Returns the rugs and paving of a floor, which lie under every other symbol. */
 export function drawFloorCoverings(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
   return drawSymbols(getPaintingOrder(getFloorEntities(project.objects, floorId)).coverings, options);
@@ -216,6 +138,6 @@ export function getFurnitureBounds(project: Project, floorId: string): Bounds[] 
 
 /** Returns all objects of a floor as seen from above its roof. */
 export function drawObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  const { coverings, raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
-  return drawSymbols([...coverings, ...raisedObjects], options);
+  const { plinths, coverings, raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
+  return drawSymbols([...plinths, ...coverings, ...raisedObjects], options);
 }

@@ -23,11 +23,7 @@ import { drawRailing } from './railingSymbols';
 const ARROWHEAD_WIDTH_RATIO = 0.3;
 const LABEL_SIZE_RATIO = 0.8;
 
-function drawSlopeLabel(
-  ramp: Ramp,
-
-  { displayFormat, textSize }: SymbolOptions,
-): Primitive {
+function drawSlopeLabel(ramp: Ramp, { displayFormat, textSize }: SymbolOptions): Primitive {
   const [start, end] = getRampSections(ramp).map(({ center }) => center);
   const rotation = getReadableAngle(getDirection(start, end));
   const size = textSize * LABEL_SIZE_RATIO;
