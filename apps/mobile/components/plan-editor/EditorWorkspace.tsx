@@ -1,8 +1,6 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NoticeBanner } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
 import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
@@ -16,9 +14,9 @@ import { useAutoFraming } from './canvas/useAutoFraming';
 import { useToolSession } from './canvas/useToolSession';
 import { useViewport } from './canvas/useViewport';
 import { EmptyFloorCard } from './floors/EmptyFloorCard';
-import { FloorSelector } from './floors/FloorSelector';
 import { CanvasControls } from './toolbar/CanvasControls';
 import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
+import { CanvasChips } from './top-bar/CanvasChips';
 import { TraceCanvasControl } from './trace/TraceCanvasControl';
 import { TraceImageLayer } from './trace/TraceImageLayer';
 import { useTraceBitmap } from './trace/useTraceBitmap';
@@ -39,7 +37,6 @@ const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 
 /** The canvas and the controls that float over it. */
 export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspaceProps): ReactNode {
-  const { t } = useTranslation('editor');
   const project = useProject();
   const isTemplate = useProjectStore((state) => state.isTemplate);
   const { id: floorId, traceImage } = useActiveFloor();
@@ -48,11 +45,12 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
   const { definition, options } = useActiveTool();
 
   const sheetHeight = useEditorStore((state) => state.sheetHeight);
-  const coveredHeight = Math.max(sheetHeight, useKeyboardHeight(), toolbarHeight) - toolbarHeight;
+  const keyboardHeight = useKeyboardHeight();
+  const coveredHeight = Math.max(sheetHeight, keyboardHeight, toolbarHeight) - toolbarHeight;
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
-  // The canvas above a sheet is too small to share with a toast.
-  useToastClearance(sheetHeight > 0 ? 0 : toolbarHeight + controlsHeight);
-  const visibleTop = sheetHeight > 0 ? 0 : CONTROL_ROW_HEIGHT;
+  useToastClearance(toolbarHeight + controlsHeight);
+  const chipsHeight = CONTROL_ROW_HEIGHT + (isTemplate ? sizes.touchTarget : 0);
+  const visibleTop = sheetHeight > 0 ? 0 : chipsHeight;
   const visibleHeight = Math.max(height - visibleTop - coveredHeight - controlsHeight, 3 * sizes.touchTarget);
   const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);
   const visibleRect = useMemo(
@@ -104,10 +102,7 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
       {primitives.length === 0 && !traceImage?.isVisible && <EmptyFloorCard floorId={floorId} />}
       {sheetHeight === 0 && (
         <View style={styles.topControls}>
-          <FloorSelector />
-          {isTemplate && (
-            <NoticeBanner icon="lock-closed-outline" message={t('templateNotice')} style={styles.notice} />
-          )}
+          <CanvasChips isTemplate={isTemplate} />
           {traceImage && (
             <TraceCanvasControl
               traceImage={traceImage}
@@ -121,7 +116,9 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
         style={[styles.bottomControls, { bottom: coveredHeight }]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
-        <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView} />
+        {keyboardHeight === 0 && (
+          <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView} />
+        )}
         <ToolOptionsBar />
       </View>
     </>
@@ -130,6 +127,5 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
 
 const styles = StyleSheet.create({
   topControls: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
-  notice: { marginHorizontal: spacing.md, pointerEvents: 'none' },
   bottomControls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

@@ -18,7 +18,7 @@ export interface PlacedLabel {
   isVertical: boolean;
 }
 
-export interface LabelView {
+interface LabelView {
   /** The position of the finger, or null between gestures. */
   pointerPoint: Point | null;
   visibleBounds: Bounds;

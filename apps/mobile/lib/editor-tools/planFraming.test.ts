@@ -1,11 +1,29 @@
+import { catalogItems } from '@atrio/catalog';
 import { getBoundsCenter } from '@atrio/engine';
+import { addTestObject } from '@test/builders/objects';
+import { buildRectangleProject, GROUND_FLOOR_ID } from '@test/builders/projects';
 
-import { revealWithBuilding } from './planFraming';
+import { getBuildingBounds, revealWithBuilding } from './planFraming';
 import { getVisibleBounds } from './viewport';
 
 const VISIBLE_RECT = { x: 0, y: 0, width: 400, height: 250 };
 const BUILDING = { minX: 0, minY: 0, maxX: 10, maxY: 10 };
 const CHAIR = { minX: 4, minY: 6, maxX: 5, maxY: 7 };
+
+describe('getBuildingBounds', () => {
+  const standId = catalogItems.find(({ kind }) => kind === 'straight-stand').id;
+  const withOneStand = addTestObject(buildRectangleProject({ width: 10, depth: 10 }), standId, [50, 30]);
+
+  it('includes the stands of a stadium', () => {
+    const stadium = addTestObject(withOneStand, standId, [-50, -30]);
+
+    expect(getBuildingBounds(stadium, GROUND_FLOOR_ID).maxX).toBeGreaterThan(50);
+  });
+
+  it('excludes a stand that is smaller than the building', () => {
+    expect(getBuildingBounds(withOneStand, GROUND_FLOOR_ID).maxX).toBe(10);
+  });
+});
 
 describe('revealWithBuilding', () => {
   it('centers a building that a sheet partly covers', () => {

@@ -1,8 +1,10 @@
+import { findCatalogItem } from '@atrio/catalog';
 import {
   type Bounds,
   clampValue,
   findVisibleTraceImage,
   getBounds,
+  getBoundsArea,
   getBoundsCenter,
   getBoundsCorners,
   getFloorEntities,
@@ -11,6 +13,7 @@ import {
   getWallEnd,
   getWallStart,
   isPointInBounds,
+  mergeBounds,
   type Point,
   type Project,
   type Wall,
@@ -33,6 +36,8 @@ const DEFAULT_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 10, maxY: 8 };
 const FRAME_PADDING = 42;
 /** Leaves space to draw beside a small plan, in points for one meter. */
 const MAX_FRAME_SCALE = 70;
+const STAND_KINDS = new Set(['straight-stand', 'curved-stand']);
+const MIN_STADIUM_AREA_RATIO = 4;
 const MIN_BUILDING_SCALE_RATIO = 0.85;
 const MIN_FULL_WIDTH_SCALE_RATIO = 0.7;
 
@@ -61,10 +66,21 @@ export function getSiteBounds(project: Project, floorId: string): Bounds {
   return points.length > 0 ? getBounds(points) : DEFAULT_BOUNDS;
 }
 
-/** Returns the bounds of a floor's walls and picture, or of the site if it has neither. */
+/** Returns the corners of a floor's stands if they are its building, and `wallPoints` only their service rooms. */
+function getStadiumCorners(project: Project, floorId: string, wallPoints: Point[]): Point[] {
+  const corners = getFloorEntities(project.objects, floorId)
+    .filter(({ catalogId }) => STAND_KINDS.has(findCatalogItem(catalogId)?.kind ?? ''))
+    .flatMap((stand) => getObjectOutline(stand));
+  const minArea = MIN_STADIUM_AREA_RATIO * getBoundsArea(getBounds(wallPoints));
+  return getBoundsArea(getBounds(corners)) > minArea ? corners : [];
+}
+
+/** Returns the bounds of a floor's walls, stadium and picture, or of the site if it has none of them. */
 export function getBuildingBounds(project: Project, floorId: string): Bounds {
+  const wallPoints = getEndpoints(getFloorEntities(project.walls, floorId));
   const points = [
-    ...getEndpoints(getFloorEntities(project.walls, floorId)),
+    ...wallPoints,
+    ...getStadiumCorners(project, floorId, wallPoints),
     ...getPictureCorners(project, floorId),
   ];
   return points.length > 0 ? getBounds(points) : getSiteBounds(project, floorId);
@@ -100,7 +116,7 @@ export function revealWithBuilding(
   viewport: Viewport,
 ): Viewport {
   const closeViewport = revealAll(bounds, visibleRect, viewport);
-  const combinedBounds = getBounds([bounds, buildingBounds].flatMap(getBoundsCorners));
+  const combinedBounds = mergeBounds([bounds, buildingBounds]);
   const wideViewport = revealAll(combinedBounds, visibleRect, viewport);
   if (wideViewport.scale >= MIN_BUILDING_SCALE_RATIO * closeViewport.scale) return wideViewport;
 

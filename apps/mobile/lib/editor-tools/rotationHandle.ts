@@ -24,7 +24,7 @@ export interface RotatableShape {
 }
 
 const ROTATION_STEP_DEGREES = 15;
-const HANDLE_GAP_POINTS = 28;
+const HANDLE_GAP_POINTS = 24;
 
 /** Returns a handle beyond the shape's local +y edge that rotates it in 15° steps. */
 export function createRotationHandle(shape: RotatableShape, context: EditorContext): ElementHandle {

@@ -8,7 +8,6 @@ import { spacing } from '@/constants/theme';
 import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import { BudgetTotalChip } from '../top-bar/BudgetTotalChip';
 import { useActiveFloor } from '../useActiveFloor';
 import { useFloorName } from '../useElementNames';
 import { AddFloorSheet } from './AddFloorSheet';
@@ -16,7 +15,7 @@ import { FloorSheet } from './FloorSheet';
 
 const MAX_CHIP_WIDTH = 150;
 
-/** A chip for each floor. A tap on the active floor's chip opens its sheet. The total wraps when the floors fill the row. */
+/** A chip for each floor. A tap on the active floor's chip opens its sheet. */
 export function FloorSelector(): ReactNode {
   const { t } = useTranslation('editor');
   const floors = getSortedFloors(useProject());
@@ -27,34 +26,31 @@ export function FloorSelector(): ReactNode {
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.floors}>
-        <ChoiceScroller
-          options={floors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }))}
-          value={activeFloor.id}
-          style={styles.scroller}
-          contentContainerStyle={styles.chips}
-          renderOption={({ value, label }) => (
-            <View style={styles.chip}>
-              {value === activeFloor.id ? (
-                <Chip
-                  isSelected
-                  icon="options-outline"
-                  label={label}
-                  accessibilityLabel={t('floors.edit', { name: label })}
-                  onPress={() => setOpenSheet('edit')}
-                />
-              ) : (
-                <Chip label={label} onPress={() => activateFloor(value)} />
-              )}
-            </View>
-          )}
-        />
-        <View style={styles.chip}>
-          <Chip label={t('floors.addChip')} onPress={() => setOpenSheet('add')} />
-        </View>
+    <View style={styles.floors}>
+      <ChoiceScroller
+        options={floors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }))}
+        value={activeFloor.id}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+        renderOption={({ value, label }) => (
+          <View style={styles.chip}>
+            {value === activeFloor.id ? (
+              <Chip
+                isSelected
+                icon="options-outline"
+                label={label}
+                accessibilityLabel={t('floors.edit', { name: label })}
+                onPress={() => setOpenSheet('edit')}
+              />
+            ) : (
+              <Chip label={label} onPress={() => activateFloor(value)} />
+            )}
+          </View>
+        )}
+      />
+      <View style={styles.chip}>
+        <Chip label={t('floors.addChip')} onPress={() => setOpenSheet('add')} />
       </View>
-      <BudgetTotalChip />
       {openSheet === 'add' && <AddFloorSheet onClose={closeSheet} />}
       {openSheet === 'edit' && <FloorSheet floor={activeFloor} onClose={closeSheet} />}
     </View>
@@ -62,14 +58,6 @@ export function FloorSelector(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-    paddingRight: spacing.md,
-    pointerEvents: 'box-none',
-  },
   floors: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
   scroller: { flexShrink: 1 },
   chips: { gap: spacing.sm, paddingLeft: spacing.md },

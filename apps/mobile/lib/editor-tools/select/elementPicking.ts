@@ -1,4 +1,4 @@
-import { getTextBounds } from '@atrio/drawing';
+import { getLabelBounds } from '@atrio/drawing';
 import {
   type ElementKind,
   type ElementRef,
@@ -58,7 +58,7 @@ function findPointedElement(point: Point, context: EditorContext): ElementRef | 
 export function findTappedElement(point: Point, context: EditorContext): ElementRef | null {
   const { project, floorId, selection } = context;
   const labeledRoomId = context.roomLabels.find((label) =>
-    isPointInBounds(point, getTextBounds(label)),
+    isPointInBounds(point, getLabelBounds(label)),
   )?.elementId;
   if (labeledRoomId && labeledRoomId !== selection?.id) return { kind: 'room', id: labeledRoomId };
   const element = findPointedElement(point, context);

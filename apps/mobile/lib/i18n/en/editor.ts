@@ -10,7 +10,7 @@ export default {
     description: 'Floor plan. Visible width: {{width}}; centre X: {{x}}; centre Y: {{y}}',
     fitToView: 'Fit to view',
   },
-  templateNotice: 'Your first edit saves your own copy',
+  templateNotice: 'Editing saves your own copy',
   emptyFloor: {
     title: 'Start your plan',
     message: 'Draw walls with your finger, or start from a room template.',

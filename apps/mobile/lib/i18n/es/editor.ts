@@ -12,7 +12,7 @@ export default {
     description: 'Plano de planta. Ancho visible: {{width}}; centro X: {{x}}; centro Y: {{y}}',
     fitToView: 'Encuadrar el plano',
   },
-  templateNotice: 'Al editar se guarda tu propia copia',
+  templateNotice: 'Al editar se guarda tu copia',
   emptyFloor: {
     title: 'Empieza tu plano',
     message: 'Dibuja muros con el dedo o coloca una estancia ya hecha.',
@@ -42,7 +42,7 @@ export default {
     wallNext: 'Toca la siguiente esquina',
     wallRelease: 'Suelta para colocarlo',
     parallelSelect: 'Toca un muro para copiarlo',
-    parallelPlace: 'Da una distancia o arrastra',
+    parallelPlace: 'Fija la distancia o arrastra',
     roomStart: 'Toca o arrastra para crearla',
     roomRelease: 'Suelta para colocarla',
     doorStart: 'Toca un muro o una puerta',

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, MarqueeText } from '@/components/ui';
+import { colors, radius, spacing } from '@/constants/theme';
+
+export function TemplateNotice(): ReactNode {
+  const { t } = useTranslation('editor');
+  return (
+    <View style={styles.notice}>
+      <Icon name="lock-closed-outline" size={spacing.lg} color="accent" />
+      <MarqueeText variant="caption">{t('templateNotice')}</MarqueeText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.accentBackground,
+    pointerEvents: 'none',
+  },
+});
