@@ -126,6 +126,27 @@ describe('PlanEditorScreen', () => {
   });
 });
 
+describe('a wall that its sheet moves to another floor', () => {
+  beforeEach(async () => {
+    await renderEditor();
+    act(() => useEditorStore.getState().selectElement({ kind: 'wall', id: PROJECT.walls[0].id }));
+    await pressButtons('Floor 1');
+  });
+
+  it('takes the editor to that floor with its sheet open', async () => {
+    await pressButtons('Close');
+
+    expect(screen.getByRole('button', { name: 'Floor 1: floor settings' })).toBeOnTheScreen();
+  });
+
+  it('loses its sheet when Undo moves it back', async () => {
+    fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]);
+    await advanceTime(0);
+
+    expect(screen.queryByRole('heading', { name: 'Wall' })).toBeNull();
+  });
+});
+
 describe("Android's Back", () => {
   simulateAndroidBack();
 
