@@ -14,7 +14,7 @@ interface Program {
 
 function getSamplerNames(program: Program): string[] {
   const source = program.shaders.map((shader) => shader.source).join('\n');
-  return [...new Set([...source.matchAll(/uniform sampler2D (\w+);/g)].map((match) => match[1]))];
+  return [...new Set([...source.matchAll(/uniform u?sampler2D (\w+);/g)].map((match) => match[1]))];
 }
 
 /** Programs report only their samplers, which is enough to make three upload every texture. */

@@ -1,7 +1,8 @@
 import { findCatalogItem } from '@atrio/catalog';
 import { RepeatWrapping, SRGBColorSpace, type Texture } from 'three';
 
-import { parseModel, type ModelPrimitive } from '../objects/model';
+import type { ModelPrimitive } from '../objects/model';
+import { parseModel } from '../objects/parseModel';
 import { createPlaceholderModel } from '../objects/placeholderModel';
 
 export type TextureKind = 'color' | 'normal';

@@ -1,5 +1,7 @@
 import { Color, Mesh, PlaneGeometry, ShadowMaterial, type Box3 } from 'three';
 
+import { addSrgbOutput } from '../materials/shaderExtension';
+
 /** The background of a single floor, at full daylight. */
 export const BACKDROP_COLOR = new Color('#E8EDF4');
 const SHADOW_COLOR = '#1E293B';
@@ -10,7 +12,7 @@ const SIZE_RATIO = 8;
 /** Returns a horizontal plane that shows nothing but the shadows that it receives. */
 export function createShadowPlane(): Mesh {
   const material = new ShadowMaterial({ color: SHADOW_COLOR, opacity: SHADOW_OPACITY, depthWrite: false });
-  const plane = new Mesh(new PlaneGeometry().rotateX(-Math.PI / 2), material);
+  const plane = new Mesh(new PlaneGeometry().rotateX(-Math.PI / 2), addSrgbOutput(material));
   plane.receiveShadow = true;
   return plane;
 }

@@ -9,6 +9,8 @@ const OPENING_DISTANCE = 1.5;
 /** The camera may be this far above a door's top edge, so that low doors open too. */
 const HEIGHT_TOLERANCE = 0.5;
 const SWING_SECONDS = 0.5;
+/** An update of the shadow map draws the whole scene, so a swing has only this many. */
+const SHADOW_UPDATES_PER_SWING = 3;
 
 /** The vertices of one solid of a leaf: views into its merged geometry, and copies of their closed pose. */
 interface LeafVertices {
@@ -75,7 +77,10 @@ function isNearDoor({ closedBounds: { min, max } }: Door, [x, y, elevation]: Poi
 export class DoorAnimator {
   private readonly doors: Door[];
 
-  constructor(parts: MeshPart[]) {
+  constructor(
+    parts: MeshPart[],
+    private readonly invalidateShadows: () => void,
+  ) {
     const leavesByDoor = groupItems(parts.flatMap(getLeafVertices), (leaf) => leaf.doorKey);
     this.doors = [...leavesByDoor.values()].map(createDoor);
   }
@@ -86,9 +91,13 @@ export class DoorAnimator {
     this.doors.forEach((door) => {
       const targetRatio = cameraPosition && isNearDoor(door, cameraPosition) ? 1 : 0;
       if (door.openRatio === targetRatio) return;
+      const countRemainingUpdates = (): number =>
+        Math.ceil(Math.abs(targetRatio - door.openRatio) * SHADOW_UPDATES_PER_SWING);
+      const previousUpdateCount = countRemainingUpdates();
       const maxChange = seconds / SWING_SECONDS;
       door.openRatio = clampValue(targetRatio, door.openRatio - maxChange, door.openRatio + maxChange);
       updateLeaves(door);
+      if (countRemainingUpdates() < previousUpdateCount) this.invalidateShadows();
       hasMoved = true;
     });
     return hasMoved;

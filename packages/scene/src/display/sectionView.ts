@@ -1,35 +1,24 @@
-import { FIXTURE_APPEARANCES, getAppearance } from '@atrio/catalog';
+import { FIXTURE_APPEARANCES, getAppearance, type ModelMaterialName } from '@atrio/catalog';
 import { getUnitVector, toPoint3 } from '@atrio/engine';
-import {
-  BackSide,
-  type Box3,
-  Color,
-  DecrementWrapStencilOp,
-  FrontSide,
-  Group,
-  IncrementWrapStencilOp,
-  Mesh,
-  MeshBasicMaterial,
-  NotEqualStencilFunc,
-  Plane,
-  PlaneGeometry,
-  type Side,
-  type StencilOp,
-  Vector3,
-} from 'three';
+import { type Box3, Color, Group, MeshBasicMaterial, Plane, Vector3 } from 'three';
 
 import { toSceneVector } from '../coordinates';
+import { addSrgbOutput } from '../materials/shaderExtension';
 import type { MeshPart } from '../meshes/meshPart';
 import { createPartMesh } from '../meshes/partMesh';
+import { ObjectGeometry, type ObjectPlacement } from '../objects/objectGeometry';
 import type { Section } from './displayOptions';
+import { CAP_PASS_COUNT, SectionCap } from './sectionCap';
 
 const CUT_PART_TINT = new Color('#DCE9FA');
 const CUT_PART_TINT_RATIO = 0.25;
 /** Objects have many overlapping layers, so each layer has a lower opacity than a building's. */
-const CUT_PART_OPACITY = { building: 0.2, object: 0.06 };
-/** Both follow the opaque meshes and the sky. */
-const STENCIL_RENDER_ORDER = 2;
-const CAP_RENDER_ORDER = 3;
+const CUT_PART_OPACITY = { building: 0.16, object: 0.06 };
+const FURNITURE_CAP_COLOR = '#B8A68C';
+/** The caps follow the opaque meshes and the sky. */
+const FIRST_CAP_RENDER_ORDER = 2;
+/** Leaves enclose no volume, and a filled pane or glass dome would hide what is behind it. */
+const UNFILLED_MATERIAL_NAMES: ModelMaterialName[] = ['evergreen', 'deciduous', 'glass', 'water'];
 
 /** Returns the plane whose positive side `section` keeps. */
 export function getSectionPlane(section: Section, buildingBounds: Box3): Plane {
@@ -40,22 +29,17 @@ export function getSectionPlane(section: Section, buildingBounds: Box3): Plane {
   return section.isFlipped ? plane : plane.negate();
 }
 
-function createStencilMaterial(plane: Plane, side: Side, operation: StencilOp): MeshBasicMaterial {
-  return new MeshBasicMaterial({
-    side,
-    clippingPlanes: [plane],
-    colorWrite: false,
-    depthWrite: false,
-    depthTest: false,
-    stencilWrite: true,
-    stencilZPass: operation,
-  });
+/** Returns the placements among `parts` that have a face to fill in `plane`. */
+export function getCutPlacements(parts: MeshPart[], plane: Plane): ObjectPlacement[] {
+  return parts
+    .flatMap(({ geometry }) => (geometry instanceof ObjectGeometry ? geometry.placements : []))
+    .filter(
+      ({ primitive, bounds }) =>
+        !UNFILLED_MATERIAL_NAMES.includes(primitive.materialName) && bounds.intersectsPlane(plane),
+    );
 }
 
-/**
- * Draws the translucent cut part of a section and fills its cut faces. Along a ray through a cut face,
- * the kept part has more back faces than front faces; the stencil buffer counts that difference.
- */
+/** Draws the translucent cut part of a section and fills its cut faces. */
 export class SectionView {
   readonly root = new Group();
   /** The clipping plane of the opaque meshes. */
@@ -63,62 +47,54 @@ export class SectionView {
   private readonly cutPlane = new Plane();
   private readonly groupsByPart = new Map<MeshPart, Group>();
   private readonly cutMaterials = new Map<MeshBasicMaterial, Color>();
-  private readonly cap = new Mesh(
-    new PlaneGeometry(),
-    new MeshBasicMaterial({
-      color: FIXTURE_APPEARANCES.wallCap.color,
-      stencilWrite: true,
-      stencilFunc: NotEqualStencilFunc,
-    }),
+  private readonly furnitureCap = new SectionCap(this.keptPlane, FURNITURE_CAP_COLOR, FIRST_CAP_RENDER_ORDER);
+  /** Also fills the architecture pieces. */
+  private readonly buildingCap = new SectionCap(
+    this.keptPlane,
+    FIXTURE_APPEARANCES.wallCap.color,
+    FIRST_CAP_RENDER_ORDER + CAP_PASS_COUNT,
   );
 
   constructor(parts: MeshPart[]) {
-    const stencilMaterials = [
-      createStencilMaterial(this.keptPlane, BackSide, IncrementWrapStencilOp),
-      createStencilMaterial(this.keptPlane, FrontSide, DecrementWrapStencilOp),
-    ];
     for (const part of parts) {
-      const group = new Group().add(createPartMesh(part, this.createCutMaterial(part)));
-      // Catalog models and ceilings are not closed, so their faces cannot be counted.
-      const isClosed = part.solidRanges.length > 0 && part.role !== 'ceiling';
-      for (const material of isClosed ? stencilMaterials : []) {
-        const mesh = createPartMesh(part, material);
-        mesh.renderOrder = STENCIL_RENDER_ORDER;
-        group.add(mesh);
-      }
+      const group = new Group().add(createPartMesh(part.geometry, this.createCutMaterial(part)));
+      // A ceiling is a single face, and the caps add the objects that the plane crosses.
+      if (part.solidRanges.length > 0 && part.role !== 'ceiling')
+        group.add(...this.buildingCap.createStencilMeshes(part.geometry));
       this.groupsByPart.set(part, group);
       this.root.add(group);
     }
-    this.cap.renderOrder = CAP_RENDER_ORDER;
-    this.root.add(this.cap);
+    this.root.add(this.furnitureCap.root, this.buildingCap.root);
   }
 
-  setPlane(plane: Plane, sceneBounds: Box3): void {
+  cutParts(visibleParts: Set<MeshPart>, plane: Plane, sceneBounds: Box3): void {
     this.keptPlane.copy(plane);
     this.cutPlane.copy(plane).negate();
-    plane.projectPoint(sceneBounds.getCenter(new Vector3()), this.cap.position);
-    this.cap.quaternion.setFromUnitVectors(new Vector3(0, 0, 1), this.cutPlane.normal);
-    this.cap.scale.setScalar(sceneBounds.min.distanceTo(sceneBounds.max));
-  }
-
-  setVisibleParts(visibleParts: Set<MeshPart>): void {
     this.groupsByPart.forEach((group, part) => (group.visible = visibleParts.has(part)));
+    const parts = [...this.groupsByPart.keys()].filter((part) => visibleParts.has(part));
+    const placements = getCutPlacements(parts, plane);
+    this.furnitureCap.setPlacements(placements.filter(({ isArchitecture }) => !isArchitecture));
+    this.buildingCap.setPlacements(placements.filter(({ isArchitecture }) => isArchitecture));
+    this.furnitureCap.fitToPlane(sceneBounds);
+    this.buildingCap.fitToPlane(sceneBounds);
   }
 
-  /** Dims the cut part, which is unlit, from 1 by day towards 0 at night. */
+  /** Dims the cut part and the light cap, which are unlit, from 1 by day towards 0 at night. */
   setBrightness(brightness: number): void {
     this.cutMaterials.forEach((color, material) => material.color.copy(color).multiplyScalar(brightness));
+    this.furnitureCap.setBrightness(brightness);
   }
 
   private createCutMaterial({ surface, solidRanges }: MeshPart): MeshBasicMaterial {
     const material = new MeshBasicMaterial({
       clippingPlanes: [this.cutPlane],
+      vertexColors: surface.type === 'model',
       transparent: true,
       depthWrite: false,
       opacity: solidRanges.length > 0 ? CUT_PART_OPACITY.building : CUT_PART_OPACITY.object,
     });
     const color = surface.type === 'appearance' ? getAppearance(surface.id).color : CUT_PART_TINT;
     this.cutMaterials.set(material, new Color(color).lerp(CUT_PART_TINT, CUT_PART_TINT_RATIO));
-    return material;
+    return addSrgbOutput(material);
   }
 }

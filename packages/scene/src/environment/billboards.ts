@@ -8,6 +8,8 @@ import {
   type ShaderMaterialParameters,
 } from 'three';
 
+import { addSrgbOutput } from '../materials/shaderExtension';
+
 export const BILLBOARD_VALUE_COUNT = 4;
 
 /** Returns transparent unit quads that `shader` positions. Each reads four `values` as the attribute `billboard`. */
@@ -19,10 +21,8 @@ export function createBillboards(values: Float32Array, shader: ShaderMaterialPar
   geometry.setAttribute('billboard', new InstancedBufferAttribute(values, BILLBOARD_VALUE_COUNT));
   geometry.instanceCount = values.length / BILLBOARD_VALUE_COUNT;
 
-  const mesh = new Mesh(
-    geometry,
-    new ShaderMaterial({ ...shader, side: DoubleSide, transparent: true, depthWrite: false }),
-  );
+  const material = new ShaderMaterial({ ...shader, side: DoubleSide, transparent: true, depthWrite: false });
+  const mesh = new Mesh(geometry, addSrgbOutput(material));
   mesh.frustumCulled = false;
   return mesh;
 }

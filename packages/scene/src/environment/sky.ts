@@ -2,6 +2,7 @@ import { Mesh, PlaneGeometry, ShaderMaterial } from 'three';
 
 import { COMMON_SHADER } from '../materials/commonShader';
 import type { SceneUniforms } from '../materials/sceneUniforms';
+import { addSrgbOutput } from '../materials/shaderExtension';
 
 const VERTEX_SHADER = /* glsl */ `
 varying vec3 vDirection;
@@ -90,7 +91,7 @@ export function createSky(uniforms: SceneUniforms): Mesh {
     depthWrite: false,
     dithering: true,
   });
-  const sky = new Mesh(new PlaneGeometry(2, 2), material);
+  const sky = new Mesh(new PlaneGeometry(2, 2), addSrgbOutput(material));
   sky.frustumCulled = false;
   // Drawn after the other opaque meshes, so that the depth test skips its hidden fragments.
   sky.renderOrder = 1;

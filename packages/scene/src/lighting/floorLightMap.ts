@@ -15,7 +15,8 @@ import {
 
 import { paintContactShadow, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
-import { CHANNEL_COUNT, createEmptyPlanMap, MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
+import { CHANNEL_COUNT, createEmptyPlanMap, MAX_CHANNEL_VALUE, PlanGrid } from './planGrid';
+import type { PlanMap } from './planMap';
 
 const LAMP_CHANNEL = 0;
 /** 0 outdoors, so the shader also reads it as the indoor mask. */
@@ -30,8 +31,8 @@ const WALL_OVERLAP = 0.16;
 const MAX_WALL_DISTANCE = 0.6;
 const MAX_ATTIC_HEIGHT = 10;
 
-const BASE_DAYLIGHT = 0.56;
-const BASE_LAMP_LIGHT = 0.3;
+const BASE_DAYLIGHT_VALUE = 0.56 * MAX_CHANNEL_VALUE;
+const BASE_LAMP_VALUE = 0.3 * MAX_CHANNEL_VALUE;
 const WINDOW_LIGHT = { radius: 4.5, strengthPerArea: 0.11, maxStrength: 0.36 };
 const CEILING_LIGHT = { radius: 3, strength: 0.32, spacing: 3.6 };
 const LAMP_LIGHT = { radius: 2, strength: 0.5 };
@@ -43,13 +44,13 @@ const MIN_SHADING_OBJECT_HEIGHT = 0.15;
 /** A grid whose cells know their room, so that light stops at walls. */
 class RoomGrid {
   readonly grid: PlanGrid;
-  /** The 1-based index of each cell's room, or 0 outside all rooms. */
-  private readonly roomNumbers: Uint32Array;
+  /** The 1-based index of each cell's room, or 0 outside all rooms, by the cell's offset. */
+  private readonly roomNumbers: Uint16Array;
 
   constructor(private readonly rooms: Room[]) {
     const bounds = expandBounds(getBounds(rooms.flatMap((room) => room.polygon)), WALL_OVERLAP);
     this.grid = new PlanGrid(bounds, MIN_CELL_SIZE, MAX_CELLS_PER_SIDE);
-    this.roomNumbers = new Uint32Array(this.grid.values.length / CHANNEL_COUNT);
+    this.roomNumbers = new Uint16Array(this.grid.values.length);
     rooms.forEach((room, index) => this.paintInterior(room, index + 1));
     rooms.forEach((room, index) => this.paintEdges(room, index + 1));
   }
@@ -61,26 +62,29 @@ class RoomGrid {
     { radius, strength }: { radius: number; strength: number },
   ): void {
     const { grid, roomNumbers } = this;
-    const roomNumber = roomNumbers[grid.getCellOffset(position) / CHANNEL_COUNT];
+    const roomNumber = roomNumbers[grid.getCellOffset(position)];
     if (roomNumber === 0) return;
     const { values } = grid;
     const peakValue = strength * MAX_CHANNEL_VALUE;
     const limits = expandBounds(getBounds(this.rooms[roomNumber - 1].polygon), WALL_OVERLAP);
     grid.visitDisc({ center: position, radius, limits }, (offset, weight) => {
-      if (roomNumbers[offset / CHANNEL_COUNT] === roomNumber) values[offset + channel] += weight * peakValue;
+      if (roomNumbers[offset] === roomNumber) values[offset + channel] += weight * peakValue;
     });
   }
 
   private assignCell(offset: number, roomNumber: number): void {
-    this.roomNumbers[offset / CHANNEL_COUNT] = roomNumber;
-    this.grid.values[offset + LAMP_CHANNEL] = BASE_LAMP_LIGHT * MAX_CHANNEL_VALUE;
-    this.grid.values[offset + DAYLIGHT_CHANNEL] = BASE_DAYLIGHT * MAX_CHANNEL_VALUE;
+    this.roomNumbers[offset] = roomNumber;
+    this.grid.values[offset + LAMP_CHANNEL] = BASE_LAMP_VALUE;
+    this.grid.values[offset + DAYLIGHT_CHANNEL] = BASE_DAYLIGHT_VALUE;
   }
 
   private paintInterior(room: Room, roomNumber: number): void {
-    this.grid.visitRings(getRegionRings(room), (offset) => {
-      this.assignCell(offset, roomNumber);
-      this.grid.values[offset + WALL_DISTANCE_CHANNEL] = MAX_CHANNEL_VALUE;
+    const { values } = this.grid;
+    this.grid.visitRings(getRegionRings(room), (startOffset, endOffset) => {
+      for (let offset = startOffset; offset < endOffset; offset += CHANNEL_COUNT) {
+        this.assignCell(offset, roomNumber);
+        values[offset + WALL_DISTANCE_CHANNEL] = MAX_CHANNEL_VALUE;
+      }
     });
   }
 
@@ -88,8 +92,7 @@ class RoomGrid {
     const { grid, roomNumbers } = this;
     for (const edge of getRegionRings(room).flatMap(getPolygonEdges)) {
       visitSegment(grid, edge, MAX_WALL_DISTANCE, (offset, distance) => {
-        if (distance < WALL_OVERLAP && roomNumbers[offset / CHANNEL_COUNT] === 0)
-          this.assignCell(offset, roomNumber);
+        if (distance < WALL_OVERLAP && roomNumbers[offset] === 0) this.assignCell(offset, roomNumber);
         const value = (distance / MAX_WALL_DISTANCE) * MAX_CHANNEL_VALUE;
         if (value < grid.values[offset + WALL_DISTANCE_CHANNEL])
           grid.values[offset + WALL_DISTANCE_CHANNEL] = value;

@@ -1,14 +1,16 @@
 import {
   expandBounds,
   getBounds,
-  getObjectOutline,
+  getDirection,
+  getDistance,
+  getObjectBounds,
   getObjectSize,
   getUnitVector,
   type PlacedObject,
   type Segment,
 } from '@atrio/engine';
 
-import { MAX_CHANNEL_VALUE, type PlanGrid } from './planMap';
+import { CHANNEL_COUNT, MAX_CHANNEL_VALUE, type PlanGrid } from './planGrid';
 
 /** Visits the cells within `maxDistance` of `segment`. */
 export function visitSegment(
@@ -17,22 +19,22 @@ export function visitSegment(
   maxDistance: number,
   visitCell: (offset: number, distance: number) => void,
 ): void {
-  const [[startX, startY], [endX, endY]] = segment;
-  const deltaX = endX - startX;
-  const deltaY = endY - startY;
-  const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  // The distance is computed inline, because allocating a point for each cell triples the time.
-  grid.visitBounds(expandBounds(getBounds(segment), maxDistance), (offset, x, y) => {
-    let offsetX = x - startX;
-    let offsetY = y - startY;
-    const projection = offsetX * deltaX + offsetY * deltaY;
-    if (projection > 0) {
-      const ratio = projection < squaredLength ? projection / squaredLength : 1;
-      offsetX -= ratio * deltaX;
-      offsetY -= ratio * deltaY;
+  const [[originX, originY]] = segment;
+  const [cosine, sine] = getDirection(...segment);
+  const length = getDistance(...segment);
+  const alongStep = grid.cellSize * cosine;
+  const acrossStep = -grid.cellSize * sine;
+  grid.visitBounds(expandBounds(getBounds(segment), maxDistance), (startOffset, endOffset, x, y) => {
+    let along = (x - originX) * cosine + (y - originY) * sine;
+    let across = (y - originY) * cosine - (x - originX) * sine;
+    for (let offset = startOffset; offset < endOffset; offset += CHANNEL_COUNT) {
+      let distance = Math.abs(across);
+      if (along < 0) distance = Math.hypot(across, along);
+      else if (along > length) distance = Math.hypot(across, along - length);
+      if (distance < maxDistance) visitCell(offset, distance);
+      along += alongStep;
+      across += acrossStep;
     }
-    const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
-    if (distance < maxDistance) visitCell(offset, distance);
   });
 }
 
@@ -52,13 +54,25 @@ export function paintContactShadow(
   const { values } = grid;
   const { width, depth } = getObjectSize(object);
   const [cosine, sine] = getUnitVector(object.rotation);
-  const outline = getObjectOutline(object);
-  grid.visitBounds(expandBounds(getBounds(outline), blurRadius), (offset, x, y) => {
-    const excessX = Math.abs((x - object.x) * cosine + (y - object.y) * sine) - width / 2 + blurRadius;
-    const excessY = Math.abs((y - object.y) * cosine - (x - object.x) * sine) - depth / 2 + blurRadius;
-    const ratio = 1 - Math.hypot(Math.max(excessX, 0), Math.max(excessY, 0)) / (2 * blurRadius);
-    if (ratio <= 0) return;
-    const value = ratio * ratio * (3 - 2 * ratio) * strength * MAX_CHANNEL_VALUE;
-    if (value > values[offset + channel]) values[offset + channel] = value;
+  // Lengths are in multiples of the distance over which the shadow fades.
+  const scale = 1 / (2 * blurRadius);
+  const coreHalfWidth = (width / 2 - blurRadius) * scale;
+  const coreHalfDepth = (depth / 2 - blurRadius) * scale;
+  const stepX = grid.cellSize * cosine * scale;
+  const stepY = -grid.cellSize * sine * scale;
+  const peakValue = strength * MAX_CHANNEL_VALUE;
+  grid.visitBounds(expandBounds(getObjectBounds(object), blurRadius), (startOffset, endOffset, x, y) => {
+    let localX = ((x - object.x) * cosine + (y - object.y) * sine) * scale;
+    let localY = ((y - object.y) * cosine - (x - object.x) * sine) * scale;
+    for (let index = startOffset + channel; index < endOffset; index += CHANNEL_COUNT) {
+      const excessX = Math.abs(localX) - coreHalfWidth;
+      const excessY = Math.abs(localY) - coreHalfDepth;
+      const ratio =
+        1 - (excessX > 0 && excessY > 0 ? Math.hypot(excessX, excessY) : Math.max(excessX, excessY, 0));
+      const value = ratio > 0 ? ratio * ratio * (3 - 2 * ratio) * peakValue : 0;
+      if (value > values[index]) values[index] = value;
+      localX += stepX;
+      localY += stepY;
+    }
   });
 }

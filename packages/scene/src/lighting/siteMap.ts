@@ -1,6 +1,5 @@
 import {
   expandBounds,
-  type Face,
   getBounds,
   getFloorGeometry,
   getFloorSolids,
@@ -18,11 +17,12 @@ import {
 import type { Box3 } from 'three';
 
 import { toEnginePoint } from '../coordinates';
-import { isUpwardFace, projectFace } from '../meshes/planSurface';
+import { isUpwardFace, type PlanSurface, projectFace } from '../meshes/planSurface';
 import { getKnownObjects, transformItemPosition } from '../objects/objectPlacement';
 import { paintContactShadow, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
-import { MAX_CHANNEL_VALUE, PlanGrid, type PlanMap } from './planMap';
+import { CHANNEL_COUNT, MAX_CHANNEL_VALUE, PlanGrid } from './planGrid';
+import type { PlanMap } from './planMap';
 
 /** Elevation of the highest roof, slab or ceiling within the map's range, or 0 under open sky. */
 const COVER_CHANNEL = 0;
@@ -58,21 +58,23 @@ class SiteGrid {
     if (value * MAX_CHANNEL_VALUE > values[index]) values[index] = value * MAX_CHANNEL_VALUE;
   }
 
-  raiseElevation(index: number, elevation: number): void {
-    this.raiseValue(index, this.getElevationRatio(elevation));
-  }
-
-  addCover(face: Face): void {
-    const { region, getElevation } = projectFace(face);
-    this.grid.visitRings(getRegionRings(region), (offset, x, y) =>
-      this.raiseElevation(offset + COVER_CHANNEL, getElevation(x, y)),
-    );
+  addCover({ region, getElevation }: PlanSurface): void {
+    const { values, cellSize } = this.grid;
+    const valueStep =
+      this.encodeElevation(getElevation(cellSize, 0)) - this.encodeElevation(getElevation(0, 0));
+    this.grid.visitRings(getRegionRings(region), (startOffset, endOffset, x, y) => {
+      let value = this.encodeElevation(getElevation(x, y));
+      for (let index = startOffset + COVER_CHANNEL; index < endOffset; index += CHANNEL_COUNT) {
+        if (value > values[index]) values[index] = value;
+        value += valueStep;
+      }
+    });
   }
 
   addLight(position: Point3, { radius, strength }: { radius: number; strength: number }): void {
     const { values } = this.grid;
     const peakValue = strength * MAX_CHANNEL_VALUE;
-    const elevationValue = this.getElevationRatio(position[2]) * MAX_CHANNEL_VALUE;
+    const elevationValue = this.encodeElevation(position[2]);
     this.grid.visitDisc({ center: toPlanPoint(position), radius }, (offset, weight) => {
       const value = Math.sqrt(weight) * peakValue;
       if (value > values[offset + LAMP_CHANNEL]) values[offset + LAMP_CHANNEL] = value;
@@ -81,9 +83,9 @@ class SiteGrid {
     });
   }
 
-  private getElevationRatio(elevation: number): number {
+  private encodeElevation(elevation: number): number {
     const { min, max } = this.bounds;
-    return (elevation - min.y) / (max.y - min.y);
+    return ((elevation - min.y) / (max.y - min.y)) * MAX_CHANNEL_VALUE;
   }
 }
 
@@ -91,13 +93,11 @@ function paintCover(site: SiteGrid, project: Project): void {
   for (const floor of project.floors) {
     for (const solid of getFloorSolids(project, floor.id)) {
       if (solid.layer === 'roofs' || solid.layer === 'slabs')
-        solid.faces.filter(isUpwardFace).forEach((face) => site.addCover(face));
+        solid.faces.filter(isUpwardFace).forEach((face) => site.addCover(projectFace(face)));
     }
   }
   for (const { room, elevation } of project.floors.flatMap((floor) => getRoomCeilings(project, floor))) {
-    site.grid.visitRings(getRegionRings(room), (offset) =>
-      site.raiseElevation(offset + COVER_CHANNEL, elevation),
-    );
+    site.addCover({ region: room, getElevation: () => elevation });
   }
 }
 

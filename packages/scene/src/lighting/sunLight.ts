@@ -19,7 +19,7 @@ export function createSunLight(): DirectionalLight {
   light.castShadow = true;
   light.shadow.mapSize.setScalar(SHADOW_MAP_SIZE);
   light.shadow.radius = SHADOW_BLUR_RADIUS;
-  // Moving the camera does not change the shadows.
+  // The scene requests an update when the light or a caster changes.
   light.shadow.autoUpdate = false;
   return light;
 }
@@ -58,5 +58,4 @@ export function aimSunLight(
   const texelSize = Math.max(max.x - min.x, max.y - min.y) / SHADOW_MAP_SIZE;
   shadow.normalBias = NORMAL_BIAS * texelSize;
   shadow.bias = (-DEPTH_BIAS * texelSize) / (frustum.far - frustum.near);
-  shadow.needsUpdate = true;
 }

@@ -1,18 +1,13 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import { Color, DoubleSide, FrontSide, MeshPhongMaterial, Uniform } from 'three';
 
-import { getPlanMapUniforms, type PlanMap } from '../lighting/planMap';
+import type { LightMaps } from '../lighting/bakeLightMaps';
+import { getPlanMapUniforms } from '../lighting/planMap';
 import type { MeshPart, PartRole } from '../meshes/meshPart';
 import type { SceneUniforms } from './sceneUniforms';
+import { addShaderExtension, addSrgbOutput } from './shaderExtension';
 import { extendPhongShader, type SurfaceFeature } from './surfaceShader';
 import type { SurfaceStyle } from './surfaceStyle';
-
-/** The baked maps that light the parts of one floor. */
-export interface LightMaps {
-  site: PlanMap;
-  floor: PlanMap;
-  lowerFloor: PlanMap;
-}
 
 const ROLE_FEATURES: Partial<Record<PartRole, SurfaceFeature[]>> = {
   terrain: ['SURFACE_TERRAIN'],
@@ -55,7 +50,7 @@ export function createSurfaceMaterial(
     dithering: !style.colorMap,
   });
   material.defines = Object.fromEntries(features.map((feature) => [feature, '']));
-  material.onBeforeCompile = (shader) => {
+  addShaderExtension(material, 'surface', (shader) => {
     extendPhongShader(shader);
     Object.assign(shader.uniforms, sceneUniforms, {
       glossiness: new Uniform(glossiness),
@@ -64,6 +59,6 @@ export function createSurfaceMaterial(
       ...getPlanMapUniforms('floor', lightMaps.floor),
       ...getPlanMapUniforms('lowerFloor', lightMaps.lowerFloor),
     });
-  };
-  return material;
+  });
+  return addSrgbOutput(material);
 }

@@ -1,6 +1,7 @@
 import type { WebGLProgramParametersWithUniforms } from 'three';
 
 import { COMMON_SHADER } from './commonShader';
+import { insertBefore } from './shaderExtension';
 
 /** Preprocessor flags that enable the optional parts of the surface shader. */
 export type SurfaceFeature =
@@ -19,11 +20,7 @@ varying vec3 vScenePosition;
 `;
 
 const VERTEX_OUTPUT = /* glsl */ `
-vec4 scenePosition = vec4(transformed, 1.0);
-#ifdef USE_INSTANCING
-  scenePosition = instanceMatrix * scenePosition;
-#endif
-vScenePosition = (modelMatrix * scenePosition).xyz;
+vScenePosition = (modelMatrix * vec4(transformed, 1.0)).xyz;
 `;
 
 const FRAGMENT_DECLARATIONS = /* glsl */ `
@@ -221,12 +218,6 @@ diffuseColor.a = coverage;
 
 outgoingLight = applyToneMapping(applyFog(outgoingLight, viewDistance));
 `;
-
-function insertBefore(source: string, chunkName: string, code: string): string {
-  const directive = `#include <${chunkName}>`;
-  if (!source.includes(directive)) throw new RangeError(`The shader has no chunk named "${chunkName}"`);
-  return source.replace(directive, `${code}\n${directive}`);
-}
 
 /**
  * Extends three's Phong shader, which keeps the sun and its shadow, with texture variation, seasons,

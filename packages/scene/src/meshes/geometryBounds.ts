@@ -24,12 +24,8 @@ export function setGeometryBounds(geometry: BufferGeometry): BufferGeometry {
 
 export function getPartBounds(parts: readonly MeshPart[]): Box3 {
   const bounds = new Box3();
-  for (const { geometry, instanceMatrices } of parts) {
-    const box = geometry.boundingBox;
-    if (!box) continue;
-    if (instanceMatrices)
-      instanceMatrices.forEach((matrix) => bounds.union(box.clone().applyMatrix4(matrix)));
-    else bounds.union(box);
+  for (const { geometry } of parts) {
+    if (geometry.boundingBox) bounds.union(geometry.boundingBox);
   }
   return bounds;
 }

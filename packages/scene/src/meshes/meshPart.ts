@@ -1,5 +1,5 @@
 import type { ModelMaterialName } from '@atrio/catalog';
-import type { BufferGeometry, Matrix4 } from 'three';
+import type { BufferGeometry } from 'three';
 
 import type { SolidRange } from './solidMeshBuilder';
 
@@ -16,9 +16,9 @@ export type PartRole =
   | 'sunkenObjects';
 
 export type Surface =
-  /** A catalog `Appearance`. The geometry has a `uv` attribute. */
+  /** A catalog `Appearance`. */
   | { type: 'appearance'; id: string }
-  /** A material that catalog models share. The geometry has a linear `color` attribute. */
+  /** A material that catalog models share. It is multiplied by their vertex colors. */
   | { type: 'model'; id: ModelMaterialName };
 
 /** The geometry of one draw call, in three's axes. */
@@ -27,11 +27,10 @@ export interface MeshPart {
   /** `null` for terrain. */
   floorId: string | null;
   surface: Surface;
+  /** An `ObjectGeometry` for objects. */
   geometry: BufferGeometry;
   /** Empty for objects. */
   solidRanges: SolidRange[];
-  /** Set when `geometry` is drawn once for each matrix. The matrices hold no scale. */
-  instanceMatrices?: Matrix4[];
 }
 
 export function getSurfaceKey(surface: Surface): string {

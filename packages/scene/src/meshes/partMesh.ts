@@ -1,22 +1,34 @@
-import { InstancedMesh, Mesh, type BufferGeometry, type Material, type Object3D } from 'three';
+import { type BufferGeometry, type Material, Mesh, MeshDepthMaterial, type Object3D } from 'three';
 
-import type { MeshPart } from './meshPart';
+import { ObjectGeometry } from '../objects/objectGeometry';
+import { addPlacementShader } from '../objects/placementShader';
 
 export type PartMesh = Mesh<BufferGeometry, Material>;
 
-export function createPartMesh({ geometry, instanceMatrices }: MeshPart, material: Material): PartMesh {
-  if (!instanceMatrices) return new Mesh(geometry, material);
-  const mesh = new InstancedMesh(geometry, material, instanceMatrices.length);
-  instanceMatrices.forEach((matrix, index) => mesh.setMatrixAt(index, matrix));
+/** Returns a mesh that takes ownership of `material`. */
+export function createPartMesh(
+  geometry: BufferGeometry,
+  material: Material,
+  { castShadow = false, receiveShadow = false, renderOrder = 0 } = {},
+): PartMesh {
+  const properties = { castShadow, receiveShadow, renderOrder };
+  if (!(geometry instanceof ObjectGeometry)) return Object.assign(new Mesh(geometry, material), properties);
+
+  const mesh = Object.assign(new Mesh(geometry, material), properties);
+  addPlacementShader(material, mesh);
+  if (castShadow) {
+    mesh.customDepthMaterial = new MeshDepthMaterial();
+    addPlacementShader(mesh.customDepthMaterial, mesh);
+  }
   return mesh;
 }
 
-/** Frees the geometries, materials and instance buffers under `root`, but not their textures. */
+/** Frees the geometries and materials under `root`, but not the textures of the materials. */
 export function disposeMeshes(root: Object3D): void {
   root.traverse((node) => {
     if (!(node instanceof Mesh)) return;
     node.geometry.dispose();
     node.material.dispose();
-    if (node instanceof InstancedMesh) node.dispose();
+    node.customDepthMaterial?.dispose();
   });
 }

@@ -1,6 +1,7 @@
-import { getAppearance } from '@atrio/catalog';
 import { getFaceNormal, triangulateFace, type Face, type Point3, type Solid } from '@atrio/engine';
 import { BufferAttribute, BufferGeometry } from 'three';
+
+import { getTilesPerMeter } from './textureScale';
 
 /** The vertices from `start` (inclusive) to `end` (exclusive) belong to `solid`. */
 export interface SolidRange {
@@ -133,7 +134,7 @@ function appendFace(buffers: VertexBuffers, face: Face, isTerrain: boolean): voi
 }
 
 function createVertexBuffers(materialId: string): VertexBuffers {
-  const tilesPerMeter = 1 / (getAppearance(materialId).texture?.tileSize ?? 1);
+  const tilesPerMeter = getTilesPerMeter(materialId);
   return { tilesPerMeter, positions: [], normals: [], uvs: [], indices: [], solidRanges: [] };
 }
 

@@ -57,7 +57,7 @@ describe('buildObjectParts', () => {
       Array.from({ length: 200 }, (_, x) => buildPlacedObject(sofa.id, { x, y: -5 })),
     );
 
-    expect(parts.find((part) => part.surface.id === 'primary').instanceMatrices).toHaveLength(200);
+    expect(parts.find((part) => part.surface.id === 'primary').geometry.instanceCount).toBe(200);
   });
 
   it('assigns an object above the rooms to the roof', async () => {

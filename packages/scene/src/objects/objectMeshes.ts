@@ -3,31 +3,28 @@ import {
   type CompleteStep,
   getFloor,
   groupItems,
+  interpolateValue,
   type PlacedObject,
   type Project,
-  sumBy,
 } from '@atrio/engine';
-import { Matrix4 } from 'three';
+import type { Box3 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
-import { isInsideBuilding } from '../meshes/footprint';
-import { setGeometryBounds } from '../meshes/geometryBounds';
 import { getSurfaceKey, type MeshPart, type PartRole, type Surface } from '../meshes/meshPart';
-import type { ModelPrimitive } from './model';
-import { mergePlacements, type PrimitivePlacement } from './objectMeshBuilder';
-import { getModelPose, getModelScale } from './objectPlacement';
+import { getTilesPerMeter } from '../meshes/textureScale';
+import type { ModelPrimitive, PrimitivePlacement } from './model';
+import { ObjectGeometry, type ObjectPlacement } from './objectGeometry';
+import { getModelPose, getModelScale, isOutdoorObject } from './objectPlacement';
 
 /** Copies get their own instanced draw call once it saves merging this many vertices. */
 const MIN_INSTANCED_VERTEX_COUNT = 8_000;
 /** The fraction of the progress that loading the models takes. */
-const LOADING_PROGRESS = 0.4;
+const LOADING_PROGRESS = 0.8;
 
-type PartBatch = Omit<MeshPart, 'geometry' | 'solidRanges'> & { placements: PrimitivePlacement[] };
-
-/** Returns true if `object` is outside the outer walls of its floor. */
-export function isOutdoorObject(project: Project, object: PlacedObject): boolean {
-  return !isInsideBuilding(project, object.floorId, [object.x, object.y]);
-}
+type PartBatch = Omit<MeshPart, 'geometry' | 'solidRanges'> & {
+  placements: ObjectPlacement[];
+  isInstanced: boolean;
+};
 
 function getObjectRole(project: Project, object: PlacedObject): PartRole {
   if (isOutdoorObject(project, object)) {
@@ -43,30 +40,40 @@ export function getPrimitiveSurface({ materialName }: ModelPrimitive, { material
     : { type: 'model', id: materialName };
 }
 
-/** Returns a batch for each primitive of `copies`, which differ only in position and rotation. */
+function getPlacementBounds({ primitive, scale, pose }: PrimitivePlacement): Box3 {
+  const bounds = primitive.bounds.clone();
+  bounds.min.multiply(scale);
+  bounds.max.multiply(scale);
+  return bounds.applyMatrix4(pose);
+}
+
+/** Returns a batch for each primitive of `copies`, which differ only in position, rotation and size. */
 function createBatches(project: Project, copies: PlacedObject[], primitives: ModelPrimitive[]): PartBatch[] {
   const [object] = copies;
   const role = getObjectRole(project, object);
-  const scale = getModelScale(object);
-  const poses = copies.map((copy) => getModelPose(project, copy));
-  return primitives.map((primitive): PartBatch => {
-    const surface = getPrimitiveSurface(primitive, object);
-    const isInstanced = (copies.length - 1) * primitive.vertexCount >= MIN_INSTANCED_VERTEX_COUNT;
-    return {
-      role,
-      floorId: object.floorId,
-      surface,
-      placements: (isInstanced ? [new Matrix4()] : poses).map((pose) => ({ primitive, scale, pose })),
-      instanceMatrices: isInstanced ? poses : undefined,
-    };
-  });
+  const isArchitecture = findCatalogItem(object.catalogId)?.category === 'architecture';
+  const transforms = copies.map((copy) => ({
+    scale: getModelScale(copy),
+    pose: getModelPose(project, copy),
+  }));
+  return primitives.map((primitive) => ({
+    role,
+    floorId: object.floorId,
+    surface: getPrimitiveSurface(primitive, object),
+    isInstanced: (copies.length - 1) * primitive.vertexCount >= MIN_INSTANCED_VERTEX_COUNT,
+    placements: transforms.map(({ scale, pose }) => ({
+      primitive,
+      scale,
+      pose,
+      isArchitecture,
+      bounds: getPlacementBounds({ primitive, scale, pose }),
+    })),
+  }));
 }
 
 function mergeBatches(batches: PartBatch[]): PartBatch[] {
   const groups = groupItems(batches, (batch) =>
-    batch.instanceMatrices
-      ? batch
-      : JSON.stringify([batch.floorId, batch.role, getSurfaceKey(batch.surface)]),
+    batch.isInstanced ? batch : JSON.stringify([batch.floorId, batch.role, getSurfaceKey(batch.surface)]),
   );
   return [...groups.values()].map((group) => ({
     ...group[0],
@@ -82,8 +89,8 @@ export async function buildObjectParts(
   completeStep: CompleteStep,
 ): Promise<MeshPart[]> {
   const copyGroups = groupItems(objects, (object) => {
-    const { catalogId, floorId, materialId, scale, axisScale } = object;
-    return JSON.stringify([catalogId, floorId, materialId, scale, axisScale, getObjectRole(project, object)]);
+    const { catalogId, floorId, materialId } = object;
+    return JSON.stringify([catalogId, floorId, materialId, getObjectRole(project, object)]);
   });
   const batchesByGroup: PartBatch[][] = [];
   for (const copies of copyGroups.values()) {
@@ -92,15 +99,17 @@ export async function buildObjectParts(
   }
 
   const batches = mergeBatches(batchesByGroup.flat());
-  const progressPerPlacement = (1 - LOADING_PROGRESS) / sumBy(batches, (batch) => batch.placements.length);
-  let progress = LOADING_PROGRESS;
   const parts: MeshPart[] = [];
-  for (const { placements, ...part } of batches) {
-    const geometry = await mergePlacements(placements, part.surface, () => {
-      progress += progressPerPlacement;
-      return completeStep(progress);
+  for (const { role, floorId, surface, placements } of batches) {
+    const tilesPerMeter = surface.type === 'appearance' ? getTilesPerMeter(surface.id) : undefined;
+    parts.push({
+      role,
+      floorId,
+      surface,
+      geometry: new ObjectGeometry(placements, tilesPerMeter),
+      solidRanges: [],
     });
-    parts.push({ ...part, geometry: setGeometryBounds(geometry), solidRanges: [] });
+    await completeStep(interpolateValue(LOADING_PROGRESS, 1, parts.length / batches.length));
   }
   return parts;
 }

@@ -11,6 +11,7 @@ import {
 import { Matrix4, Vector3 } from 'three';
 
 import { toSceneVector } from '../coordinates';
+import { isInsideBuilding } from '../meshes/footprint';
 
 interface KnownObject {
   object: PlacedObject;
@@ -23,6 +24,11 @@ export function getKnownObjects(objects: readonly PlacedObject[]): KnownObject[]
     const item = findCatalogItem(object.catalogId);
     return item ? [{ object, item }] : [];
   });
+}
+
+/** Returns true if `object` is outside the outer walls of its floor. */
+export function isOutdoorObject(project: Project, object: PlacedObject): boolean {
+  return !isInsideBuilding(project, object.floorId, [object.x, object.y]);
 }
 
 /** Returns the scale of `object` in three's axes: width, height, depth. */

@@ -1,16 +1,8 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import { PLACEHOLDER_FOOTPRINT } from '@atrio/engine';
-import {
-  BoxGeometry,
-  Color,
-  Float32BufferAttribute,
-  Matrix4,
-  SphereGeometry,
-  TorusGeometry,
-  type BufferGeometry,
-} from 'three';
+import { Box3, BoxGeometry, type BufferGeometry, Color, SphereGeometry, TorusGeometry, Vector3 } from 'three';
 
-import { createModelPrimitive, type ModelPrimitive } from './model';
+import { type ModelPrimitive, QUANTIZATION_SCALES, VERTEX_LAYOUT, WORD_BYTES } from './model';
 
 const BOX_SIZE = PLACEHOLDER_FOOTPRINT.w;
 const HOOK_RADIUS = 0.08;
@@ -19,11 +11,34 @@ const DOT_HEIGHT = 0.19;
 const STROKE_RADIUS = 0.025;
 const SEGMENT_COUNT = 10;
 
-function createColoredPrimitive(geometry: BufferGeometry, hexColor: string): ModelPrimitive {
-  const color = new Color(hexColor).toArray();
-  const colors = Array.from({ length: geometry.attributes.position.count }, () => color).flat();
-  geometry.setAttribute('color', new Float32BufferAttribute(colors, 3));
-  return createModelPrimitive(geometry, 'matte', new Matrix4());
+function quantizeValues(values: Vector3 | Color, scale: number): number[] {
+  return [...values].map((value) => Math.round(value * scale));
+}
+
+function createColoredPrimitive({ attributes, index }: BufferGeometry, hexColor: string): ModelPrimitive {
+  const vertexCount = attributes.position.count;
+  const vertices = new Int16Array(vertexCount * VERTEX_LAYOUT.stride);
+  const bytes = new Uint8Array(vertices.buffer);
+  const color = quantizeValues(new Color(hexColor), QUANTIZATION_SCALES.color);
+  for (let vertexIndex = 0; vertexIndex < vertexCount; vertexIndex++) {
+    const offset = vertexIndex * VERTEX_LAYOUT.stride;
+    const position = new Vector3().fromBufferAttribute(attributes.position, vertexIndex);
+    const normal = new Vector3().fromBufferAttribute(attributes.normal, vertexIndex);
+    vertices.set(quantizeValues(position, QUANTIZATION_SCALES.position), offset + VERTEX_LAYOUT.position);
+    bytes.set(
+      quantizeValues(normal, QUANTIZATION_SCALES.normal),
+      (offset + VERTEX_LAYOUT.normal) * WORD_BYTES,
+    );
+    bytes.set(color, (offset + VERTEX_LAYOUT.color) * WORD_BYTES);
+  }
+  return {
+    materialName: 'matte',
+    vertexCount,
+    vertices,
+    indices: new Uint16Array(index?.array ?? []),
+    metersPerUnit: 1 / QUANTIZATION_SCALES.position,
+    bounds: new Box3().setFromArray(attributes.position.array),
+  };
 }
 
 /** Returns a box with a question mark on its front, drawn for a catalog id that this version lacks. */

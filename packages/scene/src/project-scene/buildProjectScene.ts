@@ -3,7 +3,6 @@ import {
   createSubtask,
   createTaskScheduler,
   getObjectSize,
-  getSortedFloors,
   prepareFloorSolids,
   type Project,
   type TaskOptions,
@@ -11,12 +10,9 @@ import {
 import { Box3, Vector3 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
-import { createFloorLightMap } from '../lighting/floorLightMap';
-import { getWindowLights } from '../lighting/lightSources';
-import { createEmptyPlanMap } from '../lighting/planMap';
-import { createSiteMap } from '../lighting/siteMap';
+import { bakeLightMaps } from '../lighting/bakeLightMaps';
 import { SceneUniforms } from '../materials/sceneUniforms';
-import { createSurfaceMaterial, type LightMaps } from '../materials/surfaceMaterial';
+import { createSurfaceMaterial } from '../materials/surfaceMaterial';
 import { loadSurfaceStyle } from '../materials/surfaceStyle';
 import { createCeilingSolids } from '../meshes/ceilings';
 import { buildFloorParts, createSolidParts } from '../meshes/floorMeshes';
@@ -26,7 +22,7 @@ import type { MeshPart } from '../meshes/meshPart';
 import { createPartMesh, type PartMesh } from '../meshes/partMesh';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { loadArchitectureModels } from '../objects/architectureModels';
-import { buildObjectParts, isOutdoorObject } from '../objects/objectMeshes';
+import { buildObjectParts } from '../objects/objectMeshes';
 import { getKnownObjects, getModelPose } from '../objects/objectPlacement';
 import { ProjectScene } from './projectScene';
 
@@ -60,26 +56,6 @@ function getBuildingBounds(project: Project, buildingParts: MeshPart[]): Box3 {
   return bounds;
 }
 
-async function bakeLightMaps(
-  project: Project,
-  bounds: Box3,
-  completeStep: CompleteStep,
-): Promise<{ terrainMaps: LightMaps; mapsByFloorId: Map<string | null, LightMaps> }> {
-  const windowLights = getWindowLights(project);
-  const outdoorObjects = project.objects.filter((object) => isOutdoorObject(project, object));
-  const site = createSiteMap(project, { bounds, outdoorObjects, windowLights });
-  const emptyMap = createEmptyPlanMap();
-  const mapsByFloorId = new Map<string | null, LightMaps>();
-  let lowerFloor = emptyMap;
-  for (const floor of getSortedFloors(project)) {
-    await completeStep(mapsByFloorId.size / project.floors.length);
-    const floorMap = createFloorLightMap(project, floor, windowLights);
-    mapsByFloorId.set(floor.id, { site, floor: floorMap, lowerFloor });
-    lowerFloor = floorMap;
-  }
-  return { terrainMaps: { site, floor: emptyMap, lowerFloor: emptyMap }, mapsByFloorId };
-}
-
 /** Builds the scene of `project` in slices. Rejects with `CancellationError` if `options.signal` aborts. */
 export async function buildProjectScene(
   project: Project,
@@ -110,10 +86,9 @@ export async function buildProjectScene(
   const meshesByPart = new Map<MeshPart, PartMesh>();
   parts.forEach((part, index) => {
     const lightMaps = mapsByFloorId.get(part.floorId) ?? terrainMaps;
-    const mesh = createPartMesh(part, createSurfaceMaterial(part, styles[index], lightMaps, uniforms));
-    mesh.receiveShadow = true;
-    mesh.castShadow = part.role !== 'terrain' && !mesh.material.transparent;
-    meshesByPart.set(part, mesh);
+    const material = createSurfaceMaterial(part, styles[index], lightMaps, uniforms);
+    const castShadow = part.role !== 'terrain' && !material.transparent;
+    meshesByPart.set(part, createPartMesh(part.geometry, material, { castShadow, receiveShadow: true }));
   });
   return new ProjectScene({
     project,

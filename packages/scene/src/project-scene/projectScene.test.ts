@@ -97,6 +97,22 @@ describe('sections', () => {
   });
 });
 
+describe('shadow map', () => {
+  it.each([
+    { change: 'the lights', display: {}, environment: { areLightsOn: true }, expected: false },
+    { change: 'the weather', display: {}, environment: { weather: 'rain' }, expected: false },
+    { change: 'the sun', display: {}, environment: { sunDirection: [0, 0.6, 0.8] }, expected: true },
+    { change: 'the section', display: { section: HORIZONTAL_SECTION }, environment: {}, expected: true },
+  ])('is out of date after a change of $change: $expected', async ({ display, environment, expected }) => {
+    const scene = await buildScene();
+    const pose = getOrbitPose(frameBounds(scene.contents.bounds, 1));
+    scene.renderFrame(createFakeRenderer().renderer, { pose, aspect: 1 });
+    scene.configureView(display, environment);
+
+    expect(scene.root.getObjectByProperty('isLight', true).shadow.needsUpdate).toBe(expected);
+  });
+});
+
 describe('doors', () => {
   it('opens a door when the camera approaches', async () => {
     const scene = await buildScene();

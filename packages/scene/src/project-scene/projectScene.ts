@@ -1,6 +1,7 @@
 import { getTerrainBounds, type Point3, type Project } from '@atrio/engine';
 import {
   type Box3,
+  LinearSRGBColorSpace,
   type Mesh,
   NoToneMapping,
   PCFShadowMap,
@@ -63,6 +64,8 @@ export interface FrameView {
   time?: number;
   /** Moves the image up by this fraction of the view's height, to keep it clear of a sheet. */
   verticalShift?: number;
+  /** Scales the image about its center. */
+  zoom?: number;
 }
 
 /** A project as three.js objects, with its sky, sun and weather. */
@@ -77,6 +80,8 @@ export class ProjectScene {
   private sectionView: SectionView | null = null;
   private lastRenderer: WebGLRenderer | null = null;
   private doorAnimator: DoorAnimator | null = null;
+  /** Identifies the settings that the shadow map depends on. */
+  private shadowKey = '';
 
   constructor(readonly contents: SceneContents) {
     const { project, meshesByPart, uniforms, siteMap } = contents;
@@ -103,7 +108,11 @@ export class ProjectScene {
       if (part.role === 'ceiling') mesh.castShadow = options.isInterior;
     });
 
-    aimSunLight(this.sunLight, applyEnvironment(uniforms, fullEnvironment), casterBounds);
+    const directLight = applyEnvironment(uniforms, fullEnvironment);
+    aimSunLight(this.sunLight, directLight, casterBounds);
+    const shadowKey = JSON.stringify([directLight.direction, options, visibleParts.size]);
+    if (shadowKey !== this.shadowKey) this.invalidateShadows();
+    this.shadowKey = shadowKey;
     uniforms.indoorSunRatio.value = options.isInterior
       ? INDOOR_SUN_RATIOS.interior
       : INDOOR_SUN_RATIOS.exterior;
@@ -112,11 +121,10 @@ export class ProjectScene {
     this.sky.visible = !isSingleFloor;
     this.precipitation.visible = !isSingleFloor && fullEnvironment.weather !== 'clear';
     this.shadowPlane.visible = isSingleFloor;
-    this.root.background = BACKDROP_COLOR.clone().multiplyScalar(brightness);
+    this.root.background = BACKDROP_COLOR.clone().multiplyScalar(brightness).convertLinearToSRGB();
     fitShadowPlane(this.shadowPlane, casterBounds);
 
-    this.applySection(options);
-    this.sectionView?.setVisibleParts(visibleParts);
+    this.applySection(options, visibleParts);
     this.sectionView?.setBrightness(brightness);
   }
 
@@ -133,13 +141,12 @@ export class ProjectScene {
 
   /** Opens the doors near `cameraPosition` and closes the others. Returns true if a door moved. */
   advanceDoors(cameraPosition: Point3 | null, seconds: number): boolean {
-    if (cameraPosition) this.doorAnimator ??= new DoorAnimator(this.parts);
-    const hasMoved = this.doorAnimator?.advanceDoors(cameraPosition, seconds) ?? false;
-    if (hasMoved) this.sunLight.shadow.needsUpdate = true;
-    return hasMoved;
+    if (cameraPosition) this.doorAnimator ??= new DoorAnimator(this.parts, () => this.invalidateShadows());
+    return this.doorAnimator?.advanceDoors(cameraPosition, seconds) ?? false;
   }
 
-  updateCamera({ pose, aspect, verticalShift = 0 }: FrameView): void {
+  updateCamera({ pose, aspect, verticalShift = 0, zoom = 1 }: FrameView): void {
+    this.camera.zoom = zoom;
     this.camera.setViewOffset(aspect, 1, 0, verticalShift, aspect, 1);
     applyCameraPose(this.camera, pose, aspect);
   }
@@ -163,24 +170,30 @@ export class ProjectScene {
     for (const map of [siteMap, ...floorMaps]) map.texture.dispose();
   }
 
+  private invalidateShadows(): void {
+    this.sunLight.shadow.needsUpdate = true;
+  }
+
   /** Android replaces the GL context with its surface, so a scene can outlive a renderer. */
   private attachRenderer(renderer: WebGLRenderer): void {
+    // The materials apply tone mapping and encode sRGB themselves.
     renderer.toneMapping = NoToneMapping;
+    renderer.outputColorSpace = LinearSRGBColorSpace;
     renderer.localClippingEnabled = true;
     renderer.shadowMap.enabled = true;
     renderer.shadowMap.type = PCFShadowMap;
-    this.sunLight.shadow.needsUpdate = true;
+    this.invalidateShadows();
     this.lastRenderer = renderer;
   }
 
-  private applySection({ section }: DisplayOptions): void {
+  private applySection({ section }: DisplayOptions, visibleParts: Set<MeshPart>): void {
     const { meshesByPart, bounds, buildingBounds } = this.contents;
     if (section && !this.sectionView) {
       this.sectionView = new SectionView(this.parts.filter(canCutPart));
       this.root.add(this.sectionView.root);
     }
     if (!this.sectionView) return;
-    if (section) this.sectionView.setPlane(getSectionPlane(section, buildingBounds), bounds);
+    if (section) this.sectionView.cutParts(visibleParts, getSectionPlane(section, buildingBounds), bounds);
     this.sectionView.root.visible = section !== null;
     const clippingPlanes = section ? [this.sectionView.keptPlane] : null;
     meshesByPart.forEach((mesh, part) => {

@@ -1,7 +1,6 @@
-import { SRGBColorSpace, WebGLRenderTarget, type WebGLRenderer } from 'three';
+import { WebGLRenderTarget, type WebGLRenderer } from 'three';
 
-import type { ProjectScene } from '../project-scene/projectScene';
-import type { CameraSample } from './cameraRecording';
+import type { FrameView, ProjectScene } from '../project-scene/projectScene';
 
 /** In pixels. */
 export interface FrameSize {
@@ -15,19 +14,19 @@ export interface RenderedFrame extends FrameSize {
   framebuffer: WebGLFramebuffer;
 }
 
-/** Renders video frames at a size that is independent of the screen. */
+/** Renders video frames and covers at a size that is independent of the screen. */
 export class OffscreenTarget {
   private readonly target: WebGLRenderTarget;
 
   constructor(private readonly size: FrameSize) {
-    // three writes linear colors to a render target; an sRGB attachment makes the GPU encode them.
-    this.target = new WebGLRenderTarget(size.width, size.height, {
-      colorSpace: SRGBColorSpace,
-      stencilBuffer: true,
-    });
+    this.target = new WebGLRenderTarget(size.width, size.height, { stencilBuffer: true });
   }
 
-  renderFrame(renderer: WebGLRenderer, scene: ProjectScene, { pose, time }: CameraSample): RenderedFrame {
+  renderFrame(
+    renderer: WebGLRenderer,
+    scene: ProjectScene,
+    { pose, time }: Pick<FrameView, 'pose' | 'time'>,
+  ): RenderedFrame {
     renderer.setRenderTarget(this.target);
     try {
       scene.renderFrame(renderer, { pose, time, aspect: this.size.width / this.size.height });

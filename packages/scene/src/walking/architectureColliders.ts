@@ -15,8 +15,8 @@ import { type Matrix4, Vector3 } from 'three';
 import { toEnginePoint } from '../coordinates';
 import type { ArchitectureModels } from '../objects/architectureModels';
 import type { ModelPrimitive } from '../objects/model';
-import { writePositions } from '../objects/objectMeshBuilder';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
+import { decodePositions } from '../objects/primitiveGeometry';
 
 /** Cross-sections are cached at multiples of this elevation, in meters. */
 const SECTION_STEP = 0.1;
@@ -69,11 +69,10 @@ class ArchitectureCollider {
   }
 
   private createSection(elevation: number): RBush<SectionEdge> {
-    this.meshes ??= this.primitives.map((primitive) => {
-      const positions = new Float32Array(3 * primitive.vertexCount);
-      writePositions(positions, primitive.positions, this.matrix.clone().multiply(primitive.matrix));
-      return { positions, indices: primitive.indices };
-    });
+    this.meshes ??= this.primitives.map((primitive) => ({
+      positions: decodePositions(primitive, this.matrix),
+      indices: primitive.indices,
+    }));
     const segments = this.meshes.flatMap((mesh) => cutMesh(mesh, elevation));
     return new RBush<SectionEdge>().load(segments.map((segment) => ({ ...getBounds(segment), segment })));
   }

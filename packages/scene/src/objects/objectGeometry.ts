@@ -1,0 +1,113 @@
+import { sumBy } from '@atrio/engine';
+import {
+  Box3,
+  BufferAttribute,
+  DataTexture,
+  InstancedBufferAttribute,
+  InstancedBufferGeometry,
+  InterleavedBuffer,
+  InterleavedBufferAttribute,
+  RGBAIntegerFormat,
+  Sphere,
+  UnsignedIntType,
+} from 'three';
+
+import { type ModelPrimitive, type PrimitivePlacement, VERTEX_LAYOUT } from './model';
+
+export const PLACEMENT_MAP_WIDTH = 64;
+export const TEXELS_PER_PLACEMENT = 2;
+const TEXEL_CHANNEL_COUNT = 4;
+
+/** One primitive of a placed object. */
+export interface ObjectPlacement extends PrimitivePlacement {
+  /** In the scene's axes. */
+  bounds: Box3;
+  isArchitecture: boolean;
+}
+
+/** Stores `(origin, cosine)` and `(scale, sine)` for each placement. */
+function createPlacementMap(placements: PrimitivePlacement[]): DataTexture {
+  const rowCount = Math.floor((placements.length * TEXELS_PER_PLACEMENT) / PLACEMENT_MAP_WIDTH) + 1;
+  const values = new Float32Array(rowCount * PLACEMENT_MAP_WIDTH * TEXEL_CHANNEL_COUNT);
+  placements.forEach(({ primitive: { metersPerUnit }, scale, pose }, index) => {
+    const { 0: cosine, 8: sine, 12: x, 13: y, 14: z } = pose.elements;
+    values.set(
+      [x, y, z, cosine, scale.x * metersPerUnit, scale.y * metersPerUnit, scale.z * metersPerUnit, sine],
+      index * TEXELS_PER_PLACEMENT * TEXEL_CHANNEL_COUNT,
+    );
+  });
+  // The floats are uploaded as their bits, because for a float texture three requests an extension that a phone may lack.
+  const bits = new Uint32Array(values.buffer);
+  const texture = new DataTexture(bits, PLACEMENT_MAP_WIDTH, rowCount, RGBAIntegerFormat, UnsignedIntType);
+  texture.needsUpdate = true;
+  return texture;
+}
+
+interface MergedPrimitives {
+  vertices: Int16Array;
+  indices: Uint32Array;
+  /** The index of each vertex's primitive. */
+  primitiveIndices: Float32Array;
+}
+
+function mergePrimitives(primitives: ModelPrimitive[]): MergedPrimitives {
+  const totalVertexCount = sumBy(primitives, (primitive) => primitive.vertexCount);
+  const vertices = new Int16Array(totalVertexCount * VERTEX_LAYOUT.stride);
+  const primitiveIndices = new Float32Array(totalVertexCount);
+  const indices = new Uint32Array(sumBy(primitives, (primitive) => primitive.indices.length));
+  let firstVertex = 0;
+  let indexCount = 0;
+  for (let primitiveIndex = 0; primitiveIndex < primitives.length; primitiveIndex++) {
+    const { vertices: sourceVertices, indices: sourceIndices, vertexCount } = primitives[primitiveIndex];
+    vertices.set(sourceVertices, firstVertex * VERTEX_LAYOUT.stride);
+    primitiveIndices.fill(primitiveIndex, firstVertex, firstVertex + vertexCount);
+    for (let index = 0, end = sourceIndices.length; index < end; index += 3) {
+      indices[indexCount++] = firstVertex + sourceIndices[index];
+      indices[indexCount++] = firstVertex + sourceIndices[index + 1];
+      indices[indexCount++] = firstVertex + sourceIndices[index + 2];
+    }
+    firstVertex += vertexCount;
+  }
+  return { vertices, indices, primitiveIndices };
+}
+
+/**
+ * Draws `placements` in one call. Their vertices are copied as the files store them, and `placementShader.ts`
+ * transforms them, because a loop over the vertices is slow without a JIT. Copies of one primitive are instanced.
+ */
+export class ObjectGeometry extends InstancedBufferGeometry {
+  readonly placementMap: DataTexture;
+
+  constructor(
+    readonly placements: ObjectPlacement[],
+    readonly tilesPerMeter: number = 1,
+  ) {
+    super();
+    const primitives = placements.map((placement) => placement.primitive);
+    const isInstanced = new Set(primitives).size === 1;
+    const { vertices, indices, primitiveIndices } = mergePrimitives(
+      isInstanced ? [primitives[0]] : primitives,
+    );
+    const buffer = new InterleavedBuffer(vertices, VERTEX_LAYOUT.stride);
+    this.setIndex(new BufferAttribute(indices, 1));
+    this.setAttribute('position', new InterleavedBufferAttribute(buffer, 3, VERTEX_LAYOUT.position));
+    // A buffer of three has one element type, so the shader unpacks the bytes of these two words.
+    this.setAttribute('normal', new InterleavedBufferAttribute(buffer, 2, VERTEX_LAYOUT.normal));
+    this.setAttribute('color', new InterleavedBufferAttribute(buffer, 2, VERTEX_LAYOUT.color));
+    this.setAttribute(
+      'placementIndex',
+      isInstanced
+        ? new InstancedBufferAttribute(Float32Array.from(placements.keys()), 1)
+        : new BufferAttribute(primitiveIndices, 1),
+    );
+    this.instanceCount = isInstanced ? placements.length : 1;
+    this.placementMap = createPlacementMap(placements);
+    this.boundingBox = placements.reduce((box, { bounds }) => box.union(bounds), new Box3());
+    this.boundingSphere = this.boundingBox.getBoundingSphere(new Sphere());
+  }
+
+  override dispose(): void {
+    this.placementMap.dispose();
+    super.dispose();
+  }
+}
