@@ -39,7 +39,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const isNight = useViewerState((state) => getEnvironment(state).sunDirection[2] < 0);
   const isRecording = capture.state.status === 'recording';
   const insets = useSafeAreaInsets();
-  useToastClearance(hasSheet ? 0 : insets.bottom + BOTTOM_CONTROLS_HEIGHT);
+  useToastClearance(insets.bottom + BOTTOM_CONTROLS_HEIGHT);
 
   return (
     <SceneOverlay>
@@ -75,7 +75,7 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
   const sceneViewRef = useRef<View>(null);
   const { scene, progress } = useProjectScene(onError);
   const capture = useMediaCapture(sceneViewRef);
-  useCoverCapture(sceneViewRef, scene !== null);
+  useCoverCapture(scene);
 
   return (
     <View style={styles.workspace}>

@@ -1,30 +1,32 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
-import type { View } from 'react-native';
+import type { ProjectScene } from '@atrio/scene';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useProject, useProjectStore, useServices } from '@/lib/hooks';
 
 import { useViewer } from './viewerContext';
 
-/** Long enough for the first frame to reach the screen, and too short for the user to move far. */
+/** The first frame of a scene reaches the screen before its cover is rendered. */
 const CAPTURE_DELAY_MS = 300;
+/** The 16:9 of a project's card, in pixels. iOS takes snapshots in whole points, so both sides are divisible by 6. */
+const COVER_SIZE = { width: 1080, height: 606 };
 
-/** Saves the opening view of the scene in `sceneViewRef` as the cover of the project's card. */
-export function useCoverCapture(sceneViewRef: RefObject<View | null>, isSceneReady: boolean): void {
-  const { fileStorage, thumbnailCache, viewCapture } = useServices();
+/** Saves a picture of each new `scene` as the cover of the project's card. */
+export function useCoverCapture(scene: ProjectScene | null): void {
+  const { fileStorage, sceneRecorder, thumbnailCache } = useServices();
   const { runtime } = useViewer();
   const projectId = useProject().id;
   const isTemplate = useProjectStore((state) => state.isTemplate);
 
-  const captureCover = useEffectEvent(async () => {
-    if (isTemplate || !sceneViewRef.current || !runtime.isShowingExterior()) return;
-    const photoUri = await viewCapture.captureView(sceneViewRef.current);
-    await thumbnailCache.saveCover(projectId, photoUri).finally(() => fileStorage.deleteFile(photoUri));
+  const saveCover = useEffectEvent(async () => {
+    if (isTemplate) return;
+    const uri = await runtime.captureCover(COVER_SIZE, (frame) => sceneRecorder.captureFrame(frame));
+    if (uri) await thumbnailCache.saveCover(projectId, uri).finally(() => fileStorage.deleteFile(uri));
   });
 
   useEffect(() => {
-    if (!isSceneReady) return;
+    if (!scene) return;
     // After a failure, such as a full disk, the card keeps its previous picture.
-    const timer = setTimeout(() => void captureCover().catch(() => undefined), CAPTURE_DELAY_MS);
+    const timer = setTimeout(() => void saveCover().catch(() => undefined), CAPTURE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isSceneReady]);
+  }, [scene]);
 }

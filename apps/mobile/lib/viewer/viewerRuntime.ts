@@ -1,6 +1,7 @@
 import { clampValue, type Point } from '@atrio/engine';
 import {
   CameraRig,
+  getCoverPose,
   OffscreenTarget,
   pickSurface,
   resampleRecording,
@@ -15,7 +16,8 @@ import {
 import type { WebGLRenderer } from 'three';
 import { shallow } from 'zustand/shallow';
 
-import { getEnvironment } from './environmentSettings';
+import { getEnvironment, getInitialSettings } from './environmentSettings';
+import { getSheetFraming } from './sheetFraming';
 import type { ViewerState, ViewerStore } from './viewerStore';
 
 /** A GL view that is allowed to draw. */
@@ -27,16 +29,18 @@ interface RenderSurface {
 /** The duration assumed for the first frame after an idle period. */
 const FIRST_FRAME_SECONDS = 1 / 60;
 const MAX_FRAME_SECONDS = 0.25;
-/** Speed at which the image moves clear of a sheet, in view heights a second. */
-const SHIFT_SPEED = 1;
-/** The fraction of a sheet's height that the image moves by. At a half, the sky would leave the view. */
-const SHIFT_RATIO = 0.3;
-/** Minimum distance from the center of the image to a sheet, in view heights. */
-const MIN_SHEET_CLEARANCE = 0.16;
+/** Speed at which the image follows the edge of a sheet, in points a second. */
+const SHEET_SPEED = 2000;
 
 /** Returns the part of `state` that lighting and visibility depend on. */
 function getSceneSettings({ sheet, sheetHeight, walkLocation, ...settings }: ViewerState): object {
   return settings;
+}
+
+/** Returns the face of the rooms that X-ray, a section or the floor selection removes. */
+function getOpenFace({ isXray, section, floorId }: ViewerState): 'top' | 'side' | null {
+  if (isXray || floorId !== null || section?.type === 'horizontal') return 'top';
+  return section ? 'side' : null;
 }
 
 function advanceDoors(scene: ProjectScene, { mode, pose }: CameraSample, seconds: number): boolean {
@@ -57,7 +61,10 @@ export class ViewerRuntime {
   private previousFrameTime: number | null = null;
   /** Stands still between frames, so that water does not jump after an idle period. */
   private animationTime = 0;
-  private verticalShift = 0;
+  /** The animated value of the store's `sheetHeight`. */
+  private sheetHeight = 0;
+  /** Identifies the view on the screen, or is null if the screen is out of date. */
+  private displayedViewKey: string | null = null;
   private recording: CameraSample[] | null = null;
   private isRenderingVideo = false;
 
@@ -72,14 +79,13 @@ export class ViewerRuntime {
     this.content?.rig.setScene(scene);
     this.content = { scene, rig: this.content?.rig ?? new CameraRig(scene, aspect, mode) };
     this.configureScene(mode);
-    this.surface?.requestFrame();
   }
 
   /** `null` pauses all drawing. */
   setSurface(surface: RenderSurface | null): void {
     this.surface = surface;
     this.previousFrameTime = null;
-    surface?.requestFrame();
+    this.invalidateScreen();
     this.resumeVideo?.();
   }
 
@@ -87,6 +93,16 @@ export class ViewerRuntime {
   controlCamera(changeCamera: (rig: CameraRig) => void): void {
     if (this.content) changeCamera(this.content.rig);
     this.surface?.requestFrame();
+  }
+
+  /** Frames the displayed floor or the whole building. */
+  resetView(): void {
+    const state = this.store.getState();
+    const openFace = getOpenFace(state);
+    this.controlCamera((rig) => {
+      rig.frameFloor(state.floorId);
+      if (openFace) rig.lookIntoRooms(openFace);
+    });
   }
 
   stopInertia(): void {
@@ -97,18 +113,11 @@ export class ViewerRuntime {
     return this.content?.rig.getPose().heading ?? 0;
   }
 
-  /** Returns true if the latest frame shows the whole building from the outside, clear of any sheet. */
-  isShowingExterior(): boolean {
-    const { mode, floorId, isXray, section, sheet } = this.store.getState();
-    const hasFrame = this.surface !== null && this.surface.renderer.info.render.frame > 0;
-    return hasFrame && mode === 'orbit' && floorId === null && !isXray && !section && !sheet;
-  }
-
   pickSurface(viewPoint: Point): EditableSurface | null {
     return this.content && pickSurface(this.content.scene, viewPoint);
   }
 
-  /** Draws one frame of `size` points, and requests another only if something still moves. */
+  /** Draws a frame of `size` points unless the screen already shows it, and requests another if something moves. */
   drawFrame(size: FrameSize): void {
     const { content, surface } = this;
     if (!content || !surface || this.isRenderingVideo) return;
@@ -123,21 +132,25 @@ export class ViewerRuntime {
     const isCameraMoving = rig.advanceTime(seconds);
     const sample = this.sampleCamera(rig);
     const hasDoorMoved = advanceDoors(scene, sample, seconds);
-    const isShifting = this.advanceShift(size, seconds);
-    scene.renderFrame(surface.renderer, {
-      pose: sample.pose,
-      time: this.animationTime,
-      aspect: size.width / size.height,
-      verticalShift: this.verticalShift,
-    });
-    this.disposeReplacedScenes();
+    const isSheetMoving = this.advanceSheetHeight(seconds);
+    const view = { pose: sample.pose, ...getSheetFraming(size, this.sheetHeight, sample.mode) };
+    const viewKey = JSON.stringify([view, size]);
+    if (viewKey !== this.displayedViewKey || hasDoorMoved || scene.isAnimated()) {
+      scene.renderFrame(surface.renderer, {
+        ...view,
+        time: this.animationTime,
+        aspect: size.width / size.height,
+      });
+      this.displayedViewKey = viewKey;
+      this.disposeReplacedScenes();
+    }
     this.recording?.push(sample);
 
     const walkLocation = rig.getWalkLocation();
     if (!shallow(walkLocation, this.store.getState().walkLocation)) this.store.setState({ walkLocation });
 
     const needsFrame =
-      isCameraMoving || hasDoorMoved || isShifting || scene.isAnimated() || this.recording !== null;
+      isCameraMoving || hasDoorMoved || isSheetMoving || scene.isAnimated() || this.recording !== null;
     this.previousFrameTime = needsFrame ? time : null;
     if (needsFrame) surface.requestFrame();
   }
@@ -170,7 +183,30 @@ export class ViewerRuntime {
       target.dispose();
       this.isRenderingVideo = false;
       this.configureScene(this.store.getState().mode);
-      this.surface?.requestFrame();
+    }
+  }
+
+  /**
+   * Renders the whole building by day off screen, whatever the screen shows, and resolves to the result of
+   * `captureFrame`. Resolves to null while drawing is paused or a video is being rendered.
+   */
+  async captureCover(
+    size: FrameSize,
+    captureFrame: (frame: RenderedFrame) => Promise<string>,
+  ): Promise<string | null> {
+    if (!this.content || !this.surface || this.isRenderingVideo) return null;
+    const { scene } = this.content;
+    const { project, buildingBounds } = scene.contents;
+    const { date, mode } = this.store.getState();
+    const target = new OffscreenTarget(size);
+    try {
+      scene.configureView({}, getEnvironment(getInitialSettings(project, date.year)));
+      const pose = getCoverPose(project, buildingBounds, size.width / size.height);
+      const frame = target.renderFrame(this.surface.renderer, scene, { pose });
+      this.configureScene(mode);
+      return await captureFrame(frame);
+    } finally {
+      target.dispose();
     }
   }
 
@@ -190,10 +226,12 @@ export class ViewerRuntime {
   }
 
   private applyStateChange(state: ViewerState, previousState: ViewerState): void {
-    if (state.floorId !== previousState.floorId) this.content?.rig.frameFloor(state.floorId);
+    if (state.floorId !== previousState.floorId) this.resetView();
     if (state.mode !== previousState.mode) this.content?.rig.setMode(state.mode);
+    const openFace = getOpenFace(state);
+    if (openFace && openFace !== getOpenFace(previousState)) this.content?.rig.lookIntoRooms(openFace);
     if (!shallow(getSceneSettings(state), getSceneSettings(previousState))) this.configureScene(state.mode);
-    this.surface?.requestFrame();
+    if (state.sheetHeight !== previousState.sheetHeight) this.surface?.requestFrame();
   }
 
   private configureScene(mode: CameraMode): void {
@@ -203,19 +241,20 @@ export class ViewerRuntime {
       { floorId, isXray, section, isInterior: mode === 'walk' },
       getEnvironment(state),
     );
+    this.invalidateScreen();
   }
 
-  /** Moves the image into the area above the sheet. Returns true until it is there. */
-  private advanceShift(size: FrameSize, seconds: number): boolean {
-    const coveredRatio = this.store.getState().sheetHeight / size.height;
-    const targetShift = Math.max(SHIFT_RATIO * coveredRatio, coveredRatio + MIN_SHEET_CLEARANCE - 0.5);
-    const maxChange = SHIFT_SPEED * seconds;
-    this.verticalShift = clampValue(
-      targetShift,
-      this.verticalShift - maxChange,
-      this.verticalShift + maxChange,
-    );
-    return this.verticalShift !== targetShift;
+  private invalidateScreen(): void {
+    this.displayedViewKey = null;
+    this.surface?.requestFrame();
+  }
+
+  /** Returns true until `sheetHeight` has reached that of the store. */
+  private advanceSheetHeight(seconds: number): boolean {
+    const targetHeight = this.store.getState().sheetHeight;
+    const maxChange = SHEET_SPEED * seconds;
+    this.sheetHeight = clampValue(targetHeight, this.sheetHeight - maxChange, this.sheetHeight + maxChange);
+    return this.sheetHeight !== targetHeight;
   }
 
   private disposeReplacedScenes(): void {

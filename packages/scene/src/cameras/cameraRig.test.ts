@@ -67,6 +67,24 @@ describe('orbit mode', () => {
     expect(rig.advanceTime(FRAME_SECONDS)).toBe(false);
   });
 
+  it('tilts down to look into rooms from above', async () => {
+    const { rig } = await createRig('orbit');
+    rig.lookIntoRooms('top');
+    advanceFrames(rig, 1);
+
+    expect(rig.getPose().pitch).toBeCloseTo(-42);
+  });
+
+  it('keeps a view that already looks into the rooms from above', async () => {
+    const { rig } = await createRig('orbit');
+    rig.rotateView([0, 0.4]);
+    const pose = rig.getPose();
+    rig.lookIntoRooms('top');
+    advanceFrames(rig, 1);
+
+    expect(rig.getPose()).toEqual(pose);
+  });
+
   it('stays above a hillside at its lowest angle', async () => {
     const project = buildHillsideHouse();
     const { rig } = await createRig('orbit', project);

@@ -1,4 +1,4 @@
-import type { Floor, Point, Project } from '@atrio/engine';
+import type { Floor, Point } from '@atrio/engine';
 import { MathUtils } from 'three';
 
 import type { ProjectScene } from '../project-scene/projectScene';
@@ -6,7 +6,8 @@ import { getEntranceHeading } from '../walking/entrances';
 import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
 import { getWalkStart } from '../walking/walkStart';
 import { WalkWorld } from '../walking/walkWorld';
-import { type CameraPose, interpolatePose, type ViewAngles } from './cameraPose';
+import { getBuildingAngles, OPEN_ROOMS_PITCH } from './buildingViews';
+import { type CameraPose, interpolatePose } from './cameraPose';
 import { type MovementInput, NO_MOVEMENT } from './firstPerson';
 import { FlyController } from './flyController';
 import { DEFAULT_FRAMING, frameBounds } from './orbit';
@@ -16,10 +17,6 @@ import { WalkController } from './walkController';
 export const CAMERA_MODES = ['orbit', 'fly', 'walk'] as const;
 export type CameraMode = (typeof CAMERA_MODES)[number];
 
-/** Degrees between the entrance's axis and the first view, which shows two facades. */
-const ENTRANCE_VIEW_ANGLE = 28;
-/** Steep enough to look into a building without a roof. */
-const OPEN_ROOMS_PITCH = -42;
 const SINGLE_FLOOR_FRAMING = { heading: 104, pitch: -56, fieldOfView: 45 };
 const TRANSITION_SECONDS = 0.6;
 const ELEVATOR_RIDE_SECONDS = 1.6;
@@ -28,19 +25,6 @@ interface Transition {
   startPose: CameraPose;
   duration: number;
   elapsedTime: number;
-}
-
-/** Returns the heading from which the front door and a second facade are in view. */
-export function getFrontHeading(project: Project): number {
-  return getEntranceHeading(project) + ENTRANCE_VIEW_ANGLE;
-}
-
-function getBuildingAngles(project: Project): ViewAngles {
-  const hasOpenRooms = project.rooms.length > 0 && project.roofs.length === 0;
-  return {
-    heading: getFrontHeading(project),
-    pitch: hasOpenRooms ? OPEN_ROOMS_PITCH : DEFAULT_FRAMING.pitch,
-  };
 }
 
 /**
@@ -85,6 +69,16 @@ export class CameraRig {
   frameFloor(floorId: string | null): void {
     this.startTransition(TRANSITION_SECONDS);
     this.orbitController = this.createOrbitController(floorId);
+  }
+
+  /** Tilts an orbit to where it can see into rooms that are open at their `top` or `side`, unless it already can. */
+  lookIntoRooms(openFace: 'top' | 'side'): void {
+    const pitch = this.orbitController.getPitch();
+    const targetPitch =
+      openFace === 'top' ? Math.min(pitch, OPEN_ROOMS_PITCH) : Math.max(pitch, DEFAULT_FRAMING.pitch);
+    if (this.firstPersonController || targetPitch === pitch) return;
+    this.startTransition(TRANSITION_SECONDS);
+    this.orbitController.setPitch(targetPitch);
   }
 
   rotateView(drag: Point): void {

@@ -34,14 +34,17 @@ export class OrbitController {
 
   constructor(private orbit: Orbit) {}
 
+  getPitch(): number {
+    return this.orbit.pitch;
+  }
+
+  setPitch(pitch: number): void {
+    this.orbit = { ...this.orbit, pitch: clampValue(pitch, MIN_PITCH, MAX_PITCH) };
+  }
+
   rotateView(drag: Point): void {
-    const heading = this.orbit.heading - drag[0] * DEGREES_PER_VIEW_HEIGHT.heading;
-    const pitch = clampValue(
-      this.orbit.pitch - drag[1] * DEGREES_PER_VIEW_HEIGHT.pitch,
-      MIN_PITCH,
-      MAX_PITCH,
-    );
-    this.orbit = { ...this.orbit, heading, pitch };
+    this.orbit = { ...this.orbit, heading: this.orbit.heading - drag[0] * DEGREES_PER_VIEW_HEIGHT.heading };
+    this.setPitch(this.orbit.pitch - drag[1] * DEGREES_PER_VIEW_HEIGHT.pitch);
   }
 
   /** Moves the target with the fingers, within `sceneBounds`. */

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog, ProgressBar } from '@/components/ui';
+import { Dialog, NoticeDialog, ProgressBar } from '@/components/ui';
 import { useServices } from '@/lib/hooks';
 
 import type { CaptureState } from './useMediaCapture';
@@ -63,10 +63,10 @@ export function CaptureDialog({ state, onClose }: CaptureDialogProps): ReactNode
     case 'failed': {
       const isStorageFull = state.status === 'storageFull';
       return (
-        <Dialog
+        <NoticeDialog
           title={t(isStorageFull ? 'common:storageFull.title' : 'capture.failedTitle')}
           message={t(isStorageFull ? 'common:storageFull.message' : 'capture.failedMessage')}
-          confirm={{ label: t('common:actions.retry'), onPress: state.retry }}
+          onRetry={state.retry}
           onClose={onClose}
         />
       );

@@ -15,7 +15,6 @@ export function CameraControls(): ReactNode {
   const { t } = useTranslation('viewer');
   const { runtime } = useViewer();
   const mode = useViewerState((state) => state.mode);
-  const floorId = useViewerState((state) => state.floorId);
 
   if (mode === 'orbit') {
     return (
@@ -23,7 +22,7 @@ export function CameraControls(): ReactNode {
         isFloating
         icon="scan-outline"
         label={t('resetView')}
-        onPress={() => runtime.controlCamera((rig) => rig.frameFloor(floorId))}
+        onPress={() => runtime.resetView()}
         style={styles.reset}
       />
     );

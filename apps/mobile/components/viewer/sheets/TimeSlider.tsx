@@ -46,7 +46,9 @@ export function TimeSlider(): ReactNode {
   return (
     <>
       <View style={styles.header}>
-        <AppText variant="rowTitle">{timeText}</AppText>
+        <AppText variant="rowTitle" style={styles.time}>
+          {timeText}
+        </AppText>
         <MarqueeText variant="caption" color="textSecondary" align="right">
           {daylightText}
         </MarqueeText>
@@ -69,4 +71,5 @@ export function TimeSlider(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  time: { flexShrink: 0 },
 });
