@@ -1,10 +1,11 @@
 import { getGroundFloor } from '../floors/floorQueries';
 import type { Project } from '../project/projectSchema';
 import { type Earthwork, getEarthworks } from '../terrain/earthworks';
+import { getFeatureSurface } from '../terrain/featureSurface';
 import type { TerrainFeature } from '../terrain/terrainFeatureSchema';
 import { getTerrainMaterialId, SOIL_MATERIAL_ID, TERRAIN_KIND_TRAITS } from '../terrain/terrainKinds';
 import { getBudgetItem, getConstructionItem } from './budgetItems';
-import { createAreaTerm, createTerms, type Measurement } from './measurement';
+import { createRegionTerms, createTerms, type Measurement } from './measurement';
 
 function measureVolumes(
   { featureId, floorId, cutVolume, fillVolume }: Earthwork,
@@ -25,13 +26,14 @@ function isPaved(feature: TerrainFeature): boolean {
   return TERRAIN_KIND_TRAITS[feature.kind].isCut && getTerrainMaterialId(feature) !== SOIL_MATERIAL_ID;
 }
 
-function measurePaving(feature: TerrainFeature, floorId: string): Measurement {
+/** Omits the parts of `feature` that a building, a pool or another cut replaces. */
+function measurePaving(project: Project, feature: TerrainFeature, floorId: string): Measurement {
   return {
     groupId: 'earthworks',
     item: getBudgetItem('material', getTerrainMaterialId(feature)),
     element: { kind: 'terrainFeature', id: feature.id },
     floorId,
-    terms: [createAreaTerm(feature.polygon)],
+    terms: getFeatureSurface(project, feature).regions.flatMap(createRegionTerms),
   };
 }
 
@@ -40,6 +42,8 @@ export function measureEarthworks(project: Project): Measurement[] {
   const groundFloorId = getGroundFloor(project).id;
   return [
     ...getEarthworks(project).flatMap((earthwork) => measureVolumes(earthwork, groundFloorId)),
-    ...project.terrainFeatures.filter(isPaved).map((feature) => measurePaving(feature, groundFloorId)),
+    ...project.terrainFeatures
+      .filter(isPaved)
+      .map((feature) => measurePaving(project, feature, groundFloorId)),
   ];
 }

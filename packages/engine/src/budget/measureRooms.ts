@@ -1,7 +1,7 @@
 import { isOpenToBelow } from '../floors/slabRegions';
 import type { Project } from '../project/projectSchema';
 import { getBudgetItem } from './budgetItems';
-import { createAreaTerm, type Measurement } from './measurement';
+import { createRegionTerms, type Measurement } from './measurement';
 
 /** Measures the flooring of all rooms that have a slab. */
 export function measureRooms(project: Project): Measurement[] {
@@ -11,9 +11,6 @@ export function measureRooms(project: Project): Measurement[] {
     item: getBudgetItem('material', floorMaterialId),
     element: { kind: 'room', id },
     floorId,
-    terms: [
-      createAreaTerm(polygon),
-      ...holes.map((hole) => ({ ...createAreaTerm(hole), isSubtracted: true })),
-    ],
+    terms: createRegionTerms({ polygon, holes }),
   }));
 }

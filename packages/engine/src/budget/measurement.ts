@@ -1,4 +1,4 @@
-import type { Point } from '../math/point';
+import type { Point, Region } from '../math/point';
 import { getPolygonArea, getPolygonEdges } from '../math/polygon';
 import { sumBy, TOLERANCE, toRadians } from '../math/scalar';
 import { getDistance } from '../math/vector';
@@ -36,11 +36,15 @@ export function createTerms(...values: number[]): Term[] {
 }
 
 /** Returns width × depth for a rectangle, and the shoelace area for any other `polygon`. */
-export function createAreaTerm(polygon: Point[]): Term {
+function createAreaTerm(polygon: Point[]): Term {
   const area = getPolygonArea(polygon);
   if (polygon.length !== 4) return { operands: [area] };
   const [width, depth] = getPolygonEdges(polygon).map(([start, end]) => getDistance(start, end));
   return { operands: Math.abs(width * depth - area) < TOLERANCE ** 2 ? [width, depth] : [area] };
+}
+
+export function createRegionTerms({ polygon, holes }: Region): Term[] {
+  return [createAreaTerm(polygon), ...holes.map((hole) => ({ ...createAreaTerm(hole), isSubtracted: true }))];
 }
 
 function evaluateTerm({ operands, isSubtracted, pitch }: Term): number {

@@ -163,6 +163,28 @@ const CASES: { name: string; project: Project; expected: Record<string, number> 
     },
   },
   {
+    name: 'a paved patio inside a gravel yard',
+    project: addTerrainFeatures(
+      buildEmptyProject(),
+      {
+        kind: 'excavation',
+        polygon: buildRectangleOutline(0, 0, 5, 4),
+        depthOrHeight: 0,
+        materialId: 'gravel',
+      },
+      {
+        kind: 'excavation',
+        polygon: buildRectangleOutline(1, 1, 4, 3),
+        depthOrHeight: 0,
+        materialId: 'pavers',
+      },
+    ),
+    expected: {
+      'earthworks:gravel': 14, // 5 × 4 − 3 × 2
+      'earthworks:pavers': 6, // 3 × 2
+    },
+  },
+  {
     name: 'two showers',
     project: {
       ...buildEmptyProject(),
