@@ -2,7 +2,7 @@ import { getFloorFootprint } from '../building/floorGeometry';
 import { subtractShapes } from '../math/clipping';
 import type { Point, Region } from '../math/point';
 import { getLabelPosition } from '../math/polygon';
-import { getWallOpenings } from '../openings/openingQueries';
+import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { internArray, memoizeByReference } from '../project/referenceCache';
@@ -16,9 +16,9 @@ import { findFloorBelow } from './floorQueries';
 function hasDoor(project: Project, room: Room): boolean {
   return getFloorWalls(project, room.floorId).walls.some(({ wall, left, right }) =>
     getWallOpenings(project, wall.id).some(
-      ({ kind, offset, width }) =>
-        kind === 'door' &&
-        [left, right].some((spans) => getSpanAt(spans, offset + width / 2).roomId === room.id),
+      (opening) =>
+        opening.kind === 'door' &&
+        [left, right].some((spans) => getSpanAt(spans, getOpeningCenter(opening)).roomId === room.id),
     ),
   );
 }

@@ -15,7 +15,7 @@ import {
 import type { Point, Region } from '../math/point';
 import { getRegionArea, isPointInAnyRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
-import { getWallOpenings } from '../openings/openingQueries';
+import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import { getFloorEntities } from '../project/entities';
 import type { Project } from '../project/projectSchema';
@@ -100,9 +100,7 @@ const buildWallSlab = memoizeByReference(
     elevation: number,
   ): Solid[] => {
     const isFacade = geometry.exteriorSide !== null;
-    const doorways = openings
-      .filter(({ sill }) => sill < TOLERANCE)
-      .map(({ offset, width }) => ({ start: offset, end: offset + width }));
+    const doorways = openings.filter(({ sill }) => sill < TOLERANCE).map(getOpeningInterval);
     const gaps = getIntervalsInRegions(geometry, voids.map(toRegion), 0)
       .flatMap((interval) => doorways.map((doorway) => intersectIntervals(interval, doorway)))
       .filter((gap) => getIntervalLength(gap) > TOLERANCE);

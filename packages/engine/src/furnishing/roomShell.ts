@@ -12,14 +12,14 @@ import { normalizeDegrees } from '../math/scalar';
 import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../math/vector';
 import { toPlanPoint } from '../math/vector3';
 import type { ObjectPose } from '../objects/objectGeometry';
-import { getWallOpenings } from '../openings/openingQueries';
+import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import type { Project } from '../project/projectSchema';
 import { getRampGeometry } from '../ramps/rampGeometry';
 import { type BoundaryPart, getRoomBoundary } from '../rooms/roomBoundary';
 import type { Room } from '../rooms/roomSchema';
 import { getStairGeometry } from '../stairs/stairGeometry';
-import { getWallDirection, getWallPoint } from '../walls/wallAxis';
+import { getSideSign, getWallDirection, getWallPoint } from '../walls/wallAxis';
 import { createClearance } from './pieces';
 import { createSpace, type Space, type Volume } from './volume';
 
@@ -58,7 +58,7 @@ function createFaceVolume(
   range: Interval,
   extent: Pick<Volume, 'z' | 'depth' | 'height'>,
 ): Volume {
-  const leftOffset = ((side === 'left' ? 1 : -1) * (wall.thickness + extent.depth)) / 2;
+  const leftOffset = (getSideSign(side) * (wall.thickness + extent.depth)) / 2;
   const [x, y] = getWallPoint(wall, (range.start + range.end) / 2, leftOffset);
   const rotation = getVectorAngle(getWallDirection(wall)) + (side === 'left' ? 180 : 0);
   return { x, y, rotation, width: getIntervalLength(range), ...extent };
@@ -78,8 +78,7 @@ function getOpeningVolumes(project: Project, boundary: BoundaryPart[], kind: Ope
   return boundary.flatMap((part) =>
     getWallOpenings(project, part.wall.id).flatMap((opening) => {
       const { offset, width, sill, height } = opening;
-      if (opening.kind !== kind || !doIntervalsOverlap({ start: offset, end: offset + width }, part))
-        return [];
+      if (opening.kind !== kind || !doIntervalsOverlap(getOpeningInterval(opening), part)) return [];
       const range = { start: offset - FRAME_MARGIN, end: offset + width + FRAME_MARGIN };
       return createFaceVolume(part, range, { z: sill, height, depth: getOpeningDepth(opening, part) });
     }),

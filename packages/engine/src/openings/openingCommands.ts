@@ -6,7 +6,7 @@ import { addEntity, updateEntity } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import { doesOpeningFit } from './openingFit';
 import { placeOpening } from './openingPlacement';
-import { getWallOpenings } from './openingQueries';
+import { getOpeningCenter, getWallOpenings } from './openingQueries';
 import type { Opening } from './openingSchema';
 
 export type OpeningChanges = EntityChanges<'openings'>;
@@ -53,7 +53,7 @@ export function setOpeningStyle(project: Project, openingId: string, styleId: st
     opening.width === previousSize?.width &&
     opening.height === previousSize.height;
   const placement = takesDefaultSize
-    ? placeOpening(project, opening.wallId, opening.offset + opening.width / 2, {
+    ? placeOpening(project, opening.wallId, getOpeningCenter(opening), {
         ...style.defaultSize,
         openingId,
       })

@@ -8,7 +8,7 @@ import { findWallBody, getFloorWallGraph } from '../walls/wallGraph';
 import { findWallAt, getJoinIntervals, getWallFaceDistance } from '../walls/wallQueries';
 import type { Wall } from '../walls/wallSchema';
 import { findFreeOffset, type OpeningRectangle } from './openingFit';
-import { getWallOpenings } from './openingQueries';
+import { getOpeningInterval, getWallOpenings } from './openingQueries';
 
 export interface PlacementOptions extends Omit<OpeningRectangle, 'offset'> {
   /** The opening that is being moved, which is no obstacle to itself. */
@@ -65,7 +65,7 @@ function shrinkToWall(
   wall: Wall,
   joins: OpeningRectangle[],
 ): Omit<OpeningRectangle, 'offset'> {
-  const joinIntervals = joins.map((join) => ({ start: join.offset, end: join.offset + join.width }));
+  const joinIntervals = joins.map(getOpeningInterval);
   const freeLengths = subtractIntervals({ start: 0, end: getWallLength(wall) }, joinIntervals).map(
     getIntervalLength,
   );

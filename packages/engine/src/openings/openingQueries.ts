@@ -1,4 +1,5 @@
 import { groupItems } from '../math/collections';
+import type { Interval } from '../math/interval';
 import { clampValue, sumBy } from '../math/scalar';
 import type { Project } from '../project/projectSchema';
 import { internArray, memoizeByReference } from '../project/referenceCache';
@@ -17,6 +18,21 @@ const groupByWall = memoizeByReference((openings: Opening[]) => {
 /** Returns the openings of a wall by ascending offset. The array keeps its identity until one of them changes. */
 export function getWallOpenings(project: Project, wallId: string): Opening[] {
   return groupByWall(project.openings).get(wallId) ?? internArray([]);
+}
+
+/** Returns the distances from its wall's start between which an opening lies. */
+export function getOpeningInterval({ offset, width }: Pick<Opening, 'offset' | 'width'>): Interval {
+  return { start: offset, end: offset + width };
+}
+
+/** Returns the distance from its wall's start to the middle of an opening. */
+export function getOpeningCenter({ offset, width }: Pick<Opening, 'offset' | 'width'>): number {
+  return offset + width / 2;
+}
+
+/** Like `getOpeningCenter`, but at most the length of `wall`. */
+export function getClampedOpeningCenter(opening: Opening, wall: Wall): number {
+  return Math.min(getOpeningCenter(opening), getWallLength(wall));
 }
 
 /** Returns the width and height of the part of `opening` that is inside `wall`. */

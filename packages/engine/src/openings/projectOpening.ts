@@ -2,11 +2,12 @@ import { roundCoordinate } from '../math/scalar';
 import { getDotProduct } from '../math/vector';
 import { getOppositeSide, getWallDirection, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
+import { getOpeningCenter } from './openingQueries';
 import type { Opening } from './openingSchema';
 
 /** Returns `opening` on the parallel wall `target`, with the plan position, hinge and swing that it has on `source`. */
 export function projectOpening(opening: Opening, source: Wall, target: Wall): Opening {
-  const [center] = toWallCoordinates(target, getWallPoint(source, opening.offset + opening.width / 2));
+  const [center] = toWallCoordinates(target, getWallPoint(source, getOpeningCenter(opening)));
   const projected = {
     ...opening,
     wallId: target.id,

@@ -1,4 +1,5 @@
 import { getFloor } from '../floors/floorQueries';
+import { getOpeningCenter } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import type { Project } from '../project/projectSchema';
 import { WALL_SIDES, type WallSide } from '../walls/wallAxis';
@@ -20,7 +21,7 @@ export function getSillElevation(project: Project, wall: Wall, { sill }: Opening
 export function findBuriedSide(project: Project, door: Opening): WallSide | undefined {
   const geometry = findWallGeometry(project, door.wallId);
   if (!geometry?.isExterior) return undefined;
-  const distance = door.offset + door.width / 2;
+  const distance = getOpeningCenter(door);
   const maxGroundElevation = getSillElevation(project, geometry.wall, door) + MAX_STEP_HEIGHT;
   return WALL_SIDES.find((side) => {
     const { roomId, isExterior } = getSpanAt(geometry[side], distance);

@@ -3,7 +3,7 @@ import type { Point } from '../math/point';
 import { getPolygonArea, getPolygonEdges } from '../math/polygon';
 import { clipToHalfPlane } from '../math/regionEdges';
 import { getCrossProduct, getDirection, subtractVectors } from '../math/vector';
-import { getWallPoint, type WallSide } from '../walls/wallAxis';
+import { getSideSign, getWallPoint, type WallSide } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 
 /** A convex, counter-clockwise plan polygon that must stay free of obstacles. */
@@ -43,5 +43,5 @@ export function createWallZone(wall: Wall, distances: Interval, leftOffsets: Int
 
 /** Returns the point at `distance` along `wall` that is `faceDistance` in front of its `side`. */
 export function getFacePoint(wall: Wall, side: WallSide, distance: number, faceDistance: number): Point {
-  return getWallPoint(wall, distance, (wall.thickness / 2 + faceDistance) * (side === 'left' ? 1 : -1));
+  return getWallPoint(wall, distance, (wall.thickness / 2 + faceDistance) * getSideSign(side));
 }

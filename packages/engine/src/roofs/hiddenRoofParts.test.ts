@@ -11,6 +11,7 @@ import {
 import { addOneTapRoof } from '@test/builders/sites';
 import fc from 'fast-check';
 
+import { deleteElement } from '../elements/elementCommands';
 import { subtractShapes } from '../math/clipping';
 import { createRectangle, getRegionArea } from '../math/polygon';
 import { sumBy } from '../math/scalar';
@@ -67,6 +68,11 @@ describe('a wing roof that runs into the main roof', () => {
   it('forms two valleys', () => {
     const lines = getGeometries(project).flatMap((geometry) => geometry.lines);
     expect(lines.filter(({ kind }) => kind === 'valley')).toHaveLength(2);
+  });
+
+  it('leaves the main roof whole when it is deleted', () => {
+    const nextProject = unwrapProject(deleteElement(project, { kind: 'roof', id: project.roofs[1].id }));
+    expect(getGeometries(nextProject)).toEqual(getGeometries(addRoofs(buildTeeHouse(), MAIN_ROOF)));
   });
 
   it('has closed solids', () => {

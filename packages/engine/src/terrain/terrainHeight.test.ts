@@ -11,7 +11,7 @@ import { addTerrainFeatures, buildBasementHouse } from '@test/builders/sites';
 
 import { getSlabRegions } from '../floors/slabRegions';
 import { addEntity } from '../project/entityCommands';
-import { getTerrainHeight } from './terrainHeight';
+import { createTerrainHeightField, getTerrainHeight } from './terrainHeight';
 
 const SQUARE = buildRectangleOutline(0, 0, 10, 10);
 const HILLSIDE = buildRectangleOutline(-10, -10, 20, 20);
@@ -122,7 +122,7 @@ describe('getTerrainHeight', () => {
     });
 
     it('is the surrounding level with `ignoresPits`', () => {
-      expect(getTerrainHeight(buildPool(), [20, 20], { ignoresPits: true })).toBe(0);
+      expect(createTerrainHeightField(buildPool(), { ignoresPits: true })([20, 20])).toBe(0);
     });
 
     it('is unchanged if the pool is raised above the ground', () => {

@@ -37,7 +37,10 @@ function getLawnHeight(lawn: LawnMesh, point: Point): number {
   return 0;
 }
 
-/** Returns `getTerrainHeight` for many points of one project. */
+/**
+ * Returns `getTerrainHeight` for many points of one project. With `ignoresPits`, the height in a pool is the level
+ * of the ground around it, where objects are placed.
+ */
 export function createTerrainHeightField(project: Project, { ignoresPits = false } = {}): HeightField {
   const { reliefs, findCutAt, getGroundHeight } = getTerrainModel(project);
   return (point) => {
@@ -47,14 +50,7 @@ export function createTerrainHeightField(project: Project, { ignoresPits = false
   };
 }
 
-/**
- * Returns the elevation of the top of `getTerrainSolid` at `point`, which under a building is the underside of
- * its lowest slab. With `ignoresPits` it is the level of the ground around a pool, where objects are placed.
- */
-export function getTerrainHeight(
-  project: Project,
-  point: Point,
-  options?: { ignoresPits?: boolean },
-): number {
-  return createTerrainHeightField(project, options)(point);
+/** Returns the elevation of the top of `getTerrainSolid` at `point`: under a building, the underside of its lowest slab. */
+export function getTerrainHeight(project: Project, point: Point): number {
+  return createTerrainHeightField(project)(point);
 }

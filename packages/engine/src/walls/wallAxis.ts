@@ -1,3 +1,4 @@
+import type { Interval } from '../math/interval';
 import type { Bounds, Point } from '../math/point';
 import type { Segment } from '../math/segment';
 import { getDirection, roundPoint } from '../math/vector';
@@ -12,6 +13,11 @@ export const WALL_SIDES: WallSide[] = ['left', 'right'];
 
 export function getOppositeSide(side: WallSide): WallSide {
   return side === 'left' ? 'right' : 'left';
+}
+
+/** Returns the sign of a `leftOffset` on `side`. */
+export function getSideSign(side: WallSide): number {
+  return side === 'left' ? 1 : -1;
 }
 
 export function getWallStart(wall: WallAxis): Point {
@@ -60,6 +66,11 @@ export function createWallAxis(start: Point, end: Point): WallAxis {
   const [x1, y1] = roundPoint(start);
   const [x2, y2] = roundPoint(end);
   return { x1, y1, x2, y2 };
+}
+
+/** Returns `wall` between two distances from its start, which may lie beyond its ends. */
+export function sliceWall(wall: Wall, { start, end }: Interval): Wall {
+  return { ...wall, ...createWallAxis(getWallPoint(wall, start), getWallPoint(wall, end)) };
 }
 
 /** Returns `wall` with both endpoints replaced by their images under `mapPoint`. */

@@ -11,6 +11,7 @@ import { MAX_COORDINATE } from '../project/limits';
 import type { Project } from '../project/projectSchema';
 import {
   createWallAxis,
+  getSideSign,
   getWallEnd,
   getWallLength,
   getWallPoint,
@@ -134,7 +135,7 @@ export function splitWall(project: Project, wallId: string, distance?: number): 
 
 /** Returns a copy of `wall`, with the same id, at the position that `addParallelWall` would use. */
 export function getParallelWall(wall: Wall, { distance, side, isClearDistance }: ParallelWallOptions): Wall {
-  const leftOffset = (distance + (isClearDistance ? wall.thickness : 0)) * (side === 'left' ? 1 : -1);
+  const leftOffset = (distance + (isClearDistance ? wall.thickness : 0)) * getSideSign(side);
   return {
     ...wall,
     ...createWallAxis(getWallPoint(wall, 0, leftOffset), getWallPoint(wall, getWallLength(wall), leftOffset)),

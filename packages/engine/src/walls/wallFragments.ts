@@ -10,18 +10,18 @@ import {
 import { clampValue, roundCoordinate, TOLERANCE } from '../math/scalar';
 import { areParallel } from '../math/vector';
 import { addOpening } from '../openings/openingCommands';
-import { getWallOpenings } from '../openings/openingQueries';
+import { getClampedOpeningCenter, getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import { projectOpening } from '../openings/projectOpening';
 import { acceptCommand, chainCommands, type Command, type CommandResult } from '../project/commandResult';
 import { addEntities, addEntity } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
 import {
-  createWallAxis,
   getWallBounds,
   getWallDirection,
   getWallLength,
   getWallPoint,
+  sliceWall,
   toWallCoordinates,
 } from './wallAxis';
 import { getFloorWallGraph, type WallBody, type WallGraph } from './wallGraph';
@@ -38,10 +38,6 @@ interface SharedInterval extends Interval {
   existingWall: Wall;
 }
 
-function getOpeningCenter({ offset, width }: Opening, wall: Wall): number {
-  return Math.min(offset + width / 2, getWallLength(wall));
-}
-
 export function getWallFragment(project: Project, wall: Wall): WallFragment {
   return { wall, openings: getWallOpenings(project, wall.id) };
 }
@@ -49,12 +45,9 @@ export function getWallFragment(project: Project, wall: Wall): WallFragment {
 /** Returns the part of a fragment within `interval`, with the openings that are centered there. */
 export function sliceFragment({ wall, openings }: WallFragment, interval: Interval): WallFragment {
   return {
-    wall: {
-      ...wall,
-      ...createWallAxis(getWallPoint(wall, interval.start), getWallPoint(wall, interval.end)),
-    },
+    wall: sliceWall(wall, interval),
     openings: openings
-      .filter((opening) => isInInterval(getOpeningCenter(opening, wall), interval))
+      .filter((opening) => isInInterval(getClampedOpeningCenter(opening, wall), interval))
       .map((opening) => ({
         ...opening,
         offset: Math.max(roundCoordinate(opening.offset - interval.start), 0),
@@ -158,7 +151,7 @@ export function mergeFragments(project: Project, fragments: WallFragment[]): Com
     );
     const transfers = openings.flatMap((opening): Command[] => {
       const shared = sharedIntervals.find((interval) =>
-        isInInterval(getOpeningCenter(opening, wall), interval),
+        isInInterval(getClampedOpeningCenter(opening, wall), interval),
       );
       return shared ? [(next) => transferOpening(next, opening, wall, shared.existingWall)] : [];
     });

@@ -1,5 +1,5 @@
 import { getCrossProduct, getDotProduct } from '../math/vector';
-import { getWallOpenings } from '../openings/openingQueries';
+import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import type { Project } from '../project/projectSchema';
 import { internArray, memoizeByReference } from '../project/referenceCache';
@@ -31,10 +31,7 @@ function findOverlappingWalls({ endpoints, hostedEndpoints, direction }: WallBod
 
 const projectOpenings = memoizeByReference((openings: Opening[], source: Wall, target: Wall): Opening[] =>
   openings.flatMap((opening) => {
-    const [center, leftOffset] = toWallCoordinates(
-      target,
-      getWallPoint(source, opening.offset + opening.width / 2),
-    );
+    const [center, leftOffset] = toWallCoordinates(target, getWallPoint(source, getOpeningCenter(opening)));
     const offset = center - opening.width / 2;
     const isObstructed =
       opening.offset + opening.width <= getWallLength(source) &&

@@ -5,7 +5,7 @@ import { getRegionArea, isPointInAnyRegion } from '../math/polygon';
 import { toPlanPoint } from '../math/vector3';
 import { createPrism } from '../solids/primitives';
 import type { Face } from '../solids/solid';
-import { getWallPoint } from './wallAxis';
+import { getSideSign, getWallPoint } from './wallAxis';
 import { projectProfileRing } from './wallExtrusion';
 import type { WallPiece } from './wallPieces';
 
@@ -16,7 +16,7 @@ export function buildLedges(piece: WallPiece, slabAbove: Region[]): Face[][] {
   const { geometry, start, end, elevation, height } = piece;
   const { wall, exteriorSide } = geometry;
   if (!exteriorSide || height === wall.height) return [];
-  const outwardSign = exteriorSide === 'left' ? 1 : -1;
+  const outwardSign = getSideSign(exteriorSide);
   const outerPoint = getWallPoint(
     wall,
     (start + end) / 2,

@@ -2,7 +2,7 @@ import { getRegionRings, isPointInPolygon } from '../math/polygon';
 import { interpolateValue } from '../math/scalar';
 import { getWallUnion } from '../rooms/detectRooms';
 import { DEFAULT_WALL_PAINT_ID, type Room } from '../rooms/roomSchema';
-import { getWallPoint, type WallSide } from './wallAxis';
+import { getSideSign, getWallPoint, type WallSide } from './wallAxis';
 import { findFaceContacts } from './wallFaces';
 import { searchWallBodies, type WallBody, type WallGraph } from './wallGraph';
 import { getOutlineBetween } from './wallOutline';
@@ -62,7 +62,7 @@ function createSpan(wall: Wall, side: WallSide, start: number, end: number, room
 
 /** Returns true if a part of a face that touches no room is neither inside other walls nor in a shaft. */
 function isOutdoors(graph: WallGraph, body: WallBody, side: WallSide, start: number, end: number): boolean {
-  const leftOffset = (body.halfThickness + COVERAGE_SAMPLE_OFFSET) * (side === 'left' ? 1 : -1);
+  const leftOffset = (body.halfThickness + COVERAGE_SAMPLE_OFFSET) * getSideSign(side);
   return COVERAGE_SAMPLE_RATIOS.some((ratio) => {
     const point = getWallPoint(body.wall, interpolateValue(start, end, ratio), leftOffset);
     const coveringPolygons =

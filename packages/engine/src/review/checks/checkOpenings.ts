@@ -1,7 +1,12 @@
 import { getIntervalLength, getValueRange, subtractIntervals } from '../../math/interval';
 import { findDoorAt } from '../../openings/findDoorAt';
 import { doesOpeningFit } from '../../openings/openingFit';
-import { getWallOpenings } from '../../openings/openingQueries';
+import {
+  getClampedOpeningCenter,
+  getOpeningCenter,
+  getOpeningInterval,
+  getWallOpenings,
+} from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
 import { getFloorEntities } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
@@ -31,7 +36,7 @@ function findFitFault(opening: Opening, wall: Wall, previousOpenings: Opening[])
 /** Returns a wall in front of `door` or in its swing, unless that wall has a door in line with it. */
 export function findBlockingWall(project: Project, wall: Wall, door: Opening): Wall | undefined {
   const heights = getPassageHeights(door);
-  const center = getWallPoint(wall, door.offset + door.width / 2);
+  const center = getWallPoint(wall, getOpeningCenter(door));
   const approachZones = getApproachZones(wall, door, {
     depth: MIN_WALL_DISTANCE,
     inset: CLEARANCE_TOLERANCE,
@@ -53,10 +58,7 @@ function findBlockingObstacle(project: Project, wall: Wall, door: Opening): Obst
     const blockedIntervals = obstacles.map((obstacle) =>
       getValueRange(clipObstacle(obstacle, zone).map((point) => toWallCoordinates(wall, point)[0])),
     );
-    const passages = subtractIntervals(
-      { start: door.offset, end: door.offset + door.width },
-      blockedIntervals,
-    );
+    const passages = subtractIntervals(getOpeningInterval(door), blockedIntervals);
     return passages.some((passage) => getIntervalLength(passage) >= requiredWidth) ? [] : obstacles;
   });
   const swingObstacles = getSwingZones(wall, door).flatMap((zone) =>
@@ -77,7 +79,7 @@ function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause |
 export function checkOpenings(project: Project, floorId: string): ReviewIssue[] {
   return getFloorEntities(project.walls, floorId).flatMap((wall) =>
     getWallOpenings(project, wall.id).flatMap((opening, index, openings) => {
-      const position = getWallPoint(wall, Math.min(opening.offset + opening.width / 2, getWallLength(wall)));
+      const position = getWallPoint(wall, getClampedOpeningCenter(opening, wall));
       const location = { elementId: opening.id, floorId, position };
       const fitFault = findFitFault(opening, wall, openings.slice(0, index));
       if (fitFault) return createIssue('openingExceedsWallLength', { ...location, ...fitFault });

@@ -1,7 +1,7 @@
 import { getFloorGeometry } from '../../building/floorGeometry';
 import { getIntervalLength, intersectIntervals } from '../../math/interval';
 import { isGlazedDoor } from '../../openings/glazedDoor';
-import { getWallOpenings } from '../../openings/openingQueries';
+import { getOpeningInterval, getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
 import type { Project } from '../../project/projectSchema';
 import type { WallGeometry } from '../../walls/wallGeometry';
@@ -14,10 +14,10 @@ const MIN_GLAZED_WIDTH = 0.3;
 
 /** Returns the spans on both sides of a window or of a glazed door to the outside. */
 function getGlazedSpans({ left, right }: WallGeometry, opening: Opening): WallSpan[] {
-  const { kind, offset, width } = opening;
+  const { kind, width } = opening;
   const spans = [...left, ...right].filter(
     (span) =>
-      getIntervalLength(intersectIntervals(span, { start: offset, end: offset + width })) >=
+      getIntervalLength(intersectIntervals(span, getOpeningInterval(opening))) >=
       Math.min(MIN_GLAZED_WIDTH, width / 2),
   );
   return kind === 'window' || (isGlazedDoor(opening) && spans.some((span) => span.isExterior)) ? spans : [];

@@ -3,6 +3,7 @@ import { getGroundFloor } from '../../floors/floorQueries';
 import type { Point } from '../../math/point';
 import { orientCounterClockwise } from '../../math/polygon';
 import { getDirection, getVectorAngle, roundPoint } from '../../math/vector';
+import { getOpeningCenter } from '../../openings/openingQueries';
 import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
 import { addTerrainFeature, COMFORTABLE_GRADIENT_PERCENT } from '../../terrain/terrainCommands';
@@ -37,7 +38,7 @@ export function* generateAccessRampFixes(project: Project, issue: ReviewIssue): 
   const side = wall && findBuriedSide(project, door);
   if (!side) return;
 
-  const center = door.offset + door.width / 2;
+  const center = getOpeningCenter(door);
   const getRampPoint = (distance: number, sideOffset = 0): Point =>
     roundPoint(getFacePoint(wall, side, center + sideOffset, distance));
   const sillElevation = getSillElevation(project, wall, door);

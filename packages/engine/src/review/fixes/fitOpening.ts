@@ -1,6 +1,7 @@
 import { roundToStep } from '../../math/scalar';
 import { updateOpening } from '../../openings/openingCommands';
 import { placeOpening } from '../../openings/openingPlacement';
+import { getOpeningCenter } from '../../openings/openingQueries';
 import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
 import { getWallLength } from '../../walls/wallAxis';
@@ -23,7 +24,7 @@ export function* generateOpeningFixes(project: Project, issue: ReviewIssue): Gen
 
   for (const width of [opening.width, ...reducedWidths]) {
     const options = { ...opening, width, openingId: opening.id, allowsShrinking: true };
-    const placement = placeOpening(project, wall.id, opening.offset + opening.width / 2, options);
+    const placement = placeOpening(project, wall.id, getOpeningCenter(opening), options);
     const result = placement?.fits ? updateOpening(project, opening.id, placement.position) : null;
     if (result?.ok) yield { project: result.project, action: { type: 'fitOpening' } };
   }

@@ -1,6 +1,6 @@
 import { syncBuilding } from '../../building/syncBuilding';
-import { getIntervalLength, type Interval, isInInterval, subtractIntervals } from '../../math/interval';
-import { getWallOpenings } from '../../openings/openingQueries';
+import { getIntervalLength, isInInterval, subtractIntervals } from '../../math/interval';
+import { getOpeningCenter, getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
 import { projectOpening } from '../../openings/projectOpening';
 import { acceptCommand } from '../../project/commandResult';
@@ -8,7 +8,7 @@ import { findEntity } from '../../project/entities';
 import { createId } from '../../project/ids';
 import { MAX_WALL_COUNT } from '../../project/limits';
 import type { Project } from '../../project/projectSchema';
-import { createWallAxis, getWallPoint, toWallCoordinates } from '../../walls/wallAxis';
+import { sliceWall, toWallCoordinates } from '../../walls/wallAxis';
 import { findWallBody, getFloorWallGraph, type WallBody } from '../../walls/wallGraph';
 import { MIN_WALL_LENGTH, type Wall, wallSchema } from '../../walls/wallSchema';
 import { findWallOverlaps, isShorter, projectWall } from '../checks/checkWallOverlaps';
@@ -46,10 +46,6 @@ function canBeOneWall(primary: WallBody, secondary: WallBody): boolean {
   );
 }
 
-function resizeWall(wall: Wall, { start, end }: Interval): Wall {
-  return { ...wall, ...createWallAxis(getWallPoint(wall, start), getWallPoint(wall, end)) };
-}
-
 /** Returns `primary` extended over `secondary`, or else followed by the parts of `secondary` beyond its ends. */
 function getMergedWalls(primary: WallBody, secondary: WallBody): Wall[] {
   const remainders = subtractIntervals({ start: 0, end: secondary.length }, [
@@ -57,20 +53,20 @@ function getMergedWalls(primary: WallBody, secondary: WallBody): Wall[] {
   ])
     .filter((part) => getIntervalLength(part) >= MIN_WALL_LENGTH)
     .map((part, index) => ({
-      ...resizeWall(secondary.wall, part),
+      ...sliceWall(secondary.wall, part),
       id: index === 0 ? secondary.wall.id : createId(),
     }));
   if (remainders.length > 0 && !canBeOneWall(primary, secondary)) return [primary.wall, ...remainders];
   const { start, end } = projectWall(secondary.wall, primary.wall);
-  return [resizeWall(primary.wall, { start: Math.min(start, 0), end: Math.max(end, primary.length) })];
+  return [sliceWall(primary.wall, { start: Math.min(start, 0), end: Math.max(end, primary.length) })];
 }
 
 /** Returns null if an opening would be lost or a limit exceeded. It does not update rooms or roofs. */
 function mergeWallPair(project: Project, primary: WallBody, secondary: WallBody): Project | null {
   const mergedWalls = getMergedWalls(primary, secondary);
   const [mainWall, ...remainders] = mergedWalls;
-  const getHostWall = ({ offset, width }: Opening): Wall =>
-    remainders.find((wall) => isInInterval(offset + width / 2, projectWall(wall, secondary.wall))) ??
+  const getHostWall = (opening: Opening): Wall =>
+    remainders.find((wall) => isInInterval(getOpeningCenter(opening), projectWall(wall, secondary.wall))) ??
     mainWall;
   const isUnaffected = (wallId: string): boolean =>
     wallId !== primary.wall.id && wallId !== secondary.wall.id;

@@ -1,7 +1,7 @@
 import { expandBounds, getBounds } from '../../math/bounds';
 import { getIntervalLength, intersectIntervals, type Interval, subtractIntervals } from '../../math/interval';
 import { roundToStep, TOLERANCE } from '../../math/scalar';
-import { getWallOpenings } from '../../openings/openingQueries';
+import { getOpeningInterval, getWallOpenings } from '../../openings/openingQueries';
 import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
 import type { Room } from '../../rooms/roomSchema';
@@ -27,10 +27,7 @@ const MAX_OFFSET_STEP_COUNT = 100;
 function getWallSlots(project: Project, room: Room, body: WallBody, geometry: WallGeometry): WallSlot[] {
   const occupiedIntervals = [
     ...getJoinIntervals(getFloorWallGraph(project, room.floorId), body),
-    ...getWallOpenings(project, body.wall.id).map(({ offset, width }) => ({
-      start: offset,
-      end: offset + width,
-    })),
+    ...getWallOpenings(project, body.wall.id).map(getOpeningInterval),
   ];
   return WALL_SIDES.flatMap((roomSide) => {
     const oppositeSide = getOppositeSide(roomSide);
