@@ -3,9 +3,12 @@ import { buildItem } from '../../packages/asset-generator/src/models/pipeline/bu
 
 const NAME = { en: 'Test item', es: 'Objeto de prueba' };
 
-/** Builds the only variant of a family that has `familyOverrides`. */
-export function buildTestItem(build: ModelDefinition['build'], familyOverrides: Partial<ModelFamily> = {}) {
-  const definition = { id: 'test-item', name: NAME, price: 1, build };
+/** Returns the source of the only variant of a family that has `familyOverrides`. */
+export function createTestSource(
+  fields: Partial<ModelDefinition> & Pick<ModelDefinition, 'build'>,
+  familyOverrides: Partial<ModelFamily> = {},
+) {
+  const definition = { id: 'test-item', name: NAME, price: 1, ...fields };
   const family: ModelFamily = {
     kind: 'test',
     category: 'living',
@@ -13,5 +16,9 @@ export function buildTestItem(build: ModelDefinition['build'], familyOverrides: 
     variants: [definition],
     ...familyOverrides,
   };
-  return buildItem({ section: { id: 'test-section', name: NAME, families: [family] }, family, definition });
+  return { section: { id: 'test-section', name: NAME, families: [family] }, family, definition };
+}
+
+export function buildTestItem(build: ModelDefinition['build'], familyOverrides: Partial<ModelFamily> = {}) {
+  return buildItem(createTestSource({ build }, familyOverrides));
 }

@@ -15,7 +15,7 @@ import { findFloatingParts } from './pipeline/floatingParts';
 import { getThumbnailPath } from './pipeline/itemPaths';
 import { filterItemSources, listItemSources } from './pipeline/itemSources';
 import { countTriangles } from './pipeline/partGeometry';
-import { writeItemFiles } from './pipeline/writeItemFiles';
+import { writeMissingThumbnails, writeModel } from './pipeline/writeItemFiles';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../output/contact-sheets');
 const COLUMN_COUNT = 8;
@@ -87,11 +87,15 @@ async function writeContactSheets(): Promise<void> {
     options: { plan: { type: 'boolean', default: false } },
     allowPositionals: true,
   });
-  const builtItems = filterItemSources(listItemSources(modelSections), filters).map(buildItem);
+  const sources = filterItemSources(listItemSources(modelSections), filters);
+  const builtItems = sources.map(buildItem);
   builtItems.forEach(reportFloatingParts);
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  if (!values.plan) await writeItemFiles(builtItems, OUTPUT_DIRECTORY);
+  if (!values.plan) {
+    for (const builtItem of builtItems) await writeModel(builtItem, OUTPUT_DIRECTORY);
+    await writeMissingThumbnails(sources, OUTPUT_DIRECTORY);
+  }
   for (let start = 0; start < builtItems.length; start += ITEMS_PER_SHEET) {
     const fileName = `${filters[0]}${values.plan ? '-plan' : ''}-${start / ITEMS_PER_SHEET + 1}.png`;
     const sheetPath = path.join(OUTPUT_DIRECTORY, fileName);

@@ -9,7 +9,7 @@ import { buildItem } from './pipeline/buildItem';
 import { createPlanSymbol } from './pipeline/createPlanSymbol';
 import { getModelPath, getThumbnailPath } from './pipeline/itemPaths';
 import { filterItemSources, listItemSources } from './pipeline/itemSources';
-import { writeItemFiles } from './pipeline/writeItemFiles';
+import { writeMissingThumbnails, writeModel } from './pipeline/writeItemFiles';
 
 const CATALOG_DATA_DIRECTORY = path.join(__dirname, '../../../catalog/src/generated');
 
@@ -45,7 +45,8 @@ async function readPlanSymbols(): Promise<Map<string, unknown>> {
 export async function generateModels(filters?: string[]): Promise<void> {
   const sources = listItemSources(modelSections);
   const ids = sources.map(({ definition }) => definition.id);
-  const builtItems = (filters ? filterItemSources(sources, filters) : sources).map(buildItem);
+  const selectedSources = filters ? filterItemSources(sources, filters) : sources;
+  const builtItems = selectedSources.map(buildItem);
   const sections = modelSections.map(({ id, name, families }): CatalogSection => ({
     id,
     category: families[0].category,
@@ -56,9 +57,10 @@ export async function generateModels(filters?: string[]): Promise<void> {
   for (const builtItem of builtItems) {
     itemsById.set(builtItem.item.id, builtItem.item);
     planSymbolsById.set(builtItem.item.id, encodePlanSymbol(createPlanSymbol(builtItem)));
+    await writeModel(builtItem, ASSET_DIRECTORY);
   }
 
-  await writeItemFiles(builtItems, ASSET_DIRECTORY);
+  await writeMissingThumbnails(selectedSources, ASSET_DIRECTORY);
   await writeAssetMap(
     'modelAssets',
     ids.map((id) => getModelPath(ASSET_DIRECTORY, id)),

@@ -1,3 +1,5 @@
+import releasedFootprints from '@test/fixtures/released-footprints.json';
+
 import { LANGUAGES } from '../localizedText';
 import { CATALOG_CATEGORIES } from './catalogItem';
 import { catalogItems, catalogSections, findCatalogItem } from './catalogItems';
@@ -11,6 +13,12 @@ function findDuplicates(values) {
 }
 
 describe('catalogItems', () => {
+  it('keeps the id and footprint of every released item, from which saved projects scale', () => {
+    const footprints = catalogItems.map(({ id, footprint: { w, d, h } }) => [id, [w, d, h]]);
+
+    expect(Object.fromEntries(footprints)).toMatchObject(releasedFootprints);
+  });
+
   it('has at least 620 objects', () => {
     expect(getIdsWhere((item) => item.category !== 'architecture').length).toBeGreaterThanOrEqual(620);
   });

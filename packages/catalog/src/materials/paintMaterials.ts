@@ -11,7 +11,7 @@ const paints: (Pick<Material, 'id' | 'name' | 'color'> & { unitPrice?: number })
     unitPrice: WHITE_PAINT_PRICE,
   },
   { id: 'paint-cream', name: { en: 'Cream paint', es: 'Pintura crema' }, color: '#F0E3C6' },
-  { id: 'paint-linen', name: { en: 'Linen paint', es: 'Pintura lino' }, color: '#DACFBF' },
+  { id: 'paint-linen', name: { en: 'Linen paint', es: 'Pintura color lino' }, color: '#DACFBF' },
   { id: 'paint-gray', name: { en: 'Pearl grey paint', es: 'Pintura gris perla' }, color: '#CACDCF' },
   { id: 'paint-sage', name: { en: 'Sage paint', es: 'Pintura verde salvia' }, color: '#ADBBA0' },
   { id: 'paint-sky', name: { en: 'Sky blue paint', es: 'Pintura azul cielo' }, color: '#B7CEDD' },

@@ -94,7 +94,7 @@ export const timberMaterials: Material[] = defineTexturedMaterials(
     },
     {
       id: 'clapboard-white',
-      name: { en: 'White clapboard', es: 'Tablilla blanca' },
+      name: { en: 'White clapboard', es: 'Tabla solapada blanca' },
       color: '#E9E7E0',
       unitPrice: 62,
       tileSize: 2.4,
@@ -103,7 +103,7 @@ export const timberMaterials: Material[] = defineTexturedMaterials(
     },
     {
       id: 'clapboard-blue',
-      name: { en: 'Blue clapboard', es: 'Tablilla azul' },
+      name: { en: 'Blue clapboard', es: 'Tabla solapada azul' },
       color: '#6C879C',
       unitPrice: 62,
       tileSize: 2.4,

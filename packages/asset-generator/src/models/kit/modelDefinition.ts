@@ -1,27 +1,39 @@
-import type { CatalogCategory, LocalizedText, Mounting } from '@atrio/catalog';
+import type { CatalogCategory, CatalogItem, LocalizedText, Mounting } from '@atrio/catalog';
 import type { Model } from './model';
 
-/** Placement rules. A variant's value overrides its family's. */
-interface PlacementRules {
+export interface ThumbnailOptions {
+  /** Degrees to the right of the item's front. */
+  azimuth?: number;
+  /** Degrees above the horizon. */
+  altitude?: number;
+  /** Adds surroundings that only the thumbnail shows, in pale gray, such as the columns under a roof. */
+  addContext?: (model: Model) => void;
+}
+
+/** A variant's value overrides its family's. */
+interface InheritedOptions {
   /** Defaults to `{ type: 'floor' }`. */
   mounting?: Mounting;
   /** Defaults to false. */
   snapsToWall?: boolean;
+  thumbnail?: ThumbnailOptions;
 }
 
 /** One catalog item. Its footprint is measured from the geometry that `build` adds. */
-export interface ModelDefinition extends PlacementRules {
+export interface ModelDefinition extends InheritedOptions {
   id: string;
   name: LocalizedText;
   /** Estimated price in USD. */
   price: number;
   /** Search synonyms in addition to the family's. */
   keywords?: string[];
+  /** Scales the geometry to this size, so that a redesigned item keeps the footprint that projects rely on. */
+  footprint?: CatalogItem['footprint'];
   build: (model: Model) => void;
 }
 
 /** One kind of object, with one to six variants that differ in parts or profile. */
-export interface ModelFamily extends PlacementRules {
+export interface ModelFamily extends InheritedOptions {
   kind: string;
   category: CatalogCategory;
   name: LocalizedText;

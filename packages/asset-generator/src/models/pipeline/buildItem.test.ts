@@ -1,5 +1,6 @@
-import { buildTestItem } from '@test/catalog/buildTestItem';
+import { buildTestItem, createTestSource } from '@test/catalog/buildTestItem';
 import { addBox, createRectangle, FINISHES, setGroundCut, setLightPosition } from '../kit';
+import { buildItem } from './buildItem';
 import { getModelBounds } from './partGeometry';
 
 function addOffsetBox(model) {
@@ -9,6 +10,12 @@ function addOffsetBox(model) {
 describe('buildItem', () => {
   it('measures the footprint from the geometry', () => {
     expect(buildTestItem(addOffsetBox).item.footprint).toEqual({ w: 2, d: 1, h: 0.5 });
+  });
+
+  it('scales the geometry to the footprint of the definition', () => {
+    const { parts } = buildItem(createTestSource({ build: addOffsetBox, footprint: { w: 4, d: 1, h: 2 } }));
+
+    expect(getModelBounds(parts).max.toArray()).toEqual([2, 0.5, 2]);
   });
 
   it('moves the origin to the center of the base', () => {

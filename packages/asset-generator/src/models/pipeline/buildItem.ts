@@ -1,6 +1,6 @@
 import { normalizeSearchText, type CatalogItem, type ItemOutline, type ItemPosition } from '@atrio/catalog';
 import { Vector3 } from 'three';
-import { createModel, type ModelPart } from '../kit';
+import { createModel, type Model, type ModelDefinition, type ModelPart } from '../kit';
 import type { ItemSource } from './itemSources';
 import { getModelBounds } from './partGeometry';
 
@@ -24,10 +24,21 @@ function reduceMaterials(parts: ModelPart[]): ModelPart[] {
   );
 }
 
+function buildModel({ id, footprint, build }: ModelDefinition): Model {
+  const model = createModel(id);
+  build(model);
+  if (!footprint) return model;
+
+  const size = getModelBounds(model.parts).getSize(new Vector3());
+  const scaledModel = createModel(id);
+  scaledModel.transform.makeScale(footprint.w / size.x, footprint.d / size.y, footprint.h / size.z);
+  build(scaledModel);
+  return scaledModel;
+}
+
 /** Runs a definition, moves the origin to the center of its base and measures its footprint. */
 export function buildItem({ section, family, definition }: ItemSource): BuiltItem {
-  const model = createModel(definition.id);
-  definition.build(model);
+  const model = buildModel(definition);
   const { surfaceHeight, lightPosition, groundCut, walkableSurfaces } = model;
 
   const bounds = getModelBounds(model.parts);

@@ -1,5 +1,6 @@
 import type { CatalogItem } from '@atrio/catalog';
 import { Box3, MathUtils, PerspectiveCamera, Sphere, type Vector3 } from 'three';
+import type { ThumbnailOptions } from '../kit';
 
 const FIELD_OF_VIEW = 24;
 const DISTANCE_IN_RADII = 5;
@@ -8,11 +9,9 @@ const FILL_RATIO = 0.84;
 /** An item is flat if its height is below this fraction of its shorter side. */
 const FLAT_HEIGHT_RATIO = 0.2;
 
-/** Returns the camera's angles in degrees, to the right of the item's front and above the horizon. */
-function getViewAngles({ mounting, footprint, groundCut }: CatalogItem): {
-  azimuth: number;
-  altitude: number;
-} {
+export type ViewAngles = Pick<ThumbnailOptions, 'azimuth' | 'altitude'>;
+
+function getDefaultAngles({ mounting, footprint, groundCut }: CatalogItem): Required<ViewAngles> {
   const visibleHeight = footprint.h - (groundCut?.depth ?? 0);
   const isFlat = visibleHeight < FLAT_HEIGHT_RATIO * Math.min(footprint.w, footprint.d);
   if (mounting.type === 'ceiling') return { azimuth: 25, altitude: footprint.h < footprint.d ? -28 : -12 };
@@ -28,9 +27,14 @@ function getShadowVertices({ mounting, footprint }: CatalogItem, vertices: Vecto
 }
 
 /** Returns a camera that centers `vertices` and their contact shadow in a square image. */
-export function createThumbnailCamera(item: CatalogItem, vertices: Vector3[]): PerspectiveCamera {
+export function createThumbnailCamera(
+  item: CatalogItem,
+  vertices: Vector3[],
+  angles: ViewAngles,
+): PerspectiveCamera {
   const { center, radius } = new Sphere().setFromPoints(vertices);
-  const { azimuth, altitude } = getViewAngles(item);
+  const defaultAngles = getDefaultAngles(item);
+  const { azimuth = defaultAngles.azimuth, altitude = defaultAngles.altitude } = angles;
   const distance = DISTANCE_IN_RADII * radius;
   const camera = new PerspectiveCamera(FIELD_OF_VIEW, 1, distance / 2, distance * 2);
   camera.position

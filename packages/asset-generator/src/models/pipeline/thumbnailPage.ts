@@ -19,10 +19,11 @@ import {
   type Object3D,
 } from 'three';
 import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
-import { createThumbnailCamera } from './thumbnailCamera';
+import { createThumbnailCamera, type ViewAngles } from './thumbnailCamera';
 
 export interface ThumbnailRequest {
   item: CatalogItem;
+  angles: ViewAngles;
   modelUrl: string;
 }
 
@@ -128,7 +129,7 @@ function drawShadows(
   context.restore();
 }
 
-export async function renderImage({ item, modelUrl }: ThumbnailRequest): Promise<string> {
+export async function renderImage({ item, angles, modelUrl }: ThumbnailRequest): Promise<string> {
   const canvas = Object.assign(document.createElement('canvas'), { width: IMAGE_SIZE, height: IMAGE_SIZE });
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('canvas.getContext("2d") returned null');
@@ -140,7 +141,7 @@ export async function renderImage({ item, modelUrl }: ThumbnailRequest): Promise
   }
   const vertices = getVisibleVertices(model);
   const boundingSphere = new Sphere().setFromPoints(vertices);
-  const camera = createThumbnailCamera(item, vertices);
+  const camera = createThumbnailCamera(item, vertices, angles);
   if (item.mounting.type !== 'ceiling' && !item.groundCut) drawShadows(context, model, item, camera);
 
   const lights = createLights(boundingSphere);

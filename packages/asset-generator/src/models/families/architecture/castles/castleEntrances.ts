@@ -4,22 +4,19 @@ import {
   addTorus,
   addWalkableSurface,
   asPrimary,
-  createFinish,
   createRectangle,
   FINISHES,
   getCellCenters,
   mirrorX,
-  mirrorY,
   spaceEvenly,
   withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 import { addPolygonalLathe } from '../../construction/roofing';
-import { addSunkenBasin, WATER_LEVEL } from '../../outdoor/pools/parts/basin';
-import { addStrapRosette } from '../../outdoor/vegetation/parts/fronds';
-import { createEvergreen } from '../../outdoor/vegetation/parts/leaves';
-import { CASTLE_STONE } from '../parts/stonework';
+import { addCastleFront, buildMoat } from './moat';
 
 const GATE_WIDTH = 3.6;
 
@@ -94,33 +91,6 @@ function buildPortcullis(model: Model): void {
     addBox(model, { size: [GATE_WIDTH, 0.07, 0.11], position: [0, -0.06, z], material: iron });
 }
 
-function buildMoat(model: Model): void {
-  const length = 20;
-  const width = 5.5;
-  addSunkenBasin(model, {
-    outline: createRectangle({ size: [length, width] }),
-    depth: 2,
-    copingWidth: 0.5,
-    coping: CASTLE_STONE,
-    lining: asPrimary(FINISHES.slate),
-    water: createFinish('#4A8580', 'water'),
-  });
-  mirrorY(model, () => {
-    for (const x of [-8.5, -5, 4.5, 8]) {
-      addStrapRosette(model, {
-        origin: [x + model.random(-0.5, 0.5), width / 2 - 0.5, WATER_LEVEL],
-        count: 14,
-        minElevation: 68,
-        droop: 20,
-        length: 1.5,
-        width: 0.12,
-        segments: 2,
-        material: createEvergreen('#6A9444'),
-      });
-    }
-  });
-}
-
 export const castleEntrances: ModelFamily = {
   kind: 'castle-entrance',
   category: 'architecture',
@@ -133,7 +103,18 @@ export const castleEntrances: ModelFamily = {
       price: 36000,
       build: buildDrawbridge,
     },
-    { id: 'portcullis', name: { en: 'Portcullis', es: 'Rastrillo' }, price: 8500, build: buildPortcullis },
-    { id: 'moat', name: { en: 'Moat', es: 'Foso' }, price: 42000, build: buildMoat },
+    {
+      id: 'portcullis',
+      name: { en: 'Portcullis', es: 'Rastrillo de castillo' },
+      price: 8500,
+      build: buildPortcullis,
+    },
+    {
+      id: 'moat',
+      name: { en: 'Moat', es: 'Foso' },
+      price: 42000,
+      thumbnail: { azimuth: 22, altitude: 32, addContext: addCastleFront },
+      build: buildMoat,
+    },
   ],
 };

@@ -10,20 +10,21 @@ import {
   createRectangle,
   createSymmetricOutline,
   FINISHES,
+  getCellCenters,
   mirrorX,
   mirrorY,
-  offsetOutline,
   smoothOutline,
   spaceEvenly,
   type Model,
   type ModelFamily,
+  type Vec2,
 } from '../../../kit';
+import { addSlats } from '../../construction/carpentry';
 import { addMasonry } from '../../construction/masonry';
 import { addFramedPanel } from '../../construction/panels';
-import { addRailing } from '../../construction/railings';
-import { closePath } from '../../construction/shapes';
+import { addPointedRoof } from '../../construction/roofing';
 import { addSteps } from '../../construction/steps';
-import { CASTLE_STONE, createPolygonPlan, repeatOnFaces, VERMILION } from '../parts/stonework';
+import { CASTLE_STONE, createPolygonPlan, GILDING, repeatOnFaces, VERMILION } from '../parts/stonework';
 
 /** Proportions follow the five-story pagoda of Hōryū-ji. */
 const STORY_WIDTH = 6.4;
@@ -69,21 +70,75 @@ function buildStory(model: Model): void {
   });
 }
 
+/** Adds one side of the veranda's balustrade along x, without the post at its left end. */
+function addBalustrade(model: Model, length: number): void {
+  const bayCount = 4;
+  const postHeight = 0.58;
+  const finialProfile: Vec2[] = [
+    [0.1, 0],
+    [0.05, 0.04],
+    [0.1, 0.11],
+    [0, 0.21],
+  ];
+  for (const z of [0, 0.26, 0.46])
+    addBox(model, { size: [length, 0.1, 0.08], position: [0, 0, z], material: VERMILION });
+  addBox(model, { size: [length, 0.03, 0.2], position: [0, 0, 0.07], material: FINISHES.cream });
+  for (const x of getCellCenters(3 * bayCount, length))
+    addBox(model, { size: [0.08, 0.07, 0.46], position: [x, 0, 0], material: VERMILION });
+  for (const x of spaceEvenly(bayCount + 1, -length / 2, length / 2).slice(1)) {
+    addCylinder(model, {
+      radius: 0.09,
+      height: postHeight,
+      segments: 8,
+      position: [x, 0, 0],
+      material: VERMILION,
+    });
+    addLathe(model, {
+      profile: finialProfile,
+      segments: 8,
+      creaseAngle: 100,
+      position: [x, 0, postHeight],
+      material: GILDING,
+    });
+  }
+}
+
 function buildVeranda(model: Model): void {
-  const outline = createPolygonPlan(STORY_WIDTH + 1.6, 4);
-  const floorThickness = 0.15;
+  const width = STORY_WIDTH + 1.8;
+  const balustradeWidth = width - 0.2;
+  const deckDepth = 1;
+  const beamHeight = 0.1;
+  const boardThickness = 0.05;
   addPrism(model, {
-    outline: offsetOutline(outline, 0.1),
-    holes: [createPolygonPlan(STORY_WIDTH - 0.2, 4)],
-    height: floorThickness,
+    outline: createPolygonPlan(width, 4),
+    holes: [createPolygonPlan(width - 2 * deckDepth, 4)],
+    height: beamHeight,
     material: FINISHES.walnut,
   });
-  addRailing(model, {
-    path: closePath(outline),
-    style: 'cross',
-    height: 0.75,
-    position: [0, 0, floorThickness],
-    material: VERMILION,
+  repeatOnFaces(model, { count: 4, width: width - deckDepth, level: beamHeight }, () =>
+    addSlats(model, {
+      size: [deckDepth, width - deckDepth, boardThickness],
+      count: 16,
+      coverage: 0.93,
+      position: [deckDepth / 2, 0, 0],
+      rotation: [0, 0, 90],
+      material: FINISHES.oak,
+    }),
+  );
+  repeatOnFaces(model, { count: 4, width: balustradeWidth, level: beamHeight + boardThickness }, () =>
+    addBalustrade(model, balustradeWidth),
+  );
+}
+
+function addRoofedStory(model: Model): void {
+  buildStory(model);
+  addPointedRoof(model, {
+    width: STORY_WIDTH + 2,
+    rise: 2.6,
+    sideCount: 4,
+    flare: 1.6,
+    position: [0, 0, STORY_HEIGHT],
+    material: FINISHES.slate,
   });
 }
 
@@ -177,6 +232,7 @@ export const pagodaParts: ModelFamily = {
       id: 'pagoda-veranda',
       name: { en: 'Pagoda veranda', es: 'Galería de pagoda' },
       price: 16000,
+      thumbnail: { altitude: 16, addContext: addRoofedStory },
       build: buildVeranda,
     },
     {

@@ -232,7 +232,7 @@ export const pyramids: ModelFamily = {
     },
     {
       id: 'pyramid-mayan-temple',
-      name: { en: 'Mayan summit temple', es: 'Templo superior maya' },
+      name: { en: 'Mayan summit temple', es: 'Templo de pirámide maya' },
       price: 380000,
       keywords: ['chichén itzá', 'kukulcán'],
       build: buildMayanTemple,

@@ -23,6 +23,9 @@ export const STONE_TRIM = createFinish('#C4B79C');
 export const RECESS = createFinish('#35312E');
 export const VERDIGRIS = createFinish('#6BA394');
 export const GILDING = createFinish('#DDB248', 'gloss');
+/** The pigments of Greek temples. */
+export const TEMPLE_BLUE = createFinish('#4F7396');
+export const TEMPLE_RED = createFinish('#B0604A');
 export const VERMILION = createFinish('#BE3F2B', 'primary');
 
 /** Returns a regular polygon with a flat side at the front. `width` is measured between opposite sides. */

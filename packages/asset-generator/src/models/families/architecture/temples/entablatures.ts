@@ -1,21 +1,27 @@
 import {
   addBox,
-  createFinish,
+  addLathe,
+  addPrism,
   createRectangle,
   getCellCenters,
   mirrorY,
   spaceEvenly,
   withTransform,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
 import { addEntablatureBeam, createEntablatureSection } from '../parts/orders';
-import { addMolding, MARBLE, STONE_TRIM } from '../parts/stonework';
+import { addMolding, GILDING, MARBLE, STONE_TRIM, TEMPLE_BLUE, TEMPLE_RED } from '../parts/stonework';
+import { addPeristyle, PANTHEON_PORTICO_PLAN, PARTHENON_PLAN } from './templeContext';
 
 const HEIGHT = 3.3;
-const PARTHENON_PLAN: Vec2 = [30.6, 69.2];
-const PANTHEON_PORTICO_PLAN: Vec2 = [33.1, 15.5];
 const TRIGLYPH_SPACING = 2.15;
+const TRIGLYPH_WIDTH = 0.85;
+const FRIEZE = { bottom: HEIGHT * 0.41, height: HEIGHT * 0.4 };
 
 function addEntablatureRing(
   model: Model,
@@ -28,16 +34,49 @@ function addEntablatureRing(
   repeatAlongEdges(model, closePath(outline), addOrnament);
 }
 
-function addTriglyphs(model: Model, length: number): void {
-  const width = 0.85;
-  const end = (length - width) / 2 - 0.1;
-  for (const x of spaceEvenly(Math.round(length / TRIGLYPH_SPACING) + 1, -end, end)) {
-    addBox(model, {
-      size: [width, 0.36, HEIGHT * 0.4],
-      position: [x, 0, HEIGHT * 0.41],
-      material: createFinish('#9AA5AE'),
-    });
-  }
+function addTriglyph(model: Model, x: number): void {
+  const groovedFace = spaceEvenly(7, -TRIGLYPH_WIDTH / 2, TRIGLYPH_WIDTH / 2).map((faceX, index): Vec2 => [
+    faceX,
+    index % 2 === 0 ? -0.08 : -0.22,
+  ]);
+  addPrism(model, {
+    outline: [...groovedFace, [0, 0.1]],
+    height: FRIEZE.height,
+    position: [x, 0, FRIEZE.bottom],
+    material: TEMPLE_BLUE,
+  });
+  // Regula
+  addBox(model, {
+    size: [TRIGLYPH_WIDTH, 0.2, 0.14],
+    position: [x, 0, FRIEZE.bottom - 0.28],
+    material: TEMPLE_BLUE,
+  });
+}
+
+function addBoss(model: Model, x: number, material: Finish): void {
+  addLathe(model, {
+    profile: [
+      [0.44, 0],
+      [0, 0.2],
+    ],
+    segments: 8,
+    position: [x, -0.04, FRIEZE.bottom + FRIEZE.height / 2],
+    rotation: [90, 0, 0],
+    creaseAngle: 90,
+    material,
+  });
+}
+
+function addFriezeBand(model: Model, length: number, material: Finish): void {
+  addBox(model, { size: [length, 0.1, FRIEZE.height], position: [0, 0, FRIEZE.bottom], material });
+}
+
+function addDoricFrieze(model: Model, length: number): void {
+  const metopeCount = Math.round(length / TRIGLYPH_SPACING);
+  const span = length - TRIGLYPH_WIDTH;
+  addFriezeBand(model, length, TEMPLE_RED);
+  for (const x of spaceEvenly(metopeCount + 1, -span / 2, span / 2)) addTriglyph(model, x);
+  for (const x of getCellCenters(metopeCount, span)) addBoss(model, x, MARBLE);
 }
 
 function addDentils(model: Model, length: number, height: number): void {
@@ -45,6 +84,12 @@ function addDentils(model: Model, length: number, height: number): void {
   for (const x of getCellCenters(Math.round(length / size / 2.4), length)) {
     addBox(model, { size: [size, size * 2.4, size], position: [x, 0, height * 0.69], material: STONE_TRIM });
   }
+}
+
+function addCorinthianFrieze(model: Model, length: number): void {
+  addFriezeBand(model, length, STONE_TRIM);
+  for (const x of getCellCenters(Math.round(length / 2), length)) addBoss(model, x, GILDING);
+  addDentils(model, length, HEIGHT);
 }
 
 function buildStraightEntablature(model: Model): void {
@@ -66,16 +111,25 @@ export const entablatures: ModelFamily = {
       name: { en: 'Doric temple entablature', es: 'Entablamento dórico de templo' },
       price: 1400000,
       keywords: ['parthenon', 'partenón'],
+      thumbnail: {
+        azimuth: 16,
+        altitude: 14,
+        addContext: (model) => addPeristyle(model, { size: PARTHENON_PLAN, top: 0 }),
+      },
       build: (model) =>
-        addEntablatureRing(model, PARTHENON_PLAN, 1.8, (length) => addTriglyphs(model, length)),
+        addEntablatureRing(model, PARTHENON_PLAN, 1.8, (length) => addDoricFrieze(model, length)),
     },
     {
       id: 'entablature-corinthian',
       name: { en: 'Corinthian portico entablature', es: 'Entablamento corintio de pórtico' },
       price: 690000,
       keywords: ['pantheon', 'panteón'],
+      thumbnail: {
+        altitude: 16,
+        addContext: (model) => addPeristyle(model, { size: PANTHEON_PORTICO_PLAN, top: 0 }),
+      },
       build: (model) =>
-        addEntablatureRing(model, PANTHEON_PORTICO_PLAN, 1.5, (length) => addDentils(model, length, HEIGHT)),
+        addEntablatureRing(model, PANTHEON_PORTICO_PLAN, 1.5, (length) => addCorinthianFrieze(model, length)),
     },
     {
       id: 'entablature-straight',

@@ -1,5 +1,4 @@
 import {
-  addBox,
   addFrontProfile,
   addSideProfile,
   addWalkableSurface,
@@ -12,8 +11,10 @@ import {
   mirrorY,
   offsetOutline,
   withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec2,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { addMasonry } from '../../construction/masonry';
 import { addRegion } from '../../construction/regions';
@@ -27,6 +28,7 @@ import {
   TRAVERTINE,
   WHITE_MARBLE,
 } from '../parts/stonework';
+import { addRearColumns, buildRomanPodium } from './romanPodium';
 
 const PARTHENON_STYLOBATE: Vec2 = [30.88, 69.5];
 
@@ -83,30 +85,6 @@ function buildCrepidoma(model: Model): void {
   addPodium(model, { size: PARTHENON_STYLOBATE, slabSize: 4.3, height });
   mirrorY(model, () =>
     addSteps(model, { width: 4, height, position: [0, -PARTHENON_STYLOBATE[1] / 2, 0], material: MARBLE }),
-  );
-}
-
-function buildRomanPodium(model: Model): void {
-  const size: Vec2 = [35, 17];
-  const height = 1.3;
-  const stepCount = 7;
-  const tread = 0.5;
-  const cheekWidth = 2.5;
-  addPodium(model, { size, slabSize: 2.5, height });
-  addSteps(model, {
-    width: size[0] - 2 * cheekWidth,
-    height,
-    tread,
-    stepCount,
-    position: [0, -size[1] / 2, 0],
-    material: TRAVERTINE,
-  });
-  mirrorX(model, () =>
-    addBox(model, {
-      size: [cheekWidth, stepCount * tread, height],
-      position: [(size[0] - cheekWidth) / 2, -(size[1] + stepCount * tread) / 2, 0],
-      material: MARBLE,
-    }),
   );
 }
 
@@ -181,6 +159,7 @@ export const steppedBases: ModelFamily = {
       name: { en: 'Roman podium', es: 'Podio romano' },
       price: 310000,
       keywords: ['pantheon', 'panteón'],
+      thumbnail: { azimuth: 24, altitude: 28, addContext: addRearColumns },
       build: buildRomanPodium,
     },
     {
@@ -191,7 +170,7 @@ export const steppedBases: ModelFamily = {
     },
     {
       id: 'base-mughal-plinth',
-      name: { en: 'Mughal plinth', es: 'Plinto mogol' },
+      name: { en: 'Mughal plinth', es: 'Basamento mogol' },
       price: 6500000,
       keywords: ['taj mahal'],
       build: buildMughalPlinth,

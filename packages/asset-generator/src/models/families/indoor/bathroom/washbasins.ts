@@ -145,7 +145,7 @@ export const washbasins: ModelFamily = {
     },
     {
       id: 'washbasin-console',
-      name: { en: 'Console washbasin', es: 'Lavabo con estructura' },
+      name: { en: 'Console washbasin', es: 'Lavabo con consola' },
       price: 540,
       build: buildConsoleBasin,
     },

@@ -87,13 +87,13 @@ export const clothesRails: ModelFamily = {
   variants: [
     {
       id: 'clothes-rail',
-      name: { en: 'Rolling clothes rail', es: 'Burro con ruedas' },
+      name: { en: 'Rolling clothes rail', es: 'Perchero burro con ruedas' },
       price: 60,
       build: buildRollingRail,
     },
     {
       id: 'clothes-rail-wood',
-      name: { en: 'Wooden clothes rail', es: 'Burro de madera' },
+      name: { en: 'Wooden clothes rail', es: 'Perchero burro de madera' },
       price: 95,
       build: buildWoodenRail,
     },

@@ -85,8 +85,12 @@ export const wardrobes: ModelFamily = {
       build: (model) =>
         addCabinet(model, {
           size: [1, DEPTH, 2],
-          columns: [['door'], ['door']],
+          columns: [
+            [TALL_DOOR, 'drawer'],
+            [TALL_DOOR, 'drawer'],
+          ],
           material: asPrimary(FINISHES.oak),
+          front: { profile: 'cane' },
           legs: { shape: 'tapered', height: 0.14, material: FINISHES.oak },
         }),
     },

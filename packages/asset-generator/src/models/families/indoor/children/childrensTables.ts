@@ -114,7 +114,7 @@ export const childrensTables: ModelFamily = {
     },
     {
       id: 'childrens-chair',
-      name: { en: 'Bunny chair', es: 'Silla conejo' },
+      name: { en: 'Bunny chair', es: 'Silla infantil de conejo' },
       price: 45,
       build: (model) => addBunnyChair(model, asPrimary(FINISHES.blush)),
     },

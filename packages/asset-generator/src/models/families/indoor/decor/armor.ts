@@ -153,11 +153,11 @@ export const armor: ModelFamily = {
   kind: 'armor',
   category: 'decor',
   name: { en: 'Armor', es: 'Armadura' },
-  keywords: ['armour', 'knight', 'castle', 'medieval', 'caballero', 'castillo'],
+  keywords: ['armor', 'armour', 'knight', 'castle', 'medieval', 'caballero', 'castillo'],
   variants: [
     {
       id: 'suit-of-armor',
-      name: { en: 'Suit of armor', es: 'Armadura' },
+      name: { en: 'Suit of armour', es: 'Armadura' },
       price: 2400,
       build: buildSuitOfArmor,
     },

@@ -1,6 +1,6 @@
 import {
   addBox,
-  addRoundedBox,
+  addLoft,
   addSphere,
   asPrimary,
   FINISHES,
@@ -9,7 +9,10 @@ import {
   type Finish,
   type Model,
   type ModelFamily,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
+import { addCasement } from '../../construction/panels';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addCord } from '../parts/lamps';
 import { addRail, addVentSlots } from '../parts/panels';
@@ -44,23 +47,51 @@ function buildVenetianBlind(model: Model): void {
   );
 }
 
+/** Adds the part between `left` and `right` of a fold that sags by `sag` at the center of the blind. */
+function addFold(
+  model: Model,
+  {
+    left,
+    right,
+    top,
+    bottom,
+    sag,
+    material,
+  }: { left: number; right: number; top: number; bottom: number; sag: number; material: Finish },
+): void {
+  const profile: Vec2[] = [
+    [-0.014, top],
+    [-0.034, bottom + 0.11],
+    [-0.06, bottom + 0.035],
+    [-0.05, bottom],
+    [-0.012, bottom + 0.02],
+    [-0.008, top],
+  ];
+  const sections = spaceEvenly(Math.ceil((right - left) / 0.14) + 1, left, right).map((x) => {
+    const drop = sag * (1 - ((2 * x) / WIDTH) ** 2);
+    return profile.map(([y, z]): Vec3 => [x, y, z === top ? z : z - drop]);
+  });
+  addLoft(model, { sections, creaseAngle: 75, material });
+}
+
 function buildRomanBlind(model: Model): void {
   const height = 0.9;
-  const foldCount = 4;
-  addHeadRail(model, { height, material: asPrimary(FINISHES.sage) });
-  addBox(model, {
-    size: [WIDTH, 0.012, height - 0.1],
-    position: [0, -0.02, 0.1],
-    material: asPrimary(FINISHES.sage),
+  const cloth = asPrimary(FINISHES.sage);
+  const stripes = [
+    { left: 0, right: 0.4, material: cloth },
+    { left: 0.4, right: 0.49, material: FINISHES.cream },
+    { left: 0.49, right: WIDTH / 2, material: cloth },
+  ];
+  const folds = [
+    { top: height, bottom: 0.6, sag: 0.02 },
+    { top: 0.66, bottom: 0.38, sag: 0.045 },
+    { top: 0.44, bottom: 0.23, sag: 0.075 },
+    { top: 0.3, bottom: 0.11, sag: 0.11 },
+  ];
+  addHeadRail(model, { height, material: cloth });
+  mirrorX(model, () => {
+    for (const fold of folds) for (const stripe of stripes) addFold(model, { ...fold, ...stripe });
   });
-  for (const z of spaceEvenly(foldCount, 0, 0.27))
-    addRoundedBox(model, {
-      size: [WIDTH, 0.035, 0.16],
-      position: [0, -0.05, z],
-      rotation: [-16, 0, 0],
-      radius: 0.017,
-      material: asPrimary(FINISHES.sage),
-    });
 }
 
 function buildRollerBlind(model: Model): void {
@@ -92,6 +123,9 @@ export const blinds: ModelFamily = {
   name: { en: 'Blind', es: 'Estor' },
   keywords: ['shade', 'window', 'persiana', 'ventana'],
   mounting: { type: 'wall', elevation: 1.1 },
+  thumbnail: {
+    addContext: (model) => addCasement(model, { size: [WIDTH - 0.04, 1.3], position: [0, 0.08, -0.45] }),
+  },
   variants: [
     {
       id: 'blind-venetian',
@@ -104,6 +138,7 @@ export const blinds: ModelFamily = {
       name: { en: 'Roman blind', es: 'Estor plegable' },
       price: 75,
       mounting: { type: 'wall', elevation: 1.3 },
+      footprint: { w: 1.2441, d: 0.0921, h: 0.9551 },
       build: buildRomanBlind,
     },
     {

@@ -1,15 +1,11 @@
-import { interpolateValue } from '@atrio/engine';
 import {
   addBox,
   addFrontProfile,
-  addLathe,
-  addSurface,
   asPrimary,
   createRectangle,
   createSymmetricOutline,
   FINISHES,
   getCellCenters,
-  getPolarPoint,
   mirrorX,
   offsetOutline,
   type Finish,
@@ -21,6 +17,7 @@ import { addFlames, addLogFire } from '../parts/fire';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { createArchedOutline, createUprightRectangle } from '../parts/panels';
 import { addTableTop } from '../parts/tables';
+import { buildSuspendedFireplace } from './suspendedFireplace';
 
 /** Adds a block with a dark-lined `opening` in its front, both given as [x, z] points. */
 function addChimneyBreast(
@@ -174,33 +171,6 @@ function buildLinearFireplace(model: Model): void {
   addFlames(model, { width: width - 0.3, height: 0.25, position: [0, -0.04, 0.085] });
 }
 
-function buildSuspendedFireplace(model: Model): void {
-  const radius = 0.5;
-  const flueLength = 1.55;
-  const baseProfile: Vec2[] = [
-    [0, -0.16],
-    [0.32, -0.12],
-    [radius, 0],
-    [0, 0],
-  ];
-  const hoodProfile: Vec2[] = [
-    [0, 0.26],
-    [0.42, 0.26],
-    [0.26, 0.38],
-    [0.1, 0.46],
-    [0.1, 0.46 + flueLength],
-    [0, 0.46 + flueLength],
-  ];
-  addLathe(model, { profile: baseProfile, segments: 24, material: asPrimary(FINISHES.charcoal) });
-  addLathe(model, { profile: hoodProfile, segments: 24, material: asPrimary(FINISHES.charcoal) });
-  addSurface(model, {
-    segments: [14, 1],
-    getPoint: (u, v) => [...getPolarPoint(interpolateValue(radius, 0.42, v), -15 + 210 * u), 0.26 * v],
-    material: asPrimary(FINISHES.charcoal),
-  });
-  addLogFire(model, { width: 0.38, position: [0, -0.26, 0] });
-}
-
 export const fireplaces: ModelFamily = {
   kind: 'fireplace',
   category: 'decor',
@@ -233,6 +203,8 @@ export const fireplaces: ModelFamily = {
       price: 5600,
       mounting: { type: 'ceiling' },
       snapsToWall: false,
+      thumbnail: { azimuth: 14, altitude: 2 },
+      footprint: { w: 1, d: 1, h: 2.17 },
       build: buildSuspendedFireplace,
     },
   ],

@@ -1,3 +1,4 @@
+import { addVectors, intersectShapes } from '@atrio/engine';
 import {
   addLathe,
   addPolygon,
@@ -11,6 +12,7 @@ import {
   createSymmetricOutline,
   FINISHES,
   getCellCenters,
+  getPolarPoint,
   liftOutline,
   mirrorX,
   mirrorXY,
@@ -152,32 +154,61 @@ function buildAbstractRug(model: Model): void {
     addMotif(model, createRectangle({ size: [0.8, 0.04], center: [-0.6, y] }), FINISHES.charcoal);
 }
 
+function createBlotch(model: Model, { x, y, radius }: { x: number; y: number; radius: number }): Vec2[] {
+  const corners = getCellCenters(11, 360).map((angle) =>
+    addVectors([x, y], getPolarPoint(radius * model.random(0.6, 1.25), angle)),
+  );
+  return smoothOutline(corners, 2, true);
+}
+
 function buildHideRug(model: Model): void {
-  const rightSide: Vec2[] = [
+  const neck: Vec2[] = [
     [0, 0.8],
-    [0.25, 0.68],
-    [0.66, 0.72],
-    [0.52, 0.3],
-    [0.52, -0.2],
-    [0.72, -0.7],
-    [0.3, -0.66],
+    [0.17, 0.78],
+    [0.24, 0.6],
+  ];
+  const foreleg: Vec2[] = [
+    [0.42, 0.56],
+    [0.62, 0.64],
+    [0.67, 0.5],
+    [0.52, 0.32],
+  ];
+  const flank: Vec2[] = [
+    [0.54, 0.1],
+    [0.56, -0.12],
+    [0.55, -0.32],
+  ];
+  const hindLeg: Vec2[] = [
+    [0.72, -0.58],
+    [0.64, -0.74],
+    [0.42, -0.64],
+  ];
+  const tail: Vec2[] = [
+    [0.22, -0.72],
+    [0.07, -0.72],
     [0, -0.82],
   ];
+  const outline = smoothOutline(
+    createSymmetricOutline([...neck, ...foreleg, ...flank, ...hindLeg, ...tail]),
+    2,
+    true,
+  );
   const patches = [
-    { x: -0.15, y: 0.35, radius: 0.22 },
-    { x: 0.2, y: -0.05, radius: 0.2 },
-    { x: -0.22, y: -0.35, radius: 0.17 },
-    { x: 0.35, y: 0.48, radius: 0.1 },
-    { x: 0.36, y: -0.48, radius: 0.1 },
+    { x: 0, y: 0.62, radius: 0.3 },
+    { x: -0.36, y: 0.22, radius: 0.3 },
+    { x: 0.3, y: 0.05, radius: 0.32 },
+    { x: -0.2, y: -0.45, radius: 0.3 },
+    { x: 0.52, y: -0.58, radius: 0.24 },
   ];
-  addPile(model, smoothOutline(createSymmetricOutline(rightSide), 3, true), asPrimary(FINISHES.leather));
-  for (const { x, y, radius } of patches) {
-    const corners = createCircle({ radius, segments: 7 }).map(([dx, dy]): Vec2 => [
-      x + dx * model.random(0.6, 1.2),
-      y + dy * model.random(0.6, 1.3),
-    ]);
-    addMotif(model, smoothOutline(corners, 3, true), FINISHES.cream);
-  }
+  const speckles = Array.from({ length: 14 }, () => ({
+    x: model.random(-0.6, 0.6),
+    y: model.random(-0.7, 0.6),
+    radius: model.random(0.02, 0.055),
+  }));
+  const blotches = [...patches, ...speckles].map((blotch) => createBlotch(model, blotch));
+  addPile(model, outline, FINISHES.cream);
+  for (const { polygon } of intersectShapes(blotches, [outline]))
+    addMotif(model, polygon, asPrimary(FINISHES.leather));
 }
 
 export const rugs: ModelFamily = {
@@ -219,8 +250,9 @@ export const rugs: ModelFamily = {
     },
     {
       id: 'rug-hide',
-      name: { en: 'Cowhide rug', es: 'Alfombra de piel' },
+      name: { en: 'Cowhide rug', es: 'Alfombra de piel de vaca' },
       price: 260,
+      footprint: { w: 1.44, d: 1.62, h: 0.014 },
       build: buildHideRug,
     },
   ],

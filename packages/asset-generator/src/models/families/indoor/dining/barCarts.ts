@@ -83,18 +83,18 @@ function buildRoundCart(model: Model): void {
 export const barCarts: ModelFamily = {
   kind: 'bar-cart',
   category: 'dining',
-  name: { en: 'Bar cart', es: 'Camarera' },
-  keywords: ['drinks trolley', 'carrito de bebidas'],
+  name: { en: 'Bar cart', es: 'Carrito de bebidas' },
+  keywords: ['camarera', 'drinks trolley', 'carrito de bebidas'],
   variants: [
     {
       id: 'bar-cart',
-      name: { en: 'Bar cart', es: 'Camarera' },
+      name: { en: 'Bar cart', es: 'Carrito de bebidas' },
       price: 190,
       build: buildRectangularCart,
     },
     {
       id: 'bar-cart-round',
-      name: { en: 'Round bar cart', es: 'Camarera redonda' },
+      name: { en: 'Round bar cart', es: 'Carrito de bebidas redondo' },
       price: 230,
       build: buildRoundCart,
     },

@@ -21,7 +21,7 @@ export const sideboards: ModelFamily = {
           size: [1.7, 0.45, 0.78],
           columns: [['door'], ['drawer', 'drawer', 'drawer'], ['door']],
           material: asPrimary(FINISHES.teak),
-          front: { handle: BRASS_KNOB },
+          front: { material: FINISHES.cream, handle: BRASS_KNOB },
           legs: { shape: 'splayed', height: 0.2, material: FINISHES.teak },
         }),
     },

@@ -1,39 +1,6 @@
-import { addPrism, setSurfaceHeight, type Model, type ModelFamily } from '../../../kit';
-import {
-  addBaseUnit,
-  addCornerCarcass,
-  createCornerOutline,
-  KITCHEN_STYLES,
-  PLINTH_HEIGHT,
-  UNIT_DEPTH,
-  WORKTOP_HEIGHT,
-  WORKTOP_THICKNESS,
-} from '../parts/kitchenUnits';
-
-function buildCornerUnit(model: Model): void {
-  const side = 0.9;
-  const carcassTop = WORKTOP_HEIGHT - WORKTOP_THICKNESS;
-  const { front, worktop } = KITCHEN_STYLES.standard;
-  addPrism(model, {
-    outline: createCornerOutline(side, UNIT_DEPTH - 0.04),
-    height: PLINTH_HEIGHT,
-    material: front.material,
-  });
-  addCornerCarcass(model, {
-    side,
-    unitDepth: UNIT_DEPTH,
-    height: carcassTop - PLINTH_HEIGHT,
-    elevation: PLINTH_HEIGHT,
-    position: [0, 0, PLINTH_HEIGHT],
-  });
-  addPrism(model, {
-    outline: createCornerOutline(side, UNIT_DEPTH + 0.03),
-    height: WORKTOP_THICKNESS,
-    position: [0, 0, carcassTop],
-    material: worktop,
-  });
-  setSurfaceHeight(model, WORKTOP_HEIGHT);
-}
+import { type ModelFamily } from '../../../kit';
+import { addBaseUnit } from '../parts/kitchenUnits';
+import { buildCornerUnit } from './cornerBaseUnit';
 
 export const baseCabinets: ModelFamily = {
   kind: 'base-cabinet',
@@ -90,6 +57,8 @@ export const baseCabinets: ModelFamily = {
       id: 'kitchen-base-corner',
       name: { en: 'Corner base cabinet', es: 'Mueble bajo de rincón' },
       price: 380,
+      footprint: { w: 0.9134, d: 0.9014, h: 0.9 },
+      thumbnail: { azimuth: 45, altitude: 30 },
       build: buildCornerUnit,
     },
   ],

@@ -29,13 +29,19 @@ export const tallCabinets: ModelFamily = {
   name: { en: 'Tall cabinet', es: 'Columna de cocina' },
   keywords: ['kitchen unit', 'cupboard', 'módulo de cocina', 'gabinete'],
   snapsToWall: true,
+  thumbnail: { azimuth: 20, altitude: 12 },
   variants: [
     {
       id: 'kitchen-pantry',
       name: { en: 'Pantry cabinet', es: 'Columna despensa' },
       price: 460,
       keywords: ['larder'],
-      build: (model) => addTallUnit(model, { columns: [[{ type: 'door', weight: 6 }, 'drawer', 'door']] }),
+      build: (model) =>
+        addTallUnit(model, {
+          columns: [
+            [{ type: 'door', weight: 2.4 }, 'groceries', 'groceries', 'groceries', 'drawer', 'box', 'box'],
+          ],
+        }),
     },
     {
       id: 'kitchen-oven-tower',

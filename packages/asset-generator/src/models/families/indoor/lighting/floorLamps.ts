@@ -129,7 +129,7 @@ export const floorLamps: ModelFamily = {
     },
     {
       id: 'floor-lamp-tripod',
-      name: { en: 'Tripod floor lamp', es: 'Lámpara de pie trípode' },
+      name: { en: 'Tripod floor lamp', es: 'Lámpara de pie con trípode' },
       price: 140,
       build: buildTripodLamp,
     },

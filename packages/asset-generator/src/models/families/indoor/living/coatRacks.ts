@@ -1,66 +1,27 @@
 import {
   addBox,
-  addFrontProfile,
   addRod,
   addTube,
   asPrimary,
-  createSymmetricOutline,
   FINISHES,
-  getCellCenters,
   repeatRadially,
-  withTransform,
   type Model,
   type ModelFamily,
-  type PartOptions,
 } from '../../../kit';
+import { addHookRail } from '../parts/hookRail';
+import { addCoat } from '../parts/outerwear';
 import { createSidePath } from '../parts/outlines';
-import { addTufting } from '../parts/upholstery';
 
-function addCoat(model: Model, options: PartOptions): void {
-  const outline = createSymmetricOutline([
-    [0.04, 0],
-    [0.17, -0.1],
-    [0.22, -0.6],
-    [0.16, -0.61],
-    [0.18, -0.82],
-  ]);
-  withTransform(model, options, () => {
-    addFrontProfile(model, {
-      outline,
-      depth: 0.08,
-      bevel: 0.018,
-      creaseAngle: 60,
-      material: options.material,
-    });
-    addTufting(model, {
-      size: [0.1, 0.5],
-      columnCount: 1,
-      rowCount: 5,
-      position: [0, -0.04, -0.38],
-      material: FINISHES.charcoal,
-    });
-  });
-}
-
-export function addHookRail(model: Model, options: PartOptions & { width: number }): void {
-  const { width, material } = options;
-  const hookPositions = getCellCenters(5, width);
-  withTransform(model, options, () => {
-    addBox(model, { size: [width, 0.02, 0.11], bevel: 0.005, material });
-    for (const x of hookPositions)
-      addTube(model, {
-        path: createSidePath(
-          [
-            [0, 0.05],
-            [-0.05, 0.03],
-            [-0.08, 0.08],
-          ],
-          x,
-        ),
-        radius: 0.008,
-        material: FINISHES.brass,
-      });
-    addCoat(model, { position: [hookPositions[1], -0.055, 0.04], material: FINISHES.rust });
+function buildCoatHooks(model: Model): void {
+  const width = 0.85;
+  const shelfDepth = 0.115;
+  const material = asPrimary(FINISHES.oak);
+  addHookRail(model, { width: width - 0.02, material });
+  addBox(model, {
+    size: [width, shelfDepth, 0.016],
+    position: [0, 0.01 - shelfDepth / 2, 0.105],
+    bevel: 0.004,
+    material,
   });
 }
 
@@ -112,7 +73,8 @@ export const coatRacks: ModelFamily = {
       name: { en: 'Coat hooks', es: 'Perchero de pared' },
       price: 35,
       mounting: { type: 'wall', elevation: 0.85 },
-      build: (model) => addHookRail(model, { width: 0.85, material: asPrimary(FINISHES.oak) }),
+      footprint: { w: 0.85, d: 0.115, h: 0.89 },
+      build: buildCoatHooks,
     },
   ],
 };

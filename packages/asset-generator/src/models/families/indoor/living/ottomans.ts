@@ -1,21 +1,26 @@
+import { interpolatePoint, toRadians } from '@atrio/engine';
 import {
   addBox,
-  addLathe,
   addLoft,
+  addMesh,
   addRoundedBox,
+  addTube,
   asPrimary,
+  createGridFaces,
   FINISHES,
   getCellCenters,
+  getPolarPoint,
   mirrorY,
   smoothOutline,
+  spaceEvenly,
   type Model,
   type ModelFamily,
   type Vec2,
+  type Vec3,
 } from '../../../kit';
+import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addLegs } from '../parts/legs';
-import { createLobedOutline, createScaledSections } from '../parts/outlines';
 import { addCrossLegs } from '../parts/tables';
-import { addCurvedBack } from '../parts/upholstery';
 
 function buildTuftedOttoman(model: Model): void {
   const width = 0.9;
@@ -44,18 +49,40 @@ function buildTuftedOttoman(model: Model): void {
 }
 
 function buildKnittedPouf(model: Model): void {
-  const ribs = createLobedOutline({ radius: 0.27, amplitude: 0.012, lobeCount: 20 });
-  const profile: Vec2[] = [
-    [0.6, 0],
-    [0.9, 0.06],
-    [1, 0.17],
-    [0.9, 0.29],
-    [0.55, 0.35],
-    [0.08, 0.33],
+  const braidCount = 16;
+  const profile = smoothOutline(
+    [
+      [0.17, 0],
+      [0.26, 0.07],
+      [0.28, 0.17],
+      [0.25, 0.28],
+      [0.15, 0.345],
+      [0, 0.33],
+    ],
+    4,
+  );
+  // Across one braid. The two strands lead by `rowOffset`, which makes each stitch a V.
+  const braidColumns = [
+    { relief: 0, rowOffset: 1 },
+    { relief: 1, rowOffset: 0.5 },
+    { relief: 0.45, rowOffset: 0 },
+    { relief: 1, rowOffset: 0.5 },
   ];
-  addLoft(model, {
-    sections: createScaledSections(ribs, profile),
-    creaseAngle: 45,
+  const angles = getCellCenters(braidCount * braidColumns.length, 360);
+  const stitches = profile.flatMap((point, row) =>
+    angles.map((angle, column) => {
+      const { relief, rowOffset } = braidColumns[column % braidColumns.length];
+      const [radius, z] = interpolatePoint(point, profile[row + 1] ?? point, rowOffset);
+      const height = row % 2 === 0 ? relief : 0.45 * relief;
+      const vertex: Vec3 = [...getPolarPoint(radius * (1 + 0.05 * height), angle), z * (1 + 0.03 * height)];
+      return { vertex, brightness: 0.6 + 0.55 * height };
+    }),
+  );
+  addMesh(model, {
+    vertices: stitches.map(({ vertex }) => vertex),
+    brightness: stitches.map(({ brightness }) => brightness),
+    faces: createGridFaces(profile.length, angles.length, true),
+    creaseAngle: 180,
     material: asPrimary(FINISHES.mustard),
   });
 }
@@ -71,29 +98,40 @@ function buildFootstool(model: Model): void {
   });
 }
 
+/** Returns the line from the bottom of the bean bag to the center of its seat, at `angle` degrees from +x. */
+function createBeanBagMeridian(angle: number): Vec3[] {
+  const frontProfile: Vec2[] = [
+    [0.3, 0],
+    [0.46, 0.09],
+    [0.45, 0.23],
+    [0.34, 0.32],
+    [0.18, 0.29],
+    [0, 0.26],
+  ];
+  const backProfile: Vec2[] = [
+    [0.32, 0],
+    [0.47, 0.15],
+    [0.45, 0.5],
+    [0.33, 0.74],
+    [0.16, 0.48],
+    [0, 0.26],
+  ];
+  const backRatio = ((1 + Math.sin(toRadians(angle))) / 2) ** 2;
+  const profile = frontProfile.map((point, index) => interpolatePoint(point, backProfile[index], backRatio));
+  return smoothOutline(profile, 3).map(([radius, z]) => [...getPolarPoint(radius, angle), z]);
+}
+
 function buildBeanBag(model: Model): void {
-  const material = asPrimary(FINISHES.rust);
-  const seatProfile = smoothOutline(
-    [
-      [0, 0],
-      [0.38, 0.02],
-      [0.47, 0.17],
-      [0.38, 0.33],
-      [0.18, 0.32],
-      [0, 0.28],
-    ],
-    2,
-  );
-  addLathe(model, { profile: seatProfile, creaseAngle: 90, material });
-  addCurvedBack(model, {
-    radius: 0.29,
-    thickness: 0.32,
-    height: 0.62,
-    endHeight: 0.26,
-    sweep: 190,
-    position: [0, 0, 0.12],
-    material,
-  });
+  const meridians = getCellCenters(24, 360).map(createBeanBagMeridian);
+  const sections = meridians[0].map((_, row) => meridians.map((meridian) => meridian[row]));
+  addLoft(model, { sections, creaseAngle: 100, material: asPrimary(FINISHES.rust) });
+  for (const seamAngle of spaceEvenly(6, 0, 300))
+    addTube(model, {
+      path: createBeanBagMeridian(seamAngle).slice(1),
+      radius: 0.006,
+      segments: 3,
+      material: INDOOR_FINISHES.clay,
+    });
 }
 
 export const ottomans: ModelFamily = {
@@ -112,6 +150,7 @@ export const ottomans: ModelFamily = {
       id: 'pouf-knitted',
       name: { en: 'Knitted pouf', es: 'Puf de punto' },
       price: 70,
+      footprint: { w: 0.564, d: 0.564, h: 0.35 },
       build: buildKnittedPouf,
     },
     {
@@ -122,8 +161,9 @@ export const ottomans: ModelFamily = {
     },
     {
       id: 'bean-bag',
-      name: { en: 'Bean bag', es: 'Puf sillón' },
+      name: { en: 'Bean bag', es: 'Puf pera' },
       price: 120,
+      footprint: { w: 0.94, d: 0.94, h: 0.745 },
       build: buildBeanBag,
     },
   ],

@@ -1,8 +1,10 @@
 import {
   addFrontProfile,
+  addRoundedBox,
   asPrimary,
   createFinish,
   FINISHES,
+  getCellCenters,
   getPolarPoint,
   spaceEvenly,
   type Model,
@@ -102,13 +104,21 @@ function buildCurvedSofa(model: Model): void {
     position: [0, 0, plinthHeight],
     material,
   });
+  // Channels of the backrest
+  for (const angle of getCellCenters(10, sweep))
+    addRoundedBox(model, {
+      size: [0.225, 0.2, 0.4 - 0.16 * ((2 * angle) / sweep) ** 2],
+      position: [...getPolarPoint(seatRadius + 0.22, 90 + angle), 0.4],
+      rotation: [0, 0, angle],
+      radius: 0.08,
+      material,
+    });
   for (const { angle, finish } of [
-    { angle: 22, finish: FINISHES.rust },
-    { angle: 9, finish: INDOOR_FINISHES.olive },
-    { angle: -22, finish: FINISHES.rust },
+    { angle: 24, finish: FINISHES.rust },
+    { angle: -24, finish: INDOOR_FINISHES.olive },
   ]) {
     addThrowPillow(model, {
-      position: [...getPolarPoint(seatRadius + 0.05, 90 + angle), 0.42],
+      position: [...getPolarPoint(seatRadius - 0.03, 90 + angle), 0.42],
       rotation: [-18, 0, angle],
       material: finish,
     });

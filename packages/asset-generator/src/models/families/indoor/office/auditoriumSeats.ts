@@ -117,11 +117,11 @@ export const auditoriumSeats: ModelFamily = {
   kind: 'auditorium-seat',
   category: 'office',
   name: { en: 'Row of seats', es: 'Fila de asientos' },
-  keywords: ['auditorium', 'hall', 'auditorio'],
+  keywords: ['theater', 'auditorium', 'hall', 'auditorio'],
   variants: [
     {
       id: 'theater-seats',
-      name: { en: 'Theater seats', es: 'Butacas de cine' },
+      name: { en: 'Theatre seats', es: 'Butacas de cine' },
       price: 1300,
       keywords: ['cinema', 'theatre', 'teatro'],
       build: buildTheaterRow,

@@ -94,7 +94,7 @@ export const cafeSeating: ModelFamily = {
   variants: [
     {
       id: 'cafe-table-set',
-      name: { en: 'Café table with chairs', es: 'Mesa de café con sillas' },
+      name: { en: 'Café table with chairs', es: 'Mesa de cafetería con sillas' },
       price: 480,
       build: buildCafeSet,
     },

@@ -23,6 +23,7 @@ import {
   addStorageBox,
   addVase,
 } from './contents';
+import { addGroceries } from './groceries';
 import { INDOOR_FINISHES } from './indoorFinishes';
 import { addLegs, type LegStyle } from './legs';
 import { addFlatShape, addRail } from './panels';
@@ -42,6 +43,7 @@ const COMPARTMENT_WEIGHTS = {
   books: 1.5,
   dishes: 1.5,
   bottles: 1.5,
+  groceries: 1.5,
   box: 1.5,
   linen: 1.5,
   vase: 1.5,
@@ -92,6 +94,7 @@ function addCellContents(model: Model, { type, size: cellSize, position: [x, y, 
   if (type === 'books') addBookRow(model, { size, position: [x, y - Math.max(0, depth / 2 - 0.14), z] });
   if (type === 'dishes') addDishes(model, { size, position });
   if (type === 'bottles') addBottleRow(model, { size, position: [x, y - depth / 4, z] });
+  if (type === 'groceries') addGroceries(model, { size, position });
   if (type === 'box') addStorageBox(model, { size: [size[0], depth, size[2]], position });
   if (type === 'vase')
     addVase(model, {

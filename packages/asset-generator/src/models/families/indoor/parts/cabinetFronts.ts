@@ -19,7 +19,7 @@ import { INDOOR_FINISHES } from './indoorFinishes';
 import { createFrontPath } from './outlines';
 import { addFrontDisc, addMirrorHighlights } from './panels';
 
-const FRONT_THICKNESS = 0.018;
+export const FRONT_THICKNESS = 0.018;
 const HANDLE_MARGIN = 0.045;
 /** Darkens a framed panel towards its two top corners, where the frame shades it. */
 const RECESSED_PANEL_BRIGHTNESS = [0.76, 0.76, 0.9, 0.9];
@@ -74,7 +74,7 @@ function addHandle(
 }
 
 /** Adds a door or drawer panel centered on the origin, with its front face at y = -FRONT_THICKNESS / 2. */
-function addFrontPanel(model: Model, { profile, material }: FrontStyle, size: Vec2): void {
+export function addFrontPanel(model: Model, { profile, material }: FrontStyle, size: Vec2): void {
   const [width, height] = size;
   const framedPanels: Partial<Record<FrontStyle['profile'], Finish>> = {
     shaker: material,

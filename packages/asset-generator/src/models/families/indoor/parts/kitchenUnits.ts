@@ -7,7 +7,6 @@ import {
   FINISHES,
   offsetOutline,
   setSurfaceHeight,
-  spaceEvenly,
   withTransform,
   type Finish,
   type Model,
@@ -15,8 +14,7 @@ import {
   type Vec2,
 } from '../../../kit';
 import { addCabinet, type Compartment } from './cabinet';
-import { addDoorFront, type FrontStyle } from './cabinetFronts';
-import { addDishes } from './contents';
+import { type FrontStyle } from './cabinetFronts';
 import { addInductionHob, addOvenFront } from './cooking';
 import { INDOOR_FINISHES } from './indoorFinishes';
 import { addArchedFaucet, addBasin } from './plumbing';
@@ -36,7 +34,7 @@ export const TALL_UNIT_HEIGHT = 2.15;
 export const PLINTH_HEIGHT = 0.1;
 
 export const WORKTOP_THICKNESS = 0.035;
-const WORKTOP_OVERHANG = 0.03;
+export const WORKTOP_OVERHANG = 0.03;
 
 export interface KitchenStyle {
   front: FrontStyle;
@@ -172,66 +170,5 @@ export function addTallUnit(model: Model, options: UnitOptions): void {
     material: style.front.material,
     front: style.front,
     plinthHeight: PLINTH_HEIGHT,
-  });
-}
-
-/** Returns a square of `side` against the left and back walls, whose closing edge is a diagonal for a door. */
-export function createCornerOutline(side: number, unitDepth: number): Vec2[] {
-  const half = side / 2;
-  return [
-    [half, half - unitDepth],
-    [half, half],
-    [-half, half],
-    [-half, -half],
-    [unitDepth - half, -half],
-  ];
-}
-
-/** Adds a carcass with the outline of `createCornerOutline` and a door on its diagonal. */
-export function addCornerCarcass(
-  model: Model,
-  options: Transform & {
-    side: number;
-    unitDepth: number;
-    height: number;
-    elevation: number;
-    isGlazed?: boolean;
-  },
-): void {
-  const { side, unitDepth, height, elevation, isGlazed = false } = options;
-  const outline = createCornerOutline(side, unitDepth);
-  const panelThickness = 0.02;
-  const shelfHeights = spaceEvenly(3, 0, height - panelThickness);
-  const { front } = KITCHEN_STYLES.standard;
-  withTransform(model, options, () => {
-    addPrism(model, {
-      outline: [...outline, ...offsetOutline(outline, -panelThickness).reverse()],
-      height,
-      material: front.material,
-    });
-    for (const z of shelfHeights)
-      addPrism(model, {
-        outline: offsetOutline(outline, -0.002),
-        height: panelThickness - 0.001,
-        position: [0, 0, z],
-        material: front.material,
-      });
-    if (isGlazed) {
-      for (const z of shelfHeights.slice(0, -1))
-        addDishes(model, {
-          size: [0.42, 0.2, height / 2],
-          position: [0.06, -0.06, z + panelThickness],
-          rotation: [0, 0, 45],
-        });
-    }
-    withTransform(model, { position: [unitDepth / 2, -unitDepth / 2, 0], rotation: [0, 0, 45] }, () =>
-      addDoorFront(model, {
-        style: isGlazed ? { ...front, profile: 'glass' } : front,
-        size: [(side - unitDepth) * Math.SQRT2 - 0.03, height - 0.03],
-        position: [0, -0.008, height / 2],
-        handleSide: 1,
-        elevation: elevation + height / 2,
-      }),
-    );
   });
 }

@@ -91,7 +91,7 @@ export const paths: ModelFamily = {
     },
     {
       id: 'path-stepping-stones',
-      name: { en: 'Stepping stones', es: 'Pasos de piedra' },
+      name: { en: 'Stepping stones', es: 'Paso japonés' },
       price: 150,
       build: buildSteppingStones,
     },

@@ -57,7 +57,7 @@ export const firePits: ModelFamily = {
     { id: 'fire-bowl', name: { en: 'Fire bowl', es: 'Brasero de acero' }, price: 180, build: buildFireBowl },
     {
       id: 'fire-pit-stone',
-      name: { en: 'Stone fire pit', es: 'Hoguera de piedras' },
+      name: { en: 'Stone fire pit', es: 'Fogón de piedra' },
       price: 240,
       build: buildStoneFirePit,
     },

@@ -271,7 +271,7 @@ export const gardenLights: ModelFamily = {
     },
     {
       id: 'garden-stone-lantern',
-      name: { en: 'Japanese stone lantern', es: 'Linterna japonesa de piedra' },
+      name: { en: 'Japanese stone lantern', es: 'Farol japonés de piedra' },
       price: 460,
       build: buildStoneLantern,
     },

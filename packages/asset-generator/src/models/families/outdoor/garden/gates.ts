@@ -101,7 +101,7 @@ export const gates: ModelFamily = {
   variants: [
     {
       id: 'gate-picket',
-      name: { en: 'Picket gate', es: 'Portilla de estacas' },
+      name: { en: 'Picket gate', es: 'Cancela de estacas' },
       price: 140,
       build: buildPicketGate,
     },

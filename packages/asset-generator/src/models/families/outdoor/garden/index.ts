@@ -1,5 +1,6 @@
 import type { ModelSection } from '../../modelSection';
 import { barbecues } from './barbecues';
+import { cityBuildings } from './cityBuildings';
 import { fences } from './fences';
 import { firePits } from './firePits';
 import { fountains } from './fountains';
@@ -48,5 +49,10 @@ export const gardenSections: ModelSection[] = [
     id: 'sheds-and-tools',
     name: { en: 'Sheds and tools', es: 'Casetas y herramientas' },
     families: [sheds, greenhouses, gardenTools, yardFixtures],
+  },
+  {
+    id: 'neighboring-buildings',
+    name: { en: 'Neighbouring buildings', es: 'Edificios vecinos' },
+    families: [cityBuildings],
   },
 ];

@@ -130,7 +130,7 @@ export const planters: ModelFamily = {
     },
     {
       id: 'planter-urn',
-      name: { en: 'Stone urn', es: 'Copa de piedra' },
+      name: { en: 'Stone urn', es: 'Macetero de piedra' },
       price: 240,
       build: buildUrnPlanter,
     },

@@ -141,7 +141,7 @@ export const sheds: ModelFamily = {
     { id: 'shed-log-store', name: { en: 'Log store', es: 'Leñera' }, price: 260, build: buildLogStore },
     {
       id: 'dog-house',
-      name: { en: 'Dog house', es: 'Caseta de perro' },
+      name: { en: 'Dog house', es: 'Caseta para perro' },
       price: 170,
       keywords: ['kennel'],
       build: buildDogHouse,

@@ -126,7 +126,7 @@ export const hotTubs: ModelFamily = {
     },
     {
       id: 'hot-tub-barrel',
-      name: { en: 'Wood-fired hot tub', es: 'Tina de leña' },
+      name: { en: 'Wood-fired hot tub', es: 'Tina con estufa de leña' },
       price: 3900,
       build: buildBarrelTub,
     },

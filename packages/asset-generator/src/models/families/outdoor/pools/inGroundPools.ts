@@ -123,7 +123,7 @@ export const inGroundPools: ModelFamily = {
     },
     {
       id: 'pool-kidney',
-      name: { en: 'Kidney pool', es: 'Piscina de riñón' },
+      name: { en: 'Kidney pool', es: 'Piscina en forma de riñón' },
       price: 42000,
       build: buildKidneyPool,
     },

@@ -52,6 +52,11 @@ export const climbingFrames: ModelFamily = {
       price: 320,
       build: buildClimbingDome,
     },
-    { id: 'monkey-bars', name: { en: 'Monkey bars', es: 'Pasamanos' }, price: 540, build: buildMonkeyBars },
+    {
+      id: 'monkey-bars',
+      name: { en: 'Monkey bars', es: 'Escalera horizontal' },
+      price: 540,
+      build: buildMonkeyBars,
+    },
   ],
 };

@@ -10,10 +10,12 @@ import {
   mirrorX,
   offsetOutline,
   withTransform,
+  type Model,
+  type ModelFamily,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
 import { addCar, addCarBody, createPaint } from './parts/carBody';
-import type { Car, CarBody } from './parts/carBody';
+import type { Car } from './parts/carBody';
+import type { CarBody } from './parts/carShape';
 import { addRoofRails } from './parts/fittings';
 
 const SEDAN: Car = {
@@ -193,6 +195,7 @@ export const cars: ModelFamily = {
   category: 'vehicles',
   name: { en: 'Cars', es: 'Coches' },
   keywords: ['car', 'automobile', 'vehicle', 'coche', 'auto', 'carro', 'vehículo'],
+  thumbnail: { azimuth: 42, altitude: 18 },
   variants: [
     {
       id: 'car-sedan',
@@ -202,7 +205,7 @@ export const cars: ModelFamily = {
     },
     {
       id: 'car-hatchback',
-      name: { en: 'Hatchback', es: 'Compacto' },
+      name: { en: 'Hatchback', es: 'Coche compacto' },
       price: 24000,
       build: (model) => addCar(model, HATCHBACK),
     },

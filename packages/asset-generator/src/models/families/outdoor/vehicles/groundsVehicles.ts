@@ -11,10 +11,15 @@ import {
   FINISHES,
   mirrorX,
   withTransform,
+  type Finish,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
-import { createPaint, HEADLIGHT } from './parts/carBody';
+import { createPaint } from './parts/carBody';
+import { HEADLIGHT } from './parts/carTrim';
 import { addWheel } from './parts/wheels';
 
 function addDriverSeat(

@@ -9,10 +9,14 @@ import {
   mirrorX,
   spaceEvenly,
   withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+  type Vec3,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
-import { createPaint, HEADLIGHT } from './parts/carBody';
+import { createPaint } from './parts/carBody';
+import { HEADLIGHT } from './parts/carTrim';
 import { addWheel, addWireWheel } from './parts/wheels';
 
 function addHandlebar(model: Model, position: Vec3): void {

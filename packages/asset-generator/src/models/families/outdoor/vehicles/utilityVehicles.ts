@@ -7,8 +7,10 @@ import {
   offsetOutline,
   spaceEvenly,
   withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec3,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
 import { addCar, createPaint } from './parts/carBody';
 import type { Car } from './parts/carBody';
 import { addRoofRails } from './parts/fittings';
@@ -111,6 +113,7 @@ export const utilityVehicles: ModelFamily = {
   category: 'vehicles',
   name: { en: 'SUVs and pickups', es: 'Todoterrenos' },
   keywords: ['car', '4x4', 'vehicle', 'coche', 'camioneta', 'vehículo'],
+  thumbnail: { azimuth: 42, altitude: 18 },
   variants: [
     { id: 'car-suv', name: { en: 'SUV', es: 'Todocamino' }, price: 44000, build: buildSuv },
     {

@@ -1,5 +1,12 @@
-import { addBox, addRoundedBox, addSideProfile, FINISHES } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import {
+  addBox,
+  addRoundedBox,
+  addSideProfile,
+  FINISHES,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+} from '../../../kit';
 import { addCar, createPaint } from './parts/carBody';
 import type { Car } from './parts/carBody';
 import { addSideWindows } from './parts/fittings';
@@ -78,6 +85,7 @@ export const vans: ModelFamily = {
   category: 'vehicles',
   name: { en: 'Vans', es: 'Furgonetas' },
   keywords: ['van', 'vehicle', 'furgoneta', 'vehículo'],
+  thumbnail: { azimuth: 42, altitude: 18 },
   variants: [
     {
       id: 'van-minivan',

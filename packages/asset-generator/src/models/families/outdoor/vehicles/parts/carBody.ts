@@ -1,4 +1,3 @@
-import { MathUtils } from 'three';
 import {
   addBox,
   addLoft,
@@ -6,7 +5,6 @@ import {
   createArc,
   createFinish,
   createRectangle,
-  createSymmetricOutline,
   FINISHES,
   liftOutline,
   mirrorX,
@@ -16,25 +14,19 @@ import {
   type Vec2,
   type Vec3,
 } from '../../../../kit';
+import {
+  createBodySection,
+  getBeltHeight,
+  getGroundClearance,
+  WHEEL_ARCH_GAP,
+  type CarBody,
+} from './carShape';
+import { addCarTrim, addDoorSeam } from './carTrim';
 import { addWheel } from './wheels';
 
 const WHEEL_WIDTH = 0.23;
-const WHEEL_ARCH_GAP = 0.05;
 const ROOF_THICKNESS = 0.06;
-export const HEADLIGHT = createFinish('#F4F6F0', 'gloss');
 export const VEHICLE_GLASS = createFinish('#2E4356', 'gloss');
-const TAIL_LIGHT = createFinish('#B3161B', 'gloss');
-
-/** Longitudinal positions are meters behind the front bumper. */
-export interface CarBody {
-  length: number;
-  width: number;
-  /** [y, z] points along the hood, the base of the windows and the trunk. */
-  beltline: Vec2[];
-  wheelRadius: number;
-  axles: number[];
-  paint: Finish;
-}
 
 export interface Cabin {
   /** Front and rear ends at the beltline. */
@@ -53,81 +45,6 @@ export interface Car extends CarBody {
 
 export function createPaint(color: string): Finish {
   return createFinish(color, 'primary');
-}
-
-function getBeltHeight({ beltline }: CarBody, y: number): number {
-  const endIndex = Math.max(
-    1,
-    beltline.findIndex(([pointY]) => pointY >= y),
-  );
-  const [startY, startZ] = beltline[endIndex - 1];
-  const [endY, endZ] = beltline[endIndex];
-  return MathUtils.mapLinear(y, startY, endY, startZ, endZ);
-}
-
-function getGroundClearance(body: CarBody): number {
-  return body.wheelRadius * 0.6;
-}
-
-/** Returns the cross-section at `y`. It narrows at both bumpers and its bottom rises over the wheels. */
-function createBodySection(body: CarBody, y: number): Vec3[] {
-  const { length, width, wheelRadius, axles } = body;
-  const archRadius = wheelRadius + WHEEL_ARCH_GAP;
-  const axleDistance = Math.min(...axles.map((axle) => Math.abs(axle - y)));
-  const isOverWheel = axleDistance < archRadius - 0.001;
-  const bottom = isOverWheel
-    ? wheelRadius + Math.sqrt(archRadius ** 2 - axleDistance ** 2)
-    : getGroundClearance(body);
-  const top = Math.max(getBeltHeight(body, y), bottom + 0.09);
-  const cornerRatio = Math.max(0, 1 - Math.min(y, length - y) / 0.45);
-  const halfWidth = width / 2 - 0.22 * cornerRatio ** 3;
-  const waist = Math.max(bottom + 0.015, top * 0.6);
-  const rightHalf: Vec2[] = [
-    [halfWidth - 0.03, bottom],
-    [halfWidth, waist],
-    [halfWidth - 0.025, top - 0.06],
-    [halfWidth - 0.11, top],
-    [halfWidth * 0.4, top + 0.035],
-  ];
-  return createSymmetricOutline(rightHalf).map(([x, z]) => [x, y, z]);
-}
-
-function addFascias(model: Model, body: CarBody): void {
-  const { length, width } = body;
-  const noseHeight = getBeltHeight(body, 0);
-  const tailHeight = getBeltHeight(body, length);
-  const clearance = getGroundClearance(body);
-  addBox(model, {
-    size: [width * 0.4, 0.06, 0.14],
-    position: [0, 0.015, noseHeight - 0.15],
-    bevel: 0.02,
-    material: FINISHES.black,
-  });
-  for (const y of [0.02, length - 0.02]) {
-    addBox(model, {
-      size: [width - 0.5, 0.1, 0.14],
-      position: [0, y, clearance],
-      bevel: 0.03,
-      material: FINISHES.charcoal,
-    });
-    addBox(model, { size: [0.44, 0.12, 0.1], position: [0, y, clearance + 0.12], material: FINISHES.white });
-  }
-  mirrorX(model, () => {
-    addBox(model, {
-      size: [0.36, 0.18, 0.12],
-      position: [width / 2 - 0.32, 0.085, noseHeight - 0.11],
-      rotation: [0, 0, 14],
-      bevel: 0.035,
-      material: HEADLIGHT,
-    });
-    addBox(model, {
-      size: [0.38, 0.18, 0.11],
-      position: [width / 2 - 0.32, length - 0.085, tailHeight - 0.16],
-      rotation: [0, 0, -14],
-      bevel: 0.035,
-      material: TAIL_LIGHT,
-    });
-  });
 }
 
 /** Adds everything below the windows: the shell, wheels, bumpers and lights. */
@@ -157,7 +74,7 @@ export function addCarBody(model: Model, body: CarBody): void {
         position: [(width - WHEEL_WIDTH) / 2, axle, 0],
       });
   });
-  addFascias(model, body);
+  addCarTrim(model, body);
 }
 
 /** Adds the glazing, pillars, roof, mirrors and door handles. */
@@ -193,8 +110,10 @@ function addCabin(model: Model, body: CarBody, cabin: Cabin): void {
       });
     addPillar(base[0] + 0.06, roof[0] + 0.06, 0.06);
     addPillar(base[1] - 0.06, roof[1] - 0.06, 0.06);
+    addDoorSeam(model, body, base[0] + 0.25);
     for (const y of cabin.pillars) {
       addPillar(y, y, 0.025);
+      addDoorSeam(model, body, y);
       addBox(model, {
         size: [0.05, 0.16, 0.03],
         position: [width / 2 - 0.015, y - 0.2, getBeltHeight(body, y) - 0.16],
