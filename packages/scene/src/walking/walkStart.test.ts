@@ -34,3 +34,15 @@ it('starts on the ground when the entrance is on a deck with a ramp', () => {
 it('starts on a deck that cannot be reached from the ground', () => {
   expect(getStartPosition({ objects: [deck] })[2]).toBeCloseTo(1.1, 1);
 });
+
+it('starts on a landing that an elevator links to the ground', () => {
+  const [floor] = buildRectangleProject().floors;
+  const floors = [
+    { ...floor, id: 'street', index: -1, height: 9 },
+    { ...floor, elevation: 9 },
+  ];
+  const floorIds = floors.map(({ id }) => id);
+  const elevator = { id: 'elevator', x: 4.8, y: -1.6, rotation: 270, floorIds, materialId: 'concrete' };
+
+  expect(getStartPosition({ floors, objects: [deck], elevators: [elevator] })[2]).toBeCloseTo(9);
+});

@@ -1,4 +1,5 @@
 import {
+  getElevatorGeometry,
   getFloorGeometry,
   getObjectOutline,
   getTerrainHeight,
@@ -12,6 +13,7 @@ import {
   type Project,
   reviewProject,
   scaleVector,
+  TOLERANCE,
   toPlanPoint,
   toPoint3,
   toRegion,
@@ -38,6 +40,13 @@ function isOnGround(project: Project, position: Point3): boolean {
   return position[2] - getTerrainHeight(project, toPlanPoint(position)) <= MAX_GROUND_HEIGHT;
 }
 
+/** Returns true at an elevator's upper stop, such as the landing of an apartment. */
+function isOnElevatorLanding(project: Project, position: Point3): boolean {
+  return project.elevators
+    .flatMap((elevator) => getElevatorGeometry(project, elevator).servedFloors.slice(1))
+    .some(({ elevation }) => Math.abs(elevation - position[2]) < TOLERANCE);
+}
+
 /** Returns the first position from `origin` along `direction` that is on the ground, outside all floors and objects. */
 function findOpenGround(world: WalkWorld, origin: Point, direction: Point): Point3 | null {
   const { project } = world;
@@ -59,7 +68,7 @@ function findOpenGround(world: WalkWorld, origin: Point, direction: Point): Poin
 /** Moves a `start` on a podium, deck or courtyard out to the ground, provided that every room is reachable from there. */
 function moveToGround(world: WalkWorld, start: WalkStart, viewDistance: number): WalkStart {
   const { project } = world;
-  if (isOnGround(project, start.position)) return start;
+  if (isOnGround(project, start.position) || isOnElevatorLanding(project, start.position)) return start;
   if (reviewProject(project).some(({ code }) => code === 'roomWithoutAccess')) return start;
   const backward = getUnitVector(start.heading + 180);
   const nearestGround = findOpenGround(world, toPlanPoint(start.position), backward);
