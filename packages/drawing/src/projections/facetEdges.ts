@@ -1,7 +1,8 @@
 import { getDistance3, getDotProduct3, type Point3, type Task, TOLERANCE } from '@atrio/engine';
 
 import { getCoveredInterval, OUTLINE_TOLERANCE } from './convexPolygon';
-import { type Facet, getPlaneDistance, isJoinery } from './facet';
+import { getPlaneDistance } from './facet';
+import { crossesPlane, isSameSurface } from './facetRelations';
 import type { LinkedFacet } from './linkFacets';
 import { interpolateViewPoint } from './viewPlane';
 
@@ -16,31 +17,9 @@ export interface Edge {
   neighbors: LinkedFacet[];
 }
 
-const MIN_COPLANAR_COSINE = 0.9998;
-/** Facets of a curved surface that meet at more than about 50° form a crease. */
-const MIN_SMOOTH_COSINE = 0.64;
 /** Arbitrary factors of the coordinates in a hash. */
 const HASH_FACTORS: Point3 = [73_856.093, 19_349.663, 83_492.791];
 const FACETS_PER_STEP = 20;
-
-/** Returns true if no line separates the two facets where they meet. */
-export function isSameSurface(a: Facet, b: Facet): boolean {
-  if (a.face === b.face) return true;
-  if (a.face.materialId !== b.face.materialId || (isJoinery(a.solid) && a.solid !== b.solid)) return false;
-  const isCurved = a.face.normals ?? b.face.normals;
-  return getDotProduct3(a.normal, b.normal) > (isCurved ? MIN_SMOOTH_COSINE : MIN_COPLANAR_COSINE);
-}
-
-function crossesPlane({ points }: Facet, other: Facet): boolean {
-  let isBehind = false;
-  let isInFront = false;
-  for (let index = 0; index < points.length; index++) {
-    const distance = getPlaneDistance(points[index], other);
-    isBehind ||= distance < -TOLERANCE;
-    isInFront ||= distance > TOLERANCE;
-  }
-  return isBehind && isInFront;
-}
 
 function findPenetration(facet: LinkedFacet, twin: LinkedFacet): Edge | null {
   if (twin.maxDepth <= facet.minDepth || twin.minY >= facet.maxY || twin.maxY <= facet.minY) return null;
@@ -95,7 +74,8 @@ export function* collectEdges(facets: LinkedFacet[]): Task<Edge[]> {
     const facet = facets[index];
     edges.push(...pairSides(facet, unpairedEdges));
     facet.neighbors.forEach((neighbor) => {
-      const penetration = neighbor.index > facet.index && findPenetration(facet, neighbor);
+      const penetration =
+        neighbor.index > facet.index && !neighbor.isCovered && findPenetration(facet, neighbor);
       if (penetration) edges.push(penetration);
     });
     if (index % FACETS_PER_STEP === 0) yield index / facets.length;

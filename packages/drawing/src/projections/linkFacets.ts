@@ -9,7 +9,7 @@ export interface LinkedFacet extends Facet {
   halfPlanes: HalfPlane[];
   /** The other facets that can touch or hide this one. */
   neighbors: LinkedFacet[];
-  /** True if one other facet hides all of this one. */
+  /** True if one other facet hides all of this one. Its `neighbors` are then incomplete. */
   isCovered: boolean;
 }
 

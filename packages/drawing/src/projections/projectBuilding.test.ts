@@ -106,6 +106,13 @@ describe('hidden lines', () => {
     expect(positions).toEqual(['0.00', '1.50', '2.00', '2.50', '4.00']);
   });
 
+  it('draws the line where a block passes through the seam between two others', () => {
+    const tallBlock = buildBlock(buildRectangleOutline(4, 0, 6, 1), { top: 4 });
+    const turnedBlock = buildBlock(createRectangle([4.5, 0.5], Math.SQRT2, Math.SQRT2, 45));
+    const lines = getLines(drawSolids([frontBlock, tallBlock, turnedBlock]), 'walls');
+    expect(lines.some(({ points }) => getSegmentDistance([4, 2], ...points) < 0.005)).toBe(true);
+  });
+
   it('draws only the outline of a cylinder', () => {
     const faces = createCylinder({ start: [0, 0, 1], end: [0, 0, 3], radius: 0.5, materialId: 'concrete' });
     const lines = getLines(drawSolids([{ elementId: 'column', layer: 'railings', faces }]), 'railings');

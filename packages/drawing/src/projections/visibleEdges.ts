@@ -1,8 +1,9 @@
-import { type Interval, type Point3, subtractIntervals, sumBy, TOLERANCE } from '@atrio/engine';
+import { type Interval, type Point3, subtractIntervals, TOLERANCE } from '@atrio/engine';
 
 import { getCoveredInterval, getSideProduct, OUTLINE_TOLERANCE } from './convexPolygon';
 import { type Facet, getPlaneDistance } from './facet';
-import { type Edge, isSameSurface } from './facetEdges';
+import type { Edge } from './facetEdges';
+import { crossesPlane, isSameSurface, recedesFromPlane } from './facetRelations';
 import { getProjectedDistance } from './viewPlane';
 
 /** A part of an edge that a facet covers in the drawing, in meters from the edge's start. */
@@ -22,7 +23,7 @@ function hidesTouchingEdge(start: Point3, end: Point3, facet: Facet, neighbor: F
     extendsOutward ||= side < -margin;
   }
   if (extendsOutward && isSameSurface(facet, neighbor)) return true;
-  return extendsInward && sumBy(facet.points, (point) => getPlaneDistance(point, neighbor)) < -2 * TOLERANCE;
+  return extendsInward && recedesFromPlane(facet, neighbor);
 }
 
 /** Returns the parts of `edge` that lie behind or on its neighbors, or null if all of it lies behind one. */
@@ -57,6 +58,25 @@ function findOverlaps({ start, end, twin, neighbors }: Edge, length: number): Ov
   return overlaps;
 }
 
+/** Returns `overlap` without the parts where another facet passes through the edge and hides its `touchingFacet`. */
+function removeHiddenContact(overlap: Overlap, overlaps: Overlap[]): Overlap[] {
+  const { touchingFacet } = overlap;
+  if (!touchingFacet) return [overlap];
+  const cuts = overlaps.filter(
+    ({ start, end, touchingFacet: other }) =>
+      other &&
+      other !== touchingFacet &&
+      start < overlap.end &&
+      end > overlap.start &&
+      crossesPlane(other, touchingFacet) &&
+      recedesFromPlane(touchingFacet, other) &&
+      !isSameSurface(other, touchingFacet),
+  );
+  return cuts.length > 0
+    ? subtractIntervals(overlap, cuts).map((part) => ({ ...part, touchingFacet }))
+    : [overlap];
+}
+
 /** Returns the visible parts of `edge`, in meters from its start in the drawing. They may overlap. */
 export function findVisibleParts(edge: Edge): Interval[] {
   const { start, end, facet, twin } = edge;
@@ -66,8 +86,9 @@ export function findVisibleParts(edge: Edge): Interval[] {
   if (!overlaps) return [];
   if (overlaps.length === 0) return [span];
 
+  const exposedOverlaps = overlaps.flatMap((overlap) => removeHiddenContact(overlap, overlaps));
   const findHiddenParts = (sideStart: Point3, sideEnd: Point3, sideFacet: Facet): Overlap[] =>
-    overlaps.filter(
+    exposedOverlaps.filter(
       ({ touchingFacet }) =>
         !touchingFacet || hidesTouchingEdge(sideStart, sideEnd, sideFacet, touchingFacet),
     );
