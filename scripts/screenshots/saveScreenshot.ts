@@ -7,11 +7,13 @@ import { findControlProblems } from './findControlProblems';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 
-/** Resolves once all images are loaded and no heading, such as that of an opening sheet, moves. */
+/** Resolves once all images are loaded and no heading or button, such as those of an opening sheet, moves. */
 export async function waitUntilSettled(page: Page) {
   await page.evaluate(async () => {
     const getPositions = () =>
-      [...document.querySelectorAll('[role="heading"]')].map((node) => node.getBoundingClientRect().y).join();
+      [...document.querySelectorAll('[role="heading"], [role="button"]')]
+        .map((node) => node.getBoundingClientRect().y)
+        .join();
     let previousPositions;
     do {
       previousPositions = getPositions();
