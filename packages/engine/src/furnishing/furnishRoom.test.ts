@@ -192,6 +192,13 @@ describe('removeRoomFurniture', () => {
     expect(getRemainingIds('livingRoom')).toEqual(['kitchen-sink']);
   });
 
+  it.each(['livingRoom', 'diningRoom'])('removes everything that furnishing a %s adds', (templateType) => {
+    const shell = buildRoom(6, 5);
+    const room = { ...shell.rooms[0], templateType };
+    const project = unwrapProject(furnishRoom({ ...shell, rooms: [room] }, room.id));
+    expect(unwrapProject(removeRoomFurniture(project, room.id)).objects).toEqual([]);
+  });
+
   it('removes the units of a kitchen', () => {
     expect(getRemainingIds('kitchen')).toEqual([]);
   });

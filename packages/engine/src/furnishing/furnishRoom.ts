@@ -1,7 +1,7 @@
 import { type CatalogCategory, findCatalogItem } from '@atrio/catalog';
 
 import { roundCoordinate } from '../math/scalar';
-import { getAxisScale } from '../objects/objectGeometry';
+import { getAxisScale, isArchitecturePiece } from '../objects/objectGeometry';
 import { getRoomObjects } from '../objects/objectQueries';
 import type { PlacedObject } from '../objects/placedObjectSchema';
 import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
@@ -43,6 +43,8 @@ const RECIPES: Record<FurnishingType, FurnishingRecipe> = {
 
 /** The recipes of living and dining rooms would not replace these. */
 const OPEN_PLAN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances', 'bedroom'];
+/** The parts of those categories that stand on furniture, and so leave with it. */
+const ACCESSORY_SECTION_IDS = ['tv-and-audio', 'kitchen-accessories'];
 
 function toObjectInput(piece: Piece, floorId: string): EntityInput<'objects'> {
   const { catalogId, x, y, z, rotation, materialId } = piece;
@@ -95,12 +97,17 @@ export function furnishRoom(
   );
 }
 
+function isOpenPlanFixture({ catalogId }: PlacedObject): boolean {
+  const item = findCatalogItem(catalogId);
+  if (!item) return false;
+  return OPEN_PLAN_CATEGORIES.includes(item.category) && !ACCESSORY_SECTION_IDS.includes(item.sectionId);
+}
+
 /** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen and beds. */
 export function getRoomFurniture(project: Project, room: Room): PlacedObject[] {
   const isLivingSpace = room.templateType === 'livingRoom' || room.templateType === 'diningRoom';
-  const fixedCategories = ['architecture', ...(isLivingSpace ? OPEN_PLAN_CATEGORIES : [])];
   return getRoomObjects(project, room).filter(
-    ({ catalogId }) => !fixedCategories.some((category) => category === findCatalogItem(catalogId)?.category),
+    (object) => !isArchitecturePiece(object) && !(isLivingSpace && isOpenPlanFixture(object)),
   );
 }
 

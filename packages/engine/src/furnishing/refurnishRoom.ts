@@ -1,8 +1,11 @@
-import { expandBounds, getBoundsArea, getBoundsCorners } from '../math/bounds';
+import { expandBounds, getBounds, getBoundsArea, getBoundsAround, getBoundsCorners } from '../math/bounds';
+import { intersectShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
-import type { Point } from '../math/point';
+import type { Bounds, Point } from '../math/point';
+import { getRegionArea } from '../math/polygon';
+import { sumBy } from '../math/scalar';
 import { getObjectBounds } from '../objects/objectGeometry';
-import { acceptCommand, chainCommands, type CommandResult, rejectCommand } from '../project/commandResult';
+import { chainCommands, type CommandResult, rejectCommand } from '../project/commandResult';
 import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import type { Room } from '../rooms/roomSchema';
@@ -13,25 +16,37 @@ import { placeDiningTable } from './recipes/diningRoom';
 const DINING_TABLE_ID_PATTERN = /^dining-(table|set)/;
 /** The space around a table for its chairs, and for a larger table. */
 const DINING_AREA_MARGIN = 1.2;
+const CHAIR_DEPTH = 0.7;
 
-/** Returns the area around the largest dining table of an open-plan living room. */
-function findDiningArea(project: Project, room: Room): Point[] | undefined {
+/** Returns the bounds of the largest dining table of an open-plan living room. */
+function findTableBounds(project: Project, room: Room): Bounds | undefined {
   if (room.templateType !== 'livingRoom') return undefined;
   const tables = getRoomFurniture(project, room).filter(({ catalogId }) =>
     DINING_TABLE_ID_PATTERN.test(catalogId),
   );
-  const tableBounds = findMinimum(tables.map(getObjectBounds), (bounds) => -getBoundsArea(bounds));
-  return tableBounds && getBoundsCorners(expandBounds(tableBounds, DINING_AREA_MARGIN));
+  return findMinimum(tables.map(getObjectBounds), (bounds) => -getBoundsArea(bounds));
+}
+
+/** Returns the rectangle beside the table and its chairs that covers most of `room`. */
+function findSeatingArea(room: Room, tableBounds: Bounds): Point[] | undefined {
+  return findMinimum(
+    getBoundsAround(getBounds(room.polygon), expandBounds(tableBounds, CHAIR_DEPTH)).map(getBoundsCorners),
+    (rectangle) => -sumBy(intersectShapes([rectangle], [room]), getRegionArea),
+  );
 }
 
 /** Replaces the furniture of a room with that of `style`. A living room with a dining table gets a new one there. */
 export function refurnishRoom(project: Project, roomId: string, style: FurnishingStyle): CommandResult {
   const room = findEntity(project, 'rooms', roomId);
   if (!room) return rejectCommand('elementNotFound');
-  const area = findDiningArea(project, room);
+  const emptied = removeRoomFurniture(project, roomId);
+  const tableBounds = findTableBounds(project, room);
+  if (!tableBounds) return chainCommands(emptied, (next) => furnishRoom(next, roomId, { style }));
+
+  const diningArea = getBoundsCorners(expandBounds(tableBounds, DINING_AREA_MARGIN));
   return chainCommands(
-    removeRoomFurniture(project, roomId),
-    (next) => (area ? arrangeRoom(next, roomId, placeDiningTable, { style, area }) : acceptCommand(next)),
-    (next) => furnishRoom(next, roomId, { style }),
+    emptied,
+    (next) => arrangeRoom(next, roomId, placeDiningTable, { style, area: diningArea }),
+    (next) => furnishRoom(next, roomId, { style, area: findSeatingArea(room, tableBounds) }),
   );
 }

@@ -61,3 +61,13 @@ export function isPointInBounds(point: Point, bounds: Bounds): boolean {
     point[0] >= bounds.minX && point[0] <= bounds.maxX && point[1] >= bounds.minY && point[1] <= bounds.maxY
   );
 }
+
+/** Returns the parts of `bounds` east, west, north and south of an `obstacle` that intersects it. */
+export function getBoundsAround(bounds: Bounds, obstacle: Bounds): Bounds[] {
+  return [
+    { ...bounds, minX: obstacle.maxX },
+    { ...bounds, maxX: obstacle.minX },
+    { ...bounds, minY: obstacle.maxY },
+    { ...bounds, maxY: obstacle.minY },
+  ].filter(({ minX, minY, maxX, maxY }) => minX < maxX && minY < maxY);
+}

@@ -3,6 +3,7 @@ import {
   expandBounds,
   getBounds,
   getBoundsArea,
+  getBoundsAround,
   getBoundsCenter,
   getBoundsCorners,
   isPointInBounds,
@@ -37,12 +38,7 @@ function getInsidePolygon(preset: RoomPreset): Point[] {
 /** Returns the largest part of `bounds` beside `obstacle` that contains `center`, or else `bounds`. */
 function excludeObstacle(bounds: Bounds, obstacle: Bounds, center: Point): Bounds {
   if (!doBoundsIntersect(expandBounds(bounds, -DEFAULT_WALL_THICKNESS / 2), obstacle)) return bounds;
-  const parts = [
-    { ...bounds, minX: obstacle.maxX },
-    { ...bounds, maxX: obstacle.minX },
-    { ...bounds, minY: obstacle.maxY },
-    { ...bounds, maxY: obstacle.minY },
-  ].filter(
+  const parts = getBoundsAround(bounds, obstacle).filter(
     (part) =>
       isPointInBounds(center, part) &&
       Math.min(part.maxX - part.minX, part.maxY - part.minY) >= MIN_FITTED_SIZE,
