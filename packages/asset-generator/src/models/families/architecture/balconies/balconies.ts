@@ -28,7 +28,7 @@ interface Balcony {
   bracketCount: number;
 }
 
-function createRectangularEdge(width: number, depth: number): Vec2[] {
+function createRectangularEdge({ width, depth }: { width: number; depth: number }): Vec2[] {
   return createSymmetricOutline([
     [width / 2, 0],
     [width / 2, -depth],
@@ -59,28 +59,28 @@ function addBalcony(model: Model, { edge, style, railing, floor, bracketCount }:
 }
 
 const IRON: Balcony = {
-  edge: createRectangularEdge(2.6, 0.9),
+  edge: createRectangularEdge({ width: 2.6, depth: 0.9 }),
   style: 'bars',
   railing: FINISHES.black,
   floor: FINISHES.limestone,
   bracketCount: 3,
 };
 const GLASS: Balcony = {
-  edge: createRectangularEdge(3.2, 1.4),
+  edge: createRectangularEdge({ width: 3.2, depth: 1.4 }),
   style: 'glass',
   railing: FINISHES.charcoal,
   floor: FINISHES.concrete,
   bracketCount: 2,
 };
 const STONE: Balcony = {
-  edge: createRectangularEdge(3, 1.1),
+  edge: createRectangularEdge({ width: 3, depth: 1.1 }),
   style: 'balustrade',
   railing: FINISHES.limestone,
   floor: FINISHES.limestone,
   bracketCount: 4,
 };
 const TIMBER: Balcony = {
-  edge: createRectangularEdge(4, 1.2),
+  edge: createRectangularEdge({ width: 4, depth: 1.2 }),
   style: 'cross',
   railing: FINISHES.teak,
   floor: FINISHES.oak,
@@ -91,7 +91,11 @@ const HALF_ROUND: Balcony = {
   edge: createArc({ radius: 1.1, startAngle: 180, endAngle: 360 }),
   bracketCount: 2,
 };
-const JULIET: Balcony = { ...IRON, edge: createRectangularEdge(1.3, 0.25), bracketCount: 2 };
+const JULIET: Balcony = {
+  ...IRON,
+  edge: createRectangularEdge({ width: 1.3, depth: 0.25 }),
+  bracketCount: 2,
+};
 /** Puts the balcony's floor level with the floor above a story of the default height. */
 const MOUNTING_ELEVATION = 2.7 - BRACKET_HEIGHT - SLAB_THICKNESS;
 

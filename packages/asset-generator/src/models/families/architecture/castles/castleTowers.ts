@@ -37,7 +37,7 @@ function buildHoardedTower(model: Model): void {
   withTransform(model, { position: [0, 0, tower.height] }, () => {
     addBox(model, { size: [hoardingWidth + 0.2, hoardingWidth + 0.2, 0.25], material: FINISHES.walnut });
     addMasonry(model, {
-      outline: createPolygonPlan(hoardingWidth, 4),
+      outline: createPolygonPlan({ width: hoardingWidth, sideCount: 4 }),
       height: hoardingHeight,
       stoneSize: [0.35, hoardingHeight],
       capped: false,
@@ -83,13 +83,13 @@ function buildPalaceTower(model: Model): void {
     material: STONE_TRIM,
   });
   addParapet(model, {
-    path: closePath(createPolygonPlan(tower.width + 0.9, 12)),
+    path: closePath(createPolygonPlan({ width: tower.width + 0.9, sideCount: 12 })),
     level: tower.height,
     material: MARBLE,
   });
   withTransform(model, { position: [0, 0, tower.height] }, () => {
     addPrism(model, {
-      outline: createPolygonPlan(upperStage.width, 12),
+      outline: createPolygonPlan({ width: upperStage.width, sideCount: 12 }),
       height: upperStage.height,
       material: MARBLE,
     });

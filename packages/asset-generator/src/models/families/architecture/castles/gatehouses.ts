@@ -26,7 +26,7 @@ const PASSAGE: Arch = { shape: 'pointed', span: 3.6, springHeight: 2.8 };
 const DEPTH = 6;
 
 /** Adds a crenellated block with a vaulted passage, a raised portcullis and a coat of arms. */
-function addGateBlock(model: Model, width: number, height: number): void {
+function addGateBlock(model: Model, { width, height }: { width: number; height: number }): void {
   const vaultTop = 6.3;
   const pierWidth = (width - PASSAGE.span) / 2;
   const plan = createRectangle({ size: [width, DEPTH] });
@@ -80,7 +80,7 @@ function addGateBlock(model: Model, width: number, height: number): void {
 }
 
 function buildTwinTowerGatehouse(model: Model): void {
-  addGateBlock(model, 8, 10);
+  addGateBlock(model, { width: 8, height: 10 });
   mirrorX(model, () =>
     withTransform(model, { position: [5.3, -1.2, 0] }, () =>
       addCrenellatedTower(model, { width: 5.4, height: 12.5, sideCount: 12 }),
@@ -91,7 +91,7 @@ function buildTwinTowerGatehouse(model: Model): void {
 function buildGateTower(model: Model): void {
   const width = 8.5;
   const turretWidth = 2;
-  addGateBlock(model, width, 12);
+  addGateBlock(model, { width, height: 12 });
   mirrorX(model, () =>
     withTransform(model, { position: [width / 2, -DEPTH / 2, 10.2] }, () =>
       addConicalCap(model, {

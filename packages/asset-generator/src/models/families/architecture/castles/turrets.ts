@@ -15,12 +15,21 @@ function buildConicalTurret(model: Model): void {
 }
 
 function buildCrenellatedTurret(model: Model): void {
-  addFightingPlatform(model, createPolygonPlan(WIDTH, 12), addTurretBody(model, WIDTH, CASTLE_STONE) + 0.3);
+  addFightingPlatform(
+    model,
+    createPolygonPlan({ width: WIDTH, sideCount: 12 }),
+    addTurretBody(model, WIDTH, CASTLE_STONE) + 0.3,
+  );
 }
 
 function buildSentryTurret(model: Model): void {
   const top = addTurretBody(model, WIDTH, TRAVERTINE);
-  addCornice(model, { outline: createPolygonPlan(WIDTH, 12), top, size: 0.2, material: STONE_TRIM });
+  addCornice(model, {
+    outline: createPolygonPlan({ width: WIDTH, sideCount: 12 }),
+    top,
+    size: 0.2,
+    material: STONE_TRIM,
+  });
   addLathe(model, {
     profile: createArc({ radius: WIDTH / 2, center: [0, top], startAngle: 0, endAngle: 90, segments: 5 }),
     material: TRAVERTINE,

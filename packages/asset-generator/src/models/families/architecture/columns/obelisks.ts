@@ -13,7 +13,7 @@ const SHAFT_PROFILE: Vec2[] = [
 ];
 
 function buildObelisk(model: Model): void {
-  const outline = createPolygonPlan(PEDESTAL_WIDTH, 4);
+  const outline = createPolygonPlan({ width: PEDESTAL_WIDTH, sideCount: 4 });
   [1, 0.5].forEach((offset, index) =>
     addPlatform(model, {
       outline: offsetOutline(outline, offset),

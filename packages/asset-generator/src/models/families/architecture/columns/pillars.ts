@@ -128,7 +128,12 @@ function buildClusteredPier(model: Model): void {
     [0.13, height - 0.7],
     [0.24, height - 0.25],
   ];
-  addPrism(model, { outline: createPolygonPlan(1.35, 8), height: 0.6, bevel: 0.05, material: TRAVERTINE });
+  addPrism(model, {
+    outline: createPolygonPlan({ width: 1.35, sideCount: 8 }),
+    height: 0.6,
+    bevel: 0.05,
+    material: TRAVERTINE,
+  });
   addCylinder(model, { radius: 0.4, height: height - 0.1, segments: 8, material: STONE_TRIM });
   repeatRadially(model, 8, () =>
     addLathe(model, {
@@ -140,7 +145,7 @@ function buildClusteredPier(model: Model): void {
     }),
   );
   addPrism(model, {
-    outline: createPolygonPlan(1.4, 8),
+    outline: createPolygonPlan({ width: 1.4, sideCount: 8 }),
     height: 0.25,
     position: [0, 0, height - 0.25],
     material: TRAVERTINE,

@@ -140,12 +140,12 @@ function buildSpiralOnionDome(model: Model): void {
   const stripeCount = 12;
   const profile = createOnionProfile(radius);
   addPrism(model, {
-    outline: createPolygonPlan(drumWidth, 8),
+    outline: createPolygonPlan({ width: drumWidth, sideCount: 8 }),
     height: drumHeight - 0.1,
     material: FINISHES.brick,
   });
   addCornice(model, {
-    outline: createPolygonPlan(drumWidth, 8),
+    outline: createPolygonPlan({ width: drumWidth, sideCount: 8 }),
     top: drumHeight,
     size: 0.2,
     material: FINISHES.white,

@@ -82,7 +82,7 @@ function buildWindowedDrum(model: Model): void {
   const width = 8;
   const height = 4;
   const sideCount = 12;
-  const outline = createPolygonPlan(width, sideCount);
+  const outline = createPolygonPlan({ width, sideCount });
   const bandProfile = createRectangle({ size: [0.9, 0.5], center: [0, 0.25] });
   for (const z of [0, height - 0.5])
     addMolding(model, { outline, profile: bandProfile, position: [0, 0, z], material: STONE_TRIM });

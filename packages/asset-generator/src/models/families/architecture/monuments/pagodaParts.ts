@@ -110,8 +110,8 @@ function buildVeranda(model: Model): void {
   const beamHeight = 0.1;
   const boardThickness = 0.05;
   addPrism(model, {
-    outline: createPolygonPlan(width, 4),
-    holes: [createPolygonPlan(width - 2 * deckDepth, 4)],
+    outline: createPolygonPlan({ width, sideCount: 4 }),
+    holes: [createPolygonPlan({ width: width - 2 * deckDepth, sideCount: 4 })],
     height: beamHeight,
     material: FINISHES.walnut,
   });
@@ -197,13 +197,13 @@ function buildCastleBase(model: Model): void {
   const baseWidth = 23;
   const height = 6;
   addMasonry(model, {
-    outline: createPolygonPlan(baseWidth, 4),
+    outline: createPolygonPlan({ width: baseWidth, sideCount: 4 }),
     height,
     taper: topWidth / baseWidth,
     stoneSize: [1.6, 0.75],
     material: CASTLE_STONE,
   });
-  addWalkableSurface(model, { outline: createPolygonPlan(topWidth, 4), height });
+  addWalkableSurface(model, { outline: createPolygonPlan({ width: topWidth, sideCount: 4 }), height });
   mirrorY(model, () =>
     addSteps(model, {
       width: 3,

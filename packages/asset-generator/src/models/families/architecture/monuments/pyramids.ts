@@ -87,7 +87,7 @@ function buildMayanPyramid(model: Model): void {
       addMayanTerrace(model, width, terraceHeight),
     ),
   );
-  addWalkableSurface(model, { outline: createPolygonPlan(topWidth, 4), height });
+  addWalkableSurface(model, { outline: createPolygonPlan({ width: topWidth, sideCount: 4 }), height });
   repeatOnFaces(model, { count: 4, width: topWidth }, (index) => {
     // Only the front stairway is walkable, which keeps 273 surfaces out of the catalog data.
     if (index === 0) addSteps(model, stairs);
@@ -119,7 +119,7 @@ function buildMayanTemple(model: Model): void {
   const width = 13.4;
   const doorHeight = 2.8;
   const height = 6;
-  const plan = createPolygonPlan(width, 4);
+  const plan = createPolygonPlan({ width, sideCount: 4 });
   const corner: Vec2[] = [
     [3, width / 2],
     [width / 2, width / 2],
@@ -168,7 +168,7 @@ function buildEgyptianPyramid(model: Model): void {
   const height = 25.5;
   const capRatio = 0.12;
   addMasonry(model, {
-    outline: createPolygonPlan(width, 4),
+    outline: createPolygonPlan({ width, sideCount: 4 }),
     height: height * (1 - capRatio),
     taper: capRatio,
     stoneSize: [4.5, 1.3],

@@ -128,10 +128,10 @@ export function addTowerWalls(
   model: Model,
   { width, height, sideCount, material = CASTLE_STONE }: Tower,
 ): Vec2[] {
-  const plan = createPolygonPlan(width, sideCount);
+  const plan = createPolygonPlan({ width, sideCount });
   const baseWidth = width + 2 * CORBEL_PROJECTION;
   addMasonry(model, {
-    outline: createPolygonPlan(baseWidth, sideCount),
+    outline: createPolygonPlan({ width: baseWidth, sideCount }),
     height: 1.4,
     taper: width / baseWidth,
     stoneSize: CASTLE_STONE_SIZE,
@@ -169,7 +169,7 @@ export function addTurretBody(model: Model, width: number, material: Finish): nu
     material: STONE_TRIM,
   });
   addMasonry(model, {
-    outline: createPolygonPlan(width, 12),
+    outline: createPolygonPlan({ width, sideCount: 12 }),
     height: wallHeight,
     position: [0, 0, corbelHeight],
     stoneSize: [1, 0.55],

@@ -40,7 +40,10 @@ const BASE_HEIGHT = 0.9;
 const FLUTE_COUNT = 20;
 const SIDE_COUNT = 12;
 
-function addAbacus(model: Model, width: number, bottom: number, top: number): void {
+function addAbacus(
+  model: Model,
+  { width, bottom, top }: { width: number; bottom: number; top: number },
+): void {
   addBox(model, { size: [width, width, top - bottom], position: [0, 0, bottom], material: MARBLE });
 }
 
@@ -55,7 +58,7 @@ function addDoricCapital(model: Model): void {
     segments: SIDE_COUNT,
     material: MARBLE,
   });
-  addAbacus(model, 2.14, 0.52, 0.9);
+  addAbacus(model, { width: 2.14, bottom: 0.52, top: 0.9 });
 }
 
 function addIonicCapital(model: Model): void {
@@ -90,7 +93,7 @@ function addIonicCapital(model: Model): void {
       material: MARBLE,
     }),
   );
-  addAbacus(model, 2.1, 0.8, 1);
+  addAbacus(model, { width: 2.1, bottom: 0.8, top: 1 });
 }
 
 function addCorinthianCapital(model: Model): void {
@@ -121,7 +124,7 @@ function addCorinthianCapital(model: Model): void {
       addFrontProfile(model, { outline: leaf, depth: 0.48, rotation: [0, 0, angle], material: MARBLE }),
     );
   }
-  addAbacus(model, 2.5, 2, 2.3);
+  addAbacus(model, { width: 2.5, bottom: 2, top: 2.3 });
 }
 
 const CAPITALS = {

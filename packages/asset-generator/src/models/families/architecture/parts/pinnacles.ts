@@ -22,7 +22,7 @@ export function addCrocketedSpire(
       creaseAngle: 20,
       material: CASTLE_STONE,
     });
-    for (const [x, y] of createPolygonPlan(width, sideCount)) {
+    for (const [x, y] of createPolygonPlan({ width, sideCount })) {
       for (const level of spaceEvenly(sideCount, 0.15, 0.85)) {
         addSphere(model, {
           radius: (0.5 * width) / sideCount,

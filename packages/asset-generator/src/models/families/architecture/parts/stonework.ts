@@ -29,7 +29,7 @@ export const TEMPLE_RED = createFinish('#B0604A');
 export const VERMILION = createFinish('#BE3F2B', 'primary');
 
 /** Returns a regular polygon with a flat side at the front. `width` is measured between opposite sides. */
-export function createPolygonPlan(width: number, sideCount: number): Vec2[] {
+export function createPolygonPlan({ width, sideCount }: { width: number; sideCount: number }): Vec2[] {
   const halfSideAngle = 180 / sideCount;
   const corners = createCircle({
     radius: width / 2 / Math.cos(toRadians(halfSideAngle)),

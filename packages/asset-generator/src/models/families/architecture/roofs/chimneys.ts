@@ -82,7 +82,12 @@ function buildTudorChimney(model: Model): void {
         ),
       );
       addLoft(model, { sections, material: BRICK });
-      addCornice(model, { outline: createPolygonPlan(0.38, 8), top, size: 0.1, material: BRICK });
+      addCornice(model, {
+        outline: createPolygonPlan({ width: 0.38, sideCount: 8 }),
+        top,
+        size: 0.1,
+        material: BRICK,
+      });
       addChimneyPot(model, [0, 0, top - 0.15]);
     }),
   );
@@ -127,7 +132,7 @@ function buildFactoryChimney(model: Model): void {
     material: STONE_TRIM,
   });
   addMasonry(model, {
-    outline: createPolygonPlan(2.6, 12),
+    outline: createPolygonPlan({ width: 2.6, sideCount: 12 }),
     height: top - baseHeight,
     taper: 0.58,
     position: [0, 0, baseHeight],
@@ -135,7 +140,12 @@ function buildFactoryChimney(model: Model): void {
     material: BRICK,
   });
   for (const level of [top - 2, top + 0.1])
-    addCornice(model, { outline: createPolygonPlan(1.6, 12), top: level, size: 0.22, material: STONE_TRIM });
+    addCornice(model, {
+      outline: createPolygonPlan({ width: 1.6, sideCount: 12 }),
+      top: level,
+      size: 0.22,
+      material: STONE_TRIM,
+    });
   addCylinder(model, {
     radius: 0.65,
     height: 0.3,

@@ -28,7 +28,7 @@ const FRONT_RISE = 2;
 
 function addCantileverCanopy(model: Model, plan: StandPlan): void {
   const getRoofLevel = (depth: number): number => ROOF_LEVEL + FRONT_RISE * (1 - depth / DEPTH);
-  const addRoofStrip = (front: number, back: number, material: Finish): void =>
+  const addRoofStrip = ({ front, back, material }: { front: number; back: number; material: Finish }): void =>
     addStandSection(
       model,
       plan,
@@ -40,8 +40,8 @@ function addCantileverCanopy(model: Model, plan: StandPlan): void {
       ],
       material,
     );
-  addRoofStrip(0, 6, createFinish('#A9CFE0'));
-  addRoofStrip(6, DEPTH, MEMBRANE);
+  addRoofStrip({ front: 0, back: 6, material: createFinish('#A9CFE0') });
+  addRoofStrip({ front: 6, back: DEPTH, material: MEMBRANE });
   for (const offset of getCellCenters(plan.blockCount, 1)) {
     const getPoint = (depth: number, z: number): Vec3 => [...plan.getPoint(offset + 0.5, depth), z];
     const depths = spaceEvenly(9, 0.3, DEPTH - 0.4);
@@ -99,15 +99,15 @@ function buildTensileCanopy(model: Model): void {
 function buildStadiumArch(model: Model): void {
   const halfSpan = 85;
   const height = 62;
-  const createChord = (y: number, outset: number): Vec3[] =>
+  const createChord = ({ y, outset }: { y: number; outset: number }): Vec3[] =>
     spaceEvenly(33, -1, 1).map((ratio) => [
       ratio * (halfSpan + outset),
       y,
       1 + (height + outset) * (1 - ratio ** 2),
     ]);
-  const crown = createChord(0, 4.5);
+  const crown = createChord({ y: 0, outset: 4.5 });
   mirrorY(model, () =>
-    addTruss(model, { chords: [createChord(2.5, 0), crown], radius: 0.7, material: STEEL }),
+    addTruss(model, { chords: [createChord({ y: 2.5, outset: 0 }), crown], radius: 0.7, material: STEEL }),
   );
   mirrorX(model, () =>
     addBox(model, {
@@ -129,7 +129,7 @@ export const stadiumCanopies: ModelFamily = {
       id: 'canopy-cantilever',
       name: { en: 'Cantilever canopy', es: 'Visera en voladizo' },
       price: 520000,
-      build: (model) => addCantileverCanopy(model, createStraightPlan(20, 2)),
+      build: (model) => addCantileverCanopy(model, createStraightPlan({ width: 20, blockCount: 2 })),
     },
     {
       id: 'canopy-corner',

@@ -24,7 +24,7 @@ import {
   ROW_RISE,
 } from './parts/seating';
 
-const STAND_PLAN = createStraightPlan(20, 2);
+const STAND_PLAN = createStraightPlan({ width: 20, blockCount: 2 });
 
 function buildBleachers(model: Model): void {
   const width = 6;

@@ -100,7 +100,11 @@ function buildMughalPlinth(model: Model): void {
   addPodium(model, { size: [width, width], slabSize: 8, height });
   mirrorXY(model, () =>
     withTransform(model, { position: [width / 2, width / 2, 0] }, () =>
-      addPlatform(model, { outline: createPolygonPlan(9, 8), top: height + 0.3, material: WHITE_MARBLE }),
+      addPlatform(model, {
+        outline: createPolygonPlan({ width: 9, sideCount: 8 }),
+        top: height + 0.3,
+        material: WHITE_MARBLE,
+      }),
     ),
   );
   repeatOnFaces(model, { count: 4, width, level: 0.8 }, () => {

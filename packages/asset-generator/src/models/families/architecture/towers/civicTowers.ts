@@ -30,7 +30,7 @@ function addTowerShaft(
   { width, height }: { width: number; height: number },
   material: Finish,
 ): void {
-  const outline = createPolygonPlan(width, 4);
+  const outline = createPolygonPlan({ width, sideCount: 4 });
   addMasonry(model, { outline, height: height - 0.2, stoneSize: [1.25, 0.7], material });
   for (const top of spaceEvenly(3, height / 3, height))
     addCornice(model, { outline, top, size: 0.22, material: STONE_TRIM });

@@ -87,7 +87,7 @@ function buildMoorishMinaret(model: Model): void {
   ];
   const stone = createFinish('#CE9B74', 'primary');
   for (const { width, level, height } of stages) {
-    const outline = createPolygonPlan(width, 4);
+    const outline = createPolygonPlan({ width, sideCount: 4 });
     withTransform(model, { position: [0, 0, level] }, () => {
       addMasonry(model, { outline, height, stoneSize: [1.5, 1], material: stone });
       addPrism(model, {

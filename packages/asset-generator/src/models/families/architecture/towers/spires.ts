@@ -19,7 +19,7 @@ function buildSteeple(model: Model): void {
   const baseHeight = 1.8;
   const belfryHeight = 2.6;
   const paint = asPrimary(FINISHES.cream);
-  const outline = createPolygonPlan(3, 4);
+  const outline = createPolygonPlan({ width: 3, sideCount: 4 });
   addPrism(model, { outline, height: baseHeight - 0.1, material: paint });
   addCornice(model, { outline, top: baseHeight, size: 0.2, material: paint });
   addArchedPavilion(model, {

@@ -163,7 +163,7 @@ function buildLookoutTower(model: Model): void {
   const height = 6;
   const width = 3.2;
   const timber = asPrimary(FINISHES.teak);
-  const outline = createPolygonPlan(width, 4);
+  const outline = createPolygonPlan({ width, sideCount: 4 });
   addLatticeMast(model, {
     baseWidth: 3.8,
     topWidth: 2.6,

@@ -1,7 +1,13 @@
 import { asPrimary, FINISHES, type ModelFamily } from '../../../kit';
 import { addLowCabinet, type Compartment } from '../parts/cabinet';
 
-function createDrawerGrid(columnCount: number, rowCount: number): Compartment[][] {
+function createDrawerGrid({
+  columnCount,
+  rowCount,
+}: {
+  columnCount: number;
+  rowCount: number;
+}): Compartment[][] {
   return Array.from({ length: columnCount }, () => Array<Compartment>(rowCount).fill('drawer'));
 }
 
@@ -19,7 +25,7 @@ export const dressers: ModelFamily = {
       build: (model) =>
         addLowCabinet(model, {
           size: [0.85, 0.45, 0.85],
-          columns: createDrawerGrid(1, 3),
+          columns: createDrawerGrid({ columnCount: 1, rowCount: 3 }),
           material: asPrimary(FINISHES.oak),
           front: { material: FINISHES.white },
           legs: { shape: 'splayed', height: 0.16, material: FINISHES.oak },
@@ -32,7 +38,7 @@ export const dressers: ModelFamily = {
       build: (model) =>
         addLowCabinet(model, {
           size: [1.45, 0.48, 0.84],
-          columns: createDrawerGrid(2, 3),
+          columns: createDrawerGrid({ columnCount: 2, rowCount: 3 }),
           material: asPrimary(FINISHES.navy),
           front: { profile: 'shaker', handle: { shape: 'cup', material: FINISHES.brass } },
           legs: { shape: 'turned', height: 0.1, thickness: 0.07, material: FINISHES.navy },
@@ -46,7 +52,7 @@ export const dressers: ModelFamily = {
       build: (model) =>
         addLowCabinet(model, {
           size: [0.6, 0.42, 1.28],
-          columns: createDrawerGrid(1, 5),
+          columns: createDrawerGrid({ columnCount: 1, rowCount: 5 }),
           material: asPrimary(FINISHES.teak),
           front: { profile: 'cane', handle: { shape: 'knob', material: FINISHES.blackMetal } },
           legs: { shape: 'tapered', height: 0.14, material: FINISHES.teak },
@@ -59,7 +65,7 @@ export const dressers: ModelFamily = {
       build: (model) =>
         addLowCabinet(model, {
           size: [1, 0.38, 0.95],
-          columns: createDrawerGrid(4, 4),
+          columns: createDrawerGrid({ columnCount: 4, rowCount: 4 }),
           material: asPrimary(FINISHES.teak),
           front: { handle: { shape: 'cup', material: FINISHES.blackMetal } },
           plinthHeight: 0.07,

@@ -37,14 +37,14 @@ function buildTripleMirrorTable(model: Model): void {
     top: { material, thickness: 0.025, overhang: 0.02 },
   });
   addMirror(model, {
-    outline: createArchedOutline(centerWidth, 0.68),
+    outline: createArchedOutline({ width: centerWidth, height: 0.68 }),
     border: 0.035,
     position: [0, 0.18, HEIGHT],
     material,
   });
   mirrorX(model, () =>
     addMirror(model, {
-      outline: createArchedOutline(wingWidth, 0.52),
+      outline: createArchedOutline({ width: wingWidth, height: 0.52 }),
       border: 0.03,
       position: [centerWidth / 2 + 0.115, 0.125, HEIGHT],
       rotation: [0, 0, -25],

@@ -22,7 +22,7 @@ function buildFoldingScreen(model: Model): void {
       { position: [x, 0, 0], rotation: [0, 0, index % 2 === 0 ? foldAngle : -foldAngle] },
       () => {
         addFrame(model, {
-          outline: createArchedOutline(panelWidth, height),
+          outline: createArchedOutline({ width: panelWidth, height }),
           border: 0.04,
           depth: 0.03,
           material: asPrimary(FINISHES.walnut),

@@ -48,7 +48,7 @@ function buildArchedBed(model: Model): void {
     throwMaterial: FINISHES.sage,
   });
   addFrontProfile(model, {
-    outline: createArchedOutline(WIDTH + 0.14, 1),
+    outline: createArchedOutline({ width: WIDTH + 0.14, height: 1 }),
     depth: 0.09,
     bevel: 0.025,
     creaseAngle: 60,

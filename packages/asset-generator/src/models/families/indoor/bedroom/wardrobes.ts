@@ -64,7 +64,7 @@ function buildArmoire(model: Model): void {
     top: { material, thickness: 0.04, overhang: 0.035 },
   });
   addFrontProfile(model, {
-    outline: createArchedOutline(width, 0.15, 0.14),
+    outline: createArchedOutline({ width, height: 0.15, rise: 0.14 }),
     depth: 0.04,
     position: [0, 0.01 - DEPTH / 2, height],
     material,

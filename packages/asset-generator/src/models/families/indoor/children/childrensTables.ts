@@ -37,7 +37,11 @@ function addBunnyChair(model: Model, material: Finish): void {
   });
   withTransform(model, { position: [0, 0.13, seatHeight], rotation: [-7, 0, 0] }, () => {
     // Head
-    addFrontProfile(model, { outline: createArchedOutline(0.25, 0.2), depth: 0.018, material });
+    addFrontProfile(model, {
+      outline: createArchedOutline({ width: 0.25, height: 0.2 }),
+      depth: 0.018,
+      material,
+    });
     mirrorX(model, () => {
       // Ear
       addFrontProfile(model, {

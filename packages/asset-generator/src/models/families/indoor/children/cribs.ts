@@ -37,7 +37,7 @@ function buildCrib(model: Model): void {
   );
   mirrorX(model, () =>
     addSideProfile(model, {
-      outline: createArchedOutline(depth, height - baseHeight + 0.1, 0.1),
+      outline: createArchedOutline({ width: depth, height: height - baseHeight + 0.1, rise: 0.1 }),
       width: 0.025,
       position: [length / 2, 0, baseHeight - 0.04],
       material: FINISHES.white,

@@ -100,7 +100,7 @@ function buildPlayKitchen(model: Model): void {
   addLeverFaucet(model, { position: [-0.2, 0.1, counterHeight], material: FINISHES.steel });
   // Back panel
   addFrontProfile(model, {
-    outline: createArchedOutline(width, height - counterHeight, 0.14),
+    outline: createArchedOutline({ width, height: height - counterHeight, rise: 0.14 }),
     depth: 0.018,
     position: [0, depth / 2 - 0.01, counterHeight],
     material: INDOOR_FINISHES.mint,

@@ -70,7 +70,7 @@ function buildGrandfatherClock(model: Model): void {
   addBox(model, { size: [0.4, 0.25, waistHeight], position: [0, 0.02, baseHeight], bevel: 0.008, material });
   // Pendulum window
   addFrame(model, {
-    outline: createArchedOutline(0.3, waistHeight - 0.12),
+    outline: createArchedOutline({ width: 0.3, height: waistHeight - 0.12 }),
     border: 0.018,
     depth: 0.02,
     position: [0, -0.108, baseHeight + 0.06],
@@ -82,7 +82,7 @@ function buildGrandfatherClock(model: Model): void {
   addFrontDisc(model, { radius: 0.075, depth: 0.016, position: [0, -0.108, 0.68], material: FINISHES.brass });
   // Hood
   addFrontProfile(model, {
-    outline: createArchedOutline(0.52, 0.58, 0.16),
+    outline: createArchedOutline({ width: 0.52, height: 0.58, rise: 0.16 }),
     depth: 0.32,
     bevel: 0.015,
     position: [0, 0, hoodBottom],

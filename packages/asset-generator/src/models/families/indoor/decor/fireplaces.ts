@@ -55,7 +55,7 @@ function createFireboxOpening({
   bottom: number;
   rise: number;
 }): Vec2[] {
-  return createArchedOutline(width, height, rise).map(([x, z]) => [x, z + bottom]);
+  return createArchedOutline({ width, height, rise }).map(([x, z]) => [x, z + bottom]);
 }
 
 function buildClassicFireplace(model: Model): void {

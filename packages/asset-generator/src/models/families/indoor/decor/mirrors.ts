@@ -135,7 +135,7 @@ export const mirrors: ModelFamily = {
       price: 140,
       build: (model) =>
         addMirror(model, {
-          outline: createArchedOutline(0.6, 0.95),
+          outline: createArchedOutline({ width: 0.6, height: 0.95 }),
           border: 0.02,
           material: asPrimary(FINISHES.brass),
         }),

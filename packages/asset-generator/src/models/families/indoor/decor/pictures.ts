@@ -35,7 +35,10 @@ interface ArtworkShape {
 
 const ARCHES: ArtworkShape[] = [FINISHES.rust, FINISHES.blush, FINISHES.mustard, INDOOR_FINISHES.paper].map(
   (material, index) => ({
-    outline: createArchedOutline(0.9 - 0.22 * index, 0.9 - 0.11 * index).map(([x, z]) => [x, z - 0.45]),
+    outline: createArchedOutline({ width: 0.9 - 0.22 * index, height: 0.9 - 0.11 * index }).map(([x, z]) => [
+      x,
+      z - 0.45,
+    ]),
     material,
   }),
 );

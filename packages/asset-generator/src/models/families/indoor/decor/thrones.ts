@@ -55,7 +55,7 @@ function buildThrone(model: Model): void {
   // Carved arches
   for (const x of getCellCenters(3, width - 0.12))
     addFrame(model, {
-      outline: createArchedOutline(0.16, 0.24),
+      outline: createArchedOutline({ width: 0.16, height: 0.24 }),
       border: 0.015,
       depth: 0.016,
       position: [x, -depth / 2, 0.14],

@@ -88,7 +88,7 @@ function buildCrossBackChair(model: Model): void {
     addUprights(model, { count: 2, width: 2 * postX, height: backHeight, radius: 0.018, material });
     // Crest rail
     addFrontProfile(model, {
-      outline: createArchedOutline(0.44, 0.08, 0.03),
+      outline: createArchedOutline({ width: 0.44, height: 0.08, rise: 0.03 }),
       depth: 0.04,
       position: [0, 0, backHeight - 0.04],
       material,

@@ -66,7 +66,7 @@ function buildBankersLamp(model: Model): void {
     }),
   );
   addSideProfile(model, {
-    outline: createArchedOutline(0.14, 0.075),
+    outline: createArchedOutline({ width: 0.14, height: 0.075 }),
     width: shadeWidth,
     bevel: 0.004,
     position: [0, 0, shadeBottom],

@@ -59,7 +59,7 @@ function buildRockingChair(model: Model): void {
     // Spindles and crest rail
     addUprights(model, { count: 7, width: width - 0.04, height: backHeight, radius: 0.012, material });
     addFrontProfile(model, {
-      outline: createArchedOutline(width + 0.04, 0.12, 0.05),
+      outline: createArchedOutline({ width: width + 0.04, height: 0.12, rise: 0.05 }),
       depth: 0.03,
       position: [0, 0, backHeight - 0.04],
       material,

@@ -138,7 +138,7 @@ export function addUpholsteredChair(model: Model, material: Finish): void {
 
 export function addBentwoodChair(model: Model, material: Finish): void {
   const seatRadius = 0.205;
-  const createHoop = (halfWidth: number, height: number): Vec3[] =>
+  const createHoop = ({ halfWidth, height }: { halfWidth: number; height: number }): Vec3[] =>
     createFrontPath(
       createSymmetricOutline([
         [0.8 * halfWidth, 0],
@@ -164,9 +164,15 @@ export function addBentwoodChair(model: Model, material: Finish): void {
   });
   withTransform(model, { position: [0, 0.13, SEAT_HEIGHT - 0.02], rotation: [-12, 0, 0] }, () => {
     // Outer and inner back hoops
-    addTube(model, { path: createHoop(0.18, 0.46), radius: 0.014, segments: 5, subdivisions: 2, material });
     addTube(model, {
-      path: createHoop(0.08, 0.42),
+      path: createHoop({ halfWidth: 0.18, height: 0.46 }),
+      radius: 0.014,
+      segments: 5,
+      subdivisions: 2,
+      material,
+    });
+    addTube(model, {
+      path: createHoop({ halfWidth: 0.08, height: 0.42 }),
       radius: 0.01,
       segments: 4,
       subdivisions: 2,

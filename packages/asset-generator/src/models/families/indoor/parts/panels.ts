@@ -128,7 +128,15 @@ export function createUprightRectangle(width: number, height: number, radius = 0
 }
 
 /** Returns an outline of [x, z] points that stands on z = 0 and ends in an elliptical arch of height `rise`. */
-export function createArchedOutline(width: number, height: number, rise: number = width / 2): Vec2[] {
+export function createArchedOutline({
+  width,
+  height,
+  rise = width / 2,
+}: {
+  width: number;
+  height: number;
+  rise?: number;
+}): Vec2[] {
   const arch = createArc({ radius: 1, startAngle: 0, endAngle: 180, segments: 12 }).map(([x, z]): Vec2 => [
     (x * width) / 2,
     height - rise + z * rise,

@@ -148,7 +148,7 @@ function buildGasGrill(model: Model): void {
 }
 
 /** Adds a brick counter with a log recess under it. */
-function addBrickCounter(model: Model, width: number, depth: number): void {
+function addBrickCounter(model: Model, { width, depth }: { width: number; depth: number }): void {
   const pierWidth = 0.24;
   mirrorX(model, () =>
     addMasonry(model, {
@@ -190,7 +190,7 @@ function buildBrickBarbecue(model: Model): void {
     [0.28, 0.9],
     [0, 0.95],
   ];
-  addBrickCounter(model, width, depth);
+  addBrickCounter(model, { width, depth });
   addPrism(model, {
     outline: firebox,
     height: fireboxHeight,
@@ -218,7 +218,7 @@ function buildBrickBarbecue(model: Model): void {
 function buildPizzaOven(model: Model): void {
   const radius = 0.54;
   const mouth: Arch = { shape: 'round', span: 0.42, springHeight: 0.1 };
-  addBrickCounter(model, 1.2, 1.15);
+  addBrickCounter(model, { width: 1.2, depth: 1.15 });
   withTransform(model, { position: [0, 0, COUNTER_HEIGHT] }, () => {
     addLathe(model, {
       profile: createArc({ radius, startAngle: 0, endAngle: 90, segments: 6 }),

@@ -15,13 +15,13 @@ import type { Model, ModelFamily, Vec3 } from '../../../kit';
 import { addWheel } from '../vehicles/parts/wheels';
 
 function buildWheelbarrow(model: Model): void {
-  const createTraySection = (width: number, length: number, z: number): Vec3[] =>
+  const createTraySection = ({ width, length, z }: { width: number; length: number; z: number }): Vec3[] =>
     liftOutline(createRectangle({ size: [width, length], radius: 0.12 }), z);
   const sections = [
-    createTraySection(0.38, 0.5, 0.36),
-    createTraySection(0.66, 0.92, 0.62),
-    createTraySection(0.61, 0.87, 0.62),
-    createTraySection(0.35, 0.47, 0.39),
+    createTraySection({ width: 0.38, length: 0.5, z: 0.36 }),
+    createTraySection({ width: 0.66, length: 0.92, z: 0.62 }),
+    createTraySection({ width: 0.61, length: 0.87, z: 0.62 }),
+    createTraySection({ width: 0.35, length: 0.47, z: 0.39 }),
   ];
   addLoft(model, { sections, material: asPrimary(FINISHES.green) });
   mirrorX(model, () => {

@@ -23,7 +23,7 @@ function addRibbedStem(model: Model, options: { profile: Vec2[]; ribCount: numbe
   addLoft(model, { sections, position: options.position, creaseAngle: 45, material: CACTUS_GREEN });
 }
 
-function createColumnProfile(radius: number, height: number): Vec2[] {
+function createColumnProfile({ radius, height }: { radius: number; height: number }): Vec2[] {
   return [
     [radius * 0.9, 0],
     ...createArc({ radius, center: [0, height - radius], startAngle: 0, endAngle: 80, segments: 3 }),
@@ -37,7 +37,7 @@ function buildSaguaro(model: Model): void {
     { azimuth: 185, base: 2.1, height: 1.2 },
     { azimuth: 100, base: 2.5, height: 0.6 },
   ];
-  addRibbedStem(model, { profile: createColumnProfile(0.3, 4.6), ribCount: 12 });
+  addRibbedStem(model, { profile: createColumnProfile({ radius: 0.3, height: 4.6 }), ribCount: 12 });
   for (const { azimuth, base, height } of arms) {
     withTransform(model, { position: [0, 0, base], rotation: [0, 0, azimuth] }, () => {
       const elbow: Vec3[] = [
@@ -55,7 +55,7 @@ function buildSaguaro(model: Model): void {
         material: CACTUS_GREEN,
       });
       addRibbedStem(model, {
-        profile: createColumnProfile(0.21, height),
+        profile: createColumnProfile({ radius: 0.21, height }),
         ribCount: 10,
         position: [armReach, 0, 0.5],
       });

@@ -171,7 +171,15 @@ function buildSailboat(model: Model): void {
     radius: 0.045,
     material: FINISHES.steel,
   });
-  const addSail = (tackY: number, footLength: number, material: Finish): void =>
+  const addSail = ({
+    tackY,
+    footLength,
+    material,
+  }: {
+    tackY: number;
+    footLength: number;
+    material: Finish;
+  }): void =>
     addSurface(model, {
       segments: [5, 6],
       getPoint: (u, v) => [
@@ -181,8 +189,8 @@ function buildSailboat(model: Model): void {
       ],
       material,
     });
-  addSail(mastY, boomLength, FINISHES.cream);
-  addSail(-2.8, 2, FINISHES.red);
+  addSail({ tackY: mastY, footLength: boomLength, material: FINISHES.cream });
+  addSail({ tackY: -2.8, footLength: 2, material: FINISHES.red });
   addRod(model, {
     start: [0, -3.05, 1.05],
     end: [0, mastY, mastTop],

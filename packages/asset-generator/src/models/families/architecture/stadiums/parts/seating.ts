@@ -58,7 +58,7 @@ const UPPER_TIER: Tier = {
   seats: createFinish('#C8382F'),
 };
 
-export function createStraightPlan(width: number, blockCount: number): StandPlan {
+export function createStraightPlan({ width, blockCount }: { width: number; blockCount: number }): StandPlan {
   return { blockCount, getPoint: (along, depth) => [(along - 0.5) * width, depth] };
 }
 
