@@ -1,11 +1,12 @@
-import { test } from '../../e2e/support/fixtures';
+import { deferFrames, drawDeferredFrame } from '../../e2e/support/deferredFrames';
+import { expect, test } from '../../e2e/support/fixtures';
 import {
   createProject,
   getButton,
   getTexts,
   importProject,
-  openProjectScreen,
   selectOption,
+  setInitialDeviceState,
   simulateDevice,
   tapButton,
 } from '../../e2e/support/projects';
@@ -27,27 +28,36 @@ const TIMES_OF_DAY = { dawn: 0.255, dusk: 0.75, night: 0.92, noon: 0.5 };
 
 // Chromium may render in software.
 test.use({ deviceScaleFactor: 1 });
+test.beforeEach(({ page }) => deferFrames(page));
 
-async function saveScene(page, name: string) {
-  await waitUntilIdle(page);
+async function saveAnimatedScene(page, name: string) {
+  await drawDeferredFrame(page);
   await saveScreenshot(page, `viewer-${name}`);
 }
 
-/** Closes a nested sheet and waits until the environment sheet has opened again. */
-async function returnToEnvironmentSheet(page) {
+async function saveScene(page, name: string) {
+  await waitUntilSettled(page);
+  await waitUntilIdle(page);
+  await saveAnimatedScene(page, name);
+}
+
+async function closeSheet(page) {
   await tapButton(page, getTexts().common.actions.close);
   await waitUntilIdle(page);
   await waitUntilSettled(page);
 }
 
-test('viewer tools', async ({ page, touch }) => {
-  const { common, viewer } = getTexts();
+test('viewer modes and tools', async ({ page, touch }) => {
+  const { editor, viewer } = getTexts();
+  const getScenePoint = (x: number, y: number) => getElementPoint(getSceneView(page), x, y);
   await openViewer(page, 'garden-house');
   await saveScene(page, 'orbit');
 
-  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.5, 0.48));
+  await touch.tapPoint(await getScenePoint(0.5, 0.48));
   await saveScene(page, 'material');
-  await tapButton(page, common.actions.close);
+  await selectOption(page, viewer.modes.fly);
+  await saveScene(page, 'fly');
+  await selectOption(page, viewer.modes.orbit);
 
   await tapButton(page, viewer.tools.xray);
   await saveScene(page, 'xray');
@@ -59,16 +69,27 @@ test('viewer tools', async ({ page, touch }) => {
   await saveScene(page, 'section-vertical');
   await tapButton(page, viewer.section.remove);
 
-  await selectOption(page, viewer.modes.fly);
-  await saveScene(page, 'fly');
-  await selectOption(page, viewer.modes.orbit);
-  await page.getByLabel(viewer.floors.label).getByRole('button').last().tap();
+  await tapButton(page, editor.floors.ground);
   await saveScene(page, 'floor');
+
+  await selectOption(page, viewer.modes.walk);
+  await saveScene(page, 'walk');
+  await pushJoystickForward(page, touch);
+  await page.getByText(`${editor.floors.ground} ·`).waitFor();
+  await touch.releasePointer(JOYSTICK_POINTER_ID);
+  await touch.dragPointer(await getScenePoint(0.9, 0.4), await getScenePoint(0.3, 0.42));
+  await saveScene(page, 'interior-day');
+
+  await tapButton(page, viewer.tools.sun);
+  await tapSlider(page, viewer.environment.time, TIMES_OF_DAY.night);
+  await closeSheet(page);
+  await saveScene(page, 'interior-night');
 });
 
 test('viewer environment', async ({ page }) => {
   const { viewer } = getTexts();
   const { environment } = viewer;
+  await setInitialDeviceState(page, { hasSoftwareKeyboard: true, location: 'denied' });
   await openViewer(page, 'garden-house');
   await tapButton(page, viewer.tools.sun);
   for (const [name, ratio] of Object.entries(TIMES_OF_DAY)) {
@@ -78,13 +99,17 @@ test('viewer environment', async ({ page }) => {
 
   await page.getByRole('button', { name: viewer.date.title }).tap();
   await saveScene(page, 'date');
-  await returnToEnvironmentSheet(page);
+  await closeSheet(page);
 
-  await simulateDevice(page, { location: 'denied' });
   await tapButton(page, viewer.location.change);
   await tapButton(page, viewer.location.useDevice);
   await saveScene(page, 'location-denied');
-  await returnToEnvironmentSheet(page);
+  const northAngleField = page.getByRole('textbox', { name: viewer.location.northAngle });
+  await northAngleField.focus();
+  await saveScene(page, 'location-keyboard');
+  await expect.soft(northAngleField).toBeInViewport({ ratio: 0.9 });
+  await northAngleField.blur();
+  await closeSheet(page);
 
   for (const season of ['spring', 'autumn', 'winter']) {
     await selectOption(page, environment.season[season]);
@@ -92,80 +117,79 @@ test('viewer environment', async ({ page }) => {
   }
   for (const weather of ['rain', 'snow']) {
     await selectOption(page, environment.weather[weather]);
-    await saveScreenshot(page, `viewer-${weather}`);
+    await saveAnimatedScene(page, weather);
   }
 });
 
-test('viewer walk', async ({ page, touch }) => {
-  const { common, editor, viewer } = getTexts();
+test('viewer elevator', async ({ page, touch }) => {
+  const { editor, viewer } = getTexts();
   await importProject(page, buildTownHouse());
   await openViewer(page);
   await selectOption(page, viewer.modes.walk);
-  await saveScene(page, 'walk');
-
   await pushJoystickForward(page, touch);
-  await getButton(page, editor.floors.ground).waitFor({ timeout: 0 });
+  await getButton(page, editor.floors.ground).waitFor();
   await touch.releasePointer(JOYSTICK_POINTER_ID);
-  await tapButton(page, editor.floors.ground);
-  await saveScene(page, 'interior-day');
-
-  await tapButton(page, viewer.tools.sun);
-  await tapSlider(page, viewer.environment.time, TIMES_OF_DAY.night);
-  await tapButton(page, common.actions.close);
-  await saveScene(page, 'interior-night');
+  await page.getByLabel(viewer.movement.elevator).getByRole('button').first().tap();
+  await saveScene(page, 'elevator');
 });
 
-test('cover from the 3D view', async ({ page }) => {
-  const { common, editor } = getTexts();
-  await importProject(page, buildGardenHouse());
-  // The stand-in for the thumbnail cache creates an object URL for each cover.
-  await page.evaluate(() => {
-    const { createObjectURL } = URL;
-    URL.createObjectURL = (blob) => (document.body.dataset.coverUrl = createObjectURL(blob));
-  });
-  await tapButton(page, editor.topBar.viewer);
-  await page.locator('body[data-cover-url]').waitFor();
-  await tapButton(page, common.actions.back);
-  await page.getByTestId('plan-canvas').waitFor();
-  await tapButton(page, common.actions.back);
-  await page.locator('img[src^="blob:"]').waitFor({ state: 'attached' });
-  await saveScreenshot(page, 'home-captured-cover');
-});
-
-test('viewer states', async ({ page }) => {
+test('viewer photos, videos and cover', async ({ page }) => {
   const { common, viewer } = getTexts();
-  await openViewer(page, 'garden-house');
+  await importProject(page, buildGardenHouse());
+  await openViewer(page);
+  await drawDeferredFrame(page);
   await tapButton(page, viewer.tools.video);
+  // The encoding of a shorter video could end before its screenshot.
+  await expect(page.getByRole('timer')).toHaveText(/^0:(0[5-9]|[1-5])/);
   await saveScreenshot(page, 'viewer-recording');
   await tapButton(page, viewer.capture.stop);
   await saveTransientScreenshot(page, 'viewer-encoding');
   await tapButton(page, common.actions.cancel);
 
+  await tapButton(page, viewer.tools.photo);
+  await page.getByText(viewer.capture.photoSaved).waitFor();
+  await saveScreenshot(page, 'viewer-photo-saved');
+  await page.getByText(viewer.capture.photoSaved).waitFor({ state: 'hidden' });
+
   const faults = {
     'storage-full': { isStorageFull: true },
-    'photos-denied': { photoPermission: 'denied' },
+    'photos-denied': { isStorageFull: false, photoPermission: 'denied' },
     'video-unavailable': { hasVideoEncoder: false },
   } as const;
   for (const [name, deviceState] of Object.entries(faults)) {
     await simulateDevice(page, deviceState);
     await tapButton(page, viewer.tools.video);
-    await saveScene(page, name);
+    await saveScreenshot(page, `viewer-${name}`);
     await page.getByRole('dialog').getByRole('button').first().tap();
   }
 
+  await tapButton(page, common.actions.back);
+  await page.locator('img[src^="blob:"]').waitFor({ state: 'attached' });
+  await saveScreenshot(page, 'home-captured-cover');
+});
+
+test('viewer with large text', async ({ page }) => {
+  await setInitialDeviceState(page, { fontScale: 1.3 });
+  await openViewer(page, 'garden-house');
+  await saveScene(page, 'large-text');
+  await tapButton(page, getTexts().viewer.tools.sun);
+  await saveScene(page, 'large-text-environment');
+});
+
+test('viewer loading and error', async ({ page }) => {
   const textureRoutes = [];
   await page.route(/textures/, (route) => textureRoutes.push(route));
-  await Promise.all([page.waitForRequest(/textures/), page.reload()]);
+  await Promise.all([page.waitForRequest(/textures/), page.goto('/project/template-garden-house/viewer')]);
   await saveScreenshot(page, 'viewer-loading');
   await textureRoutes[0].fulfill({ body: 'not an image' });
-  await getButton(page, common.actions.retry).waitFor();
+  await getButton(page, getTexts().common.actions.retry).waitFor();
   await saveScreenshot(page, 'viewer-error');
 });
 
 test('viewer of an empty project', async ({ page }) => {
-  const { viewer } = getTexts();
+  const { editor, viewer } = getTexts();
   await createProject(page);
-  await openProjectScreen(page, 'viewer');
+  await tapButton(page, editor.topBar.viewer);
   await page.getByText(viewer.states.emptyTitle).waitFor();
   await saveScreenshot(page, 'viewer-empty');
 });
