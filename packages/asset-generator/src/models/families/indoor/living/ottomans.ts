@@ -21,6 +21,7 @@ import {
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addLegs } from '../parts/legs';
 import { addCrossLegs } from '../parts/tables';
+import { addThrowPillow } from '../parts/upholstery';
 
 function buildTuftedOttoman(model: Model): void {
   const width = 0.9;
@@ -125,6 +126,7 @@ function buildBeanBag(model: Model): void {
   const meridians = getCellCenters(24, 360).map(createBeanBagMeridian);
   const sections = meridians[0].map((_, row) => meridians.map((meridian) => meridian[row]));
   addLoft(model, { sections, creaseAngle: 100, material: asPrimary(FINISHES.rust) });
+  addThrowPillow(model, { position: [0.03, -0.02, 0.28], rotation: [-32, 0, -8], material: FINISHES.cream });
   for (const seamAngle of spaceEvenly(6, 0, 300))
     addTube(model, {
       path: createBeanBagMeridian(seamAngle).slice(1),
