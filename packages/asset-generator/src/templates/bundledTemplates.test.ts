@@ -6,6 +6,8 @@ import {
   BUILDING_SYSTEMS,
   computeBudget,
   findRoomAt,
+  getFloorEntities,
+  getGroundFloor,
   getSortedFloors,
   parseProjectFile,
   reviewProject,
@@ -33,6 +35,9 @@ const templates = TEMPLATE_CATEGORIES.flatMap((category) =>
 );
 const homes = templates.filter(({ category }) => HOME_CATEGORIES.includes(category));
 const houses = templates.filter(({ category }) => category === 'houses');
+const raisedApartments = templates.filter(
+  ({ category, project }) => category === 'apartments' && getGroundFloor(project).elevation > 0,
+);
 
 function canWalkToTopFloor(project: Project) {
   const world = new WalkWorld(project);
@@ -120,3 +125,18 @@ it.each(houses.filter(({ project }) => project.floors.length > 1))(
     expect(canWalkToTopFloor(project)).toBe(true);
   },
 );
+
+describe.each(raisedApartments)('the raised apartment $id', ({ project }) => {
+  const floor = getGroundFloor(project);
+
+  it('starts a walk at its own elevation', () => {
+    expect(getWalkStart(new WalkWorld(project), new Box3()).position[2]).toBe(floor.elevation);
+  });
+
+  it('has the same budget without its elevator and surroundings', () => {
+    const objects = getFloorEntities(project.objects, floor.id);
+    const apartment = { ...project, objects, elevators: [], terrainFeatures: [] };
+
+    expect(computeBudget(project).total).toBe(computeBudget(apartment).total);
+  });
+});

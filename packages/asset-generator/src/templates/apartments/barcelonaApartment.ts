@@ -1,4 +1,5 @@
-import type { FloorBuilder, Template } from '../kit';
+import type { FloorBuilder, Template, TemplateBuilder } from '../kit';
+import { addApartmentBuilding, FACADE_BAY_HEIGHT } from './apartmentBuilding';
 
 const DEPTH = 7.4;
 const AXIS_Y = DEPTH / 2;
@@ -88,6 +89,42 @@ function furnishPatios(floor: FloorBuilder): void {
   floor.addObjects('planter-urn', { x: [19.9, 21.5], y: DEPTH - 0.6 });
 }
 
+function addSurroundings(builder: TemplateBuilder, floor: FloorBuilder): void {
+  addApartmentBuilding(builder, floor, {
+    lowerStories: {
+      catalogId: 'facade-classical',
+      materialId: 'stucco-terracotta',
+      x: [0, TERRACE[1]],
+      y: [0, DEPTH],
+    },
+    landingPath: [
+      [6.5, DEPTH],
+      [6.5, DEPTH + 2.2],
+      [1.9, DEPTH + 2.2],
+      [1.9, DEPTH],
+    ],
+    elevator: { x: 2.9, y: DEPTH + 1.1, rotation: 90 },
+    neighbors: [
+      { catalogId: 'building-stucco', x: [0, 24], y: 18 },
+      { catalogId: 'building-stucco', x: [24, 48], y: 18, materialId: 'paint-blush' },
+      { catalogId: 'building-stucco', x: [29, 48], y: 4.9, materialId: 'paint-cream' },
+      { catalogId: 'building-stucco', x: [-38, -14], y: 4.9 },
+      { catalogId: 'building-stucco', x: [-38, -14], y: 18, materialId: 'paint-cream' },
+    ],
+    streetAxes: [
+      [
+        [-42, -7],
+        [52, -7],
+      ],
+      [
+        [-7, 27],
+        [-7, -2.25],
+      ],
+    ],
+    paving: { materialId: 'pavers', x: [-42, 52], y: [-15, 27] },
+  });
+}
+
 export const barcelonaApartment: Template = {
   id: 'barcelona-apartment',
   name: { en: 'Barcelona family apartment', es: 'Piso familiar en el Eixample' },
@@ -97,13 +134,20 @@ export const barcelonaApartment: Template = {
   },
   site: { latitude: 41.4, longitude: 2.2, northAngle: 315 },
   furnishingStyle: 'rustic',
-  cover: { floorIndex: 0, heading: 110, pitch: -62, fillRatio: 1, sun: { azimuth: 130, altitude: 52 } },
+  cover: {
+    heading: 68,
+    pitch: -57,
+    focus: { target: [10.2, 2.6, 8.8], distance: 31 },
+    sun: { azimuth: 215, altitude: 52 },
+  },
   buildProject(builder): void {
-    const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' } });
+    const floor = builder.addGroundFloor({
+      name: { en: 'Apartment', es: 'Vivienda' },
+      elevation: FACADE_BAY_HEIGHT,
+    });
     addRooms(floor);
     addOpenings(floor);
     furnishPatios(floor);
-    builder.addPaving('pavers', { x: [-3, TERRACE[1] + 2], y: [-2, DEPTH + 4] });
-    builder.excludeFromBudget(['pavers']);
+    addSurroundings(builder, floor);
   },
 };

@@ -1,4 +1,5 @@
-import type { FloorBuilder, Template } from '../kit';
+import type { FloorBuilder, Template, TemplateBuilder } from '../kit';
+import { addApartmentBuilding, FACADE_BAY_HEIGHT } from './apartmentBuilding';
 
 const WIDTH = 7.4;
 const DEPTH = 5.4;
@@ -62,6 +63,32 @@ function furnishBalcony(floor: FloorBuilder): void {
   floor.addObjects('plant-fern', { x: 3.5, y: -1.35 });
 }
 
+function addSurroundings(builder: TemplateBuilder, floor: FloorBuilder): void {
+  addApartmentBuilding(builder, floor, {
+    lowerStories: { catalogId: 'facade-brick', materialId: 'brick-yellow', x: [0, WIDTH], y: [0, DEPTH] },
+    landingPath: [
+      [4.8, DEPTH],
+      [4.8, DEPTH + 2.2],
+      [0.2, DEPTH + 2.2],
+      [0.2, DEPTH],
+    ],
+    elevator: { x: 1.2, y: DEPTH + 1.1, rotation: 90 },
+    neighbors: [
+      { catalogId: 'building-brick', x: [-24.1, -0.1], y: 4.9 },
+      { catalogId: 'building-brick', x: [WIDTH + 0.1, 19.5], y: 4.9, materialId: 'paint-sky' },
+      { catalogId: 'building-stucco', x: [19.5, 31.5], y: 4.9 },
+      { catalogId: 'building-brick', x: [-24, 32], y: 28, materialId: 'paint-cream' },
+    ],
+    streetAxes: [
+      [
+        [-28, -7],
+        [36, -7],
+      ],
+    ],
+    paving: { materialId: 'pavers', x: [-28, 36], y: [-15, 36] },
+  });
+}
+
 export const compactStudio: Template = {
   id: 'compact-studio',
   name: { en: 'Compact studio', es: 'Estudio compacto' },
@@ -71,12 +98,15 @@ export const compactStudio: Template = {
   },
   site: { latitude: 55.7, longitude: 12.6 },
   furnishingStyle: 'scandinavian',
-  cover: { floorIndex: 0, heading: 80, pitch: -68, fillRatio: 0.95 },
+  cover: { heading: 100, pitch: -62, focus: { target: [3.7, 1.9, 9.4], distance: 19.5 } },
   buildProject(builder): void {
-    const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' }, height: 2.5 });
+    const floor = builder.addGroundFloor({
+      name: { en: 'Apartment', es: 'Vivienda' },
+      height: 2.5,
+      elevation: FACADE_BAY_HEIGHT,
+    });
     addRooms(floor);
     furnishBalcony(floor);
-    builder.addPaving('pavers', { x: [-2, WIDTH + 2], y: [BALCONY.south - 2, DEPTH + 4] });
-    builder.excludeFromBudget(['pavers']);
+    addSurroundings(builder, floor);
   },
 };

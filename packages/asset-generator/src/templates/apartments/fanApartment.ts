@@ -3,11 +3,14 @@ import {
   interpolatePoint,
   offsetPoint,
   roundPoint,
+  SLAB_THICKNESS,
   toRadians,
+  unionShapes,
   type Point,
 } from '@atrio/engine';
 
-import { createRegularPolygon, type FloorBuilder, type Template } from '../kit';
+import { createRegularPolygon, type FloorBuilder, type Template, TemplateBuilder } from '../kit';
+import { addApartmentBuilding, FACADE_BAY_HEIGHT } from './apartmentBuilding';
 
 /** Distances from the center of the round tower. */
 const RADIUS = { core: 5.5, partition: 8.6, facade: 13.4 };
@@ -17,6 +20,9 @@ const BAYS = { bedroom: 270 - BAY_ANGLE, living: 270, kitchen: 270 + BAY_ANGLE }
 const BALCONY_SEGMENT_COUNT = 6;
 const BALCONY_SEGMENT_ANGLE = 24;
 const CURB_HEIGHT = 0.15;
+const ELEVATION = 2 * FACADE_BAY_HEIGHT;
+/** The tower has an odd number of bays, so the center of its footprint is south of its axis. */
+const TOWER_FOOTPRINT_Y = -0.13;
 
 function getPolarPoint(radius: number, angle: number): Point {
   return roundPoint(offsetPoint([0, 0], getUnitVector(angle), radius));
@@ -120,6 +126,39 @@ function addBalconies(floor: FloorBuilder): void {
   });
 }
 
+function addSurroundings(builder: TemplateBuilder, floor: FloorBuilder): void {
+  const wedges = Object.values(BAYS).map((axisAngle) => createWedge(axisAngle, RADIUS.core, RADIUS.facade));
+  const [westCorner] = getChord(BAYS.bedroom, RADIUS.core);
+  const [, eastCorner] = getChord(BAYS.kitchen, RADIUS.core);
+  const landingNorth = -2.2;
+  addApartmentBuilding(builder, floor, {
+    lowerStories: {
+      catalogId: 'facade-glazed',
+      materialId: 'stucco-white',
+      polygon: unionShapes(wedges)[0].polygon,
+    },
+    landingPath: [eastCorner, [eastCorner[0], landingNorth], [westCorner[0], landingNorth], westCorner],
+    elevator: { x: westCorner[0] + 1, y: landingNorth - 1, rotation: 90 },
+    neighbors: [
+      { catalogId: 'building-glass', x: [-40, -25], y: 6 },
+      { catalogId: 'building-glass', x: [25, 40], y: 6 },
+    ],
+    streetAxes: [
+      [
+        [-44, -23],
+        [44, -23],
+      ],
+    ],
+    paving: { materialId: 'pavers', x: [-44, 44], y: [-31, 20] },
+    addScenery: (street) =>
+      street.addObjects('building-round', {
+        x: 0,
+        y: TOWER_FOOTPRINT_Y,
+        size: { height: ELEVATION - SLAB_THICKNESS },
+      }),
+  });
+}
+
 export const fanApartment: Template = {
   id: 'fan-apartment',
   name: { en: 'Fan-shaped apartment', es: 'Apartamento en abanico' },
@@ -129,14 +168,15 @@ export const fanApartment: Template = {
   },
   site: { latitude: 41.9, longitude: -87.6 },
   furnishingStyle: 'modern',
-  cover: { floorIndex: 0, heading: 90, pitch: -63, fillRatio: 1.02 },
+  cover: { heading: 90, pitch: -55, focus: { target: [0, -10.4, 17.8], distance: 24 } },
   buildProject(builder): void {
-    const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' }, height: 2.6 });
+    const floor = builder.addGroundFloor({
+      name: { en: 'Apartment', es: 'Vivienda' },
+      height: 2.6,
+      elevation: ELEVATION,
+    });
     addRooms(floor);
     addBalconies(floor);
-    builder.addPaving('pavers', {
-      polygon: createRegularPolygon({ center: [0, -10], radius: 11, cornerCount: 32 }),
-    });
-    builder.excludeFromBudget(['pavers']);
+    addSurroundings(builder, floor);
   },
 };

@@ -1,4 +1,4 @@
-import type { FloorBuilder, Template } from '../kit';
+import type { FloorBuilder, Template, TemplateBuilder } from '../kit';
 
 const WIDTH = 9.6;
 const DEPTH = 8;
@@ -92,6 +92,7 @@ function addBedroomFloor(upper: FloorBuilder): void {
       [TERRACE_EAST, 1.4],
     ],
   });
+  upper.addOpenings('window-picture', { x: WIDTH, y: 5.7, width: 3.4 });
   upper.addRun('railing-glass', {
     path: [
       [0, CORRIDOR.north],
@@ -112,6 +113,15 @@ function furnishGarden(lower: FloorBuilder): void {
   lower.addPlants('shrub-hydrangea', { x: [0.9, 8.7], y: -3.3, scale: 0.8 });
 }
 
+function addSurroundings(builder: TemplateBuilder, lower: FloorBuilder): void {
+  lower.addObjects('topiary-ball', { x: WIDTH + 0.6, y: [2.2, 4.4] });
+  lower.addObjects('bicycle-city', { x: WIDTH + 0.6, y: 6.2 });
+  lower.addObjects('building-brick', { x: -8, y: 5, materialId: 'brick' });
+  lower.addObjects('building-brick', { x: -8, y: 22, materialId: 'brick-yellow' });
+  lower.addPlants('tree-birch', { x: [1, 6], y: DEPTH + 9 });
+  builder.excludeFromBudget(['building-brick', 'tree-birch']);
+}
+
 export const gardenDuplex: Template = {
   id: 'garden-duplex',
   name: { en: 'Garden duplex', es: 'Dúplex con jardín' },
@@ -121,7 +131,7 @@ export const gardenDuplex: Template = {
   },
   site: { latitude: 52.5, longitude: 13.4 },
   furnishingStyle: 'scandinavian',
-  cover: { floorIndex: 1, heading: 50, pitch: -42, focus: { target: [4.6, 2, 1.4], distance: 25.5 } },
+  cover: { heading: 112, pitch: -15, focus: { target: [5, 0, 3], distance: 22 } },
   buildProject(builder): void {
     const lower = builder.addGroundFloor();
     const upper = builder.addFloor();
@@ -132,5 +142,6 @@ export const gardenDuplex: Template = {
     upper.coverWithRoof({ type: 'flat', materialId: 'green-roof', overhang: 0.2 });
     furnishGarden(lower);
     builder.addPaving('pavers', { x: [WIDTH, WIDTH + 3], y: [PATIO_SOUTH, DEPTH] });
+    addSurroundings(builder, lower);
   },
 };

@@ -1,10 +1,12 @@
 import type { Point } from '@atrio/engine';
 
-import type { FloorBuilder, Template } from '../kit';
+import type { FloorBuilder, Template, TemplateBuilder } from '../kit';
+import { addApartmentBuilding, FACADE_BAY_HEIGHT } from './apartmentBuilding';
 
 const WIDTH = 15;
 const DEPTH = 10;
 const CHAMFER = 2;
+const FACADE_THICKNESS = 0.3;
 const CORRIDOR = { south: 4.8, north: 6.3, west: 4, east: 11.8 };
 const DINING_ROOM = [6, 10.4] as const;
 const KITCHEN = [6.2, 9.6] as const;
@@ -23,7 +25,7 @@ const CURB_HEIGHT = 0.1;
 
 function addRooms(floor: FloorBuilder): void {
   floor.addRooms({
-    facade: { materialId: 'limestone', thickness: 0.3 },
+    facade: { materialId: 'limestone', thickness: FACADE_THICKNESS },
     parapet: { height: CURB_HEIGHT, thickness: 0.15 },
     finishes: { floorMaterialId: 'oak-herringbone', wallPaintId: 'paint-cream' },
     rooms: [
@@ -112,6 +114,47 @@ function addFurniture(floor: FloorBuilder): void {
   floor.addObjects('cafe-table-set', { x: 0.5, y: 0.5, rotation: 315 });
 }
 
+function addSurroundings(builder: TemplateBuilder, floor: FloorBuilder): void {
+  addApartmentBuilding(builder, floor, {
+    lowerStories: {
+      catalogId: 'facade-classical',
+      materialId: 'limestone',
+      wallThickness: FACADE_THICKNESS,
+      polygon: [
+        [CHAMFER, 0],
+        [WIDTH, 0],
+        [WIDTH, DEPTH],
+        [0, DEPTH],
+        [0, CHAMFER],
+      ],
+    },
+    landingPath: [
+      [6.6, DEPTH],
+      [6.6, DEPTH + 2.3],
+      [1.6, DEPTH + 2.3],
+      [1.6, DEPTH],
+    ],
+    elevator: { x: 2.6, y: DEPTH + 1.2, rotation: 90 },
+    neighbors: [
+      { catalogId: 'building-mansard', x: [WIDTH + 0.15, 39], y: 4.85 },
+      { catalogId: 'building-mansard', x: [-38, -14], y: 4.85 },
+      { catalogId: 'building-mansard', x: [0, 39], y: 25 },
+      { catalogId: 'building-mansard', x: [-38, -14], y: 25 },
+    ],
+    streetAxes: [
+      [
+        [-42, -7],
+        [42, -7],
+      ],
+      [
+        [-7, 34],
+        [-7, -2.25],
+      ],
+    ],
+    paving: { materialId: 'pavers', x: [-42, 42], y: [-15, 34] },
+  });
+}
+
 export const parisApartment: Template = {
   id: 'paris-apartment',
   name: { en: 'Paris corner apartment', es: 'Piso parisino en chaflán' },
@@ -121,13 +164,16 @@ export const parisApartment: Template = {
   },
   site: { latitude: 48.9, longitude: 2.3 },
   furnishingStyle: 'classic',
-  cover: { floorIndex: 0, heading: 68, pitch: -60, fillRatio: 1.08 },
+  cover: { heading: 62, pitch: -52, focus: { target: [6.6, 3.6, 8.8], distance: 31 } },
   buildProject(builder): void {
-    const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' }, height: 3 });
+    const floor = builder.addGroundFloor({
+      name: { en: 'Apartment', es: 'Vivienda' },
+      height: 3,
+      elevation: FACADE_BAY_HEIGHT,
+    });
     addRooms(floor);
     addOpenings(floor);
     addFurniture(floor);
-    builder.addPaving('cobblestone', { x: [-4, WIDTH + 3], y: [-4, DEPTH + 4] });
-    builder.excludeFromBudget(['cobblestone']);
+    addSurroundings(builder, floor);
   },
 };

@@ -1,6 +1,7 @@
 import type { Point } from '@atrio/engine';
 
-import type { FloorBuilder, Template } from '../kit';
+import type { FloorBuilder, Template, TemplateBuilder } from '../kit';
+import { addApartmentBuilding, FACADE_BAY_HEIGHT } from './apartmentBuilding';
 
 const WIDTH = 21;
 const DEPTH = 13.6;
@@ -138,6 +139,34 @@ function furnishTerrace(floor: FloorBuilder): void {
   });
 }
 
+function addSurroundings(builder: TemplateBuilder, floor: FloorBuilder): void {
+  addApartmentBuilding(builder, floor, {
+    lowerStories: { catalogId: 'facade-glazed', materialId: 'zinc', x: [0, WIDTH], y: [0, DEPTH] },
+    landingPath: [
+      [16.4, DEPTH],
+      [16.4, DEPTH + 2.2],
+      [11.8, DEPTH + 2.2],
+      [11.8, DEPTH],
+    ],
+    elevator: { x: 15.4, y: DEPTH + 1.1, rotation: 270 },
+    neighbors: [
+      { catalogId: 'building-stucco', x: [-27, -3], y: 4.9, materialId: 'brick' },
+      { catalogId: 'building-stucco', x: [24, 48], y: 4.9, materialId: 'brick' },
+      { catalogId: 'building-glass', x: [-24, -9], y: 28 },
+      { catalogId: 'building-glass', x: [25, 40], y: 28 },
+      { catalogId: 'building-stucco', x: [-5, 19], y: 30, materialId: 'brick' },
+      { catalogId: 'building-glass', x: [-24, 51], y: 52 },
+    ],
+    streetAxes: [
+      [
+        [-31, -7],
+        [52, -7],
+      ],
+    ],
+    paving: { materialId: 'pavers', x: [-31, 52], y: [-15, 72] },
+  });
+}
+
 export const penthouse: Template = {
   id: 'penthouse',
   name: { en: 'Terrace penthouse', es: 'Ático con terraza' },
@@ -148,19 +177,21 @@ export const penthouse: Template = {
   site: { latitude: 40.7, longitude: -74 },
   furnishingStyle: 'modern',
   cover: {
-    floorIndex: 0,
-    heading: 72,
-    pitch: -50,
-    focus: { target: [10.9, 5.7, 0.6], distance: 30 },
+    heading: 68,
+    pitch: -40,
+    focus: { target: [10.4, 5.4, 17.6], distance: 34 },
     sun: { azimuth: 235, altitude: 42 },
     areLightsOn: true,
   },
   buildProject(builder): void {
-    const floor = builder.addGroundFloor({ name: { en: 'Penthouse', es: 'Ático' }, height: 2.8 });
+    const floor = builder.addGroundFloor({
+      name: { en: 'Penthouse', es: 'Ático' },
+      height: 2.8,
+      elevation: 2 * FACADE_BAY_HEIGHT,
+    });
     addRooms(floor);
     addOpenings(floor);
     furnishTerrace(floor);
-    builder.addPaving('gravel', { x: [-2, WIDTH + 2], y: [-2, DEPTH + 4] });
-    builder.excludeFromBudget(['gravel']);
+    addSurroundings(builder, floor);
   },
 };

@@ -1,4 +1,7 @@
-import type { FloorBuilder, Range, RoomPlan, Template } from '../kit';
+import type { Point } from '@atrio/engine';
+
+import type { FloorBuilder, Range, RoomPlan, Template, TemplateBuilder } from '../kit';
+import { addApartmentBuilding, FACADE_BAY_HEIGHT } from './apartmentBuilding';
 
 /** The plan is symmetric about x = 0. These are distances from that axis. */
 const WING = { inner: 3, bathroom: 4.4, outer: 6.8 };
@@ -66,6 +69,44 @@ function addOpenings(floor: FloorBuilder): void {
   }
 }
 
+function addSurroundings(builder: TemplateBuilder, floor: FloorBuilder): void {
+  const eastSide: Point[] = [
+    [WING.inner, TERRACE_SOUTH],
+    [WING.inner, SOUTH_BEDROOMS[0]],
+    [WING.outer, SOUTH_BEDROOMS[0]],
+    [WING.outer, NORTH_BEDROOMS[1]],
+    [WING.inner, NORTH_BEDROOMS[1]],
+    [WING.inner, COMMON_ROOM_DEPTH],
+  ];
+  addApartmentBuilding(builder, floor, {
+    lowerStories: {
+      catalogId: 'facade-brick',
+      materialId: 'concrete-panel',
+      polygon: [...eastSide, ...eastSide.map(([x, y]): Point => [-x, y]).reverse()],
+    },
+    landingPath: [
+      [WING.inner, COMMON_ROOM_DEPTH],
+      [WING.inner, 13.8],
+      [0, 13.8],
+      [0, COMMON_ROOM_DEPTH],
+    ],
+    elevator: { x: 1, y: 12.8, rotation: 0 },
+    neighbors: [
+      { catalogId: 'building-brick', x: [-35, -11], y: 4 },
+      { catalogId: 'building-brick', x: [11, 35], y: 4 },
+      { catalogId: 'building-brick', x: [-24, 24], y: 28, materialId: 'brick-yellow' },
+    ],
+    streetAxes: [
+      [
+        [-38, -10],
+        [38, -10],
+      ],
+    ],
+    paving: { materialId: 'pavers', x: [-38, 38], y: [-18, 36] },
+    addScenery: (street) => street.addObjects('bicycle-city', { x: [4, 4.8, 5.6, 6.4], y: -2.6 }),
+  });
+}
+
 export const sharedApartment: Template = {
   id: 'shared-apartment',
   name: { en: 'Student apartment', es: 'Piso de estudiantes' },
@@ -75,16 +116,18 @@ export const sharedApartment: Template = {
   },
   site: { latitude: 52, longitude: 4.4 },
   furnishingStyle: 'scandinavian',
-  cover: { floorIndex: 0, heading: 100, pitch: -58, fillRatio: 1.02 },
+  cover: { heading: 104, pitch: -54, focus: { target: [0, 3, 8.8], distance: 28 } },
   buildProject(builder): void {
-    const floor = builder.addGroundFloor({ name: { en: 'Apartment', es: 'Vivienda' }, height: 2.6 });
+    const floor = builder.addGroundFloor({
+      name: { en: 'Apartment', es: 'Vivienda' },
+      height: 2.6,
+      elevation: FACADE_BAY_HEIGHT,
+    });
     addRooms(floor);
     addOpenings(floor);
     floor.addObjects('foosball-table', { x: 2.1, y: 6.4, rotation: 90 });
     floor.addObjects('garden-table-picnic', { x: -1.4, y: -1.5 });
     floor.addObjects('barbecue-kettle', { x: 2.3, y: -2.3 });
-    floor.addObjects('bicycle-city', { x: [4, 4.8, 5.6, 6.4], y: 10.1 });
-    builder.addPaving('brick-herringbone', { x: [-9, 9], y: [TERRACE_SOUTH - 2, COMMON_ROOM_DEPTH + 4] });
-    builder.excludeFromBudget(['brick-herringbone']);
+    addSurroundings(builder, floor);
   },
 };

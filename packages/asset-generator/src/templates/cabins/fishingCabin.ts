@@ -68,7 +68,7 @@ function addShore(builder: TemplateBuilder, ground: FloorBuilder): void {
   ground.addObjects('moat', { x: 6, y: SHORE_Y - INLET.depth / 2, size: INLET });
   builder.excludeFromBudget(['moat']);
   ground.addObjects('jetty', { x: 9.4, y: SHORE_Y - 3.6, rotation: 90, z: 0 });
-  ground.addObjects('boat-rowboat', { x: 6.4, y: SHORE_Y - 4.4, rotation: 70, z: -0.35 });
+  ground.addObjects('boat-rowboat', { x: 6.4, y: SHORE_Y - 5.4, rotation: 70, z: -0.35 });
   ground.addObjects('garden-bench-teak', { x: 1.7, y: -0.6 });
   ground.addObjects('barrel', { x: [9.2, 10], y: -0.4 });
   ground.addPlants('boulders', {

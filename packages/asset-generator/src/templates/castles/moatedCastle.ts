@@ -156,7 +156,7 @@ export const moatedCastle: Template = {
   name: { en: 'Moated castle', es: 'Castillo con foso' },
   description: {
     en: 'A medieval stronghold with a drawbridge, round towers and a great hall. Climb the keep, past the lord’s chamber, to the battlements.',
-    es: 'Una fortaleza medieval con puente levadizo, torreones y gran salón. Sube por la torre del homenaje, más allá del aposento del señor, hasta las almenas.',
+    es: 'Una fortaleza medieval con puente levadizo, torreones y gran salón. Sube por la torre del homenaje, pasando por el aposento del señor, hasta las almenas.',
   },
   site: { latitude: 51, longitude: 0.5 },
   furnishingStyle: 'classic',

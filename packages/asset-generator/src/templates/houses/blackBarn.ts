@@ -127,7 +127,7 @@ export const blackBarn: Template = {
   name: { en: 'Nordic barn house', es: 'Casa granero nórdica' },
   description: {
     en: 'One long gable in charred timber, pale inside, with a cedar porch cut into its side and a glass end wall that faces the birches.',
-    es: 'Una nave a dos aguas de madera quemada, clara por dentro, con un porche de cedro y un testero de vidrio abierto a los abedules.',
+    es: 'Una nave a dos aguas de madera carbonizada, clara por dentro, con un porche de cedro y un testero de vidrio abierto a los abedules.',
   },
   site: { latitude: 59.3, longitude: 18.1 },
   furnishingStyle: 'scandinavian',

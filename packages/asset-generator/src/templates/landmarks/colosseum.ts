@@ -61,8 +61,8 @@ export const colosseum: Template = {
   id: 'colosseum',
   name: { en: 'Colosseum', es: 'Coliseo' },
   description: {
-    en: 'Rome’s great amphitheatre opened in AD 80 and held some 50,000 spectators. It appears as it stands today, with half of its outer wall and the hypogeum laid bare.',
-    es: 'El gran anfiteatro de Roma se inauguró en el año 80 y acogía a unos 50 000 espectadores. Aparece tal como está hoy, con media fachada en pie y el hipogeo a la vista.',
+    en: 'Rome’s great amphitheatre opened in AD 80 and held some 50,000 spectators. Half of its outer wall stands and the hypogeum lies bare; the seating is shown restored.',
+    es: 'El gran anfiteatro de Roma se inauguró en el año 80 y acogía a unos 50 000 espectadores. Conserva media fachada y el hipogeo a la vista; el graderío aparece reconstruido.',
   },
   site: { latitude: 41.9, longitude: 12.5 },
   cover: {

@@ -103,8 +103,8 @@ export const pagoda: Template = {
   id: 'five-story-pagoda',
   name: { en: 'Five-storey pagoda', es: 'Pagoda de cinco pisos' },
   description: {
-    en: 'Five sweeping roofs and a bronze spire rise 32 metres around one central pillar, in the proportions of the pagoda at Hōryū-ji, near Nara.',
-    es: 'Cinco tejados curvos y una aguja de bronce se elevan 32 metros en torno a un pilar central, con las proporciones de la pagoda de Hōryū-ji, cerca de Nara.',
+    en: 'Five sweeping roofs and a bronze spire rise over 32 metres around one central pillar, in the proportions of the pagoda at Hōryū-ji, near Nara.',
+    es: 'Cinco tejados curvos y una aguja de bronce se elevan más de 32 metros en torno a un pilar central, con las proporciones de la pagoda de Hōryū-ji, cerca de Nara.',
   },
   site: { latitude: 34.6, longitude: 135.7 },
   cover: { heading: 122, pitch: 2, season: 'autumn', focus: { target: [0, 0, 13.5], distance: 66 } },

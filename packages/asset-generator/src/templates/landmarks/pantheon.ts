@@ -126,7 +126,7 @@ export const pantheon: Template = {
   name: { en: 'Pantheon', es: 'Panteón de Roma' },
   description: {
     en: 'Hadrian’s temple in Rome still has the world’s largest unreinforced concrete dome, 43.3 metres across. Pass the sixteen granite columns and look up at the oculus.',
-    es: 'El templo de Adriano conserva la mayor cúpula de hormigón sin armar del mundo, de 43,3 metros. Cruza sus dieciséis columnas de granito y alza la vista al óculo.',
+    es: 'El templo de Adriano conserva la mayor cúpula de hormigón sin armar del mundo, de 43,3 metros. Pasa entre sus dieciséis columnas de granito y alza la vista al óculo.',
   },
   site: { latitude: 41.9, longitude: 12.5, northAngle: 180 },
   cover: {

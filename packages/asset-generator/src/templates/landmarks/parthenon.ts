@@ -115,8 +115,8 @@ export const parthenon: Template = {
   id: 'parthenon',
   name: { en: 'Parthenon', es: 'Partenón' },
   description: {
-    en: 'Athena’s temple on the Acropolis, completed in 432 BC and shown with its roof restored. Forty-six Doric columns surround the cella and the treasury.',
-    es: 'El templo de Atenea en la Acrópolis, terminado en el 432 a. C., con su cubierta reconstruida. Cuarenta y seis columnas dóricas rodean la cela y el tesoro.',
+    en: 'Athena’s temple on the Acropolis, built between 447 and 432 BC and shown with its roof restored. Forty-six Doric columns surround the cella and the treasury.',
+    es: 'El templo de Atenea en la Acrópolis, levantado entre el 447 y el 432 a. C., con su cubierta reconstruida. Cuarenta y seis columnas dóricas rodean la cela y el tesoro.',
   },
   site: { latitude: 38, longitude: 23.7, northAngle: 90 },
   cover: {
