@@ -1,20 +1,20 @@
 import type { Project } from '@atrio/engine';
 import type { Box3 } from 'three';
 
-import { getEntranceHeading } from '../walking/entrances';
+import { getFacadeHeading } from '../walking/entrances';
 import type { CameraPose, ViewAngles } from './cameraPose';
 import { DEFAULT_FRAMING, frameBounds } from './orbit';
 import { OrbitController } from './orbitController';
 
-/** Degrees between the entrance's axis and the first view, which shows two facades. */
-const ENTRANCE_VIEW_ANGLE = 28;
+/** Degrees between the main facade's normal and the first view, which shows two facades. */
+const FACADE_VIEW_ANGLE = 28;
 /** Steep enough to look into rooms that have no roof. */
 export const OPEN_ROOMS_PITCH = -42;
-const COVER_FRAMING = { fieldOfView: 40, fillRatio: 0.92 };
+const COVER_FRAMING = { fieldOfView: 40, fillRatio: 0.86 };
 
-/** Returns the heading from which the front door and a second facade are in view. */
+/** Returns the heading from which the main facade and a second one are in view. */
 export function getFrontHeading(project: Project): number {
-  return getEntranceHeading(project) + ENTRANCE_VIEW_ANGLE;
+  return getFacadeHeading(project) + FACADE_VIEW_ANGLE;
 }
 
 export function getBuildingAngles(project: Project): ViewAngles {

@@ -2,7 +2,6 @@ import type { Floor, Point } from '@atrio/engine';
 import { MathUtils } from 'three';
 
 import type { ProjectScene } from '../project-scene/projectScene';
-import { getEntranceHeading } from '../walking/entrances';
 import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
 import { getWalkStart } from '../walking/walkStart';
 import { WalkWorld } from '../walking/walkWorld';

@@ -1,7 +1,9 @@
 import {
   getDirection,
+  getElevatorGeometry,
   getFloorGeometry,
   getSpanAt,
+  getTerrainHeight,
   getVectorAngle,
   getWallOpenings,
   getWallPoint,
@@ -9,6 +11,7 @@ import {
   type Floor,
   type Point,
   type Project,
+  TOLERANCE,
   type WallGeometry,
 } from '@atrio/engine';
 
@@ -27,6 +30,8 @@ export const NORTH_HEADING = 90;
 const FRONT_DOOR_WIDTH = 1.15;
 /** A glazed door usually leads to a balcony or garden. It ranks as if its width were this many meters further off. */
 const GLAZED_DOOR_PENALTY = 0.5;
+/** The door of an apartment is at least this many meters above the terrain. */
+const MIN_APARTMENT_DOOR_HEIGHT = 2;
 
 function getWallEntrances(project: Project, floor: Floor, { wall, left, right }: WallGeometry): Entrance[] {
   return getWallOpenings(project, wall.id).flatMap((opening) => {
@@ -63,8 +68,23 @@ export function getEntrances(project: Project): Entrance[] {
     );
 }
 
-/** Returns the heading of a person who enters through the front door; north without one. */
-export function getEntranceHeading(project: Project): number {
+/** Returns true if `elevation` is that of an elevator's stop other than its lowest. */
+export function isElevatorLanding(project: Project, elevation: number): boolean {
+  return project.elevators
+    .flatMap((elevator) => getElevatorGeometry(project, elevator).servedFloors.slice(1))
+    .some((floor) => Math.abs(floor.elevation - elevation) < TOLERANCE);
+}
+
+/**
+ * Returns the heading of a person who faces the main facade: the one with the front door, or the one opposite
+ * the landing of an apartment. Without a door, it is north.
+ */
+export function getFacadeHeading(project: Project): number {
   const [entrance] = getEntrances(project);
-  return entrance ? getVectorAngle(entrance.outwardDirection) + 180 : NORTH_HEADING;
+  if (!entrance) return NORTH_HEADING;
+  const { position, elevation, outwardDirection } = entrance;
+  const isApartment =
+    elevation - getTerrainHeight(project, position) >= MIN_APARTMENT_DOOR_HEIGHT &&
+    isElevatorLanding(project, elevation);
+  return getVectorAngle(outwardDirection) + (isApartment ? 0 : 180);
 }

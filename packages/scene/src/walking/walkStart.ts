@@ -1,5 +1,4 @@
 import {
-  getElevatorGeometry,
   getFloorGeometry,
   getObjectOutline,
   getTerrainHeight,
@@ -13,14 +12,13 @@ import {
   type Project,
   reviewProject,
   scaleVector,
-  TOLERANCE,
   toPlanPoint,
   toPoint3,
   toRegion,
 } from '@atrio/engine';
 import type { Box3 } from 'three';
 
-import { getEntrances, NORTH_HEADING } from './entrances';
+import { getEntrances, isElevatorLanding, NORTH_HEADING } from './entrances';
 import { WALKER_RADIUS, type WalkWorld } from './walkWorld';
 
 export interface WalkStart {
@@ -38,13 +36,6 @@ const MAX_GROUND_SEARCH_DISTANCE = 150;
 
 function isOnGround(project: Project, position: Point3): boolean {
   return position[2] - getTerrainHeight(project, toPlanPoint(position)) <= MAX_GROUND_HEIGHT;
-}
-
-/** Returns true at an elevator's upper stop, such as the landing of an apartment. */
-function isOnElevatorLanding(project: Project, position: Point3): boolean {
-  return project.elevators
-    .flatMap((elevator) => getElevatorGeometry(project, elevator).servedFloors.slice(1))
-    .some(({ elevation }) => Math.abs(elevation - position[2]) < TOLERANCE);
 }
 
 /** Returns the first position from `origin` along `direction` that is on the ground, outside all floors and objects. */
@@ -68,7 +59,7 @@ function findOpenGround(world: WalkWorld, origin: Point, direction: Point): Poin
 /** Moves a `start` on a podium, deck or courtyard out to the ground, provided that every room is reachable from there. */
 function moveToGround(world: WalkWorld, start: WalkStart, viewDistance: number): WalkStart {
   const { project } = world;
-  if (isOnGround(project, start.position) || isOnElevatorLanding(project, start.position)) return start;
+  if (isOnGround(project, start.position) || isElevatorLanding(project, start.position[2])) return start;
   if (reviewProject(project).some(({ code }) => code === 'roomWithoutAccess')) return start;
   const backward = getUnitVector(start.heading + 180);
   const nearestGround = findOpenGround(world, toPlanPoint(start.position), backward);

@@ -11,6 +11,8 @@ import { navigateBack, navigateToProject } from '@/lib/navigation';
 import { useViewerState } from '../viewerContext';
 import { floatingStyles } from './floatingStyles';
 
+const MAX_MODE_SWITCH_WIDTH = 224;
+
 /** While a video is recorded, only the camera mode can be changed. */
 export function ViewerTopBar({ isRecording }: { isRecording: boolean }): ReactNode {
   const { t } = useTranslation(['viewer', 'common']);
@@ -50,7 +52,7 @@ export function ViewerTopBar({ isRecording }: { isRecording: boolean }): ReactNo
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
-  modes: { flexShrink: 1, marginHorizontal: 'auto' },
+  modes: { flex: 1, maxWidth: MAX_MODE_SWITCH_WIDTH, marginHorizontal: 'auto' },
   arButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
