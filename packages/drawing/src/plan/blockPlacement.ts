@@ -18,7 +18,7 @@ export interface PlacedBlock {
 /** Distance that a block keeps from the edges of its space where it can, as a multiple of its font size. */
 const CLEARANCE = 0.8;
 const CANDIDATE_RATIOS = [0, 0.45, -0.45, 0.9, -0.9];
-/** Offsets from the center of a space as fractions of the room left around the block, nearest first. */
+/** Offsets from the center of a space as fractions of the margin around the block, nearest first. */
 const CANDIDATE_OFFSETS = CANDIDATE_RATIOS.flatMap((x) => CANDIDATE_RATIOS.map((y): Point => [x, y])).sort(
   (a, b) => getVectorLength(a) - getVectorLength(b),
 );
@@ -70,14 +70,18 @@ function getCoveredArea({ minX, minY, maxX, maxY }: Bounds, symbols: Bounds[], m
   return area;
 }
 
-/** Returns the one of `blocks`, and its position in `spaces`, that covers the least area of `symbols`. */
+/**
+ * Returns the one of `blocks`, and its position in `spaces`, that covers the least area of `symbols`.
+ * That area must be less than `coveredAreaLimit`.
+ */
 export function placeOverSymbols(
   blocks: LabelBlock[],
   spaces: Bounds[],
   symbols: Bounds[],
+  coveredAreaLimit: number = Infinity,
 ): PlacedBlock | null {
   let bestPlacement: PlacedBlock | null = null;
-  let maxCoveredArea = Infinity;
+  let maxCoveredArea = coveredAreaLimit;
   for (const block of blocks) {
     for (const space of getFittingSpaces(block, spaces)) {
       const [x, y] = getBoundsCenter(space);

@@ -14,6 +14,7 @@ import {
   buildWallLoop,
   GROUND_FLOOR_ID,
 } from '@test/builders/projects';
+import { buildStair } from '@test/builders/structures';
 
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import { createFloorPlan } from './createFloorPlan';
@@ -56,8 +57,8 @@ describe('the label of an empty room', () => {
     ]);
   });
 
-  it('is omitted if the room is too small for it', () => {
-    expect(drawLabel(buildRectangleProject(), { textSize: 3 })).toEqual([]);
+  it.each(['Room', '', ' '])('is omitted if the room is too small for it and named %j', (name) => {
+    expect(drawLabel(buildRectangleProject(), { name, textSize: 3 })).toEqual([]);
   });
 
   it('moves away from reservedBounds', () => {
@@ -94,6 +95,17 @@ describe('the label of a furnished room', () => {
     const doorBounds = getPrimitiveBounds(drawOpenings(project, GROUND_FLOOR_ID));
 
     expect(doBoundsIntersect(getPrimitiveBounds(drawLabel(project)), doorBounds)).toBe(false);
+  });
+
+  it('is omitted where it could only run along a stair', () => {
+    const stairwell = buildRectangleProject({ width: 1.2, depth: 4.5, floorCount: 2 });
+
+    expect(
+      drawLabel(
+        { ...stairwell, stairs: [buildStair({ x: 0.6, y: 0.2 })] },
+        { name: 'Main staircase', textSize: 0.45 },
+      ),
+    ).toEqual([]);
   });
 
   it('lies on a backing in the tint of the floor if no floor is free', () => {

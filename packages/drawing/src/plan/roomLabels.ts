@@ -18,6 +18,8 @@ import type { SymbolOptions } from './planOptions';
 const MAX_SUBTRACTED_SYMBOL_COUNT = 100;
 /** A label that would hide a larger fraction of a furnished room loses its area. */
 const MAX_HIDDEN_AREA_RATIO = 0.4;
+/** A rotated name with a larger fraction on symbols, such as one along a stair, is omitted. */
+const MAX_ROTATED_OVERLAP_RATIO = 0.5;
 
 const getFreeSpaces = memoizeByReference((geometry: RoomGeometry, symbols: Bounds[]): Bounds[] =>
   symbols.length > MAX_SUBTRACTED_SYMBOL_COUNT ? [] : subtractObstacles(getRoomSpaces(geometry), symbols),
@@ -36,23 +38,33 @@ function placeRoomLabel(
   const freeSpaces = subtractObstacles(getFreeSpaces(geometry, symbols), labels);
   const roomSpaces = subtractObstacles(getRoomSpaces(geometry), labels);
 
-  function placeBlocks(blocks: LabelBlock[], maxHiddenArea: number = Infinity): PlacedBlock | null {
-    const smallBlocks = blocks.filter(({ width, height }) => width * height <= maxHiddenArea);
-    return (
-      placeNearTarget(blocks, freeSpaces, labelPosition) ?? placeOverSymbols(smallBlocks, roomSpaces, symbols)
-    );
+  const placeOnFloor = (blocks: LabelBlock[]): PlacedBlock | null =>
+    placeNearTarget(blocks, freeSpaces, labelPosition);
+
+  function placeNameAndArea(): PlacedBlock | null {
+    const blocks = createCompactBlocks(name, areaText, textSize);
+    const smallBlocks = blocks.filter(({ width, height }) => width * height <= MAX_HIDDEN_AREA_RATIO * area);
+    return placeOnFloor(blocks) ?? placeOverSymbols(smallBlocks, roomSpaces, symbols);
   }
 
   function placeName(): PlacedBlock | null {
-    const blocks = name ? createCompactBlocks(name, '', textSize) : [];
-    return placeBlocks(blocks) ?? placeBlocks(blocks.map(rotateBlock));
+    if (name === '') return null;
+    const blocks = createCompactBlocks(name, '', textSize);
+    const rotatedBlocks = blocks.map(rotateBlock);
+    const coveredAreaLimit = MAX_ROTATED_OVERLAP_RATIO * blocks[0].width * blocks[0].height;
+    return (
+      placeOnFloor(blocks) ??
+      placeOverSymbols(blocks, roomSpaces, symbols) ??
+      placeOnFloor(rotatedBlocks) ??
+      placeOverSymbols(rotatedBlocks, roomSpaces, symbols, coveredAreaLimit)
+    );
   }
 
   return (
-    placeNearTarget([createFullBlock(name, areaText, textSize)], freeSpaces, labelPosition) ??
-    placeBlocks(createCompactBlocks(name, areaText, textSize), MAX_HIDDEN_AREA_RATIO * area) ??
+    placeOnFloor([createFullBlock(name, areaText, textSize)]) ??
+    placeNameAndArea() ??
     placeName() ??
-    placeNearTarget(createCompactBlocks('', areaText, textSize), freeSpaces, labelPosition)
+    placeOnFloor(createCompactBlocks('', areaText, textSize))
   );
 }
 
@@ -72,7 +84,7 @@ export function drawRoomLabel(
   const [symbols, labels] = [layout.searchSymbols(roomBounds), layout.searchLabels(roomBounds)].map(
     (results) => internArray(results.sort((a, b) => a.minX - b.minX || a.minY - b.minY)),
   );
-  const placement = getCachedPlacement(geometry, symbols, labels, options, name.replace(/\s+/g, ' '));
+  const placement = getCachedPlacement(geometry, symbols, labels, options, name.replace(/\s+/g, ' ').trim());
   if (!placement) return [];
   layout.reserveBounds(getCachedBounds(placement));
   return drawBlock(placement.block, placement.center, { layer: 'rooms', elementId, backing: { materialId } });

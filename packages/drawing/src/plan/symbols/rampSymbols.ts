@@ -45,6 +45,7 @@ function drawSlopeLabel(ramp: Ramp, { displayFormat, textSize }: SymbolOptions):
     rotation,
     alignment: 'center',
     emphasis: 'regular',
+    backing: 'background',
   };
 }
 

@@ -67,7 +67,14 @@ function drawPitch(roof: Roof, plane: RoofPlane, { displayFormat, textSize }: Sy
     return [];
   const text = formatAngle(plane.pitch, displayFormat.language);
   return drawSlopeMark(
-    { center, downhill: scaleVector(plane.uphill, -1), text, layer: 'roofs', elementId: roof.id },
+    {
+      center,
+      downhill: scaleVector(plane.uphill, -1),
+      text,
+      backing: { materialId: roof.materialId },
+      layer: 'roofs',
+      elementId: roof.id,
+    },
     textSize,
   );
 }

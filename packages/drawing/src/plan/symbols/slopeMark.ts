@@ -1,6 +1,6 @@
 import { getLeftNormal, type Layer, offsetPoint, type Point, scaleVector } from '@atrio/engine';
 
-import type { Primitive } from '../../primitives/primitive';
+import type { Fill, Primitive } from '../../primitives/primitive';
 import { drawArrow } from './arrow';
 
 interface SlopeMark {
@@ -8,6 +8,7 @@ interface SlopeMark {
   /** Unit vector. */
   downhill: Point;
   text: string;
+  backing?: Fill;
   layer: Layer;
   elementId: string;
 }
@@ -18,7 +19,10 @@ const HEAD_LENGTH = 0.6;
 const TEXT_GAP = 0.4;
 
 /** Returns a downhill arrow with upright `text` above it, or to its right if the arrow is nearly vertical. */
-export function drawSlopeMark({ center, downhill, text, ...tag }: SlopeMark, textSize: number): Primitive[] {
+export function drawSlopeMark(
+  { center, downhill, text, backing, ...tag }: SlopeMark,
+  textSize: number,
+): Primitive[] {
   const path = [-1, 1].map((sign) => offsetPoint(center, downhill, sign * SLOPE_MARK_RADIUS * textSize));
   const isVertical = Math.abs(downhill[1]) > Math.abs(downhill[0]) / 2;
   const normal = getLeftNormal(downhill);
@@ -29,6 +33,7 @@ export function drawSlopeMark({ center, downhill, text, ...tag }: SlopeMark, tex
       ...tag,
       type: 'text',
       text,
+      backing,
       position: offsetPoint(center, textSide, (isVertical ? TEXT_GAP : 2 * TEXT_GAP) * textSize),
       size: textSize,
       rotation: 0,
