@@ -34,6 +34,8 @@ interface EditorWorkspaceProps {
 }
 
 const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
+/** Above a keyboard, the plan keeps this height at the expense of the controls. */
+const MIN_VISIBLE_HEIGHT = 3 * sizes.touchTarget;
 
 /** The canvas and the controls that float over it. */
 export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspaceProps): ReactNode {
@@ -45,13 +47,13 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
   const { definition, options } = useActiveTool();
 
   const sheetHeight = useEditorStore((state) => state.sheetHeight);
-  const keyboardHeight = useKeyboardHeight();
-  const coveredHeight = Math.max(sheetHeight, keyboardHeight, toolbarHeight) - toolbarHeight;
+  const coveredHeight = Math.max(sheetHeight, useKeyboardHeight(), toolbarHeight) - toolbarHeight;
+  const hasSpaceForControls = height - coveredHeight >= MIN_VISIBLE_HEIGHT + CONTROL_ROW_HEIGHT;
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
   useToastClearance(toolbarHeight + controlsHeight);
   const chipsHeight = CONTROL_ROW_HEIGHT + (isTemplate ? sizes.touchTarget : 0);
   const visibleTop = sheetHeight > 0 ? 0 : chipsHeight;
-  const visibleHeight = Math.max(height - visibleTop - coveredHeight - controlsHeight, 3 * sizes.touchTarget);
+  const visibleHeight = Math.max(height - visibleTop - coveredHeight - controlsHeight, MIN_VISIBLE_HEIGHT);
   const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);
   const visibleRect = useMemo(
     (): CanvasRect => ({ x: 0, y: visibleTop, width, height: visibleHeight }),
@@ -116,7 +118,7 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
         style={[styles.bottomControls, { bottom: coveredHeight }]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
-        {keyboardHeight === 0 && (
+        {hasSpaceForControls && (
           <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView} />
         )}
         <ToolOptionsBar />
