@@ -1,4 +1,4 @@
-import { getDistance3, getDotProduct3, type Point3, type Task, TOLERANCE } from '@atrio/engine';
+import { getDistance3, getDotProduct3, type Point3, type Task } from '@atrio/engine';
 
 import { getCoveredInterval, OUTLINE_TOLERANCE } from './convexPolygon';
 import { getPlaneDistance } from './facet';

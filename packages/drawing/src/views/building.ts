@@ -20,7 +20,7 @@ import { createBuildingPlane } from '../projections/projectBuilding';
 import { findSectionDepth } from '../projections/sectionDepth';
 import type { Section } from './sectionMarks';
 
-/** A portico, a balcony or a stair at the walls, which the dimension chains must clear. */
+/** A porch, a balcony or a stair near the walls, which the dimension chains must clear. */
 interface Attachment {
   floorId: string;
   /** In the frame of the model's boxes. */
@@ -40,7 +40,7 @@ export interface Building {
 
 const SECTION_LETTERS = ['A', 'B'];
 /** Distances in meters from the box of the walls, within which an attachment starts and ends. */
-const ATTACHMENT_RANGE = { start: 0.5, end: 5 };
+const ATTACHMENT_RANGE = { start: 3, end: 5 };
 
 /** Returns the box of the solids on `layers`, or of all solids if those layers have none. */
 function getLayerBox({ solids }: BuildingModel, layers: Layer[]): Box {
