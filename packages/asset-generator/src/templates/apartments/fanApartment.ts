@@ -9,7 +9,7 @@ import {
   type Point,
 } from '@atrio/engine';
 
-import { createRegularPolygon, type FloorBuilder, type Template, TemplateBuilder } from '../kit';
+import { createRegularPolygon, type FloorBuilder, type Template, type TemplateBuilder } from '../kit';
 import { addApartmentBuilding, FACADE_BAY_HEIGHT } from './apartmentBuilding';
 
 /** Distances from the center of the round tower. */
