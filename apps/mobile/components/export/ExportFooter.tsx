@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Dialog, MarqueeText, NoticeBanner, ProgressBar } from '@/components/ui';
+import { Button, MarqueeText, NoticeBanner, NoticeDialog, ProgressBar } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ExportOptions } from '@/lib/export/exportOptions';
 import type { ExportSource } from '@/lib/export/sheetInput';
@@ -62,14 +62,10 @@ export function ExportFooter({ source, options }: ExportFooterProps): ReactNode 
         onPress={startExport}
       />
       {failureKey && (
-        <Dialog
+        <NoticeDialog
           title={t(`${failureKey}.title`)}
           message={t(`${failureKey}.message`)}
-          confirm={
-            failureKey === 'emptyModel'
-              ? undefined
-              : { label: t('common:actions.retry'), onPress: startExport }
-          }
+          onRetry={failureKey === 'emptyModel' ? undefined : startExport}
           onClose={resetExport}
         />
       )}

@@ -46,7 +46,7 @@ export function FormatList({ options, onChange, scaleLabel }: FormatListProps): 
               subtitle={getSubtitle(format)}
               leading={<Icon name={FORMAT_ICONS[format]} color={isSelected ? 'accent' : 'primary'} />}
               isSelected={isSelected}
-              hasDivider={!isSelected}
+              hasDivider={!isSelected || format === 'json'}
               onPress={() => onChange({ format })}
             />
             {isSelected && <FormatOptions options={options} onChange={onChange} />}

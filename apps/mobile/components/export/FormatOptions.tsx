@@ -1,10 +1,8 @@
 import { PAPER_NAMES } from '@atrio/drawing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl, SwitchRow } from '@/components/ui';
-import { colors, sizes, spacing } from '@/constants/theme';
 import { type ExportFormat, type ExportOptions, PRINT_SCALES } from '@/lib/export/exportOptions';
 import { useProject } from '@/lib/hooks';
 
@@ -22,12 +20,12 @@ export interface FormatOptionsProps {
   onChange: (changes: Partial<ExportOptions>) => void;
 }
 
-/** The options of the selected format, indented beneath its row. */
+/** The options of the selected format, beneath its row. */
 export function FormatOptions({ options, onChange }: FormatOptionsProps): ReactNode {
   const { t } = useTranslation('export');
   const { unit } = useProject();
   return (
-    <View style={styles.container}>
+    <>
       {options.format === 'pdf' && (
         <SegmentedControl
           accessibilityLabel={t('options.paper')}
@@ -44,22 +42,14 @@ export function FormatOptions({ options, onChange }: FormatOptionsProps): ReactN
           onChange={(printScale) => onChange({ printScale })}
         />
       )}
-      <View style={styles.switches}>
-        {SWITCH_NAMES[options.format].map((name) => (
-          <SwitchRow
-            key={name}
-            title={t(`options.${name}`)}
-            hasDivider={false}
-            value={options[name]}
-            onChange={(value) => onChange({ [name]: value })}
-          />
-        ))}
-      </View>
-    </View>
+      {SWITCH_NAMES[options.format].map((name) => (
+        <SwitchRow
+          key={name}
+          title={t(`options.${name}`)}
+          value={options[name]}
+          onChange={(value) => onChange({ [name]: value })}
+        />
+      ))}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
-  switches: { paddingLeft: sizes.icon + spacing.md },
-});

@@ -19,7 +19,7 @@ export default {
   },
   preview: {
     label: 'Preview of the sheets',
-    position: '{{number}} of {{total}}',
+    position: 'PDF sheet {{number}} of {{total}}',
     previous: 'Previous sheet',
     next: 'Next sheet',
     failed: 'The preview could not be drawn',

@@ -21,7 +21,7 @@ export default {
   },
   preview: {
     label: 'Vista previa de las láminas',
-    position: '{{number}} de {{total}}',
+    position: 'PDF: lámina {{number}} de {{total}}',
     previous: 'Lámina anterior',
     next: 'Lámina siguiente',
     failed: 'No se pudo dibujar la vista previa',
