@@ -3,6 +3,7 @@ import {
   getDistance3,
   offsetPoint3,
   type Point3,
+  splitIntoBatches,
   subtractVectors3,
   sumBy,
   TOLERANCE,
@@ -43,16 +44,19 @@ function createOpenEdgeTest(
   rings: Point3[][],
 ): (start: number, end: number) => boolean {
   const vertexCount = sumBy(rings, (ring) => ring.length);
-  const closedKeys = new Set(
-    triangles.map((end, offset) => triangles[offset + (offset % 3 === 2 ? -2 : 1)] * vertexCount + end),
-  );
-  let first = 0;
-  for (const { length } of rings) {
-    for (let index = 0; index < length; index++)
-      closedKeys.add((first + index) * vertexCount + first + ((index + 1) % length));
-    first += length;
+  const getEdgeKey = (start: number, end: number): number => start * vertexCount + end;
+  const closedKeys = new Set<number>();
+  for (const corners of splitIntoBatches(triangles, 3)) {
+    corners.forEach((corner, side) => closedKeys.add(getEdgeKey(corners[(side + 1) % 3], corner)));
   }
-  return (start, end) => !closedKeys.has(start * vertexCount + end);
+  let ringStart = 0;
+  for (const ring of rings) {
+    ring.forEach((_, index) =>
+      closedKeys.add(getEdgeKey(ringStart + index, ringStart + ((index + 1) % ring.length))),
+    );
+    ringStart += ring.length;
+  }
+  return (start, end) => !closedKeys.has(getEdgeKey(start, end));
 }
 
 /**
@@ -69,11 +73,9 @@ export function removeTJunctions(face: Face): Face {
 
   const candidates = vertices.map((_, index) => index);
   const isOpenEdge = createOpenEdgeTest(triangles, [face.vertices, ...holes]);
-  const splitTriangles: number[] = [];
-  for (let offset = 0; offset < triangles.length; offset += 3) {
-    const corners = triangles.slice(offset, offset + 3);
+  const splitTriangles = splitIntoBatches(triangles, 3).flatMap((corners) => {
     const isOpen = corners.some((corner, side) => isOpenEdge(corner, corners[(side + 1) % 3]));
-    splitTriangles.push(...(isOpen ? splitTriangle(corners, vertices, candidates) : corners));
-  }
+    return isOpen ? splitTriangle(corners, vertices, candidates) : corners;
+  });
   return { ...face, triangles: splitTriangles };
 }
