@@ -18,6 +18,7 @@ import {
   drawFloorCoverings,
   drawPlinths,
   drawRaisedObjects,
+  getCoveringBounds,
   getFurnitureBounds,
 } from './symbols/objectSymbols';
 import { drawOpenings, getDoorBounds } from './symbols/openingSymbols';
@@ -66,6 +67,7 @@ export function* generateFloorPlan(
       getDoorBounds(project, floorId),
       getElementBounds(ramps.concat(stairsAndElevators)),
     ),
+    getCoveringBounds(project, floorId),
   );
   options.reservedBounds?.forEach((bounds) => layout.reserveBounds(bounds));
   yield PROGRESS.symbols;

@@ -18,10 +18,12 @@ export function getLabelBounds(text: TextPrimitive): Bounds {
 export class LabelLayout {
   private readonly labelIndex = new RBush<Bounds>();
   private readonly symbolIndex = new RBush<Bounds>(SYMBOL_NODE_SIZE);
+  private readonly coveringIndex = new RBush<Bounds>(SYMBOL_NODE_SIZE);
 
-  /** Labels avoid `symbolBounds` where they can. */
-  constructor(symbolBounds: Bounds[] = []) {
+  /** Labels avoid `symbolBounds` where they can, and then `coveringBounds`, which are those of rugs and paving. */
+  constructor(symbolBounds: Bounds[] = [], coveringBounds: Bounds[] = []) {
     this.symbolIndex.load(symbolBounds);
+    this.coveringIndex.load(coveringBounds);
   }
 
   overlapsLabel(bounds: Bounds): boolean {
@@ -34,6 +36,10 @@ export class LabelLayout {
 
   searchSymbols(bounds: Bounds): Bounds[] {
     return this.symbolIndex.search(bounds);
+  }
+
+  searchCoverings(bounds: Bounds): Bounds[] {
+    return this.coveringIndex.search(bounds);
   }
 
   reserveBounds(bounds: Bounds): void {

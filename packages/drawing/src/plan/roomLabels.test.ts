@@ -87,6 +87,13 @@ describe('the label of a furnished room', () => {
     expect(doBoundsIntersect(getPrimitiveBounds(lines), getObjectBounds(bed))).toBe(false);
   });
 
+  it('prefers the bare floor to a rug', () => {
+    const rug = buildPlacedObject('rug-round', { x: 3, y: 2.5 });
+    const lines = drawLabel({ ...buildRectangleProject({ width: 6, depth: 5 }), objects: [rug] });
+
+    expect(doBoundsIntersect(getPrimitiveBounds(lines), getObjectBounds(rug))).toBe(false);
+  });
+
   it('avoids the swing of a door', () => {
     const project = {
       ...buildRectangleProject({ width: 2, depth: 2 }),

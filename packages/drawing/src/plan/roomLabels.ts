@@ -25,26 +25,29 @@ const getFreeSpaces = memoizeByReference((geometry: RoomGeometry, symbols: Bound
   symbols.length > MAX_SUBTRACTED_SYMBOL_COUNT ? [] : subtractObstacles(getRoomSpaces(geometry), symbols),
 );
 
-/** Returns the most complete form of a room's label that fits. Each form prefers the free floor. */
+/** Returns the most complete form of a room's label that fits. Each form prefers the bare floor, and then a rug. */
 function placeRoomLabel(
   geometry: RoomGeometry,
   symbols: Bounds[],
+  coverings: Bounds[],
   labels: Bounds[],
   { displayFormat, textSize }: SymbolOptions,
   name: string,
 ): PlacedBlock | null {
   const { area, labelPosition } = geometry;
   const areaText = formatArea(area, displayFormat);
+  const fullBlock = createFullBlock(name, areaText, textSize);
   const freeSpaces = subtractObstacles(getFreeSpaces(geometry, symbols), labels);
+  const bareSpaces = subtractObstacles(freeSpaces, coverings.slice(0, MAX_SUBTRACTED_SYMBOL_COUNT));
   const roomSpaces = subtractObstacles(getRoomSpaces(geometry), labels);
 
   const placeOnFloor = (blocks: LabelBlock[]): PlacedBlock | null =>
-    placeNearTarget(blocks, freeSpaces, labelPosition);
+    placeNearTarget(blocks, bareSpaces, labelPosition) ?? placeNearTarget(blocks, freeSpaces, labelPosition);
 
   function placeNameAndArea(): PlacedBlock | null {
     const blocks = createCompactBlocks(name, areaText, textSize);
     const smallBlocks = blocks.filter(({ width, height }) => width * height <= MAX_HIDDEN_AREA_RATIO * area);
-    return placeOnFloor(blocks) ?? placeOverSymbols(smallBlocks, roomSpaces, symbols);
+    return placeOnFloor([fullBlock, ...blocks]) ?? placeOverSymbols(smallBlocks, roomSpaces, symbols);
   }
 
   function placeName(): PlacedBlock | null {
@@ -61,7 +64,7 @@ function placeRoomLabel(
   }
 
   return (
-    placeOnFloor([createFullBlock(name, areaText, textSize)]) ??
+    placeNearTarget([fullBlock], bareSpaces, labelPosition) ??
     placeNameAndArea() ??
     placeName() ??
     placeOnFloor(createCompactBlocks('', areaText, textSize))
@@ -81,10 +84,19 @@ export function drawRoomLabel(
   const { id: elementId, floorMaterialId: materialId, polygon } = geometry.room;
   const roomBounds = getBounds(polygon);
   // The order of search results depends on the whole floor, so they are sorted to be stable cache keys.
-  const [symbols, labels] = [layout.searchSymbols(roomBounds), layout.searchLabels(roomBounds)].map(
-    (results) => internArray(results.sort((a, b) => a.minX - b.minX || a.minY - b.minY)),
+  const [symbols, coverings, labels] = [
+    layout.searchSymbols(roomBounds),
+    layout.searchCoverings(roomBounds),
+    layout.searchLabels(roomBounds),
+  ].map((results) => internArray(results.sort((a, b) => a.minX - b.minX || a.minY - b.minY)));
+  const placement = getCachedPlacement(
+    geometry,
+    symbols,
+    coverings,
+    labels,
+    options,
+    name.replace(/\s+/g, ' ').trim(),
   );
-  const placement = getCachedPlacement(geometry, symbols, labels, options, name.replace(/\s+/g, ' ').trim());
   if (!placement) return [];
   layout.reserveBounds(getCachedBounds(placement));
   return drawBlock(placement.block, placement.center, { layer: 'rooms', elementId, backing: { materialId } });

@@ -17,7 +17,7 @@ export function ToolOptionsBar(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderTopWidth: 1,

@@ -136,6 +136,12 @@ export function getFurnitureBounds(project: Project, floorId: string): Bounds[] 
     .map((object) => getCachedBounds(object));
 }
 
+export function getCoveringBounds(project: Project, floorId: string): Bounds[] {
+  return getPaintingOrder(getFloorEntities(project.objects, floorId)).coverings.map((object) =>
+    getCachedBounds(object),
+  );
+}
+
 /** Returns all objects of a floor as seen from above its roof. */
 export function drawObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
   const { plinths, coverings, raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));

@@ -18,7 +18,7 @@ import {
   TOLERANCE,
 } from '@atrio/engine';
 
-import type { Primitive } from '../../primitives/primitive';
+import type { Primitive, TextPrimitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
 import { drawSlopeMark } from './slopeMark';
 
@@ -26,7 +26,7 @@ const CONTOUR_TEXT_SCALE = 0.85;
 /** In meters. A shallower cut is a path or a terrace, whose edge is not a drop. */
 const MAX_PAVING_DEPTH = 0.1;
 
-function drawElevation(elevation: number, position: Point, options: SymbolOptions): Primitive {
+function drawElevation(elevation: number, position: Point, options: SymbolOptions): TextPrimitive {
   return {
     type: 'text',
     layer: 'terrain',
@@ -59,11 +59,9 @@ function drawFeature(project: Project, feature: TerrainFeature, options: SymbolO
   } = getFeatureSurface(project, feature);
   const tag = { layer: 'terrain', elementId: feature.id } as const;
   const isPaving = Math.abs(feature.depthOrHeight) < MAX_PAVING_DEPTH;
+  const fill = isCut ? { materialId: getTerrainMaterialId(feature) } : undefined;
   const style = isCut
-    ? ({
-        lineWeight: isPaving ? 'hairline' : 'medium',
-        fill: { materialId: getTerrainMaterialId(feature) },
-      } as const)
+    ? ({ lineWeight: isPaving ? 'hairline' : 'medium', fill } as const)
     : ({ lineWeight: 'thin', isDashed: true } as const);
   const outlines = regions.map(({ polygon, holes }): Primitive => ({
     ...tag,
@@ -78,13 +76,16 @@ function drawFeature(project: Project, feature: TerrainFeature, options: SymbolO
     const text = `${formatNumber(gradientPercent, options.displayFormat.language, { fractionDigits: 0 })}%`;
     return [
       ...outlines,
-      ...drawSlopeMark({ ...tag, center, downhill: getUnitVector(direction), text }, options.textSize),
+      ...drawSlopeMark(
+        { ...tag, center, downhill: getUnitVector(direction), text, backing: fill },
+        options.textSize,
+      ),
     ];
   }
   const elevation = getTerrainHeight(project, center);
   return Math.abs(elevation) < TOLERANCE
     ? outlines
-    : [...outlines, drawElevation(elevation, center, options)];
+    : [...outlines, { ...drawElevation(elevation, center, options), backing: fill }];
 }
 
 /** Returns the terrain features and contour lines, which appear on the ground floor and the basements. */
