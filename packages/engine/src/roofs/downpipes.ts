@@ -14,7 +14,7 @@ import { getFloorWalls } from '../walls/wallGeometry';
 import { getFloorWallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
 import { getGutterRuns, type GutterRun } from './gutterRuns';
-import { getPlacedRoof, type PlacedRoof } from './placedRoof';
+import { getDownpipeCount, getPlacedRoof, type PlacedRoof } from './placedRoof';
 import type { RoofLine } from './roofLines';
 import { getSurfaceElevation } from './roofPlacement';
 import type { Roof } from './roofSchema';
@@ -146,7 +146,7 @@ function reduceClearances(candidates: Candidate[], { position }: Downpipe): void
 }
 
 /**
- * Returns up to `roof.downpipeCount` pipes that are clear of openings. Every gutter gets one first, and each
+ * Returns up to `getDownpipeCount` pipes that are clear of openings. Every gutter gets one first, and each
  * further pipe is as far as possible from the others, with a preference for corners and low points.
  */
 export const getDownpipes = memoizeByReference((project: Project, roof: Roof): Downpipe[] => {
@@ -170,8 +170,9 @@ export const getDownpipes = memoizeByReference((project: Project, roof: Roof): D
     .flatMap((candidates) => splitIntoBatches(candidates, MAX_GROUP_SIZE))
     .map((candidates) => createCandidateGroup(candidates, drainedRuns));
 
+  const downpipeCount = getDownpipeCount(project, roof);
   const downpipes: Downpipe[] = [];
-  while (downpipes.length < roof.downpipeCount) {
+  while (downpipes.length < downpipeCount) {
     const bestGroup = findMinimum(groups, (group) => group.bestRank);
     if (!bestGroup?.best) break;
     const { downpipe, run } = bestGroup.best;

@@ -1,5 +1,5 @@
 export { type Downpipe, getDownpipes } from './downpipes';
-export { getPlacedRoof, getRoofGeometry } from './placedRoof';
+export { getDownpipeCount, getPlacedRoof, getRoofGeometry } from './placedRoof';
 export * from './roofCommands';
 export { getRoofElevation } from './roofElevation';
 export * from './roofGeometry';
@@ -8,5 +8,5 @@ export { getPlaneRise, type RoofPlane } from './roofPlanes';
 export * from './roofQuantities';
 export * from './roofSchema';
 export * from './roofSolids';
-export * from './syncRoofs';
+export { syncRoofs } from './syncRoofs';
 export { getUncoveredFootprint } from './uncoveredFootprint';

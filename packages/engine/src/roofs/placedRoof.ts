@@ -27,3 +27,10 @@ export const getPlacedRoof = memoizeByReference((project: Project, roof: Roof): 
 export function getRoofGeometry(project: Project, roof: Roof): RoofGeometry {
   return getPlacedRoof(project, roof).geometry;
 }
+
+/** An automatic count follows the gutter, whatever `downpipeCount` a file holds. */
+export function getDownpipeCount(project: Project, roof: Roof): number {
+  return roof.hasAutomaticDownpipes
+    ? getRoofGeometry(project, roof).defaultDownpipeCount
+    : roof.downpipeCount;
+}

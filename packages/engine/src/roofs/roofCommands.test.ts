@@ -16,7 +16,9 @@ import { getBounds } from '../math/bounds';
 import { getPolygonArea } from '../math/polygon';
 import { addRoomTemplate } from '../room-templates/addRoomTemplate';
 import { moveWall } from '../walls/wallMoveCommands';
+import { getDownpipes } from './downpipes';
 import { addRoof, coverFloor, setFloorRoofMaterial, updateRoof } from './roofCommands';
+import { getRoofQuantities } from './roofQuantities';
 import { syncRoofs } from './syncRoofs';
 
 const HIP_INPUT = { floorId: GROUND_FLOOR_ID, type: 'hip' };
@@ -198,5 +200,28 @@ describe('syncRoofs', () => {
     const project = addOneTapRoof(buildWingedHouse());
 
     expect(syncRoofs(project)).toBe(project);
+  });
+});
+
+describe('a stored automatic downpipeCount of 9 for 44 m of gutter', () => {
+  const house = buildRoofedHouse(buildRectangleOutline(0, 0, 10, 10), { type: 'hip' });
+  const roof = { ...house.roofs[0], downpipeCount: 9 };
+  const project = { ...house, roofs: [roof] };
+
+  it('is priced as 5', () => {
+    expect(getRoofQuantities(project, roof).downpipeCount).toBe(5);
+  });
+
+  it('is built as 5', () => {
+    expect(getDownpipes(project, roof)).toHaveLength(5);
+  });
+
+  it.each([
+    { changes: { hasAutomaticDownpipes: false }, expected: 5 },
+    { changes: { downpipeCount: 9 }, expected: 9 },
+  ])('is fixed at $expected by $changes', ({ changes, expected }) => {
+    expect(updateFirstRoof(project, changes).roofs).toMatchObject([
+      { downpipeCount: expected, hasAutomaticDownpipes: false },
+    ]);
   });
 });

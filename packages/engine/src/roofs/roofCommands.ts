@@ -9,7 +9,7 @@ import { rejectInvalidOutline } from '../project/outlineValidation';
 import type { Project } from '../project/projectSchema';
 import { getRoofGeometry } from './placedRoof';
 import { MAX_ROOF_CORNER_COUNT, type Roof, type RoofType } from './roofSchema';
-import { syncRoofs } from './syncRoofs';
+import { syncDownpipeCount, syncRoofs } from './syncRoofs';
 import { getUncoveredFootprint } from './uncoveredFootprint';
 
 export type RoofChanges = Omit<EntityChanges<'roofs'>, 'floorId'>;
@@ -87,8 +87,9 @@ function getTypeChanges(roof: Roof, type: RoofType): RoofChanges {
 
 /** Setting `outline` stops the roof from following the walls, and setting `downpipeCount` fixes the count. */
 export function updateRoof(project: Project, roofId: string, changes: RoofChanges): CommandResult {
-  const roof = findEntity(project, 'roofs', roofId);
-  if (!roof) return rejectCommand('elementNotFound');
+  const storedRoof = findEntity(project, 'roofs', roofId);
+  if (!storedRoof) return rejectCommand('elementNotFound');
+  const roof = syncDownpipeCount(project, storedRoof);
   if (isDeepEqual(roof, { ...roof, ...changes })) return acceptCommand(project);
   const rejection = changes.outline && rejectInvalidOutline(changes.outline, MAX_ROOF_CORNER_COUNT);
   if (rejection) return rejection;
@@ -96,6 +97,7 @@ export function updateRoof(project: Project, roofId: string, changes: RoofChange
   const result = updateEntity(project, 'roofs', roofId, {
     ...getTypeChanges(roof, changes.type ?? roof.type),
     followsWalls: changes.outline ? false : roof.followsWalls,
+    downpipeCount: roof.downpipeCount,
     hasAutomaticDownpipes: changes.downpipeCount === undefined && hasAutomaticDownpipes(project, roof),
     ...changes,
   });

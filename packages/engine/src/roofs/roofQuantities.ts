@@ -3,7 +3,7 @@ import { getRegionArea } from '../math/polygon';
 import { sumBy } from '../math/scalar';
 import type { Project } from '../project/projectSchema';
 import { getGableWalls } from './gableWalls';
-import { getRoofGeometry } from './placedRoof';
+import { getDownpipeCount, getRoofGeometry } from './placedRoof';
 import type { Roof } from './roofSchema';
 
 export interface RoofQuantities {
@@ -31,7 +31,7 @@ export function getRoofQuantities(project: Project, roof: Roof): RoofQuantities 
       planArea: sumBy(group, (plane) => getRegionArea(plane.region)),
     })),
     gutterLength: hasGutters ? gutterLength : 0,
-    downpipeCount: hasGutters ? roof.downpipeCount : 0,
+    downpipeCount: hasGutters ? getDownpipeCount(project, roof) : 0,
     gableWalls: [...groupItems(gableWalls, ({ wallGeometry }) => wallGeometry.wall.id)].map(
       ([wallId, group]) => ({
         wallId,

@@ -12,7 +12,7 @@ import { getFloorEntities } from '../project/entities';
 import { isDeepEqual } from '../project/equality';
 import { createId } from '../project/ids';
 import type { Project } from '../project/projectSchema';
-import { getRoofGeometry } from './placedRoof';
+import { getDownpipeCount } from './placedRoof';
 import { getOutlineRegion } from './roofCoverage';
 import { MAX_ROOF_CORNER_COUNT, type Roof } from './roofSchema';
 import { getUncoveredFootprint, MIN_ROOF_WIDTH } from './uncoveredFootprint';
@@ -70,9 +70,8 @@ function replaceRoofs(
   return isUnchanged ? project : { ...project, roofs };
 }
 
-function syncDownpipeCount(project: Project, roof: Roof): Roof {
-  if (!roof.hasAutomaticDownpipes) return roof;
-  const downpipeCount = getRoofGeometry(project, roof).defaultDownpipeCount;
+export function syncDownpipeCount(project: Project, roof: Roof): Roof {
+  const downpipeCount = getDownpipeCount(project, roof);
   return downpipeCount === roof.downpipeCount ? roof : { ...roof, downpipeCount };
 }
 

@@ -1,6 +1,7 @@
 import {
   type CommandResult,
   formatLength,
+  getDownpipeCount,
   getRoofGeometry,
   GUTTER_LENGTH_PER_DOWNPIPE,
   hasAutomaticDownpipes,
@@ -36,7 +37,7 @@ export function RoofDrainageFields({ roof, onChange }: RoofDrainageFieldsProps):
           <FieldRow>
             <NumberField
               label={t('roof.downpipes')}
-              value={roof.downpipeCount}
+              value={getDownpipeCount(project, roof)}
               onCommit={(downpipeCount) =>
                 Number.isInteger(downpipeCount) ? onChange({ downpipeCount }) : t('roof.wholeNumber')
               }
