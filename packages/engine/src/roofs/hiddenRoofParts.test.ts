@@ -94,6 +94,13 @@ describe('two identical roofs', () => {
   });
 });
 
+it('prices two gables in line as one long gable', () => {
+  const extension = { type: 'gable', outline: buildRectangleOutline(14, 0, 24, 8) };
+  const longRoof = { type: 'gable', outline: buildRectangleOutline(0, 0, 24, 8) };
+  const getArea = (...roofs) => sumQuantities(addRoofs(buildEmptyProject(), ...roofs), ({ area }) => area);
+  expect(getArea(MAIN_ROOF, extension)).toBeCloseTo(getArea(longRoof));
+});
+
 it('does not trim a roof under a canopy that clears it', () => {
   const project = addRoofs(buildEmptyProject(), MAIN_ROOF, { ...DORMER_ROOF, baseHeight: 7 });
   expect(getGeometries(project)[0].area).toBe(computeRoofGeometry(project.roofs[0]).area);

@@ -56,6 +56,10 @@ function touchesUpperRoof({ region, plane, upperPlane, upperDepth }: HiddenRoofP
   return region.polygon.some((point) => getPlaneGap(plane, upperPlane, point) < upperDepth - EDGE_TOLERANCE);
 }
 
+function isCoplanarWithUpperRoof({ region, plane, upperPlane }: HiddenRoofPart): boolean {
+  return region.polygon.every((point) => getPlaneGap(plane, upperPlane, point) < EDGE_TOLERANCE);
+}
+
 function findPartsBelow(
   lower: RoofPlacement,
   upper: RoofPlacement,
@@ -78,7 +82,8 @@ function findPartsBelow(
 
 /**
  * Where two roofs meet, each one hides what lies beneath it within its outline. Its overhang hides only an overhang
- * that runs into it, so a lower roof still reaches the wall under a verge. Roofs that do not touch hide nothing.
+ * that runs into it, or a surface in its own plane, so a lower roof still reaches the wall under a verge. Roofs that
+ * do not touch hide nothing.
  */
 function findPartsHiddenBy(
   lower: RoofPlacement,
@@ -90,6 +95,7 @@ function findPartsHiddenBy(
   const upperOutline = getOutlineRegion(upper.roof);
   const exposedOutline = subtractShapes([getOutlineRegion(lower.roof)], [upperOutline]);
   return parts.flatMap((part) => {
+    if (isCoplanarWithUpperRoof(part)) return part;
     const regions = touchesUpperRoof(part)
       ? subtractShapes([part.region], exposedOutline)
       : intersectShapes([part.region], [upperOutline]);
