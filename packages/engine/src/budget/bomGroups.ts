@@ -1,10 +1,12 @@
 import type { LocalizedText } from '@atrio/catalog';
 
+import type { Project } from '../project/projectSchema';
+
 /** In display order. */
 export const BOM_GROUP_NAMES = {
   walls: { en: 'Walls', es: 'Muros' },
   finishes: { en: 'Paint and finishes', es: 'Pintura y acabados' },
-  /** Separate from `finishes` only while the total omits it or one of its lines. */
+  /** Separate from `finishes` only while `hasSeparateFacades` is true. */
   facades: { en: 'Outside paint', es: 'Pintura exterior' },
   roof: { en: 'Roof', es: 'Cubierta' },
   floors: { en: 'Floors', es: 'Suelos' },
@@ -31,4 +33,8 @@ export function getBomLineKey(groupId: BomGroupId, itemId: string): string {
 /** Returns true if `key` is that of the group `groupId` or of one of its lines. */
 export function isKeyInGroup(key: string, groupId: BomGroupId): boolean {
   return key === groupId || key.startsWith(getBomLineKey(groupId, ''));
+}
+
+export function hasSeparateFacades({ excludedBomKeys }: Project): boolean {
+  return excludedBomKeys.some((key) => isKeyInGroup(key, 'facades'));
 }

@@ -78,6 +78,15 @@ describe('budget scopes', () => {
     expect(getBomLine(project, 'paint-white')).toMatchObject({ quantity: 47.29, isExcluded: false });
   });
 
+  it('counts the facades when they are included after the indoor paint was omitted', () => {
+    const floorsOnly = unwrapProject(setBomGroupExcluded(finishesOnly, 'finishes', true));
+    const project = unwrapProject(setBomGroupExcluded(floorsOnly, 'facades', false));
+    expect(computeBom(project).filter((line) => line.unit === 'l')).toMatchObject([
+      { groupId: 'finishes', isExcluded: true },
+      { groupId: 'facades', isExcluded: false },
+    ]);
+  });
+
   it('finds the scope only while its groups are unchanged', () => {
     expect([house, finishesOnly, houseWithoutRoof].map(findBudgetScope)).toEqual([
       'everything',

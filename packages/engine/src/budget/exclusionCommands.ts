@@ -1,7 +1,7 @@
 import { acceptCommand, type CommandResult } from '../project/commandResult';
 import { isDeepEqual } from '../project/equality';
 import type { Project } from '../project/projectSchema';
-import { BOM_GROUP_IDS, type BomGroupId, isKeyInGroup } from './bomGroups';
+import { BOM_GROUP_IDS, type BomGroupId, getBomLineKey, hasSeparateFacades, isKeyInGroup } from './bomGroups';
 import { type BomLine, computeBom } from './computeBom';
 
 export const BUDGET_SCOPES = ['everything', 'construction', 'finishes'] as const;
@@ -25,6 +25,9 @@ const SCOPE_GROUP_IDS: Record<BudgetScope, BomGroupId[]> = {
   finishes: ['finishes', 'floors'],
 };
 
+/** Matches no line, so it omits nothing, but it keeps `facades` a separate group. */
+const SEPARATE_FACADES_KEY = getBomLineKey('facades', '');
+
 function getExcludedGroupIds(scope: BudgetScope): BomGroupId[] {
   return BOM_GROUP_IDS.filter((groupId) => !SCOPE_GROUP_IDS[scope].includes(groupId));
 }
@@ -35,6 +38,14 @@ function setExcludedKeys(project: Project, keys: Set<string>): CommandResult {
   return acceptCommand(isUnchanged ? project : { ...project, excludedBomKeys: [...keys] });
 }
 
+/** Separate facades stay separate while `keys` omit a part of `finishes`, which would otherwise omit them too. */
+function updateExcludedKeys(project: Project, keys: Set<string>): CommandResult {
+  const nextKeys = [...keys].filter((key) => key !== SEPARATE_FACADES_KEY);
+  if (hasSeparateFacades(project) && nextKeys.some((key) => isKeyInGroup(key, 'finishes')))
+    nextKeys.push(SEPARATE_FACADES_KEY);
+  return setExcludedKeys(project, new Set(nextKeys));
+}
+
 /** Omits a group from the total, with the lines that it gains later, or includes all of its lines again. */
 export function setBomGroupExcluded(
   project: Project,
@@ -42,7 +53,7 @@ export function setBomGroupExcluded(
   isExcluded: boolean,
 ): CommandResult {
   const keys = new Set(project.excludedBomKeys.filter((key) => !isKeyInGroup(key, groupId)));
-  return setExcludedKeys(project, isExcluded ? keys.add(groupId) : keys);
+  return updateExcludedKeys(project, isExcluded ? keys.add(groupId) : keys);
 }
 
 /** Includes the groups of `scope` in the total, with all of their lines, and omits every other group. */
@@ -63,7 +74,7 @@ export function setBomLineExcluded(
   isExcluded: boolean,
 ): CommandResult {
   const keys = new Set(project.excludedBomKeys);
-  if (isExcluded) return setExcludedKeys(project, keys.has(groupId) ? keys : keys.add(key));
+  if (isExcluded) return updateExcludedKeys(project, keys.has(groupId) ? keys : keys.add(key));
 
   if (keys.has(groupId)) {
     keys.delete(groupId);
@@ -72,5 +83,5 @@ export function setBomLineExcluded(
       .forEach((line) => keys.add(line.key));
   }
   keys.delete(key);
-  return setExcludedKeys(project, keys);
+  return updateExcludedKeys(project, keys);
 }

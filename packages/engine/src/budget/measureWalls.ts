@@ -8,7 +8,7 @@ import type { Project } from '../project/projectSchema';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import type { BuildingSystem, Wall } from '../walls/wallSchema';
 import type { WallSpan } from '../walls/wallSpans';
-import { type BomGroupId, isKeyInGroup } from './bomGroups';
+import { type BomGroupId, hasSeparateFacades } from './bomGroups';
 import { type BudgetItem, getBudgetItem, getConstructionItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
 
@@ -88,13 +88,13 @@ function measureOpening({ id, styleId }: Opening, floorId: string): Measurement 
 
 /** Measures the structure, finishes, doors and windows of all walls. */
 export function measureWalls(project: Project): Measurement[] {
-  const separatesFacades = project.excludedBomKeys.some((key) => isKeyInGroup(key, 'facades'));
+  const exteriorGroupId = hasSeparateFacades(project) ? 'facades' : 'finishes';
   return project.floors
     .flatMap((floor) => getFloorWalls(project, floor.id).walls)
     .flatMap((geometry) => {
       const openings = getWallOpenings(project, geometry.wall.id);
       const newOpenings = openings.filter((opening) => !opening.isExisting);
-      return measureWall(geometry, openings, separatesFacades ? 'facades' : 'finishes').concat(
+      return measureWall(geometry, openings, exteriorGroupId).concat(
         newOpenings.map((opening) => measureOpening(opening, geometry.wall.floorId)),
       );
     });
