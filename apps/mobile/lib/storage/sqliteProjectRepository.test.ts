@@ -1,4 +1,4 @@
-import { assignProjectId, ProjectFileError } from '@atrio/engine';
+import { assignProjectId, CancellationError, ProjectFileError } from '@atrio/engine';
 import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
 import { adaptNodeDatabase } from '@test/fakes/nodeSqlDatabase';
 import { buildProjectRevision } from '@test/storage/projectRevisions';
@@ -97,6 +97,18 @@ describe('sqliteProjectRepository', () => {
     );
 
     await expect(fullRepository.saveProjects([SMALL_PROJECT])).rejects.toThrow(StorageFullError);
+  });
+
+  it('reports a canceled save as canceled', async () => {
+    const fullRepository = createSqliteProjectRepository(
+      async () => adaptNodeDatabase(database),
+      () => true,
+    );
+    const completeStep = jest.fn().mockRejectedValue(new CancellationError());
+
+    await expect(fullRepository.saveProjects([SMALL_PROJECT], [], completeStep)).rejects.toThrow(
+      CancellationError,
+    );
   });
 
   it('stores none of several projects when the last does not fit', async () => {

@@ -1,4 +1,5 @@
 import {
+  CancellationError,
   type CompleteStep,
   getImageIds,
   parseStoredProject,
@@ -96,6 +97,7 @@ export function createSqliteProjectRepository(
         migratedDatabase ??= await openMigratedDatabase();
         return await operation(migratedDatabase);
       } catch (error) {
+        if (error instanceof CancellationError) throw error;
         if (String(error).includes(DISK_FULL_MESSAGE) || isDiskFull())
           throw new StorageFullError({ cause: error });
         throw error;
