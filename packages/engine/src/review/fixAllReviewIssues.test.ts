@@ -1,6 +1,8 @@
-import { buildGardenHouse, buildRectangleProject, buildWall } from '@test/builders/projects';
+import { buildRectangleOutline } from '@test/builders/outlines';
+import { buildGardenHouse, buildRectangleProject, buildWall, buildWallLoop } from '@test/builders/projects';
 import { appendWalls, buildFaultyHouse, updateRoomAt } from '@test/builders/reviewCases';
 
+import { getOpeningCenter } from '../openings/openingQueries';
 import { runTask } from '../tasks/task';
 import { getWallPoint } from '../walls/wallAxis';
 import { findWallGeometry } from '../walls/wallGeometry';
@@ -8,15 +10,19 @@ import { fixAllReviewIssues } from './fixAllReviewIssues';
 import { reviewProject } from './reviewProject';
 
 /** Returns a row of four doorless rooms, each 3 m wide. */
-function buildDoorlessHouse() {
+function buildDoorlessHouse(names = ['Bathroom', 'Bedroom', 'Hall', 'Kitchen']) {
   const shell = appendWalls(
     buildRectangleProject({ width: 12, depth: 4 }),
     ...[3, 6, 9].map((x) => buildWall([x, 0], [x, 4])),
   );
-  return ['Bathroom', 'Bedroom', 'Hall', 'Kitchen'].reduce(
-    (project, name, index) => updateRoomAt(project, [3 * index + 1, 2], { name }),
-    shell,
-  );
+  return names.reduce((project, name, index) => updateRoomAt(project, [3 * index + 1, 2], { name }), shell);
+}
+
+function getFacadeDoorPositions(project) {
+  return project.openings.flatMap((opening) => {
+    const { wall, isExterior } = findWallGeometry(project, opening.wallId);
+    return opening.kind === 'door' && isExterior ? [getWallPoint(wall, getOpeningCenter(opening))] : [];
+  });
 }
 
 describe('fixAllReviewIssues', () => {
@@ -26,11 +32,14 @@ describe('fixAllReviewIssues', () => {
 
   it('adds one outside door, in the hall', () => {
     const project = runTask(fixAllReviewIssues(buildDoorlessHouse()));
-    const outsideDoorXs = project.openings.flatMap(({ kind, wallId, offset, width }) => {
-      const { wall, isExterior } = findWallGeometry(project, wallId);
-      return kind === 'door' && isExterior ? getWallPoint(wall, offset + width / 2)[0] : [];
-    });
-    expect(outsideDoorXs).toEqual([expect.closeTo(7.5, 0)]);
+    expect(getFacadeDoorPositions(project)).toEqual([[expect.closeTo(7.5, 0), expect.any(Number)]]);
+  });
+
+  it('adds one door between a house and its walled garden', () => {
+    const house = buildDoorlessHouse(['Kitchen', 'Office', 'Hall', 'Bathroom']);
+    const gardenWalls = buildWallLoop(buildRectangleOutline(-4, -4, 16, 8), { height: 0.3 });
+    const project = updateRoomAt(appendWalls(house, ...gardenWalls), [-1, -1], { isOutdoor: true });
+    expect(getFacadeDoorPositions(runTask(fixAllReviewIssues(project)))).toHaveLength(1);
   });
 
   it('leaves only the issues that have no fix', () => {

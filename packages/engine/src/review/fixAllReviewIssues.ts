@@ -14,8 +14,9 @@ const FIX_STAGES: ReviewCode[][] = [
   ['missingWindow'],
 ];
 
-function addsOutsideDoor({ action }: ReviewFix): boolean {
-  return action.type === 'addDoor' && action.fromRoomId === null;
+function addsOutsideDoor({ project, action }: ReviewFix): boolean {
+  if (action.type !== 'addDoor') return false;
+  return action.fromRoomId === null || findEntity(project, 'rooms', action.fromRoomId)?.isOutdoor === true;
 }
 
 /** Returns the issues with one of `codes`. Those of halls and living rooms come first. */

@@ -1,5 +1,12 @@
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleOutline } from '@test/builders/outlines';
-import { buildDoor, buildRectangleProject, buildWallLoop, unwrapProject } from '@test/builders/projects';
+import {
+  buildDoor,
+  buildRectangleProject,
+  buildWallLoop,
+  unwrapProject,
+  UPPER_FLOOR_ID,
+} from '@test/builders/projects';
 import { appendWalls, fixFirstIssue, getIssues } from '@test/builders/reviewCases';
 
 import { getFeatureSurface } from '../../terrain/featureSurface';
@@ -28,7 +35,7 @@ describe('a door below the ground', () => {
     ]);
   });
 
-  it('becomes a way in through its fix', () => {
+  it('makes its floor reachable once it is fixed', () => {
     expect(getIssues(fixFirstIssue(buildBasementGarage(), 'blockedDoor'), 'floorWithoutAccess')).toEqual([]);
   });
 
@@ -42,8 +49,14 @@ describe('a door below the ground', () => {
     expect(getRampGradient(fixFirstIssue(project, 'blockedDoor'))).toBeLessThanOrEqual(20);
   });
 
-  it('has no fix if the ramp would pass through a building', () => {
-    const project = appendWalls(buildBasementGarage(), ...buildWallLoop(buildRectangleOutline(0, -9, 6, -5)));
+  const pool = buildPlacedObject('pool-rectangular', { floorId: UPPER_FLOOR_ID, x: 2, y: -7 });
+  const crossingRamp = { kind: 'accessRamp', polygon: buildRectangleOutline(-6, -9, 8, -6), direction: 0 };
+
+  it.each([
+    ['a building', appendWalls(buildBasementGarage(), ...buildWallLoop(buildRectangleOutline(0, -9, 6, -5)))],
+    ['a pool', { ...buildBasementGarage(), objects: [pool] }],
+    ['another ramp', unwrapProject(addTerrainFeature(buildBasementGarage(), crossingRamp))],
+  ])('has no fix if the ramp would cross %s', (_, project) => {
     expect(findReviewFix(project, getIssues(project, 'blockedDoor')[0])).toBeNull();
   });
 });

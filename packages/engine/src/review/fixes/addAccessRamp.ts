@@ -2,11 +2,12 @@ import { getFloorFootprint } from '../../building/floorGeometry';
 import { getGroundFloor } from '../../floors/floorQueries';
 import type { Point } from '../../math/point';
 import { orientCounterClockwise } from '../../math/polygon';
-import { getDirection, getVectorAngle, roundPoint } from '../../math/vector';
+import { getDirection, getDotProduct, getVectorAngle, roundPoint } from '../../math/vector';
 import { getOpeningCenter } from '../../openings/openingQueries';
 import { findEntity } from '../../project/entities';
 import type { Project } from '../../project/projectSchema';
 import { addTerrainFeature, COMFORTABLE_GRADIENT_PERCENT } from '../../terrain/terrainCommands';
+import { getTerrainModel } from '../../terrain/terrainModel';
 import { getGroundElevation } from '../access/groundElevation';
 import { findBuriedSide, getSillElevation } from '../buriedDoors';
 import type { ReviewIssue } from '../reviewIssue';
@@ -17,6 +18,8 @@ import type { ReviewFix } from './reviewFix';
 const JAMB_MARGINS = [0.3, 0];
 const LENGTH_STEP = 0.5;
 const MAX_RAMP_LENGTH = 40;
+/** Ramps that descend within about 8° of each other can overlap and form a wider one. */
+const MIN_PARALLEL_COSINE = 0.99;
 
 /** Returns the shortest length at which a ramp from `sillElevation` meets the ground with a comfortable gradient. */
 function findRampLength(
@@ -31,7 +34,16 @@ function findRampLength(
   return undefined;
 }
 
-/** Adds a straight access ramp from the ground down to a buried door. It passes through no building. */
+/** Returns the outlines of the buildings, pools and other ramps that would interrupt a ramp along `downhill`. */
+function getObstacleOutlines(project: Project, floorId: string, downhill: Point): Point[][] {
+  const buildings = [floorId, getGroundFloor(project).id].flatMap((id) => getFloorFootprint(project, id));
+  const cuts = getTerrainModel(project).cuts.filter((cut) =>
+    cut.downhill ? getDotProduct(cut.downhill, downhill) < MIN_PARALLEL_COSINE : cut.source.type === 'pit',
+  );
+  return [...buildings, ...cuts.flatMap((cut) => cut.regions)].map((region) => region.polygon);
+}
+
+/** Adds a straight access ramp from the ground down to a buried door. */
 export function* generateAccessRampFixes(project: Project, issue: ReviewIssue): Generator<ReviewFix, void> {
   const door = findEntity(project, 'openings', issue.elementId);
   const wall = door && findEntity(project, 'walls', door.wallId);
@@ -45,9 +57,8 @@ export function* generateAccessRampFixes(project: Project, issue: ReviewIssue): 
   const length = findRampLength(project, sillElevation, getRampPoint);
   if (length === undefined) return;
 
-  const buildings = [wall.floorId, getGroundFloor(project).id].flatMap((id) =>
-    getFloorFootprint(project, id),
-  );
+  const downhill = getDirection(getRampPoint(length), getRampPoint(0));
+  const obstacleOutlines = getObstacleOutlines(project, wall.floorId, downhill);
   for (const margin of JAMB_MARGINS) {
     const halfWidth = door.width / 2 + margin;
     const polygon = orientCounterClockwise([
@@ -56,12 +67,12 @@ export function* generateAccessRampFixes(project: Project, issue: ReviewIssue): 
       getRampPoint(length, halfWidth),
       getRampPoint(length, -halfWidth),
     ]);
-    if (buildings.some((building) => intersectsZone(building.polygon, polygon))) continue;
+    if (obstacleOutlines.some((outline) => intersectsZone(outline, polygon))) continue;
     const result = addTerrainFeature(project, {
       kind: 'accessRamp',
       polygon,
       depthOrHeight: -sillElevation,
-      direction: getVectorAngle(getDirection(getRampPoint(length), getRampPoint(0))),
+      direction: getVectorAngle(downhill),
     });
     if (result.ok) yield { project: result.project, action: { type: 'addAccessRamp' } };
   }
