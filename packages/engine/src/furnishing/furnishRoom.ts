@@ -1,14 +1,10 @@
-import { type CatalogCategory, findCatalogItem } from '@atrio/catalog';
-
 import { roundCoordinate } from '../math/scalar';
-import { getAxisScale, isArchitecturePiece } from '../objects/objectGeometry';
-import { getRoomObjects } from '../objects/objectQueries';
-import type { PlacedObject } from '../objects/placedObjectSchema';
-import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
+import { getAxisScale } from '../objects/objectGeometry';
+import { type CommandResult, rejectCommand } from '../project/commandResult';
 import { type EntityInput, findEntity } from '../project/entities';
 import { addEntities } from '../project/entityCommands';
 import type { Project } from '../project/projectSchema';
-import type { Room, RoomType } from '../rooms/roomSchema';
+import type { RoomType } from '../rooms/roomSchema';
 import type { Piece } from './pieces';
 import { furnishBathroom } from './recipes/bathroom';
 import { furnishBedroom, furnishChildBedroom, furnishSingleBedroom } from './recipes/bedroom';
@@ -40,11 +36,6 @@ const RECIPES: Record<FurnishingType, FurnishingRecipe> = {
   laundry: furnishLaundry,
   hall: furnishHall,
 };
-
-/** The recipes of living and dining rooms would not replace these. */
-const OPEN_PLAN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances', 'bedroom'];
-/** The parts of those categories that stand on furniture, and so leave with it. */
-const ACCESSORY_SECTION_IDS = ['tv-and-audio', 'kitchen-accessories'];
 
 function toObjectInput(piece: Piece, floorId: string): EntityInput<'objects'> {
   const { catalogId, x, y, z, rotation, materialId } = piece;
@@ -95,26 +86,4 @@ export function furnishRoom(
     },
     options,
   );
-}
-
-function isOpenPlanFixture({ catalogId }: PlacedObject): boolean {
-  const item = findCatalogItem(catalogId);
-  if (!item) return false;
-  return OPEN_PLAN_CATEGORIES.includes(item.category) && !ACCESSORY_SECTION_IDS.includes(item.sectionId);
-}
-
-/** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen and beds. */
-export function getRoomFurniture(project: Project, room: Room): PlacedObject[] {
-  const isLivingSpace = room.templateType === 'livingRoom' || room.templateType === 'diningRoom';
-  return getRoomObjects(project, room).filter(
-    (object) => !isArchitecturePiece(object) && !(isLivingSpace && isOpenPlanFixture(object)),
-  );
-}
-
-export function removeRoomFurniture(project: Project, roomId: string): CommandResult {
-  const room = findEntity(project, 'rooms', roomId);
-  if (!room) return rejectCommand('elementNotFound');
-  const furniture = new Set(getRoomFurniture(project, room));
-  if (furniture.size === 0) return acceptCommand(project);
-  return acceptCommand({ ...project, objects: project.objects.filter((object) => !furniture.has(object)) });
 }

@@ -5,4 +5,5 @@ export * from './pieces';
 export * from './placement';
 export * from './recipes/decoration';
 export * from './refurnishRoom';
+export * from './roomFurniture';
 export { type LayoutOptions, placeGroup, type RoomLayout } from './roomLayout';

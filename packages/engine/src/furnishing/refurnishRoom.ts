@@ -10,8 +10,9 @@ import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import type { Room } from '../rooms/roomSchema';
 import type { FurnishingStyle } from './furnishingStyles';
-import { arrangeRoom, furnishRoom, getRoomFurniture, removeRoomFurniture } from './furnishRoom';
+import { arrangeRoom, furnishRoom } from './furnishRoom';
 import { placeDiningTable } from './recipes/diningRoom';
+import { getRoomFurniture, removeRoomFurniture } from './roomFurniture';
 
 const DINING_TABLE_ID_PATTERN = /^dining-(table|set)/;
 /** The space around a table for its chairs, and for a larger table. */

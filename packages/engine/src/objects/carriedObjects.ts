@@ -33,17 +33,20 @@ const getSurfaceMountedObjects = memoizeByReference((objects: PlacedObject[]) =>
   objects.filter(({ catalogId }) => getMountingType(catalogId) === 'surface'),
 );
 
+/** Returns the object on whose tabletop `object` rests. */
+export function findCarrier(project: Project, object: PlacedObject): PlacedObject | undefined {
+  const surface = findSupportSurface(project, object);
+  const isOnTabletop =
+    surface && !surface.isWalkable && Math.abs(object.z - surface.height) < RESTING_TOLERANCE;
+  return isOnTabletop ? findEntity(project, 'objects', surface.objectId) : undefined;
+}
+
 /** Returns the objects that rest on the tabletop of `object`. */
 export function getCarriedObjects(project: Project, object: PlacedObject): PlacedObject[] {
   const candidates = getSurfaceMountedObjects(getFloorEntities(project.objects, object.floorId));
-  return findObjectsOver(candidates, [object]).filter((other) => {
-    const surface = findSupportSurface(project, other);
-    return (
-      surface?.objectId === object.id &&
-      !surface.isWalkable &&
-      Math.abs(other.z - surface.height) < RESTING_TOLERANCE
-    );
-  });
+  return findObjectsOver(candidates, [object]).filter(
+    (other) => findCarrier(project, other)?.id === object.id,
+  );
 }
 
 /** Returns the poses that the objects on the tabletop of `object` have after it moves to `pose`. */

@@ -1,0 +1,42 @@
+import { type CatalogCategory, findCatalogItem } from '@atrio/catalog';
+
+import { findCarrier } from '../objects/carriedObjects';
+import { isArchitecturePiece } from '../objects/objectGeometry';
+import { getRoomObjects } from '../objects/objectQueries';
+import type { PlacedObject } from '../objects/placedObjectSchema';
+import { syncObjects } from '../objects/syncObjects';
+import { acceptCommand, type CommandResult, rejectCommand } from '../project/commandResult';
+import { findEntity } from '../project/entities';
+import type { Project } from '../project/projectSchema';
+import type { Room } from '../rooms/roomSchema';
+
+/** The recipes of living and dining rooms would not replace these. */
+const OPEN_PLAN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances', 'bedroom'];
+/** The sections of those categories that the recipes do use. */
+const ACCESSORY_SECTION_IDS = ['tv-and-audio', 'kitchen-accessories'];
+
+/** An object on a tabletop is a fixture if its carrier is one. */
+function isOpenPlanFixture(project: Project, object: PlacedObject): boolean {
+  const carrier = findCarrier(project, object);
+  if (carrier) return isOpenPlanFixture(project, carrier);
+  const item = findCatalogItem(object.catalogId);
+  if (!item) return false;
+  return OPEN_PLAN_CATEGORIES.includes(item.category) && !ACCESSORY_SECTION_IDS.includes(item.sectionId);
+}
+
+/** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen and beds. */
+export function getRoomFurniture(project: Project, room: Room): PlacedObject[] {
+  const isLivingSpace = room.templateType === 'livingRoom' || room.templateType === 'diningRoom';
+  return getRoomObjects(project, room).filter(
+    (object) => !isArchitecturePiece(object) && !(isLivingSpace && isOpenPlanFixture(project, object)),
+  );
+}
+
+export function removeRoomFurniture(project: Project, roomId: string): CommandResult {
+  const room = findEntity(project, 'rooms', roomId);
+  if (!room) return rejectCommand('elementNotFound');
+  const furniture = new Set(getRoomFurniture(project, room));
+  if (furniture.size === 0) return acceptCommand(project);
+  const objects = project.objects.filter((object) => !furniture.has(object));
+  return syncObjects(project, acceptCommand({ ...project, objects }));
+}
