@@ -7,6 +7,7 @@ import { getFloor } from '../floors/floorQueries';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { concatSolids } from '../solids/concatSolids';
+import { triangulateFace } from '../solids/faces';
 import { createLoft } from '../solids/primitives';
 import type { Face, LeafMotion, Solid } from '../solids/solid';
 import type { WallSide } from '../walls/wallAxis';
@@ -26,11 +27,28 @@ function placeMotion(motion: PartMotion, placement: OpeningPlacement): LeafMotio
   return { type: 'rotation', pivot: getPlacementPoint(placement, motion.hingeX, motion.hingeDepth), degrees };
 }
 
+function createPartFace(
+  { outline, holes, materialId }: OpeningPart,
+  toVertex: (point: Point) => Point3,
+): Face {
+  return {
+    materialId,
+    vertices: outline.map(toVertex),
+    holes: holes?.map((hole) => hole.map(toVertex).reverse()),
+  };
+}
+
+/** All openings of one style and size share this result. A leaded window has a hundred holes. */
+const triangulatePart = memoizeByReference((part: OpeningPart): readonly number[] =>
+  triangulateFace(createPartFace(part, (point) => toPoint3(point, 0))),
+);
+
 function placeFaces(
-  { outline, holes, depth, materialId }: OpeningPart,
+  part: OpeningPart,
   { origin, xAxis, depthAxis }: OpeningPlacement,
   sillElevation: number,
 ): Face[] {
+  const { depth, materialId } = part;
   const createCap = (capDepth: number): Face => {
     const capOrigin = offsetPoint(origin, depthAxis, capDepth);
     const toVertex = (point: Point): Point3 => [
@@ -38,11 +56,8 @@ function placeFaces(
       capOrigin[1] + xAxis[1] * point[0],
       sillElevation + point[1],
     ];
-    return {
-      materialId,
-      vertices: outline.map(toVertex),
-      holes: holes?.map((hole) => hole.map(toVertex).reverse()),
-    };
+    const cap = createPartFace(part, toVertex);
+    return part.holes?.length ? { ...cap, triangles: triangulatePart(part) } : cap;
   };
   // The normal of a counter-clockwise outline points to the right of `xAxis`.
   const facesPositiveDepth = getCrossProduct(xAxis, depthAxis) < 0;

@@ -73,12 +73,27 @@ export function triangulateFace(face: Face): readonly number[] {
   return triangulateRings(holes ? [vertices].concat(holes) : [vertices], axes[0], axes[1]);
 }
 
+export function getFaceRings(face: Face): Point3[][] {
+  return [face.vertices, ...(face.holes ?? [])];
+}
+
+/** Returns `triangles` with the opposite winding, for a face in which each of `rings` is reversed. */
+function reverseTriangles(triangles: readonly number[], rings: Point3[][]): number[] {
+  const reversedIndices: number[] = [];
+  for (const ring of rings) {
+    const lastIndex = reversedIndices.length + ring.length - 1;
+    ring.forEach((_, index) => reversedIndices.push(lastIndex - index));
+  }
+  return triangles.map((index) => reversedIndices[index]).reverse();
+}
+
 /** Returns `face` as seen from its other side. */
 export function reverseFace(face: Face): Face {
   return {
     ...face,
     vertices: [...face.vertices].reverse(),
     holes: face.holes?.map((hole) => [...hole].reverse()),
+    triangles: face.triangles && reverseTriangles(face.triangles, getFaceRings(face)),
   };
 }
 

@@ -10,7 +10,7 @@ import {
   scaleVector3,
   subtractVectors3,
 } from '../math/vector3';
-import { createRegionFace, getFaceNormal, reverseFace } from './faces';
+import { createRegionFace, getFaceNormal, getFaceRings, reverseFace } from './faces';
 import type { Face } from './solid';
 
 /** A constant elevation, or a plane given as the elevation at each plan point. */
@@ -55,18 +55,14 @@ export interface CylinderOptions {
 
 const DEFAULT_SEGMENT_COUNT = 10;
 
-function getRings(face: Face): Point3[][] {
-  return [face.vertices, ...(face.holes ?? [])];
-}
-
 /**
  * Returns `end`, the reverse of `start`, and the quads that connect their corresponding vertices.
  * The normals of `start` and `end` both point from `start` to `end`.
  */
 export function createLoft(start: Face, end: Face, materialId: string, textureAxis?: Point3): Face[] {
   const faces = [end, reverseFace(start)];
-  const endRings = getRings(end);
-  getRings(start).forEach((startRing, ringIndex) => {
+  const endRings = getFaceRings(end);
+  getFaceRings(start).forEach((startRing, ringIndex) => {
     const endRing = endRings[ringIndex];
     startRing.forEach((vertex, index) => {
       const nextIndex = (index + 1) % startRing.length;
@@ -103,7 +99,7 @@ export function createPrism(options: PrismOptions): Face[] {
 export function createExtrusion({ profile, holes, offset, materialId }: ExtrusionOptions): Face[] {
   const face: Face = { materialId, vertices: profile, holes };
   const start = getDotProduct3(getFaceNormal(face), offset) > 0 ? face : reverseFace(face);
-  const [vertices, ...endHoles] = getRings(start).map((ring) =>
+  const [vertices, ...endHoles] = getFaceRings(start).map((ring) =>
     ring.map((vertex) => offsetPoint3(vertex, offset, 1)),
   );
   return createLoft(start, { materialId, vertices, holes: endHoles }, materialId);
