@@ -5,7 +5,7 @@ import type { ModelPrimitive } from '../objects/model';
 import { parseModel } from '../objects/parseModel';
 import { createPlaceholderModel } from '../objects/placeholderModel';
 
-export type TextureKind = 'color' | 'normal';
+type TextureKind = 'color' | 'normal';
 
 /** Reads bundled files. A loader resolves to `null` for an id that has no file. */
 export interface AssetLoaders {

@@ -1,2 +1,2 @@
-export { DEFAULT_DISPLAY_OPTIONS, type DisplayOptions, type Section } from './displayOptions';
+export type { DisplayOptions, Section } from './displayOptions';
 export * from './surfacePicking';

@@ -13,7 +13,7 @@ const PALETTE_KEYS = [
 type PaletteKey = (typeof PALETTE_KEYS)[number];
 
 /** Linear colors. A white light of 1 shows a surface that faces it in its catalog color. */
-export type SkyPalette = Record<PaletteKey, Color>;
+type SkyPalette = Record<PaletteKey, Color>;
 
 /** The direct light comes from the moon while the sun is below this altitude, at which it is black. */
 export const MOONLIGHT_ALTITUDE = -2;

@@ -126,7 +126,7 @@ function paintGroundOcclusion(site: SiteGrid, project: Project, outdoorObjects: 
   }
 }
 
-export interface SiteContents {
+interface SiteContents {
   /** Bounds of everything but the terrain. */
   bounds: Box3;
   outdoorObjects: PlacedObject[];

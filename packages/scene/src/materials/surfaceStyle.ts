@@ -6,7 +6,7 @@ import type { AssetCache } from '../assets/assetCache';
 import type { Surface } from '../meshes/meshPart';
 import type { SurfaceFeature } from './surfaceShader';
 
-export interface SurfaceFinish {
+interface SurfaceFinish {
   roughness: number;
   metalness: number;
   opacity: number;

@@ -43,7 +43,7 @@ const INDOOR_SUN_RATIOS = { interior: 1.5, exterior: 0.42 };
 /** The fog starts this many scene diagonals behind the scene's nearest point. */
 const FOG_START_RATIO = 0.8;
 
-export interface SceneContents {
+interface SceneContents {
   project: Project;
   meshesByPart: Map<MeshPart, PartMesh>;
   architectureModels: ArchitectureModels;
