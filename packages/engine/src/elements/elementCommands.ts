@@ -13,6 +13,7 @@ import { getDotProduct } from '../math/vector';
 import { duplicateObject, updateObject } from '../objects/objectCommands';
 import { duplicateOpening, updateOpening } from '../openings/openingCommands';
 import { placeOpening } from '../openings/openingPlacement';
+import { getOpeningCenter } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import { acceptCommand, chainCommands, type CommandResult, rejectCommand } from '../project/commandResult';
 import type { ElementRef } from '../project/elementRef';
@@ -56,8 +57,7 @@ function transformOpening(
 ): CommandResult {
   const wall = findEntity(project, 'walls', opening.wallId);
   if (!wall || degrees !== 0) return acceptCommand(project);
-  const centerDistance =
-    opening.offset + opening.width / 2 + getDotProduct(translation, getWallDirection(wall));
+  const centerDistance = getOpeningCenter(opening) + getDotProduct(translation, getWallDirection(wall));
   const placement = placeOpening(project, wall.id, centerDistance, { ...opening, openingId: opening.id });
   return updateOpening(project, opening.id, { ...placement?.position });
 }

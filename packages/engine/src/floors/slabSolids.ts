@@ -4,7 +4,6 @@ import { buildConventionalWall } from '../building-systems/conventionalWall';
 import { getCenterLineFootprint } from '../building/centerLineFootprint';
 import { doBoundsIntersect, getBounds } from '../math/bounds';
 import { subtractShapes, toRegion } from '../math/clipping';
-import { findMinimum } from '../math/collections';
 import {
   getIntervalLength,
   intersectIntervals,
@@ -13,7 +12,7 @@ import {
   splitInterval,
 } from '../math/interval';
 import type { Point, Region } from '../math/point';
-import { getRegionArea, isPointInAnyRegion } from '../math/polygon';
+import { findLargestRegion, isPointInAnyRegion } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
 import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
@@ -58,9 +57,7 @@ const buildRoomSlab = memoizeByReference((room: Room, voids: Point[][], elevatio
 function getThresholdMaterialId({ left, right }: WallGeometry, rooms: Room[], distance: number): string {
   const roomIds = [getSpanAt(left, distance).roomId, getSpanAt(right, distance).roomId];
   const adjacentRooms = rooms.filter((room) => roomIds.includes(room.id));
-  return (
-    findMinimum(adjacentRooms, (room) => -getRegionArea(room))?.floorMaterialId ?? FIXTURE_APPEARANCES.slab.id
-  );
+  return findLargestRegion(adjacentRooms)?.floorMaterialId ?? FIXTURE_APPEARANCES.slab.id;
 }
 
 /** Returns the parts of a line along a wall, `leftOffset` from its axis, that are inside `regions`. */

@@ -3,12 +3,13 @@ import { subtractShapes } from '../math/clipping';
 import { findMinimum } from '../math/collections';
 import { divideInterval, getValueRange, type Interval, isInInterval } from '../math/interval';
 import type { Point } from '../math/point';
-import { getLabelPosition, getRegionArea } from '../math/polygon';
+import { findLargestRegion, getLabelPosition } from '../math/polygon';
 import { roundCoordinate } from '../math/scalar';
 import { getDistance, rotatePoint, subtractVectors } from '../math/vector';
 import type { ObjectPose } from '../objects/objectGeometry';
+import { placeGroup } from './groupFit';
 import type { FurnitureGroup } from './pieces';
-import { placeGroup, type RoomLayout } from './roomLayout';
+import type { RoomLayout } from './roomLayout';
 import type { RoomSide } from './roomShell';
 import { applyPose, getPosition, getVolumeOutline, projectVolume, type Volume } from './volume';
 
@@ -30,7 +31,7 @@ export interface WallPlacementOptions {
   placeDependents?: () => boolean;
 }
 
-export interface OpenPlacementOptions {
+export interface FreestandingPlacementOptions {
   /** Defaults to the middle of the room. */
   target?: Point;
   /** Allowed rotations by preference. The default is along the longest wall, then across it. */
@@ -141,8 +142,12 @@ export function getFreeAreaCenter({ furnishedSpace, contents, center }: RoomLayo
     furnishedSpace.regions,
     [...contents.solids, ...contents.rugs].map(getVolumeOutline),
   );
-  const largestRegion = findMinimum(regions, (region) => -getRegionArea(region));
+  const largestRegion = findLargestRegion(regions);
   return largestRegion ? getLabelPosition(largestRegion) : center;
+}
+
+export function getLongestSideRotation({ sides }: RoomLayout): number {
+  return findMinimum(sides, ({ length }) => -length)?.rotation ?? 0;
 }
 
 function getGridOffsets({ start, end }: Interval, maxDistance: number): number[] {
@@ -157,9 +162,9 @@ function getGridOffsets({ start, end }: Interval, maxDistance: number): number[]
 export function placeFreestanding(
   layout: RoomLayout,
   alternatives: FurnitureGroup[],
-  options: OpenPlacementOptions = {},
+  options: FreestandingPlacementOptions = {},
 ): boolean {
-  const mainRotation = findMinimum(layout.sides, ({ length }) => -length)?.rotation ?? 0;
+  const mainRotation = getLongestSideRotation(layout);
   const {
     target = layout.center,
     rotations = [mainRotation, mainRotation + 90],

@@ -12,6 +12,7 @@ import { normalizeDegrees } from '../math/scalar';
 import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../math/vector';
 import { toPlanPoint } from '../math/vector3';
 import type { ObjectPose } from '../objects/objectGeometry';
+import { getHingedLeafCount } from '../opening-models/doorParts';
 import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
 import type { Opening } from '../openings/openingSchema';
 import type { Project } from '../project/projectSchema';
@@ -68,10 +69,9 @@ function getOpeningDepth(opening: Opening, part: BoundaryPart): number {
   const style = resolveOpeningStyle(opening);
   if (style.kind === 'window') return WINDOW_DEPTH;
   if (style.operation === 'overhead') return GARAGE_DOOR_DEPTH;
-  const isHinged = style.operation === 'hinged' || style.operation === 'doubleHinged';
-  if (!isHinged || opening.swingSide !== part.side) return DOOR_APPROACH_DEPTH;
-  const leafWidth = style.operation === 'hinged' ? opening.width : opening.width / 2;
-  return Math.max(DOOR_APPROACH_DEPTH, leafWidth);
+  const leafCount = getHingedLeafCount(style);
+  if (leafCount === 0 || opening.swingSide !== part.side) return DOOR_APPROACH_DEPTH;
+  return Math.max(DOOR_APPROACH_DEPTH, opening.width / leafCount);
 }
 
 function getOpeningVolumes(project: Project, boundary: BoundaryPart[], kind: Opening['kind']): Volume[] {

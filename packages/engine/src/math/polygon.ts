@@ -1,6 +1,7 @@
 import polylabel from 'polylabel';
 
 import { getBounds, getBoundsCorners } from './bounds';
+import { findMinimum } from './collections';
 import type { Point, Region } from './point';
 import { sumBy, TOLERANCE } from './scalar';
 import { getSegmentDistance, intersectSegments, type Segment } from './segment';
@@ -26,6 +27,10 @@ export function getPolygonArea(polygon: readonly Point[]): number {
 
 export function getRegionArea(region: Region): number {
   return getPolygonArea(region.polygon) - sumBy(region.holes, getPolygonArea);
+}
+
+export function findLargestRegion<Item extends Region>(regions: readonly Item[]): Item | undefined {
+  return findMinimum(regions, (region) => -getRegionArea(region));
 }
 
 export function getRegionRings(region: Region): Point[][] {

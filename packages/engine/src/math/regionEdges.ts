@@ -2,7 +2,15 @@ import type { Point, Region } from './point';
 import { getPolygonArea, getPolygonEdges, getRegionArea, getRegionRings } from './polygon';
 import { sumBy, TOLERANCE } from './scalar';
 import type { Segment } from './segment';
-import { getDirection, getDistance, getLeftNormal, interpolatePoint, offsetPoint } from './vector';
+import {
+  getCrossProduct,
+  getDirection,
+  getDistance,
+  getLeftNormal,
+  interpolatePoint,
+  offsetPoint,
+  subtractVectors,
+} from './vector';
 
 export function getRegionEdges(region: Region): Segment[] {
   return getRegionRings(region).flatMap(getPolygonEdges);
@@ -64,6 +72,17 @@ export function clipToHalfPlane(polygon: Point[], getValue: (point: Point) => nu
     }
     return points;
   });
+}
+
+/** Returns the part of `polygon` that lies at least `margin` inside the convex, counter-clockwise `boundary`. */
+export function clipToConvexPolygon(polygon: Point[], boundary: Point[], margin: number = 0): Point[] {
+  return getPolygonEdges(boundary).reduce((remainder, [start, end]) => {
+    const direction = getDirection(start, end);
+    return clipToHalfPlane(
+      remainder,
+      (point) => getCrossProduct(direction, subtractVectors(point, start)) - margin,
+    );
+  }, polygon);
 }
 
 /** Returns the x coordinates at which `edges` cross the horizontal line at `y`, in ascending order. */

@@ -1,4 +1,4 @@
-import type { DoorOperation, DoorStyle } from '@atrio/catalog';
+import type { DoorOperation, DoorStyle, OpeningStyle } from '@atrio/catalog';
 
 import type { Bounds } from '../math/point';
 import { createHandleParts } from './doorHandleParts';
@@ -25,6 +25,12 @@ const LEAF_CLEARANCE = 0.003;
 const SLIDING_OVERLAP = 0.06;
 /** A wider bypass door has four leaves and opens from the middle. */
 const MAX_TWO_LEAF_BYPASS_WIDTH = 3.2;
+const HINGED_LEAF_COUNTS: Partial<Record<DoorOperation, number>> = { hinged: 1, doubleHinged: 2 };
+
+/** Returns the number of leaves that sweep the floor, which is 0 for a window or a sliding door. */
+export function getHingedLeafCount(style: OpeningStyle): number {
+  return style.kind === 'door' ? (HINGED_LEAF_COUNTS[style.operation] ?? 0) : 0;
+}
 
 function getFrameBounds({ width, height }: OpeningSize, inset: number): Bounds {
   return { minX: inset, maxX: width - inset, minY: 0, maxY: height - inset };

@@ -4,7 +4,7 @@ import type { Point } from '../math/point';
 import { createRectangle } from '../math/polygon';
 import { createDepthRange, type OpeningPart } from './openingPart';
 import {
-  clipConvexPolygon,
+  clipOutline,
   countDivisions,
   createPanelPart,
   cropPanel,
@@ -45,7 +45,7 @@ export function createFanBars(panel: Panel, centerDepth: number, materialId: str
   const { minX, minY, maxX } = panel.bounds;
   const hub: Point = [(minX + maxX) / 2, minY];
   return FAN_BAR_ANGLES.map((angle) => ({
-    outline: clipConvexPolygon(
+    outline: clipOutline(
       getPanelOutline(panel),
       createRectangle(hub, 2 * (maxX - minX), 2 * BAR_HALF_WIDTH, angle),
     ),

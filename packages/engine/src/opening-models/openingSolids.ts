@@ -1,9 +1,9 @@
 import { getFloorGeometry } from '../building/floorGeometry';
+import { getFloor } from '../floors/floorQueries';
 import type { Point, Point3 } from '../math/point';
 import { getCrossProduct, offsetPoint, scaleVector } from '../math/vector';
 import { toPoint3 } from '../math/vector3';
 import type { Opening } from '../openings/openingSchema';
-import { getFloor } from '../floors/floorQueries';
 import type { Project } from '../project/projectSchema';
 import { memoizeByReference } from '../project/referenceCache';
 import { concatSolids } from '../solids/concatSolids';

@@ -2,9 +2,9 @@ import type { OpeningShape } from '@atrio/catalog';
 
 import { expandBounds, getBoundsCorners } from '../math/bounds';
 import type { Bounds, Point } from '../math/point';
-import { getPolygonEdges, removeCollinearPoints } from '../math/polygon';
+import { removeCollinearPoints } from '../math/polygon';
+import { clipToConvexPolygon } from '../math/regionEdges';
 import { clampValue, interpolateValue, TOLERANCE } from '../math/scalar';
-import { getCrossProduct, getDirection, interpolatePoint, subtractVectors } from '../math/vector';
 import type { DepthRange, OpeningPart } from './openingPart';
 import { createShapeOutline } from './openingProfile';
 
@@ -52,37 +52,21 @@ export function splitIntoRows(panel: Panel, count: number): Panel[] {
   );
 }
 
-/**
- * Returns the part of the convex `polygon` that lies at least `margin` inside the convex `boundary`, or an empty
- * array. Both are counter-clockwise.
- */
-export function clipConvexPolygon(polygon: Point[], boundary: Point[], margin: number = 0): Point[] {
-  const clippedRing = getPolygonEdges(boundary).reduce((ring, [origin, end]) => {
-    const direction = getDirection(origin, end);
-    const depths = ring.map((point) => getCrossProduct(direction, subtractVectors(point, origin)) - margin);
-    return ring.flatMap((point, index) => {
-      const nextIndex = (index + 1) % ring.length;
-      const keptPoints = depths[index] >= 0 ? [point] : [];
-      if (depths[index] * depths[nextIndex] >= 0) return keptPoints;
-      return [
-        ...keptPoints,
-        interpolatePoint(point, ring[nextIndex], depths[index] / (depths[index] - depths[nextIndex])),
-      ];
-    });
-  }, polygon);
-  const corners = removeCollinearPoints(clippedRing, VERTEX_TOLERANCE);
+/** Like `clipToConvexPolygon`, but returns only corners, and an empty array if no area remains. */
+export function clipOutline(outline: Point[], boundary: Point[], margin?: number): Point[] {
+  const corners = removeCollinearPoints(clipToConvexPolygon(outline, boundary, margin), VERTEX_TOLERANCE);
   return corners.length < 3 ? [] : corners;
 }
 
-function isEmpty({ minX, minY, maxX, maxY }: Bounds): boolean {
+function areBoundsEmpty({ minX, minY, maxX, maxY }: Bounds): boolean {
   return maxX - minX < TOLERANCE || maxY - minY < TOLERANCE;
 }
 
 /** Returns the convex outline of `panel`, or an empty array if it has no area. */
 export function getPanelOutline({ shape, shapeBounds, bounds }: Panel): Point[] {
-  if (isEmpty(bounds) || isEmpty(shapeBounds)) return [];
+  if (areBoundsEmpty(bounds) || areBoundsEmpty(shapeBounds)) return [];
   const corners = getBoundsCorners(bounds);
-  return shape === 'rectangle' ? corners : clipConvexPolygon(createShapeOutline(shape, shapeBounds), corners);
+  return shape === 'rectangle' ? corners : clipOutline(createShapeOutline(shape, shapeBounds), corners);
 }
 
 export function createPanelPart(

@@ -5,7 +5,7 @@ import type { Point } from '../math/point';
 import { getUnitVector } from '../math/vector';
 import { GLASS_THICKNESS } from './glazingParts';
 import { createDepthRange, type OpeningPart } from './openingPart';
-import { clipConvexPolygon, countDivisions, getPanelOutline, insetPanel, type Panel } from './panel';
+import { clipOutline, countDivisions, getPanelOutline, insetPanel, type Panel } from './panel';
 
 interface Pane {
   outline: Point[];
@@ -78,7 +78,7 @@ export function createStainedGlassParts(panel: Panel): OpeningPart[] {
   const boundary = getPanelOutline(panel);
   const panes = (panel.shape === 'ellipse' ? createPetalPanes(panel) : createLatticePanes(panel))
     .map(({ outline, materialId }) => ({
-      outline: clipConvexPolygon(boundary, outline, LEAD_HALF_WIDTH),
+      outline: clipOutline(boundary, outline, LEAD_HALF_WIDTH),
       depth: createDepthRange(0, GLASS_THICKNESS),
       materialId,
     }))

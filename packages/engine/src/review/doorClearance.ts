@@ -1,9 +1,8 @@
-import type { DoorOperation } from '@atrio/catalog';
-
 import type { Interval } from '../math/interval';
 import type { Point } from '../math/point';
 import { orientCounterClockwise } from '../math/polygon';
 import { getUnitVector, scaleVector } from '../math/vector';
+import { getHingedLeafCount } from '../opening-models/doorParts';
 import { getOpeningPlacement, getPlacementPoint } from '../opening-models/openingPlacement';
 import type { OpeningRectangle } from '../openings/openingFit';
 import type { Opening } from '../openings/openingSchema';
@@ -18,7 +17,6 @@ export const CLEARANCE_TOLERANCE = 0.1;
 const FACE_OFFSET = 0.02;
 /** A leaf that opens to the last of these angles leaves enough room to pass. */
 const SWING_ANGLES = [0, 25, 50, 70];
-const LEAF_COUNTS: Partial<Record<DoorOperation, number>> = { hinged: 1, doubleHinged: 2 };
 /** A person steps over an obstacle below this range above the sill, and passes under one above it. */
 const PASSAGE_HEIGHTS = { start: 0.2, end: 1.9 };
 
@@ -44,7 +42,7 @@ export function getApproachZones(
 /** Returns the sector that each hinged leaf of `door` sweeps. */
 export const getSwingZones = memoizeByReference((wall: Wall, door: Opening): Zone[] => {
   const placement = getOpeningPlacement(door, wall, null);
-  const leafCount = placement?.style.kind === 'door' && LEAF_COUNTS[placement.style.operation];
+  const leafCount = placement && getHingedLeafCount(placement.style);
   if (!placement || !leafCount) return [];
   const { width } = placement.size;
   const radius = width / leafCount - CLEARANCE_TOLERANCE;

@@ -1,11 +1,11 @@
 import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
+import { getPassageCost } from '../rooms/roomUsage';
 import type { Task } from '../tasks/task';
 import type { ReviewFix } from './fixes/reviewFix';
 import { findReviewFix } from './fixReviewIssue';
 import type { ReviewCode, ReviewIssue } from './reviewIssue';
 import { reviewProject } from './reviewProject';
-import { getPassageCost } from './roomUsage';
 
 /** A stage changes what the later ones work on: walls enclose rooms, and a ramp removes the ground before a wall. */
 const FIX_STAGES: ReviewCode[][] = [

@@ -92,7 +92,7 @@ export function searchObstacles(project: Project, { floorId, zone, heights }: Cl
     );
 }
 
-export function searchWalls(project: Project, { floorId, zone, heights }: ClearanceVolume): Wall[] {
+export function searchBlockingWalls(project: Project, { floorId, zone, heights }: ClearanceVolume): Wall[] {
   return getFloorWallGraph(project, floorId)
     .index.search(getBounds(zone))
     .filter(

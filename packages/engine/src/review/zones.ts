@@ -1,8 +1,7 @@
 import type { Interval } from '../math/interval';
 import type { Point } from '../math/point';
-import { getPolygonArea, getPolygonEdges } from '../math/polygon';
-import { clipToHalfPlane } from '../math/regionEdges';
-import { getCrossProduct, getDirection, subtractVectors } from '../math/vector';
+import { getPolygonArea } from '../math/polygon';
+import { clipToConvexPolygon } from '../math/regionEdges';
 import { getSideSign, getWallPoint, type WallSide } from '../walls/wallAxis';
 import type { Wall } from '../walls/wallSchema';
 
@@ -20,10 +19,7 @@ function isOutsideEdge(polygon: Point[], start: Point, end: Point): boolean {
 /** Returns the part of `polygon` inside `zone`, or an empty array if they only touch. */
 export function clipToZone(polygon: Point[], zone: Zone): Point[] {
   if (zone.some((start, index) => isOutsideEdge(polygon, start, zone[(index + 1) % zone.length]))) return [];
-  const clippedPolygon = getPolygonEdges(zone).reduce((remainder, [start, end]) => {
-    const direction = getDirection(start, end);
-    return clipToHalfPlane(remainder, (point) => getCrossProduct(direction, subtractVectors(point, start)));
-  }, polygon);
+  const clippedPolygon = clipToConvexPolygon(polygon, zone);
   return getPolygonArea(clippedPolygon) > MIN_INTRUSION_AREA ? clippedPolygon : [];
 }
 

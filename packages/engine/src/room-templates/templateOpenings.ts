@@ -10,9 +10,9 @@ import { findEntity } from '../project/entities';
 import type { Project } from '../project/projectSchema';
 import { getApproachZones, getPassageHeights } from '../review/doorClearance';
 import { searchObstacles } from '../review/obstacles';
-import { getPassageCost } from '../review/roomUsage';
 import { type BoundaryPart, getRoomBoundary } from '../rooms/roomBoundary';
 import type { Room } from '../rooms/roomSchema';
+import { getPassageCost } from '../rooms/roomUsage';
 import { getWallPoint } from '../walls/wallAxis';
 import type { RoomTemplate } from './roomTemplates';
 

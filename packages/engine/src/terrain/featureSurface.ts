@@ -1,6 +1,5 @@
-import { findMinimum } from '../math/collections';
 import type { Point, Region } from '../math/point';
-import { getLabelPosition, getRegionArea } from '../math/polygon';
+import { findLargestRegion, getLabelPosition } from '../math/polygon';
 import { normalizeDegrees, roundCoordinate } from '../math/scalar';
 import { getVectorAngle } from '../math/vector';
 import type { Project } from '../project/projectSchema';
@@ -44,7 +43,7 @@ export function getFeatureSurface(project: Project, feature: TerrainFeature): Fe
 }
 
 const computeFeatureCenter = memoizeByReference((regions: Region[], polygon: Point[]) =>
-  getLabelPosition(findMinimum(regions, (region) => -getRegionArea(region)) ?? { polygon, holes: [] }),
+  getLabelPosition(findLargestRegion(regions) ?? { polygon, holes: [] }),
 );
 
 /** Returns a point well inside the largest region of the surface of `feature`. */

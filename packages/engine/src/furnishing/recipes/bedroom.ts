@@ -36,6 +36,11 @@ const RUG_DEPTH = 1.7;
 const PICTURE_GAP = 0.25;
 const WINDOW_BEHIND_BED_COST = 2;
 const DOOR_DISTANCE_WEIGHT = 0.4;
+const CORNER_GAP_WEIGHT = 2;
+const CORNER_BED_VARIANTS: { openSide: SideSign; getAlignmentCost: PositionCost }[] = [
+  { openSide: 1, getAlignmentCost: ({ leftGap }) => CORNER_GAP_WEIGHT * leftGap },
+  { openSide: -1, getAlignmentCost: ({ rightGap }) => CORNER_GAP_WEIGHT * rightGap },
+];
 
 function createBedGroup(
   { selection, floorArea }: RoomLayout,
@@ -98,31 +103,29 @@ function placeWardrobe(layout: RoomLayout): boolean {
   return placeInCorner(layout, wardrobes) || placeAgainstWall(layout, wardrobes, { getCost: getCornerCost });
 }
 
-/** Places a bed so that a wardrobe also fits, or else alone. An open bed has a nightstand on both sides if possible. */
-function placeBed(layout: RoomLayout, bedIds: string[], isOpen: boolean): boolean {
-  const centered = isOpen ? bedIds.map((id) => createBedGroup(layout, id, [-1, 1])) : [];
-  const cornered = bedIds.flatMap((id) => [
-    createBedGroup(layout, id, [1]),
-    createBedGroup(layout, id, [-1]),
-  ]);
+/** Places a bed with one long side against a wall, and a nightstand on the other. */
+function placeCornerBed(layout: RoomLayout, bedId: string, placeDependents?: () => boolean): boolean {
+  return CORNER_BED_VARIANTS.some(({ openSide, getAlignmentCost }) =>
+    placeAgainstWall(layout, [createBedGroup(layout, bedId, [openSide])], {
+      getCost: createBedCost(layout, getAlignmentCost),
+      placeDependents,
+    }),
+  );
+}
+
+/** Places a bed so that a wardrobe also fits, or else alone. `prefersCenter` first tries a nightstand on both sides. */
+function placeBed(layout: RoomLayout, bedIds: string[], { prefersCenter = false } = {}): boolean {
+  const centeredGroups = prefersCenter ? bedIds.map((id) => createBedGroup(layout, id, [-1, 1])) : [];
+  const getCost = createBedCost(layout, getCenterCost);
   return [() => placeWardrobe(layout), undefined].some(
     (placeDependents) =>
-      placeAgainstWall(layout, centered, {
-        getCost: createBedCost(layout, getCenterCost),
-        placeDependents,
-      }) ||
-      cornered.some((group, index) => {
-        const getCost = createBedCost(
-          layout,
-          ({ leftGap, rightGap }) => 2 * (index % 2 === 0 ? leftGap : rightGap),
-        );
-        return placeAgainstWall(layout, [group], { getCost, placeDependents });
-      }),
+      placeAgainstWall(layout, centeredGroups, { getCost, placeDependents }) ||
+      bedIds.some((id) => placeCornerBed(layout, id, placeDependents)),
   );
 }
 
 function placeSingleBed(layout: RoomLayout, bedId: string): void {
-  if (placeBed(layout, [...new Set([bedId, 'bed-single-storage'])], false)) return;
+  if (placeBed(layout, [...new Set([bedId, 'bed-single-storage'])])) return;
   placeAgainstWall(layout, [createWallGroup('bed-single-storage', { clearance: 0 })], {
     getCost: getCornerCost,
   });
@@ -154,7 +157,7 @@ export function furnishBedroom(layout: RoomLayout): void {
   const { selection, floorArea } = layout;
   if (
     floorArea < MIN_DOUBLE_BEDROOM_AREA ||
-    !placeBed(layout, [...new Set([selection.doubleBed, 'bed-double'])], true)
+    !placeBed(layout, [...new Set([selection.doubleBed, 'bed-double'])], { prefersCenter: true })
   ) {
     furnishSingleBedroom(layout);
     return;

@@ -1,4 +1,5 @@
 import { getItemSize, getMountingType } from '../../objects/objectGeometry';
+import { placeGroup } from '../groupFit';
 import { createWallGroup } from '../groups';
 import { createPiece, type FurnitureGroup } from '../pieces';
 import {
@@ -8,7 +9,7 @@ import {
   placeAgainstWall,
   placeFreestanding,
 } from '../placement';
-import { placeGroup, type RoomLayout } from '../roomLayout';
+import type { RoomLayout } from '../roomLayout';
 
 /** How far a curtain extends beyond each side and above the head of its window. */
 const CURTAIN_OVERLAP = 0.3;

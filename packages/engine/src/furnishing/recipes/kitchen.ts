@@ -1,9 +1,10 @@
 import { findMinimum } from '../../math/collections';
 import { getIntervalLength } from '../../math/interval';
+import { placeGroup } from '../groupFit';
 import { createTableGroup, createWallGroup } from '../groups';
 import { createFrontClearance, createPiece, createStackedPiece } from '../pieces';
 import { getCornerCost, getFreeAreaCenter, placeAgainstWall, placeFreestanding } from '../placement';
-import { placeGroup, type RoomLayout } from '../roomLayout';
+import type { RoomLayout } from '../roomLayout';
 import { applyPose, getPosition, IDENTITY_POSE } from '../volume';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall } from './decoration';
 import { type CounterPlan, getCounterPlans } from './kitchenRuns';

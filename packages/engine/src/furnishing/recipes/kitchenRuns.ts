@@ -1,8 +1,9 @@
 import { getIntervalLength, type Interval, subtractIntervals } from '../../math/interval';
 import { sumBy, TOLERANCE } from '../../math/scalar';
 import { getDistance } from '../../math/vector';
+import { doesPieceFit } from '../groupFit';
 import { createFrontClearance, createPieceAgainstWall } from '../pieces';
-import { doesPieceFit, type RoomLayout } from '../roomLayout';
+import type { RoomLayout } from '../roomLayout';
 import { isAtAngle, type RoomSide } from '../roomShell';
 import { applyPose, getPosition, isInSpace, overlapsAny } from '../volume';
 

@@ -2,6 +2,7 @@ import { findMinimum } from '../../math/collections';
 import { getIntervalLength } from '../../math/interval';
 import { sumBy } from '../../math/scalar';
 import { getItemSize } from '../../objects/objectGeometry';
+import { doesPieceFit } from '../groupFit';
 import {
   createFrontClearance,
   createPieceAgainstWall,
@@ -11,7 +12,7 @@ import {
   type PieceFields,
 } from '../pieces';
 import { getNearestDistance } from '../placement';
-import { doesPieceFit, type RoomLayout } from '../roomLayout';
+import type { RoomLayout } from '../roomLayout';
 import { applyPose } from '../volume';
 import { AISLE_WIDTH, CORNER_UNIT_SIZE, type CounterPlan, type CounterRun, UNIT_WIDTH } from './kitchenRuns';
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../../math/scalar';
 import { getItemSize } from '../../objects/objectGeometry';
 import { createRunGroup, createWallGroup } from '../groups';
 import { createStackedPiece, type FurnitureGroup } from '../pieces';
@@ -45,7 +46,7 @@ export function placeDesk(layout: RoomLayout, deskIds: string[]): boolean {
 
 export function furnishOffice(layout: RoomLayout): void {
   const { selection, floorArea } = layout;
-  const deskCount = Math.min(MAX_DESK_COUNT, Math.max(1, Math.floor(floorArea / AREA_PER_DESK)));
+  const deskCount = clampValue(Math.floor(floorArea / AREA_PER_DESK), 1, MAX_DESK_COUNT);
   for (let deskIndex = 0; deskIndex < deskCount; deskIndex++)
     placeDesk(layout, [selection.desk, 'desk-writing']);
   placeCurtains(layout);

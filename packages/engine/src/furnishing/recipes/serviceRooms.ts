@@ -1,9 +1,9 @@
-import { findMinimum } from '../../math/collections';
 import { pickRandom } from '../../math/random';
+import { clampValue } from '../../math/scalar';
 import { getItemSize } from '../../objects/objectGeometry';
 import { createRunGroup, createWallGroup } from '../groups';
 import { createPiece, createPieceAgainstWall, type FurnitureGroup } from '../pieces';
-import { getCornerCost, placeAgainstWall, placeFreestanding } from '../placement';
+import { getCornerCost, getLongestSideRotation, placeAgainstWall, placeFreestanding } from '../placement';
 import type { RoomLayout } from '../roomLayout';
 import { applyPose, getPosition, type Volume } from '../volume';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall, placePicture, placePlant } from './decoration';
@@ -20,6 +20,7 @@ const MIN_VEHICLE_DOOR_WIDTH = 2.2;
 const PARKING_BAY_WIDTH = 2.4;
 const MAX_BAYS_PER_DOOR = 6;
 const BUMPER_GAP = 0.05;
+const HALL_PASSAGE_WIDTH = 0.9;
 
 function createCarAlternatives({ random }: RoomLayout): FurnitureGroup[] {
   return [pickRandom(random, CAR_IDS), 'car-hatchback', 'car-city'].map((id) => ({
@@ -27,9 +28,9 @@ function createCarAlternatives({ random }: RoomLayout): FurnitureGroup[] {
   }));
 }
 
-/** Parks a car nose first in each bay behind `door`. Returns the number of cars. */
-function parkCars(layout: RoomLayout, door: Volume): number {
-  const bayCount = Math.min(MAX_BAYS_PER_DOOR, Math.max(1, Math.floor(door.width / PARKING_BAY_WIDTH)));
+/** Places a car nose first in each bay behind `door`. Returns the number of cars. */
+function placeCars(layout: RoomLayout, door: Volume): number {
+  const bayCount = clampValue(Math.floor(door.width / PARKING_BAY_WIDTH), 1, MAX_BAYS_PER_DOOR);
   const bayOffsets = Array.from(
     { length: bayCount },
     (_, index) => door.width * ((index + 0.5) / bayCount - 0.5),
@@ -52,11 +53,10 @@ function parkCars(layout: RoomLayout, door: Volume): number {
 export function furnishGarage(layout: RoomLayout): void {
   const carCounts = layout.entrances
     .filter(({ width }) => width >= MIN_VEHICLE_DOOR_WIDTH)
-    .map((door) => parkCars(layout, door));
+    .map((door) => placeCars(layout, door));
   if (carCounts.every((carCount) => carCount === 0)) {
-    const longestSide = findMinimum(layout.sides, ({ length }) => -length);
     placeFreestanding(layout, createCarAlternatives(layout), {
-      rotations: [(longestSide?.rotation ?? 0) + 90],
+      rotations: [getLongestSideRotation(layout) + 90],
     });
   }
   for (const id of ['workbench', 'utility-shelving', 'tool-chest'])
@@ -91,14 +91,13 @@ export function furnishLaundry(layout: RoomLayout): void {
 
 export function furnishHall(layout: RoomLayout): void {
   const { selection } = layout;
-  const passageWidth = 0.9;
   placeOnFreeWall(layout, [
     createWallGroup('console-table', {
-      clearance: passageWidth,
+      clearance: HALL_PASSAGE_WIDTH,
       topIds: [selection.tableLamp, selection.ornament],
       aboveId: selection.mirror,
     }),
-    createWallGroup('shoe-cabinet', { clearance: passageWidth, aboveId: selection.mirror }),
+    createWallGroup('shoe-cabinet', { clearance: HALL_PASSAGE_WIDTH, aboveId: selection.mirror }),
   ]);
   placePlant(layout);
   placePicture(layout);

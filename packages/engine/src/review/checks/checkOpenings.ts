@@ -14,7 +14,7 @@ import { getWallLength, getWallPoint, toWallCoordinates } from '../../walls/wall
 import type { Wall } from '../../walls/wallSchema';
 import { findBuriedSide } from '../buriedDoors';
 import { CLEARANCE_TOLERANCE, getApproachZones, getPassageHeights, getSwingZones } from '../doorClearance';
-import { clipObstacle, type Obstacle, searchObstacles, searchWalls } from '../obstacles';
+import { clipObstacle, type Obstacle, searchObstacles, searchBlockingWalls } from '../obstacles';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
 
 type IssueCause = Pick<ReviewIssue, 'messageKey' | 'measurement' | 'relatedElementId'>;
@@ -42,7 +42,7 @@ export function findBlockingWall(project: Project, wall: Wall, door: Opening): W
     inset: CLEARANCE_TOLERANCE,
   });
   return [...approachZones, ...getSwingZones(wall, door)]
-    .flatMap((zone) => searchWalls(project, { floorId: wall.floorId, zone, heights }))
+    .flatMap((zone) => searchBlockingWalls(project, { floorId: wall.floorId, zone, heights }))
     .find((other) => !findDoorAt(project, other, center));
 }
 

@@ -4,10 +4,10 @@ import { isGlazedDoor } from '../../openings/glazedDoor';
 import { getOpeningInterval, getWallOpenings } from '../../openings/openingQueries';
 import type { Opening } from '../../openings/openingSchema';
 import type { Project } from '../../project/projectSchema';
+import { isHabitable } from '../../rooms/roomUsage';
 import type { WallGeometry } from '../../walls/wallGeometry';
 import type { WallSpan } from '../../walls/wallSpans';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
-import { isHabitable } from '../roomUsage';
 
 /** A window that spans a partition lights each room that has this much of its width. */
 const MIN_GLAZED_WIDTH = 0.3;

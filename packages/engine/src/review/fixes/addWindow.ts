@@ -8,7 +8,7 @@ import type { Project } from '../../project/projectSchema';
 import { getRoofElevation } from '../../roofs/roofElevation';
 import { getGroundElevation } from '../access/groundElevation';
 import { getApproachZones } from '../doorClearance';
-import { searchObstacles, searchWalls } from '../obstacles';
+import { searchObstacles, searchBlockingWalls } from '../obstacles';
 import type { ReviewIssue } from '../reviewIssue';
 import { getFacePoint } from '../zones';
 import type { ReviewFix } from './reviewFix';
@@ -40,7 +40,9 @@ function isWindowClear(
     isAboveSurroundings &&
     getApproachZones(wall, window, { depth: CLEARANCE_DEPTH }).every((zone) => {
       const volume = { floorId: wall.floorId, zone, heights: { start: sill, end: sill + height } };
-      return searchObstacles(project, volume).length === 0 && searchWalls(project, volume).length === 0;
+      return (
+        searchObstacles(project, volume).length === 0 && searchBlockingWalls(project, volume).length === 0
+      );
     })
   );
 }

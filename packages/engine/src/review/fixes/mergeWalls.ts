@@ -15,8 +15,8 @@ import { findWallOverlaps, isShorter, projectWall } from '../checks/checkWallOve
 import type { ReviewIssue } from '../reviewIssue';
 import { findAddedIssues } from './addedIssues';
 import { closeWallGaps } from './closeGap';
+import { combineOpenings } from './combineOpenings';
 import type { ReviewFix } from './reviewFix';
-import { combineOpenings } from './transferOpenings';
 
 const CONSTRUCTION_FIELDS = [
   'thickness',

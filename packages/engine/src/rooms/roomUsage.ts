@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@atrio/catalog';
 
-import type { Room, RoomType } from '../rooms/roomSchema';
+import type { Room, RoomType } from './roomSchema';
 
 type RoomUsage = RoomType | 'hall' | 'auxiliary';
 
