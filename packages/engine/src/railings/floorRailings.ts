@@ -19,18 +19,8 @@ import type { StairTread } from '../stairs/stairTread';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
 import { getWallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
-import { MIN_HEADROOM, type RailingSegment, type RailingStyle } from './railing';
+import { MIN_HEADROOM, MIN_STRAIGHT_RUN_LENGTH, type Railing, type RailingSegment } from './railing';
 import { getPlanDirection, getPlanLength } from './railingSegments';
-import { MIN_STRAIGHT_RUN_LENGTH } from './railingSolids';
-
-/** The built part of a railing or guard. */
-export interface Railing {
-  elementId: string;
-  style: RailingStyle;
-  segments: RailingSegment[];
-  /** Distance that the uprights extend below the base line to reach the treads. */
-  footDepth: number;
-}
 
 const SAMPLE_SPACING = 0.1;
 const MAX_SAMPLE_COUNT = 200;

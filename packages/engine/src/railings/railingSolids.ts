@@ -6,8 +6,7 @@ import { offsetPoint3, scaleVector3, subtractVectors3, toPoint3 } from '../math/
 import { memoizeByReference } from '../project/referenceCache';
 import { createBeam, createExtrusion } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
-import type { Railing } from './floorRailings';
-import { RAILING_HEIGHT, type RailingSegment } from './railing';
+import { MIN_STRAIGHT_RUN_LENGTH, type Railing, RAILING_HEIGHT, type RailingSegment } from './railing';
 import { getPlanDirection, getPlanLength } from './railingSegments';
 
 interface PlateSection {
@@ -33,8 +32,6 @@ const BALUSTER_WIDTH = 0.014;
 const POST_WIDTH = 0.036;
 const MAX_BALUSTER_SPACING = 0.12;
 const MAX_BALUSTERS_PER_SEGMENT = 300;
-/** Shorter segments are the facets of a curve. */
-export const MIN_STRAIGHT_RUN_LENGTH = 0.4;
 /** A plate extends past its segment by these fractions of its thickness, which closes the joint with the next one. */
 const CORNER_OVERLAP_RATIO = 0.5;
 const FACET_OVERLAP_RATIO = 0.07;
