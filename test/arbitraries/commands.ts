@@ -105,6 +105,8 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
     }),
   moveElement: ({ project, element, delta }) => engine.moveElement(project, element, delta),
   rotateElement: ({ project, element, degrees }) => engine.rotateElement(project, element, degrees),
+  moveElementToFloor: ({ project, element, flag }) =>
+    engine.moveElementToFloor(project, element, project.floors[flag ? 0 : project.floors.length - 1].id),
   duplicateElement: ({ project, element }) => engine.duplicateElement(project, element),
   deleteElement: ({ project, element }) => engine.deleteElement(project, element),
 };

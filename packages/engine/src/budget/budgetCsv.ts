@@ -66,7 +66,7 @@ function formatCell(cell: Cell, language: Language): string {
   return /[",;\t\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
-/** Returns `budget` as CSV text: a header, one row for each line, and the total, which is labelled `title`. */
+/** Returns `budget` as CSV text: a header, one row for each line, and the total, which is labeled `title`. */
 export function createBudgetCsv(budget: Budget, title: string, format: BudgetFormat): string {
   const { language } = format;
   const rows: Row[] = [

@@ -49,7 +49,7 @@ export function createUnknownItem(id: string, unit: QuantityUnit): BudgetItem {
   return createItem('unknown', { id, unit, name: { en: `Unknown: ${id}`, es: `Desconocido: ${id}` } });
 }
 
-/** Returns the item of `itemKind` with `id`, or a labelled placeholder without a price. */
+/** Returns the item of `itemKind` with `id`, or a labeled placeholder without a price. */
 export function getBudgetItem(itemKind: BudgetItemKind, id: string): BudgetItem {
   const item = itemsById.get(id);
   return item?.itemKind === itemKind ? item : createUnknownItem(id, itemKind === 'material' ? 'm2' : 'unit');

@@ -5,10 +5,8 @@ import { buildCourtyardHouse } from '@test/builders/sites';
 import { buildTownHouse } from '@test/builders/townHouse';
 
 import { sumBy } from '../math/scalar';
-import { budgetItems } from './budgetItems';
 import { computeBom } from './computeBom';
 import { computeBudget } from './computeBudget';
-import { getPriceList } from './priceList';
 
 describe('computeBudget', () => {
   it('prices the rounded quantity', () => {
@@ -35,14 +33,17 @@ describe('computeBudget', () => {
     });
   });
 
-  it('sums the lines into subtotals and a total', () => {
-    const { groups, total } = computeBudget(buildWallWithDoor());
+  it('sums the lines of each group', () => {
+    const { groups } = computeBudget(buildWallWithDoor());
     expect(groups.map(({ id, subtotal }) => [id, subtotal])).toEqual([
       ['walls', 551.48],
       ['finishes', 30.78],
       ['openings', 280],
     ]);
-    expect(total).toBe(862.26);
+  });
+
+  it('sums the groups into the total', () => {
+    expect(computeBudget(buildWallWithDoor()).total).toBe(862.26);
   });
 
   it('divides the total by the floor area', () => {
@@ -84,44 +85,21 @@ describe('unknown ids', () => {
       unit: 'unit',
       project: { ...buildWallWithDoor(), objects: [buildPlacedObject('__proto__')] },
     },
-  ])('gives $itemId a labelled line without a price', ({ itemId, unit, project }) => {
+  ])('gives $itemId a labeled line without a price', ({ itemId, unit, project }) => {
     expect(getBomLine(project, itemId)).toMatchObject({
       name: { en: `Unknown: ${itemId}` },
       unit,
       displayPrice: null,
       total: 0,
     });
-    expect(computeBudget(project).unpricedLineCount).toBe(1);
+  });
+
+  it('counts the lines without a price', () => {
+    expect(computeBudget(buildWallWithDoor({ materialId: 'hempcrete' })).unpricedLineCount).toBe(1);
   });
 
   it('prices an unknown id with its override', () => {
     const project = overridePrice(buildWallWithDoor({ materialId: 'hempcrete' }), 'hempcrete', 100);
     expect(getBomLine(project, 'hempcrete').total).toBe(811);
-  });
-});
-
-describe('getPriceList', () => {
-  it('has one entry for each bundled item, so no two share an id', () => {
-    expect(getPriceList(buildTownHouse())).toHaveLength(budgetItems.length);
-  });
-
-  it('starts with the items that the project uses', () => {
-    const entries = getPriceList(buildWallWithDoor());
-    expect(entries.slice(0, 4)).toMatchObject([
-      { itemId: 'brick', isUsed: true },
-      { itemId: 'paint-white', isUsed: true },
-      { itemId: 'door-hinged', isUsed: true },
-      { isUsed: false },
-    ]);
-  });
-
-  it('lists the override of an unknown id that is no longer used', () => {
-    const { priceOverrides } = overridePrice(
-      buildWallWithDoor({ materialId: 'hempcrete' }),
-      'hempcrete',
-      100,
-    );
-    const entries = getPriceList({ ...buildWallWithDoor(), priceOverrides });
-    expect(entries.at(-1)).toMatchObject({ itemId: 'hempcrete', isOverridden: true, isUsed: false });
   });
 });

@@ -24,16 +24,16 @@ export function getCurrenciesNeedingRate(project: Project, currency: string): st
  * a new currency converts them, and a new rate for the same currency leaves them unchanged.
  */
 export function setCurrency(project: Project, currency: string, rates: ExchangeRates = {}): CommandResult {
-  const missingRate = rejectCommand('valueOutOfRange', { field: 'exchangeRate' });
+  const missingRateRejection = rejectCommand('valueOutOfRange', { field: 'exchangeRate' });
   const exchangeRate = currency === BASE_CURRENCY ? 1 : rates[currency];
-  if (exchangeRate === undefined) return missingRate;
+  if (exchangeRate === undefined) return missingRateRejection;
   if (currency === project.currency && exchangeRate === getExchangeRate(project))
     return acceptCommand(project);
 
   const nextProject = { ...project, currency, exchangeRate };
   if (convertsOverrides(project, currency)) {
     const previousRate = getExchangeRate(project) ?? rates[project.currency];
-    if (previousRate === undefined) return missingRate;
+    if (previousRate === undefined) return missingRateRejection;
     nextProject.priceOverrides = project.priceOverrides.map((override) => ({
       ...override,
       unitPrice: (override.unitPrice / previousRate) * exchangeRate,

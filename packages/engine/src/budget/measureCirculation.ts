@@ -73,14 +73,14 @@ function measureRamp(project: Project, ramp: Ramp): Measurement[] {
 
 function measureElevator(project: Project, elevator: Elevator): Measurement[] {
   const { servedFloors } = getElevatorGeometry(project, elevator);
-  const countItem = (itemId: ConstructionItemId, floorId: string): Measurement => ({
+  const measureOneUnit = (itemId: ConstructionItemId, floorId: string): Measurement => ({
     ...createSource('elevator', elevator.id, floorId),
     item: getConstructionItem(itemId),
     terms: createTerms(1),
   });
   return [
-    countItem('elevator', servedFloors[0].id),
-    ...servedFloors.map((floor) => countItem('elevator-stop', floor.id)),
+    measureOneUnit('elevator', servedFloors[0].id),
+    ...servedFloors.map((floor) => measureOneUnit('elevator-stop', floor.id)),
   ];
 }
 

@@ -74,8 +74,11 @@ describe('price reset', () => {
     expect(unwrapProject(resetAllPrices(pricedProject))).toEqual(project);
   });
 
-  it('returns the same project without overrides', () => {
+  it('resetPrice returns the same project without an override', () => {
     expect(unwrapProject(resetPrice(project, 'brick'))).toBe(project);
+  });
+
+  it('resetAllPrices returns the same project without overrides', () => {
     expect(unwrapProject(resetAllPrices(project))).toBe(project);
   });
 });
