@@ -3,10 +3,12 @@ import {
   buildDoor,
   buildProjectWithWalls,
   buildRectangleProject,
+  buildWall,
   GROUND_FLOOR_ID,
   unwrapProject,
   UPPER_FLOOR_ID,
 } from '@test/builders/projects';
+import { appendWalls, updateRoomAt } from '@test/builders/reviewCases';
 import { addOneTapRoof } from '@test/builders/sites';
 import { buildRamp } from '@test/builders/structures';
 
@@ -66,5 +68,27 @@ describe('moveElementToFloor', () => {
 
   it('rejects an opening, whose floor is that of its wall', () => {
     expect(moveFirstElement('opening')).toMatchObject({ ok: false, error: { field: 'floorId' } });
+  });
+});
+
+describe('moving a room to a floor that has the same outer walls', () => {
+  const shell = buildRectangleProject({ floorCount: 2 });
+  const addPartition = (x) => appendWalls(shell, buildWall([x, 0], [x, 3], { floorId: UPPER_FLOOR_ID }));
+
+  function moveGroundRoom(project) {
+    const { id } = project.rooms.find(({ floorId }) => floorId === GROUND_FLOOR_ID);
+    return moveElementToFloor(project, { kind: 'room', id }, UPPER_FLOOR_ID);
+  }
+
+  it('takes over the unnamed room between them', () => {
+    expect(unwrapProject(moveGroundRoom(shell)).rooms).toMatchObject([{ floorId: UPPER_FLOOR_ID }]);
+  });
+
+  it.each([
+    ['replace a named room', updateRoomAt(shell, [1, 1], { floorId: UPPER_FLOOR_ID, name: 'Bedroom' })],
+    ['be divided by a partition', addPartition(1.2)],
+    ['have a partition through its center', addPartition(2)],
+  ])('is rejected if it would %s', (_, project) => {
+    expect(moveGroundRoom(project)).toMatchObject({ ok: false, error: { code: 'blockedByRooms' } });
   });
 });

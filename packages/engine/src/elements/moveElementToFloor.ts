@@ -1,7 +1,7 @@
 import { syncBuilding } from '../building/syncBuilding';
 import { getFloor } from '../floors/floorQueries';
 import type { Floor } from '../floors/floorSchema';
-import { getLabelPosition } from '../math/polygon';
+import { getLabelPosition, getRegionArea } from '../math/polygon';
 import { TOLERANCE } from '../math/scalar';
 import { createTranslation } from '../math/transform';
 import { getCarriedObjects } from '../objects/carriedObjects';
@@ -21,6 +21,8 @@ import { getElementFloorId, resolveElement } from './elementQueries';
 
 /** An opening follows its wall, terrain has no floor, and stairs and elevators have several. */
 const SINGLE_FLOOR_KINDS: ElementKind[] = ['wall', 'room', 'ramp', 'roof', 'object'];
+/** A moved room can lose some area to thicker walls. If it keeps less than this, other walls divide it. */
+const MIN_MOVED_AREA_RATIO = 0.8;
 
 export function canMoveToFloor({ kind }: ElementRef): boolean {
   return SINGLE_FLOOR_KINDS.includes(kind);
@@ -48,14 +50,26 @@ function moveObjectsToFloor(project: Project, objects: PlacedObject[], floorId: 
   );
 }
 
+/** Returns true if the copy of `room` that `result` created is undivided and replaces no named or typed room. */
+function isCopyIntact(project: Project, room: Room, result: CommandResult): boolean {
+  const copy = result.ok && findEntity(result.project, 'rooms', result.createdId ?? '');
+  if (!copy || getRegionArea(copy) < MIN_MOVED_AREA_RATIO * getRegionArea(room)) return false;
+  const replacedRoom = findEntity(project, 'rooms', copy.id);
+  return !replacedRoom?.name && !replacedRoom?.templateType;
+}
+
 function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandResult {
   const { id, floorId, polygon, holes, ...properties } = room;
   const fragments = copyRoomWalls(project, room, createTranslation([0, 0])).map(({ wall, openings }) => ({
     wall: { ...wall, floorId: floor.id, height: getMovedWallHeight(project, wall, floor) },
     openings,
   }));
+  const copied = addRoomWalls(project, fragments, getLabelPosition(room), properties);
+  // `outlineTooSmall` means here that a wall stands on the room's label position.
+  if (!copied.ok && copied.error.code !== 'outlineTooSmall') return copied;
+  if (!isCopyIntact(project, room, copied)) return rejectCommand('blockedByRooms');
   return chainCommands(
-    addRoomWalls(project, fragments, getLabelPosition(room), properties),
+    copied,
     (next) => moveObjectsToFloor(next, getRoomObjects(project, room), floor.id),
     (next) => deleteRoom(next, room),
   );

@@ -8,6 +8,7 @@ export type CommandErrorCode =
   | 'invalidName'
   | 'wallTooShort'
   | 'blockedByWalls'
+  | 'blockedByRooms'
   | 'openingDoesNotFit'
   | 'selfIntersectingOutline'
   | 'outlineTooSmall'

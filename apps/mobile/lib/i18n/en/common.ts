@@ -34,6 +34,7 @@ export default {
     invalidName: 'Enter a name of 1 to 60 characters',
     wallTooShort: 'This wall would be too short',
     blockedByWalls: 'The joined walls cannot move to that length',
+    blockedByRooms: 'Other rooms are in the way on that floor',
     openingDoesNotFit: 'Opening does not fit the wall',
     selfIntersectingOutline: 'The outline cannot cross itself',
     outlineTooSmall: 'This outline is too small',

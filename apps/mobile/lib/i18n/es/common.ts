@@ -36,6 +36,7 @@ export default {
     invalidName: 'Escribe un nombre de 1 a 60 caracteres',
     wallTooShort: 'El muro quedaría demasiado corto',
     blockedByWalls: 'Los muros unidos no permiten esa medida',
+    blockedByRooms: 'Otras estancias ocupan ese espacio en esa planta',
     openingDoesNotFit: 'El hueco no cabe en el muro',
     selfIntersectingOutline: 'El contorno no puede cruzarse consigo mismo',
     outlineTooSmall: 'El contorno es demasiado pequeño',
