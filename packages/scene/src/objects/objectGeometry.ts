@@ -97,7 +97,7 @@ export class ObjectGeometry extends InstancedBufferGeometry {
     this.setAttribute(
       'placementIndex',
       isInstanced
-        ? new InstancedBufferAttribute(Float32Array.from(placements.keys()), 1)
+        ? new InstancedBufferAttribute(new Float32Array([...placements.keys()]), 1)
         : new BufferAttribute(primitiveIndices, 1),
     );
     this.instanceCount = isInstanced ? placements.length : 1;
