@@ -72,6 +72,33 @@ describe('ViewerRuntime', () => {
     expect(viewer.surface.renderer.info.render.frame).toBe(2);
   });
 
+  it('compiles at most one surface program a frame for the first section', async () => {
+    const { store, runtime, surface } = await createRuntime();
+    const { info } = surface.renderer;
+    const countSurfacePrograms = () =>
+      info.programs.filter(({ type }) => type === 'MeshPhongMaterial').length;
+    runtime.drawFrame(VIEW_SIZE);
+    store.setState({ section: { type: 'horizontal', elevation: 1.4 } });
+    const addedCounts = Array.from({ length: 10 }, () => {
+      const previousCount = countSurfacePrograms();
+      runtime.drawFrame(VIEW_SIZE);
+      return countSurfacePrograms() - previousCount;
+    });
+
+    expect(Math.max(...addedCounts)).toBe(1);
+  });
+
+  it('requests frames until the first section is drawn', async () => {
+    const { store, runtime, surface } = await createRuntime();
+    store.setState({ section: { type: 'horizontal', elevation: 1.4 } });
+    while (surface.requestFrame.mock.calls.length > 0 && surface.renderer.info.render.frame === 0) {
+      surface.requestFrame.mockClear();
+      runtime.drawFrame(VIEW_SIZE);
+    }
+
+    expect(surface.renderer.info.render.frame).toBe(1);
+  });
+
   it('renders the same cover whatever the screen shows', async () => {
     const { store, runtime, surface, scene } = await createRuntime();
     const describeFrame = async () =>

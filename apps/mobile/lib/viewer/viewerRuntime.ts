@@ -122,6 +122,7 @@ export class ViewerRuntime {
     const { content, surface } = this;
     if (!content || !surface || this.isRenderingVideo) return;
     const { scene, rig } = content;
+    if (scene.compileSectionStep(surface.renderer)) return surface.requestFrame();
     const time = this.getTime();
     const seconds = Math.min(
       time - (this.previousFrameTime ?? time - FIRST_FRAME_SECONDS),
@@ -195,16 +196,9 @@ export class ViewerRuntime {
     captureFrame: (frame: RenderedFrame) => Promise<string>,
   ): Promise<string | null> {
     if (!this.content || !this.surface || this.isRenderingVideo) return null;
-    const { scene } = this.content;
-    const { project, buildingBounds } = scene.contents;
-    const { date, mode } = this.store.getState();
     const target = new OffscreenTarget(size);
     try {
-      scene.configureView({}, getEnvironment(getInitialSettings(project, date.year)));
-      const pose = getCoverPose(project, buildingBounds, size.width / size.height);
-      const frame = target.renderFrame(this.surface.renderer, scene, { pose });
-      this.configureScene(mode);
-      return await captureFrame(frame);
+      return await captureFrame(this.renderCover(this.content.scene, this.surface.renderer, target));
     } finally {
       target.dispose();
     }
@@ -215,6 +209,19 @@ export class ViewerRuntime {
     this.content?.scene.dispose();
     this.content = null;
     this.resumeVideo?.();
+  }
+
+  private renderCover(scene: ProjectScene, renderer: WebGLRenderer, target: OffscreenTarget): RenderedFrame {
+    const { project, buildingBounds } = scene.contents;
+    const { date, mode } = this.store.getState();
+    scene.configureView({}, getEnvironment(getInitialSettings(project, date.year)));
+    try {
+      return target.renderFrame(renderer, scene, {
+        pose: getCoverPose(project, buildingBounds, target.aspect),
+      });
+    } finally {
+      this.configureScene(mode);
+    }
   }
 
   private getTime(): number {

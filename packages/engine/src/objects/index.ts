@@ -1,3 +1,4 @@
+export { findCarrier } from './carriedObjects';
 export * from './ceilingHeight';
 export * from './objectCommands';
 export * from './objectGeometry';

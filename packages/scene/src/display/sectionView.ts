@@ -32,7 +32,7 @@ export function getSectionPlane(section: Section, buildingBounds: Box3): Plane {
 /** Returns the placements among `parts` that have a face to fill in `plane`. */
 export function getCutPlacements(parts: MeshPart[], plane: Plane): ObjectPlacement[] {
   return parts
-    .flatMap(({ geometry }) => (geometry instanceof ObjectGeometry ? geometry.placements : []))
+    .flatMap(({ geometry }) => (geometry instanceof ObjectGeometry ? geometry.getVisiblePlacements() : []))
     .filter(
       ({ primitive, bounds }) =>
         !UNFILLED_MATERIAL_NAMES.includes(primitive.materialName) && bounds.intersectsPlane(plane),

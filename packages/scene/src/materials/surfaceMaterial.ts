@@ -9,13 +9,7 @@ import { addShaderExtension, addSrgbOutput } from './shaderExtension';
 import { extendPhongShader, type SurfaceFeature } from './surfaceShader';
 import type { SurfaceStyle } from './surfaceStyle';
 
-const ROLE_FEATURES: Partial<Record<PartRole, SurfaceFeature[]>> = {
-  terrain: ['SURFACE_TERRAIN'],
-  roof: ['SURFACE_ROOF'],
-  indoorObjects: ['SURFACE_OBJECT'],
-  outdoorObjects: ['SURFACE_OBJECT'],
-  sunkenObjects: ['SURFACE_OBJECT'],
-};
+const OBJECT_ROLES: PartRole[] = ['indoorObjects', 'outdoorObjects', 'sunkenObjects'];
 const MAX_SPECULAR = 0.08;
 const MIN_SHININESS = 4;
 const MAX_SHININESS = 300;
@@ -28,7 +22,8 @@ export function createSurfaceMaterial(
   sceneUniforms: SceneUniforms,
 ): MeshPhongMaterial {
   const glossiness = (1 - style.roughness) ** 2;
-  const features = [...style.features, ...(ROLE_FEATURES[part.role] ?? [])];
+  const features: SurfaceFeature[] =
+    part.role === 'terrain' ? [...style.features, 'SURFACE_TERRAIN'] : style.features;
   const material = new MeshPhongMaterial({
     color: style.color,
     map: style.colorMap,
@@ -55,6 +50,10 @@ export function createSurfaceMaterial(
     Object.assign(shader.uniforms, sceneUniforms, {
       glossiness: new Uniform(glossiness),
       metalness: new Uniform(style.metalness),
+      isRoof: new Uniform(part.role === 'roof'),
+      isObject: new Uniform(OBJECT_ROLES.includes(part.role)),
+      isDeciduous: new Uniform(part.surface.id === 'deciduous'),
+      isEmissive: new Uniform(part.surface.id === 'emissive'),
       ...getPlanMapUniforms('site', lightMaps.site),
       ...getPlanMapUniforms('floor', lightMaps.floor),
       ...getPlanMapUniforms('lowerFloor', lightMaps.lowerFloor),

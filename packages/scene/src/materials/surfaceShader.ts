@@ -3,17 +3,9 @@ import type { WebGLProgramParametersWithUniforms } from 'three';
 import { COMMON_SHADER } from './commonShader';
 import { insertBefore } from './shaderExtension';
 
-/** Preprocessor flags that enable the optional parts of the surface shader. */
+/** Preprocessor flags for the costly parts of the surface shader. Each combination is another program. */
 export type SurfaceFeature =
-  | 'SURFACE_TERRAIN'
-  | 'SURFACE_GRASS'
-  | 'SURFACE_ROOF'
-  | 'SURFACE_OBJECT'
-  | 'SURFACE_FOLIAGE'
-  | 'SURFACE_DECIDUOUS'
-  | 'SURFACE_GLASS'
-  | 'SURFACE_WATER'
-  | 'SURFACE_EMISSIVE';
+  'SURFACE_TERRAIN' | 'SURFACE_GRASS' | 'SURFACE_FOLIAGE' | 'SURFACE_GLASS' | 'SURFACE_WATER';
 
 const VARYINGS = /* glsl */ `
 varying vec3 vScenePosition;
@@ -33,6 +25,10 @@ uniform vec3 lampLight;
 uniform float wetRatio;
 uniform float glossiness;
 uniform float metalness;
+uniform bool isRoof;
+uniform bool isObject;
+uniform bool isDeciduous;
+uniform bool isEmissive;
 
 // The channels are described in lighting/siteMap.ts and lighting/floorLightMap.ts.
 uniform sampler2D siteMap;
@@ -54,18 +50,13 @@ vec4 samplePlanMap(sampler2D planMap, vec4 transform, vec3 position) {
 const PLAN_MAP_SAMPLING = /* glsl */ `
 vec3 faceNormal = normalize((vec4(nonPerturbedNormal, 0.0) * viewMatrix).xyz);
 float elevation = vScenePosition.y;
-#ifdef SURFACE_OBJECT
-  const float SAMPLE_OFFSET = 0.03;
-#else
-  const float SAMPLE_OFFSET = 0.4;
-#endif
-vec3 frontPosition = vScenePosition + faceNormal * SAMPLE_OFFSET;
+float sampleOffset = isObject ? 0.03 : 0.4;
+vec3 frontPosition = vScenePosition + faceNormal * sampleOffset;
 vec4 site = samplePlanMap(siteMap, siteTransform, vScenePosition);
 float coverDistance = mix(siteRange.x, siteRange.y, site.r) - elevation;
-#ifdef SURFACE_ROOF
-  // The map is too coarse to tell a steep roof from the space under it.
-  coverDistance *= step(faceNormal.y, 0.1);
-#endif
+// The maps are too coarse to tell a steep roof from the space under it.
+bool isRoofTop = isRoof && faceNormal.y > 0.1;
+if (isRoofTop) coverDistance = 0.0;
 float shelterRatio = smoothstep(0.35, 0.9, coverDistance) * step(0.002, site.r);
 
 vec4 room = vec4(0.0);
@@ -80,9 +71,7 @@ vec2 roomRange = floorRange;
   }
 #endif
 float indoorRatio = smoothstep(0.08, 0.3, room.g) * step(elevation + 0.1 * faceNormal.y, roomRange.y + 0.05);
-#ifdef SURFACE_ROOF
-  indoorRatio *= step(faceNormal.y, 0.1);
-#endif
+if (isRoofTop) indoorRatio = 0.0;
 `;
 
 const ALBEDO = /* glsl */ `
@@ -109,10 +98,12 @@ vec4 fineNoise = sampleNoise(noisePosition * 1.13);
   diffuseColor.rgb *= 1.0 - 0.16 * smoothstep(0.0, 0.5, length(faceNormal.xz));
 #endif
 
-#ifdef SURFACE_DECIDUOUS
-  float hueBlend = smoothstep(0.3, 0.7, 0.7 * coarseNoise.g + 0.3 * fineNoise.g);
-  float seasonHueRatio = diffuseColor.r > diffuseColor.g ? blossomHueRatio : foliageHueRatio;
-  diffuseColor.rgb = replaceHue(diffuseColor.rgb, mix(foliageHues[0], foliageHues[1], hueBlend), seasonHueRatio);
+#ifdef SURFACE_FOLIAGE
+  if (isDeciduous) {
+    float hueBlend = smoothstep(0.3, 0.7, 0.7 * coarseNoise.g + 0.3 * fineNoise.g);
+    float seasonHueRatio = diffuseColor.r > diffuseColor.g ? blossomHueRatio : foliageHueRatio;
+    diffuseColor.rgb = replaceHue(diffuseColor.rgb, mix(foliageHues[0], foliageHues[1], hueBlend), seasonHueRatio);
+  }
 #endif
 
 float surfaceGloss = glossiness;
@@ -169,13 +160,13 @@ outdoorLight += lampLight * site.b * site.b * (1.0 - smoothstep(0.0, 1.5, elevat
 float floorDistance = elevation - roomRange.x;
 float edgeDistance = min(floorDistance, roomRange.y - elevation);
 float occlusion = 1.0 - 0.24 * sideRatio * (1.0 - smoothstep(-0.15, 0.55, edgeDistance));
-#ifdef SURFACE_OBJECT
+if (isObject) {
   occlusion *= 0.84 + dot(sceneNormal, vec3(-0.1, 0.3, 0.05));
   occlusion *= mix(0.75, 1.0, smoothstep(0.0, 0.6, floorDistance + 0.6 * max(faceNormal.y, 0.0)));
-#else
+} else {
   occlusion *= mix(0.68, 1.0, smoothstep(-0.2, 0.75, room.b));
   occlusion *= 1.0 - 0.62 * room.a * (1.0 - smoothstep(0.0, 0.5, floorDistance));
-#endif
+}
 float lampFalloff = 1.0 - 0.3 * sideRatio * (1.0 - smoothstep(0.0, 1.8, floorDistance));
 vec3 indoorLight = (indoorDaylight * room.g + lampLight * 1.35 * room.r * lampFalloff) * occlusion;
 
@@ -204,17 +195,15 @@ float coverage = mix(diffuseColor.a, 1.0, reflectance);
 outgoingLight = mix(outgoingLight, reflection, reflectance / coverage);
 diffuseColor.a = coverage;
 
-#if defined(SURFACE_GLASS) && !defined(SURFACE_OBJECT)
+#ifdef SURFACE_GLASS
   vec3 behindPosition = vScenePosition - faceNormal * 0.6;
-  float lampBehind = samplePlanMap(floorMap, floorTransform, behindPosition).r;
+  float lampBehind = isObject ? 0.0 : samplePlanMap(floorMap, floorTransform, behindPosition).r;
   outgoingLight += (1.0 - indoorRatio) * lampBehind * lampLight * lampLight * (1.7 + 4.0 * diffuseColor.rgb) * vec3(1.0, 0.8, 0.5);
 #endif
 #ifdef SURFACE_WATER
   outgoingLight += 0.4 * lampLight.r * lampLight.r * diffuseColor.rgb;
 #endif
-#ifdef SURFACE_EMISSIVE
-  outgoingLight += 2.5 * sqrt(lampLight) * diffuseColor.rgb;
-#endif
+if (isEmissive) outgoingLight += 2.5 * sqrt(lampLight) * diffuseColor.rgb;
 
 outgoingLight = applyToneMapping(applyFog(outgoingLight, viewDistance));
 `;

@@ -29,9 +29,9 @@ export const MODEL_FINISHES: Record<ModelMaterialName, SurfaceFinish> = {
   gloss: { ...MATTE, roughness: 0.22, metalness: 0.2 },
   glass: { ...MATTE, roughness: 0.08, opacity: 0.45, features: ['SURFACE_GLASS'] },
   water: { ...MATTE, roughness: 0.05, opacity: 0.8, features: ['SURFACE_WATER'] },
-  emissive: { ...MATTE, features: ['SURFACE_EMISSIVE'] },
+  emissive: MATTE,
   evergreen: { ...MATTE, features: ['SURFACE_FOLIAGE'] },
-  deciduous: { ...MATTE, features: ['SURFACE_FOLIAGE', 'SURFACE_DECIDUOUS'] },
+  deciduous: { ...MATTE, features: ['SURFACE_FOLIAGE'] },
 };
 
 export async function loadSurfaceStyle(surface: Surface, assets: AssetCache): Promise<SurfaceStyle> {

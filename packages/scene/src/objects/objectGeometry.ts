@@ -23,6 +23,7 @@ export interface ObjectPlacement extends PrimitivePlacement {
   /** In the scene's axes. */
   bounds: Box3;
   isArchitecture: boolean;
+  isHiddenInXray: boolean;
 }
 
 /** Stores `(origin, cosine)` and `(scale, sine)` for each placement. */
@@ -77,14 +78,49 @@ function mergePrimitives(primitives: ModelPrimitive[]): MergedPrimitives {
  */
 export class ObjectGeometry extends InstancedBufferGeometry {
   readonly placementMap: DataTexture;
+  /** Those that X-ray hides are last, so that a shorter draw call omits them. */
+  private readonly placements: ObjectPlacement[];
+  private readonly xrayPlacements: ObjectPlacement[];
+  private readonly isInstanced: boolean;
+  private isXray = false;
 
   constructor(
-    readonly placements: ObjectPlacement[],
+    unorderedPlacements: ObjectPlacement[],
     readonly tilesPerMeter: number = 1,
   ) {
     super();
+    this.xrayPlacements = unorderedPlacements.filter((placement) => !placement.isHiddenInXray);
+    this.placements = this.xrayPlacements.concat(
+      unorderedPlacements.filter((placement) => placement.isHiddenInXray),
+    );
+    this.isInstanced = new Set(this.placements.map((placement) => placement.primitive)).size === 1;
+    this.instanceCount = this.isInstanced ? this.placements.length : 1;
+    this.placementMap = createPlacementMap(this.placements);
+    this.boundingBox = this.placements.reduce((box, { bounds }) => box.union(bounds), new Box3());
+    this.boundingSphere = this.boundingBox.getBoundingSphere(new Sphere());
+    this.createAttributes();
+  }
+
+  getVisiblePlacements(): ObjectPlacement[] {
+    return this.isXray ? this.xrayPlacements : this.placements;
+  }
+
+  setXray(isXray: boolean): void {
+    if (isXray === this.isXray) return;
+    this.isXray = isXray;
+    const placements = this.getVisiblePlacements();
+    if (this.isInstanced) this.instanceCount = placements.length;
+    else this.drawRange.count = sumBy(placements, ({ primitive }) => primitive.indices.length);
+  }
+
+  override dispose(): void {
+    this.placementMap.dispose();
+    super.dispose();
+  }
+
+  private createAttributes(): void {
+    const { placements, isInstanced } = this;
     const primitives = placements.map((placement) => placement.primitive);
-    const isInstanced = new Set(primitives).size === 1;
     const { vertices, indices, primitiveIndices } = mergePrimitives(
       isInstanced ? [primitives[0]] : primitives,
     );
@@ -100,14 +136,5 @@ export class ObjectGeometry extends InstancedBufferGeometry {
         ? new InstancedBufferAttribute(new Float32Array([...placements.keys()]), 1)
         : new BufferAttribute(primitiveIndices, 1),
     );
-    this.instanceCount = isInstanced ? placements.length : 1;
-    this.placementMap = createPlacementMap(placements);
-    this.boundingBox = placements.reduce((box, { bounds }) => box.union(bounds), new Box3());
-    this.boundingSphere = this.boundingBox.getBoundingSphere(new Sphere());
-  }
-
-  override dispose(): void {
-    this.placementMap.dispose();
-    super.dispose();
   }
 }

@@ -1,4 +1,5 @@
 import { catalogItems } from '@atrio/catalog';
+import { sumBy } from '@atrio/engine';
 import { buildPlacedObject } from '@test/builders/objects';
 import { buildRectangleProject, FLOOR_HEIGHT, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
@@ -20,6 +21,13 @@ function buildParts(objects) {
 
 function expectVector(vector, expected) {
   expect(vector.toArray()).toEqual(expected.map((value) => expect.closeTo(value, 1)));
+}
+
+function countDrawnIndices(parts) {
+  return sumBy(
+    parts,
+    ({ geometry }) => geometry.instanceCount * Math.min(geometry.drawRange.count, geometry.index.count),
+  );
 }
 
 describe('buildObjectParts', () => {
@@ -66,6 +74,18 @@ describe('buildObjectParts', () => {
     );
 
     expect(new Set(parts.map((part) => part.role))).toEqual(new Set(['indoorObjects', 'roof']));
+  });
+
+  it.each([
+    { drawing: 'merged', pictureIds: ['picture-abstract', 'picture-botanical'] },
+    { drawing: 'instanced', pictureIds: ['picture-abstract', 'picture-abstract'] },
+  ])('in X-ray draws no $drawing object that hangs on a facade', async ({ pictureIds }) => {
+    const facadePicture = buildPlacedObject(pictureIds[0], { x: 2, y: 2.85 });
+    const innerPicture = buildPlacedObject(pictureIds[1], { x: 2, y: 1.5 });
+    const parts = await buildParts([facadePicture, innerPicture]);
+    for (const { geometry } of parts) geometry.setXray(true);
+
+    expect(countDrawnIndices(parts)).toBe(countDrawnIndices(await buildParts([innerPicture])));
   });
 
   it('draws a placeholder for an unknown catalog id', async () => {

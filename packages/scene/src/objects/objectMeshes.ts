@@ -15,6 +15,7 @@ import { getTilesPerMeter } from '../meshes/textureScale';
 import type { ModelPrimitive, PrimitivePlacement } from './model';
 import { ObjectGeometry, type ObjectPlacement } from './objectGeometry';
 import { getModelPose, getModelScale, isOutdoorObject } from './objectPlacement';
+import { isObjectHiddenInXray } from './xrayObjects';
 
 /** Copies get their own instanced draw call once it saves merging this many vertices. */
 const MIN_INSTANCED_VERTEX_COUNT = 8_000;
@@ -52,20 +53,22 @@ function createBatches(project: Project, copies: PlacedObject[], primitives: Mod
   const [object] = copies;
   const role = getObjectRole(project, object);
   const isArchitecture = findCatalogItem(object.catalogId)?.category === 'architecture';
-  const transforms = copies.map((copy) => ({
+  const copyStates = copies.map((copy) => ({
     scale: getModelScale(copy),
     pose: getModelPose(project, copy),
+    isHiddenInXray: isObjectHiddenInXray(project, copy),
   }));
   return primitives.map((primitive) => ({
     role,
     floorId: object.floorId,
     surface: getPrimitiveSurface(primitive, object),
     isInstanced: (copies.length - 1) * primitive.vertexCount >= MIN_INSTANCED_VERTEX_COUNT,
-    placements: transforms.map(({ scale, pose }) => ({
+    placements: copyStates.map(({ scale, pose, isHiddenInXray }) => ({
       primitive,
       scale,
       pose,
       isArchitecture,
+      isHiddenInXray,
       bounds: getPlacementBounds({ primitive, scale, pose }),
     })),
   }));

@@ -29,11 +29,13 @@ import { createSky } from '../environment/sky';
 import { getLuminance } from '../environment/skyPalette';
 import type { PlanMap } from '../lighting/planMap';
 import { aimSunLight, createSunLight } from '../lighting/sunLight';
+import { ProgramQueue } from '../materials/programQueue';
 import type { SceneUniforms } from '../materials/sceneUniforms';
 import { getPartBounds } from '../meshes/geometryBounds';
 import type { MeshPart } from '../meshes/meshPart';
 import { disposeMeshes, type PartMesh } from '../meshes/partMesh';
 import type { ArchitectureModels } from '../objects/architectureModels';
+import { ObjectGeometry } from '../objects/objectGeometry';
 
 /** The parameters that a renderer of a `ProjectScene` is created with. Sections need the stencil buffer. */
 export const RENDERER_PARAMETERS = { antialias: true, stencil: true, alpha: false };
@@ -77,6 +79,7 @@ export class ProjectScene {
   private readonly shadowPlane = createShadowPlane();
   private readonly sky: Mesh;
   private readonly precipitation: Mesh;
+  private readonly sectionPrograms = new ProgramQueue(this.root, this.camera);
   private sectionView: SectionView | null = null;
   private lastRenderer: WebGLRenderer | null = null;
   private doorAnimator: DoorAnimator | null = null;
@@ -106,6 +109,7 @@ export class ProjectScene {
     meshesByPart.forEach((mesh, part) => {
       mesh.visible = visibleParts.has(part);
       if (part.role === 'ceiling') mesh.castShadow = options.isInterior;
+      if (part.geometry instanceof ObjectGeometry) part.geometry.setXray(options.isXray);
     });
 
     const directLight = applyEnvironment(uniforms, fullEnvironment);
@@ -151,13 +155,23 @@ export class ProjectScene {
     applyCameraPose(this.camera, pose, aspect);
   }
 
+  /**
+   * Compiles some of the programs that the first section adds, and returns false if none was missing.
+   * Without these steps, `renderFrame` compiles them all at once.
+   */
+  compileSectionStep(renderer: WebGLRenderer): boolean {
+    if (!this.sectionView?.root.visible) return false;
+    this.attachRenderer(renderer);
+    return this.sectionPrograms.compileNextObject(renderer);
+  }
+
   renderFrame(renderer: WebGLRenderer, view: FrameView): void {
     const { uniforms, bounds } = this.contents;
     this.updateCamera(view);
     uniforms.time.value = view.time ?? 0;
     uniforms.fogRange.value.x =
       bounds.distanceToPoint(this.camera.position) + FOG_START_RATIO * bounds.min.distanceTo(bounds.max);
-    if (renderer !== this.lastRenderer) this.attachRenderer(renderer);
+    this.attachRenderer(renderer);
     renderer.render(this.root, this.camera);
   }
 
@@ -176,6 +190,7 @@ export class ProjectScene {
 
   /** Android replaces the GL context with its surface, so a scene can outlive a renderer. */
   private attachRenderer(renderer: WebGLRenderer): void {
+    if (renderer === this.lastRenderer) return;
     // The materials apply tone mapping and encode sRGB themselves.
     renderer.toneMapping = NoToneMapping;
     renderer.outputColorSpace = LinearSRGBColorSpace;
@@ -191,6 +206,7 @@ export class ProjectScene {
     if (section && !this.sectionView) {
       this.sectionView = new SectionView(this.parts.filter(canCutPart));
       this.root.add(this.sectionView.root);
+      this.sectionPrograms.addObjects([this.sectionView.root, ...meshesByPart.values()]);
     }
     if (!this.sectionView) return;
     if (section) this.sectionView.cutParts(visibleParts, getSectionPlane(section, buildingBounds), bounds);

@@ -16,9 +16,11 @@ export interface RenderedFrame extends FrameSize {
 
 /** Renders video frames and covers at a size that is independent of the screen. */
 export class OffscreenTarget {
+  readonly aspect: number;
   private readonly target: WebGLRenderTarget;
 
   constructor(private readonly size: FrameSize) {
+    this.aspect = size.width / size.height;
     this.target = new WebGLRenderTarget(size.width, size.height, { stencilBuffer: true });
   }
 
@@ -29,7 +31,7 @@ export class OffscreenTarget {
   ): RenderedFrame {
     renderer.setRenderTarget(this.target);
     try {
-      scene.renderFrame(renderer, { pose, time, aspect: this.size.width / this.size.height });
+      scene.renderFrame(renderer, { pose, time, aspect: this.aspect });
     } finally {
       renderer.setRenderTarget(null);
     }
