@@ -16,7 +16,7 @@ test.beforeEach(({ page }) =>
 );
 
 test('crashes inside and outside a project', async ({ page }) => {
-  const { backToProjects, crash } = getTexts().projects;
+  const { backToProjects, crash, empty } = getTexts().projects;
   await page.goto('/project/template-garden-house');
   await page.getByText(crash.title).waitFor();
   await saveScreenshot(page, 'crash-project');
@@ -26,6 +26,9 @@ test('crashes inside and outside a project', async ({ page }) => {
   await page.getByRole('button', { name: /^(Garden house|Casa con jardín)$/ }).tap();
   await page.getByText(crash.title).waitFor();
   await saveScreenshot(page, 'crash');
+
+  await tapButton(page, getTexts().common.actions.retry);
+  await page.getByText(empty.title).waitFor();
 });
 
 test('failed review', async ({ page }) => {

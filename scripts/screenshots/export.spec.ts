@@ -4,14 +4,7 @@ import { buildRectangleProject } from '@test/builders/projects';
 import { holdModelRequests } from '../../e2e/support/augmentedReality';
 import { exportFile, openExportScreen, startExport } from '../../e2e/support/exportScreen';
 import { expect, test } from '../../e2e/support/fixtures';
-import {
-  createProject,
-  getButton,
-  getTexts,
-  importProject,
-  simulateDevice,
-  tapButton,
-} from '../../e2e/support/projects';
+import { getButton, getTexts, importProject, simulateDevice, tapButton } from '../../e2e/support/projects';
 import { saveScreenshot } from './saveScreenshot';
 
 test('export', async ({ page }) => {
@@ -61,10 +54,4 @@ test('export with an unreadable model', async ({ page }) => {
   await startExport(page, 'pdf');
   await page.getByText(failure.title).waitFor();
   await saveScreenshot(page, 'export-error');
-});
-
-test('export of an empty project', async ({ page }) => {
-  await createProject(page);
-  await openExportScreen(page);
-  await saveScreenshot(page, 'export-empty');
 });

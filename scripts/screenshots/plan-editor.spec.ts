@@ -100,4 +100,6 @@ test('editor: CAD palette, imperial units and a long name', async ({ page, edito
   await editor.tapPoints([5, 8]);
   await editor.submitField(getTexts().editor.fields.thickness, '90');
   await saveScreenshot(page, 'editor-rejected-value');
+  await editor.activateTool('object');
+  await saveScreenshot(page, 'catalog-imperial');
 });

@@ -17,10 +17,15 @@ export default defineConfig<PhoneOptions>({
   workers: e2eConfig.webServer ? '100%' : 1,
   use: {
     ...e2eConfig.use,
-    // Without a GPU, this leaves the emulated one to the plan and the scene.
     launchOptions: {
       ...e2eConfig.use?.launchOptions,
-      args: ['--disable-gpu-compositing', '--disable-gpu-rasterization'],
+      args: [
+        // Without a GPU, these leave the emulated one to the plan and the scene.
+        '--disable-gpu-compositing',
+        '--disable-gpu-rasterization',
+        // A page closes before V8's optimizing compilers recover their cost.
+        '--js-flags=--no-turbofan --liftoff-only',
+      ],
     },
   },
   projects: PHONES.flatMap((phone) =>
