@@ -55,7 +55,7 @@ export default {
     title: 'Ascensor',
     summary_one: '{{count}} parada',
     summary_other: '{{count}} paradas',
-    stop: 'Para en «{{floorName}}»',
+    stop: 'Parada en «{{floorName}}»',
     material: 'Acabado de la caja',
     singleStop: 'Un ascensor necesita una segunda parada. Elige otra planta o añade una con «+ planta».',
     lastStop: 'Un ascensor necesita al menos una parada',
