@@ -18,7 +18,8 @@ it('has a space that contains a box if and only if the box overlaps no obstacle'
   fc.assert(
     fc.property(fc.array(boxArbitrary, { maxLength: 15 }), boxArbitrary, (obstacles, box) => {
       const isFree = !obstacles.some((obstacle) => doBoundsIntersect(obstacle, expandBounds(box, -0.1)));
-      const isInSpace = subtractObstacles([ROOM], obstacles).some((space) =>
+      const size = { width: box.maxX - box.minX, height: box.maxY - box.minY };
+      const isInSpace = subtractObstacles([ROOM], obstacles, size).some((space) =>
         getBoundsCorners(box).every((corner) => isPointInBounds(corner, space)),
       );
 

@@ -21,9 +21,13 @@ const MAX_HIDDEN_AREA_RATIO = 0.4;
 /** A rotated name with a larger fraction on symbols, such as one along a stair, is omitted. */
 const MAX_ROTATED_OVERLAP_RATIO = 0.5;
 
-const getFreeSpaces = memoizeByReference((geometry: RoomGeometry, symbols: Bounds[]): Bounds[] =>
-  symbols.length > MAX_SUBTRACTED_SYMBOL_COUNT ? [] : subtractObstacles(getRoomSpaces(geometry), symbols),
-);
+/** Returns the parts of `spaces` between `obstacles` that may hold one of `blocks`. */
+function findSpaces(blocks: LabelBlock[], spaces: Bounds[], obstacles: Bounds[]): Bounds[] {
+  return subtractObstacles(spaces, obstacles, {
+    width: Math.min(...blocks.map((block) => block.width)),
+    height: Math.min(...blocks.map((block) => block.height)),
+  });
+}
 
 /** Returns the most complete form of a room's label that fits. Each form prefers the bare floor, and then a rug. */
 function placeRoomLabel(
@@ -37,17 +41,25 @@ function placeRoomLabel(
   const { area, labelPosition } = geometry;
   const areaText = formatArea(area, displayFormat);
   const fullBlock = createFullBlock(name, areaText, textSize);
-  const freeSpaces = subtractObstacles(getFreeSpaces(geometry, symbols), labels);
-  const bareSpaces = subtractObstacles(freeSpaces, coverings.slice(0, MAX_SUBTRACTED_SYMBOL_COUNT));
-  const roomSpaces = subtractObstacles(getRoomSpaces(geometry), labels);
+  const roomSpaces = getRoomSpaces(geometry);
 
-  const placeOnFloor = (blocks: LabelBlock[]): PlacedBlock | null =>
-    placeNearTarget(blocks, bareSpaces, labelPosition) ?? placeNearTarget(blocks, freeSpaces, labelPosition);
+  function placeOnFloor(blocks: LabelBlock[]): PlacedBlock | null {
+    if (symbols.length > MAX_SUBTRACTED_SYMBOL_COUNT) return null;
+    const freeSpaces = findSpaces(blocks, roomSpaces, symbols.concat(labels));
+    const bareSpaces = findSpaces(blocks, freeSpaces, coverings.slice(0, MAX_SUBTRACTED_SYMBOL_COUNT));
+    return (
+      placeNearTarget(blocks, bareSpaces, labelPosition) ?? placeNearTarget(blocks, freeSpaces, labelPosition)
+    );
+  }
+
+  function placeOnSymbols(blocks: LabelBlock[], coveredAreaLimit?: number): PlacedBlock | null {
+    return placeOverSymbols(blocks, findSpaces(blocks, roomSpaces, labels), symbols, coveredAreaLimit);
+  }
 
   function placeNameAndArea(): PlacedBlock | null {
     const blocks = createCompactBlocks(name, areaText, textSize);
     const smallBlocks = blocks.filter(({ width, height }) => width * height <= MAX_HIDDEN_AREA_RATIO * area);
-    return placeOnFloor([fullBlock, ...blocks]) ?? placeOverSymbols(smallBlocks, roomSpaces, symbols);
+    return placeOnFloor([fullBlock, ...blocks]) ?? placeOnSymbols(smallBlocks);
   }
 
   function placeName(): PlacedBlock | null {
@@ -57,18 +69,13 @@ function placeRoomLabel(
     const coveredAreaLimit = MAX_ROTATED_OVERLAP_RATIO * blocks[0].width * blocks[0].height;
     return (
       placeOnFloor(blocks) ??
-      placeOverSymbols(blocks, roomSpaces, symbols) ??
+      placeOnSymbols(blocks) ??
       placeOnFloor(rotatedBlocks) ??
-      placeOverSymbols(rotatedBlocks, roomSpaces, symbols, coveredAreaLimit)
+      placeOnSymbols(rotatedBlocks, coveredAreaLimit)
     );
   }
 
-  return (
-    placeNearTarget([fullBlock], bareSpaces, labelPosition) ??
-    placeNameAndArea() ??
-    placeName() ??
-    placeOnFloor(createCompactBlocks('', areaText, textSize))
-  );
+  return placeNameAndArea() ?? placeName() ?? placeOnFloor(createCompactBlocks('', areaText, textSize));
 }
 
 const getCachedPlacement = memoizeByReference(placeRoomLabel);

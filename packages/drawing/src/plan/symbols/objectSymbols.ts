@@ -26,7 +26,20 @@ import type { Primitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
 import { drawObject, roundToPowerOfTwo } from './itemSymbol';
 
-type RoofTest = (object: PlacedObject) => boolean;
+const PAINTING_LEVELS = ['plinth', 'covering', 'raised'] as const;
+type PaintingLevel = (typeof PAINTING_LEVELS)[number];
+
+/** An object with what every plan of its floor needs to know about it. */
+interface PlanObject {
+  object: PlacedObject;
+  bounds: Bounds;
+  stackingHeight: number;
+  level: PaintingLevel;
+  isInCatalog: boolean;
+  isRoofPiece: boolean;
+}
+
+type RoofTest = (planObject: PlanObject) => boolean;
 
 /** Height in meters above the floor up to which an architecture piece counts as under it. */
 const MAX_PLINTH_HEIGHT = 0.05;
@@ -39,49 +52,55 @@ const MAX_PLACEHOLDER_TEXT_LENGTH = 40;
 const ROOF_KINDS = new Set(['stadium-canopy', 'pagoda-roof', 'entablature', 'pediment']);
 
 const drawCachedObject = memoizeByReference(drawObject);
-const getCachedBounds = memoizeByReference(getObjectBounds);
-
-function isRoofPiece(catalogId: string): boolean {
-  return ROOF_KINDS.has(findCatalogItem(catalogId)?.kind ?? '');
-}
 
 /** Returns the height by which symbols are stacked. An object on a worktop is above it, whatever its faucet's height. */
-const getStackingHeight = memoizeByReference((object: PlacedObject): number => {
+function getStackingHeight(object: PlacedObject): number {
   const item = findCatalogItem(object.catalogId);
   const itemHeight =
     item?.walkableSurfaces?.[0]?.height ?? item?.surfaceHeight ?? getItemSize(object.catalogId).height;
   return getHeightAboveFloor(object, itemHeight);
-});
+}
 
-function getPaintingLevel(object: PlacedObject): 'plinth' | 'covering' | 'raised' {
+function getPaintingLevel(object: PlacedObject): PaintingLevel {
   if (object.z < 0 && isArchitecturePiece(object) && getStackingHeight(object) < MAX_PLINTH_HEIGHT)
     return 'plinth';
   return object.z <= 0 && isFloorCovering(object.catalogId) ? 'covering' : 'raised';
 }
 
-const getPaintingOrder = memoizeByReference((objects: PlacedObject[]) => {
-  const sorted = objects
-    .map((object) => ({ object, height: getStackingHeight(object) }))
-    .sort((a, b) => a.height - b.height)
-    .map(({ object }) => object);
-  const levels = groupItems(sorted, getPaintingLevel);
+const toPlanObject = memoizeByReference((object: PlacedObject): PlanObject => {
+  const item = findCatalogItem(object.catalogId);
   return {
-    plinths: levels.get('plinth') ?? [],
-    coverings: levels.get('covering') ?? [],
-    raisedObjects: levels.get('raised') ?? [],
+    object,
+    bounds: getObjectBounds(object),
+    stackingHeight: getStackingHeight(object),
+    level: getPaintingLevel(object),
+    isInCatalog: item !== undefined,
+    isRoofPiece: item !== undefined && ROOF_KINDS.has(item.kind),
   };
 });
 
+const sortIntoLevels = memoizeByReference((objects: PlacedObject[]) =>
+  groupItems(
+    objects.map((object) => toPlanObject(object)).sort((a, b) => a.stackingHeight - b.stackingHeight),
+    ({ level }) => level,
+  ),
+);
+
+/** Returns the objects of a floor at `level`, from the lowest to the highest. */
+function getLevelObjects(project: Project, floorId: string, level: PaintingLevel): PlanObject[] {
+  return sortIntoLevels(getFloorEntities(project.objects, floorId)).get(level) ?? [];
+}
+
 function drawSymbols(
-  objects: PlacedObject[],
+  planObjects: PlanObject[],
   { textSize }: SymbolOptions,
   isOnRoof: RoofTest = () => false,
 ): Primitive[] {
   const minDetailSize = roundToPowerOfTwo(MIN_DETAIL_RATIO * textSize);
-  const unknownObjects = objects.filter(({ catalogId }) => !findCatalogItem(catalogId));
-  return objects
-    .flatMap((object) => drawCachedObject(object, minDetailSize, isOnRoof(object)))
-    .concat(unknownObjects.map((object) => drawPlaceholderLabel(object, textSize)));
+  const unknownObjects = planObjects.filter(({ isInCatalog }) => !isInCatalog);
+  return planObjects
+    .flatMap((planObject) => drawCachedObject(planObject.object, minDetailSize, isOnRoof(planObject)))
+    .concat(unknownObjects.map(({ object }) => drawPlaceholderLabel(object, textSize)));
 }
 
 function drawPlaceholderLabel(object: PlacedObject, textSize: number): Primitive {
@@ -100,50 +119,47 @@ function drawPlaceholderLabel(object: PlacedObject, textSize: number): Primitive
   };
 }
 
-function isOverFootprint(object: PlacedObject, footprint: Region[]): boolean {
+function isOverFootprint({ object, bounds }: PlanObject, footprint: Region[]): boolean {
   if (isPointInAnyRegion([object.x, object.y], footprint)) return true;
-  const bounds = getObjectBounds(object);
   const nearRegions = footprint.filter(({ polygon }) => doBoundsIntersect(getBounds(polygon), bounds));
   return nearRegions.length > 0 && intersectShapes([getObjectOutline(object)], nearRegions).length > 0;
 }
 
 /** Returns the architecture pieces that a floor stands on, which lie under its rooms. */
 export function drawPlinths(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  return drawSymbols(getPaintingOrder(getFloorEntities(project.objects, floorId)).plinths, options);
+  return drawSymbols(getLevelObjects(project, floorId, 'plinth'), options);
 }
 
 /** Returns the rugs and paving of a floor, which lie under every other symbol. */
 export function drawFloorCoverings(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  return drawSymbols(getPaintingOrder(getFloorEntities(project.objects, floorId)).coverings, options);
+  return drawSymbols(getLevelObjects(project, floorId, 'covering'), options);
 }
 
 /** Returns the objects other than floor coverings, from the lowest to the highest. Those above the rooms are dashed. */
 export function drawRaisedObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  const { raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
   const { height } = getFloor(project, floorId);
   const { footprint } = getFloorGeometry(project, floorId);
-  const isOnRoof: RoofTest = (object) =>
-    isRoofPiece(object.catalogId) || (object.z >= height && isOverFootprint(object, footprint));
-  return drawSymbols(raisedObjects, options, isOnRoof);
+  const isOnRoof: RoofTest = (planObject) =>
+    planObject.isRoofPiece || (planObject.object.z >= height && isOverFootprint(planObject, footprint));
+  return drawSymbols(getLevelObjects(project, floorId, 'raised'), options, isOnRoof);
 }
 
 /** Returns the bounds of the raised objects below the ceiling. They keep their identity until their object changes. */
 export function getFurnitureBounds(project: Project, floorId: string): Bounds[] {
-  const { raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
   const { height } = getFloor(project, floorId);
-  return raisedObjects
-    .filter(({ catalogId, z }) => z < height && !isRoofPiece(catalogId))
-    .map((object) => getCachedBounds(object));
+  return getLevelObjects(project, floorId, 'raised')
+    .filter(({ object, isRoofPiece }) => object.z < height && !isRoofPiece)
+    .map(({ bounds }) => bounds);
 }
 
 export function getCoveringBounds(project: Project, floorId: string): Bounds[] {
-  return getPaintingOrder(getFloorEntities(project.objects, floorId)).coverings.map((object) =>
-    getCachedBounds(object),
-  );
+  return getLevelObjects(project, floorId, 'covering').map(({ bounds }) => bounds);
 }
 
 /** Returns all objects of a floor as seen from above its roof. */
 export function drawObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  const { plinths, coverings, raisedObjects } = getPaintingOrder(getFloorEntities(project.objects, floorId));
-  return drawSymbols([...plinths, ...coverings, ...raisedObjects], options);
+  return drawSymbols(
+    PAINTING_LEVELS.flatMap((level) => getLevelObjects(project, floorId, level)),
+    options,
+  );
 }
