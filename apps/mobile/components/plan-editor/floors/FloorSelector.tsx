@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChoiceScroller } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useProject } from '@/lib/hooks';
+import { useMeasureText } from '@/lib/hooks/useMeasureText';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useActiveFloor } from '../useActiveFloor';
@@ -14,6 +15,9 @@ import { AddFloorSheet } from './AddFloorSheet';
 import { FloorSheet } from './FloorSheet';
 
 const MAX_CHIP_WIDTH = 150;
+const CHIP_GAP = spacing.xs;
+/** The padding of a chip, its border and the gap before it. */
+const CHIP_MARGINS = 2 * (spacing.md + 1) + CHIP_GAP;
 
 /** A chip for each floor. A tap on the active floor's chip opens its sheet. */
 export function FloorSelector(): ReactNode {
@@ -25,13 +29,20 @@ export function FloorSelector(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'add' | 'edit' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
+  const measureText = useMeasureText('label');
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const [floorChipsWidth, setFloorChipsWidth] = useState(0);
+  const addLabel = t('floors.addChip');
+  const hasSpaceForAddLabel = floorChipsWidth + measureText([addLabel]) + CHIP_MARGINS <= availableWidth;
+
   return (
-    <View style={styles.floors}>
+    <View style={styles.floors} onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}>
       <ChoiceScroller
         options={floors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }))}
         value={activeFloor.id}
         style={styles.scroller}
         contentContainerStyle={styles.chips}
+        onContentSizeChange={(width) => setFloorChipsWidth(width)}
         renderOption={({ value, label }) => (
           <View style={styles.chip}>
             {value === activeFloor.id ? (
@@ -49,7 +60,11 @@ export function FloorSelector(): ReactNode {
         )}
       />
       <View style={styles.chip}>
-        <Chip label={t('floors.addChip')} onPress={() => setOpenSheet('add')} />
+        <Chip
+          label={hasSpaceForAddLabel ? addLabel : '+'}
+          accessibilityLabel={addLabel}
+          onPress={() => setOpenSheet('add')}
+        />
       </View>
       {openSheet === 'add' && <AddFloorSheet onClose={closeSheet} />}
       {openSheet === 'edit' && <FloorSheet floor={activeFloor} onClose={closeSheet} />}
@@ -58,8 +73,8 @@ export function FloorSelector(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  floors: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  floors: { flex: 1, flexDirection: 'row', gap: CHIP_GAP, pointerEvents: 'box-none' },
   scroller: { flexShrink: 1 },
-  chips: { gap: spacing.sm, paddingLeft: spacing.md },
+  chips: { gap: CHIP_GAP, paddingLeft: spacing.md },
   chip: { maxWidth: MAX_CHIP_WIDTH },
 });

@@ -7,42 +7,34 @@ import { FloorSelector } from '../floors/FloorSelector';
 import { BudgetTotalChip } from './BudgetTotalChip';
 import { TemplateNotice } from './TemplateNotice';
 
-/** The floors and the running total, which moves to a second row beside a template's notice or after many floors. */
+/** The floors and the running total in one row. A template has a second row, for its notice and the total. */
 export function CanvasChips({ isTemplate }: { isTemplate: boolean }): ReactNode {
   return (
-    <View style={styles.rows}>
-      <FloorSelector />
-      {isTemplate ? (
-        <View style={styles.noticeRow}>
+    <>
+      <View style={styles.row}>
+        <FloorSelector />
+        {!isTemplate && <BudgetTotalChip />}
+      </View>
+      {isTemplate && (
+        <View style={[styles.row, styles.noticeRow]}>
           <TemplateNotice />
           <View>
             <BudgetTotalChip />
           </View>
         </View>
-      ) : (
-        <BudgetTotalChip />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-    paddingRight: spacing.md,
-    pointerEvents: 'box-none',
-  },
-  noticeRow: {
-    width: '100%',
+  row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
+    gap: spacing.xs,
+    paddingRight: spacing.md,
     pointerEvents: 'box-none',
   },
+  noticeRow: { justifyContent: 'space-between', paddingLeft: spacing.md },
 });
