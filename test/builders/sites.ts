@@ -1,9 +1,11 @@
 import {
+  addRoof,
   addTerrainFeature,
   coverFloor,
   type Point,
   type Project,
   type RoofChanges,
+  type RoofInput,
   syncRooms,
   type TerrainFeatureInput,
 } from '@atrio/engine';
@@ -25,6 +27,13 @@ export const BASEMENT_FLOOR_ID = 'basement';
 
 export function addOneTapRoof(project: Project, fields: RoofChanges & { floorId?: string } = {}): Project {
   return unwrapProject(coverFloor(project, { floorId: GROUND_FLOOR_ID, type: 'hip', ...fields }));
+}
+
+export function addRoofs(project: Project, ...inputs: Omit<RoofInput, 'floorId'>[]): Project {
+  return inputs.reduce(
+    (current, input) => unwrapProject(addRoof(current, { floorId: GROUND_FLOOR_ID, ...input })),
+    project,
+  );
 }
 
 export function addTerrainFeatures(project: Project, ...inputs: TerrainFeatureInput[]): Project {

@@ -8,7 +8,7 @@ import {
   GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
-import { addOneTapRoof } from '@test/builders/sites';
+import { addOneTapRoof, addRoofs } from '@test/builders/sites';
 import fc from 'fast-check';
 
 import { deleteElement } from '../elements/elementCommands';
@@ -16,7 +16,6 @@ import { subtractShapes } from '../math/clipping';
 import { createRectangle, getRegionArea } from '../math/polygon';
 import { sumBy } from '../math/scalar';
 import { getRoofGeometry } from './placedRoof';
-import { addRoof } from './roofCommands';
 import { computeRoofGeometry } from './roofGeometry';
 import { getRoofQuantities } from './roofQuantities';
 import { ROOF_TYPES } from './roofSchema';
@@ -36,13 +35,6 @@ const DORMER_ROOF = {
 function buildTeeHouse() {
   const wingWalls = [buildWall([4, 0], [4, -5]), buildWall([4, -5], [10, -5]), buildWall([10, -5], [10, 0])];
   return buildProjectWithWalls([...buildWallLoop(MAIN_OUTLINE), ...wingWalls]);
-}
-
-function addRoofs(project, ...roofs) {
-  return roofs.reduce(
-    (current, roof) => unwrapProject(addRoof(current, { floorId: GROUND_FLOOR_ID, ...roof })),
-    project,
-  );
 }
 
 function sumQuantities(project, getValue) {

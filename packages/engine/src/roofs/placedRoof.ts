@@ -1,9 +1,12 @@
+import { doBoundsIntersect, expandBounds } from '../math/bounds';
 import type { Project } from '../project/projectSchema';
-import { memoizeByReference } from '../project/referenceCache';
+import { internArray, memoizeByReference } from '../project/referenceCache';
 import { getHiddenRoofParts, type HiddenRoofPart } from './hiddenRoofParts';
-import { createRoofGeometry, type RoofGeometry } from './roofGeometry';
+import { createRoofDrainage, createRoofGeometry, type RoofGeometry } from './roofGeometry';
 import { getRoofPlacement, getRoofPlacements, type RoofPlacement } from './roofPlacement';
 import type { Roof } from './roofSchema';
+import { EDGE_TOLERANCE } from './segmentOverlap';
+import { removeSharedEaves } from './sharedGutters';
 
 /** A roof on its building, trimmed where it runs into the other roofs of its floor. */
 export interface PlacedRoof extends RoofPlacement {
@@ -17,10 +20,24 @@ const trimRoof = memoizeByReference(
   }),
 );
 
+const shareGutters = memoizeByReference((roofs: PlacedRoof[], index: number): PlacedRoof => ({
+  ...roofs[index],
+  geometry: { ...roofs[index].geometry, ...createRoofDrainage(removeSharedEaves(roofs, index)) },
+}));
+
 /** Returns the same object for as long as `roof` and the walls and roofs that it touches are unchanged. */
 export const getPlacedRoof = memoizeByReference((project: Project, roof: Roof): PlacedRoof => {
   const placement = getRoofPlacement(project, roof);
-  return trimRoof(placement, getHiddenRoofParts(placement, getRoofPlacements(project, roof.floorId)));
+  const floorPlacements = getRoofPlacements(project, roof.floorId);
+  const getTrimmedRoof = (source: RoofPlacement): PlacedRoof =>
+    trimRoof(source, getHiddenRoofParts(source, floorPlacements));
+  const bounds = expandBounds(placement.surface.bounds, EDGE_TOLERANCE);
+  const gutteredPlacements = floorPlacements.filter(
+    (other) => other.roof.gutters && doBoundsIntersect(bounds, other.surface.bounds),
+  );
+  const index = gutteredPlacements.findIndex((other) => other.roof === roof);
+  if (index < 0) return getTrimmedRoof(placement);
+  return shareGutters(internArray(gutteredPlacements.map(getTrimmedRoof)), index);
 });
 
 /** Returns the geometry of `roof`, which has no overhang or gutter where it meets a higher wall or another roof. */

@@ -11,16 +11,20 @@ import { getPlaneRise, type RoofPlane } from './roofPlanes';
 import type { RoofShape } from './roofSchema';
 import { computeRoofSurface, type RoofSurface } from './roofSurface';
 
-export interface RoofGeometry {
+interface RoofDrainage {
+  /** The lines that have a gutter. */
+  eaves: RoofLine[];
+  gutterLength: number;
+  defaultDownpipeCount: number;
+}
+
+export interface RoofGeometry extends RoofDrainage {
   /** The plan extent, including the overhang. A roof that is entirely hidden keeps it, so that the plan shows it. */
   regions: Region[];
   planes: RoofPlane[];
   lines: RoofLine[];
-  eaves: RoofLine[];
   /** Sloped area in m². */
   area: number;
-  gutterLength: number;
-  defaultDownpipeCount: number;
   /** Height of the highest point above the lowest eave. */
   ridgeRise: number;
   /** Downhill direction of the largest plane, in degrees from +x. */
@@ -37,6 +41,11 @@ function getDefaultDownpipeCount(gutterLength: number): number {
   return Math.max(MIN_DOWNPIPE_COUNT, Math.ceil(roundedLength / GUTTER_LENGTH_PER_DOWNPIPE));
 }
 
+export function createRoofDrainage(eaves: RoofLine[]): RoofDrainage {
+  const gutterLength = getTotalLength(eaves.map((eave) => eave.segment));
+  return { eaves, gutterLength, defaultDownpipeCount: getDefaultDownpipeCount(gutterLength) };
+}
+
 export function createRoofGeometry(
   roof: RoofShape,
   surface: RoofSurface,
@@ -49,18 +58,14 @@ export function createRoofGeometry(
     return parts ? subtractHiddenParts([plane.region], parts).map((region) => ({ ...plane, region })) : plane;
   });
   const lines = computeRoofLines(roof.type, planes, coverage, hiddenParts);
-  const eaves = lines.filter((line) => line.kind === 'eave');
-  const gutterLength = getTotalLength(eaves.map((eave) => eave.segment));
   const rises = planes.flatMap((plane) => plane.region.polygon.map((point) => getPlaneRise(plane, point)));
   const largestPlane = findMinimum(surface.planes, (plane) => -getRegionArea(plane.region));
   return {
     regions: planes.length > 0 ? subtractHiddenParts(coverage.regions, hiddenParts) : coverage.regions,
     planes,
     lines,
-    eaves,
+    ...createRoofDrainage(lines.filter((line) => line.kind === 'eave')),
     area: sumBy(planes, (plane) => getRegionArea(plane.region) / Math.cos(toRadians(plane.pitch))),
-    gutterLength,
-    defaultDownpipeCount: getDefaultDownpipeCount(gutterLength),
     ridgeRise: Math.max(0, ...rises),
     direction: roof.direction ?? roundCoordinate(getVectorAngle(largestPlane?.uphill ?? [0, 1]) + 180),
   };
