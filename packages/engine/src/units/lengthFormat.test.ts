@@ -20,6 +20,11 @@ describe('formatLength', () => {
     expect(formatLength(meters, IMPERIAL)).toBe(expected);
   });
 
+  it('writes the same text for two lengths that differ by floating-point error', () => {
+    const format = { unitSystem: 'metric', language: 'en' };
+    expect(formatLength(16.525 + 1e-12, format)).toBe(formatLength(16.525 - 1e-12, format));
+  });
+
   it('carries rounded inches into the next foot', () => {
     expect(formatLength(3.657, IMPERIAL)).toBe(`12'`);
   });

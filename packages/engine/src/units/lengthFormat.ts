@@ -1,4 +1,4 @@
-import { TOLERANCE } from '../math/scalar';
+import { roundCoordinate, TOLERANCE } from '../math/scalar';
 import { INCHES_PER_FOOT, METERS_PER_INCH } from './conversions';
 import { type DisplayFormat, formatNumber } from './numberFormat';
 
@@ -34,9 +34,11 @@ export function formatLength(
   format: DisplayFormat,
   imperialUnit: ImperialUnit = 'feet',
 ): string {
+  // Floating-point error must not decide how a length that ends in 5 mm is rounded.
+  const length = roundCoordinate(meters);
   return format.unitSystem === 'metric'
-    ? `${formatNumber(meters, format.language)} m`
-    : formatImperialLength(meters, imperialUnit);
+    ? `${formatNumber(length, format.language)} m`
+    : formatImperialLength(length, imperialUnit);
 }
 
 /** Formats `meters` as editable text. A metric value has no unit and keeps its millimeters. */
