@@ -65,6 +65,11 @@ describe('the garden house', () => {
     expect(getEntities(dxf, 'LWPOLYLINE', 'ROOMS').filter(({ shape }) => shape)).toHaveLength(4);
   });
 
+  it('has no text beneath $EXTMIN, so that it opens with every title in view', () => {
+    const positions = getEntities(dxf, 'TEXT', 'ANNOTATIONS').map(({ startPoint }) => startPoint.y);
+    expect(Math.min(...positions)).toBeGreaterThan(dxf.header.$EXTMIN.y);
+  });
+
   it('has DIMENSION entities whose pictures show the distance between their definition points', () => {
     const dimensions = getEntities(dxf, 'DIMENSION', 'DIMENSIONS');
     const pictureTexts = dimensions.map(({ block }) => dxf.blocks[block].entities.at(-1).text);

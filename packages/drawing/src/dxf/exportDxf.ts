@@ -1,11 +1,10 @@
 import {
-  type CompleteStep,
+  completeTask,
   createSubtask,
   createTaskScheduler,
   type Point,
   scaleVector,
   splitIntoBatches,
-  type Task,
   type TaskOptions,
 } from '@atrio/engine';
 
@@ -23,15 +22,6 @@ const ANNOTATION_PAPER_NAME = 'a3';
 const LAYOUT_PROGRESS = 0.1;
 const PRIMITIVES_PER_CHUNK = 100;
 const DIMENSIONS_PER_CHUNK = 20;
-
-async function completeTask<Result>(task: Task<Result>, completeStep: CompleteStep): Promise<Result> {
-  let step = task.next();
-  while (!step.done) {
-    await completeStep(step.value);
-    step = task.next();
-  }
-  return step.value;
-}
 
 /** Yields the chunks of a DXF file with every plan, elevation and section at 1:1. The project must not be empty. */
 export async function* exportDxf(input: DrawingInput, options: TaskOptions = {}): AsyncGenerator<string> {

@@ -1,5 +1,6 @@
 import { addVectors, type Bounds, getBounds, getBoundsCorners, type Point, scaleVector } from '@atrio/engine';
 
+import { getTextBounds } from '../primitives/measureText';
 import type { TextPrimitive } from '../primitives/primitive';
 import { createParagraph, wrapLines } from '../views/annotations';
 import type { View, ViewGroup } from '../views/view';
@@ -35,13 +36,13 @@ export function placeViews(groups: ViewGroup[], textSize: number): PlacedView[] 
   return placedViews;
 }
 
-/** Returns the bounds of `placedViews` in drawing units. */
+/** Returns the bounds of `placedViews` and their titles in drawing units. */
 export function getLayoutBounds(placedViews: PlacedView[], textSize: number, unitsPerMeter: number): Bounds {
   return getBounds(
     placedViews.flatMap(({ view, translation }) =>
-      getBoundsCorners(view.getBounds(textSize)).map((corner) =>
-        scaleVector(addVectors(corner, translation), unitsPerMeter),
-      ),
+      [view.getBounds(textSize), ...drawViewTitle(view, textSize).map(getTextBounds)]
+        .flatMap(getBoundsCorners)
+        .map((corner) => scaleVector(addVectors(corner, translation), unitsPerMeter)),
     ),
   );
 }

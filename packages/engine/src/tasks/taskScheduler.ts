@@ -41,14 +41,18 @@ export function createSubtask(completeStep: CompleteStep, start: number, end: nu
   return (progress) => completeStep(start + (end - start) * progress);
 }
 
-/** Runs `task` to its end, after the caller has rendered. Rejects with `CancellationError` if `options.signal` aborts. */
-export async function runInSlices<Result>(task: Task<Result>, options: TaskOptions = {}): Promise<Result> {
-  await yieldToEventLoop();
-  const completeStep = createTaskScheduler(options);
+/** Runs `task` to its end as a part of an asynchronous task, whose `completeStep` receives its progress. */
+export async function completeTask<Result>(task: Task<Result>, completeStep: CompleteStep): Promise<Result> {
   let step: IteratorResult<number, Result> = { value: 0 };
   while (!step.done) {
     await completeStep(step.value);
     step = task.next();
   }
   return step.value;
+}
+
+/** Runs `task` to its end, after the caller has rendered. Rejects with `CancellationError` if `options.signal` aborts. */
+export async function runInSlices<Result>(task: Task<Result>, options: TaskOptions = {}): Promise<Result> {
+  await yieldToEventLoop();
+  return completeTask(task, createTaskScheduler(options));
 }

@@ -1,6 +1,7 @@
 import { findCatalogItem, type Language } from '@atrio/catalog';
 import {
   type CompleteStep,
+  completeTask,
   createSubtask,
   type Face,
   type Floor,
@@ -9,6 +10,7 @@ import {
   getSortedFloors,
   getTerrainSolid,
   groupItems,
+  isArchitecturePiece,
   type PlacedObject,
   prepareFloorSolids,
   type Project,
@@ -152,11 +154,10 @@ async function buildFloorNodes(
   const completeObjectStep = createSubtask(completeStep, 0.5, 1);
   const objects = getFloorEntities(project.objects, floorId);
   for (const [index, object] of objects.entries()) {
-    const item = findCatalogItem(object.catalogId);
-    if (!includesFurniture && item?.category !== 'architecture') continue;
+    if (!includesFurniture && !isArchitecturePiece(object)) continue;
     await completeObjectStep(index / objects.length);
     nodes.push({
-      name: item?.name[language] ?? object.catalogId,
+      name: findCatalogItem(object.catalogId)?.name[language] ?? object.catalogId,
       parts: await builder.getObjectParts(object, () => completeObjectStep(index / objects.length)),
       pose: getModelPose(project, object),
     });
@@ -179,8 +180,7 @@ export async function buildExportGroups(
   const createGroupTask = (): CompleteStep =>
     createSubtask(completeStep, groups.length * groupProgress, (groups.length + 1) * groupProgress);
 
-  const completePreparationStep = createSubtask(completeStep, 0, 0);
-  for (const progress of prepareFloorSolids(project)) await completePreparationStep(progress);
+  await completeTask(prepareFloorSolids(project), createSubtask(completeStep, 0, 0));
   for (const floor of floors) {
     const nodes = await buildFloorNodes(project, floor.id, builder, options, createGroupTask());
     groups.push({ name: getFloorName?.(floor) ?? `floor ${floor.index}`, nodes });
