@@ -11,16 +11,16 @@ function createTable(byteCount: number): number[] {
   });
 }
 
-let tables: number[][] | undefined;
+const TABLES = [1, 2, 3, 4].map(createTable);
 
 /**
- * Returns the zip checksum of the data that has the checksum `crc`, followed by `bytes`, whose `byteOffset` must be
- * a multiple of 4. Without a JIT compiler, this "slicing-by-4" is three times as fast as fflate's loop over bytes.
+ * Returns the zip checksum of the data that has the checksum `crc`, followed by `bytes`.
+ * Without a JIT compiler, this "slicing-by-4" is three times as fast as fflate's loop over bytes.
  */
 export function updateCrc32(crc: number, bytes: Uint8Array): number {
-  tables ??= [1, 2, 3, 4].map(createTable);
-  const [table1, table2, table3, table4] = tables;
-  const words = new Int32Array(bytes.buffer, bytes.byteOffset, Math.floor(bytes.length / WORD_BYTE_COUNT));
+  const [table1, table2, table3, table4] = TABLES;
+  // The copy starts at a multiple of 4 bytes, as an Int32Array must.
+  const words = new Int32Array(new Uint8Array(bytes).buffer, 0, Math.floor(bytes.length / WORD_BYTE_COUNT));
   let state = ~crc;
   for (let index = 0, end = words.length; index < end; index++) {
     state ^= words[index];

@@ -14,18 +14,15 @@ import {
   SOFA_ITEM,
   WHOLE_SITE,
 } from '@test/exports/modelFiles';
+import { parseGlb } from '@test/exports/parseGlb';
 import { validateBytes } from 'gltf-validator';
 import { Box3, Vector3 } from 'three';
 
 import { exportGlb } from './exportGlb';
 import { EmptyModelError } from './exportModel';
 
-const JSON_LENGTH_OFFSET = 12;
-const JSON_OFFSET = 20;
-
 async function exportGltfJson(project, options) {
-  const glb = await collectChunks(exportGlb(project, fileLoaders, options));
-  return JSON.parse(glb.toString('utf8', JSON_OFFSET, JSON_OFFSET + glb.readUInt32LE(JSON_LENGTH_OFFSET)));
+  return parseGlb(await collectChunks(exportGlb(project, fileLoaders, options))).json;
 }
 
 async function exportNodeNames(project, options) {

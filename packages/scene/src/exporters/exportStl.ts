@@ -5,13 +5,14 @@ import type { ExportLoaders } from './exportLoaders';
 import { buildExportGroups, type ModelExportOptions } from './exportModel';
 import { getPlacedParts, transformCoordinates } from './placedParts';
 import { StlSolidWriter } from './stlSolidWriter';
-import { formatNameToken } from './textFormat';
 
 export interface StlExportOptions extends ModelExportOptions {
   /** 100 for a print at 1:100. */
   scaleDenominator: number;
 }
 
+/** Not the project's name: readers take non-ASCII text for binary STL, and search a name for keywords too. */
+const SOLID_NAME = 'Atrio';
 const MILLIMETERS_PER_METER = 1000;
 const Y_UP_TO_Z_UP = new Matrix4().makeBasis(
   new Vector3(1, 0, 0),
@@ -29,11 +30,8 @@ export async function* exportStl(
   const groups = await buildExportGroups(project, loaders, options, completeStep);
   const scale = new Vector3().setScalar(MILLIMETERS_PER_METER / options.scaleDenominator);
   const printMatrix = Y_UP_TO_Z_UP.clone().scale(scale);
-  // Readers take a file with non-ASCII bytes for binary STL, and search the whole text for keywords.
-  const asciiName = project.name.normalize('NFD').replace(/[^\s -~]/g, '');
-  const name = formatNameToken(asciiName.replace(/solid|facet/g, (keyword) => keyword.toUpperCase()));
 
-  yield `solid ${name}\n`;
+  yield `solid ${SOLID_NAME}\n`;
   for (const [node, parts] of groupItems(getPlacedParts(groups), (part) => part.node)) {
     const matrix = printMatrix.clone().multiply(node.pose);
     const writer = new StlSolidWriter();
@@ -47,5 +45,5 @@ export async function* exportStl(
       await completeStep(parts[parts.length - 1].progress);
     }
   }
-  yield `endsolid ${name}\n`;
+  yield `endsolid ${SOLID_NAME}\n`;
 }

@@ -3,7 +3,7 @@ import { Color, Matrix4 } from 'three';
 import type { ExportMaterial } from './exportMaterial';
 import type { ExportNode } from './exportModel';
 import { type PlacedPart, transformCoordinates } from './placedParts';
-import { formatNameToken, formatVectorLines, ROUNDING_FACTOR } from './textFormat';
+import { formatVectorLines, ROUNDING_FACTOR } from './textFormat';
 
 /** The `f` lines of one material. */
 interface FaceGroup {
@@ -15,6 +15,11 @@ interface FaceGroup {
 const COLOR_STEP_COUNT = 24;
 /** The number of rounded values from -1 to 1. */
 const NORMAL_VALUE_COUNT = 2 * ROUNDING_FACTOR + 1;
+
+/** Returns `name` as one token: without spaces, control characters, comment signs or line continuations. */
+function formatNameToken(name: string): string {
+  return name.replace(/([^!-~\u00a1-\uffff]|[\s#\\])+/g, '_');
+}
 
 /** Returns a key that is equal for similar linear colors. The square root makes the steps perceptually even. */
 function getColorKey(colors: ArrayLike<number>, offset: number): number {

@@ -14,8 +14,3 @@ export function formatVectorLines(keyword: string, values: ArrayLike<number>, it
   }
   return lines;
 }
-
-/** Returns `name` as one token: without spaces, control characters, comment signs or line continuations. */
-export function formatNameToken(name: string): string {
-  return name.replace(/([^!-~\u00a1-\uffff]|[\s#\\])+/g, '_');
-}

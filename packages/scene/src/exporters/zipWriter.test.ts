@@ -8,7 +8,7 @@ const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const CENTRAL_HEADER_CRC_OFFSET = 16;
 
 const chunks = [0, 3, 8, 150_001].map((length) =>
-  Uint8Array.from({ length }, (_, index) => index * 7 + length),
+  Uint8Array.from({ length: length + 1 }, (_, index) => index * 7 + length).subarray(1),
 );
 const archive = Buffer.concat([...writeZip([{ path: 'data.bin', chunks }])]);
 

@@ -9,8 +9,7 @@ export interface ZipEntry {
 
 const DEFLATE_METHOD = 8;
 const BLOCK_HEADER_BYTE_COUNT = 5;
-/** The largest multiple of 4 that fits the 16-bit length of a block. */
-const MAX_BLOCK_BYTE_COUNT = 65_532;
+const MAX_BLOCK_BYTE_COUNT = 0xffff;
 
 /** Returns `bytes` as an uncompressed DEFLATE block (RFC 1951, 3.2.4). */
 function createStoredBlock(bytes: Uint8Array, isFinal: boolean): Uint8Array<ArrayBuffer> {
