@@ -18,13 +18,21 @@ import { getProjectedDistance, interpolateViewPoint } from './viewPlane';
 import { findVisibleParts } from './visibleEdges';
 import type { VisibleFacets } from './visibleFacets';
 
-const SILHOUETTE_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs', 'ramps', 'objects']);
+const SILHOUETTE_LAYERS: ReadonlySet<Layer> = new Set([
+  'walls',
+  'slabs',
+  'roofs',
+  'ramps',
+  'elevators',
+  'objects',
+]);
 const STRUCTURE_LAYERS: ReadonlySet<Layer> = new Set([
   'walls',
   'slabs',
   'roofs',
   'ramps',
   'stairs',
+  'elevators',
   'terrain',
 ]);
 /** An edge is a silhouette if the surface beyond it is at least this much farther away, in meters. */

@@ -24,7 +24,7 @@ interface Surface {
   facets: LinkedFacet[];
 }
 
-const PATTERNED_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs']);
+const PATTERNED_LAYERS: ReadonlySet<Layer> = new Set(['walls', 'slabs', 'roofs', 'elevators']);
 const TINTED_LAYERS: ReadonlySet<Layer> = new Set([...PATTERNED_LAYERS, 'doors', 'windows', 'objects']);
 const WHITE_MATERIAL_IDS = new Set([
   DEFAULT_WALL_PAINT_ID,

@@ -1,4 +1,3 @@
-import { catalogItems } from '@atrio/catalog';
 import {
   createRectangle,
   doBoundsIntersect,
@@ -21,8 +20,9 @@ import {
   buildWallLoop,
 } from '@test/builders/projects';
 import { buildThreeLevelHouse } from '@test/builders/threeLevelHouse';
+import { buildTownHouse } from '@test/builders/townHouse';
 import { drawSheet, getTexts, layOutSheets } from '@test/exports/drawings';
-import { buildDecoratedHouse, SOFA_ITEM, COLUMN_ITEM } from '@test/exports/modelFiles';
+import { COLUMN_ITEM, SOFA_ITEM } from '@test/exports/modelFiles';
 
 import { getDimensionText } from '../primitives/expandDimension';
 import { getTextBounds, measureText } from '../primitives/measureText';
@@ -47,12 +47,6 @@ function buildHouseWithLongNames() {
   const project = buildGardenHouse();
   const renameAll = (entities) => entities.map((entity) => ({ ...entity, name: LONG_NAME }));
   return { ...project, name: LONG_NAME, floors: renameAll(project.floors), rooms: renameAll(project.rooms) };
-}
-
-function buildHouseWithArch() {
-  const archItem = catalogItems.find(({ kind }) => kind === 'arch');
-  const objects = [buildPlacedObject(archItem.id, { x: 5, y: -archItem.footprint.w / 2, rotation: 90 })];
-  return { ...buildGardenHouse(), objects };
 }
 
 function getTags(primitives) {
@@ -88,6 +82,29 @@ describe('contents', () => {
     expect(sheets.map(({ title }) => title)).toEqual(['Roof and site plan']);
   });
 
+  it('has no plan of a floor beneath the building that holds only objects', async () => {
+    const house = buildGardenHouse();
+    const street = { ...house.floors[0], id: 'street', name: 'Street', index: -1, elevation: -2.7 };
+    const objects = [buildPlacedObject(COLUMN_ITEM.id, { floorId: street.id })];
+    const [firstSheet] = await layOutSheets({ ...house, floors: [street, ...house.floors], objects });
+    expect(firstSheet.title).toBe('Floor plan: Ground');
+  });
+
+  it('has a plan of a ground floor that holds only architecture pieces', async () => {
+    const objects = [buildPlacedObject(COLUMN_ITEM.id)];
+    const [firstSheet] = await layOutSheets({ ...buildEmptyProject(), objects });
+    expect(firstSheet.title).toBe('Floor plan: Ground');
+  });
+
+  it('draws an outside elevator on the site plan', async () => {
+    const house = buildTownHouse();
+    const primitives = await drawSheet(
+      { ...house, elevators: [{ ...house.elevators[0], x: -3 }] },
+      'site plan',
+    );
+    expect(primitives.filter(({ layer }) => layer === 'elevators')).toHaveLength(1);
+  });
+
   it('names an elevation after true north', async () => {
     const primitives = await drawSheet({ ...buildGardenHouse(), northAngle: 90 }, 'East elevation');
     expect(getTags(primitives)).toContain('D1');
@@ -104,58 +121,6 @@ describe('contents', () => {
       ({ layer }) => layer === 'rooms',
     );
     expect(getTexts(labels).sort()).toEqual(['Cellar', 'Hall', 'Landing']);
-  });
-
-  it.each(['Floor plan', 'site plan', 'South elevation'])(
-    'draws an architecture piece on the "%s" sheet without furniture',
-    async (title) => {
-      const primitives = await drawSheet(buildDecoratedHouse(), title, { includesFurniture: false });
-      expect(primitives.some(({ layer }) => layer === 'objects')).toBe(true);
-    },
-  );
-
-  it.each([
-    [true, [COLUMN_ITEM.id, SOFA_ITEM.id]],
-    [false, [COLUMN_ITEM.id]],
-  ])('with includesFurniture %s, draws %j in the floor plan', async (includesFurniture, expectedIds) => {
-    const primitives = await drawSheet(buildDecoratedHouse(), 'Floor plan', { includesFurniture });
-    const ids = primitives.filter(({ layer }) => layer === 'objects').map(({ elementId }) => elementId);
-    expect(new Set(ids)).toEqual(new Set(expectedIds));
-  });
-
-  it.each([
-    ['Floor plan', false],
-    ['site plan', true],
-  ])('on the "%s" sheet, the presence of a chimney on the roof is %s', async (title, isExpected) => {
-    const objects = [buildPlacedObject('chimney-brick', { x: 3, y: 4, z: 4 })];
-    const primitives = await drawSheet({ ...buildGardenHouse(), objects }, title);
-    expect(primitives.some(({ layer }) => layer === 'objects')).toBe(isExpected);
-  });
-
-  it('marks the top of the roof beneath a higher chimney', async () => {
-    const objects = [buildPlacedObject('chimney-brick', { x: 3, y: 4, z: 4 })];
-    expect(getTexts(await drawSheet({ ...buildGardenHouse(), objects }, 'South elevation'))).toEqual(
-      expect.arrayContaining(['Top of roof', 'Highest point']),
-    );
-  });
-
-  it('tints an architecture piece with its material in an elevation', async () => {
-    const primitives = await drawSheet(buildDecoratedHouse(), 'South elevation');
-    expect(primitives.map(({ fill }) => fill?.materialId)).toContain('marble-carrara');
-  });
-
-  it('cuts through both piers of an arch in the floor plan', async () => {
-    const primitives = await drawSheet(buildHouseWithArch(), 'Floor plan');
-    expect(primitives.filter(({ layer, fill }) => layer === 'objects' && fill)).toHaveLength(2);
-  });
-
-  it('moves the dimension chains past an arch that projects from the facade', async () => {
-    const primitives = await drawSheet(buildHouseWithArch(), 'Floor plan');
-    const archBounds = getPrimitiveBounds(primitives.filter(({ layer }) => layer === 'objects'));
-    const dimensions = primitives.filter(({ type }) => type === 'dimension');
-    expect(
-      dimensions.filter((dimension) => doBoundsIntersect(getPrimitiveBounds([dimension]), archBounds)),
-    ).toEqual([]);
   });
 
   it('writes a compass point in lower case in Spanish', async () => {

@@ -3,8 +3,9 @@ import {
   type Floor,
   getBounds,
   getFloor,
+  getFloorElements,
+  getGroundFloor,
   getObjectOutline,
-  getProjectBounds,
   getSortedFloors,
   isArchitecturePiece,
   isPointInPolygon,
@@ -40,7 +41,15 @@ function removeSite({ project, includesFurniture }: DrawingInput, { box, model }
   return { ...project, terrainFeatures: [], objects };
 }
 
-/** Returns the plan of each floor that has an element, from the lowest. All have the same bounds, so they overlay. */
+/** Below the ground floor, objects and elevator stops alone are surroundings, which the site plan shows. */
+function hasFloorPlan(project: Project, floor: Floor): boolean {
+  const elements = getFloorElements(project, floor.id);
+  return floor.index < getGroundFloor(project).index
+    ? elements.some(({ kind }) => kind !== 'object' && kind !== 'elevator')
+    : elements.length > 0;
+}
+
+/** Returns the floor plans, from the lowest. All have the same bounds, so they overlay. */
 export function createFloorPlanViews(input: DrawingInput, building: Building): View[] {
   const { displayFormat, labels } = input;
   const project = removeSite(input, building);
@@ -71,6 +80,6 @@ export function createFloorPlanViews(input: DrawingInput, building: Building): V
   });
 
   return getSortedFloors(project)
-    .filter((floor) => getProjectBounds(project, floor.id))
+    .filter((floor) => hasFloorPlan(project, floor))
     .map(createView);
 }

@@ -4,6 +4,8 @@ import {
   type Floor,
   getBounds,
   getBoundsCorners,
+  getElevatorGeometry,
+  getElevatorOutline,
   getFloorEntities,
   getFloorGeometry,
   getGroundFloor,
@@ -15,6 +17,7 @@ import {
   type Point,
   type Project,
   type Region,
+  type Shape,
   subtractShapes,
   type Task,
 } from '@atrio/engine';
@@ -44,7 +47,7 @@ function drawUncoveredParts(
   options: SymbolOptions,
 ): Primitive[] {
   const isUncovered = (point: Point): boolean => !isPointInAnyRegion(point, cover);
-  const { stairs, ramps, objects } = input.project;
+  const { stairs, ramps, elevators, objects } = input.project;
   const project: Project = {
     ...input.project,
     stairs: getFloorEntities(stairs, floor.id).filter(({ x, y }) => isUncovered([x, y])),
@@ -54,23 +57,24 @@ function drawUncoveredParts(
         (input.includesFurniture || isArchitecturePiece(object)) && isUncovered([object.x, object.y]),
     ),
   };
-  const drawRegions = (
-    regions: Region[],
-    style: Pick<PolygonPrimitive, 'fill' | 'lineWeight'>,
-  ): Primitive[] =>
-    subtractShapes(regions, cover).map(({ polygon, holes }) => ({
+  const drawShapes = (shapes: Shape[], style: Pick<PolygonPrimitive, 'layer' | 'lineWeight'>): Primitive[] =>
+    subtractShapes(shapes, cover).map(({ polygon, holes }) => ({
       type: 'polygon',
-      layer: 'walls',
       points: polygon,
       holes,
+      fill: 'background',
       ...style,
     }));
 
   const { footprint, wallRegions } = getFloorGeometry(input.project, floor.id);
-  return drawRegions(footprint, { fill: 'background' }).concat(
+  const shaftTops = elevators
+    .filter((elevator) => getElevatorGeometry(input.project, elevator).servedFloors.at(-1)?.id === floor.id)
+    .map(getElevatorOutline);
+  return drawShapes(footprint, { layer: 'walls' }).concat(
     drawRamps(project, floor.id, options),
     drawStairs(project, floor.id, options),
-    drawRegions(wallRegions, { fill: 'background', lineWeight: 'medium' }),
+    drawShapes(wallRegions, { layer: 'walls', lineWeight: 'medium' }),
+    drawShapes(shaftTops, { layer: 'elevators', lineWeight: 'medium' }),
     drawObjects(project, floor.id, options),
   );
 }

@@ -24,7 +24,10 @@ function formsPlanarQuad(vertices: Point3[], point: Point3): boolean {
 }
 
 /** Returns the faces of `geometry`. Two consecutive triangles that form a planar quad become one face. */
-export function createModelFaces({ attributes, index }: BufferGeometry, materialId: string): Face[] {
+export function createModelFaces(
+  { attributes, index }: BufferGeometry,
+  getMaterialId: (vertexIndex: number) => string,
+): Face[] {
   const points = toEnginePoints(attributes.position.array);
   const vertexNormals = toEnginePoints(attributes.normal.array);
   const indices = index?.array ?? [];
@@ -40,7 +43,7 @@ export function createModelFaces({ attributes, index }: BufferGeometry, material
     }
     const normals = corners.map((corner) => vertexNormals[corner]);
     const isFlat = normals.every((normal) => getDotProduct3(normal, normals[0]) > MIN_FLAT_COSINE);
-    faces.push({ materialId, vertices, normals: isFlat ? undefined : normals });
+    faces.push({ materialId: getMaterialId(corners[0]), vertices, normals: isFlat ? undefined : normals });
   }
   return faces;
 }

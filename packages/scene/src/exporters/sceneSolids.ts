@@ -1,5 +1,6 @@
-import { FIXTURE_APPEARANCES } from '@atrio/catalog';
+import { FIXTURE_APPEARANCES, type ModelMaterialName } from '@atrio/catalog';
 import {
+  completeTask,
   createTaskScheduler,
   isArchitecturePiece,
   type PlacedObject,
@@ -8,24 +9,40 @@ import {
   type Solid,
   type TaskOptions,
 } from '@atrio/engine';
+import type { BufferGeometry } from 'three';
 
 import { createCeilingSolids } from '../meshes/ceilings';
+import type { Surface } from '../meshes/meshPart';
 import type { ModelPrimitive } from '../objects/model';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { createPrimitiveGeometry } from '../objects/primitiveGeometry';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
 import { createModelFaces } from './modelFaces';
+import { findMeanMaterialId, findVertexMaterialIds } from './modelTints';
+
+/** Drawings show no planting, not even the reeds of a moat. */
+const FOLIAGE_MATERIAL_NAMES: ModelMaterialName[] = ['evergreen', 'deciduous'];
+
+/** Returns the function that gives the material of a vertex. Drawings tint by material, not by vertex color. */
+function createMaterialLookup(geometry: BufferGeometry, surface: Surface): (vertexIndex: number) => string {
+  if (surface.type === 'appearance') return () => surface.id;
+  if (surface.id === 'glass') return () => FIXTURE_APPEARANCES.glass.id;
+  const colors = geometry.attributes.color.array;
+  if (surface.id === 'primary') {
+    const materialId = findMeanMaterialId(colors);
+    return () => materialId;
+  }
+  const materialIds = findVertexMaterialIds(colors);
+  return (vertexIndex) => materialIds[vertexIndex];
+}
 
 function createModelSolid(project: Project, object: PlacedObject, primitive: ModelPrimitive): Solid {
   const surface = getPrimitiveSurface(primitive, object);
   const placement = { primitive, scale: getModelScale(object), pose: getModelPose(project, object) };
   const geometry = createPrimitiveGeometry(placement, surface);
-  const { glass, whiteTrim } = FIXTURE_APPEARANCES;
-  // Drawings tint by material, so a surface that has only vertex colors stays white.
-  const defaultAppearance = primitive.materialName === 'glass' ? glass : whiteTrim;
-  const materialId = surface.type === 'appearance' ? surface.id : defaultAppearance.id;
-  return { elementId: object.id, layer: 'objects', faces: createModelFaces(geometry, materialId) };
+  const faces = createModelFaces(geometry, createMaterialLookup(geometry, surface));
+  return { elementId: object.id, layer: 'objects', faces };
 }
 
 /** Returns the parts of the building that the scene adds to the engine's solids: ceilings and architecture pieces. */
@@ -37,7 +54,7 @@ export async function loadSceneSolids(
   const completeStep = createTaskScheduler(options);
   const models = createModelCache(loaders);
   const solids: Solid[] = [];
-  for (const progress of preparePlanGeometry(project)) await completeStep(progress);
+  await completeTask(preparePlanGeometry(project), completeStep);
   for (const floor of project.floors) {
     solids.push(...createCeilingSolids(project, floor));
     await completeStep(0);
@@ -45,6 +62,7 @@ export async function loadSceneSolids(
   const pieces = project.objects.filter(isArchitecturePiece);
   for (const [index, piece] of pieces.entries()) {
     for (const primitive of await models.getModel(piece.catalogId)) {
+      if (FOLIAGE_MATERIAL_NAMES.includes(primitive.materialName)) continue;
       solids.push(createModelSolid(project, piece, primitive));
       await completeStep(index / pieces.length);
     }
