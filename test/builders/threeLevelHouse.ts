@@ -23,19 +23,22 @@ const ROOM_NAMES = new Map([
 ]);
 
 function buildFloorOpenings(floorId: string): Opening[] {
-  const inWall = (name: string) => ({ wallId: `${floorId}-${name}` });
-  const innerDoor = buildDoor({ ...inWall('partition'), offset: 1 });
+  const getWallId = (name: string) => `${floorId}-${name}`;
+  const innerDoor = buildDoor({ wallId: getWallId('partition'), offset: 1 });
   if (floorId === BASEMENT_FLOOR_ID) {
-    return [innerDoor, buildDoor({ ...inWall('south'), styleId: 'door-garage', offset: 1, width: 3 })];
+    return [
+      innerDoor,
+      buildDoor({ wallId: getWallId('south'), styleId: 'door-garage', offset: 1, width: 3 }),
+    ];
   }
   const buildHallOpening = floorId === GROUND_FLOOR_ID ? buildDoor : buildWindow;
   return [
     innerDoor,
-    buildHallOpening({ ...inWall('south'), offset: 7.4 }),
-    buildWindow({ ...inWall('south'), offset: 1.3, width: 2.4 }),
-    buildWindow({ ...inWall('east'), offset: 1.2 }),
-    buildWindow({ ...inWall('north'), offset: 6.4 }),
-    buildWindow({ ...inWall('west'), offset: 3.4 }),
+    buildHallOpening({ wallId: getWallId('south'), offset: 7.4 }),
+    buildWindow({ wallId: getWallId('south'), offset: 1.3, width: 2.4 }),
+    buildWindow({ wallId: getWallId('east'), offset: 1.2 }),
+    buildWindow({ wallId: getWallId('north'), offset: 6.4 }),
+    buildWindow({ wallId: getWallId('west'), offset: 3.4 }),
   ];
 }
 

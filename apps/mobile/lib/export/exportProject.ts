@@ -13,7 +13,7 @@ import { type ExportSource, loadSheetInput } from './sheetInput';
 export type ExportStage =
   { type: 'preparing' | 'writing' } | { type: 'drawing'; sheetNumber: number; sheetCount: number };
 
-export interface ExportJob extends ExportSource {
+interface ExportJob extends ExportSource {
   options: ExportOptions;
   /** `progress` runs from 0 to 1. */
   onProgress?: (stage: ExportStage, progress: number) => void;

@@ -5,7 +5,7 @@ import type { TextPrimitive } from '../primitives/primitive';
 import { createParagraph, wrapLines } from '../views/annotations';
 import type { View, ViewGroup } from '../views/view';
 
-export interface PlacedView {
+interface PlacedView {
   view: View;
   /** In meters. */
   translation: Point;

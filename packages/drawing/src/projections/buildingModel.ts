@@ -70,10 +70,10 @@ export function mergeBoxes(solids: BoxedSolid[]): Box {
 }
 
 /** Returns `box` in a frame that is rotated counter-clockwise by `turnCount` right angles. */
-export function turnBox(box: Box, turnCount: number): Box {
+export function rotateBox(box: Box, turnCount: number): Box {
   if (turnCount === 0) return box;
   const { minX, minY, maxX, maxY, minElevation, maxElevation } = box;
-  return turnBox(
+  return rotateBox(
     { minX: minY, maxX: maxY, minY: -maxX, maxY: -minX, minElevation, maxElevation },
     turnCount - 1,
   );

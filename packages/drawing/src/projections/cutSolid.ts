@@ -18,7 +18,7 @@ import {
 
 import { interpolateViewPoint, toViewPoint, type CutPlane } from './viewPlane';
 
-export interface SolidCut {
+interface SolidCut {
   shapes: Shape[];
   /** The cut through surfaces that enclose no volume, such as ceilings. */
   openPaths: Point[][];

@@ -25,7 +25,7 @@ import { cutSolid } from './cutSolid';
 import { drawHatching } from './hatching';
 import type { CutPlane, ViewPlane } from './viewPlane';
 
-export interface Cut {
+interface Cut {
   regions: Region[];
   primitives: Primitive[];
 }
@@ -79,16 +79,16 @@ export function* cutBuilding(solids: Solid[], plane: CutPlane): Task<Cut> {
 /** Returns the filled cut through `solids` at `elevation`, in plan coordinates. */
 export function cutHorizontally(solids: Solid[], elevation: number): Task<Cut> {
   // After a quarter turn about the x axis, the view towards the north is the view from above.
-  const turnRing = (ring: Point3[]): Point3[] => ring.map((point) => [point[0], -point[2], point[1]]);
-  const turnedSolids = solids.map((solid) => ({
+  const rotateRing = (ring: Point3[]): Point3[] => ring.map((point) => [point[0], -point[2], point[1]]);
+  const rotatedSolids = solids.map((solid) => ({
     ...solid,
     faces: solid.faces.map(({ materialId, vertices, holes }) => ({
       materialId,
-      vertices: turnRing(vertices),
-      holes: holes?.map(turnRing),
+      vertices: rotateRing(vertices),
+      holes: holes?.map(rotateRing),
     })),
   }));
-  return cutBuilding(turnedSolids, { right: [1, 0], depth: -elevation });
+  return cutBuilding(rotatedSolids, { right: [1, 0], depth: -elevation });
 }
 
 function drawGroundLine(regions: Region[], bounds: Bounds): Primitive[] {

@@ -98,8 +98,8 @@ describe('hidden lines', () => {
   });
 
   it('draws the line where one block penetrates another', () => {
-    const turnedBlock = buildBlock(createRectangle([2, 0.5], Math.SQRT2, Math.SQRT2, 45));
-    const verticalLines = getLines(drawSolids([frontBlock, turnedBlock]), 'walls').filter(
+    const rotatedBlock = buildBlock(createRectangle([2, 0.5], Math.SQRT2, Math.SQRT2, 45));
+    const verticalLines = getLines(drawSolids([frontBlock, rotatedBlock]), 'walls').filter(
       ({ points: [start, end] }) => Math.abs(start[1] - end[1]) > 1,
     );
     const positions = verticalLines.map(({ points }) => points[0][0].toFixed(2)).sort();
@@ -108,8 +108,8 @@ describe('hidden lines', () => {
 
   it('draws the line where a block passes through the seam between two others', () => {
     const tallBlock = buildBlock(buildRectangleOutline(4, 0, 6, 1), { top: 4 });
-    const turnedBlock = buildBlock(createRectangle([4.5, 0.5], Math.SQRT2, Math.SQRT2, 45));
-    const lines = getLines(drawSolids([frontBlock, tallBlock, turnedBlock]), 'walls');
+    const rotatedBlock = buildBlock(createRectangle([4.5, 0.5], Math.SQRT2, Math.SQRT2, 45));
+    const lines = getLines(drawSolids([frontBlock, tallBlock, rotatedBlock]), 'walls');
     expect(lines.some(({ points }) => getSegmentDistance([4, 2], ...points) < 0.005)).toBe(true);
   });
 

@@ -13,7 +13,7 @@ import {
 } from '@atrio/engine';
 
 import type { PolylinePrimitive, Primitive } from '../primitives/primitive';
-import { type Box, type BuildingModel, turnBox } from './buildingModel';
+import { type Box, type BuildingModel, rotateBox } from './buildingModel';
 import { cutBuilding, cutGround } from './cuts';
 import type { DepthBuffer } from './depthBuffer';
 import { drawEdges } from './edgeLines';
@@ -58,7 +58,7 @@ export function createBuildingPlane(
   { turnCount, depth }: Pick<BuildingPlane, 'turnCount' | 'depth'>,
 ): BuildingPlane {
   const right = getUnitVector(angle + turnCount * 90);
-  const { minX, maxX, minElevation, maxElevation } = turnBox(box, turnCount);
+  const { minX, maxX, minElevation, maxElevation } = rotateBox(box, turnCount);
   const span = { start: minX - GROUND_SIDE_MARGIN, end: maxX + GROUND_SIDE_MARGIN };
   const sampleSpacing = (span.end - span.start) / GROUND_SAMPLE_COUNT;
   const groundHeights = [span.start, ...divideInterval(span, sampleSpacing), span.end].map((x) =>
@@ -88,7 +88,7 @@ export function* projectBuilding(
   plane: BuildingPlane,
   minHatchSpacing: number,
 ): Task<Projection> {
-  const solids = model.solids.map(({ solid, box }) => ({ solid, box: turnBox(box, plane.turnCount) }));
+  const solids = model.solids.map(({ solid, box }) => ({ solid, box: rotateBox(box, plane.turnCount) }));
   const cutSolids = solids
     .filter(({ box }) => box.minY < plane.depth && box.maxY > plane.depth)
     .map(({ solid }) => solid);

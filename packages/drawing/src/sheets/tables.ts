@@ -5,7 +5,7 @@ import { createLine, createParagraph, createText, LINE_HEIGHT, wrapLines } from 
 import { getContentBounds, type PaperName } from './paper';
 import { joinTitles, type SheetContent } from './sheet';
 
-export interface TableColumn {
+interface TableColumn {
   heading: string;
   /** The column's share of the width, relative to the other columns. */
   weight: number;

@@ -15,7 +15,7 @@ import {
   type Task,
 } from '@atrio/engine';
 
-import { type Box, type BuildingModel, mergeBoxes, turnBox } from '../projections/buildingModel';
+import { type Box, type BuildingModel, mergeBoxes, rotateBox } from '../projections/buildingModel';
 import { createBuildingPlane } from '../projections/projectBuilding';
 import { findSectionDepth } from '../projections/sectionDepth';
 import type { Section } from './sectionMarks';
@@ -77,7 +77,7 @@ export function* createBuilding(project: Project, model: BuildingModel): Task<Bu
   yield 0;
   const sections = yield* flatMapInSteps([...SECTION_LETTERS.entries()], ([turnCount, letter]) => {
     const right = getUnitVector(model.angle + turnCount * 90);
-    const depth = findSectionDepth(project, right, turnBox(bodyBox, turnCount));
+    const depth = findSectionDepth(project, right, rotateBox(bodyBox, turnCount));
     return [{ letter, plane: createBuildingPlane(project, model, box, { turnCount, depth }) }];
   });
   return { model, box, wallBox, bodyBox, attachments: findAttachments(project, model, wallBox), sections };

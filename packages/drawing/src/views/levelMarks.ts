@@ -15,7 +15,7 @@ import { createLine, createParagraph, createShape, createText, wrapLines } from 
 import type { Building } from './building';
 import type { DrawingInput } from './view';
 
-export interface Level {
+interface Level {
   name: string;
   elevation: number;
 }

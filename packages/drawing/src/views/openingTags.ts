@@ -21,7 +21,7 @@ import { createShape, createText, getRegularPolygon } from './annotations';
 import { getOpeningTypes } from './openingTypes';
 import type { DrawingInput } from './view';
 
-export interface OpeningTag {
+interface OpeningTag {
   bounds: Bounds;
   primitives: Primitive[];
 }

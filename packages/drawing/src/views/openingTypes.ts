@@ -3,7 +3,7 @@ import { groupItems, type Opening, roundToStep, TOLERANCE } from '@atrio/engine'
 import type { DrawingInput } from './view';
 
 /** The openings that share a style and a size, and so a tag in the drawings and a row in the schedule. */
-export interface OpeningType {
+interface OpeningType {
   tag: string;
   openings: Opening[];
 }

@@ -15,7 +15,7 @@ import { drawExteriorDimensions } from '../plan/exteriorDimensions';
 import { fitDimension } from '../plan/fitDimension';
 import type { SymbolOptions } from '../plan/planOptions';
 import type { DimensionPrimitive } from '../primitives/primitive';
-import { type Box, getPlanCorners, turnBox } from '../projections/buildingModel';
+import { type Box, getPlanCorners, rotateBox } from '../projections/buildingModel';
 import type { Building } from './building';
 import { SECTION_MARK_LENGTH } from './sectionMarks';
 
@@ -57,7 +57,7 @@ export function drawOverallDimensions(
   options: SymbolOptions,
 ): DimensionPrimitive[] {
   return getPolygonEdges(getPlanCorners(bodyBox, model)).flatMap(([start, end], turnCount) => {
-    const projection = turnBox(bodyBox, turnCount).minY - turnBox(box, turnCount).minY;
+    const projection = rotateBox(bodyBox, turnCount).minY - rotateBox(box, turnCount).minY;
     return fitDimension({ start, end, offset: -projection - OVERALL_GAP * options.textSize }, options) ?? [];
   });
 }

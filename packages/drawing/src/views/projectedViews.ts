@@ -18,7 +18,7 @@ import {
 
 import { LabelLayout } from '../plan/labelLayout';
 import type { Primitive } from '../primitives/primitive';
-import { turnBox } from '../projections/buildingModel';
+import { rotateBox } from '../projections/buildingModel';
 import { type BuildingPlane, createBuildingPlane, projectBuilding } from '../projections/projectBuilding';
 import type { Building } from './building';
 import {
@@ -108,7 +108,7 @@ export function createProjectedViews(input: DrawingInput, building: Building): V
   });
 
   const elevations = ELEVATION_TURN_COUNTS.map((turnCount) => {
-    const depth = turnBox(box, turnCount).minY - ELEVATION_GAP;
+    const depth = rotateBox(box, turnCount).minY - ELEVATION_GAP;
     const title = labels.getElevationTitle(model.angle + (turnCount - 1) * 90);
     return createView(title, createBuildingPlane(project, model, box, { turnCount, depth }), 'elevation');
   });

@@ -1,7 +1,7 @@
 import { getLeftNormal, offsetPoint, type Point, scaleVector } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
-import { type Box, turnBox } from '../projections/buildingModel';
+import { type Box, rotateBox } from '../projections/buildingModel';
 import type { BuildingPlane } from '../projections/projectBuilding';
 import { toPlanPosition } from '../projections/viewPlane';
 import { createLine, createShape, createText } from './annotations';
@@ -45,7 +45,7 @@ function drawMark(
 /** Returns both ends of each section's line, outside `box`, with arrows in the viewing direction. */
 export function drawSectionMarks(sections: Section[], box: Box, textSize: number): Primitive[] {
   return sections.flatMap(({ letter, plane: { right, depth, turnCount } }) => {
-    const { minX, maxX } = turnBox(box, turnCount);
+    const { minX, maxX } = rotateBox(box, turnCount);
     const forward = getLeftNormal(right);
     return [
       ...drawMark(letter, toPlanPosition(minX, depth, right), scaleVector(right, -1), forward, textSize),

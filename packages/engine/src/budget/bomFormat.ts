@@ -8,7 +8,7 @@ import { formatMoney, type MoneyFormat, UNIT_PRICE_DIGITS } from './money';
 /** The project's unit system and currency, with the app's language. */
 export type BudgetFormat = DisplayFormat & MoneyFormat;
 
-export interface BomLineTexts {
+interface BomLineTexts {
   name: string;
   quantity: string;
   unitPrice: string;

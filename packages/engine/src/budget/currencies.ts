@@ -2,7 +2,7 @@ import type { LocalizedText } from '@atrio/catalog';
 
 import type { Project } from '../project/projectSchema';
 
-export interface Currency {
+interface Currency {
   /** ISO 4217 code. */
   code: string;
   /** Defaults to `code`. */

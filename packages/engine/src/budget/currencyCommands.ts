@@ -4,7 +4,7 @@ import { rejectInvalidField } from '../project/validation';
 import { BASE_CURRENCY, getExchangeRate } from './currencies';
 
 /** Units for one US dollar, by ISO 4217 code. */
-export type ExchangeRates = Partial<Record<string, number>>;
+type ExchangeRates = Partial<Record<string, number>>;
 
 const currencyFieldsSchema = projectSchema.pick({ currency: true, exchangeRate: true, priceOverrides: true });
 

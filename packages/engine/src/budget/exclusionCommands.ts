@@ -6,7 +6,7 @@ import { type BomLine, computeBom } from './computeBom';
 
 export const BUDGET_SCOPES = ['everything', 'construction', 'finishes'] as const;
 
-export type BudgetScope = (typeof BUDGET_SCOPES)[number];
+type BudgetScope = (typeof BUDGET_SCOPES)[number];
 
 const SCOPE_GROUP_IDS: Record<BudgetScope, BomGroupId[]> = {
   everything: BOM_GROUP_IDS,

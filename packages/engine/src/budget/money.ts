@@ -10,7 +10,7 @@ export interface MoneyFormat {
   language: Language;
 }
 
-export type MoneyInputError = 'unreadable' | 'negative' | 'otherCurrency';
+type MoneyInputError = 'unreadable' | 'negative' | 'otherCurrency';
 
 /** A unit price that the user typed keeps up to four decimals. */
 export const UNIT_PRICE_DIGITS = { fractionDigits: 4, minFractionDigits: 2 };

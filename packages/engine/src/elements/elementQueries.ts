@@ -19,7 +19,7 @@ export const ELEMENT_COLLECTIONS = {
 } as const satisfies Record<ElementKind, CollectionName>;
 
 /** An entity with the kind that discriminates its type. */
-export type ResolvedElement = {
+type ResolvedElement = {
   [Kind in ElementKind]: { kind: Kind; entity: Entity<(typeof ELEMENT_COLLECTIONS)[Kind]> };
 }[ElementKind];
 

@@ -25,7 +25,7 @@ export interface ElevatorGeometry {
   voids: SlabVoid[];
 }
 
-export type ElevatorPose = Pick<Elevator, 'x' | 'y' | 'rotation'>;
+type ElevatorPose = Pick<Elevator, 'x' | 'y' | 'rotation'>;
 
 /** Distances from the center of the shaft. */
 export const SHAFT_HALF_SIZE = 0.9;

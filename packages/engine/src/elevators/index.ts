@@ -1,4 +1,4 @@
 export * from './elevatorCommands';
-export { type ElevatorGeometry, getElevatorGeometry, getElevatorOutline } from './elevatorGeometry';
+export { getElevatorGeometry, getElevatorOutline } from './elevatorGeometry';
 export * from './elevatorSchema';
 export * from './elevatorSolids';

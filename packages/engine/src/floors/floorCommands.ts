@@ -120,25 +120,25 @@ export function updateFloor(project: Project, floorId: string, changes: FloorCha
 
 /** Removes a floor and every entity that refers to it. An elevator remains if it still connects two floors. */
 function removeFloorContents(project: Project, floorId: string): Project {
-  const isElsewhere = (entity: { floorId: string }): boolean => entity.floorId !== floorId;
+  const isOnOtherFloor = (entity: { floorId: string }): boolean => entity.floorId !== floorId;
   return {
     ...project,
     floors: project.floors.filter((floor) => floor.id !== floorId),
-    walls: project.walls.filter(isElsewhere),
+    walls: project.walls.filter(isOnOtherFloor),
     openings: project.openings.filter(
       ({ wallId }) => findEntity(project, 'walls', wallId)?.floorId !== floorId,
     ),
-    rooms: project.rooms.filter(isElsewhere),
-    detachedRooms: project.detachedRooms.filter(isElsewhere),
-    stairs: project.stairs.filter((stair) => isElsewhere(stair) && stair.toFloorId !== floorId),
-    ramps: project.ramps.filter(isElsewhere),
+    rooms: project.rooms.filter(isOnOtherFloor),
+    detachedRooms: project.detachedRooms.filter(isOnOtherFloor),
+    stairs: project.stairs.filter((stair) => isOnOtherFloor(stair) && stair.toFloorId !== floorId),
+    ramps: project.ramps.filter(isOnOtherFloor),
     elevators: project.elevators.flatMap((elevator) => {
       const floorIds = elevator.floorIds.filter((id) => id !== floorId);
       if (floorIds.length === elevator.floorIds.length) return elevator;
       return floorIds.length > 1 ? { ...elevator, floorIds } : [];
     }),
-    roofs: project.roofs.filter(isElsewhere),
-    objects: project.objects.filter(isElsewhere),
+    roofs: project.roofs.filter(isOnOtherFloor),
+    objects: project.objects.filter(isOnOtherFloor),
   };
 }
 

@@ -16,7 +16,7 @@ import { furnishGarage, furnishHall, furnishLaundry } from './recipes/serviceRoo
 import { createRoomLayout, type LayoutOptions, type RoomLayout } from './roomLayout';
 
 export type FurnishingType = RoomType | 'singleBedroom' | 'childBedroom' | 'hall';
-export type FurnishingRecipe = (layout: RoomLayout) => void;
+type FurnishingRecipe = (layout: RoomLayout) => void;
 
 export interface FurnishingOptions extends LayoutOptions {
   /** Defaults to the room's `templateType`. */

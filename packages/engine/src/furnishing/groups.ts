@@ -23,7 +23,7 @@ export interface WallGroupOptions extends PieceFields {
   seatId?: string;
 }
 
-export interface TableGroupOptions {
+interface TableGroupOptions {
   tableId: string;
   chairId: string;
   centerpieceId?: string;

@@ -1,10 +1,8 @@
 export { FURNISHING_STYLES, type FurnishingStyle } from './furnishingStyles';
 export * from './furnishRoom';
-export { placeGroup } from './groupFit';
 export * from './groups';
 export * from './pieces';
 export * from './placement';
 export * from './recipes/decoration';
 export * from './refurnishRoom';
 export * from './roomFurniture';
-export type { LayoutOptions, RoomLayout } from './roomLayout';

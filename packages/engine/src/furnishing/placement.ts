@@ -14,7 +14,7 @@ import type { RoomSide } from './roomShell';
 import { applyPose, getPosition, getVolumeOutline, projectVolume, type Volume } from './volume';
 
 /** A possible position of a group's origin on a wall face. */
-export interface WallPosition extends ObjectPose {
+interface WallPosition extends ObjectPose {
   side: RoomSide;
   /** Free wall length on each side of the group. */
   leftGap: number;
@@ -24,14 +24,14 @@ export interface WallPosition extends ObjectPose {
 /** Positions are tried by ascending cost, roughly in meters. Infinity excludes a position. */
 export type PositionCost = (position: WallPosition) => number;
 
-export interface WallPlacementOptions {
+interface WallPlacementOptions {
   /** Defaults to `getCenterCost`. */
   getCost?: PositionCost;
   /** Places further furniture. If it returns false, the group and that furniture are rolled back and the next position is tried. */
   placeDependents?: () => boolean;
 }
 
-export interface FreestandingPlacementOptions {
+interface FreestandingPlacementOptions {
   /** Defaults to the middle of the room. */
   target?: Point;
   /** Allowed rotations by preference. The default is along the longest wall, then across it. */

@@ -11,7 +11,7 @@ import type { Room } from '../rooms/roomSchema';
 import { getWallPoint } from '../walls/wallAxis';
 import type { WallGeometry } from '../walls/wallGeometry';
 
-export interface RoomCeiling {
+interface RoomCeiling {
   room: Room;
   elevation: number;
 }

@@ -56,7 +56,7 @@ export function updateObject(project: Project, objectId: string, changes: Object
   return syncObjects(project, updateEntities(project, 'objects', changesById));
 }
 
-export interface ObjectResize {
+interface ObjectResize {
   dimension: keyof ObjectSize;
   /** In meters. */
   length: number;

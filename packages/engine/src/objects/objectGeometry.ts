@@ -6,7 +6,7 @@ import { getUnitVector } from '../math/vector';
 import type { PlacedObject } from './placedObjectSchema';
 
 export type ObjectPose = Pick<PlacedObject, 'x' | 'y' | 'rotation'>;
-export type ScaledItem = Pick<PlacedObject, 'catalogId' | 'scale' | 'axisScale'>;
+type ScaledItem = Pick<PlacedObject, 'catalogId' | 'scale' | 'axisScale'>;
 
 export interface ObjectSize {
   width: number;

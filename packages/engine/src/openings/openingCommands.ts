@@ -10,7 +10,7 @@ import { getOpeningCenter, getWallOpenings } from './openingQueries';
 import type { Opening } from './openingSchema';
 
 export type OpeningChanges = EntityChanges<'openings'>;
-export type OpeningInput = Pick<Opening, 'wallId' | 'kind' | 'offset'> & OpeningChanges;
+type OpeningInput = Pick<Opening, 'wallId' | 'kind' | 'offset'> & OpeningChanges;
 
 const POSITION_FIELDS = ['wallId', 'offset', 'width', 'sill', 'height'] as const;
 const DUPLICATE_GAP = 0.3;

@@ -28,7 +28,7 @@ export interface WallPlacement {
 }
 
 /** Distances along a wall of the nearest wall face or wall end on either side of an opening. */
-export interface CornerDistances {
+interface CornerDistances {
   start: number;
   end: number;
 }

@@ -1,6 +1,6 @@
 import type { Project } from './projectSchema';
 
-export type CommandErrorCode =
+type CommandErrorCode =
   | 'elementNotFound'
   | 'valueOutOfRange'
   | 'coordinateOutOfRange'

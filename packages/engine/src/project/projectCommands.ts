@@ -15,7 +15,7 @@ const SETTING_FIELDS = {
 } as const;
 const settingsSchema = projectSchema.pick(SETTING_FIELDS);
 
-export type ProjectSettings = Pick<Project, keyof typeof SETTING_FIELDS>;
+type ProjectSettings = Pick<Project, keyof typeof SETTING_FIELDS>;
 
 /** Changes fields of the project itself. It trims `name` and converts `northAngle` to the range [0, 360). */
 export function updateProject(project: Project, changes: Partial<ProjectSettings>): CommandResult {

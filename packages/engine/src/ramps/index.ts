@@ -1,5 +1,5 @@
 export * from './rampCommands';
-export { getRampGeometry, getRampOutline, type RampGeometry } from './rampGeometry';
+export { getRampGeometry, getRampOutline } from './rampGeometry';
 export * from './rampSchema';
 export * from './rampSolids';
 export { getRampSections } from './rampSections';

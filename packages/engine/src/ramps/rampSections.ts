@@ -15,7 +15,7 @@ import { getMiterVector } from '../railings/railingSegments';
 import type { Ramp } from './rampSchema';
 
 /** A level line across a ramp. */
-export interface RampSection {
+interface RampSection {
   left: Point;
   center: Point;
   right: Point;

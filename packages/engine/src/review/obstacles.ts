@@ -31,7 +31,7 @@ export interface Obstacle extends Bounds {
 }
 
 /** A volume on one floor. `heights` are above that floor. */
-export interface ClearanceVolume {
+interface ClearanceVolume {
   floorId: string;
   zone: Zone;
   heights: Interval;

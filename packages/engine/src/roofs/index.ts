@@ -1,12 +1,10 @@
-export { type Downpipe, getDownpipes } from './downpipes';
+export { getDownpipes } from './downpipes';
 export { getDownpipeCount, getPlacedRoof, getRoofGeometry } from './placedRoof';
 export * from './roofCommands';
-export { getRoofElevation } from './roofElevation';
 export * from './roofGeometry';
-export type { RoofLine, RoofLineKind } from './roofLines';
+export type { RoofLine } from './roofLines';
 export { getPlaneRise, type RoofPlane } from './roofPlanes';
 export * from './roofQuantities';
 export * from './roofSchema';
 export * from './roofSolids';
-export { syncRoofs } from './syncRoofs';
 export { getUncoveredFootprint } from './uncoveredFootprint';

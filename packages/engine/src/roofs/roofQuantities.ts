@@ -6,7 +6,7 @@ import { getGableWalls } from './gableWalls';
 import { getDownpipeCount, getRoofGeometry } from './placedRoof';
 import type { Roof } from './roofSchema';
 
-export interface RoofQuantities {
+interface RoofQuantities {
   /** Sloped area in m²: the sum of `planArea / cos(pitch)` over `surfaces`. */
   area: number;
   /** The plan area at each pitch. Only a mansard has two. */

@@ -21,7 +21,7 @@ import { ROOM_TEMPLATES } from './roomTemplates';
 import { addTemplateFurniture, hasTemplateFurniture } from './templateFurniture';
 import { addTemplateOpenings } from './templateOpenings';
 
-export interface RoomTemplateInput {
+interface RoomTemplateInput {
   floorId: string;
   /** The center lines of the walls. */
   outline: Point[];

@@ -2,7 +2,7 @@ import type { Point } from '../math/point';
 import type { RoomType } from '../rooms/roomSchema';
 
 export const ROOM_SHAPES = ['rectangle', 'L', 'T', 'U'] as const;
-export type RoomShape = (typeof ROOM_SHAPES)[number];
+type RoomShape = (typeof ROOM_SHAPES)[number];
 export type RoomPreset = RoomShape | RoomType;
 
 export interface RoomTemplate {

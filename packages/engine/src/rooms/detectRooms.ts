@@ -14,7 +14,7 @@ import { getWallGraph } from '../walls/wallGraph';
 import { getMergedOutlines } from '../walls/wallOutline';
 import type { Wall } from '../walls/wallSchema';
 
-export interface DetectedRoom extends Region {
+interface DetectedRoom extends Region {
   area: number;
 }
 

@@ -1,5 +1,5 @@
 export * from './roomSchema';
-export { type DetectedRoom, detectRooms } from './detectRooms';
+export { detectRooms } from './detectRooms';
 export * from './syncRooms';
 export * from './roomCommands';
 export * from './roomEdges';

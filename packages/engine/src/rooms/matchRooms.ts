@@ -11,7 +11,7 @@ import { getWallGraph } from '../walls/wallGraph';
 import type { Wall } from '../walls/wallSchema';
 import type { Room } from './roomSchema';
 
-export interface RoomMatchInput {
+interface RoomMatchInput {
   /** The regions that `walls` enclose. */
   regions: Region[];
   walls: Wall[];

@@ -3,7 +3,7 @@ import { type CatalogItem, catalogItems } from '@atrio/catalog';
 import { findMinimum, groupItems } from '../math/collections';
 import { sumBy } from '../math/scalar';
 import { getItemSize } from '../objects/objectGeometry';
-import { PREFERRED_ITEMS, UNMATCHED_PATTERN, VAGUE_TERMS } from './catalogTerms';
+import { PREFERRED_ITEMS, UNMATCHED_PATTERN, GENERIC_TERMS } from './catalogTerms';
 import type { HomePiece } from './homeSchema';
 import { getPieceDescriptions, normalizeWords } from './itemNames';
 
@@ -53,7 +53,7 @@ function createItemTerms(item: CatalogItem): CatalogTerm[] {
     ...createTerms([id, english, spanish], TERM_COSTS.name),
     ...createTerms([kind, english.slice(-1), spanish.slice(0, 1)], TERM_COSTS.headNoun),
     ...createTerms(item.keywords.map(getWords), TERM_COSTS.keyword),
-  ].filter(({ phrase }) => !VAGUE_TERMS.has(phrase));
+  ].filter(({ phrase }) => !GENERIC_TERMS.has(phrase));
 }
 
 function findTerms(description: string): CatalogTerm[] {

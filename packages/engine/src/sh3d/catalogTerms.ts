@@ -95,7 +95,7 @@ export const PREFERRED_ITEMS: [names: string[], catalogIds: string[]][] = [
 ];
 
 /** Words that say too little by themselves to choose an item. */
-export const VAGUE_TERMS = new Set([
+export const GENERIC_TERMS = new Set([
   '',
   'base',
   'box',

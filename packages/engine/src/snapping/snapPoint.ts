@@ -24,9 +24,9 @@ import {
   type WallSearch,
 } from './snapTargets';
 
-export type SnapKind = 'endpoint' | 'wall' | 'angle' | 'alignment' | 'grid';
+type SnapKind = 'endpoint' | 'wall' | 'angle' | 'alignment' | 'grid';
 
-export interface Snap {
+interface Snap {
   point: Point;
   kind: SnapKind;
   /** Lines that show what `point` is aligned with. */

@@ -14,7 +14,7 @@ import { createRegionFace, getFaceNormal, getFaceRings, reverseFace } from './fa
 import type { Face } from './solid';
 
 /** A constant elevation, or a plane given as the elevation at each plan point. */
-export type Elevation = number | ((point: Point) => number);
+type Elevation = number | ((point: Point) => number);
 
 export interface PrismOptions {
   outline: Shape;
@@ -25,7 +25,7 @@ export interface PrismOptions {
   bottomMaterialId?: string;
 }
 
-export interface ExtrusionOptions {
+interface ExtrusionOptions {
   /** A planar ring in either orientation. */
   profile: Point3[];
   /** Rings in the plane of `profile`, in the opposite orientation. */
@@ -34,7 +34,7 @@ export interface ExtrusionOptions {
   materialId: string;
 }
 
-export interface BeamOptions {
+interface BeamOptions {
   start: Point3;
   end: Point3;
   /** Extent of the cross-section along `widthAxis`. */
@@ -45,7 +45,7 @@ export interface BeamOptions {
   materialId: string;
 }
 
-export interface CylinderOptions {
+interface CylinderOptions {
   start: Point3;
   end: Point3;
   radius: number;

@@ -31,8 +31,7 @@ export interface CalendarDate {
 }
 
 /** Times are minutes after local midnight. */
-export type Daylight =
-  { type: 'normal'; sunrise: number; sunset: number } | { type: 'polarDay' | 'polarNight' };
+type Daylight = { type: 'normal'; sunrise: number; sunset: number } | { type: 'polarDay' | 'polarNight' };
 
 export function resolveSite(fields: SiteFields): Site {
   const longitude = fields.longitude ?? DEFAULT_LONGITUDE;

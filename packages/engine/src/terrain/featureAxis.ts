@@ -30,7 +30,7 @@ export function getDownhillVector(feature: TerrainFeature, destinations: Point[]
 }
 
 /** The extent of a polygon along its downhill direction. */
-export interface FeatureAxis {
+interface FeatureAxis {
   length: number;
   /** Returns 0 at the uphill end and 1 at the downhill end. */
   getDescentRatio: (point: Point) => number;

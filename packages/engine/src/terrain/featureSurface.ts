@@ -10,7 +10,7 @@ import type { TerrainFeature } from './terrainFeatureSchema';
 import { getTerrainModel, type TerrainModel } from './terrainModel';
 
 /** A terrain feature as it is built. */
-export interface FeatureSurface {
+interface FeatureSurface {
   /** The parts that no building or other cut replaces. */
   regions: Region[];
   /** Set for an excavation or basement, whose bottom is level. */

@@ -2,7 +2,7 @@ import type { Point } from '../math/point';
 import type { TerrainFeature } from './terrainFeatureSchema';
 import type { TerrainSite } from './terrainSite';
 
-export interface RampDestination {
+interface RampDestination {
   polygon: Point[];
   depth: number;
 }

@@ -15,7 +15,7 @@ import type { TerrainFeature } from './terrainFeatureSchema';
 import { CONCRETE_MATERIAL_ID, getTerrainMaterialId, SOIL_MATERIAL_ID } from './terrainKinds';
 import type { TerrainSite } from './terrainSite';
 
-export type CutSource =
+type CutSource =
   { type: 'foundation'; floorId: string } | { type: 'pit' } | { type: 'feature'; feature: TerrainFeature };
 
 /** An area in which one plane with vertical sides replaces the lawn. No two cuts overlap. */

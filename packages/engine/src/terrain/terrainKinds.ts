@@ -4,7 +4,7 @@ export const LAWN_MATERIAL_ID = 'grass';
 export const SOIL_MATERIAL_ID = 'soil';
 export const CONCRETE_MATERIAL_ID = 'concrete';
 
-export interface TerrainKindTraits {
+interface TerrainKindTraits {
   /** A cut has vertical sides and a depth. Any other kind blends into the lawn and has a height. */
   isCut: boolean;
   hasDirection: boolean;

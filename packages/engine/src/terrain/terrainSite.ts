@@ -11,7 +11,7 @@ import { getPits, type Pit } from './pits';
 import { getNaturalHeightField, getReliefs } from './reliefs';
 
 /** A part of a floor's footprint that rests on or in the ground. */
-export interface Foundation {
+interface Foundation {
   floorId: string;
   region: Region;
   elevation: number;

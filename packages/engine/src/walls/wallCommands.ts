@@ -26,7 +26,7 @@ import { DEFAULT_WALL_MATERIAL_ID, DEFAULT_WALL_THICKNESS, MIN_WALL_LENGTH, type
 
 export type WallProperties = Omit<Wall, 'id' | 'floorId' | keyof WallAxis>;
 
-export interface WallInput extends Partial<WallProperties> {
+interface WallInput extends Partial<WallProperties> {
   floorId: string;
   start: Point;
   end: Point;

@@ -1,6 +1,6 @@
 export * from './exportGlb';
 export type { ExportLoaders } from './exportLoaders';
-export { EmptyModelError, type ModelExportOptions } from './exportModel';
+export { EmptyModelError } from './exportModel';
 export * from './exportObj';
 export * from './exportStl';
 export * from './sceneSolids';
