@@ -20,13 +20,16 @@ const FIRST_CAP_RENDER_ORDER = 2;
 /** Leaves enclose no volume, and a filled pane or glass dome would hide what is behind it. */
 const UNFILLED_MATERIAL_NAMES: ModelMaterialName[] = ['evergreen', 'deciduous', 'glass', 'water'];
 
+/** Moves the plane into the kept side, in meters. A face in the plane, as at a ridge or a slab, would z-fight with the cap. */
+const PLANE_INSET = 0.003;
+
 /** Returns the plane whose positive side `section` keeps. */
 export function getSectionPlane(section: Section, buildingBounds: Box3): Plane {
-  if (section.type === 'horizontal') return new Plane(new Vector3(0, -1, 0), section.elevation);
+  if (section.type === 'horizontal') return new Plane(new Vector3(0, -1, 0), section.elevation - PLANE_INSET);
   const direction = toSceneVector(toPoint3(getUnitVector(section.direction), 0));
   const origin = buildingBounds.getCenter(new Vector3()).addScaledVector(direction, section.offset);
-  const plane = new Plane().setFromNormalAndCoplanarPoint(direction, origin);
-  return section.isFlipped ? plane : plane.negate();
+  const normal = section.isFlipped ? direction : direction.negate();
+  return new Plane(normal, -normal.dot(origin) - PLANE_INSET);
 }
 
 /** Returns the placements among `parts` that have a face to fill in `plane`. */
