@@ -166,6 +166,8 @@ if (isObject) {
 } else {
   occlusion *= mix(0.68, 1.0, smoothstep(-0.2, 0.75, room.b));
   occlusion *= 1.0 - 0.62 * room.a * (1.0 - smoothstep(0.0, 0.5, floorDistance));
+  // Darkens a sloped soffit, which would otherwise match the ceiling and the wall behind it.
+  occlusion *= 1.0 - 0.6 * max(-faceNormal.y, 0.0) * length(faceNormal.xz);
 }
 float lampFalloff = 1.0 - 0.3 * sideRatio * (1.0 - smoothstep(0.0, 1.8, floorDistance));
 vec3 indoorLight = (indoorDaylight * room.g + lampLight * 1.35 * room.r * lampFalloff) * occlusion;
