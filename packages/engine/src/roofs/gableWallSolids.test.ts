@@ -1,9 +1,15 @@
 import { findSolidDefects, getSolidVertices } from '@test/assertions/solids';
 import { OUTLINES } from '@test/builders/outlines';
-import { buildProjectWithWalls, buildWallLoop, GROUND_FLOOR_ID } from '@test/builders/projects';
-import { addOneTapRoof } from '@test/builders/sites';
+import {
+  buildProjectWithWalls,
+  buildWallLoop,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+} from '@test/builders/projects';
+import { addOneTapRoof, buildRoofedHouse } from '@test/builders/sites';
 
 import { toPlanPoint } from '../math/vector3';
+import { setWallMaterial } from '../walls/wallFinishCommands';
 import type { BuildingSystem } from '../walls/wallSchema';
 import { getGableWallSolids } from './gableWallSolids';
 import { getRoofElevation } from './roofElevation';
@@ -26,6 +32,16 @@ describe('getGableWallSolids', () => {
 
   it.each(['timberFrame', 'postBeam', 'quincha'] as const)('continues a %s frame into a gable', (system) => {
     expect(getGableFaces(system).map((face) => face.materialId)).toContain('oak-beam');
+  });
+
+  it('does not give a gable the material of another facade', () => {
+    const house = buildRoofedHouse(OUTLINES.rectangle, { type: 'gable' });
+    const project = unwrapProject(setWallMaterial(house, { wallId: 'wall-0' }, 'limestone'));
+    const eastGableFaces = getGableWallSolids(project, GROUND_FLOOR_ID)
+      .filter(({ elementId }) => elementId === 'wall-1')
+      .flatMap((solid) => solid.faces);
+
+    expect(new Set(eastGableFaces.map((face) => face.materialId))).toEqual(new Set(['paint-white']));
   });
 
   describe.each(['gable', 'modern'] as const)('under a %s roof', (type) => {

@@ -37,7 +37,7 @@ function findFacadeFinishId(walls: WallGeometry[]): string | undefined {
   return findMinimum(spans, ({ start, end }) => start - end)?.finishId;
 }
 
-/** A side above a room shows only where it rises over a lower roof, so it takes `facadeFinishId`. */
+/** A side above a room is outdoors where it rises over a lower roof, so it takes `facadeFinishId`. */
 function getFinishId({ wallGeometry, start, end }: GableWall, face: Face, facadeFinishId?: string): string {
   const sine = getCrossProduct(wallGeometry.direction, toPlanPoint(getFaceNormal(face)));
   const facingSide = sine > 0 ? 'left' : 'right';
@@ -113,8 +113,10 @@ function buildGableWall(gableWall: GableWall, facadeFinishId?: string): Solid[] 
 }
 
 const createGableWallSolids = memoizeByReference((gableWalls: GableWall[], walls: WallGeometry[]) => {
-  const facadeFinishId = findFacadeFinishId(walls);
-  return gableWalls.flatMap((gableWall) => buildGableWall(gableWall, facadeFinishId));
+  const mainFinishId = findFacadeFinishId(walls);
+  return gableWalls.flatMap((gableWall) =>
+    buildGableWall(gableWall, findFacadeFinishId([gableWall.wallGeometry]) ?? mainFinishId),
+  );
 });
 
 export function getGableWallSolids(project: Project, floorId: string): Solid[] {
