@@ -118,6 +118,11 @@ export default defineConfig(
         },
         {
           selector:
+            'MemberExpression[object.name=/^(Int|Uint|Float)\\d+(Clamped)?Array$/][property.name="from"]',
+          message: 'Hermes creates an empty typed array from an iterator. Pass an array to the constructor.',
+        },
+        {
+          selector:
             'Identifier[name="__DEV__"], BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'Development and browser branches belong in dev/.',
         },

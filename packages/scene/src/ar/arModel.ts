@@ -21,14 +21,14 @@ import type { ArModelLayout } from './modelLayout';
 /** SceneView reads `glb`. SceneKit cannot, and gets `meshes`. Each name is also the file extension. */
 export type ArModelFormat = 'glb' | 'meshes';
 
-export interface ArModel {
+interface ArModel {
   /** Merged by material, in the frame of the model's layout. */
   meshes: ExportPart[];
   /** True if the furniture was left out to respect the triangle limit. */
   omitsFurniture: boolean;
 }
 
-export interface ArModelOptions extends TaskOptions {
+interface ArModelOptions extends TaskOptions {
   maxTriangleCount?: number;
 }
 
