@@ -11,6 +11,7 @@ export const colors = {
   border: '#E2E8F0',
   borderStrong: '#CBD5E1',
   backdrop: 'rgba(15, 23, 42, 0.45)',
+  edgeShadow: 'rgba(15, 23, 42, 0.16)',
   transparent: 'transparent',
 
   text: '#0F172A',

@@ -20,11 +20,11 @@ import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboard
 import { registerOpenSheet } from '@/lib/stores/toastStore';
 
 import { Backdrop } from './Backdrop';
-import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './InputBox';
 import { Overlay } from './Overlay';
 import { SheetHeader } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 
 const MODAL_HEIGHT_RATIO = 0.85;
 const NON_MODAL_HEIGHT_RATIO = 0.48;
@@ -79,7 +79,6 @@ export function Sheet({
   const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
   // At its full height above the keyboard, a non-modal sheet would hide what it edits.
   const isTyping = useIsKeyboardVisible() && !isModal;
   const bodyHeight = isTyping ? Math.min(contentHeight, TYPING_CONTENT_HEIGHT) : contentHeight;
@@ -123,18 +122,16 @@ export function Sheet({
       >
         <IsInSheetContext value>
           {isScrollable ? (
-            <FormScrollView
-              style={styles.body}
-              contentContainerStyle={[styles.content, { paddingBottom: contentInset + spacing.lg }]}
-              onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
-              onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
+            <SheetScrollView
+              bottomInset={contentInset}
+              contentHeight={contentHeight}
+              onContentHeightChange={setContentHeight}
             >
               {children}
-            </FormScrollView>
+            </SheetScrollView>
           ) : (
             <View style={styles.body}>{children}</View>
           )}
-          {isScrolled && <View style={styles.divider} />}
           <View
             style={{ paddingBottom: bottomInset - contentInset }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -163,14 +160,6 @@ const styles = StyleSheet.create({
     ...shadows.sheet,
   },
   body: { flex: 1 },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    width: '100%',
-    height: StyleSheet.hairlineWidth,
-    backgroundColor: colors.borderStrong,
-  },
-  content: { paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingVertical: spacing.md,
