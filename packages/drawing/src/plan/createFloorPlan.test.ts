@@ -156,6 +156,12 @@ describe('createFloorPlan', () => {
     expect(Math.sign(dimension.offset)).toBe(-Math.sign(branchY));
   });
 
+  it('dimensions two walls that cross at their midpoints', () => {
+    const project = buildProjectWithWalls([buildWall([0, 0], [5, 0]), buildWall([2.5, -2], [2.5, 2])]);
+
+    expect(getTexts(drawPlan(project), 'dimension')).toEqual(['5.00 m', '4.00 m']);
+  });
+
   it.each([
     [0.3, 1],
     [0.1, 16],

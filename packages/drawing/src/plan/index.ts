@@ -3,7 +3,6 @@ export * from './labelLayout';
 export * from './planOptions';
 export * from './symbols/elevatorSymbols';
 export { drawObject } from './symbols/itemSymbol';
-export { drawObjects } from './symbols/objectSymbols';
 export * from './symbols/openingSymbols';
 export * from './symbols/rampSymbols';
 export * from './symbols/roofSymbols';

@@ -4,6 +4,7 @@ import {
   type FloorGeometry,
   getBounds,
   getBoundsCenter,
+  getDistance,
   getDotProduct,
   getFloorGeometry,
   getSegmentDistance,
@@ -72,6 +73,13 @@ function createWallDimension(
 
 function getBothSides(dimension: DimensionPrimitive): DimensionPrimitive[] {
   return [dimension, { ...dimension, offset: -dimension.offset }];
+}
+
+/** Returns `dimension` with its text in the middle of each half, if the text fits a half. */
+function getOffCenterVariants(dimension: DimensionPrimitive): DimensionPrimitive[] {
+  const { start, end, text, textSize } = dimension;
+  if (measureText(text, textSize) > getDistance(start, end) / 2) return [];
+  return [1 / 4, 3 / 4].map((textPositionRatio) => ({ ...dimension, textPositionRatio }));
 }
 
 /** Returns the distances from a facade's start at which two rooms meet behind it. */
@@ -168,10 +176,14 @@ function createFacadeDimensions(
       : createWallDimension(geometry, offset, options);
   }
 
+  function isTextClear(dimension: DimensionPrimitive): boolean {
+    return !isTextOnWall(project, floorId, getDimensionText(dimension));
+  }
+
   const candidates = outerWalls.flatMap(({ geometry, partitions }) =>
     createDimensions(geometry, partitions).flatMap((preferred): FacadeDimension[] => {
       const sides = geometry.exteriorSide ? [preferred] : getBothSides(preferred);
-      const dimension = sides.find((side) => !isTextOnWall(project, floorId, getDimensionText(side)));
+      const dimension = sides.find(isTextClear) ?? sides.flatMap(getOffCenterVariants).find(isTextClear);
       if (!dimension) return [];
       const text = getDimensionText(dimension);
       return [{ dimension, text, room: findRoomAt(project, floorId, text.position) }];

@@ -16,7 +16,7 @@ import {
 } from '@atrio/engine';
 
 /** A door between a room and the outside. */
-export interface Entrance {
+interface Entrance {
   /** The middle of the door on the outer face of its wall. */
   position: Point;
   elevation: number;

@@ -24,7 +24,16 @@ const CATEGORY_FILLS: Partial<Record<CatalogCategory, Fill>> = {
   decks: { materialId: 'deck-boards' },
 };
 const FOLIAGE_FILL: Fill = { materialId: 'grass' };
-const RUG_FILL: Fill = { materialId: 'carpet-oatmeal' };
+const PAVING_FILL: Fill = { materialId: 'concrete' };
+/** These take precedence over `CATEGORY_FILLS`. */
+const KIND_FILLS: Partial<Record<string, Fill>> = {
+  rug: { materialId: 'carpet-oatmeal' },
+  driveway: PAVING_FILL,
+  patio: PAVING_FILL,
+  'garden-path': PAVING_FILL,
+  'garden-steps': PAVING_FILL,
+  'pool-accessory': 'background',
+};
 
 function createPlaceholderSymbol(catalogId: string): PlanSymbol {
   const { width, depth } = getItemSize(catalogId);
@@ -61,8 +70,7 @@ function getFill({ catalogId, materialId }: PlacedObject): Fill {
   // The `materialId` of a plant is that of its pot, which the leaves hide.
   if (item && (item.category === 'vegetation' || HOUSEPLANT_KINDS.has(item.kind))) return FOLIAGE_FILL;
   if (materialId) return { materialId };
-  if (isRug(catalogId)) return RUG_FILL;
-  return (item && CATEGORY_FILLS[item.category]) ?? 'background';
+  return (item && (KIND_FILLS[item.kind] ?? CATEGORY_FILLS[item.category])) ?? 'background';
 }
 
 /** Returns the symbol of `object` without the detail lines that are smaller than `minDetailSize` meters. */

@@ -40,6 +40,14 @@ it('paints a rug, a table and a lamp from the lowest to the highest', () => {
   ]);
 });
 
+it.each([
+  ['deck-rectangular', { materialId: 'deck-boards' }],
+  ['street-section', { materialId: 'concrete' }],
+  ['lifeguard-chair', 'background'],
+])('fills a %s with %j', (catalogId, expected) => {
+  expect(drawSymbols([buildPlacedObject(catalogId)])[0].fill).toEqual(expected);
+});
+
 it.each(['kitchen-wall', 'pendant-dome'])('draws an overhead %s dashed and unfilled', (catalogId) => {
   const [symbol] = drawSymbols([buildPlacedObject(catalogId, { z: 1.45 })]);
   expect(symbol).toMatchObject({ isDashed: true });
