@@ -20,6 +20,17 @@ describe('setWallMaterial', () => {
     expect(walls[0]).toMatchObject({ leftFinishId: 'exposed', rightFinishId: null });
   });
 
+  it('exposes both sides of a glass facade', () => {
+    const { walls } = unwrapProject(setWallMaterial(project, { wallId: 'wall-0' }, 'stained-glass'));
+    expect(walls[0]).toMatchObject({ leftFinishId: 'exposed', rightFinishId: 'exposed' });
+  });
+
+  it('restores the finish of the room when an opaque material replaces glass', () => {
+    const glassProject = unwrapProject(setWallMaterial(project, { wallId: 'wall-0' }, 'glass-block'));
+    const { walls } = unwrapProject(setWallMaterial(glassProject, { wallId: 'wall-0' }, 'limestone'));
+    expect(walls[0]).toMatchObject({ leftFinishId: null, rightFinishId: 'exposed' });
+  });
+
   it('applies to every wall of a floor', () => {
     const { walls } = unwrapProject(setWallMaterial(project, { floorId: GROUND_FLOOR_ID }, 'limestone'));
     expect(new Set(walls.map((wall) => wall.materialId))).toEqual(new Set(['limestone']));

@@ -1,3 +1,5 @@
+import { findMaterial } from '@atrio/catalog';
+
 import { BUILDING_SYSTEM_DEFAULTS } from '../building-systems/buildingSystemDefaults';
 import { type CommandResult, rejectCommand } from '../project/commandResult';
 import { getFloorEntities } from '../project/entities';
@@ -32,17 +34,28 @@ function updateScope(
   );
 }
 
-/** Sets the material and exposes it: on `side`, or else on the outer side of a facade and both sides of other walls. */
+function isGlass(materialId: string): boolean {
+  return findMaterial(materialId)?.category === 'glass';
+}
+
+/**
+ * Sets the material and exposes it: on `side`, or else on the outer side of a facade and both sides of other walls.
+ * Glass is exposed on both sides, until another material replaces it.
+ */
 export function setWallMaterial(
   project: Project,
   scope: WallScope,
   materialId: string,
   side?: WallSide,
 ): CommandResult {
-  return updateScope(project, scope, ({ exteriorSide }) => {
-    const exposedSide = side ?? exteriorSide;
+  return updateScope(project, scope, ({ wall, exteriorSide }) => {
+    const exposedSide = isGlass(materialId) ? null : (side ?? exteriorSide);
+    const wasExposedGlass =
+      isGlass(wall.materialId) &&
+      [wall.leftFinishId, wall.rightFinishId].every((id) => id === EXPOSED_FINISH_ID);
     return {
       materialId,
+      ...(wasExposedGlass && createFinishChanges(WALL_SIDES, null)),
       ...createFinishChanges(exposedSide ? [exposedSide] : WALL_SIDES, EXPOSED_FINISH_ID),
     };
   });
