@@ -28,7 +28,7 @@ export function getReadableAngle(direction: Point): number {
 
 /** Returns the label of `dimension`, on the side of its line that faces away from the measured points. */
 export function getDimensionText(dimension: DimensionPrimitive): TextPrimitive {
-  const { start, end, offset, textSize, layer, elementId, text } = dimension;
+  const { start, end, offset, textSize, layer, elementId, text, textPositionRatio = 0.5 } = dimension;
   const direction = getDirection(start, end);
   const textOffset = offset + (offset < 0 ? -1 : 1) * TEXT_OFFSET * textSize;
   return {
@@ -36,7 +36,11 @@ export function getDimensionText(dimension: DimensionPrimitive): TextPrimitive {
     layer,
     elementId,
     text,
-    position: offsetPoint(interpolatePoint(start, end, 0.5), getLeftNormal(direction), textOffset),
+    position: offsetPoint(
+      interpolatePoint(start, end, textPositionRatio),
+      getLeftNormal(direction),
+      textOffset,
+    ),
     size: textSize,
     rotation: getReadableAngle(direction),
     alignment: 'center',

@@ -65,6 +65,8 @@ export interface DimensionPrimitive extends PrimitiveBase {
   offset: number;
   text: string;
   textSize: number;
+  /** Position of the text, from 0 at `start` to 1 at `end`. Defaults to 0.5. */
+  textPositionRatio?: number;
 }
 
 /** Coordinates are in meters with y up. Primitives are painted in array order. */
