@@ -1,13 +1,17 @@
 import type { Primitive } from '@atrio/drawing';
 import {
   type DisplayFormat,
+  formatAngle,
   formatLength,
   getDirection,
   getDistance,
   getLeftNormal,
+  getVectorAngle,
   interpolatePoint,
+  normalizeDegrees,
   type Point,
   scaleVector,
+  subtractVectors,
   TOLERANCE,
 } from '@atrio/engine';
 
@@ -31,4 +35,11 @@ export function createLengthLabel(start: Point, end: Point, displayFormat: Displ
     position: interpolatePoint(start, end, 0.5),
     direction: isReversed ? scaleVector(normal, -1) : normal,
   };
+}
+
+/** Returns the length label of a segment, followed by its angle from plan +x. */
+export function createPolarLabel(start: Point, end: Point, displayFormat: DisplayFormat): PreviewLabel {
+  const label = createLengthLabel(start, end, displayFormat);
+  const angle = normalizeDegrees(getVectorAngle(subtractVectors(end, start)));
+  return { ...label, text: `${label.text} · ${formatAngle(angle, displayFormat.language)}` };
 }

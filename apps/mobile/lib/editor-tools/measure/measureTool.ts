@@ -1,7 +1,7 @@
-import { formatAngle, getVectorAngle, normalizeDegrees, type Segment, subtractVectors } from '@atrio/engine';
+import type { Segment } from '@atrio/engine';
 
 import type { EditorContext, EditorTool, ToolPreview } from '../editorTool';
-import { createLengthLabel, createLinePreview } from '../previewShapes';
+import { createLinePreview, createPolarLabel } from '../previewShapes';
 import { handleSegmentEvent, NO_SEGMENT, type SegmentState } from '../segmentInput';
 
 interface MeasureState {
@@ -11,12 +11,10 @@ interface MeasureState {
 }
 
 function getMeasurementPreview([start, end]: Segment, { displayFormat }: EditorContext): ToolPreview {
-  const label = createLengthLabel(start, end, displayFormat);
-  const angle = normalizeDegrees(getVectorAngle(subtractVectors(end, start)));
   return {
     primitives: [createLinePreview([start, end])],
     vertices: [start, end],
-    labels: [{ ...label, text: `${label.text} · ${formatAngle(angle, displayFormat.language)}` }],
+    labels: [createPolarLabel(start, end, displayFormat)],
   };
 }
 

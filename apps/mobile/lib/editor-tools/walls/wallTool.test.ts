@@ -21,6 +21,18 @@ describe('wallTool', () => {
     expect(driver.feedback.preview.labels).toMatchObject([{ text: '2.50 m' }]);
   });
 
+  it('shows the snapped angle of an oblique wall beside its length', () => {
+    const driver = createDriver().pressPointer([0, 0]).movePointer([4, 1.1]);
+
+    expect(driver.feedback.preview.labels).toMatchObject([{ text: '4.10 m · 15°' }]);
+  });
+
+  it('does not offer to place a wall that is shorter than 0.1 m', () => {
+    const driver = createDriver().pressPointer([0, 0]).movePointer([2, 0]).movePointer([0.04, 0]);
+
+    expect(driver.feedback.hint).toBe('editor:hints.wallTooShort');
+  });
+
   it('discards a wall that is shorter than 0.1 m, without an error', () => {
     const driver = createDriver().dragPointer([0, 0], [0.04, 0]);
 

@@ -17,10 +17,15 @@ import {
 
 import type { EditorContext, EditorTool, PointerSnap, ToolPreview } from '../editorTool';
 import { findDimensionEdit } from '../lengthEdits';
+import { createPolarLabel } from '../previewShapes';
 import { handleSegmentEvent, NO_SEGMENT, type SegmentState } from '../segmentInput';
 import { createWallLabel, createWallPreview } from './wallPreview';
 
 const RIGHT_ANGLE_MARK_POINTS = 18;
+
+function isTooShort(start: Point, end: Point): boolean {
+  return getDistance(start, end) < MIN_WALL_LENGTH - TOLERANCE;
+}
 
 /** Returns the square that marks a right angle between a new wall and the wall that it starts on. */
 function drawRightAngleMark(
@@ -41,9 +46,13 @@ function drawRightAngleMark(
 function getSegmentPreview(start: Point | null, cursor: PointerSnap, context: EditorContext): ToolPreview {
   if (!start || getDistance(start, cursor.point) < TOLERANCE) return { snap: cursor };
   const wall = createWall(context.project, { floorId: context.floorId, start, end: cursor.point });
+  const isOblique = getWallDirection(wall).every((component) => Math.abs(component) > TOLERANCE);
+  const { displayFormat } = context;
   return {
     primitives: [createWallPreview(wall), ...drawRightAngleMark(start, cursor.point, context)],
-    labels: [createWallLabel(wall, context.displayFormat)],
+    labels: [
+      isOblique ? createPolarLabel(start, cursor.point, displayFormat) : createWallLabel(wall, displayFormat),
+    ],
     snap: cursor,
   };
 }
@@ -59,7 +68,7 @@ export const wallTool: EditorTool<SegmentState> = {
     if (lengthEdit) return { state: NO_SEGMENT, lengthEdit };
 
     const { state, completedSegment } = handleSegmentEvent(previousState, event, context);
-    if (!completedSegment || getDistance(...completedSegment) < MIN_WALL_LENGTH - TOLERANCE) return { state };
+    if (!completedSegment || isTooShort(...completedSegment)) return { state };
     const [start, end] = completedSegment;
     const { floorId } = context;
     const continuesChain =
@@ -74,10 +83,13 @@ export const wallTool: EditorTool<SegmentState> = {
     const canFinish = anchor !== null;
     const tapHint = anchor ? 'editor:hints.wallNext' : 'editor:hints.wallStart';
     if (!gesture) return { hint: tapHint, canFinish, preview: { vertices: anchor ? [anchor] : [] } };
+    const { start, cursor, isDrag } = gesture;
+    const dragHint =
+      start && isTooShort(start, cursor.point) ? 'editor:hints.wallTooShort' : 'editor:hints.wallRelease';
     return {
-      hint: gesture.isDrag ? 'editor:hints.wallRelease' : tapHint,
+      hint: isDrag ? dragHint : tapHint,
       canFinish,
-      preview: getSegmentPreview(gesture.start, gesture.cursor, context),
+      preview: getSegmentPreview(start, cursor, context),
     };
   },
 };

@@ -38,6 +38,7 @@ export default {
     select: 'Tap to edit, drag to move',
     wallStart: 'Drag a wall, or tap corners',
     wallNext: 'Tap the next corner',
+    wallTooShort: 'Too short. Drag further',
     wallRelease: 'Lift to place the wall',
     parallelSelect: 'Tap the wall to copy',
     parallelPlace: 'Type a distance, or drag',

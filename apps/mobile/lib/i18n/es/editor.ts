@@ -40,6 +40,7 @@ export default {
     select: 'Toca o arrastra un elemento',
     wallStart: 'Arrastra o toca cada esquina',
     wallNext: 'Toca la siguiente esquina',
+    wallTooShort: 'Muy corto. Arrastra más',
     wallRelease: 'Suelta para colocarlo',
     parallelSelect: 'Toca un muro para copiarlo',
     parallelPlace: 'Fija la distancia o arrastra',
