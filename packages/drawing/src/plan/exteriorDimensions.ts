@@ -1,5 +1,6 @@
 import {
   findMinimum,
+  getBounds,
   getClippedOpeningSize,
   getDirection,
   getDotProduct,
@@ -15,7 +16,9 @@ import {
   offsetPoint,
   type Point,
   type Project,
+  rotatePoint,
   type Segment,
+  subtractVectors,
   sumBy,
   type WallGeometry,
 } from '@atrio/engine';
@@ -78,37 +81,51 @@ export function createChain(points: Point[], offset: number, options: SymbolOpti
   return lastLink ? [...chain, lastLink] : chain;
 }
 
+function getOutlineEdges(project: Project, floorId: string): Segment[] {
+  const { wallRegions, footprint } = getFloorGeometry(project, floorId);
+  return (footprint.length > 0 ? footprint : wallRegions).flatMap((region) =>
+    getPolygonEdges(region.polygon),
+  );
+}
+
+/** Returns the sides of the rectangle around a floor's outer faces. The left normal of each points outwards. */
+export function getChainBaselines(project: Project, floorId: string): Segment[] {
+  const vertices = getOutlineEdges(project, floorId).map(([start]) => start);
+  if (vertices.length === 0) return [];
+  const principalAngle = getPrincipalAngle(getFloorGeometry(project, floorId).walls);
+  return SIDE_ANGLES.map((sideAngle) => {
+    const angle = principalAngle + sideAngle;
+    const { minX, maxX, maxY } = getBounds(vertices.map((vertex) => rotatePoint(vertex, -angle)));
+    return [rotatePoint([minX, maxY], angle), rotatePoint([maxX, maxY], angle)];
+  });
+}
+
 function drawSideChains(
   project: Project,
-  walls: WallGeometry[],
-  edges: Segment[],
-  direction: Point,
+  floorId: string,
+  baseline: Segment,
+  clearance: number,
   options: SymbolOptions,
 ): DimensionPrimitive[] {
+  const direction = getDirection(...baseline);
   const outward = getLeftNormal(direction);
   const sortPoints = (points: Point[]): Point[] =>
     points.sort((a, b) => getDotProduct(a, direction) - getDotProduct(b, direction));
-  const vertices = sortPoints(edges.map(([start]) => start));
-  const baseline = vertices.reduce(
-    (maximum, vertex) => Math.max(maximum, getDotProduct(vertex, outward)),
-    -Infinity,
-  );
-  const extremes = [vertices[0], vertices[vertices.length - 1]];
   // A counter-clockwise edge faces `outward` when it runs against `direction`.
-  const corners = edges
+  const corners = getOutlineEdges(project, floorId)
     .filter(([start, end]) => getDotProduct(getDirection(end, start), direction) > MIN_FACING_COSINE)
     .flat();
-  const { jambs, partitions } = getFacadePoints(project, walls, outward);
+  const { jambs, partitions } = getFacadePoints(project, getFloorGeometry(project, floorId).walls, outward);
 
   const chains: DimensionPrimitive[][] = [];
   const pointGroups = [jambs, [...corners, ...partitions], []];
   pointGroups.forEach((innerPoints, index) => {
-    const points = sortPoints([...extremes, ...innerPoints]).map((point) =>
-      offsetPoint(point, outward, baseline - getDotProduct(point, outward)),
+    const points = sortPoints([...baseline, ...innerPoints]).map((point) =>
+      offsetPoint(point, outward, getDotProduct(subtractVectors(baseline[0], point), outward)),
     );
     const chain = createChain(
       points,
-      (FIRST_CHAIN_GAP + chains.length * CHAIN_SPACING) * options.textSize,
+      clearance + (FIRST_CHAIN_GAP + chains.length * CHAIN_SPACING) * options.textSize,
       options,
     );
     const isOverall = index === pointGroups.length - 1;
@@ -117,19 +134,17 @@ function drawSideChains(
   return chains.flat();
 }
 
-/** Returns up to three chains on each side of the building's outer faces: openings, walls and overall. */
+/**
+ * Returns up to three chains on each side of the building's outer faces: openings, walls and overall.
+ * `clearances` move them outwards, in meters and in the order of `getChainBaselines`.
+ */
 export function drawExteriorDimensions(
   project: Project,
   floorId: string,
   options: SymbolOptions,
+  clearances: number[] = [],
 ): DimensionPrimitive[] {
-  const { walls, wallRegions, footprint } = getFloorGeometry(project, floorId);
-  const edges = (footprint.length > 0 ? footprint : wallRegions).flatMap((region) =>
-    getPolygonEdges(region.polygon),
-  );
-  if (edges.length === 0) return [];
-  const principalAngle = getPrincipalAngle(walls);
-  return SIDE_ANGLES.flatMap((angle) =>
-    drawSideChains(project, walls, edges, getUnitVector(principalAngle + angle), options),
+  return getChainBaselines(project, floorId).flatMap((baseline, index) =>
+    drawSideChains(project, floorId, baseline, clearances[index] ?? 0, options),
   );
 }

@@ -3,12 +3,12 @@ import {
   getBounds,
   getBoundsCorners,
   getDirection,
-  getDotProduct,
   getLeftNormal,
   getPolygonEdges,
+  offsetPoint,
   type Point,
   type Project,
-  subtractVectors,
+  rotatePoint,
 } from '@atrio/engine';
 
 import { drawExteriorDimensions } from '../plan/exteriorDimensions';
@@ -17,6 +17,7 @@ import type { SymbolOptions } from '../plan/planOptions';
 import type { DimensionPrimitive } from '../primitives/primitive';
 import { type Box, getPlanCorners, rotateBox } from '../projections/buildingModel';
 import type { Building } from './building';
+import type { ChainSide } from './chainSides';
 import { SECTION_MARK_LENGTH } from './sectionMarks';
 
 // Lengths are multiples of `textSize`.
@@ -25,30 +26,30 @@ const TAG_CLEARANCE = 1.3;
 const CHAINS_DEPTH = 9;
 const OVERALL_GAP = 2;
 const OVERALL_DEPTH = 4;
+/** The chains cross an obstacle that continues farther than both of these, to stay near what they measure. */
+const MAX_OBSTACLE_DEPTH = { meters: 5, textSizes: 30 };
 
-/** Returns the distance by which the dimension chains move outwards to clear the opening tags and the eaves. */
-function getChainClearance({ roofs }: Project, textSize: number): number {
-  return Math.max(TAG_CLEARANCE * textSize, ...roofs.map(({ overhang }) => overhang - textSize));
+/** Returns the distance by which the chains of a side move outwards to clear the opening tags, eaves and obstacles. */
+function getChainClearance({ roofs }: Project, { obstacles }: ChainSide, textSize: number): number {
+  const maxDepth = Math.max(MAX_OBSTACLE_DEPTH.meters, MAX_OBSTACLE_DEPTH.textSizes * textSize);
+  let clearance = Math.max(TAG_CLEARANCE * textSize, ...roofs.map(({ overhang }) => overhang - textSize));
+  for (const { start, end } of obstacles) {
+    if (start > clearance + CHAINS_DEPTH * textSize) break;
+    if (end - Math.max(start, clearance) <= maxDepth) clearance = Math.max(clearance, end - textSize);
+  }
+  return clearance;
 }
 
 export function drawDimensionChains(
   project: Project,
   floorId: string,
-  { model, attachments }: Building,
+  { chainSides }: Building,
   options: SymbolOptions,
 ): DimensionPrimitive[] {
-  const clearance = getChainClearance(project, options.textSize);
-  const corners = attachments
-    .filter((attachment) => attachment.floorId === floorId)
-    .flatMap(({ bounds }) => getPlanCorners(bounds, model));
-  return drawExteriorDimensions(project, floorId, options).map((dimension) => {
-    const { start, end, offset } = dimension;
-    const outward = getLeftNormal(getDirection(start, end));
-    const clearances = corners.map(
-      (corner) => getDotProduct(subtractVectors(corner, start), outward) - options.textSize,
-    );
-    return { ...dimension, offset: offset + Math.max(clearance, ...clearances) };
-  });
+  const clearances = chainSides
+    .filter((side) => side.floorId === floorId)
+    .map((side) => getChainClearance(project, side, options.textSize));
+  return drawExteriorDimensions(project, floorId, options, clearances);
 }
 
 /** Returns the size of the building's body on each side, beyond everything that projects from it. */
@@ -65,18 +66,16 @@ export function drawOverallDimensions(
 /** Returns the box around the building and its dimensions. */
 export function getDimensionedBox(
   project: Project,
-  { box, wallBox, attachments }: Building,
+  { model, box, chainSides }: Building,
   textSize: number,
 ): Box {
-  const chainParts = [
-    expandBounds(wallBox, getChainClearance(project, textSize)),
-    ...attachments.map(({ bounds }) => expandBounds(bounds, -textSize)),
-  ].map((bounds) => expandBounds(bounds, CHAINS_DEPTH * textSize));
-  const parts = [
-    expandBounds(box, OVERALL_DEPTH * textSize),
-    ...(project.walls.length > 0 ? chainParts : []),
-  ];
-  return { ...box, ...getBounds(parts.flatMap(getBoundsCorners)) };
+  const chainCorners = chainSides.flatMap((side) => {
+    const outward = getLeftNormal(getDirection(...side.baseline));
+    const depth = getChainClearance(project, side, textSize) + CHAINS_DEPTH * textSize;
+    return side.baseline.map((point) => rotatePoint(offsetPoint(point, outward, depth), -model.angle));
+  });
+  const boxCorners = getBoundsCorners(expandBounds(box, OVERALL_DEPTH * textSize));
+  return { ...box, ...getBounds([...boxCorners, ...chainCorners]) };
 }
 
 /** Returns the plan corners of the cross that holds the building, its dimension chains and its section marks. */

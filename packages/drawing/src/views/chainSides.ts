@@ -1,0 +1,56 @@
+import {
+  doIntervalsOverlap,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getFloorEntities,
+  getFloorGeometry,
+  getLeftNormal,
+  getObjectOutline,
+  getStairGeometry,
+  getValueRange,
+  type Interval,
+  isArchitecturePiece,
+  type Point,
+  type Project,
+  type Segment,
+  subtractVectors,
+} from '@atrio/engine';
+
+import { getChainBaselines } from '../plan/exteriorDimensions';
+
+/** A side of a floor that has dimension chains. */
+export interface ChainSide {
+  floorId: string;
+  baseline: Segment;
+  /** Distances from `baseline` that garden walls, stairs and architecture pieces occupy, nearest first. */
+  obstacles: Interval[];
+}
+
+function getObstacleOutlines(project: Project, floorId: string): Point[][] {
+  return [
+    ...getFloorGeometry(project, floorId)
+      .walls.filter(({ isExterior }) => isExterior)
+      .map(({ outline }) => outline),
+    ...getFloorEntities(project.stairs, floorId).map((stair) => getStairGeometry(project, stair).outline),
+    ...getFloorEntities(project.objects, floorId)
+      .filter(isArchitecturePiece)
+      .map((piece) => getObjectOutline(piece)),
+  ];
+}
+
+export function getChainSides(project: Project, floorId: string): ChainSide[] {
+  const outlines = getObstacleOutlines(project, floorId);
+  return getChainBaselines(project, floorId).map((baseline) => {
+    const direction = getDirection(...baseline);
+    const span = { start: 0, end: getDistance(...baseline) };
+    const projectOutline = (outline: Point[], axis: Point): Interval =>
+      getValueRange(outline.map((point) => getDotProduct(subtractVectors(point, baseline[0]), axis)));
+    const obstacles = outlines
+      .filter((outline) => doIntervalsOverlap(projectOutline(outline, direction), span))
+      .map((outline) => projectOutline(outline, getLeftNormal(direction)))
+      .filter(({ end }) => end > 0)
+      .sort((a, b) => a.start - b.start);
+    return { floorId, baseline, obstacles };
+  });
+}

@@ -1,0 +1,51 @@
+import { doBoundsIntersect, getBounds } from '@atrio/engine';
+import { buildPlacedObject } from '@test/builders/objects';
+import { buildGardenHouse, buildWall } from '@test/builders/projects';
+import { drawSheet } from '@test/exports/drawings';
+
+import { expandDimension } from '../primitives/expandDimension';
+import { getPrimitiveBounds } from '../primitives/primitiveBounds';
+
+/** Returns the paper bounds of the garden house's dimension lines, and of the primitives on `layer`. */
+async function drawGardenHouse({ walls = [], objects = [] }, layer) {
+  const house = buildGardenHouse();
+  const primitives = await drawSheet({ ...house, walls: [...house.walls, ...walls], objects }, 'Floor plan');
+  return {
+    lineBounds: primitives
+      .filter(({ type }) => type === 'dimension')
+      .map((dimension) => getBounds(expandDimension(dimension)[0].points)),
+    layerBounds: getPrimitiveBounds(primitives.filter((primitive) => primitive.layer === layer)),
+  };
+}
+
+function countLinesInLayer({ lineBounds, layerBounds }) {
+  return lineBounds.filter((bounds) => doBoundsIntersect(bounds, layerBounds)).length;
+}
+
+describe('the dimension chains of a floor plan', () => {
+  it('pass beyond a garden wall next to the facade', async () => {
+    const walls = [buildWall([1, -1.5], [9, -1.5])];
+
+    expect(countLinesInLayer(await drawGardenHouse({ walls }, 'walls'))).toBe(0);
+  });
+
+  it('stay between the facade and a distant garden wall', async () => {
+    const walls = [buildWall([1, -9], [9, -9])];
+
+    expect(countLinesInLayer(await drawGardenHouse({ walls }, 'walls'))).toBeGreaterThan(0);
+  });
+
+  it('stay near the facade when a long wall leads away from it', async () => {
+    const walls = [buildWall([11, 4], [40, 4])];
+
+    expect(countLinesInLayer(await drawGardenHouse({ walls }, 'walls'))).toBeGreaterThan(0);
+  });
+
+  it('pass beyond every row of a deep portico', async () => {
+    const objects = [-1, -2.5, -4, -5.5, -7].map((y) =>
+      buildPlacedObject('pillar-brick', { id: `pillar${y}`, x: 5, y }),
+    );
+
+    expect(countLinesInLayer(await drawGardenHouse({ objects }, 'objects'))).toBe(0);
+  });
+});
