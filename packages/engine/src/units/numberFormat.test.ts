@@ -1,4 +1,4 @@
-import { formatAngle, formatArea, formatNumber, formatQuantity } from './numberFormat';
+import { formatAngle, formatArea, formatNumber, formatPercent, formatQuantity } from './numberFormat';
 
 describe('formatNumber', () => {
   it.each([
@@ -35,5 +35,14 @@ describe('formatQuantity', () => {
 describe('formatAngle', () => {
   it('omits a zero fraction', () => {
     expect(formatAngle(90, 'es')).toBe('90°');
+  });
+});
+
+describe('formatPercent', () => {
+  it.each([
+    ['en', '6.5%'],
+    ['es', '6,5 %'],
+  ])('in %s returns "%s"', (language, expectedText) => {
+    expect(formatPercent(6.5, language)).toBe(expectedText);
   });
 });

@@ -66,3 +66,12 @@ export function formatArea(squareMeters: number, format: DisplayFormat): string 
 export function formatAngle(degrees: number, language: Language): string {
   return `${formatNumber(degrees, language, { fractionDigits: 1, minFractionDigits: 0 })}°`;
 }
+
+const PERCENT_SUFFIXES: Record<Language, string> = { en: '%', es: ' %' };
+
+/** Formats `percent` as "6.5%" in English and "6,5 %" in Spanish. */
+export function formatPercent(percent: number, language: Language): string {
+  return (
+    formatNumber(percent, language, { fractionDigits: 1, minFractionDigits: 0 }) + PERCENT_SUFFIXES[language]
+  );
+}

@@ -1,5 +1,5 @@
 import {
-  formatNumber,
+  formatPercent,
   getDirection,
   getElementRailings,
   getLeftNormal,
@@ -27,15 +27,11 @@ function drawSlopeLabel(ramp: Ramp, { displayFormat, textSize }: SymbolOptions):
   const [start, end] = getRampSections(ramp).map(({ center }) => center);
   const rotation = getReadableAngle(getDirection(start, end));
   const size = textSize * LABEL_SIZE_RATIO;
-  const slope = formatNumber(Math.abs(ramp.slope), displayFormat.language, {
-    fractionDigits: 1,
-    minFractionDigits: 0,
-  });
   return {
     type: 'text',
     layer: 'ramps',
     elementId: ramp.id,
-    text: `${slope} %`,
+    text: formatPercent(Math.abs(ramp.slope), displayFormat.language),
     position: offsetPoint(
       interpolatePoint(start, end, 0.5),
       getLeftNormal(getUnitVector(rotation)),

@@ -1,7 +1,7 @@
 import {
   findMinimum,
   formatElevation,
-  formatNumber,
+  formatPercent,
   getFeatureCenter,
   getFeatureSurface,
   getFloor,
@@ -73,7 +73,7 @@ function drawFeature(project: Project, feature: TerrainFeature, options: SymbolO
   if (regions.length === 0 || bottomElevation === 0) return outlines;
   const center = getFeatureCenter(project, feature);
   if (hasDirection) {
-    const text = `${formatNumber(gradientPercent, options.displayFormat.language, { fractionDigits: 0 })}%`;
+    const text = formatPercent(Math.round(gradientPercent), options.displayFormat.language);
     return [
       ...outlines,
       ...drawSlopeMark(
