@@ -1,5 +1,6 @@
 import { buildProjectScene } from '@atrio/scene';
 import { buildGardenHouse } from '@test/builders/projects';
+import { buildTownHouse } from '@test/builders/townHouse';
 import { createFakeRenderer } from '@test/fakes/fakeWebGl';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 
@@ -9,15 +10,15 @@ import { createViewerStore } from './viewerStore';
 
 const VIEW_SIZE = { width: 390, height: 844 };
 
-function buildScene() {
-  return buildProjectScene(buildGardenHouse(), createFileSceneAssets());
+function buildScene(project = buildGardenHouse()) {
+  return buildProjectScene(project, createFileSceneAssets());
 }
 
-async function createRuntime() {
-  const store = createViewerStore(getInitialSettings(buildGardenHouse(), 2027), 'orbit');
+async function createRuntime({ project = buildGardenHouse(), mode = 'orbit' } = {}) {
+  const store = createViewerStore(getInitialSettings(project, 2027), mode);
   const runtime = new ViewerRuntime(store);
   const surface = { renderer: createFakeRenderer().renderer, requestFrame: jest.fn() };
-  const scene = await buildScene();
+  const scene = await buildScene(project);
   runtime.setScene(scene, 0.5);
   runtime.setSurface(surface);
   return { store, runtime, surface, scene };
@@ -70,6 +71,20 @@ describe('ViewerRuntime', () => {
     viewer.runtime.drawFrame(VIEW_SIZE);
 
     expect(viewer.surface.renderer.info.render.frame).toBe(2);
+  });
+
+  it('closes the doors during an elevator ride', async () => {
+    const project = buildTownHouse();
+    const { runtime, scene } = await createRuntime({ project, mode: 'walk' });
+    const advanceDoors = jest.spyOn(scene, 'advanceDoors');
+    runtime.controlCamera((rig) => {
+      rig.setInput({ joystick: [0, 1] });
+      for (let stepIndex = 0; stepIndex < 100; stepIndex++) rig.advanceTime(0.1);
+      rig.rideElevator(project.floors[0]);
+    });
+    runtime.drawFrame(VIEW_SIZE);
+
+    expect(advanceDoors).toHaveBeenCalledWith(null, expect.any(Number));
   });
 
   it('compiles at most one surface program a frame for the first section', async () => {

@@ -43,8 +43,9 @@ function getOpenFace({ isXray, section, floorId }: ViewerState): 'top' | 'side' 
   return section ? 'side' : null;
 }
 
-function advanceDoors(scene: ProjectScene, { mode, pose }: CameraSample, seconds: number): boolean {
-  return scene.advanceDoors(mode === 'orbit' ? null : pose.position, seconds);
+function advanceDoors(scene: ProjectScene, sample: CameraSample, seconds: number): boolean {
+  const canOpenDoors = sample.mode !== 'orbit' && !sample.isRidingElevator;
+  return scene.advanceDoors(canOpenDoors ? sample.pose.position : null, seconds);
 }
 
 /**
@@ -229,7 +230,12 @@ export class ViewerRuntime {
   }
 
   private sampleCamera(rig: CameraRig): CameraSample {
-    return { time: this.getTime(), pose: rig.getPose(), mode: this.store.getState().mode };
+    return {
+      time: this.getTime(),
+      pose: rig.getPose(),
+      mode: this.store.getState().mode,
+      isRidingElevator: rig.isRidingElevator(),
+    };
   }
 
   private applyStateChange(state: ViewerState, previousState: ViewerState): void {

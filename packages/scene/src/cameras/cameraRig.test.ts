@@ -151,6 +151,16 @@ describe('walk mode', () => {
     expect(rig.getPose().position).toEqual([2, 9.6, 1.6]);
   });
 
+  it('stays at eye level in the cabin during an elevator ride', async () => {
+    const project = buildTownHouse();
+    const { rig } = await createRig('walk', project);
+    moveForward(rig, 10);
+    rig.rideElevator(project.floors[0]);
+    advanceFrames(rig, 1);
+
+    expect(rig.getPose().position[2]).toBeCloseTo(FLOOR_HEIGHT + 1.6);
+  });
+
   it('does not change floor outside an elevator', async () => {
     const project = buildTownHouse();
     const { rig } = await createRig('walk', project);

@@ -24,6 +24,12 @@ interface Transition {
   startPose: CameraPose;
   duration: number;
   elapsedTime: number;
+  isElevatorRide: boolean;
+}
+
+function replaceElevation(pose: CameraPose, elevation: number): CameraPose {
+  const [x, y] = pose.position;
+  return { ...pose, position: [x, y, elevation] };
 }
 
 /**
@@ -104,8 +110,12 @@ export class CameraRig {
   rideElevator(floor: Floor): void {
     const elevator = this.getWalkLocation()?.elevator;
     if (!elevator || !(this.firstPersonController instanceof WalkController)) return;
-    this.startTransition(ELEVATOR_RIDE_SECONDS);
+    this.startTransition(ELEVATOR_RIDE_SECONDS, { isElevatorRide: true });
     this.firstPersonController.rideElevator(elevator, floor);
+  }
+
+  isRidingElevator(): boolean {
+    return this.transition?.isElevatorRide ?? false;
   }
 
   /** Returns true while the camera moves and needs another frame. */
@@ -128,8 +138,10 @@ export class CameraRig {
     const { project, bounds } = this.scene.contents;
     const pose = (this.firstPersonController ?? this.orbitController).getPose(project, bounds);
     if (!this.transition) return pose;
-    const { startPose, elapsedTime, duration } = this.transition;
-    return interpolatePose(startPose, pose, MathUtils.smoothstep(elapsedTime, 0, duration));
+    const { startPose, elapsedTime, duration, isElevatorRide } = this.transition;
+    // Each floor has an identical cabin. The camera stays in the first one until the ride ends.
+    const endPose = isElevatorRide ? replaceElevation(pose, startPose.position[2]) : pose;
+    return interpolatePose(startPose, endPose, MathUtils.smoothstep(elapsedTime, 0, duration));
   }
 
   /** Returns null outside walk mode. */
@@ -139,8 +151,8 @@ export class CameraRig {
     return getWalkLocation(this.scene.contents.project, controller.getFeetPosition());
   }
 
-  private startTransition(duration: number): void {
-    this.transition = { startPose: this.getPose(), duration, elapsedTime: 0 };
+  private startTransition(duration: number, { isElevatorRide = false } = {}): void {
+    this.transition = { startPose: this.getPose(), duration, elapsedTime: 0, isElevatorRide };
   }
 
   private createOrbitController(floorId: string | null): OrbitController {

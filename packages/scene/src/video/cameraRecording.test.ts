@@ -17,6 +17,13 @@ describe('resampleRecording', () => {
     );
   });
 
+  it('does not interpolate across the end of an elevator ride', () => {
+    const arrival = buildSample(0.08, 3);
+    const frames = resampleRecording([{ ...buildSample(0, 0), isRidingElevator: true }, arrival]);
+
+    expect(frames[1].pose).toEqual(arrival.pose);
+  });
+
   it('ends after 60 seconds', () => {
     expect(resampleRecording([buildSample(0, 0), buildSample(75, 1)])).toHaveLength(1500);
   });

@@ -12,6 +12,7 @@ export interface CameraSample {
   time: number;
   pose: CameraPose;
   mode: CameraMode;
+  isRidingElevator: boolean;
 }
 
 /** Converts the samples of irregular screen frames to one for each video frame, up to the maximum duration. */
@@ -25,7 +26,9 @@ export function resampleRecording(samples: readonly CameraSample[]): CameraSampl
     while (nextIndex < samples.length - 1 && samples[nextIndex].time < time) nextIndex++;
     const previous = samples[Math.max(nextIndex - 1, 0)];
     const next = samples[nextIndex];
+    // An interpolated pose would lie between the cabins of two floors.
+    if (previous.isRidingElevator && !next.isRidingElevator) return { ...next, time };
     const ratio = clampValue(MathUtils.inverseLerp(previous.time, next.time, time), 0, 1);
-    return { time, mode: next.mode, pose: interpolatePose(previous.pose, next.pose, ratio) };
+    return { ...next, time, pose: interpolatePose(previous.pose, next.pose, ratio) };
   });
 }
