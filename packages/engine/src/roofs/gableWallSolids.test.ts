@@ -8,6 +8,7 @@ import {
 } from '@test/builders/projects';
 import { addOneTapRoof, buildRoofedHouse } from '@test/builders/sites';
 
+import { TOLERANCE } from '../math/scalar';
 import { toPlanPoint } from '../math/vector3';
 import { setWallMaterial } from '../walls/wallFinishCommands';
 import type { BuildingSystem } from '../walls/wallSchema';
@@ -42,6 +43,17 @@ describe('getGableWallSolids', () => {
       .flatMap((solid) => solid.faces);
 
     expect(new Set(eastGableFaces.map((face) => face.materialId))).toEqual(new Set(['paint-white']));
+  });
+
+  it.each([
+    { side: 'outer', x: 12.1, expected: 2.69 },
+    { side: 'inner', x: 11.9, expected: 2.7 },
+  ])('starts the $side face of a gable on a 2.7 m wall at $expected m', ({ x, expected }) => {
+    const house = buildRoofedHouse(OUTLINES.rectangle, { type: 'gable' });
+    const vertices = getSolidVertices(getGableWallSolids(house, GROUND_FLOOR_ID));
+    const elevations = vertices.filter((vertex) => Math.abs(vertex[0] - x) < TOLERANCE).map(([, , z]) => z);
+
+    expect(Math.min(...elevations)).toBeCloseTo(expected, 3);
   });
 
   describe.each(['gable', 'modern'] as const)('under a %s roof', (type) => {

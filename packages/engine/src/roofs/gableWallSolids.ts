@@ -24,6 +24,8 @@ import { EDGE_TOLERANCE } from './segmentOverlap';
 const MIN_SIDE_SINE = 0.99;
 /** A wedge reaches this far into the roof, so that even its thin edge has a height. */
 const ROOF_OVERLAP = 2 * TOLERANCE;
+/** The facade of a wedge overlaps that of its wall by this much. A butt joint has T-junctions, which render as dots. */
+const FACADE_OVERLAP = 0.01;
 /** A lower gable, such as the wedge under an eave, has no timbers. */
 const MIN_TIMBERED_HEIGHT = 0.25;
 
@@ -59,6 +61,15 @@ function getDistanceLimits({ wallGeometry, start, end }: GableWall): Interval {
   };
 }
 
+/** Returns how far a wedge reaches into its wall at `point`: not at all on the inner side, whose finish may differ. */
+function getWallOverlap(wallGeometry: WallGeometry, point: Point): number {
+  const { wall, exteriorSide } = wallGeometry;
+  if (!exteriorSide || wallGeometry[exteriorSide].some((span) => !span.isExterior)) return 0;
+  const [, leftOffset] = toWallCoordinates(wall, point);
+  const outwardOffset = exteriorSide === 'left' ? leftOffset : -leftOffset;
+  return FACADE_OVERLAP * (0.5 + outwardOffset / wall.thickness);
+}
+
 /** Builds the wedge of `gableWall` with the joins and finishes of its wall, unless a join cuts all of it. */
 function buildWedge(gableWall: GableWall, thickness: number, facadeFinishId?: string): Face[][] {
   const { wallGeometry, bottomElevation: bottom } = gableWall;
@@ -78,7 +89,13 @@ function buildWedge(gableWall: GableWall, thickness: number, facadeFinishId?: st
   );
   if (outline.length === 0) return [];
   const getTopElevation = (point: Point): number => bottom + getGableHeight(gableWall, point) + ROOF_OVERLAP;
-  const faces = createPrism({ outline, bottom, top: getTopElevation, materialId: wall.materialId });
+  const getBottomElevation = (point: Point): number => bottom - getWallOverlap(wallGeometry, point);
+  const faces = createPrism({
+    outline,
+    bottom: getBottomElevation,
+    top: getTopElevation,
+    materialId: wall.materialId,
+  });
   return [faces.map((face) => ({ ...face, materialId: getFinishId(gableWall, face, facadeFinishId) }))];
 }
 
