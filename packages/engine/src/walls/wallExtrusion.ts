@@ -45,7 +45,8 @@ export function getEdgeMaterialId(piece: WallPiece, start: Point, end: Point): s
  */
 function isEndDivided(piece: WallPiece, cut: WallCut, reachesCut: boolean): boolean {
   if (reachesCut && hasCenterVertex(cut)) return true;
-  return piece.leftMaterialId !== piece.rightMaterialId && (!reachesCut || cut.joinType === 'straight');
+  const isHiddenJoint = !reachesCut || cut.joinType === 'straight' || cut.joinType === 'corner';
+  return isHiddenJoint && piece.leftMaterialId !== piece.rightMaterialId;
 }
 
 /** Returns the center-line vertex of each point of `ring` that lies on a divided end. */
@@ -107,6 +108,21 @@ function appendEdgeFaces(
   }
 }
 
+/** Appends the reveals of a window's `ring` from `right` to `left`, with the finish of each side up to the frame. */
+function appendRevealFaces(
+  faces: Face[],
+  piece: WallPiece,
+  ring: Point[],
+  right: Point3[],
+  left: Point3[],
+): void {
+  const { leftMaterialId, rightMaterialId } = piece;
+  if (leftMaterialId === rightMaterialId) return appendEdgeFaces(faces, piece, ring, right, left);
+  const center = projectProfileRing(piece, ring, 0);
+  appendEdgeFaces(faces, { ...piece, edgeMaterialId: rightMaterialId }, ring, right, center);
+  appendEdgeFaces(faces, { ...piece, edgeMaterialId: leftMaterialId }, ring, center, left);
+}
+
 /** Returns the faces of the closed solid that `profile` sweeps across `thickness`, centered on the wall. */
 export function extrudeProfile(piece: WallPiece, profile: Profile, thickness: number): Face[] {
   const faces: Face[] = [];
@@ -114,7 +130,8 @@ export function extrudeProfile(piece: WallPiece, profile: Profile, thickness: nu
   const rightRings = rings.map((ring) => projectProfileRing(piece, ring, -thickness / 2));
   const leftRings = rings.map((ring) => projectProfileRing(piece, ring, thickness / 2));
   for (let index = 0; index < rings.length; index++) {
-    appendEdgeFaces(faces, piece, rings[index], rightRings[index], leftRings[index]);
+    const appendFaces = index === 0 ? appendEdgeFaces : appendRevealFaces;
+    appendFaces(faces, piece, rings[index], rightRings[index], leftRings[index]);
     leftRings[index].reverse();
   }
   faces.push(

@@ -21,7 +21,7 @@ export interface WallPiece {
   height: number;
   leftMaterialId: string;
   rightMaterialId: string;
-  /** Material of the wall's ends and of the reveals of its openings. */
+  /** Material of the wall's ends and of its reveals, except those of a window between two finishes. */
   edgeMaterialId: string;
   topMaterialId: string;
   bottomMaterialId: string;

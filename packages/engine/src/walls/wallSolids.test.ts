@@ -190,3 +190,22 @@ it('has only the finish of a side along the joint of two collinear walls', () =>
     .filter(({ vertices }) => vertices.filter(([x, y]) => x === 2 && y === 0.1).length === 2);
   expect(new Set(jointFaces.map((face) => face.materialId))).toEqual(new Set(['paint-navy']));
 });
+
+describe('a room with a window and a navy facade', () => {
+  const walls = buildWallLoop(createRectangle([2, 1.5], 4, 3), { rightFinishId: 'paint-navy' });
+  const project = { ...buildProjectWithWalls(walls), openings: [buildWindow()] };
+
+  it('has closed walls', () => {
+    expect(findSolidDefects(getWallSolids(project, GROUND_FLOOR_ID))).toEqual([]);
+  });
+
+  it('has no facade finish in its corners or on the inner reveals', () => {
+    const innerHalfOutline = createRectangle([2, 1.5], 3.9, 2.9);
+    const navyPoints = getWallSolids(project, GROUND_FLOOR_ID)
+      .flatMap((solid) => solid.faces)
+      .filter((face) => face.materialId === 'paint-navy' && face.vertices.some(([, , z]) => z > 0))
+      .flatMap((face) => face.vertices.map(toPlanPoint));
+
+    expect(navyPoints.filter((point) => isPointInPolygon(point, innerHalfOutline))).toEqual([]);
+  });
+});
