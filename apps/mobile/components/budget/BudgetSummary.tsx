@@ -39,6 +39,7 @@ export function BudgetSummary({ budget, onPressCurrency }: BudgetSummaryProps): 
       <MarqueeText
         testID="budget-total"
         aria-live="polite"
+        backgroundColor="surface"
         variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'screenTitle' : 'total'}
       >
         {totalText}

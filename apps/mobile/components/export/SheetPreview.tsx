@@ -79,7 +79,7 @@ export function SheetPreview({ sheetSet }: SheetPreviewProps): ReactNode {
             onPress={() => scrollToSheet(index - 1)}
           />
           <View style={styles.captionTexts}>
-            <MarqueeText variant="label" align="center">
+            <MarqueeText variant="label" backgroundColor="surface" align="center">
               {sheets[index]?.title ?? t('stages.preparing')}
             </MarqueeText>
             {sheets.length > 0 && (

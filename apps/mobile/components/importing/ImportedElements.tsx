@@ -53,7 +53,9 @@ export function ImportedElements({ project }: { project: Project }): ReactNode {
       {facts.map(({ icon, text }) => (
         <View key={text} style={styles.cell}>
           <Icon name={icon} size={sizes.smallIcon} color="success" />
-          <MarqueeText variant="bodyStrong">{text}</MarqueeText>
+          <MarqueeText variant="bodyStrong" backgroundColor="successBackground">
+            {text}
+          </MarqueeText>
         </View>
       ))}
     </View>

@@ -57,7 +57,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={sizes.smallIcon} color={text} />
       )}
-      <MarqueeText variant={isCompact ? 'bodyStrong' : 'rowTitle'} color={text}>
+      <MarqueeText
+        variant={isCompact ? 'bodyStrong' : 'rowTitle'}
+        color={text}
+        backgroundColor={fill === 'transparent' ? undefined : fill}
+      >
         {label}
       </MarqueeText>
     </Pressable>

@@ -33,7 +33,11 @@ export function Chip({
       {({ pressed }) => (
         <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
           {icon && <Icon name={icon} size={spacing.lg} color={color} />}
-          <MarqueeText variant="label" color={color}>
+          <MarqueeText
+            variant="label"
+            color={color}
+            backgroundColor={isSelected ? 'accentBackground' : 'surface'}
+          >
             {label}
           </MarqueeText>
         </View>

@@ -36,8 +36,10 @@ export function PictureCard({
       >
         <View style={[styles.picture, { aspectRatio }]}>{children}</View>
         <View style={[styles.labels, action !== undefined && styles.labelsBesideAction]}>
-          <MarqueeText variant="rowTitle">{title}</MarqueeText>
-          <MarqueeText variant="caption" color="textSecondary">
+          <MarqueeText variant="rowTitle" backgroundColor="surface">
+            {title}
+          </MarqueeText>
+          <MarqueeText variant="caption" color="textSecondary" backgroundColor="surface">
             {subtitle}
           </MarqueeText>
         </View>

@@ -52,7 +52,12 @@ export function SegmentedControl<Value extends string | number>({
                   pressed && styles.pressed,
                 ]}
               >
-                <MarqueeText variant="bodyStrong" color={isSelected ? 'accent' : 'text'} align="center">
+                <MarqueeText
+                  variant="bodyStrong"
+                  color={isSelected ? 'accent' : 'text'}
+                  backgroundColor={isSelected ? 'accentBackground' : 'surface'}
+                  align="center"
+                >
                   {option.label}
                 </MarqueeText>
               </View>

@@ -50,7 +50,12 @@ export function ToolButton({
       ]}
     >
       <Icon name={icon} color={color} />
-      <MarqueeText variant="toolLabel" color={color} align="center">
+      <MarqueeText
+        variant="toolLabel"
+        color={color}
+        backgroundColor={isSelected ? 'accentBackground' : undefined}
+        align="center"
+      >
         {label}
       </MarqueeText>
       {badgeCount > 0 && (
