@@ -15,8 +15,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
-import { AppText, ListRow, Sheet } from '@/components/ui';
+import { AppText, ListRow, ScrollFrame, Sheet } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { restrictLineBreaks } from '@/lib/budget/restrictLineBreaks';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
 
 import { BomLineOptions } from './BomLineOptions';
 import { useBudgetFormat } from './useBudgetFormat';
@@ -39,11 +41,6 @@ function formatLineArithmetic(
   return `${quantity} × ${formatUnitPrice(displayPrice, format)} = ${formatMoney(total, format)}`;
 }
 
-/** Keeps each product, and the result, on one line. */
-function insertNoBreakSpaces(equation: string): string {
-  return equation.replace(/ [×÷] |= .*/g, (part) => part.replace(/ /g, '\u00a0'));
-}
-
 function MeasurementRow({
   measurement,
   onNavigate,
@@ -56,7 +53,7 @@ function MeasurementRow({
   const showElementInPlan = useShowElementInPlan();
   const texts = {
     title: getMeasurementName(measurement),
-    subtitle: insertNoBreakSpaces(formatMeasurement(measurement, format)),
+    subtitle: restrictLineBreaks(formatMeasurement(measurement, format)),
   };
   const { element } = measurement;
   if (!element) return <ListRow {...texts} />;
@@ -75,6 +72,7 @@ function MeasurementRow({
 export function BomLineSheet({ line, onClose }: BomLineSheetProps): ReactNode {
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
+  const bottomInset = useBottomInset();
   const isVirtualized = line.measurements.length > MAX_STATIC_ROW_COUNT;
   const options = <BomLineOptions line={line} />;
   const roundingNote = hasRoundingDifference(line, format.unitSystem) ? (
@@ -91,13 +89,17 @@ export function BomLineSheet({ line, onClose }: BomLineSheetProps): ReactNode {
       onClose={onClose}
     >
       {isVirtualized ? (
-        <FlashList
-          data={line.measurements}
-          renderItem={({ item }) => <MeasurementRow measurement={item} onNavigate={onClose} />}
-          ListHeaderComponent={options}
-          ListFooterComponent={roundingNote}
-          contentContainerStyle={styles.list}
-        />
+        <ScrollFrame bottomInset={bottomInset}>
+          {(scrollProps) => (
+            <FlashList
+              data={line.measurements}
+              renderItem={({ item }) => <MeasurementRow measurement={item} onNavigate={onClose} />}
+              ListHeaderComponent={options}
+              ListFooterComponent={roundingNote}
+              {...scrollProps}
+            />
+          )}
+        </ScrollFrame>
       ) : (
         <>
           {options}
@@ -112,6 +114,5 @@ export function BomLineSheet({ line, onClose }: BomLineSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   note: { paddingTop: spacing.md },
 });

@@ -29,7 +29,11 @@ export function ExportScreen(): ReactNode {
   const sheetSet = useSheets(source, { ...getDefaultExportOptions('pdf', project.unit), ...changes });
 
   return (
-    <Screen title={t('title')} footer={<ExportFooter source={source} options={options} />}>
+    <Screen
+      title={t('title')}
+      isScrollable={!isEmpty}
+      footer={<ExportFooter source={source} options={options} />}
+    >
       {isEmpty ? (
         <EmptyState icon={{ material: 'pencil-ruler' }} title={t('empty.title')} message={t('empty.message')}>
           <Button variant="secondary" label={t('empty.action')} onPress={navigateBack} />

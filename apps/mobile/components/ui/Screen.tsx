@@ -10,7 +10,8 @@ import { navigateBack } from '@/lib/navigation';
 
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
-import { MarqueeText } from './MarqueeText';
+import { BackgroundColorContext, MarqueeText } from './MarqueeText';
+import { ScrollFrame } from './ScrollFrame';
 
 interface ScreenProps {
   title: string;
@@ -62,16 +63,19 @@ export function Screen({
         </View>
         {subheader}
       </View>
-      {isScrollable ? (
-        <FormScrollView
-          style={styles.fill}
-          contentContainerStyle={[styles.content, { paddingBottom: contentInset + spacing.lg }]}
-        >
-          {children}
-        </FormScrollView>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
+      <BackgroundColorContext value="background">
+        {isScrollable ? (
+          <ScrollFrame bottomInset={contentInset} hasDivider={false}>
+            {(scrollProps) => (
+              <FormScrollView style={styles.fill} {...scrollProps}>
+                {children}
+              </FormScrollView>
+            )}
+          </ScrollFrame>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+      </BackgroundColorContext>
       {footer ? (
         <View
           style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
@@ -100,7 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   rootTitleRow: { paddingLeft: spacing.lg },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.md,

@@ -20,11 +20,12 @@ import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboard
 import { registerOpenSheet } from '@/lib/stores/toastStore';
 
 import { Backdrop } from './Backdrop';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './InputBox';
 import { Overlay } from './Overlay';
+import { ScrollFrame } from './ScrollFrame';
 import { SheetHeader } from './SheetHeader';
-import { SheetScrollView } from './SheetScrollView';
 
 const MODAL_HEIGHT_RATIO = 0.85;
 const NON_MODAL_HEIGHT_RATIO = 0.48;
@@ -45,7 +46,7 @@ interface SheetProps {
   onClose: () => void;
   /** When false, the screen stays usable; render the sheet as the last child of the screen's root view. */
   isModal?: boolean;
-  /** When false, the sheet takes its maximum height and `children`, such as a list, fill it without padding. */
+  /** When false, the sheet takes its maximum height and `children` fill it: a list must add the bottom inset. */
   isScrollable?: boolean;
   /** Maximum height as a fraction of the window height. */
   maxHeightRatio?: number;
@@ -73,7 +74,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   // Without a footer, the content scrolls behind the home indicator.
-  const contentInset = isScrollable && !footer ? bottomInset : 0;
+  const contentInset = footer ? 0 : bottomInset;
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = useWindowDimensions().height * maxHeightRatio;
   const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
@@ -122,13 +123,13 @@ export function Sheet({
       >
         <IsInSheetContext value>
           {isScrollable ? (
-            <SheetScrollView
-              bottomInset={contentInset}
-              contentHeight={contentHeight}
-              onContentHeightChange={setContentHeight}
-            >
-              {children}
-            </SheetScrollView>
+            <ScrollFrame bottomInset={contentInset} onContentHeightChange={setContentHeight}>
+              {(scrollProps) => (
+                <FormScrollView persistentScrollbar style={styles.body} {...scrollProps}>
+                  {children}
+                </FormScrollView>
+              )}
+            </ScrollFrame>
           ) : (
             <View style={styles.body}>{children}</View>
           )}

@@ -30,6 +30,7 @@ export { PictureChoice, type PictureOption } from './PictureChoice';
 export { ProgressBar } from './ProgressBar';
 export { RadioRow } from './RadioRow';
 export { Screen } from './Screen';
+export { ScrollFrame } from './ScrollFrame';
 export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
