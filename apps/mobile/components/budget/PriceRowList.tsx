@@ -19,7 +19,6 @@ interface PriceRowListProps<Row> {
   /** Identifies the active filter. The list scrolls to its top when it changes. */
   filterKey?: string;
   header: ReactElement | null;
-  emptyState?: ReactElement;
   onScroll?: (offset: number) => void;
 }
 
@@ -29,7 +28,6 @@ export function PriceRowList<Row extends ListRowData>({
   renderRow,
   filterKey,
   header,
-  emptyState,
   onScroll,
 }: PriceRowListProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -65,7 +63,6 @@ export function PriceRowList<Row extends ListRowData>({
         getItemType={(row) => row.type}
         renderItem={({ item, index }) => renderRow(item, () => recordFocus(index))}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
         onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

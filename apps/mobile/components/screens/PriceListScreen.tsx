@@ -96,13 +96,16 @@ export function PriceListScreen(): ReactNode {
       headerActions={<ResetAllButton overrideCount={overrideCount} />}
       subheader={subheader}
     >
-      <PriceRowList
-        rows={sections.flatMap(createSectionRows)}
-        renderRow={renderRow}
-        filterKey={`${tab}:${query}`}
-        header={tab === 'all' && query === '' ? listHeader : null}
-        emptyState={emptyState}
-      />
+      {sections.length === 0 ? (
+        emptyState
+      ) : (
+        <PriceRowList
+          rows={sections.flatMap(createSectionRows)}
+          renderRow={renderRow}
+          filterKey={`${tab}:${query}`}
+          header={tab === 'all' && query === '' ? listHeader : null}
+        />
+      )}
       {isPickingCurrency && <CurrencyPicker onClose={() => setIsPickingCurrency(false)} />}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, tones, type Tone } from '@/constants/theme';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
+import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,15 +30,17 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { text, ...surfaceColors } = tones[tone];
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  // Above the keyboard of a small phone, the icon would push the buttons out of view.
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xxl }]}
     >
       {illustration}
-      {icon && (
+      {icon && !isKeyboardVisible && (
         <View style={[styles.iconBackground, surfaceColors]}>
           <Icon name={icon} size={ICON_SIZE} color={text} />
         </View>
