@@ -10,6 +10,7 @@ import { useLanguage } from '@/lib/hooks';
 
 const BAR_HEIGHT = 10;
 const SEGMENT_GAP = 2;
+const MARKER_SIZE = 8;
 
 /** The shares of the most expensive groups, as a stacked bar with a legend. */
 export function BreakdownBar({ budget }: { budget: Budget }): ReactNode {
@@ -48,8 +49,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.full,
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   legendEntry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   legendText: { flexShrink: 1 },
-  marker: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radius.full },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radius.full },
 });

@@ -6,6 +6,8 @@ import type { ExportFormat } from '@/lib/export/exportOptions';
 
 import { FormatOptions, type FormatOptionsProps } from './FormatOptions';
 
+const NO_BREAK_SEPARATOR = '\u00a0·\u00a0';
+
 const FORMAT_GROUPS = [
   { name: 'drawings', formats: ['pdf', 'dxf'] },
   { name: 'model', formats: ['glb', 'obj', 'stl'] },
@@ -30,8 +32,10 @@ export function FormatList({ options, onChange, scaleLabel }: FormatListProps): 
   const { t } = useTranslation('export');
 
   function getSubtitle(format: ExportFormat): string {
-    const details = format === 'pdf' ? [t(`options.paperNames.${options.paperName}`), scaleLabel] : [];
-    return [t(`formats.${format}.description`), ...details].filter(Boolean).join(' · ');
+    const description = t(`formats.${format}.description`);
+    if (format !== 'pdf') return description;
+    const details = [t(`options.paperNames.${options.paperName}`), scaleLabel].filter(Boolean);
+    return `${description} · ${details.join(NO_BREAK_SEPARATOR)}`;
   }
 
   return FORMAT_GROUPS.map(({ name, formats }) => (

@@ -1,8 +1,10 @@
 import { PAPER_NAMES } from '@atrio/drawing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl, SwitchRow } from '@/components/ui';
+import { sizes, spacing } from '@/constants/theme';
 import { type ExportFormat, type ExportOptions, PRINT_SCALES } from '@/lib/export/exportOptions';
 import { useProject } from '@/lib/hooks';
 
@@ -20,12 +22,12 @@ export interface FormatOptionsProps {
   onChange: (changes: Partial<ExportOptions>) => void;
 }
 
-/** The options of the selected format, beneath its row. */
+/** The options of the selected format, indented to the title of its row. */
 export function FormatOptions({ options, onChange }: FormatOptionsProps): ReactNode {
   const { t } = useTranslation('export');
   const { unit } = useProject();
   return (
-    <>
+    <View style={styles.options}>
       {options.format === 'pdf' && (
         <SegmentedControl
           accessibilityLabel={t('options.paper')}
@@ -50,6 +52,10 @@ export function FormatOptions({ options, onChange }: FormatOptionsProps): ReactN
           onChange={(value) => onChange({ [name]: value })}
         />
       ))}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { marginLeft: sizes.icon + spacing.md },
+});

@@ -17,7 +17,7 @@ export function SaveFailureFrame({ children }: PropsWithChildren): ReactNode {
   return (
     <View style={styles.frame}>
       <SafeAreaInsetsContext value={failure ? { ...insets, bottom: 0 } : insets}>
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.content, failure && styles.divider]}>{children}</View>
       </SafeAreaInsetsContext>
       {failure && (
         <NoticeBanner
@@ -34,5 +34,6 @@ export function SaveFailureFrame({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.surface },
   content: { flex: 1, overflow: 'hidden' },
+  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   banner: { margin: spacing.sm },
 });

@@ -43,6 +43,7 @@ export function TemplateScreen(): ReactNode {
           tone="danger"
           message={t('planError')}
           action={{ label: t('common:actions.retry'), onPress: project.reload }}
+          style={styles.error}
         />
       )}
       {project.status === 'loaded' && (
@@ -54,5 +55,6 @@ export function TemplateScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  error: { marginTop: spacing.xs },
   notice: { marginTop: spacing.lg },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlanPreview } from '@/components/plan-editor/rendering/PlanPreview';
 import { PictureChoice } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 
 const PREVIEW_SIZE = { width: 124, height: 72 };
 const TILE_ASPECT_RATIO = 1.8;
@@ -61,17 +62,20 @@ export function PaletteChoice({ value, onChange }: PaletteChoiceProps): ReactNod
   }));
 
   return (
-    <PictureChoice
-      accessibilityLabel={t('palette.title')}
-      options={options}
-      value={value}
-      onChange={onChange}
-      columnCount={options.length}
-      aspectRatio={TILE_ASPECT_RATIO}
-    />
+    <View style={styles.choice}>
+      <PictureChoice
+        accessibilityLabel={t('palette.title')}
+        options={options}
+        value={value}
+        onChange={onChange}
+        columnCount={options.length}
+        aspectRatio={TILE_ASPECT_RATIO}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  choice: { paddingTop: spacing.sm },
   picture: { alignItems: 'center', justifyContent: 'center' },
 });
