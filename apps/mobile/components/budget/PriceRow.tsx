@@ -8,7 +8,10 @@ import { useLanguage } from '@/lib/hooks';
 
 import { ItemPicture } from './ItemPicture';
 
-const DISCLOSURE_MARK = '\u00a0›';
+/** The mark and the last two words of `caption`, such as "per side", wrap together. */
+function appendDisclosureMark(caption: string): string {
+  return `${caption.replace(/ (?=\S+$)/, '\u00a0')}\u00a0›`;
+}
 
 interface PriceRowProps {
   item: PricedItem;
@@ -44,7 +47,7 @@ export function PriceRow({ item, caption, isMuted = false, onPress, children }: 
                 {name}
               </AppText>
               <AppText variant="caption" color="textSecondary">
-                {onPress ? caption + DISCLOSURE_MARK : caption}
+                {onPress ? appendDisclosureMark(caption) : caption}
               </AppText>
             </View>
           </View>

@@ -23,8 +23,8 @@ export default {
       finishes: 'Counting floors and paint only',
     },
   },
-  estimateNote: 'Default prices are estimates in USD. Tap one to type yours.',
-  convertedEstimateNote: 'Default prices are estimates in USD, at {{rate}}. Tap one to type yours.',
+  estimateNote: 'Default prices are estimates in USD. Tap one to edit it.',
+  convertedEstimateNote: 'Default prices are estimates in USD, at {{rate}}. Tap one to edit it.',
   empty: {
     title: 'Nothing to price yet',
     message: 'Draw a wall or add a room, and its materials and cost appear here.',
@@ -68,7 +68,7 @@ export default {
       unknown: 'Other',
     },
     perUnit: 'Per {{unit}}',
-    estimate: 'Per {{unit}} · estimate {{price}}',
+    estimate: 'Estimate: {{price}} per\u00a0{{unit}}',
     noEstimate: 'Per {{unit}} · no estimate',
     resetAll: 'Reset all',
     resetAllTitle: 'Reset all prices?',
@@ -86,7 +86,7 @@ export default {
   currency: {
     title: 'Currency',
     change: 'Currency: {{currency}}',
-    rate: '1 USD = {{rate}} {{currency}}',
+    rate: '1\u00a0USD\u00a0=\u00a0{{rate}}\u00a0{{currency}}',
     missingRate: 'Estimates are in USD. Set an exchange rate to see them in {{currency}}.',
     setRate: 'Set rate',
     rateTitle: 'Exchange rate',

@@ -12,8 +12,8 @@ export default {
   },
   search: {
     placeholder: 'Search your projects',
-    noResults: 'No project matches',
-    noResultsMessage: 'Check the spelling or try a part of its name.',
+    noResults: 'No projects found',
+    noResultsMessage: 'Check the spelling, or try part of the name.',
     clear: 'Show all projects',
   },
   listError: {

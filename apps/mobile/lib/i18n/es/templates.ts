@@ -2,7 +2,7 @@ import type english from '../en/templates';
 
 export default {
   readOnlyNotice: 'Explora a tu aire. Al primer cambio se guarda una copia en tus proyectos.',
-  copyCreated: 'Ahora editas tu propia copia',
+  copyCreated: 'Estás editando tu propia copia',
   copySaved: 'Copia guardada en tus proyectos',
   search: 'Buscar casas, lofts, castillos',
   categories: 'Categorías',
