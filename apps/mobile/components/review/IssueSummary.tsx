@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, NoticeBanner } from '@/components/ui';
+import { AppText, Badge } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useProjectStore } from '@/lib/hooks';
 import type { ReviewReport } from '@/lib/review/reviewReport';
 
 import { FixAllButton } from './FixAllButton';
 
 export function IssueSummary({ report: { issues, entries } }: { report: ReviewReport }): ReactNode {
   const { t } = useTranslation('review');
-  const isTemplate = useProjectStore((state) => state.isTemplate);
   const errorCount = issues.filter(({ severity }) => severity === 'error').length;
   const warningCount = issues.length - errorCount;
   const fixCount = entries.filter(({ fixAction }) => fixAction !== null).length;
@@ -27,7 +25,6 @@ export function IssueSummary({ report: { issues, entries } }: { report: ReviewRe
           {warningCount > 0 && <Badge tone="warning" label={t('warningCount', { count: warningCount })} />}
         </View>
       </View>
-      {isTemplate && <NoticeBanner message={t('templateNotice')} />}
       {fixCount > 1 && <FixAllButton />}
     </View>
   );

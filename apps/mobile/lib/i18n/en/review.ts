@@ -29,7 +29,6 @@ export default {
   warningCount_one: '{{count}} warning',
   warningCount_other: '{{count}} warnings',
   severities: { error: 'Error', warning: 'Warning' },
-  templateNotice: 'This is a template. Your first fix saves a copy to your projects.',
   floorMap: 'Plan of {{floor}} with the problems marked',
   openingKinds: { door: 'Door', window: 'Window' },
   issues: {
@@ -129,7 +128,7 @@ export default {
     addAccessRamp: { preview: 'Fix digs the ramp', result: 'Access ramp added' },
     mergeWalls: { preview: 'Fix merges them and keeps their doors and windows', result: 'Walls merged' },
     fitOpening: { preview: 'Fix moves or resizes it to fit', result: 'Opening fitted to its wall' },
-    lowerRiser: { preview: 'Fix adds steps to lower them', result: 'Steps lowered' },
+    lowerRiser: { preview: 'Fix uses more, lower steps', result: 'Steps lowered' },
     closeGap: { preview: 'Fix joins the two walls', result: 'Gap closed' },
     closeGapWithDoor: {
       preview: 'Fix joins them and adds a door to the new room',

@@ -31,7 +31,6 @@ export default {
   warningCount_one: '{{count}} aviso',
   warningCount_other: '{{count}} avisos',
   severities: { error: 'Error', warning: 'Aviso' },
-  templateNotice: 'Es una plantilla. Al corregir algo se guarda una copia en tus proyectos.',
   floorMap: 'Plano de {{floor}} con los problemas señalados',
   openingKinds: { door: 'La puerta', window: 'La ventana' },
   issues: {
