@@ -17,6 +17,7 @@ import {
   GROUND_FLOOR_ID,
 } from '@test/builders/projects';
 import { updateRoomAt } from '@test/builders/reviewCases';
+import { buildHall, buildStair } from '@test/builders/structures';
 
 import { getDimensionText } from '../primitives/expandDimension';
 import { getTextBounds } from '../primitives/measureText';
@@ -160,6 +161,27 @@ describe('createFloorPlan', () => {
     const project = buildProjectWithWalls([buildWall([0, 0], [5, 0]), buildWall([2.5, -2], [2.5, 2])]);
 
     expect(getTexts(drawPlan(project), 'dimension')).toEqual(['5.00 m', '4.00 m']);
+  });
+
+  it('dimensions two partitions that cross at their midpoints', () => {
+    const partitions = [buildWall([0, 3], [8, 3]), buildWall([4, 0], [4, 6])];
+    const { walls } = buildRectangleProject({ width: 8, depth: 6 });
+    const primitives = drawPlan(buildProjectWithWalls([...walls, ...partitions]), { textSize: 0.2 });
+    const partitionPrimitives = primitives.filter(({ elementId }) =>
+      ['wall-4', 'wall-5'].includes(elementId),
+    );
+
+    expect(getTexts(partitionPrimitives, 'dimension')).toEqual(['8.00 m', '6.00 m']);
+  });
+
+  it.each([
+    [2, 1],
+    [0.1, 0],
+  ])('gives a stair that starts %d m from the axis of a wall %d riser labels', (y, expectedCount) => {
+    const project = buildHall({ stairs: [buildStair({ x: 5, y, rotation: 0 })] });
+    const stairPrimitives = drawPlan(project, { textSize: 0.2 }).filter(({ layer }) => layer === 'stairs');
+
+    expect(getTexts(stairPrimitives, 'text')).toHaveLength(expectedCount);
   });
 
   it.each([

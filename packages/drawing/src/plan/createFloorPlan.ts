@@ -26,7 +26,12 @@ import { drawRamps } from './symbols/rampSymbols';
 import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
 import { drawStairs } from './symbols/stairSymbols';
 import { drawTerrain } from './symbols/terrainSymbols';
-import { drawEnclosedDimensions, drawOuterDimensions, getFacadeDimensions } from './wallDimensions';
+import {
+  drawEnclosedDimensions,
+  drawOuterDimensions,
+  getFacadeDimensions,
+  isTextOnWall,
+} from './wallDimensions';
 import { drawFlooring, drawWalls } from './wallPrimitives';
 
 const PROGRESS = { objects: 0.15, walls: 0.3, symbols: 0.4, roomLabels: 0.9 };
@@ -81,14 +86,15 @@ export function* generateFloorPlan(
     labels.push(...drawRoomLabel(geometry, options.getRoomName(geometry.room), layout, labelOptions));
     yield PROGRESS.symbols + ((PROGRESS.roomLabels - PROGRESS.symbols) * (index + 1)) / rooms.length;
   }
-  const isUnderBuilding = ({ layer, position }: TextPrimitive): boolean =>
-    layer === 'terrain' && isPointInAnyRegion(position, footprint);
+  const isObstructed = (text: TextPrimitive): boolean =>
+    (text.layer === 'terrain' && isPointInAnyRegion(text.position, footprint)) ||
+    (text.layer === 'stairs' && isTextOnWall(project, floorId, text));
   return symbols
     .filter((symbol): boolean => symbol.type !== 'text')
     .concat(
       labels,
       symbols.filter(
-        (symbol) => symbol.type === 'text' && !isUnderBuilding(symbol) && layout.reserveText(symbol),
+        (symbol) => symbol.type === 'text' && !isObstructed(symbol) && layout.reserveText(symbol),
       ),
       hasDimensions ? drawEnclosedDimensions(project, floorId, facadeDimensions, layout, options) : [],
     );

@@ -7,7 +7,6 @@ import {
   getFloorGeometry,
   getLeftNormal,
   getPolygonEdges,
-  getUnitVector,
   getVectorAngle,
   getWallOpenings,
   getWallPoint,

@@ -82,6 +82,15 @@ function getOffCenterVariants(dimension: DimensionPrimitive): DimensionPrimitive
   return [1 / 4, 3 / 4].map((textPositionRatio) => ({ ...dimension, textPositionRatio }));
 }
 
+/** Returns the first of `sides` that `isAccepted`, with its text centered if possible. */
+function findTextPlacement(
+  sides: DimensionPrimitive[],
+  isAccepted: (text: TextPrimitive) => boolean,
+): DimensionPrimitive | undefined {
+  const hasAcceptedText = (dimension: DimensionPrimitive): boolean => isAccepted(getDimensionText(dimension));
+  return sides.find(hasAcceptedText) ?? sides.flatMap(getOffCenterVariants).find(hasAcceptedText);
+}
+
 /** Returns the distances from a facade's start at which two rooms meet behind it. */
 export function getPartitionDistances({ exteriorSide, left, right }: WallGeometry): number[] {
   const innerSpans = exteriorSide === 'left' ? right : left;
@@ -118,7 +127,7 @@ function getIntervalKey({ wall, direction }: WallGeometry): string {
     .join();
 }
 
-function isTextOnWall(project: Project, floorId: string, text: TextPrimitive): boolean {
+export function isTextOnWall(project: Project, floorId: string, text: TextPrimitive): boolean {
   const halfLength = (measureText(text.text, text.size) - text.size) / 2;
   const [start, end] = [-halfLength, halfLength].map((distance) =>
     offsetPoint(text.position, getUnitVector(text.rotation), distance),
@@ -176,14 +185,10 @@ function createFacadeDimensions(
       : createWallDimension(geometry, offset, options);
   }
 
-  function isTextClear(dimension: DimensionPrimitive): boolean {
-    return !isTextOnWall(project, floorId, getDimensionText(dimension));
-  }
-
   const candidates = outerWalls.flatMap(({ geometry, partitions }) =>
     createDimensions(geometry, partitions).flatMap((preferred): FacadeDimension[] => {
       const sides = geometry.exteriorSide ? [preferred] : getBothSides(preferred);
-      const dimension = sides.find(isTextClear) ?? sides.flatMap(getOffCenterVariants).find(isTextClear);
+      const dimension = findTextPlacement(sides, (text) => !isTextOnWall(project, floorId, text));
       if (!dimension) return [];
       const text = getDimensionText(dimension);
       return [{ dimension, text, room: findRoomAt(project, floorId, text.position) }];
@@ -245,10 +250,10 @@ export function drawEnclosedDimensions(
     )
     .flatMap(
       (dimension) =>
-        getBothSides(dimension).find((side) => {
-          const text = getDimensionText(side);
-          return !isTextOnWall(project, floorId, text) && reserveFreeSpace(text, layout);
-        }) ?? [],
+        findTextPlacement(
+          getBothSides(dimension),
+          (text) => !isTextOnWall(project, floorId, text) && reserveFreeSpace(text, layout),
+        ) ?? [],
     );
   return courtyardDimensions.concat(partitionDimensions);
 }
