@@ -1,3 +1,4 @@
+import type { Primitive } from '@atrio/drawing';
 import type { Command, Point } from '@atrio/engine';
 
 import type { EditorContext, HandleMarker, PreviewLabel, ToolPreview } from './editorTool';
@@ -16,6 +17,8 @@ export interface ElementHandle extends HandleMarker {
 /** How the Select tool manipulates one kind of element. */
 export interface ElementManipulator {
   getHandles?: (elementId: string, context: EditorContext) => ElementHandle[];
+  /** Replaces the default highlight of the selected element, which is its outline. */
+  getHighlight?: (elementId: string, context: EditorContext) => Primitive[];
   /** Returns the measurements that are shown beside the selected element. */
   getLabels?: (elementId: string, context: EditorContext) => PreviewLabel[];
   /** Replaces the default drag, which translates the element by `offset` in grid steps. */

@@ -1,4 +1,4 @@
-import type { Primitive } from '@atrio/drawing';
+import type { LineWeight, Primitive } from '@atrio/drawing';
 import {
   type DisplayFormat,
   formatAngle,
@@ -22,8 +22,8 @@ export function createOutlinePreview(points: Point[], holes?: Point[][]): Primit
   return { type: 'polygon', layer: 'annotations', points, holes, lineWeight: 'heavy', fill: 'background' };
 }
 
-export function createLinePreview(points: Point[]): Primitive {
-  return { type: 'polyline', layer: 'annotations', points, lineWeight: 'heavy' };
+export function createLinePreview(points: Point[], lineWeight: LineWeight = 'heavy'): Primitive {
+  return { type: 'polyline', layer: 'annotations', points, lineWeight };
 }
 
 /** Returns the length of a segment as a label above it, or to its left if it is vertical. */

@@ -3,26 +3,39 @@ import {
   findEntity,
   findOpeningPlacement,
   getWallPoint,
+  type Opening,
+  type Project,
   rejectCommand,
   updateOpening,
+  type Wall,
 } from '@atrio/engine';
 
 import type { ElementManipulator } from '../elementHandle';
 import { getSnapStep } from '../grid';
 import { getTouchRadius } from '../touchTarget';
-import { createCornerLabels, getOpeningPreview } from './openingPreview';
+import { createCornerLabels, createOpeningHighlight, getOpeningPreview } from './openingPreview';
+
+function findOpeningAndWall(project: Project, openingId: string): [Opening, Wall] | undefined {
+  const opening = findEntity(project, 'openings', openingId);
+  const wall = opening && findEntity(project, 'walls', opening.wallId);
+  return opening && wall && [opening, wall];
+}
 
 export const openingManipulator: ElementManipulator = {
+  getHighlight(openingId, context) {
+    const entities = findOpeningAndWall(context.project, openingId);
+    return entities ? createOpeningHighlight(...entities, context) : [];
+  },
+
   getLabels(openingId, context) {
-    const opening = findEntity(context.project, 'openings', openingId);
-    const wall = opening && findEntity(context.project, 'walls', opening.wallId);
-    return opening && wall ? createCornerLabels(opening, wall, context) : [];
+    const entities = findOpeningAndWall(context.project, openingId);
+    return entities ? createCornerLabels(...entities, context) : [];
   },
 
   getMoveResult(openingId, offset, context) {
-    const opening = findEntity(context.project, 'openings', openingId);
-    const wall = opening && findEntity(context.project, 'walls', opening.wallId);
-    if (!opening || !wall) return null;
+    const entities = findOpeningAndWall(context.project, openingId);
+    if (!entities) return null;
+    const [opening, wall] = entities;
     const { width, height, sill } = opening;
     const target = addVectors(getWallPoint(wall, opening.offset + width / 2), offset);
     const placement = findOpeningPlacement(context.project, context.floorId, target, {

@@ -251,3 +251,14 @@ describe('typing a length', () => {
     expect(openings[0].offset).toBeCloseTo(2.4);
   });
 });
+
+it('draws a dimension line from a selected door to each corner', () => {
+  const openings = [buildDoor({ wallId: 'wall-0', offset: 1, width: 0.9 })];
+  const driver = createDriver({ ...buildRectangleProject(), openings });
+  driver.tapPoint([1.45, 0]);
+  const spans = driver.feedback.preview.primitives
+    .filter(({ type }) => type === 'polyline')
+    .map(({ points }) => points.map(([x]) => x.toFixed(1)).join(' to '));
+
+  expect(spans).toEqual(expect.arrayContaining(['0.1 to 1.0', '1.9 to 3.9']));
+});

@@ -41,10 +41,13 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
   function getSelectionPreview(context: EditorContext): ToolPreview {
     const { project, selection } = context;
     if (!selection) return {};
+    const manipulator = findManipulator(selection.kind);
     return {
-      primitives: [createOutlinePreview(getElementOutline(project, selection))],
+      primitives: manipulator?.getHighlight?.(selection.id, context) ?? [
+        createOutlinePreview(getElementOutline(project, selection)),
+      ],
       handles: getHandles(selection, context),
-      labels: findManipulator(selection.kind)?.getLabels?.(selection.id, context),
+      labels: manipulator?.getLabels?.(selection.id, context),
       isStatic: true,
     };
   }

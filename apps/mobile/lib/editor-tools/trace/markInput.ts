@@ -66,7 +66,7 @@ function drawMark(center: Point, metersPerPoint: number): Primitive[] {
     getPoint(CROSSHAIR_GAP, angle),
     getPoint(CROSSHAIR_RADIUS, angle),
   ]);
-  return [ring, ...arms].map(createLinePreview);
+  return [ring, ...arms].map((points) => createLinePreview(points));
 }
 
 export function drawMarks(state: MarkState, { metersPerPoint }: EditorContext): Primitive[] {
