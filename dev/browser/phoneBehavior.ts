@@ -13,8 +13,9 @@ function preventScrollingOfClippingViews(): void {
   document.addEventListener(
     'scroll',
     ({ target }) => {
-      if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden')
-        target.scrollTop = 0;
+      // Assigning scrollTop cancels a smooth horizontal scroll, even if the value stays 0.
+      if (!(target instanceof HTMLElement) || target.scrollTop === 0) return;
+      if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
     },
     { capture: true },
   );

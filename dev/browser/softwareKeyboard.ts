@@ -32,7 +32,8 @@ export function simulateSoftwareKeyboard(): void {
 
   document.addEventListener('focusin', ({ target }) => {
     if (!(target instanceof HTMLInputElement) || target.type === 'checkbox') return;
-    keyboard.innerHTML = renderKeys(target.inputMode === 'decimal' ? KEY_ROWS.number : KEY_ROWS.text);
+    const isNumeric = ['decimal', 'numeric'].includes(target.inputMode);
+    keyboard.innerHTML = renderKeys(isNumeric ? KEY_ROWS.number : KEY_ROWS.text);
     document.body.append(keyboard);
     // As on a phone, the event follows the render that focused the field.
     queueMicrotask(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 0 } }));
