@@ -2,9 +2,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SectionHeading } from '@/components/ui';
+import { ScrollFrame, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { type CatalogRow, createCatalogRows, type ItemGroup } from '@/lib/catalog/catalogRows';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
 
 import { CatalogTile } from './CatalogTile';
 
@@ -24,6 +25,7 @@ function getRowKey(row: CatalogRow): string {
 
 export function CatalogList({ groups, onSelect }: CatalogListProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const bottomInset = useBottomInset();
   const rowWidth = width - 2 * spacing.lg + TILE_GAP;
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
@@ -53,21 +55,24 @@ export function CatalogList({ groups, onSelect }: CatalogListProps): ReactNode {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    />
+    <ScrollFrame bottomInset={bottomInset}>
+      {(scrollProps) => (
+        <FlashList
+          ref={listRef}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          getItemType={(row) => row.type}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          {...scrollProps}
+        />
+      )}
+    </ScrollFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: spacing.md },
 });

@@ -9,9 +9,17 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChipRow, PictureChoice, type PictureOption, SectionHeading, Sheet } from '@/components/ui';
+import {
+  ChipRow,
+  PictureChoice,
+  type PictureOption,
+  ScrollFrame,
+  SectionHeading,
+  Sheet,
+} from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
 
 import { createMaterialOptions } from './materialOptions';
 
@@ -42,6 +50,7 @@ export function MaterialSheet({
 }: MaterialSheetProps): ReactNode {
   const { t } = useTranslation('editor');
   const language = useLanguage();
+  const bottomInset = useBottomInset();
   const [filter, setFilter] = useState<MaterialCategory | 'all'>('all');
   const sections = [...groupItems(getMaterialsByUsage(usage), (material) => material.category)].map(
     ([category, materials]) => ({
@@ -76,22 +85,25 @@ export function MaterialSheet({
           onChange={setFilter}
         />
       </View>
-      <ScrollView key={filter} contentContainerStyle={styles.content}>
-        {leadingOptions && filter === 'all' && renderGrid(leadingOptions)}
-        {sections
-          .filter((section) => filter === 'all' || section.value === filter)
-          .map((section) => (
-            <Fragment key={section.value}>
-              <SectionHeading title={section.label} />
-              {renderGrid(createMaterialOptions(section.materials, language))}
-            </Fragment>
-          ))}
-      </ScrollView>
+      <ScrollFrame key={filter} bottomInset={bottomInset}>
+        {(scrollProps) => (
+          <ScrollView scrollEventThrottle={16} {...scrollProps}>
+            {leadingOptions && filter === 'all' && renderGrid(leadingOptions)}
+            {sections
+              .filter((section) => filter === 'all' || section.value === filter)
+              .map((section) => (
+                <Fragment key={section.value}>
+                  <SectionHeading title={section.label} />
+                  {renderGrid(createMaterialOptions(section.materials, language))}
+                </Fragment>
+              ))}
+          </ScrollView>
+        )}
+      </ScrollFrame>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
