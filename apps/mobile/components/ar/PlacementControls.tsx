@@ -7,12 +7,14 @@ import { floatingStyles } from '@/components/viewer/controls/floatingStyles';
 import { SceneCaption } from '@/components/viewer/controls/SceneCaption';
 import { radius, spacing } from '@/constants/theme';
 import type { PlacementAction, PlacementPhase } from '@/lib/ar/placement';
+import { useBackHandler } from '@/lib/hooks/useBackHandler';
 
 import { useArController, useArState } from './arContext';
 import { GuidanceCard } from './GuidanceCard';
 
 const ROTATION_STEP_DEGREES = 15;
 const HINT_DURATION_MS = 8000;
+const BUTTON_INSET = radius.sheet - radius.control;
 
 const TOOLS = [
   {
@@ -55,9 +57,10 @@ function PlacedControls(): ReactNode {
           <ToolButton
             key={name}
             icon={icon}
-            label={t(`tools.${name}`)}
+            label={t(`shortToolLabels.${name}`)}
+            accessibilityLabel={t(`tools.${name}`)}
             onPress={() => controller.dispatch(action)}
-            style={styles.tool}
+            style={styles.button}
           />
         ))}
       </View>
@@ -66,20 +69,24 @@ function PlacedControls(): ReactNode {
 }
 
 function AimingControls({ isMoving }: { isMoving: boolean }): ReactNode {
-  const { t } = useTranslation('ar');
+  const { t } = useTranslation(['ar', 'common']);
   const controller = useArController();
   const scaleMode = useArState((state) => state.placement.scaleMode);
   const hasTarget = useArState((state) => state.placement.target !== null);
   const targetHint = isMoving ? t('hints.moving') : t(`hints.${scaleMode}`);
+  const cancelMove = (): void => controller.dispatch({ type: 'cancelMove' });
+  useBackHandler(cancelMove, isMoving);
   return (
     <>
       <SceneCaption>{hasTarget ? targetHint : t('hints.noTarget')}</SceneCaption>
       <View style={[floatingStyles.surface, styles.buttonBar]}>
+        {isMoving && <Button variant="secondary" label={t('common:actions.cancel')} onPress={cancelMove} />}
         <Button
           icon="location-outline"
           label={t('tools.place')}
           isDisabled={!hasTarget}
           onPress={() => controller.dispatch({ type: 'place' })}
+          style={styles.button}
         />
       </View>
     </>
@@ -112,6 +119,6 @@ export function PlacementControls({ phase }: { phase: PlacementPhase }): ReactNo
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', padding: spacing.xs, borderRadius: radius.sheet },
-  tool: { flex: 1 },
-  buttonBar: { padding: radius.sheet - radius.control, borderRadius: radius.sheet },
+  button: { flexGrow: 1, flexShrink: 1 },
+  buttonBar: { flexDirection: 'row', gap: BUTTON_INSET, padding: BUTTON_INSET, borderRadius: radius.sheet },
 });

@@ -9,6 +9,7 @@ import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
 import { useArController, useArState } from './arContext';
 
 const SCALE_MODES: ArScaleMode[] = ['fullSize', 'tabletop'];
+const MAX_MODE_SWITCH_WIDTH = 232;
 
 /** The choice of scale, and the badge that shows it. */
 export function ScaleControls(): ReactNode {
@@ -36,12 +37,12 @@ export function ScaleControls(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  modes: { flexShrink: 1, marginHorizontal: 'auto' },
+  modes: { flex: 1, maxWidth: MAX_MODE_SWITCH_WIDTH, marginHorizontal: 'auto' },
   badge: {
     minWidth: sizes.button,
     padding: spacing.sm,
     borderRadius: radius.full,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.inverseSurface,
     ...shadows.floating,
   },
 });

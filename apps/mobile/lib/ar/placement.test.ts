@@ -104,6 +104,11 @@ describe('a moving model', () => {
     });
   });
 
+  it('returns to its previous pose when the move is canceled', () => {
+    const expected = applyActions(PLACED, { type: 'rotate', degrees: 30 });
+    expect(applyActions(moving, { type: 'cancelMove' }, buildFrameAction())).toEqual(expected);
+  });
+
   it('keeps its rotation', () => {
     expect(applyActions(moving, buildFrameAction({ yaw: 80 }), PLACE).pose.rotation).toBeCloseTo(30);
   });

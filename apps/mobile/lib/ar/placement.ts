@@ -24,8 +24,8 @@ export interface Placement {
   /** The ground point under the reticle. */
   target: WorldVector | null;
   pose: ArPose | null;
-  /** True while the model follows the reticle. */
-  isMoving: boolean;
+  /** The pose that `cancelMove` restores. Null unless the model follows the reticle. */
+  poseBeforeMove: ArPose | null;
 }
 
 export type PlacementPhase = 'scanning' | 'aiming' | 'placed' | 'moving';
@@ -34,6 +34,7 @@ export type PlacementAction =
   | { type: 'receiveFrame'; frame: ArFrame }
   | { type: 'place' }
   | { type: 'startMove' }
+  | { type: 'cancelMove' }
   | { type: 'rotate'; degrees: number }
   | { type: 'drag'; deltaX: number; deltaY: number }
   | { type: 'reset' }
@@ -47,12 +48,12 @@ export function createPlacement(scaleMode: ArScaleMode = 'fullSize'): Placement 
     groundHeight: null,
     target: null,
     pose: null,
-    isMoving: false,
+    poseBeforeMove: null,
   };
 }
 
-export function getPlacementPhase({ pose, isMoving, groundHeight }: Placement): PlacementPhase {
-  if (pose) return isMoving ? 'moving' : 'placed';
+export function getPlacementPhase({ pose, poseBeforeMove, groundHeight }: Placement): PlacementPhase {
+  if (pose) return poseBeforeMove ? 'moving' : 'placed';
   return groundHeight === null ? 'scanning' : 'aiming';
 }
 
@@ -76,7 +77,7 @@ function receiveFrame(placement: Placement, frame: ArFrame, layout: ArModelLayou
   const groundHeight = frame.planeHeight ?? placement.groundHeight;
   const target = groundHeight === null ? null : findGroundTarget(camera, groundHeight);
   const next = { ...placement, trackingState, camera, groundHeight, target };
-  const targetPose = next.isMoving ? findTargetPose(next, layout) : null;
+  const targetPose = next.poseBeforeMove ? findTargetPose(next, layout) : null;
   // A moving model keeps its anchor, so that the device does not create one for each frame.
   return targetPose && next.pose ? { ...next, pose: rebasePose(targetPose, next.pose.anchor) } : next;
 }
@@ -87,24 +88,26 @@ export function reducePlacement(
   action: PlacementAction,
   layout: ArModelLayout,
 ): Placement {
-  const { pose, camera } = placement;
+  const { pose, poseBeforeMove, camera } = placement;
   const isPlaced = getPlacementPhase(placement) === 'placed';
   switch (action.type) {
     case 'receiveFrame':
       return receiveFrame(placement, action.frame, layout);
     case 'place': {
       const targetPose = isPlaced ? null : findTargetPose(placement, layout);
-      return targetPose ? { ...placement, pose: targetPose, isMoving: false } : placement;
+      return targetPose ? { ...placement, pose: targetPose, poseBeforeMove: null } : placement;
     }
     case 'startMove':
-      return isPlaced ? { ...placement, isMoving: true } : placement;
+      return isPlaced ? { ...placement, poseBeforeMove: pose } : placement;
+    case 'cancelMove':
+      return poseBeforeMove ? { ...placement, pose: poseBeforeMove, poseBeforeMove: null } : placement;
     case 'rotate':
       return pose ? { ...placement, pose: rotatePose(pose, action.degrees) } : placement;
     case 'drag':
       if (!isPlaced || !pose || !camera) return placement;
       return { ...placement, pose: dragPose(pose, camera, action.deltaX, action.deltaY) };
     case 'reset':
-      return { ...placement, pose: null, isMoving: false };
+      return { ...placement, pose: null, poseBeforeMove: null };
     case 'selectScale':
       // The two scales stand on different planes: the ground and a table.
       if (action.scaleMode === placement.scaleMode) return placement;

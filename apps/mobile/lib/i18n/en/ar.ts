@@ -5,7 +5,7 @@ export default {
     title: 'See it on your plot',
     message:
       'Place your project on real ground at real size, then walk around it and step inside. Indoors, put a 1:50 model on a table.',
-    privacy: 'The camera is used only to find the ground. Atrio records and sends nothing.',
+    privacy: 'The camera only finds the ground. Atrio does not record or send anything.',
     action: 'Continue',
   },
   preview: {
@@ -27,7 +27,7 @@ export default {
     tabletop: 'Aim at the middle of the table, then tap',
     noTarget: 'Aim lower, at a closer spot',
     moving: 'Aim at the new spot, then tap',
-    placed: 'Drag to move it. Twist two fingers to rotate it.',
+    placed: 'Drag to move. Twist two fingers to turn.',
     omitsFurniture: 'This project is very large, so its furniture is left out',
   },
   tools: {
@@ -37,6 +37,7 @@ export default {
     move: 'Move',
     reset: 'Reset',
   },
+  shortToolLabels: { rotateLeft: 'Rotate left', rotateRight: 'Rotate right', move: 'Move', reset: 'Reset' },
   tracking: {
     lost: { title: 'Tracking lost', message: 'Point at ground with some texture and move slowly.' },
     excessiveMotion: { title: 'Slow down', message: 'The phone is moving too fast to follow the ground.' },

@@ -30,16 +30,17 @@ export default {
     tabletop: 'Apunta al centro de la mesa y toca',
     noTarget: 'Apunta más abajo, a un punto más cercano',
     moving: 'Apunta al nuevo lugar y toca',
-    placed: 'Arrastra para moverlo. Gíralo con dos dedos.',
+    placed: 'Muévelo con un dedo y gíralo con dos.',
     omitsFurniture: 'El proyecto es muy grande y se muestra sin mobiliario',
   },
   tools: {
     place: 'Colocar aquí',
-    rotateLeft: 'Girar izq.',
-    rotateRight: 'Girar dcha.',
+    rotateLeft: 'Girar a la izquierda',
+    rotateRight: 'Girar a la derecha',
     move: 'Mover',
     reset: 'Reiniciar',
   },
+  shortToolLabels: { rotateLeft: 'Izquierda', rotateRight: 'Derecha', move: 'Mover', reset: 'Reiniciar' },
   tracking: {
     lost: {
       title: 'Seguimiento perdido',
