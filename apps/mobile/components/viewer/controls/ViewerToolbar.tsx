@@ -58,5 +58,5 @@ export function ViewerToolbar({ isCaptureBusy, onTakePhoto, onRecordVideo }: Vie
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', gap: spacing.xs / 2, padding: spacing.xs, borderRadius: radius.sheet },
-  tool: { flex: 1 },
+  tool: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, NoticeBanner, SegmentedControl, SwitchRow } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
+import { useFontScale } from '@/lib/hooks/useFontScale';
 import { formatCalendarDate } from '@/lib/viewer/calendar';
 import { getEnvironment } from '@/lib/viewer/environmentSettings';
 
@@ -25,13 +26,14 @@ export function EnvironmentSheet(): ReactNode {
   const areLightsOn = useViewerState((state) => getEnvironment(state).areLightsOn);
   const openSheet = useViewerState((state) => state.openSheet);
   const dateText = formatCalendarDate(date, useLanguage());
+  const hasLargeText = useFontScale() > 1;
 
   return (
     <SceneSheet
       title={t('environment.title')}
       headerActions={
         <Chip
-          icon="calendar-outline"
+          icon={hasLargeText ? undefined : 'calendar-outline'}
           label={dateText}
           accessibilityLabel={t('date.label', { date: dateText })}
           onPress={() => openSheet({ type: 'date' })}

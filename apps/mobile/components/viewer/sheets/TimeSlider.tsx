@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, MarqueeText, Slider } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
+import { useFontScale } from '@/lib/hooks/useFontScale';
 import { formatTimeOfDay } from '@/lib/viewer/calendar';
 import { getSiteSunPosition } from '@/lib/viewer/environmentSettings';
 
@@ -28,6 +29,7 @@ function getDayColors(site: Site, date: CalendarDate): [string, string, ...strin
 export function TimeSlider(): ReactNode {
   const { t } = useTranslation('viewer');
   const language = useLanguage();
+  const hasLargeText = useFontScale() > 1;
   const { store } = useViewer();
   const { site } = useSite();
   const date = useViewerState((state) => state.date);
@@ -36,11 +38,11 @@ export function TimeSlider(): ReactNode {
   const daylightText = useMemo(() => {
     const daylight = getDaylight(site, date);
     if (daylight.type !== 'normal') return t(`environment.daylight.${daylight.type}`);
-    return t('environment.daylight.normal', {
+    return t(hasLargeText ? 'environment.daylight.compact' : 'environment.daylight.normal', {
       sunrise: formatTimeOfDay(daylight.sunrise, language),
       sunset: formatTimeOfDay(daylight.sunset, language),
     });
-  }, [site, date, language, t]);
+  }, [site, date, language, hasLargeText, t]);
   const timeText = formatTimeOfDay(minuteOfDay, language);
 
   return (

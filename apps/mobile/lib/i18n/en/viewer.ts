@@ -42,6 +42,7 @@ export default {
     time: 'Time of day',
     daylight: {
       normal: 'Sunrise {{sunrise}} · Sunset {{sunset}}',
+      compact: 'Daylight {{sunrise}} – {{sunset}}',
       polarDay: 'The sun does not set',
       polarNight: 'The sun does not rise',
     },

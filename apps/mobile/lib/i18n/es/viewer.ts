@@ -44,7 +44,8 @@ export default {
     title: 'Sol y clima',
     time: 'Hora del día',
     daylight: {
-      normal: 'Amanece {{sunrise}} · Anochece {{sunset}}',
+      normal: 'Amanecer {{sunrise}} · Ocaso {{sunset}}',
+      compact: 'Sol de {{sunrise}} a {{sunset}}',
       polarDay: 'El sol no se pone',
       polarNight: 'El sol no sale',
     },
