@@ -30,6 +30,12 @@ const TIMES_OF_DAY = { dawn: 0.255, dusk: 0.75, night: 0.92, noon: 0.5 };
 test.use({ deviceScaleFactor: 1 });
 test.beforeEach(({ page }) => deferFrames(page));
 
+/** Returns `project` without the English names of its floors and rooms, so that the app localizes them. */
+function removeElementNames(project) {
+  const removeName = (element) => ({ ...element, name: '' });
+  return { ...project, floors: project.floors.map(removeName), rooms: project.rooms.map(removeName) };
+}
+
 async function saveAnimatedScene(page, name: string) {
   await drawDeferredFrame(page);
   await saveScreenshot(page, `viewer-${name}`);
@@ -74,6 +80,9 @@ test('viewer modes and tools', async ({ page, touch }) => {
 
   await selectOption(page, viewer.modes.walk);
   await saveScene(page, 'walk');
+  await touch.tapPoint(await getScenePoint(0.72, 0.45));
+  await saveScene(page, 'wall-material');
+  await closeSheet(page);
   await pushJoystickForward(page, touch);
   await page.getByText(`${editor.floors.ground} ·`).waitFor();
   await touch.releasePointer(JOYSTICK_POINTER_ID);
@@ -123,7 +132,7 @@ test('viewer environment', async ({ page }) => {
 
 test('viewer elevator', async ({ page, touch }) => {
   const { editor, viewer } = getTexts();
-  await importProject(page, buildTownHouse());
+  await importProject(page, removeElementNames(buildTownHouse()));
   await openViewer(page);
   await selectOption(page, viewer.modes.walk);
   await pushJoystickForward(page, touch);
@@ -135,7 +144,7 @@ test('viewer elevator', async ({ page, touch }) => {
 
 test('viewer photos, videos and cover', async ({ page }) => {
   const { common, viewer } = getTexts();
-  await importProject(page, buildGardenHouse());
+  await importProject(page, removeElementNames(buildGardenHouse()));
   await openViewer(page);
   await drawDeferredFrame(page);
   await tapButton(page, viewer.tools.video);
