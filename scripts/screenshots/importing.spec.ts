@@ -64,6 +64,7 @@ test('Sweet Home 3D import', async ({ page }) => {
   const { common, importer } = getTexts();
   await importHome(page, zipSync({ Home: new Uint8Array(8) }));
   await getButton(page, common.actions.close).tap({ trial: true });
+  await page.getByText(getTexts().projects.empty.title).waitFor();
   await saveScreenshot(page, 'import-failure');
   await tapButton(page, common.actions.close);
   await importHome(page, zipHomeXml(buildCabinXml()));

@@ -18,6 +18,10 @@ import { saveScreenshot } from './saveScreenshot';
 
 test.beforeEach(({ page }) => setInitialDeviceState(page, { hasSoftwareKeyboard: true }));
 
+function formatDecimal(value: number) {
+  return value.toLocaleString(getLanguage());
+}
+
 async function saveFocusedField(field, name: string, text: string) {
   await field.fill(text);
   await saveScreenshot(field.page(), `keyboard-${name}`);
@@ -44,7 +48,10 @@ test('keyboard: project screens', async ({ page, editor }) => {
 
   await editor.selectElementAt([0, 1.5]);
   await editor.getView();
-  await saveFocusedField(editor.getField(editorTexts.fields.thickness), 'properties', '0.3');
+  const thicknessField = editor.getField(editorTexts.fields.thickness);
+  await thicknessField.focus();
+  await editor.getView();
+  await saveFocusedField(thicknessField, 'properties', formatDecimal(0.3));
   await editor.activateTool('object');
   await saveFocusedField(page.getByRole('searchbox'), 'catalog', 'sofa');
   await editor.closeSheet();
@@ -52,7 +59,7 @@ test('keyboard: project screens', async ({ page, editor }) => {
   await saveFocusedField(getPriceField(page, findMaterial('brick')!.name[getLanguage()]), 'price', '50');
   await tapButton(page, budget.currency.change.replace('{{currency}}', 'USD'));
   await selectOption(page, 'Euro');
-  await saveFocusedField(page.getByRole('dialog').getByRole('textbox'), 'exchange-rate', '0.92');
+  await saveFocusedField(page.getByRole('dialog').getByRole('textbox'), 'exchange-rate', formatDecimal(0.92));
   await tapButton(page, common.actions.cancel);
   await tapButton(page, budget.priceList.title);
   await saveFocusedField(page.getByRole('searchbox'), 'price-list', 'zzz');

@@ -64,6 +64,7 @@ test('large text: project screens', async ({ page, editor }) => {
   await saveScreenshot(page, 'large-text-review');
   await tapButton(page, common.actions.back);
   await openExportScreen(page);
+  await page.getByLabel(getTexts().export.preview.label).getByRole('img').first().waitFor();
   await saveScreenshot(page, 'large-text-export');
   await tapButton(page, common.actions.back);
   await openBudget(page);
