@@ -5,7 +5,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
 import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
 import { useProject, useProjectStore } from '@/lib/hooks';
-import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
+import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
@@ -34,7 +34,6 @@ interface EditorWorkspaceProps {
 }
 
 const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
-/** Above a keyboard, the plan keeps this height at the expense of the controls. */
 const MIN_VISIBLE_HEIGHT = 3 * sizes.touchTarget;
 
 /** The canvas and the controls that float over it. */
@@ -48,7 +47,8 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
 
   const sheetHeight = useEditorStore((state) => state.sheetHeight);
   const coveredHeight = Math.max(sheetHeight, useKeyboardHeight(), toolbarHeight) - toolbarHeight;
-  const hasSpaceForControls = height - coveredHeight >= MIN_VISIBLE_HEIGHT + CONTROL_ROW_HEIGHT;
+  // Above a keyboard, the plan needs all the height that remains.
+  const hasSpaceForControls = !useIsKeyboardVisible();
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
   useToastClearance(toolbarHeight + controlsHeight);
   const chipsHeight = CONTROL_ROW_HEIGHT + (isTemplate ? sizes.touchTarget : 0);
