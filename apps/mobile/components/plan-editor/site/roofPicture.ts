@@ -1,13 +1,21 @@
 import { FIXTURE_APPEARANCES, getAppearance } from '@atrio/catalog';
 import {
   computeRoofGeometry,
-  createPrism,
   createRectangle,
   type Face,
+  getDistance,
   getFaceNormal,
   getPlaneRise,
+  getPolygonEdges,
+  getSegmentDistance,
+  orientCounterClockwise,
+  type Point3,
   type RoofShape,
   type RoofType,
+  type Segment,
+  TOLERANCE,
+  toPlanPoint,
+  toPoint3,
 } from '@atrio/engine';
 
 import type { ColoredPolygon } from '../pictures/PolygonPicture';
@@ -32,19 +40,24 @@ function getFaceColor(face: Face): string {
   return (isShadedWall ? sillStone : getAppearance(face.materialId)).color;
 }
 
+/** Returns the wall on an edge of the outline, up to the `roofVertices` above that edge. */
+function createWallFace([start, end]: Segment, roofVertices: Point3[]): Face {
+  const topVertices = roofVertices
+    .filter((vertex) => getSegmentDistance(toPlanPoint(vertex), start, end) < TOLERANCE)
+    .sort((a, b) => getDistance(toPlanPoint(a), end) - getDistance(toPlanPoint(b), end));
+  return { materialId: whiteTrim.id, vertices: [toPoint3(start, 0), toPoint3(end, 0), ...topVertices] };
+}
+
 /** Returns a picture of a small house with a roof of `type`. */
 export function createRoofPicture(type: RoofType): ColoredPolygon[] {
   const { planes } = computeRoofGeometry({ type, outline: OUTLINE, overhang: 0, ...SAMPLE_SLOPES[type] });
-  const prisms = planes.map((plane) =>
-    createPrism({
-      outline: plane.region,
-      bottom: 0,
-      top: (point) => WALL_HEIGHT + getPlaneRise(plane, point),
-      materialId: whiteTrim.id,
-      topMaterialId: Math.abs(plane.uphill[0]) > 0.5 ? SHADED_ROOFING_ID : ROOFING_ID,
-    }),
-  );
-  // The planes are painted last, over the prism sides that lie inside the house.
-  const faces = [...prisms.flatMap((prism) => prism.slice(1)), ...prisms.map(([top]) => top)];
-  return createAxonometricView(faces, VIEW_ANGLE, getFaceColor);
+  const roofFaces = planes.map((plane): Face => ({
+    materialId: Math.abs(plane.uphill[0]) > 0.5 ? SHADED_ROOFING_ID : ROOFING_ID,
+    vertices: orientCounterClockwise(plane.region.polygon).map((point) =>
+      toPoint3(point, WALL_HEIGHT + getPlaneRise(plane, point)),
+    ),
+  }));
+  const roofVertices = roofFaces.flatMap(({ vertices }) => vertices);
+  const wallFaces = getPolygonEdges(OUTLINE).map((edge) => createWallFace(edge, roofVertices));
+  return createAxonometricView([...wallFaces, ...roofFaces], VIEW_ANGLE, getFaceColor);
 }

@@ -12,11 +12,24 @@ import {
   setBuildingSystem,
   sumBy,
 } from '@atrio/engine';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { colors, radius } from '@/constants/theme';
+
+import { MaterialSwatch } from '../materials/MaterialSwatch';
 import { type ColoredPolygon, PolygonPicture } from '../pictures/PolygonPicture';
 
 const SAMPLE_WALL = { start: [0, 0], end: [2.4, 0], height: 1.9 } as const;
+/** The models of these systems are plain slabs, which only their material tells apart. */
+const SAMPLE_MATERIAL_IDS: Partial<Record<BuildingSystem, string>> = {
+  conventional: 'brick',
+  adobe: 'brick-adobe',
+  rammedEarth: 'rammed-earth',
+};
+const LOG_COUNT = 5;
+const LOG_SHADING = [colors.edgeShadow, colors.transparent, colors.edgeShadow, colors.backdrop] as const;
 /** A face is visible from the south if the y component of its normal is below this value. */
 const MAX_VISIBLE_NORMAL_Y = -0.01;
 
@@ -46,8 +59,25 @@ function createElevation(buildingSystem: BuildingSystem): ColoredPolygon[] {
     }));
 }
 
-/** The front view of a sample wall's 3D model. It fills its parent. */
+function LogCourses(): ReactNode {
+  return Array.from({ length: LOG_COUNT }, (_, index) => (
+    <View key={index} style={styles.log}>
+      <MaterialSwatch materialId="pine-log" />
+      <LinearGradient colors={LOG_SHADING} style={StyleSheet.absoluteFill} />
+    </View>
+  ));
+}
+
+/** The front view of a sample wall, for a `PictureTile`. A framed wall is drawn from its 3D model. */
 export function BuildingSystemPicture({ buildingSystem }: { buildingSystem: BuildingSystem }): ReactNode {
+  const materialId = SAMPLE_MATERIAL_IDS[buildingSystem];
+  if (materialId || buildingSystem === 'log') {
+    return (
+      <View style={styles.sampleWall}>
+        {materialId ? <MaterialSwatch materialId={materialId} /> : <LogCourses />}
+      </View>
+    );
+  }
   return (
     <PolygonPicture
       pictureKey={`building-system-${buildingSystem}`}
@@ -55,3 +85,8 @@ export function BuildingSystemPicture({ buildingSystem }: { buildingSystem: Buil
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sampleWall: { width: '86%', aspectRatio: SAMPLE_WALL.end[0] / SAMPLE_WALL.height },
+  log: { flex: 1, overflow: 'hidden', borderRadius: radius.full },
+});
