@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import { getFeaturedMaterials } from '@/lib/catalog/featuredMaterials';
 import { useLanguage } from '@/lib/hooks';
 
+import { propertyStyles } from '../properties/propertyStyles';
 import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { createMaterialOptions } from './materialOptions';
 import { MaterialSheet } from './MaterialSheet';
@@ -65,7 +66,7 @@ export function MaterialPicker({
             label={t('materials.showAll')}
             accessibilityLabel={t('materials.showAllLabel', { label })}
             onPress={() => setIsSheetOpen(true)}
-            style={styles.showAll}
+            style={propertyStyles.headingLink}
           />
         }
       />
@@ -101,6 +102,5 @@ export function MaterialPicker({
 }
 
 const styles = StyleSheet.create({
-  showAll: { marginTop: -spacing.md, marginBottom: -spacing.md, marginRight: -spacing.md },
   applyToFloor: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
 });

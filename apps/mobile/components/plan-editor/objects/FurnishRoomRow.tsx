@@ -23,7 +23,7 @@ const STYLE_SAMPLE_IDS: Record<FurnishingStyle, string> = {
   rustic: 'rocking-chair',
   industrial: 'butterfly-chair',
 };
-const STYLE_TILE_WIDTH = 98;
+const STYLE_COLUMN_COUNT = 3;
 
 /** Offers to furnish a room that has a type, or to replace or remove its furniture. */
 export function FurnishRoomRow({ room }: { room: Room }): ReactNode {
@@ -79,7 +79,7 @@ export function FurnishRoomRow({ room }: { room: Room }): ReactNode {
               picture: <ItemThumbnail catalogId={STYLE_SAMPLE_IDS[value]} />,
             }))}
             value={style}
-            tileWidth={STYLE_TILE_WIDTH}
+            columnCount={STYLE_COLUMN_COUNT}
             onChange={setStyle}
           />
         </Sheet>

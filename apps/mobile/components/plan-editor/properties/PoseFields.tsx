@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
 
+import { propertyStyles } from './propertyStyles';
 import { CLOCKWISE_QUARTER_TURN } from './RotationRow';
 
 interface PoseFieldsProps {
@@ -28,6 +29,7 @@ export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactEl
             icon="refresh-outline"
             label={t('rotateQuarterTurn')}
             onPress={() => commitRotation(pose.rotation + CLOCKWISE_QUARTER_TURN)}
+            style={propertyStyles.headingLink}
           />
         }
       />

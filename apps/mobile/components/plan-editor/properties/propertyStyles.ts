@@ -7,4 +7,11 @@ export const propertyStyles = StyleSheet.create({
   block: { marginVertical: spacing.sm },
   /** A control or notice at the top of a sheet. */
   leadingBlock: { marginBottom: spacing.sm },
+  /** A link in a section heading. Its touch target includes the heading's padding. */
+  headingLink: {
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.xs,
+    marginRight: -spacing.md,
+    paddingTop: spacing.md,
+  },
 });

@@ -80,15 +80,6 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
           onCommit={(tread) => applyChanges({ tread })}
         />
       </FieldRow>
-      {stair.shape !== 'straight' && (
-        <SegmentedControl
-          options={TURNS.map((value) => ({ value, label: t(`stair.turn.${value}`) }))}
-          value={stair.turn}
-          onChange={(turn) => applyInPlace({ turn })}
-          accessibilityLabel={t('stair.turn.label')}
-          style={propertyStyles.block}
-        />
-      )}
       {builtRiser > MAX_COMFORTABLE_RISER + Number.EPSILON && (
         <NoticeBanner
           tone="warning"
@@ -99,6 +90,15 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
       {builtTread < stair.tread - TOLERANCE && (
         <NoticeBanner
           message={t('stair.reducedTread', { tread: formatStep(builtTread) })}
+          style={propertyStyles.block}
+        />
+      )}
+      {stair.shape !== 'straight' && (
+        <SegmentedControl
+          options={TURNS.map((value) => ({ value, label: t(`stair.turn.${value}`) }))}
+          value={stair.turn}
+          onChange={(turn) => applyInPlace({ turn })}
+          accessibilityLabel={t('stair.turn.label')}
           style={propertyStyles.block}
         />
       )}
