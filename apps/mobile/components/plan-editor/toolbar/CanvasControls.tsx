@@ -41,7 +41,13 @@ export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): 
       </View>
       {hint && !isTypingLength && (
         <View style={styles.hint}>
-          <MarqueeText aria-live="polite" variant="caption" color="inverseText" align="center">
+          <MarqueeText
+            aria-live="polite"
+            variant="caption"
+            color="inverseText"
+            backgroundColor="inverseSurface"
+            align="center"
+          >
             {t(hint)}
           </MarqueeText>
         </View>

@@ -10,7 +10,9 @@ export function TemplateNotice(): ReactNode {
   return (
     <View style={styles.notice}>
       <Icon name="lock-closed-outline" size={spacing.lg} color="accent" />
-      <MarqueeText variant="caption">{t('templateNotice')}</MarqueeText>
+      <MarqueeText variant="caption" backgroundColor="accentBackground">
+        {t('templateNotice')}
+      </MarqueeText>
     </View>
   );
 }
