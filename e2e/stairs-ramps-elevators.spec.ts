@@ -32,7 +32,7 @@ test('fits the slope of a drawn ramp to the floor above', async ({ page, editor 
   await importProject(page, buildHouse(2));
   await editor.activateTool('ramp');
   await editor.dragPointer([1, 4], [7, 4]);
-  await page.getByLabel('Leads to').getByRole('button', { name: 'Floor 1' }).tap();
+  await page.getByLabel('Set the slope to reach').getByRole('button', { name: 'Floor 1' }).tap();
   await expect(page.getByText('6.00 m long · rises 2.70 m')).toBeVisible();
   await expect(editor.getField('Slope')).toHaveValue('45');
 });

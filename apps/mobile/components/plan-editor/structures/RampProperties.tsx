@@ -91,7 +91,7 @@ export function RampProperties({ elementId }: ElementPropertiesProps): ReactNode
         />
       )}
       <FloorChoice
-        label={t('leadsTo')}
+        label={t(toFloor ? 'leadsTo' : 'ramp.fitToFloor')}
         floorId={toFloor?.id ?? null}
         excludedFloorId={ramp.floorId}
         onChange={applyDestination}

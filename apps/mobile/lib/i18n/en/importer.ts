@@ -24,7 +24,7 @@ export default {
     loadFailed: 'The picture could not be shown. Tap the floor’s name to replace or remove it.',
   },
   hints: {
-    firstMark: 'Tap a known length’s start',
+    firstMark: 'Tap one end of a dimension',
     secondMark: 'Tap the other end',
     typeDistance: 'Type the real distance',
     calibrated: 'Tap Done to start drawing',

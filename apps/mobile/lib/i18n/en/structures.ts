@@ -46,6 +46,7 @@ export default {
     slope: 'Slope',
     rise: 'Height',
     material: 'Surface',
+    fitToFloor: 'Set the slope to reach',
     tooShort: 'The ramp is too short to reach {{floorName}}',
     steepSlope: 'A slope above {{limit}}% is too steep for a wheelchair.',
   },

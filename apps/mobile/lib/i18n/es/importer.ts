@@ -15,7 +15,7 @@ export default {
     distance: 'Distancia real',
     setScale: 'Fijar escala',
     calibrated: 'La imagen está a escala',
-    notCalibrated: 'La imagen aún no tiene escala',
+    notCalibrated: 'La imagen no tiene escala',
     size: 'Abarca {{width}} × {{height}}',
     accuracyAdvice: 'Una medida larga es más precisa',
     angle: 'Ángulo',

@@ -39,7 +39,7 @@ export default {
     message: 'Esta es la última planta. Se añadirá otra cuando coloques la escalera.',
     copyWalls: 'Copiar los muros exteriores',
     confirm: 'Añadir planta',
-    goDown: 'Bajar a {{floorName}}',
+    goDown: 'Bajar a «{{floorName}}»',
   },
   ramp: {
     title: 'Rampa',
@@ -48,7 +48,8 @@ export default {
     slope: 'Pendiente',
     rise: 'Desnivel',
     material: 'Pavimento',
-    tooShort: 'La rampa es demasiado corta para llegar a {{floorName}}',
+    fitToFloor: 'Ajustar la pendiente para llegar a',
+    tooShort: 'La rampa es demasiado corta para llegar a «{{floorName}}»',
     steepSlope: 'Más de un {{limit}}\u00a0% es demasiada pendiente para una silla de ruedas.',
   },
   elevator: {
