@@ -79,6 +79,8 @@ test('editor: sheets', async ({ page, editor }) => {
   await page.getByRole('button', { name: texts.wall.buildingSystem }).tap();
   await saveModalScreenshot('editor-building-systems');
 
+  await editor.selectElementAt([0, 1.5]);
+  await editor.getView();
   await editor.submitField(texts.fields.thickness, '0.3');
   await saveScreenshot(page, 'editor-template-copy');
 });
@@ -98,6 +100,7 @@ test('editor: CAD palette, imperial units and a long name', async ({ page, edito
   await editor.getView();
   await saveScreenshot(page, 'editor-cad');
   await editor.tapPoints([5, 8]);
+  await editor.getView();
   await editor.submitField(getTexts().editor.fields.thickness, '90');
   await saveScreenshot(page, 'editor-rejected-value');
   await editor.activateTool('object');
