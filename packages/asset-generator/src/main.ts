@@ -16,7 +16,7 @@ const filters = options.only?.split(',');
 /** In dependency order: a generator may read the files of those before it. */
 const generators = new Map<string, () => Promise<void>>([
   ['icons', generateIcons],
-  ['textures', generateTextures],
+  ['textures', (): Promise<void> => generateTextures(filters)],
   ['models', (): Promise<void> => generateModels(filters)],
   ['templates', (): Promise<void> => generateTemplates(filters)],
   ['illustration', generateHomeIllustration],

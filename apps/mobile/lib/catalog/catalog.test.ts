@@ -55,6 +55,11 @@ it.each([
   expect(getMaterialChoice(findCatalogItem(catalogId))?.part).toBe(expectedPart);
 });
 
+it('features only fabrics for a sofa', () => {
+  const { featuredMaterials } = getMaterialChoice(catalogItems.find(({ kind }) => kind === 'sofa'));
+  expect(new Set(featuredMaterials.map(({ category }) => category))).toEqual(new Set(['fabric']));
+});
+
 it('offers no material for a tree', () => {
   expect(getMaterialChoice(findCatalogItem('tree-oak'))).toBeNull();
 });

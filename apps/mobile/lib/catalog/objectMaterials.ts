@@ -9,6 +9,19 @@ interface MaterialChoice {
 }
 
 const POTTED_KINDS = new Set(['floor-plant', 'small-plant', 'topiary']);
+const TEXTILE_KINDS = new Set([
+  'sofa',
+  'sectional-sofa',
+  'armchair',
+  'daybed',
+  'ottoman',
+  'bedroom-bench',
+  'office-chair',
+  'auditorium-seat',
+  'curtain',
+  'cushion',
+  'rug',
+]);
 const EDGED_ITEM_IDS = new Set(['flower-bed-round']);
 
 const CONTAINER_MATERIALS = [
@@ -25,6 +38,7 @@ const CONTAINER_MATERIALS = [
 const FURNITURE_MATERIALS = getMaterialsByUsage('object').filter(
   ({ category }) => category === 'paint' || category === 'timber',
 );
+const FABRIC_MATERIALS = getMaterialsByUsage('object').filter(({ category }) => category === 'fabric');
 
 /** Returns the materials to offer for `item`, or null for a plant that grows in the ground. */
 export function getMaterialChoice({ id, kind, category }: CatalogItem): MaterialChoice | null {
@@ -32,6 +46,7 @@ export function getMaterialChoice({ id, kind, category }: CatalogItem): Material
   if (EDGED_ITEM_IDS.has(id)) return { part: 'edging', featuredMaterials: CONTAINER_MATERIALS };
   if (category === 'vegetation') return null;
   if (kind === 'garden-planter') return { part: 'body', featuredMaterials: CONTAINER_MATERIALS };
+  if (TEXTILE_KINDS.has(kind)) return { part: 'body', featuredMaterials: FABRIC_MATERIALS };
   const featuredMaterials =
     category === 'architecture' ? getFeaturedMaterials('object') : FURNITURE_MATERIALS;
   return { part: 'body', featuredMaterials };

@@ -59,9 +59,11 @@ async function writeAssetMaps(): Promise<void> {
   );
 }
 
-export async function generateTextures(): Promise<void> {
+/** With `filters`, writes only the images of the materials whose id or category is among them. */
+export async function generateTextures(filters?: string[]): Promise<void> {
   for (const material of materials) {
-    if (material.texture) await writeMaterialImages(material, material.texture);
+    const isSelected = !filters || filters.includes(material.id) || filters.includes(material.category);
+    if (isSelected && material.texture) await writeMaterialImages(material, material.texture);
   }
   await writeAssetMaps();
 }

@@ -2,13 +2,20 @@ import type { Material, MaterialTexture } from '@atrio/catalog';
 import { sumBy } from '@atrio/engine';
 
 import { exteriorPatterns } from './patterns/exteriorPatterns';
+import { fabricPatterns } from './patterns/fabricPatterns';
 import { finishPatterns } from './patterns/finishPatterns';
 import { masonryPatterns } from './patterns/masonryPatterns';
 import { timberPatterns } from './patterns/timberPatterns';
 import { parseColor, type TextureShader } from './texel';
 
 const patternsByMaterialId = new Map(
-  Object.entries({ ...masonryPatterns, ...timberPatterns, ...finishPatterns, ...exteriorPatterns }),
+  Object.entries({
+    ...masonryPatterns,
+    ...timberPatterns,
+    ...finishPatterns,
+    ...fabricPatterns,
+    ...exteriorPatterns,
+  }),
 );
 
 export function createMaterialShader(material: Material, texture: MaterialTexture): TextureShader {

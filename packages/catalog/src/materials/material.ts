@@ -13,6 +13,7 @@ export const MATERIAL_CATEGORY_NAMES = {
   plaster: { en: 'Plaster', es: 'Revocos' },
   paint: { en: 'Paint', es: 'Pintura' },
   carpet: { en: 'Carpet', es: 'Moqueta' },
+  fabric: { en: 'Fabric and leather', es: 'Telas y cuero' },
   roofing: { en: 'Roofing', es: 'Cubiertas' },
   ground: { en: 'Ground', es: 'Exteriores' },
   metal: { en: 'Metal', es: 'Metal' },

@@ -1,4 +1,5 @@
 import { glassMaterials, groundMaterials, metalMaterials, roofingMaterials } from './exteriorMaterials';
+import { fabricMaterials } from './fabricMaterials';
 import { carpetMaterials, plasterMaterials, tileMaterials } from './finishMaterials';
 import { FIXTURE_APPEARANCES } from './fixtureAppearances';
 import {
@@ -23,6 +24,7 @@ export const materials: Material[] = [
   ...marbleMaterials,
   ...graniteMaterials,
   ...carpetMaterials,
+  ...fabricMaterials,
   ...roofingMaterials,
   ...groundMaterials,
   ...metalMaterials,
