@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Atrio',
   slug: 'atrio',
   scheme: 'atrio',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
