@@ -8,6 +8,8 @@ export interface Finish {
   partVariation?: number;
   /** Maximum random change of brightness between the vertices of one part, as a fraction. */
   vertexVariation?: number;
+  /** True for a background, such as turf, whose edges the plan symbol does not draw. */
+  isBackground?: boolean;
 }
 
 export function createFinish(color: string, material: ModelMaterialName = 'matte'): Finish {

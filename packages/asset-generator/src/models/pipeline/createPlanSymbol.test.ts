@@ -28,6 +28,12 @@ describe('createPlanSymbol', () => {
     expect(getBounds(drawBoxes([TABLE_TOP, createBoxAt(0.75)]).detailLines.flat())).toEqual(BOX_BOUNDS);
   });
 
+  it('does not outline a part with a background finish', () => {
+    const box = { ...createBoxAt(0.75), material: { ...FINISHES.red, isBackground: true } };
+
+    expect(drawBoxes([TABLE_TOP, box]).detailLines).toEqual([]);
+  });
+
   it('hides a part that is below an opaque part', () => {
     expect(drawBoxes([TABLE_TOP, createBoxAt(0)]).detailLines).toEqual([]);
   });

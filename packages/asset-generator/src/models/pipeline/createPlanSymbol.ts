@@ -60,6 +60,7 @@ interface ProjectedPart {
   silhouette: Region[];
   bounds: Box3;
   isFoliage: boolean;
+  isBackground: boolean;
   isOpaque: boolean;
 }
 
@@ -74,7 +75,7 @@ function unionFaces(faces: ProjectedFace[]): Region[] {
 }
 
 function projectPart(part: ModelPart): ProjectedPart {
-  const { material } = part.finish;
+  const { material, isBackground = false } = part.finish;
   const isFoliage = material === 'evergreen' || material === 'deciduous';
   const faces = getPartTriangles(part)
     .map((triangle, index) => {
@@ -94,6 +95,7 @@ function projectPart(part: ModelPart): ProjectedPart {
     silhouette: unionFaces(faces),
     bounds: getPartBounds(part),
     isFoliage,
+    isBackground,
     isOpaque: material !== 'glass' && material !== 'water',
   };
 }
@@ -232,6 +234,6 @@ export function createPlanSymbol({ item, parts }: BuiltItem): PlanSymbol {
     ? clipPolylines(createCrownMarks(crown.polygon), regions)
     : findConventionalMarks(item, regions);
   const cutHeight = CUT_CATEGORIES.includes(item.category) ? CUT_HEIGHT : Infinity;
-  const partsBelowCut = solidParts.filter((part) => part.bounds.min.z < cutHeight);
-  return { regions, detailLines: marks ?? traceDetailLines(partsBelowCut, regions, resolution) };
+  const outlinedParts = solidParts.filter((part) => !part.isBackground && part.bounds.min.z < cutHeight);
+  return { regions, detailLines: marks ?? traceDetailLines(outlinedParts, regions, resolution) };
 }

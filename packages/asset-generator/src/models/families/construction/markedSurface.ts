@@ -72,7 +72,7 @@ export function createMowingStripes([length, width]: Vec2): SurfaceLayer {
   const shapes = getCellCenters(stripeCount, length).map((x) =>
     createRectangle({ size: [stripeWidth, width], center: [x + stripeWidth / 2, 0] }),
   );
-  return { shapes, material: createFinish('#5DA64B') };
+  return { shapes, material: { ...createFinish('#5DA64B'), isBackground: true } };
 }
 
 /** Adds a walkable slab. Each of `layers` is inlaid into the ones before it, so no faces overlap. */
@@ -81,7 +81,7 @@ export function addMarkedSurface(
   options: { outline: Vec2[]; material: Finish; layers: SurfaceLayer[] },
 ): void {
   const { outline } = options;
-  const base = { shapes: [outline], material: asPrimary(options.material) };
+  const base = { shapes: [outline], material: { ...asPrimary(options.material), isBackground: true } };
   [base, ...options.layers].forEach(({ shapes, material }, index) => {
     const upperShapes = options.layers.slice(index).flatMap((layer) => layer.shapes);
     for (const region of subtractShapes(shapes, upperShapes))

@@ -54,9 +54,14 @@ function buildAthleticsTrack(model: Model): void {
     FIELD_LINE_WIDTH,
   );
   const layers = [
-    { shapes: [createOval(INNER_RADIUS)], material: TURF },
+    { shapes: [createOval(INNER_RADIUS)], material: { ...TURF, isBackground: true } },
     createMowingStripes(SOCCER_FIELD_SIZE),
-    { shapes: [...laneLines, ...finishLine, ...createSoccerMarkings()], material: LINE_PAINT },
+    // All lane lines together exceed the point limit of a plan symbol.
+    { shapes: laneLines.slice(1, LANE_COUNT), material: { ...LINE_PAINT, isBackground: true } },
+    {
+      shapes: [laneLines[0], laneLines[LANE_COUNT], ...finishLine, ...createSoccerMarkings()],
+      material: LINE_PAINT,
+    },
   ];
   addMarkedSurface(model, {
     outline: createOval(outerRadius + 1),
