@@ -7,8 +7,18 @@ import { findControlProblems } from './findControlProblems';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 
-/** Resolves once all images are loaded and no heading or button, such as those of an opening sheet, moves. */
+/** A sheet waits below the screen until it is measured, so it can stand still before it opens. */
+async function waitUntilSheetsAreOpen(page: Page) {
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid="sheet-footer"]')].every(
+      (footer) => Math.floor(footer.getBoundingClientRect().bottom) <= window.innerHeight,
+    ),
+  );
+}
+
+/** Resolves once all sheets are open, all images are loaded and no heading or button moves. */
 export async function waitUntilSettled(page: Page) {
+  await waitUntilSheetsAreOpen(page);
   await page.evaluate(async () => {
     const getPositions = () =>
       [...document.querySelectorAll('[role="heading"], [role="button"]')]

@@ -101,6 +101,7 @@ test('viewer environment', async ({ page }) => {
   await setInitialDeviceState(page, { hasSoftwareKeyboard: true, location: 'denied' });
   await openViewer(page, 'garden-house');
   await tapButton(page, viewer.tools.sun);
+  await waitUntilSettled(page);
   for (const [name, ratio] of Object.entries(TIMES_OF_DAY)) {
     await tapSlider(page, environment.time, ratio);
     await saveScene(page, name);

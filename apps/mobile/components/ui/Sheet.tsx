@@ -134,6 +134,7 @@ export function Sheet({
             <View style={styles.body}>{children}</View>
           )}
           <View
+            testID="sheet-footer"
             style={{ paddingBottom: bottomInset - contentInset }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
