@@ -14,7 +14,7 @@ import {
 } from '../../e2e/support/projects';
 import { openGallery } from '../../e2e/support/templates';
 import { LONGEST_NAME } from './longestName';
-import { saveScreenshot } from './saveScreenshot';
+import { saveScreenshot, waitUntilSettled } from './saveScreenshot';
 
 test.beforeEach(({ page }) => setInitialDeviceState(page, { hasSoftwareKeyboard: true }));
 
@@ -23,6 +23,8 @@ function formatDecimal(value: number) {
 }
 
 async function saveFocusedField(field, name: string, text: string) {
+  await field.waitFor();
+  await waitUntilSettled(field.page());
   await field.fill(text);
   await saveScreenshot(field.page(), `keyboard-${name}`);
   await expect.soft(field).toBeInViewport({ ratio: 0.9 });
