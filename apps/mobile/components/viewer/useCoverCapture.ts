@@ -2,6 +2,7 @@ import type { ProjectScene } from '@atrio/scene';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useProject, useProjectStore, useServices } from '@/lib/hooks';
+import { captureCover } from '@/lib/viewer/coverCapture';
 
 import { useViewer } from './viewerContext';
 
@@ -19,7 +20,7 @@ export function useCoverCapture(scene: ProjectScene | null): void {
 
   const saveCover = useEffectEvent(async () => {
     if (isTemplate) return;
-    const uri = await runtime.captureCover(COVER_SIZE, (frame) => sceneRecorder.captureFrame(frame));
+    const uri = await captureCover(runtime, COVER_SIZE, (frame) => sceneRecorder.captureFrame(frame));
     if (uri) await thumbnailCache.saveCover(projectId, uri).finally(() => fileStorage.deleteFile(uri));
   });
 

@@ -1,28 +1,5 @@
-import { buildProjectScene } from '@atrio/scene';
-import { buildGardenHouse } from '@test/builders/projects';
 import { buildTownHouse } from '@test/builders/townHouse';
-import { createFakeRenderer } from '@test/fakes/fakeWebGl';
-import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
-
-import { getInitialSettings } from './environmentSettings';
-import { ViewerRuntime } from './viewerRuntime';
-import { createViewerStore } from './viewerStore';
-
-const VIEW_SIZE = { width: 390, height: 844 };
-
-function buildScene(project = buildGardenHouse()) {
-  return buildProjectScene(project, createFileSceneAssets());
-}
-
-async function createRuntime({ project = buildGardenHouse(), mode = 'orbit' } = {}) {
-  const store = createViewerStore(getInitialSettings(project, 2027), mode);
-  const runtime = new ViewerRuntime(store);
-  const surface = { renderer: createFakeRenderer().renderer, requestFrame: jest.fn() };
-  const scene = await buildScene(project);
-  runtime.setScene(scene, 0.5);
-  runtime.setSurface(surface);
-  return { store, runtime, surface, scene };
-}
+import { buildScene, createRuntime, VIEW_SIZE } from '@test/builders/viewerRuntime';
 
 describe('ViewerRuntime', () => {
   it.each([
@@ -43,15 +20,6 @@ describe('ViewerRuntime', () => {
     runtime.drawFrame(VIEW_SIZE);
 
     expect(surface.renderer.info.render.frame).toBe(0);
-  });
-
-  it('draws a still view once while it records', async () => {
-    const { runtime, surface } = await createRuntime();
-    runtime.startRecording();
-    runtime.drawFrame(VIEW_SIZE);
-    runtime.drawFrame(VIEW_SIZE);
-
-    expect(surface.renderer.info.render.frame).toBe(1);
   });
 
   it.each([
@@ -114,23 +82,6 @@ describe('ViewerRuntime', () => {
     expect(surface.renderer.info.render.frame).toBe(1);
   });
 
-  it('renders the same cover whatever the screen shows', async () => {
-    const { store, runtime, surface, scene } = await createRuntime();
-    const describeFrame = async () =>
-      JSON.stringify([scene.camera.position, surface.renderer.info.render.triangles]);
-    const expected = await runtime.captureCover(VIEW_SIZE, describeFrame);
-    store.setState({ isXray: true, mode: 'walk' });
-
-    expect(await runtime.captureCover(VIEW_SIZE, describeFrame)).toBe(expected);
-  });
-
-  it('captures no cover while it is paused', async () => {
-    const { runtime } = await createRuntime();
-    runtime.setSurface(null);
-
-    expect(await runtime.captureCover(VIEW_SIZE, async () => 'cover.jpg')).toBeNull();
-  });
-
   it('frees the geometries of a replaced scene', async () => {
     const { runtime, surface } = await createRuntime();
     runtime.drawFrame(VIEW_SIZE);
@@ -139,17 +90,5 @@ describe('ViewerRuntime', () => {
     runtime.drawFrame(VIEW_SIZE);
 
     expect(surface.renderer.info.memory.geometries).toBe(geometryCount);
-  });
-
-  it('renders video frames only after drawing resumes', async () => {
-    const { runtime, surface } = await createRuntime();
-    runtime.startRecording();
-    runtime.setSurface(null);
-    const nextFrame = runtime.renderVideoFrames(runtime.stopRecording(), VIEW_SIZE).next();
-    const pausedFrameCount = surface.renderer.info.render.frame;
-    runtime.setSurface(surface);
-    await nextFrame;
-
-    expect([pausedFrameCount, surface.renderer.info.render.frame]).toEqual([0, 1]);
   });
 });

@@ -7,6 +7,7 @@ import { useServices } from '@/lib/hooks';
 import { StorageFullError } from '@/lib/services/storageFullError';
 import { showToast } from '@/lib/stores/toastStore';
 import { assertVideoSpace, moveToLibrary, saveVideo } from '@/lib/viewer/mediaSaving';
+import { VideoRecorder } from '@/lib/viewer/videoRecorder';
 
 import { useViewer } from '../viewerContext';
 
@@ -39,6 +40,7 @@ export function useMediaCapture(sceneViewRef: RefObject<View | null>): MediaCapt
   const { t } = useTranslation('viewer');
   const services = useServices();
   const { runtime } = useViewer();
+  const [recorder] = useState(() => new VideoRecorder(runtime));
   const [state, setState] = useState<CaptureState>({ status: 'idle' });
   const abortControllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
@@ -66,7 +68,7 @@ export function useMediaCapture(sceneViewRef: RefObject<View | null>): MediaCapt
     if (!services.sceneRecorder.isAvailable) return { status: 'unavailable' };
     if (!(await services.photoLibrary.requestPermission())) return { status: 'denied' };
     assertVideoSpace(services, VIDEO_FRAMES_PER_SECOND);
-    runtime.startRecording();
+    recorder.startRecording();
     return { status: 'recording' };
   }
 
@@ -75,7 +77,7 @@ export function useMediaCapture(sceneViewRef: RefObject<View | null>): MediaCapt
       if (!signal.aborted) setState({ status: 'encoding', progress });
     }
     reportProgress(0);
-    const frames = runtime.renderVideoFrames(samples, services.sceneRecorder.frameSize);
+    const frames = recorder.renderFrames(samples, services.sceneRecorder.frameSize);
     await saveVideo(services, frames, samples.length, { signal, onProgress: reportProgress });
     showToast({ message: t('capture.videoSaved') });
     return { status: 'idle' };
@@ -86,7 +88,7 @@ export function useMediaCapture(sceneViewRef: RefObject<View | null>): MediaCapt
     takePhoto: () => void runTask(savePhoto),
     startRecording: () => void runTask(beginRecording),
     stopRecording() {
-      const samples = runtime.stopRecording();
+      const samples = recorder.stopRecording();
       if (samples.length > 0) void runTask((signal) => saveRecording(samples, signal));
     },
     dismissCapture() {

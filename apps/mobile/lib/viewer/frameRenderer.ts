@@ -1,0 +1,133 @@
+import { clampValue } from '@atrio/engine';
+import type { CameraRig, CameraSample, FrameSize, ProjectScene } from '@atrio/scene';
+import type { WebGLRenderer } from 'three';
+import { shallow } from 'zustand/shallow';
+
+import { getSheetFraming } from './sheetFraming';
+import type { ViewerStore } from './viewerStore';
+
+/** A GL view that is allowed to draw. */
+export interface RenderSurface {
+  renderer: WebGLRenderer;
+  requestFrame: () => void;
+}
+
+export interface ViewerContent {
+  scene: ProjectScene;
+  rig: CameraRig;
+}
+
+/** The duration assumed for the first frame after an idle period. */
+const FIRST_FRAME_SECONDS = 1 / 60;
+const MAX_FRAME_SECONDS = 0.25;
+/** Speed at which the image follows the edge of a sheet, in points a second. */
+const SHEET_SPEED = 2000;
+
+/** Returns true if a door moved. */
+export function advanceDoors(scene: ProjectScene, sample: CameraSample, seconds: number): boolean {
+  const canOpenDoors = sample.mode !== 'orbit' && !sample.isRidingElevator;
+  return scene.advanceDoors(canOpenDoors ? sample.pose.position : null, seconds);
+}
+
+/** Advances the viewer's animations and draws them on the screen, on demand. */
+export class FrameRenderer {
+  /** While true, the scene is in use off screen and the screen keeps its last frame. */
+  isSuspended = false;
+  /** Receives the camera of each frame. Frames continue while it is set. */
+  onCameraSample: ((sample: CameraSample) => void) | null = null;
+  private surface: RenderSurface | null = null;
+  private readonly startTimestamp = performance.now();
+  private previousFrameTime: number | null = null;
+  /** Stands still between frames, so that water does not jump after an idle period. */
+  private animationTime = 0;
+  /** The animated value of the store's `sheetHeight`. */
+  private sheetHeight = 0;
+  /** Identifies the view on the screen, or is null if the screen is out of date. */
+  private displayedViewKey: string | null = null;
+
+  constructor(private readonly store: ViewerStore) {}
+
+  setSurface(surface: RenderSurface | null): void {
+    this.surface = surface;
+    this.previousFrameTime = null;
+    this.invalidateScreen();
+  }
+
+  getSurface(): RenderSurface | null {
+    return this.surface;
+  }
+
+  requestFrame(): void {
+    this.surface?.requestFrame();
+  }
+
+  invalidateScreen(): void {
+    this.displayedViewKey = null;
+    this.requestFrame();
+  }
+
+  sampleCamera(rig: CameraRig): CameraSample {
+    return {
+      time: this.getTime(),
+      pose: rig.getPose(),
+      mode: this.store.getState().mode,
+      isRidingElevator: rig.isRidingElevator(),
+    };
+  }
+
+  /**
+   * Draws a frame of `size` points unless the screen already shows it, and requests another if something moves.
+   * Returns true if the screen is then up to date.
+   */
+  drawFrame({ scene, rig }: ViewerContent, size: FrameSize): boolean {
+    const { surface } = this;
+    if (!surface || this.isSuspended) return false;
+    if (scene.compileSectionStep(surface.renderer)) {
+      surface.requestFrame();
+      return false;
+    }
+    const time = this.getTime();
+    const seconds = Math.min(
+      time - (this.previousFrameTime ?? time - FIRST_FRAME_SECONDS),
+      MAX_FRAME_SECONDS,
+    );
+
+    this.animationTime += seconds;
+    const isCameraMoving = rig.advanceTime(seconds);
+    const sample = this.sampleCamera(rig);
+    const hasDoorMoved = advanceDoors(scene, sample, seconds);
+    const isSheetMoving = this.advanceSheetHeight(seconds);
+    const view = { pose: sample.pose, ...getSheetFraming(size, this.sheetHeight, sample.mode) };
+    const viewKey = JSON.stringify([view, size]);
+    if (viewKey !== this.displayedViewKey || hasDoorMoved || scene.isAnimated()) {
+      scene.renderFrame(surface.renderer, {
+        ...view,
+        time: this.animationTime,
+        aspect: size.width / size.height,
+      });
+      this.displayedViewKey = viewKey;
+    }
+    this.onCameraSample?.(sample);
+
+    const walkLocation = rig.getWalkLocation();
+    if (!shallow(walkLocation, this.store.getState().walkLocation)) this.store.setState({ walkLocation });
+
+    const needsFrame =
+      isCameraMoving || hasDoorMoved || isSheetMoving || scene.isAnimated() || this.onCameraSample !== null;
+    this.previousFrameTime = needsFrame ? time : null;
+    if (needsFrame) surface.requestFrame();
+    return true;
+  }
+
+  private getTime(): number {
+    return (performance.now() - this.startTimestamp) / 1000;
+  }
+
+  /** Returns true until `sheetHeight` has reached that of the store. */
+  private advanceSheetHeight(seconds: number): boolean {
+    const targetHeight = this.store.getState().sheetHeight;
+    const maxChange = SHEET_SPEED * seconds;
+    this.sheetHeight = clampValue(targetHeight, this.sheetHeight - maxChange, this.sheetHeight + maxChange);
+    return this.sheetHeight !== targetHeight;
+  }
+}
