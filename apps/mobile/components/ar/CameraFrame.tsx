@@ -2,13 +2,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui';
 import { SceneOverlay } from '@/components/viewer/controls/SceneOverlay';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigation';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 interface CameraFrameProps {
   /** Fills the screen under the controls. */
@@ -21,6 +22,8 @@ interface CameraFrameProps {
 
 /** The full-screen layout of the states that show the camera image. */
 export function CameraFrame({ background, topControls, children }: CameraFrameProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { t } = useTranslation('ar');
   const insets = useSafeAreaInsets();
   return (
@@ -42,9 +45,9 @@ export function CameraFrame({ background, topControls, children }: CameraFramePr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.inverseSurface },
   statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   topBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
   bottomControls: { gap: spacing.sm, pointerEvents: 'box-none' },
-});
+}));

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, type IconName } from '@/components/ui';
-import { floatingStyles } from '@/components/viewer/controls/floatingStyles';
-import { radius, sizes, spacing, type Tone, tones } from '@/constants/theme';
+import { useFloatingStyles } from '@/components/viewer/controls/useFloatingStyles';
+import { radius, sizes, spacing, type Tone } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 interface GuidanceCardProps {
   icon: IconName;
@@ -21,6 +22,8 @@ export function GuidanceCard({
   message,
   children,
 }: GuidanceCardProps): ReactNode {
+  const { tones } = useTheme();
+  const floatingStyles = useFloatingStyles();
   const { text, backgroundColor } = tones[tone];
   return (
     <View style={[floatingStyles.surface, styles.card]}>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 
-import { colors, radius, shadows, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 const SCREEN_HEIGHT_RATIO = 0.32;
 const PHONE_ASPECT_RATIO = 0.56;
@@ -12,6 +13,7 @@ const RING_FLATTENING = 0.26;
 
 /** A phone that shows a house, on rings that stand for the detected ground. */
 export function PhoneIllustration(): ReactNode {
+  const styles = useStyles();
   const { height: screenHeight, fontScale } = useWindowDimensions();
   // The area of the text below grows with the square of fontScale.
   const height = (screenHeight * SCREEN_HEIGHT_RATIO) / Math.max(1, fontScale) ** 2;
@@ -35,7 +37,7 @@ export function PhoneIllustration(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { alignSelf: 'stretch', alignItems: 'center' },
   ring: {
     position: 'absolute',
@@ -63,4 +65,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.inverseSurface,
   },
-});
+}));

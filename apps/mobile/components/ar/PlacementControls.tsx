@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type IconName, ToolButton } from '@/components/ui';
-import { floatingStyles } from '@/components/viewer/controls/floatingStyles';
+import { useFloatingStyles } from '@/components/viewer/controls/useFloatingStyles';
 import { SceneCaption } from '@/components/viewer/controls/SceneCaption';
 import { radius, spacing } from '@/constants/theme';
 import type { PlacementAction, PlacementPhase } from '@/lib/ar/placement';
@@ -38,6 +38,7 @@ const TRACKING_ICONS = {
 } satisfies Record<string, IconName>;
 
 function PlacedControls(): ReactNode {
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('ar');
   const controller = useArController();
   const omitsFurniture = useArState((state) => state.omitsFurniture);
@@ -69,6 +70,7 @@ function PlacedControls(): ReactNode {
 }
 
 function AimingControls({ isMoving }: { isMoving: boolean }): ReactNode {
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation(['ar', 'common']);
   const controller = useArController();
   const scaleMode = useArState((state) => state.placement.scaleMode);

@@ -1,10 +1,11 @@
 import { formatLength, METERS_PER_FOOT, roundToStep } from '@atrio/engine';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SceneCaption } from '@/components/viewer/controls/SceneCaption';
-import { colors, previewColors, radius, shadows, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useDisplayFormat } from '@/lib/hooks';
+import { createThemedStyles } from '@/lib/theme';
 
 import { useArState } from './arContext';
 import { overlayStyles } from './overlayStyles';
@@ -16,6 +17,7 @@ const DISTANCE_STEPS = { metric: 0.1, imperial: METERS_PER_FOOT / 2 };
 
 /** Marks the ground point in the center of the view with a ring in perspective, and shows its distance. */
 export function Reticle(): ReactNode {
+  const styles = useStyles();
   const format = useDisplayFormat();
   const { camera, target } = useArState((state) => state.placement);
   if (!camera || !target) return null;
@@ -36,7 +38,7 @@ export function Reticle(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, previewColors, shadows }) => ({
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,
@@ -55,4 +57,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   label: { position: 'absolute' },
-});
+}));

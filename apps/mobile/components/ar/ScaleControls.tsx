@@ -1,10 +1,11 @@
 import { AR_SCALE_DENOMINATORS, type ArScaleMode } from '@atrio/scene';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, SegmentedControl } from '@/components/ui';
-import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { useArController, useArState } from './arContext';
 
@@ -13,6 +14,7 @@ const MAX_MODE_SWITCH_WIDTH = 232;
 
 /** The choice of scale, and the badge that shows it. */
 export function ScaleControls(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('ar');
   const controller = useArController();
   const scaleMode = useArState((state) => state.placement.scaleMode);
@@ -36,7 +38,7 @@ export function ScaleControls(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   modes: { flex: 1, maxWidth: MAX_MODE_SWITCH_WIDTH, marginHorizontal: 'auto' },
   badge: {
     minWidth: sizes.button,
@@ -45,4 +47,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inverseSurface,
     ...shadows.floating,
   },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { overlayStyles } from './overlayStyles';
 
@@ -24,6 +25,7 @@ const SWEEP: CSSAnimationProperties<ViewStyle> = {
 
 /** Demonstrates the movement that lets the device detect a plane. */
 export function ScanAnimation(): ReactNode {
+  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden style={[overlayStyles.centered, styles.backdrop]}>
@@ -41,7 +43,7 @@ export function ScanAnimation(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   grid: {
     width: GRID_SIZE,
@@ -78,4 +80,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.inverseText,
   },
-});
+}));

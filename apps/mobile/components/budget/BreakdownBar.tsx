@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
-import { chartColors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { getBreakdown } from '@/lib/budget/breakdown';
 import { useLanguage } from '@/lib/hooks';
+import { useTheme } from '@/lib/theme';
 
 const BAR_HEIGHT = 10;
 const SEGMENT_GAP = 2;
@@ -14,6 +15,7 @@ const MARKER_SIZE = 8;
 
 /** The shares of the most expensive groups, as a stacked bar with a legend. */
 export function BreakdownBar({ budget }: { budget: Budget }): ReactNode {
+  const { chartColors } = useTheme();
   const { t } = useTranslation('budget');
   const language = useLanguage();
   const segments = getBreakdown(budget, chartColors.length);

@@ -1,10 +1,11 @@
 import { type Budget, formatMoney, formatQuantity, getUnitSymbol } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Badge, Chip, MarqueeText } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { BreakdownBar } from './BreakdownBar';
 import { useBudgetFormat } from './useBudgetFormat';
@@ -18,6 +19,7 @@ interface BudgetSummaryProps {
 }
 
 export function BudgetSummary({ budget, onPressCurrency }: BudgetSummaryProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
   const { total, excludedTotal, unpricedLineCount, costPerArea, floorArea } = budget;
@@ -68,7 +70,7 @@ export function BudgetSummary({ budget, onPressCurrency }: BudgetSummaryProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     marginTop: spacing.lg,
     padding: spacing.lg,
@@ -86,4 +88,4 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
   },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.md },
-});
+}));

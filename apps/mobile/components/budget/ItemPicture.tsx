@@ -7,7 +7,8 @@ import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
 import { MaterialSwatch } from '@/components/plan-editor/materials/MaterialSwatch';
 import { OpeningStylePicture } from '@/components/plan-editor/openings/OpeningStylePicture';
 import { Icon, type IconName } from '@/components/ui';
-import { colors, radius } from '@/constants/theme';
+import { radius } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 type ItemPictureProps = Pick<BudgetItem, 'itemId' | 'itemKind'>;
 
@@ -37,6 +38,7 @@ const CONSTRUCTION_ICONS: Record<ConstructionItemId, IconName> = {
 };
 
 function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
+  const styles = useStyles();
   switch (itemKind) {
     case 'material':
       return <MaterialSwatch materialId={itemId} />;
@@ -56,6 +58,7 @@ function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
 }
 
 export const ItemPicture = memo(function ItemPicture(props: ItemPictureProps): ReactNode {
+  const styles = useStyles();
   return (
     <View aria-hidden style={styles.frame}>
       <PictureContent {...props} />
@@ -63,7 +66,7 @@ export const ItemPicture = memo(function ItemPicture(props: ItemPictureProps): R
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     width: PICTURE_SIZE,
     height: PICTURE_SIZE,
@@ -76,4 +79,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   fill: { width: '100%', height: '100%' },
-});
+}));

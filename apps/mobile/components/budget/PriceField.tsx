@@ -1,14 +1,14 @@
 import { formatUnitPrice, parseMoney, type PricedItem, setPrice, BOM_TEXTS } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { type CommitResult, DraftField } from '@/components/ui';
 import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from '@/components/ui/numericInput';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { fontFamilies, textStyles } from '@/constants/typography';
 import { useApplyCommand } from '@/lib/hooks';
 import { useMeasureText } from '@/lib/hooks/useMeasureText';
+import { createThemedStyles } from '@/lib/theme';
 
 import { useBudgetFormat } from './useBudgetFormat';
 
@@ -29,6 +29,7 @@ export function usePriceFieldWidth(priceTexts: string[]): number {
 
 /** The editable price of one displayed unit of `item`. An override is highlighted and bold. */
 export function PriceField({ item, onFocus }: PriceFieldProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
   const applyCommand = useApplyCommand();
@@ -62,7 +63,7 @@ export function PriceField({ item, onFocus }: PriceFieldProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
@@ -72,4 +73,4 @@ const styles = StyleSheet.create({
   },
   overriddenBox: { borderColor: colors.accentBorder, backgroundColor: colors.accentBackground },
   overriddenInput: { color: colors.accent, fontFamily: fontFamilies.semibold },
-});
+}));

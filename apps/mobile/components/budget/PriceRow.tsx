@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText, FieldErrorGroup } from '@/components/ui';
-import { colors, opacity, sizes, spacing } from '@/constants/theme';
+import { opacity, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
+import { createThemedStyles } from '@/lib/theme';
 
 import { ItemPicture } from './ItemPicture';
 
@@ -23,6 +24,7 @@ interface PriceRowProps {
 }
 
 export function PriceRow({ item, caption, isMuted = false, onPress, children }: PriceRowProps): ReactNode {
+  const styles = useStyles();
   const name = item.name[useLanguage()];
 
   return (
@@ -58,7 +60,7 @@ export function PriceRow({ item, caption, isMuted = false, onPress, children }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     alignItems: 'flex-end',
     gap: spacing.xs,
@@ -80,4 +82,4 @@ const styles = StyleSheet.create({
   muted: { opacity: opacity.disabled },
   button: { position: 'absolute', top: 0, bottom: 0, left: -spacing.lg, right: -spacing.lg },
   pressed: { backgroundColor: colors.border },
-});
+}));

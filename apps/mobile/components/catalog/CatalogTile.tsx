@@ -1,12 +1,13 @@
 import type { CatalogItem } from '@atrio/catalog';
 import { getItemSize } from '@atrio/engine';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
-import { colors, opacity, radius, spacing } from '@/constants/theme';
+import { opacity, radius, spacing } from '@/constants/theme';
 import { formatFootprint } from '@/lib/catalog/formatFootprint';
 import { useDisplayFormat } from '@/lib/hooks';
+import { createThemedStyles } from '@/lib/theme';
 
 import { ItemThumbnail } from './ItemThumbnail';
 
@@ -19,6 +20,7 @@ interface CatalogTileProps {
 const PICTURE_ASPECT_RATIO = 1.08;
 
 export function CatalogTile({ item, width, onPress }: CatalogTileProps): ReactNode {
+  const styles = useStyles();
   const displayFormat = useDisplayFormat();
   const name = item.name[displayFormat.language];
   const footprint = formatFootprint(getItemSize(item.id), displayFormat);
@@ -42,7 +44,7 @@ export function CatalogTile({ item, width, onPress }: CatalogTileProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { opacity: opacity.pressed },
   name: { paddingRight: spacing.xs },
   picture: {
@@ -52,4 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceMuted,
   },
-});
+}));

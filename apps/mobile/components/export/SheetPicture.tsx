@@ -5,8 +5,8 @@ import { ActivityIndicator, Image, PixelRatio, StyleSheet, View } from 'react-na
 
 import { usePlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
 import { renderPlanImage } from '@/components/plan-editor/rendering/renderPlanImage';
-import { colors, shadows } from '@/constants/theme';
 import { useAsyncValue } from '@/lib/hooks';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { PreviewFailure } from './PreviewFailure';
 
@@ -21,6 +21,8 @@ interface SheetPictureProps {
 
 /** Draws `sheet` in slices and displays it as a page. */
 export function SheetPicture({ sheet, paperName, height }: SheetPictureProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const typefaces = usePlanTypefaces();
   const paper = PAPER_SIZES[paperName];
   const renderSheet = useCallback(
@@ -56,6 +58,6 @@ export function SheetPicture({ sheet, paperName, height }: SheetPictureProps): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   page: { justifyContent: 'center', backgroundColor: colors.surface, ...shadows.floating },
-});
+}));

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, IconButton, MarqueeText } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { PreviewFailure } from './PreviewFailure';
 import { SheetPicture } from './SheetPicture';
@@ -21,6 +22,8 @@ interface SheetPreviewProps {
 
 /** A pager of the sheets. Only the visible sheet and its neighbors are drawn. */
 export function SheetPreview({ sheetSet }: SheetPreviewProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { t } = useTranslation('export');
   const windowSize = useWindowDimensions();
   const listRef = useRef<FlatList>(null);
@@ -100,7 +103,7 @@ export function SheetPreview({ sheetSet }: SheetPreviewProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     marginTop: spacing.lg,
     overflow: 'hidden',
@@ -118,4 +121,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   captionTexts: { flex: 1, paddingVertical: spacing.xs },
-});
+}));

@@ -1,13 +1,14 @@
 import { formatAngle, type Project } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TOOL_ICONS } from '@/components/plan-editor/toolbar/toolIcons';
 import { Icon, type IconName, MarqueeText } from '@/components/ui';
-import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 import { countImportedElements, IMPORTED_KINDS } from '@/lib/projects/importSummary';
+import { createThemedStyles } from '@/lib/theme';
 
 const KIND_ICONS: Record<(typeof IMPORTED_KINDS)[number], IconName> = {
   floors: 'layers-outline',
@@ -21,6 +22,7 @@ const KIND_ICONS: Record<(typeof IMPORTED_KINDS)[number], IconName> = {
 
 /** The element counts, north direction and location of an imported project. */
 export function ImportedElements({ project }: { project: Project }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('importer');
   const language = useLanguage();
   const counts = countImportedElements(project);
@@ -62,7 +64,7 @@ export function ImportedElements({ project }: { project: Project }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -75,4 +77,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.successBackground,
   },
   cell: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});
+}));

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, Icon } from '@/components/ui';
-import { colors, opacity, sizes, spacing, type Tone } from '@/constants/theme';
+import { opacity, sizes, spacing, type Tone } from '@/constants/theme';
 import type { ReasonGroup } from '@/lib/projects/importSummary';
+import { createThemedStyles } from '@/lib/theme';
 
 interface ReasonRowProps {
   title: string;
@@ -14,6 +15,7 @@ interface ReasonRowProps {
 
 /** One reason for adjusting or skipping items. A tap lists them. */
 export function ReasonRow({ title, group, tone }: ReasonRowProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('importer');
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -48,7 +50,7 @@ export function ReasonRow({ title, group, tone }: ReasonRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   row: {
     minHeight: sizes.touchTarget,
@@ -65,4 +67,4 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderLeftColor: colors.border,
   },
-});
+}));

@@ -1,14 +1,25 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { OverlayHost, ToastHost } from '@/components/ui';
 import { useFatalErrorHandler } from '@/lib/hooks/useFatalErrorHandler';
+import { useTheme } from '@/lib/theme';
 
 import { SaveFailureFrame } from './SaveFailureFrame';
 import { STACK_OPTIONS } from './stackOptions';
 
 export function RootLayout(): ReactNode {
+  const { name, colors } = useTheme();
+  const isDark = name === 'dark';
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [isDark, colors],
+  );
   const [fatalError, setFatalError] = useState<unknown>(null);
   useFatalErrorHandler(setFatalError);
   // The route's error boundary saves the project and offers Retry.
@@ -16,13 +27,15 @@ export function RootLayout(): ReactNode {
 
   return (
     <SaveFailureFrame>
-      <StatusBar style="dark" />
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <OverlayHost>
-        <Stack screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name="index" />
-          {/* The back swipe of iOS would intercept a wall that starts at the edge of the canvas. */}
-          <Stack.Screen name="project/[id]" options={{ gestureEnabled: false }} />
-        </Stack>
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={STACK_OPTIONS}>
+            <Stack.Screen name="index" />
+            {/* The back swipe of iOS would intercept a wall that starts at the edge of the canvas. */}
+            <Stack.Screen name="project/[id]" options={{ gestureEnabled: false }} />
+          </Stack>
+        </ThemeProvider>
       </OverlayHost>
       <ToastHost />
     </SaveFailureFrame>

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeBanner } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useAutosave } from '@/lib/hooks/useAutosave';
+import { createThemedStyles } from '@/lib/theme';
 
 /** Displays a banner below `children` for as long as edits cannot be saved. */
 export function SaveFailureFrame({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation(['projects', 'common']);
   const insets = useSafeAreaInsets();
   const failure = useAutosave((state) => state.failure);
@@ -31,9 +33,9 @@ export function SaveFailureFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.surface },
   content: { flex: 1, overflow: 'hidden' },
   divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   banner: { margin: spacing.sm },
-});
+}));

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { AppText, Icon } from '@/components/ui';
-import { colors, radius, shadows, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import type { ListedProject } from '@/lib/services/projectRepository';
+import { createThemedStyles } from '@/lib/theme';
 
 import { useCover } from './useCover';
 import { useThumbnail } from './useThumbnail';
@@ -17,6 +18,7 @@ interface ProjectThumbnailProps {
 
 /** The current plan of a project. With a 3D cover, which can predate the latest edits, the plan is an inset. */
 export function ProjectThumbnail({ summary }: ProjectThumbnailProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('projects');
   const thumbnail = useThumbnail(summary);
   const cover = useCover(summary);
@@ -54,7 +56,7 @@ export function ProjectThumbnail({ summary }: ProjectThumbnailProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   fill: { position: 'absolute', width: '100%', height: '100%' },
   inset: {
     position: 'absolute',
@@ -67,4 +69,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-});
+}));

@@ -10,15 +10,16 @@ import {
 } from '@atrio/engine';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PlanPreview } from '@/components/plan-editor/rendering/PlanPreview';
 import { useFloorName, useRoomName } from '@/components/plan-editor/useElementNames';
 import { SectionHeading } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { fitViewport, insetRect } from '@/lib/editor-tools/viewport';
 import { useDisplayFormat } from '@/lib/hooks';
 import { spreadMarkers } from '@/lib/review/markerLayout';
+import { createThemedStyles } from '@/lib/theme';
 
 import { IssueMarker, MARKER_SIZE } from './IssueMarker';
 
@@ -37,6 +38,7 @@ interface FloorMapProps {
 
 /** A floor's heading, and its plan with a numbered marker at each issue. */
 export function FloorMap({ project, floor, issues, firstIssueNumber }: FloorMapProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('review');
   const floorName = useFloorName()(floor);
   const getRoomName = useRoomName();
@@ -93,7 +95,7 @@ export function FloorMap({ project, floor, issues, firstIssueNumber }: FloorMapP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     marginVertical: spacing.xs,
     overflow: 'hidden',
@@ -102,4 +104,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,9 +1,10 @@
 import type { ReviewSeverity } from '@atrio/engine';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui';
-import { colors, radius } from '@/constants/theme';
+import { radius } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { SEVERITY_STYLES } from './severityStyles';
 
@@ -17,19 +18,21 @@ interface IssueMarkerProps {
 
 /** The number that links a row of the list to a position on the floor's map. */
 export function IssueMarker({ issueNumber, severity, style }: IssueMarkerProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View
       aria-hidden
       style={[styles.marker, { backgroundColor: colors[SEVERITY_STYLES[severity].tone] }, style]}
     >
-      <AppText variant="toolLabel" color="inverseText" maxFontSizeMultiplier={1}>
+      <AppText variant="toolLabel" color="textOnFill" maxFontSizeMultiplier={1}>
         {issueNumber}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   marker: {
     position: 'absolute',
     minWidth: MARKER_SIZE,
@@ -41,4 +44,4 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.surface,
   },
-});
+}));

@@ -4,10 +4,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
 import { AppText, Button, Icon } from '@/components/ui';
-import { colors, opacity, radius, sizes, spacing, tones } from '@/constants/theme';
+import { opacity, radius, sizes, spacing } from '@/constants/theme';
 import { useFontScale } from '@/lib/hooks/useFontScale';
 import { describeFix, describeIssue } from '@/lib/review/issueTexts';
 import type { ReviewEntry } from '@/lib/review/reviewReport';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { IssueMarker } from './IssueMarker';
 import { SEVERITY_STYLES } from './severityStyles';
@@ -24,6 +25,8 @@ interface IssueRowProps {
 }
 
 export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: IssueRowProps): ReactNode {
+  const { tones } = useTheme();
+  const styles = useStyles();
   const locale = useReviewLocale();
   const showElementInPlan = useShowElementInPlan();
   const fixIssue = useFixIssue();
@@ -79,7 +82,7 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   inlineIssue: { flex: 1 },
@@ -97,4 +100,4 @@ const styles = StyleSheet.create({
   labels: { flex: 1, gap: 2 },
   inlineButton: { minWidth: 56 },
   stackedButton: { marginLeft: ICON_BACKGROUND_SIZE + spacing.lg, marginBottom: spacing.lg },
-});
+}));

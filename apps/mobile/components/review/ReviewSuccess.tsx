@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, EmptyState, Icon } from '@/components/ui';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 const CHECK_NAMES = ['access', 'walls', 'openings', 'windows', 'stairs', 'roofs', 'objects'] as const;
 
 export function ReviewSuccess(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('review');
   return (
     <EmptyState
@@ -31,7 +33,7 @@ export function ReviewSuccess(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   check: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -41,4 +43,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   label: { flex: 1 },
-});
+}));

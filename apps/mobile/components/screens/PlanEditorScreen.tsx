@@ -1,15 +1,16 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type LayoutRectangle, View } from 'react-native';
 
 import { EditorSheet } from '@/components/plan-editor/EditorSheet';
 import { EditorWorkspace } from '@/components/plan-editor/EditorWorkspace';
 import { EditorToolbar } from '@/components/plan-editor/toolbar/EditorToolbar';
 import { EditorTopBar } from '@/components/plan-editor/top-bar/EditorTopBar';
-import { colors } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
+import { createThemedStyles } from '@/lib/theme';
 
 export function PlanEditorScreen(): ReactNode {
+  const styles = useStyles();
   const [workspaceLayout, setWorkspaceLayout] = useState<LayoutRectangle | null>(null);
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const hasActiveTool = useEditorStore((state) => state.toolId !== 'select' && state.sheetHeight === 0);
@@ -42,6 +43,6 @@ export function PlanEditorScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-});
+}));

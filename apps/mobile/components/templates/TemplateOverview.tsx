@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import type { BundledTemplate } from '@/assets/templates';
 import { AppText, Button, Icon } from '@/components/ui';
-import { colors, shadows, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 import { navigateToProject } from '@/lib/navigation';
 import { getTemplateProjectId } from '@/lib/templates/templateProjects';
+import { createThemedStyles } from '@/lib/theme';
 
 import { COVER_ASPECT_RATIO } from './TemplateCard';
 import { useTemplateFacts } from './useTemplateFacts';
 
 /** The cover, key figures and description. The cover extends over its parent's screen padding. */
 export function TemplateOverview({ template }: { template: BundledTemplate }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('templates');
   const { summary } = template;
   const language = useLanguage();
@@ -45,7 +47,7 @@ export function TemplateOverview({ template }: { template: BundledTemplate }): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   cover: { marginHorizontal: -spacing.lg, backgroundColor: colors.surfaceMuted },
   image: { width: '100%', height: 'auto', aspectRatio: COVER_ASPECT_RATIO },
   viewerButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md, ...shadows.floating },
@@ -58,4 +60,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});
+}));

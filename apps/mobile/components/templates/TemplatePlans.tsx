@@ -2,13 +2,14 @@ import type { TemplateSummary } from '@atrio/catalog';
 import { getFloor, getSortedFloors, getStructureBounds, type Project } from '@atrio/engine';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PlanPreview } from '@/components/plan-editor/rendering/PlanPreview';
 import { drawOverviewPlan, selectOverviewFloor } from '@/components/projects/overviewPlan';
 import { ChipRow } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
+import { createThemedStyles } from '@/lib/theme';
 
 const PLAN_ASPECT_RATIO = 1.15;
 const PLAN_PADDING = spacing.md;
@@ -20,6 +21,7 @@ interface TemplatePlansProps {
 }
 
 export function TemplatePlans({ project, areaKind }: TemplatePlansProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('templates');
   const language = useLanguage();
   const [floorId, setFloorId] = useState(() => selectOverviewFloor(project).id);
@@ -61,7 +63,7 @@ export function TemplatePlans({ project, areaKind }: TemplatePlansProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   plans: { gap: spacing.xs },
   plan: {
     alignItems: 'center',
@@ -72,4 +74,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image } from 'react-native';
 
 import type { BundledTemplate } from '@/assets/templates';
 import { ListRow } from '@/components/ui';
-import { colors, radius } from '@/constants/theme';
+import { radius } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { useTemplateLink } from './useTemplateLink';
 
 export function TemplateRow({ template }: { template: BundledTemplate }): ReactNode {
+  const styles = useStyles();
   const link = useTemplateLink(template.summary);
   return (
     <ListRow
@@ -17,6 +19,6 @@ export function TemplateRow({ template }: { template: BundledTemplate }): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   cover: { width: 84, height: 56, borderRadius: radius.control, backgroundColor: colors.surfaceMuted },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colors, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
 import { MAX_FONT_SCALE, textStyles, type TextVariant } from '@/constants/typography';
+import { useTheme } from '@/lib/theme';
 
 /** Inter's tabular figures also widen the hyphen, which splits a compound word or a date visually. */
 const HYPHENATED_WORD_PATTERN = /\S-\S/;
@@ -20,6 +21,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
+  const { colors } = useTheme();
   const hasHyphenatedWord =
     typeof props.children === 'string' && HYPHENATED_WORD_PATTERN.test(props.children);
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { colors } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { FADE_IN } from './animations';
 
@@ -11,6 +11,7 @@ interface BackdropProps {
 }
 
 export function Backdrop({ onPress }: BackdropProps): ReactNode {
+  const styles = useStyles();
   return (
     <Animated.View aria-hidden style={{ ...styles.backdrop, ...FADE_IN }}>
       <Pressable accessible={false} onPress={() => onPress()} style={StyleSheet.absoluteFill} />
@@ -18,6 +19,6 @@ export function Backdrop({ onPress }: BackdropProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
-});
+}));

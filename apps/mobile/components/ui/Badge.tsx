@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, tones, type Tone } from '@/constants/theme';
+import { radius, spacing, type Tone } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { AppText } from './AppText';
 
@@ -11,6 +12,7 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
+  const { tones } = useTheme();
   const { text, ...surfaceColors } = tones[tone];
   return (
     <View style={[styles.badge, surfaceColors]}>

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import { opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { MarqueeText } from './MarqueeText';
 
 const VARIANTS = {
-  primary: { text: 'inverseText', fill: 'primary', pressedFill: 'primaryPressed', border: 'transparent' },
+  primary: { text: 'textOnFill', fill: 'primary', pressedFill: 'primaryPressed', border: 'transparent' },
   secondary: { text: 'text', fill: 'surface', pressedFill: 'surfaceMuted', border: 'border' },
-  danger: { text: 'inverseText', fill: 'danger', pressedFill: 'dangerPressed', border: 'transparent' },
+  danger: { text: 'textOnFill', fill: 'danger', pressedFill: 'dangerPressed', border: 'transparent' },
   link: { text: 'accent', fill: 'transparent', pressedFill: 'accentBorder', border: 'transparent' },
 } satisfies Record<string, Record<string, ColorName>>;
 
@@ -36,6 +37,7 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactNode {
+  const { colors } = useTheme();
   const { text, fill, pressedFill, border } = VARIANTS[variant];
   return (
     <Pressable

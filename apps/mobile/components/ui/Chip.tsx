@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { MarqueeText } from './MarqueeText';
@@ -21,6 +22,7 @@ export function Chip({
   accessibilityLabel = label,
   isSelected = false,
 }: ChipProps): ReactNode {
+  const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
   return (
     <Pressable
@@ -46,7 +48,7 @@ export function Chip({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   touchTarget: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
@@ -67,4 +69,4 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
   pressed: { backgroundColor: colors.border },
-});
+}));

@@ -1,13 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, shadows, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { dismissAllToasts } from '@/lib/stores/toastStore';
+import { createThemedStyles } from '@/lib/theme';
 
 import { FADE_IN } from './animations';
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ interface DialogProps {
 
 /** A modal dialog that is open while it is mounted. A tap outside keeps it open, so typed text is not lost. */
 export function Dialog({ title, message, onClose, closeLabel, confirm, children }: DialogProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -78,7 +80,7 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dialog: {
     width: '88%',
@@ -91,4 +93,4 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.md, padding: spacing.xl },
   buttons: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
-});
+}));

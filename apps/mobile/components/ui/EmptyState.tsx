@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { radius, spacing, tones, type Tone } from '@/constants/theme';
+import { radius, spacing, type Tone } from '@/constants/theme';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
+import { useTheme } from '@/lib/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,6 +30,7 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactNode {
+  const { tones } = useTheme();
   const { text, ...surfaceColors } = tones[tone];
   const bottomInset = useBottomInset();
   // Above the keyboard of a small phone, the icon would push the buttons out of view.

@@ -1,14 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 /** The search field and filters that stay fixed above a list. */
 export function FilterBar({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   return <View style={styles.bar}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
@@ -17,4 +19,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -2,7 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
-import { colors, sizes, type ColorName } from '@/constants/theme';
+import { sizes, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 /** An Ionicons name, or a MaterialCommunityIcons name for building tools. */
 export type IconName =
@@ -17,6 +18,7 @@ interface IconProps {
 export const iconFontAssets = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
 export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
   return typeof name === 'string' ? (
     <Ionicons aria-hidden name={name} size={size} color={colors[color]} />
   ) : (

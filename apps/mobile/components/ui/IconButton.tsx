@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, opacity, radius, shadows, sizes, type ColorName } from '@/constants/theme';
+import { opacity, radius, sizes, type ColorName } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -26,6 +27,7 @@ export function IconButton({
   isDisabled = false,
   style,
 }: IconButtonProps): ReactNode {
+  const styles = useStyles();
   return (
     <Pressable
       role="button"
@@ -45,7 +47,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -61,4 +63,4 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.border },
   disabled: { opacity: opacity.disabled },
-});
+}));

@@ -1,17 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { fontFamilies, MAX_FONT_SCALE, textStyles } from '@/constants/typography';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 export const IsInSheetContext = createContext(false);
 
@@ -33,6 +27,8 @@ export function InputBox({
   onBlur,
   ...inputProps
 }: InputBoxProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { t } = useTranslation();
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
@@ -63,7 +59,7 @@ export function InputBox({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -84,4 +80,4 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.regular,
     fontSize: textStyles.row.fontSize,
   },
-});
+}));

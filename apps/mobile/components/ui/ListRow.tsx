@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { colors, opacity, sizes, spacing, type ColorName } from '@/constants/theme';
+import { opacity, sizes, spacing, type ColorName } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -33,6 +34,7 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const styles = useStyles();
   const rowStyle = [styles.row, hasDivider && styles.divider];
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
@@ -73,7 +75,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     minHeight: sizes.button,
     flexDirection: 'row',
@@ -85,4 +87,4 @@ const styles = StyleSheet.create({
   labels: { flex: 1, gap: 2 },
   value: { maxWidth: '50%' },
   pressed: { opacity: opacity.pressed },
-});
+}));

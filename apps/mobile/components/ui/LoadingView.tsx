@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { DELAYED_FADE_IN } from './animations';
 import { AppText } from './AppText';
@@ -16,6 +17,7 @@ interface LoadingViewProps {
 }
 
 export function LoadingView({ message, progress }: LoadingViewProps): ReactNode {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const label = message ?? t('loading');
   return (

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { colors } from '@/constants/theme';
+import { themes } from '@/constants/theme';
 
 import { MarqueeText } from './MarqueeText';
 
@@ -39,7 +39,8 @@ it('does not fade a text that fits', () => {
 it('fades both ends of an overflowing text into backgroundColor', () => {
   renderLabel({ textWidth: 2 * CONTAINER_WIDTH });
 
-  expect(getFadeColors()).toEqual([colors.primary, colors.primary]);
+  const { primary } = themes.light.colors;
+  expect(getFadeColors()).toEqual([primary, primary]);
 });
 
 it('animates an overflowing text', () => {

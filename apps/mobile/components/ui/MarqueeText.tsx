@@ -8,7 +8,8 @@ import Animated, {
   type CSSAnimationProperties,
 } from 'react-native-reanimated';
 
-import { colors, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { AppText, type AppTextProps } from './AppText';
 
@@ -59,6 +60,7 @@ function MarqueeLayer({ keyframes, overflowWidth, style, children }: MarqueeLaye
 }
 
 function EdgeFades({ color, overflowWidth }: { color: ColorName; overflowWidth: number }): ReactNode {
+  const { colors } = useTheme();
   // The keyword `transparent` is black with alpha 0, which would turn the gradient gray on a phone.
   const gradientColors = [colors[color], `${colors[color]}00`] as const;
   return (

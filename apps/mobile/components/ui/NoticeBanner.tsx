@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, sizes, spacing, tones, type Tone } from '@/constants/theme';
+import { radius, sizes, spacing, type Tone } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -30,6 +31,7 @@ export function NoticeBanner({
   action,
   style,
 }: NoticeBannerProps): ReactNode {
+  const { tones } = useTheme();
   const { text, ...surfaceColors } = tones[tone];
   return (
     <View aria-live="polite" style={[styles.banner, surfaceColors, style]}>

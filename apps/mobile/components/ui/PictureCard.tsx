@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { colors, opacity, radius, sizes, spacing } from '@/constants/theme';
+import { opacity, radius, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { MarqueeText } from './MarqueeText';
 
@@ -25,6 +26,7 @@ export function PictureCard({
   action,
   children,
 }: PictureCardProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.card}>
       <Pressable
@@ -50,7 +52,7 @@ export function PictureCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     overflow: 'hidden',
     borderRadius: radius.card,
@@ -69,4 +71,4 @@ const styles = StyleSheet.create({
   labels: { gap: 2, padding: spacing.md },
   labelsBesideAction: { marginRight: sizes.touchTarget },
   action: { position: 'absolute', right: spacing.xs, bottom: spacing.sm },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, opacity, radius } from '@/constants/theme';
+import { opacity, radius } from '@/constants/theme';
 import { useMeasureText } from '@/lib/hooks/useMeasureText';
+import { createThemedStyles } from '@/lib/theme';
 
 import { AppText } from './AppText';
 import { MarqueeText } from './MarqueeText';
@@ -29,6 +30,7 @@ export function PictureTile({
   width,
   children,
 }: PictureTileProps): ReactNode {
+  const styles = useStyles();
   const measureText = useMeasureText('captionStrong');
   // Wrapping would split a word that is wider than the tile.
   const canWrap = measureText(label.split(' ')) <= width - 2 * LABEL_PADDING;
@@ -57,7 +59,7 @@ export function PictureTile({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   tile: { gap: 2 },
   label: { paddingHorizontal: LABEL_PADDING },
   pressed: { opacity: opacity.pressed },
@@ -78,4 +80,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
     pointerEvents: 'none',
   },
-});
+}));

@@ -1,8 +1,9 @@
 import { clampValue } from '@atrio/engine';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radius } from '@/constants/theme';
+import { radius } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -12,6 +13,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
+  const styles = useStyles();
   const percentage = Math.round(clampValue(progress, 0, 1) * 100);
   return (
     <View
@@ -28,7 +30,7 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     height: 6,
     alignSelf: 'stretch',
@@ -37,4 +39,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   fill: { height: '100%', backgroundColor: colors.accent },
-});
+}));

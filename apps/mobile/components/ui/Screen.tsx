@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { navigateBack } from '@/lib/navigation';
+import { createThemedStyles } from '@/lib/theme';
 
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
@@ -37,6 +38,7 @@ export function Screen({
   isScrollable = true,
   children,
 }: ScreenProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -88,7 +90,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   header: {
@@ -112,4 +114,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-});
+}));

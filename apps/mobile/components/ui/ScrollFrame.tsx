@@ -2,8 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 type ScrollProps = Pick<ScrollViewProps, 'contentContainerStyle' | 'onScroll' | 'onContentSizeChange'>;
 
@@ -30,6 +31,8 @@ export function ScrollFrame({
   onContentHeightChange,
   children,
 }: ScrollFrameProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const metricsRef = useRef<ScrollMetrics>({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
   const [hasContentAbove, setHasContentAbove] = useState(false);
   const [hasContentBelow, setHasContentBelow] = useState(false);
@@ -65,7 +68,7 @@ export function ScrollFrame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1 },
   divider: {
     position: 'absolute',
@@ -75,4 +78,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   shadow: { position: 'absolute', bottom: 0, width: '100%', height: spacing.xxl, pointerEvents: 'none' },
-});
+}));

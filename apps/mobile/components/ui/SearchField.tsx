@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -16,6 +16,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <InputBox
@@ -44,7 +45,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: { paddingLeft: spacing.md, backgroundColor: colors.background },
   input: { paddingHorizontal: spacing.sm },
-});
+}));

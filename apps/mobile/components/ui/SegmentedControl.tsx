@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { useFontScale } from '@/lib/hooks/useFontScale';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import type { ChoiceProps } from './choiceOption';
 import { MarqueeText } from './MarqueeText';
@@ -24,6 +25,8 @@ export function SegmentedControl<Value extends string | number>({
   isFloating = false,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
+  const { shadows } = useTheme();
+  const styles = useStyles();
   const fontScale = useFontScale();
   const hasNarrowSegments = options.length > MAX_WIDE_SEGMENT_COUNT || fontScale > 1;
   return (
@@ -69,7 +72,7 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   control: {
     flexDirection: 'row',
     borderRadius: radius.card,
@@ -93,4 +96,4 @@ const styles = StyleSheet.create({
   narrowSegment: { paddingHorizontal: SEGMENT_INSET },
   selected: { backgroundColor: colors.accentBackground },
   pressed: { backgroundColor: colors.border },
-});
+}));

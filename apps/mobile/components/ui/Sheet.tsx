@@ -13,11 +13,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import { registerOpenSheet } from '@/lib/stores/toastStore';
+import { createThemedStyles } from '@/lib/theme';
 
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
@@ -70,6 +71,7 @@ export function Sheet({
   onHeightChange,
   children,
 }: SheetProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -154,7 +156,7 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
@@ -169,4 +171,4 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
   },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { MarqueeText } from './MarqueeText';
 
@@ -14,6 +15,7 @@ interface SheetHeaderProps {
 }
 
 export function SheetHeader({ title, subtitle, onHeightChange, children }: SheetHeaderProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.header} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
       <View style={styles.handle} />
@@ -34,7 +36,7 @@ export function SheetHeader({ title, subtitle, onHeightChange, children }: Sheet
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   handle: {
     width: 36,
@@ -45,4 +47,4 @@ const styles = StyleSheet.create({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   labels: { flex: 1, marginRight: spacing.sm },
-});
+}));

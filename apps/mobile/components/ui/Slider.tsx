@@ -1,9 +1,10 @@
 import { clampValue, interpolateValue, roundToStep } from '@atrio/engine';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { colors, radius, shadows, sizes } from '@/constants/theme';
+import { radius, sizes } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 const THUMB_SIZE = 28;
 const ACTIVATION_DISTANCE = 4;
@@ -38,6 +39,7 @@ export function Slider({
   onCommit,
   track,
 }: SliderProps): ReactNode {
+  const styles = useStyles();
   const [travelWidth, setTravelWidth] = useState(1);
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const ratio = max > min ? clampValue(((draggedValue ?? value) - min) / (max - min), 0, 1) : 0;
@@ -98,7 +100,7 @@ export function Slider({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   slider: { height: sizes.touchTarget, justifyContent: 'center' },
   track: { height: 8, overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.border },
   fill: { height: '100%', backgroundColor: colors.accent },
@@ -112,4 +114,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-});
+}));

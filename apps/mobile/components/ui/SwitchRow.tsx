@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { colors } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
-
-const TRACK_COLORS = { false: colors.borderStrong, true: colors.accent };
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -17,6 +15,7 @@ interface SwitchRowProps extends Pick<
 
 /** A row that toggles as a whole, since the platform's switch is smaller than a touch target. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <ListRow
       role="switch"
@@ -24,7 +23,11 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       onPress={() => onChange(!value)}
       trailing={
         <View aria-hidden style={styles.indicator}>
-          <Switch value={value} trackColor={TRACK_COLORS} thumbColor={colors.surface} />
+          <Switch
+            value={value}
+            trackColor={{ false: colors.borderStrong, true: colors.accent }}
+            thumbColor={colors.inverseText}
+          />
         </View>
       }
       {...rowProps}

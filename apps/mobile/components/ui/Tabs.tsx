@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choiceOption';
@@ -13,6 +14,7 @@ export function Tabs<Value extends string | number>({
   onChange,
   accessibilityLabel,
 }: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
   return (
     <ChoiceScroller
       role="tablist"
@@ -40,7 +42,7 @@ export function Tabs<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   tab: {
     minHeight: sizes.touchTarget,
@@ -51,4 +53,4 @@ const styles = StyleSheet.create({
   },
   selected: { borderBottomColor: colors.primary },
   pressed: { backgroundColor: colors.surfaceMuted },
-});
+}));

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, opacity, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { opacity, radius, sizes, spacing } from '@/constants/theme';
 import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import {
   dismissAllToasts,
@@ -13,6 +13,7 @@ import {
   useToasts,
   type Toast,
 } from '@/lib/stores/toastStore';
+import { createThemedStyles } from '@/lib/theme';
 
 import { FADE_IN } from './animations';
 import { AppText } from './AppText';
@@ -29,6 +30,7 @@ const TONE_ICONS = {
 
 /** Displays the current toasts. Only their actions receive touches. */
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   const toasts = useToasts();
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, useToastOffset(), useKeyboardHeight()) + spacing.sm;
@@ -46,6 +48,7 @@ export function ToastHost(): ReactNode {
 }
 
 function ToastBar({ toast }: { toast: Toast }): ReactNode {
+  const styles = useStyles();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => dismissToast(toast), toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
@@ -81,7 +84,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   host: {
     position: 'absolute',
     left: spacing.lg,
@@ -110,4 +113,4 @@ const styles = StyleSheet.create({
   message: { flex: 1 },
   action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
   pressed: { opacity: opacity.pressed },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import { opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -33,6 +34,8 @@ export function ToolButton({
   isDisabled = false,
   style,
 }: ToolButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const color = isSelected ? 'accent' : 'primary';
   return (
     <Pressable
@@ -60,7 +63,7 @@ export function ToolButton({
       </MarqueeText>
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
-          <AppText variant="toolLabel" color="inverseText" align="center" maxFontSizeMultiplier={1}>
+          <AppText variant="toolLabel" color="textOnFill" align="center" maxFontSizeMultiplier={1}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </AppText>
         </View>
@@ -69,7 +72,7 @@ export function ToolButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     minWidth: sizes.touchTarget,
     minHeight: 52,
@@ -91,4 +94,4 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
     borderRadius: radius.full,
   },
-});
+}));

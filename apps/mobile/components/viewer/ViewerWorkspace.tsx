@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadingView, Screen } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
+import { createThemedStyles } from '@/lib/theme';
 import { getEnvironment } from '@/lib/viewer/environmentSettings';
 
 import { CameraGestures } from './canvas/CameraGestures';
@@ -32,6 +33,7 @@ import { useViewerState } from './viewerContext';
 const BOTTOM_CONTROLS_HEIGHT = 124;
 
 function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdating: boolean }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('viewer');
   const isFocused = useIsFocused();
   const mode = useViewerState((state) => state.mode);
@@ -71,6 +73,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
 
 /** The scene with its controls. `onError` must keep its identity, or the canvas is configured again. */
 export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('viewer');
   const sceneViewRef = useRef<View>(null);
   const { scene, progress } = useProjectScene(onError);
@@ -98,7 +101,7 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   workspace: { flex: 1, backgroundColor: colors.background },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
-});
+}));

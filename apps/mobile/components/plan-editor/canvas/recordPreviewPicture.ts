@@ -2,7 +2,7 @@ import { createMonochromePalette, type Palette, PALETTES } from '@atrio/drawing'
 import { getBoundsCenter, type Point } from '@atrio/engine';
 import { Skia, type SkPicture } from '@shopify/react-native-skia';
 
-import { colors, previewColors } from '@/constants/theme';
+import type { Theme } from '@/constants/theme';
 import type { ToolPreview } from '@/lib/editor-tools/editorTool';
 import { LABEL_FONT_SIZE, type PlacedLabel } from '@/lib/editor-tools/labelPlacement';
 import { HANDLE_RADII, VERTEX_RADIUS } from '@/lib/editor-tools/previewCoverage';
@@ -16,12 +16,11 @@ const CURSOR_HALO_RADIUS = 24;
 const ROTATION_ICON_RADIUS = 6;
 const ROTATION_ARROW_SIZE = 3.5;
 
-function createPreviewPalette({ stroke, fill }: { stroke: string; fill: string }): Palette {
-  return { ...createMonochromePalette(PALETTES.standard, stroke), mask: fill };
+/** The palette's `background` fills the inside of handles and the text of labels. */
+function createPreviewPalette({ isInvalid }: ToolPreview, { colors, previewColors }: Theme): Palette {
+  const { stroke, fill } = previewColors[isInvalid ? 'invalid' : 'valid'];
+  return { ...createMonochromePalette(PALETTES.standard, stroke), mask: fill, background: colors.textOnFill };
 }
-
-const VALID_PALETTE = createPreviewPalette(previewColors.valid);
-const INVALID_PALETTE = createPreviewPalette(previewColors.invalid);
 
 function getStrokeColor(painter: PlanPainter): string {
   return painter.options.palette.layerColors.annotations;
@@ -33,7 +32,7 @@ function paintDisc(painter: PlanPainter, position: Point, radius: number, color:
 
 function paintRing(painter: PlanPainter, position: Point, radius: number): void {
   paintDisc(painter, position, radius, getStrokeColor(painter));
-  paintDisc(painter, position, radius - HANDLE_BORDER_WIDTH, colors.surface);
+  paintDisc(painter, position, radius - HANDLE_BORDER_WIDTH, painter.options.palette.background);
 }
 
 /** Paints a circular arrow on a disc. */
@@ -41,7 +40,7 @@ function paintRotationHandle(painter: PlanPainter, position: Point): void {
   const color = getStrokeColor(painter);
   const [x, y] = painter.toCanvasPoint(position);
   paintDisc(painter, position, HANDLE_RADII.rotation, color);
-  paintDisc(painter, position, ROTATION_ICON_RADIUS + 1, colors.surface);
+  paintDisc(painter, position, ROTATION_ICON_RADIUS + 1, painter.options.palette.background);
   paintDisc(painter, position, ROTATION_ICON_RADIUS - 1, color);
   const gap = { x, y, width: ROTATION_ICON_RADIUS + ROTATION_ARROW_SIZE, height: ROTATION_ARROW_SIZE };
   painter.canvas.drawRect(gap, painter.getFillPaint(color));
@@ -51,7 +50,7 @@ function paintRotationHandle(painter: PlanPainter, position: Point): void {
     .lineTo(tipX + ROTATION_ARROW_SIZE, y - ROTATION_ARROW_SIZE / 2)
     .lineTo(tipX, y + ROTATION_ARROW_SIZE / 2)
     .detach();
-  painter.canvas.drawPath(arrowHead, painter.getFillPaint(colors.surface));
+  painter.canvas.drawPath(arrowHead, painter.getFillPaint(painter.options.palette.background));
 }
 
 function paintLabel(painter: PlanPainter, { label, bounds, isVertical }: PlacedLabel): void {
@@ -74,17 +73,18 @@ function paintLabel(painter: PlanPainter, { label, bounds, isVertical }: PlacedL
       alignment: 'center',
       emphasis: 'strong',
     },
-    colors.inverseText,
+    painter.options.palette.background,
   );
 }
 
 export function recordPreviewPicture(
   preview: ToolPreview,
   placedLabels: PlacedLabel[],
+  theme: Theme,
   options: Omit<PaintOptions, 'palette'>,
 ): SkPicture {
   const { primitives = [], vertices = [], handles = [], snap } = preview;
-  const palette = preview.isInvalid ? INVALID_PALETTE : VALID_PALETTE;
+  const palette = createPreviewPalette(preview, theme);
 
   return recordPlanPicture({ ...options, palette }, (painter) => {
     painter.paintPrimitives(

@@ -10,6 +10,7 @@ import { findCoveredTexts, getCoveredBounds } from '@/lib/editor-tools/previewCo
 import { createLinePreview } from '@/lib/editor-tools/previewShapes';
 import { type CanvasRect, getVisibleBounds } from '@/lib/editor-tools/viewport';
 import { useEditorStore } from '@/lib/stores/editorStore';
+import { useTheme } from '@/lib/theme';
 
 import type { PlanTypefaces } from '../rendering/planTypefaces';
 import { recordPreviewPicture } from './recordPreviewPicture';
@@ -38,7 +39,8 @@ export function usePreviewOverlay(
   visibleRect: CanvasRect,
   typefaces: PlanTypefaces | null,
 ): PreviewOverlay {
-  const picture = useSharedValue(() => recordPreviewPicture({}, [], { scale, typefaces }));
+  const theme = useTheme();
+  const picture = useSharedValue(() => recordPreviewPicture({}, [], theme, { scale, typefaces }));
   const coveredTextPath = useSharedValue(() => createTextPath([]));
   const editedSegment = useEditorStore((state) => state.lengthEdit?.segment);
 
@@ -55,7 +57,7 @@ export function usePreviewOverlay(
         pointerPoint: preview.isStatic ? null : pointerPoint,
         visibleBounds: getVisibleBounds(visibleRect, liveViewport.get()),
       });
-      picture.set(recordPreviewPicture(preview, placedLabels, { scale, typefaces }));
+      picture.set(recordPreviewPicture(preview, placedLabels, theme, { scale, typefaces }));
       const texts = findCoveredTexts(planLabels, getCoveredBounds(preview, placedLabels, 1 / scale));
       if (!shallow(texts, previousTexts)) coveredTextPath.set(createTextPath(texts));
       previousTexts = texts;
@@ -63,7 +65,17 @@ export function usePreviewOverlay(
 
     updateOverlay(useToolFeedbackStore.getState());
     return useToolFeedbackStore.subscribe(updateOverlay);
-  }, [coveredTextPath, editedSegment, liveViewport, picture, planLabels, scale, typefaces, visibleRect]);
+  }, [
+    coveredTextPath,
+    editedSegment,
+    liveViewport,
+    picture,
+    planLabels,
+    scale,
+    theme,
+    typefaces,
+    visibleRect,
+  ]);
 
   return { picture, coveredTextPath };
 }

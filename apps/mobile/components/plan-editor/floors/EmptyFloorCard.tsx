@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components/ui';
-import { colors, radius, shadows, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useEditorStore } from '@/lib/stores/editorStore';
+import { createThemedStyles } from '@/lib/theme';
 
 import type { FloorProps } from '../features/editorFeature';
 import { EDITOR_FEATURES } from '../features/editorFeatures';
@@ -12,6 +13,7 @@ import { TOOL_ICONS } from '../toolbar/toolIcons';
 
 /** Offers the ways to start a floor, until the user picks a tool. */
 export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('editor');
   const isSelectActive = useEditorStore((state) => state.toolId === 'select');
   const activateTool = useEditorStore((state) => state.activateTool);
@@ -46,7 +48,7 @@ export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { justifyContent: 'center', paddingHorizontal: spacing.xxxl, pointerEvents: 'box-none' },
   card: {
     gap: spacing.sm,
@@ -56,4 +58,4 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   message: { marginBottom: spacing.sm },
-});
+}));

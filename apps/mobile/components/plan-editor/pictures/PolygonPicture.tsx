@@ -3,7 +3,7 @@ import { FillType, PaintStyle, type SkCanvas, Skia } from '@shopify/react-native
 import type { ReactElement } from 'react';
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 
-import { colors } from '@/constants/theme';
+import { pictureColors } from '@/constants/theme';
 
 import { renderImage } from '../rendering/renderImage';
 
@@ -31,7 +31,7 @@ function paintPolygons(canvas: SkCanvas, polygons: ColoredPolygon[], scale: numb
   const edgePaint = Skia.Paint();
   edgePaint.setStyle(PaintStyle.Stroke);
   edgePaint.setStrokeWidth(EDGE_WIDTH);
-  edgePaint.setColor(Skia.Color(colors.text));
+  edgePaint.setColor(Skia.Color(pictureColors.edge));
   edgePaint.setAlphaf(EDGE_OPACITY);
   for (const { outline, holes = [], color } of polygons) {
     const builder = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd);

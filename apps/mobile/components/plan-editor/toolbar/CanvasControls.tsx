@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton, MarqueeText } from '@/components/ui';
-import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { EDITOR_NAMESPACES } from '@/lib/editor-tools/editorTool';
 import { useProjectStore } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
 
@@ -17,6 +18,8 @@ interface CanvasControlsProps {
 
 /** Undo and redo, the active tool's hint, and Done or Fit to view. */
 export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): ReactNode {
+  const { shadows } = useTheme();
+  const styles = useStyles();
   const { t } = useTranslation([...EDITOR_NAMESPACES, 'common']);
   const { undo, redo, canUndo, canRedo } = useProjectStore((state) => state);
   const hint = useToolFeedbackStore((state) => state.feedback.hint);
@@ -67,7 +70,7 @@ export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -97,4 +100,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inverseSurface,
     pointerEvents: 'none',
   },
-});
+}));

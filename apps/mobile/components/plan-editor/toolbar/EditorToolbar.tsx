@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChoiceScroller, IconButton, Sheet, ToolButton } from '@/components/ui';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { TOOLBAR_TOOL_IDS } from '@/lib/editor-tools/toolId';
 import { useEditorStore } from '@/lib/stores/editorStore';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { TOOL_ICONS } from './toolIcons';
 
@@ -14,6 +15,8 @@ const MIN_TOOL_WIDTH = 58;
 const PINNED_BUTTON_WIDTH = sizes.touchTarget + spacing.sm;
 
 export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: number) => void }): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { t } = useTranslation('editor');
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
@@ -88,7 +91,7 @@ export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: num
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -107,4 +110,4 @@ const styles = StyleSheet.create({
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   gridCell: { width: '25%', paddingVertical: spacing.lg, paddingHorizontal: 0 },
-});
+}));

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { useActiveTool } from '../useActiveTool';
 
 export function ToolOptionsBar(): ReactNode {
+  const styles = useStyles();
   const { definition, ...props } = useActiveTool();
   if (!definition.OptionsBar) return null;
   return (
@@ -15,7 +17,7 @@ export function ToolOptionsBar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     gap: spacing.sm,
     paddingVertical: spacing.sm,
@@ -24,4 +26,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, IconButton, MarqueeText, ToolButton } from '@/components/ui';
-import { colors, opacity, sizes, spacing } from '@/constants/theme';
+import { opacity, sizes, spacing } from '@/constants/theme';
 import { textStyles } from '@/constants/typography';
 import { useProjectStore, useSaveStatus } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
+import { createThemedStyles } from '@/lib/theme';
 
 import { ReviewButton } from './ReviewButton';
 
 export function EditorTopBar(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation(['editor', 'common']);
   const insets = useSafeAreaInsets();
   const projectId = useProjectStore((state) => state.project.id);
@@ -57,7 +59,7 @@ export function EditorTopBar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,4 +72,4 @@ const styles = StyleSheet.create({
   title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginRight: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pressed: { opacity: opacity.pressed },
-});
+}));

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, MarqueeText } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 export function TemplateNotice(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('editor');
   return (
     <View style={styles.notice}>
@@ -17,7 +19,7 @@ export function TemplateNotice(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   notice: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -31,4 +33,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentBackground,
     pointerEvents: 'none',
   },
-});
+}));

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '@/components/ui';
-import { colors } from '@/constants/theme';
 import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
+import { useTheme } from '@/lib/theme';
 
 import type { FloorProps } from '../features/editorFeature';
 import { useChooseTraceImage } from './useChooseTraceImage';
 
 export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () => void }): ReactNode {
+  const { colors } = useTheme();
   const { t } = useTranslation('importer');
   const project = useProject();
   const hasPicture = findTraceImage(project, floorId) !== undefined;

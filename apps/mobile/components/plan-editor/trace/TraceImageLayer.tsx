@@ -3,7 +3,7 @@ import { FilterMode, Group, Image, MipmapMode, Rect, type SkImage } from '@shopi
 import { type ReactElement, useEffect } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
-import { colors } from '@/constants/theme';
+import { pictureColors } from '@/constants/theme';
 
 import { type ToolFeedbackState, useToolFeedbackStore } from '../canvas/toolFeedbackStore';
 
@@ -14,7 +14,7 @@ interface TraceImageLayerProps {
 
 const RADIANS_PER_DEGREE = toRadians(1);
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
-/** Lets the dark lines of a transparent image show on the black canvas of the CAD palette. */
+/** Lets the dark lines of a transparent image show on a dark canvas. */
 const BACKING_OPACITY = 0.4;
 
 /** Draws a floor's picture in plan coordinates. It follows the tool's preview without a React render. */
@@ -38,7 +38,7 @@ export function TraceImageLayer({ traceImage, image }: TraceImageLayerProps): Re
 
   return (
     <Group transform={transform} opacity={opacity}>
-      <Rect rect={rect} color={colors.surface} opacity={BACKING_OPACITY} />
+      <Rect rect={rect} color={pictureColors.paper} opacity={BACKING_OPACITY} />
       <Image image={image} rect={rect} fit="fill" sampling={SAMPLING} />
     </Group>
   );

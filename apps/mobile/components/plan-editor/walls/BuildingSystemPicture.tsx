@@ -16,7 +16,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius } from '@/constants/theme';
+import { pictureColors, radius } from '@/constants/theme';
 
 import { MaterialSwatch } from '../materials/MaterialSwatch';
 import { type ColoredPolygon, PolygonPicture } from '../pictures/PolygonPicture';
@@ -29,7 +29,6 @@ const SAMPLE_MATERIAL_IDS: Partial<Record<BuildingSystem, string>> = {
   rammedEarth: 'rammed-earth',
 };
 const LOG_COUNT = 5;
-const LOG_SHADING = [colors.edgeShadow, colors.transparent, colors.edgeShadow, colors.backdrop] as const;
 /** A face is visible from the south if the y component of its normal is below this value. */
 const MAX_VISIBLE_NORMAL_Y = -0.01;
 
@@ -63,7 +62,7 @@ function LogCourses(): ReactNode {
   return Array.from({ length: LOG_COUNT }, (_, index) => (
     <View key={index} style={styles.log}>
       <MaterialSwatch materialId="pine-log" />
-      <LinearGradient colors={LOG_SHADING} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={pictureColors.cylinderShading} style={StyleSheet.absoluteFill} />
     </View>
   ));
 }

@@ -1,19 +1,22 @@
 import { MAX_VIDEO_SECONDS } from '@atrio/scene';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, View } from 'react-native';
 
 import { AppText, Button, ProgressBar } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks';
+import { createThemedStyles } from '@/lib/theme';
 import { formatDuration } from '@/lib/viewer/calendar';
 
-import { floatingStyles } from '../controls/floatingStyles';
+import { useFloatingStyles } from '../controls/useFloatingStyles';
 
 const TIMER_INTERVAL_MS = 200;
 
 /** Shows the recording time. Calls `onStop` at the time limit and when the app leaves the foreground. */
 export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
+  const styles = useStyles();
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('viewer');
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const isAtLimit = elapsedSeconds >= MAX_VIDEO_SECONDS;
@@ -56,7 +59,7 @@ export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,4 +77,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.danger,
   },
-});
+}));

@@ -9,13 +9,14 @@ import { sizes, spacing } from '@/constants/theme';
 import { useProject } from '@/lib/hooks';
 
 import { useViewer, useViewerState } from '../viewerContext';
-import { floatingStyles } from './floatingStyles';
+import { useFloatingStyles } from './useFloatingStyles';
 
 /** The half row indicates that the list scrolls. */
 const MAX_VISIBLE_FLOOR_COUNT = 4.5;
 
 /** The floor buttons of the elevator that the walker stands in. */
 export function ElevatorPanel(): ReactNode {
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('viewer');
   const project = useProject();
   const getFloorName = useFloorName();

@@ -1,15 +1,16 @@
 import { getVectorLength, scaleVector, type Point } from '@atrio/engine';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui';
-import { colors, radius } from '@/constants/theme';
+import { radius } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { useViewer } from '../viewerContext';
-import { floatingStyles } from './floatingStyles';
+import { useFloatingStyles } from './useFloatingStyles';
 
 const BASE_SIZE = 124;
 const KNOB_SIZE = 54;
@@ -26,6 +27,8 @@ function getDeflection({ x, y }: { x: number; y: number }): Point {
 }
 
 export function Joystick(): ReactNode {
+  const styles = useStyles();
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('viewer');
   const { runtime } = useViewer();
   const deflection = useSharedValue(CENTER);
@@ -67,7 +70,7 @@ export function Joystick(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   base: {
     width: BASE_SIZE,
     height: BASE_SIZE,
@@ -86,4 +89,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     pointerEvents: 'none',
   },
-});
+}));

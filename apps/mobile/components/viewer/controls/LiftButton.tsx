@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui';
 import { radius } from '@/constants/theme';
 
 import { useViewer } from '../viewerContext';
-import { floatingStyles } from './floatingStyles';
+import { useFloatingStyles } from './useFloatingStyles';
 
 const BUTTON_SIZE = 54;
 const DIRECTIONS = {
@@ -17,6 +17,7 @@ const DIRECTIONS = {
 
 /** Changes the flying height while it is held. Unlike a Pressable, its gesture works beside the joystick's. */
 export function LiftButton({ direction }: { direction: keyof typeof DIRECTIONS }): ReactNode {
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('viewer');
   const { runtime } = useViewer();
   const [isPressed, setIsPressed] = useState(false);

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 const BACKGROUND_OPACITY = 0.78;
 
 /** A short status text that is readable over any part of the scene and takes no touches. */
 export function SceneCaption({ children }: { children: string }): ReactNode {
+  const styles = useStyles();
   return (
     <View role="status" style={styles.caption}>
       <View style={styles.background} />
@@ -18,7 +20,7 @@ export function SceneCaption({ children }: { children: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   caption: {
     alignSelf: 'center',
     paddingVertical: spacing.sm,
@@ -32,4 +34,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: colors.inverseSurface,
   },
-});
+}));

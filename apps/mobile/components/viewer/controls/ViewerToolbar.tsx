@@ -8,7 +8,7 @@ import { useProject } from '@/lib/hooks';
 import { createSection } from '@/lib/viewer/sectionSettings';
 
 import { useViewer, useViewerState } from '../viewerContext';
-import { floatingStyles } from './floatingStyles';
+import { useFloatingStyles } from './useFloatingStyles';
 
 interface ViewerToolbarProps {
   isCaptureBusy: boolean;
@@ -17,6 +17,7 @@ interface ViewerToolbarProps {
 }
 
 export function ViewerToolbar({ isCaptureBusy, onTakePhoto, onRecordVideo }: ViewerToolbarProps): ReactNode {
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('viewer');
   const project = useProject();
   const { store, runtime } = useViewer();

@@ -9,12 +9,13 @@ import { useProjectStore } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
 
 import { useViewerState } from '../viewerContext';
-import { floatingStyles } from './floatingStyles';
+import { useFloatingStyles } from './useFloatingStyles';
 
 const MAX_MODE_SWITCH_WIDTH = 224;
 
 /** While a video is recorded, only the camera mode can be changed. */
 export function ViewerTopBar({ isRecording }: { isRecording: boolean }): ReactNode {
+  const floatingStyles = useFloatingStyles();
   const { t } = useTranslation(['viewer', 'common']);
   const projectId = useProjectStore((state) => state.project.id);
   const mode = useViewerState((state) => state.mode);

@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
-
-import { colors, radius, shadows } from '@/constants/theme';
+import { radius } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 /** The look of controls that float over the scene. */
-export const floatingStyles = StyleSheet.create({
+export const useFloatingStyles = createThemedStyles(({ colors, shadows }) => ({
   surface: {
     borderRadius: radius.card,
     borderWidth: 1,
@@ -12,4 +11,4 @@ export const floatingStyles = StyleSheet.create({
     ...shadows.floating,
   },
   pressed: { backgroundColor: colors.border },
-});
+}));
