@@ -24,7 +24,7 @@ const REACT_NATIVE_PACKAGES = [
 ];
 
 /** Device adapters are the only modules in lib/ whose tests need React Native. */
-const DEVICE_ADAPTER_DIRECTORY = '<rootDir>/apps/mobile/lib/services/';
+const DEVICE_ADAPTER_DIRECTORY = '<rootDir>/apps/mobile/lib/device/';
 
 const swcTransform = ['@swc/jest', { jsc: { target: 'es2022' } }];
 

@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { App } from './App';
-import { createDeviceServices } from './lib/services/device/createDeviceServices';
+import { createDeviceServices } from './lib/device/createDeviceServices';
 
 void preventAutoHideAsync();
 

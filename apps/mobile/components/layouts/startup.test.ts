@@ -13,7 +13,7 @@ jest.mock('expo-media-library', () => ({}));
 
 // expo-router evaluates every layout at launch, and any other route when it is first displayed.
 it.each([
-  '@/lib/services/device/createDeviceServices',
+  '@/lib/device/createDeviceServices',
   '@/components/layouts/AppProviders',
   '@/app/_layout',
   '@/app/project/[id]/_layout',

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useLanguage, useServices } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import type { ListedProject } from '@/lib/services/projectRepository';
-import { createTaskQueue } from '@/lib/storage/taskQueue';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 import { useThumbnailRenderer } from './useThumbnailRenderer';
 

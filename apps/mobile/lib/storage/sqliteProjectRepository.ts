@@ -12,7 +12,7 @@ import { summarizeProject, type ProjectRepository, type ListedProject } from '..
 import { StorageFullError } from '../services/storageFullError';
 import { migrateDatabase } from './migrations';
 import { runTransaction, type SqlDatabase } from './sqlDatabase';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../taskQueue';
 
 export const DATABASE_NAME = 'atrio.db';
 

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { ProjectRepository } from '../services/projectRepository';
 import { StorageFullError } from '../services/storageFullError';
-import { createTaskQueue } from '../storage/taskQueue';
+import { createTaskQueue } from '../taskQueue';
 
 export const AUTOSAVE_DELAY_MS = 2000;
 export const RETRY_DELAY_MS = 5000;

@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 
-import { createTaskQueue } from '../../storage/taskQueue';
-import type { ShareSheet } from '../shareSheet';
+import type { ShareSheet } from '../services/shareSheet';
+import { createTaskQueue } from '../taskQueue';
 
 // Android rejects a share request while another one is open.
 const enqueueTask = createTaskQueue();

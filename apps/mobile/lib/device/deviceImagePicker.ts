@@ -9,7 +9,7 @@ import {
   type ImagePicker,
   type PickedImage,
   type PixelSize,
-} from '../imagePicker';
+} from '../services/imagePicker';
 import { guardDiskSpace } from './diskSpace';
 import { deleteIfExists } from './temporaryFiles';
 

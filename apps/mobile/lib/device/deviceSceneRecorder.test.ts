@@ -3,7 +3,7 @@ import { GLView } from 'expo-gl';
 
 import { videoEncoderModule } from '@/modules/video-encoder';
 
-import { StorageFullError } from '../storageFullError';
+import { StorageFullError } from '../services/storageFullError';
 import { deviceSceneRecorder } from './deviceSceneRecorder';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expoFileSystem'));

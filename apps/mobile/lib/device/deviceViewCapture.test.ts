@@ -1,7 +1,7 @@
 import { fakeDisk, resetFakeDisk } from '@test/fakes/expoFileSystem';
 import { captureRef } from 'react-native-view-shot';
 
-import { StorageFullError } from '../storageFullError';
+import { StorageFullError } from '../services/storageFullError';
 import { deviceViewCapture } from './deviceViewCapture';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expoFileSystem'));

@@ -5,7 +5,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import type { LocationProvider, LocationResult } from '../locationProvider';
+import type { LocationProvider, LocationResult } from '../services/locationProvider';
 
 const POSITION_TIMEOUT_MS = 5000;
 const UNAVAILABLE_RESULT: LocationResult = { status: 'unavailable' };

@@ -1,7 +1,7 @@
 import { fakeDisk, resetFakeDisk } from '@test/fakes/expoFileSystem';
 import { Platform } from 'react-native';
 
-import { StorageFullError } from '../storageFullError';
+import { StorageFullError } from '../services/storageFullError';
 import { classifyWriteError, getAvailableBytes } from './diskSpace';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expoFileSystem'));

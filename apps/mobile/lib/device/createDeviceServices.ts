@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { createSqliteProjectRepository, DATABASE_NAME } from '../../storage/sqliteProjectRepository';
-import type { Services } from '../services';
+import type { Services } from '../services/services';
+import { createSqliteProjectRepository, DATABASE_NAME } from '../storage/sqliteProjectRepository';
 import { deviceArSession } from './deviceArSession';
 import { deviceAssetReader } from './deviceAssetReader';
 import { deviceCamera } from './deviceCamera';

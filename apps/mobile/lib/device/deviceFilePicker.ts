@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import type { FilePicker } from '../filePicker';
+import type { FilePicker } from '../services/filePicker';
 import { guardModuleWrite } from './temporaryFiles';
 
 export const deviceFilePicker: FilePicker = {

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
-import type { ThumbnailCache } from '../thumbnailCache';
+import type { ThumbnailCache } from '../services/thumbnailCache';
 import { guardDiskSpace } from './diskSpace';
 import { deleteIfExists } from './temporaryFiles';
 

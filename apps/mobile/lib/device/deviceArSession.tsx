@@ -2,7 +2,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { arSessionModule, NativeArView, type NativeFrameEvent } from '@/modules/ar-session';
 
-import type { ArFrame, ArSession, TrackingState } from '../arSession';
+import type { ArFrame, ArSession, TrackingState } from '../services/arSession';
 
 /** ARKit's names, then ARCore's. Any other name means that tracking is lost. */
 const TRACKING_STATES = new Map<string, TrackingState>([

@@ -3,7 +3,7 @@ import { fakeDisk, resetFakeDisk } from '@test/fakes/expoFileSystem';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { StorageFullError } from '../storageFullError';
+import { StorageFullError } from '../services/storageFullError';
 import { deviceImagePicker } from './deviceImagePicker';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expoFileSystem'));

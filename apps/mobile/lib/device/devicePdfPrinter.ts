@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
-import type { PdfPrinter, PrintJob } from '../pdfPrinter';
+import type { PdfPrinter, PrintJob } from '../services/pdfPrinter';
 import { guardModuleWrite, reserveTemporaryFile } from './temporaryFiles';
 
 async function printNamedFile({ html, fileName, pageWidth, pageHeight }: PrintJob): Promise<string> {

@@ -5,8 +5,8 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { Asset as LibraryAsset, requestPermissionsAsync } from 'expo-media-library';
 import { printToFileAsync } from 'expo-print';
 
-import { TextDecodingError } from '../fileStorage';
-import { StorageFullError } from '../storageFullError';
+import { TextDecodingError } from '../services/fileStorage';
+import { StorageFullError } from '../services/storageFullError';
 import { deviceAssetReader } from './deviceAssetReader';
 import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFileStorage } from './deviceFileStorage';

@@ -1,8 +1,8 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
-import { createTaskQueue } from '../../storage/taskQueue';
-import type { AssetReader } from '../assetReader';
+import type { AssetReader } from '../services/assetReader';
+import { createTaskQueue } from '../taskQueue';
 import { classifyWriteError } from './diskSpace';
 
 /**

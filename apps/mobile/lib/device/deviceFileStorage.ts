@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { encodeChunk, type FileChunks, type FileStorage, TextDecodingError } from '../fileStorage';
+import { encodeChunk, type FileChunks, type FileStorage, TextDecodingError } from '../services/fileStorage';
 import { getAvailableBytes, guardDiskSpace } from './diskSpace';
 import { deleteIfExists, reserveTemporaryFile } from './temporaryFiles';
 

@@ -1,7 +1,7 @@
 import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import type { Haptics } from '../haptics';
+import type { Haptics } from '../services/haptics';
 
 export const deviceHaptics: Haptics = {
   playTick() {

@@ -1,7 +1,7 @@
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { StyleSheet } from 'react-native';
 
-import type { Camera } from '../camera';
+import type { Camera } from '../services/camera';
 
 export const deviceCamera: Camera = {
   Preview: () => <CameraView facing="back" mute style={StyleSheet.absoluteFill} />,

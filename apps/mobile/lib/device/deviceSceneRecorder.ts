@@ -5,7 +5,7 @@ import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
 
 import { videoEncoderModule } from '@/modules/video-encoder';
 
-import type { SceneRecorder } from '../sceneRecorder';
+import type { SceneRecorder } from '../services/sceneRecorder';
 import { guardDiskSpace } from './diskSpace';
 import { deleteIfExists, guardModuleWrite, reserveMediaFile } from './temporaryFiles';
 

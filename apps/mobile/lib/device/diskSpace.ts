@@ -1,7 +1,7 @@
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { StorageFullError } from '../storageFullError';
+import { StorageFullError } from '../services/storageFullError';
 
 /** Free bytes that temporary files leave unused, so that projects can still be saved. */
 const RESERVED_BYTES = 10_000_000;

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import type { View } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
-import type { ViewCapture } from '../viewCapture';
+import type { ViewCapture } from '../services/viewCapture';
 import { guardDiskSpace } from './diskSpace';
 import { reserveMediaFile } from './temporaryFiles';
 

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 
-import type { PhotoLibrary } from '../photoLibrary';
+import type { PhotoLibrary } from '../services/photoLibrary';
 import { guardDiskSpace } from './diskSpace';
 
 const IS_WRITE_ONLY = true;
