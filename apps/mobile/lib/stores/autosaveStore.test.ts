@@ -28,6 +28,27 @@ describe('autosaveStore', () => {
     expect(saveProjects.mock.calls).toEqual([[[SECOND_EDIT]]]);
   });
 
+  it('saves every 5 s while edits are 1 s apart', async () => {
+    const { scheduleSave, saveProjects } = setUpStore();
+    for (let editCount = 1; editCount <= 16; editCount++) {
+      scheduleSave({ ...FIRST_EDIT, name: `Edit ${editCount}` });
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+
+    expect(saveProjects.mock.calls.map(([[project]]) => project.name)).toEqual([
+      'Edit 5',
+      'Edit 10',
+      'Edit 15',
+    ]);
+  });
+
+  it('leaves no timer running after the last edit is saved', async () => {
+    setUpStore().scheduleSave(FIRST_EDIT);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   it('writes nothing on a flush without edits', async () => {
     const { flushSaves, saveProjects } = setUpStore();
     await flushSaves();

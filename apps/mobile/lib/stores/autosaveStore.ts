@@ -6,6 +6,8 @@ import { StorageFullError } from '../services/storageFullError';
 import { createTaskQueue } from '../taskQueue';
 
 export const AUTOSAVE_DELAY_MS = 2000;
+/** The interval between saves while edits follow each other within AUTOSAVE_DELAY_MS. */
+const SAVE_INTERVAL_MS = 5000;
 export const RETRY_DELAY_MS = 5000;
 
 export interface AutosaveState {
@@ -25,12 +27,13 @@ export type AutosaveStore = StoreApi<AutosaveState>;
 /** Creates the app's single save queue. It outlives the editor, so edits that failed to save are kept. */
 export function createAutosaveStore(repository: ProjectRepository): AutosaveStore {
   const enqueueTask = createTaskQueue();
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let delayTimer: ReturnType<typeof setTimeout> | undefined;
+  let intervalTimer: ReturnType<typeof setInterval> | undefined;
 
   return createStore<AutosaveState>((setState, getState) => {
-    function restartTimer(delayMs: number): void {
-      clearTimeout(timer);
-      timer = setTimeout(flushSaves, delayMs);
+    function restartDelayTimer(delayMs: number): void {
+      clearTimeout(delayTimer);
+      delayTimer = setTimeout(flushSaves, delayMs);
     }
 
     /** Keeps a later version of `project`, which is still unsaved. */
@@ -53,11 +56,13 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
         }
       }
       if (failure !== getState().failure) setState({ failure });
-      if (failure) restartTimer(RETRY_DELAY_MS);
+      if (failure) restartDelayTimer(RETRY_DELAY_MS);
     }
 
     function flushSaves(): Promise<void> {
-      clearTimeout(timer);
+      clearTimeout(delayTimer);
+      clearInterval(intervalTimer);
+      intervalTimer = undefined;
       return enqueueTask(saveProjects);
     }
 
@@ -66,7 +71,8 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
       failure: null,
       scheduleSave(project) {
         setState({ unsavedProjects: new Map(getState().unsavedProjects).set(project.id, project) });
-        restartTimer(AUTOSAVE_DELAY_MS);
+        restartDelayTimer(AUTOSAVE_DELAY_MS);
+        intervalTimer ??= setInterval(() => enqueueTask(saveProjects), SAVE_INTERVAL_MS);
       },
       flushSaves,
       supersedeSave: (projectId, write) =>
