@@ -1,4 +1,4 @@
-import { parseSh3dFile, type Sh3dImport } from '@atrio/engine';
+import { parseSh3dFile, type Sh3dImport } from '@atrio/importers';
 import { strToU8, zipSync } from 'fflate';
 
 type Attributes = Record<string, string | number | boolean>;

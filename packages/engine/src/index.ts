@@ -1,29 +1,511 @@
-export * from './budget';
-export * from './building-systems';
-export * from './building';
-export * from './elements';
-export * from './elevators';
-export * from './files';
-export * from './floors';
-export * from './furnishing';
-export * from './math';
-export * from './objects';
-export * from './opening-models';
-export * from './openings';
-export * from './project';
-export * from './railings';
-export * from './ramps';
-export * from './review';
-export * from './roofs';
-export * from './room-templates';
-export * from './rooms';
-export * from './sh3d';
-export * from './snapping';
-export * from './solids';
-export * from './stairs';
-export * from './sun';
-export * from './tasks';
-export * from './terrain';
-export * from './trace-images';
-export * from './units';
-export * from './walls';
+export { isDeepEqual } from './foundation/caches/equality';
+export { internArray, memoizeByReference } from './foundation/caches/referenceCache';
+export {
+  doBoundsIntersect,
+  expandBounds,
+  getBounds,
+  getBoundsArea,
+  getBoundsCenter,
+  getBoundsCorners,
+  isPointInBounds,
+  mergeBounds,
+} from './foundation/math/bounds';
+export {
+  intersectShapes,
+  offsetShapes,
+  subtractShapes,
+  toRegion,
+  unionShapes,
+  type Shape,
+} from './foundation/math/clipping';
+export { findMinimum, groupItems, splitIntoBatches } from './foundation/math/collections';
+export {
+  createCenteredInterval,
+  divideInterval,
+  doIntervalsOverlap,
+  getIntervalLength,
+  getValueRange,
+  intersectIntervals,
+  isInInterval,
+  subtractIntervals,
+  type Interval,
+} from './foundation/math/interval';
+export type { Bounds, Point, Point3, Region } from './foundation/math/point';
+export {
+  createRectangle,
+  getLabelPosition,
+  getOutlineDistance,
+  getPolygonArea,
+  getPolygonDistance,
+  getPolygonEdges,
+  getRegionArea,
+  getRegionRings,
+  getSignedArea,
+  isPointInAnyRegion,
+  isPointInPolygon,
+  isPointInRegion,
+  isSelfIntersecting,
+  orientCounterClockwise,
+  removeCollinearPoints,
+} from './foundation/math/polygon';
+export { createRandom, pickRandom, type Random } from './foundation/math/random';
+export {
+  getOutwardNormal,
+  getRegionEdges,
+  getScanlineCrossings,
+  getTotalLength,
+  removeSlivers,
+} from './foundation/math/regionEdges';
+export {
+  clampValue,
+  interpolateValue,
+  normalizeDegrees,
+  roundCoordinate,
+  roundToStep,
+  sumBy,
+  toDegrees,
+  TOLERANCE,
+  toRadians,
+} from './foundation/math/scalar';
+export {
+  getClosestSegmentPoint,
+  getProjectionRatio,
+  getSegmentDistance,
+  intersectSegments,
+  type Segment,
+} from './foundation/math/segment';
+export { triangulateRegion } from './foundation/math/triangulation';
+export {
+  addVectors,
+  areParallel,
+  getCrossProduct,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getLeftNormal,
+  getUnitVector,
+  getVectorAngle,
+  getVectorLength,
+  interpolatePoint,
+  offsetPoint,
+  rotatePoint,
+  roundPoint,
+  scaleVector,
+  subtractVectors,
+} from './foundation/math/vector';
+export {
+  getCrossProduct3,
+  getDistance3,
+  getDotProduct3,
+  normalizeVector3,
+  offsetPoint3,
+  subtractVectors3,
+  toPlanPoint,
+  toPoint3,
+} from './foundation/math/vector3';
+export { flatMapInSteps, runSubtask, runTask, type Task } from './foundation/tasks/task';
+export {
+  CancellationError,
+  completeTask,
+  createSubtask,
+  createTaskScheduler,
+  runInSlices,
+  type CompleteStep,
+  type TaskOptions,
+} from './foundation/tasks/taskScheduler';
+export {
+  getDisplayUnit,
+  INCHES_PER_FOOT,
+  METERS_PER_FOOT,
+  METERS_PER_INCH,
+} from './foundation/units/conversions';
+export { formatStepLength } from './foundation/units/formatStepLength';
+export {
+  formatElevation,
+  formatLength,
+  formatLengthInput,
+  type ImperialUnit,
+} from './foundation/units/lengthFormat';
+export {
+  formatAngle,
+  formatArea,
+  formatNumber,
+  formatPercent,
+  formatQuantity,
+  SEPARATORS,
+  type DisplayFormat,
+} from './foundation/units/numberFormat';
+export { parseLength } from './foundation/units/parseLength';
+export { parseDecimal, parsePrice } from './foundation/units/parseNumber';
+export { UNIT_SYSTEMS, type UnitSystem } from './foundation/units/unitSystem';
+
+export { assignProjectId } from './model/files/assignProjectId';
+export { serializeBackupFiles } from './model/files/backupFiles';
+export { createFileName } from './model/files/fileName';
+export { assignNewImageIds, serializeProjectBundle, type ProjectBundle } from './model/files/projectBundle';
+export { ProjectFileError } from './model/files/projectFileError';
+export type { ElementKind, ElementRef } from './model/queries/elementRef';
+export { findEntity, getFloorEntities, type EntityChanges } from './model/queries/entities';
+export {
+  findFloorAbove,
+  findFloorBelow,
+  getFloor,
+  getGroundFloor,
+  getSortedFloors,
+} from './model/queries/floorQueries';
+export { getRoomUsages } from './model/queries/roomUsage';
+export {
+  findTraceImage,
+  findVisibleTraceImage,
+  getImageIds,
+  getTraceImageOutline,
+} from './model/queries/traceImageQueries';
+export { createProject, type NewProjectInput } from './model/schemas/createProject';
+export { elevatorSchema, type Elevator } from './model/schemas/elevatorSchema';
+export { exchangeRateSchema } from './model/schemas/exchangeRateSchema';
+export { coordinateSchema, heightSchema } from './model/schemas/fieldSchemas';
+export { MIN_FLOOR_HEIGHT, SLAB_THICKNESS, type Floor } from './model/schemas/floorSchema';
+export { createId } from './model/schemas/ids';
+export {
+  MAX_COORDINATE,
+  MAX_FILE_BYTES,
+  MAX_FLOOR_COUNT,
+  MAX_HEIGHT,
+  MAX_NAME_LENGTH,
+  MAX_OBJECT_COUNT,
+  MAX_WALL_COUNT,
+} from './model/schemas/limits';
+export { openingSchema, type Opening } from './model/schemas/openingSchema';
+export {
+  MAX_OBJECT_SCALE,
+  MIN_OBJECT_SCALE,
+  placedObjectSchema,
+  type PlacedObject,
+} from './model/schemas/placedObjectSchema';
+export { PALETTE_NAMES, projectSchema, type PaletteName, type Project } from './model/schemas/projectSchema';
+export { RAILING_STYLES, type RailingStyle } from './model/schemas/railingStyle';
+export { DEFAULT_RAMP_SIZE, MAX_RAMP_SLOPE, rampSchema, type Ramp } from './model/schemas/rampSchema';
+export { ROOF_TYPES, roofSchema, type Roof, type RoofShape, type RoofType } from './model/schemas/roofSchema';
+export { DEFAULT_WALL_PAINT_ID, ROOM_TYPES, type Room, type RoomType } from './model/schemas/roomSchema';
+export {
+  DEFAULT_STAIR_SIZE,
+  STAIR_SHAPES,
+  stairSchema,
+  type Stair,
+  type StairShape,
+} from './model/schemas/stairSchema';
+export { TERRAIN_KINDS, type TerrainFeature, type TerrainKind } from './model/schemas/terrainFeatureSchema';
+export {
+  MAX_IMAGE_BASE64_LENGTH,
+  MAX_IMAGE_SIDE,
+  MIN_TRACE_OPACITY,
+  type StoredImage,
+  type TraceImage,
+} from './model/schemas/traceImageSchema';
+export {
+  BUILDING_SYSTEMS,
+  DEFAULT_WALL_THICKNESS,
+  EXPOSED_FINISH_ID,
+  MAX_WALL_THICKNESS,
+  MIN_WALL_LENGTH,
+  MIN_WALL_THICKNESS,
+  wallSchema,
+  type BuildingSystem,
+  type Wall,
+} from './model/schemas/wallSchema';
+
+export { BUILDING_SYSTEM_DEFAULTS } from './geometry/building-systems/buildingSystemDefaults';
+export { getFloorSolids } from './geometry/building/floorSolids';
+export { prepareFloorSolids, preparePlanGeometry } from './geometry/building/prepareGeometry';
+export { getProjectBounds, getStructureBounds } from './geometry/building/projectBounds';
+export { getElementRailings, getRailings } from './geometry/circulation-solids/floorRailings';
+export { getStairSolids } from './geometry/circulation-solids/stairSolids';
+export { getElementOutline, getOpeningOutline } from './geometry/elements/elementOutline';
+export {
+  getElementFloorId,
+  getFloorElements,
+  isElementOnFloor,
+  resolveElement,
+} from './geometry/elements/elementQueries';
+export { findElementAt, searchWalls } from './geometry/elements/hitTesting';
+export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
+export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
+export { findCarrier } from './geometry/object-placement/carriedObjects';
+export { getRoomCeilings } from './geometry/object-placement/ceilingHeight';
+export {
+  areRotationsEqual,
+  snapObjectToWall,
+  type WallSnap,
+} from './geometry/object-placement/objectSnapping';
+export {
+  getBaseHeight,
+  getRestingHeight,
+  RESTING_TOLERANCE,
+} from './geometry/object-placement/objectSupport';
+export {
+  createItemTransform,
+  getAxisScale,
+  getFrontDirection,
+  getHeightAboveFloor,
+  getItemSize,
+  getMountingType,
+  getObjectBounds,
+  getObjectOutline,
+  getObjectSize,
+  getWalkableSurfaces,
+  isArchitecturePiece,
+  isFloorCovering,
+  PLACEHOLDER_FOOTPRINT,
+  type ObjectSize,
+} from './geometry/objects/objectGeometry';
+export { LEAF_THICKNESS } from './geometry/opening-models/doorLeafParts';
+export { DOOR_JAMB_WIDTH, layOutDoorLeaves, type DoorLeaf } from './geometry/opening-models/doorParts';
+export { createDepthRange, type OpeningSize } from './geometry/opening-models/openingPart';
+export { getOpeningParts } from './geometry/opening-models/openingParts';
+export {
+  getOpeningPlacement,
+  getPlacementPoint,
+  type OpeningPlacement,
+} from './geometry/opening-models/openingPlacement';
+export { getOpeningProfile } from './geometry/opening-models/openingProfile';
+export { getOpeningSolids } from './geometry/opening-models/openingSolids';
+export { getShutterWidth, getWindowBayCount, SILL_PROJECTION } from './geometry/opening-models/windowParts';
+export { isGlazedDoor } from './geometry/openings/glazedDoor';
+export {
+  doesOpeningFit,
+  findFreeOffset,
+  RECTANGLE_FIELDS,
+  type OpeningRectangle,
+} from './geometry/openings/openingFit';
+export { findOpeningPlacement, getCornerDistances } from './geometry/openings/openingPlacement';
+export {
+  computeNetWallArea,
+  getClippedOpeningSize,
+  getWallOpenings,
+} from './geometry/openings/openingQueries';
+export { MIN_HEADROOM, RAILING_HEIGHT, type Railing, type SlabVoid } from './geometry/railings/railing';
+export { getRampGeometry, getRampOutline } from './geometry/ramps/rampGeometry';
+export { getRampSections } from './geometry/ramps/rampSections';
+export { getDownpipes } from './geometry/roofs/downpipes';
+export { getDownpipeCount, getPlacedRoof, getRoofGeometry } from './geometry/roofs/placedRoof';
+export { computeRoofGeometry, GUTTER_LENGTH_PER_DOWNPIPE } from './geometry/roofs/roofGeometry';
+export type { RoofLine } from './geometry/roofs/roofLines';
+export { getPlaneRise, type RoofPlane } from './geometry/roofs/roofPlanes';
+export { getRoofSolids } from './geometry/roofs/roofSolids';
+export { getUncoveredFootprint } from './geometry/roofs/uncoveredFootprint';
+export { getRoomEdges, type RoomEdge } from './geometry/rooms/roomEdges';
+export { findRoomAt } from './geometry/rooms/roomQueries';
+export { getSlabRegions } from './geometry/slabs/slabRegions';
+export { getSlabVoids } from './geometry/slabs/slabVoids';
+export { snapPoint, snapToGrid, type SnapOptions } from './geometry/snapping/snapPoint';
+export { createRegionFace, getFaceNormal, reverseFace, triangulateFace } from './geometry/solids/faces';
+export { createCylinder, createPrism, type PrismOptions } from './geometry/solids/primitives';
+export { LAYERS, type Face, type Layer, type LeafMotion, type Solid } from './geometry/solids/solid';
+export { findBlockedStairEnd } from './geometry/stairs/blockedStairEnd';
+export {
+  getStairCenter,
+  getStairGeometry,
+  getStairOutline,
+  MAX_COMFORTABLE_RISER,
+  type StairGeometry,
+} from './geometry/stairs/stairGeometry';
+export { getSampleTreads, SPIRAL_COLUMN_RADIUS } from './geometry/stairs/stairLayout';
+export type { StairTread } from './geometry/stairs/stairTread';
+export { getSeason, SEASONS, type Season } from './geometry/sun/season';
+export {
+  getDaylight,
+  getSiteInstant,
+  getUtcOffset,
+  MINUTES_PER_DAY,
+  resolveSite,
+  type CalendarDate,
+  type Site,
+  type SiteFields,
+} from './geometry/sun/siteTime';
+export { computeSunPosition, getSunDirection, type SunPosition } from './geometry/sun/sunPosition';
+export { getEarthworks } from './geometry/terrain/earthworks';
+export { getFeatureCenter, getFeatureSurface } from './geometry/terrain/featureSurface';
+export { getTerrainBounds } from './geometry/terrain/terrainBounds';
+export { getTerrainContours, type TerrainContour } from './geometry/terrain/terrainContours';
+export { getTerrainHeight } from './geometry/terrain/terrainHeight';
+export { getTerrainMaterialId, LAWN_MATERIAL_ID, TERRAIN_KIND_TRAITS } from './geometry/terrain/terrainKinds';
+export { getTerrainSolid } from './geometry/terrain/terrainSolid';
+export { getWallSolids } from './geometry/wall-solids/wallSolids';
+export { detectRooms } from './geometry/walls/detectRooms';
+export { findExposedIntervals } from './geometry/walls/facadeIntervals';
+export {
+  createWallAxis,
+  getWallDirection,
+  getWallEnd,
+  getWallLength,
+  getWallPoint,
+  getWallSegment,
+  getWallStart,
+  mapWallAxis,
+  toWallCoordinates,
+  type WallEnd,
+  type WallSide,
+} from './geometry/walls/wallAxis';
+export { findWallGeometry, type WallGeometry } from './geometry/walls/wallGeometry';
+export { findWallAt } from './geometry/walls/wallQueries';
+export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
+
+export {
+  deleteElement,
+  duplicateElement,
+  moveElement,
+  rotateElement,
+} from './commands/elements/elementCommands';
+export { canMoveToFloor, moveElementToFloor } from './commands/elements/moveElementToFloor';
+export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
+export {
+  acceptCommand,
+  chainCommands,
+  rejectCommand,
+  type Command,
+  type CommandError,
+  type CommandResult,
+} from './commands/entities/commandResult';
+export { addEntity } from './commands/entities/entityCommands';
+export {
+  addFloor,
+  deleteFloor,
+  updateFloor,
+  type FloorChanges,
+  type FloorInput,
+} from './commands/floors/floorCommands';
+export {
+  addObject,
+  replaceObject,
+  resetObjectSize,
+  resizeObject,
+  updateObject,
+  type ObjectChanges,
+  type ObjectInput,
+} from './commands/objects/objectCommands';
+export {
+  addOpening,
+  setOpeningStyle,
+  updateOpening,
+  type OpeningChanges,
+} from './commands/openings/openingCommands';
+export { updateProject } from './commands/project/projectCommands';
+export {
+  addRamp,
+  fitRampToFloor,
+  isRampFolded,
+  updateRamp,
+  type RampInput,
+} from './commands/ramps/rampCommands';
+export {
+  addRoof,
+  coverFloor,
+  hasAutomaticDownpipes,
+  setFloorRoofMaterial,
+  updateRoof,
+  type RoofChanges,
+  type RoofInput,
+} from './commands/roofs/roofCommands';
+export { updateFloorRooms, updateRoom, type RoomProperties } from './commands/rooms/roomCommands';
+export { setRoomEdgeLength } from './commands/rooms/setRoomEdgeLength';
+export { addStair, reshapeStair, updateStair, type StairInput } from './commands/stairs/stairCommands';
+export { syncRooms, syncRoomsInSteps } from './commands/synchronization/syncRooms';
+export {
+  addTerrainFeature,
+  COMFORTABLE_GRADIENT_PERCENT,
+  setAccessRampGradient,
+  updateTerrainFeature,
+  type TerrainFeatureChanges,
+  type TerrainFeatureInput,
+} from './commands/terrain/terrainCommands';
+export {
+  calibrateTraceImage,
+  removeTraceImage,
+  setTraceImage,
+  straightenTraceImage,
+  updateTraceImage,
+} from './commands/trace-images/traceImageCommands';
+export {
+  addParallelWall,
+  addWall,
+  addWalls,
+  createWall,
+  getParallelWall,
+  splitWall,
+  updateWall,
+  type ParallelWallOptions,
+  type WallProperties,
+} from './commands/walls/wallCommands';
+export {
+  setBuildingSystem,
+  setFacadeFinish,
+  setWallFinish,
+  setWallMaterial,
+} from './commands/walls/wallFinishCommands';
+export {
+  moveCorner,
+  moveWall,
+  previewCornerMove,
+  previewWallMove,
+  setWallLength,
+} from './commands/walls/wallMoveCommands';
+
+export {
+  BOM_TEXTS,
+  formatBomLine,
+  formatDisplayQuantity,
+  formatUnitPrice,
+  getUnitSymbol,
+  type BudgetFormat,
+} from './features/budget/bomFormat';
+export { createBudgetCsv } from './features/budget/budgetCsv';
+export type { BudgetItem } from './features/budget/budgetItems';
+export { computeBom, type BomLine } from './features/budget/computeBom';
+export { computeBudget, type BomGroup, type Budget } from './features/budget/computeBudget';
+export { BASE_CURRENCY, CURRENCIES, findCurrency, getExchangeRate } from './features/budget/currencies';
+export { getCurrenciesNeedingRate, setCurrency } from './features/budget/currencyCommands';
+export {
+  BUDGET_SCOPES,
+  findBudgetScope,
+  setBomGroupExcluded,
+  setBomLineExcluded,
+  setBudgetScope,
+} from './features/budget/exclusionCommands';
+export { formatMeasurement, hasRoundingDifference } from './features/budget/formatMeasurement';
+export type { Measurement } from './features/budget/measurement';
+export { formatMoney, parseMoney } from './features/budget/money';
+export { resetAllPrices, resetPrice, setPrice } from './features/budget/priceCommands';
+export { getPriceList, type PriceListEntry } from './features/budget/priceList';
+export type { PricedItem } from './features/budget/prices';
+export { FURNISHING_STYLES, type FurnishingStyle } from './features/furnishing/furnishingStyles';
+export { furnishRoom, type FurnishingOptions, type FurnishingType } from './features/furnishing/furnishRoom';
+export { refurnishRoom } from './features/furnishing/refurnishRoom';
+export { getRoomFurniture, removeRoomFurniture } from './features/furnishing/roomFurniture';
+export {
+  assertFileSize,
+  parseProjectBundles,
+  parseProjectFile,
+  parseStoredProject,
+  serializeProject,
+} from './features/project-files/projectFile';
+export { fixAllReviewIssues } from './features/review/fixAllReviewIssues';
+export type { ReviewFixAction } from './features/review/fixes/reviewFix';
+export { findReviewFix, fixReviewIssue } from './features/review/fixReviewIssue';
+export {
+  getReviewIssueKey,
+  type ReviewCode,
+  type ReviewIssue,
+  type ReviewSeverity,
+} from './features/review/reviewIssue';
+export { reviewProject, reviewProjectInSteps } from './features/review/reviewProject';
+export { addRoomTemplate } from './features/room-templates/addRoomTemplate';
+export { getRoomPresetOutline } from './features/room-templates/presetOutline';
+export {
+  isRoomType,
+  ROOM_SHAPES,
+  ROOM_TEMPLATES,
+  SHAPE_POLYGONS,
+  type RoomPreset,
+} from './features/room-templates/roomTemplates';
+export { setRoomType } from './features/room-templates/setRoomType';
+export { resizeRoom } from './features/room-templates/templateFurniture';

@@ -1,4 +1,4 @@
-import type { Sh3dImport } from '@atrio/engine';
+import type { Sh3dImport } from '@atrio/importers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-import { ProjectFileError, Sh3dFileError } from '@atrio/engine';
+import { ProjectFileError } from '@atrio/engine';
+import { Sh3dFileError } from '@atrio/importers';
 
 import { i18n } from '@/lib/i18n/i18n';
 import { StorageFullError } from '@/lib/services/storageFullError';

@@ -1,4 +1,5 @@
-import { groupItems, type Project, type ReportedItem } from '@atrio/engine';
+import { groupItems, type Project } from '@atrio/engine';
+import type { ReportedItem } from '@atrio/importers';
 
 export interface ReasonGroup<Reason> {
   reason: Reason;

@@ -4,11 +4,10 @@ import {
   computeBom,
   getFloorSolids,
   parseProjectFile,
-  parseSh3dFile,
   ProjectFileError,
   serializeProjectBundle,
-  Sh3dFileError,
 } from '@atrio/engine';
+import { parseSh3dFile, Sh3dFileError } from '@atrio/importers';
 import { buildCabinXml, zipHomeXml } from '@test/builders/sweetHomes';
 import { buildTracedProject, PLAN_IMAGE } from '@test/builders/tracedProjects';
 import { createFakeServices } from '@test/fakes/fakeServices';

@@ -1,20 +1,18 @@
 import {
   assertFileSize,
-  assertSh3dFileSize,
   assignNewImageIds,
   type CompleteStep,
   createSubtask,
   createTaskScheduler,
   parseProjectBundles,
-  parseSh3dFileInSteps,
   type Project,
   ProjectFileError,
   runInSlices,
   runSubtask,
-  type Sh3dImport,
   type Task,
   type TaskOptions,
 } from '@atrio/engine';
+import { assertSh3dFileSize, parseSh3dFileInSteps, type Sh3dImport } from '@atrio/importers';
 
 import type { PickedFile } from '../services/filePicker';
 import { type FileStorage, TextDecodingError } from '../services/fileStorage';

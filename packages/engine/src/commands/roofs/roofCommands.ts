@@ -1,0 +1,115 @@
+import { isDeepEqual } from '../../foundation/caches/equality';
+import { findMinimum } from '../../foundation/math/collections';
+import type { Point } from '../../foundation/math/point';
+import { getPolygonDistance, getRegionRings } from '../../foundation/math/polygon';
+import { getRoofGeometry } from '../../geometry/roofs/placedRoof';
+import { getUncoveredFootprint } from '../../geometry/roofs/uncoveredFootprint';
+import {
+  findEntity,
+  getFloorEntities,
+  type EntityChanges,
+  type EntityInput,
+} from '../../model/queries/entities';
+import type { Project } from '../../model/schemas/projectSchema';
+import { MAX_ROOF_CORNER_COUNT, type Roof, type RoofType } from '../../model/schemas/roofSchema';
+import { acceptCommand, rejectCommand, type CommandResult } from '../entities/commandResult';
+import { addEntities, updateEntities, updateEntity } from '../entities/entityCommands';
+import { rejectInvalidOutline } from '../entities/outlineValidation';
+import { syncDownpipeCount, syncRoofs } from '../synchronization/syncRoofs';
+
+export type RoofChanges = Omit<EntityChanges<'roofs'>, 'floorId'>;
+export type RoofInput = Pick<Roof, 'floorId' | 'type' | 'outline'> & RoofChanges;
+
+const DEFAULT_ROOF_OVERHANG = 0.5;
+
+const ROOF_TYPE_DEFAULTS: Record<RoofType, Pick<Roof, 'pitch' | 'materialId'>> = {
+  flat: { pitch: 2, materialId: 'roof-membrane' },
+  gable: { pitch: 30, materialId: 'clay-tile' },
+  hip: { pitch: 30, materialId: 'slate' },
+  mansard: { pitch: 20, materialId: 'slate' },
+  modern: { pitch: 10, materialId: 'standing-seam' },
+};
+
+function addRoofs(project: Project, inputs: RoofInput[]): CommandResult {
+  const roofs = inputs.map((input): EntityInput<'roofs'> => ({
+    ...ROOF_TYPE_DEFAULTS[input.type],
+    overhang: DEFAULT_ROOF_OVERHANG,
+    gutters: true,
+    downpipeCount: 0,
+    hasAutomaticDownpipes: input.downpipeCount === undefined,
+    ...input,
+  }));
+  const result = addEntities(project, 'roofs', roofs);
+  return result.ok ? acceptCommand(syncRoofs(result.project), result.createdId) : result;
+}
+
+/** Adds a roof on a drawn `outline`. */
+export function addRoof(project: Project, input: RoofInput): CommandResult {
+  return rejectInvalidOutline(input.outline, MAX_ROOF_CORNER_COUNT) ?? addRoofs(project, [input]);
+}
+
+/**
+ * Adds a roof that follows the walls to each uncovered part of a floor.
+ * `createdId` identifies the roof nearest to `point`.
+ */
+export function coverFloor(
+  project: Project,
+  input: Omit<RoofInput, 'outline'>,
+  point: Point = [0, 0],
+): CommandResult {
+  const { floorId } = input;
+  const regions = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
+  const nearestRegion = findMinimum(regions, ({ polygon }) => getPolygonDistance(point, polygon));
+  if (!nearestRegion) return rejectCommand('noUncoveredFootprint');
+  if (regions.flatMap(getRegionRings).some((ring) => ring.length > MAX_ROOF_CORNER_COUNT)) {
+    return rejectCommand('countLimitExceeded', { field: 'outline', max: MAX_ROOF_CORNER_COUNT });
+  }
+  const sortedRegions = [nearestRegion, ...regions.filter((region) => region !== nearestRegion)];
+  return addRoofs(
+    project,
+    sortedRegions.map(({ polygon, holes }) => ({ ...input, outline: polygon, holes, followsWalls: true })),
+  );
+}
+
+/** A roof from a file without `hasAutomaticDownpipes` is automatic if it has the default count. */
+export function hasAutomaticDownpipes(project: Project, roof: Roof): boolean {
+  return (
+    roof.hasAutomaticDownpipes ?? roof.downpipeCount === getRoofGeometry(project, roof).defaultDownpipeCount
+  );
+}
+
+/** A pitch or material that the user chose is kept when the type changes, except the pitch of a flat roof. */
+function getTypeChanges(roof: Roof, type: RoofType): RoofChanges {
+  if (type === roof.type) return {};
+  const [previous, next] = [ROOF_TYPE_DEFAULTS[roof.type], ROOF_TYPE_DEFAULTS[type]];
+  const resetsPitch = roof.pitch === previous.pitch || roof.type === 'flat' || type === 'flat';
+  return {
+    pitch: resetsPitch ? next.pitch : roof.pitch,
+    materialId: roof.materialId === previous.materialId ? next.materialId : roof.materialId,
+    direction: undefined,
+  };
+}
+
+/** Setting `outline` stops the roof from following the walls, and setting `downpipeCount` fixes the count. */
+export function updateRoof(project: Project, roofId: string, changes: RoofChanges): CommandResult {
+  const storedRoof = findEntity(project, 'roofs', roofId);
+  if (!storedRoof) return rejectCommand('elementNotFound');
+  const roof = syncDownpipeCount(project, storedRoof);
+  if (isDeepEqual(roof, { ...roof, ...changes })) return acceptCommand(project);
+  const rejection = changes.outline && rejectInvalidOutline(changes.outline, MAX_ROOF_CORNER_COUNT);
+  if (rejection) return rejection;
+
+  const result = updateEntity(project, 'roofs', roofId, {
+    ...getTypeChanges(roof, changes.type ?? roof.type),
+    followsWalls: changes.outline ? false : roof.followsWalls,
+    downpipeCount: roof.downpipeCount,
+    hasAutomaticDownpipes: changes.downpipeCount === undefined && hasAutomaticDownpipes(project, roof),
+    ...changes,
+  });
+  return result.ok ? acceptCommand(syncRoofs(result.project)) : result;
+}
+
+export function setFloorRoofMaterial(project: Project, floorId: string, materialId: string): CommandResult {
+  const roofs = getFloorEntities(project.roofs, floorId);
+  return updateEntities(project, 'roofs', new Map(roofs.map((roof) => [roof.id, { materialId }])));
+}

@@ -1,0 +1,87 @@
+import type { Region } from '../../foundation/math/point';
+import { getLabelPosition, isPointInRegion } from '../../foundation/math/polygon';
+import type { Task } from '../../foundation/tasks/task';
+import { areRegionsEqual, matchRooms } from '../../geometry/rooms/matchRooms';
+import { detectRooms } from '../../geometry/walls/detectRooms';
+import { getFloorEntities } from '../../model/queries/entities';
+import { createId } from '../../model/schemas/ids';
+import type { Project } from '../../model/schemas/projectSchema';
+import { DEFAULT_FLOOR_MATERIAL_ID, DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
+
+/** Detached rooms after the most recent ones are kept only if they have a name. */
+const RECENT_DETACHED_ROOM_COUNT = 50;
+
+/** Returns an unnamed room for `region`, with the finishes of the room that it was split from, if any. */
+function createRoom(region: Region, floorId: string, previousRooms: Room[]): Room {
+  const interiorPoint = getLabelPosition(region);
+  const source = previousRooms.find((room) => isPointInRegion(interiorPoint, room));
+  return {
+    id: createId(),
+    floorId,
+    polygon: region.polygon,
+    holes: region.holes,
+    name: '',
+    floorMaterialId: source?.floorMaterialId ?? DEFAULT_FLOOR_MATERIAL_ID,
+    wallPaintId: source?.wallPaintId ?? DEFAULT_WALL_PAINT_ID,
+    isOutdoor: false,
+  };
+}
+
+function syncFloorRooms(project: Project, floorId: string, previousProject: Project): Project {
+  const walls = getFloorEntities(project.walls, floorId);
+  const previousWalls = getFloorEntities(previousProject.walls, floorId);
+  const rooms = getFloorEntities(project.rooms, floorId);
+  const detachedRooms = getFloorEntities(project.detachedRooms, floorId);
+  const regions = detectRooms(walls);
+  const regionsByRoom = matchRooms({ regions, walls, rooms, previousWalls, detachedRooms });
+
+  function applyRegion(room: Room): Room {
+    const region = regionsByRoom.get(room);
+    return !region || areRegionsEqual(room, region)
+      ? room
+      : { ...room, polygon: region.polygon, holes: region.holes };
+  }
+
+  const matchedRegions = new Set(regionsByRoom.values());
+  const nextRooms = [
+    ...project.rooms.filter((room) => room.floorId !== floorId || regionsByRoom.has(room)).map(applyRegion),
+    ...detachedRooms.filter((room) => regionsByRoom.has(room)).map(applyRegion),
+    ...regions
+      .filter((region) => !matchedRegions.has(region))
+      .map((region) => createRoom(region, floorId, rooms)),
+  ];
+  const isUnchanged =
+    nextRooms.length === project.rooms.length &&
+    nextRooms.every((room, index) => room === project.rooms[index]);
+  if (isUnchanged) return project;
+
+  const nextDetachedRooms = [...rooms, ...project.detachedRooms]
+    .filter((room) => !regionsByRoom.has(room))
+    .filter((room, index) => index < RECENT_DETACHED_ROOM_COUNT || room.name !== '');
+  return { ...project, rooms: nextRooms, detachedRooms: nextDetachedRooms };
+}
+
+/**
+ * Makes the stored rooms equal to the regions that the walls enclose, keeping their ids, names and finishes.
+ * With `previousProject`, the project before an edit, only the floors whose walls changed are processed.
+ * Returns the same project if its rooms are already correct.
+ */
+export function syncRooms(project: Project, previousProject?: Project): Project {
+  return project.floors
+    .filter(
+      ({ id }) =>
+        !previousProject ||
+        getFloorEntities(previousProject.walls, id) !== getFloorEntities(project.walls, id),
+    )
+    .reduce((current, floor) => syncFloorRooms(current, floor.id, previousProject ?? project), project);
+}
+
+/** Like `syncRooms` for all floors, with one step for each. */
+export function* syncRoomsInSteps(project: Project): Task<Project> {
+  let syncedProject = project;
+  for (const [index, floor] of project.floors.entries()) {
+    syncedProject = syncFloorRooms(syncedProject, floor.id, project);
+    yield (index + 1) / project.floors.length;
+  }
+  return syncedProject;
+}

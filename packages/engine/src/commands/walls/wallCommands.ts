@@ -1,0 +1,164 @@
+import { findMinimum } from '../../foundation/math/collections';
+import type { Point } from '../../foundation/math/point';
+import { roundCoordinate } from '../../foundation/math/scalar';
+import { getWallOpenings } from '../../geometry/openings/openingQueries';
+import {
+  createWallAxis,
+  getSideSign,
+  getWallEnd,
+  getWallLength,
+  getWallPoint,
+  getWallStart,
+  type WallAxis,
+  type WallSide,
+} from '../../geometry/walls/wallAxis';
+import { findWallBody } from '../../geometry/walls/wallGraph';
+import { computeThicknessChange } from '../../geometry/walls/wallMotion';
+import { findEntity } from '../../model/queries/entities';
+import { DEFAULT_FLOOR_HEIGHT } from '../../model/schemas/floorSchema';
+import { MAX_COORDINATE } from '../../model/schemas/limits';
+import type { Project } from '../../model/schemas/projectSchema';
+import {
+  DEFAULT_WALL_MATERIAL_ID,
+  DEFAULT_WALL_THICKNESS,
+  MIN_WALL_LENGTH,
+  type Wall,
+} from '../../model/schemas/wallSchema';
+import { acceptCommand, chainCommands, rejectCommand, type CommandResult } from '../entities/commandResult';
+import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityCommands';
+import { syncBuilding } from '../synchronization/syncBuilding';
+import { applyWallAxes, isTooShort, rejectShortWall } from './wallMoveCommands';
+
+export type WallProperties = Omit<Wall, 'id' | 'floorId' | keyof WallAxis>;
+
+interface WallInput extends Partial<WallProperties> {
+  floorId: string;
+  start: Point;
+  end: Point;
+}
+
+export interface ParallelWallOptions {
+  distance: number;
+  side: WallSide;
+  /** True if `distance` is between the facing sides instead of the center lines. */
+  isClearDistance?: boolean;
+}
+
+/** Returns an unvalidated wall that is in no project. It defaults to painted brick at the height of its floor. */
+export function createWall(project: Project, { start, end, ...properties }: WallInput): Wall {
+  return {
+    id: '',
+    thickness: DEFAULT_WALL_THICKNESS,
+    height: findEntity(project, 'floors', properties.floorId)?.height ?? DEFAULT_FLOOR_HEIGHT,
+    materialId: DEFAULT_WALL_MATERIAL_ID,
+    buildingSystem: 'conventional',
+    leftFinishId: null,
+    rightFinishId: null,
+    isExisting: false,
+    ...properties,
+    ...createWallAxis(start, end),
+  };
+}
+
+export function addWalls(project: Project, inputs: readonly WallInput[]): CommandResult {
+  const walls = inputs.map((input) => createWall(project, input));
+  return walls.some(isTooShort)
+    ? rejectShortWall()
+    : syncBuilding(project, addEntities(project, 'walls', walls));
+}
+
+export function addWall(project: Project, input: WallInput): CommandResult {
+  return addWalls(project, [input]);
+}
+
+/** Changes walls. The walls that end on the face of one that becomes thinner are extended to reach it. */
+export function updateWalls(
+  project: Project,
+  changesById: ReadonlyMap<string, Partial<WallProperties>>,
+): CommandResult {
+  const thinnerWalls = [...changesById].flatMap(([wallId, { thickness }]) => {
+    if (thickness === undefined) return [];
+    const body = findWallBody(project, wallId);
+    return body && thickness < body.wall.thickness ? { body, thickness } : [];
+  });
+  const result = chainCommands(updateEntities(project, 'walls', changesById), (next) =>
+    applyWallAxes(next, computeThicknessChange(thinnerWalls)),
+  );
+  return syncBuilding(project, result);
+}
+
+export function updateWall(
+  project: Project,
+  wallId: string,
+  changes: Partial<WallProperties>,
+): CommandResult {
+  return updateWalls(project, new Map([[wallId, changes]]));
+}
+
+export function deleteWall(project: Project, wallId: string): CommandResult {
+  if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
+  const walls = project.walls.filter((wall) => wall.id !== wallId);
+  const openings = project.openings.filter((opening) => opening.wallId !== wallId);
+  return syncBuilding(project, acceptCommand({ ...project, walls, openings }));
+}
+
+/** Splits a wall at `distance` from its start, or beside the opening there. `createdId` is the second part. */
+export function splitWall(project: Project, wallId: string, distance?: number): CommandResult {
+  const wall = findEntity(project, 'walls', wallId);
+  if (!wall) return rejectCommand('elementNotFound');
+  const length = getWallLength(wall);
+  const preferredDistance = distance ?? length / 2;
+  const isAwayFromEnds = (candidate: number): boolean =>
+    roundCoordinate(Math.min(candidate, length - candidate)) >= MIN_WALL_LENGTH;
+  if (!isAwayFromEnds(preferredDistance)) return rejectShortWall();
+
+  const openings = getWallOpenings(project, wallId);
+  const candidates = [preferredDistance, ...openings.flatMap(({ offset, width }) => [offset, offset + width])]
+    .filter(isAwayFromEnds)
+    .filter(
+      (candidate) => !openings.some(({ offset, width }) => candidate > offset && candidate < offset + width),
+    );
+  const splitDistance = findMinimum(candidates, (candidate) => Math.abs(candidate - preferredDistance));
+  if (splitDistance === undefined) return rejectCommand('openingDoesNotFit');
+
+  const splitPoint = getWallPoint(wall, splitDistance);
+  const added = addEntity(project, 'walls', { ...wall, ...createWallAxis(splitPoint, getWallEnd(wall)) });
+  if (!added.ok) return added;
+  const openingChanges = openings
+    .filter(({ offset }) => offset >= splitDistance)
+    .map(
+      ({ id, offset }) =>
+        [id, { wallId: added.createdId, offset: roundCoordinate(offset - splitDistance) }] as const,
+    );
+  const result = chainCommands(
+    added,
+    (next) => updateEntity(next, 'walls', wallId, createWallAxis(getWallStart(wall), splitPoint)),
+    (next) => updateEntities(next, 'openings', new Map(openingChanges)),
+  );
+  return syncBuilding(project, result);
+}
+
+/** Returns a copy of `wall`, with the same id, at the position that `addParallelWall` would use. */
+export function getParallelWall(wall: Wall, { distance, side, isClearDistance }: ParallelWallOptions): Wall {
+  const leftOffset = (distance + (isClearDistance ? wall.thickness : 0)) * getSideSign(side);
+  return {
+    ...wall,
+    ...createWallAxis(getWallPoint(wall, 0, leftOffset), getWallPoint(wall, getWallLength(wall), leftOffset)),
+  };
+}
+
+export function addParallelWall(
+  project: Project,
+  wallId: string,
+  options: ParallelWallOptions,
+): CommandResult {
+  const wall = findEntity(project, 'walls', wallId);
+  if (!wall) return rejectCommand('elementNotFound');
+  const min = options.isClearDistance ? 0 : wall.thickness;
+  if (options.distance < min)
+    return rejectCommand('valueOutOfRange', { field: 'distance', min, max: MAX_COORDINATE });
+  return syncBuilding(
+    project,
+    addEntity(project, 'walls', { ...getParallelWall(wall, options), isExisting: false }),
+  );
+}

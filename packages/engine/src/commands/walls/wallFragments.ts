@@ -1,0 +1,145 @@
+import { expandBounds } from '../../foundation/math/bounds';
+import {
+  getIntervalLength,
+  getValueRange,
+  isInInterval,
+  subtractIntervals,
+  type Interval,
+} from '../../foundation/math/interval';
+import { clampValue, roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
+import { areParallel } from '../../foundation/math/vector';
+import { getClampedOpeningCenter, getWallOpenings } from '../../geometry/openings/openingQueries';
+import { projectOpening } from '../../geometry/openings/projectOpening';
+import {
+  getWallBounds,
+  getWallDirection,
+  getWallLength,
+  getWallPoint,
+  sliceWall,
+  toWallCoordinates,
+} from '../../geometry/walls/wallAxis';
+import { getFloorWallGraph, type WallGraph } from '../../geometry/walls/wallGraph';
+import { getWallFaceDistance } from '../../geometry/walls/wallQueries';
+import type { Opening } from '../../model/schemas/openingSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
+import { acceptCommand, chainCommands, type Command, type CommandResult } from '../entities/commandResult';
+import { addEntities, addEntity } from '../entities/entityCommands';
+import { addOpening } from '../openings/openingCommands';
+
+/** A wall with its openings, outside a project. Inserting it assigns new ids. */
+export interface WallFragment {
+  wall: Wall;
+  openings: Opening[];
+}
+
+interface SharedInterval extends Interval {
+  existingWall: Wall;
+}
+
+export function getWallFragment(project: Project, wall: Wall): WallFragment {
+  return { wall, openings: getWallOpenings(project, wall.id) };
+}
+
+/** Returns the part of a fragment within `interval`, with the openings that are centered there. */
+export function sliceFragment({ wall, openings }: WallFragment, interval: Interval): WallFragment {
+  return {
+    wall: sliceWall(wall, interval),
+    openings: openings
+      .filter((opening) => isInInterval(getClampedOpeningCenter(opening, wall), interval))
+      .map((opening) => ({
+        ...opening,
+        offset: Math.max(roundCoordinate(opening.offset - interval.start), 0),
+      })),
+  };
+}
+
+/** Returns the parts of `fragment` outside `cuts` that are long enough to be walls. */
+function subtractFromFragment(fragment: WallFragment, cuts: Interval[]): WallFragment[] {
+  if (cuts.length === 0) return [fragment];
+  return subtractIntervals({ start: 0, end: getWallLength(fragment.wall) }, cuts)
+    .filter((interval) => getIntervalLength(interval) >= MIN_WALL_LENGTH)
+    .map((interval) => sliceFragment(fragment, interval));
+}
+
+export function addFragment(project: Project, { wall, openings }: WallFragment): CommandResult {
+  const result = addEntity(project, 'walls', wall);
+  if (!result.ok) return result;
+  const { createdId: wallId = '' } = result;
+  return chainCommands(result, (next) =>
+    addEntities(
+      next,
+      'openings',
+      openings.map((opening) => ({ ...opening, wallId })),
+    ),
+  );
+}
+
+/** Removes the `cuts` from `wall`, with the openings in them. The first remaining part keeps the wall's id. */
+export function cutWall(project: Project, wall: Wall, cuts: Interval[]): CommandResult {
+  const parts = subtractFromFragment(getWallFragment(project, wall), cuts);
+  const keptParts = parts.slice(0, 1);
+  const walls = project.walls.flatMap((other) =>
+    other === wall ? keptParts.map((part) => part.wall) : other,
+  );
+  const openings = [
+    ...project.openings.filter(({ wallId }) => wallId !== wall.id),
+    ...keptParts.flatMap((part) => part.openings),
+  ];
+  return chainCommands(
+    acceptCommand({ ...project, walls, openings }),
+    ...parts.slice(1).map(
+      (part): Command =>
+        (next) =>
+          addFragment(next, part),
+    ),
+  );
+}
+
+/** Returns the parts of the center line of `wall` that run inside the walls of `graph`. */
+function findSharedIntervals(graph: WallGraph, wall: Wall): SharedInterval[] {
+  const length = getWallLength(wall);
+  return graph.index
+    .search(expandBounds(getWallBounds(wall), TOLERANCE))
+    .map((body) => {
+      const distances = body.endpoints.map(({ point }) =>
+        clampValue(toWallCoordinates(wall, point)[0], 0, length),
+      );
+      return { ...getValueRange(distances), existingWall: body.wall };
+    })
+    .filter(
+      ({ start, end, existingWall }) =>
+        end - start > TOLERANCE &&
+        areParallel(getWallDirection(wall), getWallDirection(existingWall)) &&
+        [start, end].every(
+          (distance) => getWallFaceDistance(existingWall, getWallPoint(wall, distance)) <= TOLERANCE,
+        ),
+    );
+}
+
+/** Adds an opening of `wall` to the `existingWall` that replaces it, if it fits there. */
+function transferOpening(project: Project, opening: Opening, wall: Wall, existingWall: Wall): CommandResult {
+  const result = addOpening(project, projectOpening(opening, wall, existingWall));
+  return result.ok ? result : acceptCommand(project);
+}
+
+/** Adds `fragments`. Where one runs along an existing wall, that wall is used instead. It does not update rooms. */
+export function mergeFragments(project: Project, fragments: WallFragment[]): CommandResult {
+  const commands = fragments.flatMap((fragment): Command[] => {
+    const { wall, openings } = fragment;
+    const sharedIntervals = findSharedIntervals(getFloorWallGraph(project, wall.floorId), wall);
+    const additions = subtractFromFragment(fragment, sharedIntervals).map(
+      (part): Command =>
+        (next) =>
+          addFragment(next, part),
+    );
+    const transfers = openings.flatMap((opening): Command[] => {
+      const shared = sharedIntervals.find((interval) =>
+        isInInterval(getClampedOpeningCenter(opening, wall), interval),
+      );
+      return shared ? [(next) => transferOpening(next, opening, wall, shared.existingWall)] : [];
+    });
+    return [...additions, ...transfers];
+  });
+  return chainCommands(acceptCommand(project), ...commands);
+}

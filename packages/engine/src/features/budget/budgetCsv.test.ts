@@ -1,0 +1,58 @@
+import type { Language } from '@atrio/catalog';
+
+import { buildWallWithDoor, overridePrice } from '@test/builders/budgets';
+
+import type { Project } from '../../model/schemas/projectSchema';
+import { createBudgetCsv } from './budgetCsv';
+import { computeBudget } from './computeBudget';
+
+function createRecords(project: Project, language: Language = 'en') {
+  const format = { unitSystem: project.unit, currency: project.currency, language };
+  return createBudgetCsv(computeBudget(project), project.name, format).split('\r\n').slice(0, -1);
+}
+
+describe('createBudgetCsv', () => {
+  const project = overridePrice(buildWallWithDoor(), 'brick', 1000);
+
+  it('writes a byte order mark, a header, the lines and the total', () => {
+    expect(createRecords(project)).toEqual([
+      '\ufeffGroup,Item,Quantity,Unit,Unit price (USD),Total (USD),Note',
+      'Walls,Brick,8.11,m²,1000.00,8110.00,Your price',
+      'Paint and finishes,White paint,3.24,L,9.50,30.78,Estimate',
+      'Doors and windows,Hinged door,1.00,unit,280.00,280.00,Estimate',
+      'Total,Test,,,,8420.78,',
+    ]);
+  });
+
+  it('uses semicolons and decimal commas in Spanish', () => {
+    expect(createRecords(project, 'es')[1]).toBe('Muros;Ladrillo;8,11;m²;1000,00;8110,00;Tu precio');
+  });
+
+  it('uses the units of an imperial project', () => {
+    expect(createRecords({ ...buildWallWithDoor(), unit: 'imperial' })[1]).toBe(
+      'Walls,Brick,87.30,ft²,6.32,551.74,Estimate',
+    );
+  });
+
+  it('leaves the total of an excluded line empty', () => {
+    expect(createRecords({ ...project, excludedBomKeys: ['walls'] })[1]).toBe(
+      'Walls,Brick,8.11,m²,1000.00,,Left out',
+    );
+  });
+
+  it('labels an unknown item without a price', () => {
+    expect(createRecords(buildWallWithDoor({ materialId: '=1+1' }))[1]).toBe(
+      'Walls,Unknown: =1+1,8.11,m²,,,No price',
+    );
+  });
+
+  it.each(['=1+1', '+34 house', '-1 level', '@home', ' =1+1'])('keeps the name %p as text', (name) => {
+    expect(createRecords({ ...project, name }).at(-1)).toBe(`Total,'${name},,,,8420.78,`);
+  });
+
+  it('quotes a name with a delimiter or a quote', () => {
+    expect(createRecords({ ...project, name: 'Lot 4, "Oaks"' }).at(-1)).toBe(
+      'Total,"Lot 4, ""Oaks""",,,,8420.78,',
+    );
+  });
+});

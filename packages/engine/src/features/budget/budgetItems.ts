@@ -1,0 +1,60 @@
+import {
+  catalogItems,
+  CONSTRUCTION_ITEMS,
+  materials,
+  openingStyles,
+  type ConstructionItemId,
+  type LocalizedText,
+  type QuantityUnit,
+} from '@atrio/catalog';
+
+type BudgetItemKind = 'material' | 'construction' | 'opening' | 'object' | 'unknown';
+
+/** Anything that can have a price. */
+export interface BudgetItem {
+  itemId: string;
+  itemKind: BudgetItemKind;
+  name: LocalizedText;
+  unit: QuantityUnit;
+  /** Estimated price in USD for one `unit`. */
+  basePrice: number | null;
+}
+
+interface CatalogEntry {
+  id: string;
+  name: LocalizedText;
+  unit?: QuantityUnit;
+}
+
+function createItem(
+  itemKind: BudgetItemKind,
+  { id, name, unit = 'unit' }: CatalogEntry,
+  basePrice: number | null = null,
+): BudgetItem {
+  return { itemId: id, itemKind, name, unit, basePrice };
+}
+
+export const budgetItems: BudgetItem[] = [
+  ...materials.map((material) => createItem('material', material, material.unitPrice)),
+  ...Object.entries(CONSTRUCTION_ITEMS).map(([id, item]) =>
+    createItem('construction', { id, ...item }, item.unitPrice),
+  ),
+  ...openingStyles.map((style) => createItem('opening', style, style.unitPrice)),
+  ...catalogItems.map((item) => createItem('object', item, item.defaultPrice)),
+];
+
+const itemsById = new Map(budgetItems.map((item) => [item.itemId, item]));
+
+export function createUnknownItem(id: string, unit: QuantityUnit): BudgetItem {
+  return createItem('unknown', { id, unit, name: { en: `Unknown: ${id}`, es: `Desconocido: ${id}` } });
+}
+
+/** Returns the item of `itemKind` with `id`, or a labeled placeholder without a price. */
+export function getBudgetItem(itemKind: BudgetItemKind, id: string): BudgetItem {
+  const item = itemsById.get(id);
+  return item?.itemKind === itemKind ? item : createUnknownItem(id, itemKind === 'material' ? 'm2' : 'unit');
+}
+
+export function getConstructionItem(id: ConstructionItemId): BudgetItem {
+  return getBudgetItem('construction', id);
+}

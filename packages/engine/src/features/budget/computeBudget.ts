@@ -1,0 +1,58 @@
+import type { LocalizedText } from '@atrio/catalog';
+
+import { groupItems } from '../../foundation/math/collections';
+import { getRegionArea } from '../../foundation/math/polygon';
+import { sumBy } from '../../foundation/math/scalar';
+import { getFloorEntities } from '../../model/queries/entities';
+import type { Project } from '../../model/schemas/projectSchema';
+import { BOM_GROUP_NAMES, type BomGroupId } from './bomGroups';
+import { computeBom, type BomLine } from './computeBom';
+import { getUnitSize } from './prices';
+import { roundDecimal } from './rounding';
+
+export interface BomGroup {
+  id: BomGroupId;
+  name: LocalizedText;
+  lines: BomLine[];
+  /** The sum of the lines that are not excluded. */
+  subtotal: number;
+}
+
+export interface Budget {
+  groups: BomGroup[];
+  /** The sum of the lines that are not excluded. */
+  total: number;
+  excludedTotal: number;
+  /** The number of lines that are not excluded and have no price. */
+  unpricedLineCount: number;
+  /** The area of the indoor rooms, in m². */
+  floorArea: number;
+  /** `total` for one m² or ft² of `floorArea`; null without indoor rooms. */
+  costPerArea: number | null;
+}
+
+function sumIncludedLines(lines: BomLine[]): number {
+  return roundDecimal(sumBy(lines, (line) => (line.isExcluded ? 0 : line.total)));
+}
+
+/** Returns the grouped bill of materials and the totals of `project`, or of its floor `floorId`. */
+export function computeBudget(project: Project, floorId?: string): Budget {
+  const lines = computeBom(project, floorId);
+  const total = sumIncludedLines(lines);
+  const rooms = floorId === undefined ? project.rooms : getFloorEntities(project.rooms, floorId);
+  const floorArea = sumBy(rooms, (room) => (room.isOutdoor ? 0 : getRegionArea(room)));
+  const displayArea = roundDecimal(floorArea / getUnitSize('m2', project.unit));
+  return {
+    groups: [...groupItems(lines, (line) => line.groupId)].map(([id, groupLines]) => ({
+      id,
+      name: BOM_GROUP_NAMES[id],
+      lines: groupLines,
+      subtotal: sumIncludedLines(groupLines),
+    })),
+    total,
+    excludedTotal: roundDecimal(sumBy(lines, (line) => (line.isExcluded ? line.total : 0))),
+    unpricedLineCount: lines.filter((line) => !line.isExcluded && line.displayPrice === null).length,
+    floorArea,
+    costPerArea: displayArea > 0 ? roundDecimal(total / displayArea) : null,
+  };
+}

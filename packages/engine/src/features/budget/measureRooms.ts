@@ -1,0 +1,16 @@
+import { isOpenToBelow } from '../../geometry/slabs/slabRegions';
+import type { Project } from '../../model/schemas/projectSchema';
+import { getBudgetItem } from './budgetItems';
+import { createRegionTerms, type Measurement } from './measurement';
+
+/** Measures the flooring of all rooms that have a slab. */
+export function measureRooms(project: Project): Measurement[] {
+  const rooms = project.rooms.filter((room) => !isOpenToBelow(project, room));
+  return rooms.map(({ id, floorId, floorMaterialId, polygon, holes }) => ({
+    groupId: 'floors',
+    item: getBudgetItem('material', floorMaterialId),
+    element: { kind: 'room', id },
+    floorId,
+    terms: createRegionTerms({ polygon, holes }),
+  }));
+}

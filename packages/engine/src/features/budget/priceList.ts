@@ -1,0 +1,26 @@
+import type { Project } from '../../model/schemas/projectSchema';
+import { budgetItems, createUnknownItem, type BudgetItem } from './budgetItems';
+import { computeBom } from './computeBom';
+import { getPricedItem, type PricedItem } from './prices';
+
+export interface PriceListEntry extends PricedItem {
+  /** True if the project's bill of materials has the item. */
+  isUsed: boolean;
+}
+
+/** Returns every bundled item and each unknown id that `project` uses or prices, starting with the used ones. */
+export function getPriceList(project: Project): PriceListEntry[] {
+  const usedItems = computeBom(project).map((line) => line.measurements[0].item);
+  const usedIds = new Set(usedItems.map((item) => item.itemId));
+  const overriddenItems = project.priceOverrides.map((override) =>
+    createUnknownItem(override.materialOrItemId, 'unit'),
+  );
+  const itemsById = new Map<string, BudgetItem>();
+  [...usedItems, ...budgetItems, ...overriddenItems].forEach((item) => {
+    if (!itemsById.has(item.itemId)) itemsById.set(item.itemId, item);
+  });
+  return [...itemsById.values()].map((item) => ({
+    ...getPricedItem(project, item),
+    isUsed: usedIds.has(item.itemId),
+  }));
+}

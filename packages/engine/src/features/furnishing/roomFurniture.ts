@@ -1,0 +1,42 @@
+import { findCatalogItem, type CatalogCategory } from '@atrio/catalog';
+
+import { acceptCommand, rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
+import { syncObjects } from '../../commands/synchronization/syncObjects';
+import { findCarrier } from '../../geometry/object-placement/carriedObjects';
+import { isArchitecturePiece } from '../../geometry/objects/objectGeometry';
+import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { findEntity } from '../../model/queries/entities';
+import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Room } from '../../model/schemas/roomSchema';
+
+/** The recipes of living and dining rooms would not replace these. */
+const OPEN_PLAN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances', 'bedroom'];
+/** The sections of those categories that the recipes do use. */
+const ACCESSORY_SECTION_IDS = ['tv-and-audio', 'kitchen-accessories'];
+
+/** An object on a tabletop is a fixture if its carrier is one. */
+function isOpenPlanFixture(project: Project, object: PlacedObject): boolean {
+  const carrier = findCarrier(project, object);
+  if (carrier) return isOpenPlanFixture(project, carrier);
+  const item = findCatalogItem(object.catalogId);
+  if (!item) return false;
+  return OPEN_PLAN_CATEGORIES.includes(item.category) && !ACCESSORY_SECTION_IDS.includes(item.sectionId);
+}
+
+/** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen and beds. */
+export function getRoomFurniture(project: Project, room: Room): PlacedObject[] {
+  const isLivingSpace = room.templateType === 'livingRoom' || room.templateType === 'diningRoom';
+  return getRoomObjects(project, room).filter(
+    (object) => !isArchitecturePiece(object) && !(isLivingSpace && isOpenPlanFixture(project, object)),
+  );
+}
+
+export function removeRoomFurniture(project: Project, roomId: string): CommandResult {
+  const room = findEntity(project, 'rooms', roomId);
+  if (!room) return rejectCommand('elementNotFound');
+  const furniture = new Set(getRoomFurniture(project, room));
+  if (furniture.size === 0) return acceptCommand(project);
+  const objects = project.objects.filter((object) => !furniture.has(object));
+  return syncObjects(project, acceptCommand({ ...project, objects }));
+}

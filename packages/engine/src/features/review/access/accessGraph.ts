@@ -1,0 +1,183 @@
+import RBush from 'rbush';
+
+import { expandBounds, getBounds } from '../../../foundation/math/bounds';
+import { splitIntoBatches } from '../../../foundation/math/collections';
+import { getPolygonDistance, isPointInAnyRegion } from '../../../foundation/math/polygon';
+import { runSubtask, type Task } from '../../../foundation/tasks/task';
+import { getFloorFootprint } from '../../../geometry/floors/floorGeometry';
+import { findDoorAt } from '../../../geometry/openings/findDoorAt';
+import { getClippedOpeningSize, getWallOpenings } from '../../../geometry/openings/openingQueries';
+import { findRoomAt } from '../../../geometry/rooms/roomQueries';
+import { getStairGeometry } from '../../../geometry/stairs/stairGeometry';
+import { WALL_SIDES, type WallSide } from '../../../geometry/walls/wallAxis';
+import { getFloorWalls, type WallGeometry } from '../../../geometry/walls/wallGeometry';
+import { findWallAt } from '../../../geometry/walls/wallQueries';
+import { getSpanAt, type WallSpan } from '../../../geometry/walls/wallSpans';
+import { findEntity } from '../../../model/queries/entities';
+import { getFloor } from '../../../model/queries/floorQueries';
+import type { Opening } from '../../../model/schemas/openingSchema';
+import type { Project } from '../../../model/schemas/projectSchema';
+import type { Room } from '../../../model/schemas/roomSchema';
+import type { Stair } from '../../../model/schemas/stairSchema';
+import { getFacePoint } from '../zones';
+import { DisjointSets } from './disjointSets';
+import { getGroundElevation } from './groundElevation';
+import { createPlatforms, MAX_STEP_HEIGHT, type Platform, type PlatformOwner } from './platforms';
+
+/** A `WallSpan` stands for a part of a wall that is low enough to step over. */
+type AccessNode = 'outside' | Room | PlatformOwner | Opening | WallSpan;
+
+/** A position at which a person crosses a wall. */
+interface Threshold {
+  geometry: WallGeometry;
+  /** From the wall's start. */
+  distance: number;
+  sill: number;
+}
+
+/** The widest horizontal gap between two surfaces that meet. */
+const MAX_STEP_LENGTH = 0.3;
+/** Distance from a wall's face at which a second wall counts as built against it. */
+const ADJACENT_WALL_DISTANCE = 0.02;
+const ELEMENTS_PER_STEP = 32;
+
+function isWithinStep(elevationA: number, elevationB: number): boolean {
+  return Math.abs(elevationA - elevationB) <= MAX_STEP_HEIGHT;
+}
+
+function hasVertexNear(platform: Platform, other: Platform): boolean {
+  return platform.polygon.some((point) => getPolygonDistance(point, other.polygon) <= MAX_STEP_LENGTH);
+}
+
+/** The parts of a project between which a person can walk. */
+export class AccessGraph {
+  private readonly components = new DisjointSets<AccessNode>();
+  private readonly nodesWithDoors = new Set<AccessNode>();
+  private readonly nodesWithDeadEnds = new Set<AccessNode>();
+  private readonly platformIndex = new RBush<Platform>();
+  private readonly project: Project;
+
+  private constructor(project: Project) {
+    this.project = project;
+  }
+
+  /** Builds the graph of `project` in short steps. It reports no progress. */
+  static *createGraph(project: Project): Task<AccessGraph> {
+    const graph = new AccessGraph(project);
+    const platforms = yield* runSubtask(createPlatforms(project), 0, 0);
+    graph.platformIndex.load(platforms);
+    for (const batch of splitIntoBatches(platforms, ELEMENTS_PER_STEP)) {
+      yield 0;
+      batch.forEach((platform) => graph.connectPlatform(platform));
+    }
+    project.stairs.forEach((stair) => graph.connectProtrudingStair(stair));
+    const walls = project.floors.flatMap(({ id }) => getFloorWalls(project, id).walls);
+    for (const batch of splitIntoBatches(walls, ELEMENTS_PER_STEP)) {
+      yield 0;
+      batch.forEach((geometry) => graph.connectAcrossWall(geometry));
+    }
+    return graph;
+  }
+
+  isReachable(node: AccessNode): boolean {
+    return this.areConnected(node, 'outside');
+  }
+
+  areConnected(a: AccessNode, b: AccessNode): boolean {
+    return this.components.areJoined(a, b);
+  }
+
+  hasDoor(room: Room): boolean {
+    return this.nodesWithDoors.has(room);
+  }
+
+  /** Returns true if an outside door of `room` opens into the air or the soil. */
+  hasDeadEndDoor(room: Room): boolean {
+    return this.nodesWithDeadEnds.has(room);
+  }
+
+  /** Returns the room, ground, platforms or second door that a person steps onto from one side of a threshold. */
+  findAdjacentNodes({ geometry, distance, sill }: Threshold, side: WallSide): AccessNode[] {
+    const { project } = this;
+    const { wall } = geometry;
+    const room = findEntity(project, 'rooms', getSpanAt(geometry[side], distance).roomId ?? '');
+    if (room) return [room];
+
+    const facePoint = getFacePoint(wall, side, distance, ADJACENT_WALL_DISTANCE);
+    const adjacentWall = findWallAt(project, wall.floorId, facePoint, 0);
+    if (adjacentWall)
+      return [findDoorAt(project, adjacentWall, facePoint)].filter((door) => door !== undefined);
+
+    const point = getFacePoint(wall, side, distance, MAX_STEP_LENGTH);
+    const elevation = getFloor(project, wall.floorId).elevation + sill;
+    const owners = this.platformIndex
+      .search(expandBounds(getBounds([point]), MAX_STEP_LENGTH))
+      .filter((platform) => !platform.room && isWithinStep(platform.elevation, elevation))
+      .filter(({ polygon }) => getPolygonDistance(point, polygon) <= MAX_STEP_LENGTH)
+      .map(({ owner }) => owner);
+    return isWithinStep(getGroundElevation(project, point), elevation) ? ['outside', ...owners] : owners;
+  }
+
+  private connectThreshold(node: AccessNode, threshold: Threshold): void {
+    const sideNodes = WALL_SIDES.map((side) => this.findAdjacentNodes(threshold, side));
+    const isDeadEnd = threshold.geometry.isExterior && sideNodes.some((nodes) => nodes.length === 0);
+    sideNodes.flat().forEach((adjacentNode) => {
+      this.components.joinNodes(node, adjacentNode);
+      this.nodesWithDoors.add(adjacentNode);
+      if (isDeadEnd) this.nodesWithDeadEnds.add(adjacentNode);
+    });
+  }
+
+  private connectAcrossWall(geometry: WallGeometry): void {
+    const { wall, left, right } = geometry;
+    getWallOpenings(this.project, wall.id).forEach((opening) => {
+      const { width } = getClippedOpeningSize(opening, wall);
+      if (opening.kind === 'door' && width > 0)
+        this.connectThreshold(opening, {
+          geometry,
+          distance: opening.offset + width / 2,
+          sill: opening.sill,
+        });
+    });
+    if (wall.height > MAX_STEP_HEIGHT) return;
+    [...left, ...right].forEach((span) =>
+      this.connectThreshold(span, { geometry, distance: (span.start + span.end) / 2, sill: 0 }),
+    );
+  }
+
+  /** Connects an indoor stair whose top passes the outer wall, which `blockedStair` reports as the one cause. */
+  private connectProtrudingStair(stair: Stair): void {
+    const { project } = this;
+    const { lowerFloor, upperFloor, treads } = getStairGeometry(project, stair);
+    const points = treads.flatMap((tread) => tread.walkPoints);
+    const upperRooms = points.map((point) => findRoomAt(project, upperFloor.id, point));
+    const lastRoom = upperRooms.findLast((room) => room !== undefined);
+    const startsIndoors = findRoomAt(project, lowerFloor.id, points[0])?.isOutdoor === false;
+    if (startsIndoors && lastRoom && !upperRooms.at(-1)) this.components.joinNodes(stair, lastRoom);
+  }
+
+  private meetsGround({ floor, samplePoints, elevation }: Platform): boolean {
+    const footprint = getFloorFootprint(this.project, floor.id);
+    return samplePoints.some(
+      (point) =>
+        isWithinStep(getGroundElevation(this.project, point), elevation) &&
+        !isPointInAnyRegion(point, footprint),
+    );
+  }
+
+  private connectPlatform(platform: Platform): void {
+    const { owner, room, floor, elevation } = platform;
+    if (room && isWithinStep(floor.elevation, elevation)) this.components.joinNodes(owner, room);
+    if (!room && !this.isReachable(owner) && this.meetsGround(platform))
+      this.components.joinNodes(owner, 'outside');
+    this.platformIndex.search(expandBounds(platform, MAX_STEP_LENGTH)).forEach((other) => {
+      const isNewNeighbor =
+        other.owner !== owner &&
+        other.room === room &&
+        isWithinStep(other.elevation, elevation) &&
+        !this.areConnected(owner, other.owner) &&
+        hasVertexNear(platform, other);
+      if (isNewNeighbor) this.components.joinNodes(owner, other.owner);
+    });
+  }
+}

@@ -1,0 +1,32 @@
+import { getOpeningCenter } from '../../geometry/openings/openingQueries';
+import { WALL_SIDES, type WallSide } from '../../geometry/walls/wallAxis';
+import { findWallGeometry } from '../../geometry/walls/wallGeometry';
+import { getSpanAt } from '../../geometry/walls/wallSpans';
+import { getFloor } from '../../model/queries/floorQueries';
+import type { Opening } from '../../model/schemas/openingSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import { getGroundElevation } from './access/groundElevation';
+import { MAX_STEP_HEIGHT } from './access/platforms';
+import { getFacePoint } from './zones';
+
+/** The distance from a wall's face at which the ground is sampled. */
+const GROUND_SAMPLE_DISTANCE = 0.3;
+
+export function getSillElevation(project: Project, wall: Wall, { sill }: Opening): number {
+  return getFloor(project, wall.floorId).elevation + sill;
+}
+
+/** Returns the outer side of `door` on which the ground is more than one step above its sill, if there is one. */
+export function findBuriedSide(project: Project, door: Opening): WallSide | undefined {
+  const geometry = findWallGeometry(project, door.wallId);
+  if (!geometry?.isExterior) return undefined;
+  const distance = getOpeningCenter(door);
+  const maxGroundElevation = getSillElevation(project, geometry.wall, door) + MAX_STEP_HEIGHT;
+  return WALL_SIDES.find((side) => {
+    const { roomId, isExterior } = getSpanAt(geometry[side], distance);
+    if (roomId !== null || !isExterior) return false;
+    const point = getFacePoint(geometry.wall, side, distance, GROUND_SAMPLE_DISTANCE);
+    return getGroundElevation(project, point) > maxGroundElevation;
+  });
+}

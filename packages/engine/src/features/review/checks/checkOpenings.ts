@@ -1,0 +1,90 @@
+import { getIntervalLength, getValueRange, subtractIntervals } from '../../../foundation/math/interval';
+import { findDoorAt } from '../../../geometry/openings/findDoorAt';
+import { doesOpeningFit } from '../../../geometry/openings/openingFit';
+import {
+  getClampedOpeningCenter,
+  getOpeningCenter,
+  getOpeningInterval,
+  getWallOpenings,
+} from '../../../geometry/openings/openingQueries';
+import { getWallLength, getWallPoint, toWallCoordinates } from '../../../geometry/walls/wallAxis';
+import { getFloorEntities } from '../../../model/queries/entities';
+import type { Opening } from '../../../model/schemas/openingSchema';
+import type { Project } from '../../../model/schemas/projectSchema';
+import type { Wall } from '../../../model/schemas/wallSchema';
+import { findBuriedSide } from '../buriedDoors';
+import { CLEARANCE_TOLERANCE, getApproachZones, getPassageHeights, getSwingZones } from '../doorClearance';
+import { clipObstacle, searchBlockingWalls, searchObstacles, type Obstacle } from '../obstacles';
+import { createIssue, type ReviewIssue } from '../reviewIssue';
+
+type IssueCause = Pick<ReviewIssue, 'messageKey' | 'measurement' | 'relatedElementId'>;
+
+const MIN_PASSAGE_WIDTH = 0.6;
+/** The back wall of a shallow closet does not block its door. */
+const MIN_WALL_DISTANCE = 0.35;
+
+function findFitFault(opening: Opening, wall: Wall, previousOpenings: Opening[]): IssueCause | null {
+  if (doesOpeningFit(opening, wall, previousOpenings)) return null;
+  if (doesOpeningFit(opening, wall, [])) return { messageKey: 'overlappingOpenings' };
+  const excessWidth = opening.offset + opening.width - getWallLength(wall);
+  const excessHeight = opening.sill + opening.height - wall.height;
+  return excessWidth > excessHeight
+    ? { messageKey: 'openingExceedsWallLength', measurement: excessWidth }
+    : { messageKey: 'openingExceedsWallHeight', measurement: excessHeight };
+}
+
+/** Returns a wall in front of `door` or in its swing, unless that wall has a door in line with it. */
+export function findBlockingWall(project: Project, wall: Wall, door: Opening): Wall | undefined {
+  const heights = getPassageHeights(door);
+  const center = getWallPoint(wall, getOpeningCenter(door));
+  const approachZones = getApproachZones(wall, door, {
+    depth: MIN_WALL_DISTANCE,
+    inset: CLEARANCE_TOLERANCE,
+  });
+  return [...approachZones, ...getSwingZones(wall, door)]
+    .flatMap((zone) => searchBlockingWalls(project, { floorId: wall.floorId, zone, heights }))
+    .find((other) => !findDoorAt(project, other, center));
+}
+
+/** Returns an object in the swing of `door`, or one of those that leave no passage in front of it. */
+function findBlockingObstacle(project: Project, wall: Wall, door: Opening): Obstacle | undefined {
+  const volume = { floorId: wall.floorId, heights: getPassageHeights(door) };
+  const requiredWidth = Math.min(MIN_PASSAGE_WIDTH, door.width - CLEARANCE_TOLERANCE);
+  const approachObstacles = getApproachZones(wall, door).flatMap((zone) => {
+    const obstacles = searchObstacles(project, { ...volume, zone }).filter(
+      // A vehicle that fits through the door is parked behind it.
+      ({ item }) => item.category !== 'vehicles' || item.footprint.w > door.width,
+    );
+    const blockedIntervals = obstacles.map((obstacle) =>
+      getValueRange(clipObstacle(obstacle, zone).map((point) => toWallCoordinates(wall, point)[0])),
+    );
+    const passages = subtractIntervals(getOpeningInterval(door), blockedIntervals);
+    return passages.some((passage) => getIntervalLength(passage) >= requiredWidth) ? [] : obstacles;
+  });
+  const swingObstacles = getSwingZones(wall, door).flatMap((zone) =>
+    searchObstacles(project, { ...volume, zone }),
+  );
+  return approachObstacles[0] ?? swingObstacles[0];
+}
+
+function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause | null {
+  const blockingWall = findBlockingWall(project, wall, door);
+  if (blockingWall) return { messageKey: 'blockedDoor', relatedElementId: blockingWall.id };
+  const obstacle = findBlockingObstacle(project, wall, door);
+  if (obstacle) return { messageKey: 'doorBlockedByObject', relatedElementId: obstacle.object.id };
+  return findBuriedSide(project, door) ? { messageKey: 'doorBlockedByGround' } : null;
+}
+
+/** Reports the openings that do not fit their walls, and the doors that fit but are blocked. */
+export function checkOpenings(project: Project, floorId: string): ReviewIssue[] {
+  return getFloorEntities(project.walls, floorId).flatMap((wall) =>
+    getWallOpenings(project, wall.id).flatMap((opening, index, openings) => {
+      const position = getWallPoint(wall, getClampedOpeningCenter(opening, wall));
+      const location = { elementId: opening.id, floorId, position };
+      const fitFault = findFitFault(opening, wall, openings.slice(0, index));
+      if (fitFault) return createIssue('openingExceedsWallLength', { ...location, ...fitFault });
+      const blockage = opening.kind === 'door' && findBlockage(project, wall, opening);
+      return blockage ? createIssue('blockedDoor', { ...location, ...blockage }) : [];
+    }),
+  );
+}

@@ -1,0 +1,103 @@
+import { findCatalogItem, getPlanSymbol, type CatalogItem } from '@atrio/catalog';
+import RBush from 'rbush';
+
+import { memoizeByFloor } from '../../foundation/caches/referenceCache';
+import { getBounds } from '../../foundation/math/bounds';
+import { doIntervalsOverlap, type Interval } from '../../foundation/math/interval';
+import type { Bounds, Point } from '../../foundation/math/point';
+import {
+  createItemTransform,
+  getObjectOutline,
+  getObjectSize,
+  isFloorCovering,
+} from '../../geometry/objects/objectGeometry';
+import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
+import { getOutlineBetween } from '../../geometry/walls/wallOutline';
+import { getFloorEntities } from '../../model/queries/entities';
+import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import { clipToZone, intersectsZone, type Zone } from './zones';
+
+/** The solid part of an object. */
+export interface Obstacle extends Bounds {
+  object: PlacedObject;
+  item: CatalogItem;
+  /** `object` at the scale of its solid part. */
+  core: PlacedObject;
+  outline: Point[];
+  /** Above the object's floor. */
+  heights: Interval;
+}
+
+/** A volume on one floor. `heights` are above that floor. */
+interface ClearanceVolume {
+  floorId: string;
+  zone: Zone;
+  heights: Interval;
+}
+
+const PASSABLE_KINDS = ['curtain', 'blind', 'gate', 'flowers', 'ornamental-grass', 'pond'];
+const COLUMN_KINDS = ['classical-column', 'pillar'];
+const MIN_TREE_HEIGHT = 2.5;
+/** Fractions of an item's footprint. */
+const TRUNK_RATIO = 0.06;
+const STEM_RATIO = 0.4;
+const COLUMN_SHAFT_RATIO = 0.6;
+
+/** Returns the solid fraction of an item's width and depth: 0 for one that people walk on, under or through. */
+function getSolidRatio({ id, kind, category, footprint, walkableSurfaces }: CatalogItem): number {
+  if (COLUMN_KINDS.includes(kind)) return COLUMN_SHAFT_RATIO;
+  if (category === 'architecture' || category === 'pergolas') return 0;
+  if (walkableSurfaces || isFloorCovering(id) || PASSABLE_KINDS.includes(kind)) return 0;
+  if (category === 'vegetation' && kind !== 'hedge' && footprint.h > MIN_TREE_HEIGHT) return TRUNK_RATIO;
+  return category === 'vegetation' || kind.endsWith('-plant') ? STEM_RATIO : 1;
+}
+
+function createObstacles(object: PlacedObject): Obstacle[] {
+  const item = findCatalogItem(object.catalogId);
+  const solidRatio = item ? getSolidRatio(item) : 0;
+  if (!item || solidRatio === 0) return [];
+  const core = { ...object, scale: object.scale * solidRatio };
+  const outline = getObjectOutline(core);
+  const heights = { start: object.z, end: object.z + getObjectSize(object).height };
+  return [{ ...getBounds(outline), object, item, core, outline, heights }];
+}
+
+const indexObstacles = memoizeByFloor(
+  (objects: PlacedObject[]) => {
+    const obstacles = objects.flatMap(createObstacles);
+    return { obstacles, index: new RBush<Obstacle>().load(obstacles) };
+  },
+  (objects) => objects[0]?.floorId,
+);
+
+export function getFloorObstacles(project: Project, floorId: string): Obstacle[] {
+  return indexObstacles(getFloorEntities(project.objects, floorId)).obstacles;
+}
+
+/** Returns the vertices of the part of an obstacle's silhouette that is inside `zone`. */
+export function clipObstacle({ item, core, outline }: Obstacle, zone: Zone): Point[] {
+  if (!intersectsZone(outline, zone)) return [];
+  const toPlanPoint = createItemTransform(core);
+  const silhouette = getPlanSymbol(item.id)?.regions.map(({ polygon }) => polygon.map(toPlanPoint));
+  return (silhouette ?? [outline]).flatMap((polygon) => clipToZone(polygon, zone));
+}
+
+export function searchObstacles(project: Project, { floorId, zone, heights }: ClearanceVolume): Obstacle[] {
+  return indexObstacles(getFloorEntities(project.objects, floorId))
+    .index.search(getBounds(zone))
+    .filter(
+      (obstacle) => doIntervalsOverlap(obstacle.heights, heights) && clipObstacle(obstacle, zone).length > 0,
+    );
+}
+
+export function searchBlockingWalls(project: Project, { floorId, zone, heights }: ClearanceVolume): Wall[] {
+  return getFloorWallGraph(project, floorId)
+    .index.search(getBounds(zone))
+    .filter(
+      ({ wall, endpoints }) =>
+        wall.height > heights.start && intersectsZone(getOutlineBetween(endpoints), zone),
+    )
+    .map(({ wall }) => wall);
+}

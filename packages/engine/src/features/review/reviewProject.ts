@@ -1,0 +1,55 @@
+import { groupItems } from '../../foundation/math/collections';
+import { runTask, type Task } from '../../foundation/tasks/task';
+import { preparePlanGeometry } from '../../geometry/building/prepareGeometry';
+import { getSortedFloors } from '../../model/queries/floorQueries';
+import type { Project } from '../../model/schemas/projectSchema';
+import { checkAccess } from './checks/checkAccess';
+import { checkObjects } from './checks/checkObjects';
+import { checkOpenings } from './checks/checkOpenings';
+import { checkRoofCoverage } from './checks/checkRoofCoverage';
+import { checkRoofOutlines } from './checks/checkRoofOutlines';
+import { checkStairs } from './checks/checkStairs';
+import { checkWallGaps } from './checks/checkWallGaps';
+import { checkWallOverlaps } from './checks/checkWallOverlaps';
+import { checkWindows } from './checks/checkWindows';
+import type { ReviewIssue } from './reviewIssue';
+
+const FLOOR_CHECKS = [
+  checkWallOverlaps,
+  checkWallGaps,
+  checkOpenings,
+  checkStairs,
+  checkWindows,
+  checkRoofOutlines,
+  checkRoofCoverage,
+  checkObjects,
+];
+
+const SEVERITY_RANKS = { error: 0, warning: 1 };
+
+const issuesByProject = new WeakMap<Project, ReviewIssue[]>();
+
+/** Like `reviewProject`, with one step for each check of each floor. */
+export function* reviewProjectInSteps(project: Project): Task<ReviewIssue[]> {
+  const cachedIssues = issuesByProject.get(project);
+  if (cachedIssues) return cachedIssues;
+  yield* preparePlanGeometry(project);
+  const accessIssuesByFloorId = groupItems(yield* checkAccess(project), (issue) => issue.floorId);
+  const issuesByFloor: ReviewIssue[][] = [];
+  for (const { id } of getSortedFloors(project)) {
+    let floorIssues = accessIssuesByFloorId.get(id) ?? [];
+    for (const checkFloor of FLOOR_CHECKS) {
+      yield issuesByFloor.length / project.floors.length;
+      floorIssues = floorIssues.concat(checkFloor(project, id));
+    }
+    issuesByFloor.push(floorIssues.sort((a, b) => SEVERITY_RANKS[a.severity] - SEVERITY_RANKS[b.severity]));
+  }
+  const issues = issuesByFloor.flat();
+  issuesByProject.set(project, issues);
+  return issues;
+}
+
+/** Returns the design faults of `project` from the lowest floor to the highest, with a floor's errors first. */
+export function reviewProject(project: Project): ReviewIssue[] {
+  return runTask(reviewProjectInSteps(project));
+}

@@ -1,0 +1,24 @@
+import { rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
+import { updateRoom } from '../../commands/rooms/roomCommands';
+import { findEntity } from '../../model/queries/entities';
+import type { Project } from '../../model/schemas/projectSchema';
+import { DEFAULT_FLOOR_MATERIAL_ID, type RoomType } from '../../model/schemas/roomSchema';
+import { ROOM_TEMPLATES } from './roomTemplates';
+
+/** The types that the default timber flooring does not suit. */
+const WET_ROOM_TYPES: RoomType[] = ['bathroom', 'laundry', 'garage'];
+
+function getDefaultFlooringId(type: RoomType | null | undefined): string {
+  return type && WET_ROOM_TYPES.includes(type)
+    ? ROOM_TEMPLATES[type].floorMaterialId
+    : DEFAULT_FLOOR_MATERIAL_ID;
+}
+
+/** Sets the type of a room. Flooring that is the default of the previous type becomes that of `templateType`. */
+export function setRoomType(project: Project, roomId: string, templateType: RoomType | null): CommandResult {
+  const room = findEntity(project, 'rooms', roomId);
+  if (!room) return rejectCommand('elementNotFound');
+  const hasDefaultFlooring = room.floorMaterialId === getDefaultFlooringId(room.templateType);
+  const floorMaterialId = hasDefaultFlooring ? getDefaultFlooringId(templateType) : room.floorMaterialId;
+  return updateRoom(project, roomId, { templateType, floorMaterialId });
+}

@@ -1,4 +1,0 @@
-export * from './floorSchema';
-export * from './floorQueries';
-export * from './slabRegions';
-export * from './floorCommands';

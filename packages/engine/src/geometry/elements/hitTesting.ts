@@ -1,0 +1,87 @@
+import RBush from 'rbush';
+
+import { memoizeByFloor } from '../../foundation/caches/referenceCache';
+import { expandBounds, getBounds } from '../../foundation/math/bounds';
+import { offsetShapes } from '../../foundation/math/clipping';
+import { findMinimum } from '../../foundation/math/collections';
+import type { Bounds, Point } from '../../foundation/math/point';
+import { getPolygonArea, getPolygonDistance, getPolygonEdges } from '../../foundation/math/polygon';
+import { sumBy } from '../../foundation/math/scalar';
+import { getDistance } from '../../foundation/math/vector';
+import type { ElementKind, ElementRef } from '../../model/queries/elementRef';
+import { findEntity } from '../../model/queries/entities';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import { getFloorWallGraph } from '../walls/wallGraph';
+import { getElementOutline } from './elementOutline';
+import { getFloorElements } from './elementQueries';
+
+interface HitTarget extends Bounds {
+  element: ElementRef;
+  outline: Point[];
+}
+
+/** Areas that lie under other elements, by descending priority. Every other kind has priority over them. */
+const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
+/** The factor by which a target at the limit of the tolerance counts as wider than one under the point. */
+const MAX_DISTANCE_PENALTY = 8;
+
+/** A roof is selected at its overhang, because rooms and walls lie under the rest of it. */
+function getHitOutline(project: Project, element: ElementRef): Point[] {
+  const roof = element.kind === 'roof' && findEntity(project, 'roofs', element.id);
+  if (!roof) return getElementOutline(project, element);
+  return offsetShapes([roof.outline], roof.overhang)[0]?.polygon ?? roof.outline;
+}
+
+const getHitIndex = memoizeByFloor(
+  (project: Project, floorId: string) =>
+    new RBush<HitTarget>().load(
+      getFloorElements(project, floorId)
+        .map((element) => ({ element, outline: getHitOutline(project, element) }))
+        .filter(({ outline }) => outline.length > 0)
+        .map((target) => Object.assign(getBounds(target.outline), target)),
+    ),
+  (_, floorId) => floorId,
+);
+
+function getMeanWidth(outline: Point[]): number {
+  return (2 * getPolygonArea(outline)) / sumBy(getPolygonEdges(outline), (edge) => getDistance(...edge));
+}
+
+function isHit({ element, outline }: HitTarget, point: Point, tolerance: number): boolean {
+  return getPolygonDistance(point, outline) <= (element.kind === 'room' ? 0 : tolerance);
+}
+
+/**
+ * Returns the element of a floor's plan within `tolerance` meters of `point`, among those that `isCandidate` accepts.
+ * Narrow elements have priority over wide ones, and near ones over distant ones.
+ */
+export function findElementAt(
+  project: Project,
+  floorId: string,
+  point: Point,
+  tolerance: number,
+  isCandidate: (element: ElementRef) => boolean = () => true,
+): ElementRef | null {
+  const hits = getHitIndex(project, floorId)
+    .search(expandBounds(getBounds([point]), tolerance))
+    .filter((target) => isCandidate(target.element) && isHit(target, point, tolerance));
+  const topRank = Math.min(...hits.map(({ element }) => AREA_KINDS.indexOf(element.kind)));
+  const hit = findMinimum(
+    hits.filter(({ element }) => AREA_KINDS.indexOf(element.kind) === topRank),
+    ({ element, outline }) => {
+      const distance = getPolygonDistance(point, outline);
+      // An opening can be as large as its wall.
+      if (element.kind === 'opening' && distance === 0) return 0;
+      return getMeanWidth(outline) * (distance === 0 ? 1 : MAX_DISTANCE_PENALTY ** (distance / tolerance));
+    },
+  );
+  return hit?.element ?? null;
+}
+
+/** Returns the walls of a floor whose bounds intersect `bounds`. */
+export function searchWalls(project: Project, floorId: string, bounds: Bounds): Wall[] {
+  return getFloorWallGraph(project, floorId)
+    .index.search(bounds)
+    .map((body) => body.wall);
+}

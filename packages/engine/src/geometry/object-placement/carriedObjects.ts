@@ -1,0 +1,73 @@
+import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { createRotation, transformPose } from '../../foundation/math/transform';
+import {
+  addVectors,
+  areParallel,
+  getDotProduct,
+  getUnitVector,
+  subtractVectors,
+} from '../../foundation/math/vector';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import {
+  getFrontDirection,
+  getMountingType,
+  getObjectSize,
+  type ObjectPose,
+} from '../objects/objectGeometry';
+import { getWallDirection, getWallLength, getWallStart, toWallCoordinates } from '../walls/wallAxis';
+import { findObjectsOver, findSupportSurface, RESTING_TOLERANCE } from './objectSupport';
+
+export type PoseEntry = [objectId: string, pose: ObjectPose];
+
+const getSurfaceMountedObjects = memoizeByReference((objects: PlacedObject[]) =>
+  objects.filter(({ catalogId }) => getMountingType(catalogId) === 'surface'),
+);
+
+/** Returns the object on whose tabletop `object` rests. */
+export function findCarrier(project: Project, object: PlacedObject): PlacedObject | undefined {
+  const surface = findSupportSurface(project, object);
+  const isOnTabletop =
+    surface && !surface.isWalkable && Math.abs(object.z - surface.height) < RESTING_TOLERANCE;
+  return isOnTabletop ? findEntity(project, 'objects', surface.objectId) : undefined;
+}
+
+/** Returns the objects that rest on the tabletop of `object`. */
+export function getCarriedObjects(project: Project, object: PlacedObject): PlacedObject[] {
+  const candidates = getSurfaceMountedObjects(getFloorEntities(project.objects, object.floorId));
+  return findObjectsOver(candidates, [object]).filter(
+    (other) => findCarrier(project, other)?.id === object.id,
+  );
+}
+
+/** Returns the poses that the objects on the tabletop of `object` have after it moves to `pose`. */
+export function getCarriedPoses(project: Project, object: PlacedObject, pose: ObjectPose): PoseEntry[] {
+  const rotation = createRotation(pose.rotation - object.rotation, [object.x, object.y]);
+  const translation = addVectors(rotation.translation, [pose.x - object.x, pose.y - object.y]);
+  if (rotation.degrees === 0 && pose.x === object.x && pose.y === object.y) return [];
+  return getCarriedObjects(project, object).map((other) => [
+    other.id,
+    transformPose(other, { ...rotation, translation }),
+  ]);
+}
+
+/** Returns the distance from the back of `object` to the face of a parallel `wall` behind it. */
+export function getBackGap(object: PlacedObject, wall: Wall): number {
+  const centerDistance = getDotProduct(
+    subtractVectors([object.x, object.y], getWallStart(wall)),
+    getFrontDirection(object),
+  );
+  return centerDistance - (wall.thickness + getObjectSize(object).depth) / 2;
+}
+
+export function isAgainstWall(object: PlacedObject, wall: Wall): boolean {
+  if (Math.abs(getBackGap(object, wall)) > RESTING_TOLERANCE) return false;
+  const [distance] = toWallCoordinates(wall, [object.x, object.y]);
+  return (
+    areParallel(getUnitVector(object.rotation), getWallDirection(wall)) &&
+    distance >= 0 &&
+    distance <= getWallLength(wall)
+  );
+}

@@ -1,0 +1,68 @@
+import type { Point, Point3 } from '../../foundation/math/point';
+import { TOLERANCE } from '../../foundation/math/scalar';
+import {
+  addVectors,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getLeftNormal,
+  offsetPoint,
+  scaleVector,
+} from '../../foundation/math/vector';
+import { getDistance3, toPlanPoint, toPoint3 } from '../../foundation/math/vector3';
+import type { RailingSegment } from './railing';
+
+/** Distance between a railing's axis and the edge that it protects. */
+const EDGE_DISTANCE = 0.035;
+/** Cosine of the sharpest bend that is mitered, about 150°. */
+const MIN_MITER_COSINE = -0.87;
+const COLLINEAR_LENGTH_TOLERANCE = 1e-7;
+
+/**
+ * Returns the vector from a path vertex to the path's parallel at a distance of 1 on its left, for the
+ * segment with `direction`. A bend too sharp for a miter gets that segment's own normal.
+ */
+export function getMiterVector(direction: Point, adjacentDirection: Point = direction): Point {
+  const cosine = getDotProduct(direction, adjacentDirection);
+  if (cosine < MIN_MITER_COSINE) return getLeftNormal(direction);
+  return scaleVector(getLeftNormal(addVectors(direction, adjacentDirection)), 1 / (1 + cosine));
+}
+
+export function getPlanLength({ start, end }: RailingSegment): number {
+  return getDistance(toPlanPoint(start), toPlanPoint(end));
+}
+
+export function getPlanDirection({ start, end }: RailingSegment): Point {
+  return getDirection(toPlanPoint(start), toPlanPoint(end));
+}
+
+function isExtension({ start, end }: RailingSegment, next: RailingSegment): boolean {
+  const detour = getDistance3(start, end) + getDistance3(end, next.end) - getDistance3(start, next.end);
+  return getDistance3(end, next.start) < TOLERANCE && detour < COLLINEAR_LENGTH_TOLERANCE;
+}
+
+/** Splits `path` into its straight parts, without the vertical ones. */
+function splitPath(path: Point3[]): RailingSegment[] {
+  const segments: RailingSegment[] = [];
+  path.slice(1).forEach((end, index) => {
+    const segment = { start: path[index], end };
+    const previous = segments.at(-1);
+    if (getPlanLength(segment) < TOLERANCE) return;
+    if (previous && isExtension(previous, segment)) previous.end = end;
+    else segments.push(segment);
+  });
+  return segments;
+}
+
+/** Returns the base line of a railing that stands on `side` of the edge `path`. */
+export function createRailingSegments(path: Point3[], side: 'left' | 'right'): RailingSegment[] {
+  const segments = splitPath(path);
+  const directions = segments.map(getPlanDirection);
+  const distance = side === 'left' ? EDGE_DISTANCE : -EDGE_DISTANCE;
+  const offsetVertex = (vertex: Point3, miter: Point): Point3 =>
+    toPoint3(offsetPoint(toPlanPoint(vertex), miter, distance), vertex[2]);
+  return segments.map(({ start, end }, index) => ({
+    start: offsetVertex(start, getMiterVector(directions[index], directions[index - 1])),
+    end: offsetVertex(end, getMiterVector(directions[index], directions[index + 1])),
+  }));
+}

@@ -1,0 +1,53 @@
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
+import { doBoundsIntersect, expandBounds } from '../../foundation/math/bounds';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Roof } from '../../model/schemas/roofSchema';
+import { getHiddenRoofParts, type HiddenRoofPart } from './hiddenRoofParts';
+import { createRoofDrainage, createRoofGeometry, type RoofGeometry } from './roofGeometry';
+import { getRoofPlacement, getRoofPlacements, type RoofPlacement } from './roofPlacement';
+import { EDGE_TOLERANCE } from './segmentOverlap';
+import { removeSharedEaves } from './sharedGutters';
+
+/** A roof on its building, trimmed where it runs into the other roofs of its floor. */
+export interface PlacedRoof extends RoofPlacement {
+  geometry: RoofGeometry;
+}
+
+const trimRoof = memoizeByReference(
+  (placement: RoofPlacement, hiddenParts: HiddenRoofPart[]): PlacedRoof => ({
+    ...placement,
+    geometry: createRoofGeometry(placement.roof, placement.surface, hiddenParts),
+  }),
+);
+
+const shareGutters = memoizeByReference((roofs: PlacedRoof[], index: number): PlacedRoof => ({
+  ...roofs[index],
+  geometry: { ...roofs[index].geometry, ...createRoofDrainage(removeSharedEaves(roofs, index)) },
+}));
+
+/** Returns the same object for as long as `roof` and the walls and roofs that it touches are unchanged. */
+export const getPlacedRoof = memoizeByReference((project: Project, roof: Roof): PlacedRoof => {
+  const placement = getRoofPlacement(project, roof);
+  const floorPlacements = getRoofPlacements(project, roof.floorId);
+  const getTrimmedRoof = (source: RoofPlacement): PlacedRoof =>
+    trimRoof(source, getHiddenRoofParts(source, floorPlacements));
+  const bounds = expandBounds(placement.surface.bounds, EDGE_TOLERANCE);
+  const gutteredPlacements = floorPlacements.filter(
+    (other) => other.roof.gutters && doBoundsIntersect(bounds, other.surface.bounds),
+  );
+  const index = gutteredPlacements.findIndex((other) => other.roof === roof);
+  if (index < 0) return getTrimmedRoof(placement);
+  return shareGutters(internArray(gutteredPlacements.map(getTrimmedRoof)), index);
+});
+
+/** Returns the geometry of `roof`, which has no overhang or gutter where it meets a higher wall or another roof. */
+export function getRoofGeometry(project: Project, roof: Roof): RoofGeometry {
+  return getPlacedRoof(project, roof).geometry;
+}
+
+/** An automatic count follows the gutter, whatever `downpipeCount` a file holds. */
+export function getDownpipeCount(project: Project, roof: Roof): number {
+  return roof.hasAutomaticDownpipes
+    ? getRoofGeometry(project, roof).defaultDownpipeCount
+    : roof.downpipeCount;
+}

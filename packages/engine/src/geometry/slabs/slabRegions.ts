@@ -1,0 +1,47 @@
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
+import { subtractShapes } from '../../foundation/math/clipping';
+import type { Point, Region } from '../../foundation/math/point';
+import { getLabelPosition } from '../../foundation/math/polygon';
+import { getFloorEntities } from '../../model/queries/entities';
+import { findFloorBelow } from '../../model/queries/floorQueries';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Room } from '../../model/schemas/roomSchema';
+import { getFloorFootprint } from '../floors/floorGeometry';
+import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
+import { findRoomAt } from '../rooms/roomQueries';
+import { getFloorWalls } from '../walls/wallGeometry';
+import { getSpanAt } from '../walls/wallSpans';
+import { getSlabVoids } from './slabVoids';
+
+function hasDoor(project: Project, room: Room): boolean {
+  return getFloorWalls(project, room.floorId).walls.some(({ wall, left, right }) =>
+    getWallOpenings(project, wall.id).some(
+      (opening) =>
+        opening.kind === 'door' &&
+        [left, right].some((spans) => getSpanAt(spans, getOpeningCenter(opening)).roomId === room.id),
+    ),
+  );
+}
+
+/** Returns true for the upper part of a courtyard: an outdoor room above another one, with no door onto it. */
+export function isOpenToBelow(project: Project, room: Room): boolean {
+  const floorBelow = room.isOutdoor && findFloorBelow(project, room.floorId);
+  if (!floorBelow) return false;
+  const roomBelow = findRoomAt(project, floorBelow.id, getLabelPosition(room));
+  return roomBelow?.isOutdoor === true && !hasDoor(project, room);
+}
+
+const subtractHoles = memoizeByReference((regions: Region[], holes: Region[] | Point[][]) =>
+  holes.length === 0 ? regions : subtractShapes(regions, holes),
+);
+
+/** Returns the area of a floor's slab before stairs, ramps and elevators cut their voids. */
+export function getSlabOutline(project: Project, floorId: string): Region[] {
+  const openRooms = getFloorEntities(project.rooms, floorId).filter((room) => isOpenToBelow(project, room));
+  return subtractHoles(getFloorFootprint(project, floorId), internArray(openRooms));
+}
+
+/** Returns the walkable area of a floor's slab, up to the outer wall faces. */
+export function getSlabRegions(project: Project, floorId: string): Region[] {
+  return subtractHoles(getSlabOutline(project, floorId), getSlabVoids(project, floorId));
+}

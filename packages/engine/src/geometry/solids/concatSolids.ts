@@ -1,0 +1,9 @@
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
+import type { Solid } from './solid';
+
+const flattenGroups = memoizeByReference((groups: Solid[][]) => groups.flat());
+
+/** Concatenates `groups`. The result keeps its identity while every group does. */
+export function concatSolids(groups: Solid[][]): Solid[] {
+  return flattenGroups(internArray(groups));
+}

@@ -1,0 +1,51 @@
+import type { Point, Point3 } from '../../foundation/math/point';
+
+export const LAYERS = [
+  'walls',
+  'doors',
+  'windows',
+  'rooms',
+  'slabs',
+  'stairs',
+  'ramps',
+  'elevators',
+  'railings',
+  'roofs',
+  'drainage',
+  'terrain',
+  'objects',
+  'hatching',
+  'dimensions',
+  'annotations',
+] as const;
+export type Layer = (typeof LAYERS)[number];
+
+/** A planar polygon. */
+export interface Face {
+  /** Id of a catalog `Appearance`. */
+  materialId: string;
+  /** Counter-clockwise when seen from outside the solid. */
+  vertices: Point3[];
+  holes?: Point3[][];
+  /** The result of `triangulateFace`, where the producer of the face knows it. */
+  triangles?: readonly number[];
+  /** One shading normal for each vertex, on a facet of a curved surface. */
+  normals?: Point3[];
+  /** Direction of the texture's u axis. Defaults to the horizontal direction in the face's plane. */
+  textureAxis?: Point3;
+}
+
+/** The transform of a door leaf from its closed pose to its open pose. */
+export type LeafMotion =
+  { type: 'rotation'; pivot: Point; degrees: number } | { type: 'translation'; offset: Point3 };
+
+/** A closed polyhedron that belongs to one element. The solids of an element may intersect each other. */
+export interface Solid {
+  elementId: string;
+  layer: Layer;
+  faces: Face[];
+  /** True for an exterior wall and everything mounted in it. */
+  isFacade?: boolean;
+  /** Set on a door leaf, whose `faces` describe the closed pose. */
+  motion?: LeafMotion;
+}

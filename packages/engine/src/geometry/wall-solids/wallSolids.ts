@@ -1,0 +1,123 @@
+import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { memoizeByValue } from '../../foundation/caches/valueCache';
+import { isInInterval } from '../../foundation/math/interval';
+import type { Region } from '../../foundation/math/point';
+import { isPointInAnyRegion } from '../../foundation/math/polygon';
+import { TOLERANCE } from '../../foundation/math/scalar';
+import { getFloorEntities } from '../../model/queries/entities';
+import { findFloorAbove, getFloor } from '../../model/queries/floorQueries';
+import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
+import type { Opening } from '../../model/schemas/openingSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import { buildWallPiece } from '../building-systems/buildWallPiece';
+import { getOpeningProfile } from '../opening-models/openingProfile';
+import { getSlabOutline } from '../slabs/slabRegions';
+import { concatSolids } from '../solids/concatSolids';
+import type { Face, Solid } from '../solids/solid';
+import {
+  createWallPiece,
+  finishParapet,
+  getCrossingDistances,
+  splitIntoPieces,
+  type WallPiece,
+} from '../wall-pieces/wallPieces';
+import { getWallPoint } from '../walls/wallAxis';
+import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
+import { getFloorWallGraph, hasVolume } from '../walls/wallGraph';
+import { getWallCrossings, type WallCrossing } from './wallCrossings';
+import { getWallHoles } from './wallHoles';
+import { buildLedges } from './wallLedges';
+
+/** The vertical extent that is available to the walls of one floor. */
+interface WallLimits {
+  elevation: number;
+  slabAbove: Region[];
+  /** Height of the underside of `slabAbove` over `elevation`. */
+  ceilingHeight: number;
+  /** A higher wall is the parapet of a flat roof. */
+  roofHeight: number;
+}
+
+/** Everything other than its own geometry that shapes a wall. */
+interface WallContext {
+  limits: WallLimits;
+  openings: Opening[];
+  crossings: WallCrossing[];
+}
+
+const NO_SLAB: Region[] = [];
+
+const internLimits = memoizeByReference(
+  (slabAbove: Region[], elevation: number, ceilingHeight: number, roofHeight: number): WallLimits => ({
+    slabAbove,
+    elevation,
+    ceilingHeight,
+    roofHeight,
+  }),
+);
+
+function getWallLimits(project: Project, floorId: string): WallLimits {
+  const { elevation, height } = getFloor(project, floorId);
+  const flatRoofs = getFloorEntities(project.roofs, floorId).filter((roof) => roof.type === 'flat');
+  const roofHeight = Math.max(height, Math.min(...flatRoofs.map((roof) => roof.baseHeight ?? Infinity)));
+  const floorAbove = findFloorAbove(project, floorId);
+  if (!floorAbove) return internLimits(NO_SLAB, elevation, Infinity, roofHeight);
+  const ceilingHeight = Math.max(floorAbove.elevation - SLAB_THICKNESS - elevation, TOLERANCE);
+  return internLimits(getSlabOutline(project, floorAbove.id), elevation, ceilingHeight, roofHeight);
+}
+
+/** Divides a wall at each change of finish, at `crossings`, and where it passes under the edge of the slab above. */
+function getWallPieces(
+  geometry: WallGeometry,
+  { elevation, slabAbove, ceilingHeight, roofHeight }: WallLimits,
+  crossings: WallCrossing[],
+): WallPiece[] {
+  const { wall } = geometry;
+  const reachesSlab = wall.height > ceilingHeight;
+  const breakDistances = reachesSlab ? getCrossingDistances(geometry, slabAbove) : [];
+  crossings.forEach(({ start, end }) => breakDistances.push(start, end));
+  return splitIntoPieces(geometry, breakDistances, (distance) => {
+    const isCovered = reachesSlab && isPointInAnyRegion(getWallPoint(wall, distance), slabAbove);
+    const piece = createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
+    const crossing = crossings.find((candidate) => isInInterval(distance, candidate));
+    return crossing ? { ...piece, topMaterialId: crossing.topMaterialId } : finishParapet(piece, roofHeight);
+  });
+}
+
+const buildWallSolids = memoizeByValue(
+  (geometry: WallGeometry, { limits, openings, crossings }: WallContext): Solid[] => {
+    if (!hasVolume(geometry)) return [];
+    const { wall } = geometry;
+    const profiles = openings
+      .map((opening) => getOpeningProfile(opening, wall))
+      .filter((profile) => profile.length > 0);
+    const isFacade = geometry.exteriorSide !== null;
+    const solids: Solid[] = [];
+    const appendSolid = (faces: Face[]): number =>
+      solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
+    getWallPieces(geometry, limits, crossings).forEach((piece) => {
+      buildWallPiece(piece, profiles).forEach(appendSolid);
+      buildLedges(piece, limits.slabAbove).forEach(appendSolid);
+    });
+    return solids;
+  },
+);
+
+/** Builds and yields the solids of each wall of a floor. A wall is built again only if an edit affects it. */
+export function* generateWallSolids(project: Project, floorId: string): Generator<Solid[]> {
+  const limits = getWallLimits(project, floorId);
+  const floorWalls = getFloorWalls(project, floorId);
+  const graph = getFloorWallGraph(project, floorId);
+  const crossingContext = { graph, floorWalls, roofHeight: limits.roofHeight };
+  for (let index = 0; index < graph.bodies.length; index++) {
+    yield buildWallSolids(floorWalls.walls[index], {
+      limits,
+      openings: getWallHoles(project, graph.bodies[index]),
+      crossings: getWallCrossings(crossingContext, index),
+    });
+  }
+}
+
+export function getWallSolids(project: Project, floorId: string): Solid[] {
+  return concatSolids([...generateWallSolids(project, floorId)]);
+}

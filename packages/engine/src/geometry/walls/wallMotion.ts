@@ -1,0 +1,199 @@
+import type { Point } from '../../foundation/math/point';
+import { clampValue } from '../../foundation/math/scalar';
+import { intersectLines } from '../../foundation/math/segment';
+import {
+  addVectors,
+  areParallel,
+  areTransverse,
+  getDistance,
+  getDotProduct,
+  getLeftNormal,
+  scaleVector,
+  subtractVectors,
+} from '../../foundation/math/vector';
+import type { Wall } from '../../model/schemas/wallSchema';
+import { createWallAxis, getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from './wallAxis';
+import type { Endpoint, WallBody } from './wallGraph';
+
+/** The new position of each endpoint that an edit moves. */
+type Motion = Map<Endpoint, Point>;
+
+const MIN_DISPLACEMENT = 1e-7;
+
+/** Returns the endpoints that form one corner with `endpoint`. In a traced plan they miss each other slightly. */
+function getCornerEndpoints(endpoint: Endpoint): Endpoint[] {
+  const { junction, hosts, point } = endpoint;
+  const isIsolated = hosts.length === 0 && junction.every(({ body }) => body.hostedEndpoints.length === 0);
+  if (isIsolated) return junction.length > 0 ? junction : [endpoint];
+
+  const bodies = junction.map(({ body }) => body);
+  const radius = Math.max(...bodies.concat(hosts).map((body) => body.halfThickness));
+  const isJoinedByWall = (other: Endpoint): boolean =>
+    other.junction.some(({ body }) => bodies.includes(body));
+  const nearMisses = [
+    ...hosts.flatMap((host) => host.endpoints),
+    ...bodies.flatMap((body) => body.hostedEndpoints),
+  ]
+    .filter((other) => getDistance(other.point, point) <= radius && !isJoinedByWall(other))
+    .flatMap((other) => other.junction);
+  return junction.concat(nearMisses);
+}
+
+function getNeighbors(endpoint: Endpoint): WallBody[] {
+  return getCornerEndpoints(endpoint)
+    .map(({ body }) => body)
+    .concat(endpoint.hosts)
+    .filter((body) => body !== endpoint.body);
+}
+
+export function isFreeEnd(endpoint: Endpoint): boolean {
+  return getNeighbors(endpoint).length === 0;
+}
+
+function isContinued(endpoint: Endpoint): boolean {
+  return getNeighbors(endpoint).some(({ direction }) => areParallel(direction, endpoint.direction));
+}
+
+function findTransverseNeighbor(endpoint: Endpoint): WallBody | undefined {
+  return getNeighbors(endpoint).find(({ direction }) => areTransverse(direction, endpoint.direction));
+}
+
+/** Moves the junction of `endpoint` to `target`, unless `motion` already moves it. */
+function moveJunction(motion: Motion, endpoint: Endpoint, target: Point): void {
+  if (motion.has(endpoint) || getDistance(endpoint.point, target) < MIN_DISPLACEMENT) return;
+  getCornerEndpoints(endpoint)
+    .filter((member) => !motion.has(member))
+    .forEach((member) =>
+      motion.set(member, addVectors(target, subtractVectors(member.point, endpoint.point))),
+    );
+}
+
+function applyMotion(motion: Motion, { wall, endpoints }: WallBody): Wall {
+  const points = endpoints.map((endpoint) => motion.get(endpoint) ?? endpoint.point);
+  return { ...wall, ...createWallAxis(points[0], points[1]) };
+}
+
+/** Extends or shortens the walls that end in `host`, so that they end in `nextHost`. */
+function moveHostedEndpoints(motion: Motion, host: WallBody, nextHost: Wall): void {
+  host.hostedEndpoints.forEach((endpoint) => {
+    const leftOffset = clampValue(
+      toWallCoordinates(host.wall, endpoint.point)[1],
+      -nextHost.thickness / 2,
+      nextHost.thickness / 2,
+    );
+    const hostDirection = getWallDirection(nextHost);
+    const crossing = areTransverse(endpoint.direction, host.direction)
+      ? intersectLines(
+          endpoint.point,
+          endpoint.direction,
+          getWallPoint(nextHost, 0, leftOffset),
+          hostDirection,
+        )
+      : null;
+    const [startMargin, endMargin] = host.endpoints.map((end) => (isContinued(end) ? Infinity : 0));
+    const distance = clampValue(
+      toWallCoordinates(nextHost, crossing ?? endpoint.point)[0],
+      -startMargin,
+      getWallLength(nextHost) + endMargin,
+    );
+    moveJunction(motion, endpoint, getWallPoint(nextHost, distance, leftOffset));
+  });
+}
+
+/** Returns every wall that `motion` changes, directly or through T-junctions. */
+function resolveMotion(motion: Motion): Wall[] {
+  const movedBodies = new Set<WallBody>();
+  // Map.forEach also visits the endpoints that are added during the iteration.
+  motion.forEach((_, { body }) => {
+    movedBodies.add(body);
+    if (body.hostedEndpoints.length > 0) moveHostedEndpoints(motion, body, applyMotion(motion, body));
+  });
+  return [...movedBodies].map((body) => applyMotion(motion, body));
+}
+
+/** Returns `body` and the connected walls that continue it in a straight line. */
+function getCollinearChain(body: WallBody): Set<WallBody> {
+  const chain = new Set([body]);
+  chain.forEach((member) =>
+    member.endpoints
+      .flatMap(getNeighbors)
+      .filter((neighbor) => areParallel(neighbor.direction, body.direction))
+      .forEach((neighbor) => chain.add(neighbor)),
+  );
+  return chain;
+}
+
+/** Moves the chain of `body` by the component of `delta` that is perpendicular to it. */
+function shiftChain(motion: Motion, body: WallBody, delta: Point): void {
+  const normal = getLeftNormal(body.direction);
+  const shift = scaleVector(normal, getDotProduct(delta, normal));
+  getCollinearChain(body).forEach(({ endpoints }) =>
+    endpoints.forEach((endpoint) => {
+      const shiftedPoint = addVectors(endpoint.point, shift);
+      const neighbor = findTransverseNeighbor(endpoint);
+      const crossing =
+        neighbor && intersectLines(endpoint.point, neighbor.direction, shiftedPoint, body.direction);
+      moveJunction(motion, endpoint, crossing ?? shiftedPoint);
+    }),
+  );
+}
+
+/** Returns the walls that change when `body` moves by `delta`. A joined wall moves only sideways. */
+export function computeWallMove(body: WallBody, delta: Point): Wall[] {
+  if (body.endpoints.every(isFreeEnd))
+    return computeEndpointMove(body.endpoints, (point) => addVectors(point, delta));
+  const motion: Motion = new Map();
+  shiftChain(motion, body, delta);
+  return resolveMotion(motion);
+}
+
+/** Returns the walls that change when `body` moves sideways by `shift` and the walls that continue it stay. */
+export function computeSingleWallMove(body: WallBody, shift: Point): Wall[] {
+  const motion: Motion = new Map();
+  for (const endpoint of body.endpoints) {
+    const target = addVectors(endpoint.point, shift);
+    if (!isContinued(endpoint)) {
+      moveJunction(motion, endpoint, target);
+      continue;
+    }
+    const cornerEndpoints = getCornerEndpoints(endpoint);
+    // Pinned, because `resolveMotion` would move those that end inside `body` at a step of a few centimeters.
+    cornerEndpoints.forEach((other) => motion.set(other, other.point));
+    motion.set(endpoint, target);
+    const transverseEndpoints = cornerEndpoints.filter(({ direction }) =>
+      areTransverse(direction, body.direction),
+    );
+    const slidesAlongWall =
+      endpoint.hosts.length > 0 ||
+      transverseEndpoints.some(({ direction }) => getDotProduct(direction, shift) > 0);
+    if (!slidesAlongWall)
+      transverseEndpoints.forEach((other) => motion.set(other, addVectors(other.point, shift)));
+  }
+  return resolveMotion(motion);
+}
+
+/** Returns the walls that change when the junctions of `endpoints` move to their images under `mapPoint`. */
+export function computeEndpointMove(endpoints: Endpoint[], mapPoint: (point: Point) => Point): Wall[] {
+  const motion: Motion = new Map();
+  endpoints.forEach((endpoint) => moveJunction(motion, endpoint, mapPoint(endpoint.point)));
+  return resolveMotion(motion);
+}
+
+/** Returns the walls that change when `body` gets `length`. The wall across its moving end stays parallel to itself. */
+export function computeLengthChange(body: WallBody, length: number): Wall[] {
+  const [start, end] = body.endpoints;
+  const endpoint = isFreeEnd(start) && !isFreeEnd(end) ? start : end;
+  const delta = scaleVector(endpoint.direction, body.length - length);
+  const motion: Motion = new Map();
+  moveJunction(motion, endpoint, addVectors(endpoint.point, delta));
+  const neighbor = findTransverseNeighbor(endpoint);
+  if (neighbor) shiftChain(motion, neighbor, delta);
+  return resolveMotion(motion);
+}
+
+/** Returns the walls that must become longer to reach each `body` when it gets its new `thickness`. */
+export function computeThicknessChange(changes: { body: WallBody; thickness: number }[]): Wall[] {
+  const motion: Motion = new Map();
+  changes.forEach(({ body, thickness }) => moveHostedEndpoints(motion, body, { ...body.wall, thickness }));
+  return resolveMotion(motion);
+}

@@ -1,0 +1,131 @@
+import { getRegionRings, isPointInPolygon } from '../../foundation/math/polygon';
+import { interpolateValue } from '../../foundation/math/scalar';
+import { DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
+import { EXPOSED_FINISH_ID, type Wall } from '../../model/schemas/wallSchema';
+import { getWallUnion } from './detectRooms';
+import { getSideSign, getWallPoint, type WallSide } from './wallAxis';
+import { findFaceContacts } from './wallFaces';
+import { searchWallBodies, type WallBody, type WallGraph } from './wallGraph';
+import { getOutlineBetween } from './wallOutline';
+
+/** The part of a wall side that faces one room or no room. The spans of a side cover its center line. */
+export interface WallSpan {
+  /** Distance from the wall's start. */
+  start: number;
+  end: number;
+  roomId: string | null;
+  /** True if the span faces the outside or an outdoor room. */
+  isExterior: boolean;
+  /** The paint or cladding, or null where the wall's own material is exposed. */
+  finishId: string | null;
+}
+
+interface RoomContact {
+  side: WallSide;
+  start: number;
+  end: number;
+  room: Room;
+}
+
+/** A shorter part of a side that touches no room belongs to the adjacent spans. */
+export const MIN_EXTERIOR_SPAN_LENGTH = 0.25;
+/** A shaft is an enclosure that is too small to be a room. */
+const MAX_SHAFT_LENGTH = 1.5;
+const COVERAGE_SAMPLE_RATIOS = [0.1, 0.5, 0.9];
+const COVERAGE_SAMPLE_OFFSET = 0.005;
+
+/** Returns the parts of each wall's faces that lie on the edges of `rooms`. */
+export function findRoomContacts(graph: WallGraph, rooms: readonly Room[]): Map<WallBody, RoomContact[]> {
+  const contactsByBody = new Map<WallBody, RoomContact[]>();
+  graph.bodies.forEach((body) => contactsByBody.set(body, []));
+  rooms.forEach((room) =>
+    getRegionRings(room).forEach((ring) =>
+      findFaceContacts(graph, ring).forEach(({ body, side, start, end }) =>
+        contactsByBody.get(body)?.push({ side, start, end, room }),
+      ),
+    ),
+  );
+  return contactsByBody;
+}
+
+function createSpan(wall: Wall, side: WallSide, start: number, end: number, room: Room | null): WallSpan {
+  const sideFinishId = side === 'left' ? wall.leftFinishId : wall.rightFinishId;
+  const finishId = sideFinishId ?? room?.wallPaintId ?? DEFAULT_WALL_PAINT_ID;
+  return {
+    start,
+    end,
+    roomId: room?.id ?? null,
+    isExterior: room?.isOutdoor ?? true,
+    finishId: finishId === EXPOSED_FINISH_ID ? null : finishId,
+  };
+}
+
+/** Returns true if a part of a face that touches no room is neither inside other walls nor in a shaft. */
+function isOutdoors(graph: WallGraph, body: WallBody, side: WallSide, start: number, end: number): boolean {
+  const leftOffset = (body.halfThickness + COVERAGE_SAMPLE_OFFSET) * getSideSign(side);
+  return COVERAGE_SAMPLE_RATIOS.some((ratio) => {
+    const point = getWallPoint(body.wall, interpolateValue(start, end, ratio), leftOffset);
+    const coveringPolygons =
+      end - start < MAX_SHAFT_LENGTH
+        ? getWallUnion(graph.walls).footprint.map((region) => region.polygon)
+        : searchWallBodies(graph, point, 0).map((other) => getOutlineBetween(other.endpoints));
+    return !coveringPolygons.some((polygon) => isPointInPolygon(point, polygon));
+  });
+}
+
+function isExteriorGap(
+  graph: WallGraph,
+  body: WallBody,
+  side: WallSide,
+  start: number,
+  end: number,
+): boolean {
+  return end - start >= MIN_EXTERIOR_SPAN_LENGTH && isOutdoors(graph, body, side, start, end);
+}
+
+/** Divides one side of `body` among the rooms in `contacts`. Two rooms meet at the middle of their partition. */
+export function createSideSpans(
+  graph: WallGraph,
+  body: WallBody,
+  side: WallSide,
+  contacts: RoomContact[],
+): WallSpan[] {
+  const { wall, length } = body;
+  const sideContacts = contacts.filter((contact) => contact.side === side);
+  if (sideContacts.length === 0) {
+    return [
+      { ...createSpan(wall, side, 0, length, null), isExterior: isOutdoors(graph, body, side, 0, length) },
+    ];
+  }
+
+  const spans: WallSpan[] = [];
+  let previousEnd = 0;
+  sideContacts
+    .sort((a, b) => a.start - b.start)
+    .forEach(({ start, end, room }) => {
+      const previousSpan: WallSpan | undefined = spans[spans.length - 1];
+      if (isExteriorGap(graph, body, side, previousEnd, start)) {
+        spans.push(
+          createSpan(wall, side, previousEnd, start, null),
+          createSpan(wall, side, start, end, room),
+        );
+      } else if (!previousSpan) {
+        spans.push(createSpan(wall, side, 0, end, room));
+      } else if (previousSpan.roomId === room.id) {
+        previousSpan.end = end;
+      } else {
+        previousSpan.end = (previousEnd + start) / 2;
+        spans.push(createSpan(wall, side, previousSpan.end, end, room));
+      }
+      previousEnd = end;
+    });
+  if (isExteriorGap(graph, body, side, previousEnd, length))
+    spans.push(createSpan(wall, side, previousEnd, length, null));
+  spans[spans.length - 1].end = length;
+  return spans;
+}
+
+/** Returns the span at `distance` from the wall's start, or the nearest one beyond the wall's ends. */
+export function getSpanAt(spans: readonly WallSpan[], distance: number): WallSpan {
+  return spans.find((span) => distance < span.end) ?? spans[spans.length - 1];
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { getImageIds } from '../queries/traceImageQueries';
+import { createId } from '../schemas/ids';
+import type { Project } from '../schemas/projectSchema';
+import { MAX_TRACE_IMAGE_COUNT, storedImageSchema, type StoredImage } from '../schemas/traceImageSchema';
+import { parseFields, type DocumentPath } from './projectDocument';
+import { ProjectFileError } from './projectFileError';
+
+/** A project with the images that it refers to, as a project file holds them. */
+export interface ProjectBundle {
+  project: Project;
+  images: StoredImage[];
+}
+
+const imageFieldsSchema = z.object({
+  traceImages: z.array(storedImageSchema).max(MAX_TRACE_IMAGE_COUNT).default([]),
+});
+
+/** Returns `project` with each image id replaced by its entry in `imageIds`. A picture without an entry is removed. */
+function mapImageIds(project: Project, imageIds: ReadonlyMap<string, string>): Project {
+  const floors = project.floors.map(({ traceImage, ...floor }) => {
+    const imageId = traceImage && imageIds.get(traceImage.imageId);
+    return imageId ? { ...floor, traceImage: { ...traceImage, imageId } } : floor;
+  });
+  return { ...project, floors };
+}
+
+/** Returns the images of `document` that its `project` refers to. Throws ProjectFileError if one is missing. */
+export function parseBundledImages(document: unknown, project: Project, path: DocumentPath): StoredImage[] {
+  const { traceImages } = parseFields(imageFieldsSchema, document, path);
+  return getImageIds(project).map((imageId) => {
+    const image = traceImages.find(({ id }) => id === imageId);
+    if (image) return image;
+    const floorIndex = project.floors.findIndex((floor) => floor.traceImage?.imageId === imageId);
+    throw new ProjectFileError('danglingReference', {
+      path: [...path, 'floors', floorIndex, 'traceImage', 'imageId'],
+      value: imageId,
+    });
+  });
+}
+
+/** Returns the text of a project file. It omits a picture whose image is missing, so that it can be imported. */
+export function serializeProjectBundle({ project, images }: ProjectBundle): string {
+  const exportedProject = mapImageIds(project, new Map(images.map(({ id }) => [id, id])));
+  return JSON.stringify(images.length > 0 ? { ...exportedProject, traceImages: images } : exportedProject);
+}
+
+/** Replaces the image ids of a file, which could equal those of other images on the device. */
+export function assignNewImageIds({ project, images }: ProjectBundle): ProjectBundle {
+  const newImages = images.map((image) => ({ ...image, id: createId() }));
+  const imageIds = new Map(images.map(({ id }, index) => [id, newImages[index].id]));
+  return { project: mapImageIds(project, imageIds), images: newImages };
+}

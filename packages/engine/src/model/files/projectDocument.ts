@@ -1,0 +1,128 @@
+import { z } from 'zod';
+
+import { runSubtask, type Task } from '../../foundation/tasks/task';
+import { MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from '../schemas/limits';
+import { openingSchema } from '../schemas/openingSchema';
+import { placedObjectSchema } from '../schemas/placedObjectSchema';
+import { projectSchema, SCHEMA_VERSION, type Project } from '../schemas/projectSchema';
+import { roomSchema } from '../schemas/roomSchema';
+import { wallSchema } from '../schemas/wallSchema';
+import { ProjectFileError } from './projectFileError';
+
+/** The keys that lead from the root of a file to a value. */
+export type DocumentPath = readonly PropertyKey[];
+
+const COUNT_LIMITS = { floors: MAX_FLOOR_COUNT, walls: MAX_WALL_COUNT, objects: MAX_OBJECT_COUNT };
+const ENTITIES_PER_STEP = 50;
+const PROGRESS_RANGES = {
+  walls: [0, 0.3],
+  openings: [0.3, 0.5],
+  rooms: [0.5, 0.7],
+  objects: [0.7, 1],
+} as const;
+
+const arraySchema = z.array(z.unknown());
+/** Leaves the entities of the arrays that can be long to `parseEntities`. */
+const shallowProjectSchema = projectSchema.extend({
+  walls: arraySchema,
+  openings: arraySchema,
+  rooms: arraySchema.default([]),
+  objects: arraySchema,
+});
+
+export function parseJson(text: string): unknown {
+  try {
+    // trimStart also removes a byte-order mark.
+    return JSON.parse(text.trimStart());
+  } catch {
+    throw new ProjectFileError('invalidJson');
+  }
+}
+
+export function assertSchemaVersion(
+  document: unknown,
+  path: DocumentPath,
+): asserts document is Record<string, unknown> {
+  const versionPath = [...path, 'schemaVersion'];
+  if (typeof document !== 'object' || document === null || !('schemaVersion' in document)) {
+    throw path.length === 0
+      ? new ProjectFileError('notAProject')
+      : new ProjectFileError('missingValue', { path: versionPath });
+  }
+  if (typeof document.schemaVersion !== 'number')
+    throw new ProjectFileError('wrongType', { path: versionPath });
+  if (document.schemaVersion !== SCHEMA_VERSION) {
+    throw new ProjectFileError('unknownVersion', {
+      path: versionPath,
+      value: document.schemaVersion,
+    });
+  }
+}
+
+/** Runs before the schema, which validates every element before it checks an array's length. */
+function assertEntityCounts(document: Record<string, unknown>, path: DocumentPath): void {
+  for (const [key, limit] of Object.entries(COUNT_LIMITS)) {
+    const entities = document[key];
+    if (Array.isArray(entities) && entities.length > limit) {
+      throw new ProjectFileError('valueOutOfRange', { path: [...path, key], value: limit });
+    }
+  }
+}
+
+function convertIssue(issue: z.core.$ZodIssue, documentPath: DocumentPath): ProjectFileError {
+  const path = [...documentPath, ...issue.path];
+  if (issue.input === undefined || issue.input === '') return new ProjectFileError('missingValue', { path });
+  switch (issue.code) {
+    case 'invalid_type':
+      return new ProjectFileError('wrongType', { path });
+    case 'too_small':
+      return new ProjectFileError('valueOutOfRange', { path, value: issue.minimum });
+    case 'too_big':
+      return new ProjectFileError('valueOutOfRange', { path, value: issue.maximum });
+    default:
+      return new ProjectFileError('invalidValue', { path, value: issue.input });
+  }
+}
+
+export function parseFields<Fields>(
+  schema: z.ZodType<Fields>,
+  document: unknown,
+  path: DocumentPath,
+): Fields {
+  const result = schema.safeParse(document, { reportInput: true });
+  if (!result.success) throw convertIssue(result.error.issues[0], path);
+  return result.data;
+}
+
+function* parseEntities<Entity>(
+  schema: z.ZodType<Entity>,
+  documents: unknown[],
+  path: DocumentPath,
+): Task<Entity[]> {
+  const entities: Entity[] = [];
+  for (let index = 0; index < documents.length; index++) {
+    if (index % ENTITIES_PER_STEP === 0) yield index / documents.length;
+    entities.push(parseFields(schema, documents[index], [...path, index]));
+  }
+  return entities;
+}
+
+/** Validates the fields of the project at `path`, fills in defaults and drops unknown keys. */
+export function* parseProjectDocument(document: unknown, path: DocumentPath): Task<Project> {
+  assertSchemaVersion(document, path);
+  assertEntityCounts(document, path);
+  const fields = parseFields(shallowProjectSchema, document, path);
+
+  function parseArray<Entity>(key: keyof typeof PROGRESS_RANGES, schema: z.ZodType<Entity>): Task<Entity[]> {
+    const [start, end] = PROGRESS_RANGES[key];
+    return runSubtask(parseEntities(schema, fields[key], [...path, key]), start, end);
+  }
+
+  return {
+    ...fields,
+    walls: yield* parseArray('walls', wallSchema),
+    openings: yield* parseArray('openings', openingSchema),
+    rooms: yield* parseArray('rooms', roomSchema),
+    objects: yield* parseArray('objects', placedObjectSchema),
+  };
+}

@@ -1,0 +1,70 @@
+import { normalizeSearchText } from '@atrio/catalog';
+
+import type { Room, RoomType } from '../schemas/roomSchema';
+
+type RoomUsage = RoomType | 'hall' | 'auxiliary';
+
+/** In order of precedence, so that "Bedroom closet" is auxiliary and "Dining hall" is a dining room. */
+const USAGE_TERMS: [usage: RoomUsage, english: string, spanish: string][] = [
+  ['bathroom', 'bath|bathroom|toilet|wc|restroom|washroom', 'bano|aseo'],
+  [
+    'auxiliary',
+    'closet|wardrobe|cupboard|pantry|store|storage|balcony|terrace|porch',
+    'armario|vestidor|despensa|trastero|almacen|maquina|caldera|instalacion|balcon|terraza|porche',
+  ],
+  ['hall', 'corridor|hallway|landing|lobby', 'pasillo|distribuidor|rellano|espera'],
+  ['laundry', 'laundry', 'lavadero|lavanderia|lavado'],
+  [
+    'bedroom',
+    'bedroom|bed room|guest ?room|nursery',
+    'dormitorio|habitacion|recamara|alcoba|cuarto de invitados',
+  ],
+  ['kitchen', 'kitchen|kitchenette', 'cocina'],
+  ['diningRoom', 'dining|diningroom', 'comedor'],
+  ['office', 'office|study', 'despacho|oficina|estudio'],
+  ['livingRoom', 'living|livingroom|lounge|sitting room|family room', 'salon|estar|sala(?! de)'],
+  ['hall', 'hall|entrance|entry|foyer', 'recibidor|vestibulo|entrada'],
+];
+
+const USAGE_PATTERNS = USAGE_TERMS.map(([usage, english, spanish]) => ({
+  usage,
+  pattern: new RegExp(`(^|[^a-z])(${english}|${spanish})(e?s)?(?![a-z])`),
+}));
+
+/** Separates the parts of a name such as "Bedroom with bath" or "Cocina y despensa". */
+const CONJUNCTION_PATTERN = /[&+/,]| (?:and|with|y|con) /i;
+
+const HABITABLE_USAGES: RoomUsage[] = ['bedroom', 'livingRoom', 'diningRoom', 'kitchen', 'office'];
+
+const PASSAGE_COSTS: Record<RoomUsage | 'unknown' | 'outside', number> = {
+  hall: 0,
+  livingRoom: 1,
+  diningRoom: 2,
+  kitchen: 3,
+  unknown: 3,
+  office: 4,
+  laundry: 5,
+  garage: 5,
+  bedroom: 6,
+  outside: 7,
+  auxiliary: 8,
+  bathroom: 9,
+};
+
+/** Returns the usages that the `templateType` and the English or Spanish `name` of a room indicate. */
+export function getRoomUsages({ templateType, name }: Room): RoomUsage[] {
+  const nameParts = name ? name.split(CONJUNCTION_PATTERN).map(normalizeSearchText) : [];
+  const namedUsages = nameParts.flatMap(
+    (part) => USAGE_PATTERNS.find(({ pattern }) => pattern.test(part))?.usage ?? [],
+  );
+  return templateType ? [templateType, ...namedUsages] : namedUsages;
+}
+
+export function isHabitable(room: Room): boolean {
+  return !room.isOutdoor && getRoomUsages(room).some((usage) => HABITABLE_USAGES.includes(usage));
+}
+
+/** Returns how unsuitable `room`, or the outside for `undefined`, is as the way to another room. */
+export function getPassageCost(room: Room | undefined): number {
+  return PASSAGE_COSTS[!room || room.isOutdoor ? 'outside' : (getRoomUsages(room)[0] ?? 'unknown')];
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { heightSchema, idSchema } from './fieldSchemas';
+import { MAX_COORDINATE, MAX_HEIGHT } from './limits';
+
+export const openingSchema = z.object({
+  id: idSchema,
+  wallId: idSchema,
+  kind: z.enum(['door', 'window']),
+  /** Distance from the wall's (x1, y1) to the near edge of the opening. */
+  offset: z.number().nonnegative(),
+  width: z.number().positive().max(MAX_COORDINATE),
+  height: heightSchema,
+  sill: z.number().nonnegative().max(MAX_HEIGHT),
+  styleId: idSchema,
+  /** `start` is the jamb nearer to the wall's (x1, y1). */
+  hingeSide: z.enum(['start', 'end']).default('start'),
+  /** The wall side that the leaf opens towards. */
+  swingSide: z.enum(['left', 'right']).default('left'),
+  /** An existing opening is not priced. */
+  isExisting: z.boolean().default(false),
+});
+export type Opening = z.infer<typeof openingSchema>;

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { UNIT_SYSTEMS } from '../../foundation/units/unitSystem';
+import { elevatorSchema } from './elevatorSchema';
+import { exchangeRateSchema } from './exchangeRateSchema';
+import { idSchema, nameSchema } from './fieldSchemas';
+import { floorSchema } from './floorSchema';
+import { MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from './limits';
+import { openingSchema } from './openingSchema';
+import { placedObjectSchema } from './placedObjectSchema';
+import { priceOverrideSchema } from './priceOverrideSchema';
+import { rampSchema } from './rampSchema';
+import { roofSchema } from './roofSchema';
+import { roomSchema } from './roomSchema';
+import { stairSchema } from './stairSchema';
+import { terrainFeatureSchema } from './terrainFeatureSchema';
+import { wallSchema } from './wallSchema';
+
+export const SCHEMA_VERSION = 1;
+
+export const PALETTE_NAMES = ['standard', 'cad'] as const;
+export type PaletteName = (typeof PALETTE_NAMES)[number];
+
+const timestampSchema = z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]);
+
+export const projectSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  id: idSchema,
+  name: nameSchema.min(1),
+  unit: z.enum(UNIT_SYSTEMS),
+  /** ISO 4217 code. */
+  currency: z.string().regex(/^[A-Z]{3}$/),
+  /** Units of `currency` for one US dollar. Without it, default prices apply only to USD projects. */
+  exchangeRate: exchangeRateSchema.nullish(),
+  palette: z.enum(PALETTE_NAMES),
+  latitude: z.number().min(-90).max(90).nullish(),
+  longitude: z.number().min(-180).max(180).nullish(),
+  /** Hours from UTC at the site, or `device` for the device's time zone. Defaults to round(longitude / 15). */
+  utcOffset: z.union([z.number().min(-12).max(14), z.literal('device')]).nullish(),
+  /** Degrees clockwise from plan +y to true north. */
+  northAngle: z.number(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  sourceTemplateId: idSchema.nullish(),
+  floors: z.array(floorSchema).min(1).max(MAX_FLOOR_COUNT),
+  walls: z.array(wallSchema).max(MAX_WALL_COUNT),
+  openings: z.array(openingSchema),
+  /** Import detects the rooms that a file omits. */
+  rooms: z.array(roomSchema).default([]),
+  /** Rooms that walls no longer enclose. Closing the walls again restores their id, name and finishes. */
+  detachedRooms: z.array(roomSchema).default([]),
+  stairs: z.array(stairSchema),
+  ramps: z.array(rampSchema),
+  elevators: z.array(elevatorSchema),
+  roofs: z.array(roofSchema),
+  terrainFeatures: z.array(terrainFeatureSchema),
+  objects: z.array(placedObjectSchema).max(MAX_OBJECT_COUNT),
+  priceOverrides: z.array(priceOverrideSchema),
+  /** Keys of the BOM lines and groups that the budget total omits. */
+  excludedBomKeys: z.array(z.string()).default([]),
+});
+export type Project = z.infer<typeof projectSchema>;

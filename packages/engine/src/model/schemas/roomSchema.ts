@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { idSchema, nameSchema, polygonSchema } from './fieldSchemas';
+
+export const DEFAULT_FLOOR_MATERIAL_ID = 'oak-boards';
+export const DEFAULT_WALL_PAINT_ID = 'paint-white';
+
+export const ROOM_TYPES = [
+  'bedroom',
+  'kitchen',
+  'bathroom',
+  'garage',
+  'livingRoom',
+  'diningRoom',
+  'office',
+  'laundry',
+] as const;
+export type RoomType = (typeof ROOM_TYPES)[number];
+
+export const roomSchema = z.object({
+  id: idSchema,
+  floorId: idSchema,
+  /** Follows the inner wall faces. */
+  polygon: polygonSchema,
+  holes: z.array(polygonSchema).default([]),
+  /** Empty for a room that displays a localized default name. */
+  name: nameSchema,
+  templateType: z.enum(ROOM_TYPES).nullish(),
+  floorMaterialId: idSchema,
+  wallPaintId: idSchema,
+  isOutdoor: z.boolean().default(false),
+});
+export type Room = z.infer<typeof roomSchema>;

@@ -1,2 +1,0 @@
-export * from './floorRailings';
-export * from './railing';

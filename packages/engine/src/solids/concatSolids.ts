@@ -1,9 +1,0 @@
-import { internArray, memoizeByReference } from '../project/referenceCache';
-import type { Solid } from './solid';
-
-const flattenGroups = memoizeByReference((groups: Solid[][]) => groups.flat());
-
-/** Concatenates `groups`. The result keeps its identity while every group does. */
-export function concatSolids(groups: Solid[][]): Solid[] {
-  return flattenGroups(internArray(groups));
-}

@@ -1,3 +1,0 @@
-export * from './faces';
-export * from './primitives';
-export * from './solid';

@@ -1,8 +1,0 @@
-import type { DisplayFormat } from '../units/numberFormat';
-import { formatLengthInput } from '../units/lengthFormat';
-
-/** Formats a riser or tread in inches, or in meters with the millimeters that `formatLength` rounds away. */
-export function formatStepLength(meters: number, format: DisplayFormat): string {
-  const text = formatLengthInput(meters, format, 'inches');
-  return format.unitSystem === 'metric' ? `${text} m` : text;
-}

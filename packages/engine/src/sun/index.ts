@@ -1,3 +1,0 @@
-export * from './season';
-export * from './siteTime';
-export * from './sunPosition';

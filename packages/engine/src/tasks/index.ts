@@ -1,2 +1,0 @@
-export * from './task';
-export * from './taskScheduler';

@@ -1,3 +1,0 @@
-export * from './traceImageCommands';
-export * from './traceImageQueries';
-export * from './traceImageSchema';

@@ -1,0 +1,8 @@
+export type { ReportedItem, SkippedItem } from './sh3d/importReport';
+export {
+  assertSh3dFileSize,
+  parseSh3dFile,
+  parseSh3dFileInSteps,
+  type Sh3dImport,
+} from './sh3d/parseSh3dFile';
+export { Sh3dFileError } from './sh3d/sh3dFileError';
