@@ -3,7 +3,9 @@ import { expect, test as base, type CDPSession } from '@playwright/test';
 import { TouchInput } from './touch';
 
 export interface PhoneOptions {
-  safeAreaInsets: { top: number; bottom: number };
+  safeAreaInsets: { top: number; bottom: number; left?: number; right?: number };
+  /** The system's text size, for a test to pass to `setInitialDeviceState`. */
+  fontScale: number;
 }
 
 interface PhoneFixtures {
@@ -15,6 +17,7 @@ interface PhoneFixtures {
 
 export const test = base.extend<PhoneOptions & PhoneFixtures>({
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
+  fontScale: [1, { option: true }],
 
   devToolsSession: [
     async ({ context, page, safeAreaInsets }, use) => {

@@ -1,4 +1,4 @@
-import { deferFrames, drawDeferredFrame } from '../../e2e/support/deferredFrames';
+import { deferFrames } from '../../e2e/support/deferredFrames';
 import { expect, test } from '../../e2e/support/fixtures';
 import {
   createProject,
@@ -21,6 +21,7 @@ import {
 } from '../../e2e/support/viewer';
 import { buildGardenHouse } from '../../test/builders/projects';
 import { buildTownHouse } from '../../test/builders/townHouse';
+import { saveAnimatedScene, saveScene } from './saveScene';
 import { saveScreenshot, saveTransientScreenshot, waitUntilSettled } from './saveScreenshot';
 
 /** Positions on the time slider. */
@@ -34,17 +35,6 @@ test.beforeEach(({ page }) => deferFrames(page));
 function removeElementNames(project) {
   const removeName = (element) => ({ ...element, name: '' });
   return { ...project, floors: project.floors.map(removeName), rooms: project.rooms.map(removeName) };
-}
-
-async function saveAnimatedScene(page, name: string) {
-  await drawDeferredFrame(page);
-  await saveScreenshot(page, `viewer-${name}`);
-}
-
-async function saveScene(page, name: string) {
-  await waitUntilSettled(page);
-  await waitUntilIdle(page);
-  await saveAnimatedScene(page, name);
 }
 
 async function closeSheet(page) {
@@ -176,14 +166,6 @@ test('viewer photos, videos and cover', async ({ page }) => {
   await tapButton(page, common.actions.back);
   await page.locator('img[src^="blob:"]').waitFor({ state: 'attached' });
   await saveScreenshot(page, 'home-captured-cover');
-});
-
-test('viewer with large text', async ({ page }) => {
-  await setInitialDeviceState(page, { fontScale: 1.3 });
-  await openViewer(page, 'garden-house');
-  await saveScene(page, 'large-text');
-  await tapButton(page, getTexts().viewer.tools.sun);
-  await saveScene(page, 'large-text-environment');
 });
 
 test('viewer loading and error', async ({ page }) => {

@@ -1,0 +1,145 @@
+// The main state of each screen and main sheet, for each variant in playwright.config.ts.
+import { buildFaultyHouse } from '@test/builders/reviewCases';
+
+import { placeModel, waitForSimulatedFrame } from '../../e2e/support/augmentedReality';
+import { getTotal } from '../../e2e/support/budget';
+import { deferFrames } from '../../e2e/support/deferredFrames';
+import { test } from '../../e2e/support/planEditor';
+import {
+  getButton,
+  getTexts,
+  importFile,
+  openHome,
+  openProject,
+  openProjectMenu,
+  selectOption,
+  setInitialDeviceState,
+  tapButton,
+} from '../../e2e/support/projects';
+import { openGallery } from '../../e2e/support/templates';
+import { getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
+import { LONGEST_NAME } from './longestName';
+import { saveScene } from './saveScene';
+import { saveScreenshot } from './saveScreenshot';
+
+const TEMPLATE_PATH = '/project/template-garden-house';
+
+test.beforeEach(({ page, fontScale }) => setInitialDeviceState(page, { fontScale }));
+
+async function closeTopSheet(page) {
+  await getButton(page, getTexts().common.actions.close).last().tap();
+}
+
+test('home, settings and templates', async ({ page }) => {
+  const { common, projects, settings, templates } = getTexts();
+  await openHome(page);
+  await page.getByText(projects.empty.title).waitFor();
+  await saveScreenshot(page, 'home-empty');
+  await tapButton(page, projects.newProject);
+  await saveScreenshot(page, 'home-new-project');
+  await tapButton(page, common.actions.cancel);
+  await tapButton(page, settings.title);
+  await saveScreenshot(page, 'settings');
+  await page.getByText(settings.privacy).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'settings-end');
+  await tapButton(page, common.actions.back);
+  await openGallery(page);
+  await saveScreenshot(page, 'templates');
+  await page.getByRole('button', { name: /^(Garden house|Casa con jardín)$/ }).tap();
+  await page.getByText(templates.walkThrough).waitFor();
+  await saveScreenshot(page, 'templates-preview');
+});
+
+test('project list and review', async ({ page, editor }) => {
+  const { common, editor: editorTexts, projects, review } = getTexts();
+  await importFile(page, { ...buildFaultyHouse(), name: LONGEST_NAME });
+  await page.getByLabel(projects.card.planOf.replace('{{name}}', LONGEST_NAME)).waitFor();
+  await saveScreenshot(page, 'home-projects');
+  await openProjectMenu(page, LONGEST_NAME);
+  await saveScreenshot(page, 'home-project-menu');
+  await tapButton(page, common.actions.delete);
+  await saveScreenshot(page, 'home-delete');
+  await tapButton(page, common.actions.cancel);
+  await openProject(page, LONGEST_NAME);
+  await editor.activateTool('wall');
+  await saveScreenshot(page, 'editor-wall-tool');
+  await page.getByRole('button', { name: editorTexts.topBar.review }).tap();
+  await page.getByText(review.fix.action, { exact: true }).first().waitFor();
+  await saveScreenshot(page, 'review');
+});
+
+test('editor tools', async ({ page, editor }) => {
+  await page.goto(TEMPLATE_PATH);
+  await editor.getView();
+  await saveScreenshot(page, 'editor');
+  await tapButton(page, getTexts().editor.allTools);
+  await saveScreenshot(page, 'editor-all-tools');
+  await closeTopSheet(page);
+  for (const toolId of ['room', 'door', 'stair', 'roof', 'terrain', 'object'] as const) {
+    await editor.activateTool(toolId);
+    await editor.getView();
+    await saveScreenshot(page, `editor-${toolId}-tool`);
+  }
+});
+
+test('editor sheets', async ({ page, editor }) => {
+  const texts = getTexts().editor;
+  await page.goto(TEMPLATE_PATH);
+  await page.getByRole('button', { name: texts.floors.edit.replace('{{name}}', '') }).tap();
+  await saveScreenshot(page, 'editor-floor-sheet');
+  await closeTopSheet(page);
+  const points = { room: [4.9, 2.6], window: [8, 8], door: [5.2, 0], wall: [0, 1.5] };
+  for (const [name, [x, y]] of Object.entries(points)) {
+    await editor.selectElementAt([x, y]);
+    await editor.getView();
+    await saveScreenshot(page, `editor-${name}-sheet`);
+  }
+  await tapButton(page, texts.materials.showAllLabel.replace('{{label}}', texts.wall.material));
+  await saveScreenshot(page, 'editor-materials');
+});
+
+test('budget and price list', async ({ page }) => {
+  await page.goto(`${TEMPLATE_PATH}/budget`);
+  await getTotal(page).waitFor();
+  await saveScreenshot(page, 'budget');
+  await tapButton(page, getTexts().budget.priceList.title);
+  await saveScreenshot(page, 'budget-price-list');
+});
+
+test('export', async ({ page }) => {
+  await page.goto(`${TEMPLATE_PATH}/export`);
+  await page.getByLabel(getTexts().export.preview.label).getByRole('img').first().waitFor();
+  await saveScreenshot(page, 'export');
+});
+
+test.describe(() => {
+  // Chromium may render in software.
+  test.use({ deviceScaleFactor: 1 });
+
+  test('viewer', async ({ page, touch }) => {
+    const { viewer } = getTexts();
+    await deferFrames(page);
+    await openViewer(page, 'garden-house');
+    await saveScene(page, 'orbit');
+    await touch.tapPoint(await getElementPoint(getSceneView(page), 0.5, 0.48));
+    await saveScene(page, 'material');
+    await selectOption(page, viewer.modes.walk);
+    await saveScene(page, 'walk');
+    await tapButton(page, viewer.tools.sun);
+    await saveScene(page, 'environment');
+  });
+
+  test('augmented reality', async ({ page }) => {
+    const { ar } = getTexts();
+    await page.goto(`${TEMPLATE_PATH}/ar`);
+    await page.getByText(ar.introduction.title).waitFor();
+    await saveScreenshot(page, 'ar-introduction');
+    await tapButton(page, ar.introduction.action);
+    await page.getByText(ar.preview.title).waitFor();
+    await saveScreenshot(page, 'ar-preview');
+    await tapButton(page, ar.preview.action);
+    await placeModel(page);
+    await waitForSimulatedFrame(page);
+    await saveScreenshot(page, 'ar-placed');
+  });
+});
