@@ -31,7 +31,7 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[\s\-_.,;:'’"()/¿?¡!]+/g, ' ')
+    .replace(/[\s\-_.,;:·'’"()/¿?¡!]+/g, ' ')
     .trim();
 }
 
