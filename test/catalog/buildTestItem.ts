@@ -1,4 +1,8 @@
-import type { ModelDefinition, ModelFamily } from '../../packages/asset-generator/src/models/kit';
+import {
+  type ModelDefinition,
+  type ModelFamily,
+  TRAITS,
+} from '../../packages/asset-generator/src/models/kit';
 import { buildItem } from '../../packages/asset-generator/src/models/pipeline/buildItem';
 
 const NAME = { en: 'Test item', es: 'Objeto de prueba' };
@@ -12,6 +16,7 @@ export function createTestSource(
   const family: ModelFamily = {
     kind: 'test',
     category: 'living',
+    traits: TRAITS.solidObject,
     name: NAME,
     variants: [definition],
     ...familyOverrides,

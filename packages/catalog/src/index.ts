@@ -1,7 +1,52 @@
-export * from './construction-items';
-export * from './items';
-export * from './localizedText';
-export * from './materials';
-export * from './opening-styles';
+// Metro evaluates the module of a named export on first use. `export *` would load the items at launch.
+export { CONSTRUCTION_ITEMS, type ConstructionItemId } from './construction-items/constructionItems';
+export {
+  CATALOG_CATEGORIES,
+  type CatalogCategory,
+  type CatalogItem,
+  type CatalogSection,
+  type ItemOutline,
+  type ItemPosition,
+  MODEL_MATERIAL_NAMES,
+  type ModelMaterialName,
+  type Mounting,
+} from './items/catalogItem';
+export { catalogItems, catalogSections, findCatalogItem } from './items/catalogItems';
+export { CATALOG_CATEGORY_NAMES } from './items/categoryNames';
+export type { ItemTraits } from './items/itemTraits';
+export { encodePlanSymbol, getPlanSymbol, type PlanSymbol } from './items/planSymbols';
+export { searchCatalogItems } from './items/searchCatalogItems';
+export { type Language, LANGUAGES, type LocalizedText } from './localizedText';
+export { FIXTURE_APPEARANCES } from './materials/fixtureAppearances';
+export {
+  type Material,
+  MATERIAL_CATEGORY_NAMES,
+  type MaterialCategory,
+  type MaterialTexture,
+  type MaterialUsage,
+  type QuantityUnit,
+} from './materials/material';
+export { findMaterial, getAppearance, getMaterialsByUsage, materials } from './materials/materials';
+export type {
+  DoorLeafDesign,
+  DoorOperation,
+  DoorStyle,
+  OpeningKind,
+  OpeningShape,
+  OpeningStyle,
+  WindowStyle,
+} from './opening-styles/openingStyle';
+export {
+  findOpeningStyle,
+  getDefaultOpeningStyle,
+  openingStyles,
+  resolveOpeningStyle,
+} from './opening-styles/openingStyles';
 export { normalizeSearchText } from './searchWords';
-export * from './templates';
+export { searchTemplates } from './templates/searchTemplates';
+export {
+  TEMPLATE_CATEGORIES,
+  TEMPLATE_CATEGORY_NAMES,
+  type TemplateCategory,
+  type TemplateSummary,
+} from './templates/templateSummary';

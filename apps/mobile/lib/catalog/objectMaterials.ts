@@ -1,4 +1,10 @@
-import { type CatalogItem, findMaterial, getMaterialsByUsage, type Material } from '@atrio/catalog';
+import {
+  type CatalogItem,
+  findMaterial,
+  getMaterialsByUsage,
+  type ItemTraits,
+  type Material,
+} from '@atrio/catalog';
 
 import { getFeaturedMaterials } from './featuredMaterials';
 
@@ -7,22 +13,6 @@ interface MaterialChoice {
   part: 'body' | 'pot' | 'edging';
   featuredMaterials: Material[];
 }
-
-const POTTED_KINDS = new Set(['floor-plant', 'small-plant', 'topiary']);
-const TEXTILE_KINDS = new Set([
-  'sofa',
-  'sectional-sofa',
-  'armchair',
-  'daybed',
-  'ottoman',
-  'bedroom-bench',
-  'office-chair',
-  'auditorium-seat',
-  'curtain',
-  'cushion',
-  'rug',
-]);
-const EDGED_ITEM_IDS = new Set(['flower-bed-round']);
 
 const CONTAINER_MATERIALS = [
   'paint-terracotta',
@@ -40,14 +30,17 @@ const FURNITURE_MATERIALS = getMaterialsByUsage('object').filter(
 );
 const FABRIC_MATERIALS = getMaterialsByUsage('object').filter(({ category }) => category === 'fabric');
 
-/** Returns the materials to offer for `item`, or null for a plant that grows in the ground. */
-export function getMaterialChoice({ id, kind, category }: CatalogItem): MaterialChoice | null {
-  if (POTTED_KINDS.has(kind)) return { part: 'pot', featuredMaterials: CONTAINER_MATERIALS };
-  if (EDGED_ITEM_IDS.has(id)) return { part: 'edging', featuredMaterials: CONTAINER_MATERIALS };
-  if (category === 'vegetation') return null;
-  if (kind === 'garden-planter') return { part: 'body', featuredMaterials: CONTAINER_MATERIALS };
-  if (TEXTILE_KINDS.has(kind)) return { part: 'body', featuredMaterials: FABRIC_MATERIALS };
-  const featuredMaterials =
-    category === 'architecture' ? getFeaturedMaterials('object') : FURNITURE_MATERIALS;
-  return { part: 'body', featuredMaterials };
+const MATERIAL_CHOICES: Record<ItemTraits['primarySurface'], MaterialChoice | null> = {
+  furniture: { part: 'body', featuredMaterials: FURNITURE_MATERIALS },
+  textile: { part: 'body', featuredMaterials: FABRIC_MATERIALS },
+  building: { part: 'body', featuredMaterials: getFeaturedMaterials('object') },
+  planter: { part: 'body', featuredMaterials: CONTAINER_MATERIALS },
+  pot: { part: 'pot', featuredMaterials: CONTAINER_MATERIALS },
+  edging: { part: 'edging', featuredMaterials: CONTAINER_MATERIALS },
+  none: null,
+};
+
+/** Returns the materials to offer for an item, or null if it has no replaceable surface. */
+export function getMaterialChoice({ traits }: CatalogItem): MaterialChoice | null {
+  return MATERIAL_CHOICES[traits.primarySurface];
 }

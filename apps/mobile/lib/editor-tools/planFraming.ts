@@ -36,7 +36,6 @@ const DEFAULT_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 10, maxY: 8 };
 const FRAME_PADDING = 42;
 /** Leaves space to draw beside a small plan, in points for one meter. */
 const MAX_FRAME_SCALE = 70;
-const STAND_KINDS = new Set(['straight-stand', 'curved-stand']);
 const MIN_STADIUM_AREA_RATIO = 4;
 const MIN_BUILDING_SCALE_RATIO = 0.85;
 const MIN_FULL_WIDTH_SCALE_RATIO = 0.7;
@@ -69,7 +68,7 @@ export function getSiteBounds(project: Project, floorId: string): Bounds {
 /** Returns the corners of a floor's stands if they are its building, and `wallPoints` only their service rooms. */
 function getStadiumCorners(project: Project, floorId: string, wallPoints: Point[]): Point[] {
   const corners = getFloorEntities(project.objects, floorId)
-    .filter(({ catalogId }) => STAND_KINDS.has(findCatalogItem(catalogId)?.kind ?? ''))
+    .filter(({ catalogId }) => findCatalogItem(catalogId)?.traits.role === 'stadiumStand')
     .flatMap((stand) => getObjectOutline(stand));
   const minArea = MIN_STADIUM_AREA_RATIO * getBoundsArea(getBounds(wallPoints));
   return getBoundsArea(getBounds(corners)) > minArea ? corners : [];

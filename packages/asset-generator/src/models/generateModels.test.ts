@@ -11,7 +11,7 @@ import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 import { ASSET_DIRECTORY } from '../assetDirectory';
 import { modelSections } from './families';
 import { getModelPath, getThumbnailPath } from './pipeline/itemPaths';
-import { listItemSources } from './pipeline/itemSources';
+import { getItemTraits, listItemSources } from './pipeline/itemSources';
 
 const UNIT_BOX_CELL_COUNT = 32;
 // Each access to a global is slow in Jest's sandbox, and this function runs for every vertex.
@@ -65,6 +65,12 @@ describe('the committed output of generateModels', () => {
 
     expect(catalogItems.map(({ id, name, defaultPrice }) => [id, name, defaultPrice])).toEqual(
       definitions.map(({ id, name, price }) => [id, name, price]),
+    );
+  });
+
+  it('has the traits of every model definition', () => {
+    expect(catalogItems.map(({ traits }) => traits)).toEqual(
+      listItemSources(modelSections).map(getItemTraits),
     );
   });
 

@@ -14,7 +14,7 @@ import { TemplateBuilder } from './kit/templateBuilder';
 
 const CREATED_AT = '2027-01-01T00:00:00.000Z';
 const FRACTION_DIGITS = 4;
-const VEHICLE_IDS = catalogItems.filter((item) => item.category === 'vehicles').map((item) => item.id);
+const VEHICLE_IDS = catalogItems.filter((item) => item.traits.role === 'vehicle').map((item) => item.id);
 /** Schema defaults, which a template file omits. */
 const DEFAULT_VALUES = new Map<string, unknown>([
   ['axisScale', [1, 1, 1]],

@@ -1,4 +1,5 @@
 import type { LocalizedText } from '../localizedText';
+import type { ItemTraits } from './itemTraits';
 
 export const CATALOG_CATEGORIES = [
   'living',
@@ -77,6 +78,7 @@ export interface CatalogItem {
   defaultPrice?: number;
   mounting: Mounting;
   snapsToWall: boolean;
+  traits: ItemTraits;
   /** Height of the top surface that supports items with `surface` mounting. */
   surfaceHeight?: number;
   lightPosition?: ItemPosition;

@@ -7,8 +7,6 @@ import { cutHorizontally } from '../projections/cuts';
 
 /** In meters above the floor, and off the round heights at which vertices lie. */
 const CUT_HEIGHT = 1.3037;
-/** People walk between the supports of these architecture pieces, which their symbols from above do not show. */
-const CUT_KINDS = new Set(['classical-column', 'pillar', 'colonnade', 'arch', 'arcade', 'gateway']);
 
 /** Replaces the symbol of each column and arch in `plan` with its cut and the dashed outline of what is overhead. */
 export function* cutArchitecturePieces(
@@ -19,7 +17,7 @@ export function* cutArchitecturePieces(
 ): Task<Primitive[]> {
   const pieceIds = new Set(
     getFloorEntities(project.objects, floor.id)
-      .filter(({ catalogId }) => CUT_KINDS.has(findCatalogItem(catalogId)?.kind ?? ''))
+      .filter(({ catalogId }) => findCatalogItem(catalogId)?.traits.planStyle === 'cut')
       .map(({ id }) => id),
   );
   const pieceSolids = solids.map(({ solid }) => solid).filter(({ elementId }) => pieceIds.has(elementId));

@@ -115,7 +115,7 @@ function paintGroundOcclusion(site: SiteGrid, project: Project, outdoorObjects: 
   for (const { object, item } of getKnownObjects(outdoorObjects)) {
     if (item.groundCut || item.footprint.h < MIN_SHADING_OBJECT_HEIGHT) continue;
     if (!isNearGround(project, transformItemPosition(project, object, [0, 0, 0]))) continue;
-    if (item.category === 'vegetation') {
+    if (item.traits.groundShadow === 'disc') {
       const radius = getObjectSize(object).width * PLANT_SHADOW_RADIUS_RATIO;
       site.grid.visitDisc({ center: [object.x, object.y], radius }, (offset, weight) =>
         site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, weight),

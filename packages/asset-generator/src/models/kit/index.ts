@@ -6,7 +6,7 @@ export { addBeam, addLoft, addPolygon, addRod, addSurface, addTube, createGridFa
 export { addMesh, type PartOptions } from './mesh';
 export { addWalkableSurface, createModel, setGroundCut, setLightPosition, setSurfaceHeight } from './model';
 export type { Model, ModelPart, Vec2, Vec3 } from './model';
-export type { ModelDefinition, ModelFamily, ThumbnailOptions } from './modelDefinition';
+export type { ModelDefinition, ModelFamily, PlanMarks, ThumbnailOptions } from './modelDefinition';
 export {
   createArc,
   createCircle,
@@ -19,6 +19,7 @@ export {
   smoothPath,
 } from './outlines';
 export { pickRandom, type Random } from '@atrio/engine';
+export { TRAITS } from './traitPresets';
 export {
   getCellCenters,
   mirrorX,

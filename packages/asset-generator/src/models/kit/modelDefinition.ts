@@ -1,4 +1,4 @@
-import type { CatalogCategory, CatalogItem, LocalizedText, Mounting } from '@atrio/catalog';
+import type { CatalogCategory, CatalogItem, ItemTraits, LocalizedText, Mounting } from '@atrio/catalog';
 import type { Model } from './model';
 
 export interface ThumbnailOptions {
@@ -9,6 +9,8 @@ export interface ThumbnailOptions {
   /** Adds surroundings that only the thumbnail shows, in pale gray, such as the columns under a roof. */
   addContext?: (model: Model) => void;
 }
+
+export type PlanMarks = 'books' | 'diagonals' | 'drum' | 'hangers' | 'lamp' | 'shower' | 'snowflake';
 
 /** A variant's value overrides its family's. */
 interface InheritedOptions {
@@ -25,6 +27,8 @@ export interface ModelDefinition extends InheritedOptions {
   name: LocalizedText;
   /** Estimated price in USD. */
   price: number;
+  /** The traits in which the variant differs from its family. */
+  traits?: Partial<ItemTraits>;
   /** Search synonyms in addition to the family's. */
   keywords?: string[];
   /** Scales the geometry to this size, so that a redesigned item keeps the footprint that projects rely on. */
@@ -36,6 +40,9 @@ export interface ModelDefinition extends InheritedOptions {
 export interface ModelFamily extends InheritedOptions {
   kind: string;
   category: CatalogCategory;
+  traits: ItemTraits;
+  /** Drafting marks that replace the detail lines of the plan symbol. */
+  planMarks?: PlanMarks;
   name: LocalizedText;
   /** Search synonyms in both languages. */
   keywords?: string[];

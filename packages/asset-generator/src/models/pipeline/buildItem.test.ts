@@ -1,5 +1,5 @@
 import { buildTestItem, createTestSource } from '@test/catalog/buildTestItem';
-import { addBox, createRectangle, FINISHES, setGroundCut, setLightPosition } from '../kit';
+import { addBox, createRectangle, FINISHES, setGroundCut, setLightPosition, TRAITS } from '../kit';
 import { buildItem } from './buildItem';
 import { getModelBounds } from './partGeometry';
 
@@ -38,6 +38,15 @@ describe('buildItem', () => {
     });
 
     expect(getModelBounds(parts).min.z).toBe(-0.25);
+  });
+
+  it('overrides the traits of the family with those of the variant', () => {
+    const source = createTestSource(
+      { build: addOffsetBox, traits: { obstacle: 'stem' } },
+      { traits: TRAITS.tree },
+    );
+
+    expect(buildItem(source).item.traits).toEqual({ ...TRAITS.tree, obstacle: 'stem' });
   });
 
   it('snaps a wall-mounted item to walls by default', () => {

@@ -1,7 +1,7 @@
 import { normalizeSearchText, type CatalogItem, type ItemOutline, type ItemPosition } from '@atrio/catalog';
 import { Vector3 } from 'three';
-import { createModel, type Model, type ModelDefinition, type ModelPart } from '../kit';
-import type { ItemSource } from './itemSources';
+import { createModel, type Model, type ModelDefinition, type ModelPart, type PlanMarks } from '../kit';
+import { getItemTraits, type ItemSource } from './itemSources';
 import { getModelBounds } from './partGeometry';
 
 const MAX_MATERIAL_COUNT = 3;
@@ -10,6 +10,7 @@ const MAX_MATERIAL_COUNT = 3;
 export interface BuiltItem {
   item: CatalogItem;
   parts: ModelPart[];
+  planMarks?: PlanMarks;
 }
 
 function roundLength(meters: number): number {
@@ -37,7 +38,8 @@ function buildModel({ id, footprint, build }: ModelDefinition): Model {
 }
 
 /** Runs a definition, moves the origin to the center of its base and measures its footprint. */
-export function buildItem({ section, family, definition }: ItemSource): BuiltItem {
+export function buildItem(source: ItemSource): BuiltItem {
+  const { section, family, definition } = source;
   const model = buildModel(definition);
   const { surfaceHeight, lightPosition, groundCut, walkableSurfaces } = model;
 
@@ -73,6 +75,7 @@ export function buildItem({ section, family, definition }: ItemSource): BuiltIte
     defaultPrice: definition.price,
     mounting,
     snapsToWall: definition.snapsToWall ?? family.snapsToWall ?? mounting.type === 'wall',
+    traits: getItemTraits(source),
     surfaceHeight: surfaceHeight === undefined ? undefined : translateHeight(surfaceHeight),
     lightPosition: lightPosition && translatePosition(lightPosition),
     groundCut: groundCut && {
@@ -88,5 +91,5 @@ export function buildItem({ section, family, definition }: ItemSource): BuiltIte
     ...part,
     positions: part.positions.map((coordinate, index) => coordinate - origin[index % 3]),
   }));
-  return { item, parts: reduceMaterials(parts) };
+  return { item, parts: reduceMaterials(parts), planMarks: family.planMarks };
 }

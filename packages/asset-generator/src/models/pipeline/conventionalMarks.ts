@@ -9,7 +9,7 @@ import {
   type Point,
   type Region,
 } from '@atrio/engine';
-import { createCircle, getCellCenters, getPolarPoint } from '../kit';
+import { createCircle, getCellCenters, getPolarPoint, type PlanMarks } from '../kit';
 import { clipPolylines, closeRing } from './polylines';
 
 const EDGE_MARGIN = 0.05;
@@ -74,30 +74,23 @@ function createDrum(halfWidth: number, halfDepth: number): Point[][] {
   return [0.8, 0.55].map((ratio) => createCircleLine(ratio * Math.min(halfWidth, halfDepth)));
 }
 
-const MARKS_BY_KIND = new Map<string, MarkFactory>([
-  ['bookcase', createBooks],
-  ['ceiling-light', createLampMarks],
-  ['dishwasher', createDiagonals],
-  ['pendant-lamp', createLampMarks],
-  ['refrigerator', createSnowflake],
-  ['shower', createShowerMarks],
-  ['table-lamp', createLampMarks],
-  ['tall-cabinet', createDiagonals],
-  ['wall-cabinet', createDiagonals],
-  ['wardrobe', createHangers],
-  ['washing-machine', createDrum],
-]);
+const MARK_FACTORIES: Record<PlanMarks, MarkFactory> = {
+  books: createBooks,
+  diagonals: createDiagonals,
+  drum: createDrum,
+  hangers: createHangers,
+  lamp: createLampMarks,
+  shower: createShowerMarks,
+  snowflake: createSnowflake,
+};
 
-/** Returns the lines that drafting convention draws in place of the top view of `kind`, or undefined. */
-export function findConventionalMarks(
-  { kind, footprint }: CatalogItem,
+/** Returns the lines that drafting convention draws in place of a top view, clipped to `silhouette`. */
+export function createConventionalMarks(
+  planMarks: PlanMarks,
+  { w, d }: CatalogItem['footprint'],
   silhouette: Region[],
-): Point[][] | undefined {
-  const createMarks = MARKS_BY_KIND.get(kind);
-  return (
-    createMarks &&
-    clipPolylines(createMarks(footprint.w / 2 - EDGE_MARGIN, footprint.d / 2 - EDGE_MARGIN), silhouette)
-  );
+): Point[][] {
+  return clipPolylines(MARK_FACTORIES[planMarks](w / 2 - EDGE_MARGIN, d / 2 - EDGE_MARGIN), silhouette);
 }
 
 /** Returns a plant's symbol: a trunk, and a ray towards the farthest point of `crown` in each sector. */

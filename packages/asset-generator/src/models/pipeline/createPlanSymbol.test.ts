@@ -64,7 +64,7 @@ describe('createPlanSymbol', () => {
     expect(getBounds(detailLines.flat())).toEqual(BOX_BOUNDS);
   });
 
-  it('marks a wall cabinet with two diagonals', () => {
-    expect(drawBoxes([TABLE_TOP], { kind: 'wall-cabinet' }).detailLines).toHaveLength(2);
+  it('draws the planMarks of the family in place of its edges', () => {
+    expect(drawBoxes([TABLE_TOP], { planMarks: 'diagonals' }).detailLines).toHaveLength(2);
   });
 });

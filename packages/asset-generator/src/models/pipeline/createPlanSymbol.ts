@@ -18,7 +18,7 @@ import {
 import { Vector3, type Box3 } from 'three';
 import type { ModelPart } from '../kit';
 import type { BuiltItem } from './buildItem';
-import { createCrownMarks, findConventionalMarks } from './conventionalMarks';
+import { createConventionalMarks, createCrownMarks } from './conventionalMarks';
 import { getPartBounds, getPartTriangles } from './partGeometry';
 import { clipPolylines, closeRing, simplifyPolyline } from './polylines';
 
@@ -216,7 +216,7 @@ function findCrown({ footprint: { w, d }, category }: CatalogItem, foliage: Regi
 }
 
 /** Draws an item from above, with drafting marks or else its visible edges inside the silhouette. */
-export function createPlanSymbol({ item, parts }: BuiltItem): PlanSymbol {
+export function createPlanSymbol({ item, parts, planMarks }: BuiltItem): PlanSymbol {
   const resolution = RESOLUTION_RATIO * Math.sqrt(item.footprint.w * item.footprint.d);
   const projectedParts = parts.map(projectPart);
   const solidParts = projectedParts.filter((part) => !part.isFoliage);
@@ -230,10 +230,10 @@ export function createPlanSymbol({ item, parts }: BuiltItem): PlanSymbol {
   );
 
   const crown = findCrown(item, foliage);
-  const marks = crown
-    ? clipPolylines(createCrownMarks(crown.polygon), regions)
-    : findConventionalMarks(item, regions);
+  if (crown) return { regions, detailLines: clipPolylines(createCrownMarks(crown.polygon), regions) };
+  if (planMarks) return { regions, detailLines: createConventionalMarks(planMarks, item.footprint, regions) };
+
   const cutHeight = CUT_CATEGORIES.includes(item.category) ? CUT_HEIGHT : Infinity;
   const outlinedParts = solidParts.filter((part) => !part.isBackground && part.bounds.min.z < cutHeight);
-  return { regions, detailLines: marks ?? traceDetailLines(outlinedParts, regions, resolution) };
+  return { regions, detailLines: traceDetailLines(outlinedParts, regions, resolution) };
 }

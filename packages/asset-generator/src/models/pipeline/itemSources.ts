@@ -1,3 +1,4 @@
+import type { ItemTraits } from '@atrio/catalog';
 import type { ModelSection } from '../families/modelSection';
 import type { ModelDefinition, ModelFamily } from '../kit';
 
@@ -13,6 +14,10 @@ export function listItemSources(sections: ModelSection[]): ItemSource[] {
       family.variants.map((definition) => ({ section, family, definition })),
     ),
   );
+}
+
+export function getItemTraits({ family, definition }: ItemSource): ItemTraits {
+  return { ...family.traits, ...definition.traits };
 }
 
 function matchesFilter({ section, family, definition }: ItemSource, filter: string): boolean {

@@ -1,4 +1,4 @@
-import { type CatalogCategory, findCatalogItem, getPlanSymbol, type PlanSymbol } from '@atrio/catalog';
+import { findCatalogItem, getPlanSymbol, type ItemTraits, type PlanSymbol } from '@atrio/catalog';
 import {
   createItemTransform,
   createRectangle,
@@ -15,24 +15,15 @@ import type { Fill, Primitive } from '../../primitives/primitive';
 
 /** Height in meters at which a plan cuts the building. Wall items above it are dashed. */
 const CUT_HEIGHT = 1.3;
-const RUG_BORDER_RATIO = 0.9;
+const BORDER_RATIO = 0.9;
 
-const HOUSEPLANT_KINDS = new Set(['floor-plant', 'small-plant']);
-
-const CATEGORY_FILLS: Partial<Record<CatalogCategory, Fill>> = {
-  pools: { materialId: 'mosaic-blue' },
-  decks: { materialId: 'deck-boards' },
-};
-const FOLIAGE_FILL: Fill = { materialId: 'grass' };
-const PAVING_FILL: Fill = { materialId: 'concrete' };
-/** These take precedence over `CATEGORY_FILLS`. */
-const KIND_FILLS: Partial<Record<string, Fill>> = {
-  rug: { materialId: 'carpet-oatmeal' },
-  driveway: PAVING_FILL,
-  patio: PAVING_FILL,
-  'garden-path': PAVING_FILL,
-  'garden-steps': PAVING_FILL,
-  'pool-accessory': 'background',
+const PLAN_FILLS: Record<ItemTraits['planFill'], Fill> = {
+  background: 'background',
+  foliage: { materialId: 'grass' },
+  water: { materialId: 'mosaic-blue' },
+  decking: { materialId: 'deck-boards' },
+  paving: { materialId: 'concrete' },
+  carpet: { materialId: 'carpet-oatmeal' },
 };
 
 function createPlaceholderSymbol(catalogId: string): PlanSymbol {
@@ -49,15 +40,14 @@ const getVisibleLines = memoizeByReference(({ detailLines }: PlanSymbol, minSize
   }),
 );
 
-/** A border replaces the pattern of a rug, whose lines would obscure the furniture and the label on it. */
-function getRugBorders({ regions }: PlanSymbol): Point[][] {
+function getBorderLines({ regions }: PlanSymbol): Point[][] {
   return regions.map(({ polygon }) =>
-    [...polygon, polygon[0]].map(([x, y]) => [x * RUG_BORDER_RATIO, y * RUG_BORDER_RATIO]),
+    [...polygon, polygon[0]].map(([x, y]) => [x * BORDER_RATIO, y * BORDER_RATIO]),
   );
 }
 
-function isRug(catalogId: string): boolean {
-  return findCatalogItem(catalogId)?.kind === 'rug';
+function isBordered(catalogId: string): boolean {
+  return findCatalogItem(catalogId)?.traits.planStyle === 'bordered';
 }
 
 function isOverhead({ catalogId, z }: PlacedObject): boolean {
@@ -66,11 +56,9 @@ function isOverhead({ catalogId, z }: PlacedObject): boolean {
 }
 
 function getFill({ catalogId, materialId }: PlacedObject): Fill {
-  const item = findCatalogItem(catalogId);
+  const planFill = findCatalogItem(catalogId)?.traits.planFill ?? 'background';
   // The `materialId` of a plant is that of its pot, which the leaves hide.
-  if (item && (item.category === 'vegetation' || HOUSEPLANT_KINDS.has(item.kind))) return FOLIAGE_FILL;
-  if (materialId) return { materialId };
-  return (item && (KIND_FILLS[item.kind] ?? CATEGORY_FILLS[item.category])) ?? 'background';
+  return materialId && planFill !== 'foliage' ? { materialId } : PLAN_FILLS[planFill];
 }
 
 /** Returns the symbol of `object` without the detail lines that are smaller than `minDetailSize` meters. */
@@ -94,8 +82,8 @@ export function drawObject(
 
   const lineWeight =
     isFloorCovering(catalogId) || getMountingType(catalogId) === 'surface' ? 'hairline' : 'thin';
-  const detailLines = isRug(catalogId)
-    ? getRugBorders(symbol)
+  const detailLines = isBordered(catalogId)
+    ? getBorderLines(symbol)
     : getVisibleLines(symbol, roundToPowerOfTwo(minDetailSize / scale));
   return [
     ...silhouette.map((region): Primitive => ({ ...region, lineWeight, fill: getFill(object) })),

@@ -48,9 +48,6 @@ const MIN_DETAIL_RATIO = 0.45;
 const PLACEHOLDER_TEXT_RATIO = 0.8;
 const MAX_PLACEHOLDER_TEXT_LENGTH = 40;
 
-/** These cover what is under them at any `z`, so a filled symbol would hide stands, columns and furniture. */
-const ROOF_KINDS = new Set(['stadium-canopy', 'pagoda-roof', 'entablature', 'pediment']);
-
 const drawCachedObject = memoizeByReference(drawObject);
 
 /** Returns the height by which symbols are stacked. An object on a worktop is above it, whatever its faucet's height. */
@@ -75,7 +72,7 @@ const toPlanObject = memoizeByReference((object: PlacedObject): PlanObject => {
     stackingHeight: getStackingHeight(object),
     level: getPaintingLevel(object),
     isInCatalog: item !== undefined,
-    isRoofPiece: item !== undefined && ROOF_KINDS.has(item.kind),
+    isRoofPiece: item?.traits.planStyle === 'overhead',
   };
 });
 

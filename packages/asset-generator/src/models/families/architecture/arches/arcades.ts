@@ -1,6 +1,6 @@
 import { clampValue } from '@atrio/engine';
 import { addBox, addFrontProfile, FINISHES, getCellCenters, spaceEvenly, withTransform } from '../../../kit';
-import type { Finish, Model, ModelFamily, PartOptions, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type PartOptions, type Vec3 } from '../../../kit';
 import { createArchBand, createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addColumn } from '../parts/orders';
@@ -102,6 +102,7 @@ function buildAqueduct(model: Model): void {
 export const arcades: ModelFamily = {
   kind: 'arcade',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'cut' },
   name: { en: 'Arcades', es: 'Arcadas' },
   keywords: ['arches', 'cloister', 'arcos', 'claustro', 'soportal'],
   variants: [

@@ -8,7 +8,7 @@ import {
   offsetOutline,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addMasonry } from '../../construction/masonry';
@@ -54,6 +54,7 @@ function addStoneArch(model: Model, arch: Arch, stones: Finish[]): void {
 export const arches: ModelFamily = {
   kind: 'arch',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'cut' },
   name: { en: 'Arches', es: 'Arcos' },
   keywords: ['archway', 'doorway', 'arco', 'portada'],
   variants: [

@@ -1,5 +1,5 @@
 import { addBeam, addSideProfile, createArc, createRectangle } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addPinnacle } from '../parts/pinnacles';
 import { CASTLE_STONE, STONE_TRIM } from '../parts/stonework';
@@ -61,6 +61,7 @@ function buildFlyingButtress(model: Model): void {
 export const buttresses: ModelFamily = {
   kind: 'buttress',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Buttresses', es: 'Contrafuertes' },
   keywords: ['gothic', 'church', 'gótico', 'iglesia'],
   snapsToWall: true,

@@ -12,7 +12,7 @@ import {
   mirrorY,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { createArchBand, createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addGableRoof } from '../../construction/roofing';
@@ -134,6 +134,7 @@ function buildMoonGate(model: Model): void {
 export const gateways: ModelFamily = {
   kind: 'gateway',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'cut' },
   name: { en: 'Monumental gateways', es: 'Puertas monumentales' },
   keywords: ['arch', 'gate', 'monument', 'arco', 'monumento'],
   variants: [

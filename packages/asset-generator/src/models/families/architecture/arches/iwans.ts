@@ -5,6 +5,7 @@ import {
   createFinish,
   createSymmetricOutline,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -93,6 +94,7 @@ function buildAlcoveBay(model: Model): void {
 export const iwans: ModelFamily = {
   kind: 'iwan',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Mughal portals', es: 'Portales mogoles' },
   keywords: ['taj mahal', 'iwan', 'pishtaq', 'alcove', 'nicho'],
   variants: [

@@ -7,6 +7,7 @@ import {
   FINISHES,
   getCellCenters,
   offsetOutline,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -102,6 +103,7 @@ const MOUNTING_ELEVATION = 2.7 - BRACKET_HEIGHT - SLAB_THICKNESS;
 export const balconies: ModelFamily = {
   kind: 'balcony',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Balconies', es: 'Balcones' },
   keywords: ['terrace', 'facade', 'balcón', 'fachada'],
   mounting: { type: 'wall', elevation: MOUNTING_ELEVATION },

@@ -1,4 +1,4 @@
-import { addPrism, createSymmetricOutline, type Model, type ModelFamily } from '../../../kit';
+import { addPrism, createSymmetricOutline, TRAITS, type Model, type ModelFamily } from '../../../kit';
 import {
   addFacade,
   BAY_WIDTH,
@@ -23,6 +23,7 @@ function addFacadeBay(model: Model, style: FacadeStyle): void {
 export const facadeBays: ModelFamily = {
   kind: 'facade-bay',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Facade bays', es: 'Tramos de fachada' },
   keywords: ['frontage', 'building', 'edificio'],
   variants: [

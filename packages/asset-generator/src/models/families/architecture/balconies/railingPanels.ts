@@ -1,5 +1,5 @@
 import { asPrimary, FINISHES } from '../../../kit';
-import type { ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type ModelFamily, type Vec2 } from '../../../kit';
 import { addRailing } from '../../construction/railings';
 
 const PATH: Vec2[] = [
@@ -10,6 +10,7 @@ const PATH: Vec2[] = [
 export const railingPanels: ModelFamily = {
   kind: 'railing',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Railings', es: 'Barandillas' },
   keywords: ['guardrail', 'handrail', 'baranda', 'barandal', 'pasamanos'],
   variants: [

@@ -8,7 +8,7 @@ import {
   FINISHES,
   getCellCenters,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addRegion } from '../../construction/regions';
 import { createRingSector } from '../../construction/shapes';
@@ -91,6 +91,7 @@ function buildPalisade(model: Model): void {
 export const battlements: ModelFamily = {
   kind: 'battlement',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Battlements', es: 'Murallas y almenas' },
   keywords: ['castle', 'wall', 'rampart', 'castillo', 'muralla', 'almena'],
   variants: [

@@ -9,6 +9,7 @@ import {
   getCellCenters,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -94,6 +95,8 @@ function buildPortcullis(model: Model): void {
 export const castleEntrances: ModelFamily = {
   kind: 'castle-entrance',
   category: 'architecture',
+  // The walker passes a lowered portcullis as it does a closed door.
+  traits: { ...TRAITS.architecture, blocksWalker: false },
   name: { en: 'Drawbridges and moats', es: 'Puentes levadizos y fosos' },
   keywords: ['castle', 'medieval', 'castillo'],
   variants: [

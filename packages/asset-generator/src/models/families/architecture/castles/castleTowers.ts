@@ -1,5 +1,5 @@
 import { addBox, addPrism, createFinish, FINISHES, getCellCenters, withTransform } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addFlag } from '../../construction/flags';
 import { addMasonry } from '../../construction/masonry';
 import { addPointedRoof } from '../../construction/roofing';
@@ -103,6 +103,7 @@ function buildPalaceTower(model: Model): void {
 export const castleTowers: ModelFamily = {
   kind: 'castle-tower',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Castle towers', es: 'Torres de castillo' },
   keywords: ['castle', 'medieval', 'keep', 'castillo', 'torreón'],
   variants: [

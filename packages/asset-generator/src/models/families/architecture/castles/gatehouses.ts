@@ -5,6 +5,7 @@ import {
   FINISHES,
   mirrorX,
   mirrorY,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -106,6 +107,7 @@ function buildGateTower(model: Model): void {
 export const gatehouses: ModelFamily = {
   kind: 'gatehouse',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Gatehouses', es: 'Puertas de castillo' },
   keywords: ['castle', 'gate', 'barbican', 'castillo', 'barbacana'],
   variants: [

@@ -1,5 +1,5 @@
 import { addLathe, createArc, FINISHES } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addFinial } from '../../construction/roofing';
 import { addConicalCap, addFightingPlatform, addTurretBody } from '../parts/fortification';
 import { addCornice, CASTLE_STONE, createPolygonPlan, STONE_TRIM, TRAVERTINE } from '../parts/stonework';
@@ -40,6 +40,7 @@ function buildSentryTurret(model: Model): void {
 export const turrets: ModelFamily = {
   kind: 'turret',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Turrets', es: 'Torretas' },
   keywords: ['castle', 'bartizan', 'castillo', 'garita'],
   variants: [

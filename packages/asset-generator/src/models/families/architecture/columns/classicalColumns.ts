@@ -12,7 +12,7 @@ import {
   liftOutline,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { createStar } from '../../construction/shapes';
 import { addColumn, addColumnEnds } from '../parts/orders';
 import type { Column } from '../parts/orders';
@@ -74,6 +74,7 @@ function buildEgyptianColumn(model: Model): void {
 export const classicalColumns: ModelFamily = {
   kind: 'classical-column',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, obstacle: 'shaft', planStyle: 'cut' },
   name: { en: 'Classical columns', es: 'Columnas clásicas' },
   keywords: ['column', 'greek', 'roman', 'temple', 'columna', 'templo'],
   variants: [

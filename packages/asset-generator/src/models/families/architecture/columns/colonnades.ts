@@ -10,6 +10,7 @@ import {
   getCellCenters,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -118,6 +119,7 @@ function buildPortico(model: Model): void {
 export const colonnades: ModelFamily = {
   kind: 'colonnade',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'cut' },
   name: { en: 'Colonnades', es: 'Columnatas' },
   keywords: ['columns', 'portico', 'columnas', 'pórtico'],
   variants: [

@@ -1,5 +1,5 @@
 import { addPrism, createFinish, FINISHES, offsetOutline } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addPolygonalLathe } from '../../construction/roofing';
 import { addPlatform } from '../../construction/steps';
 import { addCornice, createPolygonPlan } from '../parts/stonework';
@@ -35,6 +35,7 @@ function buildObelisk(model: Model): void {
 export const obelisks: ModelFamily = {
   kind: 'obelisk',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Obelisks', es: 'Obeliscos' },
   keywords: ['monument', 'egyptian', 'monumento', 'egipcio'],
   variants: [{ id: 'obelisk', name: { en: 'Obelisk', es: 'Obelisco' }, price: 65000, build: buildObelisk }],

@@ -14,6 +14,7 @@ import {
   offsetOutline,
   repeatRadially,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -172,6 +173,7 @@ function buildMushroomColumn(model: Model): void {
 export const pillars: ModelFamily = {
   kind: 'pillar',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, obstacle: 'shaft', planStyle: 'cut' },
   name: { en: 'Pillars', es: 'Pilares' },
   keywords: ['column', 'post', 'pier', 'columna', 'poste'],
   variants: [

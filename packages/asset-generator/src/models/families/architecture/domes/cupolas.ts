@@ -11,7 +11,7 @@ import {
   offsetOutline,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { addCornerPosts } from '../../construction/carpentry';
 import { addFinial, addPointedRoof } from '../../construction/roofing';
 import { addChhatri } from '../parts/domeShapes';
@@ -91,6 +91,7 @@ function buildRoofLantern(model: Model): void {
 export const cupolas: ModelFamily = {
   kind: 'cupola',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Cupolas and lanterns', es: 'Linternas y cupulinos' },
   keywords: ['roof', 'dome', 'tejado', 'cúpula'],
   variants: [

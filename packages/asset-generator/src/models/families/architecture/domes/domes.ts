@@ -16,7 +16,7 @@ import {
   repeatRadially,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addGeodesicStruts, createGeodesicTriangles } from '../../construction/geodesic';
 import { addFramedPanel } from '../../construction/panels';
 import { addFinial, addPointedRoof } from '../../construction/roofing';
@@ -191,6 +191,7 @@ function buildGeodesicDome(model: Model): void {
 export const domes: ModelFamily = {
   kind: 'dome',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Domes', es: 'Cúpulas' },
   keywords: ['roof', 'cupola', 'cubierta', 'domo', 'bóveda'],
   variants: [

@@ -1,5 +1,5 @@
 import { addCylinder, addLathe, addPrism, createFinish, createRectangle, FINISHES } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
 import { addArchedPavilion } from '../parts/domeShapes';
 import {
@@ -107,6 +107,7 @@ function buildWindowedDrum(model: Model): void {
 export const drums: ModelFamily = {
   kind: 'drum',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Drums and rotundas', es: 'Tambores y rotondas' },
   keywords: ['dome base', 'round', 'cúpula', 'tambor'],
   variants: [

@@ -15,7 +15,7 @@ import {
   setGroundCut,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import { addRegion } from '../../construction/regions';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
@@ -187,6 +187,7 @@ function buildFacadeSection(model: Model): void {
 export const amphitheaters: ModelFamily = {
   kind: 'amphitheater',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Amphitheatre', es: 'Anfiteatro' },
   keywords: ['colosseum', 'roman', 'coliseo', 'romano'],
   variants: [

@@ -15,6 +15,7 @@ import {
   mirrorY,
   smoothOutline,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -219,6 +220,7 @@ function buildCastleBase(model: Model): void {
 export const pagodaParts: ModelFamily = {
   kind: 'pagoda-part',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Pagoda parts', es: 'Elementos de pagoda' },
   keywords: ['japanese', 'temple', 'japonés', 'templo'],
   variants: [

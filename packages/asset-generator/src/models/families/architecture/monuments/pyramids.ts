@@ -18,7 +18,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFramedPanel } from '../../construction/panels';
 import { addPointedRoof, addPolygonalLathe } from '../../construction/roofing';
@@ -220,6 +220,7 @@ function buildGlassPyramid(model: Model): void {
 export const pyramids: ModelFamily = {
   kind: 'pyramid',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Pyramids', es: 'Pirámides' },
   keywords: ['monument', 'temple', 'monumento', 'templo'],
   variants: [

@@ -11,7 +11,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { addCornerPosts } from '../../construction/carpentry';
 import { addMasonry } from '../../construction/masonry';
 import { addPointedRoof } from '../../construction/roofing';
@@ -158,6 +158,7 @@ function buildFactoryChimney(model: Model): void {
 export const chimneys: ModelFamily = {
   kind: 'chimney',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Chimneys', es: 'Chimeneas' },
   keywords: ['roof', 'flue', 'stack', 'tejado', 'humero'],
   variants: [

@@ -7,6 +7,7 @@ import {
   FINISHES,
   getCellCenters,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -91,6 +92,7 @@ function buildEyebrowDormer(model: Model): void {
 export const dormers: ModelFamily = {
   kind: 'dormer',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Dormers', es: 'Buhardillas' },
   keywords: ['roof window', 'attic', 'lucarna', 'ventana', 'tejado'],
   variants: [

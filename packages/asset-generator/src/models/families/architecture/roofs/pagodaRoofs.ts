@@ -11,7 +11,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addGableRoof } from '../../construction/roofing';
 import { createGableOutline } from '../../construction/shapes';
 import { GILDING } from '../parts/stonework';
@@ -115,6 +115,7 @@ function buildHipAndGableRoof(model: Model): void {
 export const pagodaRoofs: ModelFamily = {
   kind: 'pagoda-roof',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'overhead' },
   name: { en: 'Japanese roofs', es: 'Cubiertas japonesas' },
   keywords: ['pagoda', 'temple', 'roof', 'asian', 'templo', 'tejado'],
   variants: [

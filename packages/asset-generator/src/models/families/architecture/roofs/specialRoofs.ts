@@ -13,7 +13,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 import { addCasement } from '../../construction/panels';
 import { addRoofSlope } from '../../construction/roofing';
@@ -134,6 +134,7 @@ function buildSaddleRoof(model: Model): void {
 export const specialRoofs: ModelFamily = {
   kind: 'special-roof',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Special roofs', es: 'Cubiertas singulares' },
   keywords: ['roof', 'tejado', 'techo'],
   variants: [

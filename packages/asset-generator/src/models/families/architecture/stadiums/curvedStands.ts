@@ -1,5 +1,5 @@
 import { createCircle, FINISHES, getPolarPoint, spaceEvenly } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addPlatform, addStepProfile } from '../../construction/steps';
 import { MARBLE, TRAVERTINE } from '../parts/stonework';
 import {
@@ -43,6 +43,7 @@ function buildGreekTheater(model: Model): void {
 export const curvedStands: ModelFamily = {
   kind: 'curved-stand',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, role: 'stadiumStand' },
   name: { en: 'Curved stands', es: 'Gradas curvas' },
   keywords: ['stadium', 'corner', 'seating', 'estadio', 'esquina', 'graderío'],
   variants: [

@@ -9,7 +9,7 @@ import {
   getCellCenters,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addPlatform } from '../../construction/steps';
 
 const WIDTH = 5;
@@ -54,6 +54,7 @@ function buildDugout(model: Model): void {
 export const dugouts: ModelFamily = {
   kind: 'dugout',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Dugouts', es: 'Banquillos' },
   keywords: ['stadium', 'team bench', 'estadio', 'suplentes'],
   variants: [{ id: 'dugout', name: { en: 'Team dugout', es: 'Banquillo' }, price: 5800, build: buildDugout }],

@@ -7,7 +7,7 @@ import {
   setLightPosition,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addLatticeMast } from '../parts/trusses';
 
 const STEEL = asPrimary(FINISHES.gray);
@@ -61,6 +61,7 @@ function buildLatticeFloodlight(model: Model): void {
 export const floodlights: ModelFamily = {
   kind: 'floodlight',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Floodlights', es: 'Torres de iluminación' },
   keywords: ['stadium', 'light', 'estadio', 'foco', 'proyector'],
   variants: [

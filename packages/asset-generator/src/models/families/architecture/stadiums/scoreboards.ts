@@ -10,7 +10,7 @@ import {
   mirrorX,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { addFramedPanel } from '../../construction/panels';
 import { addLatticeMast } from '../parts/trusses';
 
@@ -115,6 +115,7 @@ function buildVideoScreen(model: Model): void {
 export const scoreboards: ModelFamily = {
   kind: 'scoreboard',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Scoreboards', es: 'Marcadores' },
   keywords: ['stadium', 'score', 'screen', 'estadio', 'pantalla'],
   variants: [

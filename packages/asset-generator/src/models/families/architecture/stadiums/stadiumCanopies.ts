@@ -14,7 +14,7 @@ import {
   mirrorY,
   spaceEvenly,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addTruss } from '../parts/trusses';
 import { addStandSection, createCurvedPlan, createStraightPlan } from './parts/seating';
 import type { StandPlan } from './parts/seating';
@@ -122,6 +122,7 @@ function buildStadiumArch(model: Model): void {
 export const stadiumCanopies: ModelFamily = {
   kind: 'stadium-canopy',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'overhead' },
   name: { en: 'Stadium canopies', es: 'Cubiertas de estadio' },
   keywords: ['stadium', 'roof', 'estadio', 'marquesina', 'visera'],
   variants: [

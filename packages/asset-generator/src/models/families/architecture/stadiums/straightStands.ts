@@ -9,6 +9,7 @@ import {
   FINISHES,
   getCellCenters,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -113,6 +114,7 @@ function buildCoveredStand(model: Model): void {
 export const straightStands: ModelFamily = {
   kind: 'straight-stand',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, role: 'stadiumStand' },
   name: { en: 'Stands', es: 'Gradas' },
   keywords: ['stadium', 'grandstand', 'seating', 'estadio', 'tribuna', 'graderío'],
   variants: [

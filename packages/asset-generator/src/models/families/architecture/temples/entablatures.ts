@@ -6,6 +6,7 @@ import {
   getCellCenters,
   mirrorY,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -103,6 +104,7 @@ function buildStraightEntablature(model: Model): void {
 export const entablatures: ModelFamily = {
   kind: 'entablature',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'overhead' },
   name: { en: 'Entablatures', es: 'Entablamentos' },
   keywords: ['frieze', 'cornice', 'temple', 'friso', 'cornisa', 'templo'],
   variants: [

@@ -5,6 +5,7 @@ import {
   createArc,
   getCellCenters,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -82,6 +83,7 @@ function buildBrokenPediment(model: Model): void {
 export const pediments: ModelFamily = {
   kind: 'pediment',
   category: 'architecture',
+  traits: { ...TRAITS.architecture, planStyle: 'overhead' },
   name: { en: 'Pediments', es: 'Frontones' },
   keywords: ['gable', 'temple', 'roof', 'frontón', 'templo'],
   variants: [

@@ -10,6 +10,7 @@ import {
   mirrorXY,
   mirrorY,
   offsetOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -148,6 +149,7 @@ function buildPagodaBase(model: Model): void {
 export const steppedBases: ModelFamily = {
   kind: 'stepped-base',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Stepped bases', es: 'Basamentos' },
   keywords: ['podium', 'plinth', 'platform', 'podio', 'plataforma', 'gradas'],
   variants: [

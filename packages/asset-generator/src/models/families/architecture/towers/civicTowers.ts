@@ -9,7 +9,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFramedPanel } from '../../construction/panels';
 import { addFinial, addPointedRoof } from '../../construction/roofing';
@@ -121,6 +121,7 @@ function buildClockTower(model: Model): void {
 export const civicTowers: ModelFamily = {
   kind: 'civic-tower',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Bell and clock towers', es: 'Campanarios y torres de reloj' },
   keywords: ['tower', 'church', 'torre', 'iglesia'],
   variants: [

@@ -9,7 +9,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFinial, addPointedRoof, addPolygonalLathe } from '../../construction/roofing';
 import { closePath, createStar } from '../../construction/shapes';
@@ -119,6 +119,7 @@ function buildMoorishMinaret(model: Model): void {
 export const minarets: ModelFamily = {
   kind: 'minaret',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Minarets', es: 'Alminares' },
   keywords: ['tower', 'mosque', 'minarete', 'torre', 'mezquita'],
   variants: [

@@ -1,5 +1,5 @@
 import { addBox, addPrism, asPrimary, FINISHES, mirrorXY, smoothOutline } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addFinial, addPointedRoof, addPolygonalLathe } from '../../construction/roofing';
 import { addArchedPavilion, addOnionDome } from '../parts/domeShapes';
 import { addCrocketedSpire, addPinnacle } from '../parts/pinnacles';
@@ -77,6 +77,7 @@ function buildBaroqueSpire(model: Model): void {
 export const spires: ModelFamily = {
   kind: 'spire',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Spires', es: 'Agujas' },
   keywords: ['steeple', 'church', 'tower', 'chapitel', 'iglesia', 'torre'],
   variants: [

@@ -12,7 +12,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addCornerPosts, addGrille, addLadder } from '../../construction/carpentry';
 import { addMasonry } from '../../construction/masonry';
 import { addRailing } from '../../construction/railings';
@@ -201,6 +201,7 @@ function buildLookoutTower(model: Model): void {
 export const utilityTowers: ModelFamily = {
   kind: 'utility-tower',
   category: 'architecture',
+  traits: TRAITS.architecture,
   name: { en: 'Working towers', es: 'Torres de servicio' },
   keywords: ['tower', 'torre'],
   variants: [

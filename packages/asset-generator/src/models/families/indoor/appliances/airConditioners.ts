@@ -5,6 +5,7 @@ import {
   asPrimary,
   FINISHES,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -88,6 +89,7 @@ function buildOutdoorUnit(model: Model): void {
 export const airConditioners: ModelFamily = {
   kind: 'air-conditioner',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Air conditioner', es: 'Aire acondicionado' },
   keywords: ['ac', 'hvac', 'cooling', 'climatización'],
   snapsToWall: true,

@@ -6,6 +6,7 @@ import {
   asPrimary,
   FINISHES,
   liftOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -128,6 +129,7 @@ function buildTurntable(model: Model): void {
 export const audioEquipment: ModelFamily = {
   kind: 'audio-equipment',
   category: 'appliances',
+  traits: TRAITS.solidObject,
   name: { en: 'Audio equipment', es: 'Equipo de sonido' },
   keywords: ['hi-fi', 'music', 'stereo', 'música'],
   variants: [

@@ -9,6 +9,7 @@ import {
   createFinish,
   FINISHES,
   getCellCenters,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -134,6 +135,7 @@ function buildFilterMachine(model: Model): void {
 export const coffeeMakers: ModelFamily = {
   kind: 'coffee-maker',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Coffee maker', es: 'Cafetera' },
   keywords: ['café'],
   mounting: { type: 'surface' },

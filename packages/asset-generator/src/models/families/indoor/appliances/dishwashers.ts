@@ -5,6 +5,7 @@ import {
   mirrorX,
   setSurfaceHeight,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -105,6 +106,8 @@ function buildCountertopDishwasher(model: Model): void {
 export const dishwashers: ModelFamily = {
   kind: 'dishwasher',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
+  planMarks: 'diagonals',
   name: { en: 'Dishwasher', es: 'Lavavajillas' },
   keywords: ['dishes', 'lavaplatos'],
   snapsToWall: true,

@@ -9,6 +9,7 @@ import {
   FINISHES,
   liftOutline,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -126,6 +127,7 @@ function buildDeskFan(model: Model): void {
 export const fans: ModelFamily = {
   kind: 'fan',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Fan', es: 'Ventilador' },
   keywords: ['cooling', 'aire'],
   variants: [

@@ -8,6 +8,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -104,6 +105,7 @@ function buildDryingRack(model: Model): void {
 export const laundryAids: ModelFamily = {
   kind: 'laundry-aid',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Laundry aid', es: 'Accesorio de lavandería' },
   keywords: ['clothes', 'ropa', 'colada'],
   variants: [

@@ -3,6 +3,7 @@ import {
   asPrimary,
   FINISHES,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -83,6 +84,7 @@ function buildMiniOven(model: Model): void {
 export const microwaves: ModelFamily = {
   kind: 'microwave',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Countertop oven', es: 'Horno de sobremesa' },
   keywords: ['kitchen', 'cocina'],
   mounting: { type: 'surface' },

@@ -1,4 +1,12 @@
-import { addBox, addRoundedBox, asPrimary, FINISHES, type Model, type ModelFamily } from '../../../kit';
+import {
+  addBox,
+  addRoundedBox,
+  asPrimary,
+  FINISHES,
+  TRAITS,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addPedestal } from '../parts/legs';
 import { addDecal, addFrontDisc, addFrontRing, addRail, addVentSlots } from '../parts/panels';
@@ -76,6 +84,7 @@ function buildProjectionScreen(model: Model): void {
 export const projectors: ModelFamily = {
   kind: 'projector',
   category: 'appliances',
+  traits: TRAITS.solidObject,
   name: { en: 'Projector', es: 'Proyector' },
   keywords: ['home cinema', 'theater', 'cine'],
   variants: [

@@ -6,6 +6,7 @@ import {
   createRectangle,
   FINISHES,
   getCellCenters,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -111,6 +112,7 @@ function buildVerticalRadiator(model: Model): void {
 export const radiators: ModelFamily = {
   kind: 'radiator',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Radiator', es: 'Radiador' },
   keywords: ['heater', 'heating', 'calefacción'],
   snapsToWall: true,

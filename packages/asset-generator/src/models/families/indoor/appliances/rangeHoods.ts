@@ -6,6 +6,7 @@ import {
   asPrimary,
   FINISHES,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -94,6 +95,7 @@ function buildAngledHood(model: Model): void {
 export const rangeHoods: ModelFamily = {
   kind: 'range-hood',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Range hood', es: 'Campana extractora' },
   keywords: ['extractor', 'cooker hood', 'vent'],
   mounting: { type: 'wall', elevation: 1.55 },

@@ -3,6 +3,7 @@ import {
   asPrimary,
   FINISHES,
   getCellCenters,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -116,6 +117,7 @@ function buildRangeCooker(model: Model): void {
 export const ranges: ModelFamily = {
   kind: 'range',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Range', es: 'Cocina con horno' },
   keywords: ['stove', 'cooker', 'oven', 'estufa', 'fogón'],
   snapsToWall: true,

@@ -6,6 +6,7 @@ import {
   FINISHES,
   getCellCenters,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -194,6 +195,8 @@ function buildWineCooler(model: Model): void {
 export const refrigerators: ModelFamily = {
   kind: 'refrigerator',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
+  planMarks: 'snowflake',
   name: { en: 'Refrigerator', es: 'Frigorífico' },
   keywords: ['fridge', 'freezer', 'nevera', 'refrigerador', 'heladera', 'congelador'],
   snapsToWall: true,

@@ -12,6 +12,7 @@ import {
   createRectangle,
   FINISHES,
   mirrorY,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -210,6 +211,7 @@ function buildStandMixer(model: Model): void {
 export const smallAppliances: ModelFamily = {
   kind: 'small-appliance',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Small appliance', es: 'Pequeño electrodoméstico' },
   keywords: ['kitchen', 'cocina'],
   mounting: { type: 'surface' },

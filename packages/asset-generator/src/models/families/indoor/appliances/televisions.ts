@@ -7,6 +7,7 @@ import {
   createRectangle,
   FINISHES,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -103,6 +104,7 @@ function buildVintageTelevision(model: Model): void {
 export const televisions: ModelFamily = {
   kind: 'television',
   category: 'appliances',
+  traits: TRAITS.solidObject,
   name: { en: 'Television', es: 'Televisor' },
   keywords: ['tv', 'screen', 'tele', 'televisión', 'pantalla'],
   variants: [

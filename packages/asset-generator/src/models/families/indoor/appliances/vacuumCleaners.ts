@@ -7,6 +7,7 @@ import {
   asPrimary,
   FINISHES,
   mirrorY,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec3,
@@ -106,6 +107,7 @@ function buildRobotVacuum(model: Model): void {
 export const vacuumCleaners: ModelFamily = {
   kind: 'vacuum-cleaner',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Vacuum cleaner', es: 'Aspiradora' },
   keywords: ['hoover', 'cleaning', 'limpieza'],
   variants: [

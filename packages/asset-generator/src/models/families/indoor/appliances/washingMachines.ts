@@ -6,6 +6,7 @@ import {
   createRectangle,
   FINISHES,
   setSurfaceHeight,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -151,6 +152,8 @@ function buildTopLoader(model: Model): void {
 export const washingMachines: ModelFamily = {
   kind: 'washing-machine',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
+  planMarks: 'drum',
   name: { en: 'Laundry machine', es: 'Lavado y secado' },
   keywords: ['lavandería', 'colada'],
   snapsToWall: true,

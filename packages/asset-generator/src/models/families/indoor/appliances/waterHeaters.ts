@@ -6,6 +6,7 @@ import {
   addTube,
   asPrimary,
   FINISHES,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -101,6 +102,7 @@ function buildBoiler(model: Model): void {
 export const waterHeaters: ModelFamily = {
   kind: 'water-heater',
   category: 'appliances',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Water heater', es: 'Calentador de agua' },
   keywords: ['boiler', 'heating', 'caldera', 'calefacción'],
   mounting: { type: 'wall', elevation: 1.2 },

@@ -11,6 +11,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -174,6 +175,7 @@ function buildLaundryBasket(model: Model): void {
 export const bathroomAccessories: ModelFamily = {
   kind: 'bathroom-accessory',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Bathroom accessory', es: 'Accesorio de baño' },
   keywords: ['aseo'],
   variants: [

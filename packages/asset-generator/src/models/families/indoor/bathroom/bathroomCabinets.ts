@@ -1,10 +1,11 @@
-import { asPrimary, FINISHES, type ModelFamily } from '../../../kit';
+import { asPrimary, FINISHES, TRAITS, type ModelFamily } from '../../../kit';
 import { addCabinet, addLowCabinet } from '../parts/cabinet';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 
 export const bathroomCabinets: ModelFamily = {
   kind: 'bathroom-cabinet',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Bathroom cabinet', es: 'Armario de baño' },
   keywords: ['storage', 'cupboard', 'almacenaje'],
   snapsToWall: true,

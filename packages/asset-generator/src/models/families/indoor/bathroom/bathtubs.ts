@@ -13,6 +13,7 @@ import {
   liftOutline,
   mirrorXY,
   offsetOutline,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -176,6 +177,7 @@ function buildCornerBathtub(model: Model): void {
 export const bathtubs: ModelFamily = {
   kind: 'bathtub',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Bathtub', es: 'Bañera' },
   keywords: ['bath', 'tub', 'tina', 'bañadera'],
   snapsToWall: true,

@@ -1,4 +1,4 @@
-import { FINISHES, type Model, type ModelFamily } from '../../../kit';
+import { FINISHES, TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addLeverFaucet } from '../parts/plumbing';
 import { addSanitaryBowl } from './toilets';
 
@@ -10,6 +10,7 @@ function buildBidet(model: Model): void {
 export const bidets: ModelFamily = {
   kind: 'bidet',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Bidet', es: 'Bidé' },
   keywords: ['sanitary', 'sanitario'],
   snapsToWall: true,

@@ -7,6 +7,7 @@ import {
   FINISHES,
   getCellCenters,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -100,6 +101,7 @@ function buildSauna(model: Model): void {
 export const saunas: ModelFamily = {
   kind: 'sauna',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Sauna', es: 'Sauna' },
   keywords: ['spa', 'steam', 'wellness', 'vapor'],
   snapsToWall: true,

@@ -1,9 +1,10 @@
-import { asPrimary, FINISHES, type ModelFamily } from '../../../kit';
+import { asPrimary, FINISHES, TRAITS, type ModelFamily } from '../../../kit';
 import { addShowerColumn } from '../parts/showerFittings';
 
 export const showerColumns: ModelFamily = {
   kind: 'shower-column',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Shower fitting', es: 'Grifería de ducha' },
   keywords: ['shower head', 'rociador', 'regadera'],
   mounting: { type: 'wall', elevation: 0.77 },

@@ -9,6 +9,7 @@ import {
   FINISHES,
   getCellCenters,
   liftOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -169,6 +170,8 @@ function buildSlidingShower(model: Model): void {
 export const showers: ModelFamily = {
   kind: 'shower',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
+  planMarks: 'shower',
   name: { en: 'Shower', es: 'Ducha' },
   keywords: ['enclosure', 'cubicle', 'stall', 'mampara', 'plato de ducha', 'regadera'],
   snapsToWall: true,

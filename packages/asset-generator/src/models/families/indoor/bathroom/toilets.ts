@@ -11,6 +11,7 @@ import {
   FINISHES,
   offsetOutline,
   smoothOutline,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -181,6 +182,7 @@ function buildHighTankToilet(model: Model): void {
 export const toilets: ModelFamily = {
   kind: 'toilet',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Toilet', es: 'Inodoro' },
   keywords: ['wc', 'loo', 'lavatory', 'váter', 'retrete', 'excusado', 'taza'],
   snapsToWall: true,

@@ -3,6 +3,7 @@ import {
   asPrimary,
   FINISHES,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -97,6 +98,7 @@ function buildTowelLadder(model: Model): void {
 export const towelRails: ModelFamily = {
   kind: 'towel-rail',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Towel rail', es: 'Toallero' },
   keywords: ['towel rack', 'toalla'],
   snapsToWall: true,

@@ -1,4 +1,12 @@
-import { addTube, asPrimary, createCircle, FINISHES, type Model, type ModelFamily } from '../../../kit';
+import {
+  addTube,
+  asPrimary,
+  createCircle,
+  FINISHES,
+  TRAITS,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { createBentPath, createSidePath } from '../parts/outlines';
 import { addFrame, addFrontDisc, createUprightRectangle } from '../parts/panels';
 import { addBasin } from '../parts/plumbing';
@@ -46,6 +54,7 @@ function buildUrinal(model: Model): void {
 export const urinals: ModelFamily = {
   kind: 'urinal',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Urinal', es: 'Urinario' },
   keywords: ['restroom', 'wc', 'mingitorio', 'aseo'],
   mounting: { type: 'wall', elevation: 0.45 },

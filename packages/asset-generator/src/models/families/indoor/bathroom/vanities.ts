@@ -1,4 +1,12 @@
-import { asPrimary, createCircle, FINISHES, mirrorX, type Model, type ModelFamily } from '../../../kit';
+import {
+  asPrimary,
+  createCircle,
+  FINISHES,
+  mirrorX,
+  TRAITS,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { addCabinet, addLowCabinet } from '../parts/cabinet';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addBasin, addLeverFaucet } from '../parts/plumbing';
@@ -92,6 +100,7 @@ function buildVesselVanity(model: Model): void {
 export const vanities: ModelFamily = {
   kind: 'vanity',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Bathroom vanity', es: 'Mueble de lavabo' },
   keywords: ['sink', 'washbasin', 'cabinet', 'lavamanos', 'mueble de baño'],
   snapsToWall: true,

@@ -4,6 +4,7 @@ import {
   asPrimary,
   createRectangle,
   FINISHES,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -126,6 +127,7 @@ function buildConsoleBasin(model: Model): void {
 export const washbasins: ModelFamily = {
   kind: 'washbasin',
   category: 'bathroom',
+  traits: TRAITS.solidObject,
   name: { en: 'Washbasin', es: 'Lavabo' },
   keywords: ['sink', 'basin', 'lavamanos'],
   snapsToWall: true,

@@ -6,6 +6,7 @@ import {
   FINISHES,
   mirrorX,
   mirrorXY,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -82,6 +83,7 @@ function buildWoodenRail(model: Model): void {
 export const clothesRails: ModelFamily = {
   kind: 'clothes-rail',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Clothes rail', es: 'Burro para ropa' },
   keywords: ['garment rack', 'hanger', 'perchero'],
   variants: [

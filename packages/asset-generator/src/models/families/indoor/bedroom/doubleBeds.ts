@@ -14,6 +14,7 @@ import {
   mirrorX,
   offsetOutline,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -227,6 +228,7 @@ function buildSleighBed(model: Model): void {
 export const doubleBeds: ModelFamily = {
   kind: 'double-bed',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Double bed', es: 'Cama doble' },
   keywords: ['queen', 'king', 'matrimonio', 'matrimonial'],
   snapsToWall: true,

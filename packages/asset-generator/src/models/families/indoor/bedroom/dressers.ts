@@ -1,4 +1,4 @@
-import { asPrimary, FINISHES, type ModelFamily } from '../../../kit';
+import { asPrimary, FINISHES, TRAITS, type ModelFamily } from '../../../kit';
 import { addLowCabinet, type Compartment } from '../parts/cabinet';
 
 function createDrawerGrid({
@@ -14,6 +14,7 @@ function createDrawerGrid({
 export const dressers: ModelFamily = {
   kind: 'dresser',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Dresser', es: 'Cómoda' },
   keywords: ['chest of drawers', 'bureau', 'cajonera'],
   snapsToWall: true,

@@ -1,4 +1,12 @@
-import { asPrimary, createCircle, FINISHES, mirrorX, type Model, type ModelFamily } from '../../../kit';
+import {
+  asPrimary,
+  createCircle,
+  FINISHES,
+  mirrorX,
+  TRAITS,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { addLowCabinet } from '../parts/cabinet';
 import { addMirror } from '../parts/mirror';
 import { createArchedOutline } from '../parts/panels';
@@ -56,6 +64,7 @@ function buildTripleMirrorTable(model: Model): void {
 export const dressingTables: ModelFamily = {
   kind: 'dressing-table',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Dressing table', es: 'Tocador' },
   keywords: ['vanity', 'makeup', 'maquillaje'],
   snapsToWall: true,

@@ -1,4 +1,12 @@
-import { addCylinder, asPrimary, createCircle, FINISHES, type Model, type ModelFamily } from '../../../kit';
+import {
+  addCylinder,
+  asPrimary,
+  createCircle,
+  FINISHES,
+  TRAITS,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { addLowCabinet } from '../parts/cabinet';
 import { addRadialLegs } from '../parts/legs';
 import { addFrontDisc } from '../parts/panels';
@@ -44,6 +52,7 @@ function buildRoundNightstand(model: Model): void {
 export const nightstands: ModelFamily = {
   kind: 'nightstand',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Nightstand', es: 'Mesita de noche' },
   keywords: ['bedside table', 'night stand', 'mesilla', 'mesa de luz', 'buró', 'velador'],
   snapsToWall: true,

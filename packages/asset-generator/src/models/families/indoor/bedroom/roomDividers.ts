@@ -4,6 +4,7 @@ import {
   asPrimary,
   FINISHES,
   getCellCenters,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -62,6 +63,7 @@ function buildSlattedDivider(model: Model): void {
 export const roomDividers: ModelFamily = {
   kind: 'room-divider',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Room divider', es: 'Separador de ambientes' },
   keywords: ['partition', 'screen', 'biombo'],
   variants: [

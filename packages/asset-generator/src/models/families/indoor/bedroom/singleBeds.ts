@@ -1,4 +1,12 @@
-import { addBox, addFrontProfile, asPrimary, FINISHES, type Model, type ModelFamily } from '../../../kit';
+import {
+  addBox,
+  addFrontProfile,
+  asPrimary,
+  FINISHES,
+  TRAITS,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { addBedBase, addBedding, addSpindlePanel, HEADBOARD_Y, MATTRESS_LENGTH } from '../parts/beds';
 import { addCabinet } from '../parts/cabinet';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
@@ -60,6 +68,7 @@ function buildArchedBed(model: Model): void {
 export const singleBeds: ModelFamily = {
   kind: 'single-bed',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Single bed', es: 'Cama individual' },
   keywords: ['twin', 'guest', 'sencilla'],
   snapsToWall: true,

@@ -3,6 +3,7 @@ import {
   asPrimary,
   FINISHES,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -74,6 +75,8 @@ function buildArmoire(model: Model): void {
 export const wardrobes: ModelFamily = {
   kind: 'wardrobe',
   category: 'bedroom',
+  traits: TRAITS.openPlanFixture,
+  planMarks: 'hangers',
   name: { en: 'Wardrobe', es: 'Armario' },
   keywords: ['closet', 'cupboard', 'ropero', 'clóset', 'placard'],
   snapsToWall: true,

@@ -4,6 +4,7 @@ import {
   FINISHES,
   mirrorX,
   mirrorY,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -73,6 +74,7 @@ function buildOpenChangingTable(model: Model): void {
 export const changingTables: ModelFamily = {
   kind: 'changing-table',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Changing table', es: 'Cambiador' },
   keywords: ['baby', 'nursery', 'bebé'],
   snapsToWall: true,

@@ -10,6 +10,7 @@ import {
   mirrorX,
   mirrorXY,
   mirrorY,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -238,6 +239,7 @@ function buildRaceCarBed(model: Model): void {
 export const childrensBeds: ModelFamily = {
   kind: 'childrens-bed',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Children’s bed', es: 'Cama infantil' },
   keywords: ['kids', 'niños'],
   snapsToWall: true,

@@ -7,6 +7,7 @@ import {
   createRectangle,
   FINISHES,
   mirrorX,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -107,6 +108,7 @@ function buildStudyDesk(model: Model): void {
 export const childrensTables: ModelFamily = {
   kind: 'childrens-furniture',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Children’s furniture', es: 'Mueble infantil' },
   keywords: ['kids', 'niños'],
   variants: [

@@ -10,6 +10,7 @@ import {
   getPolarPoint,
   mirrorX,
   mirrorY,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -99,6 +100,7 @@ function buildCradle(model: Model): void {
 export const cribs: ModelFamily = {
   kind: 'crib',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Crib', es: 'Cuna' },
   keywords: ['cot', 'baby', 'nursery', 'bed', 'bebé'],
   variants: [

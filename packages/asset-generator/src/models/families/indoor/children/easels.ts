@@ -5,6 +5,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -56,6 +57,7 @@ function buildEasel(model: Model): void {
 export const easels: ModelFamily = {
   kind: 'easel',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Easel', es: 'Caballete' },
   keywords: ['painting', 'art', 'kids', 'pintura', 'niños'],
   variants: [

@@ -5,6 +5,7 @@ import {
   asPrimary,
   createRectangle,
   FINISHES,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -72,6 +73,7 @@ function buildHighChair(model: Model): void {
 export const highChairs: ModelFamily = {
   kind: 'high-chair',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'High chair', es: 'Trona' },
   keywords: ['baby', 'bebé', 'silla'],
   variants: [

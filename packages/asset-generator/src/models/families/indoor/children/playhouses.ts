@@ -12,6 +12,7 @@ import {
   mirrorX,
   repeatRadially,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec3,
@@ -184,6 +185,7 @@ function buildDollhouse(model: Model): void {
 export const playhouses: ModelFamily = {
   kind: 'pretend-play',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Pretend play', es: 'Juego simbólico' },
   keywords: ['toy', 'kids', 'juguete', 'niños'],
   variants: [

@@ -9,6 +9,7 @@ import {
   FINISHES,
   mirrorX,
   mirrorY,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -87,6 +88,7 @@ function buildRockingHorse(model: Model): void {
 export const rockingHorses: ModelFamily = {
   kind: 'rocking-horse',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Rocking horse', es: 'Caballo balancín' },
   keywords: ['toy', 'kids', 'juguete', 'niños'],
   variants: [

@@ -5,6 +5,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -82,6 +83,7 @@ function buildBookDisplay(model: Model): void {
 export const toyStorage: ModelFamily = {
   kind: 'toy-storage',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Toy storage', es: 'Organizador de juguetes' },
   keywords: ['kids', 'shelf', 'niños', 'estantería'],
   snapsToWall: true,

@@ -10,6 +10,7 @@ import {
   getCellCenters,
   mirrorX,
   mirrorXY,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -212,6 +213,7 @@ function buildStackingRings(model: Model): void {
 export const toys: ModelFamily = {
   kind: 'toy',
   category: 'children',
+  traits: TRAITS.solidObject,
   name: { en: 'Toy', es: 'Juguete' },
   keywords: ['kids', 'niños'],
   mounting: { type: 'surface' },

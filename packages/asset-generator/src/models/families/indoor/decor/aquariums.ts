@@ -10,6 +10,7 @@ import {
   createFinish,
   FINISHES,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type PartOptions,
@@ -125,6 +126,7 @@ function buildFishBowl(model: Model): void {
 export const aquariums: ModelFamily = {
   kind: 'aquarium',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Aquarium', es: 'Acuario' },
   keywords: ['fish tank', 'pet', 'pecera', 'peces', 'mascota'],
   variants: [

@@ -10,6 +10,7 @@ import {
   FINISHES,
   mirrorX,
   smoothOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -152,6 +153,7 @@ function buildSuitOfArmor(model: Model): void {
 export const armor: ModelFamily = {
   kind: 'armor',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Armor', es: 'Armadura' },
   keywords: ['armor', 'armour', 'knight', 'castle', 'medieval', 'caballero', 'castillo'],
   variants: [

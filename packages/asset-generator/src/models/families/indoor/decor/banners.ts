@@ -4,6 +4,7 @@ import {
   createSymmetricOutline,
   FINISHES,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -41,6 +42,7 @@ function buildBanner(model: Model): void {
 export const banners: ModelFamily = {
   kind: 'wall-banner',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Banner', es: 'Estandarte' },
   keywords: ['tapestry', 'flag', 'castle', 'medieval', 'tapiz', 'castillo'],
   mounting: { type: 'wall', elevation: 0.7 },

@@ -9,6 +9,7 @@ import {
   mirrorY,
   repeatRadially,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -92,6 +93,7 @@ function buildCask(model: Model): void {
 export const barrels: ModelFamily = {
   kind: 'barrel',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Barrel', es: 'Barril' },
   keywords: ['wine', 'cellar', 'tonel', 'vino', 'bodega'],
   variants: [

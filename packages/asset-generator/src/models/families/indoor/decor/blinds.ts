@@ -6,6 +6,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -120,6 +121,7 @@ function buildRollerBlind(model: Model): void {
 export const blinds: ModelFamily = {
   kind: 'blind',
   category: 'decor',
+  traits: TRAITS.passableObject,
   name: { en: 'Blind', es: 'Estor' },
   keywords: ['shade', 'window', 'persiana', 'ventana'],
   mounting: { type: 'wall', elevation: 1.1 },

@@ -9,6 +9,7 @@ import {
   FINISHES,
   repeatRadially,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -70,6 +71,7 @@ function buildChristmasTree(model: Model): void {
 export const christmasTrees: ModelFamily = {
   kind: 'christmas-tree',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Christmas decoration', es: 'Decoración navideña' },
   keywords: ['holiday', 'xmas', 'fiestas'],
   variants: [

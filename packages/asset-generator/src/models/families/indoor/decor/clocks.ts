@@ -12,6 +12,7 @@ import {
   mirrorX,
   repeatRadially,
   smoothOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -140,6 +141,7 @@ function buildAlarmClock(model: Model): void {
 export const clocks: ModelFamily = {
   kind: 'clock',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Clock', es: 'Reloj' },
   keywords: ['time', 'hora'],
   variants: [

@@ -7,6 +7,7 @@ import {
   getCellCenters,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -77,6 +78,7 @@ function buildSwagCurtains(model: Model): void {
 export const curtains: ModelFamily = {
   kind: 'curtain',
   category: 'decor',
+  traits: { ...TRAITS.passableObject, primarySurface: 'textile' },
   name: { en: 'Curtain', es: 'Cortina' },
   keywords: ['drapes', 'window', 'ventana', 'visillo'],
   mounting: { type: 'wall', elevation: 0.03 },

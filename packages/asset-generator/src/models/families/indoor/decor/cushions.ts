@@ -1,4 +1,12 @@
-import { addCushion, asPrimary, FINISHES, withTransform, type Model, type ModelFamily } from '../../../kit';
+import {
+  addCushion,
+  asPrimary,
+  FINISHES,
+  TRAITS,
+  withTransform,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 import { addTufting, addUprightCushion } from '../parts/upholstery';
 
@@ -36,6 +44,7 @@ function buildFloorCushions(model: Model): void {
 export const cushions: ModelFamily = {
   kind: 'cushion',
   category: 'decor',
+  traits: TRAITS.upholstery,
   name: { en: 'Cushion', es: 'Cojín' },
   keywords: ['pillow', 'almohadón'],
   variants: [

@@ -4,6 +4,7 @@ import {
   asPrimary,
   FINISHES,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -59,6 +60,7 @@ function buildDartboard(model: Model): void {
 export const dartboards: ModelFamily = {
   kind: 'dartboard',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Dartboard', es: 'Diana' },
   keywords: ['darts', 'game', 'dardos', 'juego'],
   mounting: { type: 'wall', elevation: 1.5 },

@@ -5,6 +5,7 @@ import {
   asPrimary,
   FINISHES,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -102,6 +103,7 @@ function buildDrumKit(model: Model): void {
 export const drumKits: ModelFamily = {
   kind: 'drum-kit',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Drum kit', es: 'Batería' },
   keywords: ['drums', 'music', 'instrument', 'música', 'instrumento', 'tambor'],
   variants: [

@@ -8,6 +8,7 @@ import {
   getCellCenters,
   mirrorX,
   offsetOutline,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -174,6 +175,7 @@ function buildLinearFireplace(model: Model): void {
 export const fireplaces: ModelFamily = {
   kind: 'fireplace',
   category: 'decor',
+  traits: { ...TRAITS.solidObject, isBuiltIn: true },
   name: { en: 'Fireplace', es: 'Chimenea' },
   keywords: ['fire', 'hearth', 'heating', 'fuego', 'hogar'],
   snapsToWall: true,

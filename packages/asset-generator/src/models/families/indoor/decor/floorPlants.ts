@@ -8,6 +8,7 @@ import {
   getPolarPoint,
   repeatRadially,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec3,
@@ -201,6 +202,7 @@ function buildBirdOfParadise(model: Model): void {
 export const floorPlants: ModelFamily = {
   kind: 'floor-plant',
   category: 'decor',
+  traits: TRAITS.houseplant,
   name: { en: 'House plant', es: 'Planta de interior' },
   keywords: ['potted', 'indoor', 'maceta'],
   variants: [

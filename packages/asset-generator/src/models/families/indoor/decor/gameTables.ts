@@ -15,6 +15,7 @@ import {
   mirrorY,
   offsetOutline,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -200,6 +201,7 @@ function buildChessTable(model: Model): void {
 export const gameTables: ModelFamily = {
   kind: 'game-table',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Game table', es: 'Mesa de juego' },
   keywords: ['games room', 'sala de juegos'],
   variants: [

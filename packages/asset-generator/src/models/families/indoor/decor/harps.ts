@@ -6,6 +6,7 @@ import {
   asPrimary,
   FINISHES,
   smoothPath,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec3,
@@ -69,6 +70,7 @@ function buildHarp(model: Model): void {
 export const harps: ModelFamily = {
   kind: 'harp',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Harp', es: 'Arpa' },
   keywords: ['music', 'instrument', 'música', 'instrumento'],
   variants: [{ id: 'harp', name: { en: 'Harp', es: 'Arpa' }, price: 6500, build: buildHarp }],

@@ -8,6 +8,7 @@ import {
   FINISHES,
   mirrorX,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -108,6 +109,7 @@ function buildChevalMirror(model: Model): void {
 export const mirrors: ModelFamily = {
   kind: 'mirror',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Mirror', es: 'Espejo' },
   keywords: ['looking glass', 'bathroom', 'baño'],
   mounting: { type: 'wall', elevation: 1.1 },

@@ -13,6 +13,7 @@ import {
   getPolarPoint,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -144,6 +145,7 @@ function buildBust(model: Model): void {
 export const ornaments: ModelFamily = {
   kind: 'ornament',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Ornament', es: 'Adorno' },
   keywords: ['accessory', 'accesorio'],
   mounting: { type: 'surface' },

@@ -6,6 +6,7 @@ import {
   asPrimary,
   FINISHES,
   mirrorXY,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -92,6 +93,7 @@ function buildCatTree(model: Model): void {
 export const petFurniture: ModelFamily = {
   kind: 'pet-furniture',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Pet furniture', es: 'Mueble para mascotas' },
   keywords: ['animal'],
   variants: [

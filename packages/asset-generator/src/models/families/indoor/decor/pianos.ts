@@ -14,6 +14,7 @@ import {
   offsetOutline,
   smoothOutline,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -228,6 +229,7 @@ function buildStagePiano(model: Model): void {
 export const pianos: ModelFamily = {
   kind: 'piano',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Piano', es: 'Piano' },
   keywords: ['music', 'instrument', 'keyboard', 'música', 'instrumento', 'teclado'],
   variants: [

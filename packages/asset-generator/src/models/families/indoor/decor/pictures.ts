@@ -8,6 +8,7 @@ import {
   FINISHES,
   smoothOutline,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -181,6 +182,7 @@ function buildPhotoFrame(model: Model): void {
 export const pictures: ModelFamily = {
   kind: 'picture',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Picture', es: 'Cuadro' },
   keywords: ['art', 'painting', 'poster', 'print', 'frame', 'arte', 'pintura', 'lámina'],
   mounting: { type: 'wall', elevation: 1.2 },

@@ -20,6 +20,7 @@ import {
   offsetOutline,
   smoothOutline,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -214,6 +215,7 @@ function buildHideRug(model: Model): void {
 export const rugs: ModelFamily = {
   kind: 'rug',
   category: 'decor',
+  traits: { ...TRAITS.passableObject, planStyle: 'bordered', planFill: 'carpet', primarySurface: 'textile' },
   name: { en: 'Rug', es: 'Alfombra' },
   keywords: ['carpet', 'mat', 'tapete'],
   variants: [

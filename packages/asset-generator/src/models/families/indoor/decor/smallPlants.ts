@@ -7,6 +7,7 @@ import {
   repeatRadially,
   smoothPath,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -174,6 +175,7 @@ function buildHangingPothos(model: Model): void {
 export const smallPlants: ModelFamily = {
   kind: 'small-plant',
   category: 'decor',
+  traits: TRAITS.houseplant,
   name: { en: 'Small house plant', es: 'Planta pequeña' },
   keywords: ['potted', 'indoor', 'maceta', 'interior'],
   mounting: { type: 'surface' },

@@ -11,6 +11,7 @@ import {
   FINISHES,
   mirrorX,
   smoothOutline,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -233,6 +234,7 @@ function buildCello(model: Model): void {
 export const stringInstruments: ModelFamily = {
   kind: 'string-instrument',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'String instrument', es: 'Instrumento de cuerda' },
   keywords: ['music', 'música'],
   variants: [

@@ -7,6 +7,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -93,6 +94,7 @@ function buildThrone(model: Model): void {
 export const thrones: ModelFamily = {
   kind: 'throne',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Throne', es: 'Trono' },
   keywords: ['castle', 'medieval', 'castillo'],
   snapsToWall: true,

@@ -5,6 +5,7 @@ import {
   asPrimary,
   FINISHES,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -107,6 +108,7 @@ function buildVaseTrio(model: Model): void {
 export const vases: ModelFamily = {
   kind: 'vase',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Vase', es: 'Jarrón' },
   keywords: ['florero'],
   mounting: { type: 'surface' },

@@ -5,6 +5,7 @@ import {
   asPrimary,
   FINISHES,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -109,6 +110,7 @@ function buildRoundStove(model: Model): void {
 export const woodStoves: ModelFamily = {
   kind: 'wood-stove',
   category: 'decor',
+  traits: TRAITS.solidObject,
   name: { en: 'Wood stove', es: 'Estufa de leña' },
   keywords: ['log burner', 'fireplace', 'heating', 'chimenea', 'calefacción'],
   snapsToWall: true,

@@ -6,6 +6,7 @@ import {
   FINISHES,
   mirrorY,
   offsetOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -83,6 +84,7 @@ function buildRoundCart(model: Model): void {
 export const barCarts: ModelFamily = {
   kind: 'bar-cart',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Bar cart', es: 'Carrito de bebidas' },
   keywords: ['camarera', 'drinks trolley', 'carrito de bebidas'],
   variants: [

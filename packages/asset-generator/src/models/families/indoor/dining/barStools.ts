@@ -4,6 +4,7 @@ import {
   asPrimary,
   FINISHES,
   mirrorY,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -120,6 +121,7 @@ function buildSteelStool(model: Model): void {
 export const barStools: ModelFamily = {
   kind: 'bar-stool',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Bar stool', es: 'Taburete alto' },
   keywords: ['counter stool', 'banqueta', 'barra'],
   variants: [

@@ -4,6 +4,7 @@ import {
   createRectangle,
   FINISHES,
   mirrorY,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -53,6 +54,7 @@ function buildLongBarTable(model: Model): void {
 export const barTables: ModelFamily = {
   kind: 'bar-table',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Bar table', es: 'Mesa alta' },
   keywords: ['high table', 'pub', 'barra'],
   variants: [

@@ -11,6 +11,7 @@ import {
   getPolarPoint,
   liftOutline,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -109,6 +110,7 @@ function buildCrossBackChair(model: Model): void {
 export const diningChairs: ModelFamily = {
   kind: 'dining-chair',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Dining chair', es: 'Silla de comedor' },
   keywords: ['seat', 'asiento'],
   variants: [

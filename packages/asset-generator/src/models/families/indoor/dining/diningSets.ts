@@ -1,4 +1,12 @@
-import { asPrimary, FINISHES, withTransform, type Model, type ModelFamily, type Vec2 } from '../../../kit';
+import {
+  asPrimary,
+  FINISHES,
+  TRAITS,
+  withTransform,
+  type Model,
+  type ModelFamily,
+  type Vec2,
+} from '../../../kit';
 import {
   addChairRing,
   addChairRows,
@@ -62,6 +70,7 @@ function buildBanquetSet(model: Model): void {
 export const diningSets: ModelFamily = {
   kind: 'dining-set',
   category: 'dining',
+  traits: { ...TRAITS.solidObject, role: 'diningTable' },
   name: { en: 'Dining set', es: 'Conjunto de comedor' },
   keywords: ['dining table', 'chairs', 'mesa', 'sillas'],
   variants: [

@@ -4,6 +4,7 @@ import {
   createRectangle,
   FINISHES,
   getCellCenters,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -90,6 +91,7 @@ function buildGlassTable(model: Model): void {
 export const diningTables: ModelFamily = {
   kind: 'dining-table',
   category: 'dining',
+  traits: { ...TRAITS.solidObject, role: 'diningTable' },
   name: { en: 'Dining table', es: 'Mesa de comedor' },
   keywords: ['kitchen table', 'mesa de cocina'],
   variants: [

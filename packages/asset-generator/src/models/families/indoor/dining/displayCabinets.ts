@@ -1,4 +1,4 @@
-import { addBox, asPrimary, FINISHES, spaceEvenly, type Model, type ModelFamily } from '../../../kit';
+import { addBox, asPrimary, FINISHES, spaceEvenly, TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addCabinet, addLowCabinet } from '../parts/cabinet';
 import type { FrontStyle } from '../parts/cabinetFronts';
 import { addVase } from '../parts/contents';
@@ -67,6 +67,7 @@ function buildGlassShowcase(model: Model): void {
 export const displayCabinets: ModelFamily = {
   kind: 'display-cabinet',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Display cabinet', es: 'Vitrina' },
   keywords: ['china cabinet', 'cupboard', 'alacena'],
   snapsToWall: true,

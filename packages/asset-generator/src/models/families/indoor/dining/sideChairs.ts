@@ -5,6 +5,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -61,6 +62,7 @@ function buildFoldingChair(model: Model): void {
 export const sideChairs: ModelFamily = {
   kind: 'side-chair',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Chair', es: 'Silla' },
   keywords: ['seat', 'asiento', 'dining'],
   variants: [

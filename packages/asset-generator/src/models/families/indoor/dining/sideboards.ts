@@ -1,4 +1,4 @@
-import { asPrimary, FINISHES, type ModelFamily } from '../../../kit';
+import { asPrimary, FINISHES, TRAITS, type ModelFamily } from '../../../kit';
 import { addLowCabinet } from '../parts/cabinet';
 import type { HandleStyle } from '../parts/cabinetFronts';
 import { INDOOR_FINISHES } from '../parts/indoorFinishes';
@@ -8,6 +8,7 @@ const BRASS_KNOB: HandleStyle = { shape: 'knob', material: FINISHES.brass };
 export const sideboards: ModelFamily = {
   kind: 'sideboard',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Sideboard', es: 'Aparador' },
   keywords: ['buffet', 'credenza', 'cupboard', 'trinchero'],
   snapsToWall: true,

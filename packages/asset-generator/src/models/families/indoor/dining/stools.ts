@@ -5,6 +5,7 @@ import {
   asPrimary,
   FINISHES,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -72,6 +73,7 @@ function buildStepStool(model: Model): void {
 export const stools: ModelFamily = {
   kind: 'stool',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Stool', es: 'Taburete' },
   keywords: ['banqueta', 'banquito'],
   variants: [

@@ -5,6 +5,7 @@ import {
   getCellCenters,
   setSurfaceHeight,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -48,6 +49,7 @@ function buildWallWineRack(model: Model): void {
 export const wineRacks: ModelFamily = {
   kind: 'wine-rack',
   category: 'dining',
+  traits: TRAITS.solidObject,
   name: { en: 'Wine rack', es: 'Botellero' },
   keywords: ['bottles', 'cellar', 'vino', 'botellas', 'bodega'],
   snapsToWall: true,

@@ -1,10 +1,11 @@
-import { type ModelFamily } from '../../../kit';
+import { TRAITS, type ModelFamily } from '../../../kit';
 import { addBaseUnit } from '../parts/kitchenUnits';
 import { buildCornerUnit } from './cornerBaseUnit';
 
 export const baseCabinets: ModelFamily = {
   kind: 'base-cabinet',
   category: 'kitchen',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Base cabinet', es: 'Mueble bajo' },
   keywords: ['kitchen unit', 'counter', 'worktop', 'cupboard', 'encimera', 'módulo de cocina', 'gabinete'],
   snapsToWall: true,

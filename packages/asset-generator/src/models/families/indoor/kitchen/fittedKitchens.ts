@@ -2,6 +2,7 @@ import {
   addBox,
   FINISHES,
   getCellCenters,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -106,6 +107,7 @@ function buildUShapedKitchen(model: Model): void {
 export const fittedKitchens: ModelFamily = {
   kind: 'fitted-kitchen',
   category: 'kitchen',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Fitted kitchen', es: 'Cocina completa' },
   keywords: ['counter', 'cabinets', 'encimera', 'muebles de cocina'],
   snapsToWall: true,

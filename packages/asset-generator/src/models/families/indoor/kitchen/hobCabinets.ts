@@ -1,4 +1,12 @@
-import { addBox, addCylinder, FINISHES, getCellCenters, type Model, type ModelFamily } from '../../../kit';
+import {
+  addBox,
+  addCylinder,
+  FINISHES,
+  getCellCenters,
+  TRAITS,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { addGasBurners } from '../parts/cooking';
 import { addBaseUnit, addOvenUnit, WORKTOP_HEIGHT } from '../parts/kitchenUnits';
 
@@ -32,6 +40,7 @@ function buildGasHobUnit(model: Model): void {
 export const hobCabinets: ModelFamily = {
   kind: 'hob-cabinet',
   category: 'kitchen',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Cooktop', es: 'Placa de cocina' },
   keywords: ['hob', 'stove', 'cooker', 'vitrocerámica', 'fogón', 'estufa'],
   snapsToWall: true,

@@ -5,6 +5,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -80,6 +81,7 @@ function buildSinkIsland(model: Model): void {
 export const kitchenIslands: ModelFamily = {
   kind: 'kitchen-island',
   category: 'kitchen',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Kitchen island', es: 'Isla de cocina' },
   keywords: ['counter', 'worktop', 'encimera'],
   variants: [

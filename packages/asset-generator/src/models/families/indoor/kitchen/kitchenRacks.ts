@@ -7,6 +7,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -112,6 +113,7 @@ function buildSpiceRack(model: Model): void {
 export const kitchenRacks: ModelFamily = {
   kind: 'kitchen-rack',
   category: 'kitchen',
+  traits: TRAITS.solidObject,
   name: { en: 'Kitchen rack', es: 'Organizador de cocina' },
   keywords: ['utensils', 'utensilios'],
   mounting: { type: 'wall', elevation: 1.1 },

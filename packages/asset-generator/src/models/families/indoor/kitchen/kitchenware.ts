@@ -18,6 +18,7 @@ import {
   mirrorY,
   repeatRadially,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -249,6 +250,7 @@ function buildTeaSet(model: Model): void {
 export const kitchenware: ModelFamily = {
   kind: 'kitchenware',
   category: 'kitchen',
+  traits: TRAITS.solidObject,
   name: { en: 'Kitchenware', es: 'Menaje' },
   keywords: ['accessories', 'utensilios'],
   mounting: { type: 'surface' },

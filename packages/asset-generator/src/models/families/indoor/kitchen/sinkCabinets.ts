@@ -5,6 +5,7 @@ import {
   createSymmetricOutline,
   FINISHES,
   getCellCenters,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -87,6 +88,7 @@ function buildFarmhouseSink(model: Model): void {
 export const sinkCabinets: ModelFamily = {
   kind: 'kitchen-sink',
   category: 'kitchen',
+  traits: TRAITS.openPlanFixture,
   name: { en: 'Kitchen sink', es: 'Fregadero' },
   keywords: ['sink cabinet', 'faucet', 'tap', 'pileta', 'tarja', 'grifo'],
   snapsToWall: true,

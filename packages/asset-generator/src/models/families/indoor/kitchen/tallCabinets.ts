@@ -1,4 +1,4 @@
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addOvenFront } from '../parts/cooking';
 import { addTallUnit, UNIT_DEPTH } from '../parts/kitchenUnits';
 
@@ -26,6 +26,8 @@ function buildOvenTower(model: Model): void {
 export const tallCabinets: ModelFamily = {
   kind: 'tall-cabinet',
   category: 'kitchen',
+  traits: TRAITS.openPlanFixture,
+  planMarks: 'diagonals',
   name: { en: 'Tall cabinet', es: 'Columna de cocina' },
   keywords: ['kitchen unit', 'cupboard', 'módulo de cocina', 'gabinete'],
   snapsToWall: true,

@@ -2,6 +2,7 @@ import {
   addPrism,
   offsetOutline,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -67,6 +68,8 @@ function buildCornerUnit(model: Model): void {
 export const wallCabinets: ModelFamily = {
   kind: 'wall-cabinet',
   category: 'kitchen',
+  traits: TRAITS.openPlanFixture,
+  planMarks: 'diagonals',
   name: { en: 'Wall cabinet', es: 'Mueble alto' },
   keywords: ['kitchen unit', 'upper cabinet', 'cupboard', 'alacena', 'módulo de cocina', 'gabinete'],
   mounting: { type: 'wall', elevation: WALL_UNIT_ELEVATION },

@@ -8,6 +8,7 @@ import {
   createRectangle,
   FINISHES,
   getCellCenters,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -91,6 +92,7 @@ function buildRecyclingBins(model: Model): void {
 export const wasteBins: ModelFamily = {
   kind: 'waste-bin',
   category: 'kitchen',
+  traits: TRAITS.solidObject,
   name: { en: 'Waste bin', es: 'Cubo de basura' },
   keywords: ['trash can', 'garbage', 'rubbish', 'papelera', 'basurero'],
   variants: [

@@ -6,6 +6,7 @@ import {
   FINISHES,
   repeatRadially,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -88,6 +89,7 @@ function buildLantern(model: Model): void {
 export const candles: ModelFamily = {
   kind: 'candle',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Candle', es: 'Vela' },
   keywords: ['light', 'candlestick', 'luz', 'portavelas'],
   mounting: { type: 'surface' },

@@ -7,6 +7,7 @@ import {
   FINISHES,
   repeatRadially,
   smoothOutline,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -81,6 +82,7 @@ const SWEPT_BLADE = smoothOutline(
 export const ceilingFans: ModelFamily = {
   kind: 'ceiling-fan',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Ceiling fan', es: 'Ventilador de techo' },
   keywords: ['light', 'luz'],
   mounting: { type: 'ceiling' },

@@ -14,6 +14,7 @@ import {
   mirrorY,
   repeatRadially,
   setLightPosition,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -120,6 +121,8 @@ function buildTubeLight(model: Model): void {
 export const ceilingLights: ModelFamily = {
   kind: 'ceiling-light',
   category: 'lighting',
+  traits: TRAITS.solidObject,
+  planMarks: 'lamp',
   name: { en: 'Ceiling light', es: 'Plafón' },
   keywords: ['lamp', 'flush mount', 'lámpara de techo', 'luz'],
   mounting: { type: 'ceiling' },

@@ -11,6 +11,7 @@ import {
   getPolarPoint,
   repeatRadially,
   setLightPosition,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -155,6 +156,7 @@ function buildRingChandelier(model: Model): void {
 export const chandeliers: ModelFamily = {
   kind: 'chandelier',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Chandelier', es: 'Lámpara de araña' },
   keywords: ['light', 'lamp', 'ceiling', 'luz', 'techo', 'candil'],
   mounting: { type: 'ceiling' },

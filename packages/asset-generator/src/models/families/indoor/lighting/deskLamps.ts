@@ -6,6 +6,7 @@ import {
   mirrorX,
   mirrorY,
   setLightPosition,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -85,6 +86,7 @@ function buildBankersLamp(model: Model): void {
 export const deskLamps: ModelFamily = {
   kind: 'desk-lamp',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Desk lamp', es: 'Lámpara de escritorio' },
   keywords: ['light', 'task lamp', 'work lamp', 'luz', 'flexo'],
   mounting: { type: 'surface' },

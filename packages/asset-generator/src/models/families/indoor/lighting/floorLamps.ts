@@ -7,6 +7,7 @@ import {
   FINISHES,
   setLightPosition,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -118,6 +119,7 @@ function buildPaperLamp(model: Model): void {
 export const floorLamps: ModelFamily = {
   kind: 'floor-lamp',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Floor lamp', es: 'Lámpara de pie' },
   keywords: ['light', 'standing lamp', 'luz'],
   variants: [

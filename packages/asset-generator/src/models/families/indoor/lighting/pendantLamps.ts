@@ -8,6 +8,7 @@ import {
   repeatRadially,
   setLightPosition,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -153,6 +154,8 @@ function buildClusterPendant(model: Model): void {
 export const pendantLamps: ModelFamily = {
   kind: 'pendant-lamp',
   category: 'lighting',
+  traits: TRAITS.solidObject,
+  planMarks: 'lamp',
   name: { en: 'Pendant lamp', es: 'Lámpara colgante' },
   keywords: ['light', 'ceiling', 'hanging', 'luz', 'techo'],
   mounting: { type: 'ceiling' },

@@ -7,6 +7,7 @@ import {
   getCellCenters,
   repeatRadially,
   setLightPosition,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -69,6 +70,7 @@ function buildSpotPlate(model: Model): void {
 export const spotlights: ModelFamily = {
   kind: 'spotlight',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Spotlight', es: 'Foco' },
   keywords: ['light', 'lamp', 'ceiling', 'luz', 'techo'],
   mounting: { type: 'ceiling' },

@@ -8,6 +8,7 @@ import {
   FINISHES,
   setLightPosition,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -75,6 +76,8 @@ function buildPleatedLamp(model: Model): void {
 export const tableLamps: ModelFamily = {
   kind: 'table-lamp',
   category: 'lighting',
+  traits: TRAITS.solidObject,
+  planMarks: 'lamp',
   name: { en: 'Table lamp', es: 'Lámpara de mesa' },
   keywords: ['light', 'bedside lamp', 'luz', 'sobremesa'],
   mounting: { type: 'surface' },

@@ -5,6 +5,7 @@ import {
   asPrimary,
   createEllipse,
   FINISHES,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -64,6 +65,7 @@ function buildWallTorch(model: Model): void {
 export const torches: ModelFamily = {
   kind: 'wall-torch',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Torch', es: 'Antorcha' },
   keywords: ['light', 'castle', 'medieval', 'luz', 'castillo'],
   mounting: { type: 'wall', elevation: 1.55 },

@@ -6,6 +6,7 @@ import {
   FINISHES,
   getCellCenters,
   setLightPosition,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -84,6 +85,7 @@ function buildVanityLight(model: Model): void {
 export const wallLamps: ModelFamily = {
   kind: 'wall-lamp',
   category: 'lighting',
+  traits: TRAITS.solidObject,
   name: { en: 'Wall lamp', es: 'Aplique' },
   keywords: ['light', 'sconce', 'luz', 'lámpara de pared'],
   mounting: { type: 'wall', elevation: 1.6 },

@@ -8,6 +8,7 @@ import {
   mirrorX,
   smoothOutline,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -138,6 +139,7 @@ function buildRecliner(model: Model): void {
 export const armchairs: ModelFamily = {
   kind: 'armchair',
   category: 'living',
+  traits: TRAITS.upholstery,
   name: { en: 'Armchair', es: 'Sillón' },
   keywords: ['chair', 'easy chair', 'butaca'],
   variants: [

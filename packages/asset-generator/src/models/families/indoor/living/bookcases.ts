@@ -6,6 +6,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -93,6 +94,8 @@ function buildLibraryWall(model: Model): void {
 export const bookcases: ModelFamily = {
   kind: 'bookcase',
   category: 'living',
+  traits: TRAITS.solidObject,
+  planMarks: 'books',
   name: { en: 'Bookcase', es: 'Estantería' },
   keywords: ['bookshelf', 'shelf', 'shelving', 'librería', 'librero', 'biblioteca'],
   snapsToWall: true,

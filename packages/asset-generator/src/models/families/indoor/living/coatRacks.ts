@@ -5,6 +5,7 @@ import {
   asPrimary,
   FINISHES,
   repeatRadially,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -59,6 +60,7 @@ function buildCoatStand(model: Model): void {
 export const coatRacks: ModelFamily = {
   kind: 'coat-rack',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Coat rack', es: 'Perchero' },
   keywords: ['hooks', 'hanger', 'entryway', 'colgador', 'recibidor'],
   variants: [

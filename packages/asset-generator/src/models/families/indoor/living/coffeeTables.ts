@@ -9,6 +9,7 @@ import {
   FINISHES,
   mirrorX,
   offsetOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -121,6 +122,7 @@ function buildNestingTables(model: Model): void {
 export const coffeeTables: ModelFamily = {
   kind: 'coffee-table',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Coffee table', es: 'Mesa de centro' },
   keywords: ['low table', 'mesa baja', 'mesa ratona'],
   variants: [

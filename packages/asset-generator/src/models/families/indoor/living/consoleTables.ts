@@ -9,6 +9,7 @@ import {
   offsetOutline,
   setSurfaceHeight,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -69,6 +70,7 @@ function buildHalfMoonConsole(model: Model): void {
 export const consoleTables: ModelFamily = {
   kind: 'console-table',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Console table', es: 'Consola' },
   keywords: ['hall table', 'entryway', 'recibidor'],
   snapsToWall: true,

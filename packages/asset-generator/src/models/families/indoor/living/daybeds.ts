@@ -6,6 +6,7 @@ import {
   FINISHES,
   getCellCenters,
   smoothOutline,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -150,6 +151,7 @@ function buildChaiseLongue(model: Model): void {
 export const daybeds: ModelFamily = {
   kind: 'daybed',
   category: 'living',
+  traits: TRAITS.upholstery,
   name: { en: 'Daybed', es: 'Diván' },
   keywords: ['couch', 'sofa'],
   snapsToWall: true,

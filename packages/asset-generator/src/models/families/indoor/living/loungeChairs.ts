@@ -12,6 +12,7 @@ import {
   FINISHES,
   mirrorX,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -149,6 +150,7 @@ function buildPapasanChair(model: Model): void {
 export const loungeChairs: ModelFamily = {
   kind: 'lounge-chair',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Lounge chair', es: 'Butaca' },
   keywords: ['armchair', 'sillón'],
   variants: [

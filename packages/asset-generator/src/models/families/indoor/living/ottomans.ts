@@ -13,6 +13,7 @@ import {
   mirrorY,
   smoothOutline,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -139,6 +140,7 @@ function buildBeanBag(model: Model): void {
 export const ottomans: ModelFamily = {
   kind: 'ottoman',
   category: 'living',
+  traits: TRAITS.upholstery,
   name: { en: 'Ottoman', es: 'Puf' },
   keywords: ['pouffe', 'footrest', 'reposapiés'],
   variants: [

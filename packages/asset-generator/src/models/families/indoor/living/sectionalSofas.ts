@@ -4,6 +4,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -95,6 +96,7 @@ function buildModularSofa(model: Model): void {
 export const sectionalSofas: ModelFamily = {
   kind: 'sectional-sofa',
   category: 'living',
+  traits: TRAITS.upholstery,
   name: { en: 'Sectional sofa', es: 'Sofá modular' },
   keywords: ['couch', 'rinconera', 'esquinero'],
   snapsToWall: true,

@@ -4,6 +4,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -59,6 +60,7 @@ function buildShoeRack(model: Model): void {
 export const shoeRacks: ModelFamily = {
   kind: 'shoe-rack',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Shoe rack', es: 'Zapatero' },
   keywords: ['shoes', 'entryway', 'zapatos', 'recibidor'],
   snapsToWall: true,

@@ -6,6 +6,7 @@ import {
   FINISHES,
   mirrorX,
   setSurfaceHeight,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -96,6 +97,7 @@ function buildTwoTierTable(model: Model): void {
 export const sideTables: ModelFamily = {
   kind: 'side-table',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Side table', es: 'Mesa auxiliar' },
   keywords: ['end table', 'mesita', 'velador'],
   variants: [

@@ -7,6 +7,7 @@ import {
   getCellCenters,
   getPolarPoint,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -128,6 +129,7 @@ function buildCurvedSofa(model: Model): void {
 export const sofas: ModelFamily = {
   kind: 'sofa',
   category: 'living',
+  traits: TRAITS.upholstery,
   name: { en: 'Sofa', es: 'Sofá' },
   keywords: ['couch', 'settee', 'tresillo'],
   snapsToWall: true,

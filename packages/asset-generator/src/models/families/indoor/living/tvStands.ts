@@ -5,6 +5,7 @@ import {
   getCellCenters,
   mirrorX,
   setSurfaceHeight,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -46,6 +47,7 @@ function buildMediaWall(model: Model): void {
 export const tvStands: ModelFamily = {
   kind: 'tv-stand',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'TV stand', es: 'Mueble de TV' },
   keywords: ['tv unit', 'media console', 'television', 'mueble de televisión'],
   snapsToWall: true,

@@ -4,6 +4,7 @@ import {
   asPrimary,
   createArc,
   FINISHES,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -47,6 +48,7 @@ function buildUmbrellaStand(model: Model): void {
 export const umbrellaStands: ModelFamily = {
   kind: 'umbrella-stand',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Umbrella stand', es: 'Paragüero' },
   keywords: ['entryway', 'paraguas', 'recibidor'],
   variants: [

@@ -5,6 +5,7 @@ import {
   createCircle,
   FINISHES,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -82,6 +83,7 @@ function buildHexagonShelves(model: Model): void {
 export const wallShelves: ModelFamily = {
   kind: 'wall-shelf',
   category: 'living',
+  traits: TRAITS.solidObject,
   name: { en: 'Wall shelf', es: 'Estante de pared' },
   keywords: ['floating shelf', 'balda', 'repisa'],
   mounting: { type: 'wall', elevation: 1.25 },

@@ -8,6 +8,7 @@ import {
   mirrorX,
   smoothOutline,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -116,6 +117,7 @@ function buildPew(model: Model): void {
 export const auditoriumSeats: ModelFamily = {
   kind: 'auditorium-seat',
   category: 'office',
+  traits: TRAITS.upholstery,
   name: { en: 'Row of seats', es: 'Fila de asientos' },
   keywords: ['theater', 'auditorium', 'hall', 'auditorio'],
   variants: [

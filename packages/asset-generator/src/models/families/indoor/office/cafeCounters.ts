@@ -11,6 +11,7 @@ import {
   getCellCenters,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -172,6 +173,7 @@ function buildPastryCase(model: Model): void {
 export const cafeCounters: ModelFamily = {
   kind: 'cafe-counter',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Café counter', es: 'Barra de cafetería' },
   keywords: ['restaurant', 'restaurante', 'mostrador'],
   variants: [

@@ -7,6 +7,7 @@ import {
   FINISHES,
   getCellCenters,
   mirrorX,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -89,6 +90,7 @@ function buildBooth(model: Model): void {
 export const cafeSeating: ModelFamily = {
   kind: 'cafe-seating',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Café table', es: 'Mesa de cafetería' },
   keywords: ['restaurant', 'bistro', 'bar', 'restaurante'],
   variants: [

@@ -9,6 +9,7 @@ import {
   liftOutline,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -120,6 +121,7 @@ function addLaptop(model: Model, options: PartOptions): void {
 export const computers: ModelFamily = {
   kind: 'computer',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Computer', es: 'Ordenador' },
   keywords: ['pc', 'monitor', 'screen', 'computadora', 'pantalla'],
   mounting: { type: 'surface' },

@@ -7,6 +7,7 @@ import {
   liftOutline,
   mirrorX,
   mirrorXY,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -183,6 +184,7 @@ function buildBenchDesk(model: Model): void {
 export const desks: ModelFamily = {
   kind: 'desk',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Desk', es: 'Escritorio' },
   keywords: ['table', 'workstation', 'study', 'mesa de trabajo', 'despacho'],
   snapsToWall: true,

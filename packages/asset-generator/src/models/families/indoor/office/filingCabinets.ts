@@ -1,4 +1,4 @@
-import { addBox, asPrimary, FINISHES, spaceEvenly, type Model, type ModelFamily } from '../../../kit';
+import { addBox, asPrimary, FINISHES, spaceEvenly, TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addCabinet, addLowCabinet } from '../parts/cabinet';
 import { getCyclicFinish, INDOOR_FINISHES, TOY_FINISHES } from '../parts/indoorFinishes';
 import { addDecal } from '../parts/panels';
@@ -61,6 +61,7 @@ function buildBinderCabinet(model: Model): void {
 export const filingCabinets: ModelFamily = {
   kind: 'filing-cabinet',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Filing cabinet', es: 'Archivador' },
   keywords: ['files', 'storage', 'drawers', 'archivo', 'cajonera'],
   snapsToWall: true,

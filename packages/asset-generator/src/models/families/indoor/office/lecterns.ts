@@ -7,6 +7,7 @@ import {
   createSymmetricOutline,
   FINISHES,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -58,6 +59,7 @@ function buildLectern(model: Model): void {
 export const lecterns: ModelFamily = {
   kind: 'lectern',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Lectern', es: 'Atril' },
   keywords: ['podium', 'pulpit', 'púlpito'],
   variants: [

@@ -1,4 +1,4 @@
-import { asPrimary, FINISHES, getCellCenters, type Model, type ModelFamily } from '../../../kit';
+import { asPrimary, FINISHES, getCellCenters, TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addCabinet } from '../parts/cabinet';
 import { addVentSlots } from '../parts/panels';
 
@@ -30,6 +30,7 @@ function buildLockers(model: Model): void {
 export const lockers: ModelFamily = {
   kind: 'locker',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Locker', es: 'Taquilla' },
   keywords: ['changing room', 'casillero', 'vestuario'],
   snapsToWall: true,

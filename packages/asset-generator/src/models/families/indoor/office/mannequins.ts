@@ -6,6 +6,7 @@ import {
   addSphere,
   asPrimary,
   FINISHES,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -66,6 +67,7 @@ function buildDressedMannequin(model: Model): void {
 export const mannequins: ModelFamily = {
   kind: 'mannequin',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Mannequin', es: 'Maniquí' },
   keywords: ['shop', 'clothes', 'fashion', 'tienda', 'ropa', 'moda'],
   variants: [

@@ -4,6 +4,7 @@ import {
   createCircle,
   createRectangle,
   FINISHES,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -41,6 +42,7 @@ function buildBoardroomTable(model: Model): void {
 export const meetingTables: ModelFamily = {
   kind: 'meeting-table',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Meeting table', es: 'Mesa de reuniones' },
   keywords: ['conference', 'chairs', 'sala de juntas', 'sillas'],
   variants: [

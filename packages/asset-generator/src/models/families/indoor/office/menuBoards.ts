@@ -5,6 +5,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -59,6 +60,7 @@ function buildMenuBoard(model: Model): void {
 export const menuBoards: ModelFamily = {
   kind: 'menu-board',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Menu board', es: 'Pizarra de menú' },
   keywords: ['café', 'sign', 'chalkboard', 'cartel', 'caballete'],
   variants: [

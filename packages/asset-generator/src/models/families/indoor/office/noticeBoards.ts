@@ -6,6 +6,7 @@ import {
   getCellCenters,
   mirrorX,
   pickRandom,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -137,6 +138,7 @@ function buildCorkBoard(model: Model): void {
 export const noticeBoards: ModelFamily = {
   kind: 'notice-board',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Board', es: 'Pizarra' },
   keywords: ['presentation', 'presentación', 'tablero'],
   variants: [

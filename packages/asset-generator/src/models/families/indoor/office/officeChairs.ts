@@ -9,6 +9,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -159,6 +160,7 @@ function buildShellDeskChair(model: Model): void {
 export const officeChairs: ModelFamily = {
   kind: 'office-chair',
   category: 'office',
+  traits: TRAITS.upholstery,
   name: { en: 'Office chair', es: 'Silla de oficina' },
   keywords: ['desk chair', 'swivel', 'silla de escritorio', 'giratoria'],
   variants: [

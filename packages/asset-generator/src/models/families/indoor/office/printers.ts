@@ -3,6 +3,7 @@ import {
   addRoundedBox,
   asPrimary,
   FINISHES,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -77,6 +78,7 @@ function buildCopier(model: Model): void {
 export const printers: ModelFamily = {
   kind: 'printer',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Printer', es: 'Impresora' },
   keywords: ['scanner', 'escáner'],
   variants: [

@@ -5,6 +5,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -43,6 +44,7 @@ function buildRopeBarrier(model: Model): void {
 export const queueBarriers: ModelFamily = {
   kind: 'queue-barrier',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Queue barrier', es: 'Poste separador' },
   keywords: ['stanchion', 'rope', 'catenaria', 'cordón'],
   variants: [

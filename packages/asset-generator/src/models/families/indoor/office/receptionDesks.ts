@@ -10,6 +10,7 @@ import {
   getCellCenters,
   getPolarPoint,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -181,6 +182,7 @@ function buildCurvedReception(model: Model): void {
 export const receptionDesks: ModelFamily = {
   kind: 'reception-desk',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Reception desk', es: 'Mostrador de recepción' },
   keywords: ['front desk', 'lobby', 'hotel', 'vestíbulo'],
   variants: [

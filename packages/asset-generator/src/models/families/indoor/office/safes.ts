@@ -6,6 +6,7 @@ import {
   FINISHES,
   repeatRadially,
   setSurfaceHeight,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -70,6 +71,7 @@ function buildSafe(model: Model): void {
 export const safes: ModelFamily = {
   kind: 'safe',
   category: 'office',
+  traits: { ...TRAITS.solidObject, isBuiltIn: true },
   name: { en: 'Safe', es: 'Caja fuerte' },
   keywords: ['security', 'strongbox', 'seguridad'],
   snapsToWall: true,

@@ -1,4 +1,12 @@
-import { addBox, asPrimary, FINISHES, withTransform, type Model, type ModelFamily } from '../../../kit';
+import {
+  addBox,
+  asPrimary,
+  FINISHES,
+  TRAITS,
+  withTransform,
+  type Model,
+  type ModelFamily,
+} from '../../../kit';
 import { addCantileverChair } from '../parts/chairs';
 import { addBookStack } from '../parts/contents';
 import { addTable } from '../parts/tables';
@@ -28,6 +36,7 @@ function buildSchoolDesk(model: Model): void {
 export const schoolDesks: ModelFamily = {
   kind: 'school-desk',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'School desk', es: 'Pupitre' },
   keywords: ['classroom', 'aula', 'colegio'],
   variants: [

@@ -5,6 +5,7 @@ import {
   createRectangle,
   FINISHES,
   getCellCenters,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -123,6 +124,7 @@ function buildCheckout(model: Model): void {
 export const shopCounters: ModelFamily = {
   kind: 'shop-counter',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Shop counter', es: 'Mostrador de tienda' },
   keywords: ['store', 'retail', 'till', 'comercio', 'caja'],
   variants: [

@@ -12,6 +12,7 @@ import {
   mirrorY,
   offsetOutline,
   pickRandom,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -158,6 +159,7 @@ function buildProduceStand(model: Model): void {
 export const shopDisplays: ModelFamily = {
   kind: 'shop-display',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Shop display', es: 'Expositor' },
   keywords: ['store', 'retail', 'shelving', 'tienda', 'comercio'],
   variants: [

@@ -8,6 +8,7 @@ import {
   liftOutline,
   mirrorY,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -96,6 +97,7 @@ function buildShoppingCart(model: Model): void {
 export const shoppingCarts: ModelFamily = {
   kind: 'shopping-cart',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Shopping cart', es: 'Carrito de la compra' },
   keywords: ['trolley', 'supermarket', 'supermercado'],
   variants: [

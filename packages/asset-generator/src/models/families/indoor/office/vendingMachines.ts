@@ -7,6 +7,7 @@ import {
   FINISHES,
   getCellCenters,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -80,6 +81,7 @@ function buildVendingMachine(model: Model): void {
 export const vendingMachines: ModelFamily = {
   kind: 'vending-machine',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Vending machine', es: 'Máquina expendedora' },
   keywords: ['drinks', 'snacks', 'bebidas'],
   snapsToWall: true,

@@ -9,6 +9,7 @@ import {
   getCellCenters,
   mirrorX,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -108,6 +109,7 @@ function buildRoundBanquette(model: Model): void {
 export const waitingSeats: ModelFamily = {
   kind: 'waiting-seat',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Waiting seat', es: 'Asiento de espera' },
   keywords: ['lobby', 'reception', 'bench', 'vestíbulo', 'recepción'],
   variants: [

@@ -4,6 +4,7 @@ import {
   addRoundedBox,
   asPrimary,
   FINISHES,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -57,6 +58,7 @@ function buildWaterCooler(model: Model): void {
 export const waterCoolers: ModelFamily = {
   kind: 'water-cooler',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Water cooler', es: 'Dispensador de agua' },
   keywords: ['drinking fountain', 'fuente'],
   snapsToWall: true,

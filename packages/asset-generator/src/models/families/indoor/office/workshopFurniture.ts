@@ -8,6 +8,7 @@ import {
   getCellCenters,
   pickRandom,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -150,6 +151,7 @@ function buildToolChest(model: Model): void {
 export const workshopFurniture: ModelFamily = {
   kind: 'workshop-furniture',
   category: 'office',
+  traits: TRAITS.solidObject,
   name: { en: 'Workshop furniture', es: 'Mueble de taller' },
   keywords: ['garage', 'tools', 'storage', 'garaje', 'herramientas', 'trastero'],
   snapsToWall: true,

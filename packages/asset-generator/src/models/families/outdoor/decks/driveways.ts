@@ -8,7 +8,7 @@ import {
   mirrorY,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 import {
   addMarkedSurface,
@@ -89,6 +89,7 @@ function buildStreet(model: Model): void {
 export const driveways: ModelFamily = {
   kind: 'driveway',
   category: 'decks',
+  traits: TRAITS.paving,
   name: { en: 'Driveways and streets', es: 'Accesos y calles' },
   keywords: ['road', 'parking', 'car', 'calzada', 'aparcamiento', 'estacionamiento'],
   variants: [

@@ -12,7 +12,7 @@ import {
   mirrorY,
   spaceEvenly,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addCornerPosts } from '../../construction/carpentry';
 import { addSteps } from '../../construction/steps';
 
@@ -117,6 +117,7 @@ function buildJetty(model: Model): void {
 export const footbridges: ModelFamily = {
   kind: 'footbridge',
   category: 'decks',
+  traits: TRAITS.deck,
   name: { en: 'Footbridges', es: 'Pasarelas' },
   keywords: ['bridge', 'puente'],
   variants: [

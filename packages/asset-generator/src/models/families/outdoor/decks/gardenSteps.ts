@@ -1,5 +1,5 @@
 import { addSideProfile, asPrimary, createArc, FINISHES, mirrorX, spaceEvenly } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addPlatform, addSteps } from '../../construction/steps';
 
 const STONE = asPrimary(FINISHES.limestone);
@@ -42,6 +42,7 @@ function buildHalfRoundSteps(model: Model): void {
 export const gardenSteps: ModelFamily = {
   kind: 'garden-steps',
   category: 'decks',
+  traits: TRAITS.paving,
   name: { en: 'Garden steps', es: 'Escalones de jardín' },
   keywords: ['stairs', 'entrance', 'escalera', 'peldaños'],
   variants: [

@@ -8,7 +8,7 @@ import {
   getCellCenters,
   mirrorX,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 import { createRingSector } from '../../construction/shapes';
 import { addPlatform } from '../../construction/steps';
@@ -68,6 +68,7 @@ function buildBoardwalk(model: Model): void {
 export const paths: ModelFamily = {
   kind: 'garden-path',
   category: 'decks',
+  traits: TRAITS.paving,
   name: { en: 'Paths', es: 'Caminos' },
   keywords: ['path', 'walkway', 'paving', 'sendero', 'acera'],
   variants: [

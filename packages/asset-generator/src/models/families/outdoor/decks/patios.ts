@@ -6,7 +6,7 @@ import {
   offsetOutline,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addPaving, createRadialBond, createRunningBond } from './parts/paving';
 
 function buildSlabPatio(model: Model): void {
@@ -60,6 +60,7 @@ function buildFlagstonePatio(model: Model): void {
 export const patios: ModelFamily = {
   kind: 'patio',
   category: 'decks',
+  traits: TRAITS.paving,
   name: { en: 'Patios', es: 'Patios' },
   keywords: ['paving', 'terrace', 'pavimento', 'terraza', 'solado'],
   variants: [

@@ -6,6 +6,7 @@ import {
   createSymmetricOutline,
   FINISHES,
   mirrorX,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -114,6 +115,7 @@ function buildRaisedDeck(model: Model): void {
 export const timberDecks: ModelFamily = {
   kind: 'timber-deck',
   category: 'decks',
+  traits: TRAITS.deck,
   name: { en: 'Timber decks', es: 'Tarimas de madera' },
   keywords: ['deck', 'decking', 'terrace', 'terraza', 'entarimado'],
   variants: [

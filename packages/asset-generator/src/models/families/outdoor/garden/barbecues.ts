@@ -17,6 +17,7 @@ import {
   getCellCenters,
   mirrorX,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -257,6 +258,7 @@ function buildPizzaOven(model: Model): void {
 export const barbecues: ModelFamily = {
   kind: 'barbecue',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Barbecues', es: 'Barbacoas' },
   keywords: ['bbq', 'grill', 'parrilla', 'asador'],
   variants: [

@@ -16,6 +16,7 @@ import {
   mirrorY,
   offsetOutline,
   repeatRadially,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -188,6 +189,7 @@ function buildRoundTower(model: Model): void {
 export const cityBuildings: ModelFamily = {
   kind: 'city-building',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Buildings', es: 'Edificios' },
   keywords: ['neighbour', 'neighbor', 'apartments', 'vecino', 'ciudad'],
   variants: [

@@ -8,7 +8,7 @@ import {
   getCellCenters,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addGrille } from '../../construction/carpentry';
 import { createRunningBond } from '../decks/parts/paving';
 import { addFencePosts, addFenceRails, addPickets, addSpearBars } from './parts/fencing';
@@ -78,6 +78,7 @@ function buildStoneWall(model: Model): void {
 export const fences: ModelFamily = {
   kind: 'fence',
   category: 'garden',
+  traits: { ...TRAITS.solidObject, isBuiltIn: true },
   name: { en: 'Fences', es: 'Vallas' },
   keywords: ['boundary', 'panel', 'cerca', 'verja', 'cerramiento'],
   variants: [

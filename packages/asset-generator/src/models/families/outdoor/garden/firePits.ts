@@ -1,5 +1,5 @@
 import { addCylinder, addLathe, addRod, asPrimary, FINISHES, repeatRadially } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addRock } from '../../construction/masonry';
 import { addFlameRing } from './parts/firewood';
 
@@ -51,6 +51,7 @@ function buildStoneFirePit(model: Model): void {
 export const firePits: ModelFamily = {
   kind: 'fire-pit',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Fire pits', es: 'Braseros' },
   keywords: ['fire', 'campfire', 'fuego', 'hoguera', 'fogata'],
   variants: [

@@ -15,7 +15,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { createArchBand, createArchCurve } from '../../construction/archCurves';
 import type { Arch } from '../../construction/archCurves';
 import { addRegion } from '../../construction/regions';
@@ -119,6 +119,7 @@ function buildWallFountain(model: Model): void {
 export const fountains: ModelFamily = {
   kind: 'fountain',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Fountains', es: 'Fuentes' },
   keywords: ['water feature', 'agua', 'surtidor'],
   variants: [

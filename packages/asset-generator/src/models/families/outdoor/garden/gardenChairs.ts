@@ -20,7 +20,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addSlats } from '../../construction/carpentry';
 
 function buildAdirondackChair(model: Model): void {
@@ -197,6 +197,7 @@ function buildHangingChair(model: Model): void {
 export const gardenChairs: ModelFamily = {
   kind: 'garden-chair',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Garden chairs', es: 'Sillas de jardín' },
   keywords: ['seat', 'outdoor', 'patio', 'asiento', 'exterior', 'terraza'],
   variants: [

@@ -16,7 +16,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { addPolygonalLathe } from '../../construction/roofing';
 
 const IRON = asPrimary(FINISHES.black);
@@ -236,6 +236,7 @@ function buildStoneLantern(model: Model): void {
 export const gardenLights: ModelFamily = {
   kind: 'garden-light',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Garden lights', es: 'Luces de jardín' },
   keywords: ['lamp', 'outdoor lighting', 'lámpara', 'farol', 'luz'],
   variants: [

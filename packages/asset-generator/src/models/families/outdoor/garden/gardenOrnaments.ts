@@ -12,7 +12,7 @@ import {
   repeatRadially,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addFlag } from '../../construction/flags';
 import { addMasonry } from '../../construction/masonry';
 import { addGableRoof } from '../../construction/roofing';
@@ -109,6 +109,7 @@ function buildFlagpole(model: Model): void {
 export const gardenOrnaments: ModelFamily = {
   kind: 'garden-ornament',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Garden ornaments', es: 'Adornos de jardín' },
   keywords: ['decoration', 'decoración'],
   variants: [

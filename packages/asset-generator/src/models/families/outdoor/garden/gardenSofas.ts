@@ -8,7 +8,7 @@ import {
   mirrorX,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 
 const MODULE_SIZE = 0.75;
@@ -66,6 +66,7 @@ function buildChaiseSofa(model: Model): void {
 export const gardenSofas: ModelFamily = {
   kind: 'garden-sofa',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Garden sofas', es: 'Sofás de exterior' },
   keywords: ['couch', 'rattan', 'wicker', 'patio', 'ratán', 'mimbre', 'terraza'],
   variants: [

@@ -13,7 +13,7 @@ import {
   setSurfaceHeight,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 
 const TOP_HEIGHT = 0.75;
@@ -136,6 +136,7 @@ function buildDiningSet(model: Model): void {
 export const gardenTables: ModelFamily = {
   kind: 'garden-table',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Garden tables', es: 'Mesas de jardín' },
   keywords: ['outdoor', 'patio', 'exterior', 'terraza'],
   variants: [

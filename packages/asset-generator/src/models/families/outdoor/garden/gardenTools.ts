@@ -11,7 +11,7 @@ import {
   mirrorX,
   mirrorXY,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addWheel } from '../vehicles/parts/wheels';
 
 function buildWheelbarrow(model: Model): void {
@@ -89,6 +89,7 @@ function buildLawnMower(model: Model): void {
 export const gardenTools: ModelFamily = {
   kind: 'garden-tool',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Garden tools', es: 'Herramientas de jardín' },
   keywords: ['gardening', 'jardinería'],
   variants: [

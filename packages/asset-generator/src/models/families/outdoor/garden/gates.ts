@@ -10,7 +10,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addMasonry } from '../../construction/masonry';
 import { addFencePosts, addFenceRails, addPickets, addSpearBars } from './parts/fencing';
 
@@ -96,6 +96,7 @@ function buildFieldGate(model: Model): void {
 export const gates: ModelFamily = {
   kind: 'gate',
   category: 'garden',
+  traits: TRAITS.passableObject,
   name: { en: 'Gates', es: 'Cancelas' },
   keywords: ['entrance', 'door', 'puerta', 'portón', 'entrada'],
   variants: [

@@ -11,7 +11,7 @@ import {
   offsetOutline,
   spaceEvenly,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { createGableOutline } from '../../construction/shapes';
 import { addStrapRosette } from '../vegetation/parts/fronds';
@@ -65,6 +65,7 @@ function addGreenhouse(model: Model, options: { outline: Vec2[]; length: number;
 export const greenhouses: ModelFamily = {
   kind: 'greenhouse',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Greenhouses', es: 'Invernaderos' },
   keywords: ['glasshouse', 'plants', 'huerto', 'plantas'],
   variants: [

@@ -12,7 +12,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 
 function buildSunLounger(model: Model): void {
@@ -102,6 +102,7 @@ function buildHammock(model: Model): void {
 export const loungers: ModelFamily = {
   kind: 'lounger',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Loungers', es: 'Tumbonas' },
   keywords: ['sunbed', 'pool', 'outdoor', 'reposera', 'camastro'],
   variants: [

@@ -8,7 +8,7 @@ import {
   FINISHES,
   getCellCenters,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
 import { addStrapRosette, createRosette, getSpinePath } from '../vegetation/parts/fronds';
@@ -119,6 +119,7 @@ function buildVegetableBed(model: Model): void {
 export const planters: ModelFamily = {
   kind: 'garden-planter',
   category: 'garden',
+  traits: { ...TRAITS.solidObject, primarySurface: 'planter' },
   name: { en: 'Planters', es: 'Jardineras' },
   keywords: ['pot', 'flowers', 'maceta', 'macetero', 'flores'],
   variants: [

@@ -1,6 +1,6 @@
 import { interpolateValue } from '@atrio/engine';
 import { asPrimary, createCircle, FINISHES, getPolarPoint, spaceEvenly } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addRock } from '../../construction/masonry';
 import { addStrapRosette } from '../vegetation/parts/fronds';
 import { GOLDEN_ANGLE } from '../vegetation/parts/leaves';
@@ -40,6 +40,7 @@ function buildRockery(model: Model): void {
 export const rocks: ModelFamily = {
   kind: 'rock',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Rocks', es: 'Rocas' },
   keywords: ['stone', 'boulder', 'piedra'],
   variants: [

@@ -9,7 +9,7 @@ import {
   mirrorXY,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { addCasement, addFramedPanel } from '../../construction/panels';
@@ -129,6 +129,7 @@ function buildDogHouse(model: Model): void {
 export const sheds: ModelFamily = {
   kind: 'shed',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Sheds', es: 'Casetas' },
   keywords: ['storage', 'hut', 'cobertizo', 'almacén'],
   variants: [

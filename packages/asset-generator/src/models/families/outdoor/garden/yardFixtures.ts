@@ -20,7 +20,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { addGrille } from '../../construction/carpentry';
 import { addWheel } from '../vehicles/parts/wheels';
@@ -172,6 +172,7 @@ function buildSolarArray(model: Model): void {
 export const yardFixtures: ModelFamily = {
   kind: 'yard-fixture',
   category: 'garden',
+  traits: TRAITS.solidObject,
   name: { en: 'Yard fixtures', es: 'Equipamiento exterior' },
   keywords: ['outdoor', 'yard', 'exterior', 'patio'],
   variants: [

@@ -1,5 +1,5 @@
 import { addTube, asPrimary, FINISHES, mirrorX, mirrorY } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { createArchCurve } from '../../construction/archCurves';
 import { addCornerPosts, addGrille, addSlats } from '../../construction/carpentry';
 import { addGableRoof } from '../../construction/roofing';
@@ -76,6 +76,7 @@ function buildArborSeat(model: Model): void {
 export const arbors: ModelFamily = {
   kind: 'arbor',
   category: 'pergolas',
+  traits: TRAITS.passableObject,
   name: { en: 'Arbors', es: 'Arcos de jardín' },
   keywords: ['arch', 'trellis', 'arco', 'celosía'],
   variants: [

@@ -10,7 +10,7 @@ import {
   mirrorY,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addGableRoof } from '../../construction/roofing';
 
 const LENGTH = 5.4;
@@ -83,6 +83,7 @@ function buildCantileverCarport(model: Model): void {
 export const carports: ModelFamily = {
   kind: 'carport',
   category: 'pergolas',
+  traits: TRAITS.passableObject,
   name: { en: 'Carports', es: 'Cocheras abiertas' },
   keywords: ['garage', 'parking', 'garaje', 'marquesina'],
   variants: [

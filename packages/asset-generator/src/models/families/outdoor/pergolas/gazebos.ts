@@ -13,7 +13,7 @@ import {
   offsetOutline,
   repeatRadially,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import { addCornerPosts } from '../../construction/carpentry';
 import { addRailing } from '../../construction/railings';
@@ -156,6 +156,7 @@ function buildThatchedGazebo(model: Model): void {
 export const gazebos: ModelFamily = {
   kind: 'gazebo',
   category: 'pergolas',
+  traits: TRAITS.passableObject,
   name: { en: 'Gazebos', es: 'Cenadores' },
   keywords: ['pavilion', 'kiosk', 'glorieta', 'quiosco', 'templete'],
   variants: [

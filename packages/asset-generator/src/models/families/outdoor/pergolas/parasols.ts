@@ -1,5 +1,5 @@
 import { addBox, addCylinder, addTube, asPrimary, FINISHES } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addPolygonalLathe } from '../../construction/roofing';
 import { addThatch, THATCH } from '../../construction/thatch';
 
@@ -66,6 +66,7 @@ function buildThatchedParasol(model: Model): void {
 export const parasols: ModelFamily = {
   kind: 'parasol',
   category: 'pergolas',
+  traits: TRAITS.passableObject,
   name: { en: 'Parasols', es: 'Sombrillas' },
   keywords: ['umbrella', 'shade', 'parasol', 'sombra'],
   variants: [

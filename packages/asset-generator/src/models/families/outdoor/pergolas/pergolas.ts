@@ -16,6 +16,7 @@ import {
   mirrorY,
   offsetOutline,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -177,6 +178,7 @@ function buildCornerPergola(model: Model): void {
 export const pergolas: ModelFamily = {
   kind: 'pergola',
   category: 'pergolas',
+  traits: TRAITS.passableObject,
   name: { en: 'Pergolas', es: 'Pérgolas' },
   keywords: ['shade', 'terrace', 'sombra', 'terraza', 'emparrado'],
   variants: [

@@ -12,7 +12,7 @@ import {
   getCellCenters,
   mirrorX,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 
 function buildShadeSail(model: Model): void {
   const size = 4;
@@ -82,6 +82,7 @@ function buildAwning(model: Model): void {
 export const sunshades: ModelFamily = {
   kind: 'sunshade',
   category: 'pergolas',
+  traits: TRAITS.passableObject,
   name: { en: 'Awnings and sails', es: 'Toldos' },
   keywords: ['shade', 'canopy', 'sombra', 'toldo'],
   variants: [

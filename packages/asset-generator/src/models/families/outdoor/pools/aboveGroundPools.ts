@@ -11,7 +11,7 @@ import {
   repeatRadially,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addLadder, addSlats } from '../../construction/carpentry';
 import { addRegion } from '../../construction/regions';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
@@ -104,6 +104,7 @@ function buildPaddlingPool(model: Model): void {
 export const aboveGroundPools: ModelFamily = {
   kind: 'above-ground-pool',
   category: 'pools',
+  traits: TRAITS.pool,
   name: { en: 'Above-ground pools', es: 'Piscinas elevadas' },
   keywords: ['swimming pool', 'piscina', 'alberca', 'desmontable'],
   variants: [

@@ -1,5 +1,5 @@
 import { addBox, addRod, createRectangle, FINISHES, getCellCenters, mirrorX } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addSunkenBasin, addPoolLadder, WATER_LEVEL } from './parts/basin';
 
 const LENGTH = 25;
@@ -48,6 +48,7 @@ function buildCompetitionPool(model: Model): void {
 export const competitionPools: ModelFamily = {
   kind: 'competition-pool',
   category: 'pools',
+  traits: TRAITS.pool,
   name: { en: 'Competition pools', es: 'Piscinas de competición' },
   keywords: ['swimming pool', 'lanes', 'piscina', 'natación'],
   variants: [

@@ -9,7 +9,7 @@ import {
   FINISHES,
   repeatRadially,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 import { addSteps } from '../../construction/steps';
 import { addLining } from './parts/basin';
@@ -115,6 +115,7 @@ function buildBarrelTub(model: Model): void {
 export const hotTubs: ModelFamily = {
   kind: 'hot-tub',
   category: 'pools',
+  traits: { ...TRAITS.pool, obstacle: 'none' },
   name: { en: 'Hot tubs', es: 'Spas de exterior' },
   keywords: ['spa', 'jacuzzi', 'whirlpool', 'hidromasaje'],
   variants: [

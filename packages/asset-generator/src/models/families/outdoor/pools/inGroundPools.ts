@@ -10,6 +10,7 @@ import {
   mirrorX,
   offsetOutline,
   smoothOutline,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -112,6 +113,7 @@ function buildLapPool(model: Model): void {
 export const inGroundPools: ModelFamily = {
   kind: 'in-ground-pool',
   category: 'pools',
+  traits: { ...TRAITS.pool, obstacle: 'none' },
   name: { en: 'In-ground pools', es: 'Piscinas enterradas' },
   keywords: ['swimming pool', 'piscina', 'alberca', 'pileta'],
   variants: [
@@ -143,8 +145,15 @@ export const inGroundPools: ModelFamily = {
       id: 'pool-plunge',
       name: { en: 'Round plunge pool', es: 'Piscina redonda' },
       price: 17000,
+      traits: { obstacle: 'body' },
       build: buildPlungePool,
     },
-    { id: 'pool-lap', name: { en: 'Lap pool', es: 'Carril de nado' }, price: 46000, build: buildLapPool },
+    {
+      id: 'pool-lap',
+      name: { en: 'Lap pool', es: 'Carril de nado' },
+      price: 46000,
+      traits: { obstacle: 'body' },
+      build: buildLapPool,
+    },
   ],
 };

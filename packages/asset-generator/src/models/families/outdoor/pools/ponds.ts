@@ -11,6 +11,7 @@ import {
   getCellCenters,
   offsetOutline,
   smoothOutline,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -90,6 +91,7 @@ function buildReflectingPool(model: Model): void {
 export const ponds: ModelFamily = {
   kind: 'pond',
   category: 'pools',
+  traits: { ...TRAITS.pool, obstacle: 'none' },
   name: { en: 'Ponds', es: 'Estanques' },
   keywords: ['water', 'koi', 'lake', 'agua', 'lago'],
   variants: [

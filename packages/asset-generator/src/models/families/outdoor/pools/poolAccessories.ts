@@ -14,7 +14,7 @@ import {
   repeatRadially,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addLadder, addSlats } from '../../construction/carpentry';
 
 function buildDivingBoard(model: Model): void {
@@ -138,6 +138,7 @@ function buildLifeguardChair(model: Model): void {
 export const poolAccessories: ModelFamily = {
   kind: 'pool-accessory',
   category: 'pools',
+  traits: TRAITS.solidObject,
   name: { en: 'Pool accessories', es: 'Accesorios de piscina' },
   keywords: ['swimming pool', 'piscina'],
   variants: [

@@ -1,5 +1,5 @@
 import { addBeam, addRod, addRoundedBox, addTube, asPrimary, FINISHES, mirrorX } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addBackboard, addBasketballPost } from './parts/fieldEquipment';
 
 function buildPortableHoop(model: Model): void {
@@ -45,6 +45,7 @@ function buildWallHoop(model: Model): void {
 export const basketballHoops: ModelFamily = {
   kind: 'basketball-hoop',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Basketball hoops', es: 'Canastas' },
   keywords: ['basket', 'baloncesto', 'aro'],
   variants: [

@@ -12,7 +12,7 @@ import {
   mirrorX,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 
 const FRAME = asPrimary(FINISHES.gray);
 
@@ -184,6 +184,7 @@ function buildCrossTrainer(model: Model): void {
 export const cardioMachines: ModelFamily = {
   kind: 'cardio-machine',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Cardio machines', es: 'Máquinas de cardio' },
   keywords: ['gym', 'fitness', 'exercise', 'gimnasio', 'ejercicio'],
   variants: [

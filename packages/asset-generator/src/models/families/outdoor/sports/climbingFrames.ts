@@ -1,5 +1,5 @@
 import { addCylinder, asPrimary, FINISHES, mirrorX, mirrorY } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { addLadder } from '../../construction/carpentry';
 import { addGeodesicStruts, createGeodesicTriangles } from '../../construction/geodesic';
 
@@ -43,6 +43,7 @@ function buildMonkeyBars(model: Model): void {
 export const climbingFrames: ModelFamily = {
   kind: 'climbing-frame',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Climbing frames', es: 'Trepadores' },
   keywords: ['playground', 'jungle gym', 'parque', 'escalar'],
   variants: [

@@ -1,5 +1,5 @@
 import { addRod, asPrimary, FINISHES, mirrorX, spaceEvenly } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addGoal, addRugbyPosts, SOCCER_GOAL } from './parts/fieldEquipment';
 
 const HANDBALL_GOAL: Vec3 = [3, 1, 2];
@@ -20,6 +20,7 @@ function buildHandballGoal(model: Model): void {
 export const goals: ModelFamily = {
   kind: 'goal',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Goals', es: 'Porterías' },
   keywords: ['football', 'net', 'arco', 'red'],
   variants: [

@@ -9,7 +9,7 @@ import {
   getPolarPoint,
   offsetOutline,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import {
   addMarkedSurface,
   createCrossLine,
@@ -131,6 +131,7 @@ function buildBaseballField(model: Model): void {
 export const pitches: ModelFamily = {
   kind: 'pitch',
   category: 'sports',
+  traits: TRAITS.playingField,
   name: { en: 'Pitches', es: 'Campos de juego' },
   keywords: ['field', 'stadium', 'campo', 'cancha', 'estadio'],
   variants: [

@@ -7,7 +7,7 @@ import {
   smoothOutline,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addFlag } from '../../construction/flags';
 import { addMarkedSurface, TURF } from '../../construction/markedSurface';
 
@@ -40,6 +40,7 @@ function buildPuttingGreen(model: Model): void {
 export const puttingGreens: ModelFamily = {
   kind: 'putting-green',
   category: 'sports',
+  traits: TRAITS.playingField,
   name: { en: 'Putting greens', es: 'Greens de golf' },
   keywords: ['golf', 'minigolf'],
   variants: [

@@ -7,7 +7,7 @@ import {
   mirrorX,
   mirrorY,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addGrille } from '../../construction/carpentry';
 import {
   addMarkedSurface,
@@ -119,6 +119,7 @@ function buildBadmintonCourt(model: Model): void {
 export const racketCourts: ModelFamily = {
   kind: 'racket-court',
   category: 'sports',
+  traits: TRAITS.playingField,
   name: { en: 'Racket courts', es: 'Pistas de raqueta' },
   keywords: ['court', 'pista', 'cancha'],
   variants: [

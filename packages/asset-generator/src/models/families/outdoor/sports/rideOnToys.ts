@@ -17,7 +17,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 
 function buildSeesaw(model: Model): void {
   const pivotHeight = 0.48;
@@ -136,6 +136,7 @@ function buildRoundabout(model: Model): void {
 export const rideOnToys: ModelFamily = {
   kind: 'playground-ride',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Playground rides', es: 'Juegos de parque' },
   keywords: ['playground', 'children', 'parque', 'niños'],
   variants: [

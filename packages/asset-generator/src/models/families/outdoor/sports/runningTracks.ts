@@ -3,6 +3,7 @@ import {
   createFinish,
   createSymmetricOutline,
   spaceEvenly,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -74,6 +75,7 @@ function buildAthleticsTrack(model: Model): void {
 export const runningTracks: ModelFamily = {
   kind: 'running-track',
   category: 'sports',
+  traits: TRAITS.playingField,
   name: { en: 'Running tracks', es: 'Pistas de atletismo' },
   keywords: ['athletics', 'stadium', 'olympic', 'estadio'],
   variants: [

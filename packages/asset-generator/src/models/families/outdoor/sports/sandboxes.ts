@@ -9,7 +9,7 @@ import {
   FINISHES,
   repeatRadially,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 
 const SIZE = 1.6;
 const SAND_LEVEL = 0.14;
@@ -65,6 +65,7 @@ function buildSandbox(model: Model): void {
 export const sandboxes: ModelFamily = {
   kind: 'sandbox',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Sandboxes', es: 'Areneros' },
   keywords: ['sandpit', 'playground', 'arena', 'niños'],
   variants: [{ id: 'sandbox', name: { en: 'Sandbox', es: 'Arenero' }, price: 140, build: buildSandbox }],

@@ -10,7 +10,7 @@ import {
   mirrorY,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addRailing } from '../../construction/railings';
 import { addPlatform } from '../../construction/steps';
 
@@ -75,6 +75,7 @@ function buildHalfPipe(model: Model): void {
 export const skateRamps: ModelFamily = {
   kind: 'skate-ramp',
   category: 'sports',
+  traits: TRAITS.passableObject,
   name: { en: 'Skate ramps', es: 'Rampas de skate' },
   keywords: ['skateboard', 'bmx', 'monopatín'],
   variants: [

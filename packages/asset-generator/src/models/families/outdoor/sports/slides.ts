@@ -10,6 +10,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   type Finish,
   type Model,
   type ModelFamily,
@@ -98,6 +99,7 @@ function buildPlayTower(model: Model): void {
 export const slides: ModelFamily = {
   kind: 'slide',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Slides', es: 'Toboganes' },
   keywords: ['playground', 'children', 'parque', 'niños', 'resbaladilla'],
   variants: [

@@ -9,7 +9,7 @@ import {
   mirrorX,
   mirrorXY,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 
 const BEAM_HEIGHT = 2.25;
 const SEAT_HEIGHT = 0.48;
@@ -73,6 +73,7 @@ function buildNestSwing(model: Model): void {
 export const swings: ModelFamily = {
   kind: 'swing',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Swings', es: 'Columpios' },
   keywords: ['playground', 'children', 'parque', 'niños'],
   variants: [

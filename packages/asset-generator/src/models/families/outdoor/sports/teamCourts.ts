@@ -7,7 +7,7 @@ import {
   offsetOutline,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import {
   addMarkedSurface,
   createCrossLine,
@@ -99,6 +99,7 @@ function buildBeachVolleyballCourt(model: Model): void {
 export const teamCourts: ModelFamily = {
   kind: 'team-court',
   category: 'sports',
+  traits: TRAITS.playingField,
   name: { en: 'Basketball and volleyball', es: 'Baloncesto y voleibol' },
   keywords: ['court', 'pista', 'cancha'],
   variants: [

@@ -1,5 +1,5 @@
 import { addCylinder, addLathe, asPrimary, createCircle, FINISHES, repeatRadially } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { addGrille } from '../../construction/carpentry';
 import { closePath, repeatAlongEdges } from '../../construction/shapes';
 
@@ -51,6 +51,7 @@ function buildTrampoline(model: Model): void {
 export const trampolines: ModelFamily = {
   kind: 'trampoline',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Trampolines', es: 'Camas elásticas' },
   keywords: ['jump', 'playground', 'saltar', 'trampolín'],
   variants: [

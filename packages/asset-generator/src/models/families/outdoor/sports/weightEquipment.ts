@@ -13,7 +13,7 @@ import {
   repeatRadially,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Transform, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Transform, type Vec3 } from '../../../kit';
 import { addCornerPosts, addSlats } from '../../construction/carpentry';
 
 const FRAME = asPrimary(FINISHES.gray);
@@ -219,6 +219,7 @@ function buildPullUpBars(model: Model): void {
 export const weightEquipment: ModelFamily = {
   kind: 'weight-equipment',
   category: 'sports',
+  traits: TRAITS.solidObject,
   name: { en: 'Strength equipment', es: 'Musculación' },
   keywords: ['gym', 'fitness', 'weights', 'gimnasio', 'pesas'],
   variants: [

@@ -10,7 +10,7 @@ import {
   repeatRadially,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { createStar } from '../../construction/shapes';
 
 const CACTUS_GREEN: Finish = { color: '#5F8C55', material: 'primary', partVariation: 0.12 };
@@ -127,10 +127,17 @@ function buildPricklyPear(model: Model): void {
 export const cacti: ModelFamily = {
   kind: 'garden-cactus',
   category: 'vegetation',
+  traits: TRAITS.gardenPlant,
   name: { en: 'Cacti', es: 'Cactus' },
   keywords: ['cactus', 'desert', 'desierto', 'cacto'],
   variants: [
-    { id: 'cactus-saguaro', name: { en: 'Saguaro', es: 'Saguaro' }, price: 900, build: buildSaguaro },
+    {
+      id: 'cactus-saguaro',
+      name: { en: 'Saguaro', es: 'Saguaro' },
+      price: 900,
+      traits: { obstacle: 'trunk' },
+      build: buildSaguaro,
+    },
     {
       id: 'cactus-barrel',
       name: { en: 'Barrel cacti', es: 'Cactus de barril' },

@@ -1,6 +1,6 @@
 import { interpolateValue } from '@atrio/engine';
 import { addCylinder, spaceEvenly } from '../../../kit';
-import type { Finish, Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily } from '../../../kit';
 import { createBark } from './parts/branches';
 import { createFrond } from './parts/fronds';
 import type { Spine } from './parts/fronds';
@@ -109,6 +109,7 @@ function addWhorledConifer(model: Model, conifer: WhorledConifer): void {
 export const conifers: ModelFamily = {
   kind: 'conifer',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Conifers', es: 'Coníferas' },
   keywords: ['tree', 'evergreen', 'fir', 'árbol', 'perenne'],
   variants: [

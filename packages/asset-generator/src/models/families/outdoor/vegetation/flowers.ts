@@ -4,6 +4,7 @@ import {
   asPrimary,
   FINISHES,
   repeatRadially,
+  TRAITS,
   type Model,
   type ModelFamily,
 } from '../../../kit';
@@ -87,6 +88,7 @@ function buildFlowerBed(model: Model): void {
 export const flowers: ModelFamily = {
   kind: 'flowers',
   category: 'vegetation',
+  traits: { ...TRAITS.gardenPlant, obstacle: 'none' },
   name: { en: 'Flowers', es: 'Flores' },
   keywords: ['flower', 'plant', 'bloom', 'flor', 'planta'],
   variants: [
@@ -118,6 +120,7 @@ export const flowers: ModelFamily = {
       id: 'flower-bed-round',
       name: { en: 'Round flower bed', es: 'Parterre redondo' },
       price: 180,
+      traits: { primarySurface: 'edging' },
       build: buildFlowerBed,
     },
   ],

@@ -1,5 +1,5 @@
 import { createFinish } from '../../../kit';
-import type { ModelFamily } from '../../../kit';
+import { TRAITS, type ModelFamily } from '../../../kit';
 import { createBark } from './parts/branches';
 import { createDeciduous, createEvergreen } from './parts/leaves';
 import { addTree } from './parts/tree';
@@ -53,6 +53,7 @@ const OLIVE: TreeSpecies = {
 export const fruitTrees: ModelFamily = {
   kind: 'fruit-tree',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Fruit trees', es: 'Árboles frutales' },
   keywords: ['tree', 'orchard', 'árbol', 'huerto'],
   variants: [

@@ -1,5 +1,5 @@
 import { addTube, repeatRadially } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { createBark } from './parts/branches';
 import { createDeciduous } from './parts/leaves';
 import { addTree } from './parts/tree';
@@ -36,6 +36,7 @@ function buildGiantOak(model: Model): void {
 export const giantTrees: ModelFamily = {
   kind: 'giant-tree',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Giant trees', es: 'Árboles monumentales' },
   keywords: ['tree', 'treehouse', 'ancient', 'árbol', 'casa del árbol'],
   variants: [

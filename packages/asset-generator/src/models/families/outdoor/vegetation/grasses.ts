@@ -1,5 +1,5 @@
 import { addRod, addTube, createFinish } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addStrapRosette, createRosette, getSpinePath, traceSpine } from './parts/fronds';
 import { createEvergreen } from './parts/leaves';
 
@@ -81,6 +81,7 @@ function addGrassClump(model: Model, { bladeLength, minElevation, droop, color, 
 export const grasses: ModelFamily = {
   kind: 'ornamental-grass',
   category: 'vegetation',
+  traits: { ...TRAITS.gardenPlant, obstacle: 'none' },
   name: { en: 'Ornamental grasses', es: 'Gramíneas' },
   keywords: ['grass', 'reed', 'hierba', 'junco'],
   variants: [

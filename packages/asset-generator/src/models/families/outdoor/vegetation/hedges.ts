@@ -1,5 +1,5 @@
 import { addBox, addCylinder, addFrontProfile, addLathe, addPrism, getCellCenters } from '../../../kit';
-import type { Model, ModelFamily, Vec2 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec2 } from '../../../kit';
 import { createArchCurve, createArchedWallOutline } from '../../construction/archCurves';
 import { createRingSector } from '../../construction/shapes';
 import { createBark } from './parts/branches';
@@ -94,6 +94,7 @@ function buildHedgeArch(model: Model): void {
 export const hedges: ModelFamily = {
   kind: 'hedge',
   category: 'vegetation',
+  traits: TRAITS.gardenPlant,
   name: { en: 'Hedges', es: 'Setos' },
   keywords: ['hedgerow', 'boundary', 'bush', 'arbusto', 'cerco'],
   variants: [

@@ -1,5 +1,5 @@
 import { createFinish } from '../../../kit';
-import type { ModelFamily } from '../../../kit';
+import { TRAITS, type ModelFamily } from '../../../kit';
 import { createBark } from './parts/branches';
 import { createDeciduous, createEvergreen } from './parts/leaves';
 import { addTree } from './parts/tree';
@@ -69,6 +69,7 @@ const UMBRELLA_ACACIA: TreeSpecies = {
 export const ornamentalTrees: ModelFamily = {
   kind: 'ornamental-tree',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Ornamental trees', es: 'Árboles ornamentales' },
   keywords: ['tree', 'blossom', 'flowering', 'árbol', 'flor'],
   variants: [

@@ -10,7 +10,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Random, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Random, type Vec3 } from '../../../kit';
 import { createBark } from './parts/branches';
 import { addFrondRosette, createRosette, traceSpine } from './parts/fronds';
 import type { Spine } from './parts/fronds';
@@ -168,6 +168,7 @@ function buildSagoPalm(model: Model): void {
 export const palms: ModelFamily = {
   kind: 'palm',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Palms', es: 'Palmeras' },
   keywords: ['palm tree', 'tropical', 'palma', 'árbol'],
   variants: [
@@ -188,8 +189,15 @@ export const palms: ModelFamily = {
       id: 'palm-dwarf-fan',
       name: { en: 'Dwarf fan palm', es: 'Palmito' },
       price: 190,
+      traits: { obstacle: 'stem' },
       build: buildDwarfFanPalm,
     },
-    { id: 'palm-sago', name: { en: 'Sago palm', es: 'Cica' }, price: 120, build: buildSagoPalm },
+    {
+      id: 'palm-sago',
+      name: { en: 'Sago palm', es: 'Cica' },
+      price: 120,
+      traits: { obstacle: 'stem' },
+      build: buildSagoPalm,
+    },
   ],
 };

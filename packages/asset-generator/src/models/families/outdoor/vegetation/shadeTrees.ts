@@ -1,4 +1,4 @@
-import type { ModelFamily } from '../../../kit';
+import { TRAITS, type ModelFamily } from '../../../kit';
 import { createBark } from './parts/branches';
 import { createDeciduous } from './parts/leaves';
 import { addTree } from './parts/tree';
@@ -67,6 +67,7 @@ const ELM: TreeSpecies = {
 export const shadeTrees: ModelFamily = {
   kind: 'shade-tree',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Shade trees', es: 'Árboles de sombra' },
   keywords: ['tree', 'deciduous', 'árbol', 'caducifolio'],
   variants: [

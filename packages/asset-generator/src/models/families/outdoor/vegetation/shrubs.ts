@@ -1,4 +1,4 @@
-import type { ModelFamily } from '../../../kit';
+import { TRAITS, type ModelFamily } from '../../../kit';
 import { createBark } from './parts/branches';
 import type { Trunk } from './parts/branches';
 import { createDeciduous, createEvergreen } from './parts/leaves';
@@ -69,6 +69,7 @@ const LAUREL: TreeSpecies = {
 export const shrubs: ModelFamily = {
   kind: 'shrub',
   category: 'vegetation',
+  traits: TRAITS.gardenPlant,
   name: { en: 'Shrubs', es: 'Arbustos' },
   keywords: ['bush', 'plant', 'mata', 'planta'],
   variants: [
@@ -94,6 +95,7 @@ export const shrubs: ModelFamily = {
       id: 'shrub-lilac',
       name: { en: 'Lilac', es: 'Lilo' },
       price: 65,
+      traits: { obstacle: 'trunk' },
       build: (model) => addTree(model, LILAC),
     },
     {

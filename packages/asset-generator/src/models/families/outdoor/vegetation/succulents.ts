@@ -1,5 +1,5 @@
 import { addCylinder, addTube, repeatRadially } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { createBark } from './parts/branches';
 import { addStrapRosette } from './parts/fronds';
 import { createEvergreen } from './parts/leaves';
@@ -52,10 +52,17 @@ function buildYucca(model: Model): void {
 export const succulents: ModelFamily = {
   kind: 'garden-succulent',
   category: 'vegetation',
+  traits: TRAITS.gardenPlant,
   name: { en: 'Succulents', es: 'Suculentas' },
   keywords: ['desert', 'plant', 'desierto', 'planta crasa'],
   variants: [
     { id: 'garden-agave', name: { en: 'Agave', es: 'Agave' }, price: 60, build: buildAgave },
-    { id: 'garden-yucca', name: { en: 'Yucca', es: 'Yuca' }, price: 110, build: buildYucca },
+    {
+      id: 'garden-yucca',
+      name: { en: 'Yucca', es: 'Yuca' },
+      price: 110,
+      traits: { obstacle: 'trunk' },
+      build: buildYucca,
+    },
   ],
 };

@@ -9,7 +9,7 @@ import {
   getPolarPoint,
   spaceEvenly,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addLeafCover, CLIPPED_CORE } from './parts/clippedFoliage';
 
 const POT_HEIGHT = 0.36;
@@ -71,6 +71,7 @@ function buildSpiralTopiary(model: Model): void {
 export const topiaries: ModelFamily = {
   kind: 'topiary',
   category: 'vegetation',
+  traits: { ...TRAITS.houseplant, groundShadow: 'disc' },
   name: { en: 'Topiary', es: 'Topiarios' },
   keywords: ['boxwood', 'clipped', 'boj', 'recortado'],
   variants: [

@@ -1,5 +1,5 @@
 import { addCylinder, addTube, getPolarPoint, spaceEvenly } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { createBark } from './parts/branches';
 import { addFrondRosette, addStrapRosette, getSpinePath, traceSpine } from './parts/fronds';
 import type { Spine } from './parts/fronds';
@@ -94,11 +94,18 @@ function buildFern(model: Model): void {
 export const tropicalPlants: ModelFamily = {
   kind: 'tropical-plant',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Tropical plants', es: 'Plantas tropicales' },
   keywords: ['plant', 'exotic', 'planta', 'exótica'],
   variants: [
     { id: 'banana-plant', name: { en: 'Banana plant', es: 'Platanera' }, price: 85, build: buildBananaPlant },
     { id: 'bamboo-clump', name: { en: 'Bamboo', es: 'Bambú' }, price: 110, build: buildBamboo },
-    { id: 'garden-fern', name: { en: 'Garden fern', es: 'Helecho de jardín' }, price: 24, build: buildFern },
+    {
+      id: 'garden-fern',
+      name: { en: 'Garden fern', es: 'Helecho de jardín' },
+      price: 24,
+      traits: { obstacle: 'stem' },
+      build: buildFern,
+    },
   ],
 };

@@ -1,4 +1,4 @@
-import type { ModelFamily } from '../../../kit';
+import { TRAITS, type ModelFamily } from '../../../kit';
 import { createBark } from './parts/branches';
 import { createDeciduous, createEvergreen } from './parts/leaves';
 import { addTree } from './parts/tree';
@@ -56,6 +56,7 @@ const EUCALYPTUS: TreeSpecies = {
 export const uprightTrees: ModelFamily = {
   kind: 'upright-tree',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Upright trees', es: 'Árboles esbeltos' },
   keywords: ['tree', 'tall', 'árbol', 'alto'],
   variants: [

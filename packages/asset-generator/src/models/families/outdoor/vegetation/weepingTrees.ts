@@ -1,7 +1,7 @@
 import { getVectorAngle } from '@atrio/engine';
 import type { Vector3 } from 'three';
 import { spaceEvenly } from '../../../kit';
-import type { Model, ModelFamily, Random } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Random } from '../../../kit';
 import { createBark } from './parts/branches';
 import { addLeaves, createDeciduous, getSphericalDirection, UP } from './parts/leaves';
 import type { Leaf } from './parts/leaves';
@@ -59,6 +59,7 @@ function buildWeepingWillow(model: Model): void {
 export const weepingTrees: ModelFamily = {
   kind: 'weeping-tree',
   category: 'vegetation',
+  traits: TRAITS.tree,
   name: { en: 'Weeping trees', es: 'Árboles llorones' },
   keywords: ['tree', 'árbol'],
   variants: [

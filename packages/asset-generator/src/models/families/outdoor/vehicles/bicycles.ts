@@ -10,7 +10,7 @@ import {
   mirrorX,
   withTransform,
 } from '../../../kit';
-import type { Finish, Model, ModelFamily, Vec2, Vec3 } from '../../../kit';
+import { TRAITS, type Finish, type Model, type ModelFamily, type Vec2, type Vec3 } from '../../../kit';
 import { createRingSector } from '../../construction/shapes';
 import { createPaint } from './parts/carBody';
 import { addWireWheel } from './parts/wheels';
@@ -121,6 +121,7 @@ function buildCityBicycle(model: Model): void {
 export const bicycles: ModelFamily = {
   kind: 'bicycle',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Bicycles', es: 'Bicicletas' },
   keywords: ['bike', 'cycle', 'bici'],
   variants: [

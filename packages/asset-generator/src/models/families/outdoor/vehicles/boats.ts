@@ -13,6 +13,7 @@ import {
   liftOutline,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -202,6 +203,7 @@ function buildSailboat(model: Model): void {
 export const boats: ModelFamily = {
   kind: 'boat',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Boats', es: 'Embarcaciones' },
   keywords: ['boat', 'lake', 'barco', 'bote', 'lago'],
   variants: [

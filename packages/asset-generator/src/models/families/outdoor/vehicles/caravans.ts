@@ -7,7 +7,7 @@ import {
   FINISHES,
   mirrorX,
 } from '../../../kit';
-import type { Model, ModelFamily } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily } from '../../../kit';
 import { createPaint, VEHICLE_GLASS } from './parts/carBody';
 import { addSideWindows } from './parts/fittings';
 import { addWheel } from './parts/wheels';
@@ -65,6 +65,7 @@ function buildCaravan(model: Model): void {
 export const caravans: ModelFamily = {
   kind: 'caravan',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Caravans', es: 'Caravanas' },
   keywords: ['trailer', 'camper', 'remolque'],
   variants: [

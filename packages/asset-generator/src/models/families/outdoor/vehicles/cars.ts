@@ -9,6 +9,7 @@ import {
   FINISHES,
   mirrorX,
   offsetOutline,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -193,6 +194,7 @@ function buildConvertible(model: Model): void {
 export const cars: ModelFamily = {
   kind: 'car',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Cars', es: 'Coches' },
   keywords: ['car', 'automobile', 'vehicle', 'coche', 'auto', 'carro', 'vehículo'],
   thumbnail: { azimuth: 42, altitude: 18 },

@@ -10,6 +10,7 @@ import {
   createFinish,
   FINISHES,
   mirrorX,
+  TRAITS,
   withTransform,
   type Finish,
   type Model,
@@ -143,6 +144,7 @@ function buildTractor(model: Model): void {
 export const groundsVehicles: ModelFamily = {
   kind: 'grounds-vehicle',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Grounds vehicles', es: 'Vehículos de finca' },
   keywords: ['vehicle', 'farm', 'buggy', 'vehículo', 'granja'],
   variants: [

@@ -7,7 +7,7 @@ import {
   spaceEvenly,
   withTransform,
 } from '../../../kit';
-import type { Model, ModelFamily, Vec3 } from '../../../kit';
+import { TRAITS, type Model, type ModelFamily, type Vec3 } from '../../../kit';
 import { addCar, createPaint, VEHICLE_GLASS } from './parts/carBody';
 import type { Car } from './parts/carBody';
 
@@ -106,6 +106,7 @@ function buildBoxTruck(model: Model): void {
 export const heavyVehicles: ModelFamily = {
   kind: 'heavy-vehicle',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Buses and trucks', es: 'Autobuses y camiones' },
   keywords: ['vehicle', 'lorry', 'coach', 'vehículo'],
   variants: [

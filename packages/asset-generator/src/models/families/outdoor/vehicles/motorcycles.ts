@@ -8,6 +8,7 @@ import {
   FINISHES,
   mirrorX,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -148,6 +149,7 @@ function buildScooter(model: Model): void {
 export const motorcycles: ModelFamily = {
   kind: 'motorcycle',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Motorcycles', es: 'Motos' },
   keywords: ['motorbike', 'moped', 'moto', 'ciclomotor'],
   variants: [

@@ -6,6 +6,7 @@ import {
   FINISHES,
   offsetOutline,
   spaceEvenly,
+  TRAITS,
   withTransform,
   type Model,
   type ModelFamily,
@@ -111,6 +112,7 @@ function buildPickup(model: Model): void {
 export const utilityVehicles: ModelFamily = {
   kind: 'utility-vehicle',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'SUVs and pickups', es: 'Todoterrenos' },
   keywords: ['car', '4x4', 'vehicle', 'coche', 'camioneta', 'vehículo'],
   thumbnail: { azimuth: 42, altitude: 18 },

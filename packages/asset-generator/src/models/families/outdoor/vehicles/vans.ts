@@ -3,6 +3,7 @@ import {
   addRoundedBox,
   addSideProfile,
   FINISHES,
+  TRAITS,
   type Model,
   type ModelFamily,
   type Vec2,
@@ -83,6 +84,7 @@ function buildMotorhome(model: Model): void {
 export const vans: ModelFamily = {
   kind: 'van',
   category: 'vehicles',
+  traits: TRAITS.vehicle,
   name: { en: 'Vans', es: 'Furgonetas' },
   keywords: ['van', 'vehicle', 'furgoneta', 'vehículo'],
   thumbnail: { azimuth: 42, altitude: 18 },

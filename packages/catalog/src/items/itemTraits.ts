@@ -1,0 +1,35 @@
+/** How the app treats an item. Code reads these, and never compares an item's id, kind or section with a literal. */
+export interface ItemTraits {
+  role:
+    | 'general'
+    /** Stays when a living or dining room is furnished again, whose recipes would not replace it. */
+    | 'openPlanFixture'
+    /** Marks the dining area of a living room that is furnished again. */
+    | 'diningTable'
+    /** Does not block a door that it fits through. Templates omit it from their budgets. */
+    | 'vehicle'
+    /** Thumbnails frame it with the building. */
+    | 'playingField'
+    /** The plan editor frames it with the building. */
+    | 'stadiumStand';
+  /** The part that the review treats as solid: `none` for an item that people walk on, under or through. */
+  obstacle: 'body' | 'shaft' | 'stem' | 'trunk' | 'none';
+  /** May be recessed into a wall, as every wall-mounted item may. */
+  isBuiltIn: boolean;
+  /** Stops the walk camera where the model reaches eye height. */
+  blocksWalker: boolean;
+  planStyle:
+    | 'topView'
+    /** A border replaces the detail lines, which would obscure the furniture and the label on the item. */
+    | 'bordered'
+    /** Dashed and unfilled at any `z`, because a filled symbol would hide what is under the item. */
+    | 'overhead'
+    /** Exported plans cut it, to show the supports that people walk between. */
+    | 'cut';
+  /** The fill of the plan symbol. `PlacedObject.materialId` replaces every fill but `foliage`. */
+  planFill: 'background' | 'foliage' | 'water' | 'decking' | 'paving' | 'carpet';
+  /** The surface that the user can replace, which selects the featured materials. */
+  primarySurface: 'furniture' | 'textile' | 'building' | 'planter' | 'pot' | 'edging' | 'none';
+  /** The shape of the ambient shadow under an outdoor item. */
+  groundShadow: 'footprint' | 'disc';
+}

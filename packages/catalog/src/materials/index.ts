@@ -1,3 +1,0 @@
-export * from './fixtureAppearances';
-export * from './material';
-export * from './materials';

@@ -1,2 +1,0 @@
-export * from './openingStyle';
-export * from './openingStyles';

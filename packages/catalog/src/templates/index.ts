@@ -1,2 +1,0 @@
-export * from './searchTemplates';
-export * from './templateSummary';
