@@ -49,6 +49,7 @@ export function createMemoryFileStorage(deviceState: DeviceState): MemoryFileSto
       return uri;
     },
     readBytes,
+    readHeader: async (uri, byteCount) => (await readBytes(uri)).subarray(0, byteCount),
     readText: async (uri) => new TextDecoder().decode(await readBytes(uri)),
     async deleteFile(uri) {
       files.delete(uri);

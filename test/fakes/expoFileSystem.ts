@@ -62,6 +62,7 @@ export class File extends FileSystemEntry {
     return {
       writeBytes: (bytes: Uint8Array) =>
         fakeDisk.files.set(this.uri, Buffer.concat([this.readContents(), bytes])),
+      readBytes: (byteCount: number) => new Uint8Array(this.readContents().subarray(0, byteCount)),
       close: () => {},
     };
   }

@@ -45,6 +45,18 @@ it.each([
   expect(services.projectRows.size).toBe(1);
 });
 
+it.each([
+  ['Import JSON', zipHomeXml(buildHomeXml())],
+  ['Import Sweet Home 3D', serializeProject(PROJECT)],
+])('accepts the other kind of file from %s', async (actionName, content) => {
+  const services = await renderApp({ routes: { index: LibraryScreen } });
+  await services.preparePickedFile(content);
+  await pressButtons(new RegExp(actionName));
+  await advanceTime(DATABASE_DELAY_MS);
+
+  expect(services.projectRows.size).toBe(1);
+});
+
 it('shares no file when Backup all is canceled', async () => {
   const services = await renderWithDelay('loadProject');
   await pressButtons(/Backup all/, 'Cancel');

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '@/components/ui';
-import { useServices, useSettings } from '@/lib/hooks';
+import { useServices } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
-import { importProjectFile, importSh3dFile } from '@/lib/projects/projectImport';
 import { shareBackup } from '@/lib/projects/projectSharing';
-import { showToast } from '@/lib/stores/toastStore';
 
+import { useFileImport } from './useFileImport';
 import type { RunLibraryTask } from './useLibraryTask';
 
 interface LibraryMenuProps {
@@ -27,28 +26,12 @@ function formatFileDate(date: Date): string {
 
 export function LibraryMenu({ hasProjects, runTask, onSh3dImport, onClose }: LibraryMenuProps): ReactNode {
   const { t } = useTranslation(['projects', 'importer']);
-  const { settings } = useSettings();
   const services = useServices();
   const library = useProjectLibrary();
+  const runFileImport = useFileImport(runTask, onSh3dImport);
 
-  function importJson(): Promise<void> {
-    return runTask(async (showProgress) => {
-      const file = await services.filePicker.pickFile();
-      if (!file) return;
-      const options = showProgress({ title: t('import.inProgress'), message: file.name });
-      const projects = await importProjectFile(library, services.fileStorage, file, options);
-      showToast({ message: t('import.success', { count: projects.length }) });
-    });
-  }
-
-  function importSh3d(): Promise<void> {
-    return runTask(async (showProgress) => {
-      const file = await services.filePicker.pickFile();
-      if (!file) return;
-      const options = showProgress({ title: t('import.inProgress'), message: file.name });
-      const { unitSystem: unit, palette } = settings;
-      onSh3dImport(await importSh3dFile(library, services.fileStorage, file, { ...options, unit, palette }));
-    });
+  function importPickedFile(): Promise<void> {
+    return runFileImport(() => services.filePicker.pickFile());
   }
 
   function backUpLibrary(): Promise<void> {
@@ -71,13 +54,13 @@ export function LibraryMenu({ hasProjects, runTask, onSh3dImport, onClose }: Lib
       label: t('import.action'),
       description: t('import.description'),
       icon: 'download-outline',
-      onPress: importJson,
+      onPress: importPickedFile,
     },
     {
       label: t('importer:sh3d.action'),
       description: t('importer:sh3d.description'),
       icon: 'home-outline',
-      onPress: importSh3d,
+      onPress: importPickedFile,
     },
   ];
   if (hasProjects) {

@@ -40,6 +40,14 @@ export const deviceFileStorage: FileStorage = {
       throw Platform.OS === 'ios' ? new TextDecodingError(uri, { cause: error }) : error;
     }),
   readBytes: (uri) => new File(uri).bytes(),
+  async readHeader(uri, byteCount) {
+    const handle = new File(uri).open();
+    try {
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
   deleteFile: async (uri) => deleteIfExists(new File(uri)),
   getAvailableBytes,
 };

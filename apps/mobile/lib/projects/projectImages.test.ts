@@ -20,7 +20,7 @@ import { exportProject } from '../export/exportProject';
 import { StorageFullError } from '../services/storageFullError';
 import { createSqliteProjectRepository } from '../storage/sqliteProjectRepository';
 import { createAutosaveStore } from '../stores/autosaveStore';
-import { importProjectFile } from './projectImport';
+import { importFile } from './projectImport';
 import { createProjectLibrary } from './projectLibrary';
 import { shareBackup, shareProjectFile } from './projectSharing';
 
@@ -55,7 +55,8 @@ async function loadBase64(project) {
 }
 
 async function importContent(content: string | Uint8Array) {
-  return importProjectFile(library, services.fileStorage, await services.preparePickedFile(content));
+  const file = await services.preparePickedFile(content);
+  return (await importFile(library, services.fileStorage, file)).projects;
 }
 
 function serializeWithImage(base64: string) {

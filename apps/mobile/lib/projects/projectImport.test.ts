@@ -18,7 +18,7 @@ import { TextDecodingError } from '../services/fileStorage';
 import { StorageFullError } from '../services/storageFullError';
 import { createSqliteProjectRepository } from '../storage/sqliteProjectRepository';
 import { createAutosaveStore } from '../stores/autosaveStore';
-import { importProjectFile, importSh3dFile } from './projectImport';
+import { importFile } from './projectImport';
 import { createProjectLibrary } from './projectLibrary';
 import { shareProjectFile } from './projectSharing';
 
@@ -50,10 +50,10 @@ async function listNames() {
 
 async function importText(text: string, fileFields = {}) {
   const file = { ...(await services.preparePickedFile(text)), ...fileFields };
-  return importProjectFile(library, services.fileStorage, file);
+  return (await importFile(library, services.fileStorage, file)).projects;
 }
 
-describe('importProjectFile', () => {
+describe('importFile', () => {
   it('restores a shared project under a new id', async () => {
     await shareProjectFile(services, HOUSE);
     const [{ id, updatedAt }] = await importText(
@@ -95,7 +95,7 @@ describe('importProjectFile', () => {
     const file = await services.preparePickedFile(serializeProject(HOUSE));
     services.deviceState.isStorageFull = true;
 
-    await expect(importProjectFile(library, services.fileStorage, file)).rejects.toThrow(StorageFullError);
+    await expect(importFile(library, services.fileStorage, file)).rejects.toThrow(StorageFullError);
     expect(await listNames()).toEqual(['Garden house', 'Loft']);
     expect(services.fileStorage.files.size).toBe(0);
   });
@@ -110,14 +110,13 @@ describe('importProjectFile', () => {
 describe.each([
   [
     'a project file',
-    importProjectFile,
     serializeProjectBundle({
       project: buildTracedProject(HOUSE, PLAN_IMAGE.id, HOUSE.floors[0].id),
       images: [PLAN_IMAGE],
     }),
   ],
-  ['a Sweet Home 3D file', importSh3dFile, zipHomeXml(buildCabinXml())],
-])('the import of %s', (_, importFile, content) => {
+  ['a Sweet Home 3D file', zipHomeXml(buildCabinXml())],
+])('the import of %s', (_, content) => {
   let database;
   let controller;
 

@@ -20,6 +20,17 @@ import type { ProjectLibrary } from './projectLibrary';
 
 /** The fraction of the progress that parsing takes. Saving takes the rest. */
 const PARSING_PROGRESS = 0.85;
+/** A Sweet Home 3D file is a zip archive. No JSON text starts with these characters. */
+const ZIP_SIGNATURE = 'PK';
+
+/** `unit` and `palette` apply to a Sweet Home 3D file, which has neither. */
+type ImportOptions = Partial<Pick<Project, 'unit' | 'palette'>> & TaskOptions;
+
+interface FileImport {
+  projects: Project[];
+  /** Present if the file is from Sweet Home 3D. */
+  sh3dImport?: Sh3dImport;
+}
 
 function parseInSlices<Result>(task: Task<Result>, options: TaskOptions): Promise<Result> {
   return runInSlices(runSubtask(task, 0, PARSING_PROGRESS), options);
@@ -29,55 +40,60 @@ function createSaveScheduler(options: TaskOptions): CompleteStep {
   return createSubtask(createTaskScheduler(options), PARSING_PROGRESS, 1);
 }
 
-/**
- * Adds the projects of `file` to `library` and deletes the temporary `file`. After a ProjectFileError or an
- * abort, nothing is stored.
- */
-export async function importProjectFile(
+async function importProjectFile(
   library: ProjectLibrary,
   fileStorage: FileStorage,
   file: PickedFile,
-  options: TaskOptions = {},
-): Promise<Project[]> {
-  try {
-    assertFileSize(file.byteCount);
-    const text = await fileStorage.readText(file.uri).catch((error: unknown) => {
-      throw error instanceof TextDecodingError ? new ProjectFileError('invalidJson') : error;
-    });
-    const bundles = (await parseInSlices(parseProjectBundles(text), options)).map(assignNewImageIds);
-    const projects = bundles.map(({ project }) => project);
-    if (projects.length === 0) throw new ProjectFileError('notAProject');
-    // A single project goes to the top of the list. A restored library keeps its dates and its order.
-    const updatedAt = new Date().toISOString();
-    return await library.addProjects(
-      projects.length === 1 ? [{ ...projects[0], updatedAt }] : projects,
-      bundles.flatMap(({ images }) => images),
-      createSaveScheduler(options),
-    );
-  } finally {
-    await fileStorage.deleteFile(file.uri);
-  }
+  options: TaskOptions,
+): Promise<FileImport> {
+  assertFileSize(file.byteCount);
+  const text = await fileStorage.readText(file.uri).catch((error: unknown) => {
+    throw error instanceof TextDecodingError ? new ProjectFileError('invalidJson') : error;
+  });
+  const bundles = (await parseInSlices(parseProjectBundles(text), options)).map(assignNewImageIds);
+  const parsedProjects = bundles.map(({ project }) => project);
+  if (parsedProjects.length === 0) throw new ProjectFileError('notAProject');
+  // A single project goes to the top of the list. A restored library keeps its dates and its order.
+  const updatedAt = new Date().toISOString();
+  const projects = await library.addProjects(
+    parsedProjects.length === 1 ? [{ ...parsedProjects[0], updatedAt }] : parsedProjects,
+    bundles.flatMap(({ images }) => images),
+    createSaveScheduler(options),
+  );
+  return { projects };
+}
+
+async function importSh3dFile(
+  library: ProjectLibrary,
+  fileStorage: FileStorage,
+  file: PickedFile,
+  { unit, palette, ...options }: ImportOptions,
+): Promise<FileImport> {
+  assertSh3dFileSize(file.byteCount);
+  const bytes = await fileStorage.readBytes(file.uri);
+  const result = await parseInSlices(
+    parseSh3dFileInSteps(bytes, { fileName: file.name, unit, palette }),
+    options,
+  );
+  const projects = await library.addProjects([result.project], [], createSaveScheduler(options));
+  return { projects, sh3dImport: { ...result, project: projects[0] } };
 }
 
 /**
- * Adds the home in `file` to `library` and deletes the temporary `file`. After a Sh3dFileError or an abort,
- * nothing is stored.
+ * Adds the projects of `file` to `library` and deletes the temporary `file`. Its content, not its name, decides
+ * whether it is read as an Atrio file or a Sweet Home 3D file. After an error or an abort, nothing is stored.
  */
-export async function importSh3dFile(
+export async function importFile(
   library: ProjectLibrary,
   fileStorage: FileStorage,
   file: PickedFile,
-  { unit, palette, ...options }: Pick<Project, 'unit' | 'palette'> & TaskOptions,
-): Promise<Sh3dImport> {
+  options: ImportOptions = {},
+): Promise<FileImport> {
   try {
-    assertSh3dFileSize(file.byteCount);
-    const bytes = await fileStorage.readBytes(file.uri);
-    const result = await parseInSlices(
-      parseSh3dFileInSteps(bytes, { fileName: file.name, unit, palette }),
-      options,
-    );
-    const [project] = await library.addProjects([result.project], [], createSaveScheduler(options));
-    return { ...result, project };
+    const header = await fileStorage.readHeader(file.uri, ZIP_SIGNATURE.length);
+    const importContent =
+      String.fromCharCode(...header) === ZIP_SIGNATURE ? importSh3dFile : importProjectFile;
+    return await importContent(library, fileStorage, file, options);
   } finally {
     await fileStorage.deleteFile(file.uri);
   }

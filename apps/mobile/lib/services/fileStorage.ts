@@ -20,6 +20,8 @@ export interface FileStorage {
   /** For a file that is not text, it rejects with TextDecodingError or substitutes the invalid bytes. */
   readText(uri: string): Promise<string>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** Returns the first `byteCount` bytes, or all bytes of a shorter file. */
+  readHeader(uri: string, byteCount: number): Promise<Uint8Array>;
   /** Does nothing if the file does not exist. */
   deleteFile(uri: string): Promise<void>;
   getAvailableBytes(): number;

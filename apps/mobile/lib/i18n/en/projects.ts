@@ -55,7 +55,7 @@ export default {
   },
   fileErrors: {
     fileTooLarge: 'It is larger than 50 MB.',
-    invalidJson: 'It is not a JSON file, or it is incomplete.',
+    invalidJson: 'It is not an Atrio or Sweet Home 3D file, or it is incomplete.',
     notAProject: 'It contains no Atrio project.',
     unknownVersion: 'Its format version, {{value}}, is not one that this app can read.',
     missingValue: 'Its data is damaged: {{path}} is missing.',

@@ -57,7 +57,7 @@ export default {
   },
   fileErrors: {
     fileTooLarge: 'Ocupa más de 50 MB.',
-    invalidJson: 'No es un archivo JSON o está incompleto.',
+    invalidJson: 'No es un archivo de Atrio ni de Sweet Home 3D, o está incompleto.',
     notAProject: 'No contiene ningún proyecto de Atrio.',
     unknownVersion: 'Esta aplicación no puede leer su versión de formato, {{value}}.',
     missingValue: 'Sus datos están dañados: falta {{path}}.',

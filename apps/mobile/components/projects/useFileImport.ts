@@ -1,0 +1,37 @@
+import type { Sh3dImport } from '@atrio/importers';
+import { useTranslation } from 'react-i18next';
+
+import { useServices, useSettings } from '@/lib/hooks';
+import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { importFile } from '@/lib/projects/projectImport';
+import type { PickedFile } from '@/lib/services/filePicker';
+import { showToast } from '@/lib/stores/toastStore';
+
+import type { RunLibraryTask } from './useLibraryTask';
+
+/** Imports the result of `getFile`, unless it is null. Retry calls `getFile` again. */
+type RunFileImport = (getFile: () => Promise<PickedFile | null>) => Promise<void>;
+
+export function useFileImport(
+  runTask: RunLibraryTask,
+  onSh3dImport: (result: Sh3dImport) => void,
+): RunFileImport {
+  const { t } = useTranslation('projects');
+  const { unitSystem: unit, palette } = useSettings().settings;
+  const { fileStorage } = useServices();
+  const library = useProjectLibrary();
+
+  return (getFile) =>
+    runTask(async (showProgress) => {
+      const file = await getFile();
+      if (!file) return;
+      const options = {
+        ...showProgress({ title: t('import.inProgress'), message: file.name }),
+        unit,
+        palette,
+      };
+      const { projects, sh3dImport } = await importFile(library, fileStorage, file, options);
+      if (sh3dImport) onSh3dImport(sh3dImport);
+      else showToast({ message: t('import.success', { count: projects.length }) });
+    });
+}
