@@ -17,14 +17,12 @@ export function ProjectLayout(): ReactNode {
   const { t } = useTranslation('projects');
   const library = useProjectLibrary();
   const loadTemplate = useTemplateLoader();
-  // The parameter changes when a template becomes the user's copy, which must not reload the project.
-  const [projectId] = useState(useLocalSearchParams<{ id: string }>().id);
-  const result = useAsyncValue(
-    useCallback(
-      () => (isTemplateProjectId(projectId) ? loadTemplate(projectId) : library.loadProject(projectId)),
-      [library, loadTemplate, projectId],
-    ),
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // `id` changes when a template becomes the user's copy, and `loadTemplate` with the settings. Neither reloads.
+  const [loadProject] = useState(
+    () => () => (isTemplateProjectId(id) ? loadTemplate(id) : library.loadProject(id)),
   );
+  const result = useAsyncValue(loadProject);
 
   if (result.status === 'loading') return <LoadingView message={t('opening')} />;
   if (result.status === 'loaded') return <ProjectStack initialProject={result.value} />;

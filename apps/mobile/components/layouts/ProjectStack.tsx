@@ -6,15 +6,16 @@ import {
   type NativeStackNavigationOptions,
   type NativeStackNavigationProp,
 } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OverlayHost } from '@/components/ui';
 import { useAutosave } from '@/lib/hooks/useAutosave';
+import { useLanguage } from '@/lib/hooks/useLanguage';
 import { ProjectStoreContext } from '@/lib/hooks/useProject';
 import { createProjectStore } from '@/lib/stores/projectStore';
 import { dismissToastWithAction, showToast } from '@/lib/stores/toastStore';
-import { isTemplateProjectId } from '@/lib/templates/templateProjects';
+import { isTemplateProjectId, localizeTemplateProject } from '@/lib/templates/templateProjects';
 
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -37,6 +38,8 @@ export function ProjectStack({ initialProject }: ProjectStackProps): ReactNode {
   const navigation = useNavigation<ProjectNavigation>();
   const scheduleSave = useAutosave((state) => state.scheduleSave);
   const flushSaves = useAutosave((state) => state.flushSaves);
+  const language = useLanguage();
+  const appliedLanguage = useRef(language);
   const [store] = useState(() =>
     createProjectStore({
       project: initialProject,
@@ -50,12 +53,18 @@ export function ProjectStack({ initialProject }: ProjectStackProps): ReactNode {
     return store.subscribe((state, previousState) => {
       // The Undo of an earlier toast would now revert a different edit.
       dismissToastWithAction(state.undo);
-      if (previousState.isTemplate) {
+      if (previousState.isTemplate && !state.isTemplate) {
         navigation.setParams({ id: state.project.id });
         showToast({ message: t('copyCreated'), tone: 'info', isPinned: true });
       }
     });
   }, [store, navigation, t]);
+
+  useEffect(() => {
+    if (appliedLanguage.current === language) return;
+    appliedLanguage.current = language;
+    store.getState().updateTemplate((template) => localizeTemplateProject(template, language));
+  }, [store, language]);
 
   useEffect(() => {
     return () => {

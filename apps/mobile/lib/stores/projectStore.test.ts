@@ -59,6 +59,15 @@ describe('projectStore', () => {
     ]);
   });
 
+  it('undoes the first edit to the updated template', () => {
+    const { store, renameProject } = setUpStore({ isTemplate: true });
+    store.getState().updateTemplate((template) => ({ ...template, name: 'Prueba' }));
+    renameProject('Loft');
+    store.getState().undo();
+
+    expect(store.getState().project.name).toBe('Prueba');
+  });
+
   it('saves a review fix of a template in a copy', () => {
     const template = buildRectangleProject();
     const { store, savedProjects } = setUpStore({ isTemplate: true, project: template });

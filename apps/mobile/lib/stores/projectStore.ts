@@ -11,6 +11,8 @@ export interface ProjectState {
   canRedo: boolean;
   /** Applies `command` as one undo step. A rejected or unchanged result has no effect. */
   applyCommand: (command: Command) => CommandResult;
+  /** Changes a read-only template without copying it. It has no effect on a user's project. */
+  updateTemplate: (update: (template: Project) => Project) => void;
   undo: () => void;
   redo: () => void;
 }
@@ -60,6 +62,11 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
         if (!result.ok || result.project === project) return result;
         commitHistory(isTemplate ? createCopyHistory(result.project) : pushState(history, result.project));
         return { ...result, project: history.present };
+      },
+      updateTemplate(update) {
+        if (!getState().isTemplate) return;
+        history = createHistory(update(history.present));
+        setState({ project: history.present });
       },
       undo: () => commitHistory(undoState(history)),
       redo: () => commitHistory(redoState(history)),

@@ -1,5 +1,5 @@
 import { ProjectNotFoundError } from '../projects/projectLibrary';
-import { getTemplateProjectId, loadTemplateProject } from './templateProjects';
+import { getTemplateProjectId, loadTemplateProject, localizeTemplateProject } from './templateProjects';
 
 const PREFERENCES = { language: 'es', unitSystem: 'imperial', palette: 'cad' } as const;
 
@@ -13,6 +13,15 @@ it('names the project, its floors and its rooms in the given language', () => {
   expect(name).toBe('Casa con jardín');
   expect(floors[0].name).toBe('Planta baja');
   expect(rooms.map((room) => room.name)).toContain('Dormitorio principal');
+});
+
+it('gives a loaded template the names of another language', () => {
+  const expected = loadTemplateProject(getTemplateProjectId('garden-house'), {
+    ...PREFERENCES,
+    language: 'en',
+  });
+
+  expect(localizeTemplateProject(loadGardenHouse(), 'en')).toEqual(expected);
 });
 
 it('applies the default units and palette', () => {

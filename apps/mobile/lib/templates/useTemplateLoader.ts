@@ -1,14 +1,15 @@
 import type { Project } from '@atrio/engine';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useLanguage, useSettings } from '../hooks';
 import { loadTemplateProject } from './templateProjects';
 
-/** Returns a stable function that loads a template in the language and default units that applied on mount. */
+/** Returns a function that loads a template in the current language, default units and default palette. */
 export function useTemplateLoader(): (projectId: string) => Promise<Project> {
   const language = useLanguage();
   const { unitSystem, palette } = useSettings().settings;
-  // Settings can change while a project is open, which must not load it again.
-  const [preferences] = useState({ language, unitSystem, palette });
-  return useCallback(async (projectId) => loadTemplateProject(projectId, preferences), [preferences]);
+  return useCallback(
+    async (projectId) => loadTemplateProject(projectId, { language, unitSystem, palette }),
+    [language, unitSystem, palette],
+  );
 }

@@ -11,7 +11,7 @@ export default {
   resultCount_other: '{{count}} templates',
   noResults: {
     title: 'No templates found',
-    message: 'Try another word, such as pool, timber or tower.',
+    message: 'Try other words, such as pool, timber or 3 bedrooms.',
     action: 'Show all templates',
   },
   siteArea: '{{area}} site',

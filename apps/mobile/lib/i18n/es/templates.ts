@@ -13,7 +13,7 @@ export default {
   resultCount_other: '{{count}} plantillas',
   noResults: {
     title: 'Ninguna plantilla coincide',
-    message: 'Prueba con otra palabra, como piscina, madera o torre.',
+    message: 'Prueba con otras palabras, como piscina, madera o 3 dormitorios.',
     action: 'Ver todas las plantillas',
   },
   siteArea: 'Recinto de {{area}}',
