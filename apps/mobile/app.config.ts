@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import englishStrings from './locales/en.json';
 
 const BRAND_COLOR = '#1E293B';
+const DARK_BACKGROUND_COLOR = '#020617';
 const usageDescriptions = englishStrings.ios;
 
 const config: ExpoConfig = {
@@ -12,7 +13,7 @@ const config: ExpoConfig = {
   version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/branding/icon.png',
   locales: { en: './locales/en.json', es: './locales/es.json' },
   experiments: { typedRoutes: true },
@@ -44,7 +45,12 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-splash-screen',
-      { image: './assets/branding/logo.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
+      {
+        image: './assets/branding/logo.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: DARK_BACKGROUND_COLOR },
+      },
     ],
     [
       'expo-camera',
