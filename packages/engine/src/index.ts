@@ -127,6 +127,12 @@ export {
   type ImperialUnit,
 } from './foundation/units/lengthFormat';
 export {
+  isBareNumber,
+  roundLengthLimit,
+  suggestLengths,
+  type LengthRange,
+} from './foundation/units/lengthRange';
+export {
   formatAngle,
   formatArea,
   formatNumber,
@@ -134,9 +140,10 @@ export {
   formatQuantity,
   SEPARATORS,
   type DisplayFormat,
+  type RegionalFormat,
 } from './foundation/units/numberFormat';
-export { parseLength } from './foundation/units/parseLength';
-export { parseDecimal, parsePrice } from './foundation/units/parseNumber';
+export { parseLength, parseLengthInput } from './foundation/units/parseLength';
+export { parseDecimal } from './foundation/units/parseNumber';
 export { UNIT_SYSTEMS, type UnitSystem } from './foundation/units/unitSystem';
 
 export { assignProjectId } from './model/files/assignProjectId';
@@ -454,7 +461,6 @@ export {
   BOM_TEXTS,
   formatBomLine,
   formatDisplayQuantity,
-  formatUnitPrice,
   getUnitSymbol,
   type BudgetFormat,
 } from './features/budget/bomFormat';
@@ -473,7 +479,8 @@ export {
 } from './features/budget/exclusionCommands';
 export { formatMeasurement, hasRoundingDifference } from './features/budget/formatMeasurement';
 export type { Measurement } from './features/budget/measurement';
-export { formatMoney, parseMoney } from './features/budget/money';
+export { formatExchangeRate, formatMoney, formatUnitPrice } from './features/budget/money';
+export { parseExchangeRate, parseMoney } from './features/budget/parseMoney';
 export { resetAllPrices, resetPrice, setPrice } from './features/budget/priceCommands';
 export { getPriceList, type PriceListEntry } from './features/budget/priceList';
 export type { PricedItem } from './features/budget/prices';

@@ -1,10 +1,11 @@
 import {
   computeBudget,
   exchangeRateSchema,
+  formatExchangeRate,
   formatMoney,
   getCurrenciesNeedingRate,
   getExchangeRate,
-  parsePrice,
+  parseExchangeRate,
   setCurrency,
 } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
@@ -12,10 +13,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Dialog, TextField } from '@/components/ui';
 import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from '@/components/ui/numericInput';
-import { useLanguage, useProject } from '@/lib/hooks';
+import { useProject } from '@/lib/hooks';
 
+import { useBudgetFormat } from './useBudgetFormat';
 import { useChangeCurrency } from './useChangeCurrency';
-import { formatExchangeRate } from './useExchangeRateText';
+
+const EXAMPLE_RATE = 0.92;
 
 interface ExchangeRateDialogProps {
   /** The project's next currency, or its current one to change only the rate. */
@@ -26,17 +29,22 @@ interface ExchangeRateDialogProps {
 export function ExchangeRateDialog({ currency, onClose }: ExchangeRateDialogProps): ReactNode {
   const { t } = useTranslation('budget');
   const project = useProject();
-  const language = useLanguage();
+  const format = useBudgetFormat();
   const changeCurrency = useChangeCurrency();
   const currentRate = getExchangeRate(project);
   const [textsByCurrency, setTextsByCurrency] = useState<Partial<Record<string, string>>>(
-    currentRate === null ? {} : { [project.currency]: formatExchangeRate(currentRate, language) },
+    currentRate === null ? {} : { [project.currency]: formatExchangeRate(currentRate, format) },
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const fields = getCurrenciesNeedingRate(project, currency).map((code) => {
     const text = textsByCurrency[code] ?? '';
-    return { code, text, rate: exchangeRateSchema.safeParse(parsePrice(text, language)).data };
+    const parsedRate = parseExchangeRate(text, code);
+    const errorMessage =
+      parsedRate === 'ambiguousSeparator'
+        ? t('currency.ambiguousRate', { text })
+        : t('currency.invalidRate', { example: formatExchangeRate(EXAMPLE_RATE, format) });
+    return { code, text, errorMessage, rate: exchangeRateSchema.safeParse(parsedRate).data };
   });
   const rates = Object.fromEntries(fields.map(({ code, rate }) => [code, rate]));
   const preview = setCurrency(project, currency, rates);
@@ -62,7 +70,7 @@ export function ExchangeRateDialog({ currency, onClose }: ExchangeRateDialogProp
       confirm={{ label: t('currency.apply'), onPress: submitRates }}
       onClose={onClose}
     >
-      {fields.map(({ code, text, rate }, index) => (
+      {fields.map(({ code, text, errorMessage, rate }, index) => (
         <TextField
           key={code}
           {...NUMERIC_INPUT_PROPS}
@@ -71,7 +79,7 @@ export function ExchangeRateDialog({ currency, onClose }: ExchangeRateDialogProp
           suffix={code}
           keyboardType={KEYBOARD_TYPES.unsigned}
           value={text}
-          errorMessage={hasSubmitted && rate === undefined ? t('currency.invalidRate') : null}
+          errorMessage={hasSubmitted && rate === undefined ? errorMessage : null}
           onChangeText={(nextText) => setTextsByCurrency({ ...textsByCurrency, [code]: nextText })}
           onSubmitEditing={submitRates}
         />
@@ -79,7 +87,7 @@ export function ExchangeRateDialog({ currency, onClose }: ExchangeRateDialogProp
       {preview.ok && (
         <AppText variant="bodyStrong">
           {t('currency.newTotal', {
-            total: formatMoney(computeBudget(preview.project).total, { currency, language }),
+            total: formatMoney(computeBudget(preview.project).total, { ...format, currency }),
           })}
         </AppText>
       )}

@@ -1,4 +1,11 @@
-import { formatUnitPrice, parseMoney, type PricedItem, setPrice, BOM_TEXTS } from '@atrio/engine';
+import {
+  formatUnitPrice,
+  getUnitSymbol,
+  parseMoney,
+  type PricedItem,
+  setPrice,
+  BOM_TEXTS,
+} from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +21,7 @@ import { useBudgetFormat } from './useBudgetFormat';
 
 /** Fields with a price up to this one have equal widths. */
 const TYPICAL_PRICE = 999;
+const EXAMPLE_PRICE = 1250;
 
 interface PriceFieldProps {
   item: PricedItem;
@@ -38,7 +46,13 @@ export function PriceField({ item, onFocus }: PriceFieldProps): ReactNode {
 
   function commitPrice(text: string): CommitResult {
     const price = parseMoney(text, format);
-    if (typeof price === 'string') return t(`price.errors.${price}`, { currency: format.currency });
+    if (typeof price === 'string') {
+      return t(`price.errors.${price}`, {
+        currency: format.currency,
+        example: formatUnitPrice(EXAMPLE_PRICE, format),
+        unit: getUnitSymbol(item.unit, format),
+      });
+    }
     return applyCommand((project) => setPrice(project, item, price));
   }
 

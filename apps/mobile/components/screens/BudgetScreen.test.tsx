@@ -46,7 +46,7 @@ describe('BudgetScreen', () => {
 
   it.each([
     ['-5', 'A price cannot be negative'],
-    ['abc', 'Enter a price, such as 50 or 1,250.50'],
+    ['abc', 'Enter one price in digits, such as $1,250.00'],
     ['€50', 'Enter the price in USD, this project’s currency'],
   ])('keeps the previous price for the text %p', async (text, message) => {
     await renderScreen('budget');

@@ -10,16 +10,18 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { createExportLoaders } from '@/lib/export/exportLoaders';
 import { type ExportOptions, getDefaultExportOptions } from '@/lib/export/exportOptions';
 import { useLanguage, useProject, useServices } from '@/lib/hooks';
+import { useRegionalFormat } from '@/lib/hooks/useRegionalFormat';
 import { navigateBack } from '@/lib/navigation';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation('export');
   const project = useProject();
   const language = useLanguage();
+  const regionalFormat = useRegionalFormat();
   const { assetReader } = useServices();
   const source = useMemo(
-    () => ({ project, language, loaders: createExportLoaders(assetReader) }),
-    [project, language, assetReader],
+    () => ({ project, language, regionalFormat, loaders: createExportLoaders(assetReader) }),
+    [project, language, regionalFormat, assetReader],
   );
   const isEmpty = useMemo(() => getProjectBounds(project) === null, [project]);
 

@@ -1,6 +1,6 @@
 import type { Language } from '@atrio/catalog';
 import type { SheetInput, SheetLabels } from '@atrio/drawing';
-import type { Project } from '@atrio/engine';
+import type { Project, RegionalFormat } from '@atrio/engine';
 import { type ExportLoaders, loadSceneSolids } from '@atrio/scene';
 
 import { getCompassName } from '../i18n/compassNames';
@@ -11,6 +11,7 @@ import type { ExportOptions } from './exportOptions';
 export interface ExportSource {
   project: Project;
   language: Language;
+  regionalFormat?: RegionalFormat;
   loaders: ExportLoaders;
 }
 
@@ -53,7 +54,7 @@ export async function loadSheetInput(
   { paperName, includesFurniture, includesBudget }: SheetOptions,
   signal?: AbortSignal,
 ): Promise<SheetInput> {
-  const { project, language, loaders } = source;
+  const { project, language, regionalFormat, loaders } = source;
   return {
     project,
     paperName,
@@ -61,6 +62,7 @@ export async function loadSheetInput(
     includesBudget,
     sceneSolids: await loadSceneSolids(project, loaders, { signal }),
     displayFormat: { unitSystem: project.unit, language },
+    regionalFormat,
     labels: createSheetLabels(source),
     dateText: new Date().toLocaleDateString(language, { day: 'numeric', month: 'short', year: 'numeric' }),
   };

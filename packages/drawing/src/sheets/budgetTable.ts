@@ -4,9 +4,9 @@ import type { SheetInput } from './sheet';
 import type { Table, TableRow } from './tables';
 
 /** Returns the bill of materials by group, with each group's subtotal and the total. */
-export function createBudgetTable({ project, displayFormat, labels }: SheetInput): Table {
+export function createBudgetTable({ project, displayFormat, regionalFormat, labels }: SheetInput): Table {
   const texts = labels.budget;
-  const format = { ...displayFormat, currency: project.currency };
+  const format = { ...displayFormat, regionalFormat, currency: project.currency };
   const budget = computeBudget(project);
   const createTotalRow = (name: string, amount: number): TableRow => ({
     cells: [name, '', '', formatMoney(amount, format)],

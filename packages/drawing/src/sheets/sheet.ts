@@ -1,4 +1,4 @@
-import type { Task } from '@atrio/engine';
+import type { Task, RegionalFormat } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
 import type { DrawingInput, ViewLabels } from '../views/view';
@@ -20,6 +20,8 @@ export interface SheetInput extends DrawingInput {
   paperName: PaperName;
   dateText: string;
   includesBudget: boolean;
+  /** The number format of the budget. */
+  regionalFormat?: RegionalFormat;
 }
 
 /** What lies inside a sheet's frame. */

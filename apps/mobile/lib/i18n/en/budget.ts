@@ -49,7 +49,9 @@ export default {
     label: 'Price of {{name}}',
     placeholder: 'Add',
     errors: {
-      unreadable: 'Enter a price, such as 50 or 1,250.50',
+      unreadable: 'Enter one price in digits, such as {{example}}',
+      misplacedSeparator: 'A point, comma or space is out of place. Write it like {{example}}',
+      perUnit: 'Enter only the amount. This price is per {{unit}}',
       negative: 'A price cannot be negative',
       otherCurrency: 'Enter the price in {{currency}}, this project’s currency',
     },
@@ -94,7 +96,9 @@ export default {
     overridesConverted: 'The prices that you typed are converted too.',
     overridesKept: 'The prices that you typed stay as they are.',
     rateLabel: '{{currency}} for 1 USD',
-    invalidRate: 'Enter a rate, such as 0.92',
+    invalidRate: 'Enter a rate, such as {{example}}',
+    ambiguousRate:
+      '{{text}} can mean thousands or decimals. Leave out the separator, or add a 0 at the end for decimals',
     newTotal: 'New total: {{total}}',
     apply: 'Apply',
     changed: 'Budget now in {{currency}}',

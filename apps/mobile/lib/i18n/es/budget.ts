@@ -51,7 +51,9 @@ export default {
     label: 'Precio de {{name}}',
     placeholder: 'Añadir',
     errors: {
-      unreadable: 'Escribe un precio, como 50 o 1.250,50',
+      unreadable: 'Escribe un solo precio en cifras, como {{example}}',
+      misplacedSeparator: 'Hay un punto, una coma o un espacio mal colocado. Escríbelo como {{example}}',
+      perUnit: 'Escribe solo el importe. Este precio es por {{unit}}',
       negative: 'El precio no puede ser negativo',
       otherCurrency: 'Escribe el precio en {{currency}}, la moneda del proyecto',
     },
@@ -96,7 +98,9 @@ export default {
     overridesConverted: 'Los que escribiste, también.',
     overridesKept: 'Los precios que escribiste no cambian.',
     rateLabel: '{{currency}} por 1 USD',
-    invalidRate: 'Escribe un tipo de cambio, como 0,92',
+    invalidRate: 'Escribe un tipo de cambio, como {{example}}',
+    ambiguousRate:
+      '{{text}} puede indicar miles o decimales. Quita el separador o, si son decimales, añade un 0 al final',
     newTotal: 'Nuevo total: {{total}}',
     apply: 'Aplicar',
     changed: 'Presupuesto en {{currency}}',

@@ -1,11 +1,11 @@
 import type { LocalizedText, QuantityUnit } from '@atrio/catalog';
 
 import { getDisplayUnit } from '../../foundation/units/conversions';
-import { formatNumber, type DisplayFormat } from '../../foundation/units/numberFormat';
+import { type DisplayFormat, formatRegionalNumber } from '../../foundation/units/numberFormat';
 import type { BomLine } from './computeBom';
-import { formatMoney, UNIT_PRICE_DIGITS, type MoneyFormat } from './money';
+import { formatMoney, formatUnitPrice, type MoneyFormat } from './money';
 
-/** The project's unit system and currency, with the app's language. */
+/** The project's unit system and currency, with the app's language and the device's regional format. */
 export type BudgetFormat = DisplayFormat & MoneyFormat;
 
 interface BomLineTexts {
@@ -31,8 +31,8 @@ export function getUnitSymbol(unit: QuantityUnit, { unitSystem, language }: Disp
 /** Formats a quantity that is already in the displayed unit, such as "87.30 ft²" or "4 units". */
 export function formatDisplayQuantity(quantity: number, unit: QuantityUnit, format: DisplayFormat): string {
   const { language } = format;
-  if (unit !== 'unit') return `${formatNumber(quantity, language)} ${getUnitSymbol(unit, format)}`;
-  return `${formatNumber(quantity, language, { fractionDigits: 0 })} ${BOM_TEXTS[quantity === 1 ? 'unit' : 'units'][language]}`;
+  if (unit !== 'unit') return `${formatRegionalNumber(quantity, format)} ${getUnitSymbol(unit, format)}`;
+  return `${formatRegionalNumber(quantity, format, { fractionDigits: 0 })} ${BOM_TEXTS[quantity === 1 ? 'unit' : 'units'][language]}`;
 }
 
 /** Returns the reason why `line` adds nothing to the total, or null if it is counted. */
@@ -51,9 +51,4 @@ export function formatBomLine(line: BomLine, format: BudgetFormat): BomLineTexts
     unitPrice: formatUnitPrice(line.displayPrice, format),
     total: getOmissionText(line)?.[language] ?? formatMoney(line.total, format),
   };
-}
-
-/** Returns an empty string if `price` is null. */
-export function formatUnitPrice(price: number | null, format: MoneyFormat): string {
-  return price === null ? '' : formatMoney(price, format, UNIT_PRICE_DIGITS);
 }

@@ -3,11 +3,12 @@ import type { Language } from '@atrio/catalog';
 import { buildWallWithDoor, overridePrice } from '@test/builders/budgets';
 
 import type { Project } from '../../model/schemas/projectSchema';
+import type { RegionalFormat } from '../../foundation/units/numberFormat';
 import { createBudgetCsv } from './budgetCsv';
 import { computeBudget } from './computeBudget';
 
-function createRecords(project: Project, language: Language = 'en') {
-  const format = { unitSystem: project.unit, currency: project.currency, language };
+function createRecords(project: Project, language: Language = 'en', regionalFormat?: RegionalFormat) {
+  const format = { unitSystem: project.unit, currency: project.currency, language, regionalFormat };
   return createBudgetCsv(computeBudget(project), project.name, format).split('\r\n').slice(0, -1);
 }
 
@@ -26,6 +27,12 @@ describe('createBudgetCsv', () => {
 
   it('uses semicolons and decimal commas in Spanish', () => {
     expect(createRecords(project, 'es')[1]).toBe('Muros;Ladrillo;8,11;m²;1000,00;8110,00;Tu precio');
+  });
+
+  it('uses commas and decimal points in Spanish in Mexico', () => {
+    expect(createRecords(project, 'es', { regionCode: 'MX', decimal: '.', group: ',' })[1]).toBe(
+      'Muros,Ladrillo,8.11,m²,1000.00,8110.00,Tu precio',
+    );
   });
 
   it('uses the units of an imperial project', () => {

@@ -1,11 +1,12 @@
 import type { Language, LocalizedText } from '@atrio/catalog';
 
-import { formatNumber } from '../../foundation/units/numberFormat';
-import { BOM_TEXTS, getOmissionText, getUnitSymbol, type BudgetFormat } from './bomFormat';
+import { formatRegionalNumber, getSeparators } from '../../foundation/units/numberFormat';
+import { BOM_TEXTS, type BudgetFormat, getOmissionText, getUnitSymbol } from './bomFormat';
 import { BOM_GROUP_NAMES } from './bomGroups';
 import type { BomLine } from './computeBom';
 import type { Budget } from './computeBudget';
-import { UNIT_PRICE_DIGITS } from './money';
+import { getCurrencyDigits } from './currencies';
+import { MAX_UNIT_PRICE_DIGITS } from './money';
 
 const COLUMNS = ['group', 'item', 'quantity', 'unit', 'unitPrice', 'total', 'note'] as const;
 
@@ -14,8 +15,6 @@ type Row = Partial<Record<(typeof COLUMNS)[number], Cell>>;
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
-/** A spreadsheet that uses decimal commas expects semicolons. */
-const DELIMITERS: LocalizedText = { en: ',', es: ';' };
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
 const ESTIMATE_TEXT: LocalizedText = { en: 'Estimate', es: 'Estimación' };
 
@@ -58,24 +57,30 @@ function createLineRow(line: BomLine, format: BudgetFormat): Row {
   };
 }
 
-function formatCell(cell: Cell, language: Language): string {
+function formatCell(cell: Cell, format: BudgetFormat): string {
   if (cell === null) return '';
-  if (typeof cell === 'number')
-    return formatNumber(cell, language, { ...UNIT_PRICE_DIGITS, hasGrouping: false });
+  if (typeof cell === 'number') {
+    return formatRegionalNumber(cell, format, {
+      fractionDigits: MAX_UNIT_PRICE_DIGITS,
+      minFractionDigits: getCurrencyDigits(format.currency),
+      hasGrouping: false,
+    });
+  }
   const text = FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
   return /[",;\t\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
 /** Returns `budget` as CSV text: a header, one row for each line, and the total, which is labeled `title`. */
 export function createBudgetCsv(budget: Budget, title: string, format: BudgetFormat): string {
-  const { language } = format;
+  // A spreadsheet that uses decimal commas expects semicolons.
+  const delimiter = getSeparators(format).decimal === ',' ? ';' : ',';
   const rows: Row[] = [
     createHeaderRow(format),
     ...budget.groups.flatMap((group) => group.lines).map((line) => createLineRow(line, format)),
     { group: 'Total', item: title, total: budget.total },
   ];
   const records = rows.map((row) =>
-    COLUMNS.map((column) => formatCell(row[column] ?? null, language)).join(DELIMITERS[language]),
+    COLUMNS.map((column) => formatCell(row[column] ?? null, format)).join(delimiter),
   );
   return `${BYTE_ORDER_MARK}${records.join('\r\n')}\r\n`;
 }

@@ -1,7 +1,8 @@
 import { groupItems } from '../../foundation/math/collections';
 import { sumBy } from '../../foundation/math/scalar';
 import type { Project } from '../../model/schemas/projectSchema';
-import { BOM_GROUP_IDS, getBomLineKey, type BomGroupId } from './bomGroups';
+import { BOM_GROUP_IDS, type BomGroupId, getBomLineKey } from './bomGroups';
+import { getCurrencyDigits } from './currencies';
 import { measureCirculation } from './measureCirculation';
 import { measureEarthworks } from './measureEarthworks';
 import { evaluateMeasurement, type Measurement } from './measurement';
@@ -20,7 +21,7 @@ export interface BomLine extends PricedItem {
   quantity: number;
   /** In the project's unit system, rounded to 2 decimals. */
   displayQuantity: number;
-  /** `displayQuantity` × `displayPrice`, rounded to 2 decimals; 0 if the item has no price. */
+  /** `displayQuantity` × `displayPrice`, rounded to the currency's decimals; 0 if the item has no price. */
   total: number;
   /** True if the line or its group is omitted from the budget's total. */
   isExcluded: boolean;
@@ -50,7 +51,10 @@ function createLine(project: Project, measurements: Measurement[], excludedKeys:
     groupId,
     quantity: roundDecimal(exactQuantity),
     displayQuantity,
-    total: roundDecimal(displayQuantity * (pricedItem.displayPrice ?? 0)),
+    total: roundDecimal(
+      displayQuantity * (pricedItem.displayPrice ?? 0),
+      getCurrencyDigits(project.currency),
+    ),
     isExcluded: excludedKeys.has(groupId) || excludedKeys.has(key),
     measurements,
   };

@@ -6,7 +6,8 @@ import { sumBy } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_NAMES, type BomGroupId } from './bomGroups';
-import { computeBom, type BomLine } from './computeBom';
+import { type BomLine, computeBom } from './computeBom';
+import { getCurrencyDigits } from './currencies';
 import { getUnitSize } from './prices';
 import { roundDecimal } from './rounding';
 
@@ -31,14 +32,18 @@ export interface Budget {
   costPerArea: number | null;
 }
 
-function sumIncludedLines(lines: BomLine[]): number {
-  return roundDecimal(sumBy(lines, (line) => (line.isExcluded ? 0 : line.total)));
+function sumIncludedLines(lines: BomLine[], fractionDigits: number): number {
+  return roundDecimal(
+    sumBy(lines, (line) => (line.isExcluded ? 0 : line.total)),
+    fractionDigits,
+  );
 }
 
 /** Returns the grouped bill of materials and the totals of `project`, or of its floor `floorId`. */
 export function computeBudget(project: Project, floorId?: string): Budget {
   const lines = computeBom(project, floorId);
-  const total = sumIncludedLines(lines);
+  const fractionDigits = getCurrencyDigits(project.currency);
+  const total = sumIncludedLines(lines, fractionDigits);
   const rooms = floorId === undefined ? project.rooms : getFloorEntities(project.rooms, floorId);
   const floorArea = sumBy(rooms, (room) => (room.isOutdoor ? 0 : getRegionArea(room)));
   const displayArea = roundDecimal(floorArea / getUnitSize('m2', project.unit));
@@ -47,12 +52,15 @@ export function computeBudget(project: Project, floorId?: string): Budget {
       id,
       name: BOM_GROUP_NAMES[id],
       lines: groupLines,
-      subtotal: sumIncludedLines(groupLines),
+      subtotal: sumIncludedLines(groupLines, fractionDigits),
     })),
     total,
-    excludedTotal: roundDecimal(sumBy(lines, (line) => (line.isExcluded ? line.total : 0))),
+    excludedTotal: roundDecimal(
+      sumBy(lines, (line) => (line.isExcluded ? line.total : 0)),
+      fractionDigits,
+    ),
     unpricedLineCount: lines.filter((line) => !line.isExcluded && line.displayPrice === null).length,
     floorArea,
-    costPerArea: displayArea > 0 ? roundDecimal(total / displayArea) : null,
+    costPerArea: displayArea > 0 ? roundDecimal(total / displayArea, fractionDigits) : null,
   };
 }

@@ -68,3 +68,19 @@ describe('an imported project', () => {
     expect(getBomLine({ ...dollarProject, exchangeRate: 3 }, 'door-hinged').unitPrice).toBe(280);
   });
 });
+
+describe('a currency without cents', () => {
+  const project = unwrapProject(setCurrency(dollarProject, 'CLP', { CLP: 943.27 }));
+
+  it('has whole default prices', () => {
+    expect(getBomLine(project, 'door-hinged').displayPrice).toBe(264_116); // 280 × 943.27 = 264,115.6
+  });
+
+  it('has whole converted overrides', () => {
+    expect(getBomLine(project, 'brick').displayPrice).toBe(47_164); // 50 × 943.27 = 47,163.5
+  });
+
+  it('has whole line totals', () => {
+    expect(getBomLine(project, 'brick').total).toBe(382_500); // 8.11 × 47,164 = 382,500.04
+  });
+});

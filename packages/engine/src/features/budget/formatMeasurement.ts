@@ -1,8 +1,8 @@
-import type { Language, LocalizedText } from '@atrio/catalog';
+import type { LocalizedText } from '@atrio/catalog';
 
 import { sumBy } from '../../foundation/math/scalar';
-import { formatNumber, type DisplayFormat } from '../../foundation/units/numberFormat';
 import type { UnitSystem } from '../../foundation/units/unitSystem';
+import { type DisplayFormat, formatRegionalNumber } from '../../foundation/units/numberFormat';
 import { formatDisplayQuantity, getUnitSymbol } from './bomFormat';
 import type { BomLine } from './computeBom';
 import {
@@ -68,16 +68,16 @@ function roundOperands(
     : roundOperands(measurement, unitSystem, fractionDigits + 1);
 }
 
-function formatOperand(value: number, language: Language, minFractionDigits: number = 0): string {
-  return formatNumber(value, language, { fractionDigits: MAX_FRACTION_DIGITS, minFractionDigits });
+function formatOperand(value: number, format: DisplayFormat, minFractionDigits: number = 0): string {
+  return formatRegionalNumber(value, format, { fractionDigits: MAX_FRACTION_DIGITS, minFractionDigits });
 }
 
-function formatSum(terms: Term[], language: Language): string {
+function formatSum(terms: Term[], format: DisplayFormat): string {
   const termTexts = terms.map(({ operands, isSubtracted, pitch }, index) => {
     const product = operands
-      .map((operand) => formatOperand(operand, language, MIN_FRACTION_DIGITS))
+      .map((operand) => formatOperand(operand, format, MIN_FRACTION_DIGITS))
       .join(' × ');
-    const quotient = pitch ? `${product} ÷ cos ${formatOperand(pitch, language)}°` : product;
+    const quotient = pitch ? `${product} ÷ cos ${formatOperand(pitch, format)}°` : product;
     return index === 0 ? quotient : `${isSubtracted ? '−' : '+'} ${quotient}`;
   });
   return termTexts.join(' ');
@@ -88,9 +88,9 @@ function formatFactors(
   format: DisplayFormat,
 ): string {
   const { language } = format;
-  const sides = sideCount === 1 ? '' : ` × ${formatOperand(sideCount, language)} ${SIDES_TEXT[language]}`;
+  const sides = sideCount === 1 ? '' : ` × ${formatOperand(sideCount, format)} ${SIDES_TEXT[language]}`;
   if (item.unit !== 'l') return sides;
-  const coverage = `${formatOperand(paintCoverage, language)} ${getUnitSymbol('m2', format)}/${getUnitSymbol('l', format)}`;
+  const coverage = `${formatOperand(paintCoverage, format)} ${getUnitSymbol('m2', format)}/${getUnitSymbol('l', format)}`;
   return `${sides} ÷ ${coverage} × ${PAINT_COAT_COUNT} ${COATS_TEXT[language]}`;
 }
 
@@ -102,7 +102,7 @@ export function formatMeasurement(measurement: Measurement, format: DisplayForma
     format,
   );
   const printed = roundOperands(measurement, format.unitSystem, MIN_FRACTION_DIGITS);
-  const sum = formatSum(printed.terms, format.language);
+  const sum = formatSum(printed.terms, format);
   const factors = formatFactors(printed, format);
   const expression = factors && printed.terms.length > 1 ? `(${sum})${factors}` : sum + factors;
   const hasOperator = /[×÷+−]/.test(expression);

@@ -1,56 +1,69 @@
-import type { Language } from '@atrio/catalog';
+import {
+  formatRegionalNumber,
+  getSeparators,
+  type NumberFormatOptions,
+  type NumberLocale,
+} from '../../foundation/units/numberFormat';
+import { BASE_CURRENCY, CURRENCIES, findCurrency, getCurrencyDigits } from './currencies';
 
-import { formatNumber, type NumberFormatOptions } from '../../foundation/units/numberFormat';
-import { parsePrice } from '../../foundation/units/parseNumber';
-import { findCurrency } from './currencies';
-
-export interface MoneyFormat {
+export interface MoneyFormat extends NumberLocale {
   /** ISO 4217 code. */
   currency: string;
-  language: Language;
 }
 
-type MoneyInputError = 'unreadable' | 'negative' | 'otherCurrency';
-
-/** A unit price that the user typed keeps up to four decimals. */
-export const UNIT_PRICE_DIGITS = { fractionDigits: 4, minFractionDigits: 2 };
+export const MAX_UNIT_PRICE_DIGITS = 4;
+const EXCHANGE_RATE_DIGITS = 6;
 
 const NO_BREAK_SPACE = '\u00a0';
+/** The regions with a decimal comma that write the symbol before the amount, as those with a point do. */
+const LEADING_SYMBOL_REGIONS = ['AR', 'AT', 'BO', 'BR', 'CL', 'CO', 'CR', 'EC', 'NL', 'PY', 'UY', 'VE', 'ZA'];
 
-function getCurrencySymbol(currency: string): string {
+/** Returns the count of decimals that a typed unit price in `currency` keeps. */
+export function getUnitPriceDigits(currency: string): number {
+  return getCurrencyDigits(currency) === 0 ? 0 : MAX_UNIT_PRICE_DIGITS;
+}
+
+/** In Mexico, "$" is the peso and the dollar is "US$". A currency's code starts with the code of its region. */
+function getCurrencySymbol({ currency, regionalFormat }: MoneyFormat): string {
+  const localCurrency = CURRENCIES.find(({ code }) => code.slice(0, 2) === regionalFormat?.regionCode);
+  if (currency === localCurrency?.code && localCurrency.localSymbol) return localCurrency.localSymbol;
+  if (currency === BASE_CURRENCY && localCurrency?.localSymbol === '$') return 'US$';
   return findCurrency(currency)?.symbol ?? currency;
 }
 
-/** Formats `amount` as "$1,250.50", "CHF 1,250.50" or, in Spanish, "1.250,50 €". */
-export function formatMoney(
-  amount: number,
-  { currency, language }: MoneyFormat,
-  options?: NumberFormatOptions,
-): string {
-  const symbol = getCurrencySymbol(currency);
-  const amountText = formatNumber(amount, language, options);
-  if (language === 'es') return amountText + NO_BREAK_SPACE + symbol;
-  return symbol === currency ? symbol + NO_BREAK_SPACE + amountText : symbol + amountText;
+function addCurrencySymbol(amountText: string, format: MoneyFormat): string {
+  const symbol = getCurrencySymbol(format);
+  const isSymbolLeading =
+    getSeparators(format).decimal === '.' ||
+    LEADING_SYMBOL_REGIONS.includes(format.regionalFormat?.regionCode ?? '');
+  if (!isSymbolLeading) return amountText + NO_BREAK_SPACE + symbol;
+  return /[a-z/]$/i.test(symbol) ? symbol + NO_BREAK_SPACE + amountText : symbol + amountText;
 }
 
-/** Converts a known currency code in `text` to uppercase. Any other word, such as "mil", stays unreadable. */
-function normalizeCurrencyCode(text: string): string {
-  return text.replace(/[a-z]+/i, (word) => findCurrency(word.toUpperCase())?.code ?? word);
+/** Writes 1.125 as "1.1250", because "1.125" would be read back as 1125. */
+function padAmbiguousFraction(text: string, locale: NumberLocale): string {
+  const [integerText, fraction = ''] = text.split(getSeparators(locale).decimal);
+  return fraction.length === 3 && integerText !== '0' ? `${text}0` : text;
 }
 
-/** Returns the non-negative amount in `typedText`. A currency sign or code in it must match `currency`. */
-export function parseMoney(typedText: string, { currency, language }: MoneyFormat): number | MoneyInputError {
-  const text = normalizeCurrencyCode(typedText);
-  const unsignedText = text.replace(/^(\D*)[-−–]/, '$1');
-  const amount = parsePrice(unsignedText, language);
-  if (amount === null) return 'unreadable';
-  if (unsignedText !== text) return 'negative';
+/** Formats `amount` as "$1,250.50", "CHF 1,250.50", "1.250,50 €" or, without cents, "$45.000". */
+export function formatMoney(amount: number, format: MoneyFormat, options?: NumberFormatOptions): string {
+  const fractionDigits = getCurrencyDigits(format.currency);
+  return addCurrencySymbol(formatRegionalNumber(amount, format, { fractionDigits, ...options }), format);
+}
 
-  const typedSymbol = text.replace(/[\d\s.,'+]/g, '');
-  if (/[%°º]/.test(typedSymbol)) return 'unreadable';
-  // The first two letters of a code are its country, so "$" and "US$" both match USD.
-  const qualifiedSymbol = currency.slice(0, 2) + getCurrencySymbol(currency).slice(-1);
-  const isSameCurrency =
-    [currency, getCurrencySymbol(currency)].includes(typedSymbol) || qualifiedSymbol.endsWith(typedSymbol);
-  return isSameCurrency ? amount : 'otherCurrency';
+/** Formats `price` with all its typed decimals. Returns an empty string if it is null. */
+export function formatUnitPrice(price: number | null, format: MoneyFormat): string {
+  if (price === null) return '';
+  const priceText = formatRegionalNumber(price, format, {
+    fractionDigits: getUnitPriceDigits(format.currency),
+    minFractionDigits: getCurrencyDigits(format.currency),
+  });
+  const hasThreeDecimals = getCurrencyDigits(format.currency) === 3;
+  return addCurrencySymbol(hasThreeDecimals ? priceText : padAmbiguousFraction(priceText, format), format);
+}
+
+export function formatExchangeRate(exchangeRate: number, locale: NumberLocale): string {
+  const options = { fractionDigits: EXCHANGE_RATE_DIGITS, minFractionDigits: 0, hasGrouping: false };
+  return padAmbiguousFraction(formatRegionalNumber(exchangeRate, locale, options), locale);
 }

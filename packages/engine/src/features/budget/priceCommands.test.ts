@@ -30,8 +30,14 @@ describe('setPrice', () => {
     expect(priceOverrides).toEqual([{ projectId: project.id, materialOrItemId: 'brick', unitPrice: 60 }]);
   });
 
-  it('returns the same project for the current price', () => {
-    expect(overridePrice(project, 'brick', 68)).toBe(project);
+  it('returns the same project for the current override', () => {
+    const pricedProject = overridePrice(project, 'brick', 50);
+    expect(overridePrice(pricedProject, 'brick', 50)).toBe(pricedProject);
+  });
+
+  it('keeps a price that equals the estimate when the exchange rate changes', () => {
+    const euroProject = overridePrice({ ...project, currency: 'EUR', exchangeRate: 0.5 }, 'brick', 34);
+    expect(getBomLine({ ...euroProject, exchangeRate: 0.9 }, 'brick').displayPrice).toBe(34);
   });
 
   it.each([-1, NaN, Infinity, 1e13])('rejects %p', (price) => {

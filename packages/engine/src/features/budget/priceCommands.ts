@@ -6,7 +6,7 @@ import {
 } from '../../model/schemas/priceOverrideSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BudgetItem } from './budgetItems';
-import { UNIT_PRICE_DIGITS } from './money';
+import { getUnitPriceDigits } from './money';
 import { getPricedItem, getUnitSize } from './prices';
 import { roundDecimal } from './rounding';
 
@@ -16,8 +16,9 @@ function getOtherOverrides(project: Project, itemId: string): PriceOverride[] {
 
 /** Overrides the price of `item`. `displayPrice` is in the project's currency, for one displayed unit. */
 export function setPrice(project: Project, item: BudgetItem, displayPrice: number): CommandResult {
-  const roundedPrice = roundDecimal(displayPrice, UNIT_PRICE_DIGITS.fractionDigits);
-  if (roundedPrice === getPricedItem(project, item).displayPrice) return acceptCommand(project);
+  const roundedPrice = roundDecimal(displayPrice, getUnitPriceDigits(project.currency));
+  const pricedItem = getPricedItem(project, item);
+  if (pricedItem.isOverridden && roundedPrice === pricedItem.displayPrice) return acceptCommand(project);
 
   const unitSize = getUnitSize(item.unit, project.unit);
   const override = {

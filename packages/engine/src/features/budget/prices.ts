@@ -6,8 +6,8 @@ import type { UnitSystem } from '../../foundation/units/unitSystem';
 import type { PriceOverride } from '../../model/schemas/priceOverrideSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BudgetItem } from './budgetItems';
-import { getExchangeRate } from './currencies';
-import { UNIT_PRICE_DIGITS } from './money';
+import { getCurrencyDigits, getExchangeRate } from './currencies';
+import { getUnitPriceDigits } from './money';
 import { removeFloatError, roundDecimal } from './rounding';
 
 /** An item with its effective price in a project's currency. */
@@ -31,24 +31,32 @@ const indexOverrides = memoizeByReference(
     new Map(overrides.map((override) => [override.materialOrItemId, override.unitPrice])),
 );
 
-/** Keeps a typed price exact, and rounds to 2 decimals one that a unit or currency conversion made longer. */
-function roundOverride(price: number): number {
-  const typedPrice = roundDecimal(price, UNIT_PRICE_DIGITS.fractionDigits);
-  return typedPrice === removeFloatError(price) ? typedPrice : roundDecimal(price);
+/** Keeps a typed price exact, and rounds one that a unit or currency conversion made longer. */
+function roundOverride(price: number, currency: string): number {
+  const typedPrice = roundDecimal(price, getUnitPriceDigits(currency));
+  return typedPrice === removeFloatError(price)
+    ? typedPrice
+    : roundDecimal(price, getCurrencyDigits(currency));
 }
 
 export function getPricedItem(project: Project, item: BudgetItem): PricedItem {
   const unitSize = getUnitSize(item.unit, project.unit);
   const exchangeRate = getExchangeRate(project);
+  const fractionDigits = getCurrencyDigits(project.currency);
   const defaultPrice =
-    item.basePrice === null || exchangeRate === null ? null : roundDecimal(item.basePrice * exchangeRate);
-  const defaultDisplayPrice = defaultPrice === null ? null : roundDecimal(defaultPrice * unitSize);
+    item.basePrice === null || exchangeRate === null
+      ? null
+      : roundDecimal(item.basePrice * exchangeRate, fractionDigits);
+  const defaultDisplayPrice =
+    defaultPrice === null ? null : roundDecimal(defaultPrice * unitSize, fractionDigits);
   const overridePrice = indexOverrides(project.priceOverrides).get(item.itemId);
   const isOverridden = overridePrice !== undefined;
   return {
     ...item,
     unitPrice: overridePrice ?? defaultPrice ?? 0,
-    displayPrice: isOverridden ? roundOverride(overridePrice * unitSize) : defaultDisplayPrice,
+    displayPrice: isOverridden
+      ? roundOverride(overridePrice * unitSize, project.currency)
+      : defaultDisplayPrice,
     defaultDisplayPrice,
     isOverridden,
   };

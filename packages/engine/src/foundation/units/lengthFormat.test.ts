@@ -11,9 +11,10 @@ describe('formatLength', () => {
   });
 
   it.each([
-    [3.8227, `12' 6 1/2"`],
+    [3.8227, `12' 6½"`],
+    [4.9244, `16' 1⅞"`],
     [3.6576, `12'`],
-    [0.01905, '3/4"'],
+    [0.01905, '¾"'],
     [0, '0"'],
     [-0.4572, `-1' 6"`],
   ])('writes %d m as %s', (meters, expected) => {
@@ -45,5 +46,5 @@ describe('formatLengthInput', () => {
 });
 
 it('writes 0 inches between feet and a fraction', () => {
-  expect(formatLength(3.9846, { unitSystem: 'imperial', language: 'en' })).toBe(`13' 0 7/8"`);
+  expect(formatLength(3.9846, { unitSystem: 'imperial', language: 'en' })).toBe(`13' 0⅞"`);
 });

@@ -1,19 +1,19 @@
 import { roundCoordinate, TOLERANCE } from '../math/scalar';
 import { INCHES_PER_FOOT, METERS_PER_INCH } from './conversions';
-import { formatNumber, type DisplayFormat } from './numberFormat';
+import { type DisplayFormat, formatRegionalNumber } from './numberFormat';
 
 /** The unit of an imperial field: feet for lengths; inches for openings, thicknesses and steps. */
 export type ImperialUnit = 'feet' | 'inches';
 
-const EIGHTH_FRACTIONS = ['', '1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'];
+/** Single glyphs, because the narrow space of `1 7/8"` makes it look like `17/8"`. */
+const EIGHTH_FRACTIONS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 const EIGHTHS_PER_INCH = EIGHTH_FRACTIONS.length;
 const EIGHTHS_PER_FOOT = EIGHTHS_PER_INCH * INCHES_PER_FOOT;
 
 function formatInches(eighthCount: number): string {
   const inches = Math.floor(eighthCount / EIGHTHS_PER_INCH);
   const fraction = EIGHTH_FRACTIONS[eighthCount % EIGHTHS_PER_INCH];
-  if (fraction === '') return `${inches}"`;
-  return inches === 0 ? `${fraction}"` : `${inches} ${fraction}"`;
+  return inches === 0 && fraction !== '' ? `${fraction}"` : `${inches}${fraction}"`;
 }
 
 function formatImperialLength(meters: number, imperialUnit: ImperialUnit): string {
@@ -24,11 +24,11 @@ function formatImperialLength(meters: number, imperialUnit: ImperialUnit): strin
   const feetText = `${sign}${Math.floor(eighthCount / EIGHTHS_PER_FOOT)}'`;
   const remainder = eighthCount % EIGHTHS_PER_FOOT;
   if (remainder === 0) return feetText;
-  // Without the zero, 13' 7/8" is easily read as 13' 7".
-  return `${feetText} ${remainder < EIGHTHS_PER_INCH ? '0 ' : ''}${formatInches(remainder)}`;
+  // Without the zero, 13' ⅞" is easily read as 13' 7".
+  return `${feetText} ${remainder < EIGHTHS_PER_INCH ? '0' : ''}${formatInches(remainder)}`;
 }
 
-/** Formats `meters` for a label: `3.82 m`, or `12' 6 1/2"` to the nearest eighth of an inch. */
+/** Formats `meters` for a label: `3.82 m`, or `12' 6½"` to the nearest eighth of an inch. */
 export function formatLength(
   meters: number,
   format: DisplayFormat,
@@ -37,14 +37,14 @@ export function formatLength(
   // Floating-point error must not decide how a length that ends in 5 mm is rounded.
   const length = roundCoordinate(meters);
   return format.unitSystem === 'metric'
-    ? `${formatNumber(length, format.language)} m`
+    ? `${formatRegionalNumber(length, format)} m`
     : formatImperialLength(length, imperialUnit);
 }
 
 /** Formats `meters` as editable text. A metric value has no unit and keeps its millimeters. */
 export function formatLengthInput(meters: number, format: DisplayFormat, imperialUnit: ImperialUnit): string {
   return format.unitSystem === 'metric'
-    ? formatNumber(meters, format.language, { fractionDigits: 3, minFractionDigits: 2, hasGrouping: false })
+    ? formatRegionalNumber(meters, format, { fractionDigits: 3, minFractionDigits: 2, hasGrouping: false })
     : formatImperialLength(meters, imperialUnit);
 }
 

@@ -3,9 +3,25 @@ import type { Language } from '@atrio/catalog';
 import { getDisplayUnit, type MeasureUnit } from './conversions';
 import type { UnitSystem } from './unitSystem';
 
-export interface DisplayFormat {
-  unitSystem: UnitSystem;
+interface Separators {
+  decimal: string;
+  group: string;
+}
+
+/** The number format of the device's region. */
+export interface RegionalFormat extends Separators {
+  /** ISO 3166 code; null if the device has no region. */
+  regionCode: string | null;
+}
+
+export interface NumberLocale {
   language: Language;
+  /** Takes precedence over the separators of `language`. */
+  regionalFormat?: RegionalFormat;
+}
+
+export interface DisplayFormat extends NumberLocale {
+  unitSystem: UnitSystem;
 }
 
 export interface NumberFormatOptions {
@@ -17,7 +33,7 @@ export interface NumberFormatOptions {
   hasGrouping?: boolean;
 }
 
-export const SEPARATORS: Record<Language, { decimal: string; group: string }> = {
+export const SEPARATORS: Record<Language, Separators> = {
   en: { decimal: '.', group: ',' },
   es: { decimal: ',', group: '.' },
 };
@@ -29,10 +45,18 @@ function groupDigits(digits: string, separator: string): string {
   return groupDigits(digits.slice(0, -GROUP_SIZE), separator) + separator + digits.slice(-GROUP_SIZE);
 }
 
+export function getSeparators({ language, regionalFormat }: NumberLocale): Separators {
+  return regionalFormat ?? SEPARATORS[language];
+}
+
 /** Formats without Intl, which is a native call on Hermes and too slow for every plan label. */
-export function formatNumber(value: number, language: Language, options: NumberFormatOptions = {}): string {
+export function formatRegionalNumber(
+  value: number,
+  locale: NumberLocale,
+  options: NumberFormatOptions = {},
+): string {
   const { fractionDigits = 2, minFractionDigits = fractionDigits, hasGrouping = true } = options;
-  const { decimal, group } = SEPARATORS[language];
+  const { decimal, group } = getSeparators(locale);
   const fixedText = Math.abs(value).toFixed(fractionDigits);
   const integerLength = fractionDigits === 0 ? fixedText.length : fixedText.length - fractionDigits - 1;
   const integerDigits = fixedText.slice(0, integerLength);
@@ -45,6 +69,10 @@ export function formatNumber(value: number, language: Language, options: NumberF
   return sign + integerText + (fraction === '' ? '' : decimal + fraction);
 }
 
+export function formatNumber(value: number, language: Language, options?: NumberFormatOptions): string {
+  return formatRegionalNumber(value, { language }, options);
+}
+
 /** Formats a `quantity` stored in `unit`, such as "47.29 L" or "12.49 gal". */
 export function formatQuantity(
   quantity: number,
@@ -53,7 +81,7 @@ export function formatQuantity(
   options?: NumberFormatOptions,
 ): string {
   const { size, symbol } = getDisplayUnit(unit, format.unitSystem);
-  return `${formatNumber(quantity / size, format.language, options)} ${symbol}`;
+  return `${formatRegionalNumber(quantity / size, format, options)} ${symbol}`;
 }
 
 /** Formats `squareMeters` as "10.64 m²" or "114.5 ft²". */

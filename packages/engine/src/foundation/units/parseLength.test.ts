@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import vectors from '@test/vectors/lengths.json';
 
 import { METERS_PER_INCH } from './conversions';
-import { formatLengthInput } from './lengthFormat';
-import { parseLength } from './parseLength';
+import { formatElevation, formatLength, formatLengthInput } from './lengthFormat';
+import { parseLength, parseLengthInput } from './parseLength';
 
 describe('parseLength', () => {
   it.each(vectors)('reads $text in a $unit project as $expected', ({ text, unit, expected }) => {
@@ -29,6 +29,28 @@ describe('parseLength', () => {
     ['12 pies 6 pulgadas', 'imperial', 3.81],
     [`12' 1/2"`, 'imperial', 3.6703],
     [`-1' 6"`, 'imperial', -0.4572],
+    ["12'5 cm", 'metric', 0.125],
+    ['2’40 m', 'metric', 2.4],
+    ["0'9m", 'imperial', 0.9],
+    ['3,5 mts.', 'metric', 3.5],
+    ['3 mtrs', 'metric', 3],
+    ['1.250,50 m', 'metric', 1250.5],
+    ['12,500.5 mm', 'metric', 12.5005],
+    ['8ft6', 'metric', 2.5908],
+    ['6 foot 6 ins', 'metric', 1.9812],
+    ['1,200 ft', 'imperial', 365.76],
+    ["1,200'", 'imperial', 365.76],
+    ['1,200', 'imperial', 365.76],
+    ['1.250 ft', 'imperial', 0.381],
+    ['12,5 pies', 'imperial', 3.81],
+    ['12ft.6in.', 'imperial', 3.81],
+    [`12',6"`, 'imperial', 3.81],
+    [`12' - 6 - 1/2"`, 'imperial', 3.8227],
+    [`3'61/2"`, 'imperial', 1.0795],
+    ['353/4 in', 'imperial', 0.90805],
+    ['14/16"', 'imperial', 0.022225],
+    ['6 1⁄2"', 'imperial', 0.1651],
+    ['30 plg', 'imperial', 0.762],
   ])('reads %s in a %s project as %d m', (text, unitSystem, expected) => {
     expect(parseLength(text, unitSystem)).toBeCloseTo(expected, 6);
   });
@@ -70,7 +92,43 @@ describe('feet and inches without marks', () => {
     ['12-6', 3.81],
     ['12 6"', 3.81],
     ['12 6 1/2', 3.8227],
+    ['15 06', 4.7244],
+    ['15-00', 4.572],
+    ['12 - 6', 3.81],
+    ['-1 6', -0.4572],
   ])('reads %s in an imperial project', (text, expected) => {
     expect(parseLength(text, 'imperial')).toBeCloseTo(expected, 6);
+  });
+});
+
+describe('parseLengthInput', () => {
+  it.each([
+    ['3 m 5', 'metric', 'missingUnit'],
+    ["3'5", 'metric', 'missingUnit'],
+    ["12' 5 cm", 'imperial', 'mixedUnits'],
+    ['3 m 5"', 'metric', 'mixedUnits'],
+    [`3'61"`, 'imperial', 'minorPartTooLarge'],
+    ['3 m 500 cm', 'metric', 'minorPartTooLarge'],
+    ['111/16"', 'imperial', 'unclearFraction'],
+    ['12/6', 'imperial', 'unclearFraction'],
+    ['11/2', 'imperial', 'unclearFraction'],
+    ['3 x 4', 'metric', 'unreadable'],
+    ['3 m2', 'metric', 'missingUnit'],
+  ])('refuses %s in a %s project with the cause %s', (text, unitSystem, expected) => {
+    expect(parseLengthInput(text, unitSystem, 'feet')).toBe(expected);
+  });
+});
+
+describe.each([
+  { unitSystem: 'metric', language: 'en', tolerance: 0.005 },
+  { unitSystem: 'metric', language: 'es', tolerance: 0.005 },
+  { unitSystem: 'imperial', language: 'en', tolerance: METERS_PER_INCH / 16 },
+])('in a $unitSystem project in $language', ({ tolerance, ...format }) => {
+  it.each([formatLength, formatElevation])('parseLength reads the text of %p', (formatText) => {
+    const property = fc.property(fc.integer({ min: -5_000_000, max: 5_000_000 }), (millimeters) => {
+      const length = parseLength(formatText(millimeters / 1000, format), format.unitSystem) ?? NaN;
+      expect(Math.abs(length - millimeters / 1000)).toBeLessThan(tolerance + 1e-6);
+    });
+    fc.assert(property, { seed: 1, numRuns: 500, examples: [[0]] });
   });
 });

@@ -1,100 +1,120 @@
 import { roundCoordinate } from '../math/scalar';
 import { METERS_PER_FOOT, METERS_PER_INCH } from './conversions';
 import type { ImperialUnit } from './lengthFormat';
+import { normalizeNumericText, parseGroupedDigits } from './parseNumber';
 import type { UnitSystem } from './unitSystem';
 
-const METER = 1;
-const CENTIMETER = 0.01;
-const MILLIMETER = 0.001;
+type LengthInputError = 'unreadable' | 'unclearFraction' | 'missingUnit' | 'mixedUnits' | 'minorPartTooLarge';
 
-const UNIT_NAMES = [
-  { size: METER, pattern: /^(m|mts?|meters?|metres?|metros?)$/ },
-  { size: CENTIMETER, pattern: /^(cms?|centimeters?|centimetres?|cent[ií]metros?)$/ },
-  { size: MILLIMETER, pattern: /^(mm|millimeters?|millimetres?|mil[ií]metros?)$/ },
-  { size: METERS_PER_FOOT, pattern: /^('|ft|foot|feet|pies?)$/ },
-  { size: METERS_PER_INCH, pattern: /^("|in|inch|inches|pulg|pulgadas?)$/ },
-];
+interface LengthUnit {
+  /** In meters. */
+  size: number;
+  system: UnitSystem;
+  namePattern: RegExp;
+}
 
-const AMOUNT = String.raw`(?:\d+[ -])?\d+/\d+|\d+[.,]?\d*|[.,]\d+`;
-const UNIT = String.raw`([a-zí]+|['"])(?:\.(?!\d))?`;
+const UNITS = {
+  meters: { size: 1, system: 'metric', namePattern: /^(m|mtr?s?|meters?|metres?|metros?)$/ },
+  centimeters: { size: 0.01, system: 'metric', namePattern: /^(cms?|cent[ií]met(er|re|ro)s?)$/ },
+  millimeters: { size: 0.001, system: 'metric', namePattern: /^(mms?|mill?[ií]met(er|re|ro)s?)$/ },
+  feet: { size: METERS_PER_FOOT, system: 'imperial', namePattern: /^('|ft|foot|feet|pies?)$/ },
+  inches: { size: METERS_PER_INCH, system: 'imperial', namePattern: /^("|ins?|inch(es)?|pu?lg|pulgadas?)$/ },
+} satisfies Record<string, LengthUnit>;
+
+const AMOUNT = String.raw`(?:\d+[ -]+)?\d+/\d+|\d{1,3}(?: \d{3})+(?:[.,]\d+)?|[.,]?\d[\d.,]*`;
+const UNIT = `([a-zí]+|['"])`;
 /** Matches an amount with an optional unit; a second amount and unit can follow a unit. */
-const LENGTH_PATTERN = new RegExp(`^([-+])? ?(${AMOUNT}) ?(?:${UNIT}(?:[ -]*(${AMOUNT}) ?(?:${UNIT})?)?)?$`);
-const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
-/** Matches the digit group separator of `2,400 mm` and `1.250 cm`. These units never have three decimals. */
-const GROUPED_AMOUNT_PATTERN = /^([-+]?[1-9]\d{0,2})[., ](?=\d{3}(?:[.,]\d)? ?(?:mm|mil|cm|cent))/;
+const LENGTH_PATTERN = new RegExp(`^([-+±])? ?(${AMOUNT}) ?(?:${UNIT}(?:[ -]*(${AMOUNT}) ?(?:${UNIT})?)?)?$`);
+const FRACTION_PATTERN = /^(?:(\d+)[ -]+)?(\d+)\/(\d+)$/;
+/** Matches the whole inches of `61/2`, which lacks the space before its halves, quarters or eighths. */
+const UNSPACED_INCHES_PATTERN = /^\d+(?=(?:1\/2|[13]\/4|[1357]\/8)$)/;
+/** Matches the Spanish decimal apostrophe of `12'5 cm`. */
+const DECIMAL_APOSTROPHE_PATTERN = /'(?=\d+ ?[mc])/;
 /** Matches the comma or conjunction after the first unit of `12 feet, 6 inches` and `3 metros y 20`. */
-const CONJUNCTION_PATTERN = /([a-z'])(?:,| and| y| con) /;
-/** Matches the feet of `12 6` and `12-6 1/2`, as tape measurements are noted without marks. */
-const UNMARKED_FEET_PATTERN = /^(\d+)[ -](?=(?:1[01]|\d)(?![\d/]))/;
+const CONJUNCTION_PATTERN = /([a-z'])(?:,| and | y | con ) ?/;
+/** Matches the period of the abbreviation in `12ft.6in`. */
+const ABBREVIATION_PERIOD_PATTERN = /([a-z])\./gi;
+/** Matches the feet of `12 6`, `15 06` and `12-6 1/2`, as tape measurements are noted without marks. */
+const UNMARKED_FEET_PATTERN = /^(-?\d+)[ -]+(?=(?:1[01]|0?\d)(?![\d/]))/;
 const MAX_TEXT_LENGTH = 40;
 
-/** Replaces typographic quotes, dashes and fractions with ASCII, and removes group separators and conjunctions. */
-function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`)
-    .replace(/[’‘′´`]/g, "'")
-    .replace(/[”“″]|''/g, '"')
-    .replace(/[−–—]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(GROUPED_AMOUNT_PATTERN, '$1')
+function normalizeLengthText(text: string, unitSystem: UnitSystem): string {
+  const normalizedText = normalizeNumericText(text.replace(ABBREVIATION_PERIOD_PATTERN, '$1 '))
+    .replace(DECIMAL_APOSTROPHE_PATTERN, '.')
     .replace(CONJUNCTION_PATTERN, '$1 ');
+  return unitSystem === 'imperial' ? normalizedText.replace(UNMARKED_FEET_PATTERN, "$1' ") : normalizedText;
 }
 
-function parseAmount(text: string): number {
-  const fraction = FRACTION_PATTERN.exec(text);
-  if (!fraction) return Number(text.replace(',', '.'));
-  const [, whole = '0', numerator, denominator] = fraction;
-  return Number(whole) + Number(numerator) / Number(denominator);
+function findUnit(name: string): LengthUnit | undefined {
+  return Object.values(UNITS).find(({ namePattern }) => namePattern.test(name));
 }
 
-/** Returns the size of the unit `name` in meters, or NaN for an unknown unit. */
-function getNamedUnitSize(name: string): number {
-  return UNIT_NAMES.find(({ pattern }) => pattern.test(name))?.size ?? NaN;
+/** Meters have three decimals with either separator, feet and inches with a point, and smaller units never. */
+function canHaveThreeDecimals(amount: string, unit: LengthUnit): boolean {
+  return unit.system === 'imperial' ? amount.includes('.') : unit === UNITS.meters;
+}
+
+/** Returns `amount` of `unit` in meters. */
+function parseAmount(amount: string, unit: LengthUnit): number | LengthInputError {
+  const fraction = FRACTION_PATTERN.exec(
+    unit === UNITS.inches ? amount.replace(UNSPACED_INCHES_PATTERN, '$& ') : amount,
+  );
+  if (fraction) {
+    const [whole, numerator, denominator] = fraction.slice(1).map((digits = '0') => Number(digits));
+    return numerator < denominator ? (whole + numerator / denominator) * unit.size : 'unclearFraction';
+  }
+  const value = parseGroupedDigits(amount, canHaveThreeDecimals(amount, unit) ? 'decimal' : 'group');
+  return value === null ? 'unreadable' : value * unit.size;
 }
 
 /**
- * Returns the unit size of a second `amount` without a unit, as in `12' 6` and `3 m 50`. It is NaN where the
- * text is ambiguous: `3 m 5`, and `3'5` in a metric project, which is a Spanish spelling of 3.5.
+ * Returns the unit of a second `amount` that has none, as in `12' 6` and `3 m 50`. It is undefined where the text
+ * is ambiguous: `3 m 5`, and `3'5` in a metric project, which is a Spanish spelling of 3.5.
  */
-function getImpliedUnitSize(majorSize: number, amount: string, unitSystem: UnitSystem): number {
-  if (majorSize === METERS_PER_FOOT && unitSystem === 'imperial') return METERS_PER_INCH;
-  return majorSize === METER && /^\d\d$/.test(amount) ? CENTIMETER : NaN;
-}
-
-function getFieldUnitSize(unitSystem: UnitSystem, imperialUnit: ImperialUnit): number {
-  if (unitSystem === 'metric') return METER;
-  return imperialUnit === 'feet' ? METERS_PER_FOOT : METERS_PER_INCH;
+function findImpliedUnit(majorName: string, amount: string, unitSystem: UnitSystem): LengthUnit | undefined {
+  if (majorName === "'" && unitSystem === 'metric') return undefined;
+  const majorUnit = findUnit(majorName);
+  if (majorUnit === UNITS.feet) return UNITS.inches;
+  return majorUnit === UNITS.meters && /^\d\d$/.test(amount) ? UNITS.centimeters : undefined;
 }
 
 /**
- * Returns the length in `text` in meters, or null if it is unreadable. A bare number is in meters for a metric
+ * Returns the length in `text` in meters, or the reason why it has none. A bare number is in meters for a metric
  * `unitSystem` and in `imperialUnit` otherwise.
  */
+export function parseLengthInput(
+  text: string,
+  unitSystem: UnitSystem,
+  imperialUnit: ImperialUnit,
+): number | LengthInputError {
+  const match = text.length <= MAX_TEXT_LENGTH && LENGTH_PATTERN.exec(normalizeLengthText(text, unitSystem));
+  if (!match) return 'unreadable';
+  const [, signText, majorAmount, majorName, minorAmount, minorName] = match;
+  const sign = signText === '-' ? -1 : 1;
+
+  const fieldUnit = UNITS[unitSystem === 'metric' ? 'meters' : imperialUnit];
+  const majorUnit = majorName ? findUnit(majorName) : fieldUnit;
+  if (!majorUnit) return 'unreadable';
+  const majorLength = parseAmount(majorAmount, majorUnit);
+  if (typeof majorLength === 'string') return majorLength;
+  if (!minorAmount) return roundCoordinate(sign * majorLength);
+
+  const minorUnit = minorName ? findUnit(minorName) : findImpliedUnit(majorName, minorAmount, unitSystem);
+  if (!minorUnit) return 'missingUnit';
+  if (minorUnit.system !== majorUnit.system) return 'mixedUnits';
+  if (minorUnit.size >= majorUnit.size) return 'unreadable';
+  const minorLength = parseAmount(minorAmount, minorUnit);
+  if (typeof minorLength === 'string') return minorLength;
+  if (roundCoordinate(minorLength) >= majorUnit.size) return 'minorPartTooLarge';
+  return roundCoordinate(sign * (majorLength + minorLength));
+}
+
+/** Returns the result of `parseLengthInput`, with null for any error. */
 export function parseLength(
   text: string,
   unitSystem: UnitSystem,
   imperialUnit: ImperialUnit = 'feet',
 ): number | null {
-  if (text.length > MAX_TEXT_LENGTH) return null;
-  const normalizedText = normalizeText(text);
-  const match = LENGTH_PATTERN.exec(
-    unitSystem === 'imperial' ? normalizedText.replace(UNMARKED_FEET_PATTERN, "$1' ") : normalizedText,
-  );
-  if (!match) return null;
-  const [, sign, majorAmount, majorUnit, minorAmount, minorUnit] = match;
-
-  const majorSize = majorUnit ? getNamedUnitSize(majorUnit) : getFieldUnitSize(unitSystem, imperialUnit);
-  let meters = parseAmount(majorAmount) * majorSize;
-  if (minorAmount) {
-    const minorSize = minorUnit
-      ? getNamedUnitSize(minorUnit)
-      : getImpliedUnitSize(majorSize, minorAmount, unitSystem);
-    if (minorSize >= majorSize) return null;
-    meters += parseAmount(minorAmount) * minorSize;
-  }
-
-  if (!Number.isFinite(meters)) return null;
-  return roundCoordinate(sign === '-' ? -meters : meters);
+  const length = parseLengthInput(text, unitSystem, imperialUnit);
+  return typeof length === 'number' ? length : null;
 }
