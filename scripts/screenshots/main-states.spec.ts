@@ -69,7 +69,8 @@ test('project list and review', async ({ page, editor }) => {
 });
 
 test('editor tools', async ({ page, editor }) => {
-  await page.goto(TEMPLATE_PATH);
+  // In a house of one floor, the Stair tool would open a dialog.
+  await page.goto('/project/template-cantilever-house');
   await editor.getView();
   await saveScreenshot(page, 'editor');
   await tapButton(page, getTexts().editor.allTools);
