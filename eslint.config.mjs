@@ -7,6 +7,12 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const HERMES_FILES = ['apps/mobile/**/*.{ts,tsx}', 'packages/{catalog,engine,drawing,scene}/**/*.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
 
+const WORKLET_CALLBACK = `:matches(
+  CallExpression[callee.name=/^use(Animated\\w+|DerivedValue|FrameCallback)$/],
+  CallExpression[callee.property.name=/^on[A-Z]/]:has([object.name="Gesture"]):not(:has([property.name="runOnJS"]))
+) > :function`.replaceAll('\n', '');
+const GUARD_CALL = 'CallExpression[callee.name="runGuarded"]';
+
 const REACT_IMPORTS = ['react', 'react-*', 'expo', 'expo-*', '@/*'];
 const THREE_IMPORTS = ['three', 'three/*'];
 const DEVELOPMENT_IMPORTS = [
@@ -125,6 +131,11 @@ export default defineConfig(
           selector:
             'Identifier[name="__DEV__"], BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'Development and browser branches belong in dev/.',
+        },
+        {
+          selector: `${WORKLET_CALLBACK} CallExpression[callee.type="Identifier"]:not([callee.name="scheduleOnRN"], ${GUARD_CALL}, ${GUARD_CALL} *)`,
+          message:
+            'Call it inside runGuarded: an error on the UI thread ends a release build without a save.',
         },
       ],
     },

@@ -126,6 +126,29 @@ describe('PlanEditorScreen', () => {
   });
 });
 
+describe.each(['onTouchesDown', 'onTouchesMove', 'onTouchesUp'])(
+  'an error in the %s worklet',
+  (callbackName) => {
+    it('leads to the error screen, which saves the pending edit', async () => {
+      const { services } = await renderEditor();
+      await startWallDrag();
+      await sendTouch('onTouchesUp', 150, 520);
+      await sendTouch('onTouchesDown', 150, 560);
+      jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+      act(() =>
+        getByGestureTestId('plan-canvas').handlers[callbackName]({ changedTouches: null }, STATE_MANAGER),
+      );
+      await advanceTime(0);
+
+      expect(screen.getByText('Your work is saved.')).toBeOnTheScreen();
+      expect((await services.projectRepository.loadProject(PROJECT.id)).walls).toHaveLength(
+        PROJECT.walls.length + 1,
+      );
+    });
+  },
+);
+
 describe('a wall that its sheet moves to another floor', () => {
   beforeEach(async () => {
     await renderEditor();

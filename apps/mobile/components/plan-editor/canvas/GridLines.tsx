@@ -4,6 +4,7 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { getGridLevel, type GridLevel, MIN_GRID_CELL_POINTS } from '@/lib/editor-tools/grid';
 import type { Viewport } from '@/lib/editor-tools/viewport';
+import { runGuarded } from '@/lib/workletGuard';
 
 interface GridLinesProps {
   levels: GridLevel[];
@@ -36,7 +37,7 @@ export function GridLines({
   );
   const cellSize = useDerivedValue(() => {
     const { scale } = liveViewport.get();
-    return getGridLevel(levels, scale)[lineKind] * scale;
+    return runGuarded(() => getGridLevel(levels, scale)[lineKind] * scale) ?? MIN_GRID_CELL_POINTS;
   });
   const transform = useDerivedValue(() => [
     { translateX: liveViewport.get().originX % cellSize.get() },

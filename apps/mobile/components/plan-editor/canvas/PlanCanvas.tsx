@@ -11,6 +11,7 @@ import type { ToolEvent } from '@/lib/editor-tools/editorTool';
 import { GRID_LEVELS } from '@/lib/editor-tools/grid';
 import { type CanvasRect, getPlanTransform, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
 import { useDisplayFormat, useProject } from '@/lib/hooks';
+import { runGuarded } from '@/lib/workletGuard';
 
 import type { PaintOptions } from '../rendering/planPainter';
 import { usePlanTypefaces } from '../rendering/planTypefaces';
@@ -99,7 +100,9 @@ export function PlanCanvas({
   const symbolPicture = usePlanPicture(symbols, { palette, scale, typefaces });
   const labelPicture = usePlanPicture(labels, { palette, scale, typefaces });
   const preview = usePreviewOverlay(labels, viewportController, visibleRect, typefaces);
-  const planTransform = useDerivedValue((): Transforms3d => getPlanTransform(liveViewport.get()));
+  const planTransform = useDerivedValue(() =>
+    runGuarded((): Transforms3d => getPlanTransform(liveViewport.get())),
+  );
 
   const [centerX, centerY] = toPlanPoint(getRectCenter(canvasRect), viewport);
   const description = t('canvas.description', {

@@ -14,6 +14,7 @@ import {
   type TouchTransition,
 } from '@/lib/editor-tools/touchTracker';
 import type { CanvasRect, Viewport } from '@/lib/editor-tools/viewport';
+import { runGuarded } from '@/lib/workletGuard';
 
 import { useToolFeedbackStore } from './toolFeedbackStore';
 
@@ -59,32 +60,44 @@ export function useCanvasGesture({
     [hasViewportChanged, liveViewport, onToolEvent, onViewportChange, touchState],
   );
 
-  const edgeScrolling = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const durationMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
-    applyTransition(scrollAtEdge(touchState.get(), liveViewport.get(), visibleRect, durationMs));
-  }, false);
+  const edgeScrolling = useFrameCallback(
+    ({ timeSincePreviousFrame }) =>
+      runGuarded(() => {
+        const durationMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
+        applyTransition(scrollAtEdge(touchState.get(), liveViewport.get(), visibleRect, durationMs));
+      }),
+    false,
+  );
   const isPointerDown = useToolFeedbackStore((state) => state.pointerPoint !== null);
   useEffect(() => edgeScrolling.setActive(isPointerDown), [edgeScrolling, isPointerDown]);
 
   return useMemo(() => {
     return Gesture.Manual()
       .withTestId('plan-canvas')
-      .onTouchesDown((event, stateManager) => {
-        allowsPan.set(false);
-        applyTransition(pressTouches(touchState.get(), event.changedTouches, liveViewport.get()));
-        stateManager.activate();
-      })
-      .onTouchesMove((event) => {
-        applyTransition(
-          moveTouches(touchState.get(), event.changedTouches, liveViewport.get(), allowsPan.get()),
-        );
-      })
-      .onTouchesUp((event, stateManager) => {
-        applyTransition(releaseTouches(touchState.get(), event.changedTouches, liveViewport.get()));
-        if (touchState.get().touches.length === 0) stateManager.end();
-      })
-      .onTouchesCancelled(() => {
-        applyTransition(cancelTouches(touchState.get()));
-      });
+      .onTouchesDown((event, stateManager) =>
+        runGuarded(() => {
+          allowsPan.set(false);
+          applyTransition(pressTouches(touchState.get(), event.changedTouches, liveViewport.get()));
+          stateManager.activate();
+        }),
+      )
+      .onTouchesMove((event) =>
+        runGuarded(() => {
+          applyTransition(
+            moveTouches(touchState.get(), event.changedTouches, liveViewport.get(), allowsPan.get()),
+          );
+        }),
+      )
+      .onTouchesUp((event, stateManager) =>
+        runGuarded(() => {
+          applyTransition(releaseTouches(touchState.get(), event.changedTouches, liveViewport.get()));
+          if (touchState.get().touches.length === 0) stateManager.end();
+        }),
+      )
+      .onTouchesCancelled(() =>
+        runGuarded(() => {
+          applyTransition(cancelTouches(touchState.get()));
+        }),
+      );
   }, [allowsPan, applyTransition, liveViewport, touchState]);
 }

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { cullPrimitives, getDrawnBounds } from '@/lib/editor-tools/planCulling';
 import type { CanvasRect } from '@/lib/editor-tools/viewport';
+import { runGuarded } from '@/lib/workletGuard';
 
 import type { ViewportController } from './useViewport';
 
@@ -16,9 +17,10 @@ export function useDrawnPrimitives(
 ): Primitive[] {
   const [liveBounds, setLiveBounds] = useState(() => getDrawnBounds(canvasRect, viewport));
   useAnimatedReaction(
-    () => getDrawnBounds(canvasRect, liveViewport.get()),
+    () => runGuarded(() => getDrawnBounds(canvasRect, liveViewport.get())),
     (bounds, previousBounds) => {
-      if (JSON.stringify(bounds) !== JSON.stringify(previousBounds)) scheduleOnRN(setLiveBounds, bounds);
+      if (bounds && JSON.stringify(bounds) !== JSON.stringify(previousBounds))
+        scheduleOnRN(setLiveBounds, bounds);
     },
   );
   return useMemo(
