@@ -7,7 +7,7 @@ import type { TouchInput } from './touch';
 
 declare global {
   interface Window {
-    drawCallCount: number;
+    glCallCount: number;
   }
 }
 
@@ -19,32 +19,35 @@ export function getSceneView(page: Page) {
   return page.getByRole('img', { name: getTexts().viewer.title });
 }
 
-async function countDrawCalls(page: Page) {
+/** Counts draw calls, and the uploads of programs and textures that delay them, from the next start of the app. */
+async function countGlCalls(page: Page) {
   await page.addInitScript(() => {
-    window.drawCallCount = 0;
-    WebGL2RenderingContext.prototype.drawElements = new Proxy(WebGL2RenderingContext.prototype.drawElements, {
-      apply(drawElements, context, parameters) {
-        window.drawCallCount += 1;
-        return Reflect.apply(drawElements, context, parameters);
-      },
-    });
+    window.glCallCount = 0;
+    const { prototype } = WebGL2RenderingContext;
+    for (const methodName of ['drawElements', 'linkProgram', 'texStorage2D'] as const) {
+      const method = prototype[methodName];
+      prototype[methodName] = function (this: WebGL2RenderingContext, ...parameters: unknown[]) {
+        window.glCallCount += 1;
+        Reflect.apply(method, this, parameters);
+      };
+    }
   });
 }
 
-/** Resolves once several display frames in a row have passed without a draw call. */
+/** Resolves once several display frames in a row have passed without a counted GL call. */
 export async function waitUntilIdle(page: Page) {
   await page.evaluate(async (requiredFrameCount) => {
     for (let idleFrameCount = 0; idleFrameCount < requiredFrameCount;) {
-      const { drawCallCount } = window;
+      const { glCallCount } = window;
       await new Promise(requestAnimationFrame);
-      idleFrameCount = drawCallCount > 0 && window.drawCallCount === drawCallCount ? idleFrameCount + 1 : 0;
+      idleFrameCount = glCallCount > 0 && window.glCallCount === glCallCount ? idleFrameCount + 1 : 0;
     }
   }, IDLE_FRAME_COUNT);
 }
 
 /** Opens the viewer of the open project, or of the template with `templateId`. */
 export async function openViewer(page: Page, templateId?: string) {
-  await countDrawCalls(page);
+  await countGlCalls(page);
   if (templateId) await page.goto(`/project/template-${templateId}/viewer`);
   else await openProjectScreen(page, 'viewer');
   await getSceneView(page).waitFor();

@@ -10,17 +10,20 @@ import { buildGardenHouse } from './projects';
 
 export const VIEW_SIZE = { width: 390, height: 844 };
 
-export function buildScene(project = buildGardenHouse()) {
-  return buildProjectScene(project, createFileSceneAssets());
+export function createSurface() {
+  return { renderer: createFakeRenderer().renderer, requestFrame: jest.fn() };
 }
 
-/** Returns a runtime with the scene of `project` and a surface that draws nothing. */
+/** Returns a runtime with the scene of `project`, and a surface that has its programs and textures. */
 export async function createRuntime({ project = buildGardenHouse(), mode = 'orbit' as CameraMode } = {}) {
   const store = createViewerStore(getInitialSettings(project, 2027), mode);
   const runtime = new ViewerRuntime(store);
-  const surface = { renderer: createFakeRenderer().renderer, requestFrame: jest.fn() };
-  const scene = await buildScene(project);
+  const surface = createSurface();
+  const assets = createFileSceneAssets();
+  const buildScene = () => buildProjectScene(project, assets);
+  const scene = await buildScene();
   runtime.setScene(scene, 0.5);
-  runtime.setSurface(surface);
-  return { store, runtime, surface, scene };
+  const detachSurface = runtime.attachSurface(surface);
+  while (scene.runUploadStep(surface.renderer) !== null);
+  return { store, runtime, surface, detachSurface, scene, buildScene };
 }

@@ -133,12 +133,9 @@ describe.each(['onTouchesDown', 'onTouchesMove', 'onTouchesUp'])(
       const { services } = await renderEditor();
       await startWallDrag();
       await sendTouch('onTouchesUp', 150, 520);
-      await sendTouch('onTouchesDown', 150, 560);
       jest.spyOn(console, 'error').mockImplementationOnce(() => {});
 
-      act(() =>
-        getByGestureTestId('plan-canvas').handlers[callbackName]({ changedTouches: null }, STATE_MANAGER),
-      );
+      act(() => getByGestureTestId('plan-canvas').handlers[callbackName](null, STATE_MANAGER));
       await advanceTime(0);
 
       expect(screen.getByText('Your work is saved.')).toBeOnTheScreen();

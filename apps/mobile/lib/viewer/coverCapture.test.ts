@@ -14,8 +14,8 @@ describe('captureCover', () => {
   });
 
   it('captures no cover while it is paused', async () => {
-    const { runtime } = await createRuntime();
-    runtime.setSurface(null);
+    const { runtime, detachSurface } = await createRuntime();
+    detachSurface();
 
     expect(await captureCover(runtime, VIEW_SIZE, async () => 'cover.jpg')).toBeNull();
   });

@@ -35,7 +35,8 @@ export class FrameRenderer {
   isSuspended = false;
   /** Receives the camera of each frame. Frames continue while it is set. */
   onCameraSample: ((sample: CameraSample) => void) | null = null;
-  private surface: RenderSurface | null = null;
+  /** The last one is in use. When a GL context is replaced, its surface is detached after the new one is attached. */
+  private surfaces: RenderSurface[] = [];
   private readonly startTimestamp = performance.now();
   private previousFrameTime: number | null = null;
   /** Stands still between frames, so that water does not jump after an idle period. */
@@ -47,18 +48,24 @@ export class FrameRenderer {
 
   constructor(private readonly store: ViewerStore) {}
 
-  setSurface(surface: RenderSurface | null): void {
-    this.surface = surface;
+  attachSurface(surface: RenderSurface): void {
+    this.surfaces.push(surface);
     this.previousFrameTime = null;
     this.invalidateScreen();
   }
 
+  /** Drawing pauses when the last surface is detached. */
+  detachSurface(surface: RenderSurface): void {
+    this.surfaces = this.surfaces.filter((candidate) => candidate !== surface);
+    this.invalidateScreen();
+  }
+
   getSurface(): RenderSurface | null {
-    return this.surface;
+    return this.surfaces.at(-1) ?? null;
   }
 
   requestFrame(): void {
-    this.surface?.requestFrame();
+    this.getSurface()?.requestFrame();
   }
 
   invalidateScreen(): void {
@@ -80,9 +87,11 @@ export class FrameRenderer {
    * Returns true if the screen is then up to date.
    */
   drawFrame({ scene, rig }: ViewerContent, size: FrameSize): boolean {
-    const { surface } = this;
+    const surface = this.getSurface();
     if (!surface || this.isSuspended) return false;
-    if (scene.compileSectionStep(surface.renderer)) {
+    const uploadProgress = scene.runUploadStep(surface.renderer);
+    if (uploadProgress !== this.store.getState().uploadProgress) this.store.setState({ uploadProgress });
+    if (uploadProgress !== null) {
       surface.requestFrame();
       return false;
     }

@@ -13,13 +13,13 @@ describe('VideoRecorder', () => {
   });
 
   it('renders video frames only after drawing resumes', async () => {
-    const { runtime, surface } = await createRuntime();
+    const { runtime, surface, detachSurface } = await createRuntime();
     const recorder = new VideoRecorder(runtime);
     recorder.startRecording();
-    runtime.setSurface(null);
+    detachSurface();
     const nextFrame = recorder.renderFrames(recorder.stopRecording(), VIEW_SIZE).next();
     const pausedFrameCount = surface.renderer.info.render.frame;
-    runtime.setSurface(surface);
+    runtime.attachSurface(surface);
     await nextFrame;
 
     expect([pausedFrameCount, surface.renderer.info.render.frame]).toEqual([0, 1]);

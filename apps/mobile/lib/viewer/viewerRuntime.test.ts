@@ -1,5 +1,9 @@
 import { buildTownHouse } from '@test/builders/townHouse';
-import { buildScene, createRuntime, VIEW_SIZE } from '@test/builders/viewerRuntime';
+import { createRuntime, createSurface, VIEW_SIZE } from '@test/builders/viewerRuntime';
+
+function countSurfacePrograms({ renderer }) {
+  return renderer.info.programs.filter(({ type }) => type === 'MeshPhongMaterial').length;
+}
 
 describe('ViewerRuntime', () => {
   it.each([
@@ -15,8 +19,8 @@ describe('ViewerRuntime', () => {
   });
 
   it('draws nothing while it is paused', async () => {
-    const { runtime, surface } = await createRuntime();
-    runtime.setSurface(null);
+    const { runtime, surface, detachSurface } = await createRuntime();
+    detachSurface();
     runtime.drawFrame(VIEW_SIZE);
 
     expect(surface.renderer.info.render.frame).toBe(0);
@@ -30,7 +34,7 @@ describe('ViewerRuntime', () => {
     { event: 'a change of the lights', applyEvent: ({ store }) => store.setState({ lightsOverride: true }) },
     {
       event: 'a return from the background',
-      applyEvent: ({ runtime, surface }) => runtime.setSurface(surface),
+      applyEvent: ({ runtime, surface }) => runtime.attachSurface(surface),
     },
   ])('draws again after $event', async ({ applyEvent }) => {
     const viewer = await createRuntime();
@@ -39,6 +43,15 @@ describe('ViewerRuntime', () => {
     viewer.runtime.drawFrame(VIEW_SIZE);
 
     expect(viewer.surface.renderer.info.render.frame).toBe(2);
+  });
+
+  it('draws on a new surface after the one that it replaces is detached', async () => {
+    const { runtime, surface, detachSurface } = await createRuntime();
+    runtime.attachSurface({ ...surface });
+    detachSurface();
+    runtime.drawFrame(VIEW_SIZE);
+
+    expect(surface.renderer.info.render.frame).toBe(1);
   });
 
   it('closes the doors during an elevator ride', async () => {
@@ -57,15 +70,12 @@ describe('ViewerRuntime', () => {
 
   it('compiles at most one surface program a frame for the first section', async () => {
     const { store, runtime, surface } = await createRuntime();
-    const { info } = surface.renderer;
-    const countSurfacePrograms = () =>
-      info.programs.filter(({ type }) => type === 'MeshPhongMaterial').length;
     runtime.drawFrame(VIEW_SIZE);
     store.setState({ section: { type: 'horizontal', elevation: 1.4 } });
     const addedCounts = Array.from({ length: 10 }, () => {
-      const previousCount = countSurfacePrograms();
+      const previousCount = countSurfacePrograms(surface);
       runtime.drawFrame(VIEW_SIZE);
-      return countSurfacePrograms() - previousCount;
+      return countSurfacePrograms(surface) - previousCount;
     });
 
     expect(Math.max(...addedCounts)).toBe(1);
@@ -83,12 +93,57 @@ describe('ViewerRuntime', () => {
   });
 
   it('frees the geometries of a replaced scene', async () => {
-    const { runtime, surface } = await createRuntime();
+    const { runtime, surface, buildScene } = await createRuntime();
     runtime.drawFrame(VIEW_SIZE);
     const geometryCount = surface.renderer.info.memory.geometries;
     runtime.setScene(await buildScene(), 0.5);
     runtime.drawFrame(VIEW_SIZE);
 
     expect(surface.renderer.info.memory.geometries).toBe(geometryCount);
+  });
+});
+
+describe('the first frame on a GL context', () => {
+  /** Runs the requested frames, and returns the increase of `getValue` in each. */
+  async function measureFrames(getValue) {
+    const { runtime, scene, store } = await createRuntime();
+    const { renderer, requestFrame } = createSurface();
+    runtime.attachSurface({ renderer, requestFrame });
+    const increases = [];
+    while (increases.length < requestFrame.mock.calls.length) {
+      const previousValue = getValue({ renderer, scene, store });
+      runtime.drawFrame(VIEW_SIZE);
+      increases.push(getValue({ renderer, scene, store }) - previousValue);
+    }
+    return increases;
+  }
+
+  function countUploadedImages({ renderer, scene }) {
+    const images = [...scene.contents.meshesByPart.values()].flatMap(({ material }) => [
+      material.map,
+      material.normalMap,
+    ]);
+    return new Set(images.filter((image) => image && renderer.properties.has(image))).size;
+  }
+
+  it('links one surface program a step', async () => {
+    expect(Math.max(...(await measureFrames(countSurfacePrograms)))).toBe(1);
+  });
+
+  it('decodes two images a step', async () => {
+    expect(Math.max(...(await measureFrames(countUploadedImages)))).toBe(2);
+  });
+
+  it('advances the progress in each step', async () => {
+    const increases = await measureFrames(({ store }) => store.getState().uploadProgress ?? 0);
+
+    expect(increases.length).toBeGreaterThan(5);
+    expect(Math.min(...increases.slice(0, -1))).toBeGreaterThan(0);
+  });
+
+  it('is drawn after the last step', async () => {
+    const increases = await measureFrames(({ renderer }) => renderer.info.render.frame);
+
+    expect(increases.indexOf(1)).toBe(increases.length - 1);
   });
 });

@@ -14,7 +14,13 @@ import { FrameRenderer, type RenderSurface, type ViewerContent } from './frameRe
 import type { ViewerState, ViewerStore } from './viewerStore';
 
 /** Returns the part of `state` that lighting and visibility depend on. */
-function getSceneSettings({ sheet, sheetHeight, walkLocation, ...settings }: ViewerState): object {
+function getSceneSettings({
+  sheet,
+  sheetHeight,
+  walkLocation,
+  uploadProgress,
+  ...settings
+}: ViewerState): object {
   return settings;
 }
 
@@ -53,13 +59,14 @@ export class ViewerRuntime {
     return this.content?.scene ?? null;
   }
 
-  /** `null` pauses all drawing. */
-  setSurface(surface: RenderSurface | null): void {
-    this.frames.setSurface(surface);
+  /** Draws on `surface` until the returned function is called. */
+  attachSurface(surface: RenderSurface): () => void {
+    this.frames.attachSurface(surface);
     this.onSurfaceChange?.();
+    return () => this.frames.detachSurface(surface);
   }
 
-  /** Also resolves when the runtime is disposed. */
+  /** Resolves when a surface is attached or the runtime is disposed. */
   waitForSurfaceChange(): Promise<void> {
     return new Promise((resolve) => (this.onSurfaceChange = resolve));
   }

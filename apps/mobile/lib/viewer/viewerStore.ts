@@ -26,6 +26,8 @@ export interface ViewerState extends EnvironmentSettings {
   /** The height that the open sheet covers, in points. */
   sheetHeight: number;
   walkLocation: WalkLocation | null;
+  /** From 0 to 1 while the next frame waits for programs and textures, and otherwise null. */
+  uploadProgress: number | null;
   selectMode: (mode: CameraMode) => void;
   openSheet: (sheet: ViewerSheet) => void;
   closeSheet: () => void;
@@ -43,6 +45,7 @@ export function createViewerStore(settings: EnvironmentSettings, mode: CameraMod
     sheet: null,
     sheetHeight: 0,
     walkLocation: null,
+    uploadProgress: null,
     // The floor selector belongs to orbit mode, and a sheet would cover the joystick.
     selectMode: (nextMode) =>
       setState((state) => (state.mode === nextMode ? state : { mode: nextMode, floorId: null, sheet: null })),

@@ -29,8 +29,8 @@ import { createSky } from '../environment/sky';
 import { getLuminance } from '../environment/skyPalette';
 import type { PlanMap } from '../lighting/planMap';
 import { aimSunLight, createSunLight } from '../lighting/sunLight';
-import { ProgramQueue } from '../materials/programQueue';
 import type { SceneUniforms } from '../materials/sceneUniforms';
+import { UploadQueue } from '../materials/uploadQueue';
 import { getPartBounds } from '../meshes/geometryBounds';
 import type { MeshPart } from '../meshes/meshPart';
 import { disposeMeshes, type PartMesh } from '../meshes/partMesh';
@@ -79,7 +79,8 @@ export class ProjectScene {
   private readonly shadowPlane = createShadowPlane();
   private readonly sky: Mesh;
   private readonly precipitation: Mesh;
-  private readonly sectionPrograms = new ProgramQueue(this.root, this.camera);
+  /** Null after a change that needs other programs: a new renderer, or the start or end of a section. */
+  private uploadQueue: UploadQueue | null = null;
   private sectionView: SectionView | null = null;
   private lastRenderer: WebGLRenderer | null = null;
   private doorAnimator: DoorAnimator | null = null;
@@ -156,13 +157,13 @@ export class ProjectScene {
   }
 
   /**
-   * Compiles some of the programs that the first section adds, and returns false if none was missing.
-   * Without these steps, `renderFrame` compiles them all at once.
+   * Gives `renderer` some of the programs and textures that it lacks, all of which `renderFrame` would upload in
+   * one call. Returns the completed fraction, or null if nothing was missing.
    */
-  compileSectionStep(renderer: WebGLRenderer): boolean {
-    if (!this.sectionView?.root.visible) return false;
+  runUploadStep(renderer: WebGLRenderer): number | null {
     this.attachRenderer(renderer);
-    return this.sectionPrograms.compileNextObject(renderer);
+    this.uploadQueue ??= new UploadQueue(renderer, this.root, this.camera);
+    return this.uploadQueue.runStep();
   }
 
   renderFrame(renderer: WebGLRenderer, view: FrameView): void {
@@ -198,15 +199,17 @@ export class ProjectScene {
     renderer.shadowMap.enabled = true;
     renderer.shadowMap.type = PCFShadowMap;
     this.invalidateShadows();
+    this.uploadQueue = null;
     this.lastRenderer = renderer;
   }
 
   private applySection({ section }: DisplayOptions, visibleParts: Set<MeshPart>): void {
     const { meshesByPart, bounds, buildingBounds } = this.contents;
+    const hadSection = this.sectionView?.root.visible ?? false;
+    if (hadSection !== (section !== null)) this.uploadQueue = null;
     if (section && !this.sectionView) {
       this.sectionView = new SectionView(this.parts.filter(canCutPart));
       this.root.add(this.sectionView.root);
-      this.sectionPrograms.addObjects([this.sectionView.root, ...meshesByPart.values()]);
     }
     if (!this.sectionView) return;
     if (section) this.sectionView.cutParts(visibleParts, getSectionPlane(section, buildingBounds), bounds);

@@ -20,8 +20,7 @@ function FrameLoop({ onError }: SceneCanvasProps): null {
 
   useEffect(() => {
     if (frameloop === 'never') return;
-    runtime.setSurface({ renderer, requestFrame: () => invalidate() });
-    return () => runtime.setSurface(null);
+    return runtime.attachSurface({ renderer, requestFrame: () => invalidate() });
   }, [frameloop, invalidate, renderer, runtime]);
 
   useFrame(({ size }) => {
