@@ -6,7 +6,7 @@ import {
   openingSchema,
   type Point,
   type Project,
-  projectSchema,
+  restoreDocument,
   syncRooms,
   type Wall,
   wallSchema,
@@ -25,7 +25,7 @@ export function unwrapProject(result: CommandResult): Project {
 }
 
 export function buildGardenHouse(): Project {
-  return projectSchema.parse(gardenHouse);
+  return restoreDocument(gardenHouse);
 }
 
 /** Returns a project with the empty floors `floor-0` to `floor-<floorCount - 1>`. */

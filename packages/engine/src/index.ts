@@ -151,6 +151,7 @@ export { serializeBackupFiles } from './model/files/backupFiles';
 export { createFileName } from './model/files/fileName';
 export { assignNewImageIds, serializeProjectBundle, type ProjectBundle } from './model/files/projectBundle';
 export { ProjectFileError } from './model/files/projectFileError';
+export { restoreDocument } from './model/files/restoreDocument';
 export type { ElementKind, ElementRef } from './model/queries/elementRef';
 export { findEntity, getFloorEntities, type EntityChanges } from './model/queries/entities';
 export {
@@ -493,6 +494,7 @@ export {
   parseProjectBundles,
   parseProjectFile,
   parseStoredProject,
+  parseStoredProjectInSteps,
   serializeProject,
 } from './features/project-files/projectFile';
 export { fixAllReviewIssues } from './features/review/fixAllReviewIssues';

@@ -1,7 +1,7 @@
 import type { Language } from '@atrio/catalog';
 import {
   assignProjectId,
-  projectSchema,
+  restoreDocument,
   type PaletteName,
   type Project,
   type UnitSystem,
@@ -63,7 +63,7 @@ export function loadTemplateProject(
 ): Project {
   const { summary, loadDocument } = getTemplate(projectId);
   const project = {
-    ...projectSchema.parse(loadDocument()),
+    ...restoreDocument(loadDocument()),
     unit: unitSystem,
     palette,
     sourceTemplateId: summary.id,

@@ -4,7 +4,7 @@ import gardenHouse from '@test/fixtures/garden-house.json';
 
 import { ProjectFileError } from '../../model/files/projectFileError';
 import { MAX_FILE_BYTES, MAX_WALL_COUNT } from '../../model/schemas/limits';
-import { projectSchema } from '../../model/schemas/projectSchema';
+import { projectSchema, SCHEMA_VERSION } from '../../model/schemas/projectSchema';
 import { parseProjectFile, serializeProject } from './projectFile';
 
 const FILE_TEXT = JSON.stringify(gardenHouse, null, 2);
@@ -20,7 +20,7 @@ function changeFirstEntity(key, changes) {
 
 describe('parseProjectFile', () => {
   it('keeps every value of the garden house', () => {
-    expect(parseProjectFile(FILE_TEXT)).toMatchObject([gardenHouse]);
+    expect(parseProjectFile(FILE_TEXT)).toMatchObject([{ ...gardenHouse, schemaVersion: SCHEMA_VERSION }]);
   });
 
   it('restores a serialized project', () => {
@@ -74,7 +74,9 @@ describe('parseProjectFile', () => {
   it.each([
     ['notAProject', '', null],
     ['notAProject', '', [gardenHouse]],
-    ['unknownVersion', 'schemaVersion', { ...gardenHouse, schemaVersion: 2 }],
+    ['unknownVersion', 'schemaVersion', { ...gardenHouse, schemaVersion: SCHEMA_VERSION + 1 }],
+    ['unknownVersion', 'schemaVersion', { ...gardenHouse, schemaVersion: 0 }],
+    ['unknownVersion', 'schemaVersion', { ...gardenHouse, schemaVersion: 1.5 }],
     ['missingValue', 'walls', { ...gardenHouse, walls: undefined }],
     ['wrongType', 'walls[0].x1', changeFirstEntity('walls', { x1: '0' })],
     ['missingValue', 'name', { ...gardenHouse, name: '' }],

@@ -1,18 +1,11 @@
 import { syncRoomsInSteps } from '../../commands/synchronization/syncRooms';
 import { runSubtask, runTask, type Task } from '../../foundation/tasks/task';
-import { assignProjectId } from '../../model/files/assignProjectId';
 import { parseBundledImages, type ProjectBundle } from '../../model/files/projectBundle';
-import {
-  assertSchemaVersion,
-  parseFields,
-  parseJson,
-  parseProjectDocument,
-  type DocumentPath,
-} from '../../model/files/projectDocument';
+import { assertSchemaVersion, parseJson, type DocumentPath } from '../../model/files/projectDocument';
 import { ProjectFileError } from '../../model/files/projectFileError';
-import { assertReferences, assertUniqueIds } from '../../model/files/projectIntegrity';
+import { restoreDocumentInSteps } from '../../model/files/restoreDocument';
 import { MAX_FILE_BYTES } from '../../model/schemas/limits';
-import { projectSchema, type Project } from '../../model/schemas/projectSchema';
+import type { Project } from '../../model/schemas/projectSchema';
 
 /** The fraction of a project's progress that validation takes. Room detection takes the rest. */
 const VALIDATION_PROGRESS = 0.5;
@@ -22,12 +15,9 @@ export function assertFileSize(byteCount: number): void {
 }
 
 function* parseImportedProject(document: unknown, path: DocumentPath): Task<ProjectBundle> {
-  const project = yield* runSubtask(parseProjectDocument(document, path), 0, VALIDATION_PROGRESS);
-  assertUniqueIds(project, path);
-  assertReferences(project, path);
+  const project = yield* runSubtask(restoreDocumentInSteps(document, path), 0, VALIDATION_PROGRESS);
   const images = parseBundledImages(document, project, path);
-  const roomTask = syncRoomsInSteps(assignProjectId(project, project.id));
-  return { project: yield* runSubtask(roomTask, VALIDATION_PROGRESS, 1), images };
+  return { project: yield* runSubtask(syncRoomsInSteps(project), VALIDATION_PROGRESS, 1), images };
 }
 
 /**
@@ -57,9 +47,14 @@ export function parseProjectFile(text: string): Project[] {
   return runTask(parseProjectBundles(text)).map(({ project }) => project);
 }
 
-/** Parses a document that the app saved itself, whose references and rooms are already consistent. */
+/** Parses a document that the app saved itself, whose rooms already match its walls. */
+export function* parseStoredProjectInSteps(text: string): Task<Project> {
+  return yield* restoreDocumentInSteps(parseJson(text));
+}
+
+/** Runs `parseStoredProjectInSteps` in one call. */
 export function parseStoredProject(text: string): Project {
-  return parseFields(projectSchema, parseJson(text), []);
+  return runTask(parseStoredProjectInSteps(text));
 }
 
 /** Returns the document without its images. A file for another device needs `serializeProjectBundle`. */

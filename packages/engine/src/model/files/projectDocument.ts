@@ -7,6 +7,7 @@ import { placedObjectSchema } from '../schemas/placedObjectSchema';
 import { projectSchema, SCHEMA_VERSION, type Project } from '../schemas/projectSchema';
 import { roomSchema } from '../schemas/roomSchema';
 import { wallSchema } from '../schemas/wallSchema';
+import { FIRST_SCHEMA_VERSION, isRawDocument, type RawDocument } from './documentMigrations';
 import { ProjectFileError } from './projectFileError';
 
 /** The keys that lead from the root of a file to a value. */
@@ -42,25 +43,21 @@ export function parseJson(text: string): unknown {
 export function assertSchemaVersion(
   document: unknown,
   path: DocumentPath,
-): asserts document is Record<string, unknown> {
+): asserts document is RawDocument & { schemaVersion: number } {
   const versionPath = [...path, 'schemaVersion'];
-  if (typeof document !== 'object' || document === null || !('schemaVersion' in document)) {
+  if (!isRawDocument(document) || !('schemaVersion' in document)) {
     throw path.length === 0
       ? new ProjectFileError('notAProject')
       : new ProjectFileError('missingValue', { path: versionPath });
   }
-  if (typeof document.schemaVersion !== 'number')
-    throw new ProjectFileError('wrongType', { path: versionPath });
-  if (document.schemaVersion !== SCHEMA_VERSION) {
-    throw new ProjectFileError('unknownVersion', {
-      path: versionPath,
-      value: document.schemaVersion,
-    });
-  }
+  const version = document.schemaVersion;
+  if (typeof version !== 'number') throw new ProjectFileError('wrongType', { path: versionPath });
+  if (!Number.isInteger(version) || version < FIRST_SCHEMA_VERSION || version > SCHEMA_VERSION)
+    throw new ProjectFileError('unknownVersion', { path: versionPath, value: version });
 }
 
 /** Runs before the schema, which validates every element before it checks an array's length. */
-function assertEntityCounts(document: Record<string, unknown>, path: DocumentPath): void {
+function assertEntityCounts(document: RawDocument, path: DocumentPath): void {
   for (const [key, limit] of Object.entries(COUNT_LIMITS)) {
     const entities = document[key];
     if (Array.isArray(entities) && entities.length > limit) {
@@ -108,8 +105,7 @@ function* parseEntities<Entity>(
 }
 
 /** Validates the fields of the project at `path`, fills in defaults and drops unknown keys. */
-export function* parseProjectDocument(document: unknown, path: DocumentPath): Task<Project> {
-  assertSchemaVersion(document, path);
+export function* parseProjectDocument(document: RawDocument, path: DocumentPath): Task<Project> {
   assertEntityCounts(document, path);
   const fields = parseFields(shallowProjectSchema, document, path);
 

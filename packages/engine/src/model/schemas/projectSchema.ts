@@ -16,13 +16,15 @@ import { stairSchema } from './stairSchema';
 import { terrainFeatureSchema } from './terrainFeatureSchema';
 import { wallSchema } from './wallSchema';
 
-export const SCHEMA_VERSION = 1;
+/** Raising it requires an entry in `files/documentMigrations.ts`. */
+export const SCHEMA_VERSION = 2;
 
 export const PALETTE_NAMES = ['standard', 'cad'] as const;
 export type PaletteName = (typeof PALETTE_NAMES)[number];
 
 const timestampSchema = z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]);
 
+/** A new field or array needs a default or must be optional, so that documents without it still open. */
 export const projectSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   id: idSchema,

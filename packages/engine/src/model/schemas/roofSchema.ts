@@ -4,6 +4,7 @@ import { heightSchema, idSchema, polygonSchema } from './fieldSchemas';
 
 const MAX_ROOF_PITCH = 60;
 export const MAX_ROOF_CORNER_COUNT = 200;
+export const MAX_DOWNPIPE_COUNT = 10_000;
 
 export const ROOF_TYPES = ['flat', 'gable', 'hip', 'mansard', 'modern'] as const;
 export type RoofType = (typeof ROOF_TYPES)[number];
@@ -19,7 +20,7 @@ export const roofSchema = z.object({
   overhang: z.number().min(0).max(10),
   materialId: idSchema,
   gutters: z.boolean(),
-  downpipeCount: z.int().min(0).max(10_000),
+  downpipeCount: z.int().min(0).max(MAX_DOWNPIPE_COUNT),
   /** Courtyards that the roof leaves open. */
   holes: z.array(ringSchema).optional(),
   /** Downhill direction in degrees from +x, for flat, modern and gable roofs. Defaults to suit the outline. */
