@@ -5,6 +5,7 @@ import { ActivityIndicator, Image, PixelRatio, StyleSheet, View } from 'react-na
 
 import { usePlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
 import { renderPlanImage } from '@/components/plan-editor/rendering/renderPlanImage';
+import { pictureColors } from '@/constants/theme';
 import { useAsyncValue } from '@/lib/hooks';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
@@ -58,6 +59,6 @@ export function SheetPicture({ sheet, paperName, height }: SheetPictureProps): R
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  page: { justifyContent: 'center', backgroundColor: colors.surface, ...shadows.floating },
+const useStyles = createThemedStyles(({ shadows }) => ({
+  page: { justifyContent: 'center', backgroundColor: pictureColors.paper, ...shadows.floating },
 }));

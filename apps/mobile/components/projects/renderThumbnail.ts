@@ -1,4 +1,4 @@
-import { PALETTES, type PlanOptions } from '@atrio/drawing';
+import type { Palette, PlanOptions } from '@atrio/drawing';
 import { getStructureBounds, type Project } from '@atrio/engine';
 
 import type { PlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
@@ -10,13 +10,14 @@ import { drawOverviewPlan, selectOverviewFloor } from './overviewPlan';
 const FRAME = { width: 356, height: 200, padding: 8, pixelRatio: 3 };
 
 interface ThumbnailOptions extends Pick<PlanOptions, 'displayFormat' | 'getRoomName'> {
+  palette: Palette;
   typefaces: PlanTypefaces;
 }
 
 /** Returns the plan of `project` as a PNG data URI, or null if nothing is drawn. */
 export function renderThumbnail(
   project: Project,
-  { typefaces, ...labelOptions }: ThumbnailOptions,
+  { palette, typefaces, ...labelOptions }: ThumbnailOptions,
 ): string | null {
   const plan = drawOverviewPlan(project, selectOverviewFloor(project).id, {
     ...labelOptions,
@@ -27,7 +28,7 @@ export function renderThumbnail(
   return renderPlanImage(plan.primitives, {
     ...FRAME,
     bounds: plan.bounds,
-    palette: PALETTES.standard,
+    palette,
     typefaces,
   });
 }

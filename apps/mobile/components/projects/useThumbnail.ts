@@ -4,6 +4,7 @@ import { useLanguage, useServices } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import type { ListedProject } from '@/lib/services/projectRepository';
 import { createTaskQueue } from '@/lib/taskQueue';
+import { useTheme } from '@/lib/theme';
 
 import { useThumbnailRenderer } from './useThumbnailRenderer';
 
@@ -17,10 +18,11 @@ export function useThumbnail({ id, updatedAt }: ListedProject): Thumbnail {
   const { thumbnailCache } = useServices();
   const library = useProjectLibrary();
   const language = useLanguage();
+  const theme = useTheme();
   const renderThumbnail = useThumbnailRenderer();
   const [rendered, setRendered] = useState<{ id: string; thumbnail: Thumbnail } | null>(null);
 
-  const version = `${Date.parse(updatedAt)}-${language}`;
+  const version = `${Date.parse(updatedAt)}-${language}-${theme.name}`;
   const cachedUri = thumbnailCache.findThumbnail(id, version);
 
   useEffect(() => {

@@ -2,15 +2,17 @@ import type { Project } from '@atrio/engine';
 import { useMemo } from 'react';
 
 import { usePlanTypefaces } from '@/components/plan-editor/rendering/planTypefaces';
+import { usePlanPalette } from '@/components/plan-editor/rendering/usePlanPalette';
 import { useRoomName } from '@/components/plan-editor/useElementNames';
 import { useLanguage } from '@/lib/hooks';
 
 import { renderThumbnail } from './renderThumbnail';
 
-/** Returns `renderThumbnail` bound to the app's language, or null until its typefaces are loaded. */
+/** Returns `renderThumbnail` bound to the app's language and theme, or null until its typefaces are loaded. */
 export function useThumbnailRenderer(): ((project: Project) => string | null) | null {
   const language = useLanguage();
   const getRoomName = useRoomName();
+  const palette = usePlanPalette('standard');
   const typefaces = usePlanTypefaces();
 
   return useMemo(() => {
@@ -19,7 +21,8 @@ export function useThumbnailRenderer(): ((project: Project) => string | null) | 
       renderThumbnail(project, {
         displayFormat: { unitSystem: project.unit, language },
         getRoomName,
+        palette,
         typefaces,
       });
-  }, [getRoomName, language, typefaces]);
+  }, [getRoomName, language, palette, typefaces]);
 }

@@ -1,10 +1,11 @@
-import { PALETTES, type Primitive } from '@atrio/drawing';
+import type { Primitive } from '@atrio/drawing';
 import { getBoundsCorners, PALETTE_NAMES, type PaletteName } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanPreview } from '@/components/plan-editor/rendering/PlanPreview';
+import { usePlanPalette } from '@/components/plan-editor/rendering/usePlanPalette';
 import { PictureChoice } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
@@ -38,6 +39,15 @@ const SAMPLE_ROOM: Primitive[] = [
   { type: 'polygon', layer: 'objects', points: PILLOW, lineWeight: 'thin' },
 ];
 
+function PalettePicture({ paletteName }: { paletteName: PaletteName }): ReactNode {
+  const { background } = usePlanPalette(paletteName);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.picture, { backgroundColor: background }]}>
+      <PlanPreview primitives={SAMPLE_ROOM} paletteName={paletteName} {...PREVIEW_SIZE} />
+    </View>
+  );
+}
+
 interface PaletteChoiceProps {
   value: PaletteName;
   onChange: (paletteName: PaletteName) => void;
@@ -48,17 +58,7 @@ export function PaletteChoice({ value, onChange }: PaletteChoiceProps): ReactNod
   const options = PALETTE_NAMES.map((paletteName) => ({
     value: paletteName,
     label: t(`palette.${paletteName}`),
-    picture: (
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.picture,
-          { backgroundColor: PALETTES[paletteName].background },
-        ]}
-      >
-        <PlanPreview primitives={SAMPLE_ROOM} paletteName={paletteName} {...PREVIEW_SIZE} />
-      </View>
-    ),
+    picture: <PalettePicture paletteName={paletteName} />,
   }));
 
   return (

@@ -45,7 +45,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
 
   return (
     <SceneOverlay>
-      {isFocused && isNight && <StatusBar style="light" />}
+      {isFocused && <StatusBar style={isNight ? 'light' : 'dark'} />}
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />
         {mode === 'orbit' && !isRecording && !hasSheet && <FloorChips />}

@@ -76,6 +76,38 @@ export const PALETTES: Record<PaletteName, Palette> = {
   },
 };
 
+/** The palettes of the app's dark theme. Exported files never use them. */
+export const DARK_PALETTES: Record<PaletteName, Palette> = {
+  standard: {
+    background: '#020617',
+    mask: '#0F172A',
+    minorGrid: '#0B1223',
+    majorGrid: '#182235',
+    floorBelow: '#E2E8F033',
+    layerColors: {
+      walls: '#CBD5E1',
+      doors: '#A8B5C7',
+      windows: '#60A5FA',
+      rooms: '#F8FAFC',
+      slabs: '#94A3B8',
+      stairs: '#A8B5C7',
+      ramps: '#A8B5C7',
+      elevators: '#A8B5C7',
+      railings: '#CBD5E1',
+      roofs: '#E0A07E',
+      drainage: '#4CC3DB',
+      terrain: '#93BF62',
+      objects: '#94A3B8',
+      hatching: '#526077',
+      dimensions: '#A8B5C7',
+      annotations: '#CBD5E1',
+    },
+    mutedText: '#B8C4D4',
+    tintRatio: 0.2,
+  },
+  cad: PALETTES.cad,
+};
+
 const CHANNEL_OFFSETS = [1, 3, 5];
 
 function mixColors(start: string, end: string, ratio: number): string {

@@ -1,4 +1,4 @@
-import { createMonochromePalette, drawWalls, PALETTES, type Primitive } from '@atrio/drawing';
+import { createMonochromePalette, drawWalls, type Primitive } from '@atrio/drawing';
 import { findFloorBelow, findVisibleTraceImage, formatLength } from '@atrio/engine';
 import { Canvas, Group, Picture, type SkPicture, type Transforms3d } from '@shopify/react-native-skia';
 import { type ReactNode, useEffect, useMemo } from 'react';
@@ -16,6 +16,7 @@ import { runGuarded } from '@/lib/workletGuard';
 import type { PaintOptions } from '../rendering/planPainter';
 import { usePlanTypefaces } from '../rendering/planTypefaces';
 import { recordPlanPicture } from '../rendering/recordPlanPicture';
+import { usePlanPalette } from '../rendering/usePlanPalette';
 import { GridLines } from './GridLines';
 import { useToolFeedbackStore } from './toolFeedbackStore';
 import { useCanvasGesture } from './useCanvasGesture';
@@ -67,7 +68,7 @@ export function PlanCanvas({
   const typefaces = usePlanTypefaces();
   const { liveViewport, viewport, isAnimating, setViewport } = viewportController;
   const { scale } = viewport;
-  const palette = PALETTES[project.palette];
+  const palette = usePlanPalette(project.palette);
 
   const allowsPan = useSharedValue(false);
   useEffect(

@@ -1,10 +1,11 @@
-import { getPrimitiveBounds, PALETTES, type Primitive } from '@atrio/drawing';
+import { getPrimitiveBounds, type Primitive } from '@atrio/drawing';
 import type { Bounds, PaletteName } from '@atrio/engine';
 import { type ReactElement, useMemo } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
 
 import { usePlanTypefaces } from './planTypefaces';
 import { renderPlanImage } from './renderPlanImage';
+import { usePlanPalette } from './usePlanPalette';
 
 interface PlanPreviewProps {
   /** Memoize this array: each new reference renders the image again. */
@@ -28,6 +29,7 @@ export function PlanPreview({
   padding = DEFAULT_PADDING,
   paletteName = 'standard',
 }: PlanPreviewProps): ReactElement {
+  const palette = usePlanPalette(paletteName);
   const typefaces = usePlanTypefaces();
   const uri = useMemo(() => {
     const visibleBounds = bounds ?? getPrimitiveBounds(primitives);
@@ -38,10 +40,10 @@ export function PlanPreview({
       height,
       padding,
       pixelRatio: PixelRatio.get(),
-      palette: PALETTES[paletteName],
+      palette,
       typefaces,
     });
-  }, [primitives, bounds, width, height, padding, paletteName, typefaces]);
+  }, [primitives, bounds, width, height, padding, palette, typefaces]);
 
   const size = { width, height };
   return uri ? <Image source={{ uri }} style={size} fadeDuration={0} /> : <View style={size} />;
