@@ -15,7 +15,6 @@ const ES_MODULE_PACKAGES = [
 ];
 const REACT_NATIVE_PACKAGES = [
   '@expo',
-  '@gorhom',
   '@react-native',
   '@shopify',
   'expo',

@@ -7,11 +7,11 @@ import { findControlProblems } from './findControlProblems';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 
-/** A sheet waits below the screen until it is measured, so it can stand still before it opens. */
+/** A sheet can stand still for some frames before it slides in. */
 async function waitUntilSheetsAreOpen(page: Page) {
   await page.waitForFunction(() =>
-    [...document.querySelectorAll('[data-testid="sheet-footer"]')].every(
-      (footer) => Math.floor(footer.getBoundingClientRect().bottom) <= window.innerHeight,
+    [...document.querySelectorAll('[data-testid="sheet"]')].every(
+      (sheet) => new DOMMatrix(getComputedStyle(sheet).transform).isIdentity,
     ),
   );
 }

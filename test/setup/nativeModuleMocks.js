@@ -1,14 +1,3 @@
-jest.mock('@gorhom/bottom-sheet', () => {
-  const { createElement, Fragment } = require('react');
-  return {
-    __esModule: true,
-    ...require('@gorhom/bottom-sheet/mock'),
-    // The library's mock omits the handle, which holds the header of the app's sheets.
-    default: ({ handleComponent, children }) =>
-      createElement(Fragment, null, createElement(handleComponent), children),
-  };
-});
-
 jest.mock('react-native-reanimated/mock', () => {
   const { useState } = require('react');
   const libraryMock = jest.requireActual('react-native-reanimated/mock');
@@ -25,3 +14,9 @@ jest.mock('react-native-reanimated/mock', () => {
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 require('react-native').AppState.currentState = 'active';
+
+// React Native's mock has the window of a tablet.
+beforeEach(() => {
+  const { Dimensions } = require('react-native');
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, height: 844 } });
+});

@@ -1,7 +1,7 @@
 import { type BomGroup, type BomLine, formatBomLine } from '@atrio/engine';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useFontScale } from '@/lib/hooks/useFontScale';
 import { useMeasureText } from '@/lib/hooks/useMeasureText';
 
@@ -35,13 +35,13 @@ function createGroupRows(group: BomGroup): BomRow[] {
 /** Returns null if a column of totals would leave too little space for the names. */
 function useTotalColumnWidth(lines: BomLine[]): number | null {
   const format = useBudgetFormat();
-  const windowWidth = useWindowDimensions().width;
+  const contentWidth = useContentWidth();
   const fontScale = useFontScale();
   const measureText = useMeasureText('bodyStrong');
   const lineTexts = lines.map((line) => formatBomLine(line, format));
   const totalWidth = measureText(lineTexts.map((texts) => texts.total));
   const priceWidth = usePriceFieldWidth(lineTexts.map((texts) => texts.unitPrice));
-  const nameWidth = windowWidth - FIXED_ROW_WIDTH - priceWidth - totalWidth;
+  const nameWidth = contentWidth - FIXED_ROW_WIDTH - priceWidth - totalWidth;
   return nameWidth < MIN_NAME_WIDTH * fontScale ? null : totalWidth;
 }
 

@@ -6,6 +6,7 @@ import { ScrollFrame, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { type CatalogRow, createCatalogRows, type ItemGroup } from '@/lib/catalog/catalogRows';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 
 import { CatalogTile } from './CatalogTile';
 
@@ -24,9 +25,9 @@ function getRowKey(row: CatalogRow): string {
 }
 
 export function CatalogList({ groups, onSelect }: CatalogListProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const bottomInset = useBottomInset();
-  const rowWidth = width - 2 * spacing.lg + TILE_GAP;
+  const rowWidth = useContentWidth() - 2 * spacing.lg + TILE_GAP;
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
     Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP)),

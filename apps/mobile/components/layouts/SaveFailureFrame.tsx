@@ -26,7 +26,12 @@ export function SaveFailureFrame({ children }: PropsWithChildren): ReactNode {
           tone="danger"
           message={t(`saveFailure.${failure}`)}
           action={{ label: t('common:actions.retry'), onPress: flushSaves }}
-          style={[styles.banner, { marginBottom: insets.bottom + spacing.sm }]}
+          style={{
+            marginTop: spacing.sm,
+            marginRight: insets.right + spacing.sm,
+            marginBottom: insets.bottom + spacing.sm,
+            marginLeft: insets.left + spacing.sm,
+          }}
         />
       )}
     </View>
@@ -37,5 +42,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.surface },
   content: { flex: 1, overflow: 'hidden' },
   divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
-  banner: { margin: spacing.sm },
 }));

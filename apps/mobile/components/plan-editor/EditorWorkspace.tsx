@@ -1,21 +1,25 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
 import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
 import { useProject, useProjectStore } from '@/lib/hooks';
-import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
+import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import type { SheetInsets } from '@/lib/layout/sheetPlacement';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { PlanCanvas } from './canvas/PlanCanvas';
 import { useAutoFraming } from './canvas/useAutoFraming';
 import { useToolSession } from './canvas/useToolSession';
 import { useViewport } from './canvas/useViewport';
+import { useVisibleRect } from './canvas/useVisibleRect';
 import { EmptyFloorCard } from './floors/EmptyFloorCard';
 import { CanvasControls } from './toolbar/CanvasControls';
-import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
+import { ToolHint } from './toolbar/ToolHint';
+import { SIDE_OPTIONS_WIDTH, ToolOptionsBar } from './toolbar/ToolOptionsBar';
 import { CanvasChips } from './top-bar/CanvasChips';
 import { TraceCanvasControl } from './trace/TraceCanvasControl';
 import { TraceImageLayer } from './trace/TraceImageLayer';
@@ -27,17 +31,26 @@ import { useFloorPlan } from './useFloorPlan';
 import { useSelection } from './useSelection';
 
 interface EditorWorkspaceProps {
-  width: number;
-  height: number;
-  /** Height of the tool bar below the workspace, which a sheet or the keyboard covers first. */
-  toolbarHeight: number;
+  /** The position and size of the canvas in its parent. */
+  layout: LayoutRectangle;
+  /** The part of the canvas that a sheet, the keyboard or the system covers. */
+  coveredInsets: SheetInsets;
+  hasSheet: boolean;
+  /** The height of the tool bar or safe area below the controls. */
+  bottomOffset: number;
 }
 
 const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
-const MIN_VISIBLE_HEIGHT = 3 * sizes.touchTarget;
+/** In a narrower canvas, a template's notice takes its own row. */
+const MIN_SINGLE_ROW_WIDTH = 640;
 
 /** The canvas and the controls that float over it. */
-export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspaceProps): ReactNode {
+export function EditorWorkspace({
+  layout,
+  coveredInsets,
+  hasSheet,
+  bottomOffset,
+}: EditorWorkspaceProps): ReactNode {
   const project = useProject();
   const isTemplate = useProjectStore((state) => state.isTemplate);
   const { id: floorId, traceImage } = useActiveFloor();
@@ -45,29 +58,35 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
   const selection = useSelection();
   const { definition, options } = useActiveTool();
 
-  const sheetHeight = useEditorStore((state) => state.sheetHeight);
-  const coveredHeight = Math.max(sheetHeight, useKeyboardHeight(), toolbarHeight) - toolbarHeight;
-  // Above a keyboard, the plan needs all the height that remains.
-  const hasSpaceForControls = !useIsKeyboardVisible();
+  const { width, height } = layout;
+  const { windowClass } = useWindowLayout();
+  // Beside a sheet or above a keyboard, the plan needs all the space that remains on a phone.
+  const hasChips = !hasSheet || windowClass === 'tablet';
+  const hasSpaceForControls = !useIsKeyboardVisible() || windowClass === 'tablet';
+  const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
+  const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
-  useToastClearance(toolbarHeight + controlsHeight);
-  const chipsHeight = CONTROL_ROW_HEIGHT + (isTemplate ? sizes.touchTarget : 0);
-  const visibleTop = sheetHeight > 0 ? 0 : chipsHeight;
-  const visibleHeight = Math.max(height - visibleTop - coveredHeight - controlsHeight, MIN_VISIBLE_HEIGHT);
+  // A phone in landscape has no height to spare, so its controls overlap the padding around a framed plan.
+  const controlInsets =
+    windowClass === 'short'
+      ? { top: hasChips ? spacing.xxxl : 0, right: definition.OptionsBar ? SIDE_OPTIONS_WIDTH : 0, bottom: 0 }
+      : { top: hasChips ? chipsHeight : 0, right: 0, bottom: controlsHeight };
+  useToastClearance(bottomOffset + Math.max(controlInsets.bottom, CONTROL_ROW_HEIGHT));
   const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);
-  const visibleRect = useMemo(
-    (): CanvasRect => ({ x: 0, y: visibleTop, width, height: visibleHeight }),
-    [visibleHeight, visibleTop, width],
-  );
+  const visibleRect = useVisibleRect(canvasRect, {
+    top: controlInsets.top,
+    right: coveredInsets.right + controlInsets.right,
+    bottom: coveredInsets.bottom + controlInsets.bottom,
+  });
 
   const viewportController = useViewport(() => frameBounds(getBuildingBounds(project, floorId), visibleRect));
   const { viewport, animateViewport } = viewportController;
-  const isCanvasCovered = sheetHeight > 0 || definition.OptionsBar !== undefined;
+  const isCanvasCovered = hasSheet || definition.OptionsBar !== undefined;
   // A view that followed a dragged picture would appear to undo the drag.
   const isAdjustingPicture = useEditorStore((state) => state.toolId === 'trace');
   const subject = selection ?? (isCanvasCovered && !isAdjustingPicture ? 'building' : null);
   useAutoFraming(
-    { floorId, subject, margin: definition.groundMargin ?? 0, canvasRect, visibleRect },
+    { floorId, subject, margin: definition.groundMargin ?? 0, canvasTop: layout.y, canvasRect, visibleRect },
     viewportController,
   );
   useTraceFraming(traceImage, visibleRect, viewportController);
@@ -102,9 +121,9 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
         )}
       </PlanCanvas>
       {primitives.length === 0 && !traceImage?.isVisible && <EmptyFloorCard floorId={floorId} />}
-      {sheetHeight === 0 && (
-        <View style={styles.topControls}>
-          <CanvasChips isTemplate={isTemplate} />
+      {hasChips && (
+        <View style={[styles.topControls, { right: coveredInsets.right }]}>
+          <CanvasChips isTemplate={isTemplate} hasNoticeRow={hasNoticeRow} />
           {traceImage && (
             <TraceCanvasControl
               traceImage={traceImage}
@@ -115,11 +134,13 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
         </View>
       )}
       <View
-        style={[styles.bottomControls, { bottom: coveredHeight }]}
+        style={[styles.bottomControls, windowClass !== 'narrow' && styles.optionsAbove, coveredInsets]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
         {hasSpaceForControls && (
-          <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView} />
+          <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView}>
+            {windowClass !== 'short' && <ToolHint />}
+          </CanvasControls>
         )}
         <ToolOptionsBar />
       </View>
@@ -128,6 +149,7 @@ export function EditorWorkspace({ width, height, toolbarHeight }: EditorWorkspac
 }
 
 const styles = StyleSheet.create({
-  topControls: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
-  bottomControls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  topControls: { position: 'absolute', top: spacing.sm, left: 0, pointerEvents: 'box-none' },
+  bottomControls: { position: 'absolute', left: 0, pointerEvents: 'box-none' },
+  optionsAbove: { flexDirection: 'column-reverse' },
 });

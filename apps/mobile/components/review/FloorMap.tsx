@@ -18,12 +18,14 @@ import { SectionHeading } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { fitViewport, insetRect } from '@/lib/editor-tools/viewport';
 import { useDisplayFormat } from '@/lib/hooks';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { spreadMarkers } from '@/lib/review/markerLayout';
 import { createThemedStyles } from '@/lib/theme';
 
 import { IssueMarker, MARKER_SIZE } from './IssueMarker';
 
-const MAP_HEIGHT_RATIO = 0.2;
+/** The map's height, as the smaller of these fractions of its width and of the window's height. */
+const MAP_HEIGHT_RATIOS = { width: 0.45, height: 0.4 };
 const BORDER_WIDTH = 1;
 /** In meters. It gives a single straight wall an area to fit. */
 const PLAN_MARGIN = 0.2;
@@ -43,9 +45,11 @@ export function FloorMap({ project, floor, issues, firstIssueNumber }: FloorMapP
   const floorName = useFloorName()(floor);
   const getRoomName = useRoomName();
   const displayFormat = useDisplayFormat();
-  const windowSize = useWindowDimensions();
-  const width = windowSize.width - 2 * (spacing.lg + BORDER_WIDTH);
-  const height = Math.round(windowSize.height * MAP_HEIGHT_RATIO);
+  const windowHeight = useWindowDimensions().height;
+  const width = useContentWidth() - 2 * (spacing.lg + BORDER_WIDTH);
+  const height = Math.round(
+    Math.min(width * MAP_HEIGHT_RATIOS.width, windowHeight * MAP_HEIGHT_RATIOS.height),
+  );
 
   const { bounds, primitives, markerPositions } = useMemo(() => {
     const positions = issues.map(({ position }) => position);

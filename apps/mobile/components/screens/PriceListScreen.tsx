@@ -12,6 +12,7 @@ import { Button, EmptyState, ListRow, Screen, SearchField, SectionHeading, Tabs 
 import { spacing } from '@/constants/theme';
 import { groupPriceList, type PriceListSection, searchPriceList } from '@/lib/budget/priceListSections';
 import { useLanguage, useProject } from '@/lib/hooks';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 
 type PriceTab = 'all' | 'overridden';
 type Row =
@@ -33,6 +34,7 @@ function renderRow(row: Row, onFocus: () => void): ReactElement {
 export function PriceListScreen(): ReactNode {
   const { t } = useTranslation('budget');
   const project = useProject();
+  const { isLandscape } = useWindowLayout();
   const language = useLanguage();
   const [query, setQuery] = useState('');
   const [tab, setTab] = useState<PriceTab>('all');
@@ -46,7 +48,7 @@ export function PriceListScreen(): ReactNode {
 
   const subheader = (
     <>
-      <View style={styles.search}>
+      <View style={[styles.search, isLandscape && styles.inlineSearch]}>
         <SearchField placeholder={t('priceList.search')} value={query} onChangeText={setQuery} />
       </View>
       <Tabs
@@ -112,5 +114,6 @@ export function PriceListScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  inlineSearch: { flex: 1, alignSelf: 'center', paddingHorizontal: 0 },
   search: { paddingHorizontal: spacing.lg },
 });

@@ -2,13 +2,14 @@ import type { TemplateSummary } from '@atrio/catalog';
 import { getFloor, getSortedFloors, getStructureBounds, type Project } from '@atrio/engine';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PlanPreview } from '@/components/plan-editor/rendering/PlanPreview';
 import { drawOverviewPlan, selectOverviewFloor } from '@/components/projects/overviewPlan';
 import { ChipRow } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { createThemedStyles } from '@/lib/theme';
 
 const PLAN_ASPECT_RATIO = 1.15;
@@ -26,7 +27,7 @@ export function TemplatePlans({ project, areaKind }: TemplatePlansProps): ReactN
   const language = useLanguage();
   const [floorId, setFloorId] = useState(() => selectOverviewFloor(project).id);
   const floorOptions = getSortedFloors(project).map(({ id, name }) => ({ value: id, label: name }));
-  const width = useWindowDimensions().width - 2 * spacing.lg;
+  const width = useContentWidth() - 2 * spacing.lg;
   const frame = useMemo(() => ({ width, height: width / PLAN_ASPECT_RATIO, padding: PLAN_PADDING }), [width]);
   const plan = useMemo(
     () =>

@@ -9,36 +9,40 @@ interface ChoiceScrollerProps<Option> extends ScrollViewProps {
   renderOption: (option: Option) => ReactNode;
 }
 
-/** A horizontal list that scrolls its selected option to the center. */
+/** A list, horizontal by default, that scrolls its selected option to the center. */
 export function ChoiceScroller<Option extends ChoiceOption<string | number>>({
   options,
   value,
   renderOption,
+  horizontal = true,
   style,
   ...scrollViewProps
 }: ChoiceScrollerProps<Option>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const layoutsRef = useRef(new Map<typeof value, LayoutRectangle>());
   const centeredValueRef = useRef(value);
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const [viewport, setViewport] = useState<LayoutRectangle | null>(null);
 
   const scrollToSelection = useCallback(() => {
     const layout = layoutsRef.current.get(value);
-    if (!layout || viewportWidth === 0) return;
-    const x = Math.max(0, layout.x + (layout.width - viewportWidth) / 2);
-    scrollViewRef.current?.scrollTo({ x, animated: value !== centeredValueRef.current });
+    if (!layout || !viewport?.width) return;
+    const offset = horizontal
+      ? { x: Math.max(0, layout.x + (layout.width - viewport.width) / 2) }
+      : { y: Math.max(0, layout.y + (layout.height - viewport.height) / 2) };
+    scrollViewRef.current?.scrollTo({ ...offset, animated: value !== centeredValueRef.current });
     centeredValueRef.current = value;
-  }, [value, viewportWidth]);
+  }, [horizontal, value, viewport]);
 
   useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      horizontal
+      horizontal={horizontal}
+      showsVerticalScrollIndicator={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setViewport(event.nativeEvent.layout)}
       style={[styles.scroller, style]}
       {...scrollViewProps}
     >

@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
+import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { dismissAllToasts } from '@/lib/stores/toastStore';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -35,6 +37,9 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // Above the keyboard of a phone in landscape, there is no height for buttons below the field.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isRow = useWindowLayout().windowClass === 'short' && isKeyboardVisible;
   useBackHandler(() => onClose?.());
   // An earlier toast would cover the buttons.
   useEffect(() => dismissAllToasts(), []);
@@ -48,9 +53,17 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
           aria-label={title}
           aria-modal
           onAccessibilityEscape={onClose}
-          style={{ ...styles.dialog, marginBottom: bottomInset + spacing.lg, ...FADE_IN }}
+          style={{
+            ...styles.dialog,
+            marginBottom: bottomInset + spacing.lg,
+            ...(isRow && styles.rowDialog),
+            ...FADE_IN,
+          }}
         >
-          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <FormScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.content, isRow && styles.rowContent]}
+          >
             <AppText role="heading" variant="sheetTitle">
               {title}
             </AppText>
@@ -58,7 +71,7 @@ export function Dialog({ title, message, onClose, closeLabel, confirm, children 
             {children}
           </FormScrollView>
           {onClose && (
-            <ButtonRow style={styles.buttons}>
+            <ButtonRow style={isRow ? styles.rowButtons : styles.buttons}>
               <Button
                 variant="secondary"
                 label={closeLabel ?? t(confirm ? 'actions.cancel' : 'actions.close')}
@@ -91,6 +104,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     ...shadows.dialog,
   },
+  rowDialog: { maxWidth: 680, flexDirection: 'row', marginTop: spacing.sm, marginBottom: spacing.sm },
+  rowContent: { gap: spacing.sm, paddingVertical: spacing.md },
+  rowButtons: { width: '40%', alignSelf: 'flex-end', paddingRight: spacing.xl, paddingBottom: spacing.md },
   content: { gap: spacing.md, padding: spacing.xl },
   buttons: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 }));

@@ -1,13 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
 import { fontFamilies, MAX_FONT_SCALE, textStyles } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/lib/theme';
-
-export const IsInSheetContext = createContext(false);
 
 export interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
@@ -16,7 +13,7 @@ export interface InputBoxProps extends TextInputProps {
   boxStyle?: StyleProp<ViewStyle>;
 }
 
-/** The bordered text input of every field. Inside a sheet, it moves the sheet above the keyboard. */
+/** The bordered text input of every field. */
 export function InputBox({
   leading,
   trailing,
@@ -30,13 +27,14 @@ export function InputBox({
   const { colors } = useTheme();
   const styles = useStyles();
   const { t } = useTranslation();
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View style={[styles.box, boxStyle, isFocused && styles.focused, hasError && styles.invalid]}>
       {leading}
-      <Input
+      <TextInput
+        // In landscape, Android would otherwise replace the screen with its own editor.
+        disableFullscreenUI
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}

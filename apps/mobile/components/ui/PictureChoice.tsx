@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useFontScale } from '@/lib/hooks/useFontScale';
 
 import type { ChoiceOption, ChoiceProps } from './choiceOption';
 import { ChoiceScroller } from './ChoiceScroller';
 import { PictureTile } from './PictureTile';
 
-/** The distance from the window's edge to the selection ring of the first tile. */
+/** The distance from the edge of the sheet or screen to the selection ring of the first tile. */
 const SIDE_INSET = spacing.md;
 
 export interface PictureOption<Value extends string | number> extends ChoiceOption<Value> {
@@ -16,7 +17,7 @@ export interface PictureOption<Value extends string | number> extends ChoiceOpti
 }
 
 interface PictureChoiceProps<Value extends string | number> extends ChoiceProps<Value, PictureOption<Value>> {
-  /** Lays out the tiles as a grid across the window. Without it they form one scrolling row of `tileWidth` tiles. */
+  /** Lays out the tiles as a grid across the sheet or screen. Without it they form one scrolling row of `tileWidth` tiles. */
   columnCount?: number;
   tileWidth?: number;
   aspectRatio?: number;
@@ -31,7 +32,7 @@ export function PictureChoice<Value extends string | number>({
   tileWidth = 80,
   aspectRatio = 1.2,
 }: PictureChoiceProps<Value>): ReactNode {
-  const gridWidth = useWindowDimensions().width - 2 * SIDE_INSET;
+  const gridWidth = useContentWidth() - 2 * SIDE_INSET;
   const fontScale = useFontScale();
   // With large text, the tiles of a row become wider and keep their height.
   const widthScale = columnCount ? 1 : Math.max(1, fontScale);

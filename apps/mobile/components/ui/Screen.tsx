@@ -1,91 +1,91 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
+import { ContentWidthContext } from '@/lib/hooks/useContentWidth';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
-import { navigateBack } from '@/lib/navigation';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { getScreenColumns } from '@/lib/layout/screenColumns';
 import { createThemedStyles } from '@/lib/theme';
 
 import { FormScrollView } from './FormScrollView';
-import { IconButton } from './IconButton';
-import { BackgroundColorContext, MarqueeText } from './MarqueeText';
+import { BackgroundColorContext } from './MarqueeText';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollFrame } from './ScrollFrame';
 
-interface ScreenProps {
-  title: string;
-  subtitle?: string;
-  /** The first screen has a larger title and no Back button. */
-  isRoot?: boolean;
-  headerActions?: ReactNode;
-  /** Content of the header below the title, such as tabs. */
-  subheader?: ReactNode;
+interface ScreenProps extends ScreenHeaderProps {
+  /** A second column, left of `children`. Pass it only in landscape. */
+  aside?: ReactNode;
   footer?: ReactNode;
   /** When false, `children` fill the screen down to its edge, and a list must pad its content by the bottom inset. */
   isScrollable?: boolean;
+  /** Lifts the limit of a readable width, for a grid. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 export function Screen({
-  title,
-  subtitle,
-  isRoot = false,
-  headerActions,
-  subheader,
+  aside,
   footer,
   isScrollable = true,
+  isFullWidth = false,
   children,
+  ...headerProps
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const safeArea = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
+  const { asideWidth, contentWidth, margins } = getScreenColumns(useWindowLayout().width, safeArea, {
+    hasAside: Boolean(aside),
+    isFullWidth,
+  });
   const [footerHeight, setFooterHeight] = useState(0);
   useToastClearance(footer ? footerHeight : 0);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: insets.top }]}>
-        <View style={[styles.titleRow, isRoot && styles.rootTitleRow]}>
-          {!isRoot && <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigateBack} />}
+      <ScreenHeader {...headerProps} />
+      <View style={styles.columns}>
+        {aside ? (
+          <ScrollView
+            style={[styles.aside, { width: asideWidth, marginLeft: safeArea.left }]}
+            contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset + spacing.lg }}
+          >
+            <BackgroundColorContext value="background">
+              <ContentWidthContext value={asideWidth}>{aside}</ContentWidthContext>
+            </BackgroundColorContext>
+          </ScrollView>
+        ) : null}
+        <ContentWidthContext value={contentWidth}>
           <View style={styles.fill}>
-            <MarqueeText role="heading" variant={isRoot ? 'screenTitle' : 'sheetTitle'}>
-              {title}
-            </MarqueeText>
-            {subtitle ? (
-              <MarqueeText variant="label" color="textSecondary">
-                {subtitle}
-              </MarqueeText>
+            <BackgroundColorContext value="background">
+              {isScrollable ? (
+                <ScrollFrame bottomInset={contentInset} hasDivider={false}>
+                  {(scrollProps) => (
+                    <FormScrollView {...scrollProps}>
+                      <View style={margins}>{children}</View>
+                    </FormScrollView>
+                  )}
+                </ScrollFrame>
+              ) : (
+                <View style={[styles.fill, margins]}>{children}</View>
+              )}
+            </BackgroundColorContext>
+            {footer ? (
+              <View
+                style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              >
+                <View style={[styles.footerContent, margins]}>{footer}</View>
+              </View>
             ) : null}
+            {aside ? <View style={styles.divider} /> : null}
           </View>
-          {headerActions}
-        </View>
-        {subheader}
+        </ContentWidthContext>
       </View>
-      <BackgroundColorContext value="background">
-        {isScrollable ? (
-          <ScrollFrame bottomInset={contentInset} hasDivider={false}>
-            {(scrollProps) => (
-              <FormScrollView style={styles.fill} {...scrollProps}>
-                {children}
-              </FormScrollView>
-            )}
-          </ScrollFrame>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-      </BackgroundColorContext>
-      {footer ? (
-        <View
-          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          {footer}
-        </View>
-      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -93,25 +93,20 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  header: {
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
+  columns: { flex: 1, flexDirection: 'row' },
+  aside: { flexGrow: 0, flexShrink: 0 },
+  divider: {
+    position: 'absolute',
+    width: StyleSheet.hairlineWidth,
+    height: '100%',
+    backgroundColor: colors.border,
   },
-  titleRow: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
-  rootTitleRow: { paddingLeft: spacing.lg },
   footer: {
-    gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  footerContent: { gap: spacing.sm },
 }));

@@ -1,45 +1,41 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks/useBackHandler';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
+import { ContentWidthContext } from '@/lib/hooks/useContentWidth';
 import { useIsKeyboardVisible, useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { getSheetPlacement, NO_SHEET_INSETS, type SheetInsets } from '@/lib/layout/sheetPlacement';
 import { registerOpenSheet } from '@/lib/stores/toastStore';
 import { createThemedStyles } from '@/lib/theme';
 
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
-import { IsInSheetContext } from './InputBox';
 import { Overlay } from './Overlay';
 import { ScrollFrame } from './ScrollFrame';
+import { SheetFrame } from './SheetFrame';
 import { SheetHeader } from './SheetHeader';
 
 const MODAL_HEIGHT_RATIO = 0.85;
 const NON_MODAL_HEIGHT_RATIO = 0.48;
 /** One row of fields with their labels and an error message. */
 const TYPING_CONTENT_HEIGHT = 92;
-const ANIMATION_CONFIG = { duration: 220 };
 
-// BottomSheet takes its drag handle as a component type. The context keeps that type constant across renders.
-const HeaderContext = createContext<ReactNode>(null);
-
-function DragHandle(): ReactNode {
-  return useContext(HeaderContext);
+interface SheetHost {
+  /** Receives the area that the sheet covers, with the keyboard below it, and `NO_SHEET_INSETS` on unmount. */
+  onInsetsChange?: (insets: SheetInsets) => void;
+  /** Places the sheet at the bottom of a column of this width at the window's right edge. */
+  dockWidth?: number;
 }
+
+/** A screen provides this to its non-modal sheets, to keep its own content clear of them. */
+export const SheetHostContext = createContext<SheetHost>({});
 
 interface SheetProps {
   title: string;
@@ -49,16 +45,22 @@ interface SheetProps {
   isModal?: boolean;
   /** When false, the sheet takes its maximum height and `children` fill it: a list must add the bottom inset. */
   isScrollable?: boolean;
-  /** Maximum height as a fraction of the window height. */
+  /** Maximum height of a bottom sheet as a fraction of the window height. */
   maxHeightRatio?: number;
   headerActions?: ReactNode;
   footer?: ReactNode;
-  /** Receives the height that the sheet and the keyboard cover, and 0 on unmount. */
-  onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted and is as tall as its content. */
+function useInsetsReport({ right, bottom }: SheetInsets, onInsetsChange: SheetHost['onInsetsChange']): void {
+  const reportInsets = useEffectEvent((insets: SheetInsets) => onInsetsChange?.(insets));
+  useEffect(() => {
+    reportInsets({ right, bottom });
+  }, [right, bottom]);
+  useEffect(() => () => reportInsets(NO_SHEET_INSETS), []);
+}
+
+/** A bottom sheet on an upright phone, and otherwise a side panel. It is open while it is mounted. */
 export function Sheet({
   title,
   subtitle,
@@ -68,83 +70,66 @@ export function Sheet({
   maxHeightRatio = isModal ? MODAL_HEIGHT_RATIO : NON_MODAL_HEIGHT_RATIO,
   headerActions,
   footer,
-  onHeightChange,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
+  const screenHost = useContext(SheetHostContext);
+  const { onInsetsChange, dockWidth }: SheetHost = isModal ? {} : screenHost;
+  const safeArea = { ...useSafeAreaInsets(), bottom: useBottomInset() };
+  const placement = getSheetPlacement(useWindowLayout(), safeArea, {
+    maxHeightRatio,
+    isFullHeight: !isScrollable,
+    dockWidth,
+  });
+  const isPanel = placement.edge === 'right';
   // Without a footer, the content scrolls behind the home indicator.
-  const contentInset = footer ? 0 : bottomInset;
-  const keyboardHeight = useKeyboardHeight();
-  const maxHeight = useWindowDimensions().height * maxHeightRatio;
-  const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
-  // At its full height above the keyboard, a non-modal sheet would hide what it edits.
-  const isTyping = useIsKeyboardVisible() && !isModal;
-  const bodyHeight = isTyping ? Math.min(contentHeight, TYPING_CONTENT_HEIGHT) : contentHeight;
-  // On a covered screen every measured height can be 0, which BottomSheet rejects as a snap point.
-  const measuredHeight = Math.max(headerHeight + bodyHeight + footerHeight, sizes.header);
-  const height = Math.ceil(isScrollable ? Math.min(measuredHeight, maxHeight) : maxHeight);
-  const snapPoints = useMemo(() => [height], [height]);
+  const contentInset = footer ? 0 : placement.bottomInset;
+  // At its full height above the keyboard, a non-modal bottom sheet would hide what it edits.
+  const isCollapsed = useIsKeyboardVisible() && !isModal && !isPanel;
+  const [height, setHeight] = useState<number>(sizes.header);
+  const coveredHeight = height + useKeyboardHeight();
 
-  const reportHeight = useEffectEvent((coveredHeight: number) => onHeightChange?.(coveredHeight));
-  useEffect(() => {
-    reportHeight(height + keyboardHeight);
-  }, [height, keyboardHeight]);
-  useEffect(() => () => reportHeight(0), []);
+  useInsetsReport(
+    isPanel ? { right: placement.coveredWidth, bottom: 0 } : { right: 0, bottom: coveredHeight },
+    onInsetsChange,
+  );
   useBackHandler(onClose);
   useFocusEffect(registerOpenSheet);
 
+  function updateHeight(measuredHeight: number): void {
+    // A screen beneath another one can report an empty layout.
+    if (measuredHeight > 0) setHeight(measuredHeight);
+  }
+
   const header = (
-    <SheetHeader title={title} subtitle={subtitle} onHeightChange={setHeaderHeight}>
+    <SheetHeader title={title} subtitle={subtitle}>
       {headerActions}
       <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
     </SheetHeader>
   );
 
   const sheet = (
-    <HeaderContext value={header}>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        snapPoints={snapPoints}
-        topInset={insets.top}
-        animationConfigs={ANIMATION_CONFIG}
-        enableDynamicSizing={false}
-        enableContentPanningGesture={false}
-        enablePanDownToClose
-        keyboardBlurBehavior="restore"
-        handleComponent={DragHandle}
-        backgroundComponent={null}
-        style={styles.sheet}
-        onClose={onClose}
-      >
-        <IsInSheetContext value>
+    <SheetFrame placement={placement} header={header} onHeightChange={updateHeight} onClose={onClose}>
+      <ContentWidthContext value={placement.contentWidth}>
+        <View style={[styles.body, isCollapsed && styles.collapsedBody]}>
           {isScrollable ? (
-            <ScrollFrame bottomInset={contentInset} onContentHeightChange={setContentHeight}>
+            <ScrollFrame bottomInset={contentInset}>
               {(scrollProps) => (
-                <FormScrollView persistentScrollbar style={styles.body} {...scrollProps}>
+                <FormScrollView persistentScrollbar {...scrollProps}>
                   {children}
                 </FormScrollView>
               )}
             </ScrollFrame>
           ) : (
-            <View style={styles.body}>{children}</View>
+            children
           )}
-          <View
-            testID="sheet-footer"
-            style={{ paddingBottom: bottomInset - contentInset }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
-        </IsInSheetContext>
-      </BottomSheet>
-    </HeaderContext>
+        </View>
+        {footer ? (
+          <View style={[styles.footer, { marginBottom: placement.bottomInset }]}>{footer}</View>
+        ) : null}
+      </ContentWidthContext>
+    </SheetFrame>
   );
 
   if (!isModal) return sheet;
@@ -156,14 +141,9 @@ export function Sheet({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  sheet: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    ...shadows.sheet,
-  },
-  body: { flex: 1 },
+const useStyles = createThemedStyles(({ colors }) => ({
+  body: { flexGrow: 1, flexShrink: 1 },
+  collapsedBody: { maxHeight: TYPING_CONTENT_HEIGHT },
   footer: {
     gap: spacing.sm,
     paddingVertical: spacing.md,

@@ -1,50 +1,36 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '@/constants/theme';
-import { createThemedStyles } from '@/lib/theme';
+import { spacing } from '@/constants/theme';
 
 import { MarqueeText } from './MarqueeText';
 
 interface SheetHeaderProps {
   title: string;
   subtitle?: string;
-  onHeightChange: (height: number) => void;
   /** Buttons at the end of the title row. */
   children: ReactNode;
 }
 
-export function SheetHeader({ title, subtitle, onHeightChange, children }: SheetHeaderProps): ReactNode {
-  const styles = useStyles();
+export function SheetHeader({ title, subtitle, children }: SheetHeaderProps): ReactNode {
   return (
-    <View style={styles.header} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
-      <View style={styles.handle} />
-      <View style={styles.titleRow}>
-        <View style={styles.labels}>
-          <MarqueeText role="heading" variant="sheetTitle">
-            {title}
+    <View style={styles.titleRow}>
+      <View style={styles.labels}>
+        <MarqueeText role="heading" variant="sheetTitle">
+          {title}
+        </MarqueeText>
+        {subtitle ? (
+          <MarqueeText variant="caption" color="textSecondary">
+            {subtitle}
           </MarqueeText>
-          {subtitle ? (
-            <MarqueeText variant="caption" color="textSecondary">
-              {subtitle}
-            </MarqueeText>
-          ) : null}
-        </View>
-        {children}
+        ) : null}
       </View>
+      {children}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  header: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  handle: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    borderRadius: radius.full,
-    backgroundColor: colors.borderStrong,
-  },
+const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   labels: { flex: 1, marginRight: spacing.sm },
-}));
+});

@@ -21,6 +21,7 @@ export function Tabs<Value extends string | number>({
       aria-label={accessibilityLabel}
       options={options}
       value={value}
+      style={styles.tabs}
       contentContainerStyle={styles.content}
       renderOption={(option) => {
         const isSelected = option.value === value;
@@ -43,6 +44,7 @@ export function Tabs<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  tabs: { maxWidth: '100%' },
   content: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   tab: {
     minHeight: sizes.touchTarget,

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { opacity, radius, sizes, spacing } from '@/constants/theme';
 import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { PANEL_WIDTH } from '@/lib/layout/sheetPlacement';
 import {
   dismissAllToasts,
   dismissToast,
@@ -19,6 +21,7 @@ import { FADE_IN } from './animations';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+const MAX_WIDTH = 420;
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -35,11 +38,15 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, useToastOffset(), useKeyboardHeight()) + spacing.sm;
   // Over the header, a toast covers neither the fields of a sheet nor the element that they edit.
-  const position = useHasOpenSheet() ? [styles.overHeader, { top: insets.top + spacing.xs }] : { bottom };
+  const hasOpenSheet = useHasOpenSheet();
+  const position = hasOpenSheet ? [styles.overHeader, { top: insets.top + spacing.xs }] : { bottom };
+  // The side panel of a phone reaches the top of the window.
+  const isBesidePanel = useWindowLayout().windowClass === 'short' && hasOpenSheet;
+  const right = insets.right + (isBesidePanel ? PANEL_WIDTH : 0);
   useEffect(() => dismissAllToasts, []);
 
   return (
-    <View testID="toast-host" style={[styles.host, position]}>
+    <View testID="toast-host" style={[styles.host, position, { left: insets.left, right }]}>
       {toasts.map((toast) => (
         <ToastBar key={toast.message} toast={toast} />
       ))}
@@ -87,13 +94,19 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   host: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  overHeader: { left: spacing.xs, right: spacing.xs },
-  toast: { minHeight: sizes.button, flexDirection: 'row', pointerEvents: 'box-none' },
+  overHeader: { paddingHorizontal: spacing.xs },
+  toast: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
   surface: {
     position: 'absolute',
     inset: 0,

@@ -34,7 +34,7 @@ export { ScrollFrame } from './ScrollFrame';
 export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
-export { Sheet } from './Sheet';
+export { Sheet, SheetHostContext } from './Sheet';
 export { Slider } from './Slider';
 export { SwitchRow } from './SwitchRow';
 export { Tabs } from './Tabs';

@@ -1,4 +1,4 @@
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -82,6 +82,7 @@ it('commits typed text when the keyboard hides without a blur', async () => {
   showKeyboard();
   fireEvent.changeText(screen.getByLabelText('Pitch'), '45');
   hideKeyboard();
+  await advanceTime(1000);
 
   expect(onCommit).toHaveBeenCalledWith(45);
 });

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Keyboard } from 'react-native';
+
+import { subscribeToKeyboardDismissal } from './keyboardDismissal';
 
 const commitCallbacks = new Set<() => boolean>();
 
@@ -20,9 +21,9 @@ export function usePendingDraft(hasDraft: boolean, onCommit: () => boolean): voi
     const commitDraft = (): boolean => handleCommit();
     commitCallbacks.add(commitDraft);
     // Android's Back hides the keyboard without blurring the field.
-    const subscription = Keyboard.addListener('keyboardDidHide', commitDraft);
+    const unsubscribe = subscribeToKeyboardDismissal(commitDraft);
     return () => {
-      subscription.remove();
+      unsubscribe();
       commitCallbacks.delete(commitDraft);
     };
   }, [hasDraft]);

@@ -1,5 +1,6 @@
-import { computeFraming } from './autoFraming';
+import { computeFraming, computeResizedFraming } from './autoFraming';
 import { frameBounds, isOnCanvas } from './planFraming';
+import { getRectCenter, toPlanPoint } from './viewport';
 
 const BUILDING = { minX: 0, minY: 0, maxX: 10, maxY: 8 };
 const WEST_WALL = { ...BUILDING, maxX: 0.2 };
@@ -40,5 +41,48 @@ describe('computeFraming', () => {
     const closeViewport = { originX: 100, originY: 900, scale: 200 };
 
     expect(applyLayouts(closeViewport, [WITH_SHEET, WITH_KEYBOARD]).scale).toBe(closeViewport.scale);
+  });
+});
+
+describe('computeResizedFraming', () => {
+  const PORTRAIT_RECT = createRect(640);
+  const LANDSCAPE_RECT = { x: 0, y: 0, width: 720, height: 300 };
+
+  function resizeCanvas(viewport, previousRect, canvasRect, changes = {}) {
+    const input = { bounds: BUILDING, buildingBounds: BUILDING, margin: 0, isFocused: false, subject: null };
+    return computeResizedFraming(null, previousRect, {
+      ...input,
+      viewport,
+      canvasRect,
+      visibleRect: canvasRect,
+      ...changes,
+    }).framedViewport;
+  }
+
+  it('keeps a framed building framed', () => {
+    const viewport = resizeCanvas(OVERVIEW, PORTRAIT_RECT, LANDSCAPE_RECT);
+
+    expect(viewport.scale).toBeCloseTo(frameBounds(BUILDING, LANDSCAPE_RECT).scale);
+    expect(isOnCanvas(BUILDING, LANDSCAPE_RECT, viewport)).toBe(true);
+  });
+
+  it('keeps the center and zoom of a close view', () => {
+    const closeViewport = { originX: -205, originY: 920, scale: 200 };
+    const viewport = resizeCanvas(closeViewport, PORTRAIT_RECT, LANDSCAPE_RECT);
+
+    expect(viewport.scale).toBe(200);
+    expect(toPlanPoint(getRectCenter(LANDSCAPE_RECT), viewport)).toEqual([2, 3]);
+  });
+
+  it('keeps the selection visible beside a side panel', () => {
+    const eastWall = { ...BUILDING, minX: 9.8 };
+    const visibleRect = { ...LANDSCAPE_RECT, width: 320 };
+    const viewport = resizeCanvas(OVERVIEW, PORTRAIT_RECT, LANDSCAPE_RECT, {
+      subject: SELECTION,
+      bounds: eastWall,
+      visibleRect,
+    });
+
+    expect(isOnCanvas(eastWall, visibleRect, viewport)).toBe(true);
   });
 });

@@ -1,7 +1,14 @@
 import { type Bounds, type ElementRef, expandBounds, isDeepEqual } from '@atrio/engine';
 
 import { frameBounds, isOnCanvas, revealPart, revealWithBuilding } from './planFraming';
-import type { CanvasRect, Viewport } from './viewport';
+import {
+  anchorViewport,
+  type CanvasRect,
+  getRectCenter,
+  revealBounds,
+  toPlanPoint,
+  type Viewport,
+} from './viewport';
 
 export interface FramingInput {
   /** What must stay visible: the selection, or the building while a panel covers part of the canvas. */
@@ -68,6 +75,34 @@ function computeViewports(previous: Framing | null, input: FramingInput): Framin
       userViewport,
     ),
   };
+}
+
+/**
+ * Returns `viewport` for a canvas that changed from `previousRect` to `canvasRect`, with the same center. A view of
+ * the whole building scales with the canvas and still shows all of it. A closer view keeps its zoom.
+ */
+function resizeViewport(
+  viewport: Viewport,
+  previousRect: CanvasRect,
+  { canvasRect, buildingBounds }: FramingInput,
+): Viewport {
+  const center = toPlanPoint(getRectCenter(previousRect), viewport);
+  const centerView = (scale: number): Viewport => anchorViewport(center, getRectCenter(canvasRect), scale);
+  if (!isOnCanvas(buildingBounds, previousRect, viewport)) return centerView(viewport.scale);
+  const scaleRatio =
+    frameBounds(buildingBounds, canvasRect).scale / frameBounds(buildingBounds, previousRect).scale;
+  return revealBounds(buildingBounds, canvasRect, centerView(viewport.scale * scaleRatio));
+}
+
+/** As `computeFraming`, after a rotation or another change of the layout resized the canvas from `previousRect`. */
+export function computeResizedFraming(
+  previous: Framing | null,
+  previousRect: CanvasRect,
+  input: FramingInput,
+): Framing {
+  const fullRect = previous?.canvasRect ?? previousRect;
+  const userViewport = getUserViewport(previous, { ...input, canvasRect: fullRect });
+  return computeFraming(null, { ...input, viewport: resizeViewport(userViewport, fullRect, input) });
 }
 
 /** Returns the framing that follows `previous`, which is null if there was no subject. */

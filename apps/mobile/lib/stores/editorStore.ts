@@ -15,8 +15,6 @@ interface EditorState {
   focusRequest: ElementRef | null;
   /** The plan point at the center of the canvas, updated when a pan or zoom ends. */
   canvasCenter: Point;
-  /** Height of the open properties sheet in points, or 0. */
-  sheetHeight: number;
   /** The length that the user is typing. */
   lengthEdit: LengthEdit | null;
 }
@@ -35,7 +33,6 @@ interface EditorActions {
   focusElement: (element: ElementRef, floorId: string) => void;
   releaseFocus: () => void;
   setCanvasCenter: (canvasCenter: Point) => void;
-  setSheetHeight: (sheetHeight: number) => void;
   setLengthEdit: (lengthEdit: LengthEdit | null) => void;
   resetEditor: () => void;
 }
@@ -47,7 +44,6 @@ const INITIAL_STATE: EditorState = {
   selection: null,
   focusRequest: null,
   canvasCenter: [0, 0],
-  sheetHeight: 0,
   lengthEdit: null,
 };
 
@@ -70,7 +66,6 @@ export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
     set({ floorId, toolId: 'select', selection: element, focusRequest: element }),
   releaseFocus: () => set({ focusRequest: null }),
   setCanvasCenter: (canvasCenter) => set({ canvasCenter }),
-  setSheetHeight: (sheetHeight) => set({ sheetHeight }),
   setLengthEdit: (lengthEdit) => set({ lengthEdit }),
   resetEditor: () => set(INITIAL_STATE),
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -17,45 +18,60 @@ export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
   const { t } = useTranslation('editor');
   const isSelectActive = useEditorStore((state) => state.toolId === 'select');
   const activateTool = useEditorStore((state) => state.activateTool);
+  const isRow = useWindowLayout().windowClass === 'short';
+  const textAlign = isRow ? 'left' : 'center';
   if (!isSelectActive) return null;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
-      <View style={styles.card}>
-        <AppText role="heading" variant="sheetTitle" align="center">
-          {t('emptyFloor.title')}
-        </AppText>
-        <AppText color="textSecondary" align="center" style={styles.message}>
-          {t('emptyFloor.message')}
-        </AppText>
-        <Button
-          icon={TOOL_ICONS.wall}
-          label={t('emptyFloor.drawWalls')}
-          onPress={() => activateTool('wall')}
-        />
-        <Button
-          variant="secondary"
-          icon={TOOL_ICONS.room}
-          label={t('emptyFloor.addRoom')}
-          onPress={() => activateTool('room')}
-        />
-        {EDITOR_FEATURES.map(
-          ({ EmptyFloorAction }, index) =>
-            EmptyFloorAction && <EmptyFloorAction key={index} floorId={floorId} />,
-        )}
+      <View style={[styles.card, isRow && styles.rowCard]}>
+        <View style={[styles.group, isRow && styles.column]}>
+          <AppText role="heading" variant="sheetTitle" align={textAlign}>
+            {t('emptyFloor.title')}
+          </AppText>
+          <AppText color="textSecondary" align={textAlign}>
+            {t('emptyFloor.message')}
+          </AppText>
+        </View>
+        <View style={[styles.group, isRow && styles.column]}>
+          <Button
+            icon={TOOL_ICONS.wall}
+            label={t('emptyFloor.drawWalls')}
+            onPress={() => activateTool('wall')}
+          />
+          <Button
+            variant="secondary"
+            icon={TOOL_ICONS.room}
+            label={t('emptyFloor.addRoom')}
+            onPress={() => activateTool('room')}
+          />
+          {EDITOR_FEATURES.map(
+            ({ EmptyFloorAction }, index) =>
+              EmptyFloorAction && <EmptyFloorAction key={index} floorId={floorId} />,
+          )}
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  container: { justifyContent: 'center', paddingHorizontal: spacing.xxxl, pointerEvents: 'box-none' },
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxxl,
+    pointerEvents: 'box-none',
+  },
   card: {
-    gap: spacing.sm,
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.lg,
     padding: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-  message: { marginBottom: spacing.sm },
+  rowCard: { maxWidth: 560, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  group: { gap: spacing.sm },
+  column: { flex: 1 },
 }));

@@ -20,7 +20,7 @@ interface ElementSheetProps {
 
 const MAX_HEIGHT_RATIO = 0.44;
 
-/** The frame of every properties sheet, with Duplicate and Delete. The canvas keeps `element` visible above it. */
+/** The frame of every properties sheet, with Duplicate and Delete. The canvas keeps `element` clear of it. */
 export function ElementSheet({
   element,
   title,
@@ -32,7 +32,6 @@ export function ElementSheet({
   const runCommand = useRunCommand();
   const runUndoableCommand = useRunUndoableCommand();
   const setSelection = useEditorStore((state) => state.setSelection);
-  const setSheetHeight = useEditorStore((state) => state.setSheetHeight);
 
   function duplicateSelection(): void {
     const result = runCommand((project) => duplicateElement(project, element));
@@ -53,7 +52,6 @@ export function ElementSheet({
       subtitle={subtitle}
       isModal={false}
       maxHeightRatio={MAX_HEIGHT_RATIO}
-      onHeightChange={setSheetHeight}
       onClose={() => setSelection(null)}
       headerActions={
         <>

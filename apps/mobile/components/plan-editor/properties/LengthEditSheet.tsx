@@ -16,7 +16,6 @@ export function LengthEditSheet({ lengthEdit }: { lengthEdit: LengthEdit }): Rea
   const { t } = useTranslation(EDITOR_NAMESPACES);
   const applyCommand = useApplyCommand();
   const setLengthEdit = useEditorStore((state) => state.setLengthEdit);
-  const setSheetHeight = useEditorStore((state) => state.setSheetHeight);
 
   function commitLength(length: number): CommandResult {
     const result = applyCommand(lengthEdit.createCommand(length));
@@ -25,12 +24,7 @@ export function LengthEditSheet({ lengthEdit }: { lengthEdit: LengthEdit }): Rea
   }
 
   return (
-    <Sheet
-      title={t(lengthEdit.title)}
-      isModal={false}
-      onHeightChange={setSheetHeight}
-      onClose={() => setLengthEdit(null)}
-    >
+    <Sheet title={t(lengthEdit.title)} isModal={false} onClose={() => setLengthEdit(null)}>
       <View style={styles.row}>
         <LengthField
           key={lengthEdit.segment.join()}

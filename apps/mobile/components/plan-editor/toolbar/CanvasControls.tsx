@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton, MarqueeText } from '@/components/ui';
-import { radius, sizes, spacing } from '@/constants/theme';
-import { EDITOR_NAMESPACES } from '@/lib/editor-tools/editorTool';
+import { Button, IconButton } from '@/components/ui';
+import { radius, spacing } from '@/constants/theme';
 import { useProjectStore } from '@/lib/hooks';
-import { useEditorStore } from '@/lib/stores/editorStore';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
@@ -14,16 +12,16 @@ import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
 interface CanvasControlsProps {
   onFinish: () => void;
   onFitToView: () => void;
+  /** Displayed between the buttons. */
+  children: ReactNode;
 }
 
-/** Undo and redo, the active tool's hint, and Done or Fit to view. */
-export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): ReactNode {
+/** Undo and redo, and Done or Fit to view. */
+export function CanvasControls({ onFinish, onFitToView, children }: CanvasControlsProps): ReactNode {
   const { shadows } = useTheme();
   const styles = useStyles();
-  const { t } = useTranslation([...EDITOR_NAMESPACES, 'common']);
+  const { t } = useTranslation(['editor', 'common']);
   const { undo, redo, canUndo, canRedo } = useProjectStore((state) => state);
-  const hint = useToolFeedbackStore((state) => state.feedback.hint);
-  const isTypingLength = useEditorStore((state) => state.lengthEdit !== null);
   const canFinish = useToolFeedbackStore((state) => state.feedback.canFinish ?? false);
 
   return (
@@ -42,19 +40,7 @@ export function CanvasControls({ onFinish, onFitToView }: CanvasControlsProps): 
           onPress={redo}
         />
       </View>
-      {hint && !isTypingLength && (
-        <View style={styles.hint}>
-          <MarqueeText
-            aria-live="polite"
-            variant="caption"
-            color="inverseText"
-            backgroundColor="inverseSurface"
-            align="center"
-          >
-            {t(hint)}
-          </MarqueeText>
-        </View>
-      )}
+      {children}
       {canFinish ? (
         <Button
           variant="secondary"
@@ -89,15 +75,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     outlineColor: colors.border,
     backgroundColor: colors.surface,
     ...shadows.floating,
-  },
-  hint: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.inverseSurface,
-    pointerEvents: 'none',
   },
 }));

@@ -5,21 +5,38 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChoiceScroller, IconButton, Sheet, ToolButton } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
+import { textStyles } from '@/constants/typography';
 import { TOOLBAR_TOOL_IDS } from '@/lib/editor-tools/toolId';
+import { useFontScale } from '@/lib/hooks/useFontScale';
 import { useEditorStore } from '@/lib/stores/editorStore';
-import { createThemedStyles, useTheme } from '@/lib/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { TOOL_ICONS } from './toolIcons';
 
 const MIN_TOOL_WIDTH = 58;
-const PINNED_BUTTON_WIDTH = sizes.touchTarget + spacing.sm;
+const MIN_TOOL_HEIGHT = 48;
+const VERTICAL_TOOL_WIDTH = 64;
+const PINNED_BUTTON_SIZE = sizes.touchTarget + spacing.sm;
 
-export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: number) => void }): ReactNode {
-  const { colors } = useTheme();
+interface EditorToolbarProps {
+  /** The bar is at the left edge of the screen, and not at its bottom. */
+  isVertical: boolean;
+  onHeightChange: (height: number) => void;
+}
+
+/** Returns the length of a tool along the bar. Half of a tool at the edge shows that the bar scrolls. */
+function getToolLength(barLength: number, minToolLength: number): number {
+  const scrollerLength = barLength - PINNED_BUTTON_SIZE - spacing.xs;
+  const visibleCount = Math.floor(scrollerLength / minToolLength - 0.5) + 0.5;
+  return visibleCount > TOOLBAR_TOOL_IDS.length ? minToolLength : scrollerLength / visibleCount;
+}
+
+export function EditorToolbar({ isVertical, onHeightChange }: EditorToolbarProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('editor');
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const activeToolId = useEditorStore((state) => state.toolId);
   const activateTool = useEditorStore((state) => state.activateTool);
   const [isGridOpen, setIsGridOpen] = useState(false);
@@ -28,27 +45,31 @@ export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: num
 
   // The picture's controls replace the tools.
   if (activeToolId === 'trace') {
-    return (
-      <View style={{ height: insets.bottom, backgroundColor: colors.surface }} onLayout={reportHeight} />
-    );
+    const safeAreaSize = isVertical ? { width: insets.left } : { height: insets.bottom };
+    return <View style={[styles.bar, safeAreaSize]} onLayout={reportHeight} />;
   }
 
-  // Half of a tool at the edge shows that the bar scrolls.
-  const scrollerWidth = width - PINNED_BUTTON_WIDTH - spacing.xs;
-  const toolWidth = scrollerWidth / (Math.floor(scrollerWidth / (MIN_TOOL_WIDTH * fontScale) - 0.5) + 0.5);
+  const verticalBarHeight = height - insets.top - sizes.header - insets.bottom;
+  const labelGrowth = textStyles.toolLabel.lineHeight * (fontScale - 1);
+  const toolSize = isVertical
+    ? {
+        width: VERTICAL_TOOL_WIDTH * fontScale,
+        minHeight: getToolLength(verticalBarHeight, MIN_TOOL_HEIGHT + labelGrowth),
+      }
+    : { width: getToolLength(width, MIN_TOOL_WIDTH * fontScale) };
+  const barStyle = isVertical
+    ? [styles.verticalBar, { paddingLeft: insets.left + spacing.xs, paddingBottom: insets.bottom }]
+    : [styles.horizontalBar, { paddingBottom: insets.bottom + spacing.xs }];
   const options = TOOLBAR_TOOL_IDS.map((toolId) => ({ value: toolId, label: t(`tools.${toolId}`) }));
 
   return (
-    <View
-      role="toolbar"
-      style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}
-      onLayout={reportHeight}
-    >
+    <View role="toolbar" style={[styles.bar, barStyle]} onLayout={reportHeight}>
       <ChoiceScroller
         options={options}
         value={activeToolId}
         style={styles.scroller}
-        contentContainerStyle={styles.scrollerContent}
+        horizontal={!isVertical}
+        contentContainerStyle={isVertical ? styles.verticalTools : styles.horizontalTools}
         renderOption={({ value, label }) => (
           <ToolButton
             icon={TOOL_ICONS[value]}
@@ -56,11 +77,11 @@ export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: num
             accessibilityLabel={label}
             isSelected={value === activeToolId}
             onPress={() => activateTool(value)}
-            style={{ width: toolWidth, paddingHorizontal: 0 }}
+            style={[styles.tool, toolSize]}
           />
         )}
       />
-      <View style={styles.pinnedButton}>
+      <View style={[styles.pinnedButton, isVertical ? styles.pinnedBelow : styles.pinnedBeside]}>
         <IconButton
           icon="grid-outline"
           label={t('allTools')}
@@ -92,22 +113,16 @@ export function EditorToolbar({ onHeightChange }: { onHeightChange: (height: num
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  bar: { alignItems: 'center', borderColor: colors.border, backgroundColor: colors.surface },
+  horizontalBar: { flexDirection: 'row', paddingTop: spacing.xs, borderTopWidth: 1 },
+  verticalBar: { paddingRight: spacing.xs, borderRightWidth: 1 },
   scroller: { flexGrow: 1, flexShrink: 1 },
-  scrollerContent: { paddingHorizontal: spacing.xs },
-  pinnedButton: {
-    width: PINNED_BUTTON_WIDTH,
-    alignItems: 'center',
-    borderLeftWidth: 1,
-    borderLeftColor: colors.border,
-  },
+  horizontalTools: { paddingHorizontal: spacing.xs },
+  verticalTools: { paddingVertical: spacing.xs },
+  tool: { paddingHorizontal: 0 },
+  pinnedButton: { width: PINNED_BUTTON_SIZE, alignItems: 'center', borderColor: colors.border },
+  pinnedBeside: { borderLeftWidth: 1 },
+  pinnedBelow: { paddingVertical: spacing.xs, borderTopWidth: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   gridCell: { width: '25%', paddingVertical: spacing.lg, paddingHorizontal: 0 },
 }));

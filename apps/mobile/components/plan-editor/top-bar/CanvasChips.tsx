@@ -7,15 +7,22 @@ import { FloorSelector } from '../floors/FloorSelector';
 import { BudgetTotalChip } from './BudgetTotalChip';
 import { TemplateNotice } from './TemplateNotice';
 
-/** The floors and the running total in one row. A template has a second row, for its notice and the total. */
-export function CanvasChips({ isTemplate }: { isTemplate: boolean }): ReactNode {
+interface CanvasChipsProps {
+  isTemplate: boolean;
+  /** Moves a template's notice and the total to a second row. */
+  hasNoticeRow: boolean;
+}
+
+/** The floors and the running total, and the notice of a template. */
+export function CanvasChips({ isTemplate, hasNoticeRow }: CanvasChipsProps): ReactNode {
   return (
     <>
       <View style={styles.row}>
         <FloorSelector />
-        {!isTemplate && <BudgetTotalChip />}
+        {isTemplate && !hasNoticeRow && <TemplateNotice />}
+        {!hasNoticeRow && <BudgetTotalChip />}
       </View>
-      {isTemplate && (
+      {hasNoticeRow && (
         <View style={[styles.row, styles.noticeRow]}>
           <TemplateNotice />
           <View>

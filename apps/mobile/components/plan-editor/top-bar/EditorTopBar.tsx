@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,8 @@ import { createThemedStyles } from '@/lib/theme';
 
 import { ReviewButton } from './ReviewButton';
 
-export function EditorTopBar(): ReactNode {
+/** `children` are displayed between the project's name and the links. */
+export function EditorTopBar({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['editor', 'common']);
   const insets = useSafeAreaInsets();
@@ -22,7 +23,16 @@ export function EditorTopBar(): ReactNode {
   const statusText = t(`common:saveStatus.${saveStatus}`);
 
   return (
-    <View style={[styles.bar, { paddingTop: insets.top + spacing.xs / 2 }]}>
+    <View
+      style={[
+        styles.bar,
+        {
+          paddingTop: insets.top + spacing.xs / 2,
+          paddingLeft: insets.left,
+          paddingRight: insets.right + spacing.xs,
+        },
+      ]}
+    >
       <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={navigateBack} />
       <Pressable
         role="button"
@@ -39,6 +49,7 @@ export function EditorTopBar(): ReactNode {
           </MarqueeText>
         </View>
       </Pressable>
+      {children}
       <ToolButton
         icon="cube-outline"
         label={t('topBar.viewer')}
@@ -63,7 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: spacing.xs,
     paddingBottom: spacing.xs / 2,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -22,7 +22,7 @@ export function ParallelWallSheet({
   const project = useProject();
   const runCommand = useRunCommand();
   const selection = useSelection();
-  const { selectElement, setSelection, setSheetHeight } = useEditorStore.getState();
+  const { selectElement, setSelection } = useEditorStore.getState();
 
   const source = selection && findWallGeometry(project, selection.id);
   if (!source) return null;
@@ -42,12 +42,7 @@ export function ParallelWallSheet({
   }
 
   return (
-    <Sheet
-      title={t('tools.parallelWall')}
-      isModal={false}
-      onHeightChange={setSheetHeight}
-      onClose={() => setSelection(null)}
-    >
+    <Sheet title={t('tools.parallelWall')} isModal={false} onClose={() => setSelection(null)}>
       <View style={styles.row}>
         <LengthField
           label={t('fields.distance')}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { Sheet } from '@/components/ui';
+import { Sheet, SheetHostContext } from '@/components/ui';
 
 import { useViewer, useViewerState } from '../viewerContext';
 
@@ -8,17 +8,14 @@ const MAX_HEIGHT_RATIO = 0.58;
 
 type SceneSheetProps = Omit<ComponentProps<typeof Sheet>, 'onClose'> & { onClose?: () => void };
 
-/** A sheet that leaves the scene usable, with the building visible above it. */
+/** A sheet that leaves the scene usable, with the building visible above or beside it. */
 export function SceneSheet(props: SceneSheetProps): ReactNode {
   const { store } = useViewer();
   const closeSheet = useViewerState((state) => state.closeSheet);
   return (
-    <Sheet
-      isModal={false}
-      maxHeightRatio={MAX_HEIGHT_RATIO}
-      onClose={closeSheet}
-      onHeightChange={(sheetHeight) => store.setState({ sheetHeight })}
-      {...props}
-    />
+    <SheetHostContext value={{ onInsetsChange: ({ bottom }) => store.setState({ sheetHeight: bottom }) }}>
+      {' '}
+      <Sheet isModal={false} maxHeightRatio={MAX_HEIGHT_RATIO} onClose={closeSheet} {...props} />
+    </SheetHostContext>
   );
 }

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MarqueeText } from '@/components/ui';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { EDITOR_NAMESPACES } from '@/lib/editor-tools/editorTool';
+import { useEditorStore } from '@/lib/stores/editorStore';
+import { createThemedStyles } from '@/lib/theme';
+
+import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
+
+/** Tells the user what the active tool expects. It takes the free width of a row. */
+export function ToolHint(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation(EDITOR_NAMESPACES);
+  const hint = useToolFeedbackStore((state) => state.feedback.hint);
+  const isTypingLength = useEditorStore((state) => state.lengthEdit !== null);
+  if (!hint || isTypingLength) return null;
+
+  return (
+    <View style={styles.hint}>
+      <MarqueeText
+        aria-live="polite"
+        variant="caption"
+        color="inverseText"
+        backgroundColor="inverseSurface"
+        align="center"
+      >
+        {t(hint)}
+      </MarqueeText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  hint: {
+    flex: 2,
+    maxWidth: 420,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverseSurface,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,28 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+interface ScreenColumns {
+  asideWidth: number;
+  contentWidth: number;
+  /** Center the content in the safe area that remains beside the aside. */
+  margins: { marginLeft: number; marginRight: number };
+}
+
+const READABLE_WIDTH = 760;
+const ASIDE_WIDTH_RATIO = 0.46;
+
+export function getScreenColumns(
+  windowWidth: number,
+  { left, right }: Pick<EdgeInsets, 'left' | 'right'>,
+  { hasAside, isFullWidth }: { hasAside: boolean; isFullWidth: boolean },
+): ScreenColumns {
+  const safeWidth = windowWidth - left - right;
+  const asideWidth = hasAside ? Math.round(safeWidth * ASIDE_WIDTH_RATIO) : 0;
+  const availableWidth = safeWidth - asideWidth;
+  const contentWidth = isFullWidth ? availableWidth : Math.min(availableWidth, READABLE_WIDTH);
+  const margin = (availableWidth - contentWidth) / 2;
+  return {
+    asideWidth,
+    contentWidth,
+    margins: { marginLeft: hasAside ? margin : left + margin, marginRight: right + margin },
+  };
+}
