@@ -25,6 +25,14 @@ async function readArchive(project, options) {
   return { files, objPath, model, materialsInfo, bounds: new Box3().setFromObject(model) };
 }
 
+it('streams the archive in chunks of less than a fifth of its size', async () => {
+  const byteCounts = [];
+  for await (const chunk of exportObj(buildDecoratedHouse(), fileLoaders, WHOLE_SITE))
+    byteCounts.push(chunk.length);
+
+  expect(Math.max(...byteCounts)).toBeLessThan(byteCounts.reduce((sum, count) => sum + count) / 5);
+});
+
 it("returns the building's bounds in meters with Y up", async () => {
   const { bounds } = await readArchive(buildRectangleProject(), BUILDING_ONLY);
   expect(bounds.min.toArray()).toEqual(expectCloseValues(-0.1, -0.2, -3.1));
