@@ -1,9 +1,9 @@
 import { findCatalogItem } from '@atrio/catalog';
 import { RepeatWrapping, SRGBColorSpace, type Texture } from 'three';
 
-import type { ModelPrimitive } from '../objects/model';
-import { parseModel } from '../objects/parseModel';
-import { createPlaceholderModel } from '../objects/placeholderModel';
+import type { ModelPrimitive } from './model';
+import { parseModel } from './parseModel';
+import { createPlaceholderModel } from './placeholderModel';
 
 type TextureKind = 'color' | 'normal';
 

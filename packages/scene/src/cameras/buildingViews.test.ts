@@ -1,9 +1,9 @@
 import { buildGardenHouse } from '@test/builders/projects';
 import { Box3, PerspectiveCamera, Vector3 } from 'three';
 
+import { applyCameraPose } from '../display/cameraPose';
 import { getBoxCorners } from '../meshes/geometryBounds';
 import { getCoverPose } from './buildingViews';
-import { applyCameraPose } from './cameraPose';
 
 const CARD_ASPECT = 16 / 9;
 

@@ -1,8 +1,8 @@
 import type { Project } from '@atrio/engine';
 import type { Box3 } from 'three';
 
+import type { CameraPose, ViewAngles } from '../display/cameraPose';
 import { getFacadeHeading } from '../walking/entrances';
-import type { CameraPose, ViewAngles } from './cameraPose';
 import { DEFAULT_FRAMING, frameBounds } from './orbit';
 import { OrbitController } from './orbitController';
 

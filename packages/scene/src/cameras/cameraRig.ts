@@ -1,12 +1,12 @@
 import type { Floor, Point } from '@atrio/engine';
 import { MathUtils } from 'three';
 
+import { type CameraPose, interpolatePose } from '../display/cameraPose';
 import type { ProjectScene } from '../project-scene/projectScene';
 import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
 import { getWalkStart } from '../walking/walkStart';
 import { WalkWorld } from '../walking/walkWorld';
 import { getBuildingAngles, OPEN_ROOMS_PITCH } from './buildingViews';
-import { type CameraPose, interpolatePose } from './cameraPose';
 import { type MovementInput, NO_MOVEMENT } from './firstPerson';
 import { FlyController } from './flyController';
 import { DEFAULT_FRAMING, frameBounds } from './orbit';

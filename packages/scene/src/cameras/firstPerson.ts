@@ -1,6 +1,6 @@
 import { clampValue, rotatePoint, scaleVector, type Point } from '@atrio/engine';
 
-import type { ViewAngles } from './cameraPose';
+import type { ViewAngles } from '../display/cameraPose';
 
 /** The state of the movement controls. All values are from -1 to 1. */
 export interface MovementInput {

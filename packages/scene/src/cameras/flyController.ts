@@ -12,7 +12,7 @@ import {
 import type { Box3 } from 'three';
 
 import { toEnginePoint, toSceneVector } from '../coordinates';
-import { getViewDirection, type CameraPose, type ViewAngles } from './cameraPose';
+import { getViewDirection, type CameraPose, type ViewAngles } from '../display/cameraPose';
 import { getJoystickDisplacement, turnView, type MovementInput } from './firstPerson';
 import { MIN_GROUND_CLEARANCE } from './orbitController';
 

@@ -1,4 +1,4 @@
 export { getCoverPose, getFrontHeading } from './buildingViews';
-export * from './cameraPose';
+export * from '../display/cameraPose';
 export * from './cameraRig';
 export * from './orbit';

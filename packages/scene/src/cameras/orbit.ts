@@ -2,8 +2,8 @@ import { offsetPoint3, toRadians, type Point3 } from '@atrio/engine';
 import { Vector3, type Box3 } from 'three';
 
 import { toEnginePoint, toSceneVector } from '../coordinates';
+import { getViewDirection, type CameraPose, type ViewAngles } from '../display/cameraPose';
 import { getBoxCorners } from '../meshes/geometryBounds';
-import { getViewDirection, type CameraPose, type ViewAngles } from './cameraPose';
 
 /** A camera that looks at `target` from `distance` meters. */
 export interface Orbit extends ViewAngles {

@@ -13,7 +13,7 @@ import {
 import type { Box3 } from 'three';
 
 import { toEnginePoint, toSceneVector } from '../coordinates';
-import { getViewDirection, type CameraPose } from './cameraPose';
+import { getViewDirection, type CameraPose } from '../display/cameraPose';
 import { getOrbitPose, type Orbit } from './orbit';
 
 export const MIN_GROUND_CLEARANCE = 0.5;

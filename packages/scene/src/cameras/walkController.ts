@@ -13,9 +13,9 @@ import {
   toPlanPoint,
 } from '@atrio/engine';
 
+import type { CameraPose, ViewAngles } from '../display/cameraPose';
 import type { WalkStart } from '../walking/walkStart';
 import { EYE_HEIGHT, type WalkWorld } from '../walking/walkWorld';
-import type { CameraPose, ViewAngles } from './cameraPose';
 import { getJoystickDisplacement, type MovementInput, turnView } from './firstPerson';
 
 const FIELD_OF_VIEW = 88;

@@ -1,2 +1,2 @@
 export type { DisplayOptions, Section } from './displayOptions';
-export * from './surfacePicking';
+export * from '../project-scene/surfacePicking';

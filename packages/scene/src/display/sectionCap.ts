@@ -17,9 +17,9 @@ import {
 } from 'three';
 
 import { addSrgbOutput } from '../materials/shaderExtension';
-import { createPartMesh, type PartMesh } from '../meshes/partMesh';
 import { getClosedPrimitive } from '../objects/closedPrimitive';
 import { ObjectGeometry, type ObjectPlacement } from '../objects/objectGeometry';
+import { createPartMesh, type PartMesh } from './partMesh';
 
 /** Back faces are counted first and the count stops at 0, so that the inside of a bowl is not filled. */
 const STENCIL_PASSES = [

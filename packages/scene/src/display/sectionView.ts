@@ -5,9 +5,9 @@ import { type Box3, Color, Group, MeshBasicMaterial, Plane, Vector3 } from 'thre
 import { toSceneVector } from '../coordinates';
 import { addSrgbOutput } from '../materials/shaderExtension';
 import type { MeshPart } from '../meshes/meshPart';
-import { createPartMesh } from '../meshes/partMesh';
 import { ObjectGeometry, type ObjectPlacement } from '../objects/objectGeometry';
 import type { Section } from './displayOptions';
+import { createPartMesh } from './partMesh';
 import { CAP_PASS_COUNT, SectionCap } from './sectionCap';
 
 const CUT_PART_TINT = new Color('#DCE9FA');

@@ -11,9 +11,9 @@ import {
 } from '@atrio/engine';
 import type { BufferGeometry } from 'three';
 
+import type { ModelPrimitive } from '../assets/model';
 import { createCeilingSolids } from '../meshes/ceilings';
 import type { Surface } from '../meshes/meshPart';
-import type { ModelPrimitive } from '../objects/model';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { createPrimitiveGeometry } from '../objects/primitiveGeometry';

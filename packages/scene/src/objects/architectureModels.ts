@@ -1,7 +1,7 @@
 import type { Project } from '@atrio/engine';
 
 import type { AssetCache } from '../assets/assetCache';
-import type { ModelPrimitive } from './model';
+import type { ModelPrimitive } from '../assets/model';
 import { getKnownObjects } from './objectPlacement';
 
 /** The models of the architecture pieces that stop the walker, by catalog id. */

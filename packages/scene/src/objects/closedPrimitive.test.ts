@@ -1,8 +1,8 @@
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 import { Matrix4, Vector3 } from 'three';
 
+import { createPlaceholderModel } from '../assets/placeholderModel';
 import { getClosedPrimitive } from './closedPrimitive';
-import { createPlaceholderModel } from './placeholderModel';
 import { decodePositions } from './primitiveGeometry';
 
 const [box] = createPlaceholderModel();

@@ -1,7 +1,7 @@
 import { memoizeByReference } from '@atrio/engine';
 
+import { type ModelPrimitive, VERTEX_LAYOUT } from '../assets/model';
 import { OpenEdges } from '../meshes/openEdges';
-import { type ModelPrimitive, VERTEX_LAYOUT } from './model';
 
 const WORD_VALUE_COUNT = 2 ** 16;
 

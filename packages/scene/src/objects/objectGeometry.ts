@@ -12,7 +12,7 @@ import {
   UnsignedIntType,
 } from 'three';
 
-import { type ModelPrimitive, type PrimitivePlacement, VERTEX_LAYOUT } from './model';
+import { type ModelPrimitive, type PrimitivePlacement, VERTEX_LAYOUT } from '../assets/model';
 
 export const PLACEMENT_MAP_WIDTH = 64;
 export const TEXELS_PER_PLACEMENT = 2;

@@ -10,9 +10,9 @@ import {
 import type { Box3 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
+import type { ModelPrimitive, PrimitivePlacement } from '../assets/model';
 import { getSurfaceKey, type MeshPart, type PartRole, type Surface } from '../meshes/meshPart';
 import { getTilesPerMeter } from '../meshes/textureScale';
-import type { ModelPrimitive, PrimitivePlacement } from './model';
 import { ObjectGeometry, type ObjectPlacement } from './objectGeometry';
 import { getModelPose, getModelScale, isOutdoorObject } from './objectPlacement';
 import { isObjectHiddenInXray } from './xrayObjects';

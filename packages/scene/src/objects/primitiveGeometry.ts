@@ -1,7 +1,5 @@
 import { BufferAttribute, BufferGeometry, Matrix3, Matrix4 } from 'three';
 
-import type { Surface } from '../meshes/meshPart';
-import { getTilesPerMeter } from '../meshes/textureScale';
 import {
   type ModelPrimitive,
   type PrimitivePlacement,
@@ -9,7 +7,9 @@ import {
   VERTEX_BYTES,
   VERTEX_LAYOUT,
   WORD_BYTES,
-} from './model';
+} from '../assets/model';
+import type { Surface } from '../meshes/meshPart';
+import { getTilesPerMeter } from '../meshes/textureScale';
 
 /** Returns positions in meters. `matrix` must keep the y axis vertical, as that of every object does. */
 export function decodePositions(primitive: ModelPrimitive, matrix: Matrix4): Float32Array {

@@ -10,6 +10,7 @@ import {
 import { Box3, Vector3 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
+import { createPartMesh, type PartMesh } from '../display/partMesh';
 import { bakeLightMaps } from '../lighting/bakeLightMaps';
 import { SceneUniforms } from '../materials/sceneUniforms';
 import { createSurfaceMaterial } from '../materials/surfaceMaterial';
@@ -19,7 +20,6 @@ import { buildFloorParts, createSolidParts } from '../meshes/floorMeshes';
 import { getPartBounds } from '../meshes/geometryBounds';
 import { buildGroundParts } from '../meshes/groundMeshes';
 import type { MeshPart } from '../meshes/meshPart';
-import { createPartMesh, type PartMesh } from '../meshes/partMesh';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { loadArchitectureModels } from '../objects/architectureModels';
 import { buildObjectParts } from '../objects/objectMeshes';

@@ -10,8 +10,8 @@ import {
   type WebGLRenderer,
 } from 'three';
 
-import { applyCameraPose, type CameraPose } from '../cameras/cameraPose';
 import { BACKDROP_COLOR, createShadowPlane, fitShadowPlane } from '../display/backdrop';
+import { applyCameraPose, type CameraPose } from '../display/cameraPose';
 import {
   canCutPart,
   DEFAULT_DISPLAY_OPTIONS,
@@ -20,6 +20,7 @@ import {
   getVisibleParts,
 } from '../display/displayOptions';
 import { DoorAnimator } from '../display/doorAnimator';
+import { disposeMeshes, type PartMesh } from '../display/partMesh';
 import { getSectionPlane, SectionView } from '../display/sectionView';
 import { applyEnvironment } from '../environment/applyEnvironment';
 import { createDistantTrees } from '../environment/distantTrees';
@@ -27,13 +28,12 @@ import { DEFAULT_ENVIRONMENT, type Environment } from '../environment/environmen
 import { createPrecipitation } from '../environment/precipitation';
 import { createSky } from '../environment/sky';
 import { getLuminance } from '../environment/skyPalette';
+import { aimSunLight, createSunLight } from '../environment/sunLight';
 import type { PlanMap } from '../lighting/planMap';
-import { aimSunLight, createSunLight } from '../lighting/sunLight';
 import type { SceneUniforms } from '../materials/sceneUniforms';
 import { UploadQueue } from '../materials/uploadQueue';
 import { getPartBounds } from '../meshes/geometryBounds';
 import type { MeshPart } from '../meshes/meshPart';
-import { disposeMeshes, type PartMesh } from '../meshes/partMesh';
 import type { ArchitectureModels } from '../objects/architectureModels';
 import { ObjectGeometry } from '../objects/objectGeometry';
 

@@ -1,8 +1,8 @@
 import { clampValue } from '@atrio/engine';
 import { MathUtils } from 'three';
 
-import { interpolatePose, type CameraPose } from '../cameras/cameraPose';
 import type { CameraMode } from '../cameras/cameraRig';
+import { interpolatePose, type CameraPose } from '../display/cameraPose';
 
 export const VIDEO_FRAMES_PER_SECOND = 25;
 export const MAX_VIDEO_SECONDS = 60;

@@ -12,9 +12,9 @@ import {
 import RBush from 'rbush';
 import { type Matrix4, Vector3 } from 'three';
 
+import type { ModelPrimitive } from '../assets/model';
 import { toEnginePoint } from '../coordinates';
 import type { ArchitectureModels } from '../objects/architectureModels';
-import type { ModelPrimitive } from '../objects/model';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { decodePositions } from '../objects/primitiveGeometry';
 

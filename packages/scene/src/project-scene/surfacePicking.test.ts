@@ -1,7 +1,7 @@
 import { buildGardenHouse } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 
-import { buildProjectScene } from '../project-scene/buildProjectScene';
+import { buildProjectScene } from './buildProjectScene';
 import { pickSurface } from './surfacePicking';
 
 const FROM_ABOVE = { position: [3, 3, 20], heading: 90, pitch: -90 };

@@ -1,7 +1,7 @@
 import type { Material, Mesh } from 'three';
 
-import { addShaderExtension, insertBefore } from '../materials/shaderExtension';
-import { type ObjectGeometry, PLACEMENT_MAP_WIDTH, TEXELS_PER_PLACEMENT } from './objectGeometry';
+import { type ObjectGeometry, PLACEMENT_MAP_WIDTH, TEXELS_PER_PLACEMENT } from '../objects/objectGeometry';
+import { addShaderExtension, insertBefore } from './shaderExtension';
 
 const DECLARATIONS = /* glsl */ `
 uniform usampler2D placementMap;

@@ -1,7 +1,7 @@
 import { Box3, DirectionalLight, Matrix4, Vector3 } from 'three';
 
-import type { DirectLight } from '../environment/applyEnvironment';
 import { getBoxCorners } from '../meshes/geometryBounds';
+import type { DirectLight } from './applyEnvironment';
 
 const SHADOW_MAP_SIZE = 2048;
 /** In texels of the shadow map. */

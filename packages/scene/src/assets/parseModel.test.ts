@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { Matrix4, Vector3 } from 'three';
 import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js';
 
+import { createPrimitiveGeometry } from '../objects/primitiveGeometry';
 import { parseModel } from './parseModel';
-import { createPrimitiveGeometry } from './primitiveGeometry';
 
 const file = readFileSync('apps/mobile/assets/models/bed-double.glb');
 

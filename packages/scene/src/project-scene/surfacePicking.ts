@@ -11,7 +11,7 @@ import { type Intersection, Raycaster, Vector2 } from 'three';
 
 import { toEnginePoint } from '../coordinates';
 import type { MeshPart } from '../meshes/meshPart';
-import type { ProjectScene } from '../project-scene/projectScene';
+import type { ProjectScene } from './projectScene';
 
 /** A surface whose material the user can change. */
 export type EditableSurface =

@@ -1,7 +1,7 @@
 import { type BufferGeometry, type Material, Mesh, MeshDepthMaterial, type Object3D } from 'three';
 
+import { addPlacementShader } from '../materials/placementShader';
 import { ObjectGeometry } from '../objects/objectGeometry';
-import { addPlacementShader } from '../objects/placementShader';
 
 export type PartMesh = Mesh<BufferGeometry, Material>;
 
