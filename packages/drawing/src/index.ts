@@ -1,6 +1,36 @@
-export * from './dxf';
-export * from './palettes';
-export * from './plan';
-export * from './primitives';
-export * from './sheets';
-export * from './svg';
+export { exportDxf } from './dxf/exportDxf';
+export {
+  createMonochromePalette,
+  DARK_PALETTES,
+  getFillColor,
+  getTextColor,
+  type Palette,
+  PALETTES,
+} from './palettes/palettes';
+export { createFloorPlan } from './plan/createFloorPlan';
+export { getLabelBounds } from './plan/labelLayout';
+export type { PlanOptions } from './plan/planOptions';
+export { drawElevator } from './plan/symbols/elevatorSymbols';
+export { drawObject } from './plan/symbols/itemSymbol';
+export { drawOpening, drawOpenings } from './plan/symbols/openingSymbols';
+export { drawStair } from './plan/symbols/stairSymbols';
+export { drawWalls } from './plan/wallPrimitives';
+export { expandDimension, getDimensionText } from './primitives/expandDimension';
+export { ALIGNMENT_RATIOS, getTextBounds, measureText } from './primitives/measureText';
+export {
+  type ArcPrimitive,
+  BACKING_HEIGHT,
+  BACKING_PADDING,
+  type DimensionPrimitive,
+  type LineWeight,
+  type PolygonPrimitive,
+  type PolylinePrimitive,
+  type Primitive,
+  type TextPrimitive,
+} from './primitives/primitive';
+export { getArcSweep, getPrimitiveBounds } from './primitives/primitiveBounds';
+export { createSheets } from './sheets/createSheets';
+export { PAPER_NAMES, PAPER_SIZES, type PaperName } from './sheets/paper';
+export type { Sheet, SheetInput, SheetLabels } from './sheets/sheet';
+export { createPrintDocument, renderSheetSvg } from './svg/printDocument';
+export { PRINT_PALETTE } from './svg/printStyle';

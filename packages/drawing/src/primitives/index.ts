@@ -1,4 +1,0 @@
-export * from './expandDimension';
-export * from './measureText';
-export * from './primitive';
-export * from './primitiveBounds';

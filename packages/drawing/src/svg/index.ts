@@ -1,2 +1,0 @@
-export * from './printDocument';
-export { PRINT_PALETTE } from './printStyle';

@@ -1,2 +1,0 @@
-export type { DisplayOptions, Section } from './displayOptions';
-export * from '../project-scene/surfacePicking';

@@ -1,2 +1,0 @@
-export * from './environment';
-export { getSkySwatch } from './skyPalette';

@@ -1,2 +1,0 @@
-export * from './meshPart';
-export * from './solidMeshBuilder';

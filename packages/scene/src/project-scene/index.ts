@@ -1,2 +1,0 @@
-export * from './buildProjectScene';
-export * from './projectScene';

@@ -1,2 +1,0 @@
-export * from './cameraRecording';
-export * from './offscreenTarget';

@@ -1,3 +1,0 @@
-export type { WalkLocation } from './walkLocation';
-export * from './walkStart';
-export * from './walkWorld';
