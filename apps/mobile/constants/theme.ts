@@ -91,7 +91,14 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radius = { control: 10, card: 12, sheet: 16, full: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 48, header: 56, icon: 22, smallIcon: 18 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 48,
+  header: 56,
+  floatingBar: 420,
+  icon: 22,
+  smallIcon: 18,
+} as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 

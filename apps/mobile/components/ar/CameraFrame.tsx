@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui';
 import { SceneOverlay } from '@/components/viewer/controls/SceneOverlay';
 import { sizes, spacing } from '@/constants/theme';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateBack } from '@/lib/navigation';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
@@ -26,6 +27,7 @@ export function CameraFrame({ background, topControls, children }: CameraFramePr
   const styles = useStyles();
   const { t } = useTranslation('ar');
   const insets = useSafeAreaInsets();
+  const isShort = useWindowLayout().windowClass === 'short';
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
@@ -39,7 +41,7 @@ export function CameraFrame({ background, topControls, children }: CameraFramePr
           <IconButton isFloating icon="close" label={t('exit')} onPress={navigateBack} />
           {topControls}
         </View>
-        <View style={styles.bottomControls}>{children}</View>
+        <View style={[styles.bottomControls, isShort && styles.cornerControls]}>{children}</View>
       </SceneOverlay>
     </View>
   );
@@ -49,5 +51,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.inverseSurface },
   statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   topBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
-  bottomControls: { gap: spacing.sm, pointerEvents: 'box-none' },
+  bottomControls: {
+    width: '100%',
+    maxWidth: sizes.floatingBar,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  // The center of a short window belongs to the reticle.
+  cornerControls: { maxWidth: 300, alignSelf: 'flex-end' },
 }));

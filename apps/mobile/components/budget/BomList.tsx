@@ -21,7 +21,7 @@ const MIN_NAME_WIDTH = 98;
 interface BomListProps {
   groups: BomGroup[];
   floorId: string | undefined;
-  header: ReactElement;
+  header: ReactElement | null;
   onScroll: (offset: number) => void;
 }
 

@@ -1,11 +1,12 @@
 import { clampValue } from '@atrio/engine';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, IconButton, MarqueeText } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { PreviewFailure } from './PreviewFailure';
@@ -13,25 +14,35 @@ import { SheetPicture } from './SheetPicture';
 import type { SheetSet } from './useSheets';
 
 const BORDER_WIDTH = 1;
-/** A page's height, as the smaller of these fractions of the window's width and height. */
-const PAGE_HEIGHT_RATIOS = { width: 0.5, height: 0.22 };
+/** A page's height, as the smaller of these fractions of the content's width and the window's longer side. */
+const PAGE_HEIGHT_RATIOS = { width: 0.62, longerSide: 0.22 };
 
 interface SheetPreviewProps {
   sheetSet: AsyncValue<SheetSet>;
+  /** The parent holds it, because a rotation moves the preview to another column. */
+  sheetIndex: number;
+  onSheetIndexChange: (sheetIndex: number) => void;
 }
 
 /** A pager of the sheets. Only the visible sheet and its neighbors are drawn. */
-export function SheetPreview({ sheetSet }: SheetPreviewProps): ReactNode {
+export function SheetPreview({
+  sheetSet,
+  sheetIndex: scrollIndex,
+  onSheetIndexChange,
+}: SheetPreviewProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { t } = useTranslation('export');
   const windowSize = useWindowDimensions();
+  const contentWidth = useContentWidth();
   const listRef = useRef<FlatList>(null);
-  const [scrollIndex, setScrollIndex] = useState(0);
 
-  const width = windowSize.width - 2 * (spacing.lg + BORDER_WIDTH);
+  const width = contentWidth - 2 * (spacing.lg + BORDER_WIDTH);
   const pageHeight = Math.round(
-    Math.min(windowSize.width * PAGE_HEIGHT_RATIOS.width, windowSize.height * PAGE_HEIGHT_RATIOS.height),
+    Math.min(
+      contentWidth * PAGE_HEIGHT_RATIOS.width,
+      Math.max(windowSize.width, windowSize.height) * PAGE_HEIGHT_RATIOS.longerSide,
+    ),
   );
   const slideStyle = [styles.slide, { width, height: pageHeight + 2 * spacing.md }];
   const sheets = sheetSet.status === 'loaded' ? sheetSet.value.sheets : [];
@@ -43,7 +54,10 @@ export function SheetPreview({ sheetSet }: SheetPreviewProps): ReactNode {
     <View style={styles.card}>
       {sheetSet.status === 'loaded' ? (
         <FlatList
+          // Another width would leave the list between two pages.
+          key={width}
           ref={listRef}
+          initialScrollIndex={index}
           aria-label={t('preview.label')}
           data={sheets}
           horizontal
@@ -57,7 +71,7 @@ export function SheetPreview({ sheetSet }: SheetPreviewProps): ReactNode {
             offset: sheetIndex * width,
             index: sheetIndex,
           })}
-          onScroll={({ nativeEvent }) => setScrollIndex(Math.round(nativeEvent.contentOffset.x / width))}
+          onScroll={({ nativeEvent }) => onSheetIndexChange(Math.round(nativeEvent.contentOffset.x / width))}
           renderItem={({ item }) => (
             <View style={slideStyle}>
               <SheetPicture sheet={item} paperName={sheetSet.value.paperName} height={pageHeight} />

@@ -6,6 +6,7 @@ import { Button, EmptyState } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.3;
+const MIN_ILLUSTRATION_HEIGHT = 192;
 
 interface EmptyLibraryProps {
   onNewProject: () => void;
@@ -14,7 +15,7 @@ interface EmptyLibraryProps {
 
 export function EmptyLibrary({ onNewProject, onBrowseTemplates }: EmptyLibraryProps): ReactNode {
   const { t } = useTranslation('projects');
-  const height = useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO;
+  const height = Math.max(useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO, MIN_ILLUSTRATION_HEIGHT);
   const illustration = (
     <Image
       aria-hidden

@@ -3,9 +3,13 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useBottomInset } from '@/lib/hooks/useBottomInset';
+import { useColumnCount } from '@/lib/hooks/useContentWidth';
 import type { ListedProject } from '@/lib/services/projectRepository';
 
 import { ProjectCard } from './ProjectCard';
+
+const MIN_COLUMN_WIDTH = 240;
 
 export interface ProjectListProps {
   summaries: ListedProject[];
@@ -14,6 +18,8 @@ export interface ProjectListProps {
 
 export function ProjectList({ summaries, onOpenMenu }: ProjectListProps): ReactNode {
   const listRef = useRef<FlashListRef<ListedProject>>(null);
+  const bottomInset = useBottomInset();
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
   const firstProjectId = summaries[0].id;
 
   // A project that was just added, renamed or edited becomes the first.
@@ -25,11 +31,12 @@ export function ProjectList({ summaries, onOpenMenu }: ProjectListProps): ReactN
     <FlashList
       ref={listRef}
       data={summaries}
+      numColumns={columnCount}
       keyExtractor={(summary) => summary.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <ProjectCard summary={item} onOpenMenu={onOpenMenu} />
@@ -40,6 +47,6 @@ export function ProjectList({ summaries, onOpenMenu }: ProjectListProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { paddingTop: spacing.lg, paddingHorizontal: spacing.sm },
+  item: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -13,6 +13,7 @@ import { useBudgetFormat } from '@/components/budget/useBudgetFormat';
 import { useFloorName } from '@/components/plan-editor/useElementNames';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useProject, useReturnToPlan } from '@/lib/hooks';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateToProject } from '@/lib/navigation';
 
 /** Beyond this scroll offset the header covers the total of the summary, and repeats it. */
@@ -24,6 +25,7 @@ export function BudgetScreen(): ReactNode {
   const project = useProject();
   const format = useBudgetFormat();
   const getFloorName = useFloorName();
+  const { isLandscape } = useWindowLayout();
   const [floorId, setFloorId] = useState<string>();
   const [isPickingCurrency, setIsPickingCurrency] = useState(false);
   const [isTotalCovered, setIsTotalCovered] = useState(false);
@@ -52,7 +54,7 @@ export function BudgetScreen(): ReactNode {
       )}
     </>
   );
-  const listHeader = (
+  const summary = (
     <>
       <BudgetSummary budget={budget} onPressCurrency={() => setIsPickingCurrency(true)} />
       <ScopeChoice />
@@ -63,8 +65,9 @@ export function BudgetScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      subtitle={isTotalCovered ? formatMoney(budget.total, format) : undefined}
+      subtitle={isTotalCovered && !isLandscape ? formatMoney(budget.total, format) : undefined}
       isScrollable={false}
+      aside={isLandscape && !isEmpty && summary}
       headerActions={headerActions}
       subheader={<FloorFilter floorId={floorId} onChange={selectFloor} />}
     >
@@ -80,7 +83,7 @@ export function BudgetScreen(): ReactNode {
         <BomList
           groups={budget.groups}
           floorId={floorId}
-          header={listHeader}
+          header={isLandscape ? null : summary}
           onScroll={(offset) => setIsTotalCovered(offset > TOTAL_OFFSET)}
         />
       )}

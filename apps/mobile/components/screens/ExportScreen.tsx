@@ -11,11 +11,13 @@ import { createExportLoaders } from '@/lib/export/exportLoaders';
 import { type ExportOptions, getDefaultExportOptions } from '@/lib/export/exportOptions';
 import { useLanguage, useProject, useServices } from '@/lib/hooks';
 import { useRegionalFormat } from '@/lib/hooks/useRegionalFormat';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateBack } from '@/lib/navigation';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation('export');
   const project = useProject();
+  const { isLandscape } = useWindowLayout();
   const language = useLanguage();
   const regionalFormat = useRegionalFormat();
   const { assetReader } = useServices();
@@ -29,11 +31,16 @@ export function ExportScreen(): ReactNode {
   const format = isEmpty ? 'json' : (changes.format ?? 'pdf');
   const options = { ...getDefaultExportOptions(format, project.unit), ...changes, format };
   const sheetSet = useSheets(source, { ...getDefaultExportOptions('pdf', project.unit), ...changes });
+  const [sheetIndex, setSheetIndex] = useState(0);
+  const preview = (
+    <SheetPreview sheetSet={sheetSet} sheetIndex={sheetIndex} onSheetIndexChange={setSheetIndex} />
+  );
 
   return (
     <Screen
       title={t('title')}
       isScrollable={!isEmpty}
+      aside={isLandscape && !isEmpty && preview}
       footer={<ExportFooter source={source} options={options} />}
     >
       {isEmpty ? (
@@ -42,7 +49,7 @@ export function ExportScreen(): ReactNode {
         </EmptyState>
       ) : (
         <>
-          <SheetPreview sheetSet={sheetSet} />
+          {!isLandscape && preview}
           <FormatList
             options={options}
             scaleLabel={sheetSet.status === 'loaded' ? sheetSet.value.sheets[0]?.scale?.label : undefined}

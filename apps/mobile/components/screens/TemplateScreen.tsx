@@ -9,6 +9,7 @@ import { TemplatePlans } from '@/components/templates/TemplatePlans';
 import { Button, ErrorState, LoadingView, NoticeBanner, Screen, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useAsyncValue, useLanguage } from '@/lib/hooks';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateHome } from '@/lib/navigation';
 import { findTemplate, getTemplateProjectId } from '@/lib/templates/templateProjects';
 import { useTemplateLoader } from '@/lib/templates/useTemplateLoader';
@@ -16,6 +17,7 @@ import { useTemplateLoader } from '@/lib/templates/useTemplateLoader';
 /** The preview of the template in the route's `id` parameter. */
 export function TemplateScreen(): ReactNode {
   const { t } = useTranslation(['templates', 'projects', 'common']);
+  const { isLandscape } = useWindowLayout();
   const language = useLanguage();
   const { id: templateId } = useLocalSearchParams<{ id: string }>();
   const template = findTemplate(templateId);
@@ -33,9 +35,16 @@ export function TemplateScreen(): ReactNode {
     );
   }
 
+  const overview = <TemplateOverview template={template} />;
+  const actions = <TemplateActions projectId={projectId} isInHeader={isLandscape} />;
   return (
-    <Screen title={template.summary.name[language]} footer={<TemplateActions projectId={projectId} />}>
-      <TemplateOverview template={template} />
+    <Screen
+      title={template.summary.name[language]}
+      headerActions={isLandscape && actions}
+      aside={isLandscape && overview}
+      footer={!isLandscape && actions}
+    >
+      {!isLandscape && overview}
       <SectionHeading title={t('plans')} />
       {project.status === 'loading' && <LoadingView />}
       {project.status === 'failed' && (

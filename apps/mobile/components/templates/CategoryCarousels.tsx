@@ -12,8 +12,8 @@ import { useLanguage } from '@/lib/hooks';
 
 import { TemplateCard } from './TemplateCard';
 
-/** Leaves a part of the next card in view. */
-const CARD_WIDTH_RATIO = 0.7;
+/** A card's width is the smaller of these fractions of the window, which leave a part of the next cards in view. */
+const CARD_WIDTH_RATIOS = { width: 0.7, height: 0.54 };
 const MAX_CARD_WIDTH = 320;
 const CARD_GAP = spacing.md;
 /** Covers are large images, so the lists mount only the items near the visible ones. */
@@ -29,7 +29,10 @@ export function CategoryCarousels({ templates, onSelectCategory }: CategoryCarou
   const { t } = useTranslation('templates');
   const insets = useSafeAreaInsets();
   const language = useLanguage();
-  const cardWidth = Math.min(Math.round(useWindowDimensions().width * CARD_WIDTH_RATIO), MAX_CARD_WIDTH);
+  const { width, height } = useWindowDimensions();
+  const cardWidth = Math.round(
+    Math.min(width * CARD_WIDTH_RATIOS.width, height * CARD_WIDTH_RATIOS.height, MAX_CARD_WIDTH),
+  );
 
   function renderCarousel(category: TemplateCategory, categoryTemplates: BundledTemplate[]): ReactElement {
     const categoryName = TEMPLATE_CATEGORY_NAMES[category][language];

@@ -1,15 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getFailureNotice, type Notice } from '@/components/projects/getFailureNotice';
 import { Button, ButtonRow, NoticeDialog } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateToProject, navigateToWalkMode, replaceWithProject } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toastStore';
 import { useTemplateLoader } from '@/lib/templates/useTemplateLoader';
 
-/** `projectId` is that of the read-only template. */
-export function TemplateActions({ projectId }: { projectId: string }): ReactNode {
+interface TemplateActionsProps {
+  /** The id of the read-only template's project. */
+  projectId: string;
+  isInHeader: boolean;
+}
+
+export function TemplateActions({ projectId, isInHeader }: TemplateActionsProps): ReactNode {
   const { t } = useTranslation('templates');
   const library = useProjectLibrary();
   const loadTemplate = useTemplateLoader();
@@ -31,24 +38,41 @@ export function TemplateActions({ projectId }: { projectId: string }): ReactNode
     }
   }
 
+  const secondaryButtons = [
+    <Button
+      key="open"
+      variant="secondary"
+      isCompact={isInHeader}
+      label={t('openPlan')}
+      isDisabled={isSaving}
+      onPress={() => navigateToProject(projectId)}
+    />,
+    <Button
+      key="save"
+      variant="secondary"
+      isCompact={isInHeader}
+      label={t('saveCopy')}
+      isBusy={isSaving}
+      onPress={saveCopy}
+    />,
+  ];
+
   return (
-    <>
+    <View style={[styles.actions, isInHeader && styles.headerRow]}>
       <Button
         icon="walk-outline"
+        isCompact={isInHeader}
         label={t('walkThrough')}
         isDisabled={isSaving}
         onPress={() => navigateToWalkMode(projectId)}
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('openPlan')}
-          isDisabled={isSaving}
-          onPress={() => navigateToProject(projectId)}
-        />
-        <Button variant="secondary" label={t('saveCopy')} isBusy={isSaving} onPress={saveCopy} />
-      </ButtonRow>
+      {isInHeader ? secondaryButtons : <ButtonRow>{secondaryButtons}</ButtonRow>}
       {failure && <NoticeDialog {...failure} onRetry={saveCopy} onClose={() => setFailure(null)} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  headerRow: { flexDirection: 'row-reverse', marginRight: spacing.md },
+});

@@ -58,19 +58,22 @@ export function TemplateGallery(): ReactNode {
     );
   }
 
+  const categoryChips = (
+    <ChipRow
+      accessibilityLabel={t('categories')}
+      options={categoryOptions}
+      value={category}
+      onChange={selectCategory}
+    />
+  );
+
   return (
     <>
-      <FilterBar>
+      <FilterBar filters={categoryChips}>
         <SearchField
           placeholder={t('search')}
           value={query}
           onChangeText={(text) => setFilter({ ...NO_FILTER, query: text })}
-        />
-        <ChipRow
-          accessibilityLabel={t('categories')}
-          options={categoryOptions}
-          value={category}
-          onChange={selectCategory}
         />
       </FilterBar>
       {renderTemplates()}

@@ -2,7 +2,7 @@ import type { TemplateSummary } from '@atrio/catalog';
 import { getFloor, getSortedFloors, getStructureBounds, type Project } from '@atrio/engine';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PlanPreview } from '@/components/plan-editor/rendering/PlanPreview';
 import { drawOverviewPlan, selectOverviewFloor } from '@/components/projects/overviewPlan';
@@ -13,6 +13,8 @@ import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { createThemedStyles } from '@/lib/theme';
 
 const PLAN_ASPECT_RATIO = 1.15;
+/** The plan's maximum height, as a fraction of the window's. */
+const MAX_HEIGHT_RATIO = 0.6;
 const PLAN_PADDING = spacing.md;
 
 interface TemplatePlansProps {
@@ -28,7 +30,8 @@ export function TemplatePlans({ project, areaKind }: TemplatePlansProps): ReactN
   const [floorId, setFloorId] = useState(() => selectOverviewFloor(project).id);
   const floorOptions = getSortedFloors(project).map(({ id, name }) => ({ value: id, label: name }));
   const width = useContentWidth() - 2 * spacing.lg;
-  const frame = useMemo(() => ({ width, height: width / PLAN_ASPECT_RATIO, padding: PLAN_PADDING }), [width]);
+  const height = Math.min(width / PLAN_ASPECT_RATIO, useWindowDimensions().height * MAX_HEIGHT_RATIO);
+  const frame = useMemo(() => ({ width, height, padding: PLAN_PADDING }), [width, height]);
   const plan = useMemo(
     () =>
       drawOverviewPlan(project, floorId, {

@@ -7,9 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BundledTemplate } from '@/assets/templates';
 import { AppText } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useColumnCount } from '@/lib/hooks/useContentWidth';
 
 import { TemplateCard } from './TemplateCard';
 import { TemplateRow } from './TemplateRow';
+
+const MIN_COLUMN_WIDTHS = { card: 240, row: 360 };
 
 interface TemplateResultsProps {
   templates: BundledTemplate[];
@@ -20,15 +23,17 @@ interface TemplateResultsProps {
 export function TemplateResults({ templates, isCompact }: TemplateResultsProps): ReactNode {
   const { t } = useTranslation('templates');
   const insets = useSafeAreaInsets();
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTHS[isCompact ? 'row' : 'card']);
   return (
     <FlashList
       // Other results start at the top.
       key={templates.map(({ summary }) => summary.id).join()}
       data={templates}
+      numColumns={columnCount}
       keyExtractor={({ summary }) => summary.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: insets.bottom }}
       ListHeaderComponent={
         <AppText aria-live="polite" variant="label" color="textSecondary" style={styles.count}>
           {t('resultCount', { count: templates.length })}
@@ -44,7 +49,7 @@ export function TemplateResults({ templates, isCompact }: TemplateResultsProps):
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  item: { paddingHorizontal: spacing.lg },
+  count: { paddingHorizontal: spacing.sm, paddingTop: spacing.md },
+  item: { paddingHorizontal: spacing.sm },
   card: { paddingVertical: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, spacing, type Tone } from '@/constants/theme';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useTheme } from '@/lib/theme';
 
 import { AppText } from './AppText';
@@ -33,29 +34,39 @@ export function EmptyState({
   const { tones } = useTheme();
   const { text, ...surfaceColors } = tones[tone];
   const bottomInset = useBottomInset();
-  // Above the keyboard of a small phone, the icon would push the buttons out of view.
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isShort = useWindowLayout().windowClass === 'short';
+  // Above a keyboard or on a phone in landscape, the icon would push the buttons out of view.
+  const hasSpaceForIcon = !useIsKeyboardVisible() && !isShort;
+  const isRow = isShort && illustration !== undefined;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xxl }]}
+      contentContainerStyle={[
+        styles.content,
+        isShort && styles.shortContent,
+        isRow && styles.row,
+        { paddingBottom: bottomInset + spacing.xxl },
+      ]}
     >
-      {illustration}
-      {icon && !isKeyboardVisible && (
-        <View style={[styles.iconBackground, surfaceColors]}>
-          <Icon name={icon} size={ICON_SIZE} color={text} />
-        </View>
-      )}
-      <AppText role="heading" variant="sheetTitle" align="center">
-        {title}
-      </AppText>
-      {message ? (
-        <AppText color="textSecondary" align="center" style={styles.message}>
-          {message}
+      {illustration ? <View style={[styles.group, isRow && styles.column]}>{illustration}</View> : null}
+      <View style={[styles.group, isRow && styles.column]}>
+        {' '}
+        {icon && hasSpaceForIcon && (
+          <View style={[styles.iconBackground, surfaceColors]}>
+            <Icon name={icon} size={ICON_SIZE} color={text} />
+          </View>
+        )}
+        <AppText role="heading" variant="sheetTitle" align="center">
+          {title}
         </AppText>
-      ) : null}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+        {message ? (
+          <AppText color="textSecondary" align="center" style={styles.message}>
+            {message}
+          </AppText>
+        ) : null}
+        {children ? <View style={styles.actions}>{children}</View> : null}
+      </View>
     </ScrollView>
   );
 }
@@ -69,6 +80,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxxl,
     paddingTop: spacing.xxl,
   },
+  shortContent: { paddingTop: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.xxl },
+  group: { width: '100%', alignItems: 'center', gap: spacing.sm },
+  column: { flex: 1 },
   iconBackground: {
     width: ICON_BACKGROUND_SIZE,
     height: ICON_BACKGROUND_SIZE,

@@ -21,7 +21,6 @@ import { FADE_IN } from './animations';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const MAX_WIDTH = 420;
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -102,7 +101,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   overHeader: { paddingHorizontal: spacing.xs },
   toast: {
     width: '100%',
-    maxWidth: MAX_WIDTH,
+    maxWidth: sizes.floatingBar,
     minHeight: sizes.button,
     flexDirection: 'row',
     pointerEvents: 'box-none',

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadingView, Screen } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { createThemedStyles } from '@/lib/theme';
 import { getEnvironment } from '@/lib/viewer/environmentSettings';
 
@@ -41,25 +42,33 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const isNight = useViewerState((state) => getEnvironment(state).sunDirection[2] < 0);
   const isRecording = capture.state.status === 'recording';
   const insets = useSafeAreaInsets();
-  useToastClearance(insets.bottom + BOTTOM_CONTROLS_HEIGHT);
+  const { isLandscape } = useWindowLayout();
+  const hasFloorChips = mode === 'orbit' && !isRecording && !hasSheet;
+  useToastClearance(insets.bottom + (isLandscape ? sizes.header : BOTTOM_CONTROLS_HEIGHT));
 
   return (
     <SceneOverlay>
       {isFocused && <StatusBar style={isNight ? 'light' : 'dark'} />}
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />
-        {mode === 'orbit' && !isRecording && !hasSheet && <FloorChips />}
+        {hasFloorChips && !isLandscape && <FloorChips />}
         {!hasSheet && <WalkCaption />}
         {isUpdating ? <SceneCaption>{t('states.updating')}</SceneCaption> : null}
         <ModeHint />
       </View>
       {!hasSheet && (
-        <View style={styles.stack}>
+        <View style={[styles.stack, isLandscape && styles.bottomRow]}>
+          {hasFloorChips && isLandscape && (
+            <View style={styles.bottomChips}>
+              <FloorChips />
+            </View>
+          )}
           <CameraControls />
           {isRecording ? (
             <RecordingBar onStop={capture.stopRecording} />
           ) : (
             <ViewerToolbar
+              isVertical={isLandscape}
               isCaptureBusy={capture.state.status === 'busy'}
               onTakePhoto={capture.takePhoto}
               onRecordVideo={capture.startRecording}
@@ -104,4 +113,13 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
 const useStyles = createThemedStyles(({ colors }) => ({
   workspace: { flex: 1, backgroundColor: colors.background },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
+  bottomRow: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+  },
+  bottomChips: { flex: 1, marginRight: spacing.lg },
 }));

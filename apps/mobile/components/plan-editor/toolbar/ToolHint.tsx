@@ -36,7 +36,7 @@ export function ToolHint(): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   hint: {
     flex: 2,
-    maxWidth: 420,
+    maxWidth: sizes.floatingBar,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingVertical: spacing.xs,

@@ -6,6 +6,7 @@ import { AppState, View } from 'react-native';
 import { AppText, Button, ProgressBar } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/hooks';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { createThemedStyles } from '@/lib/theme';
 import { formatDuration } from '@/lib/viewer/calendar';
 
@@ -18,6 +19,7 @@ export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
   const styles = useStyles();
   const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('viewer');
+  const { isLandscape } = useWindowLayout();
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const isAtLimit = elapsedSeconds >= MAX_VIDEO_SECONDS;
   const stopRecording = useEffectEvent(onStop);
@@ -45,7 +47,7 @@ export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
   }, []);
 
   return (
-    <View style={[floatingStyles.surface, styles.bar]}>
+    <View style={[floatingStyles.surface, floatingStyles.bar, styles.bar, isLandscape && styles.cornerBar]}>
       <View style={styles.status}>
         <View role="timer" style={styles.time}>
           <View style={styles.dot} />
@@ -61,13 +63,13 @@ export function RecordingBar({ onStop }: { onStop: () => void }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     padding: spacing.sm,
     paddingLeft: spacing.lg,
     borderRadius: radius.sheet,
   },
+  cornerBar: { width: 300, alignSelf: 'flex-end' },
   status: { flex: 1, gap: spacing.sm },
   time: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: {

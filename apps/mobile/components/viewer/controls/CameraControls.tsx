@@ -44,6 +44,8 @@ export function CameraControls(): ReactNode {
 const styles = StyleSheet.create({
   reset: { alignSelf: 'flex-end' },
   row: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

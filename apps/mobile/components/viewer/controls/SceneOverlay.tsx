@@ -6,15 +6,13 @@ import { spacing } from '@/constants/theme';
 
 /** Lays out controls at the top and bottom of the safe area. Touches between them reach the scene. */
 export function SceneOverlay({ children }: PropsWithChildren): ReactNode {
-  const { top, bottom } = useSafeAreaInsets();
-  return <View style={[styles.overlay, { top, bottom }]}>{children}</View>;
+  const insets = useSafeAreaInsets();
+  return <View style={[styles.overlay, insets]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     justifyContent: 'space-between',
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -11,12 +11,18 @@ import { useViewer, useViewerState } from '../viewerContext';
 import { useFloatingStyles } from './useFloatingStyles';
 
 interface ViewerToolbarProps {
+  isVertical: boolean;
   isCaptureBusy: boolean;
   onTakePhoto: () => void;
   onRecordVideo: () => void;
 }
 
-export function ViewerToolbar({ isCaptureBusy, onTakePhoto, onRecordVideo }: ViewerToolbarProps): ReactNode {
+export function ViewerToolbar({
+  isVertical,
+  isCaptureBusy,
+  onTakePhoto,
+  onRecordVideo,
+}: ViewerToolbarProps): ReactNode {
   const floatingStyles = useFloatingStyles();
   const { t } = useTranslation('viewer');
   const project = useProject();
@@ -49,7 +55,10 @@ export function ViewerToolbar({ isCaptureBusy, onTakePhoto, onRecordVideo }: Vie
     { icon: 'videocam-outline', label: t('tools.video'), isDisabled: isCaptureBusy, onPress: onRecordVideo },
   ];
   return (
-    <View role="toolbar" style={[floatingStyles.surface, styles.toolbar]}>
+    <View
+      role="toolbar"
+      style={[floatingStyles.surface, styles.toolbar, isVertical ? styles.vertical : floatingStyles.bar]}
+    >
       {tools.map((tool) => (
         <ToolButton key={tool.label} {...tool} style={styles.tool} />
       ))}
@@ -58,6 +67,7 @@ export function ViewerToolbar({ isCaptureBusy, onTakePhoto, onRecordVideo }: Vie
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: spacing.xs / 2, padding: spacing.xs, borderRadius: radius.sheet },
+  toolbar: { gap: spacing.xs / 2, padding: spacing.xs, borderRadius: radius.sheet },
+  vertical: { minWidth: 64 },
   tool: { flexGrow: 1, flexShrink: 1 },
 });

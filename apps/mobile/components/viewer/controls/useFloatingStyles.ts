@@ -1,4 +1,4 @@
-import { radius } from '@/constants/theme';
+import { radius, sizes } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 /** The look of controls that float over the scene. */
@@ -10,5 +10,6 @@ export const useFloatingStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  bar: { width: '100%', maxWidth: sizes.floatingBar, alignSelf: 'center', flexDirection: 'row' },
   pressed: { backgroundColor: colors.border },
 }));
