@@ -107,7 +107,7 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
   rotateElement: ({ project, element, degrees }) => engine.rotateElement(project, element, degrees),
   moveElementToFloor: ({ project, element, flag }) =>
     engine.moveElementToFloor(project, element, project.floors[flag ? 0 : project.floors.length - 1].id),
-  duplicateElement: ({ project, element }) => engine.duplicateElement(project, element),
+  duplicateElements: ({ project, element }) => engine.duplicateElements(project, [element]),
   deleteElement: ({ project, element }) => engine.deleteElement(project, element),
 };
 

@@ -127,12 +127,6 @@ export {
   type ImperialUnit,
 } from './foundation/units/lengthFormat';
 export {
-  isBareNumber,
-  roundLengthLimit,
-  suggestLengths,
-  type LengthRange,
-} from './foundation/units/lengthRange';
-export {
   formatAngle,
   formatArea,
   formatNumber,
@@ -142,7 +136,7 @@ export {
   type DisplayFormat,
   type RegionalFormat,
 } from './foundation/units/numberFormat';
-export { parseLength, parseLengthInput } from './foundation/units/parseLength';
+export { parseLength } from './foundation/units/parseLength';
 export { parseDecimal } from './foundation/units/parseNumber';
 export { UNIT_SYSTEMS, type UnitSystem } from './foundation/units/unitSystem';
 
@@ -152,7 +146,12 @@ export { createFileName } from './model/files/fileName';
 export { assignNewImageIds, serializeProjectBundle, type ProjectBundle } from './model/files/projectBundle';
 export { ProjectFileError } from './model/files/projectFileError';
 export { restoreDocument } from './model/files/restoreDocument';
-export type { ElementKind, ElementRef } from './model/queries/elementRef';
+export {
+  ELEMENT_KINDS,
+  getBuiltCollections,
+  type ElementKind,
+  type ElementRef,
+} from './model/queries/elementRef';
 export { findEntity, getFloorEntities, type EntityChanges } from './model/queries/entities';
 export {
   findFloorAbove,
@@ -228,14 +227,13 @@ export { prepareFloorSolids, preparePlanGeometry } from './geometry/building/pre
 export { getProjectBounds, getStructureBounds } from './geometry/building/projectBounds';
 export { getElementRailings, getRailings } from './geometry/circulation-solids/floorRailings';
 export { getStairSolids } from './geometry/circulation-solids/stairSolids';
-export { getElementOutline, getOpeningOutline } from './geometry/elements/elementOutline';
 export {
   getElementFloorId,
+  getElementOutline,
   getFloorElements,
   isElementOnFloor,
-  resolveElement,
 } from './geometry/elements/elementQueries';
-export { findElementAt, searchWalls } from './geometry/elements/hitTesting';
+export { findElementAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
 export { findCarrier } from './geometry/object-placement/carriedObjects';
@@ -289,6 +287,7 @@ export { findOpeningPlacement, getCornerDistances } from './geometry/openings/op
 export {
   computeNetWallArea,
   getClippedOpeningSize,
+  getOpeningOutline,
   getWallOpenings,
 } from './geometry/openings/openingQueries';
 export { MIN_HEADROOM, RAILING_HEIGHT, type Railing, type SlabVoid } from './geometry/railings/railing';
@@ -360,21 +359,14 @@ export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
 
 export {
   deleteElement,
-  duplicateElement,
+  duplicateElements,
   moveElement,
   rotateElement,
+  transformElements,
 } from './commands/elements/elementCommands';
 export { canMoveToFloor, moveElementToFloor } from './commands/elements/moveElementToFloor';
 export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
-export {
-  acceptCommand,
-  chainCommands,
-  rejectCommand,
-  type Command,
-  type CommandError,
-  type CommandResult,
-} from './commands/entities/commandResult';
-export { addEntity } from './commands/entities/entityCommands';
+export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
 export {
   addFloor,
   deleteFloor,
@@ -417,6 +409,7 @@ export {
 export { updateFloorRooms, updateRoom, type RoomProperties } from './commands/rooms/roomCommands';
 export { setRoomEdgeLength } from './commands/rooms/setRoomEdgeLength';
 export { addStair, reshapeStair, updateStair, type StairInput } from './commands/stairs/stairCommands';
+export { acceptCommand, type Command, type CommandResult } from './commands/synchronization/defineCommand';
 export { syncRooms, syncRoomsInSteps } from './commands/synchronization/syncRooms';
 export {
   addTerrainFeature,
@@ -494,7 +487,6 @@ export {
   parseProjectBundles,
   parseProjectFile,
   parseStoredProject,
-  parseStoredProjectInSteps,
   serializeProject,
 } from './features/project-files/projectFile';
 export { fixAllReviewIssues } from './features/review/fixAllReviewIssues';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import { findElementEditor } from './features/editorFeatures';
+import { ELEMENT_EDITORS } from './elementEditors';
 import { LengthEditSheet } from './properties/LengthEditSheet';
 import { useActiveTool } from './useActiveTool';
 import { useSelection } from './useSelection';
@@ -15,6 +15,6 @@ export function EditorSheet(): ReactNode {
 
   if (lengthEdit) return <LengthEditSheet lengthEdit={lengthEdit} />;
   if (definition.Sheet) return <definition.Sheet {...toolProps} />;
-  const elementEditor = selection && findElementEditor(selection.kind);
+  const elementEditor = selection && ELEMENT_EDITORS[selection.kind];
   return elementEditor && <elementEditor.Properties elementId={selection.id} floorId={toolProps.floorId} />;
 }

@@ -1,7 +1,7 @@
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import type { ToolDefinition, ToolOptionsProps } from './features/editorFeature';
-import { getToolDefinition } from './features/editorFeatures';
+import type { ToolOptionsProps } from './editorProps';
+import { TOOL_DEFINITIONS, type ToolDefinition } from './toolDefinitions';
 import { useActiveFloor } from './useActiveFloor';
 
 /** Returns the active tool's definition, with the props of its options bar and sheet. */
@@ -9,7 +9,7 @@ export function useActiveTool(): ToolOptionsProps<unknown> & { definition: ToolD
   const toolId = useEditorStore((state) => state.toolId);
   const options = useEditorStore((state) => state.toolOptions[state.toolId]);
   const setToolOptions = useEditorStore((state) => state.setToolOptions);
-  const definition = getToolDefinition(toolId);
+  const definition = TOOL_DEFINITIONS[toolId];
   return {
     definition,
     floorId: useActiveFloor().id,

@@ -5,7 +5,7 @@ import { createEditorPlan, type EditorPlan } from '@/lib/editor-tools/editorPlan
 import { useDisplayFormat, useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import { findElementEditor } from './features/editorFeatures';
+import { ELEMENT_EDITORS } from './elementEditors';
 import { useRoomName } from './useElementNames';
 
 /** Returns the plan of a floor at the current zoom, with its labels clear of the selection's labels and handles. */
@@ -19,7 +19,7 @@ export function useFloorPlan(
   const getRoomName = useRoomName();
   const showsRoofPlan = useEditorStore((state) => state.toolId === 'roof') || selection?.kind === 'roof';
   const isSelectActive = useEditorStore((state) => state.toolId === 'select');
-  const manipulator = isSelectActive && selection ? findElementEditor(selection.kind) : undefined;
+  const manipulator = isSelectActive && selection ? ELEMENT_EDITORS[selection.kind].manipulator : undefined;
 
   return useMemo(
     () =>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ErrorState, LoadingView } from '@/components/ui';
 import { navigateBack } from '@/lib/navigation';
+import { useReviewReport } from '@/lib/hooks/useReviewReport';
 
 import { IssueList } from './IssueList';
 import { ReviewSuccess } from './ReviewSuccess';
-import { useReviewReport } from './useReviewReport';
 
 const PAGE_SIZE = 20;
 

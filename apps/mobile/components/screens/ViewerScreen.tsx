@@ -1,4 +1,4 @@
-import type { Project } from '@atrio/engine';
+import { getBuiltCollections, type Project } from '@atrio/engine';
 import { CAMERA_MODES } from '@atrio/scene';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
@@ -13,10 +13,8 @@ import { getInitialSettings } from '@/lib/viewer/environmentSettings';
 import { ViewerRuntime } from '@/lib/viewer/viewerRuntime';
 import { createViewerStore } from '@/lib/viewer/viewerStore';
 
-function hasElements({ walls, stairs, ramps, elevators, roofs, terrainFeatures, objects }: Project): boolean {
-  return [walls, stairs, ramps, elevators, roofs, terrainFeatures, objects].some(
-    (elements) => elements.length > 0,
-  );
+function hasElements(project: Project): boolean {
+  return getBuiltCollections(project).some((entities) => entities.length > 0);
 }
 
 function createViewer(project: Project, requestedMode: string | undefined): Viewer {

@@ -16,11 +16,11 @@ export interface ElementHandle extends HandleMarker {
 
 /** How the Select tool manipulates one kind of element. */
 export interface ElementManipulator {
-  getHandles?: (elementId: string, context: EditorContext) => ElementHandle[];
+  getHandles: ((elementId: string, context: EditorContext) => ElementHandle[]) | null;
   /** Replaces the default highlight of the selected element, which is its outline. */
-  getHighlight?: (elementId: string, context: EditorContext) => Primitive[];
+  getHighlight: ((elementId: string, context: EditorContext) => Primitive[]) | null;
   /** Returns the measurements that are shown beside the selected element. */
-  getLabels?: (elementId: string, context: EditorContext) => PreviewLabel[];
+  getLabels: ((elementId: string, context: EditorContext) => PreviewLabel[]) | null;
   /** Replaces the default drag, which translates the element by `offset` in grid steps. */
-  getMoveResult?: (elementId: string, offset: Point, context: EditorContext) => DragResult | null;
+  getMoveResult: ((elementId: string, offset: Point, context: EditorContext) => DragResult | null) | null;
 }

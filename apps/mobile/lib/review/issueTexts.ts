@@ -1,7 +1,6 @@
 import { findCatalogItem } from '@atrio/catalog';
 import {
   type DisplayFormat,
-  type ElementKind,
   formatArea,
   formatLength,
   formatNumber,
@@ -9,7 +8,7 @@ import {
   MAX_COMFORTABLE_RISER,
   MIN_HEADROOM,
   type Project,
-  resolveElement,
+  findEntity,
   type ReviewFixAction,
   type ReviewIssue,
 } from '@atrio/engine';
@@ -39,25 +38,15 @@ function preventLineBreaks(text: string): string {
   return text.replace(/ /g, NO_BREAK_SPACE);
 }
 
-function getElementName(
-  locale: ReviewLocale,
-  project: Project,
-  kind: ElementKind,
-  id?: string | null,
-): string {
-  const element = id ? resolveElement(project, { kind, id }) : undefined;
-  switch (element?.kind) {
-    case 'room':
-      return getRoomName(locale.editorT, element.entity);
-    case 'opening':
-      return locale.t(`openingKinds.${element.entity.kind}`);
-    case 'object': {
-      const { catalogId } = element.entity;
-      return findCatalogItem(catalogId)?.name[locale.displayFormat.language] ?? catalogId;
-    }
-    default:
-      return '';
-  }
+/** Returns the name that the issues about a room, an opening or an object use. The other issues use none. */
+function getElementName(locale: ReviewLocale, project: Project, id?: string | null): string {
+  if (!id) return '';
+  const room = findEntity(project, 'rooms', id);
+  if (room) return getRoomName(locale.editorT, room);
+  const opening = findEntity(project, 'openings', id);
+  if (opening) return locale.t(`openingKinds.${opening.kind}`);
+  const catalogId = findEntity(project, 'objects', id)?.catalogId ?? '';
+  return findCatalogItem(catalogId)?.name[locale.displayFormat.language] ?? catalogId;
 }
 
 export function describeIssue(
@@ -68,8 +57,8 @@ export function describeIssue(
   const { t, editorT, displayFormat } = locale;
   const { messageKey, measurement = 0 } = issue;
   const values = {
-    element: getElementName(locale, project, issue.elementKind, issue.elementId),
-    obstacle: getElementName(locale, project, 'object', issue.relatedElementId),
+    element: getElementName(locale, project, issue.elementId),
+    obstacle: getElementName(locale, project, issue.relatedElementId),
     floor: getFloorName(editorT, getFloor(project, issue.floorId)),
     length: preventLineBreaks(formatLength(measurement, displayFormat)),
     size: preventLineBreaks(formatSmallLength(measurement, displayFormat)),
@@ -98,8 +87,8 @@ export function describeFix(
   const { t, siteT } = locale;
   const door = action.type === 'addDoor' ? action : undefined;
   const values = {
-    room: getElementName(locale, project, 'room', door?.roomId ?? issue.elementId),
-    fromRoom: getElementName(locale, project, 'room', door?.fromRoomId),
+    room: getElementName(locale, project, door?.roomId ?? issue.elementId),
+    fromRoom: getElementName(locale, project, door?.fromRoomId),
     direction:
       action.type === 'addWindow'
         ? getCompassName(siteT, action.direction, project.northAngle).toLowerCase()

@@ -66,10 +66,10 @@ it('excludes vehicles from the budget', () => {
   expect(computeBom(project).filter((line) => line.isExcluded)).toMatchObject([{ itemId: 'car-sedan' }]);
 });
 
-it('throws the name and error code of a rejected command', () => {
+it('throws the input and error code of a rejected command', () => {
   expect(() =>
     buildProject((ground) => ground.addOpenings('door-hinged', { x: 2, y: 2, height: 5 })),
-  ).toThrow(/sample: addOpening rejected .*openingDoesNotFit/);
+  ).toThrow(/sample: a command rejected .*door-hinged.*openingDoesNotFit/);
 });
 
 it('throws for an unknown catalog id', () => {

@@ -1,7 +1,7 @@
 import {
   type Bounds,
+  ELEMENT_KINDS,
   getFloorGeometry,
-  groupItems,
   isPointInAnyRegion,
   type Project,
   runTask,
@@ -9,37 +9,19 @@ import {
 } from '@atrio/engine';
 
 import type { Primitive, TextPrimitive } from '../primitives/primitive';
-import { getPrimitiveBounds } from '../primitives/primitiveBounds';
+import { ELEMENT_SYMBOLS, PAINT_LEVELS } from './elementSymbols';
 import { LabelLayout } from './labelLayout';
 import { internSymbolOptions, type PlanOptions } from './planOptions';
 import { drawRoomLabel } from './roomLabels';
-import { drawElevators } from './symbols/elevatorSymbols';
-import {
-  drawFloorCoverings,
-  drawPlinths,
-  drawRaisedObjects,
-  getCoveringBounds,
-  getFurnitureBounds,
-} from './symbols/objectSymbols';
-import { drawOpenings, getDoorBounds } from './symbols/openingSymbols';
-import { drawRamps } from './symbols/rampSymbols';
-import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
-import { drawStairs } from './symbols/stairSymbols';
-import { drawTerrain } from './symbols/terrainSymbols';
+import { getCoveringBounds } from './symbols/objectSymbols';
 import {
   drawEnclosedDimensions,
   drawOuterDimensions,
   getFacadeDimensions,
   isTextOnWall,
 } from './wallDimensions';
-import { drawFlooring, drawWalls } from './wallPrimitives';
 
-const PROGRESS = { objects: 0.15, walls: 0.3, symbols: 0.4, roomLabels: 0.9 };
-
-function getElementBounds(symbols: Primitive[]): Bounds[] {
-  const groups = [...groupItems(symbols, (symbol) => symbol.elementId).values()];
-  return groups.flatMap((group) => getPrimitiveBounds(group) ?? []);
-}
+const PROGRESS = { symbols: 0.4, roomLabels: 0.9 };
 
 /** Returns the plan of a floor in painting order. A label that would collide with an earlier one is omitted. */
 export function* generateFloorPlan(
@@ -47,33 +29,21 @@ export function* generateFloorPlan(
   floorId: string,
   options: PlanOptions,
 ): Task<Primitive[]> {
-  const objects = drawRaisedObjects(project, floorId, options);
-  yield PROGRESS.objects;
-  const walls = drawWalls(project, floorId);
-  yield PROGRESS.walls;
-  const ramps = drawRamps(project, floorId, options);
-  const stairsAndElevators = drawStairs(project, floorId, options).concat(drawElevators(project, floorId));
-  const roofPlan = options.showsRoofPlan ? drawRoofPlan(project, floorId, options) : [];
-  const isUnderRoof = roofPlan.length > 0;
-  const symbols = drawTerrain(project, floorId, options).concat(
-    drawPlinths(project, floorId, options),
-    drawFlooring(project, floorId),
-    drawFloorCoverings(project, floorId, options),
-    ramps,
-    objects,
-    stairsAndElevators,
-    isUnderRoof ? [] : drawRoofs(project, floorId),
-    walls,
-    drawOpenings(project, floorId),
-    roofPlan,
-  );
-  const layout = new LabelLayout(
-    getFurnitureBounds(project, floorId).concat(
-      getDoorBounds(project, floorId),
-      getElementBounds(ramps.concat(stairsAndElevators)),
-    ),
-    getCoveringBounds(project, floorId),
-  );
+  const symbolSets = [];
+  let obstacles: Bounds[] = [];
+  for (const [index, kind] of ELEMENT_KINDS.entries()) {
+    const { drawSymbols, getLabelObstacles } = ELEMENT_SYMBOLS[kind];
+    const symbolSet = drawSymbols(project, floorId, options);
+    symbolSets.push(symbolSet);
+    obstacles = obstacles.concat(getLabelObstacles?.(project, floorId, Object.values(symbolSet)) ?? []);
+    yield (PROGRESS.symbols * index) / ELEMENT_KINDS.length;
+  }
+  let symbols: Primitive[] = [];
+  for (const level of PAINT_LEVELS)
+    symbols = symbols.concat(...symbolSets.map((symbolSet) => symbolSet[level] ?? []));
+  const isUnderRoof = symbolSets.some(({ roofs }) => roofs);
+
+  const layout = new LabelLayout(obstacles, getCoveringBounds(project, floorId));
   options.reservedBounds?.forEach((bounds) => layout.reserveBounds(bounds));
   yield PROGRESS.symbols;
 

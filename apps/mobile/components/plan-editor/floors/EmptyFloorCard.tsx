@@ -8,8 +8,8 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { createThemedStyles } from '@/lib/theme';
 
-import type { FloorProps } from '../features/editorFeature';
-import { EDITOR_FEATURES } from '../features/editorFeatures';
+import type { FloorProps } from '../editorProps';
+import { TracePictureButton } from '../trace/TracePictureButton';
 import { TOOL_ICONS } from '../toolbar/toolIcons';
 
 /** Offers the ways to start a floor, until the user picks a tool. */
@@ -45,10 +45,7 @@ export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
             label={t('emptyFloor.addRoom')}
             onPress={() => activateTool('room')}
           />
-          {EDITOR_FEATURES.map(
-            ({ EmptyFloorAction }, index) =>
-              EmptyFloorAction && <EmptyFloorAction key={index} floorId={floorId} />,
-          )}
+          <TracePictureButton floorId={floorId} />
         </View>
       </View>
     </View>

@@ -19,7 +19,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, DraftField, FieldRow, LengthField, ListRow, Sheet } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
-import { EDITOR_FEATURES } from '../features/editorFeatures';
+import { TraceFloorRows } from '../trace/TraceFloorRows';
 import { useFloorName } from '../useElementNames';
 import { useRunCommand } from '../useRunCommand';
 
@@ -81,10 +81,7 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
             }
           />
         </FieldRow>
-        {EDITOR_FEATURES.map(
-          ({ FloorSheetSection }, index) =>
-            FloorSheetSection && <FloorSheetSection key={index} floorId={floor.id} onClose={onClose} />,
-        )}
+        <TraceFloorRows floorId={floor.id} onClose={onClose} />
         {currentProject.floors.length > 1 && (
           <ListRow
             icon="trash-outline"

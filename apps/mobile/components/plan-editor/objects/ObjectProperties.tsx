@@ -8,7 +8,7 @@ import { NoticeBanner } from '@/components/ui';
 import { getMaterialChoice } from '@/lib/catalog/objectMaterials';
 import { useApplyCommand, useLanguage, useProject } from '@/lib/hooks';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { PoseFields } from '../properties/PoseFields';

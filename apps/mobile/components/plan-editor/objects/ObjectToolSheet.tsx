@@ -8,7 +8,7 @@ import type { CatalogFilter } from '@/lib/editor-tools/objects/objectTool';
 import { useSettings } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { useRunCommand } from '../useRunCommand';
 
 const POSITION_STEP = 0.01;

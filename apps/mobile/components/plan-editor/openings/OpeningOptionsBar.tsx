@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { OpeningToolOptions } from '@/lib/editor-tools/openings/openingTool';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { OpeningStyleChoice } from './OpeningStyleChoice';
 
 export function OpeningOptionsBar({

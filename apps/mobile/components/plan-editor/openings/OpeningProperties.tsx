@@ -18,7 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, FieldRow, LengthField, SectionHeading, SegmentedControl, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useLanguage, useProject } from '@/lib/hooks';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { ElementSheet } from '../properties/ElementSheet';
 import { useRunCommand } from '../useRunCommand';
 import { OpeningStyleChoice } from './OpeningStyleChoice';

@@ -1,4 +1,4 @@
-import { canMoveToFloor, deleteElement, duplicateElement, type ElementRef } from '@atrio/engine';
+import { canMoveToFloor, deleteElement, duplicateElements, type ElementRef } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +34,7 @@ export function ElementSheet({
   const setSelection = useEditorStore((state) => state.setSelection);
 
   function duplicateSelection(): void {
-    const result = runCommand((project) => duplicateElement(project, element));
+    const result = runCommand((project) => duplicateElements(project, [element]));
     if (result.ok && result.createdId) setSelection({ kind: element.kind, id: result.createdId });
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PictureChoice } from '@/components/ui';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { RoomPresetPicture } from './RoomPresetPicture';
 
 export function RoomOptionsBar({

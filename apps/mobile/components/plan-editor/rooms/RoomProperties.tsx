@@ -20,7 +20,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, DraftField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { FurnishRoomRow } from '../objects/FurnishRoomRow';
 import { ElementSheet } from '../properties/ElementSheet';

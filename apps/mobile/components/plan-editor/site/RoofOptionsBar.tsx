@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui';
 import { ROOF_TOOL_MODES, type RoofToolOptions } from '@/lib/editor-tools/site/roofTool';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { RoofTypeChoice } from './RoofTypeChoice';
 
 export function RoofOptionsBar({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { TerrainToolOptions } from '@/lib/editor-tools/site/terrainTool';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { TerrainKindChoice } from './TerrainKindChoice';
 
 export function TerrainOptionsBar({

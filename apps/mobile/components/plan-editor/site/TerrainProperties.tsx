@@ -21,7 +21,7 @@ import { View } from 'react-native';
 import { AppText, FieldRow, LengthField, NoticeBanner } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { propertyStyles } from '../properties/propertyStyles';

@@ -12,7 +12,7 @@ import { NoticeBanner, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useProject } from '@/lib/hooks';
 import { showToast } from '@/lib/stores/toastStore';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { PoseFields } from '../properties/PoseFields';

@@ -7,7 +7,7 @@ import { requiresNewFloor, type StairToolOptions } from '@/lib/editor-tools/stru
 import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { useFloorName } from '../useElementNames';
 
 /** Offers to add the floor that a stair on the top floor would lead to. */

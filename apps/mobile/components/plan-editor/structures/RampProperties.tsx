@@ -16,7 +16,7 @@ import { FieldRow, LengthField, NoticeBanner, NumberField } from '@/components/u
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import { showToast } from '@/lib/stores/toastStore';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { FloorChoice } from '../properties/FloorChoice';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { StairToolOptions } from '@/lib/editor-tools/structures/stairTool';
 import { useProject } from '@/lib/hooks';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { DirectionChoice } from './DirectionChoice';
 import { StairShapeChoice } from './StairShapeChoice';
 

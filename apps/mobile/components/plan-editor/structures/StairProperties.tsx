@@ -18,7 +18,7 @@ import { View } from 'react-native';
 import { FieldRow, LengthField, NoticeBanner, SegmentedControl } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { FloorChoice } from '../properties/FloorChoice';

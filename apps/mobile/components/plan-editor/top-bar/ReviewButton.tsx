@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReviewReport } from '@/components/review/useReviewReport';
 import { ToolButton } from '@/components/ui';
+import { useReviewReport } from '@/lib/hooks/useReviewReport';
 
 export function ReviewButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation(['editor', 'review']);

@@ -8,7 +8,7 @@ import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { useTheme } from '@/lib/theme';
 
-import type { FloorProps } from '../features/editorFeature';
+import type { FloorProps } from '../editorProps';
 import { useChooseTraceImage } from './useChooseTraceImage';
 
 export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () => void }): ReactNode {

@@ -14,7 +14,7 @@ import { spacing } from '@/constants/theme';
 import type { TraceOptions } from '@/lib/editor-tools/trace/traceTool';
 import { useApplyCommand, useDisplayFormat } from '@/lib/hooks';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 
 interface TraceModeControlsProps extends ToolOptionsProps<TraceOptions> {
   traceImage: TraceImage;

@@ -10,7 +10,7 @@ import { useProject, useUndoToast } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { useRunCommand } from '../useRunCommand';
 import { CalibrationField } from './CalibrationField';
 import { TraceModeControls } from './TraceModeControls';

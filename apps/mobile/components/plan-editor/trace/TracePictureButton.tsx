@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useProject } from '@/lib/hooks';
 
-import type { FloorProps } from '../features/editorFeature';
+import type { FloorProps } from '../editorProps';
 import { useRunCommand } from '../useRunCommand';
 import { useChooseTraceImage } from './useChooseTraceImage';
 

@@ -9,7 +9,7 @@ import { getParallelPlacement, type ParallelToolOptions } from '@/lib/editor-too
 import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import type { ToolOptionsProps } from '../features/editorFeature';
+import type { ToolOptionsProps } from '../editorProps';
 import { SubmitButton } from '../properties/SubmitButton';
 import { useRunCommand } from '../useRunCommand';
 import { useSelection } from '../useSelection';

@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow, LengthField, ListRow, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
-import type { ElementPropertiesProps } from '../features/editorFeature';
+import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { useRunCommand } from '../useRunCommand';

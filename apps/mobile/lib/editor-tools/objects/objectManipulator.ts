@@ -71,4 +71,6 @@ export const objectManipulator: ElementManipulator = {
     const snap = wallSnap && createSnapGuide(object, wallSnap);
     return createObjectDragResult(object, wallSnap?.pose ?? { x, y }, { snap }, context);
   },
+  getHighlight: null,
+  getLabels: null,
 };

@@ -58,4 +58,5 @@ export const openingManipulator: ElementManipulator = {
       },
     };
   },
+  getHandles: null,
 };

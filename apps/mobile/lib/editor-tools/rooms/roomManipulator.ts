@@ -37,4 +37,7 @@ export const roomManipulator: ElementManipulator = {
         },
       }));
   },
+  getHandles: null,
+  getHighlight: null,
+  getMoveResult: null,
 };

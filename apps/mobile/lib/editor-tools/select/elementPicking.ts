@@ -1,6 +1,5 @@
 import { getLabelBounds } from '@atrio/drawing';
 import {
-  type ElementKind,
   type ElementRef,
   findElementAt,
   findEntity,
@@ -9,6 +8,7 @@ import {
   getFloorGeometry,
   getMountingType,
   getPolygonDistance,
+  isAreaElement,
   isPointInBounds,
   isPointInRegion,
   type Point,
@@ -18,8 +18,6 @@ import {
 import type { EditorContext } from '../editorTool';
 import { getTouchRadius } from '../touchTarget';
 
-/** Kinds that count as empty space, where a drag pans, unless they are selected. */
-const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
 /** Share of the touch radius within which a tap is directly on an element. */
 const DIRECT_HIT_RATIO = 0.25;
 
@@ -77,6 +75,7 @@ export function findDraggedElement(point: Point, context: EditorContext): Elemen
   // The walls and contents of a selected room remain draggable.
   if (isOnSelection && selection.kind !== 'room') return selection;
   const element = findPointedElement(point, context);
-  if (element && !AREA_KINDS.includes(element.kind)) return element;
+  // An area counts as empty space, where a drag pans, unless it is selected.
+  if (element && !isAreaElement(element)) return element;
   return isOnSelection ? selection : null;
 }

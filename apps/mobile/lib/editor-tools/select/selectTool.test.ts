@@ -1,6 +1,11 @@
 import { createFloorPlan, getDimensionText } from '@atrio/drawing';
 import {
-  addEntity,
+  addElevator,
+  addObject,
+  addRamp,
+  addRoof,
+  addStair,
+  addTerrainFeature,
   findEntity,
   getBounds,
   getBoundsCenter,
@@ -150,45 +155,18 @@ describe('dragging', () => {
     ]);
   });
 
-  it.each([
+  it.each(
     [
-      'stair',
-      'stairs',
-      {
-        toFloorId: 'floor-1',
-        shape: 'straight',
-        x: 20,
-        y: 20,
-        rotation: 0,
-        width: 1,
-        riser: 0.18,
-        tread: 0.28,
-      },
-    ],
-    ['ramp', 'ramps', { path: SQUARE.slice(0, 2), width: 1, slope: 8 }],
-    ['elevator', 'elevators', { x: 20, y: 20, floorIds: ['floor-0', 'floor-1'] }],
-    [
-      'roof',
-      'roofs',
-      {
-        type: 'hip',
-        outline: SQUARE,
-        pitch: 30,
-        overhang: 0.5,
-        materialId: 'slate',
-        gutters: true,
-        downpipeCount: 2,
-      },
-    ],
-    ['terrainFeature', 'terrainFeatures', { kind: 'mound', polygon: SQUARE, depthOrHeight: 1 }],
-    ['object', 'objects', { catalogId: 'unknown-item', x: 20, y: 20, z: 0, rotation: 0, scale: 1 }],
-  ])('moves a selected %s in grid steps', (kind, collectionName, fields) => {
+      ['stair', addStair, { shape: 'straight', x: 20, y: 20 }],
+      ['ramp', addRamp, { path: SQUARE.slice(0, 2) }],
+      ['elevator', addElevator, { x: 20, y: 20 }],
+      ['roof', addRoof, { type: 'hip', outline: SQUARE }],
+      ['terrainFeature', addTerrainFeature, { kind: 'mound', polygon: SQUARE, depthOrHeight: 1 }],
+      ['object', addObject, { catalogId: 'unknown-item', x: 20, y: 20 }],
+    ].map(([kind, addElement, fields]) => ({ kind, addElement, fields })),
+  )('moves a selected $kind in grid steps', ({ kind, addElement, fields }) => {
     const house = buildRectangleProject({ floorCount: 2 });
-    const { project, createdId } = addEntity(house, collectionName, {
-      projectId: house.id,
-      floorId: GROUND_FLOOR_ID,
-      ...fields,
-    });
+    const { project, createdId } = addElement(house, { floorId: GROUND_FLOOR_ID, ...fields });
     const getCenter = (currentProject) =>
       getBoundsCenter(getBounds(getElementOutline(currentProject, { kind, id: createdId })));
     const [x, y] = getCenter(project);

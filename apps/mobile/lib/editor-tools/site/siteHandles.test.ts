@@ -4,7 +4,7 @@ import { buildEmptyProject, buildGardenHouse, unwrapProject } from '@test/builde
 import { addTerrainFeatures, buildRoofedHouse } from '@test/builders/sites';
 import { createEditorContext } from '@test/editor-tools/toolDriver';
 
-import { getRoofHandles, getTerrainHandles } from './siteHandles';
+import { getRoofHandles, getTerrainHandles } from './siteManipulators';
 
 function dragHandle(project, type, target) {
   const context = createEditorContext(project);

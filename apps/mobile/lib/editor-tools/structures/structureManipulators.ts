@@ -41,6 +41,8 @@ export const stairManipulator: ElementManipulator = {
       preview: { primitives: drawStair(context.project, context.floorId, { ...stair, x, y }) },
     };
   },
+  getHighlight: null,
+  getLabels: null,
 };
 
 export const rampManipulator: ElementManipulator = {
@@ -54,6 +56,9 @@ export const rampManipulator: ElementManipulator = {
     };
     return createVertexHandles(editablePath, context);
   },
+  getHighlight: null,
+  getLabels: null,
+  getMoveResult: null,
 };
 
 export const elevatorManipulator: ElementManipulator = {
@@ -81,4 +86,6 @@ export const elevatorManipulator: ElementManipulator = {
       preview: { primitives: drawElevator(context.project, context.floorId, { ...elevator, x, y }) },
     };
   },
+  getHighlight: null,
+  getLabels: null,
 };

@@ -128,4 +128,5 @@ export const wallManipulator: ElementManipulator = {
     const wall = findEntity(context.project, 'walls', wallId);
     return wall ? dragWall(wall, offset, context) : null;
   },
+  getHighlight: null,
 };

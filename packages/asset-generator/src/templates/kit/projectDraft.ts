@@ -18,7 +18,7 @@ export class ProjectDraft {
     const result = command(this.project, ...inputs);
     if (!result.ok) {
       throw this.createError(
-        `${command.name} rejected ${JSON.stringify(inputs)} with ${JSON.stringify(result.error)}`,
+        `a command rejected ${JSON.stringify(inputs)} with ${JSON.stringify(result.error)}`,
       );
     }
     this.project = result.project;

@@ -1,105 +1,70 @@
 import { getBounds, getBoundsCenter } from '../../foundation/math/bounds';
-import type { Point } from '../../foundation/math/point';
+import type { Bounds, Point } from '../../foundation/math/point';
+import { TOLERANCE } from '../../foundation/math/scalar';
+import { createRotation, createTranslation, type PlanTransform } from '../../foundation/math/transform';
+import { getVectorLength } from '../../foundation/math/vector';
+import { getElementOutline } from '../../geometry/elements/elementQueries';
 import {
-  createRotation,
-  createTranslation,
-  transformAngle,
-  transformPoint,
-  transformPose,
-  type PlanTransform,
-} from '../../foundation/math/transform';
-import { getDotProduct } from '../../foundation/math/vector';
-import { getElementOutline } from '../../geometry/elements/elementOutline';
-import { ELEMENT_COLLECTIONS, resolveElement } from '../../geometry/elements/elementQueries';
-import { placeOpening } from '../../geometry/openings/openingPlacement';
-import { getOpeningCenter } from '../../geometry/openings/openingQueries';
-import { getWallDirection } from '../../geometry/walls/wallAxis';
-import { findWallBody } from '../../geometry/walls/wallGraph';
-import { computeEndpointMove } from '../../geometry/walls/wallMotion';
-import type { ElementRef } from '../../model/queries/elementRef';
-import { findEntity } from '../../model/queries/entities';
-import type { Opening } from '../../model/schemas/openingSchema';
+  ELEMENT_KINDS,
+  findElement,
+  toElementRefs,
+  type ElementKind,
+  type ElementRef,
+} from '../../model/queries/elementRef';
+import { createIdMap } from '../../model/relations/idMap';
+import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { Wall } from '../../model/schemas/wallSchema';
-import { acceptCommand, chainCommands, rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntity, removeEntity, updateEntity } from '../entities/entityCommands';
-import { duplicateObject, updateObject } from '../objects/objectCommands';
-import { duplicateOpening, updateOpening } from '../openings/openingCommands';
-import { updateRoof } from '../roofs/roofCommands';
-import { deleteRoom, duplicateRoom, transformRoom } from '../rooms/roomLayoutCommands';
-import { syncBuilding } from '../synchronization/syncBuilding';
-import { updateTerrainFeature } from '../terrain/terrainCommands';
-import { deleteWall, getParallelWall } from '../walls/wallCommands';
-import { addFragment, getWallFragment } from '../walls/wallFragments';
-import { applyWallAxes, moveWall } from '../walls/wallMoveCommands';
+import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
+import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
+import { alignStructure, getStructureFragments } from '../rooms/roomLayoutCommands';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
+import { ELEMENT_EDITS } from './elementEdits';
+import { resolveElementSet, type ElementSet } from './elementSet';
 
-/** Clear distance between an element and its duplicate. */
+/** Clear distance between a set of elements and its duplicate. */
 const DUPLICATE_GAP = 0.2;
-const DUPLICATE_WALL_GAP = 0.8;
 
-function transformWall(project: Project, wall: Wall, transform: PlanTransform): CommandResult {
-  if (transform.degrees === 0) return moveWall(project, wall.id, transform.translation);
-  const endpoints = findWallBody(project, wall.id)?.endpoints ?? [];
-  return syncBuilding(
+function getElementBounds(project: Project, elements: readonly ElementRef[]): Bounds {
+  return getBounds(elements.flatMap((element) => getElementOutline(project, element)));
+}
+
+function getContents<Kind extends ElementKind>(project: Project, element: ElementRef<Kind>): ElementRef[] {
+  const entity = findElement(project, element);
+  return (entity && ELEMENT_EDITS[element.kind].getContents?.(project, entity)) ?? [];
+}
+
+/** Returns `elements` with their contents, and without the openings that their walls and rooms already carry. */
+function collectElementSet(project: Project, elements: readonly ElementRef[]): ElementSet {
+  const set = resolveElementSet(
     project,
-    applyWallAxes(
-      project,
-      computeEndpointMove(endpoints, (point) => transformPoint(point, transform)),
-    ),
+    elements.flatMap((element) => [element, ...getContents(project, element)]),
   );
+  const fragments = getStructureFragments(project, set, createTranslation([0, 0]));
+  const carriedIds = new Set(fragments.flatMap(({ openings }) => openings).map(({ id }) => id));
+  return { ...set, openings: set.openings.filter(({ id }) => !carriedIds.has(id)) };
 }
 
-/** Slides `opening` along its wall. An opening does not rotate. */
-function transformOpening(
-  project: Project,
-  opening: Opening,
-  { degrees, translation }: PlanTransform,
-): CommandResult {
-  const wall = findEntity(project, 'walls', opening.wallId);
-  if (!wall || degrees !== 0) return acceptCommand(project);
-  const centerDistance = getOpeningCenter(opening) + getDotProduct(translation, getWallDirection(wall));
-  const placement = placeOpening(project, wall.id, centerDistance, { ...opening, openingId: opening.id });
-  return updateOpening(project, opening.id, { ...placement?.position });
-}
+/** Moves or rotates `elements` as one. An element that another of them carries moves once. */
+export const transformElements = defineCommand(
+  (project: Project, elements: readonly ElementRef[], requestedTransform: PlanTransform) => {
+    if (!elements.every((element) => findElement(project, element))) return rejectCommand('elementNotFound');
+    const set = collectElementSet(project, elements);
+    const transform = alignStructure(project, set, requestedTransform);
+    if (transform.degrees === 0 && getVectorLength(transform.translation) < TOLERANCE)
+      return acceptEdit(project);
 
-function transformElement(project: Project, element: ElementRef, transform: PlanTransform): CommandResult {
-  const resolved = resolveElement(project, element);
-  if (!resolved) return rejectCommand('elementNotFound');
-  if (transform.degrees === 0 && transform.translation.every((value) => value === 0))
-    return acceptCommand(project);
-  const { kind, entity } = resolved;
-  const transformRing = (ring: Point[]): Point[] => ring.map((point) => transformPoint(point, transform));
-  const transformDirection = (direction?: number): number | undefined =>
-    direction === undefined ? undefined : transformAngle(direction, transform);
-  switch (kind) {
-    case 'wall':
-      return transformWall(project, entity, transform);
-    case 'opening':
-      return transformOpening(project, entity, transform);
-    case 'room':
-      return transformRoom(project, entity, transform);
-    case 'ramp':
-      return updateEntity(project, 'ramps', entity.id, { path: transformRing(entity.path) });
-    case 'roof':
-      return updateRoof(project, entity.id, {
-        outline: transformRing(entity.outline),
-        holes: entity.holes?.map(transformRing),
-        direction: transformDirection(entity.direction),
-      });
-    case 'terrainFeature':
-      return updateTerrainFeature(project, entity.id, {
-        polygon: transformRing(entity.polygon),
-        direction: transformDirection(entity.direction),
-      });
-    case 'object':
-      return updateObject(project, entity.id, transformPose(entity, transform));
-    default:
-      return updateEntity(project, ELEMENT_COLLECTIONS[kind], entity.id, transformPose(entity, transform));
-  }
-}
+    const edits = ELEMENT_KINDS.map(
+      (kind): Edit =>
+        (next) =>
+          ELEMENT_EDITS[kind].transformSet(next, set, transform),
+    );
+    const result = chainCommands(acceptEdit(project), ...edits);
+    return result.ok ? acceptEdit(result.project) : result;
+  },
+);
 
 export function moveElement(project: Project, element: ElementRef, delta: Point): CommandResult {
-  return transformElement(project, element, createTranslation(delta));
+  return transformElements(project, [element], createTranslation(delta));
 }
 
 /** Rotates `element` counter-clockwise by `degrees` around `center`, which defaults to the center of its bounds. */
@@ -109,37 +74,61 @@ export function rotateElement(
   degrees: number,
   center?: Point,
 ): CommandResult {
-  const pivot = center ?? getBoundsCenter(getBounds(getElementOutline(project, element)));
-  return transformElement(project, element, createRotation(degrees, pivot));
+  const pivot = center ?? getBoundsCenter(getElementBounds(project, [element]));
+  return transformElements(project, [element], createRotation(degrees, pivot));
 }
 
-function duplicateWall(project: Project, wall: Wall): CommandResult {
-  const copy = getParallelWall(wall, { distance: DUPLICATE_WALL_GAP, side: 'right', isClearDistance: true });
-  return syncBuilding(project, addFragment(project, getWallFragment(project, copy)));
+function findSingleCopyOffset<Kind extends ElementKind>(
+  project: Project,
+  element: ElementRef<Kind>,
+): Point | undefined {
+  const entity = findElement(project, element);
+  return entity && ELEMENT_EDITS[element.kind].findCopyOffset?.(project, entity);
 }
 
-/** Adds a copy beside `element`. `createdId` identifies the copy, which has the same kind. */
-export function duplicateElement(project: Project, element: ElementRef): CommandResult {
-  const resolved = resolveElement(project, element);
-  if (!resolved) return rejectCommand('elementNotFound');
-  const { kind, entity } = resolved;
-  if (kind === 'wall') return duplicateWall(project, entity);
-  if (kind === 'opening') return duplicateOpening(project, entity);
-  if (kind === 'object') return duplicateObject(project, entity);
-  if (kind === 'room') return duplicateRoom(project, entity);
+/** Returns the offset to the east of `elements`, and of all walls if the copy would otherwise cut through rooms. */
+function getEastOffset(
+  project: Project,
+  elements: readonly ElementRef[],
+  { walls, rooms }: ElementSet,
+): Point {
+  const obstacles = toElementRefs('wall', walls.length + rooms.length > 0 ? project.walls : []);
+  const { maxX } = getElementBounds(project, [...elements, ...obstacles]);
+  const gap = DUPLICATE_GAP + (rooms.length > 0 ? MAX_WALL_THICKNESS : 0);
+  return [maxX + gap - getElementBounds(project, elements).minX, 0];
+}
 
-  const copy = kind === 'roof' ? { ...entity, followsWalls: false } : entity;
-  const added = addEntity(project, ELEMENT_COLLECTIONS[kind], copy);
-  if (!added.ok) return added;
-  const { minX, maxX } = getBounds(getElementOutline(project, element));
-  return chainCommands(added, (next) =>
-    moveElement(next, { kind, id: added.createdId ?? '' }, [maxX - minX + DUPLICATE_GAP, 0]),
+/** Adds copies beside `elements`, in the same arrangement. `createdIds` are the copies, in the order of `elements`. */
+export const duplicateElements = defineCommand((project: Project, elements: readonly ElementRef[]) => {
+  if (!elements.every((element) => findElement(project, element))) return rejectCommand('elementNotFound');
+  const set = collectElementSet(project, elements);
+  const idMap = createIdMap(project, Object.values(set).flat());
+  const singleOffset = elements.length === 1 ? findSingleCopyOffset(project, elements[0]) : undefined;
+  const transform = createTranslation(singleOffset ?? getEastOffset(project, elements, set));
+
+  const edits = ELEMENT_KINDS.map(
+    (kind): Edit =>
+      (next) =>
+        ELEMENT_EDITS[kind].copySet?.(next, set, transform, idMap) ?? acceptEdit(next),
+  );
+  const result = chainCommands(acceptEdit(project), ...edits);
+  if (!result.ok) return result;
+  const copies = elements.map(({ kind, id }) => ({ kind, id: idMap.get(id) ?? id }));
+  // The copy of a wall is missing if it lies inside another wall.
+  if (!copies.every((copy) => findElement(result.project, copy))) return rejectCommand('blockedByWalls');
+  return acceptEdit(
+    result.project,
+    copies.map(({ id }) => id),
+  );
+});
+
+function removeElement<Kind extends ElementKind>(project: Project, element: ElementRef<Kind>): EditResult {
+  const entity = findElement(project, element);
+  if (!entity) return rejectCommand('elementNotFound');
+  return (
+    ELEMENT_EDITS[element.kind].removeEntity?.(project, entity) ??
+    acceptEdit(removeEntities(project, [entity]))
   );
 }
 
-export function deleteElement(project: Project, element: ElementRef): CommandResult {
-  const resolved = resolveElement(project, element);
-  if (resolved?.kind === 'wall') return deleteWall(project, element.id);
-  if (resolved?.kind === 'room') return deleteRoom(project, resolved.entity);
-  return syncBuilding(project, removeEntity(project, ELEMENT_COLLECTIONS[element.kind], element.id));
-}
+export const deleteElement = defineCommand(removeElement<ElementKind>);

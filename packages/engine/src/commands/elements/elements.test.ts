@@ -9,18 +9,17 @@ import {
 import { getBounds, getBoundsCenter } from '../../foundation/math/bounds';
 import { createRectangle } from '../../foundation/math/polygon';
 import { getDistance } from '../../foundation/math/vector';
-import { getElementOutline } from '../../geometry/elements/elementOutline';
-import { ELEMENT_COLLECTIONS, getElementFloorId } from '../../geometry/elements/elementQueries';
+import { getElementFloorId, getElementOutline } from '../../geometry/elements/elementQueries';
 import { findElementAt } from '../../geometry/elements/hitTesting';
-import type { ElementKind, ElementRef } from '../../model/queries/elementRef';
+import { ELEMENT_COLLECTIONS, type ElementKind, type ElementRef } from '../../model/queries/elementRef';
 import { addElevator } from '../elevators/elevatorCommands';
-import { chainCommands } from '../entities/commandResult';
-import { addEntity } from '../entities/entityCommands';
+import { chainCommands } from '../entities/editResult';
+import { addEntity } from '../entities/entityWriters';
 import { addRamp } from '../ramps/rampCommands';
 import { coverFloor } from '../roofs/roofCommands';
 import { addStair } from '../stairs/stairCommands';
 import { addTerrainFeature } from '../terrain/terrainCommands';
-import { deleteElement, duplicateElement, moveElement, rotateElement } from './elementCommands';
+import { deleteElement, duplicateElements, moveElement, rotateElement } from './elementCommands';
 
 const floorId = GROUND_FLOOR_ID;
 const ELEMENT_KINDS = Object.keys(ELEMENT_COLLECTIONS) as ElementKind[];
@@ -71,7 +70,7 @@ describe.each(ELEMENT_KINDS)('an element of kind %s', (kind) => {
   });
 
   it('is duplicated at another position', () => {
-    const result = duplicateElement(project, element);
+    const result = duplicateElements(project, [element]);
     const copy = { kind, id: (result.ok && result.createdId) || '' };
     const [x, y] = getBoundsCenter(getBounds(getElementOutline(unwrapProject(result), copy)));
     expect(getDistance([x, y], getBoundsCenter(bounds))).toBeGreaterThan(0.5);

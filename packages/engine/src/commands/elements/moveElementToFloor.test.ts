@@ -12,7 +12,8 @@ import { appendWalls, updateRoomAt } from '@test/builders/reviewCases';
 import { addOneTapRoof } from '@test/builders/sites';
 import { buildRamp } from '@test/builders/structures';
 
-import { ELEMENT_COLLECTIONS, getElementFloorId } from '../../geometry/elements/elementQueries';
+import { getElementFloorId } from '../../geometry/elements/elementQueries';
+import { ELEMENT_COLLECTIONS } from '../../model/queries/elementRef';
 import { updateFloor } from '../floors/floorCommands';
 import { updateRoom } from '../rooms/roomCommands';
 import { moveElementToFloor } from './moveElementToFloor';

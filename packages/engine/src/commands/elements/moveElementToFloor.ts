@@ -1,32 +1,32 @@
 import { getLabelPosition, getRegionArea } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { createTranslation } from '../../foundation/math/transform';
-import { getElementFloorId, resolveElement } from '../../geometry/elements/elementQueries';
+import { getElementFloorId } from '../../geometry/elements/elementQueries';
 import { getCarriedObjects } from '../../geometry/object-placement/carriedObjects';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
-import type { ElementKind, ElementRef } from '../../model/queries/elementRef';
+import {
+  findElement,
+  type ElementEntity,
+  type ElementKind,
+  type ElementRef,
+} from '../../model/queries/elementRef';
 import { findEntity } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import type { Ramp } from '../../model/schemas/rampSchema';
+import type { Roof } from '../../model/schemas/roofSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { acceptCommand, chainCommands, rejectCommand, type CommandResult } from '../entities/commandResult';
-import { updateEntities, updateEntity } from '../entities/entityCommands';
-import { addRoomWalls, copyRoomWalls, deleteRoom } from '../rooms/roomLayoutCommands';
-import { syncBuilding } from '../synchronization/syncBuilding';
-import { syncObjects } from '../synchronization/syncObjects';
-import { updateWall } from '../walls/wallCommands';
+import { chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
+import { updateEntities, updateEntity } from '../entities/entityWriters';
+import { addRoomWalls, getStructureFragments } from '../rooms/roomLayoutCommands';
+import { acceptCommand, defineCommand, type CommandResult } from '../synchronization/defineCommand';
+import { deleteElement } from './elementCommands';
 
-/** An opening follows its wall, terrain has no floor, and stairs and elevators have several. */
-const SINGLE_FLOOR_KINDS: ElementKind[] = ['wall', 'room', 'ramp', 'roof', 'object'];
 /** A moved room can lose some area to thicker walls. If it keeps less than this, other walls divide it. */
 const MIN_MOVED_AREA_RATIO = 0.8;
-
-export function canMoveToFloor({ kind }: ElementRef): boolean {
-  return SINGLE_FLOOR_KINDS.includes(kind);
-}
 
 /** A wall that is as high as its floor takes the height of `floor`. */
 function getMovedWallHeight(project: Project, wall: Wall, floor: Floor): number {
@@ -35,20 +35,16 @@ function getMovedWallHeight(project: Project, wall: Wall, floor: Floor): number 
     : wall.height;
 }
 
-function moveWallToFloor(project: Project, wall: Wall, floor: Floor): CommandResult {
-  const height = getMovedWallHeight(project, wall, floor);
-  return chainCommands(
-    syncBuilding(project, updateEntity(project, 'walls', wall.id, { floorId: floor.id })),
-    (next) => updateWall(next, wall.id, { height }),
-  );
+function moveWallToFloor(project: Project, wall: Wall, floor: Floor): EditResult {
+  return updateEntity(project, 'walls', wall.id, {
+    floorId: floor.id,
+    height: getMovedWallHeight(project, wall, floor),
+  });
 }
 
-function moveObjectsToFloor(project: Project, objects: PlacedObject[], floorId: string): CommandResult {
-  return syncObjects(
-    project,
-    updateEntities(project, 'objects', new Map(objects.map(({ id }) => [id, { floorId }]))),
-  );
-}
+const moveObjectsToFloor = defineCommand((project: Project, objects: PlacedObject[], floorId: string) =>
+  updateEntities(project, 'objects', new Map(objects.map(({ id }) => [id, { floorId }]))),
+);
 
 /** Returns true if the copy of `room` that `result` created is undivided and replaces no named or typed room. */
 function isCopyIntact(project: Project, room: Room, result: CommandResult): boolean {
@@ -60,7 +56,11 @@ function isCopyIntact(project: Project, room: Room, result: CommandResult): bool
 
 function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandResult {
   const { id, floorId, polygon, holes, ...properties } = room;
-  const fragments = copyRoomWalls(project, room, createTranslation([0, 0])).map(({ wall, openings }) => ({
+  const fragments = getStructureFragments(
+    project,
+    { rooms: [room], walls: [] },
+    createTranslation([0, 0]),
+  ).map(({ wall, openings }) => ({
     wall: { ...wall, floorId: floor.id, height: getMovedWallHeight(project, wall, floor) },
     openings,
   }));
@@ -71,35 +71,50 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
   return chainCommands(
     copied,
     (next) => moveObjectsToFloor(next, getRoomObjects(project, room), floor.id),
-    (next) => deleteRoom(next, room),
+    (next) => deleteElement(next, { kind: 'room', id }),
   );
+}
+
+/** An opening follows its wall, terrain has no floor, and stairs and elevators have several. */
+const FLOOR_MOVES: {
+  [Kind in ElementKind]:
+    ((project: Project, entity: ElementEntity<Kind>, floor: Floor) => CommandResult) | null;
+} = {
+  wall: defineCommand(moveWallToFloor),
+  room: moveRoomToFloor,
+  opening: null,
+  stair: null,
+  ramp: defineCommand((project, ramp: Ramp, floor: Floor) =>
+    updateEntity(project, 'ramps', ramp.id, { floorId: floor.id }),
+  ),
+  elevator: null,
+  roof: defineCommand((project, roof: Roof, floor: Floor) =>
+    updateEntity(project, 'roofs', roof.id, { floorId: floor.id, followsWalls: false }),
+  ),
+  terrainFeature: null,
+  object: (project, object, floor) =>
+    moveObjectsToFloor(project, [object, ...getCarriedObjects(project, object)], floor.id),
+};
+
+export function canMoveToFloor({ kind }: ElementRef): boolean {
+  return FLOOR_MOVES[kind] !== null;
 }
 
 /**
  * Moves `element` to the same plan position on another floor, with its openings and contents.
  * A room is built anew there, and `createdId` identifies it.
  */
-export function moveElementToFloor(project: Project, element: ElementRef, floorId: string): CommandResult {
-  const resolved = resolveElement(project, element);
+export function moveElementToFloor<Kind extends ElementKind>(
+  project: Project,
+  element: ElementRef<Kind>,
+  floorId: string,
+): CommandResult {
+  const entity = findElement(project, element);
   const floor = findEntity(project, 'floors', floorId);
-  if (!resolved || !floor) return rejectCommand('elementNotFound');
+  if (!entity || !floor) return rejectCommand('elementNotFound');
   if (getElementFloorId(project, element) === floorId) return acceptCommand(project);
-  const { kind, entity } = resolved;
-  switch (kind) {
-    case 'wall':
-      return moveWallToFloor(project, entity, floor);
-    case 'room':
-      return moveRoomToFloor(project, entity, floor);
-    case 'ramp':
-      return updateEntity(project, 'ramps', entity.id, { floorId });
-    case 'roof':
-      return syncBuilding(
-        project,
-        updateEntity(project, 'roofs', entity.id, { floorId, followsWalls: false }),
-      );
-    case 'object':
-      return moveObjectsToFloor(project, [entity, ...getCarriedObjects(project, entity)], floorId);
-    default:
-      return rejectCommand('valueOutOfRange', { field: 'floorId' });
-  }
+  return (
+    FLOOR_MOVES[element.kind]?.(project, entity, floor) ??
+    rejectCommand('valueOutOfRange', { field: 'floorId' })
+  );
 }

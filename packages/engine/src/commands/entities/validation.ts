@@ -1,9 +1,24 @@
 import { z } from 'zod';
 
-import { MAX_COORDINATE, MAX_NAME_LENGTH } from '../../model/schemas/limits';
-import { rejectCommand, type CommandResult } from './commandResult';
+import type { CollectionName } from '../../model/queries/entities';
+import { COLLECTION_NAMES } from '../../model/relations/relations';
+import {
+  MAX_COORDINATE,
+  MAX_FLOOR_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_OBJECT_COUNT,
+  MAX_WALL_COUNT,
+} from '../../model/schemas/limits';
+import { projectSchema, type Project } from '../../model/schemas/projectSchema';
+import { rejectCommand, type Rejection } from './editResult';
 
 const POSITION_FIELDS = new Set(['x', 'y', 'x1', 'y1', 'x2', 'y2', 'polygon', 'holes', 'outline', 'path']);
+
+const MAX_COUNTS: Partial<Record<CollectionName, number>> = {
+  floors: MAX_FLOOR_COUNT,
+  walls: MAX_WALL_COUNT,
+  objects: MAX_OBJECT_COUNT,
+};
 
 function getNumberRange(schema: unknown): { min?: number; max?: number } {
   if (schema instanceof z.ZodDefault || schema instanceof z.ZodOptional || schema instanceof z.ZodNullable) {
@@ -17,7 +32,7 @@ function getNumberRange(schema: unknown): { min?: number; max?: number } {
 }
 
 /** Converts the first issue that `schema` reported in `error` to a rejected command. */
-export function rejectInvalidField(schema: z.ZodObject, error: z.ZodError): CommandResult {
+export function rejectInvalidField(schema: z.ZodObject, error: z.ZodError): Rejection {
   const [issue] = error.issues;
   const field = String(issue.path[0]);
   if (field === 'name') return rejectCommand('invalidName', { field, max: MAX_NAME_LENGTH });
@@ -27,4 +42,32 @@ export function rejectInvalidField(schema: z.ZodObject, error: z.ZodError): Comm
   return issue.code === 'too_small' && issue.origin === 'array'
     ? rejectCommand('outlineTooSmall', { field })
     : rejectCommand('coordinateOutOfRange', { field, min: -MAX_COORDINATE, max: MAX_COORDINATE });
+}
+
+export function getEntitySchema(collectionName: CollectionName): z.ZodObject {
+  const schema = projectSchema.shape[collectionName];
+  return (schema instanceof z.ZodDefault ? schema.unwrap() : schema).element;
+}
+
+export function rejectExcessCount(collectionName: CollectionName, count: number): Rejection | null {
+  const max = MAX_COUNTS[collectionName] ?? Infinity;
+  return count > max ? rejectCommand('countLimitExceeded', { field: collectionName, max }) : null;
+}
+
+/** Returns a rejection if `project` has a new or changed entity, or a number of them, that a project file cannot hold. */
+export function rejectInvalidChanges(previousProject: Project, project: Project): Rejection | null {
+  for (const collectionName of COLLECTION_NAMES) {
+    const [previousEntities, entities] = [previousProject[collectionName], project[collectionName]];
+    if (entities === previousEntities) continue;
+    const rejection = rejectExcessCount(collectionName, entities.length);
+    if (rejection) return rejection;
+
+    const schema = getEntitySchema(collectionName);
+    const unchangedEntities = new Set<object>(previousEntities);
+    for (const entity of entities) {
+      const error = !unchangedEntities.has(entity) && schema.safeParse(entity).error;
+      if (error) return rejectInvalidField(schema, error);
+    }
+  }
+  return null;
 }

@@ -5,13 +5,20 @@ import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { alignToJoins } from '../../geometry/walls/wallQueries';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { getSortedFloors } from '../../model/queries/floorQueries';
+import { removeEntities } from '../../model/relations/removeEntities';
 import { MIN_FLOOR_HEIGHT, type Floor } from '../../model/schemas/floorSchema';
 import { MAX_HEIGHT } from '../../model/schemas/limits';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { acceptCommand, chainCommands, rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityCommands';
-import { syncBuilding } from '../synchronization/syncBuilding';
+import {
+  acceptEdit,
+  chainCommands,
+  rejectCommand,
+  type EditResult,
+  type Rejection,
+} from '../entities/editResult';
+import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityWriters';
+import { defineCommand } from '../synchronization/defineCommand';
 import { sliceFragment } from '../walls/wallFragments';
 
 export interface FloorInput {
@@ -26,7 +33,7 @@ export interface FloorInput {
 
 export type FloorChanges = Partial<Pick<Floor, 'name' | 'height' | 'elevation'>>;
 
-function rejectInvalidHeight(height: number | undefined): CommandResult | null {
+function rejectInvalidHeight(height: number | undefined): Rejection | null {
   const isValid = height === undefined || (height >= MIN_FLOOR_HEIGHT && height <= MAX_HEIGHT);
   return isValid
     ? null
@@ -48,7 +55,7 @@ function getOuterWalls(project: Project, floorId: string): readonly Wall[] {
   return facades.length > 0 ? facades : graph.walls;
 }
 
-export function addFloor(project: Project, input: FloorInput): CommandResult {
+export const addFloor = defineCommand((project: Project, input: FloorInput) => {
   const floors = getSortedFloors(project);
   const isAbove = input.position === 'above';
   const adjacentFloor = isAbove ? floors[floors.length - 1] : floors[0];
@@ -66,19 +73,16 @@ export function addFloor(project: Project, input: FloorInput): CommandResult {
   const { createdId: floorId = '' } = added;
   const outerWalls = input.copiesOuterWalls ? getOuterWalls(project, adjacentFloor.id) : [];
   const walls = outerWalls.map((wall) => ({ ...wall, floorId, height, isExisting: false }));
-  return syncBuilding(
-    project,
-    chainCommands(added, (next) => addEntities(next, 'walls', walls)),
-  );
-}
+  return chainCommands(added, (next) => addEntities(next, 'walls', walls));
+});
 
 function shiftFloors(
   project: Project,
   floors: Floor[],
   elevationChange: number,
   indexChange: number = 0,
-): CommandResult {
-  if (elevationChange === 0) return acceptCommand(project);
+): EditResult {
+  if (elevationChange === 0) return acceptEdit(project);
   const changes = floors.map(
     ({ id, index, elevation }) =>
       [id, { index: index + indexChange, elevation: roundCoordinate(elevation + elevationChange) }] as const,
@@ -90,7 +94,7 @@ function shiftFloors(
  * Changes a floor. A new `height` applies to the walls that had the previous one and moves the floors above;
  * a basement grows downwards instead, so that the ground floor stays in place. A new `elevation` moves all floors.
  */
-export function updateFloor(project: Project, floorId: string, changes: FloorChanges): CommandResult {
+export const updateFloor = defineCommand((project: Project, floorId: string, changes: FloorChanges) => {
   const floor = findEntity(project, 'floors', floorId);
   if (!floor) return rejectCommand('elementNotFound');
   const { height = floor.height, elevation = floor.elevation } = changes;
@@ -98,7 +102,7 @@ export function updateFloor(project: Project, floorId: string, changes: FloorCha
   const wallChanges = getFloorEntities(project.walls, floorId)
     .filter((wall) => heightChange !== 0 && Math.abs(wall.height - floor.height) < TOLERANCE)
     .map((wall) => [wall.id, { height }] as const);
-  const result = chainCommands(
+  return chainCommands(
     rejectInvalidHeight(changes.height) ??
       updateEntity(project, 'floors', floorId, { name: changes.name?.trim() ?? floor.name, height }),
     (next) => updateEntities(next, 'walls', new Map(wallChanges)),
@@ -116,42 +120,14 @@ export function updateFloor(project: Project, floorId: string, changes: FloorCha
           ),
     (next) => shiftFloors(next, next.floors, elevation - floor.elevation),
   );
-  return syncBuilding(project, result);
-}
-
-/** Removes a floor and every entity that refers to it. An elevator remains if it still connects two floors. */
-function removeFloorContents(project: Project, floorId: string): Project {
-  const isOnOtherFloor = (entity: { floorId: string }): boolean => entity.floorId !== floorId;
-  return {
-    ...project,
-    floors: project.floors.filter((floor) => floor.id !== floorId),
-    walls: project.walls.filter(isOnOtherFloor),
-    openings: project.openings.filter(
-      ({ wallId }) => findEntity(project, 'walls', wallId)?.floorId !== floorId,
-    ),
-    rooms: project.rooms.filter(isOnOtherFloor),
-    detachedRooms: project.detachedRooms.filter(isOnOtherFloor),
-    stairs: project.stairs.filter((stair) => isOnOtherFloor(stair) && stair.toFloorId !== floorId),
-    ramps: project.ramps.filter(isOnOtherFloor),
-    elevators: project.elevators.flatMap((elevator) => {
-      const floorIds = elevator.floorIds.filter((id) => id !== floorId);
-      if (floorIds.length === elevator.floorIds.length) return elevator;
-      return floorIds.length > 1 ? { ...elevator, floorIds } : [];
-    }),
-    roofs: project.roofs.filter(isOnOtherFloor),
-    objects: project.objects.filter(isOnOtherFloor),
-  };
-}
+});
 
 /** Deletes a floor with its contents. The floors farther from the ground close the gap. */
-export function deleteFloor(project: Project, floorId: string): CommandResult {
+export const deleteFloor = defineCommand((project: Project, floorId: string) => {
   const floor = findEntity(project, 'floors', floorId);
   if (!floor) return rejectCommand('elementNotFound');
   if (project.floors.length === 1) return rejectCommand('lastFloor');
   const indexChange = floor.index < 0 ? 1 : -1;
   const outerFloors = project.floors.filter(({ index }) => Math.sign(floor.index - index) === indexChange);
-  return syncBuilding(
-    project,
-    shiftFloors(removeFloorContents(project, floorId), outerFloors, indexChange * floor.height, indexChange),
-  );
-}
+  return shiftFloors(removeEntities(project, [floor]), outerFloors, indexChange * floor.height, indexChange);
+});

@@ -7,7 +7,7 @@ import { addTerrainFeatures } from '@test/builders/sites';
 
 import { getItemSize, getObjectSize } from '../../geometry/objects/objectGeometry';
 import { getTerrainHeight } from '../../geometry/terrain/terrainHeight';
-import { deleteElement, duplicateElement, moveElement, rotateElement } from '../elements/elementCommands';
+import { deleteElement, duplicateElements, moveElement, rotateElement } from '../elements/elementCommands';
 import { updateFloor } from '../floors/floorCommands';
 import { updateTerrainFeature } from '../terrain/terrainCommands';
 import { updateWall } from '../walls/wallCommands';
@@ -188,7 +188,7 @@ describe('resizeObject', () => {
 describe('duplicating a unit against a wall', () => {
   const duplicateUnit = (x) => {
     const project = addTestObject(room, 'kitchen-base', [x, 4.5], { snapTolerance: 0.3 });
-    return getLastObject(unwrapProject(duplicateElement(project, getObjectRef(project, 0))));
+    return getLastObject(unwrapProject(duplicateElements(project, [getObjectRef(project, 0)])));
   };
 
   it('continues the run without a gap', () => {
@@ -200,9 +200,9 @@ describe('duplicating a unit against a wall', () => {
       (next, x) => addTestObject(next, 'kitchen-base', [x, 4.5], { snapTolerance: 0.3 }),
       room,
     );
-    expect(getLastObject(unwrapProject(duplicateElement(project, getObjectRef(project, 0)))).x).toBeCloseTo(
-      1.4,
-    );
+    expect(
+      getLastObject(unwrapProject(duplicateElements(project, [getObjectRef(project, 0)]))).x,
+    ).toBeCloseTo(1.4);
   });
 
   it('goes to the other side in a corner', () => {

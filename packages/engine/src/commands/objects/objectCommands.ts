@@ -1,5 +1,11 @@
 import type { Point } from '../../foundation/math/point';
-import { getDistance, getUnitVector, offsetPoint, roundPoint } from '../../foundation/math/vector';
+import {
+  getDistance,
+  getUnitVector,
+  offsetPoint,
+  roundPoint,
+  scaleVector,
+} from '../../foundation/math/vector';
 import { getCarriedPoses, isAgainstWall } from '../../geometry/object-placement/carriedObjects';
 import { snapObjectToWall } from '../../geometry/object-placement/objectSnapping';
 import {
@@ -13,19 +19,18 @@ import {
   getObjectSize,
   type ObjectSize,
 } from '../../geometry/objects/objectGeometry';
-import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { findEntity, getFloorEntities, type EntityChanges } from '../../model/queries/entities';
+import { removeEntities } from '../../model/relations/removeEntities';
 import {
   MAX_OBJECT_SCALE,
   MIN_OBJECT_SCALE,
   type PlacedObject,
 } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { Room } from '../../model/schemas/roomSchema';
-import { rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntity, updateEntities } from '../entities/entityCommands';
-import { getHeightRule, syncObjects } from '../synchronization/syncObjects';
+import { acceptEdit, rejectCommand } from '../entities/editResult';
+import { addEntity, updateEntities } from '../entities/entityWriters';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
 export type ObjectChanges = EntityChanges<'objects'>;
 
@@ -44,32 +49,31 @@ export interface ObjectInput extends Partial<ObjectDraft> {
 const DUPLICATE_GAP = 0.2;
 
 /** Adds an object. Without `z` it stands on what is under it, or hangs at its wall or ceiling height. */
-export function addObject(
-  project: Project,
-  { size = {}, snapTolerance, ...fields }: ObjectInput,
-): CommandResult {
-  if (!findEntity(project, 'floors', fields.floorId)) return rejectCommand('elementNotFound');
-  const { rotation = 0, scale = 1, axisScale = [1, 1, 1] } = fields;
-  const unsized: ObjectDraft = { ...fields, z: 0, rotation, scale, axisScale };
-  const resolveHeight = (object: ObjectDraft): ObjectDraft => ({
-    ...object,
-    z: fields.z ?? getRestingHeight(project, object),
-  });
-  const draft = resolveHeight({ ...unsized, axisScale: getAxisScale(unsized, size) });
-  const snap = snapTolerance === undefined ? null : snapObjectToWall(project, draft, snapTolerance);
-  return addEntity(project, 'objects', snap ? resolveHeight({ ...draft, ...snap.pose }) : draft);
-}
+export const addObject = defineCommand(
+  (project: Project, { size = {}, snapTolerance, ...fields }: ObjectInput) => {
+    if (!findEntity(project, 'floors', fields.floorId)) return rejectCommand('elementNotFound');
+    const { rotation = 0, scale = 1, axisScale = [1, 1, 1] } = fields;
+    const unsized: ObjectDraft = { ...fields, z: 0, rotation, scale, axisScale };
+    const resolveHeight = (object: ObjectDraft): ObjectDraft => ({
+      ...object,
+      z: fields.z ?? getRestingHeight(project, object),
+    });
+    const draft = resolveHeight({ ...unsized, axisScale: getAxisScale(unsized, size) });
+    const snap = snapTolerance === undefined ? null : snapObjectToWall(project, draft, snapTolerance);
+    return addEntity(project, 'objects', snap ? resolveHeight({ ...draft, ...snap.pose }) : draft);
+  },
+);
 
 /** Changes an object. It stays on what is under it unless `changes` sets `z`, and it carries what is on its tabletop. */
-export function updateObject(project: Project, objectId: string, changes: ObjectChanges): CommandResult {
+export const updateObject = defineCommand((project: Project, objectId: string, changes: ObjectChanges) => {
   const object = findEntity(project, 'objects', objectId);
   if (!object) return rejectCommand('elementNotFound');
   const changesById = new Map<string, ObjectChanges>([
     [objectId, changes],
     ...getCarriedPoses(project, object, { ...object, ...changes }),
   ]);
-  return syncObjects(project, updateEntities(project, 'objects', changesById));
-}
+  return updateEntities(project, 'objects', changesById);
+});
 
 interface ObjectResize {
   dimension: keyof ObjectSize;
@@ -134,8 +138,8 @@ function hasCopyAt(project: Project, { floorId, catalogId }: PlacedObject, posit
   );
 }
 
-/** Adds a copy on a free side of an object, in the same room. Copies along a wall form a gapless run. */
-export function duplicateObject(project: Project, object: PlacedObject): CommandResult {
+/** Returns the offset to a free side of an object, in the same room. Copies along a wall form a gapless run. */
+export function findObjectCopyOffset(project: Project, object: PlacedObject): Point {
   const center: Point = [object.x, object.y];
   const { width, depth } = getObjectSize(object);
   const sideGap = isAgainstAnyWall(project, object) ? 0 : DUPLICATE_GAP;
@@ -152,12 +156,9 @@ export function duplicateObject(project: Project, object: PlacedObject): Command
       return findRoomAt(project, object.floorId, farEdge) === room && !hasCopyAt(project, object, position);
     }) ?? right;
 
-  const [x, y] = roundPoint(offsetPoint(center, direction, distance));
-  const copy = { ...object, x, y };
-  return addEntity(project, 'objects', { ...copy, z: getHeightRule(project, object)(project, copy) });
+  return scaleVector(direction, distance);
 }
 
-export function removeRoomObjects(project: Project, rooms: Room[]): Project {
-  const removedObjects = new Set(rooms.flatMap((room) => getRoomObjects(project, room)));
-  return { ...project, objects: project.objects.filter((object) => !removedObjects.has(object)) };
-}
+export const removeObjects = defineCommand((project: Project, objects: PlacedObject[]) =>
+  acceptEdit(removeEntities(project, objects)),
+);

@@ -7,7 +7,8 @@ import {
 } from '@test/builders/projects';
 
 import { computeNetWallArea } from '../../geometry/openings/openingQueries';
-import { addOpening, duplicateOpening, setOpeningStyle, updateOpening } from './openingCommands';
+import { duplicateElements } from '../elements/elementCommands';
+import { addOpening, setOpeningStyle, updateOpening } from './openingCommands';
 
 const project = { ...buildRectangleProject(), openings: [buildDoor({ offset: 1 })] };
 const FIT_ERROR = { error: { code: 'openingDoesNotFit' } };
@@ -66,12 +67,17 @@ describe('setOpeningStyle', () => {
 
 describe('duplicateOpening', () => {
   it('adds the copy beside the original', () => {
-    expect(unwrapProject(duplicateOpening(project, project.openings[0])).openings[1].offset).toBe(2.2);
+    expect(
+      unwrapProject(duplicateElements(project, [{ kind: 'opening', id: project.openings[0].id }])).openings[1]
+        .offset,
+    ).toBe(2.2);
   });
 
   it('rejects a copy that has no space', () => {
     const door = buildDoor({ width: 2.5 });
-    expect(duplicateOpening({ ...project, openings: [door] }, door)).toMatchObject(FIT_ERROR);
+    expect(
+      duplicateElements({ ...project, openings: [door] }, [{ kind: 'opening', id: door.id }]),
+    ).toMatchObject(FIT_ERROR);
   });
 });
 

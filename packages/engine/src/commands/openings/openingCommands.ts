@@ -1,13 +1,17 @@
 import { findOpeningStyle, getDefaultOpeningStyle } from '@atrio/catalog';
 
+import type { Point } from '../../foundation/math/point';
+import { getDotProduct } from '../../foundation/math/vector';
 import { doesOpeningFit } from '../../geometry/openings/openingFit';
 import { placeOpening } from '../../geometry/openings/openingPlacement';
 import { getOpeningCenter, getWallOpenings } from '../../geometry/openings/openingQueries';
+import { getWallDirection } from '../../geometry/walls/wallAxis';
 import { findEntity, type EntityChanges } from '../../model/queries/entities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntity, updateEntity } from '../entities/entityCommands';
+import { rejectCommand, type EditResult } from '../entities/editResult';
+import { addEntity, insertEntities, updateEntity } from '../entities/entityWriters';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
 export type OpeningChanges = EntityChanges<'openings'>;
 type OpeningInput = Pick<Opening, 'wallId' | 'kind' | 'offset'> & OpeningChanges;
@@ -16,7 +20,7 @@ const POSITION_FIELDS = ['wallId', 'offset', 'width', 'sill', 'height'] as const
 const DUPLICATE_GAP = 0.3;
 
 /** Returns `result`, or a rejection if the opening with `openingId` does not fit its wall there. */
-function validateFit(result: CommandResult, openingId?: string): CommandResult {
+export function validateFit(result: EditResult, openingId?: string): EditResult {
   if (!result.ok) return result;
   const { project, createdId = '' } = result;
   const opening = findEntity(project, 'openings', openingId ?? createdId);
@@ -27,20 +31,20 @@ function validateFit(result: CommandResult, openingId?: string): CommandResult {
 }
 
 /** Adds an opening. Its size defaults to that of its style. */
-export function addOpening(project: Project, input: OpeningInput): CommandResult {
+export const addOpening = defineCommand((project: Project, input: OpeningInput) => {
   const style = findOpeningStyle(input.styleId ?? '') ?? getDefaultOpeningStyle(input.kind);
   return validateFit(addEntity(project, 'openings', { styleId: style.id, ...style.defaultSize, ...input }));
-}
+});
 
 /** Changes an opening. A change of its position or size is rejected unless the result fits the wall. */
-export function updateOpening(project: Project, openingId: string, changes: OpeningChanges): CommandResult {
+export const updateOpening = defineCommand((project: Project, openingId: string, changes: OpeningChanges) => {
   const opening = findEntity(project, 'openings', openingId);
   const result = updateEntity(project, 'openings', openingId, changes);
   const isRepositioned = POSITION_FIELDS.some(
     (field) => field in changes && changes[field] !== opening?.[field],
   );
   return isRepositioned ? validateFit(result, openingId) : result;
-}
+});
 
 /** Sets the style. An opening that has the default size of its previous style gets the new default, if that fits. */
 export function setOpeningStyle(project: Project, openingId: string, styleId: string): CommandResult {
@@ -65,13 +69,22 @@ export function setOpeningStyle(project: Project, openingId: string, styleId: st
   });
 }
 
-/** Adds a copy of an opening at the nearest free position on its wall. */
-export function duplicateOpening(project: Project, opening: Opening): CommandResult {
+/** Adds `opening`, a copy with its own id, at the nearest free position on its wall. */
+export function duplicateOpening(project: Project, opening: Opening): EditResult {
   const placement = placeOpening(
     project,
     opening.wallId,
     opening.offset + 1.5 * opening.width + DUPLICATE_GAP,
     opening,
   );
-  return addOpening(project, { ...opening, ...placement?.position });
+  return validateFit(insertEntities(project, 'openings', [{ ...opening, ...placement?.position }]));
+}
+
+/** Slides `opening` by the component of `delta` along its wall, to the nearest free position. */
+export function slideOpening(project: Project, opening: Opening, delta: Point): EditResult {
+  const wall = findEntity(project, 'walls', opening.wallId);
+  if (!wall) return rejectCommand('elementNotFound');
+  const centerDistance = getOpeningCenter(opening) + getDotProduct(delta, getWallDirection(wall));
+  const placement = placeOpening(project, wall.id, centerDistance, { ...opening, openingId: opening.id });
+  return validateFit(updateEntity(project, 'openings', opening.id, { ...placement?.position }), opening.id);
 }

@@ -5,8 +5,9 @@ import { findEntity, type EntityChanges, type EntityInput } from '../../model/qu
 import { getFloor } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_RAMP_SIZE, type Ramp } from '../../model/schemas/rampSchema';
-import { rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntity, updateEntity } from '../entities/entityCommands';
+import { rejectCommand, type EditResult } from '../entities/editResult';
+import { addEntity, updateEntity } from '../entities/entityWriters';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
 export type RampInput = Pick<Ramp, 'floorId' | 'path'> & Partial<Omit<EntityInput<'ramps'>, 'path'>>;
 
@@ -26,21 +27,23 @@ export function isRampFolded(ramp: RampPlan): boolean {
   });
 }
 
-function validateRampPath(result: CommandResult, rampId?: string): CommandResult {
+function validateRampPath(result: EditResult, rampId?: string): EditResult {
   const ramp = result.ok && result.project.ramps.find(({ id }) => id === (rampId ?? result.createdId));
   if (!ramp) return result;
   if (getRampGeometry(result.project, ramp).length < MIN_RAMP_LENGTH) return rejectCommand('outlineTooSmall');
   return isRampFolded(ramp) ? rejectCommand('selfIntersectingOutline') : result;
 }
 
-export function addRamp(project: Project, input: RampInput): CommandResult {
+export const addRamp = defineCommand((project: Project, input: RampInput) => {
   return validateRampPath(addEntity(project, 'ramps', { ...DEFAULT_RAMP_SIZE, ...input }));
-}
+});
 
-export function updateRamp(project: Project, rampId: string, changes: EntityChanges<'ramps'>): CommandResult {
-  const result = updateEntity(project, 'ramps', rampId, changes);
-  return 'path' in changes || 'width' in changes ? validateRampPath(result, rampId) : result;
-}
+export const updateRamp = defineCommand(
+  (project: Project, rampId: string, changes: EntityChanges<'ramps'>) => {
+    const result = updateEntity(project, 'ramps', rampId, changes);
+    return 'path' in changes || 'width' in changes ? validateRampPath(result, rampId) : result;
+  },
+);
 
 /** Sets the slope at which a ramp ends exactly on the floor with `toFloorId`. */
 export function fitRampToFloor(project: Project, rampId: string, toFloorId: string): CommandResult {

@@ -199,7 +199,7 @@ describe('syncRoofs', () => {
   it('returns the same project when it is in sync', () => {
     const project = addOneTapRoof(buildWingedHouse());
 
-    expect(syncRoofs(project)).toBe(project);
+    expect(syncRoofs(project, buildWingedHouse())).toBe(project);
   });
 });
 

@@ -12,10 +12,11 @@ import {
 } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MAX_ROOF_CORNER_COUNT, type Roof, type RoofType } from '../../model/schemas/roofSchema';
-import { acceptCommand, rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntities, updateEntities, updateEntity } from '../entities/entityCommands';
+import { acceptEdit, rejectCommand, type EditResult } from '../entities/editResult';
+import { addEntities, updateEntities, updateEntity } from '../entities/entityWriters';
 import { rejectInvalidOutline } from '../entities/outlineValidation';
-import { syncDownpipeCount, syncRoofs } from '../synchronization/syncRoofs';
+import { defineCommand } from '../synchronization/defineCommand';
+import { syncDownpipeCount } from '../synchronization/syncRoofs';
 
 export type RoofChanges = Omit<EntityChanges<'roofs'>, 'floorId'>;
 export type RoofInput = Pick<Roof, 'floorId' | 'type' | 'outline'> & RoofChanges;
@@ -30,7 +31,7 @@ const ROOF_TYPE_DEFAULTS: Record<RoofType, Pick<Roof, 'pitch' | 'materialId'>> =
   modern: { pitch: 10, materialId: 'standing-seam' },
 };
 
-function addRoofs(project: Project, inputs: RoofInput[]): CommandResult {
+function addRoofs(project: Project, inputs: RoofInput[]): EditResult {
   const roofs = inputs.map((input): EntityInput<'roofs'> => ({
     ...ROOF_TYPE_DEFAULTS[input.type],
     overhang: DEFAULT_ROOF_OVERHANG,
@@ -39,37 +40,34 @@ function addRoofs(project: Project, inputs: RoofInput[]): CommandResult {
     hasAutomaticDownpipes: input.downpipeCount === undefined,
     ...input,
   }));
-  const result = addEntities(project, 'roofs', roofs);
-  return result.ok ? acceptCommand(syncRoofs(result.project), result.createdId) : result;
+  return addEntities(project, 'roofs', roofs);
 }
 
 /** Adds a roof on a drawn `outline`. */
-export function addRoof(project: Project, input: RoofInput): CommandResult {
+export const addRoof = defineCommand((project: Project, input: RoofInput) => {
   return rejectInvalidOutline(input.outline, MAX_ROOF_CORNER_COUNT) ?? addRoofs(project, [input]);
-}
+});
 
 /**
  * Adds a roof that follows the walls to each uncovered part of a floor.
  * `createdId` identifies the roof nearest to `point`.
  */
-export function coverFloor(
-  project: Project,
-  input: Omit<RoofInput, 'outline'>,
-  point: Point = [0, 0],
-): CommandResult {
-  const { floorId } = input;
-  const regions = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
-  const nearestRegion = findMinimum(regions, ({ polygon }) => getPolygonDistance(point, polygon));
-  if (!nearestRegion) return rejectCommand('noUncoveredFootprint');
-  if (regions.flatMap(getRegionRings).some((ring) => ring.length > MAX_ROOF_CORNER_COUNT)) {
-    return rejectCommand('countLimitExceeded', { field: 'outline', max: MAX_ROOF_CORNER_COUNT });
-  }
-  const sortedRegions = [nearestRegion, ...regions.filter((region) => region !== nearestRegion)];
-  return addRoofs(
-    project,
-    sortedRegions.map(({ polygon, holes }) => ({ ...input, outline: polygon, holes, followsWalls: true })),
-  );
-}
+export const coverFloor = defineCommand(
+  (project: Project, input: Omit<RoofInput, 'outline'>, point: Point = [0, 0]) => {
+    const { floorId } = input;
+    const regions = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
+    const nearestRegion = findMinimum(regions, ({ polygon }) => getPolygonDistance(point, polygon));
+    if (!nearestRegion) return rejectCommand('noUncoveredFootprint');
+    if (regions.flatMap(getRegionRings).some((ring) => ring.length > MAX_ROOF_CORNER_COUNT)) {
+      return rejectCommand('countLimitExceeded', { field: 'outline', max: MAX_ROOF_CORNER_COUNT });
+    }
+    const sortedRegions = [nearestRegion, ...regions.filter((region) => region !== nearestRegion)];
+    return addRoofs(
+      project,
+      sortedRegions.map(({ polygon, holes }) => ({ ...input, outline: polygon, holes, followsWalls: true })),
+    );
+  },
+);
 
 /** A roof from a file without `hasAutomaticDownpipes` is automatic if it has the default count. */
 export function hasAutomaticDownpipes(project: Project, roof: Roof): boolean {
@@ -91,25 +89,24 @@ function getTypeChanges(roof: Roof, type: RoofType): RoofChanges {
 }
 
 /** Setting `outline` stops the roof from following the walls, and setting `downpipeCount` fixes the count. */
-export function updateRoof(project: Project, roofId: string, changes: RoofChanges): CommandResult {
+export const updateRoof = defineCommand((project: Project, roofId: string, changes: RoofChanges) => {
   const storedRoof = findEntity(project, 'roofs', roofId);
   if (!storedRoof) return rejectCommand('elementNotFound');
   const roof = syncDownpipeCount(project, storedRoof);
-  if (isDeepEqual(roof, { ...roof, ...changes })) return acceptCommand(project);
+  if (isDeepEqual(roof, { ...roof, ...changes })) return acceptEdit(project);
   const rejection = changes.outline && rejectInvalidOutline(changes.outline, MAX_ROOF_CORNER_COUNT);
   if (rejection) return rejection;
 
-  const result = updateEntity(project, 'roofs', roofId, {
+  return updateEntity(project, 'roofs', roofId, {
     ...getTypeChanges(roof, changes.type ?? roof.type),
     followsWalls: changes.outline ? false : roof.followsWalls,
     downpipeCount: roof.downpipeCount,
     hasAutomaticDownpipes: changes.downpipeCount === undefined && hasAutomaticDownpipes(project, roof),
     ...changes,
   });
-  return result.ok ? acceptCommand(syncRoofs(result.project)) : result;
-}
+});
 
-export function setFloorRoofMaterial(project: Project, floorId: string, materialId: string): CommandResult {
+export const setFloorRoofMaterial = defineCommand((project: Project, floorId: string, materialId: string) => {
   const roofs = getFloorEntities(project.roofs, floorId);
   return updateEntities(project, 'roofs', new Map(roofs.map((roof) => [roof.id, { materialId }])));
-}
+});

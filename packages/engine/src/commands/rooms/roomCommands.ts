@@ -1,22 +1,18 @@
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import type { CommandResult } from '../entities/commandResult';
-import { updateEntities } from '../entities/entityCommands';
-import { syncBuilding } from '../synchronization/syncBuilding';
+import { updateEntities } from '../entities/entityWriters';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
 export type RoomProperties = Pick<
   Room,
   'name' | 'templateType' | 'floorMaterialId' | 'wallPaintId' | 'isOutdoor'
 >;
 
-function updateRooms(project: Project, roomIds: string[], changes: Partial<RoomProperties>): CommandResult {
+const updateRooms = defineCommand((project: Project, roomIds: string[], changes: Partial<RoomProperties>) => {
   const trimmedChanges = changes.name === undefined ? changes : { ...changes, name: changes.name.trim() };
-  return syncBuilding(
-    project,
-    updateEntities(project, 'rooms', new Map(roomIds.map((id) => [id, trimmedChanges]))),
-  );
-}
+  return updateEntities(project, 'rooms', new Map(roomIds.map((id) => [id, trimmedChanges])));
+});
 
 export function updateRoom(
   project: Project,

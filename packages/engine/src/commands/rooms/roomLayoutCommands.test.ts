@@ -13,7 +13,7 @@ import { getBounds } from '../../foundation/math/bounds';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import type { ElementRef } from '../../model/queries/elementRef';
 import { placedObjectSchema } from '../../model/schemas/placedObjectSchema';
-import { deleteElement, duplicateElement, moveElement, rotateElement } from '../elements/elementCommands';
+import { deleteElement, duplicateElements, moveElement, rotateElement } from '../elements/elementCommands';
 
 const WEST_ROOM: ElementRef = { kind: 'room', id: 'west' };
 
@@ -69,12 +69,12 @@ describe('rotating a room', () => {
 
 describe('duplicating a room', () => {
   it('adds the copy on a free side', () => {
-    const project = unwrapProject(duplicateElement(buildTwoRoomProject(), WEST_ROOM));
+    const project = unwrapProject(duplicateElements(buildTwoRoomProject(), [WEST_ROOM]));
     expect(findRoomAt(project, GROUND_FLOOR_ID, [-1.5, 3])?.name).toBe('West');
   });
 
   it('shares one wall with the original', () => {
-    expect(unwrapProject(duplicateElement(buildTwoRoomProject(), WEST_ROOM)).walls).toHaveLength(8);
+    expect(unwrapProject(duplicateElements(buildTwoRoomProject(), [WEST_ROOM])).walls).toHaveLength(8);
   });
 });
 

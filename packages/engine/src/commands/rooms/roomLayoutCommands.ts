@@ -2,35 +2,34 @@ import { doBoundsIntersect, getBounds } from '../../foundation/math/bounds';
 import { findMinimum, groupItems } from '../../foundation/math/collections';
 import { getIntervalLength } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
-import { getLabelPosition } from '../../foundation/math/polygon';
-import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
+import { sumBy } from '../../foundation/math/scalar';
 import {
   createTranslation,
   transformPoint,
-  transformPose,
+  transformRegion,
   type PlanTransform,
 } from '../../foundation/math/transform';
-import { addVectors, getVectorLength } from '../../foundation/math/vector';
+import { addVectors } from '../../foundation/math/vector';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
-import { getRoomBoundary, mergeBoundaryParts, type BoundaryPart } from '../../geometry/rooms/roomBoundary';
+import {
+  getRoomBoundary,
+  mergeBoundaryParts,
+  type BoundaryPart,
+  type WallPart,
+} from '../../geometry/rooms/roomBoundary';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { getWallAlignment } from '../../geometry/snapping/wallAlignment';
-import { getWallSegment, mapWallAxis } from '../../geometry/walls/wallAxis';
+import { getWallLength, getWallSegment, mapWallAxis } from '../../geometry/walls/wallAxis';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { getFloorEntities } from '../../model/queries/entities';
+import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
+import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import {
-  acceptCommand,
-  chainCommands,
-  rejectCommand,
-  type Command,
-  type CommandResult,
-} from '../entities/commandResult';
-import { addEntities, updateEntities, updateEntity } from '../entities/entityCommands';
-import { removeRoomObjects } from '../objects/objectCommands';
-import { syncBuilding } from '../synchronization/syncBuilding';
+import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
+import { insertEntities, updateEntities } from '../entities/entityWriters';
+import { acceptCommand, defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import {
   cutWall,
   getWallFragment,
@@ -44,22 +43,48 @@ import { updateRoom, type RoomProperties } from './roomCommands';
 const ALIGNMENT_RADIUS = 0.3;
 const DETACHED_COPY_GAP = 1;
 
-function removeBoundaryParts(project: Project, parts: BoundaryPart[]): CommandResult {
+function removeWallParts(project: Project, parts: WallPart[]): EditResult {
   const commands = mergeBoundaryParts(parts).map(
-    ({ wall, intervals }): Command =>
+    ({ wall, intervals }): Edit =>
       (next) =>
         cutWall(next, wall, intervals),
   );
-  return chainCommands(acceptCommand(project), ...commands);
+  return chainCommands(acceptEdit(project), ...commands);
 }
 
-function isShared({ oppositeSpan }: BoundaryPart, room: Room): boolean {
-  return oppositeSpan.roomId !== null && oppositeSpan.roomId !== room.id;
+/** Rooms and whole walls that move as one rigid piece. */
+interface Structure {
+  rooms: Room[];
+  walls: Wall[];
 }
 
-/** Returns the walls and openings around `room`, moved by `transform`. */
-export function copyRoomWalls(project: Project, room: Room, transform: PlanTransform): WallFragment[] {
-  return mergeBoundaryParts(getRoomBoundary(project, room))
+/** Returns true if a room that is not among `rooms` lies behind `part`. */
+function isShared({ oppositeSpan }: BoundaryPart, rooms: Room[]): boolean {
+  return oppositeSpan.roomId !== null && !rooms.some(({ id }) => id === oppositeSpan.roomId);
+}
+
+function getWholeParts(walls: Wall[]): WallPart[] {
+  return walls.map((wall) => ({ wall, start: 0, end: getWallLength(wall) }));
+}
+
+/** Removes the walls of a structure, except those that its rooms share with other rooms. */
+function removeStructureWalls(project: Project, { rooms, walls }: Structure): EditResult {
+  const ownParts = rooms
+    .flatMap((room) => getRoomBoundary(project, room))
+    .filter((part) => !isShared(part, rooms));
+  return removeWallParts(project, [...ownParts, ...getWholeParts(walls)]);
+}
+
+/** Returns the walls and openings of a structure, moved by `transform`. */
+export function getStructureFragments(
+  project: Project,
+  { rooms, walls }: Structure,
+  transform: PlanTransform,
+): WallFragment[] {
+  return mergeBoundaryParts([
+    ...rooms.flatMap((room) => getRoomBoundary(project, room)),
+    ...getWholeParts(walls),
+  ])
     .flatMap(({ wall, intervals }) =>
       intervals.map((interval) => sliceFragment(getWallFragment(project, wall), interval)),
     )
@@ -69,6 +94,8 @@ export function copyRoomWalls(project: Project, room: Room, transform: PlanTrans
     }));
 }
 
+const addFragments = defineCommand(mergeFragments);
+
 /** Adds `fragments` and sets `properties` on the room that they enclose at `interiorPoint`, which is `createdId`. */
 export function addRoomWalls(
   project: Project,
@@ -76,11 +103,11 @@ export function addRoomWalls(
   interiorPoint: Point,
   properties: Partial<RoomProperties>,
 ): CommandResult {
-  const merged = syncBuilding(project, mergeFragments(project, fragments));
+  const merged = addFragments(project, fragments);
   if (!merged.ok) return merged;
   const room = fragments.length > 0 && findRoomAt(merged.project, fragments[0].wall.floorId, interiorPoint);
   if (!room) return rejectCommand('outlineTooSmall');
-  return chainCommands(acceptCommand(merged.project, room.id), (next) =>
+  return chainCommands(acceptCommand(merged.project, [room.id]), (next) =>
     updateRoom(next, room.id, properties),
   );
 }
@@ -89,11 +116,11 @@ export function addRoomWalls(
  * Removes the objects of `room` and the walls that only it uses. A room without an outer wall instead merges, with
  * its objects, into the neighbor that it shares most with.
  */
-export function deleteRoom(project: Project, room: Room): CommandResult {
+export function removeRoom(project: Project, room: Room): EditResult {
   const boundary = getRoomBoundary(project, room);
-  const ownParts = boundary.filter((part) => !isShared(part, room));
+  const ownParts = boundary.filter((part) => !isShared(part, [room]));
   const sharedParts = groupItems(
-    boundary.filter((part) => isShared(part, room)),
+    boundary.filter((part) => isShared(part, [room])),
     (part) => part.oppositeSpan.roomId,
   );
   const hasOuterWall = ownParts.some(
@@ -102,50 +129,57 @@ export function deleteRoom(project: Project, room: Room): CommandResult {
   const partition = hasOuterWall
     ? []
     : findMinimum([...sharedParts.values()], (parts) => -sumBy(parts, getIntervalLength));
-  const rooms = project.rooms.filter((other) => other !== room);
-  return syncBuilding(
-    project,
-    removeBoundaryParts({ ...removeRoomObjects(project, hasOuterWall ? [room] : []), rooms }, [
-      ...ownParts,
-      ...(partition ?? []),
-    ]),
+  const remainder = removeEntities(project, [room, ...(hasOuterWall ? getRoomObjects(project, room) : [])]);
+  return removeWallParts(remainder, [...ownParts, ...(partition ?? [])]);
+}
+
+/** Adjusts `transform` so that the rooms of `structure` join the parallel walls near their new position. */
+export function alignStructure(
+  project: Project,
+  structure: Structure,
+  transform: PlanTransform,
+): PlanTransform {
+  if (structure.rooms.length === 0) return transform;
+  const removed = removeStructureWalls(project, structure);
+  if (!removed.ok) return transform;
+  const alignment = getWallAlignment(
+    getFloorWallGraph(removed.project, structure.rooms[0].floorId),
+    getStructureFragments(project, structure, transform).map(({ wall }) => wall),
+    ALIGNMENT_RADIUS,
+  );
+  return { ...transform, translation: addVectors(transform.translation, alignment) };
+}
+
+/** Moves a structure with its openings. Other rooms keep the walls that they share with its rooms. */
+export function transformStructure(
+  project: Project,
+  structure: Structure,
+  transform: PlanTransform,
+): EditResult {
+  const roomChanges = structure.rooms.map((room) => [room.id, transformRegion(room, transform)] as const);
+  return chainCommands(
+    removeStructureWalls(project, structure),
+    (next) => mergeFragments(next, getStructureFragments(project, structure, transform)),
+    (next) => updateEntities(next, 'rooms', new Map(roomChanges)),
   );
 }
 
-/** Moves `room` with its walls, openings and objects. Its neighbors keep the walls that they share with it. */
-export function transformRoom(
+/** Adds a copy of a structure with its openings. */
+export function copyStructure(
   project: Project,
-  room: Room,
-  requestedTransform: PlanTransform,
-): CommandResult {
-  const removed = removeBoundaryParts(
-    project,
-    getRoomBoundary(project, room).filter((part) => !isShared(part, room)),
-  );
-  if (!removed.ok) return removed;
-  const requestedWalls = copyRoomWalls(project, room, requestedTransform).map(({ wall }) => wall);
-  const alignment = getWallAlignment(
-    getFloorWallGraph(removed.project, room.floorId),
-    requestedWalls,
-    ALIGNMENT_RADIUS,
-  );
-  const transform = {
-    ...requestedTransform,
-    translation: addVectors(requestedTransform.translation, alignment),
-  };
-  if (transform.degrees === 0 && getVectorLength(transform.translation) < TOLERANCE)
-    return acceptCommand(project);
-
-  const objectChanges = getRoomObjects(project, room).map(
-    (object) => [object.id, transformPose(object, transform)] as const,
-  );
-  const polygon = room.polygon.map((point) => transformPoint(point, transform));
-  const result = chainCommands(
-    mergeFragments(removed.project, copyRoomWalls(project, room, transform)),
-    (next) => updateEntity(next, 'rooms', room.id, { polygon, holes: [] }),
-    (next) => updateEntities(next, 'objects', new Map(objectChanges)),
-  );
-  return result.ok ? syncBuilding(project, acceptCommand(result.project)) : result;
+  structure: Structure,
+  transform: PlanTransform,
+  idMap: IdMap,
+): EditResult {
+  const fragments = getStructureFragments(project, structure, transform).map(({ wall, openings }) => ({
+    wall: mapEntityIds('walls', wall, idMap),
+    openings: openings.map((opening) => mapEntityIds('openings', opening, idMap)),
+  }));
+  const rooms = structure.rooms.map((room) => ({
+    ...mapEntityIds('rooms', room, idMap),
+    ...transformRegion(room, transform),
+  }));
+  return chainCommands(mergeFragments(project, fragments), (next) => insertEntities(next, 'rooms', rooms));
 }
 
 function getEndpoints(walls: Wall[]): Point[] {
@@ -153,8 +187,12 @@ function getEndpoints(walls: Wall[]): Point[] {
 }
 
 /** Returns the offset to the first free side of `room`, or to the east of the whole floor. */
-function findCopyOffset(project: Project, room: Room): Point {
-  const roomWalls = copyRoomWalls(project, room, createTranslation([0, 0])).map(({ wall }) => wall);
+export function findRoomCopyOffset(project: Project, room: Room): Point {
+  const roomWalls = getStructureFragments(
+    project,
+    { rooms: [room], walls: [] },
+    createTranslation([0, 0]),
+  ).map(({ wall }) => wall);
   const { minX, minY, maxX, maxY } = getBounds(getEndpoints(roomWalls));
   const sideOffsets: Point[] = [
     [maxX - minX, 0],
@@ -171,23 +209,4 @@ function findCopyOffset(project: Project, room: Room): Point {
   });
   const floorBounds = getBounds(getEndpoints(getFloorEntities(project.walls, room.floorId)));
   return freeOffset ?? [floorBounds.maxX + DETACHED_COPY_GAP - minX, 0];
-}
-
-/** Adds a copy of `room` beside it, with its openings and objects. */
-export function duplicateRoom(project: Project, room: Room): CommandResult {
-  const { id, floorId, polygon, holes, ...properties } = room;
-  const transform = createTranslation(findCopyOffset(project, room));
-  const objects = getRoomObjects(project, room).map((object) => ({
-    ...object,
-    ...transformPose(object, transform),
-  }));
-  return chainCommands(
-    addRoomWalls(
-      project,
-      copyRoomWalls(project, room, transform),
-      transformPoint(getLabelPosition(room), transform),
-      properties,
-    ),
-    (next) => addEntities(next, 'objects', objects),
-  );
 }

@@ -10,7 +10,8 @@ import { isFreeEnd } from '../../geometry/walls/wallMotion';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import { acceptCommand, rejectCommand, type CommandResult } from '../entities/commandResult';
+import { rejectCommand } from '../entities/editResult';
+import { acceptCommand, type CommandResult } from '../synchronization/defineCommand';
 import { moveSingleWall, moveWall, setWallLength } from '../walls/wallMoveCommands';
 
 interface EdgeResizer {

@@ -13,33 +13,32 @@ import {
 import { findFloorAbove } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_STAIR_SIZE, type Stair } from '../../model/schemas/stairSchema';
-import { rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntity, updateEntity } from '../entities/entityCommands';
+import { rejectCommand } from '../entities/editResult';
+import { addEntity, updateEntity } from '../entities/entityWriters';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
 /** `toFloorId` defaults to the floor above `floorId`. */
 export type StairInput = Pick<Stair, 'floorId' | 'shape' | 'x' | 'y'> & Partial<EntityInput<'stairs'>>;
 
 type StairReshape = Partial<Pick<Stair, 'shape' | 'turn' | 'rotation'>>;
 
-export function addStair(project: Project, input: StairInput): CommandResult {
+export const addStair = defineCommand((project: Project, input: StairInput) => {
   if (!findEntity(project, 'floors', input.floorId)) return rejectCommand('elementNotFound');
   const toFloorId = input.toFloorId ?? findFloorAbove(project, input.floorId)?.id;
   if (toFloorId === undefined) return rejectCommand('noFloorAbove');
   if (toFloorId === input.floorId) return rejectCommand('valueOutOfRange', { field: 'toFloorId' });
   return addEntity(project, 'stairs', { ...DEFAULT_STAIR_SIZE, rotation: 0, ...input, toFloorId });
-}
+});
 
-export function updateStair(
-  project: Project,
-  stairId: string,
-  changes: EntityChanges<'stairs'>,
-): CommandResult {
-  const stair = findEntity(project, 'stairs', stairId);
-  if (!stair) return rejectCommand('elementNotFound');
-  const { floorId, toFloorId } = { ...stair, ...changes };
-  if (floorId === toFloorId) return rejectCommand('valueOutOfRange', { field: 'toFloorId' });
-  return updateEntity(project, 'stairs', stairId, changes);
-}
+export const updateStair = defineCommand(
+  (project: Project, stairId: string, changes: EntityChanges<'stairs'>) => {
+    const stair = findEntity(project, 'stairs', stairId);
+    if (!stair) return rejectCommand('elementNotFound');
+    const { floorId, toFloorId } = { ...stair, ...changes };
+    if (floorId === toFloorId) return rejectCommand('valueOutOfRange', { field: 'toFloorId' });
+    return updateEntity(project, 'stairs', stairId, changes);
+  },
+);
 
 /** Returns `changes` with the position that keeps the center of `stair` in place. */
 function getCenteredChanges(project: Project, stair: Stair, changes: StairReshape): Partial<Stair> {

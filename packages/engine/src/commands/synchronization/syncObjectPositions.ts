@@ -20,8 +20,8 @@ import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import type { CommandResult } from '../entities/commandResult';
-import { updateEntities } from '../entities/entityCommands';
+import type { EditResult } from '../entities/editResult';
+import { updateEntities } from '../entities/entityWriters';
 
 const getHalfDepths = memoizeByReference((objects: PlacedObject[]) =>
   objects.map((object) => getObjectSize(object).depth / 2),
@@ -47,7 +47,7 @@ function haveFacesShifted(previousWall: Wall, wall: Wall): boolean {
 }
 
 /** Keeps objects against the walls that were shifted or thickened since `previousProject`, unless the edit changed them too. */
-export function moveObjectsWithWalls(previousProject: Project, project: Project): CommandResult {
+export function moveObjectsWithWalls(previousProject: Project, project: Project): EditResult {
   const changedWalls = project.walls.filter((wall, index) => wall !== previousProject.walls[index]);
   const entries = changedWalls.flatMap((wall) => {
     const previousWall = findEntity(previousProject, 'walls', wall.id);

@@ -95,14 +95,12 @@ function syncOutlines(project: Project, floorIds: string[]): Project {
 
 /**
  * Updates the roofs that follow walls and the automatic downpipe counts. Returns `project` if none changes.
- * With `previousProject`, the project before an edit, only the floors that the edit affects are processed.
+ * Only the floors that the edit of `previousProject` affects are processed.
  */
-export function syncRoofs(project: Project, previousProject?: Project): Project {
+export function syncRoofs(project: Project, previousProject: Project): Project {
   if (project.roofs.length === 0) return project;
   const getFloorIds = (nextProject: Project): string[] =>
-    (previousProject ? getAffectedFloors(previousProject, nextProject) : nextProject.floors).map(
-      ({ id }) => id,
-    );
+    getAffectedFloors(previousProject, nextProject).map(({ id }) => id);
   const withRaisedRoofs = replaceRoofs(project, getFloorIds(project), raiseCoveredRoof);
   const floorIds = getFloorIds(withRaisedRoofs);
   return replaceRoofs(syncOutlines(withRaisedRoofs, floorIds), floorIds, syncDownpipeCount);

@@ -10,8 +10,9 @@ import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import type { Project } from '../../model/schemas/projectSchema';
+import { deleteElement } from '../elements/elementCommands';
 import { updateRoom } from '../rooms/roomCommands';
-import { addWall, deleteWall } from '../walls/wallCommands';
+import { addWall } from '../walls/wallCommands';
 import { moveWall } from '../walls/wallMoveCommands';
 import { syncRooms } from './syncRooms';
 
@@ -40,20 +41,30 @@ describe('room identity', () => {
   });
 
   it('stays with the larger room of a merge', () => {
-    expect(getRoomAreasByName(unwrapProject(deleteWall(buildTwoRoomProject(), 'wall-4')))).toEqual({
+    expect(
+      getRoomAreasByName(unwrapProject(deleteElement(buildTwoRoomProject(), { kind: 'wall', id: 'wall-4' }))),
+    ).toEqual({
       East: 45.24,
     });
   });
 
   it('returns when a deleted outer wall is drawn again', () => {
     const original = buildTwoRoomProject();
-    const project = drawWall(unwrapProject(deleteWall(original, 'wall-0')), [8, 0], [0, 0]);
+    const project = drawWall(
+      unwrapProject(deleteElement(original, { kind: 'wall', id: 'wall-0' })),
+      [8, 0],
+      [0, 0],
+    );
     expect(project.rooms).toEqual(original.rooms);
   });
 
   it('returns to both of two equal rooms when their partition is drawn again', () => {
     const original = buildTwoRoomProject(4);
-    const project = drawWall(unwrapProject(deleteWall(original, 'wall-4')), [4, 0], [4, 6]);
+    const project = drawWall(
+      unwrapProject(deleteElement(original, { kind: 'wall', id: 'wall-4' })),
+      [4, 0],
+      [4, 6],
+    );
     expect(project.rooms).toEqual(expect.arrayContaining(original.rooms));
   });
 });

@@ -13,10 +13,10 @@ import {
   type TerrainFeature,
   type TerrainKind,
 } from '../../model/schemas/terrainFeatureSchema';
-import { rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntity, updateEntity } from '../entities/entityCommands';
+import { rejectCommand } from '../entities/editResult';
+import { addEntity, updateEntity } from '../entities/entityWriters';
 import { rejectInvalidOutline } from '../entities/outlineValidation';
-import { syncObjects } from '../synchronization/syncObjects';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
 /** The gradient of an access ramp that a car climbs with ease. */
 export const COMFORTABLE_GRADIENT_PERCENT = 20;
@@ -36,28 +36,23 @@ function getDefaultDepthOrHeight(project: Project, kind: TerrainKind, polygon: P
 }
 
 /** Adds a terrain feature. The depth of an access ramp or basement defaults to that of the nearest basement. */
-export function addTerrainFeature(project: Project, input: TerrainFeatureInput): CommandResult {
+export const addTerrainFeature = defineCommand((project: Project, input: TerrainFeatureInput) => {
   return (
     rejectInvalidOutline(input.polygon, MAX_TERRAIN_CORNER_COUNT) ??
-    syncObjects(
-      project,
-      addEntity(project, 'terrainFeatures', {
-        ...input,
-        projectId: project.id,
-        depthOrHeight: input.depthOrHeight ?? getDefaultDepthOrHeight(project, input.kind, input.polygon),
-      }),
-    )
+    addEntity(project, 'terrainFeatures', {
+      ...input,
+      projectId: project.id,
+      depthOrHeight: input.depthOrHeight ?? getDefaultDepthOrHeight(project, input.kind, input.polygon),
+    })
   );
-}
+});
 
-export function updateTerrainFeature(
-  project: Project,
-  featureId: string,
-  changes: TerrainFeatureChanges,
-): CommandResult {
-  const rejection = changes.polygon && rejectInvalidOutline(changes.polygon, MAX_TERRAIN_CORNER_COUNT);
-  return rejection ?? syncObjects(project, updateEntity(project, 'terrainFeatures', featureId, changes));
-}
+export const updateTerrainFeature = defineCommand(
+  (project: Project, featureId: string, changes: TerrainFeatureChanges) => {
+    const rejection = changes.polygon && rejectInvalidOutline(changes.polygon, MAX_TERRAIN_CORNER_COUNT);
+    return rejection ?? updateEntity(project, 'terrainFeatures', featureId, changes);
+  },
+);
 
 /** Stretches an access ramp from its low end until it has `gradientPercent`. */
 export function setAccessRampGradient(

@@ -13,9 +13,10 @@ import {
   traceImageSchema,
   type TraceImage,
 } from '../../model/schemas/traceImageSchema';
-import { rejectCommand, type CommandResult } from '../entities/commandResult';
-import { updateEntity } from '../entities/entityCommands';
+import { rejectCommand } from '../entities/editResult';
+import { updateEntity } from '../entities/entityWriters';
 import { rejectInvalidField } from '../entities/validation';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
 interface TraceImageInput {
   imageId: string;
@@ -28,12 +29,12 @@ interface TraceImageInput {
 const MIN_INITIAL_SIZE = 10;
 const RIGHT_ANGLE = 90;
 
-function storeTraceImage(project: Project, floorId: string, fields: Partial<TraceImage>): CommandResult {
+const storeTraceImage = defineCommand((project: Project, floorId: string, fields: Partial<TraceImage>) => {
   const { data: traceImage, error } = traceImageSchema.safeParse(fields);
   return error
     ? rejectInvalidField(traceImageSchema, error)
     : updateEntity(project, 'floors', floorId, { traceImage });
-}
+});
 
 /** Gives a floor an uncalibrated picture, which replaces its previous one. */
 export function setTraceImage(
@@ -65,9 +66,9 @@ export function updateTraceImage(
   return storeTraceImage(project, floorId, { ...traceImage, ...changes, rotation });
 }
 
-export function removeTraceImage(project: Project, floorId: string): CommandResult {
+export const removeTraceImage = defineCommand((project: Project, floorId: string) => {
   return updateEntity(project, 'floors', floorId, { traceImage: undefined });
-}
+});
 
 /** Scales a floor's picture about `start`, so that its points at `start` and `end` are `distance` meters apart. */
 export function calibrateTraceImage(

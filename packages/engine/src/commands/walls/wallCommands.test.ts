@@ -8,7 +8,8 @@ import {
   unwrapProject,
 } from '@test/builders/projects';
 
-import { addParallelWall, addWall, deleteWall, splitWall, updateWall } from './wallCommands';
+import { deleteElement } from '../elements/elementCommands';
+import { addParallelWall, addWall, splitWall, updateWall } from './wallCommands';
 
 const floorId = GROUND_FLOOR_ID;
 
@@ -50,7 +51,12 @@ describe('updateWall', () => {
 describe('deleteWall', () => {
   it('deletes the openings of the wall', () => {
     expect(
-      unwrapProject(deleteWall({ ...buildRectangleProject(), openings: [buildDoor()] }, 'wall-0')).openings,
+      unwrapProject(
+        deleteElement(
+          { ...buildRectangleProject(), openings: [buildDoor()] },
+          { kind: 'wall', id: 'wall-0' },
+        ),
+      ).openings,
     ).toEqual([]);
   });
 });

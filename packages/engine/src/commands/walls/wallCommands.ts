@@ -16,6 +16,7 @@ import { findWallBody } from '../../geometry/walls/wallGraph';
 import { computeThicknessChange } from '../../geometry/walls/wallMotion';
 import { findEntity } from '../../model/queries/entities';
 import { DEFAULT_FLOOR_HEIGHT } from '../../model/schemas/floorSchema';
+import { createId } from '../../model/schemas/ids';
 import { MAX_COORDINATE } from '../../model/schemas/limits';
 import type { Project } from '../../model/schemas/projectSchema';
 import {
@@ -24,9 +25,9 @@ import {
   MIN_WALL_LENGTH,
   type Wall,
 } from '../../model/schemas/wallSchema';
-import { acceptCommand, chainCommands, rejectCommand, type CommandResult } from '../entities/commandResult';
-import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityCommands';
-import { syncBuilding } from '../synchronization/syncBuilding';
+import { chainCommands, rejectCommand } from '../entities/editResult';
+import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityWriters';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { applyWallAxes, isTooShort, rejectShortWall } from './wallMoveCommands';
 
 export type WallProperties = Omit<Wall, 'id' | 'floorId' | keyof WallAxis>;
@@ -47,7 +48,7 @@ export interface ParallelWallOptions {
 /** Returns an unvalidated wall that is in no project. It defaults to painted brick at the height of its floor. */
 export function createWall(project: Project, { start, end, ...properties }: WallInput): Wall {
   return {
-    id: '',
+    id: createId(),
     thickness: DEFAULT_WALL_THICKNESS,
     height: findEntity(project, 'floors', properties.floorId)?.height ?? DEFAULT_FLOOR_HEIGHT,
     materialId: DEFAULT_WALL_MATERIAL_ID,
@@ -60,32 +61,28 @@ export function createWall(project: Project, { start, end, ...properties }: Wall
   };
 }
 
-export function addWalls(project: Project, inputs: readonly WallInput[]): CommandResult {
+export const addWalls = defineCommand((project: Project, inputs: readonly WallInput[]) => {
   const walls = inputs.map((input) => createWall(project, input));
-  return walls.some(isTooShort)
-    ? rejectShortWall()
-    : syncBuilding(project, addEntities(project, 'walls', walls));
-}
+  return walls.some(isTooShort) ? rejectShortWall() : addEntities(project, 'walls', walls);
+});
 
 export function addWall(project: Project, input: WallInput): CommandResult {
   return addWalls(project, [input]);
 }
 
 /** Changes walls. The walls that end on the face of one that becomes thinner are extended to reach it. */
-export function updateWalls(
-  project: Project,
-  changesById: ReadonlyMap<string, Partial<WallProperties>>,
-): CommandResult {
-  const thinnerWalls = [...changesById].flatMap(([wallId, { thickness }]) => {
-    if (thickness === undefined) return [];
-    const body = findWallBody(project, wallId);
-    return body && thickness < body.wall.thickness ? { body, thickness } : [];
-  });
-  const result = chainCommands(updateEntities(project, 'walls', changesById), (next) =>
-    applyWallAxes(next, computeThicknessChange(thinnerWalls)),
-  );
-  return syncBuilding(project, result);
-}
+export const updateWalls = defineCommand(
+  (project: Project, changesById: ReadonlyMap<string, Partial<WallProperties>>) => {
+    const thinnerWalls = [...changesById].flatMap(([wallId, { thickness }]) => {
+      if (thickness === undefined) return [];
+      const body = findWallBody(project, wallId);
+      return body && thickness < body.wall.thickness ? { body, thickness } : [];
+    });
+    return chainCommands(updateEntities(project, 'walls', changesById), (next) =>
+      applyWallAxes(next, computeThicknessChange(thinnerWalls)),
+    );
+  },
+);
 
 export function updateWall(
   project: Project,
@@ -95,15 +92,8 @@ export function updateWall(
   return updateWalls(project, new Map([[wallId, changes]]));
 }
 
-export function deleteWall(project: Project, wallId: string): CommandResult {
-  if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
-  const walls = project.walls.filter((wall) => wall.id !== wallId);
-  const openings = project.openings.filter((opening) => opening.wallId !== wallId);
-  return syncBuilding(project, acceptCommand({ ...project, walls, openings }));
-}
-
 /** Splits a wall at `distance` from its start, or beside the opening there. `createdId` is the second part. */
-export function splitWall(project: Project, wallId: string, distance?: number): CommandResult {
+export const splitWall = defineCommand((project: Project, wallId: string, distance?: number) => {
   const wall = findEntity(project, 'walls', wallId);
   if (!wall) return rejectCommand('elementNotFound');
   const length = getWallLength(wall);
@@ -130,13 +120,12 @@ export function splitWall(project: Project, wallId: string, distance?: number): 
       ({ id, offset }) =>
         [id, { wallId: added.createdId, offset: roundCoordinate(offset - splitDistance) }] as const,
     );
-  const result = chainCommands(
+  return chainCommands(
     added,
     (next) => updateEntity(next, 'walls', wallId, createWallAxis(getWallStart(wall), splitPoint)),
     (next) => updateEntities(next, 'openings', new Map(openingChanges)),
   );
-  return syncBuilding(project, result);
-}
+});
 
 /** Returns a copy of `wall`, with the same id, at the position that `addParallelWall` would use. */
 export function getParallelWall(wall: Wall, { distance, side, isClearDistance }: ParallelWallOptions): Wall {
@@ -147,18 +136,13 @@ export function getParallelWall(wall: Wall, { distance, side, isClearDistance }:
   };
 }
 
-export function addParallelWall(
-  project: Project,
-  wallId: string,
-  options: ParallelWallOptions,
-): CommandResult {
-  const wall = findEntity(project, 'walls', wallId);
-  if (!wall) return rejectCommand('elementNotFound');
-  const min = options.isClearDistance ? 0 : wall.thickness;
-  if (options.distance < min)
-    return rejectCommand('valueOutOfRange', { field: 'distance', min, max: MAX_COORDINATE });
-  return syncBuilding(
-    project,
-    addEntity(project, 'walls', { ...getParallelWall(wall, options), isExisting: false }),
-  );
-}
+export const addParallelWall = defineCommand(
+  (project: Project, wallId: string, options: ParallelWallOptions) => {
+    const wall = findEntity(project, 'walls', wallId);
+    if (!wall) return rejectCommand('elementNotFound');
+    const min = options.isClearDistance ? 0 : wall.thickness;
+    if (options.distance < min)
+      return rejectCommand('valueOutOfRange', { field: 'distance', min, max: MAX_COORDINATE });
+    return addEntity(project, 'walls', { ...getParallelWall(wall, options), isExisting: false });
+  },
+);

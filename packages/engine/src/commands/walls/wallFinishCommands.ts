@@ -6,7 +6,8 @@ import { findWallGeometry, type WallGeometry } from '../../geometry/walls/wallGe
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { EXPOSED_FINISH_ID, type BuildingSystem } from '../../model/schemas/wallSchema';
-import { rejectCommand, type CommandResult } from '../entities/commandResult';
+import { rejectCommand } from '../entities/editResult';
+import type { CommandResult } from '../synchronization/defineCommand';
 import { updateWall, updateWalls, type WallProperties } from './wallCommands';
 
 /** One wall, or all the walls of a floor. */

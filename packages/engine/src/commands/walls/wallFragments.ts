@@ -20,14 +20,16 @@ import {
 } from '../../geometry/walls/wallAxis';
 import { getFloorWallGraph, type WallGraph } from '../../geometry/walls/wallGraph';
 import { getWallFaceDistance } from '../../geometry/walls/wallQueries';
+import { findEntity } from '../../model/queries/entities';
+import { createId } from '../../model/schemas/ids';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
-import { acceptCommand, chainCommands, type Command, type CommandResult } from '../entities/commandResult';
-import { addEntities, addEntity } from '../entities/entityCommands';
-import { addOpening } from '../openings/openingCommands';
+import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
+import { addEntity, insertEntities } from '../entities/entityWriters';
+import { validateFit } from '../openings/openingCommands';
 
-/** A wall with its openings, outside a project. Inserting it assigns new ids. */
+/** A wall with its openings, outside a project. */
 export interface WallFragment {
   wall: Wall;
   openings: Opening[];
@@ -62,21 +64,21 @@ function subtractFromFragment(fragment: WallFragment, cuts: Interval[]): WallFra
     .map((interval) => sliceFragment(fragment, interval));
 }
 
-export function addFragment(project: Project, { wall, openings }: WallFragment): CommandResult {
-  const result = addEntity(project, 'walls', wall);
-  if (!result.ok) return result;
-  const { createdId: wallId = '' } = result;
-  return chainCommands(result, (next) =>
-    addEntities(
-      next,
-      'openings',
-      openings.map((opening) => ({ ...opening, wallId })),
-    ),
+/** Adds a fragment. Its wall and openings keep their ids where `project` does not use them. */
+function addFragment(project: Project, { wall, openings }: WallFragment): EditResult {
+  const wallId = findEntity(project, 'walls', wall.id) ? createId() : wall.id;
+  const wallOpenings = openings.map((opening) => ({
+    ...opening,
+    id: findEntity(project, 'openings', opening.id) ? createId() : opening.id,
+    wallId,
+  }));
+  return chainCommands(insertEntities(project, 'walls', [{ ...wall, id: wallId }]), (next) =>
+    insertEntities(next, 'openings', wallOpenings),
   );
 }
 
 /** Removes the `cuts` from `wall`, with the openings in them. The first remaining part keeps the wall's id. */
-export function cutWall(project: Project, wall: Wall, cuts: Interval[]): CommandResult {
+export function cutWall(project: Project, wall: Wall, cuts: Interval[]): EditResult {
   const parts = subtractFromFragment(getWallFragment(project, wall), cuts);
   const keptParts = parts.slice(0, 1);
   const walls = project.walls.flatMap((other) =>
@@ -87,9 +89,9 @@ export function cutWall(project: Project, wall: Wall, cuts: Interval[]): Command
     ...keptParts.flatMap((part) => part.openings),
   ];
   return chainCommands(
-    acceptCommand({ ...project, walls, openings }),
+    acceptEdit({ ...project, walls, openings }),
     ...parts.slice(1).map(
-      (part): Command =>
+      (part): Edit =>
         (next) =>
           addFragment(next, part),
     ),
@@ -118,22 +120,22 @@ function findSharedIntervals(graph: WallGraph, wall: Wall): SharedInterval[] {
 }
 
 /** Adds an opening of `wall` to the `existingWall` that replaces it, if it fits there. */
-function transferOpening(project: Project, opening: Opening, wall: Wall, existingWall: Wall): CommandResult {
-  const result = addOpening(project, projectOpening(opening, wall, existingWall));
-  return result.ok ? result : acceptCommand(project);
+function transferOpening(project: Project, opening: Opening, wall: Wall, existingWall: Wall): EditResult {
+  const result = validateFit(addEntity(project, 'openings', projectOpening(opening, wall, existingWall)));
+  return result.ok ? result : acceptEdit(project);
 }
 
-/** Adds `fragments`. Where one runs along an existing wall, that wall is used instead. It does not update rooms. */
-export function mergeFragments(project: Project, fragments: WallFragment[]): CommandResult {
-  const commands = fragments.flatMap((fragment): Command[] => {
+/** Adds `fragments`. Where one runs along an existing wall, that wall is used instead. */
+export function mergeFragments(project: Project, fragments: WallFragment[]): EditResult {
+  const commands = fragments.flatMap((fragment): Edit[] => {
     const { wall, openings } = fragment;
     const sharedIntervals = findSharedIntervals(getFloorWallGraph(project, wall.floorId), wall);
     const additions = subtractFromFragment(fragment, sharedIntervals).map(
-      (part): Command =>
+      (part): Edit =>
         (next) =>
           addFragment(next, part),
     );
-    const transfers = openings.flatMap((opening): Command[] => {
+    const transfers = openings.flatMap((opening): Edit[] => {
       const shared = sharedIntervals.find((interval) =>
         isInInterval(getClampedOpeningCenter(opening, wall), interval),
       );
@@ -141,5 +143,5 @@ export function mergeFragments(project: Project, fragments: WallFragment[]): Com
     });
     return [...additions, ...transfers];
   });
-  return chainCommands(acceptCommand(project), ...commands);
+  return chainCommands(acceptEdit(project), ...commands);
 }

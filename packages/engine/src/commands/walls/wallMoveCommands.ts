@@ -1,5 +1,6 @@
 import type { Point } from '../../foundation/math/point';
 import { roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
+import { transformPoint, type PlanTransform } from '../../foundation/math/transform';
 import { getDotProduct } from '../../foundation/math/vector';
 import { slideOpenings } from '../../geometry/openings/openingFit';
 import { getWallOpenings } from '../../geometry/openings/openingQueries';
@@ -12,22 +13,23 @@ import {
   computeWallMove,
 } from '../../geometry/walls/wallMotion';
 import { findEntity } from '../../model/queries/entities';
+import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
-import { chainCommands, rejectCommand, type CommandResult } from '../entities/commandResult';
-import { updateEntities } from '../entities/entityCommands';
-import { syncBuilding } from '../synchronization/syncBuilding';
+import { chainCommands, rejectCommand, type EditResult, type Rejection } from '../entities/editResult';
+import { updateEntities } from '../entities/entityWriters';
+import { defineCommand } from '../synchronization/defineCommand';
 
 export function isTooShort(wall: WallAxis): boolean {
   return roundCoordinate(getWallLength(wall)) < MIN_WALL_LENGTH;
 }
 
-export function rejectShortWall(): CommandResult {
+export function rejectShortWall(): Rejection {
   return rejectCommand('wallTooShort', { field: 'length', min: MIN_WALL_LENGTH });
 }
 
-/** Stores the endpoints of `movedWalls` and slides their openings. It does not update rooms or roofs. */
-export function applyWallAxes(project: Project, movedWalls: Wall[]): CommandResult {
+/** Stores the endpoints of `movedWalls` and slides their openings. */
+export function applyWallAxes(project: Project, movedWalls: Wall[]): EditResult {
   const axes = new Map<string, WallAxis>();
   const openingChanges = new Map<string, { offset: number }>();
   for (const movedWall of movedWalls) {
@@ -51,42 +53,41 @@ function isReversed(project: Project, movedWall: Wall): boolean {
 }
 
 /** Commits `movedWalls`, unless one of them was shortened past zero length. */
-function stretchWalls(project: Project, movedWalls: Wall[], previousProject = project): CommandResult {
+function stretchWalls(project: Project, movedWalls: Wall[]): EditResult {
   if (movedWalls.some((wall) => isReversed(project, wall))) return rejectShortWall();
-  return syncBuilding(previousProject, applyWallAxes(project, movedWalls));
+  return applyWallAxes(project, movedWalls);
 }
 
 /** Returns the walls that `moveWall` would change, without validation. It is fast enough for each pointer event. */
 export function previewWallMove(project: Project, wallId: string, delta: Point): Wall[] {
   const body = findWallBody(project, wallId);
-  return body ? computeWallMove(body, delta) : [];
+  return body ? computeWallMove([body], delta) : [];
 }
 
 /** Moves a wall with the walls that continue it, and stretches the walls that are joined to them. */
-export function moveWall(project: Project, wallId: string, delta: Point): CommandResult {
+export const moveWall = defineCommand((project: Project, wallId: string, delta: Point) => {
   if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
   return stretchWalls(project, previewWallMove(project, wallId, delta));
-}
+});
 
 /**
  * Moves a wall sideways without the walls that continue it, which leaves a step in their line. It removes the joined
  * walls without openings that `shift` leaves no length.
  */
-export function moveSingleWall(project: Project, wallId: string, shift: Point): CommandResult {
+export const moveSingleWall = defineCommand((project: Project, wallId: string, shift: Point) => {
   const body = findWallBody(project, wallId);
   if (!body) return rejectCommand('elementNotFound');
   const movedWalls = computeSingleWallMove(body, shift);
-  const collapsedIds = movedWalls
+  const collapsedWalls = movedWalls
     .filter((wall) => isTooShort(wall) || isReversed(project, wall))
-    .map(({ id }) => id)
-    .filter((id) => getWallOpenings(project, id).length === 0);
-  if (collapsedIds.length === 0) return stretchWalls(project, movedWalls);
+    .filter(({ id }) => getWallOpenings(project, id).length === 0);
+  if (collapsedWalls.length === 0) return stretchWalls(project, movedWalls);
 
-  const remainder = { ...project, walls: project.walls.filter(({ id }) => !collapsedIds.includes(id)) };
+  const remainder = removeEntities(project, collapsedWalls);
   const detachedBody = findWallBody(remainder, wallId);
   if (!detachedBody) return rejectShortWall();
-  return stretchWalls(remainder, computeSingleWallMove(detachedBody, shift), project);
-}
+  return stretchWalls(remainder, computeSingleWallMove(detachedBody, shift));
+});
 
 /** Returns the walls that `moveCorner` would change, without validation. It is fast enough for each pointer event. */
 export function previewCornerMove(project: Project, wallId: string, end: WallEnd, target: Point): Wall[] {
@@ -95,13 +96,13 @@ export function previewCornerMove(project: Project, wallId: string, end: WallEnd
 }
 
 /** Moves one end of a wall to `target`, with every wall that ends at the same point. */
-export function moveCorner(project: Project, wallId: string, end: WallEnd, target: Point): CommandResult {
+export const moveCorner = defineCommand((project: Project, wallId: string, end: WallEnd, target: Point) => {
   if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
-  return syncBuilding(project, applyWallAxes(project, previewCornerMove(project, wallId, end, target)));
-}
+  return applyWallAxes(project, previewCornerMove(project, wallId, end, target));
+});
 
 /** Sets the center-line length of a wall by moving a free end, or else its end with the wall across it. */
-export function setWallLength(project: Project, wallId: string, length: number): CommandResult {
+export const setWallLength = defineCommand((project: Project, wallId: string, length: number) => {
   const body = findWallBody(project, wallId);
   if (!body) return rejectCommand('elementNotFound');
   if (length < MIN_WALL_LENGTH) return rejectShortWall();
@@ -110,4 +111,15 @@ export function setWallLength(project: Project, wallId: string, length: number):
     (wall) => wall.id === wallId && Math.abs(getWallLength(wall) - length) > TOLERANCE,
   );
   return isInexact ? rejectCommand('blockedByWalls') : stretchWalls(project, movedWalls);
+});
+
+/** Moves or rotates `walls` together, and stretches the walls that are joined to them. */
+export function transformWalls(project: Project, walls: Wall[], transform: PlanTransform): EditResult {
+  const bodies = walls.flatMap(({ id }) => findWallBody(project, id) ?? []);
+  if (transform.degrees === 0) return stretchWalls(project, computeWallMove(bodies, transform.translation));
+  const endpoints = bodies.flatMap((body) => body.endpoints);
+  return applyWallAxes(
+    project,
+    computeEndpointMove(endpoints, (point) => transformPoint(point, transform)),
+  );
 }

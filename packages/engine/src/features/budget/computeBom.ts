@@ -1,15 +1,16 @@
 import { groupItems } from '../../foundation/math/collections';
 import { sumBy } from '../../foundation/math/scalar';
+import type { ElementKind } from '../../model/queries/elementRef';
 import type { Project } from '../../model/schemas/projectSchema';
-import { BOM_GROUP_IDS, type BomGroupId, getBomLineKey } from './bomGroups';
+import { BOM_GROUP_IDS, getBomLineKey, type BomGroupId } from './bomGroups';
 import { getCurrencyDigits } from './currencies';
-import { measureCirculation } from './measureCirculation';
+import { measureElevator, measureRamp, measureStair } from './measureCirculation';
 import { measureEarthworks } from './measureEarthworks';
 import { evaluateMeasurement, type Measurement } from './measurement';
 import { measureObjects } from './measureObjects';
 import { measureRoofs } from './measureRoofs';
 import { measureRooms } from './measureRooms';
-import { measureWalls } from './measureWalls';
+import { measureOpenings, measureWalls } from './measureWalls';
 import { getPricedItem, getUnitSize, type PricedItem } from './prices';
 import { roundDecimal } from './rounding';
 
@@ -28,14 +29,18 @@ export interface BomLine extends PricedItem {
   measurements: Measurement[];
 }
 
-const MEASURE_FUNCTIONS = [
-  measureWalls,
-  measureRoofs,
-  measureRooms,
-  measureCirculation,
-  measureEarthworks,
-  measureObjects,
-];
+/** Measures all elements of a kind. Null for a kind that costs nothing. */
+const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]) | null> = {
+  wall: measureWalls,
+  opening: measureOpenings,
+  roof: measureRoofs,
+  room: measureRooms,
+  stair: (project) => project.stairs.flatMap((stair) => measureStair(project, stair)),
+  ramp: (project) => project.ramps.flatMap((ramp) => measureRamp(project, ramp)),
+  elevator: (project) => project.elevators.flatMap((elevator) => measureElevator(project, elevator)),
+  terrainFeature: measureEarthworks,
+  object: measureObjects,
+};
 /** A smaller quantity is numerical noise. */
 const MIN_QUANTITY = 1e-4;
 
@@ -62,7 +67,8 @@ function createLine(project: Project, measurements: Measurement[], excludedKeys:
 
 /** Returns the bill of materials of `project`, or of its floor `floorId`, in the order of the groups. */
 export function computeBom(project: Project, floorId?: string): BomLine[] {
-  const measurements = MEASURE_FUNCTIONS.flatMap((measureElements) => measureElements(project))
+  const measurements = Object.values(ELEMENT_MEASURES)
+    .flatMap((measureElements) => measureElements?.(project) ?? [])
     .filter((measurement) => floorId === undefined || measurement.floorId === floorId)
     .filter((measurement) => evaluateMeasurement(measurement) >= MIN_QUANTITY);
   const measurementsByLine = groupItems(measurements, ({ groupId, item }) =>

@@ -1,5 +1,6 @@
-import { acceptCommand, rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
+import { rejectCommand } from '../../commands/entities/editResult';
 import { rejectInvalidField } from '../../commands/entities/validation';
+import { acceptCommand, type CommandResult } from '../../commands/synchronization/defineCommand';
 import { projectSchema, type Project } from '../../model/schemas/projectSchema';
 import { BASE_CURRENCY, getExchangeRate } from './currencies';
 

@@ -1,4 +1,4 @@
-import { acceptCommand, type CommandResult } from '../../commands/entities/commandResult';
+import { acceptCommand, type CommandResult } from '../../commands/synchronization/defineCommand';
 import { isDeepEqual } from '../../foundation/caches/equality';
 import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_IDS, getBomLineKey, hasSeparateFacades, isKeyInGroup, type BomGroupId } from './bomGroups';

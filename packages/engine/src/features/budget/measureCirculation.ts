@@ -45,7 +45,7 @@ function measureRailings(
   };
 }
 
-function measureStair(project: Project, stair: Stair): Measurement[] {
+export function measureStair(project: Project, stair: Stair): Measurement[] {
   const geometry = getStairGeometry(project, stair);
   const source = createSource('stair', stair.id, stair.floorId);
   const treadArea = sumBy(geometry.treads, (tread) => getPolygonArea(tread.polygon));
@@ -60,7 +60,7 @@ function measureStair(project: Project, stair: Stair): Measurement[] {
   ];
 }
 
-function measureRamp(project: Project, ramp: Ramp): Measurement[] {
+export function measureRamp(project: Project, ramp: Ramp): Measurement[] {
   const geometry = getRampGeometry(project, ramp);
   const source = createSource('ramp', ramp.id, ramp.floorId);
   const terms = [{ operands: [Math.hypot(geometry.length, geometry.rise), ramp.width] }];
@@ -71,7 +71,7 @@ function measureRamp(project: Project, ramp: Ramp): Measurement[] {
   ];
 }
 
-function measureElevator(project: Project, elevator: Elevator): Measurement[] {
+export function measureElevator(project: Project, elevator: Elevator): Measurement[] {
   const { servedFloors } = getElevatorGeometry(project, elevator);
   const measureOneUnit = (itemId: ConstructionItemId, floorId: string): Measurement => ({
     ...createSource('elevator', elevator.id, floorId),
@@ -81,14 +81,5 @@ function measureElevator(project: Project, elevator: Elevator): Measurement[] {
   return [
     measureOneUnit('elevator', servedFloors[0].id),
     ...servedFloors.map((floor) => measureOneUnit('elevator-stop', floor.id)),
-  ];
-}
-
-/** Measures all stairs, ramps and elevators. */
-export function measureCirculation(project: Project): Measurement[] {
-  return [
-    ...project.stairs.flatMap((stair) => measureStair(project, stair)),
-    ...project.ramps.flatMap((ramp) => measureRamp(project, ramp)),
-    ...project.elevators.flatMap((elevator) => measureElevator(project, elevator)),
   ];
 }

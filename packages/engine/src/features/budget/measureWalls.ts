@@ -5,6 +5,7 @@ import { roundCoordinate } from '../../foundation/math/scalar';
 import { getClippedOpeningSize, getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getFloorWalls, type WallGeometry } from '../../geometry/walls/wallGeometry';
 import type { WallSpan } from '../../geometry/walls/wallSpans';
+import { getFloorEntities } from '../../model/queries/entities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BuildingSystem, Wall } from '../../model/schemas/wallSchema';
@@ -86,16 +87,21 @@ function measureOpening({ id, styleId }: Opening, floorId: string): Measurement 
   };
 }
 
-/** Measures the structure, finishes, doors and windows of all walls. */
+/** Measures the structure and the finishes of all walls. */
 export function measureWalls(project: Project): Measurement[] {
   const exteriorGroupId = hasSeparateFacades(project) ? 'facades' : 'finishes';
   return project.floors
     .flatMap((floor) => getFloorWalls(project, floor.id).walls)
-    .flatMap((geometry) => {
-      const openings = getWallOpenings(project, geometry.wall.id);
-      const newOpenings = openings.filter((opening) => !opening.isExisting);
-      return measureWall(geometry, openings, exteriorGroupId).concat(
-        newOpenings.map((opening) => measureOpening(opening, geometry.wall.floorId)),
-      );
-    });
+    .flatMap((geometry) =>
+      measureWall(geometry, getWallOpenings(project, geometry.wall.id), exteriorGroupId),
+    );
+}
+
+export function measureOpenings(project: Project): Measurement[] {
+  return project.floors.flatMap((floor) =>
+    getFloorEntities(project.walls, floor.id)
+      .flatMap((wall) => getWallOpenings(project, wall.id))
+      .filter((opening) => !opening.isExisting)
+      .map((opening) => measureOpening(opening, floor.id)),
+  );
 }

@@ -1,4 +1,5 @@
-import { acceptCommand, rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
+import { rejectCommand } from '../../commands/entities/editResult';
+import { acceptCommand, type CommandResult } from '../../commands/synchronization/defineCommand';
 import {
   MAX_UNIT_PRICE,
   priceOverrideSchema,

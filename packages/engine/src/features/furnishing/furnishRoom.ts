@@ -1,5 +1,6 @@
-import { rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
-import { addEntities } from '../../commands/entities/entityCommands';
+import { rejectCommand } from '../../commands/entities/editResult';
+import { addEntities } from '../../commands/entities/entityWriters';
+import { defineCommand, type CommandResult } from '../../commands/synchronization/defineCommand';
 import { roundCoordinate } from '../../foundation/math/scalar';
 import { getAxisScale } from '../../geometry/objects/objectGeometry';
 import { findEntity, type EntityInput } from '../../model/queries/entities';
@@ -54,22 +55,19 @@ function toObjectInput(piece: Piece, floorId: string): EntityInput<'objects'> {
 }
 
 /** Adds the furniture that `recipe` places in a room. The objects that the room already has stay and are avoided. */
-export function arrangeRoom(
-  project: Project,
-  roomId: string,
-  recipe: FurnishingRecipe,
-  options: LayoutOptions = {},
-): CommandResult {
-  const room = findEntity(project, 'rooms', roomId);
-  if (!room) return rejectCommand('elementNotFound');
-  const layout = createRoomLayout(project, room, options);
-  recipe(layout);
-  return addEntities(
-    project,
-    'objects',
-    layout.contents.addedPieces.map((piece) => toObjectInput(piece, room.floorId)),
-  );
-}
+export const arrangeRoom = defineCommand(
+  (project: Project, roomId: string, recipe: FurnishingRecipe, options: LayoutOptions = {}) => {
+    const room = findEntity(project, 'rooms', roomId);
+    if (!room) return rejectCommand('elementNotFound');
+    const layout = createRoomLayout(project, room, options);
+    recipe(layout);
+    return addEntities(
+      project,
+      'objects',
+      layout.contents.addedPieces.map((piece) => toObjectInput(piece, room.floorId)),
+    );
+  },
+);
 
 /** Furnishes a room for its type with as much as fits. A room without a type is left unchanged. */
 export function furnishRoom(

@@ -1,4 +1,5 @@
-import { chainCommands, rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
+import { chainCommands, rejectCommand } from '../../commands/entities/editResult';
+import type { CommandResult } from '../../commands/synchronization/defineCommand';
 import {
   expandBounds,
   getBounds,

@@ -1,7 +1,8 @@
 import { findCatalogItem, type CatalogCategory } from '@atrio/catalog';
 
-import { acceptCommand, rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
-import { syncObjects } from '../../commands/synchronization/syncObjects';
+import { rejectCommand } from '../../commands/entities/editResult';
+import { removeObjects } from '../../commands/objects/objectCommands';
+import type { CommandResult } from '../../commands/synchronization/defineCommand';
 import { findCarrier } from '../../geometry/object-placement/carriedObjects';
 import { isArchitecturePiece } from '../../geometry/objects/objectGeometry';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
@@ -34,9 +35,5 @@ export function getRoomFurniture(project: Project, room: Room): PlacedObject[] {
 
 export function removeRoomFurniture(project: Project, roomId: string): CommandResult {
   const room = findEntity(project, 'rooms', roomId);
-  if (!room) return rejectCommand('elementNotFound');
-  const furniture = new Set(getRoomFurniture(project, room));
-  if (furniture.size === 0) return acceptCommand(project);
-  const objects = project.objects.filter((object) => !furniture.has(object));
-  return syncObjects(project, acceptCommand({ ...project, objects }));
+  return room ? removeObjects(project, getRoomFurniture(project, room)) : rejectCommand('elementNotFound');
 }

@@ -1,12 +1,8 @@
-import {
-  chainCommands,
-  rejectCommand,
-  type Command,
-  type CommandResult,
-} from '../../commands/entities/commandResult';
-import { removeRoomObjects } from '../../commands/objects/objectCommands';
+import { chainCommands, rejectCommand } from '../../commands/entities/editResult';
+import { removeObjects } from '../../commands/objects/objectCommands';
 import type { RoomProperties } from '../../commands/rooms/roomCommands';
 import { addRoomWalls } from '../../commands/rooms/roomLayoutCommands';
+import type { Command, CommandResult } from '../../commands/synchronization/defineCommand';
 import { createWall } from '../../commands/walls/wallCommands';
 import { isTooShort } from '../../commands/walls/wallMoveCommands';
 import type { Point } from '../../foundation/math/point';
@@ -16,6 +12,7 @@ import {
   isSelfIntersecting,
   orientCounterClockwise,
 } from '../../foundation/math/polygon';
+import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getRoomBoundary } from '../../geometry/rooms/roomBoundary';
 import { findEntity } from '../../model/queries/entities';
 import { polygonSchema } from '../../model/schemas/fieldSchemas';
@@ -54,7 +51,11 @@ function completeRoom(
   );
   const furnishedIds = new Set([room, ...rearrangedRooms].map(({ id }) => id));
   return chainCommands(
-    addTemplateOpenings(removeRoomObjects(project, rearrangedRooms), room, ROOM_TEMPLATES[roomType]),
+    removeObjects(
+      project,
+      rearrangedRooms.flatMap((other) => getRoomObjects(project, other)),
+    ),
+    (next) => addTemplateOpenings(next, room, ROOM_TEMPLATES[roomType]),
     ...[...furnishedIds].map(
       (roomId): Command =>
         (next) =>

@@ -1,5 +1,6 @@
-import { rejectCommand, type CommandResult } from '../../commands/entities/commandResult';
+import { rejectCommand } from '../../commands/entities/editResult';
 import { updateRoom } from '../../commands/rooms/roomCommands';
+import type { CommandResult } from '../../commands/synchronization/defineCommand';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_FLOOR_MATERIAL_ID, type RoomType } from '../../model/schemas/roomSchema';

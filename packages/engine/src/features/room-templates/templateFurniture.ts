@@ -1,6 +1,7 @@
-import { chainCommands, type CommandResult } from '../../commands/entities/commandResult';
-import { removeRoomObjects } from '../../commands/objects/objectCommands';
+import { chainCommands } from '../../commands/entities/editResult';
+import { removeObjects } from '../../commands/objects/objectCommands';
 import { setRoomEdgeLength } from '../../commands/rooms/setRoomEdgeLength';
+import type { CommandResult } from '../../commands/synchronization/defineCommand';
 import { isDeepEqual } from '../../foundation/caches/equality';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { findEntity } from '../../model/queries/entities';
@@ -21,7 +22,9 @@ function omitIds(objects: PlacedObject[]): PlacedObject[] {
 export function hasTemplateFurniture(project: Project, room: Room): boolean {
   const objects = getRoomObjects(project, room);
   if (objects.length === 0) return false;
-  const result = addTemplateFurniture(removeRoomObjects(project, [room]), room.id);
+  const result = chainCommands(removeObjects(project, objects), (next) =>
+    addTemplateFurniture(next, room.id),
+  );
   return result.ok && isDeepEqual(omitIds(getRoomObjects(result.project, room)), omitIds(objects));
 }
 
@@ -37,7 +40,8 @@ export function resizeRoom(
   if (!result.ok || result.project === project || !room || !hasTemplateFurniture(project, room))
     return result;
   return chainCommands(
-    setRoomEdgeLength(removeRoomObjects(project, [room]), roomId, edgeIndex, length),
+    removeObjects(project, getRoomObjects(project, room)),
+    (next) => setRoomEdgeLength(next, roomId, edgeIndex, length),
     (next) => addTemplateFurniture(next, roomId),
   );
 }

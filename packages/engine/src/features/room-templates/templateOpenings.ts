@@ -1,12 +1,12 @@
 import { resolveOpeningStyle } from '@atrio/catalog';
 
+import { chainCommands } from '../../commands/entities/editResult';
+import { addOpening, updateOpening, type OpeningChanges } from '../../commands/openings/openingCommands';
 import {
   acceptCommand,
-  chainCommands,
   type Command,
   type CommandResult,
-} from '../../commands/entities/commandResult';
-import { addOpening, updateOpening, type OpeningChanges } from '../../commands/openings/openingCommands';
+} from '../../commands/synchronization/defineCommand';
 import { divideInterval, getIntervalLength, isInInterval } from '../../foundation/math/interval';
 import {
   placeOpening,

@@ -1,4 +1,4 @@
-import type { Point } from './point';
+import type { Point, Region } from './point';
 import { normalizeDegrees, roundCoordinate } from './scalar';
 import { addVectors, rotatePoint, roundPoint, subtractVectors } from './vector';
 
@@ -33,4 +33,15 @@ export function transformAngle(angle: number, { degrees }: PlanTransform): numbe
 export function transformPose(pose: Pose, transform: PlanTransform): Pose {
   const [x, y] = transformPoint([pose.x, pose.y], transform);
   return { x, y, rotation: transformAngle(pose.rotation, transform) };
+}
+
+export function transformPoints(points: Point[], transform: PlanTransform): Point[] {
+  return points.map((point) => transformPoint(point, transform));
+}
+
+export function transformRegion({ polygon, holes }: Region, transform: PlanTransform): Region {
+  return {
+    polygon: transformPoints(polygon, transform),
+    holes: holes.map((hole) => transformPoints(hole, transform)),
+  };
 }

@@ -3,8 +3,7 @@ import { findCatalogItem } from '@atrio/catalog';
 import { getBounds } from '../../foundation/math/bounds';
 import type { Bounds } from '../../foundation/math/point';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getElementOutline } from '../elements/elementOutline';
-import { getFloorElements } from '../elements/elementQueries';
+import { getElementOutline, getFloorElements } from '../elements/elementQueries';
 import { getObjectOutline } from '../objects/objectGeometry';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
 

@@ -2,35 +2,40 @@ import RBush from 'rbush';
 
 import { memoizeByFloor } from '../../foundation/caches/referenceCache';
 import { expandBounds, getBounds } from '../../foundation/math/bounds';
-import { offsetShapes } from '../../foundation/math/clipping';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Bounds, Point } from '../../foundation/math/point';
 import { getPolygonArea, getPolygonDistance, getPolygonEdges } from '../../foundation/math/polygon';
 import { sumBy } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
-import type { ElementKind, ElementRef } from '../../model/queries/elementRef';
-import { findEntity } from '../../model/queries/entities';
+import { findElement, type ElementKind, type ElementRef } from '../../model/queries/elementRef';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getFloorWallGraph } from '../walls/wallGraph';
-import { getElementOutline } from './elementOutline';
-import { getFloorElements } from './elementQueries';
+import { ELEMENT_GEOMETRY, HIT_LAYERS } from './elementGeometry';
+import { getElementOutline, getFloorElements } from './elementQueries';
 
 interface HitTarget extends Bounds {
   element: ElementRef;
   outline: Point[];
 }
 
-/** Areas that lie under other elements, by descending priority. Every other kind has priority over them. */
-const AREA_KINDS: ElementKind[] = ['room', 'roof', 'terrainFeature'];
 /** The factor by which a target at the limit of the tolerance counts as wider than one under the point. */
 const MAX_DISTANCE_PENALTY = 8;
 
-/** A roof is selected at its overhang, because rooms and walls lie under the rest of it. */
-function getHitOutline(project: Project, element: ElementRef): Point[] {
-  const roof = element.kind === 'roof' && findEntity(project, 'roofs', element.id);
-  if (!roof) return getElementOutline(project, element);
-  return offsetShapes([roof.outline], roof.overhang)[0]?.polygon ?? roof.outline;
+function getHitOutline<Kind extends ElementKind>(project: Project, element: ElementRef<Kind>): Point[] {
+  const entity = findElement(project, element);
+  return (
+    (entity && ELEMENT_GEOMETRY[element.kind].getHitOutline?.(entity)) ?? getElementOutline(project, element)
+  );
+}
+
+function getHitRank({ element }: HitTarget): number {
+  return HIT_LAYERS.indexOf(ELEMENT_GEOMETRY[element.kind].hitLayer);
+}
+
+/** Returns true for an area that lies under other elements, such as a room. */
+export function isAreaElement({ kind }: ElementRef): boolean {
+  return ELEMENT_GEOMETRY[kind].hitLayer !== 'item';
 }
 
 const getHitIndex = memoizeByFloor(
@@ -66,9 +71,9 @@ export function findElementAt(
   const hits = getHitIndex(project, floorId)
     .search(expandBounds(getBounds([point]), tolerance))
     .filter((target) => isCandidate(target.element) && isHit(target, point, tolerance));
-  const topRank = Math.min(...hits.map(({ element }) => AREA_KINDS.indexOf(element.kind)));
+  const topRank = Math.min(...hits.map(getHitRank));
   const hit = findMinimum(
-    hits.filter(({ element }) => AREA_KINDS.indexOf(element.kind) === topRank),
+    hits.filter((target) => getHitRank(target) === topRank),
     ({ element, outline }) => {
       const distance = getPolygonDistance(point, outline);
       // An opening can be as large as its wall.

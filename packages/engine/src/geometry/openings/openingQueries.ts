@@ -1,11 +1,14 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { groupItems } from '../../foundation/math/collections';
 import type { Interval } from '../../foundation/math/interval';
+import type { Point } from '../../foundation/math/point';
+import { createRectangle } from '../../foundation/math/polygon';
 import { clampValue, sumBy } from '../../foundation/math/scalar';
+import { getVectorAngle } from '../../foundation/math/vector';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { getWallLength } from '../walls/wallAxis';
+import { getWallDirection, getWallLength, getWallPoint } from '../walls/wallAxis';
 
 const groupByWall = memoizeByReference((openings: Opening[]) => {
   const groups = groupItems(openings, (opening) => opening.wallId);
@@ -47,4 +50,13 @@ export function getClippedOpeningSize(opening: Opening, wall: Wall): { width: nu
 export function computeNetWallArea(wall: Wall, openings: readonly Opening[]): number {
   const sizes = openings.map((opening) => getClippedOpeningSize(opening, wall));
   return Math.max(getWallLength(wall) * wall.height - sumBy(sizes, ({ width, height }) => width * height), 0);
+}
+
+export function getOpeningOutline({ offset, width }: Pick<Opening, 'offset' | 'width'>, wall: Wall): Point[] {
+  return createRectangle(
+    getWallPoint(wall, offset + width / 2),
+    width,
+    wall.thickness,
+    getVectorAngle(getWallDirection(wall)),
+  );
 }

@@ -15,9 +15,12 @@ import { getFloorWallGraph } from '../walls/wallGraph';
 import { alignToJoins } from '../walls/wallQueries';
 import type { WallSpan } from '../walls/wallSpans';
 
-/** A part of a wall between a room and one neighbor. */
-export interface BoundaryPart extends Interval {
+export interface WallPart extends Interval {
   wall: Wall;
+}
+
+/** A part of a wall between a room and one neighbor. */
+export interface BoundaryPart extends WallPart {
   /** The side of `wall` that faces the room. */
   side: WallSide;
   oppositeSpan: WallSpan;
@@ -41,7 +44,7 @@ export function getRoomBoundary(project: Project, room: Room): BoundaryPart[] {
 }
 
 /** Groups `parts` by wall and joins those that touch or overlap. */
-export function mergeBoundaryParts(parts: BoundaryPart[]): { wall: Wall; intervals: Interval[] }[] {
+export function mergeBoundaryParts(parts: WallPart[]): { wall: Wall; intervals: Interval[] }[] {
   return [...groupItems(parts, (part) => part.wall)].map(([wall, wallParts]) => {
     const wholeWall = { start: 0, end: getWallLength(wall) };
     return { wall, intervals: mergeIntervals(wallParts, wholeWall) };

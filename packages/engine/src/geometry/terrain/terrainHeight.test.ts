@@ -10,7 +10,7 @@ import {
 } from '@test/builders/projects';
 import { addTerrainFeatures, buildBasementHouse } from '@test/builders/sites';
 
-import { addEntity } from '../../commands/entities/entityCommands';
+import { addEntity } from '../../commands/entities/entityWriters';
 import { getSlabRegions } from '../slabs/slabRegions';
 import { createTerrainHeightField, getTerrainHeight } from './terrainHeight';
 

@@ -138,12 +138,28 @@ function shiftChain(motion: Motion, body: WallBody, delta: Point): void {
   );
 }
 
-/** Returns the walls that change when `body` moves by `delta`. A joined wall moves only sideways. */
-export function computeWallMove(body: WallBody, delta: Point): Wall[] {
-  if (body.endpoints.every(isFreeEnd))
-    return computeEndpointMove(body.endpoints, (point) => addVectors(point, delta));
+/**
+ * Returns the walls that change when `bodies` move together by `delta`. A wall that is joined to one that stays moves
+ * only sideways.
+ */
+export function computeWallMove(bodies: WallBody[], delta: Point): Wall[] {
+  const selectedBodies = new Set(bodies);
+  const shiftedBodies = new Set(bodies.flatMap((body) => [...getCollinearChain(body)]));
+  const unconstrainedEndpoints = bodies
+    .filter(({ endpoints }) => endpoints.flatMap(getNeighbors).every((other) => selectedBodies.has(other)))
+    .flatMap(({ endpoints }) => endpoints);
+  const sharedCorners = [...shiftedBodies]
+    .flatMap(({ endpoints }) => endpoints)
+    .filter((endpoint) =>
+      getNeighbors(endpoint).some(
+        (other) => shiftedBodies.has(other) && areTransverse(other.direction, endpoint.direction),
+      ),
+    );
+
   const motion: Motion = new Map();
-  shiftChain(motion, body, delta);
+  for (const endpoint of unconstrainedEndpoints.concat(sharedCorners))
+    moveJunction(motion, endpoint, addVectors(endpoint.point, delta));
+  for (const body of bodies) shiftChain(motion, body, delta);
   return resolveMotion(motion);
 }
 

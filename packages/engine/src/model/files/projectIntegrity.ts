@@ -1,9 +1,7 @@
+import { COLLECTION_NAMES, findDanglingReference } from '../relations/relations';
 import type { Project } from '../schemas/projectSchema';
 import type { DocumentPath } from './projectDocument';
 import { ProjectFileError } from './projectFileError';
-
-const FLOOR_ENTITY_KEYS = ['walls', 'rooms', 'detachedRooms', 'stairs', 'ramps', 'roofs', 'objects'] as const;
-const ENTITY_KEYS = ['floors', ...FLOOR_ENTITY_KEYS, 'openings', 'elevators', 'terrainFeatures'] as const;
 
 function assertUniqueField<Field extends string>(
   entities: readonly Record<NoInfer<Field>, unknown>[],
@@ -18,46 +16,21 @@ function assertUniqueField<Field extends string>(
   });
 }
 
-function assertKnownIds(
-  ids: string[],
-  knownIds: Set<string>,
-  getPath: (index: number) => DocumentPath,
-): void {
-  const index = ids.findIndex((id) => !knownIds.has(id));
-  if (index !== -1)
-    throw new ProjectFileError('danglingReference', { path: getPath(index), value: ids[index] });
-}
-
 /** Ids are unique across all entity kinds, because derived geometry and review issues refer to an id alone. */
 export function assertUniqueIds(project: Project, path: DocumentPath): void {
   const usedIds = new Set<unknown>();
-  for (const key of ENTITY_KEYS) assertUniqueField(project[key], 'id', [...path, key], usedIds);
+  for (const key of COLLECTION_NAMES) assertUniqueField(project[key], 'id', [...path, key], usedIds);
   assertUniqueField(project.floors, 'index', [...path, 'floors']);
   assertUniqueField(project.priceOverrides, 'materialOrItemId', [...path, 'priceOverrides']);
 }
 
 export function assertReferences(project: Project, path: DocumentPath): void {
-  const floorIds = new Set(project.floors.map((floor) => floor.id));
-  const wallIds = new Set(project.walls.map((wall) => wall.id));
-
-  for (const key of FLOOR_ENTITY_KEYS) {
-    const entityFloorIds = project[key].map((entity) => entity.floorId);
-    assertKnownIds(entityFloorIds, floorIds, (index) => [...path, key, index, 'floorId']);
+  for (const collectionName of COLLECTION_NAMES) {
+    project[collectionName].forEach((entity, index) => {
+      const reference = findDanglingReference(project, collectionName, entity);
+      if (!reference) return;
+      const referencePath = [...path, collectionName, index, ...reference.path];
+      throw new ProjectFileError('danglingReference', { path: referencePath, value: reference.id });
+    });
   }
-
-  const openingWallIds = project.openings.map((opening) => opening.wallId);
-  assertKnownIds(openingWallIds, wallIds, (index) => [...path, 'openings', index, 'wallId']);
-
-  const stairFloorIds = project.stairs.map((stair) => stair.toFloorId);
-  assertKnownIds(stairFloorIds, floorIds, (index) => [...path, 'stairs', index, 'toFloorId']);
-
-  project.elevators.forEach((elevator, elevatorIndex) => {
-    assertKnownIds(elevator.floorIds, floorIds, (index) => [
-      ...path,
-      'elevators',
-      elevatorIndex,
-      'floorIds',
-      index,
-    ]);
-  });
 }

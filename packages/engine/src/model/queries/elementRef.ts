@@ -1,8 +1,57 @@
+import type { Project } from '../schemas/projectSchema';
+import { findEntity, type CollectionName, type Entity } from './entities';
+
+/** A kind of entity that a user can select. "Add an element kind" in docs/development lists what a new one needs. */
 export type ElementKind =
-  'wall' | 'opening' | 'room' | 'stair' | 'ramp' | 'elevator' | 'roof' | 'terrainFeature' | 'object';
+  'wall' | 'room' | 'opening' | 'stair' | 'ramp' | 'elevator' | 'roof' | 'terrainFeature' | 'object';
 
 /** Identifies a selectable entity of a project. */
-export interface ElementRef {
-  kind: ElementKind;
+export interface ElementRef<Kind extends ElementKind = ElementKind> {
+  kind: Kind;
   id: string;
+}
+
+export const ELEMENT_COLLECTIONS = {
+  wall: 'walls',
+  room: 'rooms',
+  opening: 'openings',
+  stair: 'stairs',
+  ramp: 'ramps',
+  elevator: 'elevators',
+  roof: 'roofs',
+  terrainFeature: 'terrainFeatures',
+  object: 'objects',
+} as const satisfies Record<ElementKind, CollectionName>;
+
+export const ELEMENT_KINDS = Object.keys(ELEMENT_COLLECTIONS) as ElementKind[];
+
+export type ElementEntity<Kind extends ElementKind> = Entity<(typeof ELEMENT_COLLECTIONS)[Kind]>;
+
+export function findElement<Kind extends ElementKind>(
+  project: Project,
+  { kind, id }: ElementRef<Kind>,
+): ElementEntity<Kind> | undefined {
+  return findEntity(project, ELEMENT_COLLECTIONS[kind], id);
+}
+
+export function toElementRefs(kind: ElementKind, entities: readonly { id: string }[]): ElementRef[] {
+  return entities.map(({ id }) => ({ kind, id }));
+}
+
+/** False for an annotation, which exists in plans only. */
+const IS_BUILT: Record<ElementKind, boolean> = {
+  wall: true,
+  room: true,
+  opening: true,
+  stair: true,
+  ramp: true,
+  elevator: true,
+  roof: true,
+  terrainFeature: true,
+  object: true,
+};
+
+/** Returns the entity arrays that the 3D model of `project` depends on, apart from its floors. */
+export function getBuiltCollections(project: Project): ElementEntity<ElementKind>[][] {
+  return ELEMENT_KINDS.filter((kind) => IS_BUILT[kind]).map((kind) => project[ELEMENT_COLLECTIONS[kind]]);
 }

@@ -1,5 +1,5 @@
-import { acceptCommand } from '../../../commands/entities/commandResult';
-import { syncBuilding } from '../../../commands/synchronization/syncBuilding';
+import { acceptEdit } from '../../../commands/entities/editResult';
+import { defineCommand } from '../../../commands/synchronization/defineCommand';
 import { getIntervalLength, isInInterval, subtractIntervals } from '../../../foundation/math/interval';
 import { getOpeningCenter, getWallOpenings } from '../../../geometry/openings/openingQueries';
 import { projectOpening } from '../../../geometry/openings/projectOpening';
@@ -61,7 +61,7 @@ function getMergedWalls(primary: WallBody, secondary: WallBody): Wall[] {
   return [sliceWall(primary.wall, { start: Math.min(start, 0), end: Math.max(end, primary.length) })];
 }
 
-/** Returns null if an opening would be lost or a limit exceeded. It does not update rooms or roofs. */
+/** Returns null if an opening would be lost or a limit exceeded. */
 function mergeWallPair(project: Project, primary: WallBody, secondary: WallBody): Project | null {
   const mergedWalls = getMergedWalls(primary, secondary);
   const [mainWall, ...remainders] = mergedWalls;
@@ -104,9 +104,13 @@ function mergeOverlaps(project: Project, wallId: string, mergeCount: number = 0)
   return mergeOverlaps(mergedProject, nextWallId, mergeCount + 1);
 }
 
+const mergeWall = defineCommand((project: Project, wallId: string) =>
+  acceptEdit(mergeOverlaps(project, wallId)),
+);
+
 /** Merges overlapping walls, and extends the walls that ended on a removed part to the merged wall. */
 export function* generateMergeFixes(project: Project, issue: ReviewIssue): Generator<ReviewFix, void> {
-  const result = syncBuilding(project, acceptCommand(mergeOverlaps(project, issue.elementId)));
+  const result = mergeWall(project, issue.elementId);
   if (!result.ok) return;
   const gapIssues = findAddedIssues(project, result.project).filter(({ code }) => code === 'wallGap');
   yield { project: gapIssues.reduce(closeWallGaps, result.project), action: { type: 'mergeWalls' } };

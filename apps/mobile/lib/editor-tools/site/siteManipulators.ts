@@ -10,7 +10,7 @@ import {
 } from '@atrio/engine';
 
 import type { EditorContext } from '../editorTool';
-import type { ElementHandle } from '../elementHandle';
+import type { ElementHandle, ElementManipulator } from '../elementHandle';
 import { createVertexHandles } from '../vertexHandles';
 import { createDirectionHandle } from './directionHandle';
 
@@ -64,3 +64,17 @@ export function getTerrainHandles(featureId: string, context: EditorContext): El
   );
   return [...vertexHandles, directionHandle];
 }
+
+export const roofManipulator: ElementManipulator = {
+  getHandles: getRoofHandles,
+  getHighlight: null,
+  getLabels: null,
+  getMoveResult: null,
+};
+
+export const terrainManipulator: ElementManipulator = {
+  getHandles: getTerrainHandles,
+  getHighlight: null,
+  getLabels: null,
+  getMoveResult: null,
+};

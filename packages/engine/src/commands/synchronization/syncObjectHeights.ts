@@ -8,7 +8,6 @@ import { findEntity } from '../../model/queries/entities';
 import { MAX_COORDINATE } from '../../model/schemas/limits';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { CommandResult } from '../entities/commandResult';
 import { getAffectedObjects, MAX_STACK_LEVEL_COUNT } from './affectedObjects';
 
 /** Computes the `z` that an object has in `project`. */
@@ -36,23 +35,24 @@ function applyHeightRules(project: Project, rulesById: Map<string, HeightRule>):
 }
 
 /**
- * Updates the heights of the objects in the `result` of an edit to `previousProject`. An object that was at its
+ * Updates the heights of the objects after an edit of `previousProject`. An object that was at its
  * resting height stays there, and any other keeps its height above the slab or terrain. A `z` that the edit set is kept.
  */
-export function syncObjects(previousProject: Project, result: CommandResult): CommandResult {
-  if (!result.ok || result.project === previousProject) return result;
+export function syncObjectHeights(previousProject: Project, editedProject: Project): Project {
   const rulesById = new Map(
-    getAffectedObjects(previousProject, result.project).map((object) => [
+    getAffectedObjects(previousProject, editedProject).map((object) => [
       object.id,
       getHeightRule(previousProject, object),
     ]),
   );
-  let { project } = result;
+  if (rulesById.size === 0) return editedProject;
+
+  let project = editedProject;
   // Each pass updates one level of a stack.
   for (let passIndex = 0; passIndex < MAX_STACK_LEVEL_COUNT; passIndex++) {
     const nextProject = applyHeightRules(project, rulesById);
     if (nextProject === project) break;
     project = nextProject;
   }
-  return { ...result, project };
+  return project;
 }

@@ -1,9 +1,10 @@
 import { runInSlices } from '@atrio/engine';
 import { useCallback, useDeferredValue } from 'react';
 
-import { useAsyncValue, useProject } from '@/lib/hooks';
-import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
 import { createReviewReport, type ReviewReport } from '@/lib/review/reviewReport';
+
+import { useAsyncValue, type AsyncValue } from './useAsyncValue';
+import { useProject } from './useProject';
 
 /** Reviews the open project after the frame that displays each edit. */
 export function useReviewReport({ maxEntryCount }: { maxEntryCount: number }): AsyncValue<ReviewReport> {

@@ -1,0 +1,43 @@
+import type { ElementKind } from '@atrio/engine';
+import type { ComponentType } from 'react';
+
+import type { ElementManipulator } from '@/lib/editor-tools/elementHandle';
+import { objectManipulator } from '@/lib/editor-tools/objects/objectManipulator';
+import { openingManipulator } from '@/lib/editor-tools/openings/openingManipulator';
+import { roomManipulator } from '@/lib/editor-tools/rooms/roomManipulator';
+import { roofManipulator, terrainManipulator } from '@/lib/editor-tools/site/siteManipulators';
+import {
+  elevatorManipulator,
+  rampManipulator,
+  stairManipulator,
+} from '@/lib/editor-tools/structures/structureManipulators';
+import { wallManipulator } from '@/lib/editor-tools/walls/wallManipulator';
+
+import type { ElementPropertiesProps } from './editorProps';
+import { ObjectProperties } from './objects/ObjectProperties';
+import { OpeningProperties } from './openings/OpeningProperties';
+import { RoomProperties } from './rooms/RoomProperties';
+import { RoofProperties } from './site/RoofProperties';
+import { TerrainProperties } from './site/TerrainProperties';
+import { ElevatorProperties } from './structures/ElevatorProperties';
+import { RampProperties } from './structures/RampProperties';
+import { StairProperties } from './structures/StairProperties';
+import { WallProperties } from './walls/WallProperties';
+
+interface ElementEditor {
+  manipulator: ElementManipulator;
+  /** Renders an `ElementSheet` with the element's fields. */
+  Properties: ComponentType<ElementPropertiesProps>;
+}
+
+export const ELEMENT_EDITORS: Record<ElementKind, ElementEditor> = {
+  wall: { manipulator: wallManipulator, Properties: WallProperties },
+  room: { manipulator: roomManipulator, Properties: RoomProperties },
+  opening: { manipulator: openingManipulator, Properties: OpeningProperties },
+  stair: { manipulator: stairManipulator, Properties: StairProperties },
+  ramp: { manipulator: rampManipulator, Properties: RampProperties },
+  elevator: { manipulator: elevatorManipulator, Properties: ElevatorProperties },
+  roof: { manipulator: roofManipulator, Properties: RoofProperties },
+  terrainFeature: { manipulator: terrainManipulator, Properties: TerrainProperties },
+  object: { manipulator: objectManipulator, Properties: ObjectProperties },
+};

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import type { EditorTool } from '@/lib/editor-tools/editorTool';
+import { measureTool } from '@/lib/editor-tools/measure/measureTool';
+import { objectTool } from '@/lib/editor-tools/objects/objectTool';
+import { createOpeningTool } from '@/lib/editor-tools/openings/openingTool';
+import { roomTool } from '@/lib/editor-tools/rooms/roomTool';
+import { createSelectTool } from '@/lib/editor-tools/select/selectTool';
+import { roofTool } from '@/lib/editor-tools/site/roofTool';
+import { terrainTool } from '@/lib/editor-tools/site/terrainTool';
+import { elevatorTool } from '@/lib/editor-tools/structures/elevatorTool';
+import { rampTool } from '@/lib/editor-tools/structures/rampTool';
+import { stairTool } from '@/lib/editor-tools/structures/stairTool';
+import type { ToolId } from '@/lib/editor-tools/toolId';
+import { traceTool } from '@/lib/editor-tools/trace/traceTool';
+import { parallelWallTool } from '@/lib/editor-tools/walls/parallelWallTool';
+import { wallTool } from '@/lib/editor-tools/walls/wallTool';
+
+import type { ToolOptionsProps } from './editorProps';
+import { ELEMENT_EDITORS } from './elementEditors';
+import { ObjectToolSheet } from './objects/ObjectToolSheet';
+import { OpeningOptionsBar } from './openings/OpeningOptionsBar';
+import { RoomOptionsBar } from './rooms/RoomOptionsBar';
+import { RoofOptionsBar } from './site/RoofOptionsBar';
+import { TerrainOptionsBar } from './site/TerrainOptionsBar';
+import { NewFloorDialog } from './structures/NewFloorDialog';
+import { StairOptionsBar } from './structures/StairOptionsBar';
+import { TraceOptionsBar } from './trace/TraceOptionsBar';
+import { ParallelWallSheet } from './walls/ParallelWallSheet';
+
+export interface ToolDefinition<Options = unknown> {
+  tool: EditorTool<unknown, Options>;
+  /** Ground around the building that the canvas zooms out to show with `OptionsBar`, in meters. */
+  groundMargin?: number;
+  /** A compact panel above the tool bar, shown while the tool is active. */
+  OptionsBar?(props: ToolOptionsProps<Options>): ReactNode;
+  /** A sheet or dialog over the whole screen, mounted while the tool is active. */
+  Sheet?(props: ToolOptionsProps<Options>): ReactNode;
+}
+
+export const TOOL_DEFINITIONS: Record<ToolId, ToolDefinition> = {
+  select: { tool: createSelectTool((kind) => ELEMENT_EDITORS[kind].manipulator) },
+  wall: { tool: wallTool },
+  parallelWall: { tool: parallelWallTool, Sheet: ParallelWallSheet },
+  room: { tool: roomTool, OptionsBar: RoomOptionsBar },
+  door: { tool: createOpeningTool('door'), OptionsBar: OpeningOptionsBar },
+  window: { tool: createOpeningTool('window'), OptionsBar: OpeningOptionsBar },
+  stair: { tool: stairTool, OptionsBar: StairOptionsBar, Sheet: NewFloorDialog },
+  ramp: { tool: rampTool },
+  elevator: { tool: elevatorTool },
+  roof: { tool: roofTool, OptionsBar: RoofOptionsBar },
+  terrain: { tool: terrainTool, OptionsBar: TerrainOptionsBar, groundMargin: 4 },
+  object: { tool: objectTool, Sheet: ObjectToolSheet },
+  measure: { tool: measureTool },
+  trace: { tool: traceTool, OptionsBar: TraceOptionsBar },
+};

@@ -1,0 +1,159 @@
+import type { Point } from '../../foundation/math/point';
+import {
+  transformAngle,
+  transformPoints,
+  transformPose,
+  type PlanTransform,
+} from '../../foundation/math/transform';
+import { getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
+import { getElementOutline } from '../../geometry/elements/elementQueries';
+import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { getWallDirection } from '../../geometry/walls/wallAxis';
+import {
+  toElementRefs,
+  type ElementEntity,
+  type ElementKind,
+  type ElementRef,
+} from '../../model/queries/elementRef';
+import type { Entity, EntityChanges } from '../../model/queries/entities';
+import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
+import type { Opening } from '../../model/schemas/openingSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
+import { insertEntities, updateEntities } from '../entities/entityWriters';
+import { findObjectCopyOffset } from '../objects/objectCommands';
+import { copyObjects, transformObjects } from '../objects/objectSetEdits';
+import { duplicateOpening, slideOpening } from '../openings/openingCommands';
+import {
+  copyStructure,
+  findRoomCopyOffset,
+  removeRoom,
+  transformStructure,
+} from '../rooms/roomLayoutCommands';
+import { transformWalls } from '../walls/wallMoveCommands';
+import type { ElementSet } from './elementSet';
+
+/** Clear distance between a wall and its duplicate. */
+const DUPLICATE_WALL_GAP = 0.8;
+
+/** How the commands for elements treat one kind. Each function of a set handles the entities of its own kind. */
+interface ElementEdits<Item> {
+  transformSet: (project: Project, set: ElementSet, transform: PlanTransform) => EditResult;
+  /** Null for a kind that another kind's function copies. */
+  copySet: ((project: Project, set: ElementSet, transform: PlanTransform, idMap: IdMap) => EditResult) | null;
+  /** Returns the other elements that are moved and copied with `entity`. */
+  getContents: ((project: Project, entity: Item) => ElementRef[]) | null;
+  /** Returns the offset of a single duplicate. Null puts it east of the original. */
+  findCopyOffset: ((project: Project, entity: Item) => Point) | null;
+  /** Null removes the entity with whatever the relations make depend on it. */
+  removeEntity: ((project: Project, entity: Item) => EditResult) | null;
+}
+
+/** Returns the edits of a kind whose entities move without affecting others. */
+function createIndependentEdits<Name extends keyof ElementSet>(
+  collectionName: Name,
+  getChanges: (entity: Entity<Name>, transform: PlanTransform) => EntityChanges<Name>,
+): ElementEdits<Entity<Name>> {
+  const getEntities = (set: ElementSet): Entity<Name>[] => set[collectionName];
+  return {
+    transformSet: (project, set, transform) =>
+      updateEntities(
+        project,
+        collectionName,
+        new Map(getEntities(set).map((entity) => [entity.id, getChanges(entity, transform)])),
+      ),
+    copySet: (project, set, transform, idMap) =>
+      insertEntities(
+        project,
+        collectionName,
+        getEntities(set).map((entity) => ({
+          ...mapEntityIds(collectionName, entity, idMap),
+          ...getChanges(entity, transform),
+        })),
+      ),
+    getContents: null,
+    findCopyOffset: null,
+    removeEntity: null,
+  };
+}
+
+function transformDirection(direction: number | undefined, transform: PlanTransform): number | undefined {
+  return direction === undefined ? undefined : transformAngle(direction, transform);
+}
+
+/** Slides the leading opening first, so that it leaves space for the others. An opening does not rotate. */
+function transformOpenings(
+  project: Project,
+  { openings }: ElementSet,
+  { degrees, translation }: PlanTransform,
+): EditResult {
+  if (degrees !== 0) return acceptEdit(project);
+  const getLead = ({ id }: Opening): number =>
+    getDotProduct(getElementOutline(project, { kind: 'opening', id })[0], translation);
+  const edits = [...openings]
+    .sort((a, b) => getLead(b) - getLead(a))
+    .map(
+      (opening): Edit =>
+        (next) =>
+          slideOpening(next, opening, translation),
+    );
+  return chainCommands(acceptEdit(project), ...edits);
+}
+
+export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<Kind>> } = {
+  wall: {
+    // Beside rooms, walls are part of one rigid structure.
+    transformSet: (project, { walls, rooms }, transform) =>
+      transformWalls(project, rooms.length === 0 ? walls : [], transform),
+    copySet: null,
+    getContents: null,
+    findCopyOffset: (_, wall) =>
+      scaleVector(getLeftNormal(getWallDirection(wall)), -(DUPLICATE_WALL_GAP + wall.thickness)),
+    removeEntity: null,
+  },
+  room: {
+    transformSet: (project, set, transform) =>
+      set.rooms.length === 0 ? acceptEdit(project) : transformStructure(project, set, transform),
+    copySet: copyStructure,
+    getContents: (project, room) => toElementRefs('object', getRoomObjects(project, room)),
+    findCopyOffset: findRoomCopyOffset,
+    removeEntity: removeRoom,
+  },
+  opening: {
+    transformSet: transformOpenings,
+    copySet: (project, { openings }, _, idMap) =>
+      chainCommands(
+        acceptEdit(project),
+        ...openings.map(
+          (opening): Edit =>
+            (next) =>
+              duplicateOpening(next, mapEntityIds('openings', opening, idMap)),
+        ),
+      ),
+    getContents: null,
+    findCopyOffset: null,
+    removeEntity: null,
+  },
+  stair: createIndependentEdits('stairs', transformPose),
+  ramp: createIndependentEdits('ramps', (ramp, transform) => ({
+    path: transformPoints(ramp.path, transform),
+  })),
+  elevator: createIndependentEdits('elevators', transformPose),
+  roof: createIndependentEdits('roofs', (roof, transform) => ({
+    outline: transformPoints(roof.outline, transform),
+    holes: roof.holes?.map((hole) => transformPoints(hole, transform)),
+    direction: transformDirection(roof.direction, transform),
+    followsWalls: false,
+  })),
+  terrainFeature: createIndependentEdits('terrainFeatures', (feature, transform) => ({
+    polygon: transformPoints(feature.polygon, transform),
+    direction: transformDirection(feature.direction, transform),
+  })),
+  object: {
+    transformSet: (project, { objects }, transform) => transformObjects(project, objects, transform),
+    copySet: (project, { objects }, transform, idMap) => copyObjects(project, objects, transform, idMap),
+    getContents: null,
+    findCopyOffset: findObjectCopyOffset,
+    removeEntity: null,
+  },
+};

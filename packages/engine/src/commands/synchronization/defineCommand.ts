@@ -1,0 +1,48 @@
+import type { Project } from '../../model/schemas/projectSchema';
+import {
+  acceptEdit,
+  chainCommands,
+  type AcceptedEdit,
+  type EditResult,
+  type Rejection,
+} from '../entities/editResult';
+import { rejectInvalidChanges } from '../entities/validation';
+import { syncObjectHeights } from './syncObjectHeights';
+import { moveObjectsWithWalls } from './syncObjectPositions';
+import { syncRoofs } from './syncRoofs';
+import { syncRooms } from './syncRooms';
+
+/** `isSynchronized` keeps the result of a bare edit from being used as that of a command. */
+export type CommandResult = (AcceptedEdit & { isSynchronized: true }) | Rejection;
+
+/** A pure, complete change of a project. It returns the same `project` object when nothing changes. */
+export type Command = (project: Project) => CommandResult;
+
+/** Returns the result for a `project` that is unchanged, or that other commands produced. */
+export function acceptCommand(project: Project, createdIds?: string[]): CommandResult {
+  return { ...acceptEdit(project, createdIds), isSynchronized: true };
+}
+
+/** Updates the rooms, the wall-following roofs and the objects after an edit of `previousProject`. */
+function syncProject(previousProject: Project, editedProject: Project): EditResult {
+  const project = syncRoofs(syncRooms(editedProject, previousProject), previousProject);
+  return chainCommands(moveObjectsWithWalls(previousProject, project), (next) =>
+    acceptEdit(syncObjectHeights(previousProject, next)),
+  );
+}
+
+/**
+ * Turns an edit into a command, which synchronizes everything that depends on the edited entities. The command is
+ * rejected if its project could not be opened again.
+ */
+export function defineCommand<Arguments extends unknown[]>(
+  editProject: (project: Project, ...args: Arguments) => EditResult,
+): (project: Project, ...args: Arguments) => CommandResult {
+  return (project, ...args) => {
+    const result = chainCommands(editProject(project, ...args), (next) =>
+      next === project ? acceptEdit(project) : syncProject(project, next),
+    );
+    if (!result.ok) return result;
+    return rejectInvalidChanges(project, result.project) ?? acceptCommand(result.project, result.createdIds);
+  };
+}

@@ -1,0 +1,126 @@
+import { offsetShapes } from '../../foundation/math/clipping';
+import type { Point } from '../../foundation/math/point';
+import type { ElementEntity, ElementKind } from '../../model/queries/elementRef';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import { getFloor, getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
+import type { Project } from '../../model/schemas/projectSchema';
+import { getElevatorSolids } from '../circulation-solids/elevatorSolids';
+import { getRampSolids } from '../circulation-solids/rampSolids';
+import { getStairSolids } from '../circulation-solids/stairSolids';
+import { getElevatorOutline, getFloorElevators } from '../elevators/elevatorGeometry';
+import { getObjectOutline } from '../objects/objectGeometry';
+import { getOpeningSolids } from '../opening-models/openingSolids';
+import { getOpeningOutline, getWallOpenings } from '../openings/openingQueries';
+import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
+import { getRoofSolids } from '../roofs/roofSolids';
+import { getSlabSolids } from '../slabs/slabSolids';
+import type { Solid } from '../solids/solid';
+import { getStairOutline } from '../stairs/stairGeometry';
+import { getWallSolids } from '../wall-solids/wallSolids';
+import { findWallGeometry } from '../walls/wallGeometry';
+
+/** What a tap selects where elements overlap, by descending priority. */
+export const HIT_LAYERS = ['item', 'room', 'roof', 'ground'] as const;
+
+interface ElementGeometry<Item> {
+  /** Returns the entities that the plan of a floor shows. */
+  getEntities: (project: Project, floorId: string) => Item[];
+  /** Returns the floor on which the editor presents `entity`. */
+  getFloorId: (project: Project, entity: Item) => string | undefined;
+  getOutline: (project: Project, entity: Item) => Point[];
+  /** Returns the area that selects `entity`. Null if that is its outline. */
+  getHitOutline: ((entity: Item) => Point[]) | null;
+  hitLayer: (typeof HIT_LAYERS)[number];
+  /** Null for a kind that is no part of a floor's built solids. */
+  getSolids: ((project: Project, floorId: string) => Solid[]) | null;
+}
+
+function getOwnFloorId(_project: Project, entity: { floorId: string }): string {
+  return entity.floorId;
+}
+
+export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementEntity<Kind>> } = {
+  wall: {
+    getEntities: (project, floorId) => getFloorEntities(project.walls, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (project, wall) => findWallGeometry(project, wall.id)?.outline ?? [],
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: getWallSolids,
+  },
+  room: {
+    getEntities: (project, floorId) => getFloorEntities(project.rooms, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, room) => room.polygon,
+    getHitOutline: null,
+    hitLayer: 'room',
+    getSolids: getSlabSolids,
+  },
+  opening: {
+    getEntities: (project, floorId) =>
+      getFloorEntities(project.walls, floorId).flatMap((wall) => getWallOpenings(project, wall.id)),
+    getFloorId: (project, opening) => findEntity(project, 'walls', opening.wallId)?.floorId,
+    getOutline: (project, opening) => {
+      const wall = findEntity(project, 'walls', opening.wallId);
+      return wall ? getOpeningOutline(opening, wall) : [];
+    },
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: getOpeningSolids,
+  },
+  stair: {
+    getEntities: (project, floorId) =>
+      project.stairs.filter((stair) => stair.floorId === floorId || stair.toFloorId === floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: getStairOutline,
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: getStairSolids,
+  },
+  ramp: {
+    getEntities: (project, floorId) =>
+      project.ramps.filter(
+        (ramp) => ramp.floorId === floorId || getRampGeometry(project, ramp).toFloor?.id === floorId,
+      ),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, ramp) => getRampOutline(ramp),
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: getRampSolids,
+  },
+  elevator: {
+    getEntities: getFloorElevators,
+    getFloorId: (project, { floorIds }) =>
+      getSortedFloors(project).find(({ id }) => floorIds.includes(id))?.id,
+    getOutline: (_, elevator) => getElevatorOutline(elevator),
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: getElevatorSolids,
+  },
+  roof: {
+    getEntities: (project, floorId) => getFloorEntities(project.roofs, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, roof) => roof.outline,
+    // A roof is selected at its overhang, because rooms and walls lie under the rest of it.
+    getHitOutline: (roof) => offsetShapes([roof.outline], roof.overhang)[0]?.polygon ?? roof.outline,
+    hitLayer: 'roof',
+    getSolids: getRoofSolids,
+  },
+  terrainFeature: {
+    getEntities: (project, floorId) =>
+      getFloor(project, floorId).index > getGroundFloor(project).index ? [] : project.terrainFeatures,
+    getFloorId: (project) => getGroundFloor(project).id,
+    getOutline: (_, feature) => feature.polygon,
+    getHitOutline: null,
+    hitLayer: 'ground',
+    getSolids: null,
+  },
+  object: {
+    getEntities: (project, floorId) => getFloorEntities(project.objects, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, object) => getObjectOutline(object),
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: null,
+  },
+};
