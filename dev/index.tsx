@@ -4,6 +4,7 @@ import 'expo';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Asset } from 'expo-asset';
 
+import { defineSetColorScheme } from './browser/colorScheme';
 import { suppressEmulatedMouseEvents } from './browser/emulatedMouseEvents';
 import { restrictWebGlToExpoGl } from './browser/expoGlRestrictions';
 import { imitatePhoneViews } from './browser/phoneBehavior';
@@ -12,6 +13,7 @@ import { defineCurrentlyFocusedInput } from './browser/textInputState';
 async function startBrowserPreview(): Promise<void> {
   restrictWebGlToExpoGl();
   defineCurrentlyFocusedInput();
+  defineSetColorScheme();
   imitatePhoneViews();
   suppressEmulatedMouseEvents();
 

@@ -1,23 +1,8 @@
 import type { Page } from '@playwright/test';
+import { getContrastRatio, MIN_CONTRAST_RATIO } from '@test/assertions/contrast';
 
-/** WCAG 2 level AA for normal text. */
-const MIN_CONTRAST_RATIO = 4.5;
 /** The background of a toast or a scene caption, whose role is "status", is not an ancestor of its text. */
 const TEXT_SELECTOR = '[style*="font-family: Inter"]:not([aria-disabled="true"] *, [role="status"] *)';
-
-/** Returns the relative luminance of a color in `rgb(r, g, b)` notation. */
-function getLuminance(color: string): number {
-  const [red, green, blue] = color
-    .match(/\d+/g)!
-    .map((channel) => Number(channel) / 255)
-    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(...colors: string[]): number {
-  const luminances = colors.map((color) => getLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
-}
 
 /** Describes each enabled text that has too little contrast. Text on a translucent background is not checked. */
 export async function findContrastProblems(page: Page): Promise<string[]> {

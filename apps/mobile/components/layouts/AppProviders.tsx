@@ -18,6 +18,8 @@ import type { Services } from '@/lib/services/services';
 import { createAutosaveStore } from '@/lib/stores/autosaveStore';
 import { createSettingsStore } from '@/lib/stores/settingsStore';
 
+import { AppThemeProvider } from './AppThemeProvider';
+
 interface AppProvidersProps {
   services: Services;
   children: ReactNode;
@@ -70,7 +72,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     <ServicesContext value={services}>
       <SettingsStoreContext value={settingsStore}>
         <AutosaveStoreContext value={autosaveStore}>
-          <GestureHandlerRootView onTouchStart={commitPendingDraft}>{children}</GestureHandlerRootView>
+          <AppThemeProvider>
+            <GestureHandlerRootView onTouchStart={commitPendingDraft}>{children}</GestureHandlerRootView>
+          </AppThemeProvider>
         </AutosaveStoreContext>
       </SettingsStoreContext>
     </ServicesContext>

@@ -1,5 +1,4 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { OverlayHost, ToastHost } from '@/components/ui';
@@ -11,14 +10,13 @@ import { STACK_OPTIONS } from './stackOptions';
 
 export function RootLayout(): ReactNode {
   const { name, colors } = useTheme();
-  const isDark = name === 'dark';
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
-      dark: isDark,
+      dark: name === 'dark',
       colors: { ...DefaultTheme.colors, background: colors.background },
     }),
-    [isDark, colors],
+    [name, colors],
   );
   const [fatalError, setFatalError] = useState<unknown>(null);
   useFatalErrorHandler(setFatalError);
@@ -27,7 +25,6 @@ export function RootLayout(): ReactNode {
 
   return (
     <SaveFailureFrame>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
       <OverlayHost>
         <ThemeProvider value={navigationTheme}>
           <Stack screenOptions={STACK_OPTIONS}>

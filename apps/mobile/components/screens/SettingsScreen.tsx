@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { LanguageRows } from '@/components/settings/LanguageRows';
 import { LocationPermissionRow } from '@/components/settings/LocationPermissionRow';
 import { PaletteChoice } from '@/components/settings/PaletteChoice';
+import { ThemeChoice } from '@/components/settings/ThemeChoice';
 import { AppText, NoticeBanner, RadioRow, Screen, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSettings } from '@/lib/hooks';
@@ -23,7 +24,7 @@ interface SettingsScreenProps {
 export function SettingsScreen({ projectSettings, onChange, children }: SettingsScreenProps): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { settings, updateSettings } = useSettings();
-  const { language, unitSystem, palette } = { ...settings, ...projectSettings };
+  const { language, theme, unitSystem, palette } = { ...settings, ...projectSettings };
 
   function changeSettings(changes: Partial<Settings>): void {
     onChange?.(changes);
@@ -35,6 +36,9 @@ export function SettingsScreen({ projectSettings, onChange, children }: Settings
       {children}
       <SectionHeading title={t('language.title')} />
       <LanguageRows value={language} onChange={(value) => changeSettings({ language: value })} />
+
+      <SectionHeading title={t('theme.title')} />
+      <ThemeChoice value={theme} onChange={(value) => changeSettings({ theme: value })} />
 
       <SectionHeading title={t('units.title')} />
       {UNIT_SYSTEMS.map((value) => (

@@ -19,6 +19,7 @@ describe('settingsStore', () => {
   it('uses the defaults when the stored text is not JSON', async () => {
     expect(await loadSettings({ getItem: async () => '{' })).toEqual({
       language: null,
+      theme: null,
       unitSystem: 'metric',
       palette: 'standard',
       recentCatalogIds: [],

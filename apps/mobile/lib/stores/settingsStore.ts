@@ -3,6 +3,8 @@ import { PALETTE_NAMES, UNIT_SYSTEMS } from '@atrio/engine';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
+import { THEME_NAMES } from '@/constants/theme';
+
 import type { SettingsStorage } from '../services/settingsStorage';
 
 const STORAGE_KEY = 'settings';
@@ -10,6 +12,8 @@ const STORAGE_KEY = 'settings';
 const settingsSchema = z.object({
   /** Null follows the device language. */
   language: z.enum(LANGUAGES).nullable().catch(null),
+  /** Null follows the system's color scheme. */
+  theme: z.enum(THEME_NAMES).nullable().catch(null),
   unitSystem: z.enum(UNIT_SYSTEMS).catch('metric'),
   palette: z.enum(PALETTE_NAMES).catch('standard'),
   /** The catalog items that were placed last, newest first. */

@@ -2,6 +2,7 @@ export default {
   title: 'Settings',
   notSaved: 'This setting could not be saved. It lasts until you close Atrio.',
   language: { title: 'Language', device: 'Device language' },
+  theme: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   units: {
     title: 'Units',
     metric: 'Metres, m² and litres',

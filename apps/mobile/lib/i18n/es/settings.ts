@@ -4,6 +4,7 @@ export default {
   title: 'Ajustes',
   notSaved: 'No se pudo guardar este ajuste. Durará hasta que cierres Atrio.',
   language: { title: 'Idioma', device: 'Idioma del dispositivo' },
+  theme: { title: 'Aspecto', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
   units: {
     title: 'Unidades',
     metric: 'Metros, m² y litros',
