@@ -42,12 +42,14 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const isNight = useViewerState((state) => getEnvironment(state).sunDirection[2] < 0);
   const isRecording = capture.state.status === 'recording';
   const insets = useSafeAreaInsets();
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, windowClass } = useWindowLayout();
+  // The side panel of a tablet starts below the top bar.
+  const panelWidth = useViewerState((state) => (windowClass === 'short' ? state.sheetInsets.right : 0));
   const hasFloorChips = mode === 'orbit' && !isRecording && !hasSheet;
   useToastClearance(insets.bottom + (isLandscape ? sizes.header : BOTTOM_CONTROLS_HEIGHT));
 
   return (
-    <SceneOverlay>
+    <SceneOverlay panelWidth={panelWidth}>
       {isFocused && <StatusBar style={isNight ? 'light' : 'dark'} />}
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />

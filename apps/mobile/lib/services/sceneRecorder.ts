@@ -5,6 +5,7 @@ import type { FrameSize, RenderedFrame } from '@atrio/scene';
 export interface SceneRecorder {
   /** False in a build without the native encoder. */
   isAvailable: boolean;
+  /** The size of the largest upright video. */
   frameSize: FrameSize;
   /** Writes `frame` to a temporary JPEG file and returns its URI. */
   captureFrame(frame: RenderedFrame): Promise<string>;

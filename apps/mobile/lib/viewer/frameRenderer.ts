@@ -3,6 +3,7 @@ import type { CameraRig, CameraSample, FrameSize, ProjectScene } from '@atrio/sc
 import type { WebGLRenderer } from 'three';
 import { shallow } from 'zustand/shallow';
 
+import { NO_SHEET_INSETS } from '../layout/sheetPlacement';
 import { getSheetFraming } from './sheetFraming';
 import type { ViewerStore } from './viewerStore';
 
@@ -41,8 +42,8 @@ export class FrameRenderer {
   private previousFrameTime: number | null = null;
   /** Stands still between frames, so that water does not jump after an idle period. */
   private animationTime = 0;
-  /** The animated value of the store's `sheetHeight`. */
-  private sheetHeight = 0;
+  /** The animated value of the store's `sheetInsets`. */
+  private sheetInsets = NO_SHEET_INSETS;
   /** Identifies the view on the screen, or is null if the screen is out of date. */
   private displayedViewKey: string | null = null;
 
@@ -88,7 +89,7 @@ export class FrameRenderer {
    */
   drawFrame({ scene, rig }: ViewerContent, size: FrameSize): boolean {
     const surface = this.getSurface();
-    if (!surface || this.isSuspended) return false;
+    if (!surface || this.isSuspended || size.width * size.height === 0) return false;
     const uploadProgress = scene.runUploadStep(surface.renderer);
     if (uploadProgress !== this.store.getState().uploadProgress) this.store.setState({ uploadProgress });
     if (uploadProgress !== null) {
@@ -102,18 +103,17 @@ export class FrameRenderer {
     );
 
     this.animationTime += seconds;
+    const aspect = size.width / size.height;
+    // A video keeps the shape that its recording started with.
+    if (!this.onCameraSample) rig.setAspect(aspect);
     const isCameraMoving = rig.advanceTime(seconds);
     const sample = this.sampleCamera(rig);
     const hasDoorMoved = advanceDoors(scene, sample, seconds);
-    const isSheetMoving = this.advanceSheetHeight(seconds);
-    const view = { pose: sample.pose, ...getSheetFraming(size, this.sheetHeight, sample.mode) };
+    const isSheetMoving = this.advanceSheetInsets(seconds);
+    const view = { pose: sample.pose, ...getSheetFraming(size, this.sheetInsets, sample.mode) };
     const viewKey = JSON.stringify([view, size]);
     if (viewKey !== this.displayedViewKey || hasDoorMoved || scene.isAnimated()) {
-      scene.renderFrame(surface.renderer, {
-        ...view,
-        time: this.animationTime,
-        aspect: size.width / size.height,
-      });
+      scene.renderFrame(surface.renderer, { ...view, time: this.animationTime, aspect });
       this.displayedViewKey = viewKey;
     }
     this.onCameraSample?.(sample);
@@ -132,11 +132,15 @@ export class FrameRenderer {
     return (performance.now() - this.startTimestamp) / 1000;
   }
 
-  /** Returns true until `sheetHeight` has reached that of the store. */
-  private advanceSheetHeight(seconds: number): boolean {
-    const targetHeight = this.store.getState().sheetHeight;
+  /** Returns true until `sheetInsets` has reached that of the store. */
+  private advanceSheetInsets(seconds: number): boolean {
+    const targetInsets = this.store.getState().sheetInsets;
     const maxChange = SHEET_SPEED * seconds;
-    this.sheetHeight = clampValue(targetHeight, this.sheetHeight - maxChange, this.sheetHeight + maxChange);
-    return this.sheetHeight !== targetHeight;
+    const { right, bottom } = this.sheetInsets;
+    this.sheetInsets = {
+      right: clampValue(targetInsets.right, right - maxChange, right + maxChange),
+      bottom: clampValue(targetInsets.bottom, bottom - maxChange, bottom + maxChange),
+    };
+    return !shallow(this.sheetInsets, targetInsets);
   }
 }

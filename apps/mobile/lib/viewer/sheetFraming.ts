@@ -1,26 +1,33 @@
 import { clampValue } from '@atrio/engine';
 import type { CameraMode, FrameSize } from '@atrio/scene';
 
+import type { SheetInsets } from '../layout/sheetPlacement';
+
 /** The status bar and the top bar, in points. */
 const TOP_CONTROLS_HEIGHT = 96;
 /** The position of the image's center in the uncovered area. Below the middle, it leaves some sky in view. */
 const CENTER_RATIO = 0.55;
+/** Width over height of a framed building in landscape. */
+const BUILDING_ASPECT = 1.7;
 const MIN_ZOOM = 0.56;
 
-/** Returns the shift and zoom that fit the building between the top bar and a sheet of `sheetHeight` points. */
+/** Returns the shift and zoom that fit the building in the area that the top bar and a sheet leave. */
 export function getSheetFraming(
   { width, height }: FrameSize,
-  sheetHeight: number,
+  sheetInsets: SheetInsets,
   mode: CameraMode,
-): { verticalShift: number; zoom: number } {
+): { horizontalShift: number; verticalShift: number; zoom: number } {
   const fullHeight = height - TOP_CONTROLS_HEIGHT;
-  const uncoveredHeight = fullHeight - sheetHeight;
+  const uncoveredHeight = fullHeight - sheetInsets.bottom;
   const centerY = TOP_CONTROLS_HEIGHT + CENTER_RATIO * uncoveredHeight;
   // A framed building and its surroundings take about a square.
   const requiredHeight = Math.min(width, fullHeight);
+  const requiredWidth = Math.min(width, BUILDING_ASPECT * height);
+  const fittingZoom = Math.min(uncoveredHeight / requiredHeight, (width - sheetInsets.right) / requiredWidth);
   return {
+    horizontalShift: sheetInsets.right / 2 / width,
     verticalShift: Math.max(0.5 - centerY / height, 0),
     // A wider angle would distort a first-person view.
-    zoom: mode === 'orbit' ? clampValue(uncoveredHeight / requiredHeight, MIN_ZOOM, 1) : 1,
+    zoom: mode === 'orbit' ? clampValue(fittingZoom, MIN_ZOOM, 1) : 1,
   };
 }

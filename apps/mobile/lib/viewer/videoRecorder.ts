@@ -8,15 +8,19 @@ import {
 } from '@atrio/scene';
 
 import { advanceDoors } from './frameRenderer';
+import { getVideoSize } from './videoSize';
 import type { ViewerRuntime } from './viewerRuntime';
 
 /** Records the path of the viewer's camera, and renders it again as the frames of a video. */
 export class VideoRecorder {
   private recording: CameraSample[] = [];
+  /** The aspect of the view when the last recording started. */
+  private aspect = 1;
 
   constructor(private readonly runtime: ViewerRuntime) {}
 
   startRecording(): void {
+    this.runtime.controlCamera((rig) => (this.aspect = rig.getAspect()));
     this.recordCamera();
     this.runtime.frames.onCameraSample = (sample) => this.recording.push(sample);
   }
@@ -30,9 +34,9 @@ export class VideoRecorder {
   }
 
   /** Renders `samples` off screen. It waits while drawing is paused, and ends if the viewer closes. */
-  async *renderFrames(samples: CameraSample[], size: FrameSize): AsyncGenerator<RenderedFrame> {
+  async *renderFrames(samples: CameraSample[], maxSize: FrameSize): AsyncGenerator<RenderedFrame> {
     const { runtime } = this;
-    const target = new OffscreenTarget(size);
+    const target = new OffscreenTarget(getVideoSize(maxSize, this.aspect));
     runtime.frames.isSuspended = true;
     try {
       for (const [index, sample] of samples.entries()) {

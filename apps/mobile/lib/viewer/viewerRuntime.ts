@@ -16,7 +16,7 @@ import type { ViewerState, ViewerStore } from './viewerStore';
 /** Returns the part of `state` that lighting and visibility depend on. */
 function getSceneSettings({
   sheet,
-  sheetHeight,
+  sheetInsets,
   walkLocation,
   uploadProgress,
   ...settings
@@ -127,7 +127,7 @@ export class ViewerRuntime {
     const openFace = getOpenFace(state);
     if (openFace && openFace !== getOpenFace(previousState)) this.content?.rig.lookIntoRooms(openFace);
     if (!shallow(getSceneSettings(state), getSceneSettings(previousState))) this.configureScene();
-    if (state.sheetHeight !== previousState.sheetHeight) this.frames.requestFrame();
+    if (state.sheetInsets !== previousState.sheetInsets) this.frames.requestFrame();
   }
 
   private disposeReplacedScenes(): void {

@@ -2,6 +2,8 @@ import type { CalendarDate, Season, SiteFields } from '@atrio/engine';
 import type { CameraMode, EditableSurface, Section, WalkLocation, Weather } from '@atrio/scene';
 import { createStore, type StoreApi } from 'zustand';
 
+import { NO_SHEET_INSETS, type SheetInsets } from '../layout/sheetPlacement';
+
 type ViewerSheet =
   { type: 'section' | 'environment' | 'date' | 'location' } | { type: 'material'; surface: EditableSurface };
 
@@ -23,8 +25,7 @@ export interface ViewerState extends EnvironmentSettings {
   isXray: boolean;
   section: Section | null;
   sheet: ViewerSheet | null;
-  /** The height that the open sheet covers, in points. */
-  sheetHeight: number;
+  sheetInsets: SheetInsets;
   walkLocation: WalkLocation | null;
   /** From 0 to 1 while the next frame waits for programs and textures, and otherwise null. */
   uploadProgress: number | null;
@@ -43,7 +44,7 @@ export function createViewerStore(settings: EnvironmentSettings, mode: CameraMod
     isXray: false,
     section: null,
     sheet: null,
-    sheetHeight: 0,
+    sheetInsets: NO_SHEET_INSETS,
     walkLocation: null,
     uploadProgress: null,
     // The floor selector belongs to orbit mode, and a sheet would cover the joystick.

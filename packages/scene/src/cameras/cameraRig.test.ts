@@ -1,4 +1,4 @@
-import { getDistance3, getTerrainHeight } from '@atrio/engine';
+import { getDistance3, getTerrainHeight, toDegrees, toRadians } from '@atrio/engine';
 import { buildGardenHouse, buildRectangleProject, FLOOR_HEIGHT } from '@test/builders/projects';
 import { buildHillsideHouse } from '@test/builders/sites';
 import { buildTownHouse } from '@test/builders/townHouse';
@@ -176,5 +176,47 @@ describe('walk mode', () => {
     rig.setScene(await buildProjectScene(buildGardenHouse(), createFileSceneAssets()));
 
     expect(rig.getPose()).toEqual(pose);
+  });
+});
+
+describe('a rotation to landscape', () => {
+  const LANDSCAPE_ASPECT = 1 / ASPECT;
+
+  it('fills the view with the building', async () => {
+    const { scene, rig } = await createRig('orbit');
+    rig.setAspect(LANDSCAPE_ASPECT);
+    scene.updateCamera({ pose: rig.getPose(), aspect: LANDSCAPE_ASPECT });
+    const offsets = getBoxCorners(scene.contents.buildingBounds)
+      .map((corner) => corner.project(scene.camera))
+      .flatMap(({ x, y }) => [Math.abs(x), Math.abs(y)]);
+
+    expect(Math.max(...offsets)).toBeCloseTo(0.9, 1);
+  });
+
+  it("returns to the user's orbit when it is reversed", async () => {
+    const { rig } = await createRig('orbit');
+    rig.rotateView([0.2, 0.1]);
+    rig.zoomView(2);
+    const { position } = rig.getPose();
+    rig.setAspect(LANDSCAPE_ASPECT);
+    rig.setAspect(ASPECT);
+
+    expect(getDistance3(rig.getPose().position, position)).toBeCloseTo(0);
+  });
+
+  it("keeps a walker's position and direction", async () => {
+    const { rig } = await createRig('walk');
+    const { position, heading, pitch } = rig.getPose();
+    rig.setAspect(LANDSCAPE_ASPECT);
+
+    expect(rig.getPose()).toMatchObject({ position, heading, pitch });
+  });
+
+  it("limits a walker's horizontal field of view to 100°", async () => {
+    const { rig } = await createRig('walk');
+    rig.setAspect(LANDSCAPE_ASPECT);
+    const halfWidth = Math.tan(toRadians(rig.getPose().fieldOfView / 2)) * LANDSCAPE_ASPECT;
+
+    expect(Math.floor(2 * toDegrees(Math.atan(halfWidth)))).toBe(100);
   });
 });

@@ -1,4 +1,4 @@
-import type { Floor, Point } from '@atrio/engine';
+import { type Floor, type Point, scaleVector } from '@atrio/engine';
 import { MathUtils } from 'three';
 
 import { type CameraPose, interpolatePose } from '../display/cameraPose';
@@ -9,14 +9,17 @@ import { WalkWorld } from '../walking/walkWorld';
 import { getBuildingAngles, OPEN_ROOMS_PITCH } from './buildingViews';
 import { type MovementInput, NO_MOVEMENT } from './firstPerson';
 import { FlyController } from './flyController';
-import { DEFAULT_FRAMING, frameBounds } from './orbit';
+import { DEFAULT_FRAMING, frameBounds, type Orbit } from './orbit';
 import { OrbitController } from './orbitController';
 import { WalkController } from './walkController';
+import { cropFieldOfView, getCropRatio } from './wideView';
 
 export const CAMERA_MODES = ['orbit', 'fly', 'walk'] as const;
 export type CameraMode = (typeof CAMERA_MODES)[number];
 
 const SINGLE_FLOOR_FRAMING = { heading: 104, pitch: -56, fieldOfView: 45 };
+/** In landscape the height limits the building, and the top bar covers a part of it. */
+const LANDSCAPE_FILL_RATIO = 0.88;
 const TRANSITION_SECONDS = 0.6;
 const ELEVATOR_RIDE_SECONDS = 1.6;
 
@@ -38,6 +41,9 @@ function replaceElevation(pose: CameraPose, elevation: number): CameraPose {
  */
 export class CameraRig {
   private orbitController: OrbitController;
+  private framedFloorId: string | null = null;
+  /** The orbit before any input of the user. */
+  private framedOrbit: Orbit;
   /** Null in orbit mode. */
   private firstPersonController: FlyController | WalkController | null = null;
   private input = NO_MOVEMENT;
@@ -45,10 +51,11 @@ export class CameraRig {
 
   constructor(
     private scene: ProjectScene,
-    private readonly aspect: number,
+    private aspect: number,
     mode: CameraMode = 'orbit',
   ) {
-    this.orbitController = this.createOrbitController(null);
+    this.framedOrbit = this.computeFramedOrbit();
+    this.orbitController = new OrbitController(this.framedOrbit);
     if (mode !== 'orbit') this.setMode(mode);
   }
 
@@ -58,6 +65,24 @@ export class CameraRig {
     if (this.firstPersonController instanceof WalkController) {
       this.firstPersonController = this.createWalkController(this.firstPersonController);
     }
+  }
+
+  getAspect(): number {
+    return this.aspect;
+  }
+
+  /** Keeps the view after a rotation of the screen. */
+  setAspect(aspect: number): void {
+    if (aspect === this.aspect) return;
+    this.aspect = aspect;
+    this.updateFraming();
+  }
+
+  /** Moves the orbit so that the building fills as much of the view as it did when it was last framed. */
+  updateFraming(): void {
+    const framedOrbit = this.computeFramedOrbit();
+    this.orbitController.moveFraming(this.framedOrbit, framedOrbit);
+    this.framedOrbit = framedOrbit;
   }
 
   setMode(mode: CameraMode): void {
@@ -73,7 +98,9 @@ export class CameraRig {
   /** Frames one floor from above, or the whole building for `null`. */
   frameFloor(floorId: string | null): void {
     this.startTransition(TRANSITION_SECONDS);
-    this.orbitController = this.createOrbitController(floorId);
+    this.framedFloorId = floorId;
+    this.framedOrbit = this.computeFramedOrbit();
+    this.orbitController = new OrbitController(this.framedOrbit);
   }
 
   /** Tilts an orbit to where it can see into rooms that are open at their `top` or `side`, unless it already can. */
@@ -87,11 +114,12 @@ export class CameraRig {
   }
 
   rotateView(drag: Point): void {
-    (this.firstPersonController ?? this.orbitController).rotateView(drag);
+    (this.firstPersonController ?? this.orbitController).rotateView(this.cropDrag(drag));
   }
 
   panView(drag: Point): void {
-    if (!this.firstPersonController) this.orbitController.panView(drag, this.scene.contents.bounds);
+    if (!this.firstPersonController)
+      this.orbitController.panView(this.cropDrag(drag), this.scene.contents.bounds);
   }
 
   zoomView(scale: number): void {
@@ -99,7 +127,7 @@ export class CameraRig {
   }
 
   setRotationVelocity(velocity: Point): void {
-    if (!this.firstPersonController) this.orbitController.setVelocity(velocity);
+    if (!this.firstPersonController) this.orbitController.setVelocity(this.cropDrag(velocity));
   }
 
   setInput(changes: Partial<MovementInput>): void {
@@ -135,13 +163,8 @@ export class CameraRig {
   }
 
   getPose(): CameraPose {
-    const { project, bounds } = this.scene.contents;
-    const pose = (this.firstPersonController ?? this.orbitController).getPose(project, bounds);
-    if (!this.transition) return pose;
-    const { startPose, elapsedTime, duration, isElevatorRide } = this.transition;
-    // Each floor has an identical cabin. The camera stays in the first one until the ride ends.
-    const endPose = isElevatorRide ? replaceElevation(pose, startPose.position[2]) : pose;
-    return interpolatePose(startPose, endPose, MathUtils.smoothstep(elapsedTime, 0, duration));
+    const pose = this.getUncroppedPose();
+    return { ...pose, fieldOfView: cropFieldOfView(pose.fieldOfView, this.aspect) };
   }
 
   /** Returns null outside walk mode. */
@@ -151,13 +174,36 @@ export class CameraRig {
     return getWalkLocation(this.scene.contents.project, controller.getFeetPosition());
   }
 
-  private startTransition(duration: number, { isElevatorRide = false } = {}): void {
-    this.transition = { startPose: this.getPose(), duration, elapsedTime: 0, isElevatorRide };
+  private getUncroppedPose(): CameraPose {
+    const { project, bounds } = this.scene.contents;
+    const pose = (this.firstPersonController ?? this.orbitController).getPose(project, bounds);
+    if (!this.transition) return pose;
+    const { startPose, elapsedTime, duration, isElevatorRide } = this.transition;
+    // Each floor has an identical cabin. The camera stays in the first one until the ride ends.
+    const endPose = isElevatorRide ? replaceElevation(pose, startPose.position[2]) : pose;
+    return interpolatePose(startPose, endPose, MathUtils.smoothstep(elapsedTime, 0, duration));
   }
 
-  private createOrbitController(floorId: string | null): OrbitController {
-    const framing = floorId === null ? getBuildingAngles(this.scene.contents.project) : SINGLE_FLOOR_FRAMING;
-    return new OrbitController(frameBounds(this.scene.getFocusBounds(floorId), this.aspect, framing));
+  private startTransition(duration: number, { isElevatorRide = false } = {}): void {
+    this.transition = { startPose: this.getUncroppedPose(), duration, elapsedTime: 0, isElevatorRide };
+  }
+
+  /** Converts `drag` from heights of the view to heights of the uncropped image. */
+  private cropDrag(drag: Point): Point {
+    return scaleVector(drag, getCropRatio(this.aspect));
+  }
+
+  private computeFramedOrbit(): Orbit {
+    const { scene, aspect, framedFloorId } = this;
+    const angles = framedFloorId === null ? getBuildingAngles(scene.contents.project) : SINGLE_FLOOR_FRAMING;
+    const { heading, pitch, fieldOfView, fillRatio } = { ...DEFAULT_FRAMING, ...angles };
+    const orbit = frameBounds(scene.getFocusBounds(framedFloorId), aspect, {
+      heading,
+      pitch,
+      fieldOfView: cropFieldOfView(fieldOfView, aspect),
+      fillRatio: aspect > 1 ? LANDSCAPE_FILL_RATIO : fillRatio,
+    });
+    return { ...orbit, fieldOfView };
   }
 
   private createWalkController(previousController: WalkController | null): WalkController {

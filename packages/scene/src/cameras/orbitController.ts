@@ -3,12 +3,13 @@ import {
   getTerrainHeight,
   getVectorLength,
   offsetPoint3,
+  type Point,
+  type Project,
   scaleVector,
+  subtractVectors3,
   toDegrees,
   toPlanPoint,
   toRadians,
-  type Point,
-  type Project,
 } from '@atrio/engine';
 import type { Box3 } from 'three';
 
@@ -67,6 +68,16 @@ export class OrbitController {
     this.orbit = {
       ...this.orbit,
       distance: clampValue(this.orbit.distance / scale, MIN_DISTANCE, maxDistance),
+    };
+  }
+
+  /** Follows a change of the framed orbit from `previous` to `next`, and keeps the angles, pan and zoom relative to it. */
+  moveFraming(previous: Orbit, next: Orbit): void {
+    const { target, distance } = this.orbit;
+    this.orbit = {
+      ...this.orbit,
+      target: offsetPoint3(target, subtractVectors3(next.target, previous.target), 1),
+      distance: (distance * next.distance) / previous.distance,
     };
   }
 

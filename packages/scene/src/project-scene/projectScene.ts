@@ -66,6 +66,8 @@ export interface FrameView {
   time?: number;
   /** Moves the image up by this fraction of the view's height, to keep it clear of a sheet. */
   verticalShift?: number;
+  /** Moves the image left by this fraction of the view's width, to keep it clear of a side panel. */
+  horizontalShift?: number;
   /** Scales the image about its center. */
   zoom?: number;
 }
@@ -150,9 +152,9 @@ export class ProjectScene {
     return this.doorAnimator?.advanceDoors(cameraPosition, seconds) ?? false;
   }
 
-  updateCamera({ pose, aspect, verticalShift = 0, zoom = 1 }: FrameView): void {
+  updateCamera({ pose, aspect, horizontalShift = 0, verticalShift = 0, zoom = 1 }: FrameView): void {
     this.camera.zoom = zoom;
-    this.camera.setViewOffset(aspect, 1, 0, verticalShift, aspect, 1);
+    this.camera.setViewOffset(aspect, 1, horizontalShift * aspect, verticalShift, aspect, 1);
     applyCameraPose(this.camera, pose, aspect);
   }
 

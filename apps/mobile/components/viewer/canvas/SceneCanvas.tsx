@@ -1,7 +1,7 @@
 import { RENDERER_PARAMETERS } from '@atrio/scene';
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
 import { useIsFocused } from 'expo-router';
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 
 import { useIsAppActive } from '@/lib/hooks';
 
@@ -13,19 +13,30 @@ interface SceneCanvasProps {
 
 /** A priority above 0 replaces React Three Fiber's own render call. */
 const RENDER_PRIORITY = 1;
+/** expo-gl replaces the buffers of a resized view on its own thread, which can discard the first frame. */
+const RESIZE_REDRAW_DELAY_MS = 300;
 
 function FrameLoop({ onError }: SceneCanvasProps): null {
   const { runtime } = useViewer();
-  const { gl: renderer, invalidate, frameloop } = useThree();
+  const { gl: renderer, invalidate, frameloop, size } = useThree();
 
   useEffect(() => {
     if (frameloop === 'never') return;
     return runtime.attachSurface({ renderer, requestFrame: () => invalidate() });
   }, [frameloop, invalidate, renderer, runtime]);
 
-  useFrame(({ size }) => {
+  const sizeKey = `${size.width} ${size.height}`;
+  const previousSizeKeyRef = useRef(sizeKey);
+  useEffect(() => {
+    if (previousSizeKeyRef.current === sizeKey) return;
+    previousSizeKeyRef.current = sizeKey;
+    const timer = setTimeout(() => runtime.frames.invalidateScreen(), RESIZE_REDRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [runtime, sizeKey]);
+
+  useFrame((state) => {
     try {
-      runtime.drawFrame(size);
+      runtime.drawFrame(state.size);
     } catch (error) {
       onError(error);
     }

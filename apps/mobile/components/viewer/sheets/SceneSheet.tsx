@@ -13,7 +13,7 @@ export function SceneSheet(props: SceneSheetProps): ReactNode {
   const { store } = useViewer();
   const closeSheet = useViewerState((state) => state.closeSheet);
   return (
-    <SheetHostContext value={{ onInsetsChange: ({ bottom }) => store.setState({ sheetHeight: bottom }) }}>
+    <SheetHostContext value={{ onInsetsChange: (sheetInsets) => store.setState({ sheetInsets }) }}>
       {' '}
       <Sheet isModal={false} maxHeightRatio={MAX_HEIGHT_RATIO} onClose={closeSheet} {...props} />
     </SheetHostContext>
