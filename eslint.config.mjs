@@ -4,7 +4,10 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
-const HERMES_FILES = ['apps/mobile/**/*.{ts,tsx}', 'packages/{catalog,engine,drawing,scene}/**/*.ts'];
+const HERMES_FILES = [
+  'apps/mobile/**/*.{ts,tsx}',
+  'packages/{catalog,engine,importers,drawing,scene}/**/*.ts',
+];
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
 
 const WORKLET_CALLBACK = `:matches(
@@ -23,13 +26,17 @@ const DEVELOPMENT_IMPORTS = [
   '**/test/*',
   'node:*',
 ];
+const ENGINE_CONSUMERS = ['@atrio/importers', '@atrio/drawing', '@atrio/scene'];
+const NON_ENGINE_IMPORTS = [...DEVELOPMENT_IMPORTS, ...REACT_IMPORTS, ...THREE_IMPORTS, ...ENGINE_CONSUMERS];
+const ENGINE_LAYERS = ['foundation', 'model', 'geometry', 'commands', 'features'];
 
 /** Returns the config that forbids `forbiddenImports` in the source files of `directory`. */
-function restrictImports(directory, forbiddenImports) {
+function restrictImports(directory, forbiddenImports, extraPatterns = []) {
   const patterns = [
+    ...extraPatterns,
     {
       group: forbiddenImports,
-      message: 'Imports point one way: catalog ← engine ← drawing, scene ← apps/mobile ← dev.',
+      message: 'Imports point one way: catalog ← engine ← importers, drawing, scene ← apps/mobile ← dev.',
     },
     { group: ['@atrio/*/**', '**/packages/*'], message: 'Import a package through its src/index.ts.' },
   ];
@@ -38,6 +45,15 @@ function restrictImports(directory, forbiddenImports) {
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns }] },
   };
+}
+
+/** Returns the config that forbids imports of the later `ENGINE_LAYERS` in `layer`. */
+function restrictEngineLayer(layer, index) {
+  const laterLayerPattern = {
+    regex: `^(\\.\\./)+(${ENGINE_LAYERS.slice(index + 1).join('|')})/`,
+    message: `Imports point one way: ${ENGINE_LAYERS.join(' ← ')}.`,
+  };
+  return restrictImports(`packages/engine/src/${layer}`, NON_ENGINE_IMPORTS, [laterLayerPattern]);
 }
 
 export default defineConfig(
@@ -146,20 +162,10 @@ export default defineConfig(
     ...THREE_IMPORTS,
     '@atrio/*',
   ]),
-  restrictImports('packages/engine', [
-    ...DEVELOPMENT_IMPORTS,
-    ...REACT_IMPORTS,
-    ...THREE_IMPORTS,
-    '@atrio/drawing',
-    '@atrio/scene',
-  ]),
-  restrictImports('packages/drawing', [
-    ...DEVELOPMENT_IMPORTS,
-    ...REACT_IMPORTS,
-    ...THREE_IMPORTS,
-    '@atrio/scene',
-  ]),
-  restrictImports('packages/scene', [...DEVELOPMENT_IMPORTS, ...REACT_IMPORTS, '@atrio/drawing']),
+  restrictImports('packages/engine', NON_ENGINE_IMPORTS),
+  ENGINE_LAYERS.slice(0, -1).map(restrictEngineLayer),
+  restrictImports('packages/{importers,drawing}', NON_ENGINE_IMPORTS),
+  restrictImports('packages/scene', [...DEVELOPMENT_IMPORTS, ...REACT_IMPORTS, ...ENGINE_CONSUMERS]),
   restrictImports('packages/asset-generator', REACT_IMPORTS),
   restrictImports('apps/mobile', DEVELOPMENT_IMPORTS),
 );
