@@ -5,6 +5,7 @@ import {
   getButton,
   getTexts,
   importProject,
+  openProjectScreen,
   selectOption,
   setInitialDeviceState,
   simulateDevice,
@@ -19,6 +20,7 @@ import {
   tapSlider,
   waitUntilIdle,
 } from '../../e2e/support/viewer';
+import { buildOversizedTower, buildParallelWalls } from '../../test/builders/oversizedProjects';
 import { buildGardenHouse } from '../../test/builders/projects';
 import { buildTownHouse } from '../../test/builders/townHouse';
 import { saveAnimatedScene, saveScene } from './saveScene';
@@ -176,6 +178,25 @@ test('viewer loading and error', async ({ page }) => {
   await textureRoutes[0].fulfill({ body: 'not an image' });
   await getButton(page, getTexts().common.actions.retry).waitFor();
   await saveScreenshot(page, 'viewer-error');
+});
+
+test('project past the detail budget', async ({ page }) => {
+  await importProject(page, buildParallelWalls('quincha', 40));
+  await tapButton(page, getTexts().editor.topBar.viewer);
+  await page.getByText(getTexts().viewer.states.simplified).waitFor();
+  await saveScreenshot(page, 'viewer-simplified');
+
+  await openProjectScreen(page, 'export');
+  await page.getByText(getTexts().export.simplified).waitFor();
+  await saveScreenshot(page, 'export-simplified');
+});
+
+test('project past the face limit', async ({ page }) => {
+  const { editor, viewer } = getTexts();
+  await importProject(page, buildOversizedTower());
+  await tapButton(page, editor.topBar.viewer);
+  await page.getByText(viewer.states.tooLargeTitle).waitFor();
+  await saveScreenshot(page, 'viewer-too-large');
 });
 
 test('viewer of an empty project', async ({ page }) => {

@@ -236,6 +236,8 @@ export {
 export { findElementAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
+export { createFaceCounter, ModelTooLargeError } from './geometry/model-detail/faceLimit';
+export { getOmittedDetails } from './geometry/model-detail/modelDetail';
 export { findCarrier } from './geometry/object-placement/carriedObjects';
 export { getRoomCeilings } from './geometry/object-placement/ceilingHeight';
 export {

@@ -1,4 +1,4 @@
-export { type ArModelFormat, ArModelTooLargeError, buildArModel, encodeArModel } from './ar/arModel';
+export { type ArModelFormat, buildArModel, encodeArModel } from './ar/arModel';
 export {
   AR_SCALE_DENOMINATORS,
   type ArCamera,

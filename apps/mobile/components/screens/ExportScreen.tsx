@@ -1,12 +1,14 @@
-import { getProjectBounds } from '@atrio/engine';
+import { getOmittedDetails, getProjectBounds } from '@atrio/engine';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ExportFooter } from '@/components/export/ExportFooter';
 import { FormatList } from '@/components/export/FormatList';
 import { SheetPreview } from '@/components/export/SheetPreview';
 import { useSheets } from '@/components/export/useSheets';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Button, EmptyState, NoticeBanner, Screen } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { createExportLoaders } from '@/lib/export/exportLoaders';
 import { type ExportOptions, getDefaultExportOptions } from '@/lib/export/exportOptions';
 import { useLanguage, useProject, useServices } from '@/lib/hooks';
@@ -50,6 +52,9 @@ export function ExportScreen(): ReactNode {
       ) : (
         <>
           {!isLandscape && preview}
+          {getOmittedDetails(project).length > 0 && (
+            <NoticeBanner message={t('simplified')} style={styles.notice} />
+          )}
           <FormatList
             options={options}
             scaleLabel={sheetSet.status === 'loaded' ? sheetSet.value.sheets[0]?.scale?.label : undefined}
@@ -60,3 +65,5 @@ export function ExportScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginTop: spacing.lg } });

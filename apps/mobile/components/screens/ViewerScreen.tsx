@@ -1,4 +1,4 @@
-import { getBuiltCollections, type Project } from '@atrio/engine';
+import { getBuiltCollections, ModelTooLargeError, type Project } from '@atrio/engine';
 import { CAMERA_MODES } from '@atrio/scene';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
@@ -39,7 +39,9 @@ export function ViewerScreen(): ReactNode {
   const project = useProject();
   const { mode } = useLocalSearchParams<{ mode?: string }>();
   const [viewer, setViewer] = useState<Viewer | null>(() => createViewer(project, mode));
+  const [isTooLarge, setIsTooLarge] = useState(false);
   const handleError = useCallback((error: unknown) => {
+    if (error instanceof ModelTooLargeError) return setIsTooLarge(true);
     console.warn('Failed to build or draw the scene', error);
     setViewer(null);
   }, []);
@@ -50,10 +52,15 @@ export function ViewerScreen(): ReactNode {
     viewer?.store.setState({ site: { latitude, longitude, utcOffset, northAngle } });
   }, [viewer, latitude, longitude, utcOffset, northAngle]);
 
-  if (!hasElements(project)) {
+  if (isTooLarge || !hasElements(project)) {
+    const reason = isTooLarge ? 'tooLarge' : 'empty';
     return (
       <Screen title={t('title')} isScrollable={false}>
-        <EmptyState icon="cube-outline" title={t('states.emptyTitle')} message={t('states.emptyMessage')}>
+        <EmptyState
+          icon="cube-outline"
+          title={t(`states.${reason}Title`)}
+          message={t(`states.${reason}Message`)}
+        >
           <Button label={t('states.openPlan')} onPress={navigateBack} />
         </EmptyState>
       </Screen>

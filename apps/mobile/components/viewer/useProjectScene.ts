@@ -1,10 +1,12 @@
 import { interpolateValue, type Project } from '@atrio/engine';
 import { buildProjectScene, type AssetCache, type ProjectScene } from '@atrio/scene';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
 import { useProject, useProjectStore, useServices } from '@/lib/hooks';
+import { showToast } from '@/lib/stores/toastStore';
 import { createSceneAssets } from '@/lib/viewer/sceneAssets';
 
 import { useViewer, useViewerState } from './viewerContext';
@@ -28,6 +30,7 @@ function getGeometryFields(project: Project): unknown[] {
 
 /** Builds the scene of the open project, again after each edit, and frees it on unmount. */
 export function useProjectScene(onError: (error: unknown) => void): SceneStatus {
+  const { t } = useTranslation('viewer');
   const { runtime, store } = useViewer();
   const { assetReader } = useServices();
   const { width, height } = useWindowDimensions();
@@ -49,6 +52,8 @@ export function useProjectScene(onError: (error: unknown) => void): SceneStatus 
       } while (store.getState().uploadProgress !== null);
       setScene(builtScene);
       setBuildProgress(null);
+      if (builtScene.contents.isSimplified && !scene)
+        showToast({ tone: 'info', message: t('states.simplified') });
     } catch (error) {
       if (!signal.aborted) onError(error);
     }

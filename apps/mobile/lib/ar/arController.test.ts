@@ -1,4 +1,5 @@
-import { ArModelTooLargeError, getArModelLayout } from '@atrio/scene';
+import { ModelTooLargeError } from '@atrio/engine';
+import { getArModelLayout } from '@atrio/scene';
 import { buildRectangleProject } from '@test/builders/projects';
 import { fileLoaders } from '@test/exports/modelFiles';
 import { createFakeServices } from '@test/fakes/fakeServices';
@@ -131,7 +132,7 @@ describe('preparation', () => {
   });
 
   it('reports a model that is too large', async () => {
-    jest.spyOn(services.fileStorage, 'writeFile').mockRejectedValue(new ArModelTooLargeError(1));
+    jest.spyOn(services.fileStorage, 'writeFile').mockRejectedValue(new ModelTooLargeError('faces', 1));
     await controller.startSession();
     expect(getStatus()).toBe('modelTooLarge');
   });

@@ -1,4 +1,4 @@
-import { ArModelTooLargeError } from '@atrio/scene';
+import { ModelTooLargeError } from '@atrio/engine';
 import { createStore } from 'zustand';
 
 import type { PermissionStatus } from '../services/locationProvider';
@@ -38,7 +38,7 @@ const STATUS_BY_PERMISSION: Record<PermissionStatus, ArStatus> = {
 
 function classifyFailure(error: unknown): ArFailureStatus {
   if (error instanceof StorageFullError) return 'storageFull';
-  return error instanceof ArModelTooLargeError ? 'modelTooLarge' : 'sessionFailed';
+  return error instanceof ModelTooLargeError ? 'modelTooLarge' : 'sessionFailed';
 }
 
 function logCleanupFailure(error: unknown): void {

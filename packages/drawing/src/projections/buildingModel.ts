@@ -1,5 +1,6 @@
 import {
   type Bounds,
+  createFaceCounter,
   flatMapInSteps,
   getBounds,
   getBoundsCorners,
@@ -35,6 +36,9 @@ export interface BuildingModel {
   solids: BoxedSolid[];
   terrain: Solid;
 }
+
+/** Lower than the limit of a 3D model, because hidden-line removal doubles the memory of a face. */
+const MAX_PROJECTED_FACE_COUNT = 350_000;
 
 function getSolidBox({ faces }: Solid, [cosine, sine]: Point): Box {
   const box = { ...getBounds([]), minElevation: Infinity, maxElevation: -Infinity };
@@ -86,7 +90,9 @@ export function getPlanCorners(bounds: Bounds, { angle }: BuildingModel): Point[
 
 /** Collects the solids of every floor, and `sceneSolids`. */
 export function* createBuildingModel(project: Project, sceneSolids: Solid[]): Task<BuildingModel> {
-  yield* runSubtask(prepareFloorSolids(project), 0, 0);
+  const countFaces = createFaceCounter(MAX_PROJECTED_FACE_COUNT);
+  countFaces(sceneSolids);
+  yield* runSubtask(prepareFloorSolids(project, countFaces), 0, 0);
   const solids = sceneSolids.concat(...project.floors.map(({ id }) => getFloorSolids(project, id)));
   const angle = getPrincipalAngle(project.floors.flatMap(({ id }) => getFloorGeometry(project, id).walls));
   const nearestAngle = angle > 45 ? angle - 90 : angle;

@@ -1,4 +1,4 @@
-import { addObject, CancellationError, sumBy } from '@atrio/engine';
+import { addObject, CancellationError, ModelTooLargeError, sumBy } from '@atrio/engine';
 import { buildPlacedObject } from '@test/builders/objects';
 import {
   buildDoor,
@@ -16,7 +16,7 @@ import { validateBytes } from 'gltf-validator';
 import { Box3 } from 'three';
 
 import { parseMeshFile } from '../../../../dev/services/ar/parseMeshFile';
-import { ArModelTooLargeError, buildArModel, encodeArModel } from './arModel';
+import { buildArModel, encodeArModel } from './arModel';
 import { getArModelLayout } from './modelLayout';
 
 const buildModel = (project, options) =>
@@ -182,7 +182,7 @@ describe('above maxTriangleCount', () => {
   });
 
   it('rejects when the building alone exceeds it', async () => {
-    await expect(buildModel(project, { maxTriangleCount: 10 })).rejects.toThrow(ArModelTooLargeError);
+    await expect(buildModel(project, { maxTriangleCount: 10 })).rejects.toThrow(ModelTooLargeError);
   });
 });
 

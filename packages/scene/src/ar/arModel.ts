@@ -3,6 +3,7 @@ import {
   createTaskScheduler,
   getBaseHeight,
   groupItems,
+  ModelTooLargeError,
   type Project,
   sumBy,
   type TaskOptions,
@@ -36,12 +37,6 @@ interface ArModelOptions extends TaskOptions {
 const MAX_TRIANGLE_COUNT = 1_500_000;
 /** The GLB encoder writes a mesh in one step, so a larger mesh would block the UI for longer. */
 const MESH_TRIANGLE_COUNT = 8000;
-
-export class ArModelTooLargeError extends Error {
-  constructor(maxTriangleCount: number) {
-    super(`The model without furniture exceeds maxTriangleCount, which is ${maxTriangleCount}`);
-  }
-}
 
 /** Returns `project` without terrain, with the objects that stood on it at the level of the ground floor. */
 function removeTerrain(project: Project): Project {
@@ -82,7 +77,7 @@ async function buildMeshes(
   return meshes;
 }
 
-/** Builds the part of `project` that is above ground. Rejects with `ArModelTooLargeError` past the triangle limit. */
+/** Builds the part of `project` that is above ground. Rejects with `ModelTooLargeError` past the triangle limit. */
 export async function buildArModel(
   project: Project,
   layout: ArModelLayout,
@@ -91,7 +86,8 @@ export async function buildArModel(
 ): Promise<ArModel> {
   const completeStep = createTaskScheduler(taskOptions);
   const levelProject = removeTerrain(project);
-  for (const includesFurniture of [true, false]) {
+
+  async function buildModel(includesFurniture: boolean): Promise<ArModel> {
     const options = {
       includesFurniture,
       includesTerrain: false,
@@ -99,11 +95,17 @@ export async function buildArModel(
       getSolids: getArSolids,
     };
     const parts = getPlacedParts(await buildExportGroups(levelProject, loaders, options, completeStep));
-    if (sumBy(parts, getTriangleCount) <= maxTriangleCount) {
-      return { meshes: await buildMeshes(parts, layout, completeStep), omitsFurniture: !includesFurniture };
-    }
+    if (sumBy(parts, getTriangleCount) > maxTriangleCount)
+      throw new ModelTooLargeError('triangles', maxTriangleCount);
+    return { meshes: await buildMeshes(parts, layout, completeStep), omitsFurniture: !includesFurniture };
   }
-  throw new ArModelTooLargeError(maxTriangleCount);
+
+  try {
+    return await buildModel(true);
+  } catch (error) {
+    if (!(error instanceof ModelTooLargeError)) throw error;
+    return buildModel(false);
+  }
 }
 
 /** Returns the chunks of a model file. Encode a model once: the GLB encoder changes its geometry. */

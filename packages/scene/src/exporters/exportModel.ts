@@ -11,6 +11,7 @@ import {
   getTerrainSolid,
   groupItems,
   isArchitecturePiece,
+  ModelTooLargeError,
   type PlacedObject,
   prepareFloorSolids,
   type Project,
@@ -22,6 +23,7 @@ import { type BufferGeometry, Matrix4 } from 'three';
 import type { AssetCache } from '../assets/assetCache';
 import type { Surface } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
+import { MAX_OBJECT_VERTEX_COUNT } from '../objects/objectBudget';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { createPrimitiveGeometry } from '../objects/primitiveGeometry';
@@ -78,6 +80,7 @@ class NodeBuilder {
   private readonly models: AssetCache;
   private readonly materialsByName = new Map<string, ExportMaterial>();
   private readonly partsByVariant = new Map<string, ExportPart[]>();
+  private objectVertexCount = 0;
 
   constructor(private readonly loaders: ExportLoaders) {
     this.models = createModelCache(loaders);
@@ -124,6 +127,9 @@ class NodeBuilder {
   ): Promise<ExportPart[]> {
     const parts: ExportPart[] = [];
     for (const primitive of await this.models.getModel(object.catalogId)) {
+      this.objectVertexCount += primitive.vertexCount;
+      if (this.objectVertexCount > MAX_OBJECT_VERTEX_COUNT)
+        throw new ModelTooLargeError('object vertices', MAX_OBJECT_VERTEX_COUNT);
       const surface = getPrimitiveSurface(primitive, object);
       const placement = { primitive, scale: getModelScale(object), pose: new Matrix4() };
       const geometry = createPrimitiveGeometry(placement, surface);
@@ -165,7 +171,7 @@ async function buildFloorNodes(
   return nodes;
 }
 
-/** Returns the geometry that every 3D format writes. Rejects with `EmptyModelError` if there is none. */
+/** Returns the geometry that every 3D format writes. Rejects with `EmptyModelError` or `ModelTooLargeError`. */
 export async function buildExportGroups(
   project: Project,
   loaders: ExportLoaders,

@@ -1,6 +1,7 @@
 import { FIXTURE_APPEARANCES, type ModelMaterialName } from '@atrio/catalog';
 import {
   completeTask,
+  createFaceCounter,
   createTaskScheduler,
   isArchitecturePiece,
   type PlacedObject,
@@ -59,11 +60,14 @@ export async function loadSceneSolids(
     solids.push(...createCeilingSolids(project, floor));
     await completeStep(0);
   }
+  const countFaces = createFaceCounter();
   const pieces = project.objects.filter(isArchitecturePiece);
   for (const [index, piece] of pieces.entries()) {
     for (const primitive of await models.getModel(piece.catalogId)) {
       if (FOLIAGE_MATERIAL_NAMES.includes(primitive.materialName)) continue;
-      solids.push(createModelSolid(project, piece, primitive));
+      const solid = createModelSolid(project, piece, primitive);
+      countFaces([solid]);
+      solids.push(solid);
       await completeStep(index / pieces.length);
     }
   }

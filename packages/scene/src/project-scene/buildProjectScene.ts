@@ -1,8 +1,10 @@
 import {
   type CompleteStep,
+  completeTask,
   createSubtask,
   createTaskScheduler,
   getObjectSize,
+  getOmittedDetails,
   prepareFloorSolids,
   type Project,
   type TaskOptions,
@@ -22,12 +24,13 @@ import { buildGroundParts } from '../meshes/groundMeshes';
 import type { MeshPart } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { loadArchitectureModels } from '../objects/architectureModels';
+import { applyObjectBudget } from '../objects/objectBudget';
 import { buildObjectParts } from '../objects/objectMeshes';
 import { getKnownObjects, getModelPose } from '../objects/objectPlacement';
 import { ProjectScene } from './projectScene';
 
 /** The progress at which each stage ends. */
-const STAGE_ENDS = { solids: 0.2, building: 0.4, objects: 0.8, lighting: 0.95 };
+const STAGE_ENDS = { models: 0.3, solids: 0.5, building: 0.7, objects: 0.8, lighting: 0.95 };
 /** The bounds of a project that has nothing but terrain. */
 const EMPTY_SITE_BOUNDS = new Box3(new Vector3(-10, 0, -10), new Vector3(10, 3, 10));
 
@@ -56,14 +59,25 @@ function getBuildingBounds(project: Project, buildingParts: MeshPart[]): Box3 {
   return bounds;
 }
 
-/** Builds the scene of `project` in slices. Rejects with `CancellationError` if `options.signal` aborts. */
+/**
+ * Builds the scene of `fullProject` in slices. Rejects with `CancellationError` if `options.signal` aborts, and with
+ * `ModelTooLargeError` if the project is too large even without its details.
+ */
 export async function buildProjectScene(
-  project: Project,
+  fullProject: Project,
   assets: AssetCache,
   options: TaskOptions = {},
 ): Promise<ProjectScene> {
   const completeStep = createTaskScheduler(options);
-  for (const progress of prepareFloorSolids(project)) await completeStep(progress * STAGE_ENDS.solids);
+  const project = await applyObjectBudget(
+    fullProject,
+    assets,
+    createSubtask(completeStep, 0, STAGE_ENDS.models),
+  );
+  await completeTask(
+    prepareFloorSolids(project),
+    createSubtask(completeStep, STAGE_ENDS.models, STAGE_ENDS.solids),
+  );
   const buildingParts = await buildBuildingParts(
     project,
     createSubtask(completeStep, STAGE_ENDS.solids, STAGE_ENDS.building),
@@ -92,6 +106,7 @@ export async function buildProjectScene(
   });
   return new ProjectScene({
     project,
+    isSimplified: project !== fullProject || getOmittedDetails(project).length > 0,
     meshesByPart,
     architectureModels: await loadArchitectureModels(project, assets),
     uniforms,

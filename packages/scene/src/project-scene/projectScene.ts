@@ -47,6 +47,8 @@ const FOG_START_RATIO = 0.8;
 
 interface SceneContents {
   project: Project;
+  /** True if details or objects are omitted to stay within their budgets. */
+  isSimplified: boolean;
   meshesByPart: Map<MeshPart, PartMesh>;
   architectureModels: ArchitectureModels;
   uniforms: SceneUniforms;

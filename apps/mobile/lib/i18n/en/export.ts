@@ -36,6 +36,8 @@ export default {
     title: 'The export failed',
     message: 'Your project has not changed. Try again.',
   },
+  simplified:
+    'This project is very large, so models, elevations and sections leave out some details of its walls, doors, windows or railings.',
   emptyModel: {
     title: 'Nothing to export',
     message: 'This project has no building. Turn on furniture or terrain.',

@@ -38,6 +38,8 @@ export default {
     title: 'No se pudo exportar',
     message: 'Tu proyecto no ha cambiado. Inténtalo de nuevo.',
   },
+  simplified:
+    'El proyecto es muy grande, así que los modelos, los alzados y las secciones omiten algunos detalles de muros, puertas, ventanas o barandillas.',
   emptyModel: {
     title: 'No hay nada que exportar',
     message: 'Este proyecto no tiene edificio. Activa el mobiliario o el terreno.',

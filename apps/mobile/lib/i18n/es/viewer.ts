@@ -25,6 +25,9 @@ export default {
     updating: 'Actualizando el modelo',
     emptyTitle: 'Aún no hay nada que ver',
     emptyMessage: 'Dibuja unos muros o añade una estancia y la verás aquí en 3D.',
+    simplified: 'El proyecto es muy grande, así que se omiten algunos detalles.',
+    tooLargeTitle: 'El proyecto es demasiado grande para verlo en 3D',
+    tooLargeMessage: 'Duplícalo y conserva solo la parte que quieras ver.',
     openPlan: 'Volver al plano',
     errorTitle: 'No se pudo mostrar la vista 3D',
     errorMessage:

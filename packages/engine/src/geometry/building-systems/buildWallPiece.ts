@@ -29,19 +29,19 @@ const GABLE_STYLES: Partial<Record<BuildingSystem, GableStyle>> = {
   quincha: QUINCHA_GABLE,
 };
 
-/** A longer wall has flat faces in every system, because the number of its posts and canes would be unbounded. */
+/** A longer wall has flat faces in every system, because its timbers and canes take too long for one step. */
 const MAX_DETAILED_LENGTH = 100;
 
-function getModeledSystem({ wall, length }: WallGeometry): BuildingSystem {
-  return length > MAX_DETAILED_LENGTH ? 'conventional' : wall.buildingSystem;
+function getModeledSystem({ wall, length }: WallGeometry, isDetailed: boolean): BuildingSystem {
+  return isDetailed && length <= MAX_DETAILED_LENGTH ? wall.buildingSystem : 'conventional';
 }
 
 /** Returns undefined for a wall whose gable has flat faces. */
-export function findGableStyle(geometry: WallGeometry): GableStyle | undefined {
-  return GABLE_STYLES[getModeledSystem(geometry)];
+export function findGableStyle(geometry: WallGeometry, isDetailed: boolean): GableStyle | undefined {
+  return GABLE_STYLES[getModeledSystem(geometry, isDetailed)];
 }
 
 /** Returns the faces of each closed solid of `piece`. `openings` are the profiles of the whole wall's openings. */
-export function buildWallPiece(piece: WallPiece, openings: Point[][]): Face[][] {
-  return WALL_BUILDERS[getModeledSystem(piece.geometry)](piece, openings);
+export function buildWallPiece(piece: WallPiece, openings: Point[][], isDetailed: boolean): Face[][] {
+  return WALL_BUILDERS[getModeledSystem(piece.geometry, isDetailed)](piece, openings);
 }

@@ -1,13 +1,15 @@
 import type { Task } from '../../foundation/tasks/task';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
+import { generateElevatorSolids } from '../circulation-solids/elevatorSolids';
+import { generateRampSolids } from '../circulation-solids/rampSolids';
+import { generateStairSolids } from '../circulation-solids/stairSolids';
 import { getFloorGeometry } from '../floors/floorGeometry';
+import { createFaceCounter } from '../model-detail/faceLimit';
 import { generateOpeningSolids } from '../opening-models/openingSolids';
-import { getCoveringSolids } from '../roofs/coveringSolids';
-import { getGableWallSolids } from '../roofs/gableWallSolids';
 import { getPlacedRoof } from '../roofs/placedRoof';
 import { getRoofPlacement } from '../roofs/roofPlacement';
-import { getRoofSolids } from '../roofs/roofSolids';
+import { generateRoofSolids } from '../roofs/roofSolids';
 import { generateSlabSolids } from '../slabs/slabSolids';
 import { getLawnMesh, getTerrainModel } from '../terrain/terrainModel';
 import { generateWallSolids } from '../wall-solids/wallSolids';
@@ -15,7 +17,15 @@ import { getWallUnion } from '../walls/detectRooms';
 import { getFloorWallGraph } from '../walls/wallGraph';
 import { getFloorSolids } from './floorSolids';
 
-const SOLID_GENERATORS = [generateWallSolids, generateSlabSolids, generateOpeningSolids];
+const SOLID_GENERATORS = [
+  generateWallSolids,
+  generateSlabSolids,
+  generateOpeningSolids,
+  generateStairSolids,
+  generateRampSolids,
+  generateElevatorSolids,
+  generateRoofSolids,
+];
 
 /** Fills the caches of `getFloorGeometry`, the roofs and the terrain in short steps. It reports no progress. */
 export function* preparePlanGeometry(project: Project): Task<void> {
@@ -39,22 +49,21 @@ export function* preparePlanGeometry(project: Project): Task<void> {
   yield 0;
 }
 
-/** Fills the caches of `getFloorSolids` for every floor in short steps. */
-export function* prepareFloorSolids(project: Project): Task<void> {
+/**
+ * Fills the caches of `getFloorSolids` for every floor in short steps. Throws `ModelTooLargeError` as soon as the
+ * faces exceed the limit of `countFaces`.
+ */
+export function* prepareFloorSolids(project: Project, countFaces = createFaceCounter()): Task<void> {
   yield* preparePlanGeometry(project);
-  for (const roof of project.roofs) {
-    getCoveringSolids(getPlacedRoof(project, roof));
-    yield 0;
-  }
   for (const [index, { id }] of project.floors.entries()) {
     const progress = index / project.floors.length;
     for (const generateSolids of SOLID_GENERATORS) {
-      const generator = generateSolids(project, id);
-      while (!generator.next().done) yield progress;
+      for (const solids of generateSolids(project, id)) {
+        countFaces(solids);
+        yield progress;
+      }
     }
-    for (const getSolids of [getGableWallSolids, getRoofSolids, getFloorSolids]) {
-      getSolids(project, id);
-      yield progress;
-    }
+    getFloorSolids(project, id);
+    yield progress;
   }
 }

@@ -148,13 +148,15 @@ const buildStorySolids = memoizeByReference(
   },
 );
 
-/** Returns one story of each shaft that crosses a floor, with a cabin and doors if the floor is served. */
+/** Builds and yields one story of each shaft that crosses a floor, with a cabin and doors if the floor is served. */
+export function* generateElevatorSolids(project: Project, floorId: string): Generator<Solid[]> {
+  for (const elevator of project.elevators) {
+    const geometry = getElevatorGeometry(project, elevator);
+    const floor = geometry.crossedFloors.find(({ id }) => id === floorId);
+    if (floor) yield buildStorySolids(geometry, elevator, floor);
+  }
+}
+
 export function getElevatorSolids(project: Project, floorId: string): Solid[] {
-  return concatSolids(
-    project.elevators.flatMap((elevator) => {
-      const geometry = getElevatorGeometry(project, elevator);
-      const floor = geometry.crossedFloors.find(({ id }) => id === floorId);
-      return floor ? [buildStorySolids(geometry, elevator, floor)] : [];
-    }),
-  );
+  return concatSolids([...generateElevatorSolids(project, floorId)]);
 }

@@ -4,6 +4,7 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import type { Point3 } from '../../foundation/math/point';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Ramp } from '../../model/schemas/rampSchema';
+import { hasDetail } from '../model-detail/modelDetail';
 import { getRailingSolids } from '../railings/railingSolids';
 import { getRampGeometry, triangulateStrip, type RampGeometry } from '../ramps/rampGeometry';
 import { concatSolids } from '../solids/concatSolids';
@@ -39,15 +40,16 @@ const buildRampSolids = memoizeByReference((geometry: RampGeometry, ramp: Ramp):
   return [{ elementId: ramp.id, layer: 'ramps', faces }];
 });
 
-/** Returns the ramps that rise from a floor with their railings, and the guards around its ramp voids. */
+/** Builds and yields the ramps that rise from a floor with their railings, and the guards around its ramp voids. */
+export function* generateRampSolids(project: Project, floorId: string): Generator<Solid[]> {
+  for (const ramp of project.ramps) {
+    const geometry = getRampGeometry(project, ramp);
+    if (geometry.lowerFloor.id === floorId) yield buildRampSolids(geometry, ramp);
+    for (const railing of getElementRailings(project, floorId, ramp, geometry))
+      yield getRailingSolids(railing, hasDetail(project, 'balusters'));
+  }
+}
+
 export function getRampSolids(project: Project, floorId: string): Solid[] {
-  return concatSolids(
-    project.ramps.flatMap((ramp) => {
-      const geometry = getRampGeometry(project, ramp);
-      const railings = getElementRailings(project, floorId, ramp, geometry).map((railing) =>
-        getRailingSolids(railing),
-      );
-      return geometry.lowerFloor.id === floorId ? [buildRampSolids(geometry, ramp), ...railings] : railings;
-    }),
-  );
+  return concatSolids([...generateRampSolids(project, floorId)]);
 }

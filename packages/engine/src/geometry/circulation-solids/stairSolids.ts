@@ -9,6 +9,7 @@ import { toPoint3 } from '../../foundation/math/vector3';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Stair } from '../../model/schemas/stairSchema';
+import { hasDetail } from '../model-detail/modelDetail';
 import { RAILING_HEIGHT } from '../railings/railing';
 import { createPlate, getRailingSolids } from '../railings/railingSolids';
 import { concatSolids } from '../solids/concatSolids';
@@ -114,15 +115,16 @@ const buildStairSolids = memoizeByReference((geometry: StairGeometry, stair: Sta
   ].map((faces) => ({ elementId: stair.id, layer: 'stairs', faces }));
 });
 
-/** Returns the stairs that rise from a floor with their railings, and the guards around its stair voids. */
+/** Builds and yields the stairs that rise from a floor with their railings, and the guards around its stair voids. */
+export function* generateStairSolids(project: Project, floorId: string): Generator<Solid[]> {
+  for (const stair of project.stairs) {
+    const geometry = getStairGeometry(project, stair);
+    if (geometry.lowerFloor.id === floorId) yield buildStairSolids(geometry, stair);
+    for (const railing of getElementRailings(project, floorId, stair, geometry))
+      yield getRailingSolids(railing, hasDetail(project, 'balusters'));
+  }
+}
+
 export function getStairSolids(project: Project, floorId: string): Solid[] {
-  return concatSolids(
-    project.stairs.flatMap((stair) => {
-      const geometry = getStairGeometry(project, stair);
-      const railings = getElementRailings(project, floorId, stair, geometry).map((railing) =>
-        getRailingSolids(railing),
-      );
-      return geometry.lowerFloor.id === floorId ? [buildStairSolids(geometry, stair), ...railings] : railings;
-    }),
-  );
+  return concatSolids([...generateStairSolids(project, floorId)]);
 }

@@ -7,6 +7,7 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getFloorGeometry } from '../floors/floorGeometry';
+import { hasDetail } from '../model-detail/modelDetail';
 import { concatSolids } from '../solids/concatSolids';
 import { triangulateFace } from '../solids/faces';
 import { createLoft } from '../solids/primitives';
@@ -73,11 +74,12 @@ const buildOpeningSolids = memoizeByReference(
     floorElevation: number,
     isFacade: boolean,
     exteriorSide: WallSide | null,
+    isDetailed: boolean,
   ): Solid[] => {
     const placement = getOpeningPlacement(opening, wall, exteriorSide);
     if (!placement) return [];
     const getLeafMotion = memoizeByReference((motion: PartMotion) => placeMotion(motion, placement));
-    return getOpeningParts(placement.style, placement.size).map((part) => ({
+    return getOpeningParts(placement.style, placement.size, isDetailed).map((part) => ({
       elementId: opening.id,
       layer: opening.kind === 'door' ? 'doors' : 'windows',
       faces: placeFaces(part, placement, floorElevation + opening.sill),
@@ -91,9 +93,11 @@ const buildOpeningSolids = memoizeByReference(
 export function* generateOpeningSolids(project: Project, floorId: string): Generator<Solid[]> {
   const { elevation } = getFloor(project, floorId);
   const { wallsById } = getFloorGeometry(project, floorId);
+  const isDetailed = hasDetail(project, 'openingModels');
   for (const opening of project.openings) {
     const host = wallsById.get(opening.wallId);
-    if (host) yield buildOpeningSolids(opening, host.wall, elevation, host.isExterior, host.exteriorSide);
+    if (host)
+      yield buildOpeningSolids(opening, host.wall, elevation, host.isExterior, host.exteriorSide, isDetailed);
   }
 }
 

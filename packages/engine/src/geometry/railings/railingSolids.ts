@@ -58,7 +58,7 @@ export function createPlate(
   return createExtrusion({ profile, offset: scaleVector3(normal, thickness), materialId });
 }
 
-function createBalustrade(segment: RailingSegment, footDepth: number): Face[][] {
+function createBalustrade(segment: RailingSegment, footDepth: number, hasBalusters: boolean): Face[][] {
   const length = getPlanLength(segment);
   const span = subtractVectors3(segment.end, segment.start);
   const widthAxis = toPoint3(getPlanDirection(segment), 0);
@@ -73,7 +73,7 @@ function createBalustrade(segment: RailingSegment, footDepth: number): Face[][] 
   return [
     createPlate(segment, HANDRAIL),
     ...postRatios.map((ratio) => createUpright(ratio, POST_WIDTH)),
-    ...Array.from({ length: balusterCount }, (_, index) =>
+    ...Array.from({ length: hasBalusters ? balusterCount : 0 }, (_, index) =>
       createUpright((index + 0.5) / balusterCount, BALUSTER_WIDTH),
     ),
   ];
@@ -85,10 +85,10 @@ function createGlassPanel(segment: RailingSegment, footDepth: number): Face[][] 
 }
 
 export const getRailingSolids = memoizeByReference(
-  ({ elementId, style, segments, footDepth }: Railing): Solid[] => {
+  ({ elementId, style, segments, footDepth }: Railing, hasBalusters: boolean): Solid[] => {
     const createPieces = style === 'glass' ? createGlassPanel : createBalustrade;
     return segments
-      .flatMap((segment) => createPieces(segment, footDepth))
+      .flatMap((segment) => createPieces(segment, footDepth, hasBalusters))
       .map((faces) => ({ elementId, layer: 'railings', faces }));
   },
 );

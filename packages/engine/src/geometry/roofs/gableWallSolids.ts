@@ -9,6 +9,7 @@ import { toPlanPoint } from '../../foundation/math/vector3';
 import type { Project } from '../../model/schemas/projectSchema';
 import { findGableStyle } from '../building-systems/buildWallPiece';
 import type { Gable } from '../building-systems/gable';
+import { hasDetail } from '../model-detail/modelDetail';
 import { getFaceNormal } from '../solids/faces';
 import { createPrism } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
@@ -28,6 +29,8 @@ const ROOF_OVERLAP = 2 * TOLERANCE;
 const FACADE_OVERLAP = 0.01;
 /** A lower gable, such as the wedge under an eave, has no timbers. */
 const MIN_TIMBERED_HEIGHT = 0.25;
+/** The detail budget counts walls, so a gable must not hold many times the timbers of its wall. */
+const MAX_TIMBERED_HEIGHT = 20;
 
 /** Returns the finish of the longest exterior part of the facades among `walls`. */
 function findFacadeFinishId(walls: WallGeometry[]): string | undefined {
@@ -118,27 +121,34 @@ function createGable(gableWall: GableWall): Gable {
   return { piece: { ...piece, ...limits }, rake: [rakeStart, rakeEnd] };
 }
 
-function buildGableWall(gableWall: GableWall, facadeFinishId?: string): Solid[] {
+function buildGableWall(gableWall: GableWall, isDetailed: boolean, facadeFinishId?: string): Solid[] {
   const { wall } = gableWall.wallGeometry;
   const gable = createGable(gableWall);
-  const isTimbered = gable.piece.height - wall.height >= MIN_TIMBERED_HEIGHT;
-  const style = isTimbered ? findGableStyle(gableWall.wallGeometry) : undefined;
+  const height = gable.piece.height - wall.height;
+  const isTimbered = height >= MIN_TIMBERED_HEIGHT && height <= MAX_TIMBERED_HEIGHT;
+  const style = isTimbered ? findGableStyle(gableWall.wallGeometry, isDetailed) : undefined;
   return [
     ...buildWedge(gableWall, wall.thickness * (style?.coreThicknessRatio ?? 1), facadeFinishId),
     ...(style?.buildTimbers(gable) ?? []),
   ].map((faces) => ({ elementId: wall.id, layer: 'roofs', faces, isFacade: true }));
 }
 
-const createGableWallSolids = memoizeByReference((gableWalls: GableWall[], walls: WallGeometry[]) => {
-  const mainFinishId = findFacadeFinishId(walls);
-  return gableWalls.flatMap((gableWall) =>
-    buildGableWall(gableWall, findFacadeFinishId([gableWall.wallGeometry]) ?? mainFinishId),
-  );
-});
+const createGableWallSolids = memoizeByReference(
+  (gableWalls: GableWall[], walls: WallGeometry[], isDetailed: boolean) => {
+    const mainFinishId = findFacadeFinishId(walls);
+    return gableWalls.flatMap((gableWall) =>
+      buildGableWall(gableWall, isDetailed, findFacadeFinishId([gableWall.wallGeometry]) ?? mainFinishId),
+    );
+  },
+);
 
 export function getGableWallSolids(project: Project, floorId: string): Solid[] {
   const gableWalls = getGableWalls(project, floorId);
   return gableWalls.length > 0
-    ? createGableWallSolids(gableWalls, getFloorWalls(project, floorId).walls)
+    ? createGableWallSolids(
+        gableWalls,
+        getFloorWalls(project, floorId).walls,
+        hasDetail(project, 'buildingSystems'),
+      )
     : [];
 }

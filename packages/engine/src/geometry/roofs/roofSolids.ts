@@ -7,14 +7,16 @@ import { getDrainageSolids } from './drainageSolids';
 import { getGableWallSolids } from './gableWallSolids';
 import { getPlacedRoof } from './placedRoof';
 
-/** Returns the roofs of a floor with their gable walls, gutters and downpipes. */
+/** Builds and yields the roofs of a floor with their gutters, downpipes and gable walls. */
+export function* generateRoofSolids(project: Project, floorId: string): Generator<Solid[]> {
+  for (const roof of getFloorEntities(project.roofs, floorId)) {
+    const placedRoof = getPlacedRoof(project, roof);
+    yield getCoveringSolids(placedRoof);
+    yield getDrainageSolids(project, placedRoof);
+  }
+  yield getGableWallSolids(project, floorId);
+}
+
 export function getRoofSolids(project: Project, floorId: string): Solid[] {
-  const placedRoofs = getFloorEntities(project.roofs, floorId).map((roof) => getPlacedRoof(project, roof));
-  return internArray([
-    ...placedRoofs.flatMap((placedRoof) => [
-      ...getCoveringSolids(placedRoof),
-      ...getDrainageSolids(project, placedRoof),
-    ]),
-    ...getGableWallSolids(project, floorId),
-  ]);
+  return internArray([...generateRoofSolids(project, floorId)].flat());
 }

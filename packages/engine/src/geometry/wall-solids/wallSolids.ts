@@ -10,6 +10,7 @@ import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { buildWallPiece } from '../building-systems/buildWallPiece';
+import { hasDetail } from '../model-detail/modelDetail';
 import { getOpeningProfile } from '../opening-models/openingProfile';
 import { getSlabOutline } from '../slabs/slabRegions';
 import { concatSolids } from '../solids/concatSolids';
@@ -43,6 +44,7 @@ interface WallContext {
   limits: WallLimits;
   openings: Opening[];
   crossings: WallCrossing[];
+  isDetailed: boolean;
 }
 
 const NO_SLAB: Region[] = [];
@@ -85,7 +87,7 @@ function getWallPieces(
 }
 
 const buildWallSolids = memoizeByValue(
-  (geometry: WallGeometry, { limits, openings, crossings }: WallContext): Solid[] => {
+  (geometry: WallGeometry, { limits, openings, crossings, isDetailed }: WallContext): Solid[] => {
     if (!hasVolume(geometry)) return [];
     const { wall } = geometry;
     const profiles = openings
@@ -96,7 +98,7 @@ const buildWallSolids = memoizeByValue(
     const appendSolid = (faces: Face[]): number =>
       solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
     getWallPieces(geometry, limits, crossings).forEach((piece) => {
-      buildWallPiece(piece, profiles).forEach(appendSolid);
+      buildWallPiece(piece, profiles, isDetailed).forEach(appendSolid);
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
     });
     return solids;
@@ -109,11 +111,13 @@ export function* generateWallSolids(project: Project, floorId: string): Generato
   const floorWalls = getFloorWalls(project, floorId);
   const graph = getFloorWallGraph(project, floorId);
   const crossingContext = { graph, floorWalls, roofHeight: limits.roofHeight };
+  const isDetailed = hasDetail(project, 'buildingSystems');
   for (let index = 0; index < graph.bodies.length; index++) {
     yield buildWallSolids(floorWalls.walls[index], {
       limits,
       openings: getWallHoles(project, graph.bodies[index]),
       crossings: getWallCrossings(crossingContext, index),
+      isDetailed,
     });
   }
 }
