@@ -29,11 +29,11 @@ export function ExportFooter({ source, options }: ExportFooterProps): ReactNode 
   useBackHandler(resetExport, state.status === 'running');
 
   if (state.status === 'running') {
-    const { stage, format, progress } = state;
+    const { stage, progress } = state;
     const label =
       stage.type === 'drawing'
         ? t('stages.drawing', stage)
-        : t(`stages.${stage.type}`, { format: format.toUpperCase() });
+        : t(`stages.${stage.type}`, { format: options.format.toUpperCase() });
     return (
       <View style={styles.row}>
         <View style={styles.progress}>

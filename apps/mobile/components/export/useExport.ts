@@ -1,13 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { ExportFormat, ExportOptions } from '@/lib/export/exportOptions';
+import type { ExportOptions } from '@/lib/export/exportOptions';
 import { type ExportedFile, exportProject, type ExportStage } from '@/lib/export/exportProject';
 import type { ExportSource } from '@/lib/export/sheetInput';
 import { useServices } from '@/lib/hooks';
 
 type ExportState =
   | { status: 'idle' }
-  | { status: 'running'; format: ExportFormat; stage: ExportStage; progress: number }
+  | { status: 'running'; stage: ExportStage; progress: number }
   | { status: 'succeeded'; file: ExportedFile }
   | { status: 'failed'; error: unknown };
 
@@ -19,21 +19,24 @@ interface ExportController {
   resetExport: () => void;
 }
 
-/** Runs one export at a time and opens the share sheet for its file. Unmounting cancels it. */
+/**
+ * Runs one export at a time and opens the share sheet for its file. Unmounting, or a change of `source` or `options`,
+ * cancels the export and discards its result, so a shared file always matches the screen.
+ */
 export function useExport(source: ExportSource, options: ExportOptions): ExportController {
   const services = useServices();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const resetExport = useCallback(() => {
+    controllerRef.current?.abort();
+    setState({ status: 'idle' });
+  }, []);
+  const optionsKey = JSON.stringify(options);
+  useEffect(() => resetExport, [resetExport, source, optionsKey]);
 
   function reportFailure(error: unknown): void {
     console.warn(`The export with format ${options.format} failed`, error);
     setState({ status: 'failed', error });
-  }
-
-  function resetExport(): void {
-    controllerRef.current?.abort();
-    setState({ status: 'idle' });
   }
 
   async function shareFile({ uri, mimeType }: ExportedFile): Promise<void> {
@@ -45,7 +48,7 @@ export function useExport(source: ExportSource, options: ExportOptions): ExportC
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     const onProgress = (stage: ExportStage, progress: number): void => {
-      if (!signal.aborted) setState({ status: 'running', format: options.format, stage, progress });
+      if (!signal.aborted) setState({ status: 'running', stage, progress });
     };
     try {
       const file = await exportProject(services, { ...source, options, onProgress, signal });
