@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { AppState, Text } from 'react-native';
 
 import { Button, DraftField } from '@/components/ui';
-import { useApplyCommand, useProject, useSaveStatus, useUndoToast } from '@/lib/hooks';
+import { useApplyCommand, useProject, useReturnToPlan, useSaveStatus, useUndoToast } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
 import { AUTOSAVE_DELAY_MS } from '@/lib/stores/autosaveStore';
 
@@ -17,6 +17,7 @@ function EditorScreen() {
   const project = useProject();
   const saveStatus = useSaveStatus();
   const applyCommand = useApplyCommand();
+  const returnToPlan = useReturnToPlan();
   const showUndoToast = useUndoToast();
   const [editCount, setEditCount] = useState(0);
   const [hasCrashed, setHasCrashed] = useState(false);
@@ -40,6 +41,7 @@ function EditorScreen() {
       <Button label="Edit" onPress={editProject} />
       <Button label="Offer undo" onPress={() => showUndoToast('Edited')} />
       <Button label="Budget" onPress={() => navigateToProject(project.id, 'budget')} />
+      <Button label="Show plan" onPress={returnToPlan} />
       <Button label="Crash" onPress={() => setHasCrashed(true)} />
       <Button label="Leave" onPress={navigateBack} />
     </>
@@ -54,6 +56,15 @@ function renderEditor(projectId = PROJECT.id, options = {}) {
     'project/[id]/viewer': EditorScreen,
   };
   return renderApp({ routes, initialUrl: `/project/${projectId}`, projects: [PROJECT], ...options });
+}
+
+/** Navigates from the home screen, which sets other route parameters than a deep link does. */
+async function openTemplateScreens(...screenNames) {
+  await renderEditor(TEMPLATE_PROJECT_ID, { initialUrl: '/' });
+  for (const screenName of screenNames) {
+    act(() => navigateToProject(TEMPLATE_PROJECT_ID, screenName));
+    await advanceTime(0);
+  }
 }
 
 function setAppState(state: string) {
@@ -144,6 +155,27 @@ describe('template', () => {
     await pressButtons('Edit');
 
     expect(screen.getByText('editCount 1')).toBeOnTheScreen();
+  });
+
+  it.each(['budget', 'viewer'])('stays on the %s screen when its edit makes the copy', async (screenName) => {
+    await openTemplateScreens(undefined, screenName);
+    await pressButtons('Edit');
+
+    expect(screen).toHaveSegments(['project', '[id]', screenName]);
+  });
+
+  it('stays above the viewer that opened it when an edit makes the copy', async () => {
+    await openTemplateScreens('viewer', 'budget');
+    await pressButtons('Edit');
+
+    expect(screen).toHaveSegments(['project', '[id]', 'budget']);
+  });
+
+  it('returns to the plan of the copy from the screen that made it', async () => {
+    await openTemplateScreens(undefined, 'budget');
+    await pressButtons('Edit', 'Show plan', 'Budget', 'Leave', 'Leave');
+
+    expect(screen.getByText('Home')).toBeOnTheScreen();
   });
 
   it('shares one copy between its screens', async () => {

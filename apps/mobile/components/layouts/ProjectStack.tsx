@@ -54,7 +54,8 @@ export function ProjectStack({ initialProject }: ProjectStackProps): ReactNode {
       // The Undo of an earlier toast would now revert a different edit.
       dismissToastWithAction(state.undo);
       if (previousState.isTemplate && !state.isTemplate) {
-        navigation.setParams({ id: state.project.id });
+        // `setParams` would keep the `screen` parameter, and the stack would navigate to that screen again.
+        navigation.replaceParams({ id: state.project.id });
         showToast({ message: t('copyCreated'), tone: 'info', isPinned: true });
       }
     });
