@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import englishStrings from './locales/en.json';
 
+/** Both stores need a higher number for each upload. */
+const BUILD_NUMBER = 2;
 const BRAND_COLOR = '#1E293B';
 const DARK_BACKGROUND_COLOR = '#020617';
 const usageDescriptions = englishStrings.ios;
@@ -12,18 +14,21 @@ const config: ExpoConfig = {
   scheme: 'atrio',
   version: '1.1.0',
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/branding/icon.png',
   locales: { en: './locales/en.json', es: './locales/es.json' },
   experiments: { typedRoutes: true },
   ios: {
     bundleIdentifier: 'app.atrio.mobile',
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: 'app.atrio.mobile',
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/branding/logo.png', backgroundColor: BRAND_COLOR },
     // This list also applies to Gradle dependencies: SceneView declares INTERNET.
@@ -40,6 +45,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withAndroidPermissionScopes',
+    './plugins/withAndroidReleaseSigning',
+    // An app that is built with Xcode 27 asserts at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
@@ -67,14 +75,15 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: usageDescriptions.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The module links CoreMotion, so App Store Connect demands this string. The app never shows it.
+        motionUsagePermission: usageDescriptions.NSMotionUsageDescription,
       },
     ],
     [
       'expo-media-library',
       {
         savePhotosPermission: usageDescriptions.NSPhotoLibraryAddUsageDescription,
-        photosPermission: false,
+        photosPermission: usageDescriptions.NSPhotoLibraryUsageDescription,
         granularPermissions: [],
       },
     ],
@@ -82,7 +91,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission: usageDescriptions.NSCameraUsageDescription,
-        photosPermission: false,
+        photosPermission: usageDescriptions.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
