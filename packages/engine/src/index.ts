@@ -260,7 +260,6 @@ export {
   getObjectBounds,
   getObjectOutline,
   getObjectSize,
-  getWalkableSurfaces,
   isArchitecturePiece,
   isFloorCovering,
   PLACEHOLDER_FOOTPRINT,
@@ -308,6 +307,7 @@ export { getSlabRegions } from './geometry/slabs/slabRegions';
 export { getSlabVoids } from './geometry/slabs/slabVoids';
 export { snapPoint, snapToGrid, type SnapOptions } from './geometry/snapping/snapPoint';
 export { createRegionFace, getFaceNormal, reverseFace, triangulateFace } from './geometry/solids/faces';
+export { isUpwardFace, projectFace, type PlanSurface } from './geometry/solids/planSurface';
 export { createCylinder, createPrism, type PrismOptions } from './geometry/solids/primitives';
 export { LAYERS, type Face, type Layer, type LeafMotion, type Solid } from './geometry/solids/solid';
 export { findBlockedStairEnd } from './geometry/stairs/blockedStairEnd';
@@ -339,6 +339,12 @@ export { getTerrainContours, type TerrainContour } from './geometry/terrain/terr
 export { getTerrainHeight } from './geometry/terrain/terrainHeight';
 export { getTerrainMaterialId, LAWN_MATERIAL_ID, TERRAIN_KIND_TRAITS } from './geometry/terrain/terrainKinds';
 export { getTerrainSolid } from './geometry/terrain/terrainSolid';
+export { isWithinStep, MAX_STEP_HEIGHT } from './geometry/walkable-surfaces/stepHeight';
+export {
+  getRoofSurfaces,
+  getWalkableSurfaces,
+  isRoofWalkable,
+} from './geometry/walkable-surfaces/walkableSurfaces';
 export { getWallSolids } from './geometry/wall-solids/wallSolids';
 export { detectRooms } from './geometry/walls/detectRooms';
 export { findExposedIntervals } from './geometry/walls/facadeIntervals';

@@ -10,14 +10,16 @@ import {
   getRoomCeilings,
   getTerrainHeight,
   type PlacedObject,
+  isUpwardFace,
+  type PlanSurface,
   type Point3,
   type Project,
+  projectFace,
   toPlanPoint,
 } from '@atrio/engine';
 import type { Box3 } from 'three';
 
 import { toEnginePoint } from '../coordinates';
-import { isUpwardFace, type PlanSurface, projectFace } from '../meshes/planSurface';
 import { getKnownObjects, transformItemPosition } from '../objects/objectPlacement';
 import { paintContactShadow, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';

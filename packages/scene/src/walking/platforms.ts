@@ -1,66 +1,35 @@
 import {
-  type Face,
-  getElevatorGeometry,
-  getFloor,
-  getRampGeometry,
-  getRoofSolids,
+  getRoofSurfaces,
   getSlabRegions,
-  getStairGeometry,
   getWalkableSurfaces,
+  isRoofWalkable,
+  type PlanSurface,
   type Project,
-  type Region,
   SLAB_THICKNESS,
-  toRegion,
 } from '@atrio/engine';
 
-import { isUpwardFace, type PlanSurface, projectFace } from '../meshes/planSurface';
-
-/** A planar surface that the walker can stand on. */
+/** A planar surface that stops the walker's head and body. */
 export interface Platform extends PlanSurface {
   /** Distance to its underside, for head clearance. */
   thickness: number;
-}
-
-const THIN_PLATFORM_THICKNESS = 0.05;
-
-function createLevelPlatform(
-  region: Region,
-  elevation: number,
-  thickness = THIN_PLATFORM_THICKNESS,
-): Platform {
-  return { region, thickness, getElevation: () => elevation };
-}
-
-function createPlanarPlatform(face: Pick<Face, 'vertices' | 'holes'>): Platform {
-  return { ...projectFace(face), thickness: THIN_PLATFORM_THICKNESS };
+  isWalkable: boolean;
 }
 
 export function getPlatforms(project: Project): Platform[] {
-  const slabs = project.floors.flatMap((floor) =>
-    getSlabRegions(project, floor.id).map((region) =>
-      createLevelPlatform(region, floor.elevation, SLAB_THICKNESS),
-    ),
+  const slabs = project.floors.flatMap(({ id, elevation }) =>
+    getSlabRegions(project, id).map((region): Platform => ({
+      region,
+      getElevation: () => elevation,
+      thickness: SLAB_THICKNESS,
+      isWalkable: true,
+    })),
   );
-  const treads = project.stairs
-    .flatMap((stair) => getStairGeometry(project, stair).treads)
-    .map((tread) => createLevelPlatform(toRegion(tread.polygon), tread.elevation));
-  const ramps = project.ramps
-    .flatMap((ramp) => getRampGeometry(project, ramp).surfaces)
-    .map((vertices) => createPlanarPlatform({ vertices }));
-  const cabins = project.elevators.flatMap((elevator) => {
-    const { cabin, servedFloors } = getElevatorGeometry(project, elevator);
-    return servedFloors.map((floor) => createLevelPlatform(toRegion(cabin), floor.elevation));
-  });
-  // Roofs stop the head under an attic's slope.
-  const roofs = project.floors
-    .flatMap((floor) => getRoofSolids(project, floor.id))
-    .flatMap((solid) => (solid.layer === 'roofs' ? solid.faces : []))
-    .filter(isUpwardFace)
-    .map((face) => ({ ...createPlanarPlatform(face), thickness: SLAB_THICKNESS }));
-  const objectSurfaces = project.objects.flatMap((object) =>
-    getWalkableSurfaces(object).map(({ polygon, height }) =>
-      createLevelPlatform(toRegion(polygon), getFloor(project, object.floorId).elevation + height),
-    ),
-  );
-  return [...slabs, ...treads, ...ramps, ...cabins, ...roofs, ...objectSurfaces];
+  const pitchedRoofs = project.roofs
+    .filter((roof) => !isRoofWalkable(roof))
+    .flatMap((roof) => getRoofSurfaces(project, roof));
+  return [
+    ...slabs,
+    ...getWalkableSurfaces(project).map((surface) => ({ ...surface, isWalkable: true })),
+    ...pitchedRoofs.map((surface) => ({ ...surface, isWalkable: false })),
+  ];
 }

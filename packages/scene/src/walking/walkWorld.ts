@@ -13,11 +13,14 @@ import {
   getVectorLength,
   interpolateValue,
   isPointInRegion,
+  isWithinStep,
+  MAX_STEP_HEIGHT,
   offsetPoint,
   type Point,
   type Point3,
   type Project,
   rotatePoint,
+  TOLERANCE,
   toPlanPoint,
   toPoint3,
   toRadians,
@@ -31,7 +34,6 @@ import { getPlatforms, type Platform } from './platforms';
 
 export const EYE_HEIGHT = 1.6;
 export const WALKER_RADIUS = 0.25;
-const MAX_STEP_HEIGHT = 0.52;
 const HEAD_HEIGHT = EYE_HEIGHT + 0.1;
 const SHOULDER_HEIGHT = 1.3;
 /** Two free positions less than twice the radius apart cannot have a barrier between them. */
@@ -119,10 +121,17 @@ export class WalkWorld {
 
   /** Returns the highest surface at `point` within one step of `elevation`. */
   private findSupportElevation(point: Point, elevation: number): number | null {
-    const surfaceElevations = this.getPlatformsAt(point)
-      .map((platform) => platform.getElevation(point[0], point[1]))
-      .concat(getTerrainHeight(this.project, point))
-      .filter((surfaceElevation) => Math.abs(surfaceElevation - elevation) <= MAX_STEP_HEIGHT);
+    const platforms = this.getPlatformsAt(point).filter((platform) => platform.isWalkable);
+    const terrainElevation = getTerrainHeight(this.project, point);
+    // Under a building the terrain is the underside of its slab, which is no step.
+    const isTerrainCovered = platforms.some(
+      ({ getElevation, thickness }) =>
+        Math.abs(getElevation(point[0], point[1]) - thickness - terrainElevation) < TOLERANCE,
+    );
+    const surfaceElevations = platforms
+      .map(({ getElevation }) => getElevation(point[0], point[1]))
+      .concat(isTerrainCovered ? [] : terrainElevation)
+      .filter((surfaceElevation) => isWithinStep(surfaceElevation, elevation));
     return surfaceElevations.length > 0 ? Math.max(...surfaceElevations) : null;
   }
 

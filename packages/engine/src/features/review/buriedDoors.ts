@@ -1,4 +1,5 @@
 import { getOpeningCenter } from '../../geometry/openings/openingQueries';
+import { MAX_STEP_HEIGHT } from '../../geometry/walkable-surfaces/stepHeight';
 import { WALL_SIDES, type WallSide } from '../../geometry/walls/wallAxis';
 import { findWallGeometry } from '../../geometry/walls/wallGeometry';
 import { getSpanAt } from '../../geometry/walls/wallSpans';
@@ -7,7 +8,6 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getGroundElevation } from './access/groundElevation';
-import { MAX_STEP_HEIGHT } from './access/platforms';
 import { getFacePoint } from './zones';
 
 /** The distance from a wall's face at which the ground is sampled. */

@@ -1,16 +1,11 @@
-import { findCatalogItem, getPlanSymbol, type CatalogItem } from '@atrio/catalog';
+import { findCatalogItem, getPlanSymbol, type CatalogItem, type ItemTraits } from '@atrio/catalog';
 import RBush from 'rbush';
 
 import { memoizeByFloor } from '../../foundation/caches/referenceCache';
 import { getBounds } from '../../foundation/math/bounds';
 import { doIntervalsOverlap, type Interval } from '../../foundation/math/interval';
 import type { Bounds, Point } from '../../foundation/math/point';
-import {
-  createItemTransform,
-  getObjectOutline,
-  getObjectSize,
-  isFloorCovering,
-} from '../../geometry/objects/objectGeometry';
+import { createItemTransform, getObjectOutline, getObjectSize } from '../../geometry/objects/objectGeometry';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { getOutlineBetween } from '../../geometry/walls/wallOutline';
 import { getFloorEntities } from '../../model/queries/entities';
@@ -37,26 +32,18 @@ interface ClearanceVolume {
   heights: Interval;
 }
 
-const PASSABLE_KINDS = ['curtain', 'blind', 'gate', 'flowers', 'ornamental-grass', 'pond'];
-const COLUMN_KINDS = ['classical-column', 'pillar'];
-const MIN_TREE_HEIGHT = 2.5;
-/** Fractions of an item's footprint. */
-const TRUNK_RATIO = 0.06;
-const STEM_RATIO = 0.4;
-const COLUMN_SHAFT_RATIO = 0.6;
-
-/** Returns the solid fraction of an item's width and depth: 0 for one that people walk on, under or through. */
-function getSolidRatio({ id, kind, category, footprint, walkableSurfaces }: CatalogItem): number {
-  if (COLUMN_KINDS.includes(kind)) return COLUMN_SHAFT_RATIO;
-  if (category === 'architecture' || category === 'pergolas') return 0;
-  if (walkableSurfaces || isFloorCovering(id) || PASSABLE_KINDS.includes(kind)) return 0;
-  if (category === 'vegetation' && kind !== 'hedge' && footprint.h > MIN_TREE_HEIGHT) return TRUNK_RATIO;
-  return category === 'vegetation' || kind.endsWith('-plant') ? STEM_RATIO : 1;
-}
+/** The solid fraction of an item's width and depth. */
+const SOLID_RATIOS: Record<ItemTraits['obstacle'], number> = {
+  body: 1,
+  shaft: 0.6,
+  stem: 0.4,
+  trunk: 0.06,
+  none: 0,
+};
 
 function createObstacles(object: PlacedObject): Obstacle[] {
   const item = findCatalogItem(object.catalogId);
-  const solidRatio = item ? getSolidRatio(item) : 0;
+  const solidRatio = item ? SOLID_RATIOS[item.traits.obstacle] : 0;
   if (!item || solidRatio === 0) return [];
   const core = { ...object, scale: object.scale * solidRatio };
   const outline = getObjectOutline(core);

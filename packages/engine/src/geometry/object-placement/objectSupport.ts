@@ -16,7 +16,7 @@ import {
   getHeightAboveFloor,
   getObjectOutline,
   getObjectSize,
-  getWalkableSurfaces,
+  getObjectPlatforms,
 } from '../objects/objectGeometry';
 import type { HeightField } from '../terrain/reliefs';
 import { createTerrainHeightField } from '../terrain/terrainHeight';
@@ -55,7 +55,7 @@ const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurf
     height,
     isWalkable,
   });
-  const surfaces = getWalkableSurfaces(object).map(({ polygon, height }) =>
+  const surfaces = getObjectPlatforms(object).map(({ polygon, height }) =>
     createSurface(polygon, height, true),
   );
   return surfaceHeight

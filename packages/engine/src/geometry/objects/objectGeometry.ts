@@ -91,7 +91,7 @@ export function getHeightAboveFloor({ z, scale, axisScale }: PlacedObject, itemH
 }
 
 /** Returns the plan polygon of each surface of `object` that a person can stand on, with its height above the floor. */
-export function getWalkableSurfaces(object: PlacedObject): { polygon: Point[]; height: number }[] {
+export function getObjectPlatforms(object: PlacedObject): { polygon: Point[]; height: number }[] {
   return (findCatalogItem(object.catalogId)?.walkableSurfaces ?? []).map(({ outline, height }) => ({
     polygon: outline.map(createItemTransform(object)),
     height: getHeightAboveFloor(object, height),

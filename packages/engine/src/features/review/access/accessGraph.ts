@@ -2,13 +2,15 @@ import RBush from 'rbush';
 
 import { expandBounds, getBounds } from '../../../foundation/math/bounds';
 import { splitIntoBatches } from '../../../foundation/math/collections';
-import { getPolygonDistance, isPointInAnyRegion } from '../../../foundation/math/polygon';
+import type { Point } from '../../../foundation/math/point';
+import { getRegionDistance, isPointInAnyRegion } from '../../../foundation/math/polygon';
 import { runSubtask, type Task } from '../../../foundation/tasks/task';
 import { getFloorFootprint } from '../../../geometry/floors/floorGeometry';
 import { findDoorAt } from '../../../geometry/openings/findDoorAt';
 import { getClippedOpeningSize, getWallOpenings } from '../../../geometry/openings/openingQueries';
 import { findRoomAt } from '../../../geometry/rooms/roomQueries';
 import { getStairGeometry } from '../../../geometry/stairs/stairGeometry';
+import { isWithinStep, MAX_STEP_HEIGHT } from '../../../geometry/walkable-surfaces/stepHeight';
 import { WALL_SIDES, type WallSide } from '../../../geometry/walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../../geometry/walls/wallGeometry';
 import { findWallAt } from '../../../geometry/walls/wallQueries';
@@ -22,10 +24,10 @@ import type { Stair } from '../../../model/schemas/stairSchema';
 import { getFacePoint } from '../zones';
 import { DisjointSets } from './disjointSets';
 import { getGroundElevation } from './groundElevation';
-import { createPlatforms, MAX_STEP_HEIGHT, type Platform, type PlatformOwner } from './platforms';
+import { createPlatforms, type Platform } from './platforms';
 
 /** A `WallSpan` stands for a part of a wall that is low enough to step over. */
-type AccessNode = 'outside' | Room | PlatformOwner | Opening | WallSpan;
+type AccessNode = 'outside' | Room | Platform['owner'] | Opening | WallSpan;
 
 /** A position at which a person crosses a wall. */
 interface Threshold {
@@ -41,12 +43,14 @@ const MAX_STEP_LENGTH = 0.3;
 const ADJACENT_WALL_DISTANCE = 0.02;
 const ELEMENTS_PER_STEP = 32;
 
-function isWithinStep(elevationA: number, elevationB: number): boolean {
-  return Math.abs(elevationA - elevationB) <= MAX_STEP_HEIGHT;
+function canStepOnto({ region, getElevation }: Platform, point: Point, elevation: number): boolean {
+  return (
+    isWithinStep(getElevation(...point), elevation) && getRegionDistance(point, region) <= MAX_STEP_LENGTH
+  );
 }
 
-function hasVertexNear(platform: Platform, other: Platform): boolean {
-  return platform.polygon.some((point) => getPolygonDistance(point, other.polygon) <= MAX_STEP_LENGTH);
+function hasVertexNear({ region, getElevation }: Platform, other: Platform): boolean {
+  return region.polygon.some((point) => canStepOnto(other, point, getElevation(...point)));
 }
 
 /** The parts of a project between which a person can walk. */
@@ -112,8 +116,7 @@ export class AccessGraph {
     const elevation = getFloor(project, wall.floorId).elevation + sill;
     const owners = this.platformIndex
       .search(expandBounds(getBounds([point]), MAX_STEP_LENGTH))
-      .filter((platform) => !platform.room && isWithinStep(platform.elevation, elevation))
-      .filter(({ polygon }) => getPolygonDistance(point, polygon) <= MAX_STEP_LENGTH)
+      .filter((platform) => !platform.room && canStepOnto(platform, point, elevation))
       .map(({ owner }) => owner);
     return isWithinStep(getGroundElevation(project, point), elevation) ? ['outside', ...owners] : owners;
   }
@@ -156,11 +159,11 @@ export class AccessGraph {
     if (startsIndoors && lastRoom && !upperRooms.at(-1)) this.components.joinNodes(stair, lastRoom);
   }
 
-  private meetsGround({ floor, samplePoints, elevation }: Platform): boolean {
+  private meetsGround({ floor, samplePoints, getElevation }: Platform): boolean {
     const footprint = getFloorFootprint(this.project, floor.id);
     return samplePoints.some(
       (point) =>
-        isWithinStep(getGroundElevation(this.project, point), elevation) &&
+        isWithinStep(getGroundElevation(this.project, point), getElevation(...point)) &&
         !isPointInAnyRegion(point, footprint),
     );
   }
@@ -174,7 +177,6 @@ export class AccessGraph {
       const isNewNeighbor =
         other.owner !== owner &&
         other.room === room &&
-        isWithinStep(other.elevation, elevation) &&
         !this.areConnected(owner, other.owner) &&
         hasVertexNear(platform, other);
       if (isNewNeighbor) this.components.joinNodes(owner, other.owner);

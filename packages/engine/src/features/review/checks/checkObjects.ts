@@ -11,8 +11,6 @@ import { createWallZone } from '../zones';
 /** An object may enter a wall's face, end or top by this distance, or up to the center line of a thinner wall. */
 const MAX_PENETRATION = 0.06;
 const MIN_CORE_THICKNESS = 0.01;
-/** These kinds, and all wall-mounted items, may be recessed into a wall. */
-const BUILT_IN_KINDS = ['fireplace', 'fence', 'safe'];
 
 /** Returns the parts along `wall` without an opening that contains `heights`, such as a window for a vase on its sill. */
 function getSolidIntervals(project: Project, wall: Wall, heights: Interval): Interval[] {
@@ -40,7 +38,7 @@ function isThroughWall(project: Project, obstacle: Obstacle, wall: Wall): boolea
   const coreThickness = Math.max(wall.thickness - 2 * MAX_PENETRATION, MIN_CORE_THICKNESS);
   if (!reachesOffsets(createCenteredInterval(0, coreThickness))) return false;
 
-  const isBuiltIn = item.mounting.type === 'wall' || BUILT_IN_KINDS.includes(item.kind);
+  const isBuiltIn = item.mounting.type === 'wall' || item.traits.isBuiltIn;
   const faceOffset = wall.thickness / 2 + MIN_CORE_THICKNESS;
   return (
     !isBuiltIn ||

@@ -53,7 +53,7 @@ function findBlockingObstacle(project: Project, wall: Wall, door: Opening): Obst
   const approachObstacles = getApproachZones(wall, door).flatMap((zone) => {
     const obstacles = searchObstacles(project, { ...volume, zone }).filter(
       // A vehicle that fits through the door is parked behind it.
-      ({ item }) => item.category !== 'vehicles' || item.footprint.w > door.width,
+      ({ item }) => item.traits.role !== 'vehicle' || item.footprint.w > door.width,
     );
     const blockedIntervals = obstacles.map((obstacle) =>
       getValueRange(clipObstacle(obstacle, zone).map((point) => toWallCoordinates(wall, point)[0])),

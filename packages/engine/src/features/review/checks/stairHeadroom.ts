@@ -14,11 +14,11 @@ import {
   TREAD_THICKNESS,
   type StairGeometry,
 } from '../../../geometry/stairs/stairGeometry';
+import { MAX_STEP_HEIGHT } from '../../../geometry/walkable-surfaces/stepHeight';
 import { getWallSegment } from '../../../geometry/walls/wallAxis';
 import { getFloorWallGraph } from '../../../geometry/walls/wallGraph';
 import { SLAB_THICKNESS } from '../../../model/schemas/floorSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
-import { MAX_STEP_HEIGHT } from '../access/platforms';
 
 /** The clear height above one point of a stair's walking line. */
 export interface HeadroomSample {

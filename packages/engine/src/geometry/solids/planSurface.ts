@@ -1,4 +1,7 @@
-import { getFaceNormal, toPlanPoint, type Face, type Region } from '@atrio/engine';
+import type { Region } from '../../foundation/math/point';
+import { toPlanPoint } from '../../foundation/math/vector3';
+import { getFaceNormal } from './faces';
+import type { Face } from './solid';
 
 /** A plane over a region of the plan. */
 export interface PlanSurface {
