@@ -1,3 +1,5 @@
+import { findCatalogItem } from '@atrio/catalog';
+
 import { chainCommands, rejectCommand } from '../../commands/entities/editResult';
 import type { CommandResult } from '../../commands/synchronization/defineCommand';
 import {
@@ -21,7 +23,6 @@ import { arrangeRoom, furnishRoom } from './furnishRoom';
 import { placeDiningTable } from './recipes/diningRoom';
 import { getRoomFurniture, removeRoomFurniture } from './roomFurniture';
 
-const DINING_TABLE_ID_PATTERN = /^dining-(table|set)/;
 /** The space around a table for its chairs, and for a larger table. */
 const DINING_AREA_MARGIN = 1.2;
 const CHAIR_DEPTH = 0.7;
@@ -29,8 +30,8 @@ const CHAIR_DEPTH = 0.7;
 /** Returns the bounds of the largest dining table of an open-plan living room. */
 function findTableBounds(project: Project, room: Room): Bounds | undefined {
   if (room.templateType !== 'livingRoom') return undefined;
-  const tables = getRoomFurniture(project, room).filter(({ catalogId }) =>
-    DINING_TABLE_ID_PATTERN.test(catalogId),
+  const tables = getRoomFurniture(project, room).filter(
+    ({ catalogId }) => findCatalogItem(catalogId)?.traits.role === 'diningTable',
   );
   return findMinimum(tables.map(getObjectBounds), (bounds) => -getBoundsArea(bounds));
 }

@@ -1,4 +1,4 @@
-import { findCatalogItem, type CatalogCategory } from '@atrio/catalog';
+import { findCatalogItem } from '@atrio/catalog';
 
 import { rejectCommand } from '../../commands/entities/editResult';
 import { removeObjects } from '../../commands/objects/objectCommands';
@@ -11,18 +11,11 @@ import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 
-/** The recipes of living and dining rooms would not replace these. */
-const OPEN_PLAN_CATEGORIES: CatalogCategory[] = ['kitchen', 'appliances', 'bedroom'];
-/** The sections of those categories that the recipes do use. */
-const ACCESSORY_SECTION_IDS = ['tv-and-audio', 'kitchen-accessories'];
-
 /** An object on a tabletop is a fixture if its carrier is one. */
 function isOpenPlanFixture(project: Project, object: PlacedObject): boolean {
   const carrier = findCarrier(project, object);
   if (carrier) return isOpenPlanFixture(project, carrier);
-  const item = findCatalogItem(object.catalogId);
-  if (!item) return false;
-  return OPEN_PLAN_CATEGORIES.includes(item.category) && !ACCESSORY_SECTION_IDS.includes(item.sectionId);
+  return findCatalogItem(object.catalogId)?.traits.role === 'openPlanFixture';
 }
 
 /** Returns the objects of `room` without its architecture pieces and, in an open-plan room, its kitchen and beds. */

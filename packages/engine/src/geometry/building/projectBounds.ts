@@ -19,7 +19,7 @@ export function getProjectBounds(project: Project, floorId?: string): Bounds | n
 export function getStructureBounds({ walls, objects }: Pick<Project, 'walls' | 'objects'>): Bounds | null {
   const structures = objects.filter(({ catalogId }) => {
     const item = findCatalogItem(catalogId);
-    return item?.category === 'architecture' || item?.sectionId === 'pitches-and-courts';
+    return item?.category === 'architecture' || item?.traits.role === 'playingField';
   });
   const points = [
     ...walls.map(getWallStart),
