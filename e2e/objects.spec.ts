@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildRectangleProject } from '../test/builders/projects';
+import { getLine, openBudget } from './support/budget';
 import { expect, type PlanEditor, test } from './support/planEditor';
 import { getButton, importProject, tapButton, waitUntilSaved } from './support/projects';
 import { captureScene, openViewer } from './support/viewer';
@@ -20,25 +21,32 @@ test.beforeEach(async ({ page }) => {
   await importProject(page, buildRectangleProject({ width: 6, depth: 5 }));
 });
 
-test('a sofa that is found by search and moved to a wall is in the budget and in 3D', async ({
-  page,
-  editor,
-}) => {
+test('a sofa that is dragged to a wall snaps with its back to it', async ({ page, editor }) => {
+  await placeSofa(page, editor);
+  await editor.dragPointer([3, 2.5], [5.3, 2.5]);
+
+  await expect(editor.getField('X')).toHaveValue('5.445');
+  await expect(editor.getField('Rotation')).toHaveValue('270');
+});
+
+test('a placed sofa is in the budget', async ({ page, editor }) => {
+  await placeSofa(page, editor);
+  await editor.getField('X').waitFor();
+  await openBudget(page);
+
+  await expect(getLine(page, '3-seat sofa')).toBeVisible();
+});
+
+test('a placed sofa is in 3D', async ({ page, editor }) => {
   const editorUrl = page.url();
   await openViewer(page);
   const emptyScene = await captureScene(page);
   await page.goto(editorUrl);
-
   await placeSofa(page, editor);
-  await editor.dragPointer([3, 2.5], [5.3, 2.5]);
-  await expect(editor.getField('X')).toHaveValue('5.445');
-  await expect(editor.getField('Rotation')).toHaveValue('270');
+  await editor.getField('X').waitFor();
   await waitUntilSaved(page);
-
-  await tapButton(page, 'Budget');
-  await expect(page.getByText('3-seat sofa', { exact: true }).filter({ visible: true })).toBeVisible();
-
   await openViewer(page);
+
   expect(await captureScene(page)).not.toBe(emptyScene);
 });
 

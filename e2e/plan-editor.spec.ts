@@ -72,7 +72,7 @@ test('a wall that is dragged to the edge of the canvas scrolls the plan', async 
   await expect.poll(async () => (await editor.getView()).centerX).toBeGreaterThan(centerX);
 });
 
-test('rooms that are typed from tape measurements are priced for floors and paint', async ({
+test('rooms that are typed from tape measurements have that floor area in the budget', async ({
   page,
   editor,
 }) => {
@@ -86,9 +86,16 @@ test('rooms that are typed from tape measurements are priced for floors and pain
   await editor.submitField('Inside width', `10' 3"`);
   await editor.submitField('Inside depth', '8');
   await openBudget(page);
-  await selectOption(page, 'Floors and paint');
 
   await expect(getLine(page, 'Oak boards')).toHaveAccessibleName('Oak boards, 282.00 ft²');
+});
+
+test('Floors and paint leaves the walls of a drawn room out of the budget', async ({ page, editor }) => {
+  await createProject(page);
+  await editor.drawRectangle(4, 3);
+  await openBudget(page);
+  await selectOption(page, 'Floors and paint');
+
   await expect(getLineTotal(page, 'brick')).toHaveText('Left out');
 });
 

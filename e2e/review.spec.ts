@@ -35,14 +35,22 @@ test('Undo in the toast reverts a fix', async ({ page }) => {
   await expect(getButton(page, 'Error: Pantry has no way in')).toBeVisible();
 });
 
-test('tapping an issue centers the plan on its element, on its floor', async ({ page, editor }) => {
+test('tapping an issue centers the plan on its element', async ({ page, editor }) => {
   await importProject(page, buildFaultyHouse());
   await openReview(page);
   await tapButton(page, 'Warning: Bedroom has no window');
 
   await expect(editor.getField('Name')).toHaveValue('Bedroom');
   expect((await editor.getView()).centerX).toBeCloseTo(8, 0);
+});
+
+test('tapping an issue opens its floor', async ({ page, editor }) => {
+  await importProject(page, buildFaultyHouse());
+  await openReview(page);
+  await tapButton(page, 'Warning: Bedroom has no window');
+  await editor.getField('Name').waitFor();
   await editor.closeSheet();
+
   await expect(page.getByRole('button', { name: /Floor 1.*floor settings/ })).toBeVisible();
 });
 

@@ -25,6 +25,13 @@ test('shows the riser as built for a typed maximum', async ({ page, editor }) =>
   await editor.tapPoints([4, 4]);
   await editor.submitField('Max. riser', '28 cm');
   await expect(page.getByText('10 risers of 0.27 m')).toBeVisible();
+});
+
+test('warns of a riser that is hard to climb', async ({ page, editor }) => {
+  await importProject(page, buildHouse(2));
+  await editor.activateTool('stair');
+  await editor.tapPoints([4, 4]);
+  await editor.submitField('Max. riser', '28 cm');
   await expect(page.getByText('Steps higher than 0.20 m are hard to climb.')).toBeVisible();
 });
 

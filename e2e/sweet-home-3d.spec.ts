@@ -5,15 +5,19 @@ import { expect, test } from './support/fixtures';
 import { importHome } from './support/importing';
 import { getButton, tapButton } from './support/projects';
 
-test('lists what a Sweet Home 3D import kept, adjusted and skipped, and opens the plan', async ({ page }) => {
+test('lists what a Sweet Home 3D import kept, adjusted and skipped', async ({ page }) => {
   await importHome(page, zipHomeXml(buildCabinXml()));
 
   await expect(page.getByText('2 doors')).toBeVisible();
   await expect(getButton(page, 'Curved walls are now short straight walls, 1')).toBeVisible();
   await tapButton(page, 'Objects with nothing like them in the catalog, 1');
   await expect(page.getByText('Tubería')).toBeVisible();
+});
 
+test('opens the plan from the summary of a Sweet Home 3D import', async ({ page }) => {
+  await importHome(page, zipHomeXml(buildCabinXml()));
   await tapButton(page, 'Open plan');
+
   await expect(page.getByText('Ático')).toBeVisible();
 });
 

@@ -94,12 +94,17 @@ describe('PlanEditorScreen', () => {
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
   });
 
-  it('opens the sheet and the floor of an element that another screen links to', async () => {
+  it('opens the sheet of an element that another screen links to', async () => {
     await renderEditor();
     await pressButtons(/^Review/);
     await pressButtons('Show the upper room');
     expect(screen.getByRole('heading', { name: 'Room' })).toBeOnTheScreen();
+  });
 
+  it('opens the floor of an element that another screen links to', async () => {
+    await renderEditor();
+    await pressButtons(/^Review/);
+    await pressButtons('Show the upper room');
     await pressButtons('Close');
 
     expect(screen.getByRole('button', { name: 'Floor 1: floor settings' })).toBeOnTheScreen();

@@ -122,11 +122,17 @@ it('reports a native error with its message', async () => {
   expect(listener.onError).toHaveBeenCalledWith(new Error('Sensor failed'));
 });
 
-it('stops the native session and its events', async () => {
-  const { session, nativeModule, listener, emitFrame } = await startSession();
+it('stops the native session', async () => {
+  const { session, nativeModule } = await startSession();
+  await session.stop();
+
+  expect(nativeModule.stop).toHaveBeenCalledTimes(1);
+});
+
+it('forwards no frames after it stops', async () => {
+  const { session, listener, emitFrame } = await startSession();
   await session.stop();
   emitFrame({ trackingState: 'normal' });
 
-  expect(nativeModule.stop).toHaveBeenCalledTimes(1);
   expect(listener.onFrame).not.toHaveBeenCalled();
 });

@@ -72,10 +72,12 @@ it('names the nodes of floors, layers and objects', async () => {
   );
 });
 
-it('omits furniture and keeps architecture pieces when includesFurniture is false', async () => {
-  const names = await exportNodeNames(buildDecoratedHouse(), BUILDING_ONLY);
-  expect(names).toContain(COLUMN_ITEM.name.en);
-  expect(names).not.toContain(SOFA_ITEM.name.en);
+it('omits furniture when includesFurniture is false', async () => {
+  expect(await exportNodeNames(buildDecoratedHouse(), BUILDING_ONLY)).not.toContain(SOFA_ITEM.name.en);
+});
+
+it('keeps architecture pieces when includesFurniture is false', async () => {
+  expect(await exportNodeNames(buildDecoratedHouse(), BUILDING_ONLY)).toContain(COLUMN_ITEM.name.en);
 });
 
 it('omits the terrain when includesTerrain is false', async () => {

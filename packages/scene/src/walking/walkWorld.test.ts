@@ -123,12 +123,20 @@ describe('ramps', () => {
     ],
   });
 
-  it.each([hall, sinkByOneFloor(hall)])('leads to the next floor and back (case %#)', (project) => {
+  describe.each([
+    { level: 'ground floor', project: hall },
+    { level: 'basement', project: sinkByOneFloor(hall) },
+  ])('on the $level', ({ project }) => {
     const { walkLine } = getRampGeometry(project, project.ramps[0]);
     const path = [[2, 5, project.floors[0].elevation], ...walkLine, [16, 12, project.floors[1].elevation]];
 
-    expectPosition(followPath(project, path), path.at(-1));
-    expectPosition(followPath(project, path.toReversed()), path[0]);
+    it('leads up to the next floor', () => {
+      expectPosition(followPath(project, path), path.at(-1));
+    });
+
+    it('leads down from the next floor', () => {
+      expectPosition(followPath(project, path.toReversed()), path[0]);
+    });
   });
 });
 

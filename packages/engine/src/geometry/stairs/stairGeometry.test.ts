@@ -168,12 +168,18 @@ describe('any stair', () => {
   const checkProperty = (predicate, numRuns) =>
     fc.assert(fc.property(projects, predicate), { seed: 3, numRuns });
 
-  it('rises in equal steps and ends exactly on its upper floor', () => {
+  it('rises in equal steps', () => {
     checkProperty((project) => {
       const { treads, builtRiser } = getStairGeometry(project, project.stairs[0]);
       expect(treads.map((tread) => tread.elevation)).toEqual(
         treads.map((_, index) => expect.closeTo((index + 1) * builtRiser, 9)),
       );
+    }, 200);
+  });
+
+  it('ends exactly on its upper floor', () => {
+    checkProperty((project) => {
+      const { treads } = getStairGeometry(project, project.stairs[0]);
       expect(treads.at(-1).elevation).toBe(project.floors[1].elevation);
     }, 200);
   });
