@@ -8,6 +8,8 @@ const lightColors = {
   background: '#F8FAFC',
   surface: '#FFFFFF',
   surfaceMuted: '#F1F5F9',
+  /** Behind a picture of an object, which can be black or white. */
+  objectBackground: '#F1F5F9',
   border: '#E2E8F0',
   borderStrong: '#CBD5E1',
   backdrop: 'rgba(15, 23, 42, 0.45)',
@@ -50,6 +52,7 @@ const darkColors: Colors = {
   background: '#020617',
   surface: '#0F172A',
   surfaceMuted: '#1E293B',
+  objectBackground: '#5B6B82',
   border: '#334155',
   borderStrong: '#475569',
   backdrop: 'rgba(0, 0, 0, 0.6)',

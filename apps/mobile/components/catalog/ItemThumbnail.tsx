@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image } from 'react-native';
 
 import { thumbnailAssets } from '@/assets/thumbnails';
+import { createThemedStyles } from '@/lib/theme';
 
 /** The rendered picture of a catalog item. It fills its parent. */
 export function ItemThumbnail({ catalogId }: { catalogId: string }): ReactNode {
+  const styles = useStyles();
   return (
     <Image
       source={thumbnailAssets.get(catalogId)?.()}
@@ -15,6 +17,6 @@ export function ItemThumbnail({ catalogId }: { catalogId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  image: { position: 'absolute', width: '100%', height: '100%' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  image: { position: 'absolute', width: '100%', height: '100%', backgroundColor: colors.objectBackground },
+}));

@@ -10,6 +10,7 @@ import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { SheetInsets } from '@/lib/layout/sheetPlacement';
 import { useEditorStore } from '@/lib/stores/editorStore';
+import { useTheme } from '@/lib/theme';
 
 import { PlanCanvas } from './canvas/PlanCanvas';
 import { useAutoFraming } from './canvas/useAutoFraming';
@@ -52,6 +53,7 @@ export function EditorWorkspace({
   bottomOffset,
 }: EditorWorkspaceProps): ReactNode {
   const project = useProject();
+  const theme = useTheme();
   const isTemplate = useProjectStore((state) => state.isTemplate);
   const { id: floorId, traceImage } = useActiveFloor();
   const traceBitmap = useTraceBitmap(traceImage?.isVisible ? traceImage.imageId : undefined);
@@ -117,7 +119,11 @@ export function EditorWorkspace({
         onToolEvent={sendToolEvent}
       >
         {traceImage && traceBitmap.image && (
-          <TraceImageLayer traceImage={traceImage} image={traceBitmap.image} />
+          <TraceImageLayer
+            traceImage={traceImage}
+            image={traceBitmap.image}
+            isInverted={theme.name === 'dark' && project.palette === 'standard'}
+          />
         )}
       </PlanCanvas>
       {primitives.length === 0 && !traceImage?.isVisible && <EmptyFloorCard floorId={floorId} />}

@@ -102,7 +102,15 @@ export function Slider({
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   slider: { height: sizes.touchTarget, justifyContent: 'center' },
-  track: { height: 8, overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.border },
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radius.full,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.border,
+    backgroundColor: colors.border,
+  },
   fill: { height: '100%', backgroundColor: colors.accent },
   thumb: {
     position: 'absolute',
@@ -111,7 +119,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.inverseText,
     ...shadows.floating,
   },
 }));

@@ -80,7 +80,7 @@ export const PALETTES: Record<PaletteName, Palette> = {
 export const DARK_PALETTES: Record<PaletteName, Palette> = {
   standard: {
     background: '#020617',
-    mask: '#0F172A',
+    mask: '#13161E',
     minorGrid: '#0B1223',
     majorGrid: '#182235',
     floorBelow: '#E2E8F033',

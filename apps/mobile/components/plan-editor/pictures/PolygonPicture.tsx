@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 
 import { pictureColors } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { renderImage } from '../rendering/renderImage';
 
@@ -62,12 +63,13 @@ function getPictureUri({ pictureKey, createPolygons }: PolygonPictureProps): str
 
 /** An illustration that fills its parent, such as a `PictureTile`. */
 export function PolygonPicture(props: PolygonPictureProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Image
       source={{ uri: getPictureUri(props) }}
       resizeMode="contain"
       fadeDuration={0}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.objectBackground }]}
     />
   );
 }

@@ -17,6 +17,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { pictureColors, radius } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { MaterialSwatch } from '../materials/MaterialSwatch';
 import { type ColoredPolygon, PolygonPicture } from '../pictures/PolygonPicture';
@@ -59,6 +60,7 @@ function createElevation(buildingSystem: BuildingSystem): ColoredPolygon[] {
 }
 
 function LogCourses(): ReactNode {
+  const styles = useStyles();
   return Array.from({ length: LOG_COUNT }, (_, index) => (
     <View key={index} style={styles.log}>
       <MaterialSwatch materialId="pine-log" />
@@ -69,11 +71,14 @@ function LogCourses(): ReactNode {
 
 /** The front view of a sample wall, for a `PictureTile`. A framed wall is drawn from its 3D model. */
 export function BuildingSystemPicture({ buildingSystem }: { buildingSystem: BuildingSystem }): ReactNode {
+  const styles = useStyles();
   const materialId = SAMPLE_MATERIAL_IDS[buildingSystem];
   if (materialId || buildingSystem === 'log') {
     return (
-      <View style={styles.sampleWall}>
-        {materialId ? <MaterialSwatch materialId={materialId} /> : <LogCourses />}
+      <View style={styles.background}>
+        <View style={styles.sampleWall}>
+          {materialId ? <MaterialSwatch materialId={materialId} /> : <LogCourses />}
+        </View>
       </View>
     );
   }
@@ -85,7 +90,14 @@ export function BuildingSystemPicture({ buildingSystem }: { buildingSystem: Buil
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.objectBackground,
+  },
   sampleWall: { width: '86%', aspectRatio: SAMPLE_WALL.end[0] / SAMPLE_WALL.height },
   log: { flex: 1, overflow: 'hidden', borderRadius: radius.full },
-});
+}));
