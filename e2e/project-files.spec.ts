@@ -83,7 +83,8 @@ test('a backup is imported beside the existing projects', async ({ page }) => {
   const backup = await captureSharedFile(page, () => startBackup(page));
   await importFile(page, backup.bytes);
 
-  await expect(getButton(page, 'Garden house')).toHaveCount(2);
+  await expect(getButton(page, 'Garden house (2)')).toBeVisible();
+  await expect(getButton(page, 'Garden house')).toBeVisible();
 });
 
 test('Backup all reports a full disk', async ({ page }) => {

@@ -2,6 +2,7 @@ import gardenHouse from '../test/fixtures/garden-house.json';
 import { expect, test } from './support/fixtures';
 import {
   createProject,
+  deleteMenuProject,
   getButton,
   importFile,
   openHome,
@@ -65,6 +66,17 @@ test.describe('with one project', () => {
   test('Delete keeps the project when its confirmation is canceled', async ({ page }) => {
     await tapButton(page, 'Delete');
     await tapButton(page, 'Cancel');
+
+    await expect(getButton(page, 'Garden house')).toBeVisible();
+  });
+
+  test('a deleted project is restored from Recently deleted after a restart', async ({ page }) => {
+    await deleteMenuProject(page);
+    await page.reload();
+    await tapButton(page, 'Import and backup');
+    await tapButton(page, 'Recently deleted');
+    await tapButton(page, 'Restore Garden house');
+    await tapButton(page, 'Back to projects');
 
     await expect(getButton(page, 'Garden house')).toBeVisible();
   });

@@ -1,4 +1,4 @@
-import { getWallLength, MAX_IMAGE_SIDE, parseProjectBundles, runTask } from '@atrio/engine';
+import { getWallLength, MAX_IMAGE_SIDE, parseFileContent, runTask } from '@atrio/engine';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
@@ -21,7 +21,7 @@ async function shareProject(page: Page) {
   await tapButton(page, 'Back');
   await openProjectMenu(page, 'My house');
   const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share as JSON'));
-  return { bytes, ...runTask(parseProjectBundles(bytes.toString()))[0] };
+  return { bytes, ...runTask(parseFileContent(bytes.toString())).bundles[0] };
 }
 
 /** Asserts that the canvas shows the picture's dark walls at the corners of the calibrated room. */

@@ -14,6 +14,8 @@ export interface SimulatedPhonePose {
 export interface DeviceState {
   isStorageFull: boolean;
   isDatabaseUnavailable: boolean;
+  /** A newer release of the app has migrated the database. */
+  isDatabaseNewer: boolean;
   /** The outcome of a location request. */
   location: 'granted' | 'denied' | 'unavailable';
   photoPermission: 'granted' | 'denied';
@@ -32,6 +34,7 @@ export interface DeviceState {
 export const DEFAULT_DEVICE_STATE: DeviceState = {
   isStorageFull: false,
   isDatabaseUnavailable: false,
+  isDatabaseNewer: false,
   location: 'granted',
   photoPermission: 'granted',
   hasVideoEncoder: true,

@@ -89,6 +89,15 @@ export async function importFile(page: Page, source: string | Buffer | object) {
   await pickFile(page, projects.import.action, { name: 'project.json', bytes: await readSource(source) });
 }
 
+/** Deletes the project whose menu is open. */
+export async function deleteMenuProject(page: Page) {
+  const { common, projects } = getTexts();
+  await tapButton(page, common.actions.delete);
+  await page.getByRole('dialog', { name: projects.deleteDialog.title }).waitFor();
+  await tapButton(page, common.actions.delete);
+  await page.getByText(projects.deleted).waitFor();
+}
+
 /** Opens the plan editor of the first project named `name`. */
 export async function openProject(page: Page, name: string) {
   await openHome(page);

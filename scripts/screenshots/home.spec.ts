@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
+import { buildEmptyProject, buildWall } from '@test/builders/projects';
+import { buildTracedProject } from '@test/builders/tracedProjects';
 
 import { expect, test } from '../../e2e/support/fixtures';
 import {
   createProject,
+  deleteMenuProject,
   getTexts,
   importFile,
   openHome,
@@ -102,6 +105,75 @@ test('copies of templates', async ({ page }) => {
   await expect(page.getByLabel(projects.card.planOf.replace('{{name}}', ''))).toHaveCount(2);
   await expect(page.getByText(templates.copySaved)).toBeHidden();
   await saveScreenshot(page, 'home-covers');
+});
+
+test('recently deleted', async ({ page }) => {
+  const { common, projects } = getTexts();
+  const names = [LONGEST_NAME, 'Loft', gardenHouse.name];
+  const documents = [
+    { ...gardenHouse, name: LONGEST_NAME },
+    { ...buildEmptyProject(), name: 'Loft' },
+    gardenHouse,
+  ];
+  await importFile(page, { schemaVersion: 1, projects: documents });
+  await openProjectMenu(page, gardenHouse.name);
+  await simulateDevice(page, { isStorageFull: true });
+  await tapButton(page, common.actions.delete);
+  await tapButton(page, common.actions.delete);
+  await page.getByText(projects.permanentDeletion.storageFull).waitFor();
+  await saveScreenshot(page, 'home-delete-storage-full');
+
+  await simulateDevice(page, { isStorageFull: false });
+  await tapButton(page, common.actions.cancel);
+  for (const name of names) {
+    await openProjectMenu(page, name);
+    await deleteMenuProject(page);
+  }
+  await tapButton(page, projects.libraryMenu);
+  await tapButton(page, projects.recentlyDeleted.title);
+  await page.getByLabel(projects.card.planOf.replace('{{name}}', LONGEST_NAME)).waitFor();
+  await saveScreenshot(page, 'recently-deleted');
+
+  await tapButton(page, projects.recentlyDeleted.deleteAll);
+  await saveScreenshot(page, 'recently-deleted-confirmation');
+
+  await tapButton(page, common.actions.delete);
+  await page.getByText(projects.recentlyDeleted.empty).waitFor();
+  await saveScreenshot(page, 'recently-deleted-empty');
+});
+
+test('damaged backup with very large projects', async ({ page }) => {
+  const { common, projects } = getTexts();
+  const largeProjects = [600, 2100].map((wallCount) => ({
+    ...buildEmptyProject(),
+    name: `${wallCount} walls`,
+    walls: Array.from({ length: wallCount }, (_, index) => {
+      const [x, y] = [3 * (index % 30), 3 * Math.floor(index / 30)];
+      return buildWall([x, y], index % 7 < 4 ? [x + 3, y] : [x, y + 3]);
+    }),
+  }));
+  const damagedProjects = [{ ...gardenHouse, unit: 'cubits' }, buildTracedProject()];
+  await importFile(page, { schemaVersion: 1, projects: [...largeProjects, ...damagedProjects] });
+  await page.getByText(projects.import.incomplete).waitFor();
+  await saveScreenshot(page, 'home-import-incomplete');
+
+  await tapButton(page, common.actions.close);
+  await page.getByText(projects.card.placeholders.tooLarge).waitFor();
+  await page.getByLabel(projects.card.planOf.replace('{{name}}', '600 walls')).waitFor();
+  await saveScreenshot(page, 'home-large-projects');
+});
+
+test('data of a newer release', async ({ page }) => {
+  const { projects } = getTexts();
+  await openHome(page);
+  await simulateDevice(page, { isDatabaseNewer: true });
+  await page.reload();
+  await page.getByText(projects.newerData.title).waitFor();
+  await saveScreenshot(page, 'home-update-required');
+
+  await page.goto('/project/stored-project');
+  await page.getByText(projects.newerData.title).waitFor();
+  await saveScreenshot(page, 'project-update-required');
 });
 
 test('slow database', async ({ page }) => {

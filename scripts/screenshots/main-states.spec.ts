@@ -6,6 +6,7 @@ import { getTotal } from '../../e2e/support/budget';
 import { deferFrames } from '../../e2e/support/deferredFrames';
 import { test } from '../../e2e/support/planEditor';
 import {
+  deleteMenuProject,
   getButton,
   getTexts,
   importFile,
@@ -66,6 +67,16 @@ test('project list and review', async ({ page, editor }) => {
   await page.getByRole('button', { name: editorTexts.topBar.review }).tap();
   await page.getByText(review.fix.action, { exact: true }).first().waitFor();
   await saveScreenshot(page, 'review');
+});
+
+test('recently deleted', async ({ page }) => {
+  const { projects } = getTexts();
+  await importFile(page, { ...buildFaultyHouse(), name: LONGEST_NAME });
+  await openProjectMenu(page, LONGEST_NAME);
+  await deleteMenuProject(page);
+  await page.goto('/recently-deleted');
+  await page.getByLabel(projects.card.planOf.replace('{{name}}', LONGEST_NAME)).waitFor();
+  await saveScreenshot(page, 'recently-deleted');
 });
 
 test('editor tools', async ({ page, editor }) => {

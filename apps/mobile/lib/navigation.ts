@@ -33,3 +33,7 @@ export function navigateToTemplate(templateId: string): void {
 export function navigateToSettings(): void {
   router.navigate('/settings');
 }
+
+export function navigateToRecentlyDeleted(): void {
+  router.navigate('/recently-deleted');
+}

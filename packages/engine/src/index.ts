@@ -141,7 +141,6 @@ export { parseDecimal } from './foundation/units/parseNumber';
 export { UNIT_SYSTEMS, type UnitSystem } from './foundation/units/unitSystem';
 
 export { assignProjectId } from './model/files/assignProjectId';
-export { serializeBackupFiles } from './model/files/backupFiles';
 export { createFileName } from './model/files/fileName';
 export { assignNewImageIds, serializeProjectBundle, type ProjectBundle } from './model/files/projectBundle';
 export { ProjectFileError } from './model/files/projectFileError';
@@ -206,6 +205,7 @@ export {
   MAX_IMAGE_BASE64_LENGTH,
   MAX_IMAGE_SIDE,
   MIN_TRACE_OPACITY,
+  storedImageSchema,
   type StoredImage,
   type TraceImage,
 } from './model/schemas/traceImageSchema';
@@ -491,10 +491,16 @@ export { furnishRoom, type FurnishingOptions, type FurnishingType } from './feat
 export { refurnishRoom } from './features/furnishing/refurnishRoom';
 export { getRoomFurniture, removeRoomFurniture } from './features/furnishing/roomFurniture';
 export {
+  createBackupEntry,
+  serializeBackupFiles,
+  type BackupEntry,
+} from './features/project-files/backupFiles';
+export {
   assertFileSize,
-  parseProjectBundles,
+  parseFileContent,
   parseProjectFile,
   parseStoredProject,
+  parseStoredProjectInSteps,
   serializeProject,
 } from './features/project-files/projectFile';
 export { fixAllReviewIssues } from './features/review/fixAllReviewIssues';

@@ -2,11 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UpdateRequired } from '@/components/projects/UpdateRequired';
 import { Button, ErrorState, LoadingView } from '@/components/ui';
 import { useAsyncValue } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateHome } from '@/lib/navigation';
 import { ProjectNotFoundError } from '@/lib/projects/projectLibrary';
+import { NewerDataError } from '@/lib/services/newerDataError';
 import { isTemplateProjectId } from '@/lib/templates/templateProjects';
 import { useTemplateLoader } from '@/lib/templates/useTemplateLoader';
 
@@ -26,6 +28,13 @@ export function ProjectLayout(): ReactNode {
 
   if (result.status === 'loading') return <LoadingView message={t('opening')} />;
   if (result.status === 'loaded') return <ProjectStack initialProject={result.value} />;
+  if (result.error instanceof NewerDataError) {
+    return (
+      <UpdateRequired error={result.error}>
+        <Button label={t('backToProjects')} onPress={navigateHome} />
+      </UpdateRequired>
+    );
+  }
 
   const cause = result.error instanceof ProjectNotFoundError ? 'missing' : 'unreadable';
   const canRetry = cause === 'unreadable';

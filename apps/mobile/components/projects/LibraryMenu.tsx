@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ui';
 import { useServices } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { navigateToRecentlyDeleted } from '@/lib/navigation';
 import { shareBackup } from '@/lib/projects/projectSharing';
+import { RETENTION_DAYS } from '@/lib/projects/retention';
+import { dismissAllToasts } from '@/lib/stores/toastStore';
 
 import { useFileImport } from './useFileImport';
 import type { RunLibraryTask } from './useLibraryTask';
@@ -24,6 +27,12 @@ function formatFileDate(date: Date): string {
     .join('-');
 }
 
+function openRecentlyDeleted(): void {
+  // The Undo of a deletion would not update that screen's list.
+  dismissAllToasts();
+  navigateToRecentlyDeleted();
+}
+
 export function LibraryMenu({ hasProjects, runTask, onSh3dImport, onClose }: LibraryMenuProps): ReactNode {
   const { t } = useTranslation(['projects', 'importer']);
   const services = useServices();
@@ -38,13 +47,15 @@ export function LibraryMenu({ hasProjects, runTask, onSh3dImport, onClose }: Lib
     return runTask(async (showProgress) => {
       const title = t('backup.fileName', { date: formatFileDate(new Date()) });
       const options = showProgress({ title: t('backup.inProgress'), message: title });
-      const { fileCount, skippedNames } = await shareBackup(services, library, { ...options, title });
-      if (skippedNames.length > 0) {
+      const { fileCount, omissions } = await shareBackup(services, library, { ...options, title });
+      if (fileCount === 0)
+        return { title: t('backup.failed'), message: t('backup.nothingReadable'), omissions };
+      if (omissions.length > 0)
         return {
           title: t('backup.incomplete'),
-          message: t('backup.skipped', { names: skippedNames.join(', ') }),
+          message: t('backup.remainder', { count: fileCount }),
+          omissions,
         };
-      }
       if (fileCount > 1) return { title: t('backup.split', { fileCount }), message: t('backup.splitAdvice') };
     });
   }
@@ -71,5 +82,11 @@ export function LibraryMenu({ hasProjects, runTask, onSh3dImport, onClose }: Lib
       onPress: backUpLibrary,
     });
   }
+  actions.push({
+    label: t('recentlyDeleted.title'),
+    description: t('recentlyDeleted.description', { dayCount: RETENTION_DAYS }),
+    icon: 'trash-outline',
+    onPress: openRecentlyDeleted,
+  });
   return <ActionMenu title={t('libraryMenu')} actions={actions} onClose={onClose} />;
 }

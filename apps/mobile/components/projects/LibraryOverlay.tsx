@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportSummarySheet } from '@/components/importing/ImportSummarySheet';
-import { Dialog } from '@/components/ui';
+import { Dialog, NoticeBanner } from '@/components/ui';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { RETENTION_DAYS } from '@/lib/projects/retention';
 import type { ListedProject } from '@/lib/services/projectRepository';
+import { StorageFullError } from '@/lib/services/storageFullError';
 import { showToast } from '@/lib/stores/toastStore';
 
 import { LibraryMenu } from './LibraryMenu';
 import { NewProjectDialog } from './NewProjectDialog';
+import { PermanentDeletionDialog } from './PermanentDeletionDialog';
 import { ProjectMenu } from './ProjectMenu';
 import { ProjectNameDialog } from './ProjectNameDialog';
 import type { RunLibraryTask } from './useLibraryTask';
@@ -18,7 +21,7 @@ export type LibraryOverlayState =
   | { kind: 'newProject' }
   | { kind: 'libraryMenu' }
   | { kind: 'importSummary'; result: Sh3dImport }
-  | { kind: 'projectMenu' | 'rename' | 'delete'; summary: ListedProject };
+  | { kind: 'projectMenu' | 'rename' | 'delete' | 'deletePermanently'; summary: ListedProject };
 
 interface LibraryOverlayProps {
   overlay: LibraryOverlayState;
@@ -51,8 +54,17 @@ export function LibraryOverlay({
 
   async function deleteProject(summary: ListedProject): Promise<void> {
     closeOverlay();
-    await library.deleteProject(summary.id);
-    showToast({ message: t('deleted') });
+    try {
+      await library.softDeleteProject(summary.id);
+      const undoDeletion = (): Promise<void> => runTask(() => library.restoreProject(summary));
+      showToast({
+        message: t('deleted'),
+        action: { label: t('common:actions.undo'), onPress: undoDeletion },
+      });
+    } catch (error) {
+      if (!(error instanceof StorageFullError)) throw error;
+      onOverlayChange({ kind: 'deletePermanently', summary });
+    }
   }
 
   switch (overlay.kind) {
@@ -93,7 +105,7 @@ export function LibraryOverlay({
       return (
         <Dialog
           title={t('deleteDialog.title')}
-          message={t('deleteDialog.message', { name: overlay.summary.name })}
+          message={t('deleteDialog.message', { name: overlay.summary.name, dayCount: RETENTION_DAYS })}
           confirm={{
             label: t('common:actions.delete'),
             isDestructive: true,
@@ -101,6 +113,12 @@ export function LibraryOverlay({
           }}
           onClose={closeOverlay}
         />
+      );
+    case 'deletePermanently':
+      return (
+        <PermanentDeletionDialog summaries={[overlay.summary]} runTask={runTask} onClose={closeOverlay}>
+          <NoticeBanner tone="warning" message={t('permanentDeletion.storageFull')} />
+        </PermanentDeletionDialog>
       );
   }
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog, NoticeDialog, ProgressBar } from '@/components/ui';
 
+import { OmissionList } from './OmissionList';
 import type { LibraryTaskState } from './useLibraryTask';
 
 interface LibraryTaskDialogProps {
@@ -12,7 +13,14 @@ interface LibraryTaskDialogProps {
 /** Displays the progress of the running task, or the notice of the last one. */
 export function LibraryTaskDialog({ task }: LibraryTaskDialogProps): ReactNode {
   const { t } = useTranslation();
-  if (task.notice) return <NoticeDialog {...task.notice} onClose={task.dismissNotice} />;
+  if (task.notice) {
+    const { omissions = [], ...notice } = task.notice;
+    return (
+      <NoticeDialog {...notice} onClose={task.dismissNotice}>
+        <OmissionList omissions={omissions} />
+      </NoticeDialog>
+    );
+  }
   if (!task.progressDialog) return null;
 
   const { title, message, onCancel } = task.progressDialog;

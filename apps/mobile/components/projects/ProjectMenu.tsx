@@ -10,6 +10,7 @@ import { shareProjectFile } from '@/lib/projects/projectSharing';
 import type { ListedProject } from '@/lib/services/projectRepository';
 import { showToast } from '@/lib/stores/toastStore';
 
+import type { Notice } from './getFailureNotice';
 import type { RunLibraryTask } from './useLibraryTask';
 
 interface ProjectMenuProps {
@@ -30,8 +31,9 @@ export function ProjectMenu({ summary, runTask, onRename, onDelete, onClose }: P
     showToast({ message: t('duplicated') });
   }
 
-  async function shareProject(): Promise<void> {
-    await shareProjectFile(services, await library.loadProject(summary.id));
+  async function shareProject(): Promise<Notice | void> {
+    const { omissions } = await shareProjectFile(services, await library.loadProject(summary.id));
+    if (omissions.length > 0) return { title: t('omissions.pictureTitle'), message: t('omissions.picture') };
   }
 
   const actions: MenuAction[] = [

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
-import { AppText, Icon } from '@/components/ui';
+import { AppText, Icon, type IconName } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import type { ListedProject } from '@/lib/services/projectRepository';
 import { createThemedStyles } from '@/lib/theme';
@@ -11,30 +11,37 @@ import { useCover } from './useCover';
 import { useThumbnail } from './useThumbnail';
 
 const PLACEHOLDER_ICON_SIZE = 40;
+const PLACEHOLDER_ICONS = {
+  empty: { material: 'pencil-ruler' },
+  tooLarge: 'business-outline',
+  newerData: 'arrow-up-circle-outline',
+  failed: 'alert-circle-outline',
+} satisfies Record<string, IconName>;
 
 interface ProjectThumbnailProps {
   summary: ListedProject;
+  /** Omits the inset and the caption of a placeholder. */
+  isCompact?: boolean;
 }
 
 /** The current plan of a project. With a 3D cover, which can predate the latest edits, the plan is an inset. */
-export function ProjectThumbnail({ summary }: ProjectThumbnailProps): ReactNode {
+export function ProjectThumbnail({ summary, isCompact = false }: ProjectThumbnailProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('projects');
   const thumbnail = useThumbnail(summary);
   const cover = useCover(summary);
-  const isEmpty = thumbnail.status === 'empty';
+  const { status } = thumbnail;
+  const showsCoverOnly = status === 'tooLarge' && cover !== null;
 
-  if (isEmpty || thumbnail.status === 'failed') {
+  if (status !== 'ready' && status !== 'loading' && !showsCoverOnly) {
     return (
       <>
-        <Icon
-          name={isEmpty ? { material: 'pencil-ruler' } : 'alert-circle-outline'}
-          size={PLACEHOLDER_ICON_SIZE}
-          color="textDisabled"
-        />
-        <AppText variant="caption" color="primary">
-          {t(isEmpty ? 'card.emptyPlan' : 'card.noPreview')}
-        </AppText>
+        <Icon name={PLACEHOLDER_ICONS[status]} size={PLACEHOLDER_ICON_SIZE} color="textDisabled" />
+        {!isCompact && (
+          <AppText variant="caption" color="primary" align="center">
+            {t(`card.placeholders.${status}`)}
+          </AppText>
+        )}
       </>
     );
   }
@@ -42,7 +49,7 @@ export function ProjectThumbnail({ summary }: ProjectThumbnailProps): ReactNode 
   return (
     <>
       {cover !== null && <Image source={cover} resizeMethod="resize" style={styles.fill} />}
-      {thumbnail.status === 'ready' && (
+      {thumbnail.status === 'ready' && (cover === null || !isCompact) && (
         <View style={cover === null ? styles.fill : styles.inset}>
           <Image
             aria-label={t('card.planOf', { name: summary.name })}

@@ -6,7 +6,6 @@ import {
   getSortedFloors,
   type Bounds,
   type Floor,
-  type Layer,
   type Project,
 } from '@atrio/engine';
 
@@ -14,10 +13,14 @@ import { fitViewport, insetRect } from '@/lib/editor-tools/viewport';
 
 const LABEL_SIZE_POINTS = 8;
 /** In meters. It covers half of the thickest wall. */
-const BOUNDS_MARGIN = 0.5;
-const HIDDEN_LAYERS = new Set<Layer>(['roofs', 'drainage', 'terrain']);
+export const BOUNDS_MARGIN = 0.5;
 
-interface OverviewOptions extends Pick<PlanOptions, 'displayFormat' | 'getRoomName'> {
+export interface OverviewPlan {
+  primitives: Primitive[];
+  bounds: Bounds;
+}
+
+export interface OverviewOptions extends Pick<PlanOptions, 'displayFormat' | 'getRoomName'> {
   /** In points. */
   frame: { width: number; height: number; padding: number };
   /** The area to show, or null for everything on the floor. */
@@ -35,24 +38,29 @@ export function selectOverviewFloor(project: Project): Floor {
   return findFloorWith(livingRooms) ?? findFloorWith(project.walls) ?? groundFloor;
 }
 
+/** Returns `project` without the roofs and the terrain, unless it has no walls to show instead. */
+export function removeHiddenElements(project: Project): Project {
+  return project.walls.length > 0 ? { ...project, roofs: [], terrainFeatures: [] } : project;
+}
+
 /** Returns a plan without dimensions whose labels are legible in `frame`, or null if there is nothing to show. */
 export function drawOverviewPlan(
   project: Project,
   floorId: string,
   { frame, focusBounds, ...labelOptions }: OverviewOptions,
-): { primitives: Primitive[]; bounds: Bounds } | null {
+): OverviewPlan | null {
   const contentBounds = focusBounds ?? getProjectBounds(project, floorId);
   if (!contentBounds) return null;
   const bounds = expandBounds(contentBounds, BOUNDS_MARGIN);
   const { scale } = fitViewport(bounds, insetRect({ x: 0, y: 0, ...frame }, frame.padding));
-  const primitives = createFloorPlan(project, floorId, {
+  const primitives = createFloorPlan(removeHiddenElements(project), floorId, {
     ...labelOptions,
     dimensionMode: 'none',
     textSize: LABEL_SIZE_POINTS / scale,
   });
   return {
     bounds,
-    primitives:
-      project.walls.length > 0 ? primitives.filter(({ layer }) => !HIDDEN_LAYERS.has(layer)) : primitives,
+    // Catalog pieces such as domes are on the layer of the roofs.
+    primitives: project.walls.length > 0 ? primitives.filter(({ layer }) => layer !== 'roofs') : primitives,
   };
 }

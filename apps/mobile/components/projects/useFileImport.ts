@@ -30,7 +30,13 @@ export function useFileImport(
         unit,
         palette,
       };
-      const { projects, sh3dImport } = await importFile(library, fileStorage, file, options);
+      const { projects, omissions, sh3dImport } = await importFile(library, fileStorage, file, options);
+      if (omissions.length > 0)
+        return {
+          title: t('import.incomplete'),
+          message: t('import.addedCount', { count: projects.length }),
+          omissions,
+        };
       if (sh3dImport) onSh3dImport(sh3dImport);
       else showToast({ message: t('import.success', { count: projects.length }) });
     });

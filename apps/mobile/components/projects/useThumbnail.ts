@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { useLanguage, useServices } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { NewerDataError } from '@/lib/services/newerDataError';
 import type { ListedProject } from '@/lib/services/projectRepository';
 import { createTaskQueue } from '@/lib/taskQueue';
 import { useTheme } from '@/lib/theme';
 
+import type { Thumbnail } from './renderThumbnail';
 import { useThumbnailRenderer } from './useThumbnailRenderer';
-
-type Thumbnail = { status: 'ready'; uri: string } | { status: 'loading' | 'empty' | 'failed' };
 
 // Thumbnails render one at a time, so that a card that has left the screen costs nothing.
 const enqueueTask = createTaskQueue();
@@ -30,18 +30,22 @@ export function useThumbnail({ id, updatedAt }: ListedProject): Thumbnail {
     let isCanceled = false;
 
     const createThumbnail = async (): Promise<Thumbnail> => {
-      const dataUri = renderThumbnail(await library.loadProject(id));
-      if (!dataUri) return { status: 'empty' };
+      const project = await library.loadPreview(id);
+      if (!project) return { status: 'tooLarge' };
+      const thumbnail = renderThumbnail(project);
+      if (thumbnail.status !== 'ready') return thumbnail;
       // On a full disk the image is displayed without being cached.
       return {
         status: 'ready',
-        uri: await thumbnailCache.saveThumbnail(id, version, dataUri).catch(() => dataUri),
+        uri: await thumbnailCache.saveThumbnail(id, version, thumbnail.uri).catch(() => thumbnail.uri),
       };
     };
 
     void enqueueTask(async () => {
       if (isCanceled) return;
-      const thumbnail = await createThumbnail().catch((): Thumbnail => ({ status: 'failed' }));
+      const thumbnail = await createThumbnail().catch((error: unknown): Thumbnail => ({
+        status: error instanceof NewerDataError ? 'newerData' : 'failed',
+      }));
       if (!isCanceled) setRendered({ id, thumbnail });
     });
     return () => {

@@ -6,10 +6,10 @@ import { usePlanPalette } from '@/components/plan-editor/rendering/usePlanPalett
 import { useRoomName } from '@/components/plan-editor/useElementNames';
 import { useLanguage } from '@/lib/hooks';
 
-import { renderThumbnail } from './renderThumbnail';
+import { renderThumbnail, type Thumbnail } from './renderThumbnail';
 
 /** Returns `renderThumbnail` bound to the app's language and theme, or null until its typefaces are loaded. */
-export function useThumbnailRenderer(): ((project: Project) => string | null) | null {
+export function useThumbnailRenderer(): ((project: Project) => Thumbnail) | null {
   const language = useLanguage();
   const getRoomName = useRoomName();
   const palette = usePlanPalette('standard');

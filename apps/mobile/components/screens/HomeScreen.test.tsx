@@ -1,6 +1,7 @@
 import { assignProjectId } from '@atrio/engine';
 import { pressBack, simulateAndroidBack } from '@test/androidBack';
 import { buildEmptyProject } from '@test/builders/projects';
+import { createFakeServices } from '@test/fakes/fakeServices';
 import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
@@ -65,6 +66,39 @@ it('repeats a duplication with Retry once there is space', async () => {
   await pressButtons('Retry');
 
   expect(projectRows.size).toBe(2);
+});
+
+it('lists a deleted project again after Undo', async () => {
+  await renderLibrary(['Loft']);
+  await pressButtons('Actions for Loft', 'Delete', 'Delete', 'Undo');
+
+  expect(getListedNames()).toEqual(['Loft']);
+});
+
+it('offers a permanent deletion when the disk is full', async () => {
+  const { deviceState } = await renderLibrary(['Loft']);
+  deviceState.isStorageFull = true;
+  await pressButtons('Actions for Loft', 'Delete', 'Delete');
+
+  expect(screen.getByText('Delete permanently?')).toBeOnTheScreen();
+});
+
+describe('data of a newer release', () => {
+  it('replaces the list with a request to update if it is the database', async () => {
+    const services = createFakeServices();
+    services.deviceState.isDatabaseNewer = true;
+    await renderApp({ routes: { index: HomeScreen }, services });
+
+    expect(screen.getByText('Update Atrio to continue')).toBeOnTheScreen();
+  });
+
+  it('replaces the editor with a request to update if it is a project', async () => {
+    const { projectRows } = await renderLibrary(['Loft']);
+    projectRows.get('project-0').document = '{"schemaVersion":9}';
+    await pressButtons('Loft');
+
+    expect(screen.getByText('Update Atrio to continue')).toBeOnTheScreen();
+  });
 });
 
 it('lists the name that a project received in its settings', async () => {

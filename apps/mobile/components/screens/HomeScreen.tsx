@@ -2,14 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyLibrary } from '@/components/projects/EmptyLibrary';
+import { LibraryError } from '@/components/projects/LibraryError';
 import { LibraryOverlay, type LibraryOverlayState } from '@/components/projects/LibraryOverlay';
 import { LibraryTaskDialog } from '@/components/projects/LibraryTaskDialog';
 import { SearchableProjectList } from '@/components/projects/SearchableProjectList';
-import { useImageCleanup } from '@/components/projects/useImageCleanup';
+import { useLibraryCleanup } from '@/components/projects/useLibraryCleanup';
 import { useLibraryTask } from '@/components/projects/useLibraryTask';
 import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
 import { TemplateGallery } from '@/components/templates/TemplateGallery';
-import { Button, ErrorState, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
+import { Button, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
 import { useBackHandler } from '@/lib/hooks';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 import { navigateToSettings } from '@/lib/navigation';
@@ -27,7 +28,7 @@ export function HomeScreen(): ReactNode {
   const hasProjects = summaries.status === 'loaded' && summaries.value.length > 0;
   const hasFooter = tab === 'projects' && hasProjects && !isKeyboardVisible;
   useBackHandler(showCurrentProjects, tab === 'templates');
-  useImageCleanup();
+  useLibraryCleanup();
 
   function showCurrentProjects(): void {
     setTab('projects');
@@ -40,15 +41,8 @@ export function HomeScreen(): ReactNode {
 
   function renderProjects(): ReactNode {
     if (summaries.status === 'loading') return <LoadingView />;
-    if (summaries.status === 'failed') {
-      return (
-        <ErrorState
-          title={t('listError.title')}
-          message={t('listError.message')}
-          onRetry={summaries.reload}
-        />
-      );
-    }
+    if (summaries.status === 'failed')
+      return <LibraryError error={summaries.error} onRetry={summaries.reload} />;
     if (!hasProjects) {
       return (
         <EmptyLibrary onNewProject={openNewProjectDialog} onBrowseTemplates={() => setTab('templates')} />

@@ -8,6 +8,7 @@ interface NoticeDialogProps {
   message: string;
   onRetry?: () => void;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Reports the outcome of an operation, with Retry if it can be repeated. */

@@ -7,6 +7,7 @@ import { i18n } from '../i18n/i18n';
 import { loadProjectBundle } from '../projects/projectBundles';
 import type { FileChunks } from '../services/fileStorage';
 import type { Services } from '../services/services';
+import { showToast } from '../stores/toastStore';
 import type { ExportFormat, ExportOptions } from './exportOptions';
 import { type ExportSource, loadSheetInput } from './sheetInput';
 
@@ -81,7 +82,12 @@ async function createFileChunks(
   const { project, language, loaders, options, signal } = job;
   const onProgress = (progress: number): void => job.onProgress?.({ type: 'writing' }, progress);
   onProgress(0);
-  if (format === 'json') return [serializeProjectBundle(await loadProjectBundle(projectRepository, project))];
+  if (format === 'json') {
+    const { omissions, ...bundle } = await loadProjectBundle(projectRepository, project);
+    if (omissions.length > 0)
+      showToast({ message: i18n.t('projects:omissions.picture'), tone: 'danger', isPinned: true });
+    return [serializeProjectBundle(bundle)];
+  }
   if (format === 'dxf') return exportDxf(await loadSheetInput(job, options, signal), { onProgress, signal });
   const modelOptions: StlExportOptions = {
     ...options,

@@ -5,7 +5,8 @@ import {
   getImageIds,
   MAX_FILE_BYTES,
   MAX_IMAGE_BASE64_LENGTH,
-  parseProjectBundles,
+  parseFileContent,
+  parseProjectFile,
   runTask,
   serializeProject,
   serializeProjectBundle,
@@ -82,14 +83,28 @@ describe('a stored image', () => {
   });
 
   it('is deleted with its project', async () => {
-    await library.deleteProject(PROJECT.id);
+    await library.deleteProjects([PROJECT.id]);
 
     expect(countRows('images')).toBe(0);
   });
 
+  it('survives the cleanup while its project is soft-deleted', async () => {
+    await library.softDeleteProject(PROJECT.id);
+    await library.deleteUnusedImages();
+
+    expect(await loadBase64(PROJECT)).toBe(PLAN_IMAGE.base64);
+  });
+
+  it('is deleted with its expired project', async () => {
+    await repository.softDeleteProject(PROJECT.id, '2020-01-01T00:00:00.000Z');
+    await library.deleteExpiredProjects();
+
+    expect(['projects', 'deleted_projects', 'images'].map(countRows)).toEqual([0, 0, 0]);
+  });
+
   it('stays for a duplicate when the original is deleted', async () => {
     await library.duplicateProject(PROJECT.id, 'Copy');
-    await library.deleteProject(PROJECT.id);
+    await library.deleteProjects([PROJECT.id]);
 
     const [{ id }] = await library.listProjects();
     expect(await loadBase64(await library.loadProject(id))).toBe(PLAN_IMAGE.base64);
@@ -130,18 +145,40 @@ describe('a stored image', () => {
   });
 });
 
+describe.each([
+  ['is missing', 'DELETE FROM images'],
+  ['is not base64', `UPDATE images SET base64 = '%%%'`],
+  ['is not text', `UPDATE images SET base64 = x'00ff'`],
+  ['cannot be read', 'DROP TABLE images'],
+])('a backup of a project whose image row %s', (_, sql) => {
+  beforeEach(() => void database.exec(sql));
+
+  it('restores the project without the picture', async () => {
+    await shareBackup(services, library, { title: 'Backup' });
+
+    const text = await services.fileStorage.readText(services.sharedFiles[0].uri);
+    expect(parseProjectFile(text)).toEqual([buildEmptyProject()]);
+  });
+
+  it('names the project', async () => {
+    const { omissions } = await shareBackup(services, library, { title: 'Backup' });
+
+    expect(omissions).toEqual([{ part: 'picture', projectName: PROJECT.name }]);
+  });
+});
+
 describe('an image in a file', () => {
   it('is part of the shared project', async () => {
     await shareProjectFile(services, PROJECT);
 
     const text = await services.fileStorage.readText(services.sharedFiles[0].uri);
-    expect(runTask(parseProjectBundles(text))).toEqual([{ project: PROJECT, images: [PLAN_IMAGE] }]);
+    expect(runTask(parseFileContent(text)).bundles).toEqual([{ project: PROJECT, images: [PLAN_IMAGE] }]);
   });
 
   it('is part of the JSON export', async () => {
     const { uri } = await exportProject(services, { project: PROJECT, options: { format: 'json' } });
 
-    expect(runTask(parseProjectBundles(await services.fileStorage.readText(uri)))).toMatchObject([
+    expect(runTask(parseFileContent(await services.fileStorage.readText(uri))).bundles).toMatchObject([
       { images: [PLAN_IMAGE] },
     ]);
   });
@@ -159,8 +196,15 @@ describe('an image in a file', () => {
     ['missing', 'danglingReference', serializeProject(PROJECT)],
     ['not base64', 'invalidValue', serializeWithImage('file:///plan.png')],
     ['too large', 'valueOutOfRange', serializeWithImage('A'.repeat(MAX_IMAGE_BASE64_LENGTH + 1))],
-  ])('that is %s is rejected with %s', async (_, code, text) => {
-    await expect(importContent(text)).rejects.toMatchObject({ code });
+  ])('that is %s is left out of the imported project and reported as %s', async (_, code, text) => {
+    const { projects, omissions } = await importFile(
+      library,
+      services.fileStorage,
+      await services.preparePickedFile(text),
+    );
+
+    expect(projects.map(getImageIds)).toEqual([[]]);
+    expect(omissions).toMatchObject([{ part: 'picture', projectName: PROJECT.name, error: { code } }]);
   });
 
   it('that does not fit the disk adds no project', async () => {
@@ -175,7 +219,7 @@ describe('an image in a file', () => {
   it('is restored for each of 200 projects from backup files within the size limit', async () => {
     const projectCount = 200;
     const buildBase64 = (name: string) => name.padEnd(MAX_IMAGE_BASE64_LENGTH, 'A');
-    await library.deleteProject(PROJECT.id);
+    await library.deleteProjects([PROJECT.id]);
     for (let index = 0; index < projectCount; index++) {
       const name = String(index);
       await library.addProjects(

@@ -77,7 +77,7 @@ it.each([
   ['zip bytes', 1, mutateBytes(zipHomeXml(HOME_XML))],
   ['JSON values', 2, mutateText(BACKUP_TEXT, /(?<=":)[^,[{}]+/g, JSON_VALUES, 2)],
   ['JSON bytes', 2, mutateBytes(new TextEncoder().encode(BACKUP_TEXT))],
-])('stores complete, usable projects or nothing for mutated %s', async (_, projectCount, contents) => {
+])('stores usable projects and reports the others for mutated %s', async (_, projectCount, contents) => {
   const property = fc.asyncProperty(contents, async (content) => {
     const services = createFakeServices();
     const library = createProjectLibrary(
@@ -94,7 +94,8 @@ it.each([
       if (!(error instanceof ProjectFileError || error instanceof Sh3dFileError)) throw error;
     });
 
-    expect(services.projectRows.size).toBe(result ? projectCount : 0);
+    const skippedCount = result?.omissions.filter(({ part }) => part === 'project').length ?? projectCount;
+    expect(services.projectRows.size).toBe(projectCount - skippedCount);
     for (const id of services.projectRows.keys()) {
       const bundle = await loadProjectBundle(services.projectRepository, await library.loadProject(id));
       const [project] = parseProjectFile(serializeProjectBundle(bundle));

@@ -4,7 +4,7 @@ import {
   type CompleteStep,
   createSubtask,
   createTaskScheduler,
-  parseProjectBundles,
+  parseFileContent,
   type Project,
   ProjectFileError,
   runInSlices,
@@ -16,6 +16,7 @@ import { assertSh3dFileSize, parseSh3dFileInSteps, type Sh3dImport } from '@atri
 
 import type { PickedFile } from '../services/filePicker';
 import { type FileStorage, TextDecodingError } from '../services/fileStorage';
+import type { Omission } from './projectBundles';
 import type { ProjectLibrary } from './projectLibrary';
 
 /** The fraction of the progress that parsing takes. Saving takes the rest. */
@@ -28,6 +29,7 @@ type ImportOptions = Partial<Pick<Project, 'unit' | 'palette'>> & TaskOptions;
 
 interface FileImport {
   projects: Project[];
+  omissions: Omission[];
   /** Present if the file is from Sweet Home 3D. */
   sh3dImport?: Sh3dImport;
 }
@@ -50,17 +52,17 @@ async function importProjectFile(
   const text = await fileStorage.readText(file.uri).catch((error: unknown) => {
     throw error instanceof TextDecodingError ? new ProjectFileError('invalidJson') : error;
   });
-  const bundles = (await parseInSlices(parseProjectBundles(text), options)).map(assignNewImageIds);
-  const parsedProjects = bundles.map(({ project }) => project);
-  if (parsedProjects.length === 0) throw new ProjectFileError('notAProject');
-  // A single project goes to the top of the list. A restored library keeps its dates and its order.
+  const { isBackup, omissions, ...content } = await parseInSlices(parseFileContent(text), options);
+  const bundles = content.bundles.map(assignNewImageIds);
+  if (bundles.length === 0) throw omissions.at(0)?.error ?? new ProjectFileError('notAProject');
+  // A project file goes to the top of the list. A backup keeps its dates and its order.
   const updatedAt = new Date().toISOString();
   const projects = await library.addProjects(
-    parsedProjects.length === 1 ? [{ ...parsedProjects[0], updatedAt }] : parsedProjects,
+    bundles.map(({ project }) => (isBackup ? project : { ...project, updatedAt })),
     bundles.flatMap(({ images }) => images),
     createSaveScheduler(options),
   );
-  return { projects };
+  return { projects, omissions };
 }
 
 async function importSh3dFile(
@@ -76,7 +78,7 @@ async function importSh3dFile(
     options,
   );
   const projects = await library.addProjects([result.project], [], createSaveScheduler(options));
-  return { projects, sh3dImport: { ...result, project: projects[0] } };
+  return { projects, omissions: [], sh3dImport: { ...result, project: projects[0] } };
 }
 
 /**

@@ -61,9 +61,43 @@ describe('projectLibrary', () => {
 
   it('keeps a duplicate when its original is deleted', async () => {
     await library.duplicateProject(HOUSE.id, 'Copy');
-    await library.deleteProject(HOUSE.id);
+    await library.deleteProjects([HOUSE.id]);
     const [copy] = await library.listProjects();
 
     expect(await library.loadProject(copy.id)).toMatchObject({ name: 'Copy', walls: HOUSE.walls });
+  });
+});
+
+describe('a soft-deleted project', () => {
+  async function restoreFirstProject() {
+    const [summary] = await library.listDeletedProjects();
+    await library.restoreProject(summary);
+  }
+
+  it('is restored with the edits that were not saved yet', async () => {
+    autosaveStore.getState().scheduleSave({ ...LOFT, northAngle: 90 });
+    await library.softDeleteProject(LOFT.id);
+    await restoreFirstProject();
+
+    expect(await services.projectRepository.loadProject(LOFT.id)).toEqual({ ...LOFT, northAngle: 90 });
+  });
+
+  it('is restored with a number if its name is now in use', async () => {
+    await library.softDeleteProject(LOFT.id);
+    await library.addProjects([LOFT]);
+    await restoreFirstProject();
+
+    expect(await library.loadProject(LOFT.id)).toMatchObject({ name: 'Loft (2)' });
+  });
+
+  it.each([
+    ['2027-06-30T23:59:59Z', true],
+    ['2027-07-01T00:00:00Z', false],
+  ])('from 1 June is still stored at %s: %s', async (now, isStored) => {
+    await library.softDeleteProject(LOFT.id);
+    jest.setSystemTime(new Date(now));
+    await library.deleteExpiredProjects();
+
+    expect(services.projectRows.has(LOFT.id)).toBe(isStored);
   });
 });

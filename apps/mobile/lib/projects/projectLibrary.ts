@@ -8,9 +8,14 @@ import {
   type StoredImage,
 } from '@atrio/engine';
 
-import { summarizeProject, type ListedProject } from '../services/projectRepository';
+import { summarizeProject, type DeletedProject, type ListedProject } from '../services/projectRepository';
 import type { Services } from '../services/services';
 import type { AutosaveStore } from '../stores/autosaveStore';
+import { createNameAllocator } from './projectNames';
+import { getRemainingDays } from './retention';
+
+/** JSON.parse cannot run in slices, so a larger document would block the project list. */
+const MAX_PREVIEW_BYTES = 2_000_000;
 
 export class ProjectNotFoundError extends Error {
   constructor(projectId: string) {
@@ -22,10 +27,15 @@ export class ProjectNotFoundError extends Error {
 /** The user's projects, including edits that are not saved yet. A failed operation changes nothing. */
 export interface ProjectLibrary {
   listProjects(): Promise<ListedProject[]>;
+  listDeletedProjects(): Promise<DeletedProject[]>;
   loadProject(id: string): Promise<Project>;
+  /** Returns a project for its thumbnail, also a soft-deleted one, or null if it is too large for that. */
+  loadPreview(id: string): Promise<Project | null>;
+  /** Returns `name`, with a number if a listed project already has it. */
+  getUniqueName(name: string): Promise<string>;
   /** Returns the id of the new project. */
   createProject(input: Omit<NewProjectInput, 'id'>): Promise<string>;
-  /** Adds all `projects` or none, each under a new id, and returns them as stored. */
+  /** Adds all `projects` or none, each under a new id and a unique name, and returns them as stored. */
   addProjects(
     projects: Project[],
     newImages?: StoredImage[],
@@ -33,7 +43,12 @@ export interface ProjectLibrary {
   ): Promise<Project[]>;
   duplicateProject(id: string, name: string): Promise<void>;
   renameProject(id: string, name: string): Promise<void>;
-  deleteProject(id: string): Promise<void>;
+  /** Saves the project's last edits and moves it to the deleted projects, where it stays for RETENTION_DAYS. */
+  softDeleteProject(id: string): Promise<void>;
+  restoreProject(summary: ListedProject): Promise<void>;
+  /** Deletes permanently. */
+  deleteProjects(ids: string[]): Promise<void>;
+  deleteExpiredProjects(): Promise<void>;
   /** Call it only while no project is open, because an undo history can refer to a removed image. */
   deleteUnusedImages(): Promise<void>;
 }
@@ -43,11 +58,31 @@ export function createProjectLibrary(
   autosaveStore: AutosaveStore,
   createProjectId: () => string,
 ): ProjectLibrary {
+  function findUnsavedProject(id: string): Project | undefined {
+    return autosaveStore.getState().unsavedProjects.get(id);
+  }
+
   async function loadProject(id: string): Promise<Project> {
-    const project =
-      autosaveStore.getState().unsavedProjects.get(id) ?? (await projectRepository.loadProject(id));
+    const project = findUnsavedProject(id) ?? (await projectRepository.loadProject(id));
     if (!project) throw new ProjectNotFoundError(id);
     return project;
+  }
+
+  async function listProjects(): Promise<ListedProject[]> {
+    const { unsavedProjects } = autosaveStore.getState();
+    const storedSummaries = await projectRepository.listProjects();
+    return [
+      ...[...unsavedProjects.values()].map(summarizeProject),
+      ...storedSummaries.filter(({ id }) => !unsavedProjects.has(id)),
+    ];
+  }
+
+  async function listNames(): Promise<string[]> {
+    return (await listProjects()).map(({ name }) => name);
+  }
+
+  async function getUniqueName(name: string): Promise<string> {
+    return createNameAllocator(await listNames())(name);
   }
 
   async function addProjects(
@@ -55,7 +90,10 @@ export function createProjectLibrary(
     newImages?: StoredImage[],
     completeStep?: CompleteStep,
   ): Promise<Project[]> {
-    const addedProjects = projects.map((project) => assignProjectId(project, createProjectId()));
+    const allocateName = createNameAllocator(await listNames());
+    const addedProjects = projects.map((project) =>
+      assignProjectId({ ...project, name: allocateName(project.name) }, createProjectId()),
+    );
     await projectRepository.saveProjects(addedProjects, newImages, completeStep);
     return addedProjects;
   }
@@ -66,17 +104,34 @@ export function createProjectLibrary(
     await projectRepository.deleteUnusedImages(unsavedImageIds).catch(() => undefined);
   }
 
+  async function renameProject(id: string, name: string): Promise<void> {
+    await autosaveStore.getState().supersedeSaves([id], async () => {
+      const project = { ...(await loadProject(id)), name, updatedAt: new Date().toISOString() };
+      await projectRepository.saveProjects([project]);
+    });
+  }
+
+  async function deleteProjects(ids: string[]): Promise<void> {
+    await autosaveStore.getState().supersedeSaves(ids, () => projectRepository.deleteProjects(ids));
+    for (const id of ids) thumbnailCache.deleteThumbnail(id);
+    await deleteUnusedImages();
+  }
+
   return {
+    listProjects,
     loadProject,
+    getUniqueName,
     addProjects,
+    renameProject,
+    deleteProjects,
     deleteUnusedImages,
-    async listProjects() {
-      const { unsavedProjects } = autosaveStore.getState();
-      const storedSummaries = await projectRepository.listProjects();
-      return [
-        ...[...unsavedProjects.values()].map(summarizeProject),
-        ...storedSummaries.filter(({ id }) => !unsavedProjects.has(id)),
-      ];
+    async listDeletedProjects() {
+      return (await projectRepository.listDeletedProjects()).filter(
+        (summary) => getRemainingDays(summary) > 0,
+      );
+    },
+    async loadPreview(id) {
+      return findUnsavedProject(id) ?? projectRepository.loadPreview(id, MAX_PREVIEW_BYTES);
     },
     async createProject(input) {
       const project = createProject({ ...input, id: createProjectId() });
@@ -87,16 +142,23 @@ export function createProjectLibrary(
       const timestamp = new Date().toISOString();
       await addProjects([{ ...(await loadProject(id)), name, createdAt: timestamp, updatedAt: timestamp }]);
     },
-    async renameProject(id, name) {
-      await autosaveStore.getState().supersedeSave(id, async () => {
-        const project = { ...(await loadProject(id)), name, updatedAt: new Date().toISOString() };
-        await projectRepository.saveProjects([project]);
+    async softDeleteProject(id) {
+      await autosaveStore.getState().supersedeSaves([id], async () => {
+        const unsavedProject = findUnsavedProject(id);
+        if (unsavedProject) await projectRepository.saveProjects([unsavedProject]);
+        await projectRepository.softDeleteProject(id, new Date().toISOString());
       });
     },
-    async deleteProject(id) {
-      await autosaveStore.getState().supersedeSave(id, () => projectRepository.deleteProject(id));
-      thumbnailCache.deleteThumbnail(id);
-      await deleteUnusedImages();
+    async restoreProject({ id, name }) {
+      const uniqueName = await getUniqueName(name);
+      await projectRepository.restoreProject(id);
+      // A project whose document cannot be read or rewritten is restored under its old name.
+      if (uniqueName !== name) await renameProject(id, uniqueName).catch(() => undefined);
+    },
+    async deleteExpiredProjects() {
+      const summaries = await projectRepository.listDeletedProjects();
+      const expiredIds = summaries.filter((summary) => getRemainingDays(summary) <= 0).map(({ id }) => id);
+      if (expiredIds.length > 0) await deleteProjects(expiredIds);
     },
   };
 }

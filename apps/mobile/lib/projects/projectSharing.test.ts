@@ -35,11 +35,25 @@ describe('shareBackup', () => {
   it('backs up the other projects and names an unreadable one', async () => {
     services.projectRows.get(HOUSE.id).document = 'damaged';
 
-    expect(await shareBackup(services, library, { title: 'Backup' })).toEqual({
+    expect(await shareBackup(services, library, { title: 'Backup' })).toMatchObject({
       fileCount: 1,
-      skippedNames: ['Garden house'],
+      omissions: [{ part: 'project', projectName: 'Garden house' }],
     });
     expect(parseProjectFile(await readSharedFile())).toEqual([LOFT]);
+  });
+
+  it('leaves out an unsaved project that an import would reject', async () => {
+    jest.spyOn(library, 'loadProject').mockResolvedValueOnce({ ...HOUSE, walls: [] });
+    await shareBackup(services, library, { title: 'Backup' });
+
+    expect(parseProjectFile(await readSharedFile())).toEqual([LOFT]);
+  });
+
+  it('shares no file when no project is readable', async () => {
+    for (const row of services.projectRows.values()) row.document = 'damaged';
+    await shareBackup(services, library, { title: 'Backup' });
+
+    expect(services.sharedFiles).toEqual([]);
   });
 
   it('shares nothing when the disk is full', async () => {

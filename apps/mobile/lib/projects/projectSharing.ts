@@ -1,15 +1,18 @@
 import {
+  type BackupEntry,
+  CancellationError,
+  completeTask,
+  createBackupEntry,
   createFileName,
   createTaskScheduler,
   type Project,
-  type ProjectBundle,
   serializeBackupFiles,
   serializeProjectBundle,
   type TaskOptions,
 } from '@atrio/engine';
 
 import type { Services } from '../services/services';
-import { loadProjectBundle } from './projectBundles';
+import { loadProjectBundle, type Omission } from './projectBundles';
 import type { ProjectLibrary } from './projectLibrary';
 
 const JSON_MIME_TYPE = 'application/json';
@@ -20,10 +23,12 @@ type SharingServices = Pick<Services, 'fileStorage' | 'projectRepository' | 'sha
 export async function shareProjectFile(
   { fileStorage, projectRepository, shareSheet }: SharingServices,
   project: Project,
-): Promise<void> {
-  const text = serializeProjectBundle(await loadProjectBundle(projectRepository, project));
+): Promise<{ omissions: Omission[] }> {
+  const { omissions, ...bundle } = await loadProjectBundle(projectRepository, project);
+  const text = serializeProjectBundle(bundle);
   const uri = await fileStorage.writeFile(createFileName(project.name, 'json'), [text]);
   await shareSheet.shareFile(uri, JSON_MIME_TYPE);
+  return { omissions };
 }
 
 interface BackupOptions extends TaskOptions {
@@ -32,25 +37,35 @@ interface BackupOptions extends TaskOptions {
 }
 
 /**
- * Writes every readable project to backup files, then shares each file. `skippedNames` are the unreadable
- * projects. If a write fails or `signal` aborts, no file remains.
+ * Writes all that an import can restore to backup files, then shares each file. `omissions` names the rest.
+ * If a write fails or `signal` aborts, no file remains.
  */
 export async function shareBackup(
   { fileStorage, projectRepository, shareSheet }: SharingServices,
   library: ProjectLibrary,
   { title, onProgress, signal }: BackupOptions,
-): Promise<{ fileCount: number; skippedNames: string[] }> {
+): Promise<{ fileCount: number; omissions: Omission[] }> {
   const summaries = await library.listProjects();
-  const skippedNames: string[] = [];
+  const omissions: Omission[] = [];
   const uris: string[] = [];
   const completeStep = createTaskScheduler({ signal });
   let progress = 0;
 
-  async function* loadReadableProjects(): AsyncGenerator<ProjectBundle> {
+  async function createEntry(id: string): Promise<BackupEntry> {
+    const bundle = await loadProjectBundle(projectRepository, await library.loadProject(id));
+    const entry = await completeTask(createBackupEntry(bundle), completeStep);
+    omissions.push(...bundle.omissions);
+    return entry;
+  }
+
+  async function* createEntries(): AsyncGenerator<BackupEntry> {
     for (const [index, { id, name }] of summaries.entries()) {
-      const project = await library.loadProject(id).catch(() => null);
-      if (project) yield await loadProjectBundle(projectRepository, project);
-      else skippedNames.push(name);
+      try {
+        yield await createEntry(id);
+      } catch (error) {
+        if (error instanceof CancellationError) throw error;
+        omissions.push({ part: 'project', projectName: name, error });
+      }
       progress = (index + 1) / summaries.length;
       onProgress?.(progress);
       await completeStep(progress);
@@ -65,7 +80,7 @@ export async function shareBackup(
   }
 
   try {
-    for await (const chunks of serializeBackupFiles(loadReadableProjects())) {
+    for await (const chunks of serializeBackupFiles(createEntries())) {
       const numberedTitle = uris.length === 0 ? title : `${title} (${uris.length + 1})`;
       uris.push(await fileStorage.writeFile(createFileName(numberedTitle, 'json'), streamInSlices(chunks)));
     }
@@ -75,5 +90,5 @@ export async function shareBackup(
   }
 
   for (const uri of uris) await shareSheet.shareFile(uri, JSON_MIME_TYPE);
-  return { fileCount: uris.length, skippedNames };
+  return { fileCount: uris.length, omissions };
 }

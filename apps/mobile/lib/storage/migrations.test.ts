@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { parseProjectBundles, runTask } from '@atrio/engine';
+import { parseFileContent, runTask } from '@atrio/engine';
 import { adaptNodeDatabase } from '@test/fakes/nodeSqlDatabase';
 import Database from 'better-sqlite3';
 
@@ -16,7 +16,7 @@ describe.each(['version-1', 'version-1-pictures', 'version-2'])(
     const expectedBundle = { project: expectedProject, images: expectedImages };
 
     it('opens from its project file', () => {
-      expect(runTask(parseProjectBundles(projectText))).toMatchObject([expectedBundle]);
+      expect(runTask(parseFileContent(projectText)).bundles).toMatchObject([expectedBundle]);
     });
 
     it('opens from its database', async () => {

@@ -1,3 +1,4 @@
+import { NewerDataError } from '../services/newerDataError';
 import { runTransaction, type SqlDatabase } from './sqlDatabase';
 
 interface Migration {
@@ -38,7 +39,19 @@ const MIGRATIONS: Migration[] = [
       CREATE INDEX project_summaries ON projects (updated_at DESC, name, floor_count, id, source_template_id);
     `,
   },
+  {
+    version: 4,
+    // A column of projects would make a soft deletion rewrite the row with its document.
+    sql: `
+      CREATE TABLE deleted_projects (
+        id TEXT PRIMARY KEY NOT NULL REFERENCES projects ON DELETE CASCADE,
+        deleted_at TEXT NOT NULL
+      );
+    `,
+  },
 ];
+
+const LATEST_VERSION = MIGRATIONS[MIGRATIONS.length - 1].version;
 
 /** Configures the connection and applies each pending migration in its own transaction. */
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {
@@ -47,6 +60,7 @@ export async function migrateDatabase(database: SqlDatabase): Promise<void> {
     'PRAGMA user_version',
     [],
   );
+  if (currentVersion > LATEST_VERSION) throw new NewerDataError('database', currentVersion);
   // This returns the space of a deleted project to the device. It can be set only before the first table exists.
   if (currentVersion === 0) await database.execAsync('PRAGMA auto_vacuum = FULL');
 

@@ -1,4 +1,4 @@
-type SqlValue = string | number | null;
+export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's asynchronous API that the app uses. */
 export interface SqlDatabase {

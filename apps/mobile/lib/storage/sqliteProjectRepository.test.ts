@@ -9,6 +9,7 @@ import { createSqliteProjectRepository } from './sqliteProjectRepository';
 
 const SMALL_PROJECT = buildEmptyProject();
 const LARGE_PROJECT = buildProjectRevision(0);
+const PREVIEW_BYTES = 10_000;
 
 let database;
 let repository;
@@ -74,9 +75,25 @@ describe('sqliteProjectRepository', () => {
     await expect(repository.loadProject(SMALL_PROJECT.id)).rejects.toThrow(ProjectFileError);
   });
 
+  it('loads a version 1 document with a roof corner just out of range', async () => {
+    const project = buildGardenHouse();
+    await repository.saveProjects([project]);
+    database.exec(`
+      UPDATE projects SET document = json_set(document, '$.schemaVersion', 1, '$.roofs[0].outline[1][0]', 5000.0001)
+    `);
+
+    expect((await repository.loadProject(project.id)).roofs[0].outline[1][0]).toBe(5000);
+  });
+
+  it('loads no preview of a document above maxBytes', async () => {
+    await repository.saveProjects([LARGE_PROJECT]);
+
+    expect(await repository.loadPreview(LARGE_PROJECT.id, PREVIEW_BYTES)).toBeNull();
+  });
+
   it('returns null for a deleted project', async () => {
     await repository.saveProjects([SMALL_PROJECT]);
-    await repository.deleteProject(SMALL_PROJECT.id);
+    await repository.deleteProjects([SMALL_PROJECT.id]);
 
     expect(await repository.loadProject(SMALL_PROJECT.id)).toBeNull();
   });
@@ -139,5 +156,30 @@ describe('sqliteProjectRepository', () => {
 
     await expect(retryingRepository.listProjects()).rejects.toThrow('locked');
     expect(await retryingRepository.listProjects()).toEqual([]);
+  });
+});
+
+describe('a soft-deleted project', () => {
+  const deletedAt = '2027-02-01T00:00:00.000Z';
+
+  beforeEach(async () => {
+    await repository.saveProjects([SMALL_PROJECT]);
+    await repository.softDeleteProject(SMALL_PROJECT.id, deletedAt);
+  });
+
+  it('is listed only among the deleted projects', async () => {
+    expect(await repository.listProjects()).toEqual([]);
+    expect(await repository.listDeletedProjects()).toMatchObject([{ name: SMALL_PROJECT.name, deletedAt }]);
+  });
+
+  it('is loaded only for a preview', async () => {
+    expect(await repository.loadProject(SMALL_PROJECT.id)).toBeNull();
+    expect(await repository.loadPreview(SMALL_PROJECT.id, PREVIEW_BYTES)).toEqual(SMALL_PROJECT);
+  });
+
+  it('is unchanged after it is restored', async () => {
+    await repository.restoreProject(SMALL_PROJECT.id);
+
+    expect(await repository.loadProject(SMALL_PROJECT.id)).toEqual(SMALL_PROJECT);
   });
 });

@@ -2,16 +2,22 @@ import {
   CancellationError,
   type CompleteStep,
   getImageIds,
-  parseStoredProject,
   serializeProject,
   type Project,
   type StoredImage,
 } from '@atrio/engine';
 
-import { summarizeProject, type ProjectRepository, type ListedProject } from '../services/projectRepository';
+import { NewerDataError } from '../services/newerDataError';
+import {
+  summarizeProject,
+  type DeletedProject,
+  type ListedProject,
+  type ProjectRepository,
+} from '../services/projectRepository';
 import { StorageFullError } from '../services/storageFullError';
 import { migrateDatabase } from './migrations';
-import { runTransaction, type SqlDatabase } from './sqlDatabase';
+import { parseDocument } from './parseDocument';
+import { runTransaction, type SqlDatabase, type SqlValue } from './sqlDatabase';
 import { createTaskQueue } from '../taskQueue';
 
 export const DATABASE_NAME = 'atrio.db';
@@ -19,9 +25,18 @@ export const DATABASE_NAME = 'atrio.db';
 /** SQLite's text for SQLITE_FULL. The error code that expo-sqlite reports differs by platform. */
 const DISK_FULL_MESSAGE = 'database or disk is full';
 
-const LIST_SQL = `
-  SELECT id, name, floor_count AS floorCount, updated_at AS updatedAt, source_template_id AS sourceTemplateId
-  FROM projects ORDER BY updated_at DESC, name`;
+const SUMMARY_COLUMNS =
+  'id, name, floor_count AS floorCount, updated_at AS updatedAt, source_template_id AS sourceTemplateId';
+const IS_NOT_DELETED = 'id NOT IN (SELECT id FROM deleted_projects)';
+
+const LIST_SQL = `SELECT ${SUMMARY_COLUMNS} FROM projects WHERE ${IS_NOT_DELETED} ORDER BY updated_at DESC, name`;
+
+const LIST_DELETED_SQL = `
+  SELECT ${SUMMARY_COLUMNS}, deleted_at AS deletedAt
+  FROM projects JOIN deleted_projects USING (id) ORDER BY deleted_at DESC, name`;
+
+const LOAD_SQL = `SELECT document FROM projects WHERE id = ? AND ${IS_NOT_DELETED}`;
+const LOAD_PREVIEW_SQL = 'SELECT document FROM projects WHERE id = ? AND octet_length(document) <= ?';
 
 const UPSERT_SQL = `
   INSERT INTO projects (id, name, floor_count, updated_at, source_template_id, document, image_ids)
@@ -97,7 +112,7 @@ export function createSqliteProjectRepository(
         migratedDatabase ??= await openMigratedDatabase();
         return await operation(migratedDatabase);
       } catch (error) {
-        if (error instanceof CancellationError) throw error;
+        if (error instanceof CancellationError || error instanceof NewerDataError) throw error;
         if (String(error).includes(DISK_FULL_MESSAGE) || isDiskFull())
           throw new StorageFullError({ cause: error });
         throw error;
@@ -105,29 +120,38 @@ export function createSqliteProjectRepository(
     });
   }
 
+  async function runStatement(sql: string, parameters: SqlValue[]): Promise<void> {
+    await runOperation((database) => database.runAsync(sql, parameters));
+  }
+
+  function selectRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    return runOperation((database) => database.getAllAsync<Row>(sql, parameters));
+  }
+
+  async function selectProject(sql: string, parameters: SqlValue[]): Promise<Project | null> {
+    const rows = await selectRows<{ document: string }>(sql, parameters);
+    return rows.length === 0 ? null : parseDocument(rows[0].document);
+  }
+
   return {
-    listProjects: () => runOperation((database) => database.getAllAsync<ListedProject>(LIST_SQL, [])),
-    async loadProject(id) {
-      const rows = await runOperation((database) =>
-        database.getAllAsync<{ document: string }>('SELECT document FROM projects WHERE id = ?', [id]),
-      );
-      return rows.length === 0 ? null : parseStoredProject(rows[0].document);
-    },
+    listProjects: () => selectRows<ListedProject>(LIST_SQL),
+    listDeletedProjects: () => selectRows<DeletedProject>(LIST_DELETED_SQL),
+    loadProject: (id) => selectProject(LOAD_SQL, [id]),
+    loadPreview: (id, maxBytes) => selectProject(LOAD_PREVIEW_SQL, [id, maxBytes]),
     saveProjects: (projects, newImages = [], completeStep) =>
       runOperation((database) => upsertProjects(database, projects, newImages, completeStep)),
-    async deleteProject(id) {
-      await runOperation((database) => database.runAsync('DELETE FROM projects WHERE id = ?', [id]));
-    },
+    softDeleteProject: (id, deletedAt) =>
+      runStatement('INSERT OR IGNORE INTO deleted_projects (id, deleted_at) VALUES (?, ?)', [id, deletedAt]),
+    restoreProject: (id) => runStatement('DELETE FROM deleted_projects WHERE id = ?', [id]),
+    deleteProjects: (ids) =>
+      runStatement('DELETE FROM projects WHERE id IN (SELECT value FROM json_each(?))', [
+        JSON.stringify(ids),
+      ]),
     async loadImage(id) {
-      const rows = await runOperation((database) =>
-        database.getAllAsync<StoredImage>('SELECT id, base64 FROM images WHERE id = ?', [id]),
-      );
+      const rows = await selectRows<StoredImage>('SELECT id, base64 FROM images WHERE id = ?', [id]);
       return rows[0] ?? null;
     },
-    async deleteUnusedImages(retainedIds) {
-      await runOperation((database) =>
-        database.runAsync(DELETE_UNUSED_IMAGES_SQL, [JSON.stringify(retainedIds)]),
-      );
-    },
+    deleteUnusedImages: (retainedIds) =>
+      runStatement(DELETE_UNUSED_IMAGES_SQL, [JSON.stringify(retainedIds)]),
   };
 }

@@ -94,8 +94,8 @@ describe('autosaveStore', () => {
   });
 
   it('saves an edit that is made during a superseding write', async () => {
-    const { scheduleSave, supersedeSave, saveProjects } = setUpStore();
-    await supersedeSave(FIRST_EDIT.id, async () => scheduleSave(SECOND_EDIT));
+    const { scheduleSave, supersedeSaves, saveProjects } = setUpStore();
+    await supersedeSaves([FIRST_EDIT.id], async () => scheduleSave(SECOND_EDIT));
     await jest.runAllTimersAsync();
 
     expect(saveProjects).toHaveBeenCalledWith([SECOND_EDIT]);
@@ -115,19 +115,19 @@ describe('autosaveStore', () => {
     [FIRST_EDIT.id, null],
     ['other-project', 'storageFull'],
   ])('after the deletion of "%s" reports the failure %s', async (projectId, expectedFailure) => {
-    const { store, scheduleSave, flushSaves, supersedeSave, saveProjects } = setUpStore();
+    const { store, scheduleSave, flushSaves, supersedeSaves, saveProjects } = setUpStore();
     saveProjects.mockRejectedValue(new StorageFullError());
     scheduleSave(FIRST_EDIT);
     await flushSaves();
-    await supersedeSave(projectId, async () => {});
+    await supersedeSaves([projectId], async () => {});
 
     expect(store.getState().failure).toBe(expectedFailure);
   });
 
   it('does not save an edit after its project is deleted', async () => {
-    const { scheduleSave, flushSaves, supersedeSave, saveProjects } = setUpStore();
+    const { scheduleSave, flushSaves, supersedeSaves, saveProjects } = setUpStore();
     scheduleSave(FIRST_EDIT);
-    await Promise.all([supersedeSave(FIRST_EDIT.id, async () => {}), flushSaves()]);
+    await Promise.all([supersedeSaves([FIRST_EDIT.id], async () => {}), flushSaves()]);
 
     expect(saveProjects).not.toHaveBeenCalled();
   });

@@ -1,6 +1,7 @@
 import type { Project } from '@atrio/engine';
 import { createStore, type StoreApi } from 'zustand';
 
+import { NewerDataError } from '../services/newerDataError';
 import type { ProjectRepository } from '../services/projectRepository';
 import { StorageFullError } from '../services/storageFullError';
 import { createTaskQueue } from '../taskQueue';
@@ -10,19 +11,26 @@ export const AUTOSAVE_DELAY_MS = 2000;
 const SAVE_INTERVAL_MS = 5000;
 export const RETRY_DELAY_MS = 5000;
 
+type SaveFailure = 'storageFull' | 'newerData' | 'unknown';
+
 export interface AutosaveState {
   /** The latest version of each project with unsaved edits, by project id. */
   unsavedProjects: ReadonlyMap<string, Project>;
   /** The cause of the last failed save, until a save succeeds or no unsaved project remains. */
-  failure: 'storageFull' | 'unknown' | null;
+  failure: SaveFailure | null;
   scheduleSave: (project: Project) => void;
   /** Saves at once. It never rejects: a failure sets `failure` and schedules a retry. */
   flushSaves: () => Promise<void>;
-  /** Runs `write`, which replaces or deletes the project, between saves. On success its earlier edits are dropped. */
-  supersedeSave: (projectId: string, write: () => Promise<void>) => Promise<void>;
+  /** Runs `write`, which replaces or deletes projects, between saves. On success their earlier edits are dropped. */
+  supersedeSaves: (projectIds: string[], write: () => Promise<void>) => Promise<void>;
 }
 
 export type AutosaveStore = StoreApi<AutosaveState>;
+
+function getSaveFailure(error: unknown): SaveFailure {
+  if (error instanceof StorageFullError) return 'storageFull';
+  return error instanceof NewerDataError ? 'newerData' : 'unknown';
+}
 
 /** Creates the app's single save queue. It outlives the editor, so edits that failed to save are kept. */
 export function createAutosaveStore(repository: ProjectRepository): AutosaveStore {
@@ -46,13 +54,13 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
 
     /** Saves each project by itself, so that one that does not fit the disk does not block the others. */
     async function saveProjects(): Promise<void> {
-      let failure: AutosaveState['failure'] = null;
+      let failure: SaveFailure | null = null;
       for (const project of getState().unsavedProjects.values()) {
         try {
           await repository.saveProjects([project]);
           removeUnsavedProject(project);
         } catch (error) {
-          failure = error instanceof StorageFullError ? 'storageFull' : 'unknown';
+          failure = getSaveFailure(error);
         }
       }
       if (failure !== getState().failure) setState({ failure });
@@ -75,11 +83,11 @@ export function createAutosaveStore(repository: ProjectRepository): AutosaveStor
         intervalTimer ??= setInterval(() => enqueueTask(saveProjects), SAVE_INTERVAL_MS);
       },
       flushSaves,
-      supersedeSave: (projectId, write) =>
+      supersedeSaves: (projectIds, write) =>
         enqueueTask(async () => {
-          const supersededProject = getState().unsavedProjects.get(projectId);
+          const supersededProjects = projectIds.flatMap((id) => getState().unsavedProjects.get(id) ?? []);
           await write();
-          if (supersededProject) removeUnsavedProject(supersededProject);
+          supersededProjects.forEach(removeUnsavedProject);
           if (getState().unsavedProjects.size === 0) setState({ failure: null });
         }),
     };

@@ -26,8 +26,12 @@ export default {
     updatedToday: 'Updated today',
     updatedYesterday: 'Updated yesterday',
     updatedOn: 'Updated {{date}}',
-    emptyPlan: 'Nothing drawn yet',
-    noPreview: 'Preview not available',
+    placeholders: {
+      empty: 'Nothing drawn yet',
+      tooLarge: 'Too large for a preview',
+      newerData: 'Update Atrio to open it',
+      failed: 'Preview not available',
+    },
     planOf: 'Plan of {{name}}',
   },
   form: {
@@ -42,7 +46,40 @@ export default {
   deleted: 'Project deleted',
   deleteDialog: {
     title: 'Delete this project?',
-    message: '“{{name}}” will be deleted from this device. This cannot be undone.',
+    message: '“{{name}}” moves to Recently deleted, where you can restore it for {{dayCount}} days.',
+  },
+  recentlyDeleted: {
+    title: 'Recently deleted',
+    description: 'Restore a project within {{dayCount}} days',
+    explanation:
+      'Projects that you delete stay here for {{dayCount}} days. Then they are deleted permanently.',
+    empty: 'No deleted projects',
+    remainingDays_one: '{{count}} day left',
+    remainingDays_other: '{{count}} days left',
+    restore: 'Restore',
+    restoreProject: 'Restore {{name}}',
+    restored: 'Project restored',
+    deleteProject: 'Delete {{name}} permanently',
+    deleteAll: 'Delete all',
+  },
+  permanentDeletion: {
+    title: 'Delete permanently?',
+    message_one: '“{{name}}” will be deleted from this device. This cannot be undone.',
+    message_other: '{{count}} projects will be deleted from this device. This cannot be undone.',
+    storageFull: 'There is not enough space to keep it in Recently deleted.',
+  },
+  newerData: {
+    title: 'Update Atrio to continue',
+    database:
+      'Your projects were saved by a newer version of Atrio. They are unchanged, and will be here after you update.',
+    document:
+      'This project was saved by a newer version of Atrio. It is unchanged, and will open after you update.',
+  },
+  omissions: {
+    project: 'It could not be read.',
+    picture: 'A picture of a plan could not be read. The rest of the project is included.',
+    pictureTitle: 'A picture was left out',
+    unnamed: 'Project without a name',
   },
   actionFailed: { title: 'That did not work', message: 'Nothing has changed. Try again.' },
   import: {
@@ -51,13 +88,17 @@ export default {
     inProgress: 'Importing',
     success_one: 'Project imported',
     success_other: '{{count}} projects imported',
+    incomplete: 'Not everything could be imported',
+    addedCount_one: '{{count}} project was added. This was left out:',
+    addedCount_other: '{{count}} projects were added. This was left out:',
     invalid: 'This file is not a valid project',
   },
   fileErrors: {
     fileTooLarge: 'It is larger than 50 MB.',
     invalidJson: 'It is not an Atrio or Sweet Home 3D file, or it is incomplete.',
     notAProject: 'It contains no Atrio project.',
-    unknownVersion: 'Its format version, {{value}}, is not one that this app can read.',
+    unknownVersion:
+      'Its format version, {{value}}, is not one that this app can read. If it is from a newer Atrio, update the app.',
     missingValue: 'Its data is damaged: {{path}} is missing.',
     wrongType: 'Its data is damaged: {{path}} has the wrong type of value.',
     invalidValue: 'Its data is damaged: {{path}} has a value that is not allowed: {{value}}.',
@@ -72,8 +113,11 @@ export default {
     inProgress: 'Backing up',
     split: 'This backup has {{fileCount}} files',
     splitAdvice: 'Keep them all. To restore every project, import each file.',
-    incomplete: 'Some projects were left out',
-    skipped: 'These projects could not be read: {{names}}',
+    incomplete: 'This backup is incomplete',
+    remainder_one: 'It has everything except this:',
+    remainder_other: 'Keep all {{count}} files. They have everything except this:',
+    failed: 'No backup was made',
+    nothingReadable: 'None of your projects could be included.',
   },
   opening: 'Opening project',
   openErrors: {
@@ -86,6 +130,7 @@ export default {
   backToProjects: 'Back to projects',
   saveFailure: {
     storageFull: 'Not enough space to save. Keep Atrio open and free some up.',
+    newerData: 'Your changes cannot be saved: your projects need a newer version of Atrio.',
     unknown: 'Your changes could not be saved. Keep Atrio open while it tries again.',
   },
   crash: {

@@ -28,8 +28,12 @@ export default {
     updatedToday: 'Editado hoy',
     updatedYesterday: 'Editado ayer',
     updatedOn: 'Editado el {{date}}',
-    emptyPlan: 'Aún no hay nada dibujado',
-    noPreview: 'Vista previa no disponible',
+    placeholders: {
+      empty: 'Aún no hay nada dibujado',
+      tooLarge: 'Demasiado grande para la vista previa',
+      newerData: 'Actualiza Atrio para abrirlo',
+      failed: 'Vista previa no disponible',
+    },
     planOf: 'Plano de {{name}}',
   },
   form: {
@@ -44,7 +48,40 @@ export default {
   deleted: 'Proyecto eliminado',
   deleteDialog: {
     title: '¿Eliminar este proyecto?',
-    message: '«{{name}}» se eliminará de este dispositivo. No se puede deshacer.',
+    message: '«{{name}}» pasará a la papelera, donde podrás recuperarlo durante {{dayCount}} días.',
+  },
+  recentlyDeleted: {
+    title: 'Papelera',
+    description: 'Recupera lo eliminado en los últimos {{dayCount}} días',
+    explanation:
+      'Los proyectos que eliminas se guardan aquí {{dayCount}} días. Después se eliminan definitivamente.',
+    empty: 'La papelera está vacía',
+    remainingDays_one: 'Queda {{count}} día',
+    remainingDays_other: 'Quedan {{count}} días',
+    restore: 'Recuperar',
+    restoreProject: 'Recuperar {{name}}',
+    restored: 'Proyecto recuperado',
+    deleteProject: 'Eliminar {{name}} definitivamente',
+    deleteAll: 'Vaciar la papelera',
+  },
+  permanentDeletion: {
+    title: '¿Eliminar definitivamente?',
+    message_one: '«{{name}}» se eliminará de este dispositivo. No se puede deshacer.',
+    message_other: 'Se eliminarán {{count}} proyectos de este dispositivo. No se puede deshacer.',
+    storageFull: 'No hay espacio suficiente para guardarlo en la papelera.',
+  },
+  newerData: {
+    title: 'Actualiza Atrio para continuar',
+    database:
+      'Tus proyectos se guardaron con una versión más reciente de Atrio. Siguen intactos y los verás aquí cuando actualices.',
+    document:
+      'Este proyecto se guardó con una versión más reciente de Atrio. Sigue intacto y podrás abrirlo cuando actualices.',
+  },
+  omissions: {
+    project: 'No se pudo leer.',
+    picture: 'No se pudo leer la imagen de un plano. El resto del proyecto está incluido.',
+    pictureTitle: 'Falta una imagen',
+    unnamed: 'Proyecto sin nombre',
   },
   actionFailed: { title: 'No se pudo completar', message: 'No ha cambiado nada. Inténtalo de nuevo.' },
   import: {
@@ -53,13 +90,17 @@ export default {
     inProgress: 'Importando',
     success_one: 'Proyecto importado',
     success_other: '{{count}} proyectos importados',
+    incomplete: 'No se pudo importar todo',
+    addedCount_one: 'Se añadió {{count}} proyecto. Esto quedó fuera:',
+    addedCount_other: 'Se añadieron {{count}} proyectos. Esto quedó fuera:',
     invalid: 'Este archivo no es un proyecto válido',
   },
   fileErrors: {
     fileTooLarge: 'Ocupa más de 50 MB.',
     invalidJson: 'No es un archivo de Atrio ni de Sweet Home 3D, o está incompleto.',
     notAProject: 'No contiene ningún proyecto de Atrio.',
-    unknownVersion: 'Esta aplicación no puede leer su versión de formato, {{value}}.',
+    unknownVersion:
+      'Esta aplicación no puede leer su versión de formato, {{value}}. Si procede de un Atrio más reciente, actualiza la aplicación.',
     missingValue: 'Sus datos están dañados: falta {{path}}.',
     wrongType: 'Sus datos están dañados: {{path}} tiene un valor de tipo incorrecto.',
     invalidValue: 'Sus datos están dañados: {{path}} tiene un valor no permitido: {{value}}.',
@@ -74,8 +115,11 @@ export default {
     inProgress: 'Creando la copia',
     split: 'Esta copia consta de {{fileCount}} archivos',
     splitAdvice: 'Guárdalos todos. Para recuperar todos los proyectos, importa cada archivo.',
-    incomplete: 'Faltan proyectos en la copia',
-    skipped: 'No se pudieron leer estos proyectos: {{names}}',
+    incomplete: 'Esta copia está incompleta',
+    remainder_one: 'Lo contiene todo menos esto:',
+    remainder_other: 'Guarda los {{count}} archivos. Lo contienen todo menos esto:',
+    failed: 'No se creó la copia',
+    nothingReadable: 'No se pudo incluir ninguno de tus proyectos.',
   },
   opening: 'Abriendo el proyecto',
   openErrors: {
@@ -88,6 +132,7 @@ export default {
   backToProjects: 'Volver a los proyectos',
   saveFailure: {
     storageFull: 'No hay espacio suficiente para guardar. Libera espacio sin cerrar Atrio.',
+    newerData: 'No se pueden guardar tus cambios: tus proyectos necesitan una versión más reciente de Atrio.',
     unknown: 'No se pudieron guardar tus cambios. No cierres Atrio mientras lo reintenta.',
   },
   crash: {

@@ -1,50 +1,98 @@
 import { syncRoomsInSteps } from '../../commands/synchronization/syncRooms';
 import { runSubtask, runTask, type Task } from '../../foundation/tasks/task';
-import { parseBundledImages, type ProjectBundle } from '../../model/files/projectBundle';
+import { isRawDocument } from '../../model/files/documentMigrations';
+import { parseBundledImage, type ProjectBundle } from '../../model/files/projectBundle';
 import { assertSchemaVersion, parseJson, type DocumentPath } from '../../model/files/projectDocument';
 import { ProjectFileError } from '../../model/files/projectFileError';
 import { restoreDocumentInSteps } from '../../model/files/restoreDocument';
+import { getImageIds } from '../../model/queries/traceImageQueries';
 import { MAX_FILE_BYTES } from '../../model/schemas/limits';
-import type { Project } from '../../model/schemas/projectSchema';
+import { projectSchema, type Project } from '../../model/schemas/projectSchema';
+import type { StoredImage } from '../../model/schemas/traceImageSchema';
 
 /** The fraction of a project's progress that validation takes. Room detection takes the rest. */
 const VALIDATION_PROGRESS = 0.5;
+/** A backup with more unreadable entries is rejected, which bounds the memory that their errors take. */
+const MAX_SKIPPED_PROJECT_COUNT = 1000;
+
+/** A project of a backup, or a picture of a project, that cannot be read. */
+interface FileOmission {
+  part: 'project' | 'picture';
+  /** Null if the name cannot be read either. */
+  projectName: string | null;
+  error: ProjectFileError;
+}
+
+interface FileContent {
+  isBackup: boolean;
+  bundles: ProjectBundle[];
+  omissions: FileOmission[];
+}
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw new ProjectFileError('fileTooLarge');
 }
 
-function* parseImportedProject(document: unknown, path: DocumentPath): Task<ProjectBundle> {
-  const project = yield* runSubtask(restoreDocumentInSteps(document, path), 0, VALIDATION_PROGRESS);
-  const images = parseBundledImages(document, project, path);
-  return { project: yield* runSubtask(syncRoomsInSteps(project), VALIDATION_PROGRESS, 1), images };
+function* parseBundle(document: unknown, path: DocumentPath, omissions: FileOmission[]): Task<ProjectBundle> {
+  const restoredProject = yield* runSubtask(restoreDocumentInSteps(document, path), 0, VALIDATION_PROGRESS);
+  const project = yield* runSubtask(syncRoomsInSteps(restoredProject), VALIDATION_PROGRESS, 1);
+  const images: StoredImage[] = [];
+  let imageError: ProjectFileError | undefined;
+  for (const imageId of getImageIds(project)) {
+    try {
+      images.push(parseBundledImage(document, project, imageId, path));
+    } catch (error) {
+      if (!(error instanceof ProjectFileError)) throw error;
+      imageError ??= error;
+    }
+  }
+  if (imageError) omissions.push({ part: 'picture', projectName: project.name, error: imageError });
+  return { project, images };
+}
+
+function findProjectName(document: unknown): string | null {
+  return isRawDocument(document) ? (projectSchema.shape.name.safeParse(document.name).data ?? null) : null;
+}
+
+function* parseBackup(documents: unknown, omissions: FileOmission[]): Task<ProjectBundle[]> {
+  if (!Array.isArray(documents)) throw new ProjectFileError('wrongType', { path: ['projects'] });
+  const bundles: ProjectBundle[] = [];
+  for (const [index, document] of documents.entries()) {
+    const [start, end] = [index / documents.length, (index + 1) / documents.length];
+    try {
+      bundles.push(yield* runSubtask(parseBundle(document, ['projects', index], omissions), start, end));
+    } catch (error) {
+      const skippedCount = index + 1 - bundles.length;
+      if (!(error instanceof ProjectFileError) || skippedCount > MAX_SKIPPED_PROJECT_COUNT) throw error;
+      omissions.push({ part: 'project', projectName: findProjectName(document), error });
+      yield end;
+    }
+  }
+  return bundles;
 }
 
 /**
- * Returns the project of a project file, or all projects of a backup, with rooms that match their walls.
- * Throws ProjectFileError for the first fault.
+ * Returns the project of a project file, or the readable projects of a backup, with rooms that match their walls.
+ * Throws ProjectFileError for a fault that concerns the whole file.
  */
-export function* parseProjectBundles(text: string): Task<ProjectBundle[]> {
+export function* parseFileContent(text: string): Task<FileContent> {
   assertFileSize(text.length);
   const document = parseJson(text);
   assertSchemaVersion(document, []);
 
   const isBackup = 'projects' in document && !('floors' in document);
-  if (!isBackup) return [yield* parseImportedProject(document, [])];
-
-  const { projects } = document;
-  if (!Array.isArray(projects)) throw new ProjectFileError('wrongType', { path: ['projects'] });
-  const bundles: ProjectBundle[] = [];
-  for (const [index, project] of projects.entries()) {
-    const task = parseImportedProject(project, ['projects', index]);
-    bundles.push(yield* runSubtask(task, index / projects.length, (index + 1) / projects.length));
-  }
-  return bundles;
+  const omissions: FileOmission[] = [];
+  const bundles = isBackup
+    ? yield* parseBackup(document.projects, omissions)
+    : [yield* parseBundle(document, [], omissions)];
+  return { isBackup, bundles, omissions };
 }
 
-/** Runs `parseProjectBundles` in one call, and omits the images. */
+/** Returns every project of a file, without the images. Throws ProjectFileError for the first fault. */
 export function parseProjectFile(text: string): Project[] {
-  return runTask(parseProjectBundles(text)).map(({ project }) => project);
+  const { bundles, omissions } = runTask(parseFileContent(text));
+  if (omissions.length > 0) throw omissions[0].error;
+  return bundles.map(({ project }) => project);
 }
 
 /** Parses a document that the app saved itself, whose rooms already match its walls. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { getImageIds } from '../queries/traceImageQueries';
 import { createId } from '../schemas/ids';
 import type { Project } from '../schemas/projectSchema';
 import { MAX_TRACE_IMAGE_COUNT, storedImageSchema, type StoredImage } from '../schemas/traceImageSchema';
+import { isRawDocument } from './documentMigrations';
 import { parseFields, type DocumentPath } from './projectDocument';
 import { ProjectFileError } from './projectFileError';
 
@@ -14,7 +14,7 @@ export interface ProjectBundle {
 }
 
 const imageFieldsSchema = z.object({
-  traceImages: z.array(storedImageSchema).max(MAX_TRACE_IMAGE_COUNT).default([]),
+  traceImages: z.array(z.unknown()).max(MAX_TRACE_IMAGE_COUNT).default([]),
 });
 
 /** Returns `project` with each image id replaced by its entry in `imageIds`. A picture without an entry is removed. */
@@ -26,17 +26,22 @@ function mapImageIds(project: Project, imageIds: ReadonlyMap<string, string>): P
   return { ...project, floors };
 }
 
-/** Returns the images of `document` that its `project` refers to. Throws ProjectFileError if one is missing. */
-export function parseBundledImages(document: unknown, project: Project, path: DocumentPath): StoredImage[] {
+/** Returns the image `imageId` of `project` from its `document`. Throws ProjectFileError if it is missing or invalid. */
+export function parseBundledImage(
+  document: unknown,
+  project: Project,
+  imageId: string,
+  path: DocumentPath,
+): StoredImage {
   const { traceImages } = parseFields(imageFieldsSchema, document, path);
-  return getImageIds(project).map((imageId) => {
-    const image = traceImages.find(({ id }) => id === imageId);
-    if (image) return image;
-    const floorIndex = project.floors.findIndex((floor) => floor.traceImage?.imageId === imageId);
-    throw new ProjectFileError('danglingReference', {
-      path: [...path, 'floors', floorIndex, 'traceImage', 'imageId'],
-      value: imageId,
-    });
+  const index = traceImages.findIndex((image) => isRawDocument(image) && image.id === imageId);
+  if (index !== -1)
+    return parseFields(storedImageSchema, traceImages[index], [...path, 'traceImages', index]);
+
+  const floorIndex = project.floors.findIndex((floor) => floor.traceImage?.imageId === imageId);
+  throw new ProjectFileError('danglingReference', {
+    path: [...path, 'floors', floorIndex, 'traceImage', 'imageId'],
+    value: imageId,
   });
 }
 
