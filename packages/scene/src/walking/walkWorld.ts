@@ -121,17 +121,18 @@ export class WalkWorld {
 
   /** Returns the highest surface at `point` within one step of `elevation`. */
   private findSupportElevation(point: Point, elevation: number): number | null {
-    const platforms = this.getPlatformsAt(point).filter((platform) => platform.isWalkable);
     const terrainElevation = getTerrainHeight(this.project, point);
-    // Under a building the terrain is the underside of its slab, which is no step.
-    const isTerrainCovered = platforms.some(
-      ({ getElevation, thickness }) =>
-        Math.abs(getElevation(point[0], point[1]) - thickness - terrainElevation) < TOLERANCE,
-    );
-    const surfaceElevations = platforms
-      .map(({ getElevation }) => getElevation(point[0], point[1]))
-      .concat(isTerrainCovered ? [] : terrainElevation)
-      .filter((surfaceElevation) => isWithinStep(surfaceElevation, elevation));
+    const surfaceElevations: number[] = [];
+    let isTerrainExposed = true;
+    for (const { isWalkable, getElevation, thickness } of this.getPlatformsAt(point)) {
+      if (!isWalkable) continue;
+      const topElevation = getElevation(point[0], point[1]);
+      if (isWithinStep(topElevation, elevation)) surfaceElevations.push(topElevation);
+      // Under a building the terrain is the underside of its slab, which is no step.
+      if (Math.abs(topElevation - thickness - terrainElevation) < TOLERANCE) isTerrainExposed = false;
+    }
+    if (isTerrainExposed && isWithinStep(terrainElevation, elevation))
+      surfaceElevations.push(terrainElevation);
     return surfaceElevations.length > 0 ? Math.max(...surfaceElevations) : null;
   }
 
