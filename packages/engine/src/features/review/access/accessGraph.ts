@@ -45,12 +45,13 @@ const ELEMENTS_PER_STEP = 32;
 
 function canStepOnto({ region, getElevation }: Platform, point: Point, elevation: number): boolean {
   return (
-    isWithinStep(getElevation(...point), elevation) && getRegionDistance(point, region) <= MAX_STEP_LENGTH
+    isWithinStep(getElevation(point[0], point[1]), elevation) &&
+    getRegionDistance(point, region) <= MAX_STEP_LENGTH
   );
 }
 
 function hasVertexNear({ region, getElevation }: Platform, other: Platform): boolean {
-  return region.polygon.some((point) => canStepOnto(other, point, getElevation(...point)));
+  return region.polygon.some((point) => canStepOnto(other, point, getElevation(point[0], point[1])));
 }
 
 /** The parts of a project between which a person can walk. */
@@ -163,7 +164,7 @@ export class AccessGraph {
     const footprint = getFloorFootprint(this.project, floor.id);
     return samplePoints.some(
       (point) =>
-        isWithinStep(getGroundElevation(this.project, point), getElevation(...point)) &&
+        isWithinStep(getGroundElevation(this.project, point), getElevation(point[0], point[1])) &&
         !isPointInAnyRegion(point, footprint),
     );
   }

@@ -28,11 +28,12 @@ const SURFACES_PER_STEP = 64;
 
 function createPlatform(project: Project, surface: ElementSurface): Platform {
   const { region, samplePoints, getElevation } = surface;
-  const elevation = getElevation(...samplePoints[0]);
+  const firstPoint = samplePoints[0];
+  const elevation = getElevation(firstPoint[0], firstPoint[1]);
   const floor = getSortedFloors(project).reduce((lower, upper) =>
     upper.elevation <= elevation + MAX_STEP_HEIGHT ? upper : lower,
   );
-  const room = findRoomAt(project, floor.id, samplePoints[0]);
+  const room = findRoomAt(project, floor.id, firstPoint);
   const isInRoom = room && samplePoints.every((point) => isPointInRegion(point, room));
   return { ...surface, ...getBounds(region.polygon), elevation, floor, room: isInRoom ? room : undefined };
 }
