@@ -130,6 +130,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
+          selector:
+            'JSXOpeningElement[name.name="Pressable"]:not(FunctionDeclaration[id.name="AppPressable"] *)',
+          message: 'Use AppPressable, which ignores the second tap of a double tap.',
+        },
+        {
           selector: 'Property[key.name="notation"][value.value="compact"]',
           message: 'Hermes on iOS does not implement compact notation.',
         },

@@ -2,12 +2,20 @@ import { getWallLength, MAX_IMAGE_SIDE, parseFileContent, runTask } from '@atrio
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { choosePicture, getRoomCorners, markSouthWall, PICTURE, PICTURED_ROOM } from './support/importing';
+import {
+  choosePicture,
+  getRoomCorners,
+  INITIAL_SCALE,
+  markSouthWall,
+  PICTURE,
+  PICTURED_ROOM,
+} from './support/importing';
 import { expect, type PlanEditor, test } from './support/planEditor';
 import {
   captureSharedFile,
   createProject,
   getButton,
+  getTexts,
   importProject,
   openProjectMenu,
   simulateDevice,
@@ -44,6 +52,20 @@ async function calibratePicture(page: Page, editor: PlanEditor) {
 }
 
 test.beforeEach(({ page }) => createProject(page));
+
+test('a typed distance applies to a mark that is corrected before Set scale', async ({ page, editor }) => {
+  const [start, end] = getRoomCorners(INITIAL_SCALE);
+  const [, wrongEnd] = getRoomCorners(0.9 * INITIAL_SCALE);
+  await choosePicture(page);
+  await page.getByText(getTexts().importer.hints.firstMark).waitFor();
+  await editor.tapPoints(start, wrongEnd);
+  await editor.getField('Real distance').fill('6.43');
+  await editor.dragPointer(wrongEnd, end);
+  await tapButton(page, 'Set scale');
+
+  const { project } = await shareProject(page);
+  expect(project.floors[0].traceImage!.width).toBeCloseTo(PICTURE.width, 1);
+});
 
 test('traces a room of a calibrated picture to within 1% of its size', async ({ page, editor }) => {
   await calibratePicture(page, editor);

@@ -9,7 +9,7 @@ import { getTexts, openHome, pickFile, tapButton } from './projects';
 export const PICTURE = { width: 9, height: 7.2 };
 export const PICTURED_ROOM = { left: 1.3, top: 1.4, width: 6.43, depth: 4.27 };
 /** A new picture covers 10 m of an empty plan, from the origin. */
-const INITIAL_SCALE = 10 / PICTURE.width;
+export const INITIAL_SCALE = 10 / PICTURE.width;
 
 function renderPlanPicture() {
   const { left, top, width, depth } = PICTURED_ROOM;

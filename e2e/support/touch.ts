@@ -17,6 +17,7 @@ export class TouchInput {
   ) {}
 
   async pressPointer(position: ScreenPoint, pointerId = 0) {
+    await this.waitUntilTouchable(position);
     this.positions.set(pointerId, position);
     await this.dispatchEvent('touchStart', [...this.positions.keys()]);
   }
@@ -47,6 +48,7 @@ export class TouchInput {
   }
 
   async tapPoint(position: ScreenPoint) {
+    await this.waitUntilTouchable(position);
     await this.page.touchscreen.tap(position.x, position.y);
     await this.waitForFrame();
   }
@@ -76,6 +78,14 @@ export class TouchInput {
     const touchPoints = pointerIds.map((id) => ({ id, ...this.positions.get(id)! }));
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
     await this.waitForFrame();
+  }
+
+  /** A touch at the position of the last tap would be ignored as part of a double tap. A locator waits too. */
+  private async waitUntilTouchable(position: ScreenPoint) {
+    await this.page.waitForFunction(
+      ({ x, y }) => !document.elementFromPoint(x, y)?.matches('[data-testid="double-tap-guard"]'),
+      position,
+    );
   }
 
   private async waitForFrame() {

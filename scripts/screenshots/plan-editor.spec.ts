@@ -103,6 +103,9 @@ test('editor: CAD palette, imperial units and a long name', async ({ page, edito
   await editor.getView();
   await editor.submitField(getTexts().editor.fields.thickness, '90');
   await saveScreenshot(page, 'editor-rejected-value');
+  await editor.submitField(getTexts().editor.fields.thickness, '7 7/8');
+  await editor.submitField(getTexts().editor.fields.height, '96');
+  await saveScreenshot(page, 'editor-suggested-unit');
   await editor.activateTool('object');
   await saveScreenshot(page, 'catalog-imperial');
 });

@@ -127,6 +127,12 @@ export {
   type ImperialUnit,
 } from './foundation/units/lengthFormat';
 export {
+  isBareNumber,
+  roundLengthLimit,
+  suggestLengths,
+  type LengthRange,
+} from './foundation/units/lengthRange';
+export {
   formatAngle,
   formatArea,
   formatNumber,
@@ -136,7 +142,7 @@ export {
   type DisplayFormat,
   type RegionalFormat,
 } from './foundation/units/numberFormat';
-export { parseLength } from './foundation/units/parseLength';
+export { parseLength, parseLengthInput } from './foundation/units/parseLength';
 export { parseDecimal } from './foundation/units/parseNumber';
 export { UNIT_SYSTEMS, type UnitSystem } from './foundation/units/unitSystem';
 

@@ -60,6 +60,7 @@ function PlacedControls(): ReactNode {
             icon={icon}
             label={t(`shortToolLabels.${name}`)}
             accessibilityLabel={t(`tools.${name}`)}
+            isRepeatable={action.type === 'rotate'}
             onPress={() => controller.dispatch(action)}
             style={styles.button}
           />

@@ -1,9 +1,9 @@
 import { BOM_TEXTS, type BomGroup, formatMoney, setBomGroupExcluded } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, MarqueeText } from '@/components/ui';
+import { AppPressable, AppText, Icon, MarqueeText } from '@/components/ui';
 import { opacity, sizes, spacing } from '@/constants/theme';
 import { useApplyCommand } from '@/lib/hooks';
 
@@ -30,7 +30,7 @@ export function BomGroupHeader({ group }: { group: BomGroup }): ReactNode {
 
   return (
     <View style={styles.header}>
-      <Pressable
+      <AppPressable
         role="checkbox"
         aria-checked={checkedState}
         aria-label={t('group.include', { name })}
@@ -47,7 +47,7 @@ export function BomGroupHeader({ group }: { group: BomGroup }): ReactNode {
         <MarqueeText variant="label" color="textSecondary">
           {name}
         </MarqueeText>
-      </Pressable>
+      </AppPressable>
       <AppText variant="label" color="textSecondary">
         {checkedState ? formatMoney(group.subtotal, format) : BOM_TEXTS.excluded[format.language]}
       </AppText>

@@ -67,6 +67,7 @@ export function PriceField({ item, onFocus }: PriceFieldProps): ReactNode {
       placeholder={t('price.placeholder')}
       keyboardType={KEYBOARD_TYPES.unsigned}
       value={priceText}
+      commitsEqualText
       formatLimit={(limit) => formatUnitPrice(limit, format)}
       onCommit={commitPrice}
       onFocus={onFocus}

@@ -1,8 +1,8 @@
 import type { PricedItem } from '@atrio/engine';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, FieldErrorGroup } from '@/components/ui';
+import { AppPressable, AppText, FieldErrorGroup } from '@/components/ui';
 import { opacity, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 import { createThemedStyles } from '@/lib/theme';
@@ -31,7 +31,7 @@ export function PriceRow({ item, caption, isMuted = false, onPress, children }: 
     <View style={styles.row}>
       {/* The button lies behind the content, so that the price field is not nested in it. */}
       {onPress && (
-        <Pressable
+        <AppPressable
           role="button"
           aria-label={`${name}, ${caption}`}
           onPress={onPress}

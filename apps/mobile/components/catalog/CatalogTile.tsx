@@ -1,9 +1,9 @@
 import type { CatalogItem } from '@atrio/catalog';
 import { getItemSize } from '@atrio/engine';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/components/ui';
+import { AppPressable, AppText } from '@/components/ui';
 import { opacity, radius, spacing } from '@/constants/theme';
 import { formatFootprint } from '@/lib/catalog/formatFootprint';
 import { useDisplayFormat } from '@/lib/hooks';
@@ -25,7 +25,7 @@ export function CatalogTile({ item, width, onPress }: CatalogTileProps): ReactNo
   const name = item.name[displayFormat.language];
   const footprint = formatFootprint(getItemSize(item.id), displayFormat);
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={`${name}, ${footprint}`}
       onPress={onPress}
@@ -40,7 +40,7 @@ export function CatalogTile({ item, width, onPress }: CatalogTileProps): ReactNo
       <AppText variant="caption" color="textSecondary">
         {footprint}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

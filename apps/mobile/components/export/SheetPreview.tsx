@@ -91,6 +91,7 @@ export function SheetPreview({
         <View style={styles.caption}>
           <IconButton
             icon="chevron-back"
+            isRepeatable
             label={t('preview.previous')}
             isDisabled={index <= 0}
             onPress={() => scrollToSheet(index - 1)}
@@ -107,6 +108,7 @@ export function SheetPreview({
           </View>
           <IconButton
             icon="chevron-forward"
+            isRepeatable
             label={t('preview.next')}
             isDisabled={index === sheets.length - 1}
             onPress={() => scrollToSheet(index + 1)}

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Icon } from '@/components/ui';
+import { AppPressable, AppText, Badge, Icon } from '@/components/ui';
 import { opacity, sizes, spacing, type Tone } from '@/constants/theme';
 import type { ReasonGroup } from '@/lib/projects/importSummary';
 import { createThemedStyles } from '@/lib/theme';
@@ -28,7 +28,7 @@ export function ReasonRow({ title, group, tone }: ReasonRowProps): ReactNode {
 
   return (
     <View style={styles.container}>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={`${title}, ${group.count}`}
         aria-expanded={isExpanded}
@@ -40,7 +40,7 @@ export function ReasonRow({ title, group, tone }: ReasonRowProps): ReactNode {
           <Badge label={String(group.count)} tone={tone} />
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={sizes.smallIcon} color="textDisabled" />
-      </Pressable>
+      </AppPressable>
       {isExpanded && (
         <AppText color="textSecondary" style={styles.entries}>
           {group.entries.map(formatEntry).join('\n')}

@@ -7,7 +7,7 @@ import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { commitPendingDraft, iconFontAssets } from '@/components/ui';
+import { commitPendingDraft, DoubleTapGuard, iconFontAssets } from '@/components/ui';
 import { fontAssets } from '@/constants/typography';
 import { AutosaveStoreContext } from '@/lib/hooks/useAutosave';
 import { useIsAppActive } from '@/lib/hooks/useIsAppActive';
@@ -73,7 +73,10 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
       <SettingsStoreContext value={settingsStore}>
         <AutosaveStoreContext value={autosaveStore}>
           <AppThemeProvider>
-            <GestureHandlerRootView onTouchStart={commitPendingDraft}>{children}</GestureHandlerRootView>
+            <GestureHandlerRootView onTouchStart={commitPendingDraft}>
+              {children}
+              <DoubleTapGuard />
+            </GestureHandlerRootView>
           </AppThemeProvider>
         </AutosaveStoreContext>
       </SettingsStoreContext>

@@ -1,9 +1,9 @@
 import type { Project } from '@atrio/engine';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
-import { AppText, Button, Icon } from '@/components/ui';
+import { AppPressable, AppText, Button, Icon } from '@/components/ui';
 import { opacity, radius, sizes, spacing } from '@/constants/theme';
 import { useFontScale } from '@/lib/hooks/useFontScale';
 import { describeFix, describeIssue } from '@/lib/review/issueTexts';
@@ -42,7 +42,7 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
 
   return (
     <View style={[styles.row, !isStacked && styles.inlineRow]}>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={`${t(`severities.${issue.severity}`)}: ${title}`}
         accessibilityHint={hasDetail ? detail : fixPreview}
@@ -67,7 +67,7 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
           ) : null}
         </View>
         {!fixAction && <Icon name="chevron-forward" size={sizes.smallIcon} color="textDisabled" />}
-      </Pressable>
+      </AppPressable>
       {fixAction && (
         <Button
           variant="secondary"

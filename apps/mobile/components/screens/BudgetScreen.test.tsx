@@ -56,6 +56,13 @@ describe('BudgetScreen', () => {
     expect(screen.getByLabelText('Price of Brick')).toHaveDisplayValue('$68.00');
   });
 
+  it('keeps a retyped estimate as the user’s price', async () => {
+    await renderScreen('budget');
+    submitText('Price of Brick', '$68.00');
+
+    expect(screen.getByLabelText('Price of Brick')).toHaveProp('accessibilityHint', 'Your price');
+  });
+
   it('repeats the total in the header once the list has scrolled', async () => {
     await renderScreen('budget');
     const totalText = getTotal().props.children;

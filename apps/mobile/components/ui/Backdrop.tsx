@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/lib/theme';
 
 import { FADE_IN } from './animations';
+import { AppPressable } from './AppPressable';
 
 interface BackdropProps {
   onPress: () => void;
@@ -14,7 +15,7 @@ export function Backdrop({ onPress }: BackdropProps): ReactNode {
   const styles = useStyles();
   return (
     <Animated.View aria-hidden style={{ ...styles.backdrop, ...FADE_IN }}>
-      <Pressable accessible={false} onPress={() => onPress()} style={StyleSheet.absoluteFill} />
+      <AppPressable accessible={false} onPress={onPress} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 }

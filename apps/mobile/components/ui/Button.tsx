@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 
+import { AppPressable, type AppPressableProps } from './AppPressable';
 import { Icon, type IconName } from './Icon';
 import { MarqueeText } from './MarqueeText';
 
@@ -14,7 +15,7 @@ const VARIANTS = {
   link: { text: 'accent', fill: 'transparent', pressedFill: 'accentBorder', border: 'transparent' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-interface ButtonProps {
+interface ButtonProps extends Pick<AppPressableProps, 'isRepeatable'> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -35,17 +36,19 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
+  isRepeatable,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { text, fill, pressedFill, border } = VARIANTS[variant];
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: colors[pressed ? pressedFill : fill], borderColor: colors[border] },
@@ -66,7 +69,7 @@ export function Button({
       >
         {label}
       </MarqueeText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

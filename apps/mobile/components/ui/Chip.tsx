@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
+import { AppPressable } from './AppPressable';
 import { Icon, type IconName } from './Icon';
 import { MarqueeText } from './MarqueeText';
 
@@ -25,11 +26,11 @@ export function Chip({
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.touchTarget}
     >
       {({ pressed }) => (
@@ -44,7 +45,7 @@ export function Chip({
           </MarqueeText>
         </View>
       )}
-    </Pressable>
+    </AppPressable>
   );
 }
 

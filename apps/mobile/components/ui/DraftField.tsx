@@ -1,73 +1,136 @@
 import type { CommandResult } from '@atrio/engine';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useCommandErrorMessage } from '@/lib/hooks/useCommandErrorMessage';
+import { useCommandErrorMessage, type FormatLimit } from '@/lib/hooks/useCommandErrorMessage';
 import { showToast } from '@/lib/stores/toastStore';
 
+import { Chip } from './Chip';
 import { usePendingDraft } from './pendingDraft';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** A failed command or an error message rejects the value. Anything else accepts it. */
-export type CommitResult = CommandResult | string | null | void;
+interface Rejection {
+  message: string;
+  /** Texts that the user can commit with a tap. */
+  suggestions?: string[];
+}
+
+interface DisplayedRejection extends Rejection {
+  retainedValue: string;
+  /** True if leaving the field caused it. The same touch can close the sheet before the user has read it. */
+  isUnread: boolean;
+}
+
+/** A failed command, an error message or a Rejection rejects the value. Anything else accepts it. */
+export type CommitResult = CommandResult | Rejection | string | null | void;
+
+/** Commits the draft. Returns false if it is rejected. */
+export type SubmitDraft = () => boolean;
 
 export interface DraftFieldProps extends Omit<
   TextFieldProps,
-  'errorMessage' | 'onChangeText' | 'onSubmitEditing' | 'onBlur'
+  'errorMessage' | 'errorActions' | 'onChangeText' | 'onSubmitEditing' | 'onBlur'
 > {
   value: string;
   onCommit: (text: string) => CommitResult;
-  /** Formats the limits in the message of an out-of-range value. */
-  formatLimit?: (limit: number) => string;
+  formatLimit?: FormatLimit;
+  /** Returns the `suffix` for the displayed text. */
+  getSuffix?: (text: string) => string | undefined;
+  /** Also commits typed text that equals `value`. */
+  commitsEqualText?: boolean;
+  /** For a field with its own button: only this function and the return key commit, and a rejected draft stays. */
+  submitRef?: Ref<SubmitDraft>;
 }
 
 /**
  * A field that commits edited text on submit, blur, unmount or a touch elsewhere. After a rejection it displays
  * the message and `value` again.
  */
-export function DraftField({ value, onCommit, formatLimit, ...fieldProps }: DraftFieldProps): ReactNode {
+export function DraftField({
+  value,
+  onCommit,
+  formatLimit,
+  getSuffix,
+  commitsEqualText = false,
+  submitRef,
+  ...fieldProps
+}: DraftFieldProps): ReactNode {
+  const { t } = useTranslation();
   const getCommandErrorMessage = useCommandErrorMessage();
   const [draft, setDraft] = useState<string | null>(null);
-  const [rejection, setRejection] = useState<{ message: string; retainedValue: string } | null>(null);
+  const [lastRejection, setLastRejection] = useState<DisplayedRejection | null>(null);
   // Bound while typing, so that a draft reaches the element that it was typed for after the selection changes.
   const pendingCommitRef = useRef<(() => CommitResult) | null>(null);
+  const commitsOnLeave = submitRef === undefined;
+  const rejection = lastRejection?.retainedValue === value ? lastRejection : null;
 
-  /** Returns the error message if the draft is rejected. */
-  function commitDraft(): string | null {
+  function commitDraft(): Rejection | null {
     const commit = pendingCommitRef.current;
-    pendingCommitRef.current = null;
+    // A rejected draft that waits for its button is tried again at the next press.
+    if (commitsOnLeave) pendingCommitRef.current = null;
     const result = commit?.();
-    if (typeof result === 'string') return result;
-    return result && !result.ok ? getCommandErrorMessage(result.error, formatLimit) : null;
+    if (!result) return null;
+    if (typeof result === 'string') return { message: result };
+    if ('message' in result) return result;
+    return result.ok ? null : { message: getCommandErrorMessage(result.error, formatLimit) };
   }
 
   function updateDraft(text: string): void {
-    pendingCommitRef.current = text === value ? null : () => onCommit(text);
+    pendingCommitRef.current = text === value && !commitsEqualText ? null : () => onCommit(text);
     setDraft(text);
-    setRejection(null);
+    setLastRejection(null);
   }
 
   /** Returns false if the draft is rejected. */
-  function finishEditing(): boolean {
-    const message = commitDraft();
-    setDraft(null);
-    if (message) setRejection({ message, retainedValue: value });
-    return !message;
+  function finishEditing(trigger: 'submit' | 'leave'): boolean {
+    if (trigger === 'leave' && !commitsOnLeave) return true;
+    const result = commitDraft();
+    if (result) setLastRejection({ ...result, retainedValue: value, isUnread: trigger === 'leave' });
+    if (commitsOnLeave || !result) {
+      pendingCommitRef.current = null;
+      setDraft(null);
+    }
+    return !result;
+  }
+
+  function acceptSuggestion(text: string): void {
+    updateDraft(text);
+    finishEditing('submit');
   }
 
   const commitOnUnmount = useEffectEvent(() => {
-    const message = commitDraft();
-    if (message) showToast({ message, tone: 'danger' });
+    if (!commitsOnLeave) return;
+    const unreadRejection = rejection?.isUnread ? rejection : commitDraft();
+    if (unreadRejection) showToast({ message: unreadRejection.message, tone: 'danger' });
   });
   useEffect(() => () => commitOnUnmount(), []);
-  usePendingDraft(draft !== null, finishEditing);
+  usePendingDraft(draft !== null, () => finishEditing('leave'));
+  useImperativeHandle(submitRef, () => () => finishEditing('submit'));
 
   return (
     <TextField
       value={draft ?? value}
-      errorMessage={rejection?.retainedValue === value ? rejection.message : null}
+      suffix={getSuffix?.(draft ?? value)}
+      errorMessage={rejection?.message}
+      errorActions={rejection?.suggestions?.map((text, index) => (
+        <Chip
+          key={text}
+          label={t('input.useSuggestion', { text })}
+          isSelected={index === 0}
+          onPress={() => acceptSuggestion(text)}
+        />
+      ))}
       onChangeText={updateDraft}
-      onSubmitEditing={finishEditing}
-      onBlur={finishEditing}
+      onSubmitEditing={() => finishEditing('submit')}
+      onBlur={() => finishEditing('leave')}
       // A touch that moves the cursor must not reach commitPendingDraft.
       onTouchStart={(event) => event.stopPropagation()}
       {...fieldProps}

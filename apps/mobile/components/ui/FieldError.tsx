@@ -10,31 +10,34 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { RevealViewContext } from './FormScrollView';
 
-/** The error messages of a FieldErrorGroup by field label. */
-type GroupErrors = ReadonlyMap<string, string>;
+/** The errors of a FieldErrorGroup by field label. */
+type GroupErrors = ReadonlyMap<string, FieldErrorProps>;
 
 const SetGroupErrorsContext = createContext<Dispatch<SetStateAction<GroupErrors>> | null>(null);
 
 interface FieldErrorProps {
   fieldLabel: string;
   message: string;
+  actions?: ReactNode;
 }
 
-export function FieldError({ fieldLabel, message }: FieldErrorProps): ReactNode {
+export function FieldError({ fieldLabel, message, actions }: FieldErrorProps): ReactNode {
   const setGroupErrors = useContext(SetGroupErrorsContext);
   const revealView = useContext(RevealViewContext);
   const viewRef = useRef<View>(null);
 
   useLayoutEffect(() => {
     if (!setGroupErrors) return;
-    setGroupErrors((errors) => new Map(errors).set(fieldLabel, message));
+    setGroupErrors((errors) => new Map(errors).set(fieldLabel, { fieldLabel, message, actions }));
     return () => setGroupErrors((errors) => new Map([...errors].filter(([label]) => label !== fieldLabel)));
-  }, [fieldLabel, message, setGroupErrors]);
+  }, [fieldLabel, message, actions, setGroupErrors]);
 
   // iOS has no live regions.
   useEffect(() => {
@@ -47,6 +50,7 @@ export function FieldError({ fieldLabel, message }: FieldErrorProps): ReactNode 
       <AppText role="alert" variant="caption" color="danger">
         {message}
       </AppText>
+      {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
@@ -57,9 +61,13 @@ export function FieldErrorGroup({ children }: PropsWithChildren): ReactNode {
   return (
     <>
       <SetGroupErrorsContext value={setErrors}>{children}</SetGroupErrorsContext>
-      {[...errors].map(([fieldLabel, message]) => (
-        <FieldError key={fieldLabel} fieldLabel={fieldLabel} message={message} />
+      {[...errors].map(([fieldLabel, error]) => (
+        <FieldError key={fieldLabel} {...error} />
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

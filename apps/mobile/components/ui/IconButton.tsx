@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { opacity, radius, sizes, type ColorName } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
+import { AppPressable, type AppPressableProps } from './AppPressable';
 import { Icon, type IconName } from './Icon';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<AppPressableProps, 'isRepeatable'> {
   icon: IconName;
   /** The accessibility label. */
   label: string;
@@ -25,15 +26,17 @@ export function IconButton({
   color,
   isFloating = false,
   isDisabled = false,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         isFloating && styles.floating,
@@ -43,7 +46,7 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} color={color} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,4 +1,13 @@
-import { formatLength, formatLengthInput, parseLength, type ImperialUnit } from '@atrio/engine';
+import {
+  formatLength,
+  formatLengthInput,
+  isBareNumber,
+  parseLengthInput,
+  roundLengthLimit,
+  suggestLengths,
+  type ImperialUnit,
+  type LengthRange,
+} from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,29 +17,40 @@ import { DraftField, type CommitResult, type DraftFieldProps } from './DraftFiel
 import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from './numericInput';
 import { commitInRange, type NumericValueProps } from './numericValue';
 
-interface LengthFieldProps extends NumericValueProps, Omit<DraftFieldProps, 'value' | 'onCommit'> {
+interface LengthFieldProps
+  extends Pick<NumericValueProps, 'value' | 'onCommit'>, Omit<DraftFieldProps, 'value' | 'onCommit'> {
+  range: LengthRange;
   imperialUnit?: ImperialUnit;
 }
 
-/** Edits a length in the open project's units. `value`, `min`, `max` and the committed value are in meters. */
+/** Edits a length in the open project's units. `value` and the committed value are in meters. */
 export function LengthField({
   value,
   onCommit,
-  min,
-  max,
-  isSigned = (min ?? 0) < 0,
+  range,
   imperialUnit = 'feet',
   ...fieldProps
 }: LengthFieldProps): ReactNode {
   const { t } = useTranslation();
   const format = useDisplayFormat();
-  const isMetric = format.unitSystem === 'metric';
-  const metricKeyboardType = KEYBOARD_TYPES[isSigned ? 'signed' : 'unsigned'];
+  const { unitSystem } = format;
+  const isMetric = unitSystem === 'metric';
+  const metricKeyboardType = KEYBOARD_TYPES[range.min < 0 ? 'signed' : 'unsigned'];
+  const fieldUnit = isMetric ? 'meters' : imperialUnit;
+
+  /** Text such as `8' 6"` or `90 cm` displays its own unit. */
+  function getUnitSuffix(text: string): string | undefined {
+    return text === '' || isBareNumber(text) ? t(`input.unitSymbols.${fieldUnit}`) : undefined;
+  }
 
   function commitText(text: string): CommitResult {
-    const meters = parseLength(text, format.unitSystem, imperialUnit);
-    if (meters === null) return t(isMetric ? 'input.invalidMetricLength' : 'input.invalidImperialLength');
-    return commitInRange(meters, { min, max, onCommit });
+    const meters = parseLengthInput(text, unitSystem, imperialUnit);
+    if (typeof meters === 'string')
+      return t(`input.lengthErrors.${meters}`, { example: t(`input.lengthExamples.${unitSystem}`) });
+    const suggestions = suggestLengths(text, range, unitSystem, imperialUnit);
+    if (suggestions.length === 0) return commitInRange(meters, { ...range, onCommit });
+    const message = t('input.suggestion', { unit: t(`input.unitNames.${fieldUnit}`), text: suggestions[0] });
+    return { message, suggestions };
   }
 
   return (
@@ -38,8 +58,8 @@ export function LengthField({
       {...NUMERIC_INPUT_PROPS}
       keyboardType={isMetric ? metricKeyboardType : KEYBOARD_TYPES.imperial}
       value={value === null ? '' : formatLengthInput(value, format, imperialUnit)}
-      suffix={isMetric ? 'm' : undefined}
-      formatLimit={(limit) => formatLength(limit, format, imperialUnit)}
+      getSuffix={getUnitSuffix}
+      formatLimit={(limit, bound) => formatLength(roundLengthLimit(limit, bound, unitSystem), format)}
       onCommit={commitText}
       {...fieldProps}
     />

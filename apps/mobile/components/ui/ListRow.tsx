@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { opacity, sizes, spacing, type ColorName } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
+import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { MarqueeText } from './MarqueeText';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<AppPressableProps, 'role' | 'aria-checked' | 'isRepeatable'> {
   title: string;
   subtitle?: string;
   /** The current value of the setting that `title` names. */
@@ -32,7 +33,7 @@ export function ListRow({
   trailing,
   hasDivider = true,
   onPress,
-  ...accessibilityProps
+  ...pressableProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const rowStyle = [styles.row, hasDivider && styles.divider];
@@ -62,16 +63,16 @@ export function ListRow({
 
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={value ? `${title}, ${value}` : title}
       accessibilityHint={subtitle}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
-      {...accessibilityProps}
+      {...pressableProps}
     >
       {content}
-    </Pressable>
+    </AppPressable>
   );
 }
 

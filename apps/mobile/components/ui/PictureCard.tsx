@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { opacity, radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
+import { AppPressable } from './AppPressable';
 import { MarqueeText } from './MarqueeText';
 
 interface PictureCardProps {
@@ -29,11 +30,11 @@ export function PictureCard({
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={title}
         accessibilityHint={subtitle}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={({ pressed }) => pressed && styles.pressed}
       >
         <View style={[styles.picture, { aspectRatio }]}>{children}</View>
@@ -45,7 +46,7 @@ export function PictureCard({
             {subtitle}
           </MarqueeText>
         </View>
-      </Pressable>
+      </AppPressable>
       {/* Screen readers cannot reach a button inside another one. */}
       <View style={styles.action}>{action}</View>
     </View>

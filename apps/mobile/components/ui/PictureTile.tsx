@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { opacity, radius } from '@/constants/theme';
 import { useMeasureText } from '@/lib/hooks/useMeasureText';
 import { createThemedStyles } from '@/lib/theme';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { MarqueeText } from './MarqueeText';
 
@@ -36,11 +37,11 @@ export function PictureTile({
   const canWrap = measureText(label.split(' ')) <= width - 2 * LABEL_PADDING;
   const Label = canWrap ? AppText : MarqueeText;
   return (
-    <Pressable
+    <AppPressable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.tile, { width }, pressed && styles.pressed]}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
@@ -55,7 +56,7 @@ export function PictureTile({
           {label}
         </Label>
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useFontScale } from '@/lib/hooks/useFontScale';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
+import { AppPressable } from './AppPressable';
 import type { ChoiceProps } from './choiceOption';
 import { MarqueeText } from './MarqueeText';
 
@@ -38,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <AppPressable
             key={option.value}
             role="radio"
             aria-label={option.label}
@@ -65,7 +66,7 @@ export function SegmentedControl<Value extends string | number>({
                 </MarqueeText>
               </View>
             )}
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>

@@ -20,6 +20,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
     <ListRow
       role="switch"
       aria-checked={value}
+      isRepeatable
       onPress={() => onChange(!value)}
       trailing={
         <View aria-hidden style={styles.indicator}>

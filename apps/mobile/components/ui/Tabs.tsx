@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choiceOption';
 import { ChoiceScroller } from './ChoiceScroller';
@@ -26,7 +26,7 @@ export function Tabs<Value extends string | number>({
       renderOption={(option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <AppPressable
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}
@@ -36,7 +36,7 @@ export function Tabs<Value extends string | number>({
             <AppText variant="rowTitle" color={isSelected ? 'text' : 'textSecondary'}>
               {option.label}
             </AppText>
-          </Pressable>
+          </AppPressable>
         );
       }}
     />

@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<InputBoxProps, 'hasError' | 'traili
   /** A unit symbol after the text. */
   suffix?: string;
   errorMessage?: string | null;
+  /** Buttons that resolve the error. */
+  errorActions?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function TextField({
   isLabelHidden = false,
   suffix,
   errorMessage,
+  errorActions,
   containerStyle,
   style,
   ...inputProps
@@ -48,7 +51,7 @@ export function TextField({
         style={[suffixText && styles.inputWithSuffix, style]}
         {...inputProps}
       />
-      {errorMessage ? <FieldError fieldLabel={label} message={errorMessage} /> : null}
+      {errorMessage ? <FieldError fieldLabel={label} message={errorMessage} actions={errorActions} /> : null}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,7 @@ import {
 import { createThemedStyles } from '@/lib/theme';
 
 import { FADE_IN } from './animations';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -72,7 +73,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
         </AppText>
       </View>
       {action && (
-        <Pressable
+        <AppPressable
           role="button"
           aria-label={action.label}
           onPress={() => {
@@ -84,7 +85,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
           <AppText variant="bodyStrong" color="inverseAccent">
             {action.label}
           </AppText>
-        </Pressable>
+        </AppPressable>
       )}
     </View>
   );

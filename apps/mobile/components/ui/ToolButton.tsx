@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { opacity, radius, sizes, spacing, type ColorName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
+import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { MarqueeText } from './MarqueeText';
 
 const MAX_BADGE_COUNT = 99;
 
-interface ToolButtonProps {
+interface ToolButtonProps extends Pick<AppPressableProps, 'isRepeatable'> {
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -32,18 +33,20 @@ export function ToolButton({
   badgeColor = 'danger',
   isSelected = false,
   isDisabled = false,
+  isRepeatable,
   style,
 }: ToolButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'primary';
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         isSelected && styles.selected,
@@ -68,7 +71,7 @@ export function ToolButton({
           </AppText>
         </View>
       )}
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,4 +1,5 @@
 export { ActionMenu, type MenuAction } from './ActionMenu';
+export { AppPressable } from './AppPressable';
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Button } from './Button';
@@ -8,7 +9,8 @@ export { ChipRow } from './ChipRow';
 export type { ChoiceOption } from './choiceOption';
 export { ChoiceScroller } from './ChoiceScroller';
 export { Dialog } from './Dialog';
-export { DraftField, type CommitResult } from './DraftField';
+export { DoubleTapGuard } from './DoubleTapGuard';
+export { DraftField, type CommitResult, type SubmitDraft } from './DraftField';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldErrorGroup } from './FieldError';

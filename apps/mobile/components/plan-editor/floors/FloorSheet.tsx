@@ -5,9 +5,7 @@ import {
   type FloorChanges,
   formatArea,
   getFloorGeometry,
-  MAX_HEIGHT,
   MAX_NAME_LENGTH,
-  MIN_FLOOR_HEIGHT,
   roundCoordinate,
   SLAB_THICKNESS,
   sumBy,
@@ -18,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog, DraftField, FieldRow, LengthField, ListRow, Sheet } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import { TraceFloorRows } from '../trace/TraceFloorRows';
 import { useFloorName } from '../useElementNames';
@@ -60,8 +59,8 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
           />
           <LengthField
             label={t('floors.elevation')}
-            isSigned
             value={floor.elevation}
+            range={LENGTH_RANGES.floorElevation}
             onCommit={(elevation) => changeFloor({ elevation })}
           />
         </FieldRow>
@@ -69,13 +68,13 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
           <LengthField
             label={t('floors.height')}
             value={floor.height}
+            range={LENGTH_RANGES.floorHeight}
             onCommit={(height) => changeFloor({ height })}
           />
           <LengthField
             label={t('floors.ceilingHeight')}
             value={floor.height - SLAB_THICKNESS}
-            min={MIN_FLOOR_HEIGHT - SLAB_THICKNESS}
-            max={MAX_HEIGHT - SLAB_THICKNESS}
+            range={LENGTH_RANGES.ceilingHeight}
             onCommit={(ceilingHeight) =>
               changeFloor({ height: roundCoordinate(ceilingHeight + SLAB_THICKNESS) })
             }

@@ -1,7 +1,6 @@
 import {
   type CommandResult,
   getRestingHeight,
-  MAX_COORDINATE,
   METERS_PER_INCH,
   type PlacedObject,
   RESTING_TOLERANCE,
@@ -16,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, LengthField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useApplyCommand, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 const ELEVATION_STEPS: Record<UnitSystem, number> = { metric: 0.1, imperial: 4 * METERS_PER_INCH };
 
@@ -33,19 +33,20 @@ export function ObjectElevationField({ object }: { object: PlacedObject }): Reac
         <LengthField
           label={t('properties.elevation')}
           value={object.z}
-          min={-MAX_COORDINATE}
-          max={MAX_COORDINATE}
+          range={LENGTH_RANGES.objectElevation}
           onCommit={setElevation}
         />
       </View>
       <View style={styles.buttons}>
         <IconButton
           icon="arrow-up"
+          isRepeatable
           label={t('properties.raise')}
           onPress={() => setElevation(object.z + step)}
         />
         <IconButton
           icon="arrow-down"
+          isRepeatable
           label={t('properties.lower')}
           onPress={() => setElevation(object.z - step)}
         />

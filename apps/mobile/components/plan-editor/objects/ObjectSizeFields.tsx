@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow, LengthField, ListRow, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat } from '@/lib/hooks';
+import { getObjectSizeRange } from '@/lib/lengthRanges';
 
 const DIMENSIONS = ['width', 'depth', 'height'] as const;
 const CENTIMETER = 0.01;
@@ -31,6 +32,7 @@ export function ObjectSizeFields({ object }: { object: PlacedObject }): ReactNod
             key={dimension}
             label={t(`properties.${dimension}`)}
             value={getDisplayedLength(size[dimension], axisIndex)}
+            range={getObjectSizeRange(size[dimension])}
             onCommit={(length) =>
               applyCommand((project) =>
                 resizeObject(project, object.id, { dimension, length, keepsProportions }),

@@ -17,6 +17,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FieldRow, LengthField, SectionHeading, SegmentedControl, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useLanguage, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
 import { ElementSheet } from '../properties/ElementSheet';
@@ -61,18 +62,21 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
           label={t('fields.width')}
           imperialUnit="inches"
           value={opening.width}
+          range={LENGTH_RANGES[opening.kind === 'door' ? 'doorWidth' : 'windowWidth']}
           onCommit={(width) => changeOpening({ width })}
         />
         <LengthField
           label={t('fields.height')}
           imperialUnit="inches"
           value={opening.height}
+          range={LENGTH_RANGES.openingHeight}
           onCommit={(height) => changeOpening({ height })}
         />
         <LengthField
           label={t(opening.kind === 'door' ? 'opening.threshold' : 'opening.sill')}
           imperialUnit="inches"
           value={opening.sill}
+          range={LENGTH_RANGES[opening.kind === 'door' ? 'doorThreshold' : 'windowSill']}
           onCommit={(sill) => changeOpening({ sill })}
         />
       </FieldRow>
@@ -83,6 +87,7 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
             isCompact
             icon="swap-horizontal-outline"
             label={t('opening.flipHinge')}
+            isRepeatable
             onPress={() => changeOpening({ hingeSide: opening.hingeSide === 'start' ? 'end' : 'start' })}
           />
           {opening.kind === 'door' && (
@@ -91,6 +96,7 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
               isCompact
               icon="swap-vertical-outline"
               label={t('opening.flipSwing')}
+              isRepeatable
               onPress={() => changeOpening({ swingSide: opening.swingSide === 'left' ? 'right' : 'left' })}
             />
           )}
@@ -111,6 +117,7 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
         <LengthField
           label={t('opening.offset')}
           value={opening.offset}
+          range={LENGTH_RANGES.distance}
           onCommit={(offset) => changeOpening({ offset })}
         />
       </FieldRow>

@@ -1,15 +1,14 @@
 import { type CommandResult, getDistance } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { LengthField, Sheet } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Sheet } from '@/components/ui';
 import { EDITOR_NAMESPACES, type LengthEdit } from '@/lib/editor-tools/editorTool';
 import { useApplyCommand } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import { SubmitButton } from './SubmitButton';
+import { LengthForm } from './LengthForm';
 
 /** Asks for the new value of a dimension that the user tapped. */
 export function LengthEditSheet({ lengthEdit }: { lengthEdit: LengthEdit }): ReactNode {
@@ -25,24 +24,17 @@ export function LengthEditSheet({ lengthEdit }: { lengthEdit: LengthEdit }): Rea
 
   return (
     <Sheet title={t(lengthEdit.title)} isModal={false} onClose={() => setLengthEdit(null)}>
-      <View style={styles.row}>
-        <LengthField
-          key={lengthEdit.segment.join()}
-          label={t(lengthEdit.title)}
-          isLabelHidden
-          autoFocus
-          value={getDistance(...lengthEdit.segment)}
-          min={0}
-          onCommit={commitLength}
-          containerStyle={styles.field}
-        />
-        <SubmitButton label={t('lengthDialog.apply')} onSubmit={() => setLengthEdit(null)} />
-      </View>
+      <LengthForm
+        key={lengthEdit.segment.join()}
+        label={t(lengthEdit.title)}
+        isLabelHidden
+        autoFocus
+        value={getDistance(...lengthEdit.segment)}
+        range={LENGTH_RANGES.distance}
+        onCommit={commitLength}
+        submitLabel={t('lengthDialog.apply')}
+        onSubmit={() => setLengthEdit(null)}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  field: { flex: 1 },
-});

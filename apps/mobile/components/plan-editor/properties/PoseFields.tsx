@@ -1,8 +1,9 @@
-import { type CommandResult, MAX_COORDINATE, normalizeDegrees } from '@atrio/engine';
+import { type CommandResult, normalizeDegrees } from '@atrio/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import { propertyStyles } from './propertyStyles';
 import { CLOCKWISE_QUARTER_TURN } from './RotationRow';
@@ -12,8 +13,6 @@ interface PoseFieldsProps {
   onMove: (position: { x: number } | { y: number }) => CommandResult;
   onRotate: (rotation: number) => CommandResult;
 }
-
-const COORDINATE_RANGE = { min: -MAX_COORDINATE, max: MAX_COORDINATE };
 
 export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactElement {
   const { t } = useTranslation('structures');
@@ -28,14 +27,25 @@ export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactEl
             isCompact
             icon="refresh-outline"
             label={t('rotateQuarterTurn')}
+            isRepeatable
             onPress={() => commitRotation(pose.rotation + CLOCKWISE_QUARTER_TURN)}
             style={propertyStyles.headingLink}
           />
         }
       />
       <FieldRow>
-        <LengthField label="X" value={pose.x} {...COORDINATE_RANGE} onCommit={(x) => onMove({ x })} />
-        <LengthField label="Y" value={pose.y} {...COORDINATE_RANGE} onCommit={(y) => onMove({ y })} />
+        <LengthField
+          label="X"
+          value={pose.x}
+          range={LENGTH_RANGES.coordinate}
+          onCommit={(x) => onMove({ x })}
+        />
+        <LengthField
+          label="Y"
+          value={pose.y}
+          range={LENGTH_RANGES.coordinate}
+          onCommit={(y) => onMove({ y })}
+        />
         <NumberField
           label={t('rotation')}
           value={pose.rotation}

@@ -17,6 +17,7 @@ export function RotationRow({ element }: { element: ElementRef }): ReactNode {
       icon="refresh-outline"
       color="accent"
       title={t('rotate')}
+      isRepeatable
       trailing={null}
       hasDivider={false}
       onPress={() => runCommand((project) => rotateElement(project, element, CLOCKWISE_QUARTER_TURN))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, FieldRow, LengthField } from '@/components/ui';
 import { useApplyCommand, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 /** Returns the width edge and the depth edge of a rectangle, or `null` if `edges` form another shape. */
 function findRectangleEdges(edges: RoomEdge[]): [RoomEdge, RoomEdge] | null {
@@ -32,6 +33,7 @@ export function RoomLengthFields({ room }: { room: Room }): ReactNode {
             key={labels[index]}
             label={labels[index]}
             value={edge.length}
+            range={LENGTH_RANGES.wallLength}
             onCommit={(length) => applyCommand((project) => resizeRoom(project, room.id, edge.index, length))}
           />
         ))

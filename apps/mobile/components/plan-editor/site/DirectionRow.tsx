@@ -40,6 +40,7 @@ export function DirectionRow({ direction, isCustom, labels, onChange }: Directio
             isCompact
             icon="refresh-outline"
             label={t('direction.turn')}
+            isRepeatable
             onPress={() => onChange(normalizeDegrees(direction + CLOCKWISE_QUARTER_TURN))}
           />
         </View>

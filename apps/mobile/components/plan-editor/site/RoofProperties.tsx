@@ -15,6 +15,7 @@ import { View } from 'react-native';
 
 import { FieldRow, LengthField, NoticeBanner, NumberField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
@@ -25,8 +26,6 @@ import { DirectionRow } from './DirectionRow';
 import { RoofDrainageFields } from './RoofDrainageFields';
 import { RoofTypeChoice } from './RoofTypeChoice';
 import { useCompassName } from './useCompassName';
-
-const MIN_BASE_HEIGHT = 0.1;
 
 export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('site');
@@ -76,12 +75,13 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
         <LengthField
           label={t('roof.overhang')}
           value={roof.overhang}
+          range={LENGTH_RANGES.roofOverhang}
           onCommit={(overhang) => applyChanges({ overhang })}
         />
         <LengthField
           label={t('roof.baseHeight')}
           value={baseHeight}
-          min={MIN_BASE_HEIGHT}
+          range={LENGTH_RANGES.roofBaseHeight}
           onCommit={(height) => applyChanges({ baseHeight: height })}
         />
       </FieldRow>

@@ -20,6 +20,7 @@ import { View } from 'react-native';
 
 import { AppText, FieldRow, LengthField, NoticeBanner } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
@@ -81,7 +82,7 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
         <LengthField
           label={t(isCut ? 'terrain.depth' : 'terrain.height')}
           value={feature.depthOrHeight}
-          isSigned
+          range={LENGTH_RANGES.terrainHeight}
           onCommit={(depthOrHeight) => applyChanges({ depthOrHeight })}
         />
       </FieldRow>

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow, LengthField, NoticeBanner, NumberField } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 import { showToast } from '@/lib/stores/toastStore';
 
 import type { ElementPropertiesProps } from '../editorProps';
@@ -60,7 +61,12 @@ export function RampProperties({ elementId }: ElementPropertiesProps): ReactNode
   return (
     <ElementSheet element={{ kind: 'ramp', id: elementId }} title={t('ramp.title')} subtitle={subtitle}>
       <FieldRow>
-        <LengthField label={t('width')} value={ramp.width} onCommit={(width) => applyChanges({ width })} />
+        <LengthField
+          label={t('width')}
+          value={ramp.width}
+          range={LENGTH_RANGES.rampWidth}
+          onCommit={(width) => applyChanges({ width })}
+        />
         <NumberField
           label={t('ramp.slope')}
           value={steepness}
@@ -72,8 +78,7 @@ export function RampProperties({ elementId }: ElementPropertiesProps): ReactNode
         <LengthField
           label={t('ramp.rise')}
           value={Math.abs(rise)}
-          min={0}
-          max={(length * MAX_RAMP_SLOPE) / 100}
+          range={{ ...LENGTH_RANGES.rampRise, max: (length * MAX_RAMP_SLOPE) / 100 }}
           onCommit={(height) => applySteepness((100 * height) / length)}
         />
       </FieldRow>

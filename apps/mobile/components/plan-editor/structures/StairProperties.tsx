@@ -17,6 +17,7 @@ import { View } from 'react-native';
 
 import { FieldRow, LengthField, NoticeBanner, SegmentedControl } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
@@ -66,17 +67,24 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
         />
       </View>
       <FieldRow>
-        <LengthField label={t('width')} value={stair.width} onCommit={(width) => applyChanges({ width })} />
+        <LengthField
+          label={t('width')}
+          value={stair.width}
+          range={LENGTH_RANGES.stairWidth}
+          onCommit={(width) => applyChanges({ width })}
+        />
         <LengthField
           label={t('stair.riser')}
           value={stair.riser}
           imperialUnit="inches"
+          range={LENGTH_RANGES.stairRiser}
           onCommit={(riser) => applyChanges({ riser })}
         />
         <LengthField
           label={t('stair.tread')}
           value={stair.tread}
           imperialUnit="inches"
+          range={LENGTH_RANGES.stairTread}
           onCommit={(tread) => applyChanges({ tread })}
         />
       </FieldRow>

@@ -31,12 +31,14 @@ export function CanvasControls({ onFinish, onFitToView, children }: CanvasContro
           icon="arrow-undo-outline"
           label={t('common:actions.undo')}
           isDisabled={!canUndo}
+          isRepeatable
           onPress={undo}
         />
         <IconButton
           icon="arrow-redo-outline"
           label={t('common:actions.redo')}
           isDisabled={!canRedo}
+          isRepeatable
           onPress={redo}
         />
       </View>

@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, IconButton, MarqueeText, ToolButton } from '@/components/ui';
+import { AppPressable, Icon, IconButton, MarqueeText, ToolButton } from '@/components/ui';
 import { opacity, sizes, spacing } from '@/constants/theme';
 import { textStyles } from '@/constants/typography';
 import { useProjectStore, useSaveStatus } from '@/lib/hooks';
@@ -34,7 +34,7 @@ export function EditorTopBar({ children }: PropsWithChildren): ReactNode {
       ]}
     >
       <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={navigateBack} />
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={t('topBar.settings')}
         aria-valuetext={`${projectName}, ${statusText}`}
@@ -48,7 +48,7 @@ export function EditorTopBar({ children }: PropsWithChildren): ReactNode {
             {statusText}
           </MarqueeText>
         </View>
-      </Pressable>
+      </AppPressable>
       {children}
       <ToolButton
         icon="cube-outline"

@@ -1,15 +1,15 @@
 import type { CommandResult } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { LengthField } from '@/components/ui';
 import { useApplyCommand } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
-import { SubmitButton } from '../properties/SubmitButton';
+import { LengthForm } from '../properties/LengthForm';
 
-/** Asks for the real distance between the two marks, and scales the picture. */
+/** Asks for the real distance between the two marks, which can still be corrected, and scales the picture. */
 export function CalibrationField(): ReactNode {
   const { t } = useTranslation('importer');
   const applyCommand = useApplyCommand();
@@ -20,18 +20,13 @@ export function CalibrationField(): ReactNode {
   }
 
   return (
-    <>
-      <LengthField
-        label={t('trace.distance')}
-        placeholder={t('trace.distance')}
-        isLabelHidden
-        value={null}
-        onCommit={commitDistance}
-        containerStyle={styles.field}
-      />
-      <SubmitButton label={t('trace.setScale')} onSubmit={Keyboard.dismiss} />
-    </>
+    <LengthForm
+      label={t('trace.distance')}
+      value={null}
+      range={LENGTH_RANGES.calibrationDistance}
+      onCommit={commitDistance}
+      submitLabel={t('trace.setScale')}
+      onSubmit={Keyboard.dismiss}
+    />
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1 } });

@@ -60,11 +60,13 @@ export function TraceModeControls({
         <IconButton
           icon={{ material: 'rotate-left' }}
           label={t('trace.rotateLeft')}
+          isRepeatable
           onPress={() => changePicture({ rotation: rotation + QUARTER_TURN })}
         />
         <IconButton
           icon={{ material: 'rotate-right' }}
           label={t('trace.rotateRight')}
+          isRepeatable
           onPress={() => changePicture({ rotation: rotation - QUARTER_TURN })}
         />
       </View>

@@ -1,4 +1,4 @@
-import { addParallelWall, findWallGeometry, MAX_COORDINATE, parseLength } from '@atrio/engine';
+import { addParallelWall, findWallGeometry, parseLength } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Button, FieldRow, LengthField, SegmentedControl, Sheet } from '@/compon
 import { spacing } from '@/constants/theme';
 import { getParallelPlacement, type ParallelToolOptions } from '@/lib/editor-tools/walls/parallelWallTool';
 import { useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import type { ToolOptionsProps } from '../editorProps';
@@ -28,11 +29,11 @@ export function ParallelWallSheet({
   if (!source) return null;
   const { wall } = source;
   const placement = getParallelPlacement(source, options, project.unit);
-  const minDistance = options.isClearDistance ? 0 : wall.thickness;
+  const range = { ...LENGTH_RANGES.distance, min: options.isClearDistance ? 0 : wall.thickness };
 
   function previewDraft(text: string): void {
     const distance = parseLength(text, project.unit);
-    if (distance !== null && distance >= minDistance && distance <= MAX_COORDINATE)
+    if (distance !== null && distance >= range.min && distance <= range.max)
       onOptionsChange({ ...options, distance });
   }
 
@@ -47,9 +48,8 @@ export function ParallelWallSheet({
         <LengthField
           label={t('fields.distance')}
           value={placement.distance}
-          min={minDistance}
-          max={MAX_COORDINATE}
           onChange={(event) => previewDraft(event.nativeEvent.text)}
+          range={range}
           onCommit={(distance) => onOptionsChange({ ...options, distance })}
           containerStyle={styles.distance}
         />

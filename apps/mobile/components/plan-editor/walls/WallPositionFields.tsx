@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
 import { useApplyCommand } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 export function WallPositionFields({ wall }: { wall: Wall }): ReactNode {
   const { t } = useTranslation('editor');
@@ -30,14 +31,14 @@ export function WallPositionFields({ wall }: { wall: Wall }): ReactNode {
         <FieldRow key={end}>
           <LengthField
             label={xLabel}
-            isSigned
             value={point[0]}
+            range={LENGTH_RANGES.coordinate}
             onCommit={(x) => applyCommand((project) => moveCorner(project, wall.id, end, [x, point[1]]))}
           />
           <LengthField
             label={yLabel}
-            isSigned
             value={point[1]}
+            range={LENGTH_RANGES.coordinate}
             onCommit={(y) => applyCommand((project) => moveCorner(project, wall.id, end, [point[0], y]))}
           />
         </FieldRow>

@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow, LengthField, ListRow, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
 import { MaterialPicker } from '../materials/MaterialPicker';
@@ -61,17 +62,20 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
         <LengthField
           label={t('fields.length')}
           value={length}
+          range={LENGTH_RANGES.wallLength}
           onCommit={(typedLength) => applyCommand((project) => setWallLength(project, wallId, typedLength))}
         />
         <LengthField
           label={t('fields.thickness')}
           imperialUnit="inches"
           value={wall.thickness}
+          range={LENGTH_RANGES.wallThickness}
           onCommit={(thickness) => changeWall({ thickness })}
         />
         <LengthField
           label={t('fields.height')}
           value={wall.height}
+          range={LENGTH_RANGES.wallHeight}
           onCommit={(height) => changeWall({ height })}
         />
       </FieldRow>

@@ -1,9 +1,9 @@
 import { CAMERA_MODES } from '@atrio/scene';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, IconButton, SegmentedControl } from '@/components/ui';
+import { AppPressable, AppText, IconButton, SegmentedControl } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useProjectStore } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
@@ -34,7 +34,7 @@ export function ViewerTopBar({ isRecording }: { isRecording: boolean }): ReactNo
         style={styles.modes}
       />
       {!isRecording && (
-        <Pressable
+        <AppPressable
           role="button"
           aria-label={t('ar.accessibilityLabel')}
           onPress={() => navigateToProject(projectId, 'ar')}
@@ -45,7 +45,7 @@ export function ViewerTopBar({ isRecording }: { isRecording: boolean }): ReactNo
           ]}
         >
           <AppText variant="bodyStrong">{t('ar.label')}</AppText>
-        </Pressable>
+        </AppPressable>
       )}
     </View>
   );

@@ -27,6 +27,7 @@ export function SurfaceSheet({ surface }: { surface: EditableSurface }): ReactNo
   const undoButton = (
     <IconButton
       icon="arrow-undo-outline"
+      isRepeatable
       label={t('common:actions.undo')}
       isDisabled={!canUndo}
       onPress={undo}

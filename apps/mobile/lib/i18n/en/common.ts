@@ -23,8 +23,18 @@ export default {
   },
   input: {
     invalidNumber: 'Enter a number',
-    invalidMetricLength: 'Enter a length, such as 3.5 or 90 cm',
-    invalidImperialLength: `Enter a length, such as 12' 6"`,
+    lengthErrors: {
+      unreadable: 'Enter a length, such as {{example}}',
+      unclearFraction: 'Leave a space between the inches and their fraction, as in 6 1/2"',
+      missingUnit: 'The second number needs its unit, or write the length like {{example}}',
+      mixedUnits: 'Use either metric units or feet and inches, not both',
+      minorPartTooLarge: 'The second number is too large: a foot has 12 inches, and a metre 100 cm',
+    },
+    lengthExamples: { metric: '3.5 or 90 cm', imperial: `12' 6"` },
+    unitSymbols: { meters: 'm', feet: 'ft', inches: 'in' },
+    unitNames: { meters: 'metres', feet: 'feet', inches: 'inches' },
+    suggestion: 'This field is in {{unit}}. Did you mean {{text}}?',
+    useSuggestion: 'Use {{text}}',
   },
   commandErrors: {
     elementNotFound: 'This element no longer exists',

@@ -25,8 +25,19 @@ export default {
   },
   input: {
     invalidNumber: 'Escribe un número',
-    invalidMetricLength: 'Escribe una medida, como 3,5 o 90 cm',
-    invalidImperialLength: `Escribe una medida, como 12' 6"`,
+    lengthErrors: {
+      unreadable: 'Escribe una medida, como {{example}}',
+      unclearFraction: 'Deja un espacio entre las pulgadas y su fracción, como en 6 1/2"',
+      missingUnit: 'Añade la unidad del segundo número, o escribe la medida como {{example}}',
+      mixedUnits: 'Usa unidades métricas o pies y pulgadas, sin mezclarlos',
+      minorPartTooLarge:
+        'El segundo número es demasiado grande: un pie tiene 12 pulgadas, y un metro, 100 cm',
+    },
+    lengthExamples: { metric: '3,5 o 90 cm', imperial: `12' 6"` },
+    unitSymbols: { meters: 'm', feet: 'ft', inches: 'in' },
+    unitNames: { meters: 'metros', feet: 'pies', inches: 'pulgadas' },
+    suggestion: 'Este campo va en {{unit}}. ¿Quieres decir {{text}}?',
+    useSuggestion: 'Usar {{text}}',
   },
   commandErrors: {
     elementNotFound: 'Este elemento ya no existe',
