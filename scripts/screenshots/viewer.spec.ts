@@ -197,6 +197,11 @@ test('project past the face limit', async ({ page }) => {
   await tapButton(page, editor.topBar.viewer);
   await page.getByText(viewer.states.tooLargeTitle).waitFor();
   await saveScreenshot(page, 'viewer-too-large');
+
+  await openProjectScreen(page, 'export');
+  await tapButton(page, getTexts().export.start.replace('{{format}}', 'PDF'));
+  await page.getByText(getTexts().export.tooLarge.title).waitFor();
+  await saveScreenshot(page, 'export-too-large');
 });
 
 test('viewer of an empty project', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { ModelTooLargeError } from '@atrio/engine';
 import { EmptyModelError } from '@atrio/scene';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +18,9 @@ interface ExportFooterProps {
   options: ExportOptions;
 }
 
-function getFailureKey(error: unknown): 'common:storageFull' | 'emptyModel' | 'failure' {
+function getFailureKey(error: unknown): 'common:storageFull' | 'tooLarge' | 'emptyModel' | 'failure' {
   if (error instanceof StorageFullError) return 'common:storageFull';
+  if (error instanceof ModelTooLargeError) return 'tooLarge';
   return error instanceof EmptyModelError ? 'emptyModel' : 'failure';
 }
 
@@ -65,7 +67,7 @@ export function ExportFooter({ source, options }: ExportFooterProps): ReactNode 
         <NoticeDialog
           title={t(`${failureKey}.title`)}
           message={t(`${failureKey}.message`)}
-          onRetry={failureKey === 'emptyModel' ? undefined : startExport}
+          onRetry={failureKey === 'emptyModel' || failureKey === 'tooLarge' ? undefined : startExport}
           onClose={resetExport}
         />
       )}

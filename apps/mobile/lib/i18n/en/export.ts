@@ -38,6 +38,10 @@ export default {
   },
   simplified:
     'This project is very large, so models, elevations and sections leave out some details of its walls, doors, windows or railings.',
+  tooLarge: {
+    title: 'This project is too large for this format',
+    message: 'Try it without furniture, or duplicate the project and keep only the part that you need.',
+  },
   emptyModel: {
     title: 'Nothing to export',
     message: 'This project has no building. Turn on furniture or terrain.',

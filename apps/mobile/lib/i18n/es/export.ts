@@ -40,6 +40,10 @@ export default {
   },
   simplified:
     'El proyecto es muy grande, así que los modelos, los alzados y las secciones omiten algunos detalles de muros, puertas, ventanas o barandillas.',
+  tooLarge: {
+    title: 'El proyecto es demasiado grande para este formato',
+    message: 'Prueba sin el mobiliario, o duplica el proyecto y conserva solo la parte que necesites.',
+  },
   emptyModel: {
     title: 'No hay nada que exportar',
     message: 'Este proyecto no tiene edificio. Activa el mobiliario o el terreno.',
