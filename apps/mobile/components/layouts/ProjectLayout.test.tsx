@@ -1,9 +1,10 @@
 import { acceptCommand } from '@atrio/engine';
 import { buildEmptyProject } from '@test/builders/projects';
 import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
+import { setAppState } from '@test/setAppState';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AppState, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { Button, DraftField } from '@/components/ui';
 import { useApplyCommand, useProject, useReturnToPlan, useSaveStatus, useUndoToast } from '@/lib/hooks';
@@ -65,11 +66,6 @@ async function openTemplateScreens(...screenNames) {
     act(() => navigateToProject(TEMPLATE_PROJECT_ID, screenName));
     await advanceTime(0);
   }
-}
-
-function setAppState(state: string) {
-  AppState.currentState = state;
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 /** Reports an error as React Native does when a gesture callback or a timer throws. */

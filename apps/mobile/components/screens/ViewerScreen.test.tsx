@@ -1,3 +1,4 @@
+import { buildOversizedTower, buildParallelWalls } from '@test/builders/oversizedProjects';
 import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
 import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
@@ -31,6 +32,25 @@ describe('ViewerScreen', () => {
     await renderViewer({ project: buildEmptyProject() });
 
     expect(screen.getByText('Nothing to show yet')).toBeOnTheScreen();
+  });
+
+  it('says that a project past the detail budget lacks details', async () => {
+    await renderViewer({ project: buildParallelWalls('quincha', 40) });
+
+    expect(screen.getByText(/some details are left out/)).toBeOnTheScreen();
+  });
+
+  it('explains that a project past the face limit is too large', async () => {
+    await renderViewer({ project: buildOversizedTower() });
+
+    expect(screen.getByText('This project is too large for 3D')).toBeOnTheScreen();
+  });
+
+  it('names the default coordinates of a project without a location', async () => {
+    await renderViewer({ project: { ...buildGardenHouse(), latitude: null, longitude: null } });
+    await pressButtons('Sun');
+
+    expect(screen.getByText(/No location set. Using latitude 40, longitude 0/)).toBeOnTheScreen();
   });
 
   it('recovers with Retry after a texture fails to load', async () => {
