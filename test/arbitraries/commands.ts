@@ -27,6 +27,8 @@ interface CommandContext extends CommandInput {
   roomId: string;
   openingId: string;
   element: ElementRef;
+  /** Every third element of the floor. */
+  elements: ElementRef[];
   selectItem: <Item>(items: readonly Item[]) => Item;
 }
 
@@ -43,6 +45,7 @@ function createContext(project: Project, input: CommandInput): CommandContext {
     roomId: selectId(project.rooms),
     openingId: selectId(project.openings),
     element: selectItem(selectItem([...elementsByKind.values()]) ?? [{ kind: 'wall', id: 'missing' }]),
+    elements: engine.getFloorElements(project, floorId).filter((_, index) => (index + input.index) % 3 === 0),
     selectItem,
   };
 }
@@ -107,7 +110,14 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
   rotateElement: ({ project, element, degrees }) => engine.rotateElement(project, element, degrees),
   moveElementToFloor: ({ project, element, flag }) =>
     engine.moveElementToFloor(project, element, project.floors[flag ? 0 : project.floors.length - 1].id),
-  duplicateElements: ({ project, element }) => engine.duplicateElements(project, [element]),
+  transformElements: ({ project, elements, flag, delta, degrees, start }) =>
+    engine.transformElements(
+      project,
+      elements,
+      flag ? engine.createTranslation(delta) : engine.createRotation(degrees, start),
+    ),
+  duplicateElements: ({ project, element, elements, flag }) =>
+    engine.duplicateElements(project, flag ? [element] : elements),
   deleteElement: ({ project, element }) => engine.deleteElement(project, element),
 };
 
@@ -118,6 +128,8 @@ export const commandSequence: fc.Arbitrary<CommandStep[]> = fc.array(
   { maxLength: 40, size: 'max' },
 );
 
-export function createCommand([commandName, input]: CommandStep): Command {
-  return (project) => COMMANDS[commandName](createContext(project, input));
+/** `origin` is added to the positions of the step. */
+export function createCommand([commandName, input]: CommandStep, origin: Point = [0, 0]): Command {
+  const [start, end] = [input.start, input.end].map((point) => engine.addVectors(point, origin));
+  return (project) => COMMANDS[commandName](createContext(project, { ...input, start, end }));
 }

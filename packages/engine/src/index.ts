@@ -74,6 +74,7 @@ export {
   intersectSegments,
   type Segment,
 } from './foundation/math/segment';
+export { createRotation, createTranslation } from './foundation/math/transform';
 export { triangulateRegion } from './foundation/math/triangulation';
 export {
   addVectors,
@@ -231,6 +232,7 @@ export { BUILDING_SYSTEM_DEFAULTS } from './geometry/building-systems/buildingSy
 export { getFloorSolids } from './geometry/building/floorSolids';
 export { prepareFloorSolids, preparePlanGeometry } from './geometry/building/prepareGeometry';
 export { getProjectBounds, getStructureBounds } from './geometry/building/projectBounds';
+export { findExceededLimit } from './geometry/building/projectLimits';
 export { getElementRailings, getRailings } from './geometry/circulation-solids/floorRailings';
 export { getStairSolids } from './geometry/circulation-solids/stairSolids';
 export {

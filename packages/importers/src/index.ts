@@ -1,4 +1,4 @@
-export type { ReportedItem, SkippedItem } from './sh3d/importReport';
+export type { ReportedItem } from './sh3d/importReport';
 export {
   assertSh3dFileSize,
   parseSh3dFile,

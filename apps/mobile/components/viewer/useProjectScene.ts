@@ -1,4 +1,4 @@
-import { interpolateValue, type Project } from '@atrio/engine';
+import { getBuiltCollections, interpolateValue, type Project } from '@atrio/engine';
 import { buildProjectScene, type AssetCache, type ProjectScene } from '@atrio/scene';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,9 +23,7 @@ const BUILD_PROGRESS = 0.6;
 
 /** Returns the fields that the geometry depends on, so that changing the site or a price rebuilds nothing. */
 function getGeometryFields(project: Project): unknown[] {
-  const { floors, walls, openings, rooms, stairs, ramps, elevators, roofs, terrainFeatures, objects } =
-    project;
-  return [floors, walls, openings, rooms, stairs, ramps, elevators, roofs, terrainFeatures, objects];
+  return [project.floors, ...getBuiltCollections(project)];
 }
 
 /** Builds the scene of the open project, again after each edit, and frees it on unmount. */

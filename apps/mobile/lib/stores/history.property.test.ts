@@ -11,7 +11,7 @@ it('restores each earlier state of a random command sequence exactly', () => {
     fc.property(commandSequence, (steps) => {
       let history = createHistory(buildGardenHouse());
       const snapshots: string[] = [];
-      for (const command of steps.map(createCommand)) {
+      for (const command of steps.map((step) => createCommand(step))) {
         const snapshot = serializeProject(history.present);
         const result = command(history.present);
         if (!result.ok) continue;

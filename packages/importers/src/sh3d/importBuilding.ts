@@ -18,7 +18,7 @@ import { importStairs, isStairPiece } from './importStairs';
 import { importTerraces } from './importTerraces';
 import { importWalls, levelWalls } from './importWalls';
 import { isOpeningPiece } from './openingStyles';
-import { assertCountLimit } from './sh3dFileError';
+import { assertCountLimit, assertProjectLimits } from './sh3dFileError';
 
 const PROGRESS_RANGES = {
   pieceKinds: [0, 0.1],
@@ -71,10 +71,12 @@ export function* importBuilding(emptyProject: Project, home: Home, report: Impor
   const openings = yield* runStage('openings', importOpenings(openingPieces, importedWalls, report));
   const roofs = yield* runStage('roofs', importRoofs(roofPieces, report));
   const walls = levelWalls(importedWalls, openings, roofs);
+  assertProjectLimits({ ...emptyProject, floors, walls, roofs });
   const project = yield* runStage(
     'roomDetection',
     syncRoomsInSteps({ ...emptyProject, floors, walls, openings }),
   );
+  assertProjectLimits(project);
   const { rooms, unenclosedRooms } = yield* runStage(
     'rooms',
     importRooms(project.rooms, placeItems('room', home.rooms), report),

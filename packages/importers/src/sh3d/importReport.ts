@@ -61,7 +61,7 @@ export interface ReportedItem<Reason> {
   reason: Reason;
 }
 
-export type SkippedItem = ReportedItem<SkipReason>;
+type SkippedItem = ReportedItem<SkipReason>;
 type AdjustedItem = ReportedItem<AdjustmentReason>;
 
 /** Each step of an import appends the items that it omits or changes. */

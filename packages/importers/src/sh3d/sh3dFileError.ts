@@ -1,3 +1,5 @@
+import { findExceededLimit, type Project } from '@atrio/engine';
+
 type Sh3dFileErrorCode =
   | 'fileTooLarge'
   | 'notAnArchive'
@@ -22,4 +24,9 @@ export function assertCountLimit(collectionName: string, count: number, maxCount
   if (count > maxCount) {
     throw new Sh3dFileError('countLimitExceeded', `${collectionName} count ${count} exceeds ${maxCount}`);
   }
+}
+
+export function assertProjectLimits(project: Project): void {
+  const limitCode = findExceededLimit(project);
+  if (limitCode) throw new Sh3dFileError('countLimitExceeded', `project exceeds a limit: ${limitCode}`);
 }

@@ -41,6 +41,8 @@ export default {
     valueOutOfRange: 'This value is out of range',
     coordinateOutOfRange: 'This is too far from the centre of the plan',
     countLimitExceeded: 'This project cannot hold any more of these',
+    tooManyRooms: 'A project can hold up to 10,000 rooms',
+    tooManyRoofs: 'A project can hold up to 500 roofs, with 5,000 overlaps between them',
     invalidName: 'Enter a name of 1 to 60 characters',
     wallTooShort: 'This wall would be too short',
     blockedByWalls: 'The joined walls cannot move to that length',

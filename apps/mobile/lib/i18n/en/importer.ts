@@ -45,7 +45,8 @@ export default {
       'It has no Home.xml, which old versions did not write. Save it again in a current version of Sweet Home 3D.',
     entryTooLarge: 'Its Home.xml is larger than 20 MB.',
     invalidXml: 'Its Home.xml is damaged or does not describe a home.',
-    countLimitExceeded: 'It has more than 100 floors, 20,000 walls or 20,000 pieces of furniture.',
+    countLimitExceeded:
+      'It has more than 100 floors, 500 roofs, 10,000 rooms, 20,000 walls or 20,000 pieces of furniture.',
   },
   summary: {
     imported: 'Imported',

@@ -103,6 +103,8 @@ export default {
     wrongType: 'Its data is damaged: {{path}} has the wrong type of value.',
     invalidValue: 'Its data is damaged: {{path}} has a value that is not allowed: {{value}}.',
     valueOutOfRange: 'Its data is damaged: {{path}} is out of range. The limit is {{value}}.',
+    tooManyRooms: 'Its walls enclose more than 10,000 rooms.',
+    tooManyRoofs: 'It has more than 500 roofs, or more than 5,000 overlaps between roofs.',
     duplicateId: 'Its data is damaged: {{path}} repeats {{value}}.',
     danglingReference: 'Its data is damaged: {{path}} refers to {{value}}, which is not in the file.',
   },

@@ -44,6 +44,8 @@ export default {
     valueOutOfRange: 'Este valor está fuera de rango',
     coordinateOutOfRange: 'Queda demasiado lejos del centro del plano',
     countLimitExceeded: 'El proyecto no admite más elementos de este tipo',
+    tooManyRooms: 'Un proyecto admite hasta 10.000 estancias',
+    tooManyRoofs: 'Un proyecto admite hasta 500 cubiertas, con 5.000 solapes entre ellas',
     invalidName: 'Escribe un nombre de 1 a 60 caracteres',
     wallTooShort: 'El muro quedaría demasiado corto',
     blockedByWalls: 'Los muros unidos no permiten esa medida',

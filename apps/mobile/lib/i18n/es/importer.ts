@@ -47,7 +47,8 @@ export default {
       'No contiene Home.xml, que las versiones antiguas no incluían. Vuelve a guardarlo con una versión actual de Sweet Home 3D.',
     entryTooLarge: 'Su Home.xml ocupa más de 20 MB.',
     invalidXml: 'Su Home.xml está dañado o no describe una vivienda.',
-    countLimitExceeded: 'Tiene más de 100 plantas, 20.000 muros o 20.000 muebles.',
+    countLimitExceeded:
+      'Tiene más de 100 plantas, 500 cubiertas, 10.000 estancias, 20.000 muros o 20.000 muebles.',
   },
   summary: {
     imported: 'Importado',

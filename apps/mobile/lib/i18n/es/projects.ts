@@ -105,6 +105,8 @@ export default {
     wrongType: 'Sus datos están dañados: {{path}} tiene un valor de tipo incorrecto.',
     invalidValue: 'Sus datos están dañados: {{path}} tiene un valor no permitido: {{value}}.',
     valueOutOfRange: 'Sus datos están dañados: {{path}} está fuera de rango. El límite es {{value}}.',
+    tooManyRooms: 'Sus muros forman más de 10.000 estancias.',
+    tooManyRoofs: 'Tiene más de 500 cubiertas, o más de 5.000 solapes entre cubiertas.',
     duplicateId: 'Sus datos están dañados: {{path}} repite {{value}}.',
     danglingReference: 'Sus datos están dañados: {{path}} remite a {{value}}, que no está en el archivo.',
   },

@@ -1,3 +1,4 @@
+import type { ProjectLimitCode } from '../../model/schemas/limits';
 import type { Project } from '../../model/schemas/projectSchema';
 
 type CommandErrorCode =
@@ -5,6 +6,7 @@ type CommandErrorCode =
   | 'valueOutOfRange'
   | 'coordinateOutOfRange'
   | 'countLimitExceeded'
+  | ProjectLimitCode
   | 'invalidName'
   | 'wallTooShort'
   | 'blockedByWalls'

@@ -1,8 +1,11 @@
+import { findExceededLimit } from '../../geometry/building/projectLimits';
 import type { Project } from '../../model/schemas/projectSchema';
 import {
   acceptEdit,
   chainCommands,
+  rejectCommand,
   type AcceptedEdit,
+  type Edit,
   type EditResult,
   type Rejection,
 } from '../entities/editResult';
@@ -25,9 +28,15 @@ export function acceptCommand(project: Project, createdIds?: string[]): CommandR
 
 /** Updates the rooms, the wall-following roofs and the objects after an edit of `previousProject`. */
 function syncProject(previousProject: Project, editedProject: Project): EditResult {
-  const project = syncRoofs(syncRooms(editedProject, previousProject), previousProject);
-  return chainCommands(moveObjectsWithWalls(previousProject, project), (next) =>
-    acceptEdit(syncObjectHeights(previousProject, next)),
+  const acceptWithinLimits: Edit = (project) => {
+    const limitCode = findExceededLimit(project, previousProject);
+    return limitCode ? rejectCommand(limitCode) : acceptEdit(project);
+  };
+  return chainCommands(
+    acceptWithinLimits(editedProject),
+    (next) => acceptWithinLimits(syncRoofs(syncRooms(next, previousProject), previousProject)),
+    (next) => moveObjectsWithWalls(previousProject, next),
+    (next) => acceptEdit(syncObjectHeights(previousProject, next)),
   );
 }
 

@@ -1,5 +1,6 @@
 import { syncRoomsInSteps } from '../../commands/synchronization/syncRooms';
 import { runSubtask, runTask, type Task } from '../../foundation/tasks/task';
+import { findExceededLimit } from '../../geometry/building/projectLimits';
 import { isRawDocument } from '../../model/files/documentMigrations';
 import { parseBundledImage, type ProjectBundle } from '../../model/files/projectBundle';
 import { assertSchemaVersion, parseJson, type DocumentPath } from '../../model/files/projectDocument';
@@ -33,9 +34,16 @@ export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw new ProjectFileError('fileTooLarge');
 }
 
+function assertLimits(project: Project): void {
+  const limitCode = findExceededLimit(project);
+  if (limitCode) throw new ProjectFileError(limitCode);
+}
+
 function* parseBundle(document: unknown, path: DocumentPath, omissions: FileOmission[]): Task<ProjectBundle> {
   const restoredProject = yield* runSubtask(restoreDocumentInSteps(document, path), 0, VALIDATION_PROGRESS);
+  assertLimits(restoredProject);
   const project = yield* runSubtask(syncRoomsInSteps(restoredProject), VALIDATION_PROGRESS, 1);
+  assertLimits(project);
   const images: StoredImage[] = [];
   let imageError: ProjectFileError | undefined;
   for (const imageId of getImageIds(project)) {

@@ -1,3 +1,5 @@
+import type { ProjectLimitCode } from '../schemas/limits';
+
 type ProjectFileErrorCode =
   | 'fileTooLarge'
   | 'invalidJson'
@@ -7,6 +9,7 @@ type ProjectFileErrorCode =
   | 'wrongType'
   | 'invalidValue'
   | 'valueOutOfRange'
+  | ProjectLimitCode
   | 'duplicateId'
   | 'danglingReference';
 
