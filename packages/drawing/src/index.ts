@@ -32,5 +32,6 @@ export { getArcSweep, getPrimitiveBounds } from './primitives/primitiveBounds';
 export { createSheets } from './sheets/createSheets';
 export { PAPER_NAMES, PAPER_SIZES, type PaperName } from './sheets/paper';
 export type { Sheet, SheetInput, SheetLabels } from './sheets/sheet';
+export { formatSvgElements } from './svg/formatSvg';
 export { createPrintDocument, renderSheetSvg } from './svg/printDocument';
 export { PRINT_PALETTE } from './svg/printStyle';

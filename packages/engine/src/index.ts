@@ -27,6 +27,7 @@ export {
   getValueRange,
   intersectIntervals,
   isInInterval,
+  splitInterval,
   subtractIntervals,
   type Interval,
 } from './foundation/math/interval';
@@ -358,6 +359,7 @@ export { detectRooms } from './geometry/walls/detectRooms';
 export { findExposedIntervals } from './geometry/walls/facadeIntervals';
 export {
   createWallAxis,
+  getOppositeSide,
   getWallDirection,
   getWallEnd,
   getWallLength,
@@ -511,6 +513,7 @@ export {
   parseStoredProjectInSteps,
   serializeProject,
 } from './features/project-files/projectFile';
+export { findBlockingWall } from './features/review/checks/checkOpenings';
 export { fixAllReviewIssues } from './features/review/fixAllReviewIssues';
 export type { ReviewFixAction } from './features/review/fixes/reviewFix';
 export { findReviewFix, fixReviewIssue } from './features/review/fixReviewIssue';

@@ -1,3 +1,5 @@
+export type { PlanImage } from './plan-recognition/ink/grayImage';
+export { type RecognizedPlan, recognizePlan, recognizePlanInSteps } from './plan-recognition/recognizePlan';
 export type { ReportedItem } from './sh3d/importReport';
 export {
   assertSh3dFileSize,

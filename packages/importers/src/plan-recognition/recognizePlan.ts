@@ -1,0 +1,113 @@
+import { type Opening, runSubtask, runTask, type Task, type Wall } from '@atrio/engine';
+
+import { extractInk } from './ink/extractInk';
+import { createGrayImage, getWorkingScale, type PlanImage } from './ink/grayImage';
+import { type Drawing, isolateDrawing } from './ink/isolateDrawing';
+import { runStage } from './math/stage';
+import { closeOutline } from './openings/closeOutline';
+import { estimateScale } from './openings/estimateScale';
+import { examineGaps } from './openings/examineGaps';
+import { findEmbeddedWindows } from './openings/parallelLines';
+import { selectOpenings } from './openings/selectOpenings';
+import { assembleWalls } from './plan/assembleWalls';
+import { type Building, isConclusive, isolateBuilding, scoreBuilding } from './plan/building';
+import { createElements } from './plan/createElements';
+import { closeCracks } from './plan/joinStrips';
+import { removeSpurs } from './plan/removeSpurs';
+import { areFacesStraight, findFaces } from './walls/findFaces';
+import { fitStrips } from './walls/fitStrips';
+import { createWallMask } from './walls/wallMask';
+import { WALL_STYLES, type WallStyle } from './walls/wallStyles';
+
+export interface RecognizedPlan {
+  /** Empty if the picture shows no plan. The walls share a `floorId` that belongs to no project. */
+  walls: Wall[];
+  openings: Opening[];
+  /** Estimated from the widths of the doors. Pixel (column, row) is at (column, -row) × `metersPerPixel`. */
+  metersPerPixel: number;
+}
+
+/** A less common wall style has to explain the picture better by this factor. */
+const MIN_SCORE_GAIN = 1.4;
+/** The assumed longer side of a picture without a plan, in meters. */
+const DEFAULT_PICTURE_SIZE = 12;
+const STYLE_PROGRESS = { start: 0.3, end: 0.9 };
+
+function assertImageSize({ width, height, data }: PlanImage): void {
+  if (
+    ![width, height].every((side) => Number.isInteger(side) && side > 0) ||
+    data.length !== 4 * width * height
+  ) {
+    throw new RangeError(
+      `data must hold 4 bytes for each of ${width} × ${height} pixels, received ${data.length} bytes`,
+    );
+  }
+}
+
+function* findBuilding(drawing: Drawing, style: WallStyle): Task<Building | null> {
+  const wallMask = yield* runStage(0, createWallMask(drawing, style));
+  const faces = yield* runStage(0.2, findFaces(wallMask.mask));
+  if (!areFacesStraight(faces)) return null;
+  const strips = yield* runStage(0.3, fitStrips(wallMask, faces));
+  const candidates = yield* runStage(0.4, examineGaps(strips, wallMask, drawing));
+  const pixelsPerMeter = estimateScale(candidates, wallMask.mainThickness);
+  const openings = yield* runStage(0.6, selectOpenings(candidates, wallMask.mask, drawing, pixelsPerMeter));
+  const walls = yield* runStage(0.7, removeSpurs(strips, openings, pixelsPerMeter));
+  const windows = yield* runStage(0.7, findEmbeddedWindows(drawing.ink, walls, pixelsPerMeter));
+  const pieces = yield* runStage(0.8, closeCracks([...walls, ...openings], pixelsPerMeter));
+  const glazing = yield* runStage(0.8, closeOutline(pieces, drawing.linework, pixelsPerMeter));
+  return yield* runStage(
+    0.9,
+    isolateBuilding(
+      [...pieces, ...glazing],
+      [...openings, ...windows, ...glazing],
+      drawing.ink,
+      pixelsPerMeter,
+    ),
+  );
+}
+
+/** Tries the wall styles in turn. Returns null if none of them gives a floor plan. */
+function* findBestBuilding(drawing: Drawing): Task<Building | null> {
+  let bestBuilding: Building | null = null;
+  let bestScore = 0;
+  for (const [index, style] of WALL_STYLES.entries()) {
+    // Most pictures need only the first style, so each style takes half of the remaining progress.
+    const building = yield* runSubtask(
+      findBuilding(drawing, style),
+      1 - 0.5 ** index,
+      1 - 0.5 ** (index + 1),
+    );
+    if (!building) continue;
+    const score = scoreBuilding(building);
+    if (score <= MIN_SCORE_GAIN * bestScore) continue;
+    if (isConclusive(building)) return building;
+    bestBuilding = building;
+    bestScore = score;
+  }
+  return bestBuilding;
+}
+
+/** Finds the walls, doors and windows in a picture of a floor plan. */
+export function* recognizePlanInSteps(image: PlanImage): Task<RecognizedPlan> {
+  assertImageSize(image);
+  const gray = yield* runStage(0, createGrayImage(image));
+  const ink = yield* runStage(0.1, extractInk(gray));
+  const drawing = yield* runStage(0.2, isolateDrawing(ink));
+  const building = yield* runSubtask(findBestBuilding(drawing), STYLE_PROGRESS.start, STYLE_PROGRESS.end);
+  if (!building) {
+    return {
+      walls: [],
+      openings: [],
+      metersPerPixel: DEFAULT_PICTURE_SIZE / Math.max(image.width, image.height),
+    };
+  }
+  const strips = yield* runStage(0.9, assembleWalls(building.pieces, building.pixelsPerMeter));
+  const elements = yield* runStage(0.95, createElements(strips, building));
+  return { ...elements, metersPerPixel: getWorkingScale(image) / building.pixelsPerMeter };
+}
+
+/** Runs `recognizePlanInSteps` in one call. */
+export function recognizePlan(image: PlanImage): RecognizedPlan {
+  return runTask(recognizePlanInSteps(image));
+}
