@@ -73,3 +73,18 @@ test('preview of a site', async ({ page }) => {
   await page.getByText(getTexts().templates.readOnlyNotice).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'templates-preview-site');
 });
+
+test('preview with copies', async ({ page }) => {
+  const { templates } = getTexts();
+  for (const label of [templates.saveCopy, templates.saveAnotherCopy]) {
+    await page.goto('/template/garden-house');
+    await tapButton(page, label);
+    await page.getByText(templates.copySaved).waitFor();
+  }
+  await page.goto('/template/garden-house');
+  await page
+    .getByRole('button', { name: /\(2\)$/ })
+    .locator('img')
+    .waitFor({ state: 'attached' });
+  await saveScreenshot(page, 'templates-preview-copies');
+});

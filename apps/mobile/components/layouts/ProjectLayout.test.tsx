@@ -174,6 +174,16 @@ describe('template', () => {
     expect(screen.getByText('Home')).toBeOnTheScreen();
   });
 
+  it('numbers a copy whose name is in use', async () => {
+    const projects = [{ ...PROJECT, name: 'Garden house' }];
+    const { projectRepository } = await renderEditor(TEMPLATE_PROJECT_ID, { projects });
+    await pressButtons('Edit', 'Leave');
+
+    expect(await projectRepository.listProjects()).toContainEqual(
+      expect.objectContaining({ name: 'Garden house (2)' }),
+    );
+  });
+
   it('shares one copy between its screens', async () => {
     const { projectRows } = await renderEditor(TEMPLATE_PROJECT_ID);
     await pressButtons('Edit', 'Budget', 'Edit', 'Leave');

@@ -22,12 +22,16 @@ export function ProjectLayout(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   // `id` changes when a template becomes the user's copy, and `loadTemplate` with the settings. Neither reloads.
   const [loadProject] = useState(
-    () => () => (isTemplateProjectId(id) ? loadTemplate(id) : library.loadProject(id)),
+    () => async () =>
+      isTemplateProjectId(id)
+        ? // A template opens even if the library cannot be read.
+          { initialProject: await loadTemplate(id), usedNames: await library.listNames().catch(() => []) }
+        : { initialProject: await library.loadProject(id) },
   );
   const result = useAsyncValue(loadProject);
 
   if (result.status === 'loading') return <LoadingView message={t('opening')} />;
-  if (result.status === 'loaded') return <ProjectStack initialProject={result.value} />;
+  if (result.status === 'loaded') return <ProjectStack {...result.value} />;
   if (result.error instanceof NewerDataError) {
     return (
       <UpdateRequired error={result.error}>

@@ -13,6 +13,7 @@ import { OverlayHost } from '@/components/ui';
 import { useAutosave } from '@/lib/hooks/useAutosave';
 import { useLanguage } from '@/lib/hooks/useLanguage';
 import { ProjectStoreContext } from '@/lib/hooks/useProject';
+import { createNameAllocator } from '@/lib/projects/projectNames';
 import { createProjectStore } from '@/lib/stores/projectStore';
 import { dismissToastWithAction, showToast } from '@/lib/stores/toastStore';
 import { isTemplateProjectId, localizeTemplateProject } from '@/lib/templates/templateProjects';
@@ -30,10 +31,12 @@ function getScreenOptions({ route }: { route: { name: string } }): NativeStackNa
 
 interface ProjectStackProps {
   initialProject: Project;
+  /** The names of the user's projects, if `initialProject` is a template. */
+  usedNames?: string[];
 }
 
 /** The screens of one open project, which share its store and undo history. */
-export function ProjectStack({ initialProject }: ProjectStackProps): ReactNode {
+export function ProjectStack({ initialProject, usedNames = [] }: ProjectStackProps): ReactNode {
   const { t } = useTranslation('templates');
   const navigation = useNavigation<ProjectNavigation>();
   const scheduleSave = useAutosave((state) => state.scheduleSave);
@@ -44,6 +47,7 @@ export function ProjectStack({ initialProject }: ProjectStackProps): ReactNode {
     createProjectStore({
       project: initialProject,
       isTemplate: isTemplateProjectId(initialProject.id),
+      getCopyName: createNameAllocator(usedNames),
       createProjectId: randomUUID,
       scheduleSave,
     }),

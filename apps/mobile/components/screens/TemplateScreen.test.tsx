@@ -1,10 +1,16 @@
-import { advanceTime, renderApp } from '@test/renderApp';
+import { assignProjectId } from '@atrio/engine';
+import { buildEmptyProject } from '@test/builders/projects';
+import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { TemplateScreen } from './TemplateScreen';
 
-function renderPreview(templateId = 'garden-house') {
-  return renderApp({ routes: { 'template/[id]': TemplateScreen }, initialUrl: `/template/${templateId}` });
+function renderPreview(templateId = 'garden-house', projects = []) {
+  return renderApp({
+    routes: { 'template/[id]': TemplateScreen },
+    initialUrl: `/template/${templateId}`,
+    projects,
+  });
 }
 
 function pressSaveCopy() {
@@ -33,4 +39,29 @@ it('reports an unknown template id', async () => {
   await renderPreview('__proto__');
 
   expect(screen.getByText('Template not found')).toBeOnTheScreen();
+});
+
+describe('with copies of the template', () => {
+  beforeEach(() =>
+    renderPreview(
+      'garden-house',
+      [
+        { name: 'older', sourceTemplateId: 'garden-house', updatedAt: '2020-01-01T00:00:00Z' },
+        { name: 'newer', sourceTemplateId: 'garden-house', updatedAt: '2020-02-01T00:00:00Z' },
+        { name: 'unrelated', sourceTemplateId: 'adobe-house', updatedAt: '2020-03-01T00:00:00Z' },
+      ].map((fields) => assignProjectId({ ...buildEmptyProject(), ...fields }, fields.name)),
+    ),
+  );
+
+  it('opens the most recently edited copy', async () => {
+    await pressButtons('Open my copy');
+
+    expect(screen).toHavePathname('/project/newer');
+  });
+
+  it('opens another copy from its row', async () => {
+    await pressButtons('older');
+
+    expect(screen).toHavePathname('/project/older');
+  });
 });

@@ -3,7 +3,9 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
 import { TemplateActions } from '@/components/templates/TemplateActions';
+import { TemplateCopies } from '@/components/templates/TemplateCopies';
 import { TemplateOverview } from '@/components/templates/TemplateOverview';
 import { TemplatePlans } from '@/components/templates/TemplatePlans';
 import { Button, ErrorState, LoadingView, NoticeBanner, Screen, SectionHeading } from '@/components/ui';
@@ -24,6 +26,11 @@ export function TemplateScreen(): ReactNode {
   const projectId = getTemplateProjectId(templateId);
   const loadTemplate = useTemplateLoader();
   const project = useAsyncValue(useCallback(() => loadTemplate(projectId), [loadTemplate, projectId]));
+  const summaries = useProjectSummaries();
+  const copies =
+    summaries.status === 'loaded'
+      ? summaries.value.filter(({ sourceTemplateId }) => sourceTemplateId === templateId)
+      : [];
 
   if (!template) {
     return (
@@ -36,7 +43,9 @@ export function TemplateScreen(): ReactNode {
   }
 
   const overview = <TemplateOverview template={template} />;
-  const actions = <TemplateActions projectId={projectId} isInHeader={isLandscape} />;
+  const actions = (
+    <TemplateActions projectId={projectId} copyId={copies.at(0)?.id} isInHeader={isLandscape} />
+  );
   return (
     <Screen
       title={template.summary.name[language]}
@@ -45,6 +54,7 @@ export function TemplateScreen(): ReactNode {
       footer={!isLandscape && actions}
     >
       {!isLandscape && overview}
+      {copies.length > 0 && <TemplateCopies copies={copies} />}
       <SectionHeading title={t('plans')} />
       {project.status === 'loading' && <LoadingView />}
       {project.status === 'failed' && (

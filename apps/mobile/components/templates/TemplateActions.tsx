@@ -13,10 +13,12 @@ import { useTemplateLoader } from '@/lib/templates/useTemplateLoader';
 interface TemplateActionsProps {
   /** The id of the read-only template's project. */
   projectId: string;
+  /** The id of the user's most recently edited copy. */
+  copyId?: string;
   isInHeader: boolean;
 }
 
-export function TemplateActions({ projectId, isInHeader }: TemplateActionsProps): ReactNode {
+export function TemplateActions({ projectId, copyId, isInHeader }: TemplateActionsProps): ReactNode {
   const { t } = useTranslation('templates');
   const library = useProjectLibrary();
   const loadTemplate = useTemplateLoader();
@@ -38,12 +40,26 @@ export function TemplateActions({ projectId, isInHeader }: TemplateActionsProps)
     }
   }
 
+  // The header has no room for this button, and the list of copies is directly below it.
+  const copyButton = copyId && !isInHeader && (
+    <Button label={t('openCopy')} isDisabled={isSaving} onPress={() => navigateToProject(copyId)} />
+  );
+  const walkButton = (
+    <Button
+      variant={copyButton ? 'secondary' : 'primary'}
+      icon={copyButton ? undefined : 'walk-outline'}
+      isCompact={isInHeader}
+      label={t('walkThrough')}
+      isDisabled={isSaving}
+      onPress={() => navigateToWalkMode(projectId)}
+    />
+  );
   const secondaryButtons = [
     <Button
       key="open"
       variant="secondary"
       isCompact={isInHeader}
-      label={t('openPlan')}
+      label={t(copyId ? 'openOriginal' : 'openPlan')}
       isDisabled={isSaving}
       onPress={() => navigateToProject(projectId)}
     />,
@@ -51,7 +67,7 @@ export function TemplateActions({ projectId, isInHeader }: TemplateActionsProps)
       key="save"
       variant="secondary"
       isCompact={isInHeader}
-      label={t('saveCopy')}
+      label={t(copyId ? 'saveAnotherCopy' : 'saveCopy')}
       isBusy={isSaving}
       onPress={saveCopy}
     />,
@@ -59,13 +75,14 @@ export function TemplateActions({ projectId, isInHeader }: TemplateActionsProps)
 
   return (
     <View style={[styles.actions, isInHeader && styles.headerRow]}>
-      <Button
-        icon="walk-outline"
-        isCompact={isInHeader}
-        label={t('walkThrough')}
-        isDisabled={isSaving}
-        onPress={() => navigateToWalkMode(projectId)}
-      />
+      {copyButton ? (
+        <ButtonRow>
+          {copyButton}
+          {walkButton}
+        </ButtonRow>
+      ) : (
+        walkButton
+      )}
       {isInHeader ? secondaryButtons : <ButtonRow>{secondaryButtons}</ButtonRow>}
       {failure && <NoticeDialog {...failure} onRetry={saveCopy} onClose={() => setFailure(null)} />}
     </View>

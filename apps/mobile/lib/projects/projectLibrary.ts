@@ -31,8 +31,7 @@ export interface ProjectLibrary {
   loadProject(id: string): Promise<Project>;
   /** Returns a project for its thumbnail, also a soft-deleted one, or null if it is too large for that. */
   loadPreview(id: string): Promise<Project | null>;
-  /** Returns `name`, with a number if a listed project already has it. */
-  getUniqueName(name: string): Promise<string>;
+  listNames(): Promise<string[]>;
   /** Returns the id of the new project. */
   createProject(input: Omit<NewProjectInput, 'id'>): Promise<string>;
   /** Adds all `projects` or none, each under a new id and a unique name, and returns them as stored. */
@@ -120,7 +119,7 @@ export function createProjectLibrary(
   return {
     listProjects,
     loadProject,
-    getUniqueName,
+    listNames,
     addProjects,
     renameProject,
     deleteProjects,

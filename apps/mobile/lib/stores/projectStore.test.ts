@@ -9,6 +9,7 @@ function setUpStore({ isTemplate = false, project = buildEmptyProject() } = {}) 
   const store = createProjectStore({
     project,
     isTemplate,
+    getCopyName: (name) => name,
     createProjectId: () => `copy-${++copyCount}`,
     scheduleSave: (project) => savedProjects.push(project),
   });

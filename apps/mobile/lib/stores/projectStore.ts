@@ -22,6 +22,7 @@ export type ProjectStore = StoreApi<ProjectState>;
 interface ProjectStoreOptions {
   project: Project;
   isTemplate: boolean;
+  getCopyName: (templateName: string) => string;
   createProjectId: () => string;
   scheduleSave: (project: Project) => void;
 }
@@ -47,7 +48,13 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     function createCopyHistory(editedTemplate: Project): History<Project> {
       const id = options.createProjectId();
       const createdAt = new Date().toISOString();
-      const copyTemplate = (template: Project): Project => ({ ...assignProjectId(template, id), createdAt });
+      const templateName = history.present.name;
+      const copyName = options.getCopyName(templateName);
+      const copyTemplate = (template: Project): Project => ({
+        ...assignProjectId(template, id),
+        name: template.name === templateName ? copyName : template.name,
+        createdAt,
+      });
       return pushState(createHistory(copyTemplate(history.present)), copyTemplate(editedTemplate));
     }
 

@@ -23,6 +23,11 @@ export default {
   walkThrough: 'Walk through',
   openPlan: 'Open plan',
   saveCopy: 'Save a copy',
+  copies_one: 'Your copy',
+  copies_other: 'Your copies',
+  openCopy: 'Open my copy',
+  openOriginal: 'Original plan',
+  saveAnotherCopy: 'New copy',
   planError: 'The plans could not be loaded.',
   notFound: { title: 'Template not found', message: 'It is not part of this version of Atrio.' },
 };

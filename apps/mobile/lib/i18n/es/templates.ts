@@ -25,6 +25,11 @@ export default {
   walkThrough: 'Recorrer',
   openPlan: 'Abrir plano',
   saveCopy: 'Guardar copia',
+  copies_one: 'Tu copia',
+  copies_other: 'Tus copias',
+  openCopy: 'Abrir mi copia',
+  openOriginal: 'Plano original',
+  saveAnotherCopy: 'Nueva copia',
   planError: 'No se pudieron cargar los planos.',
   notFound: { title: 'Plantilla no encontrada', message: 'No forma parte de esta versión de Atrio.' },
 } satisfies typeof english;
