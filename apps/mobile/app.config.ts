@@ -46,6 +46,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withAndroidPermissionScopes',
     './plugins/withAndroidReleaseSigning',
+    './plugins/withDocumentTypes',
     // An app that is built with Xcode 27 asserts at launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',

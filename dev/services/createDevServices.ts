@@ -12,7 +12,7 @@ import { createCanvasCapture } from './canvasCapture';
 import { assertFreeStorage, type DeviceState } from './deviceState';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createFakeSceneRecorder } from './fakeSceneRecorder';
-import { createMemoryFileStorage } from './memoryFileStorage';
+import { copyReceivedFile, createMemoryFileStorage } from './memoryFileStorage';
 import { createMemoryThumbnailCache } from './memoryThumbnailCache';
 import { addRepositoryFaults } from './repositoryFaults';
 
@@ -34,7 +34,10 @@ export function createDevServices(deviceState: DeviceState): Services {
   return {
     ...createBrowserArServices(deviceState, fileStorage),
     assetReader: { getAssetUri, readAsset: fetchAsset },
-    filePicker: { pickFile: () => pickBrowserFile(fileStorage) },
+    filePicker: {
+      pickFile: () => pickBrowserFile(fileStorage),
+      copyReceivedFile: (uri) => copyReceivedFile(fileStorage, uri),
+    },
     fileStorage,
     haptics: { playTick: () => {} },
     imagePicker: browserImagePicker,

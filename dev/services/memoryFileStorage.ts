@@ -1,5 +1,6 @@
 import { sumBy } from '@atrio/engine';
 
+import { type PickedFile, UnreadableFileError } from '@/lib/services/filePicker';
 import { encodeChunk, type FileStorage } from '@/lib/services/fileStorage';
 
 import { assertFreeStorage, type DeviceState } from './deviceState';
@@ -56,4 +57,13 @@ export function createMemoryFileStorage(deviceState: DeviceState): MemoryFileSto
     },
     getAvailableBytes: () => (deviceState.isStorageFull ? 0 : AVAILABLE_BYTES),
   };
+}
+
+/** Stands in for `FilePicker.copyReceivedFile`. The file at `uri` is in `fileStorage` too. */
+export async function copyReceivedFile(fileStorage: FileStorage, uri: string): Promise<PickedFile> {
+  const name = getFileName(uri);
+  const bytes = await fileStorage.readBytes(uri).catch((error: unknown) => {
+    throw new UnreadableFileError(uri, { cause: error });
+  });
+  return { uri: await fileStorage.writeFile(name, [bytes]), name, byteCount: bytes.length };
 }

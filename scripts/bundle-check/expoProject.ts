@@ -5,6 +5,7 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import type { ManifestPermission, ReleasePermissions } from './permissionRules';
+import type { ReleaseConfig } from './releaseRules';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
@@ -47,15 +48,23 @@ async function readLibraryPermissions(): Promise<ManifestPermission[]> {
   return documents.flatMap(getManifestPermissions);
 }
 
+function readIosStrings(localePath: string): Record<string, string> {
+  return JSON.parse(readFileSync(path.join(APP_DIRECTORY, localePath), 'utf8')).ios;
+}
+
 /** Evaluates the config plugins without writing native projects. */
-export async function readReleasePermissions(): Promise<ReleasePermissions> {
-  const { android, ios } = JSON.parse(runExpo('config', '--type', 'introspect', '--json'))._internal
-    .modResults;
+export async function readReleaseConfig(): Promise<ReleaseConfig & ReleasePermissions> {
+  const config = JSON.parse(runExpo('config', '--type', 'introspect', '--json'));
+  const { android, ios } = config._internal.modResults;
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.manifest);
   return {
     appPermissions: getManifestPermissions(android.manifest),
     libraryPermissions: await readLibraryPermissions(),
     infoPlistKeys: Object.keys(ios.infoPlist),
     allowsBackup: application.$['android:allowBackup'] !== 'false',
+    infoPlist: ios.infoPlist,
+    stringsByLanguage: { en: readIosStrings(config.locales.en), es: readIosStrings(config.locales.es) },
+    versionCode: config.android.versionCode,
+    intentFilters: AndroidConfig.Manifest.getMainActivityOrThrow(android.manifest)['intent-filter'] ?? [],
   };
 }

@@ -1,9 +1,11 @@
 import { findBundleViolations } from './bundleRules';
-import { exportBundles, readBundleSourcePaths, readReleasePermissions } from './expoProject';
+import { exportBundles, readBundleSourcePaths, readReleaseConfig } from './expoProject';
 import { findPermissionViolations } from './permissionRules';
+import { findReleaseViolations } from './releaseRules';
 
 async function main(): Promise<void> {
-  const violations = findPermissionViolations(await readReleasePermissions());
+  const config = await readReleaseConfig();
+  const violations = [...findPermissionViolations(config), ...findReleaseViolations(config)];
   exportBundles();
   for (const platform of ['ios', 'android']) {
     const sourcePaths = readBundleSourcePaths(platform);

@@ -19,10 +19,13 @@ const ALLOWED_ANDROID_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.VIBRATE',
 ];
-const ALLOWED_USAGE_KEYS = [
+/** App Store Connect rejects a binary that links an API without its purpose string, even if it never calls it. */
+export const USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 
 function isAllowedPermission(permission: ManifestPermission): boolean {
@@ -43,7 +46,7 @@ export function findPermissionViolations(release: ReleasePermissions): string[] 
     .filter((permission) => permission['tools:node'] !== 'remove' && !isAllowedPermission(permission))
     .map((permission) => `Android requests ${permission['android:name']}`);
   const iosViolations = release.infoPlistKeys
-    .filter((key) => key.endsWith('UsageDescription') && !ALLOWED_USAGE_KEYS.includes(key))
+    .filter((key) => key.endsWith('UsageDescription') && !USAGE_KEYS.includes(key))
     .map((key) => `iOS declares ${key}`);
   const backupViolations = release.allowsBackup ? ['Android allows cloud backup'] : [];
   return [...androidViolations, ...iosViolations, ...backupViolations];

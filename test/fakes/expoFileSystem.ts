@@ -50,8 +50,12 @@ export class Directory extends FileSystemEntry {
 }
 
 export class File extends FileSystemEntry {
+  get name() {
+    return decodeURIComponent(this.uri).split('/').at(-1);
+  }
+
   get size() {
-    return this.readContents().length;
+    return fakeDisk.files.get(this.uri)?.length ?? 0;
   }
 
   create() {
@@ -77,8 +81,12 @@ export class File extends FileSystemEntry {
     return new Uint8Array(this.readContents()).buffer;
   }
 
-  async move(destination: File) {
+  async copy(destination: File) {
     fakeDisk.files.set(destination.uri, this.readContents());
+  }
+
+  async move(destination: File) {
+    await this.copy(destination);
     this.delete();
     this.uri = destination.uri;
   }
@@ -94,6 +102,7 @@ export const Paths = {
   get cache() {
     return new Directory(fakeDisk.cacheUri);
   },
+  document: new Directory('file:///container/Documents'),
   get availableDiskSpace() {
     return fakeDisk.capacityBytes - sumBy([...fakeDisk.files.values()], (contents) => contents.length);
   },

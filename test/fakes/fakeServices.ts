@@ -5,7 +5,7 @@ import { createFakeCamera } from '../../dev/services/ar/fakeCamera';
 import { assertFreeStorage, DEFAULT_DEVICE_STATE } from '../../dev/services/deviceState';
 import { createFakeLocationProvider } from '../../dev/services/fakeLocationProvider';
 import { createFakeSceneRecorder } from '../../dev/services/fakeSceneRecorder';
-import { createMemoryFileStorage, getFileName } from '../../dev/services/memoryFileStorage';
+import { copyReceivedFile, createMemoryFileStorage, getFileName } from '../../dev/services/memoryFileStorage';
 import { createMemoryThumbnailCache } from '../../dev/services/memoryThumbnailCache';
 import { addRepositoryFaults } from '../../dev/services/repositoryFaults';
 import { createMemoryProjectRepository, type ProjectRows } from './memoryProjectRepository';
@@ -25,7 +25,10 @@ export function createFakeServices() {
       readAsset: jest.fn(async () => new ArrayBuffer(0)),
     },
     camera: createFakeCamera(deviceState),
-    filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
+    filePicker: {
+      pickFile: jest.fn().mockResolvedValue(null),
+      copyReceivedFile: (uri) => copyReceivedFile(fileStorage, uri),
+    },
     fileStorage,
     haptics: { playTick: jest.fn() },
     imagePicker: { pickImage: jest.fn().mockResolvedValue(null) },

@@ -3,6 +3,7 @@ import { Sh3dFileError } from '@atrio/importers';
 
 import { i18n } from '@/lib/i18n/i18n';
 import type { Omission } from '@/lib/projects/projectBundles';
+import { UnreadableFileError } from '@/lib/services/filePicker';
 import { NewerDataError } from '@/lib/services/newerDataError';
 import { StorageFullError } from '@/lib/services/storageFullError';
 
@@ -37,6 +38,12 @@ export function getFailureNotice(error: unknown): Notice {
     return {
       title: i18n.t('projects:import.invalid'),
       message: i18n.t(`projects:fileErrors.${code}`, { path, value }),
+    };
+  }
+  if (error instanceof UnreadableFileError) {
+    return {
+      title: i18n.t('importer:unreadableFile.title'),
+      message: i18n.t('importer:unreadableFile.message'),
     };
   }
   if (error instanceof Sh3dFileError) {

@@ -12,9 +12,11 @@ import type { RunLibraryTask } from './useLibraryTask';
 /** Imports the result of `getFile`, unless it is null. Retry calls `getFile` again. */
 type RunFileImport = (getFile: () => Promise<PickedFile | null>) => Promise<void>;
 
+/** `onProjectImport` follows the complete import of an Atrio file with exactly one project. */
 export function useFileImport(
   runTask: RunLibraryTask,
   onSh3dImport: (result: Sh3dImport) => void,
+  onProjectImport?: (projectId: string) => void,
 ): RunFileImport {
   const { t } = useTranslation('projects');
   const { unitSystem: unit, palette } = useSettings().settings;
@@ -37,7 +39,8 @@ export function useFileImport(
           message: t('import.addedCount', { count: projects.length }),
           omissions,
         };
-      if (sh3dImport) onSh3dImport(sh3dImport);
-      else showToast({ message: t('import.success', { count: projects.length }) });
+      if (sh3dImport) return onSh3dImport(sh3dImport);
+      showToast({ message: t('import.success', { count: projects.length }) });
+      if (projects.length === 1) onProjectImport?.(projects[0].id);
     });
 }

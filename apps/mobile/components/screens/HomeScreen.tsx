@@ -9,6 +9,7 @@ import { SearchableProjectList } from '@/components/projects/SearchableProjectLi
 import { useLibraryCleanup } from '@/components/projects/useLibraryCleanup';
 import { useLibraryTask } from '@/components/projects/useLibraryTask';
 import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
+import { useReceivedFiles } from '@/components/projects/useReceivedFiles';
 import { TemplateGallery } from '@/components/templates/TemplateGallery';
 import { Button, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
 import { useBackHandler } from '@/lib/hooks';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasProjects = summaries.status === 'loaded' && summaries.value.length > 0;
   const hasFooter = tab === 'projects' && hasProjects && !isKeyboardVisible;
+  useReceivedFiles(task, (result) => setOverlay({ kind: 'importSummary', result }));
   useBackHandler(showCurrentProjects, tab === 'templates');
   useLibraryCleanup();
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { getLinkingURL } from 'expo-linking';
 
 import { guardDiskSpace } from './diskSpace';
 
@@ -12,6 +13,8 @@ const MODULE_DIRECTORY_NAMES = [
   'ImagePicker',
   'Print',
 ] as const;
+/** The subdirectory of Documents where iOS copies a file from another app. iOS never empties it. */
+const INBOX_DIRECTORY_NAME = 'Inbox';
 
 /** Returns a file that does not exist yet, in a new directory so that `fileName` is never taken. */
 export function reserveTemporaryFile(fileName: string): File {
@@ -29,11 +32,11 @@ export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-function deleteCacheDirectory(directoryName: string): void {
+function deleteDirectory(parent: Directory, directoryName: string): void {
   try {
-    deleteIfExists(new Directory(Paths.cache, directoryName));
+    deleteIfExists(new Directory(parent, directoryName));
   } catch (error) {
-    console.warn(`Failed to delete the cache directory ${directoryName}`, error);
+    console.warn(`Failed to delete the directory ${directoryName}`, error);
   }
 }
 
@@ -49,7 +52,7 @@ export async function guardModuleWrite<Result>(
   try {
     return await guardDiskSpace(byteCount, write);
   } catch (error) {
-    deleteCacheDirectory(directoryName);
+    deleteDirectory(Paths.cache, directoryName);
     throw error;
   }
 }
@@ -60,6 +63,8 @@ export async function guardModuleWrite<Result>(
  */
 export function deleteTemporaryFiles(): void {
   for (const directoryName of [APP_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
-    deleteCacheDirectory(directoryName);
+    deleteDirectory(Paths.cache, directoryName);
   }
+  // A file that launched the app is not imported yet.
+  if (getLinkingURL() === null) deleteDirectory(Paths.document, INBOX_DIRECTORY_NAME);
 }

@@ -37,6 +37,10 @@ export default {
     description: 'A .sh3d file, with its rooms and furniture',
     failed: 'This file could not be imported',
   },
+  unreadableFile: {
+    title: 'This file could not be read',
+    message: 'Save it to this device from the other app, and then open it again.',
+  },
   fileErrors: {
     fileTooLarge: 'It is larger than 50 MB. In Sweet Home 3D, “Save and compress” makes it smaller.',
     notAnArchive: 'It is not a Sweet Home 3D file. Choose one that ends in .sh3d.',

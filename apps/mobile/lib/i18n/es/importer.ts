@@ -39,6 +39,10 @@ export default {
     description: 'Un archivo .sh3d, con sus estancias y muebles',
     failed: 'No se pudo importar este archivo',
   },
+  unreadableFile: {
+    title: 'No se pudo leer este archivo',
+    message: 'Guárdalo en este dispositivo desde la otra aplicación y vuelve a abrirlo.',
+  },
   fileErrors: {
     fileTooLarge: 'Ocupa más de 50 MB. En Sweet Home 3D, «Guardar y comprimir» reduce su tamaño.',
     notAnArchive: 'No es un archivo de Sweet Home 3D. Elige uno que termine en .sh3d.',
