@@ -184,7 +184,7 @@ test('project past the detail budget', async ({ page }) => {
   await importProject(page, buildParallelWalls('quincha', 40));
   await tapButton(page, getTexts().editor.topBar.viewer);
   await page.getByText(getTexts().viewer.states.simplified).waitFor();
-  await saveScreenshot(page, 'viewer-simplified');
+  await saveScene(page, 'viewer-simplified');
 
   await openProjectScreen(page, 'export');
   await page.getByText(getTexts().export.simplified).waitFor();
