@@ -24,6 +24,7 @@ test.beforeEach(async ({ page }) => {
 test('a sofa that is dragged to a wall snaps with its back to it', async ({ page, editor }) => {
   await placeSofa(page, editor);
   await editor.dragPointer([3, 2.5], [5.3, 2.5]);
+  await tapButton(page, 'More');
 
   await expect(editor.getField('X')).toHaveValue('5.445');
   await expect(editor.getField('Rotation')).toHaveValue('270');
@@ -31,7 +32,7 @@ test('a sofa that is dragged to a wall snaps with its back to it', async ({ page
 
 test('a placed sofa is in the budget', async ({ page, editor }) => {
   await placeSofa(page, editor);
-  await editor.getField('X').waitFor();
+  await editor.getField('Width').waitFor();
   await openBudget(page);
 
   await expect(getLine(page, '3-seat sofa')).toBeVisible();
@@ -43,7 +44,7 @@ test('a placed sofa is in 3D', async ({ page, editor }) => {
   const emptyScene = await captureScene(page);
   await page.goto(editorUrl);
   await placeSofa(page, editor);
-  await editor.getField('X').waitFor();
+  await editor.getField('Width').waitFor();
   await waitUntilSaved(page);
   await openViewer(page);
 
@@ -63,6 +64,7 @@ test('a placed item is among the recent items after a restart', async ({ page, e
 
 test('Replace puts another item in the position of the selected one', async ({ page, editor }) => {
   await placeSofa(page, editor);
+  await tapButton(page, 'More');
   await editor.submitField('X', '2');
   await tapButton(page, 'Replace');
   await page.getByRole('button', { name: /^Loveseat/ }).tap();

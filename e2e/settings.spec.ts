@@ -15,17 +15,17 @@ const LONG_NAME = 'Ampliación de la casa de la abuela con garaje y con estudio'
 const SPANISH_TOOL_NAMES = [
   'Selección',
   'Muro',
-  'Paralelo',
   'Estancia',
   'Puerta',
   'Ventana',
-  'Escalera',
-  'Rampa',
-  'Ascensor',
-  'Cubierta',
-  'Terreno',
   'Objeto',
   'Medir',
+  'Escalera',
+  'Cubierta',
+  'Terreno',
+  'Paralelo',
+  'Rampa',
+  'Ascensor',
 ];
 const SPANISH_SCREENS = [
   { button: 'Revisar', expectedText: 'Todo en orden' },

@@ -32,6 +32,7 @@ test('catalog and object properties', async ({ page, editor, touch }) => {
   await editor.submitField(properties.depth, '1.2');
   await editor.submitField(properties.width, '0');
   await saveScreenshot(page, 'object-properties-error');
+  await tapButton(page, getTexts().common.actions.more);
   await tapButton(page, properties.raise);
   await saveScreenshot(page, 'object-properties-position');
   await editor.selectElementAt([1, 1.2]);

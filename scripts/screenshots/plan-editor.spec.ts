@@ -76,6 +76,9 @@ test('editor: sheets', async ({ page, editor }) => {
   }
   await tapButton(page, texts.materials.showAllLabel.replace('{{label}}', texts.wall.material));
   await saveModalScreenshot('editor-materials');
+  await page.getByRole('button', { name: texts.wall.outside }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'editor-wall-sides');
+  await tapButton(page, common.actions.more);
   await page.getByRole('button', { name: texts.wall.buildingSystem }).tap();
   await saveModalScreenshot('editor-building-systems');
 

@@ -2,7 +2,7 @@ import { OUTLINES } from '@test/builders/outlines';
 import { buildHillsideHouse, buildRoofedHouse } from '@test/builders/sites';
 
 import { expect, test } from '../../e2e/support/planEditor';
-import { getTexts, importProject } from '../../e2e/support/projects';
+import { getTexts, importProject, tapButton } from '../../e2e/support/projects';
 import { saveScreenshot } from './saveScreenshot';
 
 test('roof tool and sheet', async ({ page, editor }) => {
@@ -18,6 +18,7 @@ test('roof tool and sheet', async ({ page, editor }) => {
   await editor.getView();
   await saveScreenshot(page, 'roof-sheet');
 
+  await tapButton(page, getTexts().common.actions.more);
   await page.getByRole('switch', { name: roof.followsWalls }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'roof-sheet-drainage');
 });

@@ -22,6 +22,7 @@ test('stairs, ramps and elevators', async ({ page, editor }) => {
   await editor.submitField(structures.stair.riser, '0.25');
   await editor.submitField(structures.stair.tread, '5');
   await saveScreenshot(page, 'stair-properties-messages');
+  await tapButton(page, common.actions.more);
   await selectOption(page, structures.railing.glass);
   await saveScreenshot(page, 'stair-properties-finishes');
 

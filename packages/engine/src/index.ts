@@ -424,7 +424,13 @@ export {
   type RoofChanges,
   type RoofInput,
 } from './commands/roofs/roofCommands';
-export { updateFloorRooms, updateRoom, type RoomProperties } from './commands/rooms/roomCommands';
+export {
+  copyRoomFinish,
+  findFinishTargets,
+  updateRoom,
+  type RoomFinishKey,
+  type RoomProperties,
+} from './commands/rooms/roomCommands';
 export { setRoomEdgeLength } from './commands/rooms/setRoomEdgeLength';
 export { addStair, reshapeStair, updateStair, type StairInput } from './commands/stairs/stairCommands';
 export { acceptCommand, type Command, type CommandResult } from './commands/synchronization/defineCommand';

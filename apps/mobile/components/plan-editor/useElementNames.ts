@@ -1,7 +1,11 @@
+import type { WallGeometry, WallSide } from '@atrio/engine';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProject } from '@/lib/hooks';
+import { getCompassName } from '@/lib/i18n/compassNames';
 import { getFloorName, getRoomName, type NamedFloor, type NamedRoom } from '@/lib/i18n/elementNames';
+import { getWallSideNames } from '@/lib/i18n/wallSideNames';
 
 export function useFloorName(): (floor: NamedFloor) => string {
   const { t } = useTranslation('editor');
@@ -11,4 +15,14 @@ export function useFloorName(): (floor: NamedFloor) => string {
 export function useRoomName(): (room: NamedRoom) => string {
   const { t } = useTranslation('editor');
   return useCallback((room) => getRoomName(t, room), [t]);
+}
+
+export function useWallSideNames(): (geometry: WallGeometry) => Record<WallSide, string> {
+  const { t } = useTranslation('editor');
+  const { t: translateSite } = useTranslation('site');
+  const project = useProject();
+  return (geometry) =>
+    getWallSideNames(t, project, geometry, (direction) =>
+      getCompassName(translateSite, direction, project.northAngle),
+    );
 }

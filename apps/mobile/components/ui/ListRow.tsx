@@ -9,7 +9,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { MarqueeText } from './MarqueeText';
 
-export interface ListRowProps extends Pick<AppPressableProps, 'role' | 'aria-checked' | 'isRepeatable'> {
+export interface ListRowProps extends Pick<
+  AppPressableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'isRepeatable'
+> {
   title: string;
   subtitle?: string;
   /** The current value of the setting that `title` names. */

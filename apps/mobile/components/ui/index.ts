@@ -22,6 +22,7 @@ export { LengthField } from './LengthField';
 export { ListRow } from './ListRow';
 export { LoadingView } from './LoadingView';
 export { MarqueeText } from './MarqueeText';
+export { MoreSection } from './MoreSection';
 export { NoticeBanner } from './NoticeBanner';
 export { NoticeDialog } from './NoticeDialog';
 export { NumberField } from './NumberField';

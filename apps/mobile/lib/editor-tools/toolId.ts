@@ -2,17 +2,17 @@
 export const TOOLBAR_TOOL_IDS = [
   'select',
   'wall',
-  'parallelWall',
   'room',
   'door',
   'window',
-  'stair',
-  'ramp',
-  'elevator',
-  'roof',
-  'terrain',
   'object',
   'measure',
+  'stair',
+  'roof',
+  'terrain',
+  'parallelWall',
+  'ramp',
+  'elevator',
 ] as const;
 export type ToolbarToolId = (typeof TOOLBAR_TOOL_IDS)[number];
 

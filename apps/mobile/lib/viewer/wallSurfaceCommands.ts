@@ -13,6 +13,7 @@ import {
   type CommandResult,
   type Project,
   type Wall,
+  type WallGeometry,
   type WallSpan,
 } from '@atrio/engine';
 import type { EditableSurface } from '@atrio/scene';
@@ -23,9 +24,9 @@ export type WallSurface = Extract<EditableSurface, { kind: 'wall' }>;
 export function findWallSpan(
   project: Project,
   { id, side, distance }: WallSurface,
-): { wall: Wall; span: WallSpan } | null {
+): { geometry: WallGeometry; span: WallSpan } | null {
   const geometry = findWallGeometry(project, id);
-  return geometry ? { wall: geometry.wall, span: getSpanAt(geometry[side], distance) } : null;
+  return geometry ? { geometry, span: getSpanAt(geometry[side], distance) } : null;
 }
 
 /** Gives a room `finishId`, and removes the overrides of the wall sides that face only that room. */
@@ -73,5 +74,8 @@ function getCopyCommands(
 export function copyWallSurface(project: Project, surface: WallSurface): CommandResult {
   const target = findWallSpan(project, surface);
   if (!target) return rejectCommand('elementNotFound');
-  return chainCommands(acceptCommand(project), ...getCopyCommands(project, target.wall, target.span));
+  return chainCommands(
+    acceptCommand(project),
+    ...getCopyCommands(project, target.geometry.wall, target.span),
+  );
 }

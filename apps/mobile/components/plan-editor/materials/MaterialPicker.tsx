@@ -1,16 +1,12 @@
 import { findMaterial, type Material, type MaterialUsage } from '@atrio/catalog';
-import type { Command } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, PictureChoice, type PictureOption, SectionHeading } from '@/components/ui';
-import { spacing } from '@/constants/theme';
 import { getFeaturedMaterials } from '@/lib/catalog/featuredMaterials';
 import { useLanguage } from '@/lib/hooks';
 
 import { propertyStyles } from '../properties/propertyStyles';
-import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { createMaterialOptions } from './materialOptions';
 import { MaterialSheet } from './MaterialSheet';
 import { MaterialSwatch } from './MaterialSwatch';
@@ -24,8 +20,6 @@ interface MaterialPickerProps {
   /** The materials in the row. The default is the common choices for `usage`. */
   featuredMaterials?: Material[];
   onSelect: (materialId: string) => void;
-  /** Adds a button that applies `materialId` to the whole floor with this command. */
-  createFloorCommand?: (materialId: string) => Command;
 }
 
 const TILE_WIDTH = 98;
@@ -39,11 +33,9 @@ export function MaterialPicker({
   leadingOptions,
   featuredMaterials = getFeaturedMaterials(usage),
   onSelect,
-  createFloorCommand,
 }: MaterialPickerProps): ReactNode {
   const { t } = useTranslation('editor');
   const language = useLanguage();
-  const runUndoableCommand = useRunUndoableCommand();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const options = [...(leadingOptions ?? []), ...createMaterialOptions(featuredMaterials, language)];
@@ -78,15 +70,6 @@ export function MaterialPicker({
         aspectRatio={SWATCH_ASPECT_RATIO}
         onChange={onSelect}
       />
-      {createFloorCommand && (
-        <Button
-          variant="link"
-          isCompact
-          label={t('materials.applyToFloor')}
-          onPress={() => runUndoableCommand(createFloorCommand(materialId), t('materials.appliedToFloor'))}
-          style={styles.applyToFloor}
-        />
-      )}
       {isSheetOpen && (
         <MaterialSheet
           title={label}
@@ -100,7 +83,3 @@ export function MaterialPicker({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  applyToFloor: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
-});

@@ -13,6 +13,7 @@ import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { PoseFields } from '../properties/PoseFields';
 import { propertyStyles } from '../properties/propertyStyles';
+import { PoseRotationRow } from '../properties/RotationRow';
 import { ObjectElevationField } from './ObjectElevationField';
 import { ObjectSizeFields } from './ObjectSizeFields';
 import { ReplaceObjectButton } from './ReplaceObjectButton';
@@ -32,12 +33,20 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
   const applyChanges = (changes: ObjectChanges): CommandResult =>
     applyCommand((project) => updateObject(project, elementId, changes));
 
+  const moreFields = (
+    <>
+      <PoseFields pose={object} onMove={applyChanges} onRotate={(rotation) => applyChanges({ rotation })} />
+      <ObjectElevationField object={object} />
+    </>
+  );
+
   return (
     <ElementSheet
       element={{ kind: 'object', id: elementId }}
       title={item?.name[language] ?? t('properties.unknownTitle')}
       subtitle={item ? CATALOG_CATEGORY_NAMES[item.category][language] : object.catalogId}
       headerAction={<ReplaceObjectButton object={object} />}
+      moreFields={moreFields}
     >
       {!item && <NoticeBanner message={t('properties.unknownMessage')} style={propertyStyles.block} />}
       <ObjectSizeFields object={object} />
@@ -59,8 +68,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
           }
         />
       )}
-      <PoseFields pose={object} onMove={applyChanges} onRotate={(rotation) => applyChanges({ rotation })} />
-      <ObjectElevationField object={object} />
+      <PoseRotationRow rotation={object.rotation} onRotate={(rotation) => applyChanges({ rotation })} />
     </ElementSheet>
   );
 }

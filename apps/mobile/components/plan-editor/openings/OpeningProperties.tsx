@@ -51,11 +51,41 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
     runCommand((project) => setOpeningStyle(project, openingId, styleId));
   }
 
+  const moreFields = (
+    <>
+      <SectionHeading title={t('opening.kind')} />
+      <FieldRow>
+        <SegmentedControl
+          accessibilityLabel={t('opening.kind')}
+          options={OPENING_KINDS.map((kind) => ({ value: kind, label: t(`opening.${kind}`) }))}
+          value={opening.kind}
+          onChange={(kind) => kind !== opening.kind && selectStyle(getDefaultOpeningStyle(kind).id)}
+        />
+      </FieldRow>
+      <FieldRow>
+        <LengthField
+          label={t('opening.offset')}
+          value={opening.offset}
+          range={LENGTH_RANGES.distance}
+          onCommit={(offset) => changeOpening({ offset })}
+        />
+      </FieldRow>
+      <SwitchRow
+        title={t('opening.existing')}
+        subtitle={t('opening.existingDescription')}
+        hasDivider={false}
+        value={opening.isExisting}
+        onChange={(isExisting) => changeOpening({ isExisting })}
+      />
+    </>
+  );
+
   return (
     <ElementSheet
       element={{ kind: 'opening', id: openingId }}
       title={t(`opening.${opening.kind}`)}
       subtitle={`${styleName} · ${sizeText}`}
+      moreFields={moreFields}
     >
       <FieldRow>
         <LengthField
@@ -104,30 +134,6 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
       )}
       <SectionHeading title={t('opening.style')} />
       <OpeningStyleChoice kind={opening.kind} styleId={opening.styleId} onChange={selectStyle} />
-      <SectionHeading title={t('opening.kind')} />
-      <FieldRow>
-        <SegmentedControl
-          accessibilityLabel={t('opening.kind')}
-          options={OPENING_KINDS.map((kind) => ({ value: kind, label: t(`opening.${kind}`) }))}
-          value={opening.kind}
-          onChange={(kind) => kind !== opening.kind && selectStyle(getDefaultOpeningStyle(kind).id)}
-        />
-      </FieldRow>
-      <FieldRow>
-        <LengthField
-          label={t('opening.offset')}
-          value={opening.offset}
-          range={LENGTH_RANGES.distance}
-          onCommit={(offset) => changeOpening({ offset })}
-        />
-      </FieldRow>
-      <SwitchRow
-        title={t('opening.existing')}
-        subtitle={t('opening.existingDescription')}
-        hasDivider={false}
-        value={opening.isExisting}
-        onChange={(isExisting) => changeOpening({ isExisting })}
-      />
     </ElementSheet>
   );
 }

@@ -2,7 +2,7 @@ import { canMoveToFloor, deleteElement, duplicateElements, type ElementRef } fro
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Sheet } from '@/components/ui';
+import { IconButton, MoreSection, Sheet } from '@/components/ui';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useRunCommand } from '../useRunCommand';
@@ -15,6 +15,9 @@ interface ElementSheetProps {
   subtitle?: string;
   /** A button before Duplicate. */
   headerAction?: ReactNode;
+  /** The fields under More. */
+  moreFields: ReactNode;
+  /** The three or four fields that most people change. */
   children: ReactNode;
 }
 
@@ -26,6 +29,7 @@ export function ElementSheet({
   title,
   subtitle,
   headerAction,
+  moreFields,
   children,
 }: ElementSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
@@ -71,7 +75,10 @@ export function ElementSheet({
       }
     >
       {children}
-      {canMoveToFloor(element) && <ElementFloorChoice element={element} />}
+      <MoreSection>
+        {moreFields}
+        {canMoveToFloor(element) && <ElementFloorChoice element={element} />}
+      </MoreSection>
     </Sheet>
   );
 }

@@ -2,11 +2,8 @@ import { type CommandResult, normalizeDegrees } from '@atrio/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
+import { FieldRow, LengthField, NumberField, SectionHeading } from '@/components/ui';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
-
-import { propertyStyles } from './propertyStyles';
-import { CLOCKWISE_QUARTER_TURN } from './RotationRow';
 
 interface PoseFieldsProps {
   pose: { x: number; y: number; rotation: number };
@@ -16,23 +13,9 @@ interface PoseFieldsProps {
 
 export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactElement {
   const { t } = useTranslation('structures');
-  const commitRotation = (degrees: number): CommandResult => onRotate(normalizeDegrees(degrees));
   return (
     <>
-      <SectionHeading
-        title={t('position')}
-        trailing={
-          <Button
-            variant="link"
-            isCompact
-            icon="refresh-outline"
-            label={t('rotateQuarterTurn')}
-            isRepeatable
-            onPress={() => commitRotation(pose.rotation + CLOCKWISE_QUARTER_TURN)}
-            style={propertyStyles.headingLink}
-          />
-        }
-      />
+      <SectionHeading title={t('position')} />
       <FieldRow>
         <LengthField
           label="X"
@@ -51,7 +34,7 @@ export function PoseFields({ pose, onMove, onRotate }: PoseFieldsProps): ReactEl
           value={pose.rotation}
           suffix="°"
           isSigned
-          onCommit={commitRotation}
+          onCommit={(degrees) => onRotate(normalizeDegrees(degrees))}
         />
       </FieldRow>
     </>

@@ -11,7 +11,6 @@ import {
   type RoomProperties as RoomFields,
   setRoomType,
   sumBy,
-  updateFloorRooms,
   updateRoom,
 } from '@atrio/engine';
 import type { ReactNode } from 'react';
@@ -21,14 +20,14 @@ import { ChipRow, DraftField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../editorProps';
-import { MaterialPicker } from '../materials/MaterialPicker';
 import { FurnishRoomRow } from '../objects/FurnishRoomRow';
 import { ElementSheet } from '../properties/ElementSheet';
 import { RotationRow } from '../properties/RotationRow';
 import { useRoomName } from '../useElementNames';
+import { RoomFinishPicker } from './RoomFinishPicker';
 import { RoomLengthFields } from './RoomLengthFields';
 
-export function RoomProperties({ elementId: roomId, floorId }: ElementPropertiesProps): ReactNode {
+export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('editor');
   const displayFormat = useDisplayFormat();
   const getRoomName = useRoomName();
@@ -48,8 +47,20 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
     return applyCommand((project) => updateRoom(project, roomId, changes));
   }
 
+  const moreFields = (
+    <>
+      <SwitchRow
+        title={t('room.outdoor')}
+        subtitle={t('room.outdoorDescription')}
+        value={room.isOutdoor}
+        onChange={(isOutdoor) => changeRoom({ isOutdoor })}
+      />
+      <RotationRow element={element} />
+    </>
+  );
+
   return (
-    <ElementSheet element={element} title={getRoomName(room)} subtitle={summary}>
+    <ElementSheet element={element} title={getRoomName(room)} subtitle={summary} moreFields={moreFields}>
       <RoomLengthFields room={room} />
       <DraftField
         label={t('fields.name')}
@@ -70,29 +81,8 @@ export function RoomProperties({ elementId: roomId, floorId }: ElementProperties
         }
       />
       <FurnishRoomRow room={room} />
-      <MaterialPicker
-        label={t('room.floorMaterial')}
-        usage="floor"
-        materialId={room.floorMaterialId}
-        onSelect={(floorMaterialId) => changeRoom({ floorMaterialId })}
-        createFloorCommand={(floorMaterialId) => (project) =>
-          updateFloorRooms(project, floorId, { floorMaterialId })
-        }
-      />
-      <MaterialPicker
-        label={t('room.wallPaint')}
-        usage="wallFinish"
-        materialId={room.wallPaintId}
-        onSelect={(wallPaintId) => changeRoom({ wallPaintId })}
-        createFloorCommand={(wallPaintId) => (project) => updateFloorRooms(project, floorId, { wallPaintId })}
-      />
-      <SwitchRow
-        title={t('room.outdoor')}
-        subtitle={t('room.outdoorDescription')}
-        value={room.isOutdoor}
-        onChange={(isOutdoor) => changeRoom({ isOutdoor })}
-      />
-      <RotationRow element={element} />
+      <RoomFinishPicker room={room} finishKey="floorMaterialId" />
+      <RoomFinishPicker room={room} finishKey="wallPaintId" />
     </ElementSheet>
   );
 }

@@ -1,5 +1,4 @@
 import {
-  type Command,
   type CommandResult,
   findEntity,
   formatArea,
@@ -18,6 +17,7 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
+import { ApplyToFloorRow } from '../materials/ApplyToFloorRow';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { propertyStyles } from '../properties/propertyStyles';
@@ -39,13 +39,11 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
   const { geometry, baseHeight } = getPlacedRoof(project, roof);
   const { direction } = geometry;
   const hasCustomDirection = roof.direction !== undefined;
-  const hasSiblings = project.roofs.some((other) => other !== roof && other.floorId === roof.floorId);
+  const hasOtherMaterials = project.roofs.some(
+    (other) => other.floorId === roof.floorId && other.materialId !== roof.materialId,
+  );
   const applyChanges = (changes: RoofChanges): CommandResult =>
     applyCommand((current) => updateRoof(current, elementId, changes));
-  const createFloorCommand =
-    (materialId: string): Command =>
-    (current) =>
-      setFloorRoofMaterial(current, roof.floorId, materialId);
   const ridgeLabels = {
     title: t('roof.ridge'),
     subtitle: hasCustomDirection
@@ -57,27 +55,9 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
     rise: formatLength(geometry.ridgeRise, displayFormat),
   });
 
-  return (
-    <ElementSheet element={{ kind: 'roof', id: elementId }} title={t('roof.title')} subtitle={summary}>
-      <View style={propertyStyles.leadingBlock}>
-        <RoofTypeChoice type={roof.type} onChange={(type) => applyChanges({ type })} />
-      </View>
-      {geometry.planes.length === 0 && (
-        <NoticeBanner message={t('roof.covered')} style={propertyStyles.block} />
-      )}
+  const moreFields = (
+    <>
       <FieldRow>
-        <NumberField
-          label={t('roof.pitch')}
-          value={roof.pitch}
-          suffix="°"
-          onCommit={(pitch) => applyChanges({ pitch })}
-        />
-        <LengthField
-          label={t('roof.overhang')}
-          value={roof.overhang}
-          range={LENGTH_RANGES.roofOverhang}
-          onCommit={(overhang) => applyChanges({ overhang })}
-        />
         <LengthField
           label={t('roof.baseHeight')}
           value={baseHeight}
@@ -101,22 +81,56 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
           onChange={(angle) => applyChanges({ direction: angle })}
         />
       )}
-      <MaterialPicker
-        label={t('roof.material')}
-        usage="roof"
-        materialId={roof.materialId}
-        onSelect={(materialId) => applyChanges({ materialId })}
-        createFloorCommand={hasSiblings ? createFloorCommand : undefined}
-      />
       <RoofDrainageFields roof={roof} onChange={applyChanges} />
       <SwitchRow
         title={t('roof.followsWalls')}
         subtitle={t('roof.followsWallsHint')}
         value={roof.followsWalls ?? false}
-        hasDivider={false}
         onChange={(followsWalls) => applyChanges({ followsWalls })}
       />
       <RotationRow element={{ kind: 'roof', id: elementId }} />
+    </>
+  );
+
+  return (
+    <ElementSheet
+      element={{ kind: 'roof', id: elementId }}
+      title={t('roof.title')}
+      subtitle={summary}
+      moreFields={moreFields}
+    >
+      <View style={propertyStyles.leadingBlock}>
+        <RoofTypeChoice type={roof.type} onChange={(type) => applyChanges({ type })} />
+      </View>
+      {geometry.planes.length === 0 && (
+        <NoticeBanner message={t('roof.covered')} style={propertyStyles.block} />
+      )}
+      <FieldRow>
+        <NumberField
+          label={t('roof.pitch')}
+          value={roof.pitch}
+          suffix="°"
+          onCommit={(pitch) => applyChanges({ pitch })}
+        />
+        <LengthField
+          label={t('roof.overhang')}
+          value={roof.overhang}
+          range={LENGTH_RANGES.roofOverhang}
+          onCommit={(overhang) => applyChanges({ overhang })}
+        />
+      </FieldRow>
+      <MaterialPicker
+        label={t('roof.material')}
+        usage="roof"
+        materialId={roof.materialId}
+        onSelect={(materialId) => applyChanges({ materialId })}
+      />
+      {hasOtherMaterials && (
+        <ApplyToFloorRow
+          title={t('roof.applyToFloor')}
+          command={(current) => setFloorRoofMaterial(current, roof.floorId, roof.materialId)}
+        />
+      )}
     </ElementSheet>
   );
 }

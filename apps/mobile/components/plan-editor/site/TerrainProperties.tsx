@@ -66,6 +66,7 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
       element={{ kind: 'terrainFeature', id: elementId }}
       title={t(`terrain.kinds.${feature.kind}`)}
       subtitle={summaryParts.join(' · ')}
+      moreFields={<RotationRow element={{ kind: 'terrainFeature', id: elementId }} />}
     >
       {feature.kind === 'accessRamp' && gradientPercent > MAX_DRIVABLE_GRADIENT_PERCENT && (
         <NoticeBanner
@@ -104,7 +105,6 @@ export function TerrainProperties({ elementId }: ElementPropertiesProps): ReactN
           onSelect={(materialId) => applyChanges({ materialId })}
         />
       )}
-      <RotationRow element={{ kind: 'terrainFeature', id: elementId }} />
     </ElementSheet>
   );
 }

@@ -17,6 +17,7 @@ import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { PoseFields } from '../properties/PoseFields';
 import { propertyStyles } from '../properties/propertyStyles';
+import { PoseRotationRow } from '../properties/RotationRow';
 import { useFloorName } from '../useElementNames';
 
 export function ElevatorProperties({ elementId }: ElementPropertiesProps): ReactNode {
@@ -42,6 +43,13 @@ export function ElevatorProperties({ elementId }: ElementPropertiesProps): React
       element={{ kind: 'elevator', id: elementId }}
       title={t('elevator.title')}
       subtitle={t('elevator.summary', { count: elevator.floorIds.length })}
+      moreFields={
+        <PoseFields
+          pose={elevator}
+          onMove={applyChanges}
+          onRotate={(rotation) => applyChanges({ rotation })}
+        />
+      }
     >
       {elevator.floorIds.length === 1 && (
         <NoticeBanner message={t('elevator.singleStop')} style={propertyStyles.block} />
@@ -54,7 +62,7 @@ export function ElevatorProperties({ elementId }: ElementPropertiesProps): React
           onChange={(isServed) => setStop(floor.id, isServed)}
         />
       ))}
-      <PoseFields pose={elevator} onMove={applyChanges} onRotate={(rotation) => applyChanges({ rotation })} />
+      <PoseRotationRow rotation={elevator.rotation} onRotate={(rotation) => applyChanges({ rotation })} />
       <MaterialPicker
         label={t('elevator.material')}
         usage="wallFinish"

@@ -58,8 +58,25 @@ export function RampProperties({ elementId }: ElementPropertiesProps): ReactNode
     length: formatLength(length, displayFormat),
     rise: formatLength(Math.abs(rise), displayFormat),
   });
+  const moreFields = (
+    <>
+      <RailingChoice railing={ramp.railing} onChange={(railing) => applyChanges({ railing })} />
+      <MaterialPicker
+        label={t('ramp.material')}
+        usage="floor"
+        materialId={ramp.materialId}
+        onSelect={(materialId) => applyChanges({ materialId })}
+      />
+    </>
+  );
+
   return (
-    <ElementSheet element={{ kind: 'ramp', id: elementId }} title={t('ramp.title')} subtitle={subtitle}>
+    <ElementSheet
+      element={{ kind: 'ramp', id: elementId }}
+      title={t('ramp.title')}
+      subtitle={subtitle}
+      moreFields={moreFields}
+    >
       <FieldRow>
         <LengthField
           label={t('width')}
@@ -100,13 +117,6 @@ export function RampProperties({ elementId }: ElementPropertiesProps): ReactNode
         floorId={toFloor?.id ?? null}
         excludedFloorId={ramp.floorId}
         onChange={applyDestination}
-      />
-      <RailingChoice railing={ramp.railing} onChange={(railing) => applyChanges({ railing })} />
-      <MaterialPicker
-        label={t('ramp.material')}
-        usage="floor"
-        materialId={ramp.materialId}
-        onSelect={(materialId) => applyChanges({ materialId })}
       />
     </ElementSheet>
   );

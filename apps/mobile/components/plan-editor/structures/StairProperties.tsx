@@ -25,6 +25,7 @@ import { ElementSheet } from '../properties/ElementSheet';
 import { FloorChoice } from '../properties/FloorChoice';
 import { PoseFields } from '../properties/PoseFields';
 import { propertyStyles } from '../properties/propertyStyles';
+import { PoseRotationRow } from '../properties/RotationRow';
 import { RailingChoice } from './RailingChoice';
 import { StairShapeChoice } from './StairShapeChoice';
 
@@ -46,11 +47,41 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
   const applyInPlace = (changes: EntityChanges<'stairs'>): CommandResult =>
     applyCommand((current) => reshapeStair(current, elementId, changes));
 
+  const moreFields = (
+    <>
+      <RailingChoice railing={stair.railing} onChange={(railing) => applyChanges({ railing })} />
+      <MaterialPicker
+        label={t('stair.material')}
+        usage="floor"
+        materialId={stair.materialId}
+        onSelect={(materialId) => applyChanges({ materialId })}
+      />
+      <PoseFields pose={stair} onMove={applyChanges} onRotate={(rotation) => applyInPlace({ rotation })} />
+      {project.floors.length > 2 && (
+        <>
+          <FloorChoice
+            label={t('startsOn')}
+            floorId={stair.floorId}
+            excludedFloorId={stair.toFloorId}
+            onChange={(floorId) => applyChanges({ floorId })}
+          />
+          <FloorChoice
+            label={t('leadsTo')}
+            floorId={stair.toFloorId}
+            excludedFloorId={stair.floorId}
+            onChange={(toFloorId) => applyChanges({ toFloorId })}
+          />
+        </>
+      )}
+    </>
+  );
+
   return (
     <ElementSheet
       element={{ kind: 'stair', id: elementId }}
       title={t('stair.title')}
       subtitle={t('stair.summary', { count: treads.length, riser: formatStep(builtRiser) })}
+      moreFields={moreFields}
     >
       {blockedEnd && (
         <NoticeBanner
@@ -110,30 +141,7 @@ export function StairProperties({ elementId }: ElementPropertiesProps): ReactNod
           style={propertyStyles.block}
         />
       )}
-      <PoseFields pose={stair} onMove={applyChanges} onRotate={(rotation) => applyInPlace({ rotation })} />
-      {project.floors.length > 2 && (
-        <>
-          <FloorChoice
-            label={t('startsOn')}
-            floorId={stair.floorId}
-            excludedFloorId={stair.toFloorId}
-            onChange={(floorId) => applyChanges({ floorId })}
-          />
-          <FloorChoice
-            label={t('leadsTo')}
-            floorId={stair.toFloorId}
-            excludedFloorId={stair.floorId}
-            onChange={(toFloorId) => applyChanges({ toFloorId })}
-          />
-        </>
-      )}
-      <RailingChoice railing={stair.railing} onChange={(railing) => applyChanges({ railing })} />
-      <MaterialPicker
-        label={t('stair.material')}
-        usage="floor"
-        materialId={stair.materialId}
-        onSelect={(materialId) => applyChanges({ materialId })}
-      />
+      <PoseRotationRow rotation={stair.rotation} onRotate={(rotation) => applyInPlace({ rotation })} />
     </ElementSheet>
   );
 }

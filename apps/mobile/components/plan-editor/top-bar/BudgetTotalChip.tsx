@@ -6,19 +6,28 @@ import { useBudgetFormat } from '@/components/budget/useBudgetFormat';
 import { Chip } from '@/components/ui';
 import { useProject } from '@/lib/hooks';
 import { navigateToProject } from '@/lib/navigation';
+import { useEditorStore } from '@/lib/stores/editorStore';
 
-/** The running total. It is computed in a deferred render, after the one that displays an edit. */
+const SIGNIFICANT_DIGIT_COUNT = 3;
+
+/** The rounded running total. It is computed in a deferred render, after the one that displays an edit. */
 export function BudgetTotalChip(): ReactNode {
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
   const project = useDeferredValue<Project | null>(useProject(), null);
   const total = useMemo(() => (project ? computeBudget(project).total : 0), [project]);
-  if (!project || total === 0) return null;
+  const isTracing = useEditorStore((state) => state.toolId === 'trace');
+  if (!project || total === 0 || isTracing) return null;
 
-  const totalText = formatMoney(total, { ...format, currency: project.currency }, { fractionDigits: 0 });
+  const roundedTotal = Number(total.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  const totalText = formatMoney(
+    roundedTotal,
+    { ...format, currency: project.currency },
+    { fractionDigits: 0 },
+  );
   return (
     <Chip
-      label={totalText}
+      label={`≈ ${totalText}`}
       accessibilityLabel={t('totalChip', { total: totalText })}
       onPress={() => navigateToProject(project.id, 'budget')}
     />

@@ -36,7 +36,7 @@ export function BuildingSystemRow({ wall }: { wall: Wall }): ReactNode {
       {isSheetOpen && (
         <Sheet title={t('wall.buildingSystem')} onClose={closeSheet}>
           <SwitchRow
-            title={t('materials.applyToFloor')}
+            title={t('applyToFloor.buildingSystem')}
             hasDivider={false}
             value={isWholeFloor}
             onChange={setIsWholeFloor}

@@ -16,6 +16,7 @@ import { useLanguage, useProject } from '@/lib/hooks';
 
 import { MaterialSheet } from '../materials/MaterialSheet';
 import { MaterialSwatch } from '../materials/MaterialSwatch';
+import { useWallSideNames } from '../useElementNames';
 import { useRunCommand } from '../useRunCommand';
 
 interface WallFinishRowProps {
@@ -26,21 +27,12 @@ interface WallFinishRowProps {
 /** The picker's value for a side without a finish of its own. */
 const INHERITED_FINISH = 'inherited';
 
-function getTitleKey(
-  { direction: [x, y], exteriorSide }: WallGeometry,
-  side: WallSide,
-): 'outsideFinish' | 'insideFinish' | `sideFinish.${'north' | 'south' | 'east' | 'west'}` {
-  if (exteriorSide) return side === exteriorSide ? 'outsideFinish' : 'insideFinish';
-  const sign = side === 'left' ? 1 : -1;
-  if (Math.abs(x) >= Math.abs(y)) return x * sign > 0 ? 'sideFinish.north' : 'sideFinish.south';
-  return y * sign > 0 ? 'sideFinish.west' : 'sideFinish.east';
-}
-
 export function WallFinishRow({ geometry, side }: WallFinishRowProps): ReactNode {
   const { t } = useTranslation('editor');
   const project = useProject();
   const language = useLanguage();
   const runCommand = useRunCommand();
+  const sideName = useWallSideNames()(geometry)[side];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isWholeFloor, setIsWholeFloor] = useState(false);
 
@@ -48,7 +40,6 @@ export function WallFinishRow({ geometry, side }: WallFinishRowProps): ReactNode
   const span = getSpanAt(geometry[side], geometry.length / 2);
   const room = span.roomId ? findEntity(project, 'rooms', span.roomId) : undefined;
   const finishId = wall[`${side}FinishId`] ?? (room ? INHERITED_FINISH : span.finishId) ?? EXPOSED_FINISH_ID;
-  const title = t(`wall.${getTitleKey(geometry, side)}`);
   const leadingOptions = [
     {
       value: EXPOSED_FINISH_ID,
@@ -82,13 +73,13 @@ export function WallFinishRow({ geometry, side }: WallFinishRowProps): ReactNode
   return (
     <>
       <ListRow
-        title={title}
+        title={sideName}
         value={finishName ?? t('materials.unknown', { id: finishId })}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <MaterialSheet
-          title={title}
+          title={t('wall.sideFinish', { sideName })}
           usage="wallFinish"
           materialId={finishId}
           leadingOptions={leadingOptions}
@@ -97,7 +88,7 @@ export function WallFinishRow({ geometry, side }: WallFinishRowProps): ReactNode
         >
           {side === geometry.exteriorSide && (
             <SwitchRow
-              title={t('materials.applyToFloor')}
+              title={t('applyToFloor.facadeFinish')}
               hasDivider={false}
               value={isWholeFloor}
               onChange={setIsWholeFloor}

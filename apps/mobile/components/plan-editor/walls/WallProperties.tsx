@@ -14,11 +14,12 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, LengthField, ListRow, SwitchRow } from '@/components/ui';
+import { FieldRow, LengthField, ListRow, SectionHeading, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
+import { ApplyToFloorRow } from '../materials/ApplyToFloorRow';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { useRunCommand } from '../useRunCommand';
@@ -41,6 +42,9 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   const openings = getWallOpenings(currentProject, wallId);
   const areaText = t('wall.area', { area: formatArea(computeNetWallArea(wall, openings), displayFormat) });
   const sides: WallSide[] = exteriorSide === 'right' ? ['right', 'left'] : ['left', 'right'];
+  const hasOtherMaterials = currentProject.walls.some(
+    (other) => other.floorId === floorId && other.materialId !== wall.materialId,
+  );
 
   function changeWall(changes: Partial<WallFields>): CommandResult {
     return applyCommand((project) => updateWall(project, wallId, changes));
@@ -50,6 +54,25 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
     runUndoableCommand((project) => splitWall(project, wallId), t('wall.splitDone'));
   }
 
+  const moreFields = (
+    <>
+      <BuildingSystemRow wall={wall} />
+      <SwitchRow
+        title={t('wall.existing')}
+        subtitle={t('wall.existingDescription')}
+        value={wall.isExisting}
+        onChange={(isExisting) => changeWall({ isExisting })}
+      />
+      <ListRow
+        icon="cut-outline"
+        color="accent"
+        title={t('wall.split')}
+        trailing={null}
+        onPress={splitInTwo}
+      />
+    </>
+  );
+
   return (
     <ElementSheet
       element={{ kind: 'wall', id: wallId }}
@@ -57,6 +80,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
       subtitle={
         openings.length > 0 ? `${areaText} · ${t('wall.openingCount', { count: openings.length })}` : areaText
       }
+      moreFields={moreFields}
     >
       <FieldRow>
         <LengthField
@@ -84,25 +108,18 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
         usage="wall"
         materialId={wall.materialId}
         onSelect={(materialId) => runCommand((project) => setWallMaterial(project, { wallId }, materialId))}
-        createFloorCommand={(materialId) => (project) => setWallMaterial(project, { floorId }, materialId)}
       />
-      <BuildingSystemRow wall={wall} />
+      {hasOtherMaterials && (
+        <ApplyToFloorRow
+          title={t('applyToFloor.wallMaterial')}
+          subtitle={t('applyToFloor.keptFinishes')}
+          command={(project) => setWallMaterial(project, { floorId }, wall.materialId)}
+        />
+      )}
+      <SectionHeading title={t('wall.sideFinishes')} />
       {sides.map((side) => (
         <WallFinishRow key={side} geometry={geometry} side={side} />
       ))}
-      <SwitchRow
-        title={t('wall.existing')}
-        subtitle={t('wall.existingDescription')}
-        value={wall.isExisting}
-        onChange={(isExisting) => changeWall({ isExisting })}
-      />
-      <ListRow
-        icon="cut-outline"
-        color="accent"
-        title={t('wall.split')}
-        trailing={null}
-        onPress={splitInTwo}
-      />
       <WallPositionFields wall={wall} />
     </ElementSheet>
   );

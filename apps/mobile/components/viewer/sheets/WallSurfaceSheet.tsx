@@ -1,10 +1,10 @@
-import { findEntity, setWallFinish, setWallMaterial } from '@atrio/engine';
+import { setWallFinish, setWallMaterial } from '@atrio/engine';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MaterialPicker } from '@/components/plan-editor/materials/MaterialPicker';
-import { useRoomName } from '@/components/plan-editor/useElementNames';
+import { useWallSideNames } from '@/components/plan-editor/useElementNames';
 import { Button, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useApplyCommand, useProject } from '@/lib/hooks';
@@ -24,21 +24,21 @@ export function WallSurfaceSheet({ surface, headerActions }: WallSurfaceSheetPro
   const { t } = useTranslation('viewer');
   const project = useProject();
   const applyCommand = useApplyCommand();
-  const getRoomName = useRoomName();
+  const getSideNames = useWallSideNames();
   const [chosenProperty, setChosenProperty] = useState<WallProperty | null>(null);
   const target = findWallSpan(project, surface);
   if (!target) return null;
 
-  const { wall, span } = target;
-  const room = span.roomId === null ? undefined : findEntity(project, 'rooms', span.roomId);
+  const { geometry, span } = target;
+  const { wall } = geometry;
   const property = chosenProperty ?? (span.isExterior || span.finishId === null ? 'material' : 'finish');
   const visibleMaterialId = span.finishId ?? wall.materialId;
-  const canCopy = span.isExterior || (room !== undefined && span.finishId !== null);
+  const canCopy = span.isExterior || (span.roomId !== null && span.finishId !== null);
 
   return (
     <SceneSheet
       title={t('material.wall')}
-      subtitle={room ? getRoomName(room) : t('material.outerSide')}
+      subtitle={getSideNames(geometry)[surface.side]}
       headerActions={headerActions}
     >
       <SegmentedControl

@@ -7,6 +7,7 @@ export default {
     delete: 'Delete',
     done: 'Done',
     duplicate: 'Duplicate',
+    more: 'More',
     openSystemSettings: 'Open system settings',
     redo: 'Redo',
     rename: 'Rename',

@@ -37,6 +37,7 @@ export default {
     ridgeAxis: '{{from}} – {{to}}',
     automaticRidge: 'Along each wing',
     material: 'Roofing',
+    applyToFloor: 'Apply this material to every roof of this floor',
     gutters: 'Gutters',
     gutterLength: '{{length}} along the eaves',
     downpipes: 'Downpipes',

@@ -9,7 +9,6 @@ export default {
   },
   width: 'Width',
   rotation: 'Rotation',
-  rotateQuarterTurn: 'Rotate 90°',
   position: 'Position',
   startsOn: 'Starts on',
   leadsTo: 'Leads to',

@@ -73,7 +73,6 @@ export default {
     wall: 'Wall',
     room: 'Flooring',
     roof: 'Roof',
-    outerSide: 'Outside',
     finish: 'Paint or finish',
     material: 'Material',
     applyToRoom: 'Apply to the whole room',

@@ -9,6 +9,7 @@ export default {
     delete: 'Eliminar',
     done: 'Listo',
     duplicate: 'Duplicar',
+    more: 'Más',
     openSystemSettings: 'Abrir ajustes del sistema',
     redo: 'Rehacer',
     rename: 'Cambiar nombre',

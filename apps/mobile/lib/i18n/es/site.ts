@@ -39,6 +39,7 @@ export default {
     ridgeAxis: '{{from}} – {{to}}',
     automaticRidge: 'A lo largo de cada ala',
     material: 'Material de cubierta',
+    applyToFloor: 'Aplicar este material a todas las cubiertas de la planta',
     gutters: 'Canalones',
     gutterLength: '{{length}} a lo largo de los aleros',
     downpipes: 'Bajantes',

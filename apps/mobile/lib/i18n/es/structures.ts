@@ -11,7 +11,6 @@ export default {
   },
   width: 'Ancho',
   rotation: 'Rotación',
-  rotateQuarterTurn: 'Girar 90°',
   position: 'Posición',
   startsOn: 'Arranca en',
   leadsTo: 'Lleva a',

@@ -76,7 +76,6 @@ export default {
     wall: 'Muro',
     room: 'Pavimento',
     roof: 'Cubierta',
-    outerSide: 'Cara exterior',
     finish: 'Pintura o acabado',
     material: 'Material',
     applyToRoom: 'Aplicar a toda la estancia',

@@ -1,7 +1,7 @@
-import { buildTwoRoomProject, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
+import { buildTwoRoomProject, unwrapProject } from '@test/builders/projects';
 
 import { findEntity } from '../../model/queries/entities';
-import { updateFloorRooms, updateRoom } from './roomCommands';
+import { copyRoomFinish, type RoomFinishKey, type RoomProperties, updateRoom } from './roomCommands';
 
 describe('updateRoom', () => {
   it('trims the name', () => {
@@ -16,12 +16,37 @@ describe('updateRoom', () => {
   });
 });
 
-describe('updateFloorRooms', () => {
-  it('changes only the indoor rooms', () => {
-    const original = unwrapProject(updateRoom(buildTwoRoomProject(), 'west', { isOutdoor: true }));
-    const { rooms } = unwrapProject(
-      updateFloorRooms(original, GROUND_FLOOR_ID, { floorMaterialId: 'terrazzo' }),
+describe('copyRoomFinish', () => {
+  /** Copies `materialId` from the east room, and returns the resulting finish of the west room. */
+  function copyToWestRoom(finishKey: RoomFinishKey, materialId: string, westRoom: Partial<RoomProperties>) {
+    const withSource = unwrapProject(updateRoom(buildTwoRoomProject(), 'east', { [finishKey]: materialId }));
+    const project = unwrapProject(updateRoom(withSource, 'west', westRoom));
+    return findEntity(unwrapProject(copyRoomFinish(project, 'east', finishKey)), 'rooms', 'west')?.[
+      finishKey
+    ];
+  }
+
+  it('replaces paint with paint', () => {
+    expect(copyToWestRoom('wallPaintId', 'paint-sage', { wallPaintId: 'paint-cream' })).toBe('paint-sage');
+  });
+
+  it('does not replace wall tiles with paint', () => {
+    expect(copyToWestRoom('wallPaintId', 'paint-sage', { wallPaintId: 'subway-white' })).toBe('subway-white');
+  });
+
+  it('does not replace floor tiles with boards', () => {
+    expect(copyToWestRoom('floorMaterialId', 'ash-boards', { floorMaterialId: 'porcelain-tile' })).toBe(
+      'porcelain-tile',
     );
-    expect(rooms.filter((room) => room.floorMaterialId === 'terrazzo')).toMatchObject([{ id: 'east' }]);
+  });
+
+  it('replaces the default flooring with a flooring of any category', () => {
+    expect(copyToWestRoom('floorMaterialId', 'terrazzo', {})).toBe('terrazzo');
+  });
+
+  it('skips an outdoor room', () => {
+    expect(
+      copyToWestRoom('floorMaterialId', 'ash-boards', { floorMaterialId: 'pine-boards', isOutdoor: true }),
+    ).toBe('pine-boards');
   });
 });

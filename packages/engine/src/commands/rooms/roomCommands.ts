@@ -1,6 +1,9 @@
-import { getFloorEntities } from '../../model/queries/entities';
+import { findMaterial } from '@atrio/catalog';
+
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { Room } from '../../model/schemas/roomSchema';
+import { DEFAULT_FLOOR_MATERIAL_ID, type Room } from '../../model/schemas/roomSchema';
+import { rejectCommand } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 
@@ -22,16 +25,26 @@ export function updateRoom(
   return updateRooms(project, [roomId], changes);
 }
 
-/** Sets the finishes of every indoor room of a floor. */
-export function updateFloorRooms(
-  project: Project,
-  floorId: string,
-  changes: Partial<Pick<Room, 'floorMaterialId' | 'wallPaintId'>>,
-): CommandResult {
-  const indoorRooms = getFloorEntities(project.rooms, floorId).filter((room) => !room.isOutdoor);
-  return updateRooms(
-    project,
-    indoorRooms.map((room) => room.id),
-    changes,
-  );
+export type RoomFinishKey = 'floorMaterialId' | 'wallPaintId';
+
+/**
+ * Returns the indoor rooms of the floor that `copyRoomFinish` changes: those with another material of the same
+ * category, and those that still have the flooring of a new room.
+ */
+export function findFinishTargets(project: Project, source: Room, finishKey: RoomFinishKey): Room[] {
+  const category = findMaterial(source[finishKey])?.category;
+  return getFloorEntities(project.rooms, source.floorId).filter((room) => {
+    if (room.isOutdoor || room[finishKey] === source[finishKey]) return false;
+    const hasDefaultFlooring =
+      finishKey === 'floorMaterialId' && room[finishKey] === DEFAULT_FLOOR_MATERIAL_ID;
+    return hasDefaultFlooring || findMaterial(room[finishKey])?.category === category;
+  });
+}
+
+/** Copies the flooring or wall finish of a room to the rooms of `findFinishTargets`. */
+export function copyRoomFinish(project: Project, roomId: string, finishKey: RoomFinishKey): CommandResult {
+  const source = findEntity(project, 'rooms', roomId);
+  if (!source) return rejectCommand('elementNotFound');
+  const targetIds = findFinishTargets(project, source, finishKey).map((room) => room.id);
+  return updateRooms(project, targetIds, { [finishKey]: source[finishKey] });
 }

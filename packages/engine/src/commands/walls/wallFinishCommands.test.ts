@@ -1,6 +1,6 @@
 import { buildGardenHouse, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
 
-import { setBuildingSystem, setFacadeFinish, setWallMaterial } from './wallFinishCommands';
+import { setBuildingSystem, setFacadeFinish, setWallFinish, setWallMaterial } from './wallFinishCommands';
 
 const project = buildGardenHouse();
 
@@ -71,5 +71,20 @@ describe('setBuildingSystem', () => {
     expect(
       unwrapProject(setBuildingSystem(adobeProject, { floorId: GROUND_FLOOR_ID }, 'conventional')).walls,
     ).toEqual(project.walls);
+  });
+});
+
+describe('a change of a whole floor', () => {
+  const tiledProject = unwrapProject(setWallFinish(project, 'wall-4', 'left', 'subway-white'));
+  const scope = { floorId: GROUND_FLOOR_ID };
+
+  it.each(['limestone', 'glass-block'])('keeps indoor tiles under the material %s', (materialId) => {
+    const { walls } = unwrapProject(setWallMaterial(tiledProject, scope, materialId));
+    expect(walls[4].leftFinishId).toBe('subway-white');
+  });
+
+  it('keeps indoor tiles under another building system', () => {
+    const { walls } = unwrapProject(setBuildingSystem(tiledProject, scope, 'adobe'));
+    expect(walls[4].leftFinishId).toBe('subway-white');
   });
 });

@@ -39,8 +39,27 @@ function isGlass(materialId: string): boolean {
   return findMaterial(materialId)?.category === 'glass';
 }
 
+/** Returns the outer side of a facade, and both sides of a partition unless `scope` is a whole floor. */
+function getDefaultExposedSides({ exteriorSide }: WallGeometry, scope: WallScope): WallSide[] {
+  if (exteriorSide) return [exteriorSide];
+  return 'wallId' in scope ? WALL_SIDES : [];
+}
+
+/** Returns whether a room sees tiles or another finish than paint on `side`. */
+function hasIndoorCladding(geometry: WallGeometry, side: WallSide): boolean {
+  return geometry[side].some(
+    ({ isExterior, finishId }) =>
+      !isExterior && finishId !== null && findMaterial(finishId)?.category !== 'paint',
+  );
+}
+
+/** Returns the sides whose finish a change of `scope` may replace. A whole floor keeps its indoor cladding. */
+function getReplaceableSides(geometry: WallGeometry, scope: WallScope): WallSide[] {
+  return WALL_SIDES.filter((side) => 'wallId' in scope || !hasIndoorCladding(geometry, side));
+}
+
 /**
- * Sets the material and exposes it: on `side`, or else on the outer side of a facade and both sides of other walls.
+ * Sets the material and exposes it on `side`, or else on the sides of `getDefaultExposedSides`.
  * Glass is exposed on both sides, until another material replaces it.
  */
 export function setWallMaterial(
@@ -49,15 +68,19 @@ export function setWallMaterial(
   materialId: string,
   side?: WallSide,
 ): CommandResult {
-  return updateScope(project, scope, ({ wall, exteriorSide }) => {
-    const exposedSide = isGlass(materialId) ? null : (side ?? exteriorSide);
+  return updateScope(project, scope, (geometry) => {
+    const { wall } = geometry;
+    const exposedSides = side ? [side] : getDefaultExposedSides(geometry, scope);
     const wasExposedGlass =
       isGlass(wall.materialId) &&
       [wall.leftFinishId, wall.rightFinishId].every((id) => id === EXPOSED_FINISH_ID);
     return {
       materialId,
       ...(wasExposedGlass && createFinishChanges(WALL_SIDES, null)),
-      ...createFinishChanges(exposedSide ? [exposedSide] : WALL_SIDES, EXPOSED_FINISH_ID),
+      ...createFinishChanges(
+        isGlass(materialId) ? getReplaceableSides(geometry, scope) : exposedSides,
+        EXPOSED_FINISH_ID,
+      ),
     };
   });
 }
@@ -86,14 +109,18 @@ export function setBuildingSystem(
   buildingSystem: BuildingSystem,
 ): CommandResult {
   const { materialId, thickness } = BUILDING_SYSTEM_DEFAULTS[buildingSystem];
-  return updateScope(project, scope, ({ wall }) => {
+  return updateScope(project, scope, (geometry) => {
+    const { wall } = geometry;
     if (wall.buildingSystem === buildingSystem) return {};
     const hasDefaultThickness = wall.thickness === BUILDING_SYSTEM_DEFAULTS[wall.buildingSystem].thickness;
     return {
       buildingSystem,
       materialId,
       thickness: hasDefaultThickness ? thickness : wall.thickness,
-      ...createFinishChanges(WALL_SIDES, buildingSystem === 'conventional' ? null : EXPOSED_FINISH_ID),
+      ...createFinishChanges(
+        getReplaceableSides(geometry, scope),
+        buildingSystem === 'conventional' ? null : EXPOSED_FINISH_ID,
+      ),
     };
   });
 }

@@ -1,0 +1,30 @@
+import type { Command } from '@atrio/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui';
+
+import { useRunUndoableCommand } from '../useRunUndoableCommand';
+
+interface ApplyToFloorRowProps {
+  /** Names what `command` applies. */
+  title: string;
+  /** Names what `command` changes or keeps. */
+  subtitle?: string;
+  command: Command;
+}
+
+export function ApplyToFloorRow({ title, subtitle, command }: ApplyToFloorRowProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const runUndoableCommand = useRunUndoableCommand();
+  return (
+    <ListRow
+      icon="color-fill-outline"
+      color="accent"
+      title={title}
+      subtitle={subtitle}
+      trailing={null}
+      onPress={() => runUndoableCommand(command, t('materials.appliedToFloor'))}
+    />
+  );
+}
