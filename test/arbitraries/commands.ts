@@ -58,6 +58,7 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
       start: engine.snapPoint(project, floorId, start, { tolerance: 1.5 }).point,
       end: engine.snapPoint(project, floorId, end, { tolerance: 1.5, origin: start }).point,
     }),
+  addDivider: ({ project, floorId, start, end }) => engine.addDivider(project, { floorId, start, end }),
   setWallThickness: ({ project, wallId, length }) =>
     engine.updateWall(project, wallId, { thickness: length / 5 }),
   setWallHeight: ({ project, wallId, length }) => engine.updateWall(project, wallId, { height: length }),

@@ -175,6 +175,7 @@ export {
   getTraceImageOutline,
 } from './model/queries/traceImageQueries';
 export { createProject, type NewProjectInput } from './model/schemas/createProject';
+export type { Divider } from './model/schemas/dividerSchema';
 export { elevatorSchema, type Elevator } from './model/schemas/elevatorSchema';
 export { exchangeRateSchema } from './model/schemas/exchangeRateSchema';
 export { coordinateSchema, heightSchema } from './model/schemas/fieldSchemas';
@@ -383,6 +384,7 @@ export {
   transformElements,
 } from './commands/elements/elementCommands';
 export { canMoveToFloor, moveElementToFloor } from './commands/elements/moveElementToFloor';
+export { addDivider } from './commands/dividers/dividerCommands';
 export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
 export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
 export {

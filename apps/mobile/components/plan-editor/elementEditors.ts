@@ -11,6 +11,7 @@ import {
   rampManipulator,
   stairManipulator,
 } from '@/lib/editor-tools/structures/structureManipulators';
+import { dividerManipulator } from '@/lib/editor-tools/walls/dividerManipulator';
 import { wallManipulator } from '@/lib/editor-tools/walls/wallManipulator';
 
 import type { ElementPropertiesProps } from './editorProps';
@@ -22,6 +23,7 @@ import { TerrainProperties } from './site/TerrainProperties';
 import { ElevatorProperties } from './structures/ElevatorProperties';
 import { RampProperties } from './structures/RampProperties';
 import { StairProperties } from './structures/StairProperties';
+import { DividerProperties } from './walls/DividerProperties';
 import { WallProperties } from './walls/WallProperties';
 
 interface ElementEditor {
@@ -32,6 +34,7 @@ interface ElementEditor {
 
 export const ELEMENT_EDITORS: Record<ElementKind, ElementEditor> = {
   wall: { manipulator: wallManipulator, Properties: WallProperties },
+  divider: { manipulator: dividerManipulator, Properties: DividerProperties },
   room: { manipulator: roomManipulator, Properties: RoomProperties },
   opening: { manipulator: openingManipulator, Properties: OpeningProperties },
   stair: { manipulator: stairManipulator, Properties: StairProperties },

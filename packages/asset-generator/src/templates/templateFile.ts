@@ -18,6 +18,7 @@ const VEHICLE_IDS = catalogItems.filter((item) => item.traits.role === 'vehicle'
 /** Schema defaults, which a template file omits. */
 const DEFAULT_VALUES = new Map<string, unknown>([
   ['axisScale', [1, 1, 1]],
+  ['dividers', []],
   ['holes', []],
   ['isExisting', false],
   ['isOutdoor', false],
@@ -63,6 +64,7 @@ function createStableIds(project: Project): Map<string, string> {
   const entitiesByKind = {
     floor: project.floors,
     wall: project.walls,
+    divider: project.dividers,
     opening: project.openings,
     room: project.rooms,
     stair: project.stairs,

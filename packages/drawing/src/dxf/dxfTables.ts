@@ -35,6 +35,7 @@ const COLOR_INDICES: Record<Layer, number> = {
   doors: 2,
   windows: 4,
   rooms: 254,
+  dividers: 252,
   slabs: 8,
   stairs: 30,
   ramps: 11,

@@ -3,6 +3,7 @@ import { groupItems, type Bounds, type ElementKind, type Project } from '@atrio/
 import type { Primitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import type { PlanOptions } from './planOptions';
+import { drawDividers } from './symbols/dividerSymbols';
 import { drawElevators } from './symbols/elevatorSymbols';
 import {
   drawFloorCoverings,
@@ -23,6 +24,7 @@ export const PAINT_LEVELS = [
   'plinths',
   'flooring',
   'coverings',
+  'dividers',
   'ramps',
   'furniture',
   'stairs',
@@ -51,6 +53,10 @@ function getSymbolBounds(_project: Project, _floorId: string, symbols: Primitive
 export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
   wall: {
     drawSymbols: (project, floorId) => ({ walls: drawWalls(project, floorId) }),
+    getLabelObstacles: null,
+  },
+  divider: {
+    drawSymbols: (project, floorId) => ({ dividers: drawDividers(project, floorId) }),
     getLabelObstacles: null,
   },
   room: {

@@ -70,6 +70,7 @@ export default {
   },
   deleted: {
     wall: 'Wall deleted',
+    divider: 'Divider deleted',
     opening: 'Opening deleted',
     room: 'Room deleted',
     stair: 'Stair deleted',

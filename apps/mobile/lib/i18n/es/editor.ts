@@ -72,6 +72,7 @@ export default {
   },
   deleted: {
     wall: 'Muro eliminado',
+    divider: 'Separador eliminado',
     opening: 'Hueco eliminado',
     room: 'Estancia eliminada',
     stair: 'Escalera eliminada',

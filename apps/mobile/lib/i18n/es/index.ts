@@ -12,6 +12,7 @@ import site from './site';
 import structures from './structures';
 import templates from './templates';
 import viewer from './viewer';
+import walls from './walls';
 
 export default {
   ar,
@@ -28,4 +29,5 @@ export default {
   structures,
   templates,
   viewer,
+  walls,
 };

@@ -1,6 +1,7 @@
 import type { Point } from '../../foundation/math/point';
 import {
   transformAngle,
+  transformPoint,
   transformPoints,
   transformPose,
   type PlanTransform,
@@ -8,7 +9,7 @@ import {
 import { getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
-import { getWallDirection } from '../../geometry/walls/wallAxis';
+import { createWallAxis, getWallDirection, getWallEnd, getWallStart } from '../../geometry/walls/wallAxis';
 import {
   toElementRefs,
   type ElementEntity,
@@ -111,6 +112,12 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
       scaleVector(getLeftNormal(getWallDirection(wall)), -(DUPLICATE_WALL_GAP + wall.thickness)),
     removeEntity: null,
   },
+  divider: createIndependentEdits('dividers', (divider, transform) =>
+    createWallAxis(
+      transformPoint(getWallStart(divider), transform),
+      transformPoint(getWallEnd(divider), transform),
+    ),
+  ),
   room: {
     transformSet: (project, set, transform) =>
       set.rooms.length === 0 ? acceptEdit(project) : transformStructure(project, set, transform),

@@ -12,6 +12,7 @@ import { getDistance } from '../../foundation/math/vector';
 import { getElementFloorId, getElementOutline } from '../../geometry/elements/elementQueries';
 import { findElementAt } from '../../geometry/elements/hitTesting';
 import { ELEMENT_COLLECTIONS, type ElementKind, type ElementRef } from '../../model/queries/elementRef';
+import { addDivider } from '../dividers/dividerCommands';
 import { addElevator } from '../elevators/elevatorCommands';
 import { chainCommands } from '../entities/editResult';
 import { addEntity } from '../entities/entityWriters';
@@ -39,6 +40,7 @@ const project = unwrapProject(
           [5, 4],
         ],
       }),
+    (next) => addDivider(next, { floorId, start: [3, 6], end: [6, 6] }),
     (next) => addElevator(next, { x: 8, y: 2 }),
     (next) => coverFloor(next, { floorId: UPPER_FLOOR_ID, type: 'hip' }),
     (next) => addTerrainFeature(next, { kind: 'mound', polygon: createRectangle([20, 0], 6, 4) }),
@@ -106,6 +108,7 @@ describe('rotateElement', () => {
 describe('findElementAt', () => {
   it.each([
     { kind: 'wall', x: 10, y: 0.25 },
+    { kind: 'divider', x: 4, y: 6.2 },
     { kind: 'opening', x: 12, y: 1.5 },
     { kind: 'room', x: 10, y: 5 },
     { kind: 'stair', x: 2, y: 3 },

@@ -12,6 +12,7 @@ import {
 } from '../../model/queries/elementRef';
 import { findEntity } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
+import type { Divider } from '../../model/schemas/dividerSchema';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -81,6 +82,9 @@ const FLOOR_MOVES: {
     ((project: Project, entity: ElementEntity<Kind>, floor: Floor) => CommandResult) | null;
 } = {
   wall: defineCommand(moveWallToFloor),
+  divider: defineCommand((project, divider: Divider, floor: Floor) =>
+    updateEntity(project, 'dividers', divider.id, { floorId: floor.id }),
+  ),
   room: moveRoomToFloor,
   opening: null,
   stair: null,

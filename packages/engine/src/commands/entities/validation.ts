@@ -4,6 +4,7 @@ import type { CollectionName } from '../../model/queries/entities';
 import { COLLECTION_NAMES } from '../../model/relations/relations';
 import {
   MAX_COORDINATE,
+  MAX_DIVIDER_COUNT,
   MAX_FLOOR_COUNT,
   MAX_NAME_LENGTH,
   MAX_OBJECT_COUNT,
@@ -17,6 +18,7 @@ const POSITION_FIELDS = new Set(['x', 'y', 'x1', 'y1', 'x2', 'y2', 'polygon', 'h
 const MAX_COUNTS: Partial<Record<CollectionName, number>> = {
   floors: MAX_FLOOR_COUNT,
   walls: MAX_WALL_COUNT,
+  dividers: MAX_DIVIDER_COUNT,
   objects: MAX_OBJECT_COUNT,
 };
 

@@ -32,7 +32,7 @@ function syncFloorRooms(project: Project, floorId: string, previousProject: Proj
   const previousWalls = getFloorEntities(previousProject.walls, floorId);
   const rooms = getFloorEntities(project.rooms, floorId);
   const detachedRooms = getFloorEntities(project.detachedRooms, floorId);
-  const regions = detectRooms(walls);
+  const regions = detectRooms(walls, getFloorEntities(project.dividers, floorId));
   const regionsByRoom = matchRooms({ regions, walls, rooms, previousWalls, detachedRooms });
 
   function applyRegion(room: Room): Room {
@@ -62,8 +62,8 @@ function syncFloorRooms(project: Project, floorId: string, previousProject: Proj
 }
 
 /**
- * Makes the stored rooms equal to the regions that the walls enclose, keeping their ids, names and finishes.
- * With `previousProject`, the project before an edit, only the floors whose walls changed are processed.
+ * Makes the stored rooms equal to the regions that walls and dividers enclose, keeping their ids, names and finishes.
+ * With `previousProject`, the project before an edit, only the floors where those changed are processed.
  * Returns the same project if its rooms are already correct.
  */
 export function syncRooms(project: Project, previousProject?: Project): Project {
@@ -71,7 +71,8 @@ export function syncRooms(project: Project, previousProject?: Project): Project 
     .filter(
       ({ id }) =>
         !previousProject ||
-        getFloorEntities(previousProject.walls, id) !== getFloorEntities(project.walls, id),
+        getFloorEntities(previousProject.walls, id) !== getFloorEntities(project.walls, id) ||
+        getFloorEntities(previousProject.dividers, id) !== getFloorEntities(project.dividers, id),
     )
     .reduce((current, floor) => syncFloorRooms(current, floor.id, previousProject ?? project), project);
 }

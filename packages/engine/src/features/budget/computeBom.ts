@@ -32,6 +32,7 @@ export interface BomLine extends PricedItem {
 /** Measures all elements of a kind. Null for a kind that costs nothing. */
 const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]) | null> = {
   wall: measureWalls,
+  divider: null,
   opening: measureOpenings,
   roof: measureRoofs,
   room: measureRooms,

@@ -2,7 +2,7 @@ import type { Point, Region } from '../../foundation/math/point';
 import { getPolygonArea, getPolygonEdges } from '../../foundation/math/polygon';
 import { sumBy, TOLERANCE, toRadians } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
-import type { ElementRef } from '../../model/queries/elementRef';
+import type { ElementKind, ElementRef } from '../../model/queries/elementRef';
 import type { BomGroupId } from './bomGroups';
 import type { BudgetItem } from './budgetItems';
 
@@ -20,7 +20,7 @@ export interface Measurement {
   groupId: BomGroupId;
   item: BudgetItem;
   /** Null for earthworks that result from the whole building. */
-  element: ElementRef | null;
+  element: ElementRef<Exclude<ElementKind, 'divider'>> | null;
   floorId: string;
   terms: Term[];
   /** The number of wall sides that a finish covers, from 0 to 2. Default: 1. */

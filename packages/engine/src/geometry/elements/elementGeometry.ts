@@ -4,6 +4,7 @@ import type { ElementEntity, ElementKind } from '../../model/queries/elementRef'
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { getFloor, getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
+import { MIN_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import { getElevatorSolids } from '../circulation-solids/elevatorSolids';
 import { getRampSolids } from '../circulation-solids/rampSolids';
 import { getStairSolids } from '../circulation-solids/stairSolids';
@@ -17,6 +18,7 @@ import { getSlabSolids } from '../slabs/slabSolids';
 import type { Solid } from '../solids/solid';
 import { getStairOutline } from '../stairs/stairGeometry';
 import { getWallSolids } from '../wall-solids/wallSolids';
+import { getDividerOutline } from '../walls/dividerGeometry';
 import { findWallGeometry } from '../walls/wallGeometry';
 
 /** What a tap selects where elements overlap, by descending priority. */
@@ -47,6 +49,15 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getHitOutline: null,
     hitLayer: 'item',
     getSolids: getWallSolids,
+  },
+  divider: {
+    getEntities: (project, floorId) => getFloorEntities(project.dividers, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, divider) => getDividerOutline(divider),
+    // With the width of a thin wall, it does not take the taps on the walls and doors beside it.
+    getHitOutline: (divider) => getDividerOutline(divider, MIN_WALL_THICKNESS),
+    hitLayer: 'item',
+    getSolids: null,
   },
   room: {
     getEntities: (project, floorId) => getFloorEntities(project.rooms, floorId),

@@ -72,7 +72,7 @@ function findSharedFaces(
   { walls, previousWalls }: RoomMatchInput,
 ): Candidate[] {
   const isSplitOrMerge = rooms.length !== regions.length;
-  if (isSplitOrMerge || walls === previousWalls) return [];
+  if (isSplitOrMerge) return [];
   const regionFaces = regions.flatMap((region) =>
     getFaceKeys(region, walls).map((key, _, keys) => ({ key, region, faceCount: keys.length })),
   );

@@ -5,6 +5,7 @@ export const LAYERS = [
   'doors',
   'windows',
   'rooms',
+  'dividers',
   'slabs',
   'stairs',
   'ramps',

@@ -108,6 +108,7 @@ export function isRoofWalkable({ type }: Roof): boolean {
 
 const WALKABLE_SURFACES: Record<ElementKind, ((project: Project) => ElementSurface[]) | null> = {
   wall: null,
+  divider: null,
   room: null,
   opening: null,
   stair: (project) => project.stairs.flatMap((stair) => getStairSurfaces(project, stair)),

@@ -7,15 +7,18 @@ import { findMinimum } from '../../foundation/math/collections';
 import type { Bounds, Point, Region } from '../../foundation/math/point';
 import {
   getPolygonArea,
-  getPolygonEdges,
+  getRegionArea,
+  getRegionRings,
   isPointInPolygon,
   removeCollinearPoints,
 } from '../../foundation/math/polygon';
 import { offsetRingEdges } from '../../foundation/math/ringOffset';
 import { roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
-import { intersectLines } from '../../foundation/math/segment';
-import { getDirection, getDistance, roundPoint } from '../../foundation/math/vector';
+import { roundPoint } from '../../foundation/math/vector';
 import type { Wall } from '../../model/schemas/wallSchema';
+import { findOutsideRegions, splitRegion } from './dividerGeometry';
+import { COLLINEAR_TOLERANCE, connectEdges, getLongEdges } from './ringCorners';
+import type { WallAxis } from './wallAxis';
 import { getWallGraph } from './wallGraph';
 import { getMergedOutlines } from './wallOutline';
 
@@ -34,26 +37,11 @@ export interface WallUnion {
 const MIN_ROOM_AREA = 0.25;
 /** Outlines grow by this distance before the union, so that bodies within TOLERANCE of each other overlap. */
 const OVERLAP_MARGIN = 0.6 * TOLERANCE;
-const COLLINEAR_TOLERANCE = 0.3 * TOLERANCE;
-/** The grown tips of a miter leave edges below this length at the corner. */
-const MIN_EDGE_LENGTH = 1.5 * TOLERANCE;
-const MAX_CORNER_DISPLACEMENT = 10 * TOLERANCE;
 
 /** Replaces each run of very short edges with the intersection of the edges around it. */
 function collapseShortEdges(ring: Point[]): Point[] {
-  const edges = getPolygonEdges(ring).filter((edge) => getDistance(edge[0], edge[1]) > MIN_EDGE_LENGTH);
-  if (edges.length === ring.length) return ring;
-  const corners = edges.map(([start, end], index) => {
-    const [previousStart, previousEnd] = edges[(index + edges.length - 1) % edges.length];
-    const corner = intersectLines(
-      previousEnd,
-      getDirection(previousStart, previousEnd),
-      start,
-      getDirection(start, end),
-    );
-    return corner && getDistance(corner, start) < MAX_CORNER_DISPLACEMENT ? corner : start;
-  });
-  return removeCollinearPoints(corners, COLLINEAR_TOLERANCE);
+  const edges = getLongEdges(ring);
+  return edges.length === ring.length ? ring : connectEdges(edges);
 }
 
 function removeMargin(ring: Point[]): Point[] {
@@ -121,7 +109,17 @@ export const getWallUnion = memoizeByFloor(
   (walls) => walls[0]?.floorId,
 );
 
-/** Returns the regions that the `walls` of one floor enclose, along their inner faces. */
-export function detectRooms(walls: readonly Wall[]): DetectedRoom[] {
-  return getWallUnion(walls).rooms;
+function toDetectedRoom(region: Region): DetectedRoom {
+  const [polygon, ...holes] = getRegionRings(region).map((ring) => toRoomRing([...ring].reverse()));
+  return { polygon, holes, area: roundCoordinate(getRegionArea(region)) };
+}
+
+/** Returns the regions that the `walls` and `dividers` of one floor enclose, along the inner faces of the walls. */
+export function detectRooms(walls: readonly Wall[], dividers: readonly WallAxis[] = []): DetectedRoom[] {
+  const { rooms, wallRegions } = getWallUnion(walls);
+  if (dividers.length === 0) return rooms;
+  return [
+    ...rooms.flatMap((room) => splitRegion(room, dividers)?.map(toDetectedRoom) ?? room),
+    ...findOutsideRegions(wallRegions, dividers).map(toDetectedRoom),
+  ].filter(({ area }) => area >= MIN_ROOM_AREA);
 }

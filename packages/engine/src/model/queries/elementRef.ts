@@ -3,7 +3,16 @@ import { findEntity, type CollectionName, type Entity } from './entities';
 
 /** A kind of entity that a user can select. "Add an element kind" in docs/development lists what a new one needs. */
 export type ElementKind =
-  'wall' | 'room' | 'opening' | 'stair' | 'ramp' | 'elevator' | 'roof' | 'terrainFeature' | 'object';
+  | 'wall'
+  | 'divider'
+  | 'room'
+  | 'opening'
+  | 'stair'
+  | 'ramp'
+  | 'elevator'
+  | 'roof'
+  | 'terrainFeature'
+  | 'object';
 
 /** Identifies a selectable entity of a project. */
 export interface ElementRef<Kind extends ElementKind = ElementKind> {
@@ -13,6 +22,7 @@ export interface ElementRef<Kind extends ElementKind = ElementKind> {
 
 export const ELEMENT_COLLECTIONS = {
   wall: 'walls',
+  divider: 'dividers',
   room: 'rooms',
   opening: 'openings',
   stair: 'stairs',
@@ -41,6 +51,7 @@ export function toElementRefs(kind: ElementKind, entities: readonly { id: string
 /** False for an annotation, which exists in plans only. */
 const IS_BUILT: Record<ElementKind, boolean> = {
   wall: true,
+  divider: false,
   room: true,
   opening: true,
   stair: true,

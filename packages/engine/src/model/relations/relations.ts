@@ -16,6 +16,7 @@ const FLOOR_RELATION: Relation<'floorId'> = { field: 'floorId', target: 'floors'
 const RELATIONS: { [Name in CollectionName]: Relation<keyof Entity<Name>>[] } = {
   floors: [],
   walls: [FLOOR_RELATION],
+  dividers: [FLOOR_RELATION],
   rooms: [FLOOR_RELATION],
   detachedRooms: [FLOOR_RELATION],
   stairs: [FLOOR_RELATION, { field: 'toFloorId', target: 'floors', onDelete: 'cascade' }],

@@ -1,6 +1,7 @@
 export const MAX_FILE_BYTES = 50_000_000;
 export const MAX_FLOOR_COUNT = 100;
 export const MAX_WALL_COUNT = 20_000;
+export const MAX_DIVIDER_COUNT = 500;
 export const MAX_OBJECT_COUNT = 20_000;
 export const MAX_ROOM_COUNT = 10_000;
 export const MAX_ROOF_COUNT = 500;

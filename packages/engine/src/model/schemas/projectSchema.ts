@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { UNIT_SYSTEMS } from '../../foundation/units/unitSystem';
+import { dividerSchema } from './dividerSchema';
 import { elevatorSchema } from './elevatorSchema';
 import { exchangeRateSchema } from './exchangeRateSchema';
 import { idSchema, nameSchema } from './fieldSchemas';
 import { floorSchema } from './floorSchema';
-import { MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from './limits';
+import { MAX_DIVIDER_COUNT, MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from './limits';
 import { openingSchema } from './openingSchema';
 import { placedObjectSchema } from './placedObjectSchema';
 import { priceOverrideSchema } from './priceOverrideSchema';
@@ -46,6 +47,7 @@ export const projectSchema = z.object({
   sourceTemplateId: idSchema.nullish(),
   floors: z.array(floorSchema).min(1).max(MAX_FLOOR_COUNT),
   walls: z.array(wallSchema).max(MAX_WALL_COUNT),
+  dividers: z.array(dividerSchema).max(MAX_DIVIDER_COUNT).default([]),
   openings: z.array(openingSchema),
   /** Import detects the rooms that a file omits. */
   rooms: z.array(roomSchema).default([]),
