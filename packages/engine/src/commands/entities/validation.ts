@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { CollectionName } from '../../model/queries/entities';
-import { COLLECTION_NAMES } from '../../model/relations/relations';
+import { findEntity, type CollectionName } from '../../model/queries/entities';
+import { COLLECTION_NAMES, findDanglingReference, getRelations } from '../../model/relations/relations';
 import {
   MAX_COORDINATE,
   MAX_DIVIDER_COUNT,
@@ -56,7 +56,13 @@ export function rejectExcessCount(collectionName: CollectionName, count: number)
   return count > max ? rejectCommand('countLimitExceeded', { field: collectionName, max }) : null;
 }
 
-/** Returns a rejection if `project` has a new or changed entity, or a number of them, that a project file cannot hold. */
+function hasDanglingReference(project: Project, target: CollectionName): boolean {
+  return COLLECTION_NAMES.filter((name) =>
+    getRelations(name).some((relation) => relation.target === target),
+  ).some((name) => project[name].some((entity) => findDanglingReference(project, name, entity)));
+}
+
+/** Returns a rejection if `project` differs from `previousProject` in a way that a project file cannot hold. */
 export function rejectInvalidChanges(previousProject: Project, project: Project): Rejection | null {
   for (const collectionName of COLLECTION_NAMES) {
     const [previousEntities, entities] = [previousProject[collectionName], project[collectionName]];
@@ -65,11 +71,19 @@ export function rejectInvalidChanges(previousProject: Project, project: Project)
     if (rejection) return rejection;
 
     const schema = getEntitySchema(collectionName);
-    const unchangedEntities = new Set<object>(previousEntities);
-    for (const entity of entities) {
-      const error = !unchangedEntities.has(entity) && schema.safeParse(entity).error;
+    const changedEntities = entities.filter(
+      (entity, index) =>
+        entity !== previousEntities[index] &&
+        entity !== findEntity(previousProject, collectionName, entity.id),
+    );
+    for (const entity of changedEntities) {
+      const { error } = schema.safeParse(entity);
       if (error) return rejectInvalidField(schema, error);
     }
+
+    const mayHaveLostId = previousEntities.some(({ id }, index) => id !== entities[index]?.id);
+    if (mayHaveLostId && hasDanglingReference(project, collectionName))
+      return rejectCommand('elementNotFound');
   }
   return null;
 }

@@ -1,7 +1,9 @@
 import { buildCrossingWalls, buildRoofRow } from '@test/builders/largeProjects';
 import {
+  buildDoor,
   buildEmptyProject,
   buildProjectWithWalls,
+  buildRectangleProject,
   buildWallLoop,
   GROUND_FLOOR_ID,
   unwrapProject,
@@ -11,10 +13,12 @@ import { createRectangle } from '../../foundation/math/polygon';
 import { getWallEnd, getWallStart } from '../../geometry/walls/wallAxis';
 import { MAX_COORDINATE, MAX_ROOF_COUNT } from '../../model/schemas/limits';
 import { projectSchema } from '../../model/schemas/projectSchema';
+import { acceptEdit } from '../entities/editResult';
 import { updateProject } from '../project/projectCommands';
 import { addRoof, coverFloor } from '../roofs/roofCommands';
 import { addWalls } from '../walls/wallCommands';
 import { moveCorner } from '../walls/wallMoveCommands';
+import { defineCommand } from './defineCommand';
 
 const floorId = GROUND_FLOOR_ID;
 
@@ -31,6 +35,11 @@ describe('a command', () => {
       expect(projectSchema.safeParse(storedProject).error).toBeUndefined();
     },
   );
+
+  it('is rejected if it leaves a dangling reference', () => {
+    const removeWalls = defineCommand((project) => acceptEdit({ ...project, walls: [] }));
+    expect(removeWalls({ ...buildRectangleProject(), openings: [buildDoor()] }).ok).toBe(false);
+  });
 
   it('is rejected if its walls enclose more than the maximum number of rooms', () => {
     const inputs = buildCrossingWalls(1000).map((wall) => ({
