@@ -79,3 +79,24 @@ test('opening the plan and exporting create no copy', async ({ page }) => {
 
   await expect(page.getByText('No projects yet')).toBeVisible();
 });
+
+test('an edit in 3D stays in 3D, on a copy that the preview opens', async ({ page }) => {
+  const northField = page.getByRole('textbox', { name: 'North angle' });
+  async function openLocationSheet() {
+    for (const name of ['3D', 'Sun', 'Change']) await tapButton(page, name);
+  }
+
+  await openPreview(page, 'Fjord fishing cabin');
+  await tapButton(page, 'Open plan');
+  await openLocationSheet();
+  await northField.fill('35');
+  await northField.press('Enter');
+  await expect(page.getByText('You are now editing your own copy')).toBeVisible();
+  await expect(northField).toBeVisible();
+
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Open my copy');
+  await openLocationSheet();
+  await expect(northField).toHaveValue('35');
+});
