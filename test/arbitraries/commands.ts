@@ -59,6 +59,11 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
       end: engine.snapPoint(project, floorId, end, { tolerance: 1.5, origin: start }).point,
     }),
   addDivider: ({ project, floorId, start, end }) => engine.addDivider(project, { floorId, start, end }),
+  moveDividers: ({ project, delta }) =>
+    engine.moveDividers(
+      project,
+      project.dividers.slice(0, 1).map((divider) => engine.previewDividerMove(project, divider, delta)),
+    ),
   setWallThickness: ({ project, wallId, length }) =>
     engine.updateWall(project, wallId, { thickness: length / 5 }),
   setWallHeight: ({ project, wallId, length }) => engine.updateWall(project, wallId, { height: length }),

@@ -244,6 +244,9 @@ export {
   isElementOnFloor,
 } from './geometry/elements/elementQueries';
 export { findElementAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
+export { getFloorExtent } from './geometry/floors/floorExtent';
+export { findEnclosure } from './geometry/walls/enclosures';
+export { getOpenEdges } from './geometry/rooms/openEdges';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
 export { createFaceCounter, ModelTooLargeError } from './geometry/model-detail/faceLimit';
@@ -384,7 +387,12 @@ export {
   transformElements,
 } from './commands/elements/elementCommands';
 export { canMoveToFloor, moveElementToFloor } from './commands/elements/moveElementToFloor';
-export { addDivider } from './commands/dividers/dividerCommands';
+export {
+  addDivider,
+  moveDividers,
+  previewDividerCornerMove,
+  previewDividerMove,
+} from './commands/dividers/dividerCommands';
 export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
 export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
 export {

@@ -1,5 +1,6 @@
 import {
   expandBounds,
+  findEnclosure,
   type Floor,
   getBounds,
   getFloorEntities,
@@ -9,7 +10,7 @@ import {
   getRoomCeilings,
   type Point,
   type Project,
-  type Room,
+  type Region,
   toPlanPoint,
 } from '@atrio/engine';
 
@@ -47,7 +48,7 @@ class RoomGrid {
   /** The 1-based index of each cell's room, or 0 outside all rooms, by the cell's offset. */
   private readonly roomNumbers: Uint16Array;
 
-  constructor(private readonly rooms: Room[]) {
+  constructor(private readonly rooms: Region[]) {
     const bounds = expandBounds(getBounds(rooms.flatMap((room) => room.polygon)), WALL_OVERLAP);
     this.grid = new PlanGrid(bounds, MIN_CELL_SIZE, MAX_CELLS_PER_SIDE);
     this.roomNumbers = new Uint16Array(this.grid.values.length);
@@ -78,7 +79,7 @@ class RoomGrid {
     this.grid.values[offset + DAYLIGHT_CHANNEL] = BASE_DAYLIGHT_VALUE;
   }
 
-  private paintInterior(room: Room, roomNumber: number): void {
+  private paintInterior(room: Region, roomNumber: number): void {
     const { values } = this.grid;
     this.grid.visitRings(getRegionRings(room), (startOffset, endOffset) => {
       for (let offset = startOffset; offset < endOffset; offset += CHANNEL_COUNT) {
@@ -88,7 +89,7 @@ class RoomGrid {
     });
   }
 
-  private paintEdges(room: Room, roomNumber: number): void {
+  private paintEdges(room: Region, roomNumber: number): void {
     const { grid, roomNumbers } = this;
     for (const edge of getRegionRings(room).flatMap(getPolygonEdges)) {
       visitSegment(grid, edge, MAX_WALL_DISTANCE, (offset, distance) => {
@@ -102,7 +103,7 @@ class RoomGrid {
 }
 
 /** Returns evenly spaced positions over the bounds of `room`. */
-function getCeilingLightPositions(room: Room, minSpacing: number): Point[] {
+function getCeilingLightPositions(room: Region, minSpacing: number): Point[] {
   const { minX, minY, maxX, maxY } = getBounds(room.polygon);
   function divideRange(min: number, max: number): number[] {
     const count = Math.max(1, Math.round((max - min) / Math.max(CEILING_LIGHT.spacing, minSpacing)));
@@ -123,7 +124,9 @@ function getMaxIndoorElevation(project: Project, floor: Floor): number {
  * rooms and lamps, and no light passes through a wall.
  */
 export function createFloorLightMap(project: Project, floor: Floor, windowLights: WindowLight[]): PlanMap {
-  const rooms = getFloorEntities(project.rooms, floor.id).filter((room) => !room.isOutdoor);
+  const indoorRooms = getFloorEntities(project.rooms, floor.id).filter((room) => !room.isOutdoor);
+  // The rooms on the two sides of a divider are lit as one.
+  const rooms = [...new Set(indoorRooms.map((room) => findEnclosure(project, room) ?? room))];
   if (rooms.length === 0) return createEmptyPlanMap(floor.elevation);
   const roomGrid = new RoomGrid(rooms);
   const { grid } = roomGrid;

@@ -2,7 +2,7 @@ import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import {
   createRegionFace,
   findFloorAbove,
-  getFloorGeometry,
+  getFloorExtent,
   getRoomCeilings,
   reverseFace,
   subtractShapes,
@@ -15,11 +15,11 @@ import {
 /** Returns the parts of the ceilings that have no floor above. They are invisible from above. */
 export function createCeilingSolids(project: Project, floor: Floor): Solid[] {
   const upperFloor = findFloorAbove(project, floor.id);
-  const upperFootprint = upperFloor ? getFloorGeometry(project, upperFloor.id).footprint : [];
+  const upperExtent = upperFloor ? getFloorExtent(project, upperFloor.id) : [];
   return getRoomCeilings(project, floor).map(({ room, elevation }) => ({
     elementId: room.id,
     layer: 'rooms',
-    faces: subtractShapes([room], upperFootprint).map((region) =>
+    faces: subtractShapes([room], upperExtent).map((region) =>
       reverseFace(
         createRegionFace(region, FIXTURE_APPEARANCES.ceiling.id, (point) => toPoint3(point, elevation)),
       ),

@@ -9,7 +9,7 @@ import {
 import { getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
-import { createWallAxis, getWallDirection, getWallEnd, getWallStart } from '../../geometry/walls/wallAxis';
+import { getWallDirection, mapWallAxis } from '../../geometry/walls/wallAxis';
 import {
   toElementRefs,
   type ElementEntity,
@@ -25,6 +25,7 @@ import { insertEntities, updateEntities } from '../entities/entityWriters';
 import { findObjectCopyOffset } from '../objects/objectCommands';
 import { copyObjects, transformObjects } from '../objects/objectSetEdits';
 import { duplicateOpening, slideOpening } from '../openings/openingCommands';
+import { copyRoomDividers, transformRoomDividers } from '../rooms/roomDividers';
 import {
   copyStructure,
   findRoomCopyOffset,
@@ -112,16 +113,24 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
       scaleVector(getLeftNormal(getWallDirection(wall)), -(DUPLICATE_WALL_GAP + wall.thickness)),
     removeEntity: null,
   },
-  divider: createIndependentEdits('dividers', (divider, transform) =>
-    createWallAxis(
-      transformPoint(getWallStart(divider), transform),
-      transformPoint(getWallEnd(divider), transform),
+  divider: {
+    ...createIndependentEdits('dividers', ({ x1, y1, x2, y2 }, transform) =>
+      mapWallAxis({ x1, y1, x2, y2 }, (point) => transformPoint(point, transform)),
     ),
-  ),
+    findCopyOffset: (_, divider) =>
+      scaleVector(getLeftNormal(getWallDirection(divider)), -DUPLICATE_WALL_GAP),
+  },
   room: {
     transformSet: (project, set, transform) =>
-      set.rooms.length === 0 ? acceptEdit(project) : transformStructure(project, set, transform),
-    copySet: copyStructure,
+      set.rooms.length === 0
+        ? acceptEdit(project)
+        : chainCommands(transformRoomDividers(project, set, transform), (next) =>
+            transformStructure(next, set, transform),
+          ),
+    copySet: (project, set, transform, idMap) =>
+      chainCommands(copyRoomDividers(project, set, transform), (next) =>
+        copyStructure(next, set, transform, idMap),
+      ),
     getContents: (project, room) => toElementRefs('object', getRoomObjects(project, room)),
     findCopyOffset: findRoomCopyOffset,
     removeEntity: removeRoom,

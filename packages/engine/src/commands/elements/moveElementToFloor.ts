@@ -22,6 +22,7 @@ import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
 import { updateEntities, updateEntity } from '../entities/entityWriters';
+import { getRoomDividers, mergeDividers } from '../rooms/roomDividers';
 import { addRoomWalls, getStructureFragments } from '../rooms/roomLayoutCommands';
 import { acceptCommand, defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { deleteElement } from './elementCommands';
@@ -47,6 +48,13 @@ const moveObjectsToFloor = defineCommand((project: Project, objects: PlacedObjec
   updateEntities(project, 'objects', new Map(objects.map(({ id }) => [id, { floorId }]))),
 );
 
+const copyDividersToFloor = defineCommand((project: Project, room: Room, floorId: string) =>
+  mergeDividers(
+    project,
+    getRoomDividers(project, { rooms: [room], dividers: [] }).map((divider) => ({ ...divider, floorId })),
+  ),
+);
+
 /** Returns true if the copy of `room` that `result` created is undivided and replaces no named or typed room. */
 function isCopyIntact(project: Project, room: Room, result: CommandResult): boolean {
   const copy = result.ok && findEntity(result.project, 'rooms', result.createdId ?? '');
@@ -65,7 +73,9 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
     wall: { ...wall, floorId: floor.id, height: getMovedWallHeight(project, wall, floor) },
     openings,
   }));
-  const copied = addRoomWalls(project, fragments, getLabelPosition(room), properties);
+  const withDividers = copyDividersToFloor(project, room, floor.id);
+  if (!withDividers.ok) return withDividers;
+  const copied = addRoomWalls(withDividers.project, floor.id, fragments, getLabelPosition(room), properties);
   // `outlineTooSmall` means here that a wall stands on the room's label position.
   if (!copied.ok && copied.error.code !== 'outlineTooSmall') return copied;
   if (!isCopyIntact(project, room, copied)) return rejectCommand('blockedByRooms');

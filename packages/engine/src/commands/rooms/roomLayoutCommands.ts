@@ -9,8 +9,9 @@ import {
   transformRegion,
   type PlanTransform,
 } from '../../foundation/math/transform';
-import { addVectors } from '../../foundation/math/vector';
+import { addVectors, getDistance } from '../../foundation/math/vector';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { getOpenEdges } from '../../geometry/rooms/openEdges';
 import {
   getRoomBoundary,
   mergeBoundaryParts,
@@ -19,7 +20,8 @@ import {
 } from '../../geometry/rooms/roomBoundary';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { getWallAlignment } from '../../geometry/snapping/wallAlignment';
-import { getWallLength, getWallSegment, mapWallAxis } from '../../geometry/walls/wallAxis';
+import { findEnclosure } from '../../geometry/walls/enclosures';
+import { getWallLength, getWallSegment, mapWallAxis, type WallAxis } from '../../geometry/walls/wallAxis';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { getFloorEntities } from '../../model/queries/entities';
 import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
@@ -38,6 +40,7 @@ import {
   type WallFragment,
 } from '../walls/wallFragments';
 import { updateRoom, type RoomProperties } from './roomCommands';
+import { getRoomDividers, removeOpenEdges } from './roomDividers';
 
 /** A moved room joins the parallel walls within this distance. */
 const ALIGNMENT_RADIUS = 0.3;
@@ -99,13 +102,14 @@ const addFragments = defineCommand(mergeFragments);
 /** Adds `fragments` and sets `properties` on the room that they enclose at `interiorPoint`, which is `createdId`. */
 export function addRoomWalls(
   project: Project,
+  floorId: string,
   fragments: WallFragment[],
   interiorPoint: Point,
   properties: Partial<RoomProperties>,
 ): CommandResult {
   const merged = addFragments(project, fragments);
   if (!merged.ok) return merged;
-  const room = fragments.length > 0 && findRoomAt(merged.project, fragments[0].wall.floorId, interiorPoint);
+  const room = findRoomAt(merged.project, floorId, interiorPoint);
   if (!room) return rejectCommand('outlineTooSmall');
   return chainCommands(acceptCommand(merged.project, [room.id]), (next) =>
     updateRoom(next, room.id, properties),
@@ -113,24 +117,39 @@ export function addRoomWalls(
 }
 
 /**
- * Removes the objects of `room` and the walls that only it uses. A room without an outer wall instead merges, with
- * its objects, into the neighbor that it shares most with.
+ * Removes the objects of `room` and the walls and dividers that only it uses. A part of an open plan, or a room without
+ * an outer edge, instead merges, with its objects, into the neighbor that it shares most with.
  */
 export function removeRoom(project: Project, room: Room): EditResult {
+  const openEdges = getOpenEdges(project, room);
+  const outerEdges = findEnclosure(project, room) ? [] : openEdges.filter(({ neighbor }) => !neighbor);
+  const sharedEdges = groupItems(
+    openEdges.filter(({ neighbor }) => neighbor),
+    ({ neighbor }) => neighbor,
+  );
+  const widestOpening = findMinimum(
+    [...sharedEdges.values()],
+    (edges) => -sumBy(edges, ({ segment }) => getDistance(...segment)),
+  );
+  if (widestOpening && outerEdges.length === 0)
+    return removeOpenEdges(removeEntities(project, [room]), widestOpening);
+
   const boundary = getRoomBoundary(project, room);
   const ownParts = boundary.filter((part) => !isShared(part, [room]));
   const sharedParts = groupItems(
     boundary.filter((part) => isShared(part, [room])),
     (part) => part.oppositeSpan.roomId,
   );
-  const hasOuterWall = ownParts.some(
-    ({ oppositeSpan }) => oppositeSpan.roomId === null && oppositeSpan.isExterior,
-  );
-  const partition = hasOuterWall
+  const hasOuterEdge =
+    outerEdges.length > 0 ||
+    ownParts.some(({ oppositeSpan }) => oppositeSpan.roomId === null && oppositeSpan.isExterior);
+  const partition = hasOuterEdge
     ? []
     : findMinimum([...sharedParts.values()], (parts) => -sumBy(parts, getIntervalLength));
-  const remainder = removeEntities(project, [room, ...(hasOuterWall ? getRoomObjects(project, room) : [])]);
-  return removeWallParts(remainder, [...ownParts, ...(partition ?? [])]);
+  const remainder = removeEntities(project, [room, ...(hasOuterEdge ? getRoomObjects(project, room) : [])]);
+  return chainCommands(removeOpenEdges(remainder, outerEdges), (next) =>
+    removeWallParts(next, [...ownParts, ...(partition ?? [])]),
+  );
 }
 
 /** Adjusts `transform` so that the rooms of `structure` join the parallel walls near their new position. */
@@ -182,8 +201,8 @@ export function copyStructure(
   return chainCommands(mergeFragments(project, fragments), (next) => insertEntities(next, 'rooms', rooms));
 }
 
-function getEndpoints(walls: Wall[]): Point[] {
-  return walls.flatMap((wall) => getWallSegment(wall));
+function getEndpoints(axes: WallAxis[]): Point[] {
+  return axes.flatMap((axis) => getWallSegment(axis));
 }
 
 /** Returns the offset to the first free side of `room`, or to the east of the whole floor. */
@@ -193,7 +212,8 @@ export function findRoomCopyOffset(project: Project, room: Room): Point {
     { rooms: [room], walls: [] },
     createTranslation([0, 0]),
   ).map(({ wall }) => wall);
-  const { minX, minY, maxX, maxY } = getBounds(getEndpoints(roomWalls));
+  const roomDividers = getRoomDividers(project, { rooms: [room], dividers: [] });
+  const { minX, minY, maxX, maxY } = getBounds(getEndpoints([...roomWalls, ...roomDividers]));
   const sideOffsets: Point[] = [
     [maxX - minX, 0],
     [minX - maxX, 0],
@@ -207,6 +227,10 @@ export function findRoomCopyOffset(project: Project, room: Room): Point {
     const copyBounds = getBounds(room.polygon.map((point) => addVectors(point, offset)));
     return !occupiedBounds.some((bounds) => doBoundsIntersect(bounds, copyBounds));
   });
-  const floorBounds = getBounds(getEndpoints(getFloorEntities(project.walls, room.floorId)));
-  return freeOffset ?? [floorBounds.maxX + DETACHED_COPY_GAP - minX, 0];
+  const floorAxes = [project.walls, project.dividers].flatMap((axes) => getFloorEntities(axes, room.floorId));
+  const floorBounds = getBounds(getEndpoints(floorAxes));
+  // A wall of an adjacent copy would stand on a divider and take area from its room.
+  return freeOffset && roomDividers.length === 0
+    ? freeOffset
+    : [floorBounds.maxX + DETACHED_COPY_GAP - minX, 0];
 }

@@ -3,19 +3,29 @@ import { resolveOpeningStyle } from '@atrio/catalog';
 import { intersectShapes, subtractShapes } from '../../foundation/math/clipping';
 import { doIntervalsOverlap, getIntervalLength, type Interval } from '../../foundation/math/interval';
 import type { Point, Region } from '../../foundation/math/point';
-import { getOutlineDistance, getRegionRings, isPointInRegion } from '../../foundation/math/polygon';
+import { isPointInRegion } from '../../foundation/math/polygon';
 import { getRegionEdges } from '../../foundation/math/regionEdges';
 import { normalizeDegrees } from '../../foundation/math/scalar';
-import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../../foundation/math/vector';
+import { getSegmentDistance, type Segment } from '../../foundation/math/segment';
+import {
+  getDirection,
+  getDistance,
+  getLeftNormal,
+  getVectorAngle,
+  interpolatePoint,
+  offsetPoint,
+} from '../../foundation/math/vector';
 import { toPlanPoint } from '../../foundation/math/vector3';
 import { getElevatorGeometry, getFloorElevators } from '../../geometry/elevators/elevatorGeometry';
 import type { ObjectPose } from '../../geometry/objects/objectGeometry';
 import { getHingedLeafCount } from '../../geometry/opening-models/doorParts';
 import { getOpeningInterval, getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getRampGeometry } from '../../geometry/ramps/rampGeometry';
+import { getOpenEdges } from '../../geometry/rooms/openEdges';
 import { getRoomBoundary, type BoundaryPart } from '../../geometry/rooms/roomBoundary';
 import { getCirculationOutlines } from '../../geometry/slabs/circulationOutlines';
 import { getStairGeometry } from '../../geometry/stairs/stairGeometry';
+import { subtractSegments } from '../../geometry/walls/dividerGeometry';
 import { getSideSign, getWallDirection, getWallPoint } from '../../geometry/walls/wallAxis';
 import { getFloor } from '../../model/queries/floorQueries';
 import type { Opening } from '../../model/schemas/openingSchema';
@@ -35,8 +45,10 @@ export interface RoomShell {
   floorSpace: Space;
   /** The part of `floorSpace` that receives furniture. */
   furnishedSpace: Space;
+  /** The outline of the room without its dividers. */
+  wallFaces: Segment[];
   sides: RoomSide[];
-  /** The space in front of each door, including its swing, and at each end of a stair or ramp. */
+  /** The space in front of each door, including its swing, at each divider and at each end of a stair or ramp. */
   entrances: Volume[];
   /** The space in front of each window, from its sill to its head. */
   windows: Volume[];
@@ -50,6 +62,7 @@ const GARAGE_DOOR_DEPTH = 0.55;
 const FRAME_MARGIN = 0.06;
 const WINDOW_DEPTH = 0.5;
 const WALL_TOP_DEPTH = 0.02;
+const PASSAGE_WIDTH = 0.9;
 const LANDING_SIZE = 1;
 const ANGLE_TOLERANCE_DEGREES = 0.05;
 const ON_WALL_TOLERANCE = 0.002;
@@ -106,15 +119,29 @@ export function isAtAngle(side: RoomSide, other: RoomSide, degrees: number): boo
   return Math.abs(normalizeDegrees(side.rotation - other.rotation) - degrees) < ANGLE_TOLERANCE_DEGREES;
 }
 
-export function isOnWallFace(point: Point, room: Region): boolean {
-  return getRegionRings(room).some((ring) => getOutlineDistance(point, ring) < ON_WALL_TOLERANCE);
+export function isOnWallFace(point: Point, wallFaces: Segment[]): boolean {
+  return wallFaces.some((face) => getSegmentDistance(point, ...face) < ON_WALL_TOLERANCE);
 }
 
-function getSides(regions: Region[], room: Room): RoomSide[] {
-  return regions
-    .flatMap(getRegionEdges)
+/** Returns the space that keeps the middle of an open edge passable. */
+function createPassage([start, end]: Segment): Volume {
+  const direction = getDirection(start, end);
+  const [x, y] = offsetPoint(
+    interpolatePoint(start, end, 0.5),
+    getLeftNormal(direction),
+    DOOR_APPROACH_DEPTH / 2,
+  );
+  const width = Math.min(getDistance(start, end), PASSAGE_WIDTH);
+  return {
+    ...createClearance({ x, y, width, depth: DOOR_APPROACH_DEPTH }),
+    rotation: getVectorAngle(direction) + 180,
+  };
+}
+
+function getSides(edges: Segment[], wallFaces: Segment[]): RoomSide[] {
+  return edges
     .filter(([start, end]) =>
-      [start, interpolatePoint(start, end, 0.5), end].every((point) => isOnWallFace(point, room)),
+      [start, interpolatePoint(start, end, 0.5), end].every((point) => isOnWallFace(point, wallFaces)),
     )
     .map(([start, end]) => ({
       x: end[0],
@@ -132,11 +159,18 @@ export function createRoomShell(project: Project, room: Room, area?: Point[]): R
   const landings = getCirculationEntries(project, room.floorId)
     .filter((entry) => isPointInRegion(entry, room))
     .map(([x, y]) => createClearance({ x, y, width: LANDING_SIZE, depth: LANDING_SIZE }));
+  const openEdges = getOpenEdges(project, room);
+  const openSegments = openEdges.map(({ segment }) => segment);
+  const getClosedEdges = (region: Region): Segment[] =>
+    getRegionEdges(region).flatMap((edge) => subtractSegments(edge, openSegments));
+  const wallFaces = getClosedEdges(room);
+  const passages = openEdges.filter(({ neighbor }) => neighbor).map(({ segment }) => createPassage(segment));
   return {
     floorSpace: createSpace(subtractShapes([room], outlines)),
     furnishedSpace: createSpace(subtractShapes(furnishedRegions, outlines)),
-    sides: getSides(furnishedRegions, room),
-    entrances: [...getOpeningVolumes(project, boundary, 'door'), ...landings],
+    wallFaces,
+    sides: getSides(furnishedRegions.flatMap(getClosedEdges), wallFaces),
+    entrances: [...getOpeningVolumes(project, boundary, 'door'), ...passages, ...landings],
     windows: getOpeningVolumes(project, boundary, 'window'),
     wallTops: boundary.map((part) =>
       createFaceVolume(part, part, { z: part.wall.height, depth: WALL_TOP_DEPTH, height: Infinity }),

@@ -78,7 +78,13 @@ export function addRoomTemplate(
 
   const properties = { ...(roomType && getTypeProperties(roomType)), ...(name && { name }) };
   const fragments = walls.map((wall) => ({ wall, openings: [] }));
-  const result = addRoomWalls(project, fragments, getLabelPosition({ polygon, holes: [] }), properties);
+  const result = addRoomWalls(
+    project,
+    floorId,
+    fragments,
+    getLabelPosition({ polygon, holes: [] }),
+    properties,
+  );
   const room = result.ok && findEntity(result.project, 'rooms', result.createdId ?? '');
   return room && roomType
     ? chainCommands(result, (next) => completeRoom(project, next, room, roomType))

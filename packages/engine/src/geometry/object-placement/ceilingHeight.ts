@@ -7,7 +7,9 @@ import { findFloorAbove, getFloor } from '../../model/queries/floorQueries';
 import { SLAB_THICKNESS, type Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import { getFloorFootprint, getFloorGeometry, type FloorGeometry } from '../floors/floorGeometry';
+import { getFloorExtent } from '../floors/floorExtent';
+import { getFloorGeometry, type FloorGeometry } from '../floors/floorGeometry';
+import { getFloorEnclosures, type FloorEnclosures } from '../walls/enclosures';
 import { getWallPoint } from '../walls/wallAxis';
 import type { WallGeometry } from '../walls/wallGeometry';
 
@@ -23,30 +25,45 @@ const CEILING_DROP = 0.03;
 
 const NO_REGIONS: Region[] = [];
 
-function getBearingHeightsByRoomId(walls: WallGeometry[]): Map<string | null, number> {
-  const heightsByRoomId = new Map<string | null, number>();
+/** Identifies one continuous ceiling: that of an enclosure, or that of a room in none. */
+type CeilingKey = Region | string | null;
+
+function getCeilingKey({ enclosuresByRoomId }: FloorEnclosures, roomId: string | null): CeilingKey {
+  return enclosuresByRoomId.get(roomId) ?? roomId;
+}
+
+function getBearingHeights(walls: WallGeometry[], enclosures: FloorEnclosures): Map<CeilingKey, number> {
+  const heights = new Map<CeilingKey, number>();
   for (const { wall, left, right } of walls) {
     if (wall.height < MIN_BEARING_WALL_HEIGHT) continue;
     for (const { roomId } of left.concat(right)) {
-      heightsByRoomId.set(roomId, Math.min(wall.height, heightsByRoomId.get(roomId) ?? Infinity));
+      const key = getCeilingKey(enclosures, roomId);
+      heights.set(key, Math.min(wall.height, heights.get(key) ?? Infinity));
     }
   }
-  return heightsByRoomId;
+  return heights;
 }
 
 function getSlabRegionsAbove(project: Project, floorId: string): Region[] {
   const floorAbove = findFloorAbove(project, floorId);
-  return floorAbove ? getFloorFootprint(project, floorAbove.id) : NO_REGIONS;
+  return floorAbove ? getFloorExtent(project, floorAbove.id) : NO_REGIONS;
 }
 
 const computeRoomCeilings = memoizeByReference(
-  ({ walls, rooms }: FloorGeometry, floor: Floor, slabRegions: Region[]): RoomCeiling[] => {
+  (
+    { walls, rooms }: FloorGeometry,
+    enclosures: FloorEnclosures,
+    floor: Floor,
+    slabRegions: Region[],
+  ): RoomCeiling[] => {
     const isUnderSlab = ({ wall, length }: WallGeometry): boolean =>
       slabRegions.some((region) => isPointInRegion(getWallPoint(wall, length / 2), region));
-    const uncoveredWallHeights = getBearingHeightsByRoomId(walls.filter((wall) => !isUnderSlab(wall)));
-    const wallHeights = getBearingHeightsByRoomId(walls);
+    const uncoveredWalls = walls.filter((wall) => !isUnderSlab(wall));
+    const uncoveredWallHeights = getBearingHeights(uncoveredWalls, enclosures);
+    const wallHeights = getBearingHeights(walls, enclosures);
     return rooms.flatMap(({ room }) => {
-      const height = uncoveredWallHeights.get(room.id) ?? wallHeights.get(room.id);
+      const key = getCeilingKey(enclosures, room.id);
+      const height = uncoveredWallHeights.get(key) ?? wallHeights.get(key);
       return room.isOutdoor || height === undefined
         ? []
         : [{ room, elevation: floor.elevation + height - CEILING_DROP }];
@@ -55,12 +72,13 @@ const computeRoomCeilings = memoizeByReference(
 );
 
 /**
- * Returns the ceiling of each indoor room, which rests on the room's lowest bearing wall. A wall under the floor
- * above, such as the front of a mezzanine, counts only if the room has no other.
+ * Returns the ceiling of each indoor room, which rests on the lowest bearing wall of its enclosure. A wall under
+ * the floor above, such as the front of a mezzanine, counts only if the room has no other.
  */
 export function getRoomCeilings(project: Project, floor: Floor): RoomCeiling[] {
   return computeRoomCeilings(
     getFloorGeometry(project, floor.id),
+    getFloorEnclosures(project, floor.id),
     floor,
     getSlabRegionsAbove(project, floor.id),
   );

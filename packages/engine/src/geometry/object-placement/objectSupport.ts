@@ -11,7 +11,7 @@ import { getFloorEntities } from '../../model/queries/entities';
 import { getGroundFloor } from '../../model/queries/floorQueries';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getFloorFootprint } from '../floors/floorGeometry';
+import { getFloorExtent } from '../floors/floorExtent';
 import {
   getHeightAboveFloor,
   getObjectOutline,
@@ -108,7 +108,7 @@ export const getBaseHeightField = memoizeByReference((project: Project) => {
   const floor = getGroundFloor(project);
   const builtRegions = project.floors
     .filter(({ index }) => index <= floor.index)
-    .flatMap(({ id }) => getFloorFootprint(project, id));
+    .flatMap(({ id }) => getFloorExtent(project, id));
   const getGroundHeight: HeightField =
     project.terrainFeatures.length === 0 ? () => 0 : createTerrainHeightField(project, { ignoresPits: true });
   return ({ floorId, x, y }: ObjectDraft): number => {

@@ -14,7 +14,7 @@ import {
 } from '../../foundation/math/vector';
 import { normalizeVector3, offsetPoint3, subtractVectors3, toPoint3 } from '../../foundation/math/vector3';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getFloorFootprint } from '../floors/floorGeometry';
+import { getFloorExtent } from '../floors/floorExtent';
 import { createCylinder } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
 import { getTerrainHeight } from '../terrain/terrainHeight';
@@ -110,7 +110,7 @@ function getBottomElevation(project: Project, { position, eaveElevation }: Downp
   const maxElevation = eaveElevation - GUTTER_DROP - GUTTER_RADIUS;
   const terraceElevations = project.floors
     .filter(({ elevation }) => elevation < maxElevation)
-    .filter(({ id }) => isPointInAnyRegion(position, getFloorFootprint(project, id)))
+    .filter(({ id }) => isPointInAnyRegion(position, getFloorExtent(project, id)))
     .map(({ elevation }) => elevation);
   const roofElevation = getRoofElevation(project, position, maxElevation) ?? -Infinity;
   return Math.max(getTerrainHeight(project, position), roofElevation, ...terraceElevations);

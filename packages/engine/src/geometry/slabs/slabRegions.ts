@@ -6,8 +6,9 @@ import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorBelow } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import { getFloorFootprint } from '../floors/floorGeometry';
+import { getFloorExtent } from '../floors/floorExtent';
 import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
+import { getOpenEdges } from '../rooms/openEdges';
 import { findRoomAt } from '../rooms/roomQueries';
 import { getFloorWalls } from '../walls/wallGeometry';
 import { getSpanAt } from '../walls/wallSpans';
@@ -23,12 +24,12 @@ function hasDoor(project: Project, room: Room): boolean {
   );
 }
 
-/** Returns true for the upper part of a courtyard: an outdoor room above another one, with no door onto it. */
+/** Returns true for the upper part of a courtyard: an outdoor room above another one, with no door or divider around it. */
 export function isOpenToBelow(project: Project, room: Room): boolean {
   const floorBelow = room.isOutdoor && findFloorBelow(project, room.floorId);
   if (!floorBelow) return false;
   const roomBelow = findRoomAt(project, floorBelow.id, getLabelPosition(room));
-  return roomBelow?.isOutdoor === true && !hasDoor(project, room);
+  return roomBelow?.isOutdoor === true && !hasDoor(project, room) && getOpenEdges(project, room).length === 0;
 }
 
 const subtractHoles = memoizeByReference((regions: Region[], holes: Region[] | Point[][]) =>
@@ -38,7 +39,7 @@ const subtractHoles = memoizeByReference((regions: Region[], holes: Region[] | P
 /** Returns the area of a floor's slab before stairs, ramps and elevators cut their voids. */
 export function getSlabOutline(project: Project, floorId: string): Region[] {
   const openRooms = getFloorEntities(project.rooms, floorId).filter((room) => isOpenToBelow(project, room));
-  return subtractHoles(getFloorFootprint(project, floorId), internArray(openRooms));
+  return subtractHoles(getFloorExtent(project, floorId), internArray(openRooms));
 }
 
 /** Returns the walkable area of a floor's slab, up to the outer wall faces. */

@@ -1,14 +1,30 @@
-import { expandBounds, getBounds } from '../../foundation/math/bounds';
+import { doBoundsIntersect, expandBounds, getBounds } from '../../foundation/math/bounds';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Bounds, Point } from '../../foundation/math/point';
 import { roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
+import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorBelow } from '../../model/queries/floorQueries';
+import type { Divider } from '../../model/schemas/dividerSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getFloorWallGraph, type WallBody } from '../walls/wallGraph';
+import { getWallBounds, getWallDirection, getWallSegment, type WallAxis } from '../walls/wallAxis';
+import { getFloorWallGraph } from '../walls/wallGraph';
 
-/** Returns the snappable walls of one floor that intersect `bounds`. */
-export type WallSearch = (bounds: Bounds) => WallBody[];
+/** The part of a `WallBody` that snapping uses, which a divider has too. */
+interface SnapLine {
+  wall: WallAxis & { id: string };
+  direction: Point;
+  halfThickness: number;
+  endpoints: { point: Point }[];
+}
+
+/** Returns the snappable walls and dividers of one floor that intersect `bounds`. */
+export type WallSearch = (bounds: Bounds) => SnapLine[];
+
+function toSnapLine(divider: Divider): SnapLine {
+  const endpoints = getWallSegment(divider).map((point) => ({ point }));
+  return { wall: divider, direction: getWallDirection(divider), halfThickness: 0, endpoints };
+}
 
 /** Returns a search of the walls of a floor, followed by one of the floor below if there is one. */
 export function createWallSearches(
@@ -20,15 +36,22 @@ export function createWallSearches(
   const floorBelow = findFloorBelow(project, floorId);
   return (floorBelow ? [floorId, floorBelow.id] : [floorId]).map((id) => {
     const { index } = getFloorWallGraph(project, id);
-    return (bounds) => index.search(bounds).filter(({ wall }) => !excludedIds.has(wall.id));
+    const dividers = getFloorEntities(project.dividers, id);
+    return (bounds) => {
+      const lines: SnapLine[] = index.search(bounds);
+      for (const divider of dividers) {
+        if (doBoundsIntersect(getWallBounds(divider), bounds)) lines.push(toSnapLine(divider));
+      }
+      return lines.filter(({ wall }) => !excludedIds.has(wall.id));
+    };
   });
 }
 
-export function searchAround(searchWalls: WallSearch, point: Point, radius: number): WallBody[] {
+export function searchAround(searchWalls: WallSearch, point: Point, radius: number): SnapLine[] {
   return searchWalls(expandBounds(getBounds([point]), radius));
 }
 
-function getEndpointPositions(bodies: WallBody[]): Point[] {
+function getEndpointPositions(bodies: SnapLine[]): Point[] {
   const positions: Point[] = [];
   bodies.forEach(({ endpoints }) => positions.push(endpoints[0].point, endpoints[1].point));
   return positions;

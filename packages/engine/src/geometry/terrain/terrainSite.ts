@@ -6,7 +6,7 @@ import { sumBy } from '../../foundation/math/scalar';
 import { getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getFloorFootprint } from '../floors/floorGeometry';
+import { getFloorExtent } from '../floors/floorExtent';
 import { getPits, type Pit } from './pits';
 import { getNaturalHeightField, getReliefs } from './reliefs';
 
@@ -45,7 +45,7 @@ function getFoundations(project: Project): Foundation[] {
     const maxClearance = isUpperFloor ? MIN_CANTILEVER_CLEARANCE : MAX_PLINTH_HEIGHT;
     if (floor.elevation - maxNaturalHeight > maxClearance) continue;
     const isGrounded = (region: Region): boolean => getClearance(floor, region) <= maxClearance;
-    let regions = getFloorFootprint(project, floor.id).filter(isGrounded);
+    let regions = getFloorExtent(project, floor.id).filter(isGrounded);
     if (isUpperFloor && regions.length > 0) {
       const lowerRegions = foundations.map((foundation) => foundation.region);
       regions = removeSlivers(subtractShapes(regions, lowerRegions), MIN_FOUNDATION_WIDTH).filter(isGrounded);

@@ -1,5 +1,12 @@
 import { doBoundsIntersect, expandBounds, getBounds, getBoundsCorners } from '../../foundation/math/bounds';
 import { applyOffsets, subtractShapes } from '../../foundation/math/clipping';
+import {
+  getValueRange,
+  intersectIntervals,
+  getIntervalLength,
+  subtractIntervals,
+  type Interval,
+} from '../../foundation/math/interval';
 import type { Point, Region } from '../../foundation/math/point';
 import { createRectangle, getRegionRings, isPointInPolygon } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
@@ -7,6 +14,7 @@ import { getSegmentDistance, type Segment } from '../../foundation/math/segment'
 import { getVectorAngle, roundPoint } from '../../foundation/math/vector';
 import { connectEdges, getLongEdges } from './ringCorners';
 import {
+  createWallAxis,
   getWallBounds,
   getWallDirection,
   getWallLength,
@@ -25,6 +33,38 @@ export function getDividerOutline(divider: WallAxis, width: number = STRIP_WIDTH
   const length = getWallLength(divider);
   const angle = getVectorAngle(getWallDirection(divider));
   return createRectangle(getWallPoint(divider, length / 2), length + 2 * STRIP_WIDTH, width, angle);
+}
+
+/** Returns the distances from the start of `axis` between which the projections of `points` lie. */
+export function projectOnAxis(axis: WallAxis, points: readonly Point[]): Interval {
+  return getValueRange(points.map((point) => toWallCoordinates(axis, point)[0]));
+}
+
+export function getAxisPart(axis: WallAxis, { start, end }: Interval): Segment {
+  return [getWallPoint(axis, start), getWallPoint(axis, end)];
+}
+
+/** Returns the interval of `axis` that lies on `other`, if any. */
+export function findAxisOverlap(axis: WallAxis, other: WallAxis): Interval | undefined {
+  const otherSegment = getWallSegment(other);
+  const overlap = intersectIntervals(projectOnAxis(axis, otherSegment), {
+    start: 0,
+    end: getWallLength(axis),
+  });
+  const isOnOther =
+    getIntervalLength(overlap) > TOLERANCE &&
+    getAxisPart(axis, overlap).every((point) => getSegmentDistance(point, ...otherSegment) < TOLERANCE);
+  return isOnOther ? overlap : undefined;
+}
+
+/** Returns the parts of `segment` that lie on none of `others`. */
+export function subtractSegments(segment: Segment, others: readonly Segment[]): Segment[] {
+  const axis = createWallAxis(...segment);
+  const overlaps = others.flatMap((other) => findAxisOverlap(axis, createWallAxis(...other)) ?? []);
+  if (overlaps.length === 0) return [segment];
+  return subtractIntervals({ start: 0, end: getWallLength(axis) }, overlaps).map((part) =>
+    getAxisPart(axis, part),
+  );
 }
 
 /** Moves an `edge` that lies along the strip of one of `dividers` onto that divider's line. */

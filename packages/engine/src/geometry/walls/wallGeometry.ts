@@ -5,6 +5,7 @@ import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
+import { getFloorEnclosures } from './enclosures';
 import type { WallSide } from './wallAxis';
 import { getWallGraph, type EndCut, type Endpoint, type WallBody } from './wallGraph';
 import { getOutlineBetween } from './wallOutline';
@@ -113,9 +114,9 @@ function internGeometry(geometry: WallGeometry): WallGeometry {
 }
 
 const computeFloorWalls = memoizeByFloor(
-  (floorWalls: Wall[], rooms: Room[]): FloorWalls => {
+  (floorWalls: Wall[], rooms: Room[], unenclosedRooms: Room[]): FloorWalls => {
     const graph = getWallGraph(floorWalls);
-    const contactsByBody = findRoomContacts(graph, rooms);
+    const contactsByBody = findRoomContacts(graph, rooms, unenclosedRooms);
     const wallsById = new Map<string, WallGeometry>();
     const walls = graph.bodies.map((body) => {
       const contacts = contactsByBody.get(body) ?? [];
@@ -133,6 +134,7 @@ export function getFloorWalls(project: Project, floorId: string): FloorWalls {
   return computeFloorWalls(
     getFloorEntities(project.walls, floorId),
     getFloorEntities(project.rooms, floorId),
+    getFloorEnclosures(project, floorId).unenclosedRooms,
   );
 }
 

@@ -6,10 +6,10 @@ import { getSegmentDistance } from '../../foundation/math/segment';
 import { areTransverse, getCrossProduct, getDotProduct } from '../../foundation/math/vector';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { getWallEnd, getWallStart, toWallCoordinates } from './wallAxis';
+import { getWallEnd, getWallStart, toWallCoordinates, type WallAxis } from './wallAxis';
 import { getFloorWallGraph, searchWallBodies, type WallBody, type WallGraph } from './wallGraph';
 
-export function getCenterLineDistance(wall: Wall, point: Point): number {
+export function getCenterLineDistance(wall: WallAxis, point: Point): number {
   return getSegmentDistance(point, getWallStart(wall), getWallEnd(wall));
 }
 

@@ -14,7 +14,7 @@ export interface WallSpan {
   start: number;
   end: number;
   roomId: string | null;
-  /** True if the span faces the outside or an outdoor room. */
+  /** True if the span faces the outside, an outdoor room or a room that is open to the outside. */
   isExterior: boolean;
   /** The paint or cladding, or null where the wall's own material is exposed. */
   finishId: string | null;
@@ -25,6 +25,7 @@ interface RoomContact {
   start: number;
   end: number;
   room: Room;
+  isExterior: boolean;
 }
 
 /** A shorter part of a side that touches no room belongs to the adjacent spans. */
@@ -35,27 +36,38 @@ const COVERAGE_SAMPLE_RATIOS = [0.1, 0.5, 0.9];
 const COVERAGE_SAMPLE_OFFSET = 0.005;
 
 /** Returns the parts of each wall's faces that lie on the edges of `rooms`. */
-export function findRoomContacts(graph: WallGraph, rooms: readonly Room[]): Map<WallBody, RoomContact[]> {
+export function findRoomContacts(
+  graph: WallGraph,
+  rooms: readonly Room[],
+  unenclosedRooms: readonly Room[],
+): Map<WallBody, RoomContact[]> {
   const contactsByBody = new Map<WallBody, RoomContact[]>();
   graph.bodies.forEach((body) => contactsByBody.set(body, []));
-  rooms.forEach((room) =>
+  rooms.forEach((room) => {
+    const isExterior = room.isOutdoor || unenclosedRooms.includes(room);
     getRegionRings(room).forEach((ring) =>
       findFaceContacts(graph, ring).forEach(({ body, side, start, end }) =>
-        contactsByBody.get(body)?.push({ side, start, end, room }),
+        contactsByBody.get(body)?.push({ side, start, end, room, isExterior }),
       ),
-    ),
-  );
+    );
+  });
   return contactsByBody;
 }
 
-function createSpan(wall: Wall, side: WallSide, start: number, end: number, room: Room | null): WallSpan {
+function createSpan(
+  wall: Wall,
+  side: WallSide,
+  start: number,
+  end: number,
+  contact: RoomContact | null,
+): WallSpan {
   const sideFinishId = side === 'left' ? wall.leftFinishId : wall.rightFinishId;
-  const finishId = sideFinishId ?? room?.wallPaintId ?? DEFAULT_WALL_PAINT_ID;
+  const finishId = sideFinishId ?? contact?.room.wallPaintId ?? DEFAULT_WALL_PAINT_ID;
   return {
     start,
     end,
-    roomId: room?.id ?? null,
-    isExterior: room?.isOutdoor ?? true,
+    roomId: contact?.room.id ?? null,
+    isExterior: contact?.isExterior ?? true,
     finishId: finishId === EXPOSED_FINISH_ID ? null : finishId,
   };
 }
@@ -102,20 +114,21 @@ export function createSideSpans(
   let previousEnd = 0;
   sideContacts
     .sort((a, b) => a.start - b.start)
-    .forEach(({ start, end, room }) => {
+    .forEach((contact) => {
+      const { start, end, room } = contact;
       const previousSpan: WallSpan | undefined = spans[spans.length - 1];
       if (isExteriorGap(graph, body, side, previousEnd, start)) {
         spans.push(
           createSpan(wall, side, previousEnd, start, null),
-          createSpan(wall, side, start, end, room),
+          createSpan(wall, side, start, end, contact),
         );
       } else if (!previousSpan) {
-        spans.push(createSpan(wall, side, 0, end, room));
+        spans.push(createSpan(wall, side, 0, end, contact));
       } else if (previousSpan.roomId === room.id) {
         previousSpan.end = end;
       } else {
         previousSpan.end = (previousEnd + start) / 2;
-        spans.push(createSpan(wall, side, previousSpan.end, end, room));
+        spans.push(createSpan(wall, side, previousSpan.end, end, contact));
       }
       previousEnd = end;
     });

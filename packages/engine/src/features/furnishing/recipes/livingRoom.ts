@@ -148,7 +148,7 @@ function placeSeatingWithTelevision(layout: RoomLayout, sofaId: string, maxOffse
           applyPose({ x, y: -span, rotation: 0 }, position),
         );
         const isValid =
-          !hasWall || backCorners.every((corner) => isOnWallFace(getPosition(corner), layout.room));
+          !hasWall || backCorners.every((corner) => isOnWallFace(getPosition(corner), layout.wallFaces));
         return isValid ? getCost(position) : Infinity;
       },
     });

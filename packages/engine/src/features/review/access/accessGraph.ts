@@ -2,16 +2,25 @@ import RBush from 'rbush';
 
 import { expandBounds, getBounds } from '../../../foundation/math/bounds';
 import { splitIntoBatches } from '../../../foundation/math/collections';
+import { divideInterval } from '../../../foundation/math/interval';
 import type { Point } from '../../../foundation/math/point';
 import { getRegionDistance, isPointInAnyRegion } from '../../../foundation/math/polygon';
 import { runSubtask, type Task } from '../../../foundation/tasks/task';
 import { getFloorFootprint } from '../../../geometry/floors/floorGeometry';
 import { findDoorAt } from '../../../geometry/openings/findDoorAt';
 import { getClippedOpeningSize, getWallOpenings } from '../../../geometry/openings/openingQueries';
+import { getOpenEdges, type OpenEdge } from '../../../geometry/rooms/openEdges';
 import { findRoomAt } from '../../../geometry/rooms/roomQueries';
 import { getStairGeometry } from '../../../geometry/stairs/stairGeometry';
 import { isWithinStep, MAX_STEP_HEIGHT } from '../../../geometry/walkable-surfaces/stepHeight';
-import { WALL_SIDES, type WallSide } from '../../../geometry/walls/wallAxis';
+import { findEnclosure } from '../../../geometry/walls/enclosures';
+import {
+  createWallAxis,
+  getWallLength,
+  getWallPoint,
+  WALL_SIDES,
+  type WallSide,
+} from '../../../geometry/walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../../geometry/walls/wallGeometry';
 import { findWallAt } from '../../../geometry/walls/wallQueries';
 import { getSpanAt, type WallSpan } from '../../../geometry/walls/wallSpans';
@@ -76,6 +85,13 @@ export class AccessGraph {
       batch.forEach((platform) => graph.connectPlatform(platform));
     }
     project.stairs.forEach((stair) => graph.connectProtrudingStair(stair));
+    for (const batch of splitIntoBatches(
+      project.dividers.length > 0 ? project.rooms : [],
+      ELEMENTS_PER_STEP,
+    )) {
+      yield 0;
+      batch.forEach((room) => graph.connectAcrossDividers(room));
+    }
     const walls = project.floors.flatMap(({ id }) => getFloorWalls(project, id).walls);
     for (const batch of splitIntoBatches(walls, ELEMENTS_PER_STEP)) {
       yield 0;
@@ -114,12 +130,32 @@ export class AccessGraph {
       return [findDoorAt(project, adjacentWall, facePoint)].filter((door) => door !== undefined);
 
     const point = getFacePoint(wall, side, distance, MAX_STEP_LENGTH);
-    const elevation = getFloor(project, wall.floorId).elevation + sill;
+    return this.findOutsideNodes(point, getFloor(project, wall.floorId).elevation + sill);
+  }
+
+  /** Returns the ground and the platforms outside all rooms that are within a step of `elevation` at `point`. */
+  private findOutsideNodes(point: Point, elevation: number): AccessNode[] {
     const owners = this.platformIndex
       .search(expandBounds(getBounds([point]), MAX_STEP_LENGTH))
       .filter((platform) => !platform.room && canStepOnto(platform, point, elevation))
       .map(({ owner }) => owner);
-    return isWithinStep(getGroundElevation(project, point), elevation) ? ['outside', ...owners] : owners;
+    return isWithinStep(getGroundElevation(this.project, point), elevation) ? ['outside', ...owners] : owners;
+  }
+
+  private findNodesBehind(room: Room, { segment, neighbor }: OpenEdge): AccessNode[] {
+    if (neighbor) return [neighbor];
+    if (findEnclosure(this.project, room)) return [];
+    const axis = createWallAxis(...segment);
+    const { elevation } = getFloor(this.project, room.floorId);
+    return divideInterval({ start: 0, end: getWallLength(axis) }, MAX_STEP_LENGTH).flatMap((distance) =>
+      this.findOutsideNodes(getWallPoint(axis, distance, -MAX_STEP_LENGTH), elevation),
+    );
+  }
+
+  private connectAcrossDividers(room: Room): void {
+    getOpenEdges(this.project, room)
+      .flatMap((edge) => this.findNodesBehind(room, edge))
+      .forEach((node) => this.components.joinNodes(room, node));
   }
 
   private connectThreshold(node: AccessNode, threshold: Threshold): void {

@@ -9,6 +9,7 @@ import {
   type ElementSurface,
   getWalkableSurfaces,
 } from '../../../geometry/walkable-surfaces/walkableSurfaces';
+import { findEnclosure } from '../../../geometry/walls/enclosures';
 import { getSortedFloors } from '../../../model/queries/floorQueries';
 import type { Floor } from '../../../model/schemas/floorSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
@@ -20,7 +21,7 @@ export interface Platform extends ElementSurface, Bounds {
   elevation: number;
   /** The highest floor that is at most one step above the platform. */
   floor: Floor;
-  /** The room of `floor` that contains the platform. */
+  /** The room of `floor` that contains the platform, which may continue across its dividers. */
   room: Room | undefined;
 }
 
@@ -34,7 +35,8 @@ function createPlatform(project: Project, surface: ElementSurface): Platform {
     upper.elevation <= elevation + MAX_STEP_HEIGHT ? upper : lower,
   );
   const room = findRoomAt(project, floor.id, firstPoint);
-  const isInRoom = room && samplePoints.every((point) => isPointInRegion(point, room));
+  const space = room && (findEnclosure(project, room) ?? room);
+  const isInRoom = space && samplePoints.every((point) => isPointInRegion(point, space));
   return { ...surface, ...getBounds(region.polygon), elevation, floor, room: isInRoom ? room : undefined };
 }
 

@@ -3,15 +3,16 @@ import { getPolygonDistance, getPolygonEdges } from '../../../foundation/math/po
 import { TOLERANCE } from '../../../foundation/math/scalar';
 import { getSegmentDistance, intersectSegments, type Segment } from '../../../foundation/math/segment';
 import { getLeftNormal, offsetPoint } from '../../../foundation/math/vector';
+import { getWallSegment } from '../../../geometry/walls/wallAxis';
 import {
   getFloorWallGraph,
   hasVolume,
   searchWallBodies,
   type Endpoint,
   type WallBody,
-  type WallGraph,
 } from '../../../geometry/walls/wallGraph';
 import { getOutlineBetween } from '../../../geometry/walls/wallOutline';
+import { getFloorEntities } from '../../../model/queries/entities';
 import type { Project } from '../../../model/schemas/projectSchema';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
 
@@ -43,10 +44,18 @@ function getEndDistance(endpoint: Endpoint, body: WallBody, setback: number = 0)
   );
 }
 
+function hasDividerAt(project: Project, { body, point }: Endpoint): boolean {
+  return getFloorEntities(project.dividers, body.wall.floorId).some(
+    (divider) => getSegmentDistance(point, ...getWallSegment(divider)) <= body.halfThickness + TOLERANCE,
+  );
+}
+
 /** Returns the gap between a free wall end and the nearest wall ahead of it. */
-export function findWallGap(graph: WallGraph, endpoint: Endpoint): WallGap | undefined {
+export function findWallGap(project: Project, endpoint: Endpoint): WallGap | undefined {
   const { body, point, junction, hosts } = endpoint;
-  if (junction.length > 1 || hosts.length > 0 || !hasVolume(body)) return undefined;
+  if (junction.length > 1 || hosts.length > 0 || !hasVolume(body) || hasDividerAt(project, endpoint))
+    return undefined;
+  const graph = getFloorWallGraph(project, body.wall.floorId);
   const gaps = searchWallBodies(graph, point, body.halfThickness + MAX_GAP_WIDTH)
     .filter((target) => target !== body)
     .map((target) => ({ endpoint, target, width: getEndDistance(endpoint, target) }));
@@ -63,7 +72,7 @@ export function checkWallGaps(project: Project, floorId: string): ReviewIssue[] 
   const reportedTargets = new Map<WallBody, WallBody>();
   return graph.bodies.flatMap((body) => {
     const gap = body.endpoints
-      .map((endpoint) => findWallGap(graph, endpoint))
+      .map((endpoint) => findWallGap(project, endpoint))
       .find((candidate) => candidate && reportedTargets.get(candidate.target) !== body);
     if (!gap) return [];
     reportedTargets.set(body, gap.target);

@@ -2,6 +2,7 @@ import { getIntervalLength, intersectIntervals } from '../../../foundation/math/
 import { getFloorGeometry } from '../../../geometry/floors/floorGeometry';
 import { isGlazedDoor } from '../../../geometry/openings/glazedDoor';
 import { getOpeningInterval, getWallOpenings } from '../../../geometry/openings/openingQueries';
+import { getFloorEnclosures } from '../../../geometry/walls/enclosures';
 import type { WallGeometry } from '../../../geometry/walls/wallGeometry';
 import type { WallSpan } from '../../../geometry/walls/wallSpans';
 import { isHabitable } from '../../../model/queries/roomUsage';
@@ -28,9 +29,17 @@ export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
   const glazedSpans = walls.flatMap((geometry) =>
     getWallOpenings(project, geometry.wall.id).flatMap((opening) => getGlazedSpans(geometry, opening)),
   );
-  const glazedRoomIds = new Set(glazedSpans.map((span) => span.roomId));
+  const { enclosuresByRoomId } = getFloorEnclosures(project, floorId);
+  const daylightRoomIds = [
+    ...glazedSpans.map((span) => span.roomId),
+    ...rooms.filter(({ room }) => room.isOutdoor).map(({ room }) => room.id),
+  ];
+  const litEnclosures = new Set(daylightRoomIds.map((roomId) => enclosuresByRoomId.get(roomId)));
   return rooms
-    .filter(({ room }) => !glazedRoomIds.has(room.id) && isHabitable(room))
+    .filter(({ room }) => {
+      const enclosure = enclosuresByRoomId.get(room.id);
+      return enclosure && !litEnclosures.has(enclosure) && isHabitable(room);
+    })
     .map(({ room, labelPosition: position }) =>
       createIssue('missingWindow', { elementId: room.id, floorId, position }),
     );

@@ -2,7 +2,7 @@ import { addTerrainFeature, COMFORTABLE_GRADIENT_PERCENT } from '../../../comman
 import type { Point } from '../../../foundation/math/point';
 import { orientCounterClockwise } from '../../../foundation/math/polygon';
 import { getDirection, getDotProduct, getVectorAngle, roundPoint } from '../../../foundation/math/vector';
-import { getFloorFootprint } from '../../../geometry/floors/floorGeometry';
+import { getFloorExtent } from '../../../geometry/floors/floorExtent';
 import { getOpeningCenter } from '../../../geometry/openings/openingQueries';
 import { getTerrainModel } from '../../../geometry/terrain/terrainModel';
 import { findEntity } from '../../../model/queries/entities';
@@ -36,7 +36,7 @@ function findRampLength(
 
 /** Returns the outlines of the buildings, pools and other ramps that would interrupt a ramp along `downhill`. */
 function getObstacleOutlines(project: Project, floorId: string, downhill: Point): Point[][] {
-  const buildings = [floorId, getGroundFloor(project).id].flatMap((id) => getFloorFootprint(project, id));
+  const buildings = [floorId, getGroundFloor(project).id].flatMap((id) => getFloorExtent(project, id));
   const cuts = getTerrainModel(project).cuts.filter((cut) =>
     cut.downhill ? getDotProduct(cut.downhill, downhill) < MIN_PARALLEL_COSINE : cut.source.type === 'pit',
   );

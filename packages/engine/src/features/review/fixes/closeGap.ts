@@ -4,7 +4,7 @@ import type { Point } from '../../../foundation/math/point';
 import { getClosestSegmentPoint, intersectLines } from '../../../foundation/math/segment';
 import { getDistance } from '../../../foundation/math/vector';
 import { getWallSegment } from '../../../geometry/walls/wallAxis';
-import { findWallBody, getFloorWallGraph, type Endpoint } from '../../../geometry/walls/wallGraph';
+import { findWallBody, type Endpoint } from '../../../geometry/walls/wallGraph';
 import { isFreeEnd } from '../../../geometry/walls/wallMotion';
 import { getWallFaceDistance } from '../../../geometry/walls/wallQueries';
 import type { Project } from '../../../model/schemas/projectSchema';
@@ -47,10 +47,10 @@ function closeGap(project: Project, { endpoint, target }: WallGap): Project {
 }
 
 /** Closes the gaps at both ends of the wall that `issue` reports. */
-export function closeWallGaps(project: Project, { elementId, floorId }: ReviewIssue): Project {
+export function closeWallGaps(project: Project, { elementId }: ReviewIssue): Project {
   return [0, 1].reduce((current, endpointIndex) => {
     const endpoint = findWallBody(current, elementId)?.endpoints[endpointIndex];
-    const gap = endpoint && findWallGap(getFloorWallGraph(current, floorId), endpoint);
+    const gap = endpoint && findWallGap(current, endpoint);
     return gap ? closeGap(current, gap) : current;
   }, project);
 }
