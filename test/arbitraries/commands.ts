@@ -64,6 +64,15 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
       project,
       project.dividers.slice(0, 1).map((divider) => engine.previewDividerMove(project, divider, delta)),
     ),
+  addNote: ({ project, floorId, start, end }) =>
+    engine.addNote(project, { floorId, position: start, arrowTip: end, text: 'Socket' }),
+  addDimension: ({ project, floorId, start, end }) => {
+    const [from, to] = engine.snapMeasurement(project, floorId, [start, end], {
+      tolerance: 1,
+      gridSize: 0.1,
+    });
+    return engine.addDimension(project, { floorId, start: from.point, end: to.point });
+  },
   setWallThickness: ({ project, wallId, length }) =>
     engine.updateWall(project, wallId, { thickness: length / 5 }),
   setWallHeight: ({ project, wallId, length }) => engine.updateWall(project, wallId, { height: length }),

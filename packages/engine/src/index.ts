@@ -174,6 +174,7 @@ export {
   getImageIds,
   getTraceImageOutline,
 } from './model/queries/traceImageQueries';
+export type { Dimension, Note } from './model/schemas/annotationSchemas';
 export { createProject, type NewProjectInput } from './model/schemas/createProject';
 export type { Divider } from './model/schemas/dividerSchema';
 export { elevatorSchema, type Elevator } from './model/schemas/elevatorSchema';
@@ -187,6 +188,7 @@ export {
   MAX_FLOOR_COUNT,
   MAX_HEIGHT,
   MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
   MAX_OBJECT_COUNT,
   MAX_WALL_COUNT,
 } from './model/schemas/limits';
@@ -251,6 +253,17 @@ export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/el
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
 export { createFaceCounter, ModelTooLargeError } from './geometry/model-detail/faceLimit';
 export { getOmittedDetails } from './geometry/model-detail/modelDetail';
+export {
+  DIMENSION_ENDS,
+  type DimensionEnd,
+  findDetachedEnds,
+  getDimensionLine,
+} from './geometry/measuring/dimensionGeometry';
+export {
+  type MeasureSnapOptions,
+  snapMeasurement,
+  snapMeasurementEnd,
+} from './geometry/measuring/snapMeasurement';
 export { findCarrier } from './geometry/object-placement/carriedObjects';
 export { getRoomCeilings } from './geometry/object-placement/ceilingHeight';
 export {
@@ -387,6 +400,13 @@ export {
   transformElements,
 } from './commands/elements/elementCommands';
 export { canMoveToFloor, moveElementToFloor } from './commands/elements/moveElementToFloor';
+export {
+  addDimension,
+  addNote,
+  MIN_DIMENSION_LENGTH,
+  updateDimension,
+  updateNote,
+} from './commands/annotations/annotationCommands';
 export {
   addDivider,
   moveDividers,

@@ -2,6 +2,8 @@ import type { ElementKind } from '@atrio/engine';
 import type { ComponentType } from 'react';
 
 import type { ElementManipulator } from '@/lib/editor-tools/elementHandle';
+import { dimensionManipulator } from '@/lib/editor-tools/measure/dimensionManipulator';
+import { noteManipulator } from '@/lib/editor-tools/measure/noteManipulator';
 import { objectManipulator } from '@/lib/editor-tools/objects/objectManipulator';
 import { openingManipulator } from '@/lib/editor-tools/openings/openingManipulator';
 import { roomManipulator } from '@/lib/editor-tools/rooms/roomManipulator';
@@ -14,6 +16,8 @@ import {
 import { dividerManipulator } from '@/lib/editor-tools/walls/dividerManipulator';
 import { wallManipulator } from '@/lib/editor-tools/walls/wallManipulator';
 
+import { DimensionProperties } from './annotations/DimensionProperties';
+import { NoteProperties } from './annotations/NoteProperties';
 import type { ElementPropertiesProps } from './editorProps';
 import { ObjectProperties } from './objects/ObjectProperties';
 import { OpeningProperties } from './openings/OpeningProperties';
@@ -43,4 +47,6 @@ export const ELEMENT_EDITORS: Record<ElementKind, ElementEditor> = {
   roof: { manipulator: roofManipulator, Properties: RoofProperties },
   terrainFeature: { manipulator: terrainManipulator, Properties: TerrainProperties },
   object: { manipulator: objectManipulator, Properties: ObjectProperties },
+  note: { manipulator: noteManipulator, Properties: NoteProperties },
+  dimension: { manipulator: dimensionManipulator, Properties: DimensionProperties },
 };

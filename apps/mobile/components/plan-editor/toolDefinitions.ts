@@ -16,6 +16,7 @@ import { traceTool } from '@/lib/editor-tools/trace/traceTool';
 import { parallelWallTool } from '@/lib/editor-tools/walls/parallelWallTool';
 import { wallTool } from '@/lib/editor-tools/walls/wallTool';
 
+import { MeasureOptionsBar } from './annotations/MeasureOptionsBar';
 import type { ToolOptionsProps } from './editorProps';
 import { ELEMENT_EDITORS } from './elementEditors';
 import { ObjectToolSheet } from './objects/ObjectToolSheet';
@@ -51,6 +52,6 @@ export const TOOL_DEFINITIONS: Record<ToolId, ToolDefinition> = {
   roof: { tool: roofTool, OptionsBar: RoofOptionsBar },
   terrain: { tool: terrainTool, OptionsBar: TerrainOptionsBar, groundMargin: 4 },
   object: { tool: objectTool, Sheet: ObjectToolSheet },
-  measure: { tool: measureTool },
+  measure: { tool: measureTool, OptionsBar: MeasureOptionsBar },
   trace: { tool: traceTool, OptionsBar: TraceOptionsBar },
 };

@@ -4,6 +4,7 @@ import { type Bounds, expandBounds } from '@atrio/engine';
 import type { EditorContext } from './editorTool';
 import type { ElementManipulator } from './elementHandle';
 import { placeLabels } from './labelPlacement';
+import { getPlanTextSize } from './planTextSize';
 import { getCoveredBounds } from './previewCoverage';
 
 export interface EditorPlan {
@@ -16,8 +17,7 @@ interface EditorPlanOptions extends Pick<PlanOptions, 'getRoomName' | 'showsRoof
   manipulator?: ElementManipulator;
 }
 
-// Sizes are in screen points.
-const PLAN_FONT_SIZE = 12;
+/** In screen points. */
 const SELECTION_CLEARANCE = 1;
 
 function getSelectionBounds(context: EditorContext, manipulator?: ElementManipulator): Bounds[] {
@@ -39,7 +39,8 @@ export function createEditorPlan(
   const primitives = createFloorPlan(project, floorId, {
     ...planOptions,
     displayFormat,
-    textSize: PLAN_FONT_SIZE * metersPerPoint,
+    textSize: getPlanTextSize(metersPerPoint),
+    annotationMode: 'legible',
     dimensionMode: 'walls',
     reservedBounds: getSelectionBounds({ ...view, dimensions: [], roomLabels: [] }, manipulator),
   });

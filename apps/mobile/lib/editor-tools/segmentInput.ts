@@ -25,13 +25,14 @@ export function handleSegmentEvent(
   { anchor, gesture }: SegmentState,
   event: ToolEvent,
   context: EditorContext,
+  snapPoint = (point: Point, origin?: Point): PointerSnap => snapPointer(point, context, { origin }),
 ): SegmentTransition {
   if (event.type === 'finish') return { state: NO_SEGMENT };
   if (event.type === 'cancel') return { state: { anchor, gesture: null } };
 
   const startsDrag = event.type === 'pointerMove' && !anchor && !gesture?.isDrag;
-  const start = startsDrag ? snapPointer(event.downPoint, context).point : (gesture?.start ?? anchor);
-  const cursor = snapPointer(event.point, context, { origin: start ?? undefined });
+  const start = startsDrag ? snapPoint(event.downPoint).point : (gesture?.start ?? anchor);
+  const cursor = snapPoint(event.point, start ?? undefined);
   if (event.type !== 'pointerUp') {
     return { state: { anchor, gesture: { start, cursor, isDrag: event.type === 'pointerMove' } } };
   }

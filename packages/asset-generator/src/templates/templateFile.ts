@@ -18,10 +18,12 @@ const VEHICLE_IDS = catalogItems.filter((item) => item.traits.role === 'vehicle'
 /** Schema defaults, which a template file omits. */
 const DEFAULT_VALUES = new Map<string, unknown>([
   ['axisScale', [1, 1, 1]],
+  ['dimensions', []],
   ['dividers', []],
   ['holes', []],
   ['isExisting', false],
   ['isOutdoor', false],
+  ['notes', []],
   ['leftFinishId', null],
   ['rightFinishId', null],
   ['hingeSide', 'start'],

@@ -9,7 +9,7 @@ import type {
 } from '../primitives/primitive';
 import { getArcSweep } from '../primitives/primitiveBounds';
 import { CAP_HEIGHT } from '../svg/printStyle';
-import { toSingleLine } from '../views/annotations';
+import { toSingleLine } from '../primitives/annotations';
 import { CODES, createPointTags, type Tag } from './dxfTags';
 
 export const DASHED_LINE_TYPE = 'DASHED';

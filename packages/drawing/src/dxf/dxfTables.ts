@@ -48,6 +48,8 @@ const COLOR_INDICES: Record<Layer, number> = {
   hatching: 251,
   dimensions: 3,
   annotations: 41,
+  measurements: 131,
+  notes: 51,
 };
 const DEFAULT_LINE_WEIGHT = -3;
 const VIEWPORT_ASPECT = 1.6;

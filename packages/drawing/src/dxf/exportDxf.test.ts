@@ -1,4 +1,5 @@
 import { getBounds, LAYERS } from '@atrio/engine';
+import { addTestDimension, addTestNote } from '@test/builders/annotations';
 import {
   buildGardenHouse,
   buildProjectWithWalls,
@@ -124,4 +125,24 @@ it.each([
   ['control codes', '%%d ^J \\U+0041', '%%%%%%d ^ J \\U+005CU+0041'],
 ])('keeps a room name with %s as text', async (_description, name, expectedText) => {
   expect(await readRoomTexts(name)).toContain(expectedText);
+});
+
+it('writes each line of a note as TEXT, in which braces and "\\P" are no codes', async () => {
+  const dxf = await readDxf(addTestNote(buildRectangleProject(), '{\\P} <b> &\n0\r\nEOF\n50%% ^ Baño 🛁'));
+
+  expect(getEntities(dxf, 'TEXT', 'NOTES').map(({ text }) => text)).toEqual([
+    '{\\P} <b> &',
+    '0',
+    'EOF',
+    '50%%%%%% ^  Baño 🛁',
+  ]);
+});
+
+it('writes a kept dimension once, as a DIMENSION on its own layer', async () => {
+  const dxf = await readDxf(addTestDimension(buildRectangleProject(), [0.1, 1], [3.9, 1]));
+  const [{ actualMeasurement, block }, ...others] = getEntities(dxf, 'DIMENSION', 'MEASUREMENTS');
+
+  expect(others).toEqual([]);
+  expect(actualMeasurement).toBe(3.8);
+  expect(dxf.blocks[block].entities).toContainEqual(expect.objectContaining({ text: '3.80 m' }));
 });

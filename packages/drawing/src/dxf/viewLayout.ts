@@ -2,7 +2,7 @@ import { addVectors, type Bounds, getBounds, getBoundsCorners, type Point, scale
 
 import { getTextBounds } from '../primitives/measureText';
 import type { TextPrimitive } from '../primitives/primitive';
-import { createParagraph, wrapLines } from '../views/annotations';
+import { createParagraph, wrapLines } from '../primitives/annotations';
 import type { View, ViewGroup } from '../views/view';
 
 interface PlacedView {

@@ -9,6 +9,7 @@ import {
 } from '@atrio/engine';
 
 import type { Primitive, TextPrimitive } from '../primitives/primitive';
+import { drawAnnotations } from './annotationSymbols';
 import { ELEMENT_SYMBOLS, PAINT_LEVELS } from './elementSymbols';
 import { LabelLayout } from './labelLayout';
 import { internSymbolOptions, type PlanOptions } from './planOptions';
@@ -43,7 +44,10 @@ export function* generateFloorPlan(
     symbols = symbols.concat(...symbolSets.map((symbolSet) => symbolSet[level] ?? []));
   const isUnderRoof = symbolSets.some(({ roofs }) => roofs);
 
+  const annotations = options.annotationMode ? drawAnnotations(project, floorId, options) : [];
+  obstacles = obstacles.concat(annotations.flatMap(({ lineBounds }) => lineBounds));
   const layout = new LabelLayout(obstacles, getCoveringBounds(project, floorId));
+  annotations.forEach(({ textBounds }) => layout.reserveBounds(textBounds));
   options.reservedBounds?.forEach((bounds) => layout.reserveBounds(bounds));
   yield PROGRESS.symbols;
 
@@ -67,6 +71,7 @@ export function* generateFloorPlan(
         (symbol) => symbol.type === 'text' && !isObstructed(symbol) && layout.reserveText(symbol),
       ),
       hasDimensions ? drawEnclosedDimensions(project, floorId, facadeDimensions, layout, options) : [],
+      annotations.flatMap(({ primitives }) => primitives),
     );
 }
 

@@ -98,4 +98,7 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
     }),
     getLabelObstacles: (project, floorId) => getFurnitureBounds(project, floorId),
   },
+  // These are laid out with the labels, by `drawAnnotations`.
+  note: { drawSymbols: () => ({}), getLabelObstacles: null },
+  dimension: { drawSymbols: () => ({}), getLabelObstacles: null },
 };

@@ -7,7 +7,7 @@ import type { SymbolOptions } from './planOptions';
 type DimensionSpan = Pick<DimensionPrimitive, 'start' | 'end' | 'offset' | 'elementId'>;
 
 /** Size of dimension text, relative to `textSize`. */
-const TEXT_SIZE_RATIO = 0.92;
+export const DIMENSION_TEXT_RATIO = 0.92;
 
 /** Returns the dimension of `span` in the longest notation that fits between its ends, or `null` if none does. */
 export function fitDimension(
@@ -20,6 +20,6 @@ export function fitDimension(
   if (displayFormat.unitSystem === 'metric') notations.push(formatNumber(length, displayFormat.language));
   const text = notations.find((notation) => measureText(notation, textSize) <= length);
   return text
-    ? { type: 'dimension', layer: 'dimensions', ...span, text, textSize: textSize * TEXT_SIZE_RATIO }
+    ? { type: 'dimension', layer: 'dimensions', ...span, text, textSize: textSize * DIMENSION_TEXT_RATIO }
     : null;
 }

@@ -45,6 +45,7 @@ export function getDimensionText(dimension: DimensionPrimitive): TextPrimitive {
     rotation: getReadableAngle(direction),
     alignment: 'center',
     emphasis: 'regular',
+    backing: dimension.textBacking,
   };
 }
 

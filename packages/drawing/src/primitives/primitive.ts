@@ -67,6 +67,7 @@ export interface DimensionPrimitive extends PrimitiveBase {
   textSize: number;
   /** Position of the text, from 0 at `start` to 1 at `end`. Defaults to 0.5. */
   textPositionRatio?: number;
+  textBacking?: Fill;
 }
 
 /** Coordinates are in meters with y up. Primitives are painted in array order. */

@@ -7,7 +7,7 @@ import {
 } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
-import { createShape, createText } from '../views/annotations';
+import { createShape, createText } from '../primitives/annotations';
 import type { Scale } from './scales';
 
 const MAX_BAR_LENGTH = 52;

@@ -1,7 +1,7 @@
 import { type Bounds, expandBounds, flatMapInSteps, splitIntoBatches, sumBy, type Task } from '@atrio/engine';
 
 import type { LineWeight, Primitive, TextPrimitive } from '../primitives/primitive';
-import { createLine, createParagraph, createText, LINE_HEIGHT, wrapLines } from '../views/annotations';
+import { createLine, createParagraph, createText, LINE_HEIGHT, wrapLines } from '../primitives/annotations';
 import { getContentBounds, type PaperName } from './paper';
 import { joinTitles, type SheetContent } from './sheet';
 

@@ -8,7 +8,7 @@ import {
   createText,
   LINE_HEIGHT,
   wrapLines,
-} from '../views/annotations';
+} from '../primitives/annotations';
 import { getFrameBounds, TITLE_BLOCK_HEIGHT } from './paper';
 import { drawScaleBar } from './scaleBar';
 import type { SheetContent, SheetInput } from './sheet';

@@ -14,7 +14,7 @@ import {
 import { getDimensionText } from '../primitives/expandDimension';
 import { measureText } from '../primitives/measureText';
 import type { Primitive } from '../primitives/primitive';
-import { createLine, createText, createTextBacking } from '../views/annotations';
+import { createLine, createText, createTextBacking } from '../primitives/annotations';
 import { transformPrimitive } from '../views/transformPrimitive';
 import type { View, ViewGroup } from '../views/view';
 import { getContentBounds, PAPER_TEXT_SIZE, type PaperName } from './paper';

@@ -10,7 +10,7 @@ import type {
   TextPrimitive,
 } from '../primitives/primitive';
 import { getArcSweep } from '../primitives/primitiveBounds';
-import { createTextBacking, toSingleLine } from '../views/annotations';
+import { createTextBacking, toSingleLine } from '../primitives/annotations';
 import { CAP_HEIGHT, PEN_WIDTHS, PRINT_PALETTE } from './printStyle';
 
 const ROUNDING_FACTOR = 100;

@@ -1,4 +1,5 @@
 import { getBounds, runTask } from '@atrio/engine';
+import { addTestNote } from '@test/builders/annotations';
 import { buildGardenHouse, buildProjectWithWalls, buildWall } from '@test/builders/projects';
 import { layOutSheets } from '@test/exports/drawings';
 import { INJECTION_NAME } from '@test/exports/modelFiles';
@@ -43,6 +44,20 @@ it('draws the 2 m mark of a 1:50 scale bar 40 mm from its zero', async () => {
   const { text: texts } = await readWallPlan();
   const getX = (label) => Number(/\((\S+)/.exec(texts.find((text) => text['#text'] === label).transform)[1]);
   expect(getX('2') - getX('0')).toBeCloseTo(40, 1);
+});
+
+it('prints each line of a note as text', async () => {
+  const lines = ['</text><b>', '&amp; %% {\\P} ^', 'Baño 🛁'];
+  const [planSvg] = await renderSheets(addTestNote(buildGardenHouse(), lines.join('\n')));
+
+  expect(getSvgTexts(parser.parse(planSvg).svg)).toEqual(expect.arrayContaining(lines));
+});
+
+it('keeps a note far from the building on the paper', async () => {
+  const [planSvg] = await renderSheets(addTestNote(buildGardenHouse(), 'Gate', { position: [-60, 0] }));
+  const { transform } = parser.parse(planSvg).svg.text.find((text) => text['#text'] === 'Gate');
+
+  expect(Number(/\((\S+)/.exec(transform)[1])).toBeGreaterThan(0);
 });
 
 describe('with markup and a line break in every name', () => {

@@ -23,7 +23,7 @@ import { getChainBaselines } from '../plan/exteriorDimensions';
 export interface ChainSide {
   floorId: string;
   baseline: Segment;
-  /** Distances from `baseline` that garden walls, stairs and architecture pieces occupy, nearest first. */
+  /** Distances from `baseline` that garden walls, stairs and architecture pieces occupy. */
   obstacles: Interval[];
 }
 
@@ -39,18 +39,23 @@ function getObstacleOutlines(project: Project, floorId: string): Point[][] {
   ];
 }
 
+/** Returns the distances from `baseline` that those of `outlines` occupy which lie in front of it. */
+export function getObstacleIntervals(baseline: Segment, outlines: Point[][]): Interval[] {
+  const direction = getDirection(...baseline);
+  const span = { start: 0, end: getDistance(...baseline) };
+  const projectOutline = (outline: Point[], axis: Point): Interval =>
+    getValueRange(outline.map((point) => getDotProduct(subtractVectors(point, baseline[0]), axis)));
+  return outlines
+    .filter((outline) => doIntervalsOverlap(projectOutline(outline, direction), span))
+    .map((outline) => projectOutline(outline, getLeftNormal(direction)))
+    .filter(({ end }) => end > 0);
+}
+
 export function getChainSides(project: Project, floorId: string): ChainSide[] {
   const outlines = getObstacleOutlines(project, floorId);
-  return getChainBaselines(project, floorId).map((baseline) => {
-    const direction = getDirection(...baseline);
-    const span = { start: 0, end: getDistance(...baseline) };
-    const projectOutline = (outline: Point[], axis: Point): Interval =>
-      getValueRange(outline.map((point) => getDotProduct(subtractVectors(point, baseline[0]), axis)));
-    const obstacles = outlines
-      .filter((outline) => doIntervalsOverlap(projectOutline(outline, direction), span))
-      .map((outline) => projectOutline(outline, getLeftNormal(direction)))
-      .filter(({ end }) => end > 0)
-      .sort((a, b) => a.start - b.start);
-    return { floorId, baseline, obstacles };
-  });
+  return getChainBaselines(project, floorId).map((baseline) => ({
+    floorId,
+    baseline,
+    obstacles: getObstacleIntervals(baseline, outlines),
+  }));
 }

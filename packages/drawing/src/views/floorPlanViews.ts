@@ -13,6 +13,7 @@ import {
   type Project,
 } from '@atrio/engine';
 
+import { drawAnnotations } from '../plan/annotationSymbols';
 import { generateFloorPlan } from '../plan/createFloorPlan';
 import { getPlanCorners } from '../projections/buildingModel';
 import type { Building } from './building';
@@ -21,6 +22,7 @@ import {
   drawDimensionChains,
   drawOverallDimensions,
   getAnnotatedCorners,
+  getAnnotationExtent,
   getDimensionedBox,
 } from './planAnnotations';
 import { cutArchitecturePieces } from './planCuts';
@@ -56,11 +58,19 @@ export function createFloorPlanViews(input: DrawingInput, building: Building): V
 
   const createView = (floor: Floor): View => ({
     title: labels.getPlanTitle(labels.getFloorName(floor)),
-    getBounds: (textSize) => getBounds(getAnnotatedCorners(project, building, textSize)),
-    drawDimensions: (textSize) =>
-      project.walls.length > 0
+    getBounds: (textSize) =>
+      getBounds([
+        ...getAnnotatedCorners(project, building, textSize),
+        ...getAnnotationExtent(project, textSize),
+      ]),
+    drawDimensions: (textSize) => [
+      ...(project.walls.length > 0
         ? drawDimensionChains(project, floor.id, building, { displayFormat, textSize })
-        : drawOverallDimensions(building, { displayFormat, textSize }),
+        : drawOverallDimensions(building, { displayFormat, textSize })),
+      ...drawAnnotations(input.project, floor.id, { displayFormat, textSize })
+        .flatMap(({ primitives }) => primitives)
+        .filter((primitive) => primitive.type === 'dimension'),
+    ],
     *draw(textSize) {
       const tags = drawPlanTags(input, floor.id, textSize);
       yield 0;
@@ -68,11 +78,13 @@ export function createFloorPlanViews(input: DrawingInput, building: Building): V
         displayFormat,
         textSize,
         dimensionMode: 'none',
+        annotationMode: 'complete',
         reservedBounds: tags.map((tag) => tag.bounds),
         getRoomName: labels.getRoomName,
       });
       yield 1;
-      return (yield* cutArchitecturePieces(plan, project, floor, building.model)).concat(
+      const symbols = plan.filter(({ type }) => type !== 'dimension');
+      return (yield* cutArchitecturePieces(symbols, project, floor, building.model)).concat(
         tags.flatMap((tag) => tag.primitives),
         drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize),
       );

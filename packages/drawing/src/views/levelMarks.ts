@@ -11,7 +11,7 @@ import {
 import { createChain } from '../plan/exteriorDimensions';
 import { LabelLayout } from '../plan/labelLayout';
 import type { DimensionPrimitive, Primitive } from '../primitives/primitive';
-import { createLine, createParagraph, createShape, createText, wrapLines } from './annotations';
+import { createLine, createParagraph, createShape, createText, wrapLines } from '../primitives/annotations';
 import type { Building } from './building';
 import type { DrawingInput } from './view';
 

@@ -12,12 +12,13 @@ import {
   type WallGeometry,
 } from '@atrio/engine';
 
+import { drawAnnotations } from '../plan/annotationSymbols';
 import { LabelLayout } from '../plan/labelLayout';
 import { measureText } from '../primitives/measureText';
 import type { Primitive } from '../primitives/primitive';
 import type { DepthBuffer } from '../projections/depthBuffer';
 import { toViewPoint, type ViewPlane } from '../projections/viewPlane';
-import { createShape, createText, getRegularPolygon } from './annotations';
+import { createShape, createText, getRegularPolygon } from '../primitives/annotations';
 import { getOpeningTypes } from './openingTypes';
 import type { DrawingInput } from './view';
 
@@ -86,6 +87,11 @@ function placeTag(
 /** Returns the tags of a floor plan: outside a facade, or on the side of a partition that the door does not swing to. */
 export function drawPlanTags(input: DrawingInput, floorId: string, textSize: number): OpeningTag[] {
   const layout = new LabelLayout();
+  for (const { textBounds } of drawAnnotations(input.project, floorId, {
+    displayFormat: input.displayFormat,
+    textSize,
+  }))
+    layout.reserveBounds(textBounds);
   return getTaggedOpenings(input).flatMap((tagged) => {
     const { offset, width, swingSide } = tagged.opening;
     const { wall, exteriorSide } = tagged.geometry;

@@ -2,7 +2,9 @@ import {
   expandBounds,
   getBounds,
   getBoundsCorners,
+  getDimensionLine,
   getDirection,
+  getFloorEntities,
   getLeftNormal,
   getPolygonEdges,
   offsetPoint,
@@ -14,10 +16,11 @@ import {
 import { drawExteriorDimensions } from '../plan/exteriorDimensions';
 import { fitDimension } from '../plan/fitDimension';
 import type { SymbolOptions } from '../plan/planOptions';
+import { getNoteBounds } from '../plan/symbols/noteSymbol';
 import type { DimensionPrimitive } from '../primitives/primitive';
 import { type Box, getPlanCorners, rotateBox } from '../projections/buildingModel';
 import type { Building } from './building';
-import type { ChainSide } from './chainSides';
+import { type ChainSide, getObstacleIntervals } from './chainSides';
 import { SECTION_MARK_LENGTH } from './sectionMarks';
 
 // Lengths are multiples of `textSize`.
@@ -26,11 +29,30 @@ const TAG_CLEARANCE = 1.3;
 const CHAINS_DEPTH = 9;
 const OVERALL_GAP = 2;
 const OVERALL_DEPTH = 4;
+/** From the line of a kept dimension to the far side of its text. */
+const DIMENSION_TEXT_DEPTH = 1.3;
 /** The chains cross an obstacle that continues farther than both of these, to stay near what they measure. */
 const MAX_OBSTACLE_DEPTH = { meters: 5, textSizes: 30 };
 
-/** Returns the distance by which the chains of a side move outwards to clear the opening tags, eaves and obstacles. */
-function getChainClearance({ roofs }: Project, { obstacles }: ChainSide, textSize: number): number {
+/** Returns the points that bound each note and kept dimension of a floor. */
+function getAnnotationOutlines(project: Project, floorId: string, textSize: number): Point[][] {
+  return [
+    ...getFloorEntities(project.notes, floorId).map((note) =>
+      getBoundsCorners(getNoteBounds(note, textSize)),
+    ),
+    ...getFloorEntities(project.dimensions, floorId).map((dimension) => {
+      const offset = dimension.offset + (dimension.offset < 0 ? -1 : 1) * DIMENSION_TEXT_DEPTH * textSize;
+      return [...getDimensionLine(dimension), ...getDimensionLine({ ...dimension, offset })];
+    }),
+  ];
+}
+
+/** Returns the distance by which the chains of a side move outwards to clear tags, eaves, obstacles and annotations. */
+function getChainClearance(project: Project, side: ChainSide, textSize: number): number {
+  const { roofs } = project;
+  const obstacles = side.obstacles
+    .concat(getObstacleIntervals(side.baseline, getAnnotationOutlines(project, side.floorId, textSize)))
+    .sort((a, b) => a.start - b.start);
   const maxDepth = Math.max(MAX_OBSTACLE_DEPTH.meters, MAX_OBSTACLE_DEPTH.textSizes * textSize);
   let clearance = Math.max(TAG_CLEARANCE * textSize, ...roofs.map(({ overhang }) => overhang - textSize));
   for (const { start, end } of obstacles) {
@@ -87,4 +109,13 @@ export function getAnnotatedCorners(project: Project, building: Building, textSi
     { ...bounds, minY, maxY },
   ];
   return crossArms.flatMap((arm) => getPlanCorners(arm, building.model));
+}
+
+/** Returns the points that a plan must include to show the notes and kept dimensions of every floor. */
+export function getAnnotationExtent(project: Project, textSize: number): Point[] {
+  return [
+    ...project.floors.flatMap(({ id }) => getAnnotationOutlines(project, id, textSize).flat()),
+    ...project.notes.flatMap(({ arrowTip }) => (arrowTip ? [arrowTip] : [])),
+    ...project.dimensions.flatMap(({ start, end }) => [start, end]),
+  ];
 }

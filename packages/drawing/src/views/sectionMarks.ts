@@ -4,7 +4,7 @@ import type { Primitive } from '../primitives/primitive';
 import { type Box, rotateBox } from '../projections/buildingModel';
 import type { BuildingPlane } from '../projections/projectBuilding';
 import { toPlanPosition } from '../projections/viewPlane';
-import { createLine, createShape, createText } from './annotations';
+import { createLine, createShape, createText } from '../primitives/annotations';
 
 export interface Section {
   letter: string;

@@ -18,7 +18,7 @@ import { getTextBounds, measureText } from '../primitives/measureText';
 import type { Fill, Primitive, TextPrimitive } from '../primitives/primitive';
 import type { Projection } from '../projections/projectBuilding';
 import { interpolateViewPoint, toViewPoint, type ViewPlane } from '../projections/viewPlane';
-import { createText, toSingleLine } from './annotations';
+import { createText, toSingleLine } from '../primitives/annotations';
 import type { DrawingInput } from './view';
 
 // Offsets from a room's center at which a label is tried, as fractions of the free space.

@@ -16,7 +16,7 @@ export function ElementFloorChoice({ element }: { element: ElementRef }): ReactN
   const getFloorName = useFloorName();
   const runUndoableCommand = useRunUndoableCommand();
   const currentFloorId = getElementFloorId(project, element);
-  if (project.floors.length === 1 || !currentFloorId) return null;
+  if (!currentFloorId) return null;
 
   function moveToFloor(floorId: string): void {
     if (floorId === currentFloorId) return;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MoreSection, Sheet } from '@/components/ui';
+import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useRunCommand } from '../useRunCommand';
@@ -36,6 +37,7 @@ export function ElementSheet({
   const runCommand = useRunCommand();
   const runUndoableCommand = useRunUndoableCommand();
   const setSelection = useEditorStore((state) => state.setSelection);
+  const hasFloorChoice = useProject().floors.length > 1 && canMoveToFloor(element);
 
   function duplicateSelection(): void {
     const result = runCommand((project) => duplicateElements(project, [element]));
@@ -75,10 +77,12 @@ export function ElementSheet({
       }
     >
       {children}
-      <MoreSection>
-        {moreFields}
-        {canMoveToFloor(element) && <ElementFloorChoice element={element} />}
-      </MoreSection>
+      {(moreFields !== null || hasFloorChoice) && (
+        <MoreSection>
+          {moreFields}
+          {hasFloorChoice && <ElementFloorChoice element={element} />}
+        </MoreSection>
+      )}
     </Sheet>
   );
 }

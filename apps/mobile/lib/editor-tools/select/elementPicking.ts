@@ -17,6 +17,7 @@ import {
 
 import type { EditorContext } from '../editorTool';
 import { getTouchRadius } from '../touchTarget';
+import { findAnnotationAt } from './annotationPicking';
 
 /** Share of the touch radius within which a tap is directly on an element. */
 const DIRECT_HIT_RATIO = 0.25;
@@ -29,6 +30,8 @@ function isCeilingItem(project: Project, { kind, id }: ElementRef): boolean {
 /** Returns the element under `point`. At the center of a room, where its lamp hangs, it ignores ceiling items. */
 function findPointedElement(point: Point, context: EditorContext): ElementRef | null {
   const { project, floorId, selection } = context;
+  const annotation = findAnnotationAt(point, context);
+  if (annotation) return annotation;
   // A selected roof is drawn from above and hides what lies beneath it.
   if (selection?.kind === 'roof') {
     const roof = findElementAt(project, floorId, point, 0, ({ kind }) => kind === 'roof');

@@ -1,3 +1,4 @@
+import annotations from './annotations';
 import ar from './ar';
 import budget from './budget';
 import common from './common';
@@ -15,6 +16,7 @@ import viewer from './viewer';
 import walls from './walls';
 
 export default {
+  annotations,
   ar,
   budget,
   common,

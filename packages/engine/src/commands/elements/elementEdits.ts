@@ -6,8 +6,9 @@ import {
   transformPose,
   type PlanTransform,
 } from '../../foundation/math/transform';
-import { getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
+import { getDirection, getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
+import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getWallDirection, mapWallAxis } from '../../geometry/walls/wallAxis';
 import {
@@ -37,6 +38,7 @@ import type { ElementSet } from './elementSet';
 
 /** Clear distance between a wall and its duplicate. */
 const DUPLICATE_WALL_GAP = 0.8;
+const DUPLICATE_ANNOTATION_DISTANCE = 0.8;
 
 /** How the commands for elements treat one kind. Each function of a set handles the entities of its own kind. */
 interface ElementEdits<Item> {
@@ -131,7 +133,10 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
       chainCommands(copyRoomDividers(project, set, transform), (next) =>
         copyStructure(next, set, transform, idMap),
       ),
-    getContents: (project, room) => toElementRefs('object', getRoomObjects(project, room)),
+    getContents: (project, room) => [
+      ...toElementRefs('object', getRoomObjects(project, room)),
+      ...getRoomAnnotations(project, room),
+    ],
     findCopyOffset: findRoomCopyOffset,
     removeEntity: removeRoom,
   },
@@ -171,5 +176,20 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
     getContents: null,
     findCopyOffset: findObjectCopyOffset,
     removeEntity: null,
+  },
+  note: {
+    ...createIndependentEdits('notes', ({ position, arrowTip }, transform) => ({
+      position: transformPoint(position, transform),
+      arrowTip: arrowTip && transformPoint(arrowTip, transform),
+    })),
+    findCopyOffset: () => [0, -DUPLICATE_ANNOTATION_DISTANCE],
+  },
+  dimension: {
+    ...createIndependentEdits('dimensions', ({ start, end }, transform) => ({
+      start: transformPoint(start, transform),
+      end: transformPoint(end, transform),
+    })),
+    findCopyOffset: (_, { start, end }) =>
+      scaleVector(getLeftNormal(getDirection(start, end)), DUPLICATE_ANNOTATION_DISTANCE),
   },
 };

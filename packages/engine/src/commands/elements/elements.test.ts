@@ -12,6 +12,7 @@ import { getDistance } from '../../foundation/math/vector';
 import { getElementFloorId, getElementOutline } from '../../geometry/elements/elementQueries';
 import { findElementAt } from '../../geometry/elements/hitTesting';
 import { ELEMENT_COLLECTIONS, type ElementKind, type ElementRef } from '../../model/queries/elementRef';
+import { addDimension, addNote } from '../annotations/annotationCommands';
 import { addDivider } from '../dividers/dividerCommands';
 import { addElevator } from '../elevators/elevatorCommands';
 import { chainCommands } from '../entities/editResult';
@@ -41,6 +42,8 @@ const project = unwrapProject(
         ],
       }),
     (next) => addDivider(next, { floorId, start: [3, 6], end: [6, 6] }),
+    (next) => addNote(next, { floorId, position: [-4, 2], text: 'Gate' }),
+    (next) => addDimension(next, { floorId, start: [-6, -4], end: [-2, -4] }),
     (next) => addElevator(next, { x: 8, y: 2 }),
     (next) => coverFloor(next, { floorId: UPPER_FLOOR_ID, type: 'hip' }),
     (next) => addTerrainFeature(next, { kind: 'mound', polygon: createRectangle([20, 0], 6, 4) }),

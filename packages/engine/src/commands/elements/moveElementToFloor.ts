@@ -2,6 +2,7 @@ import { getLabelPosition, getRegionArea } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { createTranslation } from '../../foundation/math/transform';
 import { getElementFloorId } from '../../geometry/elements/elementQueries';
+import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
 import { getCarriedObjects } from '../../geometry/object-placement/carriedObjects';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import {
@@ -12,11 +13,9 @@ import {
 } from '../../model/queries/elementRef';
 import { findEntity } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
-import type { Divider } from '../../model/schemas/dividerSchema';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { Ramp } from '../../model/schemas/rampSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
@@ -24,7 +23,12 @@ import { chainCommands, rejectCommand, type EditResult } from '../entities/editR
 import { updateEntities, updateEntity } from '../entities/entityWriters';
 import { getRoomDividers, mergeDividers } from '../rooms/roomDividers';
 import { addRoomWalls, getStructureFragments } from '../rooms/roomLayoutCommands';
-import { acceptCommand, defineCommand, type CommandResult } from '../synchronization/defineCommand';
+import {
+  acceptCommand,
+  defineCommand,
+  type Command,
+  type CommandResult,
+} from '../synchronization/defineCommand';
 import { deleteElement } from './elementCommands';
 
 /** A moved room can lose some area to thicker walls. If it keeps less than this, other walls divide it. */
@@ -82,7 +86,20 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
   return chainCommands(
     copied,
     (next) => moveObjectsToFloor(next, getRoomObjects(project, room), floor.id),
+    ...getRoomAnnotations(project, room).map(
+      (annotation): Command =>
+        (next) =>
+          moveElementToFloor(next, annotation, floor.id),
+    ),
     (next) => deleteElement(next, { kind: 'room', id }),
+  );
+}
+
+function createFloorMove(
+  collectionName: 'dividers' | 'ramps' | 'notes' | 'dimensions',
+): (project: Project, entity: { id: string }, floor: Floor) => CommandResult {
+  return defineCommand((project, { id }, floor) =>
+    updateEntity(project, collectionName, id, { floorId: floor.id }),
   );
 }
 
@@ -92,15 +109,11 @@ const FLOOR_MOVES: {
     ((project: Project, entity: ElementEntity<Kind>, floor: Floor) => CommandResult) | null;
 } = {
   wall: defineCommand(moveWallToFloor),
-  divider: defineCommand((project, divider: Divider, floor: Floor) =>
-    updateEntity(project, 'dividers', divider.id, { floorId: floor.id }),
-  ),
+  divider: createFloorMove('dividers'),
   room: moveRoomToFloor,
   opening: null,
   stair: null,
-  ramp: defineCommand((project, ramp: Ramp, floor: Floor) =>
-    updateEntity(project, 'ramps', ramp.id, { floorId: floor.id }),
-  ),
+  ramp: createFloorMove('ramps'),
   elevator: null,
   roof: defineCommand((project, roof: Roof, floor: Floor) =>
     updateEntity(project, 'roofs', roof.id, { floorId: floor.id, followsWalls: false }),
@@ -108,6 +121,8 @@ const FLOOR_MOVES: {
   terrainFeature: null,
   object: (project, object, floor) =>
     moveObjectsToFloor(project, [object, ...getCarriedObjects(project, object)], floor.id),
+  note: createFloorMove('notes'),
+  dimension: createFloorMove('dimensions'),
 };
 
 export function canMoveToFloor({ kind }: ElementRef): boolean {

@@ -4,22 +4,41 @@ import { findEntity, type CollectionName } from '../../model/queries/entities';
 import { COLLECTION_NAMES, findDanglingReference, getRelations } from '../../model/relations/relations';
 import {
   MAX_COORDINATE,
+  MAX_DIMENSION_COUNT,
   MAX_DIVIDER_COUNT,
   MAX_FLOOR_COUNT,
   MAX_NAME_LENGTH,
+  MAX_NOTE_COUNT,
   MAX_OBJECT_COUNT,
   MAX_WALL_COUNT,
 } from '../../model/schemas/limits';
 import { projectSchema, type Project } from '../../model/schemas/projectSchema';
 import { rejectCommand, type Rejection } from './editResult';
 
-const POSITION_FIELDS = new Set(['x', 'y', 'x1', 'y1', 'x2', 'y2', 'polygon', 'holes', 'outline', 'path']);
+const POSITION_FIELDS = new Set([
+  'x',
+  'y',
+  'x1',
+  'y1',
+  'x2',
+  'y2',
+  'polygon',
+  'holes',
+  'outline',
+  'path',
+  'position',
+  'arrowTip',
+  'start',
+  'end',
+]);
 
 const MAX_COUNTS: Partial<Record<CollectionName, number>> = {
   floors: MAX_FLOOR_COUNT,
   walls: MAX_WALL_COUNT,
   dividers: MAX_DIVIDER_COUNT,
   objects: MAX_OBJECT_COUNT,
+  notes: MAX_NOTE_COUNT,
+  dimensions: MAX_DIMENSION_COUNT,
 };
 
 function getNumberRange(schema: unknown): { min?: number; max?: number } {

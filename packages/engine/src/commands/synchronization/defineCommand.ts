@@ -10,6 +10,7 @@ import {
   type Rejection,
 } from '../entities/editResult';
 import { rejectInvalidChanges } from '../entities/validation';
+import { syncDimensions } from './syncDimensions';
 import { syncObjectHeights } from './syncObjectHeights';
 import { moveObjectsWithWalls } from './syncObjectPositions';
 import { syncRoofs } from './syncRoofs';
@@ -26,7 +27,7 @@ export function acceptCommand(project: Project, createdIds?: string[]): CommandR
   return { ...acceptEdit(project, createdIds), isSynchronized: true };
 }
 
-/** Updates the rooms, the wall-following roofs and the objects after an edit of `previousProject`. */
+/** Updates the rooms, the wall-following roofs, the objects and the dimensions after an edit of `previousProject`. */
 function syncProject(previousProject: Project, editedProject: Project): EditResult {
   const acceptWithinLimits: Edit = (project) => {
     const limitCode = findExceededLimit(project, previousProject);
@@ -37,6 +38,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => acceptWithinLimits(syncRoofs(syncRooms(next, previousProject), previousProject)),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),
+    (next) => syncDimensions(previousProject, next),
   );
 }
 

@@ -33,6 +33,8 @@ export interface BomLine extends PricedItem {
 const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]) | null> = {
   wall: measureWalls,
   divider: null,
+  note: null,
+  dimension: null,
   opening: measureOpenings,
   roof: measureRoofs,
   room: measureRooms,

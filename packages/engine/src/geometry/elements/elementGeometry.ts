@@ -1,5 +1,6 @@
 import { offsetShapes } from '../../foundation/math/clipping';
 import type { Point } from '../../foundation/math/point';
+import { createRectangle } from '../../foundation/math/polygon';
 import type { ElementEntity, ElementKind } from '../../model/queries/elementRef';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { getFloor, getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
@@ -9,6 +10,7 @@ import { getElevatorSolids } from '../circulation-solids/elevatorSolids';
 import { getRampSolids } from '../circulation-solids/rampSolids';
 import { getStairSolids } from '../circulation-solids/stairSolids';
 import { getElevatorOutline, getFloorElevators } from '../elevators/elevatorGeometry';
+import { getDimensionOutline } from '../measuring/dimensionGeometry';
 import { getObjectOutline } from '../objects/objectGeometry';
 import { getOpeningSolids } from '../opening-models/openingSolids';
 import { getOpeningOutline, getWallOpenings } from '../openings/openingQueries';
@@ -23,6 +25,9 @@ import { findWallGeometry } from '../walls/wallGeometry';
 
 /** What a tap selects where elements overlap, by descending priority. */
 export const HIT_LAYERS = ['item', 'room', 'roof', 'ground'] as const;
+
+/** A note has a constant size on screen, so its outline only marks its position. */
+const NOTE_OUTLINE_SIZE = 0.1;
 
 interface ElementGeometry<Item> {
   /** Returns the entities that the plan of a floor shows. */
@@ -130,6 +135,22 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getEntities: (project, floorId) => getFloorEntities(project.objects, floorId),
     getFloorId: getOwnFloorId,
     getOutline: (_, object) => getObjectOutline(object),
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: null,
+  },
+  note: {
+    getEntities: (project, floorId) => getFloorEntities(project.notes, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, note) => createRectangle(note.position, NOTE_OUTLINE_SIZE, NOTE_OUTLINE_SIZE),
+    getHitOutline: null,
+    hitLayer: 'item',
+    getSolids: null,
+  },
+  dimension: {
+    getEntities: (project, floorId) => getFloorEntities(project.dimensions, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, dimension) => getDimensionOutline(dimension),
     getHitOutline: null,
     hitLayer: 'item',
     getSolids: null,

@@ -18,6 +18,8 @@ export const LAYERS = [
   'hatching',
   'dimensions',
   'annotations',
+  'measurements',
+  'notes',
 ] as const;
 export type Layer = (typeof LAYERS)[number];
 

@@ -109,6 +109,8 @@ export function isRoofWalkable({ type }: Roof): boolean {
 const WALKABLE_SURFACES: Record<ElementKind, ((project: Project) => ElementSurface[]) | null> = {
   wall: null,
   divider: null,
+  note: null,
+  dimension: null,
   room: null,
   opening: null,
   stair: (project) => project.stairs.flatMap((stair) => getStairSurfaces(project, stair)),

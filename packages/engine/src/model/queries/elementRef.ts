@@ -12,7 +12,9 @@ export type ElementKind =
   | 'elevator'
   | 'roof'
   | 'terrainFeature'
-  | 'object';
+  | 'object'
+  | 'note'
+  | 'dimension';
 
 /** Identifies a selectable entity of a project. */
 export interface ElementRef<Kind extends ElementKind = ElementKind> {
@@ -31,6 +33,8 @@ export const ELEMENT_COLLECTIONS = {
   roof: 'roofs',
   terrainFeature: 'terrainFeatures',
   object: 'objects',
+  note: 'notes',
+  dimension: 'dimensions',
 } as const satisfies Record<ElementKind, CollectionName>;
 
 export const ELEMENT_KINDS = Object.keys(ELEMENT_COLLECTIONS) as ElementKind[];
@@ -60,7 +64,13 @@ const IS_BUILT: Record<ElementKind, boolean> = {
   roof: true,
   terrainFeature: true,
   object: true,
+  note: false,
+  dimension: false,
 };
+
+export function isBuiltElement({ kind }: ElementRef): boolean {
+  return IS_BUILT[kind];
+}
 
 /** Returns the entity arrays that the 3D model of `project` depends on, apart from its floors. */
 export function getBuiltCollections(project: Project): ElementEntity<ElementKind>[][] {

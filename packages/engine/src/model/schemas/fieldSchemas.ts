@@ -10,5 +10,5 @@ export const idSchema = z.string().min(1);
 export const nameSchema = z.string().max(MAX_NAME_LENGTH);
 export const coordinateSchema = z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE);
 export const heightSchema = z.number().positive().max(MAX_HEIGHT);
-export const pointSchema: z.ZodType<Point> = z.tuple([coordinateSchema, coordinateSchema]);
+export const pointSchema: z.ZodType<Point, Point> = z.tuple([coordinateSchema, coordinateSchema]);
 export const polygonSchema = z.array(pointSchema).min(3);

@@ -1,12 +1,20 @@
 import { z } from 'zod';
 
 import { UNIT_SYSTEMS } from '../../foundation/units/unitSystem';
+import { dimensionSchema, noteSchema } from './annotationSchemas';
 import { dividerSchema } from './dividerSchema';
 import { elevatorSchema } from './elevatorSchema';
 import { exchangeRateSchema } from './exchangeRateSchema';
 import { idSchema, nameSchema } from './fieldSchemas';
 import { floorSchema } from './floorSchema';
-import { MAX_DIVIDER_COUNT, MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from './limits';
+import {
+  MAX_DIMENSION_COUNT,
+  MAX_DIVIDER_COUNT,
+  MAX_FLOOR_COUNT,
+  MAX_NOTE_COUNT,
+  MAX_OBJECT_COUNT,
+  MAX_WALL_COUNT,
+} from './limits';
 import { openingSchema } from './openingSchema';
 import { placedObjectSchema } from './placedObjectSchema';
 import { priceOverrideSchema } from './priceOverrideSchema';
@@ -59,6 +67,8 @@ export const projectSchema = z.object({
   roofs: z.array(roofSchema),
   terrainFeatures: z.array(terrainFeatureSchema),
   objects: z.array(placedObjectSchema).max(MAX_OBJECT_COUNT),
+  notes: z.array(noteSchema).max(MAX_NOTE_COUNT).default([]),
+  dimensions: z.array(dimensionSchema).max(MAX_DIMENSION_COUNT).default([]),
   priceOverrides: z.array(priceOverrideSchema),
   /** Keys of the BOM lines and groups that the budget total omits. */
   excludedBomKeys: z.array(z.string()).default([]),

@@ -1,6 +1,6 @@
 import { createRectangle, getBoundsCenter, getUnitVector, offsetPoint, type Point } from '@atrio/engine';
 
-import { getTextBounds, measureText } from '../primitives/measureText';
+import { getTextBounds, measureText } from './measureText';
 import {
   BACKING_HEIGHT,
   BACKING_PADDING,
@@ -9,7 +9,7 @@ import {
   type PolygonPrimitive,
   type PolylinePrimitive,
   type TextPrimitive,
-} from '../primitives/primitive';
+} from './primitive';
 
 export type TextStyle = Partial<Pick<TextPrimitive, 'alignment' | 'emphasis' | 'layer' | 'backing'>>;
 

@@ -1,0 +1,177 @@
+import { addTestDimension } from '@test/builders/annotations';
+import { buildPlacedObject } from '@test/builders/objects';
+import {
+  buildDoor,
+  buildRectangleProject,
+  buildTwoRoomProject,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+} from '@test/builders/projects';
+
+import { getDistance } from '../../foundation/math/vector';
+import { findDetachedEnds } from '../../geometry/measuring/dimensionGeometry';
+import { addDivider } from '../dividers/dividerCommands';
+import { deleteElement, duplicateElements, moveElement, rotateElement } from '../elements/elementCommands';
+import { moveElementToFloor } from '../elements/moveElementToFloor';
+import { addFloor } from '../floors/floorCommands';
+import { updateObject } from '../objects/objectCommands';
+import { updateOpening } from '../openings/openingCommands';
+import { addWall, splitWall, updateWall } from '../walls/wallCommands';
+import { moveCorner, moveWall } from '../walls/wallMoveCommands';
+
+const [SOUTH_WALL, NORTH_WALL, PARTITION] = ['wall-0', 'wall-2', 'wall-4'];
+const EAST_ROOM = { kind: 'room', id: 'east' };
+/** An unknown item measures 0.6 × 0.6 m. */
+const BOX = buildPlacedObject('box', { x: 6, y: 3 });
+
+const house = { ...buildTwoRoomProject(), openings: [buildDoor()], objects: [BOX] };
+const roomWidth = addTestDimension(house, [3.1, 4.5], [7.9, 4.5]);
+const outerLength = addTestDimension(house, [-0.1, -0.1], [8.1, -0.1]);
+const cornerToJamb = addTestDimension(house, [0.1, 0.1], [1, 0.1]);
+const wallToBox = addTestDimension(house, [3.1, 3], [5.7, 3]);
+
+/** Returns the ends of the last dimension in `result`, after checking that both are attached. */
+function getAttachedEnds(result) {
+  const project = unwrapProject(result);
+  const dimension = project.dimensions.at(-1);
+  expect(findDetachedEnds(project, dimension)).toEqual([]);
+  return [...dimension.start, ...dimension.end];
+}
+
+describe('a dimension between wall faces', () => {
+  it('follows a moved wall', () => {
+    expect(getAttachedEnds(moveWall(roomWidth, PARTITION, [1, 0]))).toEqual([4.1, 4.5, 7.9, 4.5]);
+  });
+
+  it('follows a thicker wall', () => {
+    expect(getAttachedEnds(updateWall(roomWidth, PARTITION, { thickness: 0.4 }))).toEqual([
+      3.2, 4.5, 7.9, 4.5,
+    ]);
+  });
+
+  it('stays where it is when the walls become longer', () => {
+    expect(getAttachedEnds(moveWall(roomWidth, NORTH_WALL, [0, 2]))).toEqual([3.1, 4.5, 7.9, 4.5]);
+  });
+
+  it('follows its own part of a split wall', () => {
+    const split = unwrapProject(splitWall(roomWidth, PARTITION, 2));
+    const northPart = split.walls.find(({ x1, y1 }) => x1 === 3 && y1 === 2);
+
+    expect(getAttachedEnds(updateWall(split, northPart.id, { thickness: 0.4 }))).toEqual([
+      3.2, 4.5, 7.9, 4.5,
+    ]);
+  });
+
+  it('follows a wall that becomes slanted', () => {
+    const [startX, ...rest] = getAttachedEnds(moveCorner(roomWidth, PARTITION, 'end', [5, 6]));
+
+    expect(startX).toBeCloseTo(4.605, 3);
+    expect(rest).toEqual([4.5, 7.9, 4.5]);
+  });
+
+  it('moves with its room', () => {
+    expect(getAttachedEnds(moveElement(roomWidth, EAST_ROOM, [5, 2]))).toEqual([8.1, 6.5, 12.9, 6.5]);
+  });
+
+  it('rotates with its room', () => {
+    const moved = unwrapProject(moveElement(roomWidth, EAST_ROOM, [10, 0]));
+
+    expect(getAttachedEnds(rotateElement(moved, EAST_ROOM, 90))).toEqual([14, 0.6, 14, 5.4]);
+  });
+
+  it('ends at the thicker wall that its moved room joins', () => {
+    const thickWall = { floorId: GROUND_FLOOR_ID, start: [13, -2], end: [13, 8], thickness: 0.5 };
+    const project = unwrapProject(addWall(roomWidth, thickWall));
+
+    expect(getAttachedEnds(moveElement(project, EAST_ROOM, [5, 0]))).toEqual([8.1, 4.5, 12.75, 4.5]);
+  });
+
+  it('is copied with its room', () => {
+    expect(getAttachedEnds(duplicateElements(roomWidth, [EAST_ROOM]))).toEqual([8.1, 4.5, 12.9, 4.5]);
+  });
+
+  it('moves to another floor with its room', () => {
+    const { project, createdId } = addFloor(roomWidth, { position: 'above' });
+
+    expect(getAttachedEnds(moveElementToFloor(project, EAST_ROOM, createdId))).toEqual([3.1, 4.5, 7.9, 4.5]);
+  });
+
+  it('has a detached end where its wall is deleted', () => {
+    const project = unwrapProject(deleteElement(roomWidth, { kind: 'wall', id: PARTITION }));
+
+    expect(findDetachedEnds(project, project.dimensions[0])).toEqual(['start']);
+  });
+
+  it('keeps its identity through an edit elsewhere', () => {
+    expect(unwrapProject(updateObject(roomWidth, BOX.id, { x: 5 })).dimensions).toBe(roomWidth.dimensions);
+  });
+});
+
+describe('a dimension between corners', () => {
+  it('follows the wall that it runs along', () => {
+    expect(getAttachedEnds(moveWall(outerLength, SOUTH_WALL, [0, 1]))).toEqual([-0.1, 0.9, 8.1, 0.9]);
+  });
+
+  it('slants with that wall', () => {
+    const [, startY, , endY] = getAttachedEnds(moveCorner(outerLength, SOUTH_WALL, 'end', [8, -2]));
+
+    expect(endY - startY).toBeCloseTo(-2.05);
+  });
+
+  it('follows the outside of a moved room', () => {
+    const project = addTestDimension(buildRectangleProject(), [-0.1, -0.1], [4.1, -0.1]);
+    const room = { kind: 'room', id: project.rooms[0].id };
+
+    expect(getAttachedEnds(moveElement(project, room, [1, 2]))).toEqual([0.9, 1.9, 5.1, 1.9]);
+  });
+});
+
+describe('a dimension to a jamb', () => {
+  it('follows a moved door', () => {
+    expect(getAttachedEnds(updateOpening(cornerToJamb, 'door', { offset: 1.5 }))).toEqual([
+      0.1, 0.1, 1.5, 0.1,
+    ]);
+  });
+
+  it("follows the door's wall", () => {
+    expect(getAttachedEnds(moveWall(cornerToJamb, SOUTH_WALL, [0, -1]))).toEqual([0.1, -0.9, 1, -0.9]);
+  });
+
+  it('is detached from a deleted door, although it still lies on the wall', () => {
+    const project = unwrapProject(deleteElement(cornerToJamb, { kind: 'opening', id: 'door' }));
+
+    expect(findDetachedEnds(project, project.dimensions[0])).toEqual(['end']);
+  });
+});
+
+describe('a dimension to an object', () => {
+  it('stays perpendicular to the wall when the object moves', () => {
+    expect(getAttachedEnds(updateObject(wallToBox, BOX.id, { x: 5, y: 5 }))).toEqual([3.1, 5, 4.7, 5]);
+  });
+
+  it('measures to the side that faces the wall after a rotation', () => {
+    expect(getAttachedEnds(updateObject(wallToBox, BOX.id, { rotation: 180 }))).toEqual([3.1, 3, 5.7, 3]);
+  });
+
+  it('opens again after the object has touched the wall', () => {
+    const touching = unwrapProject(updateObject(wallToBox, BOX.id, { x: 3.4 }));
+    const [{ start, end }] = unwrapProject(updateObject(touching, BOX.id, { x: 5, y: 4 })).dimensions;
+
+    expect(getDistance(start, end)).toBeCloseTo(1.6);
+  });
+
+  it('leaves the wall with an object whose width it measures', () => {
+    const project = addTestDimension({ ...house, objects: [{ ...BOX, x: 3.4 }] }, [3.1, 3], [3.7, 3]);
+
+    expect(getAttachedEnds(updateObject(project, BOX.id, { x: 5 }))).toEqual([4.7, 3, 5.3, 3]);
+  });
+});
+
+it('keeps a dimension on a moved divider', () => {
+  const { project, createdId } = addDivider(house, { floorId: GROUND_FLOOR_ID, start: [5, 0], end: [5, 6] });
+  const measured = addTestDimension(project, [3.1, 1], [5, 1]);
+
+  expect(getAttachedEnds(moveElement(measured, { kind: 'divider', id: createdId }, [-1, 0]))).toEqual([
+    3.1, 1, 4, 1,
+  ]);
+});

@@ -1,0 +1,109 @@
+import type { Point } from '../../foundation/math/point';
+import { getProjectionRatio } from '../../foundation/math/segment';
+import {
+  areParallel,
+  getDirection,
+  getDistance,
+  getLeftNormal,
+  getVectorAngle,
+  interpolatePoint,
+  rotatePoint,
+  roundPoint,
+} from '../../foundation/math/vector';
+import {
+  isRoomBoundary,
+  projectOntoEdges,
+  trackAnchor,
+  type FloorEdit,
+} from '../../geometry/measuring/anchorTracking';
+import { findAnchors, type AnchorPair } from '../../geometry/measuring/dimensionAnchors';
+import { DIMENSION_ENDS } from '../../geometry/measuring/dimensionGeometry';
+import {
+  CONTACT_DISTANCE,
+  getElementEdges,
+  isPointOnEdge,
+  searchEdges,
+} from '../../geometry/measuring/measurableEdges';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import type { Dimension } from '../../model/schemas/annotationSchemas';
+import type { Project } from '../../model/schemas/projectSchema';
+import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
+import type { EditResult } from '../entities/editResult';
+import { updateEntities } from '../entities/entityWriters';
+
+const MEASURED_COLLECTIONS = ['walls', 'dividers', 'openings', 'objects'] as const;
+
+/** Returns the indices of the ends that may slide along their edges to keep `dimension` perpendicular, walls first. */
+function getSlidingIndices(project: Project, dimension: Dimension, anchors: AnchorPair): number[] {
+  const { floorId, start, end } = dimension;
+  const isCollapsed = getDistance(start, end) <= CONTACT_DISTANCE;
+  const runsAlongEdge = searchEdges(project, floorId, start).some((edge) => isPointOnEdge(end, edge));
+  if (runsAlongEdge && !isCollapsed && anchors.every(({ edge }) => edge?.element.kind !== 'object'))
+    return [];
+
+  const normal = getLeftNormal(getDirection(start, end));
+  const startEdge = anchors[0].edge;
+  return (startEdge && isRoomBoundary(startEdge) ? [0, 1] : [1, 0]).filter((index) => {
+    const { edge } = anchors[index];
+    return edge && (isCollapsed || areParallel(edge.direction, normal));
+  });
+}
+
+/** Returns the ends of a `dimension` that `edit` did not change itself. */
+function followEdges(dimension: Dimension, edit: FloorEdit): Point[] {
+  const { previousProject, project, floorId } = edit;
+  const previousAnchors = findAnchors(previousProject, dimension);
+  const measuresSize = previousAnchors[0].edge?.element.id === previousAnchors[1].edge?.element.id;
+  const anchors = previousAnchors.map((anchor) => trackAnchor(anchor, edit, measuresSize));
+  const points = anchors.map(({ point }) => point);
+
+  for (const index of getSlidingIndices(previousProject, dimension, previousAnchors)) {
+    const [edge, previousEdge] = [anchors[index].edge, previousAnchors[index].edge];
+    if (!edge || !previousEdge || !areParallel(edge.direction, previousEdge.direction)) continue;
+    const foot = interpolatePoint(...edge.segment, getProjectionRatio(points[1 - index], ...edge.segment));
+    if (projectOntoEdges(foot, edge.direction, searchEdges(project, floorId, foot)))
+      return index === 0 ? [foot, points[1]] : [points[0], foot];
+  }
+  return points;
+}
+
+/** Returns the ends of a `dimension` that moved with its room, whose walls may have merged into thicker ones. */
+function reattachEnds(previousDimension: Dimension, dimension: Dimension, edit: FloorEdit): Point[] {
+  const getAngle = ({ start, end }: Dimension): number => getVectorAngle(getDirection(start, end));
+  const degrees = getAngle(dimension) - getAngle(previousDimension);
+  return findAnchors(edit.previousProject, previousDimension).map(({ edge }, index) => {
+    const point = dimension[DIMENSION_ENDS[index]];
+    if (!edge) return point;
+    const nearEdges = searchEdges(edit.project, edit.floorId, point, MAX_WALL_THICKNESS / 2).filter(
+      (other) => isRoomBoundary(other) === isRoomBoundary(edge),
+    );
+    return projectOntoEdges(point, rotatePoint(edge.direction, degrees), nearEdges)?.point ?? point;
+  });
+}
+
+function createFloorEdit(previousProject: Project, project: Project, floorId: string): FloorEdit {
+  const addedEdges = getFloorEntities(project.walls, floorId)
+    .filter(({ id }) => !findEntity(previousProject, 'walls', id))
+    .flatMap(({ id }) => getElementEdges(project, floorId, { kind: 'wall', id }));
+  return { previousProject, project, floorId, addedEdges };
+}
+
+/** Keeps the ends of each dimension on the edges that they lay on in `previousProject`. */
+export function syncDimensions(previousProject: Project, project: Project): EditResult {
+  const hasMeasuredChange = MEASURED_COLLECTIONS.some((name) => project[name] !== previousProject[name]);
+  const floorIds = new Set(hasMeasuredChange ? project.dimensions.map(({ floorId }) => floorId) : []);
+  const changesById = new Map<string, Pick<Dimension, 'start' | 'end'>>();
+  for (const floorId of floorIds) {
+    const edit = createFloorEdit(previousProject, project, floorId);
+    for (const dimension of getFloorEntities(project.dimensions, floorId)) {
+      const previousDimension = findEntity(previousProject, 'dimensions', dimension.id);
+      if (!previousDimension) continue;
+      const [start, end] =
+        previousDimension === dimension
+          ? followEdges(dimension, edit)
+          : reattachEnds(previousDimension, dimension, edit);
+      changesById.set(dimension.id, { start: roundPoint(start), end: roundPoint(end) });
+    }
+  }
+  return updateEntities(project, 'dimensions', changesById);
+}

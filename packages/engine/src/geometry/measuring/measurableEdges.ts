@@ -1,0 +1,129 @@
+import RBush from 'rbush';
+
+import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { expandBounds, getBounds } from '../../foundation/math/bounds';
+import type { Bounds, Point } from '../../foundation/math/point';
+import { getPolygonEdges } from '../../foundation/math/polygon';
+import { TOLERANCE } from '../../foundation/math/scalar';
+import { getSegmentDistance, intersectLines, type Segment } from '../../foundation/math/segment';
+import { areParallel, getDirection } from '../../foundation/math/vector';
+import { findElement, type ElementEntity, type ElementRef } from '../../model/queries/elementRef';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
+import { getObjectBounds, getObjectOutline } from '../objects/objectGeometry';
+import { getWallOpenings } from '../openings/openingQueries';
+import { getWallEnd, getWallPoint, getWallStart } from '../walls/wallAxis';
+import { getFloorWalls, type WallCut, type WallGeometry } from '../walls/wallGeometry';
+import { getFloorWallGraph } from '../walls/wallGraph';
+
+type MeasurableKind = 'wall' | 'divider' | 'opening' | 'object';
+
+/** A wall's face or free end, a side of a divider, a jamb, or a side of an object. */
+export interface MeasurableEdge {
+  element: ElementRef<MeasurableKind>;
+  /** Index among the edges of `element`. */
+  index: number;
+  /** The material is on its left. */
+  segment: Segment;
+  direction: Point;
+}
+
+/** A point within this distance of an edge lies on it. */
+export const CONTACT_DISTANCE = 2 * TOLERANCE;
+
+function isExposedEnd({ joinType, left, right }: WallCut): boolean {
+  return joinType === 'free' || (joinType === 'corner' && Math.abs(left) + Math.abs(right) < TOLERANCE);
+}
+
+function getWallSegments({ wall, startCut, endCut, length }: WallGeometry): Segment[] {
+  const halfThickness = wall.thickness / 2;
+  const [startLeft, endLeft] = [startCut, endCut].map((cut) => getWallPoint(wall, cut.left, halfThickness));
+  const [startRight, endRight] = [startCut, endCut].map((cut) =>
+    getWallPoint(wall, cut.right, -halfThickness),
+  );
+  const segments: Segment[] = [
+    [startRight, endRight],
+    [endLeft, startLeft],
+  ];
+  if (isExposedEnd(startCut)) segments.push([startLeft, startRight]);
+  if (isExposedEnd({ ...endCut, left: endCut.left - length, right: endCut.right - length }))
+    segments.push([endRight, endLeft]);
+  return segments;
+}
+
+const SEGMENT_GETTERS: {
+  [Kind in MeasurableKind]: (entity: ElementEntity<Kind>, project: Project, floorId: string) => Segment[];
+} = {
+  wall: ({ id }, project, floorId) => {
+    const geometry = getFloorWalls(project, floorId).wallsById.get(id);
+    return geometry ? getWallSegments(geometry) : [];
+  },
+  divider: (divider, _, floorId) =>
+    divider.floorId === floorId ? getPolygonEdges([getWallStart(divider), getWallEnd(divider)]) : [],
+  opening: ({ wallId, offset, width }, project, floorId) => {
+    const wall = findEntity(project, 'walls', wallId);
+    if (wall?.floorId !== floorId) return [];
+    const getJamb = (distance: number, leftOffset: number): Segment => [
+      getWallPoint(wall, distance, -leftOffset),
+      getWallPoint(wall, distance, leftOffset),
+    ];
+    return [getJamb(offset, wall.thickness / 2), getJamb(offset + width, -wall.thickness / 2)];
+  },
+  object: (object, _, floorId) =>
+    object.floorId === floorId ? getPolygonEdges(getObjectOutline(object)) : [],
+};
+
+/** Returns the edges of `element`, or none if it is not on the floor. */
+export function getElementEdges<Kind extends MeasurableKind>(
+  project: Project,
+  floorId: string,
+  element: ElementRef<Kind>,
+): MeasurableEdge[] {
+  const entity = findElement(project, element);
+  const segments = entity ? SEGMENT_GETTERS[element.kind](entity, project, floorId) : [];
+  return segments.map((segment, index) => ({ element, index, segment, direction: getDirection(...segment) }));
+}
+
+const getObjectIndex = memoizeByReference((objects: PlacedObject[]) =>
+  new RBush<Bounds & { id: string }>().load(
+    objects.map((object) => ({ ...getObjectBounds(object), id: object.id })),
+  ),
+);
+
+/** Returns the edges within `radius` of `point`: those of walls first, and those of objects last. */
+export function searchEdges(
+  project: Project,
+  floorId: string,
+  point: Point,
+  radius: number = CONTACT_DISTANCE,
+): MeasurableEdge[] {
+  const bounds = expandBounds(getBounds([point]), radius);
+  // The tip of a miter lies outside the indexed bounds of its walls.
+  const walls = getFloorWallGraph(project, floorId)
+    .index.search(expandBounds(bounds, MAX_WALL_THICKNESS))
+    .map(({ wall }) => wall);
+  const getEdges = (kind: MeasurableKind, entities: { id: string }[]): MeasurableEdge[] =>
+    entities.flatMap(({ id }) => getElementEdges(project, floorId, { kind, id }));
+  return [
+    ...getEdges('wall', walls),
+    ...getEdges('divider', getFloorEntities(project.dividers, floorId)),
+    ...getEdges(
+      'opening',
+      walls.flatMap(({ id }) => getWallOpenings(project, id)),
+    ),
+    ...getEdges('object', getObjectIndex(getFloorEntities(project.objects, floorId)).search(bounds)),
+  ].filter(({ segment }) => getSegmentDistance(point, ...segment) <= radius);
+}
+
+export function isPointOnEdge(point: Point, { segment }: MeasurableEdge): boolean {
+  return getSegmentDistance(point, ...segment) <= CONTACT_DISTANCE;
+}
+
+/** Returns the intersection of the lines through two edges, or null if they are parallel. */
+export function intersectEdgeLines(a: MeasurableEdge, b: MeasurableEdge): Point | null {
+  return areParallel(a.direction, b.direction)
+    ? null
+    : intersectLines(a.segment[0], a.direction, b.segment[0], b.direction);
+}
