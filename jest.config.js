@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 ];
 const REACT_NATIVE_PACKAGES = [
   '@expo',
+  '@gorhom',
   '@react-native',
   '@shopify',
   'expo',

@@ -7,12 +7,13 @@ import { findControlProblems } from './findControlProblems';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 
-/** A sheet can stand still for some frames before it slides in. */
+/** A sheet waits below the screen until it is measured, so it can stand still before it opens. */
 async function waitUntilSheetsAreOpen(page: Page) {
   await page.waitForFunction(() =>
-    [...document.querySelectorAll('[data-testid="sheet"]')].every(
-      (sheet) => new DOMMatrix(getComputedStyle(sheet).transform).isIdentity,
-    ),
+    [...document.querySelectorAll('[data-testid="sheet"]')].every((sheet) => {
+      const footer = sheet.querySelector('[data-testid="sheet-footer"]')!;
+      return Math.abs(footer.getBoundingClientRect().bottom - sheet.getBoundingClientRect().bottom) < 1;
+    }),
   );
 }
 

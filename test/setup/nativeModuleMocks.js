@@ -1,3 +1,14 @@
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createElement, Fragment } = require('react');
+  return {
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+    // The library's mock omits the handle, which holds the header of the app's sheets.
+    default: ({ handleComponent, children }) =>
+      createElement(Fragment, null, createElement(handleComponent), children),
+  };
+});
+
 jest.mock('react-native-reanimated/mock', () => {
   const { useState } = require('react');
   const libraryMock = jest.requireActual('react-native-reanimated/mock');

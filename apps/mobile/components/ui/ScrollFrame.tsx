@@ -19,12 +19,18 @@ interface ScrollFrameProps {
   bottomInset?: number;
   /** Whether a line appears at the top once the content is scrolled. */
   hasDivider?: boolean;
+  onContentHeightChange?: (height: number) => void;
   /** Renders a vertical scroll view or list with `scrollProps`. */
   children: (scrollProps: ScrollProps) => ReactNode;
 }
 
 /** Pads scrolling content. A line at the top and a shadow at the bottom show that the content continues. */
-export function ScrollFrame({ bottomInset = 0, hasDivider = true, children }: ScrollFrameProps): ReactNode {
+export function ScrollFrame({
+  bottomInset = 0,
+  hasDivider = true,
+  onContentHeightChange,
+  children,
+}: ScrollFrameProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const metricsRef = useRef<ScrollMetrics>({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
@@ -49,7 +55,10 @@ export function ScrollFrame({ bottomInset = 0, hasDivider = true, children }: Sc
       {children({
         contentContainerStyle: { paddingHorizontal: spacing.lg, paddingBottom },
         onScroll: (event) => updateMetrics({ offset: event.nativeEvent.contentOffset.y }),
-        onContentSizeChange: (_width, contentHeight) => updateMetrics({ contentHeight }),
+        onContentSizeChange: (_width, contentHeight) => {
+          updateMetrics({ contentHeight });
+          onContentHeightChange?.(contentHeight);
+        },
       })}
       {hasDivider && hasContentAbove && <View style={styles.divider} />}
       {hasContentBelow && !isKeyboardVisible && (
@@ -60,7 +69,7 @@ export function ScrollFrame({ bottomInset = 0, hasDivider = true, children }: Sc
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { flexGrow: 1, flexShrink: 1 },
+  frame: { flex: 1 },
   divider: {
     position: 'absolute',
     top: 0,

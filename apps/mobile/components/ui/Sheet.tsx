@@ -87,6 +87,10 @@ export function Sheet({
   const contentInset = footer ? 0 : placement.bottomInset;
   // At its full height above the keyboard, a non-modal bottom sheet would hide what it edits.
   const isCollapsed = useIsKeyboardVisible() && !isModal && !isPanel;
+  const [headerHeight, setHeaderHeight] = useState<number>(sizes.header);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bodyHeight = isCollapsed ? Math.min(contentHeight, TYPING_CONTENT_HEIGHT) : contentHeight;
   const [height, setHeight] = useState<number>(sizes.header);
   const coveredHeight = height + useKeyboardHeight();
 
@@ -103,18 +107,24 @@ export function Sheet({
   }
 
   const header = (
-    <SheetHeader title={title} subtitle={subtitle}>
+    <SheetHeader title={title} subtitle={subtitle} hasHandle={!isPanel} onHeightChange={setHeaderHeight}>
       {headerActions}
       <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
     </SheetHeader>
   );
 
   const sheet = (
-    <SheetFrame placement={placement} header={header} onHeightChange={updateHeight} onClose={onClose}>
+    <SheetFrame
+      placement={placement}
+      preferredHeight={Math.ceil(headerHeight + bodyHeight + footerHeight)}
+      header={header}
+      onHeightChange={updateHeight}
+      onClose={onClose}
+    >
       <ContentWidthContext value={placement.contentWidth}>
-        <View style={[styles.body, isCollapsed && styles.collapsedBody]}>
+        <View style={styles.body}>
           {isScrollable ? (
-            <ScrollFrame bottomInset={contentInset}>
+            <ScrollFrame bottomInset={contentInset} onContentHeightChange={setContentHeight}>
               {(scrollProps) => (
                 <FormScrollView persistentScrollbar {...scrollProps}>
                   {children}
@@ -125,9 +135,13 @@ export function Sheet({
             children
           )}
         </View>
-        {footer ? (
-          <View style={[styles.footer, { marginBottom: placement.bottomInset }]}>{footer}</View>
-        ) : null}
+        <View
+          testID="sheet-footer"
+          style={{ paddingBottom: placement.bottomInset - contentInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
       </ContentWidthContext>
     </SheetFrame>
   );
@@ -142,8 +156,7 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  body: { flexGrow: 1, flexShrink: 1 },
-  collapsedBody: { maxHeight: TYPING_CONTENT_HEIGHT },
+  body: { flex: 1 },
   footer: {
     gap: spacing.sm,
     paddingVertical: spacing.md,

@@ -1,26 +1,29 @@
-import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { radius, spacing } from '@/constants/theme';
 import type { SheetPlacement } from '@/lib/layout/sheetPlacement';
 import { createThemedStyles } from '@/lib/theme';
-import { runGuarded } from '@/lib/workletGuard';
 
 import { FADE_IN } from './animations';
 
-const SLIDE_CONFIG = { duration: 220 };
-/** A touch on the header that moves farther than this many points is a drag. */
-const DRAG_THRESHOLD = 8;
-/** A drag closes the sheet if it would pass this many points within `FLING_SECONDS`. */
-const CLOSE_DISTANCE = 80;
-const FLING_SECONDS = 0.15;
+const ANIMATION_CONFIG = { duration: 220 };
+/** The sheet fills its container. BottomSheet ignores a jump to position 0, which is where 100% would be. */
+const SNAP_POINTS = ['99.999%'];
+
+// BottomSheet takes its drag handle as a component type. The context keeps that type constant across renders.
+const HeaderContext = createContext<ReactNode>(null);
+
+function DragHandle(): ReactNode {
+  return useContext(HeaderContext);
+}
 
 interface SheetFrameProps {
   placement: SheetPlacement;
+  /** The height of `header` and `children`. The placement and the keyboard limit it. */
+  preferredHeight: number;
   /** Dragging it down closes a bottom sheet. */
   header: ReactNode;
   onHeightChange: (height: number) => void;
@@ -29,11 +32,13 @@ interface SheetFrameProps {
 }
 
 /**
- * The surface of a sheet, above the keyboard. A bottom sheet and a side panel differ only in their styles, so that
- * a rotation keeps `children` mounted, with their focus and typed text.
+ * The surface of a sheet. A bottom sheet and a side panel differ only in their styles, so that a rotation keeps
+ * `children` mounted, with their focus and typed text. BottomSheet's own keyboard handling is not used, because
+ * it reads the screen height only on mount.
  */
 export function SheetFrame({
   placement,
+  preferredHeight,
   header,
   onHeightChange,
   onClose,
@@ -42,36 +47,36 @@ export function SheetFrame({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isPanel = placement.edge === 'right';
-  const offset = useSharedValue(placement.entryDistance);
-  useEffect(() => offset.set(withTiming(0, SLIDE_CONFIG)), [offset]);
-
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: isPanel ? offset.get() : 0 }, { translateY: isPanel ? 0 : offset.get() }],
-  }));
-  const drag = Gesture.Pan()
-    .withTestId('sheet-drag')
-    .enabled(!isPanel)
-    .activeOffsetY(DRAG_THRESHOLD)
-    .onChange(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY, velocityY }, isCompleted) => {
-      if (isCompleted && translationY + velocityY * FLING_SECONDS > CLOSE_DISTANCE) scheduleOnRN(onClose);
-      runGuarded(() => offset.set(withTiming(0, SLIDE_CONFIG)));
-    });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.area, { paddingTop: top }]}>
       <Animated.View
         testID="sheet"
-        style={[styles.sheet, placement.style, isPanel && FADE_IN, slideStyle]}
+        style={[styles.container, placement.containerStyle, { height: preferredHeight }, isPanel && FADE_IN]}
         onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       >
-        <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.header}>
-            {!isPanel && <View style={styles.handle} />}
-            {header}
-          </View>
-        </GestureDetector>
-        {children}
+        <HeaderContext value={header}>
+          <BottomSheet
+            detached
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            snapPoints={SNAP_POINTS}
+            animationConfigs={ANIMATION_CONFIG}
+            animateOnMount={!isPanel}
+            enableDynamicSizing={false}
+            enableOverDrag={false}
+            enableContentPanningGesture={false}
+            enableHandlePanningGesture={!isPanel}
+            enablePanDownToClose
+            handleComponent={DragHandle}
+            backgroundComponent={null}
+            style={[styles.surface, placement.surfaceStyle]}
+            onClose={onClose}
+          >
+            {children}
+          </BottomSheet>
+        </HeaderContext>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -85,13 +90,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  sheet: { flexShrink: 1, backgroundColor: colors.surface, ...shadows.sheet },
-  header: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  handle: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    borderRadius: radius.full,
-    backgroundColor: colors.borderStrong,
-  },
+  container: { flexShrink: 1 },
+  // BottomSheet lays out its handle and content in a reversed column.
+  surface: { height: '100%', justifyContent: 'flex-end', backgroundColor: colors.surface, ...shadows.sheet },
 }));

@@ -1,36 +1,57 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
 import { MarqueeText } from './MarqueeText';
 
 interface SheetHeaderProps {
   title: string;
   subtitle?: string;
+  hasHandle: boolean;
+  onHeightChange: (height: number) => void;
   /** Buttons at the end of the title row. */
   children: ReactNode;
 }
 
-export function SheetHeader({ title, subtitle, children }: SheetHeaderProps): ReactNode {
+export function SheetHeader({
+  title,
+  subtitle,
+  hasHandle,
+  onHeightChange,
+  children,
+}: SheetHeaderProps): ReactNode {
+  const styles = useStyles();
   return (
-    <View style={styles.titleRow}>
-      <View style={styles.labels}>
-        <MarqueeText role="heading" variant="sheetTitle">
-          {title}
-        </MarqueeText>
-        {subtitle ? (
-          <MarqueeText variant="caption" color="textSecondary">
-            {subtitle}
+    <View style={styles.header} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+      {hasHandle && <View style={styles.handle} />}
+      <View style={styles.titleRow}>
+        <View style={styles.labels}>
+          <MarqueeText role="heading" variant="sheetTitle">
+            {title}
           </MarqueeText>
-        ) : null}
+          {subtitle ? (
+            <MarqueeText variant="caption" color="textSecondary">
+              {subtitle}
+            </MarqueeText>
+          ) : null}
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.borderStrong,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   labels: { flex: 1, marginRight: spacing.sm },
-});
+}));

@@ -23,23 +23,22 @@ interface SheetOptions {
 }
 
 export interface SheetPlacement {
-  /** The edge of the window that the sheet enters from. */
+  /** The edge of the window that the sheet is attached to. */
   edge: keyof SheetInsets;
-  /** The distance that the sheet slides when it opens. */
-  entryDistance: number;
   /** The width that the sheet covers, from the right edge of the window. */
   coveredWidth: number;
   contentWidth: number;
   /** The height of the bottom safe area inside the sheet. */
   bottomInset: number;
-  style: ViewStyle;
+  /** The size and position of the sheet in a column that fills the window. */
+  containerStyle: ViewStyle;
+  surfaceStyle: ViewStyle;
 }
 
 /** A side panel is as wide as a small phone, so that its content needs no second layout. */
 export const PANEL_WIDTH = 360;
 const TABLET_LIST_WIDTH = 480;
 const MAX_PANEL_WIDTH_RATIO = 0.5;
-const PANEL_ENTRY_DISTANCE = spacing.xxl;
 
 function getBottomPlacement(
   window: WindowLayout,
@@ -49,18 +48,11 @@ function getBottomPlacement(
   const maxHeight = Math.ceil(window.height * maxHeightRatio);
   return {
     edge: 'bottom',
-    entryDistance: maxHeight,
     coveredWidth: width,
     contentWidth: width,
     bottomInset: safeArea.bottom,
-    style: {
-      width,
-      maxHeight,
-      marginTop: 'auto',
-      flexGrow: isFullHeight ? 1 : 0,
-      borderTopLeftRadius: radius.sheet,
-      borderTopRightRadius: radius.sheet,
-    },
+    containerStyle: { width, maxHeight, marginTop: 'auto', flexGrow: isFullHeight ? 1 : 0 },
+    surfaceStyle: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   };
 }
 
@@ -69,11 +61,11 @@ function getPhonePanelPlacement(window: WindowLayout, safeArea: EdgeInsets): She
   const width = contentWidth + safeArea.right;
   return {
     edge: 'right',
-    entryDistance: PANEL_ENTRY_DISTANCE,
     coveredWidth: width,
     contentWidth,
     bottomInset: safeArea.bottom,
-    style: { width, flexGrow: 1, paddingRight: safeArea.right },
+    containerStyle: { width, flexGrow: 1 },
+    surfaceStyle: { paddingRight: safeArea.right },
   };
 }
 
@@ -83,19 +75,17 @@ function getTabletPanelPlacement(safeArea: EdgeInsets, { isFullHeight }: SheetOp
   const marginRight = safeArea.right + spacing.md;
   return {
     edge: 'right',
-    entryDistance: PANEL_ENTRY_DISTANCE,
     coveredWidth: width + marginRight,
     contentWidth: width,
     bottomInset: 0,
-    style: {
+    containerStyle: {
       width,
       flexGrow: isFullHeight ? 1 : 0,
       marginTop: sizes.header + spacing.md,
       marginRight,
       marginBottom: safeArea.bottom + spacing.sm,
-      overflow: 'hidden',
-      borderRadius: radius.sheet,
     },
+    surfaceStyle: { overflow: 'hidden', borderRadius: radius.sheet },
   };
 }
 
