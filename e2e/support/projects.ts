@@ -57,6 +57,11 @@ export async function setInitialDeviceState(page: Page, deviceState: Partial<Dev
   );
 }
 
+export async function rotateScreen(page: Page) {
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width: height, height: width });
+}
+
 /** Starts the app at the home screen, unless that screen is already displayed. */
 export async function openHome(page: Page) {
   const { libraryMenu } = getTexts().projects;

@@ -1,6 +1,7 @@
 // The main state of each screen and main sheet, for each variant in playwright.config.ts.
 import { buildFaultyHouse } from '@test/builders/reviewCases';
 
+import { getWindowLayout } from '../../apps/mobile/lib/layout/windowLayout';
 import { placeModel, waitForSimulatedFrame } from '../../e2e/support/augmentedReality';
 import { getTotal } from '../../e2e/support/budget';
 import { deferFrames } from '../../e2e/support/deferredFrames';
@@ -13,12 +14,13 @@ import {
   openHome,
   openProject,
   openProjectMenu,
+  rotateScreen,
   selectOption,
   setInitialDeviceState,
   tapButton,
 } from '../../e2e/support/projects';
 import { openGallery } from '../../e2e/support/templates';
-import { getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
+import { countDrawCalls, getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
 import { LONGEST_NAME } from './longestName';
 import { saveScene } from './saveScene';
 import { saveScreenshot } from './saveScreenshot';
@@ -139,6 +141,26 @@ test.describe(() => {
     await saveScene(page, 'walk');
     await tapButton(page, viewer.tools.sun);
     await saveScene(page, 'environment');
+  });
+
+  test('split view', async ({ page, editor }) => {
+    test.skip(
+      getWindowLayout(page.viewportSize()!).windowClass !== 'tablet',
+      'Only a tablet has a split view',
+    );
+    const { editor: editorTexts, viewer } = getTexts();
+    await deferFrames(page);
+    await countDrawCalls(page);
+    await page.goto(TEMPLATE_PATH);
+    await tapButton(page, editorTexts.splitView);
+    await getSceneView(page).waitFor();
+    await saveScene(page, 'split');
+    await editor.selectElementAt([0, 1.5]);
+    await selectOption(page, viewer.scopes.building);
+    await saveScene(page, 'split-sheet');
+    await rotateScreen(page);
+    await editor.getView();
+    await saveScene(page, 'split-rotated');
   });
 
   test('augmented reality', async ({ page }) => {

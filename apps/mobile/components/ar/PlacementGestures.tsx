@@ -34,8 +34,10 @@ function createGesture(controller: ArController, viewHeight: number): ComposedGe
 /** The touch surface over the native view. Each gesture has a button as its accessible equivalent. */
 export function PlacementGestures(): ReactNode {
   const controller = useArController();
-  const { height } = useWindowDimensions();
-  const gesture = useMemo(() => createGesture(controller, height), [controller, height]);
+  const { width, height } = useWindowDimensions();
+  // The camera's image has the same scale in both orientations.
+  const uprightHeight = Math.max(width, height);
+  const gesture = useMemo(() => createGesture(controller, uprightHeight), [controller, uprightHeight]);
   return (
     <GestureDetector gesture={gesture}>
       <View style={StyleSheet.absoluteFill} />

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
@@ -9,6 +9,7 @@ import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { SheetInsets } from '@/lib/layout/sheetPlacement';
+import type { Size } from '@/lib/layout/windowLayout';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { useTheme } from '@/lib/theme';
 
@@ -31,13 +32,17 @@ import { useActiveTool } from './useActiveTool';
 import { useFloorPlan } from './useFloorPlan';
 import { useSelection } from './useSelection';
 
+export interface WorkspaceLayout extends Size {
+  /** Changes when a rotation or the split view resizes the canvas. */
+  layoutKey: string;
+}
+
 interface EditorWorkspaceProps {
-  /** The position and size of the canvas in its parent. */
-  layout: LayoutRectangle;
+  layout: WorkspaceLayout;
   /** The part of the canvas that a sheet, the keyboard or the system covers. */
   coveredInsets: SheetInsets;
   hasSheet: boolean;
-  /** The height of the tool bar or safe area below the controls. */
+  /** The distance from the bottom of the window to the controls. */
   bottomOffset: number;
 }
 
@@ -60,7 +65,7 @@ export function EditorWorkspace({
   const selection = useSelection();
   const { definition, options } = useActiveTool();
 
-  const { width, height } = layout;
+  const { width, height, layoutKey } = layout;
   const { windowClass } = useWindowLayout();
   // Beside a sheet or above a keyboard, the plan needs all the space that remains on a phone.
   const hasChips = !hasSheet || windowClass === 'tablet';
@@ -88,7 +93,7 @@ export function EditorWorkspace({
   const isAdjustingPicture = useEditorStore((state) => state.toolId === 'trace');
   const subject = selection ?? (isCanvasCovered && !isAdjustingPicture ? 'building' : null);
   useAutoFraming(
-    { floorId, subject, margin: definition.groundMargin ?? 0, canvasTop: layout.y, canvasRect, visibleRect },
+    { floorId, subject, margin: definition.groundMargin ?? 0, layoutKey, canvasRect, visibleRect },
     viewportController,
   );
   useTraceFraming(traceImage, visibleRect, viewportController);

@@ -17,6 +17,8 @@ interface EditorState {
   canvasCenter: Point;
   /** The length that the user is typing. */
   lengthEdit: LengthEdit | null;
+  /** Displays a 3D pane beside the plan, on a tablet. */
+  isSplitViewEnabled: boolean;
 }
 
 interface EditorActions {
@@ -34,6 +36,7 @@ interface EditorActions {
   releaseFocus: () => void;
   setCanvasCenter: (canvasCenter: Point) => void;
   setLengthEdit: (lengthEdit: LengthEdit | null) => void;
+  toggleSplitView: () => void;
   resetEditor: () => void;
 }
 
@@ -45,6 +48,7 @@ const INITIAL_STATE: EditorState = {
   focusRequest: null,
   canvasCenter: [0, 0],
   lengthEdit: null,
+  isSplitViewEnabled: false,
 };
 
 /** View state of the plan editor. The project and its history are in the project store. */
@@ -67,5 +71,6 @@ export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
   releaseFocus: () => set({ focusRequest: null }),
   setCanvasCenter: (canvasCenter) => set({ canvasCenter }),
   setLengthEdit: (lengthEdit) => set({ lengthEdit }),
+  toggleSplitView: () => set((state) => ({ isSplitViewEnabled: !state.isSplitViewEnabled })),
   resetEditor: () => set(INITIAL_STATE),
 }));

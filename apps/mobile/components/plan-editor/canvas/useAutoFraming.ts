@@ -18,8 +18,8 @@ import type { ViewportController } from './useViewport';
 
 interface FramingOptions extends Pick<FramingInput, 'subject' | 'margin' | 'canvasRect' | 'visibleRect'> {
   floorId: string;
-  /** The position of the canvas's top edge in its parent. */
-  canvasTop: number;
+  /** Changes when the canvas is resized, except by a notice or a keyboard that shortens it. */
+  layoutKey: string;
 }
 
 /**
@@ -28,7 +28,7 @@ interface FramingOptions extends Pick<FramingInput, 'subject' | 'margin' | 'canv
  * A canvas that is resized keeps its view.
  */
 export function useAutoFraming(
-  { floorId, canvasTop, ...options }: FramingOptions,
+  { floorId, layoutKey, ...options }: FramingOptions,
   { viewport, animateViewport }: ViewportController,
 ): void {
   const { subject, margin, canvasRect, visibleRect } = options;
@@ -36,7 +36,7 @@ export function useAutoFraming(
   const isFocused = useEditorStore((state) => state.focusRequest === subject);
   const toolOptions = useEditorStore((state) => state.toolOptions);
   const framingRef = useRef<Framing | null>(null);
-  const layoutRef = useRef({ canvasTop, canvasRect });
+  const layoutRef = useRef({ layoutKey, canvasRect });
 
   const updateFraming = useEffectEvent((rectBeforeResize: CanvasRect | null) => {
     const buildingBounds = getBuildingBounds(project, floorId);
@@ -52,12 +52,10 @@ export function useAutoFraming(
   });
   useEffect(() => {
     const previous = layoutRef.current;
-    layoutRef.current = { canvasTop, canvasRect };
-    // A notice or a keyboard moves only the bottom edge of the canvas.
-    const isResized = previous.canvasTop !== canvasTop || previous.canvasRect.width !== canvasRect.width;
+    layoutRef.current = { layoutKey, canvasRect };
     const isFraming = subject !== null || framingRef.current !== null;
-    if (isResized) updateFraming(previous.canvasRect);
+    if (previous.layoutKey !== layoutKey) updateFraming(previous.canvasRect);
     // A longer hint changes `visibleRect`, but the plan must not move under a finger.
     else if (isFraming && !useToolFeedbackStore.getState().pointerPoint) updateFraming(null);
-  }, [canvasRect, canvasTop, margin, project, subject, toolOptions, visibleRect]);
+  }, [canvasRect, layoutKey, margin, project, subject, toolOptions, visibleRect]);
 }

@@ -5,6 +5,7 @@ import { sizes, spacing } from '@/constants/theme';
 
 import { FloorSelector } from '../floors/FloorSelector';
 import { BudgetTotalChip } from './BudgetTotalChip';
+import { SplitViewChip } from './SplitViewChip';
 import { TemplateNotice } from './TemplateNotice';
 
 interface CanvasChipsProps {
@@ -21,6 +22,7 @@ export function CanvasChips({ isTemplate, hasNoticeRow }: CanvasChipsProps): Rea
         <FloorSelector />
         {isTemplate && !hasNoticeRow && <TemplateNotice />}
         {!hasNoticeRow && <BudgetTotalChip />}
+        <SplitViewChip />
       </View>
       {hasNoticeRow && (
         <View style={[styles.row, styles.noticeRow]}>

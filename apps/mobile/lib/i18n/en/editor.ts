@@ -10,6 +10,7 @@ export default {
     description: 'Floor plan. Visible width: {{width}}; centre X: {{x}}; centre Y: {{y}}',
     fitToView: 'Fit to view',
   },
+  splitView: 'Plan + 3D',
   templateNotice: 'Editing saves your own copy',
   emptyFloor: {
     title: 'Start your plan',

@@ -7,6 +7,7 @@ export default {
     walk: 'Walk with the joystick. Drag to look around.',
   },
   ar: { label: 'AR', accessibilityLabel: 'Augmented reality' },
+  scopes: { floor: 'This floor', building: 'Whole house' },
   floors: { label: 'Floors', all: 'All' },
   openSettings: 'Settings',
   resetView: 'Centre the view',

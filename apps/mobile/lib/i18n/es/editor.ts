@@ -12,6 +12,7 @@ export default {
     description: 'Plano de planta. Ancho visible: {{width}}; centro X: {{x}}; centro Y: {{y}}',
     fitToView: 'Encuadrar el plano',
   },
+  splitView: 'Plano + 3D',
   templateNotice: 'Al editar se guarda tu copia',
   emptyFloor: {
     title: 'Empieza tu plano',

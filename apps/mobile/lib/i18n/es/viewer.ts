@@ -9,6 +9,7 @@ export default {
     walk: 'Camina con el joystick. Arrastra para mirar.',
   },
   ar: { label: 'RA', accessibilityLabel: 'Realidad aumentada' },
+  scopes: { floor: 'Esta planta', building: 'Toda la casa' },
   floors: { label: 'Plantas', all: 'Todo' },
   openSettings: 'Ajustes',
   resetView: 'Centrar la vista',
