@@ -73,10 +73,14 @@ export function EditorWorkspace({
   const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
   const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
-  // A phone in landscape has no height to spare, so its controls overlap the padding around a framed plan.
+  // A phone in landscape has no height to spare, so a framed plan reaches between the corner controls.
   const controlInsets =
     windowClass === 'short'
-      ? { top: hasChips ? spacing.xxxl : 0, right: definition.OptionsBar ? SIDE_OPTIONS_WIDTH : 0, bottom: 0 }
+      ? {
+          top: hasChips ? spacing.xxxl : 0,
+          right: definition.OptionsBar ? SIDE_OPTIONS_WIDTH : 0,
+          bottom: hasSheet ? controlsHeight : 0,
+        }
       : { top: hasChips ? chipsHeight : 0, right: 0, bottom: controlsHeight };
   useToastClearance(bottomOffset + Math.max(controlInsets.bottom, CONTROL_ROW_HEIGHT));
   const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);

@@ -25,7 +25,7 @@ import { createThemedStyles } from '@/lib/theme';
 import { IssueMarker, MARKER_SIZE } from './IssueMarker';
 
 /** The map's height, as the smaller of these fractions of its width and of the window's height. */
-const MAP_HEIGHT_RATIOS = { width: 0.45, height: 0.4 };
+const MAP_HEIGHT_RATIOS = { width: 0.5, height: 0.4 };
 const BORDER_WIDTH = 1;
 /** In meters. It gives a single straight wall an area to fit. */
 const PLAN_MARGIN = 0.2;

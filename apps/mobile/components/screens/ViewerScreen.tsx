@@ -4,6 +4,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ErrorState, Screen } from '@/components/ui';
+import { useViewerSession } from '@/components/viewer/useViewerSession';
 import { ViewerContext } from '@/components/viewer/viewerContext';
 import { ViewerWorkspace } from '@/components/viewer/ViewerWorkspace';
 import { navigateBack } from '@/lib/navigation';

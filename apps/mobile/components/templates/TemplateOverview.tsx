@@ -4,8 +4,9 @@ import { Image, View } from 'react-native';
 
 import type { BundledTemplate } from '@/assets/templates';
 import { AppText, Button, Icon } from '@/components/ui';
-import { sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateToProject } from '@/lib/navigation';
 import { getTemplateProjectId } from '@/lib/templates/templateProjects';
 import { createThemedStyles } from '@/lib/theme';
@@ -13,17 +14,18 @@ import { createThemedStyles } from '@/lib/theme';
 import { COVER_ASPECT_RATIO } from './TemplateCard';
 import { useTemplateFacts } from './useTemplateFacts';
 
-/** The cover, key figures and description. The cover extends over its parent's screen padding. */
+/** The cover, key figures and description. On an upright phone, the cover extends over its parent's screen padding. */
 export function TemplateOverview({ template }: { template: BundledTemplate }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('templates');
   const { summary } = template;
   const language = useLanguage();
+  const isNarrow = useWindowLayout().windowClass === 'narrow';
   const facts = useTemplateFacts(summary);
 
   return (
     <>
-      <View style={styles.cover}>
+      <View style={[styles.cover, isNarrow ? styles.fullWidthCover : styles.cardCover]}>
         <Image source={template.loadCover()} style={styles.image} />
         <Button
           variant="secondary"
@@ -48,7 +50,9 @@ export function TemplateOverview({ template }: { template: BundledTemplate }): R
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  cover: { marginHorizontal: -spacing.lg, backgroundColor: colors.surfaceMuted },
+  cover: { backgroundColor: colors.surfaceMuted },
+  fullWidthCover: { marginHorizontal: -spacing.lg },
+  cardCover: { marginTop: spacing.lg, overflow: 'hidden', borderRadius: radius.card },
   image: { width: '100%', height: 'auto', aspectRatio: COVER_ASPECT_RATIO },
   viewerButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md, ...shadows.floating },
   facts: {

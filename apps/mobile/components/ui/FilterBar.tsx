@@ -17,9 +17,10 @@ interface FilterBarProps {
 /** The search field and filters that stay fixed above a list. */
 export function FilterBar({ filters, children }: FilterBarProps): ReactNode {
   const styles = useStyles();
-  const isRow = useWindowLayout().isLandscape && filters !== undefined;
+  const { isLandscape } = useWindowLayout();
+  const isRow = isLandscape && filters !== undefined;
   return (
-    <View style={[styles.bar, isRow && styles.row]}>
+    <View style={[styles.bar, !isLandscape && styles.surface, isRow && styles.row]}>
       <View style={isRow && styles.rowSearch}>{children}</View>
       {filters ? <View style={isRow && styles.rowFilters}>{filters}</View> : null}
     </View>
@@ -31,6 +32,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+  },
+  surface: {
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,

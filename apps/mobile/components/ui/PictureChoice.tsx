@@ -11,6 +11,7 @@ import { PictureTile } from './PictureTile';
 
 /** The distance from the edge of the sheet or screen to the selection ring of the first tile. */
 const SIDE_INSET = spacing.md;
+const MAX_GRID_TILE_WIDTH = 210;
 
 export interface PictureOption<Value extends string | number> extends ChoiceOption<Value> {
   picture: ReactNode;
@@ -36,7 +37,9 @@ export function PictureChoice<Value extends string | number>({
   const fontScale = useFontScale();
   // With large text, the tiles of a row become wider and keep their height.
   const widthScale = columnCount ? 1 : Math.max(1, fontScale);
-  const width = Math.floor(columnCount ? gridWidth / columnCount : tileWidth * widthScale);
+  const width = Math.floor(
+    columnCount ? Math.min(gridWidth / columnCount, MAX_GRID_TILE_WIDTH) : tileWidth * widthScale,
+  );
 
   function renderTile(option: PictureOption<Value>): ReactNode {
     return (

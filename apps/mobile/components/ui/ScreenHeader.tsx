@@ -81,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   actions: { paddingRight: spacing.xs },
   rootHeading: { paddingLeft: spacing.lg },
   inlineHeading: { maxWidth: '35%', marginRight: spacing.lg },
-  inlineSubheader: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
+  inlineSubheader: { flex: 1, flexDirection: 'row' },
 }));

@@ -47,6 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tabs: { maxWidth: '100%' },
   content: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   tab: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

@@ -35,7 +35,7 @@ export function ToolHint(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   hint: {
-    flex: 2,
+    flex: 1.5,
     maxWidth: sizes.floatingBar,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/lib/theme';
 
 import { useActiveTool } from '../useActiveTool';
 
-const CARD_WIDTHS = { short: 328, tablet: 480 };
+const CARD_WIDTHS = { short: 356, tablet: 480 };
 /** The width that the options cover at the right edge of the canvas on a phone in landscape. */
 export const SIDE_OPTIONS_WIDTH = CARD_WIDTHS.short + spacing.md;
 
