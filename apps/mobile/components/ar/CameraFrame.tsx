@@ -59,5 +59,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   // The center of a short window belongs to the reticle.
-  cornerControls: { maxWidth: 300, alignSelf: 'flex-end' },
+  cornerControls: { maxWidth: 360, alignSelf: 'flex-end' },
 }));
