@@ -32,6 +32,8 @@ test('a length is typed across a rotation, and its wall stays visible beside the
   await expect(editor.getField('Height')).toBeInViewport();
   await expect(getButton(page, 'Undo')).toBeDisabled();
 
+  // The browser selects the text of a focused field only after `fill` has returned.
+  await page.keyboard.press('End');
   await page.keyboard.type('.4\n');
   await expect(editor.getField('Height')).toHaveValue('2.40');
 });
@@ -63,7 +65,9 @@ test('an export finishes after a rotation, and the preview keeps its page', asyn
   const heldRoute = await textureRequest;
 
   await rotateScreen(page);
-  await expect.poll(async () => (await page.getByRole('progressbar').boundingBox())!.x).toBeGreaterThan(300);
+  await expect
+    .poll(async () => (await page.getByRole('progressbar', { name: /GLB/ }).boundingBox())!.x)
+    .toBeGreaterThan(300);
   const { name } = await captureSharedFile(page, () => heldRoute.continue());
 
   expect(name).toBe('Garden house.glb');

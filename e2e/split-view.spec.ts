@@ -1,6 +1,6 @@
 import { expect, test } from './support/planEditor';
 import { createProject, getButton, tapButton } from './support/projects';
-import { captureScene, countDrawCalls, getSceneView } from './support/viewer';
+import { captureScene, countGlCalls, getSceneView } from './support/viewer';
 
 // Chromium may render in software, so the canvas has few pixels.
 test.use({
@@ -10,7 +10,7 @@ test.use({
 });
 
 test('on a tablet, the 3D pane follows the edits of the plan beside it', async ({ page, editor }) => {
-  await countDrawCalls(page);
+  await countGlCalls(page);
   await createProject(page);
   await tapButton(page, 'Plan + 3D');
   await expect(page.getByText('Nothing to show yet')).toBeVisible();

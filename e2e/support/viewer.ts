@@ -20,7 +20,7 @@ export function getSceneView(page: Page) {
 }
 
 /** Counts draw calls, and the uploads of programs and textures that delay them, from the next start of the app. */
-async function countGlCalls(page: Page) {
+export async function countGlCalls(page: Page) {
   await page.addInitScript(() => {
     window.glCallCount = 0;
     const { prototype } = WebGL2RenderingContext;

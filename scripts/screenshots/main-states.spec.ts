@@ -20,7 +20,7 @@ import {
   tapButton,
 } from '../../e2e/support/projects';
 import { openGallery } from '../../e2e/support/templates';
-import { countDrawCalls, getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
+import { countGlCalls, getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
 import { LONGEST_NAME } from './longestName';
 import { saveScene } from './saveScene';
 import { saveScreenshot } from './saveScreenshot';
@@ -150,7 +150,7 @@ test.describe(() => {
     );
     const { editor: editorTexts, viewer } = getTexts();
     await deferFrames(page);
-    await countDrawCalls(page);
+    await countGlCalls(page);
     await page.goto(TEMPLATE_PATH);
     await tapButton(page, editorTexts.splitView);
     await getSceneView(page).waitFor();

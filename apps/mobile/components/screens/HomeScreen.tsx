@@ -14,6 +14,7 @@ import { TemplateGallery } from '@/components/templates/TemplateGallery';
 import { Button, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
 import { useBackHandler } from '@/lib/hooks';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateToSettings } from '@/lib/navigation';
 
 const APP_NAME = 'Atrio';
@@ -27,7 +28,10 @@ export function HomeScreen(): ReactNode {
   const task = useLibraryTask(showCurrentProjects);
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasProjects = summaries.status === 'loaded' && summaries.value.length > 0;
-  const hasFooter = tab === 'projects' && hasProjects && !isKeyboardVisible;
+  const isNarrow = useWindowLayout().windowClass === 'narrow';
+  const newProjectButton = tab === 'projects' && hasProjects && (
+    <Button icon="add" isCompact={!isNarrow} label={t('newProject')} onPress={openNewProjectDialog} />
+  );
   useReceivedFiles(task, (result) => setOverlay({ kind: 'importSummary', result }));
   useBackHandler(showCurrentProjects, tab === 'templates');
   useLibraryCleanup();
@@ -61,10 +65,12 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       isRoot
+      isFullWidth
       isScrollable={false}
       title={APP_NAME}
       headerActions={
         <>
+          {!isNarrow && newProjectButton}
           <IconButton
             icon="ellipsis-horizontal"
             label={t('libraryMenu')}
@@ -80,7 +86,7 @@ export function HomeScreen(): ReactNode {
           onChange={setTab}
         />
       }
-      footer={hasFooter && <Button icon="add" label={t('newProject')} onPress={openNewProjectDialog} />}
+      footer={isNarrow && !isKeyboardVisible && newProjectButton}
     >
       {tab === 'projects' ? renderProjects() : <TemplateGallery />}
       {overlay && (
