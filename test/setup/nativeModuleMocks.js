@@ -31,3 +31,6 @@ beforeEach(() => {
   const { Dimensions } = require('react-native');
   Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, height: 844 } });
 });
+
+// React Three Fiber needs a GL context. Metro evaluates it on first use, but Jest with every screen that imports it.
+jest.mock('@react-three/fiber/native', () => ({ Canvas: () => null }));
