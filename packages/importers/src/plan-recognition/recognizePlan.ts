@@ -10,12 +10,14 @@ import { examineGaps } from './openings/examineGaps';
 import { findEmbeddedWindows } from './openings/parallelLines';
 import { selectOpenings } from './openings/selectOpenings';
 import { assembleWalls } from './plan/assembleWalls';
-import { type Building, isConclusive, isolateBuilding, scoreBuilding } from './plan/building';
+import { type Building, filterFacades, isolateBuilding } from './plan/building';
+import { closeCracks } from './plan/closeCracks';
 import { createElements } from './plan/createElements';
-import { closeCracks } from './plan/joinStrips';
-import { removeSpurs } from './plan/removeSpurs';
+import { removeDanglingOpenings, removeSpurs } from './plan/removeSpurs';
+import { isConclusive, scoreBuilding } from './plan/scoreBuilding';
 import { areFacesStraight, findFaces } from './walls/findFaces';
 import { fitStrips } from './walls/fitStrips';
+import { removeTextures } from './walls/removeTextures';
 import { createWallMask } from './walls/wallMask';
 import { WALL_STYLES, type WallStyle } from './walls/wallStyles';
 
@@ -28,7 +30,7 @@ export interface RecognizedPlan {
 }
 
 /** A less common wall style has to explain the picture better by this factor. */
-const MIN_SCORE_GAIN = 1.4;
+const MIN_SCORE_GAIN = 1.6;
 /** The assumed longer side of a picture without a plan, in meters. */
 const DEFAULT_PICTURE_SIZE = 12;
 const STYLE_PROGRESS = { start: 0.3, end: 0.9 };
@@ -48,23 +50,22 @@ function* findBuilding(drawing: Drawing, style: WallStyle): Task<Building | null
   const wallMask = yield* runStage(0, createWallMask(drawing, style));
   const faces = yield* runStage(0.2, findFaces(wallMask.mask));
   if (!areFacesStraight(faces)) return null;
-  const strips = yield* runStage(0.3, fitStrips(wallMask, faces));
+  const rectangles = yield* runStage(0.3, fitStrips(wallMask, faces));
+  const strips = yield* runStage(0.3, removeTextures(rectangles, drawing.ink));
   const candidates = yield* runStage(0.4, examineGaps(strips, wallMask, drawing));
   const pixelsPerMeter = estimateScale(candidates, wallMask.mainThickness);
-  const openings = yield* runStage(0.6, selectOpenings(candidates, wallMask.mask, drawing, pixelsPerMeter));
+  const selected = yield* runStage(0.6, selectOpenings(candidates, wallMask.mask, drawing, pixelsPerMeter));
+  const openings = yield* runStage(0.7, removeDanglingOpenings(selected, strips, pixelsPerMeter));
   const walls = yield* runStage(0.7, removeSpurs(strips, openings, pixelsPerMeter));
-  const windows = yield* runStage(0.7, findEmbeddedWindows(drawing.ink, walls, pixelsPerMeter));
   const pieces = yield* runStage(0.8, closeCracks([...walls, ...openings], pixelsPerMeter));
-  const glazing = yield* runStage(0.8, closeOutline(pieces, drawing.linework, pixelsPerMeter));
-  return yield* runStage(
+  const glazing = yield* runStage(0.8, closeOutline(pieces, drawing, pixelsPerMeter));
+  const building = yield* runStage(
     0.9,
-    isolateBuilding(
-      [...pieces, ...glazing],
-      [...openings, ...windows, ...glazing],
-      drawing.ink,
-      pixelsPerMeter,
-    ),
+    isolateBuilding([...pieces, ...glazing], [...openings, ...glazing], drawing.ink, pixelsPerMeter),
   );
+  const facades = yield* runStage(0.9, filterFacades(walls, building));
+  const windows = yield* runStage(0.9, findEmbeddedWindows(drawing.ink, facades, pixelsPerMeter));
+  return { ...building, openings: [...building.openings, ...windows] };
 }
 
 /** Tries the wall styles in turn. Returns null if none of them gives a floor plan. */

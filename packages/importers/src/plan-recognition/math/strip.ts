@@ -4,7 +4,9 @@ import {
   getDistance,
   getDotProduct,
   type Interval,
+  offsetPoint,
   type Point,
+  scaleVector,
 } from '@atrio/engine';
 
 /** A rectangle in working pixels: a piece of wall, or a gap in one. */
@@ -125,4 +127,13 @@ export function getStripCorners(strip: Strip): Point[] {
     getStripPoint(strip, length, thickness / 2),
     getStripPoint(strip, 0, thickness / 2),
   ];
+}
+
+/** Turns `strip` about its center to the first of `directions` within `maxSine`. Returns null if there is none. */
+export function snapDirection(strip: Strip, directions: readonly Point[], maxSine: number): Strip | null {
+  const match = directions.find((other) => Math.abs(getCrossProduct(other, strip.direction)) <= maxSine);
+  if (!match) return null;
+  const direction = scaleVector(match, Math.sign(getDotProduct(match, strip.direction)));
+  const center = getStripPoint(strip, strip.length / 2);
+  return { ...strip, direction, origin: offsetPoint(center, direction, -strip.length / 2) };
 }

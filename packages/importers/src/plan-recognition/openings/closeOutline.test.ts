@@ -10,8 +10,8 @@ import type { Strip } from '../math/strip';
 import { closeOutline } from './closeOutline';
 
 async function findGlazing(strips: Strip[], path: string): Promise<Strip[]> {
-  const { linework } = await renderDrawing(`<path d="${path}"/>`);
-  return completeStage(closeOutline(strips, linework, PIXELS_PER_METER));
+  const drawing = await renderDrawing(`<path d="${path}"/>`);
+  return completeStage(closeOutline(strips, drawing, PIXELS_PER_METER));
 }
 
 describe('closeOutline', () => {

@@ -21,7 +21,7 @@ const MAX_OBLIQUE_LENGTH_RATIO = 8;
 const MAX_PIER_ASPECT_RATIO = 3;
 /** Relative to the thickness of a strip, by how much its wall may continue past its end. */
 const MAX_JAMB_DEPTH_RATIO = 1.5;
-const MAX_WALL_COVERAGE = 0.25;
+const MAX_WALL_COVERAGE = 0.15;
 const MIN_GAP_LENGTH = 6;
 const CORNER_PROBE_DISTANCE = 3;
 const DUPLICATE_TOLERANCE = 2.5;

@@ -6,7 +6,8 @@ import { LEAF_SCORE } from './doorSymbols';
 // Each score sums the evidence for one kind of opening, and is positive if that evidence suffices.
 const CORNER_WEIGHT = 0.7;
 const THRESHOLD_LINE_WEIGHT = 0.3;
-const OBLIQUE_PENALTY = 1.5;
+const ROOM_DOOR_WEIGHT = 0.3;
+const OBLIQUE_PENALTY = 2;
 const DOOR_BIAS = -2.5;
 const GLAZING_BIAS = -3.6;
 const MAX_COUNTED_LINE_COUNT = 3;
@@ -17,7 +18,10 @@ const LEAF_WIDTH_PENALTY = 0.5;
 const DOORWAY_SCORE = 0.05;
 
 /** In meters. */
-const MIN_DOOR_WIDTH = 0.33;
+const DOOR_WIDTHS = { start: 0.33, end: 3.6 };
+const ROOM_DOOR_WIDTHS = { start: 0.58, end: 1 };
+export const MAX_OBLIQUE_WIDTH = 1.2;
+const MAX_THICKNESS = 0.75;
 const DOUBLE_DOOR_WIDTH = 1.5;
 const LEAF_WIDTHS = { start: 0.22, end: 1.35 };
 const DOORWAY_WIDTHS = { start: 0.5, end: 1.05 };
@@ -27,8 +31,10 @@ export function scoreDoor(
   pixelsPerMeter: number,
 ): number {
   const width = length / pixelsPerMeter;
-  if (!symbol || width < MIN_DOOR_WIDTH || !isInInterval(width / symbol.leafCount, LEAF_WIDTHS))
+  if (!symbol || !isInInterval(width, DOOR_WIDTHS) || !isInInterval(width / symbol.leafCount, LEAF_WIDTHS))
     return -Infinity;
+  const isRoomDoor = symbol.leafCount === 1 && isInInterval(width, ROOM_DOOR_WIDTHS);
+  if (isOblique && width > MAX_OBLIQUE_WIDTH) return -Infinity;
   const hasArc = symbol.score > LEAF_SCORE;
   if (!hasArc && lineCount > 1) return -Infinity;
   return (
@@ -38,15 +44,19 @@ export function scoreDoor(
     (lineCount === 1 ? THRESHOLD_LINE_WEIGHT : 0) -
     (isOblique ? OBLIQUE_PENALTY : 0) -
     (hasArc ? 0 : LEAF_WIDTH_PENALTY * Math.max(0, width - DOUBLE_DOOR_WIDTH)) +
-    (symbol.leafCount > 1 ? 0 : 0)
+    (isRoomDoor ? ROOM_DOOR_WEIGHT : 0)
   );
 }
 
-function scoreGlazing({ lineCount, cornerCount, length }: OpeningCandidate, pixelsPerMeter: number): number {
+function scoreGlazing(
+  { lineCount, cornerCount, isOblique, length }: OpeningCandidate,
+  pixelsPerMeter: number,
+): number {
   return (
     GLAZING_BIAS +
     Math.min(MAX_COUNTED_LINE_COUNT, lineCount) +
     CORNER_WEIGHT * cornerCount -
+    (isOblique ? OBLIQUE_PENALTY : 0) -
     (GLAZING_WIDTH_PENALTY * length) / pixelsPerMeter
   );
 }
@@ -58,6 +68,7 @@ function scoreDoorway({ cornerCount, isOblique, length }: OpeningCandidate, pixe
 }
 
 export function scoreOpening(candidate: OpeningCandidate, pixelsPerMeter: number): number {
+  if (candidate.thickness > MAX_THICKNESS * pixelsPerMeter) return -Infinity;
   return Math.max(
     scoreDoor(candidate, pixelsPerMeter),
     scoreGlazing(candidate, pixelsPerMeter),

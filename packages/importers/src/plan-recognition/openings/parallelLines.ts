@@ -1,4 +1,4 @@
-import { flatMapInSteps, getIntervalLength, type Interval } from '@atrio/engine';
+import { flatMapInSteps, getIntervalLength, type Interval, sumBy } from '@atrio/engine';
 
 import { MIN_LINE_CONTRAST } from '../ink/thinLines';
 import type { Stage } from '../math/stage';
@@ -19,7 +19,10 @@ const WINDOW_LINE_COUNT = 3;
 const CORE_FRACTION = 0.6;
 /** Higher than the noise of a fill. */
 const MIN_EMBEDDED_LINE_CONTRAST = 40;
-const SECTION_LENGTH = 6;
+/** If more of the walls have a third line, it shows their layers. */
+const MAX_GLAZED_FRACTION = 0.4;
+const MIN_SECTION_LENGTH = 6;
+const MAX_MULLION_SECTION_COUNT = 3.5;
 const SECTION_SAMPLE_COUNT = 3;
 /** In meters. */
 const MIN_WINDOW_WIDTH = 0.4;
@@ -59,26 +62,44 @@ export function countParallelLines(ink: Raster, gap: Strip): number {
   );
 }
 
+function isGlazed(ink: Raster, section: Strip): boolean {
+  const countLines = (thickness: number): number =>
+    countPeaks(
+      getCrossProfile(ink, { ...section, thickness }, SECTION_SAMPLE_COUNT),
+      MIN_EMBEDDED_LINE_CONTRAST,
+    );
+  return (
+    countLines(CORE_FRACTION * section.thickness) > 0 &&
+    countLines(section.thickness + 2 * PROFILE_MARGIN) >= WINDOW_LINE_COUNT
+  );
+}
+
+function findGlazedIntervals(ink: Raster, strip: Strip): Interval[] {
+  const intervals: Interval[] = [];
+  const sectionLength = Math.max(MIN_SECTION_LENGTH, strip.thickness / 3);
+  for (let start = 0; start + sectionLength <= strip.length; start += sectionLength) {
+    const along = { start, end: start + sectionLength };
+    if (!isGlazed(ink, sliceStrip(strip, { along }))) continue;
+    const previous = intervals.at(-1);
+    // A mullion interrupts the lines for a few sections.
+    if (previous && start - previous.end < MAX_MULLION_SECTION_COUNT * sectionLength)
+      previous.end = along.end;
+    else intervals.push(along);
+  }
+  return intervals;
+}
+
 /** Returns the windows that leave no gap in `strips`, because their lines were filled like those of a wall. */
-export function findEmbeddedWindows(
+export function* findEmbeddedWindows(
   ink: Raster,
   strips: Strip[],
   pixelsPerMeter: number,
 ): Stage<DetectedOpening[]> {
-  return flatMapInSteps(strips, (strip) => {
-    const core = { ...strip, thickness: CORE_FRACTION * strip.thickness };
-    const intervals: Interval[] = [];
-    for (let start = 0; start + SECTION_LENGTH <= strip.length; start += SECTION_LENGTH) {
-      const along = { start, end: start + SECTION_LENGTH };
-      const profile = getCrossProfile(ink, sliceStrip(core, { along }), SECTION_SAMPLE_COUNT);
-      if (countPeaks(profile, MIN_EMBEDDED_LINE_CONTRAST) === 0) continue;
-      const previous = intervals.at(-1);
-      // A mullion interrupts the lines for up to two sections.
-      if (previous && start - previous.end <= 2 * SECTION_LENGTH) previous.end = along.end;
-      else intervals.push(along);
-    }
-    return intervals
+  const windows = yield* flatMapInSteps(strips, (strip) =>
+    findGlazedIntervals(ink, strip)
       .filter((along) => getIntervalLength(along) >= MIN_WINDOW_WIDTH * pixelsPerMeter)
-      .map((along) => ({ ...sliceStrip(strip, { along }), lineCount: WINDOW_LINE_COUNT }));
-  });
+      .map((along) => ({ ...sliceStrip(strip, { along }), lineCount: WINDOW_LINE_COUNT })),
+  );
+  const glazedFraction = sumBy(windows, ({ length }) => length) / sumBy(strips, ({ length }) => length);
+  return glazedFraction <= MAX_GLAZED_FRACTION ? windows : [];
 }

@@ -6,11 +6,11 @@ import { doStripsTouch, expandStrip, sliceStrip, type Strip } from '../math/stri
 import { findExterior } from '../raster/components';
 import { dilateMask } from '../raster/morphology';
 import { copyRaster, type Mask } from '../raster/raster';
-import { countCoveredSides, fillStrip } from '../raster/stripPixels';
+import { countCoveredSides, fillStrip, fillStrips } from '../raster/stripPixels';
 import type { DetectedOpening, OpeningCandidate } from './detectedOpening';
 import { findDoorSymbol } from './doorSymbols';
 import { countCorners } from './findGaps';
-import { scoreDoor, scoreOpening } from './openingScores';
+import { MAX_OBLIQUE_WIDTH, scoreDoor, scoreOpening } from './openingScores';
 
 /** A facade has no holes, so a gap in it is an opening on less evidence. */
 const MIN_FACADE_SCORE = -1.6;
@@ -54,8 +54,8 @@ function* resolveConflicts(
       cornerCount: countCorners(closedWalls, gap),
       symbol: gap.symbol && findDoorSymbol(unexplainedLines, gap),
     };
-    if (scoreDoor(candidate, pixelsPerMeter) <= 0) candidate.symbol = undefined;
     const score = scoreOpening(candidate, pixelsPerMeter);
+    if (scoreDoor(candidate, pixelsPerMeter) < Math.min(0, score)) candidate.symbol = undefined;
     const isRefuted = score <= 0 && candidate.lineCount === 0 && scoreDoor(gap, pixelsPerMeter) > 0;
     if (score <= MIN_FACADE_SCORE || isRefuted) continue;
     accepted.push(candidate);
@@ -78,13 +78,12 @@ export function* selectOpenings(
   const accepted = yield* resolveConflicts(candidates, wallMask, drawing, pixelsPerMeter);
   const margin = Math.ceil(SEAL_MARGIN * pixelsPerMeter);
   const barriers = yield* dilateMask(wallMask, margin);
-  for (const opening of accepted) {
-    fillStrip(barriers, expandStrip(opening, margin));
-    yield;
-  }
+  yield* fillStrips(barriers, accepted, margin);
   const exterior = yield* findExterior(barriers);
   const isPassage = ({ isOblique, cornerCount, length }: OpeningCandidate): boolean =>
-    !isOblique && (cornerCount === 4 || length < MAX_BLANK_WIDTH * pixelsPerMeter);
+    isOblique
+      ? length < MAX_OBLIQUE_WIDTH * pixelsPerMeter
+      : cornerCount === 4 || length < MAX_BLANK_WIDTH * pixelsPerMeter;
   const isFacadeOpening = (opening: OpeningCandidate): boolean =>
     (opening.lineCount > 0 || isPassage(opening)) && countCoveredSides(exterior, opening, 3 * margin) === 1;
   return yield* flatMapInSteps(accepted, (opening) =>

@@ -8,7 +8,8 @@ import {
 
 import type { Stage } from '../math/stage';
 import { getStripRange, sliceStrip, type Strip } from '../math/strip';
-import { closeCracks, joinStrips } from './joinStrips';
+import { closeCracks, findSteps } from './closeCracks';
+import { joinStrips } from './joinStrips';
 import { mergeStrips, separateStrips, trimOverlaps } from './mergeStrips';
 
 /** Returns `strip` as layers whose thicknesses a wall may have. */
@@ -25,7 +26,8 @@ function limitThickness(strip: Strip, pixelsPerMeter: number): Strip[] {
 /** Turns overlapping pieces into few walls that meet at their center lines and do not run inside each other. */
 export function* assembleWalls(pieces: Strip[], pixelsPerMeter: number): Stage<Strip[]> {
   const merged = yield* mergeStrips(pieces, pixelsPerMeter);
-  const separated = yield* separateStrips(merged, pixelsPerMeter);
+  const steps = yield* findSteps(merged, pixelsPerMeter);
+  const separated = yield* separateStrips([...merged, ...steps], pixelsPerMeter);
   const joined = yield* joinStrips(yield* closeCracks(separated, pixelsPerMeter));
   const trimmed = yield* trimOverlaps(joined, pixelsPerMeter);
   return trimmed

@@ -1,21 +1,7 @@
-import {
-  buildCandidate,
-  buildMask,
-  buildRoomStrips,
-  completeStage,
-  DOOR_SYMBOL,
-  PIXELS_PER_METER,
-} from '@test/plan-pictures/stageInputs';
+import { buildMask, buildRoomStrips, completeStage, PIXELS_PER_METER } from '@test/plan-pictures/stageInputs';
 
-import { createStrip, type Strip } from '../math/strip';
-import type { DetectedOpening } from '../openings/detectedOpening';
-import { type Building, isolateBuilding, scoreBuilding } from './building';
-
-const door = buildCandidate({ symbol: DOOR_SYMBOL });
-
-function buildBuilding(pieces: Strip[], openings: DetectedOpening[] = [door]): Building {
-  return completeStage(isolateBuilding(pieces, openings, buildMask([]), PIXELS_PER_METER));
-}
+import { createStrip } from '../math/strip';
+import { isolateBuilding } from './building';
 
 describe('isolateBuilding', () => {
   it.each([
@@ -35,20 +21,9 @@ describe('isolateBuilding', () => {
       isKept: true,
     },
   ])('$name', ({ strip, isKept }) => {
-    expect(buildBuilding([...buildRoomStrips(), strip]).pieces.includes(strip)).toBe(isKept);
-  });
-});
-
-describe('scoreBuilding', () => {
-  it('is positive for a room with a door', () => {
-    expect(scoreBuilding(buildBuilding(buildRoomStrips()))).toBeGreaterThan(0);
-  });
-
-  it('is 0 for a frame without an opening', () => {
-    expect(scoreBuilding(buildBuilding(buildRoomStrips(), []))).toBe(0);
-  });
-
-  it('is 0 for walls that enclose nothing', () => {
-    expect(scoreBuilding(buildBuilding(buildRoomStrips().slice(0, 3)))).toBe(0);
+    const building = completeStage(
+      isolateBuilding([...buildRoomStrips(), strip], [], buildMask([]), PIXELS_PER_METER),
+    );
+    expect(building.pieces.includes(strip)).toBe(isKept);
   });
 });

@@ -28,11 +28,10 @@ import {
   getStripRange,
   projectStrip,
   type Strip,
+  transposeStrip,
 } from '../math/strip';
 import type { DetectedOpening } from '../openings/detectedOpening';
-import { countCoveredSides } from '../raster/stripPixels';
-import type { Building } from './building';
-import { CONTACT_DISTANCE } from './mergeStrips';
+import { type Building, isInFacade } from './building';
 
 type OpeningStyleFields = Pick<Opening, 'kind' | 'styleId'>;
 
@@ -46,12 +45,14 @@ interface Placement {
 const THICKNESS_STEP = 0.01;
 const MIN_OPENING_WIDTH = 0.27;
 
-function chooseStyle(opening: DetectedOpening, { rooms }: Building): OpeningStyleFields {
+/** A door narrows by this fraction at each side to clear an oblique jamb. */
+const JAMB_FRACTION = 0.12;
+
+function chooseStyle(opening: DetectedOpening, building: Building): OpeningStyleFields {
   const { symbol, lineCount } = opening;
   if (symbol) return { kind: 'door', styleId: symbol.leafCount === 1 ? 'door-hinged' : 'door-double' };
   if (lineCount === 0) return { kind: 'door', styleId: 'door-doorway' };
-  const isInterior = countCoveredSides(rooms, opening, 2 * CONTACT_DISTANCE) === 2;
-  if (!isInterior) return { kind: 'window', styleId: 'window-casement' };
+  if (isInFacade(opening, building)) return { kind: 'window', styleId: 'window-casement' };
   return { kind: 'door', styleId: lineCount === 1 ? 'door-doorway' : 'door-sliding' };
 }
 
@@ -64,7 +65,10 @@ function findPlacement(opening: Strip, strips: Strip[], placements: Placement[])
       getStripRange(strip).along,
     );
     const occupied = placements.filter((other) => other.wallIndex === wallIndex).map(({ along }) => along);
-    return subtractIntervals(interval, occupied).map((along) => ({ wallIndex, along }));
+    const junctions = strips
+      .filter((other) => areAligned(transposeStrip(other), strip) && doStripsTouch(other, opening, 0))
+      .map((other) => projectStrip(other, strip).along);
+    return subtractIntervals(interval, [...occupied, ...junctions]).map((along) => ({ wallIndex, along }));
   });
   return findMinimum(parts, ({ along }) => -getIntervalLength(along));
 }
@@ -86,6 +90,11 @@ function getSwing(
 function unblockDoor(project: Project, wall: Wall, door: Opening): Opening | undefined {
   const alternatives: Opening[] = [
     door,
+    {
+      ...door,
+      offset: door.offset + JAMB_FRACTION * door.width,
+      width: (1 - 2 * JAMB_FRACTION) * door.width,
+    },
     { ...door, hingeSide: door.hingeSide === 'start' ? 'end' : 'start' },
     { ...door, swingSide: getOppositeSide(door.swingSide) },
     { ...door, styleId: 'door-sliding' },

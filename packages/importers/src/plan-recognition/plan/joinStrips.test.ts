@@ -1,12 +1,7 @@
-import {
-  buildRoomStrips,
-  completeStage,
-  describeStrips,
-  PIXELS_PER_METER,
-} from '@test/plan-pictures/stageInputs';
+import { buildRoomStrips, completeStage, describeStrips } from '@test/plan-pictures/stageInputs';
 
 import { createStrip } from '../math/strip';
-import { closeCracks, joinStrips } from './joinStrips';
+import { joinStrips } from './joinStrips';
 
 const wall = createStrip([0, 0], [200, 0], 10);
 
@@ -26,17 +21,5 @@ describe('joinStrips', () => {
       [0, 0, 200, 0, 10],
       [80, 0, 80, 100, 6],
     ]);
-  });
-});
-
-describe('closeCracks', () => {
-  it.each([
-    { name: 'closes a crack of 0.16 m', startY: 13, expectedY: 5 },
-    { name: 'leaves a passage of 0.6 m', startY: 35, expectedY: 35 },
-  ])('$name', ({ startY, expectedY }) => {
-    const [, partition] = completeStage(
-      closeCracks([wall, createStrip([80, startY], [80, 100], 6)], PIXELS_PER_METER),
-    );
-    expect(partition.origin).toEqual([80, expectedY]);
   });
 });

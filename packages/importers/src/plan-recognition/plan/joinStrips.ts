@@ -1,4 +1,4 @@
-import { findMinimum, flatMapInSteps, getCrossProduct, subtractVectors } from '@atrio/engine';
+import { flatMapInSteps, getCrossProduct, getDotProduct, isInInterval, subtractVectors } from '@atrio/engine';
 
 import type { Stage } from '../math/stage';
 import { areAligned, doStripsTouch, projectStrip, reverseStrip, sliceStrip, type Strip } from '../math/strip';
@@ -6,8 +6,9 @@ import { CONTACT_DISTANCE } from './mergeStrips';
 
 /** An end moves by at most this multiple of the summed thicknesses of the two walls. */
 const MAX_REACH_RATIO = 1.2;
-/** In meters. */
-const MAX_CRACK_WIDTH = 0.27;
+const MAX_CORNER_OFFSET_RATIO = 1.15;
+/** In pixels. */
+const END_TO_END_OVERLAP = 0.5;
 
 /** Returns the distance along `strip` at which its center line crosses that of `other`. */
 function getCrossingDistance(strip: Strip, other: Strip): number {
@@ -17,30 +18,40 @@ function getCrossingDistance(strip: Strip, other: Strip): number {
   );
 }
 
-/** Returns the distance along `strip` at which it should end to meet the strips that touch its end. */
+/** Returns the distance along `strip` at which its end would be joined to `other`, which touches that end. */
+function getJointDistance(strip: Strip, other: Strip): number | null {
+  const reach = MAX_REACH_RATIO * (strip.thickness + other.thickness) + CONTACT_DISTANCE;
+  const distance = getCrossingDistance(strip, other);
+  const otherDistance = getCrossingDistance(other, strip);
+  const isCrossingNear =
+    Math.abs(distance - strip.length) <= reach &&
+    isInInterval(otherDistance, { start: -reach, end: other.length + reach });
+  if (isCrossingNear) {
+    // The corners of a thick oblique strip, such as a corner fireplace, would protrude from a thinner wall.
+    const cornerOffset = strip.thickness * Math.abs(getDotProduct(strip.direction, other.direction));
+    const isOnSide = isInInterval(otherDistance, {
+      start: strip.thickness,
+      end: other.length - strip.thickness,
+    });
+    const wouldProtrude = isOnSide && cornerOffset > MAX_CORNER_OFFSET_RATIO * other.thickness;
+    if (wouldProtrude && doStripsTouch(strip, other, -1)) return Math.min(distance, strip.length);
+    return distance > strip.length / 2 ? distance : null;
+  }
+  const { along } = projectStrip(other, strip);
+  const isAhead = along.end > strip.length + CONTACT_DISTANCE && along.start > strip.length / 2;
+  return isAhead
+    ? Math.max(strip.length, along.start) + (areAligned(strip, other) ? END_TO_END_OVERLAP : CONTACT_DISTANCE)
+    : null;
+}
+
+/** Returns the length at which `strip` reaches all the `neighbors` that touch its end. */
 function findJoinedEnd(strip: Strip, neighbors: Strip[]): number {
-  const tip = sliceStrip(strip, {
-    along: { start: strip.length - Math.min(strip.length, strip.thickness) / 2, end: strip.length },
-  });
+  const tipLength = Math.min(strip.length, strip.thickness) / 2;
+  const tip = sliceStrip(strip, { along: { start: strip.length - tipLength, end: strip.length } });
   const distances = neighbors
     .filter((other) => doStripsTouch(tip, other, CONTACT_DISTANCE))
-    .flatMap((other) => {
-      const reach = MAX_REACH_RATIO * (strip.thickness + other.thickness) + CONTACT_DISTANCE;
-      const distance = getCrossingDistance(strip, other);
-      const otherDistance = getCrossingDistance(other, strip);
-      if (
-        Math.abs(distance - strip.length) <= reach &&
-        otherDistance >= -reach &&
-        otherDistance <= other.length + reach
-      ) {
-        return distance > strip.length / 2 ? distance : [];
-      }
-      const { along } = projectStrip(other, strip);
-      return along.end > strip.length + CONTACT_DISTANCE && along.start > strip.length / 2
-        ? Math.max(strip.length, along.start) + (areAligned(strip, other) ? 0.5 : CONTACT_DISTANCE)
-        : [];
-    });
-  return findMinimum(distances, (distance) => -distance) ?? strip.length;
+    .flatMap((other) => getJointDistance(strip, other) ?? []);
+  return distances.length > 0 ? Math.max(...distances) : strip.length;
 }
 
 /** Moves the ends of `strips` along their center lines to the center lines of the strips that they touch. */
@@ -51,31 +62,5 @@ export function joinStrips(strips: Strip[]): Stage<Strip[]> {
     );
     const start = strip.length - findJoinedEnd(reverseStrip(strip), neighbors);
     return [sliceStrip(strip, { along: { start, end: findJoinedEnd(strip, neighbors) } })];
-  });
-}
-
-function closeCrack(strip: Strip, neighbors: Strip[], maxWidth: number): Strip {
-  const isBlockedAt = (distance: number): boolean => {
-    const tip = sliceStrip(strip, {
-      along: { start: strip.length + distance, end: strip.length + distance },
-    });
-    return neighbors.some((other) => doStripsTouch(tip, other, 0));
-  };
-  for (let distance = 0; distance <= maxWidth; distance += 2) {
-    if (isBlockedAt(distance)) return { ...strip, length: strip.length + distance };
-  }
-  return strip;
-}
-
-/** Extends the ends of `strips` that stop just short of another strip. */
-export function closeCracks(strips: Strip[], pixelsPerMeter: number): Stage<Strip[]> {
-  const maxWidth = MAX_CRACK_WIDTH * pixelsPerMeter;
-  return flatMapInSteps(strips, (strip) => {
-    const neighbors = strips.filter(
-      (other) => doStripsTouch(strip, other, maxWidth) && !doStripsTouch(strip, other, 0),
-    );
-    return [
-      reverseStrip(closeCrack(reverseStrip(closeCrack(strip, neighbors, maxWidth)), neighbors, maxWidth)),
-    ];
   });
 }

@@ -1,7 +1,7 @@
 import { buildRoomStrips, completeStage, PIXELS_PER_METER } from '@test/plan-pictures/stageInputs';
 
 import { createStrip } from '../math/strip';
-import { removeSpurs } from './removeSpurs';
+import { removeDanglingOpenings, removeSpurs } from './removeSpurs';
 
 describe('removeSpurs', () => {
   const stub = createStrip([200, 95], [200, 113], 6);
@@ -17,7 +17,7 @@ describe('removeSpurs', () => {
     {
       name: 'keeps the jamb of a door',
       strip: stub,
-      openings: [createStrip([200, 113], [200, 153], 6)],
+      openings: [{ ...createStrip([200, 113], [200, 153], 6), lineCount: 0 }],
       isKept: true,
     },
     {
@@ -29,5 +29,18 @@ describe('removeSpurs', () => {
   ])('$name', ({ strip, openings, isKept }) => {
     const strips = completeStage(removeSpurs([...buildRoomStrips(), strip], openings, PIXELS_PER_METER));
     expect(strips.includes(strip)).toBe(isKept);
+  });
+});
+
+describe('removeDanglingOpenings', () => {
+  it.each([
+    { name: 'removes an opening that ends at an isolated dot', jambEndY: 150, openingCount: 0 },
+    { name: 'keeps an opening that ends at a wall', jambEndY: 300, openingCount: 1 },
+  ])('$name', ({ jambEndY, openingCount }) => {
+    const opening = { ...createStrip([200, 105], [200, 142], 6), lineCount: 3 };
+    const strips = [...buildRoomStrips(), createStrip([200, 142], [200, jambEndY], 6)];
+    expect(completeStage(removeDanglingOpenings([opening], strips, PIXELS_PER_METER))).toHaveLength(
+      openingCount,
+    );
   });
 });

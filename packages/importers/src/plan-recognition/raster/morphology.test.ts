@@ -1,6 +1,6 @@
 import { completeStage, parseMask } from '@test/plan-pictures/stageInputs';
 
-import { dilateMask, openMask } from './morphology';
+import { dilateMask, erodeMask, openMask } from './morphology';
 
 describe('openMask', () => {
   it('removes the parts that are thinner than size', () => {
@@ -14,6 +14,14 @@ describe('dilateMask', () => {
   it('does not wrap around the edge of the mask', () => {
     expect(completeStage(dilateMask(parseMask('...#', '....', '....'), 1))).toEqual(
       parseMask('..##', '..##', '....'),
+    );
+  });
+});
+
+describe('erodeMask', () => {
+  it('keeps the pixels whose neighbors are all set', () => {
+    expect(completeStage(erodeMask(parseMask('####', '####', '###.')))).toEqual(
+      parseMask('....', '.#..', '....'),
     );
   });
 });

@@ -1,6 +1,6 @@
 import type { Stage } from '../math/stage';
 import type { WeightedValue } from '../math/statistics';
-import { createRaster, forEachRow, getRuns, type Mask, type Raster } from './raster';
+import { createRaster, forEachRow, getRuns, type Mask, type Raster, thresholdRaster } from './raster';
 
 const MAX_SQUARE_SIZE = 255;
 
@@ -45,6 +45,15 @@ export function* openMask(mask: Mask, size: number): Stage<Mask> {
     }
   });
   return opened;
+}
+
+/** Clears the pixels that touch an unset pixel. */
+export function* erodeMask(mask: Mask): Stage<Mask> {
+  const eroded = yield* thresholdRaster(yield* computeSquareSizes(mask), 3);
+  // Moves the mark of each square from its bottom right pixel to its center.
+  const offset = mask.width + 1;
+  eroded.data.copyWithin(0, offset).fill(0, -offset);
+  return eroded;
 }
 
 /** Sets the pixels within `radius` columns and rows of a set pixel. */

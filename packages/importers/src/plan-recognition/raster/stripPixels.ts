@@ -20,13 +20,18 @@ export function fillStrip(mask: Mask, strip: Strip, value: number = 1): void {
   fillRuns(mask, getPolygonRuns(mask, getStripCorners(strip)), value);
 }
 
-/** Returns a mask of the size of `raster` in which `strips`, expanded by `margin`, are set. */
-export function* rasterizeStrips(raster: Raster, strips: readonly Strip[], margin: number): Stage<Mask> {
-  const mask = createRaster(raster);
+/** Sets the pixels of `strips`, expanded by `margin`. */
+export function* fillStrips(mask: Mask, strips: readonly Strip[], margin: number): Stage<void> {
   for (const strip of strips) {
     fillStrip(mask, expandStrip(strip, margin));
     yield;
   }
+}
+
+/** Like `fillStrips`, in a new mask of the size of `raster`. */
+export function* rasterizeStrips(raster: Raster, strips: readonly Strip[], margin: number): Stage<Mask> {
+  const mask = createRaster(raster);
+  yield* fillStrips(mask, strips, margin);
   return mask;
 }
 

@@ -1,7 +1,7 @@
 import {
+  clampValue,
   findMinimum,
   flatMapInSteps,
-  getCrossProduct,
   getDotProduct,
   getLeftNormal,
   getUnitVector,
@@ -15,7 +15,7 @@ import {
 
 import type { Stage } from '../math/stage';
 import { getWeightedQuantile } from '../math/statistics';
-import { getStripPoint, type Strip } from '../math/strip';
+import { snapDirection, type Strip } from '../math/strip';
 import { splitAtCorners, traceContours } from '../raster/contours';
 import type { Mask } from '../raster/raster';
 
@@ -31,13 +31,15 @@ const NEGLIGIBLE_SINE = 0.0175;
 const MIN_REFERENCE_LENGTH = 24;
 const MIN_STRAIGHT_LENGTH = 40;
 const MIN_STRAIGHT_FRACTION = 0.33;
+/** Several times the count of a large house. The later stages compare all pairs of walls. */
+const MAX_FACE_COUNT = 1500;
 const AXIS_FACE_COUNT = 60;
 const AXIS_TOLERANCE_DEGREES = 1.5;
 /** A picture that is rotated by less is upright. */
 const MIN_ROTATION_DEGREES = 0.25;
 
 /** Returns the least-squares line through `path`, as a strip without thickness. */
-export function fitLine(path: readonly Point[]): Strip {
+function fitLine(path: readonly Point[]): Strip {
   const trimCount = Math.min(CORNER_POINT_COUNT, Math.floor(path.length / 4));
   const points = path.slice(trimCount, path.length - trimCount);
   const meanX = sumBy(points, (point) => point[0]) / points.length;
@@ -73,19 +75,6 @@ function findMainAxis(faces: Strip[]): Point {
   return getUnitVector(Math.abs(angle) < MIN_ROTATION_DEGREES ? 0 : angle);
 }
 
-/** Turns `line` about its center to the first of `directions` that it nearly has. Returns null if there is none. */
-export function snapDirection(line: Strip, directions: readonly Point[]): Strip | null {
-  const maxSine = Math.min(MAX_SNAP_SINE, Math.max(NEGLIGIBLE_SINE, MAX_SNAP_DISTANCE / line.length));
-  const match = directions.find((other) => Math.abs(getCrossProduct(other, line.direction)) <= maxSine);
-  if (!match) return null;
-  const direction = scaleVector(match, Math.sign(getDotProduct(match, line.direction)));
-  return {
-    ...line,
-    direction,
-    origin: offsetPoint(getStripPoint(line, line.length / 2), direction, -line.length / 2),
-  };
-}
-
 /**
  * Returns the straight edges of `mask`, longest first, as strips without thickness that have the mask at negative
  * `across`. Edges that are nearly parallel or perpendicular become exactly so.
@@ -98,7 +87,8 @@ export function* findFaces(mask: Mask): Stage<Strip[]> {
   const mainAxis = findMainAxis(faces.slice(0, AXIS_FACE_COUNT));
   const directions = [mainAxis, getLeftNormal(mainAxis)];
   return yield* flatMapInSteps(faces, (face) => {
-    const snappedFace = snapDirection(face, directions);
+    const maxSine = clampValue(MAX_SNAP_DISTANCE / face.length, NEGLIGIBLE_SINE, MAX_SNAP_SINE);
+    const snappedFace = snapDirection(face, directions, maxSine);
     if (!snappedFace && face.length >= MIN_REFERENCE_LENGTH) {
       directions.push(face.direction, getLeftNormal(face.direction));
     }
@@ -110,6 +100,7 @@ export function* findFaces(mask: Mask): Stage<Strip[]> {
 export function areFacesStraight(faces: Strip[]): boolean {
   const longFaces = faces.filter(({ length }) => length >= MIN_STRAIGHT_LENGTH);
   return (
+    faces.length <= MAX_FACE_COUNT &&
     sumBy(longFaces, ({ length }) => length) > MIN_STRAIGHT_FRACTION * sumBy(faces, ({ length }) => length)
   );
 }

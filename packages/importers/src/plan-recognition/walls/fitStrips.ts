@@ -13,8 +13,12 @@ interface DepthRun {
   depths: number[];
 }
 
+/** In pixels. It exceeds the depth of a chimney stack. */
+const MAX_DEPTH = 150;
 /** Relative to the main thickness. */
-const MAX_DEPTH_RATIO = 8;
+const MAX_STUB_LENGTH_RATIO = 2.5;
+/** Relative to the length of a strip. */
+const MIN_EXPOSED_RATIO = 0.35;
 const DEPTH_SAMPLE_SPACING = 2;
 const DEPTH_TOLERANCE = 1.5;
 const DEPTH_TOLERANCE_RATIO = 0.15;
@@ -24,22 +28,22 @@ const FACE_TOLERANCE = 1.5;
 const MIN_NEW_FRACTION = 0.12;
 const MIN_NEW_SQUARE_COUNT = 1;
 
-function measureDepth(mask: Mask, face: Strip, along: number, maxDepth: number): number {
+function measureDepth(mask: Mask, face: Strip, along: number): number {
   let depth = 1;
-  while (depth < maxDepth && getStripPixel(mask, face, along, -depth - 0.5)) depth++;
+  while (depth < MAX_DEPTH && getStripPixel(mask, face, along, -depth - 0.5)) depth++;
   return depth;
 }
 
-function findDepthRuns(mask: Mask, face: Strip, maxDepth: number): DepthRun[] {
+function findDepthRuns(mask: Mask, face: Strip): DepthRun[] {
   const runs: DepthRun[] = [];
   for (let start = 0; start + DEPTH_SAMPLE_SPACING / 2 < face.length; start += DEPTH_SAMPLE_SPACING) {
-    const depth = measureDepth(mask, face, start + DEPTH_SAMPLE_SPACING / 2, maxDepth);
+    const depth = measureDepth(mask, face, start + DEPTH_SAMPLE_SPACING / 2);
     const run = runs.at(-1);
     const tolerance = Math.max(DEPTH_TOLERANCE, DEPTH_TOLERANCE_RATIO * depth);
     if (run && Math.abs(depth - run.depths[0]) <= tolerance) run.depths.push(depth);
     else runs.push({ start, depths: [depth] });
   }
-  return runs.filter(({ depths }) => depths.length > 1 && depths[0] > 2 && depths[0] < maxDepth);
+  return runs.filter(({ depths }) => depths.length > 1 && depths[0] > 2 && depths[0] < MAX_DEPTH);
 }
 
 /** Extends both ends of `strip` for as long as its cross section is inside `mask`. */
@@ -64,7 +68,7 @@ function measureExposedLength(mask: Mask, strip: Strip): number {
 /** Covers the wall mask with few rectangles, each as long as the mask allows, so that they overlap at junctions. */
 export function* fitStrips({ mask, mainThickness }: WallMask, faces: Strip[]): Stage<Strip[]> {
   const candidates = yield* flatMapInSteps(faces, (face) =>
-    findDepthRuns(mask, face, MAX_DEPTH_RATIO * mainThickness).flatMap(({ start, depths }) => {
+    findDepthRuns(mask, face).flatMap(({ start, depths }) => {
       const seed = sliceStrip(face, {
         along: { start, end: start + depths.length * DEPTH_SAMPLE_SPACING },
         across: { start: -getQuantile(depths, 0.5), end: 0 },
@@ -72,7 +76,11 @@ export function* fitStrips({ mask, mainThickness }: WallMask, faces: Strip[]): S
       const extended = extendStrip(mask, seed);
       const strip = extended.length < extended.thickness ? transposeStrip(extended) : extended;
       const exposedLength = measureExposedLength(mask, strip);
-      return { strip, priority: exposedLength * strip.thickness ** 0.5 };
+      // The face of a small bump yields a strip that runs obliquely through the inside of its wall.
+      const isBuried =
+        exposedLength < MIN_EXPOSED_RATIO * strip.length &&
+        strip.length > MAX_STUB_LENGTH_RATIO * mainThickness;
+      return isBuried ? [] : { strip, priority: exposedLength * Math.sqrt(strip.thickness) };
     }),
   );
   candidates.sort((a, b) => b.priority - a.priority);
