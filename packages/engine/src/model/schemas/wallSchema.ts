@@ -39,5 +39,7 @@ export const wallSchema = z.object({
   rightFinishId: idSchema.nullable().default(null),
   /** An existing wall is priced for its finishes only. */
   isExisting: z.boolean().default(false),
+  /** Shared by the chords of one curved wall. Each chord starts where the previous one ends. */
+  arcId: idSchema.optional(),
 });
 export type Wall = z.infer<typeof wallSchema>;
