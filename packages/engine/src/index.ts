@@ -49,6 +49,7 @@ export {
   orientCounterClockwise,
   removeCollinearPoints,
 } from './foundation/math/polygon';
+export { offsetRingEdges } from './foundation/math/ringOffset';
 export { createRandom, pickRandom, type Random } from './foundation/math/random';
 export {
   getOutwardNormal,
@@ -328,6 +329,7 @@ export { getPlaneRise, type RoofPlane } from './geometry/roofs/roofPlanes';
 export { getRoofSolids } from './geometry/roofs/roofSolids';
 export { getUncoveredFootprint } from './geometry/roofs/uncoveredFootprint';
 export { getRoomEdges, type RoomEdge } from './geometry/rooms/roomEdges';
+export { isParallelogram, type LockConflict } from './geometry/rooms/edgeLocks';
 export { findRoomAt } from './geometry/rooms/roomQueries';
 export { getSlabRegions } from './geometry/slabs/slabRegions';
 export { getSlabVoids } from './geometry/slabs/slabVoids';
@@ -461,7 +463,7 @@ export {
   type RoomFinishKey,
   type RoomProperties,
 } from './commands/rooms/roomCommands';
-export { setRoomEdgeLength } from './commands/rooms/setRoomEdgeLength';
+export { releaseLengthLocks, setRoomEdgeLength } from './commands/rooms/setRoomEdgeLength';
 export { addStair, reshapeStair, updateStair, type StairInput } from './commands/stairs/stairCommands';
 export { acceptCommand, type Command, type CommandResult } from './commands/synchronization/defineCommand';
 export { syncRooms, syncRoomsInSteps } from './commands/synchronization/syncRooms';

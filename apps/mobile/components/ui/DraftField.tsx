@@ -21,6 +21,8 @@ interface Rejection {
   message: string;
   /** Texts that the user can commit with a tap. */
   suggestions?: string[];
+  /** A button that removes the cause of the rejection and commits the value. */
+  resolution?: { label: string; commitValue: () => CommitResult };
 }
 
 interface DisplayedRejection extends Rejection {
@@ -48,6 +50,10 @@ export interface DraftFieldProps extends Omit<
   commitsEqualText?: boolean;
   /** For a field with its own button: only this function and the return key commit, and a rejected draft stays. */
   submitRef?: Ref<SubmitDraft>;
+  /** Labels the return key Next, and keeps the keyboard open when it is pressed. */
+  hasNextField?: boolean;
+  /** Called after the return key or a button under an error, unless the value is rejected. */
+  onAccept?: () => void;
 }
 
 /**
@@ -61,6 +67,8 @@ export function DraftField({
   getSuffix,
   commitsEqualText = false,
   submitRef,
+  hasNextField = false,
+  onAccept,
   ...fieldProps
 }: DraftFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -101,9 +109,33 @@ export function DraftField({
     return !result;
   }
 
+  function submitDraft(): void {
+    if (finishEditing('submit')) onAccept?.();
+  }
+
   function acceptSuggestion(text: string): void {
     updateDraft(text);
-    finishEditing('submit');
+    submitDraft();
+  }
+
+  function acceptResolution(commitValue: () => CommitResult): void {
+    pendingCommitRef.current = commitValue;
+    submitDraft();
+  }
+
+  function renderErrorActions({ suggestions, resolution }: Rejection): ReactNode {
+    if (resolution)
+      return (
+        <Chip label={resolution.label} isSelected onPress={() => acceptResolution(resolution.commitValue)} />
+      );
+    return suggestions?.map((text, index) => (
+      <Chip
+        key={text}
+        label={t('input.useSuggestion', { text })}
+        isSelected={index === 0}
+        onPress={() => acceptSuggestion(text)}
+      />
+    ));
   }
 
   const commitOnUnmount = useEffectEvent(() => {
@@ -120,16 +152,14 @@ export function DraftField({
       value={draft ?? value}
       suffix={getSuffix?.(draft ?? value)}
       errorMessage={rejection?.message}
-      errorActions={rejection?.suggestions?.map((text, index) => (
-        <Chip
-          key={text}
-          label={t('input.useSuggestion', { text })}
-          isSelected={index === 0}
-          onPress={() => acceptSuggestion(text)}
-        />
-      ))}
+      errorActions={rejection && renderErrorActions(rejection)}
       onChangeText={updateDraft}
-      onSubmitEditing={() => finishEditing('submit')}
+      onSubmitEditing={submitDraft}
+      {...(hasNextField && {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        inputAccessoryViewButtonLabel: t('actions.next'),
+      })}
       onBlur={() => finishEditing('leave')}
       // A touch that moves the cursor must not reach commitPendingDraft.
       onTouchStart={(event) => event.stopPropagation()}

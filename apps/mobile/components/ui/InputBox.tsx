@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
@@ -7,6 +7,7 @@ import { fontFamilies, MAX_FONT_SCALE, textStyles } from '@/constants/typography
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 export interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
   hasError?: boolean;

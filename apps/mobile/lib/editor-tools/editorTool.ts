@@ -57,6 +57,14 @@ export interface LengthEdit {
   /** The ends of the measured length. */
   segment: Segment;
   createCommand: (length: number) => Command;
+  /** Present while the length is locked. */
+  releaseLock?: Command;
+  /** The lengths of a room, which Next steps through. `position` starts at 1. */
+  sequence?: {
+    position: number;
+    totalCount: number;
+    findNextEdit: (project: Project) => LengthEdit | undefined;
+  };
 }
 
 /** A measurement in a pill beside `position`. */

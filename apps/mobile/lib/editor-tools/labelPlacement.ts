@@ -4,6 +4,7 @@ import {
   clampValue,
   doBoundsIntersect,
   expandBounds,
+  getBoundsCenter,
   isPointInBounds,
   offsetPoint,
   type Point,
@@ -28,11 +29,19 @@ interface LabelView {
 export const LABEL_FONT_SIZE = 13;
 const LABEL_HEIGHT = 26;
 const LABEL_PADDING = 9;
+/** The length that a lock adds to a pill, before its text. */
+export const LABEL_LOCK_WIDTH = 16;
 const LABEL_GAP = 10;
 const FINGER_RADIUS = 34;
 const FINGER_LENGTH = 140;
 
 const MIN_VERTICAL_COSINE = 0.9;
+
+/** Returns the point of a pill's axis at `distance` from the end where its text starts. */
+export function getPillPoint({ bounds, isVertical }: PlacedLabel, distance: number): Point {
+  const [x, y] = getBoundsCenter(bounds);
+  return isVertical ? [x, bounds.minY + distance] : [bounds.minX + distance, y];
+}
 
 /** Returns the area that a finger hides: around `point` and from there towards the bottom of the screen. */
 function getFingerBounds([x, y]: Point, metersPerPoint: number): Bounds {
@@ -57,7 +66,9 @@ export function placeLabels(
 
   return labels.flatMap((label) => {
     const { direction = [0, 1] } = label;
-    const halfLength = (measureText(label.text, LABEL_FONT_SIZE) / 2 + LABEL_PADDING) * metersPerPoint;
+    const contentWidth =
+      measureText(label.text, LABEL_FONT_SIZE) + (label.lengthEdit?.releaseLock ? LABEL_LOCK_WIDTH : 0);
+    const halfLength = (contentWidth / 2 + LABEL_PADDING) * metersPerPoint;
     const isVertical =
       !pointerPoint && label.lengthEdit !== undefined && Math.abs(direction[0]) > MIN_VERTICAL_COSINE;
     const [halfWidth, halfHeight] = isVertical ? [halfThickness, halfLength] : [halfLength, halfThickness];

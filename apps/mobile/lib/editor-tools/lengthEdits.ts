@@ -1,6 +1,7 @@
 import { type DimensionPrimitive, getDimensionText, getTextBounds } from '@atrio/drawing';
 import {
   type Bounds,
+  type Command,
   findEntity,
   findMinimum,
   getBoundsCenter,
@@ -20,7 +21,7 @@ import {
 } from '@atrio/engine';
 
 import type { EditorContext, LengthEdit, PreviewLabel } from './editorTool';
-import { placeLabels } from './labelPlacement';
+import { getPillPoint, placeLabels } from './labelPlacement';
 import { getTouchRadius } from './touchTarget';
 
 export function createWallLengthEdit(wall: Wall): LengthEdit {
@@ -60,6 +61,19 @@ function isInTouchTarget(point: Point, bounds: Bounds, context: EditorContext): 
     Math.abs(point[0] - centerX) <= Math.max(bounds.maxX - centerX, radius) &&
     Math.abs(point[1] - centerY) <= Math.max(bounds.maxY - centerY, radius)
   );
+}
+
+/** Returns the command that releases the lock at `point`. Its touch target ends where the label's text starts. */
+export function findLockRelease(
+  labels: PreviewLabel[],
+  point: Point,
+  context: EditorContext,
+): Command | undefined {
+  return placeLabels(labels, context.metersPerPoint).find(
+    (placedLabel) =>
+      placedLabel.label.lengthEdit?.releaseLock &&
+      getDistance(point, getPillPoint(placedLabel, 0)) <= getTouchRadius(context),
+  )?.label.lengthEdit?.releaseLock;
 }
 
 export function findLabelEdit(

@@ -1,10 +1,15 @@
 import { createMonochromePalette, type Palette, PALETTES } from '@atrio/drawing';
-import { getBoundsCenter, type Point } from '@atrio/engine';
+import { getBoundsCenter, offsetPoint, type Point } from '@atrio/engine';
 import { Skia, type SkPicture } from '@shopify/react-native-skia';
 
 import type { Theme } from '@/constants/theme';
 import type { ToolPreview } from '@/lib/editor-tools/editorTool';
-import { LABEL_FONT_SIZE, type PlacedLabel } from '@/lib/editor-tools/labelPlacement';
+import {
+  getPillPoint,
+  LABEL_FONT_SIZE,
+  LABEL_LOCK_WIDTH,
+  type PlacedLabel,
+} from '@/lib/editor-tools/labelPlacement';
 import { HANDLE_RADII, VERTEX_RADIUS } from '@/lib/editor-tools/previewCoverage';
 
 import type { PaintOptions, PlanPainter } from '../rendering/planPainter';
@@ -15,6 +20,9 @@ const HANDLE_BORDER_WIDTH = 2.5;
 const CURSOR_HALO_RADIUS = 24;
 const ROTATION_ICON_RADIUS = 6;
 const ROTATION_ARROW_SIZE = 3.5;
+const LOCK_INSET = 14;
+const LOCK_BODY = { width: 10, height: 7, top: -1.5, cornerRadius: 1.5 };
+const LOCK_SHACKLE = { centerY: -2.6, outerRadius: 3.6, innerRadius: 2.2 };
 
 /** The palette's `background` fills the inside of handles and the text of labels. */
 function createPreviewPalette({ isInvalid }: ToolPreview, { colors, previewColors }: Theme): Palette {
@@ -53,7 +61,30 @@ function paintRotationHandle(painter: PlanPainter, position: Point): void {
   painter.canvas.drawPath(arrowHead, painter.getFillPaint(painter.options.palette.background));
 }
 
-function paintLabel(painter: PlanPainter, { label, bounds, isVertical }: PlacedLabel): void {
+/** Paints a padlock on a pill: a ring for the shackle, whose lower half the body covers. */
+function paintLock(painter: PlanPainter, position: Point): void {
+  const { background } = painter.options.palette;
+  const [x, y] = painter.toCanvasPoint(position);
+  const { width, height, top, cornerRadius } = LOCK_BODY;
+  const shackleY = y + LOCK_SHACKLE.centerY;
+  painter.canvas.drawCircle(x, shackleY, LOCK_SHACKLE.outerRadius, painter.getFillPaint(background));
+  painter.canvas.drawCircle(
+    x,
+    shackleY,
+    LOCK_SHACKLE.innerRadius,
+    painter.getFillPaint(getStrokeColor(painter)),
+  );
+  painter.canvas.drawRRect(
+    { rect: { x: x - width / 2, y: y + top, width, height }, rx: cornerRadius, ry: cornerRadius },
+    painter.getFillPaint(background),
+  );
+}
+
+function paintLabel(painter: PlanPainter, placedLabel: PlacedLabel): void {
+  const { label, bounds, isVertical } = placedLabel;
+  const { scale } = painter.options;
+  const isLocked = label.lengthEdit?.releaseLock !== undefined;
+  const textShift = isLocked ? LABEL_LOCK_WIDTH / 2 / scale : 0;
   const [left, top] = painter.toCanvasPoint([bounds.minX, bounds.maxY]);
   const [right, bottom] = painter.toCanvasPoint([bounds.maxX, bounds.minY]);
   const cornerRadius = Math.min(right - left, bottom - top) / 2;
@@ -62,13 +93,14 @@ function paintLabel(painter: PlanPainter, { label, bounds, isVertical }: PlacedL
     { rect, rx: cornerRadius, ry: cornerRadius },
     painter.getFillPaint(getStrokeColor(painter)),
   );
+  if (isLocked) paintLock(painter, getPillPoint(placedLabel, LOCK_INSET / scale));
   painter.paintText(
     {
       type: 'text',
       layer: 'annotations',
       text: label.text,
-      position: getBoundsCenter(bounds),
-      size: LABEL_FONT_SIZE / painter.options.scale,
+      position: offsetPoint(getBoundsCenter(bounds), isVertical ? [0, 1] : [1, 0], textShift),
+      size: LABEL_FONT_SIZE / scale,
       rotation: isVertical ? 90 : 0,
       alignment: 'center',
       emphasis: 'strong',

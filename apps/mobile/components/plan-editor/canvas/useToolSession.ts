@@ -20,14 +20,12 @@ export function useToolSession(
 
   useLayoutEffect(() => {
     const previous = sessionRef.current;
-    // An edit from elsewhere, such as an undo, may have removed what the state or a length edit refers to.
-    const isContinued =
-      previous.tool === tool &&
-      previous.context.floorId === context.floorId &&
-      previous.context.project === context.project;
+    const isSameTool = previous.tool === tool && previous.context.floorId === context.floorId;
+    // An edit from elsewhere, such as an undo, may have removed what the state refers to.
+    const isContinued = isSameTool && previous.context.project === context.project;
     const state = isContinued ? previous.state : tool.initialState;
     sessionRef.current = { tool, context, state };
-    if (!isContinued) useEditorStore.getState().setLengthEdit(null);
+    if (!isSameTool) useEditorStore.getState().setLengthEdit(null);
     useToolFeedbackStore.setState({ feedback: tool.getFeedback(state, context) });
   }, [tool, context]);
 

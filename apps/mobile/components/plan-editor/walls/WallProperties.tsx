@@ -22,6 +22,7 @@ import type { ElementPropertiesProps } from '../editorProps';
 import { ApplyToFloorRow } from '../materials/ApplyToFloorRow';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
+import { useApplyLengthCommand } from '../useApplyLengthCommand';
 import { useRunCommand } from '../useRunCommand';
 import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { BuildingSystemRow } from './BuildingSystemRow';
@@ -33,6 +34,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   const currentProject = useProject();
   const displayFormat = useDisplayFormat();
   const applyCommand = useApplyCommand();
+  const applyLengthCommand = useApplyLengthCommand();
   const runCommand = useRunCommand();
   const runUndoableCommand = useRunUndoableCommand();
 
@@ -94,7 +96,9 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
           imperialUnit="inches"
           value={wall.thickness}
           range={LENGTH_RANGES.wallThickness}
-          onCommit={(thickness) => changeWall({ thickness })}
+          onCommit={(thickness) =>
+            applyLengthCommand((project) => updateWall(project, wallId, { thickness }))
+          }
         />
         <LengthField
           label={t('fields.height')}

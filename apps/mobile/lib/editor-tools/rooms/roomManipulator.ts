@@ -1,15 +1,8 @@
-import {
-  findEntity,
-  getBounds,
-  getDirection,
-  getLeftNormal,
-  getRoomEdges,
-  scaleVector,
-  resizeRoom,
-} from '@atrio/engine';
+import { findEntity, getBounds, getDirection, getLeftNormal, getRoomEdges, scaleVector } from '@atrio/engine';
 
 import type { ElementManipulator } from '../elementHandle';
 import { createLengthLabel } from '../previewShapes';
+import { createRoomLengthEdit } from './roomLengthEdits';
 
 /** A room that is smaller on screen has its labels outside. Sizes are in points. */
 const MIN_INSIDE_LABEL_SIZE = { width: 150, height: 130 };
@@ -26,15 +19,10 @@ export const roomManipulator: ElementManipulator = {
     return getRoomEdges(project, room)
       .filter(({ isEditable, length }) => isEditable && length >= MIN_LABELED_EDGE_POINTS * metersPerPoint)
       .sort((a, b) => b.length - a.length)
-      .map(({ index, start, end }) => ({
-        ...createLengthLabel(start, end, displayFormat),
-        direction: scaleVector(getLeftNormal(getDirection(start, end)), hasSpaceInside ? 1 : -1),
-        lengthEdit: {
-          title: 'editor:lengthDialog.roomEdge',
-          segment: [start, end],
-          createCommand: (typedLength) => (currentProject) =>
-            resizeRoom(currentProject, roomId, index, typedLength),
-        },
+      .map((edge) => ({
+        ...createLengthLabel(edge.start, edge.end, displayFormat),
+        direction: scaleVector(getLeftNormal(getDirection(edge.start, edge.end)), hasSpaceInside ? 1 : -1),
+        lengthEdit: createRoomLengthEdit(project, room, edge),
       }));
   },
   getHandles: null,

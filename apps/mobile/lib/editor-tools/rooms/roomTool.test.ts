@@ -1,5 +1,11 @@
 import { getRegionArea } from '@atrio/engine';
-import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
+import { buildRectangleOutline } from '@test/builders/outlines';
+import {
+  buildEmptyProject,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildWall,
+} from '@test/builders/projects';
 import { ToolDriver } from '@test/editor-tools/toolDriver';
 
 import { roomTool } from './roomTool';
@@ -12,7 +18,23 @@ describe('roomTool', () => {
   it('adds the walls of a dragged rectangle in one undo step', () => {
     const driver = createDriver().dragPointer([4, 3], [0, 0]);
 
-    expect([driver.editCount, getRegionArea(driver.project.rooms[0])]).toEqual([1, expect.closeTo(10.64)]);
+    expect([driver.editCount, driver.project.walls.length]).toEqual([1, 4]);
+  });
+
+  it('makes the dragged rectangle the inside of the room', () => {
+    expect(createDriver().dragPointer([4, 3], [0, 0]).project.rooms[0].polygon).toEqual(
+      buildRectangleOutline(0, 0, 4, 3),
+    );
+  });
+
+  it('gives a room beside a thick wall the inside size that its labels show', () => {
+    const project = buildProjectWithWalls([buildWall([0, -2], [0, 6], { thickness: 0.45 })]);
+    const driver = createDriver('rectangle', project).pressPointer([0, 0]).movePointer([4.2, 3]);
+    const texts = driver.feedback.preview.labels.map(({ text }) => text);
+
+    const { rooms } = createDriver('rectangle', project).dragPointer([0, 0], [4.2, 3]).project;
+
+    expect([texts, getRegionArea(rooms[0])]).toEqual([['4.00 m', '3.00 m'], expect.closeTo(12, 6)]);
   });
 
   it('selects the new room', () => {

@@ -1,10 +1,12 @@
 import {
   addRoomTemplate,
   type Bounds,
+  DEFAULT_WALL_THICKNESS,
   getBounds,
   getBoundsCorners,
   getRoomPresetOutline,
   isRoomType,
+  offsetRingEdges,
   type Point,
   type RoomPreset,
   roundToStep,
@@ -13,11 +15,14 @@ import {
 import type { EditorTool, PointerSnap, ToolContext } from '../editorTool';
 import { getSnapStep } from '../grid';
 import { createLengthLabel, createOutlinePreview } from '../previewShapes';
-import { snapPointer } from '../snapPointer';
+import { getPointerGridSize, snapPointer } from '../snapPointer';
+import { getCenterLineBounds, getInsideBounds } from './roomBounds';
 
-/** The wall center lines of the room under the finger. */
+/** The room under the finger. */
 interface RoomDraft {
+  /** The center lines of its walls. */
   outline: Point[];
+  insideBounds: Bounds;
   cursor?: PointerSnap;
 }
 
@@ -35,16 +40,20 @@ function resizeOutline(outline: Point[], bounds: Bounds, step: number): Point[] 
 function createDraft(point: Point, dragStart: Point | null, context: ToolContext<RoomPreset>): RoomDraft {
   const { project, floorId, options: preset } = context;
   const step = getSnapStep(project.unit, context.metersPerPoint);
-  const outline = getRoomPresetOutline(project, floorId, preset, point, step);
-  if (!dragStart) return { outline };
+  const presetOutline = getRoomPresetOutline(project, floorId, preset, point, step);
+  if (!dragStart)
+    return { outline: presetOutline, insideBounds: getInsideBounds(getBounds(presetOutline), context) };
   const cursor = snapPointer(point, context);
+  const draggedBounds = getBounds([snapPointer(dragStart, context).point, cursor.point]);
+  const bounds = getCenterLineBounds(draggedBounds, getPointerGridSize(context), context);
   return {
-    outline: resizeOutline(outline, getBounds([snapPointer(dragStart, context).point, cursor.point]), step),
+    outline: resizeOutline(presetOutline, bounds, step),
+    insideBounds: getInsideBounds(bounds, context),
     cursor,
   };
 }
 
-/** A tap places the preset at its usual size. A drag gives it the size of the dragged rectangle. */
+/** A tap places the preset at its usual size. A drag makes the dragged rectangle its inside. */
 export const roomTool: EditorTool<RoomDraft | null, RoomPreset> = {
   initialState: null,
   defaultOptions: 'rectangle',
@@ -65,11 +74,14 @@ export const roomTool: EditorTool<RoomDraft | null, RoomPreset> = {
 
   getFeedback(draft, { displayFormat }) {
     if (!draft) return { hint: 'editor:hints.roomStart' };
-    const [bottomLeft, , topRight, topLeft] = getBoundsCorners(getBounds(draft.outline));
+    const [outerFaces, innerFaces] = [1, -1].map((sign) =>
+      offsetRingEdges(draft.outline, () => (sign * DEFAULT_WALL_THICKNESS) / 2),
+    );
+    const [bottomLeft, , topRight, topLeft] = getBoundsCorners(draft.insideBounds);
     return {
       hint: 'editor:hints.roomRelease',
       preview: {
-        primitives: [createOutlinePreview(draft.outline)],
+        primitives: [createOutlinePreview(outerFaces, [innerFaces])],
         labels: [
           createLengthLabel(topLeft, topRight, displayFormat),
           createLengthLabel(bottomLeft, topLeft, displayFormat),

@@ -13,7 +13,7 @@ import {
 
 import type { EditorContext, EditorTool, ToolPreview, ToolTransition } from '../editorTool';
 import type { DragResult, ElementHandle, ElementManipulator } from '../elementHandle';
-import { findDimensionEdit, findLabelEdit } from '../lengthEdits';
+import { findDimensionEdit, findLabelEdit, findLockRelease } from '../lengthEdits';
 import { createOutlinePreview } from '../previewShapes';
 import { getTouchRadius } from '../touchTarget';
 import { findDraggedElement, findTappedElement } from './elementPicking';
@@ -79,9 +79,10 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
   }
 
   function handleTap(point: Point, context: EditorContext): ToolTransition<SelectState> {
-    const lengthEdit =
-      findLabelEdit(getSelectionPreview(context).labels ?? [], point, context) ??
-      findDimensionEdit(point, context);
+    const { labels = [] } = getSelectionPreview(context);
+    const command = findLockRelease(labels, point, context);
+    if (command) return { state: IDLE_STATE, command };
+    const lengthEdit = findLabelEdit(labels, point, context) ?? findDimensionEdit(point, context);
     return lengthEdit
       ? { state: IDLE_STATE, lengthEdit }
       : { state: IDLE_STATE, selection: findTappedElement(point, context) };

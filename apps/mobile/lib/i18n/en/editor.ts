@@ -145,7 +145,6 @@ export default {
     noType: 'Other',
     insideWidth: 'Inside width',
     insideDepth: 'Inside depth',
-    insideLengths: 'Tap a blue length in the plan to change it.',
     floorMaterial: 'Flooring',
     wallPaint: 'Wall finish',
     outdoor: 'Outdoor space',

@@ -5,6 +5,7 @@ import common from './common';
 import editor from './editor';
 import exportTexts from './export';
 import importer from './importer';
+import locks from './locks';
 import objects from './objects';
 import projects from './projects';
 import review from './review';
@@ -23,6 +24,7 @@ export default {
   editor,
   export: exportTexts,
   importer,
+  locks,
   objects,
   projects,
   review,

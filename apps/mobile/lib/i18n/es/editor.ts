@@ -147,7 +147,6 @@ export default {
     noType: 'Otro',
     insideWidth: 'Ancho interior',
     insideDepth: 'Fondo interior',
-    insideLengths: 'Toca una medida azul del plano para cambiarla.',
     floorMaterial: 'Pavimento',
     wallPaint: 'Acabado de paredes',
     outdoor: 'Espacio exterior',

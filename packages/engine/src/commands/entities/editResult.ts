@@ -1,3 +1,4 @@
+import type { LockConflict } from '../../geometry/rooms/edgeLocks';
 import type { ProjectLimitCode } from '../../model/schemas/limits';
 import type { Project } from '../../model/schemas/projectSchema';
 
@@ -11,6 +12,7 @@ type CommandErrorCode =
   | 'wallTooShort'
   | 'blockedByWalls'
   | 'blockedByRooms'
+  | 'lockConflict'
   | 'openingDoesNotFit'
   | 'selfIntersectingOutline'
   | 'outlineTooSmall'
@@ -24,6 +26,8 @@ export interface CommandError {
   field?: string;
   min?: number;
   max?: number;
+  /** The locks in the way of a `lockConflict`. */
+  conflicts?: LockConflict[];
 }
 
 export interface Rejection {

@@ -1,4 +1,5 @@
 import { getRoomAreasByName } from '@test/assertions/plans';
+import { DEPTH_EDGE, typeLengths, WIDTH_EDGE } from '@test/builders/lockedLengths';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildEmptyProject,
@@ -62,9 +63,6 @@ describe('setRoomEdgeLength', () => {
 });
 
 describe('setRoomEdgeLength in a plan that is drawn room by room', () => {
-  const WIDTH_EDGE = 0;
-  const DEPTH_EDGE = 1;
-
   function addRoom(project, name, outline) {
     return unwrapProject(addRoomTemplate(project, { floorId: GROUND_FLOOR_ID, outline, name }));
   }
@@ -113,8 +111,17 @@ describe('setRoomEdgeLength in a plan that is drawn room by room', () => {
     expect(resizeKitchen(outline, DEPTH_EDGE, 3)).toEqual({ Living: 20, Kitchen: 9 });
   });
 
-  it.each([3, 5])('steps the facade for a depth of %d m beside a neighbor of 4 m', (depth) => {
+  it.each([3, 5])('steps the facade for a depth of %d m beside a neighbor that is locked at 4 m', (depth) => {
+    const livingRoom = addRoom(buildEmptyProject(), 'Living', buildRectangleOutline(0, 0, 5.2, 4.2));
+    const project = addRoom(livingRoom, 'Kitchen', buildRectangleOutline(5.2, 0, 8.4, 4.2));
+
+    const resized = typeLengths(project, ['Living', DEPTH_EDGE, 4], ['Kitchen', DEPTH_EDGE, depth]);
+
+    expect(getRoomAreasByName(resized)).toEqual({ Living: 20, Kitchen: 3 * depth });
+  });
+
+  it('keeps the facade straight beside a neighbor that is not locked', () => {
     const outline = buildRectangleOutline(5.2, 0, 8.4, 4.2);
-    expect(resizeKitchen(outline, DEPTH_EDGE, depth)).toEqual({ Living: 20, Kitchen: 3 * depth });
+    expect(resizeKitchen(outline, DEPTH_EDGE, 5)).toEqual({ Living: 25, Kitchen: 15 });
   });
 });

@@ -1,6 +1,8 @@
 import type { Region } from '../../foundation/math/point';
 import { getLabelPosition, isPointInRegion } from '../../foundation/math/polygon';
+import type { Segment } from '../../foundation/math/segment';
 import type { Task } from '../../foundation/tasks/task';
+import { findKeptLocks, getLockedSegments } from '../../geometry/rooms/edgeLocks';
 import { areRegionsEqual, matchRooms } from '../../geometry/rooms/matchRooms';
 import { detectRooms } from '../../geometry/walls/detectRooms';
 import { getFloorEntities } from '../../model/queries/entities';
@@ -12,7 +14,7 @@ import { DEFAULT_FLOOR_MATERIAL_ID, DEFAULT_WALL_PAINT_ID, type Room } from '../
 const RECENT_DETACHED_ROOM_COUNT = 50;
 
 /** Returns an unnamed room for `region`, with the finishes of the room that it was split from, if any. */
-function createRoom(region: Region, floorId: string, previousRooms: Room[]): Room {
+function createRoom(region: Region, floorId: string, previousRooms: Room[], lockedSegments: Segment[]): Room {
   const interiorPoint = getLabelPosition(region);
   const source = previousRooms.find((room) => isPointInRegion(interiorPoint, room));
   return {
@@ -20,6 +22,7 @@ function createRoom(region: Region, floorId: string, previousRooms: Room[]): Roo
     floorId,
     polygon: region.polygon,
     holes: region.holes,
+    lockedEdgeIndices: findKeptLocks(region.polygon, lockedSegments),
     name: '',
     floorMaterialId: source?.floorMaterialId ?? DEFAULT_FLOOR_MATERIAL_ID,
     wallPaintId: source?.wallPaintId ?? DEFAULT_WALL_PAINT_ID,
@@ -27,28 +30,30 @@ function createRoom(region: Region, floorId: string, previousRooms: Room[]): Roo
   };
 }
 
-function syncFloorRooms(project: Project, floorId: string, previousProject: Project): Project {
+export function syncFloorRooms(project: Project, floorId: string, previousProject: Project): Project {
   const walls = getFloorEntities(project.walls, floorId);
   const previousWalls = getFloorEntities(previousProject.walls, floorId);
   const rooms = getFloorEntities(project.rooms, floorId);
   const detachedRooms = getFloorEntities(project.detachedRooms, floorId);
   const regions = detectRooms(walls, getFloorEntities(project.dividers, floorId));
   const regionsByRoom = matchRooms({ regions, walls, rooms, previousWalls, detachedRooms });
+  const restoredRooms = detachedRooms.filter((room) => regionsByRoom.has(room));
+  const lockedSegments = [...rooms, ...restoredRooms].flatMap(getLockedSegments);
 
   function applyRegion(room: Room): Room {
     const region = regionsByRoom.get(room);
-    return !region || areRegionsEqual(room, region)
-      ? room
-      : { ...room, polygon: region.polygon, holes: region.holes };
+    if (!region || areRegionsEqual(room, region)) return room;
+    const { polygon, holes } = region;
+    return { ...room, polygon, holes, lockedEdgeIndices: findKeptLocks(polygon, lockedSegments, room) };
   }
 
   const matchedRegions = new Set(regionsByRoom.values());
   const nextRooms = [
     ...project.rooms.filter((room) => room.floorId !== floorId || regionsByRoom.has(room)).map(applyRegion),
-    ...detachedRooms.filter((room) => regionsByRoom.has(room)).map(applyRegion),
+    ...restoredRooms.map(applyRegion),
     ...regions
       .filter((region) => !matchedRegions.has(region))
-      .map((region) => createRoom(region, floorId, rooms)),
+      .map((region) => createRoom(region, floorId, rooms, lockedSegments)),
   ];
   const isUnchanged =
     nextRooms.length === project.rooms.length &&

@@ -1,6 +1,7 @@
 import { findMinimum } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
 import { roundCoordinate } from '../../foundation/math/scalar';
+import { solveLengthLocks } from '../../geometry/length-locks/solveLengthLocks';
 import { getWallOpenings } from '../../geometry/openings/openingQueries';
 import {
   createWallAxis,
@@ -12,9 +13,9 @@ import {
   type WallAxis,
   type WallSide,
 } from '../../geometry/walls/wallAxis';
-import { findWallBody } from '../../geometry/walls/wallGraph';
+import { findWallBody, type WallBody } from '../../geometry/walls/wallGraph';
 import { computeThicknessChange } from '../../geometry/walls/wallMotion';
-import { findEntity } from '../../model/queries/entities';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { DEFAULT_FLOOR_HEIGHT } from '../../model/schemas/floorSchema';
 import { createId } from '../../model/schemas/ids';
 import { MAX_COORDINATE } from '../../model/schemas/limits';
@@ -25,9 +26,10 @@ import {
   MIN_WALL_LENGTH,
   type Wall,
 } from '../../model/schemas/wallSchema';
-import { chainCommands, rejectCommand } from '../entities/editResult';
+import { chainCommands, rejectCommand, type Edit } from '../entities/editResult';
 import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityWriters';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
+import { applyLockSolution } from './applyLockSolution';
 import { applyWallAxes, isTooShort, rejectShortWall } from './wallMoveCommands';
 
 export type WallProperties = Omit<Wall, 'id' | 'floorId' | keyof WallAxis>;
@@ -70,16 +72,32 @@ export function addWall(project: Project, input: WallInput): CommandResult {
   return addWalls(project, [input]);
 }
 
-/** Changes walls. The walls that end on the face of one that becomes thinner are extended to reach it. */
+/** Returns the edits that restore the locked lengths of `project` after `changes`, one for each floor. */
+function getLockEdits(project: Project, changes: { body: WallBody; thickness: number }[]): Edit[] {
+  const thicknesses = new Map(changes.map(({ body, thickness }) => [body.wall.id, thickness]));
+  return [...new Set(changes.map(({ body }) => body.wall.floorId))]
+    .filter((floorId) =>
+      getFloorEntities(project.rooms, floorId).some(({ lockedEdgeIndices }) => lockedEdgeIndices.length > 0),
+    )
+    .map((floorId) => (next) => applyLockSolution(next, solveLengthLocks(project, floorId, { thicknesses })));
+}
+
+/**
+ * Changes walls. The walls that end on the face of one that becomes thinner are extended to reach it, and walls move
+ * so that a new thickness keeps the locked lengths.
+ */
 export const updateWalls = defineCommand(
   (project: Project, changesById: ReadonlyMap<string, Partial<WallProperties>>) => {
-    const thinnerWalls = [...changesById].flatMap(([wallId, { thickness }]) => {
+    const thicknessChanges = [...changesById].flatMap(([wallId, { thickness }]) => {
       if (thickness === undefined) return [];
       const body = findWallBody(project, wallId);
-      return body && thickness < body.wall.thickness ? { body, thickness } : [];
+      return body && thickness !== body.wall.thickness ? { body, thickness } : [];
     });
-    return chainCommands(updateEntities(project, 'walls', changesById), (next) =>
-      applyWallAxes(next, computeThicknessChange(thinnerWalls)),
+    const thinnerWalls = thicknessChanges.filter(({ body, thickness }) => thickness < body.wall.thickness);
+    return chainCommands(
+      updateEntities(project, 'walls', changesById),
+      (next) => applyWallAxes(next, computeThicknessChange(thinnerWalls)),
+      ...getLockEdits(project, thicknessChanges),
     );
   },
 );

@@ -6,14 +6,8 @@ import { slideOpenings } from '../../geometry/openings/openingFit';
 import { getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getWallDirection, getWallLength, type WallAxis, type WallEnd } from '../../geometry/walls/wallAxis';
 import { findWallBody } from '../../geometry/walls/wallGraph';
-import {
-  computeEndpointMove,
-  computeLengthChange,
-  computeSingleWallMove,
-  computeWallMove,
-} from '../../geometry/walls/wallMotion';
+import { computeEndpointMove, computeLengthChange, computeWallMove } from '../../geometry/walls/wallMotion';
 import { findEntity } from '../../model/queries/entities';
-import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
 import { chainCommands, rejectCommand, type EditResult, type Rejection } from '../entities/editResult';
@@ -47,7 +41,7 @@ export function applyWallAxes(project: Project, movedWalls: Wall[]): EditResult 
   );
 }
 
-function isReversed(project: Project, movedWall: Wall): boolean {
+export function isReversed(project: Project, movedWall: Wall): boolean {
   const wall = findEntity(project, 'walls', movedWall.id) ?? movedWall;
   return getDotProduct(getWallDirection(wall), getWallDirection(movedWall)) < 0;
 }
@@ -68,25 +62,6 @@ export function previewWallMove(project: Project, wallId: string, delta: Point):
 export const moveWall = defineCommand((project: Project, wallId: string, delta: Point) => {
   if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
   return stretchWalls(project, previewWallMove(project, wallId, delta));
-});
-
-/**
- * Moves a wall sideways without the walls that continue it, which leaves a step in their line. It removes the joined
- * walls without openings that `shift` leaves no length.
- */
-export const moveSingleWall = defineCommand((project: Project, wallId: string, shift: Point) => {
-  const body = findWallBody(project, wallId);
-  if (!body) return rejectCommand('elementNotFound');
-  const movedWalls = computeSingleWallMove(body, shift);
-  const collapsedWalls = movedWalls
-    .filter((wall) => isTooShort(wall) || isReversed(project, wall))
-    .filter(({ id }) => getWallOpenings(project, id).length === 0);
-  if (collapsedWalls.length === 0) return stretchWalls(project, movedWalls);
-
-  const remainder = removeEntities(project, collapsedWalls);
-  const detachedBody = findWallBody(remainder, wallId);
-  if (!detachedBody) return rejectShortWall();
-  return stretchWalls(remainder, computeSingleWallMove(detachedBody, shift));
 });
 
 /** Returns the walls that `moveCorner` would change, without validation. It is fast enough for each pointer event. */

@@ -37,7 +37,7 @@ export function resizeRoom(
 ): CommandResult {
   const result = setRoomEdgeLength(project, roomId, edgeIndex, length);
   const room = findEntity(project, 'rooms', roomId);
-  if (!result.ok || result.project === project || !room || !hasTemplateFurniture(project, room))
+  if (!result.ok || result.project.walls === project.walls || !room || !hasTemplateFurniture(project, room))
     return result;
   return chainCommands(
     removeObjects(project, getRoomObjects(project, room)),

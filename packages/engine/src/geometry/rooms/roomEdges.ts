@@ -3,8 +3,10 @@ import { getPolygonEdges } from '../../foundation/math/polygon';
 import { areParallel, getDistance } from '../../foundation/math/vector';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
+import { getBoundaryGraph } from '../walls/boundaryGraph';
 import { findEdgeWalls } from '../walls/wallFaces';
-import { getFloorWallGraph, type WallBody } from '../walls/wallGraph';
+import type { WallBody } from '../walls/wallGraph';
+import { getLinkedEdgeIndices } from './edgeLocks';
 
 /** The edge of a room's polygon from vertex `index` to the next vertex. The room is to its left. */
 export interface RoomEdge {
@@ -14,31 +16,24 @@ export interface RoomEdge {
   length: number;
   /** False for an edge that no wall move can resize, such as the end of a wall. */
   isEditable: boolean;
+  /** True if typed lengths and thickness changes keep `length`. */
+  isLocked: boolean;
 }
 
-/** Returns the wall along each edge of `room` and the walls across its two ends, where there are any. */
-export function getEdgeWalls(
-  project: Project,
-  room: Room,
-): { edgeWall?: WallBody; startWall?: WallBody; endWall?: WallBody }[] {
-  return findEdgeWalls(getFloorWallGraph(project, room.floorId), room.polygon).map(
-    (edgeWall, index, walls) => {
-      if (!edgeWall) return {};
-      const [startWall, endWall] = [walls.at(index - 1), walls[(index + 1) % walls.length]].map((wall) =>
-        wall && !areParallel(wall.direction, edgeWall.direction) ? wall : undefined,
-      );
-      return { edgeWall, startWall, endWall };
-    },
-  );
+function isCorner(wall?: WallBody, nextWall?: WallBody): boolean {
+  return wall !== undefined && nextWall !== undefined && !areParallel(wall.direction, nextWall.direction);
 }
 
 export function getRoomEdges(project: Project, room: Room): RoomEdge[] {
-  const walls = getEdgeWalls(project, room);
+  const walls = findEdgeWalls(getBoundaryGraph(project, room.floorId), room.polygon);
   return getPolygonEdges(room.polygon).map(([start, end], index) => ({
     index,
     start,
     end,
     length: getDistance(start, end),
-    isEditable: Boolean(walls[index].startWall ?? walls[index].endWall),
+    isEditable:
+      isCorner(walls.at(index - 1), walls[index]) ||
+      isCorner(walls[index], walls[(index + 1) % walls.length]),
+    isLocked: getLinkedEdgeIndices(room, index).some((linked) => room.lockedEdgeIndices.includes(linked)),
   }));
 }

@@ -6,7 +6,7 @@ import type { WallSide } from './wallAxis';
 import type { WallBody, WallGraph } from './wallGraph';
 
 /** The part of a wall face between two distances from the wall's start. */
-interface FaceContact {
+export interface FaceContact {
   body: WallBody;
   side: WallSide;
   start: number;

@@ -137,20 +137,19 @@ export function hasVolume({ length }: { length: number }): boolean {
 }
 
 /** Returns the connections, end cuts and spatial index of the `walls` of one floor. */
-export const getWallGraph = memoizeByFloor(
-  (walls: readonly Wall[]): WallGraph => {
-    const bodies = walls.map(createBody);
-    const indexedBodies = bodies.filter(hasVolume);
-    const index = new RBush<WallBody>().load(indexedBodies);
-    indexedBodies.forEach((body) =>
-      body.endpoints.forEach((endpoint) => {
-        if (endpoint.junction.length === 0) connectJunction(endpoint.point, index);
-      }),
-    );
-    return { walls, bodies, index };
-  },
-  (walls) => walls[0]?.floorId,
-);
+export function createWallGraph(walls: readonly Wall[]): WallGraph {
+  const bodies = walls.map(createBody);
+  const indexedBodies = bodies.filter(hasVolume);
+  const index = new RBush<WallBody>().load(indexedBodies);
+  indexedBodies.forEach((body) =>
+    body.endpoints.forEach((endpoint) => {
+      if (endpoint.junction.length === 0) connectJunction(endpoint.point, index);
+    }),
+  );
+  return { walls, bodies, index };
+}
+
+export const getWallGraph = memoizeByFloor(createWallGraph, (walls) => walls[0]?.floorId);
 
 export function getFloorWallGraph(project: Project, floorId: string): WallGraph {
   return getWallGraph(getFloorEntities(project.walls, floorId));

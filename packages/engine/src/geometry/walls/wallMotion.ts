@@ -39,7 +39,7 @@ function getCornerEndpoints(endpoint: Endpoint): Endpoint[] {
   return junction.concat(nearMisses);
 }
 
-function getNeighbors(endpoint: Endpoint): WallBody[] {
+export function getNeighbors(endpoint: Endpoint): WallBody[] {
   return getCornerEndpoints(endpoint)
     .map(({ body }) => body)
     .concat(endpoint.hosts)
@@ -160,31 +160,6 @@ export function computeWallMove(bodies: WallBody[], delta: Point): Wall[] {
   for (const endpoint of unconstrainedEndpoints.concat(sharedCorners))
     moveJunction(motion, endpoint, addVectors(endpoint.point, delta));
   for (const body of bodies) shiftChain(motion, body, delta);
-  return resolveMotion(motion);
-}
-
-/** Returns the walls that change when `body` moves sideways by `shift` and the walls that continue it stay. */
-export function computeSingleWallMove(body: WallBody, shift: Point): Wall[] {
-  const motion: Motion = new Map();
-  for (const endpoint of body.endpoints) {
-    const target = addVectors(endpoint.point, shift);
-    if (!isContinued(endpoint)) {
-      moveJunction(motion, endpoint, target);
-      continue;
-    }
-    const cornerEndpoints = getCornerEndpoints(endpoint);
-    // Pinned, because `resolveMotion` would move those that end inside `body` at a step of a few centimeters.
-    cornerEndpoints.forEach((other) => motion.set(other, other.point));
-    motion.set(endpoint, target);
-    const transverseEndpoints = cornerEndpoints.filter(({ direction }) =>
-      areTransverse(direction, body.direction),
-    );
-    const slidesAlongWall =
-      endpoint.hosts.length > 0 ||
-      transverseEndpoints.some(({ direction }) => getDotProduct(direction, shift) > 0);
-    if (!slidesAlongWall)
-      transverseEndpoints.forEach((other) => motion.set(other, addVectors(other.point, shift)));
-  }
   return resolveMotion(motion);
 }
 

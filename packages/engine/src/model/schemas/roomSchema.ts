@@ -23,6 +23,8 @@ export const roomSchema = z.object({
   /** Follows the inner wall faces. */
   polygon: polygonSchema,
   holes: z.array(polygonSchema).default([]),
+  /** The edges of `polygon` whose lengths the user typed. Edge `i` starts at vertex `i`. */
+  lockedEdgeIndices: z.array(z.int().nonnegative()).default([]),
   /** Empty for a room that displays a localized default name. */
   name: nameSchema,
   templateType: z.enum(ROOM_TYPES).nullish(),

@@ -1,0 +1,34 @@
+import { subtractForms } from '../../foundation/math/linearSystem';
+import { areParallel } from '../../foundation/math/vector';
+import type { WallBody } from '../walls/wallGraph';
+import type { Thicknesses } from './movingEdges';
+import { getExtension, getStepChange, isInLine, type Joint, type OffsetForm } from './wallOffsets';
+
+/**
+ * Returns the equations without which `joint` would come apart: walls of three directions keep meeting in a point,
+ * and a line of walls gets no step where no wall runs across to close it. Only a change of thickness hides a step.
+ */
+export function getJoinEquations(
+  { endpoint, crossWalls, parallelWalls }: Joint,
+  thicknesses: Thicknesses,
+): OffsetForm[] {
+  const { body } = endpoint;
+  if (crossWalls.length === 0)
+    return parallelWalls
+      .filter((other) => thicknesses.get(other.wall.id) === thicknesses.get(body.wall.id))
+      .map((other) => getStepChange(body, other));
+  return crossWalls
+    .filter(({ direction }) => !areParallel(direction, crossWalls[0].direction))
+    .map((other) => subtractForms(getExtension(endpoint, other), getExtension(endpoint, crossWalls[0])));
+}
+
+/** Returns the equations that keep walls in line with those that continue them. Those of facades come first. */
+export function getAlignmentEquations(joints: Joint[], innerWalls: ReadonlySet<WallBody>): OffsetForm[] {
+  const pairs = joints.flatMap(({ endpoint, parallelWalls }) =>
+    parallelWalls.filter((other) => isInLine(endpoint, other)).map((other) => [endpoint.body, other]),
+  );
+  const countInnerWalls = (pair: WallBody[]): number => pair.filter((body) => innerWalls.has(body)).length;
+  return [0, 1, 2]
+    .flatMap((innerWallCount) => pairs.filter((pair) => countInnerWalls(pair) === innerWallCount))
+    .map((pair) => getStepChange(pair[0], pair[1]));
+}

@@ -1,0 +1,85 @@
+import { findMinimum, groupItems } from '../../foundation/math/collections';
+import { createConstantForm, subtractForms } from '../../foundation/math/linearSystem';
+import type { Point } from '../../foundation/math/point';
+import { getPolygonEdges } from '../../foundation/math/polygon';
+import { areParallel, getDirection, getDistance, interpolatePoint } from '../../foundation/math/vector';
+import type { Room } from '../../model/schemas/roomSchema';
+import { findFaceContacts, type FaceContact } from '../walls/wallFaces';
+import { searchWallBodies, type WallBody, type WallGraph } from '../walls/wallGraph';
+import {
+  getCenterLine,
+  getExtension,
+  getFreeExtension,
+  getIntersectionShift,
+  getJoint,
+  type MovingLine,
+  type OffsetForm,
+} from './wallOffsets';
+
+/** An edge of a room's polygon, as a function of the walls' offsets. */
+export interface MovingEdge {
+  room: Room;
+  index: number;
+  length: number;
+  /** The wall faces along the edge. The end of a wall has none. */
+  contacts: FaceContact[];
+  /** The distance that the edge moves into the room. */
+  inset: OffsetForm;
+  lengthChange: OffsetForm;
+  /** The steps that open between the faces along this edge, or along one of the two edges that it runs between. */
+  faceSteps: OffsetForm[];
+}
+
+/** The new thickness of each wall that gets one, by id. */
+export type Thicknesses = ReadonlyMap<string, number>;
+
+/** Returns the face of `body` that has the room to its left when it is followed along `heading`. */
+function getFaceLine(body: WallBody, heading: Point, thicknesses: Thicknesses): MovingLine {
+  const { direction, offset } = getCenterLine(body, heading);
+  const thickness = thicknesses.get(body.wall.id) ?? body.wall.thickness;
+  return { direction, offset: { terms: offset.terms, constant: thickness / 2 - body.halfThickness } };
+}
+
+/** Returns the line of an edge that is the end of a wall. */
+function getWallEndLine(graph: WallGraph, start: Point, end: Point): MovingLine {
+  const direction = getDirection(start, end);
+  const center = interpolatePoint(start, end, 0.5);
+  const endpoint = findMinimum(
+    searchWallBodies(graph, center, 0).flatMap(({ endpoints }) => endpoints),
+    ({ point }) => getDistance(point, center),
+  );
+  if (!endpoint) return { direction, offset: createConstantForm(0) };
+  const joint = getJoint(endpoint);
+  const [crossWall] = joint.crossWalls;
+  return { direction, offset: crossWall ? getExtension(endpoint, crossWall) : getFreeExtension(joint) };
+}
+
+function getCornerShift(line: MovingLine, crossLine: MovingLine): OffsetForm {
+  return areParallel(line.direction, crossLine.direction)
+    ? createConstantForm(0)
+    : getIntersectionShift(line, crossLine);
+}
+
+export function getMovingEdges(graph: WallGraph, room: Room, thicknesses: Thicknesses): MovingEdge[] {
+  const contactsByEdge = groupItems(findFaceContacts(graph, room.polygon), ({ edgeIndex }) => edgeIndex);
+  const sides = getPolygonEdges(room.polygon).map(([start, end], index) => {
+    const contacts = contactsByEdge.get(index) ?? [];
+    const faces = contacts.map(({ body }) => getFaceLine(body, getDirection(start, end), thicknesses));
+    const line = faces[0] ?? getWallEndLine(graph, start, end);
+    const steps = faces.slice(1).map(({ offset }) => subtractForms(offset, line.offset));
+    return { length: getDistance(start, end), contacts, line, steps };
+  });
+  return sides.map(({ length, contacts, line, steps }, index) => {
+    const previous = sides[(index + sides.length - 1) % sides.length];
+    const next = sides[(index + 1) % sides.length];
+    return {
+      room,
+      index,
+      length,
+      contacts,
+      inset: line.offset,
+      lengthChange: subtractForms(getCornerShift(line, next.line), getCornerShift(line, previous.line)),
+      faceSteps: steps.concat(previous.steps, next.steps),
+    };
+  });
+}
