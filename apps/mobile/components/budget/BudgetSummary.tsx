@@ -3,15 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Badge, Chip, MarqueeText } from '@/components/ui';
+import { AppText, Badge, Chip, FigureText } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 import { BreakdownBar } from './BreakdownBar';
 import { useBudgetFormat } from './useBudgetFormat';
-
-/** A longer total does not fit a small phone at the largest type size. */
-const MAX_LARGE_TOTAL_LENGTH = 15;
 
 interface BudgetSummaryProps {
   budget: Budget;
@@ -23,7 +20,6 @@ export function BudgetSummary({ budget, onPressCurrency }: BudgetSummaryProps): 
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
   const { total, excludedTotal, unpricedLineCount, costPerArea, floorArea } = budget;
-  const totalText = formatMoney(total, format);
 
   return (
     <View style={styles.card}>
@@ -38,14 +34,9 @@ export function BudgetSummary({ budget, onPressCurrency }: BudgetSummaryProps): 
           onPress={onPressCurrency}
         />
       </View>
-      <MarqueeText
-        testID="budget-total"
-        aria-live="polite"
-        backgroundColor="surface"
-        variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'screenTitle' : 'total'}
-      >
-        {totalText}
-      </MarqueeText>
+      <FigureText testID="budget-total" aria-live="polite" variant="total">
+        {formatMoney(total, format)}
+      </FigureText>
       {costPerArea !== null && total > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t('summary.costPerArea', {

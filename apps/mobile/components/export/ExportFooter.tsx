@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, MarqueeText, NoticeBanner, NoticeDialog, ProgressBar } from '@/components/ui';
+import { AppText, Button, NoticeBanner, NoticeDialog, ProgressBar } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ExportOptions } from '@/lib/export/exportOptions';
 import type { ExportSource } from '@/lib/export/sheetInput';
@@ -39,7 +39,7 @@ export function ExportFooter({ source, options }: ExportFooterProps): ReactNode 
     return (
       <View style={styles.row}>
         <View style={styles.progress}>
-          <MarqueeText variant="bodyStrong">{label}</MarqueeText>
+          <AppText variant="bodyStrong">{label}</AppText>
           <ProgressBar label={label} progress={progress} />
         </View>
         <Button variant="secondary" label={t('common:actions.cancel')} onPress={resetExport} />

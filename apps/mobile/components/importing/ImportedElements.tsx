@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TOOL_ICONS } from '@/components/plan-editor/toolbar/toolIcons';
-import { Icon, type IconName, MarqueeText } from '@/components/ui';
+import { AppText, Icon, type IconName } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 import { countImportedElements, IMPORTED_KINDS } from '@/lib/projects/importSummary';
@@ -55,9 +55,9 @@ export function ImportedElements({ project }: { project: Project }): ReactNode {
       {facts.map(({ icon, text }) => (
         <View key={text} style={styles.cell}>
           <Icon name={icon} size={sizes.smallIcon} color="success" />
-          <MarqueeText variant="bodyStrong" backgroundColor="successBackground">
+          <AppText variant="bodyStrong" style={styles.text}>
             {text}
-          </MarqueeText>
+          </AppText>
         </View>
       ))}
     </View>
@@ -76,5 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.successBorder,
     backgroundColor: colors.successBackground,
   },
-  cell: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  cell: { minWidth: '50%', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flexShrink: 1 },
 }));

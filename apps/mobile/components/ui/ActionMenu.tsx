@@ -29,6 +29,7 @@ export function ActionMenu({ title, actions, onClose }: ActionMenuProps): ReactN
           subtitle={action.description}
           icon={action.icon}
           color={action.isDestructive ? 'danger' : 'text'}
+          isMenuItem
           trailing={null}
           hasDivider={index < actions.length - 1}
           onPress={() => {

@@ -5,8 +5,8 @@ import { opacity, radius, sizes, spacing, type ColorName } from '@/constants/the
 import { useTheme } from '@/lib/theme';
 
 import { AppPressable, type AppPressableProps } from './AppPressable';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { MarqueeText } from './MarqueeText';
 
 const VARIANTS = {
   primary: { text: 'textOnFill', fill: 'primary', pressedFill: 'primaryPressed', border: 'transparent' },
@@ -62,13 +62,14 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={sizes.smallIcon} color={text} />
       )}
-      <MarqueeText
+      <AppText
         variant={isCompact ? 'bodyStrong' : 'rowTitle'}
         color={text}
-        backgroundColor={fill === 'transparent' ? undefined : fill}
+        align="center"
+        style={styles.label}
       >
         {label}
-      </MarqueeText>
+      </AppText>
     </AppPressable>
   );
 }
@@ -81,10 +82,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  label: { flexShrink: 1 },
   compact: { minHeight: sizes.touchTarget },
   disabled: { opacity: opacity.disabled },
 });

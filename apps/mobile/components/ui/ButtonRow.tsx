@@ -2,16 +2,16 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { useFontScale } from '@/lib/hooks/useFontScale';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 
 interface ButtonRowProps {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Lays out buttons with equal widths. With large text, a longer label gets a wider button. */
+/** Lays out buttons with equal widths. With large text, widths follow the labels, and buttons that do not fit stack. */
 export function ButtonRow({ style, children }: ButtonRowProps): ReactNode {
-  const columnStyle = useFontScale() > 1 ? styles.proportionalColumn : styles.equalColumn;
+  const columnStyle = useHasLargeText() ? styles.proportionalColumn : styles.equalColumn;
   return (
     <View style={[styles.row, style]}>
       {Children.map(children, (child) => child && <View style={columnStyle}>{child}</View>)}
@@ -20,7 +20,7 @@ export function ButtonRow({ style, children }: ButtonRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   equalColumn: { flex: 1 },
   proportionalColumn: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { opacity, sizes, spacing, type ColorName } from '@/constants/theme';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 import { createThemedStyles } from '@/lib/theme';
 
 import { AppPressable, type AppPressableProps } from './AppPressable';
@@ -23,6 +24,8 @@ export interface ListRowProps extends Pick<
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
   hasDivider?: boolean;
+  /** Makes a long `title` scroll instead of wrap. */
+  isMenuItem?: boolean;
   onPress?: () => void;
 }
 
@@ -35,31 +38,36 @@ export function ListRow({
   leading,
   trailing,
   hasDivider = true,
+  isMenuItem = false,
   onPress,
   ...pressableProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const rowStyle = [styles.row, hasDivider && styles.divider];
   const hasChevron = onPress !== undefined && trailing === undefined;
+  const hasLargeText = useHasLargeText();
+  const TitleText = isMenuItem ? MarqueeText : AppText;
+  const valueText = value ? (
+    <AppText variant="bodyStrong" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
       {leading}
       <View style={styles.labels}>
-        <MarqueeText variant={subtitle ? 'rowTitle' : 'row'} color={color}>
+        <TitleText variant={subtitle ? 'rowTitle' : 'row'} color={color}>
           {title}
-        </MarqueeText>
+        </TitleText>
+        {hasLargeText && valueText}
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <MarqueeText variant="bodyStrong" align="right" containerStyle={styles.value}>
-          {value}
-        </MarqueeText>
-      ) : null}
+      {!hasLargeText && valueText}
       {hasChevron ? <Icon name="chevron-forward" size={sizes.smallIcon} color="textDisabled" /> : trailing}
     </>
   );
@@ -89,6 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   labels: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%' },
+  trailingValue: { maxWidth: '50%', textAlign: 'right' },
   pressed: { opacity: opacity.pressed },
 }));

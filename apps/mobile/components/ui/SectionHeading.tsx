@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-import { MarqueeText } from './MarqueeText';
+import { AppText } from './AppText';
 
 interface SectionHeadingProps {
   title: string;
@@ -13,9 +13,9 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, trailing }: SectionHeadingProps): ReactNode {
   return (
     <View style={styles.header}>
-      <MarqueeText role="heading" variant="label" color="textSecondary">
+      <AppText role="heading" variant="label" color="textSecondary" style={styles.title}>
         {title}
-      </MarqueeText>
+      </AppText>
       {trailing}
     </View>
   );
@@ -30,4 +30,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
+  title: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useFontScale } from '@/lib/hooks/useFontScale';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { AppPressable } from './AppPressable';
@@ -28,8 +28,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { shadows } = useTheme();
   const styles = useStyles();
-  const fontScale = useFontScale();
-  const hasNarrowSegments = options.length > MAX_WIDE_SEGMENT_COUNT || fontScale > 1;
+  const hasNarrowSegments = useHasLargeText() || options.length > MAX_WIDE_SEGMENT_COUNT;
   return (
     <View
       role="radiogroup"

@@ -6,7 +6,6 @@ import { spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { InputBox, type InputBoxProps } from './InputBox';
-import { MarqueeText } from './MarqueeText';
 
 export interface TextFieldProps extends Omit<InputBoxProps, 'hasError' | 'trailing'> {
   label: string;
@@ -40,9 +39,9 @@ export function TextField({
   return (
     <View style={[styles.field, containerStyle]}>
       {!isLabelHidden && (
-        <MarqueeText aria-hidden variant="caption" color="textSecondary">
+        <AppText aria-hidden variant="caption" color="textSecondary">
           {label}
-        </MarqueeText>
+        </AppText>
       )}
       <InputBox
         aria-label={label}

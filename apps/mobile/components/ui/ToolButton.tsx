@@ -55,7 +55,16 @@ export function ToolButton({
         style,
       ]}
     >
-      <Icon name={icon} color={color} />
+      <View>
+        <Icon name={icon} color={color} />
+        {badgeCount > 0 && (
+          <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
+            <AppText variant="toolLabel" color="textOnFill" align="center" maxFontSizeMultiplier={1}>
+              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            </AppText>
+          </View>
+        )}
+      </View>
       <MarqueeText
         variant="toolLabel"
         color={color}
@@ -64,13 +73,6 @@ export function ToolButton({
       >
         {label}
       </MarqueeText>
-      {badgeCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
-          <AppText variant="toolLabel" color="textOnFill" align="center" maxFontSizeMultiplier={1}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </AppText>
-        </View>
-      )}
     </AppPressable>
   );
 }
@@ -90,8 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   disabled: { opacity: opacity.disabled },
   badge: {
     position: 'absolute',
-    top: 2,
-    left: '54%',
+    top: -spacing.xs,
+    right: -spacing.sm,
     minWidth: spacing.lg,
     paddingHorizontal: spacing.xs,
     paddingVertical: 1,

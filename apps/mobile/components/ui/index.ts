@@ -15,6 +15,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldErrorGroup } from './FieldError';
 export { FieldRow } from './FieldRow';
+export { FigureText } from './FigureText';
 export { FilterBar } from './FilterBar';
 export { Icon, iconFontAssets, type IconName } from './Icon';
 export { IconButton } from './IconButton';

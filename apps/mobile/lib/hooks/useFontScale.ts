@@ -6,3 +6,7 @@ import { MAX_FONT_SCALE } from '@/constants/typography';
 export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
+
+export function useHasLargeText(): boolean {
+  return useFontScale() > 1;
+}

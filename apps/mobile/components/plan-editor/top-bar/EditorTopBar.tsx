@@ -7,6 +7,8 @@ import { AppPressable, Icon, IconButton, MarqueeText, ToolButton } from '@/compo
 import { opacity, sizes, spacing } from '@/constants/theme';
 import { textStyles } from '@/constants/typography';
 import { useProjectStore, useSaveStatus } from '@/lib/hooks';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -21,11 +23,16 @@ export function EditorTopBar({ children }: PropsWithChildren): ReactNode {
   const projectName = useProjectStore((state) => state.project.name);
   const saveStatus = useSaveStatus();
   const statusText = t(`common:saveStatus.${saveStatus}`);
+  // On a phone in portrait, links with large labels would leave the name a few letters.
+  const hasLargeText = useHasLargeText();
+  const hasLinkRow = useWindowLayout().windowClass === 'narrow' && hasLargeText;
+  const linkStyle = hasLinkRow && styles.inlineLink;
 
   return (
     <View
       style={[
         styles.bar,
+        hasLinkRow && styles.twoRowBar,
         {
           paddingTop: insets.top + spacing.xs / 2,
           paddingLeft: insets.left,
@@ -39,7 +46,7 @@ export function EditorTopBar({ children }: PropsWithChildren): ReactNode {
         aria-label={t('topBar.settings')}
         aria-valuetext={`${projectName}, ${statusText}`}
         onPress={() => navigateToProject(projectId, 'settings')}
-        style={({ pressed }) => [styles.title, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.title, hasLinkRow && styles.inlineTitle, pressed && styles.pressed]}
       >
         <MarqueeText variant="rowTitle">{projectName}</MarqueeText>
         <View style={styles.status}>
@@ -50,22 +57,27 @@ export function EditorTopBar({ children }: PropsWithChildren): ReactNode {
         </View>
       </AppPressable>
       {children}
-      <ToolButton
-        icon="cube-outline"
-        label={t('topBar.viewer')}
-        onPress={() => navigateToProject(projectId, 'viewer')}
-      />
-      <ReviewButton onPress={() => navigateToProject(projectId, 'review')} />
-      <ToolButton
-        icon="wallet-outline"
-        label={t('topBar.budget')}
-        onPress={() => navigateToProject(projectId, 'budget')}
-      />
-      <ToolButton
-        icon="share-outline"
-        label={t('topBar.export')}
-        onPress={() => navigateToProject(projectId, 'export')}
-      />
+      <View style={[styles.links, hasLinkRow && styles.linkRow]}>
+        <ToolButton
+          icon="cube-outline"
+          label={t('topBar.viewer')}
+          onPress={() => navigateToProject(projectId, 'viewer')}
+          style={linkStyle}
+        />
+        <ReviewButton onPress={() => navigateToProject(projectId, 'review')} style={linkStyle} />
+        <ToolButton
+          icon="wallet-outline"
+          label={t('topBar.budget')}
+          onPress={() => navigateToProject(projectId, 'budget')}
+          style={linkStyle}
+        />
+        <ToolButton
+          icon="share-outline"
+          label={t('topBar.export')}
+          onPress={() => navigateToProject(projectId, 'export')}
+          style={linkStyle}
+        />
+      </View>
     </View>
   );
 }
@@ -81,5 +93,22 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginRight: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  links: { flexDirection: 'row' },
+  twoRowBar: { flexWrap: 'wrap', paddingBottom: 0 },
+  inlineTitle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginRight: spacing.sm,
+  },
+  linkRow: { width: '100%', paddingLeft: spacing.xs },
+  inlineLink: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
   pressed: { opacity: opacity.pressed },
 }));

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToolButton } from '@/components/ui';
 import { useReviewReport } from '@/lib/hooks/useReviewReport';
 
-export function ReviewButton({ onPress }: { onPress: () => void }): ReactNode {
+type ReviewButtonProps = Pick<ComponentProps<typeof ToolButton>, 'onPress' | 'style'>;
+
+export function ReviewButton(props: ReviewButtonProps): ReactNode {
   const { t } = useTranslation(['editor', 'review']);
   const report = useReviewReport({ maxEntryCount: 0 });
   const issues = report.status === 'loaded' ? report.value.issues : [];
@@ -18,7 +20,7 @@ export function ReviewButton({ onPress }: { onPress: () => void }): ReactNode {
       }
       badgeCount={issues.length}
       badgeColor={issues.some(({ severity }) => severity === 'error') ? 'danger' : 'warning'}
-      onPress={onPress}
+      {...props}
     />
   );
 }

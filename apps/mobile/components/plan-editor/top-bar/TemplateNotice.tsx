@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, MarqueeText } from '@/components/ui';
+import { AppText, Icon } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -12,9 +12,9 @@ export function TemplateNotice(): ReactNode {
   return (
     <View style={styles.notice}>
       <Icon name="lock-closed-outline" size={spacing.lg} color="accent" />
-      <MarqueeText variant="caption" backgroundColor="accentBackground">
+      <AppText variant="caption" style={styles.text}>
         {t('templateNotice')}
-      </MarqueeText>
+      </AppText>
     </View>
   );
 }
@@ -33,4 +33,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accentBackground,
     pointerEvents: 'none',
   },
+  text: { flexShrink: 1 },
 }));

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, IconButton, MarqueeText, NumberField, Slider } from '@/components/ui';
+import { AppText, FieldErrorGroup, IconButton, NumberField, Slider } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { TraceOptions } from '@/lib/editor-tools/trace/traceTool';
 import { useApplyCommand, useDisplayFormat } from '@/lib/hooks';
@@ -46,30 +46,31 @@ export function TraceModeControls({
 
   if (mode === 'rotate') {
     return (
-      <View style={styles.row}>
-        <NumberField
-          label={t('trace.angle')}
-          isLabelHidden
-          isSigned
-          suffix="°"
-          fractionDigits={1}
-          value={rotation}
-          onCommit={(angle) => changePicture({ rotation: angle })}
-          containerStyle={styles.field}
-        />
-        <IconButton
-          icon={{ material: 'rotate-left' }}
-          label={t('trace.rotateLeft')}
-          isRepeatable
-          onPress={() => changePicture({ rotation: rotation + QUARTER_TURN })}
-        />
-        <IconButton
-          icon={{ material: 'rotate-right' }}
-          label={t('trace.rotateRight')}
-          isRepeatable
-          onPress={() => changePicture({ rotation: rotation - QUARTER_TURN })}
-        />
-      </View>
+      <FieldErrorGroup>
+        <View style={styles.row}>
+          <NumberField
+            label={t('trace.angle')}
+            isSigned
+            suffix="°"
+            fractionDigits={1}
+            value={rotation}
+            onCommit={(angle) => changePicture({ rotation: angle })}
+            containerStyle={styles.field}
+          />
+          <IconButton
+            icon={{ material: 'rotate-left' }}
+            label={t('trace.rotateLeft')}
+            isRepeatable
+            onPress={() => changePicture({ rotation: rotation + QUARTER_TURN })}
+          />
+          <IconButton
+            icon={{ material: 'rotate-right' }}
+            label={t('trace.rotateRight')}
+            isRepeatable
+            onPress={() => changePicture({ rotation: rotation - QUARTER_TURN })}
+          />
+        </View>
+      </FieldErrorGroup>
     );
   }
   if (mode === 'fade') {
@@ -87,9 +88,9 @@ export function TraceModeControls({
   }
   return (
     <>
-      <MarqueeText variant="bodyStrong" color={isCalibrated ? 'success' : 'warning'}>
+      <AppText variant="bodyStrong" color={isCalibrated ? 'success' : 'warning'}>
         {t(isCalibrated ? 'trace.calibrated' : 'trace.notCalibrated')}
-      </MarqueeText>
+      </AppText>
       <AppText variant="caption" color="textSecondary">
         {isCalibrated
           ? t('trace.size', {
@@ -103,6 +104,6 @@ export function TraceModeControls({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   field: { flex: 1 },
 });

@@ -99,8 +99,8 @@ export function TraceOptionsBar(props: ToolOptionsProps<TraceOptions>): ReactNod
 }
 
 const styles = StyleSheet.create({
-  modeRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  modeRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   modeControls: { flex: 1, minHeight: sizes.button, justifyContent: 'center' },
-  actionRow: { flexDirection: 'row' },
-  action: { flex: 1, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
+  action: { flexGrow: 1, paddingHorizontal: spacing.xs / 2 },
 });

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, NoticeBanner, SegmentedControl, SwitchRow } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
-import { useFontScale } from '@/lib/hooks/useFontScale';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 import { formatCalendarDate } from '@/lib/viewer/calendar';
 import { getEnvironment } from '@/lib/viewer/environmentSettings';
 
@@ -26,7 +26,7 @@ export function EnvironmentSheet(): ReactNode {
   const areLightsOn = useViewerState((state) => getEnvironment(state).areLightsOn);
   const openSheet = useViewerState((state) => state.openSheet);
   const dateText = formatCalendarDate(date, useLanguage());
-  const hasLargeText = useFontScale() > 1;
+  const hasLargeText = useHasLargeText();
 
   return (
     <SceneSheet

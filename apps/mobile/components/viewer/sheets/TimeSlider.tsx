@@ -5,10 +5,10 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, MarqueeText, Slider } from '@/components/ui';
+import { AppText, Slider } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
-import { useFontScale } from '@/lib/hooks/useFontScale';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 import { formatTimeOfDay } from '@/lib/viewer/calendar';
 import { getSiteSunPosition } from '@/lib/viewer/environmentSettings';
 
@@ -29,7 +29,7 @@ function getDayColors(site: Site, date: CalendarDate): [string, string, ...strin
 export function TimeSlider(): ReactNode {
   const { t } = useTranslation('viewer');
   const language = useLanguage();
-  const hasLargeText = useFontScale() > 1;
+  const hasLargeText = useHasLargeText();
   const { store } = useViewer();
   const { site } = useSite();
   const date = useViewerState((state) => state.date);
@@ -48,12 +48,10 @@ export function TimeSlider(): ReactNode {
   return (
     <>
       <View style={styles.header}>
-        <AppText variant="rowTitle" style={styles.time}>
-          {timeText}
-        </AppText>
-        <MarqueeText variant="caption" color="textSecondary" align="right">
+        <AppText variant="rowTitle">{timeText}</AppText>
+        <AppText variant="caption" color="textSecondary" align="right" style={styles.daylight}>
           {daylightText}
-        </MarqueeText>
+        </AppText>
       </View>
       <Slider
         label={t('environment.time')}
@@ -73,5 +71,5 @@ export function TimeSlider(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
-  time: { flexShrink: 0 },
+  daylight: { flex: 1 },
 });
