@@ -83,6 +83,23 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
   moveCorner: ({ project, wallId, flag, start }) =>
     engine.moveCorner(project, wallId, flag ? 'start' : 'end', start),
   splitWall: ({ project, wallId, length }) => engine.splitWall(project, wallId, length),
+  deleteStretch: ({ project, wallId, flag }) =>
+    engine.deleteElement(project, { kind: 'wall', id: wallId, stretchIndex: Number(flag) }),
+  openUpStretch: ({ project, wallId, flag }) =>
+    engine.openUpStretch(project, { kind: 'wall', id: wallId, stretchIndex: Number(flag) }),
+  separateStretch: ({ project, wallId, flag }) =>
+    engine.separateStretch(project, { kind: 'wall', id: wallId, stretchIndex: Number(flag) }),
+  addBay: ({ project, wallId, flag, delta }) => {
+    const wall = engine.findEntity(project, 'walls', wallId);
+    if (!wall) return engine.rejectCommand('elementNotFound');
+    return engine.addBay(project, wallId, engine.getBayInterval(project, wall, Number(flag)), delta[0]);
+  },
+  addPier: ({ project, wallId, flag, length }) =>
+    engine.addPier(
+      project,
+      { kind: 'wall', id: wallId },
+      { side: flag ? 'left' : 'right', width: 0.6, depth: 0.3, cornerDistance: length / 2 },
+    ),
   addParallelWall: ({ project, wallId, length, flag }) =>
     engine.addParallelWall(project, wallId, { distance: length, side: 'left', isClearDistance: flag }),
   addOpening: ({ project, wallId, length, flag }) =>

@@ -393,6 +393,7 @@ export {
 export { findWallGeometry, type WallGeometry } from './geometry/walls/wallGeometry';
 export { findWallAt } from './geometry/walls/wallQueries';
 export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
+export { findStretchIndex, getWallStretch, isWholeWall } from './geometry/walls/wallStretches';
 
 export {
   deleteElement,
@@ -506,6 +507,16 @@ export {
   previewWallMove,
   setWallLength,
 } from './commands/walls/wallMoveCommands';
+export {
+  addBay,
+  addPier,
+  getBayInterval,
+  getBayWalls,
+  getClearStretch,
+  openUpStretch,
+  separateStretch,
+  type PierOptions,
+} from './commands/walls/stretchCommands';
 
 export {
   BOM_TEXTS,

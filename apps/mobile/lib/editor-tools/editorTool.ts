@@ -77,7 +77,7 @@ export interface PreviewLabel {
 }
 
 export interface HandleMarker {
-  type: 'vertex' | 'midpoint' | 'rotation' | 'size';
+  type: 'vertex' | 'midpoint' | 'rotation' | 'size' | 'bay';
   position: Point;
 }
 

@@ -18,6 +18,7 @@ export const HANDLE_RADII: Record<HandleMarker['type'], number> = {
   midpoint: 6,
   rotation: 13,
   size: 8,
+  bay: 13,
 };
 export const VERTEX_RADIUS = 6;
 

@@ -20,6 +20,10 @@ const HANDLE_BORDER_WIDTH = 2.5;
 const CURSOR_HALO_RADIUS = 24;
 const ROTATION_ICON_RADIUS = 6;
 const ROTATION_ARROW_SIZE = 3.5;
+/** SVG path data around the center of a handle. */
+const SHAPE_ICON_PATHS = {
+  bay: 'M-8.5 2H-5V-5H5V2H8.5V4H3V-3H-3V4H-8.5Z',
+};
 const LOCK_INSET = 14;
 const LOCK_BODY = { width: 10, height: 7, top: -1.5, cornerRadius: 1.5 };
 const LOCK_SHACKLE = { centerY: -2.6, outerRadius: 3.6, innerRadius: 2.2 };
@@ -41,6 +45,17 @@ function paintDisc(painter: PlanPainter, position: Point, radius: number, color:
 function paintRing(painter: PlanPainter, position: Point, radius: number): void {
   paintDisc(painter, position, radius, getStrokeColor(painter));
   paintDisc(painter, position, radius - HANDLE_BORDER_WIDTH, painter.options.palette.background);
+}
+
+/** Paints a disc with the shape of the wall that dragging it makes. */
+function paintShapeHandle(painter: PlanPainter, position: Point, type: keyof typeof SHAPE_ICON_PATHS): void {
+  const { canvas } = painter;
+  const icon = Skia.Path.MakeFromSVGString(SHAPE_ICON_PATHS[type]);
+  paintDisc(painter, position, HANDLE_RADII[type], getStrokeColor(painter));
+  canvas.save();
+  canvas.translate(...painter.toCanvasPoint(position));
+  if (icon) canvas.drawPath(icon, painter.getFillPaint(painter.options.palette.background));
+  canvas.restore();
 }
 
 /** Paints a circular arrow on a disc. */
@@ -132,6 +147,7 @@ export function recordPreviewPicture(
     for (const vertex of vertices) paintRing(painter, vertex, VERTEX_RADIUS);
     for (const { type, position } of handles) {
       if (type === 'rotation') paintRotationHandle(painter, position);
+      else if (type === 'bay') paintShapeHandle(painter, position, type);
       else paintRing(painter, position, HANDLE_RADII[type]);
     }
     if (snap) {

@@ -14,6 +14,8 @@ interface ElementSheetProps {
   element: ElementRef;
   title: string;
   subtitle?: string;
+  /** Replaces the message of the element's kind after Delete. */
+  deletedMessage?: string;
   /** A button before Duplicate. */
   headerAction?: ReactNode;
   /** The fields under More. */
@@ -29,6 +31,7 @@ export function ElementSheet({
   element,
   title,
   subtitle,
+  deletedMessage,
   headerAction,
   moreFields,
   children,
@@ -47,7 +50,7 @@ export function ElementSheet({
   function deleteSelection(): void {
     const result = runUndoableCommand(
       (project) => deleteElement(project, element),
-      t(`deleted.${element.kind}`),
+      deletedMessage ?? t(`deleted.${element.kind}`),
     );
     if (result.ok) setSelection(null);
   }

@@ -1,9 +1,15 @@
 import {
   type CommandResult,
   computeNetWallArea,
+  type ElementRef,
   findWallGeometry,
   formatArea,
+  formatLength,
+  getIntervalLength,
   getWallOpenings,
+  getWallStretch,
+  isWholeWall,
+  separateStretch,
   setWallLength,
   setWallMaterial,
   splitWall,
@@ -17,6 +23,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow, LengthField, ListRow, SectionHeading, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
+import { useEditorStore } from '@/lib/stores/editorStore';
 
 import type { ElementPropertiesProps } from '../editorProps';
 import { ApplyToFloorRow } from '../materials/ApplyToFloorRow';
@@ -26,21 +33,26 @@ import { useApplyLengthCommand } from '../useApplyLengthCommand';
 import { useRunCommand } from '../useRunCommand';
 import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { BuildingSystemRow } from './BuildingSystemRow';
+import { StretchActions } from './StretchActions';
 import { WallFinishRow } from './WallFinishRow';
 import { WallPositionFields } from './WallPositionFields';
 
 export function WallProperties({ elementId: wallId, floorId }: ElementPropertiesProps): ReactNode {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'wallShapes']);
   const currentProject = useProject();
   const displayFormat = useDisplayFormat();
   const applyCommand = useApplyCommand();
   const applyLengthCommand = useApplyLengthCommand();
   const runCommand = useRunCommand();
   const runUndoableCommand = useRunUndoableCommand();
+  const stretchIndex = useEditorStore((state) => state.selection?.stretchIndex);
 
   const geometry = findWallGeometry(currentProject, wallId);
   if (!geometry) return null;
   const { wall, length, exteriorSide } = geometry;
+  const element: ElementRef = { kind: 'wall', id: wallId, stretchIndex };
+  const stretch = getWallStretch(currentProject, wall, stretchIndex);
+  const isStretch = !isWholeWall(wall, stretch);
   const openings = getWallOpenings(currentProject, wallId);
   const areaText = t('wall.area', { area: formatArea(computeNetWallArea(wall, openings), displayFormat) });
   const sides: WallSide[] = exteriorSide === 'right' ? ['right', 'left'] : ['left', 'right'];
@@ -55,6 +67,27 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   function splitInTwo(): void {
     runUndoableCommand((project) => splitWall(project, wallId), t('wall.splitDone'));
   }
+
+  function separateSelection(): void {
+    runUndoableCommand((project) => separateStretch(project, element), t('wallShapes:stretch.separated'));
+  }
+
+  const headerTexts = isStretch
+    ? {
+        title: t('wallShapes:stretch.title'),
+        subtitle: t('wallShapes:stretch.subtitle', {
+          length: formatLength(getIntervalLength(stretch), displayFormat),
+          wallLength: formatLength(length, displayFormat),
+        }),
+        deletedMessage: t('wallShapes:stretch.deleted'),
+      }
+    : {
+        title: t('wall.title'),
+        subtitle:
+          openings.length > 0
+            ? `${areaText} · ${t('wall.openingCount', { count: openings.length })}`
+            : areaText,
+      };
 
   const moreFields = (
     <>
@@ -76,14 +109,9 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   );
 
   return (
-    <ElementSheet
-      element={{ kind: 'wall', id: wallId }}
-      title={t('wall.title')}
-      subtitle={
-        openings.length > 0 ? `${areaText} · ${t('wall.openingCount', { count: openings.length })}` : areaText
-      }
-      moreFields={moreFields}
-    >
+    <ElementSheet element={element} {...headerTexts} moreFields={moreFields}>
+      <StretchActions element={element} geometry={geometry} />
+      {isStretch && <SectionHeading title={t('wallShapes:stretch.wholeWall')} />}
       <FieldRow>
         <LengthField
           label={t('fields.length')}
@@ -124,6 +152,16 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
       {sides.map((side) => (
         <WallFinishRow key={side} geometry={geometry} side={side} />
       ))}
+      {isStretch && (
+        <ListRow
+          icon="cut-outline"
+          color="accent"
+          title={t('wallShapes:stretch.separate')}
+          subtitle={t('wallShapes:stretch.separateDescription')}
+          trailing={null}
+          onPress={separateSelection}
+        />
+      )}
       <WallPositionFields wall={wall} />
     </ElementSheet>
   );

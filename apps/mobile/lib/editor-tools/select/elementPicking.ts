@@ -3,6 +3,7 @@ import {
   type ElementRef,
   findElementAt,
   findEntity,
+  findStretchIndex,
   getDistance,
   getElementOutline,
   getFloorGeometry,
@@ -52,6 +53,18 @@ function findPointedElement(point: Point, context: EditorContext): ElementRef | 
   return involvesObject ? (directHit ?? nearHit) : nearHit;
 }
 
+/** Returns the stretch of a wall at `point`, or the whole wall if that stretch is already selected. */
+function getTappedWallPart(
+  element: ElementRef,
+  point: Point,
+  { project, selection }: EditorContext,
+): ElementRef {
+  const wall = findEntity(project, 'walls', element.id);
+  const stretchIndex = wall && findStretchIndex(project, wall, point);
+  const isSelected = selection?.id === element.id && selection.stretchIndex === stretchIndex;
+  return stretchIndex === undefined || isSelected ? element : { ...element, stretchIndex };
+}
+
 /**
  * Returns the element that a tap selects. A room's label selects the room, which furniture may cover. A second tap
  * selects what is under the label, or the ceiling item above the selection.
@@ -63,6 +76,7 @@ export function findTappedElement(point: Point, context: EditorContext): Element
   )?.elementId;
   if (labeledRoomId && labeledRoomId !== selection?.id) return { kind: 'room', id: labeledRoomId };
   const element = findPointedElement(point, context);
+  if (element?.kind === 'wall') return getTappedWallPart(element, point, context);
   if (!element || element.id !== selection?.id || element.kind === 'roof') return element;
   const tolerance = DIRECT_HIT_RATIO * getTouchRadius(context);
   return (

@@ -4,6 +4,7 @@ import {
   findWallGeometry,
   formatLength,
   getCrossProduct,
+  getElementOutline,
   getLeftNormal,
   getWallDirection,
   getWallEnd,
@@ -28,8 +29,9 @@ import {
 import type { EditorContext, PreviewLabel } from '../editorTool';
 import type { DragResult, ElementManipulator } from '../elementHandle';
 import { createWallLengthEdit } from '../lengthEdits';
-import { createLengthLabel } from '../previewShapes';
+import { createLengthLabel, createLinePreview, createOutlinePreview } from '../previewShapes';
 import { snapPointer } from '../snapPointer';
+import { getShapeHandles } from './shapeHandles';
 import { createWallLabel, createWallPreview } from './wallPreview';
 
 const MAX_DRAG_LABEL_COUNT = 3;
@@ -93,8 +95,9 @@ function dragWall(wall: Wall, pointerOffset: Point, context: EditorContext): Dra
 
 export const wallManipulator: ElementManipulator = {
   getHandles(wallId, context) {
-    const wall = findEntity(context.project, 'walls', wallId);
-    if (!wall) return [];
+    const geometry = findWallGeometry(context.project, wallId);
+    if (!geometry) return [];
+    const { wall } = geometry;
     return [
       {
         type: 'vertex',
@@ -106,6 +109,7 @@ export const wallManipulator: ElementManipulator = {
         position: getWallEnd(wall),
         getDragResult: (target) => dragCorner(wall, 'end', target, context),
       },
+      ...getShapeHandles(geometry, context),
     ];
   },
 
@@ -128,5 +132,13 @@ export const wallManipulator: ElementManipulator = {
     const wall = findEntity(context.project, 'walls', wallId);
     return wall ? dragWall(wall, offset, context) : null;
   },
-  getHighlight: null,
+
+  getHighlight(wallId, { project, selection }) {
+    const element = { kind: 'wall', id: wallId } as const;
+    const wallOutline = getElementOutline(project, element);
+    return [
+      createLinePreview([...wallOutline, ...wallOutline.slice(0, 1)], 'thin'),
+      createOutlinePreview(getElementOutline(project, { ...element, stretchIndex: selection?.stretchIndex })),
+    ];
+  },
 };

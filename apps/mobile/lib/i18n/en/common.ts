@@ -50,6 +50,8 @@ export default {
     lockConflict: 'A locked length is in the way',
     blockedByWalls: 'The joined walls cannot move to that length',
     blockedByRooms: 'Other rooms are in the way on that floor',
+    blockedByOpening: 'A door or window is in the way',
+    pierDoesNotFit: 'The pier does not fit between the corners',
     openingDoesNotFit: 'Opening does not fit the wall',
     selfIntersectingOutline: 'The outline cannot cross itself',
     outlineTooSmall: 'This outline is too small',

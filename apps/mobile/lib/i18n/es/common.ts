@@ -53,6 +53,8 @@ export default {
     lockConflict: 'Una medida bloqueada lo impide',
     blockedByWalls: 'Los muros unidos no permiten esa medida',
     blockedByRooms: 'Otras estancias ocupan ese espacio en esa planta',
+    blockedByOpening: 'Hay una puerta o ventana en medio',
+    pierDoesNotFit: 'La pilastra no cabe entre las esquinas',
     openingDoesNotFit: 'El hueco no cabe en el muro',
     selfIntersectingOutline: 'El contorno no puede cruzarse consigo mismo',
     outlineTooSmall: 'El contorno es demasiado pequeño',

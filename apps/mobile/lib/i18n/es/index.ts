@@ -15,6 +15,7 @@ import structures from './structures';
 import templates from './templates';
 import viewer from './viewer';
 import walls from './walls';
+import wallShapes from './wallShapes';
 
 export default {
   annotations,
@@ -34,4 +35,5 @@ export default {
   templates,
   viewer,
   walls,
+  wallShapes,
 };

@@ -126,7 +126,7 @@ function removeElement<Kind extends ElementKind>(project: Project, element: Elem
   const entity = findElement(project, element);
   if (!entity) return rejectCommand('elementNotFound');
   return (
-    ELEMENT_EDITS[element.kind].removeEntity?.(project, entity) ??
+    ELEMENT_EDITS[element.kind].removeEntity?.(project, entity, element) ??
     acceptEdit(removeEntities(project, [entity]))
   );
 }

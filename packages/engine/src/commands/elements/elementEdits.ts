@@ -33,6 +33,7 @@ import {
   removeRoom,
   transformStructure,
 } from '../rooms/roomLayoutCommands';
+import { removeStretch } from '../walls/stretchCommands';
 import { transformWalls } from '../walls/wallMoveCommands';
 import type { ElementSet } from './elementSet';
 
@@ -50,7 +51,7 @@ interface ElementEdits<Item> {
   /** Returns the offset of a single duplicate. Null puts it east of the original. */
   findCopyOffset: ((project: Project, entity: Item) => Point) | null;
   /** Null removes the entity with whatever the relations make depend on it. */
-  removeEntity: ((project: Project, entity: Item) => EditResult) | null;
+  removeEntity: ((project: Project, entity: Item, element: ElementRef) => EditResult) | null;
 }
 
 /** Returns the edits of a kind whose entities move without affecting others. */
@@ -113,7 +114,7 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
     getContents: null,
     findCopyOffset: (_, wall) =>
       scaleVector(getLeftNormal(getWallDirection(wall)), -(DUPLICATE_WALL_GAP + wall.thickness)),
-    removeEntity: null,
+    removeEntity: removeStretch,
   },
   divider: {
     ...createIndependentEdits('dividers', ({ x1, y1, x2, y2 }, transform) =>

@@ -13,6 +13,8 @@ type CommandErrorCode =
   | 'blockedByWalls'
   | 'blockedByRooms'
   | 'lockConflict'
+  | 'blockedByOpening'
+  | 'pierDoesNotFit'
   | 'openingDoesNotFit'
   | 'selfIntersectingOutline'
   | 'outlineTooSmall'

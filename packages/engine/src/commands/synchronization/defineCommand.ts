@@ -13,6 +13,7 @@ import { rejectInvalidChanges } from '../entities/validation';
 import { syncDimensions } from './syncDimensions';
 import { syncObjectHeights } from './syncObjectHeights';
 import { moveObjectsWithWalls } from './syncObjectPositions';
+import { syncPiers } from './syncPiers';
 import { syncRoofs } from './syncRoofs';
 import { syncRooms } from './syncRooms';
 
@@ -27,7 +28,7 @@ export function acceptCommand(project: Project, createdIds?: string[]): CommandR
   return { ...acceptEdit(project, createdIds), isSynchronized: true };
 }
 
-/** Updates the rooms, the wall-following roofs, the objects and the dimensions after an edit of `previousProject`. */
+/** Updates the piers, rooms, wall-following roofs, objects and dimensions after an edit of `previousProject`. */
 function syncProject(previousProject: Project, editedProject: Project): EditResult {
   const acceptWithinLimits: Edit = (project) => {
     const limitCode = findExceededLimit(project, previousProject);
@@ -35,6 +36,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
   };
   return chainCommands(
     acceptWithinLimits(editedProject),
+    (next) => syncPiers(previousProject, next),
     (next) => acceptWithinLimits(syncRoofs(syncRooms(next, previousProject), previousProject)),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),

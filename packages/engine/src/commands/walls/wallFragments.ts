@@ -20,12 +20,13 @@ import {
 } from '../../geometry/walls/wallAxis';
 import { getFloorWallGraph, type WallGraph } from '../../geometry/walls/wallGraph';
 import { getWallFaceDistance } from '../../geometry/walls/wallQueries';
+import { isWholeWall } from '../../geometry/walls/wallStretches';
 import { findEntity } from '../../model/queries/entities';
 import { createId } from '../../model/schemas/ids';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
-import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
+import { acceptEdit, chainCommands, type Edit, type EditResult, rejectCommand } from '../entities/editResult';
 import { addEntity, insertEntities } from '../entities/entityWriters';
 import { validateFit } from '../openings/openingCommands';
 
@@ -77,9 +78,8 @@ function addFragment(project: Project, { wall, openings }: WallFragment): EditRe
   );
 }
 
-/** Removes the `cuts` from `wall`, with the openings in them. The first remaining part keeps the wall's id. */
-export function cutWall(project: Project, wall: Wall, cuts: Interval[]): EditResult {
-  const parts = subtractFromFragment(getWallFragment(project, wall), cuts);
+/** Replaces `wall` and its openings with `parts`. The first part keeps the wall's id. */
+function replaceWall(project: Project, wall: Wall, parts: WallFragment[]): EditResult {
   const keptParts = parts.slice(0, 1);
   const walls = project.walls.flatMap((other) =>
     other === wall ? keptParts.map((part) => part.wall) : other,
@@ -96,6 +96,27 @@ export function cutWall(project: Project, wall: Wall, cuts: Interval[]): EditRes
           addFragment(next, part),
     ),
   );
+}
+
+/** Removes the `cuts` from `wall`, with the openings in them. The first remaining part keeps the wall's id. */
+export function cutWall(project: Project, wall: Wall, cuts: Interval[]): EditResult {
+  return replaceWall(project, wall, subtractFromFragment(getWallFragment(project, wall), cuts));
+}
+
+/** Shortens `wall` to `interval`. Its other parts become new walls, with their openings. */
+export function isolateInterval(project: Project, wall: Wall, interval: Interval): EditResult {
+  if (isWholeWall(wall, interval)) return acceptEdit(project);
+  const fragment = getWallFragment(project, wall);
+  const cutsOpening = fragment.openings.some(({ offset, width }) =>
+    [interval.start, interval.end].some(
+      (limit) => limit > offset + TOLERANCE && limit < offset + width - TOLERANCE,
+    ),
+  );
+  if (cutsOpening) return rejectCommand('blockedByOpening');
+  return replaceWall(project, wall, [
+    sliceFragment(fragment, interval),
+    ...subtractFromFragment(fragment, [interval]),
+  ]);
 }
 
 /** Returns the parts of the center line of `wall` that run inside the walls of `graph`. */

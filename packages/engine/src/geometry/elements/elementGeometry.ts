@@ -1,11 +1,11 @@
 import { offsetShapes } from '../../foundation/math/clipping';
 import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
-import type { ElementEntity, ElementKind } from '../../model/queries/elementRef';
+import { type ElementEntity, type ElementKind, type ElementRef } from '../../model/queries/elementRef';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { getFloor, getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
-import { MIN_WALL_THICKNESS } from '../../model/schemas/wallSchema';
+import { MIN_WALL_THICKNESS, type Wall } from '../../model/schemas/wallSchema';
 import { getElevatorSolids } from '../circulation-solids/elevatorSolids';
 import { getRampSolids } from '../circulation-solids/rampSolids';
 import { getStairSolids } from '../circulation-solids/stairSolids';
@@ -22,6 +22,7 @@ import { getStairOutline } from '../stairs/stairGeometry';
 import { getWallSolids } from '../wall-solids/wallSolids';
 import { getDividerOutline } from '../walls/dividerGeometry';
 import { findWallGeometry } from '../walls/wallGeometry';
+import { getStretchOutline, getWallStretch, isWholeWall } from '../walls/wallStretches';
 
 /** What a tap selects where elements overlap, by descending priority. */
 export const HIT_LAYERS = ['item', 'room', 'roof', 'ground'] as const;
@@ -34,7 +35,7 @@ interface ElementGeometry<Item> {
   getEntities: (project: Project, floorId: string) => Item[];
   /** Returns the floor on which the editor presents `entity`. */
   getFloorId: (project: Project, entity: Item) => string | undefined;
-  getOutline: (project: Project, entity: Item) => Point[];
+  getOutline: (project: Project, entity: Item, element: ElementRef) => Point[];
   /** Returns the area that selects `entity`. Null if that is its outline. */
   getHitOutline: ((entity: Item) => Point[]) | null;
   hitLayer: (typeof HIT_LAYERS)[number];
@@ -46,11 +47,17 @@ function getOwnFloorId(_project: Project, entity: { floorId: string }): string {
   return entity.floorId;
 }
 
+function getWallOutline(project: Project, wall: Wall, { stretchIndex }: ElementRef): Point[] {
+  const stretch = getWallStretch(project, wall, stretchIndex);
+  if (!isWholeWall(wall, stretch)) return getStretchOutline(wall, stretch);
+  return findWallGeometry(project, wall.id)?.outline ?? [];
+}
+
 export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementEntity<Kind>> } = {
   wall: {
     getEntities: (project, floorId) => getFloorEntities(project.walls, floorId),
     getFloorId: getOwnFloorId,
-    getOutline: (project, wall) => findWallGeometry(project, wall.id)?.outline ?? [],
+    getOutline: getWallOutline,
     getHitOutline: null,
     hitLayer: 'item',
     getSolids: getWallSolids,

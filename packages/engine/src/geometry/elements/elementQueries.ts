@@ -16,7 +16,7 @@ export function getElementOutline<Kind extends ElementKind>(
   element: ElementRef<Kind>,
 ): Point[] {
   const entity = findElement(project, element);
-  return entity ? ELEMENT_GEOMETRY[element.kind].getOutline(project, entity) : [];
+  return entity ? ELEMENT_GEOMETRY[element.kind].getOutline(project, entity, element) : [];
 }
 
 /** Returns the floor whose plan shows `element`: the lowest one for an elevator, the ground floor for terrain. */

@@ -109,7 +109,7 @@ function isStepTo(endpoint: Endpoint, body: WallBody): boolean {
   return endpoint.body.length <= body.wall.thickness && findEndpointAt(body, point) !== undefined;
 }
 
-function findEndpointAt(body: WallBody, point: Point): Endpoint | undefined {
+export function findEndpointAt(body: WallBody, point: Point): Endpoint | undefined {
   return body.endpoints.find((endpoint) => getDistance(endpoint.point, point) <= TOLERANCE);
 }
 

@@ -20,6 +20,8 @@ export type ElementKind =
 export interface ElementRef<Kind extends ElementKind = ElementKind> {
   kind: Kind;
   id: string;
+  /** Narrows a wall to one stretch between junctions, for its outline and its deletion. */
+  stretchIndex?: number;
 }
 
 export const ELEMENT_COLLECTIONS = {
