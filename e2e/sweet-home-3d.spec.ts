@@ -9,9 +9,12 @@ test('lists what a Sweet Home 3D import kept, adjusted and skipped', async ({ pa
   await importHome(page, zipHomeXml(buildCabinXml()));
 
   await expect(page.getByText('2 doors')).toBeVisible();
-  await expect(getButton(page, 'Curved walls are now short straight walls, 1')).toBeVisible();
+  await expect(page.getByText('1 note')).toBeVisible();
+  await expect(getButton(page, 'Rooms have a divider where they have no wall, 1')).toBeVisible();
   await tapButton(page, 'Objects with nothing like them in the catalog, 1');
   await expect(page.getByText('Tubería')).toBeVisible();
+  await tapButton(page, 'Furniture is now the nearest catalog item, at its original size, 1');
+  await expect(page.getByText(/^Bed → .*bed/i)).toBeVisible();
 });
 
 test('opens the plan from the summary of a Sweet Home 3D import', async ({ page }) => {

@@ -2,7 +2,7 @@
 function overrideBrowserStyles(): void {
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(`
-    input { outline: none; }
+    input, textarea { outline: none; }
     div:has(+ input[role='switch']) { background-color: white !important; }
   `);
   document.adoptedStyleSheets.push(styleSheet);

@@ -31,7 +31,11 @@ export function simulateSoftwareKeyboard(): void {
   });
 
   document.addEventListener('focusin', ({ target }) => {
-    if (!(target instanceof HTMLInputElement) || target.type === 'checkbox') return;
+    if (
+      !(target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement) ||
+      target.type === 'checkbox'
+    )
+      return;
     const isNumeric = ['decimal', 'numeric'].includes(target.inputMode);
     keyboard.innerHTML = renderKeys(isNumeric ? KEY_ROWS.number : KEY_ROWS.text);
     document.body.append(keyboard);

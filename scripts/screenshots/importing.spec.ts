@@ -73,4 +73,7 @@ test('Sweet Home 3D import', async ({ page }) => {
   await saveScreenshot(page, 'import-summary');
   await reasonRow.tap();
   await saveScreenshot(page, 'import-skipped-items');
+  await page.getByRole('button', { name: importer.adjustmentReasons.catalogSubstituted }).tap();
+  await page.getByText('→').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'import-replaced-furniture');
 });

@@ -116,10 +116,40 @@ export function buildCabinXml(): string {
     buildHomeStair({ level, x: 740, y: 250 }),
     buildPiece({ level }),
     buildPiece({ level, name: 'Tubería' }),
-    buildElement('dimensionLine', { level }),
+    buildHomeRoom('Jardín', [0, 810], [800, 1500], { level }),
+    buildDimensionLine([10, 250], [448, 250]),
+    buildLabel('Caldera', { level }),
   );
 }
 
 export function importHomeElements(...elements: string[]): Sh3dImport {
   return parseSh3dFile(zipHomeXml(buildHomeXml(...elements)));
+}
+
+export function buildLabel(text: string, attributes: Attributes = {}): string {
+  return buildElement('label', { x: 120, y: 100, ...attributes }, `<text>${text}</text>`);
+}
+
+export function buildDimensionLine([xStart, yStart]: number[], [xEnd, yEnd]: number[], offset = 0): string {
+  return buildElement('dimensionLine', { xStart, yStart, xEnd, yEnd, offset });
+}
+
+/** Returns the elements of a flat with an open kitchen, a balcony, a door in a gap and a gap without a door. */
+export function buildOpenPlanFlat(): string[] {
+  return [
+    buildHomeDoor({ name: 'Front door', x: 245, y: 500 }),
+    buildHomeWall([0, 0], [900, 0]),
+    buildHomeWall([900, 0], [900, 500]),
+    buildHomeWall([900, 500], [290, 500]),
+    buildHomeWall([200, 500], [0, 500]),
+    buildHomeWall([0, 500], [0, 0]),
+    buildHomeWall([600, 0], [600, 200], { thickness: 10 }),
+    buildHomeWall([600, 280], [600, 500], { thickness: 10 }),
+    buildHomeRoom('Kitchen', [10, 10], [250, 490]),
+    buildHomeRoom('Living room', [250, 10], [595, 490]),
+    buildHomeRoom('Bedroom', [605, 10], [890, 490]),
+    buildHomeRoom('Balcony', [250, -160], [595, -10], { ceilingVisible: false }),
+    buildDimensionLine([605, 490], [890, 490], -40),
+    buildLabel('Boiler here'),
+  ];
 }

@@ -81,6 +81,7 @@ export { triangulateRegion } from './foundation/math/triangulation';
 export {
   addVectors,
   areParallel,
+  areTransverse,
   getCrossProduct,
   getDirection,
   getDistance,
@@ -185,10 +186,13 @@ export { MIN_FLOOR_HEIGHT, SLAB_THICKNESS, type Floor } from './model/schemas/fl
 export { createId } from './model/schemas/ids';
 export {
   MAX_COORDINATE,
+  MAX_DIMENSION_COUNT,
+  MAX_DIVIDER_COUNT,
   MAX_FILE_BYTES,
   MAX_FLOOR_COUNT,
   MAX_HEIGHT,
   MAX_NAME_LENGTH,
+  MAX_NOTE_COUNT,
   MAX_NOTE_LENGTH,
   MAX_OBJECT_COUNT,
   MAX_WALL_COUNT,
@@ -248,7 +252,7 @@ export {
 } from './geometry/elements/elementQueries';
 export { findElementAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
 export { getFloorExtent } from './geometry/floors/floorExtent';
-export { findEnclosure } from './geometry/walls/enclosures';
+export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
 export { getOpenEdges } from './geometry/rooms/openEdges';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
@@ -387,6 +391,7 @@ export {
   getWallStart,
   mapWallAxis,
   toWallCoordinates,
+  type WallAxis,
   type WallEnd,
   type WallSide,
 } from './geometry/walls/wallAxis';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, SectionHeading, Sheet } from '@/components/ui';
+import { useLanguage } from '@/lib/hooks';
 import { navigateToProject } from '@/lib/navigation';
 import { groupByReason } from '@/lib/projects/importSummary';
 
@@ -19,6 +20,7 @@ const MAX_HEIGHT_RATIO = 0.9;
 export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps): ReactNode {
   const { t } = useTranslation('importer');
   const { project, adjustedItems, skippedItems } = result;
+  const displayFormat = { unitSystem: project.unit, language: useLanguage() };
 
   function openProject(): void {
     onClose();
@@ -36,7 +38,13 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
       <ImportedElements project={project} />
       {skippedItems.length > 0 && <SectionHeading title={t('summary.skipped')} />}
       {groupByReason(skippedItems).map((group) => (
-        <ReasonRow key={group.reason} title={t(`skipReasons.${group.reason}`)} group={group} tone="warning" />
+        <ReasonRow
+          key={group.reason}
+          title={t(`skipReasons.${group.reason}`)}
+          group={group}
+          tone="warning"
+          displayFormat={displayFormat}
+        />
       ))}
       {adjustedItems.length > 0 && <SectionHeading title={t('summary.adjusted')} />}
       {groupByReason(adjustedItems).map((group) => (
@@ -45,6 +53,7 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
           title={t(`adjustmentReasons.${group.reason}`)}
           group={group}
           tone="info"
+          displayFormat={displayFormat}
         />
       ))}
     </Sheet>

@@ -18,6 +18,8 @@ const KIND_ICONS: Record<(typeof IMPORTED_KINDS)[number], IconName> = {
   windows: TOOL_ICONS.window,
   stairs: TOOL_ICONS.stair,
   objects: TOOL_ICONS.object,
+  notes: 'chatbox-outline',
+  dimensions: TOOL_ICONS.measure,
 };
 
 /** The element counts, north direction and location of an imported project. */

@@ -1,3 +1,5 @@
+import { findCatalogItem } from '@atrio/catalog';
+import { type DisplayFormat, formatArea } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,19 +13,34 @@ interface ReasonRowProps {
   title: string;
   group: ReasonGroup<unknown>;
   tone: Tone;
+  displayFormat: DisplayFormat;
 }
 
 /** One reason for adjusting or skipping items. A tap lists them. */
-export function ReasonRow({ title, group, tone }: ReasonRowProps): ReactNode {
+export function ReasonRow({ title, group, tone, displayFormat }: ReasonRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('importer');
   const [isExpanded, setIsExpanded] = useState(false);
 
-  function formatEntry({ kind, name, count }: ReasonGroup<unknown>['entries'][number]): string {
+  function formatEntry({
+    kind,
+    name,
+    count,
+    area,
+    catalogId,
+  }: ReasonGroup<unknown>['entries'][number]): string {
     const kindName = t(`itemKinds.${kind}`);
     const needsKind = kind !== 'furniture' && kind !== 'opening';
     const label = name && needsKind ? `${kindName}: ${name}` : name || kindName;
-    return count > 1 ? `${label} × ${count}` : label;
+    const replacementName = findCatalogItem(catalogId ?? '')?.name[displayFormat.language];
+    return [
+      label,
+      area !== undefined && `(${formatArea(area, displayFormat)})`,
+      replacementName && `→ ${replacementName}`,
+      count > 1 && `× ${count}`,
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
 
   return (

@@ -8,7 +8,17 @@ export interface ReasonGroup<Reason> {
   entries: (ReportedItem<Reason> & { count: number })[];
 }
 
-export const IMPORTED_KINDS = ['floors', 'rooms', 'walls', 'doors', 'windows', 'stairs', 'objects'] as const;
+export const IMPORTED_KINDS = [
+  'floors',
+  'rooms',
+  'walls',
+  'doors',
+  'windows',
+  'stairs',
+  'objects',
+  'notes',
+  'dimensions',
+] as const;
 
 export function countImportedElements(project: Project): Record<(typeof IMPORTED_KINDS)[number], number> {
   const doorCount = project.openings.filter(({ kind }) => kind === 'door').length;
@@ -20,6 +30,8 @@ export function countImportedElements(project: Project): Record<(typeof IMPORTED
     windows: project.openings.length - doorCount,
     stairs: project.stairs.length,
     objects: project.objects.length,
+    notes: project.notes.length,
+    dimensions: project.dimensions.length,
   };
 }
 
@@ -27,7 +39,11 @@ export function groupByReason<Reason>(items: ReportedItem<Reason>[]): ReasonGrou
   return [...groupItems(items, (item) => item.reason)].map(([reason, group]) => ({
     reason,
     count: group.length,
-    entries: [...groupItems(group, ({ kind, name }) => `${kind} ${name}`).values()]
+    entries: [
+      ...groupItems(group, ({ kind, catalogId, area, name }) =>
+        [kind, catalogId, area, name].join(),
+      ).values(),
+    ]
       .map((equalItems) => ({ ...equalItems[0], count: equalItems.length }))
       .sort((a, b) => b.count - a.count),
   }));

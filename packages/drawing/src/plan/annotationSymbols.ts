@@ -4,14 +4,17 @@ import {
   expandBounds,
   getBounds,
   getDimensionLine,
+  getDistance,
   getFloorEntities,
   interpolatePoint,
   type Note,
   type Project,
+  TOLERANCE,
 } from '@atrio/engine';
 
 import { getDimensionText } from '../primitives/expandDimension';
-import type { Primitive } from '../primitives/primitive';
+import { measureText } from '../primitives/measureText';
+import type { DimensionPrimitive, Primitive } from '../primitives/primitive';
 import { getLabelBounds, LabelLayout } from './labelLayout';
 import type { PlanOptions, SymbolOptions } from './planOptions';
 import { drawDimension, drawDimensionEnds } from './symbols/dimensionSymbol';
@@ -53,6 +56,13 @@ function getLineBounds(dimension: Dimension, textSize: number): Bounds[] {
   });
 }
 
+/** Returns the positions that the text tries: along the line, and then beyond each end. */
+function getTextPositionRatios({ start, end, text, textSize }: DimensionPrimitive): number[] {
+  const overshoot =
+    (measureText(text, textSize) + textSize) / 2 / Math.max(getDistance(start, end), TOLERANCE);
+  return [...TEXT_POSITION_RATIOS, 1 + overshoot, -overshoot];
+}
+
 function placeDimension(
   project: Project,
   dimension: Dimension,
@@ -61,9 +71,9 @@ function placeDimension(
 ): AnnotationSymbol {
   const centered = drawDimension(dimension, options);
   const primitive =
-    TEXT_POSITION_RATIOS.map((textPositionRatio) => ({ ...centered, textPositionRatio })).find((candidate) =>
-      layout.reserveText(getDimensionText(candidate)),
-    ) ??
+    getTextPositionRatios(centered)
+      .map((textPositionRatio) => ({ ...centered, textPositionRatio }))
+      .find((candidate) => layout.reserveText(getDimensionText(candidate))) ??
     (options.annotationMode === 'legible' ? { ...centered, text: '', textBacking: undefined } : centered);
   return {
     primitives: [primitive, ...drawDimensionEnds(project, dimension, options.textSize)],

@@ -94,6 +94,20 @@ export const pieceSchema = z.object({
 });
 export type HomePiece = z.infer<typeof pieceSchema>;
 
+export const labelSchema = z.object({ level: levelId, x: planX, y: planY, text: z.string().trim().min(1) });
+export type HomeLabel = z.infer<typeof labelSchema>;
+
+export const homeDimensionSchema = z.object({
+  level: levelId,
+  xStart: planX,
+  yStart: planY,
+  xEnd: planX,
+  yEnd: planY,
+  /** Positive to the left, as y is flipped. */
+  offset: planY.default(0),
+});
+export type HomeDimension = z.infer<typeof homeDimensionSchema>;
+
 export const compassSchema = z.object({
   northDirection: degrees.transform((value) => roundCoordinate(normalizeDegrees(value))).default(0),
   latitude: degrees.pipe(z.number().min(-90).max(90)).optional(),
@@ -109,4 +123,6 @@ export interface Home {
   walls: HomeWall[];
   rooms: HomeRoom[];
   pieces: HomePiece[];
+  labels: HomeLabel[];
+  dimensions: HomeDimension[];
 }

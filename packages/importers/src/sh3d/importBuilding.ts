@@ -7,29 +7,37 @@ import {
   type Task,
 } from '@atrio/engine';
 
-import type { Home, HomePiece } from './homeSchema';
-import { importFloors } from './importFloors';
+import { closeWallGaps } from './closeWallGaps';
+import type { Home, HomePiece, HomeRoom } from './homeSchema';
+import { importDimensions, importNotes } from './importAnnotations';
+import { importDividers } from './importDividers';
+import { importFloors, type PlacedItem } from './importFloors';
 import { importObjects } from './importObjects';
 import { importOpenings } from './importOpenings';
 import type { ImportItemKind, ImportReport } from './importReport';
 import { importRoofs, isRoofPiece } from './importRoofs';
 import { importRooms } from './importRooms';
 import { importStairs, isStairPiece } from './importStairs';
-import { importTerraces } from './importTerraces';
 import { importWalls, levelWalls } from './importWalls';
 import { isOpeningPiece } from './openingStyles';
+import { locateRoomSources } from './roomSources';
 import { assertCountLimit, assertProjectLimits } from './sh3dFileError';
 
 const PROGRESS_RANGES = {
   pieceKinds: [0, 0.1],
-  walls: [0.1, 0.2],
-  openings: [0.2, 0.39],
+  walls: [0.1, 0.17],
+  gaps: [0.17, 0.25],
+  openings: [0.25, 0.39],
   roofs: [0.39, 0.4],
-  roomDetection: [0.4, 0.6],
-  rooms: [0.6, 0.68],
-  terraces: [0.68, 0.69],
+  wallRooms: [0.4, 0.55],
+  wallRoomSources: [0.55, 0.58],
+  dividers: [0.58, 0.62],
+  dividedRooms: [0.62, 0.64],
+  dividedRoomSources: [0.64, 0.67],
+  rooms: [0.67, 0.69],
   stairs: [0.69, 0.7],
-  objects: [0.7, 1],
+  objects: [0.7, 0.98],
+  dimensions: [0.98, 1],
 } as const;
 
 function getPieceKind(piece: HomePiece): ImportItemKind {
@@ -41,6 +49,18 @@ function getPieceKind(piece: HomePiece): ImportItemKind {
 function runStage<Result>(stage: keyof typeof PROGRESS_RANGES, task: Task<Result>): Task<Result> {
   const [start, end] = PROGRESS_RANGES[stage];
   return runSubtask(task, start, end);
+}
+
+/** Returns `project` with the rooms that its walls enclose, divided and named according to `polygons`. */
+function* addRooms(project: Project, polygons: PlacedItem<HomeRoom>[], report: ImportReport): Task<Project> {
+  const undivided = yield* runStage('wallRooms', syncRoomsInSteps(project));
+  assertProjectLimits(undivided);
+  const undividedSources = yield* runStage('wallRoomSources', locateRoomSources(undivided.rooms, polygons));
+  const dividers = yield* runStage('dividers', importDividers(undivided, undividedSources));
+  const divided = yield* runStage('dividedRooms', syncRoomsInSteps({ ...project, dividers }));
+  assertProjectLimits(divided);
+  const sources = yield* runStage('dividedRoomSources', locateRoomSources(divided.rooms, polygons));
+  return { ...divided, rooms: yield* runStage('rooms', importRooms(divided, sources, report)) };
 }
 
 /** Returns `emptyProject` with the floors and the elements of `home`. */
@@ -68,22 +88,28 @@ export function* importBuilding(emptyProject: Project, home: Home, report: Impor
     'walls',
     importWalls({ ...emptyProject, floors }, wallSource, report),
   );
-  const openings = yield* runStage('openings', importOpenings(openingPieces, importedWalls, report));
+  const roomPolygons = placeItems('room', home.rooms);
+  const closed = yield* runStage(
+    'gaps',
+    closeWallGaps(
+      { ...emptyProject, floors },
+      { walls: importedWalls, openings: openingPieces, rooms: roomPolygons },
+      report,
+    ),
+  );
+  const openings = yield* runStage('openings', importOpenings(closed.openings, closed.walls, report));
   const roofs = yield* runStage('roofs', importRoofs(roofPieces, report));
-  const walls = levelWalls(importedWalls, openings, roofs);
+  const walls = levelWalls(closed.walls, openings, roofs);
   assertProjectLimits({ ...emptyProject, floors, walls, roofs });
-  const project = yield* runStage(
-    'roomDetection',
-    syncRoomsInSteps({ ...emptyProject, floors, walls, openings }),
-  );
-  assertProjectLimits(project);
-  const { rooms, unenclosedRooms } = yield* runStage(
-    'rooms',
-    importRooms(project.rooms, placeItems('room', home.rooms), report),
-  );
-  const terraces = yield* runStage('terraces', importTerraces(project, unenclosedRooms, report));
-  assertCountLimit('object', furniturePieces.length + terraces.length, MAX_OBJECT_COUNT);
-  const stairs = yield* runStage('stairs', importStairs(project, stairPieces, report));
-  const furniture = yield* runStage('objects', importObjects(furniturePieces, report));
-  return { ...project, rooms, stairs, roofs, objects: [...furniture, ...terraces] };
+  const shell = yield* addRooms({ ...emptyProject, floors, walls, openings }, roomPolygons, report);
+  assertCountLimit('object', furniturePieces.length, MAX_OBJECT_COUNT);
+  const project = {
+    ...shell,
+    roofs,
+    stairs: yield* runStage('stairs', importStairs(shell, stairPieces, report)),
+    objects: yield* runStage('objects', importObjects(furniturePieces, report)),
+    notes: importNotes(placeItems('label', home.labels), report),
+  };
+  const dimensionTask = importDimensions(project, placeItems('dimensionLine', home.dimensions), report);
+  return { ...project, dimensions: yield* runStage('dimensions', dimensionTask) };
 }

@@ -43,7 +43,7 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
       report.skippedItems.push({ ...item, reason: 'noCatalogMatch' });
       return [];
     }
-    report.adjustedItems.push({ ...item, reason: 'catalogSubstituted' });
+    report.adjustedItems.push({ ...item, reason: 'catalogSubstituted', catalogId });
     if (piece.pitch !== 0 || piece.roll !== 0) report.adjustedItems.push({ ...item, reason: 'tiltRemoved' });
     if (piece.modelMirrored && catalogId !== CORNER_SOFA_ID)
       report.adjustedItems.push({ ...item, reason: 'mirroringRemoved' });

@@ -26,6 +26,7 @@ type SkipReason =
   | 'notEnclosed'
   | 'noFloorAbove'
   | 'noCatalogMatch'
+  | 'tooManyAnnotations'
   | 'unsupported'
   | 'unsupportedDetail';
 
@@ -33,7 +34,10 @@ export type AdjustmentReason =
   | 'levelMerged'
   | 'levelMissing'
   | 'slabResized'
-  | 'arcSegmented'
+  | 'roofLevelMerged'
+  | 'arcStraightened'
+  | 'gapClosed'
+  | 'doorwayAdded'
   | 'slopeLeveled'
   | 'wallResized'
   | 'openingFitted'
@@ -42,7 +46,8 @@ export type AdjustmentReason =
   | 'roomsMerged'
   | 'roomReshaped'
   | 'surfaceAdded'
-  | 'terracePaved'
+  | 'dividersAdded'
+  | 'roomAdded'
   | 'stairRebuilt'
   | 'roofRebuilt'
   | 'tiltRemoved'
@@ -51,6 +56,7 @@ export type AdjustmentReason =
   | 'groupSplit'
   | 'catalogSubstituted'
   | 'nameShortened'
+  | 'textShortened'
   | 'finishesReplaced'
   | 'timeZoneEstimated';
 
@@ -59,6 +65,10 @@ export interface ReportedItem<Reason> {
   /** The name in the file. Empty if the item has none. */
   name: string;
   reason: Reason;
+  /** The catalog item that a piece of furniture became. */
+  catalogId?: string;
+  /** The area of a room, in m². */
+  area?: number;
 }
 
 type SkippedItem = ReportedItem<SkipReason>;

@@ -25,9 +25,12 @@ export function isRoofPiece(piece: HomePiece): boolean {
 }
 
 /** The format has no roofs, so users model each plane as a thin box that is tilted about its width. */
+export function isRoofPlane({ catalogId, height, roll }: HomePiece): boolean {
+  return isBasicShape(catalogId) && height <= MAX_ROOF_THICKNESS && roll === 0;
+}
+
 function createRoofPlane(piece: PlacedItem<HomePiece>): Roof | undefined {
-  if (!isBasicShape(piece.catalogId) || piece.height > MAX_ROOF_THICKNESS || piece.roll !== 0)
-    return undefined;
+  if (!isRoofPlane(piece)) return undefined;
   // A negative tilt lowers the front, which faces -y at angle 0.
   const tilt = (normalizeDegrees(piece.pitch + 90) % 180) - 90;
   const outline = createRectangle(

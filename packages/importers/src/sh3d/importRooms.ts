@@ -1,81 +1,100 @@
 import {
   flatMapInSteps,
-  getBounds,
+  getFloorEnclosures,
+  getOpenEdges,
   getPolygonArea,
   getRegionArea,
   getRoomUsages,
   groupItems,
-  intersectShapes,
   ROOM_TEMPLATES,
   ROOM_TYPES,
-  sumBy,
-  type Bounds,
+  type Project,
   type Room,
   type Task,
 } from '@atrio/engine';
-import RBush from 'rbush';
 
-import type { HomeRoom } from './homeSchema';
-import type { PlacedItem } from './importFloors';
-import type { ImportReport } from './importReport';
+import type { AdjustmentReason, ImportReport } from './importReport';
 import { importName, normalizeWords } from './itemNames';
+import { coversRegion, type RoomSource } from './roomSources';
 
-/** The share of a polygon in the file that must be inside a room for the room to take its name. */
-const MIN_INSIDE_RATIO = 0.5;
 /** A larger relative difference between a room's area and that of its polygon in the file is reported. */
 const MAX_AREA_DEVIATION = 0.05;
+/** A file with up to this many polygons may have drawn only its terraces. */
+const MAX_TERRACE_COUNT = 3;
 const NAME_SEPARATOR = ' / ';
-const OUTDOOR_PATTERN = /terra(ce|za|sse)|balcon|patio|courtyard|garden|jardin|deck/;
+const OUTDOOR_FLOOR_MATERIAL_ID = 'pavers';
+const OUTDOOR_PATTERN = /terra(ce|za|sse)|balcon|patio|courtyard|garden|jardin|deck|porch/;
 
-function isInsideRoom({ floor, points }: PlacedItem<HomeRoom>, room: Room): boolean {
+interface NamingContext {
+  project: Project;
+  report: ImportReport;
+  /** True if the author hid every ceiling, to look inside. */
+  areCeilingsHidden: boolean;
+}
+
+/** Neither its walls, its ceiling nor its name is reliable alone, so two of them must agree. */
+function isOutdoorRoom(
+  { project, areCeilingsHidden }: NamingContext,
+  room: Room,
+  { name, ceilingVisible }: RoomSource,
+): boolean {
+  const isOutsideWalls =
+    project.walls.length > 0 && getFloorEnclosures(project, room.floorId).unenclosedRooms.includes(room);
   return (
-    room.floorId === floor.id &&
-    sumBy(intersectShapes([points], [room]), getRegionArea) > MIN_INSIDE_RATIO * getPolygonArea(points)
+    [
+      isOutsideWalls,
+      !ceilingVisible && !areCeilingsHidden,
+      OUTDOOR_PATTERN.test(normalizeWords(name)),
+    ].filter(Boolean).length >= 2
   );
 }
 
-function nameRoom(room: Room, sources: HomeRoom[], report: ImportReport): Room {
+function nameRoom(context: NamingContext, room: Room, sources: RoomSource[]): Room {
+  const { project, report } = context;
   const largestFirst = [...sources].sort((a, b) => getPolygonArea(b.points) - getPolygonArea(a.points));
   const names = new Set(largestFirst.map((source) => source.name).filter(Boolean));
   const name = importName('room', [...names].join(NAME_SEPARATOR), report);
   const [largest] = largestFirst;
-  if (sources.length > 1) {
-    report.adjustedItems.push({ kind: 'room', name, reason: 'roomsMerged' });
-  } else if (Math.abs(getRegionArea(room) / getPolygonArea(largest.points) - 1) > MAX_AREA_DEVIATION) {
-    report.adjustedItems.push({ kind: 'room', name, reason: 'roomReshaped' });
-  }
+  const area = getRegionArea(room);
+  const reportAdjustment = (reason: AdjustmentReason): void => {
+    report.adjustedItems.push({ kind: 'room', name, reason, area });
+  };
+  if (sources.length > 1) reportAdjustment('roomsMerged');
+  else if (Math.abs(area / getPolygonArea(largest.points) - 1) > MAX_AREA_DEVIATION)
+    reportAdjustment('roomReshaped');
+  if (getOpenEdges(project, room).length > 0) reportAdjustment('dividersAdded');
 
-  const isOutdoor = !largest.ceilingVisible && OUTDOOR_PATTERN.test(normalizeWords(largest.name));
+  const isOutdoor = isOutdoorRoom(context, room, largest);
   if (sources.some((source) => !source.floorVisible || (!source.ceilingVisible && !isOutdoor)))
-    report.adjustedItems.push({ kind: 'room', name, reason: 'surfaceAdded' });
+    reportAdjustment('surfaceAdded');
 
   const [usage] = getRoomUsages({ ...room, name });
   const templateType = ROOM_TYPES.find((type) => type === usage);
   return {
     ...room,
+    ...(isOutdoor && { floorMaterialId: OUTDOOR_FLOOR_MATERIAL_ID }),
     ...(templateType && { templateType, floorMaterialId: ROOM_TEMPLATES[templateType].floorMaterialId }),
     name,
     isOutdoor,
   };
 }
 
-/** Gives the `rooms` that walls enclose the names of the `sources` inside them, which are independent of walls. */
-export function* importRooms(
-  rooms: Room[],
-  sources: PlacedItem<HomeRoom>[],
-  report: ImportReport,
-): Task<{ rooms: Room[]; unenclosedRooms: PlacedItem<HomeRoom>[] }> {
-  const index = new RBush<Bounds & { room: Room }>().load(
-    rooms.map((room) => ({ ...getBounds(room.polygon), room })),
-  );
-  const locatedSources = yield* flatMapInSteps(sources, (source) => {
-    const match = index.search(getBounds(source.points)).find(({ room }) => isInsideRoom(source, room));
-    return [{ ...source, enclosingRoom: match?.room }];
-  });
-  const sourcesByRoom = groupItems(locatedSources, (source) => source.enclosingRoom);
-  const namedRooms = rooms.map((room) => {
+/** Gives the rooms of `project` the names of the `sources` inside them, and reports those that have no partner. */
+export function importRooms(project: Project, sources: RoomSource[], report: ImportReport): Task<Room[]> {
+  const sourcesByRoom = groupItems(sources, (source) => source.enclosingRoom);
+  const unenclosedSources = sourcesByRoom.get(undefined) ?? [];
+  for (const { name, points } of unenclosedSources)
+    report.skippedItems.push({ kind: 'room', name, reason: 'notEnclosed', area: getPolygonArea(points) });
+
+  const areCeilingsHidden =
+    sources.length > MAX_TERRACE_COUNT && sources.every(({ ceilingVisible }) => !ceilingVisible);
+  return flatMapInSteps(project.rooms, (room) => {
     const roomSources = sourcesByRoom.get(room);
-    return roomSources ? nameRoom(room, roomSources, report) : room;
+    if (roomSources) return [nameRoom({ project, report, areCeilingsHidden }, room, roomSources)];
+    if (
+      !unenclosedSources.some(({ floor, points }) => floor.id === room.floorId && coversRegion(points, room))
+    )
+      report.adjustedItems.push({ kind: 'room', name: '', reason: 'roomAdded', area: getRegionArea(room) });
+    return [room];
   });
-  return { rooms: namedRooms, unenclosedRooms: sourcesByRoom.get(undefined) ?? [] };
 }

@@ -38,7 +38,6 @@ export interface ImportedWall {
   floorElevation: number;
   /** The difference between the heights of the two ends in the file. */
   rise: number;
-  isArcSegment: boolean;
 }
 
 interface WallSource {
@@ -87,12 +86,12 @@ function importWall(
   const leavesGap =
     maxHeight > ceilingHeight - TOLERANCE && maxHeight < floor.height - SLAB_THICKNESS - TOLERANCE;
   const height = leavesGap ? floor.height : maxHeight;
-  const isArcSegment = vertices.length > 2;
+  const arcFields = vertices.length > 2 && { arcId: createId() };
 
   const reportAdjustment = (reason: AdjustmentReason): void => {
     report.adjustedItems.push({ kind: 'wall', name: '', reason });
   };
-  if (source.arcExtent !== 0) reportAdjustment('arcSegmented');
+  if (source.arcExtent !== 0 && !arcFields) reportAdjustment('arcStraightened');
   if (startHeight !== heightAtEnd) reportAdjustment('slopeLeveled');
   if (thickness !== source.thickness || length < MIN_WALL_LENGTH || leavesGap)
     reportAdjustment('wallResized');
@@ -100,11 +99,11 @@ function importWall(
   return vertices.slice(1).map((end, index) => ({
     wall: {
       ...createWall(project, { floorId: floor.id, start: vertices[index], end, thickness, height }),
+      ...arcFields,
       id: createId(),
     },
     floorElevation: floor.elevation,
     rise: Math.abs(heightAtEnd - startHeight),
-    isArcSegment,
   }));
 }
 

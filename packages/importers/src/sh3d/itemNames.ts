@@ -11,14 +11,18 @@ interface PieceNames {
 
 const BASIC_SHAPE_PATTERN = /#(texturable)?(box|cylinder|triangle)\d*$/i;
 
-/** Returns `name` on one line and within MAX_NAME_LENGTH, without splitting a surrogate pair. */
-export function truncateName(name: string): string {
-  return name
+/** Returns `text` within `maxLength`, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
     .normalize('NFC')
-    .replace(/\s+/g, ' ')
-    .slice(0, MAX_NAME_LENGTH)
+    .slice(0, maxLength)
     .replace(/[\ud800-\udbff]$/, '')
     .trim();
+}
+
+/** Returns `name` on one line and within MAX_NAME_LENGTH. */
+export function truncateName(name: string): string {
+  return truncateText(name.replace(/\s+/g, ' '), MAX_NAME_LENGTH);
 }
 
 export function importName(kind: ImportItemKind, name: string, report: ImportReport): string {

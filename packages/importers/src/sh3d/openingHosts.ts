@@ -43,9 +43,9 @@ function getInsideLength(start: number, length: number, limit: number): number {
 
 function measureHost(
   piece: PlacedItem<HomePiece>,
-  { wall, floorElevation, isArcSegment }: ImportedWall,
+  { wall, floorElevation }: ImportedWall,
 ): OpeningHost | null {
-  const tolerance = isArcSegment ? ARC_TOLERANCE : STRAIGHT_TOLERANCE;
+  const tolerance = wall.arcId ? ARC_TOLERANCE : STRAIGHT_TOLERANCE;
   const direction = getUnitVector(piece.angle);
   if (Math.abs(getCrossProduct(direction, getWallDirection(wall))) > Math.sin(toRadians(tolerance.angle)))
     return null;

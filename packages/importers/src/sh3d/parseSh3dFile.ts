@@ -16,6 +16,7 @@ import { importBuilding } from './importBuilding';
 import type { ImportReport } from './importReport';
 import { truncateName } from './itemNames';
 import { readHome } from './readHome';
+import { mergeRoofLevel } from './roofLevels';
 import { Sh3dFileError } from './sh3dFileError';
 import { readZipEntryText } from './zipEntry';
 
@@ -83,7 +84,10 @@ export function* parseSh3dFileInSteps(
     unit,
     palette,
   });
-  const project = yield* runSubtask(importBuilding(emptyProject, home, report), ...PROGRESS_RANGES.building);
+  const project = yield* runSubtask(
+    importBuilding(emptyProject, mergeRoofLevel(home, report), report),
+    ...PROGRESS_RANGES.building,
+  );
   return { project: importCompass(project, home, report), ...report };
 }
 

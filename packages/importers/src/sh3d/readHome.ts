@@ -5,8 +5,10 @@ import { findNearestCatalogItem } from './catalogMatching';
 import {
   compassSchema,
   defaultWallHeightSchema,
+  homeDimensionSchema,
   homeRoomSchema,
   homeWallSchema,
+  labelSchema,
   levelSchema,
   pieceSchema,
   type Home,
@@ -23,7 +25,9 @@ const PROGRESS_RANGES = {
   unsupportedContent: [0, 0.1],
   walls: [0.1, 0.3],
   rooms: [0.3, 0.4],
-  pieces: [0.4, 1],
+  labels: [0.4, 0.41],
+  dimensions: [0.41, 0.42],
+  pieces: [0.42, 1],
 } as const;
 
 /** Returns the valid `fields` as the only item of an array, or reports them and returns no item. */
@@ -75,7 +79,8 @@ export function* readHome(root: XmlElement, report: ImportReport): Task<Home> {
   function readItems<Item>(tag: ImportItemKind, schema: z.ZodType<Item>): Task<Item[]> {
     return flatMapInSteps(getChildElements(root, tag), (element) => {
       const points = getChildElements(element, 'point').map((point) => point.attributes);
-      return parseItem(tag, schema, { ...element.attributes, points }, report);
+      const text = getChildElements(element, 'text').at(0)?.text;
+      return parseItem(tag, schema, { ...element.attributes, points, text }, report);
     });
   }
 
@@ -87,6 +92,11 @@ export function* readHome(root: XmlElement, report: ImportReport): Task<Home> {
     levels: runTask(readItems('level', levelSchema)),
     walls: yield* runSubtask(readItems('wall', homeWallSchema), ...PROGRESS_RANGES.walls),
     rooms: yield* runSubtask(readItems('room', homeRoomSchema), ...PROGRESS_RANGES.rooms),
+    labels: yield* runSubtask(readItems('label', labelSchema), ...PROGRESS_RANGES.labels),
+    dimensions: yield* runSubtask(
+      readItems('dimensionLine', homeDimensionSchema),
+      ...PROGRESS_RANGES.dimensions,
+    ),
     pieces: yield* runSubtask(
       flatMapInSteps(getPieceElements(root), (element) => readPieces(element, report)),
       ...PROGRESS_RANGES.pieces,

@@ -1,9 +1,9 @@
 import type { Task } from '@atrio/engine';
 
-import { getChildElements, type XmlElement } from './homeXml';
+import type { XmlElement } from './homeXml';
 import type { ImportReport } from './importReport';
 
-const ANNOTATION_TAGS = ['dimensionLine', 'label', 'polyline', 'backgroundImage'] as const;
+const ANNOTATION_TAGS = ['polyline', 'backgroundImage'] as const;
 /** The roles of the cameras that the user saved. The other cameras hold the current view. */
 const SAVED_CAMERA_ROLES = new Set<string | undefined>(['storedCamera', 'cameraPath']);
 const DETAIL_ATTRIBUTES = ['price', 'description'] as const;
@@ -19,7 +19,7 @@ const COLOR_ATTRIBUTES = [
 
 function reportElement(element: XmlElement, report: ImportReport): void {
   const { tag, attributes, children } = element;
-  const name = attributes.name ?? getChildElements(element, 'text')[0]?.text ?? '';
+  const name = attributes.name ?? '';
   const annotationKind = SAVED_CAMERA_ROLES.has(attributes.attribute)
     ? 'camera'
     : ANNOTATION_TAGS.find((annotationTag) => annotationTag === tag);

@@ -13,7 +13,7 @@ import { DIMENSION_TEXT_RATIO } from '../fitDimension';
 import type { SymbolOptions } from '../planOptions';
 
 /** A multiple of `textSize`. */
-const DETACHED_END_RADIUS = 0.42;
+const DETACHED_END_RADIUS = 0.34;
 
 export function drawDimension(
   { id, start, end, offset }: Dimension,
