@@ -11,14 +11,18 @@ import {
   buildRectangleProject,
   buildTwoRoomProject,
   buildWall,
+  buildWallLoop,
   GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
 
 import { parseProjectFile, serializeProject } from '../../features/project-files/projectFile';
+import { rotatePoint } from '../../foundation/math/vector';
 import { METERS_PER_FOOT, METERS_PER_INCH } from '../../foundation/units/conversions';
 import { getObjectSize } from '../../geometry/objects/objectGeometry';
+import { getRoomEdges } from '../../geometry/rooms/roomEdges';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
+import { getWallLength } from '../../geometry/walls/wallAxis';
 import { addDivider } from '../dividers/dividerCommands';
 import { deleteElement, duplicateElements, moveElement, rotateElement } from '../elements/elementCommands';
 import { addObject, updateObject } from '../objects/objectCommands';
@@ -106,6 +110,34 @@ describe('a typed length', () => {
     expect(project.walls[4]).toMatchObject({ x2: project.walls[1].x2, y2: project.walls[1].y2 });
   });
 
+  it('can end at the step between a thick wall and a thin one', () => {
+    const walls = [
+      ...buildRectangleProject({ width: 8, depth: 6 }).walls,
+      buildWall([3, 3], [3, 0]),
+      buildWall([0, 3], [3, 3], { thickness: 0.1 }),
+      buildWall([3, 3], [8, 3], { thickness: 0.3 }),
+    ];
+    const project = typeLengths(nameRooms(buildProjectWithWalls(walls), { North: [4, 5] }), [
+      'North',
+      0,
+      3.5,
+    ]);
+    expect(getLockedLengths(project, 'North')).toEqual([3.5]);
+  });
+
+  it('takes along a stray wall that lies almost parallel inside one that moves', () => {
+    const walls = [...buildRectangleProject().walls, buildWall([1, 2.98], [2, 3.02], { thickness: 0.05 })];
+    const sketch = nameRooms(
+      buildProjectWithWalls([...walls, buildWall([1, -0.02], [2, 0.02], { thickness: 0.05 })]),
+      { Hall: [2, 1] },
+    );
+    expect(
+      typeLengths(sketch, ['Hall', DEPTH_EDGE, 3.3])
+        .walls.slice(4)
+        .map(({ x1 }) => Math.round(x1)),
+    ).toEqual([1, 1]);
+  });
+
   it.each([NaN, Infinity, 1e9])('of %d is rejected', (length) => {
     expect(typeLength(buildTwoRoomProject(), ['West', WIDTH_EDGE, length]).error.code).toBe(
       'valueOutOfRange',
@@ -147,6 +179,37 @@ describe('a length that ends at a divider', () => {
       { x2: 3.5, y2: 1.5 },
       { x1: 3.5, y1: 1.5 },
     ]);
+  });
+});
+
+describe('a room with a rounded corner', () => {
+  const curve = Array.from({ length: 13 }, (_, index) => rotatePoint([6, 3], 7.5 * index, [4, 3]));
+  const sketch = nameRooms(
+    buildProjectWithWalls(
+      buildWallLoop([[0, 5], [0, 0], [6, 0], ...curve]).map((wall, index) =>
+        index >= 3 && index < 15 ? { ...wall, arcId: 'curve' } : wall,
+      ),
+    ),
+    { Living: [1, 1] },
+  );
+  const getCurveLengths = ({ walls }) =>
+    walls.filter(({ arcId }) => arcId).map((wall) => getWallLength(wall).toFixed(4));
+
+  it('keeps the shape of the curve when its straight edges are typed', () => {
+    expect(getCurveLengths(typeLengths(sketch, ['Living', 0, 7], ['Living', 1, 4]))).toEqual(
+      getCurveLengths(sketch),
+    );
+  });
+
+  it('takes a typed length beside chords that are separate walls', () => {
+    const walls = sketch.walls.map((wall) => ({ ...wall, arcId: undefined }));
+    expect(getLockedLengths(typeLengths({ ...sketch, walls }, ['Living', 1, 4]), 'Living')).toEqual([
+      expect.closeTo(4, 2),
+    ]);
+  });
+
+  it('offers only its straight edges for typing', () => {
+    expect(getRoomEdges(sketch, sketch.rooms[0]).filter(({ isEditable }) => isEditable)).toHaveLength(4);
   });
 });
 

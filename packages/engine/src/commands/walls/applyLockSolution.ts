@@ -1,9 +1,8 @@
 import { getPolygonEdges } from '../../foundation/math/polygon';
-import { TOLERANCE } from '../../foundation/math/scalar';
 import { addVectors, getDistance } from '../../foundation/math/vector';
 import type { LockSolution } from '../../geometry/length-locks/solveLengthLocks';
 import { getWallOpenings } from '../../geometry/openings/openingQueries';
-import { getLockedSegments, type LockConflict } from '../../geometry/rooms/edgeLocks';
+import { getLockedSegments, LOCK_TOLERANCE, type LockConflict } from '../../geometry/rooms/edgeLocks';
 import { createWallAxis, getWallSegment } from '../../geometry/walls/wallAxis';
 import { findEntity } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
@@ -70,7 +69,7 @@ function verifyRooms(project: Project, { floorId, polygons, keptLocks }: LockSol
     const missedLocks = keptLocks
       .filter(({ roomId }) => roomId === room.id)
       .map((lock) => ({ ...lock, disagreement: measureDisagreement(room, expectedRoom, lock.edgeIndex) }))
-      .filter(({ disagreement }) => disagreement > TOLERANCE);
+      .filter(({ disagreement }) => disagreement > LOCK_TOLERANCE);
     if (missedLocks.length === 0) return rejectCommand('blockedByWalls');
     conflicts.push(...missedLocks);
   }

@@ -1,8 +1,38 @@
+import { groupItems } from '../../foundation/math/collections';
 import { subtractForms } from '../../foundation/math/linearSystem';
 import { areParallel } from '../../foundation/math/vector';
 import type { WallBody } from '../walls/wallGraph';
 import type { Thicknesses } from './movingEdges';
-import { getExtension, getStepChange, isInLine, type Joint, type OffsetForm } from './wallOffsets';
+import {
+  getCenterLine,
+  getExtension,
+  getIntersectionShift,
+  getStepChange,
+  isInLine,
+  type Joint,
+  type OffsetForm,
+} from './wallOffsets';
+
+/** Returns the equations with which one translation takes all `bodies` to their new lines. */
+function getTranslationEquations([body, ...otherBodies]: WallBody[]): OffsetForm[] {
+  const isParallel = ({ direction }: WallBody): boolean => areParallel(direction, body.direction);
+  const shifts = otherBodies
+    .filter((other) => !isParallel(other))
+    .map((other) => getIntersectionShift(getCenterLine(body), getCenterLine(other)));
+  return [
+    ...shifts.slice(1).map((shift) => subtractForms(shift, shifts[0])),
+    ...otherBodies.filter(isParallel).map((other) => getStepChange(body, other)),
+  ];
+}
+
+/** Returns the equations that move each curved wall as one rigid piece, with the walls at its ends. */
+export function getCurveEquations(joints: Joint[]): OffsetForm[] {
+  const getArcId = ({ endpoint }: Joint): string | undefined => endpoint.body.wall.arcId;
+  return [...groupItems(joints.filter(getArcId), getArcId).values()].flatMap((curveJoints) => {
+    const bodies = curveJoints.flatMap(({ endpoint, crossWalls }) => [endpoint.body, ...crossWalls]);
+    return getTranslationEquations([...new Set(bodies)]);
+  });
+}
 
 /**
  * Returns the equations without which `joint` would come apart: walls of three directions keep meeting in a point,

@@ -2,7 +2,14 @@ import { findMinimum, groupItems } from '../../foundation/math/collections';
 import { createConstantForm, subtractForms } from '../../foundation/math/linearSystem';
 import type { Point } from '../../foundation/math/point';
 import { getPolygonEdges } from '../../foundation/math/polygon';
-import { areParallel, getDirection, getDistance, interpolatePoint } from '../../foundation/math/vector';
+import {
+  areParallel,
+  areTransverse,
+  getCrossProduct,
+  getDirection,
+  getDistance,
+  interpolatePoint,
+} from '../../foundation/math/vector';
 import type { Room } from '../../model/schemas/roomSchema';
 import { findFaceContacts, type FaceContact } from '../walls/wallFaces';
 import { searchWallBodies, type WallBody, type WallGraph } from '../walls/wallGraph';
@@ -44,8 +51,12 @@ function getFaceLine(body: WallBody, heading: Point, thicknesses: Thicknesses): 
 function getWallEndLine(graph: WallGraph, start: Point, end: Point): MovingLine {
   const direction = getDirection(start, end);
   const center = interpolatePoint(start, end, 0.5);
+  const isBehindEdge = (wallDirection: Point): boolean =>
+    areTransverse(direction, wallDirection) && getCrossProduct(direction, wallDirection) < 0;
   const endpoint = findMinimum(
-    searchWallBodies(graph, center, 0).flatMap(({ endpoints }) => endpoints),
+    searchWallBodies(graph, center, 0)
+      .flatMap(({ endpoints }) => endpoints)
+      .filter((candidate) => isBehindEdge(candidate.direction)),
     ({ point }) => getDistance(point, center),
   );
   if (!endpoint) return { direction, offset: createConstantForm(0) };
@@ -63,8 +74,12 @@ function getCornerShift(line: MovingLine, crossLine: MovingLine): OffsetForm {
 export function getMovingEdges(graph: WallGraph, room: Room, thicknesses: Thicknesses): MovingEdge[] {
   const contactsByEdge = groupItems(findFaceContacts(graph, room.polygon), ({ edgeIndex }) => edgeIndex);
   const sides = getPolygonEdges(room.polygon).map(([start, end], index) => {
-    const contacts = contactsByEdge.get(index) ?? [];
-    const faces = contacts.map(({ body }) => getFaceLine(body, getDirection(start, end), thicknesses));
+    const direction = getDirection(start, end);
+    // At a shallow corner, the next wall touches the last millimeters of the edge.
+    const contacts = (contactsByEdge.get(index) ?? []).filter(({ body }) =>
+      areParallel(body.direction, direction),
+    );
+    const faces = contacts.map(({ body }) => getFaceLine(body, direction, thicknesses));
     const line = faces[0] ?? getWallEndLine(graph, start, end);
     const steps = faces.slice(1).map(({ offset }) => subtractForms(offset, line.offset));
     return { length: getDistance(start, end), contacts, line, steps };

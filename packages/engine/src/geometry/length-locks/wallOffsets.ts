@@ -40,9 +40,24 @@ export interface Joint {
   parallelWalls: WallBody[];
 }
 
+/** A wall that ends in the side of another at a smaller sine lies along it, and would slide far to follow it. */
+const MIN_ABUTMENT_SINE = 0.1;
+
+function isAbutting(a: WallBody, b: WallBody): boolean {
+  return Math.abs(getCrossProduct(a.direction, b.direction)) >= MIN_ABUTMENT_SINE;
+}
+
+function isInJunction({ junction }: Endpoint, body: WallBody): boolean {
+  return junction.some((member) => member.body === body);
+}
+
 export function getJoint(endpoint: Endpoint): Joint {
   const neighbors = getNeighbors(endpoint);
-  const parallelWalls = neighbors.filter(({ direction }) => areParallel(direction, endpoint.direction));
+  const parallelWalls = neighbors.filter((body) =>
+    isInJunction(endpoint, body)
+      ? areParallel(body.direction, endpoint.direction)
+      : !isAbutting(endpoint.body, body),
+  );
   return { endpoint, crossWalls: neighbors.filter((body) => !parallelWalls.includes(body)), parallelWalls };
 }
 
@@ -94,7 +109,7 @@ export function isInLine({ body, point }: Endpoint, parallelWall: WallBody): boo
 function getReachingExtension({ endpoint, crossWalls }: Joint, offsets: Offsets): number {
   const { body, point, direction } = endpoint;
   const sideContacts = body.hostedEndpoints
-    .filter((hosted) => !areParallel(hosted.direction, direction))
+    .filter((hosted) => isAbutting(hosted.body, body))
     .map((hosted) => ({
       crossWall: hosted.body,
       position: getDotProduct(subtractVectors(point, hosted.point), direction),
@@ -123,7 +138,7 @@ export function getJointDisplacement(joint: Joint, offsets: Offsets): Point {
   const { body, junction } = endpoint;
   const staysContinued = parallelWalls.some(
     (other) =>
-      junction.some((member) => member.body === other) &&
+      isInJunction(endpoint, other) &&
       Math.abs(evaluateForm(getStepChange(body, other), offsets)) < TOLERANCE,
   );
   if (crossWalls.length === 0) {

@@ -16,8 +16,11 @@ export interface LockConflict extends EdgeRef {
   disagreement: number;
 }
 
+/** Room detection finds a shallow corner to within a millimeter, at each end of an edge. */
+export const LOCK_TOLERANCE = 2 * TOLERANCE;
+
 function haveEqualVectors(a: Segment, b: Segment): boolean {
-  return getDistance(subtractVectors(a[1], a[0]), subtractVectors(b[1], b[0])) < TOLERANCE;
+  return getDistance(subtractVectors(a[1], a[0]), subtractVectors(b[1], b[0])) < LOCK_TOLERANCE;
 }
 
 export function isParallelogram(polygon: Point[]): boolean {
@@ -54,7 +57,7 @@ export function findKeptLocks(polygon: Point[], lockedSegments: Segment[], previ
     const isKept =
       (previousRoom && continuesLockedEdge(edge, previousRoom)) ||
       lockedSegments.some(
-        (locked) => getDistance(locked[0], edge[0]) < TOLERANCE && haveEqualVectors(locked, edge),
+        (locked) => getDistance(locked[0], edge[0]) < LOCK_TOLERANCE && haveEqualVectors(locked, edge),
       );
     return isKept ? index : [];
   });

@@ -14,7 +14,7 @@ export interface RoomEdge {
   start: Point;
   end: Point;
   length: number;
-  /** False for an edge that no wall move can resize, such as the end of a wall. */
+  /** False for an edge that no wall move can resize, such as the end of a wall or a chord of a curve. */
   isEditable: boolean;
   /** True if typed lengths and thickness changes keep `length`. */
   isLocked: boolean;
@@ -32,8 +32,9 @@ export function getRoomEdges(project: Project, room: Room): RoomEdge[] {
     end,
     length: getDistance(start, end),
     isEditable:
-      isCorner(walls.at(index - 1), walls[index]) ||
-      isCorner(walls[index], walls[(index + 1) % walls.length]),
+      walls[index]?.wall.arcId === undefined &&
+      (isCorner(walls.at(index - 1), walls[index]) ||
+        isCorner(walls[index], walls[(index + 1) % walls.length])),
     isLocked: getLinkedEdgeIndices(room, index).some((linked) => room.lockedEdgeIndices.includes(linked)),
   }));
 }

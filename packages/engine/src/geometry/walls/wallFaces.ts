@@ -1,4 +1,5 @@
 import { getBounds } from '../../foundation/math/bounds';
+import { findMinimum, groupItems } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
@@ -75,9 +76,10 @@ export function findFaceContacts({ index }: WallGraph, ring: Point[]): FaceConta
   return contacts;
 }
 
-/** Returns a wall along each edge of a room's `ring`, or undefined where the edge is the end of a wall. */
+/** Returns the wall along most of each edge of a room's `ring`, or undefined where the edge is the end of a wall. */
 export function findEdgeWalls(graph: WallGraph, ring: Point[]): (WallBody | undefined)[] {
-  const walls = ring.map((): WallBody | undefined => undefined);
-  findFaceContacts(graph, ring).forEach(({ body, edgeIndex }) => (walls[edgeIndex] ??= body));
-  return walls;
+  const contacts = groupItems(findFaceContacts(graph, ring), ({ edgeIndex }) => edgeIndex);
+  return ring.map(
+    (_, index) => findMinimum(contacts.get(index) ?? [], ({ start, end }) => start - end)?.body,
+  );
 }
