@@ -23,6 +23,7 @@ const DEFAULT_VALUES = new Map<string, unknown>([
   ['holes', []],
   ['isExisting', false],
   ['isOutdoor', false],
+  ['lockedEdgeIndices', []],
   ['notes', []],
   ['leftFinishId', null],
   ['rightFinishId', null],

@@ -182,6 +182,24 @@ describe('a length that ends at a divider', () => {
   });
 });
 
+describe('a room with a pier', () => {
+  const walls = [
+    ...buildRectangleProject({ width: 6, depth: 4 }).walls,
+    buildWall([2, 3.7], [3, 3.7], { thickness: 0.4 }),
+  ];
+  const sketch = nameRooms(buildProjectWithWalls(walls), { Living: [1, 1] });
+  const project = typeLengths(sketch, ['Living', 2, 2], ['Living', 0, 7], ['Living', 1, 4.5]);
+
+  it('keeps the width of the pier when the length beside it is typed', () => {
+    expect(getWallLength(project.walls[4])).toBeCloseTo(1, 6);
+  });
+
+  it('keeps its locks when the wall behind the pier gets thicker', () => {
+    const thickened = unwrapProject(updateWall(project, 'wall-2', { thickness: 0.35 }));
+    expect(getLockedLengths(thickened, 'Living')).toEqual([7, 4.5, 2]);
+  });
+});
+
 describe('a room with a rounded corner', () => {
   const curve = Array.from({ length: 13 }, (_, index) => rotatePoint([6, 3], 7.5 * index, [4, 3]));
   const sketch = nameRooms(

@@ -1,12 +1,16 @@
 import { groupItems } from '../../foundation/math/collections';
 import { subtractForms } from '../../foundation/math/linearSystem';
 import { areParallel } from '../../foundation/math/vector';
-import type { WallBody } from '../walls/wallGraph';
-import type { Thicknesses } from './movingEdges';
+import { getPiers } from '../walls/piers';
+import { toWallCoordinates } from '../walls/wallAxis';
+import type { WallBody, WallGraph } from '../walls/wallGraph';
+import { getFaceGrowth, type Thicknesses } from './movingEdges';
 import {
   getCenterLine,
   getExtension,
   getIntersectionShift,
+  getJoint,
+  getJointExtension,
   getStepChange,
   isInLine,
   type Joint,
@@ -32,6 +36,24 @@ export function getCurveEquations(joints: Joint[]): OffsetForm[] {
     const bodies = curveJoints.flatMap(({ endpoint, crossWalls }) => [endpoint.body, ...crossWalls]);
     return getTranslationEquations([...new Set(bodies)]);
   });
+}
+
+/** Returns the equations with which each pier stays against its wall and keeps its width. */
+export function getPierEquations(graph: WallGraph, thicknesses: Thicknesses): OffsetForm[] {
+  return graph.bodies.flatMap((host) =>
+    getPiers(graph, host).flatMap((wall) => {
+      const pier = graph.bodies[graph.walls.indexOf(wall)];
+      const sideSign = Math.sign(toWallCoordinates(host.wall, pier.endpoints[0].point)[1]);
+      const growth = getFaceGrowth(host, thicknesses) + getFaceGrowth(pier, thicknesses);
+      return [
+        { terms: getStepChange(host, pier).terms, constant: sideSign * growth },
+        {
+          terms: pier.endpoints.flatMap((endpoint) => getJointExtension(getJoint(endpoint)).terms),
+          constant: 0,
+        },
+      ];
+    }),
+  );
 }
 
 /**

@@ -15,10 +15,9 @@ import { findFaceContacts, type FaceContact } from '../walls/wallFaces';
 import { searchWallBodies, type WallBody, type WallGraph } from '../walls/wallGraph';
 import {
   getCenterLine,
-  getExtension,
-  getFreeExtension,
   getIntersectionShift,
   getJoint,
+  getJointExtension,
   type MovingLine,
   type OffsetForm,
 } from './wallOffsets';
@@ -40,11 +39,15 @@ export interface MovingEdge {
 /** The new thickness of each wall that gets one, by id. */
 export type Thicknesses = ReadonlyMap<string, number>;
 
+/** Returns the distance that each face of `body` moves away from its center line. */
+export function getFaceGrowth({ wall }: WallBody, thicknesses: Thicknesses): number {
+  return ((thicknesses.get(wall.id) ?? wall.thickness) - wall.thickness) / 2;
+}
+
 /** Returns the face of `body` that has the room to its left when it is followed along `heading`. */
 function getFaceLine(body: WallBody, heading: Point, thicknesses: Thicknesses): MovingLine {
   const { direction, offset } = getCenterLine(body, heading);
-  const thickness = thicknesses.get(body.wall.id) ?? body.wall.thickness;
-  return { direction, offset: { terms: offset.terms, constant: thickness / 2 - body.halfThickness } };
+  return { direction, offset: { terms: offset.terms, constant: getFaceGrowth(body, thicknesses) } };
 }
 
 /** Returns the line of an edge that is the end of a wall. */
@@ -59,10 +62,7 @@ function getWallEndLine(graph: WallGraph, start: Point, end: Point): MovingLine 
       .filter((candidate) => isBehindEdge(candidate.direction)),
     ({ point }) => getDistance(point, center),
   );
-  if (!endpoint) return { direction, offset: createConstantForm(0) };
-  const joint = getJoint(endpoint);
-  const [crossWall] = joint.crossWalls;
-  return { direction, offset: crossWall ? getExtension(endpoint, crossWall) : getFreeExtension(joint) };
+  return { direction, offset: endpoint ? getJointExtension(getJoint(endpoint)) : createConstantForm(0) };
 }
 
 function getCornerShift(line: MovingLine, crossLine: MovingLine): OffsetForm {

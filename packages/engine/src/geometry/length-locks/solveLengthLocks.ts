@@ -8,7 +8,12 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { getLinkedEdgeIndices, type EdgeRef, type LockConflict } from '../rooms/edgeLocks';
 import { getBoundaryGraph } from '../walls/boundaryGraph';
 import { hasVolume, type Endpoint } from '../walls/wallGraph';
-import { getAlignmentEquations, getCurveEquations, getJoinEquations } from './jointEquations';
+import {
+  getAlignmentEquations,
+  getCurveEquations,
+  getJoinEquations,
+  getPierEquations,
+} from './jointEquations';
 import { createMoveCosts, findInnerWalls } from './moveCosts';
 import { getMovingEdges, type MovingEdge, type Thicknesses } from './movingEdges';
 import {
@@ -141,6 +146,7 @@ export function solveLengthLocks(
   const offsets = solveWithoutCollapse(
     [
       ...getCurveEquations(joints),
+      ...getPierEquations(graph, thicknesses),
       ...joints.flatMap((joint) => getJoinEquations(joint, thicknesses)),
       ...typedEquations,
       ...lockedEdges.flatMap((edge) => getLockEquations(edge)),

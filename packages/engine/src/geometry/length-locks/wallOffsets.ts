@@ -83,7 +83,7 @@ export function getExtension({ body, direction }: Endpoint, crossWall: WallBody)
 }
 
 /** Returns the distance that an end without a wall across it extends. The walls that continue it give way. */
-export function getFreeExtension({ endpoint, parallelWalls }: Joint): OffsetForm {
+function getFreeExtension({ endpoint, parallelWalls }: Joint): OffsetForm {
   const [variable] = parallelWalls
     .flatMap(
       ({ endpoints }) => findMinimum(endpoints, ({ point }) => getDistance(point, endpoint.point)) ?? [],
@@ -92,6 +92,12 @@ export function getFreeExtension({ endpoint, parallelWalls }: Joint): OffsetForm
     .sort((a, b) => (a.body.wall.id < b.body.wall.id ? -1 : 1));
   const coefficient = Math.sign(getDotProduct(variable.direction, endpoint.direction));
   return { terms: [{ variable, coefficient }], constant: 0 };
+}
+
+/** Returns the distance that the end of `joint` extends, which follows the first wall across it if there is one. */
+export function getJointExtension(joint: Joint): OffsetForm {
+  const { endpoint, crossWalls } = joint;
+  return crossWalls.length > 0 ? getExtension(endpoint, crossWalls[0]) : getFreeExtension(joint);
 }
 
 /** Returns the change of the distance between the center lines of two parallel walls. */
