@@ -5,8 +5,10 @@ import { getWindowLayout } from '../../apps/mobile/lib/layout/windowLayout';
 import { placeModel, waitForSimulatedFrame } from '../../e2e/support/augmentedReality';
 import { getTotal } from '../../e2e/support/budget';
 import { deferFrames } from '../../e2e/support/deferredFrames';
+import { choosePicture, markSouthWall, PICTURED_ROOM } from '../../e2e/support/importing';
 import { test } from '../../e2e/support/planEditor';
 import {
+  createProject,
   deleteMenuProject,
   getButton,
   getTexts,
@@ -110,6 +112,44 @@ test('editor sheets', async ({ page, editor }) => {
   }
   await tapButton(page, texts.materials.showAllLabel.replace('{{label}}', texts.wall.material));
   await saveScreenshot(page, 'editor-materials');
+  await closeTopSheet(page);
+  await page.getByRole('button', { name: texts.wall.outside }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'editor-wall-sides');
+  await tapButton(page, getTexts().common.actions.more);
+  await saveScreenshot(page, 'editor-wall-more');
+  await editor.selectElementAt([4.9, 2.6]);
+  await getButton(page, texts.applyToFloor.wallPaint).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'editor-room-finishes');
+  await editor.activateTool('stair');
+  await saveScreenshot(page, 'editor-new-floor');
+});
+
+test('tracing', async ({ page, editor }) => {
+  const {
+    common,
+    importer: { trace },
+  } = getTexts();
+  async function saveCanvas(name: string) {
+    await editor.getView();
+    await saveScreenshot(page, `trace-${name}`);
+  }
+
+  await createProject(page);
+  await editor.getView();
+  await saveScreenshot(page, 'editor-empty');
+  await choosePicture(page);
+  await page.getByText(trace.notCalibrated).waitFor();
+  await saveCanvas('new-picture');
+  await tapButton(page, common.actions.done);
+  await saveCanvas('no-scale');
+  await tapButton(page, trace.setScale);
+  await markSouthWall(page, editor);
+  await saveCanvas('marks');
+  await editor.submitField(trace.distance, String(PICTURED_ROOM.width));
+  for (const mode of ['move', 'rotate', 'fade'] as const) {
+    await tapButton(page, trace.modes[mode]);
+    await saveCanvas(mode);
+  }
 });
 
 test('budget and price list', async ({ page }) => {

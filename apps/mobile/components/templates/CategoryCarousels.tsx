@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BundledTemplate } from '@/assets/templates';
-import { Button, MarqueeText } from '@/components/ui';
+import { AppText, Button } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 
@@ -39,9 +39,9 @@ export function CategoryCarousels({ templates, onSelectCategory }: CategoryCarou
     return (
       <View style={styles.carousel}>
         <View style={styles.header}>
-          <MarqueeText role="heading" variant="sheetTitle" containerStyle={styles.title}>
+          <AppText role="heading" variant="sheetTitle" style={styles.title}>
             {categoryName}
-          </MarqueeText>
+          </AppText>
           <Button
             variant="link"
             isCompact

@@ -5,6 +5,7 @@ import { opacity, radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
 import { MarqueeText } from './MarqueeText';
 
 interface PictureCardProps {
@@ -42,9 +43,9 @@ export function PictureCard({
           <MarqueeText variant="rowTitle" backgroundColor="surface">
             {title}
           </MarqueeText>
-          <MarqueeText variant="caption" color="textSecondary" backgroundColor="surface">
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
-          </MarqueeText>
+          </AppText>
         </View>
       </AppPressable>
       {/* Screen readers cannot reach a button inside another one. */}

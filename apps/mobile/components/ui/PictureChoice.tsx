@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useFontScale } from '@/lib/hooks/useFontScale';
+import { useMeasureText } from '@/lib/hooks/useMeasureText';
 
 import type { ChoiceOption, ChoiceProps } from './choiceOption';
 import { ChoiceScroller } from './ChoiceScroller';
@@ -24,17 +25,26 @@ interface PictureChoiceProps<Value extends string | number> extends ChoiceProps<
   aspectRatio?: number;
 }
 
+/** Limits `columnCount` to `fittingCount`. Returns 0 for a single row that does not fit, which then scrolls. */
+function fitColumnCount(columnCount: number, fittingCount: number, optionCount: number): number {
+  if (fittingCount >= columnCount) return columnCount;
+  return optionCount === columnCount ? 0 : fittingCount;
+}
+
 export function PictureChoice<Value extends string | number>({
   options,
   value,
   onChange,
   accessibilityLabel,
-  columnCount,
+  columnCount: maxColumnCount,
   tileWidth = 80,
   aspectRatio = 1.2,
 }: PictureChoiceProps<Value>): ReactNode {
   const gridWidth = useContentWidth() - 2 * SIDE_INSET;
   const fontScale = useFontScale();
+  const longestWordWidth = useMeasureText('captionStrong')(options.flatMap(({ label }) => label.split(' ')));
+  const fittingCount = fontScale > 1 ? Math.floor(gridWidth / (longestWordWidth + spacing.xs)) : Infinity;
+  const columnCount = maxColumnCount && fitColumnCount(maxColumnCount, fittingCount, options.length);
   // With large text, the tiles of a row become wider and keep their height.
   const widthScale = columnCount ? 1 : Math.max(1, fontScale);
   const width = Math.floor(

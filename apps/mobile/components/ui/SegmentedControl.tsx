@@ -28,12 +28,18 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { shadows } = useTheme();
   const styles = useStyles();
-  const hasNarrowSegments = useHasLargeText() || options.length > MAX_WIDE_SEGMENT_COUNT;
+  const hasLargeText = useHasLargeText();
+  const hasManySegments = options.length > MAX_WIDE_SEGMENT_COUNT;
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.control, isFloating && shadows.floating, style]}
+      style={[
+        styles.control,
+        hasLargeText && hasManySegments && styles.multiline,
+        isFloating && shadows.floating,
+        style,
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -50,7 +56,7 @@ export function SegmentedControl<Value extends string | number>({
               <View
                 style={[
                   styles.segment,
-                  hasNarrowSegments && styles.narrowSegment,
+                  (hasLargeText || hasManySegments) && styles.narrowSegment,
                   isSelected && styles.selected,
                   pressed && styles.pressed,
                 ]}
@@ -80,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  multiline: { flexWrap: 'wrap' },
   touchTarget: {
     flexGrow: 1,
     flexShrink: 1,

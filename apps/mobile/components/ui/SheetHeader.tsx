@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 import { createThemedStyles } from '@/lib/theme';
 
+import { AppText } from './AppText';
 import { MarqueeText } from './MarqueeText';
 
 interface SheetHeaderProps {
@@ -23,6 +25,12 @@ export function SheetHeader({
   children,
 }: SheetHeaderProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const subtitleText = subtitle ? (
+    <AppText variant="caption" color="textSecondary" style={hasLargeText && styles.fullWidthSubtitle}>
+      {subtitle}
+    </AppText>
+  ) : null;
   return (
     <View style={styles.header} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
       {hasHandle && <View style={styles.handle} />}
@@ -31,14 +39,11 @@ export function SheetHeader({
           <MarqueeText role="heading" variant="sheetTitle">
             {title}
           </MarqueeText>
-          {subtitle ? (
-            <MarqueeText variant="caption" color="textSecondary">
-              {subtitle}
-            </MarqueeText>
-          ) : null}
+          {!hasLargeText && subtitleText}
         </View>
         {children}
       </View>
+      {hasLargeText && subtitleText}
     </View>
   );
 }
@@ -53,5 +58,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  fullWidthSubtitle: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
   labels: { flex: 1, marginRight: spacing.sm },
 }));

@@ -92,8 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   disabled: { opacity: opacity.disabled },
   badge: {
     position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.sm,
+    top: -6,
+    right: -spacing.xs,
     minWidth: spacing.lg,
     paddingHorizontal: spacing.xs,
     paddingVertical: 1,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components/ui';
-import { radius, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { createThemedStyles } from '@/lib/theme';
@@ -25,28 +25,33 @@ export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       <View style={[styles.card, isRow && styles.rowCard]}>
-        <View style={[styles.group, isRow && styles.column]}>
-          <AppText role="heading" variant="sheetTitle" align={textAlign}>
-            {t('emptyFloor.title')}
-          </AppText>
-          <AppText color="textSecondary" align={textAlign}>
-            {t('emptyFloor.message')}
-          </AppText>
-        </View>
-        <View style={[styles.group, isRow && styles.column]}>
-          <Button
-            icon={TOOL_ICONS.wall}
-            label={t('emptyFloor.drawWalls')}
-            onPress={() => activateTool('wall')}
-          />
-          <Button
-            variant="secondary"
-            icon={TOOL_ICONS.room}
-            label={t('emptyFloor.addRoom')}
-            onPress={() => activateTool('room')}
-          />
-          <TracePictureButton floorId={floorId} />
-        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, isRow && styles.rowContent]}
+        >
+          <View style={[styles.group, isRow && styles.column]}>
+            <AppText role="heading" variant="sheetTitle" align={textAlign}>
+              {t('emptyFloor.title')}
+            </AppText>
+            <AppText color="textSecondary" align={textAlign}>
+              {t('emptyFloor.message')}
+            </AppText>
+          </View>
+          <View style={[styles.group, isRow && styles.column]}>
+            <Button
+              icon={TOOL_ICONS.wall}
+              label={t('emptyFloor.drawWalls')}
+              onPress={() => activateTool('wall')}
+            />
+            <Button
+              variant="secondary"
+              icon={TOOL_ICONS.room}
+              label={t('emptyFloor.addRoom')}
+              onPress={() => activateTool('room')}
+            />
+            <TracePictureButton floorId={floorId} />
+          </View>
+        </ScrollView>
       </View>
     </View>
   );
@@ -56,19 +61,22 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxxl,
+    paddingHorizontal: spacing.xl,
+    // Clears the floor chips above and the undo buttons below.
+    paddingVertical: sizes.touchTarget + spacing.md,
     pointerEvents: 'box-none',
   },
   card: {
     width: '100%',
     maxWidth: 360,
-    gap: spacing.lg,
-    padding: spacing.xl,
+    flexShrink: 1,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-  rowCard: { maxWidth: 560, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  rowCard: { maxWidth: 560 },
+  content: { gap: spacing.lg, padding: spacing.xl },
+  rowContent: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   group: { gap: spacing.sm },
   column: { flex: 1 },
 }));

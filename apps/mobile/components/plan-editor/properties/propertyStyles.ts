@@ -13,5 +13,6 @@ export const propertyStyles = StyleSheet.create({
     marginBottom: -spacing.xs,
     marginRight: -spacing.md,
     paddingTop: spacing.md,
+    paddingBottom: 0,
   },
 });

@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/lib/theme';
 
 import { TOOL_ICONS } from './toolIcons';
 
-const MIN_TOOL_WIDTH = 58;
+const TOOL_LABEL_WIDTH = 54;
 const MIN_TOOL_HEIGHT = 48;
 const VERTICAL_TOOL_WIDTH = 64;
 const PINNED_BUTTON_SIZE = sizes.touchTarget + spacing.sm;
@@ -56,7 +56,7 @@ export function EditorToolbar({ isVertical, onHeightChange }: EditorToolbarProps
         width: VERTICAL_TOOL_WIDTH * fontScale,
         minHeight: getToolLength(verticalBarHeight, MIN_TOOL_HEIGHT + labelGrowth),
       }
-    : { width: getToolLength(width, MIN_TOOL_WIDTH * fontScale) };
+    : { width: getToolLength(width, TOOL_LABEL_WIDTH * fontScale + spacing.xs) };
   const barStyle = isVertical
     ? [styles.verticalBar, { paddingLeft: insets.left + spacing.xs, paddingBottom: insets.bottom }]
     : [styles.horizontalBar, { paddingBottom: insets.bottom + spacing.xs }];
@@ -102,7 +102,7 @@ export function EditorToolbar({ isVertical, onHeightChange }: EditorToolbarProps
                   setIsGridOpen(false);
                   activateTool(value);
                 }}
-                style={styles.gridCell}
+                style={[styles.gridCell, fontScale > 1 && styles.wideGridCell]}
               />
             ))}
           </View>
@@ -125,4 +125,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pinnedBelow: { paddingVertical: spacing.xs, borderTopWidth: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   gridCell: { width: '25%', paddingVertical: spacing.lg, paddingHorizontal: 0 },
+  wideGridCell: { width: '33%', paddingVertical: spacing.md },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MarqueeText } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { EDITOR_NAMESPACES } from '@/lib/editor-tools/editorTool';
 import { useEditorStore } from '@/lib/stores/editorStore';
@@ -20,15 +20,9 @@ export function ToolHint(): ReactNode {
 
   return (
     <View style={styles.hint}>
-      <MarqueeText
-        aria-live="polite"
-        variant="caption"
-        color="inverseText"
-        backgroundColor="inverseSurface"
-        align="center"
-      >
+      <AppText aria-live="polite" variant="caption" color="inverseText" align="center">
         {t(hint)}
-      </MarqueeText>
+      </AppText>
     </View>
   );
 }

@@ -25,7 +25,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    minHeight: spacing.xxxl,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
     borderWidth: 1,

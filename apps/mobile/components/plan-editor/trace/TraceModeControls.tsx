@@ -75,15 +75,20 @@ export function TraceModeControls({
   }
   if (mode === 'fade') {
     return (
-      <Slider
-        label={t('trace.opacity')}
-        value={traceImage.opacity}
-        min={MIN_TRACE_OPACITY}
-        max={1}
-        step={OPACITY_STEP}
-        onChange={(previewOpacity) => onOptionsChange({ mode, previewOpacity })}
-        onCommit={commitOpacity}
-      />
+      <>
+        <AppText aria-hidden variant="caption" color="textSecondary">
+          {t('trace.opacity')}
+        </AppText>
+        <Slider
+          label={t('trace.opacity')}
+          value={traceImage.opacity}
+          min={MIN_TRACE_OPACITY}
+          max={1}
+          step={OPACITY_STEP}
+          onChange={(previewOpacity) => onOptionsChange({ mode, previewOpacity })}
+          onCommit={commitOpacity}
+        />
+      </>
     );
   }
   return (

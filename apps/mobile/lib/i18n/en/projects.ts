@@ -36,7 +36,7 @@ export default {
   },
   form: {
     name: 'Project name',
-    namePlaceholder: 'For example, Lake house',
+    namePlaceholder: 'E.g. Lake house',
     units: 'Units',
     create: 'Create',
     renameTitle: 'Rename project',

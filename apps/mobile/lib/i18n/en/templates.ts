@@ -2,7 +2,7 @@ export default {
   readOnlyNotice: 'Explore freely. Your first edit saves a copy to your projects.',
   copyCreated: 'You are now editing your own copy',
   copySaved: 'Copy saved to your projects',
-  search: 'Search houses, lofts, castles',
+  search: 'Search templates',
   categories: 'Categories',
   allCategories: 'All',
   seeAll: 'See all',

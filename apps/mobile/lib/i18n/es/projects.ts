@@ -38,7 +38,7 @@ export default {
   },
   form: {
     name: 'Nombre del proyecto',
-    namePlaceholder: 'Por ejemplo, Casa del lago',
+    namePlaceholder: 'Ej.: Casa del lago',
     units: 'Unidades',
     create: 'Crear',
     renameTitle: 'Cambiar el nombre',

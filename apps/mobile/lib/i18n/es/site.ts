@@ -31,7 +31,7 @@ export default {
     type: 'Tipo de cubierta',
     types: { flat: 'Plana', gable: '2 aguas', hip: '4 aguas', mansard: 'Mansarda', modern: 'Moderna' },
     mode: 'Cómo añadir la cubierta',
-    modes: { cover: 'Toda la planta', draw: 'Dibujar contorno' },
+    modes: { cover: 'Toda la planta', draw: 'Dibujar' },
     pitch: 'Pendiente',
     overhang: 'Alero',
     baseHeight: 'Arranque',

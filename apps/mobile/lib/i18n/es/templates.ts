@@ -4,7 +4,7 @@ export default {
   readOnlyNotice: 'Explora a tu aire. Al primer cambio se guarda una copia en tus proyectos.',
   copyCreated: 'Estás editando tu propia copia',
   copySaved: 'Copia guardada en tus proyectos',
-  search: 'Buscar casas, lofts, castillos',
+  search: 'Buscar plantillas',
   categories: 'Categorías',
   allCategories: 'Todas',
   seeAll: 'Ver todo',
