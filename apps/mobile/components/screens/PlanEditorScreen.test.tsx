@@ -155,7 +155,7 @@ describe('a wall that its sheet moves to another floor', () => {
   beforeEach(async () => {
     await renderEditor();
     act(() => useEditorStore.getState().selectElement({ kind: 'wall', id: PROJECT.walls[0].id }));
-    await pressButtons('Floor 1');
+    await pressButtons('More', 'Floor 1');
   });
 
   it('takes the editor to that floor with its sheet open', async () => {
