@@ -58,7 +58,7 @@ test('a long list loads further issues while it scrolls', async ({ page }) => {
   await importProject(page, { ...buildGridProject(60), openings: [] });
   await tapButton(page, 'Review, 25 things to check');
 
-  const rows = getButton(page, 'Error: Room has no way in');
+  const rows = page.getByRole('button', { name: /^Error: Room( \d+)? has no way in$/ });
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1000);

@@ -1,6 +1,15 @@
-import { addDivider, findRoomAt, type Point, type Project, type Room } from '@atrio/engine';
+import {
+  addDivider,
+  coverFloor,
+  findRoomAt,
+  furnishRoom,
+  updateRoom,
+  type Point,
+  type Project,
+  type Room,
+} from '@atrio/engine';
 
-import { buildRectangleProject, GROUND_FLOOR_ID, unwrapProject } from './projects';
+import { buildDoor, buildRectangleProject, buildWindow, GROUND_FLOOR_ID, unwrapProject } from './projects';
 
 /** Adds a divider between each two consecutive points of `path`. */
 export function addDividerPath(project: Project, floorId: string, ...path: Point[]): Project {
@@ -35,4 +44,27 @@ export function getRoomAt(project: Project, point: Point, floorId = GROUND_FLOOR
   const room = findRoomAt(project, floorId, point);
   if (!room) throw new Error(`floor ${floorId} has no room at (${point.join(', ')})`);
   return room;
+}
+
+/** Returns a furnished kitchen and living room on the two sides of a divider, with a balcony and a roof. */
+export function buildOpenPlanHouse(): Project {
+  const openings = [buildDoor({ offset: 5.8 }), buildWindow({ wallId: 'wall-1', offset: 2, width: 2 })];
+  const rooms = [
+    {
+      point: WEST_POINT,
+      templateType: 'kitchen',
+      floorMaterialId: 'porcelain-graphite',
+      wallPaintId: 'paint-sage',
+    },
+    { point: EAST_POINT, templateType: 'livingRoom' },
+    { point: PORCH_POINT, templateType: 'balcony', floorMaterialId: 'deck-boards' },
+  ] as const;
+  const furnished = rooms.reduce<Project>(
+    (project, { point, ...changes }) => {
+      const { id } = getRoomAt(project, point);
+      return unwrapProject(furnishRoom(unwrapProject(updateRoom(project, id, changes)), id));
+    },
+    { ...addPorch(buildOpenPlan()), openings },
+  );
+  return unwrapProject(coverFloor(furnished, { floorId: GROUND_FLOOR_ID, type: 'gable' }));
 }

@@ -2,7 +2,7 @@ import type { Floor, Room } from '@atrio/engine';
 import type { TFunction } from 'i18next';
 
 export type NamedFloor = Pick<Floor, 'name' | 'index'>;
-export type NamedRoom = Pick<Room, 'name' | 'templateType'>;
+export type NamedRoom = Pick<Room, 'name' | 'templateType' | 'number'>;
 
 /** Returns the name of a floor, or the localized default for its `index`. */
 export function getFloorName(t: TFunction<'editor'>, { name, index }: NamedFloor): string {
@@ -12,7 +12,9 @@ export function getFloorName(t: TFunction<'editor'>, { name, index }: NamedFloor
   return t(index > 0 ? 'floors.upper' : 'floors.lowerBasement', { number: Math.abs(index) });
 }
 
-/** Returns the name of a room, or the localized default for its `templateType`. */
-export function getRoomName(t: TFunction<'editor'>, { name, templateType }: NamedRoom): string {
-  return name || t(templateType ? `roomTypes.${templateType}` : 'room.defaultName');
+/** Returns the name of a room, or a localized default such as "Room", "Room 2" or "Bedroom 2". */
+export function getRoomName(t: TFunction<'editor'>, { name, templateType, number = 1 }: NamedRoom): string {
+  if (name) return name;
+  const typeName = t(templateType ? `roomTypes.${templateType}` : 'room.defaultName');
+  return number === 1 ? typeName : `${typeName} ${number}`;
 }

@@ -1,5 +1,6 @@
 import { getBounds, LAYERS } from '@atrio/engine';
 import { addTestDimension, addTestNote } from '@test/builders/annotations';
+import { buildOpenPlan } from '@test/builders/openPlans';
 import {
   buildGardenHouse,
   buildProjectWithWalls,
@@ -145,4 +146,26 @@ it('writes a kept dimension once, as a DIMENSION on its own layer', async () => 
   expect(others).toEqual([]);
   expect(actualMeasurement).toBe(3.8);
   expect(dxf.blocks[block].entities).toContainEqual(expect.objectContaining({ text: '3.80 m' }));
+});
+
+describe('an open plan', () => {
+  let dxf;
+  beforeAll(async () => {
+    dxf = await readDxf(buildOpenPlan());
+  });
+
+  it('has its divider on a layer of its own', () => {
+    expect(dxf.entities.filter(({ layer }) => layer === 'DIVIDERS')).toHaveLength(1);
+  });
+
+  it('has a numbered name and an area for each room', () => {
+    expect(getEntities(dxf, 'TEXT', 'ROOMS').map(({ text }) => text)).toEqual(
+      expect.arrayContaining([
+        'Room',
+        'Room 2',
+        expect.stringContaining('28.42'),
+        expect.stringContaining('16.82'),
+      ]),
+    );
+  });
 });

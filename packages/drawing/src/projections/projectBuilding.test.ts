@@ -14,6 +14,7 @@ import {
   runTask,
   sumBy,
 } from '@atrio/engine';
+import { buildOpenPlan } from '@test/builders/openPlans';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildEmptyProject,
@@ -234,4 +235,11 @@ describe('cuts', () => {
       maxY: expect.closeTo(0),
     });
   });
+});
+
+it('draws no joint in the section of a slab at a divider', () => {
+  const points = drawNorthwardView(buildOpenPlan(), { depth: 3 }).flatMap(
+    (primitive) => primitive.points ?? [],
+  );
+  expect(points.filter(([x, y]) => Math.abs(x - 3) < 0.001 && Math.abs(y + 0.2) < 0.001)).toEqual([]);
 });

@@ -16,6 +16,9 @@ const ROOM_TYPE_ICONS: Record<RoomType, IconName> = {
   diningRoom: { material: 'table-chair' },
   office: { material: 'desk' },
   laundry: { material: 'washing-machine' },
+  hall: { material: 'coat-rack' },
+  storage: { material: 'package-variant-closed' },
+  balcony: { material: 'balcony' },
 };
 const PICTURE_SIZE = { width: 64, height: 52 };
 const ICON_SIZE = 28;

@@ -48,6 +48,7 @@ export default {
     invalidName: 'Enter a name of 1 to 60 characters',
     wallTooShort: 'This wall would be too short',
     lockConflict: 'A locked length is in the way',
+    dividerTooShort: 'This divider would be too short',
     blockedByWalls: 'The joined walls cannot move to that length',
     blockedByRooms: 'Other rooms are in the way on that floor',
     blockedByOpening: 'A door or window is in the way',

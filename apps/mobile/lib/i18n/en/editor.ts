@@ -160,6 +160,9 @@ export default {
     diningRoom: 'Dining room',
     office: 'Office',
     laundry: 'Laundry',
+    hall: 'Hall',
+    storage: 'Storage',
+    balcony: 'Balcony',
   },
   floors: {
     ground: 'Ground',

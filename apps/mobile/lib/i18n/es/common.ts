@@ -51,6 +51,7 @@ export default {
     invalidName: 'Escribe un nombre de 1 a 60 caracteres',
     wallTooShort: 'El muro quedaría demasiado corto',
     lockConflict: 'Una medida bloqueada lo impide',
+    dividerTooShort: 'El separador quedaría demasiado corto',
     blockedByWalls: 'Los muros unidos no permiten esa medida',
     blockedByRooms: 'Otras estancias ocupan ese espacio en esa planta',
     blockedByOpening: 'Hay una puerta o ventana en medio',

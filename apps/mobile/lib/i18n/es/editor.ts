@@ -162,6 +162,9 @@ export default {
     diningRoom: 'Comedor',
     office: 'Despacho',
     laundry: 'Lavadero',
+    hall: 'Recibidor',
+    storage: 'Trastero',
+    balcony: 'Balcón',
   },
   floors: {
     ground: 'Planta baja',

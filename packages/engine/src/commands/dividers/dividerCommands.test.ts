@@ -15,6 +15,7 @@ import {
   unwrapProject,
   UPPER_FLOOR_ID,
 } from '@test/builders/projects';
+import { updateRoomAt } from '@test/builders/reviewCases';
 
 import { getRegionArea } from '../../foundation/math/polygon';
 import { createTranslation } from '../../foundation/math/transform';
@@ -55,8 +56,19 @@ describe('addDivider', () => {
     expect(getRoomAt(project, EAST_POINT).id).toBe(shell.rooms[0].id);
   });
 
+  it('makes a room outside the walls outdoor', () => {
+    expect(porchPlan.rooms.map((room) => room.isOutdoor)).toEqual([false, true]);
+  });
+
+  it('makes both parts of an outdoor room outdoor', () => {
+    const courtyard = updateRoomAt(shell, WEST_POINT, { isOutdoor: true });
+    expect(getRoomAt(addDividerPath(courtyard, floorId, [3, 0], [3, 6]), WEST_POINT).isOutdoor).toBe(true);
+  });
+
   it('rejects a divider under 0.1 m', () => {
-    expect(addDivider(shell, { floorId, start: [1, 1], end: [1, 1.05] }).ok).toBe(false);
+    expect(addDivider(shell, { floorId, start: [1, 1], end: [1, 1.05] })).toMatchObject({
+      error: { code: 'dividerTooShort' },
+    });
   });
 });
 

@@ -6,11 +6,12 @@ import { createWallAxis, getWallSegment, mapWallAxis } from '../../geometry/wall
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Divider } from '../../model/schemas/dividerSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { chainCommands } from '../entities/editResult';
+import { MIN_WALL_LENGTH } from '../../model/schemas/wallSchema';
+import { chainCommands, rejectCommand, type Rejection } from '../entities/editResult';
 import { addEntity } from '../entities/entityWriters';
 import { defineCommand } from '../synchronization/defineCommand';
 import { getHostChanges, moveDividerEnds, storeDividers } from '../walls/moveDividerEnds';
-import { isTooShort, rejectShortWall } from '../walls/wallMoveCommands';
+import { isTooShort } from '../walls/wallMoveCommands';
 
 interface DividerInput {
   floorId: string;
@@ -18,9 +19,13 @@ interface DividerInput {
   end: Point;
 }
 
+function rejectShortDivider(): Rejection {
+  return rejectCommand('dividerTooShort', { field: 'length', min: MIN_WALL_LENGTH });
+}
+
 export const addDivider = defineCommand((project: Project, { floorId, start, end }: DividerInput) => {
   const divider = { floorId, ...createWallAxis(start, end) };
-  return isTooShort(divider) ? rejectShortWall() : addEntity(project, 'dividers', divider);
+  return isTooShort(divider) ? rejectShortDivider() : addEntity(project, 'dividers', divider);
 });
 
 /** Returns `divider` moved by `delta` along the walls and dividers that it ends on, for `moveDividers`. */
@@ -43,6 +48,6 @@ export function previewDividerCornerMove(
 
 /** Stores `movedDividers`, and stretches the dividers that end on them. */
 export const moveDividers = defineCommand((project: Project, movedDividers: Divider[]) => {
-  if (movedDividers.some(isTooShort)) return rejectShortWall();
+  if (movedDividers.some(isTooShort)) return rejectShortDivider();
   return chainCommands(storeDividers(project, movedDividers), (next) => moveDividerEnds(project, next));
 });

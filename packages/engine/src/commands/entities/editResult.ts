@@ -10,6 +10,7 @@ type CommandErrorCode =
   | ProjectLimitCode
   | 'invalidName'
   | 'wallTooShort'
+  | 'dividerTooShort'
   | 'blockedByWalls'
   | 'blockedByRooms'
   | 'lockConflict'

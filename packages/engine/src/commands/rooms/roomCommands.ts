@@ -12,7 +12,7 @@ export type RoomProperties = Pick<
   'name' | 'templateType' | 'floorMaterialId' | 'wallPaintId' | 'isOutdoor'
 >;
 
-const updateRooms = defineCommand((project: Project, roomIds: string[], changes: Partial<RoomProperties>) => {
+const updateRooms = defineCommand((project: Project, roomIds: string[], changes: Partial<Room>) => {
   const trimmedChanges = changes.name === undefined ? changes : { ...changes, name: changes.name.trim() };
   return updateEntities(project, 'rooms', new Map(roomIds.map((id) => [id, trimmedChanges])));
 });
@@ -22,7 +22,11 @@ export function updateRoom(
   roomId: string,
   changes: Partial<RoomProperties>,
 ): CommandResult {
-  return updateRooms(project, [roomId], changes);
+  const room = findEntity(project, 'rooms', roomId);
+  const { name, templateType } = { ...room, ...changes };
+  // A renamed room is numbered again, so that it cannot take the number of another room.
+  const isRenamed = name !== room?.name || templateType !== room?.templateType;
+  return updateRooms(project, [roomId], isRenamed ? { ...changes, number: undefined } : changes);
 }
 
 export type RoomFinishKey = 'floorMaterialId' | 'wallPaintId';

@@ -1,11 +1,12 @@
 import type { Region } from '../../foundation/math/point';
-import { getLabelPosition, isPointInRegion } from '../../foundation/math/polygon';
+import { getLabelPosition, isPointInAnyRegion, isPointInRegion } from '../../foundation/math/polygon';
 import type { Segment } from '../../foundation/math/segment';
 import type { Task } from '../../foundation/tasks/task';
 import { findKeptLocks, getLockedSegments } from '../../geometry/rooms/edgeLocks';
 import { areRegionsEqual, matchRooms } from '../../geometry/rooms/matchRooms';
-import { detectRooms } from '../../geometry/walls/detectRooms';
+import { detectRooms, getWallUnion } from '../../geometry/walls/detectRooms';
 import { getFloorEntities } from '../../model/queries/entities';
+import { numberRooms } from '../../model/queries/roomNumbers';
 import { createId } from '../../model/schemas/ids';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_FLOOR_MATERIAL_ID, DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
@@ -13,10 +14,25 @@ import { DEFAULT_FLOOR_MATERIAL_ID, DEFAULT_WALL_PAINT_ID, type Room } from '../
 /** Detached rooms after the most recent ones are kept only if they have a name. */
 const RECENT_DETACHED_ROOM_COUNT = 50;
 
+/** A region that a divider bounds is outdoor if it was split from an outdoor `source`, or lies outside the walls. */
+function isNewRoomOutdoor(
+  project: Project,
+  floorId: string,
+  region: Region,
+  source: Room | undefined,
+): boolean {
+  if (project.dividers.length === 0) return false;
+  const { rooms: enclosures, footprint } = getWallUnion(getFloorEntities(project.walls, floorId));
+  if (enclosures.some((enclosure) => enclosure === region)) return false;
+  return source?.isOutdoor ?? !isPointInAnyRegion(getLabelPosition(region), footprint);
+}
+
 /** Returns an unnamed room for `region`, with the finishes of the room that it was split from, if any. */
-function createRoom(region: Region, floorId: string, previousRooms: Room[], lockedSegments: Segment[]): Room {
+function createRoom(project: Project, floorId: string, region: Region, lockedSegments: Segment[]): Room {
   const interiorPoint = getLabelPosition(region);
-  const source = previousRooms.find((room) => isPointInRegion(interiorPoint, room));
+  const source = getFloorEntities(project.rooms, floorId).find((room) =>
+    isPointInRegion(interiorPoint, room),
+  );
   return {
     id: createId(),
     floorId,
@@ -26,7 +42,7 @@ function createRoom(region: Region, floorId: string, previousRooms: Room[], lock
     name: '',
     floorMaterialId: source?.floorMaterialId ?? DEFAULT_FLOOR_MATERIAL_ID,
     wallPaintId: source?.wallPaintId ?? DEFAULT_WALL_PAINT_ID,
-    isOutdoor: false,
+    isOutdoor: isNewRoomOutdoor(project, floorId, region, source),
   };
 }
 
@@ -53,7 +69,7 @@ export function syncFloorRooms(project: Project, floorId: string, previousProjec
     ...restoredRooms.map(applyRegion),
     ...regions
       .filter((region) => !matchedRegions.has(region))
-      .map((region) => createRoom(region, floorId, rooms, lockedSegments)),
+      .map((region) => createRoom(project, floorId, region, lockedSegments)),
   ];
   const isUnchanged =
     nextRooms.length === project.rooms.length &&
@@ -72,7 +88,7 @@ export function syncFloorRooms(project: Project, floorId: string, previousProjec
  * Returns the same project if its rooms are already correct.
  */
 export function syncRooms(project: Project, previousProject?: Project): Project {
-  return project.floors
+  const syncedProject = project.floors
     .filter(
       ({ id }) =>
         !previousProject ||
@@ -80,6 +96,7 @@ export function syncRooms(project: Project, previousProject?: Project): Project 
         getFloorEntities(previousProject.dividers, id) !== getFloorEntities(project.dividers, id),
     )
     .reduce((current, floor) => syncFloorRooms(current, floor.id, previousProject ?? project), project);
+  return syncedProject.rooms === previousProject?.rooms ? syncedProject : numberRooms(syncedProject);
 }
 
 /** Like `syncRooms` for all floors, with one step for each. */
@@ -89,5 +106,5 @@ export function* syncRoomsInSteps(project: Project): Task<Project> {
     syncedProject = syncFloorRooms(syncedProject, floor.id, project);
     yield (index + 1) / project.floors.length;
   }
-  return syncedProject;
+  return numberRooms(syncedProject);
 }

@@ -30,11 +30,12 @@ import { chainCommands, rejectCommand, type Edit } from '../entities/editResult'
 import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityWriters';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { applyLockSolution } from './applyLockSolution';
+import { moveDividerEnds } from './moveDividerEnds';
 import { applyWallAxes, isTooShort, rejectShortWall } from './wallMoveCommands';
 
 export type WallProperties = Omit<Wall, 'id' | 'floorId' | keyof WallAxis>;
 
-interface WallInput extends Partial<WallProperties> {
+export interface WallInput extends Partial<WallProperties> {
   floorId: string;
   start: Point;
   end: Point;
@@ -96,6 +97,7 @@ export const updateWalls = defineCommand(
     const thinnerWalls = thicknessChanges.filter(({ body, thickness }) => thickness < body.wall.thickness);
     return chainCommands(
       updateEntities(project, 'walls', changesById),
+      (next) => moveDividerEnds(project, next),
       (next) => applyWallAxes(next, computeThicknessChange(thinnerWalls)),
       ...getLockEdits(project, thicknessChanges),
     );

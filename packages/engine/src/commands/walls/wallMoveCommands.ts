@@ -13,6 +13,7 @@ import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
 import { chainCommands, rejectCommand, type EditResult, type Rejection } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
 import { defineCommand } from '../synchronization/defineCommand';
+import { moveDividerEnds } from './moveDividerEnds';
 
 export function isTooShort(wall: WallAxis): boolean {
   return roundCoordinate(getWallLength(wall)) < MIN_WALL_LENGTH;
@@ -22,7 +23,7 @@ export function rejectShortWall(): Rejection {
   return rejectCommand('wallTooShort', { field: 'length', min: MIN_WALL_LENGTH });
 }
 
-/** Stores the endpoints of `movedWalls` and slides their openings. */
+/** Stores the endpoints of `movedWalls`, slides their openings and stretches the dividers that end on them. */
 export function applyWallAxes(project: Project, movedWalls: Wall[]): EditResult {
   const axes = new Map<string, WallAxis>();
   const openingChanges = new Map<string, { offset: number }>();
@@ -36,8 +37,10 @@ export function applyWallAxes(project: Project, movedWalls: Wall[]): EditResult 
       openingChanges.set(opening.id, { offset: opening.offset }),
     );
   }
-  return chainCommands(updateEntities(project, 'walls', axes), (next) =>
-    updateEntities(next, 'openings', openingChanges),
+  return chainCommands(
+    updateEntities(project, 'walls', axes),
+    (next) => updateEntities(next, 'openings', openingChanges),
+    (next) => moveDividerEnds(project, next),
   );
 }
 

@@ -1,5 +1,6 @@
 import { buildWallWithDoor } from '@test/builders/budgets';
 import { buildPlacedObject } from '@test/builders/objects';
+import { buildOpenPlan, WEST_POINT } from '@test/builders/openPlans';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildDoor,
@@ -11,6 +12,7 @@ import {
   buildWall,
   buildWindow,
 } from '@test/builders/projects';
+import { updateRoomAt } from '@test/builders/reviewCases';
 import {
   addOneTapRoof,
   addTerrainFeatures,
@@ -242,4 +244,18 @@ describe('BOM quantities', () => {
   it('has no lines for an empty project', () => {
     expect(computeBom(buildEmptyProject())).toEqual([]);
   });
+});
+
+it('measures the flooring and the wall finish on one side of a divider', () => {
+  const project = updateRoomAt(buildOpenPlan(), WEST_POINT, {
+    floorMaterialId: 'terrazzo',
+    wallPaintId: 'subway-white',
+  });
+  const quantities = Object.entries(getQuantitiesByKey(project)).filter(([key]) =>
+    /terrazzo|subway/.test(key),
+  );
+  expect(quantities.map(([, quantity]) => quantity).sort()).toEqual([
+    expect.closeTo(2.9 * 5.8),
+    expect.closeTo(12 * 2.7),
+  ]);
 });

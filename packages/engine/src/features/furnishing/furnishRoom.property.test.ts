@@ -41,7 +41,7 @@ const roomArbitrary = fc.record({
       maxLength: 5,
     },
   ),
-  type: fc.constantFrom(...ROOM_TYPES, 'singleBedroom', 'childBedroom', 'hall'),
+  type: fc.constantFrom(...ROOM_TYPES, 'singleBedroom', 'childBedroom'),
   seed: fc.string(),
 });
 

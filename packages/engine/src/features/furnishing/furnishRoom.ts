@@ -7,16 +7,17 @@ import { findEntity, type EntityInput } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { RoomType } from '../../model/schemas/roomSchema';
 import type { Piece } from './pieces';
+import { furnishBalcony } from './recipes/balcony';
 import { furnishBathroom } from './recipes/bathroom';
 import { furnishBedroom, furnishChildBedroom, furnishSingleBedroom } from './recipes/bedroom';
 import { furnishDiningRoom } from './recipes/diningRoom';
 import { furnishKitchen } from './recipes/kitchen';
 import { furnishLivingRoom } from './recipes/livingRoom';
 import { furnishOffice } from './recipes/office';
-import { furnishGarage, furnishHall, furnishLaundry } from './recipes/serviceRooms';
+import { furnishGarage, furnishHall, furnishLaundry, furnishStorage } from './recipes/serviceRooms';
 import { createRoomLayout, type LayoutOptions, type RoomLayout } from './roomLayout';
 
-export type FurnishingType = RoomType | 'singleBedroom' | 'childBedroom' | 'hall';
+export type FurnishingType = RoomType | 'singleBedroom' | 'childBedroom';
 type FurnishingRecipe = (layout: RoomLayout) => void;
 
 export interface FurnishingOptions extends LayoutOptions {
@@ -36,6 +37,8 @@ const RECIPES: Record<FurnishingType, FurnishingRecipe> = {
   office: furnishOffice,
   laundry: furnishLaundry,
   hall: furnishHall,
+  storage: furnishStorage,
+  balcony: furnishBalcony,
 };
 
 function toObjectInput(piece: Piece, floorId: string): EntityInput<'objects'> {

@@ -19,7 +19,7 @@ import { polygonSchema } from '../../model/schemas/fieldSchemas';
 import { MAX_COORDINATE } from '../../model/schemas/limits';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room, RoomType } from '../../model/schemas/roomSchema';
-import { ROOM_TEMPLATES } from './roomTemplates';
+import { isOutdoorType, ROOM_TEMPLATES } from './roomTemplates';
 import { addTemplateFurniture, hasTemplateFurniture } from './templateFurniture';
 import { addTemplateOpenings } from './templateOpenings';
 
@@ -34,7 +34,7 @@ interface RoomTemplateInput {
 
 function getTypeProperties(templateType: RoomType): Partial<RoomProperties> {
   const { floorMaterialId, wallPaintId } = ROOM_TEMPLATES[templateType];
-  return { templateType, floorMaterialId, wallPaintId };
+  return { templateType, floorMaterialId, wallPaintId, isOutdoor: isOutdoorType(templateType) };
 }
 
 /** Adds the openings and furniture of `room`. A neighbor with unedited furniture is rearranged around the new door. */
@@ -70,7 +70,10 @@ export function addRoomTemplate(
   { floorId, outline, roomType, name }: RoomTemplateInput,
 ): CommandResult {
   const polygon = orientCounterClockwise(outline);
-  const walls = getPolygonEdges(polygon).map(([start, end]) => createWall(project, { floorId, start, end }));
+  const height = roomType && ROOM_TEMPLATES[roomType].parapetHeight;
+  const walls = getPolygonEdges(polygon).map(([start, end]) =>
+    createWall(project, { floorId, start, end, ...(height && { height }) }),
+  );
   if (walls.length < 3 || walls.some(isTooShort)) return rejectCommand('outlineTooSmall');
   if (!polygonSchema.safeParse(polygon).success)
     return rejectCommand('coordinateOutOfRange', { min: -MAX_COORDINATE, max: MAX_COORDINATE });

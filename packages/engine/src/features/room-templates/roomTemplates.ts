@@ -12,9 +12,12 @@ export interface RoomTemplate {
   floorMaterialId: string;
   wallPaintId: string;
   doorStyleId: string;
-  windowStyleId: string;
+  /** Null for a room without a window. */
+  windowStyleId: string | null;
   /** True if the door must lead outside even where the room adjoins another. */
   hasExteriorDoor?: boolean;
+  /** The height of the walls around an outdoor room, whose door is in the wall of its indoor neighbor. */
+  parapetHeight?: number;
 }
 
 export const ROOM_TEMPLATES: Record<RoomType, RoomTemplate> = {
@@ -83,6 +86,31 @@ export const ROOM_TEMPLATES: Record<RoomType, RoomTemplate> = {
     doorStyleId: 'door-flush',
     windowStyleId: 'window-awning',
   },
+  hall: {
+    width: 2,
+    depth: 3.5,
+    floorMaterialId: 'oak-boards',
+    wallPaintId: 'paint-white',
+    doorStyleId: 'door-hinged',
+    windowStyleId: null,
+  },
+  storage: {
+    width: 2,
+    depth: 2,
+    floorMaterialId: 'oak-boards',
+    wallPaintId: 'paint-white',
+    doorStyleId: 'door-flush',
+    windowStyleId: null,
+  },
+  balcony: {
+    width: 3,
+    depth: 1.8,
+    floorMaterialId: 'deck-boards',
+    wallPaintId: 'paint-white',
+    doorStyleId: 'door-sliding-glazed',
+    windowStyleId: null,
+    parapetHeight: 1.1,
+  },
 };
 
 /** The counter-clockwise inner faces of each shape, in meters from its south-west corner. */
@@ -93,6 +121,10 @@ export const SHAPE_POLYGONS: Record<RoomShape, Point[]> = {
   T: [[1.5, 0], [4.5, 0], [4.5, 2], [6, 2], [6, 5], [0, 5], [0, 2], [1.5, 2]],
   U: [[0, 0], [7, 0], [7, 5], [4.5, 5], [4.5, 2.5], [2.5, 2.5], [2.5, 5], [0, 5]],
 };
+
+export function isOutdoorType(type: RoomType | null | undefined): boolean {
+  return type ? ROOM_TEMPLATES[type].parapetHeight !== undefined : false;
+}
 
 export function isRoomType(preset: RoomPreset): preset is RoomType {
   return preset in ROOM_TEMPLATES;

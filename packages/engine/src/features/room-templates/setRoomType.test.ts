@@ -20,6 +20,15 @@ describe('setRoomType', () => {
     expect(getFlooringAfter(buildRectangleProject(), 'garage', 'bedroom')).toBe('oak-boards');
   });
 
+  it('makes a balcony outdoor, until it gets another type', () => {
+    const project = buildRectangleProject();
+    const balconyProject = unwrapProject(setRoomType(project, project.rooms[0].id, 'balcony'));
+    expect(balconyProject.rooms[0].isOutdoor).toBe(true);
+    expect(unwrapProject(setRoomType(balconyProject, project.rooms[0].id, 'office')).rooms[0].isOutdoor).toBe(
+      false,
+    );
+  });
+
   it('keeps flooring that the user chose', () => {
     const project = updateRoomAt(buildRectangleProject(), [1, 1], { floorMaterialId: 'walnut-boards' });
     expect(getFlooringAfter(project, 'bathroom')).toBe('walnut-boards');

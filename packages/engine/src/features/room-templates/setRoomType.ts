@@ -4,10 +4,10 @@ import type { CommandResult } from '../../commands/synchronization/defineCommand
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_FLOOR_MATERIAL_ID, type RoomType } from '../../model/schemas/roomSchema';
-import { ROOM_TEMPLATES } from './roomTemplates';
+import { isOutdoorType, ROOM_TEMPLATES } from './roomTemplates';
 
 /** The types that the default timber flooring does not suit. */
-const WET_ROOM_TYPES: RoomType[] = ['bathroom', 'laundry', 'garage'];
+const WET_ROOM_TYPES: RoomType[] = ['bathroom', 'laundry', 'garage', 'balcony'];
 
 function getDefaultFlooringId(type: RoomType | null | undefined): string {
   return type && WET_ROOM_TYPES.includes(type)
@@ -15,11 +15,12 @@ function getDefaultFlooringId(type: RoomType | null | undefined): string {
     : DEFAULT_FLOOR_MATERIAL_ID;
 }
 
-/** Sets the type of a room. Flooring that is the default of the previous type becomes that of `templateType`. */
+/** Sets the type of a room. The flooring and `isOutdoor` that came with the previous type follow `templateType`. */
 export function setRoomType(project: Project, roomId: string, templateType: RoomType | null): CommandResult {
   const room = findEntity(project, 'rooms', roomId);
   if (!room) return rejectCommand('elementNotFound');
   const hasDefaultFlooring = room.floorMaterialId === getDefaultFlooringId(room.templateType);
   const floorMaterialId = hasDefaultFlooring ? getDefaultFlooringId(templateType) : room.floorMaterialId;
-  return updateRoom(project, roomId, { templateType, floorMaterialId });
+  const isOutdoor = isOutdoorType(templateType) || (room.isOutdoor && !isOutdoorType(room.templateType));
+  return updateRoom(project, roomId, { templateType, floorMaterialId, isOutdoor });
 }

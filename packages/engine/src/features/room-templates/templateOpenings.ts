@@ -130,12 +130,15 @@ function getWindowRelocations(project: Project, sharedPart: BoundaryPart): Comma
 export function addTemplateOpenings(project: Project, room: Room, template: RoomTemplate): CommandResult {
   const outerParts = getOuterParts(project, room);
   const sharedParts = getSharedParts(project, room);
+  const doorType = { kind: 'door', styleId: template.doorStyleId } as const;
+  if (template.parapetHeight) return ensureOpening(project, sharedParts, doorType);
   const doorParts = template.hasExteriorDoor ? outerParts : [...sharedParts, ...outerParts];
   return chainCommands(
     acceptCommand(project),
     ...sharedParts.flatMap((part) => getWindowRelocations(project, part)),
-    (next) => ensureOpening(next, doorParts, { kind: 'door', styleId: template.doorStyleId }),
+    (next) => ensureOpening(next, doorParts, doorType),
     (next) => {
+      if (!template.windowStyleId) return acceptCommand(next);
       const windowParts = outerParts
         .filter((part) => getPartOpenings(next, part, 'door').length === 0)
         .reverse();

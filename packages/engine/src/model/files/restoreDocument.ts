@@ -1,4 +1,5 @@
 import { runTask, type Task } from '../../foundation/tasks/task';
+import { numberRooms } from '../queries/roomNumbers';
 import type { Project } from '../schemas/projectSchema';
 import { assignProjectId } from './assignProjectId';
 import { migrateDocument } from './documentMigrations';
@@ -14,7 +15,7 @@ export function* restoreDocumentInSteps(document: unknown, path: DocumentPath = 
   const project = yield* parseProjectDocument(migrateDocument(document, document.schemaVersion), path);
   assertUniqueIds(project, path);
   assertReferences(project, path);
-  return assignProjectId(project, project.id);
+  return numberRooms(assignProjectId(project, project.id));
 }
 
 /** Runs `restoreDocumentInSteps` in one call. */

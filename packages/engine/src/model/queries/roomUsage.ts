@@ -2,16 +2,14 @@ import { normalizeSearchText } from '@atrio/catalog';
 
 import type { Room, RoomType } from '../schemas/roomSchema';
 
-type RoomUsage = RoomType | 'hall' | 'auxiliary';
+type RoomUsage = RoomType | 'auxiliary';
 
-/** In order of precedence, so that "Bedroom closet" is auxiliary and "Dining hall" is a dining room. */
+/** In order of precedence, so that "Bedroom closet" is storage and "Dining hall" is a dining room. */
 const USAGE_TERMS: [usage: RoomUsage, english: string, spanish: string][] = [
   ['bathroom', 'bath|bathroom|toilet|wc|restroom|washroom', 'bano|aseo'],
-  [
-    'auxiliary',
-    'closet|wardrobe|cupboard|pantry|store|storage|balcony|terrace|porch',
-    'armario|vestidor|despensa|trastero|almacen|maquina|caldera|instalacion|balcon|terraza|porche',
-  ],
+  ['storage', 'closet|wardrobe|cupboard|pantry|store|storage', 'armario|vestidor|despensa|trastero|almacen'],
+  ['balcony', 'balcony|terrace', 'balcon|terraza'],
+  ['auxiliary', 'porch', 'maquina|caldera|instalacion|porche'],
   ['hall', 'corridor|hallway|landing|lobby', 'pasillo|distribuidor|rellano|espera'],
   ['laundry', 'laundry', 'lavadero|lavanderia|lavado'],
   [
@@ -47,6 +45,8 @@ const PASSAGE_COSTS: Record<RoomUsage | 'unknown' | 'outside', number> = {
   garage: 5,
   bedroom: 6,
   outside: 7,
+  storage: 8,
+  balcony: 8,
   auxiliary: 8,
   bathroom: 9,
 };

@@ -14,6 +14,9 @@ export const ROOM_TYPES = [
   'diningRoom',
   'office',
   'laundry',
+  'hall',
+  'storage',
+  'balcony',
 ] as const;
 export type RoomType = (typeof ROOM_TYPES)[number];
 
@@ -27,6 +30,8 @@ export const roomSchema = z.object({
   lockedEdgeIndices: z.array(z.int().nonnegative()).default([]),
   /** Empty for a room that displays a localized default name. */
   name: nameSchema,
+  /** Distinguishes the default names of the unnamed rooms of one type. */
+  number: z.int().positive().optional(),
   templateType: z.enum(ROOM_TYPES).nullish(),
   floorMaterialId: idSchema,
   wallPaintId: idSchema,

@@ -21,6 +21,7 @@ const PARKING_BAY_WIDTH = 2.4;
 const MAX_BAYS_PER_DOOR = 6;
 const BUMPER_GAP = 0.05;
 const HALL_PASSAGE_WIDTH = 0.9;
+const MAX_SHELVING_COUNT = 4;
 
 function createCarAlternatives({ random }: RoomLayout): FurnitureGroup[] {
   return [pickRandom(random, CAR_IDS), 'car-hatchback', 'car-city'].map((id) => ({
@@ -103,4 +104,13 @@ export function furnishHall(layout: RoomLayout): void {
   placePicture(layout);
   placeFreestanding(layout, [{ pieces: [createPiece('rug-runner')] }], { maxDistance: 0.5 });
   placeCeilingLight(layout);
+}
+
+export function furnishStorage(layout: RoomLayout): void {
+  const shelving = createWallGroup('utility-shelving');
+  for (let index = 0; index < MAX_SHELVING_COUNT; index++)
+    placeAgainstWall(layout, [shelving], { getCost: getCornerCost });
+  placeOnFreeWall(layout, [createWallGroup('vacuum-cleaner', { clearance: 0 })]);
+  placeInCorner(layout, [createWallGroup('laundry-basket', { clearance: 0 })]);
+  placeCeilingLight(layout, 'ceiling-light');
 }
