@@ -42,8 +42,15 @@ export function simulateSoftwareKeyboard(): void {
     // As on a phone, the event follows the render that focused the field.
     queueMicrotask(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 0 } }));
   });
-  document.addEventListener('focusout', () => {
+
+  function hideKeyboard(): void {
+    if (document.activeElement instanceof HTMLInputElement) return;
     keyboard.remove();
     DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates: { height: 0 } });
+  }
+  document.addEventListener('focusout', ({ relatedTarget }) => {
+    // A tapped button takes the focus before its click, and must not move in between.
+    if (relatedTarget instanceof HTMLButtonElement) setTimeout(hideKeyboard);
+    else hideKeyboard();
   });
 }

@@ -4,10 +4,12 @@ import type {
   EditorContext,
   EditorTool,
   LengthEdit,
+  LengthInput,
   ToolContext,
   ToolEvent,
   ToolFeedback,
 } from '@/lib/editor-tools/editorTool';
+import { getToolTransition } from '@/lib/editor-tools/toolTransition';
 
 /** 50 screen points for one meter. */
 const DEFAULT_METERS_PER_POINT = 0.02;
@@ -89,8 +91,13 @@ export class ToolDriver<State, Options> {
     return this.sendEvent({ type: 'finish' });
   }
 
-  private sendEvent(event: ToolEvent): this {
-    const { state, command, createdKind, floorId, selection, lengthEdit } = this.tool.handleEvent(
+  typeLength(length: number, direction?: Point): this {
+    return this.sendEvent({ type: 'length', length, direction });
+  }
+
+  private sendEvent(event: ToolEvent | LengthInput): this {
+    const { state, command, createdKind, floorId, selection, lengthEdit } = getToolTransition(
+      this.tool,
       this.state,
       event,
       this.context,

@@ -253,7 +253,7 @@ export {
 export { findElementAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
 export { getFloorExtent } from './geometry/floors/floorExtent';
 export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
-export { getOpenEdges } from './geometry/rooms/openEdges';
+export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
 export { createFaceCounter, ModelTooLargeError } from './geometry/model-detail/faceLimit';
@@ -497,6 +497,7 @@ export {
   splitWall,
   updateWall,
   type ParallelWallOptions,
+  type WallInput,
   type WallProperties,
 } from './commands/walls/wallCommands';
 export {

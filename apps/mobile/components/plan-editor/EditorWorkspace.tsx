@@ -69,7 +69,8 @@ export function EditorWorkspace({
   const { windowClass } = useWindowLayout();
   // Beside a sheet or above a keyboard, the plan needs all the space that remains on a phone.
   const hasChips = !hasSheet || windowClass === 'tablet';
-  const hasSpaceForControls = !useIsKeyboardVisible() || windowClass === 'tablet';
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasSpaceForControls = !isKeyboardVisible || windowClass === 'tablet';
   const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
   const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
@@ -92,7 +93,8 @@ export function EditorWorkspace({
 
   const viewportController = useViewport(() => frameBounds(getBuildingBounds(project, floorId), visibleRect));
   const { viewport, animateViewport } = viewportController;
-  const isCanvasCovered = hasSheet || definition.OptionsBar !== undefined;
+  const isCanvasCovered =
+    hasSheet || (definition.keepsView ? isKeyboardVisible : definition.OptionsBar !== undefined);
   // A view that followed a dragged picture would appear to undo the drag.
   const isAdjustingPicture = useEditorStore((state) => state.toolId === 'trace');
   const subject = selection ?? (isCanvasCovered && !isAdjustingPicture ? 'building' : null);
@@ -157,7 +159,7 @@ export function EditorWorkspace({
             {windowClass !== 'short' && <ToolHint />}
           </CanvasControls>
         )}
-        <ToolOptionsBar />
+        <ToolOptionsBar onLengthInput={sendToolEvent} />
       </View>
     </>
   );

@@ -1,3 +1,5 @@
+import type { LengthInput } from '@/lib/editor-tools/editorTool';
+
 export interface FloorProps {
   floorId: string;
 }
@@ -5,6 +7,10 @@ export interface FloorProps {
 export interface ToolOptionsProps<Options> extends FloorProps {
   options: Options;
   onOptionsChange(options: Options): void;
+}
+
+export interface OptionsBarProps<Options> extends ToolOptionsProps<Options> {
+  onLengthInput: (input: LengthInput) => void;
 }
 
 export interface ElementPropertiesProps extends FloorProps {

@@ -17,7 +17,7 @@ import { parallelWallTool } from '@/lib/editor-tools/walls/parallelWallTool';
 import { wallTool } from '@/lib/editor-tools/walls/wallTool';
 
 import { MeasureOptionsBar } from './annotations/MeasureOptionsBar';
-import type { ToolOptionsProps } from './editorProps';
+import type { OptionsBarProps, ToolOptionsProps } from './editorProps';
 import { ELEMENT_EDITORS } from './elementEditors';
 import { ObjectToolSheet } from './objects/ObjectToolSheet';
 import { OpeningOptionsBar } from './openings/OpeningOptionsBar';
@@ -28,20 +28,23 @@ import { NewFloorDialog } from './structures/NewFloorDialog';
 import { StairOptionsBar } from './structures/StairOptionsBar';
 import { TraceOptionsBar } from './trace/TraceOptionsBar';
 import { ParallelWallSheet } from './walls/ParallelWallSheet';
+import { WallOptionsBar } from './walls/WallOptionsBar';
 
 export interface ToolDefinition<Options = unknown> {
   tool: EditorTool<unknown, Options>;
   /** Ground around the building that the canvas zooms out to show with `OptionsBar`, in meters. */
   groundMargin?: number;
+  /** `OptionsBar` does not make the canvas frame the building, unless a keyboard is open too. */
+  keepsView?: boolean;
   /** A compact panel above the tool bar, shown while the tool is active. */
-  OptionsBar?(props: ToolOptionsProps<Options>): ReactNode;
+  OptionsBar?(props: ToolOptionsProps<Options> | OptionsBarProps<Options>): ReactNode;
   /** A sheet or dialog over the whole screen, mounted while the tool is active. */
   Sheet?(props: ToolOptionsProps<Options>): ReactNode;
 }
 
 export const TOOL_DEFINITIONS: Record<ToolId, ToolDefinition> = {
   select: { tool: createSelectTool((kind) => ELEMENT_EDITORS[kind].manipulator) },
-  wall: { tool: wallTool },
+  wall: { tool: wallTool, OptionsBar: WallOptionsBar, keepsView: true },
   parallelWall: { tool: parallelWallTool, Sheet: ParallelWallSheet },
   room: { tool: roomTool, OptionsBar: RoomOptionsBar },
   door: { tool: createOpeningTool('door'), OptionsBar: OpeningOptionsBar },

@@ -11,7 +11,7 @@ import type {
 } from '@atrio/engine';
 import type { ParseKeys } from 'i18next';
 
-export const EDITOR_NAMESPACES = ['editor', 'structures', 'site', 'objects', 'importer'] as const;
+export const EDITOR_NAMESPACES = ['editor', 'structures', 'site', 'objects', 'importer', 'walls'] as const;
 
 /** A translation key with its namespace, such as `editor:hints.wallStart`. */
 export type EditorTextKey = ParseKeys<typeof EDITOR_NAMESPACES>;
@@ -43,6 +43,13 @@ export type ToolEvent =
   | { type: 'cancel' }
   /** The user pressed Done. */
   | { type: 'finish' };
+
+/** A length from the tool's options bar, with the unit vector of the arrow that the user pressed, if any. */
+export interface LengthInput {
+  type: 'length';
+  length: number;
+  direction?: Point;
+}
 
 export interface PointerSnap {
   point: Point;
@@ -103,6 +110,8 @@ export interface ToolFeedback {
   canFinish?: boolean;
   /** Lets the finger that is down pan the canvas. The tool receives `cancel` when the pan starts. */
   allowsPan?: boolean;
+  /** The length of a `LengthInput` that waits for its direction. */
+  typedLength?: number | null;
   /** Present while the tool's options bar asks for a length. */
   createLengthCommand?: (length: number) => Command;
 }
@@ -128,6 +137,7 @@ export interface EditorTool<State, Options = null> {
   initialState: State;
   defaultOptions: Options;
   handleEvent(state: State, event: ToolEvent, context: ToolContext<Options>): ToolTransition<State>;
+  handleLengthInput?(state: State, input: LengthInput, context: ToolContext<Options>): ToolTransition<State>;
   /** Runs after every event, so it must not apply commands or iterate over the whole floor. */
   getFeedback(state: State, context: ToolContext<Options>): ToolFeedback;
 }

@@ -1,7 +1,8 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { EditorTool, ToolContext, ToolEvent } from '@/lib/editor-tools/editorTool';
+import type { EditorTool, LengthInput, ToolContext, ToolEvent } from '@/lib/editor-tools/editorTool';
+import { getToolTransition } from '@/lib/editor-tools/toolTransition';
 import { useProjectStoreApi, useServices } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
@@ -12,7 +13,7 @@ import { useToolFeedbackStore } from './toolFeedbackStore';
 export function useToolSession(
   tool: EditorTool<unknown, unknown>,
   context: ToolContext<unknown>,
-): (event: ToolEvent) => void {
+): (event: ToolEvent | LengthInput) => void {
   const runCommand = useRunCommand();
   const { haptics } = useServices();
   const projectStore = useProjectStoreApi();
@@ -39,7 +40,7 @@ export function useToolSession(
         editor.setFloorId(session.context.floorId);
       }
       const { state, command, createdKind, floorId, selection, activatesSelect, lengthEdit } =
-        session.tool.handleEvent(session.state, event, session.context);
+        getToolTransition(session.tool, session.state, event, session.context);
       const result = command && runCommand(command);
       session.state = result?.ok === false ? session.tool.initialState : state;
       if (floorId) editor.setFloorId(floorId);

@@ -6,6 +6,7 @@ import { ContentWidthContext } from '@/lib/hooks/useContentWidth';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { createThemedStyles } from '@/lib/theme';
 
+import type { OptionsBarProps } from '../editorProps';
 import { useActiveTool } from '../useActiveTool';
 
 const CARD_WIDTHS = { short: 356, tablet: 480 };
@@ -13,7 +14,9 @@ const CARD_WIDTHS = { short: 356, tablet: 480 };
 export const SIDE_OPTIONS_WIDTH = CARD_WIDTHS.short + spacing.md;
 
 /** The options of the active tool: a bar above a bottom tool bar, and otherwise a card over the canvas. */
-export function ToolOptionsBar(): ReactNode {
+export function ToolOptionsBar({
+  onLengthInput,
+}: Pick<OptionsBarProps<unknown>, 'onLengthInput'>): ReactNode {
   const styles = useStyles();
   const { definition, ...props } = useActiveTool();
   const { windowClass, width: windowWidth } = useWindowLayout();
@@ -22,7 +25,7 @@ export function ToolOptionsBar(): ReactNode {
   return (
     <View style={[styles.bar, windowClass !== 'narrow' && styles.card, styles[windowClass], { width }]}>
       <ContentWidthContext value={width}>
-        <definition.OptionsBar {...props} />
+        <definition.OptionsBar {...props} onLengthInput={onLengthInput} />
       </ContentWidthContext>
     </View>
   );

@@ -2,11 +2,13 @@ import type { Primitive } from '@atrio/drawing';
 import {
   addVectors,
   type DisplayFormat,
+  type Divider,
   getDirection,
   getLeftNormal,
   getWallEnd,
   getWallStart,
   scaleVector,
+  type Segment,
   subtractVectors,
   type Wall,
 } from '@atrio/engine';
@@ -26,6 +28,10 @@ export function createWallPreview(wall: Wall): Primitive {
   return { type: 'polygon', layer: 'walls', points, fill: 'layer', lineWeight: 'thin' };
 }
 
-export function createWallLabel(wall: Wall, displayFormat: DisplayFormat): PreviewLabel {
+export function createDividerPreview(segment: Segment): Primitive {
+  return { type: 'polyline', layer: 'dividers', points: [...segment], lineWeight: 'heavy', isDashed: true };
+}
+
+export function createWallLabel(wall: Wall | Divider, displayFormat: DisplayFormat): PreviewLabel {
   return createLengthLabel(getWallStart(wall), getWallEnd(wall), displayFormat);
 }

@@ -1,11 +1,17 @@
 import { getWallLength } from '@atrio/engine';
-import { buildEmptyProject, buildProjectWithWalls, buildWall } from '@test/builders/projects';
+import {
+  buildEmptyProject,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildWall,
+} from '@test/builders/projects';
 import { ToolDriver } from '@test/editor-tools/toolDriver';
 
 import { wallTool } from './wallTool';
+import { PRESET_SIZES } from './wallToolOptions';
 
-function createDriver(project = buildEmptyProject()) {
-  return new ToolDriver(wallTool, project);
+function createDriver(project = buildEmptyProject(), options = {}) {
+  return new ToolDriver(wallTool, project, { options: { ...wallTool.defaultOptions, ...options } });
 }
 
 describe('wallTool', () => {
@@ -97,5 +103,62 @@ describe('wallTool', () => {
     const driver = createDriver().tapPoint([0, 0]).pressPointer([9, 9]).cancelGesture().tapPoint([4, 0]);
 
     expect(driver.project.walls).toMatchObject([{ x1: 0, y1: 0, x2: 4, y2: 0 }]);
+  });
+});
+
+describe('wallTool options', () => {
+  it('draws 0.2 m walls at the height of the floor by default', () => {
+    expect(createDriver().dragPointer([0, 0], [4, 0]).project.walls).toMatchObject([
+      { thickness: 0.2, height: 2.7 },
+    ]);
+  });
+
+  it('draws a wall of the chosen size', () => {
+    const driver = createDriver(buildEmptyProject(), PRESET_SIZES.metric.half).dragPointer([0, 0], [4, 0]);
+
+    expect(driver.project.walls).toMatchObject([{ thickness: 0.1, height: 1.1 }]);
+  });
+
+  it('splits a room with a divider', () => {
+    const driver = createDriver(buildRectangleProject(), { mode: 'divider' }).dragPointer(
+      [1.5, 0.12],
+      [1.52, 2.9],
+    );
+
+    expect(driver.project).toMatchObject({ dividers: [{ x1: 1.5, y1: 0, x2: 1.5, y2: 3 }], rooms: [{}, {}] });
+  });
+
+  it('ends a chain of dividers where it closes', () => {
+    const driver = createDriver(buildEmptyProject(), { mode: 'divider' })
+      .tapPoint([0, 0])
+      .tapPoint([4, 0])
+      .tapPoint([4, 3])
+      .tapPoint([0.05, 0.05]);
+
+    expect(driver.feedback.canFinish).toBe(false);
+  });
+});
+
+describe('wallTool with a typed length', () => {
+  it('continues the chain in the direction of each arrow', () => {
+    const driver = createDriver().tapPoint([0, 0]).typeLength(4.23, [1, 0]).typeLength(3.07, [0, 1]);
+
+    expect(driver.project.walls[1]).toMatchObject({ x1: 4.23, y1: 0, x2: 4.23, y2: 3.07 });
+  });
+
+  it('takes only the direction from a tap', () => {
+    const driver = createDriver().tapPoint([0, 0]).typeLength(4.23).tapPoint([-0.2, 2]);
+
+    expect(driver.project.walls).toMatchObject([{ x2: 0, y2: 4.23 }]);
+  });
+
+  it('applies the length to one wall', () => {
+    const driver = createDriver().tapPoint([0, 0]).typeLength(4.23).tapPoint([2, 0]).tapPoint([4.23, 2]);
+
+    expect(getWallLength(driver.project.walls[1])).toBe(2);
+  });
+
+  it('discards the length with the chain', () => {
+    expect(createDriver().tapPoint([0, 0]).typeLength(4.23).pressDone().state).toEqual(wallTool.initialState);
   });
 });

@@ -1,27 +1,64 @@
 import type { Primitive } from '@atrio/drawing';
 import {
+  addDivider,
   addWall,
+  type Command,
   createWall,
   findWallAt,
   getDirection,
   getDistance,
   getDotProduct,
+  getFloorEntities,
+  getSegmentDistance,
+  getUnitVector,
+  getVectorAngle,
   getWallDirection,
   getWallLength,
+  getWallSegment,
   MIN_WALL_LENGTH,
   offsetPoint,
   type Point,
+  roundToStep,
+  type Segment,
+  subtractVectors,
   TOLERANCE,
   toWallCoordinates,
+  type WallInput,
 } from '@atrio/engine';
 
-import type { EditorContext, EditorTool, PointerSnap, ToolPreview } from '../editorTool';
+import type {
+  EditorContext,
+  EditorTextKey,
+  EditorTool,
+  PointerSnap,
+  ToolContext,
+  ToolPreview,
+  ToolTransition,
+} from '../editorTool';
 import { findDimensionEdit } from '../lengthEdits';
-import { createPolarLabel } from '../previewShapes';
+import { createLengthLabel, createPolarLabel } from '../previewShapes';
 import { handleSegmentEvent, NO_SEGMENT, type SegmentState } from '../segmentInput';
-import { createWallLabel, createWallPreview } from './wallPreview';
+import { snapPointer } from '../snapPointer';
+import { createDividerPreview, createWallPreview } from './wallPreview';
+import { DEFAULT_WALL_SIZE, type WallMode, type WallToolOptions } from './wallToolOptions';
 
+interface WallToolState extends SegmentState {
+  /** The exact length of the next segment of the chain. */
+  typedLength: number | null;
+}
+
+type WallToolContext = ToolContext<WallToolOptions>;
+
+interface ModeBehavior {
+  startHint: EditorTextKey;
+  releaseHint: EditorTextKey;
+  createPreview: (segment: Segment, context: WallToolContext) => Primitive;
+  createCommand: (segment: Segment, context: WallToolContext) => Command;
+}
+
+const INITIAL_STATE: WallToolState = { ...NO_SEGMENT, typedLength: null };
 const RIGHT_ANGLE_MARK_POINTS = 18;
+const TYPED_ANGLE_STEP = 15;
 
 function isTooShort(start: Point, end: Point): boolean {
   return getDistance(start, end) < MIN_WALL_LENGTH - TOLERANCE;
@@ -43,53 +80,120 @@ function drawRightAngleMark(
   return [{ type: 'polyline', layer: 'annotations', points, lineWeight: 'thin' }];
 }
 
-function getSegmentPreview(start: Point | null, cursor: PointerSnap, context: EditorContext): ToolPreview {
-  if (!start || getDistance(start, cursor.point) < TOLERANCE) return { snap: cursor };
-  const wall = createWall(context.project, { floorId: context.floorId, start, end: cursor.point });
-  const isOblique = getWallDirection(wall).every((component) => Math.abs(component) > TOLERANCE);
-  const { displayFormat } = context;
+function createWallInput([start, end]: Segment, { floorId, options }: WallToolContext): WallInput {
+  const { thickness, height } = options;
+  return { floorId, start, end, thickness, ...(height !== null && { height }) };
+}
+
+const MODE_BEHAVIORS: Record<WallMode, ModeBehavior> = {
+  straight: {
+    startHint: 'editor:hints.wallStart',
+    releaseHint: 'editor:hints.wallRelease',
+    createPreview: (segment, context) =>
+      createWallPreview(createWall(context.project, createWallInput(segment, context))),
+    createCommand: (segment, context) => (project) => addWall(project, createWallInput(segment, context)),
+  },
+  divider: {
+    startHint: 'walls:hints.dividerStart',
+    releaseHint: 'walls:hints.dividerRelease',
+    createPreview: createDividerPreview,
+    createCommand:
+      ([start, end], { floorId }) =>
+      (project) =>
+        addDivider(project, { floorId, start, end }),
+  },
+};
+
+function getSegmentPreview(start: Point | null, cursor: PointerSnap, context: WallToolContext): ToolPreview {
+  const end = cursor.point;
+  if (!start || getDistance(start, end) < TOLERANCE) return { snap: cursor };
+  const isOblique = getDirection(start, end).every((component) => Math.abs(component) > TOLERANCE);
+  const { createPreview } = MODE_BEHAVIORS[context.options.mode];
   return {
-    primitives: [createWallPreview(wall), ...drawRightAngleMark(start, cursor.point, context)],
-    labels: [
-      isOblique ? createPolarLabel(start, cursor.point, displayFormat) : createWallLabel(wall, displayFormat),
-    ],
+    primitives: [createPreview([start, end], context), ...drawRightAngleMark(start, end, context)],
+    labels: [(isOblique ? createPolarLabel : createLengthLabel)(start, end, context.displayFormat)],
     snap: cursor,
   };
 }
 
-/** Draws one wall for each drag, or a chain of walls tap by tap that ends where it meets a wall. */
-export const wallTool: EditorTool<SegmentState> = {
-  initialState: NO_SEGMENT,
-  defaultOptions: null,
+function isOnWallOrDivider(point: Point, { project, floorId }: EditorContext): boolean {
+  return (
+    findWallAt(project, floorId, point, TOLERANCE) !== undefined ||
+    getFloorEntities(project.dividers, floorId).some(
+      (divider) => getSegmentDistance(point, ...getWallSegment(divider)) <= TOLERANCE,
+    )
+  );
+}
+
+function addSegment(
+  segment: Segment,
+  isChain: boolean,
+  context: WallToolContext,
+): ToolTransition<WallToolState> {
+  const [, end] = segment;
+  return {
+    state: { ...INITIAL_STATE, anchor: isChain && !isOnWallOrDivider(end, context) ? end : null },
+    command: MODE_BEHAVIORS[context.options.mode].createCommand(segment, context),
+  };
+}
+
+/** With a typed length, the pointer chooses only the direction from `origin`. */
+function snapCorner(
+  point: Point,
+  origin: Point | undefined,
+  typedLength: number | null,
+  context: EditorContext,
+): PointerSnap {
+  if (!origin || typedLength === null) return snapPointer(point, context, { origin });
+  const angle = roundToStep(getVectorAngle(subtractVectors(point, origin)), TYPED_ANGLE_STEP);
+  return { point: offsetPoint(origin, getUnitVector(angle), typedLength), guides: [], key: `angle:${angle}` };
+}
+
+function getHint({ anchor, gesture, typedLength }: WallToolState, mode: WallMode): EditorTextKey {
+  const { startHint, releaseHint } = MODE_BEHAVIORS[mode];
+  if (gesture?.isDrag)
+    return gesture.start && isTooShort(gesture.start, gesture.cursor.point)
+      ? 'editor:hints.wallTooShort'
+      : releaseHint;
+  if (!anchor) return startHint;
+  return typedLength === null ? 'editor:hints.wallNext' : 'walls:hints.direction';
+}
+
+/** Draws one wall or divider for each drag, or a chain of them tap by tap that ends where it meets another. */
+export const wallTool: EditorTool<WallToolState, WallToolOptions> = {
+  initialState: INITIAL_STATE,
+  defaultOptions: { mode: 'straight', ...DEFAULT_WALL_SIZE },
 
   handleEvent(previousState, event, context) {
-    const isFirstTap = event.type === 'pointerUp' && event.isTap && !previousState.anchor;
+    const { anchor, typedLength } = previousState;
+    const isFirstTap = event.type === 'pointerUp' && event.isTap && !anchor;
     const lengthEdit = isFirstTap ? findDimensionEdit(event.point, context) : undefined;
-    if (lengthEdit) return { state: NO_SEGMENT, lengthEdit };
+    if (lengthEdit) return { state: INITIAL_STATE, lengthEdit };
 
-    const { state, completedSegment } = handleSegmentEvent(previousState, event, context);
-    if (!completedSegment || isTooShort(...completedSegment)) return { state };
-    const [start, end] = completedSegment;
-    const { floorId } = context;
-    const continuesChain =
-      previousState.anchor !== null && !findWallAt(context.project, floorId, end, TOLERANCE);
-    return {
-      state: continuesChain ? { anchor: end, gesture: null } : state,
-      command: (project) => addWall(project, { floorId, start, end }),
-    };
+    const { state, completedSegment } = handleSegmentEvent(previousState, event, context, (point, origin) =>
+      snapCorner(point, origin, typedLength, context),
+    );
+    return completedSegment && !isTooShort(...completedSegment)
+      ? addSegment(completedSegment, anchor !== null, context)
+      : { state: { ...state, typedLength: state.anchor ? typedLength : null } };
   },
 
-  getFeedback({ anchor, gesture }, context) {
-    const canFinish = anchor !== null;
-    const tapHint = anchor ? 'editor:hints.wallNext' : 'editor:hints.wallStart';
-    if (!gesture) return { hint: tapHint, canFinish, preview: { vertices: anchor ? [anchor] : [] } };
-    const { start, cursor, isDrag } = gesture;
-    const dragHint =
-      start && isTooShort(start, cursor.point) ? 'editor:hints.wallTooShort' : 'editor:hints.wallRelease';
+  handleLengthInput(state, { length, direction }, context) {
+    const { anchor } = state;
+    if (!anchor) return { state };
+    if (!direction) return { state: { ...state, typedLength: length } };
+    return addSegment([anchor, offsetPoint(anchor, direction, length)], true, context);
+  },
+
+  getFeedback(state, context) {
+    const { anchor, gesture, typedLength } = state;
     return {
-      hint: isDrag ? dragHint : tapHint,
-      canFinish,
-      preview: getSegmentPreview(start, cursor, context),
+      hint: getHint(state, context.options.mode),
+      canFinish: anchor !== null,
+      typedLength,
+      preview: gesture
+        ? getSegmentPreview(gesture.start, gesture.cursor, context)
+        : { vertices: anchor ? [anchor] : [] },
     };
   },
 };

@@ -78,3 +78,10 @@ export function getOpenEdges(project: Project, room: Room): OpenEdge[] {
   if (dividers.length === 0) return [];
   return getRegionRings(room).flatMap((ring) => getRingOpenEdges(project, room.floorId, ring, dividers));
 }
+
+/** Returns the rooms that `divider` bounds. */
+export function getDividerRooms(project: Project, divider: Divider): Room[] {
+  return getFloorEntities(project.rooms, divider.floorId).filter((room) =>
+    getOpenEdges(project, room).some((edge) => edge.divider === divider),
+  );
+}
