@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable, AppText, Icon, MarqueeText } from '@/components/ui';
 import { opacity, sizes, spacing } from '@/constants/theme';
 import { useApplyCommand } from '@/lib/hooks';
-
-import { useBudgetFormat } from './useBudgetFormat';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 const CHECKBOX_ICONS = {
   true: 'checkbox-marked',

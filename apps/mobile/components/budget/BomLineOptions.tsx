@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, ListRow, SectionHeading, SwitchRow } from '@/components/ui';
 import { useApplyCommand } from '@/lib/hooks';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
-import { useBudgetFormat } from './useBudgetFormat';
 import { useResetPrice } from './useResetPrice';
 
 /** The controls of a line, followed by the heading of its measurements. */

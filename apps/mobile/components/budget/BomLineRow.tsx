@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { type ColorName, spacing } from '@/constants/theme';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 import { PriceField } from './PriceField';
 import { PriceRow } from './PriceRow';
-import { useBudgetFormat } from './useBudgetFormat';
 
 interface BomLineRowProps {
   line: BomLine;

@@ -19,9 +19,9 @@ import { AppText, ListRow, ScrollFrame, Sheet } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { restrictLineBreaks } from '@/lib/budget/restrictLineBreaks';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 import { BomLineOptions } from './BomLineOptions';
-import { useBudgetFormat } from './useBudgetFormat';
 import { useMeasurementName } from './useMeasurementName';
 
 /** A line with more measurements gets a virtualized list in a sheet of full height. */

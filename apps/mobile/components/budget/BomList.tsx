@@ -4,13 +4,13 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useFontScale } from '@/lib/hooks/useFontScale';
 import { useMeasureText } from '@/lib/hooks/useMeasureText';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 import { BomGroupHeader } from './BomGroupHeader';
 import { BomLineRow } from './BomLineRow';
 import { BomLineSheet } from './BomLineSheet';
 import { usePriceFieldWidth } from './PriceField';
 import { PriceRowList } from './PriceRowList';
-import { useBudgetFormat } from './useBudgetFormat';
 
 type BomRow = { type: 'group'; key: string; group: BomGroup } | { type: 'line'; key: string; line: BomLine };
 

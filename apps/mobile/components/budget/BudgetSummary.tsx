@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { AppText, Badge, Chip, FigureText } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 import { createThemedStyles } from '@/lib/theme';
 
 import { BreakdownBar } from './BreakdownBar';
-import { useBudgetFormat } from './useBudgetFormat';
 
 interface BudgetSummaryProps {
   budget: Budget;

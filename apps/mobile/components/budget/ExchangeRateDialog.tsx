@@ -14,8 +14,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Dialog, TextField } from '@/components/ui';
 import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from '@/components/ui/numericInput';
 import { useProject } from '@/lib/hooks';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
-import { useBudgetFormat } from './useBudgetFormat';
 import { useChangeCurrency } from './useChangeCurrency';
 
 const EXAMPLE_RATE = 0.92;

@@ -15,9 +15,8 @@ import { spacing } from '@/constants/theme';
 import { fontFamilies, textStyles } from '@/constants/typography';
 import { useApplyCommand } from '@/lib/hooks';
 import { useMeasureText } from '@/lib/hooks/useMeasureText';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 import { createThemedStyles } from '@/lib/theme';
-
-import { useBudgetFormat } from './useBudgetFormat';
 
 /** Fields with a price up to this one have equal widths. */
 const TYPICAL_PRICE = 999;

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 import { PriceField } from './PriceField';
 import { PriceRow } from './PriceRow';
-import { useBudgetFormat } from './useBudgetFormat';
 import { useResetPrice } from './useResetPrice';
 
 interface PriceListRowProps {

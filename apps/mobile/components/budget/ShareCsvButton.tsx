@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getFailureNotice, type Notice } from '@/components/projects/getFailureNotice';
 import { IconButton, NoticeDialog } from '@/components/ui';
 import { useServices } from '@/lib/hooks';
-
-import { useBudgetFormat } from './useBudgetFormat';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 const CSV_MIME_TYPE = 'text/csv';
 

@@ -2,8 +2,7 @@ import { BASE_CURRENCY, formatExchangeRate, getExchangeRate } from '@atrio/engin
 import { useTranslation } from 'react-i18next';
 
 import { useProjectStore } from '@/lib/hooks';
-
-import { useBudgetFormat } from './useBudgetFormat';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 /** Returns a text such as "1 USD = 0.92 EUR", or null if the project is in dollars or has no rate. */
 export function useExchangeRateText(): string | null {

@@ -9,11 +9,11 @@ import { FloorFilter } from '@/components/budget/FloorFilter';
 import { PriceNotices } from '@/components/budget/PriceNotices';
 import { ScopeChoice } from '@/components/budget/ScopeChoice';
 import { ShareCsvButton } from '@/components/budget/ShareCsvButton';
-import { useBudgetFormat } from '@/components/budget/useBudgetFormat';
 import { useFloorName } from '@/components/plan-editor/useElementNames';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useProject, useReturnToPlan } from '@/lib/hooks';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 import { navigateToProject } from '@/lib/navigation';
 
 /** Beyond this scroll offset the header covers the total of the summary, and repeats it. */

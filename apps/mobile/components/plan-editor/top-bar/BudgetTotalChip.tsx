@@ -2,9 +2,9 @@ import { computeBudget, formatMoney, type Project } from '@atrio/engine';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBudgetFormat } from '@/components/budget/useBudgetFormat';
 import { Chip } from '@/components/ui';
 import { useProject } from '@/lib/hooks';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 import { navigateToProject } from '@/lib/navigation';
 import { useEditorStore } from '@/lib/stores/editorStore';
 

@@ -1,7 +1,8 @@
 import type { BudgetFormat } from '@atrio/engine';
 
-import { useDisplayFormat, useProjectStore } from '@/lib/hooks';
-import { useRegionalFormat } from '@/lib/hooks/useRegionalFormat';
+import { useDisplayFormat } from './useDisplayFormat';
+import { useProjectStore } from './useProject';
+import { useRegionalFormat } from './useRegionalFormat';
 
 export function useBudgetFormat(): BudgetFormat {
   const currency = useProjectStore((state) => state.project.currency);
