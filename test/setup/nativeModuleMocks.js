@@ -24,11 +24,12 @@ jest.mock('react-native-reanimated/mock', () => {
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
-require('react-native').AppState.currentState = 'active';
+const { AppState, Dimensions } = require('react-native');
+
+AppState.currentState = 'active';
 
 // React Native's mock has the window of a tablet.
 beforeEach(() => {
-  const { Dimensions } = require('react-native');
   Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, height: 844 } });
 });
 

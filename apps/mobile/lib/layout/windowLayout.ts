@@ -4,7 +4,7 @@ export interface Size {
 }
 
 /** `narrow` is an upright phone and `short` a phone in landscape. A tablet's smaller windows count as phones. */
-export type WindowClass = 'narrow' | 'short' | 'tablet';
+type WindowClass = 'narrow' | 'short' | 'tablet';
 
 export interface WindowLayout extends Size {
   windowClass: WindowClass;
