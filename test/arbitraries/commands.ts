@@ -100,6 +100,13 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
       { kind: 'wall', id: wallId },
       { side: flag ? 'left' : 'right', width: 0.6, depth: 0.3, cornerDistance: length / 2 },
     ),
+  addCurvedWall: ({ project, floorId, start, end, length }) =>
+    engine.addCurvedWall(project, { floorId, start, end }, length),
+  bendWall: ({ project, wallId, flag, delta }) =>
+    engine.bendWall(project, { kind: 'wall', id: wallId, stretchIndex: Number(flag) }, delta[0]),
+  straightenWall: ({ project, wallId }) => engine.bendWall(project, { kind: 'wall', id: wallId }, 0),
+  setWallRadius: ({ project, wallId, length }) =>
+    engine.setWallRadius(project, { kind: 'wall', id: wallId }, 2 * length),
   addParallelWall: ({ project, wallId, length, flag }) =>
     engine.addParallelWall(project, wallId, { distance: length, side: 'left', isClearDistance: flag }),
   addOpening: ({ project, wallId, length, flag }) =>

@@ -1,7 +1,25 @@
-import { type Project, syncRooms } from '@atrio/engine';
+import { getDefaultOpeningStyle, type OpeningKind } from '@atrio/catalog';
+import {
+  addOpening,
+  chainCommands,
+  findOpeningPlacement,
+  type Point,
+  type Project,
+  setWallMaterial,
+  setWallRadius,
+  syncRooms,
+} from '@atrio/engine';
 
-import { buildDoor, buildEmptyProject, buildWall } from './projects';
+import {
+  buildDoor,
+  buildEmptyProject,
+  buildRectangleProject,
+  buildWall,
+  GROUND_FLOOR_ID,
+  unwrapProject,
+} from './projects';
 import { updateRoomAt } from './reviewCases';
+import { addOneTapRoof } from './sites';
 
 /** Four rooms of 4 × 3 m. The `spine` runs from west to east, with a door in each of its two stretches. */
 export function buildFourRoomHouse(): Project {
@@ -21,4 +39,30 @@ export function buildFourRoomHouse(): Project {
     name: 'Kitchen',
     floorMaterialId: 'checker-tile',
   });
+}
+
+/** The first chord of the curve of `buildCurvedRoom`. */
+export const CURVED_WALL = { kind: 'wall', id: 'wall-0' } as const;
+
+/** A room of 6 × 4 m whose south wall, from (0, 0) to (6, 0), bulges to (3, -1) with a radius of 5 m. */
+export function buildCurvedRoom(): Project {
+  return unwrapProject(setWallRadius(buildRectangleProject({ width: 6, depth: 4 }), CURVED_WALL, 5));
+}
+
+/** `buildCurvedRoom` with a semicircle of exposed brick that has a door and a window, under a hip roof. */
+export function buildRoundedHouse(): Project {
+  const addOpeningAt = (project: Project, kind: OpeningKind, point: Point) => {
+    const options = { ...getDefaultOpeningStyle(kind).defaultSize, tolerance: 0.3 };
+    return addOpening(project, {
+      kind,
+      ...findOpeningPlacement(project, GROUND_FLOOR_ID, point, options)!.position,
+    });
+  };
+  const result = chainCommands(
+    setWallRadius(buildCurvedRoom(), CURVED_WALL, 3),
+    (project) => setWallMaterial(project, { wallId: CURVED_WALL.id }, 'brick'),
+    (project) => addOpeningAt(project, 'door', [0.9, -2.1]),
+    (project) => addOpeningAt(project, 'window', [5.1, -2.1]),
+  );
+  return addOneTapRoof(unwrapProject(result), { type: 'hip' });
 }

@@ -107,6 +107,16 @@ export {
   toPlanPoint,
   toPoint3,
 } from './foundation/math/vector3';
+export {
+  createArc,
+  getArcDistance,
+  getArcLength,
+  getArcMidpoint,
+  getArcPoint,
+  getSweepThrough,
+  offsetArc,
+  type Arc,
+} from './foundation/math/arc';
 export { flatMapInSteps, runSubtask, runTask, type Task } from './foundation/tasks/task';
 export {
   CancellationError,
@@ -394,11 +404,14 @@ export {
   type WallAxis,
   type WallEnd,
   type WallSide,
+  getSideSign,
 } from './geometry/walls/wallAxis';
 export { findWallGeometry, type WallGeometry } from './geometry/walls/wallGeometry';
 export { findWallAt } from './geometry/walls/wallQueries';
 export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
 export { findStretchIndex, getWallStretch, isWholeWall } from './geometry/walls/wallStretches';
+export { createArcWalls } from './geometry/walls/arcWalls';
+export { findWallCurve, getWallRun, type WallCurve } from './geometry/walls/wallCurves';
 
 export {
   deleteElement,
@@ -473,6 +486,7 @@ export { releaseLengthLocks, setRoomEdgeLength } from './commands/rooms/setRoomE
 export { addStair, reshapeStair, updateStair, type StairInput } from './commands/stairs/stairCommands';
 export { acceptCommand, type Command, type CommandResult } from './commands/synchronization/defineCommand';
 export { syncRooms, syncRoomsInSteps } from './commands/synchronization/syncRooms';
+export { rejectInvalidArc } from './commands/synchronization/curveWriters';
 export {
   addTerrainFeature,
   COMFORTABLE_GRADIENT_PERCENT,
@@ -499,6 +513,7 @@ export {
   type ParallelWallOptions,
   type WallInput,
   type WallProperties,
+  getParallelOffset,
 } from './commands/walls/wallCommands';
 export {
   setBuildingSystem,
@@ -523,6 +538,14 @@ export {
   separateStretch,
   type PierOptions,
 } from './commands/walls/stretchCommands';
+export {
+  addCurvedWall,
+  bendWall,
+  getBendBase,
+  isStraightSweep,
+  setWallRadius,
+  DEFAULT_SWEEP,
+} from './commands/walls/curveCommands';
 
 export {
   BOM_TEXTS,

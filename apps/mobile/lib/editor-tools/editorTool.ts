@@ -11,7 +11,15 @@ import type {
 } from '@atrio/engine';
 import type { ParseKeys } from 'i18next';
 
-export const EDITOR_NAMESPACES = ['editor', 'structures', 'site', 'objects', 'importer', 'walls'] as const;
+export const EDITOR_NAMESPACES = [
+  'editor',
+  'structures',
+  'site',
+  'objects',
+  'importer',
+  'walls',
+  'wallShapes',
+] as const;
 
 /** A translation key with its namespace, such as `editor:hints.wallStart`. */
 export type EditorTextKey = ParseKeys<typeof EDITOR_NAMESPACES>;
@@ -84,7 +92,7 @@ export interface PreviewLabel {
 }
 
 export interface HandleMarker {
-  type: 'vertex' | 'midpoint' | 'rotation' | 'size' | 'bay';
+  type: 'vertex' | 'midpoint' | 'rotation' | 'size' | 'bay' | 'bend';
   position: Point;
 }
 

@@ -19,6 +19,7 @@ export const HANDLE_RADII: Record<HandleMarker['type'], number> = {
   rotation: 13,
   size: 8,
   bay: 13,
+  bend: 13,
 };
 export const VERTEX_RADIUS = 6;
 

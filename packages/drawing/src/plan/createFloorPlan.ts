@@ -10,6 +10,7 @@ import {
 
 import type { Primitive, TextPrimitive } from '../primitives/primitive';
 import { drawAnnotations } from './annotationSymbols';
+import { drawCurveLabels } from './curveLabels';
 import { ELEMENT_SYMBOLS, PAINT_LEVELS } from './elementSymbols';
 import { LabelLayout } from './labelLayout';
 import { internSymbolOptions, type PlanOptions } from './planOptions';
@@ -70,6 +71,9 @@ export function* generateFloorPlan(
       symbols.filter(
         (symbol) => symbol.type === 'text' && !isObstructed(symbol) && layout.reserveText(symbol),
       ),
+      hasDimensions || options.annotationMode === 'complete'
+        ? drawCurveLabels(project, floorId, layout, options)
+        : [],
       hasDimensions ? drawEnclosedDimensions(project, floorId, facadeDimensions, layout, options) : [],
       annotations.flatMap(({ primitives }) => primitives),
     );

@@ -1,8 +1,11 @@
 import {
   findMinimum,
+  findWallAt,
+  findWallCurve,
   getBounds,
   getClippedOpeningSize,
   getDirection,
+  getDistance,
   getDotProduct,
   getFloorGeometry,
   getLeftNormal,
@@ -11,6 +14,7 @@ import {
   getWallOpenings,
   getWallPoint,
   groupItems,
+  MIN_WALL_THICKNESS,
   normalizeDegrees,
   offsetPoint,
   type Point,
@@ -99,6 +103,14 @@ export function getChainBaselines(project: Project, floorId: string): Segment[] 
   });
 }
 
+/** Returns true for a vertex of the outline between the two ends of a curved wall. */
+function isInsideCurve(project: Project, floorId: string, vertex: Point): boolean {
+  const wall = findWallAt(project, floorId, vertex, MIN_WALL_THICKNESS);
+  const arc = wall && findWallCurve(project, wall.id)?.arc;
+  if (!wall || !arc) return false;
+  return [arc.start, arc.end].every((end) => getDistance(end, vertex) > wall.thickness);
+}
+
 function drawSideChains(
   project: Project,
   floorId: string,
@@ -113,7 +125,8 @@ function drawSideChains(
   // A counter-clockwise edge faces `outward` when it runs against `direction`.
   const corners = getOutlineEdges(project, floorId)
     .filter(([start, end]) => getDotProduct(getDirection(end, start), direction) > MIN_FACING_COSINE)
-    .flat();
+    .flat()
+    .filter((corner) => !isInsideCurve(project, floorId, corner));
   const { jambs, partitions } = getFacadePoints(project, getFloorGeometry(project, floorId).walls, outward);
 
   const chains: DimensionPrimitive[][] = [];

@@ -1,6 +1,7 @@
 import {
   findExposedIntervals,
   findRoomAt,
+  findWallCurve,
   type FloorGeometry,
   getBounds,
   getBoundsCenter,
@@ -166,7 +167,7 @@ function createFacadeDimensions(
   options: SymbolOptions,
 ): FacadeDimension[] {
   const outerWalls = getFloorGeometry(project, floorId)
-    .walls.filter((geometry) => geometry.isExterior)
+    .walls.filter(({ wall, isExterior }) => isExterior && !findWallCurve(project, wall.id))
     .map((geometry) => ({ geometry, partitions: getPartitionDistances(geometry) }))
     .sort((a, b) => a.partitions.length - b.partitions.length);
   const planCenter = getBoundsCenter(getBounds(outerWalls.flatMap(({ geometry }) => geometry.outline)));
@@ -244,7 +245,7 @@ export function drawEnclosedDimensions(
     .map(({ dimension }) => dimension);
   if (options.textSize > MAX_DETAIL_TEXT_SIZE) return courtyardDimensions;
   const partitionDimensions = getFloorGeometry(project, floorId)
-    .walls.filter((geometry) => !geometry.isExterior)
+    .walls.filter(({ wall, isExterior }) => !isExterior && !findWallCurve(project, wall.id))
     .flatMap((geometry) =>
       createWallDimension(geometry, geometry.wall.thickness / 2 + INNER_GAP * options.textSize, options),
     )

@@ -59,7 +59,8 @@ function appendPolygon(buffers: VertexBuffers, face: Face, isTerrain: boolean): 
     const normal = face.normals?.[index] ?? faceNormal;
     positions.push(x, z, -y);
     normals.push(normal[0], normal[2], -normal[1]);
-    uvs.push(x * uX + y * uY + z * uZ, x * vX + y * vY + z * vZ);
+    const u = face.textureDistances ? face.textureDistances[index] * tilesPerMeter : x * uX + y * uY + z * uZ;
+    uvs.push(u, x * vX + y * vY + z * vZ);
   }
   const triangles = triangulateFace(face);
   for (let index = 0; index < triangles.length; index += 3) {

@@ -23,6 +23,7 @@ const ROTATION_ARROW_SIZE = 3.5;
 /** SVG path data around the center of a handle. */
 const SHAPE_ICON_PATHS = {
   bay: 'M-8.5 2H-5V-5H5V2H8.5V4H3V-3H-3V4H-8.5Z',
+  bend: 'M-8 3.5A8 8 0 0 1 8 3.5H6A6 6 0 0 0 -6 3.5Z',
 };
 const LOCK_INSET = 14;
 const LOCK_BODY = { width: 10, height: 7, top: -1.5, cornerRadius: 1.5 };
@@ -147,7 +148,7 @@ export function recordPreviewPicture(
     for (const vertex of vertices) paintRing(painter, vertex, VERTEX_RADIUS);
     for (const { type, position } of handles) {
       if (type === 'rotation') paintRotationHandle(painter, position);
-      else if (type === 'bay') paintShapeHandle(painter, position, type);
+      else if (type === 'bay' || type === 'bend') paintShapeHandle(painter, position, type);
       else paintRing(painter, position, HANDLE_RADII[type]);
     }
     if (snap) {

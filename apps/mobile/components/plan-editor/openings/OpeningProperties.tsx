@@ -7,6 +7,7 @@ import {
 import {
   type CommandResult,
   findEntity,
+  findWallCurve,
   formatLength,
   type OpeningChanges,
   setOpeningStyle,
@@ -32,7 +33,8 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
   const displayFormat = useDisplayFormat();
   const applyCommand = useApplyCommand();
   const runCommand = useRunCommand();
-  const opening = findEntity(useProject(), 'openings', openingId);
+  const currentProject = useProject();
+  const opening = findEntity(currentProject, 'openings', openingId);
   if (!opening) return null;
 
   const styleName =
@@ -62,14 +64,16 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
           onChange={(kind) => kind !== opening.kind && selectStyle(getDefaultOpeningStyle(kind).id)}
         />
       </FieldRow>
-      <FieldRow>
-        <LengthField
-          label={t('opening.offset')}
-          value={opening.offset}
-          range={LENGTH_RANGES.distance}
-          onCommit={(offset) => changeOpening({ offset })}
-        />
-      </FieldRow>
+      {!findWallCurve(currentProject, opening.wallId) && (
+        <FieldRow>
+          <LengthField
+            label={t('opening.offset')}
+            value={opening.offset}
+            range={LENGTH_RANGES.distance}
+            onCommit={(offset) => changeOpening({ offset })}
+          />
+        </FieldRow>
+      )}
       <SwitchRow
         title={t('opening.existing')}
         subtitle={t('opening.existingDescription')}

@@ -1,17 +1,15 @@
 import {
   type CommandResult,
-  computeNetWallArea,
   type ElementRef,
+  findWallCurve,
   findWallGeometry,
-  formatArea,
-  formatLength,
-  getIntervalLength,
-  getWallOpenings,
+  getBendBase,
   getWallStretch,
   isWholeWall,
   separateStretch,
   setWallLength,
   setWallMaterial,
+  setWallRadius,
   splitWall,
   updateWall,
   type WallProperties as WallFields,
@@ -21,7 +19,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow, LengthField, ListRow, SectionHeading, SwitchRow } from '@/components/ui';
-import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
+import { useApplyCommand, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
@@ -36,25 +34,29 @@ import { BuildingSystemRow } from './BuildingSystemRow';
 import { StretchActions } from './StretchActions';
 import { WallFinishRow } from './WallFinishRow';
 import { WallPositionFields } from './WallPositionFields';
+import { useWallSheetTexts } from './useWallSheetTexts';
 
 export function WallProperties({ elementId: wallId, floorId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation(['editor', 'wallShapes']);
   const currentProject = useProject();
-  const displayFormat = useDisplayFormat();
+  const getSheetTexts = useWallSheetTexts();
   const applyCommand = useApplyCommand();
   const applyLengthCommand = useApplyLengthCommand();
   const runCommand = useRunCommand();
   const runUndoableCommand = useRunUndoableCommand();
   const stretchIndex = useEditorStore((state) => state.selection?.stretchIndex);
 
-  const geometry = findWallGeometry(currentProject, wallId);
+  const curve = findWallCurve(currentProject, wallId);
+  // The middle chord names the sides of a curve, because the first one can be hidden in a corner.
+  const geometry = findWallGeometry(
+    currentProject,
+    curve?.chords[Math.floor(curve.chords.length / 2)].id ?? wallId,
+  );
   if (!geometry) return null;
   const { wall, length, exteriorSide } = geometry;
   const element: ElementRef = { kind: 'wall', id: wallId, stretchIndex };
   const stretch = getWallStretch(currentProject, wall, stretchIndex);
   const isStretch = !isWholeWall(wall, stretch);
-  const openings = getWallOpenings(currentProject, wallId);
-  const areaText = t('wall.area', { area: formatArea(computeNetWallArea(wall, openings), displayFormat) });
   const sides: WallSide[] = exteriorSide === 'right' ? ['right', 'left'] : ['left', 'right'];
   const hasOtherMaterials = currentProject.walls.some(
     (other) => other.floorId === floorId && other.materialId !== wall.materialId,
@@ -72,23 +74,6 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
     runUndoableCommand((project) => separateStretch(project, element), t('wallShapes:stretch.separated'));
   }
 
-  const headerTexts = isStretch
-    ? {
-        title: t('wallShapes:stretch.title'),
-        subtitle: t('wallShapes:stretch.subtitle', {
-          length: formatLength(getIntervalLength(stretch), displayFormat),
-          wallLength: formatLength(length, displayFormat),
-        }),
-        deletedMessage: t('wallShapes:stretch.deleted'),
-      }
-    : {
-        title: t('wall.title'),
-        subtitle:
-          openings.length > 0
-            ? `${areaText} · ${t('wall.openingCount', { count: openings.length })}`
-            : areaText,
-      };
-
   const moreFields = (
     <>
       <BuildingSystemRow wall={wall} />
@@ -98,27 +83,38 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
         value={wall.isExisting}
         onChange={(isExisting) => changeWall({ isExisting })}
       />
-      <ListRow
-        icon="cut-outline"
-        color="accent"
-        title={t('wall.split')}
-        trailing={null}
-        onPress={splitInTwo}
-      />
+      {!curve && (
+        <ListRow
+          icon="cut-outline"
+          color="accent"
+          title={t('wall.split')}
+          trailing={null}
+          onPress={splitInTwo}
+        />
+      )}
     </>
   );
 
   return (
-    <ElementSheet element={element} {...headerTexts} moreFields={moreFields}>
+    <ElementSheet element={element} {...getSheetTexts(wall, stretch)} moreFields={moreFields}>
       <StretchActions element={element} geometry={geometry} />
       {isStretch && <SectionHeading title={t('wallShapes:stretch.wholeWall')} />}
       <FieldRow>
-        <LengthField
-          label={t('fields.length')}
-          value={length}
-          range={LENGTH_RANGES.wallLength}
-          onCommit={(typedLength) => applyCommand((project) => setWallLength(project, wallId, typedLength))}
-        />
+        {curve ? (
+          <LengthField
+            label={t('wallShapes:curve.radius')}
+            value={curve.arc.radius}
+            range={LENGTH_RANGES.distance}
+            onCommit={(radius) => applyCommand((project) => setWallRadius(project, element, radius))}
+          />
+        ) : (
+          <LengthField
+            label={t('fields.length')}
+            value={length}
+            range={LENGTH_RANGES.wallLength}
+            onCommit={(typedLength) => applyCommand((project) => setWallLength(project, wallId, typedLength))}
+          />
+        )}
         <LengthField
           label={t('fields.thickness')}
           imperialUnit="inches"
@@ -162,7 +158,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
           onPress={separateSelection}
         />
       )}
-      <WallPositionFields wall={wall} />
+      <WallPositionFields wall={getBendBase(currentProject, wall)} />
     </ElementSheet>
   );
 }

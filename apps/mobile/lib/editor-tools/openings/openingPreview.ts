@@ -1,5 +1,6 @@
 import { drawOpening, type Primitive } from '@atrio/drawing';
 import {
+  findWallCurve,
   findWallGeometry,
   getCornerDistances,
   getLeftNormal,
@@ -41,6 +42,7 @@ function getCornerGaps(
   wall: Wall,
   { project, metersPerPoint }: EditorContext,
 ): CornerGap[] {
+  if (findWallCurve(project, wall.id)) return [];
   const { offset, width } = opening;
   const corners = getCornerDistances(project, wall, offset + width / 2);
   const gaps = [

@@ -2,6 +2,7 @@ import { getDefaultOpeningStyle, type OpeningKind, resolveOpeningStyle } from '@
 import {
   addOpening,
   findOpeningPlacement,
+  findWallAt,
   findWallGeometry,
   getWallOpenings,
   type Opening,
@@ -48,12 +49,11 @@ function findDraft(point: Point, context: ToolContext<OpeningToolOptions>): Open
   };
 }
 
-/** Returns the opening of the tool's kind that spans `point` on `wall`. */
-function findTappedOpening(
-  point: Point,
-  wall: Wall,
-  { project, options }: ToolContext<OpeningToolOptions>,
-): Opening | undefined {
+/** Returns the opening of the tool's kind that spans `point` on the wall there. */
+function findTappedOpening(point: Point, context: ToolContext<OpeningToolOptions>): Opening | undefined {
+  const { project, floorId, options } = context;
+  const wall = findWallAt(project, floorId, point, getTouchRadius(context));
+  if (!wall) return undefined;
   const [distance] = toWallCoordinates(wall, point);
   return getWallOpenings(project, wall.id).find(
     ({ kind, offset, width }) => kind === options.kind && distance >= offset && distance <= offset + width,
@@ -70,7 +70,7 @@ export function createOpeningTool(kind: OpeningKind): EditorTool<OpeningDraft | 
       if (event.type === 'cancel' || event.type === 'finish') return { state: null };
       const draft = findDraft(event.point, context);
       if (event.type !== 'pointerUp' || !draft) return { state: draft };
-      const tappedOpening = event.isTap && findTappedOpening(event.point, draft.wall, context);
+      const tappedOpening = event.isTap && findTappedOpening(event.point, context);
       if (tappedOpening)
         return { state: null, selection: { kind: 'opening', id: tappedOpening.id }, activatesSelect: true };
       return {

@@ -4,6 +4,7 @@ import {
   findElementAt,
   findEntity,
   findStretchIndex,
+  findWallCurve,
   getDistance,
   getElementOutline,
   getFloorGeometry,
@@ -53,12 +54,14 @@ function findPointedElement(point: Point, context: EditorContext): ElementRef | 
   return involvesObject ? (directHit ?? nearHit) : nearHit;
 }
 
-/** Returns the stretch of a wall at `point`, or the whole wall if that stretch is already selected. */
+/** Returns the curve or the stretch at `point`, or the whole wall if that stretch is already selected. */
 function getTappedWallPart(
   element: ElementRef,
   point: Point,
   { project, selection }: EditorContext,
 ): ElementRef {
+  const curve = findWallCurve(project, element.id);
+  if (curve) return { kind: 'wall', id: curve.chords[0].id };
   const wall = findEntity(project, 'walls', element.id);
   const stretchIndex = wall && findStretchIndex(project, wall, point);
   const isSelected = selection?.id === element.id && selection.stretchIndex === stretchIndex;

@@ -7,6 +7,7 @@ import {
   getBoundsCenter,
   getDistance,
   getElementOutline,
+  getPolygonDistance,
   type Point,
   subtractVectors,
 } from '@atrio/engine';
@@ -56,10 +57,9 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
     const { project, selection } = context;
     if (!selection) return undefined;
     // The center of a small element stays draggable even though its handles are within reach.
-    const centerDistance = getDistance(
-      point,
-      getBoundsCenter(getBounds(getElementOutline(project, selection))),
-    );
+    const outline = getElementOutline(project, selection);
+    const center = getBoundsCenter(getBounds(outline));
+    const centerDistance = Math.max(getDistance(point, center), getPolygonDistance(point, outline));
     return findMinimum(
       getHandles(selection, context),
       (handle) => getDistance(handle.position, point),

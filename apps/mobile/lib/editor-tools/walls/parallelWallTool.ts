@@ -1,10 +1,16 @@
 import {
   addParallelWall,
   findWallAt,
+  findWallCurve,
   findWallGeometry,
+  getArcMidpoint,
+  getDistance,
+  getElementOutline,
+  getParallelOffset,
   getParallelWall,
   getWallPoint,
   METERS_PER_FOOT,
+  offsetArc,
   type ParallelWallOptions,
   type Point,
   roundToStep,
@@ -17,6 +23,7 @@ import type { EditorContext, EditorTool, ToolContext, ToolPreview } from '../edi
 import { getSnapStep } from '../grid';
 import { createLengthLabel, createOutlinePreview } from '../previewShapes';
 import { getTouchRadius } from '../touchTarget';
+import { createCurvePreview } from './curvePreview';
 import { createWallPreview } from './wallPreview';
 
 export interface ParallelToolOptions {
@@ -54,7 +61,10 @@ function getDraggedPlacement(
   context: ToolContext<ParallelToolOptions>,
 ): ParallelWallOptions {
   const { isClearDistance } = context.options;
-  const [, leftOffset] = toWallCoordinates(wall, point);
+  const arc = findWallCurve(context.project, wall.id)?.arc;
+  const leftOffset = arc
+    ? Math.sign(arc.sweep) * (arc.radius - getDistance(arc.center, point))
+    : toWallCoordinates(wall, point)[1];
   const step = getSnapStep(context.project.unit, context.metersPerPoint);
   const centerDistance = Math.max(Math.abs(leftOffset), wall.thickness + step);
   return {
@@ -65,18 +75,22 @@ function getDraggedPlacement(
 }
 
 function getPlacementPreview(
-  { wall, length, outline }: WallGeometry,
+  { wall, length }: WallGeometry,
   placement: ParallelWallOptions,
   context: EditorContext,
 ): ToolPreview {
   const side = placement.side === 'left' ? 1 : -1;
   const startOffset = placement.isClearDistance ? wall.thickness / 2 : 0;
-  const start = getWallPoint(wall, length / 2, side * startOffset);
-  const end = getWallPoint(wall, length / 2, side * (startOffset + placement.distance));
+  const arc = findWallCurve(context.project, wall.id)?.arc;
+  const [start, end] = [startOffset, startOffset + placement.distance].map((offset) =>
+    arc ? getArcMidpoint(arc, side * offset) : getWallPoint(wall, length / 2, side * offset),
+  );
   return {
     primitives: [
-      createOutlinePreview(outline),
-      createWallPreview(getParallelWall(wall, placement)),
+      createOutlinePreview(getElementOutline(context.project, { kind: 'wall', id: wall.id })),
+      arc
+        ? createCurvePreview(wall, offsetArc(arc, getParallelOffset(wall, placement)))
+        : createWallPreview(getParallelWall(wall, placement)),
       { type: 'polyline', layer: 'annotations', points: [start, end], lineWeight: 'medium', isDashed: true },
     ],
     labels: [createLengthLabel(start, end, context.displayFormat)],

@@ -1,5 +1,12 @@
-import { addVectors, findEntity, getBounds, getElementOutline, type Point } from '@atrio/engine';
-import { buildFourRoomHouse } from '@test/builders/wallShapes';
+import {
+  addVectors,
+  findEntity,
+  findWallCurve,
+  getBounds,
+  getElementOutline,
+  type Point,
+} from '@atrio/engine';
+import { buildCurvedRoom, buildFourRoomHouse, CURVED_WALL } from '@test/builders/wallShapes';
 import { ToolDriver } from '@test/editor-tools/toolDriver';
 
 import type { HandleMarker } from '../editorTool';
@@ -36,5 +43,28 @@ describe('a stretch', () => {
     const { project, editCount } = dragHandle(selectAt([7, 0]), 'bay', [0.3, -1]);
     expect(findEntity(project, 'walls', 'south')).toMatchObject({ x1: 4, y1: -1, x2: 8, y2: -1 });
     expect(editCount).toBe(1);
+  });
+});
+
+describe('a curve', () => {
+  const selectCurve = () => selectAt([4.4, -0.8], buildCurvedRoom());
+
+  test('is made in one edit by a drag of the bend handle', () => {
+    const { project, editCount } = dragHandle(selectAt([7, 0]), 'bend', [0, -1]);
+    expect(findWallCurve(project, 'south')?.arc.radius).toBeCloseTo(2.5);
+    expect(editCount).toBe(1);
+  });
+
+  test('is selected whole by a tap on any chord', () => {
+    expect(selectCurve().selection).toEqual(CURVED_WALL);
+  });
+
+  test('becomes straight when its handle is dragged back', () => {
+    expect(dragHandle(selectCurve(), 'bend', [0, 1.03]).project.walls).toHaveLength(4);
+  });
+
+  test('moves whole when any chord is dragged', () => {
+    const { project } = new ToolDriver(selectTool, buildCurvedRoom()).dragPointer([4.4, -0.8], [4.4, -1.8]);
+    expect(findWallCurve(project, CURVED_WALL.id)?.arc).toMatchObject({ start: [0, -1], end: [6, -1] });
   });
 });

@@ -1,8 +1,12 @@
 import {
   addVectors,
+  type Arc,
   findEntity,
+  findWallCurve,
   findWallGeometry,
   formatLength,
+  getArcMidpoint,
+  getBendBase,
   getCrossProduct,
   getElementOutline,
   getLeftNormal,
@@ -19,6 +23,7 @@ import {
   previewWallMove,
   type Project,
   scaleVector,
+  setWallRadius,
   subtractVectors,
   TOLERANCE,
   toWallCoordinates,
@@ -26,18 +31,22 @@ import {
   type WallEnd,
 } from '@atrio/engine';
 
-import type { EditorContext, PreviewLabel } from '../editorTool';
+import { type EditorContext, type LengthEdit, type PreviewLabel } from '../editorTool';
 import type { DragResult, ElementManipulator } from '../elementHandle';
 import { createWallLengthEdit } from '../lengthEdits';
 import { createLengthLabel, createLinePreview, createOutlinePreview } from '../previewShapes';
 import { snapPointer } from '../snapPointer';
+import { createRadiusLabel } from './curvePreview';
 import { getShapeHandles } from './shapeHandles';
 import { createWallLabel, createWallPreview } from './wallPreview';
 
 const MAX_DRAG_LABEL_COUNT = 3;
 
 function createDragLabels(walls: Wall[], context: EditorContext): PreviewLabel[] {
-  return walls.slice(0, MAX_DRAG_LABEL_COUNT).map((wall) => createWallLabel(wall, context.displayFormat));
+  return walls
+    .filter(({ id }) => !findWallCurve(context.project, id))
+    .slice(0, MAX_DRAG_LABEL_COUNT)
+    .map((wall) => createWallLabel(wall, context.displayFormat));
 }
 
 function dragCorner(wall: Wall, end: WallEnd, target: Point, context: EditorContext): DragResult {
@@ -57,8 +66,9 @@ function dragCorner(wall: Wall, end: WallEnd, target: Point, context: EditorCont
   };
 }
 
-/** Returns the walls that follow `wall`, and whether its joins restrict it to moving sideways. */
-const getMoveConstraints = memoizeByReference((project: Project, wall: Wall) => {
+/** Returns the walls that follow `draggedWall`, and whether its joins restrict it to moving sideways. */
+const getMoveConstraints = memoizeByReference((project: Project, draggedWall: Wall) => {
+  const wall = getBendBase(project, draggedWall);
   const direction = getWallDirection(wall);
   const movedWalls = previewWallMove(project, wall.id, addVectors(direction, getLeftNormal(direction)));
   const movedWall = movedWalls.find(({ id }) => id === wall.id) ?? wall;
@@ -69,10 +79,11 @@ const getMoveConstraints = memoizeByReference((project: Project, wall: Wall) => 
   };
 });
 
-function dragWall(wall: Wall, pointerOffset: Point, context: EditorContext): DragResult {
+function dragWall(draggedWall: Wall, pointerOffset: Point, context: EditorContext): DragResult {
+  const wall = getBendBase(context.project, draggedWall);
   const start = getWallStart(wall);
   const direction = getWallDirection(wall);
-  const { excludedWallIds, isSidewaysOnly } = getMoveConstraints(context.project, wall);
+  const { excludedWallIds, isSidewaysOnly } = getMoveConstraints(context.project, draggedWall);
   const allowedOffset = isSidewaysOnly
     ? scaleVector(getLeftNormal(direction), getCrossProduct(direction, pointerOffset))
     : pointerOffset;
@@ -93,11 +104,19 @@ function dragWall(wall: Wall, pointerOffset: Point, context: EditorContext): Dra
   };
 }
 
+function createRadiusEdit({ id }: Wall, arc: Arc): LengthEdit {
+  return {
+    title: 'wallShapes:curve.radius',
+    segment: [arc.center, getArcMidpoint(arc)],
+    createCommand: (radius) => (project) => setWallRadius(project, { kind: 'wall', id }, radius),
+  };
+}
+
 export const wallManipulator: ElementManipulator = {
   getHandles(wallId, context) {
     const geometry = findWallGeometry(context.project, wallId);
     if (!geometry) return [];
-    const { wall } = geometry;
+    const wall = getBendBase(context.project, geometry.wall);
     return [
       {
         type: 'vertex',
@@ -117,6 +136,9 @@ export const wallManipulator: ElementManipulator = {
     const geometry = findWallGeometry(project, wallId);
     if (!geometry) return [];
     const { wall, length, direction, exteriorSide } = geometry;
+    const arc = findWallCurve(project, wallId)?.arc;
+    if (arc)
+      return [{ ...createRadiusLabel(wall, arc, displayFormat), lengthEdit: createRadiusEdit(wall, arc) }];
     const side = exteriorSide === 'right' ? -1 : 1;
     return [
       {
@@ -136,9 +158,11 @@ export const wallManipulator: ElementManipulator = {
   getHighlight(wallId, { project, selection }) {
     const element = { kind: 'wall', id: wallId } as const;
     const wallOutline = getElementOutline(project, element);
+    const points = getElementOutline(project, { ...element, stretchIndex: selection?.stretchIndex });
+    if (points === wallOutline) return [createOutlinePreview(wallOutline)];
     return [
       createLinePreview([...wallOutline, ...wallOutline.slice(0, 1)], 'thin'),
-      createOutlinePreview(getElementOutline(project, { ...element, stretchIndex: selection?.stretchIndex })),
+      { type: 'polygon', layer: 'walls', points, fill: 'layer', lineWeight: 'thin' },
     ];
   },
 };

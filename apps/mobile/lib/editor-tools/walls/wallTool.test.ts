@@ -1,4 +1,4 @@
-import { getWallLength } from '@atrio/engine';
+import { findWallCurve, getArcMidpoint, getWallLength } from '@atrio/engine';
 import {
   buildEmptyProject,
   buildProjectWithWalls,
@@ -161,4 +161,13 @@ describe('wallTool with a typed length', () => {
   it('discards the length with the chain', () => {
     expect(createDriver().tapPoint([0, 0]).typeLength(4.23).pressDone().state).toEqual(wallTool.initialState);
   });
+});
+
+test('a curved wall bulges away from the building and is selected', () => {
+  const options = { ...wallTool.defaultOptions, mode: 'curved' as const };
+  const { project, selection } = new ToolDriver(wallTool, buildRectangleProject(), { options }).dragPointer(
+    [4, 0],
+    [0, 0],
+  );
+  expect(getArcMidpoint(findWallCurve(project, selection!.id)!.arc)[1]).toBeCloseTo(2 - 2 * Math.SQRT2);
 });

@@ -1,14 +1,22 @@
 import type { Primitive } from '@atrio/drawing';
 import {
+  addCurvedWall,
   addDivider,
   addWall,
   type Command,
+  createArc,
   createWall,
+  DEFAULT_SWEEP,
+  type ElementKind,
   findWallAt,
+  getBounds,
+  getBoundsCenter,
+  getCrossProduct,
   getDirection,
   getDistance,
   getDotProduct,
   getFloorEntities,
+  getFloorGeometry,
   getSegmentDistance,
   getUnitVector,
   getVectorAngle,
@@ -39,6 +47,7 @@ import { findDimensionEdit } from '../lengthEdits';
 import { createLengthLabel, createPolarLabel } from '../previewShapes';
 import { handleSegmentEvent, NO_SEGMENT, type SegmentState } from '../segmentInput';
 import { snapPointer } from '../snapPointer';
+import { createCurvePreview } from './curvePreview';
 import { createDividerPreview, createWallPreview } from './wallPreview';
 import { DEFAULT_WALL_SIZE, type WallMode, type WallToolOptions } from './wallToolOptions';
 
@@ -54,6 +63,8 @@ interface ModeBehavior {
   releaseHint: EditorTextKey;
   createPreview: (segment: Segment, context: WallToolContext) => Primitive;
   createCommand: (segment: Segment, context: WallToolContext) => Command;
+  /** Selects the new element, so that its handle and sheet can finish its shape. */
+  createdKind?: ElementKind;
 }
 
 const INITIAL_STATE: WallToolState = { ...NO_SEGMENT, typedLength: null };
@@ -85,6 +96,14 @@ function createWallInput([start, end]: Segment, { floorId, options }: WallToolCo
   return { floorId, start, end, thickness, ...(height !== null && { height }) };
 }
 
+/** Returns the sweep with which a new curve bulges away from the middle of the floor's walls. */
+function getOutwardSweep(segment: Segment, { project, floorId }: EditorContext): number {
+  const corners = getFloorGeometry(project, floorId).wallRegions.flatMap(({ polygon }) => polygon);
+  if (corners.length === 0) return -DEFAULT_SWEEP;
+  const centerOffset = subtractVectors(getBoundsCenter(getBounds(corners)), segment[0]);
+  return getCrossProduct(getDirection(...segment), centerOffset) > 0 ? DEFAULT_SWEEP : -DEFAULT_SWEEP;
+}
+
 const MODE_BEHAVIORS: Record<WallMode, ModeBehavior> = {
   straight: {
     startHint: 'editor:hints.wallStart',
@@ -92,6 +111,18 @@ const MODE_BEHAVIORS: Record<WallMode, ModeBehavior> = {
     createPreview: (segment, context) =>
       createWallPreview(createWall(context.project, createWallInput(segment, context))),
     createCommand: (segment, context) => (project) => addWall(project, createWallInput(segment, context)),
+  },
+  curved: {
+    startHint: 'editor:hints.wallStart',
+    releaseHint: 'editor:hints.wallRelease',
+    createPreview: (segment, context) =>
+      createCurvePreview(
+        createWall(context.project, createWallInput(segment, context)),
+        createArc(...segment, getOutwardSweep(segment, context)),
+      ),
+    createCommand: (segment, context) => (project) =>
+      addCurvedWall(project, createWallInput(segment, context), getOutwardSweep(segment, context)),
+    createdKind: 'wall',
   },
   divider: {
     startHint: 'walls:hints.dividerStart',
@@ -134,6 +165,7 @@ function addSegment(
   return {
     state: { ...INITIAL_STATE, anchor: isChain && !isOnWallOrDivider(end, context) ? end : null },
     command: MODE_BEHAVIORS[context.options.mode].createCommand(segment, context),
+    createdKind: MODE_BEHAVIORS[context.options.mode].createdKind,
   };
 }
 

@@ -1,6 +1,6 @@
 import { DEFAULT_WALL_THICKNESS, METERS_PER_INCH, type UnitSystem } from '@atrio/engine';
 
-export const WALL_MODES = ['straight', 'divider'] as const;
+export const WALL_MODES = ['straight', 'curved', 'divider'] as const;
 export type WallMode = (typeof WALL_MODES)[number];
 
 export interface WallSize {

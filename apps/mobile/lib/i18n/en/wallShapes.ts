@@ -1,12 +1,18 @@
 export default {
   stretch: {
     title: 'Stretch of wall',
-    subtitle: '{{length}} of a {{wallLength}} wall',
+    subtitle: '{{length}} of {{wallLength}}',
     wholeWall: 'Whole wall',
     deleted: 'Stretch of wall deleted',
     separate: 'Make it a separate wall',
     separateDescription: 'For its own thickness, height or finish',
     separated: 'This stretch is now a separate wall',
+  },
+  curve: {
+    title: 'Curved wall',
+    radius: 'Radius',
+    bend: 'Curve',
+    straighten: 'Straighten',
   },
   openUp: 'Open up',
   openedUp: 'Wall replaced with a divider',

@@ -1,6 +1,6 @@
 export default {
   mode: 'What to draw',
-  modes: { straight: 'Straight', divider: 'Divider' },
+  modes: { straight: 'Straight', curved: 'Curved', divider: 'Divider' },
   hints: {
     dividerStart: 'Drag from wall to wall',
     dividerRelease: 'Lift to place the divider',

@@ -10,6 +10,12 @@ export default {
     separateDescription: 'Para darle otro espesor, altura o acabado',
     separated: 'El tramo ya es un muro aparte',
   },
+  curve: {
+    title: 'Muro curvo',
+    radius: 'Radio',
+    bend: 'Curvar',
+    straighten: 'Enderezar',
+  },
   openUp: 'Abrir',
   openedUp: 'Muro sustituido por un separador',
   pier: {

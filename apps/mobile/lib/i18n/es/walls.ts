@@ -2,7 +2,7 @@ import type english from '../en/walls';
 
 export default {
   mode: 'Qué dibujar',
-  modes: { straight: 'Recto', divider: 'Separador' },
+  modes: { straight: 'Recto', curved: 'Curvo', divider: 'Separador' },
   hints: {
     dividerStart: 'Arrastra de muro a muro',
     dividerRelease: 'Suelta para colocarlo',

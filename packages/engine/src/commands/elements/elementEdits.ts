@@ -1,3 +1,4 @@
+import { getIntervalLength, getValueRange } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import {
   transformAngle,
@@ -10,7 +11,13 @@ import { getDirection, getDotProduct, getLeftNormal, scaleVector } from '../../f
 import { getElementOutline } from '../../geometry/elements/elementQueries';
 import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
-import { getWallDirection, mapWallAxis } from '../../geometry/walls/wallAxis';
+import {
+  getWallDirection,
+  getWallStart,
+  mapWallAxis,
+  toWallCoordinates,
+} from '../../geometry/walls/wallAxis';
+import { getWallRun } from '../../geometry/walls/wallCurves';
 import {
   toElementRefs,
   type ElementEntity,
@@ -21,6 +28,7 @@ import type { Entity, EntityChanges } from '../../model/queries/entities';
 import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import { type Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
 import { insertEntities, updateEntities } from '../entities/entityWriters';
 import { findObjectCopyOffset } from '../objects/objectCommands';
@@ -33,6 +41,7 @@ import {
   removeRoom,
   transformStructure,
 } from '../rooms/roomLayoutCommands';
+import { getBendBase } from '../walls/curveCommands';
 import { removeStretch } from '../walls/stretchCommands';
 import { transformWalls } from '../walls/wallMoveCommands';
 import type { ElementSet } from './elementSet';
@@ -105,15 +114,24 @@ function transformOpenings(
   return chainCommands(acceptEdit(project), ...edits);
 }
 
+/** Returns the offset to the right of a wall that leaves a gap between it and its copy, also if it is curved. */
+function findWallCopyOffset(project: Project, wall: Wall): Point {
+  const base = getBendBase(project, wall);
+  const leftOffsets = getWallRun(project, wall).map(
+    (chord) => toWallCoordinates(base, getWallStart(chord))[1],
+  );
+  const bulge = getIntervalLength(getValueRange(leftOffsets));
+  return scaleVector(getLeftNormal(getWallDirection(base)), -(DUPLICATE_WALL_GAP + wall.thickness + bulge));
+}
+
 export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<Kind>> } = {
   wall: {
     // Beside rooms, walls are part of one rigid structure.
     transformSet: (project, { walls, rooms }, transform) =>
       transformWalls(project, rooms.length === 0 ? walls : [], transform),
     copySet: null,
-    getContents: null,
-    findCopyOffset: (_, wall) =>
-      scaleVector(getLeftNormal(getWallDirection(wall)), -(DUPLICATE_WALL_GAP + wall.thickness)),
+    getContents: (project, wall) => toElementRefs('wall', getWallRun(project, wall)),
+    findCopyOffset: findWallCopyOffset,
     removeEntity: removeStretch,
   },
   divider: {

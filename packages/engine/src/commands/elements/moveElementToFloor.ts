@@ -5,6 +5,7 @@ import { getElementFloorId } from '../../geometry/elements/elementQueries';
 import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
 import { getCarriedObjects } from '../../geometry/object-placement/carriedObjects';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { getWallRun } from '../../geometry/walls/wallCurves';
 import {
   findElement,
   type ElementEntity,
@@ -42,10 +43,8 @@ function getMovedWallHeight(project: Project, wall: Wall, floor: Floor): number 
 }
 
 function moveWallToFloor(project: Project, wall: Wall, floor: Floor): EditResult {
-  return updateEntity(project, 'walls', wall.id, {
-    floorId: floor.id,
-    height: getMovedWallHeight(project, wall, floor),
-  });
+  const changes = { floorId: floor.id, height: getMovedWallHeight(project, wall, floor) };
+  return updateEntities(project, 'walls', new Map(getWallRun(project, wall).map(({ id }) => [id, changes])));
 }
 
 const moveObjectsToFloor = defineCommand((project: Project, objects: PlacedObject[], floorId: string) =>

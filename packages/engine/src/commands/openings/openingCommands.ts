@@ -6,6 +6,7 @@ import { doesOpeningFit } from '../../geometry/openings/openingFit';
 import { placeOpening } from '../../geometry/openings/openingPlacement';
 import { getOpeningCenter, getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getWallDirection } from '../../geometry/walls/wallAxis';
+import { findWallCurve } from '../../geometry/walls/wallCurves';
 import { findEntity, type EntityChanges } from '../../model/queries/entities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -26,6 +27,11 @@ export function validateFit(result: EditResult, openingId?: string): EditResult 
   const opening = findEntity(project, 'openings', openingId ?? createdId);
   const wall = opening && findEntity(project, 'walls', opening.wallId);
   if (!wall) return rejectCommand('elementNotFound');
+  // On a curve, `syncCurves` makes a chord of the opening's width or rejects the command.
+  if (findWallCurve(project, wall.id))
+    return doesOpeningFit({ ...opening, offset: 0, width: 0 }, wall, [])
+      ? result
+      : rejectCommand('openingDoesNotFit');
   const otherOpenings = getWallOpenings(project, wall.id).filter((other) => other !== opening);
   return doesOpeningFit(opening, wall, otherOpenings) ? result : rejectCommand('openingDoesNotFit');
 }

@@ -10,6 +10,7 @@ import {
   type Rejection,
 } from '../entities/editResult';
 import { rejectInvalidChanges } from '../entities/validation';
+import { syncCurves } from './syncCurves';
 import { syncDimensions } from './syncDimensions';
 import { syncObjectHeights } from './syncObjectHeights';
 import { moveObjectsWithWalls } from './syncObjectPositions';
@@ -28,7 +29,7 @@ export function acceptCommand(project: Project, createdIds?: string[]): CommandR
   return { ...acceptEdit(project, createdIds), isSynchronized: true };
 }
 
-/** Updates the piers, rooms, wall-following roofs, objects and dimensions after an edit of `previousProject`. */
+/** Updates the curves, piers, rooms, roofs, objects and dimensions after an edit of `previousProject`. */
 function syncProject(previousProject: Project, editedProject: Project): EditResult {
   const acceptWithinLimits: Edit = (project) => {
     const limitCode = findExceededLimit(project, previousProject);
@@ -36,6 +37,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
   };
   return chainCommands(
     acceptWithinLimits(editedProject),
+    (next) => syncCurves(previousProject, next),
     (next) => syncPiers(previousProject, next),
     (next) => acceptWithinLimits(syncRoofs(syncRooms(next, previousProject), previousProject)),
     (next) => moveObjectsWithWalls(previousProject, next),

@@ -23,6 +23,7 @@ import {
   sliceWall,
   type WallSide,
 } from '../../geometry/walls/wallAxis';
+import { findWallCurve, getWallRun } from '../../geometry/walls/wallCurves';
 import {
   findEndpointAt,
   findWallBody,
@@ -54,7 +55,7 @@ export interface PierOptions {
 export function removeStretch(project: Project, wall: Wall, { stretchIndex }: ElementRef): EditResult {
   const stretch = getWallStretch(project, wall, stretchIndex);
   return isWholeWall(wall, stretch)
-    ? acceptEdit(removeEntities(project, [wall]))
+    ? acceptEdit(removeEntities(project, getWallRun(project, wall)))
     : cutWall(project, wall, [stretch]);
 }
 
@@ -70,7 +71,8 @@ export const openUpStretch = defineCommand((project: Project, element: ElementRe
   const wall = findEntity(project, 'walls', element.id);
   if (!wall) return rejectCommand('elementNotFound');
   const stretch = getWallStretch(project, wall, element.stretchIndex);
-  const dividers = [sliceWall(wall, stretch)].map((part) => ({
+  const parts = findWallCurve(project, wall.id)?.chords ?? [sliceWall(wall, stretch)];
+  const dividers = parts.map((part) => ({
     floorId: wall.floorId,
     ...createWallAxis(...getWallSegment(part)),
   }));

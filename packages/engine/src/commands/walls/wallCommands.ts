@@ -1,3 +1,4 @@
+import { offsetArc } from '../../foundation/math/arc';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
 import { roundCoordinate } from '../../foundation/math/scalar';
@@ -13,6 +14,7 @@ import {
   type WallAxis,
   type WallSide,
 } from '../../geometry/walls/wallAxis';
+import { findWallCurve, getWallRunIds } from '../../geometry/walls/wallCurves';
 import { findWallBody, type WallBody } from '../../geometry/walls/wallGraph';
 import { computeThicknessChange } from '../../geometry/walls/wallMotion';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
@@ -28,6 +30,7 @@ import {
 } from '../../model/schemas/wallSchema';
 import { chainCommands, rejectCommand, type Edit } from '../entities/editResult';
 import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityWriters';
+import { insertCurve } from '../synchronization/curveWriters';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { applyLockSolution } from './applyLockSolution';
 import { moveDividerEnds } from './moveDividerEnds';
@@ -104,12 +107,13 @@ export const updateWalls = defineCommand(
   },
 );
 
+/** Changes a wall, or every chord of its curve. */
 export function updateWall(
   project: Project,
   wallId: string,
   changes: Partial<WallProperties>,
 ): CommandResult {
-  return updateWalls(project, new Map([[wallId, changes]]));
+  return updateWalls(project, new Map(getWallRunIds(project, wallId).map((id) => [id, changes])));
 }
 
 /** Splits a wall at `distance` from its start, or beside the opening there. `createdId` is the second part. */
@@ -147,9 +151,16 @@ export const splitWall = defineCommand((project: Project, wallId: string, distan
   );
 });
 
-/** Returns a copy of `wall`, with the same id, at the position that `addParallelWall` would use. */
-export function getParallelWall(wall: Wall, { distance, side, isClearDistance }: ParallelWallOptions): Wall {
-  const leftOffset = (distance + (isClearDistance ? wall.thickness : 0)) * getSideSign(side);
+export function getParallelOffset(
+  wall: Wall,
+  { distance, side, isClearDistance }: ParallelWallOptions,
+): number {
+  return (distance + (isClearDistance ? wall.thickness : 0)) * getSideSign(side);
+}
+
+/** Returns a copy of the straight `wall`, with the same id, at the position that `addParallelWall` would use. */
+export function getParallelWall(wall: Wall, options: ParallelWallOptions): Wall {
+  const leftOffset = getParallelOffset(wall, options);
   return {
     ...wall,
     ...createWallAxis(getWallPoint(wall, 0, leftOffset), getWallPoint(wall, getWallLength(wall), leftOffset)),
@@ -163,6 +174,10 @@ export const addParallelWall = defineCommand(
     const min = options.isClearDistance ? 0 : wall.thickness;
     if (options.distance < min)
       return rejectCommand('valueOutOfRange', { field: 'distance', min, max: MAX_COORDINATE });
-    return addEntity(project, 'walls', { ...getParallelWall(wall, options), isExisting: false });
+    const arc = findWallCurve(project, wallId)?.arc;
+    if (!arc) return addEntity(project, 'walls', { ...getParallelWall(wall, options), isExisting: false });
+    const leftOffset = getParallelOffset(wall, options);
+    if (leftOffset * Math.sign(arc.sweep) >= arc.radius) return rejectCommand('selfIntersectingCurve');
+    return insertCurve(project, { ...wall, id: createId(), isExisting: false }, offsetArc(arc, leftOffset));
   },
 );

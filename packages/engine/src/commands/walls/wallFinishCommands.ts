@@ -2,6 +2,7 @@ import { findMaterial } from '@atrio/catalog';
 
 import { BUILDING_SYSTEM_DEFAULTS } from '../../geometry/building-systems/buildingSystemDefaults';
 import { WALL_SIDES, type WallSide } from '../../geometry/walls/wallAxis';
+import { getWallRunIds } from '../../geometry/walls/wallCurves';
 import { findWallGeometry, type WallGeometry } from '../../geometry/walls/wallGeometry';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -26,7 +27,9 @@ function updateScope(
   getChanges: (geometry: WallGeometry) => Partial<WallProperties>,
 ): CommandResult {
   const wallIds =
-    'wallId' in scope ? [scope.wallId] : getFloorEntities(project.walls, scope.floorId).map(({ id }) => id);
+    'wallId' in scope
+      ? getWallRunIds(project, scope.wallId)
+      : getFloorEntities(project.walls, scope.floorId).map(({ id }) => id);
   const geometries = wallIds.flatMap((wallId) => findWallGeometry(project, wallId) ?? []);
   if (geometries.length < wallIds.length) return rejectCommand('elementNotFound');
   return updateWalls(

@@ -5,7 +5,8 @@ import { getDotProduct } from '../../foundation/math/vector';
 import { slideOpenings } from '../../geometry/openings/openingFit';
 import { getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getWallDirection, getWallLength, type WallAxis, type WallEnd } from '../../geometry/walls/wallAxis';
-import { findWallBody } from '../../geometry/walls/wallGraph';
+import { findWallCurve } from '../../geometry/walls/wallCurves';
+import { findWallBody, hasVolume } from '../../geometry/walls/wallGraph';
 import { computeEndpointMove, computeLengthChange, computeWallMove } from '../../geometry/walls/wallMotion';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -31,7 +32,9 @@ export function applyWallAxes(project: Project, movedWalls: Wall[]): EditResult 
     const { id, x1, y1, x2, y2 } = movedWall;
     const wall = findEntity(project, 'walls', id);
     if (!wall) return rejectCommand('elementNotFound');
-    if (isTooShort(movedWall) && !isTooShort(wall)) return rejectShortWall();
+    // `syncCurves` divides a curve again when its chords become short.
+    const isChord = findWallCurve(project, id) && hasVolume({ length: getWallLength(movedWall) });
+    if (isTooShort(movedWall) && !isTooShort(wall) && !isChord) return rejectShortWall();
     axes.set(id, { x1, y1, x2, y2 });
     slideOpenings(getWallOpenings(project, id), wall, movedWall).forEach((opening) =>
       openingChanges.set(opening.id, { offset: opening.offset }),
@@ -69,11 +72,13 @@ export const moveWall = defineCommand((project: Project, wallId: string, delta: 
 
 /** Returns the walls that `moveCorner` would change, without validation. It is fast enough for each pointer event. */
 export function previewCornerMove(project: Project, wallId: string, end: WallEnd, target: Point): Wall[] {
-  const endpoint = findWallBody(project, wallId)?.endpoints[end === 'start' ? 0 : 1];
+  const endpoint = (findWallCurve(project, wallId) ?? findWallBody(project, wallId))?.endpoints[
+    end === 'start' ? 0 : 1
+  ];
   return endpoint ? computeEndpointMove([endpoint], () => target) : [];
 }
 
-/** Moves one end of a wall to `target`, with every wall that ends at the same point. */
+/** Moves one end of a wall or of its curve to `target`, with every wall that ends at the same point. */
 export const moveCorner = defineCommand((project: Project, wallId: string, end: WallEnd, target: Point) => {
   if (!findEntity(project, 'walls', wallId)) return rejectCommand('elementNotFound');
   return applyWallAxes(project, previewCornerMove(project, wallId, end, target));

@@ -1,8 +1,9 @@
 import type { ConstructionItemId } from '@atrio/catalog';
 
 import { groupItems } from '../../foundation/math/collections';
-import { roundCoordinate } from '../../foundation/math/scalar';
+import { roundCoordinate, sumBy } from '../../foundation/math/scalar';
 import { getClippedOpeningSize, getWallOpenings } from '../../geometry/openings/openingQueries';
+import { findWallCurve } from '../../geometry/walls/wallCurves';
 import { getFloorWalls, type WallGeometry } from '../../geometry/walls/wallGeometry';
 import type { WallSpan } from '../../geometry/walls/wallSpans';
 import { getFloorEntities } from '../../model/queries/entities';
@@ -22,12 +23,14 @@ const SYSTEM_ITEM_IDS: Record<Exclude<BuildingSystem, 'conventional'>, Construct
   quincha: 'system-quincha',
 };
 
-function getNetAreaTerms({ wall, length }: WallGeometry, openings: Opening[]): Term[] {
-  const openingTerms = openings
-    .map((opening) => getClippedOpeningSize(opening, wall))
+function getNetAreaTerms(project: Project, run: WallGeometry[], runLength: number): Term[] {
+  const openingTerms = run
+    .flatMap(({ wall }) =>
+      getWallOpenings(project, wall.id).map((opening) => getClippedOpeningSize(opening, wall)),
+    )
     .filter(({ width, height }) => width * height > 0)
     .map(({ width, height }) => ({ operands: [width, height], isSubtracted: true }));
-  return [{ operands: [length, wall.height] }, ...openingTerms];
+  return [{ operands: [runLength, run[0].wall.height] }, ...openingTerms];
 }
 
 function getStructureItems({ isExisting, materialId, buildingSystem }: Wall): BudgetItem[] {
@@ -46,23 +49,23 @@ function getLengthsByFinishId(spans: WallSpan[]): Map<string, number> {
   return lengths;
 }
 
-function measureWall(
-  geometry: WallGeometry,
-  openings: Opening[],
-  exteriorGroupId: BomGroupId,
-): Measurement[] {
-  const { id, floorId } = geometry.wall;
+/** Measures a straight wall, or the chords of a curve as one wall. */
+function measureRun(project: Project, run: WallGeometry[], exteriorGroupId: BomGroupId): Measurement[] {
+  const [{ wall }] = run;
+  const { id, floorId } = wall;
+  const runLength = sumBy(run, ({ length }) => length);
   const element = { kind: 'wall', id } as const;
-  const terms = getNetAreaTerms(geometry, openings);
-  const structure = getStructureItems(geometry.wall).map((item): Measurement => ({
+  const terms = getNetAreaTerms(project, run, runLength);
+  const structure = getStructureItems(wall).map((item): Measurement => ({
     groupId: 'walls',
     item,
     element,
     floorId,
     terms,
   }));
-  const spansByGroupId = groupItems(geometry.left.concat(geometry.right), (span) =>
-    span.isExterior ? exteriorGroupId : 'finishes',
+  const spansByGroupId = groupItems(
+    run.flatMap(({ left, right }) => left.concat(right)),
+    (span) => (span.isExterior ? exteriorGroupId : 'finishes'),
   );
   const finishes = [...spansByGroupId].flatMap(([groupId, spans]) =>
     Array.from(getLengthsByFinishId(spans), ([finishId, length]): Measurement => ({
@@ -71,7 +74,7 @@ function measureWall(
       element,
       floorId,
       terms,
-      sideCount: roundCoordinate(length / geometry.length),
+      sideCount: roundCoordinate(length / runLength),
     })),
   );
   return structure.concat(finishes);
@@ -90,11 +93,9 @@ function measureOpening({ id, styleId }: Opening, floorId: string): Measurement 
 /** Measures the structure and the finishes of all walls. */
 export function measureWalls(project: Project): Measurement[] {
   const exteriorGroupId = hasSeparateFacades(project) ? 'facades' : 'finishes';
-  return project.floors
-    .flatMap((floor) => getFloorWalls(project, floor.id).walls)
-    .flatMap((geometry) =>
-      measureWall(geometry, getWallOpenings(project, geometry.wall.id), exteriorGroupId),
-    );
+  const geometries = project.floors.flatMap((floor) => getFloorWalls(project, floor.id).walls);
+  const runs = groupItems(geometries, ({ wall }) => findWallCurve(project, wall.id) ?? wall);
+  return [...runs.values()].flatMap((run) => measureRun(project, run, exteriorGroupId));
 }
 
 export function measureOpenings(project: Project): Measurement[] {

@@ -21,6 +21,7 @@ import type { Solid } from '../solids/solid';
 import { getStairOutline } from '../stairs/stairGeometry';
 import { getWallSolids } from '../wall-solids/wallSolids';
 import { getDividerOutline } from '../walls/dividerGeometry';
+import { findWallCurve, getCurveOutline } from '../walls/wallCurves';
 import { findWallGeometry } from '../walls/wallGeometry';
 import { getStretchOutline, getWallStretch, isWholeWall } from '../walls/wallStretches';
 
@@ -48,6 +49,8 @@ function getOwnFloorId(_project: Project, entity: { floorId: string }): string {
 }
 
 function getWallOutline(project: Project, wall: Wall, { stretchIndex }: ElementRef): Point[] {
+  const curve = findWallCurve(project, wall.id);
+  if (curve) return getCurveOutline(curve);
   const stretch = getWallStretch(project, wall, stretchIndex);
   if (!isWholeWall(wall, stretch)) return getStretchOutline(wall, stretch);
   return findWallGeometry(project, wall.id)?.outline ?? [];

@@ -1,12 +1,17 @@
-import { getIntervalLength, subtractIntervals } from '../../foundation/math/interval';
+import { getArcDistance, getArcLength } from '../../foundation/math/arc';
+import { findMinimum } from '../../foundation/math/collections';
+import { createCenteredInterval, getIntervalLength, subtractIntervals } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { clampValue, roundCoordinate, roundToStep, TOLERANCE } from '../../foundation/math/scalar';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { getWallLength, toWallCoordinates, type WallSide } from '../walls/wallAxis';
+import { createChord } from '../walls/arcWalls';
+import { getWallLength, getWallPoint, sliceWall, toWallCoordinates, type WallSide } from '../walls/wallAxis';
+import { findWallCurve, getAttachedEndpoints, getWallRun, type WallCurve } from '../walls/wallCurves';
 import { findWallBody, getFloorWallGraph } from '../walls/wallGraph';
 import { findWallAt, getJoinIntervals, getWallFaceDistance } from '../walls/wallQueries';
+import { findFreeSlot, getJambWidth, getOpeningSlot, getSlotLength, getSlotPosition } from './curveOpenings';
 import { findFreeOffset, type OpeningRectangle } from './openingFit';
 import { getOpeningInterval, getWallOpenings } from './openingQueries';
 
@@ -20,6 +25,7 @@ export interface PlacementOptions extends Omit<OpeningRectangle, 'offset'> {
 }
 
 export interface WallPlacement {
+  /** On a curve, the line of the chord that the opening will get. */
   wall: Wall;
   /** The fields to pass to `addOpening` or `updateOpening`. */
   position: OpeningRectangle & { wallId: string };
@@ -88,6 +94,43 @@ function snapOffset(offset: number, width: number, { start, end }: CornerDistanc
     : start + roundToStep(offset - start, step);
 }
 
+/** Positions an opening on `curve` as near to `point` as other openings and joined walls allow. */
+function placeOnCurve(
+  project: Project,
+  curve: WallCurve,
+  point: Point,
+  options: PlacementOptions,
+): WallPlacement {
+  const { arc, bodies, chords } = curve;
+  const [firstChord] = chords;
+  const { width } = options;
+  const { height, sill } = options.allowsShrinking ? shrinkToWall(options, firstChord, []) : options;
+  const joins = getAttachedEndpoints(bodies).map((endpoint) =>
+    createCenteredInterval(getArcDistance(arc, endpoint.point), endpoint.body.halfThickness),
+  );
+  const otherSlots = chords.flatMap((chord) =>
+    getWallOpenings(project, chord.id)
+      .filter(({ id }) => id !== options.openingId)
+      .map((opening) => getOpeningSlot(arc, chord, opening)),
+  );
+  const middle = getArcLength(arc) / 2;
+  const distanceFromMiddle = getArcDistance(arc, point) - middle;
+  const centerDistance =
+    middle + (options.step ? roundToStep(distanceFromMiddle, options.step) : distanceFromMiddle);
+  const freeSlot = findFreeSlot(arc, centerDistance, getSlotLength(arc, firstChord, width), [
+    ...joins,
+    ...otherSlots,
+  ]);
+  const slot = freeSlot ?? createCenteredInterval(centerDistance, width);
+  const { wallId, offset } = getSlotPosition(curve, slot);
+  const chord = createChord({ ...firstChord, id: wallId }, arc, slot);
+  return {
+    wall: sliceWall(chord, { start: getJambWidth(chord) - offset, end: getWallLength(chord) }),
+    position: { wallId, offset, width, height, sill },
+    fits: freeSlot !== undefined && sill + height <= firstChord.height + TOLERANCE,
+  };
+}
+
 /** Positions an opening on a wall as near to `centerDistance` as other openings and joined walls allow. */
 export function placeOpening(
   project: Project,
@@ -97,6 +140,8 @@ export function placeOpening(
 ): WallPlacement | null {
   const wall = findEntity(project, 'walls', wallId);
   if (!wall) return null;
+  const curve = findWallCurve(project, wallId);
+  if (curve) return placeOnCurve(project, curve, getWallPoint(wall, centerDistance), options);
   const joins = getJoinObstacles(project, wallId);
   const { width, height, sill } = options.allowsShrinking ? shrinkToWall(options, wall, joins) : options;
   const exactOffset = centerDistance - width / 2;
@@ -123,7 +168,9 @@ export function findOpeningPlacement(
   point: Point,
   options: PlacementOptions & { tolerance: number; currentWallId?: string },
 ): (WallPlacement & { pointerSide: WallSide }) | null {
-  const currentWall = findEntity(project, 'walls', options.currentWallId ?? '');
+  const host = findEntity(project, 'walls', options.currentWallId ?? '');
+  const currentWall =
+    host && findMinimum(getWallRun(project, host), (part) => getWallFaceDistance(part, point));
   const maxDistance = currentWall ? getWallFaceDistance(currentWall, point) - WALL_CHANGE_DISTANCE : Infinity;
   const nearerWall =
     maxDistance >= 0
@@ -132,6 +179,9 @@ export function findOpeningPlacement(
   const wall = nearerWall ?? currentWall;
   if (!wall) return null;
   const [distance, leftOffset] = toWallCoordinates(wall, point);
-  const placement = placeOpening(project, wall.id, distance, options);
+  const curve = findWallCurve(project, wall.id);
+  const placement = curve
+    ? placeOnCurve(project, curve, point, options)
+    : placeOpening(project, wall.id, distance, options);
   return placement && { ...placement, pointerSide: leftOffset >= 0 ? 'left' : 'right' };
 }

@@ -8,14 +8,15 @@ import { findFloorBelow } from '../../model/queries/floorQueries';
 import type { Divider } from '../../model/schemas/dividerSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getWallBounds, getWallDirection, getWallSegment, type WallAxis } from '../walls/wallAxis';
-import { getFloorWallGraph } from '../walls/wallGraph';
+import { isCurveJoint } from '../walls/wallCurves';
+import { type Endpoint, getFloorWallGraph } from '../walls/wallGraph';
 
 /** The part of a `WallBody` that snapping uses, which a divider has too. */
 interface SnapLine {
   wall: WallAxis & { id: string };
   direction: Point;
   halfThickness: number;
-  endpoints: { point: Point }[];
+  endpoints: (Endpoint | { point: Point })[];
 }
 
 /** Returns the snappable walls and dividers of one floor that intersect `bounds`. */
@@ -53,7 +54,11 @@ export function searchAround(searchWalls: WallSearch, point: Point, radius: numb
 
 function getEndpointPositions(bodies: SnapLine[]): Point[] {
   const positions: Point[] = [];
-  bodies.forEach(({ endpoints }) => positions.push(endpoints[0].point, endpoints[1].point));
+  bodies.forEach(({ endpoints }) =>
+    endpoints.forEach((endpoint) => {
+      if (!('body' in endpoint && isCurveJoint(endpoint))) positions.push(endpoint.point);
+    }),
+  );
   return positions;
 }
 

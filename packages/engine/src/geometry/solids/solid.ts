@@ -36,6 +36,8 @@ export interface Face {
   normals?: Point3[];
   /** Direction of the texture's u axis. Defaults to the horizontal direction in the face's plane. */
   textureAxis?: Point3;
+  /** The texture's u coordinate in meters for each vertex, where it follows a curved surface. */
+  textureDistances?: number[];
 }
 
 /** The transform of a door leaf from its closed pose to its open pose. */

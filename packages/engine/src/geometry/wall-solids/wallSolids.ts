@@ -1,5 +1,6 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { memoizeByValue } from '../../foundation/caches/valueCache';
+import { type Arc } from '../../foundation/math/arc';
 import { isInInterval } from '../../foundation/math/interval';
 import type { Region } from '../../foundation/math/point';
 import { isPointInAnyRegion } from '../../foundation/math/polygon';
@@ -23,8 +24,10 @@ import {
   type WallPiece,
 } from '../wall-pieces/wallPieces';
 import { getWallPoint } from '../walls/wallAxis';
+import { findBodyCurve } from '../walls/wallCurves';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { getFloorWallGraph, hasVolume } from '../walls/wallGraph';
+import { smoothChordFaces } from './smoothChordFaces';
 import { getWallCrossings, type WallCrossing } from './wallCrossings';
 import { getWallHoles } from './wallHoles';
 import { buildLedges } from './wallLedges';
@@ -45,6 +48,8 @@ interface WallContext {
   openings: Opening[];
   crossings: WallCrossing[];
   isDetailed: boolean;
+  /** The curve that the wall is a chord of. */
+  arc: Arc | undefined;
 }
 
 const NO_SLAB: Region[] = [];
@@ -87,7 +92,7 @@ function getWallPieces(
 }
 
 const buildWallSolids = memoizeByValue(
-  (geometry: WallGeometry, { limits, openings, crossings, isDetailed }: WallContext): Solid[] => {
+  (geometry: WallGeometry, { limits, openings, crossings, isDetailed, arc }: WallContext): Solid[] => {
     if (!hasVolume(geometry)) return [];
     const { wall } = geometry;
     const profiles = openings
@@ -96,7 +101,12 @@ const buildWallSolids = memoizeByValue(
     const isFacade = geometry.exteriorSide !== null;
     const solids: Solid[] = [];
     const appendSolid = (faces: Face[]): number =>
-      solids.push({ elementId: wall.id, layer: 'walls', faces, isFacade });
+      solids.push({
+        elementId: wall.id,
+        layer: 'walls',
+        faces: arc ? smoothChordFaces(faces, geometry, arc) : faces,
+        isFacade,
+      });
     getWallPieces(geometry, limits, crossings).forEach((piece) => {
       buildWallPiece(piece, profiles, isDetailed).forEach(appendSolid);
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
@@ -118,6 +128,7 @@ export function* generateWallSolids(project: Project, floorId: string): Generato
       openings: getWallHoles(project, graph.bodies[index]),
       crossings: getWallCrossings(crossingContext, index),
       isDetailed,
+      arc: findBodyCurve(graph.bodies[index])?.arc,
     });
   }
 }

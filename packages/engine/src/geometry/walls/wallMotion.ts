@@ -1,3 +1,4 @@
+import { createArc, getArcDistance, getArcPoint } from '../../foundation/math/arc';
 import type { Point } from '../../foundation/math/point';
 import { clampValue } from '../../foundation/math/scalar';
 import { intersectLines } from '../../foundation/math/segment';
@@ -5,6 +6,7 @@ import {
   addVectors,
   areParallel,
   areTransverse,
+  getDirection,
   getDistance,
   getDotProduct,
   getLeftNormal,
@@ -13,6 +15,14 @@ import {
 } from '../../foundation/math/vector';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { createWallAxis, getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from './wallAxis';
+import {
+  findBodyCurve,
+  findRunCrossing,
+  getAttachedEndpoints,
+  getCurves,
+  isCurveJoint,
+  type WallCurve,
+} from './wallCurves';
 import type { Endpoint, WallBody } from './wallGraph';
 
 /** The new position of each endpoint that an edit moves. */
@@ -54,15 +64,17 @@ function isContinued(endpoint: Endpoint): boolean {
   return getNeighbors(endpoint).some(({ direction }) => areParallel(direction, endpoint.direction));
 }
 
-function findTransverseNeighbor(endpoint: Endpoint): WallBody | undefined {
-  return getNeighbors(endpoint).find(({ direction }) => areTransverse(direction, endpoint.direction));
+function findTransverseNeighbor(endpoint: Endpoint, direction: Point): WallBody | undefined {
+  return getNeighbors(endpoint).find(
+    (body) => !findBodyCurve(body) && areTransverse(body.direction, direction),
+  );
 }
 
 /** Moves the junction of `endpoint` to `target`, unless `motion` already moves it. */
 function moveJunction(motion: Motion, endpoint: Endpoint, target: Point): void {
   if (motion.has(endpoint) || getDistance(endpoint.point, target) < MIN_DISPLACEMENT) return;
   getCornerEndpoints(endpoint)
-    .filter((member) => !motion.has(member))
+    .filter((member) => !motion.has(member) && !isCurveJoint(member))
     .forEach((member) =>
       motion.set(member, addVectors(target, subtractVectors(member.point, endpoint.point))),
     );
@@ -100,13 +112,40 @@ function moveHostedEndpoints(motion: Motion, host: WallBody, nextHost: Wall): vo
   });
 }
 
+/** Extends or shortens the walls that end along the run of `bodies`, so that they end in `nextRun`. */
+function moveAttachedEndpoints(motion: Motion, bodies: WallBody[], nextRun: readonly Wall[]): void {
+  for (const endpoint of getAttachedEndpoints(bodies)) {
+    const crossing = findRunCrossing(nextRun, endpoint.point, endpoint.direction);
+    if (crossing) moveJunction(motion, endpoint, crossing);
+  }
+}
+
+/** Moves the joints of `curve` so that it keeps its sweep between the new positions of its ends. */
+function moveCurveJoints(motion: Motion, { arc, bodies, endpoints }: WallCurve): void {
+  const [start, end] = endpoints.map((endpoint) => motion.get(endpoint) ?? endpoint.point);
+  const nextArc = createArc(start, end, arc.sweep);
+  for (const joint of bodies.flatMap((body) => body.endpoints).filter(isCurveJoint)) {
+    const distance = (getArcDistance(arc, joint.point) * nextArc.radius) / arc.radius;
+    motion.set(joint, nextArc.radius > 0 ? getArcPoint(nextArc, distance) : start);
+  }
+  moveAttachedEndpoints(
+    motion,
+    bodies,
+    bodies.map((body) => applyMotion(motion, body)),
+  );
+}
+
 /** Returns every wall that `motion` changes, directly or through T-junctions. */
 function resolveMotion(motion: Motion): Wall[] {
   const movedBodies = new Set<WallBody>();
   // Map.forEach also visits the endpoints that are added during the iteration.
-  motion.forEach((_, { body }) => {
+  motion.forEach((_, endpoint) => {
+    const { body } = endpoint;
+    const curve = findBodyCurve(body);
     movedBodies.add(body);
-    if (body.hostedEndpoints.length > 0) moveHostedEndpoints(motion, body, applyMotion(motion, body));
+    if (curve?.endpoints.includes(endpoint)) moveCurveJoints(motion, curve);
+    if (!curve && body.hostedEndpoints.length > 0)
+      moveHostedEndpoints(motion, body, applyMotion(motion, body));
   });
   return [...movedBodies].map((body) => applyMotion(motion, body));
 }
@@ -117,33 +156,52 @@ function getCollinearChain(body: WallBody): Set<WallBody> {
   chain.forEach((member) =>
     member.endpoints
       .flatMap(getNeighbors)
-      .filter((neighbor) => areParallel(neighbor.direction, body.direction))
+      .filter((neighbor) => !findBodyCurve(neighbor) && areParallel(neighbor.direction, body.direction))
       .forEach((neighbor) => chain.add(neighbor)),
   );
   return chain;
 }
 
+/** Returns where a wall along `direction` through `shiftedPoint` meets the wall or curve that `endpoint` ends on. */
+function findShiftedJunction(endpoint: Endpoint, direction: Point, shiftedPoint: Point): Point | null {
+  const neighbor = findTransverseNeighbor(endpoint, direction);
+  if (neighbor) return intersectLines(endpoint.point, neighbor.direction, shiftedPoint, direction);
+  const curve = getCurves(getNeighbors(endpoint)).find(({ bodies }) =>
+    getAttachedEndpoints(bodies).includes(endpoint),
+  );
+  return findRunCrossing(curve?.chords ?? [], shiftedPoint, direction) ?? null;
+}
+
+/** Moves `endpoints` by the component of `delta` that is perpendicular to `direction`. */
+function shiftEndpoints(motion: Motion, endpoints: Endpoint[], direction: Point, delta: Point): void {
+  const normal = getLeftNormal(direction);
+  const shift = scaleVector(normal, getDotProduct(delta, normal));
+  for (const endpoint of endpoints) {
+    const shiftedPoint = addVectors(endpoint.point, shift);
+    moveJunction(motion, endpoint, findShiftedJunction(endpoint, direction, shiftedPoint) ?? shiftedPoint);
+  }
+}
+
+function shiftCurve(motion: Motion, { arc, endpoints }: WallCurve, delta: Point): void {
+  if (!endpoints.every(isFreeEnd))
+    return shiftEndpoints(motion, endpoints, getDirection(arc.start, arc.end), delta);
+  for (const endpoint of endpoints) moveJunction(motion, endpoint, addVectors(endpoint.point, delta));
+}
+
 /** Moves the chain of `body` by the component of `delta` that is perpendicular to it. */
 function shiftChain(motion: Motion, body: WallBody, delta: Point): void {
-  const normal = getLeftNormal(body.direction);
-  const shift = scaleVector(normal, getDotProduct(delta, normal));
   getCollinearChain(body).forEach(({ endpoints }) =>
-    endpoints.forEach((endpoint) => {
-      const shiftedPoint = addVectors(endpoint.point, shift);
-      const neighbor = findTransverseNeighbor(endpoint);
-      const crossing =
-        neighbor && intersectLines(endpoint.point, neighbor.direction, shiftedPoint, body.direction);
-      moveJunction(motion, endpoint, crossing ?? shiftedPoint);
-    }),
+    shiftEndpoints(motion, endpoints, body.direction, delta),
   );
 }
 
 /**
- * Returns the walls that change when `bodies` move together by `delta`. A wall that is joined to one that stays moves
+ * Returns the walls that change when `selection` moves together by `delta`. A wall that is joined to one that stays moves
  * only sideways.
  */
-export function computeWallMove(bodies: WallBody[], delta: Point): Wall[] {
-  const selectedBodies = new Set(bodies);
+export function computeWallMove(selection: WallBody[], delta: Point): Wall[] {
+  const selectedBodies = new Set(selection);
+  const bodies = selection.filter((body) => !findBodyCurve(body));
   const shiftedBodies = new Set(bodies.flatMap((body) => [...getCollinearChain(body)]));
   const unconstrainedEndpoints = bodies
     .filter(({ endpoints }) => endpoints.flatMap(getNeighbors).every((other) => selectedBodies.has(other)))
@@ -160,6 +218,7 @@ export function computeWallMove(bodies: WallBody[], delta: Point): Wall[] {
   for (const endpoint of unconstrainedEndpoints.concat(sharedCorners))
     moveJunction(motion, endpoint, addVectors(endpoint.point, delta));
   for (const body of bodies) shiftChain(motion, body, delta);
+  for (const curve of getCurves(selection)) shiftCurve(motion, curve, delta);
   return resolveMotion(motion);
 }
 
@@ -177,9 +236,16 @@ export function computeLengthChange(body: WallBody, length: number): Wall[] {
   const delta = scaleVector(endpoint.direction, body.length - length);
   const motion: Motion = new Map();
   moveJunction(motion, endpoint, addVectors(endpoint.point, delta));
-  const neighbor = findTransverseNeighbor(endpoint);
+  const neighbor = findTransverseNeighbor(endpoint, body.direction);
   if (neighbor) shiftChain(motion, neighbor, delta);
   return resolveMotion(motion);
+}
+
+/** Returns the other walls that change when `nextRun` replaces the run of `bodies` between the same ends. */
+export function computeRunChange(bodies: WallBody[], nextRun: readonly Wall[]): Wall[] {
+  const motion: Motion = new Map();
+  moveAttachedEndpoints(motion, bodies, nextRun);
+  return resolveMotion(motion).filter(({ id }) => !bodies.some(({ wall }) => wall.id === id));
 }
 
 /** Returns the walls that must become longer to reach each `body` when it gets its new `thickness`. */

@@ -5,6 +5,7 @@ import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
 import { getWallLength, getWallPoint, getWallSegment, toWallCoordinates } from './wallAxis';
+import { findWallCurve } from './wallCurves';
 import { findWallBody, getFloorWallGraph } from './wallGraph';
 import { getJoinIntervals, getWallFaceDistance } from './wallQueries';
 
@@ -21,9 +22,10 @@ function getJunctionDistances(project: Project, wall: Wall): number[] {
   ].sort((a, b) => a - b);
 }
 
-/** Returns the parts of the center line of `wall` between its junctions, from its start to its end. */
+/** Returns the parts of the center line of `wall` between its junctions, from its start. A curve is not divided. */
 export function getWallStretches(project: Project, wall: Wall): Interval[] {
   const length = getWallLength(wall);
+  if (findWallCurve(project, wall.id)) return [{ start: 0, end: length }];
   const minLength = Math.max(MIN_WALL_LENGTH, wall.thickness) + TOLERANCE;
   const starts = [0];
   for (const distance of getJunctionDistances(project, wall)) {
