@@ -22,7 +22,7 @@ import {
   renderSvg,
 } from '@test/plan-pictures/renderPicture';
 
-import { type RecognizedPlan, recognizePlan, recognizePlanInSteps } from './recognizePlan';
+import { type RecognizedPlan, recognizePlan, recognizePlanInSteps } from '../index';
 
 const GEOMETRY_ISSUE_CODES = ['overlappingWalls', 'wallGap', 'openingExceedsWallLength', 'blockedDoor'];
 /** In meters. */

@@ -4,6 +4,7 @@ import { extractInk } from './ink/extractInk';
 import { createGrayImage, getWorkingScale, type PlanImage } from './ink/grayImage';
 import { type Drawing, isolateDrawing } from './ink/isolateDrawing';
 import { runStage } from './math/stage';
+import type { Strip } from './math/strip';
 import { closeOutline } from './openings/closeOutline';
 import { estimateScale } from './openings/estimateScale';
 import { examineGaps } from './openings/examineGaps';
@@ -15,11 +16,11 @@ import { closeCracks } from './plan/closeCracks';
 import { createElements } from './plan/createElements';
 import { removeDanglingOpenings, removeSpurs } from './plan/removeSpurs';
 import { isConclusive, scoreBuilding } from './plan/scoreBuilding';
-import { areFacesStraight, findFaces } from './walls/findFaces';
+import { areFacesStraight, findFaces, haveSimilarLength } from './walls/findFaces';
 import { fitStrips } from './walls/fitStrips';
 import { removeTextures } from './walls/removeTextures';
-import { createWallMask } from './walls/wallMask';
-import { WALL_STYLES, type WallStyle } from './walls/wallStyles';
+import { createWallMask, type WallMask } from './walls/wallMask';
+import { WALL_STYLES } from './walls/wallStyles';
 
 export interface RecognizedPlan {
   /** Empty if the picture shows no plan. The walls share a `floorId` that belongs to no project. */
@@ -46,11 +47,8 @@ function assertImageSize({ width, height, data }: PlanImage): void {
   }
 }
 
-function* findBuilding(drawing: Drawing, style: WallStyle): Task<Building | null> {
-  const wallMask = yield* runStage(0, createWallMask(drawing, style));
-  const faces = yield* runStage(0.2, findFaces(wallMask.mask));
-  if (!areFacesStraight(faces)) return null;
-  const rectangles = yield* runStage(0.3, fitStrips(wallMask, faces));
+function* findBuilding(drawing: Drawing, wallMask: WallMask, faces: Strip[]): Task<Building> {
+  const rectangles = yield* runStage(0.2, fitStrips(wallMask, faces));
   const strips = yield* runStage(0.3, removeTextures(rectangles, drawing.ink));
   const candidates = yield* runStage(0.4, examineGaps(strips, wallMask, drawing));
   const pixelsPerMeter = estimateScale(candidates, wallMask.mainThickness);
@@ -70,23 +68,20 @@ function* findBuilding(drawing: Drawing, style: WallStyle): Task<Building | null
 
 /** Tries the wall styles in turn. Returns null if none of them gives a floor plan. */
 function* findBestBuilding(drawing: Drawing): Task<Building | null> {
-  let bestBuilding: Building | null = null;
-  let bestScore = 0;
+  let best: { building: Building; score: number; faces: Strip[] } | undefined;
   for (const [index, style] of WALL_STYLES.entries()) {
     // Most pictures need only the first style, so each style takes half of the remaining progress.
-    const building = yield* runSubtask(
-      findBuilding(drawing, style),
-      1 - 0.5 ** index,
-      1 - 0.5 ** (index + 1),
-    );
-    if (!building) continue;
+    const [start, end] = [1 - 0.5 ** index, 1 - 0.5 ** (index + 1)];
+    const wallMask = yield* runStage(start, createWallMask(drawing, style));
+    const faces = yield* runStage(start, findFaces(wallMask.mask));
+    if (!areFacesStraight(faces) || (best && haveSimilarLength(faces, best.faces))) continue;
+    const building = yield* runSubtask(findBuilding(drawing, wallMask, faces), start, end);
     const score = scoreBuilding(building);
-    if (score <= MIN_SCORE_GAIN * bestScore) continue;
-    if (isConclusive(building)) return building;
-    bestBuilding = building;
-    bestScore = score;
+    if (score <= MIN_SCORE_GAIN * (best?.score ?? 0)) continue;
+    best = { building, score, faces };
+    if (isConclusive(building)) break;
   }
-  return bestBuilding;
+  return best?.building ?? null;
 }
 
 /** Finds the walls, doors and windows in a picture of a floor plan. */

@@ -90,9 +90,10 @@ export function* extractInk(gray: Raster): Stage<Raster> {
         interpolateGrid(paperTones, (start + end) / 2 / gray.width, row / gray.height),
       );
       const contrast = Math.max(MIN_CONTRAST, paperTone - inkTone);
+      const gain = Math.floor((255 << 8) / contrast);
       for (let column = start; column < end; column++) {
         const difference = paperTone - sign * source[column];
-        if (difference > 0) target[column] = difference < contrast ? (255 * difference) / contrast : 255;
+        if (difference > 0) target[column] = difference < contrast ? (difference * gain) >> 8 : 255;
       }
     }
   });

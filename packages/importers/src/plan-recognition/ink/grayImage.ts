@@ -12,8 +12,8 @@ export interface PlanImage {
 const WORKING_PIXEL_COUNT = 640_000;
 const MAX_WORKING_SIDE = 2400;
 const MAX_MAGNIFICATION = 2;
-/** A block of source pixels is averaged from at most this many columns and rows. */
-const MAX_BLOCK_SAMPLE_COUNT = 2;
+/** A block of source pixels is averaged from at most this many pixels on its diagonal. */
+const MAX_BLOCK_SAMPLE_COUNT = 3;
 
 /** Returns the number of working pixels for each pixel of `image`. */
 export function getWorkingScale({ width, height }: PlanImage): number {
@@ -30,21 +30,24 @@ function* averageBlocks(image: PlanImage, blockSize: number): Stage<Raster> {
     width: Math.floor(image.width / blockSize),
     height: Math.floor(image.height / blockSize),
   });
-  const stride = Math.ceil(blockSize / MAX_BLOCK_SAMPLE_COUNT);
-  const sampleOffsets: number[] = [];
-  for (let y = 0; y < blockSize; y += stride) {
-    for (let x = 0; x < blockSize; x += stride) sampleOffsets.push(4 * (y * image.width + x));
-  }
+  const sampleCount = Math.min(blockSize, MAX_BLOCK_SAMPLE_COUNT);
+  const sampleOffsets = Array.from(
+    { length: sampleCount },
+    (_, index) => 4 * (image.width + 1) * Math.floor(((index + 0.5) * blockSize) / sampleCount),
+  );
+  gray.data.fill(255);
   yield* forEachRow(gray.height, (row) => {
     const { data } = image;
-    const { width, data: target } = gray;
-    const sampleCount = sampleOffsets.length;
-    target.fill(255, row * width, (row + 1) * width);
+    const target = gray.data;
+    const endIndex = (row + 1) * gray.width;
+    const stride = 4 * blockSize;
+    // Multiplying by this and shifting by 16 bits divides by 255 × `sampleCount`.
+    const weight = Math.floor(258 / sampleCount);
     for (const sampleOffset of sampleOffsets) {
-      let index = 4 * row * blockSize * image.width + sampleOffset;
-      for (let column = 0; column < width; column++, index += 4 * blockSize) {
-        const luminance = (77 * data[index] + 150 * data[index + 1] + 29 * data[index + 2]) >> 8;
-        target[row * width + column] -= (((255 - luminance) * data[index + 3]) / (255 * sampleCount)) | 0;
+      let offset = row * stride * image.width + sampleOffset;
+      for (let index = row * gray.width; index < endIndex; index++, offset += stride) {
+        const darkness = 255 - ((77 * data[offset] + 150 * data[offset + 1] + 29 * data[offset + 2]) >> 8);
+        if (darkness > 0) target[index] -= (darkness * data[offset + 3] * weight) >> 16;
       }
     }
   });

@@ -15,6 +15,6 @@ describe('findThinLines', () => {
     { name: 'the edge of a wall', svg: '<path d="M50 107H150" stroke-width="14"/>', expected: false },
   ])('marks $name as horizontal: $expected', async ({ svg, expected }) => {
     const lines = completeStage(findThinLines(await renderInk(svg)));
-    expect((getPixel(lines, 100, 100) & getOrientationBits(1, 0)) !== 0).toBe(expected);
+    expect((getPixel(lines, 100, 100) & getOrientationBits(0)) !== 0).toBe(expected);
   });
 });

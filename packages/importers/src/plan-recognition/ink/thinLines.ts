@@ -5,9 +5,9 @@ import { createRaster, forEachRow, getRuns, type Raster, thresholdRaster } from 
 export const MIN_LINE_CONTRAST = 14;
 const ORIENTATION_COUNT = 4;
 
-/** Returns the bits of `findThinLines` for the two orientations nearest to that of the vector (x, y). */
-export function getOrientationBits(x: number, y: number): number {
-  const index = Math.floor((Math.atan2(y, x) / Math.PI + 1) * ORIENTATION_COUNT);
+/** Returns the bits of `findThinLines` for the two orientations nearest to `degrees`, which is above -360. */
+export function getOrientationBits(degrees: number): number {
+  const index = Math.floor((degrees / 180 + 2) * ORIENTATION_COUNT);
   return (1 << (index % ORIENTATION_COUNT)) | (1 << ((index + 1) % ORIENTATION_COUNT));
 }
 

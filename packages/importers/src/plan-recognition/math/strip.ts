@@ -111,6 +111,9 @@ function getProjectedSeparation(other: Strip, strip: Strip): number {
 
 /** Returns true if `a` and `b` are at most `maxDistance` apart. A negative `maxDistance` requires an overlap. */
 export function doStripsTouch(a: Strip, b: Strip, maxDistance: number): boolean {
+  const reach = a.length + a.thickness + b.length + b.thickness + 2 * Math.abs(maxDistance);
+  if (Math.abs(a.origin[0] - b.origin[0]) > reach || Math.abs(a.origin[1] - b.origin[1]) > reach)
+    return false;
   return getProjectedSeparation(a, b) <= maxDistance && getProjectedSeparation(b, a) <= maxDistance;
 }
 

@@ -5,7 +5,7 @@ import { findDoorSymbol } from './doorSymbols';
 
 async function findSymbol(path: string) {
   const { thinLines } = await renderDrawing(`<path d="${path}"/>`);
-  return findDoorSymbol(thinLines, createStrip([100, 100], [160, 100], 8));
+  return findDoorSymbol(thinLines, createStrip([100, 100], [160, 100], 8), 4);
 }
 
 describe('findDoorSymbol', () => {

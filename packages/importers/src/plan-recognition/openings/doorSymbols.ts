@@ -1,4 +1,13 @@
-import { findMinimum, getUnitVector, offsetPoint, type Opening, type Point } from '@atrio/engine';
+import {
+  findMinimum,
+  getUnitVector,
+  getVectorAngle,
+  isInInterval,
+  offsetPoint,
+  type Opening,
+  type Point,
+  toRadians,
+} from '@atrio/engine';
 
 import { getOrientationBits } from '../ink/thinLines';
 import { createStrip, getStripPoint, reverseStrip, type Strip } from '../math/strip';
@@ -31,29 +40,33 @@ export const LEAF_SCORE = 1;
 const MISSING_LEAF_PENALTY = 0.5;
 /** The sine of 67°. */
 const MAX_AJAR_SINE = 0.92;
-const LEAF_COUNTS = [1, 2, 4];
-const MIN_LEAF_LENGTH = 10;
+/** Of a folding door or a row of wardrobe doors, only the two outer leaves are matched. */
+const LEAF_COUNTS = [1, 2, 4, 6];
+/** In pixels. */
+const LEAF_LENGTHS = { start: 10, end: 180 };
+/** In degrees from the closed position. */
 const ARC_ANGLES = [12, 19, 26, 33, 40, 47, 54, 61, 68, 75];
 const LEAF_ANGLES = [10, 14, 18, 22, 26, 30, 34, 38, 42, 46, 50, 54, 58, 62, 66, 70, 74, 78, 82, 86, 90, 94];
+/** Relative to the leaf's length. A line that continues this far is no leaf. */
 const OVERSHOOT_POSITION = 1.2;
+/** Pixels between the face of the wall and the tip of a leaf, which the lines of a window do not reach. */
 const MIN_LEAF_CLEARANCE = 5;
 /** Fractions of the leaf's length. */
 const LEAF_SAMPLE_POSITIONS = [0.8, 0.72, 0.64, 0.56, 0.48, 0.4, 0.32, 0.24];
 const RADIUS_RATIOS = { min: 0.76, max: 1.15 };
 const RADIUS_STEP = 2;
-const MAX_ARC_MISS_COUNT = 2;
+const MAX_ARC_MISS_COUNT = 3;
 const HINGE_SPACING = 4;
 
-function createRays({ direction: [x, y] }: Strip, swingSign: number, angles: number[]): Ray[] {
+function createRays(gap: Strip, swingSign: number, angles: number[]): Ray[] {
+  const gapAngle = getVectorAngle(gap.direction);
   return angles.map((angle) => {
-    const unit = getUnitVector(swingSign * angle);
-    const rayX = x * unit[0] - y * unit[1];
-    const rayY = y * unit[0] + x * unit[1];
+    const rayAngle = gapAngle + swingSign * angle;
     return {
-      direction: [rayX, rayY],
-      sine: Math.abs(unit[1]),
-      leafBits: getOrientationBits(rayX, rayY),
-      arcBits: getOrientationBits(-rayY, rayX),
+      direction: getUnitVector(rayAngle),
+      sine: Math.sin(toRadians(angle)),
+      leafBits: getOrientationBits(rayAngle),
+      arcBits: getOrientationBits(rayAngle + 90),
     };
   });
 }
@@ -92,7 +105,10 @@ function isLineDrawn(lines: Raster, hinge: Point, ray: Ray, distance: number): b
 }
 
 function isLeafDrawn(lines: Raster, hinge: Point, ray: Ray, leafLength: number): boolean {
-  return LEAF_SAMPLE_POSITIONS.every((position) => isLineDrawn(lines, hinge, ray, position * leafLength));
+  for (let index = 0; index < LEAF_SAMPLE_POSITIONS.length; index++) {
+    if (!isLineDrawn(lines, hinge, ray, LEAF_SAMPLE_POSITIONS[index] * leafLength)) return false;
+  }
+  return true;
 }
 
 function scoreSymbol(arc: Match | null, leaf: Ray | undefined): number {
@@ -102,14 +118,15 @@ function scoreSymbol(arc: Match | null, leaf: Ray | undefined): number {
   return leaf.sine < MAX_AJAR_SINE ? LEAF_SCORE : MIN_SCORE;
 }
 
-/** Matches a leaf that is hinged at the start of `gap`, for each of LEAF_COUNTS. */
-function matchLeaves(lines: Raster, gap: Strip, swingSign: number): Match[] {
+/** Matches a leaf that is hinged at the start of `gap`, for each of `leafCounts`. */
+function matchLeaves(lines: Raster, gap: Strip, swingSign: number, leafCounts: number[]): Match[] {
   const [arcRays, leafRays] = [ARC_ANGLES, LEAF_ANGLES].map((angles) => createRays(gap, swingSign, angles));
   const spacing = Math.max(HINGE_SPACING, gap.thickness / 4);
-  return LEAF_COUNTS.map((leafCount) => {
+  return leafCounts.map((leafCount) => {
     const leafLength = gap.length / leafCount;
     let bestMatch: Match = { score: 0, strokes: [] };
-    for (let depth = 0; depth <= gap.thickness && leafLength >= MIN_LEAF_LENGTH; depth += spacing) {
+    if (!isInInterval(leafLength, LEAF_LENGTHS)) return bestMatch;
+    for (let depth = 0; depth <= gap.thickness; depth += spacing) {
       const hinge = getStripPoint(gap, 1, swingSign * (gap.thickness / 2 - depth));
       const arc = findArc(lines, hinge, arcRays, leafLength);
       const isBareLeaf = (ray: Ray): boolean =>
@@ -130,11 +147,13 @@ function matchLeaves(lines: Raster, gap: Strip, swingSign: number): Match[] {
 }
 
 /** Returns the hinged or folding door whose leaves and arcs best match the thin `lines` beside `gap`. */
-export function findDoorSymbol(lines: Raster, gap: Strip): DoorSymbol | undefined {
+export function findDoorSymbol(lines: Raster, gap: Strip, cornerCount: number): DoorSymbol | undefined {
+  // More leaves match by chance more easily, so they need more distinct jambs.
+  const leafCounts = LEAF_COUNTS.slice(0, cornerCount);
   const symbols = [1, -1].flatMap((swingSign) => {
-    const startMatches = matchLeaves(lines, gap, swingSign);
-    const endMatches = matchLeaves(lines, reverseStrip(gap), -swingSign);
-    return LEAF_COUNTS.flatMap((leafCount, index): DoorSymbol[] => {
+    const startMatches = matchLeaves(lines, gap, swingSign, leafCounts);
+    const endMatches = matchLeaves(lines, reverseStrip(gap), -swingSign, leafCounts);
+    return leafCounts.flatMap((leafCount, index): DoorSymbol[] => {
       const [start, end] = [startMatches[index], endMatches[index]];
       return leafCount === 1
         ? [

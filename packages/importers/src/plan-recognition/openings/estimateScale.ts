@@ -2,7 +2,7 @@ import { getWeightedQuantile } from '../math/statistics';
 import type { OpeningCandidate } from './detectedOpening';
 
 /** In meters. */
-const TYPICAL_DOOR_WIDTH = 0.78;
+const TYPICAL_DOOR_WIDTH = 0.75;
 const MAIN_THICKNESS = { min: 0.07, typical: 0.23, max: 0.55 };
 /** A blank gap between two jambs is weaker evidence of a door than any symbol. */
 const DOORWAY_SCORE = 0.7;

@@ -57,7 +57,7 @@ export function* examineGaps(
         ...gap,
         cornerCount,
         isOblique,
-        symbol: findDoorSymbol(thinLines, gap),
+        symbol: findDoorSymbol(thinLines, gap, cornerCount),
         lineCount: countParallelLines(ink, gap),
       },
     ];

@@ -22,6 +22,8 @@ const MAX_PIER_ASPECT_RATIO = 3;
 /** Relative to the thickness of a strip, by how much its wall may continue past its end. */
 const MAX_JAMB_DEPTH_RATIO = 1.5;
 const MAX_WALL_COVERAGE = 0.15;
+const MIN_FACING_COSINE = 0.2;
+/** In pixels. */
 const MIN_GAP_LENGTH = 6;
 const CORNER_PROBE_DISTANCE = 3;
 const DUPLICATE_TOLERANCE = 2.5;
@@ -72,30 +74,31 @@ function findFreeTips(mask: Mask, strip: Strip): Strip[] {
     });
 }
 
-/** Returns every place where a door or a window could lie: in line with a wall, across its end, or between two ends. */
+/** Returns a stub in `tip` that points at `other`, if the two wall ends face each other across a corner. */
+function createObliqueStub(tip: Strip, other: Strip, maxDistance: number): Strip | null {
+  const link = createStrip(
+    getStripPoint(tip, tip.length / 2),
+    getStripPoint(other, other.length / 2),
+    Math.min(tip.thickness, other.thickness),
+  );
+  const areFacing =
+    getDotProduct(link.direction, tip.direction) > MIN_FACING_COSINE &&
+    getDotProduct(link.direction, other.direction) < -MIN_FACING_COSINE;
+  const isOblique = !areAligned(link, tip) && !areAligned(link, other);
+  return areFacing && isOblique && link.length < maxDistance ? { ...link, length: tip.length / 2 } : null;
+}
+
+/** Returns the gaps in which an opening could lie: in line with a wall, across its end, or between two ends. */
 export function* findGaps({ mask, mainThickness }: WallMask, strips: Strip[]): Stage<Strip[]> {
   const piers = strips.filter(({ length, thickness }) => length < MAX_PIER_ASPECT_RATIO * thickness);
   const tips = yield* flatMapInSteps(strips, (strip) => findFreeTips(mask, strip));
-  const links = yield* flatMapInSteps(tips, (tip) =>
-    tips.slice(tips.indexOf(tip) + 1).flatMap((other) => {
-      const link = createStrip(
-        getStripPoint(tip, tip.length / 2),
-        getStripPoint(other, other.length / 2),
-        Math.min(tip.thickness, other.thickness),
-      );
-      const areFacing =
-        getDotProduct(link.direction, tip.direction) > 0.2 &&
-        getDotProduct(link.direction, other.direction) < -0.2;
-      const isOblique = !areAligned(link, tip) && !areAligned(link, other);
-      return areFacing && isOblique && link.length < MAX_OBLIQUE_LENGTH_RATIO * mainThickness
-        ? { ...link, length: tip.length / 2 }
-        : [];
-    }),
+  const obliqueStubs = yield* flatMapInSteps(tips, (tip) =>
+    tips
+      .slice(tips.indexOf(tip) + 1)
+      .flatMap((other) => createObliqueStub(tip, other, MAX_OBLIQUE_LENGTH_RATIO * mainThickness) ?? []),
   );
-  const sources = [
-    ...[...strips, ...[...piers, ...tips].map(transposeStrip)].flatMap(getBothDirections),
-    ...links,
-  ];
+  const transverseStubs = [...piers, ...tips].map(transposeStrip);
+  const sources = [...strips, ...transverseStubs].flatMap(getBothDirections).concat(obliqueStubs);
   const gaps: Strip[] = [];
   return yield* flatMapInSteps(sources, (source) => {
     const gap = source.thickness <= MAX_THICKNESS_RATIO * mainThickness && findGapAhead(mask, source);

@@ -1,6 +1,6 @@
 import { buildCandidate, DOOR_SYMBOL, PIXELS_PER_METER } from '@test/plan-pictures/stageInputs';
 
-import { scoreOpening } from './openingScores';
+import { scoreDoor, scoreOpening } from './openingScores';
 
 const bareLeaf = { ...DOOR_SYMBOL, score: 1 };
 
@@ -26,5 +26,12 @@ describe('scoreOpening', () => {
     },
   ])('rejects $name', (fields) => {
     expect(scoreOpening(buildCandidate(fields), PIXELS_PER_METER)).toBeLessThanOrEqual(0);
+  });
+});
+
+describe('scoreDoor', () => {
+  it('rejects an arc without a leaf beside a window', () => {
+    const window = buildCandidate({ lineCount: 3, symbol: { ...DOOR_SYMBOL, score: 1.5 } });
+    expect(scoreDoor(window, PIXELS_PER_METER)).toBeLessThan(0);
   });
 });

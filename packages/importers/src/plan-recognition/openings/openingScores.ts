@@ -14,6 +14,8 @@ const MAX_COUNTED_LINE_COUNT = 3;
 /** Per meter of width. */
 const GLAZING_WIDTH_PENALTY = 0.05;
 const LEAF_WIDTH_PENALTY = 0.5;
+/** A fixture below a window often resembles a leaf or an arc, but rarely both. */
+const MIN_GLAZED_DOOR_SCORE = 2.5;
 /** Low enough for any symbol to take precedence. */
 const DOORWAY_SCORE = 0.05;
 
@@ -36,7 +38,7 @@ export function scoreDoor(
   const isRoomDoor = symbol.leafCount === 1 && isInInterval(width, ROOM_DOOR_WIDTHS);
   if (isOblique && width > MAX_OBLIQUE_WIDTH) return -Infinity;
   const hasArc = symbol.score > LEAF_SCORE;
-  if (!hasArc && lineCount > 1) return -Infinity;
+  if (lineCount > 1 && symbol.score < MIN_GLAZED_DOOR_SCORE) return -Infinity;
   return (
     DOOR_BIAS +
     symbol.score +

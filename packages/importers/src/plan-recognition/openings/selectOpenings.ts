@@ -41,6 +41,11 @@ function* resolveConflicts(
 ): Stage<OpeningCandidate[]> {
   const closedWalls = copyRaster(wallMask);
   const unexplainedLines = copyRaster(drawing.thinLines);
+  // The sides of a bay would match the leaves of a folding door across it.
+  for (const gap of candidates) {
+    if (gap.isOblique && gap.lineCount > 1) fillStrip(unexplainedLines, expandStrip(gap, STROKE_MARGIN), 0);
+    yield;
+  }
   const ranking = candidates
     .map((gap) => ({ gap, initialScore: scoreOpening(gap, pixelsPerMeter) }))
     .filter(({ initialScore }) => initialScore > MIN_FACADE_SCORE)
@@ -52,7 +57,7 @@ function* resolveConflicts(
     const candidate = {
       ...gap,
       cornerCount: countCorners(closedWalls, gap),
-      symbol: gap.symbol && findDoorSymbol(unexplainedLines, gap),
+      symbol: gap.symbol && findDoorSymbol(unexplainedLines, gap, gap.cornerCount),
     };
     const score = scoreOpening(candidate, pixelsPerMeter);
     if (scoreDoor(candidate, pixelsPerMeter) < Math.min(0, score)) candidate.symbol = undefined;

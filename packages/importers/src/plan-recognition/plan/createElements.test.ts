@@ -27,8 +27,10 @@ describe('createElements', () => {
   it.each([
     { styleId: 'door-hinged', symbol: DOOR_SYMBOL },
     { styleId: 'door-double', symbol: { ...DOOR_SYMBOL, leafCount: 2 } },
+    { styleId: 'door-hinged', lineCount: 0 },
     { styleId: 'window-casement', lineCount: 3 },
-  ])('chooses $styleId in a facade', ({ styleId, ...fields }) => {
+    { styleId: 'window-casement', lineCount: 0, length: 100 },
+  ])('chooses $styleId for facade opening %#', ({ styleId, ...fields }) => {
     expect(createOpenings([buildCandidate(fields)])).toMatchObject([{ styleId }]);
   });
 
@@ -46,6 +48,18 @@ describe('createElements', () => {
   it('shortens an opening that overlaps an earlier one', () => {
     const openings = createOpenings([buildCandidate(), buildCandidate({ origin: [130, 100] })]);
     expect(openings[1]).toMatchObject({ offset: 1.9, width: 0.6 });
+  });
+
+  it('removes a partition that consists of a door which walls block on both sides', () => {
+    const strips = [
+      ...buildRoomStrips(),
+      ...[188, 212].map((y) => createStrip([50, y], [350, y], 4)),
+      createStrip([95, 200], [145, 200], 6),
+    ];
+    const door = buildCandidate({ origin: [100, 200], thickness: 6 });
+    const building = completeStage(isolateBuilding(strips, [], buildMask([]), PIXELS_PER_METER));
+    const { walls } = completeStage(createElements(strips, { ...building, openings: [door] }));
+    expect(walls).toHaveLength(strips.length - 1);
   });
 
   it('reverses a door that would swing into a wall', () => {

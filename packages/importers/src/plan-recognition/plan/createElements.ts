@@ -43,17 +43,26 @@ interface Placement {
 
 /** In meters. */
 const THICKNESS_STEP = 0.01;
+const MAX_ENTRANCE_WIDTH = 1.1;
 const MIN_OPENING_WIDTH = 0.27;
 
 /** A door narrows by this fraction at each side to clear an oblique jamb. */
 const JAMB_FRACTION = 0.12;
 
+/** A partition is misread if a door that cannot be used takes this fraction of its length. */
+const MIN_SPURIOUS_DOOR_FRACTION = 0.6;
+
+const STYLE_IDS_BY_LEAF_COUNT: Partial<Record<number, string>> = { 1: 'door-hinged', 2: 'door-double' };
+
 function chooseStyle(opening: DetectedOpening, building: Building): OpeningStyleFields {
   const { symbol, lineCount } = opening;
-  if (symbol) return { kind: 'door', styleId: symbol.leafCount === 1 ? 'door-hinged' : 'door-double' };
-  if (lineCount === 0) return { kind: 'door', styleId: 'door-doorway' };
-  if (isInFacade(opening, building)) return { kind: 'window', styleId: 'window-casement' };
-  return { kind: 'door', styleId: lineCount === 1 ? 'door-doorway' : 'door-sliding' };
+  if (symbol) return { kind: 'door', styleId: STYLE_IDS_BY_LEAF_COUNT[symbol.leafCount] ?? 'door-sliding' };
+  if (!isInFacade(opening, building))
+    return { kind: 'door', styleId: lineCount > 1 ? 'door-sliding' : 'door-doorway' };
+  const isEntrance = lineCount === 0 && opening.length <= MAX_ENTRANCE_WIDTH * building.pixelsPerMeter;
+  return isEntrance
+    ? { kind: 'door', styleId: 'door-hinged' }
+    : { kind: 'window', styleId: 'window-casement' };
 }
 
 /** Returns the longest part of `opening` that lies on one of `strips` and clear of the other `placements`. */
@@ -127,6 +136,7 @@ export function* createElements(
   const project = { ...emptyProject, walls };
 
   const placements: Placement[] = [];
+  const spuriousWallIds = new Set<string>();
   const openings = yield* flatMapInSteps(building.openings, (detected) => {
     const placement = findPlacement(detected, strips, placements);
     if (!placement || getIntervalLength(placement.along) < MIN_OPENING_WIDTH * pixelsPerMeter) return [];
@@ -144,7 +154,13 @@ export function* createElements(
       isExisting: false,
     };
     const usableOpening = opening.kind === 'door' ? unblockDoor(project, walls[wallIndex], opening) : opening;
-    return usableOpening ? [usableOpening] : [];
+    if (usableOpening) return [usableOpening];
+    const fillsWall = getIntervalLength(along) > MIN_SPURIOUS_DOOR_FRACTION * strips[wallIndex].length;
+    if (fillsWall && !isInFacade(detected, building)) spuriousWallIds.add(opening.wallId);
+    return [];
   });
-  return { walls, openings };
+  return {
+    walls: walls.filter(({ id }) => !spuriousWallIds.has(id)),
+    openings: openings.filter(({ wallId }) => !spuriousWallIds.has(wallId)),
+  };
 }

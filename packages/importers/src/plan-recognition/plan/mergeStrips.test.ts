@@ -34,6 +34,13 @@ describe('separateStrips', () => {
     ]);
   });
 
+  it('keeps the continuation of a thin wall that grazes another', () => {
+    const strips = completeStage(
+      separateStrips([wall, createStrip([500, 12], [800, 12], 8)], PIXELS_PER_METER),
+    );
+    expect(describeStrips(strips)).toContainEqual([599, 12, 800, 12, 8]);
+  });
+
   it('ends a wall at a long thicker section', () => {
     const strips = completeStage(
       separateStrips([wall, createStrip([300, 10], [600, 10], 40)], PIXELS_PER_METER),

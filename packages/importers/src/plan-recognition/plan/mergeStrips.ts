@@ -80,7 +80,9 @@ function separatePair(long: Strip, short: Strip, pixelsPerMeter: number): Strip[
     short === thick &&
     sharedThickness >= MIN_CONTAINED_FRACTION * thin.thickness &&
     short.length >= Math.min(MAX_PIER_LENGTH * pixelsPerMeter, MAX_PIER_FRACTION * long.length);
-  const isGrazing = sharedThickness < Math.min(MAX_GRAZING_FRACTION * thin.thickness, sharedLength);
+  const isGrazing =
+    sharedThickness < Math.min(MAX_GRAZING_FRACTION * thin.thickness, sharedLength) &&
+    short.thickness - sharedThickness >= MIN_PART_SIZE * pixelsPerMeter;
   return (isAlongside && !isThickSection) || isGrazing
     ? cutStrip(short, long, 'across', pixelsPerMeter)
     : cutStrip(thin, thick, 'along', pixelsPerMeter);

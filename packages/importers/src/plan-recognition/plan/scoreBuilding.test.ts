@@ -2,6 +2,7 @@ import {
   buildCandidate,
   buildMask,
   buildRoomStrips,
+  buildStripLoop,
   completeStage,
   DOOR_SYMBOL,
   PIXELS_PER_METER,
@@ -30,6 +31,16 @@ describe('scoreBuilding', () => {
   it('is 0 if no opening is in the facade', () => {
     const pieces = [...buildRoomStrips(), createStrip([50, 200], [350, 200], 10)];
     expect(scoreBuilding(buildBuilding(pieces, [{ ...door, origin: [100, 200] }]))).toBe(0);
+  });
+
+  it('is 0 for a small enclosure without a door', () => {
+    const pieces = buildStripLoop([
+      [80, 100],
+      [200, 100],
+      [200, 200],
+      [80, 200],
+    ]);
+    expect(scoreBuilding(buildBuilding(pieces, [buildCandidate({ lineCount: 2 })]))).toBe(0);
   });
 
   it('is 0 for walls that enclose nothing', () => {

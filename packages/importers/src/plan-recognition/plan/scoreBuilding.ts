@@ -15,7 +15,10 @@ const MIN_REGULARITY = 0.4;
 /** Relative to the side of a square with the area of all rooms. */
 const MIN_LONG_WALL_RATIO = 0.13;
 const MIN_LONG_WALL_ASPECT_RATIO = 4;
-const MIN_ROOM_AREA_FRACTION = 0.03;
+/** Relative to the picture. Boards and tiles can enclose a small area by chance, but have no door. */
+const MIN_ROOM_AREA_FRACTIONS = { withDoor: 0.03, withoutDoor: 0.09 };
+const BASE_DOOR_COUNT = 3;
+const MAIN_THICKNESS_QUANTILE = 0.7;
 
 function countClearDoors({ openings }: Building): number {
   return openings.filter(
@@ -26,7 +29,7 @@ function countClearDoors({ openings }: Building): number {
 function getMainThickness({ pieces }: Building): number {
   return getWeightedQuantile(
     pieces.map(({ length, thickness }) => ({ value: thickness, weight: length })),
-    0.7,
+    MAIN_THICKNESS_QUANTILE,
   );
 }
 
@@ -42,15 +45,17 @@ function getRegularity({ pieces, roomArea }: Building): number {
 /** Returns how well `building` explains its picture, or 0 if it does not resemble a floor plan. */
 export function scoreBuilding(building: Building): number {
   const { pieces, openings, exterior, roomArea } = building;
+  const doorCount = countClearDoors(building);
+  const minAreaFraction = MIN_ROOM_AREA_FRACTIONS[doorCount > 0 ? 'withDoor' : 'withoutDoor'];
   const isPlan =
     openings.some((opening) => isInFacade(opening, building)) &&
-    roomArea >= MIN_ROOM_AREA_FRACTION * exterior.data.length &&
+    roomArea >= minAreaFraction * exterior.data.length &&
     roomArea >= sumBy(pieces, ({ length, thickness }) => length * thickness) &&
     getRegularity(building) >= MIN_REGULARITY;
   if (!isPlan) return 0;
   return (
     roomArea *
-    (3 + countClearDoors(building)) *
+    (BASE_DOOR_COUNT + doorCount) *
     getRegularity(building) ** 2 *
     Math.min(1, getMainThickness(building) / MIN_USUAL_THICKNESS) ** 2
   );

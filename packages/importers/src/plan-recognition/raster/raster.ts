@@ -80,15 +80,18 @@ export function getPolygonRuns({ width, height }: Raster, polygon: readonly Poin
   return runs.filter((run) => run.start < run.end);
 }
 
-/** Returns the mask of the pixels that are at least `minValue`. */
+/** Returns the mask of the pixels that are at least `minValue`, which is positive. */
 export function* thresholdRaster(raster: Raster, minValue: number): Stage<Mask> {
   const mask = createRaster(raster);
   yield* forEachRow(raster.height, (row) => {
     const { width, data: source } = raster;
     const target = mask.data;
+    const words = new Int32Array(source.buffer, source.byteOffset, source.length >> 2);
     const endIndex = (row + 1) * width;
     for (let index = row * width; index < endIndex; index++) {
-      if (source[index] >= minValue) target[index] = 1;
+      // Most pixels are 0, and a word of 0 skips four of them.
+      if (words[index >> 2] === 0) index |= 3;
+      else if (source[index] >= minValue) target[index] = 1;
     }
   });
   return mask;

@@ -32,6 +32,8 @@ interface Cell extends Component {
 const MAX_CELL_WIDTH_RATIO = 0.045;
 const MAX_HATCH_LENGTH_RATIO = 0.06;
 const MIN_CHANNEL_EXTENT_RATIO = 0.27;
+/** Relative to the area of a straight cell of the same extent and the maximum width. */
+const MAX_CELL_AREA_RATIO = 3;
 const MIN_CHANNEL_ASPECT_RATIO = 7;
 /** A width is that of a wall if at least this fraction of the length of all channels has it. */
 const MIN_WIDTH_FREQUENCY = 0.1;
@@ -56,9 +58,13 @@ function* rasterizeComponents(raster: Raster, components: Component[]): Stage<Ma
 }
 
 function* findNarrowCells({ linework, extent }: Drawing): Stage<Cell[]> {
-  const [, ...components] = yield* findComponents(linework, 0);
-  const sizes = yield* computeSquareSizes(yield* rasterizeComponents(linework, components));
   const maxWidth = MAX_CELL_WIDTH_RATIO * extent;
+  const [, ...enclosures] = yield* findComponents(linework, 0);
+  // The area rules out the rooms, which would be slow to measure.
+  const components = enclosures.filter(
+    (enclosure) => enclosure.area <= MAX_CELL_AREA_RATIO * maxWidth * getExtent(enclosure),
+  );
+  const sizes = yield* computeSquareSizes(yield* rasterizeComponents(linework, components));
   const cells: Cell[] = [];
   for (const component of components) {
     let width = 0;

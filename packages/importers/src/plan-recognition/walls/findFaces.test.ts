@@ -2,7 +2,7 @@ import { createRectangle, getVectorAngle } from '@atrio/engine';
 import { buildMask, buildStripLoop, completeStage } from '@test/plan-pictures/stageInputs';
 
 import { createStrip, type Strip } from '../math/strip';
-import { findFaces } from './findFaces';
+import { areFacesStraight, findFaces } from './findFaces';
 
 /** Returns the distinct angles of the faces of `strips`, modulo 90°. */
 function findFaceAngles(strips: Strip[]): number[] {
@@ -24,5 +24,14 @@ describe('findFaces', () => {
       createStrip([100, 100], [273, 200], 10),
     ]);
     expect(angles).toEqual([0, expect.closeTo(30, 0)]);
+  });
+});
+
+describe('areFacesStraight', () => {
+  it.each([
+    { name: 'a room', lengths: [300, 200, 300, 200, 10, 10], expected: true },
+    { name: 'a ragged shape', lengths: [60, ...Array(30).fill(10)], expected: false },
+  ])('is $expected for $name', ({ lengths, expected }) => {
+    expect(areFacesStraight(lengths.map((length) => createStrip([0, 0], [length, 0], 0)))).toBe(expected);
   });
 });

@@ -33,6 +33,7 @@ const MIN_STRAIGHT_LENGTH = 40;
 const MIN_STRAIGHT_FRACTION = 0.33;
 /** Several times the count of a large house. The later stages compare all pairs of walls. */
 const MAX_FACE_COUNT = 1500;
+const SIMILAR_LENGTH_TOLERANCE = 0.2;
 const AXIS_FACE_COUNT = 60;
 const AXIS_TOLERANCE_DEGREES = 1.5;
 /** A picture that is rotated by less is upright. */
@@ -96,11 +97,17 @@ export function* findFaces(mask: Mask): Stage<Strip[]> {
   });
 }
 
+function getStraightLength(faces: Strip[]): number {
+  return sumBy(faces, ({ length }) => (length >= MIN_STRAIGHT_LENGTH ? length : 0));
+}
+
 /** Returns false for the ragged outlines of a photo or of text. */
 export function areFacesStraight(faces: Strip[]): boolean {
-  const longFaces = faces.filter(({ length }) => length >= MIN_STRAIGHT_LENGTH);
-  return (
-    faces.length <= MAX_FACE_COUNT &&
-    sumBy(longFaces, ({ length }) => length) > MIN_STRAIGHT_FRACTION * sumBy(faces, ({ length }) => length)
-  );
+  const totalLength = sumBy(faces, ({ length }) => length);
+  return faces.length <= MAX_FACE_COUNT && getStraightLength(faces) > MIN_STRAIGHT_FRACTION * totalLength;
+}
+
+/** Returns true if `a` and `b` are probably the faces of the same walls. */
+export function haveSimilarLength(a: Strip[], b: Strip[]): boolean {
+  return Math.abs(getStraightLength(a) / getStraightLength(b) - 1) < SIMILAR_LENGTH_TOLERANCE;
 }

@@ -25,7 +25,7 @@ const DEPTH_TOLERANCE_RATIO = 0.15;
 /** Pixels this near to a face may be missing from the mask. */
 const FACE_TOLERANCE = 1.5;
 /** A strip is redundant unless this fraction of it, or an area of this many squares of its thickness, is new. */
-const MIN_NEW_FRACTION = 0.12;
+const MIN_NEW_FRACTION = 0.16;
 const MIN_NEW_SQUARE_COUNT = 1;
 
 function measureDepth(mask: Mask, face: Strip, along: number): number {

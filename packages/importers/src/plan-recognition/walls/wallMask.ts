@@ -5,7 +5,7 @@ import type { Stage } from '../math/stage';
 import { getWeightedQuantile } from '../math/statistics';
 import { type Component, findComponents, getExtent } from '../raster/components';
 import { measureThicknesses, openMask } from '../raster/morphology';
-import { fillRuns, getPixel, type Mask } from '../raster/raster';
+import { copyRaster, fillRuns, getPixel, type Mask } from '../raster/raster';
 import type { WallStyle } from './wallStyles';
 
 export interface WallMask {
@@ -27,14 +27,18 @@ const MIN_MEASURED_EXTENT_RATIO = 0.1;
 const PARTITION_QUANTILE = 0.18;
 /** Relative to the partitions. Thinner strokes are door leaves, furniture and text. */
 const MIN_THICKNESS_RATIO = 0.45;
-const SUFFICIENT_THICKNESS_RATIO = 0.3;
+/** Relative to the main thickness. A stroke this thick is kept even if all partitions are much thicker. */
+const SUFFICIENT_THICKNESS_RATIO = 0.24;
 /** A small shape that fills less of its bounds is a letter or an arrowhead. */
 const MIN_PIER_FILL_RATIO = 0.85;
-
+/** Relative to the extent of the drawing. */
 const MAX_PIER_EXTENT_RATIO = 0.06;
+/** Relative to the partitions. */
 const MIN_PIER_THICKNESS_RATIO = 0.8;
+/** Relative to the main thickness, or to its square. */
 const MIN_DETACHED_THICKNESS_RATIO = 0.6;
 const MIN_IRREGULAR_AREA_RATIO = 0.5;
+const MIN_IRREGULAR_LENGTH_RATIO = 2;
 
 function* removeComponents(mask: Mask, shouldRemove: (component: Component) => boolean): Stage<void> {
   for (const component of yield* findComponents(mask)) {
@@ -57,7 +61,9 @@ function isWallShape(
   if (length > MAX_PIER_EXTENT_RATIO * extent) return true;
   if (thickness < MIN_PIER_THICKNESS_RATIO * partitionThickness) return false;
   return (
-    isRectangular || area >= MIN_IRREGULAR_AREA_RATIO * mainThickness ** 2 || length >= 2 * mainThickness
+    isRectangular ||
+    area >= MIN_IRREGULAR_AREA_RATIO * mainThickness ** 2 ||
+    length >= MIN_IRREGULAR_LENGTH_RATIO * mainThickness
   );
 }
 
@@ -65,7 +71,8 @@ function isWallShape(
 export function* createWallMask(drawing: Drawing, style: WallStyle): Stage<WallMask> {
   const strokes = yield* style.markStrokes(drawing);
   const { extent } = drawing;
-  const longStrokes = yield* openMask(strokes, style.minThickness);
+  const thickStrokes = yield* openMask(strokes, style.minThickness);
+  const longStrokes = copyRaster(thickStrokes);
   yield* removeComponents(
     longStrokes,
     (component) => getExtent(component) < MIN_MEASURED_EXTENT_RATIO * extent,
@@ -83,7 +90,7 @@ export function* createWallMask(drawing: Drawing, style: WallStyle): Stage<WallM
       Math.min(SUFFICIENT_THICKNESS_RATIO * mainThickness, MIN_THICKNESS_RATIO * partitionThickness),
     ),
   );
-  const mask = yield* openMask(strokes, minThickness);
+  const mask = minThickness > style.minThickness ? yield* openMask(thickStrokes, minThickness) : thickStrokes;
   yield* removeComponents(
     mask,
     (shape) => !isWallShape(shape, drawing, { mainThickness, partitionThickness }),
