@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { deferFrames } from './support/deferredFrames';
 import { exportFile, openExportScreen } from './support/exportScreen';
 import { expect, test } from './support/fixtures';
-import { getButton, getTexts, openHome, tapButton } from './support/projects';
+import { getButton, getTexts, openHome, selectOption, tapButton } from './support/projects';
 import { getPlanImage, openGallery } from './support/templates';
+import { getElementPoint, getSceneView } from './support/viewer';
 
 async function openPreview(page: Page, name: string) {
   await openGallery(page);
@@ -80,23 +82,27 @@ test('opening the plan and exporting create no copy', async ({ page }) => {
   await expect(page.getByText('No projects yet')).toBeVisible();
 });
 
-test('an edit in 3D stays in 3D, on a copy that the preview opens', async ({ page }) => {
+test('a new roof in 3D stays in 3D, on a copy with the north angle of the template', async ({
+  page,
+  touch,
+}) => {
   const northField = page.getByRole('textbox', { name: 'North angle' });
-  async function openLocationSheet() {
-    for (const name of ['3D', 'Sun', 'Change']) await tapButton(page, name);
-  }
-
-  await openPreview(page, 'Fjord fishing cabin');
-  await tapButton(page, 'Open plan');
-  await openLocationSheet();
+  const copyNotice = page.getByText('You are now editing your own copy');
+  await deferFrames(page);
+  await openPreview(page, 'Garden house');
+  for (const name of ['Open plan', '3D', 'Sun', 'Change']) await tapButton(page, name);
   await northField.fill('35');
   await northField.press('Enter');
-  await expect(page.getByText('You are now editing your own copy')).toBeVisible();
-  await expect(northField).toBeVisible();
+  for (const name of ['Close', 'Close']) await tapButton(page, name);
+  await expect(copyNotice).toBeHidden();
 
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Open my copy');
-  await openLocationSheet();
-  await expect(northField).toHaveValue('35');
+  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.5, 0.46));
+  await selectOption(page, 'Zinc');
+  await expect(copyNotice).toBeVisible();
+  await expect(getSceneView(page)).toBeVisible();
+
+  for (const name of ['Back', 'Back', 'Open my copy']) await tapButton(page, name);
+  await openExportScreen(page);
+  const { bytes } = await exportFile(page, 'json');
+  expect(JSON.parse(bytes.toString())).toMatchObject({ northAngle: 35, roofs: [{ materialId: 'zinc' }] });
 });

@@ -3,6 +3,8 @@ import { buildEmptyProject } from '@test/builders/projects';
 import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { updateTemplateSite } from '@/lib/templates/templateSites';
+
 import { TemplateScreen } from './TemplateScreen';
 
 function renderPreview(templateId = 'garden-house', projects = []) {
@@ -24,6 +26,15 @@ it('saves one copy when Save a copy is pressed twice', async () => {
   await advanceTime(0);
 
   expect(projectRows.size).toBe(1);
+});
+
+it('saves the site that was set on the template in the copy', async () => {
+  updateTemplateSite('template-adobe-house', { northAngle: 35 });
+  const { projectRepository } = await renderPreview('adobe-house');
+  await pressButtons('Save a copy');
+
+  const [copy] = await projectRepository.listProjects();
+  expect(await projectRepository.loadProject(copy.id)).toMatchObject({ northAngle: 35 });
 });
 
 it('reports full storage when the copy cannot be saved', async () => {

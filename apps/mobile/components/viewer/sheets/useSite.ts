@@ -1,7 +1,8 @@
 import { formatNumber, resolveSite, updateProject, type Site, type SiteFields } from '@atrio/engine';
 import { useMemo } from 'react';
 
-import { useApplyCommand, useLanguage } from '@/lib/hooks';
+import { useLanguage, useProjectStoreApi } from '@/lib/hooks';
+import { applyTemplateSite, updateTemplateSite } from '@/lib/templates/templateSites';
 
 import { useViewerState } from '../viewerContext';
 
@@ -9,12 +10,13 @@ interface SiteControls {
   site: Site;
   /** The coordinates in the app's language, for interpolation into a message. */
   coordinateTexts: { latitude: string; longitude: string };
+  /** Saves the changes with the project. On a template they create no copy, but a later copy includes them. */
   changeSite: (changes: Partial<SiteFields>) => void;
 }
 
 export function useSite(): SiteControls {
   const language = useLanguage();
-  const applyCommand = useApplyCommand();
+  const projectStore = useProjectStoreApi();
   const fields = useViewerState((state) => state.site);
   const site = useMemo(() => resolveSite(fields), [fields]);
 
@@ -23,7 +25,13 @@ export function useSite(): SiteControls {
   }
 
   function changeSite(changes: Partial<SiteFields>): void {
-    applyCommand((project) => updateProject(project, changes));
+    const { project, isTemplate, applyCommand, updateTemplate } = projectStore.getState();
+    if (isTemplate) {
+      updateTemplateSite(project.id, changes);
+      updateTemplate(applyTemplateSite);
+    } else {
+      applyCommand((current) => updateProject(current, changes));
+    }
   }
 
   return {
