@@ -3,7 +3,9 @@ import type { Locator } from '@playwright/test';
 import { buildProjectWithWalls, buildRectangleProject, buildWall } from '../test/builders/projects';
 import { openExportScreen } from './support/exportScreen';
 import { expect, test } from './support/planEditor';
-import { captureSharedFile, createProject, getButton, importProject } from './support/projects';
+import { captureSharedFile, createProject, getButton, importProject, tapButton } from './support/projects';
+
+const TAP_INTERVAL_MS = 250;
 
 /** Taps twice near the right edge of `control`. The clock is paused, so a slow machine cannot separate the taps. */
 async function doubleTapControl(control: Locator) {
@@ -12,6 +14,7 @@ async function doubleTapControl(control: Locator) {
   const { x, y, width, height } = (await control.boundingBox())!;
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.touchscreen.tap(x + width - 20, y + height / 2);
+  await page.clock.runFor(TAP_INTERVAL_MS);
   await page.touchscreen.tap(x + width - 24, y + height / 2 + 4);
   await page.clock.resume();
 }
@@ -23,8 +26,10 @@ test('a double tap on Fix applies one fix', async ({ page }) => {
   await page.getByRole('button', { name: /^Review/ }).tap();
   await expect(page.getByText('4 things to check')).toBeVisible();
   await doubleTapControl(page.getByRole('button', { name: /^Fix: / }).first());
+  await tapButton(page, 'Undo');
+  await tapButton(page, 'Back');
 
-  await expect(page.getByText('3 things to check')).toBeVisible();
+  await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
 test('a double tap on Export does not cancel it', async ({ page }) => {
