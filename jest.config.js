@@ -42,7 +42,12 @@ module.exports = {
   projects: [
     {
       displayName: 'packages',
-      roots: ['<rootDir>/packages', '<rootDir>/scripts', '<rootDir>/apps/mobile/lib'],
+      roots: [
+        '<rootDir>/packages',
+        '<rootDir>/scripts',
+        '<rootDir>/apps/mobile/lib',
+        '<rootDir>/apps/mobile/plugins',
+      ],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [DEVICE_ADAPTER_DIRECTORY],
       moduleNameMapper,
