@@ -62,6 +62,13 @@ function wrapRow(cells: string[], emphasis: WrappedRow['emphasis'], columnWidths
   return { cellLines, emphasis, height: lineCount * FONT_SIZE * LINE_HEIGHT + 2 * CELL_PADDING };
 }
 
+/** Counts the rows from `index` that must share a column: no group heading ends one, and no last row starts one. */
+function countInseparableRows(rows: TableRow[], index: number): number {
+  const minCount = rows[index].isStrong ? 2 : 1;
+  const remainingCount = rows.length - index;
+  return remainingCount <= minCount + 1 ? remainingCount : minCount;
+}
+
 /** Distributes `tables` over columns of `width` and `height`. A table repeats its title and headings in each. */
 function* flowTables(
   tables: Table[],
@@ -79,11 +86,13 @@ function* flowTables(
       columnWidths,
     );
     let block: TableBlock | null = null;
-    for (const { cells, isStrong } of table.rows) {
+    for (const [index, { cells, isStrong }] of table.rows.entries()) {
       const row = wrapRow(cells, isStrong ? 'strong' : 'regular', columnWidths);
       const headerHeight = TITLE_HEIGHT + headings.height;
-      // A strong row needs space for the next one too, so that no group heading ends a column.
-      if (offset + (block ? 0 : headerHeight) + row.height * (isStrong ? 2 : 1) > height) {
+      if (
+        offset + (block ? 0 : headerHeight) + row.height * countInseparableRows(table.rows, index) >
+        height
+      ) {
         columns.push([]);
         offset = 0;
         block = null;
