@@ -109,7 +109,6 @@ export {
 } from './foundation/math/vector3';
 export {
   createArc,
-  getArcDistance,
   getArcLength,
   getArcMidpoint,
   getArcPoint,
@@ -410,7 +409,6 @@ export { findWallGeometry, type WallGeometry } from './geometry/walls/wallGeomet
 export { findWallAt } from './geometry/walls/wallQueries';
 export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
 export { findStretchIndex, getWallStretch, isWholeWall } from './geometry/walls/wallStretches';
-export { createArcWalls } from './geometry/walls/arcWalls';
 export { findWallCurve, getWallRun, type WallCurve } from './geometry/walls/wallCurves';
 
 export {

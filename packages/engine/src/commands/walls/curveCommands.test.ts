@@ -10,12 +10,14 @@ import { getArcMidpoint } from '../../foundation/math/arc';
 import type { Point } from '../../foundation/math/point';
 import { findOpeningPlacement } from '../../geometry/openings/openingPlacement';
 import { getOpeningCenter } from '../../geometry/openings/openingQueries';
+import { getRoomEdges } from '../../geometry/rooms/roomEdges';
 import { getWallLength, getWallPoint } from '../../geometry/walls/wallAxis';
 import { findWallCurve } from '../../geometry/walls/wallCurves';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { deleteElement, duplicateElements, rotateElement } from '../elements/elementCommands';
 import { addOpening, updateOpening } from '../openings/openingCommands';
+import { setRoomEdgeLength } from '../rooms/setRoomEdgeLength';
 import { addCurvedWall, bendWall, setWallRadius } from './curveCommands';
 import { openUpStretch } from './stretchCommands';
 import { addParallelWall, addWall, updateWall } from './wallCommands';
@@ -119,6 +121,14 @@ describe('a curve is edited as one wall', () => {
       end: [6 + distance, 0],
       radius: expect.closeTo((5 * (6 + distance)) / 6),
     });
+  });
+
+  test('scales when the inside width between its ends is typed', () => {
+    const project = buildCurvedRoom();
+    const [room] = project.rooms;
+    const { index } = getRoomEdges(project, room).find(({ length }) => length > 5)!;
+    const result = unwrapProject(setRoomEdgeLength(project, room.id, index, 7));
+    expect(getCurve(result).arc.radius).toBeCloseTo(6, 3);
   });
 
   test('an end moves as a corner', () => {

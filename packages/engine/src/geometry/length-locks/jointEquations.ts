@@ -1,6 +1,8 @@
 import { groupItems } from '../../foundation/math/collections';
 import { subtractForms } from '../../foundation/math/linearSystem';
-import { areParallel } from '../../foundation/math/vector';
+import { type Point3 } from '../../foundation/math/point';
+import { areParallel, getLeftNormal } from '../../foundation/math/vector';
+import { getCrossProduct3, getDotProduct3 } from '../../foundation/math/vector3';
 import { getPiers } from '../walls/piers';
 import { toWallCoordinates } from '../walls/wallAxis';
 import type { WallBody, WallGraph } from '../walls/wallGraph';
@@ -17,6 +19,8 @@ import {
   type OffsetForm,
 } from './wallOffsets';
 
+const MIN_DETERMINANT = 1e-6;
+
 /** Returns the equations with which one translation takes all `bodies` to their new lines. */
 function getTranslationEquations([body, ...otherBodies]: WallBody[]): OffsetForm[] {
   const isParallel = ({ direction }: WallBody): boolean => areParallel(direction, body.direction);
@@ -29,13 +33,46 @@ function getTranslationEquations([body, ...otherBodies]: WallBody[]): OffsetForm
   ];
 }
 
-/** Returns the equations that move each curved wall as one rigid piece, with the walls at its ends. */
-export function getCurveEquations(joints: Joint[]): OffsetForm[] {
+/** Like `getTranslationEquations`, for a translation with a uniform scaling. */
+function getScalingEquations(bodies: WallBody[]): OffsetForm[] {
+  // The offset of a line is the dot product of its row with (translation x, translation y, scale change).
+  const getRow = ({ wall, direction }: WallBody): Point3 => [
+    ...getLeftNormal(direction),
+    -toWallCoordinates(wall, bodies[0].endpoints[0].point)[1],
+  ];
+  const basis = [0, 1, 2].map((third) => bodies[Math.floor((third * bodies.length) / 3)]);
+  const rows = basis.map(getRow);
+  const cofactors = rows.map((_, index) => getCrossProduct3(rows[(index + 1) % 3], rows[(index + 2) % 3]));
+  const determinant = getDotProduct3(rows[0], cofactors[0]);
+  if (Math.abs(determinant) < MIN_DETERMINANT) return getTranslationEquations(bodies);
+  return bodies
+    .filter((body) => !basis.includes(body))
+    .map((body) => {
+      const terms = basis.map((variable, index) => ({
+        variable,
+        coefficient: getDotProduct3(getRow(body), cofactors[index]) / determinant,
+      }));
+      return { terms: [{ variable: body, coefficient: -1 }, ...terms], constant: 0 };
+    });
+}
+
+/** Returns the chords of each curved wall, with the walls at its ends. */
+function getCurveBodies(joints: Joint[]): WallBody[][] {
   const getArcId = ({ endpoint }: Joint): string | undefined => endpoint.body.wall.arcId;
-  return [...groupItems(joints.filter(getArcId), getArcId).values()].flatMap((curveJoints) => {
+  return [...groupItems(joints.filter(getArcId), getArcId).values()].map((curveJoints) => {
     const bodies = curveJoints.flatMap(({ endpoint, crossWalls }) => [endpoint.body, ...crossWalls]);
-    return getTranslationEquations([...new Set(bodies)]);
+    return [...new Set(bodies)];
   });
+}
+
+/** Returns the equations with which each curved wall stays an arc of the same sweep. */
+export function getCurveEquations(joints: Joint[]): OffsetForm[] {
+  return getCurveBodies(joints).flatMap(getScalingEquations);
+}
+
+/** Returns the equations with which each curved wall also keeps its radius. */
+export function getRadiusEquations(joints: Joint[]): OffsetForm[] {
+  return getCurveBodies(joints).flatMap(getTranslationEquations);
 }
 
 /** Returns the equations with which each pier stays against its wall and keeps its width. */

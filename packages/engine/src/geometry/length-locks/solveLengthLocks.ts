@@ -13,6 +13,7 @@ import {
   getCurveEquations,
   getJoinEquations,
   getPierEquations,
+  getRadiusEquations,
 } from './jointEquations';
 import { createMoveCosts, findInnerWalls } from './moveCosts';
 import { getMovingEdges, type MovingEdge, type Thicknesses } from './movingEdges';
@@ -118,7 +119,7 @@ function getChangedPolygons(edgesByRoom: MovingEdge[][], offsets: Offsets): Map<
 /**
  * Returns the wall motion with which a change keeps the locked lengths of a floor. Walls keep their directions, so
  * each length is linear in their offsets. By priority: walls stay joined, the typed length holds, the locks hold,
- * walls stay in line, no edge collapses, and the walls that are cheapest to move do the moving.
+ * curves keep their radius, walls stay in line, no edge collapses, and the cheapest walls do the moving.
  */
 export function solveLengthLocks(
   project: Project,
@@ -150,6 +151,7 @@ export function solveLengthLocks(
       ...joints.flatMap((joint) => getJoinEquations(joint, thicknesses)),
       ...typedEquations,
       ...lockedEdges.flatMap((edge) => getLockEquations(edge)),
+      ...getRadiusEquations(joints),
       ...getAlignmentEquations(joints, innerWalls),
     ],
     untypedEdges.filter(({ contacts }) => contacts.length > 0),

@@ -11,6 +11,8 @@ const CHORD_DEVIATION = 0.003;
 const MIN_PREFERRED_CHORD_LENGTH = 0.22;
 /** The length of arc whose chord is long enough to be a wall at any radius. */
 export const MIN_CHORD_ARC_LENGTH = 1.05 * MIN_WALL_LENGTH;
+/** At a smaller angle, adjacent chords would count as parallel. */
+const MIN_CHORD_ANGLE = toRadians(1.5);
 const MAX_CHORD_ANGLE = toRadians(22.5);
 const MIN_CHORD_COUNT = 3;
 const MAX_CHORD_COUNT = 64;
@@ -20,6 +22,7 @@ export function getPreferredChordLength(arc: Arc): number {
   const smoothLength = Math.max(
     Math.sqrt(8 * arc.radius * CHORD_DEVIATION),
     MIN_PREFERRED_CHORD_LENGTH,
+    arc.radius * MIN_CHORD_ANGLE,
     length / MAX_CHORD_COUNT,
   );
   return Math.min(smoothLength, arc.radius * MAX_CHORD_ANGLE, length / MIN_CHORD_COUNT);
