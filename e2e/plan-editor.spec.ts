@@ -12,6 +12,7 @@ test('acceptance 3: a parallel wall of equal length appears 3 m away', async ({ 
   await tapButton(page, 'Add wall');
 
   await expect(editor.getField('Length')).toHaveValue('4.00');
+  await tapButton(page, 'More');
   await expect(editor.getField('Start Y')).toHaveValue('5.00');
   await expect(editor.getField('End Y')).toHaveValue('5.00');
 });

@@ -92,6 +92,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
           onPress={splitInTwo}
         />
       )}
+      <WallPositionFields wall={getBendBase(currentProject, wall)} />
     </>
   );
 
@@ -158,7 +159,6 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
           onPress={separateSelection}
         />
       )}
-      <WallPositionFields wall={getBendBase(currentProject, wall)} />
     </ElementSheet>
   );
 }
