@@ -135,6 +135,11 @@ export default defineConfig(
           message: 'Use AppPressable, which ignores the second tap of a double tap.',
         },
         {
+          selector:
+            'JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/^ +$|\\S/], JSXExpressionContainer[expression.value=" "])',
+          message: 'React Native accepts a string, even a space, only inside a text component.',
+        },
+        {
           selector: 'Property[key.name="notation"][value.value="compact"]',
           message: 'Hermes on iOS does not implement compact notation.',
         },

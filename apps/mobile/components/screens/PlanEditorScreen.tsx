@@ -61,7 +61,6 @@ export function PlanEditorScreen(): ReactNode {
       <EditorTopBar>{window.windowClass === 'short' && !hasSheet && <ToolHint />}</EditorTopBar>
       <View style={[styles.container, isToolbarVertical && styles.toolbarLeft]}>
         <View style={[styles.container, window.isLandscape && styles.paneRight]}>
-          {' '}
           <View testID="plan-workspace" style={styles.container} onLayout={updateWorkspaceLayout}>
             {workspaceLayout && (
               <EditorWorkspace

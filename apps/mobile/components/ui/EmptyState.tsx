@@ -51,7 +51,6 @@ export function EmptyState({
     >
       {illustration ? <View style={[styles.group, isRow && styles.column]}>{illustration}</View> : null}
       <View style={[styles.group, isRow && styles.column]}>
-        {' '}
         {icon && hasSpaceForIcon && (
           <View style={[styles.iconBackground, surfaceColors]}>
             <Icon name={icon} size={ICON_SIZE} color={text} />

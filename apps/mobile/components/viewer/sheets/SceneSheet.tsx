@@ -14,7 +14,6 @@ export function SceneSheet(props: SceneSheetProps): ReactNode {
   const closeSheet = useViewerState((state) => state.closeSheet);
   return (
     <SheetHostContext value={{ onInsetsChange: (sheetInsets) => store.setState({ sheetInsets }) }}>
-      {' '}
       <Sheet isModal={false} maxHeightRatio={MAX_HEIGHT_RATIO} onClose={closeSheet} {...props} />
     </SheetHostContext>
   );
