@@ -1,12 +1,14 @@
 import { clampValue } from '@atrio/engine';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, MarqueeText } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { getSheetPreviewHeight } from '@/lib/layout/sheetPreviewHeight';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { PreviewFailure } from './PreviewFailure';
@@ -14,8 +16,6 @@ import { SheetPicture } from './SheetPicture';
 import type { SheetSet } from './useSheets';
 
 const BORDER_WIDTH = 1;
-/** A page's height, as the smaller of these fractions of the content's width and the window's longer side. */
-const PAGE_HEIGHT_RATIOS = { width: 0.62, longerSide: 0.22 };
 
 interface SheetPreviewProps {
   sheetSet: AsyncValue<SheetSet>;
@@ -33,17 +33,11 @@ export function SheetPreview({
   const { colors } = useTheme();
   const styles = useStyles();
   const { t } = useTranslation('export');
-  const windowSize = useWindowDimensions();
   const contentWidth = useContentWidth();
   const listRef = useRef<FlatList>(null);
 
   const width = contentWidth - 2 * (spacing.lg + BORDER_WIDTH);
-  const pageHeight = Math.round(
-    Math.min(
-      contentWidth * PAGE_HEIGHT_RATIOS.width,
-      Math.max(windowSize.width, windowSize.height) * PAGE_HEIGHT_RATIOS.longerSide,
-    ),
-  );
+  const pageHeight = getSheetPreviewHeight(useWindowLayout(), contentWidth);
   const slideStyle = [styles.slide, { width, height: pageHeight + 2 * spacing.md }];
   const sheets = sheetSet.status === 'loaded' ? sheetSet.value.sheets : [];
   const index = clampValue(scrollIndex, 0, sheets.length - 1);

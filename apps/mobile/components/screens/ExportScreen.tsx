@@ -43,6 +43,7 @@ export function ExportScreen(): ReactNode {
       title={t('title')}
       isScrollable={!isEmpty}
       aside={isLandscape && !isEmpty && preview}
+      isAsideWide
       footer={<ExportFooter source={source} options={options} />}
     >
       {isEmpty ? (

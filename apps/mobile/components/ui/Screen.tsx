@@ -18,6 +18,8 @@ import { ScrollFrame } from './ScrollFrame';
 interface ScreenProps extends ScreenHeaderProps {
   /** A second column, left of `children`. Pass it only in landscape. */
   aside?: ReactNode;
+  /** On a tablet, leaves `children` a phone's width and gives `aside` the rest. */
+  isAsideWide?: boolean;
   footer?: ReactNode;
   /** When false, `children` fill the screen down to its edge, and a list must pad its content by the bottom inset. */
   isScrollable?: boolean;
@@ -28,6 +30,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({
   aside,
+  isAsideWide = false,
   footer,
   isScrollable = true,
   isFullWidth = false,
@@ -40,6 +43,7 @@ export function Screen({
   const contentInset = footer ? 0 : bottomInset;
   const { asideWidth, contentWidth, margins } = getScreenColumns(useWindowLayout().width, safeArea, {
     hasAside: Boolean(aside),
+    isAsideWide,
     isFullWidth,
   });
   const [footerHeight, setFooterHeight] = useState(0);

@@ -7,16 +7,24 @@ interface ScreenColumns {
   margins: { marginLeft: number; marginRight: number };
 }
 
+interface ColumnOptions {
+  hasAside: boolean;
+  isAsideWide: boolean;
+  isFullWidth: boolean;
+}
+
 const READABLE_WIDTH = 760;
 const ASIDE_WIDTH_RATIO = 0.46;
+const MAX_WIDTH_BESIDE_WIDE_ASIDE = 440;
 
 export function getScreenColumns(
   windowWidth: number,
   { left, right }: Pick<EdgeInsets, 'left' | 'right'>,
-  { hasAside, isFullWidth }: { hasAside: boolean; isFullWidth: boolean },
+  { hasAside, isAsideWide, isFullWidth }: ColumnOptions,
 ): ScreenColumns {
   const safeWidth = windowWidth - left - right;
-  const asideWidth = hasAside ? Math.round(safeWidth * ASIDE_WIDTH_RATIO) : 0;
+  const minAsideWidth = isAsideWide ? safeWidth - MAX_WIDTH_BESIDE_WIDE_ASIDE : 0;
+  const asideWidth = hasAside ? Math.max(Math.round(safeWidth * ASIDE_WIDTH_RATIO), minAsideWidth) : 0;
   const availableWidth = safeWidth - asideWidth;
   const contentWidth = isFullWidth ? availableWidth : Math.min(availableWidth, READABLE_WIDTH);
   const margin = (availableWidth - contentWidth) / 2;
