@@ -48,6 +48,14 @@ export function simulateSoftwareKeyboard(): void {
     keyboard.remove();
     DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates: { height: 0 } });
   }
+  // As on a phone, a button does not take the focus. The app would otherwise resize between press and click.
+  document.addEventListener(
+    'mousedown',
+    (event) => {
+      if ((event.target as Element).closest('[role="button"], [role="radio"]')) event.preventDefault();
+    },
+    { capture: true },
+  );
   document.addEventListener('focusout', ({ relatedTarget }) => {
     // A tapped button takes the focus before its click, and must not move in between.
     if (relatedTarget instanceof HTMLButtonElement) setTimeout(hideKeyboard);
