@@ -9,6 +9,7 @@ import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { SheetInsets } from '@/lib/layout/sheetPlacement';
+import { CONTROL_ROW_HEIGHT, getControlInsets, getOptionsWidth } from '@/lib/layout/toolOptionsLayout';
 import type { Size } from '@/lib/layout/windowLayout';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { useTheme } from '@/lib/theme';
@@ -21,7 +22,7 @@ import { useVisibleRect } from './canvas/useVisibleRect';
 import { EmptyFloorCard } from './floors/EmptyFloorCard';
 import { CanvasControls } from './toolbar/CanvasControls';
 import { ToolHint } from './toolbar/ToolHint';
-import { SIDE_OPTIONS_WIDTH, ToolOptionsBar } from './toolbar/ToolOptionsBar';
+import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
 import { CanvasChips } from './top-bar/CanvasChips';
 import { TraceCanvasControl } from './trace/TraceCanvasControl';
 import { TraceImageLayer } from './trace/TraceImageLayer';
@@ -46,7 +47,6 @@ interface EditorWorkspaceProps {
   bottomOffset: number;
 }
 
-const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 /** In a narrower canvas, a template's notice takes its own row. */
 const MIN_SINGLE_ROW_WIDTH = 640;
 
@@ -63,30 +63,32 @@ export function EditorWorkspace({
   const { id: floorId, traceImage } = useActiveFloor();
   const traceBitmap = useTraceBitmap(traceImage?.isVisible ? traceImage.imageId : undefined);
   const selection = useSelection();
+  const toolId = useEditorStore((state) => state.toolId);
   const { definition, options } = useActiveTool();
 
   const { width, height, layoutKey } = layout;
-  const { windowClass } = useWindowLayout();
-  // Beside a sheet or above a keyboard, the plan needs all the space that remains on a phone.
-  const hasChips = !hasSheet || windowClass === 'tablet';
+  const window = useWindowLayout();
+  const { windowClass } = window;
   const isKeyboardVisible = useIsKeyboardVisible();
+  // Beside a sheet or above a keyboard, the plan needs all the space that remains on a phone.
+  const hasChips = (!hasSheet && !isKeyboardVisible) || windowClass === 'tablet';
   const hasSpaceForControls = !isKeyboardVisible || windowClass === 'tablet';
   const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
   const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
+  const chipsInset = windowClass === 'short' ? spacing.xxxl : chipsHeight;
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
-  // A phone in landscape has no height to spare, so a framed plan reaches between the corner controls.
-  const controlInsets =
-    windowClass === 'short'
-      ? {
-          top: hasChips ? spacing.xxxl : 0,
-          right: definition.OptionsBar ? SIDE_OPTIONS_WIDTH : 0,
-          bottom: hasSheet ? controlsHeight : 0,
-        }
-      : { top: hasChips ? chipsHeight : 0, right: 0, bottom: controlsHeight };
+  const optionsKind = definition.OptionsBar && (definition.optionsKind ?? 'form');
+  const hasOptionsOnTop = windowClass === 'short' && optionsKind === 'row';
+  const controlInsets = getControlInsets(window, {
+    optionsKind,
+    controlsHeight,
+    hasSheet,
+    isKeyboardVisible,
+  });
   useToastClearance(bottomOffset + Math.max(controlInsets.bottom, CONTROL_ROW_HEIGHT));
   const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);
   const visibleRect = useVisibleRect(canvasRect, {
-    top: controlInsets.top,
+    top: hasChips ? chipsInset : 0,
     right: coveredInsets.right + controlInsets.right,
     bottom: coveredInsets.bottom + controlInsets.bottom,
   });
@@ -96,8 +98,7 @@ export function EditorWorkspace({
   const isCanvasCovered =
     hasSheet || (definition.keepsView ? isKeyboardVisible : definition.OptionsBar !== undefined);
   // A view that followed a dragged picture would appear to undo the drag.
-  const isAdjustingPicture = useEditorStore((state) => state.toolId === 'trace');
-  const subject = selection ?? (isCanvasCovered && !isAdjustingPicture ? 'building' : null);
+  const subject = selection ?? (isCanvasCovered && toolId !== 'trace' ? 'building' : null);
   useAutoFraming(
     { floorId, subject, margin: definition.groundMargin ?? 0, layoutKey, canvasRect, visibleRect },
     viewportController,
@@ -137,10 +138,16 @@ export function EditorWorkspace({
           />
         )}
       </PlanCanvas>
-      {primitives.length === 0 && !traceImage?.isVisible && <EmptyFloorCard floorId={floorId} />}
+      {primitives.length === 0 && !traceImage?.isVisible && (
+        <EmptyFloorCard floorId={floorId} coveredInsets={coveredInsets} />
+      )}
       {hasChips && (
         <View style={[styles.topControls, { right: coveredInsets.right }]}>
-          <CanvasChips isTemplate={isTemplate} hasNoticeRow={hasNoticeRow} />
+          <CanvasChips
+            isTemplate={isTemplate}
+            hasNoticeRow={hasNoticeRow}
+            optionsWidth={hasOptionsOnTop ? getOptionsWidth(window, optionsKind) : 0}
+          />
           {traceImage && (
             <TraceCanvasControl
               traceImage={traceImage}
@@ -151,15 +158,19 @@ export function EditorWorkspace({
         </View>
       )}
       <View
-        style={[styles.bottomControls, windowClass !== 'narrow' && styles.optionsAbove, coveredInsets]}
+        style={[styles.bottomControls, styles[hasOptionsOnTop ? 'optionsOnTop' : windowClass], coveredInsets]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
         {hasSpaceForControls && (
           <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView}>
-            {windowClass !== 'short' && <ToolHint />}
+            {windowClass !== 'short' && <ToolHint isFloating />}
           </CanvasControls>
         )}
-        <ToolOptionsBar onLengthInput={sendToolEvent} />
+        <ToolOptionsBar
+          key={toolId}
+          maxPaletteHeight={height - coveredInsets.bottom - chipsHeight - spacing.md}
+          onLengthInput={sendToolEvent}
+        />
       </View>
     </>
   );
@@ -168,5 +179,8 @@ export function EditorWorkspace({
 const styles = StyleSheet.create({
   topControls: { position: 'absolute', top: spacing.sm, left: 0, pointerEvents: 'box-none' },
   bottomControls: { position: 'absolute', left: 0, pointerEvents: 'box-none' },
-  optionsAbove: { flexDirection: 'column-reverse' },
+  narrow: { flexDirection: 'column' },
+  short: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'flex-end' },
+  tablet: { flexDirection: 'column-reverse' },
+  optionsOnTop: { top: spacing.xs, flexDirection: 'column-reverse', justifyContent: 'flex-end' },
 });

@@ -15,6 +15,7 @@ import type { ToolId } from '@/lib/editor-tools/toolId';
 import { traceTool } from '@/lib/editor-tools/trace/traceTool';
 import { parallelWallTool } from '@/lib/editor-tools/walls/parallelWallTool';
 import { wallTool } from '@/lib/editor-tools/walls/wallTool';
+import type { OptionsKind } from '@/lib/layout/toolOptionsLayout';
 
 import { MeasureOptionsBar } from './annotations/MeasureOptionsBar';
 import type { OptionsBarProps, ToolOptionsProps } from './editorProps';
@@ -38,23 +39,25 @@ export interface ToolDefinition<Options = unknown> {
   keepsView?: boolean;
   /** A compact panel above the tool bar, shown while the tool is active. */
   OptionsBar?(props: ToolOptionsProps<Options> | OptionsBarProps<Options>): ReactNode;
+  /** Decides where a phone in landscape places `OptionsBar`. Default: `form`. */
+  optionsKind?: OptionsKind;
   /** A sheet or dialog over the whole screen, mounted while the tool is active. */
   Sheet?(props: ToolOptionsProps<Options>): ReactNode;
 }
 
 export const TOOL_DEFINITIONS: Record<ToolId, ToolDefinition> = {
   select: { tool: createSelectTool((kind) => ELEMENT_EDITORS[kind].manipulator) },
-  wall: { tool: wallTool, OptionsBar: WallOptionsBar, keepsView: true },
+  wall: { tool: wallTool, OptionsBar: WallOptionsBar, optionsKind: 'row', keepsView: true },
   parallelWall: { tool: parallelWallTool, Sheet: ParallelWallSheet },
-  room: { tool: roomTool, OptionsBar: RoomOptionsBar },
-  door: { tool: createOpeningTool('door'), OptionsBar: OpeningOptionsBar },
-  window: { tool: createOpeningTool('window'), OptionsBar: OpeningOptionsBar },
+  room: { tool: roomTool, OptionsBar: RoomOptionsBar, optionsKind: 'pictures' },
+  door: { tool: createOpeningTool('door'), OptionsBar: OpeningOptionsBar, optionsKind: 'pictures' },
+  window: { tool: createOpeningTool('window'), OptionsBar: OpeningOptionsBar, optionsKind: 'pictures' },
   stair: { tool: stairTool, OptionsBar: StairOptionsBar, Sheet: NewFloorDialog },
   ramp: { tool: rampTool },
   elevator: { tool: elevatorTool },
   roof: { tool: roofTool, OptionsBar: RoofOptionsBar },
-  terrain: { tool: terrainTool, OptionsBar: TerrainOptionsBar, groundMargin: 4 },
+  terrain: { tool: terrainTool, OptionsBar: TerrainOptionsBar, optionsKind: 'pictures', groundMargin: 4 },
   object: { tool: objectTool, Sheet: ObjectToolSheet },
-  measure: { tool: measureTool, OptionsBar: MeasureOptionsBar },
+  measure: { tool: measureTool, OptionsBar: MeasureOptionsBar, optionsKind: 'row' },
   trace: { tool: traceTool, OptionsBar: TraceOptionsBar },
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -13,6 +13,9 @@ import { PictureTile } from './PictureTile';
 /** The distance from the edge of the sheet or screen to the selection ring of the first tile. */
 const SIDE_INSET = spacing.md;
 const MAX_GRID_TILE_WIDTH = 210;
+
+/** A narrow container provides this to replace the `columnCount` of the choices in it. */
+export const PictureColumnCountContext = createContext<number | undefined>(undefined);
 
 export interface PictureOption<Value extends string | number> extends ChoiceOption<Value> {
   picture: ReactNode;
@@ -36,10 +39,11 @@ export function PictureChoice<Value extends string | number>({
   value,
   onChange,
   accessibilityLabel,
-  columnCount: maxColumnCount,
+  columnCount: preferredColumnCount,
   tileWidth = 80,
   aspectRatio = 1.2,
 }: PictureChoiceProps<Value>): ReactNode {
+  const maxColumnCount = useContext(PictureColumnCountContext) ?? preferredColumnCount;
   const gridWidth = useContentWidth() - 2 * SIDE_INSET;
   const fontScale = useFontScale();
   const longestWordWidth = useMeasureText('captionStrong')(options.flatMap(({ label }) => label.split(' ')));

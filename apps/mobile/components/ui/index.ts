@@ -30,7 +30,7 @@ export { NumberField } from './NumberField';
 export { OverlayHost } from './Overlay';
 export { commitPendingDraft } from './pendingDraft';
 export { PictureCard } from './PictureCard';
-export { PictureChoice, type PictureOption } from './PictureChoice';
+export { PictureChoice, PictureColumnCountContext, type PictureOption } from './PictureChoice';
 export { ProgressBar } from './ProgressBar';
 export { RadioRow } from './RadioRow';
 export { Screen } from './Screen';

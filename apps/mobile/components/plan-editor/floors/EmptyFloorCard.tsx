@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Button } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import type { SheetInsets } from '@/lib/layout/sheetPlacement';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -12,8 +13,12 @@ import type { FloorProps } from '../editorProps';
 import { TracePictureButton } from '../trace/TracePictureButton';
 import { TOOL_ICONS } from '../toolbar/toolIcons';
 
+interface EmptyFloorCardProps extends FloorProps {
+  coveredInsets: SheetInsets;
+}
+
 /** Offers the ways to start a floor, until the user picks a tool. */
-export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
+export function EmptyFloorCard({ floorId, coveredInsets }: EmptyFloorCardProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('editor');
   const isSelectActive = useEditorStore((state) => state.toolId === 'select');
@@ -23,7 +28,7 @@ export function EmptyFloorCard({ floorId }: FloorProps): ReactNode {
   if (!isSelectActive) return null;
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.container]}>
+    <View style={[StyleSheet.absoluteFill, styles.container, coveredInsets]}>
       <View style={[styles.card, isRow && styles.rowCard]}>
         <ScrollView
           alwaysBounceVertical={false}
@@ -70,6 +75,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     width: '100%',
     maxWidth: 360,
     flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     ...shadows.floating,

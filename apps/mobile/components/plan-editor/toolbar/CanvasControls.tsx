@@ -60,6 +60,7 @@ export function CanvasControls({ onFinish, onFitToView, children }: CanvasContro
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

@@ -10,8 +10,13 @@ import { createThemedStyles } from '@/lib/theme';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
 
+interface ToolHintProps {
+  /** Adds a background, for use over the canvas. */
+  isFloating?: boolean;
+}
+
 /** Tells the user what the active tool expects. It takes the free width of a row. */
-export function ToolHint(): ReactNode {
+export function ToolHint({ isFloating = false }: ToolHintProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(EDITOR_NAMESPACES);
   const hint = useToolFeedbackStore((state) => state.feedback.hint);
@@ -19,8 +24,13 @@ export function ToolHint(): ReactNode {
   if (!hint || isTypingLength) return null;
 
   return (
-    <View style={styles.hint}>
-      <AppText aria-live="polite" variant="caption" color="inverseText" align="center">
+    <View style={[styles.hint, isFloating && styles.floating]}>
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color={isFloating ? 'inverseText' : 'textSecondary'}
+        align="center"
+      >
         {t(hint)}
       </AppText>
     </View>
@@ -35,8 +45,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.inverseSurface,
     pointerEvents: 'none',
   },
+  floating: { borderRadius: radius.card, backgroundColor: colors.inverseSurface },
 }));

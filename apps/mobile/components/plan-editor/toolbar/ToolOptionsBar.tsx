@@ -1,44 +1,57 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { PictureColumnCountContext } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { ContentWidthContext } from '@/lib/hooks/useContentWidth';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { getOptionsWidth } from '@/lib/layout/toolOptionsLayout';
 import { createThemedStyles } from '@/lib/theme';
 
 import type { OptionsBarProps } from '../editorProps';
 import { useActiveTool } from '../useActiveTool';
 
-const CARD_WIDTHS = { short: 356, tablet: 480 };
-/** The width that the options cover at the right edge of the canvas on a phone in landscape. */
-export const SIDE_OPTIONS_WIDTH = CARD_WIDTHS.short + spacing.md;
+const PALETTE_COLUMN_COUNT = 2;
+
+interface ToolOptionsBarProps extends Pick<OptionsBarProps<unknown>, 'onLengthInput'> {
+  /** On a phone in landscape, pictures form a palette that scrolls within this height. */
+  maxPaletteHeight: number;
+}
 
 /** The options of the active tool: a bar above a bottom tool bar, and otherwise a card over the canvas. */
-export function ToolOptionsBar({
-  onLengthInput,
-}: Pick<OptionsBarProps<unknown>, 'onLengthInput'>): ReactNode {
+export function ToolOptionsBar({ maxPaletteHeight, onLengthInput }: ToolOptionsBarProps): ReactNode {
   const styles = useStyles();
   const { definition, ...props } = useActiveTool();
-  const { windowClass, width: windowWidth } = useWindowLayout();
-  if (!definition.OptionsBar) return null;
-  const width = windowClass === 'narrow' ? windowWidth : CARD_WIDTHS[windowClass];
+  const window = useWindowLayout();
+  const { OptionsBar, optionsKind = 'form' } = definition;
+  if (!OptionsBar) return null;
+
+  const { windowClass } = window;
+  const width = getOptionsWidth(window, optionsKind);
+  const content = (
+    <View style={[styles.content, windowClass === 'short' && optionsKind === 'row' && styles.compactContent]}>
+      <ContentWidthContext value={width}>
+        <OptionsBar {...props} onLengthInput={onLengthInput} />
+      </ContentWidthContext>
+    </View>
+  );
   return (
     <View style={[styles.bar, windowClass !== 'narrow' && styles.card, styles[windowClass], { width }]}>
-      <ContentWidthContext value={width}>
-        <definition.OptionsBar {...props} onLengthInput={onLengthInput} />
-      </ContentWidthContext>
+      {windowClass === 'short' && optionsKind === 'pictures' ? (
+        <ScrollView persistentScrollbar alwaysBounceVertical={false} style={{ maxHeight: maxPaletteHeight }}>
+          <PictureColumnCountContext value={PALETTE_COLUMN_COUNT}>{content}</PictureColumnCountContext>
+        </ScrollView>
+      ) : (
+        content
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  bar: {
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  bar: { borderColor: colors.border, backgroundColor: colors.surface },
+  content: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+  compactContent: { paddingVertical: spacing.xs, paddingHorizontal: spacing.xs },
   card: {
     overflow: 'hidden',
     marginBottom: spacing.sm,

@@ -12,10 +12,19 @@ interface CanvasChipsProps {
   isTemplate: boolean;
   /** Moves a template's notice and the total to a second row. */
   hasNoticeRow: boolean;
+  /** The width of the tool's options at the right of the row. If positive, only the floors are displayed. */
+  optionsWidth: number;
 }
 
 /** The floors and the running total, and the notice of a template. */
-export function CanvasChips({ isTemplate, hasNoticeRow }: CanvasChipsProps): ReactNode {
+export function CanvasChips({ isTemplate, hasNoticeRow, optionsWidth }: CanvasChipsProps): ReactNode {
+  if (optionsWidth > 0) {
+    return (
+      <View style={[styles.row, styles.optionsRow, { marginRight: optionsWidth + spacing.sm }]}>
+        <FloorSelector />
+      </View>
+    );
+  }
   return (
     <>
       <View style={styles.row}>
@@ -45,5 +54,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     pointerEvents: 'box-none',
   },
+  optionsRow: { marginBottom: spacing.sm },
   noticeRow: { justifyContent: 'space-between', paddingLeft: spacing.md },
 });
