@@ -11,39 +11,40 @@ import {
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { getWallBounds, getWallSegment } from '../walls/wallAxis';
+import { getWallBounds, getWallSegment, type WallAxis } from '../walls/wallAxis';
 import { getWallGraph } from '../walls/wallGraph';
 
 /** Crossings that are closer than this many meters have no room between them. */
 const CROSSING_CELL_SIZE = 0.5;
 
 /**
- * Returns true if `newWalls` meet the `walls` of their floor at so many points that they enclose too many rooms.
- * Walls that enclose nothing meet at fewer points than there are walls, and each further point closes a region.
+ * Returns true if `newLines` meet the `walls` and `dividers` of their floor at so many points that they enclose too many
+ * rooms. Lines that enclose nothing meet at fewer points than there are lines, and each further point closes a region.
  */
-function hasTooManyCrossings(walls: Wall[], newWalls: Wall[]): boolean {
-  if (newWalls.length * walls.length <= MAX_ROOM_COUNT) return false;
+function hasTooManyCrossings(walls: Wall[], dividers: WallAxis[], newLines: WallAxis[]): boolean {
+  const lineCount = walls.length + dividers.length;
+  if (newLines.length * lineCount <= MAX_ROOM_COUNT) return false;
   const { index } = getWallGraph(walls);
   const cellKeys = new Set<string>();
-  return newWalls.some((wall) => {
-    for (const other of index.search(getWallBounds(wall))) {
-      const crossing = intersectSegments(...getWallSegment(wall), ...getWallSegment(other.wall));
+  return newLines.some((line) => {
+    const nearWalls = index.search(getWallBounds(line)).map(({ wall }) => wall);
+    for (const other of dividers.concat(nearWalls)) {
+      const crossing = intersectSegments(...getWallSegment(line), ...getWallSegment(other));
       if (crossing) cellKeys.add(crossing.map((value) => Math.round(value / CROSSING_CELL_SIZE)).join());
     }
-    return cellKeys.size - walls.length > MAX_ROOM_COUNT;
+    return cellKeys.size - lineCount > MAX_ROOM_COUNT;
   });
 }
 
 function hasTooManyRooms(project: Project, previousProject?: Project): boolean {
   if (project.rooms.length > Math.max(MAX_ROOM_COUNT, previousProject?.rooms.length ?? 0)) return true;
-  if (project.walls === previousProject?.walls) return false;
-  const previousWalls = new Set(previousProject?.walls);
+  if (project.walls === previousProject?.walls && project.dividers === previousProject.dividers) return false;
+  const previousLines = new Set(previousProject?.dividers.concat(previousProject.walls));
   return project.floors.some(({ id }) => {
     const walls = getFloorEntities(project.walls, id);
-    return hasTooManyCrossings(
-      walls,
-      walls.filter((wall) => !previousWalls.has(wall)),
-    );
+    const dividers = getFloorEntities(project.dividers, id);
+    const newLines = dividers.concat(walls).filter((line) => !previousLines.has(line));
+    return hasTooManyCrossings(walls, dividers, newLines);
   });
 }
 
