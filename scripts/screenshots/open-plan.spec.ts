@@ -63,6 +63,6 @@ test('open plan: furnished', async ({ page, editor, touch }) => {
   await page.getByText(`· ${texts.roomTypes.livingRoom}`).waitFor();
   await touch.releasePointer(JOYSTICK_POINTER_ID);
   const scene = getSceneView(page);
-  await touch.dragPointer(await getElementPoint(scene, 0.2, 0.4), await getElementPoint(scene, 0.85, 0.4));
+  await touch.dragPointer(await getElementPoint(scene, 0.85, 0.4), await getElementPoint(scene, 0.15, 0.4));
   await saveScene(page, 'open-plan-interior');
 });

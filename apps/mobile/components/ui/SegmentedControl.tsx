@@ -15,6 +15,8 @@ const MAX_WIDE_SEGMENT_COUNT = 3;
 interface SegmentedControlProps<Value extends string | number> extends ChoiceProps<Value> {
   /** Adds a shadow, for use over a canvas. */
   isFloating?: boolean;
+  /** Reduces the padding of the segments, for a control that shares its row. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,12 +26,13 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   accessibilityLabel,
   isFloating = false,
+  isCompact = false,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const { shadows } = useTheme();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const hasManySegments = options.length > MAX_WIDE_SEGMENT_COUNT;
+  const hasManySegments = isCompact || options.length > MAX_WIDE_SEGMENT_COUNT;
   return (
     <View
       role="radiogroup"

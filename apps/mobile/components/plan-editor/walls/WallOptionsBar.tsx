@@ -37,12 +37,13 @@ export function WallOptionsBar({
         options={WALL_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
         value={options.mode}
         onChange={(mode) => onOptionsChange({ ...options, mode })}
+        isCompact
         style={styles.modes}
       />
       {options.mode !== 'divider' && (
         <Chip
-          icon="options-outline"
-          label={sizeText}
+          icon={options.height === null ? 'options-outline' : { material: 'arrow-expand-vertical' }}
+          label={formatLength(options.height ?? options.thickness, displayFormat)}
           accessibilityLabel={t('size.open', { size: sizeText })}
           onPress={() => setIsSizeSheetOpen(true)}
         />
@@ -60,6 +61,6 @@ export function WallOptionsBar({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  modes: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  modes: { flex: 1 },
 });

@@ -1,9 +1,10 @@
 import { formatLength, getFloor, TOLERANCE } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldRow, LengthField, RadioRow, Sheet } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import {
   PRESET_SIZES,
   WALL_PRESETS,
@@ -51,7 +52,7 @@ export function WallSizeSheet({ floorId, size, onChange, onClose }: WallSizeShee
 
   return (
     <Sheet title={t('size.title')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('size.title')}>
+      <View role="radiogroup" aria-label={t('size.title')} style={styles.presets}>
         {WALL_PRESETS.map(renderPreset)}
       </View>
       <FieldRow>
@@ -74,3 +75,5 @@ export function WallSizeSheet({ floorId, size, onChange, onClose }: WallSizeShee
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ presets: { marginBottom: spacing.sm } });
