@@ -28,6 +28,7 @@ test('notes and dimensions', async ({ page, editor, touch }) => {
   await page.getByRole('textbox').fill(NOTE_TEXTS[getLanguage()]);
   await editor.getView();
   await saveScreenshot(page, 'note-typing');
+  await page.getByRole('textbox').blur();
   await editor.activateTool('measure');
   await editor.getView();
   await saveScreenshot(page, 'notes-and-dimensions');

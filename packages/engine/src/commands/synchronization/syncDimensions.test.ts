@@ -16,6 +16,7 @@ import { moveElementToFloor } from '../elements/moveElementToFloor';
 import { addFloor } from '../floors/floorCommands';
 import { updateObject } from '../objects/objectCommands';
 import { updateOpening } from '../openings/openingCommands';
+import { addBay, openUpStretch } from '../walls/stretchCommands';
 import { addWall, splitWall, updateWall } from '../walls/wallCommands';
 import { moveCorner, moveWall } from '../walls/wallMoveCommands';
 
@@ -67,6 +68,18 @@ describe('a dimension between wall faces', () => {
 
     expect(startX).toBeCloseTo(4.605, 3);
     expect(rest).toEqual([4.5, 7.9, 4.5]);
+  });
+
+  it('follows its wall into a bay', () => {
+    expect(getAttachedEnds(addBay(roomWidth, PARTITION, { start: 3, end: 5 }, 1))).toEqual([
+      2.1, 4.5, 7.9, 4.5,
+    ]);
+  });
+
+  it('ends at the divider that replaces its wall', () => {
+    expect(getAttachedEnds(openUpStretch(roomWidth, { kind: 'wall', id: PARTITION }))).toEqual([
+      3, 4.5, 7.9, 4.5,
+    ]);
   });
 
   it('moves with its room', () => {

@@ -1,3 +1,4 @@
+import { groupItems } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
 import { getProjectionRatio } from '../../foundation/math/segment';
 import {
@@ -24,14 +25,14 @@ import {
   isPointOnEdge,
   searchEdges,
 } from '../../geometry/measuring/measurableEdges';
+import { findElement, toElementRefs } from '../../model/queries/elementRef';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import type { Dimension } from '../../model/schemas/annotationSchemas';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import type { EditResult } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
-
-const MEASURED_COLLECTIONS = ['walls', 'dividers', 'openings', 'objects'] as const;
+import { getAffectedDimensions } from './affectedDimensions';
 
 /** Returns the indices of the ends that may slide along their edges to keep `dimension` perpendicular, walls first. */
 function getSlidingIndices(project: Project, dimension: Dimension, anchors: AnchorPair): number[] {
@@ -82,20 +83,22 @@ function reattachEnds(previousDimension: Dimension, dimension: Dimension, edit: 
 }
 
 function createFloorEdit(previousProject: Project, project: Project, floorId: string): FloorEdit {
-  const addedEdges = getFloorEntities(project.walls, floorId)
-    .filter(({ id }) => !findEntity(previousProject, 'walls', id))
-    .flatMap(({ id }) => getElementEdges(project, floorId, { kind: 'wall', id }));
+  const addedEdges = [
+    ...toElementRefs('wall', getFloorEntities(project.walls, floorId)),
+    ...toElementRefs('divider', getFloorEntities(project.dividers, floorId)),
+  ]
+    .filter((element) => !findElement(previousProject, element))
+    .flatMap((element) => getElementEdges(project, floorId, element));
   return { previousProject, project, floorId, addedEdges };
 }
 
 /** Keeps the ends of each dimension on the edges that they lay on in `previousProject`. */
 export function syncDimensions(previousProject: Project, project: Project): EditResult {
-  const hasMeasuredChange = MEASURED_COLLECTIONS.some((name) => project[name] !== previousProject[name]);
-  const floorIds = new Set(hasMeasuredChange ? project.dimensions.map(({ floorId }) => floorId) : []);
+  const affectedDimensions = getAffectedDimensions(previousProject, project);
   const changesById = new Map<string, Pick<Dimension, 'start' | 'end'>>();
-  for (const floorId of floorIds) {
+  for (const [floorId, dimensions] of groupItems(affectedDimensions, (dimension) => dimension.floorId)) {
     const edit = createFloorEdit(previousProject, project, floorId);
-    for (const dimension of getFloorEntities(project.dimensions, floorId)) {
+    for (const dimension of dimensions) {
       const previousDimension = findEntity(previousProject, 'dimensions', dimension.id);
       if (!previousDimension) continue;
       const [start, end] =

@@ -24,7 +24,7 @@ export interface FloorEdit {
   previousProject: Project;
   project: Project;
   floorId: string;
-  /** The edges of the walls that the edit added. */
+  /** The edges of the walls and dividers that the edit added. */
   addedEdges: MeasurableEdge[];
 }
 

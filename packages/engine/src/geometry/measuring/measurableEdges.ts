@@ -18,7 +18,8 @@ import { getWallEnd, getWallPoint, getWallStart } from '../walls/wallAxis';
 import { getFloorWalls, type WallCut, type WallGeometry } from '../walls/wallGeometry';
 import { getFloorWallGraph } from '../walls/wallGraph';
 
-type MeasurableKind = 'wall' | 'divider' | 'opening' | 'object';
+export const MEASURABLE_KINDS = ['wall', 'divider', 'opening', 'object'] as const;
+type MeasurableKind = (typeof MEASURABLE_KINDS)[number];
 
 /** A wall's face or free end, a side of a divider, a jamb, or a side of an object. */
 export interface MeasurableEdge {

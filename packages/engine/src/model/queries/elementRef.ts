@@ -50,7 +50,10 @@ export function findElement<Kind extends ElementKind>(
   return findEntity(project, ELEMENT_COLLECTIONS[kind], id);
 }
 
-export function toElementRefs(kind: ElementKind, entities: readonly { id: string }[]): ElementRef[] {
+export function toElementRefs<Kind extends ElementKind>(
+  kind: Kind,
+  entities: readonly { id: string }[],
+): ElementRef<Kind>[] {
   return entities.map(({ id }) => ({ kind, id }));
 }
 
