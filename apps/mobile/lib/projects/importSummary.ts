@@ -25,7 +25,7 @@ export function countImportedElements(project: Project): Record<(typeof IMPORTED
   return {
     floors: project.floors.length,
     rooms: project.rooms.length,
-    walls: project.walls.length,
+    walls: new Set(project.walls.map(({ id, arcId }) => arcId ?? id)).size,
     doors: doorCount,
     windows: project.openings.length - doorCount,
     stairs: project.stairs.length,

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DraftField, SwitchRow } from '@/components/ui';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useApplyCommand, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../editorProps';
@@ -20,6 +20,8 @@ import { ElementSheet } from '../properties/ElementSheet';
 
 /** From the center of a note to the tip of its new arrow, in meters. */
 const NEW_ARROW_OFFSET: Point = [-0.8, -1.6];
+/** Fits between the sheet's header and the keyboard on a small phone. */
+const TEXT_FIELD_HEIGHT = 64;
 
 export function NoteProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('annotations');
@@ -57,5 +59,5 @@ export function NoteProperties({ elementId }: ElementPropertiesProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  text: { height: 2 * sizes.touchTarget, paddingVertical: spacing.sm, textAlignVertical: 'top' },
+  text: { height: TEXT_FIELD_HEIGHT, paddingVertical: spacing.sm, textAlignVertical: 'top' },
 });
