@@ -69,9 +69,9 @@ export function EditorWorkspace({
   const { width, height, layoutKey } = layout;
   const window = useWindowLayout();
   const { windowClass } = window;
-  const isKeyboardVisible = useIsKeyboardVisible();
   // Beside a sheet or above a keyboard, the plan needs all the space that remains on a phone.
-  const hasChips = (!hasSheet && !isKeyboardVisible) || windowClass === 'tablet';
+  const hasChips = !hasSheet || windowClass === 'tablet';
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasSpaceForControls = !isKeyboardVisible || windowClass === 'tablet';
   const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
   const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
