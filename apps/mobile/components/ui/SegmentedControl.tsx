@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   const { shadows } = useTheme();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const hasManySegments = isCompact || options.length > MAX_WIDE_SEGMENT_COUNT;
+  const hasManySegments = options.length > MAX_WIDE_SEGMENT_COUNT;
   return (
     <View
       role="radiogroup"
@@ -59,7 +59,7 @@ export function SegmentedControl<Value extends string | number>({
               <View
                 style={[
                   styles.segment,
-                  (hasLargeText || hasManySegments) && styles.narrowSegment,
+                  (isCompact || hasLargeText || hasManySegments) && styles.narrowSegment,
                   isSelected && styles.selected,
                   pressed && styles.pressed,
                 ]}
