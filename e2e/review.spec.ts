@@ -16,7 +16,8 @@ test('acceptance 7: Fix gives a closed room a door', async ({ page, editor }) =>
   await expect(getButton(page, 'Error: Room has no way in')).toBeVisible();
 
   await tapButton(page, 'Fix: Room has no way in');
-  await expect(page.getByText('Everything checks out')).toBeVisible();
+  await expect(page.getByText('No problems found')).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Not checked' })).toContainText('Daylight in 1 room');
 
   await tapButton(page, 'Back');
   await expect(getButton(page, 'Review')).toBeVisible();

@@ -3,8 +3,13 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../../e2e/support/planEditor';
 import { getTexts, importProject } from '../../e2e/support/projects';
 import { buildPlacedObject } from '../../test/builders/objects';
-import { buildWall, buildWindow } from '../../test/builders/projects';
-import { appendWalls, buildFaultyHouse, updateRoomAt } from '../../test/builders/reviewCases';
+import { buildDoor, buildWall, buildWindow } from '../../test/builders/projects';
+import {
+  appendWalls,
+  buildFaultyHouse,
+  buildHallwayHouse,
+  updateRoomAt,
+} from '../../test/builders/reviewCases';
 import { saveScreenshot } from './saveScreenshot';
 
 function getFixButtons(page: Page) {
@@ -42,6 +47,43 @@ test('review with long names and imperial units', async ({ page }) => {
   await page.getByRole('button', { name: getTexts().editor.topBar.review }).tap();
   await getFixButtons(page).first().waitFor();
   await saveScreenshot(page, 'review-many-issues');
+});
+
+test('review of a missing stair, then of unnamed rooms', async ({ page }) => {
+  const { review, editor } = getTexts();
+  await importProject(page, buildHallwayHouse({ stairs: [] }));
+  await page.getByRole('button', { name: editor.topBar.review }).tap();
+  await getFixButtons(page).first().waitFor();
+  await saveScreenshot(page, 'review-missing-stair');
+
+  await getFixButtons(page).first().tap();
+  await expect(page.getByText(review.success.skippedList)).toBeVisible();
+  await saveScreenshot(page, 'review-skipped-checks');
+});
+
+test('review of collisions', async ({ page, editor }) => {
+  const house = buildHallwayHouse();
+  await importProject(page, {
+    ...house,
+    openings: [
+      ...house.openings,
+      buildWindow({ offset: 3.4 }),
+      buildDoor({ id: 'stairwell-door', wallId: 'west-partition-1', offset: 3.6 }),
+      buildDoor({ id: 'facade-door', wallId: 'wall-5', offset: 3 }),
+    ],
+    objects: [
+      buildPlacedObject('sofa-three-seat', { x: 4.6, y: 3.2, rotation: 90 }),
+      buildPlacedObject('bed-double', { x: 2, y: 6 }),
+      buildPlacedObject('wardrobe', { x: 2, y: 6 }),
+    ],
+  });
+  await page.getByRole('button', { name: getTexts().editor.topBar.review }).tap();
+  await getFixButtons(page).first().waitFor();
+  await saveScreenshot(page, 'review-collisions');
+
+  await page.getByText(getTexts().review.issues.objectOnStair.detail).tap();
+  await editor.getView();
+  await saveScreenshot(page, 'review-object-in-plan');
 });
 
 test('review success', async ({ page }) => {

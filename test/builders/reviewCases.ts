@@ -80,3 +80,22 @@ export function buildFaultyHouse(): Project {
     ],
   };
 }
+
+/** Returns a faultless 10 × 8 m house. Each floor has a hall between x = 4 and x = 6.5, with the stair on its west side. */
+export function buildHallwayHouse(fields: Partial<Project> = {}): Project {
+  const floorIds = [GROUND_FLOOR_ID, UPPER_FLOOR_ID];
+  const partitions = floorIds.flatMap((floorId, index) => [
+    buildWall([4, 0], [4, 8], { id: `west-partition-${index}`, floorId }),
+    buildWall([6.5, 8], [6.5, 0], { id: `east-partition-${index}`, floorId }),
+  ]);
+  const shell = appendWalls(buildRectangleProject({ width: 10, depth: 8, floorCount: 2 }), ...partitions);
+  return {
+    ...floorIds.reduce((project, floorId) => updateRoomAt(project, [5, 4], { floorId, name: 'Hall' }), shell),
+    openings: [
+      buildDoor({ id: 'front-door', offset: 5.2 }),
+      ...partitions.map(({ id }) => buildDoor({ id: `${id}-door`, wallId: id, offset: 0.5 })),
+    ],
+    stairs: [buildStair({ x: 4.6, y: 2.2 })],
+    ...fields,
+  };
+}

@@ -593,6 +593,7 @@ export { findBlockingWall } from './features/review/checks/checkOpenings';
 export { fixAllReviewIssues } from './features/review/fixAllReviewIssues';
 export type { ReviewFixAction } from './features/review/fixes/reviewFix';
 export { findReviewFix, fixReviewIssue } from './features/review/fixReviewIssue';
+export { getReviewCoverage, type ReviewCoverage } from './features/review/reviewCoverage';
 export {
   getReviewIssueKey,
   type ReviewCode,

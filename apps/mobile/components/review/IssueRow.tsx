@@ -37,8 +37,8 @@ export function IssueRow({ project, entry: { issue, fixAction }, issueNumber }: 
   const { text: iconColor, ...iconSurfaceColors } = tones[tone];
   const { title, detail } = describeIssue(locale, project, issue);
   const fixPreview = fixAction && describeFix(locale, project, issue, fixAction).preview;
-  // The detail of a room's issue explains why it has no fix.
-  const hasDetail = !fixPreview || issue.elementKind !== 'room';
+  // The detail of a room's issue explains why it has no fix, unless it quotes a measurement.
+  const hasDetail = !fixPreview || issue.elementKind !== 'room' || issue.measurement !== undefined;
 
   return (
     <View style={[styles.row, !isStacked && styles.inlineRow]}>

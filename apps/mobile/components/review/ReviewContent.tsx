@@ -1,3 +1,4 @@
+import { getReviewCoverage } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +25,8 @@ export function ReviewContent(): ReactNode {
     return (
       <IssueList report={report.value} onLoadMore={() => setMaxEntryCount(entries.length + PAGE_SIZE)} />
     );
-  if (project.walls.length + project.stairs.length + project.objects.length > 0) return <ReviewSuccess />;
+  const coverage = getReviewCoverage(project);
+  if (coverage.checkedTopics.length > 0) return <ReviewSuccess coverage={coverage} />;
   return (
     <EmptyState icon="shield-outline" title={t('empty.title')} message={t('empty.message')}>
       <Button label={t('empty.action')} onPress={navigateBack} />

@@ -1,3 +1,4 @@
+import type { ReviewCoverage } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,26 +7,58 @@ import { AppText, EmptyState, Icon } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
-const CHECK_NAMES = ['access', 'walls', 'openings', 'windows', 'stairs', 'roofs', 'objects'] as const;
+interface ChecklistProps {
+  title: string;
+  labels: string[];
+  isPassed: boolean;
+}
 
-export function ReviewSuccess(): ReactNode {
+function Checklist({ title, labels, isPassed }: ChecklistProps): ReactNode {
   const styles = useStyles();
+  return (
+    <View>
+      <AppText variant="caption" color="textSecondary" style={styles.title}>
+        {title}
+      </AppText>
+      <View role="list" aria-label={title}>
+        {labels.map((label) => (
+          <View key={label} role="listitem" style={styles.check}>
+            <Icon
+              name={isPassed ? 'checkmark-circle' : 'remove-circle-outline'}
+              size={sizes.smallIcon}
+              color={isPassed ? 'success' : 'textSecondary'}
+            />
+            <AppText style={styles.label}>{label}</AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function ReviewSuccess({ coverage }: { coverage: ReviewCoverage }): ReactNode {
   const { t } = useTranslation('review');
+  const { checkedTopics, skippedRoomCount, skipsRoofs } = coverage;
+  const skippedLabels = [
+    ...(skippedRoomCount > 0 ? [t('skippedChecks.windows', { count: skippedRoomCount })] : []),
+    ...(skipsRoofs ? [t('skippedChecks.roofs')] : []),
+  ];
+  const hasSkippedChecks = skippedLabels.length > 0;
   return (
     <EmptyState
       icon="shield-checkmark-outline"
       tone="success"
-      title={t('success.title')}
-      message={t('success.message')}
+      title={t(hasSkippedChecks ? 'success.partialTitle' : 'success.title')}
+      message={t(hasSkippedChecks ? 'success.partialMessage' : 'success.message')}
     >
-      <View role="list" aria-label={t('success.checklist')}>
-        {CHECK_NAMES.map((checkName) => (
-          <View key={checkName} role="listitem" style={styles.check}>
-            <Icon name="checkmark-circle" size={sizes.smallIcon} color="success" />
-            <AppText style={styles.label}>{t(`checks.${checkName}`)}</AppText>
-          </View>
-        ))}
-      </View>
+      <Checklist
+        title={t('success.checklist')}
+        labels={checkedTopics.map((topic) => t(`checks.${topic}`))}
+        isPassed
+      />
+      {hasSkippedChecks && (
+        <Checklist title={t('success.skippedList')} labels={skippedLabels} isPassed={false} />
+      )}
       <AppText variant="caption" color="textSecondary" align="center">
         {t('success.disclaimer')}
       </AppText>
@@ -34,6 +67,7 @@ export function ReviewSuccess(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  title: { marginBottom: spacing.sm },
   check: {
     flexDirection: 'row',
     alignItems: 'center',

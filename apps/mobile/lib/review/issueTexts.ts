@@ -58,7 +58,7 @@ export function describeIssue(
   const { messageKey, measurement = 0 } = issue;
   const values = {
     element: getElementName(locale, project, issue.elementId),
-    obstacle: getElementName(locale, project, issue.relatedElementId),
+    relatedElement: getElementName(locale, project, issue.relatedElementId),
     floor: getFloorName(editorT, getFloor(project, issue.floorId)),
     length: preventLineBreaks(formatLength(measurement, displayFormat)),
     size: preventLineBreaks(formatSmallLength(measurement, displayFormat)),
@@ -85,10 +85,10 @@ export function describeFix(
   action: ReviewFixAction,
 ): { preview: string; result: string } {
   const { t, siteT } = locale;
-  const door = action.type === 'addDoor' ? action : undefined;
+  const connection = action.type === 'addDoor' || action.type === 'addStair' ? action : undefined;
   const values = {
-    room: getElementName(locale, project, door?.roomId ?? issue.elementId),
-    fromRoom: getElementName(locale, project, door?.fromRoomId),
+    room: getElementName(locale, project, connection?.roomId ?? issue.elementId),
+    fromRoom: getElementName(locale, project, connection?.fromRoomId),
     direction:
       action.type === 'addWindow'
         ? getCompassName(siteT, action.direction, project.northAngle).toLowerCase()

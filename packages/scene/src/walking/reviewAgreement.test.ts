@@ -2,7 +2,7 @@ import { buildPlacedObject } from '@test/builders/objects';
 import { buildDoor, buildRectangleProject, FLOOR_HEIGHT, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { getIssues } from '@test/builders/reviewCases';
 import { addOneTapRoof, buildWingedHouse } from '@test/builders/sites';
-import { buildElevator } from '@test/builders/structures';
+import { buildElevator, buildStair } from '@test/builders/structures';
 
 import { WalkWorld } from './walkWorld';
 
@@ -36,10 +36,14 @@ describe.each([
 ])('a door onto a $type roof', ({ type, pitch, isPassable }) => {
   const house = addOneTapRoof(buildWingedHouse(), { type, pitch });
   const eastWall = house.walls.filter(({ floorId }) => floorId === UPPER_FLOOR_ID)[1];
-  const project = { ...house, openings: [buildDoor({ wallId: eastWall.id })] };
+  const project = {
+    ...house,
+    openings: [buildDoor({ id: 'front-door' }), buildDoor({ wallId: eastWall.id })],
+    stairs: [buildStair({ x: 3, y: 2 })],
+  };
 
   it(`is passable in the review: ${isPassable}`, () => {
-    expect(hasDeadEndDoor(project)).toBe(!isPassable);
+    expect(getIssues(project, 'doorAboveDrop')).toHaveLength(isPassable ? 0 : 1);
   });
 
   it(`is passable in a walk: ${isPassable}`, () => {

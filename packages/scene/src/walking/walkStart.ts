@@ -60,7 +60,10 @@ function findOpenGround(world: WalkWorld, origin: Point, direction: Point): Poin
 function moveToGround(world: WalkWorld, start: WalkStart, viewDistance: number): WalkStart {
   const { project } = world;
   if (isOnGround(project, start.position) || isElevatorLanding(project, start.position[2])) return start;
-  if (reviewProject(project).some(({ code }) => code === 'roomWithoutAccess')) return start;
+  if (
+    reviewProject(project).some(({ code }) => code === 'roomWithoutAccess' || code === 'floorWithoutAccess')
+  )
+    return start;
   const backward = getUnitVector(start.heading + 180);
   const nearestGround = findOpenGround(world, toPlanPoint(start.position), backward);
   if (!nearestGround) return start;

@@ -10,17 +10,25 @@ export default {
   success: {
     title: 'Everything checks out',
     message: 'No problems found in this plan.',
+    partialTitle: 'No problems found',
+    partialMessage: 'Part of this plan could not be checked yet.',
     checklist: 'What was checked',
+    skippedList: 'Not checked',
     disclaimer: 'These checks are a guide. They do not replace your local building rules.',
   },
   checks: {
-    access: 'Every room and floor can be reached',
+    access: 'Every indoor room can be reached',
     walls: 'Walls meet without gaps or overlaps',
     openings: 'Doors and windows fit their walls',
     windows: 'Living spaces have daylight',
     stairs: 'No stair is steep, low or blocked',
     roofs: 'No roof leaves a room uncovered',
-    objects: 'Nothing blocks a door or crosses a wall',
+    objects: 'No object blocks a door or stair, or crosses a wall',
+  },
+  skippedChecks: {
+    windows_one: 'Daylight in {{count}} room. Give it a type, or a name such as Bedroom',
+    windows_other: 'Daylight in {{count}} rooms. Give each a type, or a name such as Bedroom',
+    roofs: 'Roof cover. The plan has no roof yet',
   },
   issueCount_one: '{{count}} thing to check',
   issueCount_other: '{{count}} things to check',
@@ -84,6 +92,10 @@ export default {
       title: '{{element}} has no window',
       detail: 'It has no free outside wall to put one on',
     },
+    roomWithoutDaylight: {
+      title: '{{element}} has no daylight',
+      detail: 'None of its windows faces the open air',
+    },
     selfIntersectingRoof: {
       title: 'A roof outline crosses itself',
       detail: 'Its shape and area may be wrong. Move its corners, or delete it and draw it again',
@@ -92,9 +104,27 @@ export default {
       title: '{{element}} is open to the sky',
       detail: '{{area}} has no roof. Cover it, or mark the room as outdoor',
     },
+    uncoveredRooms: {
+      title: 'Several rooms are open to the sky',
+      detail: '{{area}} has no roof. Cover it, or mark the rooms as outdoor',
+    },
+    blockedWindow: { title: 'A wall runs into a window', detail: 'It covers part of the glass' },
+    roofAcrossWindow: {
+      title: 'A roof crosses a window',
+      detail: 'Lower the pitch, change the roof type or move the window',
+    },
+    doorBlockedByStair: { title: 'A stair blocks a door', detail: 'Move the door clear of the steps' },
+    doorAboveStairwell: {
+      title: 'A door opens over the stairwell',
+      detail: 'Move it to where there is floor on both sides',
+    },
+    doorAboveDrop: {
+      title: 'A door opens over a drop',
+      detail: 'It is {{length}} above the ground. Add a balcony or steps, or use a window',
+    },
     blockedDoor: { title: 'A wall blocks a door', detail: 'Move the door or change the way it opens' },
     doorBlockedByObject: {
-      title: '{{obstacle}} blocks a door',
+      title: '{{element}} blocks a door',
       detail: 'Move it clear of the doorway and the swing',
     },
     doorBlockedByGround: {
@@ -104,6 +134,14 @@ export default {
     objectThroughWall: {
       title: '{{element}} goes through a wall',
       detail: 'Move it, rotate it or make it smaller',
+    },
+    objectOnStair: {
+      title: '{{element}} blocks a stair',
+      detail: 'Move it clear of the steps and of both ends',
+    },
+    overlappingObjects: {
+      title: '{{element}} is inside another object',
+      detail: 'Move it clear of {{relatedElement}}',
     },
   },
   fix: {
@@ -126,6 +164,8 @@ export default {
     addEntranceDoor: { preview: 'Fix adds an outside door to {{room}}', result: 'Door added to {{room}}' },
     addWindow: { preview: 'Fix adds one on the {{direction}} wall', result: 'Window added to {{room}}' },
     addAccessRamp: { preview: 'Fix digs the ramp', result: 'Access ramp added' },
+    addStair: { preview: 'Fix adds a stair from {{fromRoom}}', result: 'Stair added to {{room}}' },
+    addRoof: { preview: 'Fix adds a roof', result: 'Roof added' },
     mergeWalls: { preview: 'Fix merges them and keeps their doors and windows', result: 'Walls merged' },
     fitOpening: { preview: 'Fix moves or resizes it to fit', result: 'Opening fitted to its wall' },
     lowerRiser: { preview: 'Fix uses more, lower steps', result: 'Steps lowered' },

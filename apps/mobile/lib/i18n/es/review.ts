@@ -12,17 +12,25 @@ export default {
   success: {
     title: 'Todo en orden',
     message: 'No hay ningún problema en este plano.',
+    partialTitle: 'Sin problemas a la vista',
+    partialMessage: 'Quedan puntos sin comprobar.',
     checklist: 'Qué se ha comprobado',
+    skippedList: 'Sin comprobar',
     disclaimer: 'Estas comprobaciones son orientativas y no sustituyen a la normativa local.',
   },
   checks: {
-    access: 'Acceso a todas las estancias y plantas',
+    access: 'Acceso a todas las estancias interiores',
     walls: 'Muros sin holguras ni solapes',
     openings: 'Huecos que caben en sus muros',
     windows: 'Estancias habitables con luz natural',
     stairs: 'Escaleras cómodas y despejadas',
     roofs: 'Ninguna cubierta incompleta',
-    objects: 'Puertas y muros libres de objetos',
+    objects: 'Puertas, escaleras y muros libres de objetos',
+  },
+  skippedChecks: {
+    windows_one: 'Luz natural en {{count}} estancia. Dale un tipo o un nombre como Dormitorio',
+    windows_other: 'Luz natural en {{count}} estancias. Dales un tipo o un nombre como Dormitorio',
+    roofs: 'Cubiertas. El plano aún no tiene ninguna',
   },
   issueCount_one: '{{count}} punto por revisar',
   issueCount_other: '{{count}} puntos por revisar',
@@ -92,6 +100,10 @@ export default {
       title: '{{element}} sin ventana',
       detail: 'No tiene un muro exterior libre donde abrirla',
     },
+    roomWithoutDaylight: {
+      title: '{{element}} sin luz natural',
+      detail: 'Ninguna de sus ventanas da al aire libre',
+    },
     selfIntersectingRoof: {
       title: 'El contorno de una cubierta se cruza',
       detail:
@@ -101,16 +113,45 @@ export default {
       title: '{{element}} sin cubrir',
       detail: 'Hay {{area}} sin cubierta. Cúbrelos o marca la estancia como exterior',
     },
+    uncoveredRooms: {
+      title: 'Varias estancias sin cubrir',
+      detail: 'Hay {{area}} sin cubierta. Cúbrelos o marca las estancias como exteriores',
+    },
+    blockedWindow: { title: 'Un muro corta una ventana', detail: 'Tapa parte del cristal' },
+    roofAcrossWindow: {
+      title: 'Una cubierta tapa una ventana',
+      detail: 'Reduce la pendiente, cambia el tipo de cubierta o mueve la ventana',
+    },
+    doorBlockedByStair: {
+      title: 'Una escalera bloquea una puerta',
+      detail: 'Aparta la puerta de los peldaños',
+    },
+    doorAboveStairwell: {
+      title: 'Una puerta da al hueco de la escalera',
+      detail: 'Llévala adonde haya suelo a ambos lados',
+    },
+    doorAboveDrop: {
+      title: 'Una puerta da al vacío',
+      detail: 'Está a {{length}} del terreno. Añade un balcón o peldaños, o pon una ventana',
+    },
     blockedDoor: {
       title: 'Un muro bloquea una puerta',
       detail: 'Mueve la puerta o cambia su sentido de apertura',
     },
     doorBlockedByObject: {
-      title: '{{obstacle}}: bloquea una puerta',
+      title: '{{element}}: bloquea una puerta',
       detail: 'Deja libres el paso y el giro de la hoja',
     },
     doorBlockedByGround: { title: 'Puerta enterrada', detail: 'Necesita una rampa o un vaciado' },
     objectThroughWall: { title: '{{element}}: atraviesa un muro', detail: 'Mueve, gira o reduce el objeto' },
+    objectOnStair: {
+      title: '{{element}}: bloquea una escalera',
+      detail: 'Deja libres los peldaños, el arranque y la llegada',
+    },
+    overlappingObjects: {
+      title: '{{element}}: dentro de otro objeto',
+      detail: 'Ocupa el mismo sitio que {{relatedElement}}',
+    },
   },
   fix: {
     action: 'Corregir',
@@ -135,6 +176,11 @@ export default {
     },
     addWindow: { preview: 'Se abrirá una en el muro {{direction}}', result: 'Ventana añadida en {{room}}' },
     addAccessRamp: { preview: 'Se excavará la rampa', result: 'Rampa de acceso añadida' },
+    addStair: {
+      preview: 'Se añadirá una escalera desde {{fromRoom}}',
+      result: 'Escalera añadida hasta {{room}}',
+    },
+    addRoof: { preview: 'Se añadirá una cubierta', result: 'Cubierta añadida' },
     mergeWalls: { preview: 'Se unirán y conservarán sus puertas y ventanas', result: 'Muros unidos' },
     fitOpening: { preview: 'Se moverá o reducirá para que quepa', result: 'Hueco ajustado a su muro' },
     lowerRiser: { preview: 'Se añadirán peldaños', result: 'Tabica reducida' },

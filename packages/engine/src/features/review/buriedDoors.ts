@@ -11,18 +11,22 @@ import { getGroundElevation } from './access/groundElevation';
 import { getFacePoint } from './zones';
 
 /** The distance from a wall's face at which the ground is sampled. */
-const GROUND_SAMPLE_DISTANCE = 0.3;
+export const GROUND_SAMPLE_DISTANCE = 0.3;
 
 export function getSillElevation(project: Project, wall: Wall, { sill }: Opening): number {
   return getFloor(project, wall.floorId).elevation + sill;
 }
 
-/** Returns the outer side of `door` on which the ground is more than one step above its sill, if there is one. */
-export function findBuriedSide(project: Project, door: Opening): WallSide | undefined {
-  const geometry = findWallGeometry(project, door.wallId);
+/** Returns the outer side of `opening` on which the ground is more than `maxDepth` above its sill, if there is one. */
+export function findBuriedSide(
+  project: Project,
+  opening: Opening,
+  maxDepth: number = MAX_STEP_HEIGHT,
+): WallSide | undefined {
+  const geometry = findWallGeometry(project, opening.wallId);
   if (!geometry?.isExterior) return undefined;
-  const distance = getOpeningCenter(door);
-  const maxGroundElevation = getSillElevation(project, geometry.wall, door) + MAX_STEP_HEIGHT;
+  const distance = getOpeningCenter(opening);
+  const maxGroundElevation = getSillElevation(project, geometry.wall, opening) + maxDepth;
   return WALL_SIDES.find((side) => {
     const { roomId, isExterior } = getSpanAt(geometry[side], distance);
     if (roomId !== null || !isExterior) return false;

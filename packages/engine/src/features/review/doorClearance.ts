@@ -1,11 +1,18 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import type { Interval } from '../../foundation/math/interval';
+import {
+  getIntervalLength,
+  getValueRange,
+  subtractIntervals,
+  type Interval,
+} from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { orientCounterClockwise } from '../../foundation/math/polygon';
 import { getUnitVector, scaleVector } from '../../foundation/math/vector';
 import { getHingedLeafCount } from '../../geometry/opening-models/doorParts';
 import { getOpeningPlacement, getPlacementPoint } from '../../geometry/opening-models/openingPlacement';
 import type { OpeningRectangle } from '../../geometry/openings/openingFit';
+import { getOpeningInterval } from '../../geometry/openings/openingQueries';
+import { toWallCoordinates } from '../../geometry/walls/wallAxis';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { createWallZone, type Zone } from './zones';
@@ -18,7 +25,8 @@ const FACE_OFFSET = 0.02;
 /** A leaf that opens to the last of these angles leaves enough room to pass. */
 const SWING_ANGLES = [0, 25, 50, 70];
 /** A person steps over an obstacle below this range above the sill, and passes under one above it. */
-const PASSAGE_HEIGHTS = { start: 0.2, end: 1.9 };
+export const PASSAGE_HEIGHTS = { start: 0.2, end: 1.9 };
+export const MIN_PASSAGE_WIDTH = 0.6;
 
 export function getPassageHeights({ sill, height }: OpeningRectangle): Interval {
   return { start: sill + PASSAGE_HEIGHTS.start, end: sill + Math.min(height, PASSAGE_HEIGHTS.end) };
@@ -65,4 +73,15 @@ export const getSwingZones = memoizeByReference((wall: Wall, door: Opening): Zon
 /** Returns the plan polygons in which an object can block `door`. */
 export function getDoorClearances(wall: Wall, door: Opening): Zone[] {
   return [...getApproachZones(wall, door), ...getSwingZones(wall, door)];
+}
+
+/** Returns true if a person can walk through `door` past `obstructions`, which are clipped to one approach zone. */
+export function hasPassage(wall: Wall, door: Opening, obstructions: Point[][]): boolean {
+  const requiredWidth = Math.min(MIN_PASSAGE_WIDTH, door.width - CLEARANCE_TOLERANCE);
+  const blockedIntervals = obstructions
+    .filter((points) => points.length > 0)
+    .map((points) => getValueRange(points.map((point) => toWallCoordinates(wall, point)[0])));
+  return subtractIntervals(getOpeningInterval(door), blockedIntervals).some(
+    (passage) => getIntervalLength(passage) >= requiredWidth,
+  );
 }

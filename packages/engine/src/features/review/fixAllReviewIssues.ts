@@ -10,7 +10,10 @@ import { reviewProject } from './reviewProject';
 /** A stage changes what the later ones work on: walls enclose rooms, and a ramp removes the ground before a wall. */
 const FIX_STAGES: ReviewCode[][] = [
   ['overlappingWalls', 'wallGap', 'openingExceedsWallLength', 'riserExceedsLimit', 'blockedDoor'],
+  ['blockedWindow'],
+  ['floorWithoutAccess'],
   ['roomWithoutAccess'],
+  ['uncoveredRoom'],
   ['missingWindow'],
 ];
 

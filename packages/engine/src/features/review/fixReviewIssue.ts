@@ -2,6 +2,8 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { generateAccessRampFixes } from './fixes/addAccessRamp';
 import { generateDoorFixes } from './fixes/addDoor';
 import { findAddedIssues } from './fixes/addedIssues';
+import { generateRoofFixes } from './fixes/addRoof';
+import { generateStairFixes } from './fixes/addStair';
 import { generateWindowFixes } from './fixes/addWindow';
 import { generateGapFixes } from './fixes/closeGap';
 import { generateOpeningFixes } from './fixes/fitOpening';
@@ -12,6 +14,7 @@ import { getReviewIssueKey, type ReviewCode, type ReviewIssue } from './reviewIs
 import { reviewProject } from './reviewProject';
 
 const FIX_GENERATORS: Partial<Record<ReviewCode, FixGenerator>> = {
+  floorWithoutAccess: generateStairFixes,
   roomWithoutAccess: generateDoorFixes,
   missingWindow: generateWindowFixes,
   overlappingWalls: generateMergeFixes,
@@ -19,6 +22,8 @@ const FIX_GENERATORS: Partial<Record<ReviewCode, FixGenerator>> = {
   riserExceedsLimit: generateRiserFixes,
   wallGap: generateGapFixes,
   blockedDoor: generateAccessRampFixes,
+  blockedWindow: generateOpeningFixes,
+  uncoveredRoom: generateRoofFixes,
 };
 
 /** The checks that apply to a room only once its walls are closed. */

@@ -26,7 +26,7 @@ export interface Obstacle extends Bounds {
 }
 
 /** A volume on one floor. `heights` are above that floor. */
-interface ClearanceVolume {
+export interface ClearanceVolume {
   floorId: string;
   zone: Zone;
   heights: Interval;
@@ -63,20 +63,25 @@ export function getFloorObstacles(project: Project, floorId: string): Obstacle[]
   return indexObstacles(getFloorEntities(project.objects, floorId)).obstacles;
 }
 
-/** Returns the vertices of the part of an obstacle's silhouette that is inside `zone`. */
-export function clipObstacle({ item, core, outline }: Obstacle, zone: Zone): Point[] {
-  if (!intersectsZone(outline, zone)) return [];
+export function getSilhouette({ item, core, outline }: Obstacle): Point[][] {
   const toPlanPoint = createItemTransform(core);
-  const silhouette = getPlanSymbol(item.id)?.regions.map(({ polygon }) => polygon.map(toPlanPoint));
-  return (silhouette ?? [outline]).flatMap((polygon) => clipToZone(polygon, zone));
+  return getPlanSymbol(item.id)?.regions.map(({ polygon }) => polygon.map(toPlanPoint)) ?? [outline];
+}
+
+/** Returns the vertices of the part of an obstacle's silhouette that is inside `zone`. */
+export function clipObstacle(obstacle: Obstacle, zone: Zone): Point[] {
+  if (!intersectsZone(obstacle.outline, zone)) return [];
+  return getSilhouette(obstacle).flatMap((polygon) => clipToZone(polygon, zone));
+}
+
+export function searchObstaclesInBounds(project: Project, floorId: string, bounds: Bounds): Obstacle[] {
+  return indexObstacles(getFloorEntities(project.objects, floorId)).index.search(bounds);
 }
 
 export function searchObstacles(project: Project, { floorId, zone, heights }: ClearanceVolume): Obstacle[] {
-  return indexObstacles(getFloorEntities(project.objects, floorId))
-    .index.search(getBounds(zone))
-    .filter(
-      (obstacle) => doIntervalsOverlap(obstacle.heights, heights) && clipObstacle(obstacle, zone).length > 0,
-    );
+  return searchObstaclesInBounds(project, floorId, getBounds(zone)).filter(
+    (obstacle) => doIntervalsOverlap(obstacle.heights, heights) && clipObstacle(obstacle, zone).length > 0,
+  );
 }
 
 export function searchBlockingWalls(project: Project, { floorId, zone, heights }: ClearanceVolume): Wall[] {

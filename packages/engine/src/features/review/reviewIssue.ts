@@ -16,7 +16,12 @@ const ISSUE_TYPES = {
   uncoveredRoom: { severity: 'warning', elementKind: 'room' },
   selfIntersectingRoof: { severity: 'warning', elementKind: 'roof' },
   blockedDoor: { severity: 'warning', elementKind: 'opening' },
+  doorAboveDrop: { severity: 'warning', elementKind: 'opening' },
+  blockedWindow: { severity: 'warning', elementKind: 'opening' },
+  roofAcrossWindow: { severity: 'warning', elementKind: 'roof' },
   objectThroughWall: { severity: 'warning', elementKind: 'object' },
+  objectOnStair: { severity: 'warning', elementKind: 'object' },
+  overlappingObjects: { severity: 'warning', elementKind: 'object' },
 } as const satisfies Record<string, { severity: ReviewSeverity; elementKind: ElementKind }>;
 
 export type ReviewCode = keyof typeof ISSUE_TYPES;
@@ -31,6 +36,10 @@ export type ReviewMessageKey =
   | 'overlappingOpenings'
   | 'blockedStairBottom'
   | 'blockedStairTop'
+  | 'roomWithoutDaylight'
+  | 'uncoveredRooms'
+  | 'doorBlockedByStair'
+  | 'doorAboveStairwell'
   | 'doorBlockedByObject'
   | 'doorBlockedByGround';
 
@@ -38,21 +47,20 @@ export interface ReviewIssue {
   code: ReviewCode;
   severity: ReviewSeverity;
   messageKey: ReviewMessageKey;
-  /** For `floorWithoutAccess`, the largest room of the floor. */
+  /** The element to move or change. One room represents all rooms that share a cause. */
   elementId: string;
   elementKind: ElementKind;
   floorId: string;
   /** The plan position of the fault. */
   position: Point;
-  /** The other wall, or the obstacle. */
+  /** The other element of the conflict. */
   relatedElementId?: string;
   /** The value that the message quotes, in m, or in m² for `uncoveredRoom`. */
   measurement?: number;
 }
 
-type IssueFields = Omit<ReviewIssue, 'code' | 'severity' | 'elementKind' | 'messageKey'> & {
-  messageKey?: ReviewMessageKey;
-};
+type IssueFields = Omit<ReviewIssue, 'code' | 'severity' | 'elementKind' | 'messageKey'> &
+  Partial<Pick<ReviewIssue, 'elementKind' | 'messageKey'>>;
 
 export function createIssue(code: ReviewCode, fields: IssueFields): ReviewIssue {
   return { code, messageKey: code, ...ISSUE_TYPES[code], ...fields };

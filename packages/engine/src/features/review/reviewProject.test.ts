@@ -1,5 +1,6 @@
+import { buildPlacedObject } from '@test/builders/objects';
 import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
-import { buildFaultyHouse } from '@test/builders/reviewCases';
+import { buildFaultyHouse, buildHallwayHouse } from '@test/builders/reviewCases';
 
 import { reviewProject } from './reviewProject';
 
@@ -18,4 +19,9 @@ it('orders issues by floor, with errors first', () => {
     ['floor-1', 'blockedDoor'],
     ['floor-1', 'missingWindow'],
   ]);
+});
+
+it('reports an object once although it crosses a wall and a stair', () => {
+  const objects = [buildPlacedObject('sofa-three-seat', { x: 4, y: 2.6 })];
+  expect(reviewProject(buildHallwayHouse({ objects }))).toMatchObject([{ elementId: 'sofa-three-seat' }]);
 });

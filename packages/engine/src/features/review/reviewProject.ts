@@ -4,15 +4,18 @@ import { preparePlanGeometry } from '../../geometry/building/prepareGeometry';
 import { getSortedFloors } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { checkAccess } from './checks/checkAccess';
+import { checkObjectOverlaps } from './checks/checkObjectOverlaps';
 import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
 import { checkRoofCoverage } from './checks/checkRoofCoverage';
 import { checkRoofOutlines } from './checks/checkRoofOutlines';
+import { checkStairObstacles } from './checks/checkStairObstacles';
 import { checkStairs } from './checks/checkStairs';
 import { checkWallGaps } from './checks/checkWallGaps';
 import { checkWallOverlaps } from './checks/checkWallOverlaps';
+import { checkWindowObstructions } from './checks/checkWindowObstructions';
 import { checkWindows } from './checks/checkWindows';
-import type { ReviewIssue } from './reviewIssue';
+import { getReviewIssueKey, type ReviewIssue } from './reviewIssue';
 
 const FLOOR_CHECKS = [
   checkWallOverlaps,
@@ -20,14 +23,25 @@ const FLOOR_CHECKS = [
   checkOpenings,
   checkStairs,
   checkWindows,
+  checkWindowObstructions,
   checkRoofOutlines,
   checkRoofCoverage,
+  checkStairObstacles,
   checkObjects,
+  checkObjectOverlaps,
 ];
 
 const SEVERITY_RANKS = { error: 0, warning: 1 };
 
 const issuesByProject = new WeakMap<Project, ReviewIssue[]>();
+
+/** Keeps the first issue of each key. A misplaced object is one cause, whatever it collides with. */
+function deduplicateIssues(issues: ReviewIssue[]): ReviewIssue[] {
+  const issuesByCause = groupItems(issues, (issue) =>
+    issue.elementKind === 'object' ? issue.elementId : getReviewIssueKey(issue),
+  );
+  return [...issuesByCause.values()].map(([firstIssue]) => firstIssue);
+}
 
 /** Like `reviewProject`, with one step for each check of each floor. */
 export function* reviewProjectInSteps(project: Project): Task<ReviewIssue[]> {
@@ -44,7 +58,7 @@ export function* reviewProjectInSteps(project: Project): Task<ReviewIssue[]> {
     }
     issuesByFloor.push(floorIssues.sort((a, b) => SEVERITY_RANKS[a.severity] - SEVERITY_RANKS[b.severity]));
   }
-  const issues = issuesByFloor.flat();
+  const issues = deduplicateIssues(issuesByFloor.flat());
   issuesByProject.set(project, issues);
   return issues;
 }

@@ -2,9 +2,17 @@ import { getBounds } from '../../foundation/math/bounds';
 import type { Point } from '../../foundation/math/point';
 import { isPointInRegion } from '../../foundation/math/polygon';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getPlacedRoof } from './placedRoof';
+import { getPlacedRoof, type PlacedRoof } from './placedRoof';
 import { getSurfaceElevation } from './roofPlacement';
 import { searchRoofPlanes } from './roofPlaneIndex';
+import type { RoofPlane } from './roofPlanes';
+
+/** Returns the planes of `placedRoof` that are over `point`. */
+export function findRoofPlanesAt({ geometry }: PlacedRoof, point: Point): RoofPlane[] {
+  return searchRoofPlanes(geometry.planes, getBounds([point])).filter((plane) =>
+    isPointInRegion(point, plane.region),
+  );
+}
 
 /** Returns the result of `getElevation` at `point` for each roof plane over it. */
 export function getRoofElevations(
@@ -15,9 +23,7 @@ export function getRoofElevations(
   return project.roofs
     .map((roof) => getPlacedRoof(project, roof))
     .flatMap((placedRoof) =>
-      searchRoofPlanes(placedRoof.geometry.planes, getBounds([point]))
-        .filter((plane) => isPointInRegion(point, plane.region))
-        .map((plane) => getElevation(placedRoof, plane, point)),
+      findRoofPlanesAt(placedRoof, point).map((plane) => getElevation(placedRoof, plane, point)),
     );
 }
 

@@ -1,7 +1,7 @@
 import RBush from 'rbush';
 
 import { expandBounds, getBounds } from '../../../foundation/math/bounds';
-import { splitIntoBatches } from '../../../foundation/math/collections';
+import { groupItems, splitIntoBatches } from '../../../foundation/math/collections';
 import { divideInterval } from '../../../foundation/math/interval';
 import type { Point } from '../../../foundation/math/point';
 import { getRegionDistance, isPointInAnyRegion } from '../../../foundation/math/polygon';
@@ -106,6 +106,11 @@ export class AccessGraph {
 
   areConnected(a: AccessNode, b: AccessNode): boolean {
     return this.components.areJoined(a, b);
+  }
+
+  /** Groups the `rooms` between which a person can walk. */
+  groupConnectedRooms(rooms: Room[]): Room[][] {
+    return [...groupItems(rooms, (room) => this.components.findRoot(room)).values()];
   }
 
   hasDoor(room: Room): boolean {

@@ -2,7 +2,7 @@
 export class DisjointSets<Node> {
   private readonly parents = new Map<Node, Node>();
 
-  private findRoot(node: Node): Node {
+  findRoot(node: Node): Node {
     const path: Node[] = [];
     let root = node;
     for (let parent = this.parents.get(root); parent !== undefined; parent = this.parents.get(root)) {

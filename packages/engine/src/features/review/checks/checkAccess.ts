@@ -1,14 +1,17 @@
-import { findMinimum } from '../../../foundation/math/collections';
+import { groupItems } from '../../../foundation/math/collections';
+import { getLabelPosition, getRegionArea } from '../../../foundation/math/polygon';
+import { sumBy } from '../../../foundation/math/scalar';
 import type { Task } from '../../../foundation/tasks/task';
-import { getFloorGeometry } from '../../../geometry/floors/floorGeometry';
 import { getRampGeometry } from '../../../geometry/ramps/rampGeometry';
-import { getGroundFloor } from '../../../model/queries/floorQueries';
+import { getFloor, getGroundFloor } from '../../../model/queries/floorQueries';
+import { getPassageCost } from '../../../model/queries/roomUsage';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Room } from '../../../model/schemas/roomSchema';
 import { AccessGraph } from '../access/accessGraph';
 import { DisjointSets } from '../access/disjointSets';
 import { isElevatorShaft } from '../access/elevatorShaft';
 import { createIssue, type ReviewIssue, type ReviewMessageKey } from '../reviewIssue';
+import { checkDoorDrops } from './checkDoorDrops';
 
 /** Returns the floors that stairs, ramps and elevators connect to the ground floor or to a reachable room. */
 function getServedFloorIds(project: Project, graph: AccessGraph): Set<string> {
@@ -27,31 +30,50 @@ function getServedFloorIds(project: Project, graph: AccessGraph): Set<string> {
   return new Set(project.floors.map(({ id }) => id).filter((id) => floorSets.areJoined(id, groundFloorId)));
 }
 
+/** Returns the groups of connected rooms that have no access, largest first. Each starts with its likeliest entrance. */
+function getUnreachableGroups(project: Project, graph: AccessGraph): Room[][] {
+  const groundFloorIndex = getGroundFloor(project).index;
+  const getFloorDistance = ({ floorId }: Room): number =>
+    Math.abs(getFloor(project, floorId).index - groundFloorIndex);
+  const rooms = project.rooms
+    .filter((room) => !room.isOutdoor && !graph.isReachable(room) && !isElevatorShaft(project, room))
+    .map((room) => ({ room, floorDistance: getFloorDistance(room), cost: getPassageCost(room) }))
+    .sort((a, b) => a.floorDistance - b.floorDistance || a.cost - b.cost)
+    .map(({ room }) => room);
+  return graph.groupConnectedRooms(rooms).sort((a, b) => sumBy(b, getRegionArea) - sumBy(a, getRegionArea));
+}
+
+function getMessageKey(graph: AccessGraph, room: Room, isFloorServed: boolean): ReviewMessageKey {
+  if (graph.hasDeadEndDoor(room)) return 'roomWithDeadEndDoor';
+  if (!isFloorServed) return 'roomOnUnreachableFloor';
+  return graph.hasDoor(room) ? 'roomWithUnreachableDoor' : 'roomWithoutAccess';
+}
+
+function locateRoom(room: Room): Pick<ReviewIssue, 'elementId' | 'floorId' | 'position'> {
+  return { elementId: room.id, floorId: room.floorId, position: getLabelPosition(room) };
+}
+
+/** Reports each group of connected rooms once, since one door or stair gives access to all of it. */
+function checkRoomAccess(project: Project, graph: AccessGraph): ReviewIssue[] {
+  const servedFloorIds = getServedFloorIds(project, graph);
+  const groupsByFloorId = groupItems(getUnreachableGroups(project, graph), ([room]) => room.floorId);
+
+  return [...groupsByFloorId].flatMap(([floorId, groups]) =>
+    groups.map((rooms, index) => {
+      const isServed = servedFloorIds.has(floorId);
+      if (!isServed && index === 0) return createIssue('floorWithoutAccess', locateRoom(rooms[0]));
+      const room =
+        rooms.find((candidate) => graph.hasDeadEndDoor(candidate) && candidate.floorId === floorId) ??
+        rooms[0];
+      return createIssue('roomWithoutAccess', {
+        ...locateRoom(room),
+        messageKey: getMessageKey(graph, room, isServed),
+      });
+    }),
+  );
+}
+
 export function* checkAccess(project: Project): Task<ReviewIssue[]> {
   const graph = yield* AccessGraph.createGraph(project);
-  const servedFloorIds = getServedFloorIds(project, graph);
-
-  function getMessageKey(room: Room): ReviewMessageKey {
-    if (graph.hasDeadEndDoor(room)) return 'roomWithDeadEndDoor';
-    if (!servedFloorIds.has(room.floorId)) return 'roomOnUnreachableFloor';
-    return graph.hasDoor(room) ? 'roomWithUnreachableDoor' : 'roomWithoutAccess';
-  }
-
-  return project.floors.flatMap(({ id: floorId }) => {
-    const unreachableRooms = getFloorGeometry(project, floorId).rooms.filter(
-      ({ room }) => !room.isOutdoor && !graph.isReachable(room) && !isElevatorShaft(project, room),
-    );
-    const roomIssues = unreachableRooms.map(({ room, labelPosition: position }) =>
-      createIssue('roomWithoutAccess', {
-        elementId: room.id,
-        floorId,
-        position,
-        messageKey: getMessageKey(room),
-      }),
-    );
-    const largestRoom = findMinimum(unreachableRooms, ({ area }) => -area);
-    if (!largestRoom || servedFloorIds.has(floorId)) return roomIssues;
-    const { id: elementId, polygon } = largestRoom.room;
-    return [createIssue('floorWithoutAccess', { elementId, floorId, position: polygon[0] }), ...roomIssues];
-  });
+  return [...checkRoomAccess(project, graph), ...checkDoorDrops(project, graph)];
 }

@@ -43,7 +43,7 @@ describe('blocked doors', () => {
     ['a tree trunk', buildPlacedObject('tree-oak', { x: 1.45, y: -0.6 })],
   ])('reports %s', (_, object) => {
     expect(getIssues({ ...house, objects: [object] }, 'blockedDoor')).toMatchObject([
-      { messageKey: 'doorBlockedByObject', relatedElementId: object.id },
+      { messageKey: 'doorBlockedByObject', elementKind: 'object', elementId: object.id },
     ]);
   });
 

@@ -1,25 +1,30 @@
-import { getIntervalLength, getValueRange, subtractIntervals } from '../../../foundation/math/interval';
 import { findDoorAt } from '../../../geometry/openings/findDoorAt';
 import { doesOpeningFit } from '../../../geometry/openings/openingFit';
 import {
   getClampedOpeningCenter,
   getOpeningCenter,
-  getOpeningInterval,
   getWallOpenings,
 } from '../../../geometry/openings/openingQueries';
-import { getWallLength, getWallPoint, toWallCoordinates } from '../../../geometry/walls/wallAxis';
+import { getWallLength, getWallPoint } from '../../../geometry/walls/wallAxis';
 import { getFloorEntities } from '../../../model/queries/entities';
 import type { Opening } from '../../../model/schemas/openingSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Wall } from '../../../model/schemas/wallSchema';
 import { findBuriedSide } from '../buriedDoors';
-import { CLEARANCE_TOLERANCE, getApproachZones, getPassageHeights, getSwingZones } from '../doorClearance';
+import {
+  CLEARANCE_TOLERANCE,
+  getApproachZones,
+  getPassageHeights,
+  getSwingZones,
+  hasPassage,
+} from '../doorClearance';
 import { clipObstacle, searchBlockingWalls, searchObstacles, type Obstacle } from '../obstacles';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
+import { findStairConflict } from './doorStairConflicts';
 
-type IssueCause = Pick<ReviewIssue, 'messageKey' | 'measurement' | 'relatedElementId'>;
+type IssueCause = Pick<ReviewIssue, 'messageKey' | 'measurement' | 'relatedElementId'> &
+  Partial<Pick<ReviewIssue, 'elementId' | 'elementKind'>>;
 
-const MIN_PASSAGE_WIDTH = 0.6;
 /** The back wall of a shallow closet does not block its door. */
 const MIN_WALL_DISTANCE = 0.35;
 
@@ -49,17 +54,13 @@ export function findBlockingWall(project: Project, wall: Wall, door: Opening): W
 /** Returns an object in the swing of `door`, or one of those that leave no passage in front of it. */
 function findBlockingObstacle(project: Project, wall: Wall, door: Opening): Obstacle | undefined {
   const volume = { floorId: wall.floorId, heights: getPassageHeights(door) };
-  const requiredWidth = Math.min(MIN_PASSAGE_WIDTH, door.width - CLEARANCE_TOLERANCE);
   const approachObstacles = getApproachZones(wall, door).flatMap((zone) => {
     const obstacles = searchObstacles(project, { ...volume, zone }).filter(
       // A vehicle that fits through the door is parked behind it.
       ({ item }) => item.traits.role !== 'vehicle' || item.footprint.w > door.width,
     );
-    const blockedIntervals = obstacles.map((obstacle) =>
-      getValueRange(clipObstacle(obstacle, zone).map((point) => toWallCoordinates(wall, point)[0])),
-    );
-    const passages = subtractIntervals(getOpeningInterval(door), blockedIntervals);
-    return passages.some((passage) => getIntervalLength(passage) >= requiredWidth) ? [] : obstacles;
+    const obstructions = obstacles.map((obstacle) => clipObstacle(obstacle, zone));
+    return hasPassage(wall, door, obstructions) ? [] : obstacles;
   });
   const swingObstacles = getSwingZones(wall, door).flatMap((zone) =>
     searchObstacles(project, { ...volume, zone }),
@@ -70,8 +71,16 @@ function findBlockingObstacle(project: Project, wall: Wall, door: Opening): Obst
 function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause | null {
   const blockingWall = findBlockingWall(project, wall, door);
   if (blockingWall) return { messageKey: 'blockedDoor', relatedElementId: blockingWall.id };
+  const stairConflict = findStairConflict(project, wall, door);
+  if (stairConflict) return stairConflict;
   const obstacle = findBlockingObstacle(project, wall, door);
-  if (obstacle) return { messageKey: 'doorBlockedByObject', relatedElementId: obstacle.object.id };
+  if (obstacle)
+    return {
+      messageKey: 'doorBlockedByObject',
+      elementKind: 'object',
+      elementId: obstacle.object.id,
+      relatedElementId: door.id,
+    };
   return findBuriedSide(project, door) ? { messageKey: 'doorBlockedByGround' } : null;
 }
 

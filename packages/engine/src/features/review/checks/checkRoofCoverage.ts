@@ -1,7 +1,8 @@
 import { intersectShapes, subtractShapes, type Shape } from '../../../foundation/math/clipping';
+import { groupItems } from '../../../foundation/math/collections';
+import type { Region } from '../../../foundation/math/point';
 import { getLabelPosition, getRegionArea } from '../../../foundation/math/polygon';
 import { sumBy } from '../../../foundation/math/scalar';
-import { getFloorGeometry } from '../../../geometry/floors/floorGeometry';
 import {
   getObjectOutline,
   getObjectSize,
@@ -16,7 +17,14 @@ import { getFloor } from '../../../model/queries/floorQueries';
 import type { Floor } from '../../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../../model/schemas/placedObjectSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
+import type { Room } from '../../../model/schemas/roomSchema';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
+
+interface UncoveredPart {
+  room: Room;
+  regions: Region[];
+  area: number;
+}
 
 const MIN_UNCOVERED_AREA = 0.2;
 
@@ -40,18 +48,36 @@ function getCoverShapes(project: Project, floor: Floor): Shape[] {
   return [...roofRegions, ...slabRegions, ...pieceOutlines];
 }
 
-/** Reports the indoor rooms that are open to the sky, in a project that has a roof. */
+/** Returns the part of each of `rooms` that is inside `openRegion`, largest first. */
+function getUncoveredParts(rooms: Room[], openRegion: Region): UncoveredPart[] {
+  return rooms
+    .map((room) => {
+      const regions = intersectShapes([room], [openRegion]);
+      return { room, regions, area: sumBy(regions, getRegionArea) };
+    })
+    .filter(({ area }) => area >= MIN_UNCOVERED_AREA)
+    .sort((a, b) => b.area - a.area);
+}
+
+/** Reports each indoor area that is open to the sky at its largest room, in a project that has a roof. */
 export function checkRoofCoverage(project: Project, floorId: string): ReviewIssue[] {
   if (project.roofs.length === 0) return [];
   const exposedFootprint = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
   if (exposedFootprint.length === 0) return [];
   const openRegions = subtractShapes(exposedFootprint, getCoverShapes(project, getFloor(project, floorId)));
+  const rooms = getFloorEntities(project.rooms, floorId).filter((room) => !room.isOutdoor);
 
-  return getFloorGeometry(project, floorId).rooms.flatMap(({ room }) => {
-    const regions = room.isOutdoor ? [] : intersectShapes([room], openRegions);
-    const area = sumBy(regions, getRegionArea);
-    if (area < MIN_UNCOVERED_AREA) return [];
-    const position = getLabelPosition(regions[0]);
-    return createIssue('uncoveredRoom', { elementId: room.id, floorId, position, measurement: area });
+  const gaps = openRegions
+    .map((region) => getUncoveredParts(rooms, region))
+    .filter((parts) => parts.length > 0);
+  return [...groupItems(gaps, ([largestPart]) => largestPart.room)].map(([room, roomGaps]) => {
+    const parts = roomGaps.flat();
+    return createIssue('uncoveredRoom', {
+      elementId: room.id,
+      floorId,
+      position: getLabelPosition(parts[0].regions[0]),
+      measurement: sumBy(parts, ({ area }) => area),
+      messageKey: parts.every((part) => part.room === room) ? 'uncoveredRoom' : 'uncoveredRooms',
+    });
   });
 }

@@ -59,8 +59,7 @@ export function checkStairs(project: Project, floorId: string): ReviewIssue[] {
     ];
     const issues = [
       checkRiser(project, stair),
-      checkHeadroom(stair, samples),
-      checkBlockage(project, stair, samples),
+      checkBlockage(project, stair, samples) ?? checkHeadroom(stair, samples),
     ];
     return issues.filter((issue) => issue !== null);
   });

@@ -1,5 +1,6 @@
 import { buildDoor, buildTwoRoomProject, buildWindow } from '@test/builders/projects';
 import { getIssues, updateRoomAt } from '@test/builders/reviewCases';
+import { BASEMENT_FLOOR_ID, buildBasementHouse } from '@test/builders/sites';
 
 import type { RoomProperties } from '../../../commands/rooms/roomCommands';
 import type { Opening } from '../../../model/schemas/openingSchema';
@@ -55,4 +56,18 @@ it.each([
   ['a glazed inside door', buildDoor({ wallId: 'wall-4', styleId: 'door-french' })],
 ])('does not accept %s', (_, opening) => {
   expect(getWestRoomIssues({ name: 'Bedroom' }, [opening])).toHaveLength(1);
+});
+
+it('reports a room whose only window faces another room', () => {
+  expect(getWestRoomIssues({ name: 'Kitchen' }, [buildWindow({ wallId: 'wall-4' })])).toMatchObject([
+    { messageKey: 'roomWithoutDaylight' },
+  ]);
+});
+
+it('reports a room whose only window is underground', () => {
+  const house = updateRoomAt(buildBasementHouse(), [1, 1], { floorId: BASEMENT_FLOOR_ID, name: 'Bedroom' });
+  const wall = house.walls.find(({ floorId }) => floorId === BASEMENT_FLOOR_ID);
+  expect(
+    getIssues({ ...house, openings: [buildWindow({ wallId: wall.id })] }, 'missingWindow'),
+  ).toMatchObject([{ messageKey: 'roomWithoutDaylight' }]);
 });

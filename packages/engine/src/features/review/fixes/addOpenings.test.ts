@@ -41,12 +41,12 @@ describe('adding a door', () => {
     expect(getAddedOpening(project, 'roomWithoutAccess')).toMatchObject({ kind: 'door', wallId: 'wall-4' });
   });
 
-  it('puts the missing front door in the hall when the bathroom is reported', () => {
+  it('puts the missing front door in the hall, not in the bathroom', () => {
     const connectedRooms = { ...buildTwoRoomProject(), openings: [buildDoor({ wallId: 'wall-4' })] };
     const project = updateRoomAt(updateRoomAt(connectedRooms, [1, 1], { name: 'Bath' }), [5, 1], {
       name: 'Hall',
     });
-    const [issue] = reviewProject(project).filter(({ elementId }) => elementId === 'west');
+    const [issue] = reviewProject(project);
     expect(findReviewFix(project, issue)?.action).toEqual({
       type: 'addDoor',
       roomId: 'east',
@@ -75,7 +75,8 @@ describe('adding a door', () => {
   });
 
   it('adds no door into the air', () => {
-    const project = { ...buildRectangleProject({ floorCount: 2 }), openings: [buildDoor()] };
+    const house = buildRectangleProject();
+    const project = { ...house, floors: [{ ...house.floors[0], elevation: 2.7 }] };
     expect(findFirstFix(project, 'roomWithoutAccess')).toBeNull();
   });
 

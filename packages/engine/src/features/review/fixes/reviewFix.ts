@@ -8,6 +8,9 @@ export type ReviewFixAction =
   /** `direction` is the one that the window faces, in degrees from +x. */
   | { type: 'addWindow'; direction: number }
   | { type: 'addAccessRamp' }
+  /** The stair leads from `fromRoomId` to `roomId` on the reported floor. */
+  | { type: 'addStair'; roomId: string; fromRoomId: string }
+  | { type: 'addRoof' }
   | { type: 'mergeWalls' }
   | { type: 'fitOpening' }
   | { type: 'lowerRiser' }
