@@ -56,8 +56,8 @@ export function drawNote(note: Note, textSize: number): Primitive[] {
   return [
     ...drawNoteArrow(note, textSize),
     createShape(getBoundsCorners(bounds), 'background', 'hairline'),
-    ...createParagraph(getNoteLines(note), [note.position[0], firstLineY], FONT_SIZE * textSize).filter(
-      ({ text }) => text !== '',
-    ),
+    ...createParagraph(getNoteLines(note), [note.position[0], firstLineY], FONT_SIZE * textSize, {
+      backing: 'background',
+    }).filter(({ text }) => text !== ''),
   ].map((primitive) => ({ ...primitive, layer: 'notes', elementId: note.id }));
 }
