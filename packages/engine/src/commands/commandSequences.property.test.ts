@@ -8,7 +8,7 @@ import { parseProjectFile, serializeProject } from '../features/project-files/pr
 import { createTranslation } from '../foundation/math/transform';
 import { getFloorSolids } from '../geometry/building/floorSolids';
 import { getFloorElements } from '../geometry/elements/elementQueries';
-import { getSlabSolids } from '../geometry/slabs/slabSolids';
+import { generateSlabSolids } from '../geometry/slabs/slabSolids';
 import { getTerrainSolid } from '../geometry/terrain/terrainSolid';
 import { getWallSolids } from '../geometry/wall-solids/wallSolids';
 import { MAX_COORDINATE } from '../model/schemas/limits';
@@ -79,7 +79,7 @@ describe('random command sequences', () => {
     assertAfterEachCommand(5, (project) => {
       const solids = project.floors.flatMap(({ id }) => [
         ...getWallSolids(project, id),
-        ...getSlabSolids(project, id),
+        ...[...generateSlabSolids(project, id)].flat(),
       ]);
       expect(findSolidDefects(solids).filter((defect) => defect.includes('open edge'))).toEqual([]);
     });

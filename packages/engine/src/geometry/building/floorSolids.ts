@@ -9,9 +9,7 @@ import type { Solid } from '../solids/solid';
 export const getFloorSolids = memoizeByFloor(
   (project: Project, floorId: string): Solid[] =>
     concatSolids(
-      ELEMENT_KINDS.flatMap((kind) => ELEMENT_GEOMETRY[kind].getSolids ?? []).map((getSolids) =>
-        getSolids(project, floorId),
-      ),
+      ELEMENT_KINDS.flatMap((kind) => [...(ELEMENT_GEOMETRY[kind].generateSolids?.(project, floorId) ?? [])]),
     ),
   (_, floorId) => floorId,
 );

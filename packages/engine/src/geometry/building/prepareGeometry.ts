@@ -1,31 +1,16 @@
 import type { Task } from '../../foundation/tasks/task';
+import { ELEMENT_KINDS } from '../../model/queries/elementRef';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
-import { generateElevatorSolids } from '../circulation-solids/elevatorSolids';
-import { generateRampSolids } from '../circulation-solids/rampSolids';
-import { generateStairSolids } from '../circulation-solids/stairSolids';
+import { ELEMENT_GEOMETRY } from '../elements/elementGeometry';
 import { getFloorGeometry } from '../floors/floorGeometry';
 import { createFaceCounter } from '../model-detail/faceLimit';
-import { generateOpeningSolids } from '../opening-models/openingSolids';
 import { getPlacedRoof } from '../roofs/placedRoof';
 import { getRoofPlacement } from '../roofs/roofPlacement';
-import { generateRoofSolids } from '../roofs/roofSolids';
-import { generateSlabSolids } from '../slabs/slabSolids';
 import { getLawnMesh, getTerrainModel } from '../terrain/terrainModel';
-import { generateWallSolids } from '../wall-solids/wallSolids';
 import { getWallUnion } from '../walls/detectRooms';
 import { getFloorWallGraph } from '../walls/wallGraph';
 import { getFloorSolids } from './floorSolids';
-
-const SOLID_GENERATORS = [
-  generateWallSolids,
-  generateSlabSolids,
-  generateOpeningSolids,
-  generateStairSolids,
-  generateRampSolids,
-  generateElevatorSolids,
-  generateRoofSolids,
-];
 
 /** Fills the caches of `getFloorGeometry`, the roofs and the terrain in short steps. It reports no progress. */
 export function* preparePlanGeometry(project: Project): Task<void> {
@@ -57,8 +42,8 @@ export function* prepareFloorSolids(project: Project, countFaces = createFaceCou
   yield* preparePlanGeometry(project);
   for (const [index, { id }] of project.floors.entries()) {
     const progress = index / project.floors.length;
-    for (const generateSolids of SOLID_GENERATORS) {
-      for (const solids of generateSolids(project, id)) {
+    for (const kind of ELEMENT_KINDS) {
+      for (const solids of ELEMENT_GEOMETRY[kind].generateSolids?.(project, id) ?? []) {
         countFaces(solids);
         yield progress;
       }

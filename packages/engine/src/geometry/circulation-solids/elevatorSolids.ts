@@ -18,7 +18,6 @@ import {
   toElevatorRectangle,
   type ElevatorGeometry,
 } from '../elevators/elevatorGeometry';
-import { concatSolids } from '../solids/concatSolids';
 import { createPrism } from '../solids/primitives';
 import type { Solid } from '../solids/solid';
 
@@ -155,8 +154,4 @@ export function* generateElevatorSolids(project: Project, floorId: string): Gene
     const floor = geometry.crossedFloors.find(({ id }) => id === floorId);
     if (floor) yield buildStorySolids(geometry, elevator, floor);
   }
-}
-
-export function getElevatorSolids(project: Project, floorId: string): Solid[] {
-  return concatSolids([...generateElevatorSolids(project, floorId)]);
 }

@@ -7,7 +7,6 @@ import type { Ramp } from '../../model/schemas/rampSchema';
 import { hasDetail } from '../model-detail/modelDetail';
 import { getRailingSolids } from '../railings/railingSolids';
 import { getRampGeometry, triangulateStrip, type RampGeometry } from '../ramps/rampGeometry';
-import { concatSolids } from '../solids/concatSolids';
 import type { Solid } from '../solids/solid';
 import { getElementRailings } from './floorRailings';
 
@@ -48,8 +47,4 @@ export function* generateRampSolids(project: Project, floorId: string): Generato
     for (const railing of getElementRailings(project, floorId, ramp, geometry))
       yield getRailingSolids(railing, hasDetail(project, 'balusters'));
   }
-}
-
-export function getRampSolids(project: Project, floorId: string): Solid[] {
-  return concatSolids([...generateRampSolids(project, floorId)]);
 }

@@ -1,25 +1,25 @@
 import { offsetShapes } from '../../foundation/math/clipping';
 import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
-import { type ElementEntity, type ElementKind, type ElementRef } from '../../model/queries/elementRef';
+import type { ElementEntity, ElementKind, ElementRef } from '../../model/queries/elementRef';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { getFloor, getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_THICKNESS, type Wall } from '../../model/schemas/wallSchema';
-import { getElevatorSolids } from '../circulation-solids/elevatorSolids';
-import { getRampSolids } from '../circulation-solids/rampSolids';
-import { getStairSolids } from '../circulation-solids/stairSolids';
+import { generateElevatorSolids } from '../circulation-solids/elevatorSolids';
+import { generateRampSolids } from '../circulation-solids/rampSolids';
+import { generateStairSolids } from '../circulation-solids/stairSolids';
 import { getElevatorOutline, getFloorElevators } from '../elevators/elevatorGeometry';
 import { getDimensionOutline } from '../measuring/dimensionGeometry';
 import { getObjectOutline } from '../objects/objectGeometry';
-import { getOpeningSolids } from '../opening-models/openingSolids';
+import { generateOpeningSolids } from '../opening-models/openingSolids';
 import { getOpeningOutline, getWallOpenings } from '../openings/openingQueries';
 import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
-import { getRoofSolids } from '../roofs/roofSolids';
-import { getSlabSolids } from '../slabs/slabSolids';
+import { generateRoofSolids } from '../roofs/roofSolids';
+import { generateSlabSolids } from '../slabs/slabSolids';
 import type { Solid } from '../solids/solid';
 import { getStairOutline } from '../stairs/stairGeometry';
-import { getWallSolids } from '../wall-solids/wallSolids';
+import { generateWallSolids } from '../wall-solids/wallSolids';
 import { getDividerOutline } from '../walls/dividerGeometry';
 import { findWallCurve, getCurveOutline } from '../walls/wallCurves';
 import { findWallGeometry } from '../walls/wallGeometry';
@@ -40,8 +40,8 @@ interface ElementGeometry<Item> {
   /** Returns the area that selects `entity`. Null if that is its outline. */
   getHitOutline: ((entity: Item) => Point[]) | null;
   hitLayer: (typeof HIT_LAYERS)[number];
-  /** Null for a kind that is no part of a floor's built solids. */
-  getSolids: ((project: Project, floorId: string) => Solid[]) | null;
+  /** Yields the solids of a floor in short steps. Null for a kind that is no part of them. */
+  generateSolids: ((project: Project, floorId: string) => Iterable<Solid[]>) | null;
 }
 
 function getOwnFloorId(_project: Project, entity: { floorId: string }): string {
@@ -63,7 +63,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: getWallOutline,
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: getWallSolids,
+    generateSolids: generateWallSolids,
   },
   divider: {
     getEntities: (project, floorId) => getFloorEntities(project.dividers, floorId),
@@ -72,7 +72,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     // With the width of a thin wall, it does not take the taps on the walls and doors beside it.
     getHitOutline: (divider) => getDividerOutline(divider, MIN_WALL_THICKNESS),
     hitLayer: 'item',
-    getSolids: null,
+    generateSolids: null,
   },
   room: {
     getEntities: (project, floorId) => getFloorEntities(project.rooms, floorId),
@@ -80,7 +80,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, room) => room.polygon,
     getHitOutline: null,
     hitLayer: 'room',
-    getSolids: getSlabSolids,
+    generateSolids: generateSlabSolids,
   },
   opening: {
     getEntities: (project, floorId) =>
@@ -92,7 +92,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     },
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: getOpeningSolids,
+    generateSolids: generateOpeningSolids,
   },
   stair: {
     getEntities: (project, floorId) =>
@@ -101,7 +101,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: getStairOutline,
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: getStairSolids,
+    generateSolids: generateStairSolids,
   },
   ramp: {
     getEntities: (project, floorId) =>
@@ -112,7 +112,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, ramp) => getRampOutline(ramp),
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: getRampSolids,
+    generateSolids: generateRampSolids,
   },
   elevator: {
     getEntities: getFloorElevators,
@@ -121,7 +121,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, elevator) => getElevatorOutline(elevator),
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: getElevatorSolids,
+    generateSolids: generateElevatorSolids,
   },
   roof: {
     getEntities: (project, floorId) => getFloorEntities(project.roofs, floorId),
@@ -130,7 +130,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     // A roof is selected at its overhang, because rooms and walls lie under the rest of it.
     getHitOutline: (roof) => offsetShapes([roof.outline], roof.overhang)[0]?.polygon ?? roof.outline,
     hitLayer: 'roof',
-    getSolids: getRoofSolids,
+    generateSolids: generateRoofSolids,
   },
   terrainFeature: {
     getEntities: (project, floorId) =>
@@ -139,7 +139,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, feature) => feature.polygon,
     getHitOutline: null,
     hitLayer: 'ground',
-    getSolids: null,
+    generateSolids: null,
   },
   object: {
     getEntities: (project, floorId) => getFloorEntities(project.objects, floorId),
@@ -147,7 +147,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, object) => getObjectOutline(object),
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: null,
+    generateSolids: null,
   },
   note: {
     getEntities: (project, floorId) => getFloorEntities(project.notes, floorId),
@@ -155,7 +155,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, note) => createRectangle(note.position, NOTE_OUTLINE_SIZE, NOTE_OUTLINE_SIZE),
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: null,
+    generateSolids: null,
   },
   dimension: {
     getEntities: (project, floorId) => getFloorEntities(project.dimensions, floorId),
@@ -163,6 +163,6 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, dimension) => getDimensionOutline(dimension),
     getHitOutline: null,
     hitLayer: 'item',
-    getSolids: null,
+    generateSolids: null,
   },
 };

@@ -5,7 +5,7 @@ import { buildElevator } from '@test/builders/structures';
 import { addElevator, updateElevator } from '../../commands/elevators/elevatorCommands';
 import { getPolygonDistance } from '../../foundation/math/polygon';
 import { interpolatePoint } from '../../foundation/math/vector';
-import { getElevatorSolids } from '../circulation-solids/elevatorSolids';
+import { generateElevatorSolids } from '../circulation-solids/elevatorSolids';
 import { getSlabVoids } from '../slabs/slabVoids';
 import { getElevatorGeometry } from './elevatorGeometry';
 
@@ -13,7 +13,7 @@ const project = {
   ...buildEmptyProject(4),
   elevators: [buildElevator({ floorIds: ['floor-2', 'floor-0'], rotation: 90 })],
 };
-const solidsByFloor = project.floors.map((floor) => getElevatorSolids(project, floor.id));
+const solidsByFloor = project.floors.map((floor) => [...generateElevatorSolids(project, floor.id)].flat());
 
 it('cuts the slabs above its lowest stop, up to its highest', () => {
   expect(project.floors.map((floor) => getSlabVoids(project, floor.id).length)).toEqual([0, 1, 1, 0]);

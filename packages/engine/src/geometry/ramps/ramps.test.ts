@@ -7,7 +7,7 @@ import { buildHall, buildRamp } from '@test/builders/structures';
 import { addRamp, fitRampToFloor, isRampFolded, updateRamp } from '../../commands/ramps/rampCommands';
 import { getBounds } from '../../foundation/math/bounds';
 import { getPolygonArea } from '../../foundation/math/polygon';
-import { getRampSolids } from '../circulation-solids/rampSolids';
+import { generateRampSolids } from '../circulation-solids/rampSolids';
 import { getSlabVoids } from '../slabs/slabVoids';
 import { getFaceNormal } from '../solids/faces';
 import { getRampGeometry, getRampOutline } from './rampGeometry';
@@ -19,7 +19,8 @@ const BENT_PATH = [
   [9, 8],
 ];
 const buildProject = (fields) => ({ ...hall, ramps: [buildRamp(fields)] });
-const getAllSolids = (project) => project.floors.flatMap((floor) => getRampSolids(project, floor.id));
+const getAllSolids = (project) =>
+  project.floors.flatMap((floor) => [...generateRampSolids(project, floor.id)].flat());
 
 describe('geometry', () => {
   it('rises 0.8 m over 10 m at 8%', () => {

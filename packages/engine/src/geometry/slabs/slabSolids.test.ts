@@ -22,10 +22,11 @@ import { sumBy } from '../../foundation/math/scalar';
 import { toPlanPoint } from '../../foundation/math/vector3';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getFaceNormal } from '../solids/faces';
-import { getSlabSolids } from './slabSolids';
+import { generateSlabSolids } from './slabSolids';
 
 function getTopMaterialIds(project: Project, floorId: string, point: Point) {
-  return getSlabSolids(project, floorId)
+  return [...generateSlabSolids(project, floorId)]
+    .flat()
     .flatMap((solid) => solid.faces)
     .filter((face) => getFaceNormal(face)[2] > 0.5)
     .filter(({ vertices, holes = [] }) =>
@@ -42,16 +43,15 @@ function buildWallOverStair() {
   return appendWalls(buildHall({ stairs: [buildStair()] }), partition);
 }
 
-describe('getSlabSolids', () => {
+describe('generateSlabSolids', () => {
   it('returns closed solids', () => {
-    expect(findSolidDefects(getSlabSolids(buildGardenHouse(), GROUND_FLOOR_ID))).toEqual([]);
+    expect(findSolidDefects([...generateSlabSolids(buildGardenHouse(), GROUND_FLOOR_ID)].flat())).toEqual([]);
   });
 
   it('fills the footprint to the outer faces exactly once', () => {
-    expect(sumBy(getSlabSolids(buildGardenHouse(), GROUND_FLOOR_ID), getSolidVolume)).toBeCloseTo(
-      10.2 * 8.2 * 0.2,
-      6,
-    );
+    expect(
+      sumBy([...generateSlabSolids(buildGardenHouse(), GROUND_FLOOR_ID)].flat(), getSolidVolume),
+    ).toBeCloseTo(10.2 * 8.2 * 0.2, 6);
   });
 
   it('shows the floor material of a room', () => {
@@ -66,7 +66,7 @@ describe('getSlabSolids', () => {
     const project = unwrapProject(
       setFacadeFinish(buildRectangleProject({ floorCount: 2 }), UPPER_FLOOR_ID, 'cedar'),
     );
-    const faces = getSlabSolids(project, UPPER_FLOOR_ID).flatMap((solid) => solid.faces);
+    const faces = [...generateSlabSolids(project, UPPER_FLOOR_ID)].flat().flatMap((solid) => solid.faces);
     const southEdge = faces.filter((face) => face.vertices.every(([, y]) => y === -0.1));
     expect(southEdge).toMatchObject([{ materialId: 'cedar' }]);
   });
@@ -100,7 +100,8 @@ it('shows no facade finish in the ceiling under a floor that is set back', () =>
   const upperWalls = buildWallLoop(createRectangle([0, 0], 4, 4), { floorId: UPPER_FLOOR_ID });
   const tower = buildProjectWithWalls([...lowerWalls, ...upperWalls], 2);
   const project = unwrapProject(setFacadeFinish(tower, UPPER_FLOOR_ID, 'cedar'));
-  const facesSeenFromBelow = getSlabSolids(project, UPPER_FLOOR_ID)
+  const facesSeenFromBelow = [...generateSlabSolids(project, UPPER_FLOOR_ID)]
+    .flat()
     .flatMap((solid) => solid.faces)
     .filter((face) => getFaceNormal(face)[2] < -0.5);
 

@@ -22,7 +22,6 @@ import type { Room } from '../../model/schemas/roomSchema';
 import { buildConventionalWall } from '../building-systems/conventionalWall';
 import { getCenterLineFootprint } from '../floors/centerLineFootprint';
 import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
-import { concatSolids } from '../solids/concatSolids';
 import { createPrism } from '../solids/primitives';
 import type { Solid } from '../solids/solid';
 import { createWallPiece, getCrossingDistances, splitIntoPieces } from '../wall-pieces/wallPieces';
@@ -151,8 +150,4 @@ export function* generateSlabSolids(project: Project, floorId: string): Generato
       elevation,
     );
   }
-}
-
-export function getSlabSolids(project: Project, floorId: string): Solid[] {
-  return concatSolids([...generateSlabSolids(project, floorId)]);
 }

@@ -1,3 +1,4 @@
+import { findSolidDefects } from '@test/assertions/solids';
 import {
   addDividerPath,
   addPorch,
@@ -7,7 +8,6 @@ import {
   PORCH_POINT,
   WEST_POINT,
 } from '@test/builders/openPlans';
-import { findSolidDefects } from '@test/assertions/solids';
 import { GROUND_FLOOR_ID, unwrapProject, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { updateRoomAt } from '@test/builders/reviewCases';
 
@@ -17,7 +17,7 @@ import { getCenterLineFootprint } from '../floors/centerLineFootprint';
 import { getCeilingHeightAt } from '../object-placement/ceilingHeight';
 import { getOpenEdges } from '../rooms/openEdges';
 import { getSlabRegions } from '../slabs/slabRegions';
-import { getSlabSolids } from '../slabs/slabSolids';
+import { generateSlabSolids } from '../slabs/slabSolids';
 import { snapPoint } from '../snapping/snapPoint';
 import { findWallGeometry } from './wallGeometry';
 
@@ -59,7 +59,7 @@ describe('a floor with dividers', () => {
   });
 
   it('has closed slabs', () => {
-    expect(findSolidDefects(getSlabSolids(project, floorId))).toEqual([]);
+    expect(findSolidDefects([...generateSlabSolids(project, floorId)].flat())).toEqual([]);
   });
 
   it('has one walkable slab that includes a balcony above a porch', () => {
