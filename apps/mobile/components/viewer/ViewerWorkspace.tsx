@@ -40,6 +40,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const mode = useViewerState((state) => state.mode);
   const hasSheet = useViewerState((state) => state.sheet !== null);
   const isNight = useViewerState((state) => getEnvironment(state).sunDirection[2] < 0);
+  const hasDarkBackdrop = useViewerState((state) => state.floorId !== null && state.backdrop === 'dark');
   const isRecording = capture.state.status === 'recording';
   const insets = useSafeAreaInsets();
   const { isLandscape, windowClass } = useWindowLayout();
@@ -50,7 +51,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
 
   return (
     <SceneOverlay panelWidth={panelWidth}>
-      {isFocused && <StatusBar style={isNight ? 'light' : 'dark'} />}
+      {isFocused && <StatusBar style={isNight || hasDarkBackdrop ? 'light' : 'dark'} />}
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />
         {hasFloorChips && !isLandscape && <FloorChips />}

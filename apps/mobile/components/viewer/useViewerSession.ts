@@ -3,6 +3,7 @@ import type { CameraMode } from '@atrio/scene';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useProject } from '@/lib/hooks';
+import { useTheme } from '@/lib/theme';
 import { getInitialSettings } from '@/lib/viewer/environmentSettings';
 import { ViewerRuntime } from '@/lib/viewer/viewerRuntime';
 import { createViewerStore } from '@/lib/viewer/viewerStore';
@@ -40,6 +41,11 @@ export function useViewerSession(initialMode: CameraMode = 'orbit'): ViewerSessi
   useEffect(() => {
     viewer.store.setState({ site: { latitude, longitude, utcOffset, northAngle } });
   }, [viewer, latitude, longitude, utcOffset, northAngle]);
+
+  const themeName = useTheme().name;
+  useEffect(() => {
+    viewer.store.setState({ backdrop: themeName });
+  }, [viewer, themeName]);
 
   function restartViewer(): void {
     setViewer(createViewer(project, initialMode));

@@ -18,6 +18,19 @@ describe('ViewerRuntime', () => {
     expect(surface.requestFrame).toHaveBeenCalledTimes(requestCount);
   });
 
+  it.each([
+    ['light', 0.93],
+    ['dark', 0.07],
+  ])(
+    'a single floor on the %s backdrop has a background with a green channel of %d',
+    async (backdrop, green) => {
+      const { store, scene } = await createRuntime();
+      store.setState({ floorId: scene.contents.project.floors[0].id, backdrop, minuteOfDay: 12 * 60 });
+
+      expect(scene.root.background.g).toBeCloseTo(green, 1);
+    },
+  );
+
   it('draws nothing while it is paused', async () => {
     const { runtime, surface, detachSurface } = await createRuntime();
     detachSurface();

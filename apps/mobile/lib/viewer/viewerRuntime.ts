@@ -106,9 +106,9 @@ export class ViewerRuntime {
   /** Applies the store's settings to the scene, as they look in `mode`. */
   configureScene(mode: CameraMode = this.store.getState().mode): void {
     const state = this.store.getState();
-    const { floorId, isXray, section } = state;
+    const { floorId, isXray, section, backdrop } = state;
     this.content?.scene.configureView(
-      { floorId, isXray, section, isInterior: mode === 'walk' },
+      { floorId, isXray, section, backdrop, isInterior: mode === 'walk' },
       getEnvironment(state),
     );
     this.frames.invalidateScreen();

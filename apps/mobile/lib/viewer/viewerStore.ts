@@ -2,6 +2,8 @@ import type { CalendarDate, Season, SiteFields } from '@atrio/engine';
 import type { CameraMode, EditableSurface, Section, WalkLocation, Weather } from '@atrio/scene';
 import { createStore, type StoreApi } from 'zustand';
 
+import type { Theme } from '@/constants/theme';
+
 import { NO_SHEET_INSETS, type SheetInsets } from '../layout/sheetPlacement';
 
 type ViewerSheet =
@@ -24,6 +26,7 @@ export interface ViewerState extends EnvironmentSettings {
   floorId: string | null;
   isXray: boolean;
   section: Section | null;
+  backdrop: Theme['name'];
   sheet: ViewerSheet | null;
   sheetInsets: SheetInsets;
   walkLocation: WalkLocation | null;
@@ -43,6 +46,7 @@ export function createViewerStore(settings: EnvironmentSettings, mode: CameraMod
     floorId: null,
     isXray: false,
     section: null,
+    backdrop: 'light',
     sheet: null,
     sheetInsets: NO_SHEET_INSETS,
     walkLocation: null,

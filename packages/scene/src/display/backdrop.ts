@@ -3,7 +3,7 @@ import { Color, Mesh, PlaneGeometry, ShadowMaterial, type Box3 } from 'three';
 import { addSrgbOutput } from '../materials/shaderExtension';
 
 /** The background of a single floor, at full daylight. */
-export const BACKDROP_COLOR = new Color('#E8EDF4');
+export const BACKDROP_COLORS = { light: new Color('#E8EDF4'), dark: new Color('#0B1222') };
 const SHADOW_COLOR = '#1E293B';
 const SHADOW_OPACITY = 0.16;
 /** The size of the plane as a multiple of the floor's diagonal. */

@@ -18,6 +18,8 @@ export interface DisplayOptions {
   section: Section | null;
   /** True for a view from inside: ceilings cast shadows and sunlight through windows is at full strength. */
   isInterior: boolean;
+  /** The background of a single floor. */
+  backdrop: 'light' | 'dark';
 }
 
 export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
@@ -25,6 +27,7 @@ export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
   isXray: false,
   section: null,
   isInterior: false,
+  backdrop: 'light',
 };
 
 const XRAY_HIDDEN_ROLES: PartRole[] = ['facade', 'roof', 'ceiling'];

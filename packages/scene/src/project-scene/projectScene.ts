@@ -10,7 +10,7 @@ import {
   type WebGLRenderer,
 } from 'three';
 
-import { BACKDROP_COLOR, createShadowPlane, fitShadowPlane } from '../display/backdrop';
+import { BACKDROP_COLORS, createShadowPlane, fitShadowPlane } from '../display/backdrop';
 import { applyCameraPose, type CameraPose } from '../display/cameraPose';
 import {
   canCutPart,
@@ -130,7 +130,10 @@ export class ProjectScene {
     this.sky.visible = !isSingleFloor;
     this.precipitation.visible = !isSingleFloor && fullEnvironment.weather !== 'clear';
     this.shadowPlane.visible = isSingleFloor;
-    this.root.background = BACKDROP_COLOR.clone().multiplyScalar(brightness).convertLinearToSRGB();
+    this.root.background = BACKDROP_COLORS[options.backdrop]
+      .clone()
+      .multiplyScalar(brightness)
+      .convertLinearToSRGB();
     fitShadowPlane(this.shadowPlane, casterBounds);
 
     this.applySection(options, visibleParts);
