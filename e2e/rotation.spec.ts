@@ -3,7 +3,14 @@ import sharp from 'sharp';
 
 import { openExportScreen, startExport } from './support/exportScreen';
 import { expect, test } from './support/planEditor';
-import { captureSharedFile, getButton, importProject, rotateScreen, tapButton } from './support/projects';
+import {
+  captureSharedFile,
+  getButton,
+  importProject,
+  rotateScreen,
+  setInitialDeviceState,
+  tapButton,
+} from './support/projects';
 import { getElementPoint, openViewer } from './support/viewer';
 
 const EAST_WALL_POINT = [10, 0.6] as const;
@@ -36,6 +43,20 @@ test('a length is typed across a rotation, and its wall stays visible beside the
   await page.keyboard.press('End');
   await page.keyboard.type('.4\n');
   await expect(editor.getField('Height')).toHaveValue('2.40');
+});
+
+test("a floor's name is typed above the keyboard across a rotation", async ({ page, editor }) => {
+  await setInitialDeviceState(page, { hasSoftwareKeyboard: true });
+  await page.reload();
+  await editor.activateTool('wall');
+  await page.getByRole('button', { name: 'floor settings' }).tap();
+  await editor.getField('Name').fill('Garden level');
+
+  await rotateScreen(page);
+  await expect.poll(async () => (await editor.getField('Name').boundingBox())!.x).toBeGreaterThan(400);
+
+  await expect(editor.getField('Name')).toBeFocused();
+  await expect(editor.getField('Name')).toHaveValue('Garden level');
 });
 
 test('a side panel becomes a bottom sheet that a drag closes', async ({ page, editor, touch }) => {

@@ -91,7 +91,7 @@ test('editor tools', async ({ page, editor }) => {
   await tapButton(page, getTexts().editor.allTools);
   await saveScreenshot(page, 'editor-all-tools');
   await closeTopSheet(page);
-  for (const toolId of ['wall', 'room', 'door', 'stair', 'roof', 'terrain', 'object'] as const) {
+  for (const toolId of ['wall', 'room', 'door', 'measure', 'stair', 'roof', 'terrain', 'object'] as const) {
     await editor.activateTool(toolId);
     await editor.getView();
     await saveScreenshot(page, `editor-${toolId}-tool`);

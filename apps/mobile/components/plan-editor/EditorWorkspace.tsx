@@ -75,7 +75,7 @@ export function EditorWorkspace({
   const hasSpaceForControls = !isKeyboardVisible || windowClass === 'tablet';
   const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
   const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
-  const chipsInset = windowClass === 'short' ? spacing.xxxl : chipsHeight;
+  const chipsInset = windowClass === 'short' ? CONTROL_ROW_HEIGHT : chipsHeight;
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
   const optionsKind = definition.OptionsBar && (definition.optionsKind ?? 'form');
   const hasOptionsOnTop = windowClass === 'short' && optionsKind === 'row';

@@ -73,11 +73,7 @@ export function PlanEditorScreen(): ReactNode {
           </View>
           {scenePane && (
             <View
-              style={[
-                styles.pane,
-                window.isLandscape ? styles.leftDivider : styles.topDivider,
-                scenePane.size,
-              ]}
+              style={[styles.pane, window.isLandscape ? styles.paneBeside : styles.paneBelow, scenePane.size]}
             >
               {/* Beneath another screen, the pane would hold a second scene in memory. */}
               {isFocused && <ActiveFloorScene sheetInsets={scenePane.sheetInsets} />}
@@ -98,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   toolbarLeft: { flexDirection: 'row-reverse' },
   paneRight: { flexDirection: 'row' },
   pane: { overflow: 'hidden', borderColor: colors.borderStrong },
-  leftDivider: { borderLeftWidth: 1 },
-  topDivider: { borderTopWidth: 1 },
+  paneBeside: { borderLeftWidth: 1 },
+  // A keyboard or a notice that shortens the screen must leave space for the plan.
+  paneBelow: { maxHeight: '50%', borderTopWidth: 1 },
 }));

@@ -29,11 +29,9 @@ export function getControlInsets(
   { optionsKind, controlsHeight, hasSheet, isKeyboardVisible }: ControlConditions,
 ): SheetInsets {
   if (window.windowClass !== 'short') return { right: 0, bottom: controlsHeight };
+  if (optionsKind === 'pictures' || optionsKind === 'form')
+    return { right: getOptionsWidth(window, optionsKind) + spacing.md, bottom: spacing.md };
   // A phone in landscape has no height to spare: one row of options shares the height of the floor chips, and
-  // the plan reaches between the corner controls.
-  const isBesidePlan = optionsKind !== undefined && (optionsKind !== 'row' || isKeyboardVisible);
-  return {
-    right: isBesidePlan ? getOptionsWidth(window, optionsKind) + spacing.md : 0,
-    bottom: hasSheet ? CONTROL_ROW_HEIGHT : 0,
-  };
+  // the plan reaches between the corner controls. A keyboard hides those controls.
+  return { right: 0, bottom: hasSheet && !isKeyboardVisible ? CONTROL_ROW_HEIGHT : 0 };
 }
