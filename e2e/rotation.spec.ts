@@ -63,7 +63,7 @@ test('a side panel becomes a bottom sheet that a drag closes', async ({ page, ed
   await rotateScreen(page);
   await expect.poll(async () => (await editor.getView()).width).toBeGreaterThan(20);
   await editor.tapPoints(EAST_WALL_POINT);
-  const heading = page.getByRole('heading', { name: 'Wall' });
+  const heading = page.getByRole('heading', { name: 'Stretch of wall' });
   await expect(heading).toBeVisible();
 
   await rotateScreen(page);
