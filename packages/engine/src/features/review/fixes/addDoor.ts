@@ -17,7 +17,11 @@ import { searchObstacles } from '../obstacles';
 import type { ReviewIssue } from '../reviewIssue';
 import { intersectsZone } from '../zones';
 import type { ReviewFix } from './reviewFix';
-import { getRoomSlots, getSlotOffsets, type WallSlot } from './wallSlots';
+import { getOpeningSites, getRoomSlots, type OpeningSite, type WallSlot } from './wallSlots';
+
+interface DoorSite extends OpeningSite {
+  door: Opening;
+}
 
 /** In order of preference. A sliding door needs no room to swing. */
 const DOOR_VARIANTS = [
@@ -32,13 +36,14 @@ const DOOR_VARIANTS = [
 const DETOUR_COST = 0.5;
 const LANDING_MARGIN = 0.2;
 
-function* generateDoors(slot: WallSlot): Generator<Opening, void> {
-  const { wall } = slot.geometry;
+function* generateDoorSites(project: Project, roomSlot: WallSlot): Generator<DoorSite, void> {
   for (const { styleId, width, opensInward } of DOOR_VARIANTS) {
-    const offsets = getSlotOffsets(slot, width);
+    const sites = getOpeningSites(project, roomSlot, width);
     // An interior door goes beside a corner, which leaves the rest of the wall for furniture.
-    for (const offset of slot.oppositeRoom ? offsets.reverse() : offsets) {
-      yield {
+    for (const site of roomSlot.oppositeRoom ? sites.reverse() : sites) {
+      const { slot, offset } = site;
+      const { wall } = slot.geometry;
+      const door: Opening = {
         id: '',
         wallId: wall.id,
         kind: 'door',
@@ -51,6 +56,7 @@ function* generateDoors(slot: WallSlot): Generator<Opening, void> {
         swingSide: opensInward ? slot.roomSide : slot.oppositeSide,
         isExisting: false,
       };
+      yield { ...site, door };
     }
   }
 }
@@ -86,9 +92,11 @@ function leadsToReachableNode(graph: AccessGraph, slot: WallSlot, { offset, widt
   );
 }
 
-function findDoor(project: Project, graph: AccessGraph, slot: WallSlot): Opening | undefined {
-  for (const door of generateDoors(slot)) {
-    if (leadsToReachableNode(graph, slot, door) && isDoorClear(project, slot, door)) return door;
+function findDoorSite(project: Project, graph: AccessGraph, roomSlot: WallSlot): DoorSite | undefined {
+  for (const site of generateDoorSites(project, roomSlot)) {
+    const { slot, door } = site;
+    const siteGraph = site.project === project ? graph : runTask(AccessGraph.createGraph(site.project));
+    if (leadsToReachableNode(siteGraph, slot, door) && isDoorClear(site.project, slot, door)) return site;
   }
   return undefined;
 }
@@ -110,8 +118,8 @@ function* generateRoomFixes(project: Project, targetRoom: Room): Generator<Revie
     .sort((a, b) => a.cost - b.cost);
 
   for (const { slot } of rankedSlots) {
-    const door = findDoor(project, graph, slot);
-    const result = door && addOpening(project, door);
+    const site = findDoorSite(project, graph, slot);
+    const result = site && addOpening(site.project, site.door);
     if (!result?.ok) continue;
     const fromRoomId = slot.oppositeRoom?.id ?? null;
     yield { project: result.project, action: { type: 'addDoor', roomId: slot.room.id, fromRoomId } };

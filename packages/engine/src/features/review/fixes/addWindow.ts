@@ -12,7 +12,7 @@ import { searchBlockingWalls, searchObstacles } from '../obstacles';
 import type { ReviewIssue } from '../reviewIssue';
 import { getFacePoint } from '../zones';
 import type { ReviewFix } from './reviewFix';
-import { getRoomSlots, getSlotOffsets, type WallSlot } from './wallSlots';
+import { getOpeningSites, getRoomSlots, type OpeningSite } from './wallSlots';
 
 /** In order of preference. The higher sills clear a worktop or the ground beside a semi-basement. */
 const WINDOW_VARIANTS = [
@@ -23,22 +23,22 @@ const WINDOW_VARIANTS = [
 ];
 const CLEARANCE_DEPTH = 0.3;
 
-/** Returns true if no furniture, wall, ground or lower roof covers `window`. */
+/** Returns true if no furniture, wall, ground or lower roof covers a window of `size`. */
 function isWindowClear(
-  project: Project,
-  { geometry: { wall }, oppositeSide }: WallSlot,
-  window: OpeningRectangle,
+  { project, slot, offset }: OpeningSite,
+  size: Omit<OpeningRectangle, 'offset'>,
 ): boolean {
-  const { offset, width, sill, height } = window;
+  const { wall } = slot.geometry;
+  const { width, sill, height } = size;
   const sillElevation = getFloor(project, wall.floorId).elevation + sill;
   const isAboveSurroundings = [offset, offset + width / 2, offset + width].every((distance) => {
-    const point = getFacePoint(wall, oppositeSide, distance, CLEARANCE_DEPTH);
+    const point = getFacePoint(wall, slot.oppositeSide, distance, CLEARANCE_DEPTH);
     const roofElevation = getRoofElevation(project, point, sillElevation + height) ?? -Infinity;
     return Math.max(getGroundElevation(project, point), roofElevation) <= sillElevation;
   });
   return (
     isAboveSurroundings &&
-    getApproachZones(wall, window, { depth: CLEARANCE_DEPTH }).every((zone) => {
+    getApproachZones(wall, { ...size, offset }, { depth: CLEARANCE_DEPTH }).every((zone) => {
       const volume = { floorId: wall.floorId, zone, heights: { start: sill, end: sill + height } };
       return (
         searchObstacles(project, volume).length === 0 && searchBlockingWalls(project, volume).length === 0
@@ -56,13 +56,19 @@ export function* generateWindowFixes(project: Project, issue: ReviewIssue): Gene
   );
   for (const variant of WINDOW_VARIANTS) {
     for (const slot of exteriorSlots) {
-      const window = getSlotOffsets(slot, variant.width)
-        .map((offset) => ({ ...variant, offset }))
-        .find((candidate) => isWindowClear(project, slot, candidate));
-      const result =
-        window && addOpening(project, { ...window, kind: 'window', wallId: slot.geometry.wall.id });
-      if (!result?.ok) continue;
-      const direction = getVectorAngle(slot.geometry.direction) + (slot.oppositeSide === 'left' ? 90 : -90);
+      const site = getOpeningSites(project, slot, variant.width).find((candidate) =>
+        isWindowClear(candidate, variant),
+      );
+      if (!site) continue;
+      const { geometry, oppositeSide } = site.slot;
+      const result = addOpening(site.project, {
+        ...variant,
+        kind: 'window',
+        wallId: geometry.wall.id,
+        offset: site.offset,
+      });
+      if (!result.ok) continue;
+      const direction = getVectorAngle(geometry.direction) + (oppositeSide === 'left' ? 90 : -90);
       yield {
         project: result.project,
         action: { type: 'addWindow', direction: normalizeDegrees(direction) },
