@@ -3,6 +3,7 @@ import {
   type Arc,
   bendWall,
   createArc,
+  findStretchIndex,
   findWallCurve,
   getArcMidpoint,
   getBayInterval,
@@ -113,8 +114,13 @@ export function getShapeHandles(
   const [bendPosition, bayPosition] = [-HANDLE_SPACING, HANDLE_SPACING].map((spacing) =>
     getWallPoint(base, (length + spacing * metersPerPoint) / 2, exteriorSide === 'right' ? gap : -gap),
   );
+  const bendHandle = createBendHandle(base, arc, bendPosition, context);
+  // A bay across a junction would leave the wall or divider that ends there behind.
+  const containsJunction =
+    selection?.stretchIndex === undefined && findStretchIndex(project, wall, bayPosition) !== undefined;
+  if (containsJunction) return [bendHandle];
   return [
-    createBendHandle(base, arc, bendPosition, context),
+    bendHandle,
     {
       type: 'bay',
       position: bayPosition,

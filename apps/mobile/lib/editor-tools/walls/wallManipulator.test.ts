@@ -46,6 +46,11 @@ describe('a stretch', () => {
   });
 });
 
+test('a whole wall with a junction has no bay handle', () => {
+  const { handles } = selectAt([7, 0]).tapPoint([7, 0]).feedback.preview!;
+  expect(handles!.map(({ type }) => type)).not.toContain('bay');
+});
+
 describe('a curve', () => {
   const selectCurve = () => selectAt([4.4, -0.8], buildCurvedRoom());
 
