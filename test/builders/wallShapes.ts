@@ -1,6 +1,7 @@
 import { getDefaultOpeningStyle, type OpeningKind } from '@atrio/catalog';
 import {
   addOpening,
+  addPier,
   chainCommands,
   findOpeningPlacement,
   type Point,
@@ -39,6 +40,18 @@ export function buildFourRoomHouse(): Project {
     name: 'Kitchen',
     floorMaterialId: 'checker-tile',
   });
+}
+
+/** A room of 6 × 4 m with a pier of 1.2 × 0.4 m on its south wall, `wall-0`. */
+export function buildRoomWithPier(cornerDistance = 2): Project {
+  const project = buildRectangleProject({ width: 6, depth: 4 });
+  return unwrapProject(
+    addPier(
+      project,
+      { kind: 'wall', id: 'wall-0' },
+      { side: 'left', width: 1.2, depth: 0.4, cornerDistance },
+    ),
+  );
 }
 
 /** The first chord of the curve of `buildCurvedRoom`. */

@@ -1,8 +1,11 @@
 import type { ConstructionItemId } from '@atrio/catalog';
 
 import { groupItems } from '../../foundation/math/collections';
+import { subtractIntervals } from '../../foundation/math/interval';
 import { roundCoordinate, sumBy } from '../../foundation/math/scalar';
 import { getClippedOpeningSize, getWallOpenings } from '../../geometry/openings/openingQueries';
+import { findPierBack, getPierIntervals } from '../../geometry/walls/piers';
+import { getOppositeSide, WALL_SIDES } from '../../geometry/walls/wallAxis';
 import { findWallCurve } from '../../geometry/walls/wallCurves';
 import { getFloorWalls, type WallGeometry } from '../../geometry/walls/wallGeometry';
 import type { WallSpan } from '../../geometry/walls/wallSpans';
@@ -41,6 +44,28 @@ function getStructureItems({ isExisting, materialId, buildingSystem }: Wall): Bu
     : [material, getConstructionItem(SYSTEM_ITEM_IDS[buildingSystem])];
 }
 
+/** Returns the spans that take a finish: a pier's front and free ends, or the parts of a wall that no pier hides. */
+function getVisibleSpans(project: Project, geometry: WallGeometry): WallSpan[] {
+  const { wall, startCut, endCut } = geometry;
+  const pierBack = findPierBack(project, wall);
+  if (pierBack) {
+    const frontSpans = geometry[getOppositeSide(pierBack.side)];
+    const endSpans = [startCut, endCut]
+      .filter(({ joinType }) => joinType === 'free')
+      .map(() => ({ ...frontSpans[0], start: 0, end: wall.thickness }));
+    return [...frontSpans, ...endSpans];
+  }
+  const hiddenIntervals = getPierIntervals(project, wall).filter(
+    ({ coveringWall }) => coveringWall.height >= wall.height,
+  );
+  return WALL_SIDES.flatMap((side) => {
+    const cuts = hiddenIntervals.filter((interval) => interval.side === side);
+    return geometry[side].flatMap((span) =>
+      subtractIntervals(span, cuts).map((part) => ({ ...span, ...part })),
+    );
+  });
+}
+
 function getLengthsByFinishId(spans: WallSpan[]): Map<string, number> {
   const lengths = new Map<string, number>();
   spans.forEach(({ finishId, start, end }) => {
@@ -64,7 +89,7 @@ function measureRun(project: Project, run: WallGeometry[], exteriorGroupId: BomG
     terms,
   }));
   const spansByGroupId = groupItems(
-    run.flatMap(({ left, right }) => left.concat(right)),
+    run.flatMap((geometry) => getVisibleSpans(project, geometry)),
     (span) => (span.isExterior ? exteriorGroupId : 'finishes'),
   );
   const finishes = [...spansByGroupId].flatMap(([groupId, spans]) =>

@@ -1,12 +1,18 @@
 import { getArcDistance, getArcLength } from '../../foundation/math/arc';
 import { findMinimum } from '../../foundation/math/collections';
-import { createCenteredInterval, getIntervalLength, subtractIntervals } from '../../foundation/math/interval';
+import {
+  createCenteredInterval,
+  getIntervalLength,
+  subtractIntervals,
+  type Interval,
+} from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { clampValue, roundCoordinate, roundToStep, TOLERANCE } from '../../foundation/math/scalar';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { createChord } from '../walls/arcWalls';
+import { findPierBack, getPierIntervals } from '../walls/piers';
 import { getWallLength, getWallPoint, sliceWall, toWallCoordinates, type WallSide } from '../walls/wallAxis';
 import { findWallCurve, getAttachedEndpoints, getWallRun, type WallCurve } from '../walls/wallCurves';
 import { findWallBody, getFloorWallGraph } from '../walls/wallGraph';
@@ -44,17 +50,16 @@ const WALL_CHANGE_DISTANCE = 0.3;
 const MIN_SHRUNK_SIZE = 0.4;
 const SHRUNK_MARGIN = 0.1;
 
+function createObstacle(wall: Wall, { start, end }: Interval): OpeningRectangle {
+  return { offset: start, width: end - start, sill: 0, height: wall.height };
+}
+
 /** Returns the parts of a wall that other walls cover, as obstacles of its full height. */
 function getJoinObstacles(project: Project, wallId: string): OpeningRectangle[] {
   const body = findWallBody(project, wallId);
   if (!body) return [];
   const intervals = getJoinIntervals(getFloorWallGraph(project, body.wall.floorId), body);
-  return intervals.map(({ start, end }) => ({
-    offset: start,
-    width: end - start,
-    sill: 0,
-    height: body.wall.height,
-  }));
+  return intervals.map((interval) => createObstacle(body.wall, interval));
 }
 
 /** Returns the corners on either side of the point at `distance` along a wall. */
@@ -131,7 +136,7 @@ function placeOnCurve(
   };
 }
 
-/** Positions an opening on a wall as near to `centerDistance` as other openings and joined walls allow. */
+/** Positions an opening on a wall as near to `centerDistance` as other openings, joined walls and piers allow. */
 export function placeOpening(
   project: Project,
   wallId: string,
@@ -142,7 +147,10 @@ export function placeOpening(
   if (!wall) return null;
   const curve = findWallCurve(project, wallId);
   if (curve) return placeOnCurve(project, curve, getWallPoint(wall, centerDistance), options);
-  const joins = getJoinObstacles(project, wallId);
+  const joins = [
+    ...getJoinObstacles(project, wallId),
+    ...getPierIntervals(project, wall).map((interval) => createObstacle(interval.coveringWall, interval)),
+  ];
   const { width, height, sill } = options.allowsShrinking ? shrinkToWall(options, wall, joins) : options;
   const exactOffset = centerDistance - width / 2;
   const preferredOffset = options.step
@@ -176,7 +184,7 @@ export function findOpeningPlacement(
     maxDistance >= 0
       ? findWallAt(project, floorId, point, Math.min(options.tolerance, maxDistance))
       : undefined;
-  const wall = nearerWall ?? currentWall;
+  const wall = nearerWall ? (findPierBack(project, nearerWall)?.coveringWall ?? nearerWall) : currentWall;
   if (!wall) return null;
   const [distance, leftOffset] = toWallCoordinates(wall, point);
   const curve = findWallCurve(project, wall.id);

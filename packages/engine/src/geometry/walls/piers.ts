@@ -1,6 +1,7 @@
 import { expandBounds } from '../../foundation/math/bounds';
-import { isInInterval } from '../../foundation/math/interval';
+import { getValueRange, isInInterval, type Interval } from '../../foundation/math/interval';
 import { TOLERANCE } from '../../foundation/math/scalar';
+import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import {
   createWallAxis,
@@ -9,8 +10,15 @@ import {
   getWallSegment,
   getWallStart,
   toWallCoordinates,
+  type WallSide,
 } from './wallAxis';
-import type { WallBody, WallGraph } from './wallGraph';
+import { findWallBody, getFloorWallGraph, type WallBody, type WallGraph } from './wallGraph';
+
+/** The part of one face of a wall that another wall covers. */
+export interface CoveredInterval extends Interval {
+  side: WallSide;
+  coveringWall: Wall;
+}
 
 /** A pier is a wall with unjoined ends that lies face to face with a longer wall, within its length. */
 function isPierOf(body: WallBody, host: WallBody): boolean {
@@ -34,6 +42,29 @@ export function getPiers(graph: WallGraph, host: WallBody): Wall[] {
     .search(expandBounds(host, TOLERANCE))
     .filter((body) => isPierOf(body, host))
     .map(({ wall }) => wall);
+}
+
+function getCoveredInterval(wall: Wall, coveringWall: Wall): CoveredInterval {
+  const ends = getWallSegment(coveringWall).map((point) => toWallCoordinates(wall, point));
+  const side = ends[0][1] > 0 ? 'left' : 'right';
+  return { ...getValueRange(ends.map(([distance]) => distance)), side, coveringWall };
+}
+
+/** Returns the parts of `wall` that its piers cover. */
+export function getPierIntervals(project: Project, wall: Wall): CoveredInterval[] {
+  const body = findWallBody(project, wall.id);
+  const piers = body ? getPiers(getFloorWallGraph(project, wall.floorId), body) : [];
+  return piers.map((pier) => getCoveredInterval(wall, pier));
+}
+
+/** Returns the face with which `wall` stands against its host, if it is a pier. */
+export function findPierBack(project: Project, wall: Wall): CoveredInterval | undefined {
+  const body = findWallBody(project, wall.id);
+  if (!body) return undefined;
+  const host = getFloorWallGraph(project, wall.floorId)
+    .index.search(expandBounds(body, TOLERANCE))
+    .find((other) => isPierOf(body, other));
+  return host && getCoveredInterval(wall, host.wall);
 }
 
 /**
