@@ -16,7 +16,7 @@ test('a two-story house with a basement, an L stair and an elevator survives a r
     await tapButton(page, '+ floor');
     await page.getByRole('button', { name: floorChoice }).tap();
   }
-  await tapButton(page, 'Ground');
+  await editor.activateFloor('Ground');
   await editor.activateTool('stair');
   await selectOption(page, 'L-shaped');
   await editor.tapPoints([2.5, 4]);
@@ -30,8 +30,7 @@ test('a two-story house with a basement, an L stair and an elevator survives a r
   await editor.tapPoints([2.5, 4.8]);
   await expect(page.getByRole('radio', { name: 'L-shaped' })).toBeChecked();
   for (const floorName of ['Basement', 'Floor 1']) {
-    await editor.closeSheet();
-    await tapButton(page, floorName);
+    await editor.activateFloor(floorName);
     await editor.tapPoints([6.5, 2]);
     await expect(page.getByText('3 stops')).toBeVisible();
     await editor.tapPoints([6.3, 5.3]);

@@ -59,6 +59,17 @@ export class PlanEditor {
     if (await closeButton.isVisible()) await closeButton.tap();
   }
 
+  /** Taps the chip of an inactive floor, or its row in the list if the chip does not fit. */
+  async activateFloor(floorName: string) {
+    await this.closeSheet();
+    const chip = getButton(this.page, floorName);
+    const listButton = getButton(this.page, getTexts().editor.floors.all);
+    await chip.or(listButton).first().waitFor();
+    if (await chip.isVisible()) return chip.tap();
+    await listButton.tap();
+    await this.page.getByRole('radio', { name: floorName }).tap();
+  }
+
   async tapPoints(...points: Point[]) {
     for (const point of points) {
       const [position] = await this.toScreenPoints(point);

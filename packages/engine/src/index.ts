@@ -165,8 +165,11 @@ export { assignNewImageIds, serializeProjectBundle, type ProjectBundle } from '.
 export { ProjectFileError } from './model/files/projectFileError';
 export { restoreDocument } from './model/files/restoreDocument';
 export {
+  ELEMENT_COLLECTIONS,
   ELEMENT_KINDS,
+  findElement,
   getBuiltCollections,
+  toElementRefs,
   type ElementKind,
   type ElementRef,
 } from './model/queries/elementRef';
@@ -259,7 +262,7 @@ export {
   getFloorElements,
   isElementOnFloor,
 } from './geometry/elements/elementQueries';
-export { findElementAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
+export { findElementAt, findElementsAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
 export { getFloorExtent } from './geometry/floors/floorExtent';
 export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
 export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';

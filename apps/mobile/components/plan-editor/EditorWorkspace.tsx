@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { frameBounds, getBuildingBounds, getSiteBounds } from '@/lib/editor-tools/planFraming';
-import { type CanvasRect, getRectCenter, toPlanPoint } from '@/lib/editor-tools/viewport';
+import { type CanvasRect, getRectCenter, getVisibleBounds, toPlanPoint } from '@/lib/editor-tools/viewport';
 import { useProject, useProjectStore } from '@/lib/hooks';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
@@ -162,7 +162,11 @@ export function EditorWorkspace({
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
         {hasSpaceForControls && (
-          <CanvasControls onFinish={() => sendToolEvent({ type: 'finish' })} onFitToView={fitToView}>
+          <CanvasControls
+            visibleBounds={getVisibleBounds(visibleRect, viewport)}
+            onFinish={() => sendToolEvent({ type: 'finish' })}
+            onFitToView={fitToView}
+          >
             {windowClass !== 'short' && <ToolHint isFloating />}
           </CanvasControls>
         )}

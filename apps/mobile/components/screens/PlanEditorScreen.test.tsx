@@ -110,15 +110,15 @@ describe('PlanEditorScreen', () => {
     expect(screen.getByRole('button', { name: 'Floor 1: floor settings' })).toBeOnTheScreen();
   });
 
-  it('stays on the floor of the selection when Undo restores a deleted floor', async () => {
+  it('shows the deleted floor that Undo restores, without the selection of another floor', async () => {
     await renderEditor();
     await deleteUpperFloor();
     await sendTouch('onTouchesDown', 195, 320);
     await sendTouch('onTouchesUp', 195, 320);
 
-    await pressButtons('Undo', 'Close');
+    await pressButtons('Undo');
 
-    expect(screen.getByRole('button', { name: 'Ground: floor settings' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Floor 1: floor settings' })).toBeOnTheScreen();
   });
 
   it('deletes a floor after a confirmation and returns to the ground floor', async () => {

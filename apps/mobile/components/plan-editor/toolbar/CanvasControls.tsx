@@ -1,3 +1,4 @@
+import type { Bounds } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +9,11 @@ import { useProjectStore } from '@/lib/hooks';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
+import { useRunHistoryStep } from './useRunHistoryStep';
 
 interface CanvasControlsProps {
+  /** The part of the plan that no control covers. */
+  visibleBounds: Bounds;
   onFinish: () => void;
   onFitToView: () => void;
   /** Displayed between the buttons. */
@@ -17,11 +21,17 @@ interface CanvasControlsProps {
 }
 
 /** Undo and redo, and Done or Fit to view. */
-export function CanvasControls({ onFinish, onFitToView, children }: CanvasControlsProps): ReactNode {
+export function CanvasControls({
+  visibleBounds,
+  onFinish,
+  onFitToView,
+  children,
+}: CanvasControlsProps): ReactNode {
   const { shadows } = useTheme();
   const styles = useStyles();
   const { t } = useTranslation(['editor', 'common']);
   const { undo, redo, canUndo, canRedo } = useProjectStore((state) => state);
+  const runHistoryStep = useRunHistoryStep(visibleBounds);
   const canFinish = useToolFeedbackStore((state) => state.feedback.canFinish ?? false);
 
   return (
@@ -32,14 +42,14 @@ export function CanvasControls({ onFinish, onFitToView, children }: CanvasContro
           label={t('common:actions.undo')}
           isDisabled={!canUndo}
           isRepeatable
-          onPress={undo}
+          onPress={() => runHistoryStep(undo, 'undone')}
         />
         <IconButton
           icon="arrow-redo-outline"
           label={t('common:actions.redo')}
           isDisabled={!canRedo}
           isRepeatable
-          onPress={redo}
+          onPress={() => runHistoryStep(redo, 'redone')}
         />
       </View>
       {children}

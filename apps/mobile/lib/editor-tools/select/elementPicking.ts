@@ -1,7 +1,9 @@
 import { getLabelBounds } from '@atrio/drawing';
 import {
+  type ElementKind,
   type ElementRef,
   findElementAt,
+  findElementsAt,
   findEntity,
   findStretchIndex,
   findWallCurve,
@@ -23,6 +25,8 @@ import { findAnnotationAt } from './annotationPicking';
 
 /** Share of the touch radius within which a tap is directly on an element. */
 const DIRECT_HIT_RATIO = 0.25;
+/** These remain draggable from inside the selected room. */
+const ROOM_BOUNDARY_KINDS: ElementKind[] = ['wall', 'divider', 'opening'];
 
 function isCeilingItem(project: Project, { kind, id }: ElementRef): boolean {
   const object = kind === 'object' ? findEntity(project, 'objects', id) : undefined;
@@ -31,14 +35,9 @@ function isCeilingItem(project: Project, { kind, id }: ElementRef): boolean {
 
 /** Returns the element under `point`. At the center of a room, where its lamp hangs, it ignores ceiling items. */
 function findPointedElement(point: Point, context: EditorContext): ElementRef | null {
-  const { project, floorId, selection } = context;
+  const { project, floorId } = context;
   const annotation = findAnnotationAt(point, context);
   if (annotation) return annotation;
-  // A selected roof is drawn from above and hides what lies beneath it.
-  if (selection?.kind === 'roof') {
-    const roof = findElementAt(project, floorId, point, 0, ({ kind }) => kind === 'roof');
-    if (roof) return roof;
-  }
   const touchRadius = getTouchRadius(context);
   const centeredRoom = getFloorGeometry(project, floorId).rooms.find(
     ({ room, labelPosition }) =>
@@ -54,48 +53,60 @@ function findPointedElement(point: Point, context: EditorContext): ElementRef | 
   return involvesObject ? (directHit ?? nearHit) : nearHit;
 }
 
-/** Returns the curve or the stretch at `point`, or the whole wall if that stretch is already selected. */
-function getTappedWallPart(
-  element: ElementRef,
-  point: Point,
-  { project, selection }: EditorContext,
-): ElementRef {
+/** Returns the curve of a chord, or the stretch of a wall at `point` followed by the whole wall. */
+function getWallParts(project: Project, element: ElementRef, point: Point): ElementRef[] {
   const curve = findWallCurve(project, element.id);
-  if (curve) return { kind: 'wall', id: curve.chords[0].id };
+  if (curve) return [{ kind: 'wall', id: curve.chords[0].id }];
   const wall = findEntity(project, 'walls', element.id);
   const stretchIndex = wall && findStretchIndex(project, wall, point);
-  const isSelected = selection?.id === element.id && selection.stretchIndex === stretchIndex;
-  return stretchIndex === undefined || isSelected ? element : { ...element, stretchIndex };
+  return stretchIndex === undefined ? [element] : [{ ...element, stretchIndex }, element];
+}
+
+function isSameElement(element: ElementRef, other: ElementRef | null): boolean {
+  return element.id === other?.id && element.stretchIndex === other.stretchIndex;
+}
+
+/** Returns the elements at `point` by descending priority. A room's label stands for the room, which furniture may cover. */
+export function getTapCandidates(point: Point, context: EditorContext): ElementRef[] {
+  const { project, floorId, roomLabels } = context;
+  const labeledRoomId = roomLabels.find((label) => isPointInBounds(point, getLabelBounds(label)))?.elementId;
+  const elements: (ElementRef | null)[] = [
+    labeledRoomId ? { kind: 'room', id: labeledRoomId } : null,
+    findPointedElement(point, context),
+    ...findElementsAt(project, floorId, point, DIRECT_HIT_RATIO * getTouchRadius(context)),
+  ];
+  return elements
+    .filter((element) => element !== null)
+    .flatMap((element) => (element.kind === 'wall' ? getWallParts(project, element, point) : element))
+    .filter((element, index, all) => all.findIndex((other) => isSameElement(element, other)) === index);
 }
 
 /**
- * Returns the element that a tap selects. A room's label selects the room, which furniture may cover. A second tap
- * selects what is under the label, or the ceiling item above the selection.
+ * Returns the first of `candidates`, or the one after `selection` for a repeated tap. A tap is repeated if its first
+ * candidate is `selection` or `previousCandidate`, the first candidate of the previous tap.
  */
-export function findTappedElement(point: Point, context: EditorContext): ElementRef | null {
-  const { project, floorId, selection } = context;
-  const labeledRoomId = context.roomLabels.find((label) =>
-    isPointInBounds(point, getLabelBounds(label)),
-  )?.elementId;
-  if (labeledRoomId && labeledRoomId !== selection?.id) return { kind: 'room', id: labeledRoomId };
-  const element = findPointedElement(point, context);
-  if (element?.kind === 'wall') return getTappedWallPart(element, point, context);
-  if (!element || element.id !== selection?.id || element.kind === 'roof') return element;
-  const tolerance = DIRECT_HIT_RATIO * getTouchRadius(context);
-  return (
-    findElementAt(project, floorId, point, tolerance, (other) => isCeilingItem(project, other)) ?? element
-  );
+export function chooseTapCandidate(
+  candidates: ElementRef[],
+  selection: ElementRef | null,
+  previousCandidate: ElementRef | null,
+): ElementRef | null {
+  if (candidates.length === 0) return null;
+  if ([selection, previousCandidate].some((element) => isSameElement(candidates[0], element))) {
+    const selectedIndex = candidates.findIndex((candidate) => isSameElement(candidate, selection));
+    return candidates[(selectedIndex + 1) % candidates.length];
+  }
+  // A selected roof is drawn from above and hides what lies beneath it.
+  const roof = selection?.kind === 'roof' ? candidates.find(({ kind }) => kind === 'roof') : undefined;
+  return roof ?? candidates[0];
 }
 
 export function findDraggedElement(point: Point, context: EditorContext): ElementRef | null {
   const { project, selection } = context;
-  const isOnSelection =
-    selection !== null &&
-    getPolygonDistance(point, getElementOutline(project, selection)) <= getTouchRadius(context);
-  // The walls and contents of a selected room remain draggable.
-  if (isOnSelection && selection.kind !== 'room') return selection;
+  const distance = selection ? getPolygonDistance(point, getElementOutline(project, selection)) : Infinity;
+  const isOnSelection = distance <= getTouchRadius(context);
+  if (isOnSelection && selection?.kind !== 'room') return selection;
   const element = findPointedElement(point, context);
   // An area counts as empty space, where a drag pans, unless it is selected.
-  if (element && !isAreaElement(element)) return element;
-  return isOnSelection ? selection : null;
+  if (!element || isAreaElement(element)) return isOnSelection ? selection : null;
+  return distance === 0 && !ROOM_BOUNDARY_KINDS.includes(element.kind) ? selection : element;
 }

@@ -125,7 +125,43 @@ describe('a room label over a table', () => {
   });
 });
 
+describe('repeated taps', () => {
+  const withRug = addTestObject(buildRectangleProject({ width: 8, depth: 6 }), 'rug-berber', [2, 2]);
+  const project = addTestObject(withRug, 'coffee-table', [2, 2]);
+  const [rug, table] = project.objects;
+
+  it('step through everything at the point and start again', () => {
+    const driver = createDriver(project);
+    const selectedIds = Array.from({ length: 4 }, () => driver.tapPoint([2, 2]).selection.id);
+
+    expect(selectedIds).toEqual([table.id, rug.id, project.rooms[0].id, table.id]);
+  });
+
+  it('reach both a hob and the hood above it', () => {
+    const kitchen = addTestObject(
+      addTestObject(buildRectangleProject(), 'kitchen-hob-oven', [1, 2.6]),
+      'hood-chimney',
+      [1, 2.6],
+    );
+    const driver = createDriver(kitchen);
+    const selectedIds = kitchen.objects.map(() => driver.tapPoint([1, 2.6]).selection.id);
+
+    expect(new Set(selectedIds)).toEqual(new Set(kitchen.objects.map(({ id }) => id)));
+  });
+
+  it('start with the table when the rug was selected beside it', () => {
+    expect(createDriver(project).tapPoint([2, 2.6]).tapPoint([2, 2]).selection.id).toBe(table.id);
+  });
+});
+
 describe('dragging', () => {
+  it('moves the selected room from a point on its table', () => {
+    const project = addTestObject(buildRectangleProject({ width: 8, depth: 6 }), 'dining-table', [2, 2]);
+    const { walls } = createDriver(project).tapPoint([4, 3]).dragPointer([2, 2], [12, 2]).project;
+
+    expect(walls).toContainEqual(expect.objectContaining({ x1: 10, y1: 0, x2: 18, y2: 0 }));
+  });
+
   it('brings the joined walls along with a wall', () => {
     const { rooms } = createDriver().dragPointer([4, 1], [5.02, 1.3]).project;
 

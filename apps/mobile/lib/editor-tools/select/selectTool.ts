@@ -17,7 +17,7 @@ import type { DragResult, ElementHandle, ElementManipulator } from '../elementHa
 import { findDimensionEdit, findLabelEdit, findLockRelease } from '../lengthEdits';
 import { createOutlinePreview } from '../previewShapes';
 import { getTouchRadius } from '../touchTarget';
-import { findDraggedElement, findTappedElement } from './elementPicking';
+import { chooseTapCandidate, findDraggedElement, getTapCandidates } from './elementPicking';
 import { getTranslationResult } from './translation';
 
 /** Computes a drag's result from the pointer's offset since `pointerDown`. */
@@ -27,11 +27,13 @@ interface SelectState {
   /** `null` while no finger is down, `pan` on empty space. */
   drag: DragFunction | 'pan' | null;
   result: DragResult | null;
+  /** The first candidate of the previous gesture, if that was a tap. */
+  previousCandidate: ElementRef | null;
 }
 
 type ManipulatorLookup = (kind: ElementKind) => ElementManipulator | undefined;
 
-const IDLE_STATE: SelectState = { drag: null, result: null };
+const IDLE_STATE: SelectState = { drag: null, result: null, previousCandidate: null };
 
 /** Selects elements by tap, and moves them or their handles by drag. */
 export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool<SelectState> {
@@ -78,28 +80,32 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
       getTranslationResult(element, offset, context);
   }
 
-  function handleTap(point: Point, context: EditorContext): ToolTransition<SelectState> {
+  function handleTap(state: SelectState, point: Point, context: EditorContext): ToolTransition<SelectState> {
     const { labels = [] } = getSelectionPreview(context);
     const command = findLockRelease(labels, point, context);
     if (command) return { state: IDLE_STATE, command };
     const lengthEdit = findLabelEdit(labels, point, context) ?? findDimensionEdit(point, context);
-    return lengthEdit
-      ? { state: IDLE_STATE, lengthEdit }
-      : { state: IDLE_STATE, selection: findTappedElement(point, context) };
+    if (lengthEdit) return { state: IDLE_STATE, lengthEdit };
+    const candidates = getTapCandidates(point, context);
+    return {
+      state: { ...IDLE_STATE, previousCandidate: candidates[0] ?? null },
+      selection: chooseTapCandidate(candidates, context.selection, state.previousCandidate),
+    };
   }
 
   return {
     initialState: IDLE_STATE,
     defaultOptions: null,
 
-    handleEvent({ drag }, event, context) {
+    handleEvent(state, event, context) {
+      const { drag } = state;
       if (event.type === 'cancel' || event.type === 'finish') return { state: IDLE_STATE };
       if (event.type === 'pointerDown')
-        return { state: { drag: startDrag(event.point, context), result: null } };
-      if (event.type === 'pointerUp' && event.isTap) return handleTap(event.point, context);
+        return { state: { ...state, drag: startDrag(event.point, context), result: null } };
+      if (event.type === 'pointerUp' && event.isTap) return handleTap(state, event.point, context);
       const result = typeof drag === 'function' ? drag(subtractVectors(event.point, event.downPoint)) : null;
       return event.type === 'pointerMove'
-        ? { state: { drag, result } }
+        ? { state: { ...state, result } }
         : { state: IDLE_STATE, command: result?.command };
     },
 

@@ -2,7 +2,6 @@ import RBush from 'rbush';
 
 import { memoizeByFloor } from '../../foundation/caches/referenceCache';
 import { expandBounds, getBounds } from '../../foundation/math/bounds';
-import { findMinimum } from '../../foundation/math/collections';
 import type { Bounds, Point } from '../../foundation/math/point';
 import { getPolygonArea, getPolygonDistance, getPolygonEdges } from '../../foundation/math/polygon';
 import { sumBy } from '../../foundation/math/scalar';
@@ -57,10 +56,32 @@ function isHit({ element, outline }: HitTarget, point: Point, tolerance: number)
   return getPolygonDistance(point, outline) <= (element.kind === 'room' ? 0 : tolerance);
 }
 
+function getWeightedWidth({ element, outline }: HitTarget, point: Point, tolerance: number): number {
+  const distance = getPolygonDistance(point, outline);
+  // An opening can be as large as its wall.
+  if (element.kind === 'opening' && distance === 0) return 0;
+  return getMeanWidth(outline) * (distance === 0 ? 1 : MAX_DISTANCE_PENALTY ** (distance / tolerance));
+}
+
 /**
- * Returns the element of a floor's plan within `tolerance` meters of `point`, among those that `isCandidate` accepts.
+ * Returns the elements of a floor's plan within `tolerance` meters of `point`, by descending priority.
  * Narrow elements have priority over wide ones, and near ones over distant ones.
  */
+export function findElementsAt(
+  project: Project,
+  floorId: string,
+  point: Point,
+  tolerance: number,
+): ElementRef[] {
+  return getHitIndex(project, floorId)
+    .search(expandBounds(getBounds([point]), tolerance))
+    .filter((target) => isHit(target, point, tolerance))
+    .map((target) => ({ target, width: getWeightedWidth(target, point, tolerance) }))
+    .sort((a, b) => getHitRank(a.target) - getHitRank(b.target) || a.width - b.width)
+    .map(({ target }) => target.element);
+}
+
+/** Returns the first result of `findElementsAt` that `isCandidate` accepts. */
 export function findElementAt(
   project: Project,
   floorId: string,
@@ -68,20 +89,7 @@ export function findElementAt(
   tolerance: number,
   isCandidate: (element: ElementRef) => boolean = () => true,
 ): ElementRef | null {
-  const hits = getHitIndex(project, floorId)
-    .search(expandBounds(getBounds([point]), tolerance))
-    .filter((target) => isCandidate(target.element) && isHit(target, point, tolerance));
-  const topRank = Math.min(...hits.map(getHitRank));
-  const hit = findMinimum(
-    hits.filter((target) => getHitRank(target) === topRank),
-    ({ element, outline }) => {
-      const distance = getPolygonDistance(point, outline);
-      // An opening can be as large as its wall.
-      if (element.kind === 'opening' && distance === 0) return 0;
-      return getMeanWidth(outline) * (distance === 0 ? 1 : MAX_DISTANCE_PENALTY ** (distance / tolerance));
-    },
-  );
-  return hit?.element ?? null;
+  return findElementsAt(project, floorId, point, tolerance).find(isCandidate) ?? null;
 }
 
 /** Returns the walls of a floor whose bounds intersect `bounds`. */
