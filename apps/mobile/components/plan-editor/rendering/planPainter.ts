@@ -56,14 +56,17 @@ const CAP_HEIGHT_EMS = 0.73;
 const BACKING_RADIUS_EMS = 0.3;
 const BACKING_OPACITY = 0.92;
 const MISSING_GLYPH_ID = 0;
+const REPLACEMENT_CHARACTER = '□';
+/** Joiners, direction marks, variation selectors and skin tones, which only modify their neighbors. */
+const MODIFIER_PATTERN = /[\u200b-\u200f]|[\ufe00-\ufe0f]|[\u{1f3fb}-\u{1f3ff}]/gu;
 
-/** `drawText` has no font fallback, so an emoji in a room's name would be drawn as a box. */
-function omitMissingGlyphs(text: string, font: SkFont): string {
-  const glyphIds = font.getGlyphIDs(text);
-  return [...text]
-    .filter((_, index) => glyphIds[index] !== MISSING_GLYPH_ID)
-    .join('')
-    .trim();
+/** `drawText` has no font fallback, and Skia's font manager exposes no search by character. */
+function replaceMissingGlyphs(text: string, font: SkFont): string {
+  const visibleText = text.replace(MODIFIER_PATTERN, '').replace(/\s/g, ' ');
+  const glyphIds = font.getGlyphIDs(visibleText);
+  return [...visibleText]
+    .map((character, index) => (glyphIds[index] === MISSING_GLYPH_ID ? REPLACEMENT_CHARACTER : character))
+    .join('');
 }
 
 /** Paints primitives on a Skia canvas whose units are screen points, with the plan origin at (0, 0). */
@@ -118,7 +121,7 @@ export class PlanPainter {
     const fontSize = size * this.options.scale;
     const font = Skia.Font(typeface, fontSize);
     font.setLinearMetrics(true);
-    const label = omitMissingGlyphs(text, font);
+    const label = replaceMissingGlyphs(text, font);
     const width = sumBy(font.getGlyphWidths(font.getGlyphIDs(label)), (advance) => advance);
     this.canvas.save();
     this.canvas.translate(...this.toCanvasPoint(position));

@@ -30,12 +30,18 @@ function renderLabel(text: string) {
 }
 
 it.each([...'ñ²½′″°×−'])('draws the character %s', (character) => {
-  expect(renderLabel(`1${character}`)).not.toBe(renderLabel('1'));
+  expect(renderLabel(`1${character}`)).not.toBe(renderLabel('1□'));
 });
 
 it.each([
-  ['Nursery 🧸', 'Nursery'],
-  ['🧸', ''],
-])('omits the characters of "%s" that the font lacks', (text, expectedText) => {
+  ['Nursery 🧸', 'Nursery □'],
+  ['厨房', '□□'],
+  ['👍🏽', '□'],
+  ['🛏️', '□'],
+])('draws "%s", which has characters that the font lacks, as "%s"', (text, expectedText) => {
   expect(renderLabel(text)).toBe(renderLabel(expectedText));
+});
+
+it('has a glyph for the replacement character', () => {
+  expect(Skia.Font(typeface, 1).getGlyphIDs('□')).not.toContain(0);
 });
