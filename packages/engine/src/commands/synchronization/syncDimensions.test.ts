@@ -15,8 +15,9 @@ import { deleteElement, duplicateElements, moveElement, rotateElement } from '..
 import { moveElementToFloor } from '../elements/moveElementToFloor';
 import { addFloor } from '../floors/floorCommands';
 import { updateObject } from '../objects/objectCommands';
-import { updateOpening } from '../openings/openingCommands';
-import { addBay, openUpStretch } from '../walls/stretchCommands';
+import { addOpening, updateOpening } from '../openings/openingCommands';
+import { bendWall } from '../walls/curveCommands';
+import { addBay, addPier, openUpStretch } from '../walls/stretchCommands';
 import { addWall, splitWall, updateWall } from '../walls/wallCommands';
 import { moveCorner, moveWall } from '../walls/wallMoveCommands';
 
@@ -117,6 +118,104 @@ describe('a dimension between wall faces', () => {
 
   it('keeps its identity through an edit elsewhere', () => {
     expect(unwrapProject(updateObject(roomWidth, BOX.id, { x: 5 })).dimensions).toBe(roomWidth.dimensions);
+  });
+});
+
+describe('a dimension to a wall that is bent', () => {
+  const EAST_WALL = { kind: 'wall', id: 'wall-1' };
+  const bent = unwrapProject(bendWall(roomWidth, EAST_WALL, Math.PI));
+
+  it('ends on the curved face', () => {
+    expect(getAttachedEnds(bendWall(roomWidth, EAST_WALL, Math.PI))).toEqual([
+      3.1,
+      4.5,
+      expect.closeTo(10.48),
+      4.5,
+    ]);
+  });
+
+  it('follows a second bend', () => {
+    expect(getAttachedEnds(bendWall(bent, EAST_WALL, Math.PI / 2))).toEqual([
+      3.1,
+      4.5,
+      expect.closeTo(8.86),
+      4.5,
+    ]);
+  });
+
+  it('follows a bend to the other side', () => {
+    expect(getAttachedEnds(bendWall(bent, EAST_WALL, -Math.PI))).toEqual([
+      3.1,
+      4.5,
+      expect.closeTo(5.29),
+      4.5,
+    ]);
+  });
+
+  it('returns to the straightened wall', () => {
+    expect(getAttachedEnds(bendWall(bent, EAST_WALL, 0))).toEqual([3.1, 4.5, 7.9, 4.5]);
+  });
+
+  it('follows a thicker curve', () => {
+    expect(getAttachedEnds(updateWall(bent, EAST_WALL.id, { thickness: 0.4 }))).toEqual([
+      3.1,
+      4.5,
+      expect.closeTo(10.36),
+      4.5,
+    ]);
+  });
+
+  it('stays on the face when a door divides the curve anew', () => {
+    const door = { ...buildDoor(), wallId: EAST_WALL.id, offset: 0.1 };
+
+    expect(getAttachedEnds(addOpening(bent, door))).toEqual([3.1, 4.5, expect.closeTo(10.48), 4.5]);
+  });
+
+  it('follows the corner at the end of the curve', () => {
+    const project = addTestDimension(house, [3.1, 0.1], [7.9, 0.1]);
+
+    expect(getAttachedEnds(bendWall(project, EAST_WALL, Math.PI / 2))).toEqual([
+      3.1,
+      0.1,
+      expect.closeTo(7.96),
+      0.1,
+    ]);
+  });
+});
+
+describe('a dimension to a wall that gets a pier', () => {
+  function addPartitionPier(project, cornerDistance) {
+    return addPier(
+      project,
+      { kind: 'wall', id: PARTITION },
+      { side: 'right', width: 1, depth: 0.4, cornerDistance },
+    );
+  }
+
+  it('ends on the front of the pier that covers its end', () => {
+    expect(getAttachedEnds(addPartitionPier(roomWidth, 4))).toEqual([3.5, 4.5, 7.9, 4.5]);
+  });
+
+  it('ends on a pier that fills its corner', () => {
+    const project = addTestDimension(house, [3.1, 0.1], [7.9, 0.1]);
+
+    expect(getAttachedEnds(addPartitionPier(project, 0))).toEqual([3.5, 0.1, 7.9, 0.1]);
+  });
+
+  it('stays on the wall beside the pier', () => {
+    expect(getAttachedEnds(addPartitionPier(roomWidth, 3.4))).toEqual([3.1, 4.5, 7.9, 4.5]);
+  });
+
+  it('ends on a pier that slides over its end', () => {
+    const { project, createdId } = addPartitionPier(roomWidth, 1);
+
+    expect(getAttachedEnds(moveWall(project, createdId, [0, 3]))).toEqual([3.5, 4.5, 7.9, 4.5]);
+  });
+
+  it('is detached on the covered part of the face', () => {
+    const project = addTestDimension(unwrapProject(addPartitionPier(house, 4)), [3.1, 4.5], [7.9, 4.5]);
+
+    expect(findDetachedEnds(project, project.dimensions[0])).toEqual(['start']);
   });
 });
 

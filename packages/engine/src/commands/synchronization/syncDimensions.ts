@@ -21,6 +21,7 @@ import { findAnchors, type AnchorPair } from '../../geometry/measuring/dimension
 import { DIMENSION_ENDS } from '../../geometry/measuring/dimensionGeometry';
 import {
   CONTACT_DISTANCE,
+  findExposedEdges,
   getElementEdges,
   isPointOnEdge,
   searchEdges,
@@ -55,14 +56,15 @@ function followEdges(dimension: Dimension, edit: FloorEdit): Point[] {
   const { previousProject, project, floorId } = edit;
   const previousAnchors = findAnchors(previousProject, dimension);
   const measuresSize = previousAnchors[0].edge?.element.id === previousAnchors[1].edge?.element.id;
-  const anchors = previousAnchors.map((anchor) => trackAnchor(anchor, edit, measuresSize));
+  const axis = getDirection(dimension.start, dimension.end);
+  const anchors = previousAnchors.map((anchor) => trackAnchor(anchor, edit, { axis, measuresSize }));
   const points = anchors.map(({ point }) => point);
 
   for (const index of getSlidingIndices(previousProject, dimension, previousAnchors)) {
     const [edge, previousEdge] = [anchors[index].edge, previousAnchors[index].edge];
     if (!edge || !previousEdge || !areParallel(edge.direction, previousEdge.direction)) continue;
     const foot = interpolatePoint(...edge.segment, getProjectionRatio(points[1 - index], ...edge.segment));
-    if (projectOntoEdges(foot, edge.direction, searchEdges(project, floorId, foot)))
+    if (projectOntoEdges(foot, edge.direction, findExposedEdges(project, floorId, foot)))
       return index === 0 ? [foot, points[1]] : [points[0], foot];
   }
   return points;

@@ -12,7 +12,7 @@ import {
 } from '../../foundation/math/vector';
 import type { Dimension } from '../../model/schemas/annotationSchemas';
 import type { Project } from '../../model/schemas/projectSchema';
-import { CONTACT_DISTANCE, searchEdges, type MeasurableEdge } from './measurableEdges';
+import { CONTACT_DISTANCE, findExposedEdges, type MeasurableEdge } from './measurableEdges';
 
 export const DIMENSION_ENDS = ['start', 'end'] as const;
 export type DimensionEnd = (typeof DIMENSION_ENDS)[number];
@@ -42,7 +42,7 @@ export function findBoundingEdges(
   dimension: Dimension,
   end: DimensionEnd,
 ): MeasurableEdge[] {
-  const edges = searchEdges(project, dimension.floorId, dimension[end]);
+  const edges = findExposedEdges(project, dimension.floorId, dimension[end]);
   if (getDistance(dimension.start, dimension.end) <= CONTACT_DISTANCE) return edges;
   const direction = getDirection(dimension.start, dimension.end);
   return edges.filter((edge) => !areParallel(edge.direction, direction));

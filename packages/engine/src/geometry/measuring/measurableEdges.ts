@@ -3,10 +3,10 @@ import RBush from 'rbush';
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { expandBounds, getBounds } from '../../foundation/math/bounds';
 import type { Bounds, Point } from '../../foundation/math/point';
-import { getPolygonEdges } from '../../foundation/math/polygon';
+import { getPolygonEdges, isPointInPolygon } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getSegmentDistance, intersectLines, type Segment } from '../../foundation/math/segment';
-import { areParallel, getDirection } from '../../foundation/math/vector';
+import { areParallel, getDirection, getLeftNormal, offsetPoint } from '../../foundation/math/vector';
 import { findElement, type ElementEntity, type ElementRef } from '../../model/queries/elementRef';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
@@ -33,6 +33,9 @@ export interface MeasurableEdge {
 
 /** A point within this distance of an edge lies on it. */
 export const CONTACT_DISTANCE = 2 * TOLERANCE;
+
+/** A wall's edge is covered at a point if other walls lie against it this far to both sides. */
+const COVER_SAMPLE_DISTANCE = 0.02;
 
 function isExposedEnd({ joinType, left, right }: WallCut): boolean {
   return joinType === 'free' || (joinType === 'corner' && Math.abs(left) + Math.abs(right) < TOLERANCE);
@@ -116,6 +119,33 @@ export function searchEdges(
     ),
     ...getEdges('object', getObjectIndex(getFloorEntities(project.objects, floorId)).search(bounds)),
   ].filter(({ segment }) => getSegmentDistance(point, ...segment) <= radius);
+}
+
+/** Returns the ids of the walls that hide `edge` around `point`, as a pier hides a part of its wall's face. */
+export function findCoveringWallIds(
+  project: Project,
+  floorId: string,
+  edge: MeasurableEdge,
+  point: Point,
+): string[] {
+  if (edge.element.kind !== 'wall') return [];
+  const { wallsById } = getFloorWalls(project, floorId);
+  const frontPoint = offsetPoint(point, getLeftNormal(edge.direction), -2 * CONTACT_DISTANCE);
+  const idsBySample = [-COVER_SAMPLE_DISTANCE, COVER_SAMPLE_DISTANCE].map((distance) => {
+    const sample = offsetPoint(frontPoint, edge.direction, distance);
+    return getFloorWallGraph(project, floorId)
+      .index.search(getBounds([sample]))
+      .map(({ wall }) => wall.id)
+      .filter((id) => isPointInPolygon(sample, wallsById.get(id)?.outline ?? []));
+  });
+  return idsBySample.every((ids) => ids.length > 0) ? idsBySample.flat() : [];
+}
+
+/** Returns the edges through `point` that no wall covers there. */
+export function findExposedEdges(project: Project, floorId: string, point: Point): MeasurableEdge[] {
+  return searchEdges(project, floorId, point).filter(
+    (edge) => findCoveringWallIds(project, floorId, edge, point).length === 0,
+  );
 }
 
 export function isPointOnEdge(point: Point, { segment }: MeasurableEdge): boolean {
