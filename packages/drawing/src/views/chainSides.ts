@@ -3,6 +3,7 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  getFloorEnclosures,
   getFloorEntities,
   getFloorGeometry,
   getLeftNormal,
@@ -23,7 +24,7 @@ import { getChainBaselines } from '../plan/exteriorDimensions';
 export interface ChainSide {
   floorId: string;
   baseline: Segment;
-  /** Distances from `baseline` that garden walls, stairs and architecture pieces occupy. */
+  /** Distances from `baseline` that garden walls, terraces, stairs and architecture pieces occupy. */
   obstacles: Interval[];
 }
 
@@ -32,6 +33,7 @@ function getObstacleOutlines(project: Project, floorId: string): Point[][] {
     ...getFloorGeometry(project, floorId)
       .walls.filter(({ isExterior }) => isExterior)
       .map(({ outline }) => outline),
+    ...getFloorEnclosures(project, floorId).unenclosedRooms.map(({ polygon }) => polygon),
     ...getFloorEntities(project.stairs, floorId).map((stair) => getStairGeometry(project, stair).outline),
     ...getFloorEntities(project.objects, floorId)
       .filter(isArchitecturePiece)

@@ -1,15 +1,20 @@
 import { doBoundsIntersect, getBounds } from '@atrio/engine';
 import { buildPlacedObject } from '@test/builders/objects';
+import { addPorch } from '@test/builders/openPlans';
 import { buildGardenHouse, buildWall } from '@test/builders/projects';
 import { drawSheet } from '@test/exports/drawings';
 
 import { expandDimension } from '../primitives/expandDimension';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 
-/** Returns the paper bounds of the garden house's dimension lines, and of the primitives on `layer`. */
-async function drawGardenHouse({ walls = [], objects = [] }, layer) {
+function drawGardenHouse({ walls = [], objects = [] }, layer) {
   const house = buildGardenHouse();
-  const primitives = await drawSheet({ ...house, walls: [...house.walls, ...walls], objects }, 'Floor plan');
+  return drawBounds({ ...house, walls: [...house.walls, ...walls], objects }, layer);
+}
+
+/** Returns the paper bounds of the dimension lines of `project`, and of the primitives on `layer`. */
+async function drawBounds(project, layer) {
+  const primitives = await drawSheet(project, 'Floor plan');
   return {
     lineBounds: primitives
       .filter(({ type }) => type === 'dimension')
@@ -27,6 +32,10 @@ describe('the dimension chains of a floor plan', () => {
     const walls = [buildWall([1, -1.5], [9, -1.5])];
 
     expect(countLinesInLayer(await drawGardenHouse({ walls }, 'walls'))).toBe(0);
+  });
+
+  it('pass beyond a terrace that dividers close', async () => {
+    expect(countLinesInLayer(await drawBounds(addPorch(buildGardenHouse()), 'dividers'))).toBe(0);
   });
 
   it('stay between the facade and a distant garden wall', async () => {
