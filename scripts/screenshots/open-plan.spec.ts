@@ -1,4 +1,5 @@
 import { buildOpenPlanHouse } from '@test/builders/openPlans';
+import { buildTwoRoomProject } from '@test/builders/projects';
 
 import { deferFrames } from '../../e2e/support/deferredFrames';
 import { test } from '../../e2e/support/planEditor';
@@ -65,4 +66,13 @@ test('open plan: furnished', async ({ page, editor, touch }) => {
   const scene = getSceneView(page);
   await touch.dragPointer(await getElementPoint(scene, 0.85, 0.4), await getElementPoint(scene, 0.15, 0.4));
   await saveScene(page, 'open-plan-interior');
+});
+
+test('unused space', async ({ page, editor }) => {
+  const { common, editor: texts } = getTexts();
+  await importProject(page, buildTwoRoomProject());
+  await editor.selectElementAt([1.5, 3]);
+  await tapButton(page, common.actions.more);
+  await page.getByRole('switch', { name: texts.room.void }).tap();
+  await saveScreenshot(page, 'unused-space-sheet');
 });

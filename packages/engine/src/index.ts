@@ -20,7 +20,6 @@ export {
 } from './foundation/math/clipping';
 export { findMinimum, groupItems, splitIntoBatches } from './foundation/math/collections';
 export {
-  createCenteredInterval,
   divideInterval,
   doIntervalsOverlap,
   getIntervalLength,
@@ -181,6 +180,7 @@ export {
   getGroundFloor,
   getSortedFloors,
 } from './model/queries/floorQueries';
+export { numberRooms } from './model/queries/roomNumbers';
 export { getRoomUsages } from './model/queries/roomUsage';
 export {
   findTraceImage,
@@ -412,6 +412,8 @@ export { findWallGeometry, type WallGeometry } from './geometry/walls/wallGeomet
 export { findWallAt } from './geometry/walls/wallQueries';
 export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
 export { findStretchIndex, getWallStretch, isWholeWall } from './geometry/walls/wallStretches';
+export { createArcWalls } from './geometry/walls/arcWalls';
+export { getFixedSlots } from './geometry/openings/curveOpenings';
 export { findWallCurve, getWallRun, type WallCurve } from './geometry/walls/wallCurves';
 
 export {

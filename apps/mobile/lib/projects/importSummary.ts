@@ -24,7 +24,7 @@ export function countImportedElements(project: Project): Record<(typeof IMPORTED
   const doorCount = project.openings.filter(({ kind }) => kind === 'door').length;
   return {
     floors: project.floors.length,
-    rooms: project.rooms.length,
+    rooms: project.rooms.filter(({ isVoid }) => !isVoid).length,
     walls: new Set(project.walls.map(({ id, arcId }) => arcId ?? id)).size,
     doors: doorCount,
     windows: project.openings.length - doorCount,

@@ -212,3 +212,10 @@ describe('createFloorPlan', () => {
     });
   });
 });
+
+it('gives a void and its label no floor tint', () => {
+  const project = updateRoomAt(buildRectangleProject(), [1, 1], { isVoid: true });
+  const primitives = drawPlan(project).filter(({ layer }) => layer === 'rooms');
+
+  expect(new Set(primitives.map(({ fill, backing }) => fill ?? backing))).toEqual(new Set(['background']));
+});

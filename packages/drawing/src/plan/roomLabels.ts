@@ -13,6 +13,7 @@ import { getRoomSpaces, subtractObstacles } from './freeSpace';
 import { createCompactBlocks, createFullBlock, drawBlock, type LabelBlock, rotateBlock } from './labelBlocks';
 import type { LabelLayout } from './labelLayout';
 import type { SymbolOptions } from './planOptions';
+import { getFloorFill } from './wallPrimitives';
 
 /** The search for free space is quadratic in the symbols, so a room with more only gets sampled positions. */
 const MAX_SUBTRACTED_SYMBOL_COUNT = 100;
@@ -88,7 +89,7 @@ export function drawRoomLabel(
   layout: LabelLayout,
   options: SymbolOptions,
 ): TextPrimitive[] {
-  const { id: elementId, floorMaterialId: materialId, polygon } = geometry.room;
+  const { id: elementId, polygon } = geometry.room;
   const roomBounds = getBounds(polygon);
   // The order of search results depends on the whole floor, so they are sorted to be stable cache keys.
   const [symbols, coverings, labels] = [
@@ -106,5 +107,9 @@ export function drawRoomLabel(
   );
   if (!placement) return [];
   layout.reserveBounds(getCachedBounds(placement));
-  return drawBlock(placement.block, placement.center, { layer: 'rooms', elementId, backing: { materialId } });
+  return drawBlock(placement.block, placement.center, {
+    layer: 'rooms',
+    elementId,
+    backing: getFloorFill(geometry.room),
+  });
 }

@@ -11,12 +11,13 @@ import {
   type Opening,
   type Point,
   type Project,
+  type Room,
   subtractShapes,
   TOLERANCE,
   type Wall,
 } from '@atrio/engine';
 
-import type { Primitive } from '../primitives/primitive';
+import type { Fill, Primitive } from '../primitives/primitive';
 
 /** Distance by which a gap extends past the wall faces, so that no sliver of wall remains. */
 const GAP_OVERLAP = 3 * TOLERANCE;
@@ -49,6 +50,10 @@ export function drawWalls(project: Project, floorId: string): Primitive[] {
   return cutWalls(wallRegions, internArray(gaps));
 }
 
+export function getFloorFill({ isVoid, floorMaterialId }: Room): Fill {
+  return isVoid ? 'background' : { materialId: floorMaterialId };
+}
+
 /** Returns the tinted floor of each room, continued through its doors. */
 export function drawFlooring(project: Project, floorId: string): Primitive[] {
   const { rooms, walls } = getFloorGeometry(project, floorId);
@@ -58,7 +63,7 @@ export function drawFlooring(project: Project, floorId: string): Primitive[] {
     elementId: room.id,
     points: room.polygon,
     holes: room.holes,
-    fill: { materialId: room.floorMaterialId },
+    fill: getFloorFill(room),
   }));
   const thresholds = walls.flatMap(({ wall, left, right }) =>
     getWallOpenings(project, wall.id).flatMap((opening): Primitive[] => {
@@ -72,7 +77,7 @@ export function drawFlooring(project: Project, floorId: string): Primitive[] {
           type: 'polygon',
           layer: 'rooms',
           points: getOpeningGap(opening, wall),
-          fill: { materialId: room.floorMaterialId },
+          fill: getFloorFill(room),
         },
       ];
     }),

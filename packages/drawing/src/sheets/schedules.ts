@@ -44,7 +44,9 @@ export function* createRoomSchedule({ project, displayFormat, labels }: SheetInp
   }
 
   const floors = getSortedFloors(project);
-  const allRooms = floors.flatMap(({ id }) => getFloorGeometry(project, id).rooms);
+  const allRooms = floors
+    .flatMap(({ id }) => getFloorGeometry(project, id).rooms)
+    .filter(({ room }) => !room.isVoid);
   const indoorRooms = allRooms.filter(({ room }) => !room.isOutdoor);
   const outdoorRooms = allRooms.filter(({ room }) => room.isOutdoor);
   const roomsByFloorId = groupItems(indoorRooms, ({ room }) => room.floorId);

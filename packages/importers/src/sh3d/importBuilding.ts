@@ -1,6 +1,7 @@
 import {
   flatMapInSteps,
   MAX_OBJECT_COUNT,
+  numberRooms,
   runSubtask,
   syncRoomsInSteps,
   type Project,
@@ -60,7 +61,9 @@ function* addRooms(project: Project, polygons: PlacedItem<HomeRoom>[], report: I
   const divided = yield* runStage('dividedRooms', syncRoomsInSteps({ ...project, dividers }));
   assertProjectLimits(divided);
   const sources = yield* runStage('dividedRoomSources', locateRoomSources(divided.rooms, polygons));
-  return { ...divided, rooms: yield* runStage('rooms', importRooms(divided, sources, report)) };
+  const rooms = yield* runStage('rooms', importRooms(divided, sources, report));
+  // Detection numbered the rooms while all of them were unnamed.
+  return numberRooms({ ...divided, rooms: rooms.map(({ number: _number, ...room }) => room) });
 }
 
 /** Returns `emptyProject` with the floors and the elements of `home`. */

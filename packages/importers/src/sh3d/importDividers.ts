@@ -10,21 +10,33 @@ import {
   getRegionArea,
   getWallLength,
   getWallPoint,
+  getWallSegment,
   groupItems,
+  interpolateValue,
   isPointInRegion,
   MAX_DIVIDER_COUNT,
   type Project,
   type Region,
   runSubtask,
   type Segment,
+  subtractShapes,
   sumBy,
   type Task,
+  TOLERANCE,
+  toWallCoordinates,
   type WallAxis,
 } from '@atrio/engine';
 
 import { normalizeWords } from './itemNames';
-import { connectOpenEdges, findOpenEdges } from './openRoomEdges';
+import { connectOpenEdges, findOpenEdges, type FloorBoundaries } from './openRoomEdges';
 import { coversRegion, getOverlapArea, type RoomSource } from './roomSources';
+
+interface FloorSources {
+  /** The polygons that need dividers. */
+  openSources: RoomSource[];
+  /** The floors that walls alone enclose. */
+  walledSources: RoomSource[];
+}
 
 /** A polygon that is alone in a room and fills this share of it needs no divider. */
 const MIN_FILL_RATIO = 0.75;
@@ -78,22 +90,50 @@ function doSourcesOverlap({ points }: RoomSource, other: RoomSource): boolean {
   return getOverlapArea(points, { polygon: other.points, holes: [] }) > MAX_OVERLAP_RATIO * minArea;
 }
 
+/** Returns distances along `divider` in each of its parts between the ends of other `dividers`. */
+function getSampleDistances(divider: WallAxis, dividers: WallAxis[]): number[] {
+  const length = getWallLength(divider);
+  const junctionDistances = dividers
+    .flatMap(getWallSegment)
+    .map((point) => toWallCoordinates(divider, point))
+    .filter(
+      ([distance, leftOffset]) =>
+        Math.abs(leftOffset) <= TOLERANCE && distance > TOLERANCE && distance < length - TOLERANCE,
+    )
+    .map(([distance]) => distance);
+  const limits = [0, ...new Set(junctionDistances), length].sort((a, b) => a - b);
+  return limits
+    .slice(1)
+    .flatMap((end, index) => SIDE_SAMPLE_RATIOS.map((ratio) => interpolateValue(limits[index], end, ratio)));
+}
+
 /** Returns the regions on the two sides of `divider`, wherever it separates them. The outside is undefined. */
-function findSeparatedRegions(divider: WallAxis, regions: Region[]): (Region | undefined)[][] {
-  return SIDE_SAMPLE_RATIOS.map((ratio) =>
-    [SIDE_SAMPLE_DISTANCE, -SIDE_SAMPLE_DISTANCE].map((leftOffset) => {
-      const point = getWallPoint(divider, ratio * getWallLength(divider), leftOffset);
-      return regions.find((region) => isPointInRegion(point, region));
-    }),
-  ).filter(([left, right]) => left !== right);
+function findSeparatedRegions(
+  divider: WallAxis,
+  dividers: WallAxis[],
+  regions: Region[],
+): (Region | undefined)[][] {
+  return getSampleDistances(divider, dividers)
+    .map((distance) =>
+      [SIDE_SAMPLE_DISTANCE, -SIDE_SAMPLE_DISTANCE].map((leftOffset) => {
+        const point = getWallPoint(divider, distance, leftOffset);
+        return regions.find((region) => isPointInRegion(point, region));
+      }),
+    )
+    .filter(([left, right]) => left !== right);
 }
 
 /** Removes the `dividers` that separate nothing, or only a small remainder from the first room beside it. */
-function pruneDividers(dividers: WallAxis[], regions: Region[], sources: RoomSource[]): WallAxis[] {
-  const remainders = regions.filter(
-    (region) =>
-      getRegionArea(region) < MIN_REMAINDER_AREA &&
-      !sources.some(({ points }) => coversRegion(points, region)),
+function pruneDividers({ project, floorId, dividers }: FloorBoundaries, sources: RoomSource[]): WallAxis[] {
+  const rooms = detectRooms(getFloorEntities(project.walls, floorId), dividers);
+  // The parts of the undivided rooms that are too small to be detected.
+  const slivers = subtractShapes(getFloorEntities(project.rooms, floorId), rooms);
+  const regions = [...rooms, ...slivers];
+  const remainders = slivers.concat(
+    rooms.filter(
+      (room) =>
+        getRegionArea(room) < MIN_REMAINDER_AREA && !sources.some(({ points }) => coversRegion(points, room)),
+    ),
   );
   const neighborsByRemainder = new Map<Region, Region>();
   function joinRemainder([left, right]: (Region | undefined)[]): boolean {
@@ -103,36 +143,35 @@ function pruneDividers(dividers: WallAxis[], regions: Region[], sources: RoomSou
       neighborsByRemainder.set(remainder, neighbor);
     return neighborsByRemainder.get(remainder) === neighbor;
   }
-  return dividers.filter((divider) => !findSeparatedRegions(divider, regions).every(joinRemainder));
+  return dividers.filter((divider) => !findSeparatedRegions(divider, dividers, regions).every(joinRemainder));
 }
 
 function* createFloorDividers(
   project: Project,
   floorId: string,
-  sources: RoomSource[],
+  { openSources, walledSources }: FloorSources,
   maxCount: number,
 ): Task<Divider[]> {
   // Where polygons overlap, as a false ceiling does its room, a named one wins, and then the one with more walls.
   const rankedSources = yield* runSubtask(
-    flatMapInSteps(sources, (source) => [
+    flatMapInSteps(openSources, (source) => [
       { source, rank: (source.name ? 0 : 2) + getOpenRatio(project, source) },
     ]),
     0,
     0,
   );
   const dividers: WallAxis[] = [];
+  const boundaries = { project, floorId, dividers };
   const acceptedSources: RoomSource[] = [];
   for (const { source } of rankedSources.sort((a, b) => a.rank - b.rank)) {
-    yield acceptedSources.length / sources.length;
+    yield acceptedSources.length / openSources.length;
     if (acceptedSources.some((other) => doSourcesOverlap(source, other))) continue;
-    const boundaries = { project, floorId, dividers };
     const newDividers = connectOpenEdges(boundaries, findOpenEdges(boundaries, source.points));
     if (dividers.length + newDividers.length > maxCount) break;
     dividers.push(...newDividers);
     acceptedSources.push(source);
   }
-  const regions = detectRooms(getFloorEntities(project.walls, floorId), dividers);
-  return pruneDividers(dividers, regions, acceptedSources).map((axis) => ({
+  return pruneDividers(boundaries, [...acceptedSources, ...walledSources]).map((axis) => ({
     id: createId(),
     floorId,
     ...axis,
@@ -152,7 +191,16 @@ export function* importDividers(project: Project, sources: RoomSource[]): Task<D
   const floorEntries = [...groupItems(openSources, ({ floor }) => floor.id)];
   const dividers: Divider[] = [];
   for (const [index, [floorId, floorSources]] of floorEntries.entries()) {
-    const task = createFloorDividers(project, floorId, floorSources, MAX_DIVIDER_COUNT - dividers.length);
+    const walledSources = sources.filter(
+      (source) =>
+        source.enclosingRoom?.floorId === floorId && source.floorVisible && !floorSources.includes(source),
+    );
+    const task = createFloorDividers(
+      project,
+      floorId,
+      { openSources: floorSources, walledSources },
+      MAX_DIVIDER_COUNT - dividers.length,
+    );
     dividers.push(
       ...(yield* runSubtask(task, index / floorEntries.length, (index + 1) / floorEntries.length)),
     );

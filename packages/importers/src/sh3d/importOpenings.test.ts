@@ -98,6 +98,17 @@ describe('doors and windows', () => {
     expect(window.width).toBeCloseTo(1.2);
   });
 
+  it('keeps the widths of windows that almost touch in a curved wall', () => {
+    const arc = buildHomeWall([0, 0], [400, 0], { arcExtent: Math.PI });
+    const windows = [-0.62, 0, 0.62].map((angle) =>
+      buildHomeWindow({ x: 200 + 200 * Math.sin(angle), y: -200 * Math.cos(angle), angle }),
+    );
+
+    const { openings } = importHomeElements(arc, ...windows).project;
+
+    expect(openings.map(({ width }) => width)).toEqual(Array(3).fill(expect.closeTo(1.2)));
+  });
+
   it('puts a window of an upper level into a double-height wall', () => {
     const { project } = importHomeElements(
       buildLevel('Ground', 0),

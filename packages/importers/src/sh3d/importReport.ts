@@ -48,6 +48,7 @@ export type AdjustmentReason =
   | 'surfaceAdded'
   | 'dividersAdded'
   | 'roomAdded'
+  | 'voidAdded'
   | 'stairRebuilt'
   | 'roofRebuilt'
   | 'tiltRemoved'

@@ -1,5 +1,7 @@
-import { getRegionArea } from '@atrio/engine';
+import { computeBudget, getRegionArea, reviewProject, setRoomType } from '@atrio/engine';
+import { unwrapProject } from '@test/builders/projects';
 import {
+  buildHomeDoor,
   buildHomeRoom,
   buildHomeWall,
   buildHomeWalls,
@@ -45,6 +47,72 @@ describe('a room that walls enclose', () => {
   });
 });
 
+describe('a walled space without a floor', () => {
+  const DUCT_WALL = buildHomeWall([320, 0], [320, 300]);
+
+  function importDuct() {
+    return importHomeElements(WALLS, DUCT_WALL, buildHomeDoor(), buildHomeRoom('Hall', [10, 10], [310, 290]));
+  }
+
+  function getFlooringAreas(project) {
+    return computeBudget(project)
+      .groups.find(({ id }) => id === 'floors')
+      .lines.map(({ quantity }) => quantity);
+  }
+
+  it('is reported as a void beside a room of the file', () => {
+    expect(importDuct().adjustedItems).toContainEqual(
+      expect.objectContaining({ reason: 'voidAdded', area: expect.closeTo(1.68) }),
+    );
+  });
+
+  it('adds no flooring to the budget', () => {
+    expect(getFlooringAreas(importDuct().project)).toEqual([8.4]);
+  });
+
+  it('needs no door', () => {
+    expect(reviewProject(importDuct().project)).toEqual([]);
+  });
+
+  it('is numbered apart from the rooms', () => {
+    const { project } = importHomeElements(WALLS, DUCT_WALL, buildHomeRoom('', [10, 10], [310, 290]));
+
+    expect(project.rooms.map(({ number }) => number)).toEqual([1, 1]);
+  });
+
+  it('gets flooring when the user gives it a type', () => {
+    const { project } = importDuct();
+    const duct = project.rooms.find(({ isVoid }) => isVoid);
+
+    expect(getFlooringAreas(unwrapProject(setRoomType(project, duct.id, 'storage')))).toEqual([10.08]);
+  });
+
+  it('is a void if its polygon has no name and a hidden floor', () => {
+    const polygons = [
+      buildHomeRoom('Hall', [10, 10], [310, 290]),
+      buildHomeRoom('', [330, 10], [390, 290], { floorVisible: false }),
+    ];
+
+    expect(getFlooringAreas(importHomeElements(WALLS, DUCT_WALL, ...polygons).project)).toEqual([8.4]);
+  });
+
+  it('is a room on a level whose only polygon is a terrace', () => {
+    const { project } = importHomeElements(WALLS, buildHomeRoom('', [0, 310], [400, 510]));
+
+    expect(project.rooms.filter(({ isVoid }) => !isVoid)).toHaveLength(2);
+  });
+});
+
+it('keeps the floor on both sides of a wall that crosses a polygon', () => {
+  const { project } = importHomeElements(
+    WALLS,
+    buildHomeWall([320, 0], [320, 300]),
+    buildHomeRoom('Hall', [10, 10], [390, 290]),
+  );
+
+  expect(project.rooms.filter(({ isVoid }) => !isVoid)).toHaveLength(2);
+});
+
 describe('dividers', () => {
   it('keep the four rooms of an open-plan flat', () => {
     expect(importRoomAreas(...buildOpenPlanFlat())).toEqual({
@@ -62,6 +130,34 @@ describe('dividers', () => {
     ];
 
     expect(importRoomAreas(WALLS, ...polygons)).toEqual({ Kitchen: 4.2, Lounge: 6.44 });
+  });
+
+  it('keep rooms apart where a partition stops short of the corridor', () => {
+    const partitions = [
+      buildHomeWall([160, 0], [160, 280], { thickness: 8 }),
+      buildHomeWall([0, 185], [160, 185], { thickness: 8 }),
+    ];
+    const polygons = [
+      buildHomeRoom('Bath', [10, 10], [160, 265]),
+      buildHomeRoom('Bedroom', [160, 10], [390, 289]),
+      buildHomeRoom('Corridor', [10, 288], [390, 390]),
+    ];
+
+    expect(importRoomAreas(buildHomeWalls(400, 400), ...partitions, ...polygons)).toEqual({
+      Bath: expect.closeTo(2.5, 1),
+      '': expect.closeTo(1.45, 1),
+      Bedroom: expect.closeTo(6.3, 1),
+      Corridor: expect.closeTo(3.85, 1),
+    });
+  });
+
+  it('are not drawn along a wall that a polygon misses by 15 cm', () => {
+    const polygons = [
+      buildHomeRoom('Kitchen', [25, 10], [200, 140]),
+      buildHomeRoom('Lounge', [200, 10], [375, 140]),
+    ];
+
+    expect(importHomeElements(buildHomeWalls(400, 150), ...polygons).project.dividers).toHaveLength(1);
   });
 
   it('keep the rooms of a plan without walls', () => {

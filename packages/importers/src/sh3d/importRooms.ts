@@ -32,17 +32,19 @@ interface NamingContext {
   areCeilingsHidden: boolean;
 }
 
+function isOutsideWalls(project: Project, room: Room): boolean {
+  return project.walls.length > 0 && getFloorEnclosures(project, room.floorId).unenclosedRooms.includes(room);
+}
+
 /** Neither its walls, its ceiling nor its name is reliable alone, so two of them must agree. */
 function isOutdoorRoom(
   { project, areCeilingsHidden }: NamingContext,
   room: Room,
   { name, ceilingVisible }: RoomSource,
 ): boolean {
-  const isOutsideWalls =
-    project.walls.length > 0 && getFloorEnclosures(project, room.floorId).unenclosedRooms.includes(room);
   return (
     [
-      isOutsideWalls,
+      isOutsideWalls(project, room),
       !ceilingVisible && !areCeilingsHidden,
       OUTDOOR_PATTERN.test(normalizeWords(name)),
     ].filter(Boolean).length >= 2
@@ -88,13 +90,29 @@ export function importRooms(project: Project, sources: RoomSource[], report: Imp
 
   const areCeilingsHidden =
     sources.length > MAX_TERRACE_COUNT && sources.every(({ ceilingVisible }) => !ceilingVisible);
+  const sourcesByFloorId = groupItems(sources, ({ floor }) => floor.id);
+  // On other floors the author drew only walls, or only terraces, so a missing polygon means nothing.
+  const floorIdsWithRooms = new Set(
+    sources.flatMap(({ enclosingRoom, floorVisible }) =>
+      floorVisible && enclosingRoom && !isOutsideWalls(project, enclosingRoom) ? enclosingRoom.floorId : [],
+    ),
+  );
   return flatMapInSteps(project.rooms, (room) => {
-    const roomSources = sourcesByRoom.get(room);
-    if (roomSources) return [nameRoom({ project, report, areCeilingsHidden }, room, roomSources)];
-    if (
-      !unenclosedSources.some(({ floor, points }) => floor.id === room.floorId && coversRegion(points, room))
-    )
-      report.adjustedItems.push({ kind: 'room', name: '', reason: 'roomAdded', area: getRegionArea(room) });
+    const roomSources = sourcesByRoom.get(room) ?? [];
+    const isDrawn =
+      roomSources.some(({ floorVisible, name }) => floorVisible || name !== '') ||
+      sourcesByFloorId
+        .get(room.floorId)
+        ?.some(({ floorVisible, points }) => floorVisible && coversRegion(points, room));
+    const reportAddition = (reason: AdjustmentReason): void => {
+      report.adjustedItems.push({ kind: 'room', name: '', reason, area: getRegionArea(room) });
+    };
+    if (!isDrawn && floorIdsWithRooms.has(room.floorId)) {
+      reportAddition('voidAdded');
+      return [{ ...room, isVoid: true }];
+    }
+    if (roomSources.length > 0) return [nameRoom({ project, report, areCeilingsHidden }, room, roomSources)];
+    if (!isDrawn) reportAddition('roomAdded');
     return [room];
   });
 }

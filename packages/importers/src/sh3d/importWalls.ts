@@ -1,23 +1,26 @@
 import {
   clampValue,
-  createId,
+  createArc,
+  createArcWalls,
   createWall,
-  getDirection,
+  createWallAxis,
   getDistance,
+  getFixedSlots,
   getWallLength,
   getWallPoint,
+  getWallSegment,
   groupItems,
-  interpolatePoint,
   isPointInPolygon,
+  isStraightSweep,
   MAX_COORDINATE,
   MAX_WALL_COUNT,
   MAX_WALL_THICKNESS,
   MIN_WALL_LENGTH,
   MIN_WALL_THICKNESS,
-  offsetPoint,
   roundCoordinate,
   SLAB_THICKNESS,
   TOLERANCE,
+  toRadians,
   type Opening,
   type Point,
   type Project,
@@ -30,7 +33,6 @@ import type { HomePiece, HomeWall } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { AdjustmentReason, ImportReport } from './importReport';
 import { assertCountLimit } from './sh3dFileError';
-import { divideArc } from './wallArcs';
 
 export interface ImportedWall {
   /** A sloping wall has the height of its higher end, until `levelWalls` lowers it. */
@@ -48,18 +50,31 @@ interface WallSource {
 
 /** A shorter wall is an accidental click. A longer one can close a room, so it is extended to MIN_WALL_LENGTH. */
 const MIN_SOURCE_LENGTH = 0.01;
-const MIN_ARC_DEGREES = 1;
 const MIN_LEVELED_HEIGHT = 0.05;
 
-function getVertices(source: HomeWall, openings: HomePiece[]): Point[] {
-  const start: Point = [source.xStart, source.yStart];
-  const end: Point = [source.xEnd, source.yEnd];
-  const vertices = Math.abs(source.arcExtent) < MIN_ARC_DEGREES ? [start, end] : divideArc(source, openings);
-  if (vertices.length > 2 || getDistance(start, end) >= MIN_WALL_LENGTH) return vertices;
-  const halfLength = (MIN_WALL_LENGTH + TOLERANCE) / 2;
-  return [-halfLength, halfLength].map((distance) =>
-    offsetPoint(interpolatePoint(start, end, 0.5), getDirection(start, end), distance),
-  );
+/** Returns `wall` as a curve with a chord for each of `openings` on it, or undefined if it is too flat or too small. */
+function createChords(wall: Wall, sweep: number, openings: HomePiece[]): Wall[] | undefined {
+  if (isStraightSweep(wall, sweep)) return undefined;
+  const arc = createArc(...getWallSegment(wall), sweep);
+  const arcOpenings = openings.flatMap(({ x, y, width, depth }) => {
+    const center: Point = [x, y];
+    const isOnWall = Math.abs(getDistance(arc.center, center) - arc.radius) <= (wall.thickness + depth) / 2;
+    return isOnWall ? { center, width } : [];
+  });
+  const chords = createArcWalls(wall, arc, getFixedSlots(arc, wall, arcOpenings));
+  return chords.length > 1 && chords.every((chord) => getWallLength(chord) >= MIN_WALL_LENGTH)
+    ? chords
+    : undefined;
+}
+
+function extendToMinLength(wall: Wall): Wall {
+  const length = getWallLength(wall);
+  if (length >= MIN_WALL_LENGTH) return wall;
+  const extension = (MIN_WALL_LENGTH + TOLERANCE - length) / 2;
+  return {
+    ...wall,
+    ...createWallAxis(getWallPoint(wall, -extension), getWallPoint(wall, length + extension)),
+  };
 }
 
 function importWall(
@@ -69,39 +84,38 @@ function importWall(
   report: ImportReport,
 ): ImportedWall[] {
   const { floor, ceilingHeight, height: startHeight = defaultHeight, heightAtEnd = startHeight } = source;
-  const length = Math.hypot(source.xEnd - source.xStart, source.yEnd - source.yStart);
+  const start: Point = [source.xStart, source.yStart];
+  const end: Point = [source.xEnd, source.yEnd];
+  const length = getDistance(start, end);
   if (length < MIN_SOURCE_LENGTH) {
     report.skippedItems.push({ kind: 'wall', name: '', reason: 'zeroLength' });
     return [];
   }
-  const vertices = getVertices(source, openings);
   const maxHeight = Math.max(startHeight, heightAtEnd);
-  if (maxHeight < TOLERANCE || vertices.flat().some((coordinate) => Math.abs(coordinate) > MAX_COORDINATE)) {
-    report.skippedItems.push({ kind: 'wall', name: '', reason: 'invalidValues' });
-    return [];
-  }
-
   const thickness = clampValue(source.thickness, MIN_WALL_THICKNESS, MAX_WALL_THICKNESS);
   // A wall under a slab that is thicker than SLAB_THICKNESS in the file would leave a gap in the facade.
   const leavesGap =
     maxHeight > ceilingHeight - TOLERANCE && maxHeight < floor.height - SLAB_THICKNESS - TOLERANCE;
   const height = leavesGap ? floor.height : maxHeight;
-  const arcFields = vertices.length > 2 && { arcId: createId() };
+  const baseWall = createWall(project, { floorId: floor.id, start, end, thickness, height });
+  const chords = createChords(baseWall, -toRadians(source.arcExtent), openings);
+  const walls = chords ?? [extendToMinLength(baseWall)];
+  const coordinates = walls.flatMap(getWallSegment).flat();
+  if (maxHeight < TOLERANCE || coordinates.some((coordinate) => Math.abs(coordinate) > MAX_COORDINATE)) {
+    report.skippedItems.push({ kind: 'wall', name: '', reason: 'invalidValues' });
+    return [];
+  }
 
   const reportAdjustment = (reason: AdjustmentReason): void => {
     report.adjustedItems.push({ kind: 'wall', name: '', reason });
   };
-  if (source.arcExtent !== 0 && !arcFields) reportAdjustment('arcStraightened');
+  if (source.arcExtent !== 0 && !chords) reportAdjustment('arcStraightened');
   if (startHeight !== heightAtEnd) reportAdjustment('slopeLeveled');
   if (thickness !== source.thickness || length < MIN_WALL_LENGTH || leavesGap)
     reportAdjustment('wallResized');
 
-  return vertices.slice(1).map((end, index) => ({
-    wall: {
-      ...createWall(project, { floorId: floor.id, start: vertices[index], end, thickness, height }),
-      ...arcFields,
-      id: createId(),
-    },
+  return walls.map((wall) => ({
+    wall,
     floorElevation: floor.elevation,
     rise: Math.abs(heightAtEnd - startHeight),
   }));

@@ -55,6 +55,12 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
         value={room.isOutdoor}
         onChange={(isOutdoor) => changeRoom({ isOutdoor })}
       />
+      <SwitchRow
+        title={t('room.void')}
+        subtitle={t('room.voidDescription')}
+        value={room.isVoid ?? false}
+        onChange={(isVoid) => changeRoom({ isVoid })}
+      />
       <RotationRow element={element} />
     </>
   );
@@ -80,8 +86,8 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
           applyCommand((project) => setRoomType(project, roomId, value === 'none' ? null : value))
         }
       />
-      <FurnishRoomRow room={room} />
-      <RoomFinishPicker room={room} finishKey="floorMaterialId" />
+      {!room.isVoid && <FurnishRoomRow room={room} />}
+      {!room.isVoid && <RoomFinishPicker room={room} finishKey="floorMaterialId" />}
       <RoomFinishPicker room={room} finishKey="wallPaintId" />
     </ElementSheet>
   );

@@ -133,8 +133,9 @@ export default {
     surfaceAdded: 'Las estancias sin suelo o sin techo tienen ahora ambos',
     stairRebuilt: 'Se han rehecho las escaleras en el mismo hueco: revisa su forma',
     dividersAdded: 'Las estancias tienen un separador donde no hay muro',
+    voidAdded: 'Los espacios cerrados sin suelo en el archivo quedan sin uso y sin pavimento',
     roomAdded:
-      'Los espacios cerrados sin suelo en el archivo son ahora estancias y cuentan en el presupuesto',
+      'Los niveles dibujados sin estancias tienen ahora una en cada espacio cerrado, que cuenta en el presupuesto',
     roofRebuilt: 'Las cajas que hacían de tejado son ahora cubiertas',
     tiltRemoved: 'Se han enderezado los objetos inclinados',
     mirroringRemoved: 'Los muebles invertidos en espejo ya no lo están',

@@ -1,6 +1,7 @@
 import { findMaterial } from '@atrio/catalog';
 
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import { isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_FLOOR_MATERIAL_ID, type Room } from '../../model/schemas/roomSchema';
 import { rejectCommand } from '../entities/editResult';
@@ -9,7 +10,7 @@ import { defineCommand, type CommandResult } from '../synchronization/defineComm
 
 export type RoomProperties = Pick<
   Room,
-  'name' | 'templateType' | 'floorMaterialId' | 'wallPaintId' | 'isOutdoor'
+  'name' | 'templateType' | 'floorMaterialId' | 'wallPaintId' | 'isOutdoor' | 'isVoid'
 >;
 
 const updateRooms = defineCommand((project: Project, roomIds: string[], changes: Partial<Room>) => {
@@ -23,9 +24,9 @@ export function updateRoom(
   changes: Partial<RoomProperties>,
 ): CommandResult {
   const room = findEntity(project, 'rooms', roomId);
-  const { name, templateType } = { ...room, ...changes };
+  const { name, templateType, isVoid } = { ...room, ...changes };
   // A renamed room is numbered again, so that it cannot take the number of another room.
-  const isRenamed = name !== room?.name || templateType !== room?.templateType;
+  const isRenamed = name !== room?.name || templateType !== room?.templateType || isVoid !== room?.isVoid;
   return updateRooms(project, [roomId], isRenamed ? { ...changes, number: undefined } : changes);
 }
 
@@ -38,7 +39,7 @@ export type RoomFinishKey = 'floorMaterialId' | 'wallPaintId';
 export function findFinishTargets(project: Project, source: Room, finishKey: RoomFinishKey): Room[] {
   const category = findMaterial(source[finishKey])?.category;
   return getFloorEntities(project.rooms, source.floorId).filter((room) => {
-    if (room.isOutdoor || room[finishKey] === source[finishKey]) return false;
+    if (!isUsableIndoorRoom(room) || room[finishKey] === source[finishKey]) return false;
     const hasDefaultFlooring =
       finishKey === 'floorMaterialId' && room[finishKey] === DEFAULT_FLOOR_MATERIAL_ID;
     return hasDefaultFlooring || findMaterial(room[finishKey])?.category === category;

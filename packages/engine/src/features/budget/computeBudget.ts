@@ -4,6 +4,7 @@ import { groupItems } from '../../foundation/math/collections';
 import { getRegionArea } from '../../foundation/math/polygon';
 import { sumBy } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
+import { isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_NAMES, type BomGroupId } from './bomGroups';
 import { type BomLine, computeBom } from './computeBom';
@@ -45,7 +46,7 @@ export function computeBudget(project: Project, floorId?: string): Budget {
   const fractionDigits = getCurrencyDigits(project.currency);
   const total = sumIncludedLines(lines, fractionDigits);
   const rooms = floorId === undefined ? project.rooms : getFloorEntities(project.rooms, floorId);
-  const floorArea = sumBy(rooms, (room) => (room.isOutdoor ? 0 : getRegionArea(room)));
+  const floorArea = sumBy(rooms.filter(isUsableIndoorRoom), getRegionArea);
   const displayArea = roundDecimal(floorArea / getUnitSize('m2', project.unit));
   return {
     groups: [...groupItems(lines, (line) => line.groupId)].map(([id, groupLines]) => ({

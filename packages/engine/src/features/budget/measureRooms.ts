@@ -3,9 +3,9 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { getBudgetItem } from './budgetItems';
 import { createRegionTerms, type Measurement } from './measurement';
 
-/** Measures the flooring of all rooms that have a slab. */
+/** Measures the flooring of all rooms that have a slab, except voids. */
 export function measureRooms(project: Project): Measurement[] {
-  const rooms = project.rooms.filter((room) => !isOpenToBelow(project, room));
+  const rooms = project.rooms.filter((room) => !room.isVoid && !isOpenToBelow(project, room));
   return rooms.map(({ id, floorId, floorMaterialId, polygon, holes }) => ({
     groupId: 'floors',
     item: getBudgetItem('material', floorMaterialId),

@@ -1,4 +1,4 @@
-import { getRoomUsages, isHabitable } from '../../model/queries/roomUsage';
+import { getRoomUsages, isHabitable, isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getFloorObstacles } from './obstacles';
 
@@ -16,7 +16,7 @@ export interface ReviewCoverage {
 
 /** Returns what `reviewProject` checks in `project`, and what it skips. */
 export function getReviewCoverage(project: Project): ReviewCoverage {
-  const indoorRooms = project.rooms.filter((room) => !room.isOutdoor);
+  const indoorRooms = project.rooms.filter(isUsableIndoorRoom);
   const isChecked: Record<ReviewTopic, boolean> = {
     access: indoorRooms.length > 0,
     walls: project.walls.length > 0,

@@ -15,12 +15,20 @@ function getDefaultFlooringId(type: RoomType | null | undefined): string {
     : DEFAULT_FLOOR_MATERIAL_ID;
 }
 
-/** Sets the type of a room. The flooring and `isOutdoor` that came with the previous type follow `templateType`. */
+/**
+ * Sets the type of a room, which stops being a void. The flooring and `isOutdoor` that came with the previous type
+ * follow `templateType`.
+ */
 export function setRoomType(project: Project, roomId: string, templateType: RoomType | null): CommandResult {
   const room = findEntity(project, 'rooms', roomId);
   if (!room) return rejectCommand('elementNotFound');
   const hasDefaultFlooring = room.floorMaterialId === getDefaultFlooringId(room.templateType);
   const floorMaterialId = hasDefaultFlooring ? getDefaultFlooringId(templateType) : room.floorMaterialId;
   const isOutdoor = isOutdoorType(templateType) || (room.isOutdoor && !isOutdoorType(room.templateType));
-  return updateRoom(project, roomId, { templateType, floorMaterialId, isOutdoor });
+  return updateRoom(project, roomId, {
+    templateType,
+    floorMaterialId,
+    isOutdoor,
+    ...(room.isVoid && { isVoid: false }),
+  });
 }

@@ -1,5 +1,5 @@
 import { getArcLength, type Arc } from '../../foundation/math/arc';
-import { subtractIntervals, type Interval } from '../../foundation/math/interval';
+import type { Interval } from '../../foundation/math/interval';
 import { sumBy } from '../../foundation/math/scalar';
 import { createId } from '../../model/schemas/ids';
 import type { Opening } from '../../model/schemas/openingSchema';
@@ -62,9 +62,7 @@ export function layOutCurve(
     if (!slot) return undefined;
     slots.push({ ...slot, opening });
   }
-  const intervals = slots
-    .concat(subtractIntervals({ start: 0, end: length }, slots).flatMap((gap) => divideArc(arc, gap)))
-    .sort((a, b) => a.start - b.start);
+  const intervals: ChordInterval[] = divideArc(arc, slots);
 
   const arcId = run[0].arcId ?? createId();
   const walls = intervals.map((interval, index) => {

@@ -3,9 +3,11 @@ import { findMinimum } from '../../foundation/math/collections';
 import {
   createCenteredInterval,
   getIntervalLength,
+  isInInterval,
   subtractIntervals,
   type Interval,
 } from '../../foundation/math/interval';
+import type { Point } from '../../foundation/math/point';
 import { clampValue, interpolateValue, roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
@@ -22,10 +24,15 @@ export function getJambWidth({ thickness }: Wall): number {
   return Math.max(MIN_JAMB_WIDTH, thickness / 4);
 }
 
-/** Returns the length of the slot for an opening of `width`, which is infinite if it exceeds the diameter. */
-export function getSlotLength({ radius }: Arc, wall: Wall, width: number): number {
-  const sine = (width / 2 + getJambWidth(wall)) / radius;
+/** Returns the length of arc over a chord, which is infinite if `chordLength` exceeds the diameter. */
+function getSubtendedLength({ radius }: Arc, chordLength: number): number {
+  const sine = chordLength / 2 / radius;
   return sine < 1 ? 2 * radius * Math.asin(sine) : Infinity;
+}
+
+/** Returns the length of the slot for an opening of `width`, which is infinite if it exceeds the diameter. */
+export function getSlotLength(arc: Arc, wall: Wall, width: number): number {
+  return getSubtendedLength(arc, width + 2 * getJambWidth(wall));
 }
 
 export function getChordInterval(arc: Arc, chord: Wall): Interval {
@@ -71,4 +78,40 @@ export function findFreeSlot(
     .map(({ start, end }) => clampValue(centerDistance, start + slotLength / 2, end - slotLength / 2));
   const center = findMinimum(centers, (candidate) => Math.abs(candidate - centerDistance));
   return center === undefined ? undefined : createCenteredInterval(center, slotLength);
+}
+
+/**
+ * Returns the slots of `openings` that must keep their positions. Overlapping openings share a slot, and a gap that is
+ * too short for a chord becomes part of the jambs beside it.
+ */
+export function getFixedSlots(
+  arc: Arc,
+  wall: Wall,
+  openings: readonly { center: Point; width: number }[],
+): Interval[] {
+  const extent = { start: 0, end: getArcLength(arc) };
+  const gaps = subtractIntervals(
+    extent,
+    openings.flatMap(({ center, width }) => {
+      const distance = getArcDistance(arc, center);
+      return isInInterval(distance, extent)
+        ? createCenteredInterval(distance, getSubtendedLength(arc, width))
+        : [];
+    }),
+  );
+  const spans = subtractIntervals(extent, gaps).filter(
+    (span) => getIntervalLength(span) >= MIN_CHORD_ARC_LENGTH,
+  );
+  const getMargin = (gapLength: number, jambCount: number): number =>
+    gapLength < jambCount * getJambWidth(wall) + MIN_CHORD_ARC_LENGTH
+      ? gapLength / jambCount
+      : getJambWidth(wall);
+  return spans.map(({ start, end }, index) => ({
+    start: start - (index === 0 ? getMargin(start, 1) : getMargin(start - spans[index - 1].end, 2)),
+    end:
+      end +
+      (index === spans.length - 1
+        ? getMargin(extent.end - end, 1)
+        : getMargin(spans[index + 1].start - end, 2)),
+  }));
 }

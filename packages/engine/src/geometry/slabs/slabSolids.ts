@@ -47,7 +47,7 @@ const buildRoomSlab = memoizeByReference((room: Room, voids: Point[][], elevatio
       bottom: elevation - SLAB_THICKNESS,
       top: elevation,
       materialId: FIXTURE_APPEARANCES.ceiling.id,
-      topMaterialId: room.floorMaterialId,
+      topMaterialId: room.isVoid ? FIXTURE_APPEARANCES.slab.id : room.floorMaterialId,
     }),
   })),
 );

@@ -1,5 +1,5 @@
 import { getArcLength, getArcPoint, type Arc } from '../../foundation/math/arc';
-import { getIntervalLength, type Interval } from '../../foundation/math/interval';
+import { getIntervalLength, subtractIntervals, type Interval } from '../../foundation/math/interval';
 import { clampValue, interpolateValue, toRadians } from '../../foundation/math/scalar';
 import { createId } from '../../model/schemas/ids';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
@@ -34,7 +34,7 @@ export function createChord(wall: Wall, arc: Arc, { start, end }: Interval): Wal
 }
 
 /** Divides `interval` of `arc` into equal parts of about the preferred chord length. */
-export function divideArc(arc: Arc, interval: Interval): Interval[] {
+function divideArcInterval(arc: Arc, interval: Interval): Interval[] {
   const length = getIntervalLength(interval);
   const maxCount = Math.max(Math.floor(length / MIN_CHORD_ARC_LENGTH), 1);
   const count = clampValue(Math.round(length / getPreferredChordLength(arc)), 1, maxCount);
@@ -46,10 +46,18 @@ export function divideArc(arc: Arc, interval: Interval): Interval[] {
   }));
 }
 
+/** Returns the intervals of all chords of `arc` in order. Each of the disjoint `slots` is one chord. */
+export function divideArc(arc: Arc, slots: readonly Interval[]): Interval[] {
+  return subtractIntervals({ start: 0, end: getArcLength(arc) }, slots)
+    .flatMap((gap) => divideArcInterval(arc, gap))
+    .concat(slots)
+    .sort((a, b) => a.start - b.start);
+}
+
 /** Returns copies of `wall` along `arc`, with a new `arcId`. The first one keeps the id of `wall`. */
-export function createArcWalls(wall: Wall, arc: Arc): Wall[] {
+export function createArcWalls(wall: Wall, arc: Arc, slots: readonly Interval[] = []): Wall[] {
   const arcId = createId();
-  return divideArc(arc, { start: 0, end: getArcLength(arc) }).map((interval, index) =>
+  return divideArc(arc, slots).map((interval, index) =>
     createChord({ ...wall, arcId, id: index === 0 ? wall.id : createId() }, arc, interval),
   );
 }

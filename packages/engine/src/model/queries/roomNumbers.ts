@@ -21,7 +21,9 @@ function allocateNumbers(rooms: Room[]): [Room, number][] {
 /** Gives each unnamed room a number that no other unnamed room of its type has. Returns `project` if all have one. */
 export function numberRooms(project: Project): Project {
   const unnamedRooms = project.rooms.filter(({ name }) => name === '');
-  const roomsByType = groupItems(unnamedRooms, ({ templateType }) => templateType ?? null);
+  const roomsByType = groupItems(unnamedRooms, ({ templateType, isVoid }) =>
+    isVoid ? 'void' : (templateType ?? null),
+  );
   const numbers = new Map([...roomsByType.values()].flatMap(allocateNumbers));
   if (numbers.size === 0) return project;
   return {

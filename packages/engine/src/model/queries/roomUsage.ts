@@ -60,8 +60,13 @@ export function getRoomUsages({ templateType, name }: Room): RoomUsage[] {
   return templateType ? [templateType, ...namedUsages] : namedUsages;
 }
 
+/** Returns true for a room that counts as floor area, and needs access and a roof. */
+export function isUsableIndoorRoom({ isOutdoor, isVoid }: Room): boolean {
+  return !isOutdoor && !isVoid;
+}
+
 export function isHabitable(room: Room): boolean {
-  return !room.isOutdoor && getRoomUsages(room).some((usage) => HABITABLE_USAGES.includes(usage));
+  return isUsableIndoorRoom(room) && getRoomUsages(room).some((usage) => HABITABLE_USAGES.includes(usage));
 }
 
 /** Returns how unsuitable `room`, or the outside for `undefined`, is as the way to another room. */

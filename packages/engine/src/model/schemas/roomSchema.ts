@@ -36,5 +36,7 @@ export const roomSchema = z.object({
   floorMaterialId: idSchema,
   wallPaintId: idSchema,
   isOutdoor: z.boolean().default(false),
+  /** A space that walls enclose but nobody uses, such as a duct. It has no flooring and needs no access. */
+  isVoid: z.boolean().optional(),
 });
 export type Room = z.infer<typeof roomSchema>;

@@ -4,7 +4,7 @@ import { sumBy } from '../../../foundation/math/scalar';
 import type { Task } from '../../../foundation/tasks/task';
 import { getRampGeometry } from '../../../geometry/ramps/rampGeometry';
 import { getFloor, getGroundFloor } from '../../../model/queries/floorQueries';
-import { getPassageCost } from '../../../model/queries/roomUsage';
+import { getPassageCost, isUsableIndoorRoom } from '../../../model/queries/roomUsage';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Room } from '../../../model/schemas/roomSchema';
 import { AccessGraph } from '../access/accessGraph';
@@ -36,7 +36,7 @@ function getUnreachableGroups(project: Project, graph: AccessGraph): Room[][] {
   const getFloorDistance = ({ floorId }: Room): number =>
     Math.abs(getFloor(project, floorId).index - groundFloorIndex);
   const rooms = project.rooms
-    .filter((room) => !room.isOutdoor && !graph.isReachable(room) && !isElevatorShaft(project, room))
+    .filter((room) => isUsableIndoorRoom(room) && !graph.isReachable(room) && !isElevatorShaft(project, room))
     .map((room) => ({ room, floorDistance: getFloorDistance(room), cost: getPassageCost(room) }))
     .sort((a, b) => a.floorDistance - b.floorDistance || a.cost - b.cost)
     .map(({ room }) => room);
