@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { commitPendingDraft, FieldErrorGroup, IconButton, LengthField } from '@/components/ui';
+import { AppText, commitPendingDraft, FieldErrorGroup, IconButton, LengthField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { LengthInput } from '@/lib/editor-tools/editorTool';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
@@ -37,9 +37,12 @@ export function WallLengthInput({
   return (
     <FieldErrorGroup>
       <View style={styles.row}>
+        {/* Beside the field, the label keeps the bar's height, so the plan does not shift while the user draws. */}
+        <AppText aria-hidden variant="caption" color="textSecondary">
+          {t('length.label')}
+        </AppText>
         <LengthField
           label={t('length.label')}
-          placeholder={t('length.label')}
           isLabelHidden
           value={typedLength}
           range={LENGTH_RANGES.wallLength}
@@ -62,5 +65,5 @@ export function WallLengthInput({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  field: { flex: 1, marginRight: spacing.xs },
+  field: { flex: 1, marginHorizontal: spacing.xs },
 });
