@@ -344,7 +344,7 @@ export type { RoofLine } from './geometry/roofs/roofLines';
 export { getPlaneRise, type RoofPlane } from './geometry/roofs/roofPlanes';
 export { getRoofSolids } from './geometry/roofs/roofSolids';
 export { getUncoveredFootprint } from './geometry/roofs/uncoveredFootprint';
-export { getRoomEdges, type RoomEdge } from './geometry/rooms/roomEdges';
+export { findRoomLength, getRoomEdges, getRoomSpans, type RoomEdge } from './geometry/rooms/roomEdges';
 export { isParallelogram, type LockConflict } from './geometry/rooms/edgeLocks';
 export { findRoomAt } from './geometry/rooms/roomQueries';
 export { getSlabRegions } from './geometry/slabs/slabRegions';

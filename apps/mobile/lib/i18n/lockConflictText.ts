@@ -1,9 +1,9 @@
 import {
   type DisplayFormat,
   findEntity,
+  findRoomLength,
   formatLength,
   formatLengthInput,
-  getRoomEdges,
   type LockConflict,
   METERS_PER_INCH,
   type Project,
@@ -33,8 +33,9 @@ export function getLockConflictText(
   const lockNames = new Set(
     conflicts.flatMap(({ roomId, edgeIndex }) => {
       const room = findEntity(project, 'rooms', roomId);
-      if (!room) return [];
-      const length = formatLength(getRoomEdges(project, room)[edgeIndex].length, format);
+      const edge = room && findRoomLength(project, room, edgeIndex);
+      if (!edge) return [];
+      const length = formatLength(edge.length, format);
       return t('conflictingLock', { length, room: getRoomName(room) });
     }),
   );

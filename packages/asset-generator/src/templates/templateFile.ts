@@ -24,6 +24,7 @@ const DEFAULT_VALUES = new Map<string, unknown>([
   ['isExisting', false],
   ['isOutdoor', false],
   ['lockedEdgeIndices', []],
+  ['lockedSpanLengths', []],
   ['notes', []],
   ['leftFinishId', null],
   ['rightFinishId', null],

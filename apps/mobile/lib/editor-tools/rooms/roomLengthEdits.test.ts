@@ -9,7 +9,7 @@ import { ToolDriver } from '@test/editor-tools/toolDriver';
 
 import { getPillPoint, placeLabels } from '../labelPlacement';
 import { createSelectTool } from '../select/selectTool';
-import { createRoomLengthEdit } from './roomLengthEdits';
+import { createRoomLengthEdit, getRoomLengths } from './roomLengthEdits';
 import { roomManipulator } from './roomManipulator';
 
 const METERS_PER_POINT = 0.02;
@@ -22,6 +22,22 @@ function createFirstEdit(project) {
 describe('the sequence of the lengths of a room', () => {
   it('has the width and the depth of a rectangle', () => {
     expect(createFirstEdit(buildRectangleProject()).sequence.totalCount).toBe(2);
+  });
+
+  it('starts with the overall depth of a room between two angled walls, and goes on to its edges', () => {
+    const sketch = buildProjectWithWalls(
+      buildWallLoop([
+        [0, 0],
+        [6, 0],
+        [5, 4],
+        [1, 4],
+      ]),
+    );
+    const [room] = sketch.rooms;
+    const edit = createRoomLengthEdit(sketch, room, getRoomLengths(sketch, room)[0]);
+    const nextEdit = edit.sequence.findNextEdit(unwrapProject(edit.createCommand(4.1)(sketch)));
+
+    expect([edit.title, nextEdit.title]).toEqual(['walls:overallLength', 'editor:lengthDialog.roomEdge']);
   });
 
   it('goes around an L-shaped room while its lengths are typed', () => {

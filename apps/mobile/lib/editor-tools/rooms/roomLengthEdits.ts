@@ -4,6 +4,7 @@ import {
   getDirection,
   getDistance,
   getRoomEdges,
+  getRoomSpans,
   isParallelogram,
   MIN_WALL_LENGTH,
   type Project,
@@ -17,9 +18,10 @@ import type { LengthEdit } from '../editorTool';
 
 const MAX_DIRECTION_DIFFERENCE = 0.01;
 
-/** Returns the edges of `room` that a tape measures, in their order around it. */
+/** Returns what a tape measures in `room`: its overall sizes, and then its edges in their order around it. */
 function getMeasurableEdges(project: Project, room: Room): RoomEdge[] {
-  return getRoomEdges(project, room).filter(
+  const spans = isParallelogram(room.polygon) ? [] : getRoomSpans(project, room);
+  return [...spans, ...getRoomEdges(project, room)].filter(
     ({ isEditable, length }) => isEditable && length >= MIN_WALL_LENGTH,
   );
 }
@@ -58,7 +60,7 @@ export function createRoomLengthEdit(
   }
 
   return {
-    title: 'editor:lengthDialog.roomEdge',
+    title: edge.index < room.polygon.length ? 'editor:lengthDialog.roomEdge' : 'walls:overallLength',
     segment: [edge.start, edge.end],
     createCommand: (length) => (current) => resizeRoom(current, room.id, edge.index, length),
     releaseLock: edge.isLocked

@@ -1,4 +1,12 @@
-import { findEntity, getBounds, getDirection, getLeftNormal, getRoomEdges, scaleVector } from '@atrio/engine';
+import {
+  findEntity,
+  getBounds,
+  getDirection,
+  getLeftNormal,
+  getRoomEdges,
+  getRoomSpans,
+  scaleVector,
+} from '@atrio/engine';
 
 import type { ElementManipulator } from '../elementHandle';
 import { createLengthLabel } from '../previewShapes';
@@ -16,9 +24,10 @@ export const roomManipulator: ElementManipulator = {
     const hasSpaceInside =
       maxX - minX >= MIN_INSIDE_LABEL_SIZE.width * metersPerPoint &&
       maxY - minY >= MIN_INSIDE_LABEL_SIZE.height * metersPerPoint;
-    return getRoomEdges(project, room)
+    const lockedSpans = getRoomSpans(project, room).filter(({ isLocked }) => isLocked);
+    return [...lockedSpans, ...getRoomEdges(project, room)]
       .filter(({ isEditable, length }) => isEditable && length >= MIN_LABELED_EDGE_POINTS * metersPerPoint)
-      .sort((a, b) => b.length - a.length)
+      .sort((a, b) => Number(b.isLocked) - Number(a.isLocked) || b.length - a.length)
       .map((edge) => ({
         ...createLengthLabel(edge.start, edge.end, displayFormat),
         direction: scaleVector(getLeftNormal(getDirection(edge.start, edge.end)), hasSpaceInside ? 1 : -1),

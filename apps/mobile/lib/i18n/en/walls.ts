@@ -1,4 +1,5 @@
 export default {
+  overallLength: 'Overall, wall to wall',
   mode: 'What to draw',
   modes: { straight: 'Straight', curved: 'Curved', divider: 'Divider' },
   hints: {

@@ -1,6 +1,7 @@
 import type english from '../en/walls';
 
 export default {
+  overallLength: 'Total, de pared a pared',
   mode: 'Qué dibujar',
   modes: { straight: 'Recto', curved: 'Curvo', divider: 'Separador' },
   hints: {

@@ -4,6 +4,7 @@ import type { Segment } from '../../foundation/math/segment';
 import type { Task } from '../../foundation/tasks/task';
 import { findKeptLocks, getLockedSegments } from '../../geometry/rooms/edgeLocks';
 import { areRegionsEqual, matchRooms } from '../../geometry/rooms/matchRooms';
+import { keepSpanLocks } from '../../geometry/rooms/spanLocks';
 import { detectRooms, getWallUnion } from '../../geometry/walls/detectRooms';
 import { getFloorEntities } from '../../model/queries/entities';
 import { numberRooms } from '../../model/queries/roomNumbers';
@@ -39,6 +40,7 @@ function createRoom(project: Project, floorId: string, region: Region, lockedSeg
     polygon: region.polygon,
     holes: region.holes,
     lockedEdgeIndices: findKeptLocks(region.polygon, lockedSegments),
+    lockedSpanLengths: [],
     name: '',
     floorMaterialId: source?.floorMaterialId ?? DEFAULT_FLOOR_MATERIAL_ID,
     wallPaintId: source?.wallPaintId ?? DEFAULT_WALL_PAINT_ID,
@@ -60,7 +62,8 @@ export function syncFloorRooms(project: Project, floorId: string, previousProjec
     const region = regionsByRoom.get(room);
     if (!region || areRegionsEqual(room, region)) return room;
     const { polygon, holes } = region;
-    return { ...room, polygon, holes, lockedEdgeIndices: findKeptLocks(polygon, lockedSegments, room) };
+    const locks = keepSpanLocks(polygon, findKeptLocks(polygon, lockedSegments, room), room);
+    return { ...room, polygon, holes, ...locks };
   }
 
   const matchedRegions = new Set(regionsByRoom.values());

@@ -3,6 +3,7 @@ import { addVectors, getDistance } from '../../foundation/math/vector';
 import type { LockSolution } from '../../geometry/length-locks/solveLengthLocks';
 import { getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getLockedSegments, LOCK_TOLERANCE, type LockConflict } from '../../geometry/rooms/edgeLocks';
+import { getSpans, hasLength } from '../../geometry/rooms/spanLocks';
 import { createWallAxis, getWallSegment } from '../../geometry/walls/wallAxis';
 import { findEntity } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
@@ -49,6 +50,12 @@ function measureDisagreement(room: Room, expectedRoom: Room, edgeIndex: number):
   );
 }
 
+function hasLockedSpans(room: Room, expectedRoom: Room): boolean {
+  return expectedRoom.lockedSpanLengths.every((length) =>
+    getSpans(room.polygon).some((span) => hasLength(span, length)),
+  );
+}
+
 /**
  * Synchronizes the rooms of `project`, unless its walls enclose other rooms than `solution` expects or miss a lock.
  * The solver does not see walls that collide, or the notch that unequal thicknesses leave in a shallow corner.
@@ -64,10 +71,10 @@ function verifyRooms(project: Project, { floorId, polygons, keptLocks }: LockSol
   const conflicts: LockConflict[] = [];
   for (const expectedRoom of expectedRooms) {
     const room = findEntity(syncedProject, 'rooms', expectedRoom.id);
-    if (!room) return rejectCommand('blockedByWalls');
+    if (!room || !hasLockedSpans(room, expectedRoom)) return rejectCommand('blockedByWalls');
     if (room.lockedEdgeIndices.length >= getLockedSegments(expectedRoom).length) continue;
     const missedLocks = keptLocks
-      .filter(({ roomId }) => roomId === room.id)
+      .filter(({ roomId, edgeIndex }) => roomId === room.id && edgeIndex < expectedRoom.polygon.length)
       .map((lock) => ({ ...lock, disagreement: measureDisagreement(room, expectedRoom, lock.edgeIndex) }))
       .filter(({ disagreement }) => disagreement > LOCK_TOLERANCE);
     if (missedLocks.length === 0) return rejectCommand('blockedByWalls');

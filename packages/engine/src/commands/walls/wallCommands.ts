@@ -81,7 +81,9 @@ function getLockEdits(project: Project, changes: { body: WallBody; thickness: nu
   const thicknesses = new Map(changes.map(({ body, thickness }) => [body.wall.id, thickness]));
   return [...new Set(changes.map(({ body }) => body.wall.floorId))]
     .filter((floorId) =>
-      getFloorEntities(project.rooms, floorId).some(({ lockedEdgeIndices }) => lockedEdgeIndices.length > 0),
+      getFloorEntities(project.rooms, floorId).some(
+        (room) => room.lockedEdgeIndices.length + room.lockedSpanLengths.length > 0,
+      ),
     )
     .map((floorId) => (next) => applyLockSolution(next, solveLengthLocks(project, floorId, { thicknesses })));
 }

@@ -1,5 +1,5 @@
 import { findMinimum, groupItems } from '../../foundation/math/collections';
-import { createConstantForm, subtractForms } from '../../foundation/math/linearSystem';
+import { createConstantForm, scaleForm, subtractForms } from '../../foundation/math/linearSystem';
 import type { Point } from '../../foundation/math/point';
 import { getPolygonEdges } from '../../foundation/math/polygon';
 import {
@@ -11,6 +11,7 @@ import {
   interpolatePoint,
 } from '../../foundation/math/vector';
 import type { Room } from '../../model/schemas/roomSchema';
+import { getSpans, isSpanLocked } from '../rooms/spanLocks';
 import { findFaceContacts, type FaceContact } from '../walls/wallFaces';
 import { searchWallBodies, type WallBody, type WallGraph } from '../walls/wallGraph';
 import {
@@ -22,11 +23,12 @@ import {
   type OffsetForm,
 } from './wallOffsets';
 
-/** An edge of a room's polygon, as a function of the walls' offsets. */
+/** An edge or a span of a room's polygon, as a function of the walls' offsets. */
 export interface MovingEdge {
   room: Room;
   index: number;
   length: number;
+  isLocked: boolean;
   /** The wall faces along the edge. The end of a wall has none. */
   contacts: FaceContact[];
   /** The distance that the edge moves into the room. */
@@ -71,6 +73,28 @@ function getCornerShift(line: MovingLine, crossLine: MovingLine): OffsetForm {
     : getIntersectionShift(line, crossLine);
 }
 
+function getMovingSpans(room: Room, sides: { line: MovingLine; steps: OffsetForm[] }[]): MovingEdge[] {
+  return getSpans(room.polygon).map((span) => {
+    const [nearInset, farInset] = span.sideEdgeIndices.map(([index]) => sides[index].line.offset);
+    return {
+      room,
+      index: span.index,
+      length: span.length,
+      isLocked: isSpanLocked(room, span),
+      contacts: [],
+      inset: createConstantForm(0),
+      lengthChange: subtractForms(scaleForm(nearInset, -1), farInset),
+      faceSteps: span.sideEdgeIndices.flatMap((indices) =>
+        indices.flatMap((index) => [
+          ...sides[index].steps,
+          subtractForms(sides[index].line.offset, sides[indices[0]].line.offset),
+        ]),
+      ),
+    };
+  });
+}
+
+/** Returns the edges of `room`, followed by its spans if one of those is locked. */
 export function getMovingEdges(graph: WallGraph, room: Room, thicknesses: Thicknesses): MovingEdge[] {
   const contactsByEdge = groupItems(findFaceContacts(graph, room.polygon), ({ edgeIndex }) => edgeIndex);
   const sides = getPolygonEdges(room.polygon).map(([start, end], index) => {
@@ -84,17 +108,19 @@ export function getMovingEdges(graph: WallGraph, room: Room, thicknesses: Thickn
     const steps = faces.slice(1).map(({ offset }) => subtractForms(offset, line.offset));
     return { length: getDistance(start, end), contacts, line, steps };
   });
-  return sides.map(({ length, contacts, line, steps }, index) => {
+  const edges = sides.map(({ length, contacts, line, steps }, index): MovingEdge => {
     const previous = sides[(index + sides.length - 1) % sides.length];
     const next = sides[(index + 1) % sides.length];
     return {
       room,
       index,
       length,
+      isLocked: room.lockedEdgeIndices.includes(index),
       contacts,
       inset: line.offset,
       lengthChange: subtractForms(getCornerShift(line, next.line), getCornerShift(line, previous.line)),
       faceSteps: steps.concat(previous.steps, next.steps),
     };
   });
+  return room.lockedSpanLengths.length > 0 ? edges.concat(getMovingSpans(room, sides)) : edges;
 }

@@ -60,6 +60,11 @@ function getLockEquations(edge: MovingEdge, length: number = edge.length): Offse
   return [...edge.faceSteps, getLengthEquation(edge, length)];
 }
 
+/** Keeps the lengths of `edges`, the shortest first, so that the longest ones absorb the change of a span. */
+function getShapeEquations(edges: MovingEdge[]): OffsetForm[] {
+  return [...edges].sort((a, b) => a.length - b.length).map(({ lengthChange }) => lengthChange);
+}
+
 function getMinLength({ length }: MovingEdge): number {
   return Math.min(MIN_YIELDED_LENGTH, length / 2);
 }
@@ -138,10 +143,11 @@ export function solveLengthLocks(
     getLinkedEdgeIndices(room, index).some((linkedIndex) => linkedIndex === typedLength?.edgeIndex);
   // The last lock of a contradiction is reported, and one in the edited room is the easiest to check.
   const untypedEdges = [...otherEdges, ...ownEdges.filter((edge) => !isTyped(edge))];
-  const lockedEdges = untypedEdges.filter(({ room, index }) => room.lockedEdgeIndices.includes(index));
+  const lockedEdges = untypedEdges.filter(({ isLocked }) => isLocked);
   const typedEquations = typedLength
     ? getLockEquations(ownEdges[typedLength.edgeIndex], typedLength.length)
     : [];
+  const isSpanTyped = ownEdges.some((edge) => isTyped(edge) && edge.index >= edge.room.polygon.length);
   const innerWalls = findInnerWalls(edges);
 
   const offsets = solveWithoutCollapse(
@@ -153,6 +159,7 @@ export function solveLengthLocks(
       ...lockedEdges.flatMap((edge) => getLockEquations(edge)),
       ...getRadiusEquations(joints),
       ...getAlignmentEquations(joints, innerWalls),
+      ...(isSpanTyped ? getShapeEquations(ownEdges) : []),
     ],
     untypedEdges.filter(({ contacts }) => contacts.length > 0),
     createMoveCosts(innerWalls, otherEdges),

@@ -8,6 +8,7 @@ import type { Room } from '../../model/schemas/roomSchema';
 
 export interface EdgeRef {
   roomId: string;
+  /** The index of an edge, or of a span. */
   edgeIndex: number;
 }
 
@@ -19,7 +20,7 @@ export interface LockConflict extends EdgeRef {
 /** Room detection finds a shallow corner to within a millimeter, at each end of an edge. */
 export const LOCK_TOLERANCE = 2 * TOLERANCE;
 
-function haveEqualVectors(a: Segment, b: Segment): boolean {
+export function haveEqualVectors(a: Segment, b: Segment): boolean {
   return getDistance(subtractVectors(a[1], a[0]), subtractVectors(b[1], b[0])) < LOCK_TOLERANCE;
 }
 
@@ -29,7 +30,9 @@ export function isParallelogram(polygon: Point[]): boolean {
 
 /** Returns the edges that share one lock with `edgeIndex`: the opposite edges of a parallelogram are one length. */
 export function getLinkedEdgeIndices({ polygon }: Room, edgeIndex: number): number[] {
-  return isParallelogram(polygon) ? [edgeIndex, (edgeIndex + 2) % 4] : [edgeIndex];
+  return isParallelogram(polygon) && edgeIndex < polygon.length
+    ? [edgeIndex, (edgeIndex + 2) % 4]
+    : [edgeIndex];
 }
 
 export function getLockedSegments({ polygon, lockedEdgeIndices }: Room): Segment[] {

@@ -28,6 +28,8 @@ export const roomSchema = z.object({
   holes: z.array(polygonSchema).default([]),
   /** The edges of `polygon` whose lengths the user typed. Edge `i` starts at vertex `i`. */
   lockedEdgeIndices: z.array(z.int().nonnegative()).default([]),
+  /** The overall sizes, between two parallel sides of `polygon`, that are locked and that no single edge has. */
+  lockedSpanLengths: z.array(z.number().positive()).default([]),
   /** Empty for a room that displays a localized default name. */
   name: nameSchema,
   /** Distinguishes the default names of the unnamed rooms of one type. */
