@@ -50,7 +50,7 @@ export default {
     lockConflict: 'A locked length is in the way',
     dividerTooShort: 'This divider would be too short',
     blockedByWalls: 'The joined walls cannot move to that length',
-    blockedByRooms: 'Other rooms are in the way on that floor',
+    blockedByRooms: 'Other rooms are in the way',
     blockedByOpening: 'A door or window is in the way',
     pierDoesNotFit: 'The pier does not fit between the corners',
     openingDoesNotFit: 'Opening does not fit the wall',

@@ -139,6 +139,7 @@ export default {
       title: '{{element}} blocks a stair',
       detail: 'Move it clear of the steps and of both ends',
     },
+    floatingObject: { title: '{{element}} hangs in mid-air', detail: 'Move it against a wall' },
     overlappingObjects: {
       title: '{{element}} is inside another object',
       detail: 'Move it clear of {{relatedElement}}',

@@ -53,7 +53,7 @@ export default {
     lockConflict: 'Una medida bloqueada lo impide',
     dividerTooShort: 'El separador quedaría demasiado corto',
     blockedByWalls: 'Los muros unidos no permiten esa medida',
-    blockedByRooms: 'Otras estancias ocupan ese espacio en esa planta',
+    blockedByRooms: 'Otras estancias ocupan ese espacio',
     blockedByOpening: 'Hay una puerta o ventana en medio',
     pierDoesNotFit: 'La pilastra no cabe entre las esquinas',
     openingDoesNotFit: 'El hueco no cabe en el muro',

@@ -148,6 +148,7 @@ export default {
       title: '{{element}}: bloquea una escalera',
       detail: 'Deja libres los peldaños, el arranque y la llegada',
     },
+    floatingObject: { title: '{{element}}: en el aire', detail: 'Arrima el objeto a un muro' },
     overlappingObjects: {
       title: '{{element}}: dentro de otro objeto',
       detail: 'Ocupa el mismo sitio que {{relatedElement}}',

@@ -18,6 +18,7 @@ import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
 import { alignStructure, getStructureFragments } from '../rooms/roomLayoutCommands';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
+import { removeUnmountedObjects } from '../synchronization/syncMountedObjects';
 import { ELEMENT_EDITS } from './elementEdits';
 import { resolveElementSet, type ElementSet } from './elementSet';
 
@@ -50,6 +51,7 @@ export const transformElements = defineCommand(
     if (!elements.every((element) => findElement(project, element))) return rejectCommand('elementNotFound');
     const set = collectElementSet(project, elements);
     const transform = alignStructure(project, set, requestedTransform);
+    if (!transform) return rejectCommand('blockedByRooms');
     if (transform.degrees === 0 && getVectorLength(transform.translation) < TOLERANCE)
       return acceptEdit(project);
 
@@ -125,9 +127,10 @@ export const duplicateElements = defineCommand((project: Project, elements: read
 function removeElement<Kind extends ElementKind>(project: Project, element: ElementRef<Kind>): EditResult {
   const entity = findElement(project, element);
   if (!entity) return rejectCommand('elementNotFound');
-  return (
+  return chainCommands(
     ELEMENT_EDITS[element.kind].removeEntity?.(project, entity, element) ??
-    acceptEdit(removeEntities(project, [entity]))
+      acceptEdit(removeEntities(project, [entity])),
+    (next) => acceptEdit(removeUnmountedObjects(project, next)),
   );
 }
 

@@ -7,10 +7,15 @@ import {
   transformPose,
   type PlanTransform,
 } from '../../foundation/math/transform';
-import { getDirection, getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
+import {
+  getDirection,
+  getDotProduct,
+  getLeftNormal,
+  getVectorAngle,
+  scaleVector,
+} from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
-import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
-import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { getDownhillVector } from '../../geometry/terrain/featureAxis';
 import {
   getWallDirection,
   getWallStart,
@@ -28,12 +33,14 @@ import type { Entity, EntityChanges } from '../../model/queries/entities';
 import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
 import { type Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
 import { insertEntities, updateEntities } from '../entities/entityWriters';
 import { findObjectCopyOffset } from '../objects/objectCommands';
 import { copyObjects, transformObjects } from '../objects/objectSetEdits';
 import { duplicateOpening, slideOpening } from '../openings/openingCommands';
+import { getRoomContents } from '../rooms/roomContents';
 import { copyRoomDividers, transformRoomDividers } from '../rooms/roomDividers';
 import {
   copyStructure,
@@ -95,6 +102,13 @@ function transformDirection(direction: number | undefined, transform: PlanTransf
   return direction === undefined ? undefined : transformAngle(direction, transform);
 }
 
+/** A slope without a `direction` faces south, so it needs one to rotate. */
+function transformFeatureDirection(feature: TerrainFeature, transform: PlanTransform): number | undefined {
+  const isRotatedSlope = feature.kind === 'slope' && transform.degrees !== 0;
+  const defaultDirection = isRotatedSlope ? getVectorAngle(getDownhillVector(feature)) : undefined;
+  return transformDirection(feature.direction ?? defaultDirection, transform);
+}
+
 /** Slides the leading opening first, so that it leaves space for the others. An opening does not rotate. */
 function transformOpenings(
   project: Project,
@@ -152,10 +166,7 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
       chainCommands(copyRoomDividers(project, set, transform), (next) =>
         copyStructure(next, set, transform, idMap),
       ),
-    getContents: (project, room) => [
-      ...toElementRefs('object', getRoomObjects(project, room)),
-      ...getRoomAnnotations(project, room),
-    ],
+    getContents: getRoomContents,
     findCopyOffset: findRoomCopyOffset,
     removeEntity: removeRoom,
   },
@@ -187,7 +198,7 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
   })),
   terrainFeature: createIndependentEdits('terrainFeatures', (feature, transform) => ({
     polygon: transformPoints(feature.polygon, transform),
-    direction: transformDirection(feature.direction, transform),
+    direction: transformFeatureDirection(feature, transform),
   })),
   object: {
     transformSet: (project, { objects }, transform) => transformObjects(project, objects, transform),

@@ -4,7 +4,6 @@ import { createTranslation } from '../../foundation/math/transform';
 import { getElementFloorId } from '../../geometry/elements/elementQueries';
 import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
 import { getCarriedObjects } from '../../geometry/object-placement/carriedObjects';
-import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getWallRun } from '../../geometry/walls/wallCurves';
 import {
   findElement,
@@ -14,14 +13,17 @@ import {
 } from '../../model/queries/elementRef';
 import { findEntity } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
+import { removeEntities } from '../../model/relations/removeEntities';
 import type { Floor } from '../../model/schemas/floorSchema';
+import type { Opening } from '../../model/schemas/openingSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
+import { acceptEdit, chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
 import { updateEntities, updateEntity } from '../entities/entityWriters';
+import { getRoomAndFacadeObjects } from '../rooms/roomContents';
 import { getRoomDividers, mergeDividers } from '../rooms/roomDividers';
 import { addRoomWalls, getStructureFragments } from '../rooms/roomLayoutCommands';
 import {
@@ -49,6 +51,10 @@ function moveWallToFloor(project: Project, wall: Wall, floor: Floor): EditResult
 
 const moveObjectsToFloor = defineCommand((project: Project, objects: PlacedObject[], floorId: string) =>
   updateEntities(project, 'objects', new Map(objects.map(({ id }) => [id, { floorId }]))),
+);
+
+const removeOpenings = defineCommand((project: Project, openings: Opening[]) =>
+  acceptEdit(removeEntities(project, openings)),
 );
 
 const copyDividersToFloor = defineCommand((project: Project, room: Room, floorId: string) =>
@@ -84,12 +90,17 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
   if (!isCopyIntact(project, room, copied)) return rejectCommand('blockedByRooms');
   return chainCommands(
     copied,
-    (next) => moveObjectsToFloor(next, getRoomObjects(project, room), floor.id),
+    (next) => moveObjectsToFloor(next, getRoomAndFacadeObjects(project, room), floor.id),
     ...getRoomAnnotations(project, room).map(
       (annotation): Command =>
         (next) =>
           moveElementToFloor(next, annotation, floor.id),
     ),
+    (next) =>
+      removeOpenings(
+        next,
+        fragments.flatMap(({ openings }) => openings),
+      ),
     (next) => deleteElement(next, { kind: 'room', id }),
   );
 }

@@ -1,10 +1,10 @@
-import { subtractIntervals } from '../../foundation/math/interval';
+import { getValueRange, subtractIntervals } from '../../foundation/math/interval';
 import { roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
 import { getFloorWalls } from '../../geometry/walls/wallGeometry';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { alignToJoins } from '../../geometry/walls/wallQueries';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
-import { getSortedFloors } from '../../model/queries/floorQueries';
+import { findFloorBelow, getFloor, getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
 import { removeEntities } from '../../model/relations/removeEntities';
 import { MIN_FLOOR_HEIGHT, type Floor } from '../../model/schemas/floorSchema';
 import { MAX_HEIGHT } from '../../model/schemas/limits';
@@ -55,6 +55,7 @@ function getOuterWalls(project: Project, floorId: string): readonly Wall[] {
   return facades.length > 0 ? facades : graph.walls;
 }
 
+/** Adds a floor. The elevators that stop on the adjacent floor stop on it too. */
 export const addFloor = defineCommand((project: Project, input: FloorInput) => {
   const floors = getSortedFloors(project);
   const isAbove = input.position === 'above';
@@ -73,7 +74,17 @@ export const addFloor = defineCommand((project: Project, input: FloorInput) => {
   const { createdId: floorId = '' } = added;
   const outerWalls = input.copiesOuterWalls ? getOuterWalls(project, adjacentFloor.id) : [];
   const walls = outerWalls.map((wall) => ({ ...wall, floorId, height, isExisting: false }));
-  return chainCommands(added, (next) => addEntities(next, 'walls', walls));
+  const elevatorChanges = project.elevators
+    .filter(({ floorIds }) => floorIds.includes(adjacentFloor.id))
+    .map(
+      ({ id, floorIds }) =>
+        [id, { floorIds: isAbove ? floorIds.concat(floorId) : [floorId].concat(floorIds) }] as const,
+    );
+  return chainCommands(
+    added,
+    (next) => addEntities(next, 'walls', walls),
+    (next) => updateEntities(next, 'elevators', new Map(elevatorChanges)),
+  );
 });
 
 function shiftFloors(
@@ -91,34 +102,63 @@ function shiftFloors(
 }
 
 /**
- * Changes a floor. A new `height` applies to the walls that had the previous one and moves the floors above;
- * a basement grows downwards instead, so that the ground floor stays in place. A new `elevation` moves all floors.
+ * Applies `height` to a floor and to the walls that had its previous height, and moves the floors above.
+ * A basement grows downwards instead, so that the ground floor stays in place.
  */
+function setFloorHeight(project: Project, floor: Floor, height: number): EditResult {
+  const heightChange = height - floor.height;
+  if (heightChange === 0) return acceptEdit(project);
+  const wallChanges = getFloorEntities(project.walls, floor.id)
+    .filter((wall) => Math.abs(wall.height - floor.height) < TOLERANCE)
+    .map((wall) => [wall.id, { height }] as const);
+  const isBasement = floor.index < 0;
+  const movedFloors = project.floors.filter(({ index }) =>
+    isBasement ? index <= floor.index : index > floor.index,
+  );
+  return chainCommands(
+    updateEntity(project, 'floors', floor.id, { height }),
+    (next) => updateEntities(next, 'walls', new Map(wallChanges)),
+    (next) => shiftFloors(next, movedFloors, isBasement ? -heightChange : heightChange),
+  );
+}
+
+/**
+ * The ground floor moves with all floors. Any other floor leaves the ground floor in place: an upper floor changes the
+ * height of the floor below it, and a basement its own.
+ */
+function setFloorElevation(project: Project, floor: Floor, elevation: number): EditResult {
+  const elevationChange = elevation - floor.elevation;
+  if (elevationChange === 0 || floor === getGroundFloor(project))
+    return shiftFloors(project, project.floors, elevationChange);
+
+  const floorBelow = floor.index > 0 ? findFloorBelow(project, floor.id) : undefined;
+  const resizedFloor = floorBelow ?? floor;
+  const heightSign = floorBelow ? 1 : -1;
+  const { start: min, end: max } = getValueRange(
+    [MIN_FLOOR_HEIGHT, MAX_HEIGHT].map((height) =>
+      roundCoordinate(floor.elevation + heightSign * (height - resizedFloor.height)),
+    ),
+  );
+  return elevation >= min && elevation <= max
+    ? setFloorHeight(
+        project,
+        resizedFloor,
+        roundCoordinate(resizedFloor.height + heightSign * elevationChange),
+      )
+    : rejectCommand('valueOutOfRange', { field: 'elevation', min, max });
+}
+
 export const updateFloor = defineCommand((project: Project, floorId: string, changes: FloorChanges) => {
   const floor = findEntity(project, 'floors', floorId);
   if (!floor) return rejectCommand('elementNotFound');
-  const { height = floor.height, elevation = floor.elevation } = changes;
-  const heightChange = height - floor.height;
-  const wallChanges = getFloorEntities(project.walls, floorId)
-    .filter((wall) => heightChange !== 0 && Math.abs(wall.height - floor.height) < TOLERANCE)
-    .map((wall) => [wall.id, { height }] as const);
+  const { name, height = floor.height, elevation } = changes;
   return chainCommands(
-    rejectInvalidHeight(changes.height) ??
-      updateEntity(project, 'floors', floorId, { name: changes.name?.trim() ?? floor.name, height }),
-    (next) => updateEntities(next, 'walls', new Map(wallChanges)),
+    rejectInvalidHeight(changes.height) ?? setFloorHeight(project, floor, height),
+    (next) => updateEntity(next, 'floors', floorId, { name: name?.trim() ?? floor.name }),
     (next) =>
-      floor.index < 0
-        ? shiftFloors(
-            next,
-            next.floors.filter(({ index }) => index <= floor.index),
-            -heightChange,
-          )
-        : shiftFloors(
-            next,
-            next.floors.filter(({ index }) => index > floor.index),
-            heightChange,
-          ),
-    (next) => shiftFloors(next, next.floors, elevation - floor.elevation),
+      elevation === undefined
+        ? acceptEdit(next)
+        : setFloorElevation(next, getFloor(next, floorId), elevation),
   );
 });
 

@@ -83,7 +83,9 @@ export function duplicateOpening(project: Project, opening: Opening): EditResult
     opening.offset + 1.5 * opening.width + DUPLICATE_GAP,
     opening,
   );
-  return validateFit(insertEntities(project, 'openings', [{ ...opening, ...placement?.position }]));
+  return validateFit(
+    insertEntities(project, 'openings', [{ ...opening, ...placement?.position, isExisting: false }]),
+  );
 }
 
 /** Slides `opening` by the component of `delta` along its wall, to the nearest free position. */

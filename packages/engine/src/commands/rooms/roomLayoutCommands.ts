@@ -2,7 +2,7 @@ import { doBoundsIntersect, getBounds } from '../../foundation/math/bounds';
 import { findMinimum, groupItems } from '../../foundation/math/collections';
 import { getIntervalLength } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
-import { sumBy } from '../../foundation/math/scalar';
+import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import {
   createTranslation,
   transformPoint,
@@ -11,6 +11,7 @@ import {
 } from '../../foundation/math/transform';
 import { addVectors, getDistance } from '../../foundation/math/vector';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { getPartOpenings } from '../../geometry/openings/openingQueries';
 import { getOpenEdges } from '../../geometry/rooms/openEdges';
 import {
   getRoomBoundary,
@@ -18,14 +19,23 @@ import {
   type BoundaryPart,
   type WallPart,
 } from '../../geometry/rooms/roomBoundary';
+import { findCutRooms, getSeparations } from '../../geometry/rooms/roomOverlaps';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { getWallAlignment } from '../../geometry/snapping/wallAlignment';
 import { findEnclosure } from '../../geometry/walls/enclosures';
-import { getWallLength, getWallSegment, mapWallAxis, type WallAxis } from '../../geometry/walls/wallAxis';
+import {
+  getWallLength,
+  getWallPoint,
+  getWallSegment,
+  mapWallAxis,
+  type WallAxis,
+} from '../../geometry/walls/wallAxis';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
-import { getFloorEntities } from '../../model/queries/entities';
+import { getWallFaceDistance } from '../../geometry/walls/wallQueries';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
 import { removeEntities } from '../../model/relations/removeEntities';
+import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
@@ -36,6 +46,7 @@ import {
   cutWall,
   getWallFragment,
   mergeFragments,
+  omitSharedWindows,
   sliceFragment,
   type WallFragment,
 } from '../walls/wallFragments';
@@ -44,6 +55,8 @@ import { getRoomDividers, removeOpenEdges } from './roomDividers';
 
 /** A moved room joins the parallel walls within this distance. */
 const ALIGNMENT_RADIUS = 0.3;
+/** The number of positions that are tried for a moved room that would cut into another one. */
+const MAX_SEPARATION_COUNT = 8;
 const DETACHED_COPY_GAP = 1;
 
 function removeWallParts(project: Project, parts: WallPart[]): EditResult {
@@ -152,48 +165,106 @@ export function removeRoom(project: Project, room: Room): EditResult {
   );
 }
 
-/** Adjusts `transform` so that the rooms of `structure` join the parallel walls near their new position. */
+function transformRooms(rooms: Room[], transform: PlanTransform): Room[] {
+  return rooms.map((room) => ({ ...room, ...transformRegion(room, transform) }));
+}
+
+function addTranslation(transform: PlanTransform, translation: Point): PlanTransform {
+  return { ...transform, translation: addVectors(transform.translation, translation) };
+}
+
+/**
+ * Adjusts `transform` so that the rooms of `structure` join the parallel walls near their new position, beside any
+ * room that they would cut into. Returns null if there is no such position.
+ */
 export function alignStructure(
   project: Project,
   structure: Structure,
   transform: PlanTransform,
-): PlanTransform {
-  if (structure.rooms.length === 0) return transform;
+): PlanTransform | null {
+  const { rooms } = structure;
+  if (rooms.length === 0) return transform;
   const removed = removeStructureWalls(project, structure);
   if (!removed.ok) return transform;
-  const alignment = getWallAlignment(
-    getFloorWallGraph(removed.project, structure.rooms[0].floorId),
-    getStructureFragments(project, structure, transform).map(({ wall }) => wall),
-    ALIGNMENT_RADIUS,
-  );
-  return { ...transform, translation: addVectors(transform.translation, alignment) };
+  const graph = getFloorWallGraph(removed.project, rooms[0].floorId);
+  const getWalls = (candidate: PlanTransform): Wall[] =>
+    getStructureFragments(project, structure, candidate).map(({ wall }) => wall);
+  const alignWalls = (candidate: PlanTransform): PlanTransform =>
+    addTranslation(candidate, getWallAlignment(graph, getWalls(candidate), ALIGNMENT_RADIUS));
+
+  const aligned = alignWalls(transform);
+  const movedRooms = transformRooms(rooms, aligned);
+  const cutRooms = findCutRooms(project, movedRooms);
+  if (cutRooms.length === 0) return aligned;
+  const clearance = Math.max(0, ...getWalls(aligned).map(({ thickness }) => thickness));
+  for (const separation of getSeparations(movedRooms, cutRooms, clearance).slice(0, MAX_SEPARATION_COUNT)) {
+    const separated = alignWalls(addTranslation(aligned, separation));
+    if (findCutRooms(project, transformRooms(rooms, separated)).length === 0) return separated;
+  }
+  return null;
 }
 
-/** Moves a structure with its openings. Other rooms keep the walls that they share with its rooms. */
+/** Returns the openings between `rooms` and other rooms that are still in one of `movedWalls`, clear of its corners. */
+function getStationaryOpenings(project: Project, rooms: Room[], movedWalls: Wall[]): Opening[] {
+  const isCovered = (wall: Wall, { offset, width }: Opening): boolean =>
+    movedWalls.some((movedWall) =>
+      [offset - wall.thickness, offset + width + wall.thickness].every(
+        (distance) => getWallFaceDistance(movedWall, getWallPoint(wall, distance)) <= TOLERANCE,
+      ),
+    );
+  return rooms
+    .flatMap((room) => getRoomBoundary(project, room))
+    .filter((part) => isShared(part, rooms))
+    .flatMap((part) => getPartOpenings(project, part).filter((opening) => isCovered(part.wall, opening)));
+}
+
+/**
+ * Moves a structure with its openings. Other rooms keep the walls that they share with its rooms, and an opening in
+ * such a wall stays in place if it still connects the rooms there.
+ */
 export function transformStructure(
   project: Project,
   structure: Structure,
   transform: PlanTransform,
 ): EditResult {
   const roomChanges = structure.rooms.map((room) => [room.id, transformRegion(room, transform)] as const);
+  const removed = removeStructureWalls(project, structure);
+  if (!removed.ok) return removed;
+  const fragments = getStructureFragments(project, structure, transform);
+  const stationaryIds = getStationaryOpenings(
+    project,
+    structure.rooms,
+    fragments.map(({ wall }) => wall),
+  )
+    .map(({ id }) => id)
+    .filter((id) => findEntity(removed.project, 'openings', id));
+  const movedFragments = fragments.map(({ wall, openings }) => ({
+    wall,
+    openings: openings.filter(({ id }) => !stationaryIds.includes(id)),
+  }));
+  const movedOpenings = movedFragments.flatMap(({ openings }) => openings);
   return chainCommands(
-    removeStructureWalls(project, structure),
-    (next) => mergeFragments(next, getStructureFragments(project, structure, transform)),
+    mergeFragments(removeEntities(removed.project, movedOpenings), movedFragments),
     (next) => updateEntities(next, 'rooms', new Map(roomChanges)),
   );
 }
 
-/** Adds a copy of a structure with its openings. */
+/** Adds a copy of a structure with its openings. A copy is new construction, also if the original is existing. */
 export function copyStructure(
   project: Project,
   structure: Structure,
   transform: PlanTransform,
   idMap: IdMap,
 ): EditResult {
-  const fragments = getStructureFragments(project, structure, transform).map(({ wall, openings }) => ({
-    wall: mapEntityIds('walls', wall, idMap),
-    openings: openings.map((opening) => mapEntityIds('openings', opening, idMap)),
-  }));
+  const fragments = getStructureFragments(project, structure, transform).map(({ wall, openings }) =>
+    omitSharedWindows(project, {
+      wall: { ...mapEntityIds('walls', wall, idMap), isExisting: false },
+      openings: openings.map((opening) => ({
+        ...mapEntityIds('openings', opening, idMap),
+        isExisting: false,
+      })),
+    }),
+  );
   const rooms = structure.rooms.map((room) => ({
     ...mapEntityIds('rooms', room, idMap),
     ...transformRegion(room, transform),

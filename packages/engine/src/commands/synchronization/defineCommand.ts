@@ -12,9 +12,11 @@ import {
 import { rejectInvalidChanges } from '../entities/validation';
 import { syncCurves } from './syncCurves';
 import { syncDimensions } from './syncDimensions';
+import { syncMountedObjects } from './syncMountedObjects';
 import { syncObjectHeights } from './syncObjectHeights';
 import { moveObjectsWithWalls } from './syncObjectPositions';
 import { syncPiers } from './syncPiers';
+import { syncRamps } from './syncRamps';
 import { syncRoofs } from './syncRoofs';
 import { syncRooms } from './syncRooms';
 
@@ -29,7 +31,7 @@ export function acceptCommand(project: Project, createdIds?: string[]): CommandR
   return { ...acceptEdit(project, createdIds), isSynchronized: true };
 }
 
-/** Updates the curves, piers, rooms, roofs, objects and dimensions after an edit of `previousProject`. */
+/** Updates the curves, piers, ramps, rooms, roofs, objects and dimensions after an edit of `previousProject`. */
 function syncProject(previousProject: Project, editedProject: Project): EditResult {
   const acceptWithinLimits: Edit = (project) => {
     const limitCode = findExceededLimit(project, previousProject);
@@ -39,7 +41,9 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     acceptWithinLimits(editedProject),
     (next) => syncCurves(previousProject, next),
     (next) => syncPiers(previousProject, next),
+    (next) => syncRamps(previousProject, next),
     (next) => acceptWithinLimits(syncRoofs(syncRooms(next, previousProject), previousProject)),
+    (next) => syncMountedObjects(previousProject, next),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),
     (next) => syncDimensions(previousProject, next),

@@ -1,43 +1,14 @@
-import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { expandBounds } from '../../foundation/math/bounds';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { areParallel, offsetPoint, roundPoint } from '../../foundation/math/vector';
-import {
-  getBackGap,
-  getCarriedPoses,
-  isAgainstWall,
-  type PoseEntry,
-} from '../../geometry/object-placement/carriedObjects';
-import { RESTING_TOLERANCE } from '../../geometry/object-placement/objectSupport';
-import { getFrontDirection, getObjectSize } from '../../geometry/objects/objectGeometry';
-import {
-  getWallBounds,
-  getWallDirection,
-  getWallStart,
-  toWallCoordinates,
-} from '../../geometry/walls/wallAxis';
-import { findEntity, getFloorEntities } from '../../model/queries/entities';
-import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
+import { getBackGap, getCarriedPoses, type PoseEntry } from '../../geometry/object-placement/carriedObjects';
+import { findHostWall, findObjectsAgainstWall } from '../../geometry/object-placement/hostWalls';
+import { getFrontDirection } from '../../geometry/objects/objectGeometry';
+import { getWallDirection, getWallStart, toWallCoordinates } from '../../geometry/walls/wallAxis';
+import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import type { EditResult } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
-
-const getHalfDepths = memoizeByReference((objects: PlacedObject[]) =>
-  objects.map((object) => getObjectSize(object).depth / 2),
-);
-
-function findObjectsAgainstWall(project: Project, wall: Wall): PlacedObject[] {
-  const objects = getFloorEntities(project.objects, wall.floorId);
-  const halfDepths = getHalfDepths(objects);
-  const { minX, minY, maxX, maxY } = expandBounds(getWallBounds(wall), wall.thickness + RESTING_TOLERANCE);
-  return objects.filter((object, index) => {
-    const { x, y } = object;
-    const reach = halfDepths[index];
-    const isNearWall = x + reach >= minX && x - reach <= maxX && y + reach >= minY && y - reach <= maxY;
-    return isNearWall && isAgainstWall(object, wall);
-  });
-}
 
 function haveFacesShifted(previousWall: Wall, wall: Wall): boolean {
   if (previousWall === wall || !areParallel(getWallDirection(previousWall), getWallDirection(wall)))
@@ -53,7 +24,9 @@ export function moveObjectsWithWalls(previousProject: Project, project: Project)
     const previousWall = findEntity(previousProject, 'walls', wall.id);
     if (!previousWall || !haveFacesShifted(previousWall, wall)) return [];
     return findObjectsAgainstWall(previousProject, previousWall)
-      .filter((object) => findEntity(project, 'objects', object.id) === object)
+      .filter(
+        (object) => findEntity(project, 'objects', object.id) === object && !findHostWall(project, object),
+      )
       .flatMap((object): PoseEntry[] => {
         const [x, y] = roundPoint(
           offsetPoint([object.x, object.y], getFrontDirection(object), -getBackGap(object, wall)),

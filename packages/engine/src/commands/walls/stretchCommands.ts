@@ -39,6 +39,7 @@ import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
 import { addEntities, addEntity, updateEntity } from '../entities/entityWriters';
 import { defineCommand } from '../synchronization/defineCommand';
+import { removeUnmountedObjects } from '../synchronization/syncMountedObjects';
 import { cutWall, isolateInterval, mergeFragments } from './wallFragments';
 import { applyWallAxes, isReversed, isTooShort, rejectShortWall } from './wallMoveCommands';
 
@@ -76,8 +77,10 @@ export const openUpStretch = defineCommand((project: Project, element: ElementRe
     floorId: wall.floorId,
     ...createWallAxis(...getWallSegment(part)),
   }));
-  return chainCommands(addEntities(project, 'dividers', dividers), (next) =>
-    removeStretch(next, wall, element),
+  return chainCommands(
+    addEntities(project, 'dividers', dividers),
+    (next) => removeStretch(next, wall, element),
+    (next) => acceptEdit(removeUnmountedObjects(project, next)),
   );
 });
 

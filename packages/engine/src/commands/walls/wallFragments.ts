@@ -1,4 +1,5 @@
 import { expandBounds } from '../../foundation/math/bounds';
+import { findMinimum } from '../../foundation/math/collections';
 import {
   getIntervalLength,
   getValueRange,
@@ -8,7 +9,12 @@ import {
 } from '../../foundation/math/interval';
 import { clampValue, roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
 import { areParallel } from '../../foundation/math/vector';
-import { getClampedOpeningCenter, getWallOpenings } from '../../geometry/openings/openingQueries';
+import { placeOpening } from '../../geometry/openings/openingPlacement';
+import {
+  getClampedOpeningCenter,
+  getOpeningCenter,
+  getWallOpenings,
+} from '../../geometry/openings/openingQueries';
 import { projectOpening } from '../../geometry/openings/projectOpening';
 import {
   getWallBounds,
@@ -27,8 +33,7 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, type Edit, type EditResult, rejectCommand } from '../entities/editResult';
-import { addEntity, insertEntities } from '../entities/entityWriters';
-import { validateFit } from '../openings/openingCommands';
+import { insertEntities } from '../entities/entityWriters';
 
 /** A wall with its openings, outside a project. */
 export interface WallFragment {
@@ -44,7 +49,7 @@ export function getWallFragment(project: Project, wall: Wall): WallFragment {
   return { wall, openings: getWallOpenings(project, wall.id) };
 }
 
-/** Returns the part of a fragment within `interval`, with the openings that are centered there. */
+/** Returns the part of a fragment within `interval`, with the openings that are centered there moved inside it. */
 export function sliceFragment({ wall, openings }: WallFragment, interval: Interval): WallFragment {
   return {
     wall: sliceWall(wall, interval),
@@ -52,7 +57,10 @@ export function sliceFragment({ wall, openings }: WallFragment, interval: Interv
       .filter((opening) => isInInterval(getClampedOpeningCenter(opening, wall), interval))
       .map((opening) => ({
         ...opening,
-        offset: Math.max(roundCoordinate(opening.offset - interval.start), 0),
+        offset: Math.max(
+          roundCoordinate(Math.min(opening.offset, interval.end - opening.width) - interval.start),
+          0,
+        ),
       })),
   };
 }
@@ -65,12 +73,16 @@ function subtractFromFragment(fragment: WallFragment, cuts: Interval[]): WallFra
     .map((interval) => sliceFragment(fragment, interval));
 }
 
+function getUnusedId(project: Project, collectionName: 'walls' | 'openings', preferredId: string): string {
+  return findEntity(project, collectionName, preferredId) ? createId() : preferredId;
+}
+
 /** Adds a fragment. Its wall and openings keep their ids where `project` does not use them. */
 function addFragment(project: Project, { wall, openings }: WallFragment): EditResult {
-  const wallId = findEntity(project, 'walls', wall.id) ? createId() : wall.id;
+  const wallId = getUnusedId(project, 'walls', wall.id);
   const wallOpenings = openings.map((opening) => ({
     ...opening,
-    id: findEntity(project, 'openings', opening.id) ? createId() : opening.id,
+    id: getUnusedId(project, 'openings', opening.id),
     wallId,
   }));
   return chainCommands(insertEntities(project, 'walls', [{ ...wall, id: wallId }]), (next) =>
@@ -140,29 +152,47 @@ function findSharedIntervals(graph: WallGraph, wall: Wall): SharedInterval[] {
     );
 }
 
-/** Adds an opening of `wall` to the `existingWall` that replaces it, if it fits there. */
-function transferOpening(project: Project, opening: Opening, wall: Wall, existingWall: Wall): EditResult {
-  const result = validateFit(addEntity(project, 'openings', projectOpening(opening, wall, existingWall)));
-  return result.ok ? result : acceptEdit(project);
+/** Adds an opening of `wall` at the nearest free position of the existing wall that replaces `wall` there. */
+function transferOpening(
+  project: Project,
+  opening: Opening,
+  wall: Wall,
+  sharedIntervals: SharedInterval[],
+): EditResult {
+  const center = getClampedOpeningCenter(opening, wall);
+  const shared = findMinimum(sharedIntervals, ({ start, end }) =>
+    Math.abs(clampValue(center, start, end) - center),
+  );
+  const projected = shared && projectOpening(opening, wall, shared.existingWall);
+  const placement =
+    projected && placeOpening(project, projected.wallId, getOpeningCenter(projected), projected);
+  if (!projected || !placement?.fits) return rejectCommand('blockedByOpening');
+  const id = getUnusedId(project, 'openings', opening.id);
+  return insertEntities(project, 'openings', [{ ...projected, ...placement.position, id }]);
 }
 
-/** Adds `fragments`. Where one runs along an existing wall, that wall is used instead. */
+/** Adds `fragments`. Where one runs along an existing wall, that wall is used instead and takes its openings. */
 export function mergeFragments(project: Project, fragments: WallFragment[]): EditResult {
-  const commands = fragments.flatMap((fragment): Edit[] => {
+  const additions: Edit[] = [];
+  const transfers: Edit[] = [];
+  for (const fragment of fragments) {
     const { wall, openings } = fragment;
     const sharedIntervals = findSharedIntervals(getFloorWallGraph(project, wall.floorId), wall);
-    const additions = subtractFromFragment(fragment, sharedIntervals).map(
-      (part): Edit =>
-        (next) =>
-          addFragment(next, part),
-    );
-    const transfers = openings.flatMap((opening): Edit[] => {
-      const shared = sharedIntervals.find((interval) =>
-        isInInterval(getClampedOpeningCenter(opening, wall), interval),
-      );
-      return shared ? [(next) => transferOpening(next, opening, wall, shared.existingWall)] : [];
-    });
-    return [...additions, ...transfers];
-  });
-  return chainCommands(acceptEdit(project), ...commands);
+    const parts = subtractFromFragment(fragment, sharedIntervals);
+    const addedIds = new Set(parts.flatMap((part) => part.openings).map(({ id }) => id));
+    for (const part of parts) additions.push((next) => addFragment(next, part));
+    for (const opening of openings.filter(({ id }) => !addedIds.has(id)))
+      transfers.push((next) => transferOpening(next, opening, wall, sharedIntervals));
+  }
+  // Transfers come last, so that they avoid the joins of the added walls.
+  return chainCommands(acceptEdit(project), ...additions, ...transfers);
+}
+
+/** Returns `fragment` without the windows in its parts that run along existing walls. */
+export function omitSharedWindows(project: Project, fragment: WallFragment): WallFragment {
+  const { wall, openings } = fragment;
+  const sharedIntervals = findSharedIntervals(getFloorWallGraph(project, wall.floorId), wall);
+  const isShared = (opening: Opening): boolean =>
+    sharedIntervals.some((interval) => isInInterval(getClampedOpeningCenter(opening, wall), interval));
+  return { wall, openings: openings.filter((opening) => opening.kind === 'door' || !isShared(opening)) };
 }

@@ -22,6 +22,7 @@ const ISSUE_TYPES = {
   objectThroughWall: { severity: 'warning', elementKind: 'object' },
   objectOnStair: { severity: 'warning', elementKind: 'object' },
   overlappingObjects: { severity: 'warning', elementKind: 'object' },
+  floatingObject: { severity: 'warning', elementKind: 'object' },
 } as const satisfies Record<string, { severity: ReviewSeverity; elementKind: ElementKind }>;
 
 export type ReviewCode = keyof typeof ISSUE_TYPES;

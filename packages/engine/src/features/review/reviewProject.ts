@@ -4,6 +4,7 @@ import { preparePlanGeometry } from '../../geometry/building/prepareGeometry';
 import { getSortedFloors } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { checkAccess } from './checks/checkAccess';
+import { checkFloatingObjects } from './checks/checkFloatingObjects';
 import { checkObjectOverlaps } from './checks/checkObjectOverlaps';
 import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
@@ -29,6 +30,7 @@ const FLOOR_CHECKS = [
   checkStairObstacles,
   checkObjects,
   checkObjectOverlaps,
+  checkFloatingObjects,
 ];
 
 const SEVERITY_RANKS = { error: 0, warning: 1 };

@@ -55,7 +55,7 @@ function completeRoom(
       project,
       rearrangedRooms.flatMap((other) => getRoomObjects(project, other)),
     ),
-    (next) => addTemplateOpenings(next, room, ROOM_TEMPLATES[roomType]),
+    (next) => addTemplateOpenings(previousProject, next, room, ROOM_TEMPLATES[roomType]),
     ...[...furnishedIds].map(
       (roomId): Command =>
         (next) =>

@@ -1,29 +1,42 @@
 import { resolveOpeningStyle } from '@atrio/catalog';
 
-import { chainCommands } from '../../commands/entities/editResult';
+import { chainCommands, rejectCommand } from '../../commands/entities/editResult';
 import { addOpening, updateOpening, type OpeningChanges } from '../../commands/openings/openingCommands';
 import {
   acceptCommand,
   type Command,
   type CommandResult,
 } from '../../commands/synchronization/defineCommand';
-import { divideInterval, getIntervalLength, isInInterval } from '../../foundation/math/interval';
+import {
+  divideInterval,
+  doIntervalsOverlap,
+  getIntervalLength,
+  isInInterval,
+} from '../../foundation/math/interval';
 import {
   placeOpening,
   type PlacementOptions,
   type WallPlacement,
 } from '../../geometry/openings/openingPlacement';
-import { getWallOpenings } from '../../geometry/openings/openingQueries';
+import {
+  getOpeningCenter,
+  getOpeningInterval,
+  getPartOpenings,
+  getWallOpenings,
+} from '../../geometry/openings/openingQueries';
 import { getRoomBoundary, type BoundaryPart } from '../../geometry/rooms/roomBoundary';
 import { getWallPoint } from '../../geometry/walls/wallAxis';
 import { findEntity } from '../../model/queries/entities';
+import { getGroundFloor } from '../../model/queries/floorQueries';
 import { getPassageCost } from '../../model/queries/roomUsage';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
+import { DEFAULT_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import { getApproachZones, getPassageHeights } from '../review/doorClearance';
 import { searchObstacles } from '../review/obstacles';
-import type { RoomTemplate } from './roomTemplates';
+import { hasEntrance, isGarageDoor } from './hasEntrance';
+import { isOutdoorType, ROOM_TEMPLATES, type RoomTemplate } from './roomTemplates';
 
 type OpeningType = Pick<Opening, 'kind' | 'styleId'>;
 
@@ -38,10 +51,8 @@ function getPartY(part: BoundaryPart): number {
   return getWallPoint(part.wall, getPartCenter(part))[1];
 }
 
-function getPartOpenings(project: Project, part: BoundaryPart, kind: Opening['kind']): Opening[] {
-  return getWallOpenings(project, part.wall.id).filter(
-    (opening) => opening.kind === kind && isInInterval(opening.offset + opening.width / 2, part),
-  );
+function hasOpening(project: Project, part: BoundaryPart, kind: Opening['kind']): boolean {
+  return getPartOpenings(project, part).some((opening) => opening.kind === kind);
 }
 
 function findNeighbor(project: Project, { oppositeSpan }: BoundaryPart): Room | undefined {
@@ -64,6 +75,13 @@ function getOuterParts(project: Project, room: Room): BoundaryPart[] {
   return getRoomBoundary(project, room)
     .filter((part) => part.oppositeSpan.isExterior)
     .sort((a, b) => getPartY(a) - getPartY(b));
+}
+
+/** Returns the outer walls of `room` that no balcony encloses, from south to north. */
+function getEntranceParts(project: Project, room: Room): BoundaryPart[] {
+  return getOuterParts(project, room).filter(
+    (part) => !isOutdoorType(findNeighbor(project, part)?.templateType),
+  );
 }
 
 /** Returns positions along `part`, from its middle outwards. */
@@ -105,10 +123,8 @@ function findPosition(
   return undefined;
 }
 
-/** Adds an opening to one of `parts`, unless one of them has that kind already. */
-function ensureOpening(project: Project, parts: BoundaryPart[], type: OpeningType): CommandResult {
-  if (parts.some((part) => getPartOpenings(project, part, type.kind).length > 0))
-    return acceptCommand(project);
+/** Adds an opening to the first of `parts` that has space for it, if any. */
+function addOpeningToParts(project: Project, parts: BoundaryPart[], type: OpeningType): CommandResult {
   const { defaultSize } = resolveOpeningStyle(type);
   const position =
     findPosition(project, parts, defaultSize) ??
@@ -116,31 +132,102 @@ function ensureOpening(project: Project, parts: BoundaryPart[], type: OpeningTyp
   return position ? addOpening(project, { ...type, ...position }) : acceptCommand(project);
 }
 
-/** Returns commands that move the windows in `sharedPart` to the neighbor's remaining outer walls, where they fit. */
-function getWindowRelocations(project: Project, sharedPart: BoundaryPart): Command[] {
-  const neighbor = findNeighbor(project, sharedPart);
-  return getPartOpenings(project, sharedPart, 'window').map((opening) => (next) => {
-    const position =
-      neighbor && findPosition(next, getOuterParts(next, neighbor), { ...opening, openingId: opening.id });
-    return position ? updateOpening(next, opening.id, position) : acceptCommand(next);
+/** Adds an opening to one of `parts`, unless one of them has that kind already. */
+function ensureOpening(project: Project, parts: BoundaryPart[], type: OpeningType): CommandResult {
+  return parts.some((part) => hasOpening(project, part, type.kind))
+    ? acceptCommand(project)
+    : addOpeningToParts(project, parts, type);
+}
+
+/** Moves `opening` to the first of `parts` that has space for it. A garage door without space is rejected. */
+function relocateOpening(project: Project, opening: Opening, parts: BoundaryPart[]): CommandResult {
+  const position = findPosition(project, parts, { ...opening, openingId: opening.id });
+  if (position) return updateOpening(project, opening.id, position);
+  return isGarageDoor(opening) ? rejectCommand('blockedByOpening') : acceptCommand(project);
+}
+
+function hasLostEntrance(previousProject: Project, project: Project, room: Room | undefined): boolean {
+  return (
+    room?.floorId === getGroundFloor(project).id &&
+    hasEntrance(previousProject, room.id) &&
+    !hasEntrance(project, room.id)
+  );
+}
+
+/** Returns the walls that `opening` of `neighbor` moves to when the new `room` covers it, from the best to the worst. */
+function getRelocationParts(
+  previousProject: Project,
+  project: Project,
+  opening: Opening,
+  [neighbor, room]: [Room, Room],
+): BoundaryPart[] {
+  if (opening.kind === 'window') return [neighbor, room].flatMap((host) => getOuterParts(project, host));
+  if (isGarageDoor(opening)) return getEntranceParts(project, neighbor);
+  if (!hasLostEntrance(previousProject, project, neighbor)) return [];
+  return [neighbor, room]
+    .sort((a, b) => getPassageCost(a) - getPassageCost(b))
+    .flatMap((host) => getEntranceParts(project, host));
+}
+
+/** Returns commands that move the windows, garage doors and the only entrance that `room` covers to outer walls. */
+function getRelocations(previousProject: Project, project: Project, room: Room): Command[] {
+  return getSharedParts(project, room).flatMap((part) => {
+    const neighbor = findNeighbor(project, part);
+    if (!neighbor) return [];
+    const joinWidth = DEFAULT_WALL_THICKNESS / 2;
+    const coveredInterval = { start: part.start - joinWidth, end: part.end + joinWidth };
+    return getWallOpenings(project, part.wall.id)
+      .filter((opening) => doIntervalsOverlap(getOpeningInterval(opening), coveredInterval))
+      .filter(({ kind }) => kind === 'door' || !room.isOutdoor)
+      .map((opening): Command => (next) => {
+        const isPartlyCovered = !isInInterval(getOpeningCenter(opening), part);
+        const parts = isPartlyCovered
+          ? getEntranceParts(next, neighbor)
+          : getRelocationParts(previousProject, next, opening, [neighbor, room]);
+        return relocateOpening(next, opening, parts);
+      });
   });
 }
 
-/** Adds a door towards the adjoining room or else the south, and a window in an outer wall without a door. */
-export function addTemplateOpenings(project: Project, room: Room, template: RoomTemplate): CommandResult {
-  const outerParts = getOuterParts(project, room);
+/** Adds the door of `template` towards an adjoining room, or else the south. */
+function addTemplateDoor(project: Project, room: Room, template: RoomTemplate): CommandResult {
+  const type = { kind: 'door', styleId: template.doorStyleId } as const;
+  const outerParts = getEntranceParts(project, room);
+  if (template.hasExteriorDoor) {
+    const hasDoor = outerParts.some((part) => getPartOpenings(project, part).some(isGarageDoor));
+    return hasDoor ? acceptCommand(project) : addOpeningToParts(project, outerParts, type);
+  }
   const sharedParts = getSharedParts(project, room);
-  const doorType = { kind: 'door', styleId: template.doorStyleId } as const;
-  if (template.parapetHeight) return ensureOpening(project, sharedParts, doorType);
-  const doorParts = template.hasExteriorDoor ? outerParts : [...sharedParts, ...outerParts];
+  return chainCommands(ensureOpening(project, sharedParts, type), (next) =>
+    template.parapetHeight ? acceptCommand(next) : ensureOpening(next, [...sharedParts, ...outerParts], type),
+  );
+}
+
+/**
+ * Moves the openings that `room` covers, then adds its door, and a window in an outer wall without a door.
+ * `previousProject` is the project without `room`.
+ */
+export function addTemplateOpenings(
+  previousProject: Project,
+  project: Project,
+  room: Room,
+  template: RoomTemplate,
+): CommandResult {
   return chainCommands(
     acceptCommand(project),
-    ...sharedParts.flatMap((part) => getWindowRelocations(project, part)),
-    (next) => ensureOpening(next, doorParts, doorType),
+    ...getRelocations(previousProject, project, room),
+    (next) => {
+      // A neighbor whose entrance moved to `room` is entered through `room`.
+      const isolatedParts = getSharedParts(next, room).filter((part) =>
+        hasLostEntrance(previousProject, next, findNeighbor(next, part)),
+      );
+      return ensureOpening(next, isolatedParts, { kind: 'door', styleId: ROOM_TEMPLATES.hall.doorStyleId });
+    },
+    (next) => addTemplateDoor(next, room, template),
     (next) => {
       if (!template.windowStyleId) return acceptCommand(next);
-      const windowParts = outerParts
-        .filter((part) => getPartOpenings(next, part, 'door').length === 0)
+      const windowParts = getOuterParts(next, room)
+        .filter((part) => !hasOpening(next, part, 'door'))
         .reverse();
       return ensureOpening(next, windowParts, { kind: 'window', styleId: template.windowStyleId });
     },

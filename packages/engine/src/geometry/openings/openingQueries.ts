@@ -1,6 +1,6 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { groupItems } from '../../foundation/math/collections';
-import type { Interval } from '../../foundation/math/interval';
+import { isInInterval, type Interval } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
 import { clampValue, sumBy } from '../../foundation/math/scalar';
@@ -36,6 +36,13 @@ export function getOpeningCenter({ offset, width }: Pick<Opening, 'offset' | 'wi
 /** Like `getOpeningCenter`, but at most the length of `wall`. */
 export function getClampedOpeningCenter(opening: Opening, wall: Wall): number {
   return Math.min(getOpeningCenter(opening), getWallLength(wall));
+}
+
+/** Returns the openings whose centers are in a part of a wall. */
+export function getPartOpenings(project: Project, part: Interval & { wall: Wall }): Opening[] {
+  return getWallOpenings(project, part.wall.id).filter((opening) =>
+    isInInterval(getClampedOpeningCenter(opening, part.wall), part),
+  );
 }
 
 /** Returns the width and height of the part of `opening` that is inside `wall`. */
