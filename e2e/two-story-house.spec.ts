@@ -1,5 +1,5 @@
 import { expect, test } from './support/planEditor';
-import { createProject, selectOption, tapButton, waitUntilSaved } from './support/projects';
+import { createProject, getButton, selectOption, tapButton, waitUntilSaved } from './support/projects';
 
 test('a two-story house with a basement, an L stair and an elevator survives a reload', async ({
   page,
@@ -33,6 +33,8 @@ test('a two-story house with a basement, an L stair and an elevator survives a r
     await editor.activateFloor(floorName);
     await editor.tapPoints([6.5, 2]);
     await expect(page.getByText('3 stops')).toBeVisible();
+    // The plan moves while the sheet opens.
+    await getButton(page, 'Close').tap({ trial: true });
     await editor.tapPoints([6.3, 5.3]);
     await expect(page.getByText('56.00 m²')).toBeVisible();
   }

@@ -77,6 +77,13 @@ export class PlanEditor {
     }
   }
 
+  async longPressPoint(point: Point) {
+    const [position] = await this.toScreenPoints(point);
+    await this.touch.pressPointer(position);
+    await this.page.getByText(getTexts().editor.hints.multiSelectRelease).waitFor();
+    await this.touch.releasePointer();
+  }
+
   /** Drags from `start` to `end` and keeps the finger down. */
   async startDrag(start: Point, end: Point) {
     const [startPosition, endPosition] = await this.toScreenPoints(start, end);

@@ -157,6 +157,10 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
     ),
   duplicateElements: ({ project, element, elements, flag }) =>
     engine.duplicateElements(project, flag ? [element] : elements),
+  mirrorElements: ({ project, elements }) => engine.mirrorElements(project, elements),
+  pasteElements: ({ project, floorId, elements }) =>
+    engine.pasteElements(project, { project, floorId, elements }, project.floors[0].id),
+  deleteElements: ({ project, elements }) => engine.deleteElements(project, elements),
   deleteElement: ({ project, element }) => engine.deleteElement(project, element),
 };
 

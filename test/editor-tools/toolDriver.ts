@@ -4,10 +4,9 @@ import type {
   EditorContext,
   EditorTool,
   LengthEdit,
-  LengthInput,
   ToolContext,
-  ToolEvent,
   ToolFeedback,
+  ToolInput,
 } from '@/lib/editor-tools/editorTool';
 import { getToolTransition } from '@/lib/editor-tools/toolTransition';
 
@@ -35,6 +34,7 @@ export class ToolDriver<State, Options> {
   editCount = 0;
   lastError: CommandError | null = null;
   lengthEdit: LengthEdit | undefined;
+  selectedElements: ElementRef[] | undefined;
   private downPoint: Point = [0, 0];
   private pointerPoint: Point = [0, 0];
 
@@ -63,6 +63,10 @@ export class ToolDriver<State, Options> {
     this.downPoint = point;
     this.pointerPoint = point;
     return this.sendEvent({ type: 'pointerDown', point });
+  }
+
+  holdPointer(): this {
+    return this.sendEvent({ type: 'longPress', point: this.downPoint });
   }
 
   movePointer(point: Point): this {
@@ -95,15 +99,12 @@ export class ToolDriver<State, Options> {
     return this.sendEvent({ type: 'length', length, direction });
   }
 
-  private sendEvent(event: ToolEvent | LengthInput): this {
-    const { state, command, createdKind, floorId, selection, lengthEdit } = getToolTransition(
-      this.tool,
-      this.state,
-      event,
-      this.context,
-    );
+  private sendEvent(event: ToolInput): this {
+    const { state, command, createdKind, floorId, selection, selectedElements, lengthEdit } =
+      getToolTransition(this.tool, this.state, event, this.context);
     this.state = state;
     this.lengthEdit = lengthEdit;
+    this.selectedElements = selectedElements;
     if (floorId) this.context = { ...this.context, floorId };
     if (selection !== undefined) this.context = { ...this.context, selection };
     const result = command?.(this.project);

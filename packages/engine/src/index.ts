@@ -418,11 +418,20 @@ export { findWallCurve, getWallRun, type WallCurve } from './geometry/walls/wall
 
 export {
   deleteElement,
+  deleteElements,
   duplicateElements,
+  mirrorElements,
   moveElement,
   rotateElement,
+  rotateElements,
   transformElements,
 } from './commands/elements/elementCommands';
+export {
+  countOmittedElements,
+  pasteElements,
+  type ElementClipboard,
+} from './commands/elements/clipboardCommands';
+export { resolveElementSet } from './commands/elements/elementSet';
 export { canMoveToFloor, moveElementToFloor } from './commands/elements/moveElementToFloor';
 export {
   addDimension,
@@ -513,6 +522,7 @@ export {
   getParallelWall,
   splitWall,
   updateWall,
+  updateWalls,
   type ParallelWallOptions,
   type WallInput,
   type WallProperties,

@@ -98,7 +98,10 @@ export function EditorWorkspace({
   const isCanvasCovered =
     hasSheet || (definition.keepsView ? isKeyboardVisible : definition.OptionsBar !== undefined);
   // A view that followed a dragged picture would appear to undo the drag.
-  const subject = selection ?? (isCanvasCovered && toolId !== 'trace' ? 'building' : null);
+  const subject =
+    selection ??
+    definition.getFramingSubject?.(options) ??
+    (isCanvasCovered && toolId !== 'trace' ? 'building' : null);
   useAutoFraming(
     { floorId, subject, margin: definition.groundMargin ?? 0, layoutKey, canvasRect, visibleRect },
     viewportController,

@@ -36,6 +36,7 @@ describe.each(Object.entries({ en, es }))('on the smallest screen, in %s', (_lan
   it('the hints of a chain of taps fit beside Done', () => {
     const { editor, site, structures } = texts;
     const hints = [
+      editor.hints.multiSelect,
       editor.hints.wallNext,
       editor.hints.wallRelease,
       site.hints.closeOutline,

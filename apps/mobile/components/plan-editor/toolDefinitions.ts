@@ -1,3 +1,4 @@
+import type { ElementRef } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
 import type { EditorTool } from '@/lib/editor-tools/editorTool';
@@ -5,6 +6,7 @@ import { measureTool } from '@/lib/editor-tools/measure/measureTool';
 import { objectTool } from '@/lib/editor-tools/objects/objectTool';
 import { createOpeningTool } from '@/lib/editor-tools/openings/openingTool';
 import { roomTool } from '@/lib/editor-tools/rooms/roomTool';
+import { type MultiSelectOptions, multiSelectTool } from '@/lib/editor-tools/select/multiSelectTool';
 import { createSelectTool } from '@/lib/editor-tools/select/selectTool';
 import { roofTool } from '@/lib/editor-tools/site/roofTool';
 import { terrainTool } from '@/lib/editor-tools/site/terrainTool';
@@ -23,6 +25,8 @@ import { ELEMENT_EDITORS } from './elementEditors';
 import { ObjectToolSheet } from './objects/ObjectToolSheet';
 import { OpeningOptionsBar } from './openings/OpeningOptionsBar';
 import { RoomOptionsBar } from './rooms/RoomOptionsBar';
+import { SelectionBar } from './selection/SelectionBar';
+import { SelectionSheet } from './selection/SelectionSheet';
 import { RoofOptionsBar } from './site/RoofOptionsBar';
 import { TerrainOptionsBar } from './site/TerrainOptionsBar';
 import { NewFloorDialog } from './structures/NewFloorDialog';
@@ -37,6 +41,8 @@ export interface ToolDefinition<Options = unknown> {
   groundMargin?: number;
   /** `OptionsBar` does not make the canvas frame the building, unless a keyboard is open too. */
   keepsView?: boolean;
+  /** Returns an element while the canvas must keep the tool's preview in view. */
+  getFramingSubject?(options: Options): ElementRef | undefined;
   /** A compact panel above the tool bar, shown while the tool is active. */
   OptionsBar?(props: ToolOptionsProps<Options> | OptionsBarProps<Options>): ReactNode;
   /** Decides where a phone in landscape places `OptionsBar`. Default: `form`. */
@@ -47,6 +53,14 @@ export interface ToolDefinition<Options = unknown> {
 
 export const TOOL_DEFINITIONS: Record<ToolId, ToolDefinition> = {
   select: { tool: createSelectTool((kind) => ELEMENT_EDITORS[kind].manipulator) },
+  multiSelect: {
+    tool: multiSelectTool,
+    OptionsBar: SelectionBar,
+    Sheet: SelectionSheet,
+    optionsKind: 'row',
+    keepsView: true,
+    getFramingSubject: ({ elements }: MultiSelectOptions) => elements[0],
+  },
   wall: { tool: wallTool, OptionsBar: WallOptionsBar, optionsKind: 'row', keepsView: true },
   parallelWall: { tool: parallelWallTool, Sheet: ParallelWallSheet },
   room: { tool: roomTool, OptionsBar: RoomOptionsBar, optionsKind: 'pictures' },

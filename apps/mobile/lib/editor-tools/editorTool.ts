@@ -59,6 +59,14 @@ export interface LengthInput {
   direction?: Point;
 }
 
+/** The finger has stayed at the point of its `pointerDown`, and is still down. */
+interface LongPressInput {
+  type: 'longPress';
+  point: Point;
+}
+
+export type ToolInput = ToolEvent | LengthInput | LongPressInput;
+
 export interface PointerSnap {
   point: Point;
   guides: Segment[];
@@ -134,7 +142,9 @@ export interface ToolTransition<State> {
   floorId?: string;
   /** Replaces the selection; `null` clears it. */
   selection?: ElementRef | null;
-  /** Activates the Select tool with `selection`. */
+  /** Activates the tool for several elements with these. */
+  selectedElements?: ElementRef[];
+  /** Activates the Select tool, with `selection` if there is one. */
   activatesSelect?: boolean;
   /** Asks the user to type a length. */
   lengthEdit?: LengthEdit;
@@ -146,6 +156,7 @@ export interface EditorTool<State, Options = null> {
   defaultOptions: Options;
   handleEvent(state: State, event: ToolEvent, context: ToolContext<Options>): ToolTransition<State>;
   handleLengthInput?(state: State, input: LengthInput, context: ToolContext<Options>): ToolTransition<State>;
+  handleLongPress?(state: State, point: Point, context: ToolContext<Options>): ToolTransition<State>;
   /** Runs after every event, so it must not apply commands or iterate over the whole floor. */
   getFeedback(state: State, context: ToolContext<Options>): ToolFeedback;
 }

@@ -16,5 +16,5 @@ export const TOOLBAR_TOOL_IDS = [
 ] as const;
 export type ToolbarToolId = (typeof TOOLBAR_TOOL_IDS)[number];
 
-/** `trace` is activated from the floor's sheet and the empty floor. */
-export type ToolId = ToolbarToolId | 'trace';
+/** `trace` is activated from the floor's sheet and the empty floor, `multiSelect` by selecting several elements. */
+export type ToolId = ToolbarToolId | 'trace' | 'multiSelect';

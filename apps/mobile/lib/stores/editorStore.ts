@@ -31,6 +31,8 @@ interface EditorActions {
   setSelection: (selection: ElementRef | null) => void;
   /** Selects `element` with the Select tool, which opens its properties sheet. */
   selectElement: (element: ElementRef) => void;
+  /** Activates the tool for several elements, whose options hold `elements`. */
+  selectElements: (elements: ElementRef[]) => void;
   /** Selects `element` on `floorId` and centers the canvas on it. */
   focusElement: (element: ElementRef, floorId: string) => void;
   releaseFocus: () => void;
@@ -54,7 +56,12 @@ const INITIAL_STATE: EditorState = {
 /** View state of the plan editor. The project and its history are in the project store. */
 export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
   ...INITIAL_STATE,
-  activateFloor: (floorId) => set({ floorId, selection: null }),
+  activateFloor: (floorId) =>
+    set(({ toolOptions }) => ({
+      floorId,
+      selection: null,
+      toolOptions: { ...toolOptions, multiSelect: undefined },
+    })),
   setFloorId: (floorId) => set({ floorId }),
   activateTool: (toolId) =>
     set(({ selection }) => ({
@@ -66,6 +73,12 @@ export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
     set(({ toolOptions }) => ({ toolOptions: { ...toolOptions, [toolId]: options } })),
   setSelection: (selection) => set({ selection }),
   selectElement: (element) => set({ toolId: 'select', selection: element }),
+  selectElements: (elements) =>
+    set(({ toolOptions }) => ({
+      toolId: 'multiSelect',
+      selection: null,
+      toolOptions: { ...toolOptions, multiSelect: { elements } },
+    })),
   focusElement: (element, floorId) =>
     set({ floorId, toolId: 'select', selection: element, focusRequest: element }),
   releaseFocus: () => set({ focusRequest: null }),

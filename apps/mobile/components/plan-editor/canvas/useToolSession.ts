@@ -1,13 +1,21 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { EditorTool, LengthInput, ToolContext, ToolEvent } from '@/lib/editor-tools/editorTool';
+import type {
+  EditorTool,
+  LengthInput,
+  ToolContext,
+  ToolEvent,
+  ToolInput,
+} from '@/lib/editor-tools/editorTool';
 import { getToolTransition } from '@/lib/editor-tools/toolTransition';
 import { useProjectStoreApi, useServices } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { useRunCommand } from '../useRunCommand';
 import { useToolFeedbackStore } from './toolFeedbackStore';
+
+const LONG_PRESS_DURATION_MS = 500;
 
 /** Runs the state machine of `tool` outside React state. Returns the function that sends it an event. */
 export function useToolSession(
@@ -30,8 +38,8 @@ export function useToolSession(
     useToolFeedbackStore.setState({ feedback: tool.getFeedback(state, context) });
   }, [tool, context]);
 
-  return useCallback(
-    (event) => {
+  const sendInput = useCallback(
+    (event: ToolInput) => {
       const session = sessionRef.current;
       const editor = useEditorStore.getState();
       if (event.type === 'pointerDown') {
@@ -39,13 +47,23 @@ export function useToolSession(
         editor.releaseFocus();
         editor.setFloorId(session.context.floorId);
       }
-      const { state, command, createdKind, floorId, selection, activatesSelect, lengthEdit } =
-        getToolTransition(session.tool, session.state, event, session.context);
+      const {
+        state,
+        command,
+        createdKind,
+        floorId,
+        selection,
+        selectedElements,
+        activatesSelect,
+        lengthEdit,
+      } = getToolTransition(session.tool, session.state, event, session.context);
+      if (event.type === 'longPress' && state !== session.state) haptics.playTick();
       const result = command && runCommand(command);
       session.state = result?.ok === false ? session.tool.initialState : state;
       if (floorId) editor.setFloorId(floorId);
-      if (selection && activatesSelect) editor.selectElement(selection);
-      else if (selection !== undefined) editor.setSelection(selection);
+      if (activatesSelect) editor.activateTool('select');
+      if (selectedElements) editor.selectElements(selectedElements);
+      if (selection !== undefined) editor.setSelection(selection);
       if (event.type === 'pointerUp') editor.setLengthEdit(lengthEdit ?? null);
       if (result?.ok) {
         session.context = { ...session.context, project: projectStore.getState().project };
@@ -57,9 +75,25 @@ export function useToolSession(
       const snapKey = feedback.preview?.snap?.key;
       if (snapKey && snapKey !== useToolFeedbackStore.getState().feedback.preview?.snap?.key)
         haptics.playTick();
-      const isPointerDown = event.type === 'pointerDown' || event.type === 'pointerMove';
+      const isPointerDown =
+        event.type === 'pointerDown' || event.type === 'pointerMove' || event.type === 'longPress';
       useToolFeedbackStore.setState({ feedback, pointerPoint: isPointerDown ? event.point : null });
     },
     [haptics, projectStore, runCommand],
+  );
+
+  const longPressTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(longPressTimerRef.current), []);
+  return useCallback(
+    (event) => {
+      clearTimeout(longPressTimerRef.current);
+      sendInput(event);
+      if (event.type === 'pointerDown')
+        longPressTimerRef.current = setTimeout(
+          () => sendInput({ ...event, type: 'longPress' }),
+          LONG_PRESS_DURATION_MS,
+        );
+    },
+    [sendInput],
   );
 }

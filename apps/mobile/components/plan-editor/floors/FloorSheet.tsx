@@ -18,6 +18,7 @@ import { Dialog, DraftField, FieldRow, LengthField, ListRow, Sheet } from '@/com
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
+import { SelectionRows } from '../selection/SelectionRows';
 import { TraceFloorRows } from '../trace/TraceFloorRows';
 import { useFloorName } from '../useElementNames';
 import { useRunCommand } from '../useRunCommand';
@@ -81,6 +82,7 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
           />
         </FieldRow>
         <TraceFloorRows floorId={floor.id} onClose={onClose} />
+        <SelectionRows floorId={floor.id} onClose={onClose} />
         {currentProject.floors.length > 1 && (
           <ListRow
             icon="trash-outline"

@@ -14,7 +14,8 @@ import { MaterialSwatch } from './MaterialSwatch';
 interface MaterialPickerProps {
   label: string;
   usage: MaterialUsage;
-  materialId: string;
+  /** Null if the edited elements have different materials. */
+  materialId: string | null;
   /** Choices that are not catalog materials, such as an object's original finish. */
   leadingOptions?: PictureOption<string>[];
   /** The materials in the row. The default is the common choices for `usage`. */
@@ -39,7 +40,7 @@ export function MaterialPicker({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const options = [...(leadingOptions ?? []), ...createMaterialOptions(featuredMaterials, language)];
-  if (!options.some((option) => option.value === materialId)) {
+  if (materialId !== null && !options.some((option) => option.value === materialId)) {
     options.unshift({
       value: materialId,
       label: findMaterial(materialId)?.name[language] ?? t('materials.unknown', { id: materialId }),

@@ -2,7 +2,7 @@ import { canMoveToFloor, deleteElement, duplicateElements, type ElementRef } fro
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, MoreSection, Sheet } from '@/components/ui';
+import { IconButton, ListRow, MoreSection, Sheet } from '@/components/ui';
 import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
@@ -40,6 +40,7 @@ export function ElementSheet({
   const runCommand = useRunCommand();
   const runUndoableCommand = useRunUndoableCommand();
   const setSelection = useEditorStore((state) => state.setSelection);
+  const selectElements = useEditorStore((state) => state.selectElements);
   const hasFloorChoice = useProject().floors.length > 1 && canMoveToFloor(element);
 
   function duplicateSelection(): void {
@@ -80,6 +81,13 @@ export function ElementSheet({
       }
     >
       {children}
+      <ListRow
+        icon={{ material: 'select-multiple' }}
+        title={t('selection.selectMore')}
+        trailing={null}
+        hasDivider={false}
+        onPress={() => selectElements([{ kind: element.kind, id: element.id }])}
+      />
       {(moreFields !== null || hasFloorChoice) && (
         <MoreSection>
           {moreFields}

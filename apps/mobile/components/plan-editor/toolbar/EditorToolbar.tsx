@@ -37,7 +37,7 @@ export function EditorToolbar({ isVertical, onHeightChange }: EditorToolbarProps
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const activeToolId = useEditorStore((state) => state.toolId);
+  const activeToolId = useEditorStore(({ toolId }) => (toolId === 'multiSelect' ? 'select' : toolId));
   const activateTool = useEditorStore((state) => state.activateTool);
   const [isGridOpen, setIsGridOpen] = useState(false);
 

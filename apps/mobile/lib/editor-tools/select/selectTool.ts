@@ -29,6 +29,8 @@ interface SelectState {
   result: DragResult | null;
   /** The first candidate of the previous gesture, if that was a tap. */
   previousCandidate: ElementRef | null;
+  /** The elements that lifting the finger selects after a long press. A drag discards them. */
+  heldElements?: ElementRef[];
 }
 
 type ManipulatorLookup = (kind: ElementKind) => ElementManipulator | undefined;
@@ -81,6 +83,7 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
   }
 
   function handleTap(state: SelectState, point: Point, context: EditorContext): ToolTransition<SelectState> {
+    if (state.heldElements) return { state: IDLE_STATE, selectedElements: state.heldElements };
     const { labels = [] } = getSelectionPreview(context);
     const command = findLockRelease(labels, point, context);
     if (command) return { state: IDLE_STATE, command };
@@ -105,11 +108,28 @@ export function createSelectTool(findManipulator: ManipulatorLookup): EditorTool
       if (event.type === 'pointerUp' && event.isTap) return handleTap(state, event.point, context);
       const result = typeof drag === 'function' ? drag(subtractVectors(event.point, event.downPoint)) : null;
       return event.type === 'pointerMove'
-        ? { state: { ...state, result } }
+        ? { state: { ...IDLE_STATE, drag, result } }
         : { state: IDLE_STATE, command: result?.command };
     },
 
-    getFeedback({ drag, result }, context) {
+    handleLongPress(state, point, context) {
+      const heldElements = getTapCandidates(point, context)
+        .slice(0, 1)
+        .map(({ kind, id }) => ({ kind, id }));
+      return { state: { ...state, heldElements } };
+    },
+
+    getFeedback({ drag, result, heldElements }, context) {
+      if (heldElements) {
+        const primitives = heldElements.map((element) =>
+          createOutlinePreview(getElementOutline(context.project, element)),
+        );
+        return {
+          hint: 'editor:hints.multiSelectRelease',
+          preview: { primitives },
+          allowsPan: drag === 'pan',
+        };
+      }
       if (result) return { hint: 'editor:hints.moveRelease', preview: result.preview };
       return {
         hint: context.selection || context.project.walls.length === 0 ? null : 'editor:hints.select',

@@ -1,7 +1,12 @@
 import { getBounds, getBoundsCenter } from '../../foundation/math/bounds';
 import type { Bounds, Point } from '../../foundation/math/point';
 import { TOLERANCE } from '../../foundation/math/scalar';
-import { createRotation, createTranslation, type PlanTransform } from '../../foundation/math/transform';
+import {
+  createReflection,
+  createRotation,
+  createTranslation,
+  type PlanTransform,
+} from '../../foundation/math/transform';
 import { getVectorLength } from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
 import {
@@ -16,16 +21,18 @@ import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
-import { alignStructure, getStructureFragments } from '../rooms/roomLayoutCommands';
+import { removeRoomDividers } from '../rooms/roomDividers';
+import { alignStructure, getStructureFragments, removeStructureWalls } from '../rooms/roomLayoutCommands';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { removeUnmountedObjects } from '../synchronization/syncMountedObjects';
 import { ELEMENT_EDITS } from './elementEdits';
 import { resolveElementSet, type ElementSet } from './elementSet';
+import { detachRoofs, preserveRoofDirections } from './roofSetEdits';
 
 /** Clear distance between a set of elements and its duplicate. */
 const DUPLICATE_GAP = 0.2;
 
-function getElementBounds(project: Project, elements: readonly ElementRef[]): Bounds {
+export function getElementBounds(project: Project, elements: readonly ElementRef[]): Bounds {
   return getBounds(elements.flatMap((element) => getElementOutline(project, element)));
 }
 
@@ -35,17 +42,21 @@ function getContents<Kind extends ElementKind>(project: Project, element: Elemen
 }
 
 /** Returns `elements` with their contents, and without the openings that their walls and rooms already carry. */
-function collectElementSet(project: Project, elements: readonly ElementRef[]): ElementSet {
+export function collectElementSet(project: Project, elements: readonly ElementRef[]): ElementSet {
   const set = resolveElementSet(
     project,
     elements.flatMap((element) => [element, ...getContents(project, element)]),
   );
   const fragments = getStructureFragments(project, set, createTranslation([0, 0]));
   const carriedIds = new Set(fragments.flatMap(({ openings }) => openings).map(({ id }) => id));
-  return { ...set, openings: set.openings.filter(({ id }) => !carriedIds.has(id)) };
+  return {
+    ...set,
+    roofs: detachRoofs(project, set),
+    openings: set.openings.filter(({ id }) => !carriedIds.has(id)),
+  };
 }
 
-/** Moves or rotates `elements` as one. An element that another of them carries moves once. */
+/** Moves, rotates or mirrors `elements` as one. An element that another of them carries moves once. */
 export const transformElements = defineCommand(
   (project: Project, elements: readonly ElementRef[], requestedTransform: PlanTransform) => {
     if (!elements.every((element) => findElement(project, element))) return rejectCommand('elementNotFound');
@@ -60,6 +71,7 @@ export const transformElements = defineCommand(
         (next) =>
           ELEMENT_EDITS[kind].transformSet(next, set, transform),
     );
+    if (transform.degrees !== 0) edits.push((next) => preserveRoofDirections(project, next, set, transform));
     const result = chainCommands(acceptEdit(project), ...edits);
     return result.ok ? acceptEdit(result.project) : result;
   },
@@ -76,8 +88,28 @@ export function rotateElement(
   degrees: number,
   center?: Point,
 ): CommandResult {
-  const pivot = center ?? getBoundsCenter(getElementBounds(project, [element]));
+  const pivot = center ?? getPivot(project, [element]);
   return transformElements(project, [element], createRotation(degrees, pivot));
+}
+
+/** Returns the center of the walls and rooms among `elements`, so that a house turns in place within its garden. */
+function getPivot(project: Project, elements: readonly ElementRef[]): Point {
+  const structure = elements.filter(({ kind }) => kind === 'wall' || kind === 'room');
+  return getBoundsCenter(getElementBounds(project, structure.length > 0 ? structure : elements));
+}
+
+/** Rotates `elements` counter-clockwise by `degrees` around their center. */
+export function rotateElements(
+  project: Project,
+  elements: readonly ElementRef[],
+  degrees: number,
+): CommandResult {
+  return transformElements(project, elements, createRotation(degrees, getPivot(project, elements)));
+}
+
+/** Exchanges east and west of the center of `elements`. The model of an object is not mirrored. */
+export function mirrorElements(project: Project, elements: readonly ElementRef[]): CommandResult {
+  return transformElements(project, elements, createReflection(getPivot(project, elements)[0]));
 }
 
 function findSingleCopyOffset<Kind extends ElementKind>(
@@ -135,3 +167,15 @@ function removeElement<Kind extends ElementKind>(project: Project, element: Elem
 }
 
 export const deleteElement = defineCommand(removeElement<ElementKind>);
+
+/** Deletes `elements` with their contents. Other rooms keep the walls and dividers that they share with a deleted room. */
+export const deleteElements = defineCommand((project: Project, elements: readonly ElementRef[]) => {
+  if (elements.length === 1) return removeElement(project, elements[0]);
+  if (!elements.every((element) => findElement(project, element))) return rejectCommand('elementNotFound');
+  const set = collectElementSet(project, elements);
+  const result = chainCommands(removeRoomDividers(project, set), (next) => removeStructureWalls(next, set));
+  if (!result.ok) return result;
+  return acceptEdit(
+    removeUnmountedObjects(project, removeEntities(result.project, Object.values(set).flat())),
+  );
+});

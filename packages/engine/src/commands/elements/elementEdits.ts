@@ -1,27 +1,9 @@
 import { getIntervalLength, getValueRange } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
-import {
-  transformAngle,
-  transformPoint,
-  transformPoints,
-  transformPose,
-  type PlanTransform,
-} from '../../foundation/math/transform';
-import {
-  getDirection,
-  getDotProduct,
-  getLeftNormal,
-  getVectorAngle,
-  scaleVector,
-} from '../../foundation/math/vector';
+import type { PlanTransform } from '../../foundation/math/transform';
+import { getDirection, getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
-import { getDownhillVector } from '../../geometry/terrain/featureAxis';
-import {
-  getWallDirection,
-  getWallStart,
-  mapWallAxis,
-  toWallCoordinates,
-} from '../../geometry/walls/wallAxis';
+import { getWallDirection, getWallStart, toWallCoordinates } from '../../geometry/walls/wallAxis';
 import { getWallRun } from '../../geometry/walls/wallCurves';
 import {
   toElementRefs,
@@ -29,13 +11,13 @@ import {
   type ElementKind,
   type ElementRef,
 } from '../../model/queries/elementRef';
-import type { Entity, EntityChanges } from '../../model/queries/entities';
+import type { Entity } from '../../model/queries/entities';
 import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
 import { type Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
+import { transformEntity } from '../entities/entityTransforms';
 import { insertEntities, updateEntities } from '../entities/entityWriters';
 import { findObjectCopyOffset } from '../objects/objectCommands';
 import { copyObjects, transformObjects } from '../objects/objectSetEdits';
@@ -73,7 +55,6 @@ interface ElementEdits<Item> {
 /** Returns the edits of a kind whose entities move without affecting others. */
 function createIndependentEdits<Name extends keyof ElementSet>(
   collectionName: Name,
-  getChanges: (entity: Entity<Name>, transform: PlanTransform) => EntityChanges<Name>,
 ): ElementEdits<Entity<Name>> {
   const getEntities = (set: ElementSet): Entity<Name>[] => set[collectionName];
   return {
@@ -81,32 +62,22 @@ function createIndependentEdits<Name extends keyof ElementSet>(
       updateEntities(
         project,
         collectionName,
-        new Map(getEntities(set).map((entity) => [entity.id, getChanges(entity, transform)])),
+        new Map(
+          getEntities(set).map((entity) => [entity.id, transformEntity(collectionName, entity, transform)]),
+        ),
       ),
     copySet: (project, set, transform, idMap) =>
       insertEntities(
         project,
         collectionName,
-        getEntities(set).map((entity) => ({
-          ...mapEntityIds(collectionName, entity, idMap),
-          ...getChanges(entity, transform),
-        })),
+        getEntities(set).map((entity) =>
+          transformEntity(collectionName, mapEntityIds(collectionName, entity, idMap), transform),
+        ),
       ),
     getContents: null,
     findCopyOffset: null,
     removeEntity: null,
   };
-}
-
-function transformDirection(direction: number | undefined, transform: PlanTransform): number | undefined {
-  return direction === undefined ? undefined : transformAngle(direction, transform);
-}
-
-/** A slope without a `direction` faces south, so it needs one to rotate. */
-function transformFeatureDirection(feature: TerrainFeature, transform: PlanTransform): number | undefined {
-  const isRotatedSlope = feature.kind === 'slope' && transform.degrees !== 0;
-  const defaultDirection = isRotatedSlope ? getVectorAngle(getDownhillVector(feature)) : undefined;
-  return transformDirection(feature.direction ?? defaultDirection, transform);
 }
 
 /** Slides the leading opening first, so that it leaves space for the others. An opening does not rotate. */
@@ -138,26 +109,28 @@ function findWallCopyOffset(project: Project, wall: Wall): Point {
   return scaleVector(getLeftNormal(getWallDirection(base)), -(DUPLICATE_WALL_GAP + wall.thickness + bulge));
 }
 
+/** Returns true if the walls of `set` move as one structure, without stretching the walls that they are joined to. */
+function isRigid({ rooms }: ElementSet, { isMirrored = false }: PlanTransform): boolean {
+  return rooms.length > 0 || isMirrored;
+}
+
 export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<Kind>> } = {
   wall: {
-    // Beside rooms, walls are part of one rigid structure.
-    transformSet: (project, { walls, rooms }, transform) =>
-      transformWalls(project, rooms.length === 0 ? walls : [], transform),
+    transformSet: (project, set, transform) =>
+      transformWalls(project, isRigid(set, transform) ? [] : set.walls, transform),
     copySet: null,
     getContents: (project, wall) => toElementRefs('wall', getWallRun(project, wall)),
     findCopyOffset: findWallCopyOffset,
     removeEntity: removeStretch,
   },
   divider: {
-    ...createIndependentEdits('dividers', ({ x1, y1, x2, y2 }, transform) =>
-      mapWallAxis({ x1, y1, x2, y2 }, (point) => transformPoint(point, transform)),
-    ),
+    ...createIndependentEdits('dividers'),
     findCopyOffset: (_, divider) =>
       scaleVector(getLeftNormal(getWallDirection(divider)), -DUPLICATE_WALL_GAP),
   },
   room: {
     transformSet: (project, set, transform) =>
-      set.rooms.length === 0
+      !isRigid(set, transform)
         ? acceptEdit(project)
         : chainCommands(transformRoomDividers(project, set, transform), (next) =>
             transformStructure(next, set, transform),
@@ -185,21 +158,11 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
     findCopyOffset: null,
     removeEntity: null,
   },
-  stair: createIndependentEdits('stairs', transformPose),
-  ramp: createIndependentEdits('ramps', (ramp, transform) => ({
-    path: transformPoints(ramp.path, transform),
-  })),
-  elevator: createIndependentEdits('elevators', transformPose),
-  roof: createIndependentEdits('roofs', (roof, transform) => ({
-    outline: transformPoints(roof.outline, transform),
-    holes: roof.holes?.map((hole) => transformPoints(hole, transform)),
-    direction: transformDirection(roof.direction, transform),
-    followsWalls: false,
-  })),
-  terrainFeature: createIndependentEdits('terrainFeatures', (feature, transform) => ({
-    polygon: transformPoints(feature.polygon, transform),
-    direction: transformFeatureDirection(feature, transform),
-  })),
+  stair: createIndependentEdits('stairs'),
+  ramp: createIndependentEdits('ramps'),
+  elevator: createIndependentEdits('elevators'),
+  roof: createIndependentEdits('roofs'),
+  terrainFeature: createIndependentEdits('terrainFeatures'),
   object: {
     transformSet: (project, { objects }, transform) => transformObjects(project, objects, transform),
     copySet: (project, { objects }, transform, idMap) => copyObjects(project, objects, transform, idMap),
@@ -208,17 +171,11 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
     removeEntity: null,
   },
   note: {
-    ...createIndependentEdits('notes', ({ position, arrowTip }, transform) => ({
-      position: transformPoint(position, transform),
-      arrowTip: arrowTip && transformPoint(arrowTip, transform),
-    })),
+    ...createIndependentEdits('notes'),
     findCopyOffset: () => [0, -DUPLICATE_ANNOTATION_DISTANCE],
   },
   dimension: {
-    ...createIndependentEdits('dimensions', ({ start, end }, transform) => ({
-      start: transformPoint(start, transform),
-      end: transformPoint(end, transform),
-    })),
+    ...createIndependentEdits('dimensions'),
     findCopyOffset: (_, { start, end }) =>
       scaleVector(getLeftNormal(getDirection(start, end)), DUPLICATE_ANNOTATION_DISTANCE),
   },

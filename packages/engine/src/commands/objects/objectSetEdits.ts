@@ -4,6 +4,7 @@ import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { chainCommands, type EditResult } from '../entities/editResult';
+import { transformEntity } from '../entities/entityTransforms';
 import { insertEntities, updateEntities } from '../entities/entityWriters';
 import { getHeightRule } from '../synchronization/syncObjectHeights';
 
@@ -17,7 +18,7 @@ export function transformObjects(
   return updateEntities(
     project,
     'objects',
-    new Map(movedObjects.map((object) => [object.id, transformPose(object, transform)])),
+    new Map(movedObjects.map((object) => [object.id, transformEntity('objects', object, transform)])),
   );
 }
 

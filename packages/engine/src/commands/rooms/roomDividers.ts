@@ -77,12 +77,16 @@ export function copyRoomDividers(project: Project, set: RoomSet, transform: Plan
   return mergeDividers(project, getTransformedDividers(project, set, transform));
 }
 
-/** Moves the dividers around the rooms of `set`. Other rooms keep the dividers that they share with them. */
-export function transformRoomDividers(project: Project, set: RoomSet, transform: PlanTransform): EditResult {
+/** Removes the dividers around the rooms of `set`. Other rooms keep the dividers that they share with them. */
+export function removeRoomDividers(project: Project, set: RoomSet): EditResult {
   const ownEdges = getCarriedEdges(project, set).filter(
     ({ neighbor }) => !neighbor || set.rooms.some(({ id }) => id === neighbor.id),
   );
-  return chainCommands(removeOpenEdges(project, ownEdges), (next) =>
+  return removeOpenEdges(project, ownEdges);
+}
+
+export function transformRoomDividers(project: Project, set: RoomSet, transform: PlanTransform): EditResult {
+  return chainCommands(removeRoomDividers(project, set), (next) =>
     mergeDividers(next, getTransformedDividers(project, set, transform)),
   );
 }

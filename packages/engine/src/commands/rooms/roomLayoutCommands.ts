@@ -3,12 +3,7 @@ import { findMinimum, groupItems } from '../../foundation/math/collections';
 import { getIntervalLength } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
-import {
-  createTranslation,
-  transformPoint,
-  transformRegion,
-  type PlanTransform,
-} from '../../foundation/math/transform';
+import { createTranslation, type PlanTransform } from '../../foundation/math/transform';
 import { addVectors, getDistance } from '../../foundation/math/vector';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getPartOpenings } from '../../geometry/openings/openingQueries';
@@ -23,13 +18,7 @@ import { findCutRooms, getSeparations } from '../../geometry/rooms/roomOverlaps'
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { getWallAlignment } from '../../geometry/snapping/wallAlignment';
 import { findEnclosure } from '../../geometry/walls/enclosures';
-import {
-  getWallLength,
-  getWallPoint,
-  getWallSegment,
-  mapWallAxis,
-  type WallAxis,
-} from '../../geometry/walls/wallAxis';
+import { getWallLength, getWallPoint, getWallSegment, type WallAxis } from '../../geometry/walls/wallAxis';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { getWallFaceDistance } from '../../geometry/walls/wallQueries';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
@@ -40,6 +29,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
+import { transformEntity } from '../entities/entityTransforms';
 import { insertEntities, updateEntities } from '../entities/entityWriters';
 import { acceptCommand, defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import {
@@ -84,7 +74,7 @@ function getWholeParts(walls: Wall[]): WallPart[] {
 }
 
 /** Removes the walls of a structure, except those that its rooms share with other rooms. */
-function removeStructureWalls(project: Project, { rooms, walls }: Structure): EditResult {
+export function removeStructureWalls(project: Project, { rooms, walls }: Structure): EditResult {
   const ownParts = rooms
     .flatMap((room) => getRoomBoundary(project, room))
     .filter((part) => !isShared(part, rooms));
@@ -105,8 +95,8 @@ export function getStructureFragments(
       intervals.map((interval) => sliceFragment(getWallFragment(project, wall), interval)),
     )
     .map(({ wall, openings }) => ({
-      wall: mapWallAxis(wall, (point) => transformPoint(point, transform)),
-      openings,
+      wall: transformEntity('walls', wall, transform),
+      openings: openings.map((opening) => transformEntity('openings', opening, transform)),
     }));
 }
 
@@ -166,7 +156,7 @@ export function removeRoom(project: Project, room: Room): EditResult {
 }
 
 function transformRooms(rooms: Room[], transform: PlanTransform): Room[] {
-  return rooms.map((room) => ({ ...room, ...transformRegion(room, transform) }));
+  return rooms.map((room) => transformEntity('rooms', room, transform));
 }
 
 function addTranslation(transform: PlanTransform, translation: Point): PlanTransform {
@@ -227,7 +217,9 @@ export function transformStructure(
   structure: Structure,
   transform: PlanTransform,
 ): EditResult {
-  const roomChanges = structure.rooms.map((room) => [room.id, transformRegion(room, transform)] as const);
+  const roomChanges = structure.rooms.map(
+    (room) => [room.id, transformEntity('rooms', room, transform)] as const,
+  );
   const removed = removeStructureWalls(project, structure);
   if (!removed.ok) return removed;
   const fragments = getStructureFragments(project, structure, transform);
@@ -265,10 +257,7 @@ export function copyStructure(
       })),
     }),
   );
-  const rooms = structure.rooms.map((room) => ({
-    ...mapEntityIds('rooms', room, idMap),
-    ...transformRegion(room, transform),
-  }));
+  const rooms = transformRooms(structure.rooms, transform).map((room) => mapEntityIds('rooms', room, idMap));
   return chainCommands(mergeFragments(project, fragments), (next) => insertEntities(next, 'rooms', rooms));
 }
 

@@ -5,7 +5,8 @@ import { intersectShapes } from '../../foundation/math/clipping';
 import { groupItems } from '../../foundation/math/collections';
 import type { Bounds, Point, Region } from '../../foundation/math/point';
 import { getRegionArea } from '../../foundation/math/polygon';
-import { sumBy } from '../../foundation/math/scalar';
+import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
+import { getDistance } from '../../foundation/math/vector';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { findFaceContacts } from '../walls/wallFaces';
@@ -50,6 +51,12 @@ export function areRegionsEqual(a: Region, b: Region): boolean {
   );
 }
 
+function createRegionIndex(regions: Region[]): RBush<Bounds & { region: Region }> {
+  return new RBush<Bounds & { region: Region }>().load(
+    regions.map((region) => ({ ...getBounds(region.polygon), region })),
+  );
+}
+
 function findEqualOutlines(rooms: Room[], regions: Region[]): Candidate[] {
   const roomsByStartPoint = groupItems(rooms, (room) => room.polygon[0].join());
   return regions.flatMap((region) => {
@@ -58,6 +65,21 @@ function findEqualOutlines(rooms: Room[], regions: Region[]): Candidate[] {
       ?.find(({ polygon }) => areRingsEqual(polygon, region.polygon));
     return room ? [{ room, region, score: 1 }] : [];
   });
+}
+
+/** Pairs a room that an edit rotated or mirrored with its region, whose polygon can start at another corner. */
+function findEqualCorners(rooms: Room[], regions: Region[]): Candidate[] {
+  const index = createRegionIndex(regions);
+  return rooms.flatMap((room) =>
+    index
+      .search(getBounds(room.polygon))
+      .filter(
+        ({ region: { polygon } }) =>
+          polygon.length === room.polygon.length &&
+          polygon.every((corner) => room.polygon.some((other) => getDistance(corner, other) < 2 * TOLERANCE)),
+      )
+      .map(({ region }) => ({ room, region, score: 1 })),
+  );
 }
 
 function getFaceKeys(region: Region, walls: Wall[]): string[] {
@@ -92,9 +114,7 @@ function findSharedFaces(
 
 /** Scores pairs by overlap area, so the larger part of a split and the larger room of a merge match first. */
 function findOverlaps(rooms: Room[], regions: Region[]): Candidate[] {
-  const index = new RBush<Bounds & { region: Region }>().load(
-    regions.map((region) => ({ ...getBounds(region.polygon), region })),
-  );
+  const index = createRegionIndex(regions);
   return rooms.flatMap((room) =>
     index
       .search(getBounds(room.polygon))
@@ -129,6 +149,7 @@ export function matchRooms(input: RoomMatchInput): Map<Room, Region> {
   }
 
   assignRegions(input.rooms, findEqualOutlines);
+  assignRegions(input.rooms, findEqualCorners);
   assignRegions(input.rooms, (rooms, regions) => findSharedFaces(rooms, regions, input));
   if (input.regions.length > input.rooms.length) assignRegions(input.detachedRooms, findRedrawnRooms);
   assignRegions(input.rooms, findOverlaps);
