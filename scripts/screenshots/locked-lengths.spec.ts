@@ -32,3 +32,23 @@ test('editor: locked lengths', async ({ page, editor }) => {
   await expect(page.getByText(locks.releaseAndApply_one)).toBeVisible();
   await saveScreenshot(page, 'locks-conflict');
 });
+
+test('editor: the overall size of a room with angled walls', async ({ page, editor }) => {
+  const { locks, walls } = getTexts();
+  await importProject(
+    page,
+    buildProjectWithWalls(
+      buildWallLoop([
+        [0, 0],
+        [6, 0],
+        [5, 4],
+        [1, 4],
+      ]),
+    ),
+  );
+  await editor.selectElementAt([3, 2]);
+  await page.getByRole('button', { name: new RegExp(`^${locks.lengths}`) }).tap();
+  await expect(editor.getField(walls.overallLength)).toBeVisible();
+  await editor.getView();
+  await saveScreenshot(page, 'locks-overall-size');
+});

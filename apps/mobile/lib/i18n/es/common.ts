@@ -55,6 +55,7 @@ export default {
     blockedByWalls: 'Los muros unidos no permiten esa medida',
     blockedByRooms: 'Otras estancias ocupan ese espacio',
     blockedByOpening: 'Hay una puerta o ventana en medio',
+    blockedByPier: 'Elimina la pilastra antes de curvar este muro',
     pierDoesNotFit: 'La pilastra no cabe entre las esquinas',
     openingDoesNotFit: 'El hueco no cabe en el muro',
     selfIntersectingOutline: 'El contorno no puede cruzarse consigo mismo',

@@ -15,6 +15,7 @@ type CommandErrorCode =
   | 'blockedByRooms'
   | 'lockConflict'
   | 'blockedByOpening'
+  | 'blockedByPier'
   | 'pierDoesNotFit'
   | 'openingDoesNotFit'
   | 'selfIntersectingOutline'

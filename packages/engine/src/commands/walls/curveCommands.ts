@@ -1,6 +1,7 @@
 import { createArc } from '../../foundation/math/arc';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getRunOpenings, layOutStraightWall } from '../../geometry/openings/curveLayout';
+import { getStretchPiers } from '../../geometry/walls/piers';
 import { getWallLength, getWallSegment, sliceWall } from '../../geometry/walls/wallAxis';
 import { findWallCurve, getCurveBase, getWallRun } from '../../geometry/walls/wallCurves';
 import { findWallGeometry } from '../../geometry/walls/wallGeometry';
@@ -50,6 +51,7 @@ export const bendWall = defineCommand((project: Project, { id, stretchIndex }: E
   const base = getBendBase(project, wall, stretchIndex);
   if (!isStraightSweep(base, sweep)) {
     const stretch = getWallStretch(project, wall, stretchIndex);
+    if (getStretchPiers(project, wall, stretch).length > 0) return rejectCommand('blockedByPier');
     return chainCommands(isolateInterval(project, wall, stretch), (next) => bendRun(next, base, sweep));
   }
   const chords = findWallCurve(project, id)?.chords;

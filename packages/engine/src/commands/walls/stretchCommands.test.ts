@@ -17,6 +17,7 @@ import { getWallStretches } from '../../geometry/walls/wallStretches';
 import type { ElementRef } from '../../model/queries/elementRef';
 import type { Project } from '../../model/schemas/projectSchema';
 import { deleteElement } from '../elements/elementCommands';
+import { setWallRadius } from './curveCommands';
 import {
   addBay,
   addPier,
@@ -186,6 +187,25 @@ describe('addPier', () => {
     const project = buildHouseWithPier();
     const result = unwrapProject(updateWall(project, project.walls.at(-1)!.id, { thickness: 0.2 }));
     expect(result.walls.at(-1)).toMatchObject({ y1: 0.2 });
+  });
+
+  test.each([
+    { stretchIndex: 0, expectedPierCount: 0 },
+    { stretchIndex: 1, expectedPierCount: 1 },
+  ])(
+    'is deleted only with its own stretch (stretch $stretchIndex)',
+    ({ stretchIndex, expectedPierCount }) => {
+      const { walls } = unwrapProject(
+        deleteElement(buildHouseWithPier(), { ...SOUTHWEST_FACADE, stretchIndex }),
+      );
+      expect(walls.filter(({ thickness }) => thickness === PIER.depth)).toHaveLength(expectedPierCount);
+    },
+  );
+
+  test('prevents its stretch from being curved', () => {
+    expect(setWallRadius(buildHouseWithPier(), SOUTHWEST_FACADE, 3)).toMatchObject({
+      error: { code: 'blockedByPier' },
+    });
   });
 
   test('refuses a pier that passes the next corner', () => {

@@ -15,6 +15,7 @@ import {
   getOpeningInterval,
   getWallOpenings,
 } from '../../geometry/openings/openingQueries';
+import { getStretchPiers } from '../../geometry/walls/piers';
 import {
   createWallAxis,
   getSideSign,
@@ -52,12 +53,13 @@ export interface PierOptions {
   cornerDistance: number;
 }
 
-/** Removes a stretch with its openings. The other stretches of `wall` stay. */
+/** Removes a stretch with its openings and piers. The other stretches of `wall` stay. */
 export function removeStretch(project: Project, wall: Wall, { stretchIndex }: ElementRef): EditResult {
   const stretch = getWallStretch(project, wall, stretchIndex);
+  const projectWithoutPiers = removeEntities(project, getStretchPiers(project, wall, stretch));
   return isWholeWall(wall, stretch)
-    ? acceptEdit(removeEntities(project, getWallRun(project, wall)))
-    : cutWall(project, wall, [stretch]);
+    ? acceptEdit(removeEntities(projectWithoutPiers, getWallRun(project, wall)))
+    : cutWall(projectWithoutPiers, wall, [stretch]);
 }
 
 /** Makes a stretch a wall of its own, which keeps the wall's id. */

@@ -1,5 +1,11 @@
 import { expandBounds } from '../../foundation/math/bounds';
-import { getValueRange, isInInterval, type Interval } from '../../foundation/math/interval';
+import {
+  getIntervalLength,
+  getValueRange,
+  intersectIntervals,
+  isInInterval,
+  type Interval,
+} from '../../foundation/math/interval';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
@@ -55,6 +61,12 @@ export function getPierIntervals(project: Project, wall: Wall): CoveredInterval[
   const body = findWallBody(project, wall.id);
   const piers = body ? getPiers(getFloorWallGraph(project, wall.floorId), body) : [];
   return piers.map((pier) => getCoveredInterval(wall, pier));
+}
+
+export function getStretchPiers(project: Project, wall: Wall, stretch: Interval): Wall[] {
+  return getPierIntervals(project, wall)
+    .filter((interval) => getIntervalLength(intersectIntervals(interval, stretch)) > TOLERANCE)
+    .map(({ coveringWall }) => coveringWall);
 }
 
 /** Returns the face with which `wall` stands against its host, if it is a pier. */
