@@ -20,7 +20,7 @@ const commandInput = fc.record({
 });
 type CommandInput = typeof commandInput extends fc.Arbitrary<infer Input> ? Input : never;
 
-interface CommandContext extends CommandInput {
+export interface CommandContext extends CommandInput {
   project: Project;
   floorId: string;
   wallId: string;
@@ -32,7 +32,7 @@ interface CommandContext extends CommandInput {
   selectItem: <Item>(items: readonly Item[]) => Item;
 }
 
-function createContext(project: Project, input: CommandInput): CommandContext {
+export function createContext(project: Project, input: CommandInput): CommandContext {
   const selectItem = <Item>(items: readonly Item[]) => items[input.index % items.length];
   const selectId = (entities: { id: string }[]) => selectItem(entities)?.id ?? 'missing';
   const floorId = selectId(project.floors);
@@ -164,7 +164,7 @@ const COMMANDS: Record<string, (context: CommandContext) => CommandResult> = {
   deleteElement: ({ project, element }) => engine.deleteElement(project, element),
 };
 
-type CommandStep = [commandName: string, input: CommandInput];
+export type CommandStep = [commandName: string, input: CommandInput];
 
 export const commandSequence: fc.Arbitrary<CommandStep[]> = fc.array(
   fc.tuple(fc.noBias(fc.constantFrom(...Object.keys(COMMANDS))), commandInput),

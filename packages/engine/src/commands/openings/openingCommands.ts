@@ -21,7 +21,7 @@ const POSITION_FIELDS = ['wallId', 'offset', 'width', 'sill', 'height'] as const
 const DUPLICATE_GAP = 0.3;
 
 /** Returns `result`, or a rejection if the opening with `openingId` does not fit its wall there. */
-export function validateFit(result: EditResult, openingId?: string): EditResult {
+function validateFit(result: EditResult, openingId?: string): EditResult {
   if (!result.ok) return result;
   const { project, createdId = '' } = result;
   const opening = findEntity(project, 'openings', openingId ?? createdId);
