@@ -181,7 +181,7 @@ export {
   getSortedFloors,
 } from './model/queries/floorQueries';
 export { numberRooms } from './model/queries/roomNumbers';
-export { getRoomUsages } from './model/queries/roomUsage';
+export { getRoomUsages, isUsableIndoorRoom } from './model/queries/roomUsage';
 export {
   findTraceImage,
   findVisibleTraceImage,

@@ -5,6 +5,7 @@ import {
   type FloorChanges,
   formatArea,
   getFloorGeometry,
+  isUsableIndoorRoom,
   MAX_NAME_LENGTH,
   roundCoordinate,
   SLAB_THICKNESS,
@@ -36,7 +37,10 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
   const applyCommand = useApplyCommand();
   const runCommand = useRunCommand();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const area = sumBy(getFloorGeometry(currentProject, floor.id).rooms, (room) => room.area);
+  const indoorRooms = getFloorGeometry(currentProject, floor.id).rooms.filter(({ room }) =>
+    isUsableIndoorRoom(room),
+  );
+  const area = sumBy(indoorRooms, (room) => room.area);
 
   function changeFloor(changes: FloorChanges): CommandResult {
     return applyCommand((project) => updateFloor(project, floor.id, changes));
