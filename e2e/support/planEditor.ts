@@ -6,6 +6,9 @@ import { test as base } from './fixtures';
 import { getButton, getTexts } from './projects';
 import type { ScreenPoint, TouchInput } from './touch';
 
+/** A sheet measures its content and then itself before the canvas starts to move clear of it. */
+const SHEET_LAYOUT_FRAME_COUNT = 5;
+
 /** Drives the plan editor by touch. Points are plan coordinates in meters. */
 export class PlanEditor {
   readonly canvas: Locator;
@@ -21,7 +24,8 @@ export class PlanEditor {
   async getView() {
     let label = '';
     await expect(async () => {
-      const previousLabel = label;
+      const previousLabel = await this.canvas.getAttribute('aria-label');
+      for (let index = 0; index < SHEET_LAYOUT_FRAME_COUNT; index++) await this.touch.waitForFrame();
       label = (await this.canvas.getAttribute('aria-label'))!;
       expect(await this.canvas.getAttribute('aria-busy')).not.toBe('true');
       expect(label).toBe(previousLabel);

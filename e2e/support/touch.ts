@@ -88,7 +88,7 @@ export class TouchInput {
     );
   }
 
-  private async waitForFrame() {
+  async waitForFrame() {
     await this.page.evaluate(() => new Promise(requestAnimationFrame));
   }
 }

@@ -98,7 +98,7 @@ describe('PlanEditorScreen', () => {
     await renderEditor();
     await pressButtons(/^Review/);
     await pressButtons('Show the upper room');
-    expect(screen.getByRole('heading', { name: 'Room' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Room 2' })).toBeOnTheScreen();
   });
 
   it('opens the floor of an element that another screen links to', async () => {
