@@ -68,10 +68,11 @@ export class PlanEditor {
     await this.closeSheet();
     const chip = getButton(this.page, floorName);
     const listButton = getButton(this.page, getTexts().editor.floors.all);
-    await chip.or(listButton).first().waitFor();
-    if (await chip.isVisible()) return chip.tap();
-    await listButton.tap();
-    await this.page.getByRole('radio', { name: floorName }).tap();
+    const listRow = this.page.getByRole('radio', { name: floorName });
+    const activeChip = getButton(this.page, getTexts().editor.floors.edit.replace('{{name}}', floorName));
+    await chip.or(listButton).first().tap();
+    await listRow.or(activeChip).waitFor();
+    if (await listRow.isVisible()) await listRow.tap();
   }
 
   async tapPoints(...points: Point[]) {

@@ -61,7 +61,10 @@ export function FloorSelector(): ReactNode {
   }
 
   return (
-    <View style={styles.floors} onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={[styles.floors, rowWidth === Infinity && styles.unmeasured]}
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+    >
       {visibleFloors.map(renderChip)}
       {visibleFloors.length < floors.length ? (
         <Chip label="…" accessibilityLabel={t('floors.all')} onPress={() => setOpenSheet('list')} />
@@ -103,4 +106,5 @@ export function FloorSelector(): ReactNode {
 
 const styles = StyleSheet.create({
   floors: { flex: 1, flexDirection: 'row', gap: CHIP_GAP, marginLeft: spacing.md, pointerEvents: 'box-none' },
+  unmeasured: { opacity: 0 },
 });
