@@ -1,3 +1,4 @@
+import { addTestNote } from '@test/builders/annotations';
 import { buildRectangleProject } from '@test/builders/projects';
 import { createEditorContext, ToolDriver } from '@test/editor-tools/toolDriver';
 
@@ -34,6 +35,12 @@ describe('findCoveredTexts', () => {
 
   it('hides nothing under a measurement on the free floor', () => {
     expect(getHiddenTexts(getMeasurementPreview(2))).toEqual([]);
+  });
+
+  it('keeps the text of a covered note', () => {
+    const annotatedProject = addTestNote(project, 'Boiler', { position: [1, 2.5] });
+    const plan = createEditorPlan(createEditorContext(annotatedProject), { getRoomName: () => 'Room' });
+    expect(findCoveredTexts(plan.primitives, [{ minX: 0.9, minY: 2.4, maxX: 1.1, maxY: 2.6 }])).toEqual([]);
   });
 
   it('hides the label under a corner of an outline', () => {

@@ -43,10 +43,14 @@ const getPlanTexts = memoizeByReference((primitives: Primitive[]) =>
   primitives
     .map((primitive) => (primitive.type === 'dimension' ? getDimensionText(primitive) : primitive))
     .filter((primitive) => primitive.type === 'text')
+    .filter(({ layer }) => layer !== 'notes')
     .map((text) => ({ text, bounds: getTextBounds(text), roomId: text.layer === 'rooms' && text.elementId })),
 );
 
-/** Returns the texts of the plan's `primitives` under `coveredBounds`. A room's label counts as a whole. */
+/**
+ * Returns the texts of the plan's `primitives` under `coveredBounds`. A room's label counts as a whole. Notes are
+ * excluded, because their frames stay visible.
+ */
 export function findCoveredTexts(primitives: Primitive[], coveredBounds: Bounds[]): TextPrimitive[] {
   if (coveredBounds.length === 0) return [];
   const planTexts = getPlanTexts(primitives);

@@ -36,7 +36,10 @@ export function StretchActions({ element, geometry }: StretchActionsProps): Reac
   }
 
   function openUpSelection(): void {
-    const result = runUndoableCommand((project) => openUpStretch(project, element), t('openedUp'));
+    const result = runUndoableCommand(
+      (project) => openUpStretch(project, element),
+      t(isCurved ? 'curve.openedUp' : 'openedUp'),
+    );
     if (result.ok) setSelection(null);
   }
 

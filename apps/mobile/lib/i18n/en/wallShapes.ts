@@ -12,6 +12,7 @@ export default {
     title: 'Curved wall',
     radius: 'Radius',
     bend: 'Curve',
+    openedUp: 'Curve replaced with a straight divider',
     straighten: 'Straighten',
   },
   openUp: 'Open up',

@@ -14,6 +14,7 @@ export default {
     title: 'Muro curvo',
     radius: 'Radio',
     bend: 'Curvar',
+    openedUp: 'Curva sustituida por un separador recto',
     straighten: 'Enderezar',
   },
   openUp: 'Abrir',

@@ -4,7 +4,12 @@ import {
   GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
-import { buildCurvedRoom, buildFourRoomHouse, CURVED_WALL } from '@test/builders/wallShapes';
+import {
+  buildCurvedRoom,
+  buildFourRoomHouse,
+  buildRoundedHouse,
+  CURVED_WALL,
+} from '@test/builders/wallShapes';
 
 import { getArcMidpoint } from '../../foundation/math/arc';
 import type { Point } from '../../foundation/math/point';
@@ -155,6 +160,24 @@ describe('a curve is edited as one wall', () => {
   test('keeps its room when it is opened up', () => {
     const project = unwrapProject(openUpStretch(buildCurvedRoom(), CURVED_WALL));
     expect([project.walls.length, project.rooms.length]).toEqual([3, 1]);
+  });
+
+  test('becomes one straight divider when it is opened up', () => {
+    const { dividers } = unwrapProject(openUpStretch(buildRoundedHouse(), CURVED_WALL));
+    expect(dividers).toMatchObject([{ x1: 0, y1: 0, x2: 6, y2: 0 }]);
+  });
+
+  test('keeps the rooms on both sides when it is opened up', () => {
+    const spine = { kind: 'wall', id: 'spine', stretchIndex: 0 } as const;
+    const project = unwrapProject(bendWall(buildFourRoomHouse(), spine, 1));
+    const { rooms } = unwrapProject(openUpStretch(project, spine));
+    expect(rooms.map(({ id }) => id).sort()).toEqual(project.rooms.map(({ id }) => id).sort());
+  });
+
+  test('cannot be opened up if a straight divider would remove its room', () => {
+    const input = { floorId: GROUND_FLOOR_ID, start: [0, 0] as Point, end: [6, 0] as Point };
+    const project = unwrapProject(addWall(buildCurvedRoom(), input));
+    expect(openUpStretch(project, CURVED_WALL)).toMatchObject({ error: { code: 'blockedByWalls' } });
   });
 
   test('its duplicate is a whole curve with another arcId', () => {

@@ -7,16 +7,17 @@ import {
   buildWindow,
   unwrapProject,
 } from '@test/builders/projects';
-import { buildFourRoomHouse } from '@test/builders/wallShapes';
+import { buildFourRoomHouse, buildRoomWithPier } from '@test/builders/wallShapes';
 
 import type { Point } from '../../foundation/math/point';
-import { getRegionArea } from '../../foundation/math/polygon';
-import { rotatePoint } from '../../foundation/math/vector';
+import { getPolygonEdges, getRegionArea } from '../../foundation/math/polygon';
+import { getDistance, rotatePoint } from '../../foundation/math/vector';
 import { getWallLength } from '../../geometry/walls/wallAxis';
 import { getWallStretches } from '../../geometry/walls/wallStretches';
 import type { ElementRef } from '../../model/queries/elementRef';
 import type { Project } from '../../model/schemas/projectSchema';
 import { deleteElement } from '../elements/elementCommands';
+import { setRoomEdgeLength } from '../rooms/setRoomEdgeLength';
 import { setWallRadius } from './curveCommands';
 import {
   addBay,
@@ -218,5 +219,50 @@ describe('addPier', () => {
     expect(addPier(buildFourRoomHouse(), WEST_SPINE, PIER)).toMatchObject({
       error: { code: 'blockedByOpening' },
     });
+  });
+});
+
+describe('a pier in a corner', () => {
+  const matchAxis = (x1: number, x2: number, y: number = 0.3) => ({
+    x1: expect.closeTo(x1),
+    x2: expect.closeTo(x2),
+    y1: expect.closeTo(y),
+    y2: expect.closeTo(y),
+  });
+
+  test.each([-1, 0.5, 2])('keeps its width when the side wall at its start moves by %d m', (distance) => {
+    const { walls } = unwrapProject(moveWall(buildRoomWithPier(0), 'wall-3', [distance, 0]));
+    expect(walls.at(-1)).toMatchObject(matchAxis(0.1 + distance, 1.3 + distance));
+  });
+
+  test('keeps its width when the side wall at its end moves', () => {
+    const { walls } = unwrapProject(moveWall(buildRoomWithPier(4.6), 'wall-1', [1, 0]));
+    expect(walls.at(-1)).toMatchObject(matchAxis(5.7, 6.9));
+  });
+
+  test.each([0.1, 0.4])('keeps its width when the side wall becomes %d m thick', (thickness) => {
+    const { walls } = unwrapProject(updateWall(buildRoomWithPier(0), 'wall-3', { thickness }));
+    expect(walls.at(-1)).toMatchObject(matchAxis(thickness / 2, thickness / 2 + 1.2));
+  });
+
+  test.each([
+    { edgeIndex: 2, length: 4.6, thickness: 0.1 },
+    { edgeIndex: 2, length: 4.6, thickness: 0.4 },
+    { edgeIndex: 4, length: 5.8, thickness: 0.1 },
+    { edgeIndex: 4, length: 5.8, thickness: 0.4 },
+  ])(
+    'keeps its width and a lock of $length m when the side wall becomes $thickness m thick',
+    ({ edgeIndex, length, thickness }) => {
+      const project = buildRoomWithPier(0);
+      const lockedProject = unwrapProject(setRoomEdgeLength(project, project.rooms[0].id, edgeIndex, length));
+      const [room] = unwrapProject(updateWall(lockedProject, 'wall-3', { thickness })).rooms;
+      const edgeLengths = getPolygonEdges(room.polygon).map((edge) => getDistance(...edge));
+      expect([edgeLengths[0], edgeLengths[edgeIndex]]).toEqual([expect.closeTo(1.2), expect.closeTo(length)]);
+    },
+  );
+
+  test('follows its wall into the room', () => {
+    const { walls } = unwrapProject(moveWall(buildRoomWithPier(0), 'wall-0', [0, 1]));
+    expect(walls.at(-1)).toMatchObject(matchAxis(0.1, 1.3, 1.3));
   });
 });

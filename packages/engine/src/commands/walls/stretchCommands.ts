@@ -9,6 +9,7 @@ import {
 import type { Point } from '../../foundation/math/point';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { areParallel, getDirection } from '../../foundation/math/vector';
+import { layOutStraightWall } from '../../geometry/openings/curveLayout';
 import { getCornerDistances } from '../../geometry/openings/openingPlacement';
 import {
   getOpeningCenter,
@@ -24,7 +25,7 @@ import {
   sliceWall,
   type WallSide,
 } from '../../geometry/walls/wallAxis';
-import { findWallCurve, getWallRun } from '../../geometry/walls/wallCurves';
+import { findWallCurve, getCurveBase, getWallRun, type WallCurve } from '../../geometry/walls/wallCurves';
 import {
   findEndpointAt,
   findWallBody,
@@ -38,9 +39,11 @@ import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
-import { addEntities, addEntity, updateEntity } from '../entities/entityWriters';
+import { addEntity, updateEntity } from '../entities/entityWriters';
+import { replaceRun } from '../synchronization/curveWriters';
 import { defineCommand } from '../synchronization/defineCommand';
 import { removeUnmountedObjects } from '../synchronization/syncMountedObjects';
+import { syncFloorRooms } from '../synchronization/syncRooms';
 import { cutWall, isolateInterval, mergeFragments } from './wallFragments';
 import { applyWallAxes, isReversed, isTooShort, rejectShortWall } from './wallMoveCommands';
 
@@ -69,19 +72,35 @@ export const separateStretch = defineCommand((project: Project, { id, stretchInd
   return isolateInterval(project, wall, getWallStretch(project, wall, stretchIndex));
 });
 
-/** Replaces a stretch and its openings with a divider, so that the rooms on both sides remain. */
+function replaceWithDivider(project: Project, wall: Wall, element: ElementRef): EditResult {
+  const segment = getWallSegment(sliceWall(wall, getWallStretch(project, wall, element.stretchIndex)));
+  return chainCommands(
+    addEntity(project, 'dividers', { floorId: wall.floorId, ...createWallAxis(...segment) }),
+    (next) => removeStretch(next, wall, element),
+  );
+}
+
+/** Replaces `curve` with one straight divider between its ends, unless that removes a room. */
+function openUpCurve(project: Project, curve: WallCurve): EditResult {
+  const base = getCurveBase(curve);
+  const openings = curve.chords.flatMap(({ id }) => getWallOpenings(project, id));
+  return chainCommands(
+    replaceRun(removeEntities(project, openings), curve.chords, layOutStraightWall(base, [])),
+    (next) => replaceWithDivider(next, base, { kind: 'wall', id: base.id }),
+    (next) =>
+      syncFloorRooms(next, base.floorId, project).rooms.length < project.rooms.length
+        ? rejectCommand('blockedByWalls')
+        : acceptEdit(next),
+  );
+}
+
+/** Replaces a stretch or a curve, and its openings, with one divider, so that the rooms on both sides remain. */
 export const openUpStretch = defineCommand((project: Project, element: ElementRef) => {
   const wall = findEntity(project, 'walls', element.id);
   if (!wall) return rejectCommand('elementNotFound');
-  const stretch = getWallStretch(project, wall, element.stretchIndex);
-  const parts = findWallCurve(project, wall.id)?.chords ?? [sliceWall(wall, stretch)];
-  const dividers = parts.map((part) => ({
-    floorId: wall.floorId,
-    ...createWallAxis(...getWallSegment(part)),
-  }));
+  const curve = findWallCurve(project, wall.id);
   return chainCommands(
-    addEntities(project, 'dividers', dividers),
-    (next) => removeStretch(next, wall, element),
+    curve ? openUpCurve(project, curve) : replaceWithDivider(project, wall, element),
     (next) => acceptEdit(removeUnmountedObjects(project, next)),
   );
 });

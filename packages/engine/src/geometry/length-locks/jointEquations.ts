@@ -1,9 +1,9 @@
 import { groupItems } from '../../foundation/math/collections';
 import { subtractForms } from '../../foundation/math/linearSystem';
 import { type Point3 } from '../../foundation/math/point';
-import { areParallel, getLeftNormal } from '../../foundation/math/vector';
+import { areParallel, getCrossProduct, getLeftNormal } from '../../foundation/math/vector';
 import { getCrossProduct3, getDotProduct3 } from '../../foundation/math/vector3';
-import { getPiers } from '../walls/piers';
+import { findCornerEndpoint, getPiers } from '../walls/piers';
 import { toWallCoordinates } from '../walls/wallAxis';
 import type { WallBody, WallGraph } from '../walls/wallGraph';
 import { getFaceGrowth, type Thicknesses } from './movingEdges';
@@ -75,6 +75,14 @@ export function getRadiusEquations(joints: Joint[]): OffsetForm[] {
   return getCurveBodies(joints).flatMap(getTranslationEquations);
 }
 
+/** Returns the length of `pier` that the side wall of its corner covers with its new thickness. */
+function getCornerGrowth(pier: WallBody, thicknesses: Thicknesses): number {
+  const corner = findCornerEndpoint(pier);
+  const sideWall = corner && getJoint(corner).crossWalls[0];
+  if (!sideWall) return 0;
+  return getFaceGrowth(sideWall, thicknesses) / Math.abs(getCrossProduct(pier.direction, sideWall.direction));
+}
+
 /** Returns the equations with which each pier stays against its wall and keeps its width. */
 export function getPierEquations(graph: WallGraph, thicknesses: Thicknesses): OffsetForm[] {
   return graph.bodies.flatMap((host) =>
@@ -86,7 +94,7 @@ export function getPierEquations(graph: WallGraph, thicknesses: Thicknesses): Of
         { terms: getStepChange(host, pier).terms, constant: sideSign * growth },
         {
           terms: pier.endpoints.flatMap((endpoint) => getJointExtension(getJoint(endpoint)).terms),
-          constant: 0,
+          constant: -getCornerGrowth(pier, thicknesses),
         },
       ];
     }),

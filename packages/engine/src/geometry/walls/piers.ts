@@ -6,19 +6,30 @@ import {
   isInInterval,
   type Interval,
 } from '../../foundation/math/interval';
+import type { Point } from '../../foundation/math/point';
 import { TOLERANCE } from '../../foundation/math/scalar';
+import { intersectLines } from '../../foundation/math/segment';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import {
   createWallAxis,
+  getWallDirection,
   getWallLength,
   getWallPoint,
   getWallSegment,
   getWallStart,
+  sliceWall,
   toWallCoordinates,
   type WallSide,
 } from './wallAxis';
-import { findWallBody, getFloorWallGraph, type WallBody, type WallGraph } from './wallGraph';
+import {
+  findWallBody,
+  getFloorWallGraph,
+  getOppositeEndpoint,
+  type Endpoint,
+  type WallBody,
+  type WallGraph,
+} from './wallGraph';
 
 /** The part of one face of a wall that another wall covers. */
 export interface CoveredInterval extends Interval {
@@ -27,7 +38,7 @@ export interface CoveredInterval extends Interval {
 }
 
 /** A pier is a wall with unjoined ends that lies face to face with a longer wall, within its length. */
-function isPierOf(body: WallBody, host: WallBody): boolean {
+export function isPierOf(body: WallBody, host: WallBody): boolean {
   return (
     body.length < host.length &&
     body.endpoints.every(({ point, junction }) => {
@@ -79,6 +90,11 @@ export function findPierBack(project: Project, wall: Wall): CoveredInterval | un
   return host && getCoveredInterval(wall, host.wall);
 }
 
+function isBesideWall(wall: Wall, point: Point): boolean {
+  const extent = { start: -TOLERANCE, end: getWallLength(wall) + TOLERANCE };
+  return isInInterval(toWallCoordinates(wall, point)[0], extent);
+}
+
 /**
  * Returns `pier` against the same face of `nextHost` as it has on `host`, or unchanged if `nextHost` no longer reaches
  * it. A change of length does not slide it.
@@ -94,7 +110,32 @@ export function attachPier(pier: Wall, host: Wall, nextHost: Wall): Wall {
       (Math.sign(leftOffset) * (nextHost.thickness + pier.thickness)) / 2,
     );
   });
-  const extent = { start: -TOLERANCE, end: getWallLength(nextHost) + TOLERANCE };
-  const isOnHost = [start, end].every((point) => isInInterval(toWallCoordinates(nextHost, point)[0], extent));
+  const isOnHost = [start, end].every((point) => isBesideWall(nextHost, point));
   return isOnHost ? { ...pier, ...createWallAxis(start, end) } : pier;
+}
+
+/** Returns the end of `pier` that touches a side wall, if its other end is free. */
+export function findCornerEndpoint(pier: WallBody): Endpoint | undefined {
+  const hostedEndpoints = pier.endpoints.filter(({ hosts }) => hosts.length > 0);
+  return hostedEndpoints.length === 1 ? hostedEndpoints[0] : undefined;
+}
+
+/**
+ * Returns `pier` moved along its axis to the face of `nextSideWall`, or unchanged if that wall no longer reaches it.
+ * `corner` is its endpoint before the edit, which gives its width.
+ */
+export function slidePierToCorner(pier: Wall, corner: Endpoint, nextSideWall: Wall): Wall {
+  const [{ wall: sideWall }] = corner.hosts;
+  const sideSign = Math.sign(toWallCoordinates(sideWall, getOppositeEndpoint(corner).point)[1]);
+  const faceShift = (sideSign * (nextSideWall.thickness - sideWall.thickness)) / 2;
+  const crossing = intersectLines(
+    getWallStart(pier),
+    getWallDirection(pier),
+    getWallPoint(nextSideWall, 0, toWallCoordinates(sideWall, corner.point)[1] + faceShift),
+    getWallDirection(nextSideWall),
+  );
+  if (!crossing || !isBesideWall(nextSideWall, crossing)) return pier;
+  const { endpoints, length } = corner.body;
+  const start = toWallCoordinates(pier, crossing)[0] - (corner === endpoints[0] ? 0 : length);
+  return { ...pier, ...sliceWall(pier, { start, end: start + length }) };
 }

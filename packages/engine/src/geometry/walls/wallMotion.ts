@@ -14,6 +14,7 @@ import {
   subtractVectors,
 } from '../../foundation/math/vector';
 import type { Wall } from '../../model/schemas/wallSchema';
+import { findCornerEndpoint, isPierOf } from './piers';
 import { createWallAxis, getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from './wallAxis';
 import {
   findBodyCurve,
@@ -85,9 +86,19 @@ function applyMotion(motion: Motion, { wall, endpoints }: WallBody): Wall {
   return { ...wall, ...createWallAxis(points[0], points[1]) };
 }
 
-/** Extends or shortens the walls that end in `host`, so that they end in `nextHost`. */
-function moveHostedEndpoints(motion: Motion, host: WallBody, nextHost: Wall): void {
-  host.hostedEndpoints.forEach((endpoint) => {
+/** Returns the endpoints in `host` except those of piers in its corners, which `syncPiers` moves as a whole. */
+function getStretchableEndpoints(host: WallBody): Endpoint[] {
+  const isCornerPier = ({ body }: Endpoint): boolean =>
+    findCornerEndpoint(body) !== undefined &&
+    [...host.endpoints.flatMap(getNeighbors), ...host.hostedEndpoints.map((other) => other.body)].some(
+      (neighbor) => isPierOf(body, neighbor),
+    );
+  return host.hostedEndpoints.filter((endpoint) => !isCornerPier(endpoint));
+}
+
+/** Extends or shortens the walls that have `endpoints` in `host`, so that they end in `nextHost`. */
+function moveHostedEndpoints(motion: Motion, endpoints: Endpoint[], host: WallBody, nextHost: Wall): void {
+  endpoints.forEach((endpoint) => {
     const leftOffset = clampValue(
       toWallCoordinates(host.wall, endpoint.point)[1],
       -nextHost.thickness / 2,
@@ -145,7 +156,7 @@ function resolveMotion(motion: Motion): Wall[] {
     movedBodies.add(body);
     if (curve?.endpoints.includes(endpoint)) moveCurveJoints(motion, curve);
     if (!curve && body.hostedEndpoints.length > 0)
-      moveHostedEndpoints(motion, body, applyMotion(motion, body));
+      moveHostedEndpoints(motion, getStretchableEndpoints(body), body, applyMotion(motion, body));
   });
   return [...movedBodies].map((body) => applyMotion(motion, body));
 }
@@ -251,6 +262,8 @@ export function computeRunChange(bodies: WallBody[], nextRun: readonly Wall[]): 
 /** Returns the walls that must become longer to reach each `body` when it gets its new `thickness`. */
 export function computeThicknessChange(changes: { body: WallBody; thickness: number }[]): Wall[] {
   const motion: Motion = new Map();
-  changes.forEach(({ body, thickness }) => moveHostedEndpoints(motion, body, { ...body.wall, thickness }));
+  changes.forEach(({ body, thickness }) =>
+    moveHostedEndpoints(motion, body.hostedEndpoints, body, { ...body.wall, thickness }),
+  );
   return resolveMotion(motion);
 }
