@@ -4,10 +4,11 @@ import { groupItems } from '../../foundation/math/collections';
 import { subtractIntervals } from '../../foundation/math/interval';
 import { roundCoordinate, sumBy } from '../../foundation/math/scalar';
 import { getClippedOpeningSize, getWallOpenings } from '../../geometry/openings/openingQueries';
-import { findPierBack, getPierIntervals } from '../../geometry/walls/piers';
+import { findPierBack, getPierIntervals, hasPiers } from '../../geometry/walls/piers';
 import { getOppositeSide, WALL_SIDES } from '../../geometry/walls/wallAxis';
 import { findWallCurve } from '../../geometry/walls/wallCurves';
 import { getFloorWalls, type WallGeometry } from '../../geometry/walls/wallGeometry';
+import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import type { WallSpan } from '../../geometry/walls/wallSpans';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Opening } from '../../model/schemas/openingSchema';
@@ -47,6 +48,7 @@ function getStructureItems({ isExisting, materialId, buildingSystem }: Wall): Bu
 /** Returns the spans that take a finish: a pier's front and free ends, or the parts of a wall that no pier hides. */
 function getVisibleSpans(project: Project, geometry: WallGeometry): WallSpan[] {
   const { wall, startCut, endCut } = geometry;
+  if (!hasPiers(getFloorWallGraph(project, wall.floorId))) return geometry.left.concat(geometry.right);
   const pierBack = findPierBack(project, wall);
   if (pierBack) {
     const frontSpans = geometry[getOppositeSide(pierBack.side)];

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { expandBounds } from '../../foundation/math/bounds';
 import {
   getIntervalLength,
@@ -53,6 +54,12 @@ export function isPierOf(body: WallBody, host: WallBody): boolean {
     })
   );
 }
+
+export const hasPiers = memoizeByReference(({ bodies, index }: WallGraph): boolean =>
+  bodies
+    .filter(({ endpoints }) => endpoints.every(({ junction }) => junction.length === 1))
+    .some((body) => index.search(expandBounds(body, TOLERANCE)).some((host) => isPierOf(body, host))),
+);
 
 export function getPiers(graph: WallGraph, host: WallBody): Wall[] {
   return graph.index
