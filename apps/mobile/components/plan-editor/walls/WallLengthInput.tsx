@@ -65,5 +65,5 @@ export function WallLengthInput({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  field: { flex: 1, marginHorizontal: spacing.xs },
+  field: { flex: 1, marginLeft: spacing.sm },
 });

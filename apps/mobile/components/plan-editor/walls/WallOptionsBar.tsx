@@ -7,6 +7,7 @@ import { Chip, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { WALL_MODES, type WallToolOptions } from '@/lib/editor-tools/walls/wallToolOptions';
 import { useDisplayFormat } from '@/lib/hooks';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
 import type { OptionsBarProps } from '../editorProps';
@@ -22,6 +23,7 @@ export function WallOptionsBar({
 }: OptionsBarProps<WallToolOptions>): ReactNode {
   const { t } = useTranslation('walls');
   const displayFormat = useDisplayFormat();
+  const hasLargeText = useHasLargeText();
   const isDrawingChain = useToolFeedbackStore((state) => state.feedback.canFinish ?? false);
   const [isSizeSheetOpen, setIsSizeSheetOpen] = useState(false);
   if (isDrawingChain) return <WallLengthInput onLengthInput={onLengthInput} />;
@@ -31,14 +33,14 @@ export function WallOptionsBar({
     .join(' × ');
 
   return (
-    <View style={styles.row}>
+    <View style={hasLargeText ? styles.column : styles.row}>
       <SegmentedControl
         accessibilityLabel={t('mode')}
         options={WALL_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
         value={options.mode}
         onChange={(mode) => onOptionsChange({ ...options, mode })}
         isCompact
-        style={styles.modes}
+        style={!hasLargeText && styles.modes}
       />
       {options.mode !== 'divider' && (
         <Chip
@@ -62,5 +64,6 @@ export function WallOptionsBar({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.xs },
   modes: { flex: 1 },
 });
