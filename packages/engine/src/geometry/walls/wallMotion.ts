@@ -213,7 +213,10 @@ function shiftChain(motion: Motion, body: WallBody, delta: Point): void {
 export function computeWallMove(selection: WallBody[], delta: Point): Wall[] {
   const selectedBodies = new Set(selection);
   const bodies = selection.filter((body) => !findBodyCurve(body));
-  const shiftedBodies = new Set(bodies.flatMap((body) => [...getCollinearChain(body)]));
+  // The chain of a single wall has no corner.
+  const shiftedBodies = new Set(
+    bodies.length === 1 ? [] : bodies.flatMap((body) => [...getCollinearChain(body)]),
+  );
   const unconstrainedEndpoints = bodies
     .filter(({ endpoints }) => endpoints.flatMap(getNeighbors).every((other) => selectedBodies.has(other)))
     .flatMap(({ endpoints }) => endpoints);
