@@ -288,11 +288,8 @@ export {
   snapObjectToWall,
   type WallSnap,
 } from './geometry/object-placement/objectSnapping';
-export {
-  getBaseHeight,
-  getRestingHeight,
-  RESTING_TOLERANCE,
-} from './geometry/object-placement/objectSupport';
+export { getBaseHeight } from './geometry/object-placement/baseHeight';
+export { getRestingHeight, RESTING_TOLERANCE } from './geometry/object-placement/objectSupport';
 export {
   createItemTransform,
   getAxisScale,

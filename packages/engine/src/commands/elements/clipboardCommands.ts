@@ -4,7 +4,7 @@ import { roundCoordinate, sumBy, TOLERANCE } from '../../foundation/math/scalar'
 import { createTranslation } from '../../foundation/math/transform';
 import { getDistance } from '../../foundation/math/vector';
 import { getElementOutline, getFloorElements } from '../../geometry/elements/elementQueries';
-import { getBaseHeight } from '../../geometry/object-placement/objectSupport';
+import { getBaseHeight } from '../../geometry/object-placement/baseHeight';
 import { ELEMENT_COLLECTIONS, toElementRefs, type ElementRef } from '../../model/queries/elementRef';
 import { findEntity, getFloorEntities, type Entity } from '../../model/queries/entities';
 import { getFloor, getGroundFloor } from '../../model/queries/floorQueries';

@@ -1,6 +1,7 @@
 import { findCatalogItem } from '@atrio/catalog';
 
-import { findObjectsOver, getBaseHeightField } from '../../geometry/object-placement/objectSupport';
+import { getBaseHeightField } from '../../geometry/object-placement/baseHeight';
+import { findObjectsOver } from '../../geometry/object-placement/objectSupport';
 import { getMountingType } from '../../geometry/objects/objectGeometry';
 import { getAffectedFloors } from '../../model/queries/affectedFloors';
 import { getFloorEntities, type CollectionName } from '../../model/queries/entities';

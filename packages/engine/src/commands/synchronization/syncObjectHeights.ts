@@ -1,9 +1,6 @@
 import { clampValue, roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
-import {
-  getBaseHeight,
-  getRestingHeight,
-  RESTING_TOLERANCE,
-} from '../../geometry/object-placement/objectSupport';
+import { getBaseHeight } from '../../geometry/object-placement/baseHeight';
+import { getRestingHeight, RESTING_TOLERANCE } from '../../geometry/object-placement/objectSupport';
 import { findEntity } from '../../model/queries/entities';
 import { MAX_COORDINATE } from '../../model/schemas/limits';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';

@@ -5,21 +5,18 @@ import { getBounds, isPointInBounds } from '../../foundation/math/bounds';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Bounds, Point } from '../../foundation/math/point';
 import { createPointLookup, type PointLookup } from '../../foundation/math/pointLookup';
-import { isPointInAnyRegion, isPointInPolygon } from '../../foundation/math/polygon';
+import { isPointInPolygon } from '../../foundation/math/polygon';
 import { clampValue, roundCoordinate } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
-import { getGroundFloor } from '../../model/queries/floorQueries';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getFloorExtent } from '../floors/floorExtent';
 import {
   getHeightAboveFloor,
   getObjectOutline,
   getObjectSize,
   getObjectPlatforms,
 } from '../objects/objectGeometry';
-import type { HeightField } from '../terrain/reliefs';
-import { createTerrainHeightField } from '../terrain/terrainHeight';
+import { getBaseHeight } from './baseHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
 
 /** An object that is not necessarily part of a project. */
@@ -101,26 +98,6 @@ export function findSupportSurface(project: Project, object: ObjectDraft): Suppo
       footprintArea > getFootprintArea(object),
   );
   return findMinimum(supports, ({ height }) => -height);
-}
-
-/** Returns `getBaseHeight` for many objects of one project. */
-export const getBaseHeightField = memoizeByReference((project: Project) => {
-  const floor = getGroundFloor(project);
-  const builtRegions = project.floors
-    .filter(({ index }) => index <= floor.index)
-    .flatMap(({ id }) => getFloorExtent(project, id));
-  const getGroundHeight: HeightField =
-    project.terrainFeatures.length === 0 ? () => 0 : createTerrainHeightField(project, { ignoresPits: true });
-  return ({ floorId, x, y }: ObjectDraft): number => {
-    const center: Point = [x, y];
-    if (floorId !== floor.id || isPointInAnyRegion(center, builtRegions)) return 0;
-    return getGroundHeight(center) - floor.elevation;
-  };
-});
-
-/** Returns the height of the slab or terrain under `object`, above the elevation of its floor. */
-export function getBaseHeight(project: Project, object: ObjectDraft): number {
-  return getBaseHeightField(project)(object);
 }
 
 /** Returns the `z` at which `object` stands on what is under it, or hangs on its wall or ceiling. */
