@@ -2,7 +2,8 @@ import { findCatalogItem } from '@atrio/catalog';
 import * as engine from '@atrio/engine';
 import type { ElementRef, PlacedObject, Project, Room } from '@atrio/engine';
 
-import type { CommandContext } from '../arbitraries/commands';
+import type { CommandContext } from '../arbitraries/command-areas/commandDefinition';
+import { COMMANDS } from '../arbitraries/commands';
 
 /** An accepted command with its input. `project` is the project before it. */
 interface AppliedEdit extends CommandContext {
@@ -19,21 +20,8 @@ const MIN_FLOATING_GAP = 0.15;
 const MIN_WALL_PENETRATION = 0.07;
 const RELATIVE_QUANTITY_TOLERANCE = 0.001;
 
-const DELETING_COMMANDS = [
-  'deleteElement',
-  'deleteElements',
-  'deleteStretch',
-  'openUpStretch',
-  'deleteFloor',
-];
-const MOVING_COMMANDS = ['moveElement', 'rotateElement', 'moveElementToFloor'];
-const SET_MOVING_COMMANDS = ['transformElements', 'mirrorElements'];
-/** The commands that move walls by a typed value. Dragging a wall releases the locks that it changes. */
-const LOCK_KEEPING_COMMANDS = ['setRoomEdgeLength', 'setWallThickness', 'setBuildingSystem'];
-
-function getMovedElements({ commandName, element, elements }: AppliedEdit): ElementRef[] {
-  if (SET_MOVING_COMMANDS.includes(commandName)) return elements;
-  return MOVING_COMMANDS.includes(commandName) ? [element] : [];
+function getMovedElements(edit: AppliedEdit): ElementRef[] {
+  return COMMANDS[edit.commandName].getMovedElements?.(edit) ?? [];
 }
 
 /** Returns the versions before and after an edit of the entities that exist in both. */
@@ -47,11 +35,14 @@ function pairEntities<Item extends { id: string }>(items: Item[], editedItems: I
 
 function createCountInvariant(
   getCount: (project: Project) => number,
-  { adding, removing }: Record<'adding' | 'removing', string[]>,
+  kind: engine.ElementKind,
 ): EditInvariant {
   return ({ commandName, project, editedProject }) => {
     const change = getCount(editedProject) - getCount(project);
-    const isAllowed = change === 0 || (change > 0 ? adding : removing).includes(commandName);
+    const { addedKinds = [], getDeletedElements } = COMMANDS[commandName];
+    // A room template replaces the unedited template furniture of its neighbors.
+    const mayRemove = getDeletedElements || (kind === 'object' && commandName === 'addRoomTemplate');
+    const isAllowed = change === 0 || (change > 0 ? addedKinds.includes(kind) : mayRemove);
     return isAllowed ? [] : [`the count changed by ${change}`];
   };
 }
@@ -70,7 +61,7 @@ function checkLockedLengths(edit: AppliedEdit): string[] {
   const { commandName, project, editedProject, roomId } = edit;
   const [movedElement, ...otherElements] = getMovedElements(edit);
   const mustKeepLocks = ({ id }: Room): boolean =>
-    LOCK_KEEPING_COMMANDS.includes(commandName) || (id === movedElement?.id && otherElements.length === 0);
+    COMMANDS[commandName].keepsLockedLengths || (id === movedElement?.id && otherElements.length === 0);
   return pairEntities(project.rooms, editedProject.rooms)
     .filter(([room]) => mustKeepLocks(room) && !(commandName === 'setRoomEdgeLength' && room.id === roomId))
     .flatMap(([room, editedRoom]) =>
@@ -249,19 +240,12 @@ function checkQuantities({ editedProject, degrees, start }: AppliedEdit): string
 
 /** What must hold after every accepted command. */
 export const EDIT_INVARIANTS: Record<string, EditInvariant> = {
-  'openings are neither lost nor duplicated': createCountInvariant(({ openings }) => openings.length, {
-    adding: ['addOpening', 'addRoomTemplate', 'duplicateElements', 'pasteElements'],
-    removing: DELETING_COMMANDS,
-  }),
-  'objects are neither lost nor duplicated': createCountInvariant(({ objects }) => objects.length, {
-    adding: ['addRoomTemplate', 'duplicateElements', 'pasteElements'],
-    // A room template replaces the unedited template furniture of its neighbors.
-    removing: [...DELETING_COMMANDS, 'addRoomTemplate'],
-  }),
-  'named rooms are neither lost nor duplicated': createCountInvariant(countNamedRooms, {
-    adding: ['duplicateElements', 'pasteElements'],
-    removing: ['deleteElement', 'deleteElements', 'deleteFloor'],
-  }),
+  'openings are neither lost nor duplicated': createCountInvariant(
+    ({ openings }) => openings.length,
+    'opening',
+  ),
+  'objects are neither lost nor duplicated': createCountInvariant(({ objects }) => objects.length, 'object'),
+  'named rooms are neither lost nor duplicated': createCountInvariant(countNamedRooms, 'room'),
   'locked lengths hold': checkLockedLengths,
   'untouched rooms keep their shape': checkUntouchedRooms,
   'mounted objects follow their walls': checkMountedObjects,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { commandSequence, createCommand, createContext, type CommandStep } from '@test/arbitraries/commands';
+import { createContext } from '@test/arbitraries/command-areas/commandDefinition';
+import { commandSequence, createCommand, type CommandStep } from '@test/arbitraries/commands';
 import { buildIrregularHome, IRREGULAR_HOME_NAMES } from '@test/builders/irregularHomes';
 import { EDIT_INVARIANTS } from '@test/invariants/editInvariants';
 
