@@ -1,5 +1,5 @@
 import type { Primitive } from '@atrio/drawing';
-import type { Command, Point } from '@atrio/engine';
+import type { Command, PlacedObject, Point } from '@atrio/engine';
 
 import type { EditorContext, HandleMarker, PreviewLabel, ToolPreview } from './editorTool';
 
@@ -7,6 +7,8 @@ import type { EditorContext, HandleMarker, PreviewLabel, ToolPreview } from './e
 export interface DragResult {
   command: Command;
   preview: ToolPreview;
+  /** The state of a dragged object, which the 3D view displays in place of `preview`. */
+  draggedObject?: PlacedObject;
 }
 
 export interface ElementHandle extends HandleMarker {

@@ -3,23 +3,18 @@ import { type CommandResult, findEntity, type ObjectChanges, updateObject } from
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
 import { NoticeBanner } from '@/components/ui';
-import { getMaterialChoice } from '@/lib/catalog/objectMaterials';
 import { useApplyCommand, useLanguage, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../editorProps';
-import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { PoseFields } from '../properties/PoseFields';
 import { propertyStyles } from '../properties/propertyStyles';
 import { PoseRotationRow } from '../properties/RotationRow';
 import { ObjectElevationField } from './ObjectElevationField';
+import { ObjectMaterialPicker } from './ObjectMaterialPicker';
 import { ObjectSizeFields } from './ObjectSizeFields';
 import { ReplaceObjectButton } from './ReplaceObjectButton';
-
-/** The picker's value for the model's own colors. No material has an empty id. */
-const ORIGINAL_MATERIAL = '';
 
 export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('objects');
@@ -29,7 +24,6 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
   if (!object) return null;
 
   const item = findCatalogItem(object.catalogId);
-  const materialChoice = item && getMaterialChoice(item);
   const applyChanges = (changes: ObjectChanges): CommandResult =>
     applyCommand((project) => updateObject(project, elementId, changes));
 
@@ -50,24 +44,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
     >
       {!item && <NoticeBanner message={t('properties.unknownMessage')} style={propertyStyles.block} />}
       <ObjectSizeFields object={object} />
-      {materialChoice && (
-        <MaterialPicker
-          label={t(`properties.materialParts.${materialChoice.part}`)}
-          usage="object"
-          featuredMaterials={materialChoice.featuredMaterials}
-          materialId={object.materialId ?? ORIGINAL_MATERIAL}
-          leadingOptions={[
-            {
-              value: ORIGINAL_MATERIAL,
-              label: t('properties.originalMaterial'),
-              picture: <ItemThumbnail catalogId={item.id} />,
-            },
-          ]}
-          onSelect={(materialId) =>
-            applyChanges({ materialId: materialId === ORIGINAL_MATERIAL ? undefined : materialId })
-          }
-        />
-      )}
+      <ObjectMaterialPicker object={object} />
       <PoseRotationRow rotation={object.rotation} onRotate={(rotation) => applyChanges({ rotation })} />
     </ElementSheet>
   );

@@ -1,14 +1,13 @@
-import { canMoveToFloor, deleteElement, duplicateElements, type ElementRef } from '@atrio/engine';
-import type { ReactNode } from 'react';
+import { canMoveToFloor, type ElementRef } from '@atrio/engine';
+import { createContext, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow, MoreSection, Sheet } from '@/components/ui';
 import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
-import { useRunCommand } from '../useRunCommand';
-import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { ElementFloorChoice } from './ElementFloorChoice';
+import { useElementActions } from './useElementActions';
 
 interface ElementSheetProps {
   element: ElementRef;
@@ -26,6 +25,9 @@ interface ElementSheetProps {
 
 const MAX_HEIGHT_RATIO = 0.44;
 
+/** Provided by the 3D view, where closing a sheet keeps the selection and only one element can be selected. */
+export const SceneHostContext = createContext<{ closeSheet: () => void } | null>(null);
+
 /** The frame of every properties sheet, with Duplicate and Delete. The canvas keeps `element` clear of it. */
 export function ElementSheet({
   element,
@@ -37,24 +39,11 @@ export function ElementSheet({
   children,
 }: ElementSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
-  const runCommand = useRunCommand();
-  const runUndoableCommand = useRunUndoableCommand();
+  const sceneHost = useContext(SceneHostContext);
+  const { duplicateSelection, deleteSelection } = useElementActions(element, deletedMessage);
   const setSelection = useEditorStore((state) => state.setSelection);
   const selectElements = useEditorStore((state) => state.selectElements);
   const hasFloorChoice = useProject().floors.length > 1 && canMoveToFloor(element);
-
-  function duplicateSelection(): void {
-    const result = runCommand((project) => duplicateElements(project, [element]));
-    if (result.ok && result.createdId) setSelection({ kind: element.kind, id: result.createdId });
-  }
-
-  function deleteSelection(): void {
-    const result = runUndoableCommand(
-      (project) => deleteElement(project, element),
-      deletedMessage ?? t(`deleted.${element.kind}`),
-    );
-    if (result.ok) setSelection(null);
-  }
 
   return (
     <Sheet
@@ -62,7 +51,7 @@ export function ElementSheet({
       subtitle={subtitle}
       isModal={false}
       maxHeightRatio={MAX_HEIGHT_RATIO}
-      onClose={() => setSelection(null)}
+      onClose={sceneHost?.closeSheet ?? (() => setSelection(null))}
       headerActions={
         <>
           {headerAction}
@@ -81,13 +70,15 @@ export function ElementSheet({
       }
     >
       {children}
-      <ListRow
-        icon={{ material: 'select-multiple' }}
-        title={t('selection.selectMore')}
-        trailing={null}
-        hasDivider={false}
-        onPress={() => selectElements([{ kind: element.kind, id: element.id }])}
-      />
+      {!sceneHost && (
+        <ListRow
+          icon={{ material: 'select-multiple' }}
+          title={t('selection.selectMore')}
+          trailing={null}
+          hasDivider={false}
+          onPress={() => selectElements([{ kind: element.kind, id: element.id }])}
+        />
+      )}
       {(moreFields !== null || hasFloorChoice) && (
         <MoreSection>
           {moreFields}

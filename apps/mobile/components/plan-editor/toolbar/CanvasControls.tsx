@@ -1,15 +1,14 @@
 import type { Bounds } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui';
-import { radius, spacing } from '@/constants/theme';
-import { useProjectStore } from '@/lib/hooks';
-import { createThemedStyles, useTheme } from '@/lib/theme';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
 
 import { useToolFeedbackStore } from '../canvas/toolFeedbackStore';
-import { useRunHistoryStep } from './useRunHistoryStep';
+import { HistoryButtons } from './HistoryButtons';
 
 interface CanvasControlsProps {
   /** The part of the plan that no control covers. */
@@ -28,30 +27,12 @@ export function CanvasControls({
   children,
 }: CanvasControlsProps): ReactNode {
   const { shadows } = useTheme();
-  const styles = useStyles();
   const { t } = useTranslation(['editor', 'common']);
-  const { undo, redo, canUndo, canRedo } = useProjectStore((state) => state);
-  const runHistoryStep = useRunHistoryStep(visibleBounds);
   const canFinish = useToolFeedbackStore((state) => state.feedback.canFinish ?? false);
 
   return (
     <View style={styles.row}>
-      <View style={styles.history}>
-        <IconButton
-          icon="arrow-undo-outline"
-          label={t('common:actions.undo')}
-          isDisabled={!canUndo}
-          isRepeatable
-          onPress={() => runHistoryStep(undo, 'undone')}
-        />
-        <IconButton
-          icon="arrow-redo-outline"
-          label={t('common:actions.redo')}
-          isDisabled={!canRedo}
-          isRepeatable
-          onPress={() => runHistoryStep(redo, 'redone')}
-        />
-      </View>
+      <HistoryButtons visibleBounds={visibleBounds} />
       {children}
       {canFinish ? (
         <Button
@@ -68,7 +49,7 @@ export function CanvasControls({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -79,14 +60,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  history: {
-    flexDirection: 'row',
-    borderRadius: radius.card,
-    outlineWidth: 1,
-    outlineStyle: 'solid',
-    outlineOffset: -1,
-    outlineColor: colors.border,
-    backgroundColor: colors.surface,
-    ...shadows.floating,
-  },
-}));
+});

@@ -13,10 +13,12 @@ export function createObjectDragResult(
   annotations: Pick<ToolPreview, 'labels' | 'snap'>,
   { metersPerPoint }: EditorContext,
 ): DragResult {
+  const draggedObject = { ...object, ...changes };
   return {
+    draggedObject,
     command: (project) => updateObject(project, object.id, changes),
     preview: {
-      primitives: drawObject({ ...object, ...changes }, MIN_DETAIL_POINTS * metersPerPoint),
+      primitives: drawObject(draggedObject, MIN_DETAIL_POINTS * metersPerPoint),
       ...annotations,
     },
   };

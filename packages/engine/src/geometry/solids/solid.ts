@@ -51,6 +51,8 @@ export interface Solid {
   faces: Face[];
   /** True for an exterior wall and everything mounted in it. */
   isFacade?: boolean;
+  /** The wall that the solid hangs on. A view that removes that wall removes the solid too. */
+  hostWallId?: string;
   /** Set on a door leaf, whose `faces` describe the closed pose. */
   motion?: LeafMotion;
 }
