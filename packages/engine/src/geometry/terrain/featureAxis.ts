@@ -7,9 +7,15 @@ import {
   removeCollinearPoints,
 } from '../../foundation/math/polygon';
 import { getOutwardNormal } from '../../foundation/math/regionEdges';
-import { TOLERANCE } from '../../foundation/math/scalar';
+import { roundToStep, TOLERANCE } from '../../foundation/math/scalar';
 import type { Segment } from '../../foundation/math/segment';
-import { getDistance, getDotProduct, getUnitVector, interpolatePoint } from '../../foundation/math/vector';
+import {
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getUnitVector,
+  interpolatePoint,
+} from '../../foundation/math/vector';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
 
 /**
@@ -20,13 +26,19 @@ export function getDownhillVector(feature: TerrainFeature, destinations: Point[]
   if (feature.direction !== undefined) return getUnitVector(feature.direction);
   const getEdgeRank = (edge: Segment): number => {
     if (feature.kind === 'slope') return getOutwardNormal(edge)[1];
-    if (destinations.length === 0) return getDistance(...edge);
+    // Rounded, so that the choice between equal edges is the same at any rotation.
+    if (destinations.length === 0) return roundToStep(getDistance(...edge), TOLERANCE);
     const midpoint = interpolatePoint(...edge, 0.5);
     return Math.min(...destinations.map((destination) => getPolygonDistance(midpoint, destination)));
   };
   const corners = removeCollinearPoints(orientCounterClockwise(feature.polygon));
   const lowEdge = findMinimum(getPolygonEdges(corners), getEdgeRank);
   return lowEdge ? getOutwardNormal(lowEdge) : [0, -1];
+}
+
+/** Returns the direction of the first edge of `polygon`, which rotates with it. */
+export function getOutlineAxis(polygon: Point[]): Point {
+  return getDirection(polygon[0], polygon[1]);
 }
 
 /** The extent of a polygon along its downhill direction. */

@@ -1,14 +1,10 @@
-import {
-  doBoundsIntersect,
-  expandBounds,
-  getBounds,
-  getBoundsCenter,
-  isPointInBounds,
-} from '../../foundation/math/bounds';
-import type { Bounds, Point } from '../../foundation/math/point';
+import { doBoundsIntersect, expandBounds, getBounds, isPointInBounds } from '../../foundation/math/bounds';
+import { intersectShapes, offsetShapes, subtractShapes } from '../../foundation/math/clipping';
+import { createDistanceField } from '../../foundation/math/distanceField';
+import type { Bounds, Point, Region } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
 import { getPolygonDistance } from '../../foundation/math/polygon';
-import { clampValue, sumBy } from '../../foundation/math/scalar';
+import { clampValue, sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import {
   getBankProfile,
   getBankWidth,
@@ -23,6 +19,9 @@ export interface GradingPad {
   polygon: Point[];
   minElevation: number;
   maxElevation: number;
+  /** Returns the distance from `polygon`. */
+  getDistance: (point: Point) => number;
+  maxBankWidth: number;
   /** Contains the polygon, its level apron and its bank. */
   bounds: Bounds;
 }
@@ -32,13 +31,13 @@ const APRON_WIDTH = 1.5;
 
 function applyPad(
   height: number,
-  { polygon, minElevation, maxElevation, bounds }: GradingPad,
+  { getDistance, minElevation, maxElevation, bounds }: GradingPad,
   point: Point,
 ): number {
   if ((height >= minElevation && height <= maxElevation) || !isPointInBounds(point, bounds)) return height;
   const padHeight = clampValue(height, minElevation, maxElevation);
   const excessHeight = height - padHeight;
-  const bankDistance = getPolygonDistance(point, polygon) - APRON_WIDTH;
+  const bankDistance = getDistance(point) - APRON_WIDTH;
   return padHeight + excessHeight * getBankProfile(bankDistance / getBankWidth(excessHeight));
 }
 
@@ -51,14 +50,32 @@ export function createGradedHeightField(reliefs: Relief[], pads: GradingPad[]): 
 }
 
 /** Returns no pad where the ground is flat anyway. */
-function createPads(reliefs: Relief[], limits: Omit<GradingPad, 'bounds'>): GradingPad[] {
+function createPads(
+  reliefs: Relief[],
+  limits: Pick<GradingPad, 'polygon' | 'minElevation' | 'maxElevation'>,
+): GradingPad[] {
   const apronBounds = expandBounds(getBounds(limits.polygon), APRON_WIDTH);
   const nearbyReliefs = reliefs.filter(({ grid, feature }) =>
     doBoundsIntersect(grid.bounds, expandBounds(apronBounds, getBankWidth(feature.depthOrHeight))),
   );
   if (nearbyReliefs.length === 0) return [];
-  const maxBankHeight = sumBy(nearbyReliefs, ({ feature }) => Math.abs(feature.depthOrHeight));
-  return [{ ...limits, bounds: expandBounds(apronBounds, getBankWidth(maxBankHeight)) }];
+  const maxBankWidth = getBankWidth(sumBy(nearbyReliefs, ({ feature }) => Math.abs(feature.depthOrHeight)));
+  return [
+    {
+      ...limits,
+      getDistance: createDistanceField(limits.polygon),
+      maxBankWidth,
+      bounds: expandBounds(apronBounds, maxBankWidth),
+    },
+  ];
+}
+
+function doPolygonsTouch(a: Point[], b: Point[]): boolean {
+  return (
+    doBoundsIntersect(expandBounds(getBounds(a), TOLERANCE), getBounds(b)) &&
+    (a.some((point) => getPolygonDistance(point, b) < TOLERANCE) ||
+      intersectShapes(offsetShapes([a], TOLERANCE), [b]).length > 0)
+  );
 }
 
 /**
@@ -67,11 +84,15 @@ function createPads(reliefs: Relief[], limits: Omit<GradingPad, 'bounds'>): Grad
  */
 export function createGradingPads(reliefs: Relief[], site: TerrainSite): GradingPad[] {
   if (reliefs.length === 0) return [];
-  const buildingPads = site.foundations.flatMap(({ region: { polygon }, elevation }) => {
-    const bounds = getBounds(polygon);
-    const lowestFoundation = site.foundations.find(({ region }) =>
-      doBoundsIntersect(bounds, getBounds(region.polygon)),
-    );
+  // Overlapping banks depend on the order of their pads, so the order must not change when the site rotates.
+  const origin = reliefs[0].feature.polygon[0];
+  const foundations = [...site.foundations].sort(
+    (a, b) =>
+      a.elevation - b.elevation ||
+      getPolygonDistance(origin, a.region.polygon) - getPolygonDistance(origin, b.region.polygon),
+  );
+  const buildingPads = foundations.flatMap(({ region: { polygon }, elevation }) => {
+    const lowestFoundation = foundations.find(({ region }) => doPolygonsTouch(polygon, region.polygon));
     return createPads(reliefs, {
       polygon,
       minElevation: Math.min(lowestFoundation?.elevation ?? elevation, 0),
@@ -79,9 +100,24 @@ export function createGradingPads(reliefs: Relief[], site: TerrainSite): Grading
     });
   });
   const getGradedHeight = createGradedHeightField(reliefs, buildingPads);
-  const pitPads = site.pits.flatMap(({ polygon }) => {
-    const elevation = getGradedHeight(getBoundsCenter(getBounds(polygon)));
+  const pitPads = site.pits.flatMap(({ polygon, center }) => {
+    const elevation = getGradedHeight(center);
     return createPads(reliefs, { polygon, minElevation: elevation, maxElevation: elevation });
   });
   return [...buildingPads, ...pitPads];
+}
+
+/**
+ * Divides the ground that `pads` can change into the pads with their aprons, and rings around them. Each ring is
+ * wider than the last, because only a wide and therefore smooth bank reaches far from its pad.
+ */
+export function getGradingZones(pads: GradingPad[]): Region[][] {
+  const polygons = pads.map(({ polygon }) => polygon);
+  const maxBankWidth = Math.max(...pads.map((pad) => pad.maxBankWidth));
+  const distances = [0];
+  for (let distance = 0; distance < maxBankWidth; distances.push(distance))
+    distance = 2 * distance + getBankWidth(0);
+  return distances
+    .map((distance) => offsetShapes(polygons, APRON_WIDTH + distance))
+    .map((area, index, areas) => (index === 0 ? area : subtractShapes(area, areas[index - 1])));
 }

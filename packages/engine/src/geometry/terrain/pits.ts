@@ -1,6 +1,7 @@
 import { findCatalogItem } from '@atrio/catalog';
 
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { getBounds, getBoundsCenter } from '../../foundation/math/bounds';
 import type { Point } from '../../foundation/math/point';
 import { getFloorEntities } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
@@ -11,6 +12,7 @@ import { createItemTransform } from '../objects/objectGeometry';
 /** The hollow of an object that is sunk into the ground, such as a pool. */
 export interface Pit {
   polygon: Point[];
+  center: Point;
   bottomElevation: number;
 }
 
@@ -18,8 +20,12 @@ const findObjectPit = memoizeByReference((object: PlacedObject, floorElevation: 
   const groundCut = findCatalogItem(object.catalogId)?.groundCut;
   if (!groundCut) return undefined;
   const heightScale = object.scale * object.axisScale[2];
-  const polygon = groundCut.outline.map(createItemTransform(object));
-  return { polygon, bottomElevation: floorElevation + object.z - groundCut.depth * heightScale };
+  const toPlanFrame = createItemTransform(object);
+  return {
+    polygon: groundCut.outline.map(toPlanFrame),
+    center: toPlanFrame(getBoundsCenter(getBounds(groundCut.outline))),
+    bottomElevation: floorElevation + object.z - groundCut.depth * heightScale,
+  };
 });
 
 export function getPits(project: Project, floorId: string): Pit[] {

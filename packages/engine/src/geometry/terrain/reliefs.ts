@@ -1,12 +1,14 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { expandBounds, getBounds, isPointInBounds } from '../../foundation/math/bounds';
+import { createDistanceField } from '../../foundation/math/distanceField';
 import type { Point } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
-import { getPolygonDistance, getPolygonEdges, isPointInPolygon } from '../../foundation/math/polygon';
+import { getPolygonEdges, isPointInPolygon } from '../../foundation/math/polygon';
 import { clampValue, interpolateValue, TOLERANCE } from '../../foundation/math/scalar';
 import { getSegmentDistance } from '../../foundation/math/segment';
+import { getVectorAngle, rotatePoint } from '../../foundation/math/vector';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
-import { createFeatureAxis, getDownhillVector } from './featureAxis';
+import { createFeatureAxis, getDownhillVector, getOutlineAxis } from './featureAxis';
 import { createSampleGrid, getGridPoints, type SampleGrid } from './sampleGrid';
 import { TERRAIN_KIND_TRAITS } from './terrainKinds';
 
@@ -37,6 +39,7 @@ export function getBankProfile(ratio: number): number {
 function createSlopeRelief(feature: TerrainFeature): Relief {
   const { polygon, depthOrHeight: height } = feature;
   const { getDescentRatio } = createFeatureAxis(polygon, getDownhillVector(feature));
+  const getDistance = createDistanceField(polygon);
   const bankWidth = getBankWidth(height);
   const [topHeight, bottomHeight] = [Math.max(height, 0), Math.min(height, 0)];
   return {
@@ -44,8 +47,15 @@ function createSlopeRelief(feature: TerrainFeature): Relief {
     grid: createSampleGrid(expandBounds(getBounds(polygon), bankWidth)),
     getHeight: (point) =>
       interpolateValue(topHeight, bottomHeight, clampValue(getDescentRatio(point), 0, 1)) *
-      getBankProfile(1 - getPolygonDistance(point, polygon) / bankWidth),
+      getBankProfile(1 - getDistance(point) / bankWidth),
   };
+}
+
+/** Returns points that cover `polygon` and rotate with it. */
+function getAlignedGridPoints(polygon: Point[]): Point[] {
+  const degrees = getVectorAngle(getOutlineAxis(polygon));
+  const grid = createSampleGrid(getBounds(polygon.map((point) => rotatePoint(point, -degrees))));
+  return getGridPoints(grid).map((point) => rotatePoint(point, degrees));
 }
 
 function createMoundRelief(feature: TerrainFeature): Relief {
@@ -56,14 +66,13 @@ function createMoundRelief(feature: TerrainFeature): Relief {
     isPointInPolygon(point, polygon)
       ? 1 / edges.reduce((sum, edge) => sum + 1 / getSegmentDistance(point, edge[0], edge[1]), 0)
       : 0;
-  const grid = createSampleGrid(getBounds(polygon));
-  const peakDistance = getGridPoints(grid).reduce(
+  const peakDistance = getAlignedGridPoints(polygon).reduce(
     (distance, point) => Math.max(distance, getSmoothDistance(point)),
     TOLERANCE,
   );
   return {
     feature,
-    grid,
+    grid: createSampleGrid(getBounds(polygon)),
     // The cube flattens the foot of the mound into the lawn.
     getHeight: (point) => height * Math.min(getSmoothDistance(point) / peakDistance, 1) ** 3,
   };
