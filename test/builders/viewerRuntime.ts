@@ -19,11 +19,9 @@ export async function createRuntime({ project = buildGardenHouse(), mode = 'orbi
   const store = createViewerStore(getInitialSettings(project, 2027), mode);
   const runtime = new ViewerRuntime(store);
   const surface = createSurface();
-  const assets = createFileSceneAssets();
-  const buildScene = () => buildProjectScene(project, assets);
-  const scene = await buildScene();
+  const scene = await buildProjectScene(project, createFileSceneAssets());
   runtime.setScene(scene, 0.5);
   const detachSurface = runtime.attachSurface(surface);
   while (scene.runUploadStep(surface.renderer) !== null);
-  return { store, runtime, surface, detachSurface, scene, buildScene };
+  return { store, runtime, surface, detachSurface, scene };
 }

@@ -30,7 +30,7 @@ export function LiveScene({
   const styles = useStyles();
   const { t } = useTranslation('viewer');
   const { store, runtime } = useViewer();
-  const { scene, progress } = useProjectScene(onError);
+  const { scene, revision, progress } = useProjectScene(onError);
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('floor');
 
   useEffect(() => store.setState({ floorId: scope === 'floor' ? floorId : null }), [store, scope, floorId]);
@@ -44,8 +44,8 @@ export function LiveScene({
     isFramedRef.current = true;
   });
   useEffect(() => {
-    if (scene) frameScene();
-  }, [scene]);
+    if (revision > 0) frameScene();
+  }, [revision]);
 
   return (
     <>

@@ -88,9 +88,9 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
   const styles = useStyles();
   const { t } = useTranslation('viewer');
   const sceneViewRef = useRef<View>(null);
-  const { scene, progress } = useProjectScene(onError);
+  const { scene, revision, progress } = useProjectScene(onError);
   const capture = useMediaCapture(sceneViewRef);
-  useCoverCapture(scene);
+  useCoverCapture(revision);
 
   return (
     <View style={styles.workspace}>

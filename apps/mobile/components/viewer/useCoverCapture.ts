@@ -1,4 +1,3 @@
-import type { ProjectScene } from '@atrio/scene';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useProject, useProjectStore, useServices } from '@/lib/hooks';
@@ -7,12 +6,14 @@ import { captureCover } from '@/lib/viewer/coverCapture';
 import { useViewer } from './viewerContext';
 
 /** The first frame of a scene reaches the screen before its cover is rendered. */
-const CAPTURE_DELAY_MS = 300;
+const FIRST_CAPTURE_DELAY_MS = 300;
+/** A quick series of edits renders one cover. */
+const EDIT_CAPTURE_DELAY_MS = 1000;
 /** The 16:9 of a project's card, in pixels. iOS takes snapshots in whole points, so both sides are divisible by 6. */
 const COVER_SIZE = { width: 1080, height: 606 };
 
-/** Saves a picture of each new `scene` as the cover of the project's card. */
-export function useCoverCapture(scene: ProjectScene | null): void {
+/** Saves a picture of each `revision` of the scene as the cover of the project's card. */
+export function useCoverCapture(revision: number): void {
   const { fileStorage, sceneRecorder, thumbnailCache } = useServices();
   const { runtime } = useViewer();
   const projectId = useProject().id;
@@ -25,9 +26,10 @@ export function useCoverCapture(scene: ProjectScene | null): void {
   });
 
   useEffect(() => {
-    if (!scene) return;
+    if (revision === 0) return;
+    const delay = revision === 1 ? FIRST_CAPTURE_DELAY_MS : EDIT_CAPTURE_DELAY_MS;
     // After a failure, such as a full disk, the card keeps its previous picture.
-    const timer = setTimeout(() => void saveCover().catch(() => undefined), CAPTURE_DELAY_MS);
+    const timer = setTimeout(() => void saveCover().catch(() => undefined), delay);
     return () => clearTimeout(timer);
-  }, [scene]);
+  }, [revision]);
 }

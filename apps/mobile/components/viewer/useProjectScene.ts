@@ -12,9 +12,11 @@ import { createSceneAssets } from '@/lib/viewer/sceneAssets';
 import { useViewer, useViewerState } from './viewerContext';
 
 interface SceneStatus {
-  /** The latest finished scene. It stays on screen while the next one builds. */
+  /** Null until its first frame is drawn. */
   scene: ProjectScene | null;
-  /** From 0 to 1, or null while no build or upload runs. */
+  /** The number of states of the project that `scene` has displayed. */
+  revision: number;
+  /** From 0 to 1, or null while neither the first build nor an upload runs. */
   progress: number | null;
 }
 
@@ -26,7 +28,7 @@ function getGeometryFields(project: Project): unknown[] {
   return [project.floors, ...getBuiltCollections(project)];
 }
 
-/** Builds the scene of the open project, again after each edit, and frees it on unmount. */
+/** Builds the scene of the open project, updates it after each edit, and frees it on unmount. */
 export function useProjectScene(onError: (error: unknown) => void): SceneStatus {
   const { t } = useTranslation('viewer');
   const { runtime, store } = useViewer();
@@ -36,22 +38,35 @@ export function useProjectScene(onError: (error: unknown) => void): SceneStatus 
   const geometryFields = useProjectStore(useShallow((state) => getGeometryFields(state.project)));
   const [assets] = useState<AssetCache>(() => createSceneAssets(assetReader));
   const [scene, setScene] = useState<ProjectScene | null>(null);
+  const [revision, setRevision] = useState(0);
   const [buildProgress, setBuildProgress] = useState<number | null>(0);
   const uploadProgress = useViewerState((state) => state.uploadProgress);
 
-  const buildScene = useEffectEvent(async (signal: AbortSignal) => {
+  async function buildScene(signal: AbortSignal): Promise<void> {
+    if (runtime.getScene()) await runtime.updateProject(project, signal);
+    else {
+      const options = { signal, onProgress: setBuildProgress };
+      runtime.setScene(await buildProjectScene(project, assets, options), width / height);
+    }
+  }
+
+  /** Keeps the progress on screen until the first frame is drawn. */
+  async function revealScene(signal: AbortSignal): Promise<void> {
+    do {
+      await new Promise(requestAnimationFrame);
+      if (signal.aborted) return;
+    } while (store.getState().uploadProgress !== null);
+    const builtScene = runtime.getScene();
+    setScene(builtScene);
+    setBuildProgress(null);
+    if (builtScene?.contents.isSimplified) showToast({ tone: 'info', message: t('states.simplified') });
+  }
+
+  const displayProject = useEffectEvent(async (signal: AbortSignal) => {
     try {
-      const builtScene = await buildProjectScene(project, assets, { signal, onProgress: setBuildProgress });
-      runtime.setScene(builtScene, width / height);
-      // The progress stays on screen until the first frame is drawn.
-      do {
-        await new Promise(requestAnimationFrame);
-        if (signal.aborted) return;
-      } while (store.getState().uploadProgress !== null);
-      setScene(builtScene);
-      setBuildProgress(null);
-      if (builtScene.contents.isSimplified && !scene)
-        showToast({ tone: 'info', message: t('states.simplified') });
+      await buildScene(signal);
+      if (!scene) await revealScene(signal);
+      if (!signal.aborted) setRevision((previous) => previous + 1);
     } catch (error) {
       if (!signal.aborted) onError(error);
     }
@@ -59,7 +74,7 @@ export function useProjectScene(onError: (error: unknown) => void): SceneStatus 
 
   useEffect(() => {
     const controller = new AbortController();
-    void buildScene(controller.signal);
+    void displayProject(controller.signal);
     return () => controller.abort();
   }, [geometryFields]);
 
@@ -72,6 +87,6 @@ export function useProjectScene(onError: (error: unknown) => void): SceneStatus 
   );
 
   if (uploadProgress !== null)
-    return { scene, progress: interpolateValue(BUILD_PROGRESS, 1, uploadProgress) };
-  return { scene, progress: buildProgress === null ? null : BUILD_PROGRESS * buildProgress };
+    return { scene, revision, progress: interpolateValue(BUILD_PROGRESS, 1, uploadProgress) };
+  return { scene, revision, progress: buildProgress === null ? null : BUILD_PROGRESS * buildProgress };
 }

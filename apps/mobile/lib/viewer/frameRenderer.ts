@@ -83,19 +83,13 @@ export class FrameRenderer {
     };
   }
 
-  /**
-   * Draws a frame of `size` points unless the screen already shows it, and requests another if something moves.
-   * Returns true if the screen is then up to date.
-   */
-  drawFrame({ scene, rig }: ViewerContent, size: FrameSize): boolean {
+  /** Draws a frame of `size` points unless the screen already shows it, and requests another if something moves. */
+  drawFrame({ scene, rig }: ViewerContent, size: FrameSize): void {
     const surface = this.getSurface();
-    if (!surface || this.isSuspended || size.width * size.height === 0) return false;
+    if (!surface || this.isSuspended || size.width * size.height === 0) return;
     const uploadProgress = scene.runUploadStep(surface.renderer);
     if (uploadProgress !== this.store.getState().uploadProgress) this.store.setState({ uploadProgress });
-    if (uploadProgress !== null) {
-      surface.requestFrame();
-      return false;
-    }
+    if (uploadProgress !== null) return surface.requestFrame();
     const time = this.getTime();
     const seconds = Math.min(
       time - (this.previousFrameTime ?? time - FIRST_FRAME_SECONDS),
@@ -125,7 +119,6 @@ export class FrameRenderer {
       isCameraMoving || hasDoorMoved || isSheetMoving || scene.isAnimated() || this.onCameraSample !== null;
     this.previousFrameTime = needsFrame ? time : null;
     if (needsFrame) surface.requestFrame();
-    return true;
   }
 
   private getTime(): number {

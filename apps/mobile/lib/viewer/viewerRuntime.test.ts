@@ -1,3 +1,5 @@
+import { updateRoof } from '@atrio/engine';
+import { unwrapProject } from '@test/builders/projects';
 import { buildTownHouse } from '@test/builders/townHouse';
 import { createRuntime, createSurface, VIEW_SIZE } from '@test/builders/viewerRuntime';
 
@@ -105,11 +107,13 @@ describe('ViewerRuntime', () => {
     expect(surface.renderer.info.render.frame).toBe(1);
   });
 
-  it('frees the geometries of a replaced scene', async () => {
-    const { runtime, surface, buildScene } = await createRuntime();
+  it('frees the geometries that an edit replaces', async () => {
+    const { runtime, surface, scene } = await createRuntime();
     runtime.drawFrame(VIEW_SIZE);
     const geometryCount = surface.renderer.info.memory.geometries;
-    runtime.setScene(await buildScene(), 0.5);
+    await runtime.updateProject(
+      unwrapProject(updateRoof(scene.contents.project, 'roof-0', { overhang: 0.6 })),
+    );
     runtime.drawFrame(VIEW_SIZE);
 
     expect(surface.renderer.info.memory.geometries).toBe(geometryCount);
@@ -132,7 +136,7 @@ describe('the first frame on a GL context', () => {
   }
 
   function countUploadedImages({ renderer, scene }) {
-    const images = [...scene.contents.meshesByPart.values()].flatMap(({ material }) => [
+    const images = [...scene.meshesByPart.values()].flatMap(({ material }) => [
       material.map,
       material.normalMap,
     ]);

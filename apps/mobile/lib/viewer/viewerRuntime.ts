@@ -1,4 +1,4 @@
-import type { Point } from '@atrio/engine';
+import type { Point, Project } from '@atrio/engine';
 import {
   CameraRig,
   pickSurface,
@@ -37,8 +37,6 @@ function getOpenFace({ isXray, section, floorId }: ViewerState): 'top' | 'side' 
 export class ViewerRuntime {
   readonly frames: FrameRenderer;
   private content: ViewerContent | null = null;
-  /** Disposed after the next frame, so that the scene that replaces them reuses their shader programs. */
-  private replacedScenes: ProjectScene[] = [];
   private onSurfaceChange: (() => void) | null = null;
 
   constructor(readonly store: ViewerStore) {
@@ -46,13 +44,16 @@ export class ViewerRuntime {
     store.subscribe((state, previousState) => this.applyStateChange(state, previousState));
   }
 
-  /** Takes ownership of `scene`. `aspect` frames the first scene; later ones keep the camera. */
+  /** Takes ownership of `scene`, and frames it for a view of `aspect`. */
   setScene(scene: ProjectScene, aspect: number): void {
-    const { mode } = this.store.getState();
-    if (this.content) this.replacedScenes.push(this.content.scene);
-    this.content?.rig.setScene(scene);
-    this.content = { scene, rig: this.content?.rig ?? new CameraRig(scene, aspect, mode) };
+    this.content = { scene, rig: new CameraRig(scene, aspect, this.store.getState().mode) };
     this.configureScene();
+  }
+
+  /** Displays an edited `project`. It rejects as `ProjectScene.updateProject` does. */
+  async updateProject(project: Project, signal?: AbortSignal): Promise<void> {
+    await this.content?.scene.updateProject(project, signal);
+    this.frames.invalidateScreen();
   }
 
   getScene(): ProjectScene | null {
@@ -100,7 +101,7 @@ export class ViewerRuntime {
   }
 
   drawFrame(size: FrameSize): void {
-    if (this.content && this.frames.drawFrame(this.content, size)) this.disposeReplacedScenes();
+    if (this.content) this.frames.drawFrame(this.content, size);
   }
 
   /** Applies the store's settings to the scene, as they look in `mode`. */
@@ -115,7 +116,6 @@ export class ViewerRuntime {
   }
 
   dispose(): void {
-    this.disposeReplacedScenes();
     this.content?.scene.dispose();
     this.content = null;
     this.onSurfaceChange?.();
@@ -128,10 +128,5 @@ export class ViewerRuntime {
     if (openFace && openFace !== getOpenFace(previousState)) this.content?.rig.lookIntoRooms(openFace);
     if (!shallow(getSceneSettings(state), getSceneSettings(previousState))) this.configureScene();
     if (state.sheetInsets !== previousState.sheetInsets) this.frames.requestFrame();
-  }
-
-  private disposeReplacedScenes(): void {
-    for (const scene of this.replacedScenes) scene.dispose();
-    this.replacedScenes = [];
   }
 }

@@ -169,13 +169,21 @@ describe('walk mode', () => {
     expect(rig.getWalkLocation().floor).toBe(project.floors[0]);
   });
 
-  it('keeps its position when the scene is rebuilt', async () => {
-    const { rig } = await createRig('walk');
+  it('keeps its position after an edit', async () => {
+    const { scene, rig } = await createRig('walk');
     moveForward(rig, 3);
     const pose = rig.getPose();
-    rig.setScene(await buildProjectScene(buildGardenHouse(), createFileSceneAssets()));
+    await scene.updateProject(buildGardenHouse());
 
     expect(rig.getPose()).toEqual(pose);
+  });
+
+  it('stops at a wall whose door an edit has removed', async () => {
+    const { scene, rig } = await createRig('walk');
+    await scene.updateProject({ ...buildGardenHouse(), openings: [] });
+    moveForward(rig, 5);
+
+    expect(rig.getWalkLocation().isInBuilding).toBe(false);
   });
 });
 

@@ -1,4 +1,4 @@
-import { type Floor, type Point, scaleVector } from '@atrio/engine';
+import { type Floor, getVectorLength, type Point, scaleVector } from '@atrio/engine';
 import { MathUtils } from 'three';
 
 import { type CameraPose, interpolatePose } from '../display/cameraPose';
@@ -50,21 +50,13 @@ export class CameraRig {
   private transition: Transition | null = null;
 
   constructor(
-    private scene: ProjectScene,
+    private readonly scene: ProjectScene,
     private aspect: number,
     mode: CameraMode = 'orbit',
   ) {
     this.framedOrbit = this.computeFramedOrbit();
     this.orbitController = new OrbitController(this.framedOrbit);
     if (mode !== 'orbit') this.setMode(mode);
-  }
-
-  /** Keeps the view after the project was edited. */
-  setScene(scene: ProjectScene): void {
-    this.scene = scene;
-    if (this.firstPersonController instanceof WalkController) {
-      this.firstPersonController = this.createWalkController(this.firstPersonController);
-    }
   }
 
   getAspect(): number {
@@ -153,6 +145,7 @@ export class CameraRig {
       if (this.transition.elapsedTime >= this.transition.duration) this.transition = null;
       return true;
     }
+    this.updateWalkWorld();
     const { project, bounds } = this.scene.contents;
     return (this.firstPersonController ?? this.orbitController).advanceTime(
       seconds,
@@ -204,6 +197,14 @@ export class CameraRig {
       fillRatio: aspect > 1 ? LANDSCAPE_FILL_RATIO : fillRatio,
     });
     return { ...orbit, fieldOfView };
+  }
+
+  /** Rebuilds the collision model at the first step after an edit, which keeps that cost out of the edit. */
+  private updateWalkWorld(): void {
+    const controller = this.firstPersonController;
+    if (!(controller instanceof WalkController) || getVectorLength(this.input.joystick) === 0) return;
+    if (controller.world.project !== this.scene.contents.project)
+      this.firstPersonController = this.createWalkController(controller);
   }
 
   private createWalkController(previousController: WalkController | null): WalkController {

@@ -35,7 +35,7 @@ export class WalkController {
   private angles: ViewAngles;
 
   constructor(
-    private readonly world: WalkWorld,
+    readonly world: WalkWorld,
     { position, heading }: WalkStart,
   ) {
     this.feetPosition = position;

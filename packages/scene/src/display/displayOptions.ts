@@ -20,6 +20,8 @@ export interface DisplayOptions {
   isInterior: boolean;
   /** The background of a single floor. */
   backdrop: 'light' | 'dark';
+  /** The id of the element to outline. */
+  selectedId: string | null;
 }
 
 export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
@@ -28,6 +30,7 @@ export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
   section: null,
   isInterior: false,
   backdrop: 'light',
+  selectedId: null,
 };
 
 const XRAY_HIDDEN_ROLES: PartRole[] = ['facade', 'roof', 'ceiling'];

@@ -1,4 +1,12 @@
-import { clampValue, groupItems, toPoint3, toRadians, type LeafMotion, type Point3 } from '@atrio/engine';
+import {
+  clampValue,
+  groupItems,
+  memoizeByReference,
+  toPoint3,
+  toRadians,
+  type LeafMotion,
+  type Point3,
+} from '@atrio/engine';
 import { Box3, BufferAttribute, MathUtils, Matrix4, type BufferGeometry } from 'three';
 
 import { toSceneVector } from '../coordinates';
@@ -21,6 +29,7 @@ interface LeafVertices {
   normals: BufferAttribute;
   closedPositions: BufferAttribute;
   closedNormals: BufferAttribute;
+  closedBounds: Box3;
 }
 
 interface Door {
@@ -29,23 +38,28 @@ interface Door {
   openRatio: number;
 }
 
-function getLeafVertices({ geometry, solidRanges, floorId }: MeshPart): LeafVertices[] {
-  return solidRanges.flatMap(({ solid: { motion, elementId }, start, end }) => {
+/** The result is cached, because the closed pose cannot be copied from a part whose doors have moved. */
+const getLeafVertices = memoizeByReference(({ geometry, solidRanges, floorId }: MeshPart): LeafVertices[] =>
+  solidRanges.flatMap(({ solid: { motion, elementId }, start, end }) => {
     if (!motion) return [];
     const [positions, normals] = ['position', 'normal'].map(
       (name) => new BufferAttribute(geometry.attributes[name].array.subarray(start * 3, end * 3), 3),
     );
-    const closedPose = { closedPositions: positions.clone(), closedNormals: normals.clone() };
+    const closedPose = {
+      closedPositions: positions.clone(),
+      closedNormals: normals.clone(),
+      closedBounds: new Box3().setFromBufferAttribute(positions),
+    };
     return [
       { doorKey: JSON.stringify([floorId, elementId]), motion, geometry, positions, normals, ...closedPose },
     ];
-  });
-}
+  }),
+);
 
-function createDoor(leaves: LeafVertices[]): Door {
+function createDoor(leaves: LeafVertices[], openRatio: number): Door {
   const closedBounds = new Box3();
-  for (const leaf of leaves) closedBounds.union(new Box3().setFromBufferAttribute(leaf.closedPositions));
-  return { leaves, closedBounds, openRatio: 0 };
+  for (const leaf of leaves) closedBounds.union(leaf.closedBounds);
+  return { leaves, closedBounds, openRatio };
 }
 
 function getLeafMatrix(motion: LeafMotion, ratio: number): Matrix4 {
@@ -75,14 +89,28 @@ function isNearDoor({ closedBounds: { min, max } }: Door, [x, y, elevation]: Poi
 
 /** Opens the doors near the camera. Leaves stay in their merged geometries, so they add no draw calls. */
 export class DoorAnimator {
-  private readonly doors: Door[];
+  private doors = new Map<string, Door>();
 
   constructor(
     parts: MeshPart[],
     private readonly invalidateShadows: () => void,
   ) {
-    const leavesByDoor = groupItems(parts.flatMap(getLeafVertices), (leaf) => leaf.doorKey);
-    this.doors = [...leavesByDoor.values()].map(createDoor);
+    this.setParts(parts);
+  }
+
+  /** Follows an edit. Doors that remain stay as open as they were. */
+  setParts(parts: MeshPart[]): void {
+    const previousDoors = this.doors;
+    const leavesByDoor = groupItems(
+      parts.flatMap((part) => getLeafVertices(part)),
+      (leaf) => leaf.doorKey,
+    );
+    this.doors = new Map();
+    leavesByDoor.forEach((leaves, doorKey) => {
+      const door = createDoor(leaves, previousDoors.get(doorKey)?.openRatio ?? 0);
+      if (door.openRatio > 0) updateLeaves(door);
+      this.doors.set(doorKey, door);
+    });
   }
 
   /** Advances the doors by `seconds`, and returns true if one moved. A `null` position closes all. */

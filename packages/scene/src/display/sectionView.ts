@@ -49,7 +49,7 @@ export class SectionView {
   readonly keptPlane = new Plane();
   private readonly cutPlane = new Plane();
   private readonly groupsByPart = new Map<MeshPart, Group>();
-  private readonly cutMaterials = new Map<MeshBasicMaterial, Color>();
+  private readonly cutMaterials = new Map<MeshPart, { material: MeshBasicMaterial; color: Color }>();
   private readonly furnitureCap = new SectionCap(this.keptPlane, FURNITURE_CAP_COLOR, FIRST_CAP_RENDER_ORDER);
   /** Also fills the architecture pieces. */
   private readonly buildingCap = new SectionCap(
@@ -58,23 +58,24 @@ export class SectionView {
     FIRST_CAP_RENDER_ORDER + CAP_PASS_COUNT,
   );
 
-  constructor(parts: MeshPart[]) {
-    for (const part of parts) {
-      const group = new Group().add(createPartMesh(part.geometry, this.createCutMaterial(part)));
-      // A ceiling is a single face, and the caps add the objects that the plane crosses.
-      if (part.solidRanges.length > 0 && part.role !== 'ceiling')
-        group.add(...this.buildingCap.createStencilMeshes(part.geometry));
-      this.groupsByPart.set(part, group);
-      this.root.add(group);
-    }
+  constructor() {
     this.root.add(this.furnitureCap.root, this.buildingCap.root);
   }
 
-  cutParts(visibleParts: Set<MeshPart>, plane: Plane, sceneBounds: Box3): void {
+  /** Detaches the meshes of `part` and returns them for disposal. */
+  removePart(part: MeshPart): Group | undefined {
+    const group = this.groupsByPart.get(part);
+    this.groupsByPart.delete(part);
+    this.cutMaterials.delete(part);
+    return group?.removeFromParent();
+  }
+
+  /** Displays the cut of `parts` and of no others. */
+  cutParts(parts: MeshPart[], plane: Plane, sceneBounds: Box3): void {
     this.keptPlane.copy(plane);
     this.cutPlane.copy(plane).negate();
-    this.groupsByPart.forEach((group, part) => (group.visible = visibleParts.has(part)));
-    const parts = [...this.groupsByPart.keys()].filter((part) => visibleParts.has(part));
+    this.groupsByPart.forEach((group) => (group.visible = false));
+    for (const part of parts) (this.groupsByPart.get(part) ?? this.addPart(part)).visible = true;
     const placements = getCutPlacements(parts, plane);
     this.furnitureCap.setPlacements(placements.filter(({ isArchitecture }) => !isArchitecture));
     this.buildingCap.setPlacements(placements.filter(({ isArchitecture }) => isArchitecture));
@@ -84,11 +85,22 @@ export class SectionView {
 
   /** Dims the cut part and the light cap, which are unlit, from 1 by day towards 0 at night. */
   setBrightness(brightness: number): void {
-    this.cutMaterials.forEach((color, material) => material.color.copy(color).multiplyScalar(brightness));
+    this.cutMaterials.forEach(({ material, color }) => material.color.copy(color).multiplyScalar(brightness));
     this.furnitureCap.setBrightness(brightness);
   }
 
-  private createCutMaterial({ surface, solidRanges }: MeshPart): MeshBasicMaterial {
+  private addPart(part: MeshPart): Group {
+    const group = new Group().add(createPartMesh(part.geometry, this.createCutMaterial(part)));
+    // A ceiling is a single face, and the caps add the objects that the plane crosses.
+    if (part.solidRanges.length > 0 && part.role !== 'ceiling')
+      group.add(...this.buildingCap.createStencilMeshes(part.geometry));
+    this.groupsByPart.set(part, group);
+    this.root.add(group);
+    return group;
+  }
+
+  private createCutMaterial(part: MeshPart): MeshBasicMaterial {
+    const { surface, solidRanges } = part;
     const material = new MeshBasicMaterial({
       clippingPlanes: [this.cutPlane],
       vertexColors: surface.type === 'model',
@@ -97,7 +109,10 @@ export class SectionView {
       opacity: solidRanges.length > 0 ? CUT_PART_OPACITY.building : CUT_PART_OPACITY.object,
     });
     const color = surface.type === 'appearance' ? getAppearance(surface.id).color : CUT_PART_TINT;
-    this.cutMaterials.set(material, new Color(color).lerp(CUT_PART_TINT, CUT_PART_TINT_RATIO));
+    this.cutMaterials.set(part, {
+      material,
+      color: new Color(color).lerp(CUT_PART_TINT, CUT_PART_TINT_RATIO),
+    });
     return addSrgbOutput(material);
   }
 }

@@ -1,7 +1,6 @@
 import { createRandom } from '@atrio/engine';
-import type { Mesh } from 'three';
+import type { Mesh, Uniform } from 'three';
 
-import { getPlanMapUniforms, type PlanMap } from '../lighting/planMap';
 import type { SceneUniforms } from '../materials/sceneUniforms';
 import { BILLBOARD_VALUE_COUNT, createBillboards } from './billboards';
 
@@ -61,11 +60,14 @@ void main() {
 `;
 
 /** Returns rain or snow, animated in the vertex shader. Particles under a roof or ceiling are not drawn. */
-export function createPrecipitation(uniforms: SceneUniforms, siteMap: PlanMap): Mesh {
+export function createPrecipitation(
+  uniforms: SceneUniforms,
+  lightMapUniforms: Record<string, Uniform>,
+): Mesh {
   const random = createRandom('precipitation');
   const values = new Float32Array(PARTICLE_COUNT * BILLBOARD_VALUE_COUNT).map(() => random());
   return createBillboards(values, {
-    uniforms: { ...uniforms, ...getPlanMapUniforms('site', siteMap) },
+    uniforms: { ...uniforms, ...lightMapUniforms },
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
   });

@@ -1,11 +1,12 @@
 import { type CompleteStep, getSortedFloors, type Project } from '@atrio/engine';
-import type { Box3 } from 'three';
+import type { Box3, Uniform } from 'three';
 
+import type { BuildCache } from '../buildCache';
 import { isOutdoorObject } from '../objects/objectPlacement';
 import { createFloorLightMap } from './floorLightMap';
 import { getWindowLights } from './lightSources';
 import { createEmptyPlanMap } from './planGrid';
-import type { PlanMap } from './planMap';
+import { getPlanMapUniforms, type PlanMap } from './planMap';
 import { createSiteMap } from './siteMap';
 
 /** The baked maps that light the parts of one floor. */
@@ -15,23 +16,32 @@ export interface LightMaps {
   lowerFloor: PlanMap;
 }
 
-/** `bounds` are those of everything but the terrain. */
+export function getLightMapUniforms({ site, floor, lowerFloor }: LightMaps): Record<string, Uniform> {
+  return {
+    ...getPlanMapUniforms('site', site),
+    ...getPlanMapUniforms('floor', floor),
+    ...getPlanMapUniforms('lowerFloor', lowerFloor),
+  };
+}
+
+/** Resolves to the maps by floor id, with those of the terrain at `null`. `bounds` are those of everything but the terrain. */
 export async function bakeLightMaps(
   project: Project,
   bounds: Box3,
   completeStep: CompleteStep,
-): Promise<{ terrainMaps: LightMaps; mapsByFloorId: Map<string | null, LightMaps> }> {
+  cache: BuildCache,
+): Promise<Map<string | null, LightMaps>> {
   const windowLights = getWindowLights(project);
   const outdoorObjects = project.objects.filter((object) => isOutdoorObject(project, object));
-  const site = createSiteMap(project, { bounds, outdoorObjects, windowLights });
+  const site = createSiteMap(project, { bounds, outdoorObjects, windowLights }, cache);
   const emptyMap = createEmptyPlanMap();
   const mapsByFloorId = new Map<string | null, LightMaps>();
   let lowerFloor = emptyMap;
   for (const floor of getSortedFloors(project)) {
     await completeStep(mapsByFloorId.size / project.floors.length);
-    const floorMap = createFloorLightMap(project, floor, windowLights);
+    const floorMap = createFloorLightMap(project, floor, windowLights, cache);
     mapsByFloorId.set(floor.id, { site, floor: floorMap, lowerFloor });
     lowerFloor = floorMap;
   }
-  return { terrainMaps: { site, floor: emptyMap, lowerFloor: emptyMap }, mapsByFloorId };
+  return mapsByFloorId.set(null, { site, floor: emptyMap, lowerFloor: emptyMap });
 }

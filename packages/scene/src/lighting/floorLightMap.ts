@@ -14,6 +14,7 @@ import {
   toPlanPoint,
 } from '@atrio/engine';
 
+import { BuildCache } from '../buildCache';
 import { paintContactShadow, visitSegment } from './gridPainting';
 import { getLampPositions, type WindowLight } from './lightSources';
 import { CHANNEL_COUNT, createEmptyPlanMap, MAX_CHANNEL_VALUE, PlanGrid } from './planGrid';
@@ -42,27 +43,41 @@ const CONTACT_SHADOW = { channel: CONTACT_SHADOW_CHANNEL, blurRadius: 0.28, stre
 const MAX_SHADING_BASE_HEIGHT = 0.4;
 const MIN_SHADING_OBJECT_HEIGHT = 0.15;
 
-/** A grid whose cells know their room, so that light stops at walls. */
+/** The light of empty rooms. Its cells know their room, so that light stops at walls. */
 class RoomGrid {
   readonly grid: PlanGrid;
   /** The 1-based index of each cell's room, or 0 outside all rooms, by the cell's offset. */
   private readonly roomNumbers: Uint16Array;
 
-  constructor(private readonly rooms: Region[]) {
+  constructor(
+    private readonly rooms: Region[],
+    windowLights: WindowLight[],
+  ) {
     const bounds = expandBounds(getBounds(rooms.flatMap((room) => room.polygon)), WALL_OVERLAP);
     this.grid = new PlanGrid(bounds, MIN_CELL_SIZE, MAX_CELLS_PER_SIDE);
     this.roomNumbers = new Uint16Array(this.grid.values.length);
     rooms.forEach((room, index) => this.paintInterior(room, index + 1));
     rooms.forEach((room, index) => this.paintEdges(room, index + 1));
+    for (const { position, area } of windowLights) {
+      const strength = Math.min(area * WINDOW_LIGHT.strengthPerArea, WINDOW_LIGHT.maxStrength);
+      this.addLight(this.grid, DAYLIGHT_CHANNEL, toPlanPoint(position), {
+        radius: WINDOW_LIGHT.radius,
+        strength,
+      });
+    }
+    for (const position of rooms.flatMap((room) => getCeilingLightPositions(room, this.grid.cellSize))) {
+      this.addLight(this.grid, LAMP_CHANNEL, position, CEILING_LIGHT);
+    }
   }
 
-  /** Adds a light with radial falloff to the room that contains `position`. */
+  /** Adds a light with radial falloff to the room that contains `position`, in this grid or a clone of it. */
   addLight(
+    grid: PlanGrid,
     channel: number,
     position: Point,
     { radius, strength }: { radius: number; strength: number },
   ): void {
-    const { grid, roomNumbers } = this;
+    const { roomNumbers } = this;
     const roomNumber = roomNumbers[grid.getCellOffset(position)];
     if (roomNumber === 0) return;
     const { values } = grid;
@@ -123,29 +138,40 @@ function getMaxIndoorElevation(project: Project, floor: Floor): number {
  * Bakes the indirect light of a floor's rooms. The cost of a fragment stays the same for any number of
  * rooms and lamps, and no light passes through a wall.
  */
-export function createFloorLightMap(project: Project, floor: Floor, windowLights: WindowLight[]): PlanMap {
+export function createFloorLightMap(
+  project: Project,
+  floor: Floor,
+  windowLights: WindowLight[],
+  cache = new BuildCache(),
+): PlanMap {
   const indoorRooms = getFloorEntities(project.rooms, floor.id).filter((room) => !room.isOutdoor);
   // The rooms on the two sides of a divider are lit as one.
   const rooms = [...new Set(indoorRooms.map((room) => findEnclosure(project, room) ?? room))];
   if (rooms.length === 0) return createEmptyPlanMap(floor.elevation);
-  const roomGrid = new RoomGrid(rooms);
-  const { grid } = roomGrid;
+  const floorLights = getFloorEntities(windowLights, floor.id);
+  const roomInputs = [rooms.map(getRegionRings), floorLights];
+  const roomGrid = cache.getValue(
+    `roomLight/${floor.id}`,
+    roomInputs,
+    () => new RoomGrid(rooms, floorLights),
+  );
   const objects = getFloorEntities(project.objects, floor.id);
+  const maxElevation = getMaxIndoorElevation(project, floor);
 
-  for (const { position, area } of getFloorEntities(windowLights, floor.id)) {
-    const strength = Math.min(area * WINDOW_LIGHT.strengthPerArea, WINDOW_LIGHT.maxStrength);
-    roomGrid.addLight(DAYLIGHT_CHANNEL, toPlanPoint(position), { radius: WINDOW_LIGHT.radius, strength });
-  }
-  for (const position of rooms.flatMap((room) => getCeilingLightPositions(room, grid.cellSize))) {
-    roomGrid.addLight(LAMP_CHANNEL, position, CEILING_LIGHT);
-  }
-  for (const position of getLampPositions(project, objects)) {
-    roomGrid.addLight(LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
-  }
-  for (const object of objects) {
-    if (object.z > MAX_SHADING_BASE_HEIGHT || getObjectSize(object).height < MIN_SHADING_OBJECT_HEIGHT)
-      continue;
-    paintContactShadow(grid, object, CONTACT_SHADOW);
-  }
-  return grid.createMap(floor.elevation, getMaxIndoorElevation(project, floor));
+  return cache.getValue(
+    `floorLight/${floor.id}`,
+    [roomInputs, objects, floor.elevation, maxElevation],
+    () => {
+      const grid = roomGrid.grid.clone();
+      for (const position of getLampPositions(project, objects)) {
+        roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
+      }
+      for (const object of objects) {
+        if (object.z > MAX_SHADING_BASE_HEIGHT || getObjectSize(object).height < MIN_SHADING_OBJECT_HEIGHT)
+          continue;
+        paintContactShadow(grid, object, CONTACT_SHADOW);
+      }
+      return grid.createMap(floor.elevation, maxElevation);
+    },
+  );
 }

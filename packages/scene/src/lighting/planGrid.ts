@@ -44,7 +44,11 @@ export class PlanGrid {
   private readonly minX: number;
   private readonly minY: number;
 
-  constructor(bounds: Bounds, minCellSize: number, maxCellsPerSide: number) {
+  constructor(
+    private readonly bounds: Bounds,
+    minCellSize: number,
+    maxCellsPerSide: number,
+  ) {
     const width = bounds.maxX - bounds.minX;
     const depth = bounds.maxY - bounds.minY;
     this.cellSize = Math.max(minCellSize, Math.max(width, depth) / maxCellsPerSide);
@@ -53,6 +57,12 @@ export class PlanGrid {
     this.minX = bounds.minX - BORDER_CELL_COUNT * this.cellSize;
     this.minY = bounds.minY - BORDER_CELL_COUNT * this.cellSize;
     this.values = new Uint8ClampedArray(this.columnCount * this.rowCount * CHANNEL_COUNT);
+  }
+
+  clone(): PlanGrid {
+    const copy = new PlanGrid(this.bounds, this.cellSize, Infinity);
+    copy.values.set(this.values);
+    return copy;
   }
 
   /** Returns the offset of the cell that contains `point`, or of a border cell if none does. */

@@ -15,10 +15,12 @@ import {
   type Point3,
   type Project,
   projectFace,
+  type Solid,
   toPlanPoint,
 } from '@atrio/engine';
 import type { Box3 } from 'three';
 
+import { BuildCache } from '../buildCache';
 import { toEnginePoint } from '../coordinates';
 import { getKnownObjects, transformItemPosition } from '../objects/objectPlacement';
 import { paintContactShadow, visitSegment } from './gridPainting';
@@ -48,6 +50,8 @@ const WINDOW_LIGHT = { radius: 4, strength: 0.75 };
 
 class SiteGrid {
   readonly grid: PlanGrid;
+  /** Represents this grid among the inputs of a `BuildCache`, which would otherwise compare its cells. */
+  readonly revision = Symbol();
 
   constructor(private readonly bounds: Box3) {
     const planBounds = getBounds([toEnginePoint(bounds.min), toEnginePoint(bounds.max)]);
@@ -91,29 +95,47 @@ class SiteGrid {
   }
 }
 
-function paintCover(site: SiteGrid, project: Project): void {
-  for (const floor of project.floors) {
-    for (const solid of getFloorSolids(project, floor.id)) {
-      if (solid.layer === 'roofs' || solid.layer === 'slabs')
-        solid.faces.filter(isUpwardFace).forEach((face) => site.addCover(projectFace(face)));
+function getCoverSolids(project: Project): Solid[] {
+  return project.floors.flatMap((floor) =>
+    getFloorSolids(project, floor.id).filter(({ layer }) => layer === 'roofs' || layer === 'slabs'),
+  );
+}
+
+/** Paints what the building contributes, which most edits leave unchanged. */
+function getBuildingGrid(
+  project: Project,
+  { bounds, windowLights }: SiteContents,
+  cache: BuildCache,
+): SiteGrid {
+  const coverSolids = getCoverSolids(project);
+  const ceilings = project.floors
+    .flatMap((floor) => getRoomCeilings(project, floor))
+    .map(({ room: { polygon, holes }, elevation }) => ({ region: { polygon, holes }, elevation }));
+  const { footprint } = getFloorGeometry(project, getGroundFloor(project).id);
+  const lightPositions = windowLights
+    .map(({ position }) => position)
+    .filter((position) => isNearGround(project, position));
+
+  return cache.getValue('siteBuilding', [bounds, coverSolids, ceilings, footprint, lightPositions], () => {
+    const site = new SiteGrid(bounds);
+    for (const { faces } of coverSolids)
+      faces.filter(isUpwardFace).forEach((face) => site.addCover(projectFace(face)));
+    for (const { region, elevation } of ceilings) site.addCover({ region, getElevation: () => elevation });
+    for (const edge of footprint.flatMap(getRegionRings).flatMap(getPolygonEdges)) {
+      visitSegment(site.grid, edge, WALL_OCCLUSION_DISTANCE, (offset, distance) =>
+        site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, (1 - distance / WALL_OCCLUSION_DISTANCE) ** 2),
+      );
     }
-  }
-  for (const { room, elevation } of project.floors.flatMap((floor) => getRoomCeilings(project, floor))) {
-    site.addCover({ region: room, getElevation: () => elevation });
-  }
+    for (const position of lightPositions) site.addLight(position, WINDOW_LIGHT);
+    return site;
+  });
 }
 
 function isNearGround(project: Project, position: Point3): boolean {
   return Math.abs(position[2] - getTerrainHeight(project, toPlanPoint(position))) < MAX_GROUND_CLEARANCE;
 }
 
-function paintGroundOcclusion(site: SiteGrid, project: Project, outdoorObjects: PlacedObject[]): void {
-  const { footprint } = getFloorGeometry(project, getGroundFloor(project).id);
-  for (const edge of footprint.flatMap(getRegionRings).flatMap(getPolygonEdges)) {
-    visitSegment(site.grid, edge, WALL_OCCLUSION_DISTANCE, (offset, distance) =>
-      site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, (1 - distance / WALL_OCCLUSION_DISTANCE) ** 2),
-    );
-  }
+function paintObjectShadows(site: SiteGrid, project: Project, outdoorObjects: PlacedObject[]): void {
   for (const { object, item } of getKnownObjects(outdoorObjects)) {
     if (item.groundCut || item.footprint.h < MIN_SHADING_OBJECT_HEIGHT) continue;
     if (!isNearGround(project, transformItemPosition(project, object, [0, 0, 0]))) continue;
@@ -136,16 +158,18 @@ interface SiteContents {
 }
 
 /** Bakes what outdoor shading needs: shelter from rain and snow, ground occlusion and lamp light. */
-export function createSiteMap(
-  project: Project,
-  { bounds, outdoorObjects, windowLights }: SiteContents,
-): PlanMap {
-  const site = new SiteGrid(bounds);
-  paintCover(site, project);
-  paintGroundOcclusion(site, project, outdoorObjects);
-  for (const position of getLampPositions(project, outdoorObjects)) site.addLight(position, LAMP_LIGHT);
-  for (const { position } of windowLights) {
-    if (isNearGround(project, position)) site.addLight(position, WINDOW_LIGHT);
-  }
-  return site.grid.createMap(bounds.min.y, bounds.max.y);
+export function createSiteMap(project: Project, contents: SiteContents, cache = new BuildCache()): PlanMap {
+  const { bounds, outdoorObjects } = contents;
+  const building = getBuildingGrid(project, contents, cache);
+  return cache.getValue(
+    'site',
+    [building.revision, outdoorObjects, project.floors, project.terrainFeatures],
+    () => {
+      const site = new SiteGrid(bounds);
+      site.grid.values.set(building.grid.values);
+      paintObjectShadows(site, project, outdoorObjects);
+      for (const position of getLampPositions(project, outdoorObjects)) site.addLight(position, LAMP_LIGHT);
+      return site.grid.createMap(bounds.min.y, bounds.max.y);
+    },
+  );
 }

@@ -1,8 +1,6 @@
 import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import { Color, DoubleSide, FrontSide, MeshPhongMaterial, Uniform } from 'three';
 
-import type { LightMaps } from '../lighting/bakeLightMaps';
-import { getPlanMapUniforms } from '../lighting/planMap';
 import type { MeshPart, PartRole } from '../meshes/meshPart';
 import type { SceneUniforms } from './sceneUniforms';
 import { addShaderExtension, addSrgbOutput } from './shaderExtension';
@@ -18,7 +16,7 @@ const MAX_SHININESS = 300;
 export function createSurfaceMaterial(
   part: MeshPart,
   style: SurfaceStyle,
-  lightMaps: LightMaps,
+  lightMapUniforms: Record<string, Uniform>,
   sceneUniforms: SceneUniforms,
 ): MeshPhongMaterial {
   const glossiness = (1 - style.roughness) ** 2;
@@ -47,16 +45,13 @@ export function createSurfaceMaterial(
   material.defines = Object.fromEntries(features.map((feature) => [feature, '']));
   addShaderExtension(material, 'surface', (shader) => {
     extendPhongShader(shader);
-    Object.assign(shader.uniforms, sceneUniforms, {
+    Object.assign(shader.uniforms, sceneUniforms, lightMapUniforms, {
       glossiness: new Uniform(glossiness),
       metalness: new Uniform(style.metalness),
       isRoof: new Uniform(part.role === 'roof'),
       isObject: new Uniform(OBJECT_ROLES.includes(part.role)),
       isDeciduous: new Uniform(part.surface.id === 'deciduous'),
       isEmissive: new Uniform(part.surface.id === 'emissive'),
-      ...getPlanMapUniforms('site', lightMaps.site),
-      ...getPlanMapUniforms('floor', lightMaps.floor),
-      ...getPlanMapUniforms('lowerFloor', lightMaps.lowerFloor),
     });
   });
   return addSrgbOutput(material);

@@ -8,6 +8,9 @@ export interface SolidRange {
   solid: Solid;
   start: number;
   end: number;
+  /** The same range in the index buffer. */
+  indexStart: number;
+  indexEnd: number;
 }
 
 /** All faces of one material, with `position`, `normal` and `uv` attributes in three's axes. */
@@ -151,16 +154,18 @@ function createGeometry({ positions, normals, uvs, indices }: VertexBuffers): Bu
 export class SolidMeshBuilder {
   private readonly buffersByMaterialId = new Map<string, VertexBuffers>();
 
-  addSolid(solid: Solid): void {
+  /** Adds `faces`, which belong to `solid`. */
+  addSolid(solid: Solid, faces: Face[] = solid.faces): void {
     const isTerrain = solid.layer === 'terrain';
-    const { faces } = solid;
     for (let index = 0; index < faces.length;) {
       const { materialId } = faces[index];
       const buffers = this.getBuffers(materialId);
       const start = buffers.positions.length / 3;
+      const indexStart = buffers.indices.length;
       while (index < faces.length && faces[index].materialId === materialId)
         appendFace(buffers, faces[index++], isTerrain);
-      buffers.solidRanges.push({ solid, start, end: buffers.positions.length / 3 });
+      const end = buffers.positions.length / 3;
+      buffers.solidRanges.push({ solid, start, end, indexStart, indexEnd: buffers.indices.length });
     }
   }
 

@@ -7,10 +7,11 @@ import {
   type PlacedObject,
   type Project,
 } from '@atrio/engine';
-import type { Box3 } from 'three';
+import type { Box3, Matrix4 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
 import type { ModelPrimitive, PrimitivePlacement } from '../assets/model';
+import { BuildCache } from '../buildCache';
 import { getSurfaceKey, type MeshPart, type PartRole, type Surface } from '../meshes/meshPart';
 import { getTilesPerMeter } from '../meshes/textureScale';
 import { ObjectGeometry, type ObjectPlacement } from './objectGeometry';
@@ -23,9 +24,18 @@ const MIN_INSTANCED_VERTEX_COUNT = 8_000;
 const LOADING_PROGRESS = 0.8;
 
 type PartBatch = Omit<MeshPart, 'geometry' | 'solidRanges'> & {
+  /** Batches with one key become one part. */
+  key: string;
   placements: ObjectPlacement[];
-  isInstanced: boolean;
 };
+
+/** An object with everything that the rest of the project determines about its meshes. */
+interface ObjectState {
+  object: PlacedObject;
+  role: PartRole;
+  pose: Matrix4;
+  isHiddenInXray: boolean;
+}
 
 function getObjectRole(project: Project, object: PlacedObject): PartRole {
   if (isOutdoorObject(project, object)) {
@@ -48,40 +58,48 @@ function getPlacementBounds({ primitive, scale, pose }: PrimitivePlacement): Box
   return bounds.applyMatrix4(pose);
 }
 
-/** Returns a batch for each primitive of `copies`, which differ only in position, rotation and size. */
-function createBatches(project: Project, copies: PlacedObject[], primitives: ModelPrimitive[]): PartBatch[] {
-  const [object] = copies;
-  const role = getObjectRole(project, object);
-  const isArchitecture = findCatalogItem(object.catalogId)?.category === 'architecture';
-  const copyStates = copies.map((copy) => ({
-    scale: getModelScale(copy),
-    pose: getModelPose(project, copy),
-    isHiddenInXray: isObjectHiddenInXray(project, copy),
-  }));
-  return primitives.map((primitive) => ({
-    role,
-    floorId: object.floorId,
-    surface: getPrimitiveSurface(primitive, object),
-    isInstanced: (copies.length - 1) * primitive.vertexCount >= MIN_INSTANCED_VERTEX_COUNT,
-    placements: copyStates.map(({ scale, pose, isHiddenInXray }) => ({
-      primitive,
-      scale,
-      pose,
-      isArchitecture,
-      isHiddenInXray,
-      bounds: getPlacementBounds({ primitive, scale, pose }),
-    })),
-  }));
+function getObjectState(project: Project, object: PlacedObject): ObjectState {
+  return {
+    object,
+    role: getObjectRole(project, object),
+    pose: getModelPose(project, object),
+    isHiddenInXray: isObjectHiddenInXray(project, object),
+  };
 }
 
-function mergeBatches(batches: PartBatch[]): PartBatch[] {
-  const groups = groupItems(batches, (batch) =>
-    batch.isInstanced ? batch : JSON.stringify([batch.floorId, batch.role, getSurfaceKey(batch.surface)]),
-  );
-  return [...groups.values()].map((group) => ({
-    ...group[0],
-    placements: group.flatMap((batch) => batch.placements),
-  }));
+/** Returns a batch for each primitive of `copies`, which differ only in position, rotation and size. */
+function createBatches(groupKey: string, copies: ObjectState[], primitives: ModelPrimitive[]): PartBatch[] {
+  const [{ object, role }] = copies;
+  const isArchitecture = findCatalogItem(object.catalogId)?.category === 'architecture';
+  const scales = copies.map((copy) => getModelScale(copy.object));
+  return primitives.map((primitive, primitiveIndex) => {
+    const surface = getPrimitiveSurface(primitive, object);
+    const isInstanced = (copies.length - 1) * primitive.vertexCount >= MIN_INSTANCED_VERTEX_COUNT;
+    return {
+      key: isInstanced
+        ? `${groupKey}/${primitiveIndex}`
+        : `${object.floorId}/${role}/${getSurfaceKey(surface)}`,
+      role,
+      floorId: object.floorId,
+      surface,
+      placements: copies.map(({ object: { id }, pose, isHiddenInXray }, index) => ({
+        objectId: id,
+        primitive,
+        scale: scales[index],
+        pose,
+        isArchitecture,
+        isHiddenInXray,
+        bounds: getPlacementBounds({ primitive, scale: scales[index], pose }),
+      })),
+    };
+  });
+}
+
+function mergeBatches(batches: PartBatch[]): MeshPart {
+  const [{ role, floorId, surface }] = batches;
+  const placements = batches.flatMap((batch) => batch.placements);
+  const tilesPerMeter = surface.type === 'appearance' ? getTilesPerMeter(surface.id) : undefined;
+  return { role, floorId, surface, geometry: new ObjectGeometry(placements, tilesPerMeter), solidRanges: [] };
 }
 
 /** Loads the models of `objects` and merges them by floor and material. Frequent copies are instanced. */
@@ -90,29 +108,27 @@ export async function buildObjectParts(
   objects: readonly PlacedObject[],
   assets: AssetCache,
   completeStep: CompleteStep,
+  cache = new BuildCache(),
 ): Promise<MeshPart[]> {
-  const copyGroups = groupItems(objects, (object) => {
-    const { catalogId, floorId, materialId } = object;
-    return JSON.stringify([catalogId, floorId, materialId, getObjectRole(project, object)]);
-  });
+  const copyGroups = groupItems(
+    objects.map((object) => getObjectState(project, object)),
+    ({ object: { catalogId, floorId, materialId }, role }) =>
+      JSON.stringify([catalogId, floorId, materialId, role]),
+  );
   const batchesByGroup: PartBatch[][] = [];
-  for (const copies of copyGroups.values()) {
-    batchesByGroup.push(createBatches(project, copies, await assets.getModel(copies[0].catalogId)));
+  for (const [key, copies] of copyGroups) {
+    const primitives = await assets.getModel(copies[0].object.catalogId);
+    batchesByGroup.push(
+      cache.getValue(`copies/${key}`, copies, () => createBatches(key, copies, primitives)),
+    );
     await completeStep((LOADING_PROGRESS * batchesByGroup.length) / copyGroups.size);
   }
 
-  const batches = mergeBatches(batchesByGroup.flat());
+  const batchGroups = groupItems(batchesByGroup.flat(), (batch) => batch.key);
   const parts: MeshPart[] = [];
-  for (const { role, floorId, surface, placements } of batches) {
-    const tilesPerMeter = surface.type === 'appearance' ? getTilesPerMeter(surface.id) : undefined;
-    parts.push({
-      role,
-      floorId,
-      surface,
-      geometry: new ObjectGeometry(placements, tilesPerMeter),
-      solidRanges: [],
-    });
-    await completeStep(interpolateValue(LOADING_PROGRESS, 1, parts.length / batches.length));
+  for (const [key, batches] of batchGroups) {
+    parts.push(cache.getValue(`objects/${key}`, batches, () => mergeBatches(batches)));
+    await completeStep(interpolateValue(LOADING_PROGRESS, 1, parts.length / batchGroups.size));
   }
   return parts;
 }

@@ -19,11 +19,11 @@ function buildScene(project = buildGardenHouse()) {
 }
 
 function getVisibleParts(scene) {
-  return [...scene.contents.meshesByPart].filter(([, mesh]) => mesh.visible).map(([part]) => part);
+  return [...scene.meshesByPart].filter(([, mesh]) => mesh.visible).map(([part]) => part);
 }
 
 function isPointKept(scene, role, [x, y, elevation]) {
-  const [, mesh] = [...scene.contents.meshesByPart].find(([part]) => part.role === role);
+  const [, mesh] = [...scene.meshesByPart].find(([part]) => part.role === role);
   return (mesh.material.clippingPlanes ?? []).every(
     (plane) => plane.distanceToPoint(new Vector3(x, elevation, -y)) > 0,
   );
@@ -31,7 +31,7 @@ function isPointKept(scene, role, [x, y, elevation]) {
 
 function isFrontDoorwayBlocked(scene) {
   const raycaster = new Raycaster(new Vector3(5.2, 1.5, 1), new Vector3(0, 0, -1), 0, 2);
-  return raycaster.intersectObjects([...scene.contents.meshesByPart.values()]).length > 0;
+  return raycaster.intersectObjects([...scene.meshesByPart.values()]).length > 0;
 }
 
 describe('display options', () => {

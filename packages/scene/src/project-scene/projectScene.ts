@@ -1,4 +1,4 @@
-import { getTerrainBounds, type Point3, type Project } from '@atrio/engine';
+import { findEntity, getTerrainBounds, type PlacedObject, type Point3, type Project } from '@atrio/engine';
 import {
   type Box3,
   LinearSRGBColorSpace,
@@ -10,10 +10,11 @@ import {
   type WebGLRenderer,
 } from 'three';
 
+import type { AssetCache } from '../assets/assetCache';
 import { BACKDROP_COLORS, createShadowPlane, fitShadowPlane } from '../display/backdrop';
 import { applyCameraPose, type CameraPose } from '../display/cameraPose';
+import { Cutaway } from '../display/cutaway';
 import {
-  canCutPart,
   DEFAULT_DISPLAY_OPTIONS,
   type DisplayOptions,
   getSingleFloorParts,
@@ -21,7 +22,7 @@ import {
 } from '../display/displayOptions';
 import { DoorAnimator } from '../display/doorAnimator';
 import { disposeMeshes, type PartMesh } from '../display/partMesh';
-import { getSectionPlane, SectionView } from '../display/sectionView';
+import { SelectionOutline } from '../display/selectionOutline';
 import { applyEnvironment } from '../environment/applyEnvironment';
 import { createDistantTrees } from '../environment/distantTrees';
 import { DEFAULT_ENVIRONMENT, type Environment } from '../environment/environment';
@@ -29,13 +30,15 @@ import { createPrecipitation } from '../environment/precipitation';
 import { createSky } from '../environment/sky';
 import { getLuminance } from '../environment/skyPalette';
 import { aimSunLight, createSunLight } from '../environment/sunLight';
-import type { PlanMap } from '../lighting/planMap';
-import type { SceneUniforms } from '../materials/sceneUniforms';
+import { SceneUniforms } from '../materials/sceneUniforms';
 import { UploadQueue } from '../materials/uploadQueue';
 import { getPartBounds } from '../meshes/geometryBounds';
 import type { MeshPart } from '../meshes/meshPart';
-import type { ArchitectureModels } from '../objects/architectureModels';
 import { ObjectGeometry } from '../objects/objectGeometry';
+import { getModelPose } from '../objects/objectPlacement';
+import { findPlacements } from '../objects/placementLookup';
+import { ModelMeshes } from './modelMeshes';
+import { buildSceneModel, type SceneModel } from './sceneModel';
 
 /** The parameters that a renderer of a `ProjectScene` is created with. Sections need the stencil buffer. */
 export const RENDERER_PARAMETERS = { antialias: true, stencil: true, alpha: false };
@@ -44,21 +47,6 @@ export const RENDERER_PARAMETERS = { antialias: true, stencil: true, alpha: fals
 const INDOOR_SUN_RATIOS = { interior: 1.5, exterior: 0.42 };
 /** The fog starts this many scene diagonals behind the scene's nearest point. */
 const FOG_START_RATIO = 0.8;
-
-interface SceneContents {
-  project: Project;
-  /** True if details or objects are omitted to stay within their budgets. */
-  isSimplified: boolean;
-  meshesByPart: Map<MeshPart, PartMesh>;
-  architectureModels: ArchitectureModels;
-  uniforms: SceneUniforms;
-  siteMap: PlanMap;
-  floorMaps: PlanMap[];
-  /** Bounds of everything but the terrain. */
-  bounds: Box3;
-  /** Bounds of the building without its garden, which the camera frames. */
-  buildingBounds: Box3;
-}
 
 export interface FrameView {
   pose: CameraPose;
@@ -78,48 +66,103 @@ export interface FrameView {
 export class ProjectScene {
   readonly root = new Scene();
   readonly camera = new PerspectiveCamera();
-  private readonly parts: MeshPart[];
+  private readonly uniforms = new SceneUniforms();
+  private readonly meshes = new ModelMeshes(this.uniforms);
+  private readonly cutaway = new Cutaway();
+  private readonly outline = new SelectionOutline();
   private readonly sunLight = createSunLight();
   private readonly shadowPlane = createShadowPlane();
   private readonly sky: Mesh;
   private readonly precipitation: Mesh;
+  private display: Partial<DisplayOptions> = {};
+  private environment: Partial<Environment> = {};
+  /** The stored states of the objects that `previewObjects` displays elsewhere. */
+  private displacedObjects: PlacedObject[] = [];
   /** Null after a change that needs other programs: a new renderer, or the start or end of a section. */
   private uploadQueue: UploadQueue | null = null;
-  private sectionView: SectionView | null = null;
   private lastRenderer: WebGLRenderer | null = null;
   private doorAnimator: DoorAnimator | null = null;
   /** Identifies the settings that the shadow map depends on. */
   private shadowKey = '';
 
-  constructor(readonly contents: SceneContents) {
-    const { project, meshesByPart, uniforms, siteMap } = contents;
-    this.parts = [...meshesByPart.keys()];
-    this.sky = createSky(uniforms).add(createDistantTrees(uniforms, getTerrainBounds(project)));
-    this.precipitation = createPrecipitation(uniforms, siteMap);
+  constructor(
+    private model: SceneModel,
+    private readonly assets: AssetCache,
+  ) {
+    const { uniforms, meshes } = this;
+    meshes.setModel(model);
+    this.sky = createSky(uniforms).add(createDistantTrees(uniforms, getTerrainBounds(model.project)));
+    this.precipitation = createPrecipitation(uniforms, meshes.getLightMapUniforms(null));
     // Phong divides the light by π.
     this.sunLight.intensity = Math.PI;
     this.root.add(this.sunLight, this.sunLight.target, this.sky, this.precipitation, this.shadowPlane);
-    meshesByPart.forEach((mesh) => this.root.add(mesh));
+    this.root.add(meshes.root, this.cutaway.baseMesh, this.outline.root);
     this.configureView();
+  }
+
+  get contents(): SceneModel {
+    return this.model;
+  }
+
+  get meshesByPart(): ReadonlyMap<MeshPart, PartMesh> {
+    return this.meshes.meshesByPart;
+  }
+
+  /**
+   * Displays an edited `project` and keeps the view. Only the changed parts are built, and the previous state stays
+   * visible until they are. It rejects as `buildSceneModel` does.
+   */
+  async updateProject(project: Project, signal?: AbortSignal): Promise<void> {
+    const model = await buildSceneModel(project, this.assets, { signal }, this.model);
+    this.previewObjects([]);
+    this.model = model;
+    this.meshes.setModel(model);
+    this.doorAnimator?.setParts(model.parts);
+    this.invalidateShadows();
+    this.configureView(this.display, this.environment);
+  }
+
+  /** Draws `objects` at their poses in place of the stored ones, until the next call or `updateProject`. */
+  previewObjects(objects: PlacedObject[]): void {
+    const { project, parts } = this.model;
+    for (const object of [...this.displacedObjects, ...objects]) {
+      const pose = getModelPose(project, object);
+      for (const { geometry, index } of findPlacements(parts, object.id))
+        geometry.setPlacementPose(index, pose);
+      if (object.id === this.display.selectedId) this.outline.setPose(pose);
+      this.invalidateShadows();
+    }
+    this.displacedObjects = objects.flatMap(({ id }) => findEntity(project, 'objects', id) ?? []);
   }
 
   /** Sets the display options and the environment. Omitted fields take their defaults. */
   configureView(display: Partial<DisplayOptions> = {}, environment: Partial<Environment> = {}): void {
+    this.display = display;
+    this.environment = environment;
+    const { uniforms, meshesByPart } = this;
+    const { project, parts, bounds } = this.model;
     const options = { ...DEFAULT_DISPLAY_OPTIONS, ...display };
+    // An edit can add or remove the floor before or after the view names it.
+    if (options.floorId !== null && !findEntity(project, 'floors', options.floorId)) options.floorId = null;
     const fullEnvironment = { ...DEFAULT_ENVIRONMENT, ...environment };
-    const { project, meshesByPart, uniforms, bounds } = this.contents;
     const isSingleFloor = options.floorId !== null;
-    const visibleParts = new Set(getVisibleParts(project, this.parts, options, fullEnvironment.season));
+    const visibleParts = new Set(getVisibleParts(project, parts, options, fullEnvironment.season));
     const casterBounds = isSingleFloor && visibleParts.size > 0 ? getPartBounds([...visibleParts]) : bounds;
     meshesByPart.forEach((mesh, part) => {
       mesh.visible = visibleParts.has(part);
       if (part.role === 'ceiling') mesh.castShadow = options.isInterior;
       if (part.geometry instanceof ObjectGeometry) part.geometry.setXray(options.isXray);
     });
+    this.cutaway.setSubject({ ...options, project, parts });
+    this.outline.setElement(parts, options.selectedId);
 
     const directLight = applyEnvironment(uniforms, fullEnvironment);
     aimSunLight(this.sunLight, directLight, casterBounds);
-    const shadowKey = JSON.stringify([directLight.direction, options, visibleParts.size]);
+    const shadowKey = JSON.stringify([
+      directLight.direction,
+      { ...options, selectedId: null },
+      visibleParts.size,
+    ]);
     if (shadowKey !== this.shadowKey) this.invalidateShadows();
     this.shadowKey = shadowKey;
     uniforms.indoorSunRatio.value = options.isInterior
@@ -136,14 +179,14 @@ export class ProjectScene {
       .convertLinearToSRGB();
     fitShadowPlane(this.shadowPlane, casterBounds);
 
-    this.applySection(options, visibleParts);
-    this.sectionView?.setBrightness(brightness);
+    if (this.meshes.hasSection() !== (options.section !== null)) this.uploadQueue = null;
+    this.meshes.applySection(options.section, this.model, brightness);
   }
 
   /** Returns the bounds to frame: those of one floor, or those of the building for `null`. */
   getFocusBounds(floorId: string | null = null): Box3 {
-    const floorParts = floorId === null ? [] : getSingleFloorParts(this.parts, floorId);
-    return floorParts.length > 0 ? getPartBounds(floorParts) : this.contents.buildingBounds;
+    const floorParts = floorId === null ? [] : getSingleFloorParts(this.model.parts, floorId);
+    return floorParts.length > 0 ? getPartBounds(floorParts) : this.model.buildingBounds;
   }
 
   /** Returns true while the scene changes by itself and needs a new frame after each. */
@@ -153,7 +196,8 @@ export class ProjectScene {
 
   /** Opens the doors near `cameraPosition` and closes the others. Returns true if a door moved. */
   advanceDoors(cameraPosition: Point3 | null, seconds: number): boolean {
-    if (cameraPosition) this.doorAnimator ??= new DoorAnimator(this.parts, () => this.invalidateShadows());
+    if (cameraPosition)
+      this.doorAnimator ??= new DoorAnimator(this.model.parts, () => this.invalidateShadows());
     return this.doorAnimator?.advanceDoors(cameraPosition, seconds) ?? false;
   }
 
@@ -161,6 +205,7 @@ export class ProjectScene {
     this.camera.zoom = zoom;
     this.camera.setViewOffset(aspect, 1, horizontalShift * aspect, verticalShift, aspect, 1);
     applyCameraPose(this.camera, pose, aspect);
+    if (this.cutaway.followCamera(pose)) this.invalidateShadows();
   }
 
   /**
@@ -174,22 +219,24 @@ export class ProjectScene {
   }
 
   renderFrame(renderer: WebGLRenderer, view: FrameView): void {
-    const { uniforms, bounds } = this.contents;
+    const { uniforms } = this;
+    const { bounds } = this.model;
     this.updateCamera(view);
     uniforms.time.value = view.time ?? 0;
     uniforms.fogRange.value.x =
       bounds.distanceToPoint(this.camera.position) + FOG_START_RATIO * bounds.min.distanceTo(bounds.max);
     this.attachRenderer(renderer);
     renderer.render(this.root, this.camera);
+    this.meshes.disposeReplacedMeshes();
   }
 
   /** Frees the GPU resources of this scene. The textures of materials belong to the `AssetCache`. */
   dispose(): void {
-    const { uniforms, siteMap, floorMaps } = this.contents;
     disposeMeshes(this.root);
     this.sunLight.dispose();
-    uniforms.noiseMap.value.dispose();
-    for (const map of [siteMap, ...floorMaps]) map.texture.dispose();
+    this.meshes.dispose();
+    this.outline.dispose();
+    this.uniforms.noiseMap.value.dispose();
   }
 
   private invalidateShadows(): void {
@@ -208,22 +255,5 @@ export class ProjectScene {
     this.invalidateShadows();
     this.uploadQueue = null;
     this.lastRenderer = renderer;
-  }
-
-  private applySection({ section }: DisplayOptions, visibleParts: Set<MeshPart>): void {
-    const { meshesByPart, bounds, buildingBounds } = this.contents;
-    const hadSection = this.sectionView?.root.visible ?? false;
-    if (hadSection !== (section !== null)) this.uploadQueue = null;
-    if (section && !this.sectionView) {
-      this.sectionView = new SectionView(this.parts.filter(canCutPart));
-      this.root.add(this.sectionView.root);
-    }
-    if (!this.sectionView) return;
-    if (section) this.sectionView.cutParts(visibleParts, getSectionPlane(section, buildingBounds), bounds);
-    this.sectionView.root.visible = section !== null;
-    const clippingPlanes = section ? [this.sectionView.keptPlane] : null;
-    meshesByPart.forEach((mesh, part) => {
-      if (canCutPart(part)) mesh.material.clippingPlanes = clippingPlanes;
-    });
   }
 }

@@ -49,7 +49,7 @@ function getEditableSurface(
 export function pickSurface(scene: ProjectScene, viewPoint: Point): EditableSurface | null {
   const raycaster = new Raycaster();
   raycaster.setFromCamera(new Vector2(2 * viewPoint[0] - 1, 1 - 2 * viewPoint[1]), scene.camera);
-  const [closest] = [...scene.contents.meshesByPart]
+  const [closest] = [...scene.meshesByPart]
     .filter(([part, mesh]) => mesh.visible && part.solidRanges.length > 0)
     .flatMap(([part, mesh]) =>
       raycaster

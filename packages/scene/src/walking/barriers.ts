@@ -6,18 +6,16 @@ import {
   getRailings,
   getRegionRings,
   getWallOpenings,
-  getWallPoint,
   intersectShapes,
   RAILING_HEIGHT,
-  subtractShapes,
   toPlanPoint,
   type Floor,
-  type Opening,
   type Point,
   type Project,
-  type Wall,
   type WallGeometry,
 } from '@atrio/engine';
+
+import { getDoorwayOutline, getWallPiers } from '../meshes/wallPiers';
 
 /** A vertical quad that stops the walker. Its base may slope, as a stair's railing does. */
 export interface Barrier {
@@ -35,24 +33,14 @@ function createPrismBarriers(rings: Point[][], elevation: number, height: number
     .map(([start, end]) => ({ start, end, startElevation: elevation, endElevation: elevation, height }));
 }
 
-function getDoorwayOutline(wall: Wall, { offset, width }: Opening): Point[] {
-  return [
-    getWallPoint(wall, offset, -wall.thickness),
-    getWallPoint(wall, offset + width, -wall.thickness),
-    getWallPoint(wall, offset + width, wall.thickness),
-    getWallPoint(wall, offset, wall.thickness),
-  ];
-}
-
 /** Only doors leave a gap, so windows block. */
-function getWallBarriers(project: Project, { wall, outline }: WallGeometry, floor: Floor): Barrier[] {
-  const doors = getWallOpenings(project, wall.id).filter((opening) => opening.kind === 'door');
-  if (doors.length === 0) return createPrismBarriers([outline], floor.elevation, wall.height);
-
-  const doorways = doors.map((door) => getDoorwayOutline(wall, door));
-  const piers = subtractShapes([outline], doorways).flatMap(getRegionRings);
-  const sillsAndLintels = doors.flatMap((door, index) => {
-    const rings = intersectShapes([outline], [doorways[index]]).flatMap(getRegionRings);
+function getWallBarriers(project: Project, geometry: WallGeometry, floor: Floor): Barrier[] {
+  const { wall, outline } = geometry;
+  const openings = getWallOpenings(project, wall.id);
+  const piers = getWallPiers(geometry, openings).flatMap(getRegionRings);
+  const doors = openings.filter((opening) => opening.kind === 'door');
+  const sillsAndLintels = doors.flatMap((door) => {
+    const rings = intersectShapes([outline], [getDoorwayOutline(wall, door)]).flatMap(getRegionRings);
     const headHeight = door.sill + door.height;
     return [
       ...createPrismBarriers(rings, floor.elevation, door.sill),
