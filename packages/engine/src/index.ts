@@ -268,6 +268,8 @@ export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
 export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
+export { getPlaneHeight, getRoofHeightAt, getRoofUndersides } from './geometry/headroom/roofUndersides';
+export { getHeadroomLines, getRegionsClearOfRoof, type HeadroomLine } from './geometry/headroom/roomHeadroom';
 export { createFaceCounter, ModelTooLargeError } from './geometry/model-detail/faceLimit';
 export { getOmittedDetails } from './geometry/model-detail/modelDetail';
 export {
@@ -282,7 +284,7 @@ export {
   snapMeasurementEnd,
 } from './geometry/measuring/snapMeasurement';
 export { findCarrier } from './geometry/object-placement/carriedObjects';
-export { getRoomCeilings } from './geometry/object-placement/ceilingHeight';
+export { getRoomCeilings, isAboveRooms } from './geometry/object-placement/ceilingHeight';
 export {
   areRotationsEqual,
   snapObjectToWall,
@@ -324,6 +326,7 @@ export {
   RECTANGLE_FIELDS,
   type OpeningRectangle,
 } from './geometry/openings/openingFit';
+export { getOpeningHost } from './geometry/openings/openingHost';
 export { findOpeningPlacement, getCornerDistances } from './geometry/openings/openingPlacement';
 export {
   computeNetWallArea,
@@ -351,7 +354,6 @@ export { createRegionFace, getFaceNormal, reverseFace, triangulateFace } from '.
 export { isUpwardFace, projectFace, type PlanSurface } from './geometry/solids/planSurface';
 export { createCylinder, createPrism, type PrismOptions } from './geometry/solids/primitives';
 export { LAYERS, type Face, type Layer, type LeafMotion, type Solid } from './geometry/solids/solid';
-export { findBlockedStairEnd } from './geometry/stairs/blockedStairEnd';
 export {
   getStairCenter,
   getStairGeometry,
@@ -380,6 +382,7 @@ export { getTerrainContours, type TerrainContour } from './geometry/terrain/terr
 export { getTerrainHeight } from './geometry/terrain/terrainHeight';
 export { getTerrainMaterialId, LAWN_MATERIAL_ID, TERRAIN_KIND_TRAITS } from './geometry/terrain/terrainKinds';
 export { getTerrainSolid } from './geometry/terrain/terrainSolid';
+export { findBlockedStairEnd } from './geometry/walkable-surfaces/blockedStairEnd';
 export { isWithinStep, MAX_STEP_HEIGHT } from './geometry/walkable-surfaces/stepHeight';
 export {
   getRoofSurfaces,
@@ -387,6 +390,7 @@ export {
   isRoofWalkable,
 } from './geometry/walkable-surfaces/walkableSurfaces';
 export { getWallSolids } from './geometry/wall-solids/wallSolids';
+export { getBuiltWallHeight } from './geometry/wall-tops/wallTop';
 export { detectRooms } from './geometry/walls/detectRooms';
 export { findExposedIntervals } from './geometry/walls/facadeIntervals';
 export {
@@ -445,6 +449,7 @@ export {
 } from './commands/dividers/dividerCommands';
 export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
 export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
+export { addAttic, convertToAttic, setKneeWallHeight } from './commands/floors/atticCommands';
 export {
   addFloor,
   deleteFloor,

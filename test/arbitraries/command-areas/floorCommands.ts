@@ -10,6 +10,16 @@ export const FLOOR_COMMANDS: CommandDefinitions = {
   setFloorHeight: {
     run: ({ project, floorId, length }) => engine.updateFloor(project, floorId, { height: length }),
   },
+  addAttic: {
+    run: ({ project, length }) => engine.addAttic(project, length / 3),
+  },
+  convertToAttic: {
+    run: ({ project, floorId, length }) => engine.convertToAttic(project, floorId, length / 3),
+  },
+  setKneeWallHeight: {
+    run: ({ project, floorId, length, flag }) =>
+      engine.setKneeWallHeight(project, floorId, flag ? length / 3 : undefined),
+  },
   deleteFloor: {
     getDeletedElements: ({ project, floorId }) => engine.getFloorElements(project, floorId),
     run: ({ project, floorId }) => engine.deleteFloor(project, floorId),

@@ -5,6 +5,7 @@ import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import type { PlanOptions } from './planOptions';
 import { drawDividers } from './symbols/dividerSymbols';
 import { drawElevators } from './symbols/elevatorSymbols';
+import { drawHeadroomLines } from './symbols/headroomSymbols';
 import {
   drawFloorCoverings,
   drawPlinths,
@@ -82,7 +83,9 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
   roof: {
     drawSymbols: (project, floorId, options) => {
       const roofs = options.showsRoofPlan ? drawRoofPlan(project, floorId, options) : [];
-      return roofs.length > 0 ? { roofs } : { eaves: drawRoofs(project, floorId) };
+      return roofs.length > 0
+        ? { roofs }
+        : { eaves: drawRoofs(project, floorId).concat(drawHeadroomLines(project, floorId, options)) };
     },
     getLabelObstacles: null,
   },

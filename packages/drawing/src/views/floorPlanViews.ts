@@ -2,7 +2,6 @@ import {
   expandBounds,
   type Floor,
   getBounds,
-  getFloor,
   getFloorElements,
   getGroundFloor,
   getObjectOutline,
@@ -11,6 +10,7 @@ import {
   isPointInPolygon,
   type PlacedObject,
   type Project,
+  isAboveRooms,
 } from '@atrio/engine';
 
 import { drawAnnotations } from '../plan/annotationSymbols';
@@ -38,7 +38,7 @@ function removeSite({ project, includesFurniture }: DrawingInput, { box, model }
   const isInBuilding = (object: PlacedObject): boolean =>
     getObjectOutline(object).every((corner) => isPointInPolygon(corner, outline));
   const objects = project.objects
-    .filter(({ z, floorId }) => z < getFloor(project, floorId).height)
+    .filter((object) => !isAboveRooms(project, object))
     .filter((object) => isArchitecturePiece(object) || (includesFurniture && isInBuilding(object)));
   return { ...project, terrainFeatures: [], objects };
 }

@@ -34,10 +34,10 @@ const CHAIN_OFFSETS = { levels: 1.6, overall: 3.8 };
 
 /** Returns the building's floors, the top of its roofs, its highest point and the top of its walls, by importance. */
 export function getLevels({ project, labels }: DrawingInput, { model, box }: Building): Level[] {
-  const wallTop = project.walls.reduce(
-    (top, wall) => Math.max(top, getFloor(project, wall.floorId).elevation + wall.height),
-    -Infinity,
-  );
+  const wallTop = project.walls.reduce((top, wall) => {
+    const { elevation, kneeWallHeight } = getFloor(project, wall.floorId);
+    return Math.max(top, elevation + (kneeWallHeight ?? wall.height));
+  }, -Infinity);
   const roofTop = model.solids
     .filter(({ solid }) => solid.layer === 'roofs')
     .reduce((top, roof) => Math.max(top, roof.box.maxElevation), wallTop);

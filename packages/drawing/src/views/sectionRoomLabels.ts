@@ -10,15 +10,20 @@ import {
   type Room,
   SLAB_THICKNESS,
   toPoint3,
+  type Project,
+  getLeftNormal,
+  getRoofHeightAt,
+  offsetPoint,
+  scaleVector,
 } from '@atrio/engine';
 import RBush from 'rbush';
 
 import type { LabelLayout } from '../plan/labelLayout';
+import { createText, toSingleLine } from '../primitives/annotations';
 import { getTextBounds, measureText } from '../primitives/measureText';
 import type { Fill, Primitive, TextPrimitive } from '../primitives/primitive';
 import type { Projection } from '../projections/projectBuilding';
 import { interpolateViewPoint, toViewPoint, type ViewPlane } from '../projections/viewPlane';
-import { createText, toSingleLine } from '../primitives/annotations';
 import type { DrawingInput } from './view';
 
 // Offsets from a room's center at which a label is tried, as fractions of the free space.
@@ -48,6 +53,18 @@ function findTint(surfaces: Primitive[], point: Point): Fill {
   return tint?.fill ?? 'background';
 }
 
+function isUnderRoof(
+  project: Project,
+  { floorId }: Room,
+  { right, depth }: ViewPlane,
+  text: TextPrimitive,
+): boolean {
+  const { minX, maxX, maxY } = getTextBounds(text);
+  const origin = scaleVector(getLeftNormal(right), depth);
+  const height = maxY - getFloor(project, floorId).elevation;
+  return [minX, maxX].every((x) => getRoofHeightAt(project, floorId, offsetPoint(origin, right, x)) > height);
+}
+
 /** Returns the name of each room that `plane` cuts, where it fits, preferably against a plain wall. */
 export function drawSectionRoomLabels(
   { project, labels }: DrawingInput,
@@ -71,11 +88,13 @@ export function drawSectionRoomLabels(
 
     const centerX = (span.start + span.end) / 2;
     const centerY = elevation + (height - SLAB_THICKNESS) / 2;
-    const candidates = VERTICAL_OFFSETS[room.isOutdoor ? 'outdoor' : 'indoor'].flatMap((y) =>
-      HORIZONTAL_OFFSETS.map((x) =>
-        createText(name, [centerX + x * freeWidth, centerY + y * freeHeight], textSize, LABEL_STYLE),
-      ),
-    );
+    const candidates = VERTICAL_OFFSETS[room.isOutdoor ? 'outdoor' : 'indoor']
+      .flatMap((y) =>
+        HORIZONTAL_OFFSETS.map((x) =>
+          createText(name, [centerX + x * freeWidth, centerY + y * freeHeight], textSize, LABEL_STYLE),
+        ),
+      )
+      .filter((text) => isUnderRoof(project, room, plane, text));
     const plainCandidates = candidates.filter(hasPlainBackground);
     const label = [...plainCandidates, ...candidates].find((text) => layout.reserveText(text));
     return label ? { ...label, backing: findTint(surfaces, label.position) } : [];

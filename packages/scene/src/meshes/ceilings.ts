@@ -10,19 +10,21 @@ import {
   type Floor,
   type Project,
   type Solid,
+  getRegionsClearOfRoof,
 } from '@atrio/engine';
 
-/** Returns the parts of the ceilings that have no floor above. They are invisible from above. */
+/** Returns the parts of the ceilings that have no floor above and no roof below. They are invisible from above. */
 export function createCeilingSolids(project: Project, floor: Floor): Solid[] {
   const upperFloor = findFloorAbove(project, floor.id);
   const upperExtent = upperFloor ? getFloorExtent(project, upperFloor.id) : [];
   return getRoomCeilings(project, floor).map(({ room, elevation }) => ({
     elementId: room.id,
     layer: 'rooms',
-    faces: subtractShapes([room], upperExtent).map((region) =>
-      reverseFace(
-        createRegionFace(region, FIXTURE_APPEARANCES.ceiling.id, (point) => toPoint3(point, elevation)),
-      ),
+    faces: subtractShapes(getRegionsClearOfRoof(project, room, elevation - floor.elevation), upperExtent).map(
+      (region) =>
+        reverseFace(
+          createRegionFace(region, FIXTURE_APPEARANCES.ceiling.id, (point) => toPoint3(point, elevation)),
+        ),
     ),
   }));
 }

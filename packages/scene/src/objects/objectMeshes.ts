@@ -1,11 +1,11 @@
 import { findCatalogItem } from '@atrio/catalog';
 import {
   type CompleteStep,
-  getFloor,
   groupItems,
   interpolateValue,
   type PlacedObject,
   type Project,
+  isAboveRooms,
 } from '@atrio/engine';
 import type { Box3, Matrix4 } from 'three';
 
@@ -42,7 +42,7 @@ function getObjectRole(project: Project, object: PlacedObject): PartRole {
     return findCatalogItem(object.catalogId)?.groundCut ? 'sunkenObjects' : 'outdoorObjects';
   }
   // Chimneys, dormers and domes are hidden with the roof that they stand on.
-  return object.z >= getFloor(project, object.floorId).height ? 'roof' : 'indoorObjects';
+  return isAboveRooms(project, object) ? 'roof' : 'indoorObjects';
 }
 
 export function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: PlacedObject): Surface {

@@ -1,4 +1,5 @@
 import {
+  getBuiltWallHeight,
   getElevatorGeometry,
   getElevatorOutline,
   getFloorGeometry,
@@ -36,6 +37,7 @@ function createPrismBarriers(rings: Point[][], elevation: number, height: number
 /** Only doors leave a gap, so windows block. */
 function getWallBarriers(project: Project, geometry: WallGeometry, floor: Floor): Barrier[] {
   const { wall, outline } = geometry;
+  const height = getBuiltWallHeight(project, geometry);
   const openings = getWallOpenings(project, wall.id);
   const piers = getWallPiers(geometry, openings).flatMap(getRegionRings);
   const doors = openings.filter((opening) => opening.kind === 'door');
@@ -44,10 +46,10 @@ function getWallBarriers(project: Project, geometry: WallGeometry, floor: Floor)
     const headHeight = door.sill + door.height;
     return [
       ...createPrismBarriers(rings, floor.elevation, door.sill),
-      ...createPrismBarriers(rings, floor.elevation + headHeight, wall.height - headHeight),
+      ...createPrismBarriers(rings, floor.elevation + headHeight, height - headHeight),
     ];
   });
-  return [...createPrismBarriers(piers, floor.elevation, wall.height), ...sillsAndLintels];
+  return [...createPrismBarriers(piers, floor.elevation, height), ...sillsAndLintels];
 }
 
 function getRailingBarriers(project: Project, floor: Floor): Barrier[] {

@@ -6,6 +6,8 @@ import {
   type PlanSurface,
   type Project,
   SLAB_THICKNESS,
+  getPlaneHeight,
+  getRoofUndersides,
 } from '@atrio/engine';
 
 /** A planar surface that stops the walker's head and body. */
@@ -27,8 +29,17 @@ export function getPlatforms(project: Project): Platform[] {
   const pitchedRoofs = project.roofs
     .filter((roof) => !isRoofWalkable(roof))
     .flatMap((roof) => getRoofSurfaces(project, roof));
+  const undersides = project.floors.flatMap(({ id, elevation }) =>
+    getRoofUndersides(project, id).map(({ region, plane }): Platform => ({
+      region,
+      getElevation: (x, y) => elevation + getPlaneHeight(plane, [x, y]),
+      thickness: 0,
+      isWalkable: false,
+    })),
+  );
   return [
     ...slabs,
+    ...undersides,
     ...getWalkableSurfaces(project).map((surface) => ({ ...surface, isWalkable: true })),
     ...pitchedRoofs.map((surface) => ({ ...surface, isWalkable: false })),
   ];

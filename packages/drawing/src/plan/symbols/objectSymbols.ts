@@ -3,7 +3,6 @@ import {
   type Bounds,
   doBoundsIntersect,
   getBounds,
-  getFloor,
   getFloorEntities,
   getFloorGeometry,
   getHeightAboveFloor,
@@ -20,6 +19,7 @@ import {
   type PlacedObject,
   type Project,
   type Region,
+  isAboveRooms,
 } from '@atrio/engine';
 
 import type { Primitive } from '../../primitives/primitive';
@@ -134,18 +134,17 @@ export function drawFloorCoverings(project: Project, floorId: string, options: S
 
 /** Returns the objects other than floor coverings, from the lowest to the highest. Those above the rooms are dashed. */
 export function drawRaisedObjects(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  const { height } = getFloor(project, floorId);
   const { footprint } = getFloorGeometry(project, floorId);
   const isOnRoof: RoofTest = (planObject) =>
-    planObject.isRoofPiece || (planObject.object.z >= height && isOverFootprint(planObject, footprint));
+    planObject.isRoofPiece ||
+    (isAboveRooms(project, planObject.object) && isOverFootprint(planObject, footprint));
   return drawSymbols(getLevelObjects(project, floorId, 'raised'), options, isOnRoof);
 }
 
 /** Returns the bounds of the raised objects below the ceiling. They keep their identity until their object changes. */
 export function getFurnitureBounds(project: Project, floorId: string): Bounds[] {
-  const { height } = getFloor(project, floorId);
   return getLevelObjects(project, floorId, 'raised')
-    .filter(({ object, isRoofPiece }) => object.z < height && !isRoofPiece)
+    .filter(({ object, isRoofPiece }) => !isRoofPiece && !isAboveRooms(project, object))
     .map(({ bounds }) => bounds);
 }
 

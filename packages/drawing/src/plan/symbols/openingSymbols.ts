@@ -7,6 +7,7 @@ import {
   type Project,
   type Wall,
   type WallSide,
+  getOpeningHost,
 } from '@atrio/engine';
 
 import type { Primitive } from '../../primitives/primitive';
@@ -34,7 +35,7 @@ function drawSymbols(project: Project, floorId: string, openings: Opening[]): Pr
   return openings
     .map((opening) => {
       const host = wallsById.get(opening.wallId);
-      return host && drawOpening(opening, host.wall, host.exteriorSide);
+      return host && drawOpening(opening, getOpeningHost(project, opening, host.wall), host.exteriorSide);
     })
     .filter((symbol) => symbol !== undefined);
 }

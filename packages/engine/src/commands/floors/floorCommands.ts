@@ -20,6 +20,7 @@ import {
 import { addEntities, addEntity, updateEntities, updateEntity } from '../entities/entityWriters';
 import { defineCommand } from '../synchronization/defineCommand';
 import { sliceFragment } from '../walls/wallFragments';
+import { applyKneeWallHeight } from './kneeWalls';
 
 export interface FloorInput {
   /** Above the highest floor or below the lowest one. */
@@ -55,7 +56,7 @@ function getOuterWalls(project: Project, floorId: string): readonly Wall[] {
   return facades.length > 0 ? facades : graph.walls;
 }
 
-/** Adds a floor. The elevators that stop on the adjacent floor stop on it too. */
+/** Adds a floor. The elevators that stop on the adjacent floor stop on it too, and an attic under it becomes a full storey. */
 export const addFloor = defineCommand((project: Project, input: FloorInput) => {
   const floors = getSortedFloors(project);
   const isAbove = input.position === 'above';
@@ -82,6 +83,7 @@ export const addFloor = defineCommand((project: Project, input: FloorInput) => {
     );
   return chainCommands(
     added,
+    (next) => (isAbove ? applyKneeWallHeight(next, adjacentFloor, undefined) : acceptEdit(next)),
     (next) => addEntities(next, 'walls', walls),
     (next) => updateEntities(next, 'elevators', new Map(elevatorChanges)),
   );

@@ -3,6 +3,7 @@ import { findOpeningStyle, getDefaultOpeningStyle } from '@atrio/catalog';
 import type { Point } from '../../foundation/math/point';
 import { getDotProduct } from '../../foundation/math/vector';
 import { doesOpeningFit } from '../../geometry/openings/openingFit';
+import { getOpeningHost } from '../../geometry/openings/openingHost';
 import { placeOpening } from '../../geometry/openings/openingPlacement';
 import { getOpeningCenter, getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getWallDirection } from '../../geometry/walls/wallAxis';
@@ -33,7 +34,9 @@ function validateFit(result: EditResult, openingId?: string): EditResult {
       ? result
       : rejectCommand('openingDoesNotFit');
   const otherOpenings = getWallOpenings(project, wall.id).filter((other) => other !== opening);
-  return doesOpeningFit(opening, wall, otherOpenings) ? result : rejectCommand('openingDoesNotFit');
+  return doesOpeningFit(opening, getOpeningHost(project, opening, wall), otherOpenings)
+    ? result
+    : rejectCommand('openingDoesNotFit');
 }
 
 /** Adds an opening. Its size defaults to that of its style. */

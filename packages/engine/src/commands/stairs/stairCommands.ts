@@ -1,8 +1,8 @@
 import { getPolygonEdges } from '../../foundation/math/polygon';
 import { intersectSegments } from '../../foundation/math/segment';
 import { subtractVectors } from '../../foundation/math/vector';
-import { findBlockedStairEnd } from '../../geometry/stairs/blockedStairEnd';
 import { getStairCenter, getStairOutline } from '../../geometry/stairs/stairGeometry';
+import { findBlockedStairEnd } from '../../geometry/walkable-surfaces/blockedStairEnd';
 import { getWallSegment } from '../../geometry/walls/wallAxis';
 import {
   findEntity,

@@ -10,8 +10,10 @@ import {
   type Rejection,
 } from '../entities/editResult';
 import { rejectInvalidChanges } from '../entities/validation';
+import { syncColumns } from './syncColumns';
 import { syncCurves } from './syncCurves';
 import { syncDimensions } from './syncDimensions';
+import { syncKneeWalls } from './syncKneeWalls';
 import { syncMountedObjects } from './syncMountedObjects';
 import { syncObjectHeights } from './syncObjectHeights';
 import { moveObjectsWithWalls } from './syncObjectPositions';
@@ -42,10 +44,12 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => syncCurves(previousProject, next),
     (next) => syncPiers(previousProject, next),
     (next) => syncRamps(previousProject, next),
-    (next) => acceptWithinLimits(syncRoofs(syncRooms(next, previousProject), previousProject)),
+    (next) => acceptEdit(syncKneeWalls(syncRooms(next, previousProject), previousProject)),
+    (next) => acceptWithinLimits(syncRoofs(next, previousProject)),
     (next) => syncMountedObjects(previousProject, next),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),
+    (next) => acceptEdit(syncColumns(previousProject, next)),
     (next) => syncDimensions(previousProject, next),
   );
 }

@@ -1,11 +1,36 @@
+import { isInInterval } from '../../foundation/math/interval';
+import { roundCoordinate } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
+import { getOpeningHost } from '../../geometry/openings/openingHost';
+import {
+  getClippedOpeningSize,
+  getOpeningCenter,
+  getWallOpenings,
+} from '../../geometry/openings/openingQueries';
+import { getWallGables } from '../../geometry/roofs/gableWalls';
 import { getRoofGeometry } from '../../geometry/roofs/placedRoof';
 import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import { getBudgetItem, getConstructionItem } from './budgetItems';
-import { createTerms, type Measurement } from './measurement';
+import { createTerms, type Measurement, type Term } from './measurement';
+
+/** Returns the parts of a wall's openings that are in its gable under `roof`, as subtracted terms. */
+function getGableOpeningTerms(project: Project, roof: Roof, wallId: string): Term[] {
+  const wall = findEntity(project, 'walls', wallId);
+  if (!wall) return [];
+  return getWallOpenings(project, wallId).flatMap((opening) => {
+    const gable = getWallGables(project, wall).find((candidate) =>
+      isInInterval(getOpeningCenter(opening), candidate),
+    );
+    const { width, height } = getClippedOpeningSize(opening, getOpeningHost(project, opening, wall));
+    const gableHeight = roundCoordinate(height - getClippedOpeningSize(opening, wall).height);
+    return gable?.placement.roof.id === roof.id && gableHeight > 0
+      ? { operands: [width, gableHeight], isSubtracted: true }
+      : [];
+  });
+}
 
 function measureRoof(project: Project, roof: Roof): Measurement[] {
   const { surfaces, downpipeCount, gableWalls } = getRoofQuantities(project, roof);
@@ -23,7 +48,7 @@ function measureRoof(project: Project, roof: Roof): Measurement[] {
       item: getConstructionItem('gable-walls'),
       element: { kind: 'wall', id: wallId },
       floorId: roof.floorId,
-      terms: createTerms(area),
+      terms: [...createTerms(area), ...getGableOpeningTerms(project, roof, wallId)],
     })),
   ];
 }

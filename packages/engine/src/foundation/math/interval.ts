@@ -1,4 +1,4 @@
-import { TOLERANCE } from './scalar';
+import { TOLERANCE, interpolateValue } from './scalar';
 
 export interface Interval {
   start: number;
@@ -64,4 +64,16 @@ export function splitInterval(interval: Interval, positions: readonly number[]):
     .filter((position) => isInInterval(position, interval))
     .map((position) => ({ start: position, end: position }));
   return subtractIntervals(interval, cuts);
+}
+
+/** Divides `interval` wherever two linear functions cross. Function `i` runs from `startValues[i]` to `endValues[i]`. */
+export function splitAtCrossings(interval: Interval, startValues: number[], endValues: number[]): Interval[] {
+  const crossings = startValues.flatMap((startValue, index) =>
+    startValues.slice(0, index).map((otherStartValue, otherIndex) => {
+      const startGap = startValue - otherStartValue;
+      const endGap = endValues[index] - endValues[otherIndex];
+      return interpolateValue(interval.start, interval.end, startGap / (startGap - endGap));
+    }),
+  );
+  return splitInterval(interval, crossings);
 }

@@ -4,6 +4,7 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import type { Point3 } from '../../foundation/math/point';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Ramp } from '../../model/schemas/rampSchema';
+import { trimRailingSolids } from '../headroom/trimSolids';
 import { hasDetail } from '../model-detail/modelDetail';
 import { getRailingSolids } from '../railings/railingSolids';
 import { getRampGeometry, triangulateStrip, type RampGeometry } from '../ramps/rampGeometry';
@@ -43,8 +44,13 @@ const buildRampSolids = memoizeByReference((geometry: RampGeometry, ramp: Ramp):
 export function* generateRampSolids(project: Project, floorId: string): Generator<Solid[]> {
   for (const ramp of project.ramps) {
     const geometry = getRampGeometry(project, ramp);
+    const upperFloor = geometry.voids.at(-1)?.floor ?? geometry.lowerFloor;
     if (geometry.lowerFloor.id === floorId) yield buildRampSolids(geometry, ramp);
     for (const railing of getElementRailings(project, floorId, ramp, geometry))
-      yield getRailingSolids(railing, hasDetail(project, 'balusters'));
+      yield trimRailingSolids(
+        project,
+        upperFloor,
+        getRailingSolids(railing, hasDetail(project, 'balusters')),
+      );
   }
 }

@@ -3,12 +3,14 @@ import { getBounds } from '../../foundation/math/bounds';
 import type { Point, Region } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
 import { isPointInAnyRegion, isPointInRegion } from '../../foundation/math/polygon';
-import { findFloorAbove, getFloor } from '../../model/queries/floorQueries';
+import { findFloorAbove, getFloor, isAttic } from '../../model/queries/floorQueries';
 import { SLAB_THICKNESS, type Floor } from '../../model/schemas/floorSchema';
+import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { getFloorExtent } from '../floors/floorExtent';
 import { getFloorGeometry, type FloorGeometry } from '../floors/floorGeometry';
+import { getLowestRoofBase, getRoofHeightAt } from '../headroom/roofUndersides';
 import { getFloorEnclosures, type FloorEnclosures } from '../walls/enclosures';
 import { getWallPoint } from '../walls/wallAxis';
 import type { WallGeometry } from '../walls/wallGeometry';
@@ -73,9 +75,10 @@ const computeRoomCeilings = memoizeByReference(
 
 /**
  * Returns the ceiling of each indoor room, which rests on the lowest bearing wall of its enclosure. A wall under
- * the floor above, such as the front of a mezzanine, counts only if the room has no other.
+ * the floor above, such as the front of a mezzanine, counts only if the room has no other. An attic has none.
  */
 export function getRoomCeilings(project: Project, floor: Floor): RoomCeiling[] {
+  if (isAttic(floor)) return [];
   return computeRoomCeilings(
     getFloorGeometry(project, floor.id),
     getFloorEnclosures(project, floor.id),
@@ -100,11 +103,20 @@ const getOverheadSurfaces = memoizeByFloor(
   (_, floorId) => floorId,
 );
 
-/** Returns the height above a floor of the slab or ceiling over `point`, or the floor's height if there is none. */
+/** Returns the height above a floor of the slab, ceiling or roof over `point`, or the floor's height if there is none. */
 export function getCeilingHeightAt(project: Project, floorId: string, point: Point): number {
   const { floor, floorAbove, slabRegions, findCeilingsNear } = getOverheadSurfaces(project, floorId);
   if (floorAbove && isPointInAnyRegion(point, slabRegions))
     return floorAbove.elevation - SLAB_THICKNESS - floor.elevation;
   const ceiling = findCeilingsNear(point).find(({ room }) => isPointInRegion(point, room));
-  return ceiling ? ceiling.elevation - floor.elevation : floor.height;
+  const levelHeight = ceiling ? ceiling.elevation - floor.elevation : floor.height;
+  if (!isAttic(floor) && levelHeight <= getLowestRoofBase(project, floorId)) return levelHeight;
+  const roofHeight = getRoofHeightAt(project, floorId, point);
+  return isAttic(floor) && Number.isFinite(roofHeight) ? roofHeight : Math.min(levelHeight, roofHeight);
+}
+
+/** Returns true if `object` is above the rooms of its floor, as a chimney is. */
+export function isAboveRooms(project: Project, { floorId, x, y, z }: PlacedObject): boolean {
+  const floor = getFloor(project, floorId);
+  return z >= (isAttic(floor) ? 0 : floor.height) && z >= getCeilingHeightAt(project, floorId, [x, y]);
 }

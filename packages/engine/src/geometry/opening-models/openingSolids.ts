@@ -8,6 +8,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getFloorGeometry } from '../floors/floorGeometry';
 import { hasDetail } from '../model-detail/modelDetail';
+import { getOpeningHost } from '../openings/openingHost';
 import { concatSolids } from '../solids/concatSolids';
 import { triangulateFace } from '../solids/faces';
 import { createLoft } from '../solids/primitives';
@@ -96,8 +97,9 @@ export function* generateOpeningSolids(project: Project, floorId: string): Gener
   const isDetailed = hasDetail(project, 'openingModels');
   for (const opening of project.openings) {
     const host = wallsById.get(opening.wallId);
-    if (host)
-      yield buildOpeningSolids(opening, host.wall, elevation, host.isExterior, host.exteriorSide, isDetailed);
+    if (!host) continue;
+    const wall = getOpeningHost(project, opening, host.wall);
+    yield buildOpeningSolids(opening, wall, elevation, host.isExterior, host.exteriorSide, isDetailed);
   }
 }
 

@@ -9,6 +9,7 @@ import {
 import type { Point } from '../../foundation/math/point';
 import { clampValue, roundCoordinate, roundToStep, TOLERANCE } from '../../foundation/math/scalar';
 import { findEntity } from '../../model/queries/entities';
+import { getFloor, isAttic } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { createChord } from '../walls/arcWalls';
@@ -18,7 +19,8 @@ import { findWallCurve, getAttachedEndpoints, getWallRun, type WallCurve } from 
 import { findWallBody, getFloorWallGraph } from '../walls/wallGraph';
 import { findWallAt, getJoinIntervals, getWallFaceDistance } from '../walls/wallQueries';
 import { findFreeSlot, getJambWidth, getOpeningSlot, getSlotLength, getSlotPosition } from './curveOpenings';
-import { findFreeOffset, type OpeningRectangle } from './openingFit';
+import { type OpeningRectangle } from './openingFit';
+import { findFreeOffsetUnderRoof, getMaxHeadHeight, getOpeningHost } from './openingHost';
 import { getOpeningInterval, getWallOpenings } from './openingQueries';
 
 export interface PlacementOptions extends Omit<OpeningRectangle, 'offset'> {
@@ -50,8 +52,8 @@ const WALL_CHANGE_DISTANCE = 0.3;
 const MIN_SHRUNK_SIZE = 0.4;
 const SHRUNK_MARGIN = 0.1;
 
-function createObstacle(wall: Wall, { start, end }: Interval): OpeningRectangle {
-  return { offset: start, width: end - start, sill: 0, height: wall.height };
+function createObstacle({ start, end }: Interval, height: number): OpeningRectangle {
+  return { offset: start, width: end - start, sill: 0, height };
 }
 
 /** Returns the parts of a wall that other walls cover, as obstacles of its full height. */
@@ -59,7 +61,9 @@ function getJoinObstacles(project: Project, wallId: string): OpeningRectangle[] 
   const body = findWallBody(project, wallId);
   if (!body) return [];
   const intervals = getJoinIntervals(getFloorWallGraph(project, body.wall.floorId), body);
-  return intervals.map((interval) => createObstacle(body.wall, interval));
+  return intervals.map((interval) =>
+    createObstacle(interval, isAttic(getFloor(project, body.wall.floorId)) ? Infinity : body.wall.height),
+  );
 }
 
 /** Returns the corners on either side of the point at `distance` along a wall. */
@@ -72,6 +76,7 @@ export function getCornerDistances(project: Project, wall: Wall, distance: numbe
 }
 
 function shrinkToWall(
+  project: Project,
   { width, height, sill }: PlacementOptions,
   wall: Wall,
   joins: OpeningRectangle[],
@@ -81,14 +86,15 @@ function shrinkToWall(
     getIntervalLength,
   );
   const freeLength = Math.max(0, ...freeLengths);
-  const shrunkHeight = Math.min(height, wall.height);
+  const maxHeadHeight = roundCoordinate(getMaxHeadHeight(project, wall, width + 2 * SHRUNK_MARGIN));
+  const shrunkHeight = Math.min(height, maxHeadHeight);
   return {
     width:
       width <= freeLength + TOLERANCE
         ? width
         : clampValue(roundCoordinate(freeLength - 2 * SHRUNK_MARGIN), MIN_SHRUNK_SIZE, width),
     height: shrunkHeight,
-    sill: Math.min(sill, roundCoordinate(wall.height - shrunkHeight)),
+    sill: Math.min(sill, roundCoordinate(maxHeadHeight - shrunkHeight)),
   };
 }
 
@@ -109,7 +115,7 @@ function placeOnCurve(
   const { arc, bodies, chords } = curve;
   const [firstChord] = chords;
   const { width } = options;
-  const { height, sill } = options.allowsShrinking ? shrinkToWall(options, firstChord, []) : options;
+  const { height, sill } = options.allowsShrinking ? shrinkToWall(project, options, firstChord, []) : options;
   const joins = getAttachedEndpoints(bodies).map((endpoint) =>
     createCenteredInterval(getArcDistance(arc, endpoint.point), endpoint.body.halfThickness),
   );
@@ -149,9 +155,13 @@ export function placeOpening(
   if (curve) return placeOnCurve(project, curve, getWallPoint(wall, centerDistance), options);
   const joins = [
     ...getJoinObstacles(project, wallId),
-    ...getPierIntervals(project, wall).map((interval) => createObstacle(interval.coveringWall, interval)),
+    ...getPierIntervals(project, wall).map((interval) =>
+      createObstacle(interval, interval.coveringWall.height),
+    ),
   ];
-  const { width, height, sill } = options.allowsShrinking ? shrinkToWall(options, wall, joins) : options;
+  const { width, height, sill } = options.allowsShrinking
+    ? shrinkToWall(project, options, wall, joins)
+    : options;
   const exactOffset = centerDistance - width / 2;
   const preferredOffset = options.step
     ? snapOffset(exactOffset, width, getCornerDistances(project, wall, centerDistance), options.step)
@@ -161,12 +171,10 @@ export function placeOpening(
     ...joins,
     ...getWallOpenings(project, wallId).filter(({ id }) => id !== options.openingId),
   ];
-  const freeOffset = findFreeOffset({ offset, width, height, sill }, wall, obstacles);
-  return {
-    wall,
-    position: { wallId, offset: freeOffset ?? offset, width, height, sill },
-    fits: freeOffset !== undefined,
-  };
+  const freeOffset = findFreeOffsetUnderRoof(project, { offset, width, height, sill }, wall, obstacles);
+  const position = { wallId, offset: freeOffset ?? offset, width, height, sill };
+  const fits = freeOffset !== undefined;
+  return { wall: fits ? getOpeningHost(project, position, wall) : wall, position, fits };
 }
 
 /** Positions an opening on the wall within `tolerance` of the pointer at `point`. A moved opening prefers its own wall. */

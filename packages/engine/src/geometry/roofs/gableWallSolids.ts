@@ -1,4 +1,4 @@
-import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { memoizeByReference, internArray } from '../../foundation/caches/referenceCache';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Interval } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
@@ -17,7 +17,7 @@ import { createWallPiece, getWallExtent } from '../wall-pieces/wallPieces';
 import { getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { getSpanAt } from '../walls/wallSpans';
-import { getGableWalls, type GableWall } from './gableWalls';
+import { getGableWalls, type GableWall, includesGable } from './gableWalls';
 import { getUndersideElevation } from './roofPlacement';
 import { EDGE_TOLERANCE } from './segmentOverlap';
 
@@ -143,7 +143,9 @@ const createGableWallSolids = memoizeByReference(
 );
 
 export function getGableWallSolids(project: Project, floorId: string): Solid[] {
-  const gableWalls = getGableWalls(project, floorId);
+  const gableWalls = internArray(
+    getGableWalls(project, floorId).filter(({ wallGeometry }) => !includesGable(project, wallGeometry.wall)),
+  );
   return gableWalls.length > 0
     ? createGableWallSolids(
         gableWalls,

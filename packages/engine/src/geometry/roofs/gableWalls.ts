@@ -1,11 +1,13 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { doBoundsIntersect, expandBounds, getBounds } from '../../foundation/math/bounds';
-import { findMinimum } from '../../foundation/math/collections';
-import { splitInterval, type Interval } from '../../foundation/math/interval';
+import { findMinimum, groupItems } from '../../foundation/math/collections';
+import { splitInterval, type Interval, splitAtCrossings } from '../../foundation/math/interval';
 import type { Bounds, Point, Region } from '../../foundation/math/point';
 import { getPolygonEdges, getRegionDistance, getRegionRings } from '../../foundation/math/polygon';
 import { interpolateValue, TOLERANCE } from '../../foundation/math/scalar';
-import { getFloor } from '../../model/queries/floorQueries';
+import { getFloor, isAttic } from '../../model/queries/floorQueries';
+import type { Floor } from '../../model/schemas/floorSchema';
+import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getWallBounds, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
@@ -67,16 +69,11 @@ function createGableWalls(
 ): GableWall[] {
   const getHeight = ({ placement, plane }: Cover, position: number): number =>
     getUndersideElevation(placement, plane, getWallPoint(wallGeometry.wall, position)) - bottomElevation;
-  const profiles = [
-    [0, 0],
-    ...covers.map((cover) => [getHeight(cover, range.start), getHeight(cover, range.end)]),
+  const getHeights = (position: number): number[] => [
+    0,
+    ...covers.map((cover) => getHeight(cover, position)),
   ];
-  const crossings = profiles.flatMap((a, index) =>
-    profiles
-      .slice(0, index)
-      .map((b) => interpolateValue(range.start, range.end, (a[0] - b[0]) / (a[0] - b[0] - a[1] + b[1]))),
-  );
-  return splitInterval(range, crossings).flatMap(({ start, end }) => {
+  return splitAtCrossings(range, getHeights(range.start), getHeights(range.end)).flatMap(({ start, end }) => {
     const middle = (start + end) / 2;
     const cover = findMinimum(covers, (candidate) => -getHeight(candidate, middle), -EDGE_TOLERANCE);
     if (!cover) return [];
@@ -137,27 +134,35 @@ function isInSharedAttic(
 }
 
 const computeGableWalls = memoizeByReference(
-  (walls: WallGeometry[], placements: RoofPlacement[], upperRegions: Region[], floorElevation: number) => {
+  (walls: WallGeometry[], placements: RoofPlacement[], upperRegions: Region[], floor: Floor) => {
+    const isAtticPartition = (wall: Wall): boolean =>
+      isAttic(floor) && wall.height > floor.height - TOLERANCE;
     const isOnOutline = createOutlineTest(placements.map(({ roof }) => roof));
     const hiddenRegions = placements
       .flatMap((placement) => getHiddenRoofParts(placement, placements))
       .map((part) => part.region);
     return walls
-      .filter(({ wall, exteriorSide }) => exteriorSide || isOnOutline(wall))
+      .filter(({ wall, exteriorSide }) => exteriorSide || isOnOutline(wall) || isAtticPartition(wall))
       .flatMap((wallGeometry) => {
         // A wall that bounds no indoor room gets infill only if it reaches the roof's base.
         const carriedRoofs = boundsIndoorRoom(wallGeometry)
           ? placements
           : placements.filter(({ baseHeight }) => wallGeometry.wall.height > baseHeight - TOLERANCE);
-        return computeWallInfill(wallGeometry, carriedRoofs, upperRegions, floorElevation);
+        return computeWallInfill(wallGeometry, carriedRoofs, upperRegions, floor.elevation);
       })
-      .filter((gableWall) => !isInSharedAttic(gableWall, hiddenRegions));
+      .filter(
+        (gableWall) =>
+          isAtticPartition(gableWall.wallGeometry.wall) || !isInSharedAttic(gableWall, hiddenRegions),
+      );
   },
 );
 
 const NO_GABLE_WALLS: GableWall[] = [];
 
-/** Returns the infill between a floor's outer walls and its roofs. A wall under two roofs rises to the higher one. */
+/**
+ * Returns the infill between a floor's roofs and its outer walls, and in an attic its full-height partitions too.
+ * A wall under two roofs rises to the higher one.
+ */
 export function getGableWalls(project: Project, floorId: string): GableWall[] {
   const placements = getRoofPlacements(project, floorId);
   if (placements.length === 0) return NO_GABLE_WALLS;
@@ -166,6 +171,31 @@ export function getGableWalls(project: Project, floorId: string): GableWall[] {
     walls,
     placements,
     getUpperFootprint(project, floorId),
-    getFloor(project, floorId).elevation,
+    getFloor(project, floorId),
   );
+}
+
+const groupByWallId = memoizeByReference((gableWalls: GableWall[]) =>
+  groupItems(gableWalls, ({ wallGeometry }) => wallGeometry.wall.id),
+);
+
+export function getWallGables(project: Project, wall: Wall): GableWall[] {
+  return groupByWallId(getGableWalls(project, wall.floorId)).get(wall.id) ?? NO_GABLE_WALLS;
+}
+
+const getHeadHeightsByWallId = memoizeByReference((openings: Opening[]) => {
+  const heights = new Map<string, number>();
+  openings.forEach(({ wallId, sill, height }) =>
+    heights.set(wallId, Math.max(sill + height, heights.get(wallId) ?? 0)),
+  );
+  return heights;
+});
+
+/**
+ * Returns true if `wall` is built up to the roof in one piece, because its gable faces a room or holds an opening.
+ * Any other gable is a part of the roof, and is hidden with it.
+ */
+export function includesGable(project: Project, wall: Wall): boolean {
+  const headHeight = getHeadHeightsByWallId(project.openings).get(wall.id) ?? 0;
+  return headHeight > wall.height + TOLERANCE || isAttic(getFloor(project, wall.floorId));
 }

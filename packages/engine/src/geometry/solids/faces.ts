@@ -49,7 +49,7 @@ function isInteriorDiagonal(a: Point3, b: Point3, c: Point3, d: Point3): boolean
 }
 
 /** Returns the two coordinate axes in which a face with `normal` appears counter-clockwise and largest. */
-function getProjectionAxes(normal: Point3): [number, number] {
+export function getProjectionAxes(normal: Point3): [number, number] {
   const magnitudes = normal.map(Math.abs);
   const normalAxis = magnitudes.indexOf(Math.max(...magnitudes));
   const firstAxis = (normalAxis + 1) % 3;

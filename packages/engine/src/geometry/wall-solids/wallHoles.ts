@@ -1,8 +1,11 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
+import type { Point } from '../../foundation/math/point';
 import { getCrossProduct, getDotProduct } from '../../foundation/math/vector';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
+import { getOpeningProfile } from '../opening-models/openingProfile';
+import { getOpeningHost } from '../openings/openingHost';
 import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
 import { getWallLength, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import type { WallBody } from '../walls/wallGraph';
@@ -43,7 +46,7 @@ const projectOpenings = memoizeByReference((openings: Opening[], source: Wall, t
 );
 
 /** Returns the openings of a wall and those of the walls that overlap it, which it would otherwise obstruct. */
-export function getWallHoles(project: Project, body: WallBody): Opening[] {
+function getWallHoles(project: Project, body: WallBody): Opening[] {
   const openings = getWallOpenings(project, body.wall.id);
   const overlappingWalls = findOverlappingWalls(body);
   if (overlappingWalls.length === 0) return openings;
@@ -51,4 +54,11 @@ export function getWallHoles(project: Project, body: WallBody): Opening[] {
     projectOpenings(getWallOpenings(project, wall.id), wall, body.wall),
   );
   return internArray([...openings, ...projected].sort((a, b) => a.offset - b.offset));
+}
+
+/** Returns the outlines of the holes in the wall of `body`, as [distance along the wall, height]. */
+export function getHoleProfiles(project: Project, body: WallBody): Point[][] {
+  return getWallHoles(project, body)
+    .map((opening) => getOpeningProfile(opening, getOpeningHost(project, opening, body.wall)))
+    .filter((profile) => profile.length > 0);
 }

@@ -2,17 +2,15 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { memoizeByValue } from '../../foundation/caches/valueCache';
 import { type Arc } from '../../foundation/math/arc';
 import { isInInterval } from '../../foundation/math/interval';
-import type { Region } from '../../foundation/math/point';
+import type { Region, Point } from '../../foundation/math/point';
 import { isPointInAnyRegion } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorAbove, getFloor } from '../../model/queries/floorQueries';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
-import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { buildWallPiece } from '../building-systems/buildWallPiece';
 import { hasDetail } from '../model-detail/modelDetail';
-import { getOpeningProfile } from '../opening-models/openingProfile';
 import { getSlabOutline } from '../slabs/slabRegions';
 import { concatSolids } from '../solids/concatSolids';
 import type { Face, Solid } from '../solids/solid';
@@ -23,13 +21,14 @@ import {
   splitIntoPieces,
   type WallPiece,
 } from '../wall-pieces/wallPieces';
+import { type WallTrim, findWallTrim, trimWallFaces } from '../wall-tops/wallTrim';
 import { getWallPoint } from '../walls/wallAxis';
 import { findBodyCurve } from '../walls/wallCurves';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { getFloorWallGraph, hasVolume } from '../walls/wallGraph';
 import { smoothChordFaces } from './smoothChordFaces';
 import { getWallCrossings, type WallCrossing } from './wallCrossings';
-import { getWallHoles } from './wallHoles';
+import { getHoleProfiles } from './wallHoles';
 import { buildLedges } from './wallLedges';
 
 /** The vertical extent that is available to the walls of one floor. */
@@ -45,7 +44,9 @@ interface WallLimits {
 /** Everything other than its own geometry that shapes a wall. */
 interface WallContext {
   limits: WallLimits;
-  openings: Opening[];
+  /** The holes of its openings. */
+  profiles: Point[][];
+  trim: WallTrim | undefined;
   crossings: WallCrossing[];
   isDetailed: boolean;
   /** The curve that the wall is a chord of. */
@@ -92,22 +93,22 @@ function getWallPieces(
 }
 
 const buildWallSolids = memoizeByValue(
-  (geometry: WallGeometry, { limits, openings, crossings, isDetailed, arc }: WallContext): Solid[] => {
+  (geometry: WallGeometry, { limits, profiles, trim, crossings, isDetailed, arc }: WallContext): Solid[] => {
     if (!hasVolume(geometry)) return [];
     const { wall } = geometry;
-    const profiles = openings
-      .map((opening) => getOpeningProfile(opening, wall))
-      .filter((profile) => profile.length > 0);
     const isFacade = geometry.exteriorSide !== null;
     const solids: Solid[] = [];
-    const appendSolid = (faces: Face[]): number =>
+    const appendPart = (faces: Face[]): number =>
       solids.push({
         elementId: wall.id,
         layer: 'walls',
         faces: arc ? smoothChordFaces(faces, geometry, arc) : faces,
         isFacade,
       });
-    getWallPieces(geometry, limits, crossings).forEach((piece) => {
+    const appendSolid = (faces: Face[]): void =>
+      (trim ? trimWallFaces(faces, wall, trim, limits.elevation) : [faces]).forEach(appendPart);
+    const untrimmedGeometry = trim ? { ...geometry, wall: { ...wall, height: trim.height } } : geometry;
+    getWallPieces(untrimmedGeometry, limits, crossings).forEach((piece) => {
       buildWallPiece(piece, profiles, isDetailed).forEach(appendSolid);
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
     });
@@ -125,7 +126,8 @@ export function* generateWallSolids(project: Project, floorId: string): Generato
   for (let index = 0; index < graph.bodies.length; index++) {
     yield buildWallSolids(floorWalls.walls[index], {
       limits,
-      openings: getWallHoles(project, graph.bodies[index]),
+      profiles: getHoleProfiles(project, graph.bodies[index]),
+      trim: findWallTrim(project, floorWalls.walls[index]),
       crossings: getWallCrossings(crossingContext, index),
       isDetailed,
       arc: findBodyCurve(graph.bodies[index])?.arc,

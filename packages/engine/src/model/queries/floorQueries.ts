@@ -30,3 +30,7 @@ export function findFloorAbove(project: Project, floorId: string): Floor | undef
 export function findFloorBelow(project: Project, floorId: string): Floor | undefined {
   return getSortedFloors(project).find((_, index, floors) => floors[index + 1]?.id === floorId);
 }
+
+export function isAttic({ kneeWallHeight }: Pick<Floor, 'kneeWallHeight'>): boolean {
+  return kneeWallHeight !== undefined;
+}

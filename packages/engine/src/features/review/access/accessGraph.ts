@@ -13,6 +13,7 @@ import { getOpenEdges, type OpenEdge } from '../../../geometry/rooms/openEdges';
 import { findRoomAt } from '../../../geometry/rooms/roomQueries';
 import { getStairGeometry } from '../../../geometry/stairs/stairGeometry';
 import { isWithinStep, MAX_STEP_HEIGHT } from '../../../geometry/walkable-surfaces/stepHeight';
+import { getBuiltWallHeight } from '../../../geometry/wall-tops/wallTop';
 import { findEnclosure } from '../../../geometry/walls/enclosures';
 import {
   createWallAxis,
@@ -184,7 +185,7 @@ export class AccessGraph {
           sill: opening.sill,
         });
     });
-    if (wall.height > MAX_STEP_HEIGHT) return;
+    if (getBuiltWallHeight(this.project, geometry) > MAX_STEP_HEIGHT) return;
     [...left, ...right].forEach((span) =>
       this.connectThreshold(span, { geometry, distance: (span.start + span.end) / 2, sill: 0 }),
     );

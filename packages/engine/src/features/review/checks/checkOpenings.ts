@@ -1,5 +1,6 @@
 import { findDoorAt } from '../../../geometry/openings/findDoorAt';
 import { doesOpeningFit } from '../../../geometry/openings/openingFit';
+import { getOpeningHost } from '../../../geometry/openings/openingHost';
 import {
   getClampedOpeningCenter,
   getOpeningCenter,
@@ -90,7 +91,11 @@ export function checkOpenings(project: Project, floorId: string): ReviewIssue[] 
     getWallOpenings(project, wall.id).flatMap((opening, index, openings) => {
       const position = getWallPoint(wall, getClampedOpeningCenter(opening, wall));
       const location = { elementId: opening.id, floorId, position };
-      const fitFault = findFitFault(opening, wall, openings.slice(0, index));
+      const fitFault = findFitFault(
+        opening,
+        getOpeningHost(project, opening, wall),
+        openings.slice(0, index),
+      );
       if (fitFault) return createIssue('openingExceedsWallLength', { ...location, ...fitFault });
       const blockage = opening.kind === 'door' && findBlockage(project, wall, opening);
       return blockage ? createIssue('blockedDoor', { ...location, ...blockage }) : [];

@@ -2,12 +2,12 @@ import { findMinimum } from '../../../foundation/math/collections';
 import { roundCoordinate } from '../../../foundation/math/scalar';
 import { toPlanPoint } from '../../../foundation/math/vector3';
 import { MIN_HEADROOM } from '../../../geometry/railings/railing';
-import { findBlockedStairEnd } from '../../../geometry/stairs/blockedStairEnd';
 import {
   getStairCenter,
   getStairGeometry,
   MAX_COMFORTABLE_RISER,
 } from '../../../geometry/stairs/stairGeometry';
+import { findBlockedStairEnd } from '../../../geometry/walkable-surfaces/blockedStairEnd';
 import { getFloorEntities } from '../../../model/queries/entities';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Stair } from '../../../model/schemas/stairSchema';

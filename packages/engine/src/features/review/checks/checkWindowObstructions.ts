@@ -3,6 +3,7 @@ import { divideInterval, isInInterval } from '../../../foundation/math/interval'
 import type { Point } from '../../../foundation/math/point';
 import { areParallel } from '../../../foundation/math/vector';
 import { doesOpeningFit } from '../../../geometry/openings/openingFit';
+import { getOpeningHost } from '../../../geometry/openings/openingHost';
 import {
   getOpeningCenter,
   getOpeningInterval,
@@ -100,7 +101,11 @@ function checkWindow(project: Project, body: WallBody, window: Opening): ReviewI
 export function checkWindowObstructions(project: Project, floorId: string): ReviewIssue[] {
   return getFloorWallGraph(project, floorId).bodies.flatMap((body) =>
     getWallOpenings(project, body.wall.id)
-      .filter((opening) => opening.kind === 'window' && doesOpeningFit(opening, body.wall, []))
+      .filter(
+        (opening) =>
+          opening.kind === 'window' &&
+          doesOpeningFit(opening, getOpeningHost(project, opening, body.wall), []),
+      )
       .flatMap((window) => checkWindow(project, body, window)),
   );
 }

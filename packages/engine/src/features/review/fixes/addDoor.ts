@@ -3,6 +3,7 @@ import { getDefaultOpeningStyle } from '@atrio/catalog';
 import { addOpening } from '../../../commands/openings/openingCommands';
 import { clampValue } from '../../../foundation/math/scalar';
 import { runTask } from '../../../foundation/tasks/task';
+import { getMaxHeadHeight } from '../../../geometry/openings/openingHost';
 import { getCirculationOutlines } from '../../../geometry/slabs/circulationOutlines';
 import { isOpenToBelow } from '../../../geometry/slabs/slabRegions';
 import { findEntity } from '../../../model/queries/entities';
@@ -50,7 +51,10 @@ function* generateDoorSites(project: Project, roomSlot: WallSlot): Generator<Doo
         styleId,
         offset,
         width,
-        height: Math.min(getDefaultOpeningStyle('door').defaultSize.height, wall.height),
+        height: Math.min(
+          getDefaultOpeningStyle('door').defaultSize.height,
+          getMaxHeadHeight(project, wall, width),
+        ),
         sill: 0,
         hingeSide: offset - slot.start <= slot.end - (offset + width) ? 'start' : 'end',
         swingSide: opensInward ? slot.roomSide : slot.oppositeSide,

@@ -5,8 +5,8 @@ import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Stair } from '../../model/schemas/stairSchema';
 import { findDoorAt } from '../openings/findDoorAt';
+import { getStairGeometry } from '../stairs/stairGeometry';
 import { getWallSegment } from '../walls/wallAxis';
-import { getStairGeometry } from './stairGeometry';
 
 const MIN_WALL_CLEARANCE = 0.25;
 

@@ -1,0 +1,160 @@
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
+import { doBoundsIntersect, getBounds } from '../../foundation/math/bounds';
+import {
+  type Interval,
+  doIntervalsOverlap,
+  getIntervalLength,
+  getValueRange,
+  intersectIntervals,
+  splitAtCrossings,
+  splitInterval,
+} from '../../foundation/math/interval';
+import type { Point } from '../../foundation/math/point';
+import { getRegionDistance } from '../../foundation/math/polygon';
+import { TOLERANCE, interpolateValue, sumBy } from '../../foundation/math/scalar';
+import { getFloor, isAttic } from '../../model/queries/floorQueries';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import {
+  type HeightPlane,
+  type RoofUnderside,
+  findUndersideAt,
+  getLowestRoofBase,
+  getPlaneHeight,
+  getRoofUndersides,
+} from '../headroom/roofUndersides';
+import { getWallGables, includesGable } from '../roofs/gableWalls';
+import { getOutlineRegion } from '../roofs/roofCoverage';
+import { getCrossingDistances } from '../wall-pieces/wallPieces';
+import { getWallPoint } from '../walls/wallAxis';
+import type { WallGeometry } from '../walls/wallGeometry';
+
+/** A part of a wall, between two distances from its start, whose top is straight along the center line. */
+export interface TopSection extends Interval {
+  /** The wall ends at the lowest of these. */
+  planes: HeightPlane[];
+  startHeight: number;
+  endHeight: number;
+}
+
+/** The top of a wall as built: a roof trims the wall, or the wall rises to it as a gable. */
+export type WallTop = TopSection[];
+
+function createSections(wall: Wall, range: Interval, planes: HeightPlane[]): TopSection[] {
+  const getHeights = (distance: number): number[] =>
+    planes.map((plane) => getPlaneHeight(plane, getWallPoint(wall, distance)));
+  return splitAtCrossings(range, getHeights(range.start), getHeights(range.end)).map(({ start, end }) => ({
+    start,
+    end,
+    planes,
+    startHeight: Math.max(Math.min(...getHeights(start)), 0),
+    endHeight: Math.max(Math.min(...getHeights(end)), 0),
+  }));
+}
+
+function getFaceOffsets({ thickness }: Wall): number[] {
+  return [0, thickness / 2, -thickness / 2];
+}
+
+/** A wall that a roof only ends against, or only reaches with its overhang, keeps its height. */
+function isUnderRoof(point: Point, undersides: (RoofUnderside | undefined)[]): boolean {
+  const roof = undersides[0]?.roof;
+  return (
+    roof !== undefined &&
+    undersides.every((underside) => underside?.roof === roof) &&
+    getRegionDistance(point, getOutlineRegion(roof)) < TOLERANCE
+  );
+}
+
+const computeWallTop = memoizeByReference(
+  (geometry: WallGeometry, undersides: RoofUnderside[], gables: Interval[], isKneeWall: boolean): WallTop => {
+    const { wall, length } = geometry;
+    const levelPlane: HeightPlane = { originHeight: wall.height, gradient: [0, 0] };
+    const regions = undersides.map(({ region }) => region);
+    const distances = getFaceOffsets(wall).flatMap((leftOffset) =>
+      getCrossingDistances(geometry, regions, leftOffset),
+    );
+    return splitInterval({ start: 0, end: length }, distances).flatMap((range) => {
+      const middle = (range.start + range.end) / 2;
+      const covers = getFaceOffsets(wall).map((leftOffset) =>
+        findUndersideAt(undersides, getWallPoint(wall, middle, leftOffset)),
+      );
+      const planes = [...new Set(covers.flatMap((cover) => cover?.plane ?? []))];
+      const rises =
+        planes.length > 0 && (isKneeWall || gables.some((gable) => doIntervalsOverlap(gable, range)));
+      if (rises) return createSections(wall, range, planes);
+      return createSections(
+        wall,
+        range,
+        isUnderRoof(getWallPoint(wall, middle), covers) ? [levelPlane, ...planes] : [levelPlane],
+      );
+    });
+  },
+);
+
+export function getWallTop(project: Project, geometry: WallGeometry): WallTop {
+  const { wall, outline, exteriorSide } = geometry;
+  const gables = getWallGables(project, wall);
+  const isKneeWall = exteriorSide !== null && isAttic(getFloor(project, wall.floorId));
+  const isLevel =
+    !isKneeWall && gables.length === 0 && wall.height <= getLowestRoofBase(project, wall.floorId);
+  const bounds = getBounds(outline);
+  const undersides = isLevel
+    ? []
+    : getRoofUndersides(project, wall.floorId).filter((underside) =>
+        doBoundsIntersect(underside.bounds, bounds),
+      );
+  return computeWallTop(geometry, internArray(undersides), gables, isKneeWall);
+}
+
+function getSectionHeight({ start, end, startHeight, endHeight }: TopSection, distance: number): number {
+  return interpolateValue(startHeight, endHeight, (distance - start) / (end - start));
+}
+
+/** Returns the part of `top` within `range`. */
+export function sliceWallTop(top: WallTop, range: Interval): WallTop {
+  return top
+    .filter((section) => doIntervalsOverlap(section, range))
+    .map((section) => {
+      const { start, end } = intersectIntervals(section, range);
+      return {
+        ...section,
+        start,
+        end,
+        startHeight: getSectionHeight(section, start),
+        endHeight: getSectionHeight(section, end),
+      };
+    });
+}
+
+export function getTopHeightRange(top: WallTop): Interval {
+  return getValueRange(top.flatMap(({ startHeight, endHeight }) => [startHeight, endHeight]));
+}
+
+/** Returns the parts of `top` that are lower than `height`. */
+export function getSectionsBelow(top: WallTop, height: number): WallTop {
+  return top.flatMap((section) => {
+    const { start, end, startHeight, endHeight } = section;
+    if (Math.min(startHeight, endHeight) > height - TOLERANCE) return [];
+    const crossing = interpolateValue(start, end, (height - startHeight) / (endHeight - startHeight));
+    return sliceWallTop([section], {
+      start: startHeight > height ? crossing : start,
+      end: endHeight > height ? crossing : end,
+    });
+  });
+}
+
+/** Returns the area in m² by which one side of a wall with `top` falls short of `height`. */
+export function getTrimmedArea(top: WallTop, height: number): number {
+  return sumBy(
+    getSectionsBelow(top, height),
+    (section) => getIntervalLength(section) * (height - (section.startHeight + section.endHeight) / 2),
+  );
+}
+
+/** Returns the height of the highest point of a wall, without a gable that is part of the roof. */
+export function getBuiltWallHeight(project: Project, geometry: WallGeometry): number {
+  const { wall } = geometry;
+  if (!includesGable(project, wall)) return wall.height;
+  return Math.max(getTopHeightRange(getWallTop(project, geometry)).end, 0);
+}
