@@ -7,6 +7,7 @@ import { Asset } from 'expo-asset';
 import { defineSetColorScheme } from './browser/colorScheme';
 import { suppressEmulatedMouseEvents } from './browser/emulatedMouseEvents';
 import { restrictWebGlToExpoGl } from './browser/expoGlRestrictions';
+import { suppressFlingsOfGestureViews } from './browser/flings';
 import { imitatePhoneViews } from './browser/phoneBehavior';
 import { defineCurrentlyFocusedInput } from './browser/textInputState';
 
@@ -16,6 +17,7 @@ async function startBrowserPreview(): Promise<void> {
   defineSetColorScheme();
   imitatePhoneViews();
   suppressEmulatedMouseEvents();
+  suppressFlingsOfGestureViews();
 
   // Skia reads the CanvasKit global when it is imported, so the app is imported afterwards.
   const canvasKitAsset = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));

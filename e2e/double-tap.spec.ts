@@ -10,7 +10,8 @@ const TAP_INTERVAL_MS = 250;
 /** Taps twice near the right edge of `control`. The clock is paused, so a slow machine cannot separate the taps. */
 async function doubleTapControl(control: Locator) {
   const page = control.page();
-  await control.tap({ trial: true });
+  // Waits until the control is at rest. A trial tap would send real touches, which can press it.
+  await control.hover({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.touchscreen.tap(x + width - 20, y + height / 2);

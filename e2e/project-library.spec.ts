@@ -83,7 +83,7 @@ test.describe('with one project', () => {
 
   test('dragging the header of the menu down closes it', async ({ page, touch }) => {
     const closeButton = getButton(page, 'Close');
-    await closeButton.click({ trial: true });
+    await closeButton.hover({ trial: true });
     const { y } = (await closeButton.boundingBox())!;
     await touch.dragPointer({ x: 200, y: y + 20 }, { x: 200, y: y + 280 });
 

@@ -34,7 +34,7 @@ test('a two-story house with a basement, an L stair and an elevator survives a r
     await editor.tapPoints([6.5, 2]);
     await expect(page.getByText('3 stops')).toBeVisible();
     // The plan moves while the sheet opens.
-    await getButton(page, 'Close').tap({ trial: true });
+    await getButton(page, 'Close').hover({ trial: true });
     await editor.tapPoints([6.3, 5.3]);
     await expect(page.getByText('56.00 m²')).toBeVisible();
   }

@@ -61,7 +61,7 @@ test('library with projects', async ({ page }) => {
 
   await tapButton(page, common.actions.cancel);
   await tapButton(page, projects.libraryMenu);
-  await page.getByRole('button', { name: projects.backup.action }).tap({ trial: true });
+  await page.getByRole('button', { name: projects.backup.action }).hover({ trial: true });
   await saveScreenshot(page, 'home-library-menu');
 
   await simulateDevice(page, { isStorageFull: true });

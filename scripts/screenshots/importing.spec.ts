@@ -49,7 +49,7 @@ test('trace: calibration and adjustment', async ({ page, editor }) => {
   await editor.tapPoints(...corners, corners[0]);
   await saveCanvas('trace-walls');
   await page.getByText(getTexts().editor.floors.ground).tap();
-  await getButton(page, trace.replace).tap({ trial: true });
+  await getButton(page, trace.replace).hover({ trial: true });
   await saveScreenshot(page, 'trace-floor-sheet');
 });
 
@@ -63,7 +63,7 @@ test('trace: unreadable image', async ({ page }) => {
 test('Sweet Home 3D import', async ({ page }) => {
   const { common, importer } = getTexts();
   await importHome(page, zipSync({ Home: new Uint8Array(8) }));
-  await getButton(page, common.actions.close).tap({ trial: true });
+  await getButton(page, common.actions.close).hover({ trial: true });
   await page.getByText(getTexts().projects.empty.title).waitFor();
   await saveScreenshot(page, 'import-failure');
   await tapButton(page, common.actions.close);

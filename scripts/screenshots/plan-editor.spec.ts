@@ -49,7 +49,7 @@ test('editor: sheets', async ({ page, editor }) => {
 
   async function saveModalScreenshot(name) {
     const closeButton = page.getByRole('button', { name: common.actions.close }).last();
-    await closeButton.tap({ trial: true });
+    await closeButton.hover({ trial: true });
     await saveScreenshot(page, name);
     await closeButton.tap();
   }

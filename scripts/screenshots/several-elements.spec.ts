@@ -12,7 +12,7 @@ test('several elements', async ({ page, editor, touch }) => {
   await editor.getView();
   await saveScreenshot(page, 'selection-bar');
   await tapButton(page, common.actions.more);
-  await editor.getField(texts.fields.thickness).tap({ trial: true });
+  await editor.getField(texts.fields.thickness).hover({ trial: true });
   await saveScreenshot(page, 'selection-sheet');
   await tapButton(page, texts.selection.selectFloor);
   await tapButton(page, texts.selection.mirror);
