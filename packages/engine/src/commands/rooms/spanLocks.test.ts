@@ -50,6 +50,12 @@ function getLockedLengths(project: Project): number[] {
     .map(({ length }) => Number(length.toFixed(3)));
 }
 
+function getBayLengths(project: Project): string[] {
+  return getRoomEdges(project, project.rooms[0])
+    .slice(2, 5)
+    .map((edge) => edge.length.toFixed(3));
+}
+
 test('a rectangle has no span besides its edges', () => {
   const project = buildRectangleProject();
   expect(getRoomSpans(project, project.rooms[0])).toEqual([]);
@@ -61,10 +67,6 @@ describe('the width into a bay', () => {
   });
 
   test.each([3, 4.2, 6])('leaves the shape of the bay unchanged at %d m', (length) => {
-    const getBayLengths = (project: Project) =>
-      getRoomEdges(project, project.rooms[0])
-        .slice(2, 5)
-        .map((edge) => edge.length.toFixed(3));
     expect(getBayLengths(buildTypedBayRoom(length))).toEqual(getBayLengths(buildTypedBayRoom(4.5)));
   });
 
@@ -120,4 +122,27 @@ describe('the locked width of an L-shaped room', () => {
       },
     });
   });
+});
+
+test.each([
+  [1, 1.4],
+  [5, 0.6],
+  [7, 4.9],
+  [7, 3.9],
+])('typing edge %d of a room with a bay as %d m leaves the shape of the bay unchanged', (index, length) => {
+  const sketch = buildProjectWithWalls(buildWallLoop(BAY_OUTLINE));
+  expect(getBayLengths(typeLength(sketch, index, length))).toEqual(getBayLengths(sketch));
+});
+
+test('a bay stays symmetric when the typed lengths around it change its width', () => {
+  const sketch = buildProjectWithWalls(buildWallLoop(BAY_OUTLINE));
+  const project = typeLength(typeLength(typeLength(sketch, 7, 4.5), 1, 0.8), 5, 0.7);
+  const [firstSideLength, , secondSideLength] = getBayLengths(project);
+  expect(firstSideLength).toBe(secondSideLength);
+});
+
+test('the front of a corner pier takes a typed length', () => {
+  const sketch = unwrapProject(addPier(buildTypedLRoom(), SOUTH_WALL, { ...PIER, cornerDistance: 0 }));
+  const front = getRoomEdges(sketch, sketch.rooms[0]).find(({ length }) => length.toFixed(2) === '1.20')!;
+  expect(getLockedLengths(typeLength(sketch, front.index, 0.9))).toEqual([5.5, 0.9]);
 });

@@ -3,7 +3,7 @@ import { subtractForms } from '../../foundation/math/linearSystem';
 import { type Point3 } from '../../foundation/math/point';
 import { areParallel, getCrossProduct, getLeftNormal } from '../../foundation/math/vector';
 import { getCrossProduct3, getDotProduct3 } from '../../foundation/math/vector3';
-import { findCornerEndpoint, getPiers } from '../walls/piers';
+import { findCornerEndpoint, getPiers, hasPiers } from '../walls/piers';
 import { toWallCoordinates } from '../walls/wallAxis';
 import type { WallBody, WallGraph } from '../walls/wallGraph';
 import { getFaceGrowth, type Thicknesses } from './movingEdges';
@@ -83,22 +83,28 @@ function getCornerGrowth(pier: WallBody, thicknesses: Thicknesses): number {
   return getFaceGrowth(sideWall, thicknesses) / Math.abs(getCrossProduct(pier.direction, sideWall.direction));
 }
 
-/** Returns the equations with which each pier stays against its wall and keeps its width. */
-export function getPierEquations(graph: WallGraph, thicknesses: Thicknesses): OffsetForm[] {
+function getPierPairs(graph: WallGraph): { host: WallBody; pier: WallBody }[] {
+  if (!hasPiers(graph)) return [];
   return graph.bodies.flatMap((host) =>
-    getPiers(graph, host).flatMap((wall) => {
-      const pier = graph.bodies[graph.walls.indexOf(wall)];
-      const sideSign = Math.sign(toWallCoordinates(host.wall, pier.endpoints[0].point)[1]);
-      const growth = getFaceGrowth(host, thicknesses) + getFaceGrowth(pier, thicknesses);
-      return [
-        { terms: getStepChange(host, pier).terms, constant: sideSign * growth },
-        {
-          terms: pier.endpoints.flatMap((endpoint) => getJointExtension(getJoint(endpoint)).terms),
-          constant: -getCornerGrowth(pier, thicknesses),
-        },
-      ];
-    }),
+    getPiers(graph, host).map((wall) => ({ host, pier: graph.bodies[graph.walls.indexOf(wall)] })),
   );
+}
+
+/** Returns the equations with which each pier stays against its wall. */
+export function getPierContactEquations(graph: WallGraph, thicknesses: Thicknesses): OffsetForm[] {
+  return getPierPairs(graph).map(({ host, pier }) => {
+    const sideSign = Math.sign(toWallCoordinates(host.wall, pier.endpoints[0].point)[1]);
+    const growth = getFaceGrowth(host, thicknesses) + getFaceGrowth(pier, thicknesses);
+    return { terms: getStepChange(host, pier).terms, constant: sideSign * growth };
+  });
+}
+
+/** Returns the equations with which each pier keeps its width. */
+export function getPierWidthEquations(graph: WallGraph, thicknesses: Thicknesses): OffsetForm[] {
+  return getPierPairs(graph).map(({ pier }) => ({
+    terms: pier.endpoints.flatMap((endpoint) => getJointExtension(getJoint(endpoint)).terms),
+    constant: -getCornerGrowth(pier, thicknesses),
+  }));
 }
 
 /**

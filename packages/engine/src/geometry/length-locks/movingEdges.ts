@@ -1,4 +1,5 @@
 import { findMinimum, groupItems } from '../../foundation/math/collections';
+import { isInInterval } from '../../foundation/math/interval';
 import { createConstantForm, scaleForm, subtractForms } from '../../foundation/math/linearSystem';
 import type { Point } from '../../foundation/math/point';
 import { getPolygonEdges } from '../../foundation/math/polygon';
@@ -8,6 +9,7 @@ import {
   getCrossProduct,
   getDirection,
   getDistance,
+  getDotProduct,
   interpolatePoint,
 } from '../../foundation/math/vector';
 import type { Room } from '../../model/schemas/roomSchema';
@@ -29,6 +31,8 @@ export interface MovingEdge {
   index: number;
   length: number;
   isLocked: boolean;
+  /** True if the outline turns by about 45° at both ends, as along a cut corner or a canted bay. */
+  isChamfer: boolean;
   /** The wall faces along the edge. The end of a wall has none. */
   contacts: FaceContact[];
   /** The distance that the edge moves into the room. */
@@ -37,6 +41,9 @@ export interface MovingEdge {
   /** The steps that open between the faces along this edge, or along one of the two edges that it runs between. */
   faceSteps: OffsetForm[];
 }
+
+/** Turns from about 20° to 70°. */
+const CHAMFER_TURN_COSINES = { start: 0.34, end: 0.94 };
 
 /** The new thickness of each wall that gets one, by id. */
 export type Thicknesses = ReadonlyMap<string, number>;
@@ -67,6 +74,10 @@ function getWallEndLine(graph: WallGraph, start: Point, end: Point): MovingLine 
   return { direction, offset: endpoint ? getJointExtension(getJoint(endpoint)) : createConstantForm(0) };
 }
 
+function isChamferCorner(line: MovingLine, nextLine: MovingLine): boolean {
+  return isInInterval(getDotProduct(line.direction, nextLine.direction), CHAMFER_TURN_COSINES);
+}
+
 function getCornerShift(line: MovingLine, crossLine: MovingLine): OffsetForm {
   return areParallel(line.direction, crossLine.direction)
     ? createConstantForm(0)
@@ -81,6 +92,7 @@ function getMovingSpans(room: Room, sides: { line: MovingLine; steps: OffsetForm
       index: span.index,
       length: span.length,
       isLocked: isSpanLocked(room, span),
+      isChamfer: false,
       contacts: [],
       inset: createConstantForm(0),
       lengthChange: subtractForms(scaleForm(nearInset, -1), farInset),
@@ -116,6 +128,7 @@ export function getMovingEdges(graph: WallGraph, room: Room, thicknesses: Thickn
       index,
       length,
       isLocked: room.lockedEdgeIndices.includes(index),
+      isChamfer: isChamferCorner(previous.line, line) && isChamferCorner(line, next.line),
       contacts,
       inset: line.offset,
       lengthChange: subtractForms(getCornerShift(line, next.line), getCornerShift(line, previous.line)),

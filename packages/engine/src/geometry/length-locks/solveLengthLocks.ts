@@ -1,4 +1,4 @@
-import { evaluateForm, solveEquations } from '../../foundation/math/linearSystem';
+import { evaluateForm, solveEquations, subtractForms } from '../../foundation/math/linearSystem';
 import type { Point } from '../../foundation/math/point';
 import { offsetRingEdges } from '../../foundation/math/ringOffset';
 import { TOLERANCE } from '../../foundation/math/scalar';
@@ -12,7 +12,8 @@ import {
   getAlignmentEquations,
   getCurveEquations,
   getJoinEquations,
-  getPierEquations,
+  getPierContactEquations,
+  getPierWidthEquations,
   getRadiusEquations,
 } from './jointEquations';
 import { createMoveCosts, findInnerWalls } from './moveCosts';
@@ -60,9 +61,16 @@ function getLockEquations(edge: MovingEdge, length: number = edge.length): Offse
   return [...edge.faceSteps, getLengthEquation(edge, length)];
 }
 
-/** Keeps the lengths of `edges`, the shortest first, so that the longest ones absorb the change of a span. */
+/** Keeps equal `edges` of a room equal, and then their lengths, so that the longest ones absorb a change. */
 function getShapeEquations(edges: MovingEdge[]): OffsetForm[] {
-  return [...edges].sort((a, b) => a.length - b.length).map(({ lengthChange }) => lengthChange);
+  const sortedEdges = [...edges].sort((a, b) => a.length - b.length);
+  const symmetryEquations = sortedEdges.slice(1).flatMap((edge, index) => {
+    const shorterEdge = sortedEdges[index];
+    return edge.length - shorterEdge.length < TOLERANCE
+      ? subtractForms(edge.lengthChange, shorterEdge.lengthChange)
+      : [];
+  });
+  return [...symmetryEquations, ...sortedEdges.map(({ lengthChange }) => lengthChange)];
 }
 
 function getMinLength({ length }: MovingEdge): number {
@@ -124,7 +132,7 @@ function getChangedPolygons(edgesByRoom: MovingEdge[][], offsets: Offsets): Map<
 /**
  * Returns the wall motion with which a change keeps the locked lengths of a floor. Walls keep their directions, so
  * each length is linear in their offsets. By priority: walls stay joined, the typed length holds, the locks hold,
- * curves keep their radius, walls stay in line, no edge collapses, and the cheapest walls do the moving.
+ * curves keep their radius, walls stay in line, bays keep their shape, no edge collapses, and the cheapest walls move.
  */
 export function solveLengthLocks(
   project: Project,
@@ -153,12 +161,16 @@ export function solveLengthLocks(
   const offsets = solveWithoutCollapse(
     [
       ...getCurveEquations(joints),
-      ...getPierEquations(graph, thicknesses),
+      ...getPierContactEquations(graph, thicknesses),
       ...joints.flatMap((joint) => getJoinEquations(joint, thicknesses)),
       ...typedEquations,
+      ...getPierWidthEquations(graph, thicknesses),
       ...lockedEdges.flatMap((edge) => getLockEquations(edge)),
       ...getRadiusEquations(joints),
       ...getAlignmentEquations(joints, innerWalls),
+      ...edgesByRoom.flatMap((roomEdges) =>
+        getShapeEquations(roomEdges.filter(({ isChamfer }) => isChamfer)),
+      ),
       ...(isSpanTyped ? getShapeEquations(ownEdges) : []),
     ],
     untypedEdges.filter(({ contacts }) => contacts.length > 0),
