@@ -52,6 +52,7 @@ export default {
     blockedByWalls: 'The joined walls cannot move to that length',
     blockedByRooms: 'Other rooms are in the way',
     blockedByOpening: 'A door or window is in the way',
+    curveEnclosesRoom: 'A divider is straight, so the room inside this curve would be lost',
     blockedByPier: 'Delete the pier before curving this wall',
     pierDoesNotFit: 'The pier does not fit between the corners',
     openingDoesNotFit: 'Opening does not fit the wall',

@@ -55,6 +55,7 @@ export default {
     blockedByWalls: 'Los muros unidos no permiten esa medida',
     blockedByRooms: 'Otras estancias ocupan ese espacio',
     blockedByOpening: 'Hay una puerta o ventana en medio',
+    curveEnclosesRoom: 'Un separador es recto: se perdería la estancia que encierra esta curva',
     blockedByPier: 'Elimina la pilastra antes de curvar este muro',
     pierDoesNotFit: 'La pilastra no cabe entre las esquinas',
     openingDoesNotFit: 'El hueco no cabe en el muro',

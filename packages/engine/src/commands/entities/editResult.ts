@@ -16,6 +16,7 @@ type CommandErrorCode =
   | 'lockConflict'
   | 'blockedByOpening'
   | 'blockedByPier'
+  | 'curveEnclosesRoom'
   | 'pierDoesNotFit'
   | 'openingDoesNotFit'
   | 'selfIntersectingOutline'

@@ -177,7 +177,7 @@ describe('a curve is edited as one wall', () => {
   test('cannot be opened up if a straight divider would remove its room', () => {
     const input = { floorId: GROUND_FLOOR_ID, start: [0, 0] as Point, end: [6, 0] as Point };
     const project = unwrapProject(addWall(buildCurvedRoom(), input));
-    expect(openUpStretch(project, CURVED_WALL)).toMatchObject({ error: { code: 'blockedByWalls' } });
+    expect(openUpStretch(project, CURVED_WALL)).toMatchObject({ error: { code: 'curveEnclosesRoom' } });
   });
 
   test('its duplicate is a whole curve with another arcId', () => {

@@ -89,7 +89,7 @@ function openUpCurve(project: Project, curve: WallCurve): EditResult {
     (next) => replaceWithDivider(next, base, { kind: 'wall', id: base.id }),
     (next) =>
       syncFloorRooms(next, base.floorId, project).rooms.length < project.rooms.length
-        ? rejectCommand('blockedByWalls')
+        ? rejectCommand('curveEnclosesRoom')
         : acceptEdit(next),
   );
 }
