@@ -391,7 +391,7 @@ export {
 } from './geometry/walkable-surfaces/walkableSurfaces';
 export { getWallSolids } from './geometry/wall-solids/wallSolids';
 export { getBuiltWallHeight } from './geometry/wall-tops/wallTop';
-export { detectRooms } from './geometry/walls/detectRooms';
+export { detectRooms, getWallUnion } from './geometry/walls/detectRooms';
 export { findExposedIntervals } from './geometry/walls/facadeIntervals';
 export {
   createWallAxis,

@@ -44,6 +44,16 @@ function getWallRegions(primitives) {
 }
 
 describe('createFloorPlan', () => {
+  it('draws a half wall as an outline beneath the other walls', () => {
+    const halfWall = { ...buildWall([2, 0], [2, 2]), height: 1.1 };
+    const primitives = drawPlan(buildProjectWithWalls([...buildRectangleProject().walls, halfWall]));
+
+    expect(primitives.filter(({ layer }) => layer === 'walls')).toMatchObject([
+      { fill: 'background', holes: [] },
+      { fill: 'layer' },
+    ]);
+  });
+
   it('joins the walls of a rectangle into one ring', () => {
     const regions = getWallRegions(drawPlan(buildRectangleProject()));
 

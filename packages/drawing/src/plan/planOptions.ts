@@ -1,5 +1,8 @@
 import { type Bounds, type DisplayFormat, isDeepEqual, type Room } from '@atrio/engine';
 
+/** Height in meters above the floor at which a plan cuts the building, off the round heights of vertices. */
+export const PLAN_CUT_HEIGHT = 1.3037;
+
 /** `walls` measures center lines, the lengths that the editor changes. */
 type DimensionMode = 'none' | 'walls';
 

@@ -6,6 +6,7 @@ import {
   getOpeningOutline,
   getSpanAt,
   getWallOpenings,
+  getWallUnion,
   internArray,
   memoizeByReference,
   type Opening,
@@ -15,9 +16,11 @@ import {
   subtractShapes,
   TOLERANCE,
   type Wall,
+  type WallGeometry,
 } from '@atrio/engine';
 
 import type { Fill, Primitive } from '../primitives/primitive';
+import { PLAN_CUT_HEIGHT } from './planOptions';
 
 /** Distance by which a gap extends past the wall faces, so that no sliver of wall remains. */
 const GAP_OVERLAP = 3 * TOLERANCE;
@@ -30,24 +33,33 @@ const getOpeningGap = memoizeByReference((opening: Opening, wall: Wall): Point[]
 );
 
 const cutWalls = memoizeByReference(
-  (wallRegions: FloorGeometry['wallRegions'], gaps: Point[][]): Primitive[] =>
+  (wallRegions: FloorGeometry['wallRegions'], gaps: Point[][], isCut: boolean): Primitive[] =>
     (gaps.length > 0 ? subtractShapes(wallRegions, gaps) : wallRegions).map(({ polygon, holes }) => ({
       type: 'polygon',
       layer: 'walls',
       points: polygon,
       holes,
-      fill: 'layer',
-      lineWeight: 'hairline',
+      fill: isCut ? 'layer' : 'background',
+      lineWeight: isCut ? 'hairline' : 'medium',
     })),
 );
 
-/** Returns the joined walls of a floor, with a gap for each opening. */
+/** A low outer wall is still cut, because its gable or its roof continues it. */
+function isHalfWall({ wall, exteriorSide }: WallGeometry): boolean {
+  return wall.height < PLAN_CUT_HEIGHT && exteriorSide === null;
+}
+
+/** Returns the joined walls of a floor, with a gap for each opening. Half walls are outlines beneath the others. */
 export function drawWalls(project: Project, floorId: string): Primitive[] {
-  const { walls, wallRegions } = getFloorGeometry(project, floorId);
+  const { walls } = getFloorGeometry(project, floorId);
   const gaps = walls.flatMap(({ wall }) =>
     getWallOpenings(project, wall.id).map((opening) => getOpeningGap(opening, wall)),
   );
-  return cutWalls(wallRegions, internArray(gaps));
+  return [false, true].flatMap((isCut) => {
+    const group = walls.filter((geometry) => isHalfWall(geometry) !== isCut).map(({ wall }) => wall);
+    if (group.length === 0) return [];
+    return cutWalls(getWallUnion(internArray(group)).wallRegions, internArray(gaps), isCut);
+  });
 }
 
 export function getFloorFill({ isVoid, floorMaterialId }: Room): Fill {

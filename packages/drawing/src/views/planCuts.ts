@@ -1,12 +1,10 @@
 import { findCatalogItem } from '@atrio/catalog';
 import { type Floor, getFloorEntities, groupItems, type Project, runSubtask, type Task } from '@atrio/engine';
 
+import { PLAN_CUT_HEIGHT } from '../plan/planOptions';
 import type { Primitive } from '../primitives/primitive';
 import type { BuildingModel } from '../projections/buildingModel';
 import { cutHorizontally } from '../projections/cuts';
-
-/** In meters above the floor, and off the round heights at which vertices lie. */
-const CUT_HEIGHT = 1.3037;
 
 /** Replaces the symbol of each column and arch in `plan` with its cut and the dashed outline of what is overhead. */
 export function* cutArchitecturePieces(
@@ -24,7 +22,7 @@ export function* cutArchitecturePieces(
   const cutsById = new Map<string | undefined, Primitive[]>();
   for (const [elementId, group] of groupItems(pieceSolids, (solid) => solid.elementId)) {
     const { regions, primitives } = yield* runSubtask(
-      cutHorizontally(group, floor.elevation + CUT_HEIGHT),
+      cutHorizontally(group, floor.elevation + PLAN_CUT_HEIGHT),
       1,
       1,
     );

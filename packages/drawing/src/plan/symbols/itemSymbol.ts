@@ -12,9 +12,8 @@ import {
 } from '@atrio/engine';
 
 import type { Fill, Primitive } from '../../primitives/primitive';
+import { PLAN_CUT_HEIGHT } from '../planOptions';
 
-/** Height in meters at which a plan cuts the building. Wall items above it are dashed. */
-const CUT_HEIGHT = 1.3;
 const BORDER_RATIO = 0.9;
 
 const PLAN_FILLS: Record<ItemTraits['planFill'], Fill> = {
@@ -52,7 +51,7 @@ function isBordered(catalogId: string): boolean {
 
 function isOverhead({ catalogId, z }: PlacedObject): boolean {
   const mountingType = getMountingType(catalogId);
-  return mountingType === 'ceiling' || (mountingType === 'wall' && z > CUT_HEIGHT);
+  return mountingType === 'ceiling' || (mountingType === 'wall' && z > PLAN_CUT_HEIGHT);
 }
 
 function getFill({ catalogId, materialId }: PlacedObject): Fill {
