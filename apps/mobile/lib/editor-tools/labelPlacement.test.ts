@@ -13,6 +13,13 @@ describe('placeLabels', () => {
     expect(bounds.minY).toBeGreaterThan(30 * METERS_PER_POINT);
   });
 
+  it('moves a label beside a finger that is at the top of the view', () => {
+    const label = { text: '4.00 m', position: [1, 5.5] };
+    const [{ bounds }] = placeLabels([label], METERS_PER_POINT, { ...POINTER, pointerPoint: [1, 5.5] });
+
+    expect(bounds).toMatchObject({ maxX: expect.closeTo(0.3), maxY: expect.closeTo(VISIBLE_BOUNDS.maxY) });
+  });
+
   it('keeps a measurement near the edge on screen after the gesture', () => {
     const { minX } = POINTER.visibleBounds;
     const label = { text: '10.00 m', position: [minX + 0.1, 0], direction: [-1, 0] };

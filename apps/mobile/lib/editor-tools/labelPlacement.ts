@@ -37,6 +37,12 @@ const FINGER_LENGTH = 140;
 
 const MIN_VERTICAL_COSINE = 0.9;
 
+/** Returns the length of the pill of `label`, in screen points. */
+export function measurePillLength({ text, lengthEdit }: PreviewLabel): number {
+  const lockWidth = lengthEdit?.releaseLock ? LABEL_LOCK_WIDTH : 0;
+  return measureText(text, LABEL_FONT_SIZE) + lockWidth + 2 * LABEL_PADDING;
+}
+
 /** Returns the point of a pill's axis at `distance` from the end where its text starts. */
 export function getPillPoint({ bounds, isVertical }: PlacedLabel, distance: number): Point {
   const [x, y] = getBoundsCenter(bounds);
@@ -66,9 +72,7 @@ export function placeLabels(
 
   return labels.flatMap((label) => {
     const { direction = [0, 1] } = label;
-    const contentWidth =
-      measureText(label.text, LABEL_FONT_SIZE) + (label.lengthEdit?.releaseLock ? LABEL_LOCK_WIDTH : 0);
-    const halfLength = (contentWidth / 2 + LABEL_PADDING) * metersPerPoint;
+    const halfLength = (measurePillLength(label) / 2) * metersPerPoint;
     const isVertical =
       !pointerPoint && label.lengthEdit !== undefined && Math.abs(direction[0]) > MIN_VERTICAL_COSINE;
     const [halfWidth, halfHeight] = isVertical ? [halfThickness, halfLength] : [halfLength, halfThickness];
@@ -93,8 +97,11 @@ export function placeLabels(
       y = clampValue(y, minY + halfHeight, maxY - halfHeight);
     }
     if (pointerPoint) {
+      const isFingerOnLeft = pointerPoint[0] < getBoundsCenter(view.visibleBounds)[0];
       for (let obstacle = findObstacle(); obstacle; obstacle = findObstacle()) {
-        y = obstacle.maxY + halfHeight + metersPerPoint;
+        const { minX, maxX, maxY } = expandBounds(obstacle, metersPerPoint);
+        if (maxY + 2 * halfHeight <= view.visibleBounds.maxY) y = maxY + halfHeight;
+        else x = isFingerOnLeft ? maxX + halfWidth : minX - halfWidth;
       }
     } else if (findObstacle()) {
       [x, y] = offsetPoint(label.position, direction, -distance);

@@ -18,6 +18,7 @@ import {
 } from '@atrio/engine';
 
 import type { EditorContext, PreviewLabel, ToolPreview } from '../editorTool';
+import { measurePillLength } from '../labelPlacement';
 import { createLengthLabel, createLinePreview, createOutlinePreview } from '../previewShapes';
 
 /** The part of a wall between an opening and a corner. */
@@ -28,6 +29,8 @@ interface CornerGap {
   dimensionLine: Segment;
   /** Unit vector from `segment` to `dimensionLine`. */
   direction: Point;
+  /** Returns the center of a label of `labelLength`, which may extend past the corner, but not past the jamb. */
+  getLabelPosition: (labelLength: number) => Point;
   /** Returns the offset of the opening at which the gap has `length`. */
   getOffset: (length: number) => number;
 }
@@ -59,22 +62,30 @@ function getCornerGaps(
       segment: [getWallPoint(wall, start), getWallPoint(wall, end)],
       dimensionLine: [getLinePoint(start), getLinePoint(end)],
       direction,
+      getLabelPosition: (labelLength) => {
+        const halfLength = Math.max(labelLength, end - start) / 2;
+        return getLinePoint(end === offset ? end - halfLength : start + halfLength);
+      },
       getOffset,
     }));
 }
 
 /** Returns the distances from `opening` to the corners on both sides. Typing one slides the opening. */
 export function createCornerLabels(opening: Opening, wall: Wall, context: EditorContext): PreviewLabel[] {
-  return getCornerGaps(opening, wall, context).map(({ segment, dimensionLine, direction, getOffset }) => ({
-    ...createLengthLabel(...dimensionLine, context.displayFormat),
-    direction,
-    lengthEdit: {
-      title: 'editor:lengthDialog.corner',
-      segment,
-      createCommand: (length) => (project) =>
-        updateOpening(project, opening.id, { offset: getOffset(length) }),
-    },
-  }));
+  return getCornerGaps(opening, wall, context).map((gap) => {
+    const label = createLengthLabel(...gap.dimensionLine, context.displayFormat);
+    return {
+      text: label.text,
+      position: gap.getLabelPosition(measurePillLength(label) * context.metersPerPoint),
+      direction: gap.direction,
+      lengthEdit: {
+        title: 'editor:lengthDialog.corner',
+        segment: gap.segment,
+        createCommand: (length) => (project) =>
+          updateOpening(project, opening.id, { offset: gap.getOffset(length) }),
+      },
+    };
+  });
 }
 
 /** Returns an outline that stands out from the wall, and the dimension lines of `createCornerLabels`. */
