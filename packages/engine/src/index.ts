@@ -267,6 +267,7 @@ export { getFloorExtent } from './geometry/floors/floorExtent';
 export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
 export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
+export { getCenterLineFootprint } from './geometry/floors/centerLineFootprint';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
 export { getPlaneHeight, getRoofHeightAt, getRoofUndersides } from './geometry/headroom/roofUndersides';
 export { getHeadroomLines, getRegionsClearOfRoof, type HeadroomLine } from './geometry/headroom/roomHeadroom';
@@ -483,6 +484,7 @@ export {
 export {
   addRoof,
   coverFloor,
+  coverFloors,
   hasAutomaticDownpipes,
   setFloorRoofMaterial,
   updateRoof,

@@ -1,42 +1,27 @@
-import {
-  type Face,
-  getFloor,
-  getFloorSolids,
-  type LeafMotion,
-  offsetPoint3,
-  type Point,
-  type Point3,
-  type Project,
-  rotatePoint,
-  type Solid,
-  toPlanPoint,
-  toPoint3,
-} from '@atrio/engine';
+import { type Face, getFloor, getFloorSolids, type Point3, type Project, type Solid } from '@atrio/engine';
+import type { Matrix4 } from 'three';
 
+import { toEnginePoint, toSceneVector } from '../coordinates';
 import { createCeilingSolids } from '../meshes/ceilings';
+import { getLeafMatrix } from '../meshes/leafMatrix';
 
-function moveFace(face: Face, movePoint: (point: Point3) => Point3): Face {
+function transformFace(face: Face, matrix: Matrix4): Face {
+  const transformPoint = (point: Point3): Point3 => toEnginePoint(toSceneVector(point).applyMatrix4(matrix));
+  const transformDirection = (vector: Point3): Point3 =>
+    toEnginePoint(toSceneVector(vector).transformDirection(matrix));
   return {
     ...face,
-    vertices: face.vertices.map(movePoint),
-    holes: face.holes?.map((hole) => hole.map(movePoint)),
-  };
-}
-
-function applyLeafMotion(face: Face, motion: LeafMotion): Face {
-  if (motion.type === 'translation') return moveFace(face, (point) => offsetPoint3(point, motion.offset, 1));
-  const rotateInPlan = (point: Point3, center?: Point): Point3 =>
-    toPoint3(rotatePoint(toPlanPoint(point), motion.degrees, center), point[2]);
-  return {
-    ...moveFace(face, (point) => rotateInPlan(point, motion.pivot)),
-    normals: face.normals?.map((normal) => rotateInPlan(normal)),
-    textureAxis: face.textureAxis && rotateInPlan(face.textureAxis),
+    vertices: face.vertices.map(transformPoint),
+    holes: face.holes?.map((hole) => hole.map(transformPoint)),
+    normals: face.normals?.map(transformDirection),
+    textureAxis: face.textureAxis && transformDirection(face.textureAxis),
   };
 }
 
 function openDoorLeaf(solid: Solid): Solid {
-  const { motion, faces } = solid;
-  return motion ? { ...solid, faces: faces.map((face) => applyLeafMotion(face, motion)) } : solid;
+  if (!solid.motion) return solid;
+  const matrix = getLeafMatrix(solid.motion, 1);
+  return { ...solid, faces: solid.faces.map((face) => transformFace(face, matrix)) };
 }
 
 /** Returns the solids of a floor for a user who walks through it: with ceilings, and with every door open. */

@@ -1,15 +1,7 @@
-import {
-  clampValue,
-  groupItems,
-  memoizeByReference,
-  toPoint3,
-  toRadians,
-  type LeafMotion,
-  type Point3,
-} from '@atrio/engine';
-import { Box3, BufferAttribute, MathUtils, Matrix4, type BufferGeometry } from 'three';
+import { clampValue, groupItems, memoizeByReference, type LeafMotion, type Point3 } from '@atrio/engine';
+import { Box3, BufferAttribute, MathUtils, type BufferGeometry } from 'three';
 
-import { toSceneVector } from '../coordinates';
+import { getLeafMatrix } from '../meshes/leafMatrix';
 import type { MeshPart } from '../meshes/meshPart';
 
 /** A door opens while the camera is within this plan distance of it, in meters. */
@@ -60,15 +52,6 @@ function createDoor(leaves: LeafVertices[], openRatio: number): Door {
   const closedBounds = new Box3();
   for (const leaf of leaves) closedBounds.union(leaf.closedBounds);
   return { leaves, closedBounds, openRatio };
-}
-
-function getLeafMatrix(motion: LeafMotion, ratio: number): Matrix4 {
-  if (motion.type === 'translation') {
-    return new Matrix4().makeTranslation(toSceneVector(motion.offset).multiplyScalar(ratio));
-  }
-  const pivot = toSceneVector(toPoint3(motion.pivot, 0));
-  const rotation = new Matrix4().makeRotationY(toRadians(motion.degrees * ratio));
-  return rotation.setPosition(pivot.clone().sub(pivot.applyMatrix4(rotation)));
 }
 
 function updateLeaves({ leaves, openRatio }: Door): void {

@@ -1,4 +1,5 @@
-import { buildEmptyProject, buildGardenHouse, buildRectangleProject } from '@test/builders/projects';
+import { buildEmptyProject, buildGardenHouse, buildRectangleProject, GROUND_FLOOR_ID, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { buildWingedHouse } from '@test/builders/sites';
 import { ToolDriver } from '@test/editor-tools/toolDriver';
 
 import { roofTool } from './roofTool';
@@ -20,6 +21,18 @@ describe('roofTool in cover mode', () => {
 
     const floorId = driver.project.floors[2].id;
     expect(driver).toMatchObject({ project: { roofs: [{ floorId }] }, context: { floorId } });
+  });
+
+  it('roofs the tapped upper floor together with the wing', () => {
+    const driver = new ToolDriver(roofTool, buildWingedHouse()).tapPoint([4, 4]);
+
+    expect(driver.project.roofs).toMatchObject([{ floorId: UPPER_FLOOR_ID }, { floorId: GROUND_FLOOR_ID }]);
+  });
+
+  it('roofs only a tapped wing', () => {
+    const driver = new ToolDriver(roofTool, buildWingedHouse()).tapPoint([10, 3]);
+
+    expect(driver.project.roofs).toMatchObject([{ floorId: GROUND_FLOOR_ID }]);
   });
 
   it('selects the roof under a tap', () => {

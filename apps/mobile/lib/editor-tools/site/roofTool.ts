@@ -1,11 +1,12 @@
 import {
   addRoof,
-  coverFloor,
+  coverFloors,
   findFloorAbove,
+  getCenterLineFootprint,
   getFloorEntities,
   getRoofGeometry,
   getUncoveredFootprint,
-  isPointInRegion,
+  isPointInAnyRegion,
   type Point,
   type Project,
   type RoofType,
@@ -35,11 +36,20 @@ function findRoofFloorId(project: Project, floorId: string): string | undefined 
   return upperFloor && findRoofFloorId(project, upperFloor.id);
 }
 
+/** Returns `floorId` and the consecutive floors above it that have indoor rooms over `point`. */
+function getStackedFloorIds(project: Project, floorId: string, point: Point): string[] {
+  const upperFloor = findFloorAbove(project, floorId);
+  const isCovered = upperFloor && isPointInAnyRegion(point, getCenterLineFootprint(project, upperFloor.id));
+  return [floorId, ...(isCovered ? getStackedFloorIds(project, upperFloor.id, point) : [])];
+}
+
+/** Roofs the active floor and the floors above the tap, or selects the roof that is already over it. */
 function handleCoverTap(point: Point, context: ToolContext<RoofToolOptions>): ToolTransition<PathState> {
   const { project, options } = context;
-  const floorId = findRoofFloorId(project, context.floorId) ?? context.floorId;
+  const floorIds = getStackedFloorIds(project, findRoofFloorId(project, context.floorId) ?? context.floorId, point);
+  const floorId = floorIds[floorIds.length - 1];
   const tappedRoof = getFloorEntities(project.roofs, floorId).find((roof) =>
-    getRoofGeometry(project, roof).regions.some((region) => isPointInRegion(point, region)),
+    isPointInAnyRegion(point, getRoofGeometry(project, roof).regions),
   );
   if (tappedRoof)
     return {
@@ -51,7 +61,7 @@ function handleCoverTap(point: Point, context: ToolContext<RoofToolOptions>): To
   return {
     state: EMPTY_PATH,
     floorId,
-    command: (current) => coverFloor(current, { floorId, type: options.type }, point),
+    command: (current) => coverFloors(current, floorIds, { type: options.type }, point),
     createdKind: 'roof',
   };
 }

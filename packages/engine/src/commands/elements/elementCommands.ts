@@ -27,7 +27,7 @@ import { defineCommand, type CommandResult } from '../synchronization/defineComm
 import { removeUnmountedObjects } from '../synchronization/syncMountedObjects';
 import { ELEMENT_EDITS } from './elementEdits';
 import { resolveElementSet, type ElementSet } from './elementSet';
-import { detachRoofs, preserveRoofDirections } from './roofSetEdits';
+import { detachRoofs } from './roofSetEdits';
 
 /** Clear distance between a set of elements and its duplicate. */
 const DUPLICATE_GAP = 0.2;
@@ -71,7 +71,6 @@ export const transformElements = defineCommand(
         (next) =>
           ELEMENT_EDITS[kind].transformSet(next, set, transform),
     );
-    if (transform.degrees !== 0) edits.push((next) => preserveRoofDirections(project, next, set, transform));
     const result = chainCommands(acceptEdit(project), ...edits);
     return result.ok ? acceptEdit(result.project) : result;
   },

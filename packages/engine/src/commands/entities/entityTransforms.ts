@@ -14,6 +14,7 @@ import { getDownhillVector } from '../../geometry/terrain/featureAxis';
 import { mapWallAxis } from '../../geometry/walls/wallAxis';
 import type { ELEMENT_COLLECTIONS, ElementKind } from '../../model/queries/elementRef';
 import type { Entity } from '../../model/queries/entities';
+import { DEFAULT_FRONT_DIRECTION } from '../../model/schemas/roofSchema';
 
 export type ElementCollectionName = (typeof ELEMENT_COLLECTIONS)[ElementKind];
 
@@ -73,10 +74,12 @@ const TRANSFORMED_FIELDS: {
   }),
   ramps: ({ path }, transform) => ({ path: transformPoints(path, transform) }),
   elevators: transformPose,
-  roofs: ({ outline, holes, direction }, transform) => ({
+  roofs: ({ outline, holes, direction, frontDirection }, transform) => ({
     outline: transformPolygon(outline, transform),
     holes: holes?.map((hole) => transformPolygon(hole, transform)),
     direction: transformDirection(direction, transform),
+    ...((transform.degrees !== 0 || transform.isMirrored) && {
+ frontDirection: transformAngle(frontDirection ?? DEFAULT_FRONT_DIRECTION, transform) }),
   }),
   terrainFeatures: (feature, transform) => ({
     polygon: transformPolygon(feature.polygon, transform),

@@ -15,7 +15,7 @@ import { MAX_ROOF_CORNER_COUNT, type Roof, type RoofType } from '../../model/sch
 import { acceptEdit, rejectCommand, type EditResult } from '../entities/editResult';
 import { addEntities, updateEntities, updateEntity } from '../entities/entityWriters';
 import { rejectInvalidOutline } from '../entities/outlineValidation';
-import { defineCommand } from '../synchronization/defineCommand';
+import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { syncDownpipeCount } from '../synchronization/syncRoofs';
 
 export type RoofChanges = Omit<EntityChanges<'roofs'>, 'floorId'>;
@@ -49,25 +49,30 @@ export const addRoof = defineCommand((project: Project, input: RoofInput) => {
 });
 
 /**
- * Adds a roof that follows the walls to each uncovered part of a floor.
+ * Adds a roof that follows the walls to each uncovered part of the floors `floorIds`.
  * `createdId` identifies the roof nearest to `point`.
  */
-export const coverFloor = defineCommand(
-  (project: Project, input: Omit<RoofInput, 'outline'>, point: Point = [0, 0]) => {
-    const { floorId } = input;
-    const regions = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
-    const nearestRegion = findMinimum(regions, ({ polygon }) => getPolygonDistance(point, polygon));
-    if (!nearestRegion) return rejectCommand('noUncoveredFootprint');
-    if (regions.flatMap(getRegionRings).some((ring) => ring.length > MAX_ROOF_CORNER_COUNT)) {
+export const coverFloors = defineCommand(
+  (project: Project, floorIds: string[], style: Omit<RoofInput, 'floorId' | 'outline'>, point: Point) => {
+    const parts = floorIds.flatMap((floorId) =>
+      getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId)).map((region) => ({ ...region, floorId })),
+    );
+    const nearestPart = findMinimum(parts, ({ polygon }) => getPolygonDistance(point, polygon));
+    if (!nearestPart) return rejectCommand('noUncoveredFootprint');
+    if (parts.flatMap(getRegionRings).some((ring) => ring.length > MAX_ROOF_CORNER_COUNT)) {
       return rejectCommand('countLimitExceeded', { field: 'outline', max: MAX_ROOF_CORNER_COUNT });
     }
-    const sortedRegions = [nearestRegion, ...regions.filter((region) => region !== nearestRegion)];
+    const sortedParts = [nearestPart, ...parts.filter((part) => part !== nearestPart)];
     return addRoofs(
       project,
-      sortedRegions.map(({ polygon, holes }) => ({ ...input, outline: polygon, holes, followsWalls: true })),
+      sortedParts.map(({ floorId, polygon, holes }) => ({ ...style, floorId, outline: polygon, holes, followsWalls: true })),
     );
   },
 );
+
+export function coverFloor(project: Project, input: Omit<RoofInput, 'outline'>, point: Point = [0, 0]): CommandResult {
+  return coverFloors(project, [input.floorId], input, point);
+}
 
 /** A roof from a file without `hasAutomaticDownpipes` is automatic if it has the default count. */
 export function hasAutomaticDownpipes(project: Project, roof: Roof): boolean {

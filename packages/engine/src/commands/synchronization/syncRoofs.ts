@@ -8,6 +8,7 @@ import { removeSlivers } from '../../foundation/math/regionEdges';
 import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getCenterLineFootprint } from '../../geometry/floors/centerLineFootprint';
 import { getDownpipeCount } from '../../geometry/roofs/placedRoof';
+import { doRegionsOverlap, removeThinParts } from '../../geometry/roofs/regionCleanup';
 import { getOutlineRegion } from '../../geometry/roofs/roofCoverage';
 import { getUncoveredFootprint, MIN_ROOF_WIDTH } from '../../geometry/roofs/uncoveredFootprint';
 import { getAffectedFloors } from '../../model/queries/affectedFloors';
@@ -16,11 +17,12 @@ import { findFloorAbove } from '../../model/queries/floorQueries';
 import { createId } from '../../model/schemas/ids';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MAX_ROOF_CORNER_COUNT, type Roof } from '../../model/schemas/roofSchema';
+import { syncLeanToRoofs } from './syncLeanToRoofs';
 
 function getOverlapArea(roof: Roof, region: Region): number {
   if (!doBoundsIntersect(getBounds(roof.outline), getBounds(region.polygon))) return 0;
   if (isDeepEqual(getOutlineRegion(roof), region)) return getRegionArea(region);
-  return sumBy(intersectShapes([getOutlineRegion(roof)], [region]), getRegionArea);
+  return sumBy(removeThinParts(intersectShapes([getOutlineRegion(roof)], [region])), getRegionArea);
 }
 
 function replaceOutline(roof: Roof, region: Region): Roof {
@@ -75,17 +77,19 @@ export function syncDownpipeCount(project: Project, roof: Roof): Roof {
   return downpipeCount === roof.downpipeCount ? roof : { ...roof, downpipeCount };
 }
 
-/** Moves a roof that follows the walls onto the floor above once the rooms there cover all of it. */
-function raiseCoveredRoof(project: Project, roof: Roof): Roof {
+/**
+ * Moves a roof that follows the walls onto the floor above once the rooms there cover all of it. If such a roof is
+ * already over those rooms, that one takes its place.
+ */
+function raiseCoveredRoof(project: Project, roof: Roof): Roof | Roof[] {
   const floorAbove = roof.followsWalls && findFloorAbove(project, roof.floorId);
   if (!floorAbove) return roof;
-  const exposedRegions = subtractShapes(
-    [getOutlineRegion(roof)],
-    getCenterLineFootprint(project, floorAbove.id),
-  );
-  return removeSlivers(exposedRegions, MIN_ROOF_WIDTH / 2).length > 0
-    ? roof
-    : { ...roof, floorId: floorAbove.id };
+  const upperRegions = getCenterLineFootprint(project, floorAbove.id);
+  const exposedRegions = subtractShapes([getOutlineRegion(roof)], upperRegions);
+  if (removeSlivers(removeThinParts(exposedRegions), MIN_ROOF_WIDTH / 2).length > 0) return roof;
+  const coveringRegions = upperRegions.filter((region) => doRegionsOverlap([region], [getOutlineRegion(roof)]));
+  const upperRoofs = getFloorEntities(project.roofs, floorAbove.id).filter(({ followsWalls }) => followsWalls);
+  return doRegionsOverlap(coveringRegions, upperRoofs.map(getOutlineRegion)) ? [] : { ...roof, floorId: floorAbove.id };
 }
 
 function syncOutlines(project: Project, floorIds: string[]): Project {
@@ -103,5 +107,6 @@ export function syncRoofs(project: Project, previousProject: Project): Project {
     getAffectedFloors(previousProject, nextProject).map(({ id }) => id);
   const withRaisedRoofs = replaceRoofs(project, getFloorIds(project), raiseCoveredRoof);
   const floorIds = getFloorIds(withRaisedRoofs);
-  return replaceRoofs(syncOutlines(withRaisedRoofs, floorIds), floorIds, syncDownpipeCount);
+  const withOutlines = syncOutlines(withRaisedRoofs, floorIds);
+  return replaceRoofs(syncLeanToRoofs(previousProject, withOutlines, floorIds), floorIds, syncDownpipeCount);
 }

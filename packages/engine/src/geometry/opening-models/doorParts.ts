@@ -53,7 +53,7 @@ function createSlidingLeaf(panel: Panel, latchDirection: 1 | -1, centerDepth: nu
     panel,
     centerDepth,
     latchDirection,
-    motion: { type: 'slide', offset: [-latchDirection * travel, 0] },
+    motion: { type: 'slide', distance: -latchDirection * travel },
   };
 }
 
@@ -82,7 +82,7 @@ export function layOutDoorLeaves(style: DoorStyle, size: OpeningSize): DoorLeaf[
         panel: doorway,
         centerDepth: 0,
         latchDirection: 1,
-        motion: { type: 'slide', offset: [0, doorway.bounds.maxY - SLIDING_OVERLAP] },
+        motion: { type: 'tilt', height: doorway.bounds.maxY - LEAF_THICKNESS / 2 },
       },
     ],
   };

@@ -5,7 +5,10 @@ export type DepthRange = readonly [min: number, max: number];
 
 export type PartMotion =
   /** A quarter turn towards positive depth. `direction` is the sign of x from the hinge to the latch. */
-  { type: 'swing'; hingeX: number; hingeDepth: number; direction: 1 | -1 } | { type: 'slide'; offset: Point };
+  | { type: 'swing'; hingeX: number; hingeDepth: number; direction: 1 | -1 }
+  | { type: 'slide'; distance: number }
+  /** A quarter turn about the top edge at `height`, which moves to that depth, so the leaf ends level and indoors. */
+  | { type: 'tilt'; height: number };
 
 /**
  * An extruded piece of a door or window. Its rings are in elevation, with x measured from the hinge jamb and

@@ -20,10 +20,14 @@ import { getOpeningPlacement, getPlacementPoint, type OpeningPlacement } from '.
 
 const SWING_ANGLE = 90;
 
-function placeMotion(motion: PartMotion, placement: OpeningPlacement): LeafMotion {
+function placeMotion(motion: PartMotion, placement: OpeningPlacement, sillElevation: number): LeafMotion {
   const { xAxis, depthAxis } = placement;
   if (motion.type === 'slide') {
-    return { type: 'translation', offset: toPoint3(scaleVector(xAxis, motion.offset[0]), motion.offset[1]) };
+    return { type: 'translation', offset: toPoint3(scaleVector(xAxis, motion.distance), 0) };
+  }
+  if (motion.type === 'tilt') {
+    const pivot = toPoint3(placement.origin, sillElevation + motion.height);
+    return { type: 'tilt', pivot, direction: depthAxis, distance: motion.height };
   }
   const degrees = SWING_ANGLE * motion.direction * Math.sign(getCrossProduct(xAxis, depthAxis));
   return { type: 'rotation', pivot: getPlacementPoint(placement, motion.hingeX, motion.hingeDepth), degrees };
@@ -79,7 +83,9 @@ const buildOpeningSolids = memoizeByReference(
   ): Solid[] => {
     const placement = getOpeningPlacement(opening, wall, exteriorSide);
     if (!placement) return [];
-    const getLeafMotion = memoizeByReference((motion: PartMotion) => placeMotion(motion, placement));
+    const getLeafMotion = memoizeByReference((motion: PartMotion) =>
+      placeMotion(motion, placement, floorElevation + opening.sill),
+    );
     return getOpeningParts(placement.style, placement.size, isDetailed).map((part) => ({
       elementId: opening.id,
       layer: opening.kind === 'door' ? 'doors' : 'windows',

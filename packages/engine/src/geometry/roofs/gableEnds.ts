@@ -6,20 +6,19 @@ import { getPolygonEdges, removeCollinearPoints } from '../../foundation/math/po
 import { clipToHalfPlane } from '../../foundation/math/regionEdges';
 import type { Segment } from '../../foundation/math/segment';
 import { getCrossProduct, getDistance, getDotProduct } from '../../foundation/math/vector';
+import { mergeRegions } from './regionCleanup';
 import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
 import { getEdgeDistance, type SkeletonFace } from './skeleton';
 
 /** The two sides of a wing deviate from parallel by at most 40°. */
 const MAX_WING_SIDE_COSINE = -0.76;
-/** Length in meters by which an east or west end takes precedence, so that a square's ridge follows +x. */
-const EAST_WEST_BIAS = 0.01;
-
-function getEndRank({ edge, uphill }: SkeletonFace): number {
-  return getDistance(edge[0], edge[1]) - EAST_WEST_BIAS * Math.abs(uphill[0]);
-}
+/** Length in meters by which an end at the side takes precedence, so that a square's eave faces `front`. */
+const SIDE_BIAS = 0.01;
 
 /** Returns the edges that end a wing: each has a triangular face between two opposite sides. None are adjacent. */
-export function findWingEnds(faces: SkeletonFace[]): Segment[] {
+export function findWingEnds(faces: SkeletonFace[], front: Point): Segment[] {
+  const getEndRank = ({ edge, uphill }: SkeletonFace): number =>
+    getDistance(edge[0], edge[1]) - SIDE_BIAS * Math.abs(getCrossProduct(uphill, front));
   const facesByStart = new Map(faces.map((face) => [String(face.edge[0]), face]));
   const facesByEnd = new Map(faces.map((face) => [String(face.edge[1]), face]));
   const triangles = faces
@@ -48,13 +47,12 @@ function getSharedPoints(a: Point[], b: Point[]): Point[] {
   );
 }
 
-/** Divides `removedFace` among its neighbors by their lower envelope, unless that would leave a step. */
-function absorbFace(faces: SkeletonFace[], removedFace: SkeletonFace): SkeletonFace[] {
-  const otherFaces = faces.filter((face) => face !== removedFace);
-  const reach = expandBounds(getBounds(removedFace.polygon), EDGE_TOLERANCE);
-  const contacts = otherFaces
+/** Divides `area` among the adjacent `faces` by their lower envelope. Returns null if that would leave a step. */
+export function absorbArea(faces: SkeletonFace[], area: Point[]): SkeletonFace[] | null {
+  const reach = expandBounds(getBounds(area), EDGE_TOLERANCE);
+  const contacts = faces
     .filter((face) => doBoundsIntersect(reach, getPolygonBounds(face.polygon)))
-    .map((face) => ({ face, points: getSharedPoints(removedFace.polygon, face.polygon) }))
+    .map((face) => ({ face, points: getSharedPoints(area, face.polygon) }))
     .filter(({ points }) => points.length > 0);
   const neighbors = contacts.map(({ face }) => face);
   const isLowest = (face: SkeletonFace, other: SkeletonFace, points: Point[]): boolean =>
@@ -62,20 +60,20 @@ function absorbFace(faces: SkeletonFace[], removedFace: SkeletonFace): SkeletonF
   const isContinuous = contacts.every(({ face, points }) =>
     neighbors.every((other) => isLowest(face, other, points)),
   );
-  if (neighbors.length === 0 || !isContinuous) return faces;
+  if (neighbors.length === 0 || !isContinuous) return null;
 
   // Of several coplanar neighbors, only the first one grows.
   const growingFaces = neighbors.filter(
-    (face, index) => !neighbors.slice(0, index).some((other) => isLowest(other, face, removedFace.polygon)),
+    (face, index) => !neighbors.slice(0, index).some((other) => isLowest(other, face, area)),
   );
-  return otherFaces.flatMap((face) => {
+  return faces.flatMap((face) => {
     if (!growingFaces.includes(face)) return [face];
     const gainedPolygon = growingFaces.reduce(
       (polygon, other) =>
         clipToHalfPlane(polygon, (point) => getEdgeDistance(other, point) - getEdgeDistance(face, point)),
-      removedFace.polygon,
+      area,
     );
-    return unionShapes([face.polygon, gainedPolygon]).map(({ polygon }) => ({ ...face, polygon }));
+    return mergeRegions(unionShapes([face.polygon, gainedPolygon])).map(({ polygon }) => ({ ...face, polygon }));
   });
 }
 
@@ -83,6 +81,7 @@ function absorbFace(faces: SkeletonFace[], removedFace: SkeletonFace): SkeletonF
 export function createGableEnds(faces: SkeletonFace[], edges: Segment[]): SkeletonFace[] {
   return edges.reduce((currentFaces, edge) => {
     const removedFace = currentFaces.find((face) => face.edge === edge);
-    return removedFace ? absorbFace(currentFaces, removedFace) : currentFaces;
+    const otherFaces = currentFaces.filter((face) => face !== removedFace);
+    return (removedFace && absorbArea(otherFaces, removedFace.polygon)) ?? currentFaces;
   }, faces);
 }

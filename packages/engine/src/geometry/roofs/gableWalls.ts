@@ -54,7 +54,7 @@ function getBoundaryPositions(wall: Wall, wallBounds: Bounds, region: Region): n
       const start = toWallCoordinates(wall, edge[0]);
       const end = toWallCoordinates(wall, edge[1]);
       const positions = Math.abs(start[1]) <= contactDistance ? [start[0]] : [];
-      if (start[1] * end[1] < 0)
+      if (start[1] * end[1] < 0 && Math.abs(start[1] - end[1]) > EDGE_TOLERANCE)
         positions.push(interpolateValue(start[0], end[0], start[1] / (start[1] - end[1])));
       return positions;
     });

@@ -1,10 +1,11 @@
-import { applyOffsets, intersectShapes, subtractShapes, unionShapes } from '../../foundation/math/clipping';
+import { applyOffsets, intersectShapes, subtractShapes } from '../../foundation/math/clipping';
 import type { Point, Region } from '../../foundation/math/point';
 import { getOutlineDistance, getRegionRings, isPointInRegion } from '../../foundation/math/polygon';
 import { createOutwardStrip, getRegionEdges, removeSlivers } from '../../foundation/math/regionEdges';
 import type { Segment } from '../../foundation/math/segment';
 import { getDirection, getDistance, offsetPoint } from '../../foundation/math/vector';
 import type { RoofShape } from '../../model/schemas/roofSchema';
+import { mergeRegions, removeThinParts } from './regionCleanup';
 import { EDGE_TOLERANCE, getSegmentOverlap } from './segmentOverlap';
 
 /** The parts of a building that a roof ends against. */
@@ -23,6 +24,8 @@ export interface RoofCoverage {
   regions: Region[];
   /** The regions whose skeleton shapes the roof. They include the floor above, so that ridges run into it. */
   skeletonRegions: Region[];
+  /** The edges of the outline with its overhang, before obstacles remove any part. */
+  eaveEdges: Segment[];
   /** The parts of the outline that lie against an obstacle. */
   contacts: Segment[];
   /** Every segment along which the boundary of `regions` takes no gutter. */
@@ -32,7 +35,7 @@ export interface RoofCoverage {
 export const NO_OBSTACLES: RoofObstacles = { upperRegions: [], adjoiningRegions: [], higherWalls: [] };
 
 /** An outline edge within this many meters of a wall's center line lies on that wall. */
-export const WALL_CONTACT_DISTANCE = 0.3;
+export const WALL_CONTACT_DISTANCE = 0.3 + EDGE_TOLERANCE;
 
 export function getOutlineRegion({ outline, holes = [] }: Pick<RoofShape, 'outline' | 'holes'>): Region {
   return { polygon: outline, holes };
@@ -65,6 +68,7 @@ export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): 
   const { upperRegions, adjoiningRegions, higherWalls } = obstacles;
   const outlineRegions = removeSlivers(subtractShapes([roof.outline], roof.holes ?? []));
   const eaveRegions = addOverhang(outlineRegions, roof.overhang);
+  const eaveEdges = eaveRegions.flatMap(getRegionEdges);
   const obstacleRegions = [...upperRegions, ...adjoiningRegions];
   const obstacleEdges = obstacleRegions.flatMap(getRegionEdges);
   const outlineEdges = outlineRegions.flatMap(getRegionEdges);
@@ -74,7 +78,7 @@ export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): 
       .filter((overlap) => overlap !== null),
   );
   if (obstacleRegions.length === 0 && contacts.length === 0) {
-    return { regions: eaveRegions, skeletonRegions: eaveRegions, contacts, abutments: [] };
+    return { regions: eaveRegions, skeletonRegions: eaveRegions, eaveEdges, contacts, abutments: [] };
   }
 
   const corners = outlineEdges.map(([start]) => start);
@@ -84,7 +88,7 @@ export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): 
   const removedRegions = [...subtractShapes(strips, outlineRegions), ...obstacleRegions];
   const hasFloorAbove = upperRegions.length > 0;
   const buildingRegions = hasFloorAbove
-    ? addOverhang(unionShapes([...outlineRegions, ...upperRegions]), roof.overhang)
+    ? addOverhang(mergeRegions([...outlineRegions, ...upperRegions]), roof.overhang)
     : eaveRegions;
   const overlapsOutline = (region: Region): boolean =>
     corners.some((corner) => isWellInside(corner, region)) ||
@@ -94,8 +98,9 @@ export function computeRoofCoverage(roof: RoofShape, obstacles: RoofObstacles): 
     removedRegions,
   );
   return {
-    regions: removeSlivers(regions, EDGE_TOLERANCE).filter(overlapsOutline),
+    regions: removeThinParts(regions).filter(overlapsOutline),
     skeletonRegions: buildingRegions.filter(overlapsOutline),
+    eaveEdges,
     contacts,
     abutments: [...extendedContacts, ...obstacleEdges],
   };

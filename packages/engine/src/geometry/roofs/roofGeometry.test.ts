@@ -1,6 +1,7 @@
 import { buildRectangleOutline, OUTLINES } from '@test/builders/outlines';
 import vectors from '@test/vectors/roofs.json';
 
+import { getTotalLength } from '../../foundation/math/regionEdges';
 import { toRadians } from '../../foundation/math/scalar';
 import { NO_OBSTACLES } from './roofCoverage';
 import { computeRoofGeometry } from './roofGeometry';
@@ -83,6 +84,15 @@ describe('computeRoofGeometry', () => {
 
   it('has no planes for an outline without area', () => {
     expect(computeGeometry({ outline: buildRectangleOutline(0, 0, 5, 0) }).planes).toEqual([]);
+  });
+
+  it.each(['gable', 'hip', 'mansard'])('runs the eave of a 6 m %s wing up to an 8 m wall', (type) => {
+    const upperRegions = [{ polygon: buildRectangleOutline(-8, 0, 0, 8), holes: [] }];
+    const fields = { type, outline: buildRectangleOutline(0, 0, 5, 6), overhang: 0.5 };
+
+    const northEaves = computeGeometry(fields, { upperRegions }).eaves.filter(({ plane }) => plane.uphill[1] < -0.5);
+
+    expect(getTotalLength(northEaves.map(({ segment }) => segment))).toBeCloseTo(5.5);
   });
 
   describe.each([

@@ -6,7 +6,6 @@ import {
   getOutwardNormal,
   getRegionEdges,
   getTotalLength,
-  removeSlivers,
 } from '../../foundation/math/regionEdges';
 import { toRadians } from '../../foundation/math/scalar';
 import type { Segment } from '../../foundation/math/segment';
@@ -18,8 +17,9 @@ import {
   offsetPoint,
   scaleVector,
 } from '../../foundation/math/vector';
-import type { RoofShape } from '../../model/schemas/roofSchema';
-import { createGableEnds, findWingEnds } from './gableEnds';
+import { DEFAULT_FRONT_DIRECTION, type RoofShape } from '../../model/schemas/roofSchema';
+import { absorbArea, createGableEnds, findWingEnds } from './gableEnds';
+import { mergeRegions, removeThinParts } from './regionCleanup';
 import type { RoofCoverage } from './roofCoverage';
 import { EDGE_TOLERANCE, getSegmentOverlap, subtractOverlaps } from './segmentOverlap';
 import { computeSkeletonFaces, createSkeletonFace, getEdgeDistance, type SkeletonFace } from './skeleton';
@@ -38,12 +38,16 @@ export interface RoofPlane {
 
 export const MANSARD_LOWER_PITCH = 70;
 const MANSARD_LOWER_RUN = 0.8;
-/** Length in meters by which a south edge takes precedence as the low edge of a single plane. */
-const SOUTH_BIAS = 0.01;
+/** Length in meters by which an edge at the front takes precedence as the low edge of a single plane. */
+const FRONT_BIAS = 0.01;
 
 /** Returns the height of `plane` at `point`, above the roof's lowest eave. */
 export function getPlaneRise({ uphill, slope, originRise }: RoofPlane, point: Point): number {
   return originRise + slope * getDotProduct(uphill, point);
+}
+
+function getFrontVector(roof: RoofShape): Point {
+  return getUnitVector(roof.frontDirection ?? DEFAULT_FRONT_DIRECTION);
 }
 
 /** Returns the direction away from the longest contact with a higher wall, or else towards the longest edge. */
@@ -55,7 +59,7 @@ function getDownhillDirection(roof: RoofShape, { regions, contacts }: RoofCovera
       : regions.flatMap(getRegionEdges);
   const lowEdge = findMinimum(
     edges,
-    (edge) => SOUTH_BIAS * getOutwardNormal(edge)[1] - getDistance(edge[0], edge[1]),
+    (edge) => -FRONT_BIAS * getDotProduct(getOutwardNormal(edge), getFrontVector(roof)) - getDistance(edge[0], edge[1]),
   );
   return lowEdge ? getOutwardNormal(lowEdge) : [0, -1];
 }
@@ -88,6 +92,23 @@ function isEdgeAbutting(edge: Segment, roof: RoofShape, coverage: RoofCoverage):
   return overlaps.length > 0 && freeLength < 2 * (roof.overhang + EDGE_TOLERANCE);
 }
 
+/**
+ * Gives the area that the edges of the floor above would drain to the roof's own faces. It would otherwise rise
+ * against the wall as a flap.
+ */
+function removeUpperFloorFaces(faces: SkeletonFace[], { regions, eaveEdges }: RoofCoverage): SkeletonFace[] {
+  const ownFaces = faces.filter(({ edge }) => eaveEdges.some((eaveEdge) => getSegmentOverlap(edge, eaveEdge)));
+  const upperFaces = faces.filter((face) => !ownFaces.includes(face));
+  const upperPolygons = upperFaces.map((face) => face.polygon);
+  const flaps = removeThinParts(mergeRegions(intersectShapes(upperPolygons, regions)));
+  const clipUpperFaces = (flap: Region): SkeletonFace[] =>
+    upperFaces.flatMap((face) => intersectShapes([face.polygon], [flap]).map(({ polygon }) => ({ ...face, polygon })));
+  return flaps.reduce(
+    (currentFaces, flap) => absorbArea(currentFaces, flap.polygon) ?? [...currentFaces, ...clipUpperFaces(flap)],
+    ownFaces,
+  );
+}
+
 /** Returns null for a roof that the skeleton does not shape, such as a gable on an outline without wings. */
 function findSkeletonFaces(roof: RoofShape, coverage: RoofCoverage): SkeletonFace[] | null {
   const isGable = roof.type === 'gable';
@@ -97,15 +118,16 @@ function findSkeletonFaces(roof: RoofShape, coverage: RoofCoverage): SkeletonFac
   if (!regionFaces.every((faces) => faces !== null)) return null;
 
   const faces = regionFaces.flat();
-  const wingEnds = isGable ? findWingEnds(faces) : [];
+  const wingEnds = isGable ? findWingEnds(faces, getFrontVector(roof)) : [];
   const hasCourtyard = coverage.skeletonRegions.some((region) => region.holes.length > 0);
   if (isGable && wingEnds.length === 0 && !hasCourtyard) return null;
   const abuttingEdges = faces.map((face) => face.edge).filter((edge) => isEdgeAbutting(edge, roof, coverage));
   const isEnclosed = abuttingEdges.length === faces.length;
   const freeFaces = isEnclosed ? faces : createGableEnds(faces, abuttingEdges);
   // A ridge runs into a higher wall, unless the roof is so shallow that it only leans against it.
-  const freeWingEnds = isGable ? findWingEnds(freeFaces) : [];
-  return createGableEnds(freeFaces, freeWingEnds.length > 0 ? freeWingEnds : wingEnds);
+  const freeWingEnds = isGable ? findWingEnds(freeFaces, getFrontVector(roof)) : [];
+  const gabledFaces = createGableEnds(freeFaces, freeWingEnds.length > 0 ? freeWingEnds : wingEnds);
+  return coverage.contacts.length > 0 ? removeUpperFloorFaces(gabledFaces, coverage) : gabledFaces;
 }
 
 interface PlanePart extends Omit<RoofPlane, 'region'> {
@@ -152,6 +174,6 @@ export function computeRoofPlanes(roof: RoofShape, coverage: RoofCoverage): Roof
     )
     .flatMap(({ polygon, ...plane }) => {
       const planeRegions = needsClipping ? intersectShapes([polygon], regions) : unionShapes([polygon]);
-      return removeSlivers(planeRegions).map((region) => ({ ...plane, region }));
+      return removeThinParts(planeRegions).map((region) => ({ ...plane, region }));
     });
 }

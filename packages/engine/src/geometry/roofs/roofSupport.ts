@@ -16,6 +16,7 @@ import type { Wall } from '../../model/schemas/wallSchema';
 import { getCenterLineFootprint } from '../floors/centerLineFootprint';
 import { getWallBounds, getWallPoint, getWallSegment } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
+import { removeThinParts } from './regionCleanup';
 import { getOutlineRegion, WALL_CONTACT_DISTANCE, type RoofObstacles } from './roofCoverage';
 import { getSegmentOverlap } from './segmentOverlap';
 import { getUpperFootprint, MIN_ROOF_WIDTH } from './uncoveredFootprint';
@@ -109,7 +110,7 @@ const computeRoofSupport = memoizeByReference(
     return {
       obstacles: {
         upperRegions: upperFootprint.filter(isInReach),
-        adjoiningRegions: removeSlivers(subtractShapes(indoorRegions, [outline]), MIN_ROOF_WIDTH),
+        adjoiningRegions: removeSlivers(removeThinParts(subtractShapes(indoorRegions, [outline])), MIN_ROOF_WIDTH),
         higherWalls: higherWalls.map(getWallSegment),
       },
       floorElevation: floor.elevation,

@@ -1,15 +1,18 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { applyOffsets, subtractShapes } from '../../foundation/math/clipping';
 import type { Region } from '../../foundation/math/point';
-import { removeSlivers } from '../../foundation/math/regionEdges';
 import { findFloorAbove } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import { getCenterLineFootprint } from '../floors/centerLineFootprint';
+import { mergeRegions, splitAtThinParts } from './regionCleanup';
 import { getOutlineRegion } from './roofCoverage';
 
-/** A narrower strip, such as the ledge between two floors with different walls, takes no roof. */
-export const MIN_ROOF_WIDTH = 0.4;
+/**
+ * A narrower strip, such as the ledge between two floors with different walls, takes no roof. The value is off the
+ * grid, so that rounding never decides a comparison with it.
+ */
+export const MIN_ROOF_WIDTH = 0.405;
 
 /** Returns the area that the floor above covers with its rooms and terraces. */
 export function getUpperFootprint(project: Project, floorId: string): Region[] {
@@ -24,7 +27,7 @@ const subtractCoveredAreas = memoizeByReference(
     const coveredRegions = [...upperFootprint, ...roofs.map(getOutlineRegion)];
     if (coveredRegions.length === 0) return footprint;
     const openRegions = subtractShapes(footprint, coveredRegions);
-    return removeSlivers(applyOffsets(openRegions, [-MIN_ROOF_WIDTH / 2, MIN_ROOF_WIDTH / 2]));
+    return mergeRegions(applyOffsets(openRegions, [-MIN_ROOF_WIDTH / 2, MIN_ROOF_WIDTH / 2])).flatMap(splitAtThinParts);
   },
 );
 

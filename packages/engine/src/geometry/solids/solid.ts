@@ -42,7 +42,10 @@ export interface Face {
 
 /** The transform of a door leaf from its closed pose to its open pose. */
 export type LeafMotion =
-  { type: 'rotation'; pivot: Point; degrees: number } | { type: 'translation'; offset: Point3 };
+  | { type: 'rotation'; pivot: Point; degrees: number }
+  | { type: 'translation'; offset: Point3 }
+  /** A quarter turn about the level axis through `pivot`, which travels `distance` in `direction` and leads the leaf. */
+  | { type: 'tilt'; pivot: Point3; direction: Point; distance: number };
 
 /** A closed polyhedron that belongs to one element. The solids of an element may intersect each other. */
 export interface Solid {

@@ -5,6 +5,8 @@ import { heightSchema, idSchema, polygonSchema } from './fieldSchemas';
 const MAX_ROOF_PITCH = 60;
 export const MAX_ROOF_CORNER_COUNT = 200;
 export const MAX_DOWNPIPE_COUNT = 10_000;
+/** A little west of south, so that it also decides between an east and a west edge. */
+export const DEFAULT_FRONT_DIRECTION = 265;
 
 export const ROOF_TYPES = ['flat', 'gable', 'hip', 'mansard', 'modern'] as const;
 export type RoofType = (typeof ROOF_TYPES)[number];
@@ -25,6 +27,8 @@ export const roofSchema = z.object({
   holes: z.array(ringSchema).optional(),
   /** Downhill direction in degrees from +x, for flat, modern and gable roofs. Defaults to suit the outline. */
   direction: z.number().optional(),
+  /** Degrees from +x. It decides between default shapes that suit the outline equally, and turns with the roof. */
+  frontDirection: z.number().optional(),
   /** Height of the underside at the outline, above the floor. Defaults to the height of the bearing walls. */
   baseHeight: heightSchema.optional(),
   /** True if wall edits update `outline` and `holes`. */
@@ -35,4 +39,4 @@ export const roofSchema = z.object({
 export type Roof = z.infer<typeof roofSchema>;
 
 /** The fields that determine the planes of a roof. */
-export type RoofShape = Pick<Roof, 'type' | 'outline' | 'holes' | 'pitch' | 'overhang' | 'direction'>;
+export type RoofShape = Pick<Roof, 'type' | 'outline' | 'holes' | 'pitch' | 'overhang' | 'direction' | 'frontDirection'>;
