@@ -1,4 +1,10 @@
-import { buildEmptyProject, buildGardenHouse, buildRectangleProject, GROUND_FLOOR_ID, UPPER_FLOOR_ID } from '@test/builders/projects';
+import {
+  buildEmptyProject,
+  buildGardenHouse,
+  buildRectangleProject,
+  GROUND_FLOOR_ID,
+  UPPER_FLOOR_ID,
+} from '@test/builders/projects';
 import { buildWingedHouse } from '@test/builders/sites';
 import { ToolDriver } from '@test/editor-tools/toolDriver';
 

@@ -46,7 +46,11 @@ function getStackedFloorIds(project: Project, floorId: string, point: Point): st
 /** Roofs the active floor and the floors above the tap, or selects the roof that is already over it. */
 function handleCoverTap(point: Point, context: ToolContext<RoofToolOptions>): ToolTransition<PathState> {
   const { project, options } = context;
-  const floorIds = getStackedFloorIds(project, findRoofFloorId(project, context.floorId) ?? context.floorId, point);
+  const floorIds = getStackedFloorIds(
+    project,
+    findRoofFloorId(project, context.floorId) ?? context.floorId,
+    point,
+  );
   const floorId = floorIds[floorIds.length - 1];
   const tappedRoof = getFloorEntities(project.roofs, floorId).find((roof) =>
     isPointInAnyRegion(point, getRoofGeometry(project, roof).regions),

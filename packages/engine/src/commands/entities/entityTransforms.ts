@@ -79,7 +79,8 @@ const TRANSFORMED_FIELDS: {
     holes: holes?.map((hole) => transformPolygon(hole, transform)),
     direction: transformDirection(direction, transform),
     ...((transform.degrees !== 0 || transform.isMirrored) && {
- frontDirection: transformAngle(frontDirection ?? DEFAULT_FRONT_DIRECTION, transform) }),
+      frontDirection: transformAngle(frontDirection ?? DEFAULT_FRONT_DIRECTION, transform),
+    }),
   }),
   terrainFeatures: (feature, transform) => ({
     polygon: transformPolygon(feature.polygon, transform),

@@ -55,7 +55,10 @@ export const addRoof = defineCommand((project: Project, input: RoofInput) => {
 export const coverFloors = defineCommand(
   (project: Project, floorIds: string[], style: Omit<RoofInput, 'floorId' | 'outline'>, point: Point) => {
     const parts = floorIds.flatMap((floorId) =>
-      getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId)).map((region) => ({ ...region, floorId })),
+      getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId)).map((region) => ({
+        ...region,
+        floorId,
+      })),
     );
     const nearestPart = findMinimum(parts, ({ polygon }) => getPolygonDistance(point, polygon));
     if (!nearestPart) return rejectCommand('noUncoveredFootprint');
@@ -65,12 +68,22 @@ export const coverFloors = defineCommand(
     const sortedParts = [nearestPart, ...parts.filter((part) => part !== nearestPart)];
     return addRoofs(
       project,
-      sortedParts.map(({ floorId, polygon, holes }) => ({ ...style, floorId, outline: polygon, holes, followsWalls: true })),
+      sortedParts.map(({ floorId, polygon, holes }) => ({
+        ...style,
+        floorId,
+        outline: polygon,
+        holes,
+        followsWalls: true,
+      })),
     );
   },
 );
 
-export function coverFloor(project: Project, input: Omit<RoofInput, 'outline'>, point: Point = [0, 0]): CommandResult {
+export function coverFloor(
+  project: Project,
+  input: Omit<RoofInput, 'outline'>,
+  point: Point = [0, 0],
+): CommandResult {
   return coverFloors(project, [input.floorId], input, point);
 }
 

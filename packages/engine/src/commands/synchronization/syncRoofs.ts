@@ -87,9 +87,15 @@ function raiseCoveredRoof(project: Project, roof: Roof): Roof | Roof[] {
   const upperRegions = getCenterLineFootprint(project, floorAbove.id);
   const exposedRegions = subtractShapes([getOutlineRegion(roof)], upperRegions);
   if (removeSlivers(removeThinParts(exposedRegions), MIN_ROOF_WIDTH / 2).length > 0) return roof;
-  const coveringRegions = upperRegions.filter((region) => doRegionsOverlap([region], [getOutlineRegion(roof)]));
-  const upperRoofs = getFloorEntities(project.roofs, floorAbove.id).filter(({ followsWalls }) => followsWalls);
-  return doRegionsOverlap(coveringRegions, upperRoofs.map(getOutlineRegion)) ? [] : { ...roof, floorId: floorAbove.id };
+  const coveringRegions = upperRegions.filter((region) =>
+    doRegionsOverlap([region], [getOutlineRegion(roof)]),
+  );
+  const upperRoofs = getFloorEntities(project.roofs, floorAbove.id).filter(
+    ({ followsWalls }) => followsWalls,
+  );
+  return doRegionsOverlap(coveringRegions, upperRoofs.map(getOutlineRegion))
+    ? []
+    : { ...roof, floorId: floorAbove.id };
 }
 
 function syncOutlines(project: Project, floorIds: string[]): Project {

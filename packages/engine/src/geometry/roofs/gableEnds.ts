@@ -73,7 +73,10 @@ export function absorbArea(faces: SkeletonFace[], area: Point[]): SkeletonFace[]
         clipToHalfPlane(polygon, (point) => getEdgeDistance(other, point) - getEdgeDistance(face, point)),
       area,
     );
-    return mergeRegions(unionShapes([face.polygon, gainedPolygon])).map(({ polygon }) => ({ ...face, polygon }));
+    return mergeRegions(unionShapes([face.polygon, gainedPolygon])).map(({ polygon }) => ({
+      ...face,
+      polygon,
+    }));
   });
 }
 

@@ -73,7 +73,11 @@ function isCoplanarWithUpperRoof({ region, plane, upperPlane }: HiddenRoofPart):
   return region.polygon.every((point) => getPlaneGap(plane, upperPlane, point) < EDGE_TOLERANCE);
 }
 
-function findPlanePairs(lower: RoofPlacement, upper: RoofPlacement, isUnderEarlierRoof: boolean): PlanePair[] {
+function findPlanePairs(
+  lower: RoofPlacement,
+  upper: RoofPlacement,
+  isUnderEarlierRoof: boolean,
+): PlanePair[] {
   const eaveGap = upper.eaveElevation - lower.eaveElevation;
   return searchRoofPlanes(upper.surface.planes, lower.surface.bounds).flatMap((sourcePlane) => {
     const upperPlane = { ...sourcePlane, originRise: sourcePlane.originRise + eaveGap };
@@ -110,33 +114,42 @@ function selectHiddenParts(partsBelow: HiddenRoofPart[], lower: Roof, upper: Roo
  * Skips each plane above that would hide nothing new. The nearest roofs hide the most and come first, so the time
  * grows with the number of visible parts instead of the number of pairs.
  */
-const findHiddenParts = memoizeByReference(([lower, ...neighbors]: RoofPlacement[], earlierCount: number): HiddenRoofPart[] => {
-  const getCenterDistance = ({ surface }: RoofPlacement): number =>
-    getDistance(getBoundsCenter(surface.bounds), getBoundsCenter(lower.surface.bounds));
-  const sortedNeighbors = [...neighbors]
-    .sort((a, b) => getCenterDistance(a) - getCenterDistance(b));
-  const visibleRegions = new Map(lower.surface.planes.map((plane) => [plane, [plane.region]]));
-  const hidesVisibleRegion = (pair: PlanePair): boolean =>
-    visibleRegions.get(pair.plane)?.some((region) => findRegionsBelow(region, pair).length > 0) ?? false;
+const findHiddenParts = memoizeByReference(
+  ([lower, ...neighbors]: RoofPlacement[], earlierCount: number): HiddenRoofPart[] => {
+    const getCenterDistance = ({ surface }: RoofPlacement): number =>
+      getDistance(getBoundsCenter(surface.bounds), getBoundsCenter(lower.surface.bounds));
+    const sortedNeighbors = [...neighbors].sort((a, b) => getCenterDistance(a) - getCenterDistance(b));
+    const visibleRegions = new Map(lower.surface.planes.map((plane) => [plane, [plane.region]]));
+    const hidesVisibleRegion = (pair: PlanePair): boolean =>
+      visibleRegions.get(pair.plane)?.some((region) => findRegionsBelow(region, pair).length > 0) ?? false;
 
-  const hiddenParts: HiddenRoofPart[] = [];
-  for (const upper of sortedNeighbors) {
-    const pairs = findPlanePairs(lower, upper, neighbors.indexOf(upper) < earlierCount);
-    const hidingPairs = pairs.filter(hidesVisibleRegion);
-    // Roofs that do not touch hide nothing.
-    if (hidingPairs.length === 0 || !pairs.some((pair) => getPartsBelow(pair).some(touchesUpperRoof))) continue;
-    const parts = selectHiddenParts(hidingPairs.flatMap((pair) => getPartsBelow(pair)), lower.roof, upper.roof);
-    groupItems(parts, (part) => part.plane).forEach((planeParts, plane) =>
-      visibleRegions.set(plane, subtractHiddenParts(visibleRegions.get(plane) ?? [], planeParts)),
-    );
-    hiddenParts.push(...parts);
-    if ([...visibleRegions.values()].every((regions) => regions.length === 0)) break;
-  }
-  return internArray(hiddenParts);
-});
+    const hiddenParts: HiddenRoofPart[] = [];
+    for (const upper of sortedNeighbors) {
+      const pairs = findPlanePairs(lower, upper, neighbors.indexOf(upper) < earlierCount);
+      const hidingPairs = pairs.filter(hidesVisibleRegion);
+      // Roofs that do not touch hide nothing.
+      if (hidingPairs.length === 0 || !pairs.some((pair) => getPartsBelow(pair).some(touchesUpperRoof)))
+        continue;
+      const parts = selectHiddenParts(
+        hidingPairs.flatMap((pair) => getPartsBelow(pair)),
+        lower.roof,
+        upper.roof,
+      );
+      groupItems(parts, (part) => part.plane).forEach((planeParts, plane) =>
+        visibleRegions.set(plane, subtractHiddenParts(visibleRegions.get(plane) ?? [], planeParts)),
+      );
+      hiddenParts.push(...parts);
+      if ([...visibleRegions.values()].every((regions) => regions.length === 0)) break;
+    }
+    return internArray(hiddenParts);
+  },
+);
 
 /** Returns the parts of a roof that the other roofs among `floorPlacements` hide. The array is a valid cache key. */
-export function getHiddenRoofParts(placement: RoofPlacement, floorPlacements: RoofPlacement[]): HiddenRoofPart[] {
+export function getHiddenRoofParts(
+  placement: RoofPlacement,
+  floorPlacements: RoofPlacement[],
+): HiddenRoofPart[] {
   const ownIndex = floorPlacements.findIndex(({ roof }) => roof.id === placement.roof.id);
   const isNeighbor = ({ surface }: RoofPlacement, index: number): boolean =>
     index !== ownIndex && doBoundsIntersect(placement.surface.bounds, surface.bounds);

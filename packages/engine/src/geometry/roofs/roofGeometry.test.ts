@@ -90,7 +90,9 @@ describe('computeRoofGeometry', () => {
     const upperRegions = [{ polygon: buildRectangleOutline(-8, 0, 0, 8), holes: [] }];
     const fields = { type, outline: buildRectangleOutline(0, 0, 5, 6), overhang: 0.5 };
 
-    const northEaves = computeGeometry(fields, { upperRegions }).eaves.filter(({ plane }) => plane.uphill[1] < -0.5);
+    const northEaves = computeGeometry(fields, { upperRegions }).eaves.filter(
+      ({ plane }) => plane.uphill[1] < -0.5,
+    );
 
     expect(getTotalLength(northEaves.map(({ segment }) => segment))).toBeCloseTo(5.5);
   });

@@ -59,7 +59,9 @@ function getDownhillDirection(roof: RoofShape, { regions, contacts }: RoofCovera
       : regions.flatMap(getRegionEdges);
   const lowEdge = findMinimum(
     edges,
-    (edge) => -FRONT_BIAS * getDotProduct(getOutwardNormal(edge), getFrontVector(roof)) - getDistance(edge[0], edge[1]),
+    (edge) =>
+      -FRONT_BIAS * getDotProduct(getOutwardNormal(edge), getFrontVector(roof)) -
+      getDistance(edge[0], edge[1]),
   );
   return lowEdge ? getOutwardNormal(lowEdge) : [0, -1];
 }
@@ -97,14 +99,19 @@ function isEdgeAbutting(edge: Segment, roof: RoofShape, coverage: RoofCoverage):
  * against the wall as a flap.
  */
 function removeUpperFloorFaces(faces: SkeletonFace[], { regions, eaveEdges }: RoofCoverage): SkeletonFace[] {
-  const ownFaces = faces.filter(({ edge }) => eaveEdges.some((eaveEdge) => getSegmentOverlap(edge, eaveEdge)));
+  const ownFaces = faces.filter(({ edge }) =>
+    eaveEdges.some((eaveEdge) => getSegmentOverlap(edge, eaveEdge)),
+  );
   const upperFaces = faces.filter((face) => !ownFaces.includes(face));
   const upperPolygons = upperFaces.map((face) => face.polygon);
   const flaps = removeThinParts(mergeRegions(intersectShapes(upperPolygons, regions)));
   const clipUpperFaces = (flap: Region): SkeletonFace[] =>
-    upperFaces.flatMap((face) => intersectShapes([face.polygon], [flap]).map(({ polygon }) => ({ ...face, polygon })));
+    upperFaces.flatMap((face) =>
+      intersectShapes([face.polygon], [flap]).map(({ polygon }) => ({ ...face, polygon })),
+    );
   return flaps.reduce(
-    (currentFaces, flap) => absorbArea(currentFaces, flap.polygon) ?? [...currentFaces, ...clipUpperFaces(flap)],
+    (currentFaces, flap) =>
+      absorbArea(currentFaces, flap.polygon) ?? [...currentFaces, ...clipUpperFaces(flap)],
     ownFaces,
   );
 }

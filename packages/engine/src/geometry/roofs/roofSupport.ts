@@ -110,7 +110,10 @@ const computeRoofSupport = memoizeByReference(
     return {
       obstacles: {
         upperRegions: upperFootprint.filter(isInReach),
-        adjoiningRegions: removeSlivers(removeThinParts(subtractShapes(indoorRegions, [outline])), MIN_ROOF_WIDTH),
+        adjoiningRegions: removeSlivers(
+          removeThinParts(subtractShapes(indoorRegions, [outline])),
+          MIN_ROOF_WIDTH,
+        ),
         higherWalls: higherWalls.map(getWallSegment),
       },
       floorElevation: floor.elevation,

@@ -27,7 +27,9 @@ const subtractCoveredAreas = memoizeByReference(
     const coveredRegions = [...upperFootprint, ...roofs.map(getOutlineRegion)];
     if (coveredRegions.length === 0) return footprint;
     const openRegions = subtractShapes(footprint, coveredRegions);
-    return mergeRegions(applyOffsets(openRegions, [-MIN_ROOF_WIDTH / 2, MIN_ROOF_WIDTH / 2])).flatMap(splitAtThinParts);
+    return mergeRegions(applyOffsets(openRegions, [-MIN_ROOF_WIDTH / 2, MIN_ROOF_WIDTH / 2])).flatMap(
+      splitAtThinParts,
+    );
   },
 );
 

@@ -39,4 +39,7 @@ export const roofSchema = z.object({
 export type Roof = z.infer<typeof roofSchema>;
 
 /** The fields that determine the planes of a roof. */
-export type RoofShape = Pick<Roof, 'type' | 'outline' | 'holes' | 'pitch' | 'overhang' | 'direction' | 'frontDirection'>;
+export type RoofShape = Pick<
+  Roof,
+  'type' | 'outline' | 'holes' | 'pitch' | 'overhang' | 'direction' | 'frontDirection'
+>;
