@@ -54,3 +54,18 @@ export function getSearchTerms(query: string): string[] {
   const significantWords = words.filter((word) => !STOP_WORDS.has(word));
   return significantWords.length > 0 ? significantWords : words;
 }
+
+/** Returns true if one letter that is wrong, missing, extra or swapped with the next turns `word` into `term`. */
+export function isMisspelling(term: string, word: string): boolean {
+  if (Math.abs(term.length - word.length) > 1) return false;
+  let prefixLength = 0;
+  while (prefixLength < term.length && term[prefixLength] === word[prefixLength]) prefixLength++;
+  const typed = term.slice(prefixLength);
+  const expected = word.slice(prefixLength);
+  return (
+    typed.slice(1) === expected.slice(1) ||
+    typed === expected.slice(1) ||
+    typed.slice(1) === expected ||
+    typed === expected.charAt(1) + expected.charAt(0) + expected.slice(2)
+  );
+}

@@ -38,7 +38,9 @@ export function searchPriceList(
   const normalizedQuery = normalizeSearchText(query);
   if (normalizedQuery === '') return entries;
   const stems = normalizedQuery.split(' ').map((word) => word.replace(/(...)e?s$/, '$1'));
-  const catalogMatchIds = new Set(searchCatalogItems(query, language).map((item) => item.id));
+  const catalogMatchIds = new Set(
+    searchCatalogItems(query, language, { requiresEveryWord: true }).map((item) => item.id),
+  );
   return entries.filter((entry) => {
     const wordList = getWordList(entry.name) + getWordList(findCategoryName(entry) ?? entry.name);
     return catalogMatchIds.has(entry.itemId) || stems.every((stem) => wordList.includes(` ${stem}`));
