@@ -85,7 +85,7 @@ export function buildBasementHouse(): Project {
 export function buildHillsideHouse(): Project {
   return addTerrainFeatures(
     buildBasementHouse(),
-    { kind: 'slope', polygon: buildRectangleOutline(-6, -2, 18, 18), depthOrHeight: 3 },
+    { kind: 'slope', polygon: buildRectangleOutline(-6, -2, 18, 18), depthOrHeight: 3, datum: null },
     { kind: 'accessRamp', polygon: buildRectangleOutline(0.5, -14, 4.5, 0) },
     { kind: 'mound', polygon: buildRectangleOutline(-10, -12, -2, -4) },
     { kind: 'excavation', polygon: buildRectangleOutline(9, -10, 15, -6) },

@@ -38,6 +38,8 @@ export const LENGTH_RANGES = {
   roofOverhang: { min: 0, max: 10, typical: [0.05, 1.5] },
   roofBaseHeight: { min: 0.1, max: 50, typical: [0.3, 7] },
   terrainHeight: { min: -100, max: 100, typical: [-9, 9] },
+  slopeFall: { min: 0, max: 200, typical: [0.1, 30] },
+  siteLength: { min: 0.5, max: 2000, typical: [2, 190] },
   objectElevation: { min: -100, max: 200, typical: [-4, 4] },
   calibrationDistance: { min: 0.01, max: 1000, typical: [0.5, 50] },
 } satisfies Record<string, LengthRange>;

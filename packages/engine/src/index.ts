@@ -378,6 +378,8 @@ export {
 export { computeSunPosition, getSunDirection, type SunPosition } from './geometry/sun/sunPosition';
 export { getEarthworks } from './geometry/terrain/earthworks';
 export { getFeatureCenter, getFeatureSurface } from './geometry/terrain/featureSurface';
+export { getPavingSlope } from './geometry/terrain/pavingSlope';
+export { findSlopeHeightAtBuilding, getSlopeSize } from './geometry/terrain/slopeGeometry';
 export { getTerrainBounds } from './geometry/terrain/terrainBounds';
 export { getTerrainContours, type TerrainContour } from './geometry/terrain/terrainContours';
 export { getTerrainHeight } from './geometry/terrain/terrainHeight';
@@ -503,6 +505,7 @@ export { addStair, reshapeStair, updateStair, type StairInput } from './commands
 export { acceptCommand, type Command, type CommandResult } from './commands/synchronization/defineCommand';
 export { syncRooms, syncRoomsInSteps } from './commands/synchronization/syncRooms';
 export { rejectInvalidArc } from './commands/synchronization/curveWriters';
+export { resizeSlope, setSlopeGradient, setSlopeHeightAtBuilding } from './commands/terrain/slopeCommands';
 export {
   addTerrainFeature,
   COMFORTABLE_GRADIENT_PERCENT,

@@ -1,6 +1,10 @@
 import * as engine from '@atrio/engine';
 
-import type { CommandDefinitions } from './commandDefinition';
+import type { CommandContext, CommandDefinitions } from './commandDefinition';
+
+function selectSlopeId({ project, selectItem }: CommandContext): string {
+  return selectItem(project.terrainFeatures.filter(({ kind }) => kind === 'slope'))?.id ?? 'missing';
+}
 
 export const TERRAIN_COMMANDS: CommandDefinitions = {
   addTerrainFeature: {
@@ -9,5 +13,16 @@ export const TERRAIN_COMMANDS: CommandDefinitions = {
         kind: selectItem(engine.TERRAIN_KINDS),
         polygon: engine.createRectangle(start, length, 2 * length, degrees),
       }),
+  },
+  resizeSlope: {
+    run: (context) =>
+      engine.resizeSlope(context.project, selectSlopeId(context), { length: 5 * context.length }),
+  },
+  setSlopeGradient: {
+    run: (context) => engine.setSlopeGradient(context.project, selectSlopeId(context), 5 * context.length),
+  },
+  setSlopeHeightAtBuilding: {
+    run: (context) =>
+      engine.setSlopeHeightAtBuilding(context.project, selectSlopeId(context), context.delta[0]),
   },
 };

@@ -12,9 +12,14 @@ const COMPASS_POINTS = [
   'northwest',
 ] as const;
 
+/** Converts a plan direction in degrees from +x to a compass bearing, or a bearing to a plan direction. */
+export function convertBearing(degrees: number, northAngle: number): number {
+  return normalizeDegrees(90 - degrees - northAngle);
+}
+
 /** Names the compass point nearest to the plan `direction`, which is in degrees from +x. */
 export function getCompassName(t: TFunction<'site'>, direction: number, northAngle: number): string {
-  const bearing = normalizeDegrees(90 - direction - northAngle);
+  const bearing = convertBearing(direction, northAngle);
   const index = Math.round((bearing / 360) * COMPASS_POINTS.length) % COMPASS_POINTS.length;
   return t(`compass.${COMPASS_POINTS[index]}`);
 }

@@ -18,6 +18,7 @@ const VEHICLE_IDS = catalogItems.filter((item) => item.traits.role === 'vehicle'
 /** Schema defaults, which a template file omits. */
 const DEFAULT_VALUES = new Map<string, unknown>([
   ['axisScale', [1, 1, 1]],
+  ['datum', null],
   ['dimensions', []],
   ['dividers', []],
   ['holes', []],

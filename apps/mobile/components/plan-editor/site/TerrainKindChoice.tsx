@@ -1,4 +1,4 @@
-import { TERRAIN_KINDS, type TerrainKind } from '@atrio/engine';
+import type { TerrainKind } from '@atrio/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,14 +7,19 @@ import { PictureChoice } from '@/components/ui';
 import { PolygonPicture } from '../pictures/PolygonPicture';
 import { createTerrainPicture } from './terrainPicture';
 
-interface TerrainKindChoiceProps {
-  kind: TerrainKind;
-  onChange: (kind: TerrainKind) => void;
+interface TerrainKindChoiceProps<Kind> {
+  kinds: readonly Kind[];
+  kind: Kind;
+  onChange: (kind: Kind) => void;
 }
 
-export function TerrainKindChoice({ kind, onChange }: TerrainKindChoiceProps): ReactElement {
+export function TerrainKindChoice<Kind extends TerrainKind>({
+  kinds,
+  kind,
+  onChange,
+}: TerrainKindChoiceProps<Kind>): ReactElement {
   const { t } = useTranslation('site');
-  const options = TERRAIN_KINDS.map((value) => ({
+  const options = kinds.map((value) => ({
     value,
     label: t(`terrain.kinds.${value}`),
     picture: (
@@ -26,7 +31,6 @@ export function TerrainKindChoice({ kind, onChange }: TerrainKindChoiceProps): R
       options={options}
       value={kind}
       onChange={onChange}
-      columnCount={options.length}
       accessibilityLabel={t('terrain.kind')}
     />
   );

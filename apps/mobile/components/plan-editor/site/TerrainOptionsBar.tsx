@@ -1,3 +1,4 @@
+import { TERRAIN_KINDS } from '@atrio/engine';
 import type { ReactElement } from 'react';
 
 import type { TerrainToolOptions } from '@/lib/editor-tools/site/terrainTool';
@@ -9,5 +10,11 @@ export function TerrainOptionsBar({
   options,
   onOptionsChange,
 }: ToolOptionsProps<TerrainToolOptions>): ReactElement {
-  return <TerrainKindChoice kind={options.kind} onChange={(kind) => onOptionsChange({ kind })} />;
+  return (
+    <TerrainKindChoice
+      kinds={TERRAIN_KINDS}
+      kind={options.kind}
+      onChange={(kind) => onOptionsChange({ kind })}
+    />
+  );
 }

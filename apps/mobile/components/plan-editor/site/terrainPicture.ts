@@ -23,6 +23,11 @@ const HIGH_LEVEL = 1.8;
 const RELIEF_HEIGHT = 2.2;
 /** The cuts open towards the viewer, who is to the south-east. */
 const CUTS: Partial<Record<TerrainKind, CellSurface & { bounds: Bounds }>> = {
+  paving: {
+    bounds: { minX: 2, minY: 0, maxX: 4, maxY: 6 },
+    top: (point) => getLawnHeight('paving', point),
+    topMaterialId: 'sand',
+  },
   excavation: { bounds: { minX: 1, minY: 1, maxX: 5, maxY: 5 }, top: 0.9, topMaterialId: 'sand' },
   basement: { bounds: { minX: 2, minY: 0, maxX: 6, maxY: 4 }, top: 0.2, topMaterialId: 'concrete' },
   accessRamp: {
@@ -34,6 +39,7 @@ const CUTS: Partial<Record<TerrainKind, CellSurface & { bounds: Bounds }>> = {
 
 function getLawnHeight(kind: TerrainKind, point: Point): number {
   if (kind === 'slope') return LOW_LEVEL + (RELIEF_HEIGHT * point[1]) / CELLS_PER_SIDE;
+  if (kind === 'paving') return 2 * LOW_LEVEL + (RELIEF_HEIGHT * point[1]) / (2 * CELLS_PER_SIDE);
   if (kind !== 'mound') return HIGH_LEVEL;
   const radiusRatio = Math.min(getDistance(point, CENTER) / CENTER[0], 1);
   return LOW_LEVEL + RELIEF_HEIGHT * (1 - radiusRatio ** 2) ** 2;

@@ -54,6 +54,7 @@ export default {
     kind: 'Terrain type',
     kinds: {
       slope: 'Slope',
+      paving: 'Path or patio',
       mound: 'Mound',
       excavation: 'Excavation',
       basement: 'Basement',
@@ -67,9 +68,8 @@ export default {
     steepRamp: 'Over {{percent}}% is too steep for a car.',
     lengthenRamp: 'Lengthen',
     descriptions: {
-      slope: 'A negative height falls below the ground floor.',
       mound: 'A negative height makes a hollow.',
-      excavation: 'A depth of 0 makes a level patio or path.',
+      excavation: 'A depth of 0 makes a level terrace.',
       basement: 'Basement floors dig their own space. This adds an open area.',
       accessRamp: 'End it at a basement door to drive in.',
     },

@@ -7,6 +7,7 @@ import exportTexts from './export';
 import importer from './importer';
 import locks from './locks';
 import objects from './objects';
+import plot from './plot';
 import projects from './projects';
 import review from './review';
 import settings from './settings';
@@ -27,6 +28,7 @@ export default {
   importer,
   locks,
   objects,
+  plot,
   projects,
   review,
   settings,

@@ -56,6 +56,7 @@ export default {
     kind: 'Tipo de terreno',
     kinds: {
       slope: 'Ladera',
+      paving: 'Camino o patio',
       mound: 'Montículo',
       excavation: 'Vaciado',
       basement: 'Sótano',
@@ -69,9 +70,8 @@ export default {
     steepRamp: 'Más del {{percent}}\u00a0% es demasiado para un coche.',
     lengthenRamp: 'Alargar',
     descriptions: {
-      slope: 'Con altura negativa, cae por debajo de la planta baja.',
       mound: 'Con altura negativa, forma una hondonada.',
-      excavation: 'Con profundidad 0, forma un patio o un camino a nivel.',
+      excavation: 'Con profundidad 0, forma una terraza a nivel.',
       basement: 'Las plantas de sótano se excavan solas. Esto añade un patio inglés.',
       accessRamp: 'Llévala hasta una puerta del sótano para entrar en coche.',
     },

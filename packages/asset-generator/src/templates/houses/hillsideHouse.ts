@@ -173,6 +173,7 @@ function addHillside(builder: TemplateBuilder, ground: FloorBuilder): void {
     y: [0, 3 * DEPTH],
     depthOrHeight: 3 * GROUND_ELEVATION,
     direction: 270,
+    datum: null,
   });
   builder.addTerrain({
     kind: 'accessRamp',

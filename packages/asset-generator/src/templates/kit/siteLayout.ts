@@ -59,5 +59,5 @@ export function scatterPlants(
 /** Adds a hill whose top is level over the area: the sum of two opposite slopes. */
 export function addPlateau(builder: TemplateBuilder, area: Area, height: number): void {
   for (const direction of [0, 180])
-    builder.addTerrain({ ...area, kind: 'slope', depthOrHeight: height, direction });
+    builder.addTerrain({ ...area, kind: 'slope', depthOrHeight: height, direction, datum: null });
 }

@@ -70,7 +70,7 @@ function drawFeature(project: Project, feature: TerrainFeature, options: SymbolO
     points: polygon,
     holes,
   }));
-  if (regions.length === 0 || bottomElevation === 0) return outlines;
+  if (regions.length === 0 || bottomElevation === 0 || feature.kind === 'paving') return outlines;
   const center = getFeatureCenter(project, feature);
   if (hasDirection) {
     const text = formatPercent(Math.round(gradientPercent), options.displayFormat.language);

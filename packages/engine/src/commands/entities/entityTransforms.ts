@@ -85,6 +85,9 @@ const TRANSFORMED_FIELDS: {
   terrainFeatures: (feature, transform) => ({
     polygon: transformPolygon(feature.polygon, transform),
     direction: transformFeatureDirection(feature, transform),
+    ...(feature.datum && {
+      datum: { ...feature.datum, position: transformPoint(feature.datum.position, transform) },
+    }),
   }),
   objects: transformObjectFields,
   notes: ({ position, arrowTip }, transform) => ({

@@ -1,5 +1,6 @@
 import { getEarthworks, type Earthwork } from '../../geometry/terrain/earthworks';
 import { getFeatureSurface } from '../../geometry/terrain/featureSurface';
+import { getPavingSlope } from '../../geometry/terrain/pavingSlope';
 import {
   getTerrainMaterialId,
   SOIL_MATERIAL_ID,
@@ -32,12 +33,14 @@ function isPaved(feature: TerrainFeature): boolean {
 
 /** Omits the parts of `feature` that a building, a pool or another cut replaces. */
 function measurePaving(project: Project, feature: TerrainFeature, floorId: string): Measurement {
+  const pitch = feature.kind === 'paving' ? getPavingSlope(project, feature).pitch : 0;
+  const terms = getFeatureSurface(project, feature).regions.flatMap(createRegionTerms);
   return {
     groupId: 'earthworks',
     item: getBudgetItem('material', getTerrainMaterialId(feature)),
     element: { kind: 'terrainFeature', id: feature.id },
     floorId,
-    terms: getFeatureSurface(project, feature).regions.flatMap(createRegionTerms),
+    terms: pitch > 0 ? terms.map((term) => ({ ...term, pitch })) : terms,
   };
 }
 

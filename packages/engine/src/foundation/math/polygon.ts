@@ -25,6 +25,15 @@ export function getPolygonArea(polygon: readonly Point[]): number {
   return Math.abs(getSignedArea(polygon));
 }
 
+/** Returns the center of mass of a `polygon` whose area is not 0. */
+export function getPolygonCentroid(polygon: readonly Point[]): Point {
+  const triangles = getPolygonEdges(polygon).map((edge) => [polygon[0], ...edge]);
+  const getMoment = (axis: number): number =>
+    sumBy(triangles, (corners) => (getSignedArea(corners) * sumBy(corners, (corner) => corner[axis])) / 3);
+  const area = getSignedArea(polygon);
+  return [getMoment(0) / area, getMoment(1) / area];
+}
+
 export function getRegionArea(region: Region): number {
   return getPolygonArea(region.polygon) - sumBy(region.holes, getPolygonArea);
 }

@@ -5,7 +5,7 @@ import { getGroundFloor } from '../../model/queries/floorQueries';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getFloorExtent } from '../floors/floorExtent';
-import type { HeightField } from '../terrain/reliefs';
+import type { HeightField } from '../terrain/relief';
 import { createTerrainHeightField } from '../terrain/terrainHeight';
 
 type ObjectPosition = Pick<PlacedObject, 'floorId' | 'x' | 'y'>;

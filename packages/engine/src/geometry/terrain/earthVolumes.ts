@@ -3,7 +3,7 @@ import { getPolygonArea, getRegionArea } from '../../foundation/math/polygon';
 import { visitQuadraturePoints, type QuadratureGrid } from '../../foundation/math/quadrature';
 import { clampValue, sumBy } from '../../foundation/math/scalar';
 import { getOutlineAxis } from './featureAxis';
-import type { HeightField, Relief } from './reliefs';
+import type { HeightField, Relief } from './relief';
 
 /** Volumes in m³. */
 export interface EarthVolumes {

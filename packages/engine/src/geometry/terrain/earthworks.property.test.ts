@@ -26,13 +26,17 @@ function buildHouses(...outlines) {
 function createFeatureArbitrary(kinds, { minSize, maxSize, maxHeight }) {
   const coordinate = fc.integer({ min: -8, max: 18 });
   const size = fc.integer({ min: minSize, max: maxSize });
-  return fc.record({
-    kind: fc.constantFrom(...kinds),
-    polygon: fc
-      .tuple(fc.tuple(coordinate, coordinate), size, size, fc.nat(359))
-      .map((values) => createRectangle(...values)),
-    depthOrHeight: fc.integer({ min: -maxHeight, max: maxHeight }),
-  });
+  return fc.record(
+    {
+      kind: fc.constantFrom(...kinds),
+      polygon: fc
+        .tuple(fc.tuple(coordinate, coordinate), size, size, fc.nat(359))
+        .map((values) => createRectangle(...values)),
+      depthOrHeight: fc.integer({ min: -maxHeight, max: maxHeight }),
+      datum: fc.constant(null),
+    },
+    { requiredKeys: ['kind', 'polygon', 'depthOrHeight'] },
+  );
 }
 
 const siteArbitrary = fc
@@ -112,6 +116,7 @@ describe('getEarthworks', () => {
       kind: 'slope',
       polygon: buildRectangleOutline(-100, -5, 100, 195),
       depthOrHeight: 30,
+      datum: null,
     });
 
     expectSameVolumes(getEarthworks(project), integrateEarthworks(project), 0.02);

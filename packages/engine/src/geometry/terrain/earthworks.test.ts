@@ -58,8 +58,14 @@ describe('getEarthworks', () => {
     expect(getEarthworks(addTerrainFeatures(buildEmptyProject(), SLOPE))).toEqual([]);
   });
 
-  it('cuts more than the wedge under a house to level it on a slope', () => {
+  it('balances cut and fill for a house on a new slope', () => {
     const [grading] = getEarthworks(addTerrainFeatures(buildGardenHouse(), SLOPE));
+
+    expect(grading.cutVolume).toBeCloseTo(grading.fillVolume, 1);
+  });
+
+  it('cuts more than the wedge under a house to level it on a slope', () => {
+    const [grading] = getEarthworks(addTerrainFeatures(buildGardenHouse(), { ...SLOPE, datum: null }));
 
     expect(grading.cutVolume).toBeGreaterThan(10.2 * 8.2 * ((2 * 14) / 30));
   });

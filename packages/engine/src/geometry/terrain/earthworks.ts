@@ -27,8 +27,8 @@ const computeEarthworks = memoizeByReference(({ reliefs, pads, cuts, getGroundHe
       featureId: feature.id,
       ...integrateVolumes([unionShapes([feature.polygon])], reliefs, getHeight),
     }));
-  const cutWorks = cuts.flatMap(({ source, regions, getHeight }): Earthwork[] => {
-    if (source.type === 'pit') return [];
+  const cutWorks = cuts.flatMap(({ source, regions, getHeight, mesh }): Earthwork[] => {
+    if (source.type === 'pit' || mesh) return [];
     const volumes = integrateVolumes(
       [regions],
       reliefs,
@@ -54,7 +54,7 @@ const computeEarthworks = memoizeByReference(({ reliefs, pads, cuts, getGroundHe
 
 /**
  * Returns the earth that is dug out or added. A slope describes the existing land and moves none.
- * The bed of a ground slab and the pit of a pool belong to the price of the floor and of the pool.
+ * The beds of ground slabs and of paving, and the pits of pools, belong to their own prices.
  */
 export function getEarthworks(project: Project): Earthwork[] {
   const groundIndex = getGroundFloor(project).index;

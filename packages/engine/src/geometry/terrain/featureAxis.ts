@@ -18,11 +18,13 @@ import {
 } from '../../foundation/math/vector';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
 
+export type DirectedOutline = Pick<TerrainFeature, 'kind' | 'polygon' | 'direction'>;
+
 /**
  * Returns the downhill unit vector of a slope or access ramp. Without a `direction`, a slope faces south and a
  * ramp descends through its edge nearest to one of `destinations`, or else through its shortest edge.
  */
-export function getDownhillVector(feature: TerrainFeature, destinations: Point[][] = []): Point {
+export function getDownhillVector(feature: DirectedOutline, destinations: Point[][] = []): Point {
   if (feature.direction !== undefined) return getUnitVector(feature.direction);
   const getEdgeRank = (edge: Segment): number => {
     if (feature.kind === 'slope') return getOutwardNormal(edge)[1];

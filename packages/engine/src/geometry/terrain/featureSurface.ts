@@ -31,7 +31,7 @@ const computeFeatureSurface = memoizeByReference(
     const fall = Math.max(...heights) - Math.min(...heights);
     return {
       regions,
-      elevation: cut && !cut.downhill ? heights[0] : undefined,
+      elevation: cut && !cut.downhill && !cut.mesh ? heights[0] : undefined,
       direction: normalizeDegrees(roundCoordinate(getVectorAngle(downhill))),
       gradientPercent: (100 * fall) / createFeatureAxis(corners, downhill).length,
     };

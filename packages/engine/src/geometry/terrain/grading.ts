@@ -1,17 +1,14 @@
 import { doBoundsIntersect, expandBounds, getBounds, isPointInBounds } from '../../foundation/math/bounds';
 import { intersectShapes, offsetShapes, subtractShapes } from '../../foundation/math/clipping';
 import { createDistanceField } from '../../foundation/math/distanceField';
+import { getIntervalLength } from '../../foundation/math/interval';
 import type { Bounds, Point, Region } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
 import { getPolygonDistance } from '../../foundation/math/polygon';
 import { clampValue, sumBy, TOLERANCE } from '../../foundation/math/scalar';
-import {
-  getBankProfile,
-  getBankWidth,
-  getNaturalHeightField,
-  type HeightField,
-  type Relief,
-} from './reliefs';
+import { getBankProfile, getBankWidth, MIN_BANK_WIDTH } from './banks';
+import type { HeightField, Relief } from './relief';
+import { getNaturalHeightField } from './reliefs';
 import type { TerrainSite } from './terrainSite';
 
 /** An area around a building or pool in which the ground is kept between two elevations. */
@@ -28,6 +25,7 @@ export interface GradingPad {
 
 /** Width of the level strip between a pad's polygon and its bank. */
 const APRON_WIDTH = 1.5;
+const BANK_NARROWING_PASS_COUNT = 5;
 
 function applyPad(
   height: number,
@@ -55,11 +53,18 @@ function createPads(
   limits: Pick<GradingPad, 'polygon' | 'minElevation' | 'maxElevation'>,
 ): GradingPad[] {
   const apronBounds = expandBounds(getBounds(limits.polygon), APRON_WIDTH);
-  const nearbyReliefs = reliefs.filter(({ grid, feature }) =>
-    doBoundsIntersect(grid.bounds, expandBounds(apronBounds, getBankWidth(feature.depthOrHeight))),
+  const nearbyReliefs = reliefs.filter(({ grid, heightRange }) =>
+    doBoundsIntersect(grid.bounds, expandBounds(apronBounds, getBankWidth(getIntervalLength(heightRange)))),
   );
   if (nearbyReliefs.length === 0) return [];
-  const maxBankWidth = getBankWidth(sumBy(nearbyReliefs, ({ feature }) => Math.abs(feature.depthOrHeight)));
+  const padHeight = Math.abs(clampValue(0, limits.minElevation, limits.maxElevation));
+  let maxBankWidth = getBankWidth(sumBy(nearbyReliefs, ({ heightRange }) => getIntervalLength(heightRange)));
+  // Only the ground within the bank decides its width, so each pass can narrow it.
+  for (let passIndex = 0; passIndex < BANK_NARROWING_PASS_COUNT; passIndex++) {
+    const bounds = expandBounds(apronBounds, maxBankWidth);
+    const maxHeight = sumBy(nearbyReliefs, ({ getMaxHeight }) => getMaxHeight(bounds));
+    maxBankWidth = Math.min(maxBankWidth, getBankWidth(padHeight + maxHeight));
+  }
   return [
     {
       ...limits,
@@ -116,7 +121,7 @@ export function getGradingZones(pads: GradingPad[]): Region[][] {
   const maxBankWidth = Math.max(...pads.map((pad) => pad.maxBankWidth));
   const distances = [0];
   for (let distance = 0; distance < maxBankWidth; distances.push(distance))
-    distance = 2 * distance + getBankWidth(0);
+    distance = 2 * distance + MIN_BANK_WIDTH;
   return distances
     .map((distance) => offsetShapes(polygons, APRON_WIDTH + distance))
     .map((area, index, areas) => (index === 0 ? area : subtractShapes(area, areas[index - 1])));

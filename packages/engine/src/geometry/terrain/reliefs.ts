@@ -1,55 +1,18 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { expandBounds, getBounds, isPointInBounds } from '../../foundation/math/bounds';
-import { createDistanceField } from '../../foundation/math/distanceField';
+import { getBounds, isPointInBounds } from '../../foundation/math/bounds';
+import { getValueRange } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
 import { getPolygonEdges, isPointInPolygon } from '../../foundation/math/polygon';
-import { clampValue, interpolateValue, TOLERANCE } from '../../foundation/math/scalar';
+import { TOLERANCE } from '../../foundation/math/scalar';
 import { getSegmentDistance } from '../../foundation/math/segment';
 import { getVectorAngle, rotatePoint } from '../../foundation/math/vector';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
-import { createFeatureAxis, getDownhillVector, getOutlineAxis } from './featureAxis';
-import { createSampleGrid, getGridPoints, type SampleGrid } from './sampleGrid';
+import { getOutlineAxis } from './featureAxis';
+import type { HeightField, Relief } from './relief';
+import { createSampleGrid, getGridPoints } from './sampleGrid';
+import { createSlopeRelief } from './slopeRelief';
 import { TERRAIN_KIND_TRAITS } from './terrainKinds';
-
-export type HeightField = (point: Point) => number;
-
-/** The continuous height that a slope or mound adds to the ground. It is 0 outside `grid.bounds`. */
-export interface Relief {
-  feature: TerrainFeature;
-  grid: SampleGrid;
-  getHeight: HeightField;
-}
-
-/** Plan width of an earth bank for each meter of its height. */
-const BANK_RUN_RATIO = 2.5;
-const MIN_BANK_WIDTH = 1.5;
-
-export function getBankWidth(height: number): number {
-  return Math.max(MIN_BANK_WIDTH, BANK_RUN_RATIO * Math.abs(height));
-}
-
-/** Returns the S-shaped profile of a bank, from 0 at a `ratio` of 0 to 1 at a `ratio` of 1. */
-export function getBankProfile(ratio: number): number {
-  const clampedRatio = clampValue(ratio, 0, 1);
-  return clampedRatio * clampedRatio * (3 - 2 * clampedRatio);
-}
-
-/** A slope is one plane inside its polygon, with a bank that returns to the surrounding ground outside it. */
-function createSlopeRelief(feature: TerrainFeature): Relief {
-  const { polygon, depthOrHeight: height } = feature;
-  const { getDescentRatio } = createFeatureAxis(polygon, getDownhillVector(feature));
-  const getDistance = createDistanceField(polygon);
-  const bankWidth = getBankWidth(height);
-  const [topHeight, bottomHeight] = [Math.max(height, 0), Math.min(height, 0)];
-  return {
-    feature,
-    grid: createSampleGrid(expandBounds(getBounds(polygon), bankWidth)),
-    getHeight: (point) =>
-      interpolateValue(topHeight, bottomHeight, clampValue(getDescentRatio(point), 0, 1)) *
-      getBankProfile(1 - getDistance(point) / bankWidth),
-  };
-}
 
 /** Returns points that cover `polygon` and rotate with it. */
 function getAlignedGridPoints(polygon: Point[]): Point[] {
@@ -75,6 +38,8 @@ function createMoundRelief(feature: TerrainFeature): Relief {
     grid: createSampleGrid(getBounds(polygon)),
     // The cube flattens the foot of the mound into the lawn.
     getHeight: (point) => height * Math.min(getSmoothDistance(point) / peakDistance, 1) ** 3,
+    heightRange: getValueRange([0, height]),
+    getMaxHeight: () => Math.abs(height),
   };
 }
 

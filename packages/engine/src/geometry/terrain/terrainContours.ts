@@ -6,7 +6,7 @@ import { toPlanPoint } from '../../foundation/math/vector3';
 import { METERS_PER_FOOT } from '../../foundation/units/conversions';
 import type { UnitSystem } from '../../foundation/units/unitSystem';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { LawnMesh, Triangle } from './lawnMesh';
+import type { GroundMesh, Triangle } from './groundMesh';
 import { getReliefs } from './reliefs';
 import { getLawnMesh } from './terrainModel';
 
@@ -25,7 +25,7 @@ const MAX_LEVEL_COUNT = 10;
 const PLATEAU_MARGIN = 0.002;
 
 /** Returns the triangles of `lawn` that cross each of the ascending `elevations`. */
-function findCrossingTriangles({ vertices, triangles }: LawnMesh, elevations: number[]): Triangle[][] {
+function findCrossingTriangles({ vertices, triangles }: GroundMesh, elevations: number[]): Triangle[][] {
   const bands = vertices.map((vertex) => {
     let band = 0;
     while (band < elevations.length && vertex[2] > elevations[band]) band++;
@@ -89,7 +89,7 @@ function traceLevel(vertices: Point3[], triangles: Triangle[], elevation: number
   });
 }
 
-const computeContours = memoizeByReference((lawn: LawnMesh, unitSystem: UnitSystem): TerrainContour[] => {
+const computeContours = memoizeByReference((lawn: GroundMesh, unitSystem: UnitSystem): TerrainContour[] => {
   const lowest = lawn.vertices.reduce((elevation, vertex) => Math.min(elevation, vertex[2]), 0);
   const highest = lawn.vertices.reduce((elevation, vertex) => Math.max(elevation, vertex[2]), 0);
   const intervals = CONTOUR_INTERVALS[unitSystem];
@@ -98,18 +98,24 @@ const computeContours = memoizeByReference((lawn: LawnMesh, unitSystem: UnitSyst
 
   const elevations: number[] = [];
   for (let level = Math.ceil(lowest / interval); level <= highest / interval; level++) {
-    if (level !== 0) elevations.push(roundCoordinate(level * interval));
+    elevations.push(roundCoordinate(level * interval));
   }
   const tracedElevations = elevations.map((elevation) => elevation - Math.sign(elevation) * PLATEAU_MARGIN);
+  const isAcrossLevelZero = (triangle: Triangle): boolean =>
+    [-1, 1].every((sign) => triangle.some((index) => sign * lawn.vertices[index][2] > PLATEAU_MARGIN));
   return findCrossingTriangles(lawn, tracedElevations).flatMap((triangles, index) =>
-    traceLevel(lawn.vertices, triangles, tracedElevations[index]).map((points) => ({
+    traceLevel(
+      lawn.vertices,
+      elevations[index] === 0 ? triangles.filter(isAcrossLevelZero) : triangles,
+      tracedElevations[index],
+    ).map((points) => ({
       elevation: elevations[index],
       points,
     })),
   );
 });
 
-/** Returns the contour lines of the lawn other than level 0, at a round interval of `unitSystem`. */
+/** Returns the contour lines of the lawn at a round interval of `unitSystem`. Flat ground at level 0 has no outline. */
 export function getTerrainContours(
   project: Project,
   unitSystem: UnitSystem = project.unit,

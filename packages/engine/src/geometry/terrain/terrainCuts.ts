@@ -10,15 +10,16 @@ import { offsetPoint } from '../../foundation/math/vector';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
 import { createFeatureAxis, getDownhillVector } from './featureAxis';
+import type { GroundMesh } from './groundMesh';
 import { getRampDestinations } from './rampDestinations';
-import type { HeightField } from './reliefs';
+import type { HeightField } from './relief';
 import { CONCRETE_MATERIAL_ID, getTerrainMaterialId, SOIL_MATERIAL_ID } from './terrainKinds';
 import type { TerrainSite } from './terrainSite';
 
 type CutSource =
   { type: 'foundation'; floorId: string } | { type: 'pit' } | { type: 'feature'; feature: TerrainFeature };
 
-/** An area in which one plane with vertical sides replaces the lawn. No two cuts overlap. */
+/** An area in which a surface with vertical sides replaces the lawn. No two cuts overlap. */
 export interface TerrainCut {
   source: CutSource;
   regions: Region[];
@@ -26,6 +27,8 @@ export interface TerrainCut {
   getHeight: HeightField;
   /** Set for an access ramp. */
   downhill?: Point;
+  /** Set for paving, which follows the ground. Any other cut is one plane. */
+  mesh?: GroundMesh;
 }
 
 export type CutQuery = (point: Point) => TerrainCut | undefined;
@@ -153,5 +156,5 @@ export function createTerrainCuts(
   const levelFeatures = features.filter(({ kind }) => kind === 'excavation' || kind === 'basement');
   // Reversed, so that the latest feature takes precedence among those at the same elevation.
   addLevelCuts(levelFeatures.map((feature) => toLevelCut(feature, getGroundHeight)).reverse());
-  return cuts.filter((cut) => cut.regions.length > 0);
+  return cuts;
 }

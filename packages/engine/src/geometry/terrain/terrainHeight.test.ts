@@ -20,7 +20,7 @@ const HILLSIDE = buildRectangleOutline(-10, -10, 20, 20);
 function buildTerrain(...inputs) {
   return addTerrainFeatures(
     buildEmptyProject(),
-    ...inputs.map((input) => ({ polygon: SQUARE, depthOrHeight: 2, ...input })),
+    ...inputs.map((input) => ({ polygon: SQUARE, depthOrHeight: 2, datum: null, ...input })),
   );
 }
 
@@ -71,6 +71,7 @@ describe('getTerrainHeight', () => {
       kind: 'slope',
       polygon: HILLSIDE,
       depthOrHeight,
+      datum: null,
     });
 
     expect([-0.2, 8.2].map((y) => getTerrainHeight(project, [5, y]))).toEqual([
@@ -84,6 +85,7 @@ describe('getTerrainHeight', () => {
       kind: 'slope',
       polygon: HILLSIDE,
       depthOrHeight: -6,
+      datum: null,
     });
 
     expect(getTerrainHeight(project, [2.5, -0.2])).toBeCloseTo(-2.7, 1);

@@ -5,7 +5,7 @@ export const SOIL_MATERIAL_ID = 'soil';
 export const CONCRETE_MATERIAL_ID = 'concrete';
 
 interface TerrainKindTraits {
-  /** A cut has vertical sides and a depth. Any other kind blends into the lawn and has a height. */
+  /** A cut replaces the lawn with its own surface. Any other kind blends into the lawn and has a height. */
   isCut: boolean;
   hasDirection: boolean;
   defaultDepthOrHeight: number;
@@ -14,6 +14,7 @@ interface TerrainKindTraits {
 
 export const TERRAIN_KIND_TRAITS: Record<TerrainKind, TerrainKindTraits> = {
   slope: { isCut: false, hasDirection: true, defaultDepthOrHeight: 2, defaultMaterialId: LAWN_MATERIAL_ID },
+  paving: { isCut: true, hasDirection: false, defaultDepthOrHeight: 0, defaultMaterialId: 'pavers' },
   mound: {
     isCut: false,
     hasDirection: false,

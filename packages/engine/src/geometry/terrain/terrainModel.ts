@@ -4,9 +4,11 @@ import type { Bounds } from '../../foundation/math/point';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
 import { createGradedHeightField, createGradingPads, type GradingPad } from './grading';
-import { createLawnMesh, type LawnMesh } from './lawnMesh';
-import { getReliefs, type HeightField, type Relief } from './reliefs';
-import { createSampleGrid } from './sampleGrid';
+import { createLawnMesh } from './lawnMesh';
+import { appendPavings } from './pavings';
+import type { HeightField, Relief } from './relief';
+import { getReliefs } from './reliefs';
+import { createSampleGrid, type SampleGrid } from './sampleGrid';
 import { getTerrainBounds } from './terrainBounds';
 import { createCutQuery, createTerrainCuts, type CutQuery, type TerrainCut } from './terrainCuts';
 import { getTerrainSite, type TerrainSite } from './terrainSite';
@@ -15,6 +17,7 @@ import { getTerrainSite, type TerrainSite } from './terrainSite';
 export interface TerrainModel {
   reliefs: Relief[];
   pads: GradingPad[];
+  grids: SampleGrid[];
   /** The graded ground, as if there were no cuts. */
   getGroundHeight: HeightField;
   cuts: TerrainCut[];
@@ -25,8 +28,12 @@ const computeTerrainModel = memoizeByValue((features: TerrainFeature[], site: Te
   const reliefs = getReliefs(features);
   const pads = createGradingPads(reliefs, site);
   const getGroundHeight = createGradedHeightField(reliefs, pads);
-  const cuts = createTerrainCuts(features, site, getGroundHeight);
-  return { reliefs, pads, getGroundHeight, cuts, findCutAt: createCutQuery(cuts) };
+  const grids = [...reliefs.map((relief) => relief.grid), ...pads.map((pad) => createSampleGrid(pad.bounds))];
+  const planarCuts = createTerrainCuts(features, site, getGroundHeight);
+  const cuts = appendPavings(planarCuts, features, grids, getGroundHeight).filter(
+    ({ regions }) => regions.length > 0,
+  );
+  return { reliefs, pads, grids, getGroundHeight, cuts, findCutAt: createCutQuery(cuts) };
 });
 
 /** Returns the same object for as long as edits leave the ground unchanged. */
@@ -34,14 +41,8 @@ export const getTerrainModel = memoizeByReference((project: Project) =>
   computeTerrainModel(project.terrainFeatures, getTerrainSite(project)),
 );
 
-const computeLawnMesh = memoizeByValue(
-  ({ reliefs, pads, getGroundHeight, cuts }: TerrainModel, bounds: Bounds): LawnMesh => {
-    const grids = [
-      ...reliefs.map((relief) => relief.grid),
-      ...pads.map((pad) => createSampleGrid(pad.bounds)),
-    ];
-    return createLawnMesh(bounds, grids, cuts, getGroundHeight);
-  },
+const computeLawnMesh = memoizeByValue(({ grids, getGroundHeight, cuts }: TerrainModel, bounds: Bounds) =>
+  createLawnMesh(bounds, grids, cuts, getGroundHeight),
 );
 
 /** Returns the same object for as long as edits leave the ground and its bounds unchanged. */

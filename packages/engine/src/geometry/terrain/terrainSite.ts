@@ -34,7 +34,7 @@ const MIN_FOUNDATION_WIDTH = 0.3;
 function getFoundations(project: Project): Foundation[] {
   const reliefs = getReliefs(project.terrainFeatures);
   const getNaturalHeight = getNaturalHeightField(reliefs);
-  const maxNaturalHeight = sumBy(reliefs, ({ feature }) => Math.max(feature.depthOrHeight, 0));
+  const maxNaturalHeight = sumBy(reliefs, ({ heightRange }) => heightRange.end);
   const groundFloor = getGroundFloor(project);
   const getClearance = (floor: Floor, { polygon }: Region): number =>
     floor.elevation - Math.max(0, ...polygon.map(getNaturalHeight));

@@ -14,7 +14,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { reverseFace } from '../solids/faces';
 import { createPrism } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
-import { getCornerValues, type LawnMesh } from './lawnMesh';
+import { getCornerValues, type GroundMesh } from './groundMesh';
 import { getCutMaterialIds, type CutQuery, type TerrainCut } from './terrainCuts';
 import { LAWN_MATERIAL_ID, SOIL_MATERIAL_ID } from './terrainKinds';
 import { getLawnMesh, getTerrainModel, type TerrainModel } from './terrainModel';
@@ -26,10 +26,10 @@ const PROBE_DISTANCE = 0.02;
 const COPING_WIDTH = 0.15;
 const COPING_HEIGHT = 0.08;
 const MIN_COPED_WALL_HEIGHT = 0.2;
-const LAWN_TEXTURE_AXIS: Point3 = [1, 0, 0];
+const TEXTURE_AXIS: Point3 = [1, 0, 0];
 
 /** Returns the area-weighted mean of the normals of the triangles around each vertex. */
-function computeVertexNormals({ vertices, triangles }: LawnMesh): Point3[] {
+function computeVertexNormals({ vertices, triangles }: GroundMesh): Point3[] {
   const sums = vertices.map((): [number, number, number] => [0, 0, 0]);
   triangles.forEach((triangle) => {
     const origin = vertices[triangle[0]];
@@ -47,13 +47,13 @@ function computeVertexNormals({ vertices, triangles }: LawnMesh): Point3[] {
   return sums.map(normalizeVector3);
 }
 
-function createLawnFaces(lawn: LawnMesh): Face[] {
-  const normals = computeVertexNormals(lawn);
-  return lawn.triangles.map((triangle) => ({
-    materialId: LAWN_MATERIAL_ID,
-    vertices: getCornerValues(triangle, lawn.vertices),
+function createSurfaceFaces(mesh: GroundMesh, materialId: string): Face[] {
+  const normals = computeVertexNormals(mesh);
+  return mesh.triangles.map((triangle) => ({
+    materialId,
+    vertices: getCornerValues(triangle, mesh.vertices),
     normals: getCornerValues(triangle, normals),
-    textureAxis: LAWN_TEXTURE_AXIS,
+    textureAxis: TEXTURE_AXIS,
   }));
 }
 
@@ -76,7 +76,7 @@ function createCopingFaces(start: Point3, end: Point3, cut: TerrainCut): Face[] 
   });
 }
 
-/** Returns the sides and the bottom of the earth beneath one connected area of lawn. */
+/** Returns the sides and the bottom of the earth beneath one connected area of a mesh. */
 function createEarthFaces(rings: Point3[][], findCutAt: CutQuery, bottom: number): Face[] {
   const toBottom = ([x, y]: Point3): Point3 => [x, y, bottom];
   const sideFaces = rings.flatMap((ring) =>
@@ -94,30 +94,35 @@ function createEarthFaces(rings: Point3[][], findCutAt: CutQuery, bottom: number
   return [...sideFaces, reverseFace({ materialId: SOIL_MATERIAL_ID, vertices, holes })];
 }
 
-function createCutFaces(cut: TerrainCut, bottom: number): Face[] {
+function createMeshFaces(mesh: GroundMesh, materialId: string, findCutAt: CutQuery, bottom: number): Face[] {
+  const earthFaces = mesh.areas.flatMap((area) => {
+    const rings = area.map((ring) => ring.map((index) => mesh.vertices[index]));
+    return createEarthFaces(rings, findCutAt, bottom);
+  });
+  return createSurfaceFaces(mesh, materialId).concat(earthFaces);
+}
+
+function createCutFaces(cut: TerrainCut, findCutAt: CutQuery, bottom: number): Face[] {
   const { surfaceId, sideId } = getCutMaterialIds(cut);
+  if (cut.mesh) return createMeshFaces(cut.mesh, surfaceId, findCutAt, bottom);
   return cut.regions.flatMap((outline) =>
     createPrism({ outline, bottom, top: cut.getHeight, materialId: sideId, topMaterialId: surfaceId }),
   );
 }
 
-const createTerrainSolid = memoizeByReference(({ cuts, findCutAt }: TerrainModel, lawn: LawnMesh): Solid => {
-  const elevations = [
-    ...lawn.vertices.map((vertex) => vertex[2]),
-    ...cuts.flatMap((cut) => cut.regions.flatMap((region) => region.polygon.map(cut.getHeight))),
-  ];
-  const bottom = elevations.reduce((lowest, elevation) => Math.min(lowest, elevation), 0) - BASE_THICKNESS;
-  const earthFaces = lawn.areas.flatMap((area) => {
-    const rings = area.map((ring) => ring.map((index) => lawn.vertices[index]));
-    return createEarthFaces(rings, findCutAt, bottom);
-  });
-  const faces = [
-    ...createLawnFaces(lawn),
-    ...earthFaces,
-    ...cuts.flatMap((cut) => createCutFaces(cut, bottom)),
-  ];
-  return { elementId: 'terrain', layer: 'terrain', faces };
-});
+const createTerrainSolid = memoizeByReference(
+  ({ cuts, findCutAt }: TerrainModel, lawn: GroundMesh): Solid => {
+    const elevations = [
+      ...lawn.vertices.map((vertex) => vertex[2]),
+      ...cuts.flatMap((cut) => cut.regions.flatMap((region) => region.polygon.map(cut.getHeight))),
+    ];
+    const bottom = elevations.reduce((lowest, elevation) => Math.min(lowest, elevation), 0) - BASE_THICKNESS;
+    const faces = createMeshFaces(lawn, LAWN_MATERIAL_ID, findCutAt, bottom).concat(
+      cuts.flatMap((cut) => createCutFaces(cut, findCutAt, bottom)),
+    );
+    return { elementId: 'terrain', layer: 'terrain', faces };
+  },
+);
 
 /** Returns the ground as one solid. It is the same object for as long as edits leave the ground unchanged. */
 export function getTerrainSolid(project: Project): Solid {

@@ -175,6 +175,7 @@ describe('outside doors', () => {
     const polygon = buildRectangleOutline(-10, 0, 20, 8);
     const project = addTerrainFeatures(buildBasementHouse(), {
       kind: 'slope',
+      datum: null,
       polygon,
       depthOrHeight: -2.7,
       direction: 270,

@@ -44,7 +44,12 @@ describe('a door below the ground', () => {
   });
 
   it('gets a ramp of at most 20% where the ground rises away from it', () => {
-    const slope = { kind: 'slope', polygon: buildRectangleOutline(-10, -30, 16, 0), direction: 90 };
+    const slope = {
+      kind: 'slope',
+      polygon: buildRectangleOutline(-10, -30, 16, 0),
+      direction: 90,
+      datum: null,
+    };
     const project = unwrapProject(addTerrainFeature(buildBasementGarage(), slope));
     expect(getRampGradient(fixFirstIssue(project, 'blockedDoor'))).toBeLessThanOrEqual(20);
   });
