@@ -262,7 +262,7 @@ export {
   getFloorElements,
   isElementOnFloor,
 } from './geometry/elements/elementQueries';
-export { findElementAt, findElementsAt, isAreaElement, searchWalls } from './geometry/elements/hitTesting';
+export { findElementAt, findElementsAt, isAreaElement } from './geometry/elements/hitTesting';
 export { getFloorExtent } from './geometry/floors/floorExtent';
 export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
 export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';
@@ -301,10 +301,13 @@ export {
   getItemSize,
   getMountingType,
   getObjectBounds,
+  getObjectName,
   getObjectOutline,
   getObjectSize,
   isArchitecturePiece,
   isFloorCovering,
+  isServicePoint,
+  SERVICE_SYMBOL_SIZE,
   PLACEHOLDER_FOOTPRINT,
   type ObjectSize,
 } from './geometry/objects/objectGeometry';
@@ -413,7 +416,7 @@ export {
   getSideSign,
 } from './geometry/walls/wallAxis';
 export { findWallGeometry, type WallGeometry } from './geometry/walls/wallGeometry';
-export { findWallAt } from './geometry/walls/wallQueries';
+export { findWallAt, searchWalls } from './geometry/walls/wallQueries';
 export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
 export { findStretchIndex, getWallStretch, isWholeWall } from './geometry/walls/wallStretches';
 export { createArcWalls } from './geometry/walls/arcWalls';
@@ -462,9 +465,11 @@ export {
 } from './commands/floors/floorCommands';
 export {
   addObject,
+  mirrorObject,
   replaceObject,
   resetObjectSize,
   resizeObject,
+  resolveObjectChanges,
   updateObject,
   type ObjectChanges,
   type ObjectInput,
@@ -597,7 +602,11 @@ export type { PricedItem } from './features/budget/prices';
 export { FURNISHING_STYLES, type FurnishingStyle } from './features/furnishing/furnishingStyles';
 export { furnishRoom, type FurnishingOptions, type FurnishingType } from './features/furnishing/furnishRoom';
 export { refurnishRoom } from './features/furnishing/refurnishRoom';
-export { getRoomFurniture, removeRoomFurniture } from './features/furnishing/roomFurniture';
+export {
+  getReplaceableFurniture,
+  getRoomFurniture,
+  removeRoomFurniture,
+} from './features/furnishing/roomFurniture';
 export {
   createBackupEntry,
   serializeBackupFiles,

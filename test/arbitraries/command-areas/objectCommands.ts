@@ -1,7 +1,11 @@
 import { catalogItems } from '@atrio/catalog';
 import * as engine from '@atrio/engine';
 
-import type { CommandDefinitions } from './commandDefinition';
+import type { CommandContext, CommandDefinitions } from './commandDefinition';
+
+function selectObject({ project, selectItem }: CommandContext): engine.ElementRef {
+  return { kind: 'object', id: selectItem(project.objects)?.id ?? 'missing' };
+}
 
 export const OBJECT_COMMANDS: CommandDefinitions = {
   addObject: {
@@ -15,5 +19,18 @@ export const OBJECT_COMMANDS: CommandDefinitions = {
         rotation: degrees,
         snapTolerance: flag ? 1 : undefined,
       }),
+  },
+  resizeObject: {
+    getMovedElements: (context) => [selectObject(context)],
+    run: (context) =>
+      engine.resizeObject(context.project, selectObject(context).id, {
+        dimension: 'width',
+        length: context.length,
+        keepsProportions: context.flag,
+      }),
+  },
+  mirrorObject: {
+    getMovedElements: (context) => [selectObject(context)],
+    run: (context) => engine.mirrorObject(context.project, selectObject(context).id),
   },
 };

@@ -50,6 +50,8 @@ function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
         <View style={styles.fill}>{openingStyle && <OpeningStylePicture openingStyle={openingStyle} />}</View>
       );
     }
+    case 'namedBox':
+      return <Icon name="cube-outline" color="primary" />;
     case 'object':
       return <ItemThumbnail catalogId={itemId} />;
     case 'unknown':

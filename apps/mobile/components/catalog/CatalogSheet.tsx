@@ -1,4 +1,5 @@
 import { CATALOG_CATEGORIES, CATALOG_CATEGORY_NAMES } from '@atrio/catalog';
+import { MAX_NAME_LENGTH } from '@atrio/engine';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,9 +15,12 @@ import { useCatalogGroups } from './useCatalogGroups';
 interface CatalogSheetProps {
   filter: CatalogFilter;
   onFilterChange: (filter: CatalogFilter) => void;
-  onSelect: (catalogId: string) => void;
+  /** `name` is the search text, for a plain box that stands for what the search did not find. */
+  onSelect: (catalogId: string, name?: string) => void;
   onClose: () => void;
 }
+
+const PLAIN_BOX_ID = 'plain-box';
 
 function CatalogBrowser({ filter, onFilterChange, onSelect }: Omit<CatalogSheetProps, 'onClose'>): ReactNode {
   const { t } = useTranslation('objects');
@@ -51,6 +55,12 @@ function CatalogBrowser({ filter, onFilterChange, onSelect }: Omit<CatalogSheetP
           title={t(`${emptyStateKey}.title`)}
           message={t(`${emptyStateKey}.message`)}
         >
+          {query !== '' && (
+            <Button
+              label={t('catalog.addPlainBox')}
+              onPress={() => onSelect(PLAIN_BOX_ID, query.slice(0, MAX_NAME_LENGTH))}
+            />
+          )}
           <Button
             variant="secondary"
             label={t(`${emptyStateKey}.action`)}

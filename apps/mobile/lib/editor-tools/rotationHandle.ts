@@ -11,7 +11,7 @@ import {
   subtractVectors,
 } from '@atrio/engine';
 
-import type { EditorContext } from './editorTool';
+import type { EditorContext, ToolPreview } from './editorTool';
 import type { ElementHandle } from './elementHandle';
 import { createOutlinePreview } from './previewShapes';
 
@@ -21,6 +21,8 @@ export interface RotatableShape {
   rotation: number;
   outline: Point[];
   createCommand: (rotation: number) => Command;
+  /** Replaces the preview of the rotated outline. */
+  createPreview?: (rotation: number) => ToolPreview;
 }
 
 const ROTATION_STEP_DEGREES = 15;
@@ -43,7 +45,7 @@ export function createRotationHandle(shape: RotatableShape, context: EditorConte
       return {
         command: shape.createCommand(rotation),
         preview: {
-          primitives: [createOutlinePreview(rotatedOutline)],
+          ...(shape.createPreview?.(rotation) ?? { primitives: [createOutlinePreview(rotatedOutline)] }),
           labels: [{ text: `${rotation}°`, position: center }],
         },
       };

@@ -1,4 +1,3 @@
-import { findCatalogItem } from '@atrio/catalog';
 import {
   type DisplayFormat,
   formatArea,
@@ -9,6 +8,7 @@ import {
   MIN_HEADROOM,
   type Project,
   findEntity,
+  getObjectName,
   type ReviewFixAction,
   type ReviewIssue,
 } from '@atrio/engine';
@@ -45,8 +45,8 @@ function getElementName(locale: ReviewLocale, project: Project, id?: string | nu
   if (room) return getRoomName(locale.editorT, room);
   const opening = findEntity(project, 'openings', id);
   if (opening) return locale.t(`openingKinds.${opening.kind}`);
-  const catalogId = findEntity(project, 'objects', id)?.catalogId ?? '';
-  return findCatalogItem(catalogId)?.name[locale.displayFormat.language] ?? catalogId;
+  const object = findEntity(project, 'objects', id);
+  return object ? getObjectName(object, locale.displayFormat.language) : '';
 }
 
 export function describeIssue(

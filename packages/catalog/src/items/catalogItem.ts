@@ -11,6 +11,7 @@ export const CATALOG_CATEGORIES = [
   'appliances',
   'bathroom',
   'lighting',
+  'services',
   'decor',
   'vegetation',
   'vehicles',
@@ -81,6 +82,8 @@ export interface CatalogItem {
   traits: ItemTraits;
   /** Height of the top surface that supports items with `surface` mounting. */
   surfaceHeight?: number;
+  /** Ascending heights of the shelves and ledges that support items with `surface` mounting. */
+  shelfHeights?: number[];
   lightPosition?: ItemPosition;
   /** The pit that the item removes from the terrain. */
   groundCut?: { outline: ItemOutline; depth: number };

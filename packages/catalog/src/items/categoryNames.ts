@@ -11,6 +11,7 @@ export const CATALOG_CATEGORY_NAMES: Record<CatalogCategory, LocalizedText> = {
   appliances: { en: 'Appliances', es: 'Electrodomésticos' },
   bathroom: { en: 'Bathroom', es: 'Baño' },
   lighting: { en: 'Lighting', es: 'Iluminación' },
+  services: { en: 'Electrics and water', es: 'Instalaciones' },
   decor: { en: 'Decor', es: 'Decoración' },
   vegetation: { en: 'Vegetation', es: 'Vegetación' },
   vehicles: { en: 'Vehicles', es: 'Vehículos' },

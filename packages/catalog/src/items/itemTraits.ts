@@ -1,3 +1,19 @@
+/** A drafting symbol for a point of the electrical, data or water installation. */
+export type ServiceSymbol =
+  | 'socket'
+  | 'doubleSocket'
+  | 'weatherproofSocket'
+  | 'cookerOutlet'
+  | 'switch'
+  | 'doubleSwitch'
+  | 'twoWaySwitch'
+  | 'dimmer'
+  | 'data'
+  | 'television'
+  | 'coldWater'
+  | 'hotAndColdWater'
+  | 'drain';
+
 /** How the app treats an item. Code reads these, and never compares an item's id, kind or section with a literal. */
 export interface ItemTraits {
   role:
@@ -8,6 +24,8 @@ export interface ItemTraits {
     | 'diningTable'
     /** Does not block a door that it fits through. Templates omit it from their budgets. */
     | 'vehicle'
+    /** Stands for anything that the catalog lacks, so the user names it. */
+    | 'plainBox'
     /** Thumbnails frame it with the building. */
     | 'playingField'
     /** The plan editor frames it with the building. */
@@ -26,6 +44,8 @@ export interface ItemTraits {
     | 'overhead'
     /** Exported plans cut it, to show the supports that people walk between. */
     | 'cut';
+  /** Replaces the top view in plans, at a size that stays legible. Furnishing and emptying a room leave the item. */
+  serviceSymbol?: ServiceSymbol;
   /** The fill of the plan symbol. `PlacedObject.materialId` replaces every fill but `foliage`. */
   planFill: 'background' | 'foliage' | 'water' | 'decking' | 'paving' | 'carpet';
   /** The surface that the user can replace, which selects the featured materials. */

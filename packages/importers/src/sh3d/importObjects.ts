@@ -5,7 +5,6 @@ import {
   getAxisScale,
   MAX_OBJECT_SCALE,
   MIN_OBJECT_SCALE,
-  normalizeDegrees,
   type PlacedObject,
   type Task,
 } from '@atrio/engine';
@@ -15,6 +14,7 @@ import type { HomePiece } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportReport } from './importReport';
 
+/** The catalog's corner sofa turns on the left, and Sweet Home 3D's on the right. */
 const CORNER_SOFA_ID = 'sofa-corner';
 
 /** Returns `piece` with the size of its upright bounding box. */
@@ -25,12 +25,6 @@ function removeTilt(piece: HomePiece): HomePiece {
     depth: piece.depthInPlan ?? piece.depth,
     height: piece.heightInPlan ?? piece.height,
   };
-}
-
-/** The catalog's corner sofa turns on the left and Sweet Home 3D's on the right. A quarter turn mirrors it. */
-function orientCornerSofa(piece: HomePiece, catalogId: string): HomePiece {
-  if (catalogId !== CORNER_SOFA_ID || piece.modelMirrored) return piece;
-  return { ...piece, width: piece.depth, depth: piece.width, angle: normalizeDegrees(piece.angle - 90) };
 }
 
 /** Replaces each of `pieces` with the nearest catalog item, stretched to the size of the piece. */
@@ -45,11 +39,8 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
     }
     report.adjustedItems.push({ ...item, reason: 'catalogSubstituted', catalogId });
     if (piece.pitch !== 0 || piece.roll !== 0) report.adjustedItems.push({ ...item, reason: 'tiltRemoved' });
-    if (piece.modelMirrored && catalogId !== CORNER_SOFA_ID)
-      report.adjustedItems.push({ ...item, reason: 'mirroringRemoved' });
 
-    const orientedPiece = orientCornerSofa(uprightPiece, catalogId);
-    const exactScale = getAxisScale({ catalogId, scale: 1, axisScale: [1, 1, 1] }, orientedPiece);
+    const exactScale = getAxisScale({ catalogId, scale: 1, axisScale: [1, 1, 1] }, uprightPiece);
     if (exactScale.some((factor) => factor < MIN_OBJECT_SCALE || factor > MAX_OBJECT_SCALE))
       report.adjustedItems.push({ ...item, reason: 'objectResized' });
     const [widthScale, depthScale, heightScale] = exactScale.map((factor) =>
@@ -63,9 +54,10 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
         x: piece.x,
         y: piece.y,
         z: piece.elevation,
-        rotation: orientedPiece.angle,
+        rotation: piece.angle,
         scale: 1,
         axisScale: [widthScale, depthScale, heightScale],
+        ...(piece.modelMirrored !== (catalogId === CORNER_SOFA_ID) && { isMirrored: true }),
       },
     ];
   });

@@ -44,12 +44,12 @@ describe('furniture', () => {
   });
 
   it.each([
-    [false, 270],
-    [true, 0],
-  ])('rotates a corner sofa with modelMirrored %s by %d°', (modelMirrored, rotation) => {
-    expect(importObjects(buildPiece({ name: 'Corner sofa', width: 230, modelMirrored }))).toMatchObject([
-      { catalogId: 'sofa-corner', rotation },
-    ]);
+    ['Bed', true, true],
+    ['Bed', false, undefined],
+    ['Corner sofa', false, true],
+    ['Corner sofa', true, undefined],
+  ])('gives a %s with modelMirrored %s isMirrored %s', (name, modelMirrored, isMirrored) => {
+    expect(importObjects(buildPiece({ name, width: 230, modelMirrored }))[0].isMirrored).toBe(isMirrored);
   });
 
   it('prefers only items that the catalog has', () => {

@@ -52,7 +52,6 @@ export type AdjustmentReason =
   | 'stairRebuilt'
   | 'roofRebuilt'
   | 'tiltRemoved'
-  | 'mirroringRemoved'
   | 'objectResized'
   | 'groupSplit'
   | 'catalogSubstituted'

@@ -1,7 +1,9 @@
 import { findCatalogItem } from '@atrio/catalog';
+import type { PlacedObject } from '@atrio/engine';
 import { RepeatWrapping, SRGBColorSpace, type Texture } from 'three';
 
 import type { ModelPrimitive } from './model';
+import { orientModel } from './orientModel';
 import { parseModel } from './parseModel';
 import { createPlaceholderModel } from './placeholderModel';
 
@@ -36,6 +38,10 @@ export class AssetCache {
     const model = this.models.get(catalogId) ?? this.loadModel(catalogId);
     this.models.set(catalogId, model);
     return model;
+  }
+
+  async getObjectModel(object: PlacedObject): Promise<ModelPrimitive[]> {
+    return orientModel(await this.getModel(object.catalogId), object);
   }
 
   /** Frees the GPU memory of all textures. */

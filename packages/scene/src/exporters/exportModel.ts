@@ -1,4 +1,4 @@
-import { findCatalogItem, type Language } from '@atrio/catalog';
+import type { Language } from '@atrio/catalog';
 import {
   type CompleteStep,
   completeTask,
@@ -7,6 +7,7 @@ import {
   type Floor,
   getFloorEntities,
   getFloorSolids,
+  getObjectName,
   getSortedFloors,
   getTerrainSolid,
   groupItems,
@@ -114,7 +115,8 @@ class NodeBuilder {
   }
 
   async getObjectParts(object: PlacedObject, completePrimitive: () => Promise<void>): Promise<ExportPart[]> {
-    const variantKey = JSON.stringify([object.catalogId, object.materialId, object.scale, object.axisScale]);
+    const { catalogId, materialId, scale, axisScale, isMirrored } = object;
+    const variantKey = JSON.stringify([catalogId, materialId, scale, axisScale, isMirrored]);
     const parts =
       this.partsByVariant.get(variantKey) ?? (await this.buildObjectParts(object, completePrimitive));
     this.partsByVariant.set(variantKey, parts);
@@ -126,7 +128,7 @@ class NodeBuilder {
     completePrimitive: () => Promise<void>,
   ): Promise<ExportPart[]> {
     const parts: ExportPart[] = [];
-    for (const primitive of await this.models.getModel(object.catalogId)) {
+    for (const primitive of await this.models.getObjectModel(object)) {
       this.objectVertexCount += primitive.vertexCount;
       if (this.objectVertexCount > MAX_OBJECT_VERTEX_COUNT)
         throw new ModelTooLargeError('object vertices', MAX_OBJECT_VERTEX_COUNT);
@@ -163,7 +165,7 @@ async function buildFloorNodes(
     if (!includesFurniture && !isArchitecturePiece(object)) continue;
     await completeObjectStep(index / objects.length);
     nodes.push({
-      name: findCatalogItem(object.catalogId)?.name[language] ?? object.catalogId,
+      name: getObjectName(object, language),
       parts: await builder.getObjectParts(object, () => completeObjectStep(index / objects.length)),
       pose: getModelPose(project, object),
     });

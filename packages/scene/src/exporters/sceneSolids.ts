@@ -63,7 +63,7 @@ export async function loadSceneSolids(
   const countFaces = createFaceCounter();
   const pieces = project.objects.filter(isArchitecturePiece);
   for (const [index, piece] of pieces.entries()) {
-    for (const primitive of await models.getModel(piece.catalogId)) {
+    for (const primitive of await models.getObjectModel(piece)) {
       if (FOLIAGE_MATERIAL_NAMES.includes(primitive.materialName)) continue;
       const solid = createModelSolid(project, piece, primitive);
       countFaces([solid]);

@@ -112,12 +112,12 @@ export async function buildObjectParts(
 ): Promise<MeshPart[]> {
   const copyGroups = groupItems(
     objects.map((object) => getObjectState(project, object)),
-    ({ object: { catalogId, floorId, materialId }, role }) =>
-      JSON.stringify([catalogId, floorId, materialId, role]),
+    ({ object: { catalogId, floorId, materialId, isMirrored }, role }) =>
+      JSON.stringify([catalogId, floorId, materialId, isMirrored, role]),
   );
   const batchesByGroup: PartBatch[][] = [];
   for (const [key, copies] of copyGroups) {
-    const primitives = await assets.getModel(copies[0].object.catalogId);
+    const primitives = await assets.getObjectModel(copies[0].object);
     batchesByGroup.push(
       cache.getValue(`copies/${key}`, copies, () => createBatches(key, copies, primitives)),
     );

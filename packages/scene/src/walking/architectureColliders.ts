@@ -13,6 +13,7 @@ import RBush from 'rbush';
 import { type Matrix4, Vector3 } from 'three';
 
 import type { ModelPrimitive } from '../assets/model';
+import { orientModel } from '../assets/orientModel';
 import { toEnginePoint } from '../coordinates';
 import type { ArchitectureModels } from '../objects/architectureModels';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
@@ -86,6 +87,9 @@ export function createArchitectureColliders(project: Project, models: Architectu
     const primitives = models.get(object.catalogId);
     if (!primitives) return [];
     const matrix = getModelPose(project, object).scale(getModelScale(object));
-    return { ...getBounds(getObjectOutline(object)), collider: new ArchitectureCollider(primitives, matrix) };
+    return {
+      ...getBounds(getObjectOutline(object)),
+      collider: new ArchitectureCollider(orientModel(primitives, object), matrix),
+    };
   });
 }

@@ -1,6 +1,7 @@
 import {
   FURNISHING_STYLES,
   type FurnishingStyle,
+  getReplaceableFurniture,
   getRoomFurniture,
   refurnishRoom,
   removeRoomFurniture,
@@ -35,6 +36,14 @@ export function FurnishRoomRow({ room }: { room: Room }): ReactNode {
   const [style, setStyle] = useState<FurnishingStyle>(FURNISHING_STYLES[0]);
   if (!room.templateType) return null;
   const furnitureCount = getRoomFurniture(project, room).length;
+  const replacedCount = getReplaceableFurniture(project, room).length;
+  const keptCount = furnitureCount - replacedCount;
+  const summary = [
+    replacedCount > 0 && t('furnishing.replaces', { count: replacedCount }),
+    keptCount > 0 && t('furnishing.keeps', { count: keptCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   function addFurniture(): void {
     setIsSheetOpen(false);
@@ -60,7 +69,7 @@ export function FurnishRoomRow({ room }: { room: Room }): ReactNode {
       {isSheetOpen && (
         <Sheet
           title={t('furnishing.title')}
-          subtitle={furnitureCount > 0 ? t('furnishing.replaces', { count: furnitureCount }) : undefined}
+          subtitle={summary || undefined}
           onClose={() => setIsSheetOpen(false)}
           footer={
             <>

@@ -1,9 +1,18 @@
 import { CATALOG_CATEGORY_NAMES, findCatalogItem } from '@atrio/catalog';
-import { type CommandResult, findEntity, type ObjectChanges, updateObject } from '@atrio/engine';
+import {
+  type CommandResult,
+  findEntity,
+  getObjectName,
+  isServicePoint,
+  MAX_NAME_LENGTH,
+  mirrorObject,
+  type ObjectChanges,
+  updateObject,
+} from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoticeBanner } from '@/components/ui';
+import { DraftField, ListRow, NoticeBanner } from '@/components/ui';
 import { useApplyCommand, useLanguage, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../editorProps';
@@ -11,6 +20,7 @@ import { ElementSheet } from '../properties/ElementSheet';
 import { PoseFields } from '../properties/PoseFields';
 import { propertyStyles } from '../properties/propertyStyles';
 import { PoseRotationRow } from '../properties/RotationRow';
+import { useRunCommand } from '../useRunCommand';
 import { ObjectElevationField } from './ObjectElevationField';
 import { ObjectMaterialPicker } from './ObjectMaterialPicker';
 import { ObjectSizeFields } from './ObjectSizeFields';
@@ -20,6 +30,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
   const { t } = useTranslation('objects');
   const language = useLanguage();
   const applyCommand = useApplyCommand();
+  const runCommand = useRunCommand();
   const object = findEntity(useProject(), 'objects', elementId);
   if (!object) return null;
 
@@ -27,25 +38,50 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
   const applyChanges = (changes: ObjectChanges): CommandResult =>
     applyCommand((project) => updateObject(project, elementId, changes));
 
+  // A socket or a switch has a standard size, and its height is what people change.
+  const isService = isServicePoint(object);
+  const isOnWall = item?.mounting.type === 'wall' && item.category !== 'architecture';
   const moreFields = (
     <>
       <PoseFields pose={object} onMove={applyChanges} onRotate={(rotation) => applyChanges({ rotation })} />
-      <ObjectElevationField object={object} />
+      {isService ? <ObjectSizeFields object={object} /> : <ObjectElevationField object={object} />}
     </>
   );
 
   return (
     <ElementSheet
       element={{ kind: 'object', id: elementId }}
-      title={item?.name[language] ?? t('properties.unknownTitle')}
+      title={item ? getObjectName(object, language) : t('properties.unknownTitle')}
       subtitle={item ? CATALOG_CATEGORY_NAMES[item.category][language] : object.catalogId}
       headerAction={<ReplaceObjectButton object={object} />}
       moreFields={moreFields}
     >
       {!item && <NoticeBanner message={t('properties.unknownMessage')} style={propertyStyles.block} />}
-      <ObjectSizeFields object={object} />
+      {item?.traits.role === 'plainBox' && (
+        <DraftField
+          label={t('properties.name')}
+          value={object.name ?? ''}
+          placeholder={t('properties.namePlaceholder')}
+          maxLength={MAX_NAME_LENGTH}
+          onCommit={(name) => applyChanges({ name: name.trim() || undefined })}
+        />
+      )}
+      {isService ? <ObjectElevationField object={object} /> : <ObjectSizeFields object={object} />}
       <ObjectMaterialPicker object={object} />
-      <PoseRotationRow rotation={object.rotation} onRotate={(rotation) => applyChanges({ rotation })} />
+      {!isOnWall && (
+        <PoseRotationRow
+          rotation={object.rotation}
+          onRotate={(rotation) => runCommand((current) => updateObject(current, elementId, { rotation }))}
+        />
+      )}
+      <ListRow
+        icon={{ material: 'flip-horizontal' }}
+        color="accent"
+        title={t('properties.mirror')}
+        isRepeatable
+        trailing={null}
+        onPress={() => runCommand((current) => mirrorObject(current, elementId))}
+      />
     </ElementSheet>
   );
 }

@@ -19,7 +19,9 @@ export function ObjectToolSheet({
     <CatalogSheet
       filter={options}
       onFilterChange={onOptionsChange}
-      onSelect={(catalogId) => placeItem(catalogId, floorId, useEditorStore.getState().canvasCenter)}
+      onSelect={(catalogId, name) =>
+        placeItem(catalogId, floorId, useEditorStore.getState().canvasCenter, name)
+      }
       onClose={() => activateTool('select')}
     />
   );

@@ -20,10 +20,10 @@ export function ReplaceObjectSheet({ object, onClose }: ReplaceObjectSheetProps)
     findCatalogItem(object.catalogId)?.category ?? DEFAULT_CATALOG_FILTER,
   );
 
-  function replaceWithItem(catalogId: string): void {
+  function replaceWithItem(catalogId: string, name?: string): void {
     Keyboard.dismiss();
     onClose();
-    runCommand((project) => replaceObject(project, object.id, catalogId));
+    runCommand((project) => replaceObject(project, object.id, catalogId, name));
   }
 
   return (

@@ -10,15 +10,15 @@ import { useRunCommand } from '../useRunCommand';
 const POSITION_STEP = 0.01;
 
 /** Returns a function that adds a catalog item at `position`, selects it and lists it as recent. */
-export function usePlaceItem(): (catalogId: string, floorId: string, position: Point) => void {
+export function usePlaceItem(): (catalogId: string, floorId: string, position: Point, name?: string) => void {
   const runCommand = useRunCommand();
   const { settings, updateSettings } = useSettings();
 
-  return (catalogId, floorId, position) => {
+  return (catalogId, floorId, position, name) => {
     const [x, y] = snapToGrid(position, POSITION_STEP);
     // With a tolerance of 0, only an item that would cut through a wall is moved to its face.
     const result = runCommand((project) =>
-      addObject(project, { floorId, catalogId, x, y, snapTolerance: 0 }),
+      addObject(project, { floorId, catalogId, name, x, y, snapTolerance: 0 }),
     );
     if (!result.ok || !result.createdId) return;
     Keyboard.dismiss();

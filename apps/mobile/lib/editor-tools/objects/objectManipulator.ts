@@ -50,6 +50,7 @@ export const objectManipulator: ElementManipulator = {
       rotation: object.rotation,
       outline: getObjectOutline(object),
       createCommand: (rotation) => (project) => updateObject(project, objectId, { rotation }),
+      createPreview: (rotation) => createObjectDragResult(object, { rotation }, {}, context).preview,
     };
     return [createRotationHandle(shape, context), ...createSizeHandles(object, context)];
   },

@@ -1,5 +1,5 @@
 import { drawObject } from '@atrio/drawing';
-import { type ObjectChanges, type PlacedObject, updateObject } from '@atrio/engine';
+import { type ObjectChanges, type PlacedObject, resolveObjectChanges, updateObject } from '@atrio/engine';
 
 import type { EditorContext, ToolPreview } from '../editorTool';
 import type { DragResult } from '../elementHandle';
@@ -11,14 +11,16 @@ export function createObjectDragResult(
   object: PlacedObject,
   changes: ObjectChanges,
   annotations: Pick<ToolPreview, 'labels' | 'snap'>,
-  { metersPerPoint }: EditorContext,
+  { project, metersPerPoint }: EditorContext,
 ): DragResult {
-  const draggedObject = { ...object, ...changes };
+  const resolvedChanges = resolveObjectChanges(project, object, changes);
+  const draggedObject = { ...object, ...changes, ...resolvedChanges };
   return {
     draggedObject,
-    command: (project) => updateObject(project, object.id, changes),
+    command: (current) => updateObject(current, object.id, changes),
     preview: {
       primitives: drawObject(draggedObject, MIN_DETAIL_POINTS * metersPerPoint),
+      isInvalid: !resolvedChanges,
       ...annotations,
     },
   };

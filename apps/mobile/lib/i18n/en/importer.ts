@@ -134,7 +134,6 @@ export default {
     roomAdded: 'Levels drawn without rooms now have one in each closed space, which counts in the budget',
     roofRebuilt: 'Boxes that formed a roof are now real roofs',
     tiltRemoved: 'Tilted objects now stand upright',
-    mirroringRemoved: 'Mirrored furniture is no longer mirrored',
     objectResized: 'Objects that were too thin or too large were resized',
     groupSplit: 'Groups are now separate objects',
     catalogSubstituted: 'Furniture is now the nearest catalog item, at its original size',

@@ -52,6 +52,7 @@ export default {
     wallTooShort: 'El muro quedaría demasiado corto',
     lockConflict: 'Una medida bloqueada lo impide',
     dividerTooShort: 'El separador quedaría demasiado corto',
+    objectDoesNotFit: 'No cabe entre los muros',
     blockedByWalls: 'Los muros unidos no permiten esa medida',
     blockedByRooms: 'Otras estancias ocupan ese espacio',
     blockedByOpening: 'Hay una puerta o ventana en medio',

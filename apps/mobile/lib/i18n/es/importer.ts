@@ -138,7 +138,6 @@ export default {
       'Los niveles dibujados sin estancias tienen ahora una en cada espacio cerrado, que cuenta en el presupuesto',
     roofRebuilt: 'Las cajas que hacían de tejado son ahora cubiertas',
     tiltRemoved: 'Se han enderezado los objetos inclinados',
-    mirroringRemoved: 'Los muebles invertidos en espejo ya no lo están',
     objectResized: 'Se han redimensionado los objetos demasiado finos o grandes',
     groupSplit: 'Los grupos son ahora objetos independientes',
     catalogSubstituted: 'Cada mueble es ahora el más parecido del catálogo, con su tamaño original',

@@ -14,6 +14,7 @@ export default {
       message: 'Revisa la ortografía o prueba con una palabra más general, como «mesa» o «árbol».',
       action: 'Borrar búsqueda',
     },
+    addPlainBox: 'Añadir una caja con este nombre',
     noRecentItems: {
       title: 'No hay objetos recientes',
       message: 'Los objetos que coloques aparecerán aquí, listos para volver a usarlos.',
@@ -25,6 +26,9 @@ export default {
     unknownTitle: 'Objeto desconocido',
     unknownMessage:
       'Este objeto no está en el catálogo. Se conserva en el proyecto y se dibuja como una caja.',
+    name: 'Nombre',
+    namePlaceholder: '¿Qué representa?',
+    mirror: 'Reflejar',
     width: 'Ancho',
     depth: 'Fondo',
     height: 'Alto',
@@ -42,6 +46,8 @@ export default {
     replaceAction: 'Cambiar los muebles',
     replaces_one: 'Sustituye {{count}} objeto',
     replaces_other: 'Sustituye {{count}} objetos',
+    keeps_one: 'Conserva el que elegiste o cambiaste',
+    keeps_other: 'Conserva los {{count}} que elegiste o cambiaste',
     remove: 'Vaciar la estancia',
     removed: 'Muebles retirados',
     title: 'Elige un estilo',

@@ -43,6 +43,8 @@ export interface ModelFamily extends InheritedOptions {
   traits: ItemTraits;
   /** Drafting marks that replace the detail lines of the plan symbol. */
   planMarks?: PlanMarks;
+  /** Measures the shelves and ledges of each variant that sets no surface height. */
+  hasShelves?: boolean;
   name: LocalizedText;
   /** Search synonyms in both languages. */
   keywords?: string[];

@@ -2,6 +2,7 @@ import { normalizeSearchText, type CatalogItem, type ItemOutline, type ItemPosit
 import { Vector3 } from 'three';
 import { createModel, type Model, type ModelDefinition, type ModelPart, type PlanMarks } from '../kit';
 import { getItemTraits, type ItemSource } from './itemSources';
+import { measureShelves } from './measureShelves';
 import { getModelBounds } from './partGeometry';
 
 const MAX_MATERIAL_COUNT = 3;
@@ -63,6 +64,10 @@ export function buildItem(source: ItemSource): BuiltItem {
     ...(family.keywords ?? []),
     ...(definition.keywords ?? []),
   ];
+  const parts = model.parts.map((part) => ({
+    ...part,
+    positions: part.positions.map((coordinate, index) => coordinate - origin[index % 3]),
+  }));
 
   const item: CatalogItem = {
     id: definition.id,
@@ -77,6 +82,8 @@ export function buildItem(source: ItemSource): BuiltItem {
     snapsToWall: definition.snapsToWall ?? family.snapsToWall ?? mounting.type === 'wall',
     traits: getItemTraits(source),
     surfaceHeight: surfaceHeight === undefined ? undefined : translateHeight(surfaceHeight),
+    shelfHeights:
+      family.hasShelves && surfaceHeight === undefined ? measureShelves(parts, { w, d, h }) : undefined,
     lightPosition: lightPosition && translatePosition(lightPosition),
     groundCut: groundCut && {
       outline: groundCut.outline.map(translatePoint),
@@ -87,9 +94,5 @@ export function buildItem(source: ItemSource): BuiltItem {
       height: translateHeight(height),
     })),
   };
-  const parts = model.parts.map((part) => ({
-    ...part,
-    positions: part.positions.map((coordinate, index) => coordinate - origin[index % 3]),
-  }));
   return { item, parts: reduceMaterials(parts), planMarks: family.planMarks };
 }

@@ -1,5 +1,6 @@
 import { findCatalogItem, getPlanSymbol, type ItemTraits, type PlanSymbol } from '@atrio/catalog';
 import {
+  clampValue,
   createItemTransform,
   createRectangle,
   getBounds,
@@ -9,12 +10,17 @@ import {
   memoizeByReference,
   type PlacedObject,
   type Point,
+  SERVICE_SYMBOL_SIZE,
 } from '@atrio/engine';
 
 import type { Fill, Primitive } from '../../primitives/primitive';
 import { PLAN_CUT_HEIGHT } from '../planOptions';
+import { drawServiceSymbol } from './serviceSymbols';
 
 const BORDER_RATIO = 0.9;
+/** A service symbol grows with the smallest visible detail, up to this size in meters. */
+const MAX_SERVICE_SYMBOL_SIZE = 0.45;
+const SERVICE_SYMBOL_DETAIL_RATIO = 3;
 
 const PLAN_FILLS: Record<ItemTraits['planFill'], Fill> = {
   background: 'background',
@@ -67,6 +73,15 @@ export function drawObject(
   isOnRoof: boolean = false,
 ): Primitive[] {
   const { id: elementId, catalogId, scale } = object;
+  const serviceSymbol = findCatalogItem(catalogId)?.traits.serviceSymbol;
+  if (serviceSymbol) {
+    const size = clampValue(
+      SERVICE_SYMBOL_DETAIL_RATIO * minDetailSize,
+      SERVICE_SYMBOL_SIZE,
+      MAX_SERVICE_SYMBOL_SIZE,
+    );
+    return drawServiceSymbol(object, serviceSymbol, size);
+  }
   const symbol = getPlanSymbol(catalogId) ?? createPlaceholderSymbol(catalogId);
   const transformPoint = createItemTransform(object);
   const silhouette = symbol.regions.map(({ polygon, holes }) => ({

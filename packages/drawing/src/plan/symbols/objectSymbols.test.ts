@@ -12,9 +12,12 @@ const room = buildRectangleProject({ width: 6, depth: 5 });
 const drawSymbols = (objects, options = {}) =>
   drawObjects({ ...room, objects }, GROUND_FLOOR_ID, { ...OPTIONS, ...options });
 
-it('has a silhouette for every catalog item', () => {
+it('has a silhouette for every catalog item but the service points', () => {
   expect(
-    catalogItems.filter(({ id }) => drawSymbols([buildPlacedObject(id)])[0]?.type !== 'polygon'),
+    catalogItems.filter(
+      ({ id, traits }) =>
+        !traits.serviceSymbol && drawSymbols([buildPlacedObject(id)])[0]?.type !== 'polygon',
+    ),
   ).toEqual([]);
 });
 
@@ -97,4 +100,34 @@ it('reuses the primitives of an unchanged object', () => {
 it('keeps the foliage tint of a plant whose pot has another material', () => {
   const [symbol] = drawSymbols([buildPlacedObject('topiary-ball', { materialId: 'corten' })]);
   expect(symbol.fill).toEqual({ materialId: 'grass' });
+});
+
+it('mirrors the symbol of a mirrored object', () => {
+  const [original, mirrored] = [false, true].map(
+    (isMirrored) => drawSymbols([buildPlacedObject('sofa-chaise', { isMirrored })])[0],
+  );
+  expect(mirrored.points).toEqual(original.points.map(([x, y]) => [expect.closeTo(-x), expect.closeTo(y)]));
+});
+
+it('writes the whole name of a box inside it', () => {
+  const box = buildPlacedObject('plain-box', { name: "Grandma's <old> sewing table", axisScale: [2, 1, 1] });
+  const texts = drawSymbols([box]).filter(({ type }) => type === 'text');
+  expect(texts.map(({ text }) => text).join(' ')).toBe(box.name);
+  expect(getPrimitiveBounds(texts).maxX).toBeLessThan(0.6);
+});
+
+describe('the symbol of a service point', () => {
+  it('reaches into the room by at least the text size', () => {
+    expect(getPrimitiveBounds(drawSymbols([buildPlacedObject('socket-single')])).minY).toBeLessThan(
+      -OPTIONS.textSize,
+    );
+  });
+
+  it('is painted over the wardrobe in front of it', () => {
+    const symbols = drawSymbols([
+      buildPlacedObject('socket-single', { z: 0.3 }),
+      buildPlacedObject('wardrobe'),
+    ]);
+    expect(symbols.at(-1).elementId).toBe('socket-single');
+  });
 });

@@ -15,6 +15,7 @@ import {
   isArchitecturePiece,
   isFloorCovering,
   isPointInAnyRegion,
+  isServicePoint,
   memoizeByReference,
   type PlacedObject,
   type Project,
@@ -25,6 +26,7 @@ import {
 import type { Primitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
 import { drawObject, roundToPowerOfTwo } from './itemSymbol';
+import { drawObjectName } from './objectNames';
 
 const PAINTING_LEVELS = ['plinth', 'covering', 'raised'] as const;
 type PaintingLevel = (typeof PAINTING_LEVELS)[number];
@@ -52,6 +54,7 @@ const drawCachedObject = memoizeByReference(drawObject);
 
 /** Returns the height by which symbols are stacked. An object on a worktop is above it, whatever its faucet's height. */
 function getStackingHeight(object: PlacedObject): number {
+  if (isServicePoint(object)) return Number.MAX_SAFE_INTEGER;
   const item = findCatalogItem(object.catalogId);
   const itemHeight =
     item?.walkableSurfaces?.[0]?.height ?? item?.surfaceHeight ?? getItemSize(object.catalogId).height;
@@ -97,7 +100,8 @@ function drawSymbols(
   const unknownObjects = planObjects.filter(({ isInCatalog }) => !isInCatalog);
   return planObjects
     .flatMap((planObject) => drawCachedObject(planObject.object, minDetailSize, isOnRoof(planObject)))
-    .concat(unknownObjects.map(({ object }) => drawPlaceholderLabel(object, textSize)));
+    .concat(unknownObjects.map(({ object }) => drawPlaceholderLabel(object, textSize)))
+    .concat(planObjects.flatMap(({ object }) => drawObjectName(object, textSize)));
 }
 
 function drawPlaceholderLabel(object: PlacedObject, textSize: number): Primitive {

@@ -106,7 +106,7 @@ export function rotateElements(
   return transformElements(project, elements, createRotation(degrees, getPivot(project, elements)));
 }
 
-/** Exchanges east and west of the center of `elements`. The model of an object is not mirrored. */
+/** Exchanges east and west of the center of `elements`. */
 export function mirrorElements(project: Project, elements: readonly ElementRef[]): CommandResult {
   return transformElements(project, elements, createReflection(getPivot(project, elements)[0]));
 }

@@ -15,12 +15,12 @@ import type { Entity } from '../../model/queries/entities';
 import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { type Wall } from '../../model/schemas/wallSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
 import { transformEntity } from '../entities/entityTransforms';
 import { insertEntities, updateEntities } from '../entities/entityWriters';
-import { findObjectCopyOffset } from '../objects/objectCommands';
-import { copyObjects, transformObjects } from '../objects/objectSetEdits';
+import { transformSingleObject } from '../objects/objectCommands';
+import { copyObjects, findObjectCopyOffset, transformObjects } from '../objects/objectSetEdits';
 import { duplicateOpening, slideOpening } from '../openings/openingCommands';
 import { getRoomContents } from '../rooms/roomContents';
 import { copyRoomDividers, transformRoomDividers } from '../rooms/roomDividers';
@@ -164,7 +164,10 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
   roof: createIndependentEdits('roofs'),
   terrainFeature: createIndependentEdits('terrainFeatures'),
   object: {
-    transformSet: (project, { objects }, transform) => transformObjects(project, objects, transform),
+    transformSet: (project, set, transform) =>
+      set.objects.length === 1 && Object.values(set).flat().length === 1
+        ? transformSingleObject(project, set.objects[0], transform)
+        : transformObjects(project, set.objects, transform),
     copySet: (project, { objects }, transform, idMap) => copyObjects(project, objects, transform, idMap),
     getContents: null,
     findCopyOffset: findObjectCopyOffset,

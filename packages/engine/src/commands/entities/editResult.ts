@@ -12,6 +12,7 @@ type CommandErrorCode =
   | 'wallTooShort'
   | 'dividerTooShort'
   | 'blockedByWalls'
+  | 'objectDoesNotFit'
   | 'blockedByRooms'
   | 'lockConflict'
   | 'blockedByOpening'

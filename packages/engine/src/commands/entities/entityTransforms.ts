@@ -1,4 +1,4 @@
-import { normalizeDegrees, roundCoordinate } from '../../foundation/math/scalar';
+import { roundCoordinate } from '../../foundation/math/scalar';
 import {
   transformAngle,
   transformPoint,
@@ -9,7 +9,6 @@ import {
   type PlanTransform,
 } from '../../foundation/math/transform';
 import { getVectorAngle } from '../../foundation/math/vector';
-import { getMirrorRotation } from '../../geometry/objects/objectSymmetry';
 import { getDownhillVector } from '../../geometry/terrain/featureAxis';
 import { mapWallAxis } from '../../geometry/walls/wallAxis';
 import type { ELEMENT_COLLECTIONS, ElementKind } from '../../model/queries/elementRef';
@@ -36,21 +35,6 @@ function transformFeatureDirection(
   const isRotatedSlope = feature.kind === 'slope' && transform.degrees !== 0;
   const defaultDirection = isRotatedSlope ? getVectorAngle(getDownhillVector(feature)) : undefined;
   return transformDirection(feature.direction ?? defaultDirection, transform);
-}
-
-function transformObjectFields(
-  object: Entity<'objects'>,
-  transform: PlanTransform,
-): Partial<Entity<'objects'>> {
-  const pose = transformPose(object, transform);
-  const degrees = transform.isMirrored ? getMirrorRotation(object.catalogId) : 0;
-  if (degrees === 0) return pose;
-  const [widthScale, depthScale, heightScale] = object.axisScale;
-  return {
-    ...pose,
-    rotation: normalizeDegrees(pose.rotation + degrees),
-    axisScale: [depthScale, widthScale, heightScale],
-  };
 }
 
 const TRANSFORMED_FIELDS: {
@@ -89,7 +73,10 @@ const TRANSFORMED_FIELDS: {
       datum: { ...feature.datum, position: transformPoint(feature.datum.position, transform) },
     }),
   }),
-  objects: transformObjectFields,
+  objects: (object, transform) => ({
+    ...transformPose(object, transform),
+    ...(transform.isMirrored && { isMirrored: object.isMirrored ? undefined : true }),
+  }),
   notes: ({ position, arrowTip }, transform) => ({
     position: transformPoint(position, transform),
     arrowTip: arrowTip && transformPoint(arrowTip, transform),

@@ -1,26 +1,19 @@
-import type { Point } from '../../foundation/math/point';
-import {
-  getDistance,
-  getUnitVector,
-  offsetPoint,
-  roundPoint,
-  scaleVector,
-} from '../../foundation/math/vector';
-import { getCarriedPoses, isAgainstWall } from '../../geometry/object-placement/carriedObjects';
+import { isDeepEqual } from '../../foundation/caches/equality';
+import { transformPoint, type PlanTransform } from '../../foundation/math/transform';
+import { offsetPoint, roundPoint, subtractVectors } from '../../foundation/math/vector';
+import { getCarriedPoses } from '../../geometry/object-placement/carriedObjects';
+import { findFreePlacement, findPlacement } from '../../geometry/object-placement/findPlacement';
+import { findHostWall } from '../../geometry/object-placement/hostWalls';
 import { snapObjectToWall } from '../../geometry/object-placement/objectSnapping';
-import {
-  getRestingHeight,
-  RESTING_TOLERANCE,
-  type ObjectDraft,
-} from '../../geometry/object-placement/objectSupport';
+import { getRestingHeight, type ObjectDraft } from '../../geometry/object-placement/objectSupport';
 import {
   getAxisScale,
   getFrontDirection,
   getObjectSize,
   type ObjectSize,
 } from '../../geometry/objects/objectGeometry';
-import { findRoomAt } from '../../geometry/rooms/roomQueries';
-import { findEntity, getFloorEntities, type EntityChanges } from '../../model/queries/entities';
+import { getObjectVolume, getPosition } from '../../geometry/objects/volume';
+import { findEntity, type EntityChanges } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
 import {
   MAX_OBJECT_SCALE,
@@ -28,9 +21,11 @@ import {
   type PlacedObject,
 } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { acceptEdit, rejectCommand } from '../entities/editResult';
-import { addEntity, updateEntities } from '../entities/entityWriters';
+import { acceptEdit, chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
+import { transformEntity } from '../entities/entityTransforms';
+import { addEntity, updateEntities, updateEntity } from '../entities/entityWriters';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
+import { transformObjects } from './objectSetEdits';
 
 export type ObjectChanges = EntityChanges<'objects'>;
 
@@ -41,12 +36,12 @@ export interface ObjectInput extends Partial<ObjectDraft> {
   y: number;
   /** Dimensions in meters that replace the item's own. */
   size?: Partial<ObjectSize>;
-  /** Puts the back of an item that snaps to walls against a wall within this many meters. */
+  /**
+   * Places the object as a user does: against a wall within this many meters, and in the nearest free space.
+   * Without it, the pose is exact.
+   */
   snapTolerance?: number;
 }
-
-/** Clear distance between a freestanding object and its duplicate. */
-const DUPLICATE_GAP = 0.2;
 
 /** Adds an object. Without `z` it stands on what is under it, or hangs at its wall or ceiling height. */
 export const addObject = defineCommand(
@@ -59,20 +54,68 @@ export const addObject = defineCommand(
       z: fields.z ?? getRestingHeight(project, object),
     });
     const draft = resolveHeight({ ...unsized, axisScale: getAxisScale(unsized, size) });
-    const snap = snapTolerance === undefined ? null : snapObjectToWall(project, draft, snapTolerance);
-    return addEntity(project, 'objects', snap ? resolveHeight({ ...draft, ...snap.pose }) : draft);
+    if (snapTolerance === undefined) return addEntity(project, 'objects', draft);
+    const snapped = resolveHeight({ ...draft, ...snapObjectToWall(project, draft, snapTolerance)?.pose });
+    const pose = findFreePlacement(project, snapped);
+    return addEntity(project, 'objects', resolveHeight({ ...snapped, ...pose, isCustomized: true }));
   },
 );
 
-/** Changes an object. It stays on what is under it unless `changes` sets `z`, and it carries what is on its tabletop. */
-export const updateObject = defineCommand((project: Project, objectId: string, changes: ObjectChanges) => {
+/** Returns `changes` with the pose that the placement rule gives, or undefined if they make `object` too large for its room. */
+export function resolveObjectChanges(
+  project: Project,
+  object: PlacedObject,
+  changes: ObjectChanges,
+): ObjectChanges | undefined {
+  const changedObject = { ...object, ...changes };
+  if (isDeepEqual(getObjectVolume(changedObject), getObjectVolume(object))) return changes;
+  const pose = findPlacement(project, changedObject);
+  // An object that fits nowhere already must stay editable, so that it can be moved out or made smaller.
+  return pose || !findPlacement(project, object) ? { ...changes, ...pose } : undefined;
+}
+
+/**
+ * Changes an object by the placement rule. It stays on what is under it unless `changes` sets `z`, and it carries what
+ * is on its tabletop.
+ */
+function changeObject(project: Project, objectId: string, changes: ObjectChanges): EditResult {
   const object = findEntity(project, 'objects', objectId);
-  if (!object) return rejectCommand('elementNotFound');
+  const validated = updateEntity(project, 'objects', objectId, changes);
+  if (!object || !validated.ok || validated.project === project) return validated;
+  const resolvedChanges = resolveObjectChanges(project, object, changes);
+  if (!resolvedChanges) return rejectCommand('objectDoesNotFit');
   const changesById = new Map<string, ObjectChanges>([
-    [objectId, changes],
-    ...getCarriedPoses(project, object, { ...object, ...changes }),
+    [objectId, { ...resolvedChanges, isCustomized: true }],
+    ...getCarriedPoses(project, object, { ...object, ...resolvedChanges }),
   ]);
   return updateEntities(project, 'objects', changesById);
+}
+
+export const updateObject = defineCommand(changeObject);
+
+/** Moves or rotates an object that no other element moves with. */
+export function transformSingleObject(
+  project: Project,
+  object: PlacedObject,
+  transform: PlanTransform,
+): EditResult {
+  return changeObject(project, object.id, transformEntity('objects', object, transform));
+}
+
+/** Exchanges the left and right of an object and of the arrangement on its tabletop. */
+export const mirrorObject = defineCommand((project: Project, objectId: string) => {
+  const object = findEntity(project, 'objects', objectId);
+  if (!object) return rejectCommand('elementNotFound');
+  const center = getPosition(object);
+  const reflection: PlanTransform = {
+    isMirrored: true,
+    degrees: 2 * object.rotation + 180,
+    translation: [0, 0],
+  };
+  const translation = subtractVectors(center, transformPoint(center, reflection));
+  return chainCommands(transformObjects(project, [object], { ...reflection, translation }), (next) =>
+    updateEntity(next, 'objects', objectId, { isCustomized: true }),
+  );
 });
 
 interface ObjectResize {
@@ -111,10 +154,21 @@ export function resetObjectSize(project: Project, objectId: string): CommandResu
 }
 
 /** Puts another catalog item, at its own size and in its own material, in the position of an object. */
-export function replaceObject(project: Project, objectId: string, catalogId: string): CommandResult {
+export function replaceObject(
+  project: Project,
+  objectId: string,
+  catalogId: string,
+  name?: string,
+): CommandResult {
   const object = findEntity(project, 'objects', objectId);
   if (!object) return rejectCommand('elementNotFound');
-  const changes: ObjectChanges = { catalogId, scale: 1, axisScale: [1, 1, 1], materialId: undefined };
+  const changes: ObjectChanges = {
+    catalogId,
+    scale: 1,
+    axisScale: [1, 1, 1],
+    materialId: undefined,
+    name,
+  };
   const objects = project.objects.filter((other) => other !== object);
   const z = getRestingHeight({ ...project, objects }, { ...object, ...changes });
   return reshapeObject(project, object, { ...changes, z });
@@ -123,40 +177,9 @@ export function replaceObject(project: Project, objectId: string, catalogId: str
 /** Applies `changes` that alter the size of `object`, and keeps its back against its wall. */
 function reshapeObject(project: Project, object: PlacedObject, changes: ObjectChanges): CommandResult {
   const depthChange = getObjectSize({ ...object, ...changes }).depth - getObjectSize(object).depth;
-  const frontShift = isAgainstAnyWall(project, object) ? depthChange / 2 : 0;
+  const frontShift = findHostWall(project, object) ? depthChange / 2 : 0;
   const [x, y] = roundPoint(offsetPoint([object.x, object.y], getFrontDirection(object), frontShift));
   return updateObject(project, object.id, { ...changes, x, y });
-}
-
-function isAgainstAnyWall(project: Project, object: PlacedObject): boolean {
-  return getFloorEntities(project.walls, object.floorId).some((wall) => isAgainstWall(object, wall));
-}
-
-function hasCopyAt(project: Project, { floorId, catalogId }: PlacedObject, position: Point): boolean {
-  return getFloorEntities(project.objects, floorId).some(
-    (other) => other.catalogId === catalogId && getDistance([other.x, other.y], position) < RESTING_TOLERANCE,
-  );
-}
-
-/** Returns the offset to a free side of an object, in the same room. Copies along a wall form a gapless run. */
-export function findObjectCopyOffset(project: Project, object: PlacedObject): Point {
-  const center: Point = [object.x, object.y];
-  const { width, depth } = getObjectSize(object);
-  const sideGap = isAgainstAnyWall(project, object) ? 0 : DUPLICATE_GAP;
-  const [right, ...alternatives] = [
-    { direction: getUnitVector(object.rotation), distance: width + sideGap },
-    { direction: getUnitVector(object.rotation + 180), distance: width + sideGap },
-    { direction: getFrontDirection(object), distance: depth + DUPLICATE_GAP },
-  ];
-  const room = findRoomAt(project, object.floorId, center);
-  const { direction, distance } =
-    [right, ...alternatives].find((side) => {
-      const position = offsetPoint(center, side.direction, side.distance);
-      const farEdge = offsetPoint(position, side.direction, side.distance / 2 - RESTING_TOLERANCE);
-      return findRoomAt(project, object.floorId, farEdge) === room && !hasCopyAt(project, object, position);
-    }) ?? right;
-
-  return scaleVector(direction, distance);
 }
 
 export const removeObjects = defineCommand((project: Project, objects: PlacedObject[]) =>

@@ -1,14 +1,55 @@
-import { TOLERANCE } from '../../foundation/math/scalar';
-import { areParallel, offsetPoint, roundPoint } from '../../foundation/math/vector';
-import { getBackGap, getCarriedPoses, type PoseEntry } from '../../geometry/object-placement/carriedObjects';
+import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { doBoundsIntersect, expandBounds, mergeBounds } from '../../foundation/math/bounds';
+import { groupItems } from '../../foundation/math/collections';
+import type { Point } from '../../foundation/math/point';
+import { clampValue, TOLERANCE } from '../../foundation/math/scalar';
+import {
+  addVectors,
+  areParallel,
+  getDirection,
+  getDotProduct,
+  getLeftNormal,
+  getUnitVector,
+  getVectorAngle,
+  getVectorLength,
+  offsetPoint,
+  roundPoint,
+  scaleVector,
+} from '../../foundation/math/vector';
+import {
+  getCarriedPoses,
+  isAgainstWall,
+  type PoseEntry,
+} from '../../geometry/object-placement/carriedObjects';
+import { findPlacement } from '../../geometry/object-placement/findPlacement';
 import { findHostWall, findObjectsAgainstWall } from '../../geometry/object-placement/hostWalls';
-import { getFrontDirection } from '../../geometry/objects/objectGeometry';
-import { getWallDirection, getWallStart, toWallCoordinates } from '../../geometry/walls/wallAxis';
-import { findEntity } from '../../model/queries/entities';
+import { getPlacementVolume } from '../../geometry/object-placement/placementObstacles';
+import { getMountingType, getObjectBounds } from '../../geometry/objects/objectGeometry';
+import { doVolumesOverlap, getObjectVolume, getPosition, projectVolume } from '../../geometry/objects/volume';
+import { findRoomAt } from '../../geometry/rooms/roomQueries';
+import {
+  getWallBounds,
+  getWallDirection,
+  getWallLength,
+  getWallStart,
+  toWallCoordinates,
+} from '../../geometry/walls/wallAxis';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import type { EditResult } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
+
+interface ObjectShift {
+  object: PlacedObject;
+  offset: Point;
+}
+
+/** A side within this many meters of a wall or a neighbor touches it. */
+const MAX_CONTACT_GAP = 0.03;
+
+const getCachedBounds = memoizeByReference((object: PlacedObject) => getObjectBounds(object));
 
 function haveFacesShifted(previousWall: Wall, wall: Wall): boolean {
   if (previousWall === wall || !areParallel(getWallDirection(previousWall), getWallDirection(wall)))
@@ -17,23 +58,105 @@ function haveFacesShifted(previousWall: Wall, wall: Wall): boolean {
   return previousWall.thickness !== wall.thickness || Math.abs(leftOffset) > TOLERANCE;
 }
 
-/** Keeps objects against the walls that were shifted or thickened since `previousProject`, unless the edit changed them too. */
+/** Returns `object` and the objects that stand side by side with it along its wall. */
+function getObjectRow(project: Project, object: PlacedObject): PlacedObject[] {
+  const wall = findHostWall(project, object);
+  const candidates = wall ? findObjectsAgainstWall(project, wall) : [];
+  const row = new Set([object]);
+  for (const member of row) {
+    const volume = getObjectVolume(member);
+    const widenedVolume = { ...volume, width: volume.width + 2 * MAX_CONTACT_GAP };
+    candidates
+      .filter((other) => getMountingType(other.catalogId) === getMountingType(object.catalogId))
+      .filter((other) => doVolumesOverlap(widenedVolume, getObjectVolume(other)))
+      .forEach((other) => row.add(other));
+  }
+  return [...row];
+}
+
+/**
+ * Returns how the move from `previousWall` to `wall` shifts objects. Furniture follows the face that its back or side
+ * touches, and any other object is pushed as far as keeps it in its room.
+ */
+function getShifts(
+  previousProject: Project,
+  project: Project,
+  previousWall: Wall,
+  wall: Wall,
+): ObjectShift[] {
+  const direction = getWallDirection(previousWall);
+  const wallPose = { x: previousWall.x1, y: previousWall.y1, rotation: getVectorAngle(direction) };
+  const [, leftShift] = toWallCoordinates(previousWall, getWallStart(wall));
+  const length = getWallLength(previousWall);
+  const sweptBounds = expandBounds(
+    mergeBounds([previousWall, wall].map(getWallBounds)),
+    Math.max(previousWall.thickness, wall.thickness) + MAX_CONTACT_GAP,
+  );
+  return getFloorEntities(previousProject.objects, previousWall.floorId)
+    .filter((object) => doBoundsIntersect(getCachedBounds(object), sweptBounds))
+    .filter((object) => findEntity(project, 'objects', object.id) === object)
+    .flatMap((object) => {
+      const { center, halfDepth } = projectVolume(
+        getPlacementVolume(object) ?? getObjectVolume(object),
+        wallPose,
+      );
+      const sideSign = Math.sign(center[1]);
+      const normal = scaleVector(getLeftNormal(direction), sideSign);
+      const advance = sideSign * leftShift + (wall.thickness - previousWall.thickness) / 2;
+      if (isAgainstWall(object, previousWall))
+        return findHostWall(project, object) ? [] : [{ object, offset: scaleVector(normal, advance) }];
+
+      const gap = Math.abs(center[1]) - halfDepth - previousWall.thickness / 2;
+      const isInCorner = Math.abs(gap) < MAX_CONTACT_GAP && findHostWall(previousProject, object);
+      const distance = isInCorner ? advance : Math.max(0, advance - Math.max(0, gap));
+      if (distance === 0 || center[0] < 0 || center[0] > length || !getPlacementVolume(object)) return [];
+      const offset = scaleVector(normal, distance);
+      const room = findRoomAt(previousProject, object.floorId, getPosition(object));
+      const nextRoom = findRoomAt(project, object.floorId, addVectors(getPosition(object), offset));
+      if (!room || room.id !== nextRoom?.id) return [];
+      const isAlongOwnWall = areParallel(getUnitVector(object.rotation), normal);
+      return (isAlongOwnWall ? getObjectRow(previousProject, object) : [object]).map((member) => ({
+        object: member,
+        offset,
+      }));
+    });
+}
+
+/** Combines the offsets of one object. Offsets in one direction count once, with the longest of them. */
+function combineOffsets(shifts: ObjectShift[]): Point {
+  return shifts.reduce<Point>(
+    (total, { offset }) => {
+      const direction = getDirection([0, 0], offset);
+      return offsetPoint(
+        total,
+        direction,
+        clampValue(getVectorLength(offset) - getDotProduct(total, direction), 0, getVectorLength(offset)),
+      );
+    },
+    [0, 0],
+  );
+}
+
+/** Moves objects with the walls that were shifted or thickened since `previousProject`, unless the edit changed them too. */
 export function moveObjectsWithWalls(previousProject: Project, project: Project): EditResult {
-  const changedWalls = project.walls.filter((wall, index) => wall !== previousProject.walls[index]);
-  const entries = changedWalls.flatMap((wall) => {
-    const previousWall = findEntity(previousProject, 'walls', wall.id);
-    if (!previousWall || !haveFacesShifted(previousWall, wall)) return [];
-    return findObjectsAgainstWall(previousProject, previousWall)
-      .filter(
-        (object) => findEntity(project, 'objects', object.id) === object && !findHostWall(project, object),
-      )
-      .flatMap((object): PoseEntry[] => {
-        const [x, y] = roundPoint(
-          offsetPoint([object.x, object.y], getFrontDirection(object), -getBackGap(object, wall)),
-        );
-        const pose = { x, y, rotation: object.rotation };
-        return [[object.id, pose], ...getCarriedPoses(project, object, pose)];
-      });
+  const shifts = project.walls
+    .filter((wall, index) => wall !== previousProject.walls[index])
+    .flatMap((wall) => {
+      const previousWall = findEntity(previousProject, 'walls', wall.id);
+      return previousWall && haveFacesShifted(previousWall, wall)
+        ? getShifts(previousProject, project, previousWall, wall)
+        : [];
+    })
+    .filter(({ object }) => findEntity(project, 'objects', object.id) === object);
+  const entries = [...groupItems(shifts, ({ object }) => object)].map(([object, objectShifts]) => {
+    const [x, y] = roundPoint(addVectors(getPosition(object), combineOffsets(objectShifts)));
+    const pose = findPlacement(project, { ...object, x, y }) ?? { x, y, rotation: object.rotation };
+    return { object, pose };
   });
-  return updateEntities(project, 'objects', new Map(entries));
+  // A carried object stays on its tabletop, also if the wall would have pushed it by another distance.
+  const posesById = new Map([
+    ...entries.map(({ object, pose }): PoseEntry => [object.id, pose]),
+    ...entries.flatMap(({ object, pose }) => getCarriedPoses(project, object, pose)),
+  ]);
+  return updateEntities(project, 'objects', posesById);
 }

@@ -14,6 +14,7 @@ export const BOM_GROUP_NAMES = {
   circulation: { en: 'Stairs, ramps and elevators', es: 'Escaleras, rampas y ascensores' },
   earthworks: { en: 'Earthworks', es: 'Movimiento de tierras' },
   architecture: { en: 'Architecture pieces', es: 'Piezas de arquitectura' },
+  services: { en: 'Electrics and water', es: 'Instalaciones' },
   bathroom: { en: 'Showers and bathroom', es: 'Duchas y baño' },
   kitchen: { en: 'Kitchen and appliances', es: 'Cocina y electrodomésticos' },
   furniture: { en: 'Furniture', es: 'Mobiliario' },

@@ -8,7 +8,7 @@ import {
   type QuantityUnit,
 } from '@atrio/catalog';
 
-type BudgetItemKind = 'material' | 'construction' | 'opening' | 'object' | 'unknown';
+type BudgetItemKind = 'material' | 'construction' | 'opening' | 'object' | 'namedBox' | 'unknown';
 
 /** Anything that can have a price. */
 export interface BudgetItem {

@@ -2,7 +2,7 @@ import { findCatalogItem, type CatalogCategory } from '@atrio/catalog';
 
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BomGroupId } from './bomGroups';
-import { getBudgetItem } from './budgetItems';
+import { getBudgetItem, type BudgetItem } from './budgetItems';
 import { createTerms, type Measurement } from './measurement';
 
 const CATEGORY_GROUP_IDS: Record<CatalogCategory, BomGroupId> = {
@@ -12,6 +12,7 @@ const CATEGORY_GROUP_IDS: Record<CatalogCategory, BomGroupId> = {
   children: 'furniture',
   office: 'furniture',
   lighting: 'furniture',
+  services: 'services',
   decor: 'furniture',
   kitchen: 'kitchen',
   appliances: 'kitchen',
@@ -26,12 +27,23 @@ const CATEGORY_GROUP_IDS: Record<CatalogCategory, BomGroupId> = {
   architecture: 'architecture',
 };
 
+/** Objects with one name share a line. Only the user knows its price. */
+function createNamedItem(catalogId: string, name: string): BudgetItem {
+  return {
+    itemId: `${catalogId}/${name}`,
+    itemKind: 'namedBox',
+    name: { en: name, es: name },
+    unit: 'unit',
+    basePrice: null,
+  };
+}
+
 export function measureObjects(project: Project): Measurement[] {
-  return project.objects.map(({ id, floorId, catalogId }) => {
+  return project.objects.map(({ id, floorId, catalogId, name }) => {
     const category = findCatalogItem(catalogId)?.category;
     return {
       groupId: category ? CATEGORY_GROUP_IDS[category] : 'furniture',
-      item: getBudgetItem('object', catalogId),
+      item: name ? createNamedItem(catalogId, name) : getBudgetItem('object', catalogId),
       element: { kind: 'object', id },
       floorId,
       terms: createTerms(1),

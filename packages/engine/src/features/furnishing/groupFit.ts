@@ -1,7 +1,7 @@
 import { getMountingType, isFloorCovering, type ObjectPose } from '../../geometry/objects/objectGeometry';
+import { applyPose, getPosition, isInSpace, overlapsAny } from '../../geometry/objects/volume';
 import { HEADROOM, type FurnitureGroup, type Piece } from './pieces';
 import { addPieces, type RoomLayout } from './roomLayout';
-import { applyPose, getPosition, isInSpace, overlapsAny } from './volume';
 import { getConnectedPoints, ROUTE_WIDTH } from './walkingRoute';
 
 /** A faucet, a lamp or the back of a sofa may rise this far above a window sill. */

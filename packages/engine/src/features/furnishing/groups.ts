@@ -1,4 +1,5 @@
 import { getItemSize } from '../../geometry/objects/objectGeometry';
+import { applyPose } from '../../geometry/objects/volume';
 import {
   createClearance,
   createFrontClearance,
@@ -10,7 +11,6 @@ import {
   type Piece,
   type PieceFields,
 } from './pieces';
-import { applyPose } from './volume';
 
 export interface WallGroupOptions extends PieceFields {
   /** Free depth in front of the item, in meters. */

@@ -2,7 +2,7 @@ import { findCatalogItem } from '@atrio/catalog';
 
 import { sumBy } from '../../foundation/math/scalar';
 import { getItemSize } from '../../geometry/objects/objectGeometry';
-import { applyPose, IDENTITY_POSE, type Volume } from './volume';
+import { applyPose, IDENTITY_POSE, type Volume } from '../../geometry/objects/volume';
 
 /** A catalog item in the frame of its group. */
 export interface Piece extends Volume {

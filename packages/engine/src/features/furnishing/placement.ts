@@ -7,11 +7,17 @@ import { findLargestRegion, getLabelPosition } from '../../foundation/math/polyg
 import { roundCoordinate } from '../../foundation/math/scalar';
 import { getDistance, rotatePoint, subtractVectors } from '../../foundation/math/vector';
 import type { ObjectPose } from '../../geometry/objects/objectGeometry';
+import {
+  applyPose,
+  getPosition,
+  getVolumeOutline,
+  projectVolume,
+  type Volume,
+} from '../../geometry/objects/volume';
 import { placeGroup } from './groupFit';
 import type { FurnitureGroup } from './pieces';
 import type { RoomLayout } from './roomLayout';
 import type { RoomSide } from './roomShell';
-import { applyPose, getPosition, getVolumeOutline, projectVolume, type Volume } from './volume';
 
 /** A possible position of a group's origin on a wall face. */
 interface WallPosition extends ObjectPose {

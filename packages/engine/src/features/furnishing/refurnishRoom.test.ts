@@ -2,6 +2,8 @@ import { addTestObject } from '@test/builders/objects';
 import { buildDoor, buildRectangleProject, unwrapProject } from '@test/builders/projects';
 import { updateRoomAt } from '@test/builders/reviewCases';
 
+import { resizeObject } from '../../commands/objects/objectCommands';
+import { findEntity } from '../../model/queries/entities';
 import { FURNISHING_STYLES } from './furnishingStyles';
 import { refurnishRoom } from './refurnishRoom';
 
@@ -37,5 +39,36 @@ describe('refurnishRoom', () => {
 
   it('adds no dining table to a living room that had none', () => {
     expect(findRefurnishedObjects(livingRoom, 'modern', 'dining-table')).toEqual([]);
+  });
+});
+
+describe('refurnishRoom after the user resized the sofa', () => {
+  const furnished = unwrapProject(refurnishRoom(livingRoom, livingRoom.rooms[0].id, 'classic'));
+  const { id } = furnished.objects.find(({ catalogId }) => catalogId.startsWith('sofa'));
+  const project = unwrapProject(
+    resizeObject(furnished, id, { dimension: 'width', length: 1.9, keepsProportions: false }),
+  );
+
+  it('keeps that sofa and adds no other', () => {
+    expect(findRefurnishedObjects(project, 'modern', 'sofa')).toEqual([findEntity(project, 'objects', id)]);
+  });
+
+  it('restyles the coffee table in its position', () => {
+    const { catalogId, x, y } = project.objects.find((object) => object.catalogId.startsWith('coffee-table'));
+    const [table] = findRefurnishedObjects(project, 'modern', 'coffee-table');
+    expect(table).toMatchObject({ x, y });
+    expect(table.catalogId).not.toBe(catalogId);
+  });
+});
+
+describe('refurnishRoom in a room with one object', () => {
+  it('adds no second sofa to the one that the user placed', () => {
+    const project = addTestObject(livingRoom, 'sofa-loveseat', [2, 4.5], { snapTolerance: 0.3 });
+    expect(findRefurnishedObjects(project, 'modern', 'sofa')).toEqual(project.objects);
+  });
+
+  it('keeps a socket', () => {
+    const project = addTestObject(livingRoom, 'socket-double', [2, 4.89]);
+    expect(findRefurnishedObjects(project, 'modern', 'socket')).toEqual(project.objects);
   });
 });

@@ -10,8 +10,9 @@ import {
 import { createRandom, pickRandom, type Random } from '../../foundation/math/random';
 import { sumBy } from '../../foundation/math/scalar';
 import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeight';
-import { getObjectSize, isFloorCovering } from '../../geometry/objects/objectGeometry';
+import { getObjectSize, isFloorCovering, isServicePoint } from '../../geometry/objects/objectGeometry';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { getPosition, type Volume } from '../../geometry/objects/volume';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import {
@@ -22,7 +23,6 @@ import {
 } from './furnishingStyles';
 import type { Piece } from './pieces';
 import { createRoomShell, type RoomShell } from './roomShell';
-import { getPosition, type Volume } from './volume';
 import { getConnectedPoints } from './walkingRoute';
 
 export interface LayoutOptions {
@@ -81,11 +81,13 @@ export function addPieces(contents: LayoutContents, pieces: Piece[]): LayoutCont
 }
 
 function createContents(project: Project, room: Room, { floorSpace, entrances }: RoomShell): LayoutContents {
-  const existingPieces = getRoomObjects(project, room).map((object) => ({
-    ...object,
-    ...getObjectSize(object),
-    materialId: undefined,
-  }));
+  const existingPieces = getRoomObjects(project, room)
+    .filter((object) => !isServicePoint(object))
+    .map((object) => ({
+      ...object,
+      ...getObjectSize(object),
+      materialId: undefined,
+    }));
   const empty = { addedPieces: [], solids: [], rugs: [], clearances: [], accessPoints: [] };
   const { solids, rugs } = addPieces(empty, existingPieces);
   return {

@@ -18,6 +18,7 @@ import {
 import { toPlanPoint } from '../../foundation/math/vector3';
 import { getElevatorGeometry, getFloorElevators } from '../../geometry/elevators/elevatorGeometry';
 import type { ObjectPose } from '../../geometry/objects/objectGeometry';
+import { createSpace, type Space, type Volume } from '../../geometry/objects/volume';
 import { getHingedLeafCount } from '../../geometry/opening-models/doorParts';
 import { getOpeningInterval, getWallOpenings } from '../../geometry/openings/openingQueries';
 import { getRampGeometry } from '../../geometry/ramps/rampGeometry';
@@ -32,7 +33,6 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { createClearance } from './pieces';
-import { createSpace, type Space, type Volume } from './volume';
 
 /** A wall face. Its pose is at its left end as seen from the room, with the room at negative y. */
 export interface RoomSide extends ObjectPose {

@@ -2,8 +2,8 @@ import { offsetShapes, subtractShapes } from '../../foundation/math/clipping';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
 import { isPointInRegion } from '../../foundation/math/polygon';
+import { getVolumeOutline, type Space, type Volume } from '../../geometry/objects/volume';
 import { HEADROOM } from './pieces';
-import { getVolumeOutline, type Space, type Volume } from './volume';
 
 /** The narrowest passage between furniture, in meters. The walk camera is 0.5 m wide. */
 export const ROUTE_WIDTH = 0.54;

@@ -1,11 +1,17 @@
-import { findCatalogItem, getPlanSymbol, type CatalogItem, type ItemTraits } from '@atrio/catalog';
+import { findCatalogItem, getPlanSymbol, type CatalogItem } from '@atrio/catalog';
 import RBush from 'rbush';
 
 import { memoizeByFloor } from '../../foundation/caches/referenceCache';
 import { getBounds } from '../../foundation/math/bounds';
 import { doIntervalsOverlap, type Interval } from '../../foundation/math/interval';
 import type { Bounds, Point } from '../../foundation/math/point';
-import { createItemTransform, getObjectOutline, getObjectSize } from '../../geometry/objects/objectGeometry';
+import {
+  createItemTransform,
+  getObjectOutline,
+  getObjectSize,
+  isServicePoint,
+  SOLID_RATIOS,
+} from '../../geometry/objects/objectGeometry';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { getOutlineBetween } from '../../geometry/walls/wallOutline';
 import { getFloorEntities } from '../../model/queries/entities';
@@ -32,19 +38,10 @@ export interface ClearanceVolume {
   heights: Interval;
 }
 
-/** The solid fraction of an item's width and depth. */
-const SOLID_RATIOS: Record<ItemTraits['obstacle'], number> = {
-  body: 1,
-  shaft: 0.6,
-  stem: 0.4,
-  trunk: 0.06,
-  none: 0,
-};
-
 function createObstacles(object: PlacedObject): Obstacle[] {
   const item = findCatalogItem(object.catalogId);
   const solidRatio = item ? SOLID_RATIOS[item.traits.obstacle] : 0;
-  if (!item || solidRatio === 0) return [];
+  if (!item || solidRatio === 0 || isServicePoint(object)) return [];
   const core = { ...object, scale: object.scale * solidRatio };
   const outline = getObjectOutline(core);
   const heights = { start: object.z, end: object.z + getObjectSize(object).height };

@@ -11,7 +11,7 @@ import { generateRampSolids } from '../circulation-solids/rampSolids';
 import { generateStairSolids } from '../circulation-solids/stairSolids';
 import { getElevatorOutline, getFloorElevators } from '../elevators/elevatorGeometry';
 import { getDimensionOutline } from '../measuring/dimensionGeometry';
-import { getObjectOutline } from '../objects/objectGeometry';
+import { getObjectHitOutline, getObjectOutline } from '../objects/objectGeometry';
 import { generateOpeningSolids } from '../opening-models/openingSolids';
 import { getOpeningOutline, getWallOpenings } from '../openings/openingQueries';
 import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
@@ -145,7 +145,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getEntities: (project, floorId) => getFloorEntities(project.objects, floorId),
     getFloorId: getOwnFloorId,
     getOutline: (_, object) => getObjectOutline(object),
-    getHitOutline: null,
+    getHitOutline: getObjectHitOutline,
     hitLayer: 'item',
     generateSolids: null,
   },

@@ -8,8 +8,6 @@ import { sumBy } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
 import { findElement, type ElementKind, type ElementRef } from '../../model/queries/elementRef';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { Wall } from '../../model/schemas/wallSchema';
-import { getFloorWallGraph } from '../walls/wallGraph';
 import { ELEMENT_GEOMETRY, HIT_LAYERS } from './elementGeometry';
 import { getElementOutline, getFloorElements } from './elementQueries';
 
@@ -90,11 +88,4 @@ export function findElementAt(
   isCandidate: (element: ElementRef) => boolean = () => true,
 ): ElementRef | null {
   return findElementsAt(project, floorId, point, tolerance).find(isCandidate) ?? null;
-}
-
-/** Returns the walls of a floor whose bounds intersect `bounds`. */
-export function searchWalls(project: Project, floorId: string, bounds: Bounds): Wall[] {
-  return getFloorWallGraph(project, floorId)
-    .index.search(bounds)
-    .map((body) => body.wall);
 }

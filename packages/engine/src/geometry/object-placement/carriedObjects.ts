@@ -1,5 +1,5 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { createRotation, transformPose } from '../../foundation/math/transform';
+import { createRotation, transformPose, type PlanTransform } from '../../foundation/math/transform';
 import {
   addVectors,
   areParallel,
@@ -18,7 +18,7 @@ import {
   type ObjectPose,
 } from '../objects/objectGeometry';
 import { getWallDirection, getWallLength, getWallStart, toWallCoordinates } from '../walls/wallAxis';
-import { findObjectsOver, findSupportSurface, RESTING_TOLERANCE } from './objectSupport';
+import { findObjectsOver, findSupportSurface, RESTING_TOLERANCE, type ObjectDraft } from './objectSupport';
 
 export type PoseEntry = [objectId: string, pose: ObjectPose];
 
@@ -42,19 +42,21 @@ export function getCarriedObjects(project: Project, object: PlacedObject): Place
   );
 }
 
+/** Returns the transform that takes `start` to `end`. */
+export function getPoseTransform(start: ObjectPose, end: ObjectPose): PlanTransform {
+  const rotation = createRotation(end.rotation - start.rotation, [start.x, start.y]);
+  return { ...rotation, translation: addVectors(rotation.translation, [end.x - start.x, end.y - start.y]) };
+}
+
 /** Returns the poses that the objects on the tabletop of `object` have after it moves to `pose`. */
 export function getCarriedPoses(project: Project, object: PlacedObject, pose: ObjectPose): PoseEntry[] {
-  const rotation = createRotation(pose.rotation - object.rotation, [object.x, object.y]);
-  const translation = addVectors(rotation.translation, [pose.x - object.x, pose.y - object.y]);
-  if (rotation.degrees === 0 && pose.x === object.x && pose.y === object.y) return [];
-  return getCarriedObjects(project, object).map((other) => [
-    other.id,
-    transformPose(other, { ...rotation, translation }),
-  ]);
+  if (pose.rotation === object.rotation && pose.x === object.x && pose.y === object.y) return [];
+  const transform = getPoseTransform(object, pose);
+  return getCarriedObjects(project, object).map((other) => [other.id, transformPose(other, transform)]);
 }
 
 /** Returns the distance from the back of `object` to the face of a parallel `wall` behind it. */
-export function getBackGap(object: PlacedObject, wall: Wall): number {
+function getBackGap(object: ObjectDraft, wall: Wall): number {
   const centerDistance = getDotProduct(
     subtractVectors([object.x, object.y], getWallStart(wall)),
     getFrontDirection(object),
@@ -62,7 +64,7 @@ export function getBackGap(object: PlacedObject, wall: Wall): number {
   return centerDistance - (wall.thickness + getObjectSize(object).depth) / 2;
 }
 
-export function isAgainstWall(object: PlacedObject, wall: Wall): boolean {
+export function isAgainstWall(object: ObjectDraft, wall: Wall): boolean {
   if (Math.abs(getBackGap(object, wall)) > RESTING_TOLERANCE) return false;
   const [distance] = toWallCoordinates(wall, [object.x, object.y]);
   return (

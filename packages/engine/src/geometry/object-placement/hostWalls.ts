@@ -8,7 +8,7 @@ import { getMountingType, getObjectBounds, getObjectSize } from '../objects/obje
 import { getWallBounds } from '../walls/wallAxis';
 import { getFloorWallGraph } from '../walls/wallGraph';
 import { isAgainstWall } from './carriedObjects';
-import { RESTING_TOLERANCE } from './objectSupport';
+import { RESTING_TOLERANCE, type ObjectDraft } from './objectSupport';
 
 const getHalfDepths = memoizeByReference((objects: PlacedObject[]) =>
   objects.map((object) => getObjectSize(object).depth / 2),
@@ -34,7 +34,7 @@ export function getMountedObjects(project: Project, wall: Wall): PlacedObject[] 
 }
 
 /** Returns the wall that the back of `object` touches. */
-export function findHostWall(project: Project, object: PlacedObject): Wall | undefined {
+export function findHostWall(project: Project, object: ObjectDraft): Wall | undefined {
   return getFloorWallGraph(project, object.floorId)
     .index.search(expandBounds(getObjectBounds(object), RESTING_TOLERANCE))
     .find(({ wall }) => isAgainstWall(object, wall))?.wall;

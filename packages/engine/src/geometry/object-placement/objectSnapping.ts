@@ -14,7 +14,8 @@ import {
 } from '../../foundation/math/vector';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getObjectOutline, getObjectSize, type ObjectPose } from '../objects/objectGeometry';
+import { getCornerSide } from '../objects/cornerSide';
+import { getObjectOutline, getObjectSize, isServicePoint, type ObjectPose } from '../objects/objectGeometry';
 import { getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWallGraph, type WallBody } from '../walls/wallGraph';
 import { getOutlineBetween } from '../walls/wallOutline';
@@ -24,8 +25,6 @@ export interface WallSnap {
   wallId: string;
   pose: ObjectPose;
 }
-
-type SnappedObject = ObjectDraft & { id?: string };
 
 /** An object's position relative to one face of a wall. */
 interface FaceContact {
@@ -62,12 +61,13 @@ function getHeightRange(object: ObjectDraft): Interval {
   return { start: object.z, end: object.z + getObjectSize(object).height };
 }
 
-function getNeighborOutlines(project: Project, object: SnappedObject, reach: number): Point[][] {
+function getNeighborOutlines(project: Project, object: ObjectDraft, reach: number): Point[][] {
   const heightRange = getHeightRange(object);
   return getFloorEntities(project.objects, object.floorId)
     .filter(
       (other) =>
         other.id !== object.id &&
+        isServicePoint(other) === isServicePoint(object) &&
         findCatalogItem(other.catalogId)?.snapsToWall &&
         getDistance([other.x, other.y], [object.x, object.y]) < reach + getObjectSize(other).width &&
         doIntervalsOverlap(getHeightRange(other), heightRange),
@@ -93,45 +93,77 @@ function getSideStops(
   });
 }
 
+/** Returns true if the wall of one of `contacts` is on the side of a corner item that belongs against a wall. */
+function fillsCorner(object: ObjectDraft, contact: FaceContact, contacts: FaceContact[]): boolean {
+  const cornerSide = contacts.length > 1 ? getCornerSide(object) : 0;
+  return (
+    cornerSide !== 0 &&
+    contacts.some(({ rotation }) => areRotationsEqual(rotation, contact.rotation - 90 * cornerSide))
+  );
+}
+
+function getSnapReach(object: ObjectDraft, tolerance: number): number {
+  const { width, depth } = getObjectSize(object);
+  return Math.max(width, depth) / 2 + tolerance;
+}
+
+function searchBodies(project: Project, object: ObjectDraft, tolerance: number): WallBody[] {
+  const bounds = expandBounds(getBounds([[object.x, object.y]]), getSnapReach(object, tolerance));
+  return getFloorWallGraph(project, object.floorId).index.search(bounds);
+}
+
+/** Returns the faces of `bodies` within `tolerance` meters of the back of `object`, the most suitable first. */
+function getRankedContacts(bodies: WallBody[], object: ObjectDraft, tolerance: number): FaceContact[] {
+  const { depth } = getObjectSize(object);
+  const contacts = bodies
+    .map((body) => getFaceContact(body, object))
+    .filter(({ body, distance, gap }) => gap <= tolerance && distance >= 0 && distance <= body.length);
+  const getCost = (contact: FaceContact): number => {
+    if (fillsCorner(object, contact, contacts)) return contact.gap - 2 * (depth + tolerance);
+    // In a corner, any other object stays on the wall that it already faces away from.
+    return areRotationsEqual(contact.rotation, object.rotation) ? contact.gap - depth / 2 : contact.gap;
+  };
+  return [...contacts].sort((a, b) => getCost(a) - getCost(b));
+}
+
+function getContactPose(
+  { body, distance, sideSign, rotation }: FaceContact,
+  object: ObjectDraft,
+): ObjectPose {
+  const leftOffset = sideSign * (body.halfThickness + getObjectSize(object).depth / 2);
+  const [x, y] = roundPoint(getWallPoint(body.wall, distance, leftOffset));
+  return { x, y, rotation };
+}
+
+/** Returns the poses that put the back of `object` against each wall within `tolerance` meters, the nearest first. */
+export function getWallPoses(project: Project, object: ObjectDraft, tolerance: number): ObjectPose[] {
+  const contacts = getRankedContacts(searchBodies(project, object, tolerance), object, tolerance);
+  return contacts.map((contact) => getContactPose(contact, object));
+}
+
 /**
  * Returns the pose that puts the back of `object` against a wall within `tolerance` meters, and its side against a
  * corner or a neighbor. Returns null if no wall is near or the item does not snap to walls.
  */
-export function snapObjectToWall(
-  project: Project,
-  object: SnappedObject,
-  tolerance: number,
-): WallSnap | null {
+export function snapObjectToWall(project: Project, object: ObjectDraft, tolerance: number): WallSnap | null {
   if (!findCatalogItem(object.catalogId)?.snapsToWall) return null;
-  const { width, depth } = getObjectSize(object);
-  const reach = Math.max(width, depth) / 2 + tolerance;
-  const bodies = getFloorWallGraph(project, object.floorId).index.search(
-    expandBounds(getBounds([[object.x, object.y]]), reach),
-  );
-  const contacts = bodies
-    .map((body) => getFaceContact(body, object))
-    .filter(({ body, distance, gap }) => gap <= tolerance && distance >= 0 && distance <= body.length);
-  // In a corner the object stays on the wall that it already faces away from.
-  const contact = findMinimum(contacts, ({ gap, rotation }) =>
-    areRotationsEqual(rotation, object.rotation) ? gap - depth / 2 : gap,
-  );
+  const bodies = searchBodies(project, object, tolerance);
+  const [contact] = getRankedContacts(bodies, object, tolerance);
   if (!contact) return null;
 
-  const { body, distance, sideSign, rotation } = contact;
+  const { width } = getObjectSize(object);
   const wallOutlines = bodies
-    .filter((other) => other !== body)
+    .filter((other) => other !== contact.body)
     .map(({ endpoints }) => getOutlineBetween(endpoints));
   const wallStops = getSideStops(contact, object, wallOutlines).filter(({ gap }) => gap > -width);
-  const neighborStops = getSideStops(contact, object, getNeighborOutlines(project, object, reach));
+  const neighborOutlines = getNeighborOutlines(project, object, getSnapReach(object, tolerance));
   const stop =
     findMinimum(wallStops, ({ gap }) => gap, 0) ??
     findMinimum(
-      [...wallStops, ...neighborStops],
+      [...wallStops, ...getSideStops(contact, object, neighborOutlines)],
       ({ gap }) => Math.abs(gap),
       Math.min(tolerance, width) * NEIGHBOR_TOLERANCE_RATIO,
     );
-  const [x, y] = roundPoint(
-    getWallPoint(body.wall, distance + (stop?.slide ?? 0), sideSign * (body.halfThickness + depth / 2)),
-  );
-  return { wallId: body.wall.id, pose: { x, y, rotation } };
+  const pose = getContactPose({ ...contact, distance: contact.distance + (stop?.slide ?? 0) }, object);
+  return { wallId: contact.body.wall.id, pose };
 }

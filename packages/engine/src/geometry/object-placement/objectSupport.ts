@@ -20,7 +20,7 @@ import { getBaseHeight } from './baseHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
 
 /** An object that is not necessarily part of a project. */
-export type ObjectDraft = Omit<PlacedObject, 'id'>;
+export type ObjectDraft = Omit<PlacedObject, 'id'> & { id?: string };
 
 /** A horizontal face of an object that other objects can stand on. */
 interface SupportSurface {
@@ -32,10 +32,15 @@ interface SupportSurface {
   height: number;
   /** False for a tabletop, which supports only items with `surface` mounting. */
   isWalkable: boolean;
+  /** The free height above a shelf. Undefined for any other surface. */
+  headroom?: number;
 }
 
 /** An object within this many meters of a surface rests on it. */
 export const RESTING_TOLERANCE = 0.005;
+
+/** An object takes the shelf nearest to this height in meters. */
+const PREFERRED_SHELF_HEIGHT = 1.1;
 
 function getFootprintArea(object: ObjectDraft): number {
   const { width, depth } = getObjectSize(object);
@@ -43,7 +48,7 @@ function getFootprintArea(object: ObjectDraft): number {
 }
 
 const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurface[] => {
-  const surfaceHeight = findCatalogItem(object.catalogId)?.surfaceHeight;
+  const { surfaceHeight, shelfHeights = [] } = findCatalogItem(object.catalogId) ?? {};
   const createSurface = (polygon: Point[], height: number, isWalkable: boolean): SupportSurface => ({
     objectId: object.id,
     footprintArea: getFootprintArea(object),
@@ -52,20 +57,27 @@ const getObjectSurfaces = memoizeByReference((object: PlacedObject): SupportSurf
     height,
     isWalkable,
   });
-  const surfaces = getObjectPlatforms(object).map(({ polygon, height }) =>
-    createSurface(polygon, height, true),
+  const outline = getObjectOutline(object);
+  const shelves = shelfHeights.map((height) =>
+    createSurface(outline, getHeightAboveFloor(object, height), false),
   );
-  return surfaceHeight
-    ? [
-        ...surfaces,
-        createSurface(getObjectOutline(object), getHeightAboveFloor(object, surfaceHeight), false),
-      ]
-    : surfaces;
+  return [
+    ...getObjectPlatforms(object).map(({ polygon, height }) => createSurface(polygon, height, true)),
+    ...(surfaceHeight ? [createSurface(outline, getHeightAboveFloor(object, surfaceHeight), false)] : []),
+    ...shelves.map((shelf, index) => ({
+      ...shelf,
+      headroom: (shelves[index + 1]?.height ?? Infinity) - shelf.height,
+    })),
+  ];
 });
 
 function hasSurfaces({ catalogId }: PlacedObject): boolean {
   const item = findCatalogItem(catalogId);
-  return Boolean(item?.surfaceHeight || item?.walkableSurfaces);
+  return Boolean(item?.surfaceHeight || item?.shelfHeights || item?.walkableSurfaces);
+}
+
+export function canSupport(base: PlacedObject, object: ObjectDraft): boolean {
+  return hasSurfaces(base) && getFootprintArea(base) > getFootprintArea(object);
 }
 
 function createSurfaceLookup(objects: PlacedObject[]): PointLookup<SupportSurface> {
@@ -85,7 +97,10 @@ export function findObjectsOver(objects: PlacedObject[], baseObjects: PlacedObje
   });
 }
 
-/** Returns the highest surface under the center of `object`. Only a larger object supports it, which prevents cycles. */
+/**
+ * Returns the surface under the center of `object`: the shelf that it is on, the highest tabletop, a shelf with enough
+ * headroom, or the highest platform. Only a larger object supports it, which prevents cycles.
+ */
 export function findSupportSurface(project: Project, object: ObjectDraft): SupportSurface | undefined {
   const { mounting, groundCut } = findCatalogItem(object.catalogId) ?? {};
   if (groundCut || mounting?.type === 'wall' || mounting?.type === 'ceiling') return undefined;
@@ -97,7 +112,15 @@ export function findSupportSurface(project: Project, object: ObjectDraft): Suppo
       isPointInPolygon(center, polygon) &&
       footprintArea > getFootprintArea(object),
   );
-  return findMinimum(supports, ({ height }) => -height);
+  const shelves = supports.filter(({ headroom = 0 }) => headroom > getObjectSize(object).height);
+  const top = findMinimum(
+    supports.filter(({ headroom }) => headroom === undefined),
+    ({ height }) => -height,
+  );
+  const currentShelf = shelves.find(({ height }) => Math.abs(height - object.z) < RESTING_TOLERANCE);
+  if (currentShelf) return currentShelf;
+  if (top && !top.isWalkable) return top;
+  return findMinimum(shelves, ({ height }) => Math.abs(height - PREFERRED_SHELF_HEIGHT)) ?? top;
 }
 
 /** Returns the `z` at which `object` stands on what is under it, or hangs on its wall or ceiling. */

@@ -1,12 +1,12 @@
-import { findCatalogItem, type Mounting } from '@atrio/catalog';
+import { findCatalogItem, type ItemTraits, type LocalizedText, type Mounting } from '@atrio/catalog';
 
 import type { Bounds, Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
-import { getUnitVector } from '../../foundation/math/vector';
+import { getUnitVector, offsetPoint } from '../../foundation/math/vector';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 
 export type ObjectPose = Pick<PlacedObject, 'x' | 'y' | 'rotation'>;
-type ScaledItem = Pick<PlacedObject, 'catalogId' | 'scale' | 'axisScale'>;
+type ScaledItem = Pick<PlacedObject, 'catalogId' | 'scale' | 'axisScale' | 'isMirrored'>;
 
 export interface ObjectSize {
   width: number;
@@ -16,11 +16,27 @@ export interface ObjectSize {
 
 /** The size of an object whose catalog id is unknown, in meters. */
 export const PLACEHOLDER_FOOTPRINT = { w: 0.6, d: 0.6, h: 0.6 };
+/** The smallest size of a service point's plan symbol, in meters. */
+export const SERVICE_SYMBOL_SIZE = 0.26;
 const MAX_FLOOR_COVERING_HEIGHT = 0.05;
+
+/** The solid fraction of an item's width and depth. */
+export const SOLID_RATIOS: Record<ItemTraits['obstacle'], number> = {
+  body: 1,
+  shaft: 0.6,
+  stem: 0.4,
+  trunk: 0.06,
+  none: 0,
+};
 
 export function getItemSize(catalogId: string): ObjectSize {
   const { w, d, h } = findCatalogItem(catalogId)?.footprint ?? PLACEHOLDER_FOOTPRINT;
   return { width: w, depth: d, height: h };
+}
+
+/** Returns the name that the user gave `object`, or else that of its catalog item, or else its catalog id. */
+export function getObjectName({ name, catalogId }: PlacedObject, language: keyof LocalizedText): string {
+  return name || (findCatalogItem(catalogId)?.name[language] ?? catalogId);
 }
 
 export function getMountingType(catalogId: string): Mounting['type'] {
@@ -34,6 +50,11 @@ export function isFloorCovering(catalogId: string): boolean {
 
 export function isArchitecturePiece({ catalogId }: PlacedObject): boolean {
   return findCatalogItem(catalogId)?.category === 'architecture';
+}
+
+/** Returns true for a socket, a switch, or a data or water point. */
+export function isServicePoint({ catalogId }: Pick<PlacedObject, 'catalogId'>): boolean {
+  return findCatalogItem(catalogId)?.traits.serviceSymbol !== undefined;
 }
 
 export function getObjectSize({ catalogId, scale, axisScale }: ScaledItem): ObjectSize {
@@ -62,6 +83,13 @@ export function getObjectOutline(object: ScaledItem & ObjectPose): Point[] {
   return createRectangle([object.x, object.y], width, depth, object.rotation);
 }
 
+/** Returns the area that selects `object`: its outline, or that of its plan symbol for a service point. */
+export function getObjectHitOutline(object: PlacedObject): Point[] {
+  if (!isServicePoint(object)) return getObjectOutline(object);
+  const center = offsetPoint([object.x, object.y], getFrontDirection(object), SERVICE_SYMBOL_SIZE / 2);
+  return createRectangle(center, SERVICE_SYMBOL_SIZE, SERVICE_SYMBOL_SIZE, object.rotation);
+}
+
 /** Returns the bounds of `getObjectOutline`. */
 export function getObjectBounds(object: ScaledItem & ObjectPose): Bounds {
   const { x, y } = object;
@@ -74,9 +102,9 @@ export function getObjectBounds(object: ScaledItem & ObjectPose): Bounds {
 
 /** Returns a function that converts a point in the frame of the catalog item of `object` to plan coordinates. */
 export function createItemTransform(object: ScaledItem & ObjectPose): (point: Point) => Point {
-  const { x, y, rotation, scale, axisScale } = object;
+  const { x, y, rotation, scale, axisScale, isMirrored } = object;
   const [cosine, sine] = getUnitVector(rotation);
-  const widthScale = scale * axisScale[0];
+  const widthScale = (isMirrored ? -scale : scale) * axisScale[0];
   const depthScale = scale * axisScale[1];
   return (point) => {
     const right = point[0] * widthScale;

@@ -1,6 +1,6 @@
 import { findMinimum } from '../../foundation/math/collections';
 import type { Interval } from '../../foundation/math/interval';
-import type { Point } from '../../foundation/math/point';
+import type { Bounds, Point } from '../../foundation/math/point';
 import { clampValue, TOLERANCE } from '../../foundation/math/scalar';
 import { getSegmentDistance } from '../../foundation/math/segment';
 import { areTransverse, getCrossProduct, getDotProduct } from '../../foundation/math/vector';
@@ -60,4 +60,11 @@ export function alignToJoins(graph: WallGraph, body: WallBody, interval: Interva
     return join ? clampValue((join.start + join.end) / 2, 0, body.length) : distance;
   });
   return { start, end };
+}
+
+/** Returns the walls of a floor whose bounds intersect `bounds`. */
+export function searchWalls(project: Project, floorId: string, bounds: Bounds): Wall[] {
+  return getFloorWallGraph(project, floorId)
+    .index.search(bounds)
+    .map((body) => body.wall);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { coordinateSchema, idSchema } from './fieldSchemas';
+import { coordinateSchema, idSchema, nameSchema } from './fieldSchemas';
 
 export const MIN_OBJECT_SCALE = 0.01;
 export const MAX_OBJECT_SCALE = 100;
@@ -22,5 +22,11 @@ export const placedObjectSchema = z.object({
   /** Factors for width, depth and height, applied in addition to `scale`. */
   axisScale: z.tuple([scaleSchema, scaleSchema, scaleSchema]).default([1, 1, 1]),
   materialId: idSchema.nullish(),
+  /** Exchanges the left and right of the model. */
+  isMirrored: z.boolean().optional(),
+  /** Replaces the name of the catalog item. */
+  name: nameSchema.optional(),
+  /** Set when the user places or changes the object, so that refurnishing keeps it. */
+  isCustomized: z.boolean().optional(),
 });
 export type PlacedObject = z.infer<typeof placedObjectSchema>;

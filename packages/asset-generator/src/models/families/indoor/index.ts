@@ -9,6 +9,7 @@ import { kitchenSections } from './kitchen';
 import { lightingSections } from './lighting';
 import { livingSections } from './living';
 import { officeSections } from './office';
+import { serviceSections } from './services';
 
 export const indoorSections: ModelSection[] = [
   ...livingSections,
@@ -20,5 +21,6 @@ export const indoorSections: ModelSection[] = [
   ...applianceSections,
   ...bathroomSections,
   ...lightingSections,
+  ...serviceSections,
   ...decorSections,
 ];

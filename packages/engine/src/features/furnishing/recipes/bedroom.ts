@@ -1,5 +1,6 @@
 import { pickRandom } from '../../../foundation/math/random';
 import { getItemSize } from '../../../geometry/objects/objectGeometry';
+import { applyPose, overlapsAny } from '../../../geometry/objects/volume';
 import { createWallGroup } from '../groups';
 import {
   createClearance,
@@ -17,7 +18,6 @@ import {
   type PositionCost,
 } from '../placement';
 import type { RoomLayout } from '../roomLayout';
-import { applyPose, overlapsAny } from '../volume';
 import { placeCeilingLight, placeCurtains, placeInCorner, placeOnFreeWall, placePlant } from './decoration';
 import { placeDesk } from './office';
 

@@ -1,11 +1,11 @@
 import { findMinimum } from '../../../foundation/math/collections';
 import { getIntervalLength } from '../../../foundation/math/interval';
+import { applyPose, getPosition, IDENTITY_POSE } from '../../../geometry/objects/volume';
 import { placeGroup } from '../groupFit';
 import { createTableGroup, createWallGroup } from '../groups';
 import { createFrontClearance, createPiece, createStackedPiece } from '../pieces';
 import { getCornerCost, getFreeAreaCenter, placeAgainstWall, placeFreestanding } from '../placement';
 import type { RoomLayout } from '../roomLayout';
-import { applyPose, getPosition, IDENTITY_POSE } from '../volume';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall } from './decoration';
 import { getCounterPlans, type CounterPlan } from './kitchenRuns';
 import { createKitchenUnits } from './kitchenUnits';

@@ -1,11 +1,11 @@
 import { getIntervalLength, subtractIntervals, type Interval } from '../../../foundation/math/interval';
 import { sumBy, TOLERANCE } from '../../../foundation/math/scalar';
 import { getDistance } from '../../../foundation/math/vector';
+import { applyPose, getPosition, isInSpace, overlapsAny } from '../../../geometry/objects/volume';
 import { doesPieceFit } from '../groupFit';
 import { createFrontClearance, createPieceAgainstWall } from '../pieces';
 import type { RoomLayout } from '../roomLayout';
 import { isAtAngle, type RoomSide } from '../roomShell';
-import { applyPose, getPosition, isInSpace, overlapsAny } from '../volume';
 
 /** A stretch of wall for base units, measured from the left end of `side`. */
 export interface CounterRun extends Interval {

@@ -2,6 +2,7 @@ import { findMinimum } from '../../../foundation/math/collections';
 import { getIntervalLength } from '../../../foundation/math/interval';
 import { sumBy } from '../../../foundation/math/scalar';
 import { getItemSize } from '../../../geometry/objects/objectGeometry';
+import { applyPose } from '../../../geometry/objects/volume';
 import { doesPieceFit } from '../groupFit';
 import {
   createFrontClearance,
@@ -13,7 +14,6 @@ import {
 } from '../pieces';
 import { getNearestDistance } from '../placement';
 import type { RoomLayout } from '../roomLayout';
-import { applyPose } from '../volume';
 import { AISLE_WIDTH, CORNER_UNIT_SIZE, UNIT_WIDTH, type CounterPlan, type CounterRun } from './kitchenRuns';
 
 /** The stretch of wall that one unit occupies. */

@@ -2,6 +2,7 @@ import { isInInterval } from '../../../foundation/math/interval';
 import { roundToStep, TOLERANCE } from '../../../foundation/math/scalar';
 import { rotatePoint } from '../../../foundation/math/vector';
 import { getItemSize } from '../../../geometry/objects/objectGeometry';
+import { applyPose, getPosition } from '../../../geometry/objects/volume';
 import { createRunGroup, createWallGroup } from '../groups';
 import {
   createClearance,
@@ -21,7 +22,6 @@ import {
 } from '../placement';
 import type { RoomLayout } from '../roomLayout';
 import { isAtAngle, isOnWallFace } from '../roomShell';
-import { applyPose, getPosition } from '../volume';
 import {
   placeCeilingLight,
   placeCurtains,

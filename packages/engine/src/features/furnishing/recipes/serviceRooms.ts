@@ -1,11 +1,11 @@
 import { pickRandom } from '../../../foundation/math/random';
 import { clampValue } from '../../../foundation/math/scalar';
 import { getItemSize } from '../../../geometry/objects/objectGeometry';
+import { applyPose, getPosition, type Volume } from '../../../geometry/objects/volume';
 import { createRunGroup, createWallGroup } from '../groups';
 import { createPiece, createPieceAgainstWall, type FurnitureGroup } from '../pieces';
 import { getCornerCost, getLongestSideRotation, placeAgainstWall, placeFreestanding } from '../placement';
 import type { RoomLayout } from '../roomLayout';
-import { applyPose, getPosition, type Volume } from '../volume';
 import { placeCeilingLight, placeInCorner, placeOnFreeWall, placePicture, placePlant } from './decoration';
 
 const CAR_IDS = [

@@ -5,6 +5,7 @@ import { INDOOR_FINISHES } from '../parts/indoorFinishes';
 export const bathroomCabinets: ModelFamily = {
   kind: 'bathroom-cabinet',
   category: 'bathroom',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Bathroom cabinet', es: 'Armario de baño' },
   keywords: ['storage', 'cupboard', 'almacenaje'],

@@ -100,6 +100,7 @@ function buildVesselVanity(model: Model): void {
 export const vanities: ModelFamily = {
   kind: 'vanity',
   category: 'bathroom',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Bathroom vanity', es: 'Mueble de lavabo' },
   keywords: ['sink', 'washbasin', 'cabinet', 'lavamanos', 'mueble de baño'],

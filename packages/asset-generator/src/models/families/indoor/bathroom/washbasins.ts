@@ -127,6 +127,7 @@ function buildConsoleBasin(model: Model): void {
 export const washbasins: ModelFamily = {
   kind: 'washbasin',
   category: 'bathroom',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Washbasin', es: 'Lavabo' },
   keywords: ['sink', 'basin', 'lavamanos'],

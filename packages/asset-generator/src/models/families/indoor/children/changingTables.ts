@@ -74,6 +74,7 @@ function buildOpenChangingTable(model: Model): void {
 export const changingTables: ModelFamily = {
   kind: 'changing-table',
   category: 'children',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Changing table', es: 'Cambiador' },
   keywords: ['baby', 'nursery', 'bebé'],

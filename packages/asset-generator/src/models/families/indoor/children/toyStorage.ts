@@ -83,6 +83,7 @@ function buildBookDisplay(model: Model): void {
 export const toyStorage: ModelFamily = {
   kind: 'toy-storage',
   category: 'children',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Toy storage', es: 'Organizador de juguetes' },
   keywords: ['kids', 'shelf', 'niños', 'estantería'],

@@ -84,6 +84,7 @@ function buildRoundCart(model: Model): void {
 export const barCarts: ModelFamily = {
   kind: 'bar-cart',
   category: 'dining',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Bar cart', es: 'Carrito de bebidas' },
   keywords: ['camarera', 'drinks trolley', 'carrito de bebidas'],

@@ -67,6 +67,7 @@ function buildGlassShowcase(model: Model): void {
 export const displayCabinets: ModelFamily = {
   kind: 'display-cabinet',
   category: 'dining',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Display cabinet', es: 'Vitrina' },
   keywords: ['china cabinet', 'cupboard', 'alacena'],

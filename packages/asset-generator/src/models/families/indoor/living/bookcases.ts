@@ -94,6 +94,7 @@ function buildLibraryWall(model: Model): void {
 export const bookcases: ModelFamily = {
   kind: 'bookcase',
   category: 'living',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   planMarks: 'books',
   name: { en: 'Bookcase', es: 'Estantería' },

@@ -8,6 +8,7 @@ import { daybeds } from './daybeds';
 import { hallBenches } from './hallBenches';
 import { loungeChairs } from './loungeChairs';
 import { ottomans } from './ottomans';
+import { plainBoxes } from './plainBoxes';
 import { sectionalSofas } from './sectionalSofas';
 import { shoeRacks } from './shoeRacks';
 import { sideTables } from './sideTables';
@@ -37,4 +38,5 @@ export const livingSections: ModelSection[] = [
     name: { en: 'Hallway', es: 'Recibidor' },
     families: [consoleTables, hallBenches, coatRacks, shoeRacks, umbrellaStands],
   },
+  { id: 'custom', name: { en: 'Anything else', es: 'Cualquier otra cosa' }, families: [plainBoxes] },
 ];

@@ -60,6 +60,7 @@ function buildShoeRack(model: Model): void {
 export const shoeRacks: ModelFamily = {
   kind: 'shoe-rack',
   category: 'living',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Shoe rack', es: 'Zapatero' },
   keywords: ['shoes', 'entryway', 'zapatos', 'recibidor'],

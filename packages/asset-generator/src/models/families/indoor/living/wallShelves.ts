@@ -83,6 +83,7 @@ function buildHexagonShelves(model: Model): void {
 export const wallShelves: ModelFamily = {
   kind: 'wall-shelf',
   category: 'living',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Wall shelf', es: 'Estante de pared' },
   keywords: ['floating shelf', 'balda', 'repisa'],

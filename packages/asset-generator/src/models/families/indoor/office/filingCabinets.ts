@@ -61,6 +61,7 @@ function buildBinderCabinet(model: Model): void {
 export const filingCabinets: ModelFamily = {
   kind: 'filing-cabinet',
   category: 'office',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Filing cabinet', es: 'Archivador' },
   keywords: ['files', 'storage', 'drawers', 'archivo', 'cajonera'],

@@ -151,6 +151,7 @@ function buildToolChest(model: Model): void {
 export const workshopFurniture: ModelFamily = {
   kind: 'workshop-furniture',
   category: 'office',
+  hasShelves: true,
   traits: TRAITS.solidObject,
   name: { en: 'Workshop furniture', es: 'Mueble de taller' },
   keywords: ['garage', 'tools', 'storage', 'garaje', 'herramientas', 'trastero'],

@@ -1,17 +1,20 @@
 import type { Point, Region } from '../../foundation/math/point';
 import { createRectangle, isPointInAnyRegion } from '../../foundation/math/polygon';
 import { getRegionEdges } from '../../foundation/math/regionEdges';
-import { TOLERANCE } from '../../foundation/math/scalar';
+import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { transformPose } from '../../foundation/math/transform';
 import {
   getDirection,
   getDistance,
+  getDotProduct,
   getUnitVector,
   getVectorAngle,
   interpolatePoint,
   rotatePoint,
+  subtractVectors,
 } from '../../foundation/math/vector';
-import type { ObjectPose, ObjectSize } from '../../geometry/objects/objectGeometry';
+import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
+import { getObjectSize, type ObjectPose, type ObjectSize } from './objectGeometry';
 
 /** An upright box. `x` and `y` are the center of its base, and `z` is the height of its base above the floor. */
 export interface Volume extends ObjectPose, ObjectSize {
@@ -28,6 +31,11 @@ export const IDENTITY_POSE: ObjectPose = { x: 0, y: 0, rotation: 0 };
 
 export function getPosition({ x, y }: ObjectPose): Point {
   return [x, y];
+}
+
+export function getObjectVolume(object: Omit<PlacedObject, 'id'>): Volume {
+  const { x, y, z, rotation } = object;
+  return { x, y, z, rotation, ...getObjectSize(object) };
 }
 
 export function getVolumeOutline(volume: Volume): Point[] {
@@ -63,7 +71,7 @@ function hasSeparatingAxis(volume: Volume, other: Volume): boolean {
 }
 
 /** Volumes that only touch do not overlap. */
-function doVolumesOverlap(a: Volume, b: Volume): boolean {
+export function doVolumesOverlap(a: Volume, b: Volume): boolean {
   const reach = (a.width + a.depth + b.width + b.depth) / 2;
   if (Math.abs(a.x - b.x) > reach || Math.abs(a.y - b.y) > reach) return false;
   if (a.z + a.height < b.z + TOLERANCE || b.z + b.height < a.z + TOLERANCE) return false;
@@ -72,6 +80,19 @@ function doVolumesOverlap(a: Volume, b: Volume): boolean {
 
 export function overlapsAny(volume: Volume, others: readonly Volume[]): boolean {
   return others.some((other) => doVolumesOverlap(other, volume));
+}
+
+/** Returns the distance along the unit vector `direction` after which `volume` no longer overlaps `obstacle`. */
+export function getExitDistance(volume: Volume, obstacle: Volume, direction: Point): number {
+  const offset = subtractVectors(getPosition(volume), getPosition(obstacle));
+  const angles = [volume.rotation, volume.rotation + 90, obstacle.rotation, obstacle.rotation + 90];
+  const distances = angles.map((rotation) => {
+    const axis = getUnitVector(rotation);
+    const speed = getDotProduct(direction, axis);
+    const reach = sumBy([volume, obstacle], (box) => projectVolume(box, { x: 0, y: 0, rotation }).halfWidth);
+    return (reach - Math.sign(speed) * getDotProduct(offset, axis)) / Math.abs(speed);
+  });
+  return Math.min(...distances);
 }
 
 export function createSpace(regions: Region[]): Space {

@@ -1,0 +1,63 @@
+import { findCatalogItem } from '@atrio/catalog';
+
+import { getFloorEntities } from '../../model/queries/entities';
+import type { Opening } from '../../model/schemas/openingSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import { getMountingType, isServicePoint, SOLID_RATIOS } from '../objects/objectGeometry';
+import { getObjectVolume, type Volume } from '../objects/volume';
+import { getOpeningVolume, getWallVolumes } from '../objects/wallVolumes';
+import { getWallOpenings } from '../openings/openingQueries';
+import { isAgainstWall } from './carriedObjects';
+import { canSupport, type ObjectDraft } from './objectSupport';
+
+/** Returns the solid part of `object`, or undefined for an item that people walk on, under or through. */
+function getSolidVolume(object: ObjectDraft): Volume | undefined {
+  const ratio = SOLID_RATIOS[findCatalogItem(object.catalogId)?.traits.obstacle ?? 'body'];
+  const volume = getObjectVolume(object);
+  return ratio > 0 ? { ...volume, width: volume.width * ratio, depth: volume.depth * ratio } : undefined;
+}
+
+/** Returns the part of `object` that must stay out of walls, or undefined if it may join or pass under them. */
+export function getPlacementVolume(object: ObjectDraft): Volume | undefined {
+  const item = findCatalogItem(object.catalogId);
+  if (item?.category === 'architecture') return undefined;
+  const isRugOrCurtain = item?.traits.planFill === 'carpet' || item?.mounting.type === 'wall';
+  return isRugOrCurtain ? getObjectVolume(object) : getSolidVolume(object);
+}
+
+function getOpeningVolumes(project: Project, wall: Wall, kinds: Opening['kind'][]): Volume[] {
+  return getWallOpenings(project, wall.id)
+    .filter(({ kind }) => kinds.includes(kind))
+    .map((opening) => getOpeningVolume(opening, wall));
+}
+
+/** Returns what `object` may never overlap: `walls` and, unless it is a curtain, the openings of the wall that it hangs on. */
+export function getFixedObstacles(project: Project, object: ObjectDraft, walls: Wall[]): Volume[] {
+  const item = findCatalogItem(object.catalogId);
+  const volume = getObjectVolume(object);
+  const coversOpenings = item?.mounting.type !== 'wall' || item.traits.obstacle === 'none';
+  return walls.flatMap((wall) => [
+    ...(item?.traits.isBuiltIn ? [] : getWallVolumes(project, wall, volume)),
+    ...(coversOpenings || !isAgainstWall(object, wall)
+      ? []
+      : getOpeningVolumes(project, wall, ['door', 'window'])),
+  ]);
+}
+
+/** Returns what a new `object` avoids too: the doorways of `walls`, and the objects that it cannot stand on or lie under. */
+export function getOccupiedVolumes(project: Project, object: ObjectDraft, walls: Wall[]): Volume[] {
+  // Furniture may stand in front of a socket.
+  const others = getFloorEntities(project.objects, object.floorId).filter(
+    (other) => other.id !== object.id && isServicePoint(other) === isServicePoint(object),
+  );
+  if (!getSolidVolume(object))
+    return others.filter(({ catalogId }) => catalogId === object.catalogId).map(getObjectVolume);
+  const mountingType = getMountingType(object.catalogId);
+  return [
+    ...others
+      .filter((other) => mountingType !== 'surface' || !canSupport(other, object))
+      .flatMap((other) => getSolidVolume(other) ?? []),
+    ...(mountingType === 'floor' ? walls.flatMap((wall) => getOpeningVolumes(project, wall, ['door'])) : []),
+  ];
+}
