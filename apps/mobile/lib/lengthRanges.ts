@@ -25,6 +25,8 @@ export const LENGTH_RANGES = {
     max: MAX_CEILING_HEIGHT,
     typical: [1.2, 8],
   },
+  wainscotHeight: { min: 0.1, max: MAX_CEILING_HEIGHT, typical: [0.3, 2.5] },
+  skirtingHeight: { min: 0.02, max: 0.5, typical: [0.04, 0.3] },
   doorWidth: { min: 0.2, max: 30, typical: [0.45, 5.5] },
   windowWidth: { min: 0.1, max: 30, typical: [0.3, 5.5] },
   openingHeight: { min: 0.1, max: 20, typical: [0.3, 4] },

@@ -194,6 +194,12 @@ export type { Divider } from './model/schemas/dividerSchema';
 export { elevatorSchema, type Elevator } from './model/schemas/elevatorSchema';
 export { exchangeRateSchema } from './model/schemas/exchangeRateSchema';
 export { coordinateSchema, heightSchema } from './model/schemas/fieldSchemas';
+export {
+  DEFAULT_SKIRTING,
+  DEFAULT_WAINSCOT,
+  type FaceFinishChanges,
+  type WallBand,
+} from './model/schemas/finishSchemas';
 export { MIN_FLOOR_HEIGHT, SLAB_THICKNESS, type Floor } from './model/schemas/floorSchema';
 export { createId } from './model/schemas/ids';
 export {
@@ -265,6 +271,7 @@ export {
 export { findElementAt, findElementsAt, isAreaElement } from './geometry/elements/hitTesting';
 export { getFloorExtent } from './geometry/floors/floorExtent';
 export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
+export { getFaceSpans, getWallFaces, isWallPaintVisible, type WallFaceRef } from './geometry/walls/faceSpans';
 export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getCenterLineFootprint } from './geometry/floors/centerLineFootprint';
@@ -456,6 +463,7 @@ export {
 export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
 export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
 export { addAttic, convertToAttic, setKneeWallHeight } from './commands/floors/atticCommands';
+export { copyFaceToFacades, copyFaceToRoom } from './commands/finishes/copyFaceFinish';
 export {
   addFloor,
   deleteFloor,
@@ -543,6 +551,7 @@ export {
 export {
   setBuildingSystem,
   setFacadeFinish,
+  setFaceFinish,
   setWallFinish,
   setWallMaterial,
 } from './commands/walls/wallFinishCommands';

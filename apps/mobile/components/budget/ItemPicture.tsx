@@ -22,6 +22,7 @@ const CONSTRUCTION_ICONS: Record<ConstructionItemId, IconName> = {
   'system-rammed-earth': { material: 'layers-triple-outline' },
   'system-quincha': { material: 'grid' },
   'gable-walls': { material: 'triangle-outline' },
+  skirting: { material: 'border-bottom-variant' },
   gutter: 'rainy-outline',
   downpipe: { material: 'pipe' },
   'stair-step-straight': { material: 'stairs' },

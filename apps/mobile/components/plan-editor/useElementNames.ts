@@ -1,8 +1,9 @@
-import type { WallGeometry, WallSide } from '@atrio/engine';
+import { findMaterial } from '@atrio/catalog';
+import { getFaceSpans, type WallFaceRef, type WallGeometry, type WallSide } from '@atrio/engine';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProject } from '@/lib/hooks';
+import { useLanguage, useProject } from '@/lib/hooks';
 import { getCompassName } from '@/lib/i18n/compassNames';
 import { getFloorName, getRoomName, type NamedFloor, type NamedRoom } from '@/lib/i18n/elementNames';
 import { getWallSideNames } from '@/lib/i18n/wallSideNames';
@@ -25,4 +26,20 @@ export function useWallSideNames(): (geometry: WallGeometry) => Record<WallSide,
     getWallSideNames(t, project, geometry, (direction) =>
       getCompassName(translateSite, direction, project.northAngle),
     );
+}
+
+/** Names a face by its room. If that room is on both sides of the wall, the name has the compass point. */
+export function useWallFaceName(): (face: WallFaceRef) => string {
+  const project = useProject();
+  const getSideNames = useWallSideNames();
+  return (face) => {
+    const [{ geometry, span }] = getFaceSpans(project, face);
+    return getSideNames({ ...geometry, [face.side]: [span] })[face.side];
+  };
+}
+
+export function useMaterialName(): (materialId: string) => string {
+  const { t } = useTranslation('editor');
+  const language = useLanguage();
+  return (id) => findMaterial(id)?.name[language] ?? t('materials.unknown', { id });
 }

@@ -34,3 +34,12 @@ export function getFeaturedMaterials(usage: MaterialUsage): Material[] {
     .map(({ material }) => material);
   return [...new Set([...commonMaterials, ...samples])].slice(0, FEATURED_MATERIAL_COUNT);
 }
+
+/** The common choices for furniture, frames and skirting. */
+export const JOINERY_MATERIALS = getMaterialsByUsage('object').filter(
+  ({ category }) => category === 'paint' || category === 'timber',
+);
+
+export const WAINSCOT_MATERIALS = (['tile', 'timber', 'paint'] as const).flatMap((category) =>
+  getMaterialsByUsage('wallFinish').filter((material) => material.category === category),
+);

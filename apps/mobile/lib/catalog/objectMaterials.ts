@@ -6,7 +6,7 @@ import {
   type Material,
 } from '@atrio/catalog';
 
-import { getFeaturedMaterials } from './featuredMaterials';
+import { getFeaturedMaterials, JOINERY_MATERIALS } from './featuredMaterials';
 
 interface MaterialChoice {
   /** The part of the item that the material replaces. */
@@ -25,13 +25,10 @@ const CONTAINER_MATERIALS = [
   'zinc',
   'cedar',
 ].flatMap((id) => findMaterial(id) ?? []);
-const FURNITURE_MATERIALS = getMaterialsByUsage('object').filter(
-  ({ category }) => category === 'paint' || category === 'timber',
-);
 const FABRIC_MATERIALS = getMaterialsByUsage('object').filter(({ category }) => category === 'fabric');
 
 const MATERIAL_CHOICES: Record<ItemTraits['primarySurface'], MaterialChoice | null> = {
-  furniture: { part: 'body', featuredMaterials: FURNITURE_MATERIALS },
+  furniture: { part: 'body', featuredMaterials: JOINERY_MATERIALS },
   textile: { part: 'body', featuredMaterials: FABRIC_MATERIALS },
   building: { part: 'body', featuredMaterials: getFeaturedMaterials('object') },
   planter: { part: 'body', featuredMaterials: CONTAINER_MATERIALS },

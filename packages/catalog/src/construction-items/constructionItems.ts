@@ -30,6 +30,7 @@ export const CONSTRUCTION_ITEMS = {
   },
   'system-quincha': { name: { en: 'Quincha frame', es: 'Armazón de quincha' }, unit: 'm2', unitPrice: 36 },
   'gable-walls': { name: { en: 'Gable walls', es: 'Hastiales' }, unit: 'm2', unitPrice: 75 },
+  skirting: { name: { en: 'Skirting', es: 'Rodapié' }, unit: 'm', unitPrice: 8 },
   gutter: { name: { en: 'Gutter', es: 'Canalón' }, unit: 'm', unitPrice: 18 },
   downpipe: { name: { en: 'Downpipe', es: 'Bajante' }, unit: 'unit', unitPrice: 45 },
   'stair-step-straight': {

@@ -1,4 +1,4 @@
-import { findMaterial, type Material, type MaterialUsage } from '@atrio/catalog';
+import { type Material, type MaterialUsage } from '@atrio/catalog';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { getFeaturedMaterials } from '@/lib/catalog/featuredMaterials';
 import { useLanguage } from '@/lib/hooks';
 
 import { propertyStyles } from '../properties/propertyStyles';
+import { useMaterialName } from '../useElementNames';
 import { createMaterialOptions } from './materialOptions';
 import { MaterialSheet } from './MaterialSheet';
 import { MaterialSwatch } from './MaterialSwatch';
@@ -37,13 +38,14 @@ export function MaterialPicker({
 }: MaterialPickerProps): ReactNode {
   const { t } = useTranslation('editor');
   const language = useLanguage();
+  const getMaterialName = useMaterialName();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const options = [...(leadingOptions ?? []), ...createMaterialOptions(featuredMaterials, language)];
   if (materialId !== null && !options.some((option) => option.value === materialId)) {
     options.unshift({
       value: materialId,
-      label: findMaterial(materialId)?.name[language] ?? t('materials.unknown', { id: materialId }),
+      label: getMaterialName(materialId),
       picture: <MaterialSwatch materialId={materialId} />,
     });
   }

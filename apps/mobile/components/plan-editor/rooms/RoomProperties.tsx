@@ -20,11 +20,12 @@ import { ChipRow, DraftField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../editorProps';
+import { RoomFloorFields } from '../finishes/RoomFloorFields';
+import { RoomWallFields } from '../finishes/RoomWallFields';
 import { FurnishRoomRow } from '../objects/FurnishRoomRow';
 import { ElementSheet } from '../properties/ElementSheet';
 import { RotationRow } from '../properties/RotationRow';
 import { useRoomName } from '../useElementNames';
-import { RoomFinishPicker } from './RoomFinishPicker';
 import { RoomLengthFields } from './RoomLengthFields';
 
 export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): ReactNode {
@@ -87,8 +88,8 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
         }
       />
       {!room.isVoid && <FurnishRoomRow room={room} />}
-      {!room.isVoid && <RoomFinishPicker room={room} finishKey="floorMaterialId" />}
-      <RoomFinishPicker room={room} finishKey="wallPaintId" />
+      {!room.isVoid && <RoomFloorFields room={room} />}
+      {!room.isVoid && <RoomWallFields room={room} />}
     </ElementSheet>
   );
 }

@@ -17,7 +17,7 @@ import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
-import { ApplyToFloorRow } from '../materials/ApplyToFloorRow';
+import { ApplyToAllRow } from '../materials/ApplyToAllRow';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { propertyStyles } from '../properties/propertyStyles';
@@ -126,7 +126,7 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
         onSelect={(materialId) => applyChanges({ materialId })}
       />
       {hasOtherMaterials && (
-        <ApplyToFloorRow
+        <ApplyToAllRow
           title={t('roof.applyToFloor')}
           command={(current) => setFloorRoofMaterial(current, roof.floorId, roof.materialId)}
         />

@@ -4,6 +4,7 @@ import {
   findWallCurve,
   findWallGeometry,
   getBendBase,
+  getWallFaces,
   getWallStretch,
   isWholeWall,
   separateStretch,
@@ -24,7 +25,8 @@ import { LENGTH_RANGES } from '@/lib/lengthRanges';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import type { ElementPropertiesProps } from '../editorProps';
-import { ApplyToFloorRow } from '../materials/ApplyToFloorRow';
+import { WallFaceRow } from '../finishes/WallFaceRow';
+import { ApplyToAllRow } from '../materials/ApplyToAllRow';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { ElementSheet } from '../properties/ElementSheet';
 import { useApplyLengthCommand } from '../useApplyLengthCommand';
@@ -32,7 +34,6 @@ import { useRunCommand } from '../useRunCommand';
 import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { BuildingSystemRow } from './BuildingSystemRow';
 import { StretchActions } from './StretchActions';
-import { WallFinishRow } from './WallFinishRow';
 import { WallPositionFields } from './WallPositionFields';
 import { useWallSheetTexts } from './useWallSheetTexts';
 
@@ -58,6 +59,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   const stretch = getWallStretch(currentProject, wall, stretchIndex);
   const isStretch = !isWholeWall(wall, stretch);
   const sides: WallSide[] = exteriorSide === 'right' ? ['right', 'left'] : ['left', 'right'];
+  const faces = sides.flatMap((side) => getWallFaces(currentProject, wallId, side));
   const hasOtherMaterials = currentProject.walls.some(
     (other) => other.floorId === floorId && other.materialId !== wall.materialId,
   );
@@ -139,15 +141,15 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
         onSelect={(materialId) => runCommand((project) => setWallMaterial(project, { wallId }, materialId))}
       />
       {hasOtherMaterials && (
-        <ApplyToFloorRow
+        <ApplyToAllRow
           title={t('applyToFloor.wallMaterial')}
           subtitle={t('applyToFloor.keptFinishes')}
           command={(project) => setWallMaterial(project, { floorId }, wall.materialId)}
         />
       )}
       <SectionHeading title={t('wall.sideFinishes')} />
-      {sides.map((side) => (
-        <WallFinishRow key={side} geometry={geometry} side={side} />
+      {faces.map((face) => (
+        <WallFaceRow key={`${face.side} ${face.roomId}`} face={face} />
       ))}
       {isStretch && (
         <ListRow

@@ -1,14 +1,14 @@
-import { findEntity, updateRoof, updateRoom } from '@atrio/engine';
+import { findEntity, updateRoof } from '@atrio/engine';
 import type { EditableSurface } from '@atrio/scene';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MaterialPicker } from '@/components/plan-editor/materials/MaterialPicker';
-import { useRoomName } from '@/components/plan-editor/useElementNames';
 import { IconButton } from '@/components/ui';
 import { useApplyCommand, useProject, useProjectStore } from '@/lib/hooks';
 
 import { useViewer } from '../viewerContext';
+import { RoomSurfaceSheet } from './RoomSurfaceSheet';
 import { SceneSheet } from './SceneSheet';
 import { WallSurfaceSheet } from './WallSurfaceSheet';
 
@@ -19,7 +19,6 @@ export function SurfaceSheet({ surface }: { surface: EditableSurface }): ReactNo
   const { t } = useTranslation(['viewer', 'common']);
   const project = useProject();
   const applyCommand = useApplyCommand();
-  const getRoomName = useRoomName();
   const { initialProject } = useViewer();
   // Undo stops at the edits that were made in the plan.
   const canUndo = EDITED_COLLECTIONS.some((name) => project[name] !== initialProject[name]);
@@ -50,19 +49,5 @@ export function SurfaceSheet({ surface }: { surface: EditableSurface }): ReactNo
       </SceneSheet>
     );
   }
-  const room = findEntity(project, 'rooms', surface.id);
-  return (
-    <SceneSheet title={t('material.room')} subtitle={room && getRoomName(room)} headerActions={undoButton}>
-      {room && (
-        <MaterialPicker
-          label={t('material.material')}
-          usage="floor"
-          materialId={room.floorMaterialId}
-          onSelect={(floorMaterialId) =>
-            applyCommand((current) => updateRoom(current, room.id, { floorMaterialId }))
-          }
-        />
-      )}
-    </SceneSheet>
-  );
+  return <RoomSurfaceSheet roomId={surface.id} headerActions={undoButton} />;
 }

@@ -1,83 +1,73 @@
-import { setWallFinish, setWallMaterial } from '@atrio/engine';
+import { findEntity, findWallGeometry, getFaceSpans, getSpanAt, setWallMaterial } from '@atrio/engine';
+import type { EditableSurface } from '@atrio/scene';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { RoomWallFields } from '@/components/plan-editor/finishes/RoomWallFields';
+import { ApplyToFacadesRows, WallFaceFields } from '@/components/plan-editor/finishes/WallFaceFields';
 import { MaterialPicker } from '@/components/plan-editor/materials/MaterialPicker';
-import { useWallSideNames } from '@/components/plan-editor/useElementNames';
-import { Button, SegmentedControl } from '@/components/ui';
-import { spacing } from '@/constants/theme';
-import { useApplyCommand, useProject } from '@/lib/hooks';
-import { copyWallSurface, findWallSpan, type WallSurface } from '@/lib/viewer/wallSurfaceCommands';
+import { useWallFaceName } from '@/components/plan-editor/useElementNames';
+import { useRunCommand } from '@/components/plan-editor/useRunCommand';
+import { SegmentedControl } from '@/components/ui';
+import { useProject } from '@/lib/hooks';
 
 import { SceneSheet } from './SceneSheet';
 
-type WallProperty = 'finish' | 'material';
-const WALL_PROPERTIES: WallProperty[] = ['finish', 'material'];
+type WallTab = 'face' | 'room' | 'material';
 
 interface WallSurfaceSheetProps {
-  surface: WallSurface;
+  surface: Extract<EditableSurface, { kind: 'wall' }>;
   headerActions: ReactNode;
 }
 
 export function WallSurfaceSheet({ surface, headerActions }: WallSurfaceSheetProps): ReactNode {
-  const { t } = useTranslation('viewer');
-  const project = useProject();
-  const applyCommand = useApplyCommand();
-  const getSideNames = useWallSideNames();
-  const [chosenProperty, setChosenProperty] = useState<WallProperty | null>(null);
-  const target = findWallSpan(project, surface);
-  if (!target) return null;
+  const { t } = useTranslation(['viewer', 'finishes']);
+  const currentProject = useProject();
+  const runCommand = useRunCommand();
+  const getFaceName = useWallFaceName();
+  const [chosenTab, setChosenTab] = useState<WallTab | null>(null);
+  const geometry = findWallGeometry(currentProject, surface.id);
+  if (!geometry) return null;
 
-  const { geometry, span } = target;
   const { wall } = geometry;
-  const property = chosenProperty ?? (span.isExterior || span.finishId === null ? 'material' : 'finish');
-  const visibleMaterialId = span.finishId ?? wall.materialId;
-  const canCopy = span.isExterior || (span.roomId !== null && span.finishId !== null);
+  const { roomId, finishId, isExterior } = getSpanAt(geometry[surface.side], surface.distance);
+  const face = { wallId: wall.id, side: surface.side, roomId };
+  const room = roomId === null ? undefined : findEntity(currentProject, 'rooms', roomId);
+  const takesFinish = getFaceSpans(currentProject, face).length > 0 && !room?.isVoid;
+  const finishTabs: WallTab[] = room ? ['face', 'room'] : ['face'];
+  const tabs: WallTab[] = takesFinish ? [...finishTabs, 'material'] : ['material'];
+  const tab = tabs.find((value) => value === chosenTab) ?? (isExterior ? 'material' : tabs[0]);
 
   return (
     <SceneSheet
       title={t('material.wall')}
-      subtitle={getSideNames(geometry)[surface.side]}
+      subtitle={takesFinish ? getFaceName(face) : undefined}
       headerActions={headerActions}
     >
-      <SegmentedControl
-        options={WALL_PROPERTIES.map((value) => ({ value, label: t(`material.${value}`) }))}
-        value={property}
-        onChange={setChosenProperty}
-      />
-      {property === 'finish' ? (
-        <MaterialPicker
-          key={property}
-          label={t('material.finish')}
-          usage="wallFinish"
-          materialId={visibleMaterialId}
-          onSelect={(id) => applyCommand((current) => setWallFinish(current, wall.id, surface.side, id))}
-        />
-      ) : (
-        <MaterialPicker
-          key={property}
-          label={t('material.material')}
-          usage="wall"
-          materialId={visibleMaterialId}
-          onSelect={(id) =>
-            applyCommand((current) => setWallMaterial(current, { wallId: wall.id }, id, surface.side))
-          }
+      {takesFinish && (
+        <SegmentedControl
+          isCompact
+          options={tabs.map((value) => ({
+            value,
+            label: t(value === 'face' && !room ? 'finishes:face.finish' : `finishes:tabs.${value}`),
+          }))}
+          value={tab}
+          onChange={setChosenTab}
         />
       )}
-      {canCopy && (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t(span.isExterior ? 'material.applyToFacades' : 'material.applyToRoom')}
-          onPress={() => applyCommand((current) => copyWallSurface(current, surface))}
-          style={styles.copyButton}
-        />
+      {tab === 'face' && <WallFaceFields face={face} />}
+      {tab === 'room' && room && <RoomWallFields room={room} />}
+      {tab === 'material' && (
+        <>
+          <MaterialPicker
+            label={t('material.material')}
+            usage="wall"
+            materialId={finishId === null ? wall.materialId : null}
+            onSelect={(materialId) => runCommand((project) => setWallMaterial(project, face, materialId))}
+          />
+          {isExterior && finishId === null && <ApplyToFacadesRows face={face} floorId={wall.floorId} />}
+        </>
       )}
     </SceneSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  copyButton: { marginTop: spacing.sm },
-});

@@ -138,10 +138,7 @@ export default {
     material: 'Material',
     buildingSystem: 'Building system',
     sideFinishes: 'Finish of each side',
-    sideFinish: 'Finish: {{sideName}}',
     outside: 'Outside',
-    roomFinish: 'Same as room',
-    exposedFinish: 'None',
     existing: 'Existing wall',
     existingDescription: 'The budget counts only its finishes',
     position: 'Position',
@@ -243,7 +240,6 @@ export default {
     changedRooms_other: 'Changes {{count}} rooms: {{names}}',
     wallMaterial: 'Apply this material to the whole floor',
     keptFinishes: 'Rooms keep their tiles and cladding',
-    facadeFinish: 'Apply to every outside wall of this floor',
     buildingSystem: 'Apply to every wall of this floor',
   },
   materials: {

@@ -4,6 +4,7 @@ import budget from './budget';
 import common from './common';
 import editor from './editor';
 import exportTexts from './export';
+import finishes from './finishes';
 import importer from './importer';
 import locks from './locks';
 import objects from './objects';
@@ -25,6 +26,7 @@ export default {
   common,
   editor,
   export: exportTexts,
+  finishes,
   importer,
   locks,
   objects,

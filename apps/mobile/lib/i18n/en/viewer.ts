@@ -72,12 +72,8 @@ export default {
   },
   material: {
     wall: 'Wall',
-    room: 'Flooring',
     roof: 'Roof',
-    finish: 'Paint or finish',
     material: 'Material',
-    applyToRoom: 'Apply to the whole room',
-    applyToFacades: 'Apply to all outside walls',
   },
   capture: {
     photoSaved: 'Photo saved to your library',

@@ -140,10 +140,7 @@ export default {
     material: 'Material',
     buildingSystem: 'Sistema constructivo',
     sideFinishes: 'Acabado de cada cara',
-    sideFinish: 'Acabado: {{sideName}}',
     outside: 'Exterior',
-    roomFinish: 'El de la estancia',
-    exposedFinish: 'Sin revestir',
     existing: 'Muro existente',
     existingDescription: 'Solo se presupuestan sus acabados',
     position: 'Posición',
@@ -245,7 +242,6 @@ export default {
     changedRooms_other: 'Cambia {{count}} estancias: {{names}}',
     wallMaterial: 'Aplicar este material a toda la planta',
     keptFinishes: 'Las estancias conservan sus revestimientos',
-    facadeFinish: 'Aplicar a todas las fachadas de esta planta',
     buildingSystem: 'Aplicar a todos los muros de esta planta',
   },
   materials: {

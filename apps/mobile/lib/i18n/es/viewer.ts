@@ -75,12 +75,8 @@ export default {
   },
   material: {
     wall: 'Muro',
-    room: 'Pavimento',
     roof: 'Cubierta',
-    finish: 'Pintura o acabado',
     material: 'Material',
-    applyToRoom: 'Aplicar a toda la estancia',
-    applyToFacades: 'Aplicar a todas las fachadas',
   },
   capture: {
     photoSaved: 'Foto guardada en tu galería',

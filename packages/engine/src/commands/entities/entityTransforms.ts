@@ -14,6 +14,7 @@ import { mapWallAxis } from '../../geometry/walls/wallAxis';
 import type { ELEMENT_COLLECTIONS, ElementKind } from '../../model/queries/elementRef';
 import type { Entity } from '../../model/queries/entities';
 import { DEFAULT_FRONT_DIRECTION } from '../../model/schemas/roofSchema';
+import type { FaceFinish } from '../../model/schemas/finishSchemas';
 
 export type ElementCollectionName = (typeof ELEMENT_COLLECTIONS)[ElementKind];
 
@@ -37,6 +38,11 @@ function transformFeatureDirection(
   return transformDirection(feature.direction ?? defaultDirection, transform);
 }
 
+function transformFaceFinish(finish: FaceFinish, transform: PlanTransform): FaceFinish {
+  const [start, end] = transformPoints([finish.start, finish.end], transform);
+  return transform.isMirrored ? { ...finish, start: end, end: start } : { ...finish, start, end };
+}
+
 const TRANSFORMED_FIELDS: {
   [Name in ElementCollectionName]: (entity: Entity<Name>, transform: PlanTransform) => Partial<Entity<Name>>;
 } = {
@@ -47,6 +53,8 @@ const TRANSFORMED_FIELDS: {
   dividers: (divider, transform) => mapWallAxis(divider, (point) => transformPoint(point, transform)),
   rooms: (room, transform) => ({
     ...transformRegion(room, transform),
+    floorAngle: transformDirection(room.floorAngle, transform),
+    faceFinishes: room.faceFinishes?.map((finish) => transformFaceFinish(finish, transform)),
     ...(transform.isMirrored && {
       lockedEdgeIndices: room.lockedEdgeIndices.map((index) => room.polygon.length - 1 - index).reverse(),
     }),

@@ -13,6 +13,7 @@ import { rejectInvalidChanges } from '../entities/validation';
 import { syncColumns } from './syncColumns';
 import { syncCurves } from './syncCurves';
 import { syncDimensions } from './syncDimensions';
+import { syncFaceFinishes } from './syncFaceFinishes';
 import { syncKneeWalls } from './syncKneeWalls';
 import { syncMountedObjects } from './syncMountedObjects';
 import { syncObjectHeights } from './syncObjectHeights';
@@ -46,6 +47,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => syncRamps(previousProject, next),
     (next) => acceptEdit(syncKneeWalls(syncRooms(next, previousProject), previousProject)),
     (next) => acceptWithinLimits(syncRoofs(next, previousProject)),
+    (next) => acceptEdit(syncFaceFinishes(previousProject, next)),
     (next) => syncMountedObjects(previousProject, next),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),

@@ -10,7 +10,12 @@ import { getFloorEntities } from '../../model/queries/entities';
 import { numberRooms } from '../../model/queries/roomNumbers';
 import { createId } from '../../model/schemas/ids';
 import type { Project } from '../../model/schemas/projectSchema';
-import { DEFAULT_FLOOR_MATERIAL_ID, DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
+import {
+  DEFAULT_FLOOR_MATERIAL_ID,
+  DEFAULT_WALL_PAINT_ID,
+  type Room,
+  roomFinishesSchema,
+} from '../../model/schemas/roomSchema';
 
 /** Detached rooms after the most recent ones are kept only if they have a name. */
 const RECENT_DETACHED_ROOM_COUNT = 50;
@@ -42,8 +47,9 @@ function createRoom(project: Project, floorId: string, region: Region, lockedSeg
     lockedEdgeIndices: findKeptLocks(region.polygon, lockedSegments),
     lockedSpanLengths: [],
     name: '',
-    floorMaterialId: source?.floorMaterialId ?? DEFAULT_FLOOR_MATERIAL_ID,
-    wallPaintId: source?.wallPaintId ?? DEFAULT_WALL_PAINT_ID,
+    floorMaterialId: DEFAULT_FLOOR_MATERIAL_ID,
+    wallPaintId: DEFAULT_WALL_PAINT_ID,
+    ...(source && roomFinishesSchema.parse(source)),
     isOutdoor: isNewRoomOutdoor(project, floorId, region, source),
   };
 }

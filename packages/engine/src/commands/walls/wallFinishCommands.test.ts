@@ -15,9 +15,10 @@ describe('setWallMaterial', () => {
     expect(walls[4]).toMatchObject({ leftFinishId: 'exposed', rightFinishId: 'exposed' });
   });
 
-  it('exposes only the given side', () => {
-    const { walls } = unwrapProject(setWallMaterial(project, { wallId: 'wall-0' }, 'limestone', 'left'));
-    expect(walls[0]).toMatchObject({ leftFinishId: 'exposed', rightFinishId: null });
+  it('exposes only the side of the given face', () => {
+    const face = { wallId: 'wall-3', side: 'left', roomId: 'room-0' } as const;
+    const { walls } = unwrapProject(setWallMaterial(project, face, 'limestone'));
+    expect(walls[3]).toMatchObject({ leftFinishId: 'exposed', rightFinishId: null });
   });
 
   it('exposes both sides of a glass facade', () => {

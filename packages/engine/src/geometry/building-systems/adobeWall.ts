@@ -109,8 +109,8 @@ function buildRoundedSolid(piece: WallPiece, profile: Region, radius: number): F
   const leftRings = ringSections.map((sections) => sections[sections.length - 1].reverse());
   return [
     ...faces,
-    createSideFace(piece.rightMaterialId, rightRings),
-    createSideFace(piece.leftMaterialId, leftRings),
+    createSideFace(piece.rightMaterialId, piece.rightTextureAxis, rightRings),
+    createSideFace(piece.leftMaterialId, piece.leftTextureAxis, leftRings),
   ];
 }
 

@@ -29,6 +29,7 @@ import { getWallPoint } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { hasVolume } from '../walls/wallGraph';
 import { getSpanAt } from '../walls/wallSpans';
+import { orientFlooring } from './flooring';
 import { getSlabOutline, isOpenToBelow } from './slabRegions';
 import { getSlabVoids } from './slabVoids';
 
@@ -42,13 +43,16 @@ const buildRoomSlab = memoizeByReference((room: Room, voids: Point[][], elevatio
   (voids.length === 0 ? [room] : subtractShapes([room], voids)).map((outline) => ({
     elementId: room.id,
     layer: 'slabs',
-    faces: createPrism({
-      outline,
-      bottom: elevation - SLAB_THICKNESS,
-      top: elevation,
-      materialId: FIXTURE_APPEARANCES.ceiling.id,
-      topMaterialId: room.isVoid ? FIXTURE_APPEARANCES.slab.id : room.floorMaterialId,
-    }),
+    faces: orientFlooring(
+      room,
+      createPrism({
+        outline,
+        bottom: elevation - SLAB_THICKNESS,
+        top: elevation,
+        materialId: FIXTURE_APPEARANCES.ceiling.id,
+        topMaterialId: room.isVoid ? FIXTURE_APPEARANCES.slab.id : room.floorMaterialId,
+      }),
+    ),
   })),
 );
 

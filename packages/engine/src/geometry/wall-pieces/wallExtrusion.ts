@@ -135,13 +135,24 @@ export function extrudeProfile(piece: WallPiece, profile: Profile, thickness: nu
     leftRings[index].reverse();
   }
   faces.push(
-    createSideFace(piece.rightMaterialId, rightRings, profile.triangles),
-    createSideFace(piece.leftMaterialId, leftRings, profile.triangles),
+    createSideFace(piece.rightMaterialId, piece.rightTextureAxis, rightRings, profile.triangles),
+    createSideFace(piece.leftMaterialId, piece.leftTextureAxis, leftRings, profile.triangles),
   );
   return faces;
 }
 
 /** Returns the face whose outline is the first of `rings` and whose holes are the others. */
-export function createSideFace(materialId: string, rings: Point3[][], triangles?: readonly number[]): Face {
-  return { materialId, vertices: rings[0], holes: rings.length > 1 ? rings.slice(1) : undefined, triangles };
+export function createSideFace(
+  materialId: string,
+  textureAxis: Point3 | undefined,
+  rings: Point3[][],
+  triangles?: readonly number[],
+): Face {
+  return {
+    materialId,
+    vertices: rings[0],
+    holes: rings.length > 1 ? rings.slice(1) : undefined,
+    triangles,
+    textureAxis,
+  };
 }

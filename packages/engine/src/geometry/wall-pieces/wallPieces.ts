@@ -2,7 +2,7 @@ import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import type { Interval } from '../../foundation/math/interval';
-import type { Region } from '../../foundation/math/point';
+import type { Point3, Region } from '../../foundation/math/point';
 import { getPolygonEdges, getRegionRings } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { intersectSegments } from '../../foundation/math/segment';
@@ -21,11 +21,16 @@ export interface WallPiece {
   height: number;
   leftMaterialId: string;
   rightMaterialId: string;
+  /** Set where the finish of the side is rotated. */
+  leftTextureAxis: Point3 | undefined;
+  rightTextureAxis: Point3 | undefined;
   /** Material of the wall's ends and of its reveals, except those of a window between two finishes. */
   edgeMaterialId: string;
   topMaterialId: string;
   bottomMaterialId: string;
 }
+
+export const ROTATED_TEXTURE_AXIS: Point3 = [0, 0, 1];
 
 /** Returns the distances of the outermost points of a wall's two cuts. */
 export function getWallExtent({ startCut, endCut }: WallGeometry): Interval {
@@ -57,6 +62,8 @@ export function createWallPiece(
     height,
     leftMaterialId,
     rightMaterialId,
+    leftTextureAxis: leftSpan.isRotated && leftSpan.finishId ? ROTATED_TEXTURE_AXIS : undefined,
+    rightTextureAxis: rightSpan.isRotated && rightSpan.finishId ? ROTATED_TEXTURE_AXIS : undefined,
     edgeMaterialId,
     topMaterialId:
       leftSpan.isExterior && rightSpan.isExterior ? edgeMaterialId : FIXTURE_APPEARANCES.wallCap.id,
@@ -92,6 +99,8 @@ function canMergePieces(a: WallPiece, b: WallPiece): boolean {
     a.height === b.height &&
     a.leftMaterialId === b.leftMaterialId &&
     a.rightMaterialId === b.rightMaterialId &&
+    a.leftTextureAxis === b.leftTextureAxis &&
+    a.rightTextureAxis === b.rightTextureAxis &&
     a.topMaterialId === b.topMaterialId
   );
 }

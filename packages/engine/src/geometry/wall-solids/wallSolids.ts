@@ -27,6 +27,7 @@ import { findBodyCurve } from '../walls/wallCurves';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { getFloorWallGraph, hasVolume } from '../walls/wallGraph';
 import { smoothChordFaces } from './smoothChordFaces';
+import { buildWallBands } from './wallBands';
 import { getWallCrossings, type WallCrossing } from './wallCrossings';
 import { getHoleProfiles } from './wallHoles';
 import { buildLedges } from './wallLedges';
@@ -108,10 +109,12 @@ const buildWallSolids = memoizeByValue(
     const appendSolid = (faces: Face[]): void =>
       (trim ? trimWallFaces(faces, wall, trim, limits.elevation) : [faces]).forEach(appendPart);
     const untrimmedGeometry = trim ? { ...geometry, wall: { ...wall, height: trim.height } } : geometry;
-    getWallPieces(untrimmedGeometry, limits, crossings).forEach((piece) => {
+    const pieces = getWallPieces(untrimmedGeometry, limits, crossings);
+    pieces.forEach((piece) => {
       buildWallPiece(piece, profiles, isDetailed).forEach(appendSolid);
       buildLedges(piece, limits.slabAbove).forEach(appendSolid);
     });
+    buildWallBands(geometry, pieces, profiles).forEach(appendSolid);
     return solids;
   },
 );

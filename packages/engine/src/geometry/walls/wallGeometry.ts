@@ -1,4 +1,6 @@
+import { isDeepEqual } from '../../foundation/caches/equality';
 import { memoizeByFloor } from '../../foundation/caches/referenceCache';
+import type { Interval } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { sumBy } from '../../foundation/math/scalar';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
@@ -82,16 +84,27 @@ function areCutsEqual(a: WallCut, b: WallCut): boolean {
   return a.left === b.left && a.center === b.center && a.right === b.right && a.joinType === b.joinType;
 }
 
+function areIntervalsEqual(a: Interval[], b: Interval[]): boolean {
+  return (
+    a.length === b.length &&
+    a.every(({ start, end }, index) => start === b[index].start && end === b[index].end)
+  );
+}
+
 function areSpansEqual(a: WallSpan[], b: WallSpan[]): boolean {
   return (
     a.length === b.length &&
-    a.every(({ end, roomId, isExterior, finishId }, index) => {
+    a.every(({ end, roomId, roomIntervals, isExterior, finishId, isRotated, wainscot, skirting }, index) => {
       const other = b[index];
       return (
         end === other.end &&
         roomId === other.roomId &&
         isExterior === other.isExterior &&
-        finishId === other.finishId
+        finishId === other.finishId &&
+        isRotated === other.isRotated &&
+        areIntervalsEqual(roomIntervals, other.roomIntervals) &&
+        isDeepEqual(wainscot, other.wainscot) &&
+        isDeepEqual(skirting, other.skirting)
       );
     })
   );

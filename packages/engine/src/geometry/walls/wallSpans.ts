@@ -1,8 +1,11 @@
+import type { Interval } from '../../foundation/math/interval';
 import { getRegionRings, isPointInPolygon } from '../../foundation/math/polygon';
 import { interpolateValue } from '../../foundation/math/scalar';
+import type { WallBand } from '../../model/schemas/finishSchemas';
 import { DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
 import { EXPOSED_FINISH_ID, type Wall } from '../../model/schemas/wallSchema';
 import { getWallUnion } from './detectRooms';
+import { findFaceFinish } from './faceFinishes';
 import { getSideSign, getWallPoint, type WallSide } from './wallAxis';
 import { findFaceContacts } from './wallFaces';
 import { searchWallBodies, type WallBody, type WallGraph } from './wallGraph';
@@ -14,10 +17,16 @@ export interface WallSpan {
   start: number;
   end: number;
   roomId: string | null;
+  /** The parts of the span at which its room touches the face. */
+  roomIntervals: Interval[];
   /** True if the span faces the outside, an outdoor room or a room that is open to the outside. */
   isExterior: boolean;
   /** The paint or cladding, or null where the wall's own material is exposed. */
   finishId: string | null;
+  /** True if the boards or tiles of the finish and of the wainscot are turned by 90°. */
+  isRotated: boolean;
+  wainscot: WallBand | null;
+  skirting: WallBand | null;
 }
 
 interface RoomContact {
@@ -54,6 +63,7 @@ export function findRoomContacts(
   return contactsByBody;
 }
 
+/** A face takes its own finish, or else that of the wall's side, or else that of its room. A void takes none. */
 function createSpan(
   wall: Wall,
   side: WallSide,
@@ -61,14 +71,23 @@ function createSpan(
   end: number,
   contact: RoomContact | null,
 ): WallSpan {
+  const room = contact?.room;
+  const roomIntervals = contact ? [{ start: contact.start, end: contact.end }] : [];
+  const face = room?.faceFinishes && findFaceFinish(room.faceFinishes, { ...roomIntervals[0], wall, side });
   const sideFinishId = side === 'left' ? wall.leftFinishId : wall.rightFinishId;
-  const finishId = sideFinishId ?? contact?.room.wallPaintId ?? DEFAULT_WALL_PAINT_ID;
+  const finishId = face?.finishId ?? sideFinishId ?? room?.wallPaintId ?? DEFAULT_WALL_PAINT_ID;
+  const wainscot = face?.wainscot === undefined ? room?.wainscot : face.wainscot;
+  const isVoid = room?.isVoid === true;
   return {
     start,
     end,
-    roomId: contact?.room.id ?? null,
+    roomId: room?.id ?? null,
+    roomIntervals,
     isExterior: contact?.isExterior ?? true,
-    finishId: finishId === EXPOSED_FINISH_ID ? null : finishId,
+    finishId: isVoid || finishId === EXPOSED_FINISH_ID ? null : finishId,
+    isRotated: face?.isRotated ?? room?.isWallFinishRotated ?? false,
+    wainscot: isVoid ? null : (wainscot ?? null),
+    skirting: isVoid ? null : (room?.skirting ?? null),
   };
 }
 
@@ -126,6 +145,7 @@ export function createSideSpans(
         spans.push(createSpan(wall, side, 0, end, contact));
       } else if (previousSpan.roomId === room.id) {
         previousSpan.end = end;
+        previousSpan.roomIntervals.push({ start, end });
       } else {
         previousSpan.end = (previousEnd + start) / 2;
         spans.push(createSpan(wall, side, previousSpan.end, end, contact));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, nameSchema, polygonSchema } from './fieldSchemas';
+import { faceFinishSchema, wallBandSchema } from './finishSchemas';
 
 export const DEFAULT_FLOOR_MATERIAL_ID = 'oak-boards';
 export const DEFAULT_WALL_PAINT_ID = 'paint-white';
@@ -20,6 +21,20 @@ export const ROOM_TYPES = [
 ] as const;
 export type RoomType = (typeof ROOM_TYPES)[number];
 
+/** The fields that both parts of a divided room keep. */
+export const roomFinishesSchema = z.object({
+  floorMaterialId: idSchema,
+  /** Direction of the flooring's boards or tiles, in degrees from +x. */
+  floorAngle: z.number().optional(),
+  wallPaintId: idSchema,
+  /** Turns the boards or tiles of the walls by 90°. */
+  isWallFinishRotated: z.boolean().optional(),
+  wainscot: wallBandSchema.optional(),
+  skirting: wallBandSchema.optional(),
+  faceFinishes: z.array(faceFinishSchema).optional(),
+});
+export type RoomFinishes = z.infer<typeof roomFinishesSchema>;
+
 export const roomSchema = z.object({
   id: idSchema,
   floorId: idSchema,
@@ -35,8 +50,7 @@ export const roomSchema = z.object({
   /** Distinguishes the default names of the unnamed rooms of one type. */
   number: z.int().positive().optional(),
   templateType: z.enum(ROOM_TYPES).nullish(),
-  floorMaterialId: idSchema,
-  wallPaintId: idSchema,
+  ...roomFinishesSchema.shape,
   isOutdoor: z.boolean().default(false),
   /** A space that walls enclose but nobody uses, such as a duct. It has no flooring and needs no access. */
   isVoid: z.boolean().optional(),

@@ -6,15 +6,17 @@ import { ListRow } from '@/components/ui';
 
 import { useRunUndoableCommand } from '../useRunUndoableCommand';
 
-interface ApplyToFloorRowProps {
+interface ApplyToAllRowProps {
   /** Names what `command` applies. */
   title: string;
   /** Names what `command` changes or keeps. */
   subtitle?: string;
   command: Command;
+  /** The confirmation. The default says that it was applied to the whole floor. */
+  message?: string;
 }
 
-export function ApplyToFloorRow({ title, subtitle, command }: ApplyToFloorRowProps): ReactNode {
+export function ApplyToAllRow({ title, subtitle, command, message }: ApplyToAllRowProps): ReactNode {
   const { t } = useTranslation('editor');
   const runUndoableCommand = useRunUndoableCommand();
   return (
@@ -24,7 +26,7 @@ export function ApplyToFloorRow({ title, subtitle, command }: ApplyToFloorRowPro
       title={title}
       subtitle={subtitle}
       trailing={null}
-      onPress={() => runUndoableCommand(command, t('materials.appliedToFloor'))}
+      onPress={() => runUndoableCommand(command, message ?? t('materials.appliedToFloor'))}
     />
   );
 }

@@ -1,10 +1,17 @@
-import { copyRoomFinish, findFinishTargets, type Room, type RoomFinishKey, updateRoom } from '@atrio/engine';
+import {
+  copyRoomFinish,
+  findFinishTargets,
+  isWallPaintVisible,
+  type Room,
+  type RoomFinishKey,
+  updateRoom,
+} from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProject } from '@/lib/hooks';
 
-import { ApplyToFloorRow } from '../materials/ApplyToFloorRow';
+import { ApplyToAllRow } from '../materials/ApplyToAllRow';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { useRoomName } from '../useElementNames';
 import { useRunCommand } from '../useRunCommand';
@@ -18,7 +25,9 @@ export function RoomFinishPicker({ room, finishKey }: { room: Room; finishKey: R
   const { t } = useTranslation('editor');
   const runCommand = useRunCommand();
   const getRoomName = useRoomName();
-  const targetRooms = findFinishTargets(useProject(), room, finishKey);
+  const currentProject = useProject();
+  const targetRooms = findFinishTargets(currentProject, room, finishKey);
+  const isVisible = finishKey !== 'wallPaintId' || isWallPaintVisible(currentProject, room);
   const { usage, textKey } = FINISHES[finishKey];
 
   return (
@@ -26,13 +35,13 @@ export function RoomFinishPicker({ room, finishKey }: { room: Room; finishKey: R
       <MaterialPicker
         label={t(`room.${textKey}`)}
         usage={usage}
-        materialId={room[finishKey]}
+        materialId={isVisible ? room[finishKey] : null}
         onSelect={(materialId) =>
           runCommand((project) => updateRoom(project, room.id, { [finishKey]: materialId }))
         }
       />
-      {targetRooms.length > 0 && (
-        <ApplyToFloorRow
+      {isVisible && targetRooms.length > 0 && (
+        <ApplyToAllRow
           title={t(`applyToFloor.${textKey}`)}
           subtitle={t('applyToFloor.changedRooms', {
             count: targetRooms.length,

@@ -1,0 +1,183 @@
+import { groupItems } from '../../foundation/math/collections';
+import {
+  getIntervalLength,
+  intersectIntervals,
+  type Interval,
+  subtractIntervals,
+} from '../../foundation/math/interval';
+import { roundCoordinate, sumBy } from '../../foundation/math/scalar';
+import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeight';
+import { getOpeningInterval, getWallOpenings } from '../../geometry/openings/openingQueries';
+import {
+  type FaceSpan,
+  getFaceIntervals,
+  getFreeEndWidth,
+  getWallSpans,
+} from '../../geometry/walls/faceSpans';
+import { findPierBack, getPierIntervals, hasPiers } from '../../geometry/walls/piers';
+import { getSideSign, getWallPoint } from '../../geometry/walls/wallAxis';
+import type { WallGeometry } from '../../geometry/walls/wallGeometry';
+import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
+import { getFloor } from '../../model/queries/floorQueries';
+import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { BomGroupId } from './bomGroups';
+import { getBudgetItem, getConstructionItem } from './budgetItems';
+import { createTerms, type Measurement, type Term } from './measurement';
+
+/** The part of a span that one material covers. */
+interface FinishArea extends FaceSpan {
+  materialId: string;
+  heights: Interval;
+}
+
+type Arithmetic = Pick<Measurement, 'terms' | 'sideCount'>;
+
+/** The ceiling of a face is sampled this far in front of it, in meters. */
+const CEILING_SAMPLE_OFFSET = 0.01;
+
+/** Returns a subtracted term for the part of each opening of a wall that lies within `distances` and `heights`. */
+function getOpeningTerms(
+  project: Project,
+  { wall, length }: WallGeometry,
+  heights: Interval,
+  distances: Interval = { start: 0, end: length },
+): Term[] {
+  return getWallOpenings(project, wall.id)
+    .map((opening) =>
+      [
+        intersectIntervals(getOpeningInterval(opening), distances),
+        intersectIntervals({ start: opening.sill, end: opening.sill + opening.height }, heights),
+      ].map((interval) => roundCoordinate(getIntervalLength(interval))),
+    )
+    .filter(([width, height]) => width > 0 && height > 0)
+    .map((operands) => ({ operands, isSubtracted: true }));
+}
+
+/** Returns the area of one side of `run` within `heights`, along its center line and net of its openings. */
+export function getNetAreaTerms(project: Project, run: WallGeometry[], heights: Interval): Term[] {
+  return [
+    { operands: [sumBy(run, ({ length }) => length), roundCoordinate(getIntervalLength(heights))] },
+    ...run.flatMap((geometry) => getOpeningTerms(project, geometry, heights)),
+  ];
+}
+
+function getFinishAreas(faceSpan: FaceSpan): FinishArea[] {
+  const { finishId, wainscot } = faceSpan.span;
+  const { height } = faceSpan.geometry.wall;
+  const wainscotHeight = Math.min(wainscot?.height ?? 0, height);
+  const areas: FinishArea[] = [];
+  if (wainscot)
+    areas.push({ ...faceSpan, materialId: wainscot.materialId, heights: { start: 0, end: wainscotHeight } });
+  if (finishId !== null)
+    areas.push({ ...faceSpan, materialId: finishId, heights: { start: wainscotHeight, end: height } });
+  return areas;
+}
+
+function getHiddenIntervals(project: Project, { geometry: { wall }, side }: FaceSpan): Interval[] {
+  return getPierIntervals(project, wall).filter(
+    (interval) => interval.side === side && interval.coveringWall.height >= wall.height,
+  );
+}
+
+/** Returns the painted length of a span: a pier's front and free ends, or the parts of a wall that no pier hides. */
+function getPaintedLength(project: Project, faceSpan: FaceSpan): number {
+  const { geometry, side, span } = faceSpan;
+  const { wall, startCut, endCut } = geometry;
+  if (!hasPiers(getFloorWallGraph(project, wall.floorId))) return getIntervalLength(span);
+  const pierBack = findPierBack(project, wall);
+  if (!pierBack)
+    return sumBy(subtractIntervals(span, getHiddenIntervals(project, faceSpan)), getIntervalLength);
+  if (side === pierBack.side) return 0;
+  const freeEnds = span.start === 0 ? [startCut, endCut].filter(({ joinType }) => joinType === 'free') : [];
+  return getIntervalLength(span) + freeEnds.length * wall.thickness;
+}
+
+/** Paint is the net area of its wall, times the share of the wall's length that it covers. */
+function measurePaint(project: Project, run: WallGeometry[], areas: FinishArea[]): Arithmetic {
+  const paintedLength = sumBy(areas, (area) => getPaintedLength(project, area));
+  return {
+    terms: getNetAreaTerms(project, run, areas[0].heights),
+    sideCount: roundCoordinate(paintedLength / sumBy(run, ({ length }) => length)),
+  };
+}
+
+/** Returns the visible parts of a span, lengthened by the free ends of its wall. */
+function getMeasuredIntervals(project: Project, faceSpan: FaceSpan): Interval[] {
+  const endWidth = getFreeEndWidth(faceSpan);
+  return getFaceIntervals(faceSpan).flatMap(({ start, end, startJoinType, endJoinType }) =>
+    subtractIntervals(
+      {
+        start: startJoinType === 'free' ? start - endWidth : start,
+        end: endJoinType === 'free' ? end + endWidth : end,
+      },
+      getHiddenIntervals(project, faceSpan),
+    ),
+  );
+}
+
+/** A room of one story has at most the ceiling height that its floor states, with or without a floor above. */
+function getCeilingHeight(project: Project, { geometry, side, span }: FaceSpan, distances: Interval): number {
+  if (span.isExterior) return Infinity;
+  const { wall } = geometry;
+  const leftOffset = getSideSign(side) * (wall.thickness / 2 + CEILING_SAMPLE_OFFSET);
+  const point = getWallPoint(wall, (distances.start + distances.end) / 2, leftOffset);
+  const modelHeight = getCeilingHeightAt(project, wall.floorId, point);
+  const floor = getFloor(project, wall.floorId);
+  return modelHeight > floor.height ? modelHeight : Math.min(modelHeight, floor.height - SLAB_THICKNESS);
+}
+
+/** Tiles, panels and wallpaper are measured on the face, up to their height or the ceiling. */
+function measureCladding(project: Project, areas: FinishArea[]): Arithmetic {
+  const parts = areas.flatMap((area) =>
+    getMeasuredIntervals(project, area).map((distances) => {
+      const room = { start: 0, end: getCeilingHeight(project, area, distances) };
+      return { geometry: area.geometry, distances, heights: intersectIntervals(area.heights, room) };
+    }),
+  );
+  const partsByHeight = groupItems(parts, ({ heights }) => roundCoordinate(getIntervalLength(heights)));
+  const grossTerms = Array.from(partsByHeight, ([height, equalParts]) => ({
+    operands: [sumBy(equalParts, ({ distances }) => getIntervalLength(distances)), Math.max(height, 0)],
+  }));
+  const openingTerms = parts.flatMap(({ geometry, heights, distances }) =>
+    getOpeningTerms(project, geometry, heights, distances),
+  );
+  return { terms: [...grossTerms, ...openingTerms] };
+}
+
+/** Returns the length of the skirting of a span, which stops at the openings that reach down to it. */
+function getSkirtingLength(project: Project, faceSpan: FaceSpan): number {
+  const { skirting } = faceSpan.span;
+  if (!skirting) return 0;
+  const gaps = getWallOpenings(project, faceSpan.geometry.wall.id)
+    .filter(({ sill }) => sill < skirting.height)
+    .map(getOpeningInterval);
+  const boards = getMeasuredIntervals(project, faceSpan).flatMap((part) => subtractIntervals(part, gaps));
+  return sumBy(boards, getIntervalLength);
+}
+
+/** Measures the paint, cladding and skirting of a straight wall, or of the chords of a curve as one wall. */
+export function measureWallFinishes(
+  project: Project,
+  run: WallGeometry[],
+  exteriorGroupId: BomGroupId,
+): Measurement[] {
+  const { id, floorId } = run[0].wall;
+  const source = { element: { kind: 'wall', id }, floorId } as const;
+  const getGroupId = ({ span }: FaceSpan): BomGroupId => (span.isExterior ? exteriorGroupId : 'finishes');
+  const faceSpans = run.flatMap(getWallSpans);
+  const areaGroups = groupItems(
+    faceSpans.flatMap(getFinishAreas),
+    (area) => `${getGroupId(area)} ${area.heights.start} ${area.heights.end} ${area.materialId}`,
+  );
+  const measurements = Array.from(areaGroups.values(), (areas): Measurement => {
+    const item = getBudgetItem('material', areas[0].materialId);
+    const arithmetic =
+      item.unit === 'l' ? measurePaint(project, run, areas) : measureCladding(project, areas);
+    return { ...source, ...arithmetic, groupId: getGroupId(areas[0]), item };
+  });
+  const skirtingLength = sumBy(faceSpans, (faceSpan) => getSkirtingLength(project, faceSpan));
+  if (skirtingLength === 0) return measurements;
+  const skirting = { item: getConstructionItem('skirting'), terms: createTerms(skirtingLength) };
+  return [...measurements, { ...source, ...skirting, groupId: 'finishes' }];
+}
