@@ -1,4 +1,5 @@
 import {
+  addPlot,
   addRoof,
   addTerrainFeature,
   coverFloor,
@@ -6,6 +7,7 @@ import {
   type Project,
   type RoofChanges,
   type RoofInput,
+  setPlotSetback,
   syncRooms,
   type TerrainFeatureInput,
 } from '@atrio/engine';
@@ -38,6 +40,15 @@ export function addRoofs(project: Project, ...inputs: Omit<RoofInput, 'floorId'>
 
 export function addTerrainFeatures(project: Project, ...inputs: TerrainFeatureInput[]): Project {
   return inputs.reduce((current, input) => unwrapProject(addTerrainFeature(current, input)), project);
+}
+
+/** `setbacks` are in the order of the sides. */
+export function addPlotWithSetbacks(project: Project, polygon: Point[], setbacks: number[] = []): Project {
+  return setbacks.reduce(
+    (current, setback, index) =>
+      unwrapProject(setPlotSetback(current, current.plots[project.plots.length].id, setback, index)),
+    unwrapProject(addPlot(project, polygon)),
+  );
 }
 
 export function buildRoofedHouse(outline: Point[], fields: RoofChanges = {}): Project {

@@ -1,5 +1,6 @@
 import {
   MAX_COORDINATE,
+  MAX_SETBACK,
   MAX_WALL_THICKNESS,
   MIN_FLOOR_HEIGHT,
   MIN_WALL_LENGTH,
@@ -41,6 +42,7 @@ export const LENGTH_RANGES = {
   roofBaseHeight: { min: 0.1, max: 50, typical: [0.3, 7] },
   terrainHeight: { min: -100, max: 100, typical: [-9, 9] },
   slopeFall: { min: 0, max: 200, typical: [0.1, 30] },
+  setback: { min: 0, max: MAX_SETBACK, typical: [0.5, 25] },
   siteLength: { min: 0.5, max: 2000, typical: [2, 190] },
   objectElevation: { min: -100, max: 200, typical: [-4, 4] },
   calibrationDistance: { min: 0.01, max: 1000, typical: [0.5, 50] },

@@ -179,6 +179,7 @@ export {
   getFloor,
   getGroundFloor,
   getSortedFloors,
+  showsSite,
 } from './model/queries/floorQueries';
 export { numberRooms } from './model/queries/roomNumbers';
 export { getRoomUsages, isUsableIndoorRoom } from './model/queries/roomUsage';
@@ -234,6 +235,7 @@ export {
   type Stair,
   type StairShape,
 } from './model/schemas/stairSchema';
+export { MAX_SETBACK, type Plot } from './model/schemas/plotSchema';
 export { TERRAIN_KINDS, type TerrainFeature, type TerrainKind } from './model/schemas/terrainFeatureSchema';
 export {
   MAX_IMAGE_BASE64_LENGTH,
@@ -386,6 +388,10 @@ export {
   type SiteFields,
 } from './geometry/sun/siteTime';
 export { computeSunPosition, getSunDirection, type SunPosition } from './geometry/sun/sunPosition';
+export { getBoundaryClearances } from './geometry/plots/boundaryClearances';
+export { getPlotCoverage } from './geometry/plots/plotBuildings';
+export { getBuildableRegions, getPlotSides } from './geometry/plots/plotGeometry';
+export { createPlotSolids } from './geometry/plots/plotSolids';
 export { getEarthworks } from './geometry/terrain/earthworks';
 export { getFeatureCenter, getFeatureSurface } from './geometry/terrain/featureSurface';
 export { getPavingSlope } from './geometry/terrain/pavingSlope';
@@ -518,6 +524,7 @@ export { addStair, reshapeStair, updateStair, type StairInput } from './commands
 export { acceptCommand, type Command, type CommandResult } from './commands/synchronization/defineCommand';
 export { syncRooms, syncRoomsInSteps } from './commands/synchronization/syncRooms';
 export { rejectInvalidArc } from './commands/synchronization/curveWriters';
+export { addPlot, setPlotOutline, setPlotSetback, setPlotSideLength } from './commands/plots/plotCommands';
 export { resizeSlope, setSlopeGradient, setSlopeHeightAtBuilding } from './commands/terrain/slopeCommands';
 export {
   addTerrainFeature,

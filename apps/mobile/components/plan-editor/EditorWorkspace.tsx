@@ -20,6 +20,7 @@ import { useToolSession } from './canvas/useToolSession';
 import { useViewport } from './canvas/useViewport';
 import { useVisibleRect } from './canvas/useVisibleRect';
 import { EmptyFloorCard } from './floors/EmptyFloorCard';
+import { NorthArrow } from './site/NorthArrow';
 import { CanvasControls } from './toolbar/CanvasControls';
 import { ToolHint } from './toolbar/ToolHint';
 import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
@@ -144,22 +145,25 @@ export function EditorWorkspace({
       {primitives.length === 0 && !traceImage?.isVisible && (
         <EmptyFloorCard floorId={floorId} coveredInsets={coveredInsets} />
       )}
-      {hasChips && (
-        <View style={[styles.topControls, { right: coveredInsets.right }]}>
+      <View style={[styles.topControls, { right: coveredInsets.right }]}>
+        {hasChips && (
           <CanvasChips
             isTemplate={isTemplate}
             hasNoticeRow={hasNoticeRow}
             optionsWidth={hasOptionsOnTop ? getOptionsWidth(window, optionsKind) : 0}
           />
-          {traceImage && (
-            <TraceCanvasControl
-              traceImage={traceImage}
-              hasFailed={traceBitmap.hasFailed}
-              onRetry={traceBitmap.reload}
-            />
-          )}
-        </View>
-      )}
+        )}
+        {hasChips && traceImage && (
+          <TraceCanvasControl
+            traceImage={traceImage}
+            hasFailed={traceBitmap.hasFailed}
+            onRetry={traceBitmap.reload}
+          />
+        )}
+        {(project.plots.length > 0 || toolId === 'terrain') && !hasOptionsOnTop && (
+          <NorthArrow northAngle={project.northAngle} />
+        )}
+      </View>
       <View
         style={[styles.bottomControls, styles[hasOptionsOnTop ? 'optionsOnTop' : windowClass], coveredInsets]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}

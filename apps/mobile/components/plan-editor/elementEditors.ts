@@ -7,6 +7,7 @@ import { noteManipulator } from '@/lib/editor-tools/measure/noteManipulator';
 import { objectManipulator } from '@/lib/editor-tools/objects/objectManipulator';
 import { openingManipulator } from '@/lib/editor-tools/openings/openingManipulator';
 import { roomManipulator } from '@/lib/editor-tools/rooms/roomManipulator';
+import { plotManipulator } from '@/lib/editor-tools/site/plotManipulator';
 import { roofManipulator, terrainManipulator } from '@/lib/editor-tools/site/siteManipulators';
 import {
   elevatorManipulator,
@@ -22,6 +23,7 @@ import type { ElementPropertiesProps } from './editorProps';
 import { ObjectProperties } from './objects/ObjectProperties';
 import { OpeningProperties } from './openings/OpeningProperties';
 import { RoomProperties } from './rooms/RoomProperties';
+import { PlotProperties } from './site/PlotProperties';
 import { RoofProperties } from './site/RoofProperties';
 import { TerrainProperties } from './site/TerrainProperties';
 import { ElevatorProperties } from './structures/ElevatorProperties';
@@ -46,6 +48,7 @@ export const ELEMENT_EDITORS: Record<ElementKind, ElementEditor> = {
   elevator: { manipulator: elevatorManipulator, Properties: ElevatorProperties },
   roof: { manipulator: roofManipulator, Properties: RoofProperties },
   terrainFeature: { manipulator: terrainManipulator, Properties: TerrainProperties },
+  plot: { manipulator: plotManipulator, Properties: PlotProperties },
   object: { manipulator: objectManipulator, Properties: ObjectProperties },
   note: { manipulator: noteManipulator, Properties: NoteProperties },
   dimension: { manipulator: dimensionManipulator, Properties: DimensionProperties },

@@ -40,7 +40,7 @@ export function selectOverviewFloor(project: Project): Floor {
 
 /** Returns `project` without the roofs and the terrain, unless it has no walls to show instead. */
 export function removeHiddenElements(project: Project): Project {
-  return project.walls.length > 0 ? { ...project, roofs: [], terrainFeatures: [] } : project;
+  return project.walls.length > 0 ? { ...project, roofs: [], terrainFeatures: [], plots: [] } : project;
 }
 
 /** Returns a plan without dimensions whose labels are legible in `frame`, or null if there is nothing to show. */

@@ -15,6 +15,7 @@ export const EDITOR_NAMESPACES = [
   'editor',
   'structures',
   'site',
+  'plot',
   'objects',
   'importer',
   'walls',

@@ -61,6 +61,7 @@ export function getSiteBounds(project: Project, floorId: string): Bounds {
     ...getFloorEntities(project.objects, floorId).flatMap(getObjectOutline),
     ...getFloorEntities(project.ramps, floorId).flatMap((ramp) => ramp.path),
     ...project.terrainFeatures.flatMap((feature) => feature.polygon),
+    ...project.plots.flatMap((plot) => plot.polygon),
   ];
   return points.length > 0 ? getBounds(points) : DEFAULT_BOUNDS;
 }

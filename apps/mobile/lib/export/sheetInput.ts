@@ -36,6 +36,7 @@ function createSheetLabels({ project, language }: ExportSource): SheetLabels {
         }),
       ),
     getSectionTitle: (letter) => t('sheets.section', { letter }),
+    getPlotCaption: (values) => t('sheets.plotCaption', values),
     sitePlan: t('sheets.sitePlan'),
     wallTop: t('sheets.wallTop'),
     roofTop: t('sheets.roofTop'),

@@ -27,6 +27,7 @@ const DEFAULT_VALUES = new Map<string, unknown>([
   ['lockedEdgeIndices', []],
   ['lockedSpanLengths', []],
   ['notes', []],
+  ['plots', []],
   ['leftFinishId', null],
   ['rightFinishId', null],
   ['hingeSide', 'start'],

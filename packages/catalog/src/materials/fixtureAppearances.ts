@@ -37,5 +37,6 @@ export const FIXTURE_APPEARANCES = {
   greenGlass: defineAppearance('green-glass', '#2A9A5C', COLORED_GLASS),
   amberGlass: defineAppearance('amber-glass', '#F0B02E', COLORED_GLASS),
   /** Drawn for a material or catalog id that this version does not define. */
+  surveyMarker: defineAppearance('survey-marker', '#E4572E'),
   placeholder: defineAppearance('placeholder', '#C4B5D6'),
 } satisfies Record<string, Appearance>;

@@ -44,6 +44,7 @@ const COLOR_INDICES: Record<Layer, number> = {
   roofs: 1,
   drainage: 161,
   terrain: 62,
+  plot: 214,
   objects: 211,
   hatching: 251,
   dimensions: 3,

@@ -13,6 +13,7 @@ import {
   getFurnitureBounds,
 } from './symbols/objectSymbols';
 import { drawOpenings, getDoorBounds } from './symbols/openingSymbols';
+import { drawPlots } from './symbols/plotSymbols';
 import { drawRamps } from './symbols/rampSymbols';
 import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
 import { drawStairs } from './symbols/stairSymbols';
@@ -91,6 +92,10 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
   },
   terrainFeature: {
     drawSymbols: (project, floorId, options) => ({ terrain: drawTerrain(project, floorId, options) }),
+    getLabelObstacles: null,
+  },
+  plot: {
+    drawSymbols: (project, floorId, options) => ({ terrain: drawPlots(project, floorId, options) }),
     getLabelObstacles: null,
   },
   object: {

@@ -23,6 +23,7 @@ export const PRINT_PALETTE: Palette = {
     ...createMonochromePalette(PALETTES.standard, INK).layerColors,
     objects: LIGHT_INK,
     terrain: LIGHT_INK,
+    plot: INK,
     hatching: HATCH_INK,
   },
 };

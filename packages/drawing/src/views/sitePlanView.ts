@@ -25,14 +25,16 @@ import {
 import { LabelLayout } from '../plan/labelLayout';
 import type { SymbolOptions } from '../plan/planOptions';
 import { drawObjects } from '../plan/symbols/objectSymbols';
+import { drawPlots } from '../plan/symbols/plotSymbols';
 import { drawRamps } from '../plan/symbols/rampSymbols';
 import { drawRoofPlan } from '../plan/symbols/roofSymbols';
 import { drawStairs } from '../plan/symbols/stairSymbols';
 import { drawTerrain } from '../plan/symbols/terrainSymbols';
-import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
+import type { DimensionPrimitive, PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import type { Building } from './building';
 import { drawOverallDimensions, getAnnotatedCorners, getDimensionedBox } from './planAnnotations';
+import { drawPlotCaptions, drawPlotDimensions, getPlotAnnotationExtent } from './plotAnnotations';
 import { drawSectionMarks } from './sectionMarks';
 import type { DrawingInput, View } from './view';
 
@@ -109,16 +111,27 @@ function drawGround(project: Project, options: SymbolOptions): Primitive[] {
   );
 }
 
+function drawSiteDimensions(
+  project: Project,
+  building: Building | null,
+  options: SymbolOptions,
+): DimensionPrimitive[] {
+  return drawPlotDimensions(project, options).concat(
+    building ? drawOverallDimensions(building, options) : [],
+  );
+}
+
 function* drawSitePlan(input: DrawingInput, building: Building | null, textSize: number): Task<Primitive[]> {
   const { project, displayFormat } = input;
   const options = { displayFormat, textSize };
-  const dimensions = building ? drawOverallDimensions(building, options) : [];
+  const dimensions = drawSiteDimensions(project, building, options);
+  const captions = drawPlotCaptions(input, textSize);
   const sectionMarks = building
     ? drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize)
     : [];
   const layout = new LabelLayout();
   sectionMarks
-    .concat(dimensions)
+    .concat(dimensions, captions)
     .flatMap((annotation) => getPrimitiveBounds([annotation]) ?? [])
     .forEach((bounds) => layout.reserveBounds(bounds));
   const isPlaced = (primitive: Primitive): boolean =>
@@ -145,8 +158,9 @@ function* drawSitePlan(input: DrawingInput, building: Building | null, textSize:
     yield (index + 1) / (floors.length + 1);
   }
   const terrain = drawGround(project, options).filter(isPlaced);
+  const plots = drawPlots(project, getGroundFloor(project).id, options);
   const rooftopPieces = building ? drawRooftopPieces(project, building, roofCover, options) : [];
-  return terrain.concat(primitives, rooftopPieces, sectionMarks);
+  return terrain.concat(plots, primitives, rooftopPieces, sectionMarks, captions);
 }
 
 /** Returns the view from above of the roofs, the terrain and the garden, whose elements lie within `projectBounds`. */
@@ -163,10 +177,10 @@ export function createSitePlanView(
     getBounds: (textSize) =>
       getBounds([
         ...getBoundsCorners(expandBounds(siteBounds, LABEL_MARGIN * textSize)),
+        ...getPlotAnnotationExtent(project, textSize),
         ...(building ? getAnnotatedCorners(project, building, textSize) : []),
       ]),
-    drawDimensions: (textSize) =>
-      building ? drawOverallDimensions(building, { displayFormat, textSize }) : [],
+    drawDimensions: (textSize) => drawSiteDimensions(project, building, { displayFormat, textSize }),
     draw: (textSize) => drawSitePlan(input, building, textSize),
   };
 }

@@ -10,6 +10,7 @@ export interface ViewLabels {
   /** `direction` is the plan direction that the facade faces, in degrees from +x. */
   getElevationTitle(direction: number): string;
   getSectionTitle(letter: string): string;
+  getPlotCaption(values: Record<'area' | 'builtArea' | 'coverage', string>): string;
   sitePlan: string;
   wallTop: string;
   roofTop: string;

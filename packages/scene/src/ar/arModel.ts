@@ -44,7 +44,7 @@ function removeTerrain(project: Project): Project {
     ...object,
     z: object.z - getBaseHeight(project, object),
   }));
-  return { ...project, objects, terrainFeatures: [] };
+  return { ...project, objects, terrainFeatures: [], plots: [] };
 }
 
 function getTriangleCount({ indices }: PlacedPart): number {

@@ -44,7 +44,7 @@ function getStructurePoints(project: Project, floorId: string): Point[] {
 }
 
 function getFloorCorners(project: Project, floorId: string): Point[] {
-  const bounds = getProjectBounds({ ...project, terrainFeatures: [] }, floorId);
+  const bounds = getProjectBounds({ ...project, terrainFeatures: [], plots: [] }, floorId);
   return bounds ? getBoundsCorners(bounds) : [];
 }
 

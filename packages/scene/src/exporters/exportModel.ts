@@ -2,6 +2,7 @@ import type { Language } from '@atrio/catalog';
 import {
   type CompleteStep,
   completeTask,
+  createPlotSolids,
   createSubtask,
   type Face,
   type Floor,
@@ -194,7 +195,10 @@ export async function buildExportGroups(
     groups.push({ name: getFloorName?.(floor) ?? `floor ${floor.index}`, nodes });
   }
   if (includesTerrain) {
-    const nodes = await builder.buildLayerNodes([getTerrainSolid(project)], createGroupTask());
+    const nodes = await builder.buildLayerNodes(
+      [getTerrainSolid(project), ...createPlotSolids(project)],
+      createGroupTask(),
+    );
     groups.push({ name: 'site', nodes });
   }
 

@@ -1,4 +1,5 @@
 import {
+  createPlotSolids,
   expandBounds,
   type Face,
   getBoundsCorners,
@@ -42,4 +43,8 @@ function createLawn(project: Project, terrain: Solid): Solid {
 export function buildGroundParts(project: Project): MeshPart[] {
   const terrain = getTerrainSolid(project);
   return createSolidParts(buildSolidMeshes([terrain, createLawn(project, terrain)]), 'terrain', null);
+}
+
+export function buildPlotParts(project: Project): MeshPart[] {
+  return createSolidParts(buildSolidMeshes(createPlotSolids(project)), 'terrain', null);
 }

@@ -19,7 +19,7 @@ import { loadSurfaceStyle, type SurfaceStyle } from '../materials/surfaceStyle';
 import { createCeilingSolids } from '../meshes/ceilings';
 import { buildFloorParts, createSolidParts } from '../meshes/floorMeshes';
 import { getPartBounds } from '../meshes/geometryBounds';
-import { buildGroundParts } from '../meshes/groundMeshes';
+import { buildGroundParts, buildPlotParts } from '../meshes/groundMeshes';
 import type { MeshPart } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { type ArchitectureModels, loadArchitectureModels } from '../objects/architectureModels';
@@ -109,7 +109,11 @@ export async function buildSceneModel(
     createSubtask(completeStep, STAGE_ENDS.solids, STAGE_ENDS.building),
     cache,
   );
-  const groundParts = cache.getValue('ground', getTerrainSolid(project), () => buildGroundParts(project));
+  const terrain = getTerrainSolid(project);
+  const groundParts = [
+    ...cache.getValue('ground', terrain, () => buildGroundParts(project)),
+    ...cache.getValue('plots', [terrain, project.plots], () => buildPlotParts(project)),
+  ];
   const completeObjectStep = createSubtask(completeStep, STAGE_ENDS.building, STAGE_ENDS.objects);
   const objectParts = await buildObjectParts(project, project.objects, assets, completeObjectStep, cache);
 

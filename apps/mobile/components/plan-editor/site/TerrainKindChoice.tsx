@@ -1,8 +1,8 @@
-import type { TerrainKind } from '@atrio/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PictureChoice } from '@/components/ui';
+import type { SiteKind } from '@/lib/editor-tools/site/terrainTool';
 
 import { PolygonPicture } from '../pictures/PolygonPicture';
 import { createTerrainPicture } from './terrainPicture';
@@ -13,7 +13,7 @@ interface TerrainKindChoiceProps<Kind> {
   onChange: (kind: Kind) => void;
 }
 
-export function TerrainKindChoice<Kind extends TerrainKind>({
+export function TerrainKindChoice<Kind extends SiteKind>({
   kinds,
   kind,
   onChange,

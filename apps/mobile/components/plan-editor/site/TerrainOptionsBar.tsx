@@ -1,7 +1,6 @@
-import { TERRAIN_KINDS } from '@atrio/engine';
 import type { ReactElement } from 'react';
 
-import type { TerrainToolOptions } from '@/lib/editor-tools/site/terrainTool';
+import { SITE_KINDS, type TerrainToolOptions } from '@/lib/editor-tools/site/terrainTool';
 
 import type { ToolOptionsProps } from '../editorProps';
 import { TerrainKindChoice } from './TerrainKindChoice';
@@ -12,7 +11,7 @@ export function TerrainOptionsBar({
 }: ToolOptionsProps<TerrainToolOptions>): ReactElement {
   return (
     <TerrainKindChoice
-      kinds={TERRAIN_KINDS}
+      kinds={SITE_KINDS}
       kind={options.kind}
       onChange={(kind) => onOptionsChange({ kind })}
     />

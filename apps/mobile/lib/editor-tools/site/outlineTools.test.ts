@@ -18,6 +18,7 @@ describe.each([
     options: { kind: 'mound' },
     getOutline: ({ terrainFeatures }) => terrainFeatures[0].polygon,
   },
+  { kind: 'plot', tool: terrainTool, options: { kind: 'plot' }, getOutline: ({ plots }) => plots[0].polygon },
 ])('drawing the outline of a $kind', ({ kind, tool, options, getOutline }) => {
   function tapCorners(corners = []) {
     return corners.reduce(

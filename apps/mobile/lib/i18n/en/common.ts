@@ -62,6 +62,7 @@ export default {
     curveTooTight: 'A wall cannot bend this tightly',
     radiusTooSmall: 'The radius must be at least half the distance between the ends',
     radiusTooLarge: 'With this radius the wall would be straight',
+    sidesDoNotMeet: 'With this length, the sides that you typed do not meet',
     outlineTooSmall: 'This outline is too small',
     noFloorAbove: 'Add a floor above first',
     noUncoveredFootprint: 'There are no uncovered rooms on this floor',

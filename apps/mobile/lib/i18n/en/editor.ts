@@ -108,6 +108,7 @@ export default {
       elevator: 'elevators',
       roof: 'roofs',
       terrainFeature: 'the terrain',
+      plot: 'the plot',
       object: 'objects',
       note: 'notes',
       dimension: 'dimensions',
@@ -128,6 +129,7 @@ export default {
     note: 'Note deleted',
     dimension: 'Dimension deleted',
     terrainFeature: 'Terrain feature deleted',
+    plot: 'Plot deleted',
     object: 'Object deleted',
   },
   wall: {

@@ -54,6 +54,7 @@ export default {
   sheets: {
     floorPlan: 'Floor plan: {{floorName}}',
     sitePlan: 'Roof and site plan',
+    plotCaption: 'Plot {{area}} · Footprint {{builtArea}} · Coverage {{coverage}}',
     elevation: '{{direction}} elevation',
     section: 'Section {{letter}}–{{letter}}',
     wallTop: 'Top of wall',

@@ -1,4 +1,15 @@
 export default {
+  title: 'Plot',
+  summary: '{{area}} · {{coverage}} coverage',
+  sideLength: 'Length of the side',
+  sideLabels: { length: '{{direction}} side', setback: '{{direction}} setback' },
+  commonSetback: 'Setback',
+  mixedSetbacks: 'Varies',
+  sideSetbacks: 'Setback of each side',
+  coverageRule:
+    'The buildings cover {{builtArea}}. Coverage and setbacks count outer walls, porches and balconies, but not eaves.',
+  northAngle: 'North angle',
+  northArrow: 'North is {{angle}} clockwise from the top of the plan',
   slope: {
     gradient: 'Gradient',
     length: 'Length',

@@ -24,6 +24,7 @@ export default {
     stairs: 'No stair is steep, low or blocked',
     roofs: 'No roof leaves a room uncovered',
     objects: 'No object blocks a door or stair, or crosses a wall',
+    plot: 'Buildings stay within the plot and its setbacks',
   },
   skippedChecks: {
     windows_one: 'Daylight in {{count}} room. Give it a type, or a name such as Bedroom',
@@ -59,6 +60,14 @@ export default {
     roomOnUnreachableFloor: {
       title: '{{element}} has no way in',
       detail: 'Connect this floor first',
+    },
+    beyondSetback: {
+      title: 'The building is too close to the boundary',
+      detail: 'It passes the setback line by {{length}}',
+    },
+    beyondBoundary: {
+      title: 'The building crosses the boundary',
+      detail: '{{area}} of it is outside the plot',
     },
     overlappingWalls: {
       title: 'Two walls overlap',

@@ -53,6 +53,7 @@ export default {
   terrain: {
     kind: 'Terrain type',
     kinds: {
+      plot: 'Plot',
       slope: 'Slope',
       paving: 'Path or patio',
       mound: 'Mound',

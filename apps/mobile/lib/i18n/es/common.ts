@@ -65,6 +65,7 @@ export default {
     curveTooTight: 'La curva es demasiado cerrada para un muro',
     radiusTooSmall: 'El radio debe ser al menos la mitad de la distancia entre los extremos',
     radiusTooLarge: 'Con ese radio el muro quedaría recto',
+    sidesDoNotMeet: 'Con esta medida, los lados que has escrito no cierran',
     outlineTooSmall: 'El contorno es demasiado pequeño',
     noFloorAbove: 'Añade primero una planta encima',
     noUncoveredFootprint: 'No hay estancias sin cubrir en esta planta',

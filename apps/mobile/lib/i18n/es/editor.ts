@@ -110,6 +110,7 @@ export default {
       elevator: 'ascensores',
       roof: 'cubiertas',
       terrainFeature: 'el terreno',
+      plot: 'la parcela',
       object: 'objetos',
       note: 'notas',
       dimension: 'cotas',
@@ -130,6 +131,7 @@ export default {
     note: 'Nota eliminada',
     dimension: 'Cota eliminada',
     terrainFeature: 'Elemento del terreno eliminado',
+    plot: 'Parcela eliminada',
     object: 'Objeto eliminado',
   },
   wall: {

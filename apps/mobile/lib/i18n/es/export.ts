@@ -56,6 +56,7 @@ export default {
   sheets: {
     floorPlan: 'Distribución y cotas: {{floorName}}',
     sitePlan: 'Cubiertas y emplazamiento',
+    plotCaption: 'Parcela {{area}} · Huella {{builtArea}} · Ocupación {{coverage}}',
     elevation: 'Alzado {{direction}}',
     section: 'Sección {{letter}}–{{letter}}',
     wallTop: 'Coronación',

@@ -1,6 +1,17 @@
 import type english from '../en/plot';
 
 export default {
+  title: 'Parcela',
+  summary: '{{area}} · ocupación {{coverage}}',
+  sideLength: 'Longitud del lindero',
+  sideLabels: { length: 'Lindero {{direction}}', setback: 'Retranqueo {{direction}}' },
+  commonSetback: 'Retranqueo',
+  mixedSetbacks: 'Varios',
+  sideSetbacks: 'Retranqueo de cada lindero',
+  coverageRule:
+    'La edificación ocupa {{builtArea}}. La ocupación y los retranqueos cuentan fachadas, porches y balcones, pero no aleros.',
+  northAngle: 'Ángulo del norte',
+  northArrow: 'El norte está a {{angle}} en sentido horario desde la parte superior del plano',
   slope: {
     gradient: 'Pendiente',
     length: 'Largo',

@@ -26,6 +26,7 @@ export default {
     stairs: 'Escaleras cómodas y despejadas',
     roofs: 'Ninguna cubierta incompleta',
     objects: 'Puertas, escaleras y muros libres de objetos',
+    plot: 'La edificación respeta los linderos y los retranqueos',
   },
   skippedChecks: {
     windows_one: 'Luz natural en {{count}} estancia. Dale un tipo o un nombre como Dormitorio',
@@ -61,6 +62,14 @@ export default {
     roomOnUnreachableFloor: {
       title: '{{element}} sin acceso',
       detail: 'Primero da acceso a esta planta',
+    },
+    beyondSetback: {
+      title: 'La edificación invade el retranqueo',
+      detail: 'Debe alejarse {{length}} más del lindero',
+    },
+    beyondBoundary: {
+      title: 'La edificación se sale de la parcela',
+      detail: 'Quedan {{area}} fuera de los linderos',
     },
     overlappingWalls: {
       title: 'Dos muros se solapan',

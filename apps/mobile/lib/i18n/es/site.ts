@@ -55,6 +55,7 @@ export default {
   terrain: {
     kind: 'Tipo de terreno',
     kinds: {
+      plot: 'Parcela',
       slope: 'Ladera',
       paving: 'Camino o patio',
       mound: 'Montículo',

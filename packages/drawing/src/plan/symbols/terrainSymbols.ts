@@ -4,14 +4,13 @@ import {
   formatPercent,
   getFeatureCenter,
   getFeatureSurface,
-  getFloor,
-  getGroundFloor,
   getTerrainContours,
   getTerrainHeight,
   getTerrainMaterialId,
   getUnitVector,
   type Point,
   type Project,
+  showsSite,
   TERRAIN_KIND_TRAITS,
   type TerrainContour,
   type TerrainFeature,
@@ -90,7 +89,7 @@ function drawFeature(project: Project, feature: TerrainFeature, options: SymbolO
 
 /** Returns the terrain features and contour lines, which appear on the ground floor and the basements. */
 export function drawTerrain(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  if (getFloor(project, floorId).index > getGroundFloor(project).index) return [];
+  if (!showsSite(project, floorId)) return [];
   return [
     ...project.terrainFeatures.flatMap((feature) => drawFeature(project, feature, options)),
     ...getTerrainContours(project, options.displayFormat.unitSystem).flatMap((contour) =>

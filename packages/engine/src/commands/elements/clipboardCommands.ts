@@ -56,7 +56,7 @@ function getPastedSet(
   return removeEntities({ ...project, ...set }, [
     ...missingFloors,
     ...set.openings,
-    ...(isOnGround ? [] : set.terrainFeatures),
+    ...(isOnGround ? [] : [...set.terrainFeatures, ...set.plots]),
   ]);
 }
 
@@ -151,7 +151,7 @@ export const pasteElements = defineCommand(
           next,
           createCopies('dividers', [...set.dividers, ...getRoomDividers(clipboard.project, set)]),
         ),
-      ...(['rooms', 'stairs', 'ramps', 'roofs', 'notes', 'dimensions'] as const).map(
+      ...(['rooms', 'stairs', 'ramps', 'roofs', 'plots', 'notes', 'dimensions'] as const).map(
         (name): Edit =>
           (next) =>
             insertEntities(next, name, createCopies(name, set[name])),

@@ -163,6 +163,7 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
   elevator: createIndependentEdits('elevators'),
   roof: createIndependentEdits('roofs'),
   terrainFeature: createIndependentEdits('terrainFeatures'),
+  plot: createIndependentEdits('plots'),
   object: {
     transformSet: (project, set, transform) =>
       set.objects.length === 1 && Object.values(set).flat().length === 1

@@ -129,6 +129,7 @@ const FLOOR_MOVES: {
     updateEntity(project, 'roofs', roof.id, { floorId: floor.id, followsWalls: false }),
   ),
   terrainFeature: null,
+  plot: null,
   object: (project, object, floor) =>
     moveObjectsToFloor(project, [object, ...getCarriedObjects(project, object)], floor.id),
   note: createFloorMove('notes'),

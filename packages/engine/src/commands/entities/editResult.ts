@@ -26,6 +26,7 @@ type CommandErrorCode =
   | 'radiusTooSmall'
   | 'radiusTooLarge'
   | 'outlineTooSmall'
+  | 'sidesDoNotMeet'
   | 'noFloorAbove'
   | 'noUncoveredFootprint'
   | 'lastFloor';

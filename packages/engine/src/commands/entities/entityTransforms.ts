@@ -81,6 +81,10 @@ const TRANSFORMED_FIELDS: {
       datum: { ...feature.datum, position: transformPoint(feature.datum.position, transform) },
     }),
   }),
+  plots: ({ polygon, sides }, transform) => ({
+    polygon: transformPolygon(polygon, transform),
+    sides: transform.isMirrored ? [...sides].reverse() : sides,
+  }),
   objects: (object, transform) => ({
     ...transformPose(object, transform),
     ...(transform.isMirrored && { isMirrored: object.isMirrored ? undefined : true }),

@@ -12,6 +12,7 @@ import {
   MAX_OBJECT_COUNT,
   MAX_WALL_COUNT,
 } from '../../model/schemas/limits';
+import { MAX_PLOT_COUNT } from '../../model/schemas/plotSchema';
 import { projectSchema, type Project } from '../../model/schemas/projectSchema';
 import { rejectCommand, type Rejection } from './editResult';
 
@@ -37,6 +38,7 @@ const MAX_COUNTS: Partial<Record<CollectionName, number>> = {
   walls: MAX_WALL_COUNT,
   dividers: MAX_DIVIDER_COUNT,
   objects: MAX_OBJECT_COUNT,
+  plots: MAX_PLOT_COUNT,
   notes: MAX_NOTE_COUNT,
   dimensions: MAX_DIMENSION_COUNT,
 };

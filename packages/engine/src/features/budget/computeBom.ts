@@ -42,6 +42,7 @@ const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]
   ramp: (project) => project.ramps.flatMap((ramp) => measureRamp(project, ramp)),
   elevator: (project) => project.elevators.flatMap((elevator) => measureElevator(project, elevator)),
   terrainFeature: measureEarthworks,
+  plot: null,
   object: measureObjects,
 };
 /** A smaller quantity is numerical noise. */

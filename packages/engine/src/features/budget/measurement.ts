@@ -20,7 +20,7 @@ export interface Measurement {
   groupId: BomGroupId;
   item: BudgetItem;
   /** Null for earthworks that result from the whole building. */
-  element: ElementRef<Exclude<ElementKind, 'divider' | 'note' | 'dimension'>> | null;
+  element: ElementRef<Exclude<ElementKind, 'divider' | 'plot' | 'note' | 'dimension'>> | null;
   floorId: string;
   terms: Term[];
   /** The number of wall sides that a finish covers, from 0 to 2. Default: 1. */

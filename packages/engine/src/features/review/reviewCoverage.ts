@@ -2,7 +2,16 @@ import { getRoomUsages, isHabitable, isUsableIndoorRoom } from '../../model/quer
 import type { Project } from '../../model/schemas/projectSchema';
 import { getFloorObstacles } from './obstacles';
 
-const REVIEW_TOPICS = ['access', 'walls', 'openings', 'windows', 'stairs', 'roofs', 'objects'] as const;
+const REVIEW_TOPICS = [
+  'access',
+  'walls',
+  'openings',
+  'windows',
+  'stairs',
+  'roofs',
+  'objects',
+  'plot',
+] as const;
 type ReviewTopic = (typeof REVIEW_TOPICS)[number];
 
 export interface ReviewCoverage {
@@ -25,6 +34,7 @@ export function getReviewCoverage(project: Project): ReviewCoverage {
     stairs: project.stairs.length > 0,
     roofs: project.roofs.length > 0,
     objects: project.floors.some(({ id }) => getFloorObstacles(project, id).length > 0),
+    plot: project.plots.length > 0 && project.rooms.length > 0,
   };
   return {
     checkedTopics: REVIEW_TOPICS.filter((topic) => isChecked[topic]),

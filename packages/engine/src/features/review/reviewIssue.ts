@@ -15,6 +15,7 @@ const ISSUE_TYPES = {
   missingWindow: { severity: 'warning', elementKind: 'room' },
   uncoveredRoom: { severity: 'warning', elementKind: 'room' },
   selfIntersectingRoof: { severity: 'warning', elementKind: 'roof' },
+  beyondSetback: { severity: 'warning', elementKind: 'plot' },
   blockedDoor: { severity: 'warning', elementKind: 'opening' },
   doorAboveDrop: { severity: 'warning', elementKind: 'opening' },
   blockedWindow: { severity: 'warning', elementKind: 'opening' },
@@ -39,6 +40,7 @@ export type ReviewMessageKey =
   | 'blockedStairTop'
   | 'roomWithoutDaylight'
   | 'uncoveredRooms'
+  | 'beyondBoundary'
   | 'doorBlockedByStair'
   | 'doorAboveStairwell'
   | 'doorBlockedByObject'

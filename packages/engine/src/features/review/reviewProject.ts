@@ -10,6 +10,7 @@ import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
 import { checkRoofCoverage } from './checks/checkRoofCoverage';
 import { checkRoofOutlines } from './checks/checkRoofOutlines';
+import { checkSetbacks } from './checks/checkSetbacks';
 import { checkStairObstacles } from './checks/checkStairObstacles';
 import { checkStairs } from './checks/checkStairs';
 import { checkWallGaps } from './checks/checkWallGaps';
@@ -21,6 +22,7 @@ import { getReviewIssueKey, type ReviewIssue } from './reviewIssue';
 const FLOOR_CHECKS = [
   checkWallOverlaps,
   checkWallGaps,
+  checkSetbacks,
   checkOpenings,
   checkStairs,
   checkWindows,

@@ -3,7 +3,7 @@ import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
 import type { ElementEntity, ElementKind, ElementRef } from '../../model/queries/elementRef';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
-import { getFloor, getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
+import { getGroundFloor, getSortedFloors, showsSite } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_THICKNESS, type Wall } from '../../model/schemas/wallSchema';
 import { generateElevatorSolids } from '../circulation-solids/elevatorSolids';
@@ -133,11 +133,19 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     generateSolids: generateRoofSolids,
   },
   terrainFeature: {
-    getEntities: (project, floorId) =>
-      getFloor(project, floorId).index > getGroundFloor(project).index ? [] : project.terrainFeatures,
+    getEntities: (project, floorId) => (showsSite(project, floorId) ? project.terrainFeatures : []),
     getFloorId: (project) => getGroundFloor(project).id,
     getOutline: (_, feature) => feature.polygon,
     getHitOutline: null,
+    hitLayer: 'ground',
+    generateSolids: null,
+  },
+  plot: {
+    getEntities: (project, floorId) => (showsSite(project, floorId) ? project.plots : []),
+    getFloorId: (project) => getGroundFloor(project).id,
+    getOutline: (_, plot) => plot.polygon,
+    // A ring that returns along itself has no interior, so only the boundary line selects a plot.
+    getHitOutline: ({ polygon }) => [...polygon, polygon[0], ...polygon.slice(1).reverse()],
     hitLayer: 'ground',
     generateSolids: null,
   },

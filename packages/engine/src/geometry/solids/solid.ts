@@ -14,6 +14,7 @@ export const LAYERS = [
   'roofs',
   'drainage',
   'terrain',
+  'plot',
   'objects',
   'hatching',
   'dimensions',

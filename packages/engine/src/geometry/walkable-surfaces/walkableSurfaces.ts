@@ -118,6 +118,7 @@ const WALKABLE_SURFACES: Record<ElementKind, ((project: Project) => ElementSurfa
   elevator: (project) => project.elevators.flatMap((elevator) => getElevatorSurfaces(project, elevator)),
   roof: (project) => project.roofs.filter(isRoofWalkable).flatMap((roof) => getRoofSurfaces(project, roof)),
   terrainFeature: null,
+  plot: null,
   object: (project) => project.objects.flatMap((object) => getObjectSurfaces(project, object)),
 };
 

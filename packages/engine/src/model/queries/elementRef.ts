@@ -12,6 +12,7 @@ export type ElementKind =
   | 'elevator'
   | 'roof'
   | 'terrainFeature'
+  | 'plot'
   | 'object'
   | 'note'
   | 'dimension';
@@ -34,6 +35,7 @@ export const ELEMENT_COLLECTIONS = {
   elevator: 'elevators',
   roof: 'roofs',
   terrainFeature: 'terrainFeatures',
+  plot: 'plots',
   object: 'objects',
   note: 'notes',
   dimension: 'dimensions',
@@ -68,6 +70,7 @@ const IS_BUILT: Record<ElementKind, boolean> = {
   elevator: true,
   roof: true,
   terrainFeature: true,
+  plot: true,
   object: true,
   note: false,
   dimension: false,

@@ -23,6 +23,11 @@ export function getGroundFloor(project: Project): Floor {
   return floors.find((floor) => floor.index >= 0) ?? floors[floors.length - 1];
 }
 
+/** Returns true for the ground floor and the basements, whose plans show the terrain and the plot. */
+export function showsSite(project: Project, floorId: string): boolean {
+  return getFloor(project, floorId).index <= getGroundFloor(project).index;
+}
+
 export function findFloorAbove(project: Project, floorId: string): Floor | undefined {
   return getSortedFloors(project).find((_, index, floors) => floors[index - 1]?.id === floorId);
 }

@@ -17,6 +17,7 @@ import {
 } from './limits';
 import { openingSchema } from './openingSchema';
 import { placedObjectSchema } from './placedObjectSchema';
+import { MAX_PLOT_COUNT, plotSchema } from './plotSchema';
 import { priceOverrideSchema } from './priceOverrideSchema';
 import { rampSchema } from './rampSchema';
 import { roofSchema } from './roofSchema';
@@ -66,6 +67,7 @@ export const projectSchema = z.object({
   elevators: z.array(elevatorSchema),
   roofs: z.array(roofSchema),
   terrainFeatures: z.array(terrainFeatureSchema),
+  plots: z.array(plotSchema).max(MAX_PLOT_COUNT).default([]),
   objects: z.array(placedObjectSchema).max(MAX_OBJECT_COUNT),
   notes: z.array(noteSchema).max(MAX_NOTE_COUNT).default([]),
   dimensions: z.array(dimensionSchema).max(MAX_DIMENSION_COUNT).default([]),
