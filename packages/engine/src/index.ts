@@ -51,6 +51,7 @@ export {
 export { offsetRingEdges } from './foundation/math/ringOffset';
 export { createRandom, pickRandom, type Random } from './foundation/math/random';
 export {
+  createOutwardStrip,
   getOutwardNormal,
   getRegionEdges,
   getScanlineCrossings,
@@ -174,6 +175,7 @@ export {
 } from './model/queries/elementRef';
 export { findEntity, getFloorEntities, type EntityChanges } from './model/queries/entities';
 export {
+  isAttic,
   findFloorAbove,
   findFloorBelow,
   getFloor,
@@ -201,7 +203,14 @@ export {
   type FaceFinishChanges,
   type WallBand,
 } from './model/schemas/finishSchemas';
-export { MIN_FLOOR_HEIGHT, SLAB_THICKNESS, type Floor } from './model/schemas/floorSchema';
+export {
+  DEFAULT_KNEE_WALL_HEIGHT,
+  MAX_KNEE_WALL_HEIGHT,
+  MIN_FLOOR_HEIGHT,
+  MIN_KNEE_WALL_HEIGHT,
+  SLAB_THICKNESS,
+  type Floor,
+} from './model/schemas/floorSchema';
 export { createId } from './model/schemas/ids';
 export {
   MAX_COORDINATE,
@@ -227,7 +236,14 @@ export { PALETTE_NAMES, projectSchema, type PaletteName, type Project } from './
 export { RAILING_STYLES, type RailingStyle } from './model/schemas/railingStyle';
 export { DEFAULT_RAMP_SIZE, MAX_RAMP_SLOPE, rampSchema, type Ramp } from './model/schemas/rampSchema';
 export { ROOF_TYPES, roofSchema, type Roof, type RoofShape, type RoofType } from './model/schemas/roofSchema';
-export { DEFAULT_WALL_PAINT_ID, ROOM_TYPES, type Room, type RoomType } from './model/schemas/roomSchema';
+export {
+  DEFAULT_GALLERY_RAILING,
+  MAX_ROOM_LEVEL,
+  DEFAULT_WALL_PAINT_ID,
+  ROOM_TYPES,
+  type Room,
+  type RoomType,
+} from './model/schemas/roomSchema';
 export {
   DEFAULT_STAIR_SIZE,
   STAIR_SHAPES,
@@ -263,6 +279,7 @@ export { prepareFloorSolids, preparePlanGeometry } from './geometry/building/pre
 export { getProjectBounds, getStructureBounds } from './geometry/building/projectBounds';
 export { findExceededLimit } from './geometry/building/projectLimits';
 export { getElementRailings, getRailings } from './geometry/circulation-solids/floorRailings';
+export { getGalleryRailings } from './geometry/circulation-solids/galleryRailings';
 export { getStairSolids } from './geometry/circulation-solids/stairSolids';
 export {
   getElementFloorId,
@@ -279,7 +296,14 @@ export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/el
 export { getCenterLineFootprint } from './geometry/floors/centerLineFootprint';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
 export { getPlaneHeight, getRoofHeightAt, getRoofUndersides } from './geometry/headroom/roofUndersides';
-export { getHeadroomLines, getRegionsClearOfRoof, type HeadroomLine } from './geometry/headroom/roomHeadroom';
+export {
+  hasLowHeadroom,
+  getHeadroomArea,
+  MIN_USABLE_HEADROOM,
+  getHeadroomLines,
+  getRegionsClearOfRoof,
+  type HeadroomLine,
+} from './geometry/headroom/roomHeadroom';
 export { createFaceCounter, ModelTooLargeError } from './geometry/model-detail/faceLimit';
 export { getOmittedDetails } from './geometry/model-detail/modelDetail';
 export {
@@ -357,10 +381,12 @@ export type { RoofLine } from './geometry/roofs/roofLines';
 export { getPlaneRise, type RoofPlane } from './geometry/roofs/roofPlanes';
 export { getRoofSolids } from './geometry/roofs/roofSolids';
 export { getUncoveredFootprint } from './geometry/roofs/uncoveredFootprint';
+export { getStepFlights, type StepFlight } from './geometry/room-levels/levelSteps';
 export { findRoomLength, getRoomEdges, getRoomSpans, type RoomEdge } from './geometry/rooms/roomEdges';
+export { getLeveledRooms, getRoomLevel } from './geometry/rooms/roomLevels';
 export { isParallelogram, type LockConflict } from './geometry/rooms/edgeLocks';
 export { findRoomAt } from './geometry/rooms/roomQueries';
-export { getSlabRegions } from './geometry/slabs/slabRegions';
+export { isOpenToBelow, getFloorSurfaces, getSlabRegions } from './geometry/slabs/slabRegions';
 export { getSlabVoids } from './geometry/slabs/slabVoids';
 export { snapPoint, snapToGrid, type SnapOptions } from './geometry/snapping/snapPoint';
 export { createRegionFace, getFaceNormal, reverseFace, triangulateFace } from './geometry/solids/faces';
@@ -434,6 +460,7 @@ export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
 export { findStretchIndex, getWallStretch, isWholeWall } from './geometry/walls/wallStretches';
 export { createArcWalls } from './geometry/walls/arcWalls';
 export { getFixedSlots } from './geometry/openings/curveOpenings';
+export { getBuiltOpenings } from './geometry/openings/doorLevels';
 export { findWallCurve, getWallRun, type WallCurve } from './geometry/walls/wallCurves';
 
 export {
@@ -468,7 +495,7 @@ export {
 } from './commands/dividers/dividerCommands';
 export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
 export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
-export { addAttic, convertToAttic, setKneeWallHeight } from './commands/floors/atticCommands';
+export { addAttic, canAddAttic, convertToAttic, setKneeWallHeight } from './commands/floors/atticCommands';
 export { copyFaceToFacades, copyFaceToRoom } from './commands/finishes/copyFaceFinish';
 export {
   addFloor,

@@ -20,6 +20,12 @@ export const FLOOR_COMMANDS: CommandDefinitions = {
     run: ({ project, floorId, length, flag }) =>
       engine.setKneeWallHeight(project, floorId, flag ? length / 3 : undefined),
   },
+  setOpenToBelow: {
+    run: ({ project, roomId, flag }) => engine.updateRoom(project, roomId, { isOpenToBelow: flag }),
+  },
+  setRoomLevel: {
+    run: ({ project, roomId, length }) => engine.updateRoom(project, roomId, { level: (length - 3) / 2 }),
+  },
   deleteFloor: {
     getDeletedElements: ({ project, floorId }) => engine.getFloorElements(project, floorId),
     run: ({ project, floorId }) => engine.deleteFloor(project, floorId),

@@ -29,6 +29,7 @@ const CONSTRUCTION_ICONS: Record<ConstructionItemId, IconName> = {
   'stair-step-l': { material: 'stairs' },
   'stair-step-u': { material: 'stairs' },
   'stair-step-spiral': { material: 'stairs' },
+  'level-step': { material: 'stairs' },
   'handrail-balusters': { material: 'fence' },
   'handrail-glass': { material: 'mirror-rectangle' },
   'ramp-slab': { material: 'slope-uphill' },

@@ -53,6 +53,11 @@ export const CONSTRUCTION_ITEMS = {
     unit: 'unit',
     unitPrice: 240,
   },
+  'level-step': {
+    name: { en: 'Step between floor levels', es: 'Peldaño entre niveles' },
+    unit: 'm',
+    unitPrice: 90,
+  },
   'handrail-balusters': {
     name: { en: 'Baluster railing', es: 'Barandilla de barrotes' },
     unit: 'm',

@@ -6,6 +6,7 @@ import type { PlanOptions } from './planOptions';
 import { drawDividers } from './symbols/dividerSymbols';
 import { drawElevators } from './symbols/elevatorSymbols';
 import { drawHeadroomLines } from './symbols/headroomSymbols';
+import { drawLevelChanges } from './symbols/levelSymbols';
 import {
   drawFloorCoverings,
   drawPlinths,
@@ -62,7 +63,10 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
     getLabelObstacles: null,
   },
   room: {
-    drawSymbols: (project, floorId) => ({ flooring: drawFlooring(project, floorId) }),
+    drawSymbols: (project, floorId) => ({
+      flooring: drawFlooring(project, floorId),
+      dividers: drawLevelChanges(project, floorId),
+    }),
     getLabelObstacles: null,
   },
   opening: {

@@ -1,7 +1,10 @@
 import {
   type Bounds,
+  type DisplayFormat,
   formatArea,
+  formatElevation,
   getBounds,
+  getRoomLevel,
   internArray,
   memoizeByReference,
   type RoomGeometry,
@@ -30,6 +33,14 @@ function findSpaces(blocks: LabelBlock[], spaces: Bounds[], obstacles: Bounds[])
   });
 }
 
+/** Returns the area of a room, with its level if it is raised or sunk. A room without a floor has neither. */
+function getAreaText({ room, area }: RoomGeometry, displayFormat: DisplayFormat): string {
+  if (room.isOpenToBelow) return '';
+  const level = getRoomLevel(room);
+  const areaText = formatArea(area, displayFormat);
+  return level === 0 ? areaText : `${areaText} (${formatElevation(level, displayFormat)})`;
+}
+
 /** Returns the most complete form of a room's label that fits. Each form prefers the bare floor, and then a rug. */
 function placeRoomLabel(
   geometry: RoomGeometry,
@@ -40,7 +51,7 @@ function placeRoomLabel(
   name: string,
 ): PlacedBlock | null {
   const { area, labelPosition } = geometry;
-  const areaText = formatArea(area, displayFormat);
+  const areaText = getAreaText(geometry, displayFormat);
   const fullBlock = createFullBlock(name, areaText, textSize);
   const roomSpaces = getRoomSpaces(geometry);
 

@@ -62,8 +62,8 @@ export function drawWalls(project: Project, floorId: string): Primitive[] {
   });
 }
 
-export function getFloorFill({ isVoid, floorMaterialId }: Room): Fill {
-  return isVoid ? 'background' : { materialId: floorMaterialId };
+export function getFloorFill(room: Room): Fill {
+  return room.isVoid || room.isOpenToBelow ? 'background' : { materialId: room.floorMaterialId };
 }
 
 /** Returns the tinted floor of each room, continued through its doors. */

@@ -4,10 +4,14 @@ import {
   formatArea,
   formatLength,
   getFloorGeometry,
+  getHeadroomArea,
   getRegionEdges,
   getSortedFloors,
   getTotalLength,
   groupItems,
+  hasLowHeadroom,
+  isUsableIndoorRoom,
+  MIN_USABLE_HEADROOM,
   type RoomGeometry,
   runSubtask,
   sumBy,
@@ -23,15 +27,25 @@ export function* createRoomSchedule({ project, displayFormat, labels }: SheetInp
   const texts = labels.roomSchedule;
   const getMaterialName = (id: string): string => findMaterial(id)?.name[displayFormat.language] ?? id;
 
-  function createRoomRow({ room, area }: RoomGeometry): TableRow {
+  const showsHeadroom = project.rooms.some(
+    (room) => isUsableIndoorRoom(room) && hasLowHeadroom(project, room),
+  );
+
+  function createAreaCells(rooms: RoomGeometry[]): string[] {
+    const areas = [sumBy(rooms, ({ area }) => area)];
+    if (showsHeadroom) areas.push(sumBy(rooms, ({ room }) => getHeadroomArea(project, room)));
+    return areas.map((area) => formatArea(area, displayFormat));
+  }
+
+  function createRoomRow(geometry: RoomGeometry): TableRow {
+    const { room } = geometry;
     const finishes = [room.floorMaterialId, room.wallPaintId].map(getMaterialName);
     const perimeter = formatLength(getTotalLength(getRegionEdges(room)), displayFormat);
-    return { cells: [labels.getRoomName(room), ...finishes, perimeter, formatArea(area, displayFormat)] };
+    return { cells: [labels.getRoomName(room), ...finishes, perimeter, ...createAreaCells([geometry])] };
   }
 
   function createTotalRow(name: string, rooms: RoomGeometry[]): TableRow {
-    const area = sumBy(rooms, (room) => room.area);
-    return { cells: [name, '', '', '', formatArea(area, displayFormat)], isStrong: true };
+    return { cells: [name, '', '', '', ...createAreaCells(rooms)], isStrong: true };
   }
 
   function* createGroupRows(name: string, rooms: RoomGeometry[]): Task<TableRow[]> {
@@ -46,7 +60,7 @@ export function* createRoomSchedule({ project, displayFormat, labels }: SheetInp
   const floors = getSortedFloors(project);
   const allRooms = floors
     .flatMap(({ id }) => getFloorGeometry(project, id).rooms)
-    .filter(({ room }) => !room.isVoid);
+    .filter(({ room }) => !room.isVoid && !room.isOpenToBelow);
   const indoorRooms = allRooms.filter(({ room }) => !room.isOutdoor);
   const outdoorRooms = allRooms.filter(({ room }) => room.isOutdoor);
   const roomsByFloorId = groupItems(indoorRooms, ({ room }) => room.floorId);
@@ -56,6 +70,7 @@ export function* createRoomSchedule({ project, displayFormat, labels }: SheetInp
   }
   if (roomsByFloorId.size > 1) rows.push(createTotalRow(texts.total, indoorRooms));
   rows.push(...(yield* createGroupRows(texts.outdoor, outdoorRooms)));
+  const headroomHeading = `${texts.headroom} ${formatLength(MIN_USABLE_HEADROOM, displayFormat)}`;
   return {
     title: texts.title,
     columns: [
@@ -64,6 +79,7 @@ export function* createRoomSchedule({ project, displayFormat, labels }: SheetInp
       { heading: texts.wallFinish, weight: 4, alignment: 'left' },
       { heading: texts.perimeter, weight: 2.5, alignment: 'right' },
       { heading: texts.area, weight: 2.5, alignment: 'right' },
+      ...(showsHeadroom ? [{ heading: headroomHeading, weight: 4, alignment: 'right' as const }] : []),
     ],
     rows,
   };

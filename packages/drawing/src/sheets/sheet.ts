@@ -8,7 +8,7 @@ import type { Scale } from './scales';
 export interface SheetLabels extends ViewLabels {
   titleBlock: Record<'project' | 'drawing' | 'scale' | 'date' | 'sheet' | 'north' | 'noScale', string>;
   roomSchedule: Record<
-    'title' | 'room' | 'floorFinish' | 'wallFinish' | 'perimeter' | 'area' | 'total' | 'outdoor',
+    'title' | 'room' | 'floorFinish' | 'wallFinish' | 'perimeter' | 'area' | 'headroom' | 'total' | 'outdoor',
     string
   >;
   openingSchedule: Record<'title' | 'tag' | 'type' | 'width' | 'height' | 'sill' | 'count', string>;

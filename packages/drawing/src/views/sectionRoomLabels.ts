@@ -4,6 +4,7 @@ import {
   getFloor,
   getIntervalLength,
   getRegionEdges,
+  getRoomLevel,
   type Interval,
   isPointInRegion,
   type Point,
@@ -81,7 +82,9 @@ export function drawSectionRoomLabels(
     const span = findCutSpan(room, plane);
     if (!span) return [];
     const name = toSingleLine(labels.getRoomName(room));
-    const { elevation, height } = getFloor(project, room.floorId);
+    const floor = getFloor(project, room.floorId);
+    const elevation = floor.elevation + getRoomLevel(room);
+    const height = floor.height - getRoomLevel(room);
     const freeWidth = getIntervalLength(span) - measureText(name, textSize);
     const freeHeight = height - SLAB_THICKNESS - textSize;
     if (freeWidth < 0 || freeHeight < 0) return [];

@@ -4,10 +4,12 @@ import {
   type Floor,
   getBounds,
   getFloorEntities,
+  getLeveledRooms,
   getObjectSize,
   getPolygonEdges,
   getRegionRings,
   getRoomCeilings,
+  getRoomLevel,
   type Point,
   type Project,
   type Region,
@@ -23,6 +25,7 @@ import type { PlanMap } from './planMap';
 const LAMP_CHANNEL = 0;
 /** 0 outdoors, so the shader also reads it as the indoor mask. */
 const DAYLIGHT_CHANNEL = 1;
+/** At its maximum throughout a room that is open to below, whose walls the shader then leaves unshaded at the floor. */
 const WALL_DISTANCE_CHANNEL = 2;
 const CONTACT_SHADOW_CHANNEL = 3;
 
@@ -52,12 +55,14 @@ class RoomGrid {
   constructor(
     private readonly rooms: Region[],
     windowLights: WindowLight[],
+    openRooms: Region[],
   ) {
     const bounds = expandBounds(getBounds(rooms.flatMap((room) => room.polygon)), WALL_OVERLAP);
     this.grid = new PlanGrid(bounds, MIN_CELL_SIZE, MAX_CELLS_PER_SIDE);
     this.roomNumbers = new Uint16Array(this.grid.values.length);
     rooms.forEach((room, index) => this.paintInterior(room, index + 1));
     rooms.forEach((room, index) => this.paintEdges(room, index + 1));
+    openRooms.forEach((room) => this.markOpenToBelow(room));
     for (const { position, area } of windowLights) {
       const strength = Math.min(area * WINDOW_LIGHT.strengthPerArea, WINDOW_LIGHT.maxStrength);
       this.addLight(this.grid, DAYLIGHT_CHANNEL, toPlanPoint(position), {
@@ -101,6 +106,13 @@ class RoomGrid {
         this.assignCell(offset, roomNumber);
         values[offset + WALL_DISTANCE_CHANNEL] = MAX_CHANNEL_VALUE;
       }
+    });
+  }
+
+  private markOpenToBelow(room: Region): void {
+    this.grid.visitRings(getRegionRings(room), (startOffset, endOffset) => {
+      for (let offset = startOffset; offset < endOffset; offset += CHANNEL_COUNT)
+        this.grid.values[offset + WALL_DISTANCE_CHANNEL] = MAX_CHANNEL_VALUE;
     });
   }
 
@@ -149,29 +161,27 @@ export function createFloorLightMap(
   const rooms = [...new Set(indoorRooms.map((room) => findEnclosure(project, room) ?? room))];
   if (rooms.length === 0) return createEmptyPlanMap(floor.elevation);
   const floorLights = getFloorEntities(windowLights, floor.id);
-  const roomInputs = [rooms.map(getRegionRings), floorLights];
+  const openRooms = indoorRooms.filter((room) => room.isOpenToBelow);
+  const roomInputs = [rooms.map(getRegionRings), openRooms.map(getRegionRings), floorLights];
   const roomGrid = cache.getValue(
     `roomLight/${floor.id}`,
     roomInputs,
-    () => new RoomGrid(rooms, floorLights),
+    () => new RoomGrid(rooms, floorLights, openRooms),
   );
   const objects = getFloorEntities(project.objects, floor.id);
+  const minElevation = floor.elevation + Math.min(0, ...getLeveledRooms(project, floor.id).map(getRoomLevel));
   const maxElevation = getMaxIndoorElevation(project, floor);
 
-  return cache.getValue(
-    `floorLight/${floor.id}`,
-    [roomInputs, objects, floor.elevation, maxElevation],
-    () => {
-      const grid = roomGrid.grid.clone();
-      for (const position of getLampPositions(project, objects)) {
-        roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
-      }
-      for (const object of objects) {
-        if (object.z > MAX_SHADING_BASE_HEIGHT || getObjectSize(object).height < MIN_SHADING_OBJECT_HEIGHT)
-          continue;
-        paintContactShadow(grid, object, CONTACT_SHADOW);
-      }
-      return grid.createMap(floor.elevation, maxElevation);
-    },
-  );
+  return cache.getValue(`floorLight/${floor.id}`, [roomInputs, objects, minElevation, maxElevation], () => {
+    const grid = roomGrid.grid.clone();
+    for (const position of getLampPositions(project, objects)) {
+      roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
+    }
+    for (const object of objects) {
+      if (object.z > MAX_SHADING_BASE_HEIGHT || getObjectSize(object).height < MIN_SHADING_OBJECT_HEIGHT)
+        continue;
+      paintContactShadow(grid, object, CONTACT_SHADOW);
+    }
+    return grid.createMap(minElevation, maxElevation);
+  });
 }

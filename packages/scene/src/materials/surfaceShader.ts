@@ -158,7 +158,8 @@ float lampElevation = mix(siteRange.x, siteRange.y, site.a);
 outdoorLight += lampLight * site.b * site.b * (1.0 - smoothstep(0.0, 1.5, elevation - lampElevation));
 
 float floorDistance = elevation - roomRange.x;
-float edgeDistance = min(floorDistance, roomRange.y - elevation);
+bool isOpenToBelow = !isObject && room.b > 0.99;
+float edgeDistance = min(isOpenToBelow ? 1.0 : floorDistance, roomRange.y - elevation);
 float occlusion = 1.0 - 0.24 * sideRatio * (1.0 - smoothstep(-0.15, 0.55, edgeDistance));
 if (isObject) {
   occlusion *= 0.84 + dot(sceneNormal, vec3(-0.1, 0.3, 0.05));

@@ -1,4 +1,5 @@
 import {
+  getBuiltOpenings,
   getBuiltWallHeight,
   getElevatorGeometry,
   getElevatorOutline,
@@ -6,7 +7,6 @@ import {
   getPolygonEdges,
   getRailings,
   getRegionRings,
-  getWallOpenings,
   intersectShapes,
   RAILING_HEIGHT,
   toPlanPoint,
@@ -37,8 +37,8 @@ function createPrismBarriers(rings: Point[][], elevation: number, height: number
 /** Only doors leave a gap, so windows block. */
 function getWallBarriers(project: Project, geometry: WallGeometry, floor: Floor): Barrier[] {
   const { wall, outline } = geometry;
-  const height = getBuiltWallHeight(project, geometry);
-  const openings = getWallOpenings(project, wall.id);
+  const height = getBuiltWallHeight(project, wall);
+  const openings = getBuiltOpenings(project, wall.id);
   const piers = getWallPiers(geometry, openings).flatMap(getRegionRings);
   const doors = openings.filter((opening) => opening.kind === 'door');
   const sillsAndLintels = doors.flatMap((door) => {

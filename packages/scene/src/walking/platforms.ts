@@ -1,11 +1,10 @@
 import {
+  getFloorSurfaces,
   getRoofSurfaces,
-  getSlabRegions,
   getWalkableSurfaces,
   isRoofWalkable,
   type PlanSurface,
   type Project,
-  SLAB_THICKNESS,
   getPlaneHeight,
   getRoofUndersides,
 } from '@atrio/engine';
@@ -19,10 +18,10 @@ export interface Platform extends PlanSurface {
 
 export function getPlatforms(project: Project): Platform[] {
   const slabs = project.floors.flatMap(({ id, elevation }) =>
-    getSlabRegions(project, id).map((region): Platform => ({
+    getFloorSurfaces(project, id).map(({ region, level, thickness }): Platform => ({
       region,
-      getElevation: () => elevation,
-      thickness: SLAB_THICKNESS,
+      getElevation: () => elevation + level,
+      thickness,
       isWalkable: true,
     })),
   );

@@ -7,8 +7,6 @@ import {
   getFloorGeometry,
   isUsableIndoorRoom,
   MAX_NAME_LENGTH,
-  roundCoordinate,
-  SLAB_THICKNESS,
   sumBy,
   updateFloor,
 } from '@atrio/engine';
@@ -19,10 +17,12 @@ import { Dialog, DraftField, FieldRow, LengthField, ListRow, Sheet } from '@/com
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
+import { useHeadroomSummary } from '../rooms/useHeadroomSummary';
 import { SelectionRows } from '../selection/SelectionRows';
 import { TraceFloorRows } from '../trace/TraceFloorRows';
 import { useFloorName } from '../useElementNames';
 import { useRunCommand } from '../useRunCommand';
+import { FloorHeightFields } from './FloorHeightFields';
 
 interface FloorSheetProps {
   floor: Floor;
@@ -41,6 +41,7 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
     isUsableIndoorRoom(room),
   );
   const area = sumBy(indoorRooms, (room) => room.area);
+  const headroomSummary = useHeadroomSummary(indoorRooms.map(({ room }) => room));
 
   function changeFloor(changes: FloorChanges): CommandResult {
     return applyCommand((project) => updateFloor(project, floor.id, changes));
@@ -53,7 +54,11 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
 
   return (
     <>
-      <Sheet title={getFloorName(floor)} subtitle={formatArea(area, displayFormat)} onClose={onClose}>
+      <Sheet
+        title={getFloorName(floor)}
+        subtitle={headroomSummary ?? formatArea(area, displayFormat)}
+        onClose={onClose}
+      >
         <FieldRow>
           <DraftField
             label={t('fields.name')}
@@ -69,22 +74,7 @@ export function FloorSheet({ floor, onClose }: FloorSheetProps): ReactNode {
             onCommit={(elevation) => changeFloor({ elevation })}
           />
         </FieldRow>
-        <FieldRow>
-          <LengthField
-            label={t('floors.height')}
-            value={floor.height}
-            range={LENGTH_RANGES.floorHeight}
-            onCommit={(height) => changeFloor({ height })}
-          />
-          <LengthField
-            label={t('floors.ceilingHeight')}
-            value={floor.height - SLAB_THICKNESS}
-            range={LENGTH_RANGES.ceilingHeight}
-            onCommit={(ceilingHeight) =>
-              changeFloor({ height: roundCoordinate(ceilingHeight + SLAB_THICKNESS) })
-            }
-          />
-        </FieldRow>
+        <FloorHeightFields floor={floor} />
         <TraceFloorRows floorId={floor.id} onClose={onClose} />
         <SelectionRows floorId={floor.id} onClose={onClose} />
         {currentProject.floors.length > 1 && (

@@ -27,6 +27,8 @@ import { ElementSheet } from '../properties/ElementSheet';
 import { RotationRow } from '../properties/RotationRow';
 import { useRoomName } from '../useElementNames';
 import { RoomLengthFields } from './RoomLengthFields';
+import { RoomLevelFields } from './RoomLevelFields';
+import { useHeadroomSummary } from './useHeadroomSummary';
 
 export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('editor');
@@ -35,9 +37,11 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
   const applyCommand = useApplyCommand();
 
   const room = findEntity(useProject(), 'rooms', roomId);
+  const headroomSummary = useHeadroomSummary(room ? [room] : []);
   if (!room) return null;
 
   const element = { kind: 'room', id: roomId } as const;
+  const hasFlooring = !room.isVoid && !room.isOpenToBelow;
   const perimeter = sumBy(getPolygonEdges(room.polygon), (edge) => getDistance(...edge));
   const summary = t('room.summary', {
     area: formatArea(getRegionArea(room), displayFormat),
@@ -62,12 +66,18 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
         value={room.isVoid ?? false}
         onChange={(isVoid) => changeRoom({ isVoid })}
       />
+      <RoomLevelFields room={room} onChange={changeRoom} />
       <RotationRow element={element} />
     </>
   );
 
   return (
-    <ElementSheet element={element} title={getRoomName(room)} subtitle={summary} moreFields={moreFields}>
+    <ElementSheet
+      element={element}
+      title={getRoomName(room)}
+      subtitle={headroomSummary ?? summary}
+      moreFields={moreFields}
+    >
       <RoomLengthFields room={room} />
       <DraftField
         label={t('fields.name')}
@@ -87,8 +97,8 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
           applyCommand((project) => setRoomType(project, roomId, value === 'none' ? null : value))
         }
       />
-      {!room.isVoid && <FurnishRoomRow room={room} />}
-      {!room.isVoid && <RoomFloorFields room={room} />}
+      {hasFlooring && <FurnishRoomRow room={room} />}
+      {hasFlooring && <RoomFloorFields room={room} />}
       {!room.isVoid && <RoomWallFields room={room} />}
     </ElementSheet>
   );

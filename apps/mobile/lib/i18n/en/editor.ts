@@ -191,6 +191,7 @@ export default {
     insideDepth: 'Inside depth',
     floorMaterial: 'Flooring',
     wallPaint: 'Wall finish',
+    openToBelowName: 'Open to below',
     voidName: 'Unused',
     void: 'Unused space',
     voidDescription: 'A duct or cavity with no flooring',
@@ -214,6 +215,7 @@ export default {
   floors: {
     ground: 'Ground',
     upper: 'Floor {{number}}',
+    attic: 'Attic',
     basement: 'Basement',
     lowerBasement: 'Basement {{number}}',
     moveTo: 'Move to floor',

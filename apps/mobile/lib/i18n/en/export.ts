@@ -77,6 +77,7 @@ export default {
       wallFinish: 'Wall finish',
       perimeter: 'Perimeter',
       area: 'Area',
+      headroom: 'Higher than',
       total: 'Total',
       outdoor: 'Outdoor areas',
     },

@@ -6,6 +6,7 @@ import editor from './editor';
 import exportTexts from './export';
 import finishes from './finishes';
 import importer from './importer';
+import levels from './levels';
 import locks from './locks';
 import objects from './objects';
 import plot from './plot';
@@ -28,6 +29,7 @@ export default {
   export: exportTexts,
   finishes,
   importer,
+  levels,
   locks,
   objects,
   plot,

@@ -127,6 +127,27 @@ export default {
       title: 'A door opens over the stairwell',
       detail: 'Move it to where there is floor on both sides',
     },
+    objectThroughRoof: {
+      title: '{{element}} goes through the roof',
+      detail: 'It is {{size}} too tall here. Move it towards the ridge',
+    },
+    lowDoor: {
+      title: 'A door has too little headroom',
+      detail: 'The roof in front of it is {{length}} high',
+    },
+    lowRoom: { title: '{{element}} is too low to stand in', detail: 'No part of it is {{minHeadroom}} high' },
+    stairEndsInVoid: {
+      title: 'Stair ends where there is no floor',
+      detail: 'Move its last step to the edge of the gallery',
+    },
+    objectAboveVoid: {
+      title: '{{element}} has no floor under it',
+      detail: 'Move it to another room or to the floor below',
+    },
+    doorAboveVoid: {
+      title: 'A door opens where there is no floor',
+      detail: 'The room is open to below. Move the door, or use a window',
+    },
     doorAboveDrop: {
       title: 'A door opens over a drop',
       detail: 'It is {{length}} above the ground. Add a balcony or steps, or use a window',

@@ -193,6 +193,7 @@ export default {
     insideDepth: 'Fondo interior',
     floorMaterial: 'Pavimento',
     wallPaint: 'Acabado de paredes',
+    openToBelowName: 'Doble altura',
     voidName: 'Sin uso',
     void: 'Espacio sin uso',
     voidDescription: 'Un conducto o hueco sin pavimento',
@@ -216,6 +217,7 @@ export default {
   floors: {
     ground: 'Planta baja',
     upper: 'Planta {{number}}',
+    attic: 'Bajocubierta',
     basement: 'Sótano',
     lowerBasement: 'Sótano {{number}}',
     moveTo: 'Mover a otra planta',

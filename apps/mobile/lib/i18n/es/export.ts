@@ -79,6 +79,7 @@ export default {
       wallFinish: 'Acabado de paredes',
       perimeter: 'Perímetro',
       area: 'Superficie',
+      headroom: 'Altura mayor de',
       total: 'Total',
       outdoor: 'Espacios exteriores',
     },

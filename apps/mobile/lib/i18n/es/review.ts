@@ -139,6 +139,30 @@ export default {
       title: 'Una puerta da al hueco de la escalera',
       detail: 'Llévala adonde haya suelo a ambos lados',
     },
+    objectThroughRoof: {
+      title: '{{element}}: atraviesa la cubierta',
+      detail: 'Aquí le sobran {{size}} de altura. Acerca el objeto a la cumbrera',
+    },
+    lowDoor: {
+      title: 'Puerta con poca altura libre',
+      detail: 'Delante de ella, la cubierta está a {{length}}',
+    },
+    lowRoom: {
+      title: '{{element}}: no se cabe de pie',
+      detail: 'En ningún punto llega a {{minHeadroom}} de altura',
+    },
+    stairEndsInVoid: {
+      title: 'La escalera acaba en el vacío',
+      detail: 'Lleva el último peldaño al borde del altillo',
+    },
+    objectAboveVoid: {
+      title: '{{element}}: sin suelo debajo',
+      detail: 'Lleva el objeto a otra estancia o a la planta de abajo',
+    },
+    doorAboveVoid: {
+      title: 'Una puerta da a la doble altura',
+      detail: 'Al otro lado no hay suelo. Muévela o pon una ventana',
+    },
     doorAboveDrop: {
       title: 'Una puerta da al vacío',
       detail: 'Está a {{length}} del terreno. Añade un balcón o peldaños, o pon una ventana',

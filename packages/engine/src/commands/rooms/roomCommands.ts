@@ -12,7 +12,14 @@ import { coverRoomFaces } from '../walls/faceFinishEdits';
 
 export type RoomProperties = Pick<
   Room,
-  'name' | 'templateType' | Exclude<keyof RoomFinishes, 'faceFinishes'> | 'isOutdoor' | 'isVoid'
+  | 'name'
+  | 'templateType'
+  | Exclude<keyof RoomFinishes, 'faceFinishes'>
+  | 'isOutdoor'
+  | 'isVoid'
+  | 'isOpenToBelow'
+  | 'railing'
+  | 'level'
 >;
 
 const updateRooms = defineCommand((project: Project, roomIds: string[], changes: Partial<Room>) => {

@@ -3,6 +3,7 @@ import { findCatalogItem } from '@atrio/catalog';
 import { getBaseHeightField } from '../../geometry/object-placement/baseHeight';
 import { findObjectsOver } from '../../geometry/object-placement/objectSupport';
 import { getMountingType } from '../../geometry/objects/objectGeometry';
+import { hasLeveledRooms } from '../../geometry/rooms/roomLevels';
 import { getAffectedFloors } from '../../model/queries/affectedFloors';
 import { getFloorEntities, type CollectionName } from '../../model/queries/entities';
 import { getGroundFloor } from '../../model/queries/floorQueries';
@@ -11,7 +12,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 
 /** A deck, a table on it and a lamp on the table are three levels of a stack. */
 export const MAX_STACK_LEVEL_COUNT = 5;
-const SITE_COLLECTION_NAMES: CollectionName[] = ['floors', 'walls', 'terrainFeatures'];
+const SITE_COLLECTION_NAMES: CollectionName[] = ['floors', 'walls', 'rooms', 'terrainFeatures'];
 
 function isHanging({ catalogId }: PlacedObject): boolean {
   const mountingType = getMountingType(catalogId);
@@ -19,7 +20,11 @@ function isHanging({ catalogId }: PlacedObject): boolean {
 }
 
 function isLevelSite(project: Project): boolean {
-  return project.terrainFeatures.length === 0 && getGroundFloor(project).elevation === 0;
+  return (
+    project.terrainFeatures.length === 0 &&
+    getGroundFloor(project).elevation === 0 &&
+    !hasLeveledRooms(project)
+  );
 }
 
 /** Returns the previous and the new version of each object that the edit added, removed or changed. */

@@ -18,6 +18,7 @@ import { syncKneeWalls } from './syncKneeWalls';
 import { syncMountedObjects } from './syncMountedObjects';
 import { syncObjectHeights } from './syncObjectHeights';
 import { moveObjectsWithWalls } from './syncObjectPositions';
+import { syncOpenRooms } from './syncOpenRooms';
 import { syncPiers } from './syncPiers';
 import { syncRamps } from './syncRamps';
 import { syncRoofs } from './syncRoofs';
@@ -46,6 +47,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => syncPiers(previousProject, next),
     (next) => syncRamps(previousProject, next),
     (next) => acceptEdit(syncKneeWalls(syncRooms(next, previousProject), previousProject)),
+    (next) => acceptEdit(syncOpenRooms(next)),
     (next) => acceptWithinLimits(syncRoofs(next, previousProject)),
     (next) => acceptEdit(syncFaceFinishes(previousProject, next)),
     (next) => syncMountedObjects(previousProject, next),

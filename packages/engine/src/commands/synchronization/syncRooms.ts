@@ -51,6 +51,7 @@ function createRoom(project: Project, floorId: string, region: Region, lockedSeg
     wallPaintId: DEFAULT_WALL_PAINT_ID,
     ...(source && roomFinishesSchema.parse(source)),
     isOutdoor: isNewRoomOutdoor(project, floorId, region, source),
+    ...(source?.level !== undefined && { level: source.level }),
   };
 }
 

@@ -4,7 +4,7 @@ import type { ElementKind } from '../../model/queries/elementRef';
 import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_IDS, getBomLineKey, type BomGroupId } from './bomGroups';
 import { getCurrencyDigits } from './currencies';
-import { measureElevator, measureRamp, measureStair } from './measureCirculation';
+import { measureElevator, measureRamp, measureRoomCirculation, measureStair } from './measureCirculation';
 import { measureEarthworks } from './measureEarthworks';
 import { evaluateMeasurement, type Measurement } from './measurement';
 import { measureObjects } from './measureObjects';
@@ -37,7 +37,7 @@ const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]
   dimension: null,
   opening: measureOpenings,
   roof: measureRoofs,
-  room: measureRooms,
+  room: (project) => measureRooms(project).concat(measureRoomCirculation(project)),
   stair: (project) => project.stairs.flatMap((stair) => measureStair(project, stair)),
   ramp: (project) => project.ramps.flatMap((ramp) => measureRamp(project, ramp)),
   elevator: (project) => project.elevators.flatMap((elevator) => measureElevator(project, elevator)),

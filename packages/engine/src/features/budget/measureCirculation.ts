@@ -2,13 +2,18 @@ import type { ConstructionItemId } from '@atrio/catalog';
 
 import { getPolygonArea } from '../../foundation/math/polygon';
 import { sumBy } from '../../foundation/math/scalar';
+import { getDistance } from '../../foundation/math/vector';
 import { getDistance3 } from '../../foundation/math/vector3';
 import { getElementRailings } from '../../geometry/circulation-solids/floorRailings';
+import { getGalleryRailings } from '../../geometry/circulation-solids/galleryRailings';
 import { getElevatorGeometry } from '../../geometry/elevators/elevatorGeometry';
+import type { Railing } from '../../geometry/railings/railing';
 import { getRampGeometry, type RampGeometry } from '../../geometry/ramps/rampGeometry';
+import { getStepFlights } from '../../geometry/room-levels/levelSteps';
 import { getStairGeometry, type StairGeometry } from '../../geometry/stairs/stairGeometry';
 import type { Elevator } from '../../model/schemas/elevatorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import type { RailingStyle } from '../../model/schemas/railingStyle';
 import type { Ramp } from '../../model/schemas/rampSchema';
 import type { Stair, StairShape } from '../../model/schemas/stairSchema';
 import { getBudgetItem, getConstructionItem } from './budgetItems';
@@ -22,11 +27,24 @@ const STEP_ITEM_IDS: Record<StairShape, ConstructionItemId> = {
 };
 
 function createSource(
-  kind: 'stair' | 'ramp' | 'elevator',
+  kind: 'stair' | 'ramp' | 'elevator' | 'room',
   id: string,
   floorId: string,
 ): Omit<Measurement, 'item' | 'terms'> {
   return { groupId: 'circulation', element: { kind, id }, floorId };
+}
+
+function measureRailingLengths(
+  style: RailingStyle,
+  railings: Railing[],
+): Pick<Measurement, 'item' | 'terms'> {
+  const lengths = railings
+    .map(({ segments }) => sumBy(segments, ({ start, end }) => getDistance3(start, end)))
+    .filter((length) => length > 0);
+  return {
+    item: getConstructionItem(style === 'glass' ? 'handrail-glass' : 'handrail-balusters'),
+    terms: createTerms(...lengths),
+  };
 }
 
 /** Returns one term for the sloped railing, and one for the guard around each slab void. */
@@ -35,14 +53,10 @@ function measureRailings(
   element: Stair | Ramp,
   geometry: StairGeometry | RampGeometry,
 ): Pick<Measurement, 'item' | 'terms'> {
-  const lengths = project.floors
-    .flatMap((floor) => getElementRailings(project, floor.id, element, geometry))
-    .map(({ segments }) => sumBy(segments, ({ start, end }) => getDistance3(start, end)))
-    .filter((length) => length > 0);
-  return {
-    item: getConstructionItem(element.railing === 'glass' ? 'handrail-glass' : 'handrail-balusters'),
-    terms: createTerms(...lengths),
-  };
+  return measureRailingLengths(
+    element.railing,
+    project.floors.flatMap((floor) => getElementRailings(project, floor.id, element, geometry)),
+  );
 }
 
 export function measureStair(project: Project, stair: Stair): Measurement[] {
@@ -82,4 +96,19 @@ export function measureElevator(project: Project, elevator: Elevator): Measureme
     measureOneUnit('elevator', servedFloors[0].id),
     ...servedFloors.map((floor) => measureOneUnit('elevator-stop', floor.id)),
   ];
+}
+
+/** Measures the guards of the rooms that are open to below, and the steps between levels by the length of their risers. */
+export function measureRoomCirculation(project: Project): Measurement[] {
+  return project.floors.flatMap(({ id: floorId }) => [
+    ...getGalleryRailings(project, floorId).map((railing) => ({
+      ...createSource('room', railing.elementId, floorId),
+      ...measureRailingLengths(railing.style, [railing]),
+    })),
+    ...getStepFlights(project, floorId).map(({ room, segment, riserCount }) => ({
+      ...createSource('room', room.id, floorId),
+      item: getConstructionItem('level-step'),
+      terms: createTerms(...Array.from({ length: riserCount }, () => getDistance(...segment))),
+    })),
+  ]);
 }

@@ -3,9 +3,10 @@ import { addEntities } from '../../commands/entities/entityWriters';
 import { defineCommand, type CommandResult } from '../../commands/synchronization/defineCommand';
 import { roundCoordinate } from '../../foundation/math/scalar';
 import { getAxisScale } from '../../geometry/objects/objectGeometry';
+import { getRoomLevel } from '../../geometry/rooms/roomLevels';
 import { findEntity, type EntityInput } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { RoomType } from '../../model/schemas/roomSchema';
+import type { Room, RoomType } from '../../model/schemas/roomSchema';
 import type { Piece } from './pieces';
 import { furnishBalcony } from './recipes/balcony';
 import { furnishBathroom } from './recipes/bathroom';
@@ -41,15 +42,15 @@ const RECIPES: Record<FurnishingType, FurnishingRecipe> = {
   balcony: furnishBalcony,
 };
 
-function toObjectInput(piece: Piece, floorId: string): EntityInput<'objects'> {
+function toObjectInput(piece: Piece, room: Room): EntityInput<'objects'> {
   const { catalogId, x, y, z, rotation, materialId } = piece;
   const axisScale = getAxisScale({ catalogId, scale: 1, axisScale: [1, 1, 1] }, piece);
   return {
-    floorId,
+    floorId: room.floorId,
     catalogId,
     x,
     y,
-    z: roundCoordinate(z),
+    z: roundCoordinate(getRoomLevel(room) + z),
     rotation,
     scale: 1,
     axisScale,
@@ -67,7 +68,7 @@ export const arrangeRoom = defineCommand(
     return addEntities(
       project,
       'objects',
-      layout.contents.addedPieces.map((piece) => toObjectInput(piece, room.floorId)),
+      layout.contents.addedPieces.map((piece) => toObjectInput(piece, room)),
     );
   },
 );

@@ -1,5 +1,12 @@
+import { TOLERANCE } from '../../foundation/math/scalar';
 import { getMountingType, isFloorCovering, type ObjectPose } from '../../geometry/objects/objectGeometry';
-import { applyPose, getPosition, isInSpace, overlapsAny } from '../../geometry/objects/volume';
+import {
+  applyPose,
+  getPosition,
+  getVolumeOutline,
+  isInSpace,
+  overlapsAny,
+} from '../../geometry/objects/volume';
 import { HEADROOM, type FurnitureGroup, type Piece } from './pieces';
 import { addPieces, type RoomLayout } from './roomLayout';
 import { getConnectedPoints, ROUTE_WIDTH } from './walkingRoute';
@@ -21,14 +28,24 @@ function doesRugFit({ furnishedSpace, contents, entrances }: RoomLayout, rug: Pi
   return !overlapsAny(rug, contents.rugs) && !overlapsAny(core, entrances) && isInSpace(rug, furnishedSpace);
 }
 
+function isBelowCeiling({ getCeilingHeight }: RoomLayout, piece: Piece): boolean {
+  // A corner on a wall's face would lie in no room.
+  const corners = getVolumeOutline({
+    ...piece,
+    width: piece.width - 4 * TOLERANCE,
+    depth: piece.depth - 4 * TOLERANCE,
+  });
+  return corners.every((corner) => piece.z + piece.height <= getCeilingHeight(corner));
+}
+
 /** Returns true if `piece`, in plan coordinates, is inside the room and clear of everything in it. */
 export function doesPieceFit(layout: RoomLayout, piece: Piece): boolean {
-  const { contents, entrances, furnishedSpace, wallTops, ceilingHeight } = layout;
+  const { contents, entrances, furnishedSpace, wallTops } = layout;
   if (isFloorCovering(piece.catalogId)) return doesRugFit(layout, piece);
   if (overlapsAny(piece, entrances) || !isInSpace(piece, furnishedSpace)) return false;
   const mountingType = getMountingType(piece.catalogId);
   return (
-    (mountingType === 'ceiling' ? piece.z > 0 : piece.z + piece.height <= ceilingHeight) &&
+    (mountingType === 'ceiling' ? piece.z > 0 : isBelowCeiling(layout, piece)) &&
     !overlapsAny(
       mountingType === 'surface' ? { ...piece, z: piece.z + SURFACE_RELIEF } : piece,
       contents.solids,
@@ -38,9 +55,10 @@ export function doesPieceFit(layout: RoomLayout, piece: Piece): boolean {
   );
 }
 
-function positionPiece({ ceilingHeight }: RoomLayout, piece: Piece, pose: ObjectPose): Piece {
-  const isOnCeiling = getMountingType(piece.catalogId) === 'ceiling';
-  return applyPose(isOnCeiling ? { ...piece, z: ceilingHeight - piece.height } : piece, pose);
+function positionPiece({ getCeilingHeight }: RoomLayout, piece: Piece, pose: ObjectPose): Piece {
+  const placedPiece = applyPose(piece, pose);
+  if (getMountingType(piece.catalogId) !== 'ceiling') return placedPiece;
+  return { ...placedPiece, z: getCeilingHeight(getPosition(placedPiece)) - piece.height };
 }
 
 function canBlockRoute({ catalogId, z }: Piece): boolean {

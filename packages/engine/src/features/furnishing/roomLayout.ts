@@ -13,6 +13,7 @@ import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeigh
 import { getObjectSize, isFloorCovering, isServicePoint } from '../../geometry/objects/objectGeometry';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getPosition, type Volume } from '../../geometry/objects/volume';
+import { getRoomLevel } from '../../geometry/rooms/roomLevels';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import {
@@ -55,7 +56,8 @@ export interface RoomLayout extends RoomShell {
   floorArea: number;
   /** True if only a part of the room is furnished. */
   isOpenPlan: boolean;
-  ceilingHeight: number;
+  /** Returns the clear height above the room's floor. */
+  getCeilingHeight: (point: Point) => number;
   selection: FurnitureSelection;
   random: Random;
   contents: LayoutContents;
@@ -86,6 +88,7 @@ function createContents(project: Project, room: Room, { floorSpace, entrances }:
     .map((object) => ({
       ...object,
       ...getObjectSize(object),
+      z: object.z - getRoomLevel(room),
       materialId: undefined,
     }));
   const empty = { addedPieces: [], solids: [], rugs: [], clearances: [], accessPoints: [] };
@@ -110,7 +113,7 @@ export function createRoomLayout(project: Project, room: Room, options: LayoutOp
     center,
     floorArea: sumBy(regions, getRegionArea),
     isOpenPlan: options.area !== undefined,
-    ceilingHeight: getCeilingHeightAt(project, room.floorId, center),
+    getCeilingHeight: (point) => getCeilingHeightAt(project, room.floorId, point),
     selection: { ...selectFurniture(style, random), ...options.selection },
     random,
     contents: createContents(project, room, shell),

@@ -24,8 +24,10 @@ import { getOpeningInterval, getWallOpenings } from '../../geometry/openings/ope
 import { getRampGeometry } from '../../geometry/ramps/rampGeometry';
 import { getOpenEdges } from '../../geometry/rooms/openEdges';
 import { getRoomBoundary, type BoundaryPart } from '../../geometry/rooms/roomBoundary';
+import { getRoomLevel } from '../../geometry/rooms/roomLevels';
 import { getCirculationOutlines } from '../../geometry/slabs/circulationOutlines';
 import { getStairGeometry } from '../../geometry/stairs/stairGeometry';
+import { getBuiltWallHeight } from '../../geometry/wall-tops/wallTop';
 import { subtractSegments } from '../../geometry/walls/dividerGeometry';
 import { getSideSign, getWallDirection, getWallPoint } from '../../geometry/walls/wallAxis';
 import { getFloor } from '../../model/queries/floorQueries';
@@ -154,6 +156,7 @@ function getSides(edges: Segment[], wallFaces: Segment[]): RoomSide[] {
 /** `area` limits the furniture to a part of `room`. */
 export function createRoomShell(project: Project, room: Room, area?: Point[]): RoomShell {
   const boundary = getRoomBoundary(project, room);
+  const level = getRoomLevel(room);
   const outlines = getCirculationOutlines(project, room.floorId);
   const furnishedRegions = area ? intersectShapes([room], [area]) : [room];
   const landings = getCirculationEntries(project, room.floorId)
@@ -171,9 +174,16 @@ export function createRoomShell(project: Project, room: Room, area?: Point[]): R
     wallFaces,
     sides: getSides(furnishedRegions.flatMap(getClosedEdges), wallFaces),
     entrances: [...getOpeningVolumes(project, boundary, 'door'), ...passages, ...landings],
-    windows: getOpeningVolumes(project, boundary, 'window'),
+    windows: getOpeningVolumes(project, boundary, 'window').map((volume) => ({
+      ...volume,
+      z: volume.z - level,
+    })),
     wallTops: boundary.map((part) =>
-      createFaceVolume(part, part, { z: part.wall.height, depth: WALL_TOP_DEPTH, height: Infinity }),
+      createFaceVolume(part, part, {
+        z: getBuiltWallHeight(project, part.wall) - level,
+        depth: WALL_TOP_DEPTH,
+        height: Infinity,
+      }),
     ),
   };
 }

@@ -12,6 +12,7 @@ import {
   isServicePoint,
   SOLID_RATIOS,
 } from '../../geometry/objects/objectGeometry';
+import { getBuiltWallHeight } from '../../geometry/wall-tops/wallTop';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { getOutlineBetween } from '../../geometry/walls/wallOutline';
 import { getFloorEntities } from '../../model/queries/entities';
@@ -86,7 +87,8 @@ export function searchBlockingWalls(project: Project, { floorId, zone, heights }
     .index.search(getBounds(zone))
     .filter(
       ({ wall, endpoints }) =>
-        wall.height > heights.start && intersectsZone(getOutlineBetween(endpoints), zone),
+        getBuiltWallHeight(project, wall) > heights.start &&
+        intersectsZone(getOutlineBetween(endpoints), zone),
     )
     .map(({ wall }) => wall);
 }

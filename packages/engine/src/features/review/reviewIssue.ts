@@ -24,6 +24,9 @@ const ISSUE_TYPES = {
   objectOnStair: { severity: 'warning', elementKind: 'object' },
   overlappingObjects: { severity: 'warning', elementKind: 'object' },
   floatingObject: { severity: 'warning', elementKind: 'object' },
+  objectThroughRoof: { severity: 'warning', elementKind: 'object' },
+  lowDoor: { severity: 'warning', elementKind: 'opening' },
+  lowRoom: { severity: 'warning', elementKind: 'room' },
 } as const satisfies Record<string, { severity: ReviewSeverity; elementKind: ElementKind }>;
 
 export type ReviewCode = keyof typeof ISSUE_TYPES;
@@ -41,6 +44,9 @@ export type ReviewMessageKey =
   | 'roomWithoutDaylight'
   | 'uncoveredRooms'
   | 'beyondBoundary'
+  | 'stairEndsInVoid'
+  | 'objectAboveVoid'
+  | 'doorAboveVoid'
   | 'doorBlockedByStair'
   | 'doorAboveStairwell'
   | 'doorBlockedByObject'

@@ -5,9 +5,11 @@ import { getSortedFloors } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { checkAccess } from './checks/checkAccess';
 import { checkFloatingObjects } from './checks/checkFloatingObjects';
+import { checkHeadroom } from './checks/checkHeadroom';
 import { checkObjectOverlaps } from './checks/checkObjectOverlaps';
 import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
+import { checkOpenRooms } from './checks/checkOpenRooms';
 import { checkRoofCoverage } from './checks/checkRoofCoverage';
 import { checkRoofOutlines } from './checks/checkRoofOutlines';
 import { checkSetbacks } from './checks/checkSetbacks';
@@ -33,6 +35,8 @@ const FLOOR_CHECKS = [
   checkObjects,
   checkObjectOverlaps,
   checkFloatingObjects,
+  checkHeadroom,
+  checkOpenRooms,
 ];
 
 const SEVERITY_RANKS = { error: 0, warning: 1 };

@@ -5,7 +5,7 @@ import { createPointLookup } from '../../foundation/math/pointLookup';
 import { isPointInAnyRegion, isPointInPolygon } from '../../foundation/math/polygon';
 import { getSegmentDistance } from '../../foundation/math/segment';
 import { getCrossProduct } from '../../foundation/math/vector';
-import { offsetPoint3, subtractVectors3, toPlanPoint } from '../../foundation/math/vector3';
+import { toPlanPoint } from '../../foundation/math/vector3';
 import { getFloorEntities } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
 import type { Floor } from '../../model/schemas/floorSchema';
@@ -19,36 +19,20 @@ import {
   type Railing,
   type RailingSegment,
 } from '../railings/railing';
-import { getPlanDirection, getPlanLength } from '../railings/railingSegments';
+import { getPlanDirection, getPlanLength, trimSegment } from '../railings/railingSegments';
 import { getRampGeometry, type RampGeometry } from '../ramps/rampGeometry';
 import { getSlabOutline } from '../slabs/slabRegions';
 import { getStairGeometry, type StairGeometry } from '../stairs/stairGeometry';
 import type { StairTread } from '../stairs/stairTread';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
 import { getWallGraph } from '../walls/wallGraph';
+import { getGalleryRailings } from './galleryRailings';
 
-const SAMPLE_SPACING = 0.1;
-const MAX_SAMPLE_COUNT = 200;
 /** A parallel wall whose face is within this distance replaces the railing. */
 const MAX_WALL_GAP = 0.2;
 const MAX_PARALLEL_SINE = 0.2;
 /** A guard within this distance of a riser stands across the step. */
 const MIN_RISER_DISTANCE = 0.1;
-
-/** Returns the parts of `segment` whose points satisfy `isKept`. */
-function trimSegment(segment: RailingSegment, isKept: (point: Point3) => boolean): RailingSegment[] {
-  const sampleCount = Math.min(Math.ceil(getPlanLength(segment) / SAMPLE_SPACING), MAX_SAMPLE_COUNT);
-  const span = subtractVectors3(segment.end, segment.start);
-  const getPoint = (position: number): Point3 => offsetPoint3(segment.start, span, position / sampleCount);
-  const parts: RailingSegment[] = [];
-  let startIndex = 0;
-  for (let index = 0; index <= sampleCount; index++) {
-    if (index < sampleCount && isKept(getPoint(index + 0.5))) continue;
-    if (index > startIndex) parts.push({ start: getPoint(startIndex), end: getPoint(index) });
-    startIndex = index + 1;
-  }
-  return parts;
-}
 
 function trimAtWalls(segment: RailingSegment, floor: Floor, walls: Wall[]): RailingSegment[] {
   if (getPlanLength(segment) < MIN_STRAIGHT_RUN_LENGTH) return [segment];
@@ -150,5 +134,6 @@ export function getRailings(project: Project, floorId: string): RailingSegment[]
     ...project.ramps.flatMap((ramp) =>
       getElementRailings(project, floorId, ramp, getRampGeometry(project, ramp)),
     ),
+    ...getGalleryRailings(project, floorId),
   ].flatMap((railing) => railing.segments);
 }

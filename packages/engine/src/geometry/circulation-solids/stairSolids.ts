@@ -47,7 +47,7 @@ function createTreadBoard({ innerEdge, outerEdge, elevation }: StairTread, stair
 /** Returns the stepped body under a straight `flight`. Its soffit meets the underside of the slab above. */
 function createFlightBodies(
   flight: StairTread[],
-  { builtRiser, builtTread, lowerFloor }: StairGeometry,
+  { builtRiser, builtTread, bottomElevation }: StairGeometry,
 ): Face[][] {
   if (flight.length === 0) return [];
   const [{ innerEdge, outerEdge, elevation: firstElevation }] = flight;
@@ -61,7 +61,7 @@ function createFlightBodies(
       [(index + 1) * builtTread, elevation - TREAD_THICKNESS],
     ]),
   ];
-  const aboveFloor = getBoundsCorners({ minX: 0, maxX: run, minY: lowerFloor.elevation, maxY: topElevation });
+  const aboveFloor = getBoundsCorners({ minX: 0, maxX: run, minY: bottomElevation, maxY: topElevation });
   const direction = getDirection(innerEdge[0], innerEdge[1]);
   return intersectShapes([sideProfile], [aboveFloor]).map(({ polygon }) =>
     createExtrusion({
@@ -92,10 +92,10 @@ function createFlightStructure(geometry: StairGeometry): Face[][] {
 }
 
 function createSpiralStructure(center: Point, geometry: StairGeometry): Face[][] {
-  const { lowerFloor, upperFloor, builtRiser, railings } = geometry;
+  const { bottomElevation, topElevation, builtRiser, railings } = geometry;
   const column = createCylinder({
-    start: toPoint3(center, lowerFloor.elevation),
-    end: toPoint3(center, upperFloor.elevation + RAILING_HEIGHT + COLUMN_CAP_HEIGHT),
+    start: toPoint3(center, bottomElevation),
+    end: toPoint3(center, topElevation + RAILING_HEIGHT + COLUMN_CAP_HEIGHT),
     radius: SPIRAL_COLUMN_RADIUS,
     materialId: darkSteel.id,
   });

@@ -7,6 +7,7 @@ import { getGroundFloor, getSortedFloors, showsSite } from '../../model/queries/
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_THICKNESS, type Wall } from '../../model/schemas/wallSchema';
 import { generateElevatorSolids } from '../circulation-solids/elevatorSolids';
+import { generateGallerySolids } from '../circulation-solids/galleryRailings';
 import { generateRampSolids } from '../circulation-solids/rampSolids';
 import { generateStairSolids } from '../circulation-solids/stairSolids';
 import { getElevatorOutline, getFloorElevators } from '../elevators/elevatorGeometry';
@@ -16,6 +17,7 @@ import { generateOpeningSolids } from '../opening-models/openingSolids';
 import { getOpeningOutline, getWallOpenings } from '../openings/openingQueries';
 import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
 import { generateRoofSolids } from '../roofs/roofSolids';
+import { generateLevelSolids } from '../room-levels/levelSolids';
 import { generateSlabSolids } from '../slabs/slabSolids';
 import type { Solid } from '../solids/solid';
 import { getStairOutline } from '../stairs/stairGeometry';
@@ -56,6 +58,12 @@ function getWallOutline(project: Project, wall: Wall, { stretchIndex }: ElementR
   return findWallGeometry(project, wall.id)?.outline ?? [];
 }
 
+function* generateRoomSolids(project: Project, floorId: string): Generator<Solid[]> {
+  yield* generateSlabSolids(project, floorId);
+  yield* generateLevelSolids(project, floorId);
+  yield* generateGallerySolids(project, floorId);
+}
+
 export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementEntity<Kind>> } = {
   wall: {
     getEntities: (project, floorId) => getFloorEntities(project.walls, floorId),
@@ -80,7 +88,7 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getOutline: (_, room) => room.polygon,
     getHitOutline: null,
     hitLayer: 'room',
-    generateSolids: generateSlabSolids,
+    generateSolids: generateRoomSolids,
   },
   opening: {
     getEntities: (project, floorId) =>

@@ -9,6 +9,7 @@ import { interpolatePoint } from '../../foundation/math/vector';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { MIN_HEADROOM } from '../railings/railing';
+import { getRoomLevel } from '../rooms/roomLevels';
 import { getLowestRoofBase, getRegionsBelowHeight, getRoofUndersides } from './roofUndersides';
 
 /** Floor area counts as usable where the roof is at least this high. */
@@ -38,7 +39,7 @@ export function getHeadroomArea(
   room: Room,
   headroom: number = MIN_USABLE_HEADROOM,
 ): number {
-  return sumBy(getRegionsClearOfRoof(project, room, headroom), getRegionArea);
+  return sumBy(getRegionsClearOfRoof(project, room, getRoomLevel(room) + headroom), getRegionArea);
 }
 
 /** Returns true if a part of `room` has less than `MIN_USABLE_HEADROOM`. */
@@ -52,7 +53,7 @@ export function getHeadroomLines(project: Project, room: Room): HeadroomLine[] {
       (ring) => getOutlineDistance(interpolatePoint(...segment, 0.5), ring) > MIN_REGION_WIDTH,
     );
   return HEADROOM_LINE_HEIGHTS.flatMap((headroom) =>
-    getRegionsClearOfRoof(project, room, headroom)
+    getRegionsClearOfRoof(project, room, getRoomLevel(room) + headroom)
       .filter((region) => region !== room)
       .flatMap(getRegionEdges)
       .filter(isInterior)

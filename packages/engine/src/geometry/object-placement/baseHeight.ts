@@ -5,6 +5,7 @@ import { getGroundFloor } from '../../model/queries/floorQueries';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getFloorExtent } from '../floors/floorExtent';
+import { getLevelAt } from '../rooms/roomLevels';
 import type { HeightField } from '../terrain/relief';
 import { createTerrainHeightField } from '../terrain/terrainHeight';
 
@@ -20,7 +21,8 @@ export const getBaseHeightField = memoizeByReference((project: Project) => {
     project.terrainFeatures.length === 0 ? () => 0 : createTerrainHeightField(project, { ignoresPits: true });
   return ({ floorId, x, y }: ObjectPosition): number => {
     const center: Point = [x, y];
-    if (floorId !== floor.id || isPointInAnyRegion(center, builtRegions)) return 0;
+    if (floorId !== floor.id || isPointInAnyRegion(center, builtRegions))
+      return getLevelAt(project, floorId, center);
     return getGroundHeight(center) - floor.elevation;
   };
 });

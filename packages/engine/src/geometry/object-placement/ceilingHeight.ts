@@ -4,13 +4,15 @@ import type { Point, Region } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
 import { isPointInAnyRegion, isPointInRegion } from '../../foundation/math/polygon';
 import { findFloorAbove, getFloor, isAttic } from '../../model/queries/floorQueries';
-import { SLAB_THICKNESS, type Floor } from '../../model/schemas/floorSchema';
+import { type Floor } from '../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { getFloorExtent } from '../floors/floorExtent';
 import { getFloorGeometry, type FloorGeometry } from '../floors/floorGeometry';
 import { getLowestRoofBase, getRoofHeightAt } from '../headroom/roofUndersides';
+import { getLevelAt, getSlabBottom } from '../rooms/roomLevels';
+import { findRoomAt } from '../rooms/roomQueries';
 import { getFloorEnclosures, type FloorEnclosures } from '../walls/enclosures';
 import { getWallPoint } from '../walls/wallAxis';
 import type { WallGeometry } from '../walls/wallGeometry';
@@ -104,10 +106,15 @@ const getOverheadSurfaces = memoizeByFloor(
 );
 
 /** Returns the height above a floor of the slab, ceiling or roof over `point`, or the floor's height if there is none. */
-export function getCeilingHeightAt(project: Project, floorId: string, point: Point): number {
+function getOverheadHeight(project: Project, floorId: string, point: Point): number {
   const { floor, floorAbove, slabRegions, findCeilingsNear } = getOverheadSurfaces(project, floorId);
-  if (floorAbove && isPointInAnyRegion(point, slabRegions))
-    return floorAbove.elevation - SLAB_THICKNESS - floor.elevation;
+  if (floorAbove && isPointInAnyRegion(point, slabRegions)) {
+    const roomAbove = findRoomAt(project, floorAbove.id, point);
+    const height = roomAbove?.isOpenToBelow
+      ? getOverheadHeight(project, floorAbove.id, point)
+      : getSlabBottom(roomAbove);
+    return floorAbove.elevation + height - floor.elevation;
+  }
   const ceiling = findCeilingsNear(point).find(({ room }) => isPointInRegion(point, room));
   const levelHeight = ceiling ? ceiling.elevation - floor.elevation : floor.height;
   if (!isAttic(floor) && levelHeight <= getLowestRoofBase(project, floorId)) return levelHeight;
@@ -115,8 +122,13 @@ export function getCeilingHeightAt(project: Project, floorId: string, point: Poi
   return isAttic(floor) && Number.isFinite(roofHeight) ? roofHeight : Math.min(levelHeight, roofHeight);
 }
 
+/** Returns the clear height at `point`, from the floor of the room there to the slab, ceiling or roof over it. */
+export function getCeilingHeightAt(project: Project, floorId: string, point: Point): number {
+  return getOverheadHeight(project, floorId, point) - getLevelAt(project, floorId, point);
+}
+
 /** Returns true if `object` is above the rooms of its floor, as a chimney is. */
 export function isAboveRooms(project: Project, { floorId, x, y, z }: PlacedObject): boolean {
   const floor = getFloor(project, floorId);
-  return z >= (isAttic(floor) ? 0 : floor.height) && z >= getCeilingHeightAt(project, floorId, [x, y]);
+  return z >= (isAttic(floor) ? 0 : floor.height) && z >= getOverheadHeight(project, floorId, [x, y]);
 }

@@ -8,6 +8,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getFloorGeometry } from '../floors/floorGeometry';
 import { hasDetail } from '../model-detail/modelDetail';
+import { getBuiltOpening } from '../openings/doorLevels';
 import { getOpeningHost } from '../openings/openingHost';
 import { concatSolids } from '../solids/concatSolids';
 import { triangulateFace } from '../solids/faces';
@@ -104,8 +105,9 @@ export function* generateOpeningSolids(project: Project, floorId: string): Gener
   for (const opening of project.openings) {
     const host = wallsById.get(opening.wallId);
     if (!host) continue;
-    const wall = getOpeningHost(project, opening, host.wall);
-    yield buildOpeningSolids(opening, wall, elevation, host.isExterior, host.exteriorSide, isDetailed);
+    const builtOpening = getBuiltOpening(project, opening);
+    const wall = getOpeningHost(project, builtOpening, host.wall);
+    yield buildOpeningSolids(builtOpening, wall, elevation, host.isExterior, host.exteriorSide, isDetailed);
   }
 }
 

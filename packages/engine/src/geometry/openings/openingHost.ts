@@ -3,26 +3,14 @@ import { TOLERANCE, clampValue } from '../../foundation/math/scalar';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getLowestRoofBase } from '../headroom/roofUndersides';
-import {
-  type WallTop,
-  getSectionsBelow,
-  getTopHeightRange,
-  getWallTop,
-  sliceWallTop,
-} from '../wall-tops/wallTop';
+import { getSectionsBelow, getTopHeightRange, getWallTop, sliceWallTop } from '../wall-tops/wallTop';
 import { getWallLength } from '../walls/wallAxis';
-import { findWallGeometry } from '../walls/wallGeometry';
 import { type OpeningRectangle, findFreeOffset } from './openingFit';
 import { getOpeningInterval } from './openingQueries';
 
 const withHeight = memoizeByReference((wall: Wall, height: number): Wall =>
   Math.abs(height - wall.height) < TOLERANCE || !Number.isFinite(height) ? wall : { ...wall, height },
 );
-
-function findWallTop(project: Project, wall: Wall): WallTop {
-  const geometry = findWallGeometry(project, wall.id);
-  return geometry ? getWallTop(project, geometry) : [];
-}
 
 function isClearOfRoofs(project: Project, wall: Wall, headHeight: number): boolean {
   return headHeight <= Math.min(wall.height, getLowestRoofBase(project, wall.floorId));
@@ -32,7 +20,7 @@ function isClearOfRoofs(project: Project, wall: Wall, headHeight: number): boole
 export function getOpeningHost(project: Project, opening: OpeningRectangle, wall: Wall): Wall {
   if (isClearOfRoofs(project, wall, opening.sill + opening.height)) return wall;
   const { start: minHeight } = getTopHeightRange(
-    sliceWallTop(findWallTop(project, wall), getOpeningInterval(opening)),
+    sliceWallTop(getWallTop(project, wall), getOpeningInterval(opening)),
   );
   return withHeight(wall, minHeight);
 }
@@ -47,7 +35,7 @@ export function findFreeOffsetUnderRoof(
   const headHeight = opening.sill + opening.height;
   if (isClearOfRoofs(project, wall, headHeight)) return findFreeOffset(opening, wall, obstacles);
   // The margin keeps the opening under the roof when its offset is rounded.
-  const lowParts = getSectionsBelow(findWallTop(project, wall), headHeight).map(({ start, end }) => ({
+  const lowParts = getSectionsBelow(getWallTop(project, wall), headHeight).map(({ start, end }) => ({
     offset: start - TOLERANCE,
     width: end - start + 2 * TOLERANCE,
     sill: 0,
@@ -58,7 +46,7 @@ export function findFreeOffsetUnderRoof(
 
 /** Returns the greatest height that the top of an opening of `width` can have in `wall`. */
 export function getMaxHeadHeight(project: Project, wall: Wall, width: number): number {
-  const top = findWallTop(project, wall);
+  const top = getWallTop(project, wall);
   const maxOffset = Math.max(getWallLength(wall) - width, 0);
   const heights = top
     .flatMap(({ start, end }) => [start, end - width / 2, end - width])

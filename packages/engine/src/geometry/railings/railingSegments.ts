@@ -9,7 +9,13 @@ import {
   offsetPoint,
   scaleVector,
 } from '../../foundation/math/vector';
-import { getDistance3, toPlanPoint, toPoint3 } from '../../foundation/math/vector3';
+import {
+  getDistance3,
+  offsetPoint3,
+  subtractVectors3,
+  toPlanPoint,
+  toPoint3,
+} from '../../foundation/math/vector3';
 import type { RailingSegment } from './railing';
 
 /** Distance between a railing's axis and the edge that it protects. */
@@ -17,6 +23,8 @@ const EDGE_DISTANCE = 0.035;
 /** Cosine of the sharpest bend that is mitered, about 150°. */
 const MIN_MITER_COSINE = -0.87;
 const COLLINEAR_LENGTH_TOLERANCE = 1e-7;
+const SAMPLE_SPACING = 0.1;
+const MAX_SAMPLE_COUNT = 200;
 
 /**
  * Returns the vector from a path vertex to the path's parallel at a distance of 1 on its left, for the
@@ -65,4 +73,19 @@ export function createRailingSegments(path: Point3[], side: 'left' | 'right'): R
     start: offsetVertex(start, getMiterVector(directions[index], directions[index - 1])),
     end: offsetVertex(end, getMiterVector(directions[index], directions[index + 1])),
   }));
+}
+
+/** Returns the parts of `segment` whose points satisfy `isKept`. */
+export function trimSegment(segment: RailingSegment, isKept: (point: Point3) => boolean): RailingSegment[] {
+  const sampleCount = Math.min(Math.ceil(getPlanLength(segment) / SAMPLE_SPACING), MAX_SAMPLE_COUNT);
+  const span = subtractVectors3(segment.end, segment.start);
+  const getPoint = (position: number): Point3 => offsetPoint3(segment.start, span, position / sampleCount);
+  const parts: RailingSegment[] = [];
+  let startIndex = 0;
+  for (let index = 0; index <= sampleCount; index++) {
+    if (index < sampleCount && isKept(getPoint(index + 0.5))) continue;
+    if (index > startIndex) parts.push({ start: getPoint(startIndex), end: getPoint(index) });
+    startIndex = index + 1;
+  }
+  return parts;
 }

@@ -1,14 +1,17 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
-import { subtractShapes } from '../../foundation/math/clipping';
+import { intersectShapes, subtractShapes } from '../../foundation/math/clipping';
 import type { Point, Region } from '../../foundation/math/point';
 import { getLabelPosition } from '../../foundation/math/polygon';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorBelow } from '../../model/queries/floorQueries';
+import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { getFloorExtent } from '../floors/floorExtent';
 import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
+import { getLeveledThresholds, getStepFlights, type LevelSurface } from '../room-levels/levelSteps';
 import { getOpenEdges } from '../rooms/openEdges';
+import { getLeveledRooms, getRoomLevel, getSlabBottom } from '../rooms/roomLevels';
 import { findRoomAt } from '../rooms/roomQueries';
 import { getFloorWalls } from '../walls/wallGeometry';
 import { getSpanAt } from '../walls/wallSpans';
@@ -24,8 +27,12 @@ function hasDoor(project: Project, room: Room): boolean {
   );
 }
 
-/** Returns true for the upper part of a courtyard: an outdoor room above another one, with no door or divider around it. */
+/**
+ * Returns true for a room without a slab: one that is marked as open to below, or the upper part of a courtyard, which is
+ * an outdoor room above another one with no door or divider around it.
+ */
 export function isOpenToBelow(project: Project, room: Room): boolean {
+  if (room.isOpenToBelow) return true;
   const floorBelow = room.isOutdoor && findFloorBelow(project, room.floorId);
   if (!floorBelow) return false;
   const roomBelow = findRoomAt(project, floorBelow.id, getLabelPosition(room));
@@ -45,4 +52,26 @@ export function getSlabOutline(project: Project, floorId: string): Region[] {
 /** Returns the walkable area of a floor's slab, up to the outer wall faces. */
 export function getSlabRegions(project: Project, floorId: string): Region[] {
   return subtractHoles(getSlabOutline(project, floorId), getSlabVoids(project, floorId));
+}
+
+/** Returns the surfaces of a floor that a person stands on: its slab at each room's level, thresholds and steps. */
+export function getFloorSurfaces(project: Project, floorId: string): LevelSurface[] {
+  const slabRegions = getSlabRegions(project, floorId);
+  const rooms = getLeveledRooms(project, floorId);
+  const thresholds = rooms.flatMap((room) => getLeveledThresholds(project, room));
+  return [
+    ...subtractHoles(slabRegions, internArray([...rooms, ...thresholds.map(({ region }) => region)])).map(
+      (region) => ({ region, level: 0, thickness: SLAB_THICKNESS }),
+    ),
+    ...rooms.flatMap((room) => {
+      const level = getRoomLevel(room);
+      return intersectShapes([room], slabRegions).map((region) => ({
+        region,
+        level,
+        thickness: level - getSlabBottom(room),
+      }));
+    }),
+    ...thresholds,
+    ...getStepFlights(project, floorId).flatMap(({ treads }) => treads),
+  ];
 }

@@ -22,6 +22,8 @@ import type { Room } from '../../model/schemas/roomSchema';
 import { buildConventionalWall } from '../building-systems/conventionalWall';
 import { getCenterLineFootprint } from '../floors/centerLineFootprint';
 import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
+import { getLeveledThresholds } from '../room-levels/levelSteps';
+import { getRoomLevel, getSlabBottom, getSunkenRooms } from '../rooms/roomLevels';
 import { createPrism } from '../solids/primitives';
 import type { Solid } from '../solids/solid';
 import { createWallPiece, getCrossingDistances, splitIntoPieces } from '../wall-pieces/wallPieces';
@@ -47,8 +49,8 @@ const buildRoomSlab = memoizeByReference((room: Room, voids: Point[][], elevatio
       room,
       createPrism({
         outline,
-        bottom: elevation - SLAB_THICKNESS,
-        top: elevation,
+        bottom: elevation + getSlabBottom(room),
+        top: elevation + getRoomLevel(room),
         materialId: FIXTURE_APPEARANCES.ceiling.id,
         topMaterialId: room.isVoid ? FIXTURE_APPEARANCES.slab.id : room.floorMaterialId,
       }),
@@ -140,6 +142,10 @@ export function* generateSlabSolids(project: Project, floorId: string): Generato
   const roomsById = new Map<string | null, Room>(rooms.map((room) => [room.id, room]));
 
   for (const room of rooms) yield buildRoomSlab(room, getVoidsNear(voids, room.polygon), elevation);
+  const sunkenThresholds = getSunkenRooms(project, floorId).flatMap((room) =>
+    getLeveledThresholds(project, room),
+  );
+  const wallVoids = voids.concat(sunkenThresholds.map(({ region }) => region.polygon));
   for (const geometry of getFloorWalls(project, floorId).walls.filter(hasVolume)) {
     const { wall, length, left, right } = geometry;
     const adjacentRooms = internArray(left.concat(right).flatMap((span) => roomsById.get(span.roomId) ?? []));
@@ -150,7 +156,7 @@ export function* generateSlabSolids(project: Project, floorId: string): Generato
       adjacentRooms,
       geometry,
       getSetbacks(geometry, interiorBelow),
-      getVoidsNear(voids, geometry.outline),
+      getVoidsNear(wallVoids, geometry.outline),
       elevation,
     );
   }

@@ -3,13 +3,14 @@ import { getBounds, getBoundsCenter } from '../../foundation/math/bounds';
 import type { Point, Point3 } from '../../foundation/math/point';
 import { clampValue, interpolateValue } from '../../foundation/math/scalar';
 import { addVectors, rotatePoint } from '../../foundation/math/vector';
-import { toPoint3 } from '../../foundation/math/vector3';
+import { toPlanPoint, toPoint3 } from '../../foundation/math/vector3';
 import { getFloor, getSortedFloors } from '../../model/queries/floorQueries';
-import type { Floor } from '../../model/schemas/floorSchema';
+import { type Floor, MIN_FLOOR_HEIGHT } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Stair } from '../../model/schemas/stairSchema';
 import { MIN_HEADROOM, type RailingSegment, type SlabVoid } from '../railings/railing';
 import { createRailingSegments } from '../railings/railingSegments';
+import { getLevelAt, hasLeveledRooms } from '../rooms/roomLevels';
 import { layOutStair, type SpiralWell } from './stairLayout';
 import { getTreadPolygon, type StairTread } from './stairTread';
 import { createStairVoid, getTreadsOutline } from './stairVoids';
@@ -17,10 +18,13 @@ import { createStairVoid, getTreadsOutline } from './stairVoids';
 export interface StairGeometry {
   lowerFloor: Floor;
   upperFloor: Floor;
+  /** Elevations of the floors of the rooms in which the stair starts and ends. */
+  bottomElevation: number;
+  topElevation: number;
   builtRiser: number;
   /** Tread depth on the walking line. A spiral reduces it where headroom requires. */
   builtTread: number;
-  /** One for each riser, landings included. The last one is level with `upperFloor`. */
+  /** One for each riser, landings included. The last one is at `topElevation`. */
   treads: StairTread[];
   outline: Point[];
   well: SpiralWell | null;
@@ -54,8 +58,17 @@ function getPitchLine(
 }
 
 const computeStairGeometry = memoizeByReference(
-  (stair: Stair, lowerFloor: Floor, upperFloor: Floor, floors: Floor[]): StairGeometry => {
-    const rise = upperFloor.elevation - lowerFloor.elevation;
+  (
+    stair: Stair,
+    lowerFloor: Floor,
+    upperFloor: Floor,
+    floors: Floor[],
+    bottomLevel: number,
+    topLevel: number,
+  ): StairGeometry => {
+    const bottomElevation = lowerFloor.elevation + bottomLevel;
+    const topElevation = upperFloor.elevation + topLevel;
+    const rise = topElevation - bottomElevation;
     const stepCount = clampValue(Math.ceil(rise / stair.riser - STEP_COUNT_TOLERANCE), 1, MAX_STEP_COUNT);
     const builtRiser = rise / stepCount;
     const headroomStepCount = Math.ceil((MIN_HEADROOM + TREAD_THICKNESS) / builtRiser);
@@ -69,7 +82,7 @@ const computeStairGeometry = memoizeByReference(
       const outerEdge = tread.outerEdge.map(toPlan);
       return {
         polygon: getTreadPolygon({ innerEdge, outerEdge }),
-        elevation: upperFloor.elevation - (stepCount - 1 - index) * builtRiser,
+        elevation: topElevation - (stepCount - 1 - index) * builtRiser,
         innerEdge,
         outerEdge,
         walkPoints: tread.walkPoints.map(toPlan),
@@ -83,17 +96,19 @@ const computeStairGeometry = memoizeByReference(
     return {
       lowerFloor,
       upperFloor,
+      bottomElevation,
+      topElevation,
       builtRiser,
       builtTread: layout.builtTread,
       treads,
       outline: getTreadsOutline(treads, well),
       well,
       walkLine: [
-        toPoint3(toPlan(layout.entry), lowerFloor.elevation),
+        toPoint3(toPlan(layout.entry), bottomElevation),
         ...treads.flatMap(({ walkPoints, elevation }) =>
           walkPoints.map((point) => toPoint3(point, elevation)),
         ),
-        toPoint3(toPlan(layout.exit), upperFloor.elevation),
+        toPoint3(toPlan(layout.exit), topElevation),
       ],
       railings: [
         ...createRailingSegments(getPitchLine(treads, 'outerEdge', well !== null), turn),
@@ -104,7 +119,9 @@ const computeStairGeometry = memoizeByReference(
       ],
       voids: floors
         .filter(({ elevation }) => elevation > lowerFloor.elevation && elevation <= upperFloor.elevation)
-        .map((floor) => createStairVoid({ treads, well, builtRiser, turn }, floor)),
+        .map((floor) =>
+          createStairVoid({ treads, well, builtRiser, turn }, floor, floor === upperFloor ? topLevel : 0),
+        ),
     };
   },
 );
@@ -115,7 +132,16 @@ export function getStairGeometry(project: Project, stair: Stair): StairGeometry 
     getFloor(project, stair.floorId),
     getFloor(project, stair.toFloorId),
   ].sort((a, b) => a.elevation - b.elevation);
-  return computeStairGeometry(stair, lowerFloor, upperFloor, getSortedFloors(project));
+  const floors = getSortedFloors(project);
+  const levelGeometry = computeStairGeometry(stair, lowerFloor, upperFloor, floors, 0, 0);
+  if (!hasLeveledRooms(project)) return levelGeometry;
+  const { walkLine } = levelGeometry;
+  const bottomLevel = getLevelAt(project, lowerFloor.id, toPlanPoint(walkLine[0]));
+  const topLevel = getLevelAt(project, upperFloor.id, toPlanPoint(walkLine[walkLine.length - 1]));
+  const hasRise = upperFloor.elevation + topLevel - lowerFloor.elevation - bottomLevel >= MIN_FLOOR_HEIGHT;
+  return hasRise
+    ? computeStairGeometry(stair, lowerFloor, upperFloor, floors, bottomLevel, topLevel)
+    : levelGeometry;
 }
 
 export function getStairOutline(project: Project, stair: Stair): Point[] {

@@ -44,10 +44,10 @@ export function getTreadsOutline(treads: StairTread[], well: SpiralWell | null):
 }
 
 /** Returns the treads that would have less than `MIN_HEADROOM` under the slab of `floor`, or that pass through it. */
-function getVoidTreads(treads: StairTread[], floor: Floor, riser: number): StairTread[] {
+function getVoidTreads(treads: StairTread[], floor: Floor, level: number, riser: number): StairTread[] {
   // Headroom is measured from the line of the nosings, which is one riser above the back of a tread.
-  const minElevation = floor.elevation - SLAB_THICKNESS - MIN_HEADROOM - riser;
-  const maxElevation = floor.elevation + SLAB_THICKNESS + 2 * riser;
+  const minElevation = floor.elevation + Math.min(level, 0) - SLAB_THICKNESS - MIN_HEADROOM - riser;
+  const maxElevation = floor.elevation + level + SLAB_THICKNESS + 2 * riser;
   return treads.filter(({ elevation }) => elevation > minElevation && elevation < maxElevation);
 }
 
@@ -58,15 +58,19 @@ interface VoidSource {
   turn: Stair['turn'];
 }
 
-/** Returns the void in the slab of `floor`. Its guard leaves the highest tread open as the exit. */
-export function createStairVoid({ treads, well, builtRiser, turn }: VoidSource, floor: Floor): SlabVoid {
-  const voidTreads = well ? treads : getVoidTreads(treads, floor, builtRiser);
-  const isArrivalFloor = treads[treads.length - 1].elevation - floor.elevation < TOLERANCE;
+/** Returns the void in the slab of `floor`, in a room at `level`. Its guard leaves the highest tread open as the exit. */
+export function createStairVoid(
+  { treads, well, builtRiser, turn }: VoidSource,
+  floor: Floor,
+  level: number,
+): SlabVoid {
+  const voidTreads = well ? treads : getVoidTreads(treads, floor, level, builtRiser);
+  const isArrivalFloor = treads[treads.length - 1].elevation - floor.elevation - level < TOLERANCE;
   const polygon = getTreadsOutline(voidTreads, well);
   const getGuardPath = (): Point[] => {
     if (!well) return traceTreads(voidTreads.slice(0, -1));
     return [...(isArrivalFloor ? [well.center] : treads[treads.length - 1].outerEdge), ...well.perimeter];
   };
-  const guardPath = getGuardPath().map((point) => toPoint3(point, floor.elevation));
+  const guardPath = getGuardPath().map((point) => toPoint3(point, floor.elevation + level));
   return { floor, polygon, guards: createRailingSegments(guardPath, turn === 'left' ? 'right' : 'left') };
 }

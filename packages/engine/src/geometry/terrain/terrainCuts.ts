@@ -117,12 +117,15 @@ function toLevelCut(feature: TerrainFeature, getGroundHeight: HeightField): Leve
   };
 }
 
-function getStructureCuts({ foundations, pits }: TerrainSite, getGroundHeight: HeightField): LevelCut[] {
+function getStructureCuts(
+  { foundations, sunkenFloors, pits }: TerrainSite,
+  getGroundHeight: HeightField,
+): LevelCut[] {
   const sunkenPits = pits.filter(({ polygon, bottomElevation }) =>
     polygon.some((point) => getGroundHeight(point) > bottomElevation),
   );
   return [
-    ...foundations.map(({ floorId, region, elevation }): LevelCut => ({
+    ...foundations.concat(sunkenFloors).map(({ floorId, region, elevation }): LevelCut => ({
       source: { type: 'foundation', floorId },
       shape: region,
       elevation: elevation - SLAB_THICKNESS,

@@ -1,12 +1,14 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { subtractShapes } from '../../foundation/math/clipping';
+import { intersectShapes, offsetShapes, subtractShapes } from '../../foundation/math/clipping';
 import type { Region } from '../../foundation/math/point';
 import { removeSlivers } from '../../foundation/math/regionEdges';
-import { sumBy } from '../../foundation/math/scalar';
+import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getFloorExtent } from '../floors/floorExtent';
+import { getRoomBoundary } from '../rooms/roomBoundary';
+import { getRoomLevel, getSunkenRooms } from '../rooms/roomLevels';
 import { getPits, type Pit } from './pits';
 import { getNaturalHeightField, getReliefs } from './reliefs';
 
@@ -22,6 +24,8 @@ export interface TerrainSite {
   groundFloorElevation: number;
   /** Ordered from the lowest floor to the highest. */
   foundations: Foundation[];
+  /** The rooms whose floors are below their storeys. */
+  sunkenFloors: Foundation[];
   pits: Pit[];
 }
 
@@ -55,11 +59,31 @@ function getFoundations(project: Project): Foundation[] {
   return foundations;
 }
 
+/** The hollow of a sunken room reaches under its walls, so that a doorway between two such rooms is clear. */
+function getSunkenFloors(project: Project, { id: floorId, elevation }: Floor): Foundation[] {
+  return getSunkenRooms(project, floorId).flatMap((room) => {
+    const margin = Math.max(0, ...getRoomBoundary(project, room).map(({ wall }) => wall.thickness / 2));
+    return intersectShapes(offsetShapes([room], margin + TOLERANCE), getFloorExtent(project, floorId)).map(
+      (region) => ({
+        floorId,
+        region,
+        elevation: elevation + getRoomLevel(room),
+      }),
+    );
+  });
+}
+
 export const getTerrainSite = memoizeByReference((project: Project): TerrainSite => {
   const groundFloor = getGroundFloor(project);
+  const foundations = getFoundations(project);
   return {
     groundFloorElevation: groundFloor.elevation,
-    foundations: getFoundations(project),
+    foundations,
+    sunkenFloors: project.floors
+      .filter(
+        ({ id, index }) => index <= groundFloor.index && foundations.some(({ floorId }) => floorId === id),
+      )
+      .flatMap((floor) => getSunkenFloors(project, floor)),
     pits: getPits(project, groundFloor.id),
   };
 });

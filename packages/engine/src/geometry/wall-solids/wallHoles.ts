@@ -5,8 +5,9 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getOpeningProfile } from '../opening-models/openingProfile';
+import { getBuiltOpenings } from '../openings/doorLevels';
 import { getOpeningHost } from '../openings/openingHost';
-import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
+import { getOpeningCenter } from '../openings/openingQueries';
 import { getWallLength, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import type { WallBody } from '../walls/wallGraph';
 
@@ -47,11 +48,11 @@ const projectOpenings = memoizeByReference((openings: Opening[], source: Wall, t
 
 /** Returns the openings of a wall and those of the walls that overlap it, which it would otherwise obstruct. */
 function getWallHoles(project: Project, body: WallBody): Opening[] {
-  const openings = getWallOpenings(project, body.wall.id);
+  const openings = getBuiltOpenings(project, body.wall.id);
   const overlappingWalls = findOverlappingWalls(body);
   if (overlappingWalls.length === 0) return openings;
   const projected = [...new Set(overlappingWalls)].flatMap((wall) =>
-    projectOpenings(getWallOpenings(project, wall.id), wall, body.wall),
+    projectOpenings(getBuiltOpenings(project, wall.id), wall, body.wall),
   );
   return internArray([...openings, ...projected].sort((a, b) => a.offset - b.offset));
 }

@@ -1,16 +1,18 @@
-import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { memoizeByValue } from '../../foundation/caches/valueCache';
 import { type Arc } from '../../foundation/math/arc';
 import { isInInterval } from '../../foundation/math/interval';
 import type { Region, Point } from '../../foundation/math/point';
-import { isPointInAnyRegion } from '../../foundation/math/polygon';
+import { isPointInAnyRegion, isPointInRegion } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorAbove, getFloor } from '../../model/queries/floorQueries';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import type { Room } from '../../model/schemas/roomSchema';
 import { buildWallPiece } from '../building-systems/buildWallPiece';
 import { hasDetail } from '../model-detail/modelDetail';
+import { getRoomLevel, getSunkenRooms } from '../rooms/roomLevels';
 import { getSlabOutline } from '../slabs/slabRegions';
 import { concatSolids } from '../solids/concatSolids';
 import type { Face, Solid } from '../solids/solid';
@@ -36,6 +38,8 @@ import { buildLedges } from './wallLedges';
 interface WallLimits {
   elevation: number;
   slabAbove: Region[];
+  /** The rooms of the floor above whose slabs are lower than the rest of it. */
+  sunkenRooms: Room[];
   /** Height of the underside of `slabAbove` over `elevation`. */
   ceilingHeight: number;
   /** A higher wall is the parapet of a flat roof. */
@@ -57,8 +61,15 @@ interface WallContext {
 const NO_SLAB: Region[] = [];
 
 const internLimits = memoizeByReference(
-  (slabAbove: Region[], elevation: number, ceilingHeight: number, roofHeight: number): WallLimits => ({
+  (
+    slabAbove: Region[],
+    sunkenRooms: Room[],
+    elevation: number,
+    ceilingHeight: number,
+    roofHeight: number,
+  ): WallLimits => ({
     slabAbove,
+    sunkenRooms,
     elevation,
     ceilingHeight,
     roofHeight,
@@ -70,24 +81,38 @@ function getWallLimits(project: Project, floorId: string): WallLimits {
   const flatRoofs = getFloorEntities(project.roofs, floorId).filter((roof) => roof.type === 'flat');
   const roofHeight = Math.max(height, Math.min(...flatRoofs.map((roof) => roof.baseHeight ?? Infinity)));
   const floorAbove = findFloorAbove(project, floorId);
-  if (!floorAbove) return internLimits(NO_SLAB, elevation, Infinity, roofHeight);
+  if (!floorAbove) return internLimits(NO_SLAB, internArray([]), elevation, Infinity, roofHeight);
   const ceilingHeight = Math.max(floorAbove.elevation - SLAB_THICKNESS - elevation, TOLERANCE);
-  return internLimits(getSlabOutline(project, floorAbove.id), elevation, ceilingHeight, roofHeight);
+  return internLimits(
+    getSlabOutline(project, floorAbove.id),
+    getSunkenRooms(project, floorAbove.id),
+    elevation,
+    ceilingHeight,
+    roofHeight,
+  );
 }
 
 /** Divides a wall at each change of finish, at `crossings`, and where it passes under the edge of the slab above. */
 function getWallPieces(
   geometry: WallGeometry,
-  { elevation, slabAbove, ceilingHeight, roofHeight }: WallLimits,
+  { elevation, slabAbove, sunkenRooms, ceilingHeight, roofHeight }: WallLimits,
   crossings: WallCrossing[],
 ): WallPiece[] {
   const { wall } = geometry;
   const reachesSlab = wall.height > ceilingHeight;
   const breakDistances = reachesSlab ? getCrossingDistances(geometry, slabAbove) : [];
+  if (sunkenRooms.length > 0) breakDistances.push(...getCrossingDistances(geometry, sunkenRooms));
   crossings.forEach(({ start, end }) => breakDistances.push(start, end));
   return splitIntoPieces(geometry, breakDistances, (distance) => {
-    const isCovered = reachesSlab && isPointInAnyRegion(getWallPoint(wall, distance), slabAbove);
-    const piece = createWallPiece(geometry, distance, elevation, isCovered ? ceilingHeight : wall.height);
+    const point = getWallPoint(wall, distance);
+    const slabHeight = ceilingHeight + getRoomLevel(sunkenRooms.find((room) => isPointInRegion(point, room)));
+    const isCovered = wall.height > slabHeight && isPointInAnyRegion(point, slabAbove);
+    const piece = createWallPiece(
+      geometry,
+      distance,
+      elevation,
+      isCovered ? Math.max(slabHeight, TOLERANCE) : wall.height,
+    );
     const crossing = crossings.find((candidate) => isInInterval(distance, candidate));
     return crossing ? { ...piece, topMaterialId: crossing.topMaterialId } : finishParapet(piece, roofHeight);
   });
@@ -130,7 +155,7 @@ export function* generateWallSolids(project: Project, floorId: string): Generato
     yield buildWallSolids(floorWalls.walls[index], {
       limits,
       profiles: getHoleProfiles(project, graph.bodies[index]),
-      trim: findWallTrim(project, floorWalls.walls[index]),
+      trim: findWallTrim(project, graph.walls[index]),
       crossings: getWallCrossings(crossingContext, index),
       isDetailed,
       arc: findBodyCurve(graph.bodies[index])?.arc,

@@ -27,7 +27,7 @@ import { getWallGables, includesGable } from '../roofs/gableWalls';
 import { getOutlineRegion } from '../roofs/roofCoverage';
 import { getCrossingDistances } from '../wall-pieces/wallPieces';
 import { getWallPoint } from '../walls/wallAxis';
-import type { WallGeometry } from '../walls/wallGeometry';
+import { findWallGeometry, type WallGeometry } from '../walls/wallGeometry';
 
 /** A part of a wall, between two distances from its start, whose top is straight along the center line. */
 export interface TopSection extends Interval {
@@ -92,7 +92,9 @@ const computeWallTop = memoizeByReference(
   },
 );
 
-export function getWallTop(project: Project, geometry: WallGeometry): WallTop {
+export function getWallTop(project: Project, { id }: Wall): WallTop {
+  const geometry = findWallGeometry(project, id);
+  if (!geometry) return [];
   const { wall, outline, exteriorSide } = geometry;
   const gables = getWallGables(project, wall);
   const isKneeWall = exteriorSide !== null && isAttic(getFloor(project, wall.floorId));
@@ -153,8 +155,7 @@ export function getTrimmedArea(top: WallTop, height: number): number {
 }
 
 /** Returns the height of the highest point of a wall, without a gable that is part of the roof. */
-export function getBuiltWallHeight(project: Project, geometry: WallGeometry): number {
-  const { wall } = geometry;
+export function getBuiltWallHeight(project: Project, wall: Wall): number {
   if (!includesGable(project, wall)) return wall.height;
-  return Math.max(getTopHeightRange(getWallTop(project, geometry)).end, 0);
+  return Math.max(getTopHeightRange(getWallTop(project, wall)).end, 0);
 }

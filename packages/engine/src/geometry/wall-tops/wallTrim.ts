@@ -12,7 +12,6 @@ import { includesGable } from '../roofs/gableWalls';
 import { clipFaces } from '../solids/clipFaces';
 import type { Face } from '../solids/solid';
 import { getWallPoint, toWallCoordinates } from '../walls/wallAxis';
-import type { WallGeometry } from '../walls/wallGeometry';
 import { type TopSection, type WallTop, getSectionsBelow, getTopHeightRange, getWallTop } from './wallTop';
 
 type TrimSection = Pick<TopSection, 'start' | 'end' | 'planes'>;
@@ -50,11 +49,10 @@ function mergeSections(wall: Wall, top: WallTop): TrimSection[] {
 }
 
 /** Returns undefined for a wall that is built at its own height. */
-export function findWallTrim(project: Project, geometry: WallGeometry): WallTrim | undefined {
-  const { wall } = geometry;
+export function findWallTrim(project: Project, wall: Wall): WallTrim | undefined {
   const hasGable = includesGable(project, wall);
   if (!hasGable && wall.height <= getLowestRoofBase(project, wall.floorId)) return undefined;
-  const top = getWallTop(project, geometry);
+  const top = getWallTop(project, wall);
   if (!hasGable && getSectionsBelow(top, wall.height).length === 0) return undefined;
   const sections = mergeSections(wall, top);
   if (!hasGable) return { height: wall.height, sections };

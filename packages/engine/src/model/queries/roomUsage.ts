@@ -60,9 +60,9 @@ export function getRoomUsages({ templateType, name }: Room): RoomUsage[] {
   return templateType ? [templateType, ...namedUsages] : namedUsages;
 }
 
-/** Returns true for a room that counts as floor area, and needs access and a roof. */
-export function isUsableIndoorRoom({ isOutdoor, isVoid }: Room): boolean {
-  return !isOutdoor && !isVoid;
+/** Returns true for a room that counts as floor area and needs access. */
+export function isUsableIndoorRoom({ isOutdoor, isVoid, isOpenToBelow }: Room): boolean {
+  return !isOutdoor && !isVoid && !isOpenToBelow;
 }
 
 export function isHabitable(room: Room): boolean {

@@ -2,9 +2,14 @@ import { z } from 'zod';
 
 import { idSchema, nameSchema, polygonSchema } from './fieldSchemas';
 import { faceFinishSchema, wallBandSchema } from './finishSchemas';
+import { RAILING_STYLES, type RailingStyle } from './railingStyle';
 
 export const DEFAULT_FLOOR_MATERIAL_ID = 'oak-boards';
 export const DEFAULT_WALL_PAINT_ID = 'paint-white';
+
+export const DEFAULT_GALLERY_RAILING: RailingStyle = 'balusters';
+/** The floor of a room can be raised or sunk by at most this many meters. */
+export const MAX_ROOM_LEVEL = 1.5;
 
 export const ROOM_TYPES = [
   'bedroom',
@@ -54,5 +59,11 @@ export const roomSchema = z.object({
   isOutdoor: z.boolean().default(false),
   /** A space that walls enclose but nobody uses, such as a duct. It has no flooring and needs no access. */
   isVoid: z.boolean().optional(),
+  /** The upper part of a double-height room. It has no slab. */
+  isOpenToBelow: z.boolean().optional(),
+  /** The guard along the dividers of a room that is open to below. */
+  railing: z.enum(RAILING_STYLES).optional(),
+  /** Height of the room's floor above the elevation of its storey. */
+  level: z.number().min(-MAX_ROOM_LEVEL).max(MAX_ROOM_LEVEL).optional(),
 });
 export type Room = z.infer<typeof roomSchema>;

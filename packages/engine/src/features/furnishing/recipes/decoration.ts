@@ -39,7 +39,8 @@ export function placeCurtains(layout: RoomLayout): void {
 export function placeCeilingLight(layout: RoomLayout, catalogId?: string): void {
   if (layout.contents.addedPieces.some((piece) => getMountingType(piece.catalogId) === 'ceiling')) return;
   const { pendant, ceilingLight } = layout.selection;
-  const hasHighCeiling = layout.ceilingHeight - getItemSize(pendant).height >= MIN_PENDANT_CLEARANCE;
+  const hasHighCeiling =
+    layout.getCeilingHeight(layout.center) - getItemSize(pendant).height >= MIN_PENDANT_CLEARANCE;
   const ids = [catalogId ?? (hasHighCeiling ? pendant : ceilingLight), 'ceiling-light'];
   placeFreestanding(
     layout,

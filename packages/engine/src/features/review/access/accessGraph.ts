@@ -5,11 +5,13 @@ import { groupItems, splitIntoBatches } from '../../../foundation/math/collectio
 import { divideInterval } from '../../../foundation/math/interval';
 import type { Point } from '../../../foundation/math/point';
 import { getRegionDistance, isPointInAnyRegion } from '../../../foundation/math/polygon';
+import { getSegmentDistance } from '../../../foundation/math/segment';
 import { runSubtask, type Task } from '../../../foundation/tasks/task';
 import { getFloorFootprint } from '../../../geometry/floors/floorGeometry';
 import { findDoorAt } from '../../../geometry/openings/findDoorAt';
 import { getClippedOpeningSize, getWallOpenings } from '../../../geometry/openings/openingQueries';
 import { getOpenEdges, type OpenEdge } from '../../../geometry/rooms/openEdges';
+import { getRoomLevel } from '../../../geometry/rooms/roomLevels';
 import { findRoomAt } from '../../../geometry/rooms/roomQueries';
 import { getStairGeometry } from '../../../geometry/stairs/stairGeometry';
 import { isWithinStep, MAX_STEP_HEIGHT } from '../../../geometry/walkable-surfaces/stepHeight';
@@ -62,6 +64,11 @@ function canStepOnto({ region, getElevation }: Platform, point: Point, elevation
 
 function hasVertexNear({ region, getElevation }: Platform, other: Platform): boolean {
   return region.polygon.some((point) => canStepOnto(other, point, getElevation(point[0], point[1])));
+}
+
+/** A room without a floor is no part of any route. */
+function toNodes(room: Room): AccessNode[] {
+  return room.isOpenToBelow ? [] : [room];
 }
 
 /** The parts of a project between which a person can walk. */
@@ -128,7 +135,7 @@ export class AccessGraph {
     const { project } = this;
     const { wall } = geometry;
     const room = findEntity(project, 'rooms', getSpanAt(geometry[side], distance).roomId ?? '');
-    if (room) return [room];
+    if (room) return toNodes(room);
 
     const facePoint = getFacePoint(wall, side, distance, ADJACENT_WALL_DISTANCE);
     const adjacentWall = findWallAt(project, wall.floorId, facePoint, 0);
@@ -149,7 +156,8 @@ export class AccessGraph {
   }
 
   private findNodesBehind(room: Room, { segment, neighbor }: OpenEdge): AccessNode[] {
-    if (neighbor) return [neighbor];
+    if (room.isOpenToBelow) return [];
+    if (neighbor) return toNodes(neighbor);
     if (findEnclosure(this.project, room)) return [];
     const axis = createWallAxis(...segment);
     const { elevation } = getFloor(this.project, room.floorId);
@@ -185,7 +193,7 @@ export class AccessGraph {
           sill: opening.sill,
         });
     });
-    if (getBuiltWallHeight(this.project, geometry) > MAX_STEP_HEIGHT) return;
+    if (getBuiltWallHeight(this.project, wall) > MAX_STEP_HEIGHT) return;
     [...left, ...right].forEach((span) =>
       this.connectThreshold(span, { geometry, distance: (span.start + span.end) / 2, sill: 0 }),
     );
@@ -211,9 +219,21 @@ export class AccessGraph {
     );
   }
 
+  /** Returns the room that `platform` stands in, or if that has no floor, the galleries whose edges it reaches. */
+  private findPlatformRooms({ room, region }: Platform): Room[] {
+    if (!room?.isOpenToBelow) return room ? [room] : [];
+    return getOpenEdges(this.project, room)
+      .filter(({ segment }) =>
+        region.polygon.some((point) => getSegmentDistance(point, ...segment) <= MAX_STEP_LENGTH),
+      )
+      .flatMap(({ neighbor }) => neighbor ?? []);
+  }
+
   private connectPlatform(platform: Platform): void {
     const { owner, room, floor, elevation } = platform;
-    if (room && isWithinStep(floor.elevation, elevation)) this.components.joinNodes(owner, room);
+    this.findPlatformRooms(platform)
+      .filter((candidate) => isWithinStep(floor.elevation + getRoomLevel(candidate), elevation))
+      .forEach((candidate) => this.components.joinNodes(owner, candidate));
     if (!room && !this.isReachable(owner) && this.meetsGround(platform))
       this.components.joinNodes(owner, 'outside');
     this.platformIndex.search(expandBounds(platform, MAX_STEP_LENGTH)).forEach((other) => {

@@ -1,5 +1,6 @@
 import { createCenteredInterval, subtractIntervals, type Interval } from '../../../foundation/math/interval';
 import { getWallOpenings } from '../../../geometry/openings/openingQueries';
+import { getBuiltWallHeight } from '../../../geometry/wall-tops/wallTop';
 import { getWallLength } from '../../../geometry/walls/wallAxis';
 import { getFloorWallGraph } from '../../../geometry/walls/wallGraph';
 import type { Project } from '../../../model/schemas/projectSchema';
@@ -28,7 +29,8 @@ function getSolidIntervals(project: Project, wall: Wall, heights: Interval): Int
 
 function isThroughWall(project: Project, obstacle: Obstacle, wall: Wall): boolean {
   const { item, heights } = obstacle;
-  if (heights.start > wall.height - MAX_PENETRATION || heights.end < MAX_PENETRATION) return false;
+  if (heights.start > getBuiltWallHeight(project, wall) - MAX_PENETRATION || heights.end < MAX_PENETRATION)
+    return false;
 
   const solidIntervals = getSolidIntervals(project, wall, heights);
   const reachesOffsets = (leftOffsets: Interval): boolean =>

@@ -1,11 +1,8 @@
+import { getBuiltOpenings } from '../../../geometry/openings/doorLevels';
 import { findDoorAt } from '../../../geometry/openings/findDoorAt';
 import { doesOpeningFit } from '../../../geometry/openings/openingFit';
 import { getOpeningHost } from '../../../geometry/openings/openingHost';
-import {
-  getClampedOpeningCenter,
-  getOpeningCenter,
-  getWallOpenings,
-} from '../../../geometry/openings/openingQueries';
+import { getClampedOpeningCenter, getOpeningCenter } from '../../../geometry/openings/openingQueries';
 import { getWallLength, getWallPoint } from '../../../geometry/walls/wallAxis';
 import { getFloorEntities } from '../../../model/queries/entities';
 import type { Opening } from '../../../model/schemas/openingSchema';
@@ -88,7 +85,7 @@ function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause |
 /** Reports the openings that do not fit their walls, and the doors that fit but are blocked. */
 export function checkOpenings(project: Project, floorId: string): ReviewIssue[] {
   return getFloorEntities(project.walls, floorId).flatMap((wall) =>
-    getWallOpenings(project, wall.id).flatMap((opening, index, openings) => {
+    getBuiltOpenings(project, wall.id).flatMap((opening, index, openings) => {
       const position = getWallPoint(wall, getClampedOpeningCenter(opening, wall));
       const location = { elementId: opening.id, floorId, position };
       const fitFault = findFitFault(

@@ -14,7 +14,6 @@ import { getUncoveredFootprint } from '../../../geometry/roofs/uncoveredFootprin
 import { getSlabOutline } from '../../../geometry/slabs/slabRegions';
 import { getFloorEntities } from '../../../model/queries/entities';
 import { getFloor } from '../../../model/queries/floorQueries';
-import { isUsableIndoorRoom } from '../../../model/queries/roomUsage';
 import type { Floor } from '../../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../../model/schemas/placedObjectSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
@@ -66,7 +65,9 @@ export function checkRoofCoverage(project: Project, floorId: string): ReviewIssu
   const exposedFootprint = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
   if (exposedFootprint.length === 0) return [];
   const openRegions = subtractShapes(exposedFootprint, getCoverShapes(project, getFloor(project, floorId)));
-  const rooms = getFloorEntities(project.rooms, floorId).filter(isUsableIndoorRoom);
+  const rooms = getFloorEntities(project.rooms, floorId).filter(
+    ({ isOutdoor, isVoid }) => !isOutdoor && !isVoid,
+  );
 
   const gaps = openRegions
     .map((region) => getUncoveredParts(rooms, region))

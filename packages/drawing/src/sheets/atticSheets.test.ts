@@ -1,0 +1,27 @@
+import { updateRoom } from '@atrio/engine';
+
+import { buildAtticHouse, buildGalleryHouse } from '@test/builders/attics';
+import { buildRectangleProject, unwrapProject } from '@test/builders/projects';
+import { drawSheet, getTexts } from '@test/exports/drawings';
+
+it('labels the headroom lines on the plan of an attic', async () => {
+  expect(getTexts(await drawSheet(buildAtticHouse(), 'Attic'))).toEqual(
+    expect.arrayContaining(['1.50 m', '2.00 m']),
+  );
+});
+
+it('schedules the area with 1.5 m of headroom beside the full area', async () => {
+  expect(getTexts(await drawSheet(buildAtticHouse(), 'Room schedule'))).toEqual(
+    expect.arrayContaining(['76.44 m²', '68.60 m²']),
+  );
+});
+
+it('leaves a room that is open to below out of the schedule', async () => {
+  expect(getTexts(await drawSheet(buildGalleryHouse(), 'Room schedule'))).not.toContain('Open to below');
+});
+
+it('writes the level of a raised room beside its area', async () => {
+  const house = buildRectangleProject();
+  const project = unwrapProject(updateRoom(house, house.rooms[0].id, { level: 0.3 }));
+  expect(getTexts(await drawSheet(project, 'Ground'))).toContain('10.64 m² (+0.30 m)');
+});

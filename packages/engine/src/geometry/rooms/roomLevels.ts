@@ -1,0 +1,38 @@
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
+import type { Point } from '../../foundation/math/point';
+import { getFloorEntities } from '../../model/queries/entities';
+import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Room } from '../../model/schemas/roomSchema';
+import { findRoomAt } from './roomQueries';
+
+/** Returns the height of the floor of `room` above the elevation of its storey. Outside all rooms it is 0. */
+export function getRoomLevel(room: Room | undefined): number {
+  return room?.isOpenToBelow ? 0 : (room?.level ?? 0);
+}
+
+const selectLeveledRooms = memoizeByReference((rooms: Room[]) =>
+  internArray(rooms.filter((room) => getRoomLevel(room) !== 0)),
+);
+
+/** Returns the raised and sunken rooms of a floor. The array is a valid cache key. */
+export function getLeveledRooms(project: Project, floorId: string): Room[] {
+  return selectLeveledRooms(getFloorEntities(project.rooms, floorId));
+}
+
+export function getSunkenRooms(project: Project, floorId: string): Room[] {
+  return internArray(getLeveledRooms(project, floorId).filter((room) => getRoomLevel(room) < 0));
+}
+
+export function hasLeveledRooms(project: Project): boolean {
+  return selectLeveledRooms(project.rooms).length > 0;
+}
+
+export function getLevelAt(project: Project, floorId: string, point: Point): number {
+  return hasLeveledRooms(project) ? getRoomLevel(findRoomAt(project, floorId, point)) : 0;
+}
+
+/** Returns the height of the underside of the slab of `room` above the elevation of its storey. */
+export function getSlabBottom(room: Room | undefined): number {
+  return Math.min(getRoomLevel(room), 0) - SLAB_THICKNESS;
+}
