@@ -41,7 +41,9 @@ export function getRoomCorners(scale: number): Point[] {
   ];
 }
 
+/** Picks a picture to trace in the ground floor's sheet. */
 export async function choosePicture(page: Page, bytes?: Uint8Array) {
+  await page.getByText(getTexts().editor.floors.ground).tap();
   await pickFile(page, getTexts().importer.trace.start, {
     name: 'plan.jpg',
     bytes: bytes ?? (await renderPlanPicture().jpeg().toBuffer()),

@@ -24,6 +24,7 @@ import {
 import { openGallery } from '../../e2e/support/templates';
 import { countGlCalls, getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
 import { LONGEST_NAME } from './longestName';
+import { savePictureSteps } from './pictureSteps';
 import { saveScene } from './saveScene';
 import { saveScreenshot } from './saveScreenshot';
 
@@ -122,6 +123,11 @@ test('editor sheets', async ({ page, editor }) => {
   await saveScreenshot(page, 'editor-room-finishes');
   await editor.activateTool('stair');
   await saveScreenshot(page, 'editor-new-floor');
+});
+
+test('start from a picture', async ({ page }) => {
+  await openHome(page);
+  await savePictureSteps(page);
 });
 
 test('tracing', async ({ page, editor }) => {

@@ -17,6 +17,7 @@ import { OBJECT_COMMANDS } from './command-areas/objectCommands';
 import { OPENING_COMMANDS } from './command-areas/openingCommands';
 import { ROOF_COMMANDS } from './command-areas/roofCommands';
 import { ROOM_COMMANDS } from './command-areas/roomCommands';
+import { SCALE_COMMANDS } from './command-areas/scaleCommands';
 import { TERRAIN_COMMANDS } from './command-areas/terrainCommands';
 import { WALL_COMMANDS } from './command-areas/wallCommands';
 
@@ -30,6 +31,7 @@ export const COMMANDS: CommandDefinitions = {
   ...OPENING_COMMANDS,
   ...ROOF_COMMANDS,
   ...ROOM_COMMANDS,
+  ...SCALE_COMMANDS,
   ...TERRAIN_COMMANDS,
   ...WALL_COMMANDS,
 };

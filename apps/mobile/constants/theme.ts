@@ -90,6 +90,15 @@ export const pictureColors = {
   cylinderShading: [lightColors.edgeShadow, 'transparent', lightColors.edgeShadow, lightColors.backdrop],
 } as const;
 
+/** Marks over a user's picture, which is the same in every theme. */
+export const overlayColors = {
+  walls: lightColors.accent,
+  doors: '#F97316',
+  windows: '#10B981',
+  rooms: 'rgba(37, 99, 235, 0.08)',
+  shade: 'rgba(15, 23, 42, 0.5)',
+} as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
 export const radius = { control: 10, card: 12, sheet: 16, full: 999 } as const;

@@ -22,6 +22,23 @@ export function replaceWithProject(projectId: string): void {
   router.replace(`/project/${projectId}`);
 }
 
+/** Opens the 3D view of `projectId` in place of the current screen, with its plan editor beneath. */
+export function replaceWithViewer(projectId: string): void {
+  router.replace(`/project/${projectId}/viewer`, { withAnchor: true });
+}
+
+export function navigateToFloorScreen(
+  projectId: string,
+  floorId: string,
+  screenName: 'picture' | 'scale',
+): void {
+  router.navigate(`/project/${projectId}/${screenName}?floorId=${encodeURIComponent(floorId)}`);
+}
+
+export function navigateToPicture(): void {
+  router.navigate('/picture');
+}
+
 export function navigateToWalkMode(projectId: string): void {
   router.navigate(`/project/${projectId}/viewer?mode=walk`);
 }

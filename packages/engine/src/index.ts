@@ -504,6 +504,7 @@ export {
   type FloorChanges,
   type FloorInput,
 } from './commands/floors/floorCommands';
+export { scaleFloorElements, setScaleEstimated, type PlanScaling } from './commands/floors/floorScaling';
 export {
   addObject,
   mirrorObject,
@@ -684,5 +685,6 @@ export {
   SHAPE_POLYGONS,
   type RoomPreset,
 } from './features/room-templates/roomTemplates';
+export { scaleFloor } from './features/room-templates/scaleFloor';
 export { setRoomType } from './features/room-templates/setRoomType';
-export { resizeRoom } from './features/room-templates/templateFurniture';
+export { addTemplateFurniture, resizeRoom } from './features/room-templates/templateFurniture';

@@ -1,5 +1,8 @@
+export { analyzePicture, type PictureAnalysis, type TracingGuides } from './plan-recognition/analyzePicture';
 export type { PlanImage } from './plan-recognition/ink/grayImage';
-export { type RecognizedPlan, recognizePlan, recognizePlanInSteps } from './plan-recognition/recognizePlan';
+export { findSheet, isPhoto } from './plan-recognition/photo/findSheet';
+export { measureSkew } from './plan-recognition/photo/measureSkew';
+export { type RecognizedPlan, recognizePlan } from './plan-recognition/recognizePlan';
 export type { ReportedItem } from './sh3d/importReport';
 export {
   assertSh3dFileSize,

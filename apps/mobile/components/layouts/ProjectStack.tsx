@@ -14,6 +14,7 @@ import { useAutosave } from '@/lib/hooks/useAutosave';
 import { useLanguage } from '@/lib/hooks/useLanguage';
 import { ProjectStoreContext } from '@/lib/hooks/useProject';
 import { createNameAllocator } from '@/lib/projects/projectNames';
+import { takeInitialUndoStep } from '@/lib/stores/initialUndoStep';
 import { createProjectStore } from '@/lib/stores/projectStore';
 import { dismissToastWithAction, showToast } from '@/lib/stores/toastStore';
 import { isTemplateProjectId, localizeTemplateProject } from '@/lib/templates/templateProjects';
@@ -23,10 +24,10 @@ import { STACK_OPTIONS } from './stackOptions';
 type ProjectNavigation = NativeStackNavigationProp<{ 'project/[id]': { id: string } }>;
 
 /** On these screens the back swipe of iOS would intercept the joystick, or a drag that starts at the edge. */
-const CAMERA_ROUTE_NAMES = ['viewer', 'ar'];
+const CANVAS_ROUTE_NAMES = ['viewer', 'ar', 'picture', 'scale'];
 
 function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
-  return { ...STACK_OPTIONS, gestureEnabled: !CAMERA_ROUTE_NAMES.includes(route.name) };
+  return { ...STACK_OPTIONS, gestureEnabled: !CANVAS_ROUTE_NAMES.includes(route.name) };
 }
 
 interface ProjectStackProps {
@@ -46,6 +47,7 @@ export function ProjectStack({ initialProject, usedNames = [] }: ProjectStackPro
   const [store] = useState(() =>
     createProjectStore({
       project: initialProject,
+      previousProject: takeInitialUndoStep(initialProject.id),
       isTemplate: isTemplateProjectId(initialProject.id),
       getCopyName: createNameAllocator(usedNames),
       createProjectId: randomUUID,

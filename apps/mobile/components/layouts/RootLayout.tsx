@@ -29,8 +29,9 @@ export function RootLayout(): ReactNode {
         <ThemeProvider value={navigationTheme}>
           <Stack screenOptions={STACK_OPTIONS}>
             <Stack.Screen name="index" />
-            {/* The back swipe of iOS would intercept a wall that starts at the edge of the canvas. */}
+            {/* The back swipe of iOS would intercept a drag that starts at the edge of the canvas. */}
             <Stack.Screen name="project/[id]" options={{ gestureEnabled: false }} />
+            <Stack.Screen name="picture" options={{ gestureEnabled: false }} />
           </Stack>
         </ThemeProvider>
       </OverlayHost>

@@ -153,9 +153,9 @@ export function EditorWorkspace({
             optionsWidth={hasOptionsOnTop ? getOptionsWidth(window, optionsKind) : 0}
           />
         )}
-        {hasChips && traceImage && (
+        {hasChips && (
           <TraceCanvasControl
-            traceImage={traceImage}
+            floorId={floorId}
             hasFailed={traceBitmap.hasFailed}
             onRetry={traceBitmap.reload}
           />

@@ -1,4 +1,4 @@
-import type { ElementRef } from '@atrio/engine';
+import { type ElementRef, findVisibleTraceImage } from '@atrio/engine';
 import { useMemo } from 'react';
 
 import { createEditorPlan, type EditorPlan } from '@/lib/editor-tools/editorPlan';
@@ -6,6 +6,7 @@ import { useDisplayFormat, useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import { ELEMENT_EDITORS } from './elementEditors';
+import { useTracingGuides } from './trace/useTracingGuides';
 import { useRoomName } from './useElementNames';
 
 /** Returns the plan of a floor at the current zoom, with its labels clear of the selection's labels and handles. */
@@ -17,6 +18,7 @@ export function useFloorPlan(
   const project = useProject();
   const displayFormat = useDisplayFormat();
   const getRoomName = useRoomName();
+  const tracingGuides = useTracingGuides(findVisibleTraceImage(project, floorId));
   const showsRoofPlan = useEditorStore((state) => state.toolId === 'roof') || selection?.kind === 'roof';
   const isSelectActive = useEditorStore((state) => state.toolId === 'select');
   const manipulator = isSelectActive && selection ? ELEMENT_EDITORS[selection.kind].manipulator : undefined;
@@ -24,9 +26,19 @@ export function useFloorPlan(
   return useMemo(
     () =>
       createEditorPlan(
-        { project, floorId, selection, displayFormat, metersPerPoint },
+        { project, floorId, selection, displayFormat, metersPerPoint, tracingGuides },
         { getRoomName, showsRoofPlan, manipulator },
       ),
-    [displayFormat, floorId, getRoomName, manipulator, metersPerPoint, project, selection, showsRoofPlan],
+    [
+      displayFormat,
+      floorId,
+      getRoomName,
+      manipulator,
+      metersPerPoint,
+      project,
+      selection,
+      showsRoofPlan,
+      tracingGuides,
+    ],
   );
 }

@@ -5,6 +5,8 @@ import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, EmptyState } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
+import { PictureProjectButton } from './PictureProjectButton';
+
 const ILLUSTRATION_HEIGHT_RATIO = 0.3;
 const MIN_ILLUSTRATION_HEIGHT = 192;
 
@@ -28,7 +30,8 @@ export function EmptyLibrary({ onNewProject, onBrowseTemplates }: EmptyLibraryPr
   return (
     <EmptyState title={t('empty.title')} message={t('empty.message')} illustration={illustration}>
       <Button icon="add" label={t('newProject')} onPress={onNewProject} />
-      <Button variant="secondary" label={t('browseTemplates')} onPress={onBrowseTemplates} />
+      <PictureProjectButton />
+      <Button variant="link" label={t('browseTemplates')} onPress={onBrowseTemplates} />
     </EmptyState>
   );
 }

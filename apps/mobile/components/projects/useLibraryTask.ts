@@ -28,7 +28,7 @@ export interface LibraryTaskState {
   dismissNotice: () => void;
 }
 
-export function useLibraryTask(onTaskEnd: () => void): LibraryTaskState {
+export function useLibraryTask(onTaskEnd?: () => void): LibraryTaskState {
   const [progressDialog, setProgressDialog] = useState<LibraryTaskState['progressDialog']>(null);
   const [progress, setProgress] = useState(0);
   const [notice, setNotice] = useState<LibraryTaskState['notice']>(null);
@@ -55,7 +55,7 @@ export function useLibraryTask(onTaskEnd: () => void): LibraryTaskState {
       });
     } finally {
       setProgressDialog(null);
-      onTaskEnd();
+      onTaskEnd?.();
     }
   }
 

@@ -5,13 +5,14 @@ import { EmptyLibrary } from '@/components/projects/EmptyLibrary';
 import { LibraryError } from '@/components/projects/LibraryError';
 import { LibraryOverlay, type LibraryOverlayState } from '@/components/projects/LibraryOverlay';
 import { LibraryTaskDialog } from '@/components/projects/LibraryTaskDialog';
+import { PictureProjectButton } from '@/components/projects/PictureProjectButton';
 import { SearchableProjectList } from '@/components/projects/SearchableProjectList';
 import { useLibraryCleanup } from '@/components/projects/useLibraryCleanup';
 import { useLibraryTask } from '@/components/projects/useLibraryTask';
 import { useProjectSummaries } from '@/components/projects/useProjectSummaries';
 import { useReceivedFiles } from '@/components/projects/useReceivedFiles';
 import { TemplateGallery } from '@/components/templates/TemplateGallery';
-import { Button, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
+import { Button, ButtonRow, IconButton, LoadingView, Screen, Tabs } from '@/components/ui';
 import { useBackHandler } from '@/lib/hooks';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
@@ -29,7 +30,9 @@ export function HomeScreen(): ReactNode {
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasProjects = summaries.status === 'loaded' && summaries.value.length > 0;
   const isNarrow = useWindowLayout().windowClass === 'narrow';
-  const newProjectButton = tab === 'projects' && hasProjects && (
+  const hasStartButtons = tab === 'projects' && hasProjects;
+  const pictureButton = <PictureProjectButton hasShortLabel isCompact={!isNarrow} />;
+  const newProjectButton = (
     <Button icon="add" isCompact={!isNarrow} label={t('newProject')} onPress={openNewProjectDialog} />
   );
   useReceivedFiles(task, (result) => setOverlay({ kind: 'importSummary', result }));
@@ -70,7 +73,12 @@ export function HomeScreen(): ReactNode {
       title={APP_NAME}
       headerActions={
         <>
-          {!isNarrow && newProjectButton}
+          {hasStartButtons && !isNarrow && (
+            <>
+              {pictureButton}
+              {newProjectButton}
+            </>
+          )}
           <IconButton
             icon="ellipsis-horizontal"
             label={t('libraryMenu')}
@@ -86,7 +94,16 @@ export function HomeScreen(): ReactNode {
           onChange={setTab}
         />
       }
-      footer={isNarrow && !isKeyboardVisible && newProjectButton}
+      footer={
+        hasStartButtons &&
+        isNarrow &&
+        !isKeyboardVisible && (
+          <ButtonRow>
+            {pictureButton}
+            {newProjectButton}
+          </ButtonRow>
+        )
+      }
     >
       {tab === 'projects' ? renderProjects() : <TemplateGallery />}
       {overlay && (

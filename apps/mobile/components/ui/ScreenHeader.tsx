@@ -17,6 +17,8 @@ export interface ScreenHeaderProps {
   /** The first screen has a larger title and no Back button. */
   isRoot?: boolean;
   headerActions?: ReactNode;
+  /** Default: returns to the previous screen. */
+  onBack?: () => void;
   /** Content such as tabs. It is below the title, or beside it in landscape. */
   subheader?: ReactNode;
 }
@@ -26,6 +28,7 @@ export function ScreenHeader({
   subtitle,
   isRoot = false,
   headerActions,
+  onBack = navigateBack,
   subheader,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
@@ -37,7 +40,7 @@ export function ScreenHeader({
     <View
       style={[styles.row, isRoot && styles.rootHeading, isSingleRow ? styles.inlineHeading : styles.fill]}
     >
-      {!isRoot && <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigateBack} />}
+      {!isRoot && <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />}
       <View style={styles.titles}>
         <MarqueeText role="heading" variant={isRoot ? 'screenTitle' : 'sheetTitle'}>
           {title}

@@ -30,7 +30,7 @@ function getSelectionBounds(context: EditorContext, manipulator?: ElementManipul
   );
 }
 
-/** Returns the plan with its labels laid out for the zoom and around the selection, and the context of the tools. */
+/** Returns the plan with its labels laid out for the zoom and around the selection and a picture's texts, and the context of the tools. */
 export function createEditorPlan(
   view: Omit<EditorContext, 'dimensions' | 'roomLabels'>,
   { manipulator, ...planOptions }: EditorPlanOptions,
@@ -42,7 +42,10 @@ export function createEditorPlan(
     textSize: getPlanTextSize(metersPerPoint),
     annotationMode: 'legible',
     dimensionMode: 'walls',
-    reservedBounds: getSelectionBounds({ ...view, dimensions: [], roomLabels: [] }, manipulator),
+    reservedBounds: [
+      ...getSelectionBounds({ ...view, dimensions: [], roomLabels: [] }, manipulator),
+      ...(view.tracingGuides?.textBounds ?? []),
+    ],
   });
   const dimensions = primitives.filter((primitive) => primitive.type === 'dimension');
   const roomLabels = primitives

@@ -9,6 +9,7 @@ import type {
   Segment,
   TraceImage,
 } from '@atrio/engine';
+import type { TracingGuides } from '@atrio/importers';
 import type { ParseKeys } from 'i18next';
 
 export const EDITOR_NAMESPACES = [
@@ -36,6 +37,8 @@ export interface EditorContext {
   dimensions: DimensionPrimitive[];
   /** The lines of the room names and areas that the plan displays. */
   roomLabels: TextPrimitive[];
+  /** The walls and texts of the floor's visible picture in plan coordinates, once it is analyzed. */
+  tracingGuides?: TracingGuides;
 }
 
 export interface ToolContext<Options = null> extends EditorContext {

@@ -12,7 +12,7 @@ export function getPointerGridSize({ project, floorId, metersPerPoint }: EditorC
   return getSnapStep(project.unit, metersPerPoint / zoomFactor);
 }
 
-/** Snaps `point` to endpoints, walls, angles and the grid, with tolerances that suit the zoom. */
+/** Snaps `point` to endpoints, walls, pictured walls, angles and the grid, with tolerances that suit the zoom. */
 export function snapPointer(
   point: Point,
   context: EditorContext,
@@ -22,5 +22,6 @@ export function snapPointer(
     ...options,
     tolerance: SNAP_DISTANCE_POINTS * context.metersPerPoint,
     gridSize: getPointerGridSize(context),
+    picturedWalls: context.tracingGuides?.wallLines,
   });
 }

@@ -21,6 +21,8 @@ export type ProjectStore = StoreApi<ProjectState>;
 
 interface ProjectStoreOptions {
   project: Project;
+  /** The state that the first Undo restores. */
+  previousProject?: Project;
   isTemplate: boolean;
   getCopyName: (templateName: string) => string;
   createProjectId: () => string;
@@ -28,7 +30,10 @@ interface ProjectStoreOptions {
 }
 
 export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
-  let history = createHistory(options.project);
+  const { previousProject } = options;
+  let history = previousProject
+    ? pushState(createHistory(previousProject), options.project)
+    : createHistory(options.project);
 
   return createStore<ProjectState>((setState, getState) => {
     function commitHistory(nextHistory: History<Project>): void {
@@ -61,7 +66,7 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     return {
       project: options.project,
       isTemplate: options.isTemplate,
-      canUndo: false,
+      canUndo: history.past.length > 0,
       canRedo: false,
       applyCommand(command) {
         const { project, isTemplate } = getState();
@@ -78,5 +83,16 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
       undo: () => commitHistory(undoState(history)),
       redo: () => commitHistory(redoState(history)),
     };
+  });
+}
+
+/** Returns a store whose edits of `project` are not saved. */
+export function createDraftStore(project: Project): ProjectStore {
+  return createProjectStore({
+    project,
+    isTemplate: false,
+    getCopyName: (name) => name,
+    createProjectId: () => project.id,
+    scheduleSave: () => undefined,
   });
 }

@@ -22,7 +22,7 @@ import {
   renderSvg,
 } from '@test/plan-pictures/renderPicture';
 
-import { type RecognizedPlan, recognizePlan, recognizePlanInSteps } from '../index';
+import { analyzePicture, type RecognizedPlan, recognizePlan } from '../index';
 
 const GEOMETRY_ISSUE_CODES = ['overlappingWalls', 'wallGap', 'openingExceedsWallLength', 'blockedDoor'];
 /** In meters. */
@@ -232,10 +232,10 @@ describe('recognizePlan', () => {
   });
 });
 
-describe('recognizePlanInSteps', () => {
+describe('analyzePicture', () => {
   it('reports progress that rises from 0 towards 1', async () => {
     const { image } = await renderPlanPicture(apartment, { style: 'doubleLine', width: 500 });
-    const values = [...recognizePlanInSteps(image)];
+    const values = [...analyzePicture(image)];
     expect([0, ...values, 1]).toEqual([0, ...values, 1].sort((a, b) => a - b));
     expect(new Set(values).size).toBeGreaterThan(10);
   });

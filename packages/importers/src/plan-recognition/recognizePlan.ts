@@ -34,7 +34,6 @@ export interface RecognizedPlan {
 const MIN_SCORE_GAIN = 1.6;
 /** The assumed longer side of a picture without a plan, in meters. */
 const DEFAULT_PICTURE_SIZE = 12;
-const STYLE_PROGRESS = { start: 0.3, end: 0.9 };
 
 function assertImageSize({ width, height, data }: PlanImage): void {
   if (
@@ -84,13 +83,15 @@ function* findBestBuilding(drawing: Drawing): Task<Building | null> {
   return best?.building ?? null;
 }
 
-/** Finds the walls, doors and windows in a picture of a floor plan. */
-export function* recognizePlanInSteps(image: PlanImage): Task<RecognizedPlan> {
+export function* extractDrawing(image: PlanImage): Task<Drawing> {
   assertImageSize(image);
   const gray = yield* runStage(0, createGrayImage(image));
-  const ink = yield* runStage(0.1, extractInk(gray));
-  const drawing = yield* runStage(0.2, isolateDrawing(ink));
-  const building = yield* runSubtask(findBestBuilding(drawing), STYLE_PROGRESS.start, STYLE_PROGRESS.end);
+  const ink = yield* runStage(0.35, extractInk(gray));
+  return yield* runStage(0.65, isolateDrawing(ink));
+}
+
+export function* recognizeDrawing(drawing: Drawing, image: PlanImage): Task<RecognizedPlan> {
+  const building = yield* runSubtask(findBestBuilding(drawing), 0, 0.9);
   if (!building) {
     return {
       walls: [],
@@ -103,7 +104,7 @@ export function* recognizePlanInSteps(image: PlanImage): Task<RecognizedPlan> {
   return { ...elements, metersPerPixel: getWorkingScale(image) / building.pixelsPerMeter };
 }
 
-/** Runs `recognizePlanInSteps` in one call. */
+/** Finds the walls, doors and windows in a picture of a floor plan. `analyzePicture` does it in steps. */
 export function recognizePlan(image: PlanImage): RecognizedPlan {
-  return runTask(recognizePlanInSteps(image));
+  return runTask(recognizeDrawing(runTask(extractDrawing(image)), image));
 }

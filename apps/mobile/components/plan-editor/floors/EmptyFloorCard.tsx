@@ -1,9 +1,11 @@
+import { findTraceImage } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useProject } from '@/lib/hooks';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { SheetInsets } from '@/lib/layout/sheetPlacement';
 import { useEditorStore } from '@/lib/stores/editorStore';
@@ -11,6 +13,7 @@ import { createThemedStyles } from '@/lib/theme';
 
 import type { FloorProps } from '../editorProps';
 import { TracePictureButton } from '../trace/TracePictureButton';
+import { useStartFromPicture } from '../trace/useStartFromPicture';
 import { TOOL_ICONS } from '../toolbar/toolIcons';
 
 interface EmptyFloorCardProps extends FloorProps {
@@ -20,7 +23,9 @@ interface EmptyFloorCardProps extends FloorProps {
 /** Offers the ways to start a floor, until the user picks a tool. */
 export function EmptyFloorCard({ floorId, coveredInsets }: EmptyFloorCardProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'picturePlan']);
+  const hasPicture = findTraceImage(useProject(), floorId) !== undefined;
+  const { chooseImage, isBusy } = useStartFromPicture(floorId);
   const isSelectActive = useEditorStore((state) => state.toolId === 'select');
   const activateTool = useEditorStore((state) => state.activateTool);
   const isRow = useWindowLayout().windowClass === 'short';
@@ -54,7 +59,17 @@ export function EmptyFloorCard({ floorId, coveredInsets }: EmptyFloorCardProps):
               label={t('emptyFloor.addRoom')}
               onPress={() => activateTool('room')}
             />
-            <TracePictureButton floorId={floorId} />
+            {hasPicture ? (
+              <TracePictureButton floorId={floorId} />
+            ) : (
+              <Button
+                variant="secondary"
+                icon="image-outline"
+                label={t('picturePlan:start')}
+                isBusy={isBusy}
+                onPress={chooseImage}
+              />
+            )}
           </View>
         </ScrollView>
       </View>

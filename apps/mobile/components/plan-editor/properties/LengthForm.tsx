@@ -1,37 +1,19 @@
-import { useRef, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { Button, FieldErrorGroup, LengthField, type SubmitDraft } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { LengthField } from '@/components/ui';
 
-interface LengthFormProps extends ComponentProps<typeof LengthField> {
-  submitLabel: string;
-  /** Called when the button is pressed, unless the field rejects its text. */
-  onSubmit: () => void;
-}
+import { FieldForm, type SubmitProps } from './FieldForm';
 
 /** A length field whose text waits for the button beside it. */
-export function LengthForm({ submitLabel, onSubmit, ...fieldProps }: LengthFormProps): ReactNode {
-  const submitRef = useRef<SubmitDraft>(null);
-
-  function submitLength(): void {
-    if (submitRef.current?.()) onSubmit();
-  }
-
+export function LengthForm({
+  submitLabel,
+  submitVariant,
+  onSubmit,
+  ...props
+}: ComponentProps<typeof LengthField> & SubmitProps): ReactNode {
   return (
-    <View style={styles.form}>
-      <FieldErrorGroup>
-        <View style={styles.row}>
-          <LengthField {...fieldProps} submitRef={submitRef} containerStyle={styles.field} />
-          <Button label={submitLabel} onPress={submitLength} />
-        </View>
-      </FieldErrorGroup>
-    </View>
+    <FieldForm submitLabel={submitLabel} submitVariant={submitVariant} onSubmit={onSubmit}>
+      {(fieldProps) => <LengthField {...props} {...fieldProps} />}
+    </FieldForm>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { width: '100%', gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  field: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import { findTraceImage } from '@atrio/engine';
+import { findTraceImage, getFloorEntities } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -10,14 +10,17 @@ import { useTheme } from '@/lib/theme';
 
 import type { FloorProps } from '../editorProps';
 import { useChooseTraceImage } from './useChooseTraceImage';
+import { useStartFromPicture } from './useStartFromPicture';
 
 export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () => void }): ReactNode {
   const { colors } = useTheme();
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation(['importer', 'picturePlan']);
   const project = useProject();
   const hasPicture = findTraceImage(project, floorId) !== undefined;
   const activateTool = useEditorStore((state) => state.activateTool);
   const { chooseImage, isBusy } = useChooseTraceImage(floorId);
+  const recognition = useStartFromPicture(floorId);
+  const spinner = <ActivityIndicator color={colors.primary} />;
 
   function adjustPicture(): void {
     onClose();
@@ -26,6 +29,15 @@ export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () 
 
   return (
     <>
+      {getFloorEntities(project.walls, floorId).length === 0 && (
+        <ListRow
+          icon="scan-outline"
+          title={t('picturePlan:start')}
+          subtitle={t('picturePlan:startDescription')}
+          trailing={recognition.isBusy ? spinner : undefined}
+          onPress={recognition.isBusy ? undefined : () => recognition.chooseImage().then(onClose)}
+        />
+      )}
       {hasPicture && (
         <ListRow
           icon="image-outline"
@@ -38,7 +50,7 @@ export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () 
         icon={hasPicture ? 'images-outline' : 'image-outline'}
         title={t(hasPicture ? 'trace.replace' : 'trace.start')}
         subtitle={t('trace.startDescription')}
-        trailing={isBusy ? <ActivityIndicator color={colors.primary} /> : undefined}
+        trailing={isBusy ? spinner : undefined}
         hasDivider={project.floors.length > 1}
         onPress={isBusy ? undefined : () => chooseImage().then(onClose)}
       />

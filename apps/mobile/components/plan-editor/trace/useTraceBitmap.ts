@@ -1,9 +1,9 @@
-import { MAX_IMAGE_SIDE } from '@atrio/engine';
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { useCallback } from 'react';
 
 import { useAsyncValue, useServices } from '@/lib/hooks';
-import type { ProjectRepository } from '@/lib/services/projectRepository';
+
+import { loadBitmap } from './pictureBitmaps';
 
 interface TraceBitmap {
   /**
@@ -15,20 +15,13 @@ interface TraceBitmap {
   reload: () => void;
 }
 
-async function decodeImage(repository: ProjectRepository, imageId: string): Promise<SkImage | null> {
-  const storedImage = await repository.loadImage(imageId);
-  const image = storedImage && Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(storedImage.base64));
-  // Skia has read only the header so far. A small imported file can declare gigabytes of pixels.
-  return image && Math.max(image.width(), image.height()) <= MAX_IMAGE_SIDE ? image : null;
-}
-
 export function useTraceBitmap(imageId: string | undefined): TraceBitmap {
   const { projectRepository } = useServices();
   const result = useAsyncValue(
     useCallback(
       async () => ({
         imageId,
-        image: imageId ? await decodeImage(projectRepository, imageId).catch(() => null) : null,
+        image: imageId ? await loadBitmap(projectRepository, imageId).catch(() => null) : null,
       }),
       [imageId, projectRepository],
     ),

@@ -1,11 +1,14 @@
 import { getBounds, getTraceImageOutline, type TraceImage } from '@atrio/engine';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { frameBounds } from '@/lib/editor-tools/planFraming';
+import { frameBounds, getBuildingBounds } from '@/lib/editor-tools/planFraming';
 import type { CanvasRect, Viewport } from '@/lib/editor-tools/viewport';
+import { useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import type { ViewportController } from '../canvas/useViewport';
+import { useActiveFloor } from '../useActiveFloor';
 
 /** Frames a picture when it is chosen or scaled, which can change its size many times over. */
 export function useTraceFraming(
@@ -13,11 +16,18 @@ export function useTraceFraming(
   visibleRect: CanvasRect,
   { viewport, animateViewport }: ViewportController,
 ): void {
+  const project = useProject();
+  const floorId = useActiveFloor().id;
+  const navigation = useNavigation();
   const framingRef = useRef<{ traceImage: TraceImage; viewport: Viewport } | null>(null);
 
   const framePicture = useEffectEvent(() => {
-    if (!traceImage || useEditorStore.getState().toolId !== 'trace') return;
-    const framedViewport = frameBounds(getBounds(getTraceImageOutline(traceImage)), visibleRect);
+    // While another screen covers the editor, a change comes from the recognition of a picture or from its scale.
+    if (!traceImage || (navigation.isFocused() && useEditorStore.getState().toolId !== 'trace')) return;
+    const bounds = traceImage.isVisible
+      ? getBounds(getTraceImageOutline(traceImage))
+      : getBuildingBounds(project, floorId);
+    const framedViewport = frameBounds(bounds, visibleRect);
     framingRef.current = { traceImage, viewport: framedViewport };
     animateViewport(framedViewport);
   });

@@ -5,6 +5,7 @@ import {
   findWallAt,
   getBoundsCenter,
   getWallDirection,
+  getWallSegment,
   type Point,
   roundCoordinate,
   roundToStep,
@@ -64,14 +65,14 @@ function getCenterLines(min: Side, max: Side, step: number): number[] {
 /** Returns the center lines of the walls of the room that the user dragged out as `bounds`. */
 export function getCenterLineBounds(bounds: Bounds, step: number, context: EditorContext): Bounds {
   const halfThicknesses = getHalfThicknesses(bounds, context);
-  function getSide(name: keyof Bounds, fields: ['x1', 'x2'] | ['y1', 'y2']): Side {
+  const { project, tracingGuides } = context;
+  const endpoints = [...project.walls.map(getWallSegment), ...(tracingGuides?.wallLines ?? [])].flat();
+  function getSide(name: keyof Bounds, axis: 0 | 1): Side {
     const coordinate = bounds[name];
-    const isAligned = fields.some((field) =>
-      context.project.walls.some((wall) => Math.abs(wall[field] - coordinate) < TOLERANCE),
-    );
+    const isAligned = endpoints.some((endpoint) => Math.abs(endpoint[axis] - coordinate) < TOLERANCE);
     return { coordinate, halfThickness: halfThicknesses[name], isAligned };
   }
-  const [minX, maxX] = getCenterLines(getSide('minX', ['x1', 'x2']), getSide('maxX', ['x1', 'x2']), step);
-  const [minY, maxY] = getCenterLines(getSide('minY', ['y1', 'y2']), getSide('maxY', ['y1', 'y2']), step);
+  const [minX, maxX] = getCenterLines(getSide('minX', 0), getSide('maxX', 0), step);
+  const [minY, maxY] = getCenterLines(getSide('minY', 1), getSide('maxY', 1), step);
   return { minX, minY, maxX, maxY };
 }

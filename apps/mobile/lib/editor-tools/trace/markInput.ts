@@ -7,12 +7,14 @@ import {
   getUnitVector,
   offsetPoint,
   type Point,
+  type Segment,
   subtractVectors,
+  TOLERANCE,
 } from '@atrio/engine';
 
-import type { EditorContext, ToolEvent } from '../editorTool';
+import type { ToolEvent } from '../editorTool';
 import { createLinePreview } from '../previewShapes';
-import { getTouchRadius } from '../touchTarget';
+import { getTouchRadius, type Zoom } from '../touchTarget';
 
 export interface MarkState {
   /** Up to two unsnapped points. */
@@ -30,15 +32,11 @@ const RING_RADIUS = 11;
 const RING_SEGMENT_COUNT = 24;
 
 /** A tap adds a mark or replaces the nearer of two. A drag moves a mark, which keeps its offset from the finger. */
-export function handleMarkEvent(
-  { marks, drag }: MarkState,
-  event: ToolEvent,
-  context: EditorContext,
-): MarkState {
+export function handleMarkEvent({ marks, drag }: MarkState, event: ToolEvent, zoom: Zoom): MarkState {
   if (event.type === 'cancel' || event.type === 'finish') return { marks, drag: null };
   const getPointerDistance = (mark: Point): number => getDistance(mark, event.point);
   if (event.type === 'pointerDown') {
-    const mark = findMinimum(marks, getPointerDistance, getTouchRadius(context));
+    const mark = findMinimum(marks, getPointerDistance, getTouchRadius(zoom));
     return { marks, drag: mark ? { mark, target: mark } : null };
   }
   if (event.type === 'pointerMove') {
@@ -55,6 +53,11 @@ function getDisplayedMarks({ marks, drag }: MarkState): Point[] {
   return marks.map((mark) => (mark === drag?.mark ? drag.target : mark));
 }
 
+export function getMarkedSegment({ marks }: MarkState): Segment | null {
+  const [start, end] = marks;
+  return marks.length === 2 && getDistance(start, end) > TOLERANCE ? [start, end] : null;
+}
+
 /** Returns a ring and a crosshair that leave the marked point itself uncovered. */
 function drawMark(center: Point, metersPerPoint: number): Primitive[] {
   const getPoint = (radius: number, angle: number): Point =>
@@ -69,7 +72,7 @@ function drawMark(center: Point, metersPerPoint: number): Primitive[] {
   return [ring, ...arms].map((points) => createLinePreview(points));
 }
 
-export function drawMarks(state: MarkState, { metersPerPoint }: EditorContext): Primitive[] {
+export function drawMarks(state: MarkState, { metersPerPoint }: Zoom): Primitive[] {
   const marks = getDisplayedMarks(state);
   const primitives = marks.flatMap((mark) => drawMark(mark, metersPerPoint));
   if (marks.length < 2) return primitives;

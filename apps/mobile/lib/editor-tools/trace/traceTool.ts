@@ -12,7 +12,6 @@ import {
   type Segment,
   straightenTraceImage,
   subtractVectors,
-  TOLERANCE,
   type TraceImage,
   updateTraceImage,
 } from '@atrio/engine';
@@ -20,7 +19,7 @@ import {
 import type { EditorTool, ToolContext, ToolEvent, ToolFeedback, ToolTransition } from '../editorTool';
 import { createLinePreview } from '../previewShapes';
 import { getTouchRadius } from '../touchTarget';
-import { drawMarks, handleMarkEvent, type MarkState, NO_MARKS } from './markInput';
+import { drawMarks, getMarkedSegment, handleMarkEvent, type MarkState, NO_MARKS } from './markInput';
 
 export const TRACE_MODES = ['scale', 'move', 'rotate', 'fade'] as const;
 
@@ -43,11 +42,6 @@ type TraceContext = ToolContext<TraceOptions>;
 const IDLE_STATE: TraceState = { scaleInput: NO_MARKS, straightenStart: null, draft: null };
 const ROTATION_STEP_DEGREES = 0.1;
 const RIGHT_ANGLE_SNAP_DEGREES = 1;
-
-function getMarkedSegment({ marks }: MarkState): Segment | null {
-  const [start, end] = marks;
-  return marks.length === 2 && getDistance(start, end) > TOLERANCE ? [start, end] : null;
-}
 
 function movePicture(traceImage: TraceImage, [start, end]: Segment): TraceImage {
   const [x, y] = addVectors([traceImage.x, traceImage.y], subtractVectors(end, start));

@@ -10,6 +10,7 @@ import levels from './levels';
 import locks from './locks';
 import objects from './objects';
 import plot from './plot';
+import picturePlan from './picturePlan';
 import projects from './projects';
 import review from './review';
 import settings from './settings';
@@ -33,6 +34,7 @@ export default {
   locks,
   objects,
   plot,
+  picturePlan,
   projects,
   review,
   settings,

@@ -18,6 +18,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { getWallSegment } from '../walls/wallAxis';
 import { getCenterLineDistance } from '../walls/wallQueries';
 import {
+  createSegmentSearch,
   createWallSearches,
   findAlignedEndpoint,
   findNearestEndpoint,
@@ -44,6 +45,8 @@ export interface SnapOptions {
   /** Defaults to 0.1 m, or 1 inch in an imperial project. */
   gridSize?: number;
   excludedWallIds?: Iterable<string>;
+  /** The center lines of the walls in a traced picture. They snap like walls, at a lower priority. */
+  picturedWalls?: readonly Segment[];
 }
 
 interface Ray {
@@ -151,6 +154,7 @@ function snapToAxes({ point, tolerance, gridSize, searches }: SnapQuery): Snap {
 export function snapPoint(project: Project, floorId: string, point: Point, options: SnapOptions = {}): Snap {
   const { origin, tolerance = ENDPOINT_SNAP_DISTANCE, gridSize = DEFAULT_GRID_SIZES[project.unit] } = options;
   const searches = createWallSearches(project, floorId, options.excludedWallIds);
+  if (options.picturedWalls) searches.push(createSegmentSearch(options.picturedWalls));
   const ray = origin && findRay(searches[0], origin, point, tolerance);
   const query = { point, tolerance, gridSize, searches, ray };
   for (const snapToTarget of [snapToEndpoint, snapToWall]) {

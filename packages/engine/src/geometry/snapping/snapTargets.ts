@@ -2,12 +2,18 @@ import { doBoundsIntersect, expandBounds, getBounds } from '../../foundation/mat
 import { findMinimum } from '../../foundation/math/collections';
 import type { Bounds, Point } from '../../foundation/math/point';
 import { roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
+import type { Segment } from '../../foundation/math/segment';
 import { getDistance } from '../../foundation/math/vector';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorBelow } from '../../model/queries/floorQueries';
-import type { Divider } from '../../model/schemas/dividerSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getWallBounds, getWallDirection, getWallSegment, type WallAxis } from '../walls/wallAxis';
+import {
+  createWallAxis,
+  getWallBounds,
+  getWallDirection,
+  getWallSegment,
+  type WallAxis,
+} from '../walls/wallAxis';
 import { isCurveJoint } from '../walls/wallCurves';
 import { type Endpoint, getFloorWallGraph } from '../walls/wallGraph';
 
@@ -22,9 +28,18 @@ interface SnapLine {
 /** Returns the snappable walls and dividers of one floor that intersect `bounds`. */
 export type WallSearch = (bounds: Bounds) => SnapLine[];
 
-function toSnapLine(divider: Divider): SnapLine {
-  const endpoints = getWallSegment(divider).map((point) => ({ point }));
-  return { wall: divider, direction: getWallDirection(divider), halfThickness: 0, endpoints };
+function toSnapLine(wall: SnapLine['wall']): SnapLine {
+  const endpoints = getWallSegment(wall).map((point) => ({ point }));
+  return { wall, direction: getWallDirection(wall), halfThickness: 0, endpoints };
+}
+
+export function createSegmentSearch(segments: readonly Segment[]): WallSearch {
+  return (bounds) =>
+    segments.flatMap((segment, index) =>
+      doBoundsIntersect(getBounds(segment), bounds)
+        ? toSnapLine({ id: `segment-${index}`, ...createWallAxis(...segment) })
+        : [],
+    );
 }
 
 /** Returns a search of the walls of a floor, followed by one of the floor below if there is one. */

@@ -1,0 +1,1 @@
+export { PictureProjectScreen as default } from '@/components/screens/PictureProjectScreen';

@@ -1,0 +1,1 @@
+export { PictureFloorScreen as default } from '@/components/screens/PictureFloorScreen';

@@ -1,0 +1,1 @@
+export { FloorScaleScreen as default } from '@/components/screens/FloorScaleScreen';
