@@ -169,8 +169,10 @@ function checkStairs(edit: AppliedEdit): string[] {
 
 function checkReportedOpenings({ editedProject }: AppliedEdit): string[] {
   return editedProject.openings
-    .filter(({ wallId, offset, width, sill, height }) => {
-      const wall = engine.findEntity(editedProject, 'walls', wallId)!;
+    .filter((opening) => {
+      const { wallId, offset, width, sill, height } = engine.getBuiltOpening(editedProject, opening);
+      const storedWall = engine.findEntity(editedProject, 'walls', wallId)!;
+      const wall = engine.getOpeningHost(editedProject, { offset, width, sill, height }, storedWall);
       return (
         Math.max(offset + width - engine.getWallLength(wall), sill + height - wall.height) > LENGTH_TOLERANCE
       );

@@ -184,7 +184,7 @@ export {
   showsSite,
 } from './model/queries/floorQueries';
 export { numberRooms } from './model/queries/roomNumbers';
-export { getRoomUsages, isUsableIndoorRoom } from './model/queries/roomUsage';
+export { getRoomLevel, getRoomUsages, isUsableIndoorRoom } from './model/queries/roomUsage';
 export {
   findTraceImage,
   findVisibleTraceImage,
@@ -363,7 +363,7 @@ export {
   RECTANGLE_FIELDS,
   type OpeningRectangle,
 } from './geometry/openings/openingFit';
-export { getOpeningHost } from './geometry/openings/openingHost';
+export { getBuiltWallArea, getOpeningHost } from './geometry/openings/openingHost';
 export { findOpeningPlacement, getCornerDistances } from './geometry/openings/openingPlacement';
 export {
   computeNetWallArea,
@@ -383,7 +383,7 @@ export { getRoofSolids } from './geometry/roofs/roofSolids';
 export { getUncoveredFootprint } from './geometry/roofs/uncoveredFootprint';
 export { getStepFlights, type StepFlight } from './geometry/room-levels/levelSteps';
 export { findRoomLength, getRoomEdges, getRoomSpans, type RoomEdge } from './geometry/rooms/roomEdges';
-export { getLeveledRooms, getRoomLevel } from './geometry/rooms/roomLevels';
+export { getLeveledRooms } from './geometry/rooms/roomLevels';
 export { isParallelogram, type LockConflict } from './geometry/rooms/edgeLocks';
 export { findRoomAt } from './geometry/rooms/roomQueries';
 export { isOpenToBelow, getFloorSurfaces, getSlabRegions } from './geometry/slabs/slabRegions';
@@ -460,7 +460,7 @@ export { getSpanAt, type WallSpan } from './geometry/walls/wallSpans';
 export { findStretchIndex, getWallStretch, isWholeWall } from './geometry/walls/wallStretches';
 export { createArcWalls } from './geometry/walls/arcWalls';
 export { getFixedSlots } from './geometry/openings/curveOpenings';
-export { getBuiltOpenings } from './geometry/openings/doorLevels';
+export { getBuiltOpening, getBuiltOpenings } from './geometry/openings/doorLevels';
 export { findWallCurve, getWallRun, type WallCurve } from './geometry/walls/wallCurves';
 
 export {

@@ -1,6 +1,7 @@
 import {
   getFloorGeometry,
   getObjectOutline,
+  getRoomLevel,
   getTerrainHeight,
   getUnitVector,
   getVectorAngle,
@@ -91,8 +92,8 @@ function findRoomStart(world: WalkWorld): WalkStart | null {
   const floors = [...project.floors].sort((a, b) => Math.abs(a.elevation) - Math.abs(b.elevation));
   for (const floor of floors) {
     const rooms = [...getFloorGeometry(project, floor.id).rooms].sort((a, b) => b.area - a.area);
-    for (const { labelPosition } of rooms) {
-      const position = world.findFreePosition(labelPosition, floor.elevation);
+    for (const { room, labelPosition } of rooms) {
+      const position = world.findFreePosition(labelPosition, floor.elevation + getRoomLevel(room));
       if (position) return { position, heading: NORTH_HEADING };
     }
   }

@@ -1,7 +1,7 @@
 import {
-  computeNetWallArea,
   formatArea,
   formatLength,
+  getBuiltWallArea,
   getIntervalLength,
   getWallLength,
   getWallOpenings,
@@ -38,7 +38,7 @@ export function useWallSheetTexts(): (wall: Wall, stretch: Interval) => WallShee
         deletedMessage: t('wallShapes:stretch.deleted'),
       };
     }
-    const area = sumBy(run, (part) => computeNetWallArea(part, getWallOpenings(project, part.id)));
+    const area = sumBy(run, (part) => getBuiltWallArea(project, part));
     const areaText = t('wall.area', { area: formatArea(area, displayFormat) });
     if (run.length > 1)
       return { title: t('wallShapes:curve.title'), subtitle: `${wallLength} · ${areaText}` };

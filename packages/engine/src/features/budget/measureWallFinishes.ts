@@ -6,8 +6,17 @@ import {
   subtractIntervals,
 } from '../../foundation/math/interval';
 import { roundCoordinate, sumBy } from '../../foundation/math/scalar';
+import { getLowestRoofBase } from '../../geometry/headroom/roofUndersides';
 import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeight';
-import { getOpeningInterval, getWallOpenings } from '../../geometry/openings/openingQueries';
+import { getBuiltOpenings } from '../../geometry/openings/doorLevels';
+import { getOpeningHost } from '../../geometry/openings/openingHost';
+import { getOpeningInterval } from '../../geometry/openings/openingQueries';
+import {
+  getBuiltWallHeight,
+  getTrimmedArea,
+  getWallTop,
+  sliceWallTop,
+} from '../../geometry/wall-tops/wallTop';
 import {
   type FaceSpan,
   getFaceIntervals,
@@ -18,8 +27,9 @@ import { findPierBack, getPierIntervals, hasPiers } from '../../geometry/walls/p
 import { getSideSign, getWallPoint } from '../../geometry/walls/wallAxis';
 import type { WallGeometry } from '../../geometry/walls/wallGeometry';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
-import { getFloor } from '../../model/queries/floorQueries';
+import { getFloor, isAttic } from '../../model/queries/floorQueries';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
+import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BomGroupId } from './bomGroups';
 import { getBudgetItem, getConstructionItem } from './budgetItems';
@@ -28,6 +38,7 @@ import { createTerms, type Measurement, type Term } from './measurement';
 /** The part of a span that one material covers. */
 interface FinishArea extends FaceSpan {
   materialId: string;
+  /** Above the room's floor. They may exceed the wall. */
   heights: Interval;
 }
 
@@ -36,21 +47,31 @@ type Arithmetic = Pick<Measurement, 'terms' | 'sideCount'>;
 /** The ceiling of a face is sampled this far in front of it, in meters. */
 const CEILING_SAMPLE_OFFSET = 0.01;
 
-/** Returns a subtracted term for the part of each opening of a wall that lies within `distances` and `heights`. */
-function getOpeningTerms(
+/** Returns a subtracted term for each opening of a wall and for what a roof trims off it, within `distances` and `heights`. */
+function getDeductionTerms(
   project: Project,
   { wall, length }: WallGeometry,
   heights: Interval,
   distances: Interval = { start: 0, end: length },
 ): Term[] {
-  return getWallOpenings(project, wall.id)
+  const top =
+    heights.end > getLowestRoofBase(project, wall.floorId)
+      ? sliceWallTop(getWallTop(project, wall), distances)
+      : [];
+  const trimmedArea = roundCoordinate(getTrimmedArea(top, heights.end) - getTrimmedArea(top, heights.start));
+  const getOpeningHeights = (opening: Opening): Interval => ({
+    start: opening.sill,
+    end: Math.min(opening.sill + opening.height, getOpeningHost(project, opening, wall).height),
+  });
+  return getBuiltOpenings(project, wall.id)
     .map((opening) =>
       [
         intersectIntervals(getOpeningInterval(opening), distances),
-        intersectIntervals({ start: opening.sill, end: opening.sill + opening.height }, heights),
+        intersectIntervals(getOpeningHeights(opening), heights),
       ].map((interval) => roundCoordinate(getIntervalLength(interval))),
     )
-    .filter(([width, height]) => width > 0 && height > 0)
+    .concat([[trimmedArea]])
+    .filter((operands) => operands.every((operand) => operand > 0))
     .map((operands) => ({ operands, isSubtracted: true }));
 }
 
@@ -58,19 +79,18 @@ function getOpeningTerms(
 export function getNetAreaTerms(project: Project, run: WallGeometry[], heights: Interval): Term[] {
   return [
     { operands: [sumBy(run, ({ length }) => length), roundCoordinate(getIntervalLength(heights))] },
-    ...run.flatMap((geometry) => getOpeningTerms(project, geometry, heights)),
+    ...run.flatMap((geometry) => getDeductionTerms(project, geometry, heights)),
   ];
 }
 
 function getFinishAreas(faceSpan: FaceSpan): FinishArea[] {
   const { finishId, wainscot } = faceSpan.span;
-  const { height } = faceSpan.geometry.wall;
-  const wainscotHeight = Math.min(wainscot?.height ?? 0, height);
+  const wainscotHeight = wainscot?.height ?? 0;
   const areas: FinishArea[] = [];
   if (wainscot)
     areas.push({ ...faceSpan, materialId: wainscot.materialId, heights: { start: 0, end: wainscotHeight } });
   if (finishId !== null)
-    areas.push({ ...faceSpan, materialId: finishId, heights: { start: wainscotHeight, end: height } });
+    areas.push({ ...faceSpan, materialId: finishId, heights: { start: wainscotHeight, end: Infinity } });
   return areas;
 }
 
@@ -97,7 +117,11 @@ function getPaintedLength(project: Project, faceSpan: FaceSpan): number {
 function measurePaint(project: Project, run: WallGeometry[], areas: FinishArea[]): Arithmetic {
   const paintedLength = sumBy(areas, (area) => getPaintedLength(project, area));
   return {
-    terms: getNetAreaTerms(project, run, areas[0].heights),
+    terms: getNetAreaTerms(
+      project,
+      run,
+      intersectIntervals(areas[0].heights, { start: 0, end: run[0].wall.height }),
+    ),
     sideCount: roundCoordinate(paintedLength / sumBy(run, ({ length }) => length)),
   };
 }
@@ -120,10 +144,11 @@ function getMeasuredIntervals(project: Project, faceSpan: FaceSpan): Interval[] 
 function getCeilingHeight(project: Project, { geometry, side, span }: FaceSpan, distances: Interval): number {
   if (span.isExterior) return Infinity;
   const { wall } = geometry;
+  const floor = getFloor(project, wall.floorId);
+  if (isAttic(floor)) return Infinity;
   const leftOffset = getSideSign(side) * (wall.thickness / 2 + CEILING_SAMPLE_OFFSET);
   const point = getWallPoint(wall, (distances.start + distances.end) / 2, leftOffset);
-  const modelHeight = getCeilingHeightAt(project, wall.floorId, point);
-  const floor = getFloor(project, wall.floorId);
+  const modelHeight = getCeilingHeightAt(project, wall.floorId, point) + span.floorLevel;
   return modelHeight > floor.height ? modelHeight : Math.min(modelHeight, floor.height - SLAB_THICKNESS);
 }
 
@@ -131,8 +156,14 @@ function getCeilingHeight(project: Project, { geometry, side, span }: FaceSpan, 
 function measureCladding(project: Project, areas: FinishArea[]): Arithmetic {
   const parts = areas.flatMap((area) =>
     getMeasuredIntervals(project, area).map((distances) => {
-      const room = { start: 0, end: getCeilingHeight(project, area, distances) };
-      return { geometry: area.geometry, distances, heights: intersectIntervals(area.heights, room) };
+      const { geometry, span, heights } = area;
+      const start = span.floorLevel + heights.start;
+      const end = Math.min(
+        span.floorLevel + heights.end,
+        getBuiltWallHeight(project, geometry.wall),
+        getCeilingHeight(project, area, distances),
+      );
+      return { geometry, distances, heights: { start, end } };
     }),
   );
   const partsByHeight = groupItems(parts, ({ heights }) => roundCoordinate(getIntervalLength(heights)));
@@ -140,17 +171,17 @@ function measureCladding(project: Project, areas: FinishArea[]): Arithmetic {
     operands: [sumBy(equalParts, ({ distances }) => getIntervalLength(distances)), Math.max(height, 0)],
   }));
   const openingTerms = parts.flatMap(({ geometry, heights, distances }) =>
-    getOpeningTerms(project, geometry, heights, distances),
+    getDeductionTerms(project, geometry, heights, distances),
   );
   return { terms: [...grossTerms, ...openingTerms] };
 }
 
 /** Returns the length of the skirting of a span, which stops at the openings that reach down to it. */
 function getSkirtingLength(project: Project, faceSpan: FaceSpan): number {
-  const { skirting } = faceSpan.span;
+  const { skirting, floorLevel } = faceSpan.span;
   if (!skirting) return 0;
-  const gaps = getWallOpenings(project, faceSpan.geometry.wall.id)
-    .filter(({ sill }) => sill < skirting.height)
+  const gaps = getBuiltOpenings(project, faceSpan.geometry.wall.id)
+    .filter(({ sill }) => sill < floorLevel + skirting.height)
     .map(getOpeningInterval);
   const boards = getMeasuredIntervals(project, faceSpan).flatMap((part) => subtractIntervals(part, gaps));
   return sumBy(boards, getIntervalLength);

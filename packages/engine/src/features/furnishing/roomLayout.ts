@@ -13,7 +13,7 @@ import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeigh
 import { getObjectSize, isFloorCovering, isServicePoint } from '../../geometry/objects/objectGeometry';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getPosition, type Volume } from '../../geometry/objects/volume';
-import { getRoomLevel } from '../../geometry/rooms/roomLevels';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import {

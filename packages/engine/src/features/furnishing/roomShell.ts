@@ -24,13 +24,13 @@ import { getOpeningInterval, getWallOpenings } from '../../geometry/openings/ope
 import { getRampGeometry } from '../../geometry/ramps/rampGeometry';
 import { getOpenEdges } from '../../geometry/rooms/openEdges';
 import { getRoomBoundary, type BoundaryPart } from '../../geometry/rooms/roomBoundary';
-import { getRoomLevel } from '../../geometry/rooms/roomLevels';
 import { getCirculationOutlines } from '../../geometry/slabs/circulationOutlines';
 import { getStairGeometry } from '../../geometry/stairs/stairGeometry';
 import { getBuiltWallHeight } from '../../geometry/wall-tops/wallTop';
 import { subtractSegments } from '../../geometry/walls/dividerGeometry';
 import { getSideSign, getWallDirection, getWallPoint } from '../../geometry/walls/wallAxis';
 import { getFloor } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';

@@ -18,6 +18,7 @@ import {
   toElevatorRectangle,
   type ElevatorGeometry,
 } from '../elevators/elevatorGeometry';
+import { trimSolidsAtRoofs } from '../headroom/trimSolids';
 import { createPrism } from '../solids/primitives';
 import type { Solid } from '../solids/solid';
 
@@ -152,6 +153,6 @@ export function* generateElevatorSolids(project: Project, floorId: string): Gene
   for (const elevator of project.elevators) {
     const geometry = getElevatorGeometry(project, elevator);
     const floor = geometry.crossedFloors.find(({ id }) => id === floorId);
-    if (floor) yield buildStorySolids(geometry, elevator, floor);
+    if (floor) yield trimSolidsAtRoofs(project, floor, buildStorySolids(geometry, elevator, floor));
   }
 }

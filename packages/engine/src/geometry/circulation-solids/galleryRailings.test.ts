@@ -1,12 +1,14 @@
 import { catalogItems } from '@atrio/catalog';
 
-import { buildGalleryHouse, getAtticId, getAtticRoom } from '@test/builders/attics';
+import { getSolidVolume } from '@test/assertions/solids';
+import { buildGalleryHouse, getAtticId, getAtticRoom, getAtticWall } from '@test/builders/attics';
 import { GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
 
 import { deleteFloor } from '../../commands/floors/floorCommands';
 import { addObject } from '../../commands/objects/objectCommands';
 import { updateRoom } from '../../commands/rooms/roomCommands';
 import { addStair } from '../../commands/stairs/stairCommands';
+import { moveWall } from '../../commands/walls/wallMoveCommands';
 import { computeBom } from '../../features/budget/computeBom';
 import { isPointInRegion } from '../../foundation/math/polygon';
 import { sumBy } from '../../foundation/math/scalar';
@@ -41,6 +43,14 @@ describe('a room that is open to below', () => {
     expect(getFloorSurfaces(house, floorId).filter(({ region }) => isPointInRegion([2, 4], region))).toEqual(
       [],
     );
+  });
+
+  it('keeps a slab where it overhangs the floor below', () => {
+    const project = unwrapProject(moveWall(house, getAtticWall(house, [0, 4]).id, [-1, 0]));
+    const slabs = getFloorSolids(project, floorId).filter(
+      ({ elementId, layer }) => elementId === room.id && layer === 'slabs',
+    );
+    expect(sumBy(slabs, getSolidVolume)).toBeCloseTo(0.8 * 7.8 * 0.2, 6);
   });
 
   it('has no flooring', () => {

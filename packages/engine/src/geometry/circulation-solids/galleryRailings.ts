@@ -5,18 +5,18 @@ import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../
 import { toPlanPoint, toPoint3 } from '../../foundation/math/vector3';
 import { getFloorEntities } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_GALLERY_RAILING, type Room } from '../../model/schemas/roomSchema';
 import { getElevatorGeometry, getFloorElevators } from '../elevators/elevatorGeometry';
-import { trimRailingSolids } from '../headroom/trimSolids';
+import { trimSolidsAtRoofs } from '../headroom/trimSolids';
 import { hasDetail } from '../model-detail/modelDetail';
 import type { Railing } from '../railings/railing';
 import { createRailingSegments, trimSegment } from '../railings/railingSegments';
 import { getRailingSolids } from '../railings/railingSolids';
 import { getRampGeometry } from '../ramps/rampGeometry';
 import { getOpenEdges } from '../rooms/openEdges';
-import { getRoomLevel } from '../rooms/roomLevels';
 import { getSlabRegions } from '../slabs/slabRegions';
 import type { Solid } from '../solids/solid';
 import { getStairGeometry } from '../stairs/stairGeometry';
@@ -90,7 +90,7 @@ export function getGalleryRailings(project: Project, floorId: string): Railing[]
 
 export function* generateGallerySolids(project: Project, floorId: string): Generator<Solid[]> {
   for (const railing of getGalleryRailings(project, floorId)) {
-    yield trimRailingSolids(
+    yield trimSolidsAtRoofs(
       project,
       getFloor(project, floorId),
       getRailingSolids(railing, hasDetail(project, 'balusters')),

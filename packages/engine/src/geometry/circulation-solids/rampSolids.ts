@@ -4,7 +4,7 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import type { Point3 } from '../../foundation/math/point';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Ramp } from '../../model/schemas/rampSchema';
-import { trimRailingSolids } from '../headroom/trimSolids';
+import { trimSolidsAtRoofs } from '../headroom/trimSolids';
 import { hasDetail } from '../model-detail/modelDetail';
 import { getRailingSolids } from '../railings/railingSolids';
 import { getRampGeometry, triangulateStrip, type RampGeometry } from '../ramps/rampGeometry';
@@ -47,7 +47,7 @@ export function* generateRampSolids(project: Project, floorId: string): Generato
     const upperFloor = geometry.voids.at(-1)?.floor ?? geometry.lowerFloor;
     if (geometry.lowerFloor.id === floorId) yield buildRampSolids(geometry, ramp);
     for (const railing of getElementRailings(project, floorId, ramp, geometry))
-      yield trimRailingSolids(
+      yield trimSolidsAtRoofs(
         project,
         upperFloor,
         getRailingSolids(railing, hasDetail(project, 'balusters')),

@@ -9,7 +9,7 @@ import { toPoint3 } from '../../foundation/math/vector3';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Stair } from '../../model/schemas/stairSchema';
-import { trimRailingSolids } from '../headroom/trimSolids';
+import { trimSolidsAtRoofs } from '../headroom/trimSolids';
 import { hasDetail } from '../model-detail/modelDetail';
 import { RAILING_HEIGHT } from '../railings/railing';
 import { createPlate, getRailingSolids } from '../railings/railingSolids';
@@ -122,7 +122,7 @@ export function* generateStairSolids(project: Project, floorId: string): Generat
     const geometry = getStairGeometry(project, stair);
     if (geometry.lowerFloor.id === floorId) yield buildStairSolids(geometry, stair);
     for (const railing of getElementRailings(project, floorId, stair, geometry))
-      yield trimRailingSolids(
+      yield trimSolidsAtRoofs(
         project,
         geometry.upperFloor,
         getRailingSolids(railing, hasDetail(project, 'balusters')),

@@ -6,10 +6,10 @@ import { getRegionEdges, removeSlivers } from '../../foundation/math/regionEdges
 import { sumBy } from '../../foundation/math/scalar';
 import type { Segment } from '../../foundation/math/segment';
 import { interpolatePoint } from '../../foundation/math/vector';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { MIN_HEADROOM } from '../railings/railing';
-import { getRoomLevel } from '../rooms/roomLevels';
 import { getLowestRoofBase, getRegionsBelowHeight, getRoofUndersides } from './roofUndersides';
 
 /** Floor area counts as usable where the roof is at least this high. */

@@ -1,9 +1,8 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { toPlanPoint } from '../../foundation/math/vector3';
-import type { Floor } from '../../model/schemas/floorSchema';
+import { type Floor, MAX_KNEE_WALL_HEIGHT } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { RAILING_HEIGHT } from '../railings/railing';
 import { clipFaces } from '../solids/clipFaces';
 import type { Face, Solid } from '../solids/solid';
 import {
@@ -55,9 +54,9 @@ const trimSolids = memoizeByReference(
     }),
 );
 
-/** Cuts the `solids` of a railing off under the roofs of `floor`, the highest floor that the railing reaches. */
-export function trimRailingSolids(project: Project, floor: Floor, solids: Solid[]): Solid[] {
-  return getLowestRoofBase(project, floor.id) < RAILING_HEIGHT
+/** Cuts off the `solids` of a railing or a shaft under the low roofs of `floor`, the highest floor that they reach. */
+export function trimSolidsAtRoofs(project: Project, floor: Floor, solids: Solid[]): Solid[] {
+  return getLowestRoofBase(project, floor.id) <= MAX_KNEE_WALL_HEIGHT
     ? trimSolids(solids, getRoofUndersides(project, floor.id), floor.elevation)
     : solids;
 }

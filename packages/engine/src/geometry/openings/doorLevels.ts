@@ -1,9 +1,10 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { findEntity } from '../../model/queries/entities';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import { getRoomLevel, hasLeveledRooms } from '../rooms/roomLevels';
+import { hasLeveledRooms } from '../rooms/roomLevels';
 import { WALL_SIDES } from '../walls/wallAxis';
 import { findWallGeometry } from '../walls/wallGeometry';
 import { getSpanAt } from '../walls/wallSpans';

@@ -3,10 +3,17 @@ import { TOLERANCE, clampValue } from '../../foundation/math/scalar';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { getLowestRoofBase } from '../headroom/roofUndersides';
-import { getSectionsBelow, getTopHeightRange, getWallTop, sliceWallTop } from '../wall-tops/wallTop';
+import {
+  getBuiltWallHeight,
+  getSectionsBelow,
+  getTopHeightRange,
+  getTrimmedArea,
+  getWallTop,
+  sliceWallTop,
+} from '../wall-tops/wallTop';
 import { getWallLength } from '../walls/wallAxis';
 import { type OpeningRectangle, findFreeOffset } from './openingFit';
-import { getOpeningInterval } from './openingQueries';
+import { computeNetWallArea, getOpeningInterval, getWallOpenings } from './openingQueries';
 
 const withHeight = memoizeByReference((wall: Wall, height: number): Wall =>
   Math.abs(height - wall.height) < TOLERANCE || !Number.isFinite(height) ? wall : { ...wall, height },
@@ -53,4 +60,11 @@ export function getMaxHeadHeight(project: Project, wall: Wall, width: number): n
     .map((offset) => getOpeningInterval({ offset: clampValue(offset, 0, maxOffset), width }))
     .map((interval) => getTopHeightRange(sliceWallTop(top, interval)).start);
   return withHeight(wall, Math.max(...heights)).height;
+}
+
+/** Returns the area of one side of `wall` as built, in m²: with its own gable, and without openings or trimmed parts. */
+export function getBuiltWallArea(project: Project, wall: Wall): number {
+  const height = getBuiltWallHeight(project, wall);
+  const netArea = computeNetWallArea(withHeight(wall, height), getWallOpenings(project, wall.id));
+  return Math.max(netArea - getTrimmedArea(getWallTop(project, wall), height), 0);
 }

@@ -6,11 +6,12 @@ import { groupItems } from '../../foundation/math/collections';
 import { createOutwardStrip, getRegionEdges } from '../../foundation/math/regionEdges';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { findFloorBelow, getFloor } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
-import { getRoomLevel, getSunkenRooms } from '../rooms/roomLevels';
+import { EXPOSED_FINISH_ID, MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
+import { getSunkenRooms } from '../rooms/roomLevels';
 import { createPrism } from '../solids/primitives';
 import type { Solid } from '../solids/solid';
 import { subtractSegments } from '../walls/dividerGeometry';
@@ -18,16 +19,21 @@ import { getLeveledThresholds, getStepFlights, type LevelSurface } from './level
 import { getRoomPassages } from './roomPassages';
 
 /** The sides of a sunken room stand inside it, so that they are not coplanar with the walls of the floor below. */
-const LINING_THICKNESS = 0.015;
+const LINING_THICKNESS = 0.004;
 const RISER_MATERIAL_ID = FIXTURE_APPEARANCES.whiteTrim.id;
 
 interface LevelPart extends LevelSurface {
-  topMaterialId: string;
+  materialId: string;
+  topMaterialId?: string;
 }
 
 /** Returns the sides of a sunken room: up to the storey's elevation along its walls, and to the threshold of each passage. */
-function getLining(project: Project, room: Room): LevelSurface[] {
-  const passages = getRoomPassages(project, room);
+function getLining(project: Project, room: Room): LevelPart[] {
+  const passages = getRoomPassages(project, room).map((passage) => ({
+    ...passage,
+    materialId: RISER_MATERIAL_ID,
+  }));
+  const finishId = room.wallPaintId === EXPOSED_FINISH_ID ? FIXTURE_APPEARANCES.slab.id : room.wallPaintId;
   const wallFaces = getRegionEdges(room)
     .flatMap((edge) =>
       subtractSegments(
@@ -35,9 +41,10 @@ function getLining(project: Project, room: Room): LevelSurface[] {
         passages.map(({ segment }) => segment),
       ),
     )
-    .map((segment) => ({ segment, level: 0 }));
+    .map((segment) => ({ segment, level: 0, materialId: finishId }));
   return [...wallFaces, ...passages]
-    .map(({ segment, level }) => ({
+    .map(({ segment, level, materialId }) => ({
+      materialId,
       region: toRegion(createOutwardStrip(segment, -LINING_THICKNESS)),
       level,
       thickness: level - getRoomLevel(room),
@@ -61,14 +68,14 @@ function getRetainingWall(room: Room, sunkenRooms: Room[]): LevelSurface[] {
 
 const buildParts = memoizeByValue(
   (room: Room, { parts, elevation }: { parts: LevelPart[]; elevation: number }): Solid[] =>
-    parts.map(({ region, level, thickness, topMaterialId }) => ({
+    parts.map(({ region, level, thickness, materialId, topMaterialId }) => ({
       elementId: room.id,
       layer: 'slabs',
       faces: createPrism({
         outline: region,
         bottom: elevation + level - thickness,
         top: elevation + level,
-        materialId: RISER_MATERIAL_ID,
+        materialId,
         topMaterialId,
       }),
     })),
@@ -81,14 +88,14 @@ export function* generateLevelSolids(project: Project, floorId: string): Generat
   const sunkenRooms = getSunkenRooms(project, floorId);
   const isLowestFloor = !findFloorBelow(project, floorId);
   const createParts = (surfaces: LevelSurface[], topMaterialId: string): LevelPart[] =>
-    surfaces.map((surface) => ({ ...surface, topMaterialId }));
+    surfaces.map((surface) => ({ ...surface, materialId: RISER_MATERIAL_ID, topMaterialId }));
   for (const room of new Set([...flightsByRoom.keys(), ...sunkenRooms])) {
     const parts = (flightsByRoom.get(room) ?? []).flatMap(({ treads, upperRoom }) =>
       createParts(treads, upperRoom.floorMaterialId),
     );
     if (sunkenRooms.includes(room)) {
       parts.push(
-        ...createParts(getLining(project, room), RISER_MATERIAL_ID),
+        ...getLining(project, room),
         ...createParts(isLowestFloor ? getRetainingWall(room, sunkenRooms) : [], RISER_MATERIAL_ID),
         ...createParts(getLeveledThresholds(project, room), room.floorMaterialId),
       );

@@ -7,10 +7,11 @@ import { TOLERANCE } from '../../foundation/math/scalar';
 import type { Segment } from '../../foundation/math/segment';
 import { getFloorEntities } from '../../model/queries/entities';
 import { getGroundFloor } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import { getLeveledRooms, getRoomLevel } from '../rooms/roomLevels';
+import { getLeveledRooms } from '../rooms/roomLevels';
 import { getRoomPassages } from './roomPassages';
 
 const MAX_RISER = 0.18;

@@ -1,12 +1,12 @@
 import type { Segment } from '../../foundation/math/segment';
 import { findEntity } from '../../model/queries/entities';
 import { getGroundFloor } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { getPartOpenings } from '../openings/openingQueries';
 import { getOpenEdges } from '../rooms/openEdges';
 import { getRoomBoundary } from '../rooms/roomBoundary';
-import { getRoomLevel } from '../rooms/roomLevels';
 import { getSideSign, getWallPoint } from '../walls/wallAxis';
 
 /** A part of the outline of a room that people cross: a doorway or a divider. */

@@ -1,15 +1,11 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import type { Point } from '../../foundation/math/point';
 import { getFloorEntities } from '../../model/queries/entities';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { findRoomAt } from './roomQueries';
-
-/** Returns the height of the floor of `room` above the elevation of its storey. Outside all rooms it is 0. */
-export function getRoomLevel(room: Room | undefined): number {
-  return room?.isOpenToBelow ? 0 : (room?.level ?? 0);
-}
 
 const selectLeveledRooms = memoizeByReference((rooms: Room[]) =>
   internArray(rooms.filter((room) => getRoomLevel(room) !== 0)),

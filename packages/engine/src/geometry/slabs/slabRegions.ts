@@ -4,6 +4,7 @@ import type { Point, Region } from '../../foundation/math/point';
 import { getLabelPosition } from '../../foundation/math/polygon';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorBelow } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
@@ -11,7 +12,7 @@ import { getFloorExtent } from '../floors/floorExtent';
 import { getOpeningCenter, getWallOpenings } from '../openings/openingQueries';
 import { getLeveledThresholds, getStepFlights, type LevelSurface } from '../room-levels/levelSteps';
 import { getOpenEdges } from '../rooms/openEdges';
-import { getLeveledRooms, getRoomLevel, getSlabBottom } from '../rooms/roomLevels';
+import { getLeveledRooms, getSlabBottom } from '../rooms/roomLevels';
 import { findRoomAt } from '../rooms/roomQueries';
 import { getFloorWalls } from '../walls/wallGeometry';
 import { getSpanAt } from '../walls/wallSpans';
@@ -43,10 +44,21 @@ const subtractHoles = memoizeByReference((regions: Region[], holes: Region[] | P
   holes.length === 0 ? regions : subtractShapes(regions, holes),
 );
 
+/** Returns the outlines of the floor below. Beyond them, a room that is open to below keeps its slab. */
+export function getOutlinesBelow(project: Project, floorId: string): Point[][] {
+  const floorBelow = findFloorBelow(project, floorId);
+  return internArray(floorBelow ? getFloorExtent(project, floorBelow.id).map(({ polygon }) => polygon) : []);
+}
+
+const getOpenRegions = memoizeByReference((room: Room, outlinesBelow: Point[][]): Region[] =>
+  room.isOpenToBelow ? intersectShapes([room], outlinesBelow) : [room],
+);
+
 /** Returns the area of a floor's slab before stairs, ramps and elevators cut their voids. */
 export function getSlabOutline(project: Project, floorId: string): Region[] {
   const openRooms = getFloorEntities(project.rooms, floorId).filter((room) => isOpenToBelow(project, room));
-  return subtractHoles(getFloorExtent(project, floorId), internArray(openRooms));
+  const openRegions = openRooms.flatMap((room) => getOpenRegions(room, getOutlinesBelow(project, floorId)));
+  return subtractHoles(getFloorExtent(project, floorId), internArray(openRegions));
 }
 
 /** Returns the walkable area of a floor's slab, up to the outer wall faces. */

@@ -15,6 +15,7 @@ import { findLargestRegion, isPointInAnyRegion } from '../../foundation/math/pol
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorBelow, getFloor } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -23,7 +24,7 @@ import { buildConventionalWall } from '../building-systems/conventionalWall';
 import { getCenterLineFootprint } from '../floors/centerLineFootprint';
 import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
 import { getLeveledThresholds } from '../room-levels/levelSteps';
-import { getRoomLevel, getSlabBottom, getSunkenRooms } from '../rooms/roomLevels';
+import { getSlabBottom, getSunkenRooms } from '../rooms/roomLevels';
 import { createPrism } from '../solids/primitives';
 import type { Solid } from '../solids/solid';
 import { createWallPiece, getCrossingDistances, splitIntoPieces } from '../wall-pieces/wallPieces';
@@ -32,7 +33,7 @@ import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
 import { hasVolume } from '../walls/wallGraph';
 import { getSpanAt } from '../walls/wallSpans';
 import { orientFlooring } from './flooring';
-import { getSlabOutline, isOpenToBelow } from './slabRegions';
+import { getOutlinesBelow, getSlabOutline, isOpenToBelow } from './slabRegions';
 import { getSlabVoids } from './slabVoids';
 
 const CEILING_MATERIALS = {
@@ -52,7 +53,7 @@ const buildRoomSlab = memoizeByReference((room: Room, voids: Point[][], elevatio
         bottom: elevation + getSlabBottom(room),
         top: elevation + getRoomLevel(room),
         materialId: FIXTURE_APPEARANCES.ceiling.id,
-        topMaterialId: room.isVoid ? FIXTURE_APPEARANCES.slab.id : room.floorMaterialId,
+        topMaterialId: room.isVoid || room.isOpenToBelow ? FIXTURE_APPEARANCES.slab.id : room.floorMaterialId,
       }),
     ),
   })),
@@ -142,6 +143,9 @@ export function* generateSlabSolids(project: Project, floorId: string): Generato
   const roomsById = new Map<string | null, Room>(rooms.map((room) => [room.id, room]));
 
   for (const room of rooms) yield buildRoomSlab(room, getVoidsNear(voids, room.polygon), elevation);
+  for (const room of getFloorEntities(project.rooms, floorId)) {
+    if (room.isOpenToBelow) yield buildRoomSlab(room, getOutlinesBelow(project, floorId), elevation);
+  }
   const sunkenThresholds = getSunkenRooms(project, floorId).flatMap((room) =>
     getLeveledThresholds(project, room),
   );

@@ -4,11 +4,12 @@ import type { Region } from '../../foundation/math/point';
 import { removeSlivers } from '../../foundation/math/regionEdges';
 import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getGroundFloor, getSortedFloors } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getFloorExtent } from '../floors/floorExtent';
 import { getRoomBoundary } from '../rooms/roomBoundary';
-import { getRoomLevel, getSunkenRooms } from '../rooms/roomLevels';
+import { getSunkenRooms } from '../rooms/roomLevels';
 import { getPits, type Pit } from './pits';
 import { getNaturalHeightField, getReliefs } from './reliefs';
 

@@ -59,11 +59,13 @@ function buildBand(
 ): Face[][] {
   const { wall, direction } = faceSpan.geometry;
   const sign = getSideSign(faceSpan.side);
-  const maxY = Math.min(height, extent.height);
+  const minY = faceSpan.span.floorLevel;
+  const maxY = Math.min(minY + height, extent.height);
+  if (maxY <= minY) return [];
   return getFaceIntervals(faceSpan)
     .flatMap((interval) => layOutBoards(faceSpan, interval, thickness))
     .flatMap(({ distances, depths }) => {
-      const outline = getBoundsCorners({ minX: distances.start, minY: 0, maxX: distances.end, maxY });
+      const outline = getBoundsCorners({ minX: distances.start, minY, maxX: distances.end, maxY });
       const toVertex = ([distance, y]: Point): Point3 =>
         toPoint3(getWallPoint(wall, distance, sign * depths.start), extent.elevation + y);
       return subtractShapes([outline], openings).map(({ polygon, holes }) =>

@@ -7,12 +7,13 @@ import { isPointInAnyRegion, isPointInRegion } from '../../foundation/math/polyg
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorAbove, getFloor } from '../../model/queries/floorQueries';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { buildWallPiece } from '../building-systems/buildWallPiece';
 import { hasDetail } from '../model-detail/modelDetail';
-import { getRoomLevel, getSunkenRooms } from '../rooms/roomLevels';
+import { getSunkenRooms } from '../rooms/roomLevels';
 import { getSlabOutline } from '../slabs/slabRegions';
 import { concatSolids } from '../solids/concatSolids';
 import type { Face, Solid } from '../solids/solid';

@@ -94,19 +94,25 @@ function areIntervalsEqual(a: Interval[], b: Interval[]): boolean {
 function areSpansEqual(a: WallSpan[], b: WallSpan[]): boolean {
   return (
     a.length === b.length &&
-    a.every(({ end, roomId, roomIntervals, isExterior, finishId, isRotated, wainscot, skirting }, index) => {
-      const other = b[index];
-      return (
-        end === other.end &&
-        roomId === other.roomId &&
-        isExterior === other.isExterior &&
-        finishId === other.finishId &&
-        isRotated === other.isRotated &&
-        areIntervalsEqual(roomIntervals, other.roomIntervals) &&
-        isDeepEqual(wainscot, other.wainscot) &&
-        isDeepEqual(skirting, other.skirting)
-      );
-    })
+    a.every(
+      (
+        { end, roomId, roomIntervals, isExterior, finishId, isRotated, floorLevel, wainscot, skirting },
+        index,
+      ) => {
+        const other = b[index];
+        return (
+          end === other.end &&
+          roomId === other.roomId &&
+          isExterior === other.isExterior &&
+          finishId === other.finishId &&
+          isRotated === other.isRotated &&
+          floorLevel === other.floorLevel &&
+          areIntervalsEqual(roomIntervals, other.roomIntervals) &&
+          isDeepEqual(wainscot, other.wainscot) &&
+          isDeepEqual(skirting, other.skirting)
+        );
+      },
+    )
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Interval } from '../../foundation/math/interval';
 import { getRegionRings, isPointInPolygon } from '../../foundation/math/polygon';
 import { interpolateValue } from '../../foundation/math/scalar';
+import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { WallBand } from '../../model/schemas/finishSchemas';
 import { DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
 import { EXPOSED_FINISH_ID, type Wall } from '../../model/schemas/wallSchema';
@@ -21,6 +22,8 @@ export interface WallSpan {
   roomIntervals: Interval[];
   /** True if the span faces the outside, an outdoor room or a room that is open to the outside. */
   isExterior: boolean;
+  /** The level of the room's floor, at which the wainscot and the skirting start. */
+  floorLevel: number;
   /** The paint or cladding, or null where the wall's own material is exposed. */
   finishId: string | null;
   /** True if the boards or tiles of the finish and of the wainscot are turned by 90°. */
@@ -78,6 +81,7 @@ function createSpan(
   const finishId = face?.finishId ?? sideFinishId ?? room?.wallPaintId ?? DEFAULT_WALL_PAINT_ID;
   const wainscot = face?.wainscot === undefined ? room?.wainscot : face.wainscot;
   const isVoid = room?.isVoid === true;
+  const hasFlooring = !isVoid && !room?.isOpenToBelow;
   return {
     start,
     end,
@@ -86,8 +90,9 @@ function createSpan(
     isExterior: contact?.isExterior ?? true,
     finishId: isVoid || finishId === EXPOSED_FINISH_ID ? null : finishId,
     isRotated: face?.isRotated ?? room?.isWallFinishRotated ?? false,
-    wainscot: isVoid ? null : (wainscot ?? null),
-    skirting: isVoid ? null : (room?.skirting ?? null),
+    floorLevel: getRoomLevel(room),
+    wainscot: hasFlooring ? (wainscot ?? null) : null,
+    skirting: hasFlooring ? (room?.skirting ?? null) : null,
   };
 }
 

@@ -73,3 +73,8 @@ export function isHabitable(room: Room): boolean {
 export function getPassageCost(room: Room | undefined): number {
   return PASSAGE_COSTS[!room || room.isOutdoor ? 'outside' : (getRoomUsages(room)[0] ?? 'unknown')];
 }
+
+/** Returns the height of the floor of `room` above the elevation of its storey. Outside all rooms it is 0. */
+export function getRoomLevel(room: Room | undefined): number {
+  return room?.isOpenToBelow ? 0 : (room?.level ?? 0);
+}
