@@ -13,6 +13,7 @@ import {
 import { ELEMENT_COMMANDS } from './command-areas/elementCommands';
 import { FINISH_COMMANDS } from './command-areas/finishCommands';
 import { FLOOR_COMMANDS } from './command-areas/floorCommands';
+import { KITCHEN_COMMANDS } from './command-areas/kitchenCommands';
 import { OBJECT_COMMANDS } from './command-areas/objectCommands';
 import { OPENING_COMMANDS } from './command-areas/openingCommands';
 import { ROOF_COMMANDS } from './command-areas/roofCommands';
@@ -28,6 +29,7 @@ export const COMMANDS: CommandDefinitions = {
   ...FINISH_COMMANDS,
   ...FLOOR_COMMANDS,
   ...OBJECT_COMMANDS,
+  ...KITCHEN_COMMANDS,
   ...OPENING_COMMANDS,
   ...ROOF_COMMANDS,
   ...ROOM_COMMANDS,

@@ -12,6 +12,7 @@ export { getLabelBounds } from './plan/labelLayout';
 export type { PlanOptions } from './plan/planOptions';
 export { drawElevator } from './plan/symbols/elevatorSymbols';
 export { drawObject } from './plan/symbols/itemSymbol';
+export { drawKitchenRun } from './plan/symbols/kitchenSymbols';
 export { drawNoteArrow, getNoteBounds } from './plan/symbols/noteSymbol';
 export { drawOpening, drawOpenings } from './plan/symbols/openingSymbols';
 export { drawStair } from './plan/symbols/stairSymbols';

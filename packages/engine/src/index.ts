@@ -232,6 +232,14 @@ export {
   placedObjectSchema,
   type PlacedObject,
 } from './model/schemas/placedObjectSchema';
+export {
+  KITCHEN_FRONT_STYLES,
+  KITCHEN_UNIT_KINDS,
+  KITCHEN_UNIT_WIDTHS,
+  kitchenRunSchema,
+  type KitchenRun,
+  type KitchenUnitKind,
+} from './model/schemas/kitchenRunSchema';
 export { PALETTE_NAMES, projectSchema, type PaletteName, type Project } from './model/schemas/projectSchema';
 export { RAILING_STYLES, type RailingStyle } from './model/schemas/railingStyle';
 export { DEFAULT_RAMP_SIZE, MAX_RAMP_SLOPE, rampSchema, type Ramp } from './model/schemas/rampSchema';
@@ -324,6 +332,35 @@ export {
   snapObjectToWall,
   type WallSnap,
 } from './geometry/object-placement/objectSnapping';
+export {
+  getUnitWidthRange,
+  hasHob,
+  WORKTOP_DEPTH,
+  type KitchenUnit,
+} from './geometry/kitchen-runs/baseUnits';
+export { getKitchenLayout, WALL_UNIT_DEPTH, type KitchenLayout } from './geometry/kitchen-runs/kitchenLayout';
+export {
+  findWallTrack,
+  getPathChanges,
+  getTrackDistance,
+  snapTrackDistance,
+  traceKitchenPath,
+  traceWholeFace,
+  type WallTrack,
+} from './geometry/kitchen-runs/kitchenPath';
+export {
+  findKitchenUnit,
+  getBaseUnitVolumes,
+  getFloorKitchenLayouts,
+  getKitchenRunAnchor,
+  getKitchenRunLength,
+  getWorktopRegions,
+  selectKitchenUnit,
+} from './geometry/kitchen-runs/kitchenQueries';
+export { getKitchenLegs, getSpanCenter, getSpanOutline } from './geometry/kitchen-runs/kitchenSpans';
+export { getUnitRectangle } from './geometry/kitchen-runs/unitFrame';
+export { getCookingZones, getHobOutline, getSinkBowls } from './geometry/kitchen-runs/worktopInserts';
+export { getObjectVolume, getVolumeOutline, type Volume } from './geometry/objects/volume';
 export { getBaseHeight } from './geometry/object-placement/baseHeight';
 export { getRestingHeight, RESTING_TOLERANCE } from './geometry/object-placement/objectSupport';
 export {
@@ -516,6 +553,12 @@ export {
   type ObjectChanges,
   type ObjectInput,
 } from './commands/objects/objectCommands';
+export {
+  addKitchenRun,
+  setKitchenUnit,
+  updateKitchenRun,
+  type KitchenRunChanges,
+} from './commands/kitchen-runs/kitchenCommands';
 export {
   addOpening,
   setOpeningStyle,

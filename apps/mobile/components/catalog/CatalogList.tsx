@@ -12,6 +12,7 @@ import { CatalogTile } from './CatalogTile';
 
 interface CatalogListProps {
   groups: ItemGroup[];
+  header?: ReactElement;
   onSelect: (catalogId: string) => void;
 }
 
@@ -24,7 +25,7 @@ function getRowKey(row: CatalogRow): string {
   return row.type === 'heading' ? row.title : row.items[0].id;
 }
 
-export function CatalogList({ groups, onSelect }: CatalogListProps): ReactNode {
+export function CatalogList({ groups, header, onSelect }: CatalogListProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const rowWidth = useContentWidth() - 2 * spacing.lg + TILE_GAP;
@@ -61,6 +62,7 @@ export function CatalogList({ groups, onSelect }: CatalogListProps): ReactNode {
         <FlashList
           ref={listRef}
           data={rows}
+          ListHeaderComponent={header}
           renderItem={renderRow}
           keyExtractor={getRowKey}
           getItemType={(row) => row.type}

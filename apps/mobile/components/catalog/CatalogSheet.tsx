@@ -10,6 +10,7 @@ import { type CatalogFilter, DEFAULT_CATALOG_FILTER } from '@/lib/editor-tools/o
 import { useLanguage } from '@/lib/hooks';
 
 import { CatalogList } from './CatalogList';
+import { KitchenRunRow } from './KitchenRunRow';
 import { useCatalogGroups } from './useCatalogGroups';
 
 interface CatalogSheetProps {
@@ -17,12 +18,19 @@ interface CatalogSheetProps {
   onFilterChange: (filter: CatalogFilter) => void;
   /** `name` is the search text, for a plain box that stands for what the search did not find. */
   onSelect: (catalogId: string, name?: string) => void;
+  /** Offers a kitchen run above the kitchen items. */
+  onDrawKitchen?: () => void;
   onClose: () => void;
 }
 
 const PLAIN_BOX_ID = 'plain-box';
 
-function CatalogBrowser({ filter, onFilterChange, onSelect }: Omit<CatalogSheetProps, 'onClose'>): ReactNode {
+function CatalogBrowser({
+  filter,
+  onFilterChange,
+  onSelect,
+  onDrawKitchen,
+}: Omit<CatalogSheetProps, 'onClose'>): ReactNode {
   const { t } = useTranslation('objects');
   const language = useLanguage();
   const [searchText, setSearchText] = useState('');
@@ -32,6 +40,7 @@ function CatalogBrowser({ filter, onFilterChange, onSelect }: Omit<CatalogSheetP
     { value: 'recent', label: t('catalog.recent') },
     ...CATALOG_CATEGORIES.map((value) => ({ value, label: CATALOG_CATEGORY_NAMES[value][language] })),
   ];
+  const showsKitchenItems = groups[0]?.items[0]?.category === 'kitchen';
   const emptyStateKey = query ? 'catalog.noResults' : 'catalog.noRecentItems';
 
   return (
@@ -48,7 +57,11 @@ function CatalogBrowser({ filter, onFilterChange, onSelect }: Omit<CatalogSheetP
         )}
       </View>
       {groups.some(({ items }) => items.length > 0) ? (
-        <CatalogList groups={groups} onSelect={onSelect} />
+        <CatalogList
+          groups={groups}
+          header={onDrawKitchen && showsKitchenItems ? <KitchenRunRow onPress={onDrawKitchen} /> : undefined}
+          onSelect={onSelect}
+        />
       ) : (
         <EmptyState
           icon={query ? 'search-outline' : 'time-outline'}

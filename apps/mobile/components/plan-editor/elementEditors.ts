@@ -2,6 +2,7 @@ import type { ElementKind } from '@atrio/engine';
 import type { ComponentType } from 'react';
 
 import type { ElementManipulator } from '@/lib/editor-tools/elementHandle';
+import { kitchenManipulator } from '@/lib/editor-tools/kitchen/kitchenManipulator';
 import { dimensionManipulator } from '@/lib/editor-tools/measure/dimensionManipulator';
 import { noteManipulator } from '@/lib/editor-tools/measure/noteManipulator';
 import { objectManipulator } from '@/lib/editor-tools/objects/objectManipulator';
@@ -20,6 +21,7 @@ import { wallManipulator } from '@/lib/editor-tools/walls/wallManipulator';
 import { DimensionProperties } from './annotations/DimensionProperties';
 import { NoteProperties } from './annotations/NoteProperties';
 import type { ElementPropertiesProps } from './editorProps';
+import { KitchenRunProperties } from './kitchen/KitchenRunProperties';
 import { ObjectProperties } from './objects/ObjectProperties';
 import { OpeningProperties } from './openings/OpeningProperties';
 import { RoomProperties } from './rooms/RoomProperties';
@@ -49,6 +51,7 @@ export const ELEMENT_EDITORS: Record<ElementKind, ElementEditor> = {
   roof: { manipulator: roofManipulator, Properties: RoofProperties },
   terrainFeature: { manipulator: terrainManipulator, Properties: TerrainProperties },
   plot: { manipulator: plotManipulator, Properties: PlotProperties },
+  kitchenRun: { manipulator: kitchenManipulator, Properties: KitchenRunProperties },
   object: { manipulator: objectManipulator, Properties: ObjectProperties },
   note: { manipulator: noteManipulator, Properties: NoteProperties },
   dimension: { manipulator: dimensionManipulator, Properties: DimensionProperties },

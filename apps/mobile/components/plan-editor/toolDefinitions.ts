@@ -2,6 +2,7 @@ import type { ElementRef } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
 import type { EditorTool } from '@/lib/editor-tools/editorTool';
+import { kitchenTool } from '@/lib/editor-tools/kitchen/kitchenTool';
 import { measureTool } from '@/lib/editor-tools/measure/measureTool';
 import { objectTool } from '@/lib/editor-tools/objects/objectTool';
 import { createOpeningTool } from '@/lib/editor-tools/openings/openingTool';
@@ -72,6 +73,7 @@ export const TOOL_DEFINITIONS: Record<ToolId, ToolDefinition> = {
   roof: { tool: roofTool, OptionsBar: RoofOptionsBar },
   terrain: { tool: terrainTool, OptionsBar: TerrainOptionsBar, optionsKind: 'pictures', groundMargin: 4 },
   object: { tool: objectTool, Sheet: ObjectToolSheet },
+  kitchenRun: { tool: kitchenTool },
   measure: { tool: measureTool, OptionsBar: MeasureOptionsBar, optionsKind: 'row' },
   trace: { tool: traceTool, OptionsBar: TraceOptionsBar },
 };

@@ -18,6 +18,7 @@ export const EDITOR_NAMESPACES = [
   'site',
   'plot',
   'objects',
+  'kitchen',
   'importer',
   'walls',
   'wallShapes',

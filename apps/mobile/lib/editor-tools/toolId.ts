@@ -16,5 +16,14 @@ export const TOOLBAR_TOOL_IDS = [
 ] as const;
 export type ToolbarToolId = (typeof TOOLBAR_TOOL_IDS)[number];
 
-/** `trace` is activated from the floor's sheet and the empty floor, `multiSelect` by selecting several elements. */
-export type ToolId = ToolbarToolId | 'trace' | 'multiSelect';
+/**
+ * `trace` is activated from the floor's sheet and the empty floor, `kitchenRun` from the catalog, and `multiSelect` by
+ * selecting several elements.
+ */
+export type ToolId = ToolbarToolId | 'trace' | 'kitchenRun' | 'multiSelect';
+
+/** The button that the tool bar highlights for a tool that has none. */
+export const PARENT_TOOL_IDS: Partial<Record<ToolId, ToolbarToolId>> = {
+  multiSelect: 'select',
+  kitchenRun: 'object',
+};

@@ -21,6 +21,7 @@ const DEFAULT_VALUES = new Map<string, unknown>([
   ['datum', null],
   ['dimensions', []],
   ['dividers', []],
+  ['kitchenRuns', []],
   ['holes', []],
   ['isExisting', false],
   ['isOutdoor', false],
@@ -78,6 +79,7 @@ function createStableIds(project: Project): Map<string, string> {
     elevator: project.elevators,
     roof: project.roofs,
     terrain: project.terrainFeatures,
+    kitchenRun: project.kitchenRuns,
     object: project.objects,
   };
   return new Map(

@@ -75,6 +75,47 @@ export const CONSTRUCTION_ITEMS = {
     unit: 'unit',
     unitPrice: 4_500,
   },
+  'kitchen-run-base': {
+    name: { en: 'Fitted base units', es: 'Muebles bajos a medida' },
+    unit: 'm',
+    unitPrice: 340,
+  },
+  'kitchen-run-wall': {
+    name: { en: 'Fitted wall units', es: 'Muebles altos a medida' },
+    unit: 'm',
+    unitPrice: 220,
+  },
+  'kitchen-run-worktop': {
+    name: { en: 'Worktop cutting and fitting', es: 'Corte y montaje de encimera' },
+    unit: 'm',
+    unitPrice: 70,
+  },
+  'kitchen-run-drawers': {
+    name: { en: 'Set of kitchen drawers', es: 'Juego de cajones de cocina' },
+    unit: 'unit',
+    unitPrice: 120,
+  },
+  'kitchen-run-sink': {
+    name: { en: 'Inset sink with faucet', es: 'Fregadero encastrado con grifo' },
+    unit: 'unit',
+    unitPrice: 290,
+  },
+  'kitchen-run-hob': {
+    name: { en: 'Induction hob', es: 'Placa de inducción' },
+    unit: 'unit',
+    unitPrice: 430,
+  },
+  'kitchen-run-oven': { name: { en: 'Built-in oven', es: 'Horno empotrado' }, unit: 'unit', unitPrice: 480 },
+  'kitchen-run-dishwasher': {
+    name: { en: 'Built-in dishwasher', es: 'Lavavajillas integrable' },
+    unit: 'unit',
+    unitPrice: 590,
+  },
+  'kitchen-run-hood': {
+    name: { en: 'Hood over the hob', es: 'Campana sobre la placa' },
+    unit: 'unit',
+    unitPrice: 280,
+  },
   'earthwork-cut': { name: { en: 'Excavation', es: 'Excavación' }, unit: 'm3', unitPrice: 28 },
   'earthwork-fill': { name: { en: 'Earth fill', es: 'Relleno de tierras' }, unit: 'm3', unitPrice: 22 },
 } satisfies Record<string, ConstructionItem>;

@@ -1,10 +1,20 @@
-import { groupItems, type Bounds, type ElementKind, type Project } from '@atrio/engine';
+import {
+  getBaseUnitVolumes,
+  getBounds,
+  getFloorKitchenLayouts,
+  getVolumeOutline,
+  groupItems,
+  type Bounds,
+  type ElementKind,
+  type Project,
+} from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import type { PlanOptions } from './planOptions';
 import { drawDividers } from './symbols/dividerSymbols';
 import { drawElevators } from './symbols/elevatorSymbols';
+import { drawKitchenRuns } from './symbols/kitchenSymbols';
 import { drawHeadroomLines } from './symbols/headroomSymbols';
 import { drawLevelChanges } from './symbols/levelSymbols';
 import {
@@ -29,6 +39,7 @@ export const PAINT_LEVELS = [
   'coverings',
   'dividers',
   'ramps',
+  'kitchenRuns',
   'furniture',
   'stairs',
   'eaves',
@@ -101,6 +112,13 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
   plot: {
     drawSymbols: (project, floorId, options) => ({ terrain: drawPlots(project, floorId, options) }),
     getLabelObstacles: null,
+  },
+  kitchenRun: {
+    drawSymbols: (project, floorId) => ({ kitchenRuns: drawKitchenRuns(project, floorId) }),
+    getLabelObstacles: (project, floorId) =>
+      getFloorKitchenLayouts(project, floorId)
+        .flatMap(getBaseUnitVolumes)
+        .map((volume) => getBounds(getVolumeOutline(volume))),
   },
   object: {
     drawSymbols: (project, floorId, options) => ({

@@ -40,7 +40,13 @@ function removeSite({ project, includesFurniture }: DrawingInput, { box, model }
   const objects = project.objects
     .filter((object) => !isAboveRooms(project, object))
     .filter((object) => isArchitecturePiece(object) || (includesFurniture && isInBuilding(object)));
-  return { ...project, terrainFeatures: [], plots: [], objects };
+  return {
+    ...project,
+    terrainFeatures: [],
+    plots: [],
+    kitchenRuns: includesFurniture ? project.kitchenRuns : [],
+    objects,
+  };
 }
 
 /** Below the ground floor, objects and elevator stops alone are surroundings, which the site plan shows. */

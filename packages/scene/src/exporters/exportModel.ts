@@ -158,7 +158,7 @@ async function buildFloorNodes(
   { includesFurniture, language = 'en', getSolids = getFloorSolids }: ModelExportOptions,
   completeStep: CompleteStep,
 ): Promise<ExportNode[]> {
-  const solids = getSolids(project, floorId);
+  const solids = getSolids(project, floorId).filter(({ layer }) => includesFurniture || layer !== 'objects');
   const nodes = await builder.buildLayerNodes(solids, createSubtask(completeStep, 0, 0.5));
   const completeObjectStep = createSubtask(completeStep, 0.5, 1);
   const objects = getFloorEntities(project.objects, floorId);

@@ -5,7 +5,9 @@ import {
   getBounds,
   getFloorEntities,
   getLeveledRooms,
-  getObjectSize,
+  getBaseUnitVolumes,
+  getFloorKitchenLayouts,
+  getObjectVolume,
   getPolygonEdges,
   getRegionRings,
   getRoomCeilings,
@@ -169,19 +171,23 @@ export function createFloorLightMap(
     () => new RoomGrid(rooms, floorLights, openRooms),
   );
   const objects = getFloorEntities(project.objects, floor.id);
+  const kitchenLayouts = getFloorKitchenLayouts(project, floor.id);
   const minElevation = floor.elevation + Math.min(0, ...getLeveledRooms(project, floor.id).map(getRoomLevel));
   const maxElevation = getMaxIndoorElevation(project, floor);
 
-  return cache.getValue(`floorLight/${floor.id}`, [roomInputs, objects, minElevation, maxElevation], () => {
-    const grid = roomGrid.grid.clone();
-    for (const position of getLampPositions(project, objects)) {
-      roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
-    }
-    for (const object of objects) {
-      if (object.z > MAX_SHADING_BASE_HEIGHT || getObjectSize(object).height < MIN_SHADING_OBJECT_HEIGHT)
-        continue;
-      paintContactShadow(grid, object, CONTACT_SHADOW);
-    }
-    return grid.createMap(minElevation, maxElevation);
-  });
+  return cache.getValue(
+    `floorLight/${floor.id}`,
+    [roomInputs, objects, kitchenLayouts, minElevation, maxElevation],
+    () => {
+      const grid = roomGrid.grid.clone();
+      for (const position of getLampPositions(project, objects)) {
+        roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
+      }
+      for (const volume of [...objects.map(getObjectVolume), ...kitchenLayouts.flatMap(getBaseUnitVolumes)]) {
+        if (volume.z <= MAX_SHADING_BASE_HEIGHT && volume.height >= MIN_SHADING_OBJECT_HEIGHT)
+          paintContactShadow(grid, volume, CONTACT_SHADOW);
+      }
+      return grid.createMap(minElevation, maxElevation);
+    },
+  );
 }

@@ -3,11 +3,10 @@ import {
   getBounds,
   getDirection,
   getDistance,
-  getObjectBounds,
-  getObjectSize,
   getUnitVector,
-  type PlacedObject,
+  getVolumeOutline,
   type Segment,
+  type Volume,
 } from '@atrio/engine';
 
 import { CHANNEL_COUNT, MAX_CHANNEL_VALUE, type PlanGrid } from './planGrid';
@@ -45,15 +44,15 @@ interface ContactShadowOptions {
   strength: number;
 }
 
-/** Darkens the cells under an object. */
+/** Darkens the cells under an volume. */
 export function paintContactShadow(
   grid: PlanGrid,
-  object: PlacedObject,
+  volume: Volume,
   { channel, blurRadius, strength }: ContactShadowOptions,
 ): void {
   const { values } = grid;
-  const { width, depth } = getObjectSize(object);
-  const [cosine, sine] = getUnitVector(object.rotation);
+  const { width, depth } = volume;
+  const [cosine, sine] = getUnitVector(volume.rotation);
   // Lengths are in multiples of the distance over which the shadow fades.
   const scale = 1 / (2 * blurRadius);
   const coreHalfWidth = (width / 2 - blurRadius) * scale;
@@ -61,18 +60,21 @@ export function paintContactShadow(
   const stepX = grid.cellSize * cosine * scale;
   const stepY = -grid.cellSize * sine * scale;
   const peakValue = strength * MAX_CHANNEL_VALUE;
-  grid.visitBounds(expandBounds(getObjectBounds(object), blurRadius), (startOffset, endOffset, x, y) => {
-    let localX = ((x - object.x) * cosine + (y - object.y) * sine) * scale;
-    let localY = ((y - object.y) * cosine - (x - object.x) * sine) * scale;
-    for (let index = startOffset + channel; index < endOffset; index += CHANNEL_COUNT) {
-      const excessX = Math.abs(localX) - coreHalfWidth;
-      const excessY = Math.abs(localY) - coreHalfDepth;
-      const ratio =
-        1 - (excessX > 0 && excessY > 0 ? Math.hypot(excessX, excessY) : Math.max(excessX, excessY, 0));
-      const value = ratio > 0 ? ratio * ratio * (3 - 2 * ratio) * peakValue : 0;
-      if (value > values[index]) values[index] = value;
-      localX += stepX;
-      localY += stepY;
-    }
-  });
+  grid.visitBounds(
+    expandBounds(getBounds(getVolumeOutline(volume)), blurRadius),
+    (startOffset, endOffset, x, y) => {
+      let localX = ((x - volume.x) * cosine + (y - volume.y) * sine) * scale;
+      let localY = ((y - volume.y) * cosine - (x - volume.x) * sine) * scale;
+      for (let index = startOffset + channel; index < endOffset; index += CHANNEL_COUNT) {
+        const excessX = Math.abs(localX) - coreHalfWidth;
+        const excessY = Math.abs(localY) - coreHalfDepth;
+        const ratio =
+          1 - (excessX > 0 && excessY > 0 ? Math.hypot(excessX, excessY) : Math.max(excessX, excessY, 0));
+        const value = ratio > 0 ? ratio * ratio * (3 - 2 * ratio) * peakValue : 0;
+        if (value > values[index]) values[index] = value;
+        localX += stepX;
+        localY += stepY;
+      }
+    },
+  );
 }

@@ -5,6 +5,7 @@ import {
   getFloorSolids,
   getGroundFloor,
   getObjectSize,
+  getObjectVolume,
   getPolygonEdges,
   getRegionRings,
   getRoomCeilings,
@@ -145,7 +146,7 @@ function paintObjectShadows(site: SiteGrid, project: Project, outdoorObjects: Pl
         site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, weight),
       );
     } else {
-      paintContactShadow(site.grid, object, CONTACT_SHADOW);
+      paintContactShadow(site.grid, getObjectVolume(object), CONTACT_SHADOW);
     }
   }
 }

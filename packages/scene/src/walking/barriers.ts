@@ -1,12 +1,16 @@
 import {
   getBuiltOpenings,
   getBuiltWallHeight,
+  getBaseHeight,
+  getBaseUnitVolumes,
   getElevatorGeometry,
   getElevatorOutline,
   getFloorGeometry,
+  getFloorKitchenLayouts,
   getPolygonEdges,
   getRailings,
   getRegionRings,
+  getVolumeOutline,
   intersectShapes,
   RAILING_HEIGHT,
   toPlanPoint,
@@ -62,6 +66,15 @@ function getRailingBarriers(project: Project, floor: Floor): Barrier[] {
   }));
 }
 
+function getKitchenBarriers(project: Project, floor: Floor): Barrier[] {
+  return getFloorKitchenLayouts(project, floor.id)
+    .flatMap(getBaseUnitVolumes)
+    .flatMap((volume) => {
+      const elevation = floor.elevation + getBaseHeight(project, { ...volume, floorId: floor.id });
+      return createPrismBarriers([getVolumeOutline(volume)], elevation, volume.height);
+    });
+}
+
 function getShaftBarriers(project: Project): Barrier[] {
   return project.elevators.flatMap((elevator) => {
     const { walls, servedFloors, crossedFloors } = getElevatorGeometry(project, elevator);
@@ -76,6 +89,7 @@ export function getBarriers(project: Project): Barrier[] {
   const floorBarriers = project.floors.flatMap((floor) => [
     ...getFloorGeometry(project, floor.id).walls.flatMap((wall) => getWallBarriers(project, wall, floor)),
     ...getRailingBarriers(project, floor),
+    ...getKitchenBarriers(project, floor),
   ]);
   return [...floorBarriers, ...getShaftBarriers(project)];
 }

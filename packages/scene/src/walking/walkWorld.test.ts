@@ -6,6 +6,7 @@ import {
   STAIR_SHAPES,
   subtractVectors,
 } from '@atrio/engine';
+import { buildFittedKitchen } from '@test/builders/kitchens';
 import { buildPlacedObject } from '@test/builders/objects';
 import {
   buildEmptyProject,
@@ -185,4 +186,13 @@ describe('outdoors', () => {
 
     expect(world.moveWalker([0, -10, 0], [0, 10])[2]).toBeCloseTo(deck.walkableSurfaces[0].height);
   });
+});
+
+it('stops the walker in front of a kitchen run', () => {
+  const [, y] = followPath(buildFittedKitchen(), [
+    [2, 1.5, 0],
+    [2, 3.6],
+  ]);
+  expect(y).toBeGreaterThan(2.6);
+  expect(y).toBeLessThan(3.08);
 });

@@ -22,6 +22,7 @@ export function ObjectToolSheet({
       onSelect={(catalogId, name) =>
         placeItem(catalogId, floorId, useEditorStore.getState().canvasCenter, name)
       }
+      onDrawKitchen={() => activateTool('kitchenRun')}
       onClose={() => activateTool('select')}
     />
   );

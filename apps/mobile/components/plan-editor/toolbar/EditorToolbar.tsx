@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChoiceScroller, IconButton, Sheet, ToolButton } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { textStyles } from '@/constants/typography';
-import { TOOLBAR_TOOL_IDS } from '@/lib/editor-tools/toolId';
+import { PARENT_TOOL_IDS, TOOLBAR_TOOL_IDS } from '@/lib/editor-tools/toolId';
 import { useFontScale } from '@/lib/hooks/useFontScale';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { createThemedStyles } from '@/lib/theme';
@@ -37,7 +37,7 @@ export function EditorToolbar({ isVertical, onHeightChange }: EditorToolbarProps
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const activeToolId = useEditorStore(({ toolId }) => (toolId === 'multiSelect' ? 'select' : toolId));
+  const activeToolId = useEditorStore(({ toolId }) => PARENT_TOOL_IDS[toolId] ?? toolId);
   const activateTool = useEditorStore((state) => state.activateTool);
   const [isGridOpen, setIsGridOpen] = useState(false);
 

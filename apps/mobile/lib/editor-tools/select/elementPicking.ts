@@ -17,6 +17,7 @@ import {
   isPointInRegion,
   type Point,
   type Project,
+  selectKitchenUnit,
 } from '@atrio/engine';
 
 import type { EditorContext } from '../editorTool';
@@ -49,8 +50,10 @@ function findPointedElement(point: Point, context: EditorContext): ElementRef | 
   if (directHit && directHit.id === centeredRoom?.id) return directHit;
   const nearHit = findElementAt(project, floorId, point, touchRadius, isCandidate);
   // The touch targets of furniture overlap each other and cover most of a room, so the direct hit decides.
-  const involvesObject = directHit?.kind === 'object' || nearHit?.kind === 'object';
-  return involvesObject ? (directHit ?? nearHit) : nearHit;
+  const involvesFurniture = [directHit, nearHit].some(
+    (hit) => hit?.kind === 'object' || hit?.kind === 'kitchenRun',
+  );
+  return involvesFurniture ? (directHit ?? nearHit) : nearHit;
 }
 
 /** Returns the curve of a chord, or the stretch of a wall at `point` followed by the whole wall. */
@@ -63,7 +66,11 @@ function getWallParts(project: Project, element: ElementRef, point: Point): Elem
 }
 
 function isSameElement(element: ElementRef, other: ElementRef | null): boolean {
-  return element.id === other?.id && element.stretchIndex === other.stretchIndex;
+  return (
+    element.id === other?.id &&
+    element.stretchIndex === other.stretchIndex &&
+    element.unitPosition?.join() === other.unitPosition?.join()
+  );
 }
 
 /** Returns the elements at `point` by descending priority. A room's label stands for the room, which furniture may cover. */
@@ -77,7 +84,11 @@ export function getTapCandidates(point: Point, context: EditorContext): ElementR
   ];
   return elements
     .filter((element) => element !== null)
-    .flatMap((element) => (element.kind === 'wall' ? getWallParts(project, element, point) : element))
+    .flatMap((element) =>
+      element.kind === 'wall'
+        ? getWallParts(project, element, point)
+        : selectKitchenUnit(project, element, point),
+    )
     .filter((element, index, all) => all.findIndex((other) => isSameElement(element, other)) === index);
 }
 

@@ -20,6 +20,7 @@ export default {
   },
   allTools: 'All tools',
   tools: {
+    kitchenRun: 'Kitchen run',
     select: 'Select',
     wall: 'Wall',
     parallelWall: 'Parallel wall',
@@ -105,6 +106,7 @@ export default {
       opening: 'doors or windows',
       stair: 'stairs',
       ramp: 'ramps',
+      kitchenRun: 'kitchen',
       elevator: 'elevators',
       roof: 'roofs',
       terrainFeature: 'the terrain',
@@ -118,6 +120,7 @@ export default {
     },
   },
   deleted: {
+    kitchenRun: 'Kitchen run deleted',
     wall: 'Wall deleted',
     divider: 'Divider deleted',
     opening: 'Opening deleted',

@@ -22,6 +22,7 @@ export default {
   },
   allTools: 'Todas las herramientas',
   tools: {
+    kitchenRun: 'Cocina a medida',
     select: 'Selección',
     wall: 'Muro',
     parallelWall: 'Muro paralelo',
@@ -101,6 +102,7 @@ export default {
     redone: 'Cambio rehecho en {{subjects}}',
     onFloor: '{{floorName}}. {{message}}',
     subjects: {
+      kitchenRun: 'cocina',
       wall: 'muros',
       divider: 'separadores',
       room: 'estancias',
@@ -120,6 +122,7 @@ export default {
     },
   },
   deleted: {
+    kitchenRun: 'Cocina eliminada',
     wall: 'Muro eliminado',
     divider: 'Separador eliminado',
     opening: 'Hueco eliminado',

@@ -8,6 +8,7 @@ import finishes from './finishes';
 import importer from './importer';
 import levels from './levels';
 import locks from './locks';
+import kitchen from './kitchen';
 import objects from './objects';
 import plot from './plot';
 import picturePlan from './picturePlan';
@@ -32,6 +33,7 @@ export default {
   importer,
   levels,
   locks,
+  kitchen,
   objects,
   plot,
   picturePlan,

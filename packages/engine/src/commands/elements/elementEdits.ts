@@ -3,6 +3,7 @@ import type { Point } from '../../foundation/math/point';
 import type { PlanTransform } from '../../foundation/math/transform';
 import { getDirection, getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
+import { getWorktopObjects } from '../../geometry/object-placement/carriedObjects';
 import { getWallDirection, getWallStart, toWallCoordinates } from '../../geometry/walls/wallAxis';
 import { getWallRun } from '../../geometry/walls/wallCurves';
 import {
@@ -37,6 +38,8 @@ import type { ElementSet } from './elementSet';
 
 /** Clear distance between a wall and its duplicate. */
 const DUPLICATE_WALL_GAP = 0.8;
+/** Leaves an aisle between a kitchen run and its copy. */
+const DUPLICATE_KITCHEN_DISTANCE = 1.7;
 const DUPLICATE_ANNOTATION_DISTANCE = 0.8;
 
 /** How the commands for elements treat one kind. Each function of a set handles the entities of its own kind. */
@@ -164,6 +167,12 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
   roof: createIndependentEdits('roofs'),
   terrainFeature: createIndependentEdits('terrainFeatures'),
   plot: createIndependentEdits('plots'),
+  kitchenRun: {
+    ...createIndependentEdits('kitchenRuns'),
+    getContents: (project, run) => toElementRefs('object', getWorktopObjects(project, run)),
+    findCopyOffset: (_, { path }) =>
+      scaleVector(getLeftNormal(getDirection(path[0], path[path.length - 1])), DUPLICATE_KITCHEN_DISTANCE),
+  },
   object: {
     transformSet: (project, set, transform) =>
       set.objects.length === 1 && Object.values(set).flat().length === 1

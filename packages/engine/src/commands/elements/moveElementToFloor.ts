@@ -2,11 +2,13 @@ import { getLabelPosition, getRegionArea } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { createTranslation } from '../../foundation/math/transform';
 import { getElementFloorId } from '../../geometry/elements/elementQueries';
+import { getRoomKitchenRuns } from '../../geometry/kitchen-runs/kitchenQueries';
 import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
 import { getCarriedObjects } from '../../geometry/object-placement/carriedObjects';
 import { getWallRun } from '../../geometry/walls/wallCurves';
 import {
   findElement,
+  toElementRefs,
   type ElementEntity,
   type ElementKind,
   type ElementRef,
@@ -91,10 +93,13 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
   return chainCommands(
     copied,
     (next) => moveObjectsToFloor(next, getRoomAndFacadeObjects(project, room), floor.id),
-    ...getRoomAnnotations(project, room).map(
-      (annotation): Command =>
+    ...[
+      ...getRoomAnnotations(project, room),
+      ...toElementRefs('kitchenRun', getRoomKitchenRuns(project, room)),
+    ].map(
+      (element): Command =>
         (next) =>
-          moveElementToFloor(next, annotation, floor.id),
+          moveElementToFloor(next, element, floor.id),
     ),
     (next) =>
       removeOpenings(
@@ -106,7 +111,7 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
 }
 
 function createFloorMove(
-  collectionName: 'dividers' | 'ramps' | 'notes' | 'dimensions',
+  collectionName: 'dividers' | 'kitchenRuns' | 'ramps' | 'notes' | 'dimensions',
 ): (project: Project, entity: { id: string }, floor: Floor) => CommandResult {
   return defineCommand((project, { id }, floor) =>
     updateEntity(project, collectionName, id, { floorId: floor.id }),
@@ -124,6 +129,7 @@ const FLOOR_MOVES: {
   opening: null,
   stair: null,
   ramp: createFloorMove('ramps'),
+  kitchenRun: createFloorMove('kitchenRuns'),
   elevator: null,
   roof: defineCommand((project, roof: Roof, floor: Floor) =>
     updateEntity(project, 'roofs', roof.id, { floorId: floor.id, followsWalls: false }),

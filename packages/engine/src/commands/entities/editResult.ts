@@ -13,6 +13,7 @@ type CommandErrorCode =
   | 'dividerTooShort'
   | 'blockedByWalls'
   | 'objectDoesNotFit'
+  | 'kitchenUnitDoesNotFit'
   | 'blockedByRooms'
   | 'lockConflict'
   | 'blockedByOpening'

@@ -9,6 +9,7 @@ import {
   type PlanTransform,
 } from '../../foundation/math/transform';
 import { getVectorAngle } from '../../foundation/math/vector';
+import { transformKitchenRun } from '../../geometry/kitchen-runs/kitchenPath';
 import { getDownhillVector } from '../../geometry/terrain/featureAxis';
 import { mapWallAxis } from '../../geometry/walls/wallAxis';
 import type { ELEMENT_COLLECTIONS, ElementKind } from '../../model/queries/elementRef';
@@ -85,6 +86,7 @@ const TRANSFORMED_FIELDS: {
     polygon: transformPolygon(polygon, transform),
     sides: transform.isMirrored ? [...sides].reverse() : sides,
   }),
+  kitchenRuns: transformKitchenRun,
   objects: (object, transform) => ({
     ...transformPose(object, transform),
     ...(transform.isMirrored && { isMirrored: object.isMirrored ? undefined : true }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { findEntity, type CollectionName } from '../../model/queries/entities';
 import { COLLECTION_NAMES, findDanglingReference, getRelations } from '../../model/relations/relations';
+import { MAX_KITCHEN_RUN_COUNT } from '../../model/schemas/kitchenRunSchema';
 import {
   MAX_COORDINATE,
   MAX_DIMENSION_COUNT,
@@ -37,6 +38,7 @@ const MAX_COUNTS: Partial<Record<CollectionName, number>> = {
   floors: MAX_FLOOR_COUNT,
   walls: MAX_WALL_COUNT,
   dividers: MAX_DIVIDER_COUNT,
+  kitchenRuns: MAX_KITCHEN_RUN_COUNT,
   objects: MAX_OBJECT_COUNT,
   plots: MAX_PLOT_COUNT,
   notes: MAX_NOTE_COUNT,

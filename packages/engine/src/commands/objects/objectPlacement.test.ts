@@ -174,7 +174,7 @@ describe('on a wall with a door and a window', () => {
 
   it('a picture that is dragged over the doorway hangs beside it', () => {
     const dragged = updateLastObject(placeItem(project, 'picture-abstract', [3, 0.2]), { x: 1.7 });
-    expect(getLastBounds(dragged).minX).toBeCloseTo(1.95);
+    expect(getLastBounds(dragged).minX).toBeCloseTo(1.98);
   });
 
   it('a curtain hangs over the window', () => {

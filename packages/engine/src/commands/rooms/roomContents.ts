@@ -2,6 +2,7 @@ import { getBounds, getBoundsCenter } from '../../foundation/math/bounds';
 import { isInInterval } from '../../foundation/math/interval';
 import { isPointInRegion } from '../../foundation/math/polygon';
 import { getElementFloorId, getElementOutline } from '../../geometry/elements/elementQueries';
+import { getRoomKitchenRuns } from '../../geometry/kitchen-runs/kitchenQueries';
 import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
 import { getMountedObjects } from '../../geometry/object-placement/hostWalls';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
@@ -41,6 +42,7 @@ export function getRoomAndFacadeObjects(project: Project, room: Room): PlacedObj
 export function getRoomContents(project: Project, room: Room): ElementRef[] {
   return [
     ...toElementRefs('object', getRoomAndFacadeObjects(project, room)),
+    ...toElementRefs('kitchenRun', getRoomKitchenRuns(project, room)),
     ...getRoomCirculation(project, room),
     ...getRoomAnnotations(project, room),
   ];

@@ -5,6 +5,7 @@ import type { Point } from '../../foundation/math/point';
 import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { createTranslation, type PlanTransform } from '../../foundation/math/transform';
 import { addVectors, getDistance } from '../../foundation/math/vector';
+import { getRoomKitchenRuns } from '../../geometry/kitchen-runs/kitchenQueries';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getPartOpenings } from '../../geometry/openings/openingQueries';
 import { getOpenEdges } from '../../geometry/rooms/openEdges';
@@ -149,7 +150,10 @@ export function removeRoom(project: Project, room: Room): EditResult {
   const partition = hasOuterEdge
     ? []
     : findMinimum([...sharedParts.values()], (parts) => -sumBy(parts, getIntervalLength));
-  const remainder = removeEntities(project, [room, ...(hasOuterEdge ? getRoomObjects(project, room) : [])]);
+  const contents = hasOuterEdge
+    ? [...getRoomObjects(project, room), ...getRoomKitchenRuns(project, room)]
+    : [];
+  const remainder = removeEntities(project, [room, ...contents]);
   return chainCommands(removeOpenEdges(remainder, outerEdges), (next) =>
     removeWallParts(next, [...ownParts, ...(partition ?? [])]),
   );

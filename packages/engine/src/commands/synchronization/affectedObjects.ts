@@ -1,6 +1,7 @@
 import { findCatalogItem } from '@atrio/catalog';
 
 import { getBaseHeightField } from '../../geometry/object-placement/baseHeight';
+import { getWorktopObjects } from '../../geometry/object-placement/carriedObjects';
 import { findObjectsOver } from '../../geometry/object-placement/objectSupport';
 import { getMountingType } from '../../geometry/objects/objectGeometry';
 import { hasLeveledRooms } from '../../geometry/rooms/roomLevels';
@@ -67,7 +68,14 @@ export function getAffectedObjects(previousProject: Project, project: Project): 
     SITE_COLLECTION_NAMES.some((name) => project[name] !== previousProject[name]) ||
     editedObjects.some(({ catalogId }) => findCatalogItem(catalogId)?.groundCut);
   const regradedObjects = hasSiteChanged ? findRegradedObjects(previousProject, project) : [];
-  const affectedObjects = findStackedObjects(project.objects, [...editedObjects, ...regradedObjects]);
+  const worktopObjects = [previousProject, project].flatMap((version) =>
+    version.kitchenRuns.flatMap((run) => getWorktopObjects(version, run)),
+  );
+  const affectedObjects = findStackedObjects(project.objects, [
+    ...editedObjects,
+    ...regradedObjects,
+    ...worktopObjects,
+  ]);
   getAffectedFloors(previousProject, project)
     .flatMap(({ id }) => getFloorEntities(project.objects, id).filter(isHanging))
     .forEach((object) => affectedObjects.add(object));

@@ -14,6 +14,7 @@ import { syncColumns } from './syncColumns';
 import { syncCurves } from './syncCurves';
 import { syncDimensions } from './syncDimensions';
 import { syncFaceFinishes } from './syncFaceFinishes';
+import { syncKitchenRuns } from './syncKitchenRuns';
 import { syncKneeWalls } from './syncKneeWalls';
 import { syncMountedObjects } from './syncMountedObjects';
 import { syncObjectHeights } from './syncObjectHeights';
@@ -50,6 +51,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => acceptEdit(syncOpenRooms(next)),
     (next) => acceptWithinLimits(syncRoofs(next, previousProject)),
     (next) => acceptEdit(syncFaceFinishes(previousProject, next)),
+    (next) => syncKitchenRuns(previousProject, next),
     (next) => syncMountedObjects(previousProject, next),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),

@@ -6,11 +6,12 @@ import { BOM_GROUP_IDS, getBomLineKey, type BomGroupId } from './bomGroups';
 import { getCurrencyDigits } from './currencies';
 import { measureElevator, measureRamp, measureRoomCirculation, measureStair } from './measureCirculation';
 import { measureEarthworks } from './measureEarthworks';
-import { evaluateMeasurement, type Measurement } from './measurement';
+import { measureKitchenRuns } from './measureKitchenRuns';
 import { measureObjects } from './measureObjects';
 import { measureRoofs } from './measureRoofs';
 import { measureRooms } from './measureRooms';
 import { measureOpenings, measureWalls } from './measureWalls';
+import { evaluateMeasurement, type Measurement } from './measurement';
 import { getPricedItem, getUnitSize, type PricedItem } from './prices';
 import { roundDecimal } from './rounding';
 
@@ -43,6 +44,7 @@ const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]
   elevator: (project) => project.elevators.flatMap((elevator) => measureElevator(project, elevator)),
   terrainFeature: measureEarthworks,
   plot: null,
+  kitchenRun: measureKitchenRuns,
   object: measureObjects,
 };
 /** A smaller quantity is numerical noise. */

@@ -9,6 +9,12 @@ import {
 } from '../../foundation/math/polygon';
 import { createRandom, pickRandom, type Random } from '../../foundation/math/random';
 import { sumBy } from '../../foundation/math/scalar';
+import {
+  getBaseUnitVolumes,
+  getFloorKitchenLayouts,
+  getRoomKitchenRuns,
+  getWallUnitVolumes,
+} from '../../geometry/kitchen-runs/kitchenQueries';
 import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeight';
 import { getObjectSize, isFloorCovering, isServicePoint } from '../../geometry/objects/objectGeometry';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
@@ -58,6 +64,7 @@ export interface RoomLayout extends RoomShell {
   isOpenPlan: boolean;
   /** Returns the clear height above the room's floor. */
   getCeilingHeight: (point: Point) => number;
+  hasKitchenRun: boolean;
   selection: FurnitureSelection;
   random: Random;
   contents: LayoutContents;
@@ -91,7 +98,11 @@ function createContents(project: Project, room: Room, { floorSpace, entrances }:
       z: object.z - getRoomLevel(room),
       materialId: undefined,
     }));
-  const empty = { addedPieces: [], solids: [], rugs: [], clearances: [], accessPoints: [] };
+  const kitchenVolumes = getFloorKitchenLayouts(project, room.floorId).flatMap((layout) => [
+    ...getBaseUnitVolumes(layout),
+    ...getWallUnitVolumes(layout),
+  ]);
+  const empty = { addedPieces: [], solids: kitchenVolumes, rugs: [], clearances: [], accessPoints: [] };
   const { solids, rugs } = addPieces(empty, existingPieces);
   return {
     ...empty,
@@ -112,6 +123,7 @@ export function createRoomLayout(project: Project, room: Room, options: LayoutOp
     room,
     center,
     floorArea: sumBy(regions, getRegionArea),
+    hasKitchenRun: getRoomKitchenRuns(project, room).length > 0,
     isOpenPlan: options.area !== undefined,
     getCeilingHeight: (point) => getCeilingHeightAt(project, room.floorId, point),
     selection: { ...selectFurniture(style, random), ...options.selection },

@@ -11,6 +11,8 @@ import { generateGallerySolids } from '../circulation-solids/galleryRailings';
 import { generateRampSolids } from '../circulation-solids/rampSolids';
 import { generateStairSolids } from '../circulation-solids/stairSolids';
 import { getElevatorOutline, getFloorElevators } from '../elevators/elevatorGeometry';
+import { getKitchenRunOutline } from '../kitchen-runs/kitchenQueries';
+import { generateKitchenSolids } from '../kitchen-solids/kitchenSolids';
 import { getDimensionOutline } from '../measuring/dimensionGeometry';
 import { getObjectHitOutline, getObjectOutline } from '../objects/objectGeometry';
 import { generateOpeningSolids } from '../opening-models/openingSolids';
@@ -156,6 +158,14 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getHitOutline: ({ polygon }) => [...polygon, polygon[0], ...polygon.slice(1).reverse()],
     hitLayer: 'ground',
     generateSolids: null,
+  },
+  kitchenRun: {
+    getEntities: (project, floorId) => getFloorEntities(project.kitchenRuns, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: (_, run) => getKitchenRunOutline(run),
+    getHitOutline: null,
+    hitLayer: 'item',
+    generateSolids: generateKitchenSolids,
   },
   object: {
     getEntities: (project, floorId) => getFloorEntities(project.objects, floorId),

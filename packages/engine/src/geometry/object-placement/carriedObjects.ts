@@ -1,4 +1,5 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { isPointInAnyRegion } from '../../foundation/math/polygon';
 import { createRotation, transformPose, type PlanTransform } from '../../foundation/math/transform';
 import {
   addVectors,
@@ -8,9 +9,12 @@ import {
   subtractVectors,
 } from '../../foundation/math/vector';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
+import { getKitchenLayout } from '../kitchen-runs/kitchenLayout';
+import { getWorktopRegions } from '../kitchen-runs/kitchenQueries';
 import {
   getFrontDirection,
   getMountingType,
@@ -42,8 +46,16 @@ export function getCarriedObjects(project: Project, object: PlacedObject): Place
   );
 }
 
+/** Returns the objects that stand on the worktop of `run`. */
+export function getWorktopObjects(project: Project, run: KitchenRun): PlacedObject[] {
+  const worktops = getWorktopRegions(getKitchenLayout(project, run));
+  return getSurfaceMountedObjects(getFloorEntities(project.objects, run.floorId)).filter(({ x, y }) =>
+    isPointInAnyRegion([x, y], worktops),
+  );
+}
+
 /** Returns the transform that takes `start` to `end`. */
-export function getPoseTransform(start: ObjectPose, end: ObjectPose): PlanTransform {
+function getPoseTransform(start: ObjectPose, end: ObjectPose): PlanTransform {
   const rotation = createRotation(end.rotation - start.rotation, [start.x, start.y]);
   return { ...rotation, translation: addVectors(rotation.translation, [end.x - start.x, end.y - start.y]) };
 }

@@ -10,11 +10,14 @@ import { clampValue, roundCoordinate } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import { WORKTOP_HEIGHT } from '../kitchen-runs/baseUnits';
+import { getKitchenLayout } from '../kitchen-runs/kitchenLayout';
+import { getWorktopRegions } from '../kitchen-runs/kitchenQueries';
 import {
   getHeightAboveFloor,
   getObjectOutline,
-  getObjectSize,
   getObjectPlatforms,
+  getObjectSize,
 } from '../objects/objectGeometry';
 import { getBaseHeight } from './baseHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
@@ -97,6 +100,20 @@ export function findObjectsOver(objects: PlacedObject[], baseObjects: PlacedObje
   });
 }
 
+/** Returns the worktops of the kitchen runs on the floor of `object`, at the level of the floor under it. */
+function getWorktopSurfaces(project: Project, object: ObjectDraft): SupportSurface[] {
+  return getFloorEntities(project.kitchenRuns, object.floorId).flatMap((run) =>
+    getWorktopRegions(getKitchenLayout(project, run)).map(({ polygon }) => ({
+      objectId: run.id,
+      footprintArea: Infinity,
+      polygon,
+      bounds: getBounds(polygon),
+      height: getBaseHeight(project, object) + WORKTOP_HEIGHT,
+      isWalkable: false,
+    })),
+  );
+}
+
 /**
  * Returns the surface under the center of `object`: the shelf that it is on, the highest tabletop, a shelf with enough
  * headroom, or the highest platform. Only a larger object supports it, which prevents cycles.
@@ -106,7 +123,7 @@ export function findSupportSurface(project: Project, object: ObjectDraft): Suppo
   if (groundCut || mounting?.type === 'wall' || mounting?.type === 'ceiling') return undefined;
   const center: Point = [object.x, object.y];
   const findSurfacesNear = getSurfaceLookup(getFloorEntities(project.objects, object.floorId));
-  const supports = findSurfacesNear(center).filter(
+  const supports = [...findSurfacesNear(center), ...getWorktopSurfaces(project, object)].filter(
     ({ isWalkable, footprintArea, polygon }) =>
       (isWalkable || mounting?.type === 'surface') &&
       isPointInPolygon(center, polygon) &&

@@ -4,10 +4,16 @@ import { getFloorEntities } from '../../model/queries/entities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
+import {
+  getBaseUnitVolumes,
+  getFloorKitchenLayouts,
+  getWallUnitVolumes,
+} from '../kitchen-runs/kitchenQueries';
 import { getMountingType, isServicePoint, SOLID_RATIOS } from '../objects/objectGeometry';
 import { getObjectVolume, type Volume } from '../objects/volume';
-import { getOpeningVolume, getWallVolumes } from '../objects/wallVolumes';
 import { getWallOpenings } from '../openings/openingQueries';
+import { getOpeningVolume, getWallVolumes } from '../openings/wallVolumes';
+import { getBaseHeight } from './baseHeight';
 import { isAgainstWall } from './carriedObjects';
 import { canSupport, type ObjectDraft } from './objectSupport';
 
@@ -32,17 +38,30 @@ function getOpeningVolumes(project: Project, wall: Wall, kinds: Opening['kind'][
     .map((opening) => getOpeningVolume(opening, wall));
 }
 
-/** Returns what `object` may never overlap: `walls` and, unless it is a curtain, the openings of the wall that it hangs on. */
+/** Returns the kitchen units that `object` must stay out of. It may stand on their worktop, or be a socket or a blind. */
+function getKitchenVolumes(project: Project, object: ObjectDraft): Volume[] {
+  if (isServicePoint(object) || !getSolidVolume(object)) return [];
+  const canStandOnWorktop = getMountingType(object.catalogId) === 'surface';
+  return getFloorKitchenLayouts(project, object.floorId)
+    .flatMap((layout) => [
+      ...(canStandOnWorktop ? [] : getBaseUnitVolumes(layout)),
+      ...getWallUnitVolumes(layout),
+    ])
+    .map((volume) => ({ ...volume, z: volume.z + getBaseHeight(project, object) }));
+}
+
+/** Returns what `object` may never overlap: kitchen runs, `walls` and, unless it is a curtain, the openings of the wall that it hangs on. */
 export function getFixedObstacles(project: Project, object: ObjectDraft, walls: Wall[]): Volume[] {
   const item = findCatalogItem(object.catalogId);
   const volume = getObjectVolume(object);
   const coversOpenings = item?.mounting.type !== 'wall' || item.traits.obstacle === 'none';
-  return walls.flatMap((wall) => [
+  const wallVolumes = walls.flatMap((wall) => [
     ...(item?.traits.isBuiltIn ? [] : getWallVolumes(project, wall, volume)),
     ...(coversOpenings || !isAgainstWall(object, wall)
       ? []
       : getOpeningVolumes(project, wall, ['door', 'window'])),
   ]);
+  return [...wallVolumes, ...getKitchenVolumes(project, object)];
 }
 
 /** Returns what a new `object` avoids too: the doorways of `walls`, and the objects that it cannot stand on or lie under. */

@@ -119,6 +119,7 @@ const WALKABLE_SURFACES: Record<ElementKind, ((project: Project) => ElementSurfa
   roof: (project) => project.roofs.filter(isRoofWalkable).flatMap((roof) => getRoofSurfaces(project, roof)),
   terrainFeature: null,
   plot: null,
+  kitchenRun: null,
   object: (project) => project.objects.flatMap((object) => getObjectSurfaces(project, object)),
 };
 

@@ -1,3 +1,4 @@
+import type { Point } from '../../foundation/math/point';
 import type { Project } from '../schemas/projectSchema';
 import { findEntity, type CollectionName, type Entity } from './entities';
 
@@ -13,6 +14,7 @@ export type ElementKind =
   | 'roof'
   | 'terrainFeature'
   | 'plot'
+  | 'kitchenRun'
   | 'object'
   | 'note'
   | 'dimension';
@@ -23,6 +25,8 @@ export interface ElementRef<Kind extends ElementKind = ElementKind> {
   id: string;
   /** Narrows a wall to one stretch between junctions, for its outline and its deletion. */
   stretchIndex?: number;
+  /** Narrows a kitchen run to the unit at this point, which its sheet edits. */
+  unitPosition?: Point;
 }
 
 export const ELEMENT_COLLECTIONS = {
@@ -36,6 +40,7 @@ export const ELEMENT_COLLECTIONS = {
   roof: 'roofs',
   terrainFeature: 'terrainFeatures',
   plot: 'plots',
+  kitchenRun: 'kitchenRuns',
   object: 'objects',
   note: 'notes',
   dimension: 'dimensions',
@@ -71,6 +76,7 @@ const IS_BUILT: Record<ElementKind, boolean> = {
   roof: true,
   terrainFeature: true,
   plot: true,
+  kitchenRun: true,
   object: true,
   note: false,
   dimension: false,

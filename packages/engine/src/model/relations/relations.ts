@@ -22,6 +22,7 @@ const RELATIONS: { [Name in CollectionName]: Relation<keyof Entity<Name>>[] } = 
   stairs: [FLOOR_RELATION, { field: 'toFloorId', target: 'floors', onDelete: 'cascade' }],
   ramps: [FLOOR_RELATION],
   roofs: [FLOOR_RELATION],
+  kitchenRuns: [FLOOR_RELATION],
   objects: [FLOOR_RELATION],
   notes: [FLOOR_RELATION],
   dimensions: [FLOOR_RELATION],

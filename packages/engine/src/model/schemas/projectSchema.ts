@@ -7,6 +7,7 @@ import { elevatorSchema } from './elevatorSchema';
 import { exchangeRateSchema } from './exchangeRateSchema';
 import { idSchema, nameSchema } from './fieldSchemas';
 import { floorSchema } from './floorSchema';
+import { kitchenRunSchema, MAX_KITCHEN_RUN_COUNT } from './kitchenRunSchema';
 import {
   MAX_DIMENSION_COUNT,
   MAX_DIVIDER_COUNT,
@@ -56,6 +57,7 @@ export const projectSchema = z.object({
   sourceTemplateId: idSchema.nullish(),
   floors: z.array(floorSchema).min(1).max(MAX_FLOOR_COUNT),
   walls: z.array(wallSchema).max(MAX_WALL_COUNT),
+  kitchenRuns: z.array(kitchenRunSchema).max(MAX_KITCHEN_RUN_COUNT).default([]),
   dividers: z.array(dividerSchema).max(MAX_DIVIDER_COUNT).default([]),
   openings: z.array(openingSchema),
   /** Import detects the rooms that a file omits. */

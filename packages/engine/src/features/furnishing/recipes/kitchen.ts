@@ -19,7 +19,7 @@ const MAX_ISLAND_SHIFT = 0.6;
 
 /** Places the best counter that includes a fridge, or else the best counter and a separate fridge. */
 function placeCounter(layout: RoomLayout): CounterPlan | undefined {
-  const plans = getCounterPlans(layout);
+  const plans = layout.hasKitchenRun ? [] : getCounterPlans(layout);
   const placeUnits = (plan: CounterPlan, fridgeId?: string): boolean => {
     const units = createKitchenUnits(layout, plan, fridgeId);
     return units !== undefined && placeGroup(layout, units, IDENTITY_POSE);

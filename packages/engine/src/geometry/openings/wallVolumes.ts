@@ -3,15 +3,18 @@ import { getVectorAngle } from '../../foundation/math/vector';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { getOpeningInterval, getWallOpenings } from '../openings/openingQueries';
+import type { Volume } from '../objects/volume';
 import { getWallDirection, getWallLength, getWallPoint } from '../walls/wallAxis';
-import type { Volume } from './volume';
+import { getOpeningInterval, getWallOpenings } from './openingQueries';
 
 /** The depth in meters that stays free in front of an opening. */
 const OPENING_CLEARANCES: Record<Opening['kind'], number> = { door: 0.7, window: 0.3 };
-const CASING_WIDTH = 0.05;
+const CASING_WIDTH = 0.08;
 
-function createWallVolume(wall: Wall, interval: Interval): Volume {
+export function createWallVolume(
+  wall: Wall,
+  interval: Interval = { start: 0, end: getWallLength(wall) },
+): Volume {
   const [x, y] = getWallPoint(wall, (interval.start + interval.end) / 2);
   const rotation = getVectorAngle(getWallDirection(wall));
   return {

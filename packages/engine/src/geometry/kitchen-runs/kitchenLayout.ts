@@ -1,0 +1,165 @@
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
+import { expandBounds, getBounds } from '../../foundation/math/bounds';
+import { findMinimum, groupItems } from '../../foundation/math/collections';
+import {
+  doIntervalsOverlap,
+  isInInterval,
+  splitInterval,
+  subtractIntervals,
+  type Interval,
+} from '../../foundation/math/interval';
+import { TOLERANCE } from '../../foundation/math/scalar';
+import { areTransverse } from '../../foundation/math/vector';
+import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
+import type { Opening } from '../../model/schemas/openingSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import type { Volume } from '../objects/volume';
+import { getWallOpenings } from '../openings/openingQueries';
+import { createWallVolume, getOpeningVolume } from '../openings/wallVolumes';
+import { getWallDirection, getWallLength, type WallAxis } from '../walls/wallAxis';
+import { searchWalls } from '../walls/wallQueries';
+import { createBaseUnits, hasHob, WORKTOP_DEPTH, WORKTOP_HEIGHT, type KitchenUnit } from './baseUnits';
+import { createSpans, getKitchenLegs, getSpanInterval, sliceSpan, type KitchenSpan } from './kitchenSpans';
+import { getBlockedIntervals, getWallBackings } from './legSurroundings';
+
+/** A part of a run that hangs on a wall. */
+export interface MountedSpan extends KitchenSpan {
+  wall: Wall;
+}
+
+export interface KitchenLayout {
+  /** Doors, low windows and crossing walls interrupt a run. */
+  baseSpans: KitchenSpan[];
+  isFreestanding: boolean;
+  units: KitchenUnit[];
+  wallUnits: MountedSpan[];
+  hoods: MountedSpan[];
+  splashbacks: (MountedSpan & { top: number })[];
+}
+
+export const WALL_UNIT_DEPTH = 0.35;
+export const WALL_UNIT_HEIGHTS: Interval = { start: 1.45, end: 2.15 };
+export const HOOD_ELEVATION = 1.58;
+/** A worktop may pass a window whose sill is slightly below it. */
+const BASE_CLEARANCE_HEIGHTS: Interval = { start: 0, end: 0.78 };
+const MIN_WALL_DOOR_WIDTH = 0.25;
+export const SPLASHBACK_THICKNESS = 0.006;
+/** Farther walls have no opening that a run could block. */
+const WALL_SEARCH_MARGIN = 1.4;
+
+function createUnits({ chosenUnits }: KitchenRun, spans: KitchenSpan[]): KitchenUnit[] {
+  const choicesBySpan = groupItems(chosenUnits, ({ legIndex, distance }) =>
+    findMinimum(
+      spans.filter((span) => span.legIndex === legIndex),
+      ({ start, end }) => Math.max(start - distance, distance - end),
+    ),
+  );
+  return spans.flatMap((span) => createBaseUnits(span, choicesBySpan.get(span) ?? []));
+}
+
+/** Divides `span` above the joints of `units`, so that the doors of both rows line up. */
+function divideAboveUnits(span: KitchenSpan, units: KitchenUnit[]): KitchenSpan[] {
+  const front = getSpanInterval(span, WALL_UNIT_DEPTH);
+  const joints: number[] = [];
+  for (const { end } of units.filter(({ leg }) => leg === span.leg)) {
+    if (Math.min(end - (joints.at(-1) ?? front.start), front.end - end) >= MIN_WALL_DOOR_WIDTH)
+      joints.push(end);
+  }
+  return splitInterval(span, joints).map((interval) => sliceSpan(span, interval));
+}
+
+function mountSpan(span: KitchenSpan, walls: Wall[]): MountedSpan[] {
+  const backing = getWallBackings(span.leg, walls).find((interval) => doIntervalsOverlap(interval, span));
+  return backing ? [{ ...span, wall: backing.wall }] : [];
+}
+
+/** Returns the panels between the worktop of `span` and the wall units, hoods, window sills and low walls above it. */
+function createSplashbacks(
+  span: KitchenSpan,
+  hoods: KitchenSpan[],
+  walls: Wall[],
+  openings: Volume[],
+): KitchenLayout['splashbacks'] {
+  const windows = getBlockedIntervals(span.leg, openings, SPLASHBACK_THICKNESS, {
+    start: WORKTOP_HEIGHT,
+    end: WALL_UNIT_HEIGHTS.start,
+  });
+  const ownHoods = hoods.filter(({ leg }) => leg === span.leg);
+  const joints = [...windows, ...ownHoods, ...getWallBackings(span.leg, walls)].flatMap(({ start, end }) => [
+    start,
+    end,
+  ]);
+  return splitInterval(span, joints)
+    .flatMap((interval) => mountSpan(sliceSpan(span, interval), walls))
+    .map((panel) => {
+      const coversPanel = (interval: Interval): boolean =>
+        isInInterval((panel.start + panel.end) / 2, interval);
+      const maxTop = ownHoods.some(coversPanel) ? WALL_UNIT_HEIGHTS.end : WALL_UNIT_HEIGHTS.start;
+      return {
+        ...panel,
+        top: Math.min(maxTop, panel.wall.height, ...windows.filter(coversPanel).map(({ z }) => z)),
+      };
+    })
+    .filter(({ top }) => top > WORKTOP_HEIGHT + TOLERANCE);
+}
+
+const computeLayout = memoizeByReference(
+  (run: KitchenRun, walls: Wall[], openings: Opening[]): KitchenLayout => {
+    const legs = getKitchenLegs(run.path);
+    const openingVolumes = walls.flatMap((wall) =>
+      openings.filter(({ wallId }) => wallId === wall.id).map((opening) => getOpeningVolume(opening, wall)),
+    );
+    const getObstacleCuts = (leg: WallAxis, depth: number, heights: Interval): Interval[] => {
+      const crossingWalls = walls.filter((wall) =>
+        areTransverse(getWallDirection(wall), getWallDirection(leg)),
+      );
+      return getBlockedIntervals(
+        leg,
+        [...openingVolumes, ...crossingWalls.map((wall) => createWallVolume(wall))],
+        depth,
+        heights,
+      );
+    };
+    const getUpperCuts = (leg: WallAxis): Interval[] => {
+      const backings = getWallBackings(leg, walls).filter(({ wall }) => wall.height >= WALL_UNIT_HEIGHTS.end);
+      return [
+        ...subtractIntervals({ start: 0, end: getWallLength(leg) }, backings),
+        ...getObstacleCuts(leg, WALL_UNIT_DEPTH, WALL_UNIT_HEIGHTS),
+      ];
+    };
+
+    const baseSpans = createSpans(legs, WORKTOP_DEPTH, (leg) =>
+      getObstacleCuts(leg, WORKTOP_DEPTH, BASE_CLEARANCE_HEIGHTS),
+    );
+    const units = createUnits(run, baseSpans);
+    const hoods = units.filter(
+      (unit) => hasHob(unit) && !getUpperCuts(unit.leg).some((cut) => doIntervalsOverlap(cut, unit)),
+    );
+    const wallSpans = createSpans(run.hasWallUnits ? legs : [], WALL_UNIT_DEPTH, (leg) => [
+      ...getUpperCuts(leg),
+      ...units.filter((unit) => unit.leg === leg && hasHob(unit)),
+    ]);
+    return {
+      baseSpans,
+      isFreestanding: legs.every((leg) => getWallBackings(leg, walls).length === 0),
+      units,
+      wallUnits: wallSpans
+        .flatMap((span) => divideAboveUnits(span, units))
+        .flatMap((span) => mountSpan(span, walls)),
+      hoods: hoods.flatMap((hood) => mountSpan(hood, walls)),
+      splashbacks: baseSpans.flatMap((span) => createSplashbacks(span, hoods, walls, openingVolumes)),
+    };
+  },
+);
+
+/** Returns the parts of `run`. The result keeps its identity until the run or a wall or opening near it changes. */
+export function getKitchenLayout(project: Project, run: KitchenRun): KitchenLayout {
+  const bounds = expandBounds(getBounds(run.path), WALL_SEARCH_MARGIN);
+  const walls = searchWalls(project, run.floorId, bounds).sort((a, b) => (a.id < b.id ? -1 : 1));
+  return computeLayout(
+    run,
+    internArray(walls),
+    internArray(walls.flatMap(({ id }) => getWallOpenings(project, id))),
+  );
+}

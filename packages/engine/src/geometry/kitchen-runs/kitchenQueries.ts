@@ -1,0 +1,75 @@
+import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { unionShapes } from '../../foundation/math/clipping';
+import { findMinimum } from '../../foundation/math/collections';
+import type { Point, Region } from '../../foundation/math/point';
+import { getPolygonDistance, isPointInRegion } from '../../foundation/math/polygon';
+import { sumBy } from '../../foundation/math/scalar';
+import type { ElementRef } from '../../model/queries/elementRef';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
+import type { Project } from '../../model/schemas/projectSchema';
+import type { Room } from '../../model/schemas/roomSchema';
+import type { Volume } from '../objects/volume';
+import { getWallLength, getWallPoint } from '../walls/wallAxis';
+import { WORKTOP_DEPTH, WORKTOP_HEIGHT, type KitchenUnit } from './baseUnits';
+import { getKitchenLayout, WALL_UNIT_DEPTH, WALL_UNIT_HEIGHTS, type KitchenLayout } from './kitchenLayout';
+import { createSpans, getKitchenLegs, getSpanCenter, getSpanOutline, getSpanVolume } from './kitchenSpans';
+
+export function getKitchenRunLength({ path }: Pick<KitchenRun, 'path'>): number {
+  return sumBy(getKitchenLegs(path), getWallLength);
+}
+
+/** Returns the outline of `run` without regard to what interrupts it. */
+export function getKitchenRunOutline({ path }: KitchenRun): Point[] {
+  const outlines = createSpans(getKitchenLegs(path), 0, () => []).map((span) =>
+    getSpanOutline(span, WORKTOP_DEPTH),
+  );
+  const frontPoints = outlines.flatMap((outline, index) =>
+    index === 0 ? [outline[3], outline[2]] : [outline[2]],
+  );
+  return [...path, ...frontPoints.reverse()];
+}
+
+/** Returns the worktop of `layout`: one region, unless a door interrupts it. */
+export const getWorktopRegions = memoizeByReference(({ baseSpans }: KitchenLayout): Region[] =>
+  unionShapes(baseSpans.map((span) => getSpanOutline(span, WORKTOP_DEPTH))),
+);
+
+/** Returns the base unit of `run` nearest to `point`. */
+export function findKitchenUnit(project: Project, run: KitchenRun, point: Point): KitchenUnit | undefined {
+  return findMinimum(
+    getKitchenLayout(project, run).units.filter(({ kind }) => kind !== 'filler'),
+    (unit) => getPolygonDistance(point, getSpanOutline(unit, WORKTOP_DEPTH)),
+  );
+}
+
+/** Narrows `element` to the unit nearest to `point` if it is a kitchen run. */
+export function selectKitchenUnit(project: Project, element: ElementRef, point: Point): ElementRef {
+  const run = findEntity(project, 'kitchenRuns', element.id);
+  const unit = run && findKitchenUnit(project, run, point);
+  return unit ? { ...element, unitPosition: getSpanCenter(unit, WALL_UNIT_DEPTH / 2) } : element;
+}
+
+export function getFloorKitchenLayouts(project: Project, floorId: string): KitchenLayout[] {
+  return getFloorEntities(project.kitchenRuns, floorId).map((run) => getKitchenLayout(project, run));
+}
+
+export function getBaseUnitVolumes({ baseSpans }: KitchenLayout): Volume[] {
+  return baseSpans.map((span) => getSpanVolume(span, WORKTOP_DEPTH, { start: 0, end: WORKTOP_HEIGHT }));
+}
+
+export function getWallUnitVolumes({ wallUnits, hoods }: KitchenLayout): Volume[] {
+  return [...wallUnits, ...hoods].map((span) => getSpanVolume(span, WALL_UNIT_DEPTH, WALL_UNIT_HEIGHTS));
+}
+
+/** Returns a point on the longest leg of `run`, which decides its room and its floor level. */
+export function getKitchenRunAnchor({ path }: KitchenRun): Point {
+  const [leg] = getKitchenLegs(path).sort((a, b) => getWallLength(b) - getWallLength(a));
+  return getWallPoint(leg, getWallLength(leg) / 2, WORKTOP_DEPTH / 2);
+}
+
+export function getRoomKitchenRuns(project: Project, room: Room): KitchenRun[] {
+  return getFloorEntities(project.kitchenRuns, room.floorId).filter((run) =>
+    isPointInRegion(getKitchenRunAnchor(run), room),
+  );
+}
