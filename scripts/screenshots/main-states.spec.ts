@@ -25,7 +25,7 @@ import { openGallery } from '../../e2e/support/templates';
 import { countGlCalls, getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
 import { LONGEST_NAME } from './longestName';
 import { savePictureSteps } from './pictureSteps';
-import { saveScene } from './saveScene';
+import { saveScene, saveViewsSheet } from './saveScene';
 import { saveScreenshot } from './saveScreenshot';
 
 const TEMPLATE_PATH = '/project/template-garden-house';
@@ -189,7 +189,31 @@ test.describe(() => {
     await saveScene(page, 'environment');
   });
 
-  test('split view', async ({ page, editor }) => {
+  test('editing in 3D', async ({ page }) => {
+    const { sceneEditing, viewer } = getTexts();
+    await deferFrames(page);
+    await openViewer(page, 'compact-studio');
+    await tapButton(page, sceneEditing.add);
+    await page
+      .getByRole('button', { name: /sof[aá]/i })
+      .first()
+      .tap();
+    await page.getByTestId('wall-distance').first().waitFor();
+    await saveScene(page, 'object-selected');
+    await tapButton(page, sceneEditing.views.title);
+    await saveViewsSheet(page, 'views');
+    await page.getByText(/m²/).first().tap();
+    await tapButton(page, sceneEditing.add);
+    await page.getByRole('searchbox').fill('botan');
+    await page
+      .getByRole('button', { name: /bot[aá]n/i })
+      .first()
+      .tap();
+    await page.getByRole('radio', { name: viewer.modes.walk, checked: true }).waitFor();
+    await saveScene(page, 'walk-selected');
+  });
+
+  test('split view', async ({ page, editor, touch }) => {
     test.skip(
       getWindowLayout(page.viewportSize()!).windowClass !== 'tablet',
       'Only a tablet has a split view',
@@ -201,6 +225,8 @@ test.describe(() => {
     await tapButton(page, editorTexts.splitView);
     await getSceneView(page).waitFor();
     await saveScene(page, 'split');
+    await touch.tapPoint(await getElementPoint(getSceneView(page), 0.72, 0.585));
+    await saveScene(page, 'split-selected');
     await editor.selectElementAt([0, 1.5]);
     await selectOption(page, viewer.scopes.building);
     await saveScene(page, 'split-sheet');

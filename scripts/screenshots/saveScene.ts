@@ -15,3 +15,9 @@ export async function saveScene(page: Page, name: string) {
   await waitUntilIdle(page);
   await saveAnimatedScene(page, name);
 }
+
+export async function saveViewsSheet(page: Page, name: string) {
+  await page.locator('img[src^="data:image/jpeg"]').first().waitFor({ state: 'attached' });
+  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+  await saveScene(page, name);
+}

@@ -1,4 +1,4 @@
-import { buildProjectScene, type CameraMode } from '@atrio/scene';
+import { buildProjectScene, type CameraMode, type Viewpoint } from '@atrio/scene';
 
 import { getInitialSettings } from '@/lib/viewer/environmentSettings';
 import { ViewerRuntime } from '@/lib/viewer/viewerRuntime';
@@ -24,4 +24,11 @@ export async function createRuntime({ project = buildGardenHouse(), mode = 'orbi
   const detachSurface = runtime.attachSurface(surface);
   while (scene.runUploadStep(surface.renderer) !== null);
   return { store, runtime, surface, detachSurface, scene };
+}
+
+/** Draws `viewpoint`, or else the end of the current change of view, without a transition. */
+export function jumpToViewpoint(runtime: ViewerRuntime, viewpoint?: Viewpoint) {
+  if (viewpoint) runtime.showViewpoint(viewpoint);
+  runtime.controlCamera((rig) => rig.skipTransition());
+  runtime.drawFrame(VIEW_SIZE);
 }

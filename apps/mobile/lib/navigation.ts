@@ -43,6 +43,10 @@ export function navigateToWalkMode(projectId: string): void {
   router.navigate(`/project/${projectId}/viewer?mode=walk`);
 }
 
+export function navigateToRoomView(projectId: string, roomId: string): void {
+  router.navigate({ pathname: '/project/[id]/viewer', params: { id: projectId, room: roomId } });
+}
+
 export function navigateToTemplate(templateId: string): void {
   router.navigate(`/template/${templateId}`);
 }

@@ -169,6 +169,7 @@ export {
   ELEMENT_KINDS,
   findElement,
   getBuiltCollections,
+  isBuiltElement,
   toElementRefs,
   type ElementKind,
   type ElementRef,
@@ -325,8 +326,8 @@ export {
   snapMeasurement,
   snapMeasurementEnd,
 } from './geometry/measuring/snapMeasurement';
-export { findCarrier } from './geometry/object-placement/carriedObjects';
-export { getRoomCeilings, isAboveRooms } from './geometry/object-placement/ceilingHeight';
+export { findCarrier, getCarriedPoses } from './geometry/object-placement/carriedObjects';
+export { getCeilingHeightAt, getRoomCeilings, isAboveRooms } from './geometry/object-placement/ceilingHeight';
 export {
   areRotationsEqual,
   snapObjectToWall,

@@ -15,10 +15,20 @@ export type { ByteRange, MeshEntry } from './ar/meshFile';
 export { type ArModelLayout, getArModelLayout } from './ar/modelLayout';
 export { AssetCache } from './assets/assetCache';
 export { getCoverPose, getFrontHeading } from './cameras/buildingViews';
-export { CAMERA_MODES, type CameraMode, CameraRig } from './cameras/cameraRig';
+export { CameraRig } from './cameras/cameraRig';
 export { frameBounds, type FramingOptions, getOrbitPose } from './cameras/orbit';
+export { getRoomViewpoint, ROOM_VIEW_TYPES, type RoomViewType } from './cameras/roomViews';
+export { CAMERA_MODES, type CameraMode, type Viewpoint } from './cameras/viewpoint';
 export type { CameraPose } from './display/cameraPose';
 export type { DisplayOptions, Section } from './display/displayOptions';
+export type { FrameView } from './display/frameView';
+export {
+  getViewHeight,
+  getViewRay,
+  projectPoint,
+  projectSegment,
+  type ViewRay,
+} from './display/viewProjection';
 export { type Environment, type Weather, WEATHER_TYPES } from './environment/environment';
 export { getSkySwatch } from './environment/skyPalette';
 export { exportGlb } from './exporters/exportGlb';
@@ -29,8 +39,10 @@ export { exportStl, type StlExportOptions } from './exporters/exportStl';
 export { loadSceneSolids } from './exporters/sceneSolids';
 export { buildSolidMeshes } from './meshes/solidMeshBuilder';
 export { buildProjectScene } from './project-scene/buildProjectScene';
+export { findGrabPoint } from './project-scene/objectPicking';
 export { ProjectScene, RENDERER_PARAMETERS } from './project-scene/projectScene';
-export { type EditableSurface, pickSurface } from './project-scene/surfacePicking';
+export { isPickableElement, pickScene, type SceneHit } from './project-scene/scenePicking';
+export type { EditableSurface } from './project-scene/surfacePicking';
 export {
   type CameraSample,
   MAX_VIDEO_SECONDS,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, type IconName } from '@/components/ui';
-import { useFloatingStyles } from '@/components/viewer/controls/useFloatingStyles';
+import { useFloatingStyles } from '@/components/viewer/useFloatingStyles';
 import { radius, sizes, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type IconName, ToolButton } from '@/components/ui';
-import { useFloatingStyles } from '@/components/viewer/controls/useFloatingStyles';
+import { useFloatingStyles } from '@/components/viewer/useFloatingStyles';
 import { SceneCaption } from '@/components/viewer/controls/SceneCaption';
 import { radius, spacing } from '@/constants/theme';
 import type { PlacementAction, PlacementPhase } from '@/lib/ar/placement';

@@ -14,6 +14,7 @@ import { useAutosave } from '@/lib/hooks/useAutosave';
 import { useLanguage } from '@/lib/hooks/useLanguage';
 import { ProjectStoreContext } from '@/lib/hooks/useProject';
 import { createNameAllocator } from '@/lib/projects/projectNames';
+import { useEditorStore } from '@/lib/stores/editorStore';
 import { takeInitialUndoStep } from '@/lib/stores/initialUndoStep';
 import { createProjectStore } from '@/lib/stores/projectStore';
 import { dismissToastWithAction, showToast } from '@/lib/stores/toastStore';
@@ -79,6 +80,8 @@ export function ProjectStack({ initialProject, usedNames = [] }: ProjectStackPro
       void flushSaves();
     };
   }, [store, flushSaves]);
+
+  useEffect(() => useEditorStore.getState().resetEditor, []);
 
   return (
     <ProjectStoreContext value={store}>

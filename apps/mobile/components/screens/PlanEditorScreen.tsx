@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,7 +32,6 @@ export function PlanEditorScreen(): ReactNode {
   const hasSheet = sheetInsets !== NO_SHEET_INSETS;
   const hasActiveTool = useEditorStore((state) => state.toolId !== 'select');
   const activateTool = useEditorStore((state) => state.activateTool);
-  const resetEditor = useEditorStore((state) => state.resetEditor);
   const isSplitViewEnabled = useEditorStore((state) => state.isSplitViewEnabled);
   const isFocused = useIsFocused();
 
@@ -48,7 +47,6 @@ export function PlanEditorScreen(): ReactNode {
   });
 
   useBackHandler(() => activateTool('select'), hasActiveTool && !hasSheet);
-  useEffect(() => resetEditor, [resetEditor]);
 
   function updateWorkspaceLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen beneath another one can report an empty layout.

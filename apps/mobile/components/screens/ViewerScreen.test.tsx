@@ -133,3 +133,42 @@ describe('ViewerScreen', () => {
     expect(screen.queryByText('Creating your video')).not.toBeOnTheScreen();
   });
 });
+
+describe('editing', () => {
+  /** Returns the saved objects after a sofa is added and `buttonNames` are pressed. */
+  async function editSofa(buttonNames, options?) {
+    const services = await renderViewer(options);
+    const saveProjects = jest.spyOn(services.projectRepository, 'saveProjects');
+    await pressButtons('Add an object', /^3-seat sofa/, ...buttonNames);
+    await advanceTime(AUTOSAVE_DELAY_MS);
+    return saveProjects.mock.lastCall[0][0].objects;
+  }
+
+  it.each([
+    { buttonNames: ['Rotate'], expected: [{ rotation: 270 }] },
+    { buttonNames: ['Duplicate'], expected: [{ rotation: 0 }, { rotation: 0 }] },
+    { buttonNames: ['Delete'], expected: [] },
+    { buttonNames: ['Rotate', 'Undo'], expected: [{ rotation: 0 }] },
+  ])('saves a new sofa after $buttonNames', async ({ buttonNames, expected }) => {
+    expect(await editSofa(buttonNames)).toMatchObject(expected);
+  });
+
+  it("keeps the selection when the first edit makes a template the user's copy", async () => {
+    await editSofa([], { projectId: 'template-garden-house' });
+
+    expect(screen.getByRole('button', { name: 'Material' })).toBeOnTheScreen();
+  });
+
+  it("returns to the viewer's tools when Undo removes the selection", async () => {
+    await editSofa(['Undo']);
+
+    expect(screen.getByRole('button', { name: 'X-ray' })).toBeOnTheScreen();
+  });
+});
+
+it('walks in the room that is chosen in Views', async () => {
+  await renderViewer();
+  await pressButtons('Views', 'Bath');
+
+  expect(screen.getByRole('radio', { name: 'Walk' })).toBeChecked();
+});

@@ -19,13 +19,14 @@ export function ViewerErrorScreen({ retry }: { retry: () => void }): ReactNode {
   );
 }
 
-/** The search parameter `mode` selects the first camera mode. */
+/** The search parameter `mode` selects the first camera mode, and `room` the id of the room to start in. */
 export function ViewerScreen(): ReactNode {
   const { t } = useTranslation('viewer');
-  const { mode } = useLocalSearchParams<{ mode?: string }>();
-  const { status, viewer, handleError, restartViewer } = useViewerSession(
-    CAMERA_MODES.find((candidate) => candidate === mode),
-  );
+  const { mode, room } = useLocalSearchParams<{ mode?: string; room?: string }>();
+  const { status, viewer, handleError, restartViewer } = useViewerSession('screen', {
+    mode: CAMERA_MODES.find((candidate) => candidate === mode),
+    roomId: room,
+  });
 
   if (status === 'failed') return <ViewerErrorScreen retry={restartViewer} />;
   if (status !== 'ready') {

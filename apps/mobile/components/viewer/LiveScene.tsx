@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import type { ElementRef } from '@atrio/engine';
+import type { SceneHit } from '@atrio/scene';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +9,15 @@ import { spacing } from '@/constants/theme';
 import type { SheetInsets } from '@/lib/layout/sheetPlacement';
 import { createThemedStyles } from '@/lib/theme';
 
-import { CameraGestures } from './canvas/CameraGestures';
 import { CanvasErrorBoundary } from './canvas/CanvasErrorBoundary';
 import { SceneCanvas } from './canvas/SceneCanvas';
+import { SceneGestures } from './canvas/SceneGestures';
+import { AddButton } from './editing/AddButton';
+import { AddObjectSheet } from './editing/AddObjectSheet';
+import { DistanceMarks } from './editing/DistanceMarks';
+import { useSelectElement } from './editing/useSelectElement';
 import { useProjectScene } from './useProjectScene';
-import { useViewer } from './viewerContext';
+import { useViewer, useViewerState } from './viewerContext';
 
 const SCOPES = ['floor', 'building'] as const;
 
@@ -21,7 +27,13 @@ export interface LiveSceneProps {
   sheetInsets: SheetInsets;
 }
 
-/** An orbit view that follows the edits of the plan. `onError` must keep its identity. */
+function getHitElement({ element, surface }: SceneHit): ElementRef | null {
+  if (!surface) return element;
+  const { kind, id } = surface;
+  return { kind: kind === 'wall' || kind === 'roof' ? kind : 'room', id };
+}
+
+/** An orbit view that shares its edits and selection with the plan. `onError` must keep its identity. */
 export function LiveScene({
   floorId,
   sheetInsets: { right, bottom },
@@ -31,21 +43,19 @@ export function LiveScene({
   const { t } = useTranslation('viewer');
   const { store, runtime } = useViewer();
   const { scene, revision, progress } = useProjectScene(onError);
-  const [scope, setScope] = useState<(typeof SCOPES)[number]>('floor');
+  const scope = useViewerState((state) => (state.floorId === null ? 'building' : 'floor'));
+  const isCatalogOpen = useViewerState((state) => state.sheet?.type === 'catalog');
+  const selectElement = useSelectElement();
+  // The plan's sheet opens beside the pane, with every action and finish of the tapped element.
+  const handleTap = useCallback(
+    (hit: SceneHit | null) => selectElement(hit && getHitElement(hit)),
+    [selectElement],
+  );
 
-  useEffect(() => store.setState({ floorId: scope === 'floor' ? floorId : null }), [store, scope, floorId]);
   useEffect(() => store.setState({ sheetInsets: { right, bottom } }), [store, right, bottom]);
 
   // The view widens with a growing plan, and keeps the angles that the user chose.
-  const isFramedRef = useRef(false);
-  const frameScene = useEffectEvent(() => {
-    if (isFramedRef.current) runtime.controlCamera((rig) => rig.updateFraming());
-    else runtime.resetView();
-    isFramedRef.current = true;
-  });
-  useEffect(() => {
-    if (revision > 0) frameScene();
-  }, [revision]);
+  useEffect(() => runtime.controlCamera((rig) => rig.updateFraming()), [runtime, revision]);
 
   return (
     <>
@@ -54,14 +64,15 @@ export function LiveScene({
       </CanvasErrorBoundary>
       {scene ? (
         <>
-          <CameraGestures isTapEnabled={false} />
+          <SceneGestures onTap={handleTap} />
+          <DistanceMarks />
           <View style={styles.controls}>
             <SegmentedControl
               isFloating
               accessibilityLabel={t('floors.label')}
               options={SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
               value={scope}
-              onChange={setScope}
+              onChange={(value) => store.setState({ floorId: value === 'floor' ? floorId : null })}
               style={styles.scopes}
             />
             <IconButton
@@ -70,7 +81,9 @@ export function LiveScene({
               label={t('resetView')}
               onPress={() => runtime.resetView()}
             />
+            <AddButton />
           </View>
+          {isCatalogOpen && <AddObjectSheet />}
         </>
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.loading]}>
@@ -88,10 +101,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  scopes: { flexShrink: 1 },
+  scopes: { flexShrink: 1, marginRight: 'auto' },
   loading: { backgroundColor: colors.background },
 }));

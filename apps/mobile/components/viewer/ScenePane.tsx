@@ -10,7 +10,7 @@ import { ViewerContext } from './viewerContext';
 /** The 3D half of the editor's split view. */
 export function ScenePane(props: LiveSceneProps): ReactNode {
   const { t } = useTranslation('viewer');
-  const { status, viewer, handleError, restartViewer } = useViewerSession();
+  const { status, viewer, handleError, restartViewer } = useViewerSession('pane');
 
   if (status === 'failed')
     return (

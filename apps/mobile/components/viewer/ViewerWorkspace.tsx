@@ -12,19 +12,22 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { createThemedStyles } from '@/lib/theme';
 import { getEnvironment } from '@/lib/viewer/environmentSettings';
 
-import { CameraGestures } from './canvas/CameraGestures';
 import { SceneCanvas } from './canvas/SceneCanvas';
+import { SceneGestures } from './canvas/SceneGestures';
 import { CaptureDialog } from './capture/CaptureDialog';
 import { RecordingBar } from './capture/RecordingBar';
 import { useMediaCapture, type MediaCapture } from './capture/useMediaCapture';
 import { CameraControls } from './controls/CameraControls';
-import { FloorChips } from './controls/FloorChips';
 import { ModeHint } from './controls/ModeHint';
 import { SceneCaption } from './controls/SceneCaption';
 import { SceneOverlay } from './controls/SceneOverlay';
+import { ViewChoices } from './controls/ViewChoices';
 import { ViewerToolbar } from './controls/ViewerToolbar';
 import { ViewerTopBar } from './controls/ViewerTopBar';
 import { WalkCaption } from './controls/WalkCaption';
+import { DistanceMarks } from './editing/DistanceMarks';
+import { SelectionToolbar } from './editing/SelectionToolbar';
+import { useSceneTap } from './editing/useSceneTap';
 import { ActiveSheet } from './sheets/ActiveSheet';
 import { useCoverCapture } from './useCoverCapture';
 import { useProjectScene } from './useProjectScene';
@@ -39,6 +42,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const isFocused = useIsFocused();
   const mode = useViewerState((state) => state.mode);
   const hasSheet = useViewerState((state) => state.sheet !== null);
+  const selection = useViewerState((state) => state.selection);
   const isNight = useViewerState((state) => getEnvironment(state).sunDirection[2] < 0);
   const hasDarkBackdrop = useViewerState((state) => state.floorId !== null && state.backdrop === 'dark');
   const isRecording = capture.state.status === 'recording';
@@ -46,30 +50,28 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const { isLandscape, windowClass } = useWindowLayout();
   // The side panel of a tablet starts below the top bar.
   const panelWidth = useViewerState((state) => (windowClass === 'short' ? state.sheetInsets.right : 0));
-  const hasFloorChips = mode === 'orbit' && !isRecording && !hasSheet;
-  useToastClearance(insets.bottom + (isLandscape ? sizes.header : BOTTOM_CONTROLS_HEIGHT));
+  const hasViewChoices = !isRecording && !hasSheet;
+  const hasChoicesAtBottom = isLandscape && mode === 'orbit' && !selection;
+  const portraitControlsHeight = BOTTOM_CONTROLS_HEIGHT + (selection?.kind === 'object' ? sizes.header : 0);
+  useToastClearance(insets.bottom + (isLandscape ? sizes.header : portraitControlsHeight));
 
   return (
     <SceneOverlay panelWidth={panelWidth}>
       {isFocused && <StatusBar style={isNight || hasDarkBackdrop ? 'light' : 'dark'} />}
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />
-        {hasFloorChips && !isLandscape && <FloorChips />}
-        {!hasSheet && <WalkCaption />}
+        {hasViewChoices && !hasChoicesAtBottom && <ViewChoices />}
+        {isRecording && <WalkCaption />}
         {isUpdating ? <SceneCaption>{t('states.updating')}</SceneCaption> : null}
         <ModeHint />
       </View>
       {!hasSheet && (
         <View style={[styles.stack, isLandscape && styles.bottomRow]}>
-          {hasFloorChips && isLandscape && (
-            <View style={styles.bottomChips}>
-              <FloorChips />
-            </View>
-          )}
-          <CameraControls />
-          {isRecording ? (
-            <RecordingBar onStop={capture.stopRecording} />
-          ) : (
+          {hasViewChoices && hasChoicesAtBottom && <ViewChoices style={styles.bottomChoices} />}
+          <CameraControls canEdit={capture.state.status === 'idle'} />
+          {isRecording && <RecordingBar onStop={capture.stopRecording} />}
+          {selection && <SelectionToolbar element={selection} isSingleRow={isLandscape} />}
+          {!isRecording && !selection && (
             <ViewerToolbar
               isVertical={isLandscape}
               isCaptureBusy={capture.state.status === 'busy'}
@@ -90,6 +92,7 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
   const sceneViewRef = useRef<View>(null);
   const { scene, revision, progress } = useProjectScene(onError);
   const capture = useMediaCapture(sceneViewRef);
+  const handleTap = useSceneTap();
   useCoverCapture(revision);
 
   return (
@@ -99,7 +102,8 @@ export function ViewerWorkspace({ onError }: { onError: (error: unknown) => void
       </View>
       {scene ? (
         <>
-          <CameraGestures isTapEnabled={capture.state.status === 'idle'} />
+          <SceneGestures onTap={capture.state.status === 'idle' ? handleTap : null} />
+          <DistanceMarks />
           <ViewerOverlay capture={capture} isUpdating={progress !== null} />
           <ActiveSheet scene={scene} />
           <CaptureDialog state={capture.state} onClose={capture.dismissCapture} />
@@ -124,5 +128,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
   },
-  bottomChips: { flex: 1, marginRight: spacing.lg },
+  bottomChoices: { flexShrink: 1 },
 }));

@@ -1,13 +1,19 @@
-import { getBuiltCollections, ModelTooLargeError, type Project } from '@atrio/engine';
-import type { CameraMode } from '@atrio/scene';
-import { useCallback, useEffect, useState } from 'react';
+import { getBuiltCollections, memoizeByReference, ModelTooLargeError } from '@atrio/engine';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
-import { useProject } from '@/lib/hooks';
+import { useActiveFloor } from '@/components/plan-editor/useActiveFloor';
+import { useSelection } from '@/components/plan-editor/useSelection';
+import { useProject, useProjectStoreApi } from '@/lib/hooks';
+import type { ProjectStore } from '@/lib/stores/projectStore';
 import { useTheme } from '@/lib/theme';
-import { getInitialSettings } from '@/lib/viewer/environmentSettings';
-import { ViewerRuntime } from '@/lib/viewer/viewerRuntime';
-import { createViewerStore } from '@/lib/viewer/viewerStore';
+import {
+  createViewerRuntime,
+  takeSnapshot,
+  type ViewerSnapshot,
+  type ViewRequest,
+} from '@/lib/viewer/viewerSnapshot';
 
+import { usePlanSync } from './usePlanSync';
 import type { Viewer } from './viewerContext';
 
 type ViewerStatus = 'ready' | 'empty' | 'tooLarge' | 'failed';
@@ -20,15 +26,36 @@ interface ViewerSession {
   restartViewer: () => void;
 }
 
-function createViewer(project: Project, mode: CameraMode): Viewer {
-  const store = createViewerStore(getInitialSettings(project, new Date().getFullYear()), mode);
-  return { store, runtime: new ViewerRuntime(store), initialProject: project };
-}
+/** The 3D screen and the split view's pane each keep their own camera. */
+type ViewerHost = 'screen' | 'pane';
+
+/** The snapshots last for as long as their project is open. */
+const getSnapshots = memoizeByReference(
+  (_projectStore: ProjectStore) => new Map<ViewerHost, ViewerSnapshot>(),
+);
 
 /** Holds the store and runtime of one 3D view of the open project. */
-export function useViewerSession(initialMode: CameraMode = 'orbit'): ViewerSession {
+export function useViewerSession(host: ViewerHost, request: ViewRequest = {}): ViewerSession {
   const project = useProject();
-  const [viewer, setViewer] = useState(() => createViewer(project, initialMode));
+  const snapshots = getSnapshots(useProjectStoreApi());
+  const plan = { project, floorId: useActiveFloor().id, selection: useSelection() };
+
+  function createViewer(): Viewer {
+    const runtime = createViewerRuntime(plan, {
+      ...request,
+      snapshot: snapshots.get(host),
+      prefersFloorView: host === 'pane',
+    });
+    return { store: runtime.store, runtime, initialProject: project };
+  }
+
+  const [viewer, setViewer] = useState(createViewer);
+  const saveSnapshot = useEffectEvent(
+    () => void snapshots.set(host, takeSnapshot(viewer.runtime, plan.floorId)),
+  );
+  useEffect(() => () => saveSnapshot(), []);
+  usePlanSync(viewer.store, plan.floorId, plan.selection);
+
   const [status, setStatus] = useState<ViewerStatus>('ready');
   const handleError = useCallback((error: unknown) => {
     if (error instanceof ModelTooLargeError) return setStatus('tooLarge');
@@ -48,7 +75,7 @@ export function useViewerSession(initialMode: CameraMode = 'orbit'): ViewerSessi
   }, [viewer, themeName]);
 
   function restartViewer(): void {
-    setViewer(createViewer(project, initialMode));
+    setViewer(createViewer());
     setStatus('ready');
   }
 

@@ -53,7 +53,7 @@ const INITIAL_STATE: EditorState = {
   isSplitViewEnabled: false,
 };
 
-/** View state of the plan editor. The project and its history are in the project store. */
+/** View state of the plan editor, whose floor and selection 3D shares. The project and its history are in the project store. */
 export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
   ...INITIAL_STATE,
   activateFloor: (floorId) =>

@@ -1,10 +1,10 @@
 import { clampValue } from '@atrio/engine';
-import type { CameraRig, CameraSample, FrameSize, ProjectScene } from '@atrio/scene';
+import type { CameraRig, CameraSample, FrameSize, FrameView, ProjectScene } from '@atrio/scene';
 import type { WebGLRenderer } from 'three';
 import { shallow } from 'zustand/shallow';
 
 import { NO_SHEET_INSETS } from '../layout/sheetPlacement';
-import { getSheetFraming } from './sheetFraming';
+import { getRevealShift, getSheetFraming } from './sheetFraming';
 import type { ViewerStore } from './viewerStore';
 
 /** A GL view that is allowed to draw. */
@@ -104,10 +104,10 @@ export class FrameRenderer {
     const sample = this.sampleCamera(rig);
     const hasDoorMoved = advanceDoors(scene, sample, seconds);
     const isSheetMoving = this.advanceSheetInsets(seconds);
-    const view = { pose: sample.pose, ...getSheetFraming(size, this.sheetInsets, sample.mode) };
+    const view = this.getFrameView(scene, sample, size);
     const viewKey = JSON.stringify([view, size]);
     if (viewKey !== this.displayedViewKey || hasDoorMoved || scene.isAnimated()) {
-      scene.renderFrame(surface.renderer, { ...view, time: this.animationTime, aspect });
+      scene.renderFrame(surface.renderer, { ...view, time: this.animationTime });
       this.displayedViewKey = viewKey;
     }
     this.onCameraSample?.(sample);
@@ -119,6 +119,19 @@ export class FrameRenderer {
       isCameraMoving || hasDoorMoved || isSheetMoving || scene.isAnimated() || this.onCameraSample !== null;
     this.previousFrameTime = needsFrame ? time : null;
     if (needsFrame) surface.requestFrame();
+  }
+
+  /** Returns the view that keeps the building and the selection clear of the open sheet. */
+  private getFrameView(scene: ProjectScene, { pose, mode }: CameraSample, size: FrameSize): FrameView {
+    const view = { pose, aspect: size.width / size.height, ...getSheetFraming(size, this.sheetInsets, mode) };
+    const selectionPoint = scene.projectSelection(view);
+    if (!selectionPoint) return view;
+    const [shiftX, shiftY] = getRevealShift(size, this.sheetInsets, selectionPoint);
+    return {
+      ...view,
+      horizontalShift: view.horizontalShift + shiftX,
+      verticalShift: view.verticalShift + shiftY,
+    };
   }
 
   private getTime(): number {

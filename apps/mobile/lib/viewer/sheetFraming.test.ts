@@ -1,4 +1,4 @@
-import { getSheetFraming } from './sheetFraming';
+import { getRevealShift, getSheetFraming } from './sheetFraming';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -36,5 +36,19 @@ describe('getSheetFraming', () => {
 
   it('keeps the field of view of a walk', () => {
     expect(getSheetFraming(SMALL_PHONE, { right: 0, bottom: 370 }, 'walk').zoom).toBe(1);
+  });
+});
+
+describe('getRevealShift', () => {
+  const size = { width: 400, height: 800 };
+
+  it('lifts a selection from under a sheet to above it', () => {
+    const [, shiftY] = getRevealShift(size, { right: 0, bottom: 400 }, [0.5, 0.8]);
+
+    expect(0.8 - shiftY).toBeCloseTo(0.4, 1);
+  });
+
+  it('leaves the image in place without a sheet', () => {
+    expect(getRevealShift(size, { right: 0, bottom: 0 }, [0.95, 0.95])).toEqual([0, 0]);
   });
 });

@@ -5,21 +5,16 @@ import { type CameraPose, interpolatePose } from '../display/cameraPose';
 import type { ProjectScene } from '../project-scene/projectScene';
 import { getWalkLocation, type WalkLocation } from '../walking/walkLocation';
 import { getWalkStart } from '../walking/walkStart';
-import { WalkWorld } from '../walking/walkWorld';
-import { getBuildingAngles, OPEN_ROOMS_PITCH } from './buildingViews';
+import { OPEN_ROOMS_PITCH } from './buildingViews';
 import { type MovementInput, NO_MOVEMENT } from './firstPerson';
 import { FlyController } from './flyController';
-import { DEFAULT_FRAMING, frameBounds, type Orbit } from './orbit';
+import { getFramedOrbit, isNearFraming } from './framedOrbit';
+import { DEFAULT_FRAMING, type Orbit } from './orbit';
 import { OrbitController } from './orbitController';
-import { WalkController } from './walkController';
+import type { CameraMode, Viewpoint } from './viewpoint';
+import { getWalkWorld, WalkController, type WalkerEye } from './walkController';
 import { cropFieldOfView, getCropRatio } from './wideView';
 
-export const CAMERA_MODES = ['orbit', 'fly', 'walk'] as const;
-export type CameraMode = (typeof CAMERA_MODES)[number];
-
-const SINGLE_FLOOR_FRAMING = { heading: 104, pitch: -56, fieldOfView: 45 };
-/** In landscape the height limits the building, and the top bar covers a part of it. */
-const LANDSCAPE_FILL_RATIO = 0.88;
 const TRANSITION_SECONDS = 0.6;
 const ELEVATOR_RIDE_SECONDS = 1.6;
 
@@ -54,9 +49,37 @@ export class CameraRig {
     private aspect: number,
     mode: CameraMode = 'orbit',
   ) {
-    this.framedOrbit = this.computeFramedOrbit();
+    this.framedOrbit = getFramedOrbit(scene, null, aspect);
     this.orbitController = new OrbitController(this.framedOrbit);
     if (mode !== 'orbit') this.setMode(mode);
+  }
+
+  /** During a change of view, it returns the view at its end. */
+  getViewpoint(): Viewpoint {
+    const { firstPersonController: controller, framedFloorId: floorId, framedOrbit } = this;
+    if (!controller) return { mode: 'orbit', floorId, orbit: this.orbitController.getOrbit(), framedOrbit };
+    const { project, bounds } = this.scene.contents;
+    const { position, heading, pitch } = controller.getPose(project, bounds);
+    return { mode: controller instanceof WalkController ? 'walk' : 'fly', position, heading, pitch };
+  }
+
+  setViewpoint(viewpoint: Viewpoint): void {
+    this.startTransition(TRANSITION_SECONDS);
+    this.input = NO_MOVEMENT;
+    if (viewpoint.mode !== 'orbit') {
+      this.firstPersonController =
+        viewpoint.mode === 'fly' ? new FlyController(viewpoint) : this.createWalkController(viewpoint);
+      return;
+    }
+    this.firstPersonController = null;
+    this.framedFloorId = viewpoint.floorId;
+    this.framedOrbit = viewpoint.framedOrbit ?? getFramedOrbit(this.scene, viewpoint.floorId, this.aspect);
+    this.orbitController = new OrbitController(viewpoint.orbit);
+    this.updateFraming();
+  }
+
+  skipTransition(): void {
+    this.transition = null;
   }
 
   getAspect(): number {
@@ -72,7 +95,7 @@ export class CameraRig {
 
   /** Moves the orbit so that the building fills as much of the view as it did when it was last framed. */
   updateFraming(): void {
-    const framedOrbit = this.computeFramedOrbit();
+    const framedOrbit = getFramedOrbit(this.scene, this.framedFloorId, this.aspect, this.framedOrbit.heading);
     this.orbitController.moveFraming(this.framedOrbit, framedOrbit);
     this.framedOrbit = framedOrbit;
   }
@@ -91,13 +114,13 @@ export class CameraRig {
   frameFloor(floorId: string | null): void {
     this.startTransition(TRANSITION_SECONDS);
     this.framedFloorId = floorId;
-    this.framedOrbit = this.computeFramedOrbit();
+    this.framedOrbit = getFramedOrbit(this.scene, floorId, this.aspect);
     this.orbitController = new OrbitController(this.framedOrbit);
   }
 
   /** Tilts an orbit to where it can see into rooms that are open at their `top` or `side`, unless it already can. */
   lookIntoRooms(openFace: 'top' | 'side'): void {
-    const pitch = this.orbitController.getPitch();
+    const { pitch } = this.orbitController.getOrbit();
     const targetPitch =
       openFace === 'top' ? Math.min(pitch, OPEN_ROOMS_PITCH) : Math.max(pitch, DEFAULT_FRAMING.pitch);
     if (this.firstPersonController || targetPitch === pitch) return;
@@ -157,7 +180,9 @@ export class CameraRig {
 
   getPose(): CameraPose {
     const pose = this.getUncroppedPose();
-    return { ...pose, fieldOfView: cropFieldOfView(pose.fieldOfView, this.aspect) };
+    const isOverview =
+      !this.firstPersonController && isNearFraming(this.orbitController.getOrbit(), this.framedOrbit);
+    return { ...pose, fieldOfView: cropFieldOfView(pose.fieldOfView, this.aspect), isOverview };
   }
 
   /** Returns null outside walk mode. */
@@ -186,33 +211,20 @@ export class CameraRig {
     return scaleVector(drag, getCropRatio(this.aspect));
   }
 
-  private computeFramedOrbit(): Orbit {
-    const { scene, aspect, framedFloorId } = this;
-    const angles = framedFloorId === null ? getBuildingAngles(scene.contents.project) : SINGLE_FLOOR_FRAMING;
-    const { heading, pitch, fieldOfView, fillRatio } = { ...DEFAULT_FRAMING, ...angles };
-    const orbit = frameBounds(scene.getFocusBounds(framedFloorId), aspect, {
-      heading,
-      pitch,
-      fieldOfView: cropFieldOfView(fieldOfView, aspect),
-      fillRatio: aspect > 1 ? LANDSCAPE_FILL_RATIO : fillRatio,
-    });
-    return { ...orbit, fieldOfView };
-  }
-
   /** Rebuilds the collision model at the first step after an edit, which keeps that cost out of the edit. */
   private updateWalkWorld(): void {
     const controller = this.firstPersonController;
     if (!(controller instanceof WalkController) || getVectorLength(this.input.joystick) === 0) return;
     if (controller.world.project !== this.scene.contents.project)
-      this.firstPersonController = this.createWalkController(controller);
+      this.firstPersonController = this.createWalkController(controller.getPose());
   }
 
-  private createWalkController(previousController: WalkController | null): WalkController {
-    const { project, architectureModels, buildingBounds } = this.scene.contents;
-    const world = new WalkWorld(project, architectureModels);
+  /** Starts at the entrance if `eye` is null or its position is not free. */
+  private createWalkController(eye: WalkerEye | null): WalkController {
+    const world = getWalkWorld(this.scene.contents);
     return (
-      previousController?.transferToWorld(world) ??
-      new WalkController(world, getWalkStart(world, buildingBounds))
+      (eye && WalkController.createAtEye(world, eye)) ??
+      new WalkController(world, getWalkStart(world, this.scene.contents.buildingBounds))
     );
   }
 }

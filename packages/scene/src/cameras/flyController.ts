@@ -30,7 +30,7 @@ export class FlyController {
   private position: Point3;
   private angles: ViewAngles;
 
-  constructor({ position, heading, pitch }: CameraPose) {
+  constructor({ position, heading, pitch }: Pick<CameraPose, 'position' | 'heading' | 'pitch'>) {
     this.position = position;
     this.angles = { heading, pitch };
   }

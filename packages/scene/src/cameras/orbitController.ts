@@ -35,8 +35,8 @@ export class OrbitController {
 
   constructor(private orbit: Orbit) {}
 
-  getPitch(): number {
-    return this.orbit.pitch;
+  getOrbit(): Orbit {
+    return this.orbit;
   }
 
   setPitch(pitch: number): void {

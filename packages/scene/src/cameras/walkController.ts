@@ -7,6 +7,7 @@ import {
   getVectorAngle,
   getVectorLength,
   interpolateValue,
+  memoizeByReference,
   type Point,
   type Point3,
   TOLERANCE,
@@ -14,8 +15,9 @@ import {
 } from '@atrio/engine';
 
 import type { CameraPose, ViewAngles } from '../display/cameraPose';
+import type { SceneModel } from '../project-scene/sceneModel';
 import type { WalkStart } from '../walking/walkStart';
-import { EYE_HEIGHT, type WalkWorld } from '../walking/walkWorld';
+import { EYE_HEIGHT, WalkWorld } from '../walking/walkWorld';
 import { getJoystickDisplacement, type MovementInput, turnView } from './firstPerson';
 
 const FIELD_OF_VIEW = 88;
@@ -27,6 +29,14 @@ const WALK_SPEED = 1.9;
 /** Rate at which the eye follows a step, in 1/s. */
 const STEP_SMOOTHING = 12;
 const MAX_EYE_LAG = 0.3;
+
+export interface WalkerEye extends ViewAngles {
+  position: Point3;
+}
+
+export const getWalkWorld = memoizeByReference(
+  ({ project, architectureModels }: SceneModel) => new WalkWorld(project, architectureModels),
+);
 
 export class WalkController {
   private feetPosition: Point3;
@@ -43,12 +53,15 @@ export class WalkController {
     this.angles = { heading, pitch: START_PITCH };
   }
 
-  /** Returns a walker with the same position and view in `world`, or null if that position is not free there. */
-  transferToWorld(world: WalkWorld): WalkController | null {
-    const position = world.findFreePosition(toPlanPoint(this.feetPosition), this.feetPosition[2]);
+  /** Returns null if the position under `eye` is not free. */
+  static createAtEye(
+    world: WalkWorld,
+    { position: eyePosition, heading, pitch }: WalkerEye,
+  ): WalkController | null {
+    const position = world.findFreePosition(toPlanPoint(eyePosition), eyePosition[2] - EYE_HEIGHT);
     if (!position) return null;
-    const controller = new WalkController(world, { position, heading: this.angles.heading });
-    controller.angles = this.angles;
+    const controller = new WalkController(world, { position, heading });
+    controller.angles = { heading, pitch };
     return controller;
   }
 

@@ -25,6 +25,8 @@ export interface CameraPose extends ViewAngles {
   fieldOfView: number;
   /** Distance to the near plane. Keep it large, because Android may have a 16-bit depth buffer. */
   near: number;
+  /** True for an orbit that has been neither zoomed in nor moved to a part of the building. */
+  isOverview?: boolean;
 }
 
 export function getViewDirection({ heading, pitch }: ViewAngles): Point3 {
@@ -58,5 +60,6 @@ export function interpolatePose(start: CameraPose, end: CameraPose, ratio: numbe
     pitch: interpolateValue(start.pitch, end.pitch, ratio),
     fieldOfView: interpolateValue(start.fieldOfView, end.fieldOfView, ratio),
     near: interpolateValue(start.near, end.near, ratio),
+    isOverview: end.isOverview,
   };
 }

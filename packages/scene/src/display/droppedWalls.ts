@@ -34,8 +34,8 @@ function bordersRoom(spans: WallSpan[]): boolean {
 }
 
 /**
- * Returns the walls of a floor that face the camera and hide a room from it. A partition behind the center of the
- * view is not among them, because it is the back wall of the room that the user is looking at.
+ * Returns the walls of a floor that face the camera and hide a room from it. In a closer view than an overview, a
+ * partition behind the center stays, because it is the back wall of the room that the user is looking at.
  */
 export function getDroppedWalls(project: Project, floorId: string, pose: CameraPose): WallGeometry[] {
   if (pose.pitch < OVERHEAD_PITCH) return [];
@@ -48,6 +48,6 @@ export function getDroppedWalls(project: Project, floorId: string, pose: CameraP
     const isCameraOnLeft = toWallCoordinates(wall, cameraPoint)[1] > 0;
     const isFocusOnLeft = toWallCoordinates(wall, focusPoint)[1] > 0;
     if (!bordersRoom(isCameraOnLeft ? right : left)) return false;
-    return isFocusOnLeft !== isCameraOnLeft || !bordersRoom(isCameraOnLeft ? left : right);
+    return pose.isOverview || isFocusOnLeft !== isCameraOnLeft || !bordersRoom(isCameraOnLeft ? left : right);
   });
 }

@@ -1,6 +1,7 @@
+import { type Point3, sumBy } from '@atrio/engine';
 import {
   BufferAttribute,
-  type BufferGeometry,
+  BufferGeometry,
   Color,
   DoubleSide,
   Group,
@@ -11,8 +12,11 @@ import {
   ReplaceStencilOp,
   ShaderMaterial,
   Uniform,
+  Vector3,
 } from 'three';
 
+import { toEnginePoint } from '../coordinates';
+import { setGeometryBounds } from '../meshes/geometryBounds';
 import type { MeshPart } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { findPlacements } from '../objects/placementLookup';
@@ -58,6 +62,7 @@ function createPassMaterial({ color, width, opacity }: (typeof PASSES)[number]):
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
     side: DoubleSide,
+    forceSinglePass: true,
     transparent: true,
     depthTest: false,
     depthWrite: false,
@@ -68,70 +73,90 @@ function createPassMaterial({ color, width, opacity }: (typeof PASSES)[number]):
   });
 }
 
-function createSilhouette(
-  positions: BufferGeometry['attributes'][string],
-  index: BufferAttribute | null,
-): BufferGeometry {
-  const geometry = new InstancedBufferGeometry().setAttribute('position', positions).setIndex(index);
-  geometry.instanceCount = DIRECTION_COUNT;
-  return geometry;
+interface ElementShape {
+  geometries: BufferGeometry[];
+  pose: Matrix4;
+}
+
+function getElementShape(parts: MeshPart[], elementId: string): ElementShape {
+  const placements = findPlacements(parts, elementId).map(
+    ({ geometry, index }) => geometry.placements[index],
+  );
+  if (placements.length > 0) {
+    const geometries = placements.map(({ primitive, scale }) =>
+      new BufferGeometry()
+        .setAttribute(
+          'position',
+          new BufferAttribute(decodePositions(primitive, new Matrix4().scale(scale)), 3),
+        )
+        .setIndex(new BufferAttribute(primitive.indices, 1)),
+    );
+    return { geometries, pose: placements[0].pose };
+  }
+  const ranges = parts.flatMap((part) =>
+    part.solidRanges.filter(({ solid }) => solid.elementId === elementId),
+  );
+  const meshes = buildSolidMeshes([...new Set(ranges.map(({ solid }) => solid))]);
+  return { geometries: meshes.map(({ geometry }) => geometry), pose: new Matrix4() };
+}
+
+/** Joins the positions and triangles of `geometries`. The `mergeGeometries` of three is slow without a JIT. */
+function createSilhouette(geometries: BufferGeometry[]): BufferGeometry {
+  const positions = new Float32Array(sumBy(geometries, ({ attributes }) => attributes.position.array.length));
+  const indices = new Uint32Array(sumBy(geometries, ({ index }) => index?.count ?? 0));
+  let vertexCount = 0;
+  let indexCount = 0;
+  for (const { attributes, index } of geometries) {
+    positions.set(attributes.position.array, 3 * vertexCount);
+    const source = index?.array ?? [];
+    for (let offset = 0; offset < source.length; offset++)
+      indices[indexCount++] = vertexCount + source[offset];
+    vertexCount += attributes.position.count;
+  }
+  const silhouette = new InstancedBufferGeometry().setAttribute(
+    'position',
+    new BufferAttribute(positions, 3),
+  );
+  silhouette.instanceCount = DIRECTION_COUNT;
+  return setGeometryBounds(silhouette.setIndex(new BufferAttribute(indices, 1)));
 }
 
 /** Draws a line around the silhouette of one element, also where something covers it. The element keeps its colors. */
 export class SelectionOutline {
-  readonly root = new Group();
-  private readonly materials = PASSES.map(createPassMaterial);
-  private geometries: BufferGeometry[] = [];
+  private readonly meshes = PASSES.map((pass, index) => {
+    const properties = { renderOrder: FIRST_RENDER_ORDER + index, frustumCulled: false };
+    return Object.assign(new Mesh(new BufferGeometry(), createPassMaterial(pass)), properties);
+  });
+  readonly root = Object.assign(new Group().add(...this.meshes), { visible: false, matrixAutoUpdate: false });
   private parts: MeshPart[] = [];
   private elementId: string | null = null;
-
-  constructor() {
-    this.root.matrixAutoUpdate = false;
-  }
+  private center: Point3 | null = null;
 
   setElement(parts: MeshPart[], elementId: string | null): void {
     if (parts === this.parts && elementId === this.elementId) return;
     this.parts = parts;
     this.elementId = elementId;
-    this.root.clear();
-    for (const geometry of this.geometries) geometry.dispose();
-    this.geometries = elementId === null ? [] : this.createSilhouettes(parts, elementId);
-    for (const geometry of this.geometries) {
-      this.materials.forEach((material, passIndex) => {
-        const properties = { renderOrder: FIRST_RENDER_ORDER + passIndex, frustumCulled: false };
-        this.root.add(Object.assign(new Mesh(geometry, material), properties));
-      });
-    }
+    const shape = elementId === null ? null : getElementShape(parts, elementId);
+    this.root.visible = Boolean(shape?.geometries.length);
+    if (!shape) return;
+
+    const silhouette = createSilhouette(shape.geometries);
+    this.meshes[0].geometry.dispose();
+    for (const mesh of this.meshes) mesh.geometry = silhouette;
+    this.setPose(shape.pose);
+    this.center =
+      silhouette.boundingBox &&
+      toEnginePoint(silhouette.boundingBox.getCenter(new Vector3()).applyMatrix4(shape.pose));
+  }
+
+  /** Returns the center of the element at its stored pose, or null without an element. */
+  getCenter(): Point3 | null {
+    return this.root.visible ? this.center : null;
   }
 
   /** Moves the outline of an object. */
   setPose(pose: Matrix4): void {
     this.root.matrix.copy(pose);
     this.root.matrixWorldNeedsUpdate = true;
-  }
-
-  dispose(): void {
-    for (const resource of [...this.geometries, ...this.materials]) resource.dispose();
-  }
-
-  private createSilhouettes(parts: MeshPart[], elementId: string): BufferGeometry[] {
-    const placements = findPlacements(parts, elementId).map(
-      ({ geometry, index }) => geometry.placements[index],
-    );
-    this.setPose(placements[0]?.pose ?? new Matrix4());
-    if (placements.length > 0) {
-      return placements.map(({ primitive, scale }) =>
-        createSilhouette(
-          new BufferAttribute(decodePositions(primitive, new Matrix4().scale(scale)), 3),
-          new BufferAttribute(new Uint32Array(primitive.indices), 1),
-        ),
-      );
-    }
-    const ranges = parts.flatMap((part) =>
-      part.solidRanges.filter(({ solid }) => solid.elementId === elementId),
-    );
-    return buildSolidMeshes([...new Set(ranges.map(({ solid }) => solid))]).map(({ geometry }) =>
-      createSilhouette(geometry.attributes.position, geometry.index),
-    );
   }
 }

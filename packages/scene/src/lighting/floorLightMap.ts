@@ -48,7 +48,7 @@ const CONTACT_SHADOW = { channel: CONTACT_SHADOW_CHANNEL, blurRadius: 0.28, stre
 const MAX_SHADING_BASE_HEIGHT = 0.4;
 const MIN_SHADING_OBJECT_HEIGHT = 0.15;
 
-/** The light of empty rooms. Its cells know their room, so that light stops at walls. */
+/** The light of rooms without windows or objects. Its cells know their room, so that light stops at walls. */
 class RoomGrid {
   readonly grid: PlanGrid;
   /** The 1-based index of each cell's room, or 0 outside all rooms, by the cell's offset. */
@@ -56,7 +56,6 @@ class RoomGrid {
 
   constructor(
     private readonly rooms: Region[],
-    windowLights: WindowLight[],
     openRooms: Region[],
   ) {
     const bounds = expandBounds(getBounds(rooms.flatMap((room) => room.polygon)), WALL_OVERLAP);
@@ -65,16 +64,21 @@ class RoomGrid {
     rooms.forEach((room, index) => this.paintInterior(room, index + 1));
     rooms.forEach((room, index) => this.paintEdges(room, index + 1));
     openRooms.forEach((room) => this.markOpenToBelow(room));
+    for (const position of rooms.flatMap((room) => getCeilingLightPositions(room, this.grid.cellSize))) {
+      this.addLight(this.grid, LAMP_CHANNEL, position, CEILING_LIGHT);
+    }
+  }
+
+  createDaylightGrid(windowLights: WindowLight[]): PlanGrid {
+    const grid = this.grid.clone();
     for (const { position, area } of windowLights) {
       const strength = Math.min(area * WINDOW_LIGHT.strengthPerArea, WINDOW_LIGHT.maxStrength);
-      this.addLight(this.grid, DAYLIGHT_CHANNEL, toPlanPoint(position), {
+      this.addLight(grid, DAYLIGHT_CHANNEL, toPlanPoint(position), {
         radius: WINDOW_LIGHT.radius,
         strength,
       });
     }
-    for (const position of rooms.flatMap((room) => getCeilingLightPositions(room, this.grid.cellSize))) {
-      this.addLight(this.grid, LAMP_CHANNEL, position, CEILING_LIGHT);
-    }
+    return grid;
   }
 
   /** Adds a light with radial falloff to the room that contains `position`, in this grid or a clone of it. */
@@ -164,11 +168,11 @@ export function createFloorLightMap(
   if (rooms.length === 0) return createEmptyPlanMap(floor.elevation);
   const floorLights = getFloorEntities(windowLights, floor.id);
   const openRooms = indoorRooms.filter((room) => room.isOpenToBelow);
-  const roomInputs = [rooms.map(getRegionRings), openRooms.map(getRegionRings), floorLights];
-  const roomGrid = cache.getValue(
-    `roomLight/${floor.id}`,
-    roomInputs,
-    () => new RoomGrid(rooms, floorLights, openRooms),
+  const roomRings = [rooms.map(getRegionRings), openRooms.map(getRegionRings)];
+  const roomGrid = cache.getValue(`roomLight/${floor.id}`, roomRings, () => new RoomGrid(rooms, openRooms));
+  const roomInputs = [roomRings, floorLights];
+  const daylightGrid = cache.getValue(`daylight/${floor.id}`, roomInputs, () =>
+    roomGrid.createDaylightGrid(floorLights),
   );
   const objects = getFloorEntities(project.objects, floor.id);
   const kitchenLayouts = getFloorKitchenLayouts(project, floor.id);
@@ -179,7 +183,7 @@ export function createFloorLightMap(
     `floorLight/${floor.id}`,
     [roomInputs, objects, kitchenLayouts, minElevation, maxElevation],
     () => {
-      const grid = roomGrid.grid.clone();
+      const grid = daylightGrid.clone();
       for (const position of getLampPositions(project, objects)) {
         roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
       }

@@ -9,6 +9,7 @@ import {
   getPolygonEdges,
   getRegionRings,
   getRoomCeilings,
+  getSlabRegions,
   getTerrainHeight,
   type PlacedObject,
   isUpwardFace,
@@ -16,10 +17,9 @@ import {
   type Point3,
   type Project,
   projectFace,
-  type Solid,
   toPlanPoint,
 } from '@atrio/engine';
-import type { Box3 } from 'three';
+import { Box3 } from 'three';
 
 import { BuildCache } from '../buildCache';
 import { toEnginePoint } from '../coordinates';
@@ -38,7 +38,9 @@ const LAMP_ELEVATION_CHANNEL = 3;
 
 const MIN_CELL_SIZE = 0.2;
 const MAX_CELLS_PER_SIDE = 320;
-const MARGIN = 5;
+const MARGIN = 6;
+/** The map grows in steps of this many meters, so that most edits leave its bounds unchanged. */
+const BOUNDS_STEP = 2;
 const WALL_OCCLUSION_DISTANCE = 1.3;
 /** Objects and windows higher than this above the terrain neither shade nor light it. */
 const MAX_GROUND_CLEARANCE = 1.5;
@@ -96,40 +98,48 @@ class SiteGrid {
   }
 }
 
-function getCoverSolids(project: Project): Solid[] {
-  return project.floors.flatMap((floor) =>
-    getFloorSolids(project, floor.id).filter(({ layer }) => layer === 'roofs' || layer === 'slabs'),
-  );
+interface SiteLayer {
+  /** Everything that `paintLayer` reads. */
+  inputs: unknown;
+  paintLayer: (site: SiteGrid) => void;
 }
 
-/** Paints what the building contributes, which most edits leave unchanged. */
-function getBuildingGrid(
-  project: Project,
-  { bounds, windowLights }: SiteContents,
-  cache: BuildCache,
-): SiteGrid {
-  const coverSolids = getCoverSolids(project);
-  const ceilings = project.floors
-    .flatMap((floor) => getRoomCeilings(project, floor))
-    .map(({ room: { polygon, holes }, elevation }) => ({ region: { polygon, holes }, elevation }));
+function getCoverLayer(project: Project): SiteLayer {
+  const roofSolids = project.floors.flatMap((floor) =>
+    getFloorSolids(project, floor.id).filter(({ layer }) => layer === 'roofs'),
+  );
+  const levelCovers = project.floors.flatMap((floor) => [
+    ...getSlabRegions(project, floor.id).map((region) => ({ region, elevation: floor.elevation })),
+    ...getRoomCeilings(project, floor).map(({ room, elevation }) => ({ region: room, elevation })),
+  ]);
+  return {
+    inputs: [roofSolids, levelCovers.map(({ region, elevation }) => [getRegionRings(region), elevation])],
+    paintLayer(site) {
+      for (const { faces } of roofSolids)
+        faces.filter(isUpwardFace).forEach((face) => site.addCover(projectFace(face)));
+      for (const { region, elevation } of levelCovers)
+        site.addCover({ region, getElevation: () => elevation });
+    },
+  };
+}
+
+/** The shade at the foot of the outer walls, and the light from their windows. */
+function getFacadeLayer(project: Project, windowLights: WindowLight[]): SiteLayer {
   const { footprint } = getFloorGeometry(project, getGroundFloor(project).id);
   const lightPositions = windowLights
     .map(({ position }) => position)
     .filter((position) => isNearGround(project, position));
-
-  return cache.getValue('siteBuilding', [bounds, coverSolids, ceilings, footprint, lightPositions], () => {
-    const site = new SiteGrid(bounds);
-    for (const { faces } of coverSolids)
-      faces.filter(isUpwardFace).forEach((face) => site.addCover(projectFace(face)));
-    for (const { region, elevation } of ceilings) site.addCover({ region, getElevation: () => elevation });
-    for (const edge of footprint.flatMap(getRegionRings).flatMap(getPolygonEdges)) {
-      visitSegment(site.grid, edge, WALL_OCCLUSION_DISTANCE, (offset, distance) =>
-        site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, (1 - distance / WALL_OCCLUSION_DISTANCE) ** 2),
-      );
-    }
-    for (const position of lightPositions) site.addLight(position, WINDOW_LIGHT);
-    return site;
-  });
+  return {
+    inputs: [footprint, lightPositions],
+    paintLayer(site) {
+      for (const edge of footprint.flatMap(getRegionRings).flatMap(getPolygonEdges)) {
+        visitSegment(site.grid, edge, WALL_OCCLUSION_DISTANCE, (offset, distance) =>
+          site.raiseValue(offset + GROUND_OCCLUSION_CHANNEL, (1 - distance / WALL_OCCLUSION_DISTANCE) ** 2),
+        );
+      }
+      for (const position of lightPositions) site.addLight(position, WINDOW_LIGHT);
+    },
+  };
 }
 
 function isNearGround(project: Project, position: Point3): boolean {
@@ -151,6 +161,13 @@ function paintObjectShadows(site: SiteGrid, project: Project, outdoorObjects: Pl
   }
 }
 
+function roundBounds({ min, max }: Box3): Box3 {
+  return new Box3(
+    min.clone().divideScalar(BOUNDS_STEP).round().multiplyScalar(BOUNDS_STEP).setY(min.y),
+    max.clone().divideScalar(BOUNDS_STEP).round().multiplyScalar(BOUNDS_STEP).setY(max.y),
+  );
+}
+
 interface SiteContents {
   /** Bounds of everything but the terrain. */
   bounds: Box3;
@@ -159,18 +176,31 @@ interface SiteContents {
 }
 
 /** Bakes what outdoor shading needs: shelter from rain and snow, ground occlusion and lamp light. */
-export function createSiteMap(project: Project, contents: SiteContents, cache = new BuildCache()): PlanMap {
-  const { bounds, outdoorObjects } = contents;
-  const building = getBuildingGrid(project, contents, cache);
-  return cache.getValue(
-    'site',
-    [building.revision, outdoorObjects, project.floors, project.terrainFeatures],
-    () => {
-      const site = new SiteGrid(bounds);
-      site.grid.values.set(building.grid.values);
+export function createSiteMap(
+  project: Project,
+  { bounds, outdoorObjects, windowLights }: SiteContents,
+  cache = new BuildCache(),
+): PlanMap {
+  const objectLayer: SiteLayer = {
+    inputs: [outdoorObjects, project.floors, project.terrainFeatures],
+    paintLayer(site) {
       paintObjectShadows(site, project, outdoorObjects);
       for (const position of getLampPositions(project, outdoorObjects)) site.addLight(position, LAMP_LIGHT);
-      return site.grid.createMap(bounds.min.y, bounds.max.y);
     },
-  );
+  };
+  const layers = [getFacadeLayer(project, windowLights), getCoverLayer(project), objectLayer];
+  const siteBounds = roundBounds(bounds);
+
+  // Each layer is painted over a copy of the one before, so an edit repaints only from the first layer that it changes.
+  let site = cache.getValue('site/empty', siteBounds, () => new SiteGrid(siteBounds));
+  for (const [index, { inputs, paintLayer }] of layers.entries()) {
+    const lowerSite = site;
+    site = cache.getValue(`site/${index}`, [lowerSite.revision, inputs], () => {
+      const copy = new SiteGrid(siteBounds);
+      copy.grid.values.set(lowerSite.grid.values);
+      paintLayer(copy);
+      return copy;
+    });
+  }
+  return cache.getValue('site/map', site.revision, () => site.grid.createMap(bounds.min.y, bounds.max.y));
 }

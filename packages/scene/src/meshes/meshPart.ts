@@ -1,4 +1,5 @@
 import type { ModelMaterialName } from '@atrio/catalog';
+import type { Solid } from '@atrio/engine';
 import type { BufferGeometry } from 'three';
 
 import type { SolidRange } from './solidMeshBuilder';
@@ -35,4 +36,8 @@ export interface MeshPart {
 
 export function getSurfaceKey(surface: Surface): string {
   return `${surface.type}/${surface.id}`;
+}
+
+export function findVertexSolid({ solidRanges }: MeshPart, vertexIndex: number): Solid | undefined {
+  return solidRanges.find(({ start, end }) => vertexIndex >= start && vertexIndex < end)?.solid;
 }

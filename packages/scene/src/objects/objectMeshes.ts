@@ -110,8 +110,13 @@ export async function buildObjectParts(
   completeStep: CompleteStep,
   cache = new BuildCache(),
 ): Promise<MeshPart[]> {
+  const structureRevision = cache.getStructureRevision(project);
   const copyGroups = groupItems(
-    objects.map((object) => getObjectState(project, object)),
+    objects.map((object) =>
+      cache.getValue(`object/${object.id}`, [object, structureRevision], () =>
+        getObjectState(project, object),
+      ),
+    ),
     ({ object: { catalogId, floorId, materialId, isMirrored }, role }) =>
       JSON.stringify([catalogId, floorId, materialId, isMirrored, role]),
   );

@@ -1,4 +1,11 @@
-import { findEntity, getTerrainBounds, type PlacedObject, type Point3, type Project } from '@atrio/engine';
+import {
+  findEntity,
+  getTerrainBounds,
+  type PlacedObject,
+  type Point,
+  type Point3,
+  type Project,
+} from '@atrio/engine';
 import {
   type Box3,
   LinearSRGBColorSpace,
@@ -12,7 +19,6 @@ import {
 
 import type { AssetCache } from '../assets/assetCache';
 import { BACKDROP_COLORS, createShadowPlane, fitShadowPlane } from '../display/backdrop';
-import { applyCameraPose, type CameraPose } from '../display/cameraPose';
 import { Cutaway } from '../display/cutaway';
 import {
   DEFAULT_DISPLAY_OPTIONS,
@@ -21,8 +27,10 @@ import {
   getVisibleParts,
 } from '../display/displayOptions';
 import { DoorAnimator } from '../display/doorAnimator';
+import { applyFrameView, type FrameView } from '../display/frameView';
 import { disposeMeshes, type PartMesh } from '../display/partMesh';
 import { SelectionOutline } from '../display/selectionOutline';
+import { projectPoint } from '../display/viewProjection';
 import { applyEnvironment } from '../environment/applyEnvironment';
 import { createDistantTrees } from '../environment/distantTrees';
 import { DEFAULT_ENVIRONMENT, type Environment } from '../environment/environment';
@@ -47,20 +55,6 @@ export const RENDERER_PARAMETERS = { antialias: true, stencil: true, alpha: fals
 const INDOOR_SUN_RATIOS = { interior: 1.5, exterior: 0.42 };
 /** The fog starts this many scene diagonals behind the scene's nearest point. */
 const FOG_START_RATIO = 0.8;
-
-export interface FrameView {
-  pose: CameraPose;
-  /** Width of the view divided by its height. */
-  aspect: number;
-  /** Seconds, for precipitation and water. */
-  time?: number;
-  /** Moves the image up by this fraction of the view's height, to keep it clear of a sheet. */
-  verticalShift?: number;
-  /** Moves the image left by this fraction of the view's width, to keep it clear of a side panel. */
-  horizontalShift?: number;
-  /** Scales the image about its center. */
-  zoom?: number;
-}
 
 /** A project as three.js objects, with its sky, sun and weather. */
 export class ProjectScene {
@@ -201,11 +195,18 @@ export class ProjectScene {
     return this.doorAnimator?.advanceDoors(cameraPosition, seconds) ?? false;
   }
 
-  updateCamera({ pose, aspect, horizontalShift = 0, verticalShift = 0, zoom = 1 }: FrameView): void {
-    this.camera.zoom = zoom;
-    this.camera.setViewOffset(aspect, 1, horizontalShift * aspect, verticalShift, aspect, 1);
-    applyCameraPose(this.camera, pose, aspect);
-    if (this.cutaway.followCamera(pose)) this.invalidateShadows();
+  updateCamera(view: FrameView): void {
+    applyFrameView(this.camera, view);
+    if (this.cutaway.followCamera(view.pose)) this.invalidateShadows();
+  }
+
+  /** Returns the view point that the stored position of the selected element has in `view`. */
+  projectSelection(view: FrameView): Point | null {
+    const center = this.outline.getCenter();
+    if (!center) return null;
+    const camera = new PerspectiveCamera();
+    applyFrameView(camera, view);
+    return projectPoint(camera, center);
   }
 
   /**
@@ -235,7 +236,6 @@ export class ProjectScene {
     disposeMeshes(this.root);
     this.sunLight.dispose();
     this.meshes.dispose();
-    this.outline.dispose();
     this.uniforms.noiseMap.value.dispose();
   }
 

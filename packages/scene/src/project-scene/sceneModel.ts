@@ -59,7 +59,9 @@ async function buildBuildingParts(
   const floorCount = project.floors.length;
   for (const [index, floor] of project.floors.entries()) {
     const completeFloorStep = createSubtask(completeStep, index / floorCount, (index + 1) / floorCount);
-    const ceilings = createCeilingSolids(project, floor);
+    const ceilings = cache.getValue(`ceilingSolids/${floor.id}`, cache.getStructureRevision(project), () =>
+      createCeilingSolids(project, floor),
+    );
     parts.push(
       ...(await buildFloorParts(project, floor.id, completeFloorStep, cache)),
       ...cache.getValue(`ceilings/${floor.id}`, ceilings, () =>
@@ -100,9 +102,11 @@ export async function buildSceneModel(
     assets,
     createSubtask(completeStep, 0, STAGE_ENDS.models),
   );
-  await completeTask(
-    prepareFloorSolids(project),
-    createSubtask(completeStep, STAGE_ENDS.models, STAGE_ENDS.solids),
+  await cache.getValue('preparation', cache.getStructureRevision(project), () =>
+    completeTask(
+      prepareFloorSolids(project),
+      createSubtask(completeStep, STAGE_ENDS.models, STAGE_ENDS.solids),
+    ),
   );
   const buildingParts = await buildBuildingParts(
     project,

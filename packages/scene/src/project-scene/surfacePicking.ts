@@ -1,17 +1,15 @@
 import {
   findEntity,
   findRoomAt,
-  type Point,
   type Project,
   toPlanPoint,
   toWallCoordinates,
   type WallSide,
 } from '@atrio/engine';
-import { type Intersection, Raycaster, Vector2 } from 'three';
+import type { Intersection } from 'three';
 
 import { toEnginePoint } from '../coordinates';
-import type { MeshPart } from '../meshes/meshPart';
-import type { ProjectScene } from './projectScene';
+import { findVertexSolid, type MeshPart } from '../meshes/meshPart';
 
 /** A surface whose material the user can change. */
 export type EditableSurface =
@@ -21,12 +19,12 @@ export type EditableSurface =
 
 const MIN_FLOOR_NORMAL_Y = 0.9;
 
-function getEditableSurface(
+export function getEditableSurface(
   project: Project,
   part: MeshPart,
   { face, point }: Intersection,
 ): EditableSurface | null {
-  const solid = face && part.solidRanges.find(({ start, end }) => face.a >= start && face.a < end)?.solid;
+  const solid = face && findVertexSolid(part, face.a);
   if (!solid || part.floorId === null) return null;
   const planPoint = toPlanPoint(toEnginePoint(point));
   if (findEntity(project, 'roofs', solid.elementId)) return { kind: 'roof', id: solid.elementId };
@@ -40,25 +38,4 @@ function getEditableSurface(
   const isFloor = (solid.layer === 'rooms' || solid.layer === 'slabs') && face.normal.y > MIN_FLOOR_NORMAL_Y;
   const room = findRoomAt(project, part.floorId, planPoint);
   return isFloor && room ? { kind: 'room', id: room.id } : null;
-}
-
-/**
- * Returns the wall, floor or roof that the last frame showed at `viewPoint`, from `[0, 0]` at the top left
- * to `[1, 1]`. The ray passes through objects, which have too many triangles to test within a frame.
- */
-export function pickSurface(scene: ProjectScene, viewPoint: Point): EditableSurface | null {
-  const raycaster = new Raycaster();
-  raycaster.setFromCamera(new Vector2(2 * viewPoint[0] - 1, 1 - 2 * viewPoint[1]), scene.camera);
-  const [closest] = [...scene.meshesByPart]
-    .filter(([part, mesh]) => mesh.visible && part.solidRanges.length > 0)
-    .flatMap(([part, mesh]) =>
-      raycaster
-        .intersectObject(mesh)
-        .filter(
-          ({ point }) => !mesh.material.clippingPlanes?.some((plane) => plane.distanceToPoint(point) < 0),
-        )
-        .map((intersection) => ({ part, intersection })),
-    )
-    .sort((a, b) => a.intersection.distance - b.intersection.distance);
-  return closest ? getEditableSurface(scene.contents.project, closest.part, closest.intersection) : null;
 }

@@ -1,7 +1,7 @@
 import { clampValue } from '@atrio/engine';
 import { MathUtils } from 'three';
 
-import type { CameraMode } from '../cameras/cameraRig';
+import type { CameraMode } from '../cameras/viewpoint';
 import { interpolatePose, type CameraPose } from '../display/cameraPose';
 
 export const VIDEO_FRAMES_PER_SECOND = 25;

@@ -1,6 +1,7 @@
 import { WebGLRenderTarget, type WebGLRenderer } from 'three';
 
-import type { FrameView, ProjectScene } from '../project-scene/projectScene';
+import type { FrameView } from '../display/frameView';
+import type { ProjectScene } from '../project-scene/projectScene';
 
 /** In pixels. */
 export interface FrameSize {

@@ -2,7 +2,6 @@ import { CATALOG_CATEGORY_NAMES, findCatalogItem } from '@atrio/catalog';
 import {
   type CommandResult,
   findEntity,
-  getObjectName,
   isServicePoint,
   MAX_NAME_LENGTH,
   mirrorObject,
@@ -25,10 +24,12 @@ import { ObjectElevationField } from './ObjectElevationField';
 import { ObjectMaterialPicker } from './ObjectMaterialPicker';
 import { ObjectSizeFields } from './ObjectSizeFields';
 import { ReplaceObjectButton } from './ReplaceObjectButton';
+import { useObjectName } from './useObjectName';
 
 export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNode {
   const { t } = useTranslation('objects');
   const language = useLanguage();
+  const getObjectName = useObjectName();
   const applyCommand = useApplyCommand();
   const runCommand = useRunCommand();
   const object = findEntity(useProject(), 'objects', elementId);
@@ -51,7 +52,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
   return (
     <ElementSheet
       element={{ kind: 'object', id: elementId }}
-      title={item ? getObjectName(object, language) : t('properties.unknownTitle')}
+      title={getObjectName(object)}
       subtitle={item ? CATALOG_CATEGORY_NAMES[item.category][language] : object.catalogId}
       headerAction={<ReplaceObjectButton object={object} />}
       moreFields={moreFields}

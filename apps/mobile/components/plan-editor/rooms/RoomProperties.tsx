@@ -28,6 +28,7 @@ import { RotationRow } from '../properties/RotationRow';
 import { useRoomName } from '../useElementNames';
 import { RoomLengthFields } from './RoomLengthFields';
 import { RoomLevelFields } from './RoomLevelFields';
+import { RoomViewRow } from './RoomViewRow';
 import { useHeadroomSummary } from './useHeadroomSummary';
 
 export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): ReactNode {
@@ -79,6 +80,7 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
       moreFields={moreFields}
     >
       <RoomLengthFields room={room} />
+      {!room.isVoid && <RoomViewRow roomId={roomId} />}
       <DraftField
         label={t('fields.name')}
         value={room.name}

@@ -10,7 +10,7 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { createThemedStyles } from '@/lib/theme';
 import { formatDuration } from '@/lib/viewer/calendar';
 
-import { useFloatingStyles } from '../controls/useFloatingStyles';
+import { useFloatingStyles } from '../useFloatingStyles';
 
 const TIMER_INTERVAL_MS = 200;
 

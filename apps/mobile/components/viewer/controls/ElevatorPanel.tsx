@@ -9,7 +9,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useProject } from '@/lib/hooks';
 
 import { useViewer, useViewerState } from '../viewerContext';
-import { useFloatingStyles } from './useFloatingStyles';
+import { useFloatingStyles } from '../useFloatingStyles';
 
 /** The half row indicates that the list scrolls. */
 const MAX_VISIBLE_FLOOR_COUNT = 4.5;

@@ -10,7 +10,7 @@ import { radius } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 import { useViewer } from '../viewerContext';
-import { useFloatingStyles } from './useFloatingStyles';
+import { useFloatingStyles } from '../useFloatingStyles';
 
 const BASE_SIZE = 124;
 const KNOB_SIZE = 54;

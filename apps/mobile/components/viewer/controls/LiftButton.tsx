@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui';
 import { radius } from '@/constants/theme';
 
 import { useViewer } from '../viewerContext';
-import { useFloatingStyles } from './useFloatingStyles';
+import { useFloatingStyles } from '../useFloatingStyles';
 
 const BUTTON_SIZE = 54;
 const DIRECTIONS = {

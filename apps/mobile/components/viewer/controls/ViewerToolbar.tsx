@@ -8,7 +8,7 @@ import { useProject } from '@/lib/hooks';
 import { createSection } from '@/lib/viewer/sectionSettings';
 
 import { useViewer, useViewerState } from '../viewerContext';
-import { useFloatingStyles } from './useFloatingStyles';
+import { useFloatingStyles } from '../useFloatingStyles';
 
 interface ViewerToolbarProps {
   isVertical: boolean;

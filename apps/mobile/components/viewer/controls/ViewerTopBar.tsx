@@ -9,7 +9,7 @@ import { useProjectStore } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
 
 import { useViewerState } from '../viewerContext';
-import { useFloatingStyles } from './useFloatingStyles';
+import { useFloatingStyles } from '../useFloatingStyles';
 
 const MAX_MODE_SWITCH_WIDTH = 224;
 

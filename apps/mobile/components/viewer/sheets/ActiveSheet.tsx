@@ -1,11 +1,14 @@
 import type { ProjectScene } from '@atrio/scene';
 import type { ReactNode } from 'react';
 
+import { AddObjectSheet } from '../editing/AddObjectSheet';
 import { useViewerState } from '../viewerContext';
+import { ViewsSheet } from '../views/ViewsSheet';
 import { DateSheet } from './DateSheet';
 import { EnvironmentSheet } from './EnvironmentSheet';
 import { LocationSheet } from './LocationSheet';
 import { SectionSheet } from './SectionSheet';
+import { SelectionSheet } from './SelectionSheet';
 import { SurfaceSheet } from './SurfaceSheet';
 
 export function ActiveSheet({ scene }: { scene: ProjectScene }): ReactNode {
@@ -24,6 +27,14 @@ export function ActiveSheet({ scene }: { scene: ProjectScene }): ReactNode {
       return <LocationSheet onClose={openEnvironment} />;
     case 'material':
       return <SurfaceSheet surface={sheet.surface} />;
+    case 'views':
+      return <ViewsSheet />;
+    case 'catalog':
+      return <AddObjectSheet />;
+    case 'properties':
+    case 'objectMaterial':
+    case 'replacement':
+      return <SelectionSheet type={sheet.type} />;
     default:
       return null;
   }

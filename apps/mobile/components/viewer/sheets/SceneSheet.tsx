@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 
 import { Sheet, SheetHostContext } from '@/components/ui';
 
@@ -8,13 +8,22 @@ const MAX_HEIGHT_RATIO = 0.58;
 
 type SceneSheetProps = Omit<ComponentProps<typeof Sheet>, 'onClose'> & { onClose?: () => void };
 
-/** A sheet that leaves the scene usable, with the building visible above or beside it. */
-export function SceneSheet(props: SceneSheetProps): ReactNode {
+/** Keeps the building visible above or beside the non-modal sheet among `children`. */
+export function SceneSheetHost({ children }: PropsWithChildren): ReactNode {
   const { store } = useViewer();
-  const closeSheet = useViewerState((state) => state.closeSheet);
   return (
     <SheetHostContext value={{ onInsetsChange: (sheetInsets) => store.setState({ sheetInsets }) }}>
-      <Sheet isModal={false} maxHeightRatio={MAX_HEIGHT_RATIO} onClose={closeSheet} {...props} />
+      {children}
     </SheetHostContext>
+  );
+}
+
+/** A sheet that leaves the scene usable. */
+export function SceneSheet(props: SceneSheetProps): ReactNode {
+  const closeSheet = useViewerState((state) => state.closeSheet);
+  return (
+    <SceneSheetHost>
+      <Sheet isModal={false} maxHeightRatio={MAX_HEIGHT_RATIO} onClose={closeSheet} {...props} />
+    </SceneSheetHost>
   );
 }

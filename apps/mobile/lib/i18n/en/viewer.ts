@@ -2,7 +2,7 @@ export default {
   title: '3D view',
   modes: { label: 'Camera mode', orbit: 'Orbit', fly: 'Fly', walk: 'Walk' },
   hints: {
-    orbit: 'Drag to turn. Tap a surface to change its material.',
+    orbit: 'Drag to turn. Tap anything to change it.',
     fly: 'Move with the joystick. Drag to look around.',
     walk: 'Walk with the joystick. Drag to look around.',
   },

@@ -14,6 +14,7 @@ import plot from './plot';
 import picturePlan from './picturePlan';
 import projects from './projects';
 import review from './review';
+import sceneEditing from './sceneEditing';
 import settings from './settings';
 import site from './site';
 import structures from './structures';
@@ -39,6 +40,7 @@ export default {
   picturePlan,
   projects,
   review,
+  sceneEditing,
   settings,
   site,
   structures,

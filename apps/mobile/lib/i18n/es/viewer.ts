@@ -4,7 +4,7 @@ export default {
   title: 'Vista 3D',
   modes: { label: 'Modo de cámara', orbit: 'Órbita', fly: 'Vuelo', walk: 'Paseo' },
   hints: {
-    orbit: 'Arrastra para girar. Toca una superficie para cambiar su material.',
+    orbit: 'Arrastra para girar. Toca lo que quieras cambiar.',
     fly: 'Muévete con el joystick. Arrastra para mirar.',
     walk: 'Camina con el joystick. Arrastra para mirar.',
   },
