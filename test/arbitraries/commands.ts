@@ -40,10 +40,15 @@ export const COMMANDS: CommandDefinitions = {
 
 export type CommandStep = [commandName: string, input: CommandInput];
 
-export const commandSequence: fc.Arbitrary<CommandStep[]> = fc.array(
-  fc.tuple(fc.noBias(fc.constantFrom(...Object.keys(COMMANDS))), commandInput),
-  { maxLength: 40, size: 'max' },
+export const commandStep: fc.Arbitrary<CommandStep> = fc.tuple(
+  fc.noBias(fc.constantFrom(...Object.keys(COMMANDS))),
+  commandInput,
 );
+
+export const commandSequence: fc.Arbitrary<CommandStep[]> = fc.array(commandStep, {
+  maxLength: 40,
+  size: 'max',
+});
 
 /** `origin` is added to the positions of the step. */
 export function createCommand([commandName, input]: CommandStep, origin: Point = [0, 0]): Command {

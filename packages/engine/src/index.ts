@@ -76,7 +76,7 @@ export {
   intersectSegments,
   type Segment,
 } from './foundation/math/segment';
-export { createRotation, createTranslation } from './foundation/math/transform';
+export { createRotation, createTranslation, type PlanTransform } from './foundation/math/transform';
 export { triangulateRegion } from './foundation/math/triangulation';
 export {
   addVectors,
@@ -532,6 +532,7 @@ export {
   previewDividerMove,
 } from './commands/dividers/dividerCommands';
 export { addElevator, updateElevator, type ElevatorInput } from './commands/elevators/elevatorCommands';
+export { transformEntity } from './commands/entities/entityTransforms';
 export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
 export { addAttic, canAddAttic, convertToAttic, setKneeWallHeight } from './commands/floors/atticCommands';
 export { copyFaceToFacades, copyFaceToRoom } from './commands/finishes/copyFaceFinish';

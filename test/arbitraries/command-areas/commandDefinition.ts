@@ -8,9 +8,11 @@ const offGridCoordinate = fc.integer({ min: -2000, max: 12_000 }).map((value) =>
 const coordinate = fc.oneof({ arbitrary: gridCoordinate, weight: 3 }, offGridCoordinate);
 const point: fc.Arbitrary<Point> = fc.tuple(coordinate, coordinate);
 
-/** The random values of one command. `index` selects among the entities that exist when it runs. */
+/** The random values of one command. The indices select among the entities that exist when it runs. */
 export const commandInput = fc.record({
   index: fc.noBias(fc.nat(1000)),
+  floorIndex: fc.noBias(fc.nat(1000)),
+  kindIndex: fc.noBias(fc.nat(1000)),
   start: point,
   end: point,
   delta: point.map(([x, y]): Point => [(x - 5) / 2, (y - 5) / 2]),
@@ -35,8 +37,9 @@ export interface CommandContext extends CommandInput {
 export function createContext(project: Project, input: CommandInput): CommandContext {
   const selectItem = <Item>(items: readonly Item[]) => items[input.index % items.length];
   const selectId = (entities: { id: string }[]) => selectItem(entities)?.id ?? 'missing';
-  const floorId = selectId(project.floors);
-  const elementsByKind = engine.groupItems(engine.getFloorElements(project, floorId), ({ kind }) => kind);
+  const floorId = project.floors[input.floorIndex % project.floors.length].id;
+  const floorElements = engine.getFloorElements(project, floorId);
+  const elementGroups = [...engine.groupItems(floorElements, ({ kind }) => kind).values()];
   return {
     ...input,
     project,
@@ -44,8 +47,10 @@ export function createContext(project: Project, input: CommandInput): CommandCon
     wallId: selectId(project.walls),
     roomId: selectId(project.rooms),
     openingId: selectId(project.openings),
-    element: selectItem(selectItem([...elementsByKind.values()]) ?? [{ kind: 'wall', id: 'missing' }]),
-    elements: engine.getFloorElements(project, floorId).filter((_, index) => (index + input.index) % 3 === 0),
+    element: selectItem(
+      elementGroups[input.kindIndex % elementGroups.length] ?? [{ kind: 'wall', id: 'missing' }],
+    ),
+    elements: floorElements.filter((_, index) => (index + input.index) % 3 === 0),
     selectItem,
   };
 }
@@ -61,6 +66,10 @@ export interface CommandDefinition {
   getMovedElements?: (context: CommandContext) => ElementRef[];
   /** True if it moves walls by a typed value. Dragging a wall releases the locks that it changes. */
   keepsLockedLengths?: boolean;
+  /** True if it moves the whole house as one piece. */
+  keepsQuantities?: boolean;
+  /** Returns the length that the command locks. */
+  getTypedLength?: (context: CommandContext) => { roomId: string; edgeIndex: number; length: number };
 }
 
 export type CommandDefinitions = Record<string, CommandDefinition>;

@@ -1,6 +1,10 @@
 import * as engine from '@atrio/engine';
 
-import type { CommandDefinitions } from './commandDefinition';
+import type { CommandContext, CommandDefinitions } from './commandDefinition';
+
+function getAllElements({ project }: CommandContext): engine.ElementRef[] {
+  return project.floors.flatMap(({ id }) => engine.getFloorElements(project, id));
+}
 
 export const ELEMENT_COMMANDS: CommandDefinitions = {
   moveElement: {
@@ -24,6 +28,15 @@ export const ELEMENT_COMMANDS: CommandDefinitions = {
         elements,
         flag ? engine.createTranslation(delta) : engine.createRotation(degrees, start),
       ),
+  },
+  transformHouse: {
+    keepsQuantities: true,
+    keepsLockedLengths: true,
+    getMovedElements: getAllElements,
+    run: (context) =>
+      context.flag
+        ? engine.mirrorElements(context.project, getAllElements(context))
+        : engine.rotateElements(context.project, getAllElements(context), context.degrees),
   },
   duplicateElements: {
     addedKinds: engine.ELEMENT_KINDS,

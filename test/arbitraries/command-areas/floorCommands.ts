@@ -26,6 +26,12 @@ export const FLOOR_COMMANDS: CommandDefinitions = {
   setRoomLevel: {
     run: ({ project, roomId, length }) => engine.updateRoom(project, roomId, { level: (length - 3) / 2 }),
   },
+  setFloorElevation: {
+    run: ({ project, floorId, delta }) =>
+      engine.updateFloor(project, floorId, {
+        elevation: engine.getFloor(project, floorId).elevation + delta[0] / 2,
+      }),
+  },
   deleteFloor: {
     getDeletedElements: ({ project, floorId }) => engine.getFloorElements(project, floorId),
     run: ({ project, floorId }) => engine.deleteFloor(project, floorId),

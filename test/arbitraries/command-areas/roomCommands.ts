@@ -15,6 +15,14 @@ export const ROOM_COMMANDS: CommandDefinitions = {
   },
   addRoomTemplate: {
     addedKinds: ['opening', 'object'],
+    // It furnishes its neighbors again, around the new door, if their furniture is the unedited template's.
+    getDeletedElements: ({ project, floorId }) =>
+      engine.toElementRefs(
+        'object',
+        engine
+          .getFloorEntities(project.objects, floorId)
+          .filter(({ x, y }) => engine.findRoomAt(project, floorId, [x, y])?.templateType),
+      ),
     run: ({ project, floorId, start, flag, selectItem }) => {
       const roomType = selectItem(engine.ROOM_TYPES);
       const outline = engine.getRoomPresetOutline(
@@ -27,12 +35,23 @@ export const ROOM_COMMANDS: CommandDefinitions = {
       return engine.addRoomTemplate(project, { floorId, outline, roomType });
     },
   },
+  moveRoom: {
+    getMovedElements: ({ roomId }) => [{ kind: 'room', id: roomId }],
+    run: ({ project, roomId, delta: [x, y], flag }) =>
+      engine.moveElement(project, { kind: 'room', id: roomId }, flag ? [x, 0] : [0, y]),
+  },
+  rotateRoom: {
+    getMovedElements: ({ roomId }) => [{ kind: 'room', id: roomId }],
+    run: ({ project, roomId, degrees }) =>
+      engine.rotateElement(project, { kind: 'room', id: roomId }, degrees),
+  },
   updateRoom: {
     run: ({ project, roomId, flag }) =>
       engine.updateRoom(project, roomId, { isOutdoor: flag, wallPaintId: 'paint-sage' }),
   },
   setRoomEdgeLength: {
     keepsLockedLengths: true,
+    getTypedLength: ({ roomId, flag, length }) => ({ roomId, edgeIndex: Number(flag), length }),
     run: ({ project, roomId, flag, length }) =>
       engine.setRoomEdgeLength(project, roomId, Number(flag), length),
   },

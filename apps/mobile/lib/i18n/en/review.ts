@@ -22,6 +22,8 @@ export default {
     openings: 'Doors and windows fit their walls',
     windows: 'Living spaces have daylight',
     stairs: 'No stair is steep, low or blocked',
+    ramps: 'Ramps are clear and meet a floor at both ends',
+    elevators: 'Elevators are clear and open onto a floor',
     roofs: 'No roof leaves a room uncovered',
     objects: 'No object blocks a door or stair, or crosses a wall',
     plot: 'Buildings stay within the plot and its setbacks',
@@ -97,6 +99,28 @@ export default {
     blockedStair: { title: 'A wall crosses the stair', detail: 'Move the stair or the wall' },
     blockedStairBottom: { title: 'Stair starts against a wall', detail: 'Leave space before the first step' },
     blockedStairTop: { title: 'Stair ends against a wall', detail: 'Leave space after the last step' },
+    stairWithoutLanding: { title: 'Stair leads nowhere', detail: 'One end has no floor to step onto' },
+    blockedRamp: { title: 'A wall blocks the ramp', detail: 'Move the ramp, or add a door' },
+    insufficientRampHeadroom: {
+      title: 'Ramp has too little headroom',
+      detail: 'The lowest point has {{length}}. It needs {{minHeadroom}}',
+    },
+    rampWithoutLanding: {
+      title: 'Ramp leads nowhere',
+      detail: 'One end has no floor to step onto. Move it or change its slope',
+    },
+    blockedElevator: {
+      title: 'The elevator shaft is blocked',
+      detail: 'A wall, stair or ramp runs through it',
+    },
+    blockedElevatorDoor: {
+      title: 'A wall blocks the elevator door',
+      detail: 'Rotate the elevator or move it',
+    },
+    elevatorWithoutLanding: {
+      title: 'Elevator stops where there is no floor',
+      detail: 'Move it, or turn off this stop',
+    },
     missingWindow: {
       title: '{{element}} has no window',
       detail: 'It has no free outside wall to put one on',
@@ -118,6 +142,10 @@ export default {
       detail: '{{area}} has no roof. Cover it, or mark the rooms as outdoor',
     },
     blockedWindow: { title: 'A wall runs into a window', detail: 'It covers part of the glass' },
+    buriedWindow: {
+      title: 'A window is below the ground',
+      detail: 'Raise it, or add an excavation in front of it',
+    },
     roofAcrossWindow: {
       title: 'A roof crosses a window',
       detail: 'Lower the pitch, change the roof type or move the window',
@@ -170,6 +198,23 @@ export default {
       detail: 'Move it clear of the steps and of both ends',
     },
     floatingObject: { title: '{{element}} hangs in mid-air', detail: 'Move it against a wall' },
+    objectOnRamp: {
+      title: '{{element}} blocks a ramp',
+      detail: 'Move it clear of the ramp and of both ends',
+    },
+    objectInElevator: {
+      title: '{{element}} blocks an elevator',
+      detail: 'Move it clear of the shaft and the door',
+    },
+    objectWithoutFloor: {
+      title: '{{element}} has no floor under it',
+      detail: 'Move it into a room, or close the walls around it',
+    },
+    objectWithoutCeiling: {
+      title: '{{element}} has no ceiling to hang from',
+      detail: 'Move it indoors or under a roof',
+    },
+    buriedObject: { title: '{{element}} is below the ground', detail: 'Move it into a room, or raise it' },
     overlappingObjects: {
       title: '{{element}} is inside another object',
       detail: 'Move it clear of {{relatedElement}}',

@@ -24,6 +24,8 @@ export default {
     openings: 'Huecos que caben en sus muros',
     windows: 'Estancias habitables con luz natural',
     stairs: 'Escaleras cómodas y despejadas',
+    ramps: 'Rampas despejadas y con suelo en ambos extremos',
+    elevators: 'Ascensores despejados y con suelo en cada parada',
     roofs: 'Ninguna cubierta incompleta',
     objects: 'Puertas, escaleras y muros libres de objetos',
     plot: 'La edificación respeta los linderos y los retranqueos',
@@ -105,6 +107,31 @@ export default {
       title: 'La escalera acaba contra un muro',
       detail: 'Deja espacio tras el último peldaño',
     },
+    stairWithoutLanding: {
+      title: 'La escalera no lleva a ninguna parte',
+      detail: 'En uno de sus extremos no hay suelo',
+    },
+    blockedRamp: { title: 'Un muro corta la rampa', detail: 'Mueve la rampa o añade una puerta' },
+    insufficientRampHeadroom: {
+      title: 'Rampa con poca altura libre',
+      detail: 'En el punto más bajo hay {{length}}. Necesita {{minHeadroom}}',
+    },
+    rampWithoutLanding: {
+      title: 'La rampa no lleva a ninguna parte',
+      detail: 'En uno de sus extremos no hay suelo. Muévela o cambia su pendiente',
+    },
+    blockedElevator: {
+      title: 'El hueco del ascensor no está libre',
+      detail: 'Lo atraviesa un muro, una escalera o una rampa',
+    },
+    blockedElevatorDoor: {
+      title: 'Un muro tapa la puerta del ascensor',
+      detail: 'Gira el ascensor o muévelo',
+    },
+    elevatorWithoutLanding: {
+      title: 'El ascensor para donde no hay suelo',
+      detail: 'Muévelo o quita esta parada',
+    },
     missingWindow: {
       title: '{{element}} sin ventana',
       detail: 'No tiene un muro exterior libre donde abrirla',
@@ -127,6 +154,7 @@ export default {
       detail: 'Hay {{area}} sin cubierta. Cúbrelos o marca las estancias como exteriores',
     },
     blockedWindow: { title: 'Un muro corta una ventana', detail: 'Tapa parte del cristal' },
+    buriedWindow: { title: 'Una ventana queda bajo tierra', detail: 'Súbela o añade una excavación delante' },
     roofAcrossWindow: {
       title: 'Una cubierta tapa una ventana',
       detail: 'Reduce la pendiente, cambia el tipo de cubierta o mueve la ventana',
@@ -182,6 +210,23 @@ export default {
       detail: 'Deja libres los peldaños, el arranque y la llegada',
     },
     floatingObject: { title: '{{element}}: en el aire', detail: 'Arrima el objeto a un muro' },
+    objectOnRamp: {
+      title: '{{element}}: bloquea una rampa',
+      detail: 'Aparta el objeto de la rampa y de sus extremos',
+    },
+    objectInElevator: {
+      title: '{{element}}: bloquea un ascensor',
+      detail: 'Aparta el objeto del hueco y de la puerta',
+    },
+    objectWithoutFloor: {
+      title: '{{element}}: sin suelo debajo',
+      detail: 'Lleva el objeto a una estancia o cierra los muros que lo rodean',
+    },
+    objectWithoutCeiling: {
+      title: '{{element}}: sin techo del que colgar',
+      detail: 'Lleva el objeto al interior o bajo una cubierta',
+    },
+    buriedObject: { title: '{{element}}: bajo tierra', detail: 'Lleva el objeto a una estancia o súbelo' },
     overlappingObjects: {
       title: '{{element}}: dentro de otro objeto',
       detail: 'Ocupa el mismo sitio que {{relatedElement}}',

@@ -16,6 +16,7 @@ import {
   type ElementKind,
   type ElementRef,
 } from '../../model/queries/elementRef';
+import { findEntity } from '../../model/queries/entities';
 import { createIdMap } from '../../model/relations/idMap';
 import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -56,8 +57,7 @@ export function collectElementSet(project: Project, elements: readonly ElementRe
   };
 }
 
-/** Moves, rotates or mirrors `elements` as one. An element that another of them carries moves once. */
-export const transformElements = defineCommand(
+const applyTransform = defineCommand(
   (project: Project, elements: readonly ElementRef[], requestedTransform: PlanTransform) => {
     if (!elements.every((element) => findElement(project, element))) return rejectCommand('elementNotFound');
     const set = collectElementSet(project, elements);
@@ -75,6 +75,29 @@ export const transformElements = defineCommand(
     return result.ok ? acceptEdit(result.project) : result;
   },
 );
+
+/** Returns true if moving the rooms among `elements` left one of them, or another named room, without closed walls. */
+function opensRoom(project: Project, movedProject: Project, elements: readonly ElementRef[]): boolean {
+  const { rooms, walls, dividers } = resolveElementSet(project, elements);
+  return (
+    walls.length + dividers.length === 0 &&
+    project.rooms.some(
+      (room) =>
+        !findEntity(movedProject, 'rooms', room.id) &&
+        (room.name || room.templateType || rooms.includes(room)),
+    )
+  );
+}
+
+/** Moves, rotates or mirrors `elements` as one. An element that another of them carries moves once. */
+export function transformElements(
+  project: Project,
+  elements: readonly ElementRef[],
+  transform: PlanTransform,
+): CommandResult {
+  const result = applyTransform(project, elements, transform);
+  return result.ok && opensRoom(project, result.project, elements) ? rejectCommand('blockedByRooms') : result;
+}
 
 export function moveElement(project: Project, element: ElementRef, delta: Point): CommandResult {
   return transformElements(project, [element], createTranslation(delta));

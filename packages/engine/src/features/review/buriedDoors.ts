@@ -1,4 +1,5 @@
 import { getOpeningCenter } from '../../geometry/openings/openingQueries';
+import { getTerrainHeight } from '../../geometry/terrain/terrainHeight';
 import { MAX_STEP_HEIGHT } from '../../geometry/walkable-surfaces/stepHeight';
 import { WALL_SIDES, type WallSide } from '../../geometry/walls/wallAxis';
 import { findWallGeometry } from '../../geometry/walls/wallGeometry';
@@ -7,7 +8,6 @@ import { getFloor } from '../../model/queries/floorQueries';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { getGroundElevation } from './access/groundElevation';
 import { getFacePoint } from './zones';
 
 /** The distance from a wall's face at which the ground is sampled. */
@@ -31,6 +31,6 @@ export function findBuriedSide(
     const { roomId, isExterior } = getSpanAt(geometry[side], distance);
     if (roomId !== null || !isExterior) return false;
     const point = getFacePoint(geometry.wall, side, distance, GROUND_SAMPLE_DISTANCE);
-    return getGroundElevation(project, point) > maxGroundElevation;
+    return getTerrainHeight(project, point) > maxGroundElevation;
   });
 }

@@ -4,16 +4,18 @@ import { preparePlanGeometry } from '../../geometry/building/prepareGeometry';
 import { getSortedFloors } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { checkAccess } from './checks/checkAccess';
+import { checkCirculationObstacles } from './checks/checkCirculationObstacles';
+import { checkElevators } from './checks/checkElevators';
 import { checkFloatingObjects } from './checks/checkFloatingObjects';
 import { checkHeadroom } from './checks/checkHeadroom';
 import { checkObjectOverlaps } from './checks/checkObjectOverlaps';
 import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
 import { checkOpenRooms } from './checks/checkOpenRooms';
+import { checkRamps } from './checks/checkRamps';
 import { checkRoofCoverage } from './checks/checkRoofCoverage';
 import { checkRoofOutlines } from './checks/checkRoofOutlines';
 import { checkSetbacks } from './checks/checkSetbacks';
-import { checkStairObstacles } from './checks/checkStairObstacles';
 import { checkStairs } from './checks/checkStairs';
 import { checkWallGaps } from './checks/checkWallGaps';
 import { checkWallOverlaps } from './checks/checkWallOverlaps';
@@ -25,16 +27,17 @@ const FLOOR_CHECKS = [
   checkWallOverlaps,
   checkWallGaps,
   checkSetbacks,
+  checkFloatingObjects,
   checkOpenings,
   checkStairs,
+  checkRamps,
   checkWindows,
   checkWindowObstructions,
   checkRoofOutlines,
   checkRoofCoverage,
-  checkStairObstacles,
+  checkCirculationObstacles,
   checkObjects,
   checkObjectOverlaps,
-  checkFloatingObjects,
   checkHeadroom,
   checkOpenRooms,
 ];
@@ -56,7 +59,8 @@ export function* reviewProjectInSteps(project: Project): Task<ReviewIssue[]> {
   const cachedIssues = issuesByProject.get(project);
   if (cachedIssues) return cachedIssues;
   yield* preparePlanGeometry(project);
-  const accessIssuesByFloorId = groupItems(yield* checkAccess(project), (issue) => issue.floorId);
+  const accessIssues = [...(yield* checkAccess(project)), ...checkElevators(project)];
+  const accessIssuesByFloorId = groupItems(accessIssues, (issue) => issue.floorId);
   const issuesByFloor: ReviewIssue[][] = [];
   for (const { id } of getSortedFloors(project)) {
     let floorIssues = accessIssuesByFloorId.get(id) ?? [];

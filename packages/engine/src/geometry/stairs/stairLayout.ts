@@ -31,7 +31,7 @@ interface StairSteps {
 
 export const SPIRAL_COLUMN_RADIUS = 0.07;
 /** Distance of `entry` and `exit` from the stair. */
-const APPROACH_DISTANCE = 0.4;
+export const APPROACH_DISTANCE = 0.4;
 const SPIRAL_LANDING_ANGLE = 90;
 const SPIRAL_WALK_LINE_RATIO = 2 / 3;
 const MAX_SPIRAL_TREAD_ANGLE = 45;

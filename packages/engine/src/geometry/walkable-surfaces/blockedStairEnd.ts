@@ -10,7 +10,12 @@ import { getWallSegment } from '../walls/wallAxis';
 
 const MIN_WALL_CLEARANCE = 0.25;
 
-function isApproachBlocked(project: Project, floorId: string, [approachPoint, treadPoint]: Point[]): boolean {
+/** Returns true if a wall without a door leaves no room to stand at `approachPoint` and step to `treadPoint`. */
+export function isApproachBlocked(
+  project: Project,
+  floorId: string,
+  [approachPoint, treadPoint]: Point[],
+): boolean {
   return getFloorEntities(project.walls, floorId).some((wall) => {
     const [start, end] = getWallSegment(wall);
     const isObstacle =

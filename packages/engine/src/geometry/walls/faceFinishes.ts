@@ -20,6 +20,8 @@ export interface FacePart extends Interval {
 const FACE_TOLERANCE = 5 * TOLERANCE;
 /** Minimum overlap of a face and a finish, as a share of the shorter one. */
 const MIN_OVERLAP_RATIO = 0.5;
+/** At a shallow corner, a face seems to run along the next wall for up to this distance. */
+const MIN_OVERLAP = 0.02;
 
 function getFaceOffset({ wall, side }: FacePart): number {
   return (getSideSign(side) * wall.thickness) / 2;
@@ -39,8 +41,8 @@ function getFinishDistance(finish: FaceFinish, part: FacePart): number {
   );
   const length = (end - start) * getSideSign(part.side);
   const overlap = getIntervalLength(intersectIntervals(getValueRange([start, end]), part));
-  if (length <= 0 || overlap <= MIN_OVERLAP_RATIO * Math.min(length, getIntervalLength(part)))
-    return Infinity;
+  const minOverlap = Math.max(MIN_OVERLAP_RATIO * Math.min(length, getIntervalLength(part)), MIN_OVERLAP);
+  if (length <= 0 || overlap < minOverlap + TOLERANCE) return Infinity;
   return Math.max(Math.abs(startOffset - getFaceOffset(part)), Math.abs(endOffset - getFaceOffset(part)));
 }
 

@@ -5,15 +5,13 @@ import { isPointInRegion } from '../../../foundation/math/polygon';
 import { flatMapInSteps, type Task } from '../../../foundation/tasks/task';
 import { findRoomAt } from '../../../geometry/rooms/roomQueries';
 import { MAX_STEP_HEIGHT } from '../../../geometry/walkable-surfaces/stepHeight';
-import {
-  type ElementSurface,
-  getWalkableSurfaces,
-} from '../../../geometry/walkable-surfaces/walkableSurfaces';
+import type { ElementSurface } from '../../../geometry/walkable-surfaces/walkableSurfaces';
 import { findEnclosure } from '../../../geometry/walls/enclosures';
 import { getSortedFloors } from '../../../model/queries/floorQueries';
 import type { Floor } from '../../../model/schemas/floorSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Room } from '../../../model/schemas/roomSchema';
+import { getProjectSurfaces } from '../footing';
 
 /** A walkable surface with its floor and room. A person can walk between all platforms of one owner. */
 export interface Platform extends ElementSurface, Bounds {
@@ -41,7 +39,7 @@ function createPlatform(project: Project, surface: ElementSurface): Platform {
 }
 
 export function* createPlatforms(project: Project): Task<Platform[]> {
-  return yield* flatMapInSteps(splitIntoBatches(getWalkableSurfaces(project), SURFACES_PER_STEP), (batch) =>
+  return yield* flatMapInSteps(splitIntoBatches(getProjectSurfaces(project), SURFACES_PER_STEP), (batch) =>
     batch.map((surface) => createPlatform(project, surface)),
   );
 }

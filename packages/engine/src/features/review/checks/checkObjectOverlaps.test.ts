@@ -15,6 +15,7 @@ it.each([
   ['a table inside a sofa', 'sofa-three-seat', 'dining-table', {}],
   ['a table inside another', 'dining-table', 'dining-table', { x: 0.3 }],
   ['a cabinet inside another', 'kitchen-base', 'kitchen-base', { x: 0.2 }],
+  ['a floor lamp in the middle of a bed', 'bed-double', 'floor-lamp-uplighter', {}],
 ])('reports %s', (_, firstCatalogId, secondCatalogId, pose) => {
   expect(getOverlapIssues(firstCatalogId, secondCatalogId, pose)).toMatchObject([
     { elementId: 'second', relatedElementId: 'first' },
@@ -41,6 +42,12 @@ it.each([
   ['a shower over a bathtub', 'bathtub', 'shower-square', {}],
   ['two cabinets that form a corner', 'kitchen-base-double', 'kitchen-base-double', { rotation: 90 }],
   ['a cabinet on another', 'kitchen-base', 'kitchen-base', { z: 0.9 }],
+  [
+    'a floor lamp at the corner of a corner sofa',
+    'sofa-corner',
+    'floor-lamp-uplighter',
+    { x: -1.03, y: 1.03 },
+  ],
 ])('does not report %s', (_, firstCatalogId, secondCatalogId, pose) => {
   expect(getOverlapIssues(firstCatalogId, secondCatalogId, pose)).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { intersectShapes } from '../../../foundation/math/clipping';
 import { getIntervalLength, intersectIntervals } from '../../../foundation/math/interval';
-import { getPolygonArea, getRegionArea } from '../../../foundation/math/polygon';
+import { getOutlineDistance, getPolygonArea, getRegionArea } from '../../../foundation/math/polygon';
 import { sumBy, TOLERANCE } from '../../../foundation/math/scalar';
 import { areTransverse } from '../../../foundation/math/vector';
 import {
@@ -17,6 +17,8 @@ import { clipToZone } from '../zones';
 const MAX_OVERLAP_RATIO = 0.4;
 /** An object of this size may be hollow, as a shower, a loft bed or a greenhouse is. */
 const MIN_WALK_IN_SIZE = { side: 0.75, height: 1.7 };
+const MIN_LAMP_HEIGHT_RATIO = 1.5;
+const MAX_BACKREST_DEPTH = 0.25;
 
 /** Returns true if `obstacle` is lower than the tabletop of `table`, or is a seat that can be pushed under it. */
 function fitsUnder({ item, heights }: Obstacle, table: Obstacle): boolean {
@@ -34,6 +36,15 @@ function fitsInside({ item, outline, heights }: Obstacle, container: Obstacle): 
   return isLowFixture || getPolygonArea(outline) < (width * depth) / 2;
 }
 
+/** Returns true for a floor lamp at the edge of `furniture`: its pole stands behind it, and its shade is above it. */
+function fitsBehind({ item, object, heights }: Obstacle, furniture: Obstacle): boolean {
+  return (
+    item.lightPosition !== undefined &&
+    getIntervalLength(heights) > MIN_LAMP_HEIGHT_RATIO * getIntervalLength(furniture.heights) &&
+    getOutlineDistance([object.x, object.y], furniture.outline) < MAX_BACKREST_DEPTH
+  );
+}
+
 /** Returns true for two worktops that meet at an angle. */
 function isCornerJoint(a: Obstacle, b: Obstacle): boolean {
   return (
@@ -48,16 +59,16 @@ function canNest(a: Obstacle, b: Obstacle): boolean {
   return (
     a.item.mounting.type !== b.item.mounting.type ||
     isCornerJoint(a, b) ||
-    [fitsUnder, fitsInside].some((fits) => fits(a, b) || fits(b, a))
+    [fitsUnder, fitsInside, fitsBehind].some((fits) => fits(a, b) || fits(b, a))
   );
 }
 
 function doObstaclesOverlap(a: Obstacle, b: Obstacle): boolean {
   const sharedHeight = getIntervalLength(intersectIntervals(a.heights, b.heights));
   const minHeight = Math.min(getIntervalLength(a.heights), getIntervalLength(b.heights));
-  if (sharedHeight <= MAX_OVERLAP_RATIO * minHeight || canNest(a, b)) return false;
+  if (sharedHeight <= MAX_OVERLAP_RATIO * minHeight) return false;
   const sharedOutline = clipToZone(a.outline, b.outline);
-  if (sharedOutline.length === 0) return false;
+  if (sharedOutline.length === 0 || canNest(a, b)) return false;
   const silhouettes = [a, b].map(getSilhouette);
   const maxArea =
     MAX_OVERLAP_RATIO * Math.min(...silhouettes.map((polygons) => sumBy(polygons, getPolygonArea)));

@@ -1,7 +1,5 @@
 import type { Point } from '../../../foundation/math/point';
-import { getPolygonDistance, isPointInRegion } from '../../../foundation/math/polygon';
-import { toPlanPoint } from '../../../foundation/math/vector3';
-import { getMountingType } from '../../../geometry/objects/objectGeometry';
+import { getPolygonDistance } from '../../../foundation/math/polygon';
 import { getOpeningCenter, getPartOpenings } from '../../../geometry/openings/openingQueries';
 import { getRoomBoundary } from '../../../geometry/rooms/roomBoundary';
 import { getStairGeometry } from '../../../geometry/stairs/stairGeometry';
@@ -41,43 +39,9 @@ function checkDoors(project: Project, room: Room): ReviewIssue[] {
   );
 }
 
-function checkStairTops(project: Project, room: Room): ReviewIssue[] {
-  return project.stairs.flatMap((stair) => {
-    const { upperFloor, walkLine } = getStairGeometry(project, stair);
-    const position = toPlanPoint(walkLine[walkLine.length - 1]);
-    return upperFloor.id === room.floorId && isPointInRegion(position, room)
-      ? createIssue('blockedStair', {
-          elementId: stair.id,
-          floorId: room.floorId,
-          position,
-          messageKey: 'stairEndsInVoid',
-        })
-      : [];
-  });
-}
-
-function checkFurniture(project: Project, room: Room): ReviewIssue[] {
-  const { floorId } = room;
-  return getFloorEntities(project.objects, floorId)
-    .filter(
-      ({ catalogId, x, y, z }) =>
-        getMountingType(catalogId) === 'floor' && z === 0 && isPointInRegion([x, y], room),
-    )
-    .map(({ id, x, y }) =>
-      createIssue('floatingObject', {
-        elementId: id,
-        floorId,
-        position: [x, y],
-        messageKey: 'objectAboveVoid',
-      }),
-    );
-}
-
-/** Reports the doors, stairs and furniture that need a floor in a room that is open to below. */
+/** Reports the doors into a room that is open to below. */
 export function checkOpenRooms(project: Project, floorId: string): ReviewIssue[] {
   return getFloorEntities(project.rooms, floorId)
     .filter((room) => room.isOpenToBelow)
-    .flatMap((room) =>
-      [checkDoors, checkStairTops, checkFurniture].flatMap((checkRoom) => checkRoom(project, room)),
-    );
+    .flatMap((room) => checkDoors(project, room));
 }

@@ -69,3 +69,12 @@ describe('blocked stairs', () => {
     ).toEqual([]);
   });
 });
+
+it('reports a stair that runs along the inside of a wall', () => {
+  const project = appendWalls(buildHall({ stairs: [buildStair()] }), buildWall([10.2, 11], [10.2, 13]));
+  expect(getIssues(project, 'blockedStair')).toMatchObject([{ messageKey: 'blockedStair' }]);
+});
+
+it('reports a stair that stands outside the building', () => {
+  expect(getIssues(buildHall({ stairs: [buildStair({ x: -5 })] }), 'stairWithoutLanding')).toHaveLength(1);
+});

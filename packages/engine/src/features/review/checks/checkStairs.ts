@@ -1,7 +1,6 @@
-import { findMinimum } from '../../../foundation/math/collections';
 import { roundCoordinate } from '../../../foundation/math/scalar';
 import { toPlanPoint } from '../../../foundation/math/vector3';
-import { MIN_HEADROOM } from '../../../geometry/railings/railing';
+import { findRoomAt } from '../../../geometry/rooms/roomQueries';
 import {
   getStairCenter,
   getStairGeometry,
@@ -11,8 +10,9 @@ import { findBlockedStairEnd } from '../../../geometry/walkable-surfaces/blocked
 import { getFloorEntities } from '../../../model/queries/entities';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Stair } from '../../../model/schemas/stairSchema';
+import { findEndWithoutFooting } from '../footing';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
-import { measureOverheadClearance, measureWallClearance, type HeadroomSample } from './stairHeadroom';
+import { findLowHeadroom } from './flightHeadroom';
 
 function checkRiser(project: Project, stair: Stair): ReviewIssue | null {
   const { builtRiser } = getStairGeometry(project, stair);
@@ -25,42 +25,40 @@ function checkRiser(project: Project, stair: Stair): ReviewIssue | null {
   });
 }
 
-function checkHeadroom({ id: elementId, floorId }: Stair, samples: HeadroomSample[]): ReviewIssue | null {
-  const lowSamples = samples.filter(
-    ({ headroom }) => headroom > 0 && roundCoordinate(headroom) < MIN_HEADROOM,
-  );
-  const lowestSample = findMinimum(lowSamples, ({ headroom }) => headroom);
-  if (!lowestSample) return null;
-  const { position, headroom } = lowestSample;
-  return createIssue('insufficientHeadroom', { elementId, floorId, position, measurement: headroom });
-}
-
-function checkBlockage(project: Project, stair: Stair, samples: HeadroomSample[]): ReviewIssue | null {
+function checkPassage(project: Project, stair: Stair): ReviewIssue | null {
   const element = { elementId: stair.id, floorId: stair.floorId };
-  const crossing = samples.find(({ headroom }) => headroom === 0);
-  if (crossing) return createIssue('blockedStair', { ...element, position: crossing.position });
+  const geometry = getStairGeometry(project, stair);
+  const lowPoint = findLowHeadroom(project, geometry);
+  if (lowPoint?.headroom === 0)
+    return createIssue('blockedStair', { ...element, position: lowPoint.position });
 
   const blockedEnd = findBlockedStairEnd(project, stair);
-  if (!blockedEnd) return null;
-  const { walkLine } = getStairGeometry(project, stair);
-  return createIssue('blockedStair', {
+  if (blockedEnd) {
+    const { walkLine } = geometry;
+    return createIssue('blockedStair', {
+      ...element,
+      position: toPlanPoint(walkLine[blockedEnd === 'bottom' ? 0 : walkLine.length - 1]),
+      messageKey: blockedEnd === 'bottom' ? 'blockedStairBottom' : 'blockedStairTop',
+    });
+  }
+  if (lowPoint)
+    return createIssue('insufficientHeadroom', {
+      ...element,
+      position: lowPoint.position,
+      measurement: lowPoint.headroom,
+    });
+  const position = findEndWithoutFooting(project, geometry, stair.id);
+  if (!position) return null;
+  const isInVoid = findRoomAt(project, geometry.upperFloor.id, position)?.isOpenToBelow;
+  return createIssue('stairWithoutLanding', {
     ...element,
-    position: toPlanPoint(walkLine[blockedEnd === 'bottom' ? 0 : walkLine.length - 1]),
-    messageKey: blockedEnd === 'bottom' ? 'blockedStairBottom' : 'blockedStairTop',
+    position,
+    messageKey: isInVoid ? 'stairEndsInVoid' : 'stairWithoutLanding',
   });
 }
 
 export function checkStairs(project: Project, floorId: string): ReviewIssue[] {
-  return getFloorEntities(project.stairs, floorId).flatMap((stair) => {
-    const geometry = getStairGeometry(project, stair);
-    const samples = [
-      ...measureOverheadClearance(project, geometry),
-      ...measureWallClearance(project, geometry),
-    ];
-    const issues = [
-      checkRiser(project, stair),
-      checkBlockage(project, stair, samples) ?? checkHeadroom(stair, samples),
-    ];
-    return issues.filter((issue) => issue !== null);
-  });
+  return getFloorEntities(project.stairs, floorId)
+    .flatMap((stair) => [checkRiser(project, stair), checkPassage(project, stair)])
+    .filter((issue) => issue !== null);
 }

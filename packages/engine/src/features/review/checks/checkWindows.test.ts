@@ -71,3 +71,11 @@ it('reports a room whose only window is underground', () => {
     getIssues({ ...house, openings: [buildWindow({ wallId: wall.id })] }, 'missingWindow'),
   ).toMatchObject([{ messageKey: 'roomWithoutDaylight' }]);
 });
+
+it('reports an underground window of a room that needs no daylight', () => {
+  const house = buildBasementHouse();
+  const wall = house.walls.find(({ floorId }) => floorId === BASEMENT_FLOOR_ID);
+  expect(getIssues({ ...house, openings: [buildWindow({ wallId: wall.id })] }, 'buriedWindow')).toHaveLength(
+    1,
+  );
+});

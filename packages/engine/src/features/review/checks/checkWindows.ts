@@ -2,8 +2,13 @@ import { groupItems } from '../../../foundation/math/collections';
 import { getIntervalLength, intersectIntervals } from '../../../foundation/math/interval';
 import { getFloorGeometry, type RoomGeometry } from '../../../geometry/floors/floorGeometry';
 import { isGlazedDoor } from '../../../geometry/openings/glazedDoor';
-import { getOpeningInterval, getWallOpenings } from '../../../geometry/openings/openingQueries';
+import {
+  getOpeningCenter,
+  getOpeningInterval,
+  getWallOpenings,
+} from '../../../geometry/openings/openingQueries';
 import { getFloorEnclosures } from '../../../geometry/walls/enclosures';
+import { getWallPoint } from '../../../geometry/walls/wallAxis';
 import type { WallGeometry } from '../../../geometry/walls/wallGeometry';
 import type { WallSpan } from '../../../geometry/walls/wallSpans';
 import { isHabitable } from '../../../model/queries/roomUsage';
@@ -31,21 +36,26 @@ function hasExteriorWall(walls: readonly WallGeometry[], { room }: RoomGeometry)
   );
 }
 
-/** Reports the habitable rooms that have no window or glazed door to the open air, once for each open plan. */
+/**
+ * Reports the habitable rooms that have no window or glazed door to the open air, once for each open plan,
+ * and the windows of other rooms that are wholly below the ground.
+ */
 export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
   const { walls, rooms } = getFloorGeometry(project, floorId);
   const glazings = walls.flatMap((geometry) =>
     getWallOpenings(project, geometry.wall.id)
       .filter((opening) => opening.kind === 'window' || isGlazedDoor(opening))
-      .map((opening) => ({ opening, spans: getGlazedSpans(geometry, opening) })),
+      .map((opening) => ({
+        opening,
+        wall: geometry.wall,
+        spans: getGlazedSpans(geometry, opening),
+        isBuried: findBuriedSide(project, opening, opening.height) !== undefined,
+      })),
   );
   const { enclosuresByRoomId } = getFloorEnclosures(project, floorId);
   const daylightRoomIds = [
     ...glazings
-      .filter(
-        ({ opening, spans }) =>
-          spans.some((span) => span.isExterior) && !findBuriedSide(project, opening, opening.height),
-      )
+      .filter(({ spans, isBuried }) => spans.some((span) => span.isExterior) && !isBuried)
       .flatMap(({ spans }) => spans.map((span) => span.roomId)),
     ...rooms.filter(({ room }) => room.isOutdoor).map(({ room }) => room.id),
   ];
@@ -59,7 +69,20 @@ export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
     const enclosure = enclosuresByRoomId.get(room.id);
     return enclosure && !litEnclosures.has(enclosure) && isHabitable(room);
   });
-  return [...groupItems(darkRooms, ({ room }) => enclosuresByRoomId.get(room.id)).values()]
+  const darkRoomIds = new Set<string | null>(darkRooms.map(({ room }) => room.id));
+  const windowIssues = glazings
+    .filter(
+      ({ opening, spans, isBuried }) =>
+        isBuried && opening.kind === 'window' && !spans.some(({ roomId }) => darkRoomIds.has(roomId)),
+    )
+    .map(({ opening, wall }) =>
+      createIssue('buriedWindow', {
+        elementId: opening.id,
+        floorId,
+        position: getWallPoint(wall, getOpeningCenter(opening)),
+      }),
+    );
+  const roomIssues = [...groupItems(darkRooms, ({ room }) => enclosuresByRoomId.get(room.id)).values()]
     .map((group) => group.find((room) => hasExteriorWall(walls, room)) ?? group[0])
     .map(({ room, labelPosition: position }) =>
       createIssue('missingWindow', {
@@ -69,4 +92,5 @@ export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
         messageKey: roomIdsWithWindows.has(room.id) ? 'roomWithoutDaylight' : 'missingWindow',
       }),
     );
+  return [...roomIssues, ...windowIssues];
 }

@@ -1,6 +1,7 @@
 import { buildPlacedObject } from '@test/builders/objects';
 import { UPPER_FLOOR_ID } from '@test/builders/projects';
 import { buildHallwayHouse, getIssues } from '@test/builders/reviewCases';
+import { buildElevator, buildHall, buildRamp } from '@test/builders/structures';
 
 it.each([
   ['a sofa inside the steps', buildPlacedObject('sofa-three-seat', { x: 4.6, y: 3.2, rotation: 90 })],
@@ -24,4 +25,17 @@ it.each([
   ],
 ])('does not report %s', (_, object) => {
   expect(getIssues(buildHallwayHouse({ objects: [object] }), 'objectOnStair')).toEqual([]);
+});
+
+it('reports a sofa that stands in a ramp', () => {
+  const objects = [buildPlacedObject('sofa-three-seat', { x: 7, y: 5 })];
+  expect(getIssues(buildHall({ ramps: [buildRamp()], objects }), 'objectOnRamp')).toHaveLength(1);
+});
+
+it.each([
+  ['inside an elevator', 10],
+  ['in front of an elevator', 8.7],
+])('reports an armchair %s', (_, y) => {
+  const objects = [buildPlacedObject('armchair', { x: 10, y })];
+  expect(getIssues(buildHall({ elevators: [buildElevator()], objects }), 'objectInElevator')).toHaveLength(1);
 });

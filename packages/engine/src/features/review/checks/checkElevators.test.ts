@@ -1,0 +1,31 @@
+import { buildWall, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { appendWalls } from '@test/builders/reviewCases';
+import { buildElevator, buildHall, buildStair } from '@test/builders/structures';
+
+import { checkElevators } from './checkElevators';
+
+const hall = buildHall({ elevators: [buildElevator()] });
+
+it('accepts an elevator in the middle of a hall', () => {
+  expect(checkElevators(hall)).toEqual([]);
+});
+
+it('reports a wall of an upper floor through the shaft', () => {
+  const project = appendWalls(hall, buildWall([0, 10], [20, 10], { floorId: UPPER_FLOOR_ID }));
+  expect(checkElevators(project)).toMatchObject([{ code: 'blockedElevator' }]);
+});
+
+it('reports a stair through the shaft', () => {
+  expect(checkElevators({ ...hall, stairs: [buildStair()] })).toMatchObject([{ code: 'blockedElevator' }]);
+});
+
+it('reports a wall in front of the door on the floor that has it', () => {
+  const project = appendWalls(hall, buildWall([0, 8.9], [20, 8.9], { floorId: UPPER_FLOOR_ID }));
+  expect(checkElevators(project)).toMatchObject([{ code: 'blockedElevatorDoor', floorId: UPPER_FLOOR_ID }]);
+});
+
+it('reports an upper stop outside the building', () => {
+  expect(checkElevators(buildHall({ elevators: [buildElevator({ y: -5 })] }))).toMatchObject([
+    { code: 'elevatorWithoutLanding', floorId: UPPER_FLOOR_ID },
+  ]);
+});
