@@ -35,7 +35,7 @@ function isInsideWall(project: Project, [x, y, elevation]: Point3, minDepth: num
     const height = elevation - floor.elevation;
     return (
       height > minDepth &&
-      engine.getFloorEntities(project.walls, floor.id).some((wall) => {
+      engine.searchWalls(project, floor.id, engine.getBounds([[x, y]])).some((wall) => {
         if (getDepthInWall(wall, [x, y]) <= minDepth) return false;
         if (height > Math.min(wall.height, engine.getRoofHeightAt(project, floor.id, [x, y])) - minDepth)
           return false;
@@ -257,7 +257,7 @@ export const REVIEW_INVARIANTS: EditInvariants = {
   'unusable doors and windows are reported': ({ editedProject: project }) =>
     getUnreportedFaults(
       project,
-      project.openings.map((opening) => findOpeningFault(project, opening)),
+      project.openings.map((opening) => findOpeningFault(project, engine.getBuiltOpening(project, opening))),
     ),
   'unusable stairs, ramps and elevators are reported': ({ editedProject: project }) =>
     getUnreportedFaults(project, findCirculationFaults(project)),

@@ -25,6 +25,10 @@ const MIN_MITER_COSINE = -0.87;
 const COLLINEAR_LENGTH_TOLERANCE = 1e-7;
 const SAMPLE_SPACING = 0.1;
 const MAX_SAMPLE_COUNT = 200;
+/** Slightly off the middle of a step, so that no sample lies exactly on an edge with round coordinates. */
+const SAMPLE_PHASE = 0.513;
+/** As a share of the spacing. */
+const MIN_BISECTION_STEP = 0.003;
 
 /**
  * Returns the vector from a path vertex to the path's parallel at a distance of 1 on its left, for the
@@ -77,15 +81,26 @@ export function createRailingSegments(path: Point3[], side: 'left' | 'right'): R
 
 /** Returns the parts of `segment` whose points satisfy `isKept`. */
 export function trimSegment(segment: RailingSegment, isKept: (point: Point3) => boolean): RailingSegment[] {
-  const sampleCount = Math.min(Math.ceil(getPlanLength(segment) / SAMPLE_SPACING), MAX_SAMPLE_COUNT);
+  const sampleCount = Math.min(
+    Math.ceil(getPlanLength(segment) / SAMPLE_SPACING - TOLERANCE),
+    MAX_SAMPLE_COUNT,
+  );
   const span = subtractVectors3(segment.end, segment.start);
   const getPoint = (position: number): Point3 => offsetPoint3(segment.start, span, position / sampleCount);
-  const parts: RailingSegment[] = [];
-  let startIndex = 0;
-  for (let index = 0; index <= sampleCount; index++) {
-    if (index < sampleCount && isKept(getPoint(index + 0.5))) continue;
-    if (index > startIndex) parts.push({ start: getPoint(startIndex), end: getPoint(index) });
-    startIndex = index + 1;
+  const samples = Array.from({ length: sampleCount }, (_, index) => isKept(getPoint(index + SAMPLE_PHASE)));
+
+  /** Bisects between the sample at `index` and the one before it, of which exactly one is kept. */
+  function findLimit(index: number): Point3 {
+    if (index === 0 || index === sampleCount) return getPoint(index);
+    let position = index + SAMPLE_PHASE - 0.5;
+    for (let step = 0.25; step > MIN_BISECTION_STEP; step /= 2)
+      position += isKept(getPoint(position)) === samples[index] ? -step : step;
+    return getPoint(position);
   }
-  return parts;
+
+  return samples.flatMap((isSampleKept, index) => {
+    if (!isSampleKept || samples[index - 1]) return [];
+    const endIndex = samples.indexOf(false, index);
+    return { start: findLimit(index), end: findLimit(endIndex < 0 ? sampleCount : endIndex) };
+  });
 }

@@ -1,4 +1,4 @@
-import { internArray } from '../../foundation/caches/referenceCache';
+import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import type { Point } from '../../foundation/math/point';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getElevatorGeometry } from '../elevators/elevatorGeometry';
@@ -7,7 +7,7 @@ import { getStairGeometry } from '../stairs/stairGeometry';
 import { getPitOutlines } from '../terrain/pits';
 
 /** Returns the holes that stairs, ramps, elevators and pools cut in a slab. The array is a valid cache key. */
-export function getSlabVoids(project: Project, floorId: string): Point[][] {
+export const getSlabVoids = memoizeByReference((project: Project, floorId: string): Point[][] => {
   const voids = [
     ...project.stairs.flatMap((stair) => getStairGeometry(project, stair).voids),
     ...project.ramps.flatMap((ramp) => getRampGeometry(project, ramp).voids),
@@ -15,4 +15,4 @@ export function getSlabVoids(project: Project, floorId: string): Point[][] {
   ];
   const polygons = voids.filter(({ floor }) => floor.id === floorId).map(({ polygon }) => polygon);
   return internArray([...polygons, ...getPitOutlines(project, floorId)]);
-}
+});

@@ -1,6 +1,6 @@
-import type { Interval } from '../../foundation/math/interval';
+import { getIntervalLength, type Interval } from '../../foundation/math/interval';
 import { getRegionRings, isPointInPolygon } from '../../foundation/math/polygon';
-import { interpolateValue } from '../../foundation/math/scalar';
+import { interpolateValue, TOLERANCE } from '../../foundation/math/scalar';
 import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { WallBand } from '../../model/schemas/finishSchemas';
 import { DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
@@ -149,8 +149,16 @@ export function createSideSpans(
       } else if (!previousSpan) {
         spans.push(createSpan(wall, side, 0, end, contact));
       } else if (previousSpan.roomId === room.id) {
-        previousSpan.end = end;
-        previousSpan.roomIntervals.push({ start, end });
+        // The longest contact decides the finish.
+        const { roomIntervals } = previousSpan;
+        const isLongest = roomIntervals.every(
+          (interval) => getIntervalLength(interval) < end - start - TOLERANCE,
+        );
+        spans[spans.length - 1] = {
+          ...(isLongest ? createSpan(wall, side, previousSpan.start, end, contact) : previousSpan),
+          end,
+          roomIntervals: [...roomIntervals, { start, end }],
+        };
       } else {
         previousSpan.end = (previousEnd + start) / 2;
         spans.push(createSpan(wall, side, previousSpan.end, end, contact));
