@@ -4,13 +4,13 @@ import { parseArgs } from 'node:util';
 
 import { LANGUAGES } from '@atrio/catalog';
 import { PAPER_NAMES } from '@atrio/drawing';
-import { getProjectBounds, parseProjectFile, UNIT_SYSTEMS } from '@atrio/engine';
+import { getProjectBounds, parseFileContent, runTask, UNIT_SYSTEMS } from '@atrio/engine';
 import { unzipSync } from 'fflate';
 
 import { getDefaultExportOptions } from '@/lib/export/exportOptions';
 import { exportProject } from '@/lib/export/exportProject';
 
-import { fileLoaders } from './fileLoaders';
+import { createFileLoaders } from './fileLoaders';
 import { createNodeServices } from './nodeServices';
 
 const USAGE = `Usage: npm run export:project -- FILE OUTPUT_DIRECTORY [--language ${LANGUAGES.join('|')}] [--paper ${PAPER_NAMES.join('|')}] [--units ${UNIT_SYSTEMS.join('|')}] [--budget]`;
@@ -49,9 +49,11 @@ async function exportAllFormats(): Promise<void> {
   const [projectPath, outputDirectory] = positionals.map((argument) =>
     path.resolve(process.env.INIT_CWD ?? '', argument),
   );
-  const projects = parseProjectFile(await readFile(projectPath, 'utf8'));
-  if (projects.length !== 1) throw new Error(`FILE must contain one project, received ${projects.length}`);
-  const project = { ...projects[0], unit: unitSystem ?? projects[0].unit };
+  const { bundles } = runTask(parseFileContent(await readFile(projectPath, 'utf8')));
+  if (bundles.length !== 1) throw new Error(`FILE must contain one project, received ${bundles.length}`);
+  const [bundle] = bundles;
+  const project = { ...bundle.project, unit: unitSystem ?? bundle.project.unit };
+  const loaders = createFileLoaders(bundle.images);
   if (!getProjectBounds(project)) throw new Error(`The project in ${projectPath} has no element to draw`);
 
   await mkdir(outputDirectory, { recursive: true });
@@ -63,7 +65,7 @@ async function exportAllFormats(): Promise<void> {
       paperName: paperName ?? defaults.paperName,
       includesBudget: values.budget,
     };
-    const { uri } = await exportProject(services, { project, language, loaders: fileLoaders, options });
+    const { uri } = await exportProject(services, { project, language, loaders, options });
     console.log(format === 'obj' ? await extractObjArchive(uri) : uri);
   }
 }

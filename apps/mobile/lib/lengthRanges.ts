@@ -33,6 +33,7 @@ export const LENGTH_RANGES = {
   skirtingHeight: { min: 0.02, max: 0.5, typical: [0.04, 0.3] },
   kneeWallHeight: { min: MIN_KNEE_WALL_HEIGHT, max: MAX_KNEE_WALL_HEIGHT, typical: [0.1, 2] },
   roomLevel: { min: -MAX_ROOM_LEVEL, max: MAX_ROOM_LEVEL, typical: [-1.5, 1.5] },
+  photoSize: { min: 0.01, max: 50, typical: [0.05, 4] },
   doorWidth: { min: 0.2, max: 30, typical: [0.45, 5.5] },
   windowWidth: { min: 0.1, max: 30, typical: [0.3, 5.5] },
   openingHeight: { min: 0.1, max: 20, typical: [0.3, 4] },

@@ -22,10 +22,18 @@ export {
   type Material,
   MATERIAL_CATEGORY_NAMES,
   type MaterialCategory,
+  type MaterialPhoto,
   type MaterialTexture,
   type MaterialUsage,
   type QuantityUnit,
 } from './materials/material';
+export {
+  createCustomMaterialId,
+  CUSTOM_MATERIAL_USAGES,
+  type CustomAppearance,
+  OWN_PHOTO_ITEM_ID,
+  parseCustomMaterialId,
+} from './materials/customMaterials';
 export { findMaterial, getAppearance, getMaterialsByUsage, materials } from './materials/materials';
 export type {
   DoorLeafDesign,

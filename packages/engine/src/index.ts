@@ -212,6 +212,9 @@ export {
   SLAB_THICKNESS,
   type Floor,
 } from './model/schemas/floorSchema';
+export { MAX_CUSTOM_MATERIAL_COUNT } from './model/schemas/customMaterialSchema';
+export { getUsedMaterialIds } from './model/materials/materialReferences';
+export { findProjectMaterial, getCustomMaterials } from './model/queries/materialQueries';
 export { createId } from './model/schemas/ids';
 export {
   MAX_COORDINATE,
@@ -299,7 +302,14 @@ export {
 export { findElementAt, findElementsAt, isAreaElement } from './geometry/elements/hitTesting';
 export { getFloorExtent } from './geometry/floors/floorExtent';
 export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
-export { getFaceSpans, getWallFaces, isWallPaintVisible, type WallFaceRef } from './geometry/walls/faceSpans';
+export { getCeilingFinishSolids, hasCeiling } from './geometry/ceilings/ceilingFinishes';
+export {
+  getFaceSpans,
+  getRoomWallMaterialIds,
+  getWallFaces,
+  isWallPaintVisible,
+  type WallFaceRef,
+} from './geometry/walls/faceSpans';
 export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';
 export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
 export { getCenterLineFootprint } from './geometry/floors/centerLineFootprint';
@@ -535,6 +545,13 @@ export { addElevator, updateElevator, type ElevatorInput } from './commands/elev
 export { transformEntity } from './commands/entities/entityTransforms';
 export { chainCommands, rejectCommand, type CommandError } from './commands/entities/editResult';
 export { addAttic, canAddAttic, convertToAttic, setKneeWallHeight } from './commands/floors/atticCommands';
+export {
+  addCustomMaterial,
+  type CustomMaterialInput,
+  deleteCustomMaterial,
+  updateCustomMaterial,
+} from './commands/custom-materials/customMaterialCommands';
+export { hangPhoto, setPicturePhoto } from './commands/finishes/pictureCommands';
 export { copyFaceToFacades, copyFaceToRoom } from './commands/finishes/copyFaceFinish';
 export {
   addFloor,

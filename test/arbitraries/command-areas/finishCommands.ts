@@ -19,6 +19,20 @@ export const FINISH_COMMANDS: CommandDefinitions = {
         wainscot: { materialId: 'subway-white', height: context.length },
       }),
   },
+  paintCeiling: {
+    run: ({ project, roomId }) =>
+      engine.chainCommands(engine.addCustomMaterial(project, { name: 'Blue', color: '#3A5F7D' }), (next) =>
+        engine.updateRoom(next, roomId, { ceilingMaterialId: next.customMaterials[0].id }),
+      ),
+  },
+  editCustomMaterial: {
+    run: ({ project, flag, selectItem }) => {
+      const materialId = selectItem(project.customMaterials)?.id ?? 'missing';
+      return flag
+        ? engine.updateCustomMaterial(project, materialId, { name: 'Red', color: '#AA2200' })
+        : engine.deleteCustomMaterial(project, materialId);
+    },
+  },
   copyFaceToRoom: { run: (context) => engine.copyFaceToRoom(context.project, selectFace(context)) },
   setRoomFinishes: {
     run: ({ project, roomId, degrees }) =>

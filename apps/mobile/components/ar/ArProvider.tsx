@@ -19,7 +19,7 @@ interface ArProviderProps {
 export function ArProvider({ project, layout, children }: ArProviderProps): ReactNode {
   const services = useServices();
   const controller = useMemo(
-    () => new ArController({ project, layout, loaders: createExportLoaders(services.assetReader) }, services),
+    () => new ArController({ project, layout, loaders: createExportLoaders(services) }, services),
     [project, layout, services],
   );
 

@@ -7,13 +7,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { type SharedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useCanvasGesture } from '@/components/plan-editor/canvas/useCanvasGesture';
-import { decodeBitmap } from '@/components/plan-editor/trace/pictureBitmaps';
 import { TraceImageLayer } from '@/components/plan-editor/trace/TraceImageLayer';
 import type { ToolEvent } from '@/lib/editor-tools/editorTool';
 import type { Zoom } from '@/lib/editor-tools/touchTarget';
 import { type CanvasRect, getPlanTransform, type Viewport } from '@/lib/editor-tools/viewport';
 import { createThemedStyles } from '@/lib/theme';
 import { runGuarded } from '@/lib/workletGuard';
+import { decodeBitmap } from '@/lib/picture-plan/pictureBitmaps';
 
 import { useFramedViewport } from './useFramedViewport';
 

@@ -12,7 +12,6 @@ import {
 import { analyzePicture, findSheet, isPhoto, measureSkew, type PictureAnalysis } from '@atrio/importers';
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 
-import { decodeBitmap, readQuadPixels, renderQuad } from '@/components/plan-editor/trace/pictureBitmaps';
 import {
   constrainQuad,
   getFullQuad,
@@ -22,6 +21,7 @@ import {
   type Quad,
 } from '@/lib/picture-plan/perspective';
 import { encodeWithinLimits, type PickedImage } from '@/lib/services/imagePicker';
+import { decodeBitmap, readQuadPixels, renderQuad } from '@/lib/picture-plan/pictureBitmaps';
 
 export interface CroppedPicture extends PickedImage, StoredImage {}
 

@@ -1,5 +1,10 @@
-import { findMaterial } from '@atrio/catalog';
-import { getFaceSpans, type WallFaceRef, type WallGeometry, type WallSide } from '@atrio/engine';
+import {
+  findProjectMaterial,
+  getFaceSpans,
+  type WallFaceRef,
+  type WallGeometry,
+  type WallSide,
+} from '@atrio/engine';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,5 +46,6 @@ export function useWallFaceName(): (face: WallFaceRef) => string {
 export function useMaterialName(): (materialId: string) => string {
   const { t } = useTranslation('editor');
   const language = useLanguage();
-  return (id) => findMaterial(id)?.name[language] ?? t('materials.unknown', { id });
+  const project = useProject();
+  return (id) => findProjectMaterial(project, id)?.name[language] ?? t('materials.unknown', { id });
 }

@@ -22,10 +22,10 @@ export function ExportScreen(): ReactNode {
   const { isLandscape } = useWindowLayout();
   const language = useLanguage();
   const regionalFormat = useRegionalFormat();
-  const { assetReader } = useServices();
+  const services = useServices();
   const source = useMemo(
-    () => ({ project, language, regionalFormat, loaders: createExportLoaders(assetReader) }),
-    [project, language, regionalFormat, assetReader],
+    () => ({ project, language, regionalFormat, loaders: createExportLoaders(services) }),
+    [project, language, regionalFormat, services],
   );
   const isEmpty = useMemo(() => getProjectBounds(project) === null, [project]);
 

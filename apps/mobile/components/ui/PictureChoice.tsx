@@ -19,6 +19,8 @@ export const PictureColumnCountContext = createContext<number | undefined>(undef
 
 export interface PictureOption<Value extends string | number> extends ChoiceOption<Value> {
   picture: ReactNode;
+  /** Makes the tile a button, such as one that adds an option. */
+  onPress?: () => void;
 }
 
 interface PictureChoiceProps<Value extends string | number> extends ChoiceProps<Value, PictureOption<Value>> {
@@ -60,8 +62,8 @@ export function PictureChoice<Value extends string | number>({
       <PictureTile
         key={option.value}
         label={option.label}
-        isSelected={option.value === value}
-        onPress={() => onChange(option.value)}
+        isSelected={option.onPress ? undefined : option.value === value}
+        onPress={option.onPress ?? (() => onChange(option.value))}
         aspectRatio={aspectRatio * widthScale}
         width={width}
       >

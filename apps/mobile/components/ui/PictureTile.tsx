@@ -14,7 +14,8 @@ const LABEL_PADDING = 2;
 
 interface PictureTileProps {
   label: string;
-  isSelected: boolean;
+  /** Undefined for a button. */
+  isSelected: boolean | undefined;
   onPress: () => void;
   /** Width over height of the picture. */
   aspectRatio: number;
@@ -38,7 +39,7 @@ export function PictureTile({
   const Label = canWrap ? AppText : MarqueeText;
   return (
     <AppPressable
-      role="radio"
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}

@@ -32,11 +32,11 @@ function getGeometryFields(project: Project): unknown[] {
 export function useProjectScene(onError: (error: unknown) => void): SceneStatus {
   const { t } = useTranslation('viewer');
   const { runtime, store } = useViewer();
-  const { assetReader } = useServices();
+  const services = useServices();
   const { width, height } = useWindowDimensions();
   const project = useProject();
   const geometryFields = useProjectStore(useShallow((state) => getGeometryFields(state.project)));
-  const [assets] = useState<AssetCache>(() => createSceneAssets(assetReader));
+  const [assets] = useState<AssetCache>(() => createSceneAssets(services));
   const [scene, setScene] = useState<ProjectScene | null>(null);
   const [revision, setRevision] = useState(0);
   const [buildProgress, setBuildProgress] = useState<number | null>(0);

@@ -34,10 +34,11 @@ const MATERIAL_CHOICES: Record<ItemTraits['primarySurface'], MaterialChoice | nu
   planter: { part: 'body', featuredMaterials: CONTAINER_MATERIALS },
   pot: { part: 'pot', featuredMaterials: CONTAINER_MATERIALS },
   edging: { part: 'edging', featuredMaterials: CONTAINER_MATERIALS },
+  photo: null,
   none: null,
 };
 
-/** Returns the materials to offer for an item, or null if it has no replaceable surface. */
+/** Returns the materials to offer for an item, or null if it takes a photo or has no replaceable surface. */
 export function getMaterialChoice({ traits }: CatalogItem): MaterialChoice | null {
   return MATERIAL_CHOICES[traits.primarySurface];
 }

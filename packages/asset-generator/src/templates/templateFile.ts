@@ -19,6 +19,7 @@ const VEHICLE_IDS = catalogItems.filter((item) => item.traits.role === 'vehicle'
 const DEFAULT_VALUES = new Map<string, unknown>([
   ['axisScale', [1, 1, 1]],
   ['datum', null],
+  ['customMaterials', []],
   ['dimensions', []],
   ['dividers', []],
   ['kitchenRuns', []],

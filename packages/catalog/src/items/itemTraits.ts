@@ -48,8 +48,8 @@ export interface ItemTraits {
   serviceSymbol?: ServiceSymbol;
   /** The fill of the plan symbol. `PlacedObject.materialId` replaces every fill but `foliage`. */
   planFill: 'background' | 'foliage' | 'water' | 'decking' | 'paving' | 'carpet';
-  /** The surface that the user can replace, which selects the featured materials. */
-  primarySurface: 'furniture' | 'textile' | 'building' | 'planter' | 'pot' | 'edging' | 'none';
+  /** The surface that the user can replace, which selects the featured materials. One photo fills a `photo`. */
+  primarySurface: 'furniture' | 'textile' | 'building' | 'planter' | 'pot' | 'edging' | 'photo' | 'none';
   /** The shape of the ambient shadow under an outdoor item. */
   groundShadow: 'footprint' | 'disc';
 }

@@ -24,10 +24,19 @@ export type MaterialCategory = keyof typeof MATERIAL_CATEGORY_NAMES;
 /** A picker that offers a material. */
 export type MaterialUsage = 'wall' | 'wallFinish' | 'floor' | 'roof' | 'ground' | 'object';
 
+/** A user's stored image. One copy of it on a surface measures `width` × `height` meters. */
+export interface MaterialPhoto {
+  imageId: string;
+  width: number;
+  height: number;
+}
+
 export interface MaterialTexture {
-  /** Edge length of the square texture tile, in meters. */
+  /** Width of the texture tile, in meters. A bundled tile is square. */
   tileSize: number;
   hasNormalMap: boolean;
+  /** Takes the place of a bundled image. */
+  photo?: MaterialPhoto;
 }
 
 /** The rendering parameters of a surface. */

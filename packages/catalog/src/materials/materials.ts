@@ -1,3 +1,4 @@
+import { findCustomMaterial } from './customMaterials';
 import { glassMaterials, groundMaterials, metalMaterials, roofingMaterials } from './exteriorMaterials';
 import { fabricMaterials } from './fabricMaterials';
 import { carpetMaterials, plasterMaterials, tileMaterials } from './finishMaterials';
@@ -37,7 +38,7 @@ const fixtureAppearancesById = new Map(
 );
 
 export function findMaterial(id: string): Material | undefined {
-  return materialsById.get(id);
+  return materialsById.get(id) ?? findCustomMaterial(id);
 }
 
 export function getMaterialsByUsage(usage: MaterialUsage): Material[] {
@@ -46,5 +47,5 @@ export function getMaterialsByUsage(usage: MaterialUsage): Material[] {
 
 /** Returns the material or fixture appearance with `id`, or the placeholder if there is none. */
 export function getAppearance(id: string): Appearance {
-  return materialsById.get(id) ?? fixtureAppearancesById.get(id) ?? FIXTURE_APPEARANCES.placeholder;
+  return fixtureAppearancesById.get(id) ?? findMaterial(id) ?? FIXTURE_APPEARANCES.placeholder;
 }

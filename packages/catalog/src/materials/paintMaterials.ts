@@ -25,7 +25,7 @@ const paints: (Pick<Material, 'id' | 'name' | 'color'> & { unitPrice?: number })
   { id: 'paint-charcoal', name: { en: 'Charcoal paint', es: 'Pintura antracita' }, color: '#43474C' },
 ];
 
-export const paintMaterials: Material[] = paints.map((paint) => ({
+export const PAINT_PROPERTIES: Omit<Material, 'id' | 'name' | 'color'> = {
   category: 'paint',
   usages: ['wallFinish', 'object'],
   roughness: 0.9,
@@ -34,5 +34,6 @@ export const paintMaterials: Material[] = paints.map((paint) => ({
   texture: null,
   unit: 'l',
   unitPrice: TINTED_PAINT_PRICE,
-  ...paint,
-}));
+};
+
+export const paintMaterials: Material[] = paints.map((paint) => ({ ...PAINT_PROPERTIES, ...paint }));

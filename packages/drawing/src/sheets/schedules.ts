@@ -1,11 +1,13 @@
-import { findMaterial, findOpeningStyle } from '@atrio/catalog';
+import { findOpeningStyle } from '@atrio/catalog';
 import {
   flatMapInSteps,
+  findProjectMaterial,
   formatArea,
   formatLength,
   getFloorGeometry,
   getHeadroomArea,
   getRegionEdges,
+  getRoomWallMaterialIds,
   getSortedFloors,
   getTotalLength,
   groupItems,
@@ -25,7 +27,8 @@ import type { Table, TableRow } from './tables';
 /** Returns the rooms by floor, with each floor's area and the total. Outdoor rooms follow, as they count in neither. */
 export function* createRoomSchedule({ project, displayFormat, labels }: SheetInput): Task<Table> {
   const texts = labels.roomSchedule;
-  const getMaterialName = (id: string): string => findMaterial(id)?.name[displayFormat.language] ?? id;
+  const getMaterialName = (id: string): string =>
+    findProjectMaterial(project, id)?.name[displayFormat.language] ?? id;
 
   const showsHeadroom = project.rooms.some(
     (room) => isUsableIndoorRoom(room) && hasLowHeadroom(project, room),
@@ -39,7 +42,8 @@ export function* createRoomSchedule({ project, displayFormat, labels }: SheetInp
 
   function createRoomRow(geometry: RoomGeometry): TableRow {
     const { room } = geometry;
-    const finishes = [room.floorMaterialId, room.wallPaintId].map(getMaterialName);
+    const wallNames = getRoomWallMaterialIds(project, room).map(getMaterialName);
+    const finishes = [getMaterialName(room.floorMaterialId), wallNames.join(', ')];
     const perimeter = formatLength(getTotalLength(getRegionEdges(room)), displayFormat);
     return { cells: [labels.getRoomName(room), ...finishes, perimeter, ...createAreaCells([geometry])] };
   }

@@ -1,3 +1,4 @@
+import { createCustomMaterialId } from '@atrio/catalog';
 import {
   coordinateSchema,
   heightSchema,
@@ -26,6 +27,13 @@ const elevation = meters.pipe(z.number().min(-MAX_HEIGHT).max(MAX_HEIGHT));
 const wallHeight = meters.pipe(z.number().min(0).max(MAX_HEIGHT));
 const flag = z.stringbool();
 const name = z.string().default('');
+/** Converts hexadecimal ARGB to the id of a project color. An invalid color does not cost its element. */
+const colorId = z
+  .string()
+  .regex(/^[0-9a-f]{1,8}$/i)
+  .transform((argb) => createCustomMaterialId({ color: `#${argb.padStart(6, '0').slice(-6)}` }, 'sh3d'))
+  .optional()
+  .catch(undefined);
 const levelId = z.string().optional();
 
 export const defaultWallHeightSchema = meters.pipe(heightSchema);
@@ -49,6 +57,8 @@ export const homeWallSchema = z.object({
   thickness: size,
   height: wallHeight.optional(),
   heightAtEnd: wallHeight.optional(),
+  leftSideColor: colorId,
+  rightSideColor: colorId,
   /** Clockwise from start to end. */
   arcExtent: degrees.pipe(z.number().gt(-360).lt(360)).default(0),
 });
@@ -59,6 +69,8 @@ export const homeRoomSchema = z.object({
   name,
   floorVisible: flag.default(true),
   ceilingVisible: flag.default(true),
+  floorColor: colorId,
+  ceilingColor: colorId,
   points: z.array(z.object({ x: planX, y: planY }).transform(({ x, y }): Point => [x, y])).min(3),
 });
 export type HomeRoom = z.infer<typeof homeRoomSchema>;
@@ -80,6 +92,7 @@ export const pieceSchema = z.object({
   heightInPlan: size.optional(),
   pitch: degrees.default(0),
   roll: degrees.default(0),
+  color: colorId,
   modelMirrored: flag.default(false),
   visible: flag.default(true),
   doorOrWindow: flag.default(false),

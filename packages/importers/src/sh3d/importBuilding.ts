@@ -1,5 +1,8 @@
+import { parseCustomMaterialId } from '@atrio/catalog';
 import {
   flatMapInSteps,
+  getUsedMaterialIds,
+  MAX_CUSTOM_MATERIAL_COUNT,
   MAX_OBJECT_COUNT,
   numberRooms,
   runSubtask,
@@ -66,6 +69,16 @@ function* addRooms(project: Project, polygons: PlacedItem<HomeRoom>[], report: I
   return numberRooms({ ...divided, rooms: rooms.map(({ number: _number, ...room }) => room) });
 }
 
+/** Returns the colors that the elements of `project` use, each named by its hex code. */
+function listColors(project: Project): Project['customMaterials'] {
+  return [...getUsedMaterialIds(project)]
+    .flatMap((id) => {
+      const name = parseCustomMaterialId(id)?.color;
+      return name ? { id, name } : [];
+    })
+    .slice(0, MAX_CUSTOM_MATERIAL_COUNT);
+}
+
 /** Returns `emptyProject` with the floors and the elements of `home`. */
 export function* importBuilding(emptyProject: Project, home: Home, report: ImportReport): Task<Project> {
   const { floors, placeItems } = importFloors(home, emptyProject.id, report);
@@ -114,5 +127,9 @@ export function* importBuilding(emptyProject: Project, home: Home, report: Impor
     notes: importNotes(placeItems('label', home.labels), report),
   };
   const dimensionTask = importDimensions(project, placeItems('dimensionLine', home.dimensions), report);
-  return { ...project, dimensions: yield* runStage('dimensions', dimensionTask) };
+  return {
+    ...project,
+    customMaterials: listColors(project),
+    dimensions: yield* runStage('dimensions', dimensionTask),
+  };
 }

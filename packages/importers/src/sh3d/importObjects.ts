@@ -32,11 +32,12 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
   return flatMapInSteps(pieces, (piece): PlacedObject[] => {
     const item = { kind: 'furniture', name: piece.name } as const;
     const uprightPiece = removeTilt(piece);
-    const catalogId = findNearestCatalogItem(uprightPiece)?.id;
-    if (!catalogId) {
+    const catalogItem = findNearestCatalogItem(uprightPiece);
+    if (!catalogItem) {
       report.skippedItems.push({ ...item, reason: 'noCatalogMatch' });
       return [];
     }
+    const catalogId = catalogItem.id;
     report.adjustedItems.push({ ...item, reason: 'catalogSubstituted', catalogId });
     if (piece.pitch !== 0 || piece.roll !== 0) report.adjustedItems.push({ ...item, reason: 'tiltRemoved' });
 
@@ -57,6 +58,7 @@ export function importObjects(pieces: PlacedItem<HomePiece>[], report: ImportRep
         rotation: piece.angle,
         scale: 1,
         axisScale: [widthScale, depthScale, heightScale],
+        ...(piece.color && catalogItem.traits.primarySurface !== 'none' && { materialId: piece.color }),
         ...(piece.modelMirrored !== (catalogId === CORNER_SOFA_ID) && { isMirrored: true }),
       },
     ];

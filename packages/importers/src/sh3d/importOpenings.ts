@@ -132,6 +132,7 @@ export function importOpenings(
       ...rectangle,
       ...chooseOpeningStyle(piece, rectangle),
       ...getSwing(piece, wall),
+      ...(piece.color && { frameMaterialId: piece.color, leafMaterialId: piece.color }),
       isExisting: false,
       ...overrides,
     };

@@ -57,7 +57,8 @@ export type AdjustmentReason =
   | 'catalogSubstituted'
   | 'nameShortened'
   | 'textShortened'
-  | 'finishesReplaced'
+  | 'texturesReplaced'
+  | 'partColorsReplaced'
   | 'timeZoneEstimated';
 
 export interface ReportedItem<Reason> {

@@ -76,6 +76,8 @@ function nameRoom(context: NamingContext, room: Room, sources: RoomSource[]): Ro
     ...room,
     ...(isOutdoor && { floorMaterialId: OUTDOOR_FLOOR_MATERIAL_ID }),
     ...(templateType && { templateType, floorMaterialId: ROOM_TEMPLATES[templateType].floorMaterialId }),
+    ...(largest.floorColor && { floorMaterialId: largest.floorColor }),
+    ...(largest.ceilingColor && { ceilingMaterialId: largest.ceilingColor }),
     name,
     isOutdoor,
   };

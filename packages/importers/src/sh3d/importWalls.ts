@@ -97,7 +97,15 @@ function importWall(
   const leavesGap =
     maxHeight > ceilingHeight - TOLERANCE && maxHeight < floor.height - SLAB_THICKNESS - TOLERANCE;
   const height = leavesGap ? floor.height : maxHeight;
-  const baseWall = createWall(project, { floorId: floor.id, start, end, thickness, height });
+  const baseWall = createWall(project, {
+    floorId: floor.id,
+    start,
+    end,
+    thickness,
+    height,
+    leftFinishId: source.leftSideColor ?? null,
+    rightFinishId: source.rightSideColor ?? null,
+  });
   const chords = createChords(baseWall, -toRadians(source.arcExtent), openings);
   const walls = chords ?? [extendToMinLength(baseWall)];
   const coordinates = walls.flatMap(getWallSegment).flat();

@@ -17,7 +17,7 @@ import {
 import { getChildElements, type XmlElement } from './homeXml';
 import type { ImportItemKind, ImportReport } from './importReport';
 import { isBasicShape } from './itemNames';
-import { reportUnsupportedContent } from './unsupportedContent';
+import { getPartColors, reportUnsupportedContent } from './unsupportedContent';
 
 const DEFAULT_WALL_HEIGHT = 2.5;
 const PIECE_TAGS = new Set(['pieceOfFurniture', 'doorOrWindow', 'light', 'shelfUnit', 'furnitureGroup']);
@@ -66,7 +66,9 @@ function readGroup(group: XmlElement, report: ImportReport): HomePiece[] {
 }
 
 function readPieces(element: XmlElement, report: ImportReport): HomePiece[] {
-  const { tag, attributes } = element;
+  const { tag } = element;
+  const partColors = getPartColors(element);
+  const attributes = { ...(partColors.length === 1 && { color: partColors[0] }), ...element.attributes };
   if (tag === 'furnitureGroup') return readGroup(element, report);
   const sashes = getChildElements(element, 'sash').map((sash) => sash.attributes);
   return tag === 'doorOrWindow'

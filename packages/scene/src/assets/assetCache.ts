@@ -1,7 +1,8 @@
-import { findCatalogItem } from '@atrio/catalog';
+import { findCatalogItem, getAppearance, type MaterialPhoto } from '@atrio/catalog';
 import type { PlacedObject } from '@atrio/engine';
 import { RepeatWrapping, SRGBColorSpace, type Texture } from 'three';
 
+import { getPhotoUvMatrix } from '../meshes/textureScale';
 import type { ModelPrimitive } from './model';
 import { orientModel } from './orientModel';
 import { parseModel } from './parseModel';
@@ -9,7 +10,7 @@ import { createPlaceholderModel } from './placeholderModel';
 
 type TextureKind = 'color' | 'normal';
 
-/** Reads bundled files. A loader resolves to `null` for an id that has no file. */
+/** Reads bundled files and the user's photos. A loader resolves to `null` for an id that has no file. */
 export interface AssetLoaders {
   loadTexture(materialId: string, kind: TextureKind): Promise<Texture | null>;
   /** Resolves to the bytes of the item's GLB file. */
@@ -21,6 +22,7 @@ const ANISOTROPY = 4;
 /** Loads each texture and model once, so that rebuilding a scene after an edit reads no file. */
 export class AssetCache {
   private readonly textures = new Map<string, Promise<Texture | null>>();
+  private readonly photoTextures = new Map<string, Promise<Texture | null>>();
   private readonly models = new Map<string, Promise<ModelPrimitive[]>>();
   private readonly loadedTextures: Texture[] = [];
 
@@ -28,7 +30,10 @@ export class AssetCache {
 
   getTexture(materialId: string, kind: TextureKind): Promise<Texture | null> {
     const key = `${kind}/${materialId}`;
-    const texture = this.textures.get(key) ?? this.loadTexture(materialId, kind);
+    const photo = getAppearance(materialId).texture?.photo;
+    const texture =
+      this.textures.get(key) ??
+      (photo ? this.loadPhoto(materialId, photo) : this.loadTexture(materialId, kind));
     this.textures.set(key, texture);
     return texture;
   }
@@ -47,6 +52,18 @@ export class AssetCache {
   /** Frees the GPU memory of all textures. */
   dispose(): void {
     for (const texture of this.loadedTextures) texture.dispose();
+  }
+
+  /** All sizes of one photo share its pixels, also on the GPU. */
+  private async loadPhoto(materialId: string, photo: MaterialPhoto): Promise<Texture | null> {
+    const original = this.photoTextures.get(photo.imageId) ?? this.loadTexture(materialId, 'color');
+    this.photoTextures.set(photo.imageId, original);
+    const texture = (await original)?.clone();
+    if (!texture) return null;
+    texture.matrix = getPhotoUvMatrix(photo);
+    texture.matrixAutoUpdate = false;
+    this.loadedTextures.push(texture);
+    return texture;
   }
 
   private async loadTexture(materialId: string, kind: TextureKind): Promise<Texture | null> {

@@ -1,7 +1,9 @@
 import { getAppearance } from '@atrio/catalog';
+import { BufferAttribute, type BufferGeometry } from 'three';
 
 import { MODEL_FINISHES } from '../materials/surfaceStyle';
 import type { Surface } from '../meshes/meshPart';
+import { getPhotoUvMatrix } from '../meshes/textureScale';
 import type { ExportLoaders } from './exportLoaders';
 
 export interface ExportMaterial {
@@ -38,4 +40,11 @@ export async function loadExportMaterial(surface: Surface, loaders: ExportLoader
   const appearance = getAppearance(surface.id);
   const file = appearance.texture ? await loaders.loadTextureImage(appearance.id) : null;
   return { ...appearance, name, color: file ? WHITE : appearance.color, image: file && new Uint8Array(file) };
+}
+
+/** Applies the texture transform of a photo to the UVs of `geometry`, because not every format can store it. */
+export function bakePhotoUvs(geometry: BufferGeometry, surface: Surface): void {
+  const photo = getAppearance(surface.id).texture?.photo;
+  const { uv } = geometry.attributes;
+  if (photo && uv instanceof BufferAttribute) uv.applyMatrix3(getPhotoUvMatrix(photo));
 }

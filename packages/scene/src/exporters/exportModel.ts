@@ -6,6 +6,7 @@ import {
   createSubtask,
   type Face,
   type Floor,
+  getCeilingFinishSolids,
   getFloorEntities,
   getFloorSolids,
   getObjectName,
@@ -30,7 +31,7 @@ import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { createPrimitiveGeometry } from '../objects/primitiveGeometry';
 import { createModelCache, type ExportLoaders } from './exportLoaders';
-import { type ExportMaterial, getMaterialName, loadExportMaterial } from './exportMaterial';
+import { bakePhotoUvs, type ExportMaterial, getMaterialName, loadExportMaterial } from './exportMaterial';
 import { splitGeometry } from './splitGeometry';
 import { removeTJunctions } from './tJunctions';
 
@@ -43,7 +44,7 @@ export interface ModelExportOptions extends TaskOptions {
   /** The language of the objects' node names. Default: English. */
   language?: Language;
   getFloorName?: (floor: Floor) => string;
-  /** Default: `getFloorSolids`. */
+  /** Default: the solids of the floor and its finished ceilings. */
   getSolids?: (project: Project, floorId: string) => Solid[];
 }
 
@@ -106,7 +107,9 @@ class NodeBuilder {
         for (const { materialId, geometry } of buildSolidMeshes([
           { elementId: layer, layer, faces: batch },
         ])) {
-          const material = await this.getMaterial({ type: 'appearance', id: materialId });
+          const surface: Surface = { type: 'appearance', id: materialId };
+          bakePhotoUvs(geometry, surface);
+          const material = await this.getMaterial(surface);
           if (geometry.index?.count) parts.push({ geometry, material });
         }
       }
@@ -136,6 +139,7 @@ class NodeBuilder {
       const surface = getPrimitiveSurface(primitive, object);
       const placement = { primitive, scale: getModelScale(object), pose: new Matrix4() };
       const geometry = createPrimitiveGeometry(placement, surface);
+      bakePhotoUvs(geometry, surface);
       await completePrimitive();
       const material = await this.getMaterial(surface);
       parts.push(...splitGeometry(geometry, MAX_PART_FACE_COUNT).map((run) => ({ geometry: run, material })));
@@ -151,11 +155,15 @@ class NodeBuilder {
   }
 }
 
+function getFinishedSolids(project: Project, floorId: string): Solid[] {
+  return getFloorSolids(project, floorId).concat(getCeilingFinishSolids(project, floorId));
+}
+
 async function buildFloorNodes(
   project: Project,
   floorId: string,
   builder: NodeBuilder,
-  { includesFurniture, language = 'en', getSolids = getFloorSolids }: ModelExportOptions,
+  { includesFurniture, language = 'en', getSolids = getFinishedSolids }: ModelExportOptions,
   completeStep: CompleteStep,
 ): Promise<ExportNode[]> {
   const solids = getSolids(project, floorId).filter(({ layer }) => includesFurniture || layer !== 'objects');

@@ -1,4 +1,4 @@
-import { createTaskScheduler, groupItems, type Project } from '@atrio/engine';
+import { createTaskScheduler, getFloorSolids, groupItems, type Project } from '@atrio/engine';
 import { Matrix4, Vector3 } from 'three';
 
 import type { ExportLoaders } from './exportLoaders';
@@ -27,7 +27,13 @@ export async function* exportStl(
   options: StlExportOptions,
 ): AsyncGenerator<string> {
   const completeStep = createTaskScheduler(options);
-  const groups = await buildExportGroups(project, loaders, options, completeStep);
+  // The finish of a ceiling has no thickness to print.
+  const groups = await buildExportGroups(
+    project,
+    loaders,
+    { ...options, getSolids: getFloorSolids },
+    completeStep,
+  );
   const scale = new Vector3().setScalar(MILLIMETERS_PER_METER / options.scaleDenominator);
   const printMatrix = Y_UP_TO_Z_UP.clone().scale(scale);
 

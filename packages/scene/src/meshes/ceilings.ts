@@ -2,6 +2,7 @@ import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import {
   createRegionFace,
   findFloorAbove,
+  getCeilingFinishSolids,
   getFloorExtent,
   getRoomCeilings,
   reverseFace,
@@ -13,8 +14,8 @@ import {
   getRegionsClearOfRoof,
 } from '@atrio/engine';
 
-/** Returns the parts of the ceilings that have no floor above and no roof below. They are invisible from above. */
-export function createCeilingSolids(project: Project, floor: Floor): Solid[] {
+/** Returns the parts of the ceilings that have no floor above and no roof below. */
+function createPlainCeilings(project: Project, floor: Floor): Solid[] {
   const upperFloor = findFloorAbove(project, floor.id);
   const upperExtent = upperFloor ? getFloorExtent(project, upperFloor.id) : [];
   return getRoomCeilings(project, floor).map(({ room, elevation }) => ({
@@ -27,4 +28,9 @@ export function createCeilingSolids(project: Project, floor: Floor): Solid[] {
         ),
     ),
   }));
+}
+
+/** Returns the ceilings of a floor and their finishes. They are invisible from above. */
+export function createCeilingSolids(project: Project, floor: Floor): Solid[] {
+  return createPlainCeilings(project, floor).concat(getCeilingFinishSolids(project, floor.id));
 }

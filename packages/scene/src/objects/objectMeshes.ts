@@ -15,6 +15,7 @@ import { BuildCache } from '../buildCache';
 import { getSurfaceKey, type MeshPart, type PartRole, type Surface } from '../meshes/meshPart';
 import { getTilesPerMeter } from '../meshes/textureScale';
 import { ObjectGeometry, type ObjectPlacement } from './objectGeometry';
+import { getObjectMaterialId } from './objectMaterial';
 import { getModelPose, getModelScale, isOutdoorObject } from './objectPlacement';
 import { isObjectHiddenInXray } from './xrayObjects';
 
@@ -45,7 +46,8 @@ function getObjectRole(project: Project, object: PlacedObject): PartRole {
   return isAboveRooms(project, object) ? 'roof' : 'indoorObjects';
 }
 
-export function getPrimitiveSurface({ materialName }: ModelPrimitive, { materialId }: PlacedObject): Surface {
+export function getPrimitiveSurface({ materialName }: ModelPrimitive, object: PlacedObject): Surface {
+  const materialId = getObjectMaterialId(object);
   return materialName === 'primary' && materialId
     ? { type: 'appearance', id: materialId }
     : { type: 'model', id: materialName };
@@ -117,8 +119,14 @@ export async function buildObjectParts(
         getObjectState(project, object),
       ),
     ),
-    ({ object: { catalogId, floorId, materialId, isMirrored }, role }) =>
-      JSON.stringify([catalogId, floorId, materialId, isMirrored, role]),
+    ({ object, role }) =>
+      JSON.stringify([
+        object.catalogId,
+        object.floorId,
+        getObjectMaterialId(object),
+        object.isMirrored,
+        role,
+      ]),
   );
   const batchesByGroup: PartBatch[][] = [];
   for (const [key, copies] of copyGroups) {

@@ -38,6 +38,11 @@ describe('the picked surface', () => {
     },
   );
 
+  it('returns the ceiling of a room from below', async () => {
+    const view = { position: [3, 3, 1.6], heading: 90, pitch: 80 };
+    expect(await pickCenter(view)).toEqual({ kind: 'ceiling', id: 'room-0' });
+  });
+
   it('returns null for the lawn', async () => {
     expect(await pickCenter({ ...FROM_ABOVE, position: [-5, -5, 20] })).toBeNull();
   });

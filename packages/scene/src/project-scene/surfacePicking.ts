@@ -1,6 +1,8 @@
 import {
   findEntity,
+  findFloorBelow,
   findRoomAt,
+  type Layer,
   type Project,
   toPlanPoint,
   toWallCoordinates,
@@ -15,9 +17,14 @@ import { findVertexSolid, type MeshPart } from '../meshes/meshPart';
 export type EditableSurface =
   | { kind: 'wall'; id: string; side: WallSide; /** Distance from the wall's start. */ distance: number }
   | { kind: 'room'; id: string }
+  /** `id` is that of the room below. */
+  | { kind: 'ceiling'; id: string }
   | { kind: 'roof'; id: string };
 
 const MIN_FLOOR_NORMAL_Y = 0.9;
+/** Includes the steep lower slope of a mansard. */
+const MAX_CEILING_NORMAL_Y = -0.3;
+const CEILING_LAYERS: Layer[] = ['rooms', 'slabs', 'roofs'];
 
 export function getEditableSurface(
   project: Project,
@@ -27,6 +34,11 @@ export function getEditableSurface(
   const solid = face && findVertexSolid(part, face.a);
   if (!solid || part.floorId === null) return null;
   const planPoint = toPlanPoint(toEnginePoint(point));
+  if (face.normal.y < MAX_CEILING_NORMAL_Y && CEILING_LAYERS.includes(solid.layer)) {
+    const floorId = solid.layer === 'slabs' ? findFloorBelow(project, part.floorId)?.id : part.floorId;
+    const roomBelow = floorId && findRoomAt(project, floorId, planPoint);
+    if (roomBelow) return { kind: 'ceiling', id: roomBelow.id };
+  }
   if (findEntity(project, 'roofs', solid.elementId)) return { kind: 'roof', id: solid.elementId };
 
   const wall = findEntity(project, 'walls', solid.elementId);

@@ -5,6 +5,7 @@ import {
   EXPOSED_FINISH_ID,
   type FaceFinishChanges,
   getFaceSpans,
+  hangPhoto,
   setFaceFinish,
   type WallFaceRef,
 } from '@atrio/engine';
@@ -16,7 +17,9 @@ import { useProject } from '@/lib/hooks';
 import { ApplyToAllRow } from '../materials/ApplyToAllRow';
 import { MaterialPicker } from '../materials/MaterialPicker';
 import { MaterialSwatch } from '../materials/MaterialSwatch';
+import { PhotoPicker } from '../materials/PhotoPicker';
 import { useRunCommand } from '../useRunCommand';
+import { useRunUndoableCommand } from '../useRunUndoableCommand';
 import { PatternRotationRow } from './PatternRotationRow';
 import { WallBandFields } from './WallBandFields';
 
@@ -42,15 +45,26 @@ export function ApplyToFacadesRows({ face, floorId }: { face: WallFaceRef; floor
   );
 }
 
+interface WallFaceFieldsProps {
+  face: WallFaceRef;
+  /** Where a photo is hung, from the wall's start. Default: the middle of the face. */
+  distance?: number;
+}
+
 /** The finishes of one room's face of a wall, or of its outer face. */
-export function WallFaceFields({ face }: { face: WallFaceRef }): ReactNode {
+export function WallFaceFields({ face, distance }: WallFaceFieldsProps): ReactNode {
   const { t } = useTranslation('finishes');
   const runCommand = useRunCommand();
+  const runUndoableCommand = useRunUndoableCommand();
   const faceSpan = getFaceSpans(useProject(), face).at(0);
   if (!faceSpan) return null;
 
   const { wall } = faceSpan.geometry;
-  const { finishId, wainscot, isRotated, isExterior } = faceSpan.span;
+  const { start, end, finishId, wainscot, isRotated, isExterior } = faceSpan.span;
+  const photoPosition =
+    distance === undefined
+      ? { ...face, wallId: wall.id, distance: (start + end) / 2 }
+      : { ...face, distance };
   const exposedOption = {
     value: EXPOSED_FINISH_ID,
     label: t('face.exposed'),
@@ -92,6 +106,15 @@ export function WallFaceFields({ face }: { face: WallFaceRef }): ReactNode {
             onChange={(value) => runCommand(createCommand({ isRotated: value }))}
           />
         </>
+      )}
+      {!isExterior && (
+        <PhotoPicker
+          label={t('photo.hang')}
+          materialId={null}
+          onSelect={(materialId) =>
+            runUndoableCommand((project) => hangPhoto(project, photoPosition, materialId), t('photo.hung'))
+          }
+        />
       )}
     </>
   );

@@ -1,16 +1,28 @@
-import { type Material, type MaterialUsage } from '@atrio/catalog';
+import {
+  CUSTOM_MATERIAL_USAGES,
+  findMaterial,
+  getAppearance,
+  type Material,
+  type MaterialUsage,
+} from '@atrio/catalog';
+import { getCustomMaterials } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, PictureChoice, type PictureOption, SectionHeading } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { getFeaturedMaterials } from '@/lib/catalog/featuredMaterials';
-import { useLanguage } from '@/lib/hooks';
+import { useLanguage, useProject } from '@/lib/hooks';
+import { useHasLargeText } from '@/lib/hooks/useFontScale';
 
 import { propertyStyles } from '../properties/propertyStyles';
 import { useMaterialName } from '../useElementNames';
+import { EditMaterialRow } from './EditMaterialRow';
 import { createMaterialOptions } from './materialOptions';
 import { MaterialSheet } from './MaterialSheet';
 import { MaterialSwatch } from './MaterialSwatch';
+import { useCustomMaterialEditor } from './useCustomMaterialEditor';
 
 interface MaterialPickerProps {
   label: string;
@@ -24,6 +36,10 @@ interface MaterialPickerProps {
   onSelect: (materialId: string) => void;
 }
 
+/** The row shows this many of the project's newest colors and photos. The sheet shows all. */
+const FEATURED_CUSTOM_COUNT = 6;
+/** A new color starts from the selected material, or else from this one. */
+const START_COLOR_MATERIAL_ID = 'paint-sky';
 const TILE_WIDTH = 98;
 const SWATCH_ASPECT_RATIO = 1.75;
 
@@ -36,12 +52,29 @@ export function MaterialPicker({
   featuredMaterials = getFeaturedMaterials(usage),
   onSelect,
 }: MaterialPickerProps): ReactNode {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'finishes']);
+  const project = useProject();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const getMaterialName = useMaterialName();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const editor = useCustomMaterialEditor((createdId) => {
+    setIsSheetOpen(false);
+    onSelect(createdId);
+  });
 
-  const options = [...(leadingOptions ?? []), ...createMaterialOptions(featuredMaterials, language)];
+  const takesCustomMaterials = CUSTOM_MATERIAL_USAGES.includes(usage);
+  const { color } = findMaterial(materialId ?? '') ?? getAppearance(START_COLOR_MATERIAL_ID);
+  const colorTile = editor.createColorTile(color);
+  const addTiles = takesCustomMaterials ? [colorTile, editor.photoTile] : [];
+  const customOptions = takesCustomMaterials
+    ? createMaterialOptions(getCustomMaterials(project), language).reverse()
+    : [];
+  const options = [
+    ...(leadingOptions ?? []),
+    ...customOptions.slice(0, FEATURED_CUSTOM_COUNT),
+    ...createMaterialOptions(featuredMaterials, language),
+  ];
   if (materialId !== null && !options.some((option) => option.value === materialId)) {
     options.unshift({
       value: materialId,
@@ -55,14 +88,26 @@ export function MaterialPicker({
       <SectionHeading
         title={label}
         trailing={
-          <Button
-            variant="link"
-            isCompact
-            label={t('materials.showAll')}
-            accessibilityLabel={t('materials.showAllLabel', { label })}
-            onPress={() => setIsSheetOpen(true)}
-            style={propertyStyles.headingLink}
-          />
+          <View style={styles.links}>
+            {takesCustomMaterials && !hasLargeText && (
+              <Button
+                variant="link"
+                isCompact
+                label={t('finishes:color.add')}
+                accessibilityLabel={t('finishes:color.addLabel', { label })}
+                onPress={colorTile.onPress}
+                style={propertyStyles.headingLink}
+              />
+            )}
+            <Button
+              variant="link"
+              isCompact
+              label={t('materials.showAll')}
+              accessibilityLabel={t('materials.showAllLabel', { label })}
+              onPress={() => setIsSheetOpen(true)}
+              style={propertyStyles.headingLink}
+            />
+          </View>
         }
       />
       <PictureChoice
@@ -73,16 +118,23 @@ export function MaterialPicker({
         aspectRatio={SWATCH_ASPECT_RATIO}
         onChange={onSelect}
       />
+      <EditMaterialRow materialId={materialId} onEdit={editor.editMaterial} />
       {isSheetOpen && (
         <MaterialSheet
           title={label}
           usage={usage}
           materialId={materialId}
           leadingOptions={leadingOptions}
+          addTiles={addTiles}
+          customOptions={customOptions}
+          onEdit={editor.editMaterial}
           onSelect={onSelect}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
+      {editor.sheet}
     </>
   );
 }
+
+const styles = StyleSheet.create({ links: { flexDirection: 'row', gap: spacing.md } });

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
+  Button,
   ChipRow,
   PictureChoice,
   type PictureOption,
@@ -21,6 +22,7 @@ import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/lib/hooks';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
 
+import { propertyStyles } from '../properties/propertyStyles';
 import { createMaterialOptions } from './materialOptions';
 
 interface MaterialSheetProps {
@@ -29,10 +31,13 @@ interface MaterialSheetProps {
   materialId: string | null;
   /** Choices that are not catalog materials, shown first. */
   leadingOptions?: PictureOption<string>[];
+  /** The tiles that add a color or a photo. Empty if `usage` takes neither. */
+  addTiles: PictureOption<string>[];
+  /** The project's own colors and photos. */
+  customOptions: PictureOption<string>[];
   onSelect: (materialId: string) => void;
+  onEdit: (materialId: string) => void;
   onClose: () => void;
-  /** Controls above the category filter. */
-  children?: ReactNode;
 }
 
 const COLUMN_COUNT = 3;
@@ -44,14 +49,17 @@ export function MaterialSheet({
   usage,
   materialId,
   leadingOptions,
+  addTiles,
+  customOptions,
   onSelect,
+  onEdit,
   onClose,
-  children,
 }: MaterialSheetProps): ReactNode {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'finishes', 'common']);
   const language = useLanguage();
   const bottomInset = useBottomInset();
   const [filter, setFilter] = useState<MaterialCategory | 'all'>('all');
+  const [isEditing, setIsEditing] = useState(false);
   const sections = [...groupItems(getMaterialsByUsage(usage), (material) => material.category)].map(
     ([category, materials]) => ({
       value: category,
@@ -75,10 +83,34 @@ export function MaterialSheet({
     );
   }
 
+  function renderCustomSection(): ReactNode {
+    const editButton = (
+      <Button
+        variant="link"
+        isCompact
+        label={t(isEditing ? 'common:actions.done' : 'finishes:custom.startEditing')}
+        onPress={() => setIsEditing(!isEditing)}
+        style={propertyStyles.headingLink}
+      />
+    );
+    const editTiles = customOptions.map((option) => ({
+      ...option,
+      onPress: (): void => onEdit(option.value),
+    }));
+    return (
+      <>
+        <SectionHeading
+          title={t(isEditing ? 'finishes:custom.editHint' : 'finishes:custom.title')}
+          trailing={(isEditing || customOptions.length > 0) && editButton}
+        />
+        {renderGrid(isEditing ? editTiles : [...addTiles, ...customOptions])}
+      </>
+    );
+  }
+
   return (
     <Sheet title={title} isScrollable={false} onClose={onClose}>
       <View style={styles.filters}>
-        {children}
         <ChipRow
           options={[{ value: 'all', label: t('materials.allCategories') }, ...sections]}
           value={filter}
@@ -89,6 +121,7 @@ export function MaterialSheet({
         {(scrollProps) => (
           <ScrollView scrollEventThrottle={16} {...scrollProps}>
             {leadingOptions && filter === 'all' && renderGrid(leadingOptions)}
+            {addTiles.length > 0 && filter === 'all' && renderCustomSection()}
             {sections
               .filter((section) => filter === 'all' || section.value === filter)
               .map((section) => (

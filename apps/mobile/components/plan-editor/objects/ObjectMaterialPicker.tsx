@@ -1,44 +1,43 @@
 import { findCatalogItem } from '@atrio/catalog';
-import { type PlacedObject, updateObject } from '@atrio/engine';
+import { type PlacedObject, setPicturePhoto, updateObject } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
 import { getMaterialChoice } from '@/lib/catalog/objectMaterials';
-import { useApplyCommand } from '@/lib/hooks';
 
-import { MaterialPicker } from '../materials/MaterialPicker';
-
-/** The picker's value for the model's own colors. No material has an empty id. */
-const ORIGINAL_MATERIAL = '';
+import { OptionalMaterialPicker } from '../materials/OptionalMaterialPicker';
+import { PhotoPicker } from '../materials/PhotoPicker';
+import { useRunCommand } from '../useRunCommand';
 
 /** Renders nothing for an item whose material is fixed. */
 export function ObjectMaterialPicker({ object }: { object: PlacedObject }): ReactNode {
-  const { t } = useTranslation('objects');
-  const applyCommand = useApplyCommand();
+  const { t } = useTranslation(['objects', 'finishes']);
+  const runCommand = useRunCommand();
   const item = findCatalogItem(object.catalogId);
   const materialChoice = item && getMaterialChoice(item);
+  if (item?.traits.primarySurface === 'photo') {
+    return (
+      <PhotoPicker
+        label={t('finishes:photo.title')}
+        materialId={object.materialId ?? null}
+        onSelect={(materialId) => runCommand((project) => setPicturePhoto(project, object.id, materialId))}
+      />
+    );
+  }
   if (!materialChoice) return null;
 
-  function selectMaterial(value: string): void {
-    const materialId = value === ORIGINAL_MATERIAL ? undefined : value;
-    applyCommand((project) => updateObject(project, object.id, { materialId }));
-  }
-
   return (
-    <MaterialPicker
+    <OptionalMaterialPicker
       label={t(`properties.materialParts.${materialChoice.part}`)}
       usage="object"
       featuredMaterials={materialChoice.featuredMaterials}
-      materialId={object.materialId ?? ORIGINAL_MATERIAL}
-      leadingOptions={[
-        {
-          value: ORIGINAL_MATERIAL,
-          label: t('properties.originalMaterial'),
-          picture: <ItemThumbnail catalogId={item.id} />,
-        },
-      ]}
-      onSelect={selectMaterial}
+      defaultOption={{
+        label: t('properties.originalMaterial'),
+        picture: <ItemThumbnail catalogId={item.id} />,
+      }}
+      materialId={object.materialId}
+      onSelect={(materialId) => runCommand((project) => updateObject(project, object.id, { materialId }))}
     />
   );
 }

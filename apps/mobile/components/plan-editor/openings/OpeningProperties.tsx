@@ -21,6 +21,7 @@ import { useApplyCommand, useDisplayFormat, useLanguage, useProject } from '@/li
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
 import type { ElementPropertiesProps } from '../editorProps';
+import { OpeningMaterialPickers } from '../finishes/OpeningMaterialPickers';
 import { ElementSheet } from '../properties/ElementSheet';
 import { useRunCommand } from '../useRunCommand';
 import { OpeningStyleChoice } from './OpeningStyleChoice';
@@ -138,6 +139,7 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
       )}
       <SectionHeading title={t('opening.style')} />
       <OpeningStyleChoice kind={opening.kind} styleId={opening.styleId} onChange={selectStyle} />
+      <OpeningMaterialPickers opening={opening} />
     </ElementSheet>
   );
 }

@@ -6,6 +6,7 @@ import {
   getDistance,
   getPolygonEdges,
   getRegionArea,
+  hasCeiling,
   MAX_NAME_LENGTH,
   ROOM_TYPES,
   type RoomProperties as RoomFields,
@@ -20,6 +21,7 @@ import { ChipRow, DraftField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../editorProps';
+import { RoomCeilingPicker } from '../finishes/RoomCeilingPicker';
 import { RoomFloorFields } from '../finishes/RoomFloorFields';
 import { RoomWallFields } from '../finishes/RoomWallFields';
 import { FurnishRoomRow } from '../objects/FurnishRoomRow';
@@ -37,7 +39,8 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
   const getRoomName = useRoomName();
   const applyCommand = useApplyCommand();
 
-  const room = findEntity(useProject(), 'rooms', roomId);
+  const currentProject = useProject();
+  const room = findEntity(currentProject, 'rooms', roomId);
   const headroomSummary = useHeadroomSummary(room ? [room] : []);
   if (!room) return null;
 
@@ -102,6 +105,7 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
       {hasFlooring && <FurnishRoomRow room={room} />}
       {hasFlooring && <RoomFloorFields room={room} />}
       {!room.isVoid && <RoomWallFields room={room} />}
+      {!room.isVoid && hasCeiling(currentProject, room) && <RoomCeilingPicker room={room} />}
     </ElementSheet>
   );
 }

@@ -2,8 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { useCallback } from 'react';
 
 import { useAsyncValue, useServices } from '@/lib/hooks';
-
-import { loadBitmap } from './pictureBitmaps';
+import { loadBitmap } from '@/lib/picture-plan/pictureBitmaps';
 
 interface TraceBitmap {
   /**

@@ -6,8 +6,7 @@ import { placeTracingGuides } from '@/lib/editor-tools/trace/placeTracingGuides'
 import { useAsyncValue, useServices } from '@/lib/hooks';
 import { getFullQuad } from '@/lib/picture-plan/perspective';
 import type { ProjectRepository } from '@/lib/services/projectRepository';
-
-import { getBitmapSize, loadBitmap, readQuadPixels } from './pictureBitmaps';
+import { getBitmapSize, loadBitmap, readQuadPixels } from '@/lib/picture-plan/pictureBitmaps';
 
 /** The content of an image id never changes, and its guides take a few kilobytes. */
 const guidesByImageId = new Map<string, TracingGuides>();

@@ -14,7 +14,7 @@ import { WallSurfaceSheet } from './WallSurfaceSheet';
 
 const EDITED_COLLECTIONS = ['walls', 'rooms', 'roofs'] as const;
 
-/** Changes the material of the wall, floor or roof that was tapped. */
+/** Changes the material of the wall, floor, ceiling or roof that was tapped. */
 export function SurfaceSheet({ surface }: { surface: EditableSurface }): ReactNode {
   const { t } = useTranslation(['viewer', 'common']);
   const project = useProject();
@@ -49,5 +49,12 @@ export function SurfaceSheet({ surface }: { surface: EditableSurface }): ReactNo
       </SceneSheet>
     );
   }
-  return <RoomSurfaceSheet roomId={surface.id} headerActions={undoButton} />;
+  return (
+    <RoomSurfaceSheet
+      key={surface.kind}
+      roomId={surface.id}
+      initialTab={surface.kind === 'ceiling' ? 'ceiling' : 'floor'}
+      headerActions={undoButton}
+    />
+  );
 }

@@ -55,7 +55,7 @@ export function WallSurfaceSheet({ surface, headerActions }: WallSurfaceSheetPro
           onChange={setChosenTab}
         />
       )}
-      {tab === 'face' && <WallFaceFields face={face} />}
+      {tab === 'face' && <WallFaceFields face={face} distance={surface.distance} />}
       {tab === 'room' && room && <RoomWallFields room={room} />}
       {tab === 'material' && (
         <>

@@ -139,7 +139,8 @@ export default {
     catalogSubstituted: 'Furniture is now the nearest catalog item, at its original size',
     nameShortened: 'Names were shortened to 60 characters',
     textShortened: 'Notes were shortened to 300 characters',
-    finishesReplaced: 'Colours and textures are now standard finishes',
+    texturesReplaced: 'Textures are now standard finishes',
+    partColorsReplaced: 'Pieces in several colours now have the catalog’s colours',
     timeZoneEstimated: 'The time zone is estimated from the location',
   },
 };

@@ -77,7 +77,7 @@ export default {
   },
   omissions: {
     project: 'It could not be read.',
-    picture: 'A picture of a plan could not be read. The rest of the project is included.',
+    picture: 'A photo or a picture of a plan could not be read. The rest of the project is included.',
     pictureTitle: 'A picture was left out',
     unnamed: 'Project without a name',
   },

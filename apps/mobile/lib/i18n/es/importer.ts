@@ -143,7 +143,8 @@ export default {
     catalogSubstituted: 'Cada mueble es ahora el más parecido del catálogo, con su tamaño original',
     nameShortened: 'Se han acortado nombres a 60 caracteres',
     textShortened: 'Se han acortado notas a 300 caracteres',
-    finishesReplaced: 'Los colores y texturas son ahora acabados estándar',
+    texturesReplaced: 'Las texturas son ahora acabados estándar',
+    partColorsReplaced: 'Las piezas de varios colores tienen ahora los del catálogo',
     timeZoneEstimated: 'La zona horaria se estima según la ubicación',
   },
 } satisfies typeof english;

@@ -12,6 +12,7 @@ import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
 import { removeEntities } from '../../model/relations/removeEntities';
 import { createId } from '../../model/schemas/ids';
 import type { Project } from '../../model/schemas/projectSchema';
+import { copyCustomMaterials } from '../custom-materials/customMaterialCommands';
 import { chainCommands, rejectCommand, type Edit } from '../entities/editResult';
 import { transformEntity, type ElementCollectionName } from '../entities/entityTransforms';
 import { insertEntities } from '../entities/entityWriters';
@@ -146,6 +147,11 @@ export const pasteElements = defineCommand(
     const objects = createCopies('objects', set.objects);
     return chainCommands(
       mergeFragments(project, fragments),
+      (next) =>
+        copyCustomMaterials(next, clipboard.project, [
+          fragments,
+          ...Object.values(ELEMENT_COLLECTIONS).map((name) => set[name]),
+        ]),
       (next) =>
         mergeDividers(
           next,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { findEntity, type CollectionName } from '../../model/queries/entities';
 import { COLLECTION_NAMES, findDanglingReference, getRelations } from '../../model/relations/relations';
 import { MAX_KITCHEN_RUN_COUNT } from '../../model/schemas/kitchenRunSchema';
+import { MAX_CUSTOM_MATERIAL_COUNT } from '../../model/schemas/customMaterialSchema';
 import {
   MAX_COORDINATE,
   MAX_DIMENSION_COUNT,
@@ -43,6 +44,7 @@ const MAX_COUNTS: Partial<Record<CollectionName, number>> = {
   plots: MAX_PLOT_COUNT,
   notes: MAX_NOTE_COUNT,
   dimensions: MAX_DIMENSION_COUNT,
+  customMaterials: MAX_CUSTOM_MATERIAL_COUNT,
 };
 
 function getNumberRange(schema: unknown): { min?: number; max?: number } {

@@ -8,6 +8,9 @@ import {
   type QuantityUnit,
 } from '@atrio/catalog';
 
+import { findProjectMaterial } from '../../model/queries/materialQueries';
+import type { Project } from '../../model/schemas/projectSchema';
+
 type BudgetItemKind = 'material' | 'construction' | 'opening' | 'object' | 'namedBox' | 'unknown';
 
 /** Anything that can have a price. */
@@ -50,9 +53,15 @@ export function createUnknownItem(id: string, unit: QuantityUnit): BudgetItem {
 }
 
 /** Returns the item of `itemKind` with `id`, or a labeled placeholder without a price. */
-export function getBudgetItem(itemKind: BudgetItemKind, id: string): BudgetItem {
+export function getBudgetItem(itemKind: Exclude<BudgetItemKind, 'material'>, id: string): BudgetItem {
   const item = itemsById.get(id);
-  return item?.itemKind === itemKind ? item : createUnknownItem(id, itemKind === 'material' ? 'm2' : 'unit');
+  return item?.itemKind === itemKind ? item : createUnknownItem(id, 'unit');
+}
+
+/** Like `getBudgetItem`, for a material of the catalog or of `project`. */
+export function getMaterialItem(project: Project, id: string): BudgetItem {
+  const material = findProjectMaterial(project, id);
+  return material ? createItem('material', material, material.unitPrice) : createUnknownItem(id, 'm2');
 }
 
 export function getConstructionItem(id: ConstructionItemId): BudgetItem {

@@ -5,6 +5,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_IDS, getBomLineKey, type BomGroupId } from './bomGroups';
 import { getCurrencyDigits } from './currencies';
 import { measureElevator, measureRamp, measureRoomCirculation, measureStair } from './measureCirculation';
+import { measureCeilings } from './measureCeilings';
 import { measureEarthworks } from './measureEarthworks';
 import { measureKitchenRuns } from './measureKitchenRuns';
 import { measureObjects } from './measureObjects';
@@ -38,7 +39,7 @@ const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]
   dimension: null,
   opening: measureOpenings,
   roof: measureRoofs,
-  room: (project) => measureRooms(project).concat(measureRoomCirculation(project)),
+  room: (project) => measureRooms(project).concat(measureCeilings(project), measureRoomCirculation(project)),
   stair: (project) => project.stairs.flatMap((stair) => measureStair(project, stair)),
   ramp: (project) => project.ramps.flatMap((ramp) => measureRamp(project, ramp)),
   elevator: (project) => project.elevators.flatMap((elevator) => measureElevator(project, elevator)),

@@ -16,7 +16,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { RailingStyle } from '../../model/schemas/railingStyle';
 import type { Ramp } from '../../model/schemas/rampSchema';
 import type { Stair, StairShape } from '../../model/schemas/stairSchema';
-import { getBudgetItem, getConstructionItem } from './budgetItems';
+import { getConstructionItem, getMaterialItem } from './budgetItems';
 import { createTerms, type Measurement } from './measurement';
 
 const STEP_ITEM_IDS: Record<StairShape, ConstructionItemId> = {
@@ -69,7 +69,7 @@ export function measureStair(project: Project, stair: Stair): Measurement[] {
       item: getConstructionItem(STEP_ITEM_IDS[stair.shape]),
       terms: createTerms(geometry.treads.length),
     },
-    { ...source, item: getBudgetItem('material', stair.materialId), terms: createTerms(treadArea) },
+    { ...source, item: getMaterialItem(project, stair.materialId), terms: createTerms(treadArea) },
     { ...source, ...measureRailings(project, stair, geometry) },
   ];
 }
@@ -80,7 +80,7 @@ export function measureRamp(project: Project, ramp: Ramp): Measurement[] {
   const terms = [{ operands: [Math.hypot(geometry.length, geometry.rise), ramp.width] }];
   return [
     { ...source, item: getConstructionItem('ramp-slab'), terms },
-    { ...source, item: getBudgetItem('material', ramp.materialId), terms },
+    { ...source, item: getMaterialItem(project, ramp.materialId), terms },
     { ...source, ...measureRailings(project, ramp, geometry) },
   ];
 }

@@ -9,7 +9,7 @@ import {
 import { getGroundFloor } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
-import { getBudgetItem, getConstructionItem } from './budgetItems';
+import { getConstructionItem, getMaterialItem } from './budgetItems';
 import { createRegionTerms, createTerms, type Measurement } from './measurement';
 
 function measureVolumes(
@@ -37,7 +37,7 @@ function measurePaving(project: Project, feature: TerrainFeature, floorId: strin
   const terms = getFeatureSurface(project, feature).regions.flatMap(createRegionTerms);
   return {
     groupId: 'earthworks',
-    item: getBudgetItem('material', getTerrainMaterialId(feature)),
+    item: getMaterialItem(project, getTerrainMaterialId(feature)),
     element: { kind: 'terrainFeature', id: feature.id },
     floorId,
     terms: pitch > 0 ? terms.map((term) => ({ ...term, pitch })) : terms,

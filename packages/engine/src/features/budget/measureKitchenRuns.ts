@@ -8,7 +8,7 @@ import { getKitchenLayout, WALL_UNIT_DEPTH } from '../../geometry/kitchen-runs/k
 import { getSpanInterval, type KitchenSpan } from '../../geometry/kitchen-runs/kitchenSpans';
 import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getBudgetItem, getConstructionItem, type BudgetItem } from './budgetItems';
+import { getMaterialItem, getConstructionItem, type BudgetItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
 
 /** What a unit costs in addition to its length of base units. */
@@ -52,11 +52,11 @@ function measureKitchenRun(project: Project, run: KitchenRun): Measurement[] {
     ),
     measureItem(getConstructionItem('kitchen-run-worktop'), createTerms(...baseLengths)),
     measureItem(
-      getBudgetItem('material', run.worktopMaterialId),
+      getMaterialItem(project, run.worktopMaterialId),
       baseLengths.map((length) => ({ operands: [length, WORKTOP_DEPTH] })),
     ),
     ...(run.splashbackMaterialId
-      ? [measureItem(getBudgetItem('material', run.splashbackMaterialId), splashbackTerms)]
+      ? [measureItem(getMaterialItem(project, run.splashbackMaterialId), splashbackTerms)]
       : []),
     ...units
       .flatMap(({ kind }) => UNIT_ITEM_IDS[kind])

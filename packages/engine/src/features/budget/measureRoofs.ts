@@ -13,7 +13,7 @@ import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
-import { getBudgetItem, getConstructionItem } from './budgetItems';
+import { getConstructionItem, getMaterialItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
 
 /** Returns the parts of a wall's openings that are in its gable under `roof`, as subtracted terms. */
@@ -40,7 +40,7 @@ function measureRoof(project: Project, roof: Roof): Measurement[] {
   const eaveLengths = eaves.map(({ segment }) => getDistance(...segment));
   const newGableWalls = gableWalls.filter(({ wallId }) => !findEntity(project, 'walls', wallId)?.isExisting);
   return [
-    { ...source, item: getBudgetItem('material', roof.materialId), terms: surfaceTerms },
+    { ...source, item: getMaterialItem(project, roof.materialId), terms: surfaceTerms },
     { ...source, item: getConstructionItem('gutter'), terms: createTerms(...eaveLengths) },
     { ...source, item: getConstructionItem('downpipe'), terms: createTerms(downpipeCount) },
     ...newGableWalls.map(({ wallId, area }): Measurement => ({

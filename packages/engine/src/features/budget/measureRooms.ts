@@ -1,6 +1,6 @@
 import { isOpenToBelow } from '../../geometry/slabs/slabRegions';
 import type { Project } from '../../model/schemas/projectSchema';
-import { getBudgetItem } from './budgetItems';
+import { getMaterialItem } from './budgetItems';
 import { createRegionTerms, type Measurement } from './measurement';
 
 /** Measures the flooring of all rooms that have a slab, except voids. */
@@ -8,7 +8,7 @@ export function measureRooms(project: Project): Measurement[] {
   const rooms = project.rooms.filter((room) => !room.isVoid && !isOpenToBelow(project, room));
   return rooms.map(({ id, floorId, floorMaterialId, polygon, holes }) => ({
     groupId: 'floors',
-    item: getBudgetItem('material', floorMaterialId),
+    item: getMaterialItem(project, floorMaterialId),
     element: { kind: 'room', id },
     floorId,
     terms: createRegionTerms({ polygon, holes }),

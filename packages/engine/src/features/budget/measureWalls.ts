@@ -9,7 +9,7 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BuildingSystem, Wall } from '../../model/schemas/wallSchema';
 import { hasSeparateFacades, type BomGroupId } from './bomGroups';
-import { getBudgetItem, getConstructionItem, type BudgetItem } from './budgetItems';
+import { getBudgetItem, getConstructionItem, getMaterialItem, type BudgetItem } from './budgetItems';
 import { createTerms, type Measurement } from './measurement';
 import { getNetAreaTerms, measureWallFinishes } from './measureWallFinishes';
 
@@ -22,9 +22,9 @@ const SYSTEM_ITEM_IDS: Record<Exclude<BuildingSystem, 'conventional'>, Construct
   quincha: 'system-quincha',
 };
 
-function getStructureItems({ isExisting, materialId, buildingSystem }: Wall): BudgetItem[] {
+function getStructureItems(project: Project, { isExisting, materialId, buildingSystem }: Wall): BudgetItem[] {
   if (isExisting) return [];
-  const material = getBudgetItem('material', materialId);
+  const material = getMaterialItem(project, materialId);
   return buildingSystem === 'conventional'
     ? [material]
     : [material, getConstructionItem(SYSTEM_ITEM_IDS[buildingSystem])];
@@ -36,7 +36,7 @@ function measureRun(project: Project, run: WallGeometry[], exteriorGroupId: BomG
   const { id, floorId } = wall;
   const element = { kind: 'wall', id } as const;
   const terms = getNetAreaTerms(project, run, { start: 0, end: wall.height });
-  const structure = getStructureItems(wall).map((item): Measurement => ({
+  const structure = getStructureItems(project, wall).map((item): Measurement => ({
     groupId: 'walls',
     item,
     element,

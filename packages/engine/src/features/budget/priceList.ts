@@ -1,5 +1,5 @@
 import type { Project } from '../../model/schemas/projectSchema';
-import { budgetItems, createUnknownItem, type BudgetItem } from './budgetItems';
+import { budgetItems, createUnknownItem, getMaterialItem, type BudgetItem } from './budgetItems';
 import { computeBom } from './computeBom';
 import { getPricedItem, type PricedItem } from './prices';
 
@@ -8,15 +8,16 @@ export interface PriceListEntry extends PricedItem {
   isUsed: boolean;
 }
 
-/** Returns every bundled item and each unknown id that `project` uses or prices, starting with the used ones. */
+/** Returns the bundled and custom items and each unknown id that `project` uses or prices. Used ones are first. */
 export function getPriceList(project: Project): PriceListEntry[] {
   const usedItems = computeBom(project).map((line) => line.measurements[0].item);
   const usedIds = new Set(usedItems.map((item) => item.itemId));
   const overriddenItems = project.priceOverrides.map((override) =>
     createUnknownItem(override.materialOrItemId, 'unit'),
   );
+  const customItems = project.customMaterials.map(({ id }) => getMaterialItem(project, id));
   const itemsById = new Map<string, BudgetItem>();
-  [...usedItems, ...budgetItems, ...overriddenItems].forEach((item) => {
+  [...usedItems, ...customItems, ...budgetItems, ...overriddenItems].forEach((item) => {
     if (!itemsById.has(item.itemId)) itemsById.set(item.itemId, item);
   });
   return [...itemsById.values()].map((item) => ({

@@ -27,7 +27,8 @@ export function getOpeningParts(
   size: OpeningSize,
   isDetailed: boolean = true,
 ): OpeningPart[] {
-  const key = `${style.id} ${size.width.toFixed(4)} ${size.height.toFixed(4)} ${size.wallThickness} ${isDetailed}`;
+  const styleKey = `${style.id} ${style.frameMaterialId} ${style.kind === 'door' && style.leaf?.materialId}`;
+  const key = `${styleKey} ${size.width.toFixed(4)} ${size.height.toFixed(4)} ${size.wallThickness} ${isDetailed}`;
   const cachedParts = partsByKey.get(key);
   if (cachedParts) return cachedParts;
   if (partsByKey.size >= MAX_CACHED_MODEL_COUNT) partsByKey.clear();

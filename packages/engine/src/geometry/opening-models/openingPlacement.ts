@@ -20,6 +20,16 @@ export interface OpeningPlacement {
   depthAxis: Point;
 }
 
+/** Returns the style of `opening` with the materials that the user chose for it. */
+function getFinishedStyle(opening: Opening): OpeningStyle {
+  const catalogStyle = resolveOpeningStyle(opening);
+  const { frameMaterialId, leafMaterialId } = opening;
+  const style = frameMaterialId ? { ...catalogStyle, frameMaterialId } : catalogStyle;
+  return style.kind === 'door' && style.leaf && leafMaterialId
+    ? { ...style, leaf: { ...style.leaf, materialId: leafMaterialId } }
+    : style;
+}
+
 /** Returns null if `opening` is outside `wall`. A window in an exterior wall faces indoors, whatever its `swingSide`. */
 export function getOpeningPlacement(
   opening: Opening,
@@ -33,7 +43,7 @@ export function getOpeningPlacement(
   const opensLeft =
     opening.kind === 'window' && exteriorSide ? exteriorSide === 'right' : opening.swingSide === 'left';
   return {
-    style: resolveOpeningStyle(opening),
+    style: getFinishedStyle(opening),
     size: {
       width: bounds.maxX - bounds.minX,
       height: bounds.maxY - bounds.minY,

@@ -1,7 +1,7 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { groupItems } from '../../foundation/math/collections';
 import type { Interval } from '../../foundation/math/interval';
-import { TOLERANCE } from '../../foundation/math/scalar';
+import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { getOppositeSide, WALL_SIDES, type WallSide } from './wallAxis';
@@ -95,4 +95,16 @@ export function getFreeEndWidth({ geometry, side }: FaceSpan): number {
 export function isWallPaintVisible(project: Project, room: Room): boolean {
   const faceSpans = getRoomFaceSpans(project, room);
   return faceSpans.length === 0 || faceSpans.some(({ span }) => span.finishId === room.wallPaintId);
+}
+
+/** Returns the distinct materials that the walls of `room` show, starting with the one on most of their length. */
+export function getRoomWallMaterialIds(project: Project, room: Room): string[] {
+  const faceSpans = getRoomFaceSpans(project, room);
+  const getLength = (group: FaceSpan[]): number => sumBy(group, ({ span }) => span.end - span.start);
+  const mainIds = [
+    ...groupItems(faceSpans, ({ geometry, span }) => span.finishId ?? geometry.wall.materialId),
+  ]
+    .sort(([, a], [, b]) => getLength(b) - getLength(a))
+    .map(([materialId]) => materialId);
+  return [...new Set([...mainIds, ...faceSpans.flatMap(({ span }) => span.wainscot?.materialId ?? [])])];
 }

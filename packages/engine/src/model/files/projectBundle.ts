@@ -1,5 +1,7 @@
+import { createCustomMaterialId, parseCustomMaterialId } from '@atrio/catalog';
 import { z } from 'zod';
 
+import { replaceCustomMaterialIds } from '../materials/materialReferences';
 import { createId } from '../schemas/ids';
 import type { Project } from '../schemas/projectSchema';
 import { MAX_TRACE_IMAGE_COUNT, storedImageSchema, type StoredImage } from '../schemas/traceImageSchema';
@@ -17,13 +19,26 @@ const imageFieldsSchema = z.object({
   traceImages: z.array(z.unknown()).max(MAX_TRACE_IMAGE_COUNT).default([]),
 });
 
+/** Returns the new id of each photo material that `imageIds` changes. A photo without an entry becomes its color. */
+function mapPhotoMaterialIds(project: Project, imageIds: ReadonlyMap<string, string>): Map<string, string> {
+  const materialIds = new Map<string, string>();
+  for (const { id } of project.customMaterials) {
+    const { color, photo } = parseCustomMaterialId(id) ?? {};
+    if (!color || !photo) continue;
+    const imageId = imageIds.get(photo.imageId);
+    const appearance = imageId ? { color, photo: { ...photo, imageId } } : { color };
+    if (imageId !== photo.imageId) materialIds.set(id, createCustomMaterialId(appearance, createId()));
+  }
+  return materialIds;
+}
+
 /** Returns `project` with each image id replaced by its entry in `imageIds`. A picture without an entry is removed. */
 function mapImageIds(project: Project, imageIds: ReadonlyMap<string, string>): Project {
   const floors = project.floors.map(({ traceImage, ...floor }) => {
     const imageId = traceImage && imageIds.get(traceImage.imageId);
     return imageId ? { ...floor, traceImage: { ...traceImage, imageId } } : floor;
   });
-  return { ...project, floors };
+  return replaceCustomMaterialIds({ ...project, floors }, mapPhotoMaterialIds(project, imageIds));
 }
 
 /** Returns the image `imageId` of `project` from its `document`. Throws ProjectFileError if it is missing or invalid. */
@@ -39,10 +54,12 @@ export function parseBundledImage(
     return parseFields(storedImageSchema, traceImages[index], [...path, 'traceImages', index]);
 
   const floorIndex = project.floors.findIndex((floor) => floor.traceImage?.imageId === imageId);
-  throw new ProjectFileError('danglingReference', {
-    path: [...path, 'floors', floorIndex, 'traceImage', 'imageId'],
-    value: imageId,
-  });
+  const materialIndex = project.customMaterials.findIndex(({ id }) => id.endsWith(imageId));
+  const referencePath =
+    floorIndex === -1
+      ? ['customMaterials', materialIndex, 'id']
+      : ['floors', floorIndex, 'traceImage', 'imageId'];
+  throw new ProjectFileError('danglingReference', { path: [...path, ...referencePath], value: imageId });
 }
 
 /** Returns the text of a project file. It omits a picture whose image is missing, so that it can be imported. */

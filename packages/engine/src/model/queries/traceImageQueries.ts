@@ -1,3 +1,5 @@
+import { parseCustomMaterialId } from '@atrio/catalog';
+
 import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
 import type { Project } from '../schemas/projectSchema';
@@ -19,5 +21,9 @@ export function getTraceImageOutline({ x, y, width, height, rotation }: TraceIma
 
 /** Returns the distinct ids of the stored images that `project` refers to. */
 export function getImageIds(project: Project): string[] {
-  return [...new Set(project.floors.flatMap((floor) => floor.traceImage?.imageId ?? []))];
+  const traceIds = project.floors.flatMap((floor) => floor.traceImage?.imageId ?? []);
+  const photoIds = project.customMaterials.flatMap(
+    ({ id }) => parseCustomMaterialId(id)?.photo?.imageId ?? [],
+  );
+  return [...new Set([...traceIds, ...photoIds])];
 }

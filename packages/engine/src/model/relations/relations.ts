@@ -30,6 +30,7 @@ const RELATIONS: { [Name in CollectionName]: Relation<keyof Entity<Name>>[] } = 
   elevators: [{ field: 'floorIds', target: 'floors', onDelete: 'detach', minCount: 2 }],
   terrainFeatures: [],
   plots: [],
+  customMaterials: [],
 };
 
 export const COLLECTION_NAMES = Object.keys(RELATIONS) as CollectionName[];

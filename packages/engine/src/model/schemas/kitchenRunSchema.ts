@@ -18,6 +18,7 @@ export type KitchenUnitKind = (typeof KITCHEN_UNIT_KINDS)[number];
 
 export const KITCHEN_FRONT_STYLES = ['shaker', 'flat'] as const;
 export const KITCHEN_UNIT_WIDTHS = { min: 0.3, standard: 0.6, max: 1.2 };
+export const DEFAULT_WORKTOP_MATERIAL_ID = 'marble-carrara';
 export const MAX_KITCHEN_RUN_COUNT = 200;
 export const MAX_KITCHEN_LEG_COUNT = 8;
 /** In meters. It bounds the number of units that a run generates. */
@@ -56,7 +57,7 @@ export const kitchenRunSchema = z.object({
   hasWallUnits: z.boolean().default(true),
   frontStyle: z.enum(KITCHEN_FRONT_STYLES).default('shaker'),
   frontMaterialId: idSchema.default('paint-sage'),
-  worktopMaterialId: idSchema.default('marble-carrara'),
+  worktopMaterialId: idSchema.default(DEFAULT_WORKTOP_MATERIAL_ID),
   splashbackMaterialId: idSchema.nullable().default('subway-white'),
 });
 export type KitchenRun = z.infer<typeof kitchenRunSchema>;

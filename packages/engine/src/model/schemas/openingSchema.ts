@@ -13,6 +13,9 @@ export const openingSchema = z.object({
   height: heightSchema,
   sill: z.number().nonnegative().max(MAX_HEIGHT),
   styleId: idSchema,
+  /** These replace the materials of the style. */
+  frameMaterialId: idSchema.optional(),
+  leafMaterialId: idSchema.optional(),
   /** `start` is the jamb nearer to the wall's (x1, y1). */
   hingeSide: z.enum(['start', 'end']).default('start'),
   /** The wall side that the leaf opens towards. */

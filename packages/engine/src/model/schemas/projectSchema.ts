@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { UNIT_SYSTEMS } from '../../foundation/units/unitSystem';
 import { dimensionSchema, noteSchema } from './annotationSchemas';
+import { customMaterialSchema, MAX_CUSTOM_MATERIAL_COUNT } from './customMaterialSchema';
 import { dividerSchema } from './dividerSchema';
 import { elevatorSchema } from './elevatorSchema';
 import { exchangeRateSchema } from './exchangeRateSchema';
@@ -73,6 +74,7 @@ export const projectSchema = z.object({
   objects: z.array(placedObjectSchema).max(MAX_OBJECT_COUNT),
   notes: z.array(noteSchema).max(MAX_NOTE_COUNT).default([]),
   dimensions: z.array(dimensionSchema).max(MAX_DIMENSION_COUNT).default([]),
+  customMaterials: z.array(customMaterialSchema).max(MAX_CUSTOM_MATERIAL_COUNT).default([]),
   priceOverrides: z.array(priceOverrideSchema),
   /** Keys of the BOM lines and groups that the budget total omits. */
   excludedBomKeys: z.array(z.string()).default([]),

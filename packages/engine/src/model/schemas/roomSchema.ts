@@ -36,6 +36,8 @@ export const roomFinishesSchema = z.object({
   isWallFinishRotated: z.boolean().optional(),
   wainscot: wallBandSchema.optional(),
   skirting: wallBandSchema.optional(),
+  /** Without it the ceiling is white and is not priced. */
+  ceilingMaterialId: idSchema.optional(),
   faceFinishes: z.array(faceFinishSchema).optional(),
 });
 export type RoomFinishes = z.infer<typeof roomFinishesSchema>;

@@ -18,7 +18,7 @@ import { mirrors } from './mirrors';
 import { ornaments } from './ornaments';
 import { petFurniture } from './petFurniture';
 import { pianos } from './pianos';
-import { pictures } from './pictures';
+import { ownPhotos, pictures } from './pictures';
 import { rugs } from './rugs';
 import { smallPlants } from './smallPlants';
 import { stringInstruments } from './stringInstruments';
@@ -35,7 +35,7 @@ export const decorSections: ModelSection[] = [
   {
     id: 'wall-decor',
     name: { en: 'Pictures, mirrors and clocks', es: 'Cuadros, espejos y relojes' },
-    families: [pictures, mirrors, clocks],
+    families: [pictures, ownPhotos, mirrors, clocks],
   },
   {
     id: 'house-plants',

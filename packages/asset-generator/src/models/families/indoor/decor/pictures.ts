@@ -228,3 +228,27 @@ export const pictures: ModelFamily = {
     },
   ],
 };
+
+export const ownPhotos: ModelFamily = {
+  kind: 'own-photo',
+  category: 'decor',
+  traits: { ...TRAITS.solidObject, primarySurface: 'photo' },
+  name: { en: 'Own photo', es: 'Foto propia' },
+  keywords: ['picture', 'image', 'poster', 'custom', 'cuadro', 'imagen', 'fotografía', 'personalizado'],
+  mounting: { type: 'wall', elevation: 1.3 },
+  variants: [
+    {
+      id: 'picture-own-photo',
+      name: { en: 'My own photo', es: 'Mi propia foto' },
+      price: 40,
+      build: (model) =>
+        addFrame(model, {
+          outline: createUprightRectangle(0.8, 0.6),
+          border: 0.015,
+          depth: 0.03,
+          material: FINISHES.black,
+          panelMaterial: asPrimary(INDOOR_FINISHES.paper),
+        }),
+    },
+  ],
+};

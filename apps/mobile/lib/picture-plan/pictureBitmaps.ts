@@ -11,14 +11,10 @@ import {
 } from '@shopify/react-native-skia';
 
 import { pictureColors } from '@/constants/theme';
-import {
-  getRectifiedSize,
-  getRectifyingMatrix,
-  limitPixelCount,
-  type Quad,
-} from '@/lib/picture-plan/perspective';
-import type { PixelSize } from '@/lib/services/imagePicker';
-import type { ProjectRepository } from '@/lib/services/projectRepository';
+
+import { getRectifiedSize, getRectifyingMatrix, limitPixelCount, type Quad } from './perspective';
+import type { PixelSize } from '../services/imagePicker';
+import type { ProjectRepository } from '../services/projectRepository';
 
 /** Slightly more than the recognizer works with. */
 const ANALYSIS_PIXEL_COUNT = 1_000_000;
@@ -69,6 +65,15 @@ export function renderQuad<Result>(
   }
 }
 
+/** Returns the RGBA pixels that `renderQuad` draws. */
+export function renderQuadPixels(bitmap: SkImage, quad: Quad, size: PixelSize): PlanImage {
+  const data = renderQuad(bitmap, quad, size, (result) =>
+    result.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul }),
+  );
+  if (!data) throw new Error(`readPixels returned no data for ${size.width} × ${size.height} pixels`);
+  return { ...size, data: new Uint8Array(data.buffer, data.byteOffset, data.byteLength) };
+}
+
 /** Returns the pixels of `quad` for analysis, with its perspective corrected. */
 export function readQuadPixels(
   bitmap: SkImage,
@@ -76,9 +81,5 @@ export function readQuadPixels(
   maxPixelCount: number = ANALYSIS_PIXEL_COUNT,
 ): PlanImage {
   const size = limitPixelCount(getRectifiedSize(quad, getBitmapSize(bitmap)), maxPixelCount);
-  const data = renderQuad(bitmap, quad, size, (result) =>
-    result.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul }),
-  );
-  if (!data) throw new Error(`readPixels returned no data for ${size.width} × ${size.height} pixels`);
-  return { ...size, data: new Uint8Array(data.buffer, data.byteOffset, data.byteLength) };
+  return renderQuadPixels(bitmap, quad, size);
 }
