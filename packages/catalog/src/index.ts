@@ -50,6 +50,13 @@ export {
   openingStyles,
   resolveOpeningStyle,
 } from './opening-styles/openingStyles';
+export {
+  type DormerStyle,
+  resolveRoofOpeningStyle,
+  type RoofOpeningStyle,
+  roofOpeningStyles,
+  type RoofWindowStyle,
+} from './opening-styles/roofOpeningStyles';
 export { normalizeSearchText } from './searchWords';
 export { searchTemplates } from './templates/searchTemplates';
 export {

@@ -15,6 +15,7 @@ export { drawObject } from './plan/symbols/itemSymbol';
 export { drawKitchenRun } from './plan/symbols/kitchenSymbols';
 export { drawNoteArrow, getNoteBounds } from './plan/symbols/noteSymbol';
 export { drawOpening, drawOpenings } from './plan/symbols/openingSymbols';
+export { getRoofOpeningLines } from './plan/symbols/roofOpeningSymbols';
 export { drawStair } from './plan/symbols/stairSymbols';
 export { drawWalls } from './plan/wallPrimitives';
 export { expandDimension, getDimensionText } from './primitives/expandDimension';

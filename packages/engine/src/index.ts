@@ -257,6 +257,12 @@ export {
   type RoomType,
 } from './model/schemas/roomSchema';
 export {
+  MAX_ROOF_OPENING_SIZE,
+  MIN_ROOF_OPENING_SIZE,
+  type RoofOpening,
+  type RoofOpeningShape,
+} from './model/schemas/roofOpeningSchema';
+export {
   DEFAULT_STAIR_SIZE,
   STAIR_SHAPES,
   stairSchema,
@@ -423,9 +429,19 @@ export { MIN_HEADROOM, RAILING_HEIGHT, type Railing, type SlabVoid } from './geo
 export { getRampGeometry, getRampOutline } from './geometry/ramps/rampGeometry';
 export { getRampSections } from './geometry/ramps/rampSections';
 export { getDownpipes } from './geometry/roofs/downpipes';
+export { fitRoofOpening } from './geometry/roof-openings/roofOpeningFit';
+export {
+  findRoofCut,
+  getLitRooms,
+  getRoofCuts,
+  getRoofOpeningOutline,
+} from './geometry/roof-openings/roofOpeningQueries';
+export { getOpeningPoint, getOpeningRectangle } from './geometry/roofs/openingSites';
+export type { RoofCut } from './geometry/roofs/roofCuts';
+export { findRoofSlopeAt, getRoofsAbove } from './geometry/roofs/roofLookup';
 export { getDownpipeCount, getPlacedRoof, getRoofGeometry } from './geometry/roofs/placedRoof';
 export { computeRoofGeometry, GUTTER_LENGTH_PER_DOWNPIPE } from './geometry/roofs/roofGeometry';
-export type { RoofLine } from './geometry/roofs/roofLines';
+export { getCreaseLines, type RoofLine } from './geometry/roofs/roofLines';
 export { getPlaneRise, type RoofPlane } from './geometry/roofs/roofPlanes';
 export { getRoofSolids } from './geometry/roofs/roofSolids';
 export { getUncoveredFootprint } from './geometry/roofs/uncoveredFootprint';
@@ -602,6 +618,11 @@ export {
   type RoofChanges,
   type RoofInput,
 } from './commands/roofs/roofCommands';
+export {
+  addRoofOpening,
+  updateRoofOpening,
+  type RoofOpeningChanges,
+} from './commands/roofs/roofOpeningCommands';
 export {
   copyRoomFinish,
   findFinishTargets,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '@/components/catalog/ItemThumbnail';
 import { MaterialSwatch } from '@/components/plan-editor/materials/MaterialSwatch';
 import { OpeningStylePicture } from '@/components/plan-editor/openings/OpeningStylePicture';
+import { RoofOpeningStylePicture } from '@/components/plan-editor/openings/RoofOpeningStylePicture';
 import { Icon, type IconName } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
@@ -58,7 +59,13 @@ function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
     case 'opening': {
       const openingStyle = findOpeningStyle(itemId);
       return (
-        <View style={styles.fill}>{openingStyle && <OpeningStylePicture openingStyle={openingStyle} />}</View>
+        <View style={styles.fill}>
+          {openingStyle ? (
+            <OpeningStylePicture openingStyle={openingStyle} />
+          ) : (
+            <RoofOpeningStylePicture styleId={itemId} />
+          )}
+        </View>
       );
     }
     case 'namedBox':

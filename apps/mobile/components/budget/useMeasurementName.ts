@@ -2,6 +2,9 @@ import {
   findEntity,
   findRoomAt,
   findWallGeometry,
+  getBounds,
+  getBoundsCenter,
+  getElementOutline,
   getFloor,
   getSpanAt,
   getVectorAngle,
@@ -64,6 +67,14 @@ export function useMeasurementName(): (measurement: Measurement) => string {
         return getWallName(element.id);
       case 'opening':
         return getOpeningName(element.id);
+      case 'roofOpening': {
+        const room = findRoomAt(
+          project,
+          floorId,
+          getBoundsCenter(getBounds(getElementOutline(project, element))),
+        );
+        return room ? getRoomName(room) : item.name[language];
+      }
       case 'room':
         return findRoomName(element.id);
       case 'object': {

@@ -7,6 +7,7 @@ import { dimensionManipulator } from '@/lib/editor-tools/measure/dimensionManipu
 import { noteManipulator } from '@/lib/editor-tools/measure/noteManipulator';
 import { objectManipulator } from '@/lib/editor-tools/objects/objectManipulator';
 import { openingManipulator } from '@/lib/editor-tools/openings/openingManipulator';
+import { roofOpeningManipulator } from '@/lib/editor-tools/openings/roofOpeningManipulator';
 import { roomManipulator } from '@/lib/editor-tools/rooms/roomManipulator';
 import { plotManipulator } from '@/lib/editor-tools/site/plotManipulator';
 import { roofManipulator, terrainManipulator } from '@/lib/editor-tools/site/siteManipulators';
@@ -24,6 +25,7 @@ import type { ElementPropertiesProps } from './editorProps';
 import { KitchenRunProperties } from './kitchen/KitchenRunProperties';
 import { ObjectProperties } from './objects/ObjectProperties';
 import { OpeningProperties } from './openings/OpeningProperties';
+import { RoofOpeningProperties } from './openings/RoofOpeningProperties';
 import { RoomProperties } from './rooms/RoomProperties';
 import { PlotProperties } from './site/PlotProperties';
 import { RoofProperties } from './site/RoofProperties';
@@ -49,6 +51,7 @@ export const ELEMENT_EDITORS: Record<ElementKind, ElementEditor> = {
   ramp: { manipulator: rampManipulator, Properties: RampProperties },
   elevator: { manipulator: elevatorManipulator, Properties: ElevatorProperties },
   roof: { manipulator: roofManipulator, Properties: RoofProperties },
+  roofOpening: { manipulator: roofOpeningManipulator, Properties: RoofOpeningProperties },
   terrainFeature: { manipulator: terrainManipulator, Properties: TerrainProperties },
   plot: { manipulator: plotManipulator, Properties: PlotProperties },
   kitchenRun: { manipulator: kitchenManipulator, Properties: KitchenRunProperties },

@@ -6,6 +6,7 @@ import { kitchenTool } from '@/lib/editor-tools/kitchen/kitchenTool';
 import { measureTool } from '@/lib/editor-tools/measure/measureTool';
 import { objectTool } from '@/lib/editor-tools/objects/objectTool';
 import { createOpeningTool } from '@/lib/editor-tools/openings/openingTool';
+import { windowTool } from '@/lib/editor-tools/openings/windowTool';
 import { roomTool } from '@/lib/editor-tools/rooms/roomTool';
 import { type MultiSelectOptions, multiSelectTool } from '@/lib/editor-tools/select/multiSelectTool';
 import { createSelectTool } from '@/lib/editor-tools/select/selectTool';
@@ -25,6 +26,7 @@ import type { OptionsBarProps, ToolOptionsProps } from './editorProps';
 import { ELEMENT_EDITORS } from './elementEditors';
 import { ObjectToolSheet } from './objects/ObjectToolSheet';
 import { OpeningOptionsBar } from './openings/OpeningOptionsBar';
+import { WindowOptionsBar } from './openings/WindowOptionsBar';
 import { RoomOptionsBar } from './rooms/RoomOptionsBar';
 import { SelectionBar } from './selection/SelectionBar';
 import { SelectionSheet } from './selection/SelectionSheet';
@@ -66,7 +68,7 @@ export const TOOL_DEFINITIONS: Record<ToolId, ToolDefinition> = {
   parallelWall: { tool: parallelWallTool, Sheet: ParallelWallSheet },
   room: { tool: roomTool, OptionsBar: RoomOptionsBar, optionsKind: 'pictures' },
   door: { tool: createOpeningTool('door'), OptionsBar: OpeningOptionsBar, optionsKind: 'pictures' },
-  window: { tool: createOpeningTool('window'), OptionsBar: OpeningOptionsBar, optionsKind: 'pictures' },
+  window: { tool: windowTool, OptionsBar: WindowOptionsBar, optionsKind: 'pictures' },
   stair: { tool: stairTool, OptionsBar: StairOptionsBar, Sheet: NewFloorDialog },
   ramp: { tool: rampTool },
   elevator: { tool: elevatorTool },

@@ -26,6 +26,7 @@ import {
 import { drawOpenings, getDoorBounds } from './symbols/openingSymbols';
 import { drawPlots } from './symbols/plotSymbols';
 import { drawRamps } from './symbols/rampSymbols';
+import { drawRoofOpenings } from './symbols/roofOpeningSymbols';
 import { drawRoofPlan, drawRoofs } from './symbols/roofSymbols';
 import { drawStairs } from './symbols/stairSymbols';
 import { drawTerrain } from './symbols/terrainSymbols';
@@ -103,6 +104,12 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
         ? { roofs }
         : { eaves: drawRoofs(project, floorId).concat(drawHeadroomLines(project, floorId, options)) };
     },
+    getLabelObstacles: null,
+  },
+  roofOpening: {
+    drawSymbols: (project, floorId, { showsRoofPlan = false }) => ({
+      roofs: drawRoofOpenings(project, floorId, showsRoofPlan),
+    }),
     getLabelObstacles: null,
   },
   terrainFeature: {

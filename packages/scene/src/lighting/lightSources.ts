@@ -1,7 +1,11 @@
 import {
   findEntity,
   getFloor,
+  getLabelPosition,
+  getLitRooms,
+  getRoofCuts,
   getWallPoint,
+  intersectShapes,
   toPoint3,
   type PlacedObject,
   type Point3,
@@ -21,7 +25,7 @@ export interface WindowLight {
 }
 
 /** Returns one light on each side of every window. */
-export function getWindowLights(project: Project): WindowLight[] {
+function getWallWindowLights(project: Project): WindowLight[] {
   return project.openings.flatMap(({ kind, wallId, offset, width, height, sill }) => {
     const wall = findEntity(project, 'walls', wallId);
     if (!wall || kind !== 'window') return [];
@@ -33,6 +37,23 @@ export function getWindowLights(project: Project): WindowLight[] {
       area: width * height,
     }));
   });
+}
+
+/** Returns one light in each room beneath a roof window or dormer. */
+function getRoofWindowLights(project: Project): WindowLight[] {
+  return project.floors.flatMap(({ id: floorId, elevation }) =>
+    getRoofCuts(project, floorId).flatMap((cut) =>
+      intersectShapes([cut.hole], getLitRooms(project, cut)).map((region) => ({
+        floorId,
+        position: toPoint3(getLabelPosition(region), elevation),
+        area: cut.opening.width * cut.opening.height,
+      })),
+    ),
+  );
+}
+
+export function getWindowLights(project: Project): WindowLight[] {
+  return [...getWallWindowLights(project), ...getRoofWindowLights(project)];
 }
 
 export function getLampPositions(project: Project, objects: readonly PlacedObject[]): Point3[] {

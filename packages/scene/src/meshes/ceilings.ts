@@ -4,6 +4,7 @@ import {
   findFloorAbove,
   getCeilingFinishSolids,
   getFloorExtent,
+  getRoofCuts,
   getRoomCeilings,
   reverseFace,
   subtractShapes,
@@ -14,14 +15,15 @@ import {
   getRegionsClearOfRoof,
 } from '@atrio/engine';
 
-/** Returns the parts of the ceilings that have no floor above and no roof below. */
+/** Returns the parts of the ceilings that have no floor or light well above and no roof below. */
 function createPlainCeilings(project: Project, floor: Floor): Solid[] {
   const upperFloor = findFloorAbove(project, floor.id);
   const upperExtent = upperFloor ? getFloorExtent(project, upperFloor.id) : [];
+  const openRegions = [...upperExtent, ...getRoofCuts(project, floor.id).map(({ hole }) => hole)];
   return getRoomCeilings(project, floor).map(({ room, elevation }) => ({
     elementId: room.id,
     layer: 'rooms',
-    faces: subtractShapes(getRegionsClearOfRoof(project, room, elevation - floor.elevation), upperExtent).map(
+    faces: subtractShapes(getRegionsClearOfRoof(project, room, elevation - floor.elevation), openRegions).map(
       (region) =>
         reverseFace(
           createRegionFace(region, FIXTURE_APPEARANCES.ceiling.id, (point) => toPoint3(point, elevation)),

@@ -16,6 +16,10 @@ export function createAxonometricView(
     return [viewX, viewY * foreshortening + z];
   };
   return faces
-    .map((face) => ({ outline: face.vertices.map(projectVertex), color: getColor(face) }))
+    .map((face) => ({
+      outline: face.vertices.map(projectVertex),
+      holes: face.holes?.map((hole) => hole.map(projectVertex)),
+      color: getColor(face),
+    }))
     .filter(({ outline }) => getSignedArea(outline) > 0);
 }

@@ -67,6 +67,8 @@ export default {
     outlineTooSmall: 'This outline is too small',
     noFloorAbove: 'Add a floor above first',
     noUncoveredFootprint: 'There are no uncovered rooms on this floor',
+    roofOpeningDoesNotFit: 'There is not enough space on this part of the roof',
+    roofTooFlat: 'A dormer needs a roof with a pitch of 15° or more',
     lastFloor: 'A project needs at least one floor',
   },
   ranges: {

@@ -129,6 +129,10 @@ export default {
       title: '{{element}} has no daylight',
       detail: 'None of its windows faces the open air',
     },
+    unbuiltRoofOpening: {
+      title: 'A roof window or dormer does not fit its roof',
+      detail: 'It is neither built nor priced. Move it, make it smaller or make the roof steeper',
+    },
     selfIntersectingRoof: {
       title: 'A roof outline crosses itself',
       detail: 'Its shape and area may be wrong. Move its corners, or delete it and draw it again',

@@ -50,6 +50,16 @@ export default {
     restsOnWallsHint: 'The base height follows the wall height',
     covered: 'The floor above covers this roof completely.',
   },
+  roofOpening: {
+    host: 'Where the window goes',
+    hosts: { wall: 'In a wall', roof: 'In the roof' },
+    hints: {
+      start: 'Tap a slope of the roof',
+      release: 'Lift to place it',
+      noSpace: 'It does not fit on this slope',
+    },
+    unbuilt: 'Does not fit this roof',
+  },
   terrain: {
     kind: 'Terrain type',
     kinds: {

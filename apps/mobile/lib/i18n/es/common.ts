@@ -70,6 +70,8 @@ export default {
     outlineTooSmall: 'El contorno es demasiado pequeño',
     noFloorAbove: 'Añade primero una planta encima',
     noUncoveredFootprint: 'No hay estancias sin cubrir en esta planta',
+    roofOpeningDoesNotFit: 'No hay sitio suficiente en esta parte de la cubierta',
+    roofTooFlat: 'Una buhardilla necesita una pendiente de 15° o más',
     lastFloor: 'El proyecto necesita al menos una planta',
   },
   ranges: {

@@ -140,6 +140,10 @@ export default {
       title: '{{element}} sin luz natural',
       detail: 'Ninguna de sus ventanas da al aire libre',
     },
+    unbuiltRoofOpening: {
+      title: 'Una ventana de tejado o buhardilla no cabe en su cubierta',
+      detail: 'No se construye ni se presupuesta. Muévela, redúcela o aumenta la pendiente',
+    },
     selfIntersectingRoof: {
       title: 'El contorno de una cubierta se cruza',
       detail:

@@ -52,6 +52,12 @@ export default {
     restsOnWallsHint: 'El arranque sigue la altura de los muros',
     covered: 'La planta superior tapa esta cubierta por completo.',
   },
+  roofOpening: {
+    host: 'Dónde va la ventana',
+    hosts: { wall: 'En muro', roof: 'En cubierta' },
+    hints: { start: 'Toca un faldón', release: 'Suelta para colocarla', noSpace: 'No cabe en este faldón' },
+    unbuilt: 'No cabe en esta cubierta',
+  },
   terrain: {
     kind: 'Tipo de terreno',
     kinds: {

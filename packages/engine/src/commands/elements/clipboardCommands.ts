@@ -157,7 +157,19 @@ export const pasteElements = defineCommand(
           next,
           createCopies('dividers', [...set.dividers, ...getRoomDividers(clipboard.project, set)]),
         ),
-      ...(['rooms', 'stairs', 'ramps', 'kitchenRuns', 'roofs', 'plots', 'notes', 'dimensions'] as const).map(
+      ...(
+        [
+          'rooms',
+          'stairs',
+          'ramps',
+          'kitchenRuns',
+          'roofs',
+          'roofOpenings',
+          'plots',
+          'notes',
+          'dimensions',
+        ] as const
+      ).map(
         (name): Edit =>
           (next) =>
             insertEntities(next, name, createCopies(name, set[name])),

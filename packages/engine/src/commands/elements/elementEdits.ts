@@ -6,6 +6,7 @@ import { getElementOutline } from '../../geometry/elements/elementQueries';
 import { getWorktopObjects } from '../../geometry/object-placement/carriedObjects';
 import { getWallDirection, getWallStart, toWallCoordinates } from '../../geometry/walls/wallAxis';
 import { getWallRun } from '../../geometry/walls/wallCurves';
+import { findRoofOpeningCopyOffset } from '../../geometry/roof-openings/roofOpeningFit';
 import {
   toElementRefs,
   type ElementEntity,
@@ -25,6 +26,7 @@ import { copyObjects, findObjectCopyOffset, transformObjects } from '../objects/
 import { duplicateOpening, slideOpening } from '../openings/openingCommands';
 import { getRoomContents } from '../rooms/roomContents';
 import { copyRoomDividers, transformRoomDividers } from '../rooms/roomDividers';
+import { getRoofContents } from '../roofs/roofContents';
 import {
   copyStructure,
   findRoomCopyOffset,
@@ -164,7 +166,8 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
   stair: createIndependentEdits('stairs'),
   ramp: createIndependentEdits('ramps'),
   elevator: createIndependentEdits('elevators'),
-  roof: createIndependentEdits('roofs'),
+  roof: { ...createIndependentEdits('roofs'), getContents: getRoofContents },
+  roofOpening: { ...createIndependentEdits('roofOpenings'), findCopyOffset: findRoofOpeningCopyOffset },
   terrainFeature: createIndependentEdits('terrainFeatures'),
   plot: createIndependentEdits('plots'),
   kitchenRun: {

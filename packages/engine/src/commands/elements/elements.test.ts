@@ -19,6 +19,7 @@ import { chainCommands } from '../entities/editResult';
 import { addEntity } from '../entities/entityWriters';
 import { addRamp } from '../ramps/rampCommands';
 import { coverFloor } from '../roofs/roofCommands';
+import { addRoofOpening } from '../roofs/roofOpeningCommands';
 import { addStair } from '../stairs/stairCommands';
 import { addTerrainFeature } from '../terrain/terrainCommands';
 import { deleteElement, duplicateElements, moveElement, rotateElement } from './elementCommands';
@@ -46,6 +47,7 @@ const project = unwrapProject(
     (next) => addDimension(next, { floorId, start: [-6, -4], end: [-2, -4] }),
     (next) => addElevator(next, { x: 8, y: 2 }),
     (next) => coverFloor(next, { floorId: UPPER_FLOOR_ID, type: 'hip' }),
+    (next) => addRoofOpening(next, { floorId: UPPER_FLOOR_ID, styleId: 'roof-window', position: [6, 1] }),
     (next) => addTerrainFeature(next, { kind: 'mound', polygon: createRectangle([20, 0], 6, 4) }),
     (next) =>
       addEntity(next, 'objects', {
@@ -86,7 +88,9 @@ describe.each(ELEMENT_KINDS)('an element of kind %s', (kind) => {
   });
 
   it('belongs to a floor', () => {
-    expect(getElementFloorId(project, element)).toBe(kind === 'roof' ? UPPER_FLOOR_ID : floorId);
+    expect(getElementFloorId(project, element)).toBe(
+      ['roof', 'roofOpening'].includes(kind) ? UPPER_FLOOR_ID : floorId,
+    );
   });
 
   it('is rejected with an unknown id', () => {

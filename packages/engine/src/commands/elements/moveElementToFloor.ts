@@ -118,7 +118,7 @@ function createFloorMove(
   );
 }
 
-/** An opening follows its wall, terrain has no floor, and stairs and elevators have several. */
+/** An opening follows its wall or roof, terrain has no floor, and stairs and elevators have several. */
 const FLOOR_MOVES: {
   [Kind in ElementKind]:
     ((project: Project, entity: ElementEntity<Kind>, floor: Floor) => CommandResult) | null;
@@ -134,6 +134,7 @@ const FLOOR_MOVES: {
   roof: defineCommand((project, roof: Roof, floor: Floor) =>
     updateEntity(project, 'roofs', roof.id, { floorId: floor.id, followsWalls: false }),
   ),
+  roofOpening: null,
   terrainFeature: null,
   plot: null,
   object: (project, object, floor) =>

@@ -30,6 +30,8 @@ type CommandErrorCode =
   | 'sidesDoNotMeet'
   | 'noFloorAbove'
   | 'noUncoveredFootprint'
+  | 'roofOpeningDoesNotFit'
+  | 'roofTooFlat'
   | 'lastFloor';
 
 export interface CommandError {

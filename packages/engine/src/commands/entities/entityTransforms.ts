@@ -75,6 +75,7 @@ const TRANSFORMED_FIELDS: {
       frontDirection: transformAngle(frontDirection ?? DEFAULT_FRONT_DIRECTION, transform),
     }),
   }),
+  roofOpenings: ({ position }, transform) => ({ position: transformPoint(position, transform) }),
   terrainFeatures: (feature, transform) => ({
     polygon: transformPolygon(feature.polygon, transform),
     direction: transformFeatureDirection(feature, transform),

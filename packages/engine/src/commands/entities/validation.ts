@@ -12,6 +12,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_COUNT,
   MAX_OBJECT_COUNT,
+  MAX_ROOF_OPENING_COUNT,
   MAX_WALL_COUNT,
 } from '../../model/schemas/limits';
 import { MAX_PLOT_COUNT } from '../../model/schemas/plotSchema';
@@ -40,6 +41,7 @@ const MAX_COUNTS: Partial<Record<CollectionName, number>> = {
   walls: MAX_WALL_COUNT,
   dividers: MAX_DIVIDER_COUNT,
   kitchenRuns: MAX_KITCHEN_RUN_COUNT,
+  roofOpenings: MAX_ROOF_OPENING_COUNT,
   objects: MAX_OBJECT_COUNT,
   plots: MAX_PLOT_COUNT,
   notes: MAX_NOTE_COUNT,

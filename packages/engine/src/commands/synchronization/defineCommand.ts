@@ -22,6 +22,7 @@ import { moveObjectsWithWalls } from './syncObjectPositions';
 import { syncOpenRooms } from './syncOpenRooms';
 import { syncPiers } from './syncPiers';
 import { syncRamps } from './syncRamps';
+import { syncRoofOpenings } from './syncRoofOpenings';
 import { syncRoofs } from './syncRoofs';
 import { syncRooms } from './syncRooms';
 
@@ -52,6 +53,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => acceptWithinLimits(syncRoofs(next, previousProject)),
     (next) => acceptEdit(syncFaceFinishes(previousProject, next)),
     (next) => syncKitchenRuns(previousProject, next),
+    (next) => syncRoofOpenings(previousProject, next),
     (next) => syncMountedObjects(previousProject, next),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),

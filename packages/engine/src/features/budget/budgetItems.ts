@@ -3,6 +3,7 @@ import {
   CONSTRUCTION_ITEMS,
   materials,
   openingStyles,
+  roofOpeningStyles,
   type ConstructionItemId,
   type LocalizedText,
   type QuantityUnit,
@@ -42,7 +43,7 @@ export const budgetItems: BudgetItem[] = [
   ...Object.entries(CONSTRUCTION_ITEMS).map(([id, item]) =>
     createItem('construction', { id, ...item }, item.unitPrice),
   ),
-  ...openingStyles.map((style) => createItem('opening', style, style.unitPrice)),
+  ...[...openingStyles, ...roofOpeningStyles].map((style) => createItem('opening', style, style.unitPrice)),
   ...catalogItems.map((item) => createItem('object', item, item.defaultPrice)),
 ];
 

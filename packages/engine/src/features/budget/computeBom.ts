@@ -9,7 +9,7 @@ import { measureCeilings } from './measureCeilings';
 import { measureEarthworks } from './measureEarthworks';
 import { measureKitchenRuns } from './measureKitchenRuns';
 import { measureObjects } from './measureObjects';
-import { measureRoofs } from './measureRoofs';
+import { measureRoofOpenings, measureRoofs } from './measureRoofs';
 import { measureRooms } from './measureRooms';
 import { measureOpenings, measureWalls } from './measureWalls';
 import { evaluateMeasurement, type Measurement } from './measurement';
@@ -39,6 +39,7 @@ const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]
   dimension: null,
   opening: measureOpenings,
   roof: measureRoofs,
+  roofOpening: measureRoofOpenings,
   room: (project) => measureRooms(project).concat(measureCeilings(project), measureRoomCirculation(project)),
   stair: (project) => project.stairs.flatMap((stair) => measureStair(project, stair)),
   ramp: (project) => project.ramps.flatMap((ramp) => measureRamp(project, ramp)),

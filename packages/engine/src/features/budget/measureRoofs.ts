@@ -9,11 +9,12 @@ import {
 } from '../../geometry/openings/openingQueries';
 import { getWallGables } from '../../geometry/roofs/gableWalls';
 import { getRoofGeometry } from '../../geometry/roofs/placedRoof';
+import { getRoofCuts } from '../../geometry/roof-openings/roofOpeningQueries';
 import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
-import { getConstructionItem, getMaterialItem } from './budgetItems';
+import { getBudgetItem, getConstructionItem, getMaterialItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
 
 /** Returns the parts of a wall's openings that are in its gable under `roof`, as subtracted terms. */
@@ -33,9 +34,12 @@ function getGableOpeningTerms(project: Project, roof: Roof, wallId: string): Ter
 }
 
 function measureRoof(project: Project, roof: Roof): Measurement[] {
-  const { surfaces, downpipeCount, gableWalls } = getRoofQuantities(project, roof);
+  const { surfaces, cutSurfaces, downpipeCount, gableWalls } = getRoofQuantities(project, roof);
   const source = { groupId: 'roof', element: { kind: 'roof', id: roof.id }, floorId: roof.floorId } as const;
-  const surfaceTerms = surfaces.map(({ planArea, pitch }) => ({ operands: [planArea], pitch }));
+  const surfaceTerms = [
+    ...surfaces.map(({ planArea, pitch }) => ({ operands: [planArea], pitch })),
+    ...cutSurfaces.map(({ planArea, pitch }) => ({ operands: [planArea], pitch, isSubtracted: true })),
+  ];
   const eaves = roof.gutters ? getRoofGeometry(project, roof).eaves : [];
   const eaveLengths = eaves.map(({ segment }) => getDistance(...segment));
   const newGableWalls = gableWalls.filter(({ wallId }) => !findEntity(project, 'walls', wallId)?.isExisting);
@@ -56,4 +60,21 @@ function measureRoof(project: Project, roof: Roof): Measurement[] {
 /** Measures the covering, drainage and gable walls of all roofs. */
 export function measureRoofs(project: Project): Measurement[] {
   return project.roofs.flatMap((roof) => measureRoof(project, roof));
+}
+
+/** Counts the new roof windows, and measures the width of the new dormers. */
+export function measureRoofOpenings(project: Project): Measurement[] {
+  return project.floors
+    .flatMap(({ id }) => getRoofCuts(project, id))
+    .filter(({ opening }) => !opening.isExisting)
+    .map(({ opening: { id, floorId, styleId, width } }) => {
+      const item = getBudgetItem('opening', styleId);
+      return {
+        groupId: 'roof',
+        item,
+        element: { kind: 'roofOpening', id },
+        floorId,
+        terms: createTerms(item.unit === 'm' ? width : 1),
+      };
+    });
 }

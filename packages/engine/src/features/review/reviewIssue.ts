@@ -23,6 +23,7 @@ const ISSUE_TYPES = {
   uncoveredRoom: { severity: 'warning', elementKind: 'room' },
   selfIntersectingRoof: { severity: 'warning', elementKind: 'roof' },
   beyondSetback: { severity: 'warning', elementKind: 'plot' },
+  unbuiltRoofOpening: { severity: 'warning', elementKind: 'roofOpening' },
   blockedDoor: { severity: 'warning', elementKind: 'opening' },
   doorAboveDrop: { severity: 'warning', elementKind: 'opening' },
   blockedWindow: { severity: 'warning', elementKind: 'opening' },

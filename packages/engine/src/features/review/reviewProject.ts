@@ -14,6 +14,7 @@ import { checkOpenings } from './checks/checkOpenings';
 import { checkOpenRooms } from './checks/checkOpenRooms';
 import { checkRamps } from './checks/checkRamps';
 import { checkRoofCoverage } from './checks/checkRoofCoverage';
+import { checkRoofOpenings } from './checks/checkRoofOpenings';
 import { checkRoofOutlines } from './checks/checkRoofOutlines';
 import { checkSetbacks } from './checks/checkSetbacks';
 import { checkStairs } from './checks/checkStairs';
@@ -35,6 +36,7 @@ const FLOOR_CHECKS = [
   checkWindowObstructions,
   checkRoofOutlines,
   checkRoofCoverage,
+  checkRoofOpenings,
   checkCirculationObstacles,
   checkObjects,
   checkObjectOverlaps,

@@ -11,6 +11,7 @@ import { getFloorExtent } from '../floors/floorExtent';
 import { getPlaneHeight, getRoofUndersides, type HeightPlane } from '../headroom/roofUndersides';
 import { getRegionsClearOfRoof } from '../headroom/roomHeadroom';
 import { getRoomCeilings } from '../object-placement/ceilingHeight';
+import { getRoofCuts } from '../roof-openings/roofOpeningQueries';
 import { getSlabRegions } from '../slabs/slabRegions';
 import { createRegionFace, reverseFace } from '../solids/faces';
 import type { Solid } from '../solids/solid';
@@ -47,16 +48,24 @@ export function getCeilingParts(project: Project, room: Room): CeilingPart[] {
   const floor = getFloor(project, room.floorId);
   const floorAbove = findFloorAbove(project, floor.id);
   const extentAbove = floorAbove ? getFloorExtent(project, floorAbove.id) : [];
+  const cuts = getRoofCuts(project, floor.id);
   const levelParts = getRoomCeilings(project, floor)
     .filter((ceiling) => ceiling.room.id === room.id)
     .flatMap(({ elevation }) => {
       const height = elevation - floor.elevation;
       return createLevelParts(
-        subtractShapes(getRegionsClearOfRoof(project, room, height), extentAbove),
+        subtractShapes(getRegionsClearOfRoof(project, room, height), [
+          ...extentAbove,
+          ...cuts.map(({ hole }) => hole),
+        ]),
         height,
       );
     });
-  const openRegions = subtractShapes([room], [...extentAbove, ...levelParts.map(({ region }) => region)]);
+  const roofWindows = cuts.filter(({ dormerPlanes }) => dormerPlanes.length === 0).map(({ hole }) => hole);
+  const openRegions = subtractShapes(
+    [room],
+    [...extentAbove, ...roofWindows, ...levelParts.map(({ region }) => region)],
+  );
   const roofParts = getRoofUndersides(project, floor.id).flatMap(({ region, plane }) =>
     createParts(intersectShapes(openRegions, [region]), plane),
   );

@@ -18,6 +18,8 @@ import { getObjectHitOutline, getObjectOutline } from '../objects/objectGeometry
 import { generateOpeningSolids } from '../opening-models/openingSolids';
 import { getOpeningOutline, getWallOpenings } from '../openings/openingQueries';
 import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
+import { getRoofOpeningOutline } from '../roof-openings/roofOpeningQueries';
+import { generateRoofOpeningSolids } from '../roof-openings/roofOpeningSolids';
 import { generateRoofSolids } from '../roofs/roofSolids';
 import { generateLevelSolids } from '../room-levels/levelSolids';
 import { generateSlabSolids } from '../slabs/slabSolids';
@@ -141,6 +143,14 @@ export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementE
     getHitOutline: (roof) => offsetShapes([roof.outline], roof.overhang)[0]?.polygon ?? roof.outline,
     hitLayer: 'roof',
     generateSolids: generateRoofSolids,
+  },
+  roofOpening: {
+    getEntities: (project, floorId) => getFloorEntities(project.roofOpenings, floorId),
+    getFloorId: getOwnFloorId,
+    getOutline: getRoofOpeningOutline,
+    getHitOutline: null,
+    hitLayer: 'item',
+    generateSolids: generateRoofOpeningSolids,
   },
   terrainFeature: {
     getEntities: (project, floorId) => (showsSite(project, floorId) ? project.terrainFeatures : []),

@@ -50,9 +50,9 @@ const triangulatePart = memoizeByReference((part: OpeningPart): readonly number[
   triangulateFace(createPartFace(part, (point) => toPoint3(point, 0))),
 );
 
-function placeFaces(
+export function placeFaces(
   part: OpeningPart,
-  { origin, xAxis, depthAxis }: OpeningPlacement,
+  { origin, xAxis, depthAxis }: Pick<OpeningPlacement, 'origin' | 'xAxis' | 'depthAxis'>,
   sillElevation: number,
 ): Face[] {
   const { depth, materialId } = part;

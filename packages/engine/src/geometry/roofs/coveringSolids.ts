@@ -4,8 +4,13 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { intersectShapes } from '../../foundation/math/clipping';
 import { groupItems } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
-import { clipToHalfPlane, createOutwardStrip, removeSlivers } from '../../foundation/math/regionEdges';
-import { getSegmentDistance } from '../../foundation/math/segment';
+import {
+  clipToHalfPlane,
+  createOutwardStrip,
+  getRegionEdges,
+  removeSlivers,
+} from '../../foundation/math/regionEdges';
+import { getSegmentDistance, type Segment } from '../../foundation/math/segment';
 import {
   getDirection,
   getLeftNormal,
@@ -19,8 +24,9 @@ import type { Face, Solid } from '../solids/solid';
 import { sweepRoofLine } from './lineSweep';
 import type { PlacedRoof } from './placedRoof';
 import { getOutlineRegion } from './roofCoverage';
+import { cutRoofPlane } from './roofCuts';
 import { getCrossSlope, type RoofLine, type RoofLineKind } from './roofLines';
-import { getSurfaceElevation, getUndersideElevation } from './roofPlacement';
+import { getSurfaceElevation, getUndersideElevation, type RoofPlacement } from './roofPlacement';
 import type { RoofPlane } from './roofPlanes';
 import { EDGE_TOLERANCE } from './segmentOverlap';
 
@@ -70,15 +76,15 @@ function getTrimProfile({ segment, plane, adjacentPlane }: RoofLine, section: Tr
   ];
 }
 
-function createTrimFaces(placedRoof: PlacedRoof, line: RoofLine): Face[][] {
+export function createTrimFaces(placedRoof: RoofPlacement, line: RoofLine): Face[][] {
   const section = TRIM_SECTIONS[line.kind];
   if (!section) return [];
   const { extension, materialId = placedRoof.roof.materialId } = section;
   return [sweepRoofLine(placedRoof, line, { profile: getTrimProfile(line, section), materialId, extension })];
 }
 
-/** Returns the slab of `plane`, with a soffit beneath it and fascia boards along its `freeLines`. */
-function createSlabFaces(placedRoof: PlacedRoof, plane: RoofPlane, freeLines: RoofLine[]): Face[] {
+/** Returns the slab of `plane`, with a soffit beneath it and boards along its `freeEdges`. */
+export function createSlabFaces(placedRoof: RoofPlacement, plane: RoofPlane, freeEdges: Segment[]): Face[] {
   const [top, bottom, ...sides] = createPrism({
     outline: plane.region,
     top: (point) => getSurfaceElevation(placedRoof, plane, point),
@@ -88,7 +94,7 @@ function createSlabFaces(placedRoof: PlacedRoof, plane: RoofPlane, freeLines: Ro
   });
   const isFascia = ({ vertices }: Face): boolean => {
     const midpoint = interpolatePoint(toPlanPoint(vertices[0]), toPlanPoint(vertices[1]), 0.5);
-    return freeLines.some(({ segment }) => getSegmentDistance(midpoint, ...segment) < EDGE_TOLERANCE);
+    return freeEdges.some((segment) => getSegmentDistance(midpoint, ...segment) < EDGE_TOLERANCE);
   };
   return [
     { ...top, textureAxis: [plane.uphill[1], -plane.uphill[0], 0] },
@@ -129,13 +135,18 @@ function createClosureFaces(
 
 /** Returns the slabs of a roof, and its ridge, hip, verge and valley trim. */
 export const getCoveringSolids = memoizeByReference((placedRoof: PlacedRoof): Solid[] => {
-  const { planes, lines } = placedRoof.geometry;
+  const { lines } = placedRoof.geometry;
+  const holes = placedRoof.cuts.map(({ hole }) => hole);
+  const holeEdges = holes.flatMap(getRegionEdges);
   const freeLinesByPlane = groupItems(
     lines.filter((line) => !line.adjacentPlane),
     (line) => line.plane,
   );
   return [
-    ...planes.map((plane) => createSlabFaces(placedRoof, plane, freeLinesByPlane.get(plane) ?? [])),
+    ...placedRoof.uncutPlanes.flatMap((plane) => {
+      const freeEdges = (freeLinesByPlane.get(plane) ?? []).map(({ segment }) => segment).concat(holeEdges);
+      return cutRoofPlane(plane, holes).map((part) => createSlabFaces(placedRoof, part, freeEdges));
+    }),
     ...lines.flatMap((line) => createTrimFaces(placedRoof, line)),
     ...lines.flatMap((line) => createClosureFaces(placedRoof, line)),
   ].map((faces) => ({ elementId: placedRoof.roof.id, layer: 'roofs', faces }));

@@ -5,9 +5,8 @@ import { getDirection, offsetPoint } from '../../foundation/math/vector';
 import { normalizeVector3, subtractVectors3, toPoint3 } from '../../foundation/math/vector3';
 import { createLoft } from '../solids/primitives';
 import type { Face } from '../solids/solid';
-import type { PlacedRoof } from './placedRoof';
 import type { RoofLine } from './roofLines';
-import { getSurfaceElevation } from './roofPlacement';
+import { getSurfaceElevation, type RoofPlacement } from './roofPlacement';
 
 interface SweepOptions {
   /** The cross-section, as [distance to the right of the line, height above it]. */
@@ -21,7 +20,7 @@ interface SweepOptions {
 
 /** Returns the faces of the solid that `profile` sweeps along `line` on the roof's upper surface. */
 export function sweepRoofLine(
-  placedRoof: PlacedRoof,
+  placedRoof: RoofPlacement,
   { segment, plane }: RoofLine,
   options: SweepOptions,
 ): Face[] {

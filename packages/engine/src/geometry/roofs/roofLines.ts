@@ -114,7 +114,7 @@ function linkNeighbors(edges: RoofEdge[]): void {
 export function computeRoofLines(
   type: RoofType,
   planes: RoofPlane[],
-  coverage: RoofCoverage,
+  coverage: Pick<RoofCoverage, 'regions' | 'abutments'>,
   hiddenParts: HiddenRoofPart[],
 ): RoofLine[] {
   const planeEdges = planes.flatMap(({ region }, planeIndex) => createEdges(region, planeIndex));
@@ -138,4 +138,9 @@ export function computeRoofLines(
     });
   }
   return lines;
+}
+
+/** Returns only the ridges, hips and valleys between `planes`. */
+export function getCreaseLines(planes: RoofPlane[]): RoofLine[] {
+  return computeRoofLines('hip', planes, { regions: [], abutments: [] }, []);
 }

@@ -5,7 +5,7 @@ import { toRadians } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
-import { getPlaneRise, MANSARD_LOWER_PITCH, type RoofPlane } from './roofPlanes';
+import { getPlaneRise, MANSARD_LOWER_PITCH, type Slope } from './roofPlanes';
 import { getRoofSupport, ROOF_THICKNESS, type RoofSupport } from './roofSupport';
 import { computeRoofSurface, type RoofSurface } from './roofSurface';
 
@@ -22,6 +22,7 @@ export interface RoofPlacement {
   eaveElevation: number;
   /** Vertical distance from the upper surface to the underside. */
   depth: number;
+  maxWallThickness: number;
 }
 
 /** Minimum vertical distance from the top of a thick wall to the roof's upper surface. */
@@ -43,6 +44,7 @@ const placeRoof = memoizeByValue((roof: Roof, support: RoofSupport): RoofPlaceme
     atticElevation: floorElevation + atticHeight,
     eaveElevation: baseElevation + eaveRise,
     depth,
+    maxWallThickness,
   };
 });
 
@@ -55,12 +57,12 @@ export const getRoofPlacements = memoizeByReference((project: Project, floorId: 
   internArray(getFloorEntities(project.roofs, floorId).map((roof) => getRoofPlacement(project, roof))),
 );
 
-export function getSurfaceElevation(placement: RoofPlacement, plane: RoofPlane, point: Point): number {
+export function getSurfaceElevation(placement: RoofPlacement, plane: Slope, point: Point): number {
   return placement.eaveElevation + getPlaneRise(plane, point);
 }
 
-export function getUndersideElevation(placement: RoofPlacement, plane: RoofPlane, point: Point): number {
+export function getUndersideElevation(placement: RoofPlacement, plane: Slope, point: Point): number {
   return plane.pitch === MANSARD_LOWER_PITCH
     ? placement.baseElevation
-    : getSurfaceElevation(placement, plane, point) - placement.depth;
+    : getSurfaceElevation(placement, plane, point) - (plane.depth ?? placement.depth);
 }

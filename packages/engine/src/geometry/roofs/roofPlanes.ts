@@ -19,14 +19,13 @@ import {
 } from '../../foundation/math/vector';
 import { DEFAULT_FRONT_DIRECTION, type RoofShape } from '../../model/schemas/roofSchema';
 import { absorbArea, createGableEnds, findWingEnds } from './gableEnds';
-import { mergeRegions, removeThinParts } from './regionCleanup';
+import { mergeRegions, removeThinParts, splitAtThinParts } from './regionCleanup';
 import type { RoofCoverage } from './roofCoverage';
 import { EDGE_TOLERANCE, getSegmentOverlap, subtractOverlaps } from './segmentOverlap';
 import { computeSkeletonFaces, createSkeletonFace, getEdgeDistance, type SkeletonFace } from './skeleton';
 
-/** One planar part of a roof's surface. */
-export interface RoofPlane {
-  region: Region;
+/** An unbounded plane of a roof. */
+export interface Slope {
   /** Unit plan vector in the direction of steepest ascent. */
   uphill: Point;
   pitch: number;
@@ -34,6 +33,13 @@ export interface RoofPlane {
   slope: number;
   /** Height of the plane at the plan origin, above the roof's lowest eave. */
   originRise: number;
+  /** Vertical distance to the underside, where it differs from that of the roof. */
+  depth?: number;
+}
+
+/** One planar part of a roof's surface. */
+export interface RoofPlane extends Slope {
+  region: Region;
 }
 
 export const MANSARD_LOWER_PITCH = 70;
@@ -42,7 +48,7 @@ const MANSARD_LOWER_RUN = 0.8;
 const FRONT_BIAS = 0.01;
 
 /** Returns the height of `plane` at `point`, above the roof's lowest eave. */
-export function getPlaneRise({ uphill, slope, originRise }: RoofPlane, point: Point): number {
+export function getPlaneRise({ uphill, slope, originRise }: Slope, point: Point): number {
   return originRise + slope * getDotProduct(uphill, point);
 }
 
@@ -104,7 +110,7 @@ function removeUpperFloorFaces(faces: SkeletonFace[], { regions, eaveEdges }: Ro
   );
   const upperFaces = faces.filter((face) => !ownFaces.includes(face));
   const upperPolygons = upperFaces.map((face) => face.polygon);
-  const flaps = removeThinParts(mergeRegions(intersectShapes(upperPolygons, regions)));
+  const flaps = mergeRegions(intersectShapes(upperPolygons, regions)).flatMap(splitAtThinParts);
   const clipUpperFaces = (flap: Region): SkeletonFace[] =>
     upperFaces.flatMap((face) =>
       intersectShapes([face.polygon], [flap]).map(({ polygon }) => ({ ...face, polygon })),
@@ -137,7 +143,7 @@ function findSkeletonFaces(roof: RoofShape, coverage: RoofCoverage): SkeletonFac
   return coverage.contacts.length > 0 ? removeUpperFloorFaces(gabledFaces, coverage) : gabledFaces;
 }
 
-interface PlanePart extends Omit<RoofPlane, 'region'> {
+interface PlanePart extends Slope {
   polygon: Point[];
 }
 

@@ -113,6 +113,7 @@ const WALKABLE_SURFACES: Record<ElementKind, ((project: Project) => ElementSurfa
   dimension: null,
   room: null,
   opening: null,
+  roofOpening: null,
   stair: (project) => project.stairs.flatMap((stair) => getStairSurfaces(project, stair)),
   ramp: (project) => project.ramps.flatMap((ramp) => getRampSurfaces(project, ramp)),
   elevator: (project) => project.elevators.flatMap((elevator) => getElevatorSurfaces(project, elevator)),

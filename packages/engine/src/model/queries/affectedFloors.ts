@@ -5,13 +5,13 @@ import { findFloorAbove } from './floorQueries';
 
 /**
  * Returns the floors of `project` whose ceilings and roofs an edit to `previousProject` can have reshaped:
- * those with changed walls, rooms or roofs, and the floors directly below them.
+ * those with changed walls, rooms, roofs or dormers, and the floors directly below them.
  */
 export function getAffectedFloors(previousProject: Project, project: Project): Floor[] {
   if (project.floors !== previousProject.floors) return project.floors;
   const hasChanged = (floor: Floor | undefined): boolean =>
     floor !== undefined &&
-    (['walls', 'rooms', 'roofs'] as const).some(
+    (['walls', 'rooms', 'roofs', 'roofOpenings'] as const).some(
       (name) =>
         getFloorEntities<Entity<typeof name>>(project[name], floor.id) !==
         getFloorEntities<Entity<typeof name>>(previousProject[name], floor.id),

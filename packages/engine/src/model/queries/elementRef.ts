@@ -12,6 +12,7 @@ export type ElementKind =
   | 'ramp'
   | 'elevator'
   | 'roof'
+  | 'roofOpening'
   | 'terrainFeature'
   | 'plot'
   | 'kitchenRun'
@@ -38,6 +39,7 @@ export const ELEMENT_COLLECTIONS = {
   ramp: 'ramps',
   elevator: 'elevators',
   roof: 'roofs',
+  roofOpening: 'roofOpenings',
   terrainFeature: 'terrainFeatures',
   plot: 'plots',
   kitchenRun: 'kitchenRuns',
@@ -74,6 +76,7 @@ const IS_BUILT: Record<ElementKind, boolean> = {
   ramp: true,
   elevator: true,
   roof: true,
+  roofOpening: true,
   terrainFeature: true,
   plot: true,
   kitchenRun: true,

@@ -23,6 +23,7 @@ const RELATIONS: { [Name in CollectionName]: Relation<keyof Entity<Name>>[] } = 
   ramps: [FLOOR_RELATION],
   roofs: [FLOOR_RELATION],
   kitchenRuns: [FLOOR_RELATION],
+  roofOpenings: [FLOOR_RELATION],
   objects: [FLOOR_RELATION],
   notes: [FLOOR_RELATION],
   dimensions: [FLOOR_RELATION],

@@ -7,6 +7,7 @@ export const MAX_NOTE_COUNT = 500;
 export const MAX_DIMENSION_COUNT = 500;
 export const MAX_ROOM_COUNT = 10_000;
 export const MAX_ROOF_COUNT = 500;
+export const MAX_ROOF_OPENING_COUNT = 200;
 /** Maximum number of pairs of roofs with overlapping bounds. The two roofs of each pair are cut against each other. */
 export const MAX_ROOF_OVERLAP_COUNT = 5_000;
 /** Maximum absolute value of a coordinate, in meters. */

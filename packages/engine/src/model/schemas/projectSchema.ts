@@ -15,6 +15,7 @@ import {
   MAX_FLOOR_COUNT,
   MAX_NOTE_COUNT,
   MAX_OBJECT_COUNT,
+  MAX_ROOF_OPENING_COUNT,
   MAX_WALL_COUNT,
 } from './limits';
 import { openingSchema } from './openingSchema';
@@ -22,6 +23,7 @@ import { placedObjectSchema } from './placedObjectSchema';
 import { MAX_PLOT_COUNT, plotSchema } from './plotSchema';
 import { priceOverrideSchema } from './priceOverrideSchema';
 import { rampSchema } from './rampSchema';
+import { roofOpeningSchema } from './roofOpeningSchema';
 import { roofSchema } from './roofSchema';
 import { roomSchema } from './roomSchema';
 import { stairSchema } from './stairSchema';
@@ -69,6 +71,7 @@ export const projectSchema = z.object({
   ramps: z.array(rampSchema),
   elevators: z.array(elevatorSchema),
   roofs: z.array(roofSchema),
+  roofOpenings: z.array(roofOpeningSchema).max(MAX_ROOF_OPENING_COUNT).default([]),
   terrainFeatures: z.array(terrainFeatureSchema),
   plots: z.array(plotSchema).max(MAX_PLOT_COUNT).default([]),
   objects: z.array(placedObjectSchema).max(MAX_OBJECT_COUNT),

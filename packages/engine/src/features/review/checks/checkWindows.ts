@@ -7,6 +7,7 @@ import {
   getOpeningInterval,
   getWallOpenings,
 } from '../../../geometry/openings/openingQueries';
+import { getLitRooms, getRoofCuts } from '../../../geometry/roof-openings/roofOpeningQueries';
 import { getFloorEnclosures } from '../../../geometry/walls/enclosures';
 import { getWallPoint } from '../../../geometry/walls/wallAxis';
 import type { WallGeometry } from '../../../geometry/walls/wallGeometry';
@@ -57,6 +58,7 @@ export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
     ...glazings
       .filter(({ spans, isBuried }) => spans.some((span) => span.isExterior) && !isBuried)
       .flatMap(({ spans }) => spans.map((span) => span.roomId)),
+    ...getRoofCuts(project, floorId).flatMap((cut) => getLitRooms(project, cut).map(({ id }) => id)),
     ...rooms.filter(({ room }) => room.isOutdoor).map(({ room }) => room.id),
   ];
   const litEnclosures = new Set(daylightRoomIds.map((roomId) => enclosuresByRoomId.get(roomId)));
