@@ -239,7 +239,6 @@ export {
 export {
   KITCHEN_FRONT_STYLES,
   KITCHEN_UNIT_KINDS,
-  KITCHEN_UNIT_WIDTHS,
   kitchenRunSchema,
   type KitchenRun,
   type KitchenUnitKind,
@@ -355,7 +354,12 @@ export {
   WORKTOP_DEPTH,
   type KitchenUnit,
 } from './geometry/kitchen-runs/baseUnits';
-export { getKitchenLayout, WALL_UNIT_DEPTH, type KitchenLayout } from './geometry/kitchen-runs/kitchenLayout';
+export {
+  getKitchenLayout,
+  getKitchenRunAnchor,
+  WALL_UNIT_DEPTH,
+  type KitchenLayout,
+} from './geometry/kitchen-runs/kitchenLayout';
 export {
   findWallTrack,
   getPathChanges,
@@ -369,7 +373,6 @@ export {
   findKitchenUnit,
   getBaseUnitVolumes,
   getFloorKitchenLayouts,
-  getKitchenRunAnchor,
   getKitchenRunLength,
   getWorktopRegions,
   selectKitchenUnit,
@@ -388,12 +391,14 @@ export {
   getItemSize,
   getMountingType,
   getObjectBounds,
+  getObjectHitOutline,
   getObjectName,
   getObjectOutline,
   getObjectSize,
   isArchitecturePiece,
   isFloorCovering,
   isServicePoint,
+  isWallFixture,
   SERVICE_SYMBOL_SIZE,
   PLACEHOLDER_FOOTPRINT,
   type ObjectSize,

@@ -29,7 +29,7 @@ const SAMPLE_IDS: Record<KitchenUnitKind, string> = {
   drawers: 'kitchen-base-drawers',
   sink: 'kitchen-sink',
   hob: 'kitchen-hob-gas',
-  oven: 'mini-oven',
+  oven: 'kitchen-oven',
   hobAndOven: 'kitchen-hob-oven',
   dishwasher: 'dishwasher',
 };

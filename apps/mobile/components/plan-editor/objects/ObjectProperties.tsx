@@ -3,6 +3,7 @@ import {
   type CommandResult,
   findEntity,
   isServicePoint,
+  isWallFixture,
   MAX_NAME_LENGTH,
   mirrorObject,
   type ObjectChanges,
@@ -41,7 +42,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
 
   // A socket or a switch has a standard size, and its height is what people change.
   const isService = isServicePoint(object);
-  const isOnWall = item?.mounting.type === 'wall' && item.category !== 'architecture';
+  const subtitle = object.name ? item?.name : item && CATALOG_CATEGORY_NAMES[item.category];
   const moreFields = (
     <>
       <PoseFields pose={object} onMove={applyChanges} onRotate={(rotation) => applyChanges({ rotation })} />
@@ -53,7 +54,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
     <ElementSheet
       element={{ kind: 'object', id: elementId }}
       title={getObjectName(object)}
-      subtitle={item ? CATALOG_CATEGORY_NAMES[item.category][language] : object.catalogId}
+      subtitle={subtitle?.[language] ?? object.catalogId}
       headerAction={<ReplaceObjectButton object={object} />}
       moreFields={moreFields}
     >
@@ -69,7 +70,7 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
       )}
       {isService ? <ObjectElevationField object={object} /> : <ObjectSizeFields object={object} />}
       <ObjectMaterialPicker object={object} />
-      {!isOnWall && (
+      {!isWallFixture(object) && (
         <PoseRotationRow
           rotation={object.rotation}
           onRotate={(rotation) => runCommand((current) => updateObject(current, elementId, { rotation }))}

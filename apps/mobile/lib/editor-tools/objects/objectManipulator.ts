@@ -2,8 +2,11 @@ import {
   addVectors,
   areRotationsEqual,
   findEntity,
+  getObjectHitOutline,
   getObjectOutline,
   interpolatePoint,
+  isServicePoint,
+  isWallFixture,
   type PlacedObject,
   type Project,
   roundPoint,
@@ -16,6 +19,7 @@ import {
 import type { PointerSnap } from '../editorTool';
 import type { ElementManipulator } from '../elementHandle';
 import { getSnapStep } from '../grid';
+import { createOutlinePreview } from '../previewShapes';
 import { createRotationHandle, type RotatableShape } from '../rotationHandle';
 import { snapToWalls } from '../snapToWalls';
 import { createObjectDragResult } from './objectPreview';
@@ -44,7 +48,8 @@ function isTurnedAwayFromWall(
 export const objectManipulator: ElementManipulator = {
   getHandles(objectId, context) {
     const object = findEntity(context.project, 'objects', objectId);
-    if (!object) return [];
+    if (!object || isServicePoint(object)) return [];
+    if (isWallFixture(object)) return createSizeHandles(object, context);
     const shape: RotatableShape = {
       center: [object.x, object.y],
       rotation: object.rotation,
@@ -72,6 +77,10 @@ export const objectManipulator: ElementManipulator = {
     const snap = wallSnap && createSnapGuide(object, wallSnap);
     return createObjectDragResult(object, wallSnap?.pose ?? { x, y }, { snap }, context);
   },
-  getHighlight: null,
+
+  getHighlight(objectId, { project }) {
+    const object = findEntity(project, 'objects', objectId);
+    return object ? [createOutlinePreview(getObjectHitOutline(object))] : [];
+  },
   getLabels: null,
 };

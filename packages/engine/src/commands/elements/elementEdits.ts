@@ -21,7 +21,7 @@ import type { Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
 import { transformEntity } from '../entities/entityTransforms';
 import { insertEntities, updateEntities } from '../entities/entityWriters';
-import { transformSingleObject } from '../objects/objectCommands';
+import { rearrangeObjects } from '../objects/objectCommands';
 import { copyObjects, findObjectCopyOffset, transformObjects } from '../objects/objectSetEdits';
 import { duplicateOpening, slideOpening } from '../openings/openingCommands';
 import { getRoomContents } from '../rooms/roomContents';
@@ -178,8 +178,8 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
   },
   object: {
     transformSet: (project, set, transform) =>
-      set.objects.length === 1 && Object.values(set).flat().length === 1
-        ? transformSingleObject(project, set.objects[0], transform)
+      Object.values(set).flat().length === set.objects.length
+        ? rearrangeObjects(project, set.objects, transform)
         : transformObjects(project, set.objects, transform),
     copySet: (project, { objects }, transform, idMap) => copyObjects(project, objects, transform, idMap),
     getContents: null,

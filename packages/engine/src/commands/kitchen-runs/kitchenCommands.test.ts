@@ -12,10 +12,12 @@ import { getIntervalLength, subtractIntervals } from '../../foundation/math/inte
 import { getRegionArea } from '../../foundation/math/polygon';
 import { WORKTOP_DEPTH } from '../../geometry/kitchen-runs/baseUnits';
 import { getKitchenLayout } from '../../geometry/kitchen-runs/kitchenLayout';
-import { getWorktopRegions } from '../../geometry/kitchen-runs/kitchenQueries';
+import { getBaseUnitVolumes, getWorktopRegions } from '../../geometry/kitchen-runs/kitchenQueries';
 import { getSpanOutline } from '../../geometry/kitchen-runs/kitchenSpans';
 import { getObjectBounds } from '../../geometry/objects/objectGeometry';
+import { getObjectVolume, overlapsAny } from '../../geometry/objects/volume';
 import { deleteElement, mirrorElements, rotateElement } from '../elements/elementCommands';
+import { updateRoom } from '../rooms/roomCommands';
 import { updateWall } from '../walls/wallCommands';
 import { moveWall } from '../walls/wallMoveCommands';
 import { setKitchenUnit } from './kitchenCommands';
@@ -167,4 +169,27 @@ it('drops a kettle to the floor when it is deleted', () => {
 it('moves a new fridge to the end of the run', () => {
   const [fridge] = addTestObject(kitchen, 'fridge', [4, 1.2], { snapTolerance: 0.3 }).objects;
   expect(getObjectBounds(fridge).maxY).toBeCloseTo(1);
+});
+
+describe('a run that is drawn over furniture', () => {
+  const drawOver = (catalogId, fields = {}) =>
+    addTestKitchen(addTestObject(room, catalogId, [3.96, 1.3], { rotation: 270, ...fields }), L_KITCHEN_PATH)
+      .objects;
+
+  it('replaces a base unit that came with the room', () => {
+    expect(drawOver('kitchen-base')).toEqual([]);
+  });
+
+  it.each([
+    ['a fridge', 'fridge', {}],
+    ['a base unit that the user placed', 'kitchen-base', { isCustomized: true }],
+  ])('moves %s out of its way', (_name, catalogId, fields) => {
+    const [object] = drawOver(catalogId, fields);
+    expect(overlapsAny(getObjectVolume(object), getBaseUnitVolumes(getLayout(kitchen)))).toBe(false);
+  });
+});
+
+it('stops at a window that a raised floor brings below the worktop', () => {
+  const project = unwrapProject(updateRoom(kitchen, kitchen.rooms[0].id, { level: 0.4 }));
+  expect(getWorktopRegions(getLayout(project))).toHaveLength(2);
 });

@@ -8,9 +8,10 @@ import { findKitchenUnit } from '../../geometry/kitchen-runs/kitchenQueries';
 import { findEntity, getFloorEntities, type EntityChanges } from '../../model/queries/entities';
 import type { ChosenUnit, KitchenRun, KitchenUnitKind } from '../../model/schemas/kitchenRunSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { rejectCommand, type EditResult } from '../entities/editResult';
+import { chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
 import { addEntity, updateEntity } from '../entities/entityWriters';
 import { defineCommand } from '../synchronization/defineCommand';
+import { clearKitchenSpace } from './clearKitchenSpace';
 
 export type KitchenRunChanges = Omit<EntityChanges<'kitchenRuns'>, 'chosenUnits'>;
 
@@ -21,22 +22,22 @@ interface UnitChanges {
 }
 
 /** Adds a run of cupboards, in the finishes of the floor's previous run if it has one. */
-export const addKitchenRun = defineCommand((project: Project, floorId: string, path: Point[]) =>
-  addEntity(project, 'kitchenRuns', {
-    ...getFloorEntities(project.kitchenRuns, floorId).at(-1),
-    floorId,
-    path,
-    chosenUnits: [],
-  }),
-);
+export const addKitchenRun = defineCommand((project: Project, floorId: string, path: Point[]) => {
+  const previousRun = getFloorEntities(project.kitchenRuns, floorId).at(-1);
+  return chainCommands(
+    addEntity(project, 'kitchenRuns', { ...previousRun, floorId, path, chosenUnits: [] }),
+    (next) => clearKitchenSpace(next, floorId),
+  );
+});
 
 export const updateKitchenRun = defineCommand(
   (project: Project, runId: string, changes: KitchenRunChanges) => {
     const run = findEntity(project, 'kitchenRuns', runId);
-    return updateEntity(project, 'kitchenRuns', runId, {
-      ...changes,
-      ...(run && changes.path && getPathChanges(run, changes.path)),
-    });
+    if (!run || !changes.path) return updateEntity(project, 'kitchenRuns', runId, changes);
+    return chainCommands(
+      updateEntity(project, 'kitchenRuns', runId, { ...changes, ...getPathChanges(run, changes.path) }),
+      (next) => clearKitchenSpace(next, run.floorId),
+    );
   },
 );
 

@@ -93,13 +93,19 @@ function changeObject(project: Project, objectId: string, changes: ObjectChanges
 
 export const updateObject = defineCommand(changeObject);
 
-/** Moves or rotates an object that no other element moves with. */
-export function transformSingleObject(
+/** Moves `objects` without other elements. One follows the placement rule, and several keep their arrangement. */
+export function rearrangeObjects(
   project: Project,
-  object: PlacedObject,
+  objects: PlacedObject[],
   transform: PlanTransform,
 ): EditResult {
-  return changeObject(project, object.id, transformEntity('objects', object, transform));
+  if (objects.length === 1)
+    return changeObject(project, objects[0].id, transformEntity('objects', objects[0], transform));
+  return transformObjects(
+    project,
+    objects.map((object) => ({ ...object, isCustomized: true })),
+    transform,
+  );
 }
 
 /** Exchanges the left and right of an object and of the arrangement on its tabletop. */

@@ -8,19 +8,30 @@ import {
   subtractIntervals,
   type Interval,
 } from '../../foundation/math/interval';
+import type { Point } from '../../foundation/math/point';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { areTransverse } from '../../foundation/math/vector';
 import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
+import { getRoofHeightAt } from '../headroom/roofUndersides';
 import type { Volume } from '../objects/volume';
-import { getWallOpenings } from '../openings/openingQueries';
+import { getBuiltOpenings } from '../openings/doorLevels';
 import { createWallVolume, getOpeningVolume } from '../openings/wallVolumes';
-import { getWallDirection, getWallLength, type WallAxis } from '../walls/wallAxis';
+import { getLevelAt } from '../rooms/roomLevels';
+import { getBuiltWallHeight } from '../wall-tops/wallTop';
+import { getWallDirection, getWallLength, getWallPoint, type WallAxis } from '../walls/wallAxis';
 import { searchWalls } from '../walls/wallQueries';
 import { createBaseUnits, hasHob, WORKTOP_DEPTH, WORKTOP_HEIGHT, type KitchenUnit } from './baseUnits';
-import { createSpans, getKitchenLegs, getSpanInterval, sliceSpan, type KitchenSpan } from './kitchenSpans';
+import {
+  createSpans,
+  getKitchenLegs,
+  getSpanInterval,
+  getSpanOutline,
+  sliceSpan,
+  type KitchenSpan,
+} from './kitchenSpans';
 import { getBlockedIntervals, getWallBackings } from './legSurroundings';
 
 /** A part of a run that hangs on a wall. */
@@ -153,13 +164,47 @@ const computeLayout = memoizeByReference(
   },
 );
 
-/** Returns the parts of `run`. The result keeps its identity until the run or a wall or opening near it changes. */
-export function getKitchenLayout(project: Project, run: KitchenRun): KitchenLayout {
-  const bounds = expandBounds(getBounds(run.path), WALL_SEARCH_MARGIN);
-  const walls = searchWalls(project, run.floorId, bounds).sort((a, b) => (a.id < b.id ? -1 : 1));
-  return computeLayout(
-    run,
-    internArray(walls),
-    internArray(walls.flatMap(({ id }) => getWallOpenings(project, id))),
-  );
+/** Returns a point on the longest leg of `run`, which decides its room and its floor level. */
+export function getKitchenRunAnchor({ path }: KitchenRun): Point {
+  const [leg] = getKitchenLegs(path).sort((a, b) => getWallLength(b) - getWallLength(a));
+  return getWallPoint(leg, getWallLength(leg) / 2, WORKTOP_DEPTH / 2);
 }
+
+const withHeight = memoizeByReference((wall: Wall, height: number): Wall => ({ ...wall, height }));
+const withSillHeight = memoizeByReference((opening: Opening, sill: number): Opening => ({
+  ...opening,
+  sill,
+}));
+const withUpperUnits = memoizeByReference(
+  (layout: KitchenLayout, wallUnits: MountedSpan[], hoods: MountedSpan[]): KitchenLayout => ({
+    ...layout,
+    wallUnits,
+    hoods,
+  }),
+);
+
+/**
+ * Returns the parts of `run`, with heights above the floor of its room. The result keeps its identity until the run or
+ * a wall, opening or roof near it changes.
+ */
+export const getKitchenLayout = memoizeByReference((project: Project, run: KitchenRun): KitchenLayout => {
+  const { floorId } = run;
+  const level = getLevelAt(project, floorId, getKitchenRunAnchor(run));
+  const bounds = expandBounds(getBounds(run.path), WALL_SEARCH_MARGIN);
+  const walls = searchWalls(project, floorId, bounds)
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .map((wall) => withHeight(wall, getBuiltWallHeight(project, wall) - level));
+  const openings = walls
+    .flatMap(({ id }) => getBuiltOpenings(project, id))
+    .map((opening) => withSillHeight(opening, opening.sill - level));
+  const layout = computeLayout(run, internArray(walls), internArray(openings));
+  const fitsUnderRoof = (span: KitchenSpan): boolean =>
+    getSpanOutline(span, WALL_UNIT_DEPTH).every(
+      (point) => getRoofHeightAt(project, floorId, point) >= level + WALL_UNIT_HEIGHTS.end,
+    );
+  return withUpperUnits(
+    layout,
+    internArray(layout.wallUnits.filter(fitsUnderRoof)),
+    internArray(layout.hoods.filter(fitsUnderRoof)),
+  );
+});

@@ -10,9 +10,15 @@ import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { Volume } from '../objects/volume';
-import { getWallLength, getWallPoint } from '../walls/wallAxis';
+import { getWallLength } from '../walls/wallAxis';
 import { WORKTOP_DEPTH, WORKTOP_HEIGHT, type KitchenUnit } from './baseUnits';
-import { getKitchenLayout, WALL_UNIT_DEPTH, WALL_UNIT_HEIGHTS, type KitchenLayout } from './kitchenLayout';
+import {
+  getKitchenLayout,
+  getKitchenRunAnchor,
+  WALL_UNIT_DEPTH,
+  WALL_UNIT_HEIGHTS,
+  type KitchenLayout,
+} from './kitchenLayout';
 import { createSpans, getKitchenLegs, getSpanCenter, getSpanOutline, getSpanVolume } from './kitchenSpans';
 
 export function getKitchenRunLength({ path }: Pick<KitchenRun, 'path'>): number {
@@ -60,12 +66,6 @@ export function getBaseUnitVolumes({ baseSpans }: KitchenLayout): Volume[] {
 
 export function getWallUnitVolumes({ wallUnits, hoods }: KitchenLayout): Volume[] {
   return [...wallUnits, ...hoods].map((span) => getSpanVolume(span, WALL_UNIT_DEPTH, WALL_UNIT_HEIGHTS));
-}
-
-/** Returns a point on the longest leg of `run`, which decides its room and its floor level. */
-export function getKitchenRunAnchor({ path }: KitchenRun): Point {
-  const [leg] = getKitchenLegs(path).sort((a, b) => getWallLength(b) - getWallLength(a));
-  return getWallPoint(leg, getWallLength(leg) / 2, WORKTOP_DEPTH / 2);
 }
 
 export function getRoomKitchenRuns(project: Project, room: Room): KitchenRun[] {

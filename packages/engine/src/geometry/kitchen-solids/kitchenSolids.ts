@@ -9,12 +9,13 @@ import type { Wall } from '../../model/schemas/wallSchema';
 import { BASE_UNIT_DEPTH, hasHob, WORKTOP_HEIGHT, type KitchenUnit } from '../kitchen-runs/baseUnits';
 import {
   getKitchenLayout,
+  getKitchenRunAnchor,
   SPLASHBACK_THICKNESS,
   WALL_UNIT_DEPTH,
   WALL_UNIT_HEIGHTS,
   type KitchenLayout,
 } from '../kitchen-runs/kitchenLayout';
-import { getKitchenRunAnchor, getWorktopRegions } from '../kitchen-runs/kitchenQueries';
+import { getWorktopRegions } from '../kitchen-runs/kitchenQueries';
 import { getSpanOutline, type KitchenSpan } from '../kitchen-runs/kitchenSpans';
 import { createUnitBox, createUnitPrism, type Extent, type Part } from '../kitchen-runs/unitFrame';
 import { getSinkBowls } from '../kitchen-runs/worktopInserts';

@@ -11,8 +11,9 @@ import {
 } from '../kitchen-runs/kitchenQueries';
 import { getMountingType, isServicePoint, SOLID_RATIOS } from '../objects/objectGeometry';
 import { getObjectVolume, type Volume } from '../objects/volume';
-import { getWallOpenings } from '../openings/openingQueries';
+import { getBuiltOpenings } from '../openings/doorLevels';
 import { getOpeningVolume, getWallVolumes } from '../openings/wallVolumes';
+import { getBuiltWallHeight } from '../wall-tops/wallTop';
 import { getBaseHeight } from './baseHeight';
 import { isAgainstWall } from './carriedObjects';
 import { canSupport, type ObjectDraft } from './objectSupport';
@@ -33,13 +34,13 @@ export function getPlacementVolume(object: ObjectDraft): Volume | undefined {
 }
 
 function getOpeningVolumes(project: Project, wall: Wall, kinds: Opening['kind'][]): Volume[] {
-  return getWallOpenings(project, wall.id)
+  return getBuiltOpenings(project, wall.id)
     .filter(({ kind }) => kinds.includes(kind))
     .map((opening) => getOpeningVolume(opening, wall));
 }
 
 /** Returns the kitchen units that `object` must stay out of. It may stand on their worktop, or be a socket or a blind. */
-function getKitchenVolumes(project: Project, object: ObjectDraft): Volume[] {
+export function getKitchenVolumes(project: Project, object: ObjectDraft): Volume[] {
   if (isServicePoint(object) || !getSolidVolume(object)) return [];
   const canStandOnWorktop = getMountingType(object.catalogId) === 'surface';
   return getFloorKitchenLayouts(project, object.floorId)
@@ -56,7 +57,9 @@ export function getFixedObstacles(project: Project, object: ObjectDraft, walls: 
   const volume = getObjectVolume(object);
   const coversOpenings = item?.mounting.type !== 'wall' || item.traits.obstacle === 'none';
   const wallVolumes = walls.flatMap((wall) => [
-    ...(item?.traits.isBuiltIn ? [] : getWallVolumes(project, wall, volume)),
+    ...(item?.traits.isBuiltIn
+      ? []
+      : getWallVolumes(project, { ...wall, height: getBuiltWallHeight(project, wall) }, volume)),
     ...(coversOpenings || !isAgainstWall(object, wall)
       ? []
       : getOpeningVolumes(project, wall, ['door', 'window'])),

@@ -52,6 +52,11 @@ export function isArchitecturePiece({ catalogId }: PlacedObject): boolean {
   return findCatalogItem(catalogId)?.category === 'architecture';
 }
 
+/** Returns true if `object` always hangs on a wall, which decides its rotation. */
+export function isWallFixture(object: PlacedObject): boolean {
+  return getMountingType(object.catalogId) === 'wall' && !isArchitecturePiece(object);
+}
+
 /** Returns true for a socket, a switch, or a data or water point. */
 export function isServicePoint({ catalogId }: Pick<PlacedObject, 'catalogId'>): boolean {
   return findCatalogItem(catalogId)?.traits.serviceSymbol !== undefined;

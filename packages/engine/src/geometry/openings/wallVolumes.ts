@@ -5,10 +5,13 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import type { Volume } from '../objects/volume';
 import { getWallDirection, getWallLength, getWallPoint } from '../walls/wallAxis';
-import { getOpeningInterval, getWallOpenings } from './openingQueries';
+import { getBuiltOpenings } from './doorLevels';
+import { getOpeningInterval } from './openingQueries';
 
 /** The depth in meters that stays free in front of an opening. */
 const OPENING_CLEARANCES: Record<Opening['kind'], number> = { door: 0.7, window: 0.3 };
+/** A wall continues down to the floor of a sunken room. */
+const WALL_FOOT_DEPTH = 2;
 const CASING_WIDTH = 0.08;
 
 export function createWallVolume(
@@ -20,17 +23,17 @@ export function createWallVolume(
   return {
     x,
     y,
-    z: 0,
+    z: -WALL_FOOT_DEPTH,
     rotation,
     width: getIntervalLength(interval),
     depth: wall.thickness,
-    height: wall.height,
+    height: wall.height + WALL_FOOT_DEPTH,
   };
 }
 
 /** Returns the parts of `wall` beside the openings that are high enough for `volume`, as a window is for a vase. */
 export function getWallVolumes(project: Project, wall: Wall, { z, height }: Volume): Volume[] {
-  const gaps = getWallOpenings(project, wall.id)
+  const gaps = getBuiltOpenings(project, wall.id)
     .filter((opening) => z > opening.sill - CASING_WIDTH && z + height < opening.sill + opening.height)
     .map(getOpeningInterval);
   return subtractIntervals({ start: 0, end: getWallLength(wall) }, gaps).map((interval) =>

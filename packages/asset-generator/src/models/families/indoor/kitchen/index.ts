@@ -5,6 +5,7 @@ import { hobCabinets } from './hobCabinets';
 import { kitchenIslands } from './kitchenIslands';
 import { kitchenRacks } from './kitchenRacks';
 import { kitchenware } from './kitchenware';
+import { ovenCabinets } from './ovenCabinets';
 import { sinkCabinets } from './sinkCabinets';
 import { tallCabinets } from './tallCabinets';
 import { wallCabinets } from './wallCabinets';
@@ -19,7 +20,7 @@ export const kitchenSections: ModelSection[] = [
   {
     id: 'kitchen-base-units',
     name: { en: 'Base units and sinks', es: 'Muebles bajos y fregaderos' },
-    families: [baseCabinets, sinkCabinets, hobCabinets],
+    families: [baseCabinets, sinkCabinets, hobCabinets, ovenCabinets],
   },
   {
     id: 'kitchen-upper-units',

@@ -135,7 +135,10 @@ export function addSinkUnit(
 }
 
 /** Adds a base unit with a built-in oven and an induction hob. */
-export function addOvenUnit(model: Model, options: Omit<UnitOptions, 'columns' | 'width'>): void {
+export function addOvenUnit(
+  model: Model,
+  { hasHob = true, ...options }: Omit<UnitOptions, 'columns' | 'width'> & { hasHob?: boolean },
+): void {
   const ovenHeight = 0.58;
   addBaseUnit(model, { ...options, columns: [[{ type: 'open', weight: 3.4 }, 'drawer']] });
   withTransform(model, options, () => {
@@ -143,7 +146,7 @@ export function addOvenUnit(model: Model, options: Omit<UnitOptions, 'columns' |
       height: ovenHeight,
       position: [0, -UNIT_DEPTH / 2 + 0.005, WORKTOP_HEIGHT - WORKTOP_THICKNESS - ovenHeight],
     });
-    addInductionHob(model, { position: [0, -0.015, WORKTOP_HEIGHT] });
+    if (hasHob) addInductionHob(model, { position: [0, -0.015, WORKTOP_HEIGHT] });
   });
 }
 
