@@ -1,10 +1,13 @@
 import { CATALOG_CATEGORY_NAMES } from '@atrio/catalog';
 import type { Point } from '@atrio/engine';
 
+import { deferFrames } from '../../e2e/support/deferredFrames';
 import { test } from '../../e2e/support/planEditor';
 import { getLanguage, getTexts, importProject, selectOption, tapButton } from '../../e2e/support/projects';
+import { getElementPoint, getSceneView, openViewer } from '../../e2e/support/viewer';
 import { buildFittedKitchen, buildKitchenRoom } from '../../test/builders/kitchens';
 import { addTestObject } from '../../test/builders/objects';
+import { saveScene } from './saveScene';
 import { saveScreenshot } from './saveScreenshot';
 
 test('kitchen run', async ({ page, editor, touch }) => {
@@ -58,4 +61,16 @@ test('service points and a plain box', async ({ page, editor }) => {
   await editor.closeSheet();
   await editor.getView();
   await saveScreenshot(page, 'services-plan');
+});
+
+test('kitchen run in 3D', async ({ page, touch }) => {
+  const { editor, kitchen } = getTexts();
+  await deferFrames(page);
+  await importProject(page, buildFittedKitchen());
+  await openViewer(page);
+  await tapButton(page, editor.floors.ground);
+  await saveScene(page, 'kitchen');
+  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.29, 0.5));
+  await selectOption(page, kitchen.unitKinds.oven);
+  await saveScene(page, 'kitchen-unit');
 });

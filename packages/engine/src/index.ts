@@ -366,7 +366,6 @@ export {
   getTrackDistance,
   snapTrackDistance,
   traceKitchenPath,
-  traceWholeFace,
   type WallTrack,
 } from './geometry/kitchen-runs/kitchenPath';
 export {
@@ -595,6 +594,7 @@ export {
 } from './commands/objects/objectCommands';
 export {
   addKitchenRun,
+  fitKitchenToWall,
   setKitchenUnit,
   updateKitchenRun,
   type KitchenRunChanges,

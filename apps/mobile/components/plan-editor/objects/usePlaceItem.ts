@@ -18,7 +18,7 @@ export function usePlaceItem(): (catalogId: string, floorId: string, position: P
     const [x, y] = snapToGrid(position, POSITION_STEP);
     // With a tolerance of 0, only an item that would cut through a wall is moved to its face.
     const result = runCommand((project) =>
-      addObject(project, { floorId, catalogId, name, x, y, snapTolerance: 0 }),
+      addObject(project, { floorId, catalogId, name, x, y, snapTolerance: 0, isCustomized: true }),
     );
     if (!result.ok || !result.createdId) return;
     Keyboard.dismiss();

@@ -1,8 +1,10 @@
+import { fitKitchenToWall, type Point } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
 import { CatalogSheet } from '@/components/catalog/CatalogSheet';
 import { usePlaceItem } from '@/components/plan-editor/objects/usePlaceItem';
 import { useActiveFloor } from '@/components/plan-editor/useActiveFloor';
+import { useRunCommand } from '@/components/plan-editor/useRunCommand';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { getItemDestination } from '@/lib/viewer/editing/itemDestination';
 
@@ -16,8 +18,10 @@ export function AddObjectSheet(): ReactNode {
   const planFloorId = useActiveFloor().id;
   const activateFloor = useEditorStore((state) => state.activateFloor);
   const placeItem = usePlaceItem();
+  const runCommand = useRunCommand();
 
-  function addItem(catalogId: string, name?: string): void {
+  /** Closes the sheet, shows the floor on which an item appears, and passes its position to `addElement`. */
+  function addAtDestination(catalogId: string, addElement: (floorId: string, position: Point) => void): void {
     const scene = runtime.getScene();
     if (!scene) return;
     const { mode, floorId: viewedFloorId } = store.getState();
@@ -29,14 +33,23 @@ export function AddObjectSheet(): ReactNode {
     closeSheet();
     activateFloor(floorId);
     if (needsFloorView) store.setState({ floorId });
-    placeItem(catalogId, floorId, position, name);
+    addElement(floorId, position);
+  }
+
+  function addKitchen(floorId: string, position: Point): void {
+    const result = runCommand((project) => fitKitchenToWall(project, floorId, position));
+    if (result.ok && result.createdId)
+      useEditorStore.getState().selectElement({ kind: 'kitchenRun', id: result.createdId });
   }
 
   return (
     <CatalogSheet
       filter={filter}
       onFilterChange={(catalogFilter) => store.setState({ catalogFilter })}
-      onSelect={addItem}
+      onSelect={(catalogId, name) =>
+        addAtDestination(catalogId, (floorId, position) => placeItem(catalogId, floorId, position, name))
+      }
+      onDrawKitchen={() => addAtDestination('kitchen-base', addKitchen)}
       onClose={closeSheet}
     />
   );

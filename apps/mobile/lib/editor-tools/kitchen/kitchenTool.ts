@@ -1,13 +1,14 @@
 import {
   addKitchenRun,
+  type Command,
   findWallTrack,
+  fitKitchenToWall,
   getFloorEntities,
   getTrackDistance,
   kitchenRunSchema,
   type Point,
   snapTrackDistance,
   traceKitchenPath,
-  traceWholeFace,
   type WallTrack,
 } from '@atrio/engine';
 
@@ -35,13 +36,8 @@ function moveDrag(drag: KitchenDrag, point: Point): KitchenDrag {
   return { ...drag, target: getTrackDistance(drag.track, point, drag.target) };
 }
 
-function createRun(path: Point[], { floorId }: EditorContext): ToolTransition<null> {
-  if (path.length === 0) return { state: null };
-  return {
-    state: null,
-    command: (project) => addKitchenRun(project, floorId, path),
-    createdKind: 'kitchenRun',
-  };
+function createRun(command: Command): ToolTransition<null> {
+  return { state: null, command, createdKind: 'kitchenRun' };
 }
 
 /** A drag lays a run along the walls that the finger passes, and a tap fills one wall. */
@@ -57,13 +53,12 @@ export const kitchenTool: EditorTool<KitchenDrag | null> = {
       return { state: { track, origin, target: origin } };
     }
     if (drag && event.type === 'pointerMove') return { state: moveDrag(drag, event.point) };
-    if (!drag || event.type !== 'pointerUp') return { state: null };
-    return createRun(
-      event.isTap
-        ? traceWholeFace(drag.track, drag.origin)
-        : getDraggedPath(moveDrag(drag, event.point), context),
-      context,
-    );
+    if (event.type !== 'pointerUp') return { state: null };
+    if (event.isTap) return createRun((project) => fitKitchenToWall(project, context.floorId, event.point));
+    const path = drag ? getDraggedPath(moveDrag(drag, event.point), context) : [];
+    return path.length > 0
+      ? createRun((project) => addKitchenRun(project, context.floorId, path))
+      : { state: null };
   },
 
   getFeedback(drag, context) {

@@ -49,6 +49,7 @@ export default {
     wallTooShort: 'This wall would be too short',
     lockConflict: 'A locked length is in the way',
     dividerTooShort: 'This divider would be too short',
+    noWallForKitchen: 'A kitchen needs a free wall inside a room',
     kitchenUnitDoesNotFit: 'That unit does not fit in this part of the kitchen',
     objectDoesNotFit: 'It does not fit between the walls',
     blockedByWalls: 'The joined walls cannot move to that length',

@@ -1,6 +1,6 @@
 export default {
   title: 'Kitchen run',
-  draw: 'Draw a kitchen run',
+  draw: 'Fit a kitchen run',
   drawDescription: 'Units and a worktop that fit your walls',
   hints: {
     drag: 'Drag along the walls, or tap a wall to fill it',

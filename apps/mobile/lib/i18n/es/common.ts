@@ -52,6 +52,7 @@ export default {
     wallTooShort: 'El muro quedaría demasiado corto',
     lockConflict: 'Una medida bloqueada lo impide',
     dividerTooShort: 'El separador quedaría demasiado corto',
+    noWallForKitchen: 'La cocina necesita un muro libre dentro de una estancia',
     kitchenUnitDoesNotFit: 'Ese módulo no cabe en este tramo de la cocina',
     objectDoesNotFit: 'No cabe entre los muros',
     blockedByWalls: 'Los muros unidos no permiten esa medida',

@@ -2,11 +2,11 @@ import type english from '../en/kitchen';
 
 export default {
   title: 'Cocina a medida',
-  draw: 'Dibujar una cocina a medida',
+  draw: 'Montar una cocina a medida',
   drawDescription: 'Muebles y encimera ajustados a tus muros',
   hints: {
     drag: 'Arrastra junto a los muros o toca uno para llenarlo',
-    noRoom: 'Dibuja antes una habitación: la cocina sigue sus muros',
+    noRoom: 'Dibuja antes una estancia: la cocina sigue sus muros',
   },
   tapNotice: 'Toca un módulo para convertirlo en fregadero, placa, horno, lavavajillas o cajonera.',
   cornerNotice: 'El rincón siempre es un armario. Toca otro módulo para cambiarlo.',

@@ -17,6 +17,8 @@ import { addDivider } from '../dividers/dividerCommands';
 import { addElevator } from '../elevators/elevatorCommands';
 import { chainCommands } from '../entities/editResult';
 import { addEntity } from '../entities/entityWriters';
+import { addKitchenRun } from '../kitchen-runs/kitchenCommands';
+import { addPlot } from '../plots/plotCommands';
 import { addRamp } from '../ramps/rampCommands';
 import { coverFloor } from '../roofs/roofCommands';
 import { addRoofOpening } from '../roofs/roofOpeningCommands';
@@ -43,6 +45,12 @@ const project = unwrapProject(
         ],
       }),
     (next) => addDivider(next, { floorId, start: [3, 6], end: [6, 6] }),
+    (next) =>
+      addKitchenRun(next, floorId, [
+        [9, 6],
+        [11, 6],
+      ]),
+    (next) => addPlot(next, createRectangle([0, 0], 200, 200)),
     (next) => addNote(next, { floorId, position: [-4, 2], text: 'Gate' }),
     (next) => addDimension(next, { floorId, start: [-6, -4], end: [-2, -4] }),
     (next) => addElevator(next, { x: 8, y: 2 }),

@@ -14,6 +14,7 @@ type CommandErrorCode =
   | 'blockedByWalls'
   | 'objectDoesNotFit'
   | 'kitchenUnitDoesNotFit'
+  | 'noWallForKitchen'
   | 'blockedByRooms'
   | 'lockConflict'
   | 'blockedByOpening'

@@ -20,7 +20,7 @@ import { deleteElement, mirrorElements, rotateElement } from '../elements/elemen
 import { updateRoom } from '../rooms/roomCommands';
 import { updateWall } from '../walls/wallCommands';
 import { moveWall } from '../walls/wallMoveCommands';
-import { setKitchenUnit } from './kitchenCommands';
+import { fitKitchenToWall, setKitchenUnit } from './kitchenCommands';
 
 const room = buildKitchenRoom();
 const kitchen = buildFittedKitchen();
@@ -147,9 +147,9 @@ it('is mirrored with its room', () => {
   );
 });
 
-it('keeps its layout when its room turns by 33°', () => {
+it.each([7, 19, 33, 52, 71, 128, 200, 313])('keeps its layout when its room turns by %d°', (degrees) => {
   const layout = getLayout(
-    unwrapProject(rotateElement(kitchen, { kind: 'room', id: kitchen.rooms[0].id }, 33)),
+    unwrapProject(rotateElement(kitchen, { kind: 'room', id: kitchen.rooms[0].id }, degrees)),
   );
   expect(layout.wallUnits).toHaveLength(getLayout(kitchen).wallUnits.length);
   expect(getWorktopRegions(layout)).toHaveLength(1);
@@ -192,4 +192,18 @@ describe('a run that is drawn over furniture', () => {
 it('stops at a window that a raised floor brings below the worktop', () => {
   const project = unwrapProject(updateRoom(kitchen, kitchen.rooms[0].id, { level: 0.4 }));
   expect(getWorktopRegions(getLayout(project))).toHaveLength(2);
+});
+
+describe('fitKitchenToWall', () => {
+  const { floorId } = kitchen.kitchenRuns[0];
+
+  it('turns an L into a U on the next wall', () => {
+    expect(getPath(fitKitchenToWall(kitchen, floorId, [0.3, 2]))).toEqual([...L_KITCHEN_PATH, [0.1, 0.1]]);
+  });
+
+  it('refuses a wall that is full', () => {
+    expect(fitKitchenToWall(kitchen, floorId, [2, 3.5])).toMatchObject({
+      error: { code: 'noWallForKitchen' },
+    });
+  });
 });

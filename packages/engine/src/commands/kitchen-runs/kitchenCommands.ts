@@ -1,16 +1,40 @@
-import { getIntervalLength } from '../../foundation/math/interval';
+import { findMinimum } from '../../foundation/math/collections';
+import { getIntervalLength, subtractIntervals } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { clampValue, roundCoordinate } from '../../foundation/math/scalar';
-import { getUnitWidthRange, type KitchenUnit } from '../../geometry/kitchen-runs/baseUnits';
+import { getDistance, roundPoint } from '../../foundation/math/vector';
+import {
+  getUnitWidthRange,
+  WORKTOP_DEPTH,
+  WORKTOP_HEIGHT,
+  type KitchenUnit,
+} from '../../geometry/kitchen-runs/baseUnits';
 import { getKitchenLayout } from '../../geometry/kitchen-runs/kitchenLayout';
-import { getPathChanges } from '../../geometry/kitchen-runs/kitchenPath';
-import { findKitchenUnit } from '../../geometry/kitchen-runs/kitchenQueries';
+import {
+  findWallTrack,
+  getPathChanges,
+  getTrackDistance,
+  traceWholeFace,
+} from '../../geometry/kitchen-runs/kitchenPath';
+import {
+  findKitchenUnit,
+  getBaseUnitVolumes,
+  getFloorKitchenLayouts,
+} from '../../geometry/kitchen-runs/kitchenQueries';
+import { getKitchenLegs } from '../../geometry/kitchen-runs/kitchenSpans';
+import { getBlockedIntervals, MAX_FACE_GAP } from '../../geometry/kitchen-runs/legSurroundings';
+import { getWallLength, getWallPoint, getWallSegment } from '../../geometry/walls/wallAxis';
 import { findEntity, getFloorEntities, type EntityChanges } from '../../model/queries/entities';
-import type { ChosenUnit, KitchenRun, KitchenUnitKind } from '../../model/schemas/kitchenRunSchema';
+import {
+  KITCHEN_UNIT_WIDTHS,
+  type ChosenUnit,
+  type KitchenRun,
+  type KitchenUnitKind,
+} from '../../model/schemas/kitchenRunSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
 import { addEntity, updateEntity } from '../entities/entityWriters';
-import { defineCommand } from '../synchronization/defineCommand';
+import { acceptCommand, defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { clearKitchenSpace } from './clearKitchenSpace';
 
 export type KitchenRunChanges = Omit<EntityChanges<'kitchenRuns'>, 'chosenUnits'>;
@@ -29,6 +53,41 @@ export const addKitchenRun = defineCommand((project: Project, floorId: string, p
     (next) => clearKitchenSpace(next, floorId),
   );
 });
+
+/** Fills the free part of the wall face nearest to `point`. A run that ends in one of its corners continues along it. */
+export function fitKitchenToWall(project: Project, floorId: string, point: Point): CommandResult {
+  const track = findWallTrack(project, floorId, point);
+  const [leg] = getKitchenLegs(track ? traceWholeFace(track, getTrackDistance(track, point)) : []);
+  if (!leg) return rejectCommand('noWallForKitchen');
+  const otherUnits = getFloorKitchenLayouts(project, floorId).flatMap(getBaseUnitVolumes);
+  const occupiedIntervals = getBlockedIntervals(leg, otherUnits, WORKTOP_DEPTH, {
+    start: 0,
+    end: WORKTOP_HEIGHT,
+  });
+  const interval = findMinimum(
+    subtractIntervals({ start: 0, end: getWallLength(leg) }, occupiedIntervals),
+    (candidate) => -getIntervalLength(candidate),
+    -KITCHEN_UNIT_WIDTHS.min,
+  );
+  if (!interval) return rejectCommand('noWallForKitchen');
+
+  const [start, end] = getWallSegment(leg);
+  const runs = occupiedIntervals.length === 1 ? getFloorEntities(project.kitchenRuns, floorId) : [];
+  const previousRun = runs.find(({ path }) => getDistance(path[path.length - 1], start) < MAX_FACE_GAP);
+  if (previousRun) return extendKitchenRun(project, previousRun.id, [...previousRun.path, end]);
+  const nextRun = runs.find(({ path }) => getDistance(path[0], end) < MAX_FACE_GAP);
+  if (nextRun) return extendKitchenRun(project, nextRun.id, [start, ...nextRun.path]);
+  return addKitchenRun(
+    project,
+    floorId,
+    [interval.start, interval.end].map((distance) => roundPoint(getWallPoint(leg, distance))),
+  );
+}
+
+function extendKitchenRun(project: Project, runId: string, path: Point[]): CommandResult {
+  const result = updateKitchenRun(project, runId, { path });
+  return result.ok ? acceptCommand(result.project, [runId]) : result;
+}
 
 export const updateKitchenRun = defineCommand(
   (project: Project, runId: string, changes: KitchenRunChanges) => {

@@ -57,7 +57,7 @@ export const addObject = defineCommand(
     if (snapTolerance === undefined) return addEntity(project, 'objects', draft);
     const snapped = resolveHeight({ ...draft, ...snapObjectToWall(project, draft, snapTolerance)?.pose });
     const pose = findFreePlacement(project, snapped);
-    return addEntity(project, 'objects', resolveHeight({ ...snapped, ...pose, isCustomized: true }));
+    return addEntity(project, 'objects', resolveHeight({ ...snapped, ...pose }));
   },
 );
 

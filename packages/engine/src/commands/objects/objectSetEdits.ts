@@ -70,7 +70,8 @@ export function copyObjects(
       getMountingType(object.catalogId) === 'wall' &&
       findHostWall(project, object) &&
       !findHostWall(project, copy);
-    return objects.length === 1 || hasLeftWall ? { ...copy, ...findPlacement(project, copy) } : copy;
+    if (objects.length === 1) return { ...copy, ...findPlacement(project, copy), isCustomized: true };
+    return hasLeftWall ? { ...copy, ...findPlacement(project, copy) } : copy;
   });
   return chainCommands(insertEntities(project, 'objects', copies), (next) => {
     const heights = copies.map(

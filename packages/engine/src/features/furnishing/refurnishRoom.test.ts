@@ -63,7 +63,10 @@ describe('refurnishRoom after the user resized the sofa', () => {
 
 describe('refurnishRoom in a room with one object', () => {
   it('adds no second sofa to the one that the user placed', () => {
-    const project = addTestObject(livingRoom, 'sofa-loveseat', [2, 4.5], { snapTolerance: 0.3 });
+    const project = addTestObject(livingRoom, 'sofa-loveseat', [2, 4.5], {
+      snapTolerance: 0.3,
+      isCustomized: true,
+    });
     expect(findRefurnishedObjects(project, 'modern', 'sofa')).toEqual(project.objects);
   });
 

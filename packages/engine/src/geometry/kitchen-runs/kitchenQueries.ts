@@ -1,5 +1,5 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { unionShapes } from '../../foundation/math/clipping';
+import { toRegion } from '../../foundation/math/clipping';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Point, Region } from '../../foundation/math/point';
 import { getPolygonDistance, isPointInRegion } from '../../foundation/math/polygon';
@@ -19,27 +19,43 @@ import {
   WALL_UNIT_HEIGHTS,
   type KitchenLayout,
 } from './kitchenLayout';
-import { createSpans, getKitchenLegs, getSpanCenter, getSpanOutline, getSpanVolume } from './kitchenSpans';
+import {
+  createLegSpans,
+  getKitchenLegs,
+  getSpanCenter,
+  getSpanOutline,
+  getSpanVolume,
+  type KitchenSpan,
+} from './kitchenSpans';
 
 export function getKitchenRunLength({ path }: Pick<KitchenRun, 'path'>): number {
   return sumBy(getKitchenLegs(path), getWallLength);
 }
 
+/** Returns the outline of `spans`, each of which is mitered to the next. */
+function getJoinedOutline(spans: KitchenSpan[]): Point[] {
+  const outlines = spans.map((span) => getSpanOutline(span, WORKTOP_DEPTH));
+  const [backStart, , , frontStart] = outlines[0];
+  return [
+    backStart,
+    ...outlines.map((outline) => outline[1]),
+    ...outlines.map((outline) => outline[2]).reverse(),
+    frontStart,
+  ];
+}
+
 /** Returns the outline of `run` without regard to what interrupts it. */
 export function getKitchenRunOutline({ path }: KitchenRun): Point[] {
-  const outlines = createSpans(getKitchenLegs(path), 0, () => []).map((span) =>
-    getSpanOutline(span, WORKTOP_DEPTH),
-  );
-  const frontPoints = outlines.flatMap((outline, index) =>
-    index === 0 ? [outline[3], outline[2]] : [outline[2]],
-  );
-  return [...path, ...frontPoints.reverse()];
+  return getJoinedOutline(createLegSpans(getKitchenLegs(path)));
 }
 
 /** Returns the worktop of `layout`: one region, unless a door interrupts it. */
-export const getWorktopRegions = memoizeByReference(({ baseSpans }: KitchenLayout): Region[] =>
-  unionShapes(baseSpans.map((span) => getSpanOutline(span, WORKTOP_DEPTH))),
-);
+export const getWorktopRegions = memoizeByReference(({ baseSpans }: KitchenLayout): Region[] => {
+  const startIndices = [...baseSpans.keys()].filter((index) => baseSpans[index].startMiter === 0);
+  return startIndices.map((start, index) =>
+    toRegion(getJoinedOutline(baseSpans.slice(start, startIndices[index + 1]))),
+  );
+});
 
 /** Returns the base unit of `run` nearest to `point`. */
 export function findKitchenUnit(project: Project, run: KitchenRun, point: Point): KitchenUnit | undefined {

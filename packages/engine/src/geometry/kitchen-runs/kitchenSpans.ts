@@ -80,24 +80,28 @@ export function sliceSpan(span: KitchenSpan, { start, end }: Interval): KitchenS
   };
 }
 
+/** Returns one span for the whole of each of `legs`. */
+export function createLegSpans(legs: WallAxis[]): KitchenSpan[] {
+  return legs.map((leg, legIndex) => ({
+    leg,
+    legIndex,
+    start: 0,
+    end: getWallLength(leg),
+    startMiter: getMiter(legs[legIndex - 1], leg),
+    endMiter: getMiter(leg, legs[legIndex + 1]),
+  }));
+}
+
 /** Returns the parts of `legs` outside their cuts that have room for a front at `depth`. Two that meet are mitered. */
 export function createSpans(
   legs: WallAxis[],
   depth: number,
   getCuts: (leg: WallAxis) => Interval[],
 ): KitchenSpan[] {
-  const spans = legs
-    .flatMap((leg, legIndex) => {
-      const wholeLeg = {
-        leg,
-        legIndex,
-        start: 0,
-        end: getWallLength(leg),
-        startMiter: getMiter(legs[legIndex - 1], leg),
-        endMiter: getMiter(leg, legs[legIndex + 1]),
-      };
-      return subtractIntervals(wholeLeg, getCuts(leg)).map((interval) => sliceSpan(wholeLeg, interval));
-    })
+  const spans = createLegSpans(legs)
+    .flatMap((span) =>
+      subtractIntervals(span, getCuts(span.leg)).map((interval) => sliceSpan(span, interval)),
+    )
     .filter((span) => getIntervalLength(getSpanInterval(span, depth)) >= MIN_FRONT_WIDTH);
   const areJoined = (span?: KitchenSpan, nextSpan?: KitchenSpan): boolean =>
     Boolean(span?.endMiter && nextSpan?.startMiter && nextSpan.legIndex === span.legIndex + 1);
