@@ -47,6 +47,10 @@ describe('addAttic', () => {
     expect(project.roofs).toMatchObject([{ id, pitch, materialId, floorId: getAtticId(project) }]);
   });
 
+  it('makes a drawn roof follow its walls', () => {
+    expect(unwrapProject(addAttic(buildGardenHouse())).roofs).toMatchObject([{ followsWalls: true }]);
+  });
+
   it('replaces a flat roof', () => {
     const house = unwrapProject(coverFloor(bungalow, { floorId: GROUND_FLOOR_ID, type: 'flat' }));
     expect(unwrapProject(addAttic(house)).roofs).toMatchObject([{ type: 'gable' }]);

@@ -25,7 +25,7 @@ function isMostlyOver(roof: Roof, footprint: Region[]): boolean {
   return sumBy(intersectShapes([outline], footprint), getRegionArea) > getRegionArea(outline) / 2;
 }
 
-/** Moves the pitched roofs over the rooms of an attic onto it from the floor below, and removes the flat ones. */
+/** Makes the pitched roofs over an attic's rooms follow its walls, which merges them, and removes the flat ones. */
 const takeOverRoofs = defineCommand((project: Project, floorId: string) => {
   const floorIds = [floorId, findFloorBelow(project, floorId)?.id];
   const footprint = getCenterLineFootprint(project, floorId);
@@ -34,7 +34,7 @@ const takeOverRoofs = defineCommand((project: Project, floorId: string) => {
   );
   const changes = roofs
     .filter(({ type }) => type !== 'flat')
-    .map(({ id }) => [id, { floorId, baseHeight: undefined }] as const);
+    .map(({ id }) => [id, { floorId, baseHeight: undefined, followsWalls: true }] as const);
   return updateEntities(
     removeEntities(
       project,

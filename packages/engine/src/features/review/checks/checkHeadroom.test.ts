@@ -7,8 +7,10 @@ import { updateRoom } from '../../../commands/rooms/roomCommands';
 import { addStair } from '../../../commands/stairs/stairCommands';
 import { addWall } from '../../../commands/walls/wallCommands';
 import { toRadians } from '../../../foundation/math/scalar';
+import { runTask } from '../../../foundation/tasks/task';
 import type { Project } from '../../../model/schemas/projectSchema';
 import { furnishRoom } from '../../furnishing/furnishRoom';
+import { fixAllReviewIssues } from '../fixAllReviewIssues';
 import { reviewProject } from '../reviewProject';
 import { checkHeadroom } from './checkHeadroom';
 
@@ -60,4 +62,11 @@ it('reports a stair that arrives under the eaves', () => {
   expect(reviewProject(project)).toContainEqual(
     expect.objectContaining({ code: 'insufficientHeadroom', measurement: expect.closeTo(1.7, 3) }),
   );
+});
+
+it('fixes an attic with a stair, a door and a window that all fit under the roof', () => {
+  const house = buildAtticHouse();
+  const divided = unwrapProject(addWall(house, { floorId: getAtticId(house), start: [4, 0], end: [4, 8] }));
+  const project = unwrapProject(updateRoom(divided, getAtticRoom(divided).id, { templateType: 'bedroom' }));
+  expect(reviewProject(runTask(fixAllReviewIssues(project)).project)).toEqual([]);
 });

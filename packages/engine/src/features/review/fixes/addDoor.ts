@@ -3,7 +3,8 @@ import { getDefaultOpeningStyle } from '@atrio/catalog';
 import { addOpening } from '../../../commands/openings/openingCommands';
 import { clampValue } from '../../../foundation/math/scalar';
 import { runTask } from '../../../foundation/tasks/task';
-import { getMaxHeadHeight } from '../../../geometry/openings/openingHost';
+import { doesOpeningFit } from '../../../geometry/openings/openingFit';
+import { getMaxHeadHeight, getOpeningHost } from '../../../geometry/openings/openingHost';
 import { getCirculationOutlines } from '../../../geometry/slabs/circulationOutlines';
 import { isOpenToBelow } from '../../../geometry/slabs/slabRegions';
 import { findEntity } from '../../../model/queries/entities';
@@ -76,6 +77,7 @@ function isDoorClear(
   const indoorZones = oppositeRoom ? [leftZone, rightZone] : [roomSide === 'left' ? leftZone : rightZone];
   const floorZones = [...indoorZones, ...getSwingZones(wall, door)];
   return (
+    doesOpeningFit(door, getOpeningHost(project, door, wall), []) &&
     getDoorClearances(wall, door).every(
       (zone) => searchObstacles(project, { ...volume, zone }).length === 0,
     ) &&

@@ -4,7 +4,9 @@ import { intersectShapes } from '../../../foundation/math/clipping';
 import type { Point, Region } from '../../../foundation/math/point';
 import { getRegionArea } from '../../../foundation/math/polygon';
 import { runTask } from '../../../foundation/tasks/task';
+import { getRoofHeightAt } from '../../../geometry/headroom/roofUndersides';
 import { getWallOpenings } from '../../../geometry/openings/openingQueries';
+import { MIN_HEADROOM } from '../../../geometry/railings/railing';
 import { getCirculationOutlines } from '../../../geometry/slabs/circulationOutlines';
 import { getFloorWallGraph } from '../../../geometry/walls/wallGraph';
 import { findEntity, getFloorEntities } from '../../../model/queries/entities';
@@ -67,7 +69,9 @@ function getRankedSites(project: Project, targetRoom: Room): StairSite[] {
     graph.areConnected(room, targetRoom),
   );
   const getOtherRooms = (floor: Floor | undefined): Room[] =>
-    project.rooms.filter((room) => room.floorId === floor?.id && !graph.areConnected(room, targetRoom));
+    project.rooms.filter(
+      (room) => room.floorId === floor?.id && !room.isOpenToBelow && !graph.areConnected(room, targetRoom),
+    );
   const getCost = ({ lowerRoom, upperRoom }: StairSite): number =>
     getPassageCost(lowerRoom) + getPassageCost(upperRoom);
   const isBasement = getFloor(project, floorId).index < getGroundFloor(project).index;
@@ -116,7 +120,8 @@ function* generateStairs(
       ({ body, entry, exit }) =>
         !intersectsAny(doorZones, body) &&
         [body, entry].every(isVacantBelow) &&
-        [body, exit].every(isVacantAbove),
+        [body, exit].every(isVacantAbove) &&
+        exit.every((corner) => getRoofHeightAt(project, upperRoom.floorId, corner) >= MIN_HEADROOM),
     );
     if (placements.length > 0)
       yield (placements.find(({ body }) => !intersectsAny(windowZones, body)) ?? placements[0]).stair;
