@@ -424,7 +424,6 @@ export {
 export { getBuiltWallArea, getOpeningHost } from './geometry/openings/openingHost';
 export { findOpeningPlacement, getCornerDistances } from './geometry/openings/openingPlacement';
 export {
-  computeNetWallArea,
   getClippedOpeningSize,
   getOpeningOutline,
   getWallOpenings,
@@ -454,7 +453,7 @@ export { findRoomLength, getRoomEdges, getRoomSpans, type RoomEdge } from './geo
 export { getLeveledRooms } from './geometry/rooms/roomLevels';
 export { isParallelogram, type LockConflict } from './geometry/rooms/edgeLocks';
 export { findRoomAt } from './geometry/rooms/roomQueries';
-export { isOpenToBelow, getFloorSurfaces, getSlabRegions } from './geometry/slabs/slabRegions';
+export { getFloorSurfaces } from './geometry/slabs/slabRegions';
 export { getSlabVoids } from './geometry/slabs/slabVoids';
 export { snapPoint, snapToGrid, type SnapOptions } from './geometry/snapping/snapPoint';
 export { createRegionFace, getFaceNormal, reverseFace, triangulateFace } from './geometry/solids/faces';

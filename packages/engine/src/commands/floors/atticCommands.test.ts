@@ -13,6 +13,7 @@ import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { deleteElement } from '../elements/elementCommands';
 import { addRoof, coverFloor } from '../roofs/roofCommands';
+import { bendWall } from '../walls/curveCommands';
 import { addWall, addWalls } from '../walls/wallCommands';
 import { addAttic, setKneeWallHeight } from './atticCommands';
 import { addFloor } from './floorCommands';
@@ -108,6 +109,12 @@ describe('an attic', () => {
       ),
     );
     expect(getAtticWall(project, [10, 4]).height).toBe(2.7);
+  });
+
+  it('gives one height to a curve that is only partly an outer wall', () => {
+    const added = unwrapProject(addWall(house, { floorId, start: [7, 1], end: [7, 7] }));
+    const project = unwrapProject(bendWall(added, getAtticWall(added, [7, 4]).id, [11, 4]));
+    expect(new Set(getWallHeights(project))).toEqual(new Set([1]));
   });
 
   it('becomes a full storey under a new floor', () => {

@@ -1,10 +1,10 @@
 import { TOLERANCE } from '../../foundation/math/scalar';
-import { getFloorWalls } from '../../geometry/walls/wallGeometry';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { type EditResult, acceptEdit, chainCommands } from '../entities/editResult';
 import { updateEntities, updateEntity } from '../entities/entityWriters';
+import { isOuterWall } from '../synchronization/syncKneeWalls';
 
 /**
  * Sets the knee-wall height of `floor`, or makes it a full storey for `undefined`. The outer walls that had the previous
@@ -17,11 +17,9 @@ export function applyKneeWallHeight(
 ): EditResult {
   if (kneeWallHeight === floor.kneeWallHeight) return acceptEdit(project);
   const previousHeight = floor.kneeWallHeight ?? floor.height;
-  const wallChanges = getFloorWalls(project, floor.id)
-    .walls.filter(
-      ({ wall, exteriorSide }) => exteriorSide && Math.abs(wall.height - previousHeight) < TOLERANCE,
-    )
-    .map(({ wall }) => [wall.id, { height: kneeWallHeight ?? floor.height }] as const);
+  const wallChanges = getFloorEntities(project.walls, floor.id)
+    .filter((wall) => Math.abs(wall.height - previousHeight) < TOLERANCE && isOuterWall(project, wall))
+    .map((wall) => [wall.id, { height: kneeWallHeight ?? floor.height }] as const);
   const roofChanges = getFloorEntities(project.roofs, floor.id)
     .filter(({ followsWalls, baseHeight }) => followsWalls || baseHeight === previousHeight)
     .map(({ id }) => [id, { baseHeight: undefined }] as const);

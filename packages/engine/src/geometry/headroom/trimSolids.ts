@@ -1,8 +1,8 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { TOLERANCE } from '../../foundation/math/scalar';
 import { toPlanPoint } from '../../foundation/math/vector3';
 import { type Floor, MAX_KNEE_WALL_HEIGHT } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import { ROOF_OVERLAP } from '../roofs/gableWallSolids';
 import { clipFaces } from '../solids/clipFaces';
 import type { Face, Solid } from '../solids/solid';
 import {
@@ -13,9 +13,6 @@ import {
   getPlaneHeight,
   getRoofUndersides,
 } from './roofUndersides';
-
-/** A trimmed solid reaches this far into the roof, so that no light shows between them. */
-export const ROOF_OVERLAP = 2 * TOLERANCE;
 
 /** Returns the part of the closed polyhedron `faces` that is under all `planes`. */
 export function clipBelowPlanes(

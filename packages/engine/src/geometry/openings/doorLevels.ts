@@ -15,7 +15,7 @@ const withSill = memoizeByReference((opening: Opening, sill: number): Opening =>
 );
 
 /** Returns the rooms on the left and on the right of `opening`. */
-export function getOpeningRooms(project: Project, opening: Opening): (Room | undefined)[] {
+function getOpeningRooms(project: Project, opening: Opening): (Room | undefined)[] {
   const geometry = findWallGeometry(project, opening.wallId);
   return WALL_SIDES.map(
     (side) =>

@@ -23,8 +23,8 @@ import { EDGE_TOLERANCE } from './segmentOverlap';
 
 /** A face is a side of its wall if the sine between its normal and the wall exceeds this. */
 const MIN_SIDE_SINE = 0.99;
-/** A wedge reaches this far into the roof, so that even its thin edge has a height. */
-const ROOF_OVERLAP = 2 * TOLERANCE;
+/** A wall reaches this far into the roof, so that no light shows between them and the edge of a wedge has a height. */
+export const ROOF_OVERLAP = 2 * TOLERANCE;
 /** The facade of a wedge overlaps that of its wall by this much. A butt joint has T-junctions, which render as dots. */
 const FACADE_OVERLAP = 0.01;
 /** A lower gable, such as the wedge under an eave, has no timbers. */

@@ -68,5 +68,5 @@ it('fixes an attic with a stair, a door and a window that all fit under the roof
   const house = buildAtticHouse();
   const divided = unwrapProject(addWall(house, { floorId: getAtticId(house), start: [4, 0], end: [4, 8] }));
   const project = unwrapProject(updateRoom(divided, getAtticRoom(divided).id, { templateType: 'bedroom' }));
-  expect(reviewProject(runTask(fixAllReviewIssues(project)).project)).toEqual([]);
+  expect(reviewProject(runTask(fixAllReviewIssues(project)))).toEqual([]);
 });
