@@ -453,7 +453,7 @@ export { findRoomLength, getRoomEdges, getRoomSpans, type RoomEdge } from './geo
 export { getLeveledRooms } from './geometry/rooms/roomLevels';
 export { isParallelogram, type LockConflict } from './geometry/rooms/edgeLocks';
 export { findRoomAt } from './geometry/rooms/roomQueries';
-export { getFloorSurfaces } from './geometry/slabs/slabRegions';
+export { getFloorSurfaces, getSlabRegions } from './geometry/slabs/slabRegions';
 export { getSlabVoids } from './geometry/slabs/slabVoids';
 export { snapPoint, snapToGrid, type SnapOptions } from './geometry/snapping/snapPoint';
 export { createRegionFace, getFaceNormal, reverseFace, triangulateFace } from './geometry/solids/faces';

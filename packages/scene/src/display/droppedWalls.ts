@@ -1,4 +1,5 @@
 import {
+  getBuiltWallHeight,
   getCrossProduct,
   getFloor,
   getFloorGeometry,
@@ -44,7 +45,7 @@ export function getDroppedWalls(project: Project, floorId: string, pose: CameraP
   const focusPoint = getFocusPoint(pose, getFloor(project, floorId).elevation);
   return getFloorGeometry(project, floorId).walls.filter(({ wall, direction, left, right }) => {
     const isFacing = Math.abs(getCrossProduct(direction, viewDirection)) > MIN_FACING_SINE;
-    if (!isFacing || wall.height < MIN_DROPPED_HEIGHT) return false;
+    if (!isFacing || getBuiltWallHeight(project, wall) < MIN_DROPPED_HEIGHT) return false;
     const isCameraOnLeft = toWallCoordinates(wall, cameraPoint)[1] > 0;
     const isFocusOnLeft = toWallCoordinates(wall, focusPoint)[1] > 0;
     if (!bordersRoom(isCameraOnLeft ? right : left)) return false;

@@ -112,8 +112,10 @@ describe('an attic', () => {
   });
 
   it('gives one height to a curve that is only partly an outer wall', () => {
-    const added = unwrapProject(addWall(house, { floorId, start: [7, 1], end: [7, 7] }));
-    const project = unwrapProject(bendWall(added, getAtticWall(added, [7, 4]).id, [11, 4]));
+    const added = unwrapProject(addWall(house, { floorId, start: [8, 1], end: [8, 7] }));
+    const project = unwrapProject(
+      bendWall(added, { kind: 'wall', id: getAtticWall(added, [8, 4]).id }, Math.PI),
+    );
     expect(new Set(getWallHeights(project))).toEqual(new Set([1]));
   });
 
