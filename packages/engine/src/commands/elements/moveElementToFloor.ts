@@ -39,9 +39,10 @@ import { deleteElement } from './elementCommands';
 /** A moved room can lose some area to thicker walls. If it keeps less than this, other walls divide it. */
 const MIN_MOVED_AREA_RATIO = 0.8;
 
-/** A wall that is as high as its floor takes the height of `floor`. */
+/** A wall that is as high as its floor, or as its knee walls, takes the height of `floor`. */
 function getMovedWallHeight(project: Project, wall: Wall, floor: Floor): number {
-  return Math.abs(wall.height - getFloor(project, wall.floorId).height) < TOLERANCE
+  const { height, kneeWallHeight = height } = getFloor(project, wall.floorId);
+  return [height, kneeWallHeight].some((defaultHeight) => Math.abs(wall.height - defaultHeight) < TOLERANCE)
     ? floor.height
     : wall.height;
 }
