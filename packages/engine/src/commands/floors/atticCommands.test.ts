@@ -13,6 +13,7 @@ import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { deleteElement } from '../elements/elementCommands';
 import { addRoof, coverFloor } from '../roofs/roofCommands';
+import { addRoofOpening } from '../roofs/roofOpeningCommands';
 import { bendWall } from '../walls/curveCommands';
 import { addWall, addWalls } from '../walls/wallCommands';
 import { addAttic, setKneeWallHeight } from './atticCommands';
@@ -50,6 +51,17 @@ describe('addAttic', () => {
 
   it('makes a drawn roof follow its walls', () => {
     expect(unwrapProject(addAttic(buildGardenHouse())).roofs).toMatchObject([{ followsWalls: true }]);
+  });
+
+  it('takes the windows of a drawn roof along', () => {
+    const house = buildGardenHouse();
+    const withWindow = addRoofOpening(house, {
+      floorId: house.floors[0].id,
+      styleId: 'roof-window',
+      position: [5, 1.5],
+    });
+    const project = unwrapProject(addAttic(unwrapProject(withWindow)));
+    expect(project.roofOpenings).toMatchObject([{ floorId: getAtticId(project) }]);
   });
 
   it('replaces a flat roof', () => {

@@ -8,7 +8,7 @@ import { getUncoveredFootprint } from '../../geometry/roofs/uncoveredFootprint';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { findFloorBelow, getSortedFloors, isAttic } from '../../model/queries/floorQueries';
 import { removeEntities } from '../../model/relations/removeEntities';
-import { DEFAULT_KNEE_WALL_HEIGHT } from '../../model/schemas/floorSchema';
+import { DEFAULT_KNEE_WALL_HEIGHT, type Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import { chainCommands, rejectCommand } from '../entities/editResult';
@@ -71,17 +71,24 @@ export function convertToAttic(
   );
 }
 
+function getTopFloor(project: Project): Floor {
+  const floors = getSortedFloors(project);
+  return floors[floors.length - 1];
+}
+
 /** An attic needs indoor rooms under it, and cannot stand on another attic. */
 export function canAddAttic(project: Project): boolean {
-  const floors = getSortedFloors(project);
-  const topFloor = floors[floors.length - 1];
+  const topFloor = getTopFloor(project);
   return !isAttic(topFloor) && getCenterLineFootprint(project, topFloor.id).length > 0;
 }
 
 /** Adds an attic above the highest floor, with that floor's outer walls as knee walls and its roof or a new one. */
 export function addAttic(project: Project, kneeWallHeight?: number): CommandResult {
   if (!canAddAttic(project)) return rejectCommand('noUncoveredFootprint');
-  const added = addFloor(project, { position: 'above', copiesOuterWalls: true });
+  // A roof that follows the walls rises onto the new floor together with its windows and dormers.
+  const added = chainCommands(takeOverRoofs(project, getTopFloor(project).id), (next) =>
+    addFloor(next, { position: 'above', copiesOuterWalls: true }),
+  );
   if (!added.ok) return added;
   const { createdId: floorId = '' } = added;
   return chainCommands(added, (next) => convertToAttic(next, floorId, kneeWallHeight));
