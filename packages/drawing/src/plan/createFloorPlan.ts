@@ -43,7 +43,7 @@ export function* generateFloorPlan(
   let symbols: Primitive[] = [];
   for (const level of PAINT_LEVELS)
     symbols = symbols.concat(...symbolSets.map((symbolSet) => symbolSet[level] ?? []));
-  const isUnderRoof = symbolSets.some(({ roofs }) => roofs);
+  const isUnderRoof = options.showsRoofPlan && symbolSets.some(({ roofs = [] }) => roofs.length > 0);
 
   const annotations = options.annotationMode ? drawAnnotations(project, floorId, options) : [];
   obstacles = obstacles.concat(annotations.flatMap(({ lineBounds }) => lineBounds));
