@@ -13,7 +13,7 @@ export {
 } from './items/catalogItem';
 export { catalogItems, catalogSections, findCatalogItem } from './items/catalogItems';
 export { CATALOG_CATEGORY_NAMES } from './items/categoryNames';
-export type { ItemTraits, ServiceSymbol } from './items/itemTraits';
+export type { GroundFit, ItemTraits, ServiceSymbol } from './items/itemTraits';
 export { encodePlanSymbol, getPlanSymbol, type PlanSymbol } from './items/planSymbols';
 export { searchCatalogItems } from './items/searchCatalogItems';
 export { type Language, LANGUAGES, type LocalizedText } from './localizedText';

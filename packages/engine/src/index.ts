@@ -393,6 +393,7 @@ export {
   getObjectHitOutline,
   getObjectName,
   getObjectOutline,
+  getObjectPlatforms,
   getObjectSize,
   isArchitecturePiece,
   isFloorCovering,
@@ -485,6 +486,11 @@ export { getBoundaryClearances } from './geometry/plots/boundaryClearances';
 export { getPlotCoverage } from './geometry/plots/plotBuildings';
 export { getBuildableRegions, getPlotSides } from './geometry/plots/plotGeometry';
 export { createPlotSolids } from './geometry/plots/plotSolids';
+export {
+  findGroundProfile,
+  getProfileRise,
+  type GroundProfile,
+} from './geometry/object-placement/groundProfile';
 export { getEarthworks } from './geometry/terrain/earthworks';
 export { getFeatureCenter, getFeatureSurface } from './geometry/terrain/featureSurface';
 export { getPavingSlope } from './geometry/terrain/pavingSlope';

@@ -14,6 +14,18 @@ export type ServiceSymbol =
   | 'hotAndColdWater'
   | 'drain';
 
+export type GroundFit =
+  /** Follows the ground at every point, as a path does. */
+  | 'draped'
+  /** Rotates as one body, as a car does. */
+  | 'tilted'
+  /** Stays level, and its feet extend down to the ground. */
+  | 'footed'
+  /** Like `footed`, with one step for each original width that it is stretched to. */
+  | 'stepped'
+  /** Stays level at the highest ground, on added posts. */
+  | 'raised';
+
 /** How the app treats an item. Code reads these, and never compares an item's id, kind or section with a literal. */
 export interface ItemTraits {
   role:
@@ -52,4 +64,6 @@ export interface ItemTraits {
   primarySurface: 'furniture' | 'textile' | 'building' | 'planter' | 'pot' | 'edging' | 'photo' | 'none';
   /** The shape of the ambient shadow under an outdoor item. */
   groundShadow: 'footprint' | 'disc';
+  /** How the item adapts to uneven ground. Without it, the item stands upright on the ground at its center. */
+  groundFit?: GroundFit;
 }

@@ -4,6 +4,7 @@ import {
   completeTask,
   createPlotSolids,
   createSubtask,
+  findGroundProfile,
   type Face,
   type Floor,
   getCeilingFinishSolids,
@@ -12,6 +13,7 @@ import {
   getObjectName,
   getSortedFloors,
   getTerrainSolid,
+  type GroundProfile,
   groupItems,
   isArchitecturePiece,
   ModelTooLargeError,
@@ -27,6 +29,7 @@ import type { AssetCache } from '../assets/assetCache';
 import type { Surface } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { MAX_OBJECT_VERTEX_COUNT } from '../objects/objectBudget';
+import { fitModelToGround } from '../objects/ground-fit/fitModelToGround';
 import { getPrimitiveSurface } from '../objects/objectMeshes';
 import { getModelPose, getModelScale } from '../objects/objectPlacement';
 import { createPrimitiveGeometry } from '../objects/primitiveGeometry';
@@ -118,21 +121,31 @@ class NodeBuilder {
     return nodes;
   }
 
-  async getObjectParts(object: PlacedObject, completePrimitive: () => Promise<void>): Promise<ExportPart[]> {
+  async getObjectParts(
+    object: PlacedObject,
+    groundProfile: GroundProfile | undefined,
+    completePrimitive: () => Promise<void>,
+  ): Promise<ExportPart[]> {
     const { catalogId, materialId, scale, axisScale, isMirrored } = object;
-    const variantKey = JSON.stringify([catalogId, materialId, scale, axisScale, isMirrored]);
+    const variantKey = JSON.stringify([catalogId, materialId, scale, axisScale, isMirrored, groundProfile]);
     const parts =
-      this.partsByVariant.get(variantKey) ?? (await this.buildObjectParts(object, completePrimitive));
+      this.partsByVariant.get(variantKey) ??
+      (await this.buildObjectParts(object, groundProfile, completePrimitive));
     this.partsByVariant.set(variantKey, parts);
     return parts;
   }
 
   private async buildObjectParts(
     object: PlacedObject,
+    groundProfile: GroundProfile | undefined,
     completePrimitive: () => Promise<void>,
   ): Promise<ExportPart[]> {
     const parts: ExportPart[] = [];
-    for (const primitive of await this.models.getObjectModel(object)) {
+    for (const primitive of fitModelToGround(
+      await this.models.getObjectModel(object),
+      object,
+      groundProfile,
+    )) {
       this.objectVertexCount += primitive.vertexCount;
       if (this.objectVertexCount > MAX_OBJECT_VERTEX_COUNT)
         throw new ModelTooLargeError('object vertices', MAX_OBJECT_VERTEX_COUNT);
@@ -175,7 +188,9 @@ async function buildFloorNodes(
     await completeObjectStep(index / objects.length);
     nodes.push({
       name: getObjectName(object, language),
-      parts: await builder.getObjectParts(object, () => completeObjectStep(index / objects.length)),
+      parts: await builder.getObjectParts(object, findGroundProfile(project, object), () =>
+        completeObjectStep(index / objects.length),
+      ),
       pose: getModelPose(project, object),
     });
   }

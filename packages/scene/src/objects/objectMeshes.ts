@@ -1,6 +1,8 @@
 import { findCatalogItem } from '@atrio/catalog';
 import {
   type CompleteStep,
+  findGroundProfile,
+  type GroundProfile,
   groupItems,
   interpolateValue,
   type PlacedObject,
@@ -14,6 +16,7 @@ import type { ModelPrimitive, PrimitivePlacement } from '../assets/model';
 import { BuildCache } from '../buildCache';
 import { getSurfaceKey, type MeshPart, type PartRole, type Surface } from '../meshes/meshPart';
 import { getTilesPerMeter } from '../meshes/textureScale';
+import { fitModelToGround } from './ground-fit/fitModelToGround';
 import { ObjectGeometry, type ObjectPlacement } from './objectGeometry';
 import { getObjectMaterialId } from './objectMaterial';
 import { getModelPose, getModelScale, isOutdoorObject } from './objectPlacement';
@@ -35,6 +38,7 @@ interface ObjectState {
   object: PlacedObject;
   role: PartRole;
   pose: Matrix4;
+  groundProfile: GroundProfile | undefined;
   isHiddenInXray: boolean;
 }
 
@@ -65,6 +69,7 @@ function getObjectState(project: Project, object: PlacedObject): ObjectState {
     object,
     role: getObjectRole(project, object),
     pose: getModelPose(project, object),
+    groundProfile: findGroundProfile(project, object),
     isHiddenInXray: isObjectHiddenInXray(project, object),
   };
 }
@@ -119,20 +124,24 @@ export async function buildObjectParts(
         getObjectState(project, object),
       ),
     ),
-    ({ object, role }) =>
+    ({ object, role, groundProfile }) =>
       JSON.stringify([
         object.catalogId,
         object.floorId,
         getObjectMaterialId(object),
         object.isMirrored,
         role,
+        groundProfile && object.id,
       ]),
   );
   const batchesByGroup: PartBatch[][] = [];
   for (const [key, copies] of copyGroups) {
-    const primitives = await assets.getObjectModel(copies[0].object);
+    const [{ object, groundProfile }] = copies;
+    const primitives = await assets.getObjectModel(object);
     batchesByGroup.push(
-      cache.getValue(`copies/${key}`, copies, () => createBatches(key, copies, primitives)),
+      cache.getValue(`copies/${key}`, copies, () =>
+        createBatches(key, copies, fitModelToGround(primitives, object, groundProfile)),
+      ),
     );
     await completeStep((LOADING_PROGRESS * batchesByGroup.length) / copyGroups.size);
   }

@@ -167,6 +167,26 @@ describe('outdoors', () => {
     ]);
   });
 
+  it('follows paving down a slope', () => {
+    const project = addTerrainFeatures(
+      buildEmptyProject(),
+      { kind: 'slope', polygon: SQUARE },
+      { kind: 'paving', polygon: SQUARE },
+    );
+
+    expectPosition(new WalkWorld(project).moveWalker([5, 5, 0], [0, -4]), [5, 1, -0.78]);
+  });
+
+  it('follows a catalog path down a slope', () => {
+    const project = addTerrainFeatures(buildEmptyProject(), { kind: 'slope', polygon: SQUARE });
+    const objects = [buildPlacedObject('path-boardwalk', { x: 5, y: 5 })];
+
+    expectPosition(
+      new WalkWorld({ ...project, objects }).moveWalker([5, 8, 0.6], [0, -4.5]),
+      [5, 3.5, -0.16],
+    );
+  });
+
   it('does not fall into a pit', () => {
     const project = addTerrainFeatures(buildEmptyProject(), {
       kind: 'basement',

@@ -25,7 +25,7 @@ export const TRAITS = {
   passableObject: { ...solidObject, obstacle: 'none' },
   upholstery: { ...solidObject, primarySurface: 'textile' },
   openPlanFixture: { ...solidObject, role: 'openPlanFixture' },
-  vehicle: { ...solidObject, role: 'vehicle' },
+  vehicle: { ...solidObject, role: 'vehicle', groundFit: 'tilted' },
   playingField: { ...solidObject, role: 'playingField', obstacle: 'none' },
   pool: { ...solidObject, planFill: 'water' },
   deck: { ...solidObject, obstacle: 'none', planFill: 'decking' },

@@ -7,7 +7,7 @@ import type { Bounds, Point } from '../../foundation/math/point';
 import { createPointLookup, type PointLookup } from '../../foundation/math/pointLookup';
 import { isPointInPolygon } from '../../foundation/math/polygon';
 import { clampValue, roundCoordinate } from '../../foundation/math/scalar';
-import { getFloorEntities } from '../../model/queries/entities';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { WORKTOP_HEIGHT } from '../kitchen-runs/baseUnits';
@@ -21,6 +21,7 @@ import {
 } from '../objects/objectGeometry';
 import { getBaseHeight } from './baseHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
+import { getDrapeRise } from './groundProfile';
 
 /** An object that is not necessarily part of a project. */
 export type ObjectDraft = Omit<PlacedObject, 'id'> & { id?: string };
@@ -88,6 +89,12 @@ function createSurfaceLookup(objects: PlacedObject[]): PointLookup<SupportSurfac
   return createPointLookup(surfaces, (surface) => surface.bounds);
 }
 
+/** Returns `surface` with the height that it has at `point`. */
+function applyDrapeRise(project: Project, surface: SupportSurface, point: Point): SupportSurface {
+  const owner = surface.isWalkable && findEntity(project, 'objects', surface.objectId);
+  return owner ? { ...surface, height: surface.height + getDrapeRise(project, owner, point) } : surface;
+}
+
 const getSurfaceLookup = memoizeByFloor(createSurfaceLookup, (objects) => objects[0]?.floorId);
 
 /** Returns the `objects` whose centers are within the bounds of a surface of `baseObjects`, at any height. */
@@ -123,12 +130,14 @@ export function findSupportSurface(project: Project, object: ObjectDraft): Suppo
   if (groundCut || mounting?.type === 'wall' || mounting?.type === 'ceiling') return undefined;
   const center: Point = [object.x, object.y];
   const findSurfacesNear = getSurfaceLookup(getFloorEntities(project.objects, object.floorId));
-  const supports = [...findSurfacesNear(center), ...getWorktopSurfaces(project, object)].filter(
-    ({ isWalkable, footprintArea, polygon }) =>
-      (isWalkable || mounting?.type === 'surface') &&
-      isPointInPolygon(center, polygon) &&
-      footprintArea > getFootprintArea(object),
-  );
+  const supports = [...findSurfacesNear(center), ...getWorktopSurfaces(project, object)]
+    .filter(
+      ({ isWalkable, footprintArea, polygon }) =>
+        (isWalkable || mounting?.type === 'surface') &&
+        isPointInPolygon(center, polygon) &&
+        footprintArea > getFootprintArea(object),
+    )
+    .map((surface) => applyDrapeRise(project, surface, center));
   const shelves = supports.filter(({ headroom = 0 }) => headroom > getObjectSize(object).height);
   const top = findMinimum(
     supports.filter(({ headroom }) => headroom === undefined),

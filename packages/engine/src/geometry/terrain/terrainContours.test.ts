@@ -47,6 +47,16 @@ describe('getTerrainContours', () => {
     expect(Math.max(...errors)).toBeCloseTo(0);
   });
 
+  it('crosses a new slope from side to side at every level', () => {
+    const slope = { kind: 'slope', polygon: buildRectangleOutline(0, 0, 20, 20), depthOrHeight: 0.8 };
+
+    const contours = getTerrainContours(addTerrainFeatures(buildEmptyProject(), slope));
+
+    expect(
+      contours.map(({ elevation, points }) => [elevation, Math.abs(points[0][0] - points.at(-1)[0])]),
+    ).toEqual([-0.25, 0, 0.25].map((elevation) => [elevation, expect.closeTo(20)]));
+  });
+
   it('stops at a building', () => {
     const points = getTerrainContours(buildHillsideHouse()).flatMap((contour) => contour.points);
 

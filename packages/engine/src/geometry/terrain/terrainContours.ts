@@ -1,5 +1,8 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { getBoundsCorners } from '../../foundation/math/bounds';
+import { clipPolyline } from '../../foundation/math/clipPolyline';
 import type { Point, Point3 } from '../../foundation/math/point';
+import { isPointInPolygon } from '../../foundation/math/polygon';
 import { roundCoordinate } from '../../foundation/math/scalar';
 import { interpolatePoint } from '../../foundation/math/vector';
 import { toPlanPoint } from '../../foundation/math/vector3';
@@ -7,6 +10,7 @@ import { METERS_PER_FOOT } from '../../foundation/units/conversions';
 import type { UnitSystem } from '../../foundation/units/unitSystem';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { GroundMesh, Triangle } from './groundMesh';
+import type { Relief } from './relief';
 import { getReliefs } from './reliefs';
 import { getLawnMesh } from './terrainModel';
 
@@ -115,11 +119,24 @@ const computeContours = memoizeByReference((lawn: GroundMesh, unitSystem: UnitSy
   );
 });
 
+/** The wide bank of a slope with a datum only joins it to the horizon, so it has no contours. */
+const removeBankContours = memoizeByReference((contours: TerrainContour[], reliefs: Relief[]) => {
+  if (!reliefs.some(({ feature }) => feature.datum)) return contours;
+  const areas = reliefs.map(({ feature, grid }) =>
+    feature.datum ? feature.polygon : getBoundsCorners(grid.bounds),
+  );
+  const isInside = (point: Point): boolean => areas.some((area) => isPointInPolygon(point, area));
+  return contours.flatMap(({ elevation, points }) =>
+    clipPolyline(points, isInside).map((part) => ({ elevation, points: part })),
+  );
+});
+
 /** Returns the contour lines of the lawn at a round interval of `unitSystem`. Flat ground at level 0 has no outline. */
 export function getTerrainContours(
   project: Project,
   unitSystem: UnitSystem = project.unit,
 ): TerrainContour[] {
-  if (getReliefs(project.terrainFeatures).length === 0) return [];
-  return computeContours(getLawnMesh(project), unitSystem);
+  const reliefs = getReliefs(project.terrainFeatures);
+  if (reliefs.length === 0) return [];
+  return removeBankContours(computeContours(getLawnMesh(project), unitSystem), reliefs);
 }

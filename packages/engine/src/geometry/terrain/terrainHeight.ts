@@ -21,3 +21,16 @@ export function createTerrainHeightField(project: Project, { ignoresPits = false
 export function getTerrainHeight(project: Project, point: Point): number {
   return createTerrainHeightField(project)(point);
 }
+
+/** Returns the height of the surface that is at `origin`, continued across the vertical sides of cuts. */
+export function createContinuousHeightField(project: Project, origin: Point): HeightField {
+  const { findCutAt, getGroundHeight } = getTerrainModel(project);
+  const findPlane = (point: Point): HeightField | undefined => {
+    const cut = findCutAt(point);
+    return cut?.mesh ? undefined : cut?.getHeight;
+  };
+  const getHeight = createTerrainHeightField(project);
+  return (
+    findPlane(origin) ?? ((point): number => (findPlane(point) ? getGroundHeight(point) : getHeight(point)))
+  );
+}

@@ -11,6 +11,7 @@ import type { Ramp } from '../../model/schemas/rampSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import type { Stair } from '../../model/schemas/stairSchema';
 import { getElevatorGeometry, getElevatorOutline } from '../elevators/elevatorGeometry';
+import { getDrapeRise } from '../object-placement/groundProfile';
 import { getObjectPlatforms } from '../objects/objectGeometry';
 import { getRampGeometry, triangulateStrip } from '../ramps/rampGeometry';
 import { getSurfaceSections, sliceSections } from '../ramps/rampSections';
@@ -20,7 +21,7 @@ import { ROOF_THICKNESS } from '../roofs/roofSupport';
 import { type PlanSurface, projectFace } from '../solids/planSurface';
 import { getStairGeometry } from '../stairs/stairGeometry';
 
-/** A planar upper surface of an element. */
+/** An upper surface of an element. */
 export interface ElementSurface extends PlanSurface {
   /** The entity of the element. */
   owner: { id: string };
@@ -86,9 +87,11 @@ function getElevatorSurfaces(project: Project, elevator: Elevator): ElementSurfa
 }
 
 function getObjectSurfaces(project: Project, object: PlacedObject): ElementSurface[] {
-  return getObjectPlatforms(object).map(({ polygon, height }) =>
-    createLevelSurface(object, polygon, getFloor(project, object.floorId).elevation + height, polygon),
-  );
+  const { elevation } = getFloor(project, object.floorId);
+  return getObjectPlatforms(object).map(({ polygon, height }) => ({
+    ...createLevelSurface(object, polygon, elevation + height, polygon),
+    getElevation: (x, y) => elevation + height + getDrapeRise(project, object, [x, y]),
+  }));
 }
 
 export function getRoofSurfaces(project: Project, roof: Roof): ElementSurface[] {

@@ -89,7 +89,7 @@ function buildStreet(model: Model): void {
 export const driveways: ModelFamily = {
   kind: 'driveway',
   category: 'decks',
-  traits: TRAITS.paving,
+  traits: { ...TRAITS.paving, groundFit: 'draped' },
   name: { en: 'Driveways and streets', es: 'Accesos y calles' },
   keywords: ['road', 'parking', 'car', 'calzada', 'aparcamiento', 'estacionamiento'],
   variants: [

@@ -68,7 +68,7 @@ function buildBoardwalk(model: Model): void {
 export const paths: ModelFamily = {
   kind: 'garden-path',
   category: 'decks',
-  traits: TRAITS.paving,
+  traits: { ...TRAITS.paving, groundFit: 'draped' },
   name: { en: 'Paths', es: 'Caminos' },
   keywords: ['path', 'walkway', 'paving', 'sendero', 'acera'],
   variants: [

@@ -60,7 +60,7 @@ function buildFlagstonePatio(model: Model): void {
 export const patios: ModelFamily = {
   kind: 'patio',
   category: 'decks',
-  traits: TRAITS.paving,
+  traits: { ...TRAITS.paving, groundFit: 'draped' },
   name: { en: 'Patios', es: 'Patios' },
   keywords: ['paving', 'terrace', 'pavimento', 'terraza', 'solado'],
   variants: [

@@ -115,7 +115,7 @@ function buildRaisedDeck(model: Model): void {
 export const timberDecks: ModelFamily = {
   kind: 'timber-deck',
   category: 'decks',
-  traits: TRAITS.deck,
+  traits: { ...TRAITS.deck, groundFit: 'raised' },
   name: { en: 'Timber decks', es: 'Tarimas de madera' },
   keywords: ['deck', 'decking', 'terrace', 'terraza', 'entarimado'],
   variants: [
@@ -153,6 +153,7 @@ export const timberDecks: ModelFamily = {
       id: 'deck-raised',
       name: { en: 'Raised deck', es: 'Terraza elevada' },
       price: 5800,
+      traits: { groundFit: 'footed' },
       build: buildRaisedDeck,
     },
   ],

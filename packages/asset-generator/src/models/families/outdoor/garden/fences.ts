@@ -78,7 +78,7 @@ function buildStoneWall(model: Model): void {
 export const fences: ModelFamily = {
   kind: 'fence',
   category: 'garden',
-  traits: { ...TRAITS.solidObject, isBuiltIn: true },
+  traits: { ...TRAITS.solidObject, isBuiltIn: true, groundFit: 'stepped' },
   name: { en: 'Fences', es: 'Vallas' },
   keywords: ['boundary', 'panel', 'cerca', 'verja', 'cerramiento'],
   variants: [

@@ -89,7 +89,7 @@ function buildLawnMower(model: Model): void {
 export const gardenTools: ModelFamily = {
   kind: 'garden-tool',
   category: 'garden',
-  traits: TRAITS.solidObject,
+  traits: { ...TRAITS.solidObject, groundFit: 'tilted' },
   name: { en: 'Garden tools', es: 'Herramientas de jardín' },
   keywords: ['gardening', 'jardinería'],
   variants: [

@@ -96,7 +96,7 @@ function buildFieldGate(model: Model): void {
 export const gates: ModelFamily = {
   kind: 'gate',
   category: 'garden',
-  traits: TRAITS.passableObject,
+  traits: { ...TRAITS.passableObject, groundFit: 'footed' },
   name: { en: 'Gates', es: 'Cancelas' },
   keywords: ['entrance', 'door', 'puerta', 'portón', 'entrada'],
   variants: [

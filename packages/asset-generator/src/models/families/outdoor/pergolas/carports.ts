@@ -83,7 +83,7 @@ function buildCantileverCarport(model: Model): void {
 export const carports: ModelFamily = {
   kind: 'carport',
   category: 'pergolas',
-  traits: TRAITS.passableObject,
+  traits: { ...TRAITS.passableObject, groundFit: 'footed' },
   name: { en: 'Carports', es: 'Cocheras abiertas' },
   keywords: ['garage', 'parking', 'garaje', 'marquesina'],
   variants: [

@@ -156,7 +156,7 @@ function buildThatchedGazebo(model: Model): void {
 export const gazebos: ModelFamily = {
   kind: 'gazebo',
   category: 'pergolas',
-  traits: TRAITS.passableObject,
+  traits: { ...TRAITS.passableObject, groundFit: 'footed' },
   name: { en: 'Gazebos', es: 'Cenadores' },
   keywords: ['pavilion', 'kiosk', 'glorieta', 'quiosco', 'templete'],
   variants: [

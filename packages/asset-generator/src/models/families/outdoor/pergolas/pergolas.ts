@@ -178,7 +178,7 @@ function buildCornerPergola(model: Model): void {
 export const pergolas: ModelFamily = {
   kind: 'pergola',
   category: 'pergolas',
-  traits: TRAITS.passableObject,
+  traits: { ...TRAITS.passableObject, groundFit: 'footed' },
   name: { en: 'Pergolas', es: 'Pérgolas' },
   keywords: ['shade', 'terrace', 'sombra', 'terraza', 'emparrado'],
   variants: [

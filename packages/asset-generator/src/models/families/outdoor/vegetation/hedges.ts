@@ -94,7 +94,7 @@ function buildHedgeArch(model: Model): void {
 export const hedges: ModelFamily = {
   kind: 'hedge',
   category: 'vegetation',
-  traits: TRAITS.gardenPlant,
+  traits: { ...TRAITS.gardenPlant, groundFit: 'draped' },
   name: { en: 'Hedges', es: 'Setos' },
   keywords: ['hedgerow', 'boundary', 'bush', 'arbusto', 'cerco'],
   variants: [
