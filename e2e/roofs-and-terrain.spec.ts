@@ -38,3 +38,15 @@ test('the volume of an excavation follows its depth', async ({ page, editor }) =
 
   await expect(page.getByText('30.00 m³ of earth')).toBeVisible();
 });
+
+test('a plot takes typed sides and states its coverage', async ({ page, editor }) => {
+  await createProject(page);
+  await editor.activateTool('terrain');
+  await selectOption(page, 'Plot');
+  await editor.dragPointer([2, 4], [7, 8]);
+  await editor.submitField('South side', '20');
+  await expect(editor.getField('North side')).toHaveValue('20.00');
+  await editor.submitField('East side', '30');
+
+  await expect(page.getByText('600.00 m² · 0% coverage')).toBeVisible();
+});
