@@ -2,7 +2,13 @@ import { buildSlopingPlot } from '@test/builders/slopingPlot';
 
 import { deferFrames } from '../../e2e/support/deferredFrames';
 import { expect, test } from '../../e2e/support/planEditor';
-import { getTexts, importProject, openProjectScreen, tapButton } from '../../e2e/support/projects';
+import {
+  getTexts,
+  importProject,
+  openProjectScreen,
+  selectOption,
+  tapButton,
+} from '../../e2e/support/projects';
 import { openViewer } from '../../e2e/support/viewer';
 import { saveScene } from './saveScene';
 import { saveScreenshot } from './saveScreenshot';
@@ -31,6 +37,11 @@ test('plot, slope and path sheets', async ({ page, editor }) => {
   await saveScreenshot(page, 'plot-sheet');
   await editor.submitField(plot.commonSetback, '8');
   await editor.closeSheet();
+
+  await editor.activateTool('terrain');
+  await selectOption(page, site.terrain.kinds.plot);
+  await editor.getView();
+  await saveScreenshot(page, 'plot-tool');
 
   await openProjectScreen(page, 'review');
   await expect(page.getByText(review.issues.beyondSetback.title)).toBeVisible();

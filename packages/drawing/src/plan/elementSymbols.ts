@@ -117,7 +117,7 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
     getLabelObstacles: null,
   },
   plot: {
-    drawSymbols: (project, floorId, options) => ({ terrain: drawPlots(project, floorId, options) }),
+    drawSymbols: (project, floorId, options) => ({ dividers: drawPlots(project, floorId, options) }),
     getLabelObstacles: null,
   },
   kitchenRun: {

@@ -18,6 +18,7 @@ export interface GradingPad {
   maxElevation: number;
   /** Returns the distance from `polygon`. */
   getDistance: (point: Point) => number;
+  minBankWidth: number;
   maxBankWidth: number;
   /** Contains the polygon, its level apron and its bank. */
   bounds: Bounds;
@@ -25,18 +26,20 @@ export interface GradingPad {
 
 /** Width of the level strip between a pad's polygon and its bank. */
 const APRON_WIDTH = 1.5;
+/** Around a slope with a datum, banks are at least this wide, so that a path can cross a low one. */
+const GENTLE_BANK_WIDTH = 4;
 const BANK_NARROWING_PASS_COUNT = 5;
 
 function applyPad(
   height: number,
-  { getDistance, minElevation, maxElevation, bounds }: GradingPad,
+  { getDistance, minElevation, maxElevation, minBankWidth, bounds }: GradingPad,
   point: Point,
 ): number {
   if ((height >= minElevation && height <= maxElevation) || !isPointInBounds(point, bounds)) return height;
   const padHeight = clampValue(height, minElevation, maxElevation);
   const excessHeight = height - padHeight;
   const bankDistance = getDistance(point) - APRON_WIDTH;
-  return padHeight + excessHeight * getBankProfile(bankDistance / getBankWidth(excessHeight));
+  return padHeight + excessHeight * getBankProfile(bankDistance / getBankWidth(excessHeight, minBankWidth));
 }
 
 /** Returns the height of the ground after grading and before cuts. */
@@ -52,23 +55,31 @@ function createPads(
   reliefs: Relief[],
   limits: Pick<GradingPad, 'polygon' | 'minElevation' | 'maxElevation'>,
 ): GradingPad[] {
+  const minBankWidth = reliefs.some(({ feature }) => feature.datum) ? GENTLE_BANK_WIDTH : MIN_BANK_WIDTH;
   const apronBounds = expandBounds(getBounds(limits.polygon), APRON_WIDTH);
   const nearbyReliefs = reliefs.filter(({ grid, heightRange }) =>
-    doBoundsIntersect(grid.bounds, expandBounds(apronBounds, getBankWidth(getIntervalLength(heightRange)))),
+    doBoundsIntersect(
+      grid.bounds,
+      expandBounds(apronBounds, getBankWidth(getIntervalLength(heightRange), minBankWidth)),
+    ),
   );
   if (nearbyReliefs.length === 0) return [];
   const padHeight = Math.abs(clampValue(0, limits.minElevation, limits.maxElevation));
-  let maxBankWidth = getBankWidth(sumBy(nearbyReliefs, ({ heightRange }) => getIntervalLength(heightRange)));
+  let maxBankWidth = getBankWidth(
+    sumBy(nearbyReliefs, ({ heightRange }) => getIntervalLength(heightRange)),
+    minBankWidth,
+  );
   // Only the ground within the bank decides its width, so each pass can narrow it.
   for (let passIndex = 0; passIndex < BANK_NARROWING_PASS_COUNT; passIndex++) {
     const bounds = expandBounds(apronBounds, maxBankWidth);
     const maxHeight = sumBy(nearbyReliefs, ({ getMaxHeight }) => getMaxHeight(bounds));
-    maxBankWidth = Math.min(maxBankWidth, getBankWidth(padHeight + maxHeight));
+    maxBankWidth = Math.min(maxBankWidth, getBankWidth(padHeight + maxHeight, minBankWidth));
   }
   return [
     {
       ...limits,
       getDistance: createDistanceField(limits.polygon),
+      minBankWidth,
       maxBankWidth,
       bounds: expandBounds(apronBounds, maxBankWidth),
     },
