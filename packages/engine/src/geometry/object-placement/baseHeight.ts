@@ -11,7 +11,8 @@ import type { HeightField } from '../terrain/relief';
 import { createTerrainHeightField } from '../terrain/terrainHeight';
 import { sampleGround } from './groundSamples';
 
-type ObjectFields = Omit<PlacedObject, 'id'>;
+/** An object, or only its position. */
+type ObjectFields = Omit<PlacedObject, 'id'> | Pick<PlacedObject, 'floorId' | 'x' | 'y'>;
 
 /** A raised object is sunk this far into the highest ground under it. */
 const RAISED_OBJECT_DEPTH = 0.1;
@@ -26,7 +27,8 @@ export function isOnGround(project: Project, { floorId, x, y }: ObjectFields): b
 }
 
 function getTerrainBaseHeight(project: Project, object: ObjectFields, centerHeight: number): number {
-  if (findCatalogItem(object.catalogId)?.traits.groundFit !== 'raised') return centerHeight;
+  if (!('catalogId' in object) || findCatalogItem(object.catalogId)?.traits.groundFit !== 'raised')
+    return centerHeight;
   return Math.max(centerHeight, Math.max(...sampleGround(project, object).flat()) - RAISED_OBJECT_DEPTH);
 }
 

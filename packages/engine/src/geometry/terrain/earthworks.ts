@@ -4,8 +4,7 @@ import { getFloor, getGroundFloor } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { TerrainKind } from '../../model/schemas/terrainFeatureSchema';
 import { integrateVolumes, type EarthVolumes } from './earthVolumes';
-import { getGradingZones } from './grading';
-import { getNaturalHeightField } from './reliefs';
+import { createGradingChangeField, getGradingZones } from './grading';
 import { getTerrainModel, type TerrainModel } from './terrainModel';
 
 export interface Earthwork extends EarthVolumes {
@@ -38,14 +37,9 @@ const computeEarthworks = memoizeByReference(({ reliefs, pads, cuts, getGroundHe
       ? [{ source: source.feature.kind, featureId: source.feature.id, ...volumes }]
       : [{ source: 'basementFloor', floorId: source.floorId, ...volumes }];
   });
-  const getNaturalHeight = getNaturalHeightField(reliefs);
   const gradingWork: Earthwork = {
     source: 'grading',
-    ...integrateVolumes(
-      getGradingZones(pads),
-      reliefs,
-      (point) => getGroundHeight(point) - getNaturalHeight(point),
-    ),
+    ...integrateVolumes(getGradingZones(pads), reliefs, createGradingChangeField(reliefs, pads)),
   };
   return [...moundWorks, ...cutWorks, gradingWork].filter(
     (work) => work.cutVolume + work.fillVolume >= MIN_VOLUME,

@@ -42,12 +42,30 @@ function applyPad(
   return padHeight + excessHeight * getBankProfile(bankDistance / getBankWidth(excessHeight, minBankWidth));
 }
 
+function createGrader(pads: GradingPad[]): (naturalHeight: number, point: Point) => number {
+  const findPadsNear = createPointLookup(pads, (pad) => pad.bounds);
+  return (naturalHeight, point) => {
+    const nearbyPads = findPadsNear(point);
+    let height = naturalHeight;
+    for (let index = 0; index < nearbyPads.length; index++)
+      height = applyPad(height, nearbyPads[index], point);
+    return height;
+  };
+}
+
 /** Returns the height of the ground after grading and before cuts. */
 export function createGradedHeightField(reliefs: Relief[], pads: GradingPad[]): HeightField {
-  const getNaturalHeight = getNaturalHeightField(reliefs);
-  const findPadsNear = createPointLookup(pads, (pad) => pad.bounds);
-  return (point) =>
-    findPadsNear(point).reduce((height, pad) => applyPad(height, pad, point), getNaturalHeight(point));
+  const [getNaturalHeight, gradeHeight] = [getNaturalHeightField(reliefs), createGrader(pads)];
+  return (point) => gradeHeight(getNaturalHeight(point), point);
+}
+
+/** Returns the height that grading adds to the ground, which is negative where it cuts. */
+export function createGradingChangeField(reliefs: Relief[], pads: GradingPad[]): HeightField {
+  const [getNaturalHeight, gradeHeight] = [getNaturalHeightField(reliefs), createGrader(pads)];
+  return (point) => {
+    const naturalHeight = getNaturalHeight(point);
+    return gradeHeight(naturalHeight, point) - naturalHeight;
+  };
 }
 
 /** Returns no pad where the ground is flat anyway. */
