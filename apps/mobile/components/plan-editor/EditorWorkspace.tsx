@@ -27,6 +27,7 @@ import { ToolOptionsBar } from './toolbar/ToolOptionsBar';
 import { CanvasChips } from './top-bar/CanvasChips';
 import { TraceCanvasControl } from './trace/TraceCanvasControl';
 import { TraceImageLayer } from './trace/TraceImageLayer';
+import { useNoticeFraming } from './trace/useNoticeFraming';
 import { useTraceBitmap } from './trace/useTraceBitmap';
 import { useTraceFraming } from './trace/useTraceFraming';
 import { useActiveFloor } from './useActiveFloor';
@@ -77,6 +78,7 @@ export function EditorWorkspace({
   const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
   const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
   const chipsInset = windowClass === 'short' ? CONTROL_ROW_HEIGHT : chipsHeight;
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
   const optionsKind = definition.OptionsBar && (definition.optionsKind ?? 'form');
   const hasOptionsOnTop = windowClass === 'short' && optionsKind === 'row';
@@ -89,7 +91,7 @@ export function EditorWorkspace({
   useToastClearance(bottomOffset + Math.max(controlInsets.bottom, CONTROL_ROW_HEIGHT));
   const canvasRect = useMemo((): CanvasRect => ({ x: 0, y: 0, width, height }), [width, height]);
   const visibleRect = useVisibleRect(canvasRect, {
-    top: hasChips ? chipsInset : 0,
+    top: hasChips ? chipsInset + noticeHeight : 0,
     right: coveredInsets.right + controlInsets.right,
     bottom: coveredInsets.bottom + controlInsets.bottom,
   });
@@ -108,6 +110,7 @@ export function EditorWorkspace({
     viewportController,
   );
   useTraceFraming(traceImage, visibleRect, viewportController);
+  useNoticeFraming(noticeHeight, canvasRect, visibleRect, viewportController);
   useEffect(() => {
     useEditorStore.getState().setCanvasCenter(toPlanPoint(getRectCenter(canvasRect), viewport));
   }, [canvasRect, viewport]);
@@ -158,6 +161,7 @@ export function EditorWorkspace({
             floorId={floorId}
             hasFailed={traceBitmap.hasFailed}
             onRetry={traceBitmap.reload}
+            onNoticeHeightChange={setNoticeHeight}
           />
         )}
         {(project.plots.length > 0 || toolId === 'terrain') && !hasOptionsOnTop && (

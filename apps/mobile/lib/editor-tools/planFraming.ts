@@ -92,7 +92,7 @@ export function isOnCanvas(bounds: Bounds, canvasRect: CanvasRect, viewport: Vie
 }
 
 /** Returns the nearest viewport that shows all of `bounds`, zooming out if necessary. */
-function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
+export function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
   return revealBounds(bounds, insetRect(visibleRect, FRAME_PADDING), viewport);
 }
 

@@ -1,7 +1,7 @@
 import { findTraceImage } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton, NoticeBanner } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
@@ -16,40 +16,47 @@ import { startCalibration } from './startCalibration';
 interface TraceCanvasControlProps extends FloorProps {
   hasFailed: boolean;
   onRetry: () => void;
+  onNoticeHeightChange: (height: number) => void;
 }
 
 /** The floating button that opens a picture's controls, or a notice if the picture or the floor has no scale. */
-export function TraceCanvasControl({ floorId, hasFailed, onRetry }: TraceCanvasControlProps): ReactNode {
+export function TraceCanvasControl({
+  floorId,
+  hasFailed,
+  onRetry,
+  onNoticeHeightChange,
+}: TraceCanvasControlProps): ReactNode {
   const { t } = useTranslation(['importer', 'common']);
   const project = useProject();
   const traceImage = findTraceImage(project, floorId);
   const isTraceToolActive = useEditorStore((state) => state.toolId === 'trace');
   const activateTool = useEditorStore((state) => state.activateTool);
-
-  if (hasFailed) {
-    const action = { label: t('common:actions.retry'), onPress: onRetry };
-    return (
-      <NoticeBanner tone="danger" message={t('trace.loadFailed')} action={action} style={styles.notice} />
-    );
-  }
-  if (isTraceToolActive) return null;
   const isEstimated = isScaleEstimated(project, floorId);
-  if (!isEstimated && traceImage?.isVisible && !traceImage.isCalibrated) {
+  const lacksScale = !isEstimated && traceImage?.isVisible && !traceImage.isCalibrated;
+
+  function renderNotice(): ReactNode {
+    if (hasFailed) {
+      const action = { label: t('common:actions.retry'), onPress: onRetry };
+      return <NoticeBanner tone="danger" message={t('trace.loadFailed')} action={action} />;
+    }
+    if (isTraceToolActive) return null;
+    if (isEstimated) return <EstimatedScaleNotice floorId={floorId} />;
     const action = { label: t('trace.setScale'), onPress: startCalibration };
-    return (
-      <NoticeBanner tone="warning" message={t('trace.notCalibrated')} action={action} style={styles.notice} />
-    );
+    return lacksScale && <NoticeBanner tone="warning" message={t('trace.notCalibrated')} action={action} />;
   }
+
   return (
     <>
-      {isEstimated && <EstimatedScaleNotice floorId={floorId} style={styles.notice} />}
-      {traceImage && (
+      <View style={styles.notice} onLayout={(event) => onNoticeHeightChange(event.nativeEvent.layout.height)}>
+        {renderNotice()}
+      </View>
+      {traceImage && !hasFailed && !isTraceToolActive && !lacksScale && (
         <IconButton
           icon="image-outline"
           label={t('trace.adjust')}
           isFloating
           onPress={() => activateTool('trace')}
-          style={styles.button}
+          style={[styles.button, isEstimated && styles.belowNotice]}
         />
       )}
     </>
@@ -57,6 +64,7 @@ export function TraceCanvasControl({ floorId, hasFailed, onRetry }: TraceCanvasC
 }
 
 const styles = StyleSheet.create({
-  notice: { maxWidth: sizes.floatingBar, marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  notice: { maxWidth: sizes.floatingBar, marginHorizontal: spacing.md },
   button: { alignSelf: 'flex-end', marginRight: spacing.md },
+  belowNotice: { marginTop: spacing.sm },
 });
