@@ -33,7 +33,7 @@ interface RoomFacts {
 // Areas are in square meters, and lengths in meters.
 const MAX_CUPBOARD_AREA = 1.7;
 const MAX_BATHROOM_AREA = 5.5;
-const MAX_WINDOWLESS_BATHROOM_AREA = 7.5;
+const MAX_WINDOWLESS_BATHROOM_AREA = 6.5;
 const MAX_KITCHEN_AREA = 12;
 const MAX_CUPBOARD_SIZE = 1.1;
 const MAX_CORRIDOR_SIZE = 1.6;

@@ -15,6 +15,7 @@ import {
 } from '../../model/queries/elementRef';
 import { type CollectionName, type Entity, findEntity, getFloorEntities } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
+import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
@@ -38,6 +39,7 @@ const UNTRANSLATED_KINDS: ElementKind[] = [
   'opening',
   'divider',
   'room',
+  'kitchenRun',
   'roof',
   'dimension',
   'elevator',
@@ -73,6 +75,17 @@ function scaleRoom(room: Room, scaling: PlanScaling): Room {
     end: scalePoint(face.end, scaling),
   }));
   return { ...room, polygon, holes, faceFinishes, lockedEdgeIndices: [], lockedSpanLengths: [] };
+}
+
+function scaleKitchenRun(run: KitchenRun, scaling: PlanScaling): KitchenRun {
+  return {
+    ...run,
+    path: run.path.map((point) => scalePoint(point, scaling)),
+    chosenUnits: run.chosenUnits.map((unit) => ({
+      ...unit,
+      distance: roundCoordinate(unit.distance * scaling.factor),
+    })),
+  };
 }
 
 function scaleTraceImage(traceImage: TraceImage, scaling: PlanScaling): TraceImage {
@@ -124,6 +137,9 @@ export const scaleFloorElements = defineCommand((project: Project, floorId: stri
   );
   const scaleRooms = (rooms: Room[]): Room[] =>
     getFloorEntities(rooms, floorId).map((room) => scaleRoom(room, scaling));
+  const kitchenRuns = getFloorEntities(project.kitchenRuns, floorId).map((run) =>
+    scaleKitchenRun(run, scaling),
+  );
   const floors = floor.traceImage
     ? [{ ...floor, traceImage: scaleTraceImage(floor.traceImage, scaling) }]
     : [];
@@ -134,6 +150,7 @@ export const scaleFloorElements = defineCommand((project: Project, floorId: stri
     replaceEntities('dividers', dividers),
     replaceEntities('rooms', scaleRooms(project.rooms)),
     replaceEntities('detachedRooms', scaleRooms(project.detachedRooms)),
+    replaceEntities('kitchenRuns', kitchenRuns),
     replaceEntities('floors', floors),
     ...getTranslationEdits(project, floorId, scaling),
   );

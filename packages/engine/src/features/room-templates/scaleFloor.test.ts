@@ -1,3 +1,4 @@
+import { buildFittedKitchen } from '@test/builders/kitchens';
 import {
   buildDoor,
   buildProjectWithWalls,
@@ -97,6 +98,14 @@ it('keeps an object against its wall', () => {
   const { objects } = scaleGroundFloor(project, 1.5);
 
   expect(getObjectBounds(objects[0]).maxY).toBeCloseTo(1.5 * getObjectBounds(project.objects[0]).maxY);
+});
+
+it('keeps a kitchen run along its walls', () => {
+  const project = buildFittedKitchen();
+
+  const { path } = scaleGroundFloor(project, 1.2).kitchenRuns[0];
+
+  expect(path.flat()).toEqual(project.kitchenRuns[0].path.flat().map((value) => expect.closeTo(1.2 * value)));
 });
 
 it('rearranges the unedited furniture of a room', () => {
