@@ -21,3 +21,9 @@ describe('estimateScale', () => {
     expect(estimateScale([], 23)).toBeCloseTo(100);
   });
 });
+
+it('ignores a single gap that is barely wider than the wall is thick', () => {
+  const flaw = buildCandidate({ length: 16, symbol: DOOR_SYMBOL });
+
+  expect(estimateScale([flaw], 11)).toBe(estimateScale([], 11));
+});

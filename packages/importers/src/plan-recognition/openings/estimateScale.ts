@@ -1,3 +1,5 @@
+import { sumBy } from '@atrio/engine';
+
 import { getWeightedQuantile } from '../math/statistics';
 import type { OpeningCandidate } from './detectedOpening';
 
@@ -6,6 +8,8 @@ const TYPICAL_DOOR_WIDTH = 0.75;
 const MAIN_THICKNESS = { min: 0.07, typical: 0.23, max: 0.55 };
 /** A blank gap between two jambs is weaker evidence of a door than any symbol. */
 const DOORWAY_SCORE = 0.7;
+/** In pixels. Doors that are narrower in total are more likely flaws in a blurred wall. */
+const MIN_TOTAL_DOOR_WIDTH = 24;
 
 function getSingleDoorScore({ symbol, lineCount, cornerCount, isOblique }: OpeningCandidate): number {
   if (isOblique || lineCount > 2 || cornerCount < 2) return 0;
@@ -27,5 +31,8 @@ export function estimateScale(candidates: OpeningCandidate[], mainThickness: num
         mainThickness / value >= MAIN_THICKNESS.min &&
         mainThickness / value <= MAIN_THICKNESS.max,
     );
-  return scales.length > 0 ? getWeightedQuantile(scales, 0.5) : mainThickness / MAIN_THICKNESS.typical;
+  const totalWidth = TYPICAL_DOOR_WIDTH * sumBy(scales, ({ value }) => value);
+  return totalWidth >= MIN_TOTAL_DOOR_WIDTH
+    ? getWeightedQuantile(scales, 0.5)
+    : mainThickness / MAIN_THICKNESS.typical;
 }
