@@ -101,7 +101,7 @@ test('restores a removed picture with Undo after it was autosaved', async ({ pag
   await calibratePicture(page, editor);
   await tapButton(page, 'Adjust picture');
   await tapButton(page, 'Remove');
-  await expect(getButton(page, 'Trace a picture')).toBeVisible();
+  await expect(getButton(page, 'Start from a picture')).toBeVisible();
   await waitUntilSaved(page);
 
   await getButton(page, 'Undo').first().tap();

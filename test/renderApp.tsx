@@ -33,6 +33,7 @@ export async function renderApp({
     {
       _layout: rootLayout,
       index: () => null,
+      picture: () => null,
       'project/[id]/_layout': projectLayout,
       'project/[id]/index': () => null,
       ...routes,

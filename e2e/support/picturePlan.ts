@@ -12,6 +12,7 @@ import type { ScreenPoint } from './touch';
 const FRAME_SIZES = { picture: [14, 10.5], walls: [11, 8] };
 const APARTMENT_CENTER = { x: 5, y: 3.5 };
 const CANVAS_PADDING = 24;
+const BADGE_INSET = 16;
 
 /** Taps Start from a picture, and picks `image` or else a plan of `buildApartment`. */
 export async function startFromPicture(page: Page, image?: PlanImage) {
@@ -42,10 +43,10 @@ export async function getPicturedPoint(
   const [width, height] = FRAME_SIZES[frame];
   const scale = Math.min(
     (box.width - 2 * CANVAS_PADDING) / width,
-    (box.height - 2 * CANVAS_PADDING) / height,
+    (box.height - BADGE_INSET - 2 * CANVAS_PADDING) / height,
   );
   return {
     x: box.x + box.width / 2 + (x - APARTMENT_CENTER.x) * scale,
-    y: box.y + box.height / 2 - (y - APARTMENT_CENTER.y) * scale,
+    y: box.y + (box.height + BADGE_INSET) / 2 - (y - APARTMENT_CENTER.y) * scale,
   };
 }

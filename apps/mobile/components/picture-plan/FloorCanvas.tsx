@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDisplayFormat, useProject } from '@/lib/hooks';
+import { useFontScale } from '@/lib/hooks/useFontScale';
 import { getWallCorners } from '@/lib/picture-plan/floorAlignment';
 import { getFloorArea } from '@/lib/picture-plan/scaleReferences';
 
@@ -38,6 +39,7 @@ export function FloorCanvas({ floorId, framedBounds, ...canvasProps }: FloorCanv
   const { t } = useTranslation('picturePlan');
   const project = useProject();
   const displayFormat = useDisplayFormat();
+  const fontScale = useFontScale();
   const traceImage = findTraceImage(project, floorId);
   const placement = useMemo(() => traceImage && { ...traceImage, opacity: 1 }, [traceImage]);
   const corners = [
@@ -47,7 +49,12 @@ export function FloorCanvas({ floorId, framedBounds, ...canvasProps }: FloorCanv
   const area = formatArea(getFloorArea(project, floorId, false), displayFormat);
 
   return (
-    <PictureCanvas {...canvasProps} placement={placement} framedBounds={framedBounds ?? getBounds(corners)}>
+    <PictureCanvas
+      {...canvasProps}
+      placement={placement}
+      topInset={spacing.lg * fontScale}
+      framedBounds={framedBounds ?? getBounds(corners)}
+    >
       <View style={styles.badge}>
         {getFloor(project, floorId).hasEstimatedScale ? (
           <Badge tone="warning" label={t('scale.estimatedArea', { area })} />

@@ -8,6 +8,7 @@ import { type SharedValue, useDerivedValue, useSharedValue } from 'react-native-
 
 import { useCanvasGesture } from '@/components/plan-editor/canvas/useCanvasGesture';
 import { TraceImageLayer } from '@/components/plan-editor/trace/TraceImageLayer';
+import { pictureColors } from '@/constants/theme';
 import type { ToolEvent } from '@/lib/editor-tools/editorTool';
 import type { Zoom } from '@/lib/editor-tools/touchTarget';
 import { type CanvasRect, getPlanTransform, type Viewport } from '@/lib/editor-tools/viewport';
@@ -22,6 +23,8 @@ export interface PictureCanvasProps {
   placement: TraceImage | undefined;
   /** The canvas zooms to these bounds whenever their values change. */
   framedBounds: Bounds;
+  /** Extra space above `framedBounds` for `children`, in points. */
+  topInset?: number;
   /** Returns what is painted over the picture at `scale` points for one plan unit. */
   recordOverlays: (scale: number) => SkPicture[];
   /** Returns true if a drag from `point` belongs to `onPointerEvent`. Any other drag pans. */
@@ -36,9 +39,13 @@ function MeasuredCanvas({
   canvasRect,
   ...props
 }: PictureCanvasProps & { canvasRect: CanvasRect }): ReactNode {
-  const { base64, placement, framedBounds, recordOverlays, renderMarkers } = props;
+  const { base64, placement, framedBounds, topInset = 0, recordOverlays, renderMarkers } = props;
   const { t } = useTranslation('picturePlan');
-  const { liveViewport, viewport, isAnimating, setViewport } = useFramedViewport(framedBounds, canvasRect);
+  const { liveViewport, viewport, isAnimating, setViewport } = useFramedViewport(
+    framedBounds,
+    canvasRect,
+    topInset,
+  );
   const allowsPan = useSharedValue(false);
   // The gesture must outlast the renders that its own events cause.
   const propsRef = useRef(props);
@@ -102,7 +109,7 @@ export function PictureCanvas({ children, ...props }: PictureCanvasProps): React
   const [canvasRect, setCanvasRect] = useState<CanvasRect | null>(null);
   return (
     <View
-      style={styles.container}
+      style={[styles.container, !props.base64 && styles.blank]}
       onLayout={({ nativeEvent: { layout } }) =>
         setCanvasRect({ x: 0, y: 0, width: layout.width, height: layout.height })
       }
@@ -115,4 +122,5 @@ export function PictureCanvas({ children, ...props }: PictureCanvasProps): React
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, overflow: 'hidden', backgroundColor: colors.border },
+  blank: { backgroundColor: pictureColors.paper },
 }));

@@ -86,6 +86,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: { borderColor: colors.borderStrong, backgroundColor: colors.surface },
   bottomPanel: { maxHeight: '62%', borderTopWidth: StyleSheet.hairlineWidth },
   sidePanel: { width: SIDE_PANEL_WIDTH, borderLeftWidth: StyleSheet.hairlineWidth },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  buttons: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

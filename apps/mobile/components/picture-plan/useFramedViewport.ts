@@ -13,9 +13,14 @@ import {
   type Viewport,
 } from '@/lib/editor-tools/viewport';
 
-/** Fits `bounds` in `canvasRect`. A resize, as by the keyboard, keeps the zoom and the center that the user chose. */
-export function useFramedViewport(bounds: Bounds, canvasRect: CanvasRect): ViewportController {
-  const getFramedViewport = (): Viewport => fitViewport(bounds, insetRect(canvasRect, spacing.xxl));
+/** Fits `bounds` below `topInset`. A resize, as by the keyboard, keeps the zoom and the center that the user chose. */
+export function useFramedViewport(
+  bounds: Bounds,
+  canvasRect: CanvasRect,
+  topInset: number,
+): ViewportController {
+  const visibleRect = { ...canvasRect, y: topInset, height: canvasRect.height - topInset };
+  const getFramedViewport = (): Viewport => fitViewport(bounds, insetRect(visibleRect, spacing.xxl));
   const controller = useViewport(getFramedViewport);
   const { viewport, animateViewport } = controller;
   const boundsKey = JSON.stringify(bounds);

@@ -1,4 +1,4 @@
-import { findEntity, setScaleEstimated } from '@atrio/engine';
+import { findEntity, getFloorEntities, setScaleEstimated } from '@atrio/engine';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,8 @@ export function FloorScaleScreen(): ReactNode {
       [imageId, projectRepository],
     ),
   );
-  if (!floor) return <Redirect href={`/project/${project.id}`} />;
+  if (!floor || getFloorEntities(project.walls, floorId).length === 0)
+    return <Redirect href={`/project/${project.id}`} />;
 
   function confirmSizes(): void {
     applyCommand((current) => setScaleEstimated(current, floorId, false));

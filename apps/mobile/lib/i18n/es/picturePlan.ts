@@ -28,8 +28,7 @@ export default {
     severalPlans: 'Parece que hay más de una planta. Vuelve atrás y recorta una.',
     nowDoor: 'Ahora es una puerta',
     nowWindow: 'Ahora es una ventana',
-    instruction:
-      'Toca un muro que sobre para quitarlo, o un hueco para alternar entre puerta y ventana. Luego podrás dibujar lo que falte.',
+    instruction: 'Toca un muro que sobre para quitarlo, o un hueco para alternar entre puerta y ventana.',
   },
   scale: {
     title: 'Fija la escala',
@@ -51,7 +50,7 @@ export default {
     notice: 'Medidas estimadas',
   },
   rooms: {
-    title: 'Asigna las estancias',
+    title: 'Tipos de estancia',
     instruction: 'Estos tipos son una sugerencia. Toca cada estancia y elige el correcto.',
     empty: 'Los muros aún no cierran ninguna estancia. Dibuja en el plano los que faltan.',
     furnish: 'Amueblar todas',
