@@ -60,7 +60,7 @@ describe('a new slope', () => {
 
     const project = editSlope(updateTerrainFeature, { direction: 0 }, input);
 
-    expectCloseValues(getHeights(project, [-5, 4], [25, 4]), [1, -2]);
+    expectCloseValues(getHeights(project, [-5, 16], [25, 4]), [1, -2]);
   });
 });
 
