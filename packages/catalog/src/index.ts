@@ -29,6 +29,7 @@ export {
 } from './materials/material';
 export {
   createCustomMaterialId,
+  CUSTOM_AREA_PRICE,
   CUSTOM_MATERIAL_USAGES,
   type CustomAppearance,
   OWN_PHOTO_ITEM_ID,

@@ -678,7 +678,6 @@ export {
 } from './commands/walls/wallCommands';
 export {
   setBuildingSystem,
-  setFacadeFinish,
   setFaceFinish,
   setWallFinish,
   setWallMaterial,

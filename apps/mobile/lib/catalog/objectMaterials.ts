@@ -42,3 +42,8 @@ const MATERIAL_CHOICES: Record<ItemTraits['primarySurface'], MaterialChoice | nu
 export function getMaterialChoice({ traits }: CatalogItem): MaterialChoice | null {
   return MATERIAL_CHOICES[traits.primarySurface];
 }
+
+/** Returns true if the user can give an item a material or a photo. */
+export function hasReplaceableSurface({ traits }: CatalogItem): boolean {
+  return traits.primarySurface !== 'none';
+}

@@ -18,7 +18,14 @@ const SIZE_UNITS_PER_METER = 10_000;
 /** The catalog's frame for a photo of the user's. */
 export const OWN_PHOTO_ITEM_ID = 'picture-own-photo';
 export const CUSTOM_MATERIAL_USAGES: MaterialUsage[] = ['wallFinish', 'floor', 'object'];
-const PHOTO_PROPERTIES = { category: 'tile', roughness: 0.7, unit: 'm2', unitPrice: 30 } as const;
+/** Estimated price in USD for 1 m² of a custom tile, wallpaper or flooring. */
+export const CUSTOM_AREA_PRICE = 30;
+const PHOTO_PROPERTIES = {
+  category: 'tile',
+  roughness: 0.7,
+  unit: 'm2',
+  unitPrice: CUSTOM_AREA_PRICE,
+} as const;
 
 /** `key` distinguishes equal colors. The image id does that for a photo. */
 export function createCustomMaterialId({ color, photo }: CustomAppearance, key: string): string {

@@ -17,7 +17,7 @@ import { useElementActions } from '@/components/plan-editor/properties/useElemen
 import { useRunCommand } from '@/components/plan-editor/useRunCommand';
 import { ToolButton } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/theme';
-import { getMaterialChoice } from '@/lib/catalog/objectMaterials';
+import { hasReplaceableSurface } from '@/lib/catalog/objectMaterials';
 import { useBackHandler, useProject } from '@/lib/hooks';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
@@ -63,7 +63,7 @@ export function SelectionToolbar({ element, isSingleRow }: SelectionToolbarProps
       {
         icon: 'color-palette-outline',
         label: t('tools.material'),
-        isDisabled: !item || !getMaterialChoice(item),
+        isDisabled: !item || !hasReplaceableSurface(item),
         onPress: () => openSheet({ type: 'objectMaterial' }),
       },
       {

@@ -12,7 +12,7 @@ import { RoomSurfaceSheet } from './RoomSurfaceSheet';
 import { SceneSheet } from './SceneSheet';
 import { WallSurfaceSheet } from './WallSurfaceSheet';
 
-const EDITED_COLLECTIONS = ['walls', 'rooms', 'roofs'] as const;
+const EDITED_COLLECTIONS = ['walls', 'rooms', 'roofs', 'objects', 'customMaterials'] as const;
 
 /** Changes the material of the wall, floor, ceiling or roof that was tapped. */
 export function SurfaceSheet({ surface }: { surface: EditableSurface }): ReactNode {

@@ -5,7 +5,7 @@ export default {
     wholeWall: 'Whole wall',
     deleted: 'Stretch of wall deleted',
     separate: 'Make it a separate wall',
-    separateDescription: 'For its own thickness, height or finish',
+    separateDescription: 'For its own thickness, height or material',
     separated: 'This stretch is now a separate wall',
   },
   curve: {

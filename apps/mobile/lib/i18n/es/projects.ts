@@ -79,7 +79,7 @@ export default {
   },
   omissions: {
     project: 'No se pudo leer.',
-    picture: 'No se pudo leer la imagen de un plano. El resto del proyecto está incluido.',
+    picture: 'No se pudo leer una foto o la imagen de un plano. El resto del proyecto está incluido.',
     pictureTitle: 'Falta una imagen',
     unnamed: 'Proyecto sin nombre',
   },

@@ -7,7 +7,7 @@ export default {
     wholeWall: 'Todo el muro',
     deleted: 'Tramo de muro eliminado',
     separate: 'Separar este tramo',
-    separateDescription: 'Para darle otro espesor, altura o acabado',
+    separateDescription: 'Para darle otro espesor, altura o material',
     separated: 'El tramo ya es un muro aparte',
   },
   curve: {

@@ -21,6 +21,14 @@ describe('a custom color', () => {
     });
   });
 
+  it('is flooring by area on a floor, with a price of its own', () => {
+    const pricedProject = overridePrice(project, materialId, 99);
+    const floored = engine.updateRoom(pricedProject, project.rooms[0].id, { floorMaterialId: materialId });
+    expect(
+      engine.computeBom(unwrapProject(floored)).filter(({ groupId }) => groupId === 'floors'),
+    ).toMatchObject([{ name: { en: HARBOR_BLUE.name }, unit: 'm2', quantity: 10.64, isOverridden: false }]);
+  });
+
   it('is distinct from an equal color with another name', () => {
     const result = engine.addCustomMaterial(project, { ...HARBOR_BLUE, name: 'Hall' });
     expect(unwrapProject(result).customMaterials).toHaveLength(2);

@@ -2,6 +2,7 @@ import { createCustomMaterialId, type CustomAppearance, parseCustomMaterialId } 
 
 import { isDeepEqual } from '../../foundation/caches/equality';
 import {
+  getAreaItemId,
   getUsedMaterialIds,
   mapMaterialIds,
   type MaterialField,
@@ -100,9 +101,12 @@ export const updateCustomMaterial = defineCommand(
 /** Removes a custom material with its price. The surfaces that had it return to their defaults. */
 export const deleteCustomMaterial = defineCommand((project: Project, materialId: string) => {
   if (!findEntity(project, 'customMaterials', materialId)) return rejectCommand('elementNotFound');
+  const itemIds = [materialId, getAreaItemId(materialId)];
   return acceptEdit({
     ...mapMaterialIds(project, (id, field) => (id === materialId ? getDefaultMaterialId(field) : id)),
     customMaterials: project.customMaterials.filter(({ id }) => id !== materialId),
-    priceOverrides: project.priceOverrides.filter(({ materialOrItemId }) => materialOrItemId !== materialId),
+    priceOverrides: project.priceOverrides.filter(
+      ({ materialOrItemId }) => !itemIds.includes(materialOrItemId),
+    ),
   });
 });

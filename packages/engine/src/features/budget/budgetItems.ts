@@ -1,14 +1,17 @@
 import {
   catalogItems,
   CONSTRUCTION_ITEMS,
+  CUSTOM_AREA_PRICE,
   materials,
   openingStyles,
+  parseCustomMaterialId,
   roofOpeningStyles,
   type ConstructionItemId,
   type LocalizedText,
   type QuantityUnit,
 } from '@atrio/catalog';
 
+import { getAreaItemId } from '../../model/materials/materialReferences';
 import { findProjectMaterial } from '../../model/queries/materialQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 
@@ -59,10 +62,18 @@ export function getBudgetItem(itemKind: Exclude<BudgetItemKind, 'material'>, id:
   return item?.itemKind === itemKind ? item : createUnknownItem(id, 'unit');
 }
 
-/** Like `getBudgetItem`, for a material of the catalog or of `project`. */
-export function getMaterialItem(project: Project, id: string): BudgetItem {
+/** Like `getBudgetItem`, for a material of the catalog or of `project` on a wall or ceiling. */
+export function getFinishItem(project: Project, id: string): BudgetItem {
   const material = findProjectMaterial(project, id);
   return material ? createItem('material', material, material.unitPrice) : createUnknownItem(id, 'm2');
+}
+
+/** Like `getFinishItem`, for a floor or another solid surface. There a custom color is a material, and not paint. */
+export function getMaterialItem(project: Project, id: string): BudgetItem {
+  const item = getFinishItem(project, id);
+  return item.unit === 'l' && parseCustomMaterialId(id)
+    ? { ...item, itemId: getAreaItemId(id), unit: 'm2', basePrice: CUSTOM_AREA_PRICE }
+    : item;
 }
 
 export function getConstructionItem(id: ConstructionItemId): BudgetItem {

@@ -32,7 +32,7 @@ import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BomGroupId } from './bomGroups';
-import { getConstructionItem, getMaterialItem } from './budgetItems';
+import { getConstructionItem, getFinishItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
 
 /** The part of a span that one material covers. */
@@ -202,7 +202,7 @@ export function measureWallFinishes(
     (area) => `${getGroupId(area)} ${area.heights.start} ${area.heights.end} ${area.materialId}`,
   );
   const measurements = Array.from(areaGroups.values(), (areas): Measurement => {
-    const item = getMaterialItem(project, areas[0].materialId);
+    const item = getFinishItem(project, areas[0].materialId);
     const arithmetic =
       item.unit === 'l' ? measurePaint(project, run, areas) : measureCladding(project, areas);
     return { ...source, ...arithmetic, groupId: getGroupId(areas[0]), item };

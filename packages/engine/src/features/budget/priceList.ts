@@ -1,5 +1,11 @@
 import type { Project } from '../../model/schemas/projectSchema';
-import { budgetItems, createUnknownItem, getMaterialItem, type BudgetItem } from './budgetItems';
+import {
+  budgetItems,
+  createUnknownItem,
+  getFinishItem,
+  getMaterialItem,
+  type BudgetItem,
+} from './budgetItems';
 import { computeBom } from './computeBom';
 import { getPricedItem, type PricedItem } from './prices';
 
@@ -15,7 +21,10 @@ export function getPriceList(project: Project): PriceListEntry[] {
   const overriddenItems = project.priceOverrides.map((override) =>
     createUnknownItem(override.materialOrItemId, 'unit'),
   );
-  const customItems = project.customMaterials.map(({ id }) => getMaterialItem(project, id));
+  const customItems = project.customMaterials.flatMap(({ id }) => [
+    getFinishItem(project, id),
+    getMaterialItem(project, id),
+  ]);
   const itemsById = new Map<string, BudgetItem>();
   [...usedItems, ...customItems, ...budgetItems, ...overriddenItems].forEach((item) => {
     if (!itemsById.has(item.itemId)) itemsById.set(item.itemId, item);

@@ -40,10 +40,16 @@ export function getUsedMaterialIds(entities: object): Set<string> {
   return materialIds;
 }
 
+/** Returns the id of the budget item that prices a custom color by area, as flooring. Its own id prices it as paint. */
+export function getAreaItemId(materialId: string): string {
+  return `${materialId}-area`;
+}
+
 /** Gives custom materials their `newIds`, in the project's list, its elements, its prices and its budget lines. */
 export function replaceCustomMaterialIds(project: Project, newIds: ReadonlyMap<string, string>): Project {
   if (newIds.size === 0) return project;
-  const mapId = (id: string): string => newIds.get(id) ?? id;
+  const newAreaItemIds = new Map([...newIds].map(([id, newId]) => [getAreaItemId(id), getAreaItemId(newId)]));
+  const mapId = (id: string): string => newIds.get(id) ?? newAreaItemIds.get(id) ?? id;
   return {
     ...mapMaterialIds(project, mapId),
     customMaterials: project.customMaterials.map((material) => ({ ...material, id: mapId(material.id) })),
