@@ -29,7 +29,6 @@ export const FIXTURE_APPEARANCES = {
   sillStone: defineAppearance('sill-stone', '#D9D5CB', { roughness: 0.85 }),
   steel: defineAppearance('steel', '#BCC2C8', METAL),
   brushedSteel: defineAppearance('brushed-steel', '#8B9299', METAL),
-  shadowGap: defineAppearance('shadow-gap', '#2A2B2A', { roughness: 1 }),
   blackGlass: defineAppearance('black-glass', '#111418', { roughness: 0.12 }),
   darkSteel: defineAppearance('dark-steel', '#363B42', METAL),
   brass: defineAppearance('brass', '#C9A24D', METAL),

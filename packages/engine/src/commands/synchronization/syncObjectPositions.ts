@@ -1,5 +1,5 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { doBoundsIntersect, expandBounds, mergeBounds } from '../../foundation/math/bounds';
+import { expandBounds, mergeBounds } from '../../foundation/math/bounds';
 import { groupItems } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
 import { clampValue, TOLERANCE } from '../../foundation/math/scalar';
@@ -24,7 +24,7 @@ import {
 import { findPlacement } from '../../geometry/object-placement/findPlacement';
 import { findHostWall, findObjectsAgainstWall } from '../../geometry/object-placement/hostWalls';
 import { getPlacementVolume } from '../../geometry/object-placement/placementObstacles';
-import { getMountingType, getObjectBounds } from '../../geometry/objects/objectGeometry';
+import { getMountingType, getObjectSize } from '../../geometry/objects/objectGeometry';
 import { doVolumesOverlap, getObjectVolume, getPosition, projectVolume } from '../../geometry/objects/volume';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import {
@@ -49,7 +49,9 @@ interface ObjectShift {
 /** A side within this many meters of a wall or a neighbor touches it. */
 const MAX_CONTACT_GAP = 0.03;
 
-const getCachedBounds = memoizeByReference((object: PlacedObject) => getObjectBounds(object));
+const getObjectRadii = memoizeByReference((objects: PlacedObject[]) =>
+  objects.map(getObjectSize).map(({ width, depth }) => Math.hypot(width, depth) / 2),
+);
 
 function haveFacesShifted(previousWall: Wall, wall: Wall): boolean {
   if (previousWall === wall || !areParallel(getWallDirection(previousWall), getWallDirection(wall)))
@@ -88,12 +90,14 @@ function getShifts(
   const wallPose = { x: previousWall.x1, y: previousWall.y1, rotation: getVectorAngle(direction) };
   const [, leftShift] = toWallCoordinates(previousWall, getWallStart(wall));
   const length = getWallLength(previousWall);
-  const sweptBounds = expandBounds(
+  const { minX, minY, maxX, maxY } = expandBounds(
     mergeBounds([previousWall, wall].map(getWallBounds)),
     Math.max(previousWall.thickness, wall.thickness) + MAX_CONTACT_GAP,
   );
-  return getFloorEntities(previousProject.objects, previousWall.floorId)
-    .filter((object) => doBoundsIntersect(getCachedBounds(object), sweptBounds))
+  const objects = getFloorEntities(previousProject.objects, previousWall.floorId);
+  const radii = getObjectRadii(objects);
+  return objects
+    .filter(({ x, y }, index) => Math.max(minX - x, x - maxX, minY - y, y - maxY) <= radii[index])
     .filter((object) => findEntity(project, 'objects', object.id) === object)
     .flatMap((object) => {
       const { center, halfDepth } = projectVolume(

@@ -1,4 +1,4 @@
-import { FIXTURE_APPEARANCES } from '@atrio/catalog';
+import { createCustomMaterialId, FIXTURE_APPEARANCES, getAppearance } from '@atrio/catalog';
 
 import { getBoundsCorners } from '../../foundation/math/bounds';
 import type { Point, Point3 } from '../../foundation/math/point';
@@ -33,9 +33,10 @@ export interface FrontPlane extends UnitFrame {
 type FrontArea = Omit<UnitBox, 'out'>;
 
 export const FRONT_THICKNESS = 0.02;
-export const SHADOW_MATERIAL_ID = FIXTURE_APPEARANCES.shadowGap.id;
+export const SHADES = { bead: 0.76, gap: 0.38 };
 const JOINT_WIDTH = 0.005;
 const RAIL_WIDTH = 0.06;
+const BEAD_WIDTH = 0.008;
 const PANEL_RECESS = 0.006;
 const MIN_FRAMED_SIZE = 0.2;
 const MAX_DOOR_WIDTH = 0.7;
@@ -46,6 +47,16 @@ const HANDLE_MATERIAL_IDS: Record<KitchenRun['frontStyle'], string> = {
   shaker: FIXTURE_APPEARANCES.brass.id,
   flat: FIXTURE_APPEARANCES.steel.id,
 };
+
+/** Returns the id of the color of the fronts of `run`, multiplied by `brightness`. */
+export function getShadeId({ frontMaterialId }: KitchenRun, brightness: number): string {
+  const color = getAppearance(frontMaterialId).color.replace(/\w\w/g, (channel) =>
+    Math.round(parseInt(channel, 16) * brightness)
+      .toString(16)
+      .padStart(2, '0'),
+  );
+  return createCustomMaterialId({ color }, 'shade');
+}
 
 function insetArea({ along, up }: FrontArea, margin: number): FrontArea {
   return { along: insetExtent(along, margin), up: insetExtent(up, margin) };
@@ -78,7 +89,7 @@ function setUprightGrain(part: Part): Part {
 }
 
 /**
- * Returns a door or drawer front without a handle. Dark borders fill its joint and surround its panel, because the
+ * Returns a door or drawer front without a handle. Darker borders fill its joint and surround its panel, because the
  * scene's light casts no shadow into such narrow gaps.
  */
 export function createFront(plane: FrontPlane, area: FrontArea): Part[] {
@@ -90,7 +101,7 @@ export function createFront(plane: FrontPlane, area: FrontArea): Part[] {
     area,
     JOINT_WIDTH / 2,
     [depth - 0.004, depth - 0.001],
-    SHADOW_MATERIAL_ID,
+    getShadeId(run, SHADES.gap),
   );
   const isFramed =
     run.frontStyle === 'shaker' && [leaf.along, leaf.up].every(([min, max]) => max - min > MIN_FRAMED_SIZE);
@@ -102,7 +113,7 @@ export function createFront(plane: FrontPlane, area: FrontArea): Part[] {
     joint,
     setUprightGrain(createBorder(plane, leaf, RAIL_WIDTH, out, run.frontMaterialId)),
     setUprightGrain(createUnitBox(plane, { ...panel, out: [out[0], panelDepth] }, run.frontMaterialId)),
-    createBorder(plane, panel, 0.0016, [panelDepth, panelDepth + 0.002], SHADOW_MATERIAL_ID),
+    createBorder(plane, panel, BEAD_WIDTH, [panelDepth, depth - 0.002], getShadeId(run, SHADES.bead)),
   ];
 }
 

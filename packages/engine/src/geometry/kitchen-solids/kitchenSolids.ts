@@ -37,7 +37,8 @@ import {
   createFront,
   FRONT_THICKNESS,
   getFrontExtent,
-  SHADOW_MATERIAL_ID,
+  getShadeId,
+  SHADES,
   type FrontPlane,
 } from './frontParts';
 
@@ -137,7 +138,7 @@ const buildKitchenSolids = memoizeByReference(
             { elevation },
             getSpanOutline(span, PLINTH_DEPTH),
             [0, PLINTH_HEIGHT],
-            SHADOW_MATERIAL_ID,
+            getShadeId(run, SHADES.gap),
           ),
         ),
         ...layout.units.flatMap((unit, index) =>

@@ -5,14 +5,14 @@ import { intersectSegments } from '../../foundation/math/segment';
 import { getDistance } from '../../foundation/math/vector';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
-import { getMountingType, type ObjectPose } from '../objects/objectGeometry';
-import { getPosition } from '../objects/volume';
+import { getMountingType, getObjectBounds, type ObjectPose } from '../objects/objectGeometry';
+import { getPosition, overlapsAny, type Volume } from '../objects/volume';
 import { getWallSegment } from '../walls/wallAxis';
 import { searchWalls } from '../walls/wallQueries';
 import { findFreePosition } from './freePosition';
 import { findHostWall } from './hostWalls';
 import { getWallPoses } from './objectSnapping';
-import type { ObjectDraft } from './objectSupport';
+import { RESTING_TOLERANCE, type ObjectDraft } from './objectSupport';
 import { getFixedObstacles, getOccupiedVolumes, getPlacementVolume } from './placementObstacles';
 
 interface PlacementOptions {
@@ -30,6 +30,17 @@ function isBehindWall(walls: Wall[], origin: Point, position: Point): boolean {
   });
 }
 
+/** Most edits request a valid pose, and only the walls that touch it are needed to confirm that. */
+function isValidPose(project: Project, object: ObjectDraft, volume: Volume): boolean {
+  if (getMountingType(object.catalogId) === 'wall' && !findHostWall(project, object)) return false;
+  const walls = searchWalls(
+    project,
+    object.floorId,
+    expandBounds(getObjectBounds(object), RESTING_TOLERANCE),
+  );
+  return !overlapsAny(volume, getFixedObstacles(project, object, walls));
+}
+
 /**
  * The placement rule of every edit. Returns the pose nearest to that of `object`, on the same side of all walls, at
  * which it cuts no wall. An object against a wall slides along it, and a wall-mounted one takes the nearest wall that
@@ -42,7 +53,7 @@ export function findPlacement(
 ): ObjectPose | undefined {
   const requestedPose = { x: object.x, y: object.y, rotation: object.rotation };
   const volume = getPlacementVolume(object);
-  if (!volume) return requestedPose;
+  if (!volume || (!needsFreeSpace && isValidPose(project, object, volume))) return requestedPose;
   const origin = getPosition(object);
   const size = Math.max(volume.width, volume.depth);
   const walls = searchWalls(project, object.floorId, expandBounds(getBounds([origin]), MAX_SHIFT + 2 * size));
