@@ -12,7 +12,11 @@ test('furnishes a room in 3D, and finds the same view after a visit to the plan'
   await deferFrames(page);
   await countGlCalls(page);
   await importProject(page, buildRectangleProject({ width: 5, depth: 6 }));
-  for (const name of ['3D', 'Add an object']) await tapButton(page, name);
+  await tapButton(page, '3D');
+  await getSceneView(page).waitFor();
+  await tapButton(page, 'Ground');
+  await waitUntilIdle(page);
+  await tapButton(page, 'Add an object');
   await page.getByRole('button', { name: /^3-seat sofa/ }).tap();
   await expect(distances).toHaveCount(4);
   await waitUntilIdle(page);
@@ -31,7 +35,7 @@ test('furnishes a room in 3D, and finds the same view after a visit to the plan'
   await touch.dragPointer(sofaPoint, targetPoint);
   await expect(distances).not.toHaveText(originalDistances);
   await tapButton(page, 'Back');
-  await expect(getButton(page, 'Replace')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Width' })).toBeVisible();
   await tapButton(page, '3D');
   await expect(getButton(page, 'Add an object')).toBeVisible();
   await expect(getButton(page, 'Ground')).toHaveAttribute('aria-selected', 'true');

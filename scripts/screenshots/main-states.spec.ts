@@ -192,7 +192,7 @@ test.describe(() => {
   test('editing in 3D', async ({ page }) => {
     const { sceneEditing, viewer } = getTexts();
     await deferFrames(page);
-    await openViewer(page, 'compact-studio');
+    await openViewer(page, 'garden-house');
     await tapButton(page, sceneEditing.add);
     await page
       .getByRole('button', { name: /sof[aá]/i })
@@ -225,7 +225,7 @@ test.describe(() => {
     await tapButton(page, editorTexts.splitView);
     await getSceneView(page).waitFor();
     await saveScene(page, 'split');
-    await touch.tapPoint(await getElementPoint(getSceneView(page), 0.72, 0.585));
+    await touch.tapPoint(await getElementPoint(getSceneView(page), 0.33, 0.55));
     await saveScene(page, 'split-selected');
     await editor.selectElementAt([0, 1.5]);
     await selectOption(page, viewer.scopes.building);

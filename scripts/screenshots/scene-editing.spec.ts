@@ -1,8 +1,16 @@
 import { deferFrames } from '../../e2e/support/deferredFrames';
-import { test } from '../../e2e/support/fixtures';
-import { getTexts, selectOption, tapButton } from '../../e2e/support/projects';
-import { getElementPoint, getSceneView, openViewer, waitUntilIdle } from '../../e2e/support/viewer';
+import { test } from '../../e2e/support/planEditor';
+import { getTexts, importProject, selectOption, tapButton } from '../../e2e/support/projects';
+import {
+  countGlCalls,
+  getElementPoint,
+  getSceneView,
+  openViewer,
+  waitUntilIdle,
+} from '../../e2e/support/viewer';
+import { buildFittedKitchen } from '../../test/builders/kitchens';
 import { saveScene, saveViewsSheet } from './saveScene';
+import { saveScreenshot } from './saveScreenshot';
 
 // Chromium may render in software.
 test.use({ deviceScaleFactor: 1 });
@@ -49,4 +57,16 @@ test('room views', async ({ page, touch }) => {
   await saveViewsSheet(page, 'views-above');
   await page.getByText(/m²/).first().tap();
   await saveScene(page, 'room-above');
+});
+
+test('a kitchen from the plan’s See in 3D', async ({ page, editor, touch }) => {
+  await countGlCalls(page);
+  await importProject(page, buildFittedKitchen());
+  await editor.selectElementAt([2, 1.5]);
+  await saveScreenshot(page, 'room-see-in-3d');
+  await tapButton(page, getTexts().sceneEditing.seeRoom);
+  await getSceneView(page).waitFor();
+  await saveScene(page, 'kitchen');
+  await touch.tapPoint(await getElementPoint(getSceneView(page), 0.25, 0.56));
+  await saveScene(page, 'kitchen-unit');
 });

@@ -72,7 +72,7 @@ test('viewer modes and tools', async ({ page, touch }) => {
 
   await selectOption(page, viewer.modes.walk);
   await saveScene(page, 'walk');
-  await touch.tapPoint(await getScenePoint(0.72, 0.45));
+  await touch.tapPoint(await getScenePoint(0.28, 0.28));
   await saveScene(page, 'wall-material');
   await closeSheet(page);
   await pushJoystickForward(page, touch);

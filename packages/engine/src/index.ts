@@ -184,6 +184,7 @@ export {
   getSortedFloors,
   showsSite,
 } from './model/queries/floorQueries';
+export { omitFinishes } from './model/queries/omitFinishes';
 export { numberRooms } from './model/queries/roomNumbers';
 export { getRoomLevel, getRoomUsages, isUsableIndoorRoom } from './model/queries/roomUsage';
 export {
@@ -352,6 +353,7 @@ export {
   getUnitWidthRange,
   hasHob,
   WORKTOP_DEPTH,
+  WORKTOP_HEIGHT,
   type KitchenUnit,
 } from './geometry/kitchen-runs/baseUnits';
 export {

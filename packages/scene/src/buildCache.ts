@@ -1,4 +1,4 @@
-import { isDeepEqual, type Project } from '@atrio/engine';
+import { isDeepEqual, omitFinishes, type Project } from '@atrio/engine';
 
 interface CacheEntry {
   inputs: unknown;
@@ -29,7 +29,22 @@ export class BuildCache {
   }
 
   /** Returns the revision of everything in `project` but its objects. */
+  getBuildingRevision(project: Project): symbol {
+    return this.getRevision('building', { ...project, objects: null, updatedAt: null });
+  }
+
+  /** Like `getBuildingRevision`, but without the openings and finishes, on which no object depends. */
   getStructureRevision(project: Project): symbol {
-    return this.getRevision('structure', { ...project, objects: null, updatedAt: null });
+    const [walls, rooms] = [project.walls, project.rooms].map((entities) =>
+      entities.map((entity) => omitFinishes(entity)),
+    );
+    return this.getRevision('structure', {
+      ...project,
+      walls,
+      rooms,
+      openings: null,
+      objects: null,
+      updatedAt: null,
+    });
   }
 }

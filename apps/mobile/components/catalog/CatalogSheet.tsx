@@ -10,7 +10,7 @@ import { type CatalogFilter, DEFAULT_CATALOG_FILTER } from '@/lib/editor-tools/o
 import { useLanguage } from '@/lib/hooks';
 
 import { CatalogList } from './CatalogList';
-import { KitchenRunRow } from './KitchenRunRow';
+import { type KitchenRunAction, KitchenRunRow } from './KitchenRunRow';
 import { useCatalogGroups } from './useCatalogGroups';
 
 interface CatalogSheetProps {
@@ -19,7 +19,7 @@ interface CatalogSheetProps {
   /** `name` is the search text, for a plain box that stands for what the search did not find. */
   onSelect: (catalogId: string, name?: string) => void;
   /** Offers a kitchen run above the kitchen items. */
-  onDrawKitchen?: () => void;
+  kitchenRunAction?: KitchenRunAction;
   onClose: () => void;
 }
 
@@ -29,7 +29,7 @@ function CatalogBrowser({
   filter,
   onFilterChange,
   onSelect,
-  onDrawKitchen,
+  kitchenRunAction,
 }: Omit<CatalogSheetProps, 'onClose'>): ReactNode {
   const { t } = useTranslation('objects');
   const language = useLanguage();
@@ -59,7 +59,7 @@ function CatalogBrowser({
       {groups.some(({ items }) => items.length > 0) ? (
         <CatalogList
           groups={groups}
-          header={onDrawKitchen && showsKitchenItems ? <KitchenRunRow onPress={onDrawKitchen} /> : undefined}
+          header={kitchenRunAction && showsKitchenItems ? <KitchenRunRow {...kitchenRunAction} /> : undefined}
           onSelect={onSelect}
         />
       ) : (

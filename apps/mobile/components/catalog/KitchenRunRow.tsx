@@ -10,13 +10,18 @@ import { ItemThumbnail } from './ItemThumbnail';
 
 const PICTURE_SIZE = 64;
 
-/** Starts a kitchen run, which is drawn instead of placed. */
-export function KitchenRunRow({ onPress }: { onPress: () => void }): ReactNode {
+export interface KitchenRunAction {
+  title: string;
+  onPress: () => void;
+}
+
+/** Starts a kitchen run, which is no catalog item. */
+export function KitchenRunRow({ title, onPress }: KitchenRunAction): ReactNode {
   const { t } = useTranslation('kitchen');
   const styles = useStyles();
   return (
     <ListRow
-      title={t('draw')}
+      title={title}
       subtitle={t('drawDescription')}
       leading={
         <View style={styles.picture}>

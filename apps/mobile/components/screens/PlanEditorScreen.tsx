@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedProjectProvider } from '@/components/layouts/FocusedProjectProvider';
 import { EditorSheet } from '@/components/plan-editor/EditorSheet';
 import { EditorWorkspace, type WorkspaceLayout } from '@/components/plan-editor/EditorWorkspace';
 import { EditorToolbar } from '@/components/plan-editor/toolbar/EditorToolbar';
@@ -24,7 +25,7 @@ function ActiveFloorScene({ sheetInsets }: { sheetInsets: SheetInsets }): ReactN
   return <ScenePane floorId={useActiveFloor().id} sheetInsets={sheetInsets} />;
 }
 
-export function PlanEditorScreen(): ReactNode {
+function PlanEditor(): ReactNode {
   const styles = useStyles();
   const [workspaceLayout, setWorkspaceLayout] = useState<WorkspaceLayout | null>(null);
   const [toolbarHeight, setToolbarHeight] = useState(0);
@@ -84,6 +85,14 @@ export function PlanEditorScreen(): ReactNode {
         <EditorSheet />
       </SheetHostContext>
     </View>
+  );
+}
+
+export function PlanEditorScreen(): ReactNode {
+  return (
+    <FocusedProjectProvider>
+      <PlanEditor />
+    </FocusedProjectProvider>
   );
 }
 

@@ -159,6 +159,13 @@ describe('editing', () => {
     expect(screen.getByRole('button', { name: 'Material' })).toBeOnTheScreen();
   });
 
+  it('fills a wall with a kitchen run and opens its sheet', async () => {
+    await renderViewer();
+    await pressButtons('Add an object', 'Kitchen', /^Fill this wall/, 'Edit');
+
+    expect(screen.getByText('Worktop')).toBeOnTheScreen();
+  });
+
   it("returns to the viewer's tools when Undo removes the selection", async () => {
     await editSofa(['Undo']);
 

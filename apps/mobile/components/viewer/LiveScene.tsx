@@ -66,7 +66,7 @@ export function LiveScene({
         <>
           <SceneGestures onTap={handleTap} />
           <DistanceMarks />
-          <View style={styles.controls}>
+          <View style={[styles.controls, { marginRight: right }]}>
             <SegmentedControl
               isFloating
               accessibilityLabel={t('floors.label')}
@@ -83,7 +83,7 @@ export function LiveScene({
             />
             <AddButton />
           </View>
-          {isCatalogOpen && <AddObjectSheet />}
+          {isCatalogOpen && <AddObjectSheet scene={scene} />}
         </>
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.loading]}>

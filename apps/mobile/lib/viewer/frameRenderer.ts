@@ -124,7 +124,7 @@ export class FrameRenderer {
   /** Returns the view that keeps the building and the selection clear of the open sheet. */
   private getFrameView(scene: ProjectScene, { pose, mode }: CameraSample, size: FrameSize): FrameView {
     const view = { pose, aspect: size.width / size.height, ...getSheetFraming(size, this.sheetInsets, mode) };
-    const selectionPoint = scene.projectSelection(view);
+    const selectionPoint = shallow(this.sheetInsets, NO_SHEET_INSETS) ? null : scene.projectSelection(view);
     if (!selectionPoint) return view;
     const [shiftX, shiftY] = getRevealShift(size, this.sheetInsets, selectionPoint);
     return {

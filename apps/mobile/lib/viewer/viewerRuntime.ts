@@ -180,7 +180,7 @@ export class ViewerRuntime {
     const state = this.store.getState();
     const { floorId, isXray, section, backdrop, selection } = state;
     this.content?.scene.configureView(
-      { floorId, isXray, section, backdrop, isInterior: mode === 'walk', selectedId: selection?.id ?? null },
+      { floorId, isXray, section, backdrop, isInterior: mode === 'walk', selection },
       getEnvironment(state),
     );
     this.frames.invalidateScreen();

@@ -10,7 +10,6 @@ import {
   getElementOutline,
   getFloor,
   getFloorElements,
-  getFrontDirection,
   getLabelPosition,
   getObjectSize,
   getOutlineDistance,
@@ -135,12 +134,11 @@ function getViewScore(
     RAY_ANGLES.length /
     sumBy(RAY_ANGLES, (angle) => 1 / getFreeLength(point, heading + angle, occludingEdges));
   const viewDirection = getUnitVector(heading);
-  const subjectScore = sumBy(subjects, ({ object, weight }) => {
-    const center: Point = [object.x, object.y];
+  const subjectScore = sumBy(subjects, ({ center, frontDirection, weight }) => {
     const direction = getDirection(point, center);
     const centrality =
       (getDotProduct(direction, viewDirection) - MIN_SUBJECT_COSINE) / (1 - MIN_SUBJECT_COSINE);
-    const frontRatio = (2 - getDotProduct(direction, getFrontDirection(object))) / 3;
+    const frontRatio = (2 - getDotProduct(direction, frontDirection)) / 3;
     // A near object lies below the view.
     const distanceRatio = Math.min(getDistance(point, center) / (2 * EYE_HEIGHT), 1);
     return weight * Math.max(centrality, 0) * frontRatio * distanceRatio;

@@ -1,12 +1,4 @@
-import {
-  findMinimum,
-  getDotProduct,
-  getFloor,
-  getFrontDirection,
-  getUnitVector,
-  type Room,
-  sumBy,
-} from '@atrio/engine';
+import { findMinimum, getDotProduct, getFloor, getUnitVector, type Room, sumBy } from '@atrio/engine';
 
 import type { SceneModel } from '../project-scene/sceneModel';
 import { frameOutline, getGridAngle } from './framedOrbit';
@@ -32,7 +24,7 @@ function getViewFromAbove({ project }: SceneModel, room: Room, aspect: number): 
   );
   const orbit = findMinimum(orbits, ({ heading, distance }) => {
     const facingSubjects = subjects.filter(
-      ({ object }) => getDotProduct(getFrontDirection(object), getUnitVector(heading)) < 0,
+      ({ frontDirection }) => getDotProduct(frontDirection, getUnitVector(heading)) < 0,
     );
     return distance / (1 + sumBy(facingSubjects, ({ weight }) => weight));
   });

@@ -60,15 +60,21 @@ describe("a floor's view from the south", () => {
   });
 
   it('keeps the wall of the selected picture', async () => {
-    expect(getVisibleKind(await buildScene({ ...FLOOR_VIEW, selectedId: picture.id }), [3.5, 0, 1])).toBe(
-      'wall',
-    );
+    expect(
+      getVisibleKind(
+        await buildScene({ ...FLOOR_VIEW, selection: { kind: 'object', id: picture.id } }),
+        [3.5, 0, 1],
+      ),
+    ).toBe('wall');
   });
 
   it('shows a ceiling lamp while it is selected', async () => {
-    expect(getVisibleKind(await buildScene({ ...FLOOR_VIEW, selectedId: lamp.id }), getCenter(lamp))).toBe(
-      'object',
-    );
+    expect(
+      getVisibleKind(
+        await buildScene({ ...FLOOR_VIEW, selection: { kind: 'object', id: lamp.id } }),
+        getCenter(lamp),
+      ),
+    ).toBe('object');
   });
 });
 

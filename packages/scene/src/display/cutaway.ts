@@ -26,7 +26,7 @@ import { setHiddenElements } from './hiddenElements';
 /** The height that remains of a dropped wall, in meters. */
 const BASE_HEIGHT = 0.06;
 
-interface CutawaySubject extends Pick<DisplayOptions, 'floorId' | 'section' | 'selectedId'> {
+interface CutawaySubject extends Pick<DisplayOptions, 'floorId' | 'section' | 'selection'> {
   project: Project;
   parts: MeshPart[];
 }
@@ -61,14 +61,14 @@ function findHostWallId(project: Project, elementId: string): string | undefined
 }
 
 /** Returns the ids of the dropped walls and of everything that has lost its wall or ceiling. */
-function getHiddenIds({ project, floorId, selectedId }: CutawaySubject, wallIds: string[]): Set<string> {
+function getHiddenIds({ project, floorId, selection }: CutawaySubject, wallIds: string[]): Set<string> {
   const hiddenIds = new Set(wallIds);
   if (floorId === null) return hiddenIds;
   for (const { id, wallId } of project.openings) if (hiddenIds.has(wallId)) hiddenIds.add(id);
   for (const { object, mount } of getMountedObjects(project)) {
     const isUnsupported =
       mount.type === 'wall' ? hiddenIds.has(mount.wallId) : object.floorId === floorId || !mount.isUnderSlab;
-    if (isUnsupported && object.id !== selectedId) hiddenIds.add(object.id);
+    if (isUnsupported && object.id !== selection?.id) hiddenIds.add(object.id);
   }
   return hiddenIds;
 }
@@ -93,8 +93,8 @@ export class Cutaway {
   /** Returns true if the visible geometry may have changed. The wall that holds the selection stays, as all do in a section. */
   followCamera(pose: CameraPose): boolean {
     if (!this.subject) return false;
-    const { project, parts, floorId, section, selectedId } = this.subject;
-    const keptWallId = selectedId && findHostWallId(project, selectedId);
+    const { project, parts, floorId, section, selection } = this.subject;
+    const keptWallId = selection && findHostWallId(project, selection.id);
     const walls =
       floorId === null || section
         ? []

@@ -1,4 +1,4 @@
-import { getFloor, type Project, type Season } from '@atrio/engine';
+import { type ElementRef, getFloor, type Project, type Season } from '@atrio/engine';
 
 import type { MeshPart, PartRole } from '../meshes/meshPart';
 
@@ -20,8 +20,8 @@ export interface DisplayOptions {
   isInterior: boolean;
   /** The background of a single floor. */
   backdrop: 'light' | 'dark';
-  /** The id of the element to outline. */
-  selectedId: string | null;
+  /** The element to outline. */
+  selection: ElementRef | null;
 }
 
 export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
@@ -30,7 +30,7 @@ export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
   section: null,
   isInterior: false,
   backdrop: 'light',
-  selectedId: null,
+  selection: null,
 };
 
 const XRAY_HIDDEN_ROLES: PartRole[] = ['facade', 'roof', 'ceiling'];

@@ -1,4 +1,4 @@
-import { type Point3, sumBy } from '@atrio/engine';
+import { type ElementRef, type Point3, sumBy } from '@atrio/engine';
 import {
   BufferAttribute,
   BufferGeometry,
@@ -6,7 +6,7 @@ import {
   DoubleSide,
   Group,
   InstancedBufferGeometry,
-  Matrix4,
+  type Matrix4,
   Mesh,
   NotEqualStencilFunc,
   ReplaceStencilOp,
@@ -17,10 +17,7 @@ import {
 
 import { toEnginePoint } from '../coordinates';
 import { setGeometryBounds } from '../meshes/geometryBounds';
-import type { MeshPart } from '../meshes/meshPart';
-import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
-import { findPlacements } from '../objects/placementLookup';
-import { decodePositions } from '../objects/primitiveGeometry';
+import { getElementShape, type ShapeSource } from './elementShape';
 
 const OUTLINE_COLOR = new Color('#2563EB').convertLinearToSRGB();
 /** The silhouette is shifted in this many directions, whose union is the outline. */
@@ -73,33 +70,6 @@ function createPassMaterial({ color, width, opacity }: (typeof PASSES)[number]):
   });
 }
 
-interface ElementShape {
-  geometries: BufferGeometry[];
-  pose: Matrix4;
-}
-
-function getElementShape(parts: MeshPart[], elementId: string): ElementShape {
-  const placements = findPlacements(parts, elementId).map(
-    ({ geometry, index }) => geometry.placements[index],
-  );
-  if (placements.length > 0) {
-    const geometries = placements.map(({ primitive, scale }) =>
-      new BufferGeometry()
-        .setAttribute(
-          'position',
-          new BufferAttribute(decodePositions(primitive, new Matrix4().scale(scale)), 3),
-        )
-        .setIndex(new BufferAttribute(primitive.indices, 1)),
-    );
-    return { geometries, pose: placements[0].pose };
-  }
-  const ranges = parts.flatMap((part) =>
-    part.solidRanges.filter(({ solid }) => solid.elementId === elementId),
-  );
-  const meshes = buildSolidMeshes([...new Set(ranges.map(({ solid }) => solid))]);
-  return { geometries: meshes.map(({ geometry }) => geometry), pose: new Matrix4() };
-}
-
 /** Joins the positions and triangles of `geometries`. The `mergeGeometries` of three is slow without a JIT. */
 function createSilhouette(geometries: BufferGeometry[]): BufferGeometry {
   const positions = new Float32Array(sumBy(geometries, ({ attributes }) => attributes.position.array.length));
@@ -128,15 +98,15 @@ export class SelectionOutline {
     return Object.assign(new Mesh(new BufferGeometry(), createPassMaterial(pass)), properties);
   });
   readonly root = Object.assign(new Group().add(...this.meshes), { visible: false, matrixAutoUpdate: false });
-  private parts: MeshPart[] = [];
-  private elementId: string | null = null;
+  private source: ShapeSource | null = null;
+  private element: ElementRef | null = null;
   private center: Point3 | null = null;
 
-  setElement(parts: MeshPart[], elementId: string | null): void {
-    if (parts === this.parts && elementId === this.elementId) return;
-    this.parts = parts;
-    this.elementId = elementId;
-    const shape = elementId === null ? null : getElementShape(parts, elementId);
+  setElement(source: ShapeSource, element: ElementRef | null): void {
+    if (source === this.source && element === this.element) return;
+    this.source = source;
+    this.element = element;
+    const shape = element && getElementShape(source, element);
     this.root.visible = Boolean(shape?.geometries.length);
     if (!shape) return;
 

@@ -15,6 +15,8 @@ import {
   getRegionsClearOfRoof,
 } from '@atrio/engine';
 
+import { BuildCache } from '../buildCache';
+
 /** Returns the parts of the ceilings that have no floor or light well above and no roof below. */
 function createPlainCeilings(project: Project, floor: Floor): Solid[] {
   const upperFloor = findFloorAbove(project, floor.id);
@@ -33,6 +35,9 @@ function createPlainCeilings(project: Project, floor: Floor): Solid[] {
 }
 
 /** Returns the ceilings of a floor and their finishes. They are invisible from above. */
-export function createCeilingSolids(project: Project, floor: Floor): Solid[] {
-  return createPlainCeilings(project, floor).concat(getCeilingFinishSolids(project, floor.id));
+export function createCeilingSolids(project: Project, floor: Floor, cache = new BuildCache()): Solid[] {
+  const plainCeilings = cache.getValue(`plainCeilings/${floor.id}`, cache.getStructureRevision(project), () =>
+    createPlainCeilings(project, floor),
+  );
+  return plainCeilings.concat(getCeilingFinishSolids(project, floor.id));
 }

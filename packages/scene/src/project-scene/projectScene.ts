@@ -123,7 +123,7 @@ export class ProjectScene {
       const pose = getModelPose(project, object);
       for (const { geometry, index } of findPlacements(parts, object.id))
         geometry.setPlacementPose(index, pose);
-      if (object.id === this.display.selectedId) this.outline.setPose(pose);
+      if (object.id === this.display.selection?.id) this.outline.setPose(pose);
       this.invalidateShadows();
     }
     this.displacedObjects = objects.flatMap(({ id }) => findEntity(project, 'objects', id) ?? []);
@@ -148,13 +148,13 @@ export class ProjectScene {
       if (part.geometry instanceof ObjectGeometry) part.geometry.setXray(options.isXray);
     });
     this.cutaway.setSubject({ ...options, project, parts });
-    this.outline.setElement(parts, options.selectedId);
+    this.outline.setElement(this.model, options.selection);
 
     const directLight = applyEnvironment(uniforms, fullEnvironment);
     aimSunLight(this.sunLight, directLight, casterBounds);
     const shadowKey = JSON.stringify([
       directLight.direction,
-      { ...options, selectedId: null },
+      { ...options, selection: null },
       visibleParts.size,
     ]);
     if (shadowKey !== this.shadowKey) this.invalidateShadows();

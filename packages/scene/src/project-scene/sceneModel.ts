@@ -59,9 +59,7 @@ async function buildBuildingParts(
   const floorCount = project.floors.length;
   for (const [index, floor] of project.floors.entries()) {
     const completeFloorStep = createSubtask(completeStep, index / floorCount, (index + 1) / floorCount);
-    const ceilings = cache.getValue(`ceilingSolids/${floor.id}`, cache.getStructureRevision(project), () =>
-      createCeilingSolids(project, floor),
-    );
+    const ceilings = createCeilingSolids(project, floor, cache);
     parts.push(
       ...(await buildFloorParts(project, floor.id, completeFloorStep, cache)),
       ...cache.getValue(`ceilings/${floor.id}`, ceilings, () =>
@@ -102,7 +100,7 @@ export async function buildSceneModel(
     assets,
     createSubtask(completeStep, 0, STAGE_ENDS.models),
   );
-  await cache.getValue('preparation', cache.getStructureRevision(project), () =>
+  await cache.getValue('preparation', cache.getBuildingRevision(project), () =>
     completeTask(
       prepareFloorSolids(project),
       createSubtask(completeStep, STAGE_ENDS.models, STAGE_ENDS.solids),

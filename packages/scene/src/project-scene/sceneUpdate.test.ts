@@ -112,7 +112,10 @@ it('leaks no GPU object over edits with a section and a selection', async () => 
   const initialCount = gpuObjects.size;
   const scene = await buildProjectScene(house, assets);
   const view = { pose: getOrbitPose(frameBounds(scene.contents.bounds, 1)), aspect: 1 };
-  scene.configureView({ section: { type: 'horizontal', elevation: 0.5 }, selectedId: object.id });
+  scene.configureView({
+    section: { type: 'horizontal', elevation: 0.5 },
+    selection: { kind: 'object', id: object.id },
+  });
   for (const editName of Object.keys(EDITS)) {
     scene.renderFrame(renderer, view);
     await scene.updateProject(getEditedHouse(editName));

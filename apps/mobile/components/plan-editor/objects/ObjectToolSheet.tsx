@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { CatalogSheet } from '@/components/catalog/CatalogSheet';
 import type { CatalogFilter } from '@/lib/editor-tools/objects/objectTool';
@@ -13,6 +14,7 @@ export function ObjectToolSheet({
   options,
   onOptionsChange,
 }: ToolOptionsProps<CatalogFilter>): ReactNode {
+  const { t } = useTranslation('kitchen');
   const placeItem = usePlaceItem();
   const activateTool = useEditorStore((state) => state.activateTool);
   return (
@@ -22,7 +24,7 @@ export function ObjectToolSheet({
       onSelect={(catalogId, name) =>
         placeItem(catalogId, floorId, useEditorStore.getState().canvasCenter, name)
       }
-      onDrawKitchen={() => activateTool('kitchenRun')}
+      kitchenRunAction={{ title: t('draw'), onPress: () => activateTool('kitchenRun') }}
       onClose={() => activateTool('select')}
     />
   );

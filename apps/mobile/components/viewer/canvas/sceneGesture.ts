@@ -72,6 +72,9 @@ export function createSceneGesture(
     .runOnJS(true)
     .enabled(onTap !== null)
     .maxDistance(DRAG_THRESHOLD)
-    .onEnd((event) => onTap?.(runtime.pickScene(toViewPoint(event))));
+    .onEnd((event) => {
+      // The second finger that cancels a drag is no tap.
+      if (!dragState.wasMultiTouch) onTap?.(runtime.pickScene(toViewPoint(event)));
+    });
   return Gesture.Race(Gesture.Simultaneous(drag, pinch), tap);
 }

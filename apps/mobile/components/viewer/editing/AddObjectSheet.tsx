@@ -1,42 +1,51 @@
-import { fitKitchenToWall, type Point } from '@atrio/engine';
+import { fitKitchenToWall } from '@atrio/engine';
+import type { ProjectScene } from '@atrio/scene';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { CatalogSheet } from '@/components/catalog/CatalogSheet';
 import { usePlaceItem } from '@/components/plan-editor/objects/usePlaceItem';
 import { useActiveFloor } from '@/components/plan-editor/useActiveFloor';
 import { useRunCommand } from '@/components/plan-editor/useRunCommand';
 import { useEditorStore } from '@/lib/stores/editorStore';
-import { getItemDestination } from '@/lib/viewer/editing/itemDestination';
+import { getItemDestination, type ItemDestination } from '@/lib/viewer/editing/itemDestination';
 
 import { useViewer, useViewerState } from '../viewerContext';
 
+/** A kitchen run fills the wall that this item would hang on. */
+const KITCHEN_ITEM_ID = 'kitchen-wall';
+
 /** The catalog, from which a tap places an item where the user is looking. */
-export function AddObjectSheet(): ReactNode {
-  const { store, runtime } = useViewer();
+export function AddObjectSheet({ scene }: { scene: ProjectScene }): ReactNode {
+  const { t } = useTranslation('sceneEditing');
+  const { store } = useViewer();
   const filter = useViewerState((state) => state.catalogFilter);
   const closeSheet = useViewerState((state) => state.closeSheet);
   const planFloorId = useActiveFloor().id;
-  const activateFloor = useEditorStore((state) => state.activateFloor);
   const placeItem = usePlaceItem();
   const runCommand = useRunCommand();
 
-  /** Closes the sheet, shows the floor on which an item appears, and passes its position to `addElement`. */
-  function addAtDestination(catalogId: string, addElement: (floorId: string, position: Point) => void): void {
-    const scene = runtime.getScene();
-    if (!scene) return;
-    const { mode, floorId: viewedFloorId } = store.getState();
-    const { floorId, position, needsFloorView } = getItemDestination(scene, catalogId, {
+  /** Closes the catalog and displays the floor on which the item will be. */
+  function revealDestination(catalogId: string): ItemDestination {
+    const { mode, floorId } = store.getState();
+    const destination = getItemDestination(scene, catalogId, {
       mode,
-      isFloorView: viewedFloorId !== null,
+      isFloorView: floorId !== null,
       planFloorId,
     });
     closeSheet();
-    activateFloor(floorId);
-    if (needsFloorView) store.setState({ floorId });
-    addElement(floorId, position);
+    useEditorStore.getState().activateFloor(destination.floorId);
+    if (destination.needsFloorView) store.setState({ floorId: destination.floorId });
+    return destination;
   }
 
-  function addKitchen(floorId: string, position: Point): void {
+  function addItem(catalogId: string, name?: string): void {
+    const { floorId, position } = revealDestination(catalogId);
+    placeItem(catalogId, floorId, position, name);
+  }
+
+  function fillWallWithKitchen(): void {
+    const { floorId, position } = revealDestination(KITCHEN_ITEM_ID);
     const result = runCommand((project) => fitKitchenToWall(project, floorId, position));
     if (result.ok && result.createdId)
       useEditorStore.getState().selectElement({ kind: 'kitchenRun', id: result.createdId });
@@ -46,10 +55,8 @@ export function AddObjectSheet(): ReactNode {
     <CatalogSheet
       filter={filter}
       onFilterChange={(catalogFilter) => store.setState({ catalogFilter })}
-      onSelect={(catalogId, name) =>
-        addAtDestination(catalogId, (floorId, position) => placeItem(catalogId, floorId, position, name))
-      }
-      onDrawKitchen={() => addAtDestination('kitchen-base', addKitchen)}
+      onSelect={addItem}
+      kitchenRunAction={{ title: t('fillWall'), onPress: fillWallWithKitchen }}
       onClose={closeSheet}
     />
   );

@@ -1,69 +1,75 @@
 import {
-  clampValue,
   formatLength,
   getDirection,
   getDistance,
   getVectorAngle,
   interpolatePoint,
-  offsetPoint,
   type Point,
+  type Segment,
 } from '@atrio/engine';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { useDisplayFormat } from '@/lib/hooks';
+import { useFontScale } from '@/lib/hooks/useFontScale';
+import { useMeasureText } from '@/lib/hooks/useMeasureText';
 import type { Size } from '@/lib/layout/windowLayout';
 import { createThemedStyles } from '@/lib/theme';
+import { placeMarkLabels } from '@/lib/viewer/editing/markLayout';
 import type { DistanceMark } from '@/lib/viewer/editing/selectionController';
 
 import { useViewer, useViewerState } from '../viewerContext';
 
 // In points.
 const LINE_WIDTH = 2;
-const DOT_SIZE = 8;
-/** A label is centered in a box that fits the longest length at the largest text size. */
-const LABEL_BOX = { width: 160, height: 40 };
-/** The label of a short distance lies beyond the wall, so that it does not cover the object. */
-const MIN_LABEL_OFFSET = 34;
-/** The middle of a long line can lie under the controls. */
-const MAX_LABEL_OFFSET = 80;
+const DOT_SIZE = { width: 8, height: 8 };
+/** At the default text size. */
+const LABEL_HEIGHT = 20;
 
-function MarkView({ mark, size }: { mark: DistanceMark; size: Size }): ReactNode {
+function getCenteredFrame([x, y]: Point, { width, height }: Size): ViewStyle {
+  return { position: 'absolute', left: x - width / 2, top: y - height / 2, width, height };
+}
+
+function MarkLine({ line: [start, end] }: { line: Segment }): ReactNode {
   const styles = useStyles();
-  const displayFormat = useDisplayFormat();
-  const [start, end] = [mark.start, mark.end].map(([x, y]): Point => [x * size.width, y * size.height]);
-  const lineLength = getDistance(start, end);
-  const direction = getDirection(start, end);
-  const [middleX, middleY] = interpolatePoint(start, end, 0.5);
-  const [labelX, labelY] = offsetPoint(
-    start,
-    direction,
-    clampValue(lineLength / 2, MIN_LABEL_OFFSET, MAX_LABEL_OFFSET),
-  );
-  const lineStyle = {
-    left: middleX - lineLength / 2,
-    top: middleY - LINE_WIDTH / 2,
-    width: lineLength,
-    transform: [{ rotate: `${getVectorAngle(direction)}deg` }],
-  };
-  const labelStyle = {
-    left: clampValue(labelX, MIN_LABEL_OFFSET, size.width - MIN_LABEL_OFFSET) - LABEL_BOX.width / 2,
-    top: labelY - LABEL_BOX.height / 2,
-  };
+  const frame = getCenteredFrame(interpolatePoint(start, end, 0.5), {
+    width: getDistance(start, end),
+    height: LINE_WIDTH,
+  });
+  const transform = [{ rotate: `${getVectorAngle(getDirection(start, end)).toFixed(2)}deg` }];
   return (
     <>
-      <View style={[styles.line, lineStyle]} />
-      <View style={[styles.dot, { left: end[0] - DOT_SIZE / 2, top: end[1] - DOT_SIZE / 2 }]} />
-      <View style={[styles.labelBox, labelStyle]}>
-        <View testID="wall-distance" style={styles.label}>
+      <View style={[styles.line, frame, { transform }]} />
+      <View style={[styles.dot, getCenteredFrame(end, DOT_SIZE)]} />
+    </>
+  );
+}
+
+function MarkGroup({ marks, size }: { marks: DistanceMark[]; size: Size }): ReactNode {
+  const styles = useStyles();
+  const displayFormat = useDisplayFormat();
+  const texts = marks.map(({ length }) => formatLength(length, displayFormat));
+  const labelSize = {
+    width: useMeasureText('captionStrong')(texts) + 2 * spacing.sm,
+    height: LABEL_HEIGHT * useFontScale(),
+  };
+  const toPoints = ([x, y]: Point): Point => [x * size.width, y * size.height];
+  const lines = marks.map(({ start, end }): Segment => [toPoints(start), toPoints(end)]);
+  return (
+    <>
+      {lines.map((line, index) => (
+        <MarkLine key={index} line={line} />
+      ))}
+      {placeMarkLabels(lines, labelSize, size.width).map((center, index) => (
+        <View key={index} testID="wall-distance" style={[styles.label, getCenteredFrame(center, labelSize)]}>
           <AppText variant="captionStrong" color="textOnFill">
-            {formatLength(mark.length, displayFormat)}
+            {texts[index]}
           </AppText>
         </View>
-      </View>
+      ))}
     </>
   );
 }
@@ -79,29 +85,23 @@ export function DistanceMarks(): ReactNode {
       style={[StyleSheet.absoluteFill, styles.layer]}
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
-      {size &&
-        !isChoosingMaterial &&
-        marks.map((mark, index) => <MarkView key={index} mark={mark} size={size} />)}
+      {size && marks.length > 0 && !isChoosingMaterial && <MarkGroup marks={marks} size={size} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { overflow: 'hidden', pointerEvents: 'none' },
-  line: { position: 'absolute', height: LINE_WIDTH, backgroundColor: colors.accent },
+  line: { backgroundColor: colors.accent },
   dot: {
-    position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
     borderRadius: radius.full,
     borderWidth: LINE_WIDTH,
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  labelBox: { position: 'absolute', ...LABEL_BOX, zIndex: 1, alignItems: 'center', justifyContent: 'center' },
   label: {
-    paddingVertical: spacing.xs / 2,
-    paddingHorizontal: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radius.full,
     backgroundColor: colors.accent,
   },

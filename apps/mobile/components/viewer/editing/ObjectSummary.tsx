@@ -1,12 +1,12 @@
-import { formatLength, getObjectSize, type PlacedObject } from '@atrio/engine';
+import { getObjectSize, type PlacedObject } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useObjectName } from '@/components/plan-editor/objects/useObjectName';
-import { AppPressable, Icon, IconButton, MarqueeText } from '@/components/ui';
+import { AppPressable, FigureText, IconButton, MarqueeText } from '@/components/ui';
 import { opacity, sizes, spacing } from '@/constants/theme';
-import { textStyles } from '@/constants/typography';
+import { formatFootprint } from '@/lib/catalog/formatFootprint';
 import { useDisplayFormat } from '@/lib/hooks';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -27,10 +27,7 @@ export function ObjectSummary({ object, isInline, onPress, onDone }: ObjectSumma
   const getObjectName = useObjectName();
   const displayFormat = useDisplayFormat();
   const name = getObjectName(object);
-  const { width, depth, height } = getObjectSize(object);
-  const sizeText = [width, depth, height]
-    .map((length) => formatLength(length, displayFormat, 'inches'))
-    .join(' × ');
+  const sizeText = formatFootprint(getObjectSize(object), displayFormat);
   return (
     <View style={[styles.summary, isInline ? styles.inline : styles.stacked]}>
       <AppPressable
@@ -43,12 +40,9 @@ export function ObjectSummary({ object, isInline, onPress, onDone }: ObjectSumma
         <MarqueeText variant="rowTitle" backgroundColor="surface">
           {name}
         </MarqueeText>
-        <View style={styles.size}>
-          <MarqueeText variant="captionStrong" color="accent" backgroundColor="surface">
-            {sizeText}
-          </MarqueeText>
-          <Icon name="chevron-forward" size={textStyles.label.fontSize} color="accent" />
-        </View>
+        <FigureText variant="captionStrong" color="accent">
+          {t('resize', { sizeText })}
+        </FigureText>
       </AppPressable>
       <IconButton icon="checkmark" label={t('common:actions.done')} onPress={onDone} />
     </View>
@@ -67,6 +61,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stacked: { borderBottomWidth: StyleSheet.hairlineWidth },
   inline: { width: INLINE_WIDTH, flexShrink: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  size: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2 },
   pressed: { opacity: opacity.pressed },
 }));

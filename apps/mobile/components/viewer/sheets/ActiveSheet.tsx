@@ -30,7 +30,7 @@ export function ActiveSheet({ scene }: { scene: ProjectScene }): ReactNode {
     case 'views':
       return <ViewsSheet />;
     case 'catalog':
-      return <AddObjectSheet />;
+      return <AddObjectSheet scene={scene} />;
     case 'properties':
     case 'objectMaterial':
     case 'replacement':

@@ -28,12 +28,12 @@ it('is the point of the floor that the walker looks at', async () => {
   expect(position).toEqual([expect.closeTo(3), expect.closeTo(3.6, 0)]);
 });
 
-it('is in front of the wall that the walker looks at', async () => {
+it('is the wall behind that point for a picture', async () => {
   const destination = await getDestination('picture-botanical', {
     mode: 'walk',
     position: [3, 2, 1.6],
     heading: 180,
-    pitch: 0,
+    pitch: -45,
   });
 
   expect(destination).toMatchObject({

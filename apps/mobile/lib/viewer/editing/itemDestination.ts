@@ -1,5 +1,6 @@
 import { type CatalogCategory, findCatalogItem } from '@atrio/catalog';
 import {
+  findEnclosure,
   findMinimum,
   findRoomAt,
   getDistance,
@@ -7,19 +8,26 @@ import {
   getFloorGeometry,
   getGroundFloor,
   getItemSize,
+  getMountingType,
   getPolygonDistance,
+  getRegionEdges,
   getUnitVector,
   getVectorAngle,
   isUsableIndoorRoom,
   offsetPoint,
   offsetPoint3,
   type Point,
+  type Point3,
   type Project,
+  type Room,
   toPlanPoint,
+  toPoint3,
 } from '@atrio/engine';
 import { type CameraMode, getViewRay, pickScene, type ProjectScene } from '@atrio/scene';
 
-interface ItemDestination {
+import { intersectRoomWalls } from './dragTargets';
+
+export interface ItemDestination {
   floorId: string;
   position: Point;
   /** True if only the view of that floor shows the position. */
@@ -58,7 +66,17 @@ function findOutdoorPoint(project: Project, start: Point, direction: Point, clea
   return point;
 }
 
-/** Returns the point at the center of the view, or the nearest room if an item for indoors would land outside. */
+/** Returns the point in front of the wall of `room` that lies along `viewDirection` from `start`. */
+function findWallAhead(project: Project, room: Room, start: Point, viewDirection: Point3): Point {
+  const ray = { origin: toPoint3(start, 0), direction: viewDirection };
+  const target = intersectRoomWalls(ray, getRegionEdges(findEnclosure(project, room) ?? room));
+  return target ? offsetPoint(toPlanPoint(target.point), target.normal, WALL_CLEARANCE) : start;
+}
+
+/**
+ * Returns the point at the center of the view, or for a wall item the wall behind it. An item for indoors that
+ * would land outside goes into the largest room.
+ */
 export function getItemDestination(
   scene: ProjectScene,
   catalogId: string,
@@ -70,15 +88,29 @@ export function getItemDestination(
   const aheadPoint = toPlanPoint(offsetPoint3(origin, direction, MAX_FIRST_PERSON_DISTANCE));
   const backward = getUnitVector(getVectorAngle(toPlanPoint(direction)) + 180);
   const point = hit ? offsetPoint(toPlanPoint(hit.point), backward, WALL_CLEARANCE) : aheadPoint;
-  if (hit?.floorId && hit.surface?.kind !== 'roof' && findRoomAt(project, hit.floorId, point))
-    return { floorId: hit.floorId, position: point, needsFloorView: false };
+  const isRoofHit = hit?.surface?.kind === 'roof';
+  const viewedRoom = hit?.floorId && !isRoofHit ? findRoomAt(project, hit.floorId, point) : undefined;
+  const getRoomPosition = (room: Room, position: Point): Point =>
+    getMountingType(catalogId) === 'wall' ? findWallAhead(project, room, position, direction) : position;
+  if (viewedRoom)
+    return {
+      floorId: viewedRoom.floorId,
+      position: getRoomPosition(viewedRoom, point),
+      needsFloorView: false,
+    };
 
   const category = findCatalogItem(catalogId)?.category;
   const isForIndoors = !OUTDOOR_CATEGORIES.some((candidate) => candidate === category);
   const rooms = getFloorGeometry(project, planFloorId).rooms.filter(({ room }) => isUsableIndoorRoom(room));
-  const nearestRoom = findMinimum(rooms, ({ room }) => getPolygonDistance(point, room.polygon));
-  if (nearestRoom && mode === 'orbit' && (isFloorView || isForIndoors))
-    return { floorId: planFloorId, position: nearestRoom.labelPosition, needsFloorView: true };
+  const fallback = findMinimum(rooms, ({ room, area }) =>
+    isFloorView ? getPolygonDistance(point, room.polygon) : -area,
+  );
+  if (fallback && mode === 'orbit' && (isFloorView || isForIndoors))
+    return {
+      floorId: planFloorId,
+      position: getRoomPosition(fallback.room, fallback.labelPosition),
+      needsFloorView: true,
+    };
 
   const isTooFar = mode !== 'orbit' && getDistance(point, toPlanPoint(origin)) > MAX_FIRST_PERSON_DISTANCE;
   const { width, depth } = getItemSize(catalogId);

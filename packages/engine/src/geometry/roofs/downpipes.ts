@@ -1,4 +1,4 @@
-import { memoizeByReference } from '../../foundation/caches/referenceCache';
+import { memoizeByValue } from '../../foundation/caches/valueCache';
 import { expandBounds, getBounds, isPointInBounds } from '../../foundation/math/bounds';
 import { findMinimum, splitIntoBatches } from '../../foundation/math/collections';
 import type { Bounds, Point } from '../../foundation/math/point';
@@ -145,12 +145,7 @@ function reduceClearances(candidates: Candidate[], { position }: Downpipe): void
   }
 }
 
-/**
- * Returns up to `getDownpipeCount` pipes that are clear of openings. Every gutter gets one first, and each
- * further pipe is as far as possible from the others, with a preference for corners and low points.
- */
-export const getDownpipes = memoizeByReference((project: Project, roof: Roof): Downpipe[] => {
-  if (!roof.gutters) return [];
+function computeDownpipes(project: Project, roof: Roof): Downpipe[] {
   const placedRoof = getPlacedRoof(project, roof);
   const walls = getFloorWalls(project, roof.floorId).walls.flatMap(({ wall, isExterior }) =>
     isExterior ? [wall] : [],
@@ -191,4 +186,21 @@ export const getDownpipes = memoizeByReference((project: Project, roof: Roof): D
     });
   }
   return downpipes;
-});
+}
+
+/** Holds the pipes of a roof for as long as the walls, openings and floors stay the same. */
+const getCacheEntry = memoizeByValue(
+  (_placedRoof: PlacedRoof, _inputs: unknown[]): { downpipes?: Downpipe[] } => ({}),
+);
+
+/**
+ * Returns up to `getDownpipeCount` pipes that are clear of openings. Every gutter gets one first, and each
+ * further pipe is as far as possible from the others, with a preference for corners and low points.
+ */
+export function getDownpipes(project: Project, roof: Roof): Downpipe[] {
+  if (!roof.gutters) return [];
+  const { walls, openings, floors } = project;
+  const exteriorFlags = getFloorWalls(project, roof.floorId).walls.map(({ isExterior }) => isExterior);
+  const inputs = [walls, exteriorFlags, openings, floors, getDownpipeCount(project, roof)];
+  return (getCacheEntry(getPlacedRoof(project, roof), inputs).downpipes ??= computeDownpipes(project, roof));
+}
