@@ -4,6 +4,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 
 /** In display order. */
 export const BOM_GROUP_NAMES = {
+  demolition: { en: 'Demolition and making good', es: 'Demoliciones y remates' },
   walls: { en: 'Walls', es: 'Muros' },
   finishes: { en: 'Paint and finishes', es: 'Pintura y acabados' },
   /** Separate from `finishes` only while `hasSeparateFacades` is true. */

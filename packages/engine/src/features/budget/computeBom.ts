@@ -1,17 +1,9 @@
 import { groupItems } from '../../foundation/math/collections';
 import { sumBy } from '../../foundation/math/scalar';
-import type { ElementKind } from '../../model/queries/elementRef';
 import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_IDS, getBomLineKey, type BomGroupId } from './bomGroups';
 import { getCurrencyDigits } from './currencies';
-import { measureElevator, measureRamp, measureRoomCirculation, measureStair } from './measureCirculation';
-import { measureCeilings } from './measureCeilings';
-import { measureEarthworks } from './measureEarthworks';
-import { measureKitchenRuns } from './measureKitchenRuns';
-import { measureObjects } from './measureObjects';
-import { measureRoofOpenings, measureRoofs } from './measureRoofs';
-import { measureRooms } from './measureRooms';
-import { measureOpenings, measureWalls } from './measureWalls';
+import { measureProject } from './measureProject';
 import { evaluateMeasurement, type Measurement } from './measurement';
 import { getPricedItem, getUnitSize, type PricedItem } from './prices';
 import { roundDecimal } from './rounding';
@@ -31,24 +23,6 @@ export interface BomLine extends PricedItem {
   measurements: Measurement[];
 }
 
-/** Measures all elements of a kind. Null for a kind that costs nothing. */
-const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]) | null> = {
-  wall: measureWalls,
-  divider: null,
-  note: null,
-  dimension: null,
-  opening: measureOpenings,
-  roof: measureRoofs,
-  roofOpening: measureRoofOpenings,
-  room: (project) => measureRooms(project).concat(measureCeilings(project), measureRoomCirculation(project)),
-  stair: (project) => project.stairs.flatMap((stair) => measureStair(project, stair)),
-  ramp: (project) => project.ramps.flatMap((ramp) => measureRamp(project, ramp)),
-  elevator: (project) => project.elevators.flatMap((elevator) => measureElevator(project, elevator)),
-  terrainFeature: measureEarthworks,
-  plot: null,
-  kitchenRun: measureKitchenRuns,
-  object: measureObjects,
-};
 /** A smaller quantity is numerical noise. */
 const MIN_QUANTITY = 1e-4;
 
@@ -75,8 +49,7 @@ function createLine(project: Project, measurements: Measurement[], excludedKeys:
 
 /** Returns the bill of materials of `project`, or of its floor `floorId`, in the order of the groups. */
 export function computeBom(project: Project, floorId?: string): BomLine[] {
-  const measurements = Object.values(ELEMENT_MEASURES)
-    .flatMap((measureElements) => measureElements?.(project) ?? [])
+  const measurements = measureProject(project)
     .filter((measurement) => floorId === undefined || measurement.floorId === floorId)
     .filter((measurement) => evaluateMeasurement(measurement) >= MIN_QUANTITY);
   const measurementsByLine = groupItems(measurements, ({ groupId, item }) =>

@@ -11,6 +11,7 @@ type BudgetScope = (typeof BUDGET_SCOPES)[number];
 const SCOPE_GROUP_IDS: Record<BudgetScope, BomGroupId[]> = {
   everything: BOM_GROUP_IDS,
   construction: [
+    'demolition',
     'walls',
     'finishes',
     'facades',

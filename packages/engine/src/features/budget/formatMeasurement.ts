@@ -18,6 +18,7 @@ import { roundDecimal } from './rounding';
 /** A measurement whose operands are in displayed units, and rounded as they are printed. */
 interface PrintedMeasurement extends Measurement {
   sideCount: number;
+  share: number;
   paintCoverage: number;
 }
 
@@ -43,7 +44,7 @@ function roundOperands(
   unitSystem: UnitSystem,
   fractionDigits: number,
 ): PrintedMeasurement {
-  const { item, terms, sideCount = 1 } = measurement;
+  const { item, terms, sideCount = 1, share = 1 } = measurement;
   const termUnit = item.unit === 'l' ? 'm2' : item.unit;
   const roundOperand = (value: number): number => roundDecimal(value, fractionDigits);
   const printed = {
@@ -57,6 +58,7 @@ function roundOperands(
       };
     }),
     sideCount: roundOperand(sideCount),
+    share: roundOperand(share),
     paintCoverage: roundOperand(
       (PAINT_COVERAGE * getUnitSize('l', unitSystem)) / getUnitSize('m2', unitSystem),
     ),
@@ -84,14 +86,15 @@ function formatSum(terms: Term[], format: DisplayFormat): string {
 }
 
 function formatFactors(
-  { item, sideCount, paintCoverage }: PrintedMeasurement,
+  { item, sideCount, share, paintCoverage }: PrintedMeasurement,
   format: DisplayFormat,
 ): string {
   const { language } = format;
   const sides = sideCount === 1 ? '' : ` × ${formatOperand(sideCount, format)} ${SIDES_TEXT[language]}`;
-  if (item.unit !== 'l') return sides;
+  const areaFactors = share === 1 ? sides : `${sides} × ${formatOperand(share, format)}`;
+  if (item.unit !== 'l') return areaFactors;
   const coverage = `${formatOperand(paintCoverage, format)} ${getUnitSymbol('m2', format)}/${getUnitSymbol('l', format)}`;
-  return `${sides} ÷ ${coverage} × ${PAINT_COAT_COUNT} ${COATS_TEXT[language]}`;
+  return `${areaFactors} ÷ ${coverage} × ${PAINT_COAT_COUNT} ${COATS_TEXT[language]}`;
 }
 
 /** Formats the arithmetic of `measurement`, such as "4.00 × 2.50 − 0.90 × 2.10 = 8.11 m²". */

@@ -22,9 +22,13 @@ export interface Measurement {
   /** Null for earthworks that result from the whole building. */
   element: ElementRef<Exclude<ElementKind, 'divider' | 'plot' | 'note' | 'dimension'>> | null;
   floorId: string;
+  /** Absent for work that belongs to the whole floor, such as a wall's structure or a facade. */
+  roomId?: string;
   terms: Term[];
   /** The number of wall sides that a finish covers, from 0 to 2. Default: 1. */
   sideCount?: number;
+  /** The part of the surface that is worked on, from 0 to 1. Default: 1. */
+  share?: number;
 }
 
 /** The area in m² that one liter covers with one coat. */
@@ -54,9 +58,9 @@ function evaluateTerm({ operands, isSubtracted, pitch }: Term): number {
 
 /** Returns the unrounded quantity of a measurement, in the unit of its item. */
 export function evaluateMeasurement(
-  { item, terms, sideCount = 1 }: Measurement,
+  { item, terms, sideCount = 1, share = 1 }: Measurement,
   paintCoverage: number = PAINT_COVERAGE,
 ): number {
-  const sum = Math.max(sumBy(terms, evaluateTerm), 0) * sideCount;
+  const sum = Math.max(sumBy(terms, evaluateTerm), 0) * sideCount * share;
   return item.unit === 'l' ? (sum / paintCoverage) * PAINT_COAT_COUNT : sum;
 }
