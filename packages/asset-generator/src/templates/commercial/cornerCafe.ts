@@ -60,8 +60,8 @@ function addBuilding(ground: FloorBuilder): void {
     ],
   });
   ground.coverWithRoof({ type: 'mansard', materialId: 'slate', pitch: 14, overhang: 0.3 });
-  ground.addObjects('dormer-barrel', { x: FRONT_BAY_XS, y: 0.8, z: HEIGHT + 0.1 });
-  ground.addObjects('dormer-barrel', { x: WIDTH - 0.8, y: SIDE_BAY_Y, z: HEIGHT + 0.1, rotation: 90 });
+  ground.addRoofOpenings('roof-dormer-arch', { x: FRONT_BAY_XS, y: -0.09 });
+  ground.addRoofOpenings('roof-dormer-arch', { x: WIDTH + 0.09, y: SIDE_BAY_Y });
   ground.addObjects('chimney-brick', { x: 2, y: 7, z: HEIGHT + 1.6 });
 }
 

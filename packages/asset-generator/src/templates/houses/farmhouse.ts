@@ -69,7 +69,12 @@ function addUpperFloor(upper: FloorBuilder): void {
 function addRoofsAndPorch(builder: TemplateBuilder, ground: FloorBuilder, upper: FloorBuilder): void {
   const porchHeight = 2.45;
   upper.coverWithRoof({ ...SHINGLES, type: 'gable', pitch: 36 });
-  upper.addObjects('dormer-gable', { x: [...WINDOW_BAYS, AXIS_X], y: 2.1, z: 3.2, scale: 0.9 });
+  upper.addRoofOpenings('roof-dormer-gable', {
+    x: [...WINDOW_BAYS, AXIS_X],
+    y: 0.8,
+    width: 1.3,
+    height: 1.1,
+  });
   upper.addObjects('chimney-brick', { x: 0.8, y: DEPTH / 2, z: 5.3, rotation: 90 });
   ground.coverWithRoof({ ...SHINGLES, type: 'gable', pitch: 36, direction: 270 });
   ground.addRoof({

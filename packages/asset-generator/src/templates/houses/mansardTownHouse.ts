@@ -66,7 +66,7 @@ function addStories(ground: FloorBuilder, middle: FloorBuilder, top: FloorBuilde
 
 function addRoof(top: FloorBuilder): void {
   top.coverWithRoof({ type: 'mansard', materialId: 'slate', pitch: 14, overhang: 0.35 });
-  top.addObjects('dormer-barrel', { x: [2.3, AXIS_X, 9.1], y: 0.85, z: FLOOR_HEIGHT + 0.4 });
+  top.addRoofOpenings('roof-dormer-arch', { x: [2.3, AXIS_X, 9.1], y: -0.14 });
   top.addObjects('chimney-brick', { x: [1, WIDTH - 1], y: DEPTH / 2, z: FLOOR_HEIGHT + 2, rotation: 90 });
 }
 

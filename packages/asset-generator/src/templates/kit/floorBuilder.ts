@@ -4,6 +4,7 @@ import {
   addOpening,
   addRamp,
   addRoof,
+  addRoofOpening,
   addStair,
   addWalls,
   coverFloor,
@@ -26,6 +27,7 @@ import {
   type Point,
   type RampInput,
   type RoofInput,
+  type RoofOpeningChanges,
   type StairInput,
 } from '@atrio/engine';
 
@@ -159,6 +161,13 @@ export class FloorBuilder {
   addRoof(input: Area & RoofOptions): void {
     const [outline, options] = extractOutline(input);
     this.draft.runCommand(addRoof, { ...options, outline, floorId: this.floorId });
+  }
+
+  /** Adds a roof window or dormer with the middle of its lower edge at each position. */
+  addRoofOpenings(styleId: string, input: Positions & Pick<RoofOpeningChanges, 'width' | 'height'>): void {
+    const [points, size] = extractPoints(input);
+    for (const position of points)
+      this.draft.runCommand(addRoofOpening, { ...size, floorId: this.floorId, styleId, position });
   }
 
   /** Adds an item at each position. At rotation 0 it faces south, at 90 east. Without `z` it rests on what is under it. */

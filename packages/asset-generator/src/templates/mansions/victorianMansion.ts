@@ -147,7 +147,7 @@ function addRoofsAndPorch(ground: FloorBuilder, upper: FloorBuilder): void {
   const porch = { x: [3.1, HALL.x[1]], y: [BAY_FRONT_Y, 0] } as const;
   const porchHeight = 2.8;
   upper.coverWithRoof({ type: 'gable', materialId: 'slate', pitch: 42, overhang: 0.4 });
-  upper.addObjects('dormer-gable', { x: 6.6, y: 2, z: STORY_HEIGHT + 0.6 });
+  upper.addRoofOpenings('roof-dormer-gable', { x: 6.6, y: 0.7 });
   upper.addObjects('chimney-tudor', { x: [4.2, 10.8], y: PARLOR_NORTH, z: STORY_HEIGHT + 3.5, rotation: 90 });
   ground.coverWithRoof({ type: 'hip', materialId: 'copper-patina', pitch: 28, overhang: 0.3 });
   ground.addRoof({
