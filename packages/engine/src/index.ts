@@ -436,16 +436,11 @@ export { getRampGeometry, getRampOutline } from './geometry/ramps/rampGeometry';
 export { getRampSections } from './geometry/ramps/rampSections';
 export { getDownpipes } from './geometry/roofs/downpipes';
 export { fitRoofOpening } from './geometry/roof-openings/roofOpeningFit';
-export {
-  findRoofCut,
-  getLitRooms,
-  getRoofCuts,
-  getRoofOpeningOutline,
-} from './geometry/roof-openings/roofOpeningQueries';
+export { findRoofCut, getLitRooms, getRoofOpeningOutline } from './geometry/roof-openings/roofOpeningQueries';
 export { getOpeningPoint, getOpeningRectangle } from './geometry/roofs/openingSites';
 export type { RoofCut } from './geometry/roofs/roofCuts';
 export { findRoofSlopeAt, getRoofsAbove } from './geometry/roofs/roofLookup';
-export { getDownpipeCount, getPlacedRoof, getRoofGeometry } from './geometry/roofs/placedRoof';
+export { getDownpipeCount, getPlacedRoof, getRoofGeometry, getRoofCuts } from './geometry/roofs/placedRoof';
 export { computeRoofGeometry, GUTTER_LENGTH_PER_DOWNPIPE } from './geometry/roofs/roofGeometry';
 export { getCreaseLines, type RoofLine } from './geometry/roofs/roofLines';
 export { getPlaneRise, type RoofPlane } from './geometry/roofs/roofPlanes';

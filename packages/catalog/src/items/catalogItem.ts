@@ -57,7 +57,9 @@ export type Mounting =
   /** Stands on the object beneath it, or on the floor if there is none. */
   | { type: 'surface' }
   | { type: 'wall'; elevation: number }
-  | { type: 'ceiling' };
+  | { type: 'ceiling' }
+  /** Stands on the roof over its position, or on the floor or terrain if there is none. */
+  | { type: 'roof'; facesDownhill: boolean };
 
 /**
  * A bundled model. Its GLB file is in meters with Y up and its front facing +Z, which is plan -y at

@@ -1,3 +1,4 @@
+import { findCarryingRoof } from '../../geometry/object-placement/roofMounting';
 import { findRoofSlopeAt } from '../../geometry/roofs/roofLookup';
 import { toElementRefs, type ElementRef } from '../../model/queries/elementRef';
 import { getFloorEntities } from '../../model/queries/entities';
@@ -10,5 +11,6 @@ export function getRoofContents(project: Project, roof: Roof): ElementRef[] {
   const openings = getFloorEntities(project.roofOpenings, roof.floorId).filter(
     ({ position }) => findRoofSlopeAt(project, floorRoofs, position)?.roof.roof === roof,
   );
-  return toElementRefs('roofOpening', openings);
+  const objects = project.objects.filter((object) => findCarryingRoof(project, object)?.roof.roof === roof);
+  return [...toElementRefs('roofOpening', openings), ...toElementRefs('object', objects)];
 }

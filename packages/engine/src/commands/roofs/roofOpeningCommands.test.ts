@@ -7,7 +7,7 @@ import { buildRoofedHouse } from '@test/builders/sites';
 import { parseProjectFile, serializeProject } from '../../features/project-files/projectFile';
 import { reviewProject } from '../../features/review/reviewProject';
 import { getFloorElements } from '../../geometry/elements/elementQueries';
-import { getRoofCuts } from '../../geometry/roof-openings/roofOpeningQueries';
+import { getRoofCuts } from '../../geometry/roofs/placedRoof';
 import { deleteElement, duplicateElements, moveElement, rotateElements } from '../elements/elementCommands';
 import { addAttic } from '../floors/atticCommands';
 import { moveWall } from '../walls/wallMoveCommands';

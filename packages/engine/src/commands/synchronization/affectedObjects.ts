@@ -76,8 +76,13 @@ export function getAffectedObjects(previousProject: Project, project: Project): 
     ...regradedObjects,
     ...worktopObjects,
   ]);
-  getAffectedFloors(previousProject, project)
+  const affectedFloors = getAffectedFloors(previousProject, project);
+  affectedFloors
     .flatMap(({ id }) => getFloorEntities(project.objects, id).filter(isHanging))
     .forEach((object) => affectedObjects.add(object));
-  return project.objects.filter((object) => affectedObjects.has(object));
+  return project.objects.filter(
+    (object) =>
+      affectedObjects.has(object) ||
+      (affectedFloors.length > 0 && getMountingType(object.catalogId) === 'roof'),
+  );
 }

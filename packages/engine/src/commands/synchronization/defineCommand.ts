@@ -22,6 +22,7 @@ import { moveObjectsWithWalls } from './syncObjectPositions';
 import { syncOpenRooms } from './syncOpenRooms';
 import { syncPiers } from './syncPiers';
 import { syncRamps } from './syncRamps';
+import { syncRoofObjects } from './syncRoofObjects';
 import { syncRoofOpenings } from './syncRoofOpenings';
 import { syncRoofs } from './syncRoofs';
 import { syncRooms } from './syncRooms';
@@ -56,6 +57,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => syncRoofOpenings(previousProject, next),
     (next) => syncMountedObjects(previousProject, next),
     (next) => moveObjectsWithWalls(previousProject, next),
+    (next) => syncRoofObjects(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),
     (next) => acceptEdit(syncColumns(previousProject, next)),
     (next) => syncDimensions(previousProject, next),

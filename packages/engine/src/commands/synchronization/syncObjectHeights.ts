@@ -1,6 +1,7 @@
 import { clampValue, roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
 import { getBaseHeight } from '../../geometry/object-placement/baseHeight';
 import { getRestingHeight, RESTING_TOLERANCE } from '../../geometry/object-placement/objectSupport';
+import { findCarryingRoof, findRoofMount } from '../../geometry/object-placement/roofMounting';
 import { findEntity } from '../../model/queries/entities';
 import { MAX_COORDINATE } from '../../model/schemas/limits';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
@@ -15,6 +16,13 @@ export function getHeightRule(previousProject: Project, { id, z }: PlacedObject)
   if (previousObject?.z !== z) return () => z;
   if (Math.abs(z - getRestingHeight(previousProject, previousObject)) < RESTING_TOLERANCE)
     return getRestingHeight;
+  const roofMount = findCarryingRoof(previousProject, previousObject);
+  if (roofMount) {
+    return (project, object) =>
+      roundCoordinate(
+        getRestingHeight(project, object) + (findRoofMount(project, object) ? z - roofMount.height : 0),
+      );
+  }
   const heightAboveBase = z - getBaseHeight(previousProject, previousObject);
   return (project, object) => roundCoordinate(getBaseHeight(project, object) + heightAboveBase);
 }
@@ -33,7 +41,7 @@ function applyHeightRules(project: Project, rulesById: Map<string, HeightRule>):
 
 /**
  * Updates the heights of the objects after an edit of `previousProject`. An object that was at its
- * resting height stays there, and any other keeps its height above the slab or terrain. A `z` that the edit set is kept.
+ * resting height stays there, and any other keeps its height above the roof, slab or terrain. A `z` that the edit set is kept.
  */
 export function syncObjectHeights(previousProject: Project, editedProject: Project): Project {
   const rulesById = new Map(

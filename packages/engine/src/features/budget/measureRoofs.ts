@@ -8,8 +8,7 @@ import {
   getWallOpenings,
 } from '../../geometry/openings/openingQueries';
 import { getWallGables } from '../../geometry/roofs/gableWalls';
-import { getRoofGeometry } from '../../geometry/roofs/placedRoof';
-import { getRoofCuts } from '../../geometry/roof-openings/roofOpeningQueries';
+import { getRoofGeometry, getRoofCuts } from '../../geometry/roofs/placedRoof';
 import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';

@@ -11,7 +11,7 @@ import { getFloorExtent } from '../floors/floorExtent';
 import { getPlaneHeight, getRoofUndersides, type HeightPlane } from '../headroom/roofUndersides';
 import { getRegionsClearOfRoof } from '../headroom/roomHeadroom';
 import { getRoomCeilings } from '../object-placement/ceilingHeight';
-import { getRoofCuts } from '../roof-openings/roofOpeningQueries';
+import { getRoofCuts } from '../roofs/placedRoof';
 import { getSlabRegions } from '../slabs/slabRegions';
 import { createRegionFace, reverseFace } from '../solids/faces';
 import type { Solid } from '../solids/solid';

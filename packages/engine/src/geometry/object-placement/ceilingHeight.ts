@@ -16,6 +16,8 @@ import { findRoomAt } from '../rooms/roomQueries';
 import { getFloorEnclosures, type FloorEnclosures } from '../walls/enclosures';
 import { getWallPoint } from '../walls/wallAxis';
 import type { WallGeometry } from '../walls/wallGeometry';
+import { getRoofCuts } from '../roofs/placedRoof';
+import { findCarryingRoof } from './roofMounting';
 
 interface RoomCeiling {
   room: Room;
@@ -97,6 +99,7 @@ const getOverheadSurfaces = memoizeByFloor(
       floor,
       floorAbove: findFloorAbove(project, floorId),
       slabRegions: getSlabRegionsAbove(project, floorId),
+      roofHoles: getRoofCuts(project, floorId).map(({ hole }) => hole),
       findCeilingsNear: createPointLookup(getRoomCeilings(project, floor), ({ room }) =>
         getBounds(room.polygon),
       ),
@@ -107,7 +110,10 @@ const getOverheadSurfaces = memoizeByFloor(
 
 /** Returns the height above a floor of the slab, ceiling or roof over `point`, or the floor's height if there is none. */
 function getOverheadHeight(project: Project, floorId: string, point: Point): number {
-  const { floor, floorAbove, slabRegions, findCeilingsNear } = getOverheadSurfaces(project, floorId);
+  const { floor, floorAbove, slabRegions, roofHoles, findCeilingsNear } = getOverheadSurfaces(
+    project,
+    floorId,
+  );
   if (floorAbove && isPointInAnyRegion(point, slabRegions)) {
     const roomAbove = findRoomAt(project, floorAbove.id, point);
     const height = roomAbove?.isOpenToBelow
@@ -115,6 +121,7 @@ function getOverheadHeight(project: Project, floorId: string, point: Point): num
       : getSlabBottom(roomAbove);
     return floorAbove.elevation + height - floor.elevation;
   }
+  if (isPointInAnyRegion(point, roofHoles)) return getRoofHeightAt(project, floorId, point);
   const ceiling = findCeilingsNear(point).find(({ room }) => isPointInRegion(point, room));
   const levelHeight = ceiling ? ceiling.elevation - floor.elevation : floor.height;
   if (!isAttic(floor) && levelHeight <= getLowestRoofBase(project, floorId)) return levelHeight;
@@ -128,7 +135,9 @@ export function getCeilingHeightAt(project: Project, floorId: string, point: Poi
 }
 
 /** Returns true if `object` is above the rooms of its floor, as a chimney is. */
-export function isAboveRooms(project: Project, { floorId, x, y, z }: PlacedObject): boolean {
+export function isAboveRooms(project: Project, object: PlacedObject): boolean {
+  if (findCarryingRoof(project, object)) return true;
+  const { floorId, x, y, z } = object;
   const floor = getFloor(project, floorId);
   return z >= (isAttic(floor) ? 0 : floor.height) && z >= getOverheadHeight(project, floorId, [x, y]);
 }

@@ -14,6 +14,7 @@ import { findHostWall } from './hostWalls';
 import { getWallPoses } from './objectSnapping';
 import { RESTING_TOLERANCE, type ObjectDraft } from './objectSupport';
 import { getFixedObstacles, getOccupiedVolumes, getPlacementVolume } from './placementObstacles';
+import { findRoofMount } from './roofMounting';
 
 interface PlacementOptions {
   /** Keeps the object out of other objects and doorways too. A user may push a chair under a table, so a drag does not. */
@@ -54,6 +55,7 @@ export function findPlacement(
   const requestedPose = { x: object.x, y: object.y, rotation: object.rotation };
   const volume = getPlacementVolume(object);
   if (!volume || (!needsFreeSpace && isValidPose(project, object, volume))) return requestedPose;
+  if (findRoofMount(project, object)) return requestedPose;
   const origin = getPosition(object);
   const size = Math.max(volume.width, volume.depth);
   const walls = searchWalls(project, object.floorId, expandBounds(getBounds([origin]), MAX_SHIFT + 2 * size));

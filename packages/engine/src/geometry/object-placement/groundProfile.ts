@@ -4,14 +4,16 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { getIntervalLength, getValueRange } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { clampValue, interpolateValue, roundToStep, TOLERANCE } from '../../foundation/math/scalar';
-import { rotatePoint, subtractVectors } from '../../foundation/math/vector';
+import { rotatePoint, scaleVector, subtractVectors } from '../../foundation/math/vector';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getObjectSize } from '../objects/objectGeometry';
+import type { Slope } from '../roofs/roofPlanes';
 import { getBaseHeight, isOnGround } from './baseHeight';
 import { sampleGround } from './groundSamples';
+import { findCarryingRoof } from './roofMounting';
 
-/** The uneven ground under an object that adapts to it. */
+/** The uneven ground or the roof under an object that adapts to it. */
 export interface GroundProfile {
   fit: GroundFit;
   width: number;
@@ -25,10 +27,21 @@ const MIN_UNEVENNESS = 0.03;
 /** An object that is farther above or below the ground does not rest on it. */
 const MAX_GROUND_GAP = 0.25;
 
+function createRoofProfile(fit: GroundFit, object: PlacedObject, { uphill, slope }: Slope): GroundProfile {
+  const { width, depth } = getObjectSize(object);
+  const [rightSlope, backSlope] = rotatePoint(scaleVector(uphill, slope), -object.rotation);
+  const rises = [-0.5, 0.5].map((back) =>
+    [-0.5, 0.5].map((right) => right * width * rightSlope + back * depth * backSlope),
+  );
+  return { fit, width, depth, rises };
+}
+
 /** Returns undefined on level ground, and for an object that does not adapt to the ground or does not rest on it. */
 export const findGroundProfile = memoizeByReference(
   (project: Project, object: PlacedObject): GroundProfile | undefined => {
     const fit = findCatalogItem(object.catalogId)?.traits.groundFit;
+    const roofMount = fit && findCarryingRoof(project, object);
+    if (roofMount) return createRoofProfile(fit, object, roofMount.plane);
     if (!fit || project.terrainFeatures.length === 0 || !isOnGround(project, object)) return undefined;
     const baseHeight = fit === 'raised' ? object.z : getBaseHeight(project, object);
     if (Math.abs(object.z - baseHeight) > MAX_GROUND_GAP) return undefined;

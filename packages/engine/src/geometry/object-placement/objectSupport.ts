@@ -22,6 +22,7 @@ import {
 import { getBaseHeight } from './baseHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
 import { getDrapeRise } from './groundProfile';
+import { findRoofMount } from './roofMounting';
 
 /** An object that is not necessarily part of a project. */
 export type ObjectDraft = Omit<PlacedObject, 'id'> & { id?: string };
@@ -151,6 +152,8 @@ export function findSupportSurface(project: Project, object: ObjectDraft): Suppo
 
 /** Returns the `z` at which `object` stands on what is under it, or hangs on its wall or ceiling. */
 export function getRestingHeight(project: Project, object: ObjectDraft): number {
+  const roofMount = findRoofMount(project, object);
+  if (roofMount) return roundCoordinate(roofMount.height);
   const mounting = findCatalogItem(object.catalogId)?.mounting;
   const baseHeight = getBaseHeight(project, object);
   if (mounting?.type !== 'wall' && mounting?.type !== 'ceiling')

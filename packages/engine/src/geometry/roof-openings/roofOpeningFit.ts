@@ -17,7 +17,7 @@ import {
 import { canHoldOpening, getHolePolygons, getOpeningSite, type OpeningSite } from '../roofs/openingSites';
 import { createRoofCut, type RoofCut } from '../roofs/roofCuts';
 import { findRoofSlopeAt, getRoofSlopes } from '../roofs/roofLookup';
-import { getRoofCuts } from './roofOpeningQueries';
+import { getRoofCuts } from '../roofs/placedRoof';
 
 interface FitOptions {
   /** The opening that is being changed, which is no obstacle to itself. */

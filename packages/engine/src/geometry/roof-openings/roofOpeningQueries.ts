@@ -6,17 +6,11 @@ import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { RoofOpening } from '../../model/schemas/roofOpeningSchema';
 import type { Room } from '../../model/schemas/roomSchema';
-import { getPlacedRoof } from '../roofs/placedRoof';
+import { getRoofCuts } from '../roofs/placedRoof';
 import type { RoofCut } from '../roofs/roofCuts';
 
 /** An opening lights each room that has this many m² beneath it. */
 const MIN_LIT_AREA = 0.1;
-
-/** Returns the roof windows and dormers of a floor that fit their roofs. */
-export function getRoofCuts(project: Project, floorId: string): RoofCut[] {
-  if (project.roofOpenings.length === 0) return [];
-  return getFloorEntities(project.roofs, floorId).flatMap((roof) => getPlacedRoof(project, roof).cuts);
-}
 
 /** Returns undefined for an opening that does not fit its roof. It is then neither built nor priced. */
 export function findRoofCut(project: Project, { id, floorId }: RoofOpening): RoofCut | undefined {

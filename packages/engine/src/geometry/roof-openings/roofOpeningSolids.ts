@@ -20,7 +20,8 @@ import { EDGE_TOLERANCE } from '../roofs/segmentOverlap';
 import { createPrism } from '../solids/primitives';
 import type { Face, Solid } from '../solids/solid';
 import { createDormerFaces } from './dormerFaces';
-import { getLitRooms, getRoofCuts } from './roofOpeningQueries';
+import { getLitRooms } from './roofOpeningQueries';
+import { getRoofCuts } from '../roofs/placedRoof';
 import { createRoofWindowFaces } from './roofWindowFaces';
 
 const LINING_THICKNESS = 0.02;

@@ -19,8 +19,9 @@ import { getCeilingParts } from '../ceilings/ceilingFinishes';
 import { getRoofHeightAt } from '../headroom/roofUndersides';
 import { getRoofSolids } from '../roofs/roofSolids';
 import { ROOF_THICKNESS } from '../roofs/roofSupport';
+import { getCeilingHeightAt } from '../object-placement/ceilingHeight';
 import { findRoomAt } from '../rooms/roomQueries';
-import { getRoofCuts } from './roofOpeningQueries';
+import { getRoofCuts } from '../roofs/placedRoof';
 import { generateRoofOpeningSolids } from './roofOpeningSolids';
 
 const house = buildAtticHouse();
@@ -109,6 +110,12 @@ it('leads a light well down to a level ceiling', () => {
   const solids = getOpeningSolids(addRoofOpenings(buildGardenHouse(), [ROOF_WINDOW_ID, [4, 2]]));
 
   expect(Math.min(...getSolidVertices(solids).map((vertex) => vertex[2]))).toBeCloseTo(2.67);
+});
+
+it('measures the clear height in a light well up to the roof', () => {
+  const project = addRoofOpenings(buildGardenHouse(), [ROOF_WINDOW_ID, [4, 2]]);
+
+  expect(getCeilingHeightAt(project, GROUND_FLOOR_ID, [4, 2.4])).toBeCloseTo(2.7 + 2.4 / Math.sqrt(3));
 });
 
 it('builds every accepted opening from closed solids, on a random roof', () => {

@@ -78,6 +78,12 @@ export function getRoofGeometry(project: Project, roof: Roof): RoofGeometry {
   return getPlacedRoof(project, roof).geometry;
 }
 
+/** Returns the roof windows and dormers of a floor that fit their roofs. */
+export function getRoofCuts(project: Project, floorId: string): RoofCut[] {
+  if (project.roofOpenings.length === 0) return [];
+  return getFloorEntities(project.roofs, floorId).flatMap((roof) => getPlacedRoof(project, roof).cuts);
+}
+
 /** An automatic count follows the gutter, whatever `downpipeCount` a file holds. */
 export function getDownpipeCount(project: Project, roof: Roof): number {
   return roof.hasAutomaticDownpipes

@@ -2,6 +2,7 @@ import { createCenteredInterval, subtractIntervals, type Interval } from '../../
 import { getWallOpenings } from '../../../geometry/openings/openingQueries';
 import { getBuiltWallHeight } from '../../../geometry/wall-tops/wallTop';
 import { getWallLength } from '../../../geometry/walls/wallAxis';
+import { findCarryingRoof } from '../../../geometry/object-placement/roofMounting';
 import { getFloorWallGraph } from '../../../geometry/walls/wallGraph';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Wall } from '../../../model/schemas/wallSchema';
@@ -54,7 +55,7 @@ function isThroughWall(project: Project, obstacle: Obstacle, wall: Wall): boolea
 export function checkObjects(project: Project, floorId: string): ReviewIssue[] {
   const { index } = getFloorWallGraph(project, floorId);
   return getFloorObstacles(project, floorId)
-    .filter(({ item }) => item.category !== 'architecture')
+    .filter(({ item, object }) => item.category !== 'architecture' && !findCarryingRoof(project, object))
     .flatMap((obstacle) => {
       const body = index.search(obstacle).find(({ wall }) => isThroughWall(project, obstacle, wall));
       if (!body) return [];

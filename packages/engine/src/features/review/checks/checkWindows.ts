@@ -7,7 +7,8 @@ import {
   getOpeningInterval,
   getWallOpenings,
 } from '../../../geometry/openings/openingQueries';
-import { getLitRooms, getRoofCuts } from '../../../geometry/roof-openings/roofOpeningQueries';
+import { getLitRooms } from '../../../geometry/roof-openings/roofOpeningQueries';
+import { getRoofCuts } from '../../../geometry/roofs/placedRoof';
 import { getFloorEnclosures } from '../../../geometry/walls/enclosures';
 import { getWallPoint } from '../../../geometry/walls/wallAxis';
 import type { WallGeometry } from '../../../geometry/walls/wallGeometry';

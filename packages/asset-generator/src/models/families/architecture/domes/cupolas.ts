@@ -106,6 +106,7 @@ export const cupolas: ModelFamily = {
       id: 'cupola-weathervane',
       name: { en: 'Cupola with weathervane', es: 'Cupulino con veleta' },
       price: 1400,
+      mounting: { type: 'roof', facesDownhill: false },
       build: buildLouveredCupola,
     },
     {
@@ -113,6 +114,7 @@ export const cupolas: ModelFamily = {
       name: { en: 'Roof lantern', es: 'Lucernario' },
       price: 2900,
       keywords: ['skylight', 'claraboya'],
+      mounting: { type: 'roof', facesDownhill: false },
       build: buildRoofLantern,
     },
   ],

@@ -159,6 +159,7 @@ export const chimneys: ModelFamily = {
   kind: 'chimney',
   category: 'architecture',
   traits: TRAITS.architecture,
+  mounting: { type: 'roof', facesDownhill: false },
   name: { en: 'Chimneys', es: 'Chimeneas' },
   keywords: ['roof', 'flue', 'stack', 'tejado', 'humero'],
   variants: [
@@ -190,6 +191,7 @@ export const chimneys: ModelFamily = {
       id: 'chimney-factory',
       name: { en: 'Factory chimney', es: 'Chimenea industrial' },
       price: 88000,
+      mounting: { type: 'floor' },
       build: buildFactoryChimney,
     },
   ],

@@ -93,6 +93,7 @@ export const dormers: ModelFamily = {
   kind: 'dormer',
   category: 'architecture',
   traits: TRAITS.architecture,
+  mounting: { type: 'roof', facesDownhill: true },
   name: { en: 'Dormers', es: 'Buhardillas' },
   keywords: ['roof window', 'attic', 'lucarna', 'ventana', 'tejado'],
   variants: [

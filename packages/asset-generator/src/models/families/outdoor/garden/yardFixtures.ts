@@ -128,11 +128,12 @@ function buildClothesline(model: Model): void {
   });
 }
 
-function buildSolarArray(model: Model): void {
+/** Adds three panels on two rails. Their lower edge is at `height`, and `pitch` is their angle from the horizontal. */
+function addSolarPanels(model: Model, height: number, pitch: number): void {
   const panelCount = 3;
   const panelWidth = 1.05;
   const panelLength = 1.75;
-  withTransform(model, { position: [0, 0, 0.3], rotation: [-58, 0, 0] }, () => {
+  withTransform(model, { position: [0, 0, height], rotation: [pitch - 90, 0, 0] }, () => {
     for (const z of [0.3, 1.4])
       addBox(model, {
         size: [panelCount * panelWidth, 0.04, 0.05],
@@ -154,6 +155,10 @@ function buildSolarArray(model: Model): void {
       });
     }
   });
+}
+
+function buildSolarArray(model: Model): void {
+  addSolarPanels(model, 0.3, 32);
   mirrorX(model, () =>
     addTube(model, {
       path: [
@@ -166,6 +171,13 @@ function buildSolarArray(model: Model): void {
       segments: 4,
       material: asPrimary(FINISHES.gray),
     }),
+  );
+}
+
+function buildRoofSolarArray(model: Model): void {
+  addSolarPanels(model, 0.1, 0);
+  mirrorX(model, () =>
+    addBox(model, { size: [0.06, 1.8, 0.05], position: [1.1, 0.875, 0], material: asPrimary(FINISHES.gray) }),
   );
 }
 
@@ -192,10 +204,21 @@ export const yardFixtures: ModelFamily = {
     },
     {
       id: 'solar-panels',
-      name: { en: 'Solar panels', es: 'Paneles solares' },
+      name: { en: 'Solar panels on a stand', es: 'Paneles solares con soporte' },
       price: 1500,
       keywords: ['photovoltaic', 'placas'],
+      mounting: { type: 'roof', facesDownhill: false },
+      traits: { groundFit: 'tilted' },
       build: buildSolarArray,
+    },
+    {
+      id: 'solar-panels-roof',
+      name: { en: 'Roof solar panels', es: 'Paneles solares de tejado' },
+      price: 1400,
+      keywords: ['photovoltaic', 'placas', 'cubierta'],
+      mounting: { type: 'roof', facesDownhill: true },
+      traits: { groundFit: 'tilted' },
+      build: buildRoofSolarArray,
     },
   ],
 };
