@@ -19,6 +19,24 @@ test('a one-tap roof follows a moved wall', async ({ page, editor }) => {
   await expect(page.getByText('93.53 m²')).toBeVisible();
 });
 
+test('a roof window reduces the area of its roof', async ({ page, editor }) => {
+  await createProject(page);
+  await editor.drawRectangle(6, 8);
+  await editor.activateTool('roof');
+  await editor.tapPoints([3, 6]);
+  await expect(page.getByText('72.75 m²')).toBeVisible();
+
+  await editor.activateTool('window');
+  await selectOption(page, 'In the roof');
+  await expect(page.getByText('Tap a slope of the roof')).toBeVisible();
+  await editor.tapPoints([1.5, 6]);
+  await editor.activateTool('roof');
+  await editor.tapPoints([4.5, 6]);
+
+  // 72.75 − 0.8 × 1.2
+  await expect(page.getByText('71.79 m²')).toBeVisible();
+});
+
 test('a roof outline that crosses itself is rejected', async ({ page, editor }) => {
   await createProject(page);
   await editor.activateTool('roof');

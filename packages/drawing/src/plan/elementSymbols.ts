@@ -107,8 +107,8 @@ export const ELEMENT_SYMBOLS: Record<ElementKind, ElementSymbols> = {
     getLabelObstacles: null,
   },
   roofOpening: {
-    drawSymbols: (project, floorId, { showsRoofPlan = false }) => ({
-      roofs: drawRoofOpenings(project, floorId, showsRoofPlan),
+    drawSymbols: (project, floorId, { showsRoofPlan }) => ({
+      roofs: showsRoofPlan ? [] : drawRoofOpenings(project, floorId, false),
     }),
     getLabelObstacles: null,
   },

@@ -15,6 +15,7 @@ import {
 
 import type { Primitive } from '../../primitives/primitive';
 import type { SymbolOptions } from '../planOptions';
+import { drawRoofOpenings } from './roofOpeningSymbols';
 import { drawSlopeMark, SLOPE_MARK_RADIUS } from './slopeMark';
 
 /** Radius of a downpipe's symbol, in multiples of the text size. */
@@ -79,9 +80,9 @@ function drawPitch(roof: Roof, plane: RoofPlane, { displayFormat, textSize }: Sy
   );
 }
 
-/** Returns the roofs of a floor as seen from above, with ridges, valleys, slope arrows, gutters and downpipes. */
+/** Returns the roofs of a floor as seen from above, with ridges, valleys, slope arrows, drainage and openings. */
 export function drawRoofPlan(project: Project, floorId: string, options: SymbolOptions): Primitive[] {
-  return getFloorEntities(project.roofs, floorId).flatMap((roof) => {
+  const roofs = getFloorEntities(project.roofs, floorId).flatMap((roof) => {
     const { planes, lines } = getRoofGeometry(project, roof);
     return [
       ...planes.map((plane) => drawPlane(roof, plane)),
@@ -99,4 +100,5 @@ export function drawRoofPlan(project: Project, floorId: string, options: SymbolO
       })),
     ];
   });
+  return roofs.concat(drawRoofOpenings(project, floorId, true));
 }
