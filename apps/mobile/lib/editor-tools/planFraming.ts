@@ -92,7 +92,7 @@ export function isOnCanvas(bounds: Bounds, canvasRect: CanvasRect, viewport: Vie
 }
 
 /** Returns the nearest viewport that shows all of `bounds`, zooming out if necessary. */
-export function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
+function revealAll(bounds: Bounds, visibleRect: CanvasRect, viewport: Viewport): Viewport {
   return revealBounds(bounds, insetRect(visibleRect, FRAME_PADDING), viewport);
 }
 

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { getBuildingBounds, isOnCanvas, revealAll } from '@/lib/editor-tools/planFraming';
-import type { CanvasRect } from '@/lib/editor-tools/viewport';
+import { spacing } from '@/constants/theme';
+import { getBuildingBounds, isOnCanvas } from '@/lib/editor-tools/planFraming';
+import { type CanvasRect, insetRect, revealBounds } from '@/lib/editor-tools/viewport';
 import { useProject } from '@/lib/hooks';
 
 import type { ViewportController } from '../canvas/useViewport';
@@ -18,7 +19,8 @@ export function useNoticeFraming(
   const floorId = useActiveFloor().id;
   const revealBuilding = useEffectEvent(() => {
     const bounds = getBuildingBounds(project, floorId);
-    if (isOnCanvas(bounds, canvasRect, viewport)) animateViewport(revealAll(bounds, visibleRect, viewport));
+    if (isOnCanvas(bounds, canvasRect, viewport))
+      animateViewport(revealBounds(bounds, insetRect(visibleRect, spacing.xl), viewport));
   });
   useEffect(() => {
     if (noticeHeight > 0) revealBuilding();

@@ -10,7 +10,7 @@ import { useEditorStore } from '@/lib/stores/editorStore';
 import type { ViewportController } from '../canvas/useViewport';
 import { useActiveFloor } from '../useActiveFloor';
 
-/** Frames a picture when it is chosen or scaled, which can change its size many times over. */
+/** Frames a picture when it is chosen, and before and after its calibration, which can change its size many times over. */
 export function useTraceFraming(
   traceImage: TraceImage | undefined,
   visibleRect: CanvasRect,
@@ -19,6 +19,7 @@ export function useTraceFraming(
   const project = useProject();
   const floorId = useActiveFloor().id;
   const navigation = useNavigation();
+  const isCalibrating = useEditorStore((state) => state.toolId === 'trace') && !traceImage?.isCalibrated;
   const framingRef = useRef<{ traceImage: TraceImage; viewport: Viewport } | null>(null);
 
   const framePicture = useEffectEvent(() => {
@@ -35,7 +36,7 @@ export function useTraceFraming(
     () => framingRef.current?.viewport === viewport && framingRef.current.traceImage === traceImage,
   );
 
-  useEffect(() => framePicture(), [traceImage?.imageId, traceImage?.width]);
+  useEffect(() => framePicture(), [traceImage?.imageId, traceImage?.width, isCalibrating]);
   useEffect(() => {
     // The controls are laid out after the picture appears.
     if (isFramingUnchanged()) framePicture();
