@@ -69,6 +69,9 @@ function checkCurtains(edit: AppliedEdit): string[] {
       if (!wall || editedWindow.kind !== 'window' || !engine.doesOpeningFit(editedWindow, wall, []))
         return false;
       const walls = getWallsBehind(editedProject, editedObject, LENGTH_TOLERANCE);
+      // A curtain goes with its room if the window stays behind in the wall of a neighbor.
+      const roomId = engine.findRoomAt(project, object.floorId, getCenter(object))?.id;
+      if (includesId(edit.movedElements, roomId) && !walls.includes(wall)) return false;
       const halfWidth = engine.getObjectSize(object).width / 2;
       return !includesId(getCoveredWindows(editedProject, editedObject, walls, halfWidth), window.id);
     })
@@ -125,6 +128,12 @@ function getMeanPoint(project: Project, element: ElementRef): engine.Point {
   );
 }
 
+/** A carried object follows its table, which may stand in another room. */
+function isCarried(project: Project, { id }: ElementRef): boolean {
+  const object = engine.findEntity(project, 'objects', id);
+  return object !== undefined && engine.findCarrier(project, object) !== undefined;
+}
+
 function checkRoomContents({ project, editedProject, movedElements }: AppliedEdit): string[] {
   if (movedElements.length !== 1 || movedElements[0].kind !== 'room') return [];
   const room = engine.findEntity(project, 'rooms', movedElements[0].id)!;
@@ -137,7 +146,7 @@ function checkRoomContents({ project, editedProject, movedElements }: AppliedEdi
       const extent = engine.getFloorExtent(editedProject, engine.getElementFloorId(editedProject, element)!);
       return !engine.isPointInAnyRegion(getMeanPoint(editedProject, element), extent);
     })
-    .filter((element) => findContainingRoom(project, element) === room)
+    .filter((element) => !isCarried(project, element) && findContainingRoom(project, element) === room)
     .map(({ kind, id }) => `${kind} ${id} was left outdoors`);
 }
 

@@ -53,13 +53,17 @@ const OBJECTS: TrackedKind<PlacedObject> = {
   kind: 'object',
   getItems: ({ objects }) => objects,
   getLabel: ({ catalogId }) => catalogId,
-  hasDeletedHost: (edit, object) =>
-    includesId(
-      edit.deletedElements,
-      engine.findRoomAt(edit.project, object.floorId, getCenter(object))?.id,
-    ) ||
-    (engine.getMountingType(object.catalogId) === 'wall' &&
-      getWallsBehind(edit.project, object, LENGTH_TOLERANCE).some((wall) => isWallDeleted(edit, wall))),
+  hasDeletedHost: (edit, object) => {
+    const { project, deletedElements } = edit;
+    const host = engine.findCarrier(project, object) ?? object;
+    return (
+      [object, host].some((item) =>
+        includesId(deletedElements, engine.findRoomAt(project, item.floorId, getCenter(item))?.id),
+      ) ||
+      (engine.getMountingType(host.catalogId) === 'wall' &&
+        getWallsBehind(project, host, LENGTH_TOLERANCE).some((wall) => isWallDeleted(edit, wall)))
+    );
+  },
 };
 
 /** A room whose walls were opened is detached, and returns when they close again. */

@@ -131,7 +131,11 @@ function findObjectFault(project: Project, object: PlacedObject): Fault | null {
     return createFault('without a ceiling', 'objectWithoutCeiling');
   // A bridge or a deck spans what is under it.
   const isStanding = (mounting.type === 'floor' || mounting.type === 'surface') && !walkableSurfaces;
-  if (isStanding && z === 0 && isInMidAir(project, [x, y, elevation], id))
+  if (
+    isStanding &&
+    z === engine.getRoomLevel(engine.findRoomAt(project, floorId, [x, y])) &&
+    isInMidAir(project, [x, y, elevation], id)
+  )
     return createFault('without a floor', 'objectWithoutFloor');
   const isSolid = traits.obstacle === 'body' && !traits.isBuiltIn && mounting.type !== 'wall';
   const centerElevation = elevation + engine.getObjectSize(object).height / 2;

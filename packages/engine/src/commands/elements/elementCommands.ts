@@ -26,6 +26,7 @@ import { removeRoomDividers } from '../rooms/roomDividers';
 import { alignStructure, getStructureFragments, removeStructureWalls } from '../rooms/roomLayoutCommands';
 import { defineCommand, type CommandResult } from '../synchronization/defineCommand';
 import { removeUnmountedObjects } from '../synchronization/syncMountedObjects';
+import { storeRampDirections } from '../terrain/accessRampDirections';
 import { ELEMENT_EDITS } from './elementEdits';
 import { resolveElementSet, type ElementSet } from './elementSet';
 import { detachRoofs } from './roofSetEdits';
@@ -61,6 +62,8 @@ const applyTransform = defineCommand(
   (project: Project, elements: readonly ElementRef[], requestedTransform: PlanTransform) => {
     if (!elements.every((element) => findElement(project, element))) return rejectCommand('elementNotFound');
     const set = collectElementSet(project, elements);
+    if (requestedTransform.isMirrored)
+      set.terrainFeatures = storeRampDirections(project, set.terrainFeatures);
     const transform = alignStructure(project, set, requestedTransform);
     if (!transform) return rejectCommand('blockedByRooms');
     if (transform.degrees === 0 && getVectorLength(transform.translation) < TOLERANCE)

@@ -4,8 +4,10 @@ import { isPointInRegion } from '../../foundation/math/polygon';
 import { getElementFloorId, getElementOutline } from '../../geometry/elements/elementQueries';
 import { getRoomKitchenRuns } from '../../geometry/kitchen-runs/kitchenQueries';
 import { getRoomAnnotations } from '../../geometry/measuring/roomAnnotations';
+import { findCarrier, getCarriedObjects } from '../../geometry/object-placement/carriedObjects';
 import { getMountedObjects } from '../../geometry/object-placement/hostWalls';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
+import { getPosition } from '../../geometry/objects/volume';
 import { getRoomBoundary } from '../../geometry/rooms/roomBoundary';
 import { toWallCoordinates } from '../../geometry/walls/wallAxis';
 import { toElementRefs, type ElementRef } from '../../model/queries/elementRef';
@@ -35,7 +37,19 @@ export function getRoomAndFacadeObjects(project: Project, room: Room): PlacedObj
         isInInterval(toWallCoordinates(part.wall, [x, y])[0], part),
       ),
     );
-  return [...new Set([...getRoomObjects(project, room), ...mountedObjects])];
+  // A lamp on a table that straddles a divider belongs to the room of the table.
+  const standingObjects = getRoomObjects(project, room).filter((object) => {
+    const carrier = findCarrier(project, object);
+    return !carrier || isPointInRegion(getPosition(carrier), room);
+  });
+  return [
+    ...new Set(
+      [...standingObjects, ...mountedObjects].flatMap((object) => [
+        object,
+        ...getCarriedObjects(project, object),
+      ]),
+    ),
+  ];
 }
 
 /** Returns the elements that are moved and copied with `room`. */

@@ -3,8 +3,10 @@ import { getNamedRoom } from '@test/builders/lockedLengths';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import {
   buildDoor,
+  buildProjectWithWalls,
   buildRectangleProject,
   buildTwoRoomProject,
+  buildWall,
   buildWindow,
   GROUND_FLOOR_ID,
   unwrapProject,
@@ -102,5 +104,24 @@ describe('rotating an attached room', () => {
     const { project, garage } = buildHouseWithGarage();
     const { polygon } = getNamedRoom(unwrapProject(rotateElement(project, garage, 90)), 'Garage');
     expect(getBounds(polygon).minX).toBeCloseTo(5.1);
+  });
+});
+
+it('keeps a window that passes the end of its wall in place when its room moves', () => {
+  const project = { ...buildRectangleProject(), openings: [buildWindow({ offset: 3.2 })] };
+  const room: ElementRef = { kind: 'room', id: project.rooms[0].id };
+  expect(unwrapProject(moveElement(project, room, [5, 0])).openings).toEqual(project.openings);
+});
+
+it('rejects the move of a room that only the end of another wall closes', () => {
+  const { walls } = buildRectangleProject();
+  const project = buildProjectWithWalls([
+    ...walls.slice(1),
+    buildWall([0, 0], [1.9, 0]),
+    buildWall([2.1, 0], [4, 0]),
+    buildWall([2, -2], [2, 0.1]),
+  ]);
+  expect(moveElement(project, { kind: 'room', id: project.rooms[0].id }, [10, 0])).toMatchObject({
+    error: { code: 'blockedByRooms' },
   });
 });

@@ -10,6 +10,7 @@ import {
   type Rejection,
 } from '../entities/editResult';
 import { rejectInvalidChanges } from '../entities/validation';
+import { syncCarriedObjects } from './syncCarriedObjects';
 import { syncColumns } from './syncColumns';
 import { syncCurves } from './syncCurves';
 import { syncDimensions } from './syncDimensions';
@@ -58,6 +59,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => syncMountedObjects(previousProject, next),
     (next) => moveObjectsWithWalls(previousProject, next),
     (next) => syncRoofObjects(previousProject, next),
+    (next) => syncCarriedObjects(previousProject, next),
     (next) => acceptEdit(syncObjectHeights(previousProject, next)),
     (next) => acceptEdit(syncColumns(previousProject, next)),
     (next) => syncDimensions(previousProject, next),

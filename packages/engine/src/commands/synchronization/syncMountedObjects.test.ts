@@ -9,7 +9,7 @@ import { deleteElement, moveElement } from '../elements/elementCommands';
 import { updateOpening } from '../openings/openingCommands';
 import { openUpStretch } from '../walls/stretchCommands';
 import { splitWall } from '../walls/wallCommands';
-import { moveCorner } from '../walls/wallMoveCommands';
+import { moveCorner, moveWall } from '../walls/wallMoveCommands';
 
 const SOUTH_WALL = { kind: 'wall', id: 'wall-0' } as const;
 const WINDOW = { kind: 'opening', id: 'window' } as const;
@@ -50,6 +50,16 @@ describe('a picture', () => {
     expect(findHostWall(edited, edited.objects[0])?.id).toBe('wall-0');
   });
 
+  it('follows a wall that rotates by one degree', () => {
+    const edited = unwrapProject(moveCorner(project, 'wall-0', 'end', [8, -0.14]));
+    expect(edited.objects[0].y).toBeCloseTo(project.objects[0].y - 0.105);
+  });
+
+  it('stays on its wall when the opposite wall leaves it no space', () => {
+    const edited = unwrapProject(moveWall(buildMountedObject('vanity-floating', 6), 'wall-2', [0, -5.5]));
+    expect(findHostWall(edited, edited.objects[0])?.id).toBe('wall-0');
+  });
+
   it('stays when a window of its wall moves', () => {
     expect(unwrapProject(moveElement(project, WINDOW, [0.5, 0])).objects).toBe(project.objects);
   });
@@ -57,6 +67,10 @@ describe('a picture', () => {
 
 describe('curtains', () => {
   const project = buildMountedObject('curtains', 1.6);
+
+  it('stay at their window when a partition is dragged into them', () => {
+    expect(unwrapProject(moveWall(project, 'wall-4', [-1, 0])).objects).toBe(project.objects);
+  });
 
   it('slide with their window', () => {
     expect(unwrapProject(moveElement(project, WINDOW, [0.3, 0])).objects).toMatchObject([{ x: 1.9 }]);

@@ -1,11 +1,14 @@
-import { findMinimum } from '../../foundation/math/collections';
+import { findMinimum, groupItems } from '../../foundation/math/collections';
 import { doIntervalsOverlap, isInInterval } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { clampValue, normalizeDegrees, roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
 import { getDistance, getVectorAngle, roundPoint } from '../../foundation/math/vector';
 import { getCarriedObjects, getCarriedPoses } from '../../geometry/object-placement/carriedObjects';
+import { findPlacement } from '../../geometry/object-placement/findPlacement';
 import { findHostWall, getMountedObjects } from '../../geometry/object-placement/hostWalls';
+import { snapObjectToWall } from '../../geometry/object-placement/objectSnapping';
 import { getObjectSize, type ObjectPose } from '../../geometry/objects/objectGeometry';
+import { getPosition } from '../../geometry/objects/volume';
 import {
   getOpeningCenter,
   getOpeningInterval,
@@ -19,13 +22,13 @@ import {
   toWallCoordinates,
 } from '../../geometry/walls/wallAxis';
 import { getWallRun } from '../../geometry/walls/wallCurves';
-import { getWallFaceDistance } from '../../geometry/walls/wallQueries';
+import { findWallAt, getWallFaceDistance } from '../../geometry/walls/wallQueries';
 import { findEntity, type EntityChanges } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { Wall } from '../../model/schemas/wallSchema';
+import { MAX_WALL_THICKNESS, type Wall } from '../../model/schemas/wallSchema';
 import type { EditResult } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
 
@@ -39,9 +42,11 @@ interface Mount {
   sideSign: number;
 }
 
+const MAX_REMOUNT_DISTANCE = MAX_WALL_THICKNESS / 2;
+
 type Placement = ObjectPose & Pick<PlacedObject, 'floorId'>;
 
-/** Returns the mounts of the unedited objects whose wall or its openings changed since `previousProject`. */
+/** Returns the mounts of the objects whose wall or its openings changed since `previousProject`. */
 function getAffectedMounts(previousProject: Project, project: Project): Mount[] {
   if (project.walls === previousProject.walls && project.openings === previousProject.openings) return [];
   return previousProject.walls
@@ -51,12 +56,10 @@ function getAffectedMounts(previousProject: Project, project: Project): Mount[] 
         getWallOpenings(project, wall.id) !== getWallOpenings(previousProject, wall.id),
     )
     .flatMap((wall) =>
-      getMountedObjects(previousProject, wall)
-        .filter((object) => findEntity(project, 'objects', object.id) === object)
-        .map((object) => {
-          const [distance, leftOffset] = toWallCoordinates(wall, [object.x, object.y]);
-          return { object, wall, distance, sideSign: Math.sign(leftOffset) };
-        }),
+      getMountedObjects(previousProject, wall).map((object) => {
+        const [distance, leftOffset] = toWallCoordinates(wall, [object.x, object.y]);
+        return { object, wall, distance, sideSign: Math.sign(leftOffset) };
+      }),
     );
 }
 
@@ -76,7 +79,8 @@ function getPlacement({ object, wall, distance, sideSign }: Mount): Placement {
   return { floorId: wall.floorId, x, y, rotation: roundCoordinate(normalizeDegrees(degrees)) };
 }
 
-function findCoveredWindow(project: Project, { object, wall, distance }: Mount): Opening | undefined {
+export function findCoveredWindow(project: Project, object: PlacedObject, wall: Wall): Opening | undefined {
+  const [distance] = toWallCoordinates(wall, getPosition(object));
   const heights = { start: object.z, end: object.z + getObjectSize(object).height };
   return getWallOpenings(project, wall.id).find(
     (opening) =>
@@ -92,7 +96,7 @@ function findWindowPlacement(
   project: Project,
   mount: Mount,
 ): Placement | undefined {
-  const previousWindow = findCoveredWindow(previousProject, mount);
+  const previousWindow = findCoveredWindow(previousProject, mount.object, mount.wall);
   const window = previousWindow && findEntity(project, 'openings', previousWindow.id);
   const wall = window && findEntity(project, 'walls', window.wallId);
   if (!wall) return undefined;
@@ -127,34 +131,76 @@ function findWallPlacement(previousProject: Project, project: Project, mount: Mo
   return wall && getPlacement({ ...mount, wall, distance: toWallCoordinates(wall, center)[0] });
 }
 
-/** Removes the objects that hung on the parts of walls that were deleted since `previousProject`. */
-export function removeUnmountedObjects(previousProject: Project, project: Project): Project {
-  const objects = getAffectedMounts(previousProject, project).map(({ object }) => object);
+/**
+ * Corrects the placement of an `object` that moved with its room. Its wall may have merged into another one, and its
+ * window may have slid aside.
+ */
+function findMovedPlacement(
+  previousProject: Project,
+  project: Project,
+  mount: Mount,
+  object: PlacedObject,
+): ObjectPose | undefined {
+  const host = findHostWall(project, object);
+  const wall =
+    host ??
+    findWallAt(
+      project,
+      object.floorId,
+      getPosition(object),
+      getObjectSize(object).depth / 2 + MAX_REMOUNT_DISTANCE,
+    );
+  if (!wall) return undefined;
+  const [distance, leftOffset] = toWallCoordinates(wall, getPosition(object));
+  const sideSign = Math.sign(leftOffset) || 1;
+  const windowId = findCoveredWindow(previousProject, mount.object, mount.wall)?.id;
+  const window = getWallOpenings(project, wall.id).find(({ id }) => id === windowId);
+  if (window && !isInInterval(distance, getOpeningInterval(window)))
+    return getPlacement({ object, wall, distance: getOpeningCenter(window), sideSign });
+  return host ? undefined : snapObjectToWall(project, object, MAX_REMOUNT_DISTANCE)?.pose;
+}
+
+/** Removes the objects that hung on the parts of `walls` that were deleted since `previousProject`. */
+export function removeUnmountedObjects(
+  previousProject: Project,
+  project: Project,
+  walls: Wall[] = previousProject.walls,
+): Project {
+  const objects = getAffectedMounts(previousProject, project)
+    .filter(({ wall }) => walls.includes(wall))
+    .map(({ object }) => object);
   return removeEntities(
     project,
     objects.filter((object) => !findHostWall(project, object)),
   );
 }
 
-/** Keeps wall-mounted objects at their windows and on their walls. An object is deleted with its wall. */
+/** Keeps wall-mounted objects at their windows and on their walls. One whose wall is gone takes the nearest wall. */
 export function syncMountedObjects(previousProject: Project, project: Project): EditResult {
   const changesById = new Map<string, EntityChanges<'objects'>>();
-  const removedObjects: PlacedObject[] = [];
-  for (const mount of getAffectedMounts(previousProject, project)) {
-    const { object } = mount;
-    const windowPlacement = findWindowPlacement(previousProject, project, mount);
-    if (!windowPlacement && findHostWall(project, object)) continue;
-    const placement = windowPlacement ?? findWallPlacement(previousProject, project, mount);
-    if (!placement) {
-      removedObjects.push(object);
+  // An object at the joint of two walls has two mounts, and needs only one of them.
+  for (const [object, mounts] of groupItems(
+    getAffectedMounts(previousProject, project),
+    (mount) => mount.object,
+  )) {
+    const editedObject = findEntity(project, 'objects', object.id);
+    if (editedObject !== object) {
+      const placement = editedObject && findMovedPlacement(previousProject, project, mounts[0], editedObject);
+      if (placement) changesById.set(object.id, placement);
       continue;
     }
+    const [windowPlacement] = mounts.flatMap(
+      (mount) => findWindowPlacement(previousProject, project, mount) ?? [],
+    );
+    if (!windowPlacement && findHostWall(project, object)) continue;
+    const [wallPlacement] = mounts.flatMap(
+      (mount) => findWallPlacement(previousProject, project, mount) ?? [],
+    );
+    const placement = windowPlacement ?? wallPlacement ?? { ...object, ...findPlacement(project, object) };
     changesById.set(object.id, placement);
     const carriedPoses = new Map(getCarriedPoses(project, object, placement));
     for (const { id } of getCarriedObjects(project, object))
       changesById.set(id, { ...carriedPoses.get(id), floorId: placement.floorId });
   }
-  // An object at the joint of two walls has two mounts, and needs only one of them.
-  const unplacedObjects = removedObjects.filter(({ id }) => !changesById.has(id));
-  return updateEntities(removeEntities(project, unplacedObjects), 'objects', changesById);
+  return updateEntities(project, 'objects', changesById);
 }

@@ -17,6 +17,7 @@ import {
   scaleVector,
 } from '../../foundation/math/vector';
 import {
+  findCarrier,
   getCarriedPoses,
   isAgainstWall,
   type PoseEntry,
@@ -40,6 +41,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import type { EditResult } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
+import { findCoveredWindow } from './syncMountedObjects';
 
 interface ObjectShift {
   object: PlacedObject;
@@ -126,6 +128,12 @@ function getShifts(
     });
 }
 
+/** Returns true for an object on a table and for a curtain, which stay with that table or window. */
+function followsOtherHost(project: Project, object: PlacedObject): boolean {
+  const wall = getMountingType(object.catalogId) === 'wall' ? findHostWall(project, object) : undefined;
+  return (wall ? findCoveredWindow(project, object, wall) : findCarrier(project, object)) !== undefined;
+}
+
 /** Combines the offsets of one object. Offsets in one direction count once, with the longest of them. */
 function combineOffsets(shifts: ObjectShift[]): Point {
   return shifts.reduce<Point>(
@@ -151,16 +159,23 @@ export function moveObjectsWithWalls(previousProject: Project, project: Project)
         ? getShifts(previousProject, project, previousWall, wall)
         : [];
     })
-    .filter(({ object }) => findEntity(project, 'objects', object.id) === object);
+    .filter(
+      ({ object }) =>
+        findEntity(project, 'objects', object.id) === object && !followsOtherHost(previousProject, object),
+    );
   const entries = [...groupItems(shifts, ({ object }) => object)].map(([object, objectShifts]) => {
     const [x, y] = roundPoint(addVectors(getPosition(object), combineOffsets(objectShifts)));
-    const pose = findPlacement(project, { ...object, x, y }) ?? { x, y, rotation: object.rotation };
+    const isStillMounted = getMountingType(object.catalogId) === 'wall' && findHostWall(project, object);
+    const fallbackPosition = isStillMounted ? { x: object.x, y: object.y } : { x, y };
+    const pose = findPlacement(project, { ...object, x, y }) ?? {
+      ...fallbackPosition,
+      rotation: object.rotation,
+    };
     return { object, pose };
   });
-  // A carried object stays on its tabletop, also if the wall would have pushed it by another distance.
   const posesById = new Map([
     ...entries.map(({ object, pose }): PoseEntry => [object.id, pose]),
-    ...entries.flatMap(({ object, pose }) => getCarriedPoses(project, object, pose)),
+    ...entries.flatMap(({ object, pose }) => getCarriedPoses(previousProject, object, pose)),
   ]);
   return updateEntities(project, 'objects', posesById);
 }

@@ -1,7 +1,7 @@
 import { getRoomAt } from '@test/builders/openPlans';
 import {
-  buildRectangleProject,
   buildProjectWithWalls,
+  buildRectangleProject,
   buildWall,
   buildWallLoop,
   buildWindow,
@@ -264,5 +264,12 @@ describe('a pier in a corner', () => {
   test('follows its wall into the room', () => {
     const { walls } = unwrapProject(moveWall(buildRoomWithPier(0), 'wall-0', [0, 1]));
     expect(walls.at(-1)).toMatchObject(matchAxis(0.1, 1.3, 1.3));
+  });
+});
+
+it('rejects a recess that would remove a side wall with a window', () => {
+  const project = { ...buildRectangleProject(), openings: [buildWindow({ wallId: 'wall-1' })] };
+  expect(addBay(project, 'wall-0', { start: 2, end: 4 }, 3)).toMatchObject({
+    error: { code: 'blockedByOpening' },
   });
 });

@@ -3,8 +3,8 @@ import {
   doIntervalsOverlap,
   getIntervalLength,
   intersectIntervals,
-  type Interval,
   mergeIntervals,
+  type Interval,
 } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { TOLERANCE } from '../../foundation/math/scalar';
@@ -101,7 +101,7 @@ export const openUpStretch = defineCommand((project: Project, element: ElementRe
   const curve = findWallCurve(project, wall.id);
   return chainCommands(
     curve ? openUpCurve(project, curve) : replaceWithDivider(project, wall, element),
-    (next) => acceptEdit(removeUnmountedObjects(project, next)),
+    (next) => acceptEdit(removeUnmountedObjects(project, next, curve?.chords)),
   );
 });
 
@@ -118,7 +118,10 @@ function connectCorner(project: Project, wall: Wall, corner: Point, target: Poin
 
   const [start, end] = endpoint.body.endpoints.map((other) => (other === endpoint ? target : other.point));
   const resizedWall = { ...endpoint.body.wall, ...createWallAxis(start, end) };
-  if (isTooShort(resizedWall)) return acceptEdit(removeEntities(project, [endpoint.body.wall]));
+  if (isTooShort(resizedWall))
+    return getWallOpenings(project, resizedWall.id).length > 0
+      ? rejectCommand('blockedByOpening')
+      : acceptEdit(removeEntities(project, [endpoint.body.wall]));
   return isReversed(project, resizedWall) ? rejectShortWall() : applyWallAxes(project, [resizedWall]);
 }
 

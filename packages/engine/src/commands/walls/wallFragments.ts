@@ -32,7 +32,7 @@ import { createId } from '../../model/schemas/ids';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_LENGTH, type Wall } from '../../model/schemas/wallSchema';
-import { acceptEdit, chainCommands, type Edit, type EditResult, rejectCommand } from '../entities/editResult';
+import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
 import { insertEntities } from '../entities/entityWriters';
 
 /** A wall with its openings, outside a project. */
@@ -51,6 +51,7 @@ export function getWallFragment(project: Project, wall: Wall): WallFragment {
 
 /** Returns the part of a fragment within `interval`, with the openings that are centered there moved inside it. */
 export function sliceFragment({ wall, openings }: WallFragment, interval: Interval): WallFragment {
+  if (isWholeWall(wall, interval)) return { wall, openings };
   return {
     wall: sliceWall(wall, interval),
     openings: openings

@@ -61,7 +61,10 @@ export function measureWalls(project: Project): Measurement[] {
   const exteriorGroupId = hasSeparateFacades(project) ? 'facades' : 'finishes';
   const geometries = project.floors.flatMap((floor) => getFloorWalls(project, floor.id).walls);
   const runs = groupItems(geometries, ({ wall }) => findWallCurve(project, wall.id) ?? wall);
-  return [...runs.values()].flatMap((run) => measureRun(project, run, exteriorGroupId));
+  // In an attic, the chords of a curve that are outer walls are lower than the others.
+  return [...runs.values()]
+    .flatMap((run) => [...groupItems(run, ({ wall }) => wall.height).values()])
+    .flatMap((run) => measureRun(project, run, exteriorGroupId));
 }
 
 export function measureOpenings(project: Project): Measurement[] {

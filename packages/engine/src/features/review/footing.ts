@@ -11,6 +11,8 @@ import { getWalkableSurfaces } from '../../geometry/walkable-surfaces/walkableSu
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Flight } from './flights';
 
+const getFloorSlab = memoizeByFloor(getSlabRegions, (_, floorId) => floorId);
+
 export const getProjectSurfaces = memoizeByFloor(getWalkableSurfaces, () => undefined);
 
 /** Returns true if a slab, the ground or an element other than `elementId` is within a step above or below `position`. */
@@ -20,7 +22,7 @@ export function hasFooting(project: Project, position: Point3, elementId: string
     project.floors.some(
       (floor) =>
         isWithinStep(floor.elevation + getLevelAt(project, floor.id, point), elevation) &&
-        isPointInAnyRegion(point, getSlabRegions(project, floor.id)),
+        isPointInAnyRegion(point, getFloorSlab(project, floor.id)),
     ) ||
     isWithinStep(getTerrainHeight(project, point), elevation) ||
     getProjectSurfaces(project).some(

@@ -2,7 +2,7 @@ import { findCatalogItem, getPlanSymbol, type CatalogItem } from '@atrio/catalog
 import RBush from 'rbush';
 
 import { memoizeByFloor } from '../../foundation/caches/referenceCache';
-import { getBounds } from '../../foundation/math/bounds';
+import { doBoundsIntersect, getBounds, mergeBounds } from '../../foundation/math/bounds';
 import { doIntervalsOverlap, type Interval } from '../../foundation/math/interval';
 import type { Bounds, Point } from '../../foundation/math/point';
 import {
@@ -13,9 +13,10 @@ import {
   SOLID_RATIOS,
 } from '../../geometry/objects/objectGeometry';
 import { getBuiltWallHeight } from '../../geometry/wall-tops/wallTop';
-import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
+import { getFloorWallGraph, type WallBody } from '../../geometry/walls/wallGraph';
 import { getOutlineBetween } from '../../geometry/walls/wallOutline';
 import { getFloorEntities } from '../../model/queries/entities';
+import { getFloor } from '../../model/queries/floorQueries';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
@@ -82,13 +83,53 @@ export function searchObstacles(project: Project, { floorId, zone, heights }: Cl
   );
 }
 
-export function searchBlockingWalls(project: Project, { floorId, zone, heights }: ClearanceVolume): Wall[] {
-  return getFloorWallGraph(project, floorId)
-    .index.search(getBounds(zone))
+/** A wall, and the distance by which its own floor lies below the floor that was searched. */
+interface ReachingWall {
+  body: WallBody;
+  depth: number;
+}
+
+const getFloorWallRanges = memoizeByFloor(
+  (project: Project, floorId: string) =>
+    project.floors.map(({ id, elevation }) => {
+      const graph = getFloorWallGraph(project, id);
+      const depth = getFloor(project, floorId).elevation - elevation;
+      const maxHeight = graph.walls.reduce((height, wall) => Math.max(height, wall.height), 0);
+      return { graph, depth, heights: { start: -depth, end: id === floorId ? Infinity : maxHeight - depth } };
+    }),
+  (_, floorId) => floorId,
+);
+
+/** Returns the walls within `bounds` that may be at `heights` above a floor, such as a double-height wall of another. */
+export function searchReachingWalls(
+  project: Project,
+  floorId: string,
+  bounds: Bounds,
+  heights: Interval,
+): ReachingWall[] {
+  return getFloorWallRanges(project, floorId).flatMap(({ graph, depth, heights: wallHeights }) =>
+    doIntervalsOverlap(wallHeights, heights)
+      ? graph.index.search(bounds).map((body) => ({ body, depth }))
+      : [],
+  );
+}
+
+/** Returns the walls that enter one of `zones` at `heights` above the floor. */
+export function searchBlockingWalls(
+  project: Project,
+  floorId: string,
+  zones: Zone[],
+  heights: Interval,
+): Wall[] {
+  const zoneBounds = zones.map((zone) => getBounds(zone));
+  const entersZone = (body: WallBody): boolean =>
+    zones.some(
+      (zone, index) =>
+        doBoundsIntersect(body, zoneBounds[index]) && intersectsZone(getOutlineBetween(body.endpoints), zone),
+    );
+  return searchReachingWalls(project, floorId, mergeBounds(zoneBounds), heights)
     .filter(
-      ({ wall, endpoints }) =>
-        getBuiltWallHeight(project, wall) > heights.start &&
-        intersectsZone(getOutlineBetween(endpoints), zone),
+      ({ body, depth }) => entersZone(body) && getBuiltWallHeight(project, body.wall) - depth > heights.start,
     )
-    .map(({ wall }) => wall);
+    .map(({ body }) => body.wall);
 }

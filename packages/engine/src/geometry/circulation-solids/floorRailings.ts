@@ -2,7 +2,8 @@ import { internArray, memoizeByReference } from '../../foundation/caches/referen
 import { doBoundsIntersect, expandBounds, getBounds } from '../../foundation/math/bounds';
 import type { Point, Point3, Region } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
-import { isPointInAnyRegion, isPointInPolygon } from '../../foundation/math/polygon';
+import { getPolygonDistance, getRegionDistance } from '../../foundation/math/polygon';
+import { TOLERANCE } from '../../foundation/math/scalar';
 import { getSegmentDistance } from '../../foundation/math/segment';
 import { getCrossProduct } from '../../foundation/math/vector';
 import { toPlanPoint } from '../../foundation/math/vector3';
@@ -29,10 +30,10 @@ import { getWallGraph } from '../walls/wallGraph';
 import { getGalleryRailings } from './galleryRailings';
 
 /** A parallel wall whose face is within this distance replaces the railing. */
-const MAX_WALL_GAP = 0.2;
+const MAX_WALL_GAP = 0.2 + TOLERANCE / 2;
 const MAX_PARALLEL_SINE = 0.2;
 /** A guard within this distance of a riser stands across the step. */
-const MIN_RISER_DISTANCE = 0.1;
+const MIN_RISER_DISTANCE = 0.1 + TOLERANCE / 2;
 
 function trimAtWalls(segment: RailingSegment, floor: Floor, walls: Wall[]): RailingSegment[] {
   if (getPlanLength(segment) < MIN_STRAIGHT_RUN_LENGTH) return [segment];
@@ -85,11 +86,13 @@ const trimGuards = memoizeByReference(
     const nearbyRegions = slabRegions.filter(({ polygon }) => isInReach(polygon));
     const nearbyStairs = risingStairs.filter(({ outline }) => isInReach(outline));
     const lowTreads = nearbyStairs.flatMap(getLowTreads);
-    const findLowTreadsNear = createPointLookup(lowTreads, ({ polygon }) => getBounds(polygon));
+    const findLowTreadsNear = createPointLookup(lowTreads, ({ polygon }) =>
+      expandBounds(getBounds(polygon), TOLERANCE),
+    );
     const firstTreads = nearbyStairs.map(({ treads }) => treads[0]);
     const isOnFreeSlab = (point: Point): boolean =>
-      isPointInAnyRegion(point, nearbyRegions) &&
-      !findLowTreadsNear(point).some(({ polygon }) => isPointInPolygon(point, polygon)) &&
+      nearbyRegions.some((region) => getRegionDistance(point, region) < TOLERANCE / 2) &&
+      !findLowTreadsNear(point).some(({ polygon }) => getPolygonDistance(point, polygon) < TOLERANCE / 2) &&
       !firstTreads.some(
         ({ innerEdge, outerEdge }) =>
           getSegmentDistance(point, innerEdge[0], outerEdge[0]) < MIN_RISER_DISTANCE,

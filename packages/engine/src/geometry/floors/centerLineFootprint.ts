@@ -11,8 +11,11 @@ import { getFloorEnclosures, type FloorEnclosures } from '../walls/enclosures';
 import { findEdgeWalls } from '../walls/wallFaces';
 import { getWallGraph, type WallGraph } from '../walls/wallGraph';
 
-/** Gaps up to twice this width, such as the one between two walls that stand side by side, are filled. */
-const CLOSING_RADIUS = 0.2;
+/**
+ * Gaps up to twice this width, such as the one between two walls that stand side by side, are filled. The value is off the
+ * grid, so that rounding never decides a comparison with it.
+ */
+const CLOSING_RADIUS = 0.2012;
 /** A smaller hole, in m², is a shaft or a column. */
 const MIN_COURTYARD_AREA = 1;
 const COLLINEAR_TOLERANCE = 0.005;

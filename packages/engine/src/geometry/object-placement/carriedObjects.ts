@@ -21,7 +21,8 @@ import {
   getObjectSize,
   type ObjectPose,
 } from '../objects/objectGeometry';
-import { getWallDirection, getWallLength, getWallStart, toWallCoordinates } from '../walls/wallAxis';
+import { getPosition } from '../objects/volume';
+import { getWallDirection, getWallLength, getWallPoint, toWallCoordinates } from '../walls/wallAxis';
 import { findObjectsOver, findSupportSurface, RESTING_TOLERANCE, type ObjectDraft } from './objectSupport';
 
 export type PoseEntry = [objectId: string, pose: ObjectPose];
@@ -49,8 +50,8 @@ export function getCarriedObjects(project: Project, object: PlacedObject): Place
 /** Returns the objects that stand on the worktop of `run`. */
 export function getWorktopObjects(project: Project, run: KitchenRun): PlacedObject[] {
   const worktops = getWorktopRegions(getKitchenLayout(project, run));
-  return getSurfaceMountedObjects(getFloorEntities(project.objects, run.floorId)).filter(({ x, y }) =>
-    isPointInAnyRegion([x, y], worktops),
+  return getSurfaceMountedObjects(getFloorEntities(project.objects, run.floorId)).filter(
+    (object) => isPointInAnyRegion(getPosition(object), worktops) && !findCarrier(project, object),
   );
 }
 
@@ -69,8 +70,9 @@ export function getCarriedPoses(project: Project, object: PlacedObject, pose: Ob
 
 /** Returns the distance from the back of `object` to the face of a parallel `wall` behind it. */
 function getBackGap(object: ObjectDraft, wall: Wall): number {
+  const center = getPosition(object);
   const centerDistance = getDotProduct(
-    subtractVectors([object.x, object.y], getWallStart(wall)),
+    subtractVectors(center, getWallPoint(wall, toWallCoordinates(wall, center)[0])),
     getFrontDirection(object),
   );
   return centerDistance - (wall.thickness + getObjectSize(object).depth) / 2;

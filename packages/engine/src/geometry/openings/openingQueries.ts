@@ -3,7 +3,7 @@ import { groupItems } from '../../foundation/math/collections';
 import { isInInterval, type Interval } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
-import { clampValue, sumBy } from '../../foundation/math/scalar';
+import { clampValue, sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getVectorAngle } from '../../foundation/math/vector';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -40,8 +40,9 @@ export function getClampedOpeningCenter(opening: Opening, wall: Wall): number {
 
 /** Returns the openings whose centers are in a part of a wall. */
 export function getPartOpenings(project: Project, part: Interval & { wall: Wall }): Opening[] {
+  // An opening that is centered on the limit between two parts belongs to the first.
   return getWallOpenings(project, part.wall.id).filter((opening) =>
-    isInInterval(getClampedOpeningCenter(opening, part.wall), part),
+    isInInterval(Math.max(getClampedOpeningCenter(opening, part.wall) - TOLERANCE, 0), part),
   );
 }
 

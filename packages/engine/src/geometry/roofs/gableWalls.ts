@@ -1,10 +1,18 @@
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { doBoundsIntersect, expandBounds, getBounds } from '../../foundation/math/bounds';
 import { findMinimum, groupItems } from '../../foundation/math/collections';
-import { splitInterval, type Interval, splitAtCrossings } from '../../foundation/math/interval';
+import { splitAtCrossings, splitInterval, type Interval } from '../../foundation/math/interval';
 import type { Bounds, Point, Region } from '../../foundation/math/point';
-import { getPolygonEdges, getRegionDistance, getRegionRings } from '../../foundation/math/polygon';
+import {
+  getPolygonEdges,
+  getRegionDistance,
+  getRegionRings,
+  isPointInRegion,
+} from '../../foundation/math/polygon';
+import { getRegionEdges } from '../../foundation/math/regionEdges';
 import { interpolateValue, TOLERANCE } from '../../foundation/math/scalar';
+import { getSegmentDistance, type Segment } from '../../foundation/math/segment';
+import { getCrossProduct, getDirection, getLeftNormal } from '../../foundation/math/vector';
 import { getFloor, isAttic } from '../../model/queries/floorQueries';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
@@ -36,6 +44,8 @@ export interface GableWall extends Cover {
   /** Area of one side in m². */
   area: number;
 }
+
+const MAX_ALIGNED_SINE = 0.1;
 
 function getContactDistance(wall: Wall): number {
   return wall.thickness / 2 + TOLERANCE;
@@ -83,6 +93,16 @@ function createGableWalls(
   });
 }
 
+/** Returns true if `point` of a wall is in `region`, or beside an edge of it. An oblique edge ends it at the center line. */
+function isOnRegion({ wall, direction }: WallGeometry, point: Point, region: Region): boolean {
+  const isBeside = (edge: Segment): boolean =>
+    getSegmentDistance(point, ...edge) <= getContactDistance(wall) &&
+    [direction, getLeftNormal(direction)].some(
+      (axis) => Math.abs(getCrossProduct(axis, getDirection(...edge))) < MAX_ALIGNED_SINE,
+    );
+  return isPointInRegion(point, region) || getRegionEdges(region).some(isBeside);
+}
+
 function computeWallInfill(
   wallGeometry: WallGeometry,
   placements: RoofPlacement[],
@@ -109,11 +129,16 @@ function computeWallInfill(
 
   return splitInterval({ start: 0, end: length }, positions).flatMap((range) => {
     const midpoint = getWallPoint(wall, (range.start + range.end) / 2);
-    const touchesRegion = (region: Region): boolean => getRegionDistance(midpoint, region) <= contactDistance;
+    const touchesRegion = (region: Region): boolean => isOnRegion(wallGeometry, midpoint, region);
     if (upperRegions.some(touchesRegion)) return [];
     const covers = roofsAbove.flatMap(({ placement, outline, planes }) => {
-      const plane = findMinimum(planes, ({ region }) => getRegionDistance(midpoint, region), contactDistance);
-      return plane && touchesRegion(outline) ? [{ placement, plane }] : [];
+      if (!touchesRegion(outline)) return [];
+      // Two planes can meet in a step along the wall.
+      const distances = planes.map(({ region }) => getRegionDistance(midpoint, region));
+      const maxDistance = Math.min(contactDistance, Math.min(...distances) + TOLERANCE);
+      return planes
+        .filter((_, index) => distances[index] <= maxDistance)
+        .map((plane) => ({ placement, plane }));
     });
     return createGableWalls(wallGeometry, range, covers, floorElevation + wall.height);
   });

@@ -1,4 +1,4 @@
-import { intersectShapes, offsetShapes } from '../../foundation/math/clipping';
+import { intersectShapes, offsetShapes, subtractShapes } from '../../foundation/math/clipping';
 import type { Point, Region } from '../../foundation/math/point';
 import { getRegionRings, getSignedArea } from '../../foundation/math/polygon';
 import { getRegionEdges, getTotalLength, removeSlivers } from '../../foundation/math/regionEdges';
@@ -30,12 +30,22 @@ function getPerimeter(regions: Region[]): number {
   return getTotalLength(regions.flatMap(getRegionEdges));
 }
 
+/** Offsets each ring by itself, because Clipper takes a hole that touches the outline for the outline. */
+function shrinkRegion({ polygon, holes }: Region, distance: number): Region[] {
+  const cores = offsetShapes([polygon], -distance, MITER_LIMIT);
+  return holes.length === 0 ? cores : subtractShapes(cores, offsetShapes(holes, distance, MITER_LIMIT));
+}
+
 /** Offsets `regions` by `distance` and each resulting part back again. The vertices that remain are unchanged. */
 function offsetAndRestore(regions: Region[], distance: number): Region[] {
   const vertices = regions.flatMap(getRegionRings).flat();
   const restoreRing = (ring: Point[]): Point[] =>
     ring.map((point) => vertices.find((vertex) => getDistance(vertex, point) < TOLERANCE) ?? point);
-  return offsetShapes(regions, distance, MITER_LIMIT)
+  return (
+    distance < 0
+      ? regions.flatMap((region) => shrinkRegion(region, -distance))
+      : offsetShapes(regions, distance, MITER_LIMIT)
+  )
     .flatMap((part) => offsetShapes([part], -distance, MITER_LIMIT))
     .map(({ polygon, holes }) => ({ polygon: restoreRing(polygon), holes: holes.map(restoreRing) }));
 }

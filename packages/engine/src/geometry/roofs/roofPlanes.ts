@@ -110,7 +110,7 @@ function removeUpperFloorFaces(faces: SkeletonFace[], { regions, eaveEdges }: Ro
   );
   const upperFaces = faces.filter((face) => !ownFaces.includes(face));
   const upperPolygons = upperFaces.map((face) => face.polygon);
-  const flaps = mergeRegions(intersectShapes(upperPolygons, regions)).flatMap(splitAtThinParts);
+  const flaps = intersectShapes(mergeRegions(unionShapes(upperPolygons)), regions).flatMap(splitAtThinParts);
   const clipUpperFaces = (flap: Region): SkeletonFace[] =>
     upperFaces.flatMap((face) =>
       intersectShapes([face.polygon], [flap]).map(({ polygon }) => ({ ...face, polygon })),

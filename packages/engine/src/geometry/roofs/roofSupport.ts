@@ -1,12 +1,12 @@
 import { isDeepEqual } from '../../foundation/caches/equality';
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { doBoundsIntersect, expandBounds, getBounds, mergeBounds } from '../../foundation/math/bounds';
-import { subtractShapes } from '../../foundation/math/clipping';
+import { intersectShapes, offsetShapes, subtractShapes } from '../../foundation/math/clipping';
 import { findMinimum, groupItems } from '../../foundation/math/collections';
 import type { Region } from '../../foundation/math/point';
 import { isPointInRegion } from '../../foundation/math/polygon';
 import { getRegionEdges, removeSlivers } from '../../foundation/math/regionEdges';
-import { sumBy } from '../../foundation/math/scalar';
+import { roundToStep, sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorAbove, getFloor } from '../../model/queries/floorQueries';
 import type { Floor } from '../../model/schemas/floorSchema';
@@ -16,7 +16,7 @@ import type { Wall } from '../../model/schemas/wallSchema';
 import { getCenterLineFootprint } from '../floors/centerLineFootprint';
 import { getWallBounds, getWallPoint, getWallSegment } from '../walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../walls/wallGeometry';
-import { removeThinParts } from './regionCleanup';
+import { splitAtThinParts } from './regionCleanup';
 import { getOutlineRegion, WALL_CONTACT_DISTANCE, type RoofObstacles } from './roofCoverage';
 import { getSegmentOverlap } from './segmentOverlap';
 import { getUpperFootprint, MIN_ROOF_WIDTH } from './uncoveredFootprint';
@@ -59,7 +59,14 @@ export function boundsIndoorRoom({ left, right }: WallGeometry): boolean {
 /** Returns the height that the greatest length of `walls` has, raised onto walls that are slightly higher. */
 function getBearingHeight(walls: WallGeometry[]): number | undefined {
   const groups = [...groupItems(walls, ({ wall }) => wall.height)];
-  const prevailingGroup = findMinimum(groups, ([, group]) => -sumBy(group, ({ length }) => length));
+  const prevailingGroup = findMinimum(
+    groups,
+    ([, group]) =>
+      -roundToStep(
+        sumBy(group, ({ length }) => length),
+        TOLERANCE,
+      ),
+  );
   const heights = groups.map(([height]) => height);
   return (
     prevailingGroup &&
@@ -101,17 +108,17 @@ const computeRoofSupport = memoizeByReference(
       ...outlineWalls.map(({ wall }) => wall).filter((wall) => wall.height > baseHeight + ROOF_THICKNESS),
       ...upperWalls.filter(isOnOutline),
     ];
-    const reach = expandBounds(getBounds(roof.outline), roof.overhang + WALL_CONTACT_DISTANCE);
-    const isInReach = (region: Region): boolean => doBoundsIntersect(reach, getBounds(region.polygon));
+    const reach = offsetShapes([roof.outline], roof.overhang + WALL_CONTACT_DISTANCE);
+    const isInReach = (region: Region): boolean => intersectShapes([region], reach).length > 0;
     const isAboveCeilings = baseHeight > floor.height + MAX_BEARING_STEP;
     const indoorRegions = isAboveCeilings
       ? []
-      : footprint.filter((region) => isInReach(region) && !isDeepEqual(region, outline));
+      : footprint.filter((region) => !isDeepEqual(region, outline) && isInReach(region));
     return {
       obstacles: {
         upperRegions: upperFootprint.filter(isInReach),
         adjoiningRegions: removeSlivers(
-          removeThinParts(subtractShapes(indoorRegions, [outline])),
+          subtractShapes(indoorRegions, [outline]).flatMap(splitAtThinParts),
           MIN_ROOF_WIDTH,
         ),
         higherWalls: higherWalls.map(getWallSegment),

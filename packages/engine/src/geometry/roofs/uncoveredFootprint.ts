@@ -22,10 +22,16 @@ export function getUpperFootprint(project: Project, floorId: string): Region[] {
     : internArray([]);
 }
 
+/** Clipping returns two wings that meet at a corner as one region or as two, depending on their rotation. */
+function separateAtCorners(region: Region): Region[] {
+  const parts = splitAtThinParts(region);
+  return parts.length > 1 ? parts : [region];
+}
+
 const subtractCoveredAreas = memoizeByReference(
   (footprint: Region[], upperFootprint: Region[], roofs: Roof[]): Region[] => {
     const coveredRegions = [...upperFootprint, ...roofs.map(getOutlineRegion)];
-    if (coveredRegions.length === 0) return footprint;
+    if (coveredRegions.length === 0) return footprint.flatMap(separateAtCorners);
     const openRegions = subtractShapes(footprint, coveredRegions);
     return mergeRegions(applyOffsets(openRegions, [-MIN_ROOF_WIDTH / 2, MIN_ROOF_WIDTH / 2])).flatMap(
       splitAtThinParts,

@@ -31,7 +31,10 @@ export function getDownhillVector(feature: DirectedOutline, destinations: Point[
     // Rounded, so that the choice between equal edges is the same at any rotation.
     if (destinations.length === 0) return roundToStep(getDistance(...edge), TOLERANCE);
     const midpoint = interpolatePoint(...edge, 0.5);
-    return Math.min(...destinations.map((destination) => getPolygonDistance(midpoint, destination)));
+    return roundToStep(
+      Math.min(...destinations.map((destination) => getPolygonDistance(midpoint, destination))),
+      TOLERANCE,
+    );
   };
   const corners = removeCollinearPoints(orientCounterClockwise(feature.polygon));
   const lowEdge = findMinimum(getPolygonEdges(corners), getEdgeRank);

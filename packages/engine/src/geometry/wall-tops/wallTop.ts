@@ -1,27 +1,27 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { doBoundsIntersect, getBounds } from '../../foundation/math/bounds';
 import {
-  type Interval,
   doIntervalsOverlap,
   getIntervalLength,
   getValueRange,
   intersectIntervals,
   splitAtCrossings,
   splitInterval,
+  type Interval,
 } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { getRegionDistance } from '../../foundation/math/polygon';
-import { TOLERANCE, interpolateValue, sumBy } from '../../foundation/math/scalar';
+import { interpolateValue, sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getFloor, isAttic } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import {
-  type HeightPlane,
-  type RoofUnderside,
   findUndersideAt,
   getLowestRoofBase,
   getPlaneHeight,
   getRoofUndersides,
+  type HeightPlane,
+  type RoofUnderside,
 } from '../headroom/roofUndersides';
 import { getWallGables, includesGable } from '../roofs/gableWalls';
 import { getOutlineRegion } from '../roofs/roofCoverage';
@@ -43,13 +43,15 @@ export type WallTop = TopSection[];
 function createSections(wall: Wall, range: Interval, planes: HeightPlane[]): TopSection[] {
   const getHeights = (distance: number): number[] =>
     planes.map((plane) => getPlaneHeight(plane, getWallPoint(wall, distance)));
-  return splitAtCrossings(range, getHeights(range.start), getHeights(range.end)).map(({ start, end }) => ({
-    start,
-    end,
-    planes,
-    startHeight: Math.max(Math.min(...getHeights(start)), 0),
-    endHeight: Math.max(Math.min(...getHeights(end)), 0),
-  }));
+  return splitAtCrossings(range, [0, ...getHeights(range.start)], [0, ...getHeights(range.end)]).map(
+    ({ start, end }) => ({
+      start,
+      end,
+      planes,
+      startHeight: Math.max(Math.min(...getHeights(start)), 0),
+      endHeight: Math.max(Math.min(...getHeights(end)), 0),
+    }),
+  );
 }
 
 function getFaceOffsets({ thickness }: Wall): number[] {
@@ -74,20 +76,20 @@ const computeWallTop = memoizeByReference(
     const distances = getFaceOffsets(wall).flatMap((leftOffset) =>
       getCrossingDistances(geometry, regions, leftOffset),
     );
+    const gableEnds = gables.flatMap(({ start, end }) => [start, end]);
     return splitInterval({ start: 0, end: length }, distances).flatMap((range) => {
       const middle = (range.start + range.end) / 2;
       const covers = getFaceOffsets(wall).map((leftOffset) =>
         findUndersideAt(undersides, getWallPoint(wall, middle, leftOffset)),
       );
       const planes = [...new Set(covers.flatMap((cover) => cover?.plane ?? []))];
-      const rises =
-        planes.length > 0 && (isKneeWall || gables.some((gable) => doIntervalsOverlap(gable, range)));
-      if (rises) return createSections(wall, range, planes);
-      return createSections(
-        wall,
-        range,
-        isUnderRoof(getWallPoint(wall, middle), covers) ? [levelPlane, ...planes] : [levelPlane],
-      );
+      const isTrimmed = isUnderRoof(getWallPoint(wall, middle), covers);
+      const levelPlanes = isTrimmed ? [levelPlane, ...planes] : [levelPlane];
+      return (isTrimmed || isKneeWall ? [range] : splitInterval(range, gableEnds)).flatMap((part) => {
+        const rises =
+          planes.length > 0 && (isKneeWall || gables.some((gable) => doIntervalsOverlap(gable, part)));
+        return createSections(wall, part, rises ? planes : levelPlanes);
+      });
     });
   },
 );

@@ -34,7 +34,8 @@ export interface WallUnion {
   footprint: Region[];
 }
 
-const MIN_ROOM_AREA = 0.25;
+/** Just under 0.25 m², so that rounding does not decide on a square of 0.5 m. */
+const MIN_ROOM_AREA = 0.2497;
 /** Outlines grow by this distance before the union, so that bodies within TOLERANCE of each other overlap. */
 const OVERLAP_MARGIN = 0.6 * TOLERANCE;
 

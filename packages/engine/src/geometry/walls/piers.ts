@@ -41,7 +41,7 @@ export interface CoveredInterval extends Interval {
 /** A pier is a wall with unjoined ends that lies face to face with a longer wall, within its length. */
 export function isPierOf(body: WallBody, host: WallBody): boolean {
   return (
-    body.length < host.length &&
+    body.length < host.length - TOLERANCE &&
     body.endpoints.every(({ point, junction }) => {
       const [distance, leftOffset] = toWallCoordinates(host.wall, point);
       const gap = Math.abs(leftOffset) - host.halfThickness - body.halfThickness;

@@ -2,7 +2,7 @@ import { isDeepEqual } from '../../foundation/caches/equality';
 import { memoizeByFloor } from '../../foundation/caches/referenceCache';
 import type { Interval } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
-import { sumBy } from '../../foundation/math/scalar';
+import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
@@ -60,7 +60,8 @@ function createWallGeometry(body: WallBody, left: WallSpan[], right: WallSpan[])
   const leftLength = getExteriorLength(left);
   const rightLength = getExteriorLength(right);
   const outerSide = leftLength > rightLength ? 'left' : 'right';
-  const isFacade = Math.abs(leftLength - rightLength) > Math.min(MIN_EXTERIOR_SPAN_LENGTH, length / 2);
+  const isFacade =
+    Math.abs(leftLength - rightLength) > Math.min(MIN_EXTERIOR_SPAN_LENGTH, length / 2) + TOLERANCE;
   return {
     wall,
     length,

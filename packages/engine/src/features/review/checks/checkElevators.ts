@@ -21,9 +21,7 @@ function isShaftBlocked(project: Project, { cabin, crossedFloors }: ElevatorGeom
   };
   return (
     crossedFloors.some(
-      ({ id, height }) =>
-        searchBlockingWalls(project, { floorId: id, zone: cabin, heights: { start: 0, end: height } })
-          .length > 0,
+      ({ id, height }) => searchBlockingWalls(project, id, [cabin], { start: 0, end: height }).length > 0,
     ) ||
     getFlights(project).some(({ treads }) =>
       treads.some(

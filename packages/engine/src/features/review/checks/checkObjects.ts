@@ -1,12 +1,11 @@
 import { createCenteredInterval, subtractIntervals, type Interval } from '../../../foundation/math/interval';
+import { findCarryingRoof } from '../../../geometry/object-placement/roofMounting';
 import { getWallOpenings } from '../../../geometry/openings/openingQueries';
 import { getBuiltWallHeight } from '../../../geometry/wall-tops/wallTop';
 import { getWallLength } from '../../../geometry/walls/wallAxis';
-import { findCarryingRoof } from '../../../geometry/object-placement/roofMounting';
-import { getFloorWallGraph } from '../../../geometry/walls/wallGraph';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Wall } from '../../../model/schemas/wallSchema';
-import { clipObstacle, getFloorObstacles, type Obstacle } from '../obstacles';
+import { clipObstacle, getFloorObstacles, searchReachingWalls, type Obstacle } from '../obstacles';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
 import { createWallZone } from '../zones';
 
@@ -28,8 +27,10 @@ function getSolidIntervals(project: Project, wall: Wall, heights: Interval): Int
   );
 }
 
-function isThroughWall(project: Project, obstacle: Obstacle, wall: Wall): boolean {
-  const { item, heights } = obstacle;
+/** `depth` is the distance from the floor of `obstacle` down to that of `wall`. */
+function isThroughWall(project: Project, obstacle: Obstacle, wall: Wall, depth: number): boolean {
+  const { item } = obstacle;
+  const heights = { start: obstacle.heights.start + depth, end: obstacle.heights.end + depth };
   if (heights.start > getBuiltWallHeight(project, wall) - MAX_PENETRATION || heights.end < MAX_PENETRATION)
     return false;
 
@@ -53,11 +54,12 @@ function isThroughWall(project: Project, obstacle: Obstacle, wall: Wall): boolea
 
 /** Reports the objects that pass through a wall. Architecture pieces are meant to join walls. */
 export function checkObjects(project: Project, floorId: string): ReviewIssue[] {
-  const { index } = getFloorWallGraph(project, floorId);
   return getFloorObstacles(project, floorId)
     .filter(({ item, object }) => item.category !== 'architecture' && !findCarryingRoof(project, object))
     .flatMap((obstacle) => {
-      const body = index.search(obstacle).find(({ wall }) => isThroughWall(project, obstacle, wall));
+      const body = searchReachingWalls(project, floorId, obstacle, obstacle.heights).find(
+        ({ body: { wall }, depth }) => isThroughWall(project, obstacle, wall, depth),
+      )?.body;
       if (!body) return [];
       const { id: elementId, x, y } = obstacle.object;
       return createIssue('objectThroughWall', {

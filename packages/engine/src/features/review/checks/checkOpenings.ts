@@ -16,7 +16,13 @@ import {
   getSwingZones,
   hasPassage,
 } from '../doorClearance';
-import { clipObstacle, searchBlockingWalls, searchObstacles, type Obstacle } from '../obstacles';
+import {
+  clipObstacle,
+  getFloorObstacles,
+  searchBlockingWalls,
+  searchObstacles,
+  type Obstacle,
+} from '../obstacles';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
 import { findStairConflict } from './doorStairConflicts';
 
@@ -44,13 +50,15 @@ export function findBlockingWall(project: Project, wall: Wall, door: Opening): W
     depth: MIN_WALL_DISTANCE,
     inset: CLEARANCE_TOLERANCE,
   });
-  return [...approachZones, ...getSwingZones(wall, door)]
-    .flatMap((zone) => searchBlockingWalls(project, { floorId: wall.floorId, zone, heights }))
-    .find((other) => !findDoorAt(project, other, center));
+  const zones = approachZones.concat(getSwingZones(wall, door));
+  return searchBlockingWalls(project, wall.floorId, zones, heights).find(
+    (other) => !findDoorAt(project, other, center),
+  );
 }
 
 /** Returns an object in the swing of `door`, or one of those that leave no passage in front of it. */
 function findBlockingObstacle(project: Project, wall: Wall, door: Opening): Obstacle | undefined {
+  if (getFloorObstacles(project, wall.floorId).length === 0) return undefined;
   const volume = { floorId: wall.floorId, heights: getPassageHeights(door) };
   const approachObstacles = getApproachZones(wall, door).flatMap((zone) => {
     const obstacles = searchObstacles(project, { ...volume, zone }).filter(

@@ -26,11 +26,18 @@ export function projectWall(other: Wall, wall: Wall): Interval {
   return getValueRange(getWallSegment(other).map((point) => toWallCoordinates(wall, point)[0]));
 }
 
+function isContinuation({ endpoints }: WallBody, other: WallBody): boolean {
+  return endpoints[0].continuation?.body === other || endpoints[1].continuation?.body === other;
+}
+
 /** Returns the parallel walls that run inside `body`. Walls that touch face to face do not overlap. */
 export function findWallOverlaps(graph: WallGraph, body: WallBody): WallOverlap[] {
   return graph.index
     .search(body)
-    .filter((other) => other !== body && areParallel(body.direction, other.direction))
+    .filter(
+      (other) =>
+        other !== body && areParallel(body.direction, other.direction) && !isContinuation(body, other),
+    )
     .flatMap((other) => {
       const distances = intersectIntervals(projectWall(other.wall, body.wall), {
         start: 0,

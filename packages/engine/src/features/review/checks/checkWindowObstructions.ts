@@ -48,9 +48,9 @@ function hasAlignedOpening(project: Project, other: Wall, wall: Wall, window: Op
 function findCrossingWall(project: Project, body: WallBody, window: Opening): Wall | undefined {
   const { wall } = body;
   const graph = getFloorWallGraph(project, wall.floorId);
+  const zones = getApproachZones(wall, window, { depth: CONTACT_DISTANCE, inset: CLEARANCE_TOLERANCE });
   const heights = { start: window.sill + CLEARANCE_TOLERANCE, end: window.sill + window.height };
-  return getApproachZones(wall, window, { depth: CONTACT_DISTANCE, inset: CLEARANCE_TOLERANCE })
-    .flatMap((zone) => searchBlockingWalls(project, { floorId: wall.floorId, zone, heights }))
+  return searchBlockingWalls(project, wall.floorId, zones, heights)
     .filter((other) => !hasAlignedOpening(project, other, wall, window))
     .find((other) => findWallOverlaps(graph, body).every((overlap) => overlap.other.wall !== other));
 }

@@ -51,7 +51,7 @@ export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
         opening,
         wall: geometry.wall,
         spans: getGlazedSpans(geometry, opening),
-        isBuried: findBuriedSide(project, opening, opening.height) !== undefined,
+        isBuried: geometry.isExterior && findBuriedSide(project, opening, opening.height) !== undefined,
       })),
   );
   const { enclosuresByRoomId } = getFloorEnclosures(project, floorId);
@@ -86,7 +86,7 @@ export function checkWindows(project: Project, floorId: string): ReviewIssue[] {
       }),
     );
   const roomIssues = [...groupItems(darkRooms, ({ room }) => enclosuresByRoomId.get(room.id)).values()]
-    .map((group) => group.find((room) => hasExteriorWall(walls, room)) ?? group[0])
+    .map((group) => group.find((room) => group.length === 1 || hasExteriorWall(walls, room)) ?? group[0])
     .map(({ room, labelPosition: position }) =>
       createIssue('missingWindow', {
         elementId: room.id,

@@ -41,7 +41,8 @@ function isWindowClear(
     getApproachZones(wall, { ...size, offset }, { depth: CLEARANCE_DEPTH }).every((zone) => {
       const volume = { floorId: wall.floorId, zone, heights: { start: sill, end: sill + height } };
       return (
-        searchObstacles(project, volume).length === 0 && searchBlockingWalls(project, volume).length === 0
+        searchObstacles(project, volume).length === 0 &&
+        searchBlockingWalls(project, wall.floorId, [zone], volume.heights).length === 0
       );
     })
   );
