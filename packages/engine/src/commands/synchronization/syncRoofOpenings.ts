@@ -37,11 +37,15 @@ function followRoof(previousProject: Project, project: Project, opening: RoofOpe
 function refitOpening(previousProject: Project, project: Project, id: string): EditResult {
   const opening = findEntity(project, 'roofOpenings', id);
   if (!opening || findRoofCut(project, opening)) return acceptEdit(project);
+  const previousOpening = findEntity(previousProject, 'roofOpenings', id);
+  const isEdited = opening !== previousOpening;
+  const hasSameRoofs = project.roofs === previousProject.roofs;
+  // Moving a house must not change its quantities, so it builds no opening that was unbuilt.
+  if (isEdited && !hasSameRoofs && previousOpening && !findRoofCut(previousProject, previousOpening))
+    return acceptEdit(project);
   const cut = fitRoofOpening(project, opening, { openingId: id, allowsShrinking: true });
   if (cut) return updateEntity(project, 'roofOpenings', id, cut.opening);
-  const isEditedAlone =
-    opening !== findEntity(previousProject, 'roofOpenings', id) && project.roofs === previousProject.roofs;
-  return isEditedAlone ? rejectCommand('roofOpeningDoesNotFit') : acceptEdit(project);
+  return isEdited && hasSameRoofs ? rejectCommand('roofOpeningDoesNotFit') : acceptEdit(project);
 }
 
 /**

@@ -68,7 +68,12 @@ export function moveIntoRegions(
         ) ?? point);
 
   let position = clampPoint(origin);
-  for (let moveCount = 0; moveCount < MAX_MOVE_COUNT; moveCount++) {
+  const visitedPositions: Point[] = [];
+  while (
+    visitedPositions.length < MAX_MOVE_COUNT &&
+    visitedPositions.every((other) => getDistance(position, other) > TOLERANCE / 2)
+  ) {
+    visitedPositions.push(position);
     const polygons = getPolygons(position);
     const edgeMoves = edges.map((edge) =>
       scaleVector(getOutwardNormal(edge), -getPenetration(polygons, edge)),
