@@ -27,7 +27,7 @@ test('a roof window reduces the area of its roof', async ({ page, editor }) => {
   await expect(page.getByText('72.75 m²')).toBeVisible();
 
   await editor.activateTool('window');
-  await selectOption(page, 'In the roof');
+  await selectOption(page, 'In roof');
   await expect(page.getByText('Tap a slope of the roof')).toBeVisible();
   await editor.tapPoints([1.5, 6]);
   await editor.activateTool('roof');

@@ -52,7 +52,7 @@ export default {
   },
   roofOpening: {
     host: 'Where the window goes',
-    hosts: { wall: 'In a wall', roof: 'In the roof' },
+    hosts: { wall: 'In wall', roof: 'In roof' },
     hints: {
       start: 'Tap a slope of the roof',
       release: 'Lift to place it',

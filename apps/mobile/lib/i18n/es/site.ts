@@ -54,7 +54,7 @@ export default {
   },
   roofOpening: {
     host: 'Dónde va la ventana',
-    hosts: { wall: 'En muro', roof: 'En cubierta' },
+    hosts: { wall: 'Pared', roof: 'Tejado' },
     hints: { start: 'Toca un faldón', release: 'Suelta para colocarla', noSpace: 'No cabe en este faldón' },
     unbuilt: 'No cabe en esta cubierta',
   },
