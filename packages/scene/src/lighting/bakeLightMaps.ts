@@ -31,7 +31,9 @@ export async function bakeLightMaps(
   completeStep: CompleteStep,
   cache: BuildCache,
 ): Promise<Map<string | null, LightMaps>> {
-  const windowLights = getWindowLights(project);
+  const windowLights = cache.getValue('windowLights', cache.getBuildingRevision(project), () =>
+    getWindowLights(project),
+  );
   const outdoorObjects = project.objects.filter((object) => isOutdoorObject(project, object));
   const site = createSiteMap(project, { bounds, outdoorObjects, windowLights }, cache);
   const emptyMap = createEmptyPlanMap();

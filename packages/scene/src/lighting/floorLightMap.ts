@@ -16,6 +16,7 @@ import {
   type Project,
   type Region,
   toPlanPoint,
+  type Volume,
 } from '@atrio/engine';
 
 import { BuildCache } from '../buildCache';
@@ -67,18 +68,6 @@ class RoomGrid {
     for (const position of rooms.flatMap((room) => getCeilingLightPositions(room, this.grid.cellSize))) {
       this.addLight(this.grid, LAMP_CHANNEL, position, CEILING_LIGHT);
     }
-  }
-
-  createDaylightGrid(windowLights: WindowLight[]): PlanGrid {
-    const grid = this.grid.clone();
-    for (const { position, area } of windowLights) {
-      const strength = Math.min(area * WINDOW_LIGHT.strengthPerArea, WINDOW_LIGHT.maxStrength);
-      this.addLight(grid, DAYLIGHT_CHANNEL, toPlanPoint(position), {
-        radius: WINDOW_LIGHT.radius,
-        strength,
-      });
-    }
-    return grid;
   }
 
   /** Adds a light with radial falloff to the room that contains `position`, in this grid or a clone of it. */
@@ -152,6 +141,20 @@ function getMaxIndoorElevation(project: Project, floor: Floor): number {
   return ceilings.reduce((maxElevation, { elevation }) => Math.max(maxElevation, elevation), floor.elevation);
 }
 
+interface PaintedChannel {
+  channel: number;
+  grid: PlanGrid;
+  /** Represents `grid` among the inputs of a `BuildCache`. */
+  revision: symbol;
+}
+
+function getShadingVolumes(project: Project, floorId: string): Volume[] {
+  return [
+    ...getFloorEntities(project.objects, floorId).map((object) => getObjectVolume(object)),
+    ...getFloorKitchenLayouts(project, floorId).flatMap(getBaseUnitVolumes),
+  ].filter(({ z, height }) => z <= MAX_SHADING_BASE_HEIGHT && height >= MIN_SHADING_OBJECT_HEIGHT);
+}
+
 /**
  * Bakes the indirect light of a floor's rooms. The cost of a fragment stays the same for any number of
  * rooms and lamps, and no light passes through a wall.
@@ -170,28 +173,40 @@ export function createFloorLightMap(
   const openRooms = indoorRooms.filter((room) => room.isOpenToBelow);
   const roomRings = [rooms.map(getRegionRings), openRooms.map(getRegionRings)];
   const roomGrid = cache.getValue(`roomLight/${floor.id}`, roomRings, () => new RoomGrid(rooms, openRooms));
-  const roomInputs = [roomRings, floorLights];
-  const daylightGrid = cache.getValue(`daylight/${floor.id}`, roomInputs, () =>
-    roomGrid.createDaylightGrid(floorLights),
-  );
   const objects = getFloorEntities(project.objects, floor.id);
-  const kitchenLayouts = getFloorKitchenLayouts(project, floor.id);
+
+  /** Paints `sources` into one channel, which an edit that leaves them equal does not repaint. */
+  function paintChannel<Source>(
+    channel: number,
+    sources: Source[],
+    paintSource: (grid: PlanGrid, source: Source) => void,
+  ): PaintedChannel {
+    return cache.getValue(`floorLight/${floor.id}/${channel}`, [roomRings, sources], () => {
+      const grid = roomGrid.grid.clone();
+      for (const source of sources) paintSource(grid, source);
+      return { channel, grid, revision: Symbol() };
+    });
+  }
+  const daylight = paintChannel(DAYLIGHT_CHANNEL, floorLights, (grid, { position, area }) => {
+    const strength = Math.min(area * WINDOW_LIGHT.strengthPerArea, WINDOW_LIGHT.maxStrength);
+    roomGrid.addLight(grid, DAYLIGHT_CHANNEL, toPlanPoint(position), {
+      radius: WINDOW_LIGHT.radius,
+      strength,
+    });
+  });
+  const lamps = paintChannel(LAMP_CHANNEL, getLampPositions(project, objects), (grid, position) =>
+    roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT),
+  );
+  const shadows = paintChannel(CONTACT_SHADOW_CHANNEL, getShadingVolumes(project, floor.id), (grid, volume) =>
+    paintContactShadow(grid, volume, CONTACT_SHADOW),
+  );
+
   const minElevation = floor.elevation + Math.min(0, ...getLeveledRooms(project, floor.id).map(getRoomLevel));
   const maxElevation = getMaxIndoorElevation(project, floor);
-
-  return cache.getValue(
-    `floorLight/${floor.id}`,
-    [roomInputs, objects, kitchenLayouts, minElevation, maxElevation],
-    () => {
-      const grid = daylightGrid.clone();
-      for (const position of getLampPositions(project, objects)) {
-        roomGrid.addLight(grid, LAMP_CHANNEL, toPlanPoint(position), LAMP_LIGHT);
-      }
-      for (const volume of [...objects.map(getObjectVolume), ...kitchenLayouts.flatMap(getBaseUnitVolumes)]) {
-        if (volume.z <= MAX_SHADING_BASE_HEIGHT && volume.height >= MIN_SHADING_OBJECT_HEIGHT)
-          paintContactShadow(grid, volume, CONTACT_SHADOW);
-      }
-      return grid.createMap(minElevation, maxElevation);
-    },
-  );
+  const inputs = [daylight.revision, lamps.revision, shadows.revision, minElevation, maxElevation];
+  return cache.getValue(`floorLight/${floor.id}`, inputs, () => {
+    const grid = daylight.grid.clone();
+    for (const source of [lamps, shadows]) grid.copyChannel(source.grid, source.channel);
+    return grid.createMap(minElevation, maxElevation);
+  });
 }

@@ -65,6 +65,14 @@ export class PlanGrid {
     return copy;
   }
 
+  /** Takes one channel from `source`, which has the same cells. */
+  copyChannel(source: PlanGrid, channel: number): void {
+    const { values } = this;
+    const sourceValues = source.values;
+    for (let index = channel, end = values.length; index < end; index += CHANNEL_COUNT)
+      values[index] = sourceValues[index];
+  }
+
   /** Returns the offset of the cell that contains `point`, or of a border cell if none does. */
   getCellOffset([x, y]: Point): number {
     const column = Math.floor((x - this.minX) / this.cellSize);

@@ -29,6 +29,8 @@ const EDITS = {
   'deleting an object': (project) => deleteElement(project, { kind: 'object', id: object.id }),
   'planting a tree': (project) =>
     addObject(project, { floorId: GROUND_FLOOR_ID, catalogId: 'tree-oak', x: -8, y: 2 }),
+  'adding a lamp': (project) =>
+    addObject(project, { floorId: GROUND_FLOOR_ID, catalogId: 'pendant-dome', x: 2, y: 3 }),
   'painting a room': (project) => updateRoom(project, 'room-0', { wallPaintId: 'paint-navy' }),
   'narrowing a window': (project) => updateOpening(project, opening.id, { width: 1 }),
   'widening the roof': (project) => updateRoof(project, 'roof-0', { overhang: 0.7 }),

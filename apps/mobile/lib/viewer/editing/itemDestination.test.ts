@@ -49,3 +49,9 @@ it("opens the floor's view for a bed that is added from outside", async () => {
 it('keeps a tree that is added from outside in the garden', async () => {
   expect(await getDestination('tree-oak')).toMatchObject({ isInRoom: false, needsFloorView: false });
 });
+
+it('puts a chimney on the roof that is in view', async () => {
+  expect(
+    await getDestination('chimney-brick', { mode: 'fly', position: [3, -5, 12], heading: 90, pitch: -45 }),
+  ).toMatchObject({ isInRoom: true, needsFloorView: false });
+});

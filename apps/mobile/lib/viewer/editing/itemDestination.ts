@@ -89,6 +89,9 @@ export function getItemDestination(
   const backward = getUnitVector(getVectorAngle(toPlanPoint(direction)) + 180);
   const point = hit ? offsetPoint(toPlanPoint(hit.point), backward, WALL_CLEARANCE) : aheadPoint;
   const isRoofHit = hit?.surface?.kind === 'roof';
+  if (isRoofHit && hit.floorId && getMountingType(catalogId) === 'roof')
+    return { floorId: hit.floorId, position: toPlanPoint(hit.point), needsFloorView: false };
+
   const viewedRoom = hit?.floorId && !isRoofHit ? findRoomAt(project, hit.floorId, point) : undefined;
   const getRoomPosition = (room: Room, position: Point): Point =>
     getMountingType(catalogId) === 'wall' ? findWallAhead(project, room, position, direction) : position;
