@@ -1,6 +1,20 @@
 // Metro evaluates the module of a named export on first use. `export *` would load the items at launch.
 export { CONSTRUCTION_ITEMS, type ConstructionItemId } from './construction-items/constructionItems';
 export {
+  CONSTRUCTION_PACKS,
+  MATERIAL_PACKS,
+  type Pack,
+  PAINT_PACK,
+  PIECE_PACK,
+} from './construction-items/packs';
+export {
+  CONSTRUCTION_LABOR,
+  COVERING_LABOR,
+  type LaborRule,
+  type TradeId,
+  TRADES,
+} from './construction-items/trades';
+export {
   CATALOG_CATEGORIES,
   type CatalogCategory,
   type CatalogItem,

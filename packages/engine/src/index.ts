@@ -709,29 +709,49 @@ export {
   BOM_TEXTS,
   formatBomLine,
   formatDisplayQuantity,
+  formatLineSize,
   getUnitSymbol,
   type BudgetFormat,
+  type LocationNames,
 } from './features/budget/bomFormat';
-export { createBudgetCsv } from './features/budget/budgetCsv';
+export { BOM_GROUP_NAMES } from './features/budget/bomGroups';
+export { splitLineBySize, type BomLine } from './features/budget/bomLine';
+export { createBudgetCsv, createQuoteRequestCsv } from './features/budget/budgetCsv';
 export type { BudgetItem } from './features/budget/budgetItems';
-export { computeBom, type BomLine } from './features/budget/computeBom';
+export { getBudgetOmissions, type BudgetOmission } from './features/budget/budgetOmissions';
+export { computeBom } from './features/budget/computeBom';
 export { computeBudget, type BomGroup, type Budget } from './features/budget/computeBudget';
 export { BASE_CURRENCY, CURRENCIES, findCurrency, getExchangeRate } from './features/budget/currencies';
 export { getCurrenciesNeedingRate, setCurrency } from './features/budget/currencyCommands';
 export {
-  BUDGET_SCOPES,
+  clearBudgetExclusions,
   findBudgetScope,
   setBomGroupExcluded,
   setBomLineExcluded,
   setBudgetScope,
+  setBudgetTargetExcluded,
 } from './features/budget/exclusionCommands';
+export { BUDGET_SCOPES } from './features/budget/exclusions';
 export { formatMeasurement, hasRoundingDifference } from './features/budget/formatMeasurement';
+export { formatLaborParts, formatLineDetails } from './features/budget/lineParts';
 export type { Measurement } from './features/budget/measurement';
 export { formatExchangeRate, formatMoney, formatUnitPrice } from './features/budget/money';
 export { parseExchangeRate, parseMoney } from './features/budget/parseMoney';
 export { resetAllPrices, resetPrice, setPrice } from './features/budget/priceCommands';
 export { getPriceList, type PriceListEntry } from './features/budget/priceList';
 export type { PricedItem } from './features/budget/prices';
+export { createQuoteRequest, type QuoteSection } from './features/budget/quoteRequest';
+export { splitBudgetByRoom, type FloorBudget, type RoomBudget } from './features/budget/roomBudgets';
+export {
+  addCustomLine,
+  deleteCustomLine,
+  setBudgetRate,
+  setPackSize,
+  setPurchased,
+  updateCustomLine,
+} from './features/budget/settingsCommands';
+export { createShoppingList, type ShoppingEntry } from './features/budget/shoppingList';
+export { MAX_CUSTOM_LINE_COUNT, type BudgetRateId } from './model/schemas/budgetSettingsSchema';
 export { FURNISHING_STYLES, type FurnishingStyle } from './features/furnishing/furnishingStyles';
 export { furnishRoom, type FurnishingOptions, type FurnishingType } from './features/furnishing/furnishRoom';
 export { refurnishRoom } from './features/furnishing/refurnishRoom';

@@ -68,9 +68,9 @@ export function describeProjectChange(
     getChangedElements(previousProject, project, kind),
   ).filter((changes) => changes.length > 0);
   if (changesByKind.length === 0) {
-    const hasSameBudget =
-      isDeepEqual(previousProject.priceOverrides, project.priceOverrides) &&
-      isDeepEqual(previousProject.excludedBomKeys, project.excludedBomKeys);
+    const hasSameBudget = (
+      ['priceOverrides', 'excludedBomKeys', 'scopeExcludedKeys', 'budgetSettings'] as const
+    ).every((field) => isDeepEqual(previousProject[field], project[field]));
     return { subjects: [hasSameBudget ? 'settings' : 'budget'], floorId: activeFloorId, elementBounds: [] };
   }
 

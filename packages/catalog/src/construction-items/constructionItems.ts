@@ -11,6 +11,31 @@ interface ConstructionItem {
 
 /** By id. The price of a building system is added to the price of the wall's material. */
 export const CONSTRUCTION_ITEMS = {
+  foundations: { name: { en: 'Strip foundations', es: 'Zapata corrida' }, unit: 'm', unitPrice: 110 },
+  'ground-slab': { name: { en: 'Ground slab', es: 'Solera' }, unit: 'm2', unitPrice: 65 },
+  'floor-slab': { name: { en: 'Upper floor slab', es: 'Forjado' }, unit: 'm2', unitPrice: 85 },
+  'roof-structure': {
+    name: { en: 'Roof structure', es: 'Estructura de cubierta' },
+    unit: 'm2',
+    unitPrice: 65,
+  },
+  // An allowance includes its labor.
+  'allowance-electrical': {
+    name: { en: 'Wiring allowance', es: 'Previsión de electricidad' },
+    unit: 'm2',
+    unitPrice: 85,
+  },
+  'allowance-plumbing': {
+    name: { en: 'Plumbing allowance', es: 'Previsión de fontanería' },
+    unit: 'm2',
+    unitPrice: 80,
+  },
+  'allowance-heating': {
+    name: { en: 'Heating allowance', es: 'Previsión de calefacción' },
+    unit: 'm2',
+    unitPrice: 80,
+  },
+  'skirting-standard': { name: { en: 'Standard skirting', es: 'Rodapié estándar' }, unit: 'm', unitPrice: 5 },
   'system-log': { name: { en: 'Log wall assembly', es: 'Montaje de troncos' }, unit: 'm2', unitPrice: 55 },
   'system-timber-frame': {
     name: { en: 'Timber frame', es: 'Entramado de madera' },

@@ -1,6 +1,6 @@
 import type { LocalizedText } from '../localizedText';
 
-export type QuantityUnit = 'm2' | 'm3' | 'm' | 'l' | 'unit';
+export type QuantityUnit = 'm2' | 'm3' | 'm' | 'l' | 'unit' | 'h' | '%';
 
 export const MATERIAL_CATEGORY_NAMES = {
   brick: { en: 'Brick', es: 'Ladrillo' },

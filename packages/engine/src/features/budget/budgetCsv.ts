@@ -1,86 +1,101 @@
 import type { Language, LocalizedText } from '@atrio/catalog';
 
-import { formatRegionalNumber, getSeparators } from '../../foundation/units/numberFormat';
 import { BOM_TEXTS, type BudgetFormat, getOmissionText, getUnitSymbol } from './bomFormat';
 import { BOM_GROUP_NAMES } from './bomGroups';
-import type { BomLine } from './computeBom';
+import type { BomLine } from './bomLine';
+import type { BudgetOmission } from './budgetOmissions';
 import type { Budget } from './computeBudget';
-import { getCurrencyDigits } from './currencies';
-import { MAX_UNIT_PRICE_DIGITS } from './money';
+import { type CsvCell, formatCsv } from './csv';
+import { formatLineDetails } from './lineParts';
+import type { QuoteSection } from './quoteRequest';
 
-const COLUMNS = ['group', 'item', 'quantity', 'unit', 'unitPrice', 'total', 'note'] as const;
-
-type Cell = string | number | null;
-type Row = Partial<Record<(typeof COLUMNS)[number], Cell>>;
-
-/** Without it, Excel does not read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\ufeff';
-const FORMULA_PATTERN = /^\s*[=+\-@]/;
 const ESTIMATE_TEXT: LocalizedText = { en: 'Estimate', es: 'Estimación' };
+const ITEM_HEADINGS: Record<Language, string[]> = { en: ['Group', 'Item'], es: ['Capítulo', 'Partida'] };
+const NOTE_HEADINGS: Record<Language, string[]> = { en: ['Note', 'Details'], es: ['Nota', 'Detalle'] };
+const LOCATION_HEADINGS: Record<Language, string[]> = {
+  en: ['Floor', 'Room', 'Trade'],
+  es: ['Planta', 'Estancia', 'Oficio'],
+};
+const SIZE_HEADING: LocalizedText = { en: 'Size', es: 'Medidas' };
 
-function createHeaderRow({ language, currency }: BudgetFormat): Row {
-  const rows: Record<Language, Row> = {
-    en: {
-      group: 'Group',
-      item: 'Item',
-      quantity: 'Quantity',
-      unit: 'Unit',
-      unitPrice: `Unit price (${currency})`,
-      total: `Total (${currency})`,
-      note: 'Note',
-    },
-    es: {
-      group: 'Capítulo',
-      item: 'Partida',
-      quantity: 'Cantidad',
-      unit: 'Unidad',
-      unitPrice: `Precio unitario (${currency})`,
-      total: `Importe (${currency})`,
-      note: 'Nota',
-    },
-  };
-  return rows[language];
+function getAmountHeadings({ language, currency }: BudgetFormat): string[] {
+  return {
+    en: ['Quantity', 'Unit', `Unit price (${currency})`, `Total (${currency})`],
+    es: ['Cantidad', 'Unidad', `Precio unitario (${currency})`, `Importe (${currency})`],
+  }[language];
 }
 
 /** A line that is not counted has no total, so the column sums to the budget's total. */
-function createLineRow(line: BomLine, format: BudgetFormat): Row {
+function createLineRow(line: BomLine, format: BudgetFormat): CsvCell[] {
   const { language } = format;
   const omissionText = getOmissionText(line);
-  return {
-    group: BOM_GROUP_NAMES[line.groupId][language],
-    item: line.name[language],
-    quantity: line.displayQuantity,
-    unit: getUnitSymbol(line.unit, format),
-    unitPrice: line.displayPrice,
-    total: omissionText ? null : line.total,
-    note: (omissionText ?? (line.isOverridden ? BOM_TEXTS.overridden : ESTIMATE_TEXT))[language],
-  };
-}
-
-function formatCell(cell: Cell, format: BudgetFormat): string {
-  if (cell === null) return '';
-  if (typeof cell === 'number') {
-    return formatRegionalNumber(cell, format, {
-      fractionDigits: MAX_UNIT_PRICE_DIGITS,
-      minFractionDigits: getCurrencyDigits(format.currency),
-      hasGrouping: false,
-    });
-  }
-  const text = FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
-  return /[",;\t\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
-}
-
-/** Returns `budget` as CSV text: a header, one row for each line, and the total, which is labeled `title`. */
-export function createBudgetCsv(budget: Budget, title: string, format: BudgetFormat): string {
-  // A spreadsheet that uses decimal commas expects semicolons.
-  const delimiter = getSeparators(format).decimal === ',' ? ';' : ',';
-  const rows: Row[] = [
-    createHeaderRow(format),
-    ...budget.groups.flatMap((group) => group.lines).map((line) => createLineRow(line, format)),
-    { group: 'Total', item: title, total: budget.total },
+  const isUserPrice = line.isOverridden || line.itemKind === 'custom';
+  return [
+    BOM_GROUP_NAMES[line.groupId][language],
+    line.name[language],
+    line.displayQuantity,
+    getUnitSymbol(line.unit, format),
+    line.displayPrice,
+    omissionText ? null : line.total,
+    (omissionText ?? (isUserPrice ? BOM_TEXTS.overridden : ESTIMATE_TEXT))[language],
+    formatLineDetails(line, format),
   ];
-  const records = rows.map((row) =>
-    COLUMNS.map((column) => formatCell(row[column] ?? null, format)).join(delimiter),
+}
+
+/** Returns `budget` as CSV text: a header, the lines, the total, which is labeled `title`, and `omissions`. */
+export function createBudgetCsv(
+  budget: Budget,
+  title: string,
+  format: BudgetFormat,
+  omissions: BudgetOmission[] = [],
+): string {
+  const { language } = format;
+  const createSummaryRow = (label: string, text: string, total: number | null): CsvCell[] => [
+    label,
+    text,
+    null,
+    null,
+    null,
+    total,
+    null,
+    null,
+  ];
+  const lines = budget.groups
+    .flatMap((group) => group.lines)
+    .flatMap((line) => [line, line.excludedPart ?? []].flat());
+  return formatCsv(
+    [
+      [...ITEM_HEADINGS[language], ...getAmountHeadings(format), ...NOTE_HEADINGS[language]],
+      ...lines.map((line) => createLineRow(line, format)),
+      createSummaryRow('Total', title, budget.total),
+      ...omissions.map(({ label, names }) => createSummaryRow(label, names.join(', '), null)),
+    ],
+    format,
   );
-  return `${BYTE_ORDER_MARK}${records.join('\r\n')}\r\n`;
+}
+
+/** Returns one row for each piece of work in `sections`, with empty prices. */
+export function createQuoteRequestCsv(sections: QuoteSection[], format: BudgetFormat): string {
+  const { language } = format;
+  const headings = [
+    ...LOCATION_HEADINGS[language],
+    ...ITEM_HEADINGS[language],
+    SIZE_HEADING[language],
+    ...getAmountHeadings(format),
+  ];
+  const workRows = sections.flatMap(({ floorName, roomName, rows }) =>
+    rows.map(({ trade, group, item, size, quantity, unit }) => [
+      floorName,
+      roomName,
+      trade,
+      group,
+      item,
+      size,
+      quantity,
+      getUnitSymbol(unit, format),
+      null,
+      null,
+    ]),
+  );
+  return formatCsv([headings, ...workRows], format);
 }

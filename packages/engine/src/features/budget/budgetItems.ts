@@ -6,16 +6,19 @@ import {
   openingStyles,
   parseCustomMaterialId,
   roofOpeningStyles,
+  TRADES,
   type ConstructionItemId,
   type LocalizedText,
   type QuantityUnit,
+  type TradeId,
 } from '@atrio/catalog';
 
 import { getAreaItemId } from '../../model/materials/materialReferences';
 import { findProjectMaterial } from '../../model/queries/materialQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 
-type BudgetItemKind = 'material' | 'construction' | 'opening' | 'object' | 'namedBox' | 'unknown';
+type BudgetItemKind =
+  'material' | 'construction' | 'opening' | 'object' | 'namedBox' | 'labor' | 'rate' | 'custom' | 'unknown';
 
 /** Anything that can have a price. */
 export interface BudgetItem {
@@ -41,7 +44,14 @@ function createItem(
   return { itemId: id, itemKind, name, unit, basePrice };
 }
 
+function getLaborItemId(tradeId: string): string {
+  return `labor-${tradeId}`;
+}
+
 export const budgetItems: BudgetItem[] = [
+  ...Object.entries(TRADES).map(([tradeId, { name, hourlyRate }]) =>
+    createItem('labor', { id: getLaborItemId(tradeId), name, unit: 'h' }, hourlyRate),
+  ),
   ...materials.map((material) => createItem('material', material, material.unitPrice)),
   ...Object.entries(CONSTRUCTION_ITEMS).map(([id, item]) =>
     createItem('construction', { id, ...item }, item.unitPrice),
@@ -78,4 +88,8 @@ export function getMaterialItem(project: Project, id: string): BudgetItem {
 
 export function getConstructionItem(id: ConstructionItemId): BudgetItem {
   return getBudgetItem('construction', id);
+}
+
+export function getLaborItem(tradeId: TradeId): BudgetItem {
+  return getBudgetItem('labor', getLaborItemId(tradeId));
 }

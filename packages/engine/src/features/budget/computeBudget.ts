@@ -7,8 +7,8 @@ import { getFloorEntities } from '../../model/queries/entities';
 import { isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_NAMES, type BomGroupId } from './bomGroups';
-import { type BomLine, computeBom } from './computeBom';
-import { getCurrencyDigits } from './currencies';
+import { type BomLine, roundMoney, sumIncludedLines } from './bomLine';
+import { computeBudgetLines } from './computeBom';
 import { getUnitSize } from './prices';
 import { roundDecimal } from './rounding';
 
@@ -24,6 +24,7 @@ export interface Budget {
   groups: BomGroup[];
   /** The sum of the lines that are not excluded. */
   total: number;
+  /** The sum of what is excluded, without the labor and the percentages that it would add. */
   excludedTotal: number;
   /** The number of lines that are not excluded and have no price. */
   unpricedLineCount: number;
@@ -33,18 +34,10 @@ export interface Budget {
   costPerArea: number | null;
 }
 
-function sumIncludedLines(lines: BomLine[], fractionDigits: number): number {
-  return roundDecimal(
-    sumBy(lines, (line) => (line.isExcluded ? 0 : line.total)),
-    fractionDigits,
-  );
-}
-
 /** Returns the grouped bill of materials and the totals of `project`, or of its floor `floorId`. */
 export function computeBudget(project: Project, floorId?: string): Budget {
-  const lines = computeBom(project, floorId);
-  const fractionDigits = getCurrencyDigits(project.currency);
-  const total = sumIncludedLines(lines, fractionDigits);
+  const lines = computeBudgetLines(project, floorId);
+  const total = sumIncludedLines(project, lines);
   const rooms = floorId === undefined ? project.rooms : getFloorEntities(project.rooms, floorId);
   const floorArea = sumBy(rooms.filter(isUsableIndoorRoom), getRegionArea);
   const displayArea = roundDecimal(floorArea / getUnitSize('m2', project.unit));
@@ -53,15 +46,15 @@ export function computeBudget(project: Project, floorId?: string): Budget {
       id,
       name: BOM_GROUP_NAMES[id],
       lines: groupLines,
-      subtotal: sumIncludedLines(groupLines, fractionDigits),
+      subtotal: sumIncludedLines(project, groupLines),
     })),
     total,
-    excludedTotal: roundDecimal(
-      sumBy(lines, (line) => (line.isExcluded ? line.total : 0)),
-      fractionDigits,
+    excludedTotal: roundMoney(
+      project,
+      sumBy(lines, (line) => (line.isExcluded ? line : line.excludedPart)?.total ?? 0),
     ),
     unpricedLineCount: lines.filter((line) => !line.isExcluded && line.displayPrice === null).length,
     floorArea,
-    costPerArea: displayArea > 0 ? roundDecimal(total / displayArea, fractionDigits) : null,
+    costPerArea: displayArea > 0 ? roundMoney(project, total / displayArea) : null,
   };
 }

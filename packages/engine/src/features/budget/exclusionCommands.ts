@@ -1,88 +1,144 @@
 import { acceptCommand, type CommandResult } from '../../commands/synchronization/defineCommand';
 import { isDeepEqual } from '../../foundation/caches/equality';
 import type { Project } from '../../model/schemas/projectSchema';
-import { BOM_GROUP_IDS, getBomLineKey, hasSeparateFacades, isKeyInGroup, type BomGroupId } from './bomGroups';
-import { computeBom, type BomLine } from './computeBom';
-
-export const BUDGET_SCOPES = ['everything', 'construction', 'finishes'] as const;
-
-type BudgetScope = (typeof BUDGET_SCOPES)[number];
-
-const SCOPE_GROUP_IDS: Record<BudgetScope, BomGroupId[]> = {
-  everything: BOM_GROUP_IDS,
-  construction: [
-    'demolition',
-    'walls',
-    'finishes',
-    'facades',
-    'roof',
-    'floors',
-    'openings',
-    'circulation',
-    'earthworks',
-    'architecture',
-    'bathroom',
-  ],
-  finishes: ['finishes', 'floors'],
-};
+import { getBomLineKey, hasSeparateFacades, isKeyInGroup, type BomGroupId } from './bomGroups';
+import { type BomLine, getAllMeasurements } from './bomLine';
+import {
+  type BudgetLocation,
+  type BudgetTarget,
+  containsTarget,
+  getEnclosingTargets,
+  getMeasurementTarget,
+  getTargetKey,
+} from './budgetTarget';
+import { computeBudgetLines } from './computeBom';
+import {
+  BUDGET_SCOPES,
+  type BudgetScope,
+  createExclusionTest,
+  type Exclusions,
+  getExclusions,
+  SCOPE_KEYS,
+} from './exclusions';
 
 /** Matches no line, so it omits nothing, but it keeps `facades` a separate group. */
 const SEPARATE_FACADES_KEY = getBomLineKey('facades', '');
 
-function getExcludedGroupIds(scope: BudgetScope): BomGroupId[] {
-  return BOM_GROUP_IDS.filter((groupId) => !SCOPE_GROUP_IDS[scope].includes(groupId));
+function storeExclusions(project: Project, exclusions: Exclusions): CommandResult {
+  const withUserKeys = { ...project, excludedBomKeys: exclusions.userKeys };
+  return acceptCommand(
+    [project, withUserKeys].find((candidate) => isDeepEqual(getExclusions(candidate), exclusions)) ?? {
+      ...withUserKeys,
+      scopeExcludedKeys: exclusions.scopeKeys,
+    },
+  );
 }
 
-function setExcludedKeys(project: Project, keys: Set<string>): CommandResult {
-  const isUnchanged =
-    keys.size === project.excludedBomKeys.length && project.excludedBomKeys.every((key) => keys.has(key));
-  return acceptCommand(isUnchanged ? project : { ...project, excludedBomKeys: [...keys] });
-}
-
-/** Separate facades stay separate while `keys` omit a part of `finishes`, which would otherwise omit them too. */
-function updateExcludedKeys(project: Project, keys: Set<string>): CommandResult {
-  const nextKeys = [...keys].filter((key) => key !== SEPARATE_FACADES_KEY);
+/** Separate facades stay separate while a part of `finishes` is omitted, which would otherwise omit them too. */
+function updateExclusions(project: Project, { userKeys, scopeKeys }: Exclusions): CommandResult {
+  const nextKeys = userKeys.filter((key) => key !== SEPARATE_FACADES_KEY);
   if (hasSeparateFacades(project) && nextKeys.some((key) => isKeyInGroup(key, 'finishes')))
     nextKeys.push(SEPARATE_FACADES_KEY);
-  return setExcludedKeys(project, new Set(nextKeys));
+  return storeExclusions(project, { userKeys: nextKeys, scopeKeys });
 }
 
-/** Omits a group from the total, with the lines that it gains later, or includes all of its lines again. */
+/** Returns the narrowest targets of `project`: each line in each room. */
+function getLeafTargets(project: Project): BudgetTarget[] {
+  const targets = computeBudgetLines(project).flatMap((line): BudgetTarget[] =>
+    line.measurements.length === 0
+      ? [{ groupId: line.groupId, itemId: line.itemId }]
+      : getAllMeasurements(line).map(getMeasurementTarget),
+  );
+  return [...new Map(targets.map((target) => [getTargetKey(target), target])).values()];
+}
+
+/** Removes the keys of `removedTargets`. Each of `retainedLeaves` that they omitted gets the widest key that remains. */
+function removeTargets(
+  { userKeys, scopeKeys }: Exclusions,
+  removedTargets: BudgetTarget[],
+  retainedLeaves: BudgetTarget[],
+): Exclusions {
+  const targetsByKey = new Map(removedTargets.map((target) => [getTargetKey(target), target]));
+  function narrowKey(key: string): string[] {
+    const removedTarget = targetsByKey.get(key);
+    if (!removedTarget) return [key];
+    return retainedLeaves
+      .filter((leaf) => containsTarget(removedTarget, leaf))
+      .flatMap(
+        (leaf) =>
+          getEnclosingTargets(leaf)
+            .filter((outer) => containsTarget(removedTarget, outer))
+            .map(getTargetKey)
+            .find((outerKey) => !targetsByKey.has(outerKey)) ?? [],
+      );
+  }
+  const narrowKeys = (keys: string[]): string[] => [...new Set(keys.flatMap(narrowKey))];
+  return { userKeys: narrowKeys(userKeys), scopeKeys: narrowKeys(scopeKeys) };
+}
+
+/**
+ * An exclusion that only intersects `target`, as that of all furniture intersects a room, stays in force, unless the
+ * result would then include nothing more.
+ */
+function includeTarget(project: Project, exclusions: Exclusions, target: BudgetTarget): Exclusions {
+  const leaves = getLeafTargets(project);
+  const innerLeaves = leaves.filter((leaf) => containsTarget(target, leaf));
+  const outerLeaves = leaves.filter((leaf) => !containsTarget(target, leaf));
+  const intersectingTargets = [target, ...innerLeaves].flatMap(getEnclosingTargets);
+  const nestedTargets = intersectingTargets.filter(
+    (other) => containsTarget(other, target) || containsTarget(target, other),
+  );
+  const countExcluded = (candidate: Exclusions): number =>
+    innerLeaves.filter(createExclusionTest(candidate)).length;
+  const withoutNested = removeTargets(exclusions, nestedTargets, outerLeaves);
+  return countExcluded(withoutNested) < countExcluded(exclusions)
+    ? withoutNested
+    : removeTargets(exclusions, intersectingTargets, outerLeaves);
+}
+
+/** Omits `target` from the total, with the work that it gains later, or includes it again. Other work is unaffected. */
+export function setBudgetTargetExcluded(
+  project: Project,
+  target: BudgetTarget,
+  isExcluded: boolean,
+): CommandResult {
+  const exclusions = getExclusions(project);
+  if (!isExcluded) return updateExclusions(project, includeTarget(project, exclusions, target));
+  if (createExclusionTest(exclusions)(target)) return acceptCommand(project);
+  return updateExclusions(project, {
+    ...exclusions,
+    userKeys: [...exclusions.userKeys, getTargetKey(target)],
+  });
+}
+
 export function setBomGroupExcluded(
   project: Project,
   groupId: BomGroupId,
   isExcluded: boolean,
+  location: BudgetLocation = {},
 ): CommandResult {
-  const keys = new Set(project.excludedBomKeys.filter((key) => !isKeyInGroup(key, groupId)));
-  return updateExcludedKeys(project, isExcluded ? keys.add(groupId) : keys);
+  return setBudgetTargetExcluded(project, { ...location, groupId }, isExcluded);
 }
 
-/** Includes the groups of `scope` in the total, with all of their lines, and omits every other group. */
-export function setBudgetScope(project: Project, scope: BudgetScope): CommandResult {
-  return setExcludedKeys(project, new Set(getExcludedGroupIds(scope)));
-}
-
-/** Returns the scope that omits the same groups as `project`, if there is one. */
-export function findBudgetScope({ excludedBomKeys }: Project): BudgetScope | undefined {
-  const excludedGroupIds = BOM_GROUP_IDS.filter((groupId) => excludedBomKeys.includes(groupId));
-  return BUDGET_SCOPES.find((scope) => isDeepEqual(getExcludedGroupIds(scope), excludedGroupIds));
-}
-
-/** Omits a line from the total, or includes it again. The other lines of an excluded group stay excluded. */
+/** Applies only to the location that the line was computed for. */
 export function setBomLineExcluded(
   project: Project,
-  { key, groupId }: Pick<BomLine, 'key' | 'groupId'>,
+  { location, groupId, itemId }: BomLine,
   isExcluded: boolean,
 ): CommandResult {
-  const keys = new Set(project.excludedBomKeys);
-  if (isExcluded) return updateExcludedKeys(project, keys.has(groupId) ? keys : keys.add(key));
+  return setBudgetTargetExcluded(project, { ...location, groupId, itemId }, isExcluded);
+}
 
-  if (keys.has(groupId)) {
-    keys.delete(groupId);
-    computeBom(project)
-      .filter((line) => line.groupId === groupId)
-      .forEach((line) => keys.add(line.key));
-  }
-  keys.delete(key);
-  return updateExcludedKeys(project, keys);
+/** Omits the groups outside `scope`. The user's own exclusions stay. */
+export function setBudgetScope(project: Project, scope: BudgetScope): CommandResult {
+  return storeExclusions(project, { ...getExclusions(project), scopeKeys: SCOPE_KEYS[scope] });
+}
+
+/** Returns the scope of `project`, unless work outside it was included since it was chosen. */
+export function findBudgetScope(project: Project): BudgetScope | undefined {
+  return BUDGET_SCOPES.find((scope) => isDeepEqual(SCOPE_KEYS[scope], getExclusions(project).scopeKeys));
+}
+
+export function clearBudgetExclusions(project: Project): CommandResult {
+  return storeExclusions(project, { userKeys: [], scopeKeys: [] });
 }

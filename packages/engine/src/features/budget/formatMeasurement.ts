@@ -3,8 +3,8 @@ import type { LocalizedText } from '@atrio/catalog';
 import { sumBy } from '../../foundation/math/scalar';
 import type { UnitSystem } from '../../foundation/units/unitSystem';
 import { type DisplayFormat, formatRegionalNumber } from '../../foundation/units/numberFormat';
-import { formatDisplayQuantity, getUnitSymbol } from './bomFormat';
-import type { BomLine } from './computeBom';
+import { BOM_TEXTS, formatDisplayQuantity, getUnitSymbol } from './bomFormat';
+import type { BomLine } from './bomLine';
 import {
   evaluateMeasurement,
   PAINT_COAT_COUNT,
@@ -18,14 +18,12 @@ import { roundDecimal } from './rounding';
 /** A measurement whose operands are in displayed units, and rounded as they are printed. */
 interface PrintedMeasurement extends Measurement {
   sideCount: number;
-  share: number;
   paintCoverage: number;
 }
 
 const MIN_FRACTION_DIGITS = 2;
 const MAX_FRACTION_DIGITS = 6;
 const SIDES_TEXT: LocalizedText = { en: 'sides', es: 'caras' };
-const COATS_TEXT: LocalizedText = { en: 'coats', es: 'manos' };
 
 /** Returns the quantity of `measurement` in the displayed unit, rounded to 2 decimals. */
 function getDisplayQuantity(measurement: Measurement, unitSystem: UnitSystem): number {
@@ -44,7 +42,7 @@ function roundOperands(
   unitSystem: UnitSystem,
   fractionDigits: number,
 ): PrintedMeasurement {
-  const { item, terms, sideCount = 1, share = 1 } = measurement;
+  const { item, terms, sideCount = 1 } = measurement;
   const termUnit = item.unit === 'l' ? 'm2' : item.unit;
   const roundOperand = (value: number): number => roundDecimal(value, fractionDigits);
   const printed = {
@@ -58,7 +56,6 @@ function roundOperands(
       };
     }),
     sideCount: roundOperand(sideCount),
-    share: roundOperand(share),
     paintCoverage: roundOperand(
       (PAINT_COVERAGE * getUnitSize('l', unitSystem)) / getUnitSize('m2', unitSystem),
     ),
@@ -86,15 +83,14 @@ function formatSum(terms: Term[], format: DisplayFormat): string {
 }
 
 function formatFactors(
-  { item, sideCount, share, paintCoverage }: PrintedMeasurement,
+  { item, sideCount, paintCoverage }: PrintedMeasurement,
   format: DisplayFormat,
 ): string {
   const { language } = format;
   const sides = sideCount === 1 ? '' : ` × ${formatOperand(sideCount, format)} ${SIDES_TEXT[language]}`;
-  const areaFactors = share === 1 ? sides : `${sides} × ${formatOperand(share, format)}`;
-  if (item.unit !== 'l') return areaFactors;
+  if (item.unit !== 'l') return sides;
   const coverage = `${formatOperand(paintCoverage, format)} ${getUnitSymbol('m2', format)}/${getUnitSymbol('l', format)}`;
-  return `${areaFactors} ÷ ${coverage} × ${PAINT_COAT_COUNT} ${COATS_TEXT[language]}`;
+  return `${sides} ÷ ${coverage} × ${PAINT_COAT_COUNT} ${BOM_TEXTS.coats[language]}`;
 }
 
 /** Formats the arithmetic of `measurement`, such as "4.00 × 2.50 − 0.90 × 2.10 = 8.11 m²". */

@@ -1,20 +1,53 @@
 import { toDegrees } from '../../foundation/math/scalar';
 import { getVectorLength } from '../../foundation/math/vector';
-import { getCeilingParts, getFinishedCeilings } from '../../geometry/ceilings/ceilingFinishes';
+import { getCeilingParts } from '../../geometry/ceilings/ceilingFinishes';
+import { getLowestRoofBase } from '../../geometry/headroom/roofUndersides';
+import { getRoofCuts } from '../../geometry/roof-openings/roofOpeningQueries';
+import { getSlabVoids } from '../../geometry/slabs/slabVoids';
+import { getFloorEntities } from '../../model/queries/entities';
+import { findFloorAbove, isAttic } from '../../model/queries/floorQueries';
+import { type Floor, SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import { DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
 import { getFinishItem } from './budgetItems';
-import { createRegionTerms, type Measurement } from './measurement';
+import { createNetRegionTerms, createRegionTerms, type Measurement, type Term } from './measurement';
 
-/** Measures the ceilings that have a finish, along their slope. */
+function getSlopedCeilingTerms(project: Project, room: Room): Term[] {
+  return getCeilingParts(project, room).flatMap(({ region, plane }) => {
+    const pitch = toDegrees(Math.atan(getVectorLength(plane.gradient)));
+    return createRegionTerms(region).map((term) => ({ ...term, pitch }));
+  });
+}
+
+function measureFloorCeilings(project: Project, floor: Floor): Measurement[] {
+  const floorAbove = findFloorAbove(project, floor.id);
+  const voids = floorAbove
+    ? [
+        ...getSlabVoids(project, floorAbove.id),
+        ...getFloorEntities(project.rooms, floorAbove.id).flatMap((room) =>
+          room.isOpenToBelow ? [room.polygon] : [],
+        ),
+      ]
+    : [];
+  const isRoofVisible =
+    isAttic(floor) ||
+    getLowestRoofBase(project, floor.id) < floor.height - SLAB_THICKNESS ||
+    getRoofCuts(project, floor.id).length > 0;
+  return getFloorEntities(project.rooms, floor.id)
+    .filter((room) => !room.isVoid && (!room.isOutdoor || room.ceilingMaterialId))
+    .map((room) => ({
+      groupId: 'ceilings',
+      item: getFinishItem(project, room.ceilingMaterialId ?? DEFAULT_WALL_PAINT_ID),
+      element: { kind: 'room', id: room.id },
+      floorId: floor.id,
+      terms:
+        isRoofVisible || room.isOutdoor
+          ? getSlopedCeilingTerms(project, room)
+          : createNetRegionTerms(room, voids),
+    }));
+}
+
+/** Measures ceilings along their slope. An indoor ceiling without a chosen finish takes white paint. */
 export function measureCeilings(project: Project): Measurement[] {
-  return getFinishedCeilings(project.rooms).map(({ room, materialId }) => ({
-    groupId: 'finishes',
-    item: getFinishItem(project, materialId),
-    element: { kind: 'room', id: room.id },
-    floorId: room.floorId,
-    terms: getCeilingParts(project, room).flatMap(({ region, plane }) => {
-      const pitch = toDegrees(Math.atan(getVectorLength(plane.gradient)));
-      return createRegionTerms(region).map((term) => ({ ...term, pitch }));
-    }),
-  }));
+  return project.floors.flatMap((floor) => measureFloorCeilings(project, floor));
 }

@@ -7,8 +7,10 @@ import { measureKitchenRuns } from './measureKitchenRuns';
 import { measureObjects } from './measureObjects';
 import { measureRoofOpenings, measureRoofs } from './measureRoofs';
 import { measureRooms } from './measureRooms';
+import { measureStructure } from './measureStructure';
 import { measureOpenings, measureWalls } from './measureWalls';
 import type { Measurement } from './measurement';
+import { assignRoom } from './measurementRooms';
 
 /** Measures all elements of a kind. Null for a kind that costs nothing. */
 const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]) | null> = {
@@ -31,5 +33,8 @@ const ELEMENT_MEASURES: Record<ElementKind, ((project: Project) => Measurement[]
 
 /** Measures everything that `project` is built of, before labor, waste and exclusions. */
 export function measureProject(project: Project): Measurement[] {
-  return Object.values(ELEMENT_MEASURES).flatMap((measureElements) => measureElements?.(project) ?? []);
+  return Object.values(ELEMENT_MEASURES)
+    .flatMap((measureElements) => measureElements?.(project) ?? [])
+    .map((measurement) => assignRoom(project, measurement))
+    .concat(measureStructure(project));
 }

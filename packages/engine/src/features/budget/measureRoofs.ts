@@ -1,3 +1,5 @@
+import { resolveRoofOpeningStyle } from '@atrio/catalog';
+
 import { isInInterval } from '../../foundation/math/interval';
 import { roundCoordinate } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
@@ -13,8 +15,9 @@ import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
-import { getBudgetItem, getConstructionItem, getMaterialItem } from './budgetItems';
+import { getConstructionItem, getMaterialItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
+import { getSizedOpening } from './sizedOpening';
 
 /** Returns the parts of a wall's openings that are in its gable under `roof`, as subtracted terms. */
 function getGableOpeningTerms(project: Project, roof: Roof, wallId: string): Term[] {
@@ -66,11 +69,13 @@ export function measureRoofOpenings(project: Project): Measurement[] {
   return project.floors
     .flatMap(({ id }) => getRoofCuts(project, id))
     .filter(({ opening }) => !opening.isExisting)
-    .map(({ opening: { id, floorId, styleId, width } }) => {
-      const item = getBudgetItem('opening', styleId);
+    .map(({ opening }) => {
+      const { id, floorId, styleId, width } = opening;
+      const { item, size } = getSizedOpening(styleId, opening, resolveRoofOpeningStyle(styleId).defaultSize);
       return {
         groupId: 'roof',
         item,
+        size,
         element: { kind: 'roofOpening', id },
         floorId,
         terms: createTerms(item.unit === 'm' ? width : 1),

@@ -1,9 +1,10 @@
 import { isOpenToBelow } from '../../geometry/slabs/slabRegions';
+import { getSlabVoids } from '../../geometry/slabs/slabVoids';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getMaterialItem } from './budgetItems';
-import { createRegionTerms, type Measurement } from './measurement';
+import { createNetRegionTerms, type Measurement } from './measurement';
 
-/** Measures the flooring of all rooms that have a slab, except voids. */
+/** Measures the flooring of all rooms that have a slab, without stairwells and other holes in it. */
 export function measureRooms(project: Project): Measurement[] {
   const rooms = project.rooms.filter((room) => !room.isVoid && !isOpenToBelow(project, room));
   return rooms.map(({ id, floorId, floorMaterialId, polygon, holes }) => ({
@@ -11,6 +12,6 @@ export function measureRooms(project: Project): Measurement[] {
     item: getMaterialItem(project, floorMaterialId),
     element: { kind: 'room', id },
     floorId,
-    terms: createRegionTerms({ polygon, holes }),
+    terms: createNetRegionTerms({ polygon, holes }, getSlabVoids(project, floorId)),
   }));
 }

@@ -1,3 +1,5 @@
+import { type ConstructionItemId, findMaterial } from '@atrio/catalog';
+
 import { groupItems } from '../../foundation/math/collections';
 import {
   getIntervalLength,
@@ -27,7 +29,9 @@ import { findPierBack, getPierIntervals, hasPiers } from '../../geometry/walls/p
 import { getSideSign, getWallPoint } from '../../geometry/walls/wallAxis';
 import type { WallGeometry } from '../../geometry/walls/wallGeometry';
 import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
+import { findEntity } from '../../model/queries/entities';
 import { getFloor, isAttic } from '../../model/queries/floorQueries';
+import { isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -46,6 +50,7 @@ type Arithmetic = Pick<Measurement, 'terms' | 'sideCount'>;
 
 /** The ceiling of a face is sampled this far in front of it, in meters. */
 const CEILING_SAMPLE_OFFSET = 0.01;
+const STANDARD_SKIRTING_HEIGHT = 0.07;
 
 /** Returns a subtracted term for each opening of a wall and for what a roof trims off it, within `distances` and `heights`. */
 function getDeductionTerms(
@@ -176,12 +181,22 @@ function measureCladding(project: Project, areas: FinishArea[]): Arithmetic {
   return { terms: [...grossTerms, ...openingTerms] };
 }
 
+/** A painted indoor face without chosen skirting takes the standard one, except in a garage. */
+function findSkirtingItemId(project: Project, { span }: FaceSpan): ConstructionItemId | null {
+  if (span.skirting) return 'skirting';
+  const lowestFinishId = span.wainscot?.materialId ?? span.finishId;
+  const room =
+    span.roomId === null || span.isExterior ? undefined : findEntity(project, 'rooms', span.roomId);
+  if (!room || lowestFinishId === null || !isUsableIndoorRoom(room) || room.templateType === 'garage')
+    return null;
+  return findMaterial(lowestFinishId)?.unit === 'l' ? 'skirting-standard' : null;
+}
+
 /** Returns the length of the skirting of a span, which stops at the openings that reach down to it. */
 function getSkirtingLength(project: Project, faceSpan: FaceSpan): number {
   const { skirting, floorLevel } = faceSpan.span;
-  if (!skirting) return 0;
   const gaps = getBuiltOpenings(project, faceSpan.geometry.wall.id)
-    .filter(({ sill }) => sill < floorLevel + skirting.height)
+    .filter(({ sill }) => sill < floorLevel + (skirting?.height ?? STANDARD_SKIRTING_HEIGHT))
     .map(getOpeningInterval);
   const boards = getMeasuredIntervals(project, faceSpan).flatMap((part) => subtractIntervals(part, gaps));
   return sumBy(boards, getIntervalLength);
@@ -199,16 +214,42 @@ export function measureWallFinishes(
   const faceSpans = run.flatMap(getWallSpans);
   const areaGroups = groupItems(
     faceSpans.flatMap(getFinishAreas),
-    (area) => `${getGroupId(area)} ${area.heights.start} ${area.heights.end} ${area.materialId}`,
+    (area) =>
+      `${getGroupId(area)} ${area.span.roomId} ${area.heights.start} ${area.heights.end} ${area.materialId}`,
   );
   const measurements = Array.from(areaGroups.values(), (areas): Measurement => {
     const item = getFinishItem(project, areas[0].materialId);
     const arithmetic =
       item.unit === 'l' ? measurePaint(project, run, areas) : measureCladding(project, areas);
-    return { ...source, ...arithmetic, groupId: getGroupId(areas[0]), item };
+    return {
+      ...source,
+      ...arithmetic,
+      groupId: getGroupId(areas[0]),
+      roomId: areas[0].span.roomId ?? undefined,
+      item,
+    };
   });
-  const skirtingLength = sumBy(faceSpans, (faceSpan) => getSkirtingLength(project, faceSpan));
-  if (skirtingLength === 0) return measurements;
-  const skirting = { item: getConstructionItem('skirting'), terms: createTerms(skirtingLength) };
-  return [...measurements, { ...source, ...skirting, groupId: 'finishes' }];
+  return measurements.concat(measureSkirting(project, faceSpans, source));
+}
+
+function measureSkirting(
+  project: Project,
+  faceSpans: FaceSpan[],
+  source: Pick<Measurement, 'element' | 'floorId'>,
+): Measurement[] {
+  return [...groupItems(faceSpans, (faceSpan) => findSkirtingItemId(project, faceSpan))].flatMap(
+    ([itemId, itemSpans]) =>
+      itemId === null
+        ? []
+        : Array.from(
+            groupItems(itemSpans, ({ span }) => span.roomId ?? undefined),
+            ([roomId, roomSpans]): Measurement => ({
+              ...source,
+              groupId: 'finishes',
+              roomId,
+              item: getConstructionItem(itemId),
+              terms: createTerms(sumBy(roomSpans, (faceSpan) => getSkirtingLength(project, faceSpan))),
+            }),
+          ),
+  );
 }

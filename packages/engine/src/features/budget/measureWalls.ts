@@ -1,4 +1,4 @@
-import type { ConstructionItemId } from '@atrio/catalog';
+import { type ConstructionItemId, findOpeningStyle } from '@atrio/catalog';
 
 import { groupItems } from '../../foundation/math/collections';
 import { getWallOpenings } from '../../geometry/openings/openingQueries';
@@ -9,9 +9,10 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BuildingSystem, Wall } from '../../model/schemas/wallSchema';
 import { hasSeparateFacades, type BomGroupId } from './bomGroups';
-import { getBudgetItem, getConstructionItem, getMaterialItem, type BudgetItem } from './budgetItems';
+import { getConstructionItem, getMaterialItem, type BudgetItem } from './budgetItems';
 import { createTerms, type Measurement } from './measurement';
 import { getNetAreaTerms, measureWallFinishes } from './measureWallFinishes';
+import { getSizedOpening } from './sizedOpening';
 
 const SYSTEM_ITEM_IDS: Record<Exclude<BuildingSystem, 'conventional'>, ConstructionItemId> = {
   log: 'system-log',
@@ -42,14 +43,16 @@ function measureRun(project: Project, run: WallGeometry[], exteriorGroupId: BomG
     element,
     floorId,
     terms,
+    size: [wall.thickness],
   }));
   return structure.concat(measureWallFinishes(project, run, exteriorGroupId));
 }
 
-function measureOpening({ id, styleId }: Opening, floorId: string): Measurement {
+function measureOpening(opening: Opening, floorId: string): Measurement {
+  const { id, styleId } = opening;
   return {
     groupId: 'openings',
-    item: getBudgetItem('opening', styleId),
+    ...getSizedOpening(styleId, opening, findOpeningStyle(styleId)?.defaultSize),
     element: { kind: 'opening', id },
     floorId,
     terms: createTerms(1),

@@ -1,3 +1,5 @@
+import { doBoundsIntersect, getBounds } from '../../foundation/math/bounds';
+import { intersectShapes } from '../../foundation/math/clipping';
 import type { Point, Region } from '../../foundation/math/point';
 import { getPolygonArea, getPolygonEdges } from '../../foundation/math/polygon';
 import { sumBy, TOLERANCE, toRadians } from '../../foundation/math/scalar';
@@ -19,7 +21,7 @@ export interface Term {
 export interface Measurement {
   groupId: BomGroupId;
   item: BudgetItem;
-  /** Null for earthworks that result from the whole building. */
+  /** Null for work that results from the whole building, such as a slab or its excavation. */
   element: ElementRef<Exclude<ElementKind, 'divider' | 'plot' | 'note' | 'dimension'>> | null;
   floorId: string;
   /** Absent for work that belongs to the whole floor, such as a wall's structure or a facade. */
@@ -27,8 +29,10 @@ export interface Measurement {
   terms: Term[];
   /** The number of wall sides that a finish covers, from 0 to 2. Default: 1. */
   sideCount?: number;
-  /** The part of the surface that is worked on, from 0 to 1. Default: 1. */
-  share?: number;
+  /** In meters: the thickness of a wall, or the width and height of an opening. */
+  size?: number[];
+  /** For labor, the work that takes these hours. */
+  work?: Measurement;
 }
 
 /** The area in m² that one liter covers with one coat. */
@@ -51,6 +55,24 @@ export function createRegionTerms({ polygon, holes }: Region): Term[] {
   return [createAreaTerm(polygon), ...holes.map((hole) => ({ ...createAreaTerm(hole), isSubtracted: true }))];
 }
 
+export function negateTerm(term: Term): Term {
+  return { ...term, isSubtracted: !term.isSubtracted };
+}
+
+/** Returns the area of `region` minus the parts of `voids` that lie within it. */
+export function createNetRegionTerms(region: Region, voids: Point[][]): Term[] {
+  const nearVoids = voids.filter((polygon) =>
+    doBoundsIntersect(getBounds(polygon), getBounds(region.polygon)),
+  );
+  const cutRegions = nearVoids.length > 0 ? intersectShapes([region], nearVoids) : [];
+  return [...createRegionTerms(region), ...cutRegions.flatMap(createRegionTerms).map(negateTerm)];
+}
+
+/** Returns the m² that `liters` of paint cover with all coats. */
+export function getPaintedArea(liters: number): number {
+  return (liters * PAINT_COVERAGE) / PAINT_COAT_COUNT;
+}
+
 function evaluateTerm({ operands, isSubtracted, pitch }: Term): number {
   const product = operands.reduce((result, operand) => result * operand, isSubtracted ? -1 : 1);
   return pitch ? product / Math.cos(toRadians(pitch)) : product;
@@ -58,9 +80,9 @@ function evaluateTerm({ operands, isSubtracted, pitch }: Term): number {
 
 /** Returns the unrounded quantity of a measurement, in the unit of its item. */
 export function evaluateMeasurement(
-  { item, terms, sideCount = 1, share = 1 }: Measurement,
+  { item, terms, sideCount = 1 }: Measurement,
   paintCoverage: number = PAINT_COVERAGE,
 ): number {
-  const sum = Math.max(sumBy(terms, evaluateTerm), 0) * sideCount * share;
+  const sum = Math.max(sumBy(terms, evaluateTerm), 0) * sideCount;
   return item.unit === 'l' ? (sum / paintCoverage) * PAINT_COAT_COUNT : sum;
 }

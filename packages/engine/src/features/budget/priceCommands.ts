@@ -10,6 +10,7 @@ import type { BudgetItem } from './budgetItems';
 import { getUnitPriceDigits } from './money';
 import { getPricedItem, getUnitSize } from './prices';
 import { roundDecimal } from './rounding';
+import { updateCustomLine } from './settingsCommands';
 
 function getOtherOverrides(project: Project, itemId: string): PriceOverride[] {
   return project.priceOverrides.filter((override) => override.materialOrItemId !== itemId);
@@ -18,6 +19,7 @@ function getOtherOverrides(project: Project, itemId: string): PriceOverride[] {
 /** Overrides the price of `item`. `displayPrice` is in the project's currency, for one displayed unit. */
 export function setPrice(project: Project, item: BudgetItem, displayPrice: number): CommandResult {
   const roundedPrice = roundDecimal(displayPrice, getUnitPriceDigits(project.currency));
+  if (item.itemKind === 'custom') return updateCustomLine(project, item.itemId, { unitPrice: roundedPrice });
   const pricedItem = getPricedItem(project, item);
   if (pricedItem.isOverridden && roundedPrice === pricedItem.displayPrice) return acceptCommand(project);
 

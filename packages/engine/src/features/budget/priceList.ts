@@ -2,6 +2,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import {
   budgetItems,
   createUnknownItem,
+  getBudgetItem,
   getFinishItem,
   getMaterialItem,
   type BudgetItem,
@@ -16,7 +17,10 @@ export interface PriceListEntry extends PricedItem {
 
 /** Returns the bundled and custom items and each unknown id that `project` uses or prices. Used ones are first. */
 export function getPriceList(project: Project): PriceListEntry[] {
-  const usedItems = computeBom(project).map((line) => line.measurements[0].item);
+  const usedItems = computeBom(project)
+    .flatMap((line) => line.measurements.at(0)?.item ?? [])
+    // The list has the estimate of an opening at its standard size.
+    .map((item) => (item.itemKind === 'opening' ? getBudgetItem('opening', item.itemId) : item));
   const usedIds = new Set(usedItems.map((item) => item.itemId));
   const overriddenItems = project.priceOverrides.map((override) =>
     createUnknownItem(override.materialOrItemId, 'unit'),

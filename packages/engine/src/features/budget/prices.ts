@@ -1,7 +1,7 @@
 import type { QuantityUnit } from '@atrio/catalog';
 
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
-import { getDisplayUnit } from '../../foundation/units/conversions';
+import { getDisplayUnit, isMeasureUnit } from '../../foundation/units/conversions';
 import type { UnitSystem } from '../../foundation/units/unitSystem';
 import type { PriceOverride } from '../../model/schemas/priceOverrideSchema';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -23,7 +23,7 @@ export interface PricedItem extends BudgetItem {
 
 /** Returns the metric units in one displayed unit. */
 export function getUnitSize(unit: QuantityUnit, unitSystem: UnitSystem): number {
-  return unit === 'unit' ? 1 : getDisplayUnit(unit, unitSystem).size;
+  return isMeasureUnit(unit) ? getDisplayUnit(unit, unitSystem).size : 1;
 }
 
 const indexOverrides = memoizeByReference(
@@ -32,7 +32,7 @@ const indexOverrides = memoizeByReference(
 );
 
 /** Keeps a typed price exact, and rounds one that a unit or currency conversion made longer. */
-function roundOverride(price: number, currency: string): number {
+export function roundOverride(price: number, currency: string): number {
   const typedPrice = roundDecimal(price, getUnitPriceDigits(currency));
   return typedPrice === removeFloatError(price)
     ? typedPrice

@@ -33,3 +33,7 @@ const DISPLAY_UNITS: Record<UnitSystem, Record<MeasureUnit, DisplayUnit>> = {
 export function getDisplayUnit(unit: MeasureUnit, unitSystem: UnitSystem): DisplayUnit {
   return DISPLAY_UNITS[unitSystem][unit];
 }
+
+export function isMeasureUnit(unit: string): unit is MeasureUnit {
+  return unit in DISPLAY_UNITS.metric;
+}

@@ -50,6 +50,8 @@ export function replaceCustomMaterialIds(project: Project, newIds: ReadonlyMap<s
   if (newIds.size === 0) return project;
   const newAreaItemIds = new Map([...newIds].map(([id, newId]) => [getAreaItemId(id), getAreaItemId(newId)]));
   const mapId = (id: string): string => newIds.get(id) ?? newAreaItemIds.get(id) ?? id;
+  const mapKey = (key: string): string => key.split(':').map(mapId).join(':');
+  const { scopeExcludedKeys, budgetSettings } = project;
   return {
     ...mapMaterialIds(project, mapId),
     customMaterials: project.customMaterials.map((material) => ({ ...material, id: mapId(material.id) })),
@@ -57,6 +59,14 @@ export function replaceCustomMaterialIds(project: Project, newIds: ReadonlyMap<s
       ...override,
       materialOrItemId: mapId(override.materialOrItemId),
     })),
-    excludedBomKeys: project.excludedBomKeys.map((key) => key.split(':').map(mapId).join(':')),
+    excludedBomKeys: project.excludedBomKeys.map(mapKey),
+    ...(scopeExcludedKeys && { scopeExcludedKeys: scopeExcludedKeys.map(mapKey) }),
+    ...(budgetSettings && {
+      budgetSettings: {
+        ...budgetSettings,
+        packSizes: budgetSettings.packSizes.map((pack) => ({ ...pack, itemId: mapId(pack.itemId) })),
+        purchases: budgetSettings.purchases.map((purchase) => ({ ...purchase, key: mapKey(purchase.key) })),
+      },
+    }),
   };
 }

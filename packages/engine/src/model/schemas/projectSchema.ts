@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { UNIT_SYSTEMS } from '../../foundation/units/unitSystem';
 import { dimensionSchema, noteSchema } from './annotationSchemas';
+import { budgetSettingsSchema } from './budgetSettingsSchema';
 import { customMaterialSchema, MAX_CUSTOM_MATERIAL_COUNT } from './customMaterialSchema';
 import { dividerSchema } from './dividerSchema';
 import { elevatorSchema } from './elevatorSchema';
@@ -79,7 +80,10 @@ export const projectSchema = z.object({
   dimensions: z.array(dimensionSchema).max(MAX_DIMENSION_COUNT).default([]),
   customMaterials: z.array(customMaterialSchema).max(MAX_CUSTOM_MATERIAL_COUNT).default([]),
   priceOverrides: z.array(priceOverrideSchema),
-  /** Keys of the BOM lines and groups that the budget total omits. */
+  /** Keys of the BOM lines, groups, floors and rooms that the user omits from the budget total. */
   excludedBomKeys: z.array(z.string()).default([]),
+  /** Like `excludedBomKeys`, for the chosen scope. */
+  scopeExcludedKeys: z.array(z.string()).optional(),
+  budgetSettings: budgetSettingsSchema.optional(),
 });
 export type Project = z.infer<typeof projectSchema>;
