@@ -54,7 +54,11 @@ export function createDevServices(deviceState: DeviceState): Services {
     projectRepository: addRepositoryFaults(sqliteRepository, deviceState),
     sceneRecorder: createFakeSceneRecorder(deviceState, fileStorage),
     settingsStorage: AsyncStorage,
-    shareSheet: { shareFile: (uri) => downloadFile(fileStorage, uri) },
+    shareSheet: {
+      shareFile: (uri) => downloadFile(fileStorage, uri),
+      shareText: async (text) =>
+        downloadFile(fileStorage, await fileStorage.writeFile('message.txt', [text])),
+    },
     systemSettings: { openAppSettings: async () => console.info('A phone opens the system settings here.') },
     thumbnailCache: createMemoryThumbnailCache(deviceState, (uri) => createObjectUrl(fileStorage, uri)),
     viewCapture: createCanvasCapture(fileStorage),

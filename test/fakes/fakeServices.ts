@@ -51,6 +51,7 @@ export function createFakeServices() {
       async shareFile(uri, mimeType) {
         sharedFiles.push({ name: getFileName(uri), uri, mimeType });
       },
+      shareText: jest.fn(async (_text: string) => {}),
     },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     thumbnailCache: createMemoryThumbnailCache(deviceState, async (photoUri) => photoUri),

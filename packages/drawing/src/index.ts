@@ -34,6 +34,7 @@ export {
 export { getArcSweep, getPrimitiveBounds } from './primitives/primitiveBounds';
 export { createSheets } from './sheets/createSheets';
 export { PAPER_NAMES, PAPER_SIZES, type PaperName } from './sheets/paper';
+export { createQuoteSheets } from './sheets/quoteSheets';
 export type { Sheet, SheetInput, SheetLabels } from './sheets/sheet';
 export { formatSvgElements } from './svg/formatSvg';
 export { createPrintDocument, renderSheetSvg } from './svg/printDocument';

@@ -733,7 +733,7 @@ export {
 } from './features/budget/exclusionCommands';
 export { BUDGET_SCOPES } from './features/budget/exclusions';
 export { formatMeasurement, hasRoundingDifference } from './features/budget/formatMeasurement';
-export { formatLaborParts, formatLineDetails } from './features/budget/lineParts';
+export { formatLaborParts, formatSizeParts } from './features/budget/lineParts';
 export type { Measurement } from './features/budget/measurement';
 export { formatExchangeRate, formatMoney, formatUnitPrice } from './features/budget/money';
 export { parseExchangeRate, parseMoney } from './features/budget/parseMoney';

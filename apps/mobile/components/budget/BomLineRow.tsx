@@ -1,5 +1,6 @@
 import { type BomLine, formatBomLine } from '@atrio/engine';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
@@ -8,6 +9,7 @@ import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 import { PriceField } from './PriceField';
 import { PriceRow } from './PriceRow';
+import { RateField } from './RateField';
 
 interface BomLineRowProps {
   line: BomLine;
@@ -23,12 +25,18 @@ function getTotalColor({ isExcluded, displayPrice }: BomLine): ColorName {
 }
 
 export function BomLineRow({ line, totalWidth, onPress, onFocus }: BomLineRowProps): ReactNode {
+  const { t } = useTranslation('budget');
   const texts = formatBomLine(line, useBudgetFormat());
+  const caption = line.excludedPart ? `${texts.quantity} · ${t('line.partlyExcluded')}` : texts.quantity;
   const isStacked = totalWidth === null;
   return (
-    <PriceRow item={line} caption={texts.quantity} isMuted={line.isExcluded} onPress={onPress}>
+    <PriceRow item={line} caption={caption} isMuted={line.isExcluded} onPress={onPress}>
       <View style={isStacked ? styles.stack : styles.columns}>
-        <PriceField item={line} onFocus={onFocus} />
+        {line.itemKind === 'rate' ? (
+          <RateField line={line} onFocus={onFocus} />
+        ) : (
+          <PriceField item={line} onFocus={onFocus} />
+        )}
         <View style={[styles.total, { minWidth: totalWidth }]}>
           <AppText
             testID={`line-total-${line.itemId}`}

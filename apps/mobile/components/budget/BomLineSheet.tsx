@@ -2,6 +2,7 @@ import {
   BOM_TEXTS,
   type BomLine,
   type BudgetFormat,
+  formatBomLine,
   formatDisplayQuantity,
   formatMeasurement,
   formatMoney,
@@ -10,18 +11,18 @@ import {
   type Measurement,
 } from '@atrio/engine';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useShowElementInPlan } from '@/components/plan-editor/useShowElementInPlan';
-import { AppText, ListRow, ScrollFrame, Sheet } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { AppText, ListRow, ScrollFrame, SectionHeading, Sheet } from '@/components/ui';
 import { restrictLineBreaks } from '@/lib/budget/restrictLineBreaks';
 import { useBottomInset } from '@/lib/hooks/useBottomInset';
 import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 import { BomLineOptions } from './BomLineOptions';
+import { BomLineParts, LineNote } from './BomLineParts';
+import { CustomLineDialog } from './CustomLineDialog';
 import { useMeasurementName } from './useMeasurementName';
 
 /** A line with more measurements gets a virtualized list in a sheet of full height. */
@@ -32,10 +33,9 @@ interface BomLineSheetProps {
   onClose: () => void;
 }
 
-function formatLineArithmetic(
-  { displayQuantity, displayPrice, unit, total }: BomLine,
-  format: BudgetFormat,
-): string {
+function formatLineArithmetic(line: BomLine, format: BudgetFormat): string {
+  const { displayQuantity, displayPrice, unit, total } = line;
+  if (unit === '%') return `${formatBomLine(line, format).quantity} = ${formatMoney(total, format)}`;
   const quantity = formatDisplayQuantity(displayQuantity, unit, format);
   if (displayPrice === null) return `${quantity} · ${BOM_TEXTS.noPrice[format.language]}`;
   return `${quantity} × ${formatUnitPrice(displayPrice, format)} = ${formatMoney(total, format)}`;
@@ -73,13 +73,34 @@ export function BomLineSheet({ line, onClose }: BomLineSheetProps): ReactNode {
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
   const bottomInset = useBottomInset();
-  const isVirtualized = line.measurements.length > MAX_STATIC_ROW_COUNT;
-  const options = <BomLineOptions line={line} />;
-  const roundingNote = hasRoundingDifference(line, format.unitSystem) ? (
-    <AppText variant="caption" color="textSecondary" style={styles.note}>
-      {t('line.roundingNote')}
-    </AppText>
-  ) : null;
+  const [isEditing, setIsEditing] = useState(false);
+  if (isEditing) return <CustomLineDialog line={line} onClose={onClose} />;
+
+  // The hours of a trade are listed by line, and not by element.
+  const measurements = line.itemKind === 'labor' ? [] : line.measurements;
+  const isVirtualized = measurements.length > MAX_STATIC_ROW_COUNT;
+  const options = (
+    <>
+      <BomLineOptions line={line} onEdit={() => setIsEditing(true)} />
+      <BomLineParts line={line} />
+      {measurements.length > 0 && (
+        <SectionHeading
+          title={t('line.elements')}
+          trailing={
+            measurements.some(({ element }) => element) && (
+              <AppText variant="caption" color="textSecondary">
+                {t('line.elementsHint')}
+              </AppText>
+            )
+          }
+        />
+      )}
+    </>
+  );
+  const roundingNote =
+    measurements.length > 0 && hasRoundingDifference(line, format.unitSystem) ? (
+      <LineNote text={t('line.roundingNote')} />
+    ) : null;
 
   return (
     <Sheet
@@ -92,7 +113,7 @@ export function BomLineSheet({ line, onClose }: BomLineSheetProps): ReactNode {
         <ScrollFrame bottomInset={bottomInset}>
           {(scrollProps) => (
             <FlashList
-              data={line.measurements}
+              data={measurements}
               renderItem={({ item }) => <MeasurementRow measurement={item} onNavigate={onClose} />}
               ListHeaderComponent={options}
               ListFooterComponent={roundingNote}
@@ -103,7 +124,7 @@ export function BomLineSheet({ line, onClose }: BomLineSheetProps): ReactNode {
       ) : (
         <>
           {options}
-          {line.measurements.map((measurement, index) => (
+          {measurements.map((measurement, index) => (
             <MeasurementRow key={index} measurement={measurement} onNavigate={onClose} />
           ))}
           {roundingNote}
@@ -112,7 +133,3 @@ export function BomLineSheet({ line, onClose }: BomLineSheetProps): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingTop: spacing.md },
-});

@@ -1,4 +1,4 @@
-import { type BomGroup, type BomLine, formatBomLine } from '@atrio/engine';
+import { type BomLine, formatBomLine } from '@atrio/engine';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
@@ -6,30 +6,30 @@ import { useFontScale } from '@/lib/hooks/useFontScale';
 import { useMeasureText } from '@/lib/hooks/useMeasureText';
 import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
-import { BomGroupHeader } from './BomGroupHeader';
 import { BomLineRow } from './BomLineRow';
 import { BomLineSheet } from './BomLineSheet';
 import { usePriceFieldWidth } from './PriceField';
 import { PriceRowList } from './PriceRowList';
 
-type BomRow = { type: 'group'; key: string; group: BomGroup } | { type: 'line'; key: string; line: BomLine };
+export type BomRow = { type: string; key: string } & ({ line: BomLine } | { element: ReactElement });
 
 /** The width of a row's picture, gaps and screen padding. */
 const FIXED_ROW_WIDTH = 96;
 const MIN_NAME_WIDTH = 98;
 
-interface BomListProps {
-  groups: BomGroup[];
-  floorId: string | undefined;
+export interface BomListFrame {
   header: ReactElement | null;
   onScroll: (offset: number) => void;
 }
 
-function createGroupRows(group: BomGroup): BomRow[] {
-  return [
-    { type: 'group', key: group.id, group },
-    ...group.lines.map((line): BomRow => ({ type: 'line', key: line.key, line })),
-  ];
+interface BomListProps extends BomListFrame {
+  rows: BomRow[];
+  filterKey?: string;
+}
+
+/** `sectionKey` distinguishes the rows of one line in several rooms. */
+export function createLineRow(line: BomLine, sectionKey: string = ''): BomRow {
+  return { type: 'line', key: `${sectionKey}:${line.key}`, line };
 }
 
 /** Returns null if a column of totals would leave too little space for the names. */
@@ -45,15 +45,15 @@ function useTotalColumnWidth(lines: BomLine[]): number | null {
   return nameWidth < MIN_NAME_WIDTH * fontScale ? null : totalWidth;
 }
 
-/** The grouped lines of a budget. A tap on a line opens its arithmetic. */
-export function BomList({ groups, floorId, header, onScroll }: BomListProps): ReactNode {
+/** Budget lines among other rows. A tap on a line opens its arithmetic. */
+export function BomList({ rows, ...listProps }: BomListProps): ReactNode {
   const [openLineKey, setOpenLineKey] = useState<string | null>(null);
-  const lines = groups.flatMap((group) => group.lines);
-  const openLine = lines.find((line) => line.key === openLineKey);
-  const totalWidth = useTotalColumnWidth(lines);
+  const lineRows = rows.filter((row) => 'line' in row);
+  const openLine = lineRows.find((row) => row.key === openLineKey)?.line;
+  const totalWidth = useTotalColumnWidth(lineRows.map((row) => row.line));
 
   function renderRow(row: BomRow, onFocus: () => void): ReactElement {
-    if (row.type === 'group') return <BomGroupHeader group={row.group} />;
+    if ('element' in row) return row.element;
     return (
       <BomLineRow
         line={row.line}
@@ -66,13 +66,7 @@ export function BomList({ groups, floorId, header, onScroll }: BomListProps): Re
 
   return (
     <>
-      <PriceRowList
-        rows={groups.flatMap(createGroupRows)}
-        renderRow={renderRow}
-        filterKey={floorId}
-        header={header}
-        onScroll={onScroll}
-      />
+      <PriceRowList rows={rows} renderRow={renderRow} {...listProps} />
       {openLine && <BomLineSheet line={openLine} onClose={() => setOpenLineKey(null)} />}
     </>
   );

@@ -1,33 +1,37 @@
-import { getSortedFloors } from '@atrio/engine';
+import { BOM_TEXTS, getSortedFloors } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFloorName } from '@/components/plan-editor/useElementNames';
-import { Tabs } from '@/components/ui';
-import { useProject } from '@/lib/hooks';
-
-/** No floor has an empty id. */
-const ALL_FLOORS = '';
+import { RadioRow, Sheet } from '@/components/ui';
+import { useLanguage, useProject } from '@/lib/hooks';
 
 interface FloorFilterProps {
   /** Undefined selects the whole project. */
   floorId: string | undefined;
   onChange: (floorId: string | undefined) => void;
+  onClose: () => void;
 }
 
-export function FloorFilter({ floorId = ALL_FLOORS, onChange }: FloorFilterProps): ReactNode {
+export function FloorFilter({ floorId, onChange, onClose }: FloorFilterProps): ReactNode {
   const { t } = useTranslation('budget');
+  const language = useLanguage();
   const floors = getSortedFloors(useProject());
   const getFloorName = useFloorName();
-  if (floors.length === 1) return null;
 
-  const floorOptions = floors.map((floor) => ({ value: floor.id, label: getFloorName(floor) }));
   return (
-    <Tabs
-      accessibilityLabel={t('floorFilter')}
-      options={[{ value: ALL_FLOORS, label: t('allFloors') }, ...floorOptions]}
-      value={floorId}
-      onChange={(value) => onChange(value === ALL_FLOORS ? undefined : value)}
-    />
+    <Sheet title={t('floorFilter')} onClose={onClose}>
+      {[undefined, ...floors].map((floor) => (
+        <RadioRow
+          key={floor?.id ?? ''}
+          title={floor ? getFloorName(floor) : BOM_TEXTS.wholeProject[language]}
+          isSelected={floor?.id === floorId}
+          onPress={() => {
+            onChange(floor?.id);
+            onClose();
+          }}
+        />
+      ))}
+    </Sheet>
   );
 }

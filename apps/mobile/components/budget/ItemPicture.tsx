@@ -16,6 +16,14 @@ type ItemPictureProps = Pick<BudgetItem, 'itemId' | 'itemKind'>;
 const PICTURE_SIZE = 36;
 
 const CONSTRUCTION_ICONS: Record<ConstructionItemId, IconName> = {
+  foundations: { material: 'format-vertical-align-bottom' },
+  'ground-slab': { material: 'layers-outline' },
+  'floor-slab': { material: 'layers-triple-outline' },
+  'roof-structure': { material: 'home-roof' },
+  'allowance-electrical': 'flash-outline',
+  'allowance-plumbing': 'water-outline',
+  'allowance-heating': { material: 'radiator' },
+  'skirting-standard': { material: 'border-bottom-variant' },
   'system-log': { material: 'view-sequential-outline' },
   'system-timber-frame': { material: 'fence' },
   'system-post-beam': { material: 'pillar' },
@@ -68,6 +76,12 @@ function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
         </View>
       );
     }
+    case 'labor':
+      return <Icon name={{ material: 'account-hard-hat-outline' }} color="primary" />;
+    case 'rate':
+      return <Icon name={{ material: 'percent-outline' }} color="primary" />;
+    case 'custom':
+      return <Icon name="create-outline" color="primary" />;
     case 'namedBox':
       return <Icon name="cube-outline" color="primary" />;
     case 'object':

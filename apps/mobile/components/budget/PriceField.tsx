@@ -1,13 +1,7 @@
-import {
-  formatUnitPrice,
-  getUnitSymbol,
-  parseMoney,
-  type PricedItem,
-  setPrice,
-  BOM_TEXTS,
-} from '@atrio/engine';
+import { formatUnitPrice, parseMoney, type PricedItem, setPrice, BOM_TEXTS } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextStyle } from 'react-native';
 
 import { type CommitResult, DraftField } from '@/components/ui';
 import { KEYBOARD_TYPES, NUMERIC_INPUT_PROPS } from '@/components/ui/numericInput';
@@ -18,9 +12,18 @@ import { useMeasureText } from '@/lib/hooks/useMeasureText';
 import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 import { createThemedStyles } from '@/lib/theme';
 
+import { usePriceErrorMessage } from './usePriceErrorMessage';
+
 /** Fields with a price up to this one have equal widths. */
 const TYPICAL_PRICE = 999;
-const EXAMPLE_PRICE = 1250;
+
+export const AMOUNT_INPUT_STYLE: TextStyle = {
+  paddingLeft: spacing.xs,
+  paddingRight: spacing.sm,
+  fontSize: textStyles.body.fontSize,
+  fontVariant: ['tabular-nums'],
+  textAlign: 'right',
+};
 
 interface PriceFieldProps {
   item: PricedItem;
@@ -40,18 +43,13 @@ export function PriceField({ item, onFocus }: PriceFieldProps): ReactNode {
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
   const applyCommand = useApplyCommand();
+  const getErrorMessage = usePriceErrorMessage();
   const priceText = formatUnitPrice(item.displayPrice, format);
   const width = usePriceFieldWidth([priceText]);
 
   function commitPrice(text: string): CommitResult {
     const price = parseMoney(text, format);
-    if (typeof price === 'string') {
-      return t(`price.errors.${price}`, {
-        currency: format.currency,
-        example: formatUnitPrice(EXAMPLE_PRICE, format),
-        unit: getUnitSymbol(item.unit, format),
-      });
-    }
+    if (typeof price === 'string') return getErrorMessage(price, item.unit);
     return applyCommand((project) => setPrice(project, item, price));
   }
 
@@ -72,19 +70,12 @@ export function PriceField({ item, onFocus }: PriceFieldProps): ReactNode {
       onFocus={onFocus}
       containerStyle={{ width }}
       boxStyle={item.isOverridden && styles.overriddenBox}
-      style={[styles.input, item.isOverridden && styles.overriddenInput]}
+      style={[AMOUNT_INPUT_STYLE, item.isOverridden && styles.overriddenInput]}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  input: {
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.sm,
-    fontSize: textStyles.body.fontSize,
-    fontVariant: ['tabular-nums'],
-    textAlign: 'right',
-  },
   overriddenBox: { borderColor: colors.accentBorder, backgroundColor: colors.accentBackground },
   overriddenInput: { color: colors.accent, fontFamily: fontFamilies.semibold },
 }));

@@ -41,13 +41,14 @@ export function useMeasurementName(): (measurement: Measurement) => string {
     return [...roomIds].map(findRoomName).filter(Boolean).join(' / ');
   }
 
-  function getWallName(wallId: string): string | undefined {
+  function getWallName(wallId: string, roomName: string | undefined): string | undefined {
     const geometry = findWallGeometry(project, wallId);
     if (!geometry) return undefined;
     const { exteriorSide, direction, length } = geometry;
-    if (!exteriorSide) return joinNames(t('editor:tools.wall'), getAdjacentRoomNames(geometry, length / 2));
+    if (!exteriorSide)
+      return joinNames(t('editor:tools.wall'), roomName ?? getAdjacentRoomNames(geometry, length / 2));
     const facingAngle = getVectorAngle(direction) + (exteriorSide === 'left' ? 90 : -90);
-    return t('elements.facade', { direction: getCompassName(facingAngle) });
+    return joinNames(t('elements.facade', { direction: getCompassName(facingAngle) }), roomName);
   }
 
   function getOpeningName(openingId: string): string | undefined {
@@ -60,11 +61,11 @@ export function useMeasurementName(): (measurement: Measurement) => string {
     );
   }
 
-  function getElementName({ element, item, floorId }: Measurement): string | undefined {
-    if (!element) return t('elements.grading');
+  function getElementName({ element, item, groupId, floorId, roomId }: Measurement): string | undefined {
+    if (!element) return t(groupId === 'earthworks' ? 'elements.grading' : 'elements.wholeFloor');
     switch (element.kind) {
       case 'wall':
-        return getWallName(element.id);
+        return getWallName(element.id, findRoomName(roomId ?? null));
       case 'opening':
         return getOpeningName(element.id);
       case 'roofOpening': {

@@ -1,16 +1,19 @@
-import { computeBudget, formatMoney } from '@atrio/engine';
+import { computeBudget, formatMoney, getBudgetOmissions } from '@atrio/engine';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BomList } from '@/components/budget/BomList';
 import { BudgetSummary } from '@/components/budget/BudgetSummary';
 import { CurrencyPicker } from '@/components/budget/CurrencyPicker';
 import { FloorFilter } from '@/components/budget/FloorFilter';
+import { OmissionsSheet } from '@/components/budget/OmissionsSheet';
 import { PriceNotices } from '@/components/budget/PriceNotices';
+import { RoomList } from '@/components/budget/RoomList';
 import { ScopeChoice } from '@/components/budget/ScopeChoice';
-import { ShareCsvButton } from '@/components/budget/ShareCsvButton';
-import { useFloorName } from '@/components/plan-editor/useElementNames';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { ShareBudgetButton } from '@/components/budget/ShareBudgetButton';
+import { ShoppingList } from '@/components/budget/ShoppingList';
+import { TradeList } from '@/components/budget/TradeList';
+import { useLocationNames } from '@/components/budget/useLocationNames';
+import { Button, Chip, EmptyState, Screen, Tabs } from '@/components/ui';
 import { useProject, useReturnToPlan } from '@/lib/hooks';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
@@ -18,22 +21,29 @@ import { navigateToProject } from '@/lib/navigation';
 
 /** Beyond this scroll offset the header covers the total of the summary, and repeats it. */
 const TOTAL_OFFSET = 72;
+const TABS = ['trade', 'room', 'shopping'] as const;
+
+type BudgetTab = (typeof TABS)[number];
 
 export function BudgetScreen(): ReactNode {
   const { t } = useTranslation('budget');
   const returnToPlan = useReturnToPlan();
   const project = useProject();
   const format = useBudgetFormat();
-  const getFloorName = useFloorName();
+  const names = useLocationNames();
   const { isLandscape } = useWindowLayout();
+  const [tab, setTab] = useState<BudgetTab>('trade');
   const [floorId, setFloorId] = useState<string>();
-  const [isPickingCurrency, setIsPickingCurrency] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'currency' | 'floor' | 'omissions' | null>(null);
   const [isTotalCovered, setIsTotalCovered] = useState(false);
   const budget = useMemo(() => computeBudget(project, floorId), [project, floorId]);
   const floor = project.floors.find(({ id }) => id === floorId);
   const isEmpty = budget.groups.length === 0;
+  const omissions = getBudgetOmissions(project, budget, format.language, names);
+  const closeSheet = (): void => setOpenSheet(null);
 
-  function selectFloor(nextFloorId: string | undefined): void {
+  function selectView(nextTab: BudgetTab, nextFloorId?: string): void {
+    setTab(nextTab);
     setFloorId(nextFloorId);
     setIsTotalCovered(false);
   }
@@ -47,20 +57,68 @@ export function BudgetScreen(): ReactNode {
         onPress={() => navigateToProject(project.id, 'price-list')}
       />
       {!isEmpty && (
-        <ShareCsvButton
+        <ShareBudgetButton
           budget={budget}
-          title={floor ? `${project.name} (${getFloorName(floor)})` : project.name}
+          omissions={omissions}
+          title={floor ? `${project.name} (${names.getFloorName(floor)})` : project.name}
         />
       )}
     </>
   );
+  const floorChip = tab === 'trade' && project.floors.length > 1 && (
+    <Chip
+      icon="layers-outline"
+      label={floor ? names.getFloorName(floor) : t('allFloors')}
+      isSelected={floor !== undefined}
+      onPress={() => setOpenSheet('floor')}
+    />
+  );
   const summary = (
     <>
-      <BudgetSummary budget={budget} onPressCurrency={() => setIsPickingCurrency(true)} />
+      <BudgetSummary
+        budget={budget}
+        omissions={omissions}
+        filterChip={floorChip}
+        onPressCurrency={() => setOpenSheet('currency')}
+        onPressOmissions={() => setOpenSheet('omissions')}
+      />
       <ScopeChoice />
       <PriceNotices />
     </>
   );
+  const tabs = (
+    <Tabs
+      accessibilityLabel={t('tabs.label')}
+      options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+      value={tab}
+      onChange={selectView}
+    />
+  );
+
+  function renderContent(): ReactNode {
+    if (isEmpty) {
+      return (
+        <EmptyState
+          icon="wallet-outline"
+          title={t(floor ? 'empty.floorTitle' : 'empty.title')}
+          message={t('empty.message')}
+        >
+          {floor ? (
+            <Button label={t('empty.floorAction')} onPress={() => selectView('trade')} />
+          ) : (
+            <Button label={t('empty.action')} onPress={returnToPlan} />
+          )}
+        </EmptyState>
+      );
+    }
+    if (tab === 'shopping') return <ShoppingList budget={budget} />;
+    const listProps = {
+      budget,
+      header: isLandscape ? null : summary,
+      onScroll: (offset: number) => setIsTotalCovered(offset > TOTAL_OFFSET),
+    };
+    return tab === 'room' ? <RoomList {...listProps} /> : <TradeList {...listProps} floorId={floorId} />;
+  }
 
   return (
     <Screen
@@ -69,25 +127,18 @@ export function BudgetScreen(): ReactNode {
       isScrollable={false}
       aside={isLandscape && !isEmpty && summary}
       headerActions={headerActions}
-      subheader={<FloorFilter floorId={floorId} onChange={selectFloor} />}
+      subheader={tabs}
     >
-      {isEmpty ? (
-        <EmptyState
-          icon="wallet-outline"
-          title={t(floor ? 'empty.floorTitle' : 'empty.title')}
-          message={t('empty.message')}
-        >
-          <Button label={t('empty.action')} onPress={returnToPlan} />
-        </EmptyState>
-      ) : (
-        <BomList
-          groups={budget.groups}
+      {renderContent()}
+      {openSheet === 'currency' && <CurrencyPicker onClose={closeSheet} />}
+      {openSheet === 'floor' && (
+        <FloorFilter
           floorId={floorId}
-          header={isLandscape ? null : summary}
-          onScroll={(offset) => setIsTotalCovered(offset > TOTAL_OFFSET)}
+          onChange={(nextFloorId) => selectView('trade', nextFloorId)}
+          onClose={closeSheet}
         />
       )}
-      {isPickingCurrency && <CurrencyPicker onClose={() => setIsPickingCurrency(false)} />}
+      {openSheet === 'omissions' && <OmissionsSheet omissions={omissions} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import {
   normalizeSearchText,
   searchCatalogItems,
 } from '@atrio/catalog';
-import { groupItems, memoizeByReference, type PriceListEntry } from '@atrio/engine';
+import { BOM_GROUP_NAMES, groupItems, memoizeByReference, type PriceListEntry } from '@atrio/engine';
 
 export interface PriceListSection {
   title: string;
@@ -22,7 +22,8 @@ const getWordList = memoizeByReference(
   (name: LocalizedText) => ` ${normalizeSearchText(`${name.en} ${name.es}`)}`,
 );
 
-function findCategoryName({ itemId }: PriceListEntry): LocalizedText | undefined {
+function findCategoryName({ itemId, itemKind }: PriceListEntry): LocalizedText | undefined {
+  if (itemKind === 'labor') return BOM_GROUP_NAMES.labor;
   const material = findMaterial(itemId);
   if (material) return MATERIAL_CATEGORY_NAMES[material.category];
   const item = findCatalogItem(itemId);

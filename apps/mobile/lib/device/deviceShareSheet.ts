@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { ShareSheet } from '../services/shareSheet';
 import { createTaskQueue } from '../taskQueue';
@@ -8,4 +9,7 @@ const enqueueTask = createTaskQueue();
 
 export const deviceShareSheet: ShareSheet = {
   shareFile: (uri, mimeType) => enqueueTask(() => shareAsync(uri, { mimeType })),
+  async shareText(message) {
+    await enqueueTask(() => Share.share({ message }));
+  },
 };

@@ -1,4 +1,4 @@
-import { createPrintDocument, createSheets, exportDxf, PAPER_SIZES, renderSheetSvg } from '@atrio/drawing';
+import { createSheets, exportDxf, renderSheetSvg } from '@atrio/drawing';
 import { CancellationError, createFileName, runInSlices, serializeProjectBundle } from '@atrio/engine';
 import { exportGlb, exportObj, exportStl, type StlExportOptions } from '@atrio/scene';
 
@@ -9,6 +9,7 @@ import type { FileChunks } from '../services/fileStorage';
 import type { Services } from '../services/services';
 import { showToast } from '../stores/toastStore';
 import type { ExportFormat, ExportOptions } from './exportOptions';
+import { printSheetSvgs } from './printSheetSvgs';
 import { type ExportSource, loadSheetInput } from './sheetInput';
 
 export type ExportStage =
@@ -41,7 +42,6 @@ const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string }> 
   json: { extension: 'json', mimeType: 'application/json' },
 };
 const MODEL_EXPORTERS = { glb: exportGlb, obj: exportObj, stl: exportStl };
-const POINTS_PER_MILLIMETER = 72 / 25.4;
 
 async function printSheets(
   { pdfPrinter }: ExportServices,
@@ -65,12 +65,10 @@ async function printSheets(
   }
 
   onProgress?.({ type: 'writing' }, 1 - 1 / stepCount);
-  const { width, height } = PAPER_SIZES[options.paperName];
-  return pdfPrinter.printToFile({
-    html: createPrintDocument(sheetSvgs, project.name, options.paperName),
+  return printSheetSvgs(pdfPrinter, sheetSvgs, {
+    title: project.name,
     fileName,
-    pageWidth: width * POINTS_PER_MILLIMETER,
-    pageHeight: height * POINTS_PER_MILLIMETER,
+    paperName: options.paperName,
   });
 }
 

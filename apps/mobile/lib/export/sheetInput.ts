@@ -21,7 +21,14 @@ function toSentenceCase(text: string): string {
   return text[0] + text.slice(1).toLowerCase();
 }
 
-function createSheetLabels({ project, language }: ExportSource): SheetLabels {
+export function formatSheetDate(language: Language): string {
+  return new Date().toLocaleDateString(language, { day: 'numeric', month: 'short', year: 'numeric' });
+}
+
+export function createSheetLabels({
+  project,
+  language,
+}: Pick<ExportSource, 'project' | 'language'>): SheetLabels {
   const t = i18n.getFixedT(language, 'export');
   const translateEditorText = i18n.getFixedT(language, 'editor');
   const translateSiteText = i18n.getFixedT(language, 'site');
@@ -65,6 +72,6 @@ export async function loadSheetInput(
     displayFormat: { unitSystem: project.unit, language },
     regionalFormat,
     labels: createSheetLabels(source),
-    dateText: new Date().toLocaleDateString(language, { day: 'numeric', month: 'short', year: 'numeric' }),
+    dateText: formatSheetDate(language),
   };
 }

@@ -1,4 +1,6 @@
 export interface ShareSheet {
   /** Resolves when the system share sheet closes. */
   shareFile(uri: string, mimeType: string): Promise<void>;
+  /** Offers `text` as a message, without a file. */
+  shareText(text: string): Promise<void>;
 }

@@ -5,7 +5,7 @@ import { createBudgetTable } from './budgetTable';
 import { createOpeningSchedule, createRoomSchedule } from './schedules';
 import type { Sheet, SheetInput } from './sheet';
 import { createTableSheets } from './tables';
-import { drawTitleBlock } from './titleBlock';
+import { addTitleBlocks } from './titleBlock';
 import { createViewSheets } from './viewSheets';
 
 /** Lays out the drawing set: floor plans, site plan, elevations, sections, schedules and budget. */
@@ -20,12 +20,5 @@ export function* createSheets(input: SheetInput): Task<Sheet[]> {
     )),
     ...(yield* createTableSheets(includesBudget ? [createBudgetTable(input)] : [], paperName)),
   ];
-  return contents.map((content, index) => ({
-    title: content.title,
-    scale: content.scale,
-    *draw() {
-      const primitives = yield* content.draw();
-      return primitives.concat(drawTitleBlock(input, content, `${index + 1} / ${contents.length}`));
-    },
-  }));
+  return addTitleBlocks(input, contents);
 }

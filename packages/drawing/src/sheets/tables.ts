@@ -13,6 +13,7 @@ interface TableColumn {
 }
 
 export interface TableRow {
+  /** A single cell spans all columns. */
   cells: string[];
   /** Marks a group's heading or a total. */
   isStrong?: boolean;
@@ -55,8 +56,9 @@ function getColumnWidths({ columns }: Table, width: number): number[] {
 }
 
 function wrapRow(cells: string[], emphasis: WrappedRow['emphasis'], columnWidths: number[]): WrappedRow {
+  const cellWidths = cells.length === 1 ? [sumBy(columnWidths, (width) => width)] : columnWidths;
   const cellLines = cells.map((cell, index) =>
-    wrapLines(cell, FONT_SIZE, columnWidths[index] - 2 * CELL_PADDING),
+    wrapLines(cell, FONT_SIZE, cellWidths[index] - 2 * CELL_PADDING),
   );
   const lineCount = Math.max(...cellLines.map((lines) => lines.length));
   return { cellLines, emphasis, height: lineCount * FONT_SIZE * LINE_HEIGHT + 2 * CELL_PADDING };

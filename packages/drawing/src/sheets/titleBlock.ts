@@ -11,7 +11,12 @@ import {
 } from '../primitives/annotations';
 import { getFrameBounds, TITLE_BLOCK_HEIGHT } from './paper';
 import { drawScaleBar } from './scaleBar';
-import type { SheetContent, SheetInput } from './sheet';
+import type { Sheet, SheetContent, SheetInput } from './sheet';
+
+export type TitleBlockInput = Pick<
+  SheetInput,
+  'project' | 'labels' | 'paperName' | 'dateText' | 'displayFormat'
+>;
 
 const CELL_WIDTHS = { north: 18, scale: 66, date: 28, sheet: 22 };
 const CELL_PADDING = 3;
@@ -85,7 +90,7 @@ function drawNorthArrow([x, y]: Point, northAngle: number, letter: string): Prim
 }
 
 function drawScaleCell(
-  { labels, displayFormat }: SheetInput,
+  { labels, displayFormat }: TitleBlockInput,
   { scale }: SheetContent,
   [x, y]: Point,
 ): Primitive[] {
@@ -103,7 +108,7 @@ function drawScaleCell(
 }
 
 /** Returns the sheet's frame, and the title block along its lower edge. */
-export function drawTitleBlock(input: SheetInput, content: SheetContent, sheetNumber: string): Primitive[] {
+function drawTitleBlock(input: TitleBlockInput, content: SheetContent, sheetNumber: string): Primitive[] {
   const { project, labels, paperName, dateText } = input;
   const texts = labels.titleBlock;
   const frame = getFrameBounds(paperName);
@@ -134,4 +139,16 @@ export function drawTitleBlock(input: SheetInput, content: SheetContent, sheetNu
     ...drawCell(texts.date, dateText, [dateX, y], CELL_WIDTHS.date),
     ...drawCell(texts.sheet, sheetNumber, [sheetX, y], CELL_WIDTHS.sheet),
   ];
+}
+
+/** Turns `contents` into numbered sheets. */
+export function addTitleBlocks(input: TitleBlockInput, contents: SheetContent[]): Sheet[] {
+  return contents.map((content, index) => ({
+    title: content.title,
+    scale: content.scale,
+    *draw() {
+      const primitives = yield* content.draw();
+      return primitives.concat(drawTitleBlock(input, content, `${index + 1} / ${contents.length}`));
+    },
+  }));
 }

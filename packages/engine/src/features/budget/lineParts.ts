@@ -28,11 +28,19 @@ function formatSum(measurements: Measurement[], format: BudgetFormat): string {
   );
 }
 
+/** Returns the quantity of each wall thickness or opening size in `line`. */
+export function formatSizeParts(line: BomLine, format: BudgetFormat): { size: string; quantity: string }[] {
+  return groupBySize(line.measurements.filter(({ size }) => size)).map((measurements) => ({
+    size: formatLineSize({ measurements }, format),
+    quantity: formatSum(measurements, format),
+  }));
+}
+
 /** Returns the area of a paint line, or the quantity of each size, such as "0.10 m thick: 8.11 m²". Otherwise empty. */
 export function formatLineDetails(line: BomLine, format: BudgetFormat): string {
   if (line.unit === 'l') return formatDisplayQuantity(getDisplayPaintedArea(line, format), 'm2', format);
-  return groupBySize(line.measurements.filter(({ size }) => size))
-    .map((measurements) => `${formatLineSize({ measurements }, format)}: ${formatSum(measurements, format)}`)
+  return formatSizeParts(line, format)
+    .map(({ size, quantity }) => `${size}: ${quantity}`)
     .join(' · ');
 }
 

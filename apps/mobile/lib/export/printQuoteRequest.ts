@@ -1,0 +1,36 @@
+import { createQuoteSheets, renderSheetSvg } from '@atrio/drawing';
+import { type BudgetFormat, type Project, type QuoteSection, runInSlices } from '@atrio/engine';
+
+import { i18n } from '../i18n/i18n';
+import type { PdfPrinter } from '../services/pdfPrinter';
+import { printSheetSvgs } from './printSheetSvgs';
+import { createSheetLabels, formatSheetDate } from './sheetInput';
+
+interface QuoteRequestJob {
+  project: Project;
+  sections: QuoteSection[];
+  format: BudgetFormat;
+  fileName: string;
+}
+
+/** Prints `sections` on office paper, and returns the URI of the PDF file. */
+export async function printQuoteRequest(
+  pdfPrinter: PdfPrinter,
+  { project, sections, format, fileName }: QuoteRequestJob,
+): Promise<string> {
+  const { language } = format;
+  const paperName = project.unit === 'metric' ? 'a4' : 'letter';
+  const texts = i18n.getFixedT(language, 'budget')('quoteSheets', { returnObjects: true });
+  const labels = createSheetLabels({ project, language });
+  const input = {
+    project,
+    paperName,
+    displayFormat: format,
+    labels,
+    dateText: formatSheetDate(language),
+  } as const;
+  const sheetSvgs: string[] = [];
+  for (const sheet of await runInSlices(createQuoteSheets(input, sections, texts)))
+    sheetSvgs.push(await runInSlices(renderSheetSvg(sheet, paperName)));
+  return printSheetSvgs(pdfPrinter, sheetSvgs, { title: project.name, fileName, paperName });
+}
