@@ -28,7 +28,7 @@ test('acceptance 2: a 4 × 2.5 m wall with a door has 8.11 m² per side', async 
   await editor.submitField('Height', '2.5');
   await editor.activateTool('door');
   await editor.tapPoints([4, 8]);
-  await tapButton(page, 'Estimated total: $862');
+  await tapButton(page, 'Estimated total: $1,855');
 
   await expect(getLine(page, 'Brick')).toHaveAccessibleName('Brick, 8.11 m² per side');
   await openLine(page, 'Brick');
@@ -52,12 +52,12 @@ test('acceptance 6: a brick price of 50 updates the totals and survives a restar
   await importBudget(page, buildWallWithDoor());
   await submitPrice(page, 'Brick', '50');
   await expect(getLineTotal(page, 'brick')).toHaveText('$405.50');
-  await expect(getTotal(page)).toHaveText('$716.28');
+  await expect(getTotal(page)).toHaveText('$1,678.61');
 
   await waitUntilSaved(page);
   await openProjectScreen(page, 'budget');
   await expect(getPriceField(page, 'Brick')).toHaveValue('$50.00');
-  await expect(getTotal(page)).toHaveText('$716.28');
+  await expect(getTotal(page)).toHaveText('$1,678.61');
 });
 
 test('a measurement opens its element on its floor', async ({ page, editor }) => {

@@ -1,4 +1,5 @@
-import { findMaterial } from '@atrio/catalog';
+import { findMaterial, findOpeningStyle, TRADES } from '@atrio/catalog';
+import type { Page } from '@playwright/test';
 
 import { getTotal, importBudget, openLine, submitPrice } from '../../e2e/support/budget';
 import { expect, test } from '../../e2e/support/fixtures';
@@ -12,6 +13,15 @@ import { saveScreenshot } from './saveScreenshot';
 
 function getMaterialName(id: string) {
   return findMaterial(id)!.name[getLanguage()];
+}
+
+/** The list is virtualized, so a row exists only near the viewport. */
+async function scrollToText(page: Page, text: string) {
+  await expect(async () => {
+    await page.mouse.move(100, 400);
+    await page.mouse.wheel(0, 250);
+    await expect(page.getByText(text).first()).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
 }
 
 test('budget lines', async ({ page }) => {
@@ -29,9 +39,66 @@ test('budget lines', async ({ page }) => {
   await saveScreenshot(page, 'budget-invalid-price');
 
   await simulateDevice(page, { isStorageFull: true });
-  await tapButton(page, budget.share);
+  await tapButton(page, budget.share.title);
+  await tapButton(page, budget.share.budgetCsv);
   await expect(page.getByRole('dialog')).toBeVisible();
   await saveScreenshot(page, 'budget-storage-full');
+});
+
+test('labor, own lines and percentages', async ({ page }) => {
+  const { budget, common } = getTexts();
+  const windowName = findOpeningStyle('window-casement')!.name[getLanguage()];
+  const builderName = TRADES.builder.name[getLanguage()];
+  await importBudget(page, buildGardenHouse());
+  await scrollToText(page, windowName);
+  await openLine(page, windowName);
+  await saveScreenshot(page, 'budget-sizes');
+  await tapButton(page, common.actions.close);
+
+  await scrollToText(page, builderName);
+  await openLine(page, builderName);
+  await page.getByRole('switch', { name: budget.line.ownLabor }).tap();
+  await saveScreenshot(page, 'budget-labor');
+  await tapButton(page, common.actions.close);
+
+  await scrollToText(page, budget.custom.add);
+  await tapButton(page, budget.custom.add);
+  await page.getByRole('textbox', { name: budget.custom.fields.name, exact: true }).fill('Architect');
+  await tapButton(page, budget.custom.save);
+  await saveScreenshot(page, 'budget-own-line');
+
+  await page.getByRole('textbox', { name: budget.custom.fields.unitPrice }).fill('8000');
+  await tapButton(page, budget.custom.save);
+  await page.mouse.wheel(0, 2000);
+  await saveScreenshot(page, 'budget-percentages');
+});
+
+test('rooms and shopping list', async ({ page }) => {
+  const { budget, common } = getTexts();
+  await importBudget(page, buildGardenHouse());
+  await page.getByRole('tab', { name: budget.tabs.room }).tap();
+  await page.getByRole('checkbox').nth(2).tap();
+  await saveScreenshot(page, 'budget-rooms');
+
+  await page.getByRole('button', { name: /^(Left out|Excluido):/ }).tap();
+  await saveScreenshot(page, 'budget-omissions');
+  await tapButton(page, common.actions.close);
+
+  await page.getByRole('button', { name: /^Living room, / }).tap();
+  await page.mouse.move(100, 400);
+  await page.mouse.wheel(0, 380);
+  await saveScreenshot(page, 'budget-room-lines');
+
+  await page.getByRole('tab', { name: budget.tabs.shopping }).tap();
+  await page.getByRole('checkbox').nth(1).tap();
+  await saveScreenshot(page, 'budget-to-buy');
+
+  await tapButton(page, budget.shopping.editPack.replace('{{name}}', getMaterialName('paint-white')));
+  await saveScreenshot(page, 'budget-pack-size');
+  await tapButton(page, common.actions.cancel);
+
+  await tapButton(page, budget.share.title);
+  await saveScreenshot(page, 'budget-share');
 });
 
 test('currency', async ({ page }) => {
@@ -62,11 +129,7 @@ test('imperial project with two floors', async ({ page }) => {
   await importBudget(page, { ...buildTownHouse(), unit: 'imperial', objects });
   await saveScreenshot(page, 'budget-imperial');
 
-  await expect(async () => {
-    await page.mouse.move(100, 400);
-    await page.mouse.wheel(0, 2000);
-    await expect(page.getByText('antique-loom')).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  await scrollToText(page, 'antique-loom');
   await saveScreenshot(page, 'budget-unknown-item');
 });
 

@@ -1,4 +1,12 @@
-import { type BomLine, computeBom, type Project, setPrice, type Wall } from '@atrio/engine';
+import {
+  type BomLine,
+  type BudgetFormat,
+  computeBom,
+  type LocationNames,
+  type Project,
+  setPrice,
+  type Wall,
+} from '@atrio/engine';
 
 import { buildDoor, buildProjectWithWalls, buildWall, unwrapProject } from './projects';
 
@@ -18,3 +26,9 @@ export function getBomLine(project: Project, itemId: string): BomLine {
 export function overridePrice(project: Project, itemId: string, displayPrice: number): Project {
   return unwrapProject(setPrice(project, getBomLine(project, itemId), displayPrice));
 }
+
+export const LOCATION_NAMES: LocationNames = {
+  getFloorName: ({ id }) => id,
+  getRoomName: ({ name }) => name,
+};
+export const BUDGET_FORMAT: BudgetFormat = { unitSystem: 'metric', language: 'en', currency: 'USD' };

@@ -151,6 +151,7 @@ export {
   formatNumber,
   formatPercent,
   formatQuantity,
+  formatRegionalNumber,
   SEPARATORS,
   type DisplayFormat,
   type RegionalFormat,

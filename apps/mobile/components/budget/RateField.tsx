@@ -26,7 +26,7 @@ export function RateField({ line, onFocus }: { line: BomLine; onFocus: () => voi
       }
       onFocus={onFocus}
       containerStyle={{ width }}
-      style={[AMOUNT_INPUT_STYLE, { paddingRight: 2 }]}
+      style={AMOUNT_INPUT_STYLE}
     />
   );
 }

@@ -69,7 +69,7 @@ export function ShoppingList({ budget }: { budget: Budget }): ReactNode {
         </AppText>
         <Button isCompact icon="share-outline" label={t('shopping.share')} onPress={shareList} />
       </View>
-      <ProgressBar progress={purchasedCount / entries.length} accessibilityLabel={progressText} />
+      <ProgressBar progress={purchasedCount / entries.length} label={progressText} />
       <AppText variant="caption" color="textSecondary">
         {t('shopping.hint')}
       </AppText>

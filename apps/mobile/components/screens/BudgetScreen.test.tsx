@@ -1,8 +1,8 @@
 import type { Project } from '@atrio/engine';
 import { buildWallWithDoor, overridePrice } from '@test/builders/budgets';
-import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
+import { buildEmptyProject, buildGardenHouse, buildRectangleProject } from '@test/builders/projects';
 import { advanceTime, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BudgetScreen } from './BudgetScreen';
 import { PriceListScreen } from './PriceListScreen';
@@ -75,7 +75,7 @@ describe('BudgetScreen', () => {
     await renderScreen('budget');
     pressControl('Include Walls in the total');
 
-    expect(getTotal()).toHaveTextContent('$310.78');
+    expect(getTotal()).toHaveTextContent('$652.81');
     expect(screen.getByText('$551.48 left out')).toBeOnTheScreen();
   });
 
@@ -84,14 +84,15 @@ describe('BudgetScreen', () => {
     pressControl('Hinged door, 1 unit');
     pressControl('Include in the total');
 
-    expect(getTotal()).toHaveTextContent('$582.26');
+    expect(getTotal()).toHaveTextContent('$1,382.25');
   });
 
   it('totals only the selected floor', async () => {
     await renderScreen('budget', buildRectangleProject({ floorCount: 2 }));
-    fireEvent.press(screen.getByRole('tab', { name: 'Floor 1' }));
+    pressControl('All floors');
+    pressControl('Floor 1');
 
-    expect(getTotal()).toHaveTextContent('$3,331.16');
+    expect(getTotal()).toHaveTextContent('$13,629.92');
   });
 
   it('converts the total with the typed exchange rate', async () => {
@@ -100,7 +101,7 @@ describe('BudgetScreen', () => {
     pressControl('Euro');
     submitText('EUR for 1 USD', '0,5');
 
-    expect(getTotal()).toHaveTextContent('€431.13');
+    expect(getTotal()).toHaveTextContent('€927.62');
   });
 
   it('keeps the currency for an exchange rate of zero', async () => {
@@ -110,31 +111,77 @@ describe('BudgetScreen', () => {
     submitText('EUR for 1 USD', '0');
 
     expect(screen.getByText('Enter a rate, such as 0.92')).toBeOnTheScreen();
-    expect(getTotal()).toHaveTextContent('$862.26');
+    expect(getTotal()).toHaveTextContent('$1,855.25');
   });
 
   it('has no default prices until an imported currency gets its rate', async () => {
     await renderScreen('budget', { ...buildWallWithDoor(), currency: 'SEK' });
-    expect(screen.getByText('3 items have no price')).toBeOnTheScreen();
+    expect(screen.getByText('6 items have no price')).toBeOnTheScreen();
 
     pressControl('Set rate');
     submitText('SEK for 1 USD', '10');
-    expect(getTotal()).toHaveTextContent('SEK 8,622.60');
+    expect(getTotal()).toHaveTextContent('SEK 18,552.45');
   });
 
   it('shares a CSV file', async () => {
     const { sharedFiles, fileStorage } = await renderScreen('budget');
-    pressControl('Share as a spreadsheet (CSV)');
+    pressControl('Share');
+    pressControl('Budget (CSV)');
     await advanceTime(0);
 
     expect(sharedFiles).toMatchObject([{ name: 'Test budget.csv', mimeType: 'text/csv' }]);
     expect(await fileStorage.readText(sharedFiles[0].uri)).toContain('Walls,Brick,8.11,m²,68.00,551.48');
   });
 
+  it('drops the labor of a trade that the user takes on', async () => {
+    await renderScreen('budget');
+    pressControl('Builder, 9.73 h');
+    pressControl('I’ll do it myself');
+
+    // 1855.25 − 486.50 × 1.1
+    expect(getTotal()).toHaveTextContent('$1,320.10');
+  });
+
+  it('omits an unchecked room from the total', async () => {
+    await renderScreen('budget', buildGardenHouse());
+    pressControl('By room');
+    pressControl('Include Bath in the total');
+
+    expect(screen.getByText(/^Left out: Bath\s/)).toBeOnTheScreen();
+  });
+
+  it('shares the shopping list as text, with its checks and pack sizes', async () => {
+    const { shareSheet } = await renderScreen('budget');
+    pressControl('To buy');
+    pressControl('Pack size of White paint');
+    submitText('Pack size', '2.5');
+    pressControl('Hinged door, 1 unit, 0.90 × 2.10 m');
+    pressControl('Share list');
+    await advanceTime(0);
+
+    expect(shareSheet.shareText.mock.calls[0][0].split('\n').filter((line) => line.startsWith('['))).toEqual([
+      '[ ] Brick, 0.20 m thick: 2 pallets of 8 m²',
+      '[ ] White paint: 2 cans of 2.5 L',
+      '[x] Hinged door: 1 unit, 0.90 × 2.10 m',
+    ]);
+  });
+
+  it('shares a request for quotes as a PDF without prices', async () => {
+    const { sharedFiles, fileStorage } = await renderScreen('budget');
+    pressControl('Share');
+    pressControl('Request for quotes (PDF)');
+    await waitFor(() => expect(sharedFiles).toMatchObject([{ name: 'Test request for quotes.pdf' }]));
+
+    const html = await fileStorage.readText(sharedFiles[0].uri);
+    expect(html).toContain('8.11 m²');
+    expect(html).not.toContain('$');
+  });
+
   it('shares nothing on a full disk', async () => {
     const { sharedFiles, deviceState } = await renderScreen('budget');
     deviceState.isStorageFull = true;
-    pressControl('Share as a spreadsheet (CSV)');
+    pressControl('Share');
+    pressControl('Budget (CSV)');
 
     expect(await screen.findByText('Not enough space')).toBeOnTheScreen();
     expect(sharedFiles).toEqual([]);

@@ -8,16 +8,22 @@ describe('getBreakdown', () => {
   it('sums the smaller groups into the last segment', () => {
     const segments = getBreakdown(computeBudget(buildGardenHouse()), 4);
     expect(segments.map(({ group, percent }) => [group?.id, percent])).toEqual([
-      ['walls', 33],
-      ['roof', 33],
-      ['floors', 17],
-      [undefined, 17],
+      ['labor', 30],
+      ['services', 19],
+      ['roof', 14],
+      [undefined, 37],
     ]);
   });
 
   it('names every group if all of them fit', () => {
-    const segments = getBreakdown(computeBudget(buildWallWithDoor()), 3);
-    expect(segments.map(({ group }) => group?.id)).toEqual(['walls', 'openings', 'finishes']);
+    const segments = getBreakdown(computeBudget(buildWallWithDoor()), 5);
+    expect(segments.map(({ group }) => group?.id)).toEqual([
+      'labor',
+      'walls',
+      'openings',
+      'extras',
+      'finishes',
+    ]);
   });
 
   it('has no segments for a total of zero', () => {

@@ -30,7 +30,10 @@ describe('groupPriceList', () => {
       'brick',
       'paint-white',
       'door-hinged',
+      'labor-builder',
+      'labor-painter',
+      'labor-carpenter',
     ]);
-    expect(secondSection.title).toBe('Paint');
+    expect(secondSection.title).toBe('Labor');
   });
 });

@@ -48,7 +48,8 @@ describe('setCurrency', () => {
 
 describe('an imported project', () => {
   it('counts only its overrides if its currency has no rate', () => {
-    expect(computeBudget(projectWithoutRate)).toMatchObject({ total: 405.5, unpricedLineCount: 2 });
+    // 8.11 × 50, plus 10% waste and 10% contingency. The paint, the door and three trades have no price.
+    expect(computeBudget(projectWithoutRate)).toMatchObject({ total: 490.66, unpricedLineCount: 5 });
   });
 
   it('needs the missing rate to convert its overrides', () => {

@@ -25,17 +25,24 @@ describe('exclusions', () => {
   it('moves the cost of an excluded line from total to excludedTotal', () => {
     const { total, excludedTotal } = computeBudget(houseWithoutGutter);
     expect(excludedTotal).toBe(720);
-    expect(total).toBeCloseTo(computeBudget(house).total - 720);
+    // With 10% waste, 40 m × 0.25 h × 50 of labor, and 10% contingency on both.
+    expect(total).toBeCloseTo(computeBudget(house).total - (720 * 1.1 + 500) * 1.1);
   });
 
   it('excludes every line of a group', () => {
-    expect(getExcludedKeys(houseWithoutRoof)).toEqual(['roof:slate', 'roof:gutter', 'roof:downpipe']);
+    expect(getExcludedKeys(houseWithoutRoof)).toEqual([
+      'roof:slate',
+      'roof:gutter',
+      'roof:downpipe',
+      'roof:roof-structure',
+    ]);
   });
 
   it('includes one line of an excluded group', () => {
     expect(getExcludedKeys(unwrapProject(setBomLineExcluded(houseWithoutRoof, gutterLine, false)))).toEqual([
       'roof:slate',
       'roof:downpipe',
+      'roof:roof-structure',
     ]);
   });
 
@@ -61,7 +68,13 @@ describe('budget scopes', () => {
 
   it('counts only paint and floors in the finishes scope', () => {
     const includedLines = computeBom(finishesOnly).filter((line) => !line.isExcluded);
-    expect(includedLines.map((line) => line.itemId)).toEqual(['paint-white', 'oak-boards', 'porcelain-tile']);
+    expect([...new Set(includedLines.map((line) => line.groupId))]).toEqual([
+      'finishes',
+      'ceilings',
+      'floors',
+      'labor',
+      'extras',
+    ]);
   });
 
   it('omits the paint of the facades in the finishes scope', () => {
@@ -70,6 +83,7 @@ describe('budget scopes', () => {
     expect(computeBom(project).filter((line) => line.unit === 'l')).toMatchObject([
       { groupId: 'finishes', quantity: 7.56, isExcluded: false },
       { groupId: 'facades', quantity: 7.56, isExcluded: true },
+      { groupId: 'ceilings', isExcluded: false },
     ]);
   });
 
@@ -84,14 +98,72 @@ describe('budget scopes', () => {
     expect(computeBom(project).filter((line) => line.unit === 'l')).toMatchObject([
       { groupId: 'finishes', isExcluded: true },
       { groupId: 'facades', isExcluded: false },
+      { groupId: 'ceilings', isExcluded: false },
     ]);
   });
 
+  it.each([
+    ['line', houseWithoutGutter],
+    ['group', houseWithoutRoof],
+  ])('keeps an excluded %s through a change of scope', (_, project) => {
+    const narrowed = unwrapProject(setBudgetScope(project, 'finishes'));
+    expect(getExcludedKeys(unwrapProject(setBudgetScope(narrowed, 'everything')))).toEqual(
+      getExcludedKeys(project),
+    );
+  });
+
   it('finds the scope only while its groups are unchanged', () => {
-    expect([house, finishesOnly, houseWithoutRoof].map(findBudgetScope)).toEqual([
+    const withRoof = unwrapProject(setBomGroupExcluded(finishesOnly, 'roof', false));
+    expect([house, finishesOnly, withRoof].map(findBudgetScope)).toEqual([
       'everything',
       'finishes',
       undefined,
+    ]);
+  });
+});
+
+describe('exclusions of format version 1', () => {
+  const contentsKeys = ['kitchen', 'furniture', 'outdoor', 'vehicles'];
+  const finishesKeys = [
+    'walls',
+    'facades',
+    'roof',
+    'openings',
+    'circulation',
+    'earthworks',
+    'architecture',
+    'bathroom',
+    ...contentsKeys,
+  ];
+
+  it.each([
+    ['construction', contentsKeys],
+    ['finishes', finishesKeys],
+  ])('keeps the %s scope', (scope, excludedBomKeys) => {
+    expect(findBudgetScope({ ...house, excludedBomKeys })).toBe(scope);
+  });
+
+  it('omits foundations and services with the walls', () => {
+    expect(getExcludedKeys({ ...house, excludedBomKeys: ['walls'] })).toEqual([
+      'structure:foundations',
+      'structure:ground-slab',
+      'walls:brick',
+      'services:allowance-electrical',
+      'services:allowance-plumbing',
+      'services:allowance-heating',
+    ]);
+  });
+
+  it('omits the ceilings with the white paint', () => {
+    expect(getExcludedKeys({ ...house, excludedBomKeys: ['finishes:paint-white'] })).toEqual([
+      'finishes:paint-white',
+      'ceilings:paint-white',
+    ]);
+  });
+
+  it('omits only the walls when they are unchecked in this version', () => {
+    expect(getExcludedKeys(unwrapProject(setBomGroupExcluded(house, 'walls', true)))).toEqual([
+      'walls:brick',
     ]);
   });
 });

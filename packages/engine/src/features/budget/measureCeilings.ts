@@ -2,7 +2,7 @@ import { toDegrees } from '../../foundation/math/scalar';
 import { getVectorLength } from '../../foundation/math/vector';
 import { getCeilingParts } from '../../geometry/ceilings/ceilingFinishes';
 import { getLowestRoofBase } from '../../geometry/headroom/roofUndersides';
-import { getRoofCuts } from '../../geometry/roof-openings/roofOpeningQueries';
+import { getRoofCuts } from '../../geometry/roofs/placedRoof';
 import { getSlabVoids } from '../../geometry/slabs/slabVoids';
 import { getFloorEntities } from '../../model/queries/entities';
 import { findFloorAbove, isAttic } from '../../model/queries/floorQueries';

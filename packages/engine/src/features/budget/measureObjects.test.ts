@@ -4,7 +4,7 @@ import { buildEmptyProject } from '@test/builders/projects';
 import { computeBom } from './computeBom';
 
 function computeLines(...objects) {
-  return computeBom({ ...buildEmptyProject(), objects });
+  return computeBom({ ...buildEmptyProject(), objects }).filter(({ unit }) => unit === 'unit');
 }
 
 it('counts sockets in a group of their own', () => {

@@ -11,7 +11,7 @@ import { getRoomFaceSpans } from '../../geometry/walls/faceSpans';
 import { getWallPoint } from '../../geometry/walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../geometry/walls/wallGeometry';
 import { getFloorEntities } from '../../model/queries/entities';
-import { findFloorBelow, hasGround, showsSite } from '../../model/queries/floorQueries';
+import { findFloorBelow, showsSite } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { BomGroupId } from './bomGroups';
@@ -98,9 +98,7 @@ function measureFloorStructure(project: Project, floorId: string): Measurement[]
     ...unservedRooms.flatMap(createRegionTerms).map(negateTerm),
   ];
   return [
-    ...(hasGround(project)
-      ? measureSupports(project, floorId, addedRooms ?? getSlabRegions(project, floorId))
-      : []),
+    ...measureSupports(project, floorId, addedRooms ?? getSlabRegions(project, floorId)),
     ...measureRoofStructures(project, floorId),
     ...(hasIndoorRoom ? ALLOWANCE_ITEM_IDS : []).map((id) =>
       createMeasurement('services', id, floorId, servedTerms),

@@ -11,10 +11,13 @@ describe('getPriceList', () => {
 
   it('starts with the items that the project uses', () => {
     const entries = getPriceList(buildWallWithDoor());
-    expect(entries.slice(0, 4)).toMatchObject([
+    expect(entries.slice(0, 7)).toMatchObject([
       { itemId: 'brick', isUsed: true },
       { itemId: 'paint-white', isUsed: true },
       { itemId: 'door-hinged', isUsed: true },
+      { itemId: 'labor-builder', isUsed: true },
+      { itemId: 'labor-painter', isUsed: true },
+      { itemId: 'labor-carpenter', isUsed: true },
       { isUsed: false },
     ]);
   });

@@ -26,7 +26,8 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { computeBom } from './computeBom';
 
 function getQuantitiesByKey(project: Project) {
-  return Object.fromEntries(computeBom(project).map((line) => [line.key, line.quantity]));
+  const lines = computeBom(project).filter(({ groupId }) => groupId !== 'labor' && groupId !== 'extras');
+  return Object.fromEntries(lines.map((line) => [line.key, line.quantity]));
 }
 
 function buildSquareHouse(roof: RoofChanges) {
@@ -199,6 +200,14 @@ const CASES: { name: string; project: Project; expected: Record<string, number> 
 describe('BOM quantities', () => {
   it('measures the garden house', () => {
     expect(getQuantitiesByKey(buildGardenHouse())).toEqual({
+      'structure:foundations': 36, // 2 × (10 + 8)
+      'structure:ground-slab': 83.64, // 10.2 × 8.2
+      'services:allowance-electrical': 83.64,
+      'services:allowance-plumbing': 83.64,
+      'services:allowance-heating': 83.64,
+      'roof:roof-structure': 99, // 11 × 9
+      'ceilings:paint-white': 14.92, // 74.58 ÷ 10 × 2 coats
+      'finishes:skirting-standard': 56.64,
       'walls:brick': 118.23,
       'finishes:paint-white': 47.29,
       'roof:slate': 114.32,
@@ -233,7 +242,7 @@ describe('BOM quantities', () => {
     const roofLines = computeBom(buildSquareHouse({ gutters: false })).filter(
       (line) => line.groupId === 'roof',
     );
-    expect(roofLines.map((line) => line.itemId)).toEqual(['slate']);
+    expect(roofLines.map((line) => line.itemId)).toEqual(['slate', 'roof-structure']);
   });
 
   it('gives no negative area when overlapping openings exceed their wall', () => {
