@@ -12,9 +12,9 @@ const TILE_ID = 'porcelain-tile';
 
 function getQuantity(project: Project, itemId: string): number {
   return sumBy(
-    computeBom(project, getAtticId(project))
-      .filter((line) => line.groupId !== 'ceilings')
-      .filter(({ key }) => key.endsWith(itemId)),
+    computeBom(project, getAtticId(project)).filter(
+      (line) => line.itemId === itemId && line.groupId !== 'ceilings',
+    ),
     ({ quantity }) => quantity,
   );
 }
