@@ -7,7 +7,13 @@ import { fileLoaders } from './modelFiles';
 
 /** Returns the app's drawing input, by default in English for A3 with furniture and without the budget. */
 export function buildSheetInput(project: Project, { language = 'en', ...options } = {}): Promise<SheetInput> {
-  const sheetOptions = { paperName: 'a3', includesFurniture: true, includesBudget: false, ...options };
+  const sheetOptions = {
+    paperName: 'a3',
+    includesFurniture: true,
+    includesElevations: false,
+    includesBudget: false,
+    ...options,
+  };
   return loadSheetInput({ project, language, loaders: fileLoaders }, sheetOptions);
 }
 

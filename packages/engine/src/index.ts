@@ -33,6 +33,7 @@ export {
 export type { Bounds, Point, Point3, Region } from './foundation/math/point';
 export {
   createRectangle,
+  findLargestRegion,
   getLabelPosition,
   getOutlineDistance,
   getPolygonArea,
@@ -183,11 +184,18 @@ export {
   getFloor,
   getGroundFloor,
   getSortedFloors,
+  hasGround,
   showsSite,
 } from './model/queries/floorQueries';
 export { omitFinishes } from './model/queries/omitFinishes';
 export { numberRooms } from './model/queries/roomNumbers';
-export { getRoomLevel, getRoomUsages, isUsableIndoorRoom } from './model/queries/roomUsage';
+export {
+  getRoomLevel,
+  getRailingStyle,
+  isOutdoorType,
+  getRoomUsages,
+  isUsableIndoorRoom,
+} from './model/queries/roomUsage';
 export {
   findTraceImage,
   findVisibleTraceImage,
@@ -250,7 +258,6 @@ export { RAILING_STYLES, type RailingStyle } from './model/schemas/railingStyle'
 export { DEFAULT_RAMP_SIZE, MAX_RAMP_SLOPE, rampSchema, type Ramp } from './model/schemas/rampSchema';
 export { ROOF_TYPES, roofSchema, type Roof, type RoofShape, type RoofType } from './model/schemas/roofSchema';
 export {
-  DEFAULT_GALLERY_RAILING,
   MAX_ROOM_LEVEL,
   DEFAULT_WALL_PAINT_ID,
   ROOM_TYPES,
@@ -298,7 +305,8 @@ export { prepareFloorSolids, preparePlanGeometry } from './geometry/building/pre
 export { getProjectBounds, getStructureBounds } from './geometry/building/projectBounds';
 export { findExceededLimit } from './geometry/building/projectLimits';
 export { getElementRailings, getRailings } from './geometry/circulation-solids/floorRailings';
-export { getGalleryRailings } from './geometry/circulation-solids/galleryRailings';
+export { getPorchFrames } from './geometry/porches/porchFrame';
+export { getRoomRailings } from './geometry/circulation-solids/roomRailings';
 export { getStairSolids } from './geometry/circulation-solids/stairSolids';
 export {
   getElementFloorId,
@@ -787,6 +795,7 @@ export {
 } from './features/review/reviewIssue';
 export { reviewProject, reviewProjectInSteps } from './features/review/reviewProject';
 export { addRoomTemplate } from './features/room-templates/addRoomTemplate';
+export { getAttachedOutline } from './features/room-templates/attachedOutline';
 export { getRoomPresetOutline } from './features/room-templates/presetOutline';
 export {
   isRoomType,

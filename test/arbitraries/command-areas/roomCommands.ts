@@ -32,7 +32,10 @@ export const ROOM_COMMANDS: CommandDefinitions = {
         start,
         0.1,
       );
-      return engine.addRoomTemplate(project, { floorId, outline, roomType });
+      const attachedOutline = engine.isOutdoorType(roomType)
+        ? engine.getAttachedOutline(project, { floorId, roomType, points: [start], gridSize: 0.1 })
+        : null;
+      return engine.addRoomTemplate(project, { floorId, outline: attachedOutline ?? outline, roomType });
     },
   },
   moveRoom: {

@@ -38,6 +38,8 @@ const CONSTRUCTION_ICONS: Record<ConstructionItemId, IconName> = {
   'stair-step-l': { material: 'stairs' },
   'stair-step-u': { material: 'stairs' },
   'stair-step-spiral': { material: 'stairs' },
+  'porch-post': { material: 'pillar' },
+  'porch-beam': { material: 'awning-outline' },
   'level-step': { material: 'stairs' },
   'handrail-balusters': { material: 'fence' },
   'handrail-glass': { material: 'mirror-rectangle' },

@@ -1,4 +1,5 @@
 import { PAPER_NAMES } from '@atrio/drawing';
+import { hasGround } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +10,8 @@ import { type ExportFormat, type ExportOptions, PRINT_SCALES } from '@/lib/expor
 import { useProject } from '@/lib/hooks';
 
 const SWITCH_NAMES = {
-  pdf: ['includesFurniture', 'includesBudget'],
-  dxf: ['includesFurniture'],
+  pdf: ['includesFurniture', 'includesElevations', 'includesBudget'],
+  dxf: ['includesFurniture', 'includesElevations'],
   glb: ['includesFurniture', 'includesTerrain'],
   obj: ['includesFurniture', 'includesTerrain'],
   stl: ['includesFurniture', 'includesTerrain'],
@@ -25,7 +26,10 @@ export interface FormatOptionsProps {
 /** The options of the selected format, indented to the title of its row. */
 export function FormatOptions({ options, onChange }: FormatOptionsProps): ReactNode {
   const { t } = useTranslation('export');
-  const { unit } = useProject();
+  const project = useProject();
+  const switchNames = SWITCH_NAMES[options.format]
+    .filter((name) => name !== 'includesElevations' || project.isPartOfBuilding)
+    .filter((name) => name !== 'includesTerrain' || hasGround(project));
   return (
     <View style={styles.options}>
       {options.format === 'pdf' && (
@@ -39,12 +43,12 @@ export function FormatOptions({ options, onChange }: FormatOptionsProps): ReactN
       {options.format === 'stl' && (
         <SegmentedControl
           accessibilityLabel={t('options.printScale')}
-          options={PRINT_SCALES[unit].map((value) => ({ value, label: `1:${value}` }))}
+          options={PRINT_SCALES[project.unit].map((value) => ({ value, label: `1:${value}` }))}
           value={options.printScale}
           onChange={(printScale) => onChange({ printScale })}
         />
       )}
-      {SWITCH_NAMES[options.format].map((name) => (
+      {switchNames.map((name) => (
         <SwitchRow
           key={name}
           title={t(`options.${name}`)}

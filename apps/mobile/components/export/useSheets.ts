@@ -12,13 +12,17 @@ export interface SheetSet {
 
 /** Lays out the sheets that a PDF export with `options` would print. */
 export function useSheets(source: ExportSource, options: SheetOptions): AsyncValue<SheetSet> {
-  const { paperName, includesFurniture, includesBudget } = options;
+  const { paperName, includesFurniture, includesElevations, includesBudget } = options;
   const loadSheetSet = useCallback(
     async (signal: AbortSignal) => {
-      const input = await loadSheetInput(source, { paperName, includesFurniture, includesBudget }, signal);
+      const input = await loadSheetInput(
+        source,
+        { paperName, includesFurniture, includesElevations, includesBudget },
+        signal,
+      );
       return { sheets: await runInSlices(createSheets(input), { signal }), paperName };
     },
-    [source, paperName, includesFurniture, includesBudget],
+    [source, paperName, includesFurniture, includesElevations, includesBudget],
   );
   return useAsyncValue(loadSheetSet);
 }

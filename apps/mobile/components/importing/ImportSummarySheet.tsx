@@ -1,12 +1,15 @@
 import type { Sh3dImport } from '@atrio/importers';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PartOfBuildingRow } from '@/components/settings/PartOfBuildingRow';
 import { Button, SectionHeading, Sheet } from '@/components/ui';
 import { useLanguage } from '@/lib/hooks';
+import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateToProject } from '@/lib/navigation';
 import { groupByReason } from '@/lib/projects/importSummary';
 
+import { showToast } from '@/lib/stores/toastStore';
 import { ImportedElements } from './ImportedElements';
 import { ReasonRow } from './ReasonRow';
 
@@ -21,6 +24,18 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
   const { t } = useTranslation('importer');
   const { project, adjustedItems, skippedItems } = result;
   const displayFormat = { unitSystem: project.unit, language: useLanguage() };
+  const library = useProjectLibrary();
+  const [isPartOfBuilding, setIsPartOfBuilding] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  function changePartOfBuilding(value: boolean): void {
+    setIsSaving(true);
+    library
+      .setPartOfBuilding(project.id, value)
+      .then(() => setIsPartOfBuilding(value))
+      .catch(() => showToast({ message: t('summary.notSaved'), tone: 'danger' }))
+      .finally(() => setIsSaving(false));
+  }
 
   function openProject(): void {
     onClose();
@@ -32,10 +47,13 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
       title={project.name}
       maxHeightRatio={MAX_HEIGHT_RATIO}
       onClose={onClose}
-      footer={<Button label={t('summary.open')} onPress={openProject} />}
+      footer={<Button label={t('summary.open')} isDisabled={isSaving} onPress={openProject} />}
     >
       <SectionHeading title={t('summary.imported')} />
       <ImportedElements project={project} />
+      {project.roofs.length === 0 && (
+        <PartOfBuildingRow value={isPartOfBuilding} onChange={changePartOfBuilding} />
+      )}
       {skippedItems.length > 0 && <SectionHeading title={t('summary.skipped')} />}
       {groupByReason(skippedItems).map((group) => (
         <ReasonRow

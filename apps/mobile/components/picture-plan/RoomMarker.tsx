@@ -21,6 +21,7 @@ export const ROOM_TYPE_ICONS: Record<RoomType, IconName> = {
   office: { material: 'desk' },
   laundry: { material: 'washing-machine' },
   balcony: { material: 'balcony' },
+  porch: { material: 'awning-outline' },
   garage: { material: 'car-outline' },
 };
 

@@ -5,6 +5,7 @@ import {
   getFloorEntities,
   type RoomType,
   setRoomType,
+  updateProject,
 } from '@atrio/engine';
 import type { TracingGuides } from '@atrio/importers';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -12,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRunCommand } from '@/components/plan-editor/useRunCommand';
+import { PartOfBuildingRow } from '@/components/settings/PartOfBuildingRow';
 import { Button, ChoiceScroller, SwitchRow, ToolButton } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ToolEvent } from '@/lib/editor-tools/editorTool';
@@ -119,6 +121,16 @@ export function RoomsStep({ header, floorId, base64, guides, onFinish }: RoomsSt
             value={options.furnishesRooms}
             onChange={(furnishesRooms) => setOptions({ ...options, furnishesRooms })}
           />
+          {project.roofs.length === 0 && (
+            <PartOfBuildingRow
+              subtitle={undefined}
+              hasDivider={false}
+              value={project.isPartOfBuilding ?? false}
+              onChange={(isPartOfBuilding) =>
+                runCommand((current) => updateProject(current, { isPartOfBuilding }))
+              }
+            />
+          )}
         </>
       )}
     </StepScreen>

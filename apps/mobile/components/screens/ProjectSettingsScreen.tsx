@@ -1,13 +1,14 @@
 import { updateProject } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
+import { PartOfBuildingRow } from '@/components/settings/PartOfBuildingRow';
 import { ProjectNameField } from '@/components/settings/ProjectNameField';
 import { useApplyCommand, useProject } from '@/lib/hooks';
 import type { Settings } from '@/lib/stores/settingsStore';
 
 import { SettingsScreen } from './SettingsScreen';
 
-/** Settings opened from a project, whose name, units and palette they change. */
+/** Settings opened from a project, whose name, kind, units and palette they change. */
 export function ProjectSettingsScreen(): ReactNode {
   const project = useProject();
   const applyCommand = useApplyCommand();
@@ -25,6 +26,12 @@ export function ProjectSettingsScreen(): ReactNode {
       onChange={changeProject}
     >
       <ProjectNameField />
+      <PartOfBuildingRow
+        value={project.isPartOfBuilding ?? false}
+        onChange={(isPartOfBuilding) =>
+          applyCommand((currentProject) => updateProject(currentProject, { isPartOfBuilding }))
+        }
+      />
     </SettingsScreen>
   );
 }

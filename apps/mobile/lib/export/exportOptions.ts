@@ -10,6 +10,8 @@ export interface ExportOptions {
   printScale: number;
   includesFurniture: boolean;
   includesTerrain: boolean;
+  /** It applies only to a part of a building. A whole building always has its elevations. */
+  includesElevations: boolean;
   includesBudget: boolean;
 }
 
@@ -31,6 +33,7 @@ export function getDefaultExportOptions(format: ExportFormat, unitSystem: UnitSy
     ...UNIT_DEFAULTS[unitSystem],
     includesFurniture: !isPrint,
     includesTerrain: !isPrint,
+    includesElevations: false,
     includesBudget: false,
   };
 }

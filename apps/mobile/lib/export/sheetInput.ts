@@ -15,7 +15,10 @@ export interface ExportSource {
   loaders: ExportLoaders;
 }
 
-export type SheetOptions = Pick<ExportOptions, 'paperName' | 'includesFurniture' | 'includesBudget'>;
+export type SheetOptions = Pick<
+  ExportOptions,
+  'paperName' | 'includesFurniture' | 'includesElevations' | 'includesBudget'
+>;
 
 function toSentenceCase(text: string): string {
   return text[0] + text.slice(1).toLowerCase();
@@ -59,7 +62,7 @@ export function createSheetLabels({
 /** Returns what the preview, the PDF and the DXF are drawn from, in the project's units and in `source.language`. */
 export async function loadSheetInput(
   source: ExportSource,
-  { paperName, includesFurniture, includesBudget }: SheetOptions,
+  { paperName, includesFurniture, includesElevations, includesBudget }: SheetOptions,
   signal?: AbortSignal,
 ): Promise<SheetInput> {
   const { project, language, regionalFormat, loaders } = source;
@@ -67,6 +70,7 @@ export async function loadSheetInput(
     project,
     paperName,
     includesFurniture,
+    includesElevations: includesElevations || !project.isPartOfBuilding,
     includesBudget,
     sceneSolids: await loadSceneSolids(project, loaders, { signal }),
     displayFormat: { unitSystem: project.unit, language },

@@ -51,6 +51,13 @@ describe('projectLibrary', () => {
     });
   });
 
+  it('saves the mark of a part of a building', async () => {
+    autosaveStore.getState().scheduleSave(LOFT);
+    await library.setPartOfBuilding(LOFT.id, true);
+
+    expect(await services.projectRepository.loadProject(LOFT.id)).toMatchObject({ isPartOfBuilding: true });
+  });
+
   it('keeps the unsaved edits when a rename fails', async () => {
     autosaveStore.getState().scheduleSave({ ...LOFT, northAngle: 90 });
     services.deviceState.isStorageFull = true;

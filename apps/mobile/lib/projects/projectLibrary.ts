@@ -42,6 +42,7 @@ export interface ProjectLibrary {
   ): Promise<Project[]>;
   duplicateProject(id: string, name: string): Promise<void>;
   renameProject(id: string, name: string): Promise<void>;
+  setPartOfBuilding(id: string, isPartOfBuilding: boolean): Promise<void>;
   /** Saves the project's last edits and moves it to the deleted projects, where it stays for RETENTION_DAYS. */
   softDeleteProject(id: string): Promise<void>;
   restoreProject(summary: ListedProject): Promise<void>;
@@ -103,9 +104,9 @@ export function createProjectLibrary(
     await projectRepository.deleteUnusedImages(unsavedImageIds).catch(() => undefined);
   }
 
-  async function renameProject(id: string, name: string): Promise<void> {
+  async function saveChanges(id: string, changes: Partial<Project>): Promise<void> {
     await autosaveStore.getState().supersedeSaves([id], async () => {
-      const project = { ...(await loadProject(id)), name, updatedAt: new Date().toISOString() };
+      const project = { ...(await loadProject(id)), ...changes, updatedAt: new Date().toISOString() };
       await projectRepository.saveProjects([project]);
     });
   }
@@ -121,7 +122,8 @@ export function createProjectLibrary(
     loadProject,
     listNames,
     addProjects,
-    renameProject,
+    renameProject: (id, name) => saveChanges(id, { name }),
+    setPartOfBuilding: (id, isPartOfBuilding) => saveChanges(id, { isPartOfBuilding }),
     deleteProjects,
     deleteUnusedImages,
     async listDeletedProjects() {
@@ -152,7 +154,7 @@ export function createProjectLibrary(
       const uniqueName = await getUniqueName(name);
       await projectRepository.restoreProject(id);
       // A project whose document cannot be read or rewritten is restored under its old name.
-      if (uniqueName !== name) await renameProject(id, uniqueName).catch(() => undefined);
+      if (uniqueName !== name) await saveChanges(id, { name: uniqueName }).catch(() => undefined);
     },
     async deleteExpiredProjects() {
       const summaries = await projectRepository.listDeletedProjects();

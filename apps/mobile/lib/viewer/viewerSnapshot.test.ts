@@ -1,4 +1,5 @@
 import { buildProjectScene } from '@atrio/scene';
+import { buildApartment } from '@test/builders/apartments';
 import { GROUND_FLOOR_ID, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { buildTownHouse } from '@test/builders/townHouse';
 import { createFileSceneAssets } from '@test/fakes/fileSceneAssets';
@@ -48,4 +49,13 @@ it('starts in the requested room, whatever the snapshot shows', async () => {
   runtime.controlCamera((rig) => (location = rig.getWalkLocation()));
 
   expect(location.room).toBe(room);
+});
+
+it('opens an apartment on the cutaway of its floor', () => {
+  const runtime = createViewerRuntime(
+    { project: buildApartment(project), floorId: GROUND_FLOOR_ID, selection: null },
+    {},
+  );
+
+  expect(runtime.store.getState().floorId).toBe(GROUND_FLOOR_ID);
 });

@@ -62,7 +62,8 @@ export function createViewerRuntime(
   if (roomId !== undefined) return new ViewerRuntime(store, { roomId });
   if (mode !== undefined) return new ViewerRuntime(store);
   if (!snapshot) {
-    if (prefersFloorView || hasIndoorSelection(plan)) store.setState({ floorId: plan.floorId });
+    if (prefersFloorView || plan.project.isPartOfBuilding || hasIndoorSelection(plan))
+      store.setState({ floorId: plan.floorId });
     return new ViewerRuntime(store);
   }
   const showedWholeBuilding = snapshot.mode === 'orbit' && snapshot.display.floorId === null;

@@ -78,6 +78,16 @@ export const CONSTRUCTION_ITEMS = {
     unit: 'unit',
     unitPrice: 240,
   },
+  'porch-post': {
+    name: { en: 'Timber porch post', es: 'Pilar de madera para porche' },
+    unit: 'unit',
+    unitPrice: 140,
+  },
+  'porch-beam': {
+    name: { en: 'Timber porch beam', es: 'Viga de madera para porche' },
+    unit: 'm',
+    unitPrice: 45,
+  },
   'level-step': {
     name: { en: 'Step between floor levels', es: 'Peldaño entre niveles' },
     unit: 'm',

@@ -1,4 +1,4 @@
-import { getProjectBounds, runSubtask, type Task } from '@atrio/engine';
+import { getProjectBounds, hasGround, runSubtask, type Task } from '@atrio/engine';
 
 import { createBuildingModel } from '../projections/buildingModel';
 import { createBuilding } from './building';
@@ -21,7 +21,7 @@ export function* createViewGroups(input: DrawingInput): Task<ViewGroup[]> {
   yield 1;
   const groups: ViewGroup[] = [
     { kind: 'plan', views: createFloorPlanViews(input, building) },
-    site,
+    ...(hasGround(project) ? [site] : []),
     { kind: 'projection', views: createProjectedViews(input, building) },
   ];
   return groups.filter(({ views }) => views.length > 0);

@@ -107,7 +107,8 @@ export function createProjectedViews(input: DrawingInput, building: Building): V
     },
   });
 
-  const elevations = ELEVATION_TURN_COUNTS.map((turnCount) => {
+  const turnCounts = input.includesElevations ? ELEVATION_TURN_COUNTS : [];
+  const elevations = turnCounts.map((turnCount) => {
     const depth = rotateBox(box, turnCount).minY - ELEVATION_GAP;
     const title = labels.getElevationTitle(model.angle + (turnCount - 1) * 90);
     return createView(title, createBuildingPlane(project, model, box, { turnCount, depth }), 'elevation');

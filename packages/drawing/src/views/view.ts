@@ -24,6 +24,7 @@ export interface DrawingInput {
   sceneSolids: Solid[];
   /** Architecture pieces belong to the building and are drawn regardless. */
   includesFurniture: boolean;
+  includesElevations: boolean;
   displayFormat: DisplayFormat;
   labels: ViewLabels;
 }

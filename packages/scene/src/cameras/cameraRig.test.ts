@@ -1,4 +1,5 @@
-import { getDistance3, getTerrainHeight, toDegrees, toRadians } from '@atrio/engine';
+import { findLargestRegion, getDistance3, getTerrainHeight, toDegrees, toRadians } from '@atrio/engine';
+import { buildApartment } from '@test/builders/apartments';
 import { buildGardenHouse, buildRectangleProject, FLOOR_HEIGHT } from '@test/builders/projects';
 import { buildHillsideHouse } from '@test/builders/sites';
 import { buildTownHouse } from '@test/builders/townHouse';
@@ -227,4 +228,11 @@ describe('a rotation to landscape', () => {
 
     expect(Math.floor(2 * toDegrees(Math.atan(halfWidth)))).toBe(100);
   });
+});
+
+it('starts a walk through an apartment in its largest room', async () => {
+  const project = buildApartment();
+  const { rig } = await createRig('walk', project);
+
+  expect(rig.getWalkLocation().room).toBe(findLargestRegion(project.rooms));
 });

@@ -11,6 +11,7 @@ import { FlyController } from './flyController';
 import { getFramedOrbit, isNearFraming } from './framedOrbit';
 import { DEFAULT_FRAMING, type Orbit } from './orbit';
 import { OrbitController } from './orbitController';
+import { findMainRoomEye } from './roomViews';
 import type { CameraMode, Viewpoint } from './viewpoint';
 import { getWalkWorld, WalkController, type WalkerEye } from './walkController';
 import { cropFieldOfView, getCropRatio } from './wideView';
@@ -220,8 +221,9 @@ export class CameraRig {
   }
 
   /** Starts at the entrance if `eye` is null or its position is not free. */
-  private createWalkController(eye: WalkerEye | null): WalkController {
+  private createWalkController(requestedEye: WalkerEye | null): WalkController {
     const world = getWalkWorld(this.scene.contents);
+    const eye = requestedEye ?? (world.project.isPartOfBuilding ? findMainRoomEye(world) : undefined);
     return (
       (eye && WalkController.createAtEye(world, eye)) ??
       new WalkController(world, getWalkStart(world, this.scene.contents.buildingBounds))

@@ -1,11 +1,21 @@
-import { findMinimum, getDotProduct, getFloor, getUnitVector, type Room, sumBy } from '@atrio/engine';
+import {
+  findLargestRegion,
+  findMinimum,
+  getDotProduct,
+  getFloor,
+  getUnitVector,
+  isUsableIndoorRoom,
+  type Room,
+  sumBy,
+} from '@atrio/engine';
 
 import type { SceneModel } from '../project-scene/sceneModel';
+import { type WalkWorld } from '../walking/walkWorld';
 import { frameOutline, getGridAngle } from './framedOrbit';
 import { findInteriorEye } from './interiorEye';
 import { getRoomSubjects } from './roomSubjects';
 import type { Viewpoint } from './viewpoint';
-import { getWalkWorld } from './walkController';
+import { getWalkWorld, type WalkerEye } from './walkController';
 
 export const ROOM_VIEW_TYPES = ['inside', 'above'] as const;
 export type RoomViewType = (typeof ROOM_VIEW_TYPES)[number];
@@ -40,4 +50,10 @@ export function getRoomViewpoint(
 ): Viewpoint {
   const eye = type === 'inside' ? findInteriorEye(getWalkWorld(model), room) : undefined;
   return eye ? { mode: 'walk', ...eye } : getViewFromAbove(model, room, aspect);
+}
+
+/** Returns the best standing position in the largest indoor room, if there is one. */
+export function findMainRoomEye(world: WalkWorld): WalkerEye | undefined {
+  const room = findLargestRegion(world.project.rooms.filter(isUsableIndoorRoom));
+  return room && findInteriorEye(world, room);
 }

@@ -5,6 +5,7 @@ import {
   getBoundsCorners,
   getTerrainBounds,
   getTerrainSolid,
+  hasGround,
   LAWN_MATERIAL_ID,
   type Project,
   type Solid,
@@ -41,10 +42,12 @@ function createLawn(project: Project, terrain: Solid): Solid {
 
 /** Returns the terrain and a flat lawn from its boundary to the horizon. */
 export function buildGroundParts(project: Project): MeshPart[] {
+  if (!hasGround(project)) return [];
   const terrain = getTerrainSolid(project);
   return createSolidParts(buildSolidMeshes([terrain, createLawn(project, terrain)]), 'terrain', null);
 }
 
 export function buildPlotParts(project: Project): MeshPart[] {
+  if (!hasGround(project)) return [];
   return createSolidParts(buildSolidMeshes(createPlotSolids(project)), 'terrain', null);
 }

@@ -1,6 +1,7 @@
 import {
   findEntity,
   getTerrainBounds,
+  hasGround,
   type PlacedObject,
   type Point,
   type Point3,
@@ -67,6 +68,7 @@ export class ProjectScene {
   private readonly sunLight = createSunLight();
   private readonly shadowPlane = createShadowPlane();
   private readonly sky: Mesh;
+  private readonly distantTrees: Mesh;
   private readonly precipitation: Mesh;
   private display: Partial<DisplayOptions> = {};
   private environment: Partial<Environment> = {};
@@ -85,7 +87,8 @@ export class ProjectScene {
   ) {
     const { uniforms, meshes } = this;
     meshes.setModel(model);
-    this.sky = createSky(uniforms).add(createDistantTrees(uniforms, getTerrainBounds(model.project)));
+    this.distantTrees = createDistantTrees(uniforms, getTerrainBounds(model.project));
+    this.sky = createSky(uniforms).add(this.distantTrees);
     this.precipitation = createPrecipitation(uniforms, meshes.getLightMapUniforms(null));
     // Phong divides the light by π.
     this.sunLight.intensity = Math.PI;
@@ -164,9 +167,11 @@ export class ProjectScene {
       : INDOOR_SUN_RATIOS.exterior;
     const brightness = Math.min(getLuminance(uniforms.indoorDaylight.value), 1);
 
-    this.sky.visible = !isSingleFloor;
-    this.precipitation.visible = !isSingleFloor && fullEnvironment.weather !== 'clear';
-    this.shadowPlane.visible = isSingleFloor;
+    const showsSky = !isSingleFloor && (hasGround(project) || options.isInterior);
+    this.sky.visible = showsSky;
+    this.distantTrees.visible = hasGround(project);
+    this.precipitation.visible = showsSky && fullEnvironment.weather !== 'clear';
+    this.shadowPlane.visible = !showsSky;
     this.root.background = BACKDROP_COLORS[options.backdrop]
       .clone()
       .multiplyScalar(brightness)

@@ -1,22 +1,23 @@
 import {
-  getBuiltOpenings,
-  getBuiltWallHeight,
+  type Floor,
   getBaseHeight,
   getBaseUnitVolumes,
+  getBuiltOpenings,
+  getBuiltWallHeight,
   getElevatorGeometry,
   getElevatorOutline,
   getFloorGeometry,
   getFloorKitchenLayouts,
   getPolygonEdges,
+  getPorchFrames,
   getRailings,
   getRegionRings,
   getVolumeOutline,
   intersectShapes,
-  RAILING_HEIGHT,
-  toPlanPoint,
-  type Floor,
   type Point,
   type Project,
+  RAILING_HEIGHT,
+  toPlanPoint,
   type WallGeometry,
 } from '@atrio/engine';
 
@@ -66,6 +67,14 @@ function getRailingBarriers(project: Project, floor: Floor): Barrier[] {
   }));
 }
 
+function getPostBarriers(project: Project, floor: Floor): Barrier[] {
+  return getPorchFrames(project, floor.id).flatMap(({ posts, baseElevation }) =>
+    posts.flatMap(({ outline, topElevation }) =>
+      createPrismBarriers([outline], baseElevation, topElevation - baseElevation),
+    ),
+  );
+}
+
 function getKitchenBarriers(project: Project, floor: Floor): Barrier[] {
   return getFloorKitchenLayouts(project, floor.id)
     .flatMap(getBaseUnitVolumes)
@@ -89,6 +98,7 @@ export function getBarriers(project: Project): Barrier[] {
   const floorBarriers = project.floors.flatMap((floor) => [
     ...getFloorGeometry(project, floor.id).walls.flatMap((wall) => getWallBarriers(project, wall, floor)),
     ...getRailingBarriers(project, floor),
+    ...getPostBarriers(project, floor),
     ...getKitchenBarriers(project, floor),
   ]);
   return [...floorBarriers, ...getShaftBarriers(project)];

@@ -100,11 +100,11 @@ function findRoomStart(world: WalkWorld): WalkStart | null {
   return null;
 }
 
-/** Returns a position in front of the entrance, else in the largest room, else south of `buildingBounds`. */
+/** Returns a position in front of a house's entrance, else in the largest room, else south of `buildingBounds`. */
 export function getWalkStart(world: WalkWorld, buildingBounds: Box3): WalkStart {
   const { min, max } = buildingBounds;
   const viewDistance = Math.max(APPROACH_DISTANCE, max.y - min.y);
-  const entranceStart = findEntranceStart(world);
+  const entranceStart = world.project.isPartOfBuilding ? null : findEntranceStart(world);
   if (entranceStart) return moveToGround(world, entranceStart, viewDistance);
   const southPoint: Point = [(min.x + max.x) / 2, -max.z - viewDistance];
   const southPosition = toPoint3(southPoint, getTerrainHeight(world.project, southPoint));

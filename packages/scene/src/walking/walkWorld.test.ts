@@ -8,6 +8,7 @@ import {
 } from '@atrio/engine';
 import { buildFittedKitchen } from '@test/builders/kitchens';
 import { buildPlacedObject } from '@test/builders/objects';
+import { attachBalcony, buildRoofedHouse } from '@test/builders/porches';
 import {
   buildEmptyProject,
   buildGardenHouse,
@@ -18,7 +19,7 @@ import {
 import { addOneTapRoof, addTerrainFeatures } from '@test/builders/sites';
 import { buildHall, buildRamp, buildStair } from '@test/builders/structures';
 
-import { WalkWorld } from './walkWorld';
+import { WALKER_RADIUS, WalkWorld } from './walkWorld';
 
 const SQUARE = [
   [0, 0],
@@ -215,4 +216,16 @@ it('stops the walker in front of a kitchen run', () => {
   ]);
   expect(y).toBeGreaterThan(2.6);
   expect(y).toBeLessThan(3.08);
+});
+
+it('walks through the door of a balcony as far as its railing', () => {
+  const project = attachBalcony(buildRoofedHouse(SQUARE, 2), [5, -1]);
+
+  expectPosition(
+    followPath(project, [
+      [5, 2, FLOOR_HEIGHT],
+      [5, -4],
+    ]),
+    [5, -1.865 + WALKER_RADIUS, FLOOR_HEIGHT],
+  );
 });

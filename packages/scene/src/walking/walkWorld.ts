@@ -11,6 +11,7 @@ import {
   getProjectionRatio,
   getTerrainHeight,
   getVectorLength,
+  hasGround,
   interpolateValue,
   isPointInRegion,
   isWithinStep,
@@ -123,7 +124,7 @@ export class WalkWorld {
   private findSupportElevation(point: Point, elevation: number): number | null {
     const terrainElevation = getTerrainHeight(this.project, point);
     const surfaceElevations: number[] = [];
-    let isTerrainExposed = true;
+    let isTerrainExposed = hasGround(this.project);
     for (const { isWalkable, getElevation, thickness } of this.getPlatformsAt(point)) {
       if (!isWalkable) continue;
       const topElevation = getElevation(point[0], point[1]);

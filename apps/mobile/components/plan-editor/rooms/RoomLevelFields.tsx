@@ -1,9 +1,9 @@
 import {
   type CommandResult,
-  DEFAULT_GALLERY_RAILING,
   findFloorBelow,
   getOpenEdges,
   getRoomLevel,
+  getRailingStyle,
   type Room,
   type RoomProperties,
 } from '@atrio/engine';
@@ -21,10 +21,13 @@ interface RoomLevelFieldsProps {
   onChange: (changes: Partial<RoomProperties>) => CommandResult;
 }
 
-/** Raises or sinks the floor of a room, or removes it. */
+/** Raises or sinks the floor of a room, or removes it, and guards its free edges. */
 export function RoomLevelFields({ room, onChange }: RoomLevelFieldsProps): ReactNode {
   const { t } = useTranslation('levels');
   const project = useProject();
+  const canHaveRailing = getOpenEdges(project, room).some(
+    ({ neighbor }) => room.isOpenToBelow || (room.isOutdoor && !neighbor),
+  );
   return (
     <>
       {findFloorBelow(project, room.floorId) && (
@@ -35,14 +38,7 @@ export function RoomLevelFields({ room, onChange }: RoomLevelFieldsProps): React
           onChange={(value) => onChange({ isOpenToBelow: value })}
         />
       )}
-      {room.isOpenToBelow ? (
-        getOpenEdges(project, room).length > 0 && (
-          <RailingChoice
-            railing={room.railing ?? DEFAULT_GALLERY_RAILING}
-            onChange={(railing) => onChange({ railing })}
-          />
-        )
-      ) : (
+      {!room.isOpenToBelow && (
         <>
           <LengthField
             label={t('level')}
@@ -55,6 +51,9 @@ export function RoomLevelFields({ room, onChange }: RoomLevelFieldsProps): React
             {t('levelHint')}
           </AppText>
         </>
+      )}
+      {canHaveRailing && (
+        <RailingChoice railing={getRailingStyle(room)} onChange={(railing) => onChange({ railing })} />
       )}
     </>
   );

@@ -19,6 +19,7 @@ const ROOM_TYPE_ICONS: Record<RoomType, IconName> = {
   hall: { material: 'coat-rack' },
   storage: { material: 'package-variant-closed' },
   balcony: { material: 'balcony' },
+  porch: { material: 'awning-outline' },
 };
 const PICTURE_SIZE = { width: 64, height: 52 };
 const ICON_SIZE = 28;

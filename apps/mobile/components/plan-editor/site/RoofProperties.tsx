@@ -38,6 +38,7 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
 
   const { geometry, baseHeight } = getPlacedRoof(project, roof);
   const { direction } = geometry;
+  const followsPorch = roof.porchId !== undefined;
   const hasCustomDirection = roof.direction !== undefined;
   const hasOtherMaterials = project.roofs.some(
     (other) => other.floorId === roof.floorId && other.materialId !== roof.materialId,
@@ -57,15 +58,17 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
 
   const moreFields = (
     <>
-      <FieldRow>
-        <LengthField
-          label={t('roof.baseHeight')}
-          value={baseHeight}
-          range={LENGTH_RANGES.roofBaseHeight}
-          onCommit={(height) => applyChanges({ baseHeight: height })}
-        />
-      </FieldRow>
-      {roof.baseHeight !== undefined && (
+      {!followsPorch && (
+        <FieldRow>
+          <LengthField
+            label={t('roof.baseHeight')}
+            value={baseHeight}
+            range={LENGTH_RANGES.roofBaseHeight}
+            onCommit={(height) => applyChanges({ baseHeight: height })}
+          />
+        </FieldRow>
+      )}
+      {!followsPorch && roof.baseHeight !== undefined && (
         <SwitchRow
           title={t('roof.restsOnWalls')}
           subtitle={t('roof.restsOnWallsHint')}
@@ -82,12 +85,14 @@ export function RoofProperties({ elementId }: ElementPropertiesProps): ReactNode
         />
       )}
       <RoofDrainageFields roof={roof} onChange={applyChanges} />
-      <SwitchRow
-        title={t('roof.followsWalls')}
-        subtitle={t('roof.followsWallsHint')}
-        value={roof.followsWalls ?? false}
-        onChange={(followsWalls) => applyChanges({ followsWalls })}
-      />
+      {!followsPorch && (
+        <SwitchRow
+          title={t('roof.followsWalls')}
+          subtitle={t('roof.followsWallsHint')}
+          value={roof.followsWalls ?? false}
+          onChange={(followsWalls) => applyChanges({ followsWalls })}
+        />
+      )}
       <RotationRow element={{ kind: 'roof', id: elementId }} />
     </>
   );

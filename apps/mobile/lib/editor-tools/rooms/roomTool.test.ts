@@ -21,6 +21,18 @@ describe('roomTool', () => {
     expect([driver.editCount, driver.project.walls.length]).toEqual([1, 4]);
   });
 
+  it('adds a porch and its roof in one undo step', () => {
+    const driver = createDriver('porch', buildRectangleProject()).dragPointer([0.5, 0], [3.5, -2]);
+
+    expect([driver.editCount, driver.project.dividers.length, driver.project.roofs.length]).toEqual([
+      1, 3, 1,
+    ]);
+  });
+
+  it('adds no porch far from the house', () => {
+    expect(createDriver('porch', buildRectangleProject()).dragPointer([10, 10], [13, 12]).editCount).toBe(0);
+  });
+
   it('makes the dragged rectangle the inside of the room', () => {
     expect(createDriver().dragPointer([4, 3], [0, 0]).project.rooms[0].polygon).toEqual(
       buildRectangleOutline(0, 0, 4, 3),

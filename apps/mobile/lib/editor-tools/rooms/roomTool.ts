@@ -2,14 +2,19 @@ import {
   addRoomTemplate,
   type Bounds,
   DEFAULT_WALL_THICKNESS,
+  getAttachedOutline,
   getBounds,
   getBoundsCorners,
+  getPolygonEdges,
   getRoomPresetOutline,
+  isOutdoorType,
   isRoomType,
   offsetRingEdges,
   type Point,
+  rejectCommand,
   type RoomPreset,
   roundToStep,
+  type Segment,
 } from '@atrio/engine';
 
 import type { EditorTool, PointerSnap, ToolContext } from '../editorTool';
@@ -20,9 +25,10 @@ import { getCenterLineBounds, getInsideBounds } from './roomBounds';
 
 /** The room under the finger. */
 interface RoomDraft {
-  /** The center lines of its walls. */
+  /** The center lines of its walls, or the edges of a porch or balcony. */
   outline: Point[];
-  insideBounds: Bounds;
+  /** The two sides that show their lengths. */
+  labeledEdges: Segment[];
   cursor?: PointerSnap;
 }
 
@@ -37,18 +43,40 @@ function resizeOutline(outline: Point[], bounds: Bounds, step: number): Point[] 
   ]);
 }
 
-function createDraft(point: Point, dragStart: Point | null, context: ToolContext<RoomPreset>): RoomDraft {
+function getLabeledEdges(centerLineBounds: Bounds, context: ToolContext<RoomPreset>): Segment[] {
+  const [bottomLeft, , topRight, topLeft] = getBoundsCorners(getInsideBounds(centerLineBounds, context));
+  return [
+    [topLeft, topRight],
+    [bottomLeft, topLeft],
+  ];
+}
+
+function isAttachedPreset(preset: RoomPreset): preset is 'porch' | 'balcony' {
+  return isRoomType(preset) && isOutdoorType(preset);
+}
+
+/** Returns null for a porch or balcony that is near no facade. */
+function createDraft(
+  point: Point,
+  dragStart: Point | null,
+  context: ToolContext<RoomPreset>,
+): RoomDraft | null {
   const { project, floorId, options: preset } = context;
   const step = getSnapStep(project.unit, context.metersPerPoint);
+  if (isAttachedPreset(preset)) {
+    const points = dragStart ? [dragStart, point] : [point];
+    const outline = getAttachedOutline(project, { floorId, roomType: preset, points, gridSize: step });
+    return outline && { outline, labeledEdges: getPolygonEdges(outline).slice(0, 2) };
+  }
   const presetOutline = getRoomPresetOutline(project, floorId, preset, point, step);
   if (!dragStart)
-    return { outline: presetOutline, insideBounds: getInsideBounds(getBounds(presetOutline), context) };
+    return { outline: presetOutline, labeledEdges: getLabeledEdges(getBounds(presetOutline), context) };
   const cursor = snapPointer(point, context);
   const draggedBounds = getBounds([snapPointer(dragStart, context).point, cursor.point]);
   const bounds = getCenterLineBounds(draggedBounds, getPointerGridSize(context), context);
   return {
     outline: resizeOutline(presetOutline, bounds, step),
-    insideBounds: getInsideBounds(bounds, context),
+    labeledEdges: getLabeledEdges(bounds, context),
     cursor,
   };
 }
@@ -62,7 +90,9 @@ export const roomTool: EditorTool<RoomDraft | null, RoomPreset> = {
     if (event.type === 'cancel' || event.type === 'finish') return { state: null };
     if (event.type === 'pointerDown') return { state: createDraft(event.point, null, context) };
     if (event.type === 'pointerMove') return { state: createDraft(event.point, event.downPoint, context) };
-    const { outline } = createDraft(event.point, event.isTap ? null : event.downPoint, context);
+    const draft = createDraft(event.point, event.isTap ? null : event.downPoint, context);
+    if (!draft) return { state: null, command: () => rejectCommand('noFacade') };
+    const { outline } = draft;
     const { floorId, options: preset } = context;
     const roomType = isRoomType(preset) ? preset : undefined;
     return {
@@ -72,20 +102,19 @@ export const roomTool: EditorTool<RoomDraft | null, RoomPreset> = {
     };
   },
 
-  getFeedback(draft, { displayFormat }) {
-    if (!draft) return { hint: 'editor:hints.roomStart' };
+  getFeedback(draft, { displayFormat, options: preset }) {
+    const isAttached = isAttachedPreset(preset);
+    if (!draft) return { hint: isAttached ? 'editor:hints.attachedRoomStart' : 'editor:hints.roomStart' };
     const [outerFaces, innerFaces] = [1, -1].map((sign) =>
       offsetRingEdges(draft.outline, () => (sign * DEFAULT_WALL_THICKNESS) / 2),
     );
-    const [bottomLeft, , topRight, topLeft] = getBoundsCorners(draft.insideBounds);
     return {
       hint: 'editor:hints.roomRelease',
       preview: {
-        primitives: [createOutlinePreview(outerFaces, [innerFaces])],
-        labels: [
-          createLengthLabel(topLeft, topRight, displayFormat),
-          createLengthLabel(bottomLeft, topLeft, displayFormat),
+        primitives: [
+          isAttached ? createOutlinePreview(draft.outline) : createOutlinePreview(outerFaces, [innerFaces]),
         ],
+        labels: draft.labeledEdges.map((edge) => createLengthLabel(...edge, displayFormat)),
         snap: draft.cursor,
       },
     };

@@ -67,6 +67,7 @@ export default {
     sidesDoNotMeet: 'With this length, the sides that you typed do not meet',
     outlineTooSmall: 'This outline is too small',
     noFloorAbove: 'Add a floor above first',
+    noFacade: 'Draw it outside, against a wall of this floor',
     noUncoveredFootprint: 'There are no uncovered rooms on this floor',
     roofOpeningDoesNotFit: 'There is not enough space on this part of the roof',
     roofTooFlat: 'A dormer needs a roof with a pitch of 15° or more',

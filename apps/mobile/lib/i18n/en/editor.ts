@@ -47,6 +47,7 @@ export default {
     parallelSelect: 'Tap the wall to copy',
     parallelPlace: 'Type a distance, or drag',
     roomStart: 'Tap to place, drag to size',
+    attachedRoomStart: 'Drag out from an outside wall, or tap beside a door',
     roomRelease: 'Lift to place the room',
     doorStart: 'Tap a wall to add a door',
     doorRelease: 'Lift to place the door',
@@ -216,6 +217,7 @@ export default {
     hall: 'Hall',
     storage: 'Storage',
     balcony: 'Balcony',
+    porch: 'Porch',
   },
   floors: {
     ground: 'Ground',

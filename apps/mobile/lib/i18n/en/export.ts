@@ -15,6 +15,7 @@ export default {
     printScale: 'Print scale',
     includesFurniture: 'Furniture and garden',
     includesTerrain: 'Terrain',
+    includesElevations: 'Elevations',
     includesBudget: 'Budget sheet',
   },
   preview: {

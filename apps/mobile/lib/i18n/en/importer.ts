@@ -58,6 +58,7 @@ export default {
     skipped: 'Skipped',
     north: 'North at {{angle}}',
     hemispheres: { north: 'N', south: 'S', east: 'E', west: 'W' },
+    notSaved: 'This change could not be saved. Try again.',
     open: 'Open plan',
   },
   counts: {

@@ -1,6 +1,10 @@
 export default {
   title: 'Settings',
   notSaved: 'This setting could not be saved. It lasts until you close Atrio.',
+  partOfBuilding: {
+    title: 'Part of a building',
+    description: 'An apartment: no ground, roof or facades of its own',
+  },
   language: { title: 'Language', device: 'Device language' },
   theme: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   units: {

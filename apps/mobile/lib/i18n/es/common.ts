@@ -70,6 +70,7 @@ export default {
     sidesDoNotMeet: 'Con esta medida, los lados que has escrito no cierran',
     outlineTooSmall: 'El contorno es demasiado pequeño',
     noFloorAbove: 'Añade primero una planta encima',
+    noFacade: 'Dibújalo por fuera, junto a un muro de esta planta',
     noUncoveredFootprint: 'No hay estancias sin cubrir en esta planta',
     roofOpeningDoesNotFit: 'No hay sitio suficiente en esta parte de la cubierta',
     roofTooFlat: 'Una buhardilla necesita una pendiente de 15° o más',

@@ -49,6 +49,7 @@ export default {
     parallelSelect: 'Toca un muro para copiarlo',
     parallelPlace: 'Fija la distancia o arrastra',
     roomStart: 'Toca o arrastra para crearla',
+    attachedRoomStart: 'Arrastra desde la fachada o toca junto a una puerta',
     roomRelease: 'Suelta para colocarla',
     doorStart: 'Toca un muro para añadirla',
     doorRelease: 'Suelta para colocarla',
@@ -218,6 +219,7 @@ export default {
     hall: 'Recibidor',
     storage: 'Trastero',
     balcony: 'Balcón',
+    porch: 'Porche',
   },
   floors: {
     ground: 'Planta baja',

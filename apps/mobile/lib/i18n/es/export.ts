@@ -17,6 +17,7 @@ export default {
     printScale: 'Escala de impresión',
     includesFurniture: 'Mobiliario y jardín',
     includesTerrain: 'Terreno',
+    includesElevations: 'Alzados',
     includesBudget: 'Hoja de presupuesto',
   },
   preview: {

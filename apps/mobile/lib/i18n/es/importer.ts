@@ -60,6 +60,7 @@ export default {
     skipped: 'Omitido',
     north: 'Norte a {{angle}}',
     hemispheres: { north: 'N', south: 'S', east: 'E', west: 'O' },
+    notSaved: 'No se pudo guardar el cambio. Inténtalo de nuevo.',
     open: 'Abrir plano',
   },
   counts: {

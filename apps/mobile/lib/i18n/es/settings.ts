@@ -3,6 +3,10 @@ import type english from '../en/settings';
 export default {
   title: 'Ajustes',
   notSaved: 'No se pudo guardar este ajuste. Durará hasta que cierres Atrio.',
+  partOfBuilding: {
+    title: 'Parte de un edificio',
+    description: 'Un piso: sin terreno, cubierta ni fachadas',
+  },
   language: { title: 'Idioma', device: 'Idioma del dispositivo' },
   theme: { title: 'Aspecto', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
   units: {

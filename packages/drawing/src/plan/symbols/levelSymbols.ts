@@ -3,10 +3,11 @@ import {
   getCrossProduct,
   getDirection,
   getFloorEntities,
-  getGalleryRailings,
   getLabelPosition,
   getPolygonEdges,
+  getPorchFrames,
   getRegionEdges,
+  getRoomRailings,
   getStepFlights,
   intersectSegments,
   memoizeByReference,
@@ -74,13 +75,27 @@ function drawSteps({ segment, treads }: StepFlight): Primitive[] {
   ];
 }
 
-/** Returns the marks and guards of the rooms that are open to below, and the steps between levels. */
+function drawPorchPosts(project: Project, floorId: string): Primitive[] {
+  return getPorchFrames(project, floorId).flatMap(({ room, posts }) =>
+    posts.map(({ outline }): Primitive => ({
+      type: 'polygon',
+      layer: 'railings',
+      elementId: room.id,
+      points: outline,
+      fill: 'background',
+      lineWeight: 'heavy',
+    })),
+  );
+}
+
+/** Returns the marks of the rooms that are open to below, the guards and posts of rooms, and the steps between levels. */
 export function drawLevelChanges(project: Project, floorId: string): Primitive[] {
   return [
     ...getFloorEntities(project.rooms, floorId).flatMap((room) =>
       room.isOpenToBelow ? drawVoidMark(room) : [],
     ),
-    ...getGalleryRailings(project, floorId).flatMap(drawGuard),
+    ...getRoomRailings(project, floorId).flatMap(drawGuard),
+    ...drawPorchPosts(project, floorId),
     ...getStepFlights(project, floorId).flatMap(drawSteps),
   ];
 }

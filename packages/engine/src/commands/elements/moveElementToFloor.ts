@@ -133,7 +133,7 @@ const FLOOR_MOVES: {
   kitchenRun: createFloorMove('kitchenRuns'),
   elevator: null,
   roof: defineCommand((project, roof: Roof, floor: Floor) =>
-    updateEntity(project, 'roofs', roof.id, { floorId: floor.id, followsWalls: false }),
+    updateEntity(project, 'roofs', roof.id, { floorId: floor.id, followsWalls: false, porchId: undefined }),
   ),
   roofOpening: null,
   terrainFeature: null,

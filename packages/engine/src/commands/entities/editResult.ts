@@ -29,6 +29,7 @@ type CommandErrorCode =
   | 'radiusTooLarge'
   | 'outlineTooSmall'
   | 'sidesDoNotMeet'
+  | 'noFacade'
   | 'noFloorAbove'
   | 'noUncoveredFootprint'
   | 'roofOpeningDoesNotFit'

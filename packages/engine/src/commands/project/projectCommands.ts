@@ -13,6 +13,7 @@ const SETTING_FIELDS = {
   longitude: true,
   utcOffset: true,
   northAngle: true,
+  isPartOfBuilding: true,
 } as const;
 const settingsSchema = projectSchema.pick(SETTING_FIELDS);
 

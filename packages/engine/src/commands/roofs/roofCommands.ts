@@ -106,7 +106,7 @@ function getTypeChanges(roof: Roof, type: RoofType): RoofChanges {
   };
 }
 
-/** Setting `outline` stops the roof from following the walls, and setting `downpipeCount` fixes the count. */
+/** Setting `outline` stops the roof from following the walls or its porch, and setting `downpipeCount` fixes the count. */
 export const updateRoof = defineCommand((project: Project, roofId: string, changes: RoofChanges) => {
   const storedRoof = findEntity(project, 'roofs', roofId);
   if (!storedRoof) return rejectCommand('elementNotFound');
@@ -118,6 +118,7 @@ export const updateRoof = defineCommand((project: Project, roofId: string, chang
   return updateEntity(project, 'roofs', roofId, {
     ...getTypeChanges(roof, changes.type ?? roof.type),
     followsWalls: changes.outline ? false : roof.followsWalls,
+    ...((changes.outline || changes.followsWalls) && roof.porchId && { porchId: undefined }),
     downpipeCount: roof.downpipeCount,
     hasAutomaticDownpipes: changes.downpipeCount === undefined && hasAutomaticDownpipes(project, roof),
     ...changes,

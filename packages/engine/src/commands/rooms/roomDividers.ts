@@ -1,12 +1,13 @@
 import { groupItems } from '../../foundation/math/collections';
+import { getRegionDistance } from '../../foundation/math/polygon';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import type { Segment } from '../../foundation/math/segment';
 import { transformPoint, type PlanTransform } from '../../foundation/math/transform';
 import { interpolatePoint } from '../../foundation/math/vector';
 import { getOpenEdges, type OpenEdge } from '../../geometry/rooms/openEdges';
+import { getWallUnion } from '../../geometry/walls/detectRooms';
 import { subtractSegments } from '../../geometry/walls/dividerGeometry';
 import { createWallAxis, getWallSegment, mapWallAxis } from '../../geometry/walls/wallAxis';
-import { findWallAt } from '../../geometry/walls/wallQueries';
 import { getFloorEntities } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
 import type { Divider } from '../../model/schemas/dividerSchema';
@@ -21,14 +22,20 @@ function sliceDivider(divider: Divider, segments: Segment[]): Divider[] {
   return segments.map((segment) => ({ ...divider, ...createWallAxis(...segment) }));
 }
 
+/** Returns true if the ends and the middle of a segment lie in walls or on their faces. */
+export function isHiddenInWall(project: Project, floorId: string, [start, end]: Segment): boolean {
+  const { wallRegions } = getWallUnion(getFloorEntities(project.walls, floorId));
+  return [start, interpolatePoint(start, end, 0.5), end].every((point) =>
+    wallRegions.some((region) => getRegionDistance(point, region) <= TOLERANCE),
+  );
+}
+
 /** Returns the parts of `divider` beside its `edges`, except those that are hidden in a wall. */
 function getRemainder(project: Project, divider: Divider, edges: OpenEdge[]): Segment[] {
-  const isHidden = ([start, end]: Segment): boolean =>
-    [start, interpolatePoint(start, end, 0.5), end].every((point) =>
-      findWallAt(project, divider.floorId, point, TOLERANCE),
-    );
   const segments = edges.map(({ segment }) => segment);
-  return subtractSegments(getWallSegment(divider), segments).filter((part) => !isHidden(part));
+  return subtractSegments(getWallSegment(divider), segments).filter(
+    (part) => !isHiddenInWall(project, divider.floorId, part),
+  );
 }
 
 function groupByDivider(edges: OpenEdge[]): [Divider, OpenEdge[]][] {

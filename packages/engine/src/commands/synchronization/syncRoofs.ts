@@ -18,6 +18,7 @@ import { createId } from '../../model/schemas/ids';
 import type { Project } from '../../model/schemas/projectSchema';
 import { MAX_ROOF_CORNER_COUNT, type Roof } from '../../model/schemas/roofSchema';
 import { syncLeanToRoofs } from './syncLeanToRoofs';
+import { syncPorchRoofs } from './syncPorchRoofs';
 
 function getOverlapArea(roof: Roof, region: Region): number {
   if (!doBoundsIntersect(getBounds(roof.outline), getBounds(region.polygon))) return 0;
@@ -104,10 +105,11 @@ function syncOutlines(project: Project, floorIds: string[]): Project {
 }
 
 /**
- * Updates the roofs that follow walls and the automatic downpipe counts. Returns `project` if none changes.
+ * Updates the roofs that follow walls or porches, and the downpipe counts. Returns `editedProject` if none changes.
  * Only the floors that the edit of `previousProject` affects are processed.
  */
-export function syncRoofs(project: Project, previousProject: Project): Project {
+export function syncRoofs(editedProject: Project, previousProject: Project): Project {
+  const project = syncPorchRoofs(previousProject, editedProject);
   if (project.roofs.length === 0) return project;
   const getFloorIds = (nextProject: Project): string[] =>
     getAffectedFloors(previousProject, nextProject).map(({ id }) => id);

@@ -1,10 +1,12 @@
 import { groupItems } from '../../foundation/math/collections';
 import { followHosts, type Host, type HostChange } from '../../geometry/walls/dividerMotion';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
+import { isOutdoorType } from '../../model/queries/roomUsage';
 import type { Divider } from '../../model/schemas/dividerSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { acceptEdit, type EditResult } from '../entities/editResult';
+import { acceptEdit, chainCommands, type EditResult } from '../entities/editResult';
 import { updateEntities } from '../entities/entityWriters';
+import { carryOuterDividers } from './carryOuterDividers';
 
 /** A move is passed on through at most this many dividers that end on each other. */
 const MAX_CHAIN_LENGTH = 4;
@@ -23,8 +25,7 @@ export function storeDividers(project: Project, dividers: Divider[]): EditResult
   return updateEntities(project, 'dividers', new Map(dividers.map((divider) => [divider.id, divider])));
 }
 
-/** Keeps the ends of dividers on the walls and dividers that changed since `previousProject`. */
-export function moveDividerEnds(previousProject: Project, project: Project): EditResult {
+function followChangedHosts(previousProject: Project, project: Project): EditResult {
   const followers = project.dividers.filter(
     (divider) => divider === findEntity(previousProject, 'dividers', divider.id),
   );
@@ -40,4 +41,21 @@ export function moveDividerEnds(previousProject: Project, project: Project): Edi
     currentProject = result.project;
   }
   return acceptEdit(currentProject);
+}
+
+/** Keeps the ends of dividers on the walls and dividers that changed since `previousProject`. */
+export function moveDividerEnds(previousProject: Project, project: Project): EditResult {
+  const carriedDividers = previousProject.rooms
+    .filter(({ templateType }) => isOutdoorType(templateType))
+    .flatMap((room) =>
+      carryOuterDividers(
+        previousProject,
+        project,
+        room,
+        getHostChanges(previousProject, project, room.floorId),
+      ),
+    );
+  return chainCommands(storeDividers(project, carriedDividers), (next) =>
+    followChangedHosts(previousProject, next),
+  );
 }

@@ -5,7 +5,7 @@ import { sumBy } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
 import { getDistance3 } from '../../foundation/math/vector3';
 import { getElementRailings } from '../../geometry/circulation-solids/floorRailings';
-import { getGalleryRailings } from '../../geometry/circulation-solids/galleryRailings';
+import { getRoomRailings } from '../../geometry/circulation-solids/roomRailings';
 import { getElevatorGeometry } from '../../geometry/elevators/elevatorGeometry';
 import type { Railing } from '../../geometry/railings/railing';
 import { getRampGeometry, type RampGeometry } from '../../geometry/ramps/rampGeometry';
@@ -101,7 +101,7 @@ export function measureElevator(project: Project, elevator: Elevator): Measureme
 /** Measures the guards of the rooms that are open to below, and the steps between levels by the length of their risers. */
 export function measureRoomCirculation(project: Project): Measurement[] {
   return project.floors.flatMap(({ id: floorId }) => [
-    ...getGalleryRailings(project, floorId).map((railing) => ({
+    ...getRoomRailings(project, floorId).map((railing) => ({
       ...createSource('room', railing.elementId, floorId),
       ...measureRailingLengths(railing.style, [railing]),
     })),

@@ -6,7 +6,7 @@ import {
   SOIL_MATERIAL_ID,
   TERRAIN_KIND_TRAITS,
 } from '../../geometry/terrain/terrainKinds';
-import { getGroundFloor } from '../../model/queries/floorQueries';
+import { getGroundFloor, hasGround } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { TerrainFeature } from '../../model/schemas/terrainFeatureSchema';
 import { getConstructionItem, getMaterialItem } from './budgetItems';
@@ -46,6 +46,7 @@ function measurePaving(project: Project, feature: TerrainFeature, floorId: strin
 
 /** Measures moved earth and paving. All of it belongs to the ground floor, except the pit of a basement floor. */
 export function measureEarthworks(project: Project): Measurement[] {
+  if (!hasGround(project)) return [];
   const groundFloorId = getGroundFloor(project).id;
   return [
     ...getEarthworks(project).flatMap((earthwork) => measureVolumes(earthwork, groundFloorId)),

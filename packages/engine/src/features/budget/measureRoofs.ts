@@ -9,6 +9,7 @@ import {
   getOpeningCenter,
   getWallOpenings,
 } from '../../geometry/openings/openingQueries';
+import { getPorchFrames } from '../../geometry/porches/porchFrame';
 import { getWallGables } from '../../geometry/roofs/gableWalls';
 import { getRoofGeometry, getRoofCuts } from '../../geometry/roofs/placedRoof';
 import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
@@ -59,9 +60,23 @@ function measureRoof(project: Project, roof: Roof): Measurement[] {
   ];
 }
 
-/** Measures the covering, drainage and gable walls of all roofs. */
+function measurePorchFrames(project: Project, floorId: string): Measurement[] {
+  return getPorchFrames(project, floorId).flatMap(({ room, posts, beams }) => {
+    const source = { groupId: 'roof', element: { kind: 'room', id: room.id }, floorId } as const;
+    const beamLengths = beams.map(({ axis }) => getDistance(...axis));
+    return [
+      { ...source, item: getConstructionItem('porch-post'), terms: createTerms(posts.length) },
+      { ...source, item: getConstructionItem('porch-beam'), terms: createTerms(...beamLengths) },
+    ];
+  });
+}
+
+/** Measures the covering, drainage and gable walls of all roofs, and the frames of the porches. */
 export function measureRoofs(project: Project): Measurement[] {
-  return project.roofs.flatMap((roof) => measureRoof(project, roof));
+  return [
+    ...project.roofs.flatMap((roof) => measureRoof(project, roof)),
+    ...project.floors.flatMap(({ id }) => measurePorchFrames(project, id)),
+  ];
 }
 
 /** Counts the new roof windows, and measures the width of the new dormers. */

@@ -35,6 +35,7 @@ import { isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import { DEFAULT_WALL_PAINT_ID } from '../../model/schemas/roomSchema';
 import type { BomGroupId } from './bomGroups';
 import { getConstructionItem, getFinishItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
@@ -202,6 +203,17 @@ function getSkirtingLength(project: Project, faceSpan: FaceSpan): number {
   return sumBy(boards, getIntervalLength);
 }
 
+/** The outer faces of a part of a building belong to that building, unless the user gave them a finish. */
+function isCommonFace(
+  { isPartOfBuilding = false }: Project,
+  { geometry: { wall }, side, span }: FaceSpan,
+): boolean {
+  const sideFinishId = side === 'left' ? wall.leftFinishId : wall.rightFinishId;
+  const hasChosenFinish =
+    sideFinishId !== null || span.finishId !== DEFAULT_WALL_PAINT_ID || span.wainscot || span.skirting;
+  return isPartOfBuilding && span.isExterior && !hasChosenFinish;
+}
+
 /** Measures the paint, cladding and skirting of a straight wall, or of the chords of a curve as one wall. */
 export function measureWallFinishes(
   project: Project,
@@ -211,7 +223,7 @@ export function measureWallFinishes(
   const { id, floorId } = run[0].wall;
   const source = { element: { kind: 'wall', id }, floorId } as const;
   const getGroupId = ({ span }: FaceSpan): BomGroupId => (span.isExterior ? exteriorGroupId : 'finishes');
-  const faceSpans = run.flatMap(getWallSpans);
+  const faceSpans = run.flatMap(getWallSpans).filter((faceSpan) => !isCommonFace(project, faceSpan));
   const areaGroups = groupItems(
     faceSpans.flatMap(getFinishAreas),
     (area) =>

@@ -40,6 +40,7 @@ const RECIPES: Record<FurnishingType, FurnishingRecipe> = {
   hall: furnishHall,
   storage: furnishStorage,
   balcony: furnishBalcony,
+  porch: furnishBalcony,
 };
 
 function toObjectInput(piece: Piece, room: Room): EntityInput<'objects'> {

@@ -4,7 +4,7 @@ import { MAX_STEP_HEIGHT } from '../../geometry/walkable-surfaces/stepHeight';
 import { WALL_SIDES, type WallSide } from '../../geometry/walls/wallAxis';
 import { findWallGeometry } from '../../geometry/walls/wallGeometry';
 import { getSpanAt } from '../../geometry/walls/wallSpans';
-import { getFloor } from '../../model/queries/floorQueries';
+import { getFloor, hasGround } from '../../model/queries/floorQueries';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
@@ -24,7 +24,7 @@ export function findBuriedSide(
   maxDepth: number = MAX_STEP_HEIGHT,
 ): WallSide | undefined {
   const geometry = findWallGeometry(project, opening.wallId);
-  if (!geometry?.isExterior) return undefined;
+  if (!geometry?.isExterior || !hasGround(project)) return undefined;
   const distance = getOpeningCenter(opening);
   const maxGroundElevation = getSillElevation(project, geometry.wall, opening) + maxDepth;
   return WALL_SIDES.find((side) => {

@@ -1,5 +1,6 @@
 import { getRoomUsages, isHabitable, isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
+import { hasMainRoof } from './checks/checkRoofCoverage';
 import { getFloorObstacles } from './obstacles';
 
 const REVIEW_TOPICS = [
@@ -36,13 +37,13 @@ export function getReviewCoverage(project: Project): ReviewCoverage {
     stairs: project.stairs.length > 0,
     ramps: project.ramps.length > 0,
     elevators: project.elevators.length > 0,
-    roofs: project.roofs.length > 0,
+    roofs: hasMainRoof(project),
     objects: project.floors.some(({ id }) => getFloorObstacles(project, id).length > 0),
     plot: project.plots.length > 0 && project.rooms.length > 0,
   };
   return {
     checkedTopics: REVIEW_TOPICS.filter((topic) => isChecked[topic]),
     skippedRoomCount: indoorRooms.filter((room) => getRoomUsages(room).length === 0).length,
-    skipsRoofs: indoorRooms.length > 0 && !isChecked.roofs,
+    skipsRoofs: indoorRooms.length > 0 && !isChecked.roofs && !project.isPartOfBuilding,
   };
 }

@@ -55,14 +55,6 @@ describe('addRoomTemplate', () => {
     expect(addPreset(buildEmptyProject(), roomType).openings).toMatchObject([{ kind: 'door' }]);
   });
 
-  it('builds a balcony as an outdoor room with parapets and a door in the facade', () => {
-    expect(addPreset(buildRectangleProject(), 'balcony', [2, -1])).toMatchObject({
-      rooms: [{ isOutdoor: false }, { isOutdoor: true }],
-      walls: [2.7, 2.7, 2.7, 2.7, 1.1, 1.1, 1.1].map((height) => ({ height })),
-      openings: [{ styleId: 'door-sliding-glazed', wallId: 'wall-0' }],
-    });
-  });
-
   it('sets the type and finishes', () => {
     expect(addPreset(buildEmptyProject(), 'bathroom').rooms).toMatchObject([
       { templateType: 'bathroom', floorMaterialId: 'porcelain-tile' },

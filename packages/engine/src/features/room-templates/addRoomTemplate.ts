@@ -15,17 +15,19 @@ import {
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getRoomBoundary } from '../../geometry/rooms/roomBoundary';
 import { findEntity } from '../../model/queries/entities';
+import { isOutdoorType } from '../../model/queries/roomUsage';
 import { polygonSchema } from '../../model/schemas/fieldSchemas';
 import { MAX_COORDINATE } from '../../model/schemas/limits';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room, RoomType } from '../../model/schemas/roomSchema';
-import { isOutdoorType, ROOM_TEMPLATES } from './roomTemplates';
+import { addOutdoorRoom } from './addOutdoorRoom';
+import { ROOM_TEMPLATES } from './roomTemplates';
 import { addTemplateFurniture, hasTemplateFurniture } from './templateFurniture';
 import { addTemplateOpenings } from './templateOpenings';
 
 interface RoomTemplateInput {
   floorId: string;
-  /** The center lines of the walls. */
+  /** The center lines of the walls, or the edges of a porch or balcony. */
   outline: Point[];
   /** Adds the finishes, the door, the window and the furniture of this type. */
   roomType?: RoomType;
@@ -64,16 +66,16 @@ function completeRoom(
   );
 }
 
-/** Adds the walls of a room, sharing the existing walls that `outline` runs along. `createdId` is the room. */
+/**
+ * Adds the walls of a room, sharing the existing walls that `outline` runs along. A porch or balcony gets dividers
+ * instead. `createdId` is the room.
+ */
 export function addRoomTemplate(
   project: Project,
   { floorId, outline, roomType, name }: RoomTemplateInput,
 ): CommandResult {
   const polygon = orientCounterClockwise(outline);
-  const height = roomType && ROOM_TEMPLATES[roomType].parapetHeight;
-  const walls = getPolygonEdges(polygon).map(([start, end]) =>
-    createWall(project, { floorId, start, end, ...(height && { height }) }),
-  );
+  const walls = getPolygonEdges(polygon).map(([start, end]) => createWall(project, { floorId, start, end }));
   if (walls.length < 3 || walls.some(isTooShort)) return rejectCommand('outlineTooSmall');
   if (!polygonSchema.safeParse(polygon).success)
     return rejectCommand('coordinateOutOfRange', { min: -MAX_COORDINATE, max: MAX_COORDINATE });
@@ -81,13 +83,9 @@ export function addRoomTemplate(
 
   const properties = { ...(roomType && getTypeProperties(roomType)), ...(name && { name }) };
   const fragments = walls.map((wall) => ({ wall, openings: [] }));
-  const result = addRoomWalls(
-    project,
-    floorId,
-    fragments,
-    getLabelPosition({ polygon, holes: [] }),
-    properties,
-  );
+  const result = isOutdoorType(roomType)
+    ? addOutdoorRoom(project, floorId, polygon, properties)
+    : addRoomWalls(project, floorId, fragments, getLabelPosition({ polygon, holes: [] }), properties);
   const room = result.ok && findEntity(result.project, 'rooms', result.createdId ?? '');
   return room && roomType
     ? chainCommands(result, (next) => completeRoom(project, next, room, roomType))

@@ -2,6 +2,7 @@ import { getPartOpenings } from '../../geometry/openings/openingQueries';
 import { getOpenEdges } from '../../geometry/rooms/openEdges';
 import { getRoomBoundary } from '../../geometry/rooms/roomBoundary';
 import { findEntity } from '../../model/queries/entities';
+import { getRailingStyle } from '../../model/queries/roomUsage';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { ROOM_TEMPLATES } from './roomTemplates';
@@ -23,7 +24,9 @@ export function hasEntrance(project: Project, roomId: string): boolean {
         getPartOpenings(project, part).some((opening) => opening.kind === 'door' && !isGarageDoor(opening)),
       )
       .forEach(({ oppositeSpan }) => reachedIds.add(oppositeSpan.roomId));
-    getOpenEdges(project, room).forEach(({ neighbor }) => reachedIds.add(neighbor?.id ?? null));
+    getOpenEdges(project, room)
+      .filter(({ neighbor }) => neighbor || getRailingStyle(room) === 'none')
+      .forEach(({ neighbor }) => reachedIds.add(neighbor?.id ?? null));
   }
   return false;
 }

@@ -10,13 +10,13 @@ import { getRoomBoundary } from '../../geometry/rooms/roomBoundary';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { getSideSign, getWallPoint } from '../../geometry/walls/wallAxis';
 import { findWallAt } from '../../geometry/walls/wallQueries';
+import { isOutdoorType } from '../../model/queries/roomUsage';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { ROOM_TYPES, type RoomType } from '../../model/schemas/roomSchema';
 import { reviewProject } from '../review/reviewProject';
 import { addRoomTemplate } from './addRoomTemplate';
 import { getRoomPresetOutline } from './presetOutline';
-import { isOutdoorType } from './roomTemplates';
 
 const LAYOUT_COUNT = 80;
 const ROOM_COUNT = 5;

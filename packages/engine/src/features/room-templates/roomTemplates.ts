@@ -16,8 +16,6 @@ export interface RoomTemplate {
   windowStyleId: string | null;
   /** True if the door must lead outside even where the room adjoins another. */
   hasExteriorDoor?: boolean;
-  /** The height of the walls around an outdoor room, whose door is in the wall of its indoor neighbor. */
-  parapetHeight?: number;
 }
 
 export const ROOM_TEMPLATES: Record<RoomType, RoomTemplate> = {
@@ -109,7 +107,14 @@ export const ROOM_TEMPLATES: Record<RoomType, RoomTemplate> = {
     wallPaintId: 'paint-white',
     doorStyleId: 'door-sliding-glazed',
     windowStyleId: null,
-    parapetHeight: 1.1,
+  },
+  porch: {
+    width: 4,
+    depth: 2.4,
+    floorMaterialId: 'deck-boards',
+    wallPaintId: 'paint-white',
+    doorStyleId: 'door-sliding-glazed',
+    windowStyleId: null,
   },
 };
 
@@ -121,10 +126,6 @@ export const SHAPE_POLYGONS: Record<RoomShape, Point[]> = {
   T: [[1.5, 0], [4.5, 0], [4.5, 2], [6, 2], [6, 5], [0, 5], [0, 2], [1.5, 2]],
   U: [[0, 0], [7, 0], [7, 5], [4.5, 5], [4.5, 2.5], [2.5, 2.5], [2.5, 5], [0, 5]],
 };
-
-export function isOutdoorType(type: RoomType | null | undefined): boolean {
-  return type ? ROOM_TEMPLATES[type].parapetHeight !== undefined : false;
-}
 
 export function isRoomType(preset: RoomPreset): preset is RoomType {
   return preset in ROOM_TEMPLATES;

@@ -2,12 +2,17 @@ import { rejectCommand } from '../../commands/entities/editResult';
 import { updateRoom } from '../../commands/rooms/roomCommands';
 import type { CommandResult } from '../../commands/synchronization/defineCommand';
 import { findEntity } from '../../model/queries/entities';
+import { isOutdoorType } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
-import { DEFAULT_FLOOR_MATERIAL_ID, type RoomType } from '../../model/schemas/roomSchema';
-import { isOutdoorType, ROOM_TEMPLATES } from './roomTemplates';
+import {
+  DEFAULT_FLOOR_MATERIAL_ID,
+  DEFAULT_ROOM_RAILING,
+  type RoomType,
+} from '../../model/schemas/roomSchema';
+import { ROOM_TEMPLATES } from './roomTemplates';
 
 /** The types that the default timber flooring does not suit. */
-const WET_ROOM_TYPES: RoomType[] = ['bathroom', 'laundry', 'garage', 'balcony'];
+const WET_ROOM_TYPES: RoomType[] = ['bathroom', 'laundry', 'garage', 'balcony', 'porch'];
 
 function getDefaultFlooringId(type: RoomType | null | undefined): string {
   return type && WET_ROOM_TYPES.includes(type)
@@ -29,6 +34,7 @@ export function setRoomType(project: Project, roomId: string, templateType: Room
     templateType,
     floorMaterialId,
     isOutdoor,
+    ...(templateType === 'balcony' && { railing: room.railing ?? DEFAULT_ROOM_RAILING }),
     ...(room.isVoid && { isVoid: false }),
   });
 }

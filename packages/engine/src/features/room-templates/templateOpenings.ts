@@ -28,7 +28,7 @@ import { getRoomBoundary, type BoundaryPart } from '../../geometry/rooms/roomBou
 import { getWallPoint } from '../../geometry/walls/wallAxis';
 import { findEntity } from '../../model/queries/entities';
 import { getGroundFloor } from '../../model/queries/floorQueries';
-import { getPassageCost } from '../../model/queries/roomUsage';
+import { getPassageCost, isOutdoorType } from '../../model/queries/roomUsage';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
@@ -36,7 +36,7 @@ import { DEFAULT_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import { getApproachZones, getPassageHeights } from '../review/doorClearance';
 import { searchObstacles } from '../review/obstacles';
 import { hasEntrance, isGarageDoor } from './hasEntrance';
-import { isOutdoorType, ROOM_TEMPLATES, type RoomTemplate } from './roomTemplates';
+import { ROOM_TEMPLATES, type RoomTemplate } from './roomTemplates';
 
 type OpeningType = Pick<Opening, 'kind' | 'styleId'>;
 
@@ -80,7 +80,7 @@ function getOuterParts(project: Project, room: Room): BoundaryPart[] {
 /** Returns the outer walls of `room` that no balcony encloses, from south to north. */
 function getEntranceParts(project: Project, room: Room): BoundaryPart[] {
   return getOuterParts(project, room).filter(
-    (part) => !isOutdoorType(findNeighbor(project, part)?.templateType),
+    (part) => findNeighbor(project, part)?.templateType !== 'balcony',
   );
 }
 
@@ -199,7 +199,9 @@ function addTemplateDoor(project: Project, room: Room, template: RoomTemplate): 
   }
   const sharedParts = getSharedParts(project, room);
   return chainCommands(ensureOpening(project, sharedParts, type), (next) =>
-    template.parapetHeight ? acceptCommand(next) : ensureOpening(next, [...sharedParts, ...outerParts], type),
+    isOutdoorType(room.templateType)
+      ? acceptCommand(next)
+      : ensureOpening(next, [...sharedParts, ...outerParts], type),
   );
 }
 

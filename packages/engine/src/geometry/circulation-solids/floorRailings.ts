@@ -27,7 +27,7 @@ import { getStairGeometry, type StairGeometry } from '../stairs/stairGeometry';
 import type { StairTread } from '../stairs/stairTread';
 import { getWallEnd, getWallStart } from '../walls/wallAxis';
 import { getWallGraph } from '../walls/wallGraph';
-import { getGalleryRailings } from './galleryRailings';
+import { getRoomRailings } from './roomRailings';
 
 /** A parallel wall whose face is within this distance replaces the railing. */
 const MAX_WALL_GAP = 0.2 + TOLERANCE / 2;
@@ -137,6 +137,6 @@ export function getRailings(project: Project, floorId: string): RailingSegment[]
     ...project.ramps.flatMap((ramp) =>
       getElementRailings(project, floorId, ramp, getRampGeometry(project, ramp)),
     ),
-    ...getGalleryRailings(project, floorId),
+    ...getRoomRailings(project, floorId),
   ].flatMap((railing) => railing.segments);
 }

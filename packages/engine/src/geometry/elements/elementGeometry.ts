@@ -7,7 +7,7 @@ import { getGroundFloor, getSortedFloors, showsSite } from '../../model/queries/
 import type { Project } from '../../model/schemas/projectSchema';
 import { MIN_WALL_THICKNESS, type Wall } from '../../model/schemas/wallSchema';
 import { generateElevatorSolids } from '../circulation-solids/elevatorSolids';
-import { generateGallerySolids } from '../circulation-solids/galleryRailings';
+import { generateRoomRailingSolids } from '../circulation-solids/roomRailings';
 import { generateRampSolids } from '../circulation-solids/rampSolids';
 import { generateStairSolids } from '../circulation-solids/stairSolids';
 import { getElevatorOutline, getFloorElevators } from '../elevators/elevatorGeometry';
@@ -17,6 +17,7 @@ import { getDimensionOutline } from '../measuring/dimensionGeometry';
 import { getObjectHitOutline, getObjectOutline } from '../objects/objectGeometry';
 import { generateOpeningSolids } from '../opening-models/openingSolids';
 import { getOpeningOutline, getWallOpenings } from '../openings/openingQueries';
+import { generatePorchSolids } from '../porches/porchFrame';
 import { getRampGeometry, getRampOutline } from '../ramps/rampGeometry';
 import { getRoofOpeningOutline } from '../roof-openings/roofOpeningQueries';
 import { generateRoofOpeningSolids } from '../roof-openings/roofOpeningSolids';
@@ -65,7 +66,8 @@ function getWallOutline(project: Project, wall: Wall, { stretchIndex }: ElementR
 function* generateRoomSolids(project: Project, floorId: string): Generator<Solid[]> {
   yield* generateSlabSolids(project, floorId);
   yield* generateLevelSolids(project, floorId);
-  yield* generateGallerySolids(project, floorId);
+  yield* generateRoomRailingSolids(project, floorId);
+  yield* generatePorchSolids(project, floorId);
 }
 
 export const ELEMENT_GEOMETRY: { [Kind in ElementKind]: ElementGeometry<ElementEntity<Kind>> } = {

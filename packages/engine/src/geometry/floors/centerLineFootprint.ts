@@ -20,7 +20,7 @@ const CLOSING_RADIUS = 0.2012;
 const MIN_COURTYARD_AREA = 1;
 const COLLINEAR_TOLERANCE = 0.005;
 
-function expandToCenterLines(graph: WallGraph, ring: Point[]): Point[] {
+export function expandToCenterLines(graph: WallGraph, ring: Point[]): Point[] {
   const walls = findEdgeWalls(graph, ring);
   return offsetRingEdges(ring, (edgeIndex) => walls[edgeIndex]?.halfThickness ?? 0);
 }

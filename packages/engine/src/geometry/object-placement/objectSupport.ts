@@ -19,6 +19,7 @@ import {
   getObjectPlatforms,
   getObjectSize,
 } from '../objects/objectGeometry';
+import { findBalconyHeight } from './balconyHeight';
 import { getBaseHeight } from './baseHeight';
 import { getCeilingHeightAt } from './ceilingHeight';
 import { getDrapeRise } from './groundProfile';
@@ -154,6 +155,8 @@ export function findSupportSurface(project: Project, object: ObjectDraft): Suppo
 export function getRestingHeight(project: Project, object: ObjectDraft): number {
   const roofMount = findRoofMount(project, object);
   if (roofMount) return roundCoordinate(roofMount.height);
+  const balconyHeight = findBalconyHeight(project, object);
+  if (balconyHeight !== undefined) return roundCoordinate(balconyHeight);
   const mounting = findCatalogItem(object.catalogId)?.mounting;
   const baseHeight = getBaseHeight(project, object);
   if (mounting?.type !== 'wall' && mounting?.type !== 'ceiling')

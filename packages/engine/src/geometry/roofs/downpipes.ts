@@ -4,13 +4,14 @@ import { findMinimum, splitIntoBatches } from '../../foundation/math/collections
 import type { Bounds, Point } from '../../foundation/math/point';
 import { getOutwardNormal } from '../../foundation/math/regionEdges';
 import { interpolateValue } from '../../foundation/math/scalar';
-import { getClosestSegmentPoint, type Segment } from '../../foundation/math/segment';
+import { getClosestSegmentPoint, getSegmentDistance, type Segment } from '../../foundation/math/segment';
 import { getDirection, getDistance, offsetPoint } from '../../foundation/math/vector';
 import { findEntity } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
+import { getPorchLayout, POST_WIDTH } from '../rooms/porchLayout';
 import { getWallSegment, toWallCoordinates } from '../walls/wallAxis';
 import { getFloorWalls } from '../walls/wallGeometry';
 import { getFloorWallGraph } from '../walls/wallGraph';
@@ -27,6 +28,12 @@ export interface Downpipe {
   eaveElevation: number;
   /** Plan position of the vertical pipe. */
   position: Point;
+}
+
+/** The wall or post that a pipe is fixed to. */
+interface PipeSupport {
+  center: Point;
+  thickness: number;
 }
 
 interface Candidate {
@@ -76,38 +83,48 @@ function getSpacedPoints([start, end]: Segment): Point[] {
   );
 }
 
-/** Returns positions along the walls behind `eave`, or straight beneath it if there is no wall. */
+/** Returns positions along the walls and posts behind `eave`, or straight beneath it if there is neither. */
 function getEaveCandidates(
   placedRoof: PlacedRoof,
   run: GutterRun,
   eave: RoofLine,
   walls: Wall[],
+  postCenters: Point[],
 ): Candidate[] {
   const { overhang } = placedRoof.roof;
   const normal = getOutwardNormal(eave.segment);
-  const createCandidate = (point: Point, wall?: Wall): Candidate => {
+  const createCandidate = (point: Point, support?: PipeSupport): Candidate => {
     const outlet = offsetPoint(point, normal, GUTTER_RADIUS);
-    const position = wall
-      ? offsetPoint(
-          getClosestSegmentPoint(point, ...getWallSegment(wall)),
-          normal,
-          wall.thickness / 2 + WALL_STANDOFF,
-        )
+    const position = support
+      ? offsetPoint(support.center, normal, support.thickness / 2 + WALL_STANDOFF)
       : outlet;
     const isCorner = eave.segment.some((end) => getDistance(end, point) < overhang + CORNER_DISTANCE);
     return {
       downpipe: { outlet, position, eaveElevation: getSurfaceElevation(placedRoof, eave.plane, point) },
       run,
-      weight: (isCorner ? WEIGHTS.corner : 1) * (wall ? WEIGHTS.wall : WEIGHTS.freestanding),
+      weight: (isCorner ? WEIGHTS.corner : 1) * (support ? WEIGHTS.wall : WEIGHTS.freestanding),
       clearance: UNDRAINED_CLEARANCE,
     };
   };
   const wallCandidates = walls.flatMap((wall) => {
     const overlap = getSegmentOverlap(eave.segment, getWallSegment(wall), overhang + MAX_WALL_SETBACK);
-    return overlap ? getSpacedPoints(overlap).map((point) => createCandidate(point, wall)) : [];
+    return overlap
+      ? getSpacedPoints(overlap).map((point) =>
+          createCandidate(point, {
+            center: getClosestSegmentPoint(point, ...getWallSegment(wall)),
+            thickness: wall.thickness,
+          }),
+        )
+      : [];
   });
-  return wallCandidates.length > 0
-    ? wallCandidates
+  const postCandidates = postCenters
+    .filter((center) => getSegmentDistance(center, ...eave.segment) < overhang + MAX_WALL_SETBACK)
+    .map((center) =>
+      createCandidate(getClosestSegmentPoint(center, ...eave.segment), { center, thickness: POST_WIDTH }),
+    );
+  const candidates = [...wallCandidates, ...postCandidates];
+  return candidates.length > 0
+    ? candidates
     : getSpacedPoints(eave.segment).map((point) => createCandidate(point));
 }
 
@@ -159,9 +176,13 @@ function computeDownpipes(project: Project, roof: Roof): Downpipe[] {
     );
     return walls.filter((wall) => nearbyWalls.has(wall));
   };
+  const porch = findEntity(project, 'rooms', roof.porchId ?? '');
+  const postCenters = porch ? getPorchLayout(project, porch).posts.map(({ center }) => center) : [];
   const drainedRuns = new Set<GutterRun>();
   let groups = getGutterRuns(placedRoof.geometry.eaves)
-    .flatMap((run) => run.eaves.map((eave) => getEaveCandidates(placedRoof, run, eave, findWallsNear(eave))))
+    .flatMap((run) =>
+      run.eaves.map((eave) => getEaveCandidates(placedRoof, run, eave, findWallsNear(eave), postCenters)),
+    )
     .flatMap((candidates) => splitIntoBatches(candidates, MAX_GROUP_SIZE))
     .map((candidates) => createCandidateGroup(candidates, drainedRuns));
 

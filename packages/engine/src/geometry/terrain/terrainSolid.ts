@@ -10,6 +10,7 @@ import {
   subtractVectors3,
   toPlanPoint,
 } from '../../foundation/math/vector3';
+import { hasGround } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { reverseFace } from '../solids/faces';
 import { createPrism } from '../solids/primitives';
@@ -27,6 +28,7 @@ const COPING_WIDTH = 0.15;
 const COPING_HEIGHT = 0.08;
 const MIN_COPED_WALL_HEIGHT = 0.2;
 const TEXTURE_AXIS: Point3 = [1, 0, 0];
+const EMPTY_TERRAIN: Solid = { elementId: 'terrain', layer: 'terrain', faces: [] };
 
 /** Returns the area-weighted mean of the normals of the triangles around each vertex. */
 function computeVertexNormals({ vertices, triangles }: GroundMesh): Point3[] {
@@ -120,11 +122,13 @@ const createTerrainSolid = memoizeByReference(
     const faces = createMeshFaces(lawn, LAWN_MATERIAL_ID, findCutAt, bottom).concat(
       cuts.flatMap((cut) => createCutFaces(cut, findCutAt, bottom)),
     );
-    return { elementId: 'terrain', layer: 'terrain', faces };
+    return { ...EMPTY_TERRAIN, faces };
   },
 );
 
 /** Returns the ground as one solid. It is the same object for as long as edits leave the ground unchanged. */
 export function getTerrainSolid(project: Project): Solid {
-  return createTerrainSolid(getTerrainModel(project), getLawnMesh(project));
+  return hasGround(project)
+    ? createTerrainSolid(getTerrainModel(project), getLawnMesh(project))
+    : EMPTY_TERRAIN;
 }

@@ -28,6 +28,11 @@ export function showsSite(project: Project, floorId: string): boolean {
   return getFloor(project, floorId).index <= getGroundFloor(project).index;
 }
 
+/** A part of a building has no ground unless the user draws terrain, as for an apartment with a garden. */
+export function hasGround({ isPartOfBuilding, terrainFeatures }: Project): boolean {
+  return !isPartOfBuilding || terrainFeatures.length > 0;
+}
+
 export function findFloorAbove(project: Project, floorId: string): Floor | undefined {
   return getSortedFloors(project).find((_, index, floors) => floors[index - 1]?.id === floorId);
 }

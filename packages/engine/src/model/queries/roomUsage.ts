@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@atrio/catalog';
 
-import type { Room, RoomType } from '../schemas/roomSchema';
+import { type RailingStyle } from '../schemas/railingStyle';
+import { DEFAULT_ROOM_RAILING, type Room, type RoomType } from '../schemas/roomSchema';
 
 type RoomUsage = RoomType | 'auxiliary';
 
@@ -47,6 +48,7 @@ const PASSAGE_COSTS: Record<RoomUsage | 'unknown' | 'outside', number> = {
   outside: 7,
   storage: 8,
   balcony: 8,
+  porch: 8,
   auxiliary: 8,
   bathroom: 9,
 };
@@ -63,6 +65,20 @@ export function getRoomUsages({ templateType, name }: Room): RoomUsage[] {
 /** Returns true for a room that counts as floor area and needs access. */
 export function isUsableIndoorRoom({ isOutdoor, isVoid, isOpenToBelow }: Room): boolean {
   return !isOutdoor && !isVoid && !isOpenToBelow;
+}
+
+/** Returns true for the room types that are attached to a facade and closed by dividers. */
+export function isOutdoorType(type: RoomType | null | undefined): boolean {
+  return type === 'balcony' || type === 'porch';
+}
+
+export function isPorch({ templateType, isOutdoor }: Room): boolean {
+  return isOutdoor && templateType === 'porch';
+}
+
+export function getRailingStyle({ railing, isOpenToBelow, isOutdoor }: Room): RailingStyle {
+  if (isOpenToBelow) return railing ?? DEFAULT_ROOM_RAILING;
+  return isOutdoor && railing ? railing : 'none';
 }
 
 export function isHabitable(room: Room): boolean {

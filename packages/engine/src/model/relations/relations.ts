@@ -21,7 +21,7 @@ const RELATIONS: { [Name in CollectionName]: Relation<keyof Entity<Name>>[] } = 
   detachedRooms: [FLOOR_RELATION],
   stairs: [FLOOR_RELATION, { field: 'toFloorId', target: 'floors', onDelete: 'cascade' }],
   ramps: [FLOOR_RELATION],
-  roofs: [FLOOR_RELATION],
+  roofs: [FLOOR_RELATION, { field: 'porchId', target: 'rooms', onDelete: 'cascade' }],
   kitchenRuns: [FLOOR_RELATION],
   roofOpenings: [FLOOR_RELATION],
   objects: [FLOOR_RELATION],

@@ -56,6 +56,8 @@ export const projectSchema = z.object({
   utcOffset: z.union([z.number().min(-12).max(14), z.literal('device')]).nullish(),
   /** Degrees clockwise from plan +y to true north. */
   northAngle: z.number(),
+  /** True for a unit in a larger building, such as an apartment, whose roof, facades and foundations are not its own. */
+  isPartOfBuilding: z.boolean().optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   sourceTemplateId: idSchema.nullish(),

@@ -33,6 +33,8 @@ export const roofSchema = z.object({
   baseHeight: heightSchema.optional(),
   /** True if wall edits update `outline` and `holes`. */
   followsWalls: z.boolean().optional(),
+  /** The porch whose edits update `outline` and `baseHeight`. */
+  porchId: idSchema.optional(),
   /** True if `downpipeCount` follows the gutter length. */
   hasAutomaticDownpipes: z.boolean().optional(),
 });

@@ -7,7 +7,7 @@ import { RAILING_STYLES, type RailingStyle } from './railingStyle';
 export const DEFAULT_FLOOR_MATERIAL_ID = 'oak-boards';
 export const DEFAULT_WALL_PAINT_ID = 'paint-white';
 
-export const DEFAULT_GALLERY_RAILING: RailingStyle = 'balusters';
+export const DEFAULT_ROOM_RAILING: RailingStyle = 'balusters';
 /** The floor of a room can be raised or sunk by at most this many meters. */
 export const MAX_ROOM_LEVEL = 1.5;
 
@@ -23,6 +23,7 @@ export const ROOM_TYPES = [
   'hall',
   'storage',
   'balcony',
+  'porch',
 ] as const;
 export type RoomType = (typeof ROOM_TYPES)[number];
 
@@ -63,7 +64,7 @@ export const roomSchema = z.object({
   isVoid: z.boolean().optional(),
   /** The upper part of a double-height room. It has no slab. */
   isOpenToBelow: z.boolean().optional(),
-  /** The guard along the dividers of a room that is open to below. */
+  /** The guard along the dividers of a room that is open to below, or along the free sides of an outdoor room. */
   railing: z.enum(RAILING_STYLES).optional(),
   /** Height of the room's floor above the elevation of its storey. */
   level: z.number().min(-MAX_ROOM_LEVEL).max(MAX_ROOM_LEVEL).optional(),

@@ -28,7 +28,7 @@ import { findWallAt } from '../../../geometry/walls/wallQueries';
 import { getSpanAt, type WallSpan } from '../../../geometry/walls/wallSpans';
 import { findEntity } from '../../../model/queries/entities';
 import { getFloor } from '../../../model/queries/floorQueries';
-import { getRoomLevel } from '../../../model/queries/roomUsage';
+import { getRoomLevel, getRailingStyle } from '../../../model/queries/roomUsage';
 import type { Opening } from '../../../model/schemas/openingSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
 import type { Room } from '../../../model/schemas/roomSchema';
@@ -142,6 +142,8 @@ export class AccessGraph {
     if (adjacentWall)
       return [findDoorAt(project, adjacentWall, facePoint)].filter((door) => door !== undefined);
 
+    // The rest of the building has a landing on every floor.
+    if (project.isPartOfBuilding && sill <= MAX_STEP_HEIGHT) return ['outside'];
     const point = getFacePoint(wall, side, distance, MAX_STEP_LENGTH);
     return this.findOutsideNodes(point, getFloor(project, wall.floorId).elevation + sill);
   }
@@ -161,9 +163,11 @@ export class AccessGraph {
     if (findEnclosure(this.project, room)) return [];
     const axis = createWallAxis(...segment);
     const { elevation } = getFloor(this.project, room.floorId);
-    return divideInterval({ start: 0, end: getWallLength(axis) }, MAX_STEP_LENGTH).flatMap((distance) =>
-      this.findOutsideNodes(getWallPoint(axis, distance, -MAX_STEP_LENGTH), elevation),
+    const nodes = divideInterval({ start: 0, end: getWallLength(axis) }, MAX_STEP_LENGTH).flatMap(
+      (distance) => this.findOutsideNodes(getWallPoint(axis, distance, -MAX_STEP_LENGTH), elevation),
     );
+    // A railing has gaps only for stairs and ramps.
+    return getRailingStyle(room) === 'none' ? nodes : nodes.filter((node) => node !== 'outside');
   }
 
   private connectAcrossDividers(room: Room): void {

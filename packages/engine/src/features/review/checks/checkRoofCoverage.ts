@@ -59,9 +59,14 @@ function getUncoveredParts(rooms: Room[], openRegion: Region): UncoveredPart[] {
     .sort((a, b) => b.area - a.area);
 }
 
-/** Reports each indoor area that is open to the sky at its largest room, in a project that has a roof. */
+/** Returns true for a whole building that has a roof other than those of its porches. */
+export function hasMainRoof({ isPartOfBuilding, roofs }: Project): boolean {
+  return !isPartOfBuilding && roofs.some(({ porchId }) => !porchId);
+}
+
+/** Reports each indoor area that is open to the sky at its largest room, in a project that has a main roof. */
 export function checkRoofCoverage(project: Project, floorId: string): ReviewIssue[] {
-  if (project.roofs.length === 0) return [];
+  if (!hasMainRoof(project)) return [];
   const exposedFootprint = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
   if (exposedFootprint.length === 0) return [];
   const openRegions = subtractShapes(exposedFootprint, getCoverShapes(project, getFloor(project, floorId)));

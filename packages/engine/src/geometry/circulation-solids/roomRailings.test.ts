@@ -17,7 +17,7 @@ import { getFloorSolids } from '../building/floorSolids';
 import { getObjectSize } from '../objects/objectGeometry';
 import { getPlanLength } from '../railings/railingSegments';
 import { getFloorSurfaces } from '../slabs/slabRegions';
-import { getGalleryRailings } from './galleryRailings';
+import { getRoomRailings } from './roomRailings';
 
 describe('a room that is open to below', () => {
   const house = buildGalleryHouse();
@@ -25,7 +25,7 @@ describe('a room that is open to below', () => {
   const room = getAtticRoom(house);
   const getRailingLength = (project: Project): number =>
     sumBy(
-      getGalleryRailings(project, floorId).flatMap(({ segments }) => segments),
+      getRoomRailings(project, floorId).flatMap(({ segments }) => segments),
       getPlanLength,
     );
   const findQuantity = (itemId: string): number | undefined =>

@@ -5,10 +5,10 @@ import { getDirection, getDistance, getVectorAngle, interpolatePoint } from '../
 import { toPlanPoint, toPoint3 } from '../../foundation/math/vector3';
 import { getFloorEntities } from '../../model/queries/entities';
 import { getFloor } from '../../model/queries/floorQueries';
-import { getRoomLevel } from '../../model/queries/roomUsage';
+import { getRoomLevel, getRailingStyle } from '../../model/queries/roomUsage';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
-import { DEFAULT_GALLERY_RAILING, type Room } from '../../model/schemas/roomSchema';
+import type { Room } from '../../model/schemas/roomSchema';
 import { getElevatorGeometry, getFloorElevators } from '../elevators/elevatorGeometry';
 import { trimSolidsAtRoofs } from '../headroom/trimSolids';
 import { hasDetail } from '../model-detail/modelDetail';
@@ -59,37 +59,37 @@ function getExitAreas(project: Project, floor: Floor): Point[][] {
 /** Keeps the identity of a railing through edits that do not change it, so that its solids stay cached. */
 const internRailing = memoizeByValue((_room: Room, railing: Railing): Railing => railing);
 
-function createGalleryRailing(project: Project, room: Room): Railing {
+function createRoomRailing(project: Project, room: Room): Railing {
   const floor = getFloor(project, room.floorId);
   const slabRegions = getSlabRegions(project, floor.id);
   const exitAreas = getExitAreas(project, floor);
   const isOnFreeSlab = (point: Point): boolean =>
     isPointInAnyRegion(point, slabRegions) && !exitAreas.some((area) => isPointInPolygon(point, area));
   const segments = getOpenEdges(project, room)
-    .flatMap(({ segment, neighbor }) =>
-      createRailingSegments(
-        segment.map((point) => toPoint3(point, floor.elevation + getRoomLevel(neighbor))),
-        'right',
-      ),
-    )
+    .filter(({ neighbor }) => room.isOpenToBelow || !neighbor)
+    .flatMap(({ segment, neighbor }) => {
+      const elevation = floor.elevation + getRoomLevel(room.isOpenToBelow ? neighbor : room);
+      const path = segment.map((point) => toPoint3(point, elevation));
+      return createRailingSegments(path, room.isOpenToBelow ? 'right' : 'left');
+    })
     .flatMap((segment) => trimSegment(segment, (point) => isOnFreeSlab(toPlanPoint(point))));
   return internRailing(room, {
     elementId: room.id,
-    style: room.railing ?? DEFAULT_GALLERY_RAILING,
+    style: getRailingStyle(room),
     segments,
     footDepth: 0,
   });
 }
 
-/** Returns the guard of each room that is open to below. It stands on the slab beyond the room's dividers. */
-export function getGalleryRailings(project: Project, floorId: string): Railing[] {
+/** Returns the guards along dividers: beyond those of a room that is open to below, and inside those of a balcony. */
+export function getRoomRailings(project: Project, floorId: string): Railing[] {
   return getFloorEntities(project.rooms, floorId)
-    .filter((room) => room.isOpenToBelow && room.railing !== 'none')
-    .map((room) => createGalleryRailing(project, room));
+    .filter((room) => getRailingStyle(room) !== 'none')
+    .map((room) => createRoomRailing(project, room));
 }
 
-export function* generateGallerySolids(project: Project, floorId: string): Generator<Solid[]> {
-  for (const railing of getGalleryRailings(project, floorId)) {
+export function* generateRoomRailingSolids(project: Project, floorId: string): Generator<Solid[]> {
+  for (const railing of getRoomRailings(project, floorId)) {
     yield trimSolidsAtRoofs(
       project,
       getFloor(project, floorId),
