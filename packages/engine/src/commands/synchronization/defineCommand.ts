@@ -39,7 +39,7 @@ export function acceptCommand(project: Project, createdIds?: string[]): CommandR
   return { ...acceptEdit(project, createdIds), isSynchronized: true };
 }
 
-/** Updates the curves, piers, ramps, rooms, roofs, objects and dimensions after an edit of `previousProject`. */
+/** Updates the dependent elements after an edit of `previousProject`. Each step may read the results of earlier ones. */
 function syncProject(previousProject: Project, editedProject: Project): EditResult {
   const acceptWithinLimits: Edit = (project) => {
     const limitCode = findExceededLimit(project, previousProject);

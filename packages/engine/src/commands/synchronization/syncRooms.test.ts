@@ -1,6 +1,7 @@
 import { getRoomAreasByName } from '@test/assertions/plans';
 import {
   buildGardenHouse,
+  buildRectangleProject,
   buildTwoRoomProject,
   GROUND_FLOOR_ID,
   unwrapProject,
@@ -85,4 +86,12 @@ describe('syncRooms', () => {
     const project = buildTwoRoomProject();
     expect(syncRooms({ ...project, walls: [] })).toMatchObject({ rooms: [], detachedRooms: project.rooms });
   });
+});
+
+it('removes a room that an edit adds on top of another without changing a wall', () => {
+  const project = buildRectangleProject();
+  const [room] = project.rooms;
+  const editedProject = { ...project, rooms: [room, { ...room, id: 'pasted-room' }] };
+
+  expect(syncRooms(editedProject, project).rooms).toEqual([room]);
 });

@@ -94,7 +94,7 @@ export function syncFloorRooms(project: Project, floorId: string, previousProjec
 
 /**
  * Makes the stored rooms equal to the regions that walls and dividers enclose, keeping their ids, names and finishes.
- * With `previousProject`, the project before an edit, only the floors where those changed are processed.
+ * With `previousProject`, the project before an edit, only floors whose boundaries or room count changed are processed.
  * Returns the same project if its rooms are already correct.
  */
 export function syncRooms(project: Project, previousProject?: Project): Project {
@@ -103,8 +103,7 @@ export function syncRooms(project: Project, previousProject?: Project): Project 
       ({ id }) =>
         !previousProject ||
         getFloorEntities(previousProject.walls, id) !== getFloorEntities(project.walls, id) ||
-        getFloorEntities(previousProject.dividers, id) !== getFloorEntities(project.dividers, id),
-    )
+        getFloorEntities(previousProject.dividers, id) !== getFloorEntities(project.dividers, id) || getFloorEntities(previousProject.rooms, id).length !== getFloorEntities(project.rooms, id).length)
     .reduce((current, floor) => syncFloorRooms(current, floor.id, previousProject ?? project), project);
   return syncedProject.rooms === previousProject?.rooms ? syncedProject : numberRooms(syncedProject);
 }
