@@ -33,6 +33,12 @@ function addSockets(model: Model, count: number): void {
   }
 }
 
+function buildWorktopSocket(model: Model): void {
+  addSockets(model, 2);
+  const usbPortSize: [number, number] = [0.012, 0.005];
+  for (const z of [-0.008, 0.008]) addPad(model, { size: usbPortSize, center: [0, z], depth: 0.0105, material: FINISHES.black });
+}
+
 function buildWeatherproofSocket(model: Model): void {
   addPad(model, { size: [0.08, 0.09], depth: 0.045, material: asPrimary(FINISHES.gray) });
   addPad(model, { size: [0.062, 0.064], depth: 0.054, material: RECESS });
@@ -128,8 +134,7 @@ export const sockets: ModelFamily = {
       name: { en: 'Worktop socket', es: 'Enchufe de encimera' },
       price: 55,
       traits: { serviceSymbol: 'doubleSocket' },
-      mounting: { type: 'wall', elevation: 1.1 },
-      build: (model) => addSockets(model, 2),
+      mounting: { type: 'wall', elevation: 1.1 }, build: buildWorktopSocket,
     },
     {
       id: 'socket-weatherproof',
