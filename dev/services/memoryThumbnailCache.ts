@@ -9,6 +9,7 @@ export function createMemoryThumbnailCache(
 ): ThumbnailCache {
   const coverUris = new Map<string, string>();
   const thumbnails = new Map<string, { version: string; uri: string }>();
+  const captions = new Map<string, { version: string; text: string }>();
   return {
     findThumbnail(projectId, version) {
       const thumbnail = thumbnails.get(projectId);
@@ -24,7 +25,16 @@ export function createMemoryThumbnailCache(
       assertFreeStorage(deviceState);
       coverUris.set(projectId, await copyPhoto(photoUri));
     },
+    findCaption(projectId, version) {
+      const caption = captions.get(projectId);
+      return caption?.version === version ? caption.text : null;
+    },
+    saveCaption(projectId, version, text) {
+      assertFreeStorage(deviceState);
+      captions.set(projectId, { version, text });
+    },
     deleteThumbnail(projectId) {
+      captions.delete(projectId);
       coverUris.delete(projectId);
       thumbnails.delete(projectId);
     },

@@ -80,3 +80,8 @@ export {
   type TemplateCategory,
   type TemplateSummary,
 } from './templates/templateSummary';
+export {
+  isRenovationItemId,
+  RENOVATION_ITEMS,
+  type RenovationItemId,
+} from './construction-items/renovationItems';

@@ -743,7 +743,8 @@ export {
 export { BUDGET_SCOPES } from './features/budget/exclusions';
 export { formatMeasurement, hasRoundingDifference } from './features/budget/formatMeasurement';
 export { formatLaborParts, formatSizeParts } from './features/budget/lineParts';
-export type { Measurement } from './features/budget/measurement';
+export { evaluateMeasurement, type Measurement } from './features/budget/measurement';
+export { getUnitSize } from './features/budget/prices';
 export { formatExchangeRate, formatMoney, formatUnitPrice } from './features/budget/money';
 export { parseExchangeRate, parseMoney } from './features/budget/parseMoney';
 export { resetAllPrices, resetPrice, setPrice } from './features/budget/priceCommands';
@@ -807,3 +808,27 @@ export {
 export { scaleFloor } from './features/room-templates/scaleFloor';
 export { setRoomType } from './features/room-templates/setRoomType';
 export { addTemplateFurniture, resizeRoom } from './features/room-templates/templateFurniture';
+
+export { getDesigns } from './model/queries/designQueries';
+export { MAX_DESIGN_COUNT } from './model/schemas/limits';
+export type { RoomSurface } from './model/schemas/roomSchema';
+export {
+  addDesign,
+  captureExistingState,
+  deleteDesign,
+  type DesignKey,
+  duplicateDesign,
+  getActiveDesignKey,
+  getDesignProject,
+  getPlannedProject,
+  renameDesign,
+} from './features/designs/designCommands';
+export { computeRenovationChanges } from './features/renovation/computeRenovationChanges';
+export {
+  isElementExisting,
+  setElementExisting,
+  type SwitchedElement,
+} from './features/renovation/existingSwitch';
+export type { ElementChange, RenovationChanges } from './features/renovation/renovationChanges';
+export { type ChangeMark, getChangeMarks, needsStructuralCheck } from './features/renovation/changeMarks';
+export { measureWork } from './features/budget/measureWork';

@@ -2,6 +2,7 @@ import { type BomGroup, type Budget, MAX_CUSTOM_LINE_COUNT, setBomGroupExcluded 
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DesignActions } from '@/components/plan-editor/designs/DesignActions';
 import { ListRow } from '@/components/ui';
 import { useLanguage } from '@/lib/hooks';
 
@@ -53,6 +54,7 @@ export function TradeList({ budget: { groups }, floorId, ...frame }: TradeListPr
     ...groups.filter(({ id }) => id !== 'extras').flatMap(createGroupRows),
     ...(canAddLine ? [addRow] : []),
     ...groups.filter(({ id }) => id === 'extras').flatMap(createGroupRows),
+    { type: 'designs', key: 'designs', element: <DesignActions /> },
   ];
   return (
     <>

@@ -61,8 +61,18 @@ export function useMeasurementName(): (measurement: Measurement) => string {
     );
   }
 
-  function getElementName({ element, item, groupId, floorId, roomId }: Measurement): string | undefined {
+  function getElementName({
+    element,
+    item,
+    groupId,
+    floorId,
+    roomId,
+    subject,
+  }: Measurement): string | undefined {
     if (!element) return t(groupId === 'earthworks' ? 'elements.grading' : 'elements.wholeFloor');
+    // The design may no longer have an element that a renovation works on.
+    if (groupId === 'demolition' && (subject || element.kind === 'wall'))
+      return joinNames(subject?.[language] ?? t('editor:tools.wall'), findRoomName(roomId ?? null));
     switch (element.kind) {
       case 'wall':
         return getWallName(element.id, findRoomName(roomId ?? null));
@@ -85,7 +95,7 @@ export function useMeasurementName(): (measurement: Measurement) => string {
       }
       case 'terrainFeature': {
         const feature = findEntity(project, 'terrainFeatures', element.id);
-        return feature && t(`site:terrain.kinds.${feature.kind}`);
+        return t(`site:terrain.kinds.${feature?.kind ?? 'paving'}`);
       }
       default:
         return t(`editor:tools.${element.kind}`);

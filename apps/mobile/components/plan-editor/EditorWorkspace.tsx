@@ -19,6 +19,7 @@ import { useAutoFraming } from './canvas/useAutoFraming';
 import { useToolSession } from './canvas/useToolSession';
 import { useViewport } from './canvas/useViewport';
 import { useVisibleRect } from './canvas/useVisibleRect';
+import { useHasDesignChoice } from './designs/useHasDesignChoice';
 import { EmptyFloorCard } from './floors/EmptyFloorCard';
 import { NorthArrow } from './site/NorthArrow';
 import { CanvasControls } from './toolbar/CanvasControls';
@@ -49,7 +50,7 @@ interface EditorWorkspaceProps {
   bottomOffset: number;
 }
 
-/** In a narrower canvas, a template's notice takes its own row. */
+/** In a narrower canvas, a template's notice or the design's chip takes its own row. */
 const MIN_SINGLE_ROW_WIDTH = 640;
 
 /** The canvas and the controls that float over it. */
@@ -75,8 +76,9 @@ export function EditorWorkspace({
   const hasChips = !hasSheet || windowClass === 'tablet';
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasSpaceForControls = !isKeyboardVisible || windowClass === 'tablet';
-  const hasNoticeRow = isTemplate && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
-  const chipsHeight = CONTROL_ROW_HEIGHT + (hasNoticeRow ? sizes.touchTarget : 0);
+  const hasDesignChoice = useHasDesignChoice();
+  const hasSecondRow = (isTemplate || hasDesignChoice) && width - coveredInsets.right < MIN_SINGLE_ROW_WIDTH;
+  const chipsHeight = CONTROL_ROW_HEIGHT + (hasSecondRow ? sizes.touchTarget : 0);
   const chipsInset = windowClass === 'short' ? CONTROL_ROW_HEIGHT : chipsHeight;
   const [noticeHeight, setNoticeHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(CONTROL_ROW_HEIGHT);
@@ -152,7 +154,7 @@ export function EditorWorkspace({
         {hasChips && (
           <CanvasChips
             isTemplate={isTemplate}
-            hasNoticeRow={hasNoticeRow}
+            hasSecondRow={hasSecondRow}
             optionsWidth={hasOptionsOnTop ? getOptionsWidth(window, optionsKind) : 0}
           />
         )}

@@ -20,6 +20,7 @@ export function useFloorPlan(
   const getRoomName = useRoomName();
   const tracingGuides = useTracingGuides(findVisibleTraceImage(project, floorId));
   const showsRoofPlan = useEditorStore((state) => state.toolId === 'roof') || selection?.kind === 'roof';
+  const showsChanges = useEditorStore((state) => state.showsChanges);
   const isSelectActive = useEditorStore((state) => state.toolId === 'select');
   const manipulator = isSelectActive && selection ? ELEMENT_EDITORS[selection.kind].manipulator : undefined;
 
@@ -27,7 +28,7 @@ export function useFloorPlan(
     () =>
       createEditorPlan(
         { project, floorId, selection, displayFormat, metersPerPoint, tracingGuides },
-        { getRoomName, showsRoofPlan, manipulator },
+        { getRoomName, showsRoofPlan, showsChanges, manipulator },
       ),
     [
       displayFormat,
@@ -37,6 +38,7 @@ export function useFloorPlan(
       metersPerPoint,
       project,
       selection,
+      showsChanges,
       showsRoofPlan,
       tracingGuides,
     ],

@@ -10,6 +10,7 @@ import { dismissAllToasts } from '@/lib/stores/toastStore';
 
 import { formatUpdateDate } from './formatUpdateDate';
 import { ProjectThumbnail } from './ProjectThumbnail';
+import { useProjectFigures } from './useProjectFigures';
 
 interface ProjectCardProps {
   summary: ListedProject;
@@ -19,6 +20,7 @@ interface ProjectCardProps {
 export function ProjectCard({ summary, onOpenMenu }: ProjectCardProps): ReactNode {
   const { t } = useTranslation('projects');
   const language = useLanguage();
+  const figuresText = useProjectFigures(summary);
   const floorCountText = t('card.floorCount', { count: summary.floorCount });
   const dateText = formatUpdateDate(new Date(summary.updatedAt), new Date(), language, t);
 
@@ -33,6 +35,7 @@ export function ProjectCard({ summary, onOpenMenu }: ProjectCardProps): ReactNod
     <PictureCard
       title={summary.name}
       subtitle={`${floorCountText} · ${dateText}`}
+      value={figuresText}
       onPress={openProject}
       action={
         <IconButton

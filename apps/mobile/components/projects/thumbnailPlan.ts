@@ -31,6 +31,7 @@ const DETAIL_LIMITS = {
   terrainCorners: 60,
   rampPoints: 200,
 };
+const PRICING_LIMITS = { ...DETAIL_LIMITS, roofCorners: 64, terrainCorners: 200 };
 const MAX_OUTLINE_WALL_COUNT = 2000;
 
 /** Counts the pairs of `axes` whose bounds intersect. The time of wall joins and room detection grows with it. */
@@ -51,17 +52,28 @@ function estimateStairStepCount(project: Project): number {
   );
 }
 
-function isWithinDetailLimits(project: Project, wallAxes: Point[][]): boolean {
+function isWithinLimits(project: Project, wallAxes: Point[][], limits: typeof DETAIL_LIMITS): boolean {
   const { walls, openings, rooms, objects, elevators, roofs, terrainFeatures, ramps } = project;
   return (
-    wallAxes.length <= DETAIL_LIMITS.floorWalls &&
-    sumBy([walls, openings, rooms, objects, elevators], ({ length }) => length) <= DETAIL_LIMITS.elements &&
-    sumBy(roofs, ({ outline, holes = [] }) => outline.length + holes.flat().length) <=
-      DETAIL_LIMITS.roofCorners &&
-    sumBy(terrainFeatures, ({ polygon }) => polygon.length) <= DETAIL_LIMITS.terrainCorners &&
-    sumBy(ramps, ({ path }) => path.length) <= DETAIL_LIMITS.rampPoints &&
-    estimateStairStepCount(project) <= DETAIL_LIMITS.stairSteps &&
-    countWallContacts(wallAxes) <= DETAIL_LIMITS.wallContacts
+    wallAxes.length <= limits.floorWalls &&
+    sumBy([walls, openings, rooms, objects, elevators], ({ length }) => length) <= limits.elements &&
+    sumBy(roofs, ({ outline, holes = [] }) => outline.length + holes.flat().length) <= limits.roofCorners &&
+    sumBy(terrainFeatures, ({ polygon }) => polygon.length) <= limits.terrainCorners &&
+    sumBy(ramps, ({ path }) => path.length) <= limits.rampPoints &&
+    estimateStairStepCount(project) <= limits.stairSteps &&
+    countWallContacts(wallAxes) <= limits.wallContacts
+  );
+}
+
+function getWallAxes(project: Project, floorId: string): Point[][] {
+  return getFloorEntities(project.walls, floorId).map((wall) => [getWallStart(wall), getWallEnd(wall)]);
+}
+
+/** Returns true if the budget of `project` takes a bounded time. It needs the geometry of all floors, roofs and terrain. */
+export function canPriceQuickly(project: Project): boolean {
+  const states = project.existingState ? [project, { ...project, ...project.existingState }] : [project];
+  return states.every((state) =>
+    state.floors.every(({ id }) => isWithinLimits(state, getWallAxes(state, id), PRICING_LIMITS)),
   );
 }
 
@@ -71,11 +83,8 @@ export function drawThumbnailPlan(
   options: Omit<OverviewOptions, 'focusBounds'>,
 ): OverviewPlan | 'empty' | 'tooLarge' {
   const floorId = selectOverviewFloor(project).id;
-  const wallAxes = getFloorEntities(project.walls, floorId).map((wall) => [
-    getWallStart(wall),
-    getWallEnd(wall),
-  ]);
-  if (isWithinDetailLimits(removeHiddenElements(project), wallAxes))
+  const wallAxes = getWallAxes(project, floorId);
+  if (isWithinLimits(removeHiddenElements(project), wallAxes, DETAIL_LIMITS))
     return (
       drawOverviewPlan(project, floorId, { ...options, focusBounds: getStructureBounds(project) }) ?? 'empty'
     );

@@ -4,14 +4,11 @@ import { useLanguage, useServices } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { NewerDataError } from '@/lib/services/newerDataError';
 import type { ListedProject } from '@/lib/services/projectRepository';
-import { createTaskQueue } from '@/lib/taskQueue';
 import { useTheme } from '@/lib/theme';
 
+import { enqueueCardTask } from './cardTaskQueue';
 import type { Thumbnail } from './renderThumbnail';
 import { useThumbnailRenderer } from './useThumbnailRenderer';
-
-// Thumbnails render one at a time, so that a card that has left the screen costs nothing.
-const enqueueTask = createTaskQueue();
 
 /** Returns the cached thumbnail of a project, and renders it if the project has changed since. */
 export function useThumbnail({ id, updatedAt }: ListedProject): Thumbnail {
@@ -41,7 +38,7 @@ export function useThumbnail({ id, updatedAt }: ListedProject): Thumbnail {
       };
     };
 
-    void enqueueTask(async () => {
+    void enqueueCardTask(async () => {
       if (isCanceled) return;
       const thumbnail = await createThumbnail().catch((error: unknown): Thumbnail => ({
         status: error instanceof NewerDataError ? 'newerData' : 'failed',

@@ -1,6 +1,7 @@
-import { computeBudget, formatMoney, getBudgetOmissions } from '@atrio/engine';
+import { computeBudget, formatMoney, getDesigns, getBudgetOmissions } from '@atrio/engine';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BudgetSummary } from '@/components/budget/BudgetSummary';
 import { CurrencyPicker } from '@/components/budget/CurrencyPicker';
@@ -13,7 +14,13 @@ import { ShareBudgetButton } from '@/components/budget/ShareBudgetButton';
 import { ShoppingList } from '@/components/budget/ShoppingList';
 import { TradeList } from '@/components/budget/TradeList';
 import { useLocationNames } from '@/components/budget/useLocationNames';
+import { DesignChip } from '@/components/plan-editor/designs/DesignChip';
+import { DesignComparison } from '@/components/plan-editor/designs/DesignComparison';
+import { NoWorkState } from '@/components/plan-editor/designs/NoWorkState';
+import { StructuralNotice } from '@/components/plan-editor/designs/StructuralNotice';
+import { useHasDesignChoice } from '@/components/plan-editor/designs/useHasDesignChoice';
 import { Button, Chip, EmptyState, Screen, Tabs } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useProject, useReturnToPlan } from '@/lib/hooks';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
@@ -23,21 +30,26 @@ import { navigateToProject } from '@/lib/navigation';
 const TOTAL_OFFSET = 72;
 const TABS = ['trade', 'room', 'shopping'] as const;
 
-type BudgetTab = (typeof TABS)[number];
+type BudgetTab = (typeof TABS)[number] | 'comparison';
 
 export function BudgetScreen(): ReactNode {
-  const { t } = useTranslation('budget');
+  const { t } = useTranslation(['budget', 'designs']);
   const returnToPlan = useReturnToPlan();
   const project = useProject();
   const format = useBudgetFormat();
   const names = useLocationNames();
   const { isLandscape } = useWindowLayout();
-  const [tab, setTab] = useState<BudgetTab>('trade');
-  const [floorId, setFloorId] = useState<string>();
+  const [chosenTab, setTab] = useState<BudgetTab>('trade');
+  const canCompare = getDesigns(project).length > 1;
+  const tab = chosenTab === 'comparison' && !canCompare ? 'trade' : chosenTab;
+  const hasDesignChip = useHasDesignChoice() && tab !== 'comparison';
+  const [chosenFloorId, setFloorId] = useState<string>();
+  // Another design may lack the chosen floor.
+  const floor = project.floors.find(({ id }) => id === chosenFloorId);
+  const floorId = floor?.id;
   const [openSheet, setOpenSheet] = useState<'currency' | 'floor' | 'omissions' | null>(null);
   const [isTotalCovered, setIsTotalCovered] = useState(false);
   const budget = useMemo(() => computeBudget(project, floorId), [project, floorId]);
-  const floor = project.floors.find(({ id }) => id === floorId);
   const isEmpty = budget.groups.length === 0;
   const omissions = getBudgetOmissions(project, budget, format.language, names);
   const closeSheet = (): void => setOpenSheet(null);
@@ -83,19 +95,31 @@ export function BudgetScreen(): ReactNode {
         onPressOmissions={() => setOpenSheet('omissions')}
       />
       <ScopeChoice />
+      <StructuralNotice />
       <PriceNotices />
     </>
   );
   const tabs = (
     <Tabs
       accessibilityLabel={t('tabs.label')}
-      options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+      options={[
+        ...TABS.map((value) => ({ value, label: t(`tabs.${value}`) })),
+        ...(canCompare ? [{ value: 'comparison' as const, label: t('designs:compare.title') }] : []),
+      ]}
       value={tab}
       onChange={selectView}
     />
   );
 
   function renderContent(): ReactNode {
+    if (tab === 'comparison') return <DesignComparison />;
+    if (isEmpty && project.existingState && floorId === undefined) {
+      return (
+        <NoWorkState>
+          <Button label={t('designs:work.openPlan')} onPress={returnToPlan} />
+        </NoWorkState>
+      );
+    }
     if (isEmpty) {
       return (
         <EmptyState
@@ -124,11 +148,16 @@ export function BudgetScreen(): ReactNode {
     <Screen
       title={t('title')}
       subtitle={isTotalCovered && !isLandscape ? formatMoney(budget.total, format) : undefined}
-      isScrollable={false}
-      aside={isLandscape && !isEmpty && summary}
+      isScrollable={tab === 'comparison'}
+      aside={isLandscape && !isEmpty && tab !== 'comparison' && summary}
       headerActions={headerActions}
       subheader={tabs}
     >
+      {hasDesignChip && (
+        <View style={styles.design}>
+          <DesignChip />
+        </View>
+      )}
       {renderContent()}
       {openSheet === 'currency' && <CurrencyPicker onClose={closeSheet} />}
       {openSheet === 'floor' && (
@@ -142,3 +171,7 @@ export function BudgetScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  design: { flexDirection: 'row', paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+});

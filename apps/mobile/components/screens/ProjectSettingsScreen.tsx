@@ -1,9 +1,11 @@
 import { updateProject } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
+import { DesignActions } from '@/components/plan-editor/designs/DesignActions';
 import { PartOfBuildingRow } from '@/components/settings/PartOfBuildingRow';
 import { ProjectNameField } from '@/components/settings/ProjectNameField';
 import { useApplyCommand, useProject } from '@/lib/hooks';
+import { navigateBack } from '@/lib/navigation';
 import type { Settings } from '@/lib/stores/settingsStore';
 
 import { SettingsScreen } from './SettingsScreen';
@@ -32,6 +34,7 @@ export function ProjectSettingsScreen(): ReactNode {
           applyCommand((currentProject) => updateProject(currentProject, { isPartOfBuilding }))
         }
       />
+      <DesignActions onDone={navigateBack} />
     </SettingsScreen>
   );
 }

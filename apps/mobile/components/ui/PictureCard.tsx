@@ -11,6 +11,8 @@ import { MarqueeText } from './MarqueeText';
 interface PictureCardProps {
   title: string;
   subtitle: string;
+  /** Figures that are displayed over a corner of the picture, so that they can arrive later without moving the list. */
+  value?: string;
   onPress: () => void;
   /** Width over height of the picture. */
   aspectRatio?: number;
@@ -23,6 +25,7 @@ interface PictureCardProps {
 export function PictureCard({
   title,
   subtitle,
+  value,
   onPress,
   aspectRatio = 16 / 9,
   action,
@@ -34,11 +37,18 @@ export function PictureCard({
       <AppPressable
         role="button"
         aria-label={title}
-        accessibilityHint={subtitle}
+        accessibilityHint={value ? `${subtitle} · ${value}` : subtitle}
         onPress={onPress}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <View style={[styles.picture, { aspectRatio }]}>{children}</View>
+        <View style={[styles.picture, { aspectRatio }]}>
+          {children}
+          {value ? (
+            <View style={styles.value}>
+              <AppText variant="captionStrong">{value}</AppText>
+            </View>
+          ) : null}
+        </View>
         <View style={[styles.labels, action !== undefined && styles.labelsBesideAction]}>
           <MarqueeText variant="rowTitle" backgroundColor="surface">
             {title}
@@ -69,6 +79,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
+  },
+  value: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   labels: { gap: 2, padding: spacing.md },
   labelsBesideAction: { marginRight: sizes.touchTarget },

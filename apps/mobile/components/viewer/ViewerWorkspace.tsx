@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DesignChip } from '@/components/plan-editor/designs/DesignChip';
+import { useHasDesignChoice } from '@/components/plan-editor/designs/useHasDesignChoice';
 import { LoadingView, Screen } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useToastClearance } from '@/lib/hooks/useToastClearance';
@@ -50,6 +52,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
   const { isLandscape, windowClass } = useWindowLayout();
   // The side panel of a tablet starts below the top bar.
   const panelWidth = useViewerState((state) => (windowClass === 'short' ? state.sheetInsets.right : 0));
+  const hasDesignChoice = useHasDesignChoice();
   const hasViewChoices = !isRecording && !hasSheet;
   const hasChoicesAtBottom = isLandscape && mode === 'orbit' && !selection;
   const portraitControlsHeight = BOTTOM_CONTROLS_HEIGHT + (selection?.kind === 'object' ? sizes.header : 0);
@@ -61,6 +64,11 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />
         {hasViewChoices && !hasChoicesAtBottom && <ViewChoices />}
+        {hasViewChoices && hasDesignChoice && (
+          <View style={styles.design}>
+            <DesignChip />
+          </View>
+        )}
         {isRecording && <WalkCaption />}
         {isUpdating ? <SceneCaption>{t('states.updating')}</SceneCaption> : null}
         <ModeHint />
@@ -128,5 +136,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
   },
+  design: { flexDirection: 'row', pointerEvents: 'box-none' },
   bottomChoices: { flexShrink: 1 },
 }));

@@ -10,7 +10,7 @@ function getViewedFloorId({ floorId, walkLocation }: ViewerState): string | null
   return floorId ?? (walkLocation?.isInBuilding ? walkLocation.floor.id : null);
 }
 
-/** Gives a 3D view the selection of the plan, and makes each follow the other to another floor. */
+/** Gives a 3D view the selection and the change marks of the plan, and makes each follow the other to another floor. */
 export function usePlanSync(store: ViewerStore, planFloorId: string, selection: ElementRef | null): void {
   useEffect(() => {
     store.getState().setSelection(selection && isPickableElement(selection) ? selection : null);
@@ -19,6 +19,9 @@ export function usePlanSync(store: ViewerStore, planFloorId: string, selection: 
   useEffect(() => {
     if (store.getState().floorId !== null) store.setState({ floorId: planFloorId });
   }, [store, planFloorId]);
+
+  const showsChanges = useEditorStore((state) => state.showsChanges);
+  useEffect(() => store.setState({ showsChanges }), [store, showsChanges]);
 
   const followViewer = useEffectEvent((state: ViewerState, previousState: ViewerState) => {
     const floorId = getViewedFloorId(state);

@@ -25,7 +25,7 @@ const BUILD_PROGRESS = 0.6;
 
 /** Returns the fields that the geometry depends on, so that changing the site or a price rebuilds nothing. */
 function getGeometryFields(project: Project): unknown[] {
-  return [project.isPartOfBuilding, project.floors, ...getBuiltCollections(project)];
+  return [project.isPartOfBuilding, project.floors, project.existingState, ...getBuiltCollections(project)];
 }
 
 /** Builds the scene of the open project, updates it after each edit, and frees it on unmount. */

@@ -8,7 +8,7 @@ import { deleteIfExists } from './temporaryFiles';
 const WEBP_QUALITY = 0.9;
 const MAX_WEBP_BYTES = 1_000_000;
 const COVER_WIDTH_PIXELS = 900;
-const DIRECTORY_NAMES = ['thumbnails', 'covers'] as const;
+const DIRECTORY_NAMES = ['thumbnails', 'covers', 'captions'] as const;
 
 // Paths are derived on each call and never stored, because iOS moves the app's container on every update.
 function getProjectDirectory(directoryName: (typeof DIRECTORY_NAMES)[number], projectId: string): Directory {
@@ -17,6 +17,10 @@ function getProjectDirectory(directoryName: (typeof DIRECTORY_NAMES)[number], pr
 
 function getImageFile(directory: Directory, version: string): File {
   return new File(directory, `${version}.webp`);
+}
+
+function getCaptionFile(directory: Directory, version: string): File {
+  return new File(directory, `${version}.txt`);
 }
 
 async function compressImage(context: ImageManipulatorContext): Promise<File> {
@@ -64,6 +68,16 @@ export const deviceThumbnailCache: ThumbnailCache = {
     const context = ImageManipulator.manipulate(photoUri).resize({ width: COVER_WIDTH_PIXELS });
     // Image caches by URI, so each cover needs a new file name.
     await replaceImage(getProjectDirectory('covers', projectId), String(Date.now()), context);
+  },
+  findCaption(projectId, version) {
+    const file = getCaptionFile(getProjectDirectory('captions', projectId), version);
+    return file.exists ? file.textSync() : null;
+  },
+  saveCaption(projectId, version, text) {
+    const directory = getProjectDirectory('captions', projectId);
+    deleteIfExists(directory);
+    directory.create({ intermediates: true });
+    getCaptionFile(directory, version).write(text);
   },
   deleteThumbnail(projectId) {
     for (const directoryName of DIRECTORY_NAMES)

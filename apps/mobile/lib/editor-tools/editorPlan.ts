@@ -12,7 +12,7 @@ export interface EditorPlan {
   context: EditorContext;
 }
 
-interface EditorPlanOptions extends Pick<PlanOptions, 'getRoomName' | 'showsRoofPlan'> {
+interface EditorPlanOptions extends Pick<PlanOptions, 'getRoomName' | 'showsRoofPlan' | 'showsChanges'> {
   /** Gives the handles and labels of the selection, if they are displayed. */
   manipulator?: ElementManipulator;
 }

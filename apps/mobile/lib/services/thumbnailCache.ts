@@ -8,6 +8,9 @@ export interface ThumbnailCache {
   findCover(projectId: string): string | null;
   /** Replaces the project's cover with a copy of the file at `photoUri`. */
   saveCover(projectId: string, photoUri: string): Promise<void>;
-  /** Also deletes the cover. */
+  /** Returns the text of the card's figures, or null if this `version` is not cached. */
+  findCaption(projectId: string, version: string): string | null;
+  saveCaption(projectId: string, version: string, text: string): void;
+  /** Also deletes the cover and the caption. */
   deleteThumbnail(projectId: string): void;
 }

@@ -19,6 +19,8 @@ interface EditorState {
   lengthEdit: LengthEdit | null;
   /** Displays a 3D pane beside the plan, on a tablet. */
   isSplitViewEnabled: boolean;
+  /** Marks what a renovation removes and adds, in the plan and in 3D. */
+  showsChanges: boolean;
 }
 
 interface EditorActions {
@@ -39,6 +41,7 @@ interface EditorActions {
   setCanvasCenter: (canvasCenter: Point) => void;
   setLengthEdit: (lengthEdit: LengthEdit | null) => void;
   toggleSplitView: () => void;
+  setShowsChanges: (showsChanges: boolean) => void;
   resetEditor: () => void;
 }
 
@@ -51,6 +54,7 @@ const INITIAL_STATE: EditorState = {
   canvasCenter: [0, 0],
   lengthEdit: null,
   isSplitViewEnabled: false,
+  showsChanges: false,
 };
 
 /** View state of the plan editor, whose floor and selection 3D shares. The project and its history are in the project store. */
@@ -85,5 +89,6 @@ export const useEditorStore = create<EditorState & EditorActions>()((set) => ({
   setCanvasCenter: (canvasCenter) => set({ canvasCenter }),
   setLengthEdit: (lengthEdit) => set({ lengthEdit }),
   toggleSplitView: () => set((state) => ({ isSplitViewEnabled: !state.isSplitViewEnabled })),
+  setShowsChanges: (showsChanges) => set({ showsChanges }),
   resetEditor: () => set(INITIAL_STATE),
 }));

@@ -1,4 +1,11 @@
-import { assignProjectId, type Command, type CommandResult, type Project } from '@atrio/engine';
+import {
+  assignProjectId,
+  type Command,
+  type CommandResult,
+  type DesignKey,
+  getDesignProject,
+  type Project,
+} from '@atrio/engine';
 import { createStore, type StoreApi } from 'zustand';
 
 import { createHistory, pushState, redoState, undoState, type History } from './history';
@@ -13,6 +20,8 @@ export interface ProjectState {
   applyCommand: (command: Command) => CommandResult;
   /** Changes a read-only template without copying it. It has no effect on a user's project. */
   updateTemplate: (update: (template: Project) => Project) => void;
+  /** Displays another design. It is no undo step: Undo returns to the design of the edit that it reverts. */
+  showDesign: (key: DesignKey) => void;
   undo: () => void;
   redo: () => void;
 }
@@ -79,6 +88,10 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
         if (!getState().isTemplate) return;
         history = createHistory(update(history.present));
         setState({ project: history.present });
+      },
+      showDesign(key) {
+        const present = getDesignProject(history.present, key);
+        if (present !== history.present) commitHistory({ ...history, present });
       },
       undo: () => commitHistory(undoState(history)),
       redo: () => commitHistory(redoState(history)),

@@ -178,9 +178,9 @@ export class ViewerRuntime {
   /** Applies the store's settings to the scene, as they look in `mode`. */
   configureScene(mode: CameraMode = this.store.getState().mode): void {
     const state = this.store.getState();
-    const { floorId, isXray, section, backdrop, selection } = state;
+    const { floorId, isXray, section, backdrop, selection, showsChanges } = state;
     this.content?.scene.configureView(
-      { floorId, isXray, section, backdrop, isInterior: mode === 'walk', selection },
+      { floorId, isXray, section, backdrop, isInterior: mode === 'walk', selection, showsChanges },
       getEnvironment(state),
     );
     this.frames.invalidateScreen();

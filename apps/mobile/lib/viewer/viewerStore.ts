@@ -32,6 +32,7 @@ export interface ViewerState extends EnvironmentSettings {
   mode: CameraMode;
   floorId: string | null;
   isXray: boolean;
+  showsChanges: boolean;
   section: Section | null;
   backdrop: Theme['name'];
   /** The selection of the editor store, if 3D can outline it. */
@@ -57,6 +58,7 @@ export function createViewerStore(settings: EnvironmentSettings, mode: CameraMod
     mode,
     floorId: null,
     isXray: false,
+    showsChanges: false,
     section: null,
     backdrop: 'light',
     selection: null,

@@ -1,5 +1,6 @@
 import type { LocalizedText } from '../localizedText';
 import type { QuantityUnit } from '../materials/material';
+import { RENOVATION_ITEMS } from './renovationItems';
 
 /** Priced work that is not a material, an opening style or a catalog item. */
 interface ConstructionItem {
@@ -153,6 +154,7 @@ export const CONSTRUCTION_ITEMS = {
   },
   'earthwork-cut': { name: { en: 'Excavation', es: 'Excavación' }, unit: 'm3', unitPrice: 28 },
   'earthwork-fill': { name: { en: 'Earth fill', es: 'Relleno de tierras' }, unit: 'm3', unitPrice: 22 },
+  ...RENOVATION_ITEMS,
 } satisfies Record<string, ConstructionItem>;
 
 export type ConstructionItemId = keyof typeof CONSTRUCTION_ITEMS;

@@ -51,6 +51,8 @@ const COLOR_INDICES: Record<Layer, number> = {
   annotations: 41,
   measurements: 131,
   notes: 51,
+  demolition: 10,
+  additions: 150,
 };
 const DEFAULT_LINE_WEIGHT = -3;
 const VIEWPORT_ASPECT = 1.6;

@@ -11,10 +11,11 @@ import {
 import type { Primitive, TextPrimitive } from '../primitives/primitive';
 import { drawAnnotations } from './annotationSymbols';
 import { drawCurveLabels } from './curveLabels';
-import { ELEMENT_SYMBOLS, PAINT_LEVELS } from './elementSymbols';
+import { ELEMENT_SYMBOLS, PAINT_LEVELS, type SymbolSet } from './elementSymbols';
 import { LabelLayout } from './labelLayout';
 import { internSymbolOptions, type PlanOptions } from './planOptions';
 import { drawRoomLabel } from './roomLabels';
+import { drawChanges } from './symbols/changeSymbols';
 import { getCoveringBounds } from './symbols/objectSymbols';
 import {
   drawEnclosedDimensions,
@@ -31,7 +32,7 @@ export function* generateFloorPlan(
   floorId: string,
   options: PlanOptions,
 ): Task<Primitive[]> {
-  const symbolSets = [];
+  const symbolSets: SymbolSet[] = [];
   let obstacles: Bounds[] = [];
   for (const [index, kind] of ELEMENT_KINDS.entries()) {
     const { drawSymbols, getLabelObstacles } = ELEMENT_SYMBOLS[kind];
@@ -40,6 +41,7 @@ export function* generateFloorPlan(
     obstacles = obstacles.concat(getLabelObstacles?.(project, floorId, Object.values(symbolSet)) ?? []);
     yield (PROGRESS.symbols * index) / ELEMENT_KINDS.length;
   }
+  if (options.showsChanges) symbolSets.push(drawChanges(project, floorId, options));
   let symbols: Primitive[] = [];
   for (const level of PAINT_LEVELS)
     symbols = symbols.concat(...symbolSets.map((symbolSet) => symbolSet[level] ?? []));

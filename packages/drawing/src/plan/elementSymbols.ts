@@ -49,13 +49,11 @@ export const PAINT_LEVELS = [
   'roofs',
 ] as const;
 
+export type SymbolSet = Partial<Record<(typeof PAINT_LEVELS)[number], Primitive[]>>;
+
 interface ElementSymbols {
   /** Returns the symbols of all elements of the kind on a floor, by paint level. */
-  drawSymbols: (
-    project: Project,
-    floorId: string,
-    options: PlanOptions,
-  ) => Partial<Record<(typeof PAINT_LEVELS)[number], Primitive[]>>;
+  drawSymbols: (project: Project, floorId: string, options: PlanOptions) => SymbolSet;
   /** Returns the areas that labels avoid. */
   getLabelObstacles: ((project: Project, floorId: string, symbols: Primitive[][]) => Bounds[]) | null;
 }

@@ -16,6 +16,8 @@ export interface PlanOptions extends SymbolOptions {
   dimensionMode: DimensionMode;
   /** Draws the roofs from above, in place of their dashed eaves and the labels beneath them. */
   showsRoofPlan?: boolean;
+  /** Marks what a renovation removes and adds. */
+  showsChanges?: boolean;
   /** Adds the notes and kept dimensions. With `legible`, those whose texts would collide are reduced. */
   annotationMode?: 'complete' | 'legible';
   /** Areas that the caller paints over, which labels keep clear of. */

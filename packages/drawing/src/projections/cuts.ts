@@ -22,7 +22,7 @@ import {
 
 import type { PolygonPrimitive, Primitive } from '../primitives/primitive';
 import { cutSolid } from './cutSolid';
-import { drawHatching } from './hatching';
+import { drawHatching } from '../primitives/hatching';
 import type { CutPlane, ViewPlane } from './viewPlane';
 
 interface Cut {

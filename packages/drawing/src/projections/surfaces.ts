@@ -13,7 +13,7 @@ import {
 
 import type { Primitive } from '../primitives/primitive';
 import { type Facet, isJoinery } from './facet';
-import { drawHatching, type HatchPattern } from './hatching';
+import { drawHatching, type HatchPattern } from '../primitives/hatching';
 import type { LinkedFacet } from './linkFacets';
 import { findVisibleRegions } from './visibleRegions';
 

@@ -20,6 +20,8 @@ export interface DisplayOptions {
   isInterior: boolean;
   /** The background of a single floor. */
   backdrop: 'light' | 'dark';
+  /** Marks what a renovation removes and adds. */
+  showsChanges: boolean;
   /** The element to outline. */
   selection: ElementRef | null;
 }
@@ -30,6 +32,7 @@ export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
   section: null,
   isInterior: false,
   backdrop: 'light',
+  showsChanges: false,
   selection: null,
 };
 

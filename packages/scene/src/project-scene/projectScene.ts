@@ -20,6 +20,7 @@ import {
 
 import type { AssetCache } from '../assets/assetCache';
 import { BACKDROP_COLORS, createShadowPlane, fitShadowPlane } from '../display/backdrop';
+import { ChangeOverlay } from '../display/changeOverlay';
 import { Cutaway } from '../display/cutaway';
 import {
   DEFAULT_DISPLAY_OPTIONS,
@@ -65,6 +66,7 @@ export class ProjectScene {
   private readonly meshes = new ModelMeshes(this.uniforms);
   private readonly cutaway = new Cutaway();
   private readonly outline = new SelectionOutline();
+  private readonly changes = new ChangeOverlay();
   private readonly sunLight = createSunLight();
   private readonly shadowPlane = createShadowPlane();
   private readonly sky: Mesh;
@@ -93,7 +95,7 @@ export class ProjectScene {
     // Phong divides the light by π.
     this.sunLight.intensity = Math.PI;
     this.root.add(this.sunLight, this.sunLight.target, this.sky, this.precipitation, this.shadowPlane);
-    this.root.add(meshes.root, this.cutaway.baseMesh, this.outline.root);
+    this.root.add(meshes.root, this.cutaway.baseMesh, this.outline.root, this.changes.mesh);
     this.configureView();
   }
 
@@ -151,13 +153,14 @@ export class ProjectScene {
       if (part.geometry instanceof ObjectGeometry) part.geometry.setXray(options.isXray);
     });
     this.cutaway.setSubject({ ...options, project, parts });
+    this.changes.setSubject(project, options);
     this.outline.setElement(this.model, options.selection);
 
     const directLight = applyEnvironment(uniforms, fullEnvironment);
     aimSunLight(this.sunLight, directLight, casterBounds);
     const shadowKey = JSON.stringify([
       directLight.direction,
-      { ...options, selection: null },
+      { ...options, selection: null, showsChanges: false },
       visibleParts.size,
     ]);
     if (shadowKey !== this.shadowKey) this.invalidateShadows();

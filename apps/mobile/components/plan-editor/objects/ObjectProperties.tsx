@@ -12,7 +12,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DraftField, ListRow, NoticeBanner } from '@/components/ui';
+import { DraftField, ListRow, NoticeBanner, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useLanguage, useProject } from '@/lib/hooks';
 
 import type { ElementPropertiesProps } from '../editorProps';
@@ -28,7 +28,7 @@ import { ReplaceObjectButton } from './ReplaceObjectButton';
 import { useObjectName } from './useObjectName';
 
 export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNode {
-  const { t } = useTranslation('objects');
+  const { t } = useTranslation(['objects', 'designs']);
   const language = useLanguage();
   const getObjectName = useObjectName();
   const applyCommand = useApplyCommand();
@@ -45,6 +45,12 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
   const subtitle = object.name ? item?.name : item && CATALOG_CATEGORY_NAMES[item.category];
   const moreFields = (
     <>
+      <SwitchRow
+        title={t('designs:owned')}
+        subtitle={t('designs:ownedDescription')}
+        value={object.isOwned ?? false}
+        onChange={(isOwned) => applyChanges({ isOwned })}
+      />
       <PoseFields pose={object} onMove={applyChanges} onRotate={(rotation) => applyChanges({ rotation })} />
       {isService ? <ObjectSizeFields object={object} /> : <ObjectElevationField object={object} />}
     </>

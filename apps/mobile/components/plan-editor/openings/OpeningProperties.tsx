@@ -16,10 +16,11 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldRow, LengthField, SectionHeading, SegmentedControl, SwitchRow } from '@/components/ui';
+import { Button, FieldRow, LengthField, SectionHeading, SegmentedControl } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useLanguage, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
+import { ExistingSwitch } from '../designs/ExistingSwitch';
 import type { ElementPropertiesProps } from '../editorProps';
 import { OpeningMaterialPickers } from '../finishes/OpeningMaterialPickers';
 import { ElementSheet } from '../properties/ElementSheet';
@@ -75,13 +76,7 @@ export function OpeningProperties({ elementId: openingId }: ElementPropertiesPro
           />
         </FieldRow>
       )}
-      <SwitchRow
-        title={t('opening.existing')}
-        subtitle={t('opening.existingDescription')}
-        hasDivider={false}
-        value={opening.isExisting}
-        onChange={(isExisting) => changeOpening({ isExisting })}
-      />
+      <ExistingSwitch element={{ kind: 'opening', id: opening.id }} />
     </>
   );
 

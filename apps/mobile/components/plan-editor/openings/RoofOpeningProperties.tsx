@@ -10,10 +10,11 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, LengthField, SectionHeading, SwitchRow } from '@/components/ui';
+import { FieldRow, LengthField, SectionHeading } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useLanguage, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 
+import { ExistingSwitch } from '../designs/ExistingSwitch';
 import type { ElementPropertiesProps } from '../editorProps';
 import { ElementSheet } from '../properties/ElementSheet';
 import { useRunCommand } from '../useRunCommand';
@@ -44,15 +45,7 @@ export function RoofOpeningProperties({ elementId }: ElementPropertiesProps): Re
       element={{ kind: 'roofOpening', id: elementId }}
       title={resolveRoofOpeningStyle(opening.styleId).name[language]}
       subtitle={findRoofCut(project, opening) ? sizeText : t('site:roofOpening.unbuilt')}
-      moreFields={
-        <SwitchRow
-          title={t('opening.existing')}
-          subtitle={t('opening.existingDescription')}
-          hasDivider={false}
-          value={opening.isExisting}
-          onChange={(isExisting) => runCommand(createUpdate({ isExisting }))}
-        />
-      }
+      moreFields={<ExistingSwitch element={{ kind: 'roofOpening', id: opening.id }} />}
     >
       <FieldRow>
         {SIZE_FIELDS.map((field) => (

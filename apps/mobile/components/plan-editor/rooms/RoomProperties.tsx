@@ -20,6 +20,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, DraftField, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useDisplayFormat, useProject } from '@/lib/hooks';
 
+import { RoomRedoSwitch } from '../designs/RoomRedoSwitch';
 import type { ElementPropertiesProps } from '../editorProps';
 import { RoomCeilingPicker } from '../finishes/RoomCeilingPicker';
 import { RoomFloorFields } from '../finishes/RoomFloorFields';
@@ -103,9 +104,24 @@ export function RoomProperties({ elementId: roomId }: ElementPropertiesProps): R
         }
       />
       {hasFlooring && <FurnishRoomRow room={room} />}
-      {hasFlooring && <RoomFloorFields room={room} />}
-      {!room.isVoid && <RoomWallFields room={room} />}
-      {!room.isVoid && hasCeiling(currentProject, room) && <RoomCeilingPicker room={room} />}
+      {hasFlooring && (
+        <>
+          <RoomFloorFields room={room} />
+          <RoomRedoSwitch room={room} surface="floor" />
+        </>
+      )}
+      {!room.isVoid && (
+        <>
+          <RoomWallFields room={room} />
+          <RoomRedoSwitch room={room} surface="walls" />
+        </>
+      )}
+      {!room.isVoid && hasCeiling(currentProject, room) && (
+        <>
+          <RoomCeilingPicker room={room} />
+          <RoomRedoSwitch room={room} surface="ceiling" />
+        </>
+      )}
     </ElementSheet>
   );
 }

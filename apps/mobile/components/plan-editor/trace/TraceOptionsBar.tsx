@@ -1,4 +1,11 @@
-import { findVisibleTraceImage, getFloorEntities, removeTraceImage, updateTraceImage } from '@atrio/engine';
+import {
+  captureExistingState,
+  chainCommands,
+  findVisibleTraceImage,
+  getFloorEntities,
+  removeTraceImage,
+  updateTraceImage,
+} from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +32,7 @@ const MODE_ICONS: Record<TraceOptions['mode'], IconName> = {
 
 export function TraceOptionsBar(props: ToolOptionsProps<TraceOptions>): ReactNode {
   const { floorId, options, onOptionsChange } = props;
-  const { t } = useTranslation(['importer', 'common']);
+  const { t } = useTranslation(['importer', 'common', 'designs']);
   const currentProject = useProject();
   const traceImage = findVisibleTraceImage(currentProject, floorId);
   const isDistanceRequested = useToolFeedbackStore(
@@ -36,6 +43,17 @@ export function TraceOptionsBar(props: ToolOptionsProps<TraceOptions>): ReactNod
   const showUndoToast = useUndoToast();
   const isReadyToTrace =
     traceImage?.isCalibrated && getFloorEntities(currentProject.walls, floorId).length === 0;
+
+  const isTraced = traceImage?.isCalibrated && getFloorEntities(currentProject.rooms, floorId).length > 0;
+
+  function finishAsExistingHome(): void {
+    const result = runCommand((project) =>
+      chainCommands(updateTraceImage(project, floorId, { isVisible: false }), captureExistingState),
+    );
+    if (!result.ok) return;
+    activateTool('select');
+    showUndoToast(t('designs:renovation.started'));
+  }
 
   function hidePicture(): void {
     runCommand((project) => updateTraceImage(project, floorId, { isVisible: false }));
@@ -93,6 +111,15 @@ export function TraceOptionsBar(props: ToolOptionsProps<TraceOptions>): ReactNod
             style={styles.action}
           />
         </View>
+      )}
+      {isTraced && !isDistanceRequested && !currentProject.existingState && (
+        <Button
+          variant="link"
+          isCompact
+          icon="home-outline"
+          label={t('designs:renovation.confirm')}
+          onPress={finishAsExistingHome}
+        />
       )}
     </>
   );

@@ -19,11 +19,13 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, LengthField, ListRow, SectionHeading, SwitchRow } from '@/components/ui';
+import { FieldRow, LengthField, ListRow, SectionHeading } from '@/components/ui';
 import { useApplyCommand, useProject } from '@/lib/hooks';
 import { LENGTH_RANGES } from '@/lib/lengthRanges';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
+import { ExistingSwitch } from '../designs/ExistingSwitch';
+import { RedoSwitch } from '../designs/RedoSwitch';
 import type { ElementPropertiesProps } from '../editorProps';
 import { WallFaceRow } from '../finishes/WallFaceRow';
 import { ApplyToAllRow } from '../materials/ApplyToAllRow';
@@ -79,12 +81,7 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
   const moreFields = (
     <>
       <BuildingSystemRow wall={wall} />
-      <SwitchRow
-        title={t('wall.existing')}
-        subtitle={t('wall.existingDescription')}
-        value={wall.isExisting}
-        onChange={(isExisting) => changeWall({ isExisting })}
-      />
+      <ExistingSwitch element={{ kind: 'wall', id: wallId }} />
       {!curve && (
         <ListRow
           icon="cut-outline"
@@ -151,6 +148,13 @@ export function WallProperties({ elementId: wallId, floorId }: ElementProperties
       {faces.map((face) => (
         <WallFaceRow key={`${face.side} ${face.roomId}`} face={face} />
       ))}
+      {faces.some(({ roomId }) => roomId === null) && (
+        <RedoSwitch
+          surface="facade"
+          value={wall.isFacadeRedone ?? false}
+          onChange={(isFacadeRedone) => changeWall({ isFacadeRedone })}
+        />
+      )}
       {isStretch && (
         <ListRow
           icon="cut-outline"

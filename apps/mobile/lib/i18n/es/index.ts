@@ -2,6 +2,7 @@ import annotations from './annotations';
 import ar from './ar';
 import budget from './budget';
 import common from './common';
+import designs from './designs';
 import editor from './editor';
 import exportTexts from './export';
 import finishes from './finishes';
@@ -28,6 +29,7 @@ export default {
   ar,
   budget,
   common,
+  designs,
   editor,
   export: exportTexts,
   finishes,

@@ -182,6 +182,7 @@ export const pasteElements = defineCommand(
           'objects',
           objects.map((copy, index) => ({
             ...copy,
+            isOwned: undefined,
             z: roundCoordinate(
               copy.z - getBaseHeight(clipboard.project, set.objects[index]) + getBaseHeight(next, copy),
             ),

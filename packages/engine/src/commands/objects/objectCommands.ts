@@ -173,6 +173,7 @@ export function replaceObject(
     scale: 1,
     axisScale: [1, 1, 1],
     materialId: undefined,
+    isOwned: undefined,
     name,
   };
   const objects = project.objects.filter((other) => other !== object);

@@ -64,7 +64,11 @@ export function copyObjects(
   idMap: IdMap,
 ): EditResult {
   const copies = objects.map((object) => {
-    const copy = { ...mapEntityIds('objects', object, idMap), ...transformPose(object, transform) };
+    const copy = {
+      ...mapEntityIds('objects', object, idMap),
+      ...transformPose(object, transform),
+      isOwned: undefined,
+    };
     // Several copies keep their arrangement, but none of them leaves its wall.
     const hasLeftWall =
       getMountingType(object.catalogId) === 'wall' &&

@@ -5,7 +5,7 @@ import { getMeasurementTarget } from './budgetTarget';
 import { createExclusionTest, getExclusions } from './exclusions';
 import { measureLabor } from './measureLabor';
 import { evaluateMeasurement, type Measurement } from './measurement';
-import { measureProject } from './measureProject';
+import { measureWork } from './measureWork';
 
 /** A smaller quantity is numerical noise. */
 const MIN_QUANTITY = 1e-4;
@@ -23,7 +23,7 @@ function addLabor(project: Project, work: Measurement[]): MeasuredWork {
 
 /** Like `computeBom`, with the percentages that are 0. */
 export function computeBudgetLines(project: Project, floorId?: string): BomLine[] {
-  const measurements = measureProject(project)
+  const measurements = measureWork(project)
     .filter((measurement) => floorId === undefined || measurement.floorId === floorId)
     .filter((measurement) => evaluateMeasurement(measurement) >= MIN_QUANTITY);
   const lines = [

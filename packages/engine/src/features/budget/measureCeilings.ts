@@ -19,7 +19,7 @@ function getSlopedCeilingTerms(project: Project, room: Room): Term[] {
   });
 }
 
-function measureFloorCeilings(project: Project, floor: Floor): Measurement[] {
+export function measureRoomCeilings(project: Project, floor: Floor, rooms: Room[]): Measurement[] {
   const floorAbove = findFloorAbove(project, floor.id);
   const voids = floorAbove
     ? [
@@ -33,7 +33,7 @@ function measureFloorCeilings(project: Project, floor: Floor): Measurement[] {
     isAttic(floor) ||
     getLowestRoofBase(project, floor.id) < floor.height - SLAB_THICKNESS ||
     getRoofCuts(project, floor.id).length > 0;
-  return getFloorEntities(project.rooms, floor.id)
+  return rooms
     .filter((room) => !room.isVoid && (!room.isOutdoor || room.ceilingMaterialId))
     .map((room) => ({
       groupId: 'ceilings',
@@ -49,5 +49,7 @@ function measureFloorCeilings(project: Project, floor: Floor): Measurement[] {
 
 /** Measures ceilings along their slope. An indoor ceiling without a chosen finish takes white paint. */
 export function measureCeilings(project: Project): Measurement[] {
-  return project.floors.flatMap((floor) => measureFloorCeilings(project, floor));
+  return project.floors.flatMap((floor) =>
+    measureRoomCeilings(project, floor, getFloorEntities(project.rooms, floor.id)),
+  );
 }

@@ -39,14 +39,16 @@ function createNamedItem(catalogId: string, name: string): BudgetItem {
 }
 
 export function measureObjects(project: Project): Measurement[] {
-  return project.objects.map(({ id, floorId, catalogId, name }) => {
-    const category = findCatalogItem(catalogId)?.category;
-    return {
-      groupId: category ? CATEGORY_GROUP_IDS[category] : 'furniture',
-      item: name ? createNamedItem(catalogId, name) : getBudgetItem('object', catalogId),
-      element: { kind: 'object', id },
-      floorId,
-      terms: createTerms(1),
-    };
-  });
+  return project.objects
+    .filter(({ isOwned }) => !isOwned)
+    .map(({ id, floorId, catalogId, name }) => {
+      const category = findCatalogItem(catalogId)?.category;
+      return {
+        groupId: category ? CATEGORY_GROUP_IDS[category] : 'furniture',
+        item: name ? createNamedItem(catalogId, name) : getBudgetItem('object', catalogId),
+        element: { kind: 'object', id },
+        floorId,
+        terms: createTerms(1),
+      };
+    });
 }

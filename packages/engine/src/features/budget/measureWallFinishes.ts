@@ -36,7 +36,7 @@ import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_WALL_PAINT_ID } from '../../model/schemas/roomSchema';
-import type { BomGroupId } from './bomGroups';
+import { hasSeparateFacades, type BomGroupId } from './bomGroups';
 import { getConstructionItem, getFinishItem } from './budgetItems';
 import { createTerms, type Measurement, type Term } from './measurement';
 
@@ -87,6 +87,17 @@ export function getNetAreaTerms(project: Project, run: WallGeometry[], heights: 
     { operands: [sumBy(run, ({ length }) => length), roundCoordinate(getIntervalLength(heights))] },
     ...run.flatMap((geometry) => getDeductionTerms(project, geometry, heights)),
   ];
+}
+
+/** Like `getNetAreaTerms`, for the part of one wall within `distances`. */
+export function getPartAreaTerms(
+  project: Project,
+  geometry: WallGeometry,
+  distances: Interval,
+  heights: Interval,
+): Term[] {
+  const operands = [distances, heights].map((interval) => roundCoordinate(getIntervalLength(interval)));
+  return [{ operands }, ...getDeductionTerms(project, geometry, heights, distances)];
 }
 
 function getFinishAreas(faceSpan: FaceSpan): FinishArea[] {
@@ -183,7 +194,7 @@ function measureCladding(project: Project, areas: FinishArea[]): Arithmetic {
 }
 
 /** A painted indoor face without chosen skirting takes the standard one, except in a garage. */
-function findSkirtingItemId(project: Project, { span }: FaceSpan): ConstructionItemId | null {
+export function findSkirtingItemId(project: Project, { span }: FaceSpan): ConstructionItemId | null {
   if (span.skirting) return 'skirting';
   const lowestFinishId = span.wainscot?.materialId ?? span.finishId;
   const room =
@@ -204,7 +215,7 @@ function getSkirtingLength(project: Project, faceSpan: FaceSpan): number {
 }
 
 /** The outer faces of a part of a building belong to that building, unless the user gave them a finish. */
-function isCommonFace(
+export function isCommonFace(
   { isPartOfBuilding = false }: Project,
   { geometry: { wall }, side, span }: FaceSpan,
 ): boolean {
@@ -214,22 +225,22 @@ function isCommonFace(
   return isPartOfBuilding && span.isExterior && !hasChosenFinish;
 }
 
-/** Measures the paint, cladding and skirting of a straight wall, or of the chords of a curve as one wall. */
-export function measureWallFinishes(
+/** Measures the paint and cladding of `finishAreas`, which lie on `run`. */
+export function measureFinishAreas(
   project: Project,
   run: WallGeometry[],
-  exteriorGroupId: BomGroupId,
+  finishAreas: FinishArea[],
 ): Measurement[] {
+  const exteriorGroupId = hasSeparateFacades(project) ? 'facades' : 'finishes';
   const { id, floorId } = run[0].wall;
   const source = { element: { kind: 'wall', id }, floorId } as const;
   const getGroupId = ({ span }: FaceSpan): BomGroupId => (span.isExterior ? exteriorGroupId : 'finishes');
-  const faceSpans = run.flatMap(getWallSpans).filter((faceSpan) => !isCommonFace(project, faceSpan));
   const areaGroups = groupItems(
-    faceSpans.flatMap(getFinishAreas),
+    finishAreas,
     (area) =>
       `${getGroupId(area)} ${area.span.roomId} ${area.heights.start} ${area.heights.end} ${area.materialId}`,
   );
-  const measurements = Array.from(areaGroups.values(), (areas): Measurement => {
+  return Array.from(areaGroups.values(), (areas): Measurement => {
     const item = getFinishItem(project, areas[0].materialId);
     const arithmetic =
       item.unit === 'l' ? measurePaint(project, run, areas) : measureCladding(project, areas);
@@ -241,10 +252,19 @@ export function measureWallFinishes(
       item,
     };
   });
-  return measurements.concat(measureSkirting(project, faceSpans, source));
 }
 
-function measureSkirting(
+/** Measures the paint, cladding and skirting of a straight wall, or of the chords of a curve as one wall. */
+export function measureWallFinishes(project: Project, run: WallGeometry[]): Measurement[] {
+  const { id, floorId } = run[0].wall;
+  const faceSpans = run.flatMap(getWallSpans).filter((faceSpan) => !isCommonFace(project, faceSpan));
+  return [
+    ...measureFinishAreas(project, run, faceSpans.flatMap(getFinishAreas)),
+    ...measureSkirting(project, faceSpans, { element: { kind: 'wall', id }, floorId }),
+  ];
+}
+
+export function measureSkirting(
   project: Project,
   faceSpans: FaceSpan[],
   source: Pick<Measurement, 'element' | 'floorId'>,

@@ -8,9 +8,8 @@ import { getFloorEntities } from '../../model/queries/entities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BuildingSystem, Wall } from '../../model/schemas/wallSchema';
-import { hasSeparateFacades, type BomGroupId } from './bomGroups';
 import { getConstructionItem, getMaterialItem, type BudgetItem } from './budgetItems';
-import { createTerms, type Measurement } from './measurement';
+import { createTerms, type Measurement, type Term } from './measurement';
 import { getNetAreaTerms, measureWallFinishes } from './measureWallFinishes';
 import { getSizedOpening } from './sizedOpening';
 
@@ -31,21 +30,22 @@ function getStructureItems(project: Project, { isExisting, materialId, buildingS
     : [material, getConstructionItem(SYSTEM_ITEM_IDS[buildingSystem])];
 }
 
-/** Measures a straight wall, or the chords of a curve as one wall. */
-function measureRun(project: Project, run: WallGeometry[], exteriorGroupId: BomGroupId): Measurement[] {
-  const [{ wall }] = run;
-  const { id, floorId } = wall;
-  const element = { kind: 'wall', id } as const;
-  const terms = getNetAreaTerms(project, run, { start: 0, end: wall.height });
-  const structure = getStructureItems(project, wall).map((item): Measurement => ({
+export function measureWallStructure(project: Project, wall: Wall, terms: Term[]): Measurement[] {
+  return getStructureItems(project, wall).map((item) => ({
     groupId: 'walls',
     item,
-    element,
-    floorId,
+    element: { kind: 'wall', id: wall.id },
+    floorId: wall.floorId,
     terms,
     size: [wall.thickness],
   }));
-  return structure.concat(measureWallFinishes(project, run, exteriorGroupId));
+}
+
+/** Measures a straight wall, or the chords of a curve as one wall. */
+function measureRun(project: Project, run: WallGeometry[]): Measurement[] {
+  const [{ wall }] = run;
+  const terms = getNetAreaTerms(project, run, { start: 0, end: wall.height });
+  return measureWallStructure(project, wall, terms).concat(measureWallFinishes(project, run));
 }
 
 function measureOpening(opening: Opening, floorId: string): Measurement {
@@ -61,13 +61,12 @@ function measureOpening(opening: Opening, floorId: string): Measurement {
 
 /** Measures the structure and the finishes of all walls. */
 export function measureWalls(project: Project): Measurement[] {
-  const exteriorGroupId = hasSeparateFacades(project) ? 'facades' : 'finishes';
   const geometries = project.floors.flatMap((floor) => getFloorWalls(project, floor.id).walls);
   const runs = groupItems(geometries, ({ wall }) => findWallCurve(project, wall.id) ?? wall);
   // In an attic, the chords of a curve that are outer walls are lower than the others.
   return [...runs.values()]
     .flatMap((run) => [...groupItems(run, ({ wall }) => wall.height).values()])
-    .flatMap((run) => measureRun(project, run, exteriorGroupId));
+    .flatMap((run) => measureRun(project, run));
 }
 
 export function measureOpenings(project: Project): Measurement[] {

@@ -31,6 +31,8 @@ export interface Measurement {
   sideCount?: number;
   /** In meters: the thickness of a wall, or the width and height of an opening. */
   size?: number[];
+  /** The existing product or finish that a renovation takes out or moves. `element` may be absent from the design. */
+  subject?: BudgetItem['name'];
   /** For labor, the work that takes these hours. */
   work?: Measurement;
 }

@@ -6,6 +6,7 @@ import { parseBundledImage, type ProjectBundle } from '../../model/files/project
 import { assertSchemaVersion, parseJson, type DocumentPath } from '../../model/files/projectDocument';
 import { ProjectFileError } from '../../model/files/projectFileError';
 import { restoreDocumentInSteps } from '../../model/files/restoreDocument';
+import { getStoredBuildings } from '../../model/queries/designQueries';
 import { getImageIds } from '../../model/queries/traceImageQueries';
 import { MAX_FILE_BYTES } from '../../model/schemas/limits';
 import { projectSchema, type Project } from '../../model/schemas/projectSchema';
@@ -35,8 +36,10 @@ export function assertFileSize(byteCount: number): void {
 }
 
 function assertLimits(project: Project): void {
-  const limitCode = findExceededLimit(project);
-  if (limitCode) throw new ProjectFileError(limitCode);
+  for (const building of [project, ...getStoredBuildings(project)]) {
+    const limitCode = findExceededLimit({ ...project, ...building });
+    if (limitCode) throw new ProjectFileError(limitCode);
+  }
 }
 
 function* parseBundle(document: unknown, path: DocumentPath, omissions: FileOmission[]): Task<ProjectBundle> {

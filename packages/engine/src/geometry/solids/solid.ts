@@ -21,6 +21,8 @@ export const LAYERS = [
   'annotations',
   'measurements',
   'notes',
+  'demolition',
+  'additions',
 ] as const;
 export type Layer = (typeof LAYERS)[number];
 

@@ -1,6 +1,7 @@
 import { clampValue } from '../../foundation/math/scalar';
 import { MAX_COORDINATE } from '../schemas/limits';
 import { MAX_DOWNPIPE_COUNT } from '../schemas/roofSchema';
+import { EXPOSED_FINISH_ID } from '../schemas/wallSchema';
 
 /** A JSON object that is not validated yet. A migration leaves a malformed value for the schema to report. */
 export type RawDocument = Record<string, unknown>;
@@ -65,8 +66,39 @@ function clampDerivedValues(document: RawDocument): RawDocument {
   });
 }
 
+function getExistingEntities(entities: unknown): RawDocument[] {
+  return Array.isArray(entities)
+    ? entities.filter((entity) => isRawDocument(entity) && entity.isExisting === true)
+    : [];
+}
+
+/** Version 1 priced the finishes of its existing walls, so the existing state has them bare and has no rooms. */
+function addExistingState(document: RawDocument): RawDocument {
+  const walls = getExistingEntities(document.walls);
+  if (walls.length === 0) return document;
+  const wallIds = new Set(walls.map(({ id }) => id));
+  const existingState = {
+    floors: document.floors,
+    walls: walls.map((wall) => ({
+      ...wall,
+      leftFinishId: EXPOSED_FINISH_ID,
+      rightFinishId: EXPOSED_FINISH_ID,
+    })),
+    openings: getExistingEntities(document.openings).filter(({ wallId }) => wallIds.has(wallId)),
+    stairs: [],
+    ramps: [],
+    elevators: [],
+    roofs: [],
+    terrainFeatures: [],
+    objects: [],
+  };
+  return { ...document, existingState };
+}
+
 /** Released migrations never change. The last `version` equals SCHEMA_VERSION. */
-const MIGRATIONS: DocumentMigration[] = [{ version: 2, migrate: clampDerivedValues }];
+const MIGRATIONS: DocumentMigration[] = [
+  { version: 2, migrate: (document) => addExistingState(clampDerivedValues(document)) },
+];
 
 /** Returns `document`, whose format is `schemaVersion`, in the current format. */
 export function migrateDocument(document: RawDocument, schemaVersion: number): RawDocument {

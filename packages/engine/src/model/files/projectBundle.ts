@@ -2,6 +2,8 @@ import { createCustomMaterialId, parseCustomMaterialId } from '@atrio/catalog';
 import { z } from 'zod';
 
 import { replaceCustomMaterialIds } from '../materials/materialReferences';
+import { mapBuildings } from '../queries/designQueries';
+import type { Floor } from '../schemas/floorSchema';
 import { createId } from '../schemas/ids';
 import type { Project } from '../schemas/projectSchema';
 import { MAX_TRACE_IMAGE_COUNT, storedImageSchema, type StoredImage } from '../schemas/traceImageSchema';
@@ -34,11 +36,12 @@ function mapPhotoMaterialIds(project: Project, imageIds: ReadonlyMap<string, str
 
 /** Returns `project` with each image id replaced by its entry in `imageIds`. A picture without an entry is removed. */
 function mapImageIds(project: Project, imageIds: ReadonlyMap<string, string>): Project {
-  const floors = project.floors.map(({ traceImage, ...floor }) => {
+  const mapFloor = ({ traceImage, ...floor }: Floor): Floor => {
     const imageId = traceImage && imageIds.get(traceImage.imageId);
     return imageId ? { ...floor, traceImage: { ...traceImage, imageId } } : floor;
-  });
-  return replaceCustomMaterialIds({ ...project, floors }, mapPhotoMaterialIds(project, imageIds));
+  };
+  const mappedProject = mapBuildings(project, ({ floors }) => ({ floors: floors.map(mapFloor) }));
+  return replaceCustomMaterialIds(mappedProject, mapPhotoMaterialIds(project, imageIds));
 }
 
 /** Returns the image `imageId` of `project` from its `document`. Throws ProjectFileError if it is missing or invalid. */

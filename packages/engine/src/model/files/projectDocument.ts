@@ -1,10 +1,18 @@
 import { z } from 'zod';
 
 import { runSubtask, type Task } from '../../foundation/tasks/task';
-import { MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from '../schemas/limits';
+import { MAX_DESIGN_COUNT, MAX_FLOOR_COUNT, MAX_OBJECT_COUNT, MAX_WALL_COUNT } from '../schemas/limits';
 import { openingSchema } from '../schemas/openingSchema';
 import { placedObjectSchema } from '../schemas/placedObjectSchema';
-import { projectSchema, SCHEMA_VERSION, type Project } from '../schemas/projectSchema';
+import {
+  buildingSchema,
+  designSchema,
+  projectSchema,
+  SCHEMA_VERSION,
+  type Building,
+  type Design,
+  type Project,
+} from '../schemas/projectSchema';
 import { roomSchema } from '../schemas/roomSchema';
 import { wallSchema } from '../schemas/wallSchema';
 import { FIRST_SCHEMA_VERSION, isRawDocument, type RawDocument } from './documentMigrations';
@@ -24,12 +32,25 @@ const PROGRESS_RANGES = {
 
 const arraySchema = z.array(z.unknown());
 /** Leaves the entities of the arrays that can be long to `parseEntities`. */
-const shallowProjectSchema = projectSchema.extend({
+const LONG_ARRAY_SCHEMAS = {
   walls: arraySchema,
   openings: arraySchema,
   rooms: arraySchema.default([]),
   objects: arraySchema,
+};
+const shallowBuildingSchema = buildingSchema.extend(LONG_ARRAY_SCHEMAS);
+const rawBuildingSchema = z.looseObject({}).optional();
+const shallowProjectSchema = projectSchema.extend({
+  ...LONG_ARRAY_SCHEMAS,
+  existingState: rawBuildingSchema.nullable(),
+  designs: z
+    .array(designSchema.extend({ building: rawBuildingSchema }))
+    .min(1)
+    .max(MAX_DESIGN_COUNT)
+    .optional(),
 });
+
+type LongArrayName = keyof typeof LONG_ARRAY_SCHEMAS;
 
 export function parseJson(text: string): unknown {
   try {
@@ -104,21 +125,42 @@ function* parseEntities<Entity>(
   return entities;
 }
 
-/** Validates the fields of the project at `path`, fills in defaults and drops unknown keys. */
-export function* parseProjectDocument(document: RawDocument, path: DocumentPath): Task<Project> {
-  assertEntityCounts(document, path);
-  const fields = parseFields(shallowProjectSchema, document, path);
-
-  function parseArray<Entity>(key: keyof typeof PROGRESS_RANGES, schema: z.ZodType<Entity>): Task<Entity[]> {
+function* parseLongArrays(
+  fields: Record<LongArrayName, unknown[]>,
+  path: DocumentPath,
+): Task<Pick<Building, LongArrayName>> {
+  function parseArray<Entity>(key: LongArrayName, schema: z.ZodType<Entity>): Task<Entity[]> {
     const [start, end] = PROGRESS_RANGES[key];
     return runSubtask(parseEntities(schema, fields[key], [...path, key]), start, end);
   }
 
   return {
-    ...fields,
     walls: yield* parseArray('walls', wallSchema),
     openings: yield* parseArray('openings', openingSchema),
     rooms: yield* parseArray('rooms', roomSchema),
     objects: yield* parseArray('objects', placedObjectSchema),
   };
+}
+
+/** A stored building is parsed after the project's own arrays, so its steps report complete progress. */
+function* parseStoredBuilding(document: RawDocument, path: DocumentPath): Task<Building> {
+  assertEntityCounts(document, path);
+  const fields = parseFields(shallowBuildingSchema, document, path);
+  return { ...fields, ...(yield* runSubtask(parseLongArrays(fields, path), 1, 1)) };
+}
+
+/** Validates the fields of the project at `path`, fills in defaults and drops unknown keys. */
+export function* parseProjectDocument(document: RawDocument, path: DocumentPath): Task<Project> {
+  assertEntityCounts(document, path);
+  const { existingState, designs = [], ...fields } = parseFields(shallowProjectSchema, document, path);
+  const project: Project = { ...fields, ...(yield* parseLongArrays(fields, path)) };
+  if (existingState)
+    project.existingState = yield* parseStoredBuilding(existingState, [...path, 'existingState']);
+  for (const [index, { building, ...designFields }] of designs.entries()) {
+    const design: Design = designFields;
+    if (building)
+      design.building = yield* parseStoredBuilding(building, [...path, 'designs', index, 'building']);
+    project.designs = [...(project.designs ?? []), design];
+  }
+  return project;
 }

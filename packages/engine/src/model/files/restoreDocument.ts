@@ -4,7 +4,7 @@ import type { Project } from '../schemas/projectSchema';
 import { assignProjectId } from './assignProjectId';
 import { migrateDocument } from './documentMigrations';
 import { assertSchemaVersion, parseProjectDocument, type DocumentPath } from './projectDocument';
-import { assertReferences, assertUniqueIds } from './projectIntegrity';
+import { assertIntegrity } from './projectIntegrity';
 
 /**
  * Migrates and validates the JSON value at `path`. Every stored, imported and bundled project passes this step.
@@ -13,8 +13,7 @@ import { assertReferences, assertUniqueIds } from './projectIntegrity';
 export function* restoreDocumentInSteps(document: unknown, path: DocumentPath = []): Task<Project> {
   assertSchemaVersion(document, path);
   const project = yield* parseProjectDocument(migrateDocument(document, document.schemaVersion), path);
-  assertUniqueIds(project, path);
-  assertReferences(project, path);
+  assertIntegrity(project, path);
   return numberRooms(assignProjectId(project, project.id));
 }
 

@@ -2,12 +2,9 @@ import type { z } from 'zod';
 
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { groupItems } from '../../foundation/math/collections';
-import type { Project, projectSchema } from '../schemas/projectSchema';
+import type { CollectionName, Project, projectSchema } from '../schemas/projectSchema';
 
-/** The key of a project array whose items have an id. */
-export type CollectionName = {
-  [Key in keyof Project]-?: Project[Key] extends { id: string }[] ? Key : never;
-}[keyof Project];
+export type { CollectionName };
 
 export type Entity<Name extends CollectionName> = Project[Name][number];
 

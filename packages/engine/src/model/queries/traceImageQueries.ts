@@ -4,6 +4,7 @@ import type { Point } from '../../foundation/math/point';
 import { createRectangle } from '../../foundation/math/polygon';
 import type { Project } from '../schemas/projectSchema';
 import type { TraceImage } from '../schemas/traceImageSchema';
+import { getStoredBuildings } from './designQueries';
 import { findEntity } from './entities';
 
 export function findTraceImage(project: Project, floorId: string): TraceImage | undefined {
@@ -21,7 +22,9 @@ export function getTraceImageOutline({ x, y, width, height, rotation }: TraceIma
 
 /** Returns the distinct ids of the stored images that `project` refers to. */
 export function getImageIds(project: Project): string[] {
-  const traceIds = project.floors.flatMap((floor) => floor.traceImage?.imageId ?? []);
+  const traceIds = [project, ...getStoredBuildings(project)]
+    .flatMap(({ floors }) => floors)
+    .flatMap((floor) => floor.traceImage?.imageId ?? []);
   const photoIds = project.customMaterials.flatMap(
     ({ id }) => parseCustomMaterialId(id)?.photo?.imageId ?? [],
   );

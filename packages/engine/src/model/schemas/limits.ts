@@ -1,4 +1,7 @@
 export const MAX_FILE_BYTES = 50_000_000;
+export const MAX_DESIGN_COUNT = 10;
+/** Maximum number of entities in the existing state and the inactive designs, which keeps a file within its size. */
+export const MAX_STORED_ENTITY_COUNT = 50_000;
 export const MAX_FLOOR_COUNT = 100;
 export const MAX_WALL_COUNT = 20_000;
 export const MAX_DIVIDER_COUNT = 500;

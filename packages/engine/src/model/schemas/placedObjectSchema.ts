@@ -28,5 +28,7 @@ export const placedObjectSchema = z.object({
   name: nameSchema.optional(),
   /** Set when the user places or changes the object, so that refurnishing keeps it. */
   isCustomized: z.boolean().optional(),
+  /** An object that the user already owns is not priced. */
+  isOwned: z.boolean().optional(),
 });
 export type PlacedObject = z.infer<typeof placedObjectSchema>;

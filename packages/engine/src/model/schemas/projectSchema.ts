@@ -11,6 +11,7 @@ import { idSchema, nameSchema } from './fieldSchemas';
 import { floorSchema } from './floorSchema';
 import { kitchenRunSchema, MAX_KITCHEN_RUN_COUNT } from './kitchenRunSchema';
 import {
+  MAX_DESIGN_COUNT,
   MAX_DIMENSION_COUNT,
   MAX_DIVIDER_COUNT,
   MAX_FLOOR_COUNT,
@@ -40,7 +41,7 @@ export type PaletteName = (typeof PALETTE_NAMES)[number];
 const timestampSchema = z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]);
 
 /** A new field or array needs a default or must be optional, so that documents without it still open. */
-export const projectSchema = z.object({
+const projectFieldsSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   id: idSchema,
   name: nameSchema.min(1),
@@ -88,4 +89,65 @@ export const projectSchema = z.object({
   scopeExcludedKeys: z.array(z.string()).optional(),
   budgetSettings: budgetSettingsSchema.optional(),
 });
+type ProjectFields = z.infer<typeof projectFieldsSchema>;
+
+/** The key of a project array whose items have an id. */
+export type CollectionName = {
+  [Key in keyof ProjectFields]-?: ProjectFields[Key] extends { id: string }[] ? Key : never;
+}[keyof ProjectFields];
+
+/** Each design and the existing state have their own `building` collections. A project has each `shared` one once. */
+const COLLECTION_SCOPES = {
+  floors: 'building',
+  walls: 'building',
+  kitchenRuns: 'building',
+  dividers: 'building',
+  openings: 'building',
+  rooms: 'building',
+  detachedRooms: 'building',
+  stairs: 'building',
+  ramps: 'building',
+  elevators: 'building',
+  roofs: 'building',
+  roofOpenings: 'building',
+  terrainFeatures: 'building',
+  objects: 'building',
+  notes: 'building',
+  dimensions: 'building',
+  plots: 'shared',
+  customMaterials: 'shared',
+} as const satisfies Record<CollectionName, 'building' | 'shared'>;
+
+export type BuildingCollectionName = {
+  [Name in CollectionName]: (typeof COLLECTION_SCOPES)[Name] extends 'building' ? Name : never;
+}[CollectionName];
+
+/** A collection stands after those that it refers to. */
+export const BUILDING_COLLECTION_NAMES = Object.entries(COLLECTION_SCOPES).flatMap(([name, scope]) =>
+  scope === 'building' ? (name as BuildingCollectionName) : [],
+);
+
+const buildingMask = Object.fromEntries(BUILDING_COLLECTION_NAMES.map((name) => [name, true]));
+export const buildingSchema = projectFieldsSchema.pick(buildingMask as Record<BuildingCollectionName, true>);
+
+export type Building = z.infer<typeof buildingSchema>;
+
+export const designSchema = z.object({
+  /** Identifies the design, and gives its default name a letter. */
+  number: z.int().min(1).max(MAX_DESIGN_COUNT),
+  /** Empty for a design that displays a localized default name. */
+  name: nameSchema,
+  /** Absent for the active design, whose collections are those of the project. */
+  building: buildingSchema.optional(),
+});
+
+export type Design = z.infer<typeof designSchema>;
+
+export const projectSchema = projectFieldsSchema.extend({
+  /** The home as it is today. */
+  existingState: buildingSchema.optional(),
+  /** Defaults to one active design. If none is active, the project's collections are an edit of `existingState`. */
+  designs: z.array(designSchema).min(1).max(MAX_DESIGN_COUNT).optional(),
+});
+
 export type Project = z.infer<typeof projectSchema>;

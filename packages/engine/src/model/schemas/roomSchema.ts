@@ -27,6 +27,9 @@ export const ROOM_TYPES = [
 ] as const;
 export type RoomType = (typeof ROOM_TYPES)[number];
 
+const ROOM_SURFACES = ['floor', 'walls', 'ceiling'] as const;
+export type RoomSurface = (typeof ROOM_SURFACES)[number];
+
 /** The fields that both parts of a divided room keep. */
 export const roomFinishesSchema = z.object({
   floorMaterialId: idSchema,
@@ -40,6 +43,8 @@ export const roomFinishesSchema = z.object({
   /** Without it the ceiling is white and is not priced. */
   ceilingMaterialId: idSchema.optional(),
   faceFinishes: z.array(faceFinishSchema).optional(),
+  /** The surfaces that a renovation finishes again, even where they keep their material. */
+  redoneSurfaces: z.array(z.enum(ROOM_SURFACES)).max(ROOM_SURFACES.length).optional(),
 });
 export type RoomFinishes = z.infer<typeof roomFinishesSchema>;
 

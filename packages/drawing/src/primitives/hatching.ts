@@ -7,7 +7,7 @@ import {
   type Segment,
 } from '@atrio/engine';
 
-import type { PolylinePrimitive } from '../primitives/primitive';
+import type { PolylinePrimitive } from './primitive';
 
 export interface HatchPattern {
   /** Direction of the lines, in degrees. */

@@ -1,0 +1,96 @@
+import { rejectInvalidChanges } from '../../commands/entities/validation';
+import { syncRoofs } from '../../commands/synchronization/syncRoofs';
+import { syncRooms } from '../../commands/synchronization/syncRooms';
+import { isDeepEqual } from '../../foundation/caches/equality';
+import { findExceededLimit } from '../../geometry/building/projectLimits';
+import { findEntity } from '../../model/queries/entities';
+import { findDanglingReference } from '../../model/relations/relations';
+import { removeEntities } from '../../model/relations/removeEntities';
+import {
+  BUILDING_COLLECTION_NAMES,
+  type BuildingCollectionName,
+  type Project,
+} from '../../model/schemas/projectSchema';
+import { type Correction, reconnectWalls } from './reconnectWalls';
+
+/** Returns `entity` with the `corrected` value of each field that still has its `original` value. */
+function mergeFields<Entity extends object>(entity: Entity, original: Entity, corrected: Entity): Entity {
+  const fields = Object.keys({ ...original, ...corrected }) as (keyof Entity)[];
+  return fields
+    .filter(
+      (field) =>
+        !isDeepEqual(corrected[field], original[field]) && isDeepEqual(entity[field], original[field]),
+    )
+    .reduce((merged, field) => ({ ...merged, [field]: corrected[field] }), entity);
+}
+
+/** An added entity needs its floor or wall, and an added floor needs an unused index. */
+function canAddEntity(design: Project, name: BuildingCollectionName, entity: { id: string }): boolean {
+  const hasUsedIndex = 'index' in entity && design.floors.some(({ index }) => index === entity.index);
+  return (
+    !hasUsedIndex && !findEntity(design, name, entity.id) && !findDanglingReference(design, name, entity)
+  );
+}
+
+/** The entities that refer to a deleted one stay for now, because the correction may give them another owner. */
+function mergeCollection(
+  design: Project,
+  name: BuildingCollectionName,
+  { original, corrected }: Correction,
+): Project {
+  if (isDeepEqual(original[name], corrected[name])) return design;
+  const keptEntities = design[name].flatMap((entity) => {
+    const originalEntity = findEntity(original, name, entity.id);
+    const correctedEntity = findEntity(corrected, name, entity.id);
+    if (!correctedEntity) return isDeepEqual(entity, originalEntity) ? [] : entity;
+    return originalEntity ? mergeFields(entity, originalEntity, correctedEntity) : entity;
+  });
+  const kept = { ...design, [name]: keptEntities };
+  const addedEntities = corrected[name].filter(
+    (entity) => !findEntity(original, name, entity.id) && canAddEntity(kept, name, entity),
+  );
+  return { ...design, [name]: [...keptEntities, ...addedEntities] };
+}
+
+/** Removes what cannot exist without the entities of `design` that `merged` has in none of its collections. */
+function removeDependents(design: Project, merged: Project): Project {
+  const deletedEntities = BUILDING_COLLECTION_NAMES.flatMap<{ id: string }>((name) => design[name]).filter(
+    ({ id }) => !BUILDING_COLLECTION_NAMES.some((name) => findEntity(merged, name, id)),
+  );
+  return removeEntities(merged, deletedEntities);
+}
+
+/** A room that only one of the design and the correction detached would be in both collections. */
+function removeDuplicateRooms(project: Project): Project {
+  const detachedRooms = project.detachedRooms.filter(({ id }) => !findEntity(project, 'rooms', id));
+  return { ...project, detachedRooms };
+}
+
+function isStorable(project: Project, previousProject: Project): boolean {
+  return (
+    new Set(project.floors.map(({ index }) => index)).size === project.floors.length &&
+    project.floors.length > 0 &&
+    !findExceededLimit(project, previousProject) &&
+    !rejectInvalidChanges(previousProject, project)
+  );
+}
+
+/**
+ * Applies `correction` wherever `design` left the home alone. A design that cannot hold the result stays as it is,
+ * and the difference counts as work.
+ */
+export function applyCorrection(design: Project, correction: Correction): Project {
+  const merged = BUILDING_COLLECTION_NAMES.reduce(
+    (next, name) => mergeCollection(next, name, correction),
+    design,
+  );
+  if (merged === design) return design;
+  const connected = reconnectWalls(
+    design,
+    removeDuplicateRooms(removeDependents(design, merged)),
+    correction,
+  );
+  if (!isStorable(connected, design)) return design;
+  const synchronized = syncRoofs(syncRooms(connected), design);
+  return isStorable(synchronized, design) ? synchronized : design;
+}
