@@ -41,6 +41,27 @@ function isWallDeleted({ project, deletedElements }: AppliedEdit, wall: Wall): b
   );
 }
 
+function isOnDeletedRoof(
+  { project, deletedElements }: AppliedEdit,
+  floorId: string,
+  position: engine.Point,
+): boolean {
+  return engine
+    .getFloorEntities(project.roofs, floorId)
+    .some(
+      (roof) =>
+        includesId(deletedElements, roof.id) &&
+        engine.isPointInAnyRegion(position, engine.getRoofGeometry(project, roof).regions),
+    );
+}
+
+const ROOF_OPENINGS: TrackedKind<engine.RoofOpening> = {
+  kind: 'roofOpening',
+  getItems: ({ roofOpenings }) => roofOpenings,
+  getLabel: ({ styleId }) => styleId,
+  hasDeletedHost: (edit, { floorId, position }) => isOnDeletedRoof(edit, floorId, position),
+};
+
 const OPENINGS: TrackedKind<Opening> = {
   kind: 'opening',
   getItems: ({ openings }) => openings,
@@ -60,6 +81,8 @@ const OBJECTS: TrackedKind<PlacedObject> = {
       [object, host].some((item) =>
         includesId(deletedElements, engine.findRoomAt(project, item.floorId, getCenter(item))?.id),
       ) ||
+      (engine.getMountingType(host.catalogId) === 'roof' &&
+        isOnDeletedRoof(edit, host.floorId, getCenter(host))) ||
       (engine.getMountingType(host.catalogId) === 'wall' &&
         getWallsBehind(project, host, LENGTH_TOLERANCE).some((wall) => isWallDeleted(edit, wall)))
     );
@@ -76,6 +99,7 @@ const NAMED_ROOMS: TrackedKind<Room> = {
 
 export const IDENTITY_INVARIANTS: EditInvariants = {
   'openings are neither lost nor duplicated': (edit) => checkIdentities(edit, OPENINGS),
+  'roof windows and dormers are neither lost nor duplicated': (edit) => checkIdentities(edit, ROOF_OPENINGS),
   'objects are neither lost nor duplicated': (edit) => checkIdentities(edit, OBJECTS),
   'named rooms are neither lost nor duplicated': (edit) => checkIdentities(edit, NAMED_ROOMS),
 };

@@ -89,7 +89,7 @@ function hasChangedShape({ editedProject }: AppliedEdit, room: Room): boolean {
 
 function checkUntouchedRooms(edit: AppliedEdit): string[] {
   return edit.project.rooms
-    .filter((room) => hasChangedShape(edit, room))
+    .filter((room) => !includesId(edit.movedElements, room.id) && hasChangedShape(edit, room))
     .filter(({ floorId, polygon }) =>
       getEditedBounds(edit, floorId).every(
         (bounds) => !engine.doBoundsIntersect(bounds, engine.getBounds(polygon)),

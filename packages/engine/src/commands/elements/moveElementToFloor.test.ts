@@ -16,6 +16,7 @@ import { getElementFloorId } from '../../geometry/elements/elementQueries';
 import { ELEMENT_COLLECTIONS } from '../../model/queries/elementRef';
 import { updateFloor } from '../floors/floorCommands';
 import { updateRoom } from '../rooms/roomCommands';
+import { deleteElement } from './elementCommands';
 import { moveElementToFloor } from './moveElementToFloor';
 
 /** A furnished room with a door, a ramp and a roof, under an empty floor that is 3.2 m high. */
@@ -92,4 +93,13 @@ describe('moving a room to a floor that has the same outer walls', () => {
   ])('is rejected if it would %s', (_, project) => {
     expect(moveGroundRoom(project)).toMatchObject({ ok: false, error: { code: 'blockedByRooms' } });
   });
+});
+
+it('keeps a detached room whose place a moved room takes', () => {
+  const house = updateRoomAt(buildRectangleProject({ floorCount: 2 }), [1, 1], { name: 'Kitchen' });
+  const project = unwrapProject(deleteElement(house, { kind: 'wall', id: 'wall-0' }));
+  const moved = unwrapProject(
+    moveElementToFloor(project, { kind: 'room', id: project.rooms[0].id }, GROUND_FLOOR_ID),
+  );
+  expect(moved.detachedRooms).toMatchObject([{ name: 'Kitchen' }]);
 });

@@ -85,7 +85,8 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
     wall: { ...wall, floorId: floor.id, height: getMovedWallHeight(project, wall, floor) },
     openings,
   }));
-  const withDividers = copyDividersToFloor(project, room, floor.id);
+  // The room must not take the place, and so the name, of a detached room.
+  const withDividers = copyDividersToFloor({ ...project, detachedRooms: [] }, room, floor.id);
   if (!withDividers.ok) return withDividers;
   const copied = addRoomWalls(withDividers.project, floor.id, fragments, getLabelPosition(room), properties);
   // `outlineTooSmall` means here that a wall stands on the room's label position.
@@ -93,6 +94,7 @@ function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandRes
   if (!isCopyIntact(project, room, copied)) return rejectCommand('blockedByRooms');
   return chainCommands(
     copied,
+    (next) => acceptCommand({ ...next, detachedRooms: [...next.detachedRooms, ...project.detachedRooms] }),
     (next) => moveObjectsToFloor(next, getRoomAndFacadeObjects(project, room), floor.id),
     ...[
       ...getRoomAnnotations(project, room),

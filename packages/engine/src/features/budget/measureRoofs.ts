@@ -1,17 +1,18 @@
 import { resolveRoofOpeningStyle } from '@atrio/catalog';
 
-import { isInInterval } from '../../foundation/math/interval';
-import { roundCoordinate } from '../../foundation/math/scalar';
+import { doIntervalsOverlap } from '../../foundation/math/interval';
+import { roundCoordinate, TOLERANCE } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
 import { getOpeningHost } from '../../geometry/openings/openingHost';
 import {
   getClippedOpeningSize,
   getOpeningCenter,
+  getOpeningInterval,
   getWallOpenings,
 } from '../../geometry/openings/openingQueries';
 import { getPorchFrames } from '../../geometry/porches/porchFrame';
 import { getWallGables } from '../../geometry/roofs/gableWalls';
-import { getRoofGeometry, getRoofCuts } from '../../geometry/roofs/placedRoof';
+import { getRoofCuts, getRoofGeometry } from '../../geometry/roofs/placedRoof';
 import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -25,8 +26,10 @@ function getGableOpeningTerms(project: Project, roof: Roof, wallId: string): Ter
   const wall = findEntity(project, 'walls', wallId);
   if (!wall) return [];
   return getWallOpenings(project, wallId).flatMap((opening) => {
-    const gable = getWallGables(project, wall).find((candidate) =>
-      isInInterval(getOpeningCenter(opening), candidate),
+    const gable = getWallGables(project, wall).find(
+      (candidate) =>
+        getOpeningCenter(opening) < candidate.end + TOLERANCE &&
+        doIntervalsOverlap(getOpeningInterval(opening), candidate),
     );
     const { width, height } = getClippedOpeningSize(opening, getOpeningHost(project, opening, wall));
     const gableHeight = roundCoordinate(height - getClippedOpeningSize(opening, wall).height);

@@ -16,8 +16,11 @@ import { orientClockwise, orientCounterClockwise } from './polygon';
 /** A ring in either orientation, or a region with holes. */
 export type Shape = Point[] | Region;
 
-/** Clipper computes on integer multiples of 0.1 mm. */
-const UNITS_PER_METER = 10_000;
+/**
+ * Clipper computes on integer multiples of 0.01 mm. A shallow corner magnifies a coarser rounding beyond the tolerances
+ * of the roofs, and a finer one would need slow 64-bit arithmetic for a plan of 50 m.
+ */
+const UNITS_PER_METER = 100_000;
 const DEFAULT_MITER_LIMIT = 4;
 
 export function toRegion(shape: Shape): Region {

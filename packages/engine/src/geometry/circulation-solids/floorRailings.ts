@@ -29,11 +29,12 @@ import { getWallEnd, getWallStart } from '../walls/wallAxis';
 import { getWallGraph } from '../walls/wallGraph';
 import { getRoomRailings } from './roomRailings';
 
+// Both limits are off the grid, so that rounding never decides a comparison with them.
 /** A parallel wall whose face is within this distance replaces the railing. */
-const MAX_WALL_GAP = 0.2 + TOLERANCE / 2;
+const MAX_WALL_GAP = 0.2 + TOLERANCE / 3;
 const MAX_PARALLEL_SINE = 0.2;
 /** A guard within this distance of a riser stands across the step. */
-const MIN_RISER_DISTANCE = 0.1 + TOLERANCE / 2;
+const MIN_RISER_DISTANCE = 0.1 + TOLERANCE / 3;
 
 function trimAtWalls(segment: RailingSegment, floor: Floor, walls: Wall[]): RailingSegment[] {
   if (getPlanLength(segment) < MIN_STRAIGHT_RUN_LENGTH) return [segment];
@@ -91,8 +92,8 @@ const trimGuards = memoizeByReference(
     );
     const firstTreads = nearbyStairs.map(({ treads }) => treads[0]);
     const isOnFreeSlab = (point: Point): boolean =>
-      nearbyRegions.some((region) => getRegionDistance(point, region) < TOLERANCE / 2) &&
-      !findLowTreadsNear(point).some(({ polygon }) => getPolygonDistance(point, polygon) < TOLERANCE / 2) &&
+      nearbyRegions.some((region) => getRegionDistance(point, region) < TOLERANCE / 3) &&
+      !findLowTreadsNear(point).some(({ polygon }) => getPolygonDistance(point, polygon) < TOLERANCE / 3) &&
       !firstTreads.some(
         ({ innerEdge, outerEdge }) =>
           getSegmentDistance(point, innerEdge[0], outerEdge[0]) < MIN_RISER_DISTANCE,

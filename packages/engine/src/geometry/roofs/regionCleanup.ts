@@ -6,7 +6,7 @@ import { TOLERANCE } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
 import { EDGE_TOLERANCE } from './segmentOverlap';
 
-// Clipping rounds vertices to 0.1 mm, so two oblique edges that coincide leave a hairline strip or gap between them.
+// Clipping rounds vertices to 0.01 mm, so two oblique edges that coincide leave a hairline strip or gap between them.
 // Left in place, it would link regions, enclose a hole or count as an edge, depending on the rotation of the house.
 
 /** Keeps a corner as sharp as 6°. */

@@ -29,7 +29,7 @@ export function hasLeveledRooms(project: Project): boolean {
 export function getLevelAt(project: Project, floorId: string, point: Point): number {
   if (!hasLeveledRooms(project)) return 0;
   return getRoomLevel(
-    getLeveledRooms(project, floorId).find((room) => getRegionDistance(point, room) < TOLERANCE / 2),
+    getLeveledRooms(project, floorId).find((room) => getRegionDistance(point, room) < TOLERANCE / 3),
   );
 }
 

@@ -81,10 +81,10 @@ function createPads(
       expandBounds(apronBounds, getBankWidth(getIntervalLength(heightRange), minBankWidth)),
     ),
   );
-  if (nearbyReliefs.length === 0) return [];
   const padHeight = Math.abs(clampValue(0, limits.minElevation, limits.maxElevation));
+  if (nearbyReliefs.length === 0 && padHeight === 0) return [];
   let maxBankWidth = getBankWidth(
-    sumBy(nearbyReliefs, ({ heightRange }) => getIntervalLength(heightRange)),
+    padHeight + sumBy(nearbyReliefs, ({ heightRange }) => getIntervalLength(heightRange)),
     minBankWidth,
   );
   // Only the ground within the bank decides its width, so each pass can narrow it.

@@ -76,6 +76,8 @@ const computeWallTop = memoizeByReference(
     const distances = getFaceOffsets(wall).flatMap((leftOffset) =>
       getCrossingDistances(geometry, regions, leftOffset),
     );
+    const outlines = [...new Set(undersides.map(({ roof }) => roof))].map(getOutlineRegion);
+    distances.push(...getCrossingDistances(geometry, outlines));
     const gableEnds = gables.flatMap(({ start, end }) => [start, end]);
     return splitInterval({ start: 0, end: length }, distances).flatMap((range) => {
       const middle = (range.start + range.end) / 2;

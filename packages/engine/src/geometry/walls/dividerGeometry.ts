@@ -1,9 +1,9 @@
 import { doBoundsIntersect, expandBounds, getBounds, getBoundsCorners } from '../../foundation/math/bounds';
 import { applyOffsets, subtractShapes } from '../../foundation/math/clipping';
 import {
+  getIntervalLength,
   getValueRange,
   intersectIntervals,
-  getIntervalLength,
   subtractIntervals,
   type Interval,
 } from '../../foundation/math/interval';
@@ -26,6 +26,8 @@ import {
 
 /** Clipping needs an area, so a divider cuts as a strip of this width, which also extends this far past each end. */
 const STRIP_WIDTH = 1.2 * TOLERANCE;
+/** The ends of two strips that meet leave edges up to this length. */
+const MAX_STRIP_EDGE_LENGTH = 2.5 * STRIP_WIDTH;
 /** Keeps every corner of 1° or more when a slit is closed. */
 const SLIT_MITER_LIMIT = 120;
 
@@ -81,7 +83,9 @@ function alignEdge(edge: Segment, dividers: readonly WallAxis[]): Segment {
 function removeStrips(part: Region, dividers: readonly WallAxis[]): Region[] {
   return applyOffsets([part], [STRIP_WIDTH, -STRIP_WIDTH], SLIT_MITER_LIMIT).flatMap((region) => {
     const [polygon, ...holes] = getRegionRings(region).map((ring) =>
-      connectEdges(getLongEdges(ring).map((edge) => alignEdge(edge, dividers))).map(roundPoint),
+      connectEdges(getLongEdges(ring, MAX_STRIP_EDGE_LENGTH).map((edge) => alignEdge(edge, dividers))).map(
+        roundPoint,
+      ),
     );
     return polygon.length >= 3 ? { polygon, holes: holes.filter((hole) => hole.length >= 3) } : [];
   });

@@ -10,8 +10,8 @@ const MIN_EDGE_LENGTH = 1.5 * TOLERANCE;
 const MAX_CORNER_DISPLACEMENT = 10 * TOLERANCE;
 
 /** Returns the edges of `ring` that are too long to be artifacts of clipping. */
-export function getLongEdges(ring: Point[]): Segment[] {
-  return getPolygonEdges(ring).filter((edge) => getDistance(edge[0], edge[1]) > MIN_EDGE_LENGTH);
+export function getLongEdges(ring: Point[], minLength: number = MIN_EDGE_LENGTH): Segment[] {
+  return getPolygonEdges(ring).filter((edge) => getDistance(edge[0], edge[1]) > minLength);
 }
 
 /** Returns the ring whose vertices are the intersections of consecutive `edges`. */

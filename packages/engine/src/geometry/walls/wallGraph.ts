@@ -36,6 +36,8 @@ export interface Endpoint extends EndCut {
 /** A wall with its connections. The bounds contain its rectangle. */
 export interface WallBody extends Bounds {
   wall: Wall;
+  /** The index of `wall` among the walls of its floor. */
+  order: number;
   length: number;
   direction: Point;
   halfThickness: number;
@@ -66,7 +68,7 @@ function createEndpoint(body: WallBody, point: Point, direction: Point): Endpoin
   };
 }
 
-function createBody(wall: Wall): WallBody {
+function createBody(wall: Wall, order: number): WallBody {
   const { x1, y1, x2, y2 } = wall;
   const length = getWallLength(wall);
   const direction: Point = length === 0 ? [1, 0] : [(x2 - x1) / length, (y2 - y1) / length];
@@ -78,6 +80,7 @@ function createBody(wall: Wall): WallBody {
     maxX: Math.max(x1, x2) + margin,
     maxY: Math.max(y1, y2) + margin,
     wall,
+    order,
     length,
     direction,
     halfThickness,
@@ -117,7 +120,10 @@ export function findEndpointAt(body: WallBody, point: Point): Endpoint | undefin
 function connectJunction(point: Point, index: RBush<WallBody>): void {
   const junction: Endpoint[] = [];
   const containingBodies: WallBody[] = [];
-  index.search({ minX: point[0], minY: point[1], maxX: point[0], maxY: point[1] }).forEach((body) => {
+  const bodies = index.search({ minX: point[0], minY: point[1], maxX: point[0], maxY: point[1] });
+  // The order of the search results depends on the rotation of the plan.
+  if (bodies.length > 2) bodies.sort((a, b) => a.order - b.order);
+  bodies.forEach((body) => {
     const endpoint = findEndpointAt(body, point);
     if (endpoint?.junction.length === 0) junction.push(endpoint);
     else if (isPointInBody(point, body)) containingBodies.push(body);

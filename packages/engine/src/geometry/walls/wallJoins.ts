@@ -1,9 +1,15 @@
-import { TOLERANCE } from '../../foundation/math/scalar';
-import { getCrossProduct, getDotProduct, subtractVectors } from '../../foundation/math/vector';
+import { normalizeDegrees, roundToStep, TOLERANCE } from '../../foundation/math/scalar';
+import {
+  getCrossProduct,
+  getDotProduct,
+  getVectorAngle,
+  subtractVectors,
+} from '../../foundation/math/vector';
 import type { Endpoint, WallBody } from './wallGraph';
 
 /** An outer corner is beveled when its miter is longer than this many half thicknesses. */
 const MITER_LIMIT = 4;
+const ANGLE_STEP = 0.001;
 const COLLINEAR_SINE = 1e-5;
 /** A wall that meets another at a smaller sine keeps its square end. */
 const MIN_ABUTMENT_SINE = 0.25;
@@ -107,12 +113,16 @@ function cutAtPair(endpoint: Endpoint, throughEnd: Endpoint): boolean {
   return true;
 }
 
-function getEndpointAngle({ direction }: Endpoint): number {
-  return Math.atan2(direction[1], direction[0]);
+/** Returns the counter-clockwise angle in degrees, rounded so that walls inside each other keep their order. */
+function getAngleFrom(reference: Endpoint, { direction }: Endpoint): number {
+  return normalizeDegrees(
+    roundToStep(getVectorAngle(direction) - getVectorAngle(reference.direction), ANGLE_STEP),
+  );
 }
 
 function miterEndpoints(endpoints: Endpoint[]): void {
-  endpoints.sort((a, b) => getEndpointAngle(a) - getEndpointAngle(b));
+  const [reference] = endpoints;
+  if (endpoints.length > 2) endpoints.sort((a, b) => getAngleFrom(reference, a) - getAngleFrom(reference, b));
   endpoints.forEach((endpoint) => setCut(endpoint, 0, 0));
   endpoints.forEach((endpoint, index) => miterCorner(endpoint, endpoints[(index + 1) % endpoints.length]));
 }

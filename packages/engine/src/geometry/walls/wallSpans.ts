@@ -41,9 +41,9 @@ interface RoomContact {
 }
 
 /** A shorter part of a side that touches no room belongs to the adjacent spans. */
-export const MIN_EXTERIOR_SPAN_LENGTH = 0.25 - TOLERANCE / 2;
+export const MIN_EXTERIOR_SPAN_LENGTH = 0.25 - TOLERANCE / 3;
 /** A shaft is an enclosure that is too small to be a room. */
-const MAX_SHAFT_LENGTH = 1.5 - TOLERANCE / 2;
+const MAX_SHAFT_LENGTH = 1.5 - TOLERANCE / 3;
 const COVERAGE_SAMPLE_RATIOS = [0.1, 0.5, 0.9];
 const COVERAGE_SAMPLE_OFFSET = 0.005;
 
