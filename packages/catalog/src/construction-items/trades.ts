@@ -53,6 +53,8 @@ export const CONSTRUCTION_LABOR: Partial<Record<ConstructionItemId, LaborRule>> 
   'stair-step-l': ['carpenter', 1.5],
   'stair-step-u': ['carpenter', 1.5],
   'stair-step-spiral': ['carpenter', 1.5],
+  'porch-post': ['carpenter', 1.5],
+  'porch-beam': ['carpenter', 0.4],
   'level-step': ['builder', 1],
   'handrail-balusters': ['carpenter', 1],
   'handrail-glass': ['carpenter', 1],

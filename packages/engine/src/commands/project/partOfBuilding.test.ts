@@ -27,6 +27,10 @@ describe('a part of a building', () => {
     expect(getQuantity({ ...project, walls }, 'paint-sage')).toBeCloseTo((4 * 2.7) / 5);
   });
 
+  it.each(['foundations', 'ground-slab'])('has no %s', (itemId) => {
+    expect(getQuantity(buildApartment(), itemId)).toBeUndefined();
+  });
+
   it('has no earthworks below the street', () => {
     expect(getQuantity(setElevation(buildApartment(), -3), 'earthwork-cut')).toBeUndefined();
   });

@@ -51,9 +51,12 @@ function findAddedRooms(project: Project, floorId: string): Room[] | null {
 /** Measures what stands on the ground as ground slab and foundations, and the rest of `slab` as a floor slab. */
 function measureSupports(project: Project, floorId: string, slab: Region[]): Measurement[] {
   const slabTerms = slab.flatMap(createRegionTerms);
-  if (!showsSite(project, floorId)) return [createMeasurement('structure', 'floor-slab', floorId, slabTerms)];
-
   const floorBelow = findFloorBelow(project, floorId);
+  // The lowest floor of a part of a building rests on that building.
+  if (project.isPartOfBuilding && !floorBelow) return [];
+  if (project.isPartOfBuilding || !showsSite(project, floorId))
+    return [createMeasurement('structure', 'floor-slab', floorId, slabTerms)];
+
   const extentBelow = floorBelow ? getFloorExtent(project, floorBelow.id) : [];
   const foundations = getFloorWalls(project, floorId)
     .walls.filter(isNewOuterWall)
