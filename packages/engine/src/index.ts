@@ -305,6 +305,7 @@ export { prepareFloorSolids, preparePlanGeometry } from './geometry/building/pre
 export { getProjectBounds, getStructureBounds } from './geometry/building/projectBounds';
 export { findExceededLimit } from './geometry/building/projectLimits';
 export { getElementRailings, getRailings } from './geometry/circulation-solids/floorRailings';
+export { getLevelAt } from './geometry/rooms/roomLevels';
 export { getPorchFrames } from './geometry/porches/porchFrame';
 export { getRoomRailings } from './geometry/circulation-solids/roomRailings';
 export { getStairSolids } from './geometry/circulation-solids/stairSolids';
@@ -326,7 +327,11 @@ export {
   type WallFaceRef,
 } from './geometry/walls/faceSpans';
 export { getDividerRooms, getOpenEdges } from './geometry/rooms/openEdges';
-export { getElevatorGeometry, getElevatorOutline } from './geometry/elevators/elevatorGeometry';
+export {
+  getElevatorGeometry,
+  getElevatorOutline,
+  getStopElevation,
+} from './geometry/elevators/elevatorGeometry';
 export { getCenterLineFootprint } from './geometry/floors/centerLineFootprint';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
 export { getPlaneHeight, getRoofHeightAt, getRoofUndersides } from './geometry/headroom/roofUndersides';

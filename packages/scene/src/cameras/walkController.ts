@@ -4,6 +4,7 @@ import {
   type Floor,
   getDirection,
   getElevatorGeometry,
+  getStopElevation,
   getVectorAngle,
   getVectorLength,
   interpolateValue,
@@ -90,8 +91,9 @@ export class WalkController {
   /** Puts the walker in the middle of the cabin on `floor`, facing its door. */
   rideElevator(elevator: Elevator, floor: Floor): void {
     const { entry } = getElevatorGeometry(this.world.project, elevator);
-    this.feetPosition = [elevator.x, elevator.y, floor.elevation];
-    this.smoothedElevation = floor.elevation;
+    const elevation = getStopElevation(this.world.project, elevator, floor);
+    this.feetPosition = [elevator.x, elevator.y, elevation];
+    this.smoothedElevation = elevation;
     this.angles = {
       heading: getVectorAngle(getDirection([elevator.x, elevator.y], entry)),
       pitch: START_PITCH,

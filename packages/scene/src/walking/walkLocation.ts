@@ -3,6 +3,7 @@ import {
   findRoomAt,
   type Floor,
   getElevatorGeometry,
+  getLevelAt,
   getSortedFloors,
   isPointInPolygon,
   type Point,
@@ -32,7 +33,11 @@ function isInCabin(project: Project, elevator: Elevator, floor: Floor, point: Po
 export function getWalkLocation(project: Project, feetPosition: Point3): WalkLocation {
   const point = toPlanPoint(feetPosition);
   const floors = getSortedFloors(project);
-  const floor = floors.findLast(({ elevation }) => elevation <= feetPosition[2] + TOLERANCE) ?? floors[0];
+  const floor =
+    floors.findLast(
+      ({ id, elevation }) =>
+        elevation + Math.min(getLevelAt(project, id, point), 0) <= feetPosition[2] + TOLERANCE,
+    ) ?? floors[0];
   return {
     floor,
     room: findRoomAt(project, floor.id, point) ?? null,

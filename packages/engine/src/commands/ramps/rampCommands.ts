@@ -1,8 +1,7 @@
 import { getCrossProduct, getDirection, getDotProduct, subtractVectors } from '../../foundation/math/vector';
-import { getRampGeometry } from '../../geometry/ramps/rampGeometry';
+import { getRampGeometry, getRiseToFloor } from '../../geometry/ramps/rampGeometry';
 import { getRampSections, type RampPlan } from '../../geometry/ramps/rampSections';
 import { findEntity, type EntityChanges, type EntityInput } from '../../model/queries/entities';
-import { getFloor } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_RAMP_SIZE, type Ramp } from '../../model/schemas/rampSchema';
 import { rejectCommand, type EditResult } from '../entities/editResult';
@@ -50,6 +49,6 @@ export function fitRampToFloor(project: Project, rampId: string, toFloorId: stri
   const ramp = findEntity(project, 'ramps', rampId);
   const toFloor = findEntity(project, 'floors', toFloorId);
   if (!ramp || !toFloor) return rejectCommand('elementNotFound');
-  const rise = toFloor.elevation - getFloor(project, ramp.floorId).elevation;
+  const rise = getRiseToFloor(project, ramp, toFloorId);
   return updateRamp(project, rampId, { slope: (100 * rise) / getRampGeometry(project, ramp).length });
 }

@@ -1,7 +1,6 @@
 import { TOLERANCE } from '../../foundation/math/scalar';
-import { getRampGeometry } from '../../geometry/ramps/rampGeometry';
+import { getRampGeometry, getRiseToFloor } from '../../geometry/ramps/rampGeometry';
 import { findEntity } from '../../model/queries/entities';
-import { getFloor } from '../../model/queries/floorQueries';
 import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Ramp } from '../../model/schemas/rampSchema';
@@ -12,9 +11,8 @@ function syncRamp(previousProject: Project, project: Project, ramp: Ramp): EditR
   const { toFloor, rise, length } = getRampGeometry(previousProject, ramp);
   if (!toFloor) return acceptEdit(project);
   if (!findEntity(project, 'floors', toFloor.id)) return acceptEdit(removeEntities(project, [ramp]));
-  const getFloorDistance = (version: Project): number =>
-    getFloor(version, toFloor.id).elevation - getFloor(version, ramp.floorId).elevation;
-  const riseChange = getFloorDistance(project) - getFloorDistance(previousProject);
+  const riseChange =
+    getRiseToFloor(project, ramp, toFloor.id) - getRiseToFloor(previousProject, ramp, toFloor.id);
   return Math.abs(riseChange) < TOLERANCE
     ? acceptEdit(project)
     : updateEntity(project, 'ramps', ramp.id, { slope: (100 * (rise + riseChange)) / length });
@@ -22,7 +20,8 @@ function syncRamp(previousProject: Project, project: Project, ramp: Ramp): EditR
 
 /** Changes the slope of each ramp that ends on another floor so that it still does, or deletes it with that floor. */
 export function syncRamps(previousProject: Project, project: Project): EditResult {
-  if (project.floors === previousProject.floors) return acceptEdit(project);
+  if (project.floors === previousProject.floors && project.rooms === previousProject.rooms)
+    return acceptEdit(project);
   const edits = project.ramps
     .filter((ramp) => findEntity(previousProject, 'ramps', ramp.id) === ramp)
     .map(

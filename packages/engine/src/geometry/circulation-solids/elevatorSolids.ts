@@ -11,12 +11,13 @@ import type { Project } from '../../model/schemas/projectSchema';
 import {
   CABIN_HALF_SIZE,
   DOOR_HALF_WIDTH,
+  type ElevatorGeometry,
   getElevatorGeometry,
   getElevatorOutline,
   getShaftWallOutline,
+  getStopElevation,
   SHAFT_HALF_SIZE,
   toElevatorRectangle,
-  type ElevatorGeometry,
 } from '../elevators/elevatorGeometry';
 import { trimSolidsAtRoofs } from '../headroom/trimSolids';
 import { createPrism } from '../solids/primitives';
@@ -24,7 +25,7 @@ import type { Solid } from '../solids/solid';
 
 type Range = readonly [min: number, max: number];
 
-/** A box in the elevator's frame, with `z` measured from the floor. */
+/** A box in the elevator's frame, with `z` measured from the stop. */
 interface Fitting {
   x: Range;
   y: Range;
@@ -106,14 +107,14 @@ const FITTINGS = {
 } satisfies Record<string, Fitting>;
 
 const buildStorySolids = memoizeByReference(
-  (geometry: ElevatorGeometry, elevator: Elevator, floor: Floor): Solid[] => {
+  (geometry: ElevatorGeometry, elevator: Elevator, floor: Floor, stopElevation: number): Solid[] => {
     const createSolid = (outline: Shape, [bottom, top]: Range, materialId: string): Solid => ({
       elementId: elevator.id,
       layer: 'elevators',
       faces: createPrism({
         outline,
-        bottom: floor.elevation + bottom,
-        top: floor.elevation + top,
+        bottom: stopElevation + bottom,
+        top: stopElevation + top,
         materialId,
       }),
     });
@@ -128,9 +129,10 @@ const buildStorySolids = memoizeByReference(
     const { materialId } = elevator;
     const outline = getElevatorOutline(elevator);
     const shaft = { polygon: outline, holes: [cabin] };
+    const level = stopElevation - floor.elevation;
     // Stories meet in the middle of the slab, so that no face is coplanar with a floor or ceiling.
-    const storyBottom = -SLAB_THICKNESS / 2;
-    const storyTop = floor.height + storyBottom;
+    const storyBottom = -Math.max(level, 0) - SLAB_THICKNESS / 2;
+    const storyTop = floor.height - level - SLAB_THICKNESS / 2;
     if (!servedFloors.includes(floor)) return [createSolid(shaft, [storyBottom, storyTop], materialId)];
 
     const isTopFloor = floor === servedFloors.at(-1);
@@ -153,6 +155,11 @@ export function* generateElevatorSolids(project: Project, floorId: string): Gene
   for (const elevator of project.elevators) {
     const geometry = getElevatorGeometry(project, elevator);
     const floor = geometry.crossedFloors.find(({ id }) => id === floorId);
-    if (floor) yield trimSolidsAtRoofs(project, floor, buildStorySolids(geometry, elevator, floor));
+    if (floor)
+      yield trimSolidsAtRoofs(
+        project,
+        floor,
+        buildStorySolids(geometry, elevator, floor, getStopElevation(project, elevator, floor)),
+      );
   }
 }

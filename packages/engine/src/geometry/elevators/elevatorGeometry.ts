@@ -8,6 +8,7 @@ import type { Elevator } from '../../model/schemas/elevatorSchema';
 import type { Floor } from '../../model/schemas/floorSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { SlabVoid } from '../railings/railing';
+import { getLevelAt } from '../rooms/roomLevels';
 
 export interface ElevatorGeometry {
   /** The floors that have a door, from the lowest to the highest. */
@@ -96,6 +97,11 @@ const computeElevatorGeometry = memoizeByReference(
 
 export function getElevatorGeometry(project: Project, elevator: Elevator): ElevatorGeometry {
   return computeElevatorGeometry(elevator, getSortedFloors(project));
+}
+
+/** Returns the elevation at which `elevator` stops on `floor`: that of the room in front of its door. */
+export function getStopElevation(project: Project, elevator: Elevator, floor: Floor): number {
+  return floor.elevation + getLevelAt(project, floor.id, getElevatorGeometry(project, elevator).entry);
 }
 
 /** Returns the elevators whose shaft is on a floor, with or without a stop there. */

@@ -2,6 +2,7 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { findMinimum } from '../../foundation/math/collections';
 import type { Point, Point3 } from '../../foundation/math/point';
 import { clampValue, TOLERANCE } from '../../foundation/math/scalar';
+import { getDirection, offsetPoint } from '../../foundation/math/vector';
 import { toPoint3 } from '../../foundation/math/vector3';
 import { getFloor, getSortedFloors } from '../../model/queries/floorQueries';
 import { SLAB_THICKNESS, type Floor } from '../../model/schemas/floorSchema';
@@ -9,6 +10,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Ramp } from '../../model/schemas/rampSchema';
 import { MIN_HEADROOM, type RailingSegment, type SlabVoid } from '../railings/railing';
 import { createRailingSegments } from '../railings/railingSegments';
+import { getLevelAt, hasLeveledRooms } from '../rooms/roomLevels';
 import {
   getRampSections,
   getSectionsOutline,
@@ -37,6 +39,7 @@ export interface RampGeometry {
 }
 
 const MAX_ARRIVAL_STEP = 0.2;
+const LANDING_PROBE_DISTANCE = 0.01;
 
 /** Returns two triangles for each segment of the strip between two edges. */
 export function triangulateStrip(leftEdge: Point3[], rightEdge: Point3[]): Point3[][] {
@@ -71,44 +74,77 @@ function createRampVoid(ramp: Ramp, startElevation: number, length: number, floo
   };
 }
 
-const computeRampGeometry = memoizeByReference((ramp: Ramp, floor: Floor, floors: Floor[]): RampGeometry => {
-  const sections = getSurfaceSections(ramp);
-  const length = sections[sections.length - 1].distance;
-  const rise = (length * ramp.slope) / 100;
-  const [leftEdge, walkLine, rightEdge] = (['left', 'center', 'right'] as const).map((line) =>
-    sections.map((section) => toPoint3(section[line], floor.elevation + (rise * section.distance) / length)),
+/** `endLevels` has the level beyond the ramp's end on each of `floors`. They are separate arguments to be cache keys. */
+const computeRampGeometry = memoizeByReference(
+  (ramp: Ramp, floor: Floor, floors: Floor[], startLevel: number, ...endLevels: number[]): RampGeometry => {
+    const sections = getSurfaceSections(ramp);
+    const length = sections[sections.length - 1].distance;
+    const rise = (length * ramp.slope) / 100;
+    const startElevation = floor.elevation + startLevel;
+    const endElevation = startElevation + rise;
+    const [leftEdge, walkLine, rightEdge] = (['left', 'center', 'right'] as const).map((line) =>
+      sections.map((section) => toPoint3(section[line], startElevation + (rise * section.distance) / length)),
+    );
+    const getLandingElevation = (other: Floor): number => other.elevation + endLevels[floors.indexOf(other)];
+    const otherFloors = floors.filter(({ id }) => id !== floor.id);
+    const toFloor =
+      findMinimum(
+        otherFloors,
+        (other) => Math.abs(endElevation - getLandingElevation(other)),
+        MAX_ARRIVAL_STEP,
+      ) ?? null;
+    const isCrossed = (other: Floor): boolean =>
+      other.index > floor.index
+        ? endElevation >= getLandingElevation(other) - SLAB_THICKNESS
+        : rise < 0 && endElevation < getLandingElevation(other) - TOLERANCE;
+    return {
+      length,
+      rise,
+      toFloor,
+      lowerFloor: toFloor && rise < 0 ? toFloor : floor,
+      leftEdge,
+      rightEdge,
+      walkLine,
+      surfaces: triangulateStrip(leftEdge, rightEdge),
+      railings: [...createRailingSegments(leftEdge, 'right'), ...createRailingSegments(rightEdge, 'left')],
+      voids:
+        rise === 0
+          ? []
+          : floors
+              .filter(isCrossed)
+              .map((crossedFloor) => createRampVoid(ramp, startElevation, length, crossedFloor)),
+    };
+  },
+);
+
+/** Returns the level on a floor just beyond one end of `ramp`, where a person steps on or off. */
+function getLandingLevel(project: Project, ramp: Ramp, floorId: string, end: 'start' | 'end'): number {
+  if (!hasLeveledRooms(project)) return 0;
+  const centers = getSurfaceSections(ramp).map(({ center }) => center);
+  const [outerPoint, innerPoint] = end === 'start' ? centers : centers.reverse();
+  return getLevelAt(
+    project,
+    floorId,
+    offsetPoint(outerPoint, getDirection(innerPoint, outerPoint), LANDING_PROBE_DISTANCE),
   );
-  const otherFloors = floors.filter(({ id }) => id !== floor.id);
-  const toFloor =
-    findMinimum(
-      otherFloors,
-      ({ elevation }) => Math.abs(floor.elevation + rise - elevation),
-      MAX_ARRIVAL_STEP,
-    ) ?? null;
-  const isCrossed = ({ elevation }: Floor): boolean =>
-    floor.elevation + Math.min(rise, 0) < elevation - TOLERANCE &&
-    floor.elevation + Math.max(rise, 0) >= elevation - SLAB_THICKNESS;
-  return {
-    length,
-    rise,
-    toFloor,
-    lowerFloor: toFloor && rise < 0 ? toFloor : floor,
-    leftEdge,
-    rightEdge,
-    walkLine,
-    surfaces: triangulateStrip(leftEdge, rightEdge),
-    railings: [...createRailingSegments(leftEdge, 'right'), ...createRailingSegments(rightEdge, 'left')],
-    voids:
-      rise === 0
-        ? []
-        : floors
-            .filter(isCrossed)
-            .map((crossedFloor) => createRampVoid(ramp, floor.elevation, length, crossedFloor)),
-  };
-});
+}
 
 export function getRampGeometry(project: Project, ramp: Ramp): RampGeometry {
-  return computeRampGeometry(ramp, getFloor(project, ramp.floorId), getSortedFloors(project));
+  const floors = getSortedFloors(project);
+  return computeRampGeometry(
+    ramp,
+    getFloor(project, ramp.floorId),
+    floors,
+    getLandingLevel(project, ramp, ramp.floorId, 'start'),
+    ...floors.map(({ id }) => getLandingLevel(project, ramp, id, 'end')),
+  );
+}
+
+/** Returns the rise at which `ramp` ends exactly on the floor with `toFloorId`. */
+export function getRiseToFloor(project: Project, ramp: Ramp, toFloorId: string): number {
+  const getElevation = (floorId: string, end: 'start' | 'end'): number =>
+    getFloor(project, floorId).elevation + getLandingLevel(project, ramp, floorId, end);
+  return getElevation(toFloorId, 'end') - getElevation(ramp.floorId, 'start');
 }
 
 export function getRampOutline(ramp: RampPlan): Point[] {

@@ -10,7 +10,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Ramp } from '../../model/schemas/rampSchema';
 import type { Roof } from '../../model/schemas/roofSchema';
 import type { Stair } from '../../model/schemas/stairSchema';
-import { getElevatorGeometry, getElevatorOutline } from '../elevators/elevatorGeometry';
+import { getElevatorGeometry, getElevatorOutline, getStopElevation } from '../elevators/elevatorGeometry';
 import { getDrapeRise } from '../object-placement/groundProfile';
 import { getObjectPlatforms } from '../objects/objectGeometry';
 import { getRampGeometry, triangulateStrip } from '../ramps/rampGeometry';
@@ -58,8 +58,8 @@ function getStairSurfaces(project: Project, stair: Stair): ElementSurface[] {
 
 /** Returns the triangles of a ramp, in slices that each rise by less than a step and so belong to one floor. */
 function getRampSurfaces(project: Project, ramp: Ramp): ElementSurface[] {
-  const { length, rise } = getRampGeometry(project, ramp);
-  const { elevation } = getFloor(project, ramp.floorId);
+  const { length, rise, walkLine } = getRampGeometry(project, ramp);
+  const elevation = walkLine[0][2];
   const sliceCount = clampValue(Math.ceil(Math.abs(rise) / RAMP_SLICE_RISE), 1, MAX_RAMP_SLICE_COUNT);
   const triangles = Array.from({ length: sliceCount }, (_, index) => {
     const sections = sliceSections(
@@ -81,8 +81,10 @@ function getRampSurfaces(project: Project, ramp: Ramp): ElementSurface[] {
 }
 
 function getElevatorSurfaces(project: Project, elevator: Elevator): ElementSurface[] {
-  return getElevatorGeometry(project, elevator).servedFloors.map(({ elevation }) =>
-    createLevelSurface(elevator, getElevatorOutline(elevator), elevation, [[elevator.x, elevator.y]]),
+  return getElevatorGeometry(project, elevator).servedFloors.map((floor) =>
+    createLevelSurface(elevator, getElevatorOutline(elevator), getStopElevation(project, elevator, floor), [
+      [elevator.x, elevator.y],
+    ]),
   );
 }
 

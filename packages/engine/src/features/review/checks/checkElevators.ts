@@ -2,7 +2,11 @@ import { isInInterval } from '../../../foundation/math/interval';
 import { TOLERANCE } from '../../../foundation/math/scalar';
 import { interpolatePoint } from '../../../foundation/math/vector';
 import { toPoint3 } from '../../../foundation/math/vector3';
-import { getElevatorGeometry, type ElevatorGeometry } from '../../../geometry/elevators/elevatorGeometry';
+import {
+  type ElevatorGeometry,
+  getElevatorGeometry,
+  getStopElevation,
+} from '../../../geometry/elevators/elevatorGeometry';
 import { MIN_HEADROOM } from '../../../geometry/railings/railing';
 import { isApproachBlocked } from '../../../geometry/walkable-surfaces/blockedStairEnd';
 import type { Elevator } from '../../../model/schemas/elevatorSchema';
@@ -42,7 +46,9 @@ function checkElevator(project: Project, elevator: Elevator): ReviewIssue | null
   const blockedFloor = servedFloors.find(({ id }) => isApproachBlocked(project, id, approach));
   const floor =
     blockedFloor ??
-    servedFloors.find(({ elevation }) => !hasFooting(project, toPoint3(entry, elevation), elementId));
+    servedFloors.find(
+      (stop) => !hasFooting(project, toPoint3(entry, getStopElevation(project, elevator, stop)), elementId),
+    );
   if (!floor) return null;
   const code = blockedFloor ? 'blockedElevatorDoor' : 'elevatorWithoutLanding';
   return createIssue(code, { elementId, floorId: floor.id, position: entry });
