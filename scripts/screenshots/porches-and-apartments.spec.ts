@@ -1,8 +1,6 @@
-import { furnishRoom } from '@atrio/engine';
 import { buildApartment } from '@test/builders/apartments';
 import { buildRoofedHouse, L_OUTLINE } from '@test/builders/porches';
 
-import { unwrapProject } from '@test/builders/projects';
 import { deferFrames } from '../../e2e/support/deferredFrames';
 import { test } from '../../e2e/support/planEditor';
 import {
@@ -40,11 +38,7 @@ test('porch and balcony', async ({ page, editor, touch }) => {
 
 test('apartment: viewer', async ({ page, editor }) => {
   const { viewer } = getTexts();
-  const apartment = buildApartment();
-  await importProject(
-    page,
-    apartment.rooms.reduce((project, { id }) => unwrapProject(furnishRoom(project, id)), apartment),
-  );
+  await importProject(page, buildApartment());
   await editor.getView();
   await deferFrames(page);
   await openViewer(page);

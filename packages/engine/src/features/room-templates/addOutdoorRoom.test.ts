@@ -92,7 +92,7 @@ describe.each([
   });
 
   it('has posts that end under a 9° roof, which descends 2.5 m from the top of the wall', () => {
-    expect(getPosts(project)[0].topElevation).toBeCloseTo(2.7 - 2.5 * Math.tan(Math.PI / 20));
+    expect(getPosts(project)[0].topElevation).toBeCloseTo(2.68 - 2.5 * Math.tan(Math.PI / 20));
   });
 
   it('keeps the walls of the house', () => {
@@ -120,7 +120,7 @@ describe('the roof of a porch', () => {
     const front = project.dividers.find(({ y1, y2 }) => y1 === y2)!;
     const result = engine.moveDividers(project, [engine.previewDividerMove(project, front, [0, -1.5])]);
 
-    expect(getPorchRoofs(unwrapProject(result))[0].pitch).toBe(6);
+    expect(getPorchRoofs(unwrapProject(result))[0].pitch).toBe(5);
   });
 
   it('moves with the porch', () => {

@@ -16,6 +16,8 @@ import { getFloorWallGraph } from '../walls/wallGraph';
 
 /** Height of the underside above the porch's floor at the low edge. It leaves 2.1 m under the beam. */
 const MIN_EAVE_HEIGHT = 2.26;
+/** Keeps the upper edge below the surface of a flat roof on the same wall. */
+const TOP_CLEARANCE = 0.02;
 const PITCH_RANGE = { min: 2, max: 15 };
 
 /** Returns the wall with which a porch or balcony has the longest contact. */
@@ -43,7 +45,8 @@ export function fitPorchRoof(
   const outline = expandToCenterLines(graph, porch.polygon).map(roundPoint);
   const wall = findHostWall(project, porch);
   const depth = wall ? getDepth(outline, wall) : 0;
-  const topHeight = Math.min(wall?.height ?? Infinity, getFloor(project, porch.floorId).height);
+  const topHeight =
+    Math.min(wall?.height ?? Infinity, getFloor(project, porch.floorId).height) - TOP_CLEARANCE;
   const minBaseHeight = getRoomLevel(porch) + MIN_EAVE_HEIGHT;
   const maxPitch = Math.floor(toDegrees(Math.atan2(topHeight - minBaseHeight, depth)));
   const pitch = customPitch ?? clampValue(maxPitch, PITCH_RANGE.min, PITCH_RANGE.max);
