@@ -6,13 +6,16 @@ import {
   STAIR_SHAPES,
   subtractVectors,
 } from '@atrio/engine';
+import { buildApartment } from '@test/builders/apartments';
 import { buildFittedKitchen } from '@test/builders/kitchens';
 import { buildPlacedObject } from '@test/builders/objects';
 import { attachBalcony, buildRoofedHouse } from '@test/builders/porches';
 import {
+  buildDoor,
   buildEmptyProject,
   buildGardenHouse,
   buildProjectWithWalls,
+  buildRectangleProject,
   buildWallLoop,
   FLOOR_HEIGHT,
 } from '@test/builders/projects';
@@ -228,4 +231,17 @@ it('walks through the door of a balcony as far as its railing', () => {
     ]),
     [5, -1.865 + WALKER_RADIUS, FLOOR_HEIGHT],
   );
+});
+
+it('stops on the threshold of an apartment, which has no ground outside', () => {
+  const apartment = buildApartment({
+    ...buildRectangleProject(),
+    openings: [buildDoor({ offset: 1.5, width: 1 })],
+  });
+  const [, y] = followPath(apartment, [
+    [2, 1.5, 0],
+    [2, -4],
+  ]);
+
+  expect(Math.abs(y)).toBeLessThan(0.45);
 });
