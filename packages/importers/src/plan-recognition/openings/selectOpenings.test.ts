@@ -43,6 +43,12 @@ describe('selectOpenings', () => {
     expect(await selectOrigins(buildJambs(100, 190), [doorway, window])).toEqual([window.origin]);
   });
 
+  it('keeps the thinner of two equal candidates for one gap', async () => {
+    const thick = buildCandidate(createStrip([150, 101], [190, 101], 20));
+    const thin = buildCandidate(createStrip([150, 100], [190, 100], 10));
+    expect(await selectOrigins(buildJambs(100, 190), [thick, thin])).toEqual([thin.origin]);
+  });
+
   it('does not use one arc for a second door along the open leaf', async () => {
     const door = buildCandidate({ ...createStrip([150, 200], [210, 200], 10), symbol: DOOR_SYMBOL });
     const leaf = buildCandidate({

@@ -49,7 +49,7 @@ function* resolveConflicts(
   const ranking = candidates
     .map((gap) => ({ gap, initialScore: scoreOpening(gap, pixelsPerMeter) }))
     .filter(({ initialScore }) => initialScore > MIN_FACADE_SCORE)
-    .sort((a, b) => b.initialScore - a.initialScore);
+    .sort((a, b) => b.initialScore - a.initialScore || a.gap.thickness - b.gap.thickness);
   const accepted: OpeningCandidate[] = [];
   for (const { gap } of ranking) {
     yield;

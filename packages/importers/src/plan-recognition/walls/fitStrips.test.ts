@@ -15,6 +15,10 @@ describe('fitStrips', () => {
       name: 'a wall with a pier',
       strips: [createStrip([50, 100], [350, 100], 10), createStrip([150, 110], [220, 110], 30)],
     },
+    {
+      name: 'a short partition in line with a thicker wall',
+      strips: [createStrip([76, 100], [100, 100], 8), createStrip([100, 100], [350, 100], 20)],
+    },
   ])('recovers the rectangles of $name', ({ strips }) => {
     const mask = buildMask(strips);
     const fitted = completeStage(fitStrips({ mask, mainThickness: 10 }, completeStage(findFaces(mask))));

@@ -19,6 +19,7 @@ const MAX_DEPTH = 150;
 const MAX_STUB_LENGTH_RATIO = 2.5;
 /** Relative to the length of a strip. */
 const MIN_EXPOSED_RATIO = 0.35;
+const MIN_PARTITION_EXPOSED_RATIO = 1.7;
 const DEPTH_SAMPLE_SPACING = 2;
 const DEPTH_TOLERANCE = 1.5;
 const DEPTH_TOLERANCE_RATIO = 0.15;
@@ -65,22 +66,32 @@ function measureExposedLength(mask: Mask, strip: Strip): number {
   return (2 - leftCoverage - rightCoverage) * strip.length;
 }
 
+/** Returns the strip that `seed` is a part of, or null if `seed` is only a bump on a wall. */
+function growSeed({ mask, mainThickness }: WallMask, seed: Strip): Strip | null {
+  const extended = extendStrip(mask, seed);
+  const strip = extended.length < extended.thickness ? transposeStrip(extended) : extended;
+  const runsInsideWall =
+    measureExposedLength(mask, strip) < MIN_EXPOSED_RATIO * strip.length &&
+    strip.length > MAX_STUB_LENGTH_RATIO * mainThickness;
+  if (!runsInsideWall) return strip;
+  // Unlike a bump, a short partition in line with a thicker wall has two free faces.
+  const isPartition =
+    seed.length > seed.thickness &&
+    measureExposedLength(mask, seed) > MIN_PARTITION_EXPOSED_RATIO * seed.length;
+  return isPartition ? seed : null;
+}
+
 /** Covers the wall mask with few rectangles, each as long as the mask allows, so that they overlap at junctions. */
-export function* fitStrips({ mask, mainThickness }: WallMask, faces: Strip[]): Stage<Strip[]> {
+export function* fitStrips(wallMask: WallMask, faces: Strip[]): Stage<Strip[]> {
+  const { mask } = wallMask;
   const candidates = yield* flatMapInSteps(faces, (face) =>
     findDepthRuns(mask, face).flatMap(({ start, depths }) => {
       const seed = sliceStrip(face, {
         along: { start, end: start + depths.length * DEPTH_SAMPLE_SPACING },
         across: { start: -getQuantile(depths, 0.5), end: 0 },
       });
-      const extended = extendStrip(mask, seed);
-      const strip = extended.length < extended.thickness ? transposeStrip(extended) : extended;
-      const exposedLength = measureExposedLength(mask, strip);
-      // The face of a small bump yields a strip that runs obliquely through the inside of its wall.
-      const isBuried =
-        exposedLength < MIN_EXPOSED_RATIO * strip.length &&
-        strip.length > MAX_STUB_LENGTH_RATIO * mainThickness;
-      return isBuried ? [] : { strip, priority: exposedLength * Math.sqrt(strip.thickness) };
+      const strip = growSeed(wallMask, seed);
+      return strip ? { strip, priority: measureExposedLength(mask, strip) * Math.sqrt(strip.thickness) } : [];
     }),
   );
   candidates.sort((a, b) => b.priority - a.priority);
