@@ -4,6 +4,7 @@ import {
   buildProjectWithWalls,
   buildWall,
   buildWallLoop,
+  buildWindow,
   GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
@@ -17,9 +18,9 @@ const flat = buildTracedProject({
   ...buildProjectWithWalls([
     ...buildWallLoop(createRectangle([8, 2.5], 16, 5, 0)),
     buildWall([0, 1], [16, 1]),
-    ...[6, 10.5, 13.5, 15.4].map((x) => buildWall([x, 1], [x, 5])),
+    ...[6, 10.8, 13.5, 15.4].map((x) => buildWall([x, 1], [x, 5])),
   ]),
-  openings: [2, 8, 11, 14].map((offset) => buildDoor({ id: `door-${offset}`, wallId: 'wall-4', offset })),
+  openings: [2, 8, 11.5, 14].map((offset) => buildDoor({ id: `door-${offset}`, wallId: 'wall-4', offset })),
 });
 const guessed = unwrapProject(guessRoomTypes(flat, GROUND_FLOOR_ID));
 
@@ -32,6 +33,29 @@ it.each<[Point, object]>([
   [[15.7, 3], { isVoid: true }],
 ])('guesses that the room at %j is %j', (point, expectedFields) => {
   expect(findRoomAt(guessed, GROUND_FLOOR_ID, point)).toMatchObject(expectedFields);
+});
+
+describe('a landing with a window and three square rooms', () => {
+  const project = {
+    ...buildProjectWithWalls([
+      ...buildWallLoop(createRectangle([5.5, 2.75], 11, 5.5, 0)),
+      buildWall([0, 2.4], [11, 2.4]),
+      ...[4.5, 8].map((x) => buildWall([x, 2.4], [x, 5.5])),
+    ]),
+    openings: [
+      buildWindow({ wallId: 'wall-0' }),
+      ...[2, 6, 9].map((offset) => buildDoor({ id: `door-${offset}`, wallId: 'wall-4', offset })),
+    ],
+  };
+
+  it.each<[Point, string]>([
+    [[5, 1], 'hall'],
+    [[9.5, 4], 'bedroom'],
+  ])('has the room at %j as a %s', (point, templateType) => {
+    const result = unwrapProject(guessRoomTypes(project, GROUND_FLOOR_ID));
+
+    expect(findRoomAt(result, GROUND_FLOOR_ID, point)).toMatchObject({ templateType });
+  });
 });
 
 it('keeps a type that the user chose', () => {

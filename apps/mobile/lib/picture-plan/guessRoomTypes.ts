@@ -19,9 +19,13 @@ import {
   updateRoom,
 } from '@atrio/engine';
 
+import { getRoomSizeLines } from './scaleReferences';
+
 interface RoomFacts {
   room: Room;
   area: number;
+  length: number;
+  width: number;
   /** The side of a square room, and about twice the width of a corridor. */
   meanSize: number;
   hasWindow: boolean;
@@ -34,7 +38,10 @@ interface RoomFacts {
 const MAX_CUPBOARD_AREA = 1.7;
 const MAX_BATHROOM_AREA = 5.5;
 const MAX_WINDOWLESS_BATHROOM_AREA = 6.5;
-const MAX_KITCHEN_AREA = 12;
+const MAX_KITCHEN_AREA = 14;
+const MAX_KITCHEN_WIDTH = 2.9;
+const MIN_KITCHEN_ASPECT_RATIO = 1.35;
+const MAX_LANDING_WIDTH = 2.5;
 const MAX_CUPBOARD_SIZE = 1.1;
 const MAX_CORRIDOR_SIZE = 1.6;
 const MAX_HALL_SIZE = 3.3;
@@ -66,9 +73,12 @@ function collectRoomFacts(project: Project, floorId: string): RoomFacts[] {
       const passages = doors.filter((sides) =>
         sides.every((side) => !side || side === room || getRegionArea(side) > MAX_CUPBOARD_AREA),
       );
+      const [length, width] = getRoomSizeLines(room).map((line) => getDistance(...line));
       return {
         room,
         area,
+        length,
+        width,
         meanSize: (4 * area) / perimeter,
         hasWindow: litRooms.includes(room),
         doorCount: doors.length,
@@ -79,11 +89,23 @@ function collectRoomFacts(project: Project, floorId: string): RoomFacts[] {
 }
 
 /** Returns the type that a room's own shape and doors imply, or undefined for a main room. */
-function findServiceType({ area, meanSize, hasWindow, passageCount }: RoomFacts): RoomType | undefined {
-  if (passageCount >= 3 && !hasWindow && meanSize <= MAX_HALL_SIZE) return 'hall';
+function findServiceType({
+  area,
+  width,
+  meanSize,
+  hasWindow,
+  passageCount,
+}: RoomFacts): RoomType | undefined {
+  if (passageCount >= 3 && (hasWindow ? width <= MAX_LANDING_WIDTH : meanSize <= MAX_HALL_SIZE))
+    return 'hall';
   if (passageCount >= 2 && meanSize <= MAX_CORRIDOR_SIZE) return 'hall';
   if (area <= MAX_CUPBOARD_AREA || meanSize <= MAX_CUPBOARD_SIZE) return 'storage';
   return area <= (hasWindow ? MAX_BATHROOM_AREA : MAX_WINDOWLESS_BATHROOM_AREA) ? 'bathroom' : undefined;
+}
+
+/** A separate kitchen is usually oblong, and a small bedroom nearly square. */
+function hasKitchenShape({ area, length, width }: RoomFacts): boolean {
+  return area <= MAX_KITCHEN_AREA && width <= MAX_KITCHEN_WIDTH && length >= MIN_KITCHEN_ASPECT_RATIO * width;
 }
 
 /** Gives each room without a type its most likely one. A cupboard without a door becomes an unused space. */
@@ -92,11 +114,15 @@ export function guessRoomTypes(project: Project, floorId: string): CommandResult
   const mainRooms = rooms.filter((facts) => !findServiceType(facts));
   const lacksType = (type: RoomType): boolean =>
     project.rooms.every(({ templateType }) => templateType !== type);
+  const livingRoom = lacksType('livingRoom') ? mainRooms[0] : undefined;
+  const kitchen =
+    livingRoom && lacksType('kitchen') && mainRooms.length > 2
+      ? mainRooms.slice(1).find(hasKitchenShape)
+      : undefined;
 
   function getMainType(facts: RoomFacts): RoomType {
-    if (facts === mainRooms[0] && lacksType('livingRoom')) return 'livingRoom';
-    const isKitchen = mainRooms.length > 2 && facts === mainRooms.at(-1) && facts.area <= MAX_KITCHEN_AREA;
-    return isKitchen && lacksType('kitchen') ? 'kitchen' : 'bedroom';
+    if (facts === livingRoom) return 'livingRoom';
+    return facts === kitchen ? 'kitchen' : 'bedroom';
   }
 
   function createCommand(facts: RoomFacts): Command {
