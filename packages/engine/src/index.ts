@@ -334,6 +334,7 @@ export {
 } from './geometry/elevators/elevatorGeometry';
 export { getCenterLineFootprint } from './geometry/floors/centerLineFootprint';
 export { getFloorGeometry, type FloorGeometry, type RoomGeometry } from './geometry/floors/floorGeometry';
+export { findStackedScaling, findStackingFactor, type PlanScaling } from './geometry/floors/floorStacking';
 export { getPlaneHeight, getRoofHeightAt, getRoofUndersides } from './geometry/headroom/roofUndersides';
 export {
   hasLowHeadroom,
@@ -596,7 +597,7 @@ export {
   type FloorChanges,
   type FloorInput,
 } from './commands/floors/floorCommands';
-export { scaleFloorElements, setScaleEstimated, type PlanScaling } from './commands/floors/floorScaling';
+export { getScaleGroup, scaleFloorElements, setScaleEstimated } from './commands/floors/floorScaling';
 export {
   addObject,
   mirrorObject,

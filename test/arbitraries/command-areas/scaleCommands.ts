@@ -7,7 +7,10 @@ export const SCALE_COMMANDS: CommandDefinitions = {
     // It replaces unedited template furniture.
     addedKinds: ['object'],
     getDeletedElements: ({ project, floorId }) =>
-      engine.toElementRefs('object', engine.getFloorEntities(project.objects, floorId)),
+      engine.toElementRefs(
+        'object',
+        engine.getScaleGroup(project, floorId).flatMap((id) => engine.getFloorEntities(project.objects, id)),
+      ),
     keepsLockedLengths: true,
     run: ({ project, floorId, length, start }) => {
       const factor = 0.85 + length / 10;

@@ -3,11 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EstimatedScaleNotice } from '@/components/plan-editor/trace/EstimatedScaleNotice';
+import { ProjectScaleNotice } from '@/components/plan-editor/trace/ProjectScaleNotice';
 import { AppText, NoticeBanner } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useProject, useProjectStore } from '@/lib/hooks';
-import { isScaleEstimated } from '@/lib/picture-plan/scaleReferences';
 
 import { ExchangeRateDialog } from './ExchangeRateDialog';
 import { useExchangeRateText } from './useExchangeRateText';
@@ -17,14 +16,13 @@ export function PriceNotices(): ReactNode {
   const { t } = useTranslation(['budget', 'templates']);
   const project = useProject();
   const isTemplate = useProjectStore((state) => state.isTemplate);
-  const estimatedFloor = project.floors.find(({ id }) => isScaleEstimated(project, id));
   const rateText = useExchangeRateText();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
     <View style={styles.notices}>
       {isTemplate && <NoticeBanner message={t('templates:readOnlyNotice')} />}
-      {estimatedFloor && <EstimatedScaleNotice floorId={estimatedFloor.id} />}
+      <ProjectScaleNotice />
       {getExchangeRate(project) === null ? (
         <NoticeBanner
           tone="warning"

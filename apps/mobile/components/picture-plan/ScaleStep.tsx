@@ -1,4 +1,5 @@
 import {
+  type Bounds,
   type CommandResult,
   findEntity,
   getBounds,
@@ -18,7 +19,7 @@ import { getTouchRadius, type Zoom } from '@/lib/editor-tools/touchTarget';
 import { drawMarks, getMarkedSegment, handleMarkEvent, NO_MARKS } from '@/lib/editor-tools/trace/markInput';
 import { useApplyCommand, useProject } from '@/lib/hooks';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
-import { getAlignedScaling } from '@/lib/picture-plan/floorAlignment';
+import { getAlignedScaling, getWallCorners } from '@/lib/picture-plan/floorAlignment';
 import { findLargestRoom, findTappedRoom } from '@/lib/picture-plan/roomMarkers';
 import { getRoomSizeLines } from '@/lib/picture-plan/scaleReferences';
 
@@ -85,6 +86,12 @@ export function ScaleStep({
     };
   }
 
+  /** A room's size is printed inside it. A scale bar or an area can be anywhere in the picture. */
+  function getFramedBounds(): Bounds | undefined {
+    if (!measuredRoom) return undefined;
+    return getBounds(isKeyboardVisible ? measuredRoom.polygon : getWallCorners(project, floorId));
+  }
+
   function renderForm(): ReactNode {
     if (method === 'area') return <AreaScaleForm floorId={floorId} onScale={applyScale} />;
     if (!segment) return null;
@@ -110,8 +117,7 @@ export function ScaleStep({
         <FloorCanvas
           floorId={floorId}
           base64={base64}
-          // The size that is printed in the room must be legible while the user types it.
-          framedBounds={isKeyboardVisible && measuredRoom ? getBounds(measuredRoom.polygon) : undefined}
+          framedBounds={getFramedBounds()}
           recordOverlays={(scale) => recordPlanWithPreview(project, floorId, getPreview(scale), scale)}
           isDraggable={isOnMark}
           onPointerEvent={handlePointerEvent}

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { ProjectScaleNotice } from '@/components/plan-editor/trace/ProjectScaleNotice';
 import { ReviewContent } from '@/components/review/ReviewContent';
 import { Screen } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 
 export function ReviewScreen(): ReactNode {
@@ -10,7 +13,10 @@ export function ReviewScreen(): ReactNode {
   const { isLandscape } = useWindowLayout();
   return (
     <Screen title={t('title')} isScrollable={false} isFullWidth={isLandscape}>
+      <ProjectScaleNotice style={styles.notice} />
       <ReviewContent />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

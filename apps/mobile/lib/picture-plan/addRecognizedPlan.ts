@@ -29,7 +29,7 @@ import type { RecognizedPlan } from '@atrio/importers';
 
 import { getBuildingBounds } from '../editor-tools/planFraming';
 import type { PixelSize } from '../services/imagePicker';
-import { getAlignedScaling, getMatchingFactor } from './floorAlignment';
+import { getInitialScaling } from './floorAlignment';
 
 interface PictureRef extends PixelSize {
   id: string;
@@ -99,8 +99,7 @@ export function addRecognizedPlan(
     addPicture(project, floorId, picture),
     (next) => updateTraceImage(next, floorId, { x, y, width, height, rotation }),
     (next) => addElements(next, floorId, plan, placePoint),
-    (next) =>
-      scaleFloorElements(next, floorId, getAlignedScaling(next, floorId, getMatchingFactor(next, floorId))),
+    (next) => scaleFloorElements(next, [floorId], getInitialScaling(next, floorId)),
     (next) => setScaleEstimated(next, floorId, true),
   );
 }

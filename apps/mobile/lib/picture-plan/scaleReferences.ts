@@ -1,5 +1,6 @@
 import {
   findMinimum,
+  type Floor,
   getBounds,
   getDirection,
   getDistance,
@@ -59,4 +60,8 @@ export function isScaleEstimated(project: Project, floorId: string): boolean {
     getFloor(project, floorId).hasEstimatedScale === true &&
     getFloorEntities(project.walls, floorId).length > 0
   );
+}
+
+export function findEstimatedFloor(project: Project): Floor | undefined {
+  return project.floors.find(({ id }) => isScaleEstimated(project, id));
 }

@@ -1,10 +1,11 @@
-import { findTraceImage, getFloorEntities } from '@atrio/engine';
+import { findTraceImage, getFloor, getFloorEntities } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '@/components/ui';
 import { useProject } from '@/lib/hooks';
+import { navigateToFloorScreen } from '@/lib/navigation';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { useTheme } from '@/lib/theme';
 
@@ -17,6 +18,8 @@ export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () 
   const { t } = useTranslation(['importer', 'picturePlan']);
   const project = useProject();
   const hasPicture = findTraceImage(project, floorId) !== undefined;
+  const hasWalls = getFloorEntities(project.walls, floorId).length > 0;
+  const isRecognized = hasWalls && getFloor(project, floorId).hasEstimatedScale !== undefined;
   const activateTool = useEditorStore((state) => state.activateTool);
   const { chooseImage, isBusy } = useChooseTraceImage(floorId);
   const recognition = useStartFromPicture(floorId);
@@ -27,15 +30,28 @@ export function TraceFloorRows({ floorId, onClose }: FloorProps & { onClose: () 
     activateTool('trace');
   }
 
+  function openScaleScreen(): void {
+    onClose();
+    navigateToFloorScreen(project.id, floorId, 'scale');
+  }
+
   return (
     <>
-      {getFloorEntities(project.walls, floorId).length === 0 && (
+      {!hasWalls && (
         <ListRow
           icon="scan-outline"
           title={t('picturePlan:start')}
           subtitle={t('picturePlan:startDescription')}
           trailing={recognition.isBusy ? spinner : undefined}
           onPress={recognition.isBusy ? undefined : () => recognition.chooseImage().then(onClose)}
+        />
+      )}
+      {isRecognized && (
+        <ListRow
+          icon="resize-outline"
+          title={t('picturePlan:scale.title')}
+          subtitle={t('picturePlan:scale.description')}
+          onPress={openScaleScreen}
         />
       )}
       {hasPicture && (

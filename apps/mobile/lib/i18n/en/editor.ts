@@ -236,7 +236,7 @@ export default {
     below: 'Basement',
     belowDescription: 'Below “{{name}}”',
     copyOuterWalls: 'Copy the outside walls',
-    copyOuterWallsDescription: 'Turn off to start with an empty floor',
+    copyOuterWallsDescription: 'Turn off to start empty or from a picture',
     elevation: 'Level',
     height: 'Floor to floor',
     ceilingHeight: 'Ceiling height',

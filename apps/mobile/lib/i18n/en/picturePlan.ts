@@ -31,6 +31,7 @@ export default {
   },
   scale: {
     title: 'Set the scale',
+    description: 'Resizes the floor from one size that you know',
     method: 'What you know',
     methods: { room: 'Room size', length: 'A length', area: 'Total area' },
     instructions: {

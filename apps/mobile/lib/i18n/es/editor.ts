@@ -238,7 +238,7 @@ export default {
     below: 'Sótano',
     belowDescription: 'Debajo de «{{name}}»',
     copyOuterWalls: 'Copiar los muros exteriores',
-    copyOuterWallsDescription: 'Desactívalo para empezar con la planta vacía',
+    copyOuterWallsDescription: 'Desactívalo para empezar de cero o con una imagen',
     elevation: 'Cota',
     height: 'Altura entre plantas',
     ceilingHeight: 'Altura libre',

@@ -32,6 +32,7 @@ export default {
   },
   scale: {
     title: 'Fija la escala',
+    description: 'Ajusta la planta a una medida que conozcas',
     method: 'Dato conocido',
     methods: { room: 'Estancia', length: 'Distancia', area: 'Superficie' },
     instructions: {

@@ -62,6 +62,7 @@ export const addFloor = defineCommand((project: Project, input: FloorInput) => {
   const isAbove = input.position === 'above';
   const adjacentFloor = isAbove ? floors[floors.length - 1] : floors[0];
   const { name = '', height = adjacentFloor.height } = input;
+  const { hasEstimatedScale } = adjacentFloor;
   const added =
     rejectInvalidHeight(input.height) ??
     addEntity(project, 'floors', {
@@ -70,6 +71,7 @@ export const addFloor = defineCommand((project: Project, input: FloorInput) => {
       elevation: roundCoordinate(adjacentFloor.elevation + (isAbove ? adjacentFloor.height : -height)),
       height,
       name: name.trim(),
+      ...(input.copiesOuterWalls && hasEstimatedScale !== undefined && { hasEstimatedScale }),
     });
   if (!added.ok) return added;
   const { createdId: floorId = '' } = added;

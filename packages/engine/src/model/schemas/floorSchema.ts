@@ -26,7 +26,7 @@ export const floorSchema = z.object({
   /** Makes the floor an attic: its outer walls have this height, and the roof is the ceiling of its rooms. */
   kneeWallHeight: z.number().min(MIN_KNEE_WALL_HEIGHT).max(MAX_KNEE_WALL_HEIGHT).optional(),
   traceImage: traceImageSchema.optional(),
-  /** True while the size of walls that were recognized in a picture is a guess from their doors. */
+  /** For walls that were recognized in a picture, or copied from such walls: true until their scale is set. */
   hasEstimatedScale: z.boolean().optional(),
 });
 export type Floor = z.infer<typeof floorSchema>;
