@@ -44,7 +44,7 @@ test('the preview pages through the sheets', async ({ page }) => {
   await openGardenHouseExport(page);
   await tapButton(page, 'Next sheet');
 
-  await expect(page.getByText('2 of 9')).toBeVisible();
+  await expect(page.getByText('2 of 6')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Roof and site plan' })).toBeInViewport();
 });
 
@@ -53,7 +53,7 @@ test('a smaller paper reduces the scale', async ({ page }) => {
   await expect(page.getByText('A3 · 1:50')).toBeVisible();
   await selectOption(page, 'A4');
 
-  await expect(page.getByText('A4 · 1:100')).toBeVisible();
+  await expect(page.getByText('A4 · 1:75')).toBeVisible();
 });
 
 test('a GLB file omits the terrain when its switch is off', async ({ page }) => {

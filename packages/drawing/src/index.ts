@@ -33,9 +33,11 @@ export {
 } from './primitives/primitive';
 export { getArcSweep, getPrimitiveBounds } from './primitives/primitiveBounds';
 export { createSheets } from './sheets/createSheets';
-export { PAPER_NAMES, PAPER_SIZES, type PaperName } from './sheets/paper';
+export { type PageSize, PAPER_NAMES, type PaperName } from './sheets/paper';
 export { createQuoteSheets } from './sheets/quoteSheets';
 export type { Sheet, SheetInput, SheetLabels } from './sheets/sheet';
 export { formatSvgElements } from './svg/formatSvg';
 export { createPrintDocument, renderSheetSvg } from './svg/printDocument';
 export { PRINT_PALETTE } from './svg/printStyle';
+export { getWallFixtures } from './views/roomWalls';
+export { SHEET_KINDS, type SheetKind } from './views/view';

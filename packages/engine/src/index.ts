@@ -321,6 +321,9 @@ export { findEnclosure, getFloorEnclosures } from './geometry/walls/enclosures';
 export { getCeilingFinishSolids, hasCeiling } from './geometry/ceilings/ceilingFinishes';
 export {
   getFaceSpans,
+  getRoomFaceSpans,
+  getFaceIntervals,
+  type FaceSpan,
   getRoomWallMaterialIds,
   getWallFaces,
   isWallPaintVisible,
@@ -375,6 +378,7 @@ export {
   getKitchenLayout,
   getKitchenRunAnchor,
   WALL_UNIT_DEPTH,
+  WALL_UNIT_HEIGHTS,
   type KitchenLayout,
 } from './geometry/kitchen-runs/kitchenLayout';
 export {
@@ -390,6 +394,7 @@ export {
   getBaseUnitVolumes,
   getFloorKitchenLayouts,
   getKitchenRunLength,
+  getRoomKitchenRuns,
   getWorktopRegions,
   selectKitchenUnit,
 } from './geometry/kitchen-runs/kitchenQueries';

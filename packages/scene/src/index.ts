@@ -36,7 +36,7 @@ export type { ExportLoaders } from './exporters/exportLoaders';
 export { EmptyModelError } from './exporters/exportModel';
 export { exportObj } from './exporters/exportObj';
 export { exportStl, type StlExportOptions } from './exporters/exportStl';
-export { loadSceneSolids } from './exporters/sceneSolids';
+export { loadObjectSolids, loadSceneSolids } from './exporters/sceneSolids';
 export { buildSolidMeshes } from './meshes/solidMeshBuilder';
 export { buildProjectScene } from './project-scene/buildProjectScene';
 export { findGrabPoint } from './project-scene/objectPicking';

@@ -1,4 +1,4 @@
-import { PAPER_SIZES, type PaperName, PRINT_PALETTE, type Sheet } from '@atrio/drawing';
+import { PRINT_PALETTE, type Sheet } from '@atrio/drawing';
 import { runInSlices } from '@atrio/engine';
 import { type ReactNode, useCallback } from 'react';
 import { ActivityIndicator, Image, PixelRatio, StyleSheet, View } from 'react-native';
@@ -16,16 +16,15 @@ const POINTS_PER_MILLIMETER = 3.5;
 
 interface SheetPictureProps {
   sheet: Sheet;
-  paperName: PaperName;
   height: number;
 }
 
 /** Draws `sheet` in slices and displays it as a page. */
-export function SheetPicture({ sheet, paperName, height }: SheetPictureProps): ReactNode {
+export function SheetPicture({ sheet, height }: SheetPictureProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const typefaces = usePlanTypefaces();
-  const paper = PAPER_SIZES[paperName];
+  const paper = sheet.page;
   const renderSheet = useCallback(
     async (signal: AbortSignal) =>
       renderPlanImage(await runInSlices(sheet.draw(), { signal }), {

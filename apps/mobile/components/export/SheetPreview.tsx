@@ -68,7 +68,7 @@ export function SheetPreview({
           onScroll={({ nativeEvent }) => onSheetIndexChange(Math.round(nativeEvent.contentOffset.x / width))}
           renderItem={({ item }) => (
             <View style={slideStyle}>
-              <SheetPicture sheet={item} paperName={sheetSet.value.paperName} height={pageHeight} />
+              <SheetPicture sheet={item} height={pageHeight} />
             </View>
           )}
         />

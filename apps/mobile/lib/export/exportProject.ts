@@ -51,6 +51,7 @@ async function printSheets(
   const { project, options, onProgress, signal } = job;
   onProgress?.({ type: 'preparing' }, 0);
   const sheets = await runInSlices(createSheets(await loadSheetInput(job, options, signal)), { signal });
+  if (sheets.length === 0) throw new RangeError(`Project ${project.id} has no sheet to print`);
   // The layout and the printing each count as one sheet.
   const stepCount = sheets.length + 2;
   const sheetSvgs: string[] = [];
@@ -59,16 +60,14 @@ async function printSheets(
     const reportProgress = (progress: number): void =>
       onProgress?.(stage, (stage.sheetNumber + progress) / stepCount);
     reportProgress(0);
-    sheetSvgs.push(
-      await runInSlices(renderSheetSvg(sheet, options.paperName), { onProgress: reportProgress, signal }),
-    );
+    sheetSvgs.push(await runInSlices(renderSheetSvg(sheet), { onProgress: reportProgress, signal }));
   }
 
   onProgress?.({ type: 'writing' }, 1 - 1 / stepCount);
   return printSheetSvgs(pdfPrinter, sheetSvgs, {
     title: project.name,
     fileName,
-    paperName: options.paperName,
+    page: sheets[0].page,
   });
 }
 

@@ -30,7 +30,7 @@ export async function printQuoteRequest(
     dateText: formatSheetDate(language),
   } as const;
   const sheetSvgs: string[] = [];
-  for (const sheet of await runInSlices(createQuoteSheets(input, sections, texts)))
-    sheetSvgs.push(await runInSlices(renderSheetSvg(sheet, paperName)));
-  return printSheetSvgs(pdfPrinter, sheetSvgs, { title: project.name, fileName, paperName });
+  const sheets = await runInSlices(createQuoteSheets(input, sections, texts));
+  for (const sheet of sheets) sheetSvgs.push(await runInSlices(renderSheetSvg(sheet)));
+  return printSheetSvgs(pdfPrinter, sheetSvgs, { title: project.name, fileName, page: sheets[0].page });
 }

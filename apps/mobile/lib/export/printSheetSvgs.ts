@@ -1,4 +1,4 @@
-import { createPrintDocument, PAPER_SIZES, type PaperName } from '@atrio/drawing';
+import { createPrintDocument, type PageSize } from '@atrio/drawing';
 
 import type { PdfPrinter } from '../services/pdfPrinter';
 
@@ -8,11 +8,11 @@ const POINTS_PER_MILLIMETER = 72 / 25.4;
 export function printSheetSvgs(
   pdfPrinter: PdfPrinter,
   sheetSvgs: string[],
-  { title, fileName, paperName }: { title: string; fileName: string; paperName: PaperName },
+  { title, fileName, page }: { title: string; fileName: string; page: PageSize },
 ): Promise<string> {
-  const { width, height } = PAPER_SIZES[paperName];
+  const { width, height } = page;
   return pdfPrinter.printToFile({
-    html: createPrintDocument(sheetSvgs, title, paperName),
+    html: createPrintDocument(sheetSvgs, title, page),
     fileName,
     pageWidth: width * POINTS_PER_MILLIMETER,
     pageHeight: height * POINTS_PER_MILLIMETER,

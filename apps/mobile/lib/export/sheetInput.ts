@@ -1,7 +1,13 @@
 import type { Language } from '@atrio/catalog';
-import type { SheetInput, SheetLabels } from '@atrio/drawing';
-import type { Project, RegionalFormat } from '@atrio/engine';
-import { type ExportLoaders, loadSceneSolids } from '@atrio/scene';
+import {
+  getWallFixtures,
+  SHEET_KINDS,
+  type SheetInput,
+  type SheetKind,
+  type SheetLabels,
+} from '@atrio/drawing';
+import { hasGround, type Project, type RegionalFormat, runInSlices } from '@atrio/engine';
+import { type ExportLoaders, loadObjectSolids, loadSceneSolids } from '@atrio/scene';
 
 import { getCompassName } from '../i18n/compassNames';
 import { getFloorName, getRoomName } from '../i18n/elementNames';
@@ -35,22 +41,27 @@ export function createSheetLabels({
   const t = i18n.getFixedT(language, 'export');
   const translateEditorText = i18n.getFixedT(language, 'editor');
   const translateSiteText = i18n.getFixedT(language, 'site');
+  const getCompassTitle = (key: 'elevation' | 'wall', direction: number): string =>
+    toSentenceCase(
+      t(`sheets.${key}`, { direction: getCompassName(translateSiteText, direction, project.northAngle) }),
+    );
   return {
     getFloorName: (floor) => getFloorName(translateEditorText, floor),
     getRoomName: (room) => getRoomName(translateEditorText, room),
-    getPlanTitle: (floorName) => t('sheets.floorPlan', { floorName }),
-    getElevationTitle: (direction) =>
-      toSentenceCase(
-        t('sheets.elevation', {
-          direction: getCompassName(translateSiteText, direction, project.northAngle),
-        }),
-      ),
+    getPlanTitle: (kind, floorName) => t(`sheets.${kind}`, { floorName }),
+    getElevationTitle: (direction) => getCompassTitle('elevation', direction),
+    getWallTitle: (direction) => getCompassTitle('wall', direction),
+    getWallElevationsTitle: (roomName, floorName) => t('sheets.wallElevations', { roomName, floorName }),
+    getWainscotNote: (material, height) => t('sheets.wainscot', { material, height }),
+    getStairLines: (values) => [t('sheets.stairRisers', values), t('sheets.stairGoing', values)],
     getSectionTitle: (letter) => t('sheets.section', { letter }),
     getPlotCaption: (values) => t('sheets.plotCaption', values),
     sitePlan: t('sheets.sitePlan'),
     wallTop: t('sheets.wallTop'),
     roofTop: t('sheets.roofTop'),
     highestPoint: t('sheets.highestPoint'),
+    installationSymbols: t('sheets.installationSymbols', { returnObjects: true }),
+    legend: t('sheets.legend', { returnObjects: true }),
     tagPrefixes: t('sheets.tagPrefixes', { returnObjects: true }),
     titleBlock: t('sheets.titleBlock', { returnObjects: true }),
     roomSchedule: t('sheets.roomSchedule', { returnObjects: true }),
@@ -59,20 +70,33 @@ export function createSheetLabels({
   };
 }
 
+/** A part of a building has no site, and elevations only on request. */
+function getSheetKinds(project: Project, { includesElevations, includesBudget }: SheetOptions): SheetKind[] {
+  const switches: Partial<Record<SheetKind, boolean>> = {
+    sitePlan: hasGround(project),
+    elevations: includesElevations || !project.isPartOfBuilding,
+    budget: includesBudget,
+  };
+  return SHEET_KINDS.filter((kind) => switches[kind] ?? true);
+}
+
 /** Returns what the preview, the PDF and the DXF are drawn from, in the project's units and in `source.language`. */
 export async function loadSheetInput(
   source: ExportSource,
-  { paperName, includesFurniture, includesElevations, includesBudget }: SheetOptions,
+  options: SheetOptions,
   signal?: AbortSignal,
 ): Promise<SheetInput> {
   const { project, language, regionalFormat, loaders } = source;
+  const { paperName, includesFurniture } = options;
+  const sceneSolids = await loadSceneSolids(project, loaders, { signal });
+  const fixtures = await runInSlices(getWallFixtures(project), { signal });
   return {
     project,
     paperName,
     includesFurniture,
-    includesElevations: includesElevations || !project.isPartOfBuilding,
-    includesBudget,
-    sceneSolids: await loadSceneSolids(project, loaders, { signal }),
+    sheetKinds: getSheetKinds(project, options),
+    sceneSolids,
+    fixtureSolids: await loadObjectSolids(project, fixtures, loaders, { signal }),
     displayFormat: { unitSystem: project.unit, language },
     regionalFormat,
     labels: createSheetLabels(source),

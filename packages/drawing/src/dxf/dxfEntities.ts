@@ -29,8 +29,8 @@ export interface Entity {
 
 const HORIZONTAL_ALIGNMENTS: Record<TextPrimitive['alignment'], number> = { left: 0, center: 1, right: 2 };
 const MIDDLE_ALIGNMENT = 2;
-/** An aligned dimension (1) that alone refers to its block (32). */
-const ALIGNED_DIMENSION_FLAGS = 33;
+/** An aligned dimension (1) that alone refers to its block (32) and keeps the position of its text (128). */
+const ALIGNED_DIMENSION_FLAGS = 161;
 const MIDDLE_CENTER_ATTACHMENT = 5;
 const POLYLINE_BOUNDARY = 2;
 

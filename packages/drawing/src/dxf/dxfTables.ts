@@ -51,7 +51,9 @@ const COLOR_INDICES: Record<Layer, number> = {
   annotations: 41,
   measurements: 131,
   notes: 51,
-  demolition: 10,
+  electrical: 20,
+  existing: 163,
+  demolition: 240,
   additions: 150,
 };
 const DEFAULT_LINE_WEIGHT = -3;

@@ -21,7 +21,7 @@ export const DXF_UNITS: Record<UnitSystem, DxfUnits> = {
     insertionUnits: 6,
     measurement: 1,
     lengthFormat: 2,
-    precision: 2,
+    precision: 3,
     dimensionTemplate: '<> m',
   },
   imperial: {

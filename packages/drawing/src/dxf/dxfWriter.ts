@@ -1,4 +1,4 @@
-import type { Layer } from '@atrio/engine';
+import { type Layer, splitIntoBatches } from '@atrio/engine';
 
 import { expandDimension } from '../primitives/expandDimension';
 import type { DimensionPrimitive, LineWeight, Primitive } from '../primitives/primitive';
@@ -26,6 +26,7 @@ import { formatTables, type TableSettings } from './dxfTables';
 import { CODES, formatTags, HandleSequence, type Tag } from './dxfTags';
 
 const LINE_WEIGHTS_PER_MILLIMETER = 100;
+const BLOCKS_PER_CHUNK = 50;
 
 /** Formats the parts of one file, and collects the block that holds the picture of each dimension. */
 export class DxfWriter {
@@ -47,8 +48,10 @@ export class DxfWriter {
       formatSection('CLASSES', '')
     );
     yield formatSection('TABLES', formatTables({ ...settings, blocks, plotStyleHandle }, handles));
-    yield formatSection('BLOCKS', blocks.map((block) => formatBlock(block, handles)).join(''));
-    yield formatSectionStart('ENTITIES');
+    yield formatSectionStart('BLOCKS');
+    for (const batch of splitIntoBatches(blocks, BLOCKS_PER_CHUNK))
+      yield batch.map((block) => formatBlock(block, handles)).join('');
+    yield SECTION_END + formatSectionStart('ENTITIES');
   }
 
   /** Returns everything after the last entity. */

@@ -9,7 +9,6 @@ import {
 } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
-import { findGroupScale } from '../sheets/viewSheets';
 import { createViewGroups } from '../views/createViewGroups';
 import { transformPrimitive } from '../views/transformPrimitive';
 import type { DrawingInput } from '../views/view';
@@ -17,8 +16,6 @@ import { DXF_UNITS } from './dxfUnits';
 import { DxfWriter } from './dxfWriter';
 import { drawViewTitle, getLayoutBounds, placeViews } from './viewLayout';
 
-/** Annotations have the size that they would have on this paper. */
-const ANNOTATION_PAPER_NAME = 'a3';
 const LAYOUT_PROGRESS = 0.1;
 const PRIMITIVES_PER_CHUNK = 100;
 const DIMENSIONS_PER_CHUNK = 20;
@@ -30,8 +27,7 @@ export async function* exportDxf(input: DrawingInput, options: TaskOptions = {})
   const completeStep = createTaskScheduler(options);
   const groups = await completeTask(createViewGroups(input), createSubtask(completeStep, 0, LAYOUT_PROGRESS));
   if (groups.length === 0) throw new RangeError(`Project ${input.project.id} has no element to draw`);
-  const { textSize } = findGroupScale(groups[0], ANNOTATION_PAPER_NAME, displayFormat.unitSystem);
-  const placedViews = placeViews(groups, textSize);
+  const placedViews = placeViews(groups, displayFormat.unitSystem);
   const writer = new DxfWriter();
   const formatPrimitives = (primitives: Primitive[], translation: Point): string => {
     const offset = scaleVector(translation, unitsPerMeter);
@@ -42,21 +38,26 @@ export async function* exportDxf(input: DrawingInput, options: TaskOptions = {})
 
   // The start of the file defines a block for each dimension, so only the dimensions are formatted ahead of it.
   const dimensionChunks: string[] = [];
-  for (const { view, translation } of placedViews) {
-    for (const batch of splitIntoBatches(view.drawDimensions(textSize), DIMENSIONS_PER_CHUNK)) {
+  for (const { view, translation, textSize } of placedViews) {
+    const dimensions = await completeTask(view.drawDimensions(textSize), () => completeStep(LAYOUT_PROGRESS));
+    for (const batch of splitIntoBatches(dimensions, DIMENSIONS_PER_CHUNK)) {
       await completeStep(LAYOUT_PROGRESS);
       dimensionChunks.push(formatPrimitives(batch, translation));
     }
   }
-  const bounds = getLayoutBounds(placedViews, textSize, unitsPerMeter);
-  for (const chunk of writer.formatFileStart({ bounds, textSize: textSize * unitsPerMeter, displayFormat })) {
+  const bounds = getLayoutBounds(placedViews, unitsPerMeter);
+  for (const chunk of writer.formatFileStart({
+    bounds,
+    textSize: placedViews[0].textSize * unitsPerMeter,
+    displayFormat,
+  })) {
     yield chunk;
     await completeStep(LAYOUT_PROGRESS);
   }
   yield* dimensionChunks;
 
   const completeViewsStep = createSubtask(completeStep, LAYOUT_PROGRESS, 1);
-  for (const [index, { view, translation }] of placedViews.entries()) {
+  for (const [index, { view, translation, textSize }] of placedViews.entries()) {
     const completeViewStep = createSubtask(
       completeViewsStep,
       index / placedViews.length,

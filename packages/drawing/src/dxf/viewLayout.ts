@@ -1,14 +1,27 @@
-import { addVectors, type Bounds, getBounds, getBoundsCorners, type Point, scaleVector } from '@atrio/engine';
+import {
+  addVectors,
+  type Bounds,
+  getBounds,
+  getBoundsCorners,
+  groupItems,
+  mergeBounds,
+  type Point,
+  scaleVector,
+  type UnitSystem,
+} from '@atrio/engine';
 
 import { getTextBounds } from '../primitives/measureText';
 import type { TextPrimitive } from '../primitives/primitive';
 import { createParagraph, wrapLines } from '../primitives/annotations';
+import { PAPER_SIZES } from '../sheets/paper';
+import { findGroupLayout } from '../sheets/viewSheets';
 import type { View, ViewGroup } from '../views/view';
 
 interface PlacedView {
   view: View;
   /** In meters. */
   translation: Point;
+  textSize: number;
 }
 
 // Lengths are multiples of `textSize`.
@@ -16,30 +29,41 @@ const VIEW_GAP = 16;
 const TITLE_SIZE = 2;
 const TITLE_OFFSET = 3;
 
-/** Puts the plans in one row and the projections in a row beneath. The first plan keeps the project's coordinates. */
-export function placeViews(groups: ViewGroup[], textSize: number): PlacedView[] {
-  const origin = groups[0].views[0].getBounds(textSize);
+/**
+ * Puts the plans in one row and the projections in a row beneath. The first view keeps the project's coordinates.
+ * Annotations have the size that they would have on A3.
+ */
+export function placeViews(groups: ViewGroup[], unitSystem: UnitSystem): PlacedView[] {
+  const sizedViews = groups.flatMap((group) => {
+    const { textSize } = findGroupLayout(group, PAPER_SIZES.a3, unitSystem).scale;
+    return group.views.map((view) => ({
+      view,
+      textSize,
+      kind: group.kind,
+      bounds: view.getBounds(textSize),
+    }));
+  });
+  const origin = sizedViews[0].bounds;
+  const gap = VIEW_GAP * Math.max(...sizedViews.map(({ textSize }) => textSize));
   const placedViews: PlacedView[] = [];
   let rowTop: number | null = null;
-  for (const kind of ['plan', 'projection']) {
-    const views = groups.flatMap((group) => (group.kind === kind ? group.views : []));
-    const rowBounds = getBounds(views.flatMap((view) => getBoundsCorners(view.getBounds(textSize))));
+  for (const row of groupItems(sizedViews, ({ kind }) => kind).values()) {
+    const rowBounds = mergeBounds(row.map(({ bounds }) => bounds));
     const offsetY: number = rowTop === null ? 0 : rowTop - rowBounds.maxY;
     let x = origin.minX;
-    for (const view of views) {
-      const { minX, maxX } = view.getBounds(textSize);
-      placedViews.push({ view, translation: [x - minX, offsetY] });
-      x += maxX - minX + VIEW_GAP * textSize;
+    for (const { view, textSize, bounds } of row) {
+      placedViews.push({ view, textSize, translation: [x - bounds.minX, offsetY] });
+      x += bounds.maxX - bounds.minX + gap;
     }
-    rowTop = rowBounds.minY + offsetY - VIEW_GAP * textSize;
+    rowTop = rowBounds.minY + offsetY - gap;
   }
   return placedViews;
 }
 
 /** Returns the bounds of `placedViews` and their titles in drawing units. */
-export function getLayoutBounds(placedViews: PlacedView[], textSize: number, unitsPerMeter: number): Bounds {
+export function getLayoutBounds(placedViews: PlacedView[], unitsPerMeter: number): Bounds {
   return getBounds(
-    placedViews.flatMap(({ view, translation }) =>
+    placedViews.flatMap(({ view, translation, textSize }) =>
       [view.getBounds(textSize), ...drawViewTitle(view, textSize).map(getTextBounds)]
         .flatMap(getBoundsCorners)
         .map((corner) => scaleVector(addVectors(corner, translation), unitsPerMeter)),

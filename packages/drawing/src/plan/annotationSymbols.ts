@@ -48,7 +48,7 @@ function placeNote(note: Note, layout: LabelLayout, options: AnnotationOptions):
   return { primitives: isHidden ? [] : drawNote(displayedNote, textSize), textBounds, lineBounds: [] };
 }
 
-function getLineBounds(dimension: Dimension, textSize: number): Bounds[] {
+export function getLineBounds(dimension: Dimension | DimensionPrimitive, textSize: number): Bounds[] {
   const line = getDimensionLine(dimension);
   return Array.from({ length: LINE_PART_COUNT }, (_, index) => {
     const ends = [index, index + 1].map((step) => interpolatePoint(...line, step / LINE_PART_COUNT));

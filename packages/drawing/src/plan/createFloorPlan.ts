@@ -48,7 +48,10 @@ export function* generateFloorPlan(
   const isUnderRoof = options.showsRoofPlan && symbolSets.some(({ roofs = [] }) => roofs.length > 0);
 
   const annotations = options.annotationMode ? drawAnnotations(project, floorId, options) : [];
-  obstacles = obstacles.concat(annotations.flatMap(({ lineBounds }) => lineBounds));
+  obstacles = obstacles.concat(
+    annotations.flatMap(({ lineBounds }) => lineBounds),
+    options.avoidedBounds ?? [],
+  );
   const layout = new LabelLayout(obstacles, getCoveringBounds(project, floorId));
   annotations.forEach(({ textBounds }) => layout.reserveBounds(textBounds));
   options.reservedBounds?.forEach((bounds) => layout.reserveBounds(bounds));
@@ -73,9 +76,7 @@ export function* generateFloorPlan(
       symbols.filter(
         (symbol) => symbol.type === 'text' && !isObstructed(symbol) && layout.reserveText(symbol),
       ),
-      hasDimensions || options.annotationMode === 'complete'
-        ? drawCurveLabels(project, floorId, layout, options)
-        : [],
+      hasDimensions ? drawCurveLabels(project, floorId, layout, options) : [],
       hasDimensions ? drawEnclosedDimensions(project, floorId, facadeDimensions, layout, options) : [],
       annotations.flatMap(({ primitives }) => primitives),
     );

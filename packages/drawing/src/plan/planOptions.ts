@@ -22,6 +22,8 @@ export interface PlanOptions extends SymbolOptions {
   annotationMode?: 'complete' | 'legible';
   /** Areas that the caller paints over, which labels keep clear of. */
   reservedBounds?: Bounds[];
+  /** Areas that labels avoid where they can. */
+  avoidedBounds?: Bounds[];
   /** Returns the displayed name of `room`, which is a localized default if `room.name` is empty. */
   getRoomName: (room: Room) => string;
 }

@@ -93,7 +93,7 @@ function findTextPlacement(
 }
 
 /** Returns the distances from a facade's start at which two rooms meet behind it. */
-export function getPartitionDistances({ exteriorSide, left, right }: WallGeometry): number[] {
+function getPartitionDistances({ exteriorSide, left, right }: WallGeometry): number[] {
   const innerSpans = exteriorSide === 'left' ? right : left;
   return exteriorSide ? innerSpans.slice(1).map((span) => span.start) : [];
 }

@@ -11,7 +11,9 @@ import {
 import type { DimensionPrimitive, LineWeight, PolylinePrimitive, TextPrimitive } from './primitive';
 
 // Lengths are multiples of the dimension's `textSize`.
-const TEXT_OFFSET = 0.75;
+export const TEXT_OFFSET = 0.75;
+/** From the middle of a text to the end of its leader. */
+const LEADER_GAP = 0.55;
 const TICK_HALF_SIZE = 0.28;
 const EXTENSION_OVERSHOOT = 0.4;
 const MAX_EXTENSION_LENGTH = 1;
@@ -26,11 +28,11 @@ export function getReadableAngle(direction: Point): number {
   return angle <= MAX_READABLE_ANGLE - 180 ? angle + 180 : angle;
 }
 
-/** Returns the label of `dimension`, on the side of its line that faces away from the measured points. */
+/** Returns the label of `dimension`, by default on the side of its line that faces away from the measured points. */
 export function getDimensionText(dimension: DimensionPrimitive): TextPrimitive {
   const { start, end, offset, textSize, layer, elementId, text, textPositionRatio = 0.5 } = dimension;
   const direction = getDirection(start, end);
-  const textOffset = offset + (offset < 0 ? -1 : 1) * TEXT_OFFSET * textSize;
+  const { textOffset = offset < 0 ? -TEXT_OFFSET : TEXT_OFFSET } = dimension;
   return {
     type: 'text',
     layer,
@@ -39,7 +41,7 @@ export function getDimensionText(dimension: DimensionPrimitive): TextPrimitive {
     position: offsetPoint(
       interpolatePoint(start, end, textPositionRatio),
       getLeftNormal(direction),
-      textOffset,
+      offset + textOffset * textSize,
     ),
     size: textSize,
     rotation: getReadableAngle(direction),
@@ -49,7 +51,18 @@ export function getDimensionText(dimension: DimensionPrimitive): TextPrimitive {
   };
 }
 
-/** Returns the dimension line, extension lines, oblique ticks and label of `dimension`. */
+/** Returns the line from the middle of `dimension` to a label that is not next to its line. */
+export function getDimensionLeader(dimension: DimensionPrimitive): Point[] | null {
+  const { start, end, offset, textSize, textOffset = 0 } = dimension;
+  if (Math.abs(textOffset) <= TEXT_OFFSET) return null;
+  const normal = getLeftNormal(getDirection(start, end));
+  return [
+    offsetPoint(interpolatePoint(start, end, 0.5), normal, offset),
+    offsetPoint(getDimensionText(dimension).position, normal, -Math.sign(textOffset) * LEADER_GAP * textSize),
+  ];
+}
+
+/** Returns the dimension line, extension lines, leader, oblique ticks and label of `dimension`. */
 export function expandDimension(dimension: DimensionPrimitive): (PolylinePrimitive | TextPrimitive)[] {
   const { start, end, offset, textSize, layer, elementId } = dimension;
   const direction = getDirection(start, end);
@@ -71,8 +84,11 @@ export function expandDimension(dimension: DimensionPrimitive): (PolylinePrimiti
     offsetPoint(point, tickDirection, -TICK_HALF_SIZE * textSize),
     offsetPoint(point, tickDirection, TICK_HALF_SIZE * textSize),
   ]);
+  const leader = getDimensionLeader(dimension);
   return [
-    ...[lineEnds, ...extensionLines].map((points) => createLine(points, 'hairline')),
+    ...[lineEnds, ...extensionLines, ...(leader ? [leader] : [])].map((points) =>
+      createLine(points, 'hairline'),
+    ),
     ...ticks.map((points) => createLine(points, 'thin')),
     getDimensionText(dimension),
   ];

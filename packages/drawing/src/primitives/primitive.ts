@@ -67,6 +67,8 @@ export interface DimensionPrimitive extends PrimitiveBase {
   textSize: number;
   /** Position of the text, from 0 at `start` to 1 at `end`. Defaults to 0.5. */
   textPositionRatio?: number;
+  /** Signed distance of the text to the left of the dimension line, as a multiple of `textSize`. */
+  textOffset?: number;
   textBacking?: Fill;
 }
 

@@ -17,7 +17,7 @@ import {
   type Task,
 } from '@atrio/engine';
 
-import { getPrincipalAngle } from '../plan/exteriorDimensions';
+import { getPrincipalAngle } from '../dimensions/wallFaces';
 
 /** A bounding box. Its plan bounds are in a frame whose x axis is rotated by some angle. */
 export interface Box extends Bounds {
@@ -40,7 +40,7 @@ export interface BuildingModel {
 /** Lower than the limit of a 3D model, because hidden-line removal doubles the memory of a face. */
 const MAX_PROJECTED_FACE_COUNT = 350_000;
 
-function getSolidBox({ faces }: Solid, [cosine, sine]: Point): Box {
+export function getSolidBox({ faces }: Solid, [cosine, sine]: Point): Box {
   const box = { ...getBounds([]), minElevation: Infinity, maxElevation: -Infinity };
   for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
     const { vertices } = faces[faceIndex];

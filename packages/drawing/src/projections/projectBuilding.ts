@@ -25,6 +25,8 @@ import { findVisibleFacets } from './visibleFacets';
 export interface BuildingPlane extends ViewPlane {
   /** Right angles from the model's x axis to `right`, counter-clockwise. */
   turnCount: number;
+  /** True if the ground within the bounds is not flat. */
+  isOnSlope?: boolean;
 }
 
 export interface Projection {
@@ -40,6 +42,8 @@ export interface Projection {
 
 // Lengths are in meters.
 const GROUND_SIDE_MARGIN = 1.2;
+const SLOPE_SIDE_MARGIN = 5;
+const MIN_SLOPE_RISE = 0.4;
 const GROUND_THICKNESS = 0.5;
 const SKY_MARGIN = 0.1;
 /** Distance of the cut's faces in front of the plane, so that they hide the edges that lie in it. */
@@ -56,10 +60,11 @@ export function createBuildingPlane(
   { angle }: BuildingModel,
   box: Box,
   { turnCount, depth }: Pick<BuildingPlane, 'turnCount' | 'depth'>,
+  sideMargin: number = GROUND_SIDE_MARGIN,
 ): BuildingPlane {
   const right = getUnitVector(angle + turnCount * 90);
   const { minX, maxX, minElevation, maxElevation } = rotateBox(box, turnCount);
-  const span = { start: minX - GROUND_SIDE_MARGIN, end: maxX + GROUND_SIDE_MARGIN };
+  const span = { start: minX - sideMargin, end: maxX + sideMargin };
   const sampleSpacing = (span.end - span.start) / GROUND_SAMPLE_COUNT;
   const groundHeights = [span.start, ...divideInterval(span, sampleSpacing), span.end].map((x) =>
     getTerrainHeight(project, toPlanPosition(x, depth, right)),
@@ -70,7 +75,19 @@ export function createBuildingPlane(
     minY: Math.min(minElevation, ...groundHeights) - GROUND_THICKNESS,
     maxY: Math.max(maxElevation, ...groundHeights) + SKY_MARGIN,
   };
-  return { turnCount, right, depth, bounds };
+  const isOnSlope = Math.max(...groundHeights) - Math.min(...groundHeights) >= MIN_SLOPE_RISE;
+  return { turnCount, right, depth, bounds, isOnSlope };
+}
+
+/** Like `createBuildingPlane`. On a slope the bounds reach past the banks around the building to the natural ground. */
+export function createSectionPlane(
+  project: Project,
+  model: BuildingModel,
+  box: Box,
+  position: Pick<BuildingPlane, 'turnCount' | 'depth'>,
+): BuildingPlane {
+  const widePlane = createBuildingPlane(project, model, box, position, SLOPE_SIDE_MARGIN);
+  return widePlane.isOnSlope ? widePlane : createBuildingPlane(project, model, box, position);
 }
 
 function createCap(regions: Region[], { right, depth }: ViewPlane): Solid {

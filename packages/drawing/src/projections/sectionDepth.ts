@@ -35,7 +35,7 @@ const COSTS = {
 /** Distance in meters that a section keeps from a parallel wall, and from the sides of what it cuts. */
 const CLEARANCE = 0.15;
 /** Moves the plane off the round coordinates at which vertices lie. */
-const VERTEX_OFFSET = 0.0037;
+export const VERTEX_OFFSET = 0.0037;
 
 function getCostRanges(project: Project, right: Point, buildingWidth: number): CostRange[] {
   const getExtent = (points: Point[], axis: Point): Interval =>

@@ -40,6 +40,7 @@ const COURSE_HEIGHTS: Partial<Record<MaterialCategory, number>> = {
   stone: 0.3,
   timber: 0.15,
   roofing: 0.15,
+  tile: 0.2,
 };
 const RIBS: HatchPattern = { angle: 90, spacing: 0.2 };
 const PATTERN_OVERRIDES = new Map<string, HatchPattern | null>([
@@ -101,7 +102,8 @@ function drawSurface({ materialId, pattern }: Surface, parts: Region[], minSpaci
   }));
   if (!pattern) return tints;
   const spacing = pattern.spacing * Math.ceil(minSpacing / pattern.spacing);
-  return [...tints, ...drawHatching(regions, { ...pattern, spacing })];
+  const angles = findMaterial(materialId)?.category === 'tile' ? [0, 90] : [pattern.angle];
+  return [...tints, ...angles.flatMap((angle) => drawHatching(regions, { angle, spacing }))];
 }
 
 /** Returns the tint of each visible material, with its courses or ribs at least `minSpacing` apart. */

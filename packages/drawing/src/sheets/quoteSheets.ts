@@ -1,5 +1,6 @@
 import { formatDisplayQuantity, type QuoteSection, type Task } from '@atrio/engine';
 
+import { PAPER_SIZES } from './paper';
 import { joinTitles, type Sheet } from './sheet';
 import { createTableSheets, type Table, type TableRow } from './tables';
 import { addTitleBlocks, type TitleBlockInput } from './titleBlock';
@@ -34,5 +35,6 @@ export function* createQuoteSheets(
     ],
     rows: [{ cells: [texts.note] }, ...workRows, { cells: [texts.total], isStrong: true }],
   };
-  return addTitleBlocks(input, yield* createTableSheets([table], input.paperName));
+  const page = PAPER_SIZES[input.paperName];
+  return addTitleBlocks(input, yield* createTableSheets([table], page), page);
 }

@@ -10,9 +10,10 @@ export interface Scale {
 }
 
 const MILLIMETERS_PER_METER = 1000;
-/** The ISO 5455 series and 1:250, up to a scale at which the largest possible project fits the smallest paper. */
+/** The ISO 5455 series and the steps between on a scale ruler, up to a scale at which the largest possible project fits the smallest paper. */
 const METRIC_DENOMINATORS = [
-  20, 50, 100, 200, 250, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000, 100_000, 200_000,
+  20, 25, 30, 50, 75, 100, 125, 150, 200, 250, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000, 100_000,
+  200_000,
 ];
 /** Fractions of an inch that represent one foot. */
 const ARCHITECT_FRACTIONS = ['1/2', '3/8', '1/4', '3/16', '1/8', '3/32', '1/16'];

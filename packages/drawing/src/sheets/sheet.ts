@@ -2,7 +2,7 @@ import type { Task, RegionalFormat } from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
 import type { DrawingInput, ViewLabels } from '../views/view';
-import type { PaperName } from './paper';
+import type { PageSize, PaperName } from './paper';
 import type { Scale } from './scales';
 
 export interface SheetLabels extends ViewLabels {
@@ -19,7 +19,6 @@ export interface SheetInput extends DrawingInput {
   labels: SheetLabels;
   paperName: PaperName;
   dateText: string;
-  includesBudget: boolean;
   /** The number format of the budget. */
   regionalFormat?: RegionalFormat;
 }
@@ -35,7 +34,10 @@ export interface SheetContent {
 }
 
 /** A page of the set. It is drawn on demand, with its frame and title block. */
-export type Sheet = Omit<SheetContent, 'hasNorthArrow'>;
+export interface Sheet extends Omit<SheetContent, 'hasNorthArrow'> {
+  /** The same for a whole set, because a phone prints one page size in a file. */
+  page: PageSize;
+}
 
 export function joinTitles(titles: string[]): string {
   return titles.join(' · ');

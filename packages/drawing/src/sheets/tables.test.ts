@@ -1,5 +1,6 @@
 import { runTask } from '@atrio/engine';
 
+import { PAPER_SIZES } from './paper';
 import { createTableSheets, type TableRow } from './tables';
 
 const ROW_COUNTS = Array.from({ length: 40 }, (_, index) => index + 1);
@@ -14,7 +15,7 @@ function getSheetRows(rowCount: number): string[][] {
     { cells: ['Total'], isStrong: true },
   ];
   const columns = [{ heading: '', weight: 1, alignment: 'left' as const }];
-  return runTask(createTableSheets([{ title: 'Title', columns, rows }], 'a4')).map((sheet) =>
+  return runTask(createTableSheets([{ title: 'Title', columns, rows }], PAPER_SIZES.a4)).map((sheet) =>
     runTask(sheet.draw())
       .flatMap((primitive) => ('text' in primitive ? [primitive.text] : []))
       .slice(1),

@@ -2,7 +2,7 @@ import { type Bounds, expandBounds, flatMapInSteps, splitIntoBatches, sumBy, typ
 
 import type { LineWeight, Primitive, TextPrimitive } from '../primitives/primitive';
 import { createLine, createParagraph, createText, LINE_HEIGHT, wrapLines } from '../primitives/annotations';
-import { getContentBounds, type PaperName } from './paper';
+import { getContentBounds, type PageSize } from './paper';
 import { joinTitles, type SheetContent } from './sheet';
 
 interface TableColumn {
@@ -146,10 +146,10 @@ function drawBlock({ table, rows, offset }: TableBlock, { minX, maxX, maxY }: Bo
 }
 
 /** Returns the sheets that `tables` fill. A table without rows is omitted. */
-export function* createTableSheets(tables: Table[], paperName: PaperName): Task<SheetContent[]> {
-  const area = expandBounds(getContentBounds(paperName), -TABLE_GAP);
+export function* createTableSheets(tables: Table[], page: PageSize): Task<SheetContent[]> {
+  const area = expandBounds(getContentBounds(page), -TABLE_GAP);
   const availableWidth = area.maxX - area.minX + TABLE_GAP;
-  const columnCount = Math.floor(availableWidth / (MIN_TABLE_WIDTH + TABLE_GAP));
+  const columnCount = Math.max(Math.floor(availableWidth / (MIN_TABLE_WIDTH + TABLE_GAP)), 1);
   const width = availableWidth / columnCount - TABLE_GAP;
   const columns = yield* flowTables(tables, width, area.maxY - area.minY, columnCount);
 

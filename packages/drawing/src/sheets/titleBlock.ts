@@ -9,7 +9,7 @@ import {
   LINE_HEIGHT,
   wrapLines,
 } from '../primitives/annotations';
-import { getFrameBounds, TITLE_BLOCK_HEIGHT } from './paper';
+import { getFrameBounds, getTitleRowCount, type PageSize, TITLE_ROW_HEIGHT } from './paper';
 import { drawScaleBar } from './scaleBar';
 import type { Sheet, SheetContent, SheetInput } from './sheet';
 
@@ -46,7 +46,7 @@ function drawCell(label: string, value: string, [x, y]: Point, width: number): P
     createLine(
       [
         [x, y],
-        [x, y + TITLE_BLOCK_HEIGHT],
+        [x, y + TITLE_ROW_HEIGHT],
       ],
       'thin',
     ),
@@ -62,7 +62,7 @@ function drawCell(label: string, value: string, [x, y]: Point, width: number): P
 }
 
 function drawNorthArrow([x, y]: Point, northAngle: number, letter: string): Primitive[] {
-  const center: Point = [x + CELL_WIDTHS.north / 2, y + TITLE_BLOCK_HEIGHT / 2];
+  const center: Point = [x + CELL_WIDTHS.north / 2, y + TITLE_ROW_HEIGHT / 2];
   const getPoint = (angle: number, radius: number): Point =>
     offsetPoint(center, getUnitVector(90 - northAngle + angle), radius);
   const [tip, notch] = [getPoint(0, NORTH_RADIUS), getPoint(180, NORTH_RADIUS / 2)];
@@ -70,7 +70,7 @@ function drawNorthArrow([x, y]: Point, northAngle: number, letter: string): Prim
     createLine(
       [
         [x, y],
-        [x, y + TITLE_BLOCK_HEIGHT],
+        [x, y + TITLE_ROW_HEIGHT],
       ],
       'thin',
     ),
@@ -107,34 +107,36 @@ function drawScaleCell(
   ];
 }
 
-/** Returns the sheet's frame, and the title block along its lower edge. */
-function drawTitleBlock(input: TitleBlockInput, content: SheetContent, sheetNumber: string): Primitive[] {
-  const { project, labels, paperName, dateText } = input;
+/** Returns the sheet's frame, and the title block along its lower edge. In two rows, the upper one names the drawing. */
+function drawTitleBlock(
+  input: TitleBlockInput,
+  content: SheetContent,
+  page: PageSize,
+  sheetNumber: string,
+): Primitive[] {
+  const { project, labels, dateText } = input;
   const texts = labels.titleBlock;
-  const frame = getFrameBounds(paperName);
+  const frame = getFrameBounds(page);
   const y = frame.minY;
   const sheetX = frame.maxX - CELL_WIDTHS.sheet;
   const dateX = sheetX - CELL_WIDTHS.date;
   const scaleX = dateX - CELL_WIDTHS.scale;
-  const northX = scaleX - CELL_WIDTHS.north;
-  const drawingX = (frame.minX + northX) / 2;
-  return [
-    createShape(getBoundsCorners(frame), undefined, 'medium'),
+  const hasOneRow = getTitleRowCount(page) === 1;
+  const projectMaxX = hasOneRow ? (frame.minX + scaleX - CELL_WIDTHS.north) / 2 : scaleX;
+  const drawing = hasOneRow ? { minX: projectMaxX, maxX: scaleX, y } : { ...frame, y: y + TITLE_ROW_HEIGHT };
+  const northX = drawing.maxX - (content.hasNorthArrow ? CELL_WIDTHS.north : 0);
+  const rules = [...new Set([y, drawing.y])].map((rowY) =>
     createLine(
-      [
-        [frame.minX, y + TITLE_BLOCK_HEIGHT],
-        [frame.maxX, y + TITLE_BLOCK_HEIGHT],
-      ],
+      [frame.minX, frame.maxX].map((x) => [x, rowY + TITLE_ROW_HEIGHT]),
       'medium',
     ),
-    ...drawCell(texts.project, project.name, [frame.minX, y], drawingX - frame.minX),
-    ...drawCell(
-      texts.drawing,
-      content.title,
-      [drawingX, y],
-      (content.hasNorthArrow ? northX : scaleX) - drawingX,
-    ),
-    ...(content.hasNorthArrow ? drawNorthArrow([northX, y], project.northAngle, texts.north) : []),
+  );
+  return [
+    createShape(getBoundsCorners(frame), undefined, 'medium'),
+    ...rules,
+    ...drawCell(texts.project, project.name, [frame.minX, y], projectMaxX - frame.minX),
+    ...drawCell(texts.drawing, content.title, [drawing.minX, drawing.y], northX - drawing.minX),
+    ...(content.hasNorthArrow ? drawNorthArrow([northX, drawing.y], project.northAngle, texts.north) : []),
     ...drawScaleCell(input, content, [scaleX, y]),
     ...drawCell(texts.date, dateText, [dateX, y], CELL_WIDTHS.date),
     ...drawCell(texts.sheet, sheetNumber, [sheetX, y], CELL_WIDTHS.sheet),
@@ -142,13 +144,14 @@ function drawTitleBlock(input: TitleBlockInput, content: SheetContent, sheetNumb
 }
 
 /** Turns `contents` into numbered sheets. */
-export function addTitleBlocks(input: TitleBlockInput, contents: SheetContent[]): Sheet[] {
+export function addTitleBlocks(input: TitleBlockInput, contents: SheetContent[], page: PageSize): Sheet[] {
   return contents.map((content, index) => ({
     title: content.title,
     scale: content.scale,
+    page,
     *draw() {
       const primitives = yield* content.draw();
-      return primitives.concat(drawTitleBlock(input, content, `${index + 1} / ${contents.length}`));
+      return primitives.concat(drawTitleBlock(input, content, page, `${index + 1} / ${contents.length}`));
     },
   }));
 }

@@ -1,6 +1,7 @@
 import {
   type Bounds,
   expandBounds,
+  findMinimum,
   flatMapInSteps,
   getBoundsCenter,
   offsetPoint,
@@ -13,11 +14,11 @@ import {
 
 import { getDimensionText } from '../primitives/expandDimension';
 import { measureText } from '../primitives/measureText';
-import type { Primitive } from '../primitives/primitive';
+import type { DimensionPrimitive, Primitive } from '../primitives/primitive';
 import { createLine, createText, createTextBacking } from '../primitives/annotations';
 import { transformPrimitive } from '../views/transformPrimitive';
 import type { View, ViewGroup } from '../views/view';
-import { getContentBounds, PAPER_TEXT_SIZE, type PaperName } from './paper';
+import { getContentBounds, PAPER_TEXT_SIZE, type PageSize } from './paper';
 import { findLargestScale, type Scale } from './scales';
 import { joinTitles, type SheetContent } from './sheet';
 
@@ -39,8 +40,8 @@ function getCaptionHeight({ kind }: ViewGroup): number {
 }
 
 /** Returns how many of the group's largest view fit across and down a sheet. */
-function getCapacity(group: ViewGroup, { millimetersPerMeter, textSize }: Scale, paperName: PaperName): Grid {
-  const area = getContentBounds(paperName);
+function getCapacity(group: ViewGroup, { millimetersPerMeter, textSize }: Scale, page: PageSize): Grid {
+  const area = getContentBounds(page);
   const viewBounds = group.views.map((view) =>
     expandBounds(view.getBounds(textSize), VIEW_PADDING / millimetersPerMeter),
   );
@@ -52,12 +53,24 @@ function getCapacity(group: ViewGroup, { millimetersPerMeter, textSize }: Scale,
   };
 }
 
-/** Returns the largest standard scale at which each view of `group` fits on a sheet. */
-export function findGroupScale(group: ViewGroup, paperName: PaperName, unitSystem: UnitSystem): Scale {
-  return findLargestScale(unitSystem, (scale) => {
-    const { columnCount, rowCount } = getCapacity(group, scale, paperName);
-    return columnCount > 0 && rowCount > 0;
-  });
+/** Returns the number of views on a sheet, and their largest standard scale, that cover most of the paper. */
+export function findGroupLayout(
+  group: ViewGroup,
+  page: PageSize,
+  unitSystem: UnitSystem,
+): { viewCount: number; scale: Scale } {
+  const layouts = group.viewCounts
+    .map((count) => Math.min(count, group.views.length))
+    .map((viewCount) => ({
+      viewCount,
+      scale: findLargestScale(unitSystem, (scale) => {
+        const { columnCount, rowCount } = getCapacity(group, scale, page);
+        return columnCount * rowCount >= viewCount;
+      }),
+    }));
+  return (
+    findMinimum(layouts, ({ viewCount, scale }) => -viewCount * scale.millimetersPerMeter ** 2) ?? layouts[0]
+  );
 }
 
 function drawCaption(title: string, scale: Scale, [x, y]: Point): Primitive[] {
@@ -76,17 +89,28 @@ function drawCaption(title: string, scale: Scale, [x, y]: Point): Primitive[] {
   ];
 }
 
+/** The backing of a figure hides the drawing but no tick, and that of a label hides the dimension lines too. */
+function addDimensions(drawing: Primitive[], dimensions: DimensionPrimitive[]): Primitive[] {
+  const isLabel = (primitive: Primitive): boolean => primitive.type === 'text' && primitive.layer === 'rooms';
+  return drawing
+    .filter((primitive) => !isLabel(primitive))
+    .concat(
+      dimensions.map((dimension) =>
+        createTextBacking(getDimensionText(dimension), dimension.textBacking ?? 'background'),
+      ),
+      dimensions.map((dimension) => ({ ...dimension, textBacking: undefined })),
+      drawing.filter(isLabel),
+    );
+}
+
 /** Draws `view` and its caption centered on the paper position `center`. */
 function* drawPlacedView(view: View, scale: Scale, [x, y]: Point, captionHeight: number): Task<Primitive[]> {
   const { millimetersPerMeter, textSize } = scale;
   const bounds = view.getBounds(textSize);
   const translation = offsetPoint([x, y + captionHeight / 2], getBoundsCenter(bounds), -millimetersPerMeter);
-  const dimensions = view.drawDimensions(textSize);
-  const backings = dimensions.map((dimension) =>
-    createTextBacking(getDimensionText(dimension), 'background'),
-  );
+  const dimensions = yield* runSubtask(view.drawDimensions(textSize), 0, 0);
   yield 0;
-  const primitives = (yield* view.draw(textSize)).concat(backings, dimensions);
+  const primitives = addDimensions(yield* view.draw(textSize), dimensions);
   const transformTask = flatMapInSteps(splitIntoBatches(primitives, PRIMITIVES_PER_STEP), (batch) =>
     batch.map((primitive) => transformPrimitive(primitive, millimetersPerMeter, translation)),
   );
@@ -102,19 +126,13 @@ function getCellCenter(index: number, { columnCount, rowCount }: Grid, area: Bou
   ];
 }
 
-/** Lays out `group` at its largest scale. Projections share sheets in twos or fours, so sections start a new one. */
-export function createViewSheets(
-  group: ViewGroup,
-  paperName: PaperName,
-  unitSystem: UnitSystem,
-): SheetContent[] {
-  const scale = findGroupScale(group, paperName, unitSystem);
-  const capacity = getCapacity(group, scale, paperName);
-  const viewCounts = group.kind === 'plan' ? [] : [4, 2];
-  const viewsPerSheet = viewCounts.find((count) => count <= capacity.columnCount * capacity.rowCount) ?? 1;
+/** Lays out `group` on sheets of its own. */
+export function createViewSheets(group: ViewGroup, page: PageSize, unitSystem: UnitSystem): SheetContent[] {
+  const { viewCount, scale } = findGroupLayout(group, page, unitSystem);
+  const capacity = getCapacity(group, scale, page);
 
-  return splitIntoBatches(group.views, viewsPerSheet).map((views) => ({
-    title: joinTitles(views.map((view) => view.title)),
+  return splitIntoBatches(group.views, viewCount).map((views) => ({
+    title: group.title ?? joinTitles(views.map((view) => view.title)),
     scale,
     hasNorthArrow: group.kind === 'plan',
     *draw() {
@@ -122,7 +140,7 @@ export function createViewSheets(
       const grid = { columnCount, rowCount: Math.ceil(views.length / columnCount) };
       let primitives: Primitive[] = [];
       for (const [index, view] of views.entries()) {
-        const center = getCellCenter(index, grid, getContentBounds(paperName));
+        const center = getCellCenter(index, grid, getContentBounds(page));
         const task = drawPlacedView(view, scale, center, getCaptionHeight(group));
         primitives = primitives.concat(
           yield* runSubtask(task, index / views.length, (index + 1) / views.length),

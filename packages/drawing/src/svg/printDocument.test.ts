@@ -5,6 +5,7 @@ import { layOutSheets } from '@test/exports/drawings';
 import { INJECTION_NAME } from '@test/exports/modelFiles';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
+import { PAPER_SIZES } from '../sheets/paper';
 import { createPrintDocument, renderSheetSvg } from './printDocument';
 import { PRINT_PALETTE } from './printStyle';
 
@@ -12,11 +13,11 @@ const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '',
 
 async function renderSheets(project) {
   const sheets = await layOutSheets(project, { paperName: 'a4' });
-  return sheets.map((sheet) => runTask(renderSheetSvg(sheet, 'a4')));
+  return sheets.map((sheet) => runTask(renderSheetSvg(sheet)));
 }
 
 async function readWallPlan() {
-  const [planSvg] = await renderSheets(buildProjectWithWalls([buildWall([0, 0], [0, 4])]));
+  const [planSvg] = await renderSheets(buildProjectWithWalls([buildWall([0, 0], [8, 0])]));
   return parser.parse(planSvg).svg;
 }
 
@@ -32,12 +33,12 @@ it('spans the width of the paper in millimeters', async () => {
   expect((await readWallPlan()).viewBox.split(' ')[2]).toBe('297');
 });
 
-it('draws a 4 m wall 80 mm long on a 1:50 sheet', async () => {
+it('draws an 8 m wall 160 mm long on a 1:50 sheet', async () => {
   const svg = await readWallPlan();
-  const { minY, maxY } = getPathBounds(svg.path.find(({ fill }) => fill === PRINT_PALETTE.layerColors.walls));
+  const { minX, maxX } = getPathBounds(svg.path.find(({ fill }) => fill === PRINT_PALETTE.layerColors.walls));
 
   expect(getSvgTexts(svg)).toContain('1:50');
-  expect(maxY - minY).toBeCloseTo(80, 1);
+  expect(maxX - minX).toBeCloseTo(160, 1);
 });
 
 it('draws the 2 m mark of a 1:50 scale bar 40 mm from its zero', async () => {
@@ -83,7 +84,7 @@ describe('with markup and a line break in every name', () => {
   });
 
   it('adds no element to the document', () => {
-    const html = createPrintDocument(sheetSvgs, project.name, 'a4');
+    const html = createPrintDocument(sheetSvgs, project.name, PAPER_SIZES.a4);
     expect(new Set(html.match(/(?<=<)\w+/g))).toEqual(
       new Set(['html', 'head', 'meta', 'title', 'style', 'body', 'svg', 'path', 'text']),
     );

@@ -1,6 +1,6 @@
 import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '@atrio/engine';
 
-import { PAPER_SIZES, type PaperName } from '../sheets/paper';
+import type { PageSize } from '../sheets/paper';
 import type { Sheet } from '../sheets/sheet';
 import { escapeMarkup, formatSvgElements } from './formatSvg';
 
@@ -10,8 +10,8 @@ const DRAWING_PROGRESS = 0.9;
 const PRIMITIVES_PER_STEP = 50;
 
 /** Draws `sheet` as an SVG element whose user unit is the millimeter. */
-export function* renderSheetSvg(sheet: Sheet, paperName: PaperName): Task<string> {
-  const { width, height } = PAPER_SIZES[paperName];
+export function* renderSheetSvg(sheet: Sheet): Task<string> {
+  const { width, height } = sheet.page;
   const primitives = yield* runSubtask(sheet.draw(), 0, DRAWING_PROGRESS);
   const formatTask = flatMapInSteps(splitIntoBatches(primitives, PRIMITIVES_PER_STEP), (batch) =>
     batch.map(formatSvgElements),
@@ -21,8 +21,7 @@ export function* renderSheetSvg(sheet: Sheet, paperName: PaperName): Task<string
 }
 
 /** Returns the HTML that prints each of `sheetSvgs` across the whole width of its own page. It loads no resource. */
-export function createPrintDocument(sheetSvgs: string[], title: string, paperName: PaperName): string {
-  const { width, height } = PAPER_SIZES[paperName];
+export function createPrintDocument(sheetSvgs: string[], title: string, { width, height }: PageSize): string {
   return `<!DOCTYPE html>
 <html>
 <head>

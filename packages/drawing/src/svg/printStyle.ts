@@ -16,7 +16,9 @@ const INK = '#161C28';
 const LIGHT_INK = '#4A5361';
 const HATCH_INK = '#A3A3A3';
 
-/** Sheets print in ink on white paper, whatever the project's palette. */
+const { electrical, demolition, additions } = PALETTES.standard.layerColors;
+
+/** Sheets print in ink on white paper, whatever the project's palette. Only the work to do has a color. */
 export const PRINT_PALETTE: Palette = {
   ...PALETTES.standard,
   layerColors: {
@@ -25,5 +27,8 @@ export const PRINT_PALETTE: Palette = {
     terrain: LIGHT_INK,
     plot: INK,
     hatching: HATCH_INK,
+    electrical,
+    demolition,
+    additions,
   },
 };

@@ -1,17 +1,18 @@
 import {
   flatMapInSteps,
+  getCrossProduct,
   getUnitVector,
   type Layer,
-  type Project,
   runSubtask,
   type Task,
 } from '@atrio/engine';
 
 import { type Box, type BuildingModel, mergeBoxes, rotateBox } from '../projections/buildingModel';
-import { createBuildingPlane } from '../projections/projectBuilding';
-import { findSectionDepth } from '../projections/sectionDepth';
-import { type ChainSide, getChainSides } from './chainSides';
+import { createSectionPlane } from '../projections/projectBuilding';
+import { findSectionDepth, VERTEX_OFFSET } from '../projections/sectionDepth';
+import { type ChainSide, createChainSides } from './chainSides';
 import type { Section } from './sectionMarks';
+import { type DrawingInput, SECTION_LETTERS } from './view';
 
 /** The model, boxes and section planes that the plans and projections of a project share. */
 export interface Building {
@@ -23,8 +24,6 @@ export interface Building {
   sections: Section[];
 }
 
-const SECTION_LETTERS = ['A', 'B'];
-
 /** Returns the box of the solids on `layers`, or of all solids if those layers have none. */
 function getLayerBox({ solids }: BuildingModel, layers: Layer[]): Box {
   const layerSolids = solids.filter(({ solid }) => layers.includes(solid.layer));
@@ -32,18 +31,25 @@ function getLayerBox({ solids }: BuildingModel, layers: Layer[]): Box {
 }
 
 /** Returns null for a model without solids. */
-export function* createBuilding(project: Project, model: BuildingModel): Task<Building | null> {
+export function* createBuilding(
+  { project, sectionPoints }: DrawingInput,
+  model: BuildingModel,
+): Task<Building | null> {
   if (model.solids.length === 0) return null;
   const box = mergeBoxes(model.solids);
   yield 0;
   const bodyBox = getLayerBox(model, ['walls', 'objects']);
   yield 0;
-  const sideTask = flatMapInSteps(project.floors, ({ id }) => getChainSides(project, id));
-  const chainSides = yield* runSubtask(sideTask, 0, 0);
+  const chainSides: ChainSide[] = [];
+  for (const { id } of project.floors)
+    chainSides.push(...(yield* runSubtask(createChainSides(project, id), 0, 0)));
   const sections = yield* flatMapInSteps([...SECTION_LETTERS.entries()], ([turnCount, letter]) => {
     const right = getUnitVector(model.angle + turnCount * 90);
-    const depth = findSectionDepth(project, right, rotateBox(bodyBox, turnCount));
-    return [{ letter, plane: createBuildingPlane(project, model, box, { turnCount, depth }) }];
+    const point = sectionPoints?.[letter];
+    const depth = point
+      ? getCrossProduct(right, point) + VERTEX_OFFSET
+      : findSectionDepth(project, right, rotateBox(bodyBox, turnCount));
+    return [{ letter, plane: createSectionPlane(project, model, box, { turnCount, depth }) }];
   });
   return { model, box, bodyBox, chainSides, sections };
 }

@@ -16,14 +16,14 @@ import {
   type Project,
   type Segment,
   subtractVectors,
+  type Task,
 } from '@atrio/engine';
 
-import { getChainBaselines } from '../plan/exteriorDimensions';
+import { createExteriorSides, type ExteriorSide } from '../dimensions/exteriorChains';
 
 /** A side of a floor that has dimension chains. */
-export interface ChainSide {
+export interface ChainSide extends ExteriorSide {
   floorId: string;
-  baseline: Segment;
   /** Distances from `baseline` that garden walls, terraces, stairs and architecture pieces occupy. */
   obstacles: Interval[];
 }
@@ -53,11 +53,11 @@ export function getObstacleIntervals(baseline: Segment, outlines: Point[][]): In
     .filter(({ end }) => end > 0);
 }
 
-export function getChainSides(project: Project, floorId: string): ChainSide[] {
+export function* createChainSides(project: Project, floorId: string): Task<ChainSide[]> {
   const outlines = getObstacleOutlines(project, floorId);
-  return getChainBaselines(project, floorId).map((baseline) => ({
+  return (yield* createExteriorSides(project, floorId)).map((side) => ({
+    ...side,
     floorId,
-    baseline,
-    obstacles: getObstacleIntervals(baseline, outlines),
+    obstacles: getObstacleIntervals(side.baseline, outlines),
   }));
 }

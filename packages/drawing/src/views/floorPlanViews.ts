@@ -1,103 +1,104 @@
-import {
-  expandBounds,
-  type Floor,
-  getBounds,
-  getFloorElements,
-  getGroundFloor,
-  getObjectOutline,
-  getSortedFloors,
-  isArchitecturePiece,
-  isPointInPolygon,
-  type PlacedObject,
-  type Project,
-  isAboveRooms,
-} from '@atrio/engine';
+import { flatMapInSteps, type Floor, getBounds, getFloorEntities, type Task } from '@atrio/engine';
 
-import { drawAnnotations } from '../plan/annotationSymbols';
 import { generateFloorPlan } from '../plan/createFloorPlan';
-import { getPlanCorners } from '../projections/buildingModel';
 import type { Building } from './building';
-import { drawPlanTags } from './openingTags';
+import { drawDimensionedPlan, getPlanOptions, hasInsideDimensions } from './dimensionedPlan';
+import { createElectricalViews } from './electricalPlanViews';
+import { addLegendBounds, drawLegend } from './legend';
 import {
-  drawDimensionChains,
   drawOverallDimensions,
   getAnnotatedCorners,
   getAnnotationExtent,
   getDimensionedBox,
 } from './planAnnotations';
+import { getDrawnFloors, isCrowded, removeFurniture, removeSite } from './planContent';
 import { cutArchitecturePieces } from './planCuts';
+import { createRenovationPlans } from './renovationPlans';
 import { drawSectionMarks } from './sectionMarks';
 import type { DrawingInput, View } from './view';
+import { createWholeView } from './wholeView';
 
-/** Distance in meters by which an object may pass the building's box and still be on a floor plan. */
-const OBJECT_TOLERANCE = 0.1;
-
-/** Returns `project` without what only the site plan shows: the terrain, the garden and objects on the roof. */
-function removeSite({ project, includesFurniture }: DrawingInput, { box, model }: Building): Project {
-  const outline = getPlanCorners(expandBounds(box, OBJECT_TOLERANCE), model);
-  const isInBuilding = (object: PlacedObject): boolean =>
-    getObjectOutline(object).every((corner) => isPointInPolygon(corner, outline));
-  const objects = project.objects
-    .filter((object) => !isAboveRooms(project, object))
-    .filter((object) => isArchitecturePiece(object) || (includesFurniture && isInBuilding(object)));
-  return {
-    ...project,
-    terrainFeatures: [],
-    plots: [],
-    kitchenRuns: includesFurniture ? project.kitchenRuns : [],
-    objects,
+function memoizeByTextSize<Value>(computeValue: (textSize: number) => Value): (textSize: number) => Value {
+  const values = new Map<number, Value>();
+  return (textSize) => {
+    const value = values.get(textSize) ?? computeValue(textSize);
+    values.set(textSize, value);
+    return value;
   };
 }
 
-/** Below the ground floor, objects and elevator stops alone are surroundings, which the site plan shows. */
-function hasFloorPlan(project: Project, floor: Floor): boolean {
-  const elements = getFloorElements(project, floor.id);
-  return floor.index < getGroundFloor(project).index
-    ? elements.some(({ kind }) => kind !== 'object' && kind !== 'elevator')
-    : elements.length > 0;
-}
+/** Returns the plans of a renovation, the dimensioned and furnished plans, and the electrical plans, from the lowest floor. */
+export function* createFloorPlanViews(input: DrawingInput, building: Building): Task<View[]> {
+  const { displayFormat, labels, includesFurniture } = input;
+  const furnished = removeSite(input.project, building);
+  const unfurnished = removeFurniture(furnished);
+  yield 0;
+  const renovation = yield* createRenovationPlans(input);
 
-/** Returns the floor plans, from the lowest. All have the same bounds, so they overlay. */
-export function createFloorPlanViews(input: DrawingInput, building: Building): View[] {
-  const { displayFormat, labels } = input;
-  const project = removeSite(input, building);
+  // Both depend on every floor, so each plan must not compute them again.
+  const getPlanBounds = memoizeByTextSize((textSize) =>
+    getBounds([
+      ...getAnnotatedCorners(furnished, building, textSize),
+      ...getAnnotationExtent(furnished, textSize),
+    ]),
+  );
+  const getSectionMarks = memoizeByTextSize((textSize) =>
+    drawSectionMarks(building.sections, getDimensionedBox(furnished, building, textSize), textSize),
+  );
 
-  const createView = (floor: Floor): View => ({
-    title: labels.getPlanTitle(labels.getFloorName(floor)),
-    getBounds: (textSize) =>
-      getBounds([
-        ...getAnnotatedCorners(project, building, textSize),
-        ...getAnnotationExtent(project, textSize),
-      ]),
-    drawDimensions: (textSize) => [
-      ...(project.walls.length > 0
-        ? drawDimensionChains(project, floor.id, building, { displayFormat, textSize })
-        : drawOverallDimensions(building, { displayFormat, textSize })),
-      ...drawAnnotations(input.project, floor.id, { displayFormat, textSize })
-        .flatMap(({ primitives }) => primitives)
-        .filter((primitive) => primitive.type === 'dimension'),
-    ],
-    *draw(textSize) {
-      const tags = drawPlanTags(input, floor.id, textSize);
-      yield 0;
-      const plan = yield* generateFloorPlan(project, floor.id, {
-        displayFormat,
-        textSize,
-        dimensionMode: 'none',
-        annotationMode: 'complete',
-        reservedBounds: tags.map((tag) => tag.bounds),
-        getRoomName: labels.getRoomName,
-      });
-      yield 1;
-      const symbols = plan.filter(({ type }) => type !== 'dimension');
-      return (yield* cutArchitecturePieces(symbols, project, floor, building.model)).concat(
-        tags.flatMap((tag) => tag.primitives),
-        drawSectionMarks(building.sections, getDimensionedBox(project, building, textSize), textSize),
-      );
-    },
-  });
+  function createViews(floor: Floor): View[] {
+    const floorId = floor.id;
+    const floorName = labels.getFloorName(floor);
+    const sides = getFloorEntities(building.chainSides, floorId);
+    const isSplit =
+      includesFurniture && hasInsideDimensions(sides) && isCrowded(furnished, unfurnished, floorId);
+    const project = includesFurniture && !isSplit ? furnished : unfurnished;
+    const newWork = renovation.newWork.get(floorId);
+    const legend = newWork?.legend ?? [];
 
-  return getSortedFloors(project)
-    .filter((floor) => hasFloorPlan(project, floor))
-    .map(createView);
+    const dimensionedView = createWholeView(
+      {
+        kind: 'floorPlan',
+        title: labels.getPlanTitle(newWork ? 'proposedPlan' : 'floorPlan', floorName),
+        getBounds: (textSize) => addLegendBounds(getPlanBounds(textSize), legend, textSize),
+      },
+      function* (textSize) {
+        const bounds = getPlanBounds(textSize);
+        const overlay = [...(newWork?.draw(textSize) ?? []), ...getSectionMarks(textSize)];
+        const plan = yield* drawDimensionedPlan(
+          input,
+          { project, floorId, sides, hasTags: true, overlay },
+          bounds,
+          textSize,
+        );
+        return (yield* cutArchitecturePieces(plan, project, floor, building.model)).concat(
+          project.walls.length > 0 ? [] : drawOverallDimensions(building, { displayFormat, textSize }),
+          drawLegend(bounds, legend, textSize),
+        );
+      },
+    );
+    const furnishedView = createWholeView(
+      {
+        kind: 'furniturePlan',
+        title: labels.getPlanTitle('furniturePlan', floorName),
+        getBounds: getPlanBounds,
+      },
+      function* (textSize) {
+        const plan = yield* generateFloorPlan(furnished, floorId, {
+          ...getPlanOptions(input, textSize),
+          annotationMode: 'complete',
+        });
+        return (yield* cutArchitecturePieces(plan, furnished, floor, building.model)).concat(
+          getSectionMarks(textSize),
+        );
+      },
+    );
+    return isSplit ? [dimensionedView, furnishedView] : [dimensionedView];
+  }
+
+  const floors = getDrawnFloors(includesFurniture ? furnished : unfurnished);
+  return renovation.views.concat(
+    yield* flatMapInSteps(floors, createViews),
+    createElectricalViews(input, furnished, floors, building),
+  );
 }

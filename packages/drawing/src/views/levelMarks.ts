@@ -4,14 +4,19 @@ import {
   formatElevation,
   getFloor,
   getSortedFloors,
+  getTerrainHeight,
   type Point,
   TOLERANCE,
 } from '@atrio/engine';
 
-import { createChain } from '../plan/exteriorDimensions';
+import { createChain } from '../dimensions/chain';
+import { drawChainStack, stackChains } from '../dimensions/chainStack';
 import { LabelLayout } from '../plan/labelLayout';
-import type { DimensionPrimitive, Primitive } from '../primitives/primitive';
+import { measureText } from '../primitives/measureText';
+import type { DimensionPrimitive, Primitive, TextPrimitive } from '../primitives/primitive';
 import { createLine, createParagraph, createShape, createText, wrapLines } from '../primitives/annotations';
+import type { BuildingPlane } from '../projections/projectBuilding';
+import { toPlanPosition } from '../projections/viewPlane';
 import type { Building } from './building';
 import type { DrawingInput } from './view';
 
@@ -30,7 +35,7 @@ const TEXT_INDENT = 2.6;
 const TEXT_OFFSET = 0.75;
 const NAME_SIZE = 0.85;
 const MAX_NAME_LINE_COUNT = 2;
-const CHAIN_OFFSETS = { levels: 1.6, overall: 3.8 };
+const FIRST_CHAIN_GAP = 1.6;
 
 /** Returns the building's floors, the top of its roofs, its highest point and the top of its walls, by importance. */
 export function getLevels({ project, labels }: DrawingInput, { model, box }: Building): Level[] {
@@ -98,6 +103,26 @@ export function drawLevelMarks(
   });
 }
 
+/** Returns the level of the ground above both ends of a section, unless that ground is flat. */
+export function drawGroundLevels(
+  { project, displayFormat }: DrawingInput,
+  plane: BuildingPlane,
+  textSize: number,
+): TextPrimitive[] {
+  const { right, depth, bounds } = plane;
+  if (!plane.isOnSlope) return [];
+  const getGround = (x: number): number => getTerrainHeight(project, toPlanPosition(x, depth, right));
+  return (['left', 'right'] as const).map((alignment) => {
+    const [x, sign] = alignment === 'left' ? [bounds.minX, 1] : [bounds.maxX, -1];
+    const text = formatElevation(getGround(x), displayFormat);
+    const top = Math.max(getGround(x), getGround(x + sign * measureText(text, textSize)));
+    return createText(text, [x, top + TEXT_OFFSET * textSize], NAME_SIZE * textSize, {
+      alignment,
+      layer: 'terrain',
+    });
+  });
+}
+
 /** Returns the chain of heights between `levels`, and the overall height, to the left of `bounds`. */
 export function drawHeightChains(
   levels: Level[],
@@ -105,11 +130,11 @@ export function drawHeightChains(
   displayFormat: DisplayFormat,
   textSize: number,
 ): DimensionPrimitive[] {
-  const options = { displayFormat, textSize };
+  if (levels.length === 0) return [];
   const points = levels.map(({ elevation }): Point => [minX, elevation]).sort((a, b) => a[1] - b[1]);
-  const chain = createChain(points, CHAIN_OFFSETS.levels * textSize, options);
-  if (chain.length < 2) return chain;
-  return chain.concat(
-    createChain([points[0], points[points.length - 1]], CHAIN_OFFSETS.overall * textSize, options),
-  );
+  const overall = createChain(points[0], points[points.length - 1]);
+  return drawChainStack(stackChains([{ ...overall, points }], overall), FIRST_CHAIN_GAP * textSize, {
+    displayFormat,
+    textSize,
+  });
 }

@@ -7,17 +7,20 @@ import { drawSheet } from '@test/exports/drawings';
 import { expandDimension } from '../primitives/expandDimension';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 
+/** In millimeters. The figures of the exterior chains are larger. */
+const MAX_INSIDE_FIGURE_SIZE = 2.1;
+
 function drawGardenHouse({ walls = [], objects = [] }, layer) {
   const house = buildGardenHouse();
   return drawBounds({ ...house, walls: [...house.walls, ...walls], objects }, layer);
 }
 
-/** Returns the paper bounds of the dimension lines of `project`, and of the primitives on `layer`. */
+/** Returns the paper bounds of the exterior chains of `project`, and of the primitives on `layer`. */
 async function drawBounds(project, layer) {
   const primitives = await drawSheet(project, 'Floor plan');
   return {
     lineBounds: primitives
-      .filter(({ type }) => type === 'dimension')
+      .filter(({ type, textSize }) => type === 'dimension' && textSize > MAX_INSIDE_FIGURE_SIZE)
       .map((dimension) => getBounds(expandDimension(dimension)[0].points)),
     layerBounds: getPrimitiveBounds(primitives.filter((primitive) => primitive.layer === layer)),
   };
@@ -27,7 +30,7 @@ function countLinesInLayer({ lineBounds, layerBounds }) {
   return lineBounds.filter((bounds) => doBoundsIntersect(bounds, layerBounds)).length;
 }
 
-describe('the dimension chains of a floor plan', () => {
+describe('the exterior chains of a floor plan', () => {
   it('pass beyond a garden wall next to the facade', async () => {
     const walls = [buildWall([1, -1.5], [9, -1.5])];
 

@@ -13,7 +13,7 @@ import {
   rotatePoint,
 } from '@atrio/engine';
 
-import { drawExteriorDimensions } from '../plan/exteriorDimensions';
+import { CHAIN_SPACING, drawChainStack } from '../dimensions/chainStack';
 import { fitDimension } from '../plan/fitDimension';
 import type { SymbolOptions } from '../plan/planOptions';
 import { getNoteBounds } from '../plan/symbols/noteSymbol';
@@ -25,11 +25,12 @@ import { SECTION_MARK_LENGTH } from './sectionMarks';
 
 // Lengths are multiples of `textSize`.
 const TAG_CLEARANCE = 1.3;
-/** From the wall's face to the far side of the third chain's text. */
-const CHAINS_DEPTH = 9;
+const FIRST_CHAIN_GAP = 2.6;
+/** The chains fit between two obstacles that are this far apart. */
+const MIN_CHAIN_SPACE = 10;
 const OVERALL_GAP = 2;
 const OVERALL_DEPTH = 4;
-/** From the line of a kept dimension to the far side of its text. */
+/** From the line of a dimension to the far side of its text. */
 const DIMENSION_TEXT_DEPTH = 1.3;
 /** The chains cross an obstacle that continues farther than both of these, to stay near what they measure. */
 const MAX_OBSTACLE_DEPTH = { meters: 5, textSizes: 30 };
@@ -47,6 +48,11 @@ function getAnnotationOutlines(project: Project, floorId: string, textSize: numb
   ];
 }
 
+/** Returns the distance from the start of the chains' space to the far side of the last one's text. */
+function getChainsDepth({ chains }: ChainSide, textSize: number): number {
+  return (FIRST_CHAIN_GAP + (chains.length - 1) * CHAIN_SPACING + DIMENSION_TEXT_DEPTH) * textSize;
+}
+
 /** Returns the distance by which the chains of a side move outwards to clear tags, eaves, obstacles and annotations. */
 function getChainClearance(project: Project, side: ChainSide, textSize: number): number {
   const { roofs } = project;
@@ -56,22 +62,32 @@ function getChainClearance(project: Project, side: ChainSide, textSize: number):
   const maxDepth = Math.max(MAX_OBSTACLE_DEPTH.meters, MAX_OBSTACLE_DEPTH.textSizes * textSize);
   let clearance = Math.max(TAG_CLEARANCE * textSize, ...roofs.map(({ overhang }) => overhang - textSize));
   for (const { start, end } of obstacles) {
-    if (start > clearance + CHAINS_DEPTH * textSize) break;
+    if (start > clearance + MIN_CHAIN_SPACE * textSize) break;
     if (end - Math.max(start, clearance) <= maxDepth) clearance = Math.max(clearance, end - textSize);
   }
   return clearance;
 }
 
-export function drawDimensionChains(
+export function drawExteriorChains(
   project: Project,
-  floorId: string,
-  { chainSides }: Building,
+  side: ChainSide,
   options: SymbolOptions,
 ): DimensionPrimitive[] {
-  const clearances = chainSides
-    .filter((side) => side.floorId === floorId)
-    .map((side) => getChainClearance(project, side, options.textSize));
-  return drawExteriorDimensions(project, floorId, options, clearances);
+  const { textSize } = options;
+  return drawChainStack(
+    side.chains,
+    getChainClearance(project, side, textSize) + FIRST_CHAIN_GAP * textSize,
+    options,
+  );
+}
+
+/** Returns the outer corners of the space that the chains of `sides` take. */
+export function getChainCorners(project: Project, sides: ChainSide[], textSize: number): Point[] {
+  return sides.flatMap((side) => {
+    const outward = getLeftNormal(getDirection(...side.baseline));
+    const depth = getChainClearance(project, side, textSize) + getChainsDepth(side, textSize);
+    return side.baseline.map((point) => offsetPoint(point, outward, depth));
+  });
 }
 
 /** Returns the size of the building's body on each side, beyond everything that projects from it. */
@@ -91,11 +107,9 @@ export function getDimensionedBox(
   { model, box, chainSides }: Building,
   textSize: number,
 ): Box {
-  const chainCorners = chainSides.flatMap((side) => {
-    const outward = getLeftNormal(getDirection(...side.baseline));
-    const depth = getChainClearance(project, side, textSize) + CHAINS_DEPTH * textSize;
-    return side.baseline.map((point) => rotatePoint(offsetPoint(point, outward, depth), -model.angle));
-  });
+  const chainCorners = getChainCorners(project, chainSides, textSize).map((corner) =>
+    rotatePoint(corner, -model.angle),
+  );
   const boxCorners = getBoundsCorners(expandBounds(box, OVERALL_DEPTH * textSize));
   return { ...box, ...getBounds([...boxCorners, ...chainCorners]) };
 }

@@ -1,4 +1,5 @@
 import {
+  type Bounds,
   getBoundsCorners,
   getDotProduct,
   getFloorGeometry,
@@ -16,12 +17,15 @@ import {
   SLAB_THICKNESS,
 } from '@atrio/engine';
 
+import { placeFiguresWithin } from '../dimensions/placeFigures';
 import { LabelLayout } from '../plan/labelLayout';
 import type { Primitive } from '../primitives/primitive';
-import { rotateBox } from '../projections/buildingModel';
+import { mergeBoxes, rotateBox } from '../projections/buildingModel';
 import { type BuildingPlane, createBuildingPlane, projectBuilding } from '../projections/projectBuilding';
 import type { Building } from './building';
+import { removeGardenWalls } from './gardenWalls';
 import {
+  drawGroundLevels,
   drawHeightChains,
   drawLevelMarks,
   getLevels,
@@ -76,21 +80,36 @@ function drawUndergroundOutline(
     }));
 }
 
-/** Returns the four elevations, counter-clockwise from the one nearest to plan south, and then the sections. */
-export function createProjectedViews(input: DrawingInput, building: Building): View[] {
-  const { model, box, sections } = building;
-  const { project, displayFormat, labels } = input;
+function createProjectedView(
+  input: DrawingInput,
+  building: Building,
+  kind: 'elevations' | 'sections',
+  title: string,
+  plane: BuildingPlane,
+): View {
+  const { model, box } = building;
+  const { project, displayFormat } = input;
   const levels = getLevels(input, building);
+  const getBounds = (textSize: number): Bounds => ({
+    minX: plane.bounds.minX - HEIGHT_CHAINS_WIDTH * textSize,
+    maxX: plane.bounds.maxX + LEVEL_MARK_WIDTH * textSize,
+    minY: Math.min(plane.bounds.minY, box.minElevation - TEXT_MARGINS.bottom * textSize),
+    maxY: plane.bounds.maxY + TEXT_MARGINS.top * textSize,
+  });
 
-  const createView = (title: string, plane: BuildingPlane, kind: 'elevation' | 'section'): View => ({
+  return {
+    kind,
     title,
-    getBounds: (textSize) => ({
-      minX: plane.bounds.minX - HEIGHT_CHAINS_WIDTH * textSize,
-      maxX: plane.bounds.maxX + LEVEL_MARK_WIDTH * textSize,
-      minY: Math.min(plane.bounds.minY, box.minElevation - TEXT_MARGINS.bottom * textSize),
-      maxY: Math.max(plane.bounds.maxY, box.maxElevation + TEXT_MARGINS.top * textSize),
-    }),
-    drawDimensions: (textSize) => drawHeightChains(levels, plane.bounds, displayFormat, textSize),
+    getBounds,
+    drawDimensions: (textSize) =>
+      placeFiguresWithin(
+        drawHeightChains(levels, plane.bounds, displayFormat, textSize),
+        getBounds(textSize),
+        {
+          ...getBounds(textSize),
+          minX: rotateBox(box, plane.turnCount).minX,
+        },
+      ),
     *draw(textSize) {
       const projection = yield* projectBuilding(model, plane, MIN_HATCH_SPACING * textSize);
       yield 1;
@@ -99,21 +118,32 @@ export function createProjectedViews(input: DrawingInput, building: Building): V
       yield 1;
       return projection.primitives.concat(
         tags.flatMap((tag) => tag.primitives),
-        kind === 'section'
-          ? drawSectionRoomLabels(input, plane, projection, layout, textSize)
+        kind === 'sections'
+          ? drawSectionRoomLabels(input, plane, projection, layout, textSize).concat(
+              drawGroundLevels(input, plane, textSize),
+            )
           : drawUndergroundOutline(project, plane, projection.groundRegions),
         drawLevelMarks(levels, plane.bounds, displayFormat, textSize),
       );
     },
-  });
+  };
+}
 
-  const turnCounts = input.includesElevations ? ELEVATION_TURN_COUNTS : [];
-  const elevations = turnCounts.map((turnCount) => {
+/** Returns the four elevations, counter-clockwise from the one nearest to plan south. */
+export function createElevationViews(input: DrawingInput, building: Building): View[] {
+  const { project, labels } = input;
+  const model = removeGardenWalls(project, building.model);
+  const box = mergeBoxes(model.solids);
+  return ELEVATION_TURN_COUNTS.map((turnCount) => {
     const depth = rotateBox(box, turnCount).minY - ELEVATION_GAP;
     const title = labels.getElevationTitle(model.angle + (turnCount - 1) * 90);
-    return createView(title, createBuildingPlane(project, model, box, { turnCount, depth }), 'elevation');
+    const plane = createBuildingPlane(project, model, box, { turnCount, depth });
+    return createProjectedView(input, { ...building, model, box }, 'elevations', title, plane);
   });
-  return elevations.concat(
-    sections.map(({ letter, plane }) => createView(labels.getSectionTitle(letter), plane, 'section')),
+}
+
+export function createSectionViews(input: DrawingInput, building: Building): View[] {
+  return building.sections.map(({ letter, plane }) =>
+    createProjectedView(input, building, 'sections', input.labels.getSectionTitle(letter), plane),
   );
 }

@@ -173,6 +173,7 @@ export function createSitePlanView(
   const contourPoints = getTerrainContours(project, displayFormat.unitSystem).flatMap(({ points }) => points);
   const siteBounds = getBounds(contourPoints.concat(getBoundsCorners(projectBounds)));
   return {
+    kind: 'sitePlan',
     title: labels.sitePlan,
     getBounds: (textSize) =>
       getBounds([
@@ -180,7 +181,10 @@ export function createSitePlanView(
         ...getPlotAnnotationExtent(project, textSize),
         ...(building ? getAnnotatedCorners(project, building, textSize) : []),
       ]),
-    drawDimensions: (textSize) => drawSiteDimensions(project, building, { displayFormat, textSize }),
+    *drawDimensions(textSize) {
+      yield 0;
+      return drawSiteDimensions(project, building, { displayFormat, textSize });
+    },
     draw: (textSize) => drawSitePlan(input, building, textSize),
   };
 }

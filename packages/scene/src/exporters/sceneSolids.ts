@@ -38,12 +38,39 @@ function createMaterialLookup(geometry: BufferGeometry, surface: Surface): (vert
   return (vertexIndex) => materialIds[vertexIndex];
 }
 
+function hasFaces({ faces }: Solid): boolean {
+  return faces.length > 0;
+}
+
 function createModelSolid(project: Project, object: PlacedObject, primitive: ModelPrimitive): Solid {
   const surface = getPrimitiveSurface(primitive, object);
   const placement = { primitive, scale: getModelScale(object), pose: getModelPose(project, object) };
   const geometry = createPrimitiveGeometry(placement, surface);
   const faces = createModelFaces(geometry, createMaterialLookup(geometry, surface));
   return { elementId: object.id, layer: 'objects', faces };
+}
+
+/** Returns the models of `objects` as solids, without their foliage. */
+export async function loadObjectSolids(
+  project: Project,
+  objects: PlacedObject[],
+  loaders: ExportLoaders,
+  options: TaskOptions = {},
+): Promise<Solid[]> {
+  const completeStep = createTaskScheduler(options);
+  const models = createModelCache(loaders);
+  const countFaces = createFaceCounter();
+  const solids: Solid[] = [];
+  for (const [index, object] of objects.entries()) {
+    for (const primitive of await models.getObjectModel(object)) {
+      if (FOLIAGE_MATERIAL_NAMES.includes(primitive.materialName)) continue;
+      const solid = createModelSolid(project, object, primitive);
+      countFaces([solid]);
+      solids.push(solid);
+      await completeStep(index / objects.length);
+    }
+  }
+  return solids.filter(hasFaces);
 }
 
 /** Returns the parts of the building that the scene adds to the engine's solids: ceilings and architecture pieces. */
@@ -53,23 +80,13 @@ export async function loadSceneSolids(
   options: TaskOptions = {},
 ): Promise<Solid[]> {
   const completeStep = createTaskScheduler(options);
-  const models = createModelCache(loaders);
-  const solids: Solid[] = [];
+  const ceilings: Solid[] = [];
   await completeTask(preparePlanGeometry(project), completeStep);
   for (const floor of project.floors) {
-    solids.push(...createCeilingSolids(project, floor));
+    ceilings.push(...createCeilingSolids(project, floor).filter(hasFaces));
     await completeStep(0);
   }
-  const countFaces = createFaceCounter();
-  const pieces = project.objects.filter(isArchitecturePiece);
-  for (const [index, piece] of pieces.entries()) {
-    for (const primitive of await models.getObjectModel(piece)) {
-      if (FOLIAGE_MATERIAL_NAMES.includes(primitive.materialName)) continue;
-      const solid = createModelSolid(project, piece, primitive);
-      countFaces([solid]);
-      solids.push(solid);
-      await completeStep(index / pieces.length);
-    }
-  }
-  return solids.filter((solid) => solid.faces.length > 0);
+  return ceilings.concat(
+    await loadObjectSolids(project, project.objects.filter(isArchitecturePiece), loaders, options),
+  );
 }

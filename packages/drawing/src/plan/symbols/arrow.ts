@@ -8,7 +8,7 @@ const BARB_ANGLE = 155;
 export function drawArrow(
   path: Point[],
   headLength: number,
-  tag: { layer: Layer; elementId: string },
+  tag: { layer: Layer; elementId?: string },
 ): Primitive[] {
   const [previous, tip] = path.slice(-2);
   const getBarb = (degrees: number): Point =>

@@ -18,7 +18,7 @@ const NEW_STYLES: Record<ChangeMark['subject'], MarkStyle> = {
 /** In meters. It bounds the number of lines at a close zoom. */
 const MIN_HATCH_SPACING = 0.04;
 
-function drawMark({ isNew, subject, regions }: ChangeMark, textSize: number): Primitive[] {
+export function drawMark({ isNew, subject, regions }: ChangeMark, textSize: number): Primitive[] {
   const shapes = regions.map(({ polygon, holes }) => ({ type: 'polygon', points: polygon, holes }) as const);
   if (!isNew)
     return shapes.map((shape) => ({ ...shape, layer: 'demolition', lineWeight: 'medium', isDashed: true }));

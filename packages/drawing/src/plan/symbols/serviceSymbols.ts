@@ -13,6 +13,8 @@ import {
 
 import type { Fill, Primitive } from '../../primitives/primitive';
 
+export type InstallationSymbol = ServiceSymbol | 'ceilingLight' | 'wallLight';
+
 /** A part of a symbol in a unit square: x runs along the wall, and y from the wall's face into the room. */
 interface Mark {
   points: Point[];
@@ -34,6 +36,13 @@ function createLine(...points: Point[]): Mark {
 
 function createDisc(center: Point, radius: number, fill: Fill = 'background'): Mark {
   return { points: createArc(center, radius, 0, 360 - ARC_STEP_DEGREES), fill };
+}
+
+function createLamp(center: Point, radius: number): Mark[] {
+  const diagonals = [45, 135].map((angle) =>
+    createLine(...[-radius, radius].map((distance) => offsetPoint(center, getUnitVector(angle), distance))),
+  );
+  return [createDisc(center, radius), ...diagonals];
 }
 
 function createValve(x: number, fill: Fill): Mark[] {
@@ -67,7 +76,9 @@ const SWITCH_LEVER = createLine([0, 0.45], [0.4, 0.95], [0.58, 0.81]);
 const TELECOM_OUTLET = [STEM, createLine([-0.42, 0.9], [-0.42, 0.45], [0.42, 0.45], [0.42, 0.9])];
 
 /** The electrical symbols are those of European installation plans. A water point is a valve, filled for hot water. */
-const SYMBOL_MARKS: Record<ServiceSymbol, Mark[]> = {
+const SYMBOL_MARKS: Record<InstallationSymbol, Mark[]> = {
+  ceilingLight: createLamp([0, 0.5], 0.45),
+  wallLight: [STEM, ...createLamp([0, 0.64], 0.34)],
   socket: SOCKET,
   doubleSocket: [...SOCKET, createLine(...createArc([0, 0.9], 0.25, 180, 180))],
   weatherproofSocket: [STEM, EARTH_CONTACT, { points: SOCKET_CUP, fill: 'background' }],
@@ -108,22 +119,28 @@ const SYMBOL_MARKS: Record<ServiceSymbol, Mark[]> = {
   drain: [STEM, createDisc([0, 0.6], 0.3), createDisc([0, 0.6], 0.12, 'layer')],
 };
 
-/** Returns `symbol` in front of the wall of `object`, `size` meters large. */
-export function drawServiceSymbol(object: PlacedObject, symbol: ServiceSymbol, size: number): Primitive[] {
-  const origin = offsetPoint(
-    [object.x, object.y],
-    getFrontDirection(object),
-    -getObjectSize(object).depth / 2,
-  );
+/** Returns `symbol`, `size` meters large. It extends from `origin` towards +y, turned by `degrees`. */
+export function drawInstallationSymbol(
+  symbol: InstallationSymbol,
+  { origin, degrees, size }: { origin: Point; degrees: number; size: number },
+  tag: Pick<Primitive, 'layer' | 'elementId'>,
+): Primitive[] {
   return SYMBOL_MARKS[symbol].map(({ points, fill }): Primitive => {
     const stroke = {
-      layer: 'objects',
-      elementId: object.id,
+      ...tag,
       lineWeight: 'thin',
-      points: points.map((point) =>
-        addVectors(origin, rotatePoint(scaleVector(point, size), object.rotation + 180)),
-      ),
+      points: points.map((point) => addVectors(origin, rotatePoint(scaleVector(point, size), degrees))),
     } as const;
     return fill ? { ...stroke, type: 'polygon', fill } : { ...stroke, type: 'polyline' };
   });
+}
+
+export function getBackCenter(object: PlacedObject): Point {
+  return offsetPoint([object.x, object.y], getFrontDirection(object), -getObjectSize(object).depth / 2);
+}
+
+/** Returns `symbol` in front of the wall of `object`, `size` meters large. */
+export function drawServiceSymbol(object: PlacedObject, symbol: ServiceSymbol, size: number): Primitive[] {
+  const placement = { origin: getBackCenter(object), degrees: object.rotation + 180, size };
+  return drawInstallationSymbol(symbol, placement, { layer: 'objects', elementId: object.id });
 }

@@ -23,6 +23,8 @@ import type {
 /** A prism that plans and the 3D view mark as going or new. */
 export interface ChangeMark {
   isNew: boolean;
+  /** True for furniture, which is no work for a builder. */
+  isLoose?: boolean;
   subject: 'wall' | 'element' | 'flooring' | 'wallFinish';
   /** A floor of the design. */
   floorId: string;
@@ -84,6 +86,7 @@ function markElement(design: Project, existing: Project, change: ElementChange):
     if (!id || !floorId) return [];
     return {
       isNew: project === design,
+      isLoose,
       subject: 'element',
       floorId: findEntity(design, 'floors', floorId) ? floorId : change.floorId,
       regions: toRegions(getElementOutline(project, { kind, id })),

@@ -20,7 +20,11 @@ export type DimensionEnd = (typeof DIMENSION_ENDS)[number];
 const OUTLINE_WIDTH = 0.1;
 
 /** Returns the line that displays `dimension`, at its `offset` from the measured points. */
-export function getDimensionLine({ start, end, offset }: Dimension): Segment {
+export function getDimensionLine({
+  start,
+  end,
+  offset,
+}: Pick<Dimension, 'start' | 'end' | 'offset'>): Segment {
   const normal = getLeftNormal(getDirection(start, end));
   return [offsetPoint(start, normal, offset), offsetPoint(end, normal, offset)];
 }

@@ -21,6 +21,8 @@ export const LAYERS = [
   'annotations',
   'measurements',
   'notes',
+  'electrical',
+  'existing',
   'demolition',
   'additions',
 ] as const;
