@@ -1,5 +1,5 @@
-import { acceptCommand } from '@atrio/engine';
-import { buildEmptyProject } from '@test/builders/projects';
+import { acceptCommand, updateFloor } from '@atrio/engine';
+import { buildEmptyProject, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { advanceTime, pressButtons, renderApp } from '@test/renderApp';
 import { setAppState } from '@test/setAppState';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -10,8 +10,9 @@ import { Button, DraftField } from '@/components/ui';
 import { useApplyCommand, useProject, useReturnToPlan, useSaveStatus, useUndoToast } from '@/lib/hooks';
 import { navigateBack, navigateToProject } from '@/lib/navigation';
 import { AUTOSAVE_DELAY_MS } from '@/lib/stores/autosaveStore';
+import { useEditorStore } from '@/lib/stores/editorStore';
 
-const PROJECT = buildEmptyProject();
+const PROJECT = buildEmptyProject(2);
 const TEMPLATE_PROJECT_ID = 'template-garden-house';
 
 function EditorScreen() {
@@ -40,6 +41,10 @@ function EditorScreen() {
         onCommit={(name) => applyCommand((current) => acceptCommand({ ...current, name }))}
       />
       <Button label="Edit" onPress={editProject} />
+      <Button
+        label="Edit upper floor"
+        onPress={() => applyCommand((current) => updateFloor(current, UPPER_FLOOR_ID, { name: 'Loft' }))}
+      />
       <Button label="Offer undo" onPress={() => showUndoToast('Edited')} />
       <Button label="Budget" onPress={() => navigateToProject(project.id, 'budget')} />
       <Button label="Show plan" onPress={returnToPlan} />
@@ -199,6 +204,13 @@ describe('undo toast', () => {
     await pressButtons('Edit', 'Offer undo', 'Undo');
 
     expect(screen.getByText('northAngle 0')).toBeOnTheScreen();
+  });
+
+  it('displays the floor of the reverted edit', async () => {
+    await renderEditor();
+    await pressButtons('Edit upper floor', 'Offer undo', 'Undo');
+
+    expect(useEditorStore.getState().floorId).toBe(UPPER_FLOOR_ID);
   });
 
   it('closes on the next edit', async () => {

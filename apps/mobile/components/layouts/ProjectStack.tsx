@@ -17,7 +17,7 @@ import { createNameAllocator } from '@/lib/projects/projectNames';
 import { useEditorStore } from '@/lib/stores/editorStore';
 import { takeInitialUndoStep } from '@/lib/stores/initialUndoStep';
 import { createProjectStore } from '@/lib/stores/projectStore';
-import { dismissToastWithAction, showToast } from '@/lib/stores/toastStore';
+import { dismissOwnedToasts, showToast } from '@/lib/stores/toastStore';
 import { isTemplateProjectId, localizeTemplateProject } from '@/lib/templates/templateProjects';
 
 import { STACK_OPTIONS } from './stackOptions';
@@ -59,7 +59,7 @@ export function ProjectStack({ initialProject, usedNames = [] }: ProjectStackPro
   useEffect(() => {
     return store.subscribe((state, previousState) => {
       // The Undo of an earlier toast would now revert a different edit.
-      dismissToastWithAction(state.undo);
+      dismissOwnedToasts(store);
       if (previousState.isTemplate && !state.isTemplate) {
         // `setParams` would keep the `screen` parameter, and the stack would navigate to that screen again.
         navigation.replaceParams({ id: state.project.id });
@@ -76,7 +76,7 @@ export function ProjectStack({ initialProject, usedNames = [] }: ProjectStackPro
 
   useEffect(() => {
     return () => {
-      dismissToastWithAction(store.getState().undo);
+      dismissOwnedToasts(store);
       void flushSaves();
     };
   }, [store, flushSaves]);

@@ -6,6 +6,7 @@ export { useIsAppActive } from './useIsAppActive';
 export { useLanguage } from './useLanguage';
 export { useApplyCommand, useProject, useProjectStore, useProjectStoreApi } from './useProject';
 export { useReturnToPlan } from './useReturnToPlan';
+export { useRunHistoryStep } from './useRunHistoryStep';
 export { useSaveStatus } from './useSaveStatus';
 export { useServices } from './useServices';
 export { useSettings } from './useSettings';

@@ -5,6 +5,8 @@ export interface Toast {
   /** Default: `success`. */
   tone?: 'success' | 'info' | 'danger';
   action?: { label: string; onPress: () => void };
+  /** The object that `action` operates on, which `dismissOwnedToasts` takes. */
+  owner?: object;
   /** A pinned toast stays for its full duration. Any other is replaced by the next toast. */
   isPinned?: boolean;
 }
@@ -34,8 +36,8 @@ export function dismissToast(dismissedToast: Toast): void {
   removeToasts((toast) => toast === dismissedToast);
 }
 
-export function dismissToastWithAction(onPress: () => void): void {
-  removeToasts((toast) => toast.action?.onPress === onPress);
+export function dismissOwnedToasts(owner: object): void {
+  removeToasts((toast) => toast.owner === owner);
 }
 
 export function dismissAllToasts(): void {

@@ -5,16 +5,14 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { radius } from '@/constants/theme';
-import { useProjectStore } from '@/lib/hooks';
+import { useProjectStore, useRunHistoryStep } from '@/lib/hooks';
 import { createThemedStyles } from '@/lib/theme';
 
-import { useRunHistoryStep } from './useRunHistoryStep';
-
 /** Undo and Redo. A toast names a change that lies outside `visibleBounds`. */
-export function HistoryButtons({ visibleBounds }: { visibleBounds: Bounds }): ReactNode {
+export function HistoryButtons({ visibleBounds }: { visibleBounds?: Bounds }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { undo, redo, canUndo, canRedo } = useProjectStore((state) => state);
+  const { canUndo, canRedo } = useProjectStore((state) => state);
   const runHistoryStep = useRunHistoryStep(visibleBounds);
   return (
     <View style={styles.history}>
@@ -23,14 +21,14 @@ export function HistoryButtons({ visibleBounds }: { visibleBounds: Bounds }): Re
         label={t('actions.undo')}
         isDisabled={!canUndo}
         isRepeatable
-        onPress={() => runHistoryStep(undo, 'undone')}
+        onPress={() => runHistoryStep('undo')}
       />
       <IconButton
         icon="arrow-redo-outline"
         label={t('actions.redo')}
         isDisabled={!canRedo}
         isRepeatable
-        onPress={() => runHistoryStep(redo, 'redone')}
+        onPress={() => runHistoryStep('redo')}
       />
     </View>
   );

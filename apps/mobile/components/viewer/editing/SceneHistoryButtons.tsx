@@ -1,13 +1,10 @@
-import type { Bounds } from '@atrio/engine';
 import type { ReactNode } from 'react';
 
 import { HistoryButtons } from '@/components/plan-editor/toolbar/HistoryButtons';
 import { useProjectStore } from '@/lib/hooks';
 
-const WHOLE_FLOOR: Bounds = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
-
 /** Undo and Redo, from the first edit on. */
 export function SceneHistoryButtons(): ReactNode {
   const hasHistory = useProjectStore(({ canUndo, canRedo }) => canUndo || canRedo);
-  return hasHistory && <HistoryButtons visibleBounds={WHOLE_FLOOR} />;
+  return hasHistory && <HistoryButtons />;
 }
