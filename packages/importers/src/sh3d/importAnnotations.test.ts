@@ -1,4 +1,4 @@
-import { MAX_NOTE_COUNT, MAX_NOTE_LENGTH } from '@atrio/engine';
+import { findDetachedEnds, MAX_NOTE_COUNT, MAX_NOTE_LENGTH } from '@atrio/engine';
 import {
   buildDimensionLine,
   buildHomeWalls,
@@ -36,11 +36,15 @@ describe('dimension lines', () => {
     expect(importDimension([10, 290], [390, 290], -40).offset).toBe(0.4);
   });
 
-  it('attach to the faces that they narrowly miss', () => {
-    expect(importDimension([8, 100], [388, 100])).toMatchObject({ start: [0.1, -1], end: [3.9, -1] });
+  it('follow the faces that they narrowly miss', () => {
+    const { project } = importHomeElements(
+      buildHomeWalls(400, 300),
+      buildDimensionLine([12, 100], [388, 100]),
+    );
+    expect(findDetachedEnds(project, project.dimensions[0])).toEqual([]);
   });
 
-  it('stay loose if attaching would change their length', () => {
+  it('keep the figure that their author saw', () => {
     expect(importDimension([12, 100], [388, 100])).toMatchObject({ start: [0.12, -1], end: [3.88, -1] });
   });
 });

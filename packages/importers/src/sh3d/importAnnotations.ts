@@ -1,29 +1,19 @@
 import {
   createId,
   type Dimension,
-  flatMapInSteps,
   getDistance,
   MAX_DIMENSION_COUNT,
   MAX_NOTE_COUNT,
   MAX_NOTE_LENGTH,
   MIN_DIMENSION_LENGTH,
   type Note,
-  type Project,
-  type Segment,
-  snapMeasurement,
-  type Task,
-  TOLERANCE,
+  type Point,
 } from '@atrio/engine';
 
 import type { HomeDimension, HomeLabel } from './homeSchema';
 import type { PlacedItem } from './importFloors';
 import type { ImportItemKind, ImportReport } from './importReport';
 import { truncateText } from './itemNames';
-
-/** Dimension lines are drawn by hand, so their ends miss the faces by up to this distance. */
-const ATTACHMENT_DISTANCE = 0.03;
-/** Attaching a dimension must not change the figure that its author saw. */
-const MAX_LENGTH_CHANGE = 0.005;
 
 function limitItemCount<Item>(
   kind: ImportItemKind,
@@ -46,30 +36,15 @@ export function importNotes(labels: PlacedItem<HomeLabel>[], report: ImportRepor
   });
 }
 
-function attachEnds(project: Project, floorId: string, ends: Segment): Segment {
-  const options = { tolerance: ATTACHMENT_DISTANCE, gridSize: TOLERANCE };
-  const [start, end] = snapMeasurement(project, floorId, ends, options).map(({ kind, point }, index) =>
-    kind === 'grid' ? ends[index] : point,
-  );
-  return Math.abs(getDistance(start, end) - getDistance(...ends)) < MAX_LENGTH_CHANGE ? [start, end] : ends;
-}
-
-export function importDimensions(
-  project: Project,
-  lines: PlacedItem<HomeDimension>[],
-  report: ImportReport,
-): Task<Dimension[]> {
-  return flatMapInSteps(limitItemCount('dimensionLine', lines, MAX_DIMENSION_COUNT, report), (line) => {
-    const ends: Segment = [
-      [line.xStart, line.yStart],
-      [line.xEnd, line.yEnd],
-    ];
+export function importDimensions(lines: PlacedItem<HomeDimension>[], report: ImportReport): Dimension[] {
+  return limitItemCount('dimensionLine', lines, MAX_DIMENSION_COUNT, report).flatMap((line) => {
+    const start: Point = [line.xStart, line.yStart];
+    const end: Point = [line.xEnd, line.yEnd];
     // A line that measures a height has no length in the plan.
-    if (getDistance(...ends) < MIN_DIMENSION_LENGTH) {
+    if (getDistance(start, end) < MIN_DIMENSION_LENGTH) {
       report.skippedItems.push({ kind: 'dimensionLine', name: '', reason: 'unsupported' });
       return [];
     }
-    const [start, end] = attachEnds(project, line.floor.id, ends);
     return [{ id: createId(), floorId: line.floor.id, start, end, offset: line.offset }];
   });
 }

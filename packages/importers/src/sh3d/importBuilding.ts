@@ -40,8 +40,7 @@ const PROGRESS_RANGES = {
   dividedRoomSources: [0.64, 0.67],
   rooms: [0.67, 0.69],
   stairs: [0.69, 0.7],
-  objects: [0.7, 0.98],
-  dimensions: [0.98, 1],
+  objects: [0.7, 1],
 } as const;
 
 function getPieceKind(piece: HomePiece): ImportItemKind {
@@ -125,11 +124,7 @@ export function* importBuilding(emptyProject: Project, home: Home, report: Impor
     stairs: yield* runStage('stairs', importStairs(shell, stairPieces, report)),
     objects: yield* runStage('objects', importObjects(furniturePieces, report)),
     notes: importNotes(placeItems('label', home.labels), report),
+    dimensions: importDimensions(placeItems('dimensionLine', home.dimensions), report),
   };
-  const dimensionTask = importDimensions(project, placeItems('dimensionLine', home.dimensions), report);
-  return {
-    ...project,
-    customMaterials: listColors(project),
-    dimensions: yield* runStage('dimensions', dimensionTask),
-  };
+  return { ...project, customMaterials: listColors(project) };
 }

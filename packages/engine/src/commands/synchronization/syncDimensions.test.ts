@@ -121,6 +121,21 @@ describe('a dimension between wall faces', () => {
   });
 });
 
+describe('a dimension that narrowly misses its faces', () => {
+  it.each([
+    ['in front of', 3.12, 4.12],
+    ['inside', 3.04, 4.04],
+  ])('keeps its end %s a moved wall', (_, startX, expectedX) => {
+    const project = addTestDimension(house, [startX, 4.5], [7.89, 4.5]);
+    expect(getAttachedEnds(moveWall(project, PARTITION, [1, 0]))).toEqual([expectedX, 4.5, 7.89, 4.5]);
+  });
+
+  it('is detached at a gap of more than 0.1 m', () => {
+    const project = addTestDimension(house, [3.25, 4.5], [7.89, 4.5]);
+    expect(findDetachedEnds(project, project.dimensions[0])).toEqual(['start']);
+  });
+});
+
 describe('a dimension to a wall that is bent', () => {
   const EAST_WALL = { kind: 'wall', id: 'wall-1' };
   const bent = unwrapProject(bendWall(roomWidth, EAST_WALL, Math.PI));

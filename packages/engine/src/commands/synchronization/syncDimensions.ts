@@ -2,6 +2,7 @@ import { groupItems } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
 import { getProjectionRatio } from '../../foundation/math/segment';
 import {
+  addVectors,
   areParallel,
   getDirection,
   getDistance,
@@ -10,6 +11,7 @@ import {
   interpolatePoint,
   rotatePoint,
   roundPoint,
+  subtractVectors,
 } from '../../foundation/math/vector';
 import {
   isRoomBoundary,
@@ -18,7 +20,7 @@ import {
   type FloorEdit,
 } from '../../geometry/measuring/anchorTracking';
 import { findAnchors, type AnchorPair } from '../../geometry/measuring/dimensionAnchors';
-import { DIMENSION_ENDS } from '../../geometry/measuring/dimensionGeometry';
+import { closeEndGaps, DIMENSION_ENDS } from '../../geometry/measuring/dimensionGeometry';
 import {
   CONTACT_DISTANCE,
   findExposedEdges,
@@ -51,8 +53,7 @@ function getSlidingIndices(project: Project, dimension: Dimension, anchors: Anch
   });
 }
 
-/** Returns the ends of a `dimension` that `edit` did not change itself. */
-function followEdges(dimension: Dimension, edit: FloorEdit): Point[] {
+function trackEnds(dimension: Dimension, edit: FloorEdit): Point[] {
   const { previousProject, project, floorId } = edit;
   const previousAnchors = findAnchors(previousProject, dimension);
   const measuresSize = previousAnchors[0].edge?.element.id === previousAnchors[1].edge?.element.id;
@@ -68,6 +69,15 @@ function followEdges(dimension: Dimension, edit: FloorEdit): Point[] {
       return index === 0 ? [foot, points[1]] : [points[0], foot];
   }
   return points;
+}
+
+/** Returns the ends of a `dimension` that `edit` did not change itself. Each keeps its gap to the edge that it follows. */
+function followEdges(dimension: Dimension, edit: FloorEdit): Point[] {
+  const contactDimension = closeEndGaps(edit.previousProject, dimension);
+  const points = trackEnds(contactDimension, edit);
+  return DIMENSION_ENDS.map((end, index) =>
+    addVectors(points[index], subtractVectors(dimension[end], contactDimension[end])),
+  );
 }
 
 /** Returns the ends of a `dimension` that moved with its room, whose walls may have merged into thicker ones. */
