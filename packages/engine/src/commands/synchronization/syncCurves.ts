@@ -21,12 +21,15 @@ import { rejectInvalidArc, writeCurve } from './curveWriters';
 /** A chord or a jamb is kept until it differs from its preferred length by this factor. */
 const MAX_LENGTH_FACTOR = 2;
 
+function isSmoothChord({ arc }: WallCurve, chord: Wall): boolean {
+  return getWallLength(chord) <= MAX_LENGTH_FACTOR * getPreferredChordLength(arc);
+}
+
 /** Returns true if `chord` is short enough to look smooth, or else holds exactly one opening between its jambs. */
-function isRegularChord(project: Project, { arc }: WallCurve, chord: Wall): boolean {
+function isRegularChord(project: Project, curve: WallCurve, chord: Wall): boolean {
   const length = getWallLength(chord);
   const [opening, ...otherOpenings] = getWallOpenings(project, chord.id);
-  if (!opening)
-    return length >= MIN_WALL_LENGTH && length <= MAX_LENGTH_FACTOR * getPreferredChordLength(arc);
+  if (!opening) return length >= MIN_WALL_LENGTH && isSmoothChord(curve, chord);
   const jambRange = {
     start: getJambWidth(chord) / MAX_LENGTH_FACTOR,
     end: getJambWidth(chord) * MAX_LENGTH_FACTOR,
@@ -61,14 +64,13 @@ function getChordSizes(project: Project, chord: Wall): number[] {
   return [getWallLength(chord), chord.thickness, ...openingSizes].map((size) => roundToStep(size, TOLERANCE));
 }
 
-/** Returns false for a curve that was only added, moved as a whole or given other finishes. */
-function isCurveEdited(previousProject: Project, project: Project, { chords }: WallCurve): boolean {
-  return chords.some((chord) => {
+/** Returns false for a curve that was only moved as a whole, given other finishes, or added with all its openings. */
+function isCurveEdited(previousProject: Project, project: Project, curve: WallCurve): boolean {
+  return curve.chords.some((chord) => {
     const previousChord = findEntity(previousProject, 'walls', chord.id);
-    return (
-      previousChord &&
-      !isDeepEqual(getChordSizes(project, chord), getChordSizes(previousProject, previousChord))
-    );
+    return previousChord
+      ? !isDeepEqual(getChordSizes(project, chord), getChordSizes(previousProject, previousChord))
+      : !isSmoothChord(curve, chord) && getWallOpenings(project, chord.id).length === 0;
   });
 }
 

@@ -1,6 +1,11 @@
+import { WIDTH_EDGE } from '@test/builders/lockedLengths';
+import { getRoomAt } from '@test/builders/openPlans';
 import {
   buildEmptyProject,
+  buildProjectWithWalls,
   buildTwoRoomProject,
+  buildWall,
+  buildWallLoop,
   GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
@@ -21,6 +26,7 @@ import { findWallCurve } from '../../geometry/walls/wallCurves';
 import { findEntity } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { deleteElement, duplicateElements, rotateElement } from '../elements/elementCommands';
+import { addFloor } from '../floors/floorCommands';
 import { addOpening, updateOpening } from '../openings/openingCommands';
 import { setRoomEdgeLength } from '../rooms/setRoomEdgeLength';
 import { addCurvedWall, bendWall, setWallRadius } from './curveCommands';
@@ -262,4 +268,25 @@ describe('an opening in a curve', () => {
       error: { code: 'openingDoesNotFit' },
     });
   });
+});
+
+it('copies a curve to a new floor without the flat chord of its window', () => {
+  const house = addWindowAt(buildCurvedRoom(), [3, -1]);
+  const { walls } = unwrapProject(addFloor(house, { position: 'above', copiesOuterWalls: true }));
+  const chords = walls.filter(({ arcId, floorId }) => arcId && floorId !== GROUND_FLOOR_ID);
+  expect(Math.max(...chords.map(getWallLength))).toBeCloseTo(Math.min(...chords.map(getWallLength)));
+});
+
+it('widens a curve instead of breaking the line of a partition and an outer wall', () => {
+  // prettier-ignore
+  const outline: Point[] = [[0, 0], [5, 0], [5, 2], [8, 2], [8, 7], [0, 7]];
+  const partitions = [buildWall([5, 2], [5, 7]), buildWall([0, 3], [5, 3])];
+  const sketch = buildProjectWithWalls([
+    ...buildWallLoop(outline),
+    ...partitions.map((wall) => ({ ...wall, thickness: 0.1 })),
+  ]);
+  const house = unwrapProject(setWallRadius(sketch, { kind: 'wall', id: 'wall-0' }, 4));
+  const project = unwrapProject(setRoomEdgeLength(house, getRoomAt(house, [2, 5]).id, WIDTH_EDGE, 5.2));
+  const [outerWall, partition] = ['wall-1', 'wall-6'].map((id) => findEntity(project, 'walls', id)!);
+  expect(partition.x1).toBeCloseTo(outerWall.x1);
 });

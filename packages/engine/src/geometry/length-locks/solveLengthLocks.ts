@@ -132,7 +132,7 @@ function getChangedPolygons(edgesByRoom: MovingEdge[][], offsets: Offsets): Map<
 /**
  * Returns the wall motion with which a change keeps the locked lengths of a floor. Walls keep their directions, so
  * each length is linear in their offsets. By priority: walls stay joined, the typed length holds, the locks hold,
- * curves keep their radius, walls stay in line, bays keep their shape, no edge collapses, and the cheapest walls move.
+ * walls stay in line, curves keep their radius, bays keep their shape, no edge collapses, and the cheapest walls move.
  */
 export function solveLengthLocks(
   project: Project,
@@ -166,8 +166,8 @@ export function solveLengthLocks(
       ...typedEquations,
       ...getPierWidthEquations(graph, thicknesses),
       ...lockedEdges.flatMap((edge) => getLockEquations(edge)),
-      ...getRadiusEquations(joints),
       ...getAlignmentEquations(joints, innerWalls),
+      ...getRadiusEquations(joints),
       ...edgesByRoom.flatMap((roomEdges) =>
         getShapeEquations(roomEdges.filter(({ isChamfer }) => isChamfer)),
       ),
