@@ -38,13 +38,14 @@ function preventLineBreaks(text: string): string {
   return text.replace(/ /g, NO_BREAK_SPACE);
 }
 
-/** Returns the name that the issues about a room, an opening or an object use. The other issues use none. */
+/** Returns the name that the issues about a room, an opening, a kitchen run or an object use. Others use none. */
 function getElementName(locale: ReviewLocale, project: Project, id?: string | null): string {
   if (!id) return '';
   const room = findEntity(project, 'rooms', id);
   if (room) return getRoomName(locale.editorT, room);
   const opening = findEntity(project, 'openings', id);
   if (opening) return locale.t(`openingKinds.${opening.kind}`);
+  if (findEntity(project, 'kitchenRuns', id)) return locale.editorT('tools.kitchenRun');
   const object = findEntity(project, 'objects', id);
   return object ? getObjectName(object, locale.displayFormat.language) : '';
 }

@@ -137,6 +137,10 @@ export default {
       title: 'A roof outline crosses itself',
       detail: 'Its shape and area may be wrong. Move its corners, or delete it and draw it again',
     },
+    roomOpenToOutside: {
+      title: '{{element}} is open to the outside',
+      detail: '{{length}} has no wall. Draw one, or mark the room as outdoor',
+    },
     uncoveredRoom: {
       title: '{{element}} is open to the sky',
       detail: '{{area}} has no roof. Cover it, or mark the room as outdoor',
@@ -244,7 +248,7 @@ export default {
     addEntranceDoor: { preview: 'Fix adds an outside door to {{room}}', result: 'Door added to {{room}}' },
     addWindow: { preview: 'Fix adds one on the {{direction}} wall', result: 'Window added to {{room}}' },
     addAccessRamp: { preview: 'Fix digs the ramp', result: 'Access ramp added' },
-    addStair: { preview: 'Fix adds a stair from {{fromRoom}}', result: 'Stair added to {{room}}' },
+    addStair: { preview: 'Fix adds a stair from {{fromRoom}}', result: 'A stair now leads to {{room}}' },
     addRoof: { preview: 'Fix adds a roof', result: 'Roof added' },
     mergeWalls: { preview: 'Fix merges them and keeps their doors and windows', result: 'Walls merged' },
     fitOpening: { preview: 'Fix moves or resizes it to fit', result: 'Opening fitted to its wall' },

@@ -149,6 +149,10 @@ export default {
       detail:
         'Su forma y su superficie pueden ser erróneas. Mueve sus esquinas, o elimínala y dibújala de nuevo',
     },
+    roomOpenToOutside: {
+      title: '{{element}} sin cerrar al exterior',
+      detail: 'Hay {{length}} sin muro. Dibuja uno o marca la estancia como exterior',
+    },
     uncoveredRoom: {
       title: '{{element}} sin cubrir',
       detail: 'Hay {{area}} sin cubierta. Cúbrelos o marca la estancia como exterior',

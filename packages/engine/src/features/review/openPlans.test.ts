@@ -66,6 +66,18 @@ describe('the review of a plan with dividers', () => {
     );
   });
 
+  it.each([
+    ['kitchen', 1],
+    ['garage', 0],
+  ])('gives a %s with a divider as its outside wall %i issues', (templateType, expectedCount) => {
+    const shell = buildProjectWithWalls(buildRectangleProject().walls.slice(1));
+    const project = updateRoomAt(addDividerPath(shell, GROUND_FLOOR_ID, [0, 0], [4, 0]), WEST_POINT, {
+      templateType,
+      isOutdoor: false,
+    });
+    expect(getIssueIds(project, 'roomOpenToOutside')).toHaveLength(expectedCount);
+  });
+
   it('accepts a gap between two walls that a divider closes', () => {
     const project = buildProjectWithWalls([...buildRectangleProject().walls, buildWall([2, 0], [2, 2.7])]);
     expect(getIssueIds(project, 'wallGap')).toEqual(['wall-4']);

@@ -21,6 +21,7 @@ const ISSUE_TYPES = {
   elevatorWithoutLanding: { severity: 'warning', elementKind: 'elevator' },
   missingWindow: { severity: 'warning', elementKind: 'room' },
   uncoveredRoom: { severity: 'warning', elementKind: 'room' },
+  roomOpenToOutside: { severity: 'warning', elementKind: 'room' },
   selfIntersectingRoof: { severity: 'warning', elementKind: 'roof' },
   beyondSetback: { severity: 'warning', elementKind: 'plot' },
   unbuiltRoofOpening: { severity: 'warning', elementKind: 'roofOpening' },

@@ -12,6 +12,7 @@ import { checkObjectOverlaps } from './checks/checkObjectOverlaps';
 import { checkObjects } from './checks/checkObjects';
 import { checkOpenings } from './checks/checkOpenings';
 import { checkOpenRooms } from './checks/checkOpenRooms';
+import { checkOpenSides } from './checks/checkOpenSides';
 import { checkRamps } from './checks/checkRamps';
 import { checkRoofCoverage } from './checks/checkRoofCoverage';
 import { checkRoofOpenings } from './checks/checkRoofOpenings';
@@ -42,16 +43,19 @@ const FLOOR_CHECKS = [
   checkObjectOverlaps,
   checkHeadroom,
   checkOpenRooms,
+  checkOpenSides,
 ];
 
 const SEVERITY_RANKS = { error: 0, warning: 1 };
 
 const issuesByProject = new WeakMap<Project, ReviewIssue[]>();
 
-/** Keeps the first issue of each key. A misplaced object is one cause, whatever it collides with. */
+/** Keeps the first issue of each key. A misplaced object or kitchen run is one cause, whatever it collides with. */
 function deduplicateIssues(issues: ReviewIssue[]): ReviewIssue[] {
   const issuesByCause = groupItems(issues, (issue) =>
-    issue.elementKind === 'object' ? issue.elementId : getReviewIssueKey(issue),
+    issue.elementKind === 'object' || issue.elementKind === 'kitchenRun'
+      ? issue.elementId
+      : getReviewIssueKey(issue),
   );
   return [...issuesByCause.values()].map(([firstIssue]) => firstIssue);
 }

@@ -86,6 +86,20 @@ describe('a room in front of the only entrance', () => {
   });
 });
 
+it('narrows a covered window so that it stays in its room', () => {
+  const placements: [RoomType, Point][] = [
+    ['livingRoom', [0, 0]],
+    ['kitchen', [0, -3.5]],
+    ['garage', [4.5, 0]],
+    ['bedroom', [0.75, 4]],
+  ];
+  const project = placements.reduce(
+    (current, placement) => unwrapProject(addRoom(current, ...placement)),
+    buildEmptyProject(),
+  );
+  expect(getHostTypes(project, 'window', true)).toContain('livingRoom');
+});
+
 describe('every step of random five-room layouts', () => {
   const projects = buildLayoutSteps();
 

@@ -34,7 +34,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import { DEFAULT_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import { getApproachZones, getPassageHeights } from '../review/doorClearance';
-import { searchObstacles } from '../review/obstacles';
+import { searchObstructions } from '../review/obstructions';
 import { hasEntrance, isGarageDoor } from './hasEntrance';
 import { ROOM_TEMPLATES, type RoomTemplate } from './roomTemplates';
 
@@ -42,6 +42,8 @@ type OpeningType = Pick<Opening, 'kind' | 'styleId'>;
 
 const POSITION_STEP = 0.2;
 const MAX_POSITION_COUNT = 40;
+/** The widths that a relocated window takes, in this order, if its own does not fit. */
+const NARROWED_WINDOW_WIDTHS = [1.6, 1.2, 0.8];
 
 function getPartCenter({ start, end }: BoundaryPart): number {
   return (start + end) / 2;
@@ -98,7 +100,7 @@ function isBlockedByObject(
 ): boolean {
   const heights = getPassageHeights(position);
   return getApproachZones(wall, position).some(
-    (zone) => searchObstacles(project, { floorId: wall.floorId, zone, heights }).length > 0,
+    (zone) => searchObstructions(project, { floorId: wall.floorId, zone, heights }).length > 0,
   );
 }
 
@@ -146,6 +148,16 @@ function relocateOpening(project: Project, opening: Opening, parts: BoundaryPart
   return isGarageDoor(opening) ? rejectCommand('blockedByOpening') : acceptCommand(project);
 }
 
+/** Moves `window` to an outer wall of `owner`, narrowed if necessary, or else to one of `room`. */
+function relocateWindow(project: Project, window: Opening, [owner, room]: [Room, Room]): CommandResult {
+  const parts = getOuterParts(project, owner);
+  for (const width of [window.width, ...NARROWED_WINDOW_WIDTHS.filter((other) => other < window.width)]) {
+    const position = findPosition(project, parts, { ...window, width, openingId: window.id });
+    if (position) return updateOpening(project, window.id, position);
+  }
+  return relocateOpening(project, window, getOuterParts(project, room));
+}
+
 function hasLostEntrance(previousProject: Project, project: Project, room: Room | undefined): boolean {
   return (
     room?.floorId === getGroundFloor(project).id &&
@@ -154,15 +166,14 @@ function hasLostEntrance(previousProject: Project, project: Project, room: Room 
   );
 }
 
-/** Returns the walls that `opening` of `neighbor` moves to when the new `room` covers it, from the best to the worst. */
+/** Returns the walls that `door` of `neighbor` moves to when the new `room` covers it, from the best to the worst. */
 function getRelocationParts(
   previousProject: Project,
   project: Project,
-  opening: Opening,
+  door: Opening,
   [neighbor, room]: [Room, Room],
 ): BoundaryPart[] {
-  if (opening.kind === 'window') return [neighbor, room].flatMap((host) => getOuterParts(project, host));
-  if (isGarageDoor(opening)) return getEntranceParts(project, neighbor);
+  if (isGarageDoor(door)) return getEntranceParts(project, neighbor);
   if (!hasLostEntrance(previousProject, project, neighbor)) return [];
   return [neighbor, room]
     .sort((a, b) => getPassageCost(a) - getPassageCost(b))
@@ -180,6 +191,7 @@ function getRelocations(previousProject: Project, project: Project, room: Room):
       .filter((opening) => doIntervalsOverlap(getOpeningInterval(opening), coveredInterval))
       .filter(({ kind }) => kind === 'door' || !room.isOutdoor)
       .map((opening): Command => (next) => {
+        if (opening.kind === 'window') return relocateWindow(next, opening, [neighbor, room]);
         const isPartlyCovered = !isInInterval(getOpeningCenter(opening), part);
         const parts = isPartlyCovered
           ? getEntranceParts(next, neighbor)

@@ -1,4 +1,5 @@
 import { memoizeByReference } from '../../../foundation/caches/referenceCache';
+import { groupItems } from '../../../foundation/math/collections';
 import { getIntervalLength } from '../../../foundation/math/interval';
 import { createRectangle, getPolygonArea, isPointInPolygon } from '../../../foundation/math/polygon';
 import { sumBy } from '../../../foundation/math/scalar';
@@ -21,15 +22,9 @@ import type { Floor } from '../../../model/schemas/floorSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
 import { MIN_PASSAGE_WIDTH, PASSAGE_HEIGHTS } from '../doorClearance';
 import { getRampFlight, type Flight } from '../flights';
-import {
-  getFloorObstacles,
-  getSilhouette,
-  searchObstacles,
-  type ClearanceVolume,
-  type Obstacle,
-} from '../obstacles';
+import type { ClearanceVolume, Obstacle } from '../obstacles';
+import { isFloorFurnished, searchObstructions, type Obstruction } from '../obstructions';
 import { createIssue, type ReviewCode, type ReviewIssue } from '../reviewIssue';
-import { clipToZone } from '../zones';
 
 /** In m². An object may reach about 0.1 m over the side of a tread, as a picture or a radiator does. */
 const MAX_INTRUSION_AREA = 0.03;
@@ -86,27 +81,30 @@ function isSurroundingBuilding({ outline, heights }: Obstacle, { zone }: Clearan
   );
 }
 
-function searchIntrudingObstacles(project: Project, volume: ClearanceVolume): Obstacle[] {
-  return searchObstacles(project, volume).filter(
-    (obstacle) =>
-      !isSurroundingBuilding(obstacle, volume) &&
-      sumBy(getSilhouette(obstacle), (polygon) => getPolygonArea(clipToZone(polygon, volume.zone))) >
-        MAX_INTRUSION_AREA,
+function searchIntrusions(project: Project, volume: ClearanceVolume): Obstruction[] {
+  return searchObstructions(project, volume, (obstacle) => isSurroundingBuilding(obstacle, volume)).filter(
+    ({ polygons }) => sumBy(polygons, getPolygonArea) > MAX_INTRUSION_AREA,
   );
 }
 
-/** Reports the objects that pass through a stair, ramp or elevator, or stand in its way. One that fits under it is valid. */
+/** Reports the objects and kitchen runs in the way of a stair, ramp or elevator. One that fits under it is valid. */
 export function checkCirculationObstacles(project: Project, floorId: string): ReviewIssue[] {
-  if (getFloorObstacles(project, floorId).length === 0) return [];
+  if (!isFloorFurnished(project, floorId)) return [];
   const floor = getFloor(project, floorId);
   function checkVolumes(
     code: ReviewCode,
     relatedElementId: string,
     volumes: ClearanceVolume[],
   ): ReviewIssue[] {
-    const obstacles = new Set(volumes.flatMap((volume) => searchIntrudingObstacles(project, volume)));
-    return [...obstacles].map(({ object: { id: elementId, x, y } }) =>
-      createIssue(code, { elementId, floorId, position: [x, y], relatedElementId }),
+    const intrusions = volumes.flatMap((volume) => searchIntrusions(project, volume));
+    return [...groupItems(intrusions, ({ element }) => element.id).values()].map(([{ element, position }]) =>
+      createIssue(code, {
+        elementId: element.id,
+        elementKind: element.kind,
+        floorId,
+        position,
+        relatedElementId,
+      }),
     );
   }
   return [

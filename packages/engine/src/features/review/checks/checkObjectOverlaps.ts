@@ -10,6 +10,7 @@ import {
 } from '../../../geometry/objects/objectGeometry';
 import type { Project } from '../../../model/schemas/projectSchema';
 import { getFloorObstacles, getSilhouette, searchObstaclesInBounds, type Obstacle } from '../obstacles';
+import { searchKitchenObstructions } from '../obstructions';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
 import { clipToZone } from '../zones';
 
@@ -80,14 +81,9 @@ function doObstaclesOverlap(a: Obstacle, b: Obstacle): boolean {
 
 function createOverlapIssue(
   { object: { id: elementId, floorId, x, y } }: Obstacle,
-  other: Obstacle,
+  relatedElementId: string,
 ): ReviewIssue {
-  return createIssue('overlappingObjects', {
-    elementId,
-    floorId,
-    position: [x, y],
-    relatedElementId: other.object.id,
-  });
+  return createIssue('overlappingObjects', { elementId, floorId, position: [x, y], relatedElementId });
 }
 
 /** Reports the smaller object of a pair, or `obstacle` itself if it is inside several of `candidates`. */
@@ -98,11 +94,29 @@ function checkObstacle(obstacle: Obstacle, candidates: Obstacle[]): ReviewIssue[
   const isPair = candidates.findLast(isColliding) === other;
   const isOtherSmaller = getPolygonArea(other.outline) < getPolygonArea(obstacle.outline) - TOLERANCE;
   return [
-    isPair && isOtherSmaller ? createOverlapIssue(other, obstacle) : createOverlapIssue(obstacle, other),
+    isPair && isOtherSmaller
+      ? createOverlapIssue(other, obstacle.object.id)
+      : createOverlapIssue(obstacle, other.object.id),
   ];
 }
 
-/** Reports the solid objects that are inside each other. */
+/** Reports an `obstacle` on the floor that is inside the base units of a kitchen run. */
+function checkKitchenOverlap(project: Project, obstacle: Obstacle): ReviewIssue[] {
+  const { item, object, outline, heights } = obstacle;
+  if (item.mounting.type !== 'floor') return [];
+  const lowerHeights = {
+    start: heights.start,
+    end: heights.start + MAX_OVERLAP_RATIO * getIntervalLength(heights),
+  };
+  const run = searchKitchenObstructions(project, {
+    floorId: object.floorId,
+    zone: outline,
+    heights: lowerHeights,
+  }).find(({ polygons }) => sumBy(polygons, getPolygonArea) > MAX_OVERLAP_RATIO * getPolygonArea(outline));
+  return run ? [createOverlapIssue(obstacle, run.element.id)] : [];
+}
+
+/** Reports the solid objects that are inside each other or inside a kitchen run. */
 export function checkObjectOverlaps(project: Project, floorId: string): ReviewIssue[] {
   const earlierObstacles = new Set<Obstacle>();
   return getFloorObstacles(project, floorId)
@@ -112,6 +126,7 @@ export function checkObjectOverlaps(project: Project, floorId: string): ReviewIs
         earlierObstacles.has(other),
       );
       earlierObstacles.add(obstacle);
-      return checkObstacle(obstacle, candidates);
+      const issues = checkObstacle(obstacle, candidates);
+      return issues.length > 0 ? issues : checkKitchenOverlap(project, obstacle);
     });
 }

@@ -16,13 +16,8 @@ import {
   getSwingZones,
   hasPassage,
 } from '../doorClearance';
-import {
-  clipObstacle,
-  getFloorObstacles,
-  searchBlockingWalls,
-  searchObstacles,
-  type Obstacle,
-} from '../obstacles';
+import { searchBlockingWalls, type Obstacle } from '../obstacles';
+import { isFloorFurnished, searchObstructions, type Obstruction } from '../obstructions';
 import { createIssue, type ReviewIssue } from '../reviewIssue';
 import { findStairConflict } from './doorStairConflicts';
 
@@ -56,22 +51,21 @@ export function findBlockingWall(project: Project, wall: Wall, door: Opening): W
   );
 }
 
-/** Returns an object in the swing of `door`, or one of those that leave no passage in front of it. */
-function findBlockingObstacle(project: Project, wall: Wall, door: Opening): Obstacle | undefined {
-  if (getFloorObstacles(project, wall.floorId).length === 0) return undefined;
+/** Returns an obstruction in the swing of `door`, or one of those that leave no passage in front of it. */
+function findObstruction(project: Project, wall: Wall, door: Opening): Obstruction | undefined {
+  if (!isFloorFurnished(project, wall.floorId)) return undefined;
   const volume = { floorId: wall.floorId, heights: getPassageHeights(door) };
-  const approachObstacles = getApproachZones(wall, door).flatMap((zone) => {
-    const obstacles = searchObstacles(project, { ...volume, zone }).filter(
-      // A vehicle that fits through the door is parked behind it.
-      ({ item }) => item.traits.role !== 'vehicle' || item.footprint.w > door.width,
-    );
-    const obstructions = obstacles.map((obstacle) => clipObstacle(obstacle, zone));
-    return hasPassage(wall, door, obstructions) ? [] : obstacles;
+  const isParkedVehicle = ({ item }: Obstacle): boolean =>
+    item.traits.role === 'vehicle' && item.footprint.w <= door.width;
+  const approachObstructions = getApproachZones(wall, door).flatMap((zone) => {
+    const obstructions = searchObstructions(project, { ...volume, zone }, isParkedVehicle);
+    const vertexLists = obstructions.map(({ polygons }) => polygons.flat());
+    return hasPassage(wall, door, vertexLists) ? [] : obstructions;
   });
-  const swingObstacles = getSwingZones(wall, door).flatMap((zone) =>
-    searchObstacles(project, { ...volume, zone }),
+  const swingObstructions = getSwingZones(wall, door).flatMap((zone) =>
+    searchObstructions(project, { ...volume, zone }),
   );
-  return approachObstacles[0] ?? swingObstacles[0];
+  return approachObstructions[0] ?? swingObstructions[0];
 }
 
 function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause | null {
@@ -79,12 +73,12 @@ function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause |
   if (blockingWall) return { messageKey: 'blockedDoor', relatedElementId: blockingWall.id };
   const stairConflict = findStairConflict(project, wall, door);
   if (stairConflict) return stairConflict;
-  const obstacle = findBlockingObstacle(project, wall, door);
-  if (obstacle)
+  const obstruction = findObstruction(project, wall, door);
+  if (obstruction)
     return {
       messageKey: 'doorBlockedByObject',
-      elementKind: 'object',
-      elementId: obstacle.object.id,
+      elementKind: obstruction.element.kind,
+      elementId: obstruction.element.id,
       relatedElementId: door.id,
     };
   return findBuriedSide(project, door) ? { messageKey: 'doorBlockedByGround' } : null;

@@ -15,7 +15,7 @@ import type { Room } from '../../../model/schemas/roomSchema';
 import { AccessGraph } from '../access/accessGraph';
 import { findBlockingWall } from '../checks/checkOpenings';
 import { getApproachZones, getDoorClearances, getPassageHeights, getSwingZones } from '../doorClearance';
-import { searchObstacles } from '../obstacles';
+import { searchObstructions } from '../obstructions';
 import type { ReviewIssue } from '../reviewIssue';
 import { intersectsZone } from '../zones';
 import type { ReviewFix } from './reviewFix';
@@ -79,7 +79,7 @@ function isDoorClear(
   return (
     doesOpeningFit(door, getOpeningHost(project, door, wall), []) &&
     getDoorClearances(wall, door).every(
-      (zone) => searchObstacles(project, { ...volume, zone }).length === 0,
+      (zone) => searchObstructions(project, { ...volume, zone }).length === 0,
     ) &&
     !findBlockingWall(project, wall, door) &&
     !getCirculationOutlines(project, wall.floorId).some((outline) =>

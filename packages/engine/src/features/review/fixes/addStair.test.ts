@@ -1,9 +1,11 @@
 import { buildPlacedObject } from '@test/builders/objects';
-import { buildDoor, buildRectangleProject, GROUND_FLOOR_ID } from '@test/builders/projects';
+import { buildDoor, buildRectangleProject, buildWindow, GROUND_FLOOR_ID } from '@test/builders/projects';
 import { buildHallwayHouse, fixFirstIssue, getIssues } from '@test/builders/reviewCases';
 import { BASEMENT_FLOOR_ID, buildBasementHouse } from '@test/builders/sites';
 
+import { getOutlineDistance } from '../../../foundation/math/polygon';
 import { findRoomAt } from '../../../geometry/rooms/roomQueries';
+import { getStairGeometry } from '../../../geometry/stairs/stairGeometry';
 import { fixReviewIssue } from '../fixReviewIssue';
 import { reviewProject } from '../reviewProject';
 
@@ -32,6 +34,16 @@ it('keeps clear of furniture', () => {
 
 it('turns the stair in a room that is too short for a straight one', () => {
   expect(addMissingStair(buildTower(5.5)).stairs).toMatchObject([{ shape: 'L' }]);
+});
+
+it('puts the treads against a wall although every wall has a window', () => {
+  const windows = [0, 1, 2, 3].map((index) =>
+    buildWindow({ id: `window-${index}`, wallId: `wall-${index}`, offset: 3 }),
+  );
+  const project = addMissingStair({ ...buildTower(7), openings: [buildDoor(), ...windows] });
+  const { outline } = getStairGeometry(project, project.stairs[0]);
+  const wallDistances = outline.map((point) => getOutlineDistance(point, project.rooms[0].polygon));
+  expect(Math.min(...wallDistances)).toBeCloseTo(0.01);
 });
 
 it('connects a basement to the floor above it', () => {

@@ -30,7 +30,7 @@ import {
 } from '../../../model/schemas/stairSchema';
 import { AccessGraph } from '../access/accessGraph';
 import { getDoorClearances, PASSAGE_HEIGHTS } from '../doorClearance';
-import { searchObstacles } from '../obstacles';
+import { searchObstructions } from '../obstructions';
 import type { ReviewIssue } from '../reviewIssue';
 import { intersectsZone, type Zone } from '../zones';
 import { findAddedIssues } from './addedIssues';
@@ -101,10 +101,10 @@ function createVacancyTest(project: Project, { floorId }: Room): (zone: Zone) =>
   const outlines = getCirculationOutlines(project, floorId);
   return (zone) =>
     !intersectsAny(outlines, zone) &&
-    searchObstacles(project, { floorId, zone, heights: OBSTACLE_HEIGHTS }).length === 0;
+    searchObstructions(project, { floorId, zone, heights: OBSTACLE_HEIGHTS }).length === 0;
 }
 
-/** Yields one stair of each shape that fits `site`, away from the windows if possible. */
+/** Yields one stair of each shape that fits `site`, away from the windows if possible. Freestanding ones come last. */
 function* generateStairs(
   project: Project,
   { lowerRoom, upperRoom, region }: StairSite,
@@ -114,6 +114,7 @@ function* generateStairs(
   const isVacantBelow = createVacancyTest(project, lowerRoom);
   const isVacantAbove = createVacancyTest(project, upperRoom);
   const fields = { ...DEFAULT_STAIR_SIZE, floorId: lowerRoom.floorId, toFloorId: upperRoom.floorId };
+  const freestandingStairs: Stair[] = [];
   for (const shape of STAIR_SHAPES) {
     const stair = stairSchema.parse({ ...fields, id: createId(), shape, x: 0, y: 0, rotation: 0 });
     const placements = getStairPlacements(project, stair, region).filter(
@@ -123,9 +124,13 @@ function* generateStairs(
         [body, exit].every(isVacantAbove) &&
         exit.every((corner) => getRoofHeightAt(project, upperRoom.floorId, corner) >= MIN_HEADROOM),
     );
-    if (placements.length > 0)
-      yield (placements.find(({ body }) => !intersectsAny(windowZones, body)) ?? placements[0]).stair;
+    const wallPlacements = placements.filter(({ isAgainstWall }) => isAgainstWall);
+    const candidates = wallPlacements.length > 0 ? wallPlacements : placements;
+    const placement = candidates.find(({ body }) => !intersectsAny(windowZones, body)) ?? candidates.at(0);
+    if (placement?.isAgainstWall) yield placement.stair;
+    else if (placement) freestandingStairs.push(placement.stair);
   }
+  yield* freestandingStairs;
 }
 
 /** Adds a stair along a wall, from the adjacent floor that is nearer to the ground. */

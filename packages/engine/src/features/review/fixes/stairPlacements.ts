@@ -18,6 +18,8 @@ export interface StairPlacement {
   /** The standing room before the first step, and after the last one. */
   entry: Zone;
   exit: Zone;
+  /** False if only `entry` or `exit` touches the wall, and the treads stand in the room. */
+  isAgainstWall: boolean;
 }
 
 const QUARTER_TURNS = [90, 270, 0, 180];
@@ -61,6 +63,7 @@ function getEdgePlacements(project: Project, stair: Stair, region: Region, edge:
       body: toZone(body),
       entry: toZone(entry),
       exit: toZone(exit),
+      isAgainstWall: body.minY - extent.minY < TOLERANCE,
     };
   });
 }
