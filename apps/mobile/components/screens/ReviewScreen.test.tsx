@@ -29,7 +29,7 @@ it('quotes the measured value and the limit', async () => {
 
 it('names the wall of a new window by true north', async () => {
   await renderReview({ ...buildFaultyHouse(), northAngle: 90 });
-  expect(screen.getByText('Fix adds one on the north wall')).toBeOnTheScreen();
+  expect(screen.getByText('Fix adds a window on the north wall')).toBeOnTheScreen();
 });
 
 it('offers no Fix for an issue without a safe fix', async () => {

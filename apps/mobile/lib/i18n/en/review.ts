@@ -246,7 +246,7 @@ export default {
     },
     addOutsideDoor: { preview: 'Fix adds a door from outside', result: 'Door added to {{room}}' },
     addEntranceDoor: { preview: 'Fix adds an outside door to {{room}}', result: 'Door added to {{room}}' },
-    addWindow: { preview: 'Fix adds one on the {{direction}} wall', result: 'Window added to {{room}}' },
+    addWindow: { preview: 'Fix adds a window on the {{direction}} wall', result: 'Window added to {{room}}' },
     addAccessRamp: { preview: 'Fix digs the ramp', result: 'Access ramp added' },
     addStair: { preview: 'Fix adds a stair from {{fromRoom}}', result: 'A stair now leads to {{room}}' },
     addRoof: { preview: 'Fix adds a roof', result: 'Roof added' },
