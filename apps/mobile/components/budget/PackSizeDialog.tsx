@@ -30,7 +30,7 @@ export function PackSizeDialog({ entry, onClose }: { entry: ShoppingEntry; onClo
         value={entry.displayPackSize}
         fractionDigits={3}
         submitRef={submitRef}
-        onCommit={(size) => applyCommand((project) => setPackSize(project, entry.line, size))}
+        onCommit={(size) => applyCommand((project) => setPackSize(project, entry, size))}
         onAccept={onClose}
       />
     </Dialog>

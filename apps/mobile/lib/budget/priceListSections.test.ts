@@ -34,6 +34,6 @@ describe('groupPriceList', () => {
       'labor-painter',
       'labor-carpenter',
     ]);
-    expect(secondSection.title).toBe('Labor');
+    expect(secondSection.title).toBe('Labour');
   });
 });

@@ -65,7 +65,7 @@ describe('computeBudget', () => {
     const lines = computeBom(buildTownHouse(), UPPER_FLOOR_ID).filter(
       ({ groupId }) => groupId === 'structure' || groupId === 'circulation',
     );
-    expect(lines.map((line) => line.itemId)).toEqual(['floor-slab', 'elevator-stop']);
+    expect(lines.map((line) => line.itemId)).toEqual(['elevator-stop', 'floor-slab']);
   });
 
   it('assigns every cost to exactly one floor', () => {

@@ -9,6 +9,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { BOM_GROUP_NAMES, type BomGroupId } from './bomGroups';
 import { type BomLine, roundMoney, sumIncludedLines } from './bomLine';
 import { computeBudgetLines } from './computeBom';
+import { createExclusionTest, getExclusions } from './exclusions';
 import { getUnitSize } from './prices';
 import { roundDecimal } from './rounding';
 
@@ -28,7 +29,7 @@ export interface Budget {
   excludedTotal: number;
   /** The number of lines that are not excluded and have no price. */
   unpricedLineCount: number;
-  /** The area of the indoor rooms, in m². */
+  /** The area of the indoor rooms that are not excluded, in m². */
   floorArea: number;
   /** `total` for one m² or ft² of `floorArea`; null without indoor rooms. */
   costPerArea: number | null;
@@ -39,7 +40,11 @@ export function computeBudget(project: Project, floorId?: string): Budget {
   const lines = computeBudgetLines(project, floorId);
   const total = sumIncludedLines(project, lines);
   const rooms = floorId === undefined ? project.rooms : getFloorEntities(project.rooms, floorId);
-  const floorArea = sumBy(rooms.filter(isUsableIndoorRoom), getRegionArea);
+  const isExcluded = createExclusionTest(getExclusions(project));
+  const countedRooms = rooms.filter(
+    (room) => isUsableIndoorRoom(room) && !isExcluded({ floorId: room.floorId, roomId: room.id }),
+  );
+  const floorArea = sumBy(countedRooms, getRegionArea);
   const displayArea = roundDecimal(floorArea / getUnitSize('m2', project.unit));
   return {
     groups: [...groupItems(lines, (line) => line.groupId)].map(([id, groupLines]) => ({

@@ -70,8 +70,8 @@ describe('budget scopes', () => {
     const includedLines = computeBom(finishesOnly).filter((line) => !line.isExcluded);
     expect([...new Set(includedLines.map((line) => line.groupId))]).toEqual([
       'finishes',
-      'ceilings',
       'floors',
+      'ceilings',
       'labor',
       'extras',
     ]);
@@ -145,9 +145,9 @@ describe('exclusions of format version 1', () => {
 
   it('omits foundations and services with the walls', () => {
     expect(getExcludedKeys({ ...house, excludedBomKeys: ['walls'] })).toEqual([
+      'walls:brick',
       'structure:foundations',
       'structure:ground-slab',
-      'walls:brick',
       'services:allowance-electrical',
       'services:allowance-plumbing',
       'services:allowance-heating',

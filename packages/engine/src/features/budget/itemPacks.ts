@@ -34,11 +34,11 @@ export function hasWaste(item: BudgetItem): boolean {
 }
 
 /** Returns undefined for an item that no shop sells. A default size is a whole number of imperial units. */
-export function findPack(project: Project, item: BudgetItem): Pack | undefined {
+export function findPack(project: Project, item: BudgetItem, entryKey: string): Pack | undefined {
   const pack = findDefaultPack(item);
   if (!pack) return undefined;
   const unitSize = getUnitSize(item.unit, project.unit);
   const defaultSize = project.unit === 'metric' ? pack.size : Math.round(pack.size / unitSize) * unitSize;
-  const storedPack = getBudgetSettings(project).packSizes.find(({ itemId }) => itemId === item.itemId);
+  const storedPack = getBudgetSettings(project).packSizes.find(({ key }) => key === entryKey);
   return { kind: pack.kind, size: storedPack?.size ?? defaultSize };
 }

@@ -1,3 +1,5 @@
+import { findMinimum } from '../../foundation/math/collections';
+import type { Point } from '../../foundation/math/point';
 import { getOpeningCenter } from '../../geometry/openings/openingQueries';
 import { WORKTOP_DEPTH } from '../../geometry/kitchen-runs/baseUnits';
 import { getKitchenLegs } from '../../geometry/kitchen-runs/kitchenSpans';
@@ -5,14 +7,14 @@ import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { getOppositeSide, getWallLength, getWallPoint } from '../../geometry/walls/wallAxis';
 import { findWallGeometry } from '../../geometry/walls/wallGeometry';
 import { getSpanAt } from '../../geometry/walls/wallSpans';
-import type { Point } from '../../foundation/math/point';
 import { findEntity } from '../../model/queries/entities';
+import { getPassageCost } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Measurement } from './measurement';
 
 type MeasuredElement = NonNullable<Measurement['element']>;
 
-/** An opening between two indoor rooms belongs to the one that it opens into. */
+/** An opening between two indoor rooms belongs to the more private one, or else to the one that it opens into. */
 function findOpeningRoomId(project: Project, openingId: string): string | undefined {
   const opening = findEntity(project, 'openings', openingId);
   const geometry = opening && findWallGeometry(project, opening.wallId);
@@ -20,7 +22,10 @@ function findOpeningRoomId(project: Project, openingId: string): string | undefi
   const spans = [opening.swingSide, getOppositeSide(opening.swingSide)].map((side) =>
     getSpanAt(geometry[side], getOpeningCenter(opening)),
   );
-  return spans.find((span) => span.roomId !== null && !span.isExterior)?.roomId ?? undefined;
+  const rooms = spans.flatMap(({ roomId, isExterior }) =>
+    roomId === null || isExterior ? [] : (findEntity(project, 'rooms', roomId) ?? []),
+  );
+  return findMinimum(rooms, (room) => -getPassageCost(room))?.id;
 }
 
 function findPosition(project: Project, { kind, id }: MeasuredElement): Point | undefined {

@@ -1,6 +1,6 @@
 import { BUDGET_FORMAT, getBomLine, LOCATION_NAMES } from '@test/builders/budgets';
 import { buildPlacedObject } from '@test/builders/objects';
-import { unwrapProject, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { buildGardenHouse, unwrapProject, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { buildTownHouse } from '@test/builders/townHouse';
 
 import type { Project } from '../../model/schemas/projectSchema';
@@ -47,14 +47,21 @@ describe('splitBudgetByRoom', () => {
     expect(getCountedKeys(house)).toEqual([
       'finishes:paint-white',
       'finishes:skirting-standard',
-      'ceilings:paint-white',
       'floors:oak-boards',
+      'ceilings:paint-white',
       'openings:door-hinged',
       'openings:window-casement',
       'furniture:plain-box/=Loom',
       'labor:labor-painter',
       'labor:labor-carpenter',
     ]);
+  });
+
+  it('gives a door to the more private of its rooms', () => {
+    const project = buildGardenHouse();
+    const { rooms } = splitBudgetByRoom(project, computeBudget(project)).floors[0];
+    const doorLines = rooms.flatMap(({ lines }) => lines.filter(({ itemId }) => itemId === 'door-hinged'));
+    expect(doorLines.map((line) => line.quantity)).toEqual([1, 1, 1, 1]);
   });
 
   it('accounts for the whole total, except for rounding', () => {
@@ -80,7 +87,8 @@ describe('exclusions by location', () => {
   });
 
   it('totals only the other floor when one is excluded', () => {
-    expect(computeBudget(withoutUpperFloor).total).toBe(computeBudget(house, 'floor-0').total);
+    const { total, costPerArea } = computeBudget(house, 'floor-0');
+    expect(computeBudget(withoutUpperFloor)).toMatchObject({ total, costPerArea });
   });
 
   it('includes one line of an excluded room, with its labor', () => {

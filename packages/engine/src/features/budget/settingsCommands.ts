@@ -16,7 +16,6 @@ import {
 } from '../../model/schemas/budgetSettingsSchema';
 import { createId } from '../../model/schemas/ids';
 import type { Project } from '../../model/schemas/projectSchema';
-import type { BudgetItem } from './budgetItems';
 import { getUnitSize } from './prices';
 import type { ShoppingEntry } from './shoppingList';
 
@@ -66,14 +65,14 @@ export function deleteCustomLine(project: Project, id: string): CommandResult {
   });
 }
 
-/** Sets the contents of one pack of `item`. `displaySize` is in the project's unit system. */
+/** Sets the contents of one pack of an entry. `displaySize` is in the project's unit system. */
 export function setPackSize(
   project: Project,
-  { itemId, unit }: BudgetItem,
+  { key, line }: ShoppingEntry,
   displaySize: number,
 ): CommandResult {
-  const packSize = { itemId, size: displaySize * getUnitSize(unit, project.unit) };
-  const otherSizes = getBudgetSettings(project).packSizes.filter((other) => other.itemId !== itemId);
+  const packSize = { key, size: displaySize * getUnitSize(line.unit, project.unit) };
+  const otherSizes = getBudgetSettings(project).packSizes.filter((other) => other.key !== key);
   return (
     findRejection(packSizeSchema, packSize) ??
     updateSettings(project, { packSizes: [...otherSizes, packSize] })

@@ -31,8 +31,13 @@ describe('createShoppingList', () => {
   });
 
   it('buys no further pack when the quantity fills its packs exactly', () => {
-    const project = unwrapProject(setPackSize(house, getEntries(house, 'gutter')[0].line, 4.4));
+    const project = unwrapProject(setPackSize(house, getEntries(house, 'gutter')[0], 4.4));
     expect(getEntries(project, 'gutter')[0].packCount).toBe(10);
+  });
+
+  it('keeps a pack size for each wall thickness', () => {
+    const project = unwrapProject(setPackSize(house, getEntries(house, 'brick')[0], 12));
+    expect(getEntries(project, 'brick').map(({ pack }) => pack.size)).toEqual([12, 8]);
   });
 
   it('buys gallons in an imperial project', () => {
@@ -55,6 +60,6 @@ describe('createShoppingList', () => {
   });
 
   it('rejects an empty pack', () => {
-    expect(setPackSize(house, paint.line, 0).ok).toBe(false);
+    expect(setPackSize(house, paint, 0).ok).toBe(false);
   });
 });

@@ -27,11 +27,11 @@ export interface ShoppingEntry {
 const PACK_SIZE_DIGITS = 3;
 
 function createEntry(project: Project, line: BomLine): ShoppingEntry | [] {
-  const pack = findPack(project, line);
+  const key = `${line.itemId}:${getSizeKey(line.measurements[0])}`;
+  const pack = findPack(project, line, key);
   if (!pack) return [];
   const { rates, purchases } = getBudgetSettings(project);
   const unitSize = getUnitSize(line.unit, project.unit);
-  const key = `${line.itemId}:${getSizeKey(line.measurements[0])}`;
   const wastePercent = hasWaste(line) ? rates.waste : 0;
   const requiredQuantity = roundDecimal(line.displayQuantity * (1 + wastePercent / 100));
   const purchase = purchases.find((candidate) => candidate.key === key);

@@ -64,7 +64,7 @@ export function replaceCustomMaterialIds(project: Project, newIds: ReadonlyMap<s
     ...(budgetSettings && {
       budgetSettings: {
         ...budgetSettings,
-        packSizes: budgetSettings.packSizes.map((pack) => ({ ...pack, itemId: mapId(pack.itemId) })),
+        packSizes: budgetSettings.packSizes.map((pack) => ({ ...pack, key: mapKey(pack.key) })),
         purchases: budgetSettings.purchases.map((purchase) => ({ ...purchase, key: mapKey(purchase.key) })),
       },
     }),

@@ -25,8 +25,8 @@ export const customLineSchema = z.object({
 });
 export type CustomLine = z.infer<typeof customLineSchema>;
 
-/** `size` is in the item's metric unit. */
-export const packSizeSchema = z.object({ itemId: idSchema, size: quantitySchema });
+/** `key` identifies an entry of the shopping list. `size` is in the item's metric unit. */
+export const packSizeSchema = z.object({ key: idSchema, size: quantitySchema });
 
 export const budgetSettingsSchema = z.object({
   rates: budgetRatesSchema.default({ waste: 10, contingency: 10, tax: 0 }),
