@@ -1,5 +1,5 @@
 import type { Project } from '@atrio/engine';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getTexts, importProject, tapButton } from './projects';
 
@@ -33,11 +33,14 @@ export function getLineTotal(page: Page, itemId: string) {
   return page.getByTestId(`line-total-${itemId}`);
 }
 
+/** An item has a field in each of its lines, such as paint on walls and on ceilings. */
 export function getPriceField(page: Page, name: string) {
-  return page.getByRole('textbox', {
-    name: getTexts().budget.price.label.replace('{{name}}', name),
-    exact: true,
-  });
+  return page
+    .getByRole('textbox', {
+      name: getTexts().budget.price.label.replace('{{name}}', name),
+      exact: true,
+    })
+    .first();
 }
 
 export async function submitPrice(page: Page, name: string, text: string) {
@@ -45,4 +48,15 @@ export async function submitPrice(page: Page, name: string, text: string) {
   await field.tap();
   await field.fill(text);
   await field.press('Enter');
+}
+
+/** Scrolls down until `text` exists. The list is virtualized, so it has only the rows near the viewport. */
+export async function scrollToText(page: Page, text: string) {
+  const target = page.getByText(text).filter({ visible: true }).first();
+  const { width, height } = page.viewportSize()!;
+  await page.mouse.move(width / 2, height * 0.7);
+  await expect(async () => {
+    if (!(await target.isVisible())) await page.mouse.wheel(0, 250);
+    await target.scrollIntoViewIfNeeded({ timeout: 1000 });
+  }).toPass({ intervals: [0] });
 }
