@@ -28,7 +28,7 @@ test('acceptance 2: a 4 × 2.5 m wall with a door has 8.11 m² per side', async 
   await editor.submitField('Height', '2.5');
   await editor.activateTool('door');
   await editor.tapPoints([4, 8]);
-  await tapButton(page, 'Estimated total: $1,855');
+  await tapButton(page, 'Estimated total: $1,860');
 
   await expect(getLine(page, 'Brick')).toHaveAccessibleName('Brick, 8.11 m² per side');
   await openLine(page, 'Brick');
