@@ -32,7 +32,7 @@ export function BudgetSummary({
   const styles = useStyles();
   const { t } = useTranslation('budget');
   const format = useBudgetFormat();
-  const { total, excludedTotal, unpricedLineCount, costPerArea, floorArea } = budget;
+  const { total, unpricedLineCount, costPerArea, floorArea } = budget;
 
   function formatOmission({ label, names }: BudgetOmission): string {
     const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
@@ -67,14 +67,9 @@ export function BudgetSummary({
         </AppText>
       )}
       <BreakdownBar budget={budget} />
-      {(excludedTotal > 0 || unpricedLineCount > 0) && (
-        <View style={styles.badges}>
-          {excludedTotal > 0 && (
-            <Badge label={t('summary.excluded', { amount: formatMoney(excludedTotal, format) })} />
-          )}
-          {unpricedLineCount > 0 && (
-            <Badge tone="warning" label={t('summary.unpriced', { count: unpricedLineCount })} />
-          )}
+      {unpricedLineCount > 0 && (
+        <View style={styles.badge}>
+          <Badge tone="warning" label={t('summary.unpriced', { count: unpricedLineCount })} />
         </View>
       )}
       <AppPressable
@@ -123,5 +118,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   omissionsText: { flex: 1 },
   pressed: { opacity: opacity.pressed },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.md },
+  badge: { flexDirection: 'row', paddingTop: spacing.md },
 }));

@@ -1,4 +1,4 @@
-import { type BudgetOmission, clearBudgetExclusions } from '@atrio/engine';
+import { type BudgetOmission, clearBudgetExclusions, formatMoney } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,15 +6,18 @@ import { StyleSheet } from 'react-native';
 import { useRunUndoableCommand } from '@/components/plan-editor/useRunUndoableCommand';
 import { AppText, Button, ListRow, Sheet } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 interface OmissionsSheetProps {
   omissions: BudgetOmission[];
+  excludedTotal: number;
   onClose: () => void;
 }
 
 /** Names everything that the total does not contain. */
-export function OmissionsSheet({ omissions, onClose }: OmissionsSheetProps): ReactNode {
+export function OmissionsSheet({ omissions, excludedTotal, onClose }: OmissionsSheetProps): ReactNode {
   const { t } = useTranslation('budget');
+  const format = useBudgetFormat();
   const runUndoableCommand = useRunUndoableCommand();
   const hasExclusions = omissions.some(({ reason }) => reason === 'excluded' || reason === 'ownLabor');
 
@@ -26,6 +29,9 @@ export function OmissionsSheet({ omissions, onClose }: OmissionsSheetProps): Rea
   return (
     <Sheet
       title={t('omissions.title')}
+      subtitle={
+        excludedTotal > 0 ? t('omissions.amount', { amount: formatMoney(excludedTotal, format) }) : undefined
+      }
       footer={
         hasExclusions && (
           <Button variant="secondary" label={t('omissions.clear')} onPress={includeEverything} />

@@ -76,7 +76,7 @@ describe('BudgetScreen', () => {
     pressControl('Include Walls in the total');
 
     expect(getTotal()).toHaveTextContent('$652.81');
-    expect(screen.getByText('$551.48 left out')).toBeOnTheScreen();
+    expect(screen.getByText(/^Left out: Walls\s/)).toBeOnTheScreen();
   });
 
   it('omits a line from the total in its sheet', async () => {

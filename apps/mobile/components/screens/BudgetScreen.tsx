@@ -167,7 +167,9 @@ export function BudgetScreen(): ReactNode {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'omissions' && <OmissionsSheet omissions={omissions} onClose={closeSheet} />}
+      {openSheet === 'omissions' && (
+        <OmissionsSheet omissions={omissions} excludedTotal={budget.excludedTotal} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

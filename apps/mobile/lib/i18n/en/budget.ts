@@ -16,7 +16,7 @@ export default {
   },
   quoteSheets: {
     title: 'Request for quotes',
-    note: 'Please price each line with materials and labor, and state the tax. Quantities come from the plan, without waste; walls and their paint are measured along the middle of the wall. Check them on site.',
+    note: 'Please price each line with materials and labour, and state the tax. Quantities come from the plan, without waste; walls and their paint are measured along the middle of the wall. Check them on site.',
     trade: 'Trade',
     group: 'Work',
     item: 'Item',
@@ -31,6 +31,7 @@ export default {
   omissions: {
     title: 'What the total leaves out',
     hint: 'To count one of these, add your own line or set the tax at the end of the list.',
+    amount: 'The unchecked lines add up to {{amount}}',
     more: '{{names}} and {{number}} more',
     clear: 'Count everything again',
     cleared: 'Counting everything',
@@ -96,7 +97,6 @@ export default {
   summary: {
     total: 'Estimated total',
     costPerArea: '{{cost}} per {{unit}} · {{area}}',
-    excluded: '{{amount}} left out',
     unpriced_one: '{{count}} item has no price',
     unpriced_other: '{{count}} items have no price',
     otherGroups: 'Other',

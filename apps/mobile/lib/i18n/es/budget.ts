@@ -38,6 +38,7 @@ export default {
   omissions: {
     title: 'Lo que queda fuera del total',
     hint: 'Para contar alguno de estos gastos, añade una partida o indica los impuestos al final de la lista.',
+    amount: 'Las partidas desmarcadas suman {{amount}}',
     more: '{{names}} y {{number}} más',
     clear: 'Volver a incluirlo todo',
     cleared: 'El total lo incluye todo',
@@ -104,7 +105,6 @@ export default {
   summary: {
     total: 'Presupuesto estimado',
     costPerArea: '{{cost}} por {{unit}} · {{area}}',
-    excluded: '{{amount}} excluidos',
     unpriced_one: '{{count}} partida sin precio',
     unpriced_other: '{{count}} partidas sin precio',
     otherGroups: 'Otros',

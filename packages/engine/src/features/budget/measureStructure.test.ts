@@ -45,6 +45,12 @@ describe('a 4 × 3 m house of two floors with one door', () => {
     );
   });
 
+  it('has no foundations or slabs as a part of a building', () => {
+    expect(
+      computeBom({ ...house, isPartOfBuilding: true }).filter(({ groupId }) => groupId === 'structure'),
+    ).toEqual([]);
+  });
+
   it('has no standard skirting on tiled walls', () => {
     const project = {
       ...house,

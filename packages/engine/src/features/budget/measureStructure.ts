@@ -11,7 +11,7 @@ import { getRoomFaceSpans } from '../../geometry/walls/faceSpans';
 import { getWallPoint } from '../../geometry/walls/wallAxis';
 import { getFloorWalls, type WallGeometry } from '../../geometry/walls/wallGeometry';
 import { getFloorEntities } from '../../model/queries/entities';
-import { findFloorBelow, showsSite } from '../../model/queries/floorQueries';
+import { findFloorBelow, hasGround, showsSite } from '../../model/queries/floorQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { BomGroupId } from './bomGroups';
@@ -101,7 +101,9 @@ function measureFloorStructure(project: Project, floorId: string): Measurement[]
     ...unservedRooms.flatMap(createRegionTerms).map(negateTerm),
   ];
   return [
-    ...measureSupports(project, floorId, addedRooms ?? getSlabRegions(project, floorId)),
+    ...(hasGround(project)
+      ? measureSupports(project, floorId, addedRooms ?? getSlabRegions(project, floorId))
+      : []),
     ...measureRoofStructures(project, floorId),
     ...(hasIndoorRoom ? ALLOWANCE_ITEM_IDS : []).map((id) =>
       createMeasurement('services', id, floorId, servedTerms),

@@ -1,5 +1,6 @@
 import { BUDGET_FORMAT, getBomLine, LOCATION_NAMES } from '@test/builders/budgets';
 import { buildDoor, buildRectangleProject, unwrapProject } from '@test/builders/projects';
+import { buildExistingFlat, removePartition } from '@test/builders/renovations';
 
 import type { Project } from '../../model/schemas/projectSchema';
 import { createQuoteRequestCsv } from './budgetCsv';
@@ -24,6 +25,13 @@ describe('a request for quotes', () => {
       "floor-0,'=Study,Painter,Paint and finishes,White paint,2 coats,35.91,m²,,", // 14 × 2.7 − 0.9 × 2.1
       "floor-0,'=Study,Painter,Ceilings,White paint,2 coats,10.64,m²,,",
     ]);
+  });
+
+  it('asks a builder for the demolition of a renovation', () => {
+    const rows = createSections(buildExistingFlat(removePartition)).flatMap((section) => section.rows);
+    expect(rows).toContainEqual(
+      expect.objectContaining({ trade: 'Builder', item: 'Wall demolition', quantity: 8.91 }),
+    );
   });
 
   it('omits a trade that the user takes on', () => {

@@ -1,6 +1,7 @@
 import { BUDGET_FORMAT, getBomLine, LOCATION_NAMES } from '@test/builders/budgets';
 import { buildPlacedObject } from '@test/builders/objects';
 import { buildGardenHouse, unwrapProject, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { buildFlatWithTwoDesigns } from '@test/builders/renovations';
 import { buildTownHouse } from '@test/builders/townHouse';
 
 import type { Project } from '../../model/schemas/projectSchema';
@@ -64,8 +65,11 @@ describe('splitBudgetByRoom', () => {
     expect(doorLines.map((line) => line.quantity)).toEqual([1, 1, 1, 1]);
   });
 
-  it('accounts for the whole total, except for rounding', () => {
-    expect(Math.abs(splitBudgetByRoom(house, computeBudget(house)).roundingDifference)).toBeLessThan(2);
+  it.each([
+    ['new house', house],
+    ['renovation', buildFlatWithTwoDesigns()],
+  ])('accounts for the whole total of a %s, except for rounding', (_, project) => {
+    expect(Math.abs(splitBudgetByRoom(project, computeBudget(project)).roundingDifference)).toBeLessThan(2);
   });
 });
 
