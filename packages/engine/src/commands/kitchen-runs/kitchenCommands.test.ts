@@ -130,6 +130,14 @@ describe('when a wall moves', () => {
     expect(getPath(moveWall(kitchen, 'wall-0', [0, 1.2]))[0]).toEqual([4.3, 1.3]);
   });
 
+  it('a hob whose leg becomes too short moves around the corner', () => {
+    const project = addTestKitchen({ ...room, openings: [] }, L_KITCHEN_PATH, [['hob', [4, 1.9]]]);
+    const { units } = getLayout(unwrapProject(moveWall(project, 'wall-0', [0, 2.3])));
+    expect(units.filter(({ kind }) => kind === 'hob')).toMatchObject([
+      { legIndex: 1, start: expect.closeTo(0.9) },
+    ]);
+  });
+
   it('a kettle stays on the worktop', () => {
     const project = unwrapProject(moveWall(addTestObject(kitchen, 'kettle', [4, 2.5]), 'wall-1', [0.8, 0]));
     expect(project.objects).toMatchObject([{ x: 4.8, y: 2.5, z: 0.9 }]);

@@ -104,11 +104,11 @@ function getUnitCenter({ start, end }: KitchenUnit): number {
   return roundCoordinate((start + end) / 2);
 }
 
-/** Stores `choices` at the distances that the layout gives them. All of them must find room. */
+/** Stores `choices` at the distances that the layout gives them. All of them must find room in their own spans. */
 function storeChoices(project: Project, run: KitchenRun, choices: ChosenUnit[]): EditResult {
   const { units } = getKitchenLayout(project, { ...run, chosenUnits: choices });
   const chosenUnits = units.flatMap((unit) =>
-    unit.choice ? [{ ...unit.choice, distance: getUnitCenter(unit) }] : [],
+    unit.choice && choices.includes(unit.choice) ? [{ ...unit.choice, distance: getUnitCenter(unit) }] : [],
   );
   if (chosenUnits.length < choices.length) return rejectCommand('kitchenUnitDoesNotFit');
   return updateEntity(project, 'kitchenRuns', run.id, { chosenUnits });

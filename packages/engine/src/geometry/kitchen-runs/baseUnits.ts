@@ -1,3 +1,4 @@
+import { findMinimum, groupItems } from '../../foundation/math/collections';
 import { getIntervalLength, subtractIntervals, type Interval } from '../../foundation/math/interval';
 import { clampValue, sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import {
@@ -43,16 +44,46 @@ function getStraightInterval(span: KitchenSpan): Interval {
   };
 }
 
+function doChoicesFit(choices: ChosenUnit[], length: number): boolean {
+  return sumBy(choices, ({ width }) => width) < length + TOLERANCE;
+}
+
 /** Returns the `choices` that fit into `length` together. Storage is left out before appliances. */
 function selectFittingChoices(choices: ChosenUnit[], length: number): ChosenUnit[] {
   const fittingChoices: ChosenUnit[] = [];
   for (const choice of [...choices].sort(
     (a, b) => getUnitWidthRange(b.kind).min - getUnitWidthRange(a.kind).min,
   )) {
-    if (sumBy([...fittingChoices, choice], ({ width }) => width) < length + TOLERANCE)
-      fittingChoices.push(choice);
+    if (doChoicesFit([...fittingChoices, choice], length)) fittingChoices.push(choice);
   }
-  return fittingChoices.sort((a, b) => a.distance - b.distance);
+  return fittingChoices;
+}
+
+/** Returns the choices of each of `spans`. One that its own span has no room for moves to the nearest that has. */
+function distributeChoices(spans: KitchenSpan[], choices: ChosenUnit[]): ChosenUnit[][] {
+  const choicesBySpan = groupItems(choices, ({ legIndex, distance }) =>
+    findMinimum(
+      spans.filter((span) => span.legIndex === legIndex),
+      ({ start, end }) => Math.max(start - distance, distance - end),
+    ),
+  );
+  const slots = spans.map((span, index) => {
+    const length = getIntervalLength(getStraightInterval(span));
+    const requested = choicesBySpan.get(span) ?? [];
+    return { span, index, length, requested, assigned: selectFittingChoices(requested, length) };
+  });
+  for (const { index, requested, assigned } of slots) {
+    for (const choice of requested.filter((candidate) => !assigned.includes(candidate))) {
+      const target = findMinimum(
+        slots.filter((slot) => doChoicesFit([...slot.assigned, choice], slot.length)),
+        (slot) => Math.abs(slot.index - index),
+      );
+      if (!target) continue;
+      const { legIndex, start, end } = target.span;
+      target.assigned.push({ ...choice, legIndex, distance: target.index < index ? end : start });
+    }
+  }
+  return slots.map(({ assigned }) => assigned.sort((a, b) => a.distance - b.distance));
 }
 
 /** Positions `choices` inside `limits`, as near to their distances as leaves room for the others and no useless gap. */
@@ -78,10 +109,9 @@ function fillWithCupboards(span: KitchenSpan, gap: Interval): KitchenUnit[] {
   }));
 }
 
-/** Returns the units that fill `span` exactly, in order. */
-export function createBaseUnits(span: KitchenSpan, choices: ChosenUnit[]): KitchenUnit[] {
+function fillSpan(span: KitchenSpan, choices: ChosenUnit[]): KitchenUnit[] {
   const limits = getStraightInterval(span);
-  const chosenUnits = positionChoices(span, selectFittingChoices(choices, getIntervalLength(limits)), limits);
+  const chosenUnits = positionChoices(span, choices, limits);
   const cornerUnits = [
     { start: span.start, end: limits.start },
     { start: limits.end, end: span.end },
@@ -90,4 +120,11 @@ export function createBaseUnits(span: KitchenSpan, choices: ChosenUnit[]): Kitch
     .map((interval): KitchenUnit => ({ ...sliceSpan(span, interval), kind: 'corner' }));
   const cupboards = subtractIntervals(limits, chosenUnits).flatMap((gap) => fillWithCupboards(span, gap));
   return [...cornerUnits, ...chosenUnits, ...cupboards].sort((a, b) => a.start - b.start);
+}
+
+/** Returns the units that fill `spans` exactly, in order. */
+export function createBaseUnits(spans: KitchenSpan[], choices: ChosenUnit[]): KitchenUnit[] {
+  return distributeChoices(spans, choices).flatMap((spanChoices, index) =>
+    fillSpan(spans[index], spanChoices),
+  );
 }

@@ -1,6 +1,5 @@
 import { internArray, memoizeByReference } from '../../foundation/caches/referenceCache';
 import { expandBounds, getBounds } from '../../foundation/math/bounds';
-import { findMinimum, groupItems } from '../../foundation/math/collections';
 import {
   doIntervalsOverlap,
   isInInterval,
@@ -10,7 +9,6 @@ import {
 } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { TOLERANCE } from '../../foundation/math/scalar';
-import { areTransverse } from '../../foundation/math/vector';
 import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -21,18 +19,19 @@ import { getBuiltOpenings } from '../openings/doorLevels';
 import { createWallVolume, getOpeningVolume } from '../openings/wallVolumes';
 import { getLevelAt } from '../rooms/roomLevels';
 import { getBuiltWallHeight } from '../wall-tops/wallTop';
-import { getWallDirection, getWallLength, getWallPoint, type WallAxis } from '../walls/wallAxis';
+import { getWallLength, getWallPoint, type WallAxis } from '../walls/wallAxis';
 import { searchWalls } from '../walls/wallQueries';
 import { createBaseUnits, hasHob, WORKTOP_DEPTH, WORKTOP_HEIGHT, type KitchenUnit } from './baseUnits';
 import {
   createSpans,
+  FRONT_PROJECTION,
   getKitchenLegs,
   getSpanInterval,
   getSpanOutline,
   sliceSpan,
   type KitchenSpan,
 } from './kitchenSpans';
-import { getBlockedIntervals, getWallBackings } from './legSurroundings';
+import { canInterruptLeg, getBlockedIntervals, getWallBackings } from './legSurroundings';
 
 /** A part of a run that hangs on a wall. */
 export interface MountedSpan extends KitchenSpan {
@@ -58,16 +57,6 @@ const MIN_WALL_DOOR_WIDTH = 0.25;
 export const SPLASHBACK_THICKNESS = 0.006;
 /** Farther walls have no opening that a run could block. */
 const WALL_SEARCH_MARGIN = 1.4;
-
-function createUnits({ chosenUnits }: KitchenRun, spans: KitchenSpan[]): KitchenUnit[] {
-  const choicesBySpan = groupItems(chosenUnits, ({ legIndex, distance }) =>
-    findMinimum(
-      spans.filter((span) => span.legIndex === legIndex),
-      ({ start, end }) => Math.max(start - distance, distance - end),
-    ),
-  );
-  return spans.flatMap((span) => createBaseUnits(span, choicesBySpan.get(span) ?? []));
-}
 
 /** Divides `span` above the joints of `units`, so that the doors of both rows line up. */
 function divideAboveUnits(span: KitchenSpan, units: KitchenUnit[]): KitchenSpan[] {
@@ -122,15 +111,17 @@ const computeLayout = memoizeByReference(
       openings.filter(({ wallId }) => wallId === wall.id).map((opening) => getOpeningVolume(opening, wall)),
     );
     const getObstacleCuts = (leg: WallAxis, depth: number, heights: Interval): Interval[] => {
-      const crossingWalls = walls.filter((wall) =>
-        areTransverse(getWallDirection(wall), getWallDirection(leg)),
-      );
-      return getBlockedIntervals(
-        leg,
-        [...openingVolumes, ...crossingWalls.map((wall) => createWallVolume(wall))],
-        depth,
-        heights,
-      );
+      // The miter of a corner keeps a leg out of the wall behind the next one.
+      const cornerWalls = legs
+        .filter((_, index) => Math.abs(index - legs.indexOf(leg)) === 1)
+        .flatMap((adjacentLeg) => getWallBackings(adjacentLeg, walls).map(({ wall }) => wall));
+      const crossingVolumes = walls
+        .filter((wall) => !cornerWalls.includes(wall) && canInterruptLeg(wall, leg))
+        .map((wall) => createWallVolume(wall));
+      return [
+        ...getBlockedIntervals(leg, openingVolumes, depth, heights),
+        ...getBlockedIntervals(leg, crossingVolumes, depth + FRONT_PROJECTION, heights),
+      ];
     };
     const getUpperCuts = (leg: WallAxis): Interval[] => {
       const backings = getWallBackings(leg, walls).filter(({ wall }) => wall.height >= WALL_UNIT_HEIGHTS.end);
@@ -143,7 +134,7 @@ const computeLayout = memoizeByReference(
     const baseSpans = createSpans(legs, WORKTOP_DEPTH, (leg) =>
       getObstacleCuts(leg, WORKTOP_DEPTH, BASE_CLEARANCE_HEIGHTS),
     );
-    const units = createUnits(run, baseSpans);
+    const units = createBaseUnits(baseSpans, run.chosenUnits);
     const hoods = units.filter(
       (unit) => hasHob(unit) && !getUpperCuts(unit.leg).some((cut) => doIntervalsOverlap(cut, unit)),
     );

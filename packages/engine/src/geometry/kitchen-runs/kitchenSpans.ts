@@ -22,6 +22,8 @@ export interface KitchenSpan extends Interval {
 
 /** The narrowest front in meters that has a door. */
 export const MIN_FRONT_WIDTH = 0.15;
+/** How far handles and cornices project beyond the depth of a unit, in meters. */
+export const FRONT_PROJECTION = 0.04;
 
 export function getKitchenLegs(path: Point[]): WallAxis[] {
   return path.slice(1).map((end, index) => createWallAxis(path[index], end));
@@ -92,22 +94,40 @@ export function createLegSpans(legs: WallAxis[]): KitchenSpan[] {
   }));
 }
 
+/** Returns the distance that keeps a square end of `depth` out of the other wall of a corner with `miter`. */
+function getSquareEndInset(miter: number, depth: number): number {
+  return miter > 1 ? ((depth + FRONT_PROJECTION) * (miter - 1 / miter)) / 2 : 0;
+}
+
 /** Returns the parts of `legs` outside their cuts that have room for a front at `depth`. Two that meet are mitered. */
 export function createSpans(
   legs: WallAxis[],
   depth: number,
   getCuts: (leg: WallAxis) => Interval[],
 ): KitchenSpan[] {
-  const spans = createLegSpans(legs)
+  const hasRoomForFront = (span: KitchenSpan): boolean =>
+    getIntervalLength(getSpanInterval(span, depth)) >= MIN_FRONT_WIDTH;
+  const legSpans = createLegSpans(legs);
+  const spans = legSpans
     .flatMap((span) =>
       subtractIntervals(span, getCuts(span.leg)).map((interval) => sliceSpan(span, interval)),
     )
-    .filter((span) => getIntervalLength(getSpanInterval(span, depth)) >= MIN_FRONT_WIDTH);
+    .filter(hasRoomForFront);
   const areJoined = (span?: KitchenSpan, nextSpan?: KitchenSpan): boolean =>
     Boolean(span?.endMiter && nextSpan?.startMiter && nextSpan.legIndex === span.legIndex + 1);
-  return spans.map((span, index) => ({
-    ...span,
-    startMiter: areJoined(spans[index - 1], span) ? span.startMiter : 0,
-    endMiter: areJoined(span, spans[index + 1]) ? span.endMiter : 0,
-  }));
+  return spans
+    .map((span, index) => {
+      const { end, startMiter, endMiter } = legSpans[span.legIndex];
+      const squareStart = {
+        start: Math.max(span.start, getSquareEndInset(startMiter, depth)),
+        startMiter: 0,
+      };
+      const squareEnd = { end: Math.min(span.end, end - getSquareEndInset(endMiter, depth)), endMiter: 0 };
+      return {
+        ...span,
+        ...(!areJoined(spans[index - 1], span) && squareStart),
+        ...(!areJoined(span, spans[index + 1]) && squareEnd),
+      };
+    })
+    .filter(hasRoomForFront);
 }

@@ -6,9 +6,17 @@ import {
 } from '../../foundation/math/interval';
 import { clipToConvexPolygon } from '../../foundation/math/regionEdges';
 import { TOLERANCE } from '../../foundation/math/scalar';
+import { areTransverse } from '../../foundation/math/vector';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { doVolumesOverlap, getVolumeOutline, type Volume } from '../objects/volume';
-import { getWallLength, getWallSegment, toWallCoordinates, type WallAxis } from '../walls/wallAxis';
+import {
+  getWallDirection,
+  getWallLength,
+  getWallSegment,
+  toWallCoordinates,
+  type WallAxis,
+} from '../walls/wallAxis';
+import { WORKTOP_DEPTH } from './baseUnits';
 import { getSpanVolume } from './kitchenSpans';
 
 /** The part of a leg that has `wall` behind it. */
@@ -29,6 +37,14 @@ export function getWallBackings(leg: WallAxis, walls: Wall[]): WallBacking[] {
     });
     return getIntervalLength(interval) > TOLERANCE ? [{ ...interval, wall }] : [];
   });
+}
+
+/** False for a wall that stays behind the fronts along `leg`, such as a pier: the units continue around it. */
+export function canInterruptLeg(wall: Wall, leg: WallAxis): boolean {
+  return (
+    areTransverse(getWallDirection(wall), getWallDirection(leg)) ||
+    getWallSegment(wall).some((point) => toWallCoordinates(leg, point)[1] > WORKTOP_DEPTH)
+  );
 }
 
 /** Returns the parts of `leg` in which `obstacles` are within `depth` of it at `heights`, with the height of their bases. */
