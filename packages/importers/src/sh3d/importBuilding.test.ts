@@ -14,7 +14,7 @@ describe('levels', () => {
 
     expect(project.floors).toMatchObject([
       { name: 'Cellar', index: -1, elevation: -1.5, height: 2.62 },
-      { name: 'Main', index: 0, elevation: 1.12, height: 2.5 },
+      { name: 'Main', index: 0, elevation: 1.12 },
     ]);
   });
 
@@ -49,7 +49,13 @@ describe('walls', () => {
   it('converts centimeters with y down to meters with y up', () => {
     const { project } = importHomeElements(buildHomeWall([100, 50], [400, 250]));
 
-    expect(project.walls).toMatchObject([{ x1: 1, y1: -0.5, x2: 4, y2: -2.5, thickness: 0.2, height: 2.5 }]);
+    expect(project.walls).toMatchObject([{ x1: 1, y1: -0.5, x2: 4, y2: -2.5, thickness: 0.2 }]);
+  });
+
+  it('adds a slab to the top floor and its walls, so that the ceiling keeps its height', () => {
+    const { project } = importHomeElements(buildHomeWall([0, 0], [400, 0], { height: 250 }));
+
+    expect(project).toMatchObject({ floors: [{ height: 2.7 }], walls: [{ height: 2.7 }] });
   });
 
   it.each([

@@ -70,7 +70,10 @@ export function importFloors(home: Home, projectId: string, report: ImportReport
 
   const placements = mainLevels.map((level, index): FloorPlacement => {
     const levelAbove = mainLevels.at(index + 1);
-    const height = levelAbove ? roundCoordinate(levelAbove.elevation - level.elevation) : level.height;
+    // The height of a level is its ceiling height, and that of a floor includes a slab.
+    const height = roundCoordinate(
+      levelAbove ? levelAbove.elevation - level.elevation : level.height + SLAB_THICKNESS,
+    );
     return {
       floor: {
         id: createId(),
@@ -80,7 +83,7 @@ export function importFloors(home: Home, projectId: string, report: ImportReport
         height: clampValue(height, MIN_FLOOR_HEIGHT, MAX_HEIGHT),
         name: importName('level', level.name, report),
       },
-      ceilingHeight: height - (levelAbove?.floorThickness ?? 0),
+      ceilingHeight: height - (levelAbove?.floorThickness ?? SLAB_THICKNESS),
     };
   });
   const placementsByLevelId = new Map<string | undefined, FloorPlacement>(

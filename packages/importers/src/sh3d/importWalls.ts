@@ -93,10 +93,11 @@ function importWall(
   }
   const maxHeight = Math.max(startHeight, heightAtEnd);
   const thickness = clampValue(source.thickness, MIN_WALL_THICKNESS, MAX_WALL_THICKNESS);
-  // A wall under a slab that is thicker than SLAB_THICKNESS in the file would leave a gap in the facade.
-  const leavesGap =
-    maxHeight > ceilingHeight - TOLERANCE && maxHeight < floor.height - SLAB_THICKNESS - TOLERANCE;
-  const height = leavesGap ? floor.height : maxHeight;
+  // A wall that ends at its ceiling in the file gets the floor's height, like a drawn one, and then follows it.
+  const slabGap = floor.height - SLAB_THICKNESS - maxHeight;
+  const endsAtCeiling = maxHeight > ceilingHeight - TOLERANCE && slabGap > -TOLERANCE;
+  const leavesGap = endsAtCeiling && slabGap > TOLERANCE;
+  const height = endsAtCeiling ? floor.height : maxHeight;
   const baseWall = createWall(project, {
     floorId: floor.id,
     start,

@@ -18,11 +18,11 @@ function getCeilingElevations(wallId, height) {
 
 describe('ceilings', () => {
   it('stay on the other walls when one wall is taller', () => {
-    expect(getCeilingElevations('wall-3', 6)).toEqual(Array(4).fill(expect.closeTo(2.67)));
+    expect(getCeilingElevations('wall-3', 6)).toEqual(Array(4).fill(expect.closeTo(2.5)));
   });
 
   it('ignore a half-height partition', () => {
-    expect(getCeilingElevations('wall-5', 1.1)).toEqual(Array(4).fill(expect.closeTo(2.67)));
+    expect(getCeilingElevations('wall-5', 1.1)).toEqual(Array(4).fill(expect.closeTo(2.5)));
   });
 
   it('stay high in a double-height room beside a mezzanine', () => {

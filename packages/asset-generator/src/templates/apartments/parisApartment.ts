@@ -168,7 +168,7 @@ export const parisApartment: Template = {
   buildProject(builder): void {
     const floor = builder.addGroundFloor({
       name: { en: 'Apartment', es: 'Vivienda' },
-      height: 3,
+      height: 3.2,
       elevation: FACADE_BAY_HEIGHT,
     });
     addRooms(floor);

@@ -5,6 +5,7 @@ import { buildRoomWithPier } from '@test/builders/wallShapes';
 import { type RoomProperties, updateRoom } from '../../commands/rooms/roomCommands';
 import { setFacadeFinish } from '../../commands/walls/wallFinishCommands';
 import { getValueRange } from '../../foundation/math/interval';
+import { getRoomCeilings } from '../../geometry/object-placement/ceilingHeight';
 import { getFloorSolids } from '../../geometry/building/floorSolids';
 import type { Face } from '../../geometry/solids/solid';
 import type { Project } from '../../model/schemas/projectSchema';
@@ -26,6 +27,12 @@ function getFaces(project: Project, materialId: string): Face[] {
 
 test('tiles are measured on the inner faces, up to the ceiling', () => {
   expect(getBomLine(finishRoom({ wallPaintId: TILE_ID }), TILE_ID).quantity).toBeCloseTo(13.2 * 2.5 - 1.89);
+});
+
+test('on a top floor, tiles are measured up to the ceiling that is drawn', () => {
+  const project = finishRoom({ wallPaintId: TILE_ID }, buildRectangleProject());
+  const [{ elevation }] = getRoomCeilings(project, project.floors[0]);
+  expect([elevation, getBomLine(project, TILE_ID).quantity]).toEqual([2.5, expect.closeTo(13.2 * 2.5)]);
 });
 
 test('cladding is measured on the outer faces of a facade', () => {

@@ -4,7 +4,7 @@ import type { Point, Region } from '../../foundation/math/point';
 import { createPointLookup } from '../../foundation/math/pointLookup';
 import { isPointInAnyRegion, isPointInRegion } from '../../foundation/math/polygon';
 import { findFloorAbove, getFloor, isAttic } from '../../model/queries/floorQueries';
-import { type Floor } from '../../model/schemas/floorSchema';
+import { type Floor, SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
@@ -55,6 +55,12 @@ function getSlabRegionsAbove(project: Project, floorId: string): Region[] {
   return floorAbove ? getFloorExtent(project, floorAbove.id) : NO_REGIONS;
 }
 
+/** A room of one story has at most the ceiling height that its floor states, with or without a slab above. */
+function getLevelCeilingHeight(floor: Floor, wallHeight: number): number {
+  const height = wallHeight - CEILING_DROP;
+  return height > floor.height ? height : Math.min(height, floor.height - SLAB_THICKNESS);
+}
+
 const computeRoomCeilings = memoizeByReference(
   (
     { walls, rooms }: FloorGeometry,
@@ -72,7 +78,7 @@ const computeRoomCeilings = memoizeByReference(
       const height = uncoveredWallHeights.get(key) ?? wallHeights.get(key);
       return room.isOutdoor || height === undefined
         ? []
-        : [{ room, elevation: floor.elevation + height - CEILING_DROP }];
+        : [{ room, elevation: floor.elevation + getLevelCeilingHeight(floor, height) }];
     });
   },
 );

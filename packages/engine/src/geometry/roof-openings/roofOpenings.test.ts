@@ -109,7 +109,7 @@ it.each([
 it('leads a light well down to a level ceiling', () => {
   const solids = getOpeningSolids(addRoofOpenings(buildGardenHouse(), [ROOF_WINDOW_ID, [4, 2]]));
 
-  expect(Math.min(...getSolidVertices(solids).map((vertex) => vertex[2]))).toBeCloseTo(2.67);
+  expect(Math.min(...getSolidVertices(solids).map((vertex) => vertex[2]))).toBeCloseTo(2.5);
 });
 
 it('measures the clear height in a light well up to the roof', () => {

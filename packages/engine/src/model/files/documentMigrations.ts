@@ -2,6 +2,7 @@ import { clampValue } from '../../foundation/math/scalar';
 import { MAX_COORDINATE } from '../schemas/limits';
 import { MAX_DOWNPIPE_COUNT } from '../schemas/roofSchema';
 import { EXPOSED_FINISH_ID } from '../schemas/wallSchema';
+import { migrateObjects } from './migrateObjects';
 
 /** A JSON object that is not validated yet. A migration leaves a malformed value for the schema to report. */
 export type RawDocument = Record<string, unknown>;
@@ -95,10 +96,14 @@ function addExistingState(document: RawDocument): RawDocument {
   return { ...document, existingState };
 }
 
+function migrateToVersion2(document: RawDocument): RawDocument {
+  return convertFields(addExistingState(clampDerivedValues(document)), {
+    objects: (objects) => migrateObjects(objects, document.floors),
+  });
+}
+
 /** Released migrations never change. The last `version` equals SCHEMA_VERSION. */
-const MIGRATIONS: DocumentMigration[] = [
-  { version: 2, migrate: (document) => addExistingState(clampDerivedValues(document)) },
-];
+const MIGRATIONS: DocumentMigration[] = [{ version: 2, migrate: migrateToVersion2 }];
 
 /** Returns `document`, whose format is `schemaVersion`, in the current format. */
 export function migrateDocument(document: RawDocument, schemaVersion: number): RawDocument {

@@ -1,5 +1,6 @@
 import { findMinimum } from '../../../foundation/math/collections';
 import { getIntervalLength } from '../../../foundation/math/interval';
+import { clampValue, TOLERANCE } from '../../../foundation/math/scalar';
 import { sumBy } from '../../../foundation/math/scalar';
 import { getItemSize } from '../../../geometry/objects/objectGeometry';
 import { applyPose } from '../../../geometry/objects/volume';
@@ -21,6 +22,7 @@ type Slot = CounterRun;
 
 const MIN_APPLIANCE_WIDTH = 0.5;
 const MIN_FILLER_WIDTH = 0.15;
+const MIN_HOOD_HEIGHT = 0.6;
 const MIN_LENGTH_FOR_PANTRY = 4.8;
 /** The distance between the centers of the sink and the hob that leaves a worktop between them. */
 const SINK_TO_HOB_DISTANCE = 1.4;
@@ -77,6 +79,13 @@ function reserveTallUnit(
     .find(({ unit }) => doesPieceFit(layout, unit));
 }
 
+/** Returns a hood whose chimney is shortened under a low ceiling. */
+function createHood(layout: RoomLayout, slot: Slot): Piece {
+  const hood = createUnit('hood-chimney', slot);
+  const clearHeight = layout.getCeilingHeight([hood.x, hood.y]) - hood.z - TOLERANCE;
+  return { ...hood, height: clampValue(clearHeight, MIN_HOOD_HEIGHT, hood.height) };
+}
+
 /** Chooses a sink under a window, and a hob with wall above it for a hood and a worktop on both sides. */
 function chooseWorkSlots(layout: RoomLayout, slots: Slot[]): { sink: Slot; hob: Slot } | undefined {
   const candidates = slots
@@ -84,7 +93,7 @@ function chooseWorkSlots(layout: RoomLayout, slots: Slot[]): { sink: Slot; hob: 
       slot,
       unit: createUnit('kitchen-sink', slot),
       isAtEnd: index === 0 || index === slots.length - 1,
-      fitsHood: doesPieceFit(layout, createUnit('hood-chimney', slot)),
+      fitsHood: doesPieceFit(layout, createHood(layout, slot)),
     }))
     .filter(({ slot }) => getIntervalLength(slot) >= MIN_APPLIANCE_WIDTH);
   const pairs = candidates
@@ -163,7 +172,7 @@ export function createKitchenUnits(
     ...cabinets,
   ];
   const wallUnits = slots.map((slot) =>
-    slot === hob ? createUnit('hood-chimney', slot) : createUnit('kitchen-wall', slot, { materialId }),
+    slot === hob ? createHood(layout, slot) : createUnit('kitchen-wall', slot, { materialId }),
   );
   const countertopItems = cabinets
     .filter(({ width }, index) => width >= MIN_APPLIANCE_WIDTH && index % 2 === 0)
