@@ -11,6 +11,7 @@ import {
 } from '@atrio/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DraftField, ListRow, NoticeBanner, SwitchRow } from '@/components/ui';
 import { useApplyCommand, useLanguage, useProject } from '@/lib/hooks';
@@ -66,13 +67,15 @@ export function ObjectProperties({ elementId }: ElementPropertiesProps): ReactNo
     >
       {!item && <NoticeBanner message={t('properties.unknownMessage')} style={propertyStyles.block} />}
       {item?.traits.role === 'plainBox' && (
-        <DraftField
-          label={t('properties.name')}
-          value={object.name ?? ''}
-          placeholder={t('properties.namePlaceholder')}
-          maxLength={MAX_NAME_LENGTH}
-          onCommit={(name) => applyChanges({ name: name.trim() || undefined })}
-        />
+        <View style={propertyStyles.leadingBlock}>
+          <DraftField
+            label={t('properties.name')}
+            value={object.name ?? ''}
+            placeholder={t('properties.namePlaceholder')}
+            maxLength={MAX_NAME_LENGTH}
+            onCommit={(name) => applyChanges({ name: name.trim() || undefined })}
+          />
+        </View>
       )}
       {isService ? <ObjectElevationField object={object} /> : <ObjectSizeFields object={object} />}
       <ObjectMaterialPicker object={object} />

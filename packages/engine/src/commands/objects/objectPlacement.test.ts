@@ -5,7 +5,7 @@ import { buildDoor, buildRectangleProject, buildWindow, unwrapProject } from '@t
 
 import { findHostWall } from '../../geometry/object-placement/hostWalls';
 import { getPlacementVolume } from '../../geometry/object-placement/placementObstacles';
-import { getObjectBounds } from '../../geometry/objects/objectGeometry';
+import { getObjectBounds, SERVICE_SYMBOL_SIZE } from '../../geometry/objects/objectGeometry';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { createSpace, getObjectVolume, isInSpace, overlapsAny } from '../../geometry/objects/volume';
 import { duplicateElements, rotateElement } from '../elements/elementCommands';
@@ -60,6 +60,11 @@ describe('a new item', () => {
   it('stands in front of a socket', () => {
     const project = placeItem(placeItem(room, 'socket-double', [3, 4.8]), 'sofa-three-seat', [3, 4.4]);
     expect(getLastObject(project).x).toBe(3);
+  });
+
+  it('leaves the plan symbol of a socket uncovered if it is a switch', () => {
+    const { objects } = placeItem(placeItem(room, 'socket-double', [3, 4.8]), 'switch-single', [3, 4.8]);
+    expect(Math.abs(objects[1].x - objects[0].x)).toBeCloseTo(SERVICE_SYMBOL_SIZE);
   });
 
   it('is inside the room for every indoor item that is added in a corner', () => {

@@ -9,7 +9,12 @@ import {
   getFloorKitchenLayouts,
   getWallUnitVolumes,
 } from '../kitchen-runs/kitchenQueries';
-import { getMountingType, isServicePoint, SOLID_RATIOS } from '../objects/objectGeometry';
+import {
+  getMountingType,
+  isServicePoint,
+  SERVICE_SYMBOL_SIZE,
+  SOLID_RATIOS,
+} from '../objects/objectGeometry';
 import { getObjectVolume, type Volume } from '../objects/volume';
 import { getBuiltOpenings } from '../openings/doorLevels';
 import { getOpeningVolume, getWallVolumes } from '../openings/wallVolumes';
@@ -67,12 +72,24 @@ export function getFixedObstacles(project: Project, object: ObjectDraft, walls: 
   return [...wallVolumes, ...getKitchenVolumes(project, object)];
 }
 
+/** Returns the space in which the plan symbol of a service point with `volume` would cover that of `other`. */
+function getSymbolClearance(other: ObjectDraft, { z, width, height }: Volume): Volume {
+  return {
+    ...getObjectVolume(other),
+    z,
+    height,
+    width: Math.max(2 * SERVICE_SYMBOL_SIZE - width, SERVICE_SYMBOL_SIZE),
+  };
+}
+
 /** Returns what a new `object` avoids too: the doorways of `walls`, and the objects that it cannot stand on or lie under. */
 export function getOccupiedVolumes(project: Project, object: ObjectDraft, walls: Wall[]): Volume[] {
   // Furniture may stand in front of a socket.
   const others = getFloorEntities(project.objects, object.floorId).filter(
     (other) => other.id !== object.id && isServicePoint(other) === isServicePoint(object),
   );
+  if (isServicePoint(object))
+    return others.map((other) => getSymbolClearance(other, getObjectVolume(object)));
   if (!getSolidVolume(object))
     return others.filter(({ catalogId }) => catalogId === object.catalogId).map(getObjectVolume);
   const mountingType = getMountingType(object.catalogId);
