@@ -223,7 +223,7 @@ export {
   type Floor,
 } from './model/schemas/floorSchema';
 export { MAX_CUSTOM_MATERIAL_COUNT } from './model/schemas/customMaterialSchema';
-export { getUsedMaterialIds } from './model/materials/materialReferences';
+export { getPieceMaterialId, getUsedMaterialIds } from './model/materials/materialReferences';
 export { findProjectMaterial, getCustomMaterials } from './model/queries/materialQueries';
 export { createId } from './model/schemas/ids';
 export {

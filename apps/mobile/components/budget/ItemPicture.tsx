@@ -1,5 +1,5 @@
 import { type ConstructionItemId, findOpeningStyle } from '@atrio/catalog';
-import type { BudgetItem } from '@atrio/engine';
+import { type BudgetItem, getPieceMaterialId } from '@atrio/engine';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -87,6 +87,8 @@ function PictureContent({ itemId, itemKind }: ItemPictureProps): ReactNode {
   switch (itemKind) {
     case 'material':
       return <MaterialSwatch materialId={itemId} />;
+    case 'customFinish':
+      return <MaterialSwatch materialId={getPieceMaterialId(itemId)} />;
     case 'construction':
       return <Icon name={CONSTRUCTION_ICONS[itemId as ConstructionItemId]} color="primary" />;
     case 'opening': {

@@ -15,7 +15,7 @@ export function RoomCeilingPicker({ room }: { room: Room }): ReactNode {
       label={t('ceiling.title')}
       usage="wallFinish"
       defaultOption={{
-        label: t('ceiling.unpainted'),
+        label: t('ceiling.standard'),
         picture: <MaterialSwatch materialId={FIXTURE_APPEARANCES.ceiling.id} />,
       }}
       materialId={room.ceilingMaterialId}

@@ -33,7 +33,7 @@ export default {
     height: 'Skirting height',
     material: 'Skirting finish',
   },
-  ceiling: { title: 'Ceiling colour', unpainted: 'Unpainted' },
+  ceiling: { title: 'Ceiling colour', standard: 'Standard' },
   opening: { frame: 'Frame', leaf: 'Door leaf' },
   custom: {
     title: 'My colours and photos',

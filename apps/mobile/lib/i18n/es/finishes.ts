@@ -35,7 +35,7 @@ export default {
     height: 'Altura del rodapié',
     material: 'Acabado del rodapié',
   },
-  ceiling: { title: 'Color del techo', unpainted: 'Sin pintar' },
+  ceiling: { title: 'Color del techo', standard: 'Estándar' },
   opening: { frame: 'Marco', leaf: 'Hoja' },
   custom: {
     title: 'Mis colores y fotos',

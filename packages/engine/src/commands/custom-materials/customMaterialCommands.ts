@@ -2,7 +2,7 @@ import { createCustomMaterialId, type CustomAppearance, parseCustomMaterialId } 
 
 import { isDeepEqual } from '../../foundation/caches/equality';
 import {
-  getAreaItemId,
+  getCustomItemIds,
   getUsedMaterialIds,
   mapMaterialIds,
   type MaterialField,
@@ -101,7 +101,7 @@ export const updateCustomMaterial = defineCommand(
 /** Removes a custom material with its price. The surfaces that had it return to their defaults. */
 export const deleteCustomMaterial = defineCommand((project: Project, materialId: string) => {
   if (!findEntity(project, 'customMaterials', materialId)) return rejectCommand('elementNotFound');
-  const itemIds = [materialId, getAreaItemId(materialId)];
+  const itemIds = getCustomItemIds(materialId);
   return acceptEdit({
     ...mapMaterialIds(project, (id, field) => (id === materialId ? getDefaultMaterialId(field) : id)),
     customMaterials: project.customMaterials.filter(({ id }) => id !== materialId),

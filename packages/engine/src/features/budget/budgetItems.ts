@@ -13,12 +13,21 @@ import {
   type TradeId,
 } from '@atrio/catalog';
 
-import { getAreaItemId } from '../../model/materials/materialReferences';
+import { getAreaItemId, getPieceItemId } from '../../model/materials/materialReferences';
 import { findProjectMaterial } from '../../model/queries/materialQueries';
 import type { Project } from '../../model/schemas/projectSchema';
 
 type BudgetItemKind =
-  'material' | 'construction' | 'opening' | 'object' | 'namedBox' | 'labor' | 'rate' | 'custom' | 'unknown';
+  | 'material'
+  | 'construction'
+  | 'opening'
+  | 'object'
+  | 'namedBox'
+  | 'customFinish'
+  | 'labor'
+  | 'rate'
+  | 'custom'
+  | 'unknown';
 
 /** Anything that can have a price. */
 export interface BudgetItem {
@@ -35,6 +44,9 @@ interface CatalogEntry {
   name: LocalizedText;
   unit?: QuantityUnit;
 }
+
+/** Estimated surcharge in USD for one door, window, object or kitchen unit in a custom color. */
+const CUSTOM_FINISH_PRICE = 40;
 
 function createItem(
   itemKind: BudgetItemKind,
@@ -84,6 +96,13 @@ export function getMaterialItem(project: Project, id: string): BudgetItem {
   return item.unit === 'l' && parseCustomMaterialId(id)
     ? { ...item, itemId: getAreaItemId(id), unit: 'm2', basePrice: CUSTOM_AREA_PRICE }
     : item;
+}
+
+/** Returns the surcharge for one product in the custom material `id`. */
+export function getCustomFinishItem(project: Project, id: string): BudgetItem {
+  const { en, es } = getFinishItem(project, id).name;
+  const name = { en: `${en}, custom finish`, es: `${es}, acabado a medida` };
+  return createItem('customFinish', { id: getPieceItemId(id), name }, CUSTOM_FINISH_PRICE);
 }
 
 export function getConstructionItem(id: ConstructionItemId): BudgetItem {

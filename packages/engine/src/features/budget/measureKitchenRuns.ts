@@ -9,6 +9,7 @@ import { getSpanInterval, type KitchenSpan } from '../../geometry/kitchen-runs/k
 import type { KitchenRun } from '../../model/schemas/kitchenRunSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getMaterialItem, getConstructionItem, type BudgetItem } from './budgetItems';
+import { measureCustomFinishes } from './measureCustomFinishes';
 import { createTerms, type Measurement, type Term } from './measurement';
 
 /** What a unit costs in addition to its length of base units. */
@@ -33,13 +34,12 @@ function getCenterLengths(spans: KitchenSpan[], depth: number): number[] {
 
 function measureKitchenRun(project: Project, run: KitchenRun): Measurement[] {
   const { baseSpans, units, wallUnits, hoods, splashbacks } = getKitchenLayout(project, run);
-  const measureItem = (item: BudgetItem, terms: Term[]): Measurement => ({
+  const source = {
     groupId: 'kitchen',
-    item,
     element: { kind: 'kitchenRun', id: run.id },
     floorId: run.floorId,
-    terms,
-  });
+  } as const;
+  const measureItem = (item: BudgetItem, terms: Term[]): Measurement => ({ ...source, item, terms });
   const baseLengths = getCenterLengths(baseSpans, WORKTOP_DEPTH);
   const splashbackTerms = splashbacks.map((panel) => ({
     operands: [getIntervalLength(panel), panel.top - WORKTOP_HEIGHT],
@@ -62,6 +62,7 @@ function measureKitchenRun(project: Project, run: KitchenRun): Measurement[] {
       .flatMap(({ kind }) => UNIT_ITEM_IDS[kind])
       .map((id) => measureItem(getConstructionItem(id), createTerms(1))),
     measureItem(getConstructionItem('kitchen-run-hood'), createTerms(hoods.length)),
+    ...measureCustomFinishes(project, source, [run.frontMaterialId], units.length + wallUnits.length),
   ];
 }
 

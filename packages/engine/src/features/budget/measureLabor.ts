@@ -51,6 +51,8 @@ function getMaterialLabor({ groupId, item }: Work): LaborRule {
 /** Returns undefined for things that no trade installs, such as furniture. */
 export function findLaborRule(work: Work): LaborRule | undefined {
   const { groupId, item } = work;
+  if (item.itemKind === 'customFinish')
+    return groupId === 'openings' || groupId === 'kitchen' ? ['carpenter', 0] : undefined;
   if (groupId === 'demolition') return ['builder', 0];
   if (groupId === 'openings' || item.itemKind === 'opening') return OPENING_LABOR;
   if (item.itemKind === 'construction')

@@ -3,6 +3,7 @@ import { findCatalogItem, type CatalogCategory } from '@atrio/catalog';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BomGroupId } from './bomGroups';
 import { getBudgetItem, type BudgetItem } from './budgetItems';
+import { measureCustomFinishes } from './measureCustomFinishes';
 import { createTerms, type Measurement } from './measurement';
 
 const CATEGORY_GROUP_IDS: Record<CatalogCategory, BomGroupId> = {
@@ -41,14 +42,15 @@ function createNamedItem(catalogId: string, name: string): BudgetItem {
 export function measureObjects(project: Project): Measurement[] {
   return project.objects
     .filter(({ isOwned }) => !isOwned)
-    .map(({ id, floorId, catalogId, name }) => {
+    .flatMap(({ id, floorId, catalogId, name, materialId }) => {
       const category = findCatalogItem(catalogId)?.category;
-      return {
+      const measurement: Measurement = {
         groupId: category ? CATEGORY_GROUP_IDS[category] : 'furniture',
         item: name ? createNamedItem(catalogId, name) : getBudgetItem('object', catalogId),
         element: { kind: 'object', id },
         floorId,
         terms: createTerms(1),
       };
+      return [measurement, ...measureCustomFinishes(project, measurement, [materialId])];
     });
 }

@@ -1,4 +1,4 @@
-import { type ConstructionItemId, findMaterial } from '@atrio/catalog';
+import { type ConstructionItemId, findMaterial, parseCustomMaterialId } from '@atrio/catalog';
 
 import { groupItems } from '../../foundation/math/collections';
 import {
@@ -32,7 +32,6 @@ import { getFloorWallGraph } from '../../geometry/walls/wallGraph';
 import { findEntity } from '../../model/queries/entities';
 import { getFloor, isAttic } from '../../model/queries/floorQueries';
 import { isUsableIndoorRoom } from '../../model/queries/roomUsage';
-import { SLAB_THICKNESS } from '../../model/schemas/floorSchema';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_WALL_PAINT_ID } from '../../model/schemas/roomSchema';
@@ -47,6 +46,7 @@ interface FinishArea extends FaceSpan {
   heights: Interval;
 }
 
+type MeasurementSource = Pick<Measurement, 'element' | 'floorId'>;
 type Arithmetic = Pick<Measurement, 'terms' | 'sideCount'>;
 
 /** The ceiling of a face is sampled this far in front of it, in meters. */
@@ -157,16 +157,13 @@ function getMeasuredIntervals(project: Project, faceSpan: FaceSpan): Interval[] 
   );
 }
 
-/** A room of one story has at most the ceiling height that its floor states, with or without a floor above. */
 function getCeilingHeight(project: Project, { geometry, side, span }: FaceSpan, distances: Interval): number {
   if (span.isExterior) return Infinity;
   const { wall } = geometry;
-  const floor = getFloor(project, wall.floorId);
-  if (isAttic(floor)) return Infinity;
+  if (isAttic(getFloor(project, wall.floorId))) return Infinity;
   const leftOffset = getSideSign(side) * (wall.thickness / 2 + CEILING_SAMPLE_OFFSET);
   const point = getWallPoint(wall, (distances.start + distances.end) / 2, leftOffset);
-  const modelHeight = getCeilingHeightAt(project, wall.floorId, point) + span.floorLevel;
-  return modelHeight > floor.height ? modelHeight : Math.min(modelHeight, floor.height - SLAB_THICKNESS);
+  return getCeilingHeightAt(project, wall.floorId, point) + span.floorLevel;
 }
 
 /** Tiles, panels and wallpaper are measured on the face, up to their height or the ceiling. */
@@ -264,12 +261,29 @@ export function measureWallFinishes(project: Project, run: WallGeometry[]): Meas
   ];
 }
 
+/** Measures the custom color or photo of a span's skirting by area. The price of skirting includes a catalog finish. */
+function measureSkirtingFinish(
+  project: Project,
+  faceSpan: FaceSpan,
+  source: MeasurementSource,
+): Measurement | [] {
+  const { skirting, roomId } = faceSpan.span;
+  if (!skirting || !parseCustomMaterialId(skirting.materialId)) return [];
+  return {
+    ...source,
+    groupId: 'finishes',
+    roomId: roomId ?? undefined,
+    item: getFinishItem(project, skirting.materialId),
+    terms: [{ operands: [getSkirtingLength(project, faceSpan), skirting.height] }],
+  };
+}
+
 export function measureSkirting(
   project: Project,
   faceSpans: FaceSpan[],
-  source: Pick<Measurement, 'element' | 'floorId'>,
+  source: MeasurementSource,
 ): Measurement[] {
-  return [...groupItems(faceSpans, (faceSpan) => findSkirtingItemId(project, faceSpan))].flatMap(
+  const boards = [...groupItems(faceSpans, (faceSpan) => findSkirtingItemId(project, faceSpan))].flatMap(
     ([itemId, itemSpans]) =>
       itemId === null
         ? []
@@ -284,4 +298,5 @@ export function measureSkirting(
             }),
           ),
   );
+  return boards.concat(faceSpans.flatMap((faceSpan) => measureSkirtingFinish(project, faceSpan, source)));
 }

@@ -9,6 +9,7 @@ import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BuildingSystem, Wall } from '../../model/schemas/wallSchema';
 import { getConstructionItem, getMaterialItem, type BudgetItem } from './budgetItems';
+import { measureCustomFinishes } from './measureCustomFinishes';
 import { createTerms, type Measurement, type Term } from './measurement';
 import { getNetAreaTerms, measureWallFinishes } from './measureWallFinishes';
 import { getSizedOpening } from './sizedOpening';
@@ -48,15 +49,17 @@ function measureRun(project: Project, run: WallGeometry[]): Measurement[] {
   return measureWallStructure(project, wall, terms).concat(measureWallFinishes(project, run));
 }
 
-function measureOpening(opening: Opening, floorId: string): Measurement {
-  const { id, styleId } = opening;
-  return {
+function measureOpening(project: Project, opening: Opening, floorId: string): Measurement[] {
+  const { id, styleId, frameMaterialId, leafMaterialId } = opening;
+  const purchase: Measurement = {
     groupId: 'openings',
     ...getSizedOpening(styleId, opening, findOpeningStyle(styleId)?.defaultSize),
     element: { kind: 'opening', id },
     floorId,
     terms: createTerms(1),
   };
+  const finishes = measureCustomFinishes(project, purchase, [frameMaterialId, leafMaterialId]);
+  return opening.isExisting ? finishes : [purchase, ...finishes];
 }
 
 /** Measures the structure and the finishes of all walls. */
@@ -73,7 +76,6 @@ export function measureOpenings(project: Project): Measurement[] {
   return project.floors.flatMap((floor) =>
     getFloorEntities(project.walls, floor.id)
       .flatMap((wall) => getWallOpenings(project, wall.id))
-      .filter((opening) => !opening.isExisting)
-      .map((opening) => measureOpening(opening, floor.id)),
+      .flatMap((opening) => measureOpening(project, opening, floor.id)),
   );
 }

@@ -3,6 +3,7 @@ import {
   budgetItems,
   createUnknownItem,
   getBudgetItem,
+  getCustomFinishItem,
   getFinishItem,
   getMaterialItem,
   type BudgetItem,
@@ -28,6 +29,7 @@ export function getPriceList(project: Project): PriceListEntry[] {
   const customItems = project.customMaterials.flatMap(({ id }) => [
     getFinishItem(project, id),
     getMaterialItem(project, id),
+    getCustomFinishItem(project, id),
   ]);
   const itemsById = new Map<string, BudgetItem>();
   [...usedItems, ...customItems, ...budgetItems, ...overriddenItems].forEach((item) => {

@@ -11,6 +11,7 @@ type MapMaterialId = (materialId: string, field: MaterialField) => string | null
 
 /** Matches `materialId`, `floorMaterialId`, `leftFinishId`, `wallPaintId` and every field that is named like them. */
 const MATERIAL_FIELD_PATTERN = /(material|finish|paint)Id$/i;
+const PIECE_ITEM_SUFFIX = '-piece';
 
 /** Returns the JSON `value` with its material ids mapped. A part in which none changes keeps its identity. */
 function mapValue(value: unknown, field: MaterialField, mapId: MapMaterialId): unknown {
@@ -45,11 +46,29 @@ export function getAreaItemId(materialId: string): string {
   return `${materialId}-area`;
 }
 
+/** Returns the id of the budget item that prices a custom material on one product. */
+export function getPieceItemId(materialId: string): string {
+  return materialId + PIECE_ITEM_SUFFIX;
+}
+
+export function getPieceMaterialId(pieceItemId: string): string {
+  return pieceItemId.slice(0, -PIECE_ITEM_SUFFIX.length);
+}
+
+/** Returns the ids of all budget items of a custom material. */
+export function getCustomItemIds(materialId: string): string[] {
+  return [materialId, getAreaItemId(materialId), getPieceItemId(materialId)];
+}
+
 /** Gives custom materials their `newIds`, in the project's list, its elements, its prices and its budget lines. */
 export function replaceCustomMaterialIds(project: Project, newIds: ReadonlyMap<string, string>): Project {
   if (newIds.size === 0) return project;
-  const newAreaItemIds = new Map([...newIds].map(([id, newId]) => [getAreaItemId(id), getAreaItemId(newId)]));
-  const mapId = (id: string): string => newIds.get(id) ?? newAreaItemIds.get(id) ?? id;
+  const newItemIds = new Map(
+    [...newIds].flatMap(([id, newId]) =>
+      getCustomItemIds(id).map((itemId, index) => [itemId, getCustomItemIds(newId)[index]] as const),
+    ),
+  );
+  const mapId = (id: string): string => newItemIds.get(id) ?? id;
   const mapKey = (key: string): string => key.split(':').map(mapId).join(':');
   const { scopeExcludedKeys, budgetSettings } = project;
   return {
