@@ -9,8 +9,10 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ProjectScaleNotice } from '@/components/plan-editor/trace/ProjectScaleNotice';
 import { AppText, Button, EmptyState, ProgressBar, SectionHeading } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
+import { getExportTitle } from '@/lib/export/exportTitle';
 import { useLanguage, useProject } from '@/lib/hooks';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -49,7 +51,9 @@ export function ShoppingList({ budget }: { budget: Budget }): ReactNode {
     const paragraphs = sections.map(([title, sectionEntries]) =>
       [title, ...sectionEntries.map(formatEntry)].join('\n'),
     );
-    const text = [t('shopping.title', { name: project.name }), ...paragraphs].join('\n\n');
+    const text = [t('shopping.title', { name: getExportTitle({ project, language }) }), ...paragraphs].join(
+      '\n\n',
+    );
     runShareTask(({ shareSheet }) => shareSheet.shareText(text));
   }
 
@@ -73,6 +77,7 @@ export function ShoppingList({ budget }: { budget: Budget }): ReactNode {
       <AppText variant="caption" color="textSecondary">
         {t('shopping.hint')}
       </AppText>
+      <ProjectScaleNotice />
     </View>
   );
   return (

@@ -21,6 +21,7 @@ import { StructuralNotice } from '@/components/plan-editor/designs/StructuralNot
 import { useHasDesignChoice } from '@/components/plan-editor/designs/useHasDesignChoice';
 import { Button, Chip, EmptyState, Screen, Tabs } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { getExportTitle } from '@/lib/export/exportTitle';
 import { useProject, useReturnToPlan } from '@/lib/hooks';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
@@ -37,6 +38,7 @@ export function BudgetScreen(): ReactNode {
   const returnToPlan = useReturnToPlan();
   const project = useProject();
   const format = useBudgetFormat();
+  const exportTitle = getExportTitle({ project, language: format.language });
   const names = useLocationNames();
   const { isLandscape } = useWindowLayout();
   const [chosenTab, setTab] = useState<BudgetTab>('trade');
@@ -72,7 +74,7 @@ export function BudgetScreen(): ReactNode {
         <ShareBudgetButton
           budget={budget}
           omissions={omissions}
-          title={floor ? `${project.name} (${names.getFloorName(floor)})` : project.name}
+          title={floor ? `${exportTitle} (${names.getFloorName(floor)})` : exportTitle}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import { ExportFooter } from '@/components/export/ExportFooter';
 import { FormatList } from '@/components/export/FormatList';
 import { SheetPreview } from '@/components/export/SheetPreview';
 import { useSheets } from '@/components/export/useSheets';
+import { ProjectScaleNotice } from '@/components/plan-editor/trace/ProjectScaleNotice';
 import { Button, EmptyState, NoticeBanner, Screen } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { createExportLoaders } from '@/lib/export/exportLoaders';
@@ -52,6 +53,7 @@ export function ExportScreen(): ReactNode {
         </EmptyState>
       ) : (
         <>
+          <ProjectScaleNotice style={styles.scaleNotice} />
           {!isLandscape && preview}
           {getOmittedDetails(project).length > 0 && (
             <NoticeBanner message={t('simplified')} style={styles.notice} />
@@ -67,4 +69,7 @@ export function ExportScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginTop: spacing.lg } });
+const styles = StyleSheet.create({
+  scaleNotice: { marginBottom: spacing.md },
+  notice: { marginTop: spacing.lg },
+});

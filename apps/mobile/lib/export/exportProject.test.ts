@@ -1,4 +1,5 @@
-import { buildRectangleProject } from '@test/builders/projects';
+import { setScaleEstimated } from '@atrio/engine';
+import { buildRectangleProject, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
 import { fileLoaders } from '@test/exports/modelFiles';
 import { createFakeServices } from '@test/fakes/fakeServices';
 
@@ -55,6 +56,29 @@ it('passes the size of an A3 page in points to the printer', async () => {
   expect(services.pdfPrinter.printToFile).toHaveBeenCalledWith(
     expect.objectContaining({ pageWidth: expect.closeTo(1190.55), pageHeight: expect.closeTo(841.89) }),
   );
+});
+
+describe('with an estimated scale', () => {
+  const project = unwrapProject(
+    setScaleEstimated({ ...buildRectangleProject(), name: 'Flat' }, GROUND_FLOOR_ID, true),
+  );
+
+  it('marks each sheet of a PDF', async () => {
+    const services = createFakeServices();
+    const { uri } = await exportProject(services, buildJob('pdf', { project }));
+
+    const [, ...sheets] = (await services.fileStorage.readText(uri)).split('<svg ');
+    expect(new Set(sheets.map((sheet) => sheet.includes('Flat (estimated sizes)')))).toEqual(new Set([true]));
+  });
+
+  it.each([
+    ['dxf', 'Flat (estimated sizes).dxf'],
+    ['json', 'Flat.json'],
+  ])('names the %s file "%s"', async (format, expectedName) => {
+    expect((await exportProject(createFakeServices(), buildJob(format, { project }))).name).toBe(
+      expectedName,
+    );
+  });
 });
 
 it('reports each sheet of a PDF', async () => {

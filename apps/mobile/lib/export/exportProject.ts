@@ -9,6 +9,7 @@ import type { FileChunks } from '../services/fileStorage';
 import type { Services } from '../services/services';
 import { showToast } from '../stores/toastStore';
 import type { ExportFormat, ExportOptions } from './exportOptions';
+import { getExportTitle } from './exportTitle';
 import { printSheetSvgs } from './printSheetSvgs';
 import { type ExportSource, loadSheetInput } from './sheetInput';
 
@@ -101,7 +102,8 @@ async function createFileChunks(
 export async function exportProject(services: ExportServices, job: ExportJob): Promise<ExportedFile> {
   const { format } = job.options;
   const { extension, mimeType } = FILE_TYPES[format];
-  const name = createFileName(job.project.name, extension);
+  // A project file stores `hasEstimatedScale` itself.
+  const name = createFileName(format === 'json' ? job.project.name : getExportTitle(job), extension);
   const uri =
     format === 'pdf'
       ? await printSheets(services, name, job)

@@ -13,6 +13,7 @@ import { getCompassName } from '../i18n/compassNames';
 import { getFloorName, getRoomName } from '../i18n/elementNames';
 import { i18n } from '../i18n/i18n';
 import type { ExportOptions } from './exportOptions';
+import { getExportTitle } from './exportTitle';
 
 export interface ExportSource {
   project: Project;
@@ -46,6 +47,7 @@ export function createSheetLabels({
       t(`sheets.${key}`, { direction: getCompassName(translateSiteText, direction, project.northAngle) }),
     );
   return {
+    projectTitle: getExportTitle({ project, language }),
     getFloorName: (floor) => getFloorName(translateEditorText, floor),
     getRoomName: (room) => getRoomName(translateEditorText, room),
     getPlanTitle: (kind, floorName) => t(`sheets.${kind}`, { floorName }),

@@ -6,6 +6,7 @@ import type { PageSize, PaperName } from './paper';
 import type { Scale } from './scales';
 
 export interface SheetLabels extends ViewLabels {
+  projectTitle: string;
   titleBlock: Record<'project' | 'drawing' | 'scale' | 'date' | 'sheet' | 'north' | 'noScale', string>;
   roomSchedule: Record<
     'title' | 'room' | 'floorFinish' | 'wallFinish' | 'perimeter' | 'area' | 'headroom' | 'total' | 'outdoor',

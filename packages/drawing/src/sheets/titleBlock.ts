@@ -134,7 +134,7 @@ function drawTitleBlock(
   return [
     createShape(getBoundsCorners(frame), undefined, 'medium'),
     ...rules,
-    ...drawCell(texts.project, project.name, [frame.minX, y], projectMaxX - frame.minX),
+    ...drawCell(texts.project, labels.projectTitle, [frame.minX, y], projectMaxX - frame.minX),
     ...drawCell(texts.drawing, content.title, [drawing.minX, drawing.y], northX - drawing.minX),
     ...(content.hasNorthArrow ? drawNorthArrow([northX, drawing.y], project.northAngle, texts.north) : []),
     ...drawScaleCell(input, content, [scaleX, y]),

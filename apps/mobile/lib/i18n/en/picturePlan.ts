@@ -47,6 +47,7 @@ export default {
     confirm: 'These sizes are right',
     estimatedArea: 'Estimate: {{area}}',
     measuredArea: 'To scale: {{area}}',
+    estimatedName: '{{name}} (estimated sizes)',
     notice: 'Sizes are an estimate',
   },
   rooms: {

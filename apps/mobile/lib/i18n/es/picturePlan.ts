@@ -48,6 +48,7 @@ export default {
     confirm: 'Estas medidas son correctas',
     estimatedArea: 'Estimación: {{area}}',
     measuredArea: 'A escala: {{area}}',
+    estimatedName: '{{name}} (medidas estimadas)',
     notice: 'Medidas estimadas',
   },
   rooms: {
