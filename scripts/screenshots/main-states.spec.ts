@@ -1,18 +1,21 @@
 // The main state of each screen and main sheet, for each variant in playwright.config.ts.
+import { buildHouseWithTwoDesigns } from '@test/builders/renovations';
 import { buildFaultyHouse } from '@test/builders/reviewCases';
 
 import { getWindowLayout } from '../../apps/mobile/lib/layout/windowLayout';
 import { placeModel, waitForSimulatedFrame } from '../../e2e/support/augmentedReality';
-import { getTotal } from '../../e2e/support/budget';
+import { getTotal, openBudget } from '../../e2e/support/budget';
 import { deferFrames } from '../../e2e/support/deferredFrames';
+import { getDefaultDesignName, openDesigns, switchDesign } from '../../e2e/support/designs';
 import { choosePicture, markSouthWall, PICTURED_ROOM } from '../../e2e/support/importing';
-import { test } from '../../e2e/support/planEditor';
+import { expect, test } from '../../e2e/support/planEditor';
 import {
   createProject,
   deleteMenuProject,
   getButton,
   getTexts,
   importFile,
+  importProject,
   openHome,
   openProject,
   openProjectMenu,
@@ -164,6 +167,33 @@ test('budget and price list', async ({ page }) => {
   await saveScreenshot(page, 'budget');
   await tapButton(page, getTexts().budget.priceList.title);
   await saveScreenshot(page, 'budget-price-list');
+});
+
+test('designs, their work and their comparison', async ({ page, editor }) => {
+  const { common, designs, projects } = getTexts();
+  const [first, second] = ['A', 'B'].map(getDefaultDesignName);
+  await importProject(page, buildHouseWithTwoDesigns());
+  await expect(page.getByText(projects.import.success_one)).toBeHidden();
+  await openDesigns(page, second);
+  await page.getByRole('switch', { name: designs.showChanges }).tap();
+  await saveScreenshot(page, 'renovation-designs');
+  await tapButton(page, designs.options.replace('{{name}}', first));
+  await saveScreenshot(page, 'renovation-design-menu');
+  await tapButton(page, common.actions.rename);
+  await saveScreenshot(page, 'renovation-rename');
+  await tapButton(page, common.actions.cancel);
+  await tapButton(page, designs.work.open);
+  await saveScreenshot(page, 'renovation-work');
+  await getButton(page, common.actions.close).last().tap();
+  await editor.getView();
+  await saveScreenshot(page, 'renovation-plan');
+
+  await switchDesign(page, second, first);
+  await openBudget(page);
+  await saveScreenshot(page, 'renovation-budget');
+  await page.getByRole('tab', { name: designs.compare.title }).tap();
+  await page.getByText(designs.compare.differences).waitFor();
+  await saveScreenshot(page, 'renovation-compare');
 });
 
 test('export', async ({ page }) => {

@@ -1,5 +1,6 @@
 import {
   addDesign,
+  addObject,
   addOpening,
   addTemplateFurniture,
   addWall,
@@ -9,6 +10,7 @@ import {
   deleteElement,
   moveWall,
   type Project,
+  setRoomType,
   syncRooms,
   updateRoom,
 } from '@atrio/engine';
@@ -70,18 +72,16 @@ export function buildFlatWithTwoDesigns(): Project {
   );
 }
 
-/** The furnished garden house. Design 1 opens a bedroom to the living room, and the active design 2 widens the bath. */
+/** The garden house. Design 1 opens a bedroom to the living room, and the active design 2 widens the bath. */
 export function buildHouseWithTwoDesigns(): Project {
   return applyCommands(
     buildGardenHouse(),
-    ...['room-0', 'room-1', 'room-2'].map(
-      (roomId): Command =>
-        (project) =>
-          addTemplateFurniture(project, roomId),
-    ),
+    (project) => setRoomType(project, 'room-2', 'bathroom'),
+    (project) => addTemplateFurniture(project, 'room-2'),
     captureExistingState,
     (project) => deleteElement(project, { kind: 'wall', id: 'wall-4', stretchIndex: 0 }),
     addDesign,
+    (project) => addObject(project, { floorId: GROUND_FLOOR_ID, catalogId: 'sofa-loveseat', x: 2, y: 2 }),
     (project) => moveWall(project, 'wall-6', [0, 0.6]),
     (project) => deleteElement(project, { kind: 'opening', id: 'opening-6' }),
     (project) =>

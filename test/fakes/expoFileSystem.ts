@@ -77,6 +77,14 @@ export class File extends FileSystemEntry {
     return this.readContents().toString();
   }
 
+  textSync() {
+    return this.readContents().toString();
+  }
+
+  write(text: string) {
+    fakeDisk.files.set(this.uri, Buffer.from(text));
+  }
+
   async arrayBuffer() {
     return new Uint8Array(this.readContents()).buffer;
   }

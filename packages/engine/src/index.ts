@@ -826,6 +826,7 @@ export type { RoomSurface } from './model/schemas/roomSchema';
 export {
   addDesign,
   captureExistingState,
+  correctFloor,
   deleteDesign,
   type DesignKey,
   duplicateDesign,
@@ -840,6 +841,5 @@ export {
   setElementExisting,
   type SwitchedElement,
 } from './features/renovation/existingSwitch';
-export type { ElementChange, RenovationChanges } from './features/renovation/renovationChanges';
 export { type ChangeMark, getChangeMarks, needsStructuralCheck } from './features/renovation/changeMarks';
 export { measureWork } from './features/budget/measureWork';

@@ -1,9 +1,10 @@
+import { captureExistingState, deleteDesign } from '@atrio/engine';
 import type { Sh3dImport } from '@atrio/importers';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PartOfBuildingRow } from '@/components/settings/PartOfBuildingRow';
-import { Button, SectionHeading, Sheet } from '@/components/ui';
+import { Button, SectionHeading, Sheet, SwitchRow } from '@/components/ui';
 import { useLanguage } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
 import { navigateToProject } from '@/lib/navigation';
@@ -21,20 +22,35 @@ interface ImportSummarySheetProps {
 const MAX_HEIGHT_RATIO = 0.9;
 
 export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps): ReactNode {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation(['importer', 'designs']);
   const { project, adjustedItems, skippedItems } = result;
   const displayFormat = { unitSystem: project.unit, language: useLanguage() };
   const library = useProjectLibrary();
   const [isPartOfBuilding, setIsPartOfBuilding] = useState(false);
+  const [isExistingHome, setIsExistingHome] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
 
-  function changePartOfBuilding(value: boolean): void {
+  /** `saveChoice` resolves to false if the project cannot hold the choice. */
+  async function runSave(saveChoice: () => Promise<boolean>): Promise<void> {
+    if (isSaving) return;
     setIsSaving(true);
-    library
-      .setPartOfBuilding(project.id, value)
-      .then(() => setIsPartOfBuilding(value))
-      .catch(() => showToast({ message: t('summary.notSaved'), tone: 'danger' }))
-      .finally(() => setIsSaving(false));
+    const isSaved = await saveChoice().catch(() => false);
+    if (!isSaved) showToast({ message: t('summary.notSaved'), tone: 'danger' });
+    setIsSaving(false);
+  }
+
+  async function savePartOfBuilding(value: boolean): Promise<boolean> {
+    await library.setPartOfBuilding(project.id, value);
+    setIsPartOfBuilding(value);
+    return true;
+  }
+
+  async function saveExistingHome(value: boolean): Promise<boolean> {
+    const { ok } = await library.applyCommand(project.id, (current) =>
+      value ? captureExistingState(current) : deleteDesign(current, 'existing'),
+    );
+    if (ok) setIsExistingHome(value);
+    return ok;
   }
 
   function openProject(): void {
@@ -51,8 +67,17 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
     >
       <SectionHeading title={t('summary.imported')} />
       <ImportedElements project={project} />
+      <SwitchRow
+        title={t('designs:renovation.confirm')}
+        subtitle={t('designs:renovation.confirmDescription')}
+        value={isExistingHome}
+        onChange={(value) => runSave(() => saveExistingHome(value))}
+      />
       {project.roofs.length === 0 && (
-        <PartOfBuildingRow value={isPartOfBuilding} onChange={changePartOfBuilding} />
+        <PartOfBuildingRow
+          value={isPartOfBuilding}
+          onChange={(value) => runSave(() => savePartOfBuilding(value))}
+        />
       )}
       {skippedItems.length > 0 && <SectionHeading title={t('summary.skipped')} />}
       {groupByReason(skippedItems).map((group) => (

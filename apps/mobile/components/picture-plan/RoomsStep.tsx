@@ -39,7 +39,7 @@ const ORDERED_TYPES = Object.keys(ROOM_TYPE_ICONS) as RoomType[];
 
 /** The last step: the rooms' types, and a switch for each of the CompletionOptions. */
 export function RoomsStep({ header, floorId, base64, guides, onFinish }: RoomsStepProps): ReactNode {
-  const { t } = useTranslation(['picturePlan', 'editor']);
+  const { t } = useTranslation(['picturePlan', 'editor', 'designs']);
   const project = useProject();
   const runCommand = useRunCommand();
   const [roomId, setRoomId] = useState('');
@@ -121,6 +121,14 @@ export function RoomsStep({ header, floorId, base64, guides, onFinish }: RoomsSt
             value={options.furnishesRooms}
             onChange={(furnishesRooms) => setOptions({ ...options, furnishesRooms })}
           />
+          {!project.existingState && (
+            <SwitchRow
+              title={t('designs:renovation.confirm')}
+              hasDivider={false}
+              value={options.isExistingHome ?? false}
+              onChange={(isExistingHome) => setOptions({ ...options, isExistingHome })}
+            />
+          )}
           {project.roofs.length === 0 && (
             <PartOfBuildingRow
               subtitle={undefined}

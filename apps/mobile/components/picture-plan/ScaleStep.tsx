@@ -1,5 +1,6 @@
 import {
   type Bounds,
+  correctFloor,
   type CommandResult,
   findEntity,
   getBounds,
@@ -53,7 +54,9 @@ export function ScaleStep({
 
   function applyScale(factor: number): CommandResult {
     const scaling = getAlignedScaling(project, floorId, factor);
-    const result = applyCommand((current) => scaleFloor(current, floorId, scaling));
+    const result = applyCommand((current) =>
+      correctFloor(current, floorId, (home) => scaleFloor(home, floorId, scaling)),
+    );
     const marks = markState.marks.map((mark) => offsetPoint(scaling.offset, mark, factor));
     if (result.ok) setMarkState({ marks, drag: null });
     return result;

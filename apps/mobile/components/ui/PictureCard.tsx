@@ -11,7 +11,7 @@ import { MarqueeText } from './MarqueeText';
 interface PictureCardProps {
   title: string;
   subtitle: string;
-  /** Figures that are displayed over a corner of the picture, so that they can arrive later without moving the list. */
+  /** Figures beside the title, or below a long one. */
   value?: string;
   onPress: () => void;
   /** Width over height of the picture. */
@@ -41,18 +41,14 @@ export function PictureCard({
         onPress={onPress}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <View style={[styles.picture, { aspectRatio }]}>
-          {children}
-          {value ? (
-            <View style={styles.value}>
-              <AppText variant="captionStrong">{value}</AppText>
-            </View>
-          ) : null}
-        </View>
+        <View style={[styles.picture, { aspectRatio }]}>{children}</View>
         <View style={[styles.labels, action !== undefined && styles.labelsBesideAction]}>
-          <MarqueeText variant="rowTitle" backgroundColor="surface">
-            {title}
-          </MarqueeText>
+          <View style={styles.titleRow}>
+            <MarqueeText variant="rowTitle" backgroundColor="surface">
+              {title}
+            </MarqueeText>
+            {value ? <AppText variant="captionStrong">{value}</AppText> : null}
+          </View>
           <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
@@ -80,16 +76,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
-  value: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
   labels: { gap: 2, padding: spacing.md },
   labelsBesideAction: { marginRight: sizes.touchTarget },

@@ -10,6 +10,7 @@ import {
 export interface LineDifference {
   key: string;
   name: BomLine['name'];
+  groupName: BomLine['name'];
   /** One entry for each budget: undefined where it lacks the line or leaves it out. */
   lines: (BomLine | undefined)[];
 }
@@ -37,11 +38,17 @@ export function findLineDifferences(budgets: Budget[]): LineDifference[] {
   const lineSets = budgets.map(({ groups }) =>
     groups.flatMap(({ lines }) => lines).filter((line) => !line.isExcluded),
   );
-  const namesByKey = new Map(lineSets.flat().map(({ key, name }) => [key, name]));
+  const namesByKey = new Map(
+    budgets
+      .flatMap(({ groups }) => groups)
+      .flatMap((group) =>
+        group.lines.map(({ key, name }) => [key, { name, groupName: group.name }] as const),
+      ),
+  );
   return [...namesByKey]
-    .map(([key, name]) => ({
+    .map(([key, names]) => ({
       key,
-      name,
+      ...names,
       lines: lineSets.map((lines) => lines.find((line) => line.key === key)),
     }))
     .filter(

@@ -20,7 +20,7 @@ import type texts from '../i18n/en/designs';
 
 type WorkAction = keyof (typeof texts)['work']['actions'];
 
-export interface WorkTask {
+interface WorkTask {
   text: string;
   quantity: string;
   /** False for work that takes something away. */

@@ -202,6 +202,16 @@ describe('deviceThumbnailCache', () => {
     ImageManipulator.manipulate.mockReturnValue(context);
   });
 
+  it('keeps only the latest version of a caption', () => {
+    deviceThumbnailCache.saveCaption('project', '1', '70 m²');
+    deviceThumbnailCache.saveCaption('project', '2', '75 m²');
+
+    expect(['1', '2'].map((version) => deviceThumbnailCache.findCaption('project', version))).toEqual([
+      null,
+      '75 m²',
+    ]);
+  });
+
   it('keeps the cover when the thumbnail is replaced', async () => {
     await deviceThumbnailCache.saveCover('project', 'file:///photo.jpg');
     await deviceThumbnailCache.saveThumbnail('project', '1', 'data:');

@@ -1,5 +1,6 @@
 import {
   addTemplateFurniture,
+  captureExistingState,
   chainCommands,
   type CommandResult,
   getFloorEntities,
@@ -11,13 +12,15 @@ import {
 /** The offers of the last step. */
 export interface CompletionOptions {
   furnishesRooms: boolean;
+  /** Makes the result the home as it is today. */
+  isExistingHome?: boolean;
 }
 
 /** Hides the picture of a recognized floor, and applies the offers that the user accepted. */
 export function* completeFloor(
   project: Project,
   floorId: string,
-  { furnishesRooms }: CompletionOptions,
+  { furnishesRooms, isExistingHome }: CompletionOptions,
 ): Task<CommandResult> {
   let result = updateTraceImage(project, floorId, { isVisible: false });
   const rooms = furnishesRooms ? getFloorEntities(project.rooms, floorId) : [];
@@ -25,5 +28,5 @@ export function* completeFloor(
     yield index / rooms.length;
     result = chainCommands(result, (next) => addTemplateFurniture(next, room.id));
   }
-  return result;
+  return isExistingHome ? chainCommands(result, captureExistingState) : result;
 }

@@ -8,6 +8,7 @@ import {
   GROUND_FLOOR_ID,
   unwrapProject,
 } from '@test/builders/projects';
+import { buildFlat } from '@test/builders/renovations';
 import { buildTracedProject } from '@test/builders/tracedProjects';
 
 import { completeFloor } from './completeFloor';
@@ -72,3 +73,12 @@ it.each([true, false])(
     expect(objects.some(({ catalogId }) => catalogId.includes('bed'))).toBe(furnishesRooms);
   },
 );
+
+it('includes the furniture in the home as it is today', () => {
+  const options = { furnishesRooms: true, isExistingHome: true };
+  const project = unwrapProject(setRoomType(buildTracedProject(buildFlat()), 'west', 'bedroom'));
+
+  const { existingState } = unwrapProject(runTask(completeFloor(project, GROUND_FLOOR_ID, options)));
+
+  expect(existingState?.objects.length).toBeGreaterThan(0);
+});

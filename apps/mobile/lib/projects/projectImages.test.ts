@@ -1,7 +1,10 @@
+import { applyCommands, buildFlatWithTwoDesigns, getWorkQuantities } from '@test/builders/renovations';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import {
+  addDesign,
+  getDesignProject,
   getImageIds,
   MAX_FILE_BYTES,
   MAX_IMAGE_BASE64_LENGTH,
@@ -239,5 +242,28 @@ describe('an image in a file', () => {
       }
     }
     expect(restoredCount).toBe(projectCount);
+  });
+});
+
+describe('a backup of a renovation', () => {
+  const project = applyCommands(buildTracedProject(buildFlatWithTwoDesigns()), addDesign);
+
+  async function restoreBackup() {
+    await repository.saveProjects([project]);
+    await shareBackup(services, library, { title: 'Backup' });
+    database.exec('DELETE FROM projects; DELETE FROM images');
+    return (await importContent(await services.fileStorage.readBytes(services.sharedFiles[0].uri))).find(
+      ({ designs }) => designs,
+    );
+  }
+
+  it('restores the work of each design', async () => {
+    const getWork = (source) => [1, 2, 3].map((key) => getWorkQuantities(getDesignProject(source, key)));
+
+    expect(getWork(await restoreBackup())).toEqual(getWork(project));
+  });
+
+  it('restores a picture that only an inactive design shows', async () => {
+    expect(await loadBase64(await restoreBackup())).toBe(PLAN_IMAGE.base64);
   });
 });

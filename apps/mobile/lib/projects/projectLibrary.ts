@@ -1,5 +1,7 @@
 import {
   assignProjectId,
+  type Command,
+  type CommandResult,
   type CompleteStep,
   createProject,
   getImageIds,
@@ -43,6 +45,8 @@ export interface ProjectLibrary {
   duplicateProject(id: string, name: string): Promise<void>;
   renameProject(id: string, name: string): Promise<void>;
   setPartOfBuilding(id: string, isPartOfBuilding: boolean): Promise<void>;
+  /** Saves the result of `command` on a project that is not open, unless it is rejected. */
+  applyCommand(id: string, command: Command): Promise<CommandResult>;
   /** Saves the project's last edits and moves it to the deleted projects, where it stays for RETENTION_DAYS. */
   softDeleteProject(id: string): Promise<void>;
   restoreProject(summary: ListedProject): Promise<void>;
@@ -124,6 +128,11 @@ export function createProjectLibrary(
     addProjects,
     renameProject: (id, name) => saveChanges(id, { name }),
     setPartOfBuilding: (id, isPartOfBuilding) => saveChanges(id, { isPartOfBuilding }),
+    async applyCommand(id, command) {
+      const result = command(await loadProject(id));
+      if (result.ok) await saveChanges(id, result.project);
+      return result;
+    },
     deleteProjects,
     deleteUnusedImages,
     async listDeletedProjects() {

@@ -65,7 +65,7 @@ export function ComparedDesign({
       textSize,
       dimensionMode: 'none',
       showsChanges: true,
-    });
+    }).filter(({ layer }) => layer !== 'roofs');
   }, [bounds, displayFormat, floor, getRoomName, height, project, width]);
 
   return (

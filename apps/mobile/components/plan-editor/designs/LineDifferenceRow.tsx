@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/lib/theme';
 
 /** A budget line, with its cost and quantity under each of the compared designs. */
 export function LineDifferenceRow({
-  difference: { name, lines },
+  difference: { name, groupName, lines },
 }: {
   difference: LineDifference;
 }): ReactNode {
@@ -22,11 +22,18 @@ export function LineDifferenceRow({
 
   return (
     <View accessible style={styles.row}>
-      <AppText variant="row">{name[format.language]}</AppText>
+      <View style={styles.names}>
+        <AppText variant="rowTitle">{name[format.language]}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {groupName[format.language]}
+        </AppText>
+      </View>
       <View style={styles.columns}>
         {columns.map((texts, index) => (
           <View key={index} style={styles.column}>
-            {texts && <AppText variant="bodyStrong">{texts.total}</AppText>}
+            <AppText variant="row" color={texts ? 'text' : 'textSecondary'}>
+              {texts?.total ?? '—'}
+            </AppText>
             <AppText variant="caption" color="textSecondary">
               {texts?.quantity ?? t('compare.absent')}
             </AppText>
@@ -44,6 +51,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  column: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  columns: { flexDirection: 'row', gap: spacing.sm },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  column: { flex: 1 },
 }));

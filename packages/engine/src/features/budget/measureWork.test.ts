@@ -75,6 +75,16 @@ describe('work on walls', () => {
     });
   });
 
+  it('prices the added area of an extension, and not the rest of the home', () => {
+    expect(getWork((project) => engine.moveWall(project, 'east-wall', [2, 0]))).toMatchObject({
+      'demolition:wall-demolition': 10.8,
+      'walls:brick': 21.6, // (2 + 4 + 2) × 2.7
+      'structure:foundations': 8,
+      'floors:oak-boards': 7.6, // 2 × 3.8
+      'services:allowance-heating': 8.4, // 2 × 4.2
+    });
+  });
+
   it('demolishes only the top of a lowered wall', () => {
     expect(getWork((project) => engine.updateWall(project, 'partition', { height: 2.2 }))).toEqual({
       'demolition:wall-demolition': 2,

@@ -2,7 +2,9 @@ import { rejectInvalidChanges } from '../../commands/entities/validation';
 import { syncRoofs } from '../../commands/synchronization/syncRoofs';
 import { syncRooms } from '../../commands/synchronization/syncRooms';
 import { isDeepEqual } from '../../foundation/caches/equality';
+import { getLabelPosition } from '../../foundation/math/polygon';
 import { findExceededLimit } from '../../geometry/building/projectLimits';
+import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { findEntity } from '../../model/queries/entities';
 import { findDanglingReference } from '../../model/relations/relations';
 import { removeEntities } from '../../model/relations/removeEntities';
@@ -32,12 +34,16 @@ function canAddEntity(design: Project, name: BuildingCollectionName, entity: { i
   );
 }
 
+/** True for a room at a position where `design` drew one of its own, whose name and finishes must stay. */
+function isDrawnByDesign(design: Project, { original, corrected }: Correction, id: string): boolean {
+  const room = findEntity(corrected, 'rooms', id);
+  const designRoom = room && findRoomAt(design, room.floorId, getLabelPosition(room));
+  return designRoom !== undefined && !findEntity(original, 'rooms', designRoom.id);
+}
+
 /** The entities that refer to a deleted one stay for now, because the correction may give them another owner. */
-function mergeCollection(
-  design: Project,
-  name: BuildingCollectionName,
-  { original, corrected }: Correction,
-): Project {
+function mergeCollection(design: Project, name: BuildingCollectionName, correction: Correction): Project {
+  const { original, corrected } = correction;
   if (isDeepEqual(original[name], corrected[name])) return design;
   const keptEntities = design[name].flatMap((entity) => {
     const originalEntity = findEntity(original, name, entity.id);
@@ -47,7 +53,10 @@ function mergeCollection(
   });
   const kept = { ...design, [name]: keptEntities };
   const addedEntities = corrected[name].filter(
-    (entity) => !findEntity(original, name, entity.id) && canAddEntity(kept, name, entity),
+    (entity) =>
+      !findEntity(original, name, entity.id) &&
+      canAddEntity(kept, name, entity) &&
+      !isDrawnByDesign(kept, correction, entity.id),
   );
   return { ...design, [name]: [...keptEntities, ...addedEntities] };
 }

@@ -1,6 +1,10 @@
-import { rejectCommand } from '../../commands/entities/editResult';
+import { chainCommands, rejectCommand } from '../../commands/entities/editResult';
 import { rejectInvalidField } from '../../commands/entities/validation';
-import { acceptCommand, type CommandResult } from '../../commands/synchronization/defineCommand';
+import {
+  acceptCommand,
+  type Command,
+  type CommandResult,
+} from '../../commands/synchronization/defineCommand';
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { sumBy } from '../../foundation/math/scalar';
 import {
@@ -9,6 +13,7 @@ import {
   getDesigns,
   getStoredBuildings,
 } from '../../model/queries/designQueries';
+import { findEntity } from '../../model/queries/entities';
 import { MAX_DESIGN_COUNT, MAX_STORED_ENTITY_COUNT } from '../../model/schemas/limits';
 import { BUILDING_COLLECTION_NAMES, designSchema, type Project } from '../../model/schemas/projectSchema';
 import { applyCorrection } from './applyCorrection';
@@ -84,6 +89,20 @@ export function captureExistingState(project: Project): CommandResult {
 /** Returns `project` with a design in its collections: the active one, or else the first. */
 export function getPlannedProject(project: Project): Project {
   return getDesignProject(project, (findActiveDesign(project) ?? getDesigns(project)[0]).number);
+}
+
+/**
+ * Runs a `command` that corrects the measurements of a floor. If that floor stands today, it edits the existing state
+ * and so every design, because in one design alone it would count as rebuilding the floor.
+ */
+export function correctFloor(project: Project, floorId: string, command: Command): CommandResult {
+  const isStanding = project.existingState?.walls.some(
+    (wall) => wall.floorId === floorId && findEntity(project, 'walls', wall.id),
+  );
+  if (!isStanding) return command(project);
+  return chainCommands(command(getDesignProject(project, 'existing')), (home) =>
+    acceptCommand(getDesignProject(home, getActiveDesignKey(project))),
+  );
 }
 
 /** Adds a copy of the design `sourceKey` and makes it active. */

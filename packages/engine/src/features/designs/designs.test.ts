@@ -119,6 +119,16 @@ describe('a correction of the home as it is today', () => {
     expect(floorings).toEqual(['oak-boards', 'porcelain-tile']);
   });
 
+  it('can rescale a floor from within a design', () => {
+    const project = buildExistingFlat((design) =>
+      engine.correctFloor(design, GROUND_FLOOR_ID, (home) =>
+        engine.scaleFloor(home, GROUND_FLOOR_ID, { factor: 1.1, offset: [0, 0] }),
+      ),
+    );
+
+    expect([project.walls[0].x2, getWorkQuantities(project)]).toEqual([8.8, {}]);
+  });
+
   it('moves both parts of a wall that a design split', () => {
     const design = buildExistingFlat((current) => engine.splitWall(current, 'partition', 3));
 
@@ -173,6 +183,19 @@ describe('a version 1 file with existing walls', () => {
 
   it('has them and their openings in its existing state', () => {
     expect(migrated.existingState).toMatchObject({ walls: { length: 4 }, openings: [{ id: 'window' }] });
+  });
+
+  it('keeps its rooms through a correction', () => {
+    const walls = flat.walls.map((wall) => ({ ...wall, isExisting: true }));
+    const home = getDesignProject(parseDocument({ ...document, walls, schemaVersion: 1 }), 'existing');
+
+    const corrected = applyCommands(home, (current) => engine.moveWall(current, 'north', [0, 0.5]));
+
+    expect(
+      getDesignProject(corrected, 1)
+        .rooms.map(({ name }) => name)
+        .sort(),
+    ).toEqual(['Lounge', 'Study']);
   });
 
   it('prices what its switches priced, with all finishes', () => {

@@ -10,7 +10,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { ComparedKind } from './renovationChanges';
 
 /** What the comparison knows of an element. It holds no ids, so an element that is drawn again is the same. */
-export interface ElementTraits {
+interface ElementTraits {
   /** Another product is a replacement. */
   product: unknown[];
   /** Coordinates in meters. */
