@@ -2,8 +2,8 @@ import type { ConstructionItemId } from '@atrio/catalog';
 
 import { intersectShapes } from '../../foundation/math/clipping';
 import type { Region } from '../../foundation/math/point';
-import { getRegionArea, isPointInAnyRegion } from '../../foundation/math/polygon';
-import { sumBy } from '../../foundation/math/scalar';
+import { getRegionArea, getRegionDistance } from '../../foundation/math/polygon';
+import { sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getFloorExtent } from '../../geometry/floors/floorExtent';
 import { getRoofQuantities } from '../../geometry/roofs/roofQuantities';
 import { getSlabRegions } from '../../geometry/slabs/slabRegions';
@@ -16,7 +16,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 import type { BomGroupId } from './bomGroups';
 import { getConstructionItem } from './budgetItems';
-import { createRegionTerms, createTerms, type Measurement, negateTerm, type Term } from './measurement';
+import { createRegionTerms, createTerms, negateTerm, type Measurement, type Term } from './measurement';
 
 export const ALLOWANCE_ITEM_IDS: ConstructionItemId[] = [
   'allowance-electrical',
@@ -60,7 +60,11 @@ function measureSupports(project: Project, floorId: string, slab: Region[]): Mea
   const extentBelow = floorBelow ? getFloorExtent(project, floorBelow.id) : [];
   const foundations = getFloorWalls(project, floorId)
     .walls.filter(isNewOuterWall)
-    .filter(({ wall, length }) => !isPointInAnyRegion(getWallPoint(wall, length / 2), extentBelow))
+    .filter(({ wall, length }) =>
+      extentBelow.every(
+        (region) => getRegionDistance(getWallPoint(wall, length / 2), region) > TOLERANCE / 3,
+      ),
+    )
     .map(({ wall, length }): Measurement => ({
       ...createMeasurement('structure', 'foundations', floorId, createTerms(length)),
       element: { kind: 'wall', id: wall.id },

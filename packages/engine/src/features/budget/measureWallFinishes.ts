@@ -4,10 +4,10 @@ import { groupItems } from '../../foundation/math/collections';
 import {
   getIntervalLength,
   intersectIntervals,
-  type Interval,
   subtractIntervals,
+  type Interval,
 } from '../../foundation/math/interval';
-import { roundCoordinate, sumBy } from '../../foundation/math/scalar';
+import { roundCoordinate, sumBy, TOLERANCE } from '../../foundation/math/scalar';
 import { getLowestRoofBase } from '../../geometry/headroom/roofUndersides';
 import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeight';
 import { getBuiltOpenings } from '../../geometry/openings/doorLevels';
@@ -20,10 +20,10 @@ import {
   sliceWallTop,
 } from '../../geometry/wall-tops/wallTop';
 import {
-  type FaceSpan,
   getFaceIntervals,
   getFreeEndWidth,
   getWallSpans,
+  type FaceSpan,
 } from '../../geometry/walls/faceSpans';
 import { findPierBack, getPierIntervals, hasPiers } from '../../geometry/walls/piers';
 import { getSideSign, getWallPoint } from '../../geometry/walls/wallAxis';
@@ -61,7 +61,7 @@ function getDeductionTerms(
   distances: Interval = { start: 0, end: length },
 ): Term[] {
   const top =
-    heights.end > getLowestRoofBase(project, wall.floorId)
+    heights.end > getLowestRoofBase(project, wall.floorId) + TOLERANCE
       ? sliceWallTop(getWallTop(project, wall), distances)
       : [];
   const trimmedArea = roundCoordinate(getTrimmedArea(top, heights.end) - getTrimmedArea(top, heights.start));

@@ -47,7 +47,7 @@ export interface LockSolution {
 }
 
 const MIN_DISPLACEMENT = 1e-7;
-/** Absorbs the rounding of several room polygons to 0.1 mm, but not a typed millimeter. */
+/** Absorbs the rounding of several room polygons, but not a typed millimeter. */
 const MAX_DISAGREEMENT = 0.9 * TOLERANCE;
 /** An unlocked edge gives way down to this length, or to half of its own if that is less. */
 const MIN_YIELDED_LENGTH = 0.6;
