@@ -3,13 +3,14 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../../e2e/support/planEditor';
 import { getTexts, importProject } from '../../e2e/support/projects';
 import { buildPlacedObject } from '../../test/builders/objects';
-import { buildDoor, buildWall, buildWindow } from '../../test/builders/projects';
+import { buildDoor, buildWall, buildWindow, UPPER_FLOOR_ID } from '../../test/builders/projects';
 import {
   appendWalls,
   buildFaultyHouse,
   buildHallwayHouse,
   updateRoomAt,
 } from '../../test/builders/reviewCases';
+import { buildElevator, buildRamp } from '../../test/builders/structures';
 import { saveScreenshot } from './saveScreenshot';
 
 function getFixButtons(page: Page) {
@@ -84,6 +85,20 @@ test('review of collisions', async ({ page, editor }) => {
   await page.getByText(getTexts().review.issues.objectOnStair.detail).tap();
   await editor.getView();
   await saveScreenshot(page, 'review-object-in-plan');
+});
+
+test('review of ramps, elevators and missing floors', async ({ page }) => {
+  await importProject(
+    page,
+    buildHallwayHouse({
+      ramps: [buildRamp()],
+      elevators: [buildElevator({ x: 2, y: -1.5 })],
+      objects: [buildPlacedObject('armchair', { floorId: UPPER_FLOOR_ID, x: -1.5, y: 4 })],
+    }),
+  );
+  await page.getByRole('button', { name: getTexts().editor.topBar.review }).tap();
+  await page.getByText(getTexts().review.issues.blockedRamp.title).waitFor();
+  await saveScreenshot(page, 'review-circulation');
 });
 
 test('review success', async ({ page }) => {

@@ -20,6 +20,7 @@ import { findEntity } from '../../model/queries/entities';
 import { createIdMap } from '../../model/relations/idMap';
 import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
+import type { Room } from '../../model/schemas/roomSchema';
 import { MAX_WALL_THICKNESS } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
 import { removeRoomDividers } from '../rooms/roomDividers';
@@ -79,17 +80,19 @@ const applyTransform = defineCommand(
   },
 );
 
-/** Returns true if moving the rooms among `elements` left one of them, or another named room, without closed walls. */
-function opensRoom(project: Project, movedProject: Project, elements: readonly ElementRef[]): boolean {
+function countLocks({ lockedEdgeIndices, lockedSpanLengths }: Room): number {
+  return lockedEdgeIndices.length + lockedSpanLengths.length;
+}
+
+/** Returns true if moving the rooms among `elements` opened one of them or a named room, or changed a locked length. */
+function damagesRoom(project: Project, movedProject: Project, elements: readonly ElementRef[]): boolean {
   const { rooms, walls, dividers } = resolveElementSet(project, elements);
-  return (
-    walls.length + dividers.length === 0 &&
-    project.rooms.some(
-      (room) =>
-        !findEntity(movedProject, 'rooms', room.id) &&
-        (room.name || room.templateType || rooms.includes(room)),
-    )
-  );
+  if (rooms.length === 0 || walls.length + dividers.length > 0) return false;
+  return project.rooms.some((room) => {
+    const movedRoom = findEntity(movedProject, 'rooms', room.id);
+    if (rooms.includes(room)) return !movedRoom || countLocks(movedRoom) < countLocks(room);
+    return !movedRoom && Boolean(room.name || room.templateType);
+  });
 }
 
 /** Moves, rotates or mirrors `elements` as one. An element that another of them carries moves once. */
@@ -99,7 +102,9 @@ export function transformElements(
   transform: PlanTransform,
 ): CommandResult {
   const result = applyTransform(project, elements, transform);
-  return result.ok && opensRoom(project, result.project, elements) ? rejectCommand('blockedByRooms') : result;
+  return result.ok && damagesRoom(project, result.project, elements)
+    ? rejectCommand('blockedByRooms')
+    : result;
 }
 
 export function moveElement(project: Project, element: ElementRef, delta: Point): CommandResult {

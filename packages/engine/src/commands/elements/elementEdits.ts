@@ -4,9 +4,9 @@ import type { PlanTransform } from '../../foundation/math/transform';
 import { getDirection, getDotProduct, getLeftNormal, scaleVector } from '../../foundation/math/vector';
 import { getElementOutline } from '../../geometry/elements/elementQueries';
 import { getWorktopObjects } from '../../geometry/object-placement/carriedObjects';
+import { findRoofOpeningCopyOffset } from '../../geometry/roof-openings/roofOpeningFit';
 import { getWallDirection, getWallStart, toWallCoordinates } from '../../geometry/walls/wallAxis';
 import { getWallRun } from '../../geometry/walls/wallCurves';
-import { findRoofOpeningCopyOffset } from '../../geometry/roof-openings/roofOpeningFit';
 import {
   toElementRefs,
   type ElementEntity,
@@ -15,8 +15,10 @@ import {
 } from '../../model/queries/elementRef';
 import type { Entity } from '../../model/queries/entities';
 import { mapEntityIds, type IdMap } from '../../model/relations/idMap';
+import { removeEntities } from '../../model/relations/removeEntities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { Project } from '../../model/schemas/projectSchema';
+import type { Roof } from '../../model/schemas/roofSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, type Edit, type EditResult } from '../entities/editResult';
 import { transformEntity } from '../entities/entityTransforms';
@@ -24,9 +26,9 @@ import { insertEntities, updateEntities } from '../entities/entityWriters';
 import { rearrangeObjects } from '../objects/objectCommands';
 import { copyObjects, findObjectCopyOffset, transformObjects } from '../objects/objectSetEdits';
 import { duplicateOpening, slideOpening } from '../openings/openingCommands';
+import { getRoofContents } from '../roofs/roofContents';
 import { getRoomContents } from '../rooms/roomContents';
 import { copyRoomDividers, transformRoomDividers } from '../rooms/roomDividers';
-import { getRoofContents } from '../roofs/roofContents';
 import {
   copyStructure,
   findRoomCopyOffset,
@@ -36,7 +38,7 @@ import {
 import { getBendBase } from '../walls/curveCommands';
 import { removeStretch } from '../walls/stretchCommands';
 import { transformWalls } from '../walls/wallMoveCommands';
-import type { ElementSet } from './elementSet';
+import { resolveElementSet, type ElementSet } from './elementSet';
 
 /** Clear distance between a wall and its duplicate. */
 const DUPLICATE_WALL_GAP = 0.8;
@@ -114,6 +116,11 @@ function findWallCopyOffset(project: Project, wall: Wall): Point {
   return scaleVector(getLeftNormal(getWallDirection(base)), -(DUPLICATE_WALL_GAP + wall.thickness + bulge));
 }
 
+function removeRoof(project: Project, roof: Roof): EditResult {
+  const { roofOpenings } = resolveElementSet(project, getRoofContents(project, roof));
+  return acceptEdit(removeEntities(project, [roof, ...roofOpenings]));
+}
+
 /** Returns true if the walls of `set` move as one structure, without stretching the walls that they are joined to. */
 function isRigid({ rooms }: ElementSet, { isMirrored = false }: PlanTransform): boolean {
   return rooms.length > 0 || isMirrored;
@@ -166,7 +173,7 @@ export const ELEMENT_EDITS: { [Kind in ElementKind]: ElementEdits<ElementEntity<
   stair: createIndependentEdits('stairs'),
   ramp: createIndependentEdits('ramps'),
   elevator: createIndependentEdits('elevators'),
-  roof: { ...createIndependentEdits('roofs'), getContents: getRoofContents },
+  roof: { ...createIndependentEdits('roofs'), getContents: getRoofContents, removeEntity: removeRoof },
   roofOpening: { ...createIndependentEdits('roofOpenings'), findCopyOffset: findRoofOpeningCopyOffset },
   terrainFeature: createIndependentEdits('terrainFeatures'),
   plot: createIndependentEdits('plots'),

@@ -135,6 +135,10 @@ describe('a dormer', () => {
     expect(getRoofCuts(unwrapProject(duplicateElements(project, [roof])), GROUND_FLOOR_ID)).toHaveLength(2);
   });
 
+  it('is kept when an attic replaces its roof', () => {
+    expect(getPositions(addAttic(project, 1))).toHaveLength(1);
+  });
+
   it('is deleted with its roof', () => {
     expect(getPositions(deleteElement(project, roof))).toEqual([]);
   });

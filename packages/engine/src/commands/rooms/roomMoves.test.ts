@@ -20,6 +20,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { moveElement, rotateElement } from '../elements/elementCommands';
 import { moveElementToFloor } from '../elements/moveElementToFloor';
 import { addFloor } from '../floors/floorCommands';
+import { setRoomEdgeLength } from './setRoomEdgeLength';
 
 const WEST_ROOM: ElementRef = { kind: 'room', id: 'west' };
 
@@ -124,4 +125,12 @@ it('rejects the move of a room that only the end of another wall closes', () => 
   expect(moveElement(project, { kind: 'room', id: project.rooms[0].id }, [10, 0])).toMatchObject({
     error: { code: 'blockedByRooms' },
   });
+});
+
+it('rejects a move against a thicker wall that would shorten a locked length', () => {
+  const { walls } = buildRectangleProject();
+  const house = buildProjectWithWalls([...walls, buildWall([6, -2], [6, 5], { thickness: 0.6 })]);
+  const room: ElementRef = { kind: 'room', id: house.rooms[0].id };
+  const project = unwrapProject(setRoomEdgeLength(house, room.id, 0, 3.8));
+  expect(moveElement(project, room, [2, 0])).toMatchObject({ error: { code: 'blockedByRooms' } });
 });

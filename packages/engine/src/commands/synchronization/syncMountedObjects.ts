@@ -23,7 +23,7 @@ import {
 } from '../../geometry/walls/wallAxis';
 import { getWallRun } from '../../geometry/walls/wallCurves';
 import { findWallAt, getWallFaceDistance } from '../../geometry/walls/wallQueries';
-import { findEntity, type EntityChanges } from '../../model/queries/entities';
+import { findEntity, getFloorEntities, type EntityChanges } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
 import type { Opening } from '../../model/schemas/openingSchema';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
@@ -131,6 +131,19 @@ function findWallPlacement(previousProject: Project, project: Project, mount: Mo
   return wall && getPlacement({ ...mount, wall, distance: toWallCoordinates(wall, center)[0] });
 }
 
+/** Returns a free placement for an `object` whose wall is gone, or else one on the nearest wall. */
+function findNearestPlacement(project: Project, object: PlacedObject): Placement | undefined {
+  const freePlacement = { ...object, ...findPlacement(project, object) };
+  if (findHostWall(project, freePlacement)) return freePlacement;
+  const center = getPosition(object);
+  const wall = findMinimum(getFloorEntities(project.walls, object.floorId), (other) =>
+    getWallFaceDistance(other, center),
+  );
+  if (!wall) return undefined;
+  const [distance, leftOffset] = toWallCoordinates(wall, center);
+  return getPlacement({ object, wall, distance, sideSign: Math.sign(leftOffset) || 1 });
+}
+
 /**
  * Corrects the placement of an `object` that moved with its room. Its wall may have merged into another one, and its
  * window may have slid aside.
@@ -196,7 +209,8 @@ export function syncMountedObjects(previousProject: Project, project: Project): 
     const [wallPlacement] = mounts.flatMap(
       (mount) => findWallPlacement(previousProject, project, mount) ?? [],
     );
-    const placement = windowPlacement ?? wallPlacement ?? { ...object, ...findPlacement(project, object) };
+    const placement = windowPlacement ?? wallPlacement ?? findNearestPlacement(project, object);
+    if (!placement) continue;
     changesById.set(object.id, placement);
     const carriedPoses = new Map(getCarriedPoses(project, object, placement));
     for (const { id } of getCarriedObjects(project, object))

@@ -1,17 +1,15 @@
-import { isPointInPolygon } from '../../foundation/math/polygon';
 import { fitRoofOpening } from '../../geometry/roof-openings/roofOpeningFit';
 import { findRoofCut } from '../../geometry/roof-openings/roofOpeningQueries';
 import { findRoofSlopeAt } from '../../geometry/roofs/roofLookup';
 import { getAffectedFloors } from '../../model/queries/affectedFloors';
 import { findEntity, getFloorEntities } from '../../model/queries/entities';
-import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { RoofOpening } from '../../model/schemas/roofOpeningSchema';
 import { acceptEdit, chainCommands, rejectCommand, type Edit, type EditResult } from '../entities/editResult';
 import { updateEntity } from '../entities/entityWriters';
 import { followEave } from './roofMotion';
 
-/** Moves an opening with its roof. If that roof is gone and no other has taken its place, the opening goes too. */
+/** Moves an opening with its roof. If the edit replaced or dropped that roof, the opening stays for Review. */
 function followRoof(previousProject: Project, project: Project, opening: RoofOpening): EditResult {
   const { id, floorId, position } = opening;
   const previousSlope = findRoofSlopeAt(
@@ -22,16 +20,11 @@ function followRoof(previousProject: Project, project: Project, opening: RoofOpe
   if (!previousSlope || opening !== findEntity(previousProject, 'roofOpenings', id))
     return acceptEdit(project);
   const roof = findEntity(project, 'roofs', previousSlope.roof.roof.id);
-  if (roof) {
-    return updateEntity(project, 'roofOpenings', id, {
-      floorId: roof.floorId,
-      position: followEave(project, previousSlope, roof, position),
-    });
-  }
-  const isCovered = getFloorEntities(project.roofs, floorId).some(({ outline }) =>
-    isPointInPolygon(position, outline),
-  );
-  return acceptEdit(isCovered ? project : removeEntities(project, [opening]));
+  if (!roof) return acceptEdit(project);
+  return updateEntity(project, 'roofOpenings', id, {
+    floorId: roof.floorId,
+    position: followEave(project, previousSlope, roof, position),
+  });
 }
 
 function refitOpening(previousProject: Project, project: Project, id: string): EditResult {

@@ -6,7 +6,7 @@ import { toPlanPoint } from '../../foundation/math/vector3';
 import { getLevelAt } from '../../geometry/rooms/roomLevels';
 import { getSlabRegions } from '../../geometry/slabs/slabRegions';
 import { getTerrainHeight } from '../../geometry/terrain/terrainHeight';
-import { isWithinStep } from '../../geometry/walkable-surfaces/stepHeight';
+import { isWithinStep, MAX_STEP_HEIGHT } from '../../geometry/walkable-surfaces/stepHeight';
 import { getWalkableSurfaces } from '../../geometry/walkable-surfaces/walkableSurfaces';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Flight } from './flights';
@@ -18,19 +18,19 @@ export const getProjectSurfaces = memoizeByFloor(getWalkableSurfaces, () => unde
 /** Returns true if a slab, the ground or an element other than `elementId` is within a step above or below `position`. */
 export function hasFooting(project: Project, position: Point3, elementId: string): boolean {
   const [point, elevation] = [toPlanPoint(position), position[2]];
-  return (
-    project.floors.some(
-      (floor) =>
-        isWithinStep(floor.elevation + getLevelAt(project, floor.id, point), elevation) &&
-        isPointInAnyRegion(point, getFloorSlab(project, floor.id)),
-    ) ||
-    isWithinStep(getTerrainHeight(project, point), elevation) ||
-    getProjectSurfaces(project).some(
-      ({ owner, region, getElevation }) =>
-        owner.id !== elementId &&
-        isWithinStep(getElevation(...point), elevation) &&
-        getRegionDistance(point, region) < TOLERANCE,
-    )
+  const isOnSlab = project.floors.some(
+    (floor) =>
+      isWithinStep(floor.elevation + getLevelAt(project, floor.id, point), elevation) &&
+      isPointInAnyRegion(point, getFloorSlab(project, floor.id)),
+  );
+  if (isOnSlab) return true;
+  const groundElevation = getTerrainHeight(project, point);
+  if (groundElevation >= elevation - MAX_STEP_HEIGHT) return isWithinStep(groundElevation, elevation);
+  return getProjectSurfaces(project).some(
+    ({ owner, region, getElevation }) =>
+      owner.id !== elementId &&
+      isWithinStep(getElevation(...point), elevation) &&
+      getRegionDistance(point, region) < TOLERANCE,
   );
 }
 

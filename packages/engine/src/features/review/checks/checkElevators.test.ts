@@ -1,5 +1,6 @@
-import { buildWall, UPPER_FLOOR_ID } from '@test/builders/projects';
+import { buildWall, GROUND_FLOOR_ID, UPPER_FLOOR_ID } from '@test/builders/projects';
 import { appendWalls } from '@test/builders/reviewCases';
+import { BASEMENT_FLOOR_ID, buildBasementHouse } from '@test/builders/sites';
 import { buildElevator, buildHall, buildStair } from '@test/builders/structures';
 
 import { checkElevators } from './checkElevators';
@@ -28,4 +29,10 @@ it('reports an upper stop outside the building', () => {
   expect(checkElevators(buildHall({ elevators: [buildElevator({ y: -5 })] }))).toMatchObject([
     { code: 'elevatorWithoutLanding', floorId: UPPER_FLOOR_ID },
   ]);
+});
+
+it('reports a stop in the soil, also if it opens onto another elevator', () => {
+  const floorIds = [BASEMENT_FLOOR_ID, GROUND_FLOOR_ID];
+  const elevators = [-10, -12].map((y) => buildElevator({ id: `at ${y}`, y, floorIds }));
+  expect(checkElevators({ ...buildBasementHouse(), elevators })).toHaveLength(2);
 });
