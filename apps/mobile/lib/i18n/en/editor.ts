@@ -47,7 +47,7 @@ export default {
     parallelSelect: 'Tap the wall to copy',
     parallelPlace: 'Type a distance, or drag',
     roomStart: 'Tap to place, drag to size',
-    attachedRoomStart: 'Drag out from an outside wall, or tap beside a door',
+    attachedRoomStart: 'Drag out from an outer wall',
     roomRelease: 'Lift to place the room',
     doorStart: 'Tap a wall to add a door',
     doorRelease: 'Lift to place the door',

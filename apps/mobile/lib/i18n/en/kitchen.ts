@@ -3,8 +3,8 @@ export default {
   draw: 'Fit a kitchen run',
   drawDescription: 'Units and a worktop that fit your walls',
   hints: {
-    drag: 'Drag along the walls, or tap a wall to fill it',
-    noRoom: 'Draw a room first: a kitchen follows its walls',
+    drag: 'Drag along walls, or tap one',
+    noRoom: 'Draw a room first',
   },
   tapNotice: 'Tap a unit to make it a sink, hob, oven, dishwasher or drawers.',
   cornerNotice: 'A corner stays a cupboard. Tap another unit to change it.',

@@ -49,7 +49,7 @@ export default {
     parallelSelect: 'Toca un muro para copiarlo',
     parallelPlace: 'Fija la distancia o arrastra',
     roomStart: 'Toca o arrastra para crearla',
-    attachedRoomStart: 'Arrastra desde la fachada o toca junto a una puerta',
+    attachedRoomStart: 'Arrastra desde la fachada',
     roomRelease: 'Suelta para colocarla',
     doorStart: 'Toca un muro para añadirla',
     doorRelease: 'Suelta para colocarla',

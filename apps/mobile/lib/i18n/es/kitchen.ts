@@ -5,8 +5,8 @@ export default {
   draw: 'Montar una cocina a medida',
   drawDescription: 'Muebles y encimera ajustados a tus muros',
   hints: {
-    drag: 'Arrastra junto a los muros o toca uno para llenarlo',
-    noRoom: 'Dibuja antes una estancia: la cocina sigue sus muros',
+    drag: 'Arrastra junto a los muros',
+    noRoom: 'Dibuja antes una estancia',
   },
   tapNotice: 'Toca un módulo para convertirlo en fregadero, placa, horno, lavavajillas o cajonera.',
   cornerNotice: 'El rincón siempre es un armario. Toca otro módulo para cambiarlo.',
