@@ -14,6 +14,7 @@ import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import type { ElementRef } from '../../model/queries/elementRef';
 import { placedObjectSchema } from '../../model/schemas/placedObjectSchema';
 import { deleteElement, duplicateElements, moveElement, rotateElement } from '../elements/elementCommands';
+import { addPier } from '../walls/stretchCommands';
 
 const WEST_ROOM: ElementRef = { kind: 'room', id: 'west' };
 
@@ -21,6 +22,13 @@ describe('moving a room', () => {
   it('keeps its name and leaves its neighbor closed', () => {
     const project = unwrapProject(moveElement(buildTwoRoomProject(), WEST_ROOM, [-4, 1]));
     expect(getRoomAreasByName(project)).toEqual({ West: 16.24, East: 27.84 });
+  });
+
+  it('divides its wall at the partition behind a corner pier', () => {
+    const pier = { side: 'left', width: 0.6, depth: 0.3, cornerDistance: 0 } as const;
+    const house = unwrapProject(addPier(buildTwoRoomProject(), { kind: 'wall', id: 'wall-0' }, pier));
+    const { walls } = unwrapProject(moveElement(house, WEST_ROOM, [-4, 1]));
+    expect(walls.filter(({ y1, y2 }) => y1 === 0 && y2 === 0)).toMatchObject([{ x1: 3, x2: 8 }]);
   });
 
   it('shares the wall that it is dropped next to', () => {

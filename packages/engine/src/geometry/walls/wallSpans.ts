@@ -1,4 +1,4 @@
-import { getIntervalLength, type Interval } from '../../foundation/math/interval';
+import { getIntervalLength, subtractIntervals, type Interval } from '../../foundation/math/interval';
 import { getRegionRings, isPointInPolygon } from '../../foundation/math/polygon';
 import { interpolateValue, TOLERANCE } from '../../foundation/math/scalar';
 import { getRoomLevel } from '../../model/queries/roomUsage';
@@ -7,7 +7,16 @@ import { DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema
 import { EXPOSED_FINISH_ID, type Wall } from '../../model/schemas/wallSchema';
 import { getWallUnion } from './detectRooms';
 import { findFaceFinish } from './faceFinishes';
-import { getSideSign, getWallPoint, type WallSide } from './wallAxis';
+import { getPiers, hasPiers } from './piers';
+import {
+  getSideSign,
+  getWallPoint,
+  getWallSegment,
+  getWallStart,
+  toWallCoordinates,
+  type WallSide,
+} from './wallAxis';
+import { projectOnAxis } from './dividerGeometry';
 import { findFaceContacts } from './wallFaces';
 import { searchWallBodies, type WallBody, type WallGraph } from './wallGraph';
 import { getOutlineBetween } from './wallOutline';
@@ -119,6 +128,16 @@ function isExteriorGap(
   return end - start >= MIN_EXTERIOR_SPAN_LENGTH && isOutdoors(graph, body, side, start, end);
 }
 
+/** Returns the middle of the `gap` between two rooms along a face, without the piers in their corners. */
+function getPartitionCenter(graph: WallGraph, body: WallBody, side: WallSide, gap: Interval): number {
+  const pierIntervals = (hasPiers(graph) ? getPiers(graph, body) : [])
+    .filter((pier) => toWallCoordinates(body.wall, getWallStart(pier))[1] * getSideSign(side) > 0)
+    .map((pier) => projectOnAxis(body.wall, getWallSegment(pier)));
+  const { start, end } =
+    subtractIntervals(gap, pierIntervals).find((part) => getIntervalLength(part) > TOLERANCE) ?? gap;
+  return (start + end) / 2;
+}
+
 /** Divides one side of `body` among the rooms in `contacts`. Two rooms meet at the middle of their partition. */
 export function createSideSpans(
   graph: WallGraph,
@@ -160,7 +179,7 @@ export function createSideSpans(
           roomIntervals: [...roomIntervals, { start, end }],
         };
       } else {
-        previousSpan.end = (previousEnd + start) / 2;
+        previousSpan.end = getPartitionCenter(graph, body, side, { start: previousEnd, end: start });
         spans.push(createSpan(wall, side, previousSpan.end, end, contact));
       }
       previousEnd = end;
