@@ -107,7 +107,7 @@ export default {
       opening: 'doors or windows',
       stair: 'stairs',
       ramp: 'ramps',
-      kitchenRun: 'kitchen',
+      kitchenRun: 'the kitchen',
       elevator: 'elevators',
       roof: 'roofs',
       roofOpening: 'roof windows and dormers',

@@ -103,7 +103,7 @@ export default {
     redone: 'Cambio rehecho en {{subjects}}',
     onFloor: '{{floorName}}. {{message}}',
     subjects: {
-      kitchenRun: 'cocina',
+      kitchenRun: 'la cocina',
       wall: 'muros',
       divider: 'separadores',
       room: 'estancias',
