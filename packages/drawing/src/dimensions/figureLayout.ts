@@ -50,6 +50,12 @@ export class FigureLayout {
   /** No figure is placed outside `limits`. */
   constructor(private readonly limits: Bounds) {}
 
+  clone(): FigureLayout {
+    const layout = new FigureLayout(this.limits);
+    layout.index.load(this.index.all());
+    return layout;
+  }
+
   addObstacle(outline: Point[], cost: number = OBSTACLE_COSTS.solid): void {
     this.index.insert({ ...getBounds(outline), outline, cost });
   }

@@ -2,6 +2,7 @@ import {
   createRectangle,
   findWallCurve,
   getDistance,
+  getElevatorOutline,
   getFloorGeometry,
   getOpeningOutline,
   getPolygonDistance,
@@ -65,6 +66,7 @@ function getObstacles(
       getOpeningOutline(opening, { ...wall, thickness: wall.thickness + 2 * OPENING_CLEARANCE }),
     ),
     ...stairs.map((stair) => getStairOutline(project, stair)),
+    ...project.elevators.map(getElevatorOutline),
     ...getFloorGeometry(project, floorId).rooms.map(({ labelPosition }) =>
       createRectangle(labelPosition, ROOM_LABEL_SIZE.width, ROOM_LABEL_SIZE.height),
     ),

@@ -69,8 +69,14 @@ function placeFigure(dimension: DimensionPrimitive, layout: FigureLayout): Dimen
 
 /** Makes later figures avoid the lines of `dimensions`. */
 export function addDimensionLines(dimensions: DimensionPrimitive[], layout: FigureLayout): void {
-  for (const dimension of dimensions)
-    layout.addObstacle([...getDimensionLine(dimension)], OBSTACLE_COSTS.line);
+  for (const dimension of dimensions) {
+    const { offset, textSize } = dimension;
+    const ticks = getDimensionLine(dimension);
+    layout.addObstacle([...ticks], OBSTACLE_COSTS.line);
+    if (offset === 0) continue;
+    const extensionEnds = getDimensionLine({ ...dimension, offset: offset - Math.sign(offset) * textSize });
+    ticks.forEach((tick, index) => layout.addObstacle([tick, extensionEnds[index]], OBSTACLE_COSTS.symbol));
+  }
 }
 
 /**

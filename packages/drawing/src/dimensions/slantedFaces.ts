@@ -37,6 +37,8 @@ const MIN_FACE_LENGTH = 0.01;
 const MIN_ANGLE_LEG_LENGTH = 0.25;
 /** A corner that is nearer to square has no angle, in degrees. Its position fixes the wall more exactly. */
 const MIN_SKEW = 0.5;
+/** A shorter face between two others needs no length or angle, and a row of them has one thickness. In meters. */
+const MAX_FACET_LENGTH = 1.5;
 const THICKNESS_POSITION_RATIOS = [0.3, 0.7, 0.15, 0.85, 0.5];
 
 function getLineDistance(point: Point, { start, direction }: WallFace): number {
@@ -80,13 +82,16 @@ export function* dimensionSlantedFaces(
   const slantedFaces = faces.filter(
     (face) => !face.curve && !isSquare(face) && face.length >= MIN_FACE_LENGTH,
   );
-  const measuredFaces = new Set(slantedFaces.filter(({ wall }) => wall));
   const facesByStart = new Map(faces.map((face) => [face.start, face]));
   const facesByEnd = new Map(faces.map((face) => [face.end, face]));
   const locatedFaces = new Set<WallFace>();
 
   const getCornerFaces = (corner: Point): WallFace[] =>
     [facesByEnd, facesByStart].flatMap((facesByCorner) => facesByCorner.get(corner) ?? []);
+  const getNeighbors = ({ start, end }: WallFace): WallFace[] => [start, end].flatMap(getCornerFaces);
+  const isFacet = (face: WallFace): boolean =>
+    face.length < MAX_FACET_LENGTH && getNeighbors(face).every(({ wall }) => wall);
+  const measuredFaces = new Set(slantedFaces.filter((face) => face.wall && !isFacet(face)));
   const countMissingTies = ({ start, end }: WallFace): number =>
     surveys.flatMap((survey) => [start, end].filter((corner) => !survey.isLocated(corner))).length;
   const isOnLocatedLine = (points: Point[]): boolean =>
@@ -109,6 +114,7 @@ export function* dimensionSlantedFaces(
     );
 
   const chains: InsideChain[] = [];
+  const offsetFaces = new Set<WallFace>();
   const anglesByCorner = new Map<Point, CornerAngle>();
   function locateFace(face: WallFace): void {
     const { start, end, direction, wall } = face;
@@ -118,7 +124,7 @@ export function* dimensionSlantedFaces(
       wall &&
       isOnLocatedLine(corners.map((corner) => offsetPoint(corner, getLeftNormal(direction), wall.thickness)))
     ) {
-      chains.push(createThicknessChain(face, wall.thickness, isClear));
+      offsetFaces.add(face);
       return;
     }
     for (const corner of corners.filter((candidate) => !isKnownCorner(candidate)))
@@ -139,6 +145,18 @@ export function* dimensionSlantedFaces(
     locateFace(face);
     locatedFaces.add(face);
     yield locatedFaces.size / slantedFaces.length;
+  }
+  for (const face of offsetFaces) {
+    const [previous] = getCornerFaces(face.start);
+    const continuesRow =
+      offsetFaces.has(previous) &&
+      [previous, face].every(isFacet) &&
+      previous.wall?.thickness === face.wall?.thickness;
+    // A closed ring of facets has no first one, so the facet at which it turns through west stands for it.
+    const closesRing = Math.abs(getVectorAngle(previous.direction) - getVectorAngle(face.direction)) > 180;
+    if (face.wall && (!continuesRow || closesRing))
+      chains.push(createThicknessChain(face, face.wall.thickness, isClear));
+    yield 1;
   }
   return { chains, angles: [...anglesByCorner.values()], measuredFaces };
 }

@@ -1,4 +1,4 @@
-import { type Task, TOLERANCE } from '@atrio/engine';
+import { mergeBounds, type Task, TOLERANCE } from '@atrio/engine';
 
 import { arePointsInside, createHalfPlanes, type HalfPlane } from './convexPolygon';
 import { type Facet, getPlaneDistance } from './facet';
@@ -27,14 +27,16 @@ function coversFacet(front: LinkedFacet, back: Facet): boolean {
 }
 
 /** Links `facet` with those after it in `sortedFacets` whose bounds touch its own. */
-function linkFollowingFacets(facet: LinkedFacet, sortedFacets: LinkedFacet[]): void {
+function linkFollowingFacets(facet: LinkedFacet, sortedFacets: LinkedFacet[], isUpward: boolean): void {
+  const minX = facet.minX - TOLERANCE;
   const maxX = facet.maxX + TOLERANCE;
   const minY = facet.minY - TOLERANCE;
   const maxY = facet.maxY + TOLERANCE;
   for (let index = facet.index + 1, count = sortedFacets.length; index < count; index++) {
     const other = sortedFacets[index];
-    if (other.minX > maxX) return;
-    if (other.isCovered || other.minY > maxY || other.maxY < minY) continue;
+    if (isUpward ? other.minY > maxY : other.minX > maxX) return;
+    if (other.isCovered || other.minY > maxY || other.maxY < minY || other.minX > maxX || other.maxX < minX)
+      continue;
     const front = facet.minDepth <= other.minDepth ? facet : other;
     const back = front === facet ? other : facet;
     back.isCovered = coversFacet(front, back);
@@ -45,10 +47,12 @@ function linkFollowingFacets(facet: LinkedFacet, sortedFacets: LinkedFacet[]): v
   }
 }
 
-/** Sweeps `facets` from left to right to find their neighbors. Returns those that no other facet covers. */
+/** Sweeps `facets` along their longer extent to find their neighbors. Returns those that no other facet covers. */
 export function* linkFacets(facets: Facet[]): Task<LinkedFacet[]> {
+  const { minX, minY, maxX, maxY } = mergeBounds(facets);
+  const isUpward = maxY - minY > maxX - minX;
   const sortedFacets: LinkedFacet[] = [];
-  for (const facet of [...facets].sort((a, b) => a.minX - b.minX)) {
+  for (const facet of [...facets].sort((a, b) => (isUpward ? a.minY - b.minY : a.minX - b.minX))) {
     const index = sortedFacets.length;
     sortedFacets.push({
       index,
@@ -60,7 +64,7 @@ export function* linkFacets(facets: Facet[]): Task<LinkedFacet[]> {
     if (index % FACETS_PER_STEP === 0) yield 0;
   }
   for (const facet of sortedFacets) {
-    if (!facet.isCovered) linkFollowingFacets(facet, sortedFacets);
+    if (!facet.isCovered) linkFollowingFacets(facet, sortedFacets, isUpward);
     if (facet.index % FACETS_PER_STEP === 0) yield facet.index / facets.length;
   }
   return sortedFacets.filter((facet) => !facet.isCovered);

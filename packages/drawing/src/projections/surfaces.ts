@@ -54,6 +54,10 @@ const PATTERN_OVERRIDES = new Map<string, HatchPattern | null>([
   ['green-roof', null],
 ]);
 
+export function isTile(materialId: string): boolean {
+  return findMaterial(materialId)?.category === 'tile';
+}
+
 function findPattern(materialId: string): HatchPattern | null {
   const override = PATTERN_OVERRIDES.get(materialId);
   if (override !== undefined) return override;
@@ -69,7 +73,8 @@ function isTinted({ face, solid, minX, minY, maxX, maxY }: Facet): boolean {
 
 function createSurface(facets: LinkedFacet[]): Surface {
   const [{ face, solid }] = facets;
-  const pattern = PATTERNED_LAYERS.has(solid.layer) ? findPattern(face.materialId) : null;
+  const pattern =
+    PATTERNED_LAYERS.has(solid.layer) || isTile(face.materialId) ? findPattern(face.materialId) : null;
   return { materialId: face.materialId, pattern, facets };
 }
 
@@ -102,7 +107,7 @@ function drawSurface({ materialId, pattern }: Surface, parts: Region[], minSpaci
   }));
   if (!pattern) return tints;
   const spacing = pattern.spacing * Math.ceil(minSpacing / pattern.spacing);
-  const angles = findMaterial(materialId)?.category === 'tile' ? [0, 90] : [pattern.angle];
+  const angles = isTile(materialId) ? [0, 90] : [pattern.angle];
   return [...tints, ...angles.flatMap((angle) => drawHatching(regions, { angle, spacing }))];
 }
 

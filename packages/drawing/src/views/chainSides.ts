@@ -8,6 +8,7 @@ import {
   getFloorGeometry,
   getLeftNormal,
   getObjectOutline,
+  getRampOutline,
   getStairGeometry,
   getValueRange,
   type Interval,
@@ -35,6 +36,7 @@ function getObstacleOutlines(project: Project, floorId: string): Point[][] {
       .map(({ outline }) => outline),
     ...getFloorEnclosures(project, floorId).unenclosedRooms.map(({ polygon }) => polygon),
     ...getFloorEntities(project.stairs, floorId).map((stair) => getStairGeometry(project, stair).outline),
+    ...getFloorEntities(project.ramps, floorId).map((ramp) => getRampOutline(ramp)),
     ...getFloorEntities(project.objects, floorId)
       .filter(isArchitecturePiece)
       .map((piece) => getObjectOutline(piece)),

@@ -6,9 +6,11 @@ import {
   getBounds,
   getBoundsCorners,
   getDistance,
+  getElevatorOutline,
   getFloorGeometry,
   getStairGeometry,
   getStairOutline,
+  isElementOnFloor,
   type Project,
   runSubtask,
   type Stair,
@@ -65,6 +67,9 @@ export function* createFloorLayout(project: Project, floorId: string, limits: Bo
     layout.addObstacle(outline);
     yield 0;
   }
+  project.elevators
+    .filter(({ id }) => isElementOnFloor(project, { kind: 'elevator', id }, floorId))
+    .forEach((elevator) => layout.addObstacle(getElevatorOutline(elevator)));
   const stairOutlines = project.stairs
     .filter((stair) => [stair.floorId, stair.toFloorId].includes(floorId))
     .map((stair) => getStairOutline(project, stair));
@@ -120,24 +125,32 @@ export function* drawDimensionedPlan(
     : NO_INSIDE_DIMENSIONS;
   const chainParts = yield* runSubtask(drawInsideChains(inside.chains, layout, options), 0, 0);
   const insideDimensions = chainParts.filter((part) => part.type === 'dimension');
-  const tags = hasTags ? yield* runSubtask(drawPlanTags(input, floorId, layout, textSize), 0, 0) : [];
+  const avoidedBounds: Bounds[] = [];
+  const tagLayout = layout.clone();
+  for (const dimension of insideDimensions) {
+    const preferredOutline = getTextOutline(getDimensionText(dimension));
+    tagLayout.addObstacle(preferredOutline, OBSTACLE_COSTS.line);
+    avoidedBounds.push(...getLineBounds(dimension, textSize), getBounds(preferredOutline));
+    yield 0;
+  }
+  const tags = hasTags ? yield* runSubtask(drawPlanTags(input, floorId, tagLayout, textSize), 0, 0) : [];
+  tags.forEach(({ bounds }) => layout.addObstacle(getBoundsCorners(bounds)));
 
-  const boundsTask = flatMapInSteps(insideDimensions, (dimension) => [
-    ...getLineBounds(dimension, textSize),
-    getBounds(getTextOutline(getDimensionText(dimension))),
-  ]);
   const plan = yield* generateFloorPlan(project, floorId, {
     ...options,
     annotationMode: 'complete',
     reservedBounds: tags.map((tag) => tag.bounds),
-    avoidedBounds: yield* runSubtask(boundsTask, 0, 0),
+    avoidedBounds,
   });
   const parts = plan.concat(overlay);
   // The callout of a stair replaces its short label.
   const texts = parts
     .filter((part) => part.type === 'text')
     .filter(({ elementId }) => !inside.stairs.some(({ id }) => id === elementId));
-  texts.forEach((text) => layout.addObstacle(getTextOutline(text)));
+  for (const text of texts) {
+    layout.addObstacle(getTextOutline(text));
+    yield 1;
+  }
 
   const dimensions = yield* runSubtask(
     placeFigures(exteriorDimensions.concat(insideDimensions), layout),
@@ -158,16 +171,17 @@ export function* drawDimensionedPlan(
     const room = findRoomAt(project, floorId, position);
     return room ? getFloorFill(room) : 'background';
   }
+  const backingTask = flatMapInSteps(dimensions, (dimension): DimensionPrimitive[] => [
+    { ...dimension, textBacking: getBacking(getDimensionText(dimension)) },
+  ]);
+  const backedDimensions = yield* runSubtask(backingTask, 1, 1);
   return parts
     .filter((part): boolean => part.type !== 'text')
     .concat(
       chainParts.filter(({ type }) => type !== 'dimension'),
       texts,
       tags.flatMap((tag) => tag.primitives),
-      dimensions.map((dimension): DimensionPrimitive => ({
-        ...dimension,
-        textBacking: getBacking(getDimensionText(dimension)),
-      })),
+      backedDimensions,
       callouts.map((part) => (part.type === 'text' ? { ...part, backing: getBacking(part) } : part)),
     );
 }

@@ -31,7 +31,7 @@ const MIN_CHAIN_SPACE = 10;
 const OVERALL_GAP = 2;
 const OVERALL_DEPTH = 4;
 /** From the line of a dimension to the far side of its text. */
-const DIMENSION_TEXT_DEPTH = 1.3;
+const DIMENSION_TEXT_DEPTH = 1.6;
 /** The chains cross an obstacle that continues farther than both of these, to stay near what they measure. */
 const MAX_OBSTACLE_DEPTH = { meters: 5, textSizes: 30 };
 

@@ -18,6 +18,7 @@ export function* cutArchitecturePieces(
       .filter(({ catalogId }) => findCatalogItem(catalogId)?.traits.planStyle === 'cut')
       .map(({ id }) => id),
   );
+  if (pieceIds.size === 0) return plan;
   const pieceSolids = solids.map(({ solid }) => solid).filter(({ elementId }) => pieceIds.has(elementId));
   const cutsById = new Map<string | undefined, Primitive[]>();
   for (const [elementId, group] of groupItems(pieceSolids, (solid) => solid.elementId)) {

@@ -8,11 +8,16 @@ import {
   getChangeMarks,
   getElementOutline,
   getFloorElements,
+  getFloorEntities,
+  getOpeningOutline,
   getSortedFloors,
+  getWallOpenings,
   groupItems,
   isArchitecturePiece,
   type Layer,
+  type Project,
   runSubtask,
+  subtractShapes,
   type Task,
   toRegion,
 } from '@atrio/engine';
@@ -50,13 +55,20 @@ const LEGEND_KEYS: Record<ChangeMark['subject'], { removed: LegendKey; added: Le
   wallFinish: { removed: 'removedElement', added: 'newWallFinish' },
 };
 const ANNOTATION_LAYERS: ReadonlySet<Layer> = new Set(['rooms', 'dimensions', 'annotations', 'demolition']);
+/** From a wall's face to beyond the strip of a finish, in meters. */
+const DOORWAY_DEPTH = 0.07;
 // Lengths are multiples of `textSize`.
 const HATCH_SPACING = 0.4;
 const PLAN_MARGIN = 2;
 
-/** A wall that goes is cross-hatched, because on a demolition plan it covers the wall as it stands. */
+/**
+ * A wall that goes is cross-hatched, because it covers the wall as it stands.
+ * The strip of a finish is hollow, so that it does not read as a part of the wall's thickness.
+ */
 function drawWorkMark(mark: ChangeMark, textSize: number): Primitive[] {
   const outlines = drawMark(mark, textSize);
+  if (mark.subject === 'wallFinish')
+    return outlines.map((strip) => ({ ...strip, fill: 'background', lineWeight: 'thin' }));
   if (mark.isNew || mark.subject !== 'wall') return outlines;
   const hatching = [45, 135].flatMap((angle) =>
     drawHatching(mark.regions, { angle, spacing: HATCH_SPACING * textSize }),
@@ -67,7 +79,17 @@ function drawWorkMark(mark: ChangeMark, textSize: number): Primitive[] {
   ];
 }
 
-function createWork({ labels }: DrawingInput, marks: ChangeMark[]): Work {
+function openDoorways(project: Project, mark: ChangeMark): ChangeMark {
+  if (mark.subject !== 'wallFinish') return mark;
+  const gaps = getFloorEntities(project.walls, mark.floorId).flatMap((wall) =>
+    getWallOpenings(project, wall.id)
+      .filter(({ kind }) => kind === 'door')
+      .map((door) => getOpeningOutline(door, { ...wall, thickness: wall.thickness + 2 * DOORWAY_DEPTH })),
+  );
+  return { ...mark, regions: subtractShapes(mark.regions, gaps) };
+}
+
+function createWork({ project, labels }: DrawingInput, marks: ChangeMark[]): Work {
   const keptWall: LegendEntry = {
     text: labels.legend.keptWall,
     drawSymbol: (bounds) => [createShape(getBoundsCorners(bounds), 'layer')],
@@ -83,7 +105,7 @@ function createWork({ labels }: DrawingInput, marks: ChangeMark[]): Work {
   }));
   return {
     legend: [keptWall, ...entries.reverse()],
-    draw: (textSize) => marks.flatMap((mark) => drawWorkMark(mark, textSize)),
+    draw: (textSize) => marks.flatMap((mark) => drawWorkMark(openDoorways(project, mark), textSize)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { type CatalogCategory, findCatalogItem, findMaterial } from '@atrio/catalog';
+import { type CatalogCategory, findCatalogItem } from '@atrio/catalog';
 import {
   areParallel,
   doIntervalsOverlap,
@@ -10,6 +10,7 @@ import {
   getFaceIntervals,
   getFloorEntities,
   getKitchenLayout,
+  getMountingType,
   getObjectOutline,
   getRegionEdges,
   getRoomFaceSpans,
@@ -36,7 +37,10 @@ import {
   type Room,
   type Segment,
   type WallAxis,
+  type WallBand,
 } from '@atrio/engine';
+
+import { isTile } from '../projections/surfaces';
 
 /** A straight side of a room as seen from inside. Intervals are positions along `right`. */
 export interface RoomWall {
@@ -48,7 +52,7 @@ export interface RoomWall {
   faces: (FaceSpan & { extent: Interval })[];
   fixtures: PlacedObject[];
   /** The parts of the room's kitchen runs that have their backs to the wall. */
-  kitchen: Pick<KitchenLayout, 'units' | 'wallUnits' | 'splashbacks'>;
+  kitchen: Pick<KitchenLayout, 'units' | 'wallUnits'> & { splashbacks: WallBand[] };
 }
 
 const FIXTURE_CATEGORIES: (CatalogCategory | undefined)[] = ['kitchen', 'appliances', 'bathroom'];
@@ -76,10 +80,12 @@ function getKitchensAndBathrooms(project: Project): Room[] {
     .slice(0, MAX_ROOM_COUNT);
 }
 
+/** What stands on a worktop is no fixture. */
 function getRoomFixtures(project: Project, room: Room): PlacedObject[] {
   return getFloorEntities(project.objects, room.floorId).filter(
     (object) =>
       (isServicePoint(object) || FIXTURE_CATEGORIES.includes(findCatalogItem(object.catalogId)?.category)) &&
+      getMountingType(object.catalogId) !== 'surface' &&
       isPointInRegion([object.x, object.y], room),
   );
 }
@@ -116,11 +122,16 @@ function createRoomWall(
   const isBackedByWall = ({ leg, start: legStart, end: legEnd }: Interval & { leg: WallAxis }): boolean =>
     areParallel(getWallDirection(leg), right) &&
     isAgainstWall([getWallPoint(leg, legStart), getWallPoint(leg, legEnd)]);
-  const layouts = getRoomKitchenRuns(project, room).map((run) => getKitchenLayout(project, run));
+  const runs = getRoomKitchenRuns(project, room);
+  const layouts = runs.map((run) => getKitchenLayout(project, run));
   const kitchen = {
     units: layouts.flatMap(({ units }) => units).filter(isBackedByWall),
     wallUnits: layouts.flatMap(({ wallUnits }) => wallUnits).filter(isBackedByWall),
-    splashbacks: layouts.flatMap(({ splashbacks }) => splashbacks).filter(isBackedByWall),
+    splashbacks: runs.flatMap(({ splashbackMaterialId: materialId }, index) =>
+      materialId
+        ? layouts[index].splashbacks.filter(isBackedByWall).map(({ top }) => ({ materialId, height: top }))
+        : [],
+    ),
   };
   return {
     room,
@@ -139,9 +150,7 @@ export function isFacingViewer({ rotation }: PlacedObject, right: Point): boolea
 }
 
 function hasContent({ right, faces, fixtures, kitchen }: RoomWall): boolean {
-  const isTiled = faces.some(
-    ({ span }) => span.wainscot || findMaterial(span.finishId ?? '')?.category === 'tile',
-  );
+  const isTiled = faces.some(({ span }) => span.wainscot || isTile(span.finishId ?? ''));
   return (
     faces.length > 0 &&
     (isTiled || fixtures.some((fixture) => isFacingViewer(fixture, right)) || kitchen.units.length > 0)

@@ -20,6 +20,7 @@ import {
   type Shape,
   subtractShapes,
   type Task,
+  unionShapes,
 } from '@atrio/engine';
 
 import { LabelLayout } from '../plan/labelLayout';
@@ -154,7 +155,7 @@ function* drawSitePlan(input: DrawingInput, building: Building | null, textSize:
     const floorCover = roofRegions.concat(getFloorGeometry(project, floor.id).footprint);
     floorCover.forEach(({ polygon }) => layout.reserveBounds(getBounds(polygon)));
     roofCover.push(...roofRegions);
-    cover = cover.concat(floorCover);
+    cover = unionShapes(cover.concat(floorCover));
     yield (index + 1) / (floors.length + 1);
   }
   const terrain = drawGround(project, options).filter(isPlaced);

@@ -21,6 +21,12 @@ it('dimensions the worktop, the splashback and the wall units', async () => {
   );
 });
 
+it('names the tiles of a splashback with their height', async () => {
+  expect(getTexts(await drawView(buildFittedKitchen(), 'North wall'))).toContain(
+    'White metro tile up to 1.45 m · White paint',
+  );
+});
+
 it('dimensions the height of the tiles', async () => {
   const primitives = await drawSheet(buildServicedFlat(), 'Wall elevations: Bathroom');
   expect(getTexts(primitives, 'dimension').join(' | ')).toContain('1.20 | 1.30 | 2.50 m');

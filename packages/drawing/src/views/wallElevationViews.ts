@@ -7,12 +7,13 @@ import {
   getBounds,
   getDotProduct,
   getFloor,
-  getMountingType,
   getVectorAngle,
+  groupItems,
   isServicePoint,
   type Point,
   type Task,
   WALL_UNIT_HEIGHTS,
+  type WallBand,
   WORKTOP_HEIGHT,
 } from '@atrio/engine';
 
@@ -36,19 +37,24 @@ const MARGIN = 1.5;
 const NOTE_SIZE = 0.85;
 const MIN_HATCH_SPACING = 0.5;
 
+function getBands({ faces, kitchen }: RoomWall): WallBand[] {
+  return faces.flatMap(({ span }) => span.wainscot ?? []).concat(kitchen.splashbacks);
+}
+
 /** Returns the chains beneath a wall and to its left. Fixtures are located by their center lines. */
 function createChainStacks(
-  { right, faces, fixtures, kitchen }: RoomWall,
+  wall: RoomWall,
   { floorElevation, openings }: WallSurface,
   { minX, minY, maxX, maxY }: Bounds,
 ): Record<'widths' | 'heights', Chain[]> {
+  const { right, fixtures, kitchen } = wall;
   const [width, height] = [createChain([maxX, minY], [minX, minY]), createChain([minX, minY], [minX, maxY])];
   const divideChain = (chain: Chain, points: Point[]): Chain => ({
     ...chain,
     points: [...chain.points, ...points.filter(([x, y]) => x >= minX && x <= maxX && y <= maxY)],
   });
   const centers = fixtures
-    .filter((fixture) => !isServicePoint(fixture) && getMountingType(fixture.catalogId) !== 'surface')
+    .filter((fixture) => !isServicePoint(fixture))
     .filter((fixture) => fixture.z < WORKTOP_HEIGHT && isFacingViewer(fixture, right))
     .map(({ x, y }) => getDotProduct([x, y], right));
   const joints = kitchen.units
@@ -59,9 +65,7 @@ function createChainStacks(
     ...(kitchen.units.length > 0 ? [WORKTOP_HEIGHT] : []),
     ...(kitchen.wallUnits.length > 0 ? [WALL_UNIT_HEIGHTS.start, WALL_UNIT_HEIGHTS.end] : []),
   ];
-  const tileHeights = faces
-    .flatMap(({ span }) => span.wainscot?.height ?? [])
-    .concat(kitchen.splashbacks.map(({ top }) => top));
+  const tileHeights = getBands(wall).map((band) => band.height);
   const heightPoints = [...unitHeights, ...tileHeights].map((value): Point => [minX, floorElevation + value]);
   return {
     widths: stackChains(
@@ -77,16 +81,21 @@ function createChainStacks(
   };
 }
 
-function getFinishNote({ project, displayFormat, labels }: DrawingInput, { faces }: RoomWall): string {
+function getFinishNote({ project, displayFormat, labels }: DrawingInput, wall: RoomWall): string {
   const getName = (id: string): string =>
     findProjectMaterial(project, id)?.name[displayFormat.language] ?? id;
-  const names = faces.flatMap(({ geometry, span: { finishId, wainscot } }) => [
-    ...(wainscot
-      ? [labels.getWainscotNote(getName(wainscot.materialId), formatLength(wainscot.height, displayFormat))]
-      : []),
-    getName(finishId ?? geometry.wall.materialId),
-  ]);
-  return [...new Set(names)].join(' · ');
+  const bandNotes = Array.from(
+    groupItems(getBands(wall), ({ materialId }) => materialId),
+    ([materialId, bands]) =>
+      labels.getWainscotNote(
+        getName(materialId),
+        formatLength(Math.max(...bands.map(({ height }) => height)), displayFormat),
+      ),
+  );
+  const finishNames = wall.faces.map(({ geometry, span }) =>
+    getName(span.finishId ?? geometry.wall.materialId),
+  );
+  return [...bandNotes, ...new Set(finishNames)].join(' · ');
 }
 
 function createWallView(input: DrawingInput, building: Building, wall: RoomWall): View[] {
