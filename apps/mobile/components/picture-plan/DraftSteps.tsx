@@ -15,6 +15,7 @@ import { CheckStep } from './CheckStep';
 import type { RecognizedPicture } from './cropPicture';
 import { RoomsStep } from './RoomsStep';
 import { ScaleStep } from './ScaleStep';
+import { UnitSystemButton } from './UnitSystemButton';
 
 export const STEP_NAMES = ['crop', 'check', 'scale', 'rooms'] as const;
 
@@ -52,7 +53,14 @@ export function DraftSteps({ draft, floorId, onReturnToCrop, onFinish }: DraftSt
   const header = {
     subtitle: t('step', { number: stepIndex + 1, stepCount: STEP_NAMES.length }),
     headerActions: (
-      <IconButton icon="close" label={t('common:actions.close')} onPress={() => discardDraft(navigateBack)} />
+      <>
+        {step === 'scale' && <UnitSystemButton />}
+        <IconButton
+          icon="close"
+          label={t('common:actions.close')}
+          onPress={() => discardDraft(navigateBack)}
+        />
+      </>
     ),
     onBack: () => (step === 'check' ? discardDraft(onReturnToCrop) : setStep(STEP_NAMES[stepIndex - 1])),
   };

@@ -73,14 +73,13 @@ export function AreaScaleForm({ floorId, onScale }: ScaleFormProps): ReactNode {
 
   function commitArea(realArea: number): CommandResult {
     const result = onScale(Math.sqrt(realArea / area));
-    if (result.ok) setTypedArea(realArea);
+    if (result.ok) setTypedArea(realArea * unit.size);
     return result;
   }
 
   function changeAreaKind(value: boolean): void {
     setIncludesPartitions(value);
-    if (typedArea !== null)
-      onScale(Math.sqrt((typedArea * unit.size) / getFloorArea(project, floorId, value)));
+    if (typedArea !== null) onScale(Math.sqrt(typedArea / getFloorArea(project, floorId, value)));
   }
 
   return (

@@ -4,12 +4,13 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScaleStep } from '@/components/picture-plan/ScaleStep';
+import { UnitSystemButton } from '@/components/picture-plan/UnitSystemButton';
 import { useFloorName } from '@/components/plan-editor/useElementNames';
 import { Button } from '@/components/ui';
 import { useApplyCommand, useAsyncValue, useProject, useServices } from '@/lib/hooks';
 import { navigateBack } from '@/lib/navigation';
 
-/** Replaces the estimated scale of the floor in the search parameter `floorId`. */
+/** Sets or corrects the scale of the floor in the search parameter `floorId`. */
 export function FloorScaleScreen(): ReactNode {
   const { t } = useTranslation(['picturePlan', 'common']);
   const { floorId = '' } = useLocalSearchParams<{ floorId?: string }>();
@@ -36,7 +37,7 @@ export function FloorScaleScreen(): ReactNode {
 
   return (
     <ScaleStep
-      header={{ subtitle: getFloorName(floor) }}
+      header={{ subtitle: getFloorName(floor), headerActions: <UnitSystemButton /> }}
       floorId={floorId}
       base64={image.status === 'loaded' ? image.value?.base64 : undefined}
       button={

@@ -50,7 +50,7 @@ it('creates a project with the picture and no walls for tracing by hand', async 
   });
 });
 
-it('replaces the estimate of a stored floor with the typed length of a room', async () => {
+async function renderEstimatedFloor() {
   const project = unwrapProject(
     setScaleEstimated(buildRectangleProject({ width: 4.2, depth: 3.2 }), GROUND_FLOOR_ID, true),
   );
@@ -60,9 +60,23 @@ it('replaces the estimate of a stored floor with the typed length of a room', as
     projects: [project],
   });
   await screen.findByText('Estimate: 12.00 m²');
+}
+
+it('replaces the estimate of a stored floor with the typed length of a room', async () => {
+  await renderEstimatedFloor();
 
   fireEvent.changeText(screen.getByLabelText('Length of the room'), '6');
   await pressButtons('Set scale');
 
   expect(screen.getByText('To scale: 27.00 m²')).toBeOnTheScreen();
+});
+
+it('reads the typed length in feet after Use feet', async () => {
+  await renderEstimatedFloor();
+
+  await pressButtons('Use feet');
+  fireEvent.changeText(screen.getByLabelText('Length of the room'), '20');
+  await pressButtons('Set scale');
+
+  expect(screen.getByText(/To scale: 300(\.0+)? ft²/)).toBeOnTheScreen();
 });

@@ -39,6 +39,7 @@ export default {
       length: 'Tap both ends of a length that you know. Pinch to zoom, and drag a mark to correct it.',
       area: 'Type the area of this floor alone, without its balconies and terraces.',
     },
+    units: { metric: 'Use metres', imperial: 'Use feet' },
     roomLength: 'Length of the room',
     roomWidth: 'Width of the room',
     floorArea: 'Area of the floor',

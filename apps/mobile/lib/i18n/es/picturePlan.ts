@@ -40,6 +40,7 @@ export default {
       length: 'Toca los dos extremos de una medida conocida. Arrastra una marca para corregirla.',
       area: 'Escribe la superficie de esta planta, sin contar balcones ni terrazas.',
     },
+    units: { metric: 'Usar metros', imperial: 'Usar pies' },
     roomLength: 'Largo de la estancia',
     roomWidth: 'Ancho de la estancia',
     floorArea: 'Superficie de la planta',
