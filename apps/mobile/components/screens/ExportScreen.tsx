@@ -53,7 +53,7 @@ export function ExportScreen(): ReactNode {
         </EmptyState>
       ) : (
         <>
-          <ProjectScaleNotice style={styles.scaleNotice} />
+          <ProjectScaleNotice style={styles.notice} />
           {!isLandscape && preview}
           {getOmittedDetails(project).length > 0 && (
             <NoticeBanner message={t('simplified')} style={styles.notice} />
@@ -69,7 +69,4 @@ export function ExportScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  scaleNotice: { marginBottom: spacing.md },
-  notice: { marginTop: spacing.lg },
-});
+const styles = StyleSheet.create({ notice: { marginTop: spacing.lg } });
