@@ -76,8 +76,9 @@ function getCoveredInterval(wall: Wall, coveringWall: Wall): CoveredInterval {
 
 /** Returns the parts of `wall` that its piers cover. */
 export function getPierIntervals(project: Project, wall: Wall): CoveredInterval[] {
-  const body = findWallBody(project, wall.id);
-  const piers = body ? getPiers(getFloorWallGraph(project, wall.floorId), body) : [];
+  const graph = getFloorWallGraph(project, wall.floorId);
+  const body = hasPiers(graph) && findWallBody(project, wall.id);
+  const piers = body ? getPiers(graph, body) : [];
   return piers.map((pier) => getCoveredInterval(wall, pier));
 }
 
