@@ -165,6 +165,10 @@ test('budget and price list', async ({ page }) => {
   await page.goto(`${TEMPLATE_PATH}/budget`);
   await getTotal(page).waitFor();
   await saveScreenshot(page, 'budget');
+  for (const tab of ['room', 'shopping'] as const) {
+    await page.getByRole('tab', { name: getTexts().budget.tabs[tab] }).tap();
+    await saveScreenshot(page, `budget-${tab}`);
+  }
   await tapButton(page, getTexts().budget.priceList.title);
   await saveScreenshot(page, 'budget-price-list');
 });

@@ -103,7 +103,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     marginRight: -spacing.sm,
-    marginBottom: -spacing.xs,
   },
   title: { flexGrow: 1 },
   omissions: {

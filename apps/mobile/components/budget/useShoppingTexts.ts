@@ -7,6 +7,7 @@ import {
 } from '@atrio/engine';
 import { useTranslation } from 'react-i18next';
 
+import { restrictLineBreaks } from '@/lib/budget/restrictLineBreaks';
 import { useBudgetFormat } from '@/lib/hooks/useBudgetFormat';
 
 interface ShoppingTexts {
@@ -39,7 +40,7 @@ export function useShoppingTexts(): (entry: ShoppingEntry) => ShoppingTexts {
       requirement: t('shopping.requirement', {
         quantity: formatRegionalNumber(line.displayQuantity, format),
         percent: formatValue(wastePercent),
-        required: formatDisplayQuantity(requiredQuantity, line.unit, format),
+        required: restrictLineBreaks(formatDisplayQuantity(requiredQuantity, line.unit, format)),
       }),
     };
   };

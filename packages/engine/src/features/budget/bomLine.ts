@@ -98,10 +98,8 @@ export function createLines(
     const line = matches.length > 0 && createLine(project, matches, location);
     return line && line.quantity > 0 ? { ...line, isExcluded } : undefined;
   }
-  const measurementsByKey = groupItems(measurements, ({ groupId, item }) =>
-    getBomLineKey(groupId, item.itemId),
-  );
-  return [...measurementsByKey.values()]
+  return [...groupItems(measurements, ({ groupId }) => groupId).values()]
+    .flatMap((group) => [...groupItems(group, ({ item }) => item.itemId).values()])
     .flatMap((lineMeasurements): BomLine | [] => {
       const includedPart = createPart(lineMeasurements, false);
       const excludedPart = createPart(lineMeasurements, true);

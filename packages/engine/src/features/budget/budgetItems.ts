@@ -56,14 +56,15 @@ function createItem(
   return { itemId: id, itemKind, name, unit, basePrice };
 }
 
-function getLaborItemId(tradeId: string): string {
-  return `labor-${tradeId}`;
-}
+const laborItems = Object.fromEntries(
+  Object.entries(TRADES).map(([tradeId, { name, hourlyRate }]) => [
+    tradeId,
+    createItem('labor', { id: `labor-${tradeId}`, name, unit: 'h' }, hourlyRate),
+  ]),
+);
 
 export const budgetItems: BudgetItem[] = [
-  ...Object.entries(TRADES).map(([tradeId, { name, hourlyRate }]) =>
-    createItem('labor', { id: getLaborItemId(tradeId), name, unit: 'h' }, hourlyRate),
-  ),
+  ...Object.values(laborItems),
   ...materials.map((material) => createItem('material', material, material.unitPrice)),
   ...Object.entries(CONSTRUCTION_ITEMS).map(([id, item]) =>
     createItem('construction', { id, ...item }, item.unitPrice),
@@ -110,5 +111,5 @@ export function getConstructionItem(id: ConstructionItemId): BudgetItem {
 }
 
 export function getLaborItem(tradeId: TradeId): BudgetItem {
-  return getBudgetItem('labor', getLaborItemId(tradeId));
+  return laborItems[tradeId];
 }

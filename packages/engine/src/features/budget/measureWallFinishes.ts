@@ -37,7 +37,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_WALL_PAINT_ID } from '../../model/schemas/roomSchema';
 import { hasSeparateFacades, type BomGroupId } from './bomGroups';
 import { getConstructionItem, getFinishItem } from './budgetItems';
-import { createTerms, type Measurement, type Term } from './measurement';
+import type { Measurement, Term } from './measurement';
 
 /** The part of a span that one material covers. */
 interface FinishArea extends FaceSpan {
@@ -230,7 +230,7 @@ export function measureFinishAreas(
 ): Measurement[] {
   const exteriorGroupId = hasSeparateFacades(project) ? 'facades' : 'finishes';
   const { id, floorId } = run[0].wall;
-  const source = { element: { kind: 'wall', id }, floorId } as const;
+  const element = { kind: 'wall', id } as const;
   const getGroupId = ({ span }: FaceSpan): BomGroupId => (span.isExterior ? exteriorGroupId : 'finishes');
   const areaGroups = groupItems(
     finishAreas,
@@ -239,14 +239,16 @@ export function measureFinishAreas(
   );
   return Array.from(areaGroups.values(), (areas): Measurement => {
     const item = getFinishItem(project, areas[0].materialId);
-    const arithmetic =
+    const { terms, sideCount } =
       item.unit === 'l' ? measurePaint(project, run, areas) : measureCladding(project, areas);
     return {
-      ...source,
-      ...arithmetic,
       groupId: getGroupId(areas[0]),
-      roomId: areas[0].span.roomId ?? undefined,
       item,
+      element,
+      floorId,
+      roomId: areas[0].span.roomId ?? undefined,
+      terms,
+      sideCount,
     };
   });
 }
@@ -283,20 +285,13 @@ export function measureSkirting(
   faceSpans: FaceSpan[],
   source: MeasurementSource,
 ): Measurement[] {
-  const boards = [...groupItems(faceSpans, (faceSpan) => findSkirtingItemId(project, faceSpan))].flatMap(
-    ([itemId, itemSpans]) =>
-      itemId === null
-        ? []
-        : Array.from(
-            groupItems(itemSpans, ({ span }) => span.roomId ?? undefined),
-            ([roomId, roomSpans]): Measurement => ({
-              ...source,
-              groupId: 'finishes',
-              roomId,
-              item: getConstructionItem(itemId),
-              terms: createTerms(sumBy(roomSpans, (faceSpan) => getSkirtingLength(project, faceSpan))),
-            }),
-          ),
-  );
+  const { element, floorId } = source;
+  const boards = faceSpans.flatMap((faceSpan): Measurement | [] => {
+    const itemId = findSkirtingItemId(project, faceSpan);
+    if (itemId === null) return [];
+    const roomId = faceSpan.span.roomId ?? undefined;
+    const terms = [{ operands: [getSkirtingLength(project, faceSpan)] }];
+    return { groupId: 'finishes', item: getConstructionItem(itemId), element, floorId, roomId, terms };
+  });
   return boards.concat(faceSpans.flatMap((faceSpan) => measureSkirtingFinish(project, faceSpan, source)));
 }
