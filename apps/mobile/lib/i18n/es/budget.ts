@@ -5,8 +5,8 @@ export default {
   totalChip: 'Total estimado: {{total}}',
   tabs: {
     label: 'Vistas del presupuesto',
-    trade: 'Por capítulos',
-    room: 'Por estancias',
+    trade: 'Capítulos',
+    room: 'Estancias',
     shopping: 'Compras',
   },
   share: {

@@ -73,7 +73,7 @@ export function getCeilingParts(project: Project, room: Room): CeilingPart[] {
 }
 
 /** Returns the rooms of `rooms` whose ceiling has a finish, each with its id. */
-export function getFinishedCeilings(rooms: Room[]): { room: Room; materialId: string }[] {
+function getFinishedCeilings(rooms: Room[]): { room: Room; materialId: string }[] {
   return rooms.flatMap((room) =>
     room.ceilingMaterialId && !room.isVoid ? { room, materialId: room.ceilingMaterialId } : [],
   );
