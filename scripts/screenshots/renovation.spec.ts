@@ -1,4 +1,7 @@
-import { buildFlat, buildHouseWithTwoDesigns } from '@test/builders/renovations';
+import { updateTraceImage } from '@atrio/engine';
+import { applyCommands, buildFlat, buildHouseWithTwoDesigns } from '@test/builders/renovations';
+import { buildTracedProject, PLAN_IMAGE } from '@test/builders/tracedProjects';
+import sharp from 'sharp';
 
 import { openBudget } from '../../e2e/support/budget';
 import { deferFrames } from '../../e2e/support/deferredFrames';
@@ -47,4 +50,22 @@ test('changes in 3D', async ({ page }) => {
   await page.getByRole('switch', { name: designs.showChanges }).tap();
   await getButton(page, common.actions.close).last().tap();
   await saveScene(page, 'renovation-3d');
+});
+
+test('finishing a traced plan as the home today', async ({ page }) => {
+  const { designs, importer } = getTexts();
+  const project = applyCommands(buildTracedProject(buildFlat()), (traced) =>
+    updateTraceImage(traced, traced.floors[0].id, { isCalibrated: true }),
+  );
+  const picture = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
+  await importProject(
+    page,
+    Object.assign(project, { traceImages: [{ ...PLAN_IMAGE, base64: picture.toString('base64') }] }),
+  );
+  await tapButton(page, importer.trace.adjust);
+  await saveScreenshot(page, 'renovation-traced');
+  await tapButton(page, designs.renovation.confirm);
+  await expect(page.getByText(designs.renovation.started)).toBeVisible();
 });
