@@ -42,6 +42,7 @@ test('acceptance 9: offline, a project is created, viewed in 3D and exported as 
 
 test('the preview pages through the sheets', async ({ page }) => {
   await openGardenHouseExport(page);
+  await page.getByRole('img', { name: 'Floor plan: Ground' }).waitFor();
   await tapButton(page, 'Next sheet');
 
   await expect(page.getByText('2 of 6')).toBeVisible();

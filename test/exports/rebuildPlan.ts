@@ -123,7 +123,8 @@ export function getRebuildErrors(
   { figures, radii, axis }: { figures: Figure[]; radii: number[]; axis: Point },
 ): { point: Point; error: number }[] {
   const { wallRegions, walls } = getFloorGeometry(project, floorId);
-  const rings = wallRegions.flatMap(getRegionRings).map((ring) => removeCollinearPoints(ring));
+  // A bend of a few millimeters in a straight face is no corner.
+  const rings = wallRegions.flatMap(getRegionRings).map((ring) => removeCollinearPoints(ring, TOLERANCE));
   const jambs = walls.flatMap(({ wall }) =>
     getWallOpenings(project, wall.id)
       .flatMap(({ offset, width }) => [offset, offset + width])

@@ -48,9 +48,12 @@ export function getTicks(chain: Chain): Point[] {
   return ticks;
 }
 
-/** A metric figure has no unit, and keeps its millimeters so that a chain adds up. */
+/**
+ * A metric figure has no unit, and keeps its millimeters so that a chain adds up. Feet are joined to their inches,
+ * even to 0", because 3' beside a neighboring 8" would read as one length.
+ */
 export function formatFigure(meters: number, displayFormat: DisplayFormat): string {
-  return formatLengthInput(meters, displayFormat, 'feet');
+  return formatLengthInput(meters, displayFormat, 'feet').replace(/'$/, `' 0"`).replace("' ", "'-");
 }
 
 /** Returns a dimension between each two ticks of `chain`, at `offset` to its left. */

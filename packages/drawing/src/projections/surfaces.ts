@@ -73,8 +73,7 @@ function isTinted({ face, solid, minX, minY, maxX, maxY }: Facet): boolean {
 
 function createSurface(facets: LinkedFacet[]): Surface {
   const [{ face, solid }] = facets;
-  const pattern =
-    PATTERNED_LAYERS.has(solid.layer) || isTile(face.materialId) ? findPattern(face.materialId) : null;
+  const pattern = PATTERNED_LAYERS.has(solid.layer) ? findPattern(face.materialId) : null;
   return { materialId: face.materialId, pattern, facets };
 }
 

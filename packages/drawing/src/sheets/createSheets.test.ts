@@ -148,7 +148,7 @@ describe('contents', () => {
 
   it('uses feet and inches for an imperial project', async () => {
     const primitives = await drawSheet({ ...buildGardenHouse(), unit: 'imperial' }, 'Floor plan');
-    expect(getTexts(primitives, 'dimension')).toContain(`33' 5⅝"`);
+    expect(getTexts(primitives, 'dimension')).toContain(`33'-5⅝"`);
   });
 
   it('uses Spanish texts and decimal commas', async () => {
