@@ -10,6 +10,7 @@ import {
   type Rejection,
 } from '../entities/editResult';
 import { rejectInvalidChanges } from '../entities/validation';
+import { syncBalconyLevels } from './syncBalconyLevels';
 import { syncCarriedObjects } from './syncCarriedObjects';
 import { syncColumns } from './syncColumns';
 import { syncCurves } from './syncCurves';
@@ -51,6 +52,7 @@ function syncProject(previousProject: Project, editedProject: Project): EditResu
     (next) => syncPiers(previousProject, next),
     (next) => acceptEdit(syncKneeWalls(syncRooms(next, previousProject), previousProject)),
     (next) => acceptEdit(syncOpenRooms(next)),
+    (next) => acceptEdit(syncBalconyLevels(previousProject, next)),
     (next) => syncRamps(previousProject, next),
     (next) => acceptWithinLimits(syncRoofs(next, previousProject)),
     (next) => acceptEdit(syncFaceFinishes(previousProject, next)),

@@ -109,6 +109,12 @@ describe('the roof of a porch', () => {
   const element = { kind: 'room', id: getPorch(project).id } as const;
   const [roof] = getPorchRoofs(project);
 
+  it('has one flashing along its whole junction with the eave', () => {
+    const valleys = engine.getRoofGeometry(project, roof).lines.filter(({ kind }) => kind === 'valley');
+
+    expect(valleys.map(({ segment }) => engine.getDistance(...segment))).toEqual([expect.closeTo(4.5)]);
+  });
+
   it('follows a typed depth', () => {
     const edgeIndex = engine.getPolygonEdges(getPorch(project).polygon).findIndex(([a, b]) => a[0] === b[0]);
     const resized = unwrapProject(engine.setRoomEdgeLength(project, element.id, edgeIndex, 4));
@@ -163,6 +169,13 @@ describe('the roof of a porch', () => {
   });
 });
 
+it.each([1, 2])('ends the overhang of a porch at the facade, beside a corner of %d storeys', (floorCount) => {
+  const project = attachPorch(buildRoofedHouse(RECTANGLE_OUTLINE, floorCount), [-0.1, 0], [4, -2.6]);
+  const { regions } = engine.getRoofGeometry(project, getPorchRoofs(project)[0]);
+
+  expect(engine.getBounds(regions.flatMap(({ polygon }) => polygon)).maxY).toBeLessThan(engine.TOLERANCE);
+});
+
 it('fills the ground under a porch on a slope', () => {
   const slope = {
     kind: 'slope',
@@ -194,6 +207,12 @@ describe('a balcony', () => {
     expect([getIssueCodes(house), getIssueCodes(project)]).toEqual([['doorAboveDrop'], []]);
   });
 
+  it('is reported by Review if no door leads to it', () => {
+    const closed = { ...project, openings: project.openings.filter((opening) => opening.wallId !== wallId) };
+
+    expect(getIssueCodes(closed)).toEqual(['roomWithoutAccess']);
+  });
+
   it('adds a door to a wall that has none', () => {
     expect(attachBalcony(emptyHouse, TAP).openings).toMatchObject([
       { styleId: 'door-sliding-glazed', wallId },
@@ -212,6 +231,33 @@ describe('a balcony', () => {
     const raised = engine.updateRoom(house, getRoomAt(house, [5, 4], UPPER_FLOOR_ID).id, { level: 0.3 });
 
     expect(getRoomAt(attachBalcony(unwrapProject(raised), TAP), TAP, UPPER_FLOOR_ID).level).toBe(0.3);
+  });
+
+  function setLevel(source: Project, point: Point, level: number) {
+    return unwrapProject(engine.updateRoom(source, getRoomAt(source, point, UPPER_FLOOR_ID).id, { level }));
+  }
+
+  it('rises with the room behind its door', () => {
+    expect(getRoomAt(setLevel(project, [5, 4], 0.3), TAP, UPPER_FLOOR_ID).level).toBe(0.3);
+  });
+
+  it('takes its furniture along when it rises', () => {
+    expect(setLevel(project, [5, 4], 0.3).objects.map(({ z }) => z)).toEqual(
+      project.objects.map(({ z }) => expect.closeTo(z + 0.3)),
+    );
+  });
+
+  it('keeps a typed level when the room behind its door rises', () => {
+    const raised = setLevel(setLevel(project, TAP, -0.05), [5, 4], 0.3);
+
+    expect(getRoomAt(raised, TAP, UPPER_FLOOR_ID).level).toBe(-0.05);
+  });
+
+  it('from the catalog rises with the room behind it', () => {
+    const balcony = { floorId: UPPER_FLOOR_ID, catalogId: 'balcony-iron', x: 4, y: -0.7, snapTolerance: 0.3 };
+    const level = unwrapProject(engine.addObject(house, balcony));
+
+    expect(setLevel(level, [5, 4], 0.3).objects[0].z).toBeCloseTo(level.objects[0].z + 0.3);
   });
 
   it('follows its wall', () => {

@@ -8,25 +8,14 @@ import {
 } from '../../commands/synchronization/defineCommand';
 import type { Point } from '../../foundation/math/point';
 import { getLabelPosition, getPolygonEdges } from '../../foundation/math/polygon';
-import { getPartOpenings } from '../../geometry/openings/openingQueries';
-import { getRoomBoundary } from '../../geometry/rooms/roomBoundary';
+import { getDoorLevel, isBalcony } from '../../geometry/porches/balconyLevel';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import { createWallAxis } from '../../geometry/walls/wallAxis';
-import { findEntity } from '../../model/queries/entities';
-import { getFloor, getGroundFloor } from '../../model/queries/floorQueries';
-import { getRoomLevel } from '../../model/queries/roomUsage';
 import { createId } from '../../model/schemas/ids';
 import type { Project } from '../../model/schemas/projectSchema';
-import { DEFAULT_ROOM_RAILING, type Room } from '../../model/schemas/roomSchema';
+import { DEFAULT_ROOM_RAILING } from '../../model/schemas/roomSchema';
 
 const addDividers = defineCommand(mergeDividers);
-
-/** Returns the level of the room behind the door of `room`, or behind its first wall if it has no door yet. */
-function getDoorLevel(project: Project, room: Room): number {
-  const parts = getRoomBoundary(project, room);
-  const doorPart = parts.find((part) => getPartOpenings(project, part).some(({ kind }) => kind === 'door'));
-  return getRoomLevel(findEntity(project, 'rooms', (doorPart ?? parts.at(0))?.oppositeSpan.roomId ?? ''));
-}
 
 /**
  * Closes `polygon` with dividers where it has no wall, and sets `properties` on the room, which is `createdId`.
@@ -48,9 +37,7 @@ export function addOutdoorRoom(
   const room = findRoomAt(closed.project, floorId, interiorPoint);
   if (!room) return rejectCommand('outlineTooSmall');
 
-  const isGuarded =
-    properties.templateType === 'balcony' || getFloor(project, floorId).index > getGroundFloor(project).index;
-  const guardProperties = isGuarded && {
+  const guardProperties = isBalcony(project, { ...room, ...properties }) && {
     railing: DEFAULT_ROOM_RAILING,
     level: getDoorLevel(closed.project, room),
   };

@@ -7,7 +7,6 @@ import { getRegionRings } from '../../foundation/math/polygon';
 import { clipToConvexPolygon, clipToHalfPlane } from '../../foundation/math/regionEdges';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getDistance, scaleVector } from '../../foundation/math/vector';
-import type { Roof } from '../../model/schemas/roofSchema';
 import { isConvex, removeThinParts } from './regionCleanup';
 import { getOutlineRegion } from './roofCoverage';
 import type { RoofPlacement } from './roofPlacement';
@@ -31,6 +30,8 @@ type PlanePair = Omit<HiddenRoofPart, 'region'>;
 
 /** Planes whose slopes differ by less are parallel. */
 const MIN_RELATIVE_SLOPE = 1e-4;
+/** Two undersides whose heights differ by fewer meters are flush. */
+const MAX_UNDERSIDE_STEP = 0.025;
 
 /** Returns the height of `upperPlane` above `plane` at `point`. */
 export function getPlaneGap(plane: RoofPlane, upperPlane: RoofPlane, point: Point): number {
@@ -69,8 +70,13 @@ function touchesUpperRoof({ region, plane, upperPlane, upperDepth }: HiddenRoofP
   return region.polygon.some((point) => getPlaneGap(plane, upperPlane, point) < upperDepth - EDGE_TOLERANCE);
 }
 
-function isCoplanarWithUpperRoof({ region, plane, upperPlane }: HiddenRoofPart): boolean {
-  return region.polygon.every((point) => getPlaneGap(plane, upperPlane, point) < EDGE_TOLERANCE);
+/** Returns true if the roof above `part` holds all of its `depth`, as a coplanar one does. */
+function isInsideUpperRoof(
+  { region, plane, upperPlane, upperDepth }: HiddenRoofPart,
+  depth: number,
+): boolean {
+  const maxGap = Math.max(0, upperDepth - depth) + MAX_UNDERSIDE_STEP;
+  return region.polygon.every((point) => getPlaneGap(plane, upperPlane, point) < maxGap);
 }
 
 function findPlanePairs(
@@ -96,13 +102,17 @@ const getPartsBelow = memoizeByReference((pair: PlanePair): HiddenRoofPart[] =>
 
 /**
  * Where two roofs meet, each one hides what lies beneath it within its outline. Its overhang hides only an overhang
- * that runs into it, or a surface in its own plane, so a lower roof still reaches the wall under a verge.
+ * that runs into it, or a slab that lies inside it, so a lower roof still reaches the wall under a verge.
  */
-function selectHiddenParts(partsBelow: HiddenRoofPart[], lower: Roof, upper: Roof): HiddenRoofPart[] {
-  const upperOutline = getOutlineRegion(upper);
-  const exposedOutline = subtractShapes([getOutlineRegion(lower)], [upperOutline]);
+function selectHiddenParts(
+  partsBelow: HiddenRoofPart[],
+  lower: RoofPlacement,
+  upper: RoofPlacement,
+): HiddenRoofPart[] {
+  const upperOutline = getOutlineRegion(upper.roof);
+  const exposedOutline = subtractShapes([getOutlineRegion(lower.roof)], [upperOutline]);
   return partsBelow.flatMap((part) => {
-    if (isCoplanarWithUpperRoof(part)) return part;
+    if (isInsideUpperRoof(part, lower.depth)) return part;
     const regions = touchesUpperRoof(part)
       ? subtractShapes([part.region], exposedOutline)
       : intersectShapes([part.region], [upperOutline]);
@@ -132,8 +142,8 @@ const findHiddenParts = memoizeByReference(
         continue;
       const parts = selectHiddenParts(
         hidingPairs.flatMap((pair) => getPartsBelow(pair)),
-        lower.roof,
-        upper.roof,
+        lower,
+        upper,
       );
       groupItems(parts, (part) => part.plane).forEach((planeParts, plane) =>
         visibleRegions.set(plane, subtractHiddenParts(visibleRegions.get(plane) ?? [], planeParts)),

@@ -25,6 +25,11 @@ const trimRoof = memoizeByReference((placement: RoofPlacement, hiddenParts: Hidd
   return { ...placement, uncutPlanes: geometry.planes, geometry, cuts: [] };
 });
 
+const getTrimmedRoof = memoizeByReference(
+  (floorPlacements: RoofPlacement[], placement: RoofPlacement): PlacedRoof =>
+    trimRoof(placement, getHiddenRoofParts(placement, floorPlacements)),
+);
+
 const cutOpenings = memoizeByReference((roof: PlacedRoof, openings: RoofOpening[]): PlacedRoof => {
   const cuts = computeRoofCuts(roof, openings);
   if (cuts.length === 0) return roof;
@@ -53,15 +58,14 @@ const shareGutters = memoizeByReference((roofs: PlacedRoof[], index: number): Pl
 export const getUncutRoof = memoizeByReference((project: Project, roof: Roof): PlacedRoof => {
   const placement = getRoofPlacement(project, roof);
   const floorPlacements = getRoofPlacements(project, roof.floorId);
-  const getTrimmedRoof = (source: RoofPlacement): PlacedRoof =>
-    trimRoof(source, getHiddenRoofParts(source, floorPlacements));
   const bounds = expandBounds(placement.surface.bounds, EDGE_TOLERANCE);
   const gutteredPlacements = floorPlacements.filter(
     (other) => other.roof.gutters && doBoundsIntersect(bounds, other.surface.bounds),
   );
   const index = gutteredPlacements.findIndex((other) => other.roof === roof);
-  if (index < 0) return getTrimmedRoof(placement);
-  return shareGutters(internArray(gutteredPlacements.map(getTrimmedRoof)), index);
+  if (index < 0) return getTrimmedRoof(floorPlacements, placement);
+  const gutteredRoofs = gutteredPlacements.map((other) => getTrimmedRoof(floorPlacements, other));
+  return shareGutters(internArray(gutteredRoofs), index);
 });
 
 /** Returns the same object for as long as `roof` and the walls, roofs and openings that it touches are unchanged. */

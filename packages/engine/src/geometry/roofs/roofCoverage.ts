@@ -41,11 +41,13 @@ export function getOutlineRegion({ outline, holes = [] }: Pick<RoofShape, 'outli
   return { polygon: outline, holes };
 }
 
-/** Lengthens `contact` by `distance` at each end that is a corner of the outline. */
+/** Lengthens `contact` to `distance` past each corner of the outline that is at one of its ends, or on a wall's face there. */
 function extendAtCorners([start, end]: Segment, corners: Point[], distance: number): Segment {
   const direction = getDirection(start, end);
-  const getExtension = (point: Point): number =>
-    corners.some((corner) => getDistance(corner, point) < EDGE_TOLERANCE) ? distance : 0;
+  const getExtension = (point: Point): number => {
+    const gap = Math.min(...corners.map((corner) => getDistance(corner, point)));
+    return gap < WALL_CONTACT_DISTANCE ? gap + distance : 0;
+  };
   return [
     offsetPoint(start, direction, -getExtension(start)),
     offsetPoint(end, direction, getExtension(end)),

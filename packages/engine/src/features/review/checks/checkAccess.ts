@@ -2,6 +2,7 @@ import { groupItems } from '../../../foundation/math/collections';
 import { getLabelPosition, getRegionArea } from '../../../foundation/math/polygon';
 import { sumBy } from '../../../foundation/math/scalar';
 import type { Task } from '../../../foundation/tasks/task';
+import { isBalcony } from '../../../geometry/porches/balconyLevel';
 import { getRampGeometry } from '../../../geometry/ramps/rampGeometry';
 import { getFloor, getGroundFloor } from '../../../model/queries/floorQueries';
 import { getPassageCost, isUsableIndoorRoom } from '../../../model/queries/roomUsage';
@@ -36,7 +37,12 @@ function getUnreachableGroups(project: Project, graph: AccessGraph): Room[][] {
   const getFloorDistance = ({ floorId }: Room): number =>
     Math.abs(getFloor(project, floorId).index - groundFloorIndex);
   const rooms = project.rooms
-    .filter((room) => isUsableIndoorRoom(room) && !graph.isReachable(room) && !isElevatorShaft(project, room))
+    .filter(
+      (room) =>
+        (isUsableIndoorRoom(room) || isBalcony(project, room)) &&
+        !graph.isReachable(room) &&
+        !isElevatorShaft(project, room),
+    )
     .map((room) => ({ room, floorDistance: getFloorDistance(room), cost: getPassageCost(room) }))
     .sort((a, b) => a.floorDistance - b.floorDistance || a.cost - b.cost)
     .map(({ room }) => room);
