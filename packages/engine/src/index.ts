@@ -417,6 +417,7 @@ export {
   getObjectOutline,
   getObjectPlatforms,
   getObjectSize,
+  getPanelCount,
   isArchitecturePiece,
   isFloorCovering,
   isServicePoint,

@@ -24,7 +24,11 @@ export type GroundFit =
   /** Like `footed`, with one step for each original width that it is stretched to. */
   | 'stepped'
   /** Stays level at the highest ground, on added posts. */
-  | 'raised';
+  | 'raised'
+  /** Like `raised`, on an added concrete base. */
+  | 'plinth'
+  /** Stays upright, and ends just under the surface, so that a chimney does not reach into the attic. */
+  | 'trimmed';
 
 /** How the app treats an item. Code reads these, and never compares an item's id, kind or section with a literal. */
 export interface ItemTraits {

@@ -20,3 +20,9 @@ it('gives each name of a box a line without a price', () => {
     { name: { en: '=Kiln', es: '=Kiln' }, displayPrice: null },
   ]);
 });
+
+it('counts each panel of a fence that is stretched to ten times its width', () => {
+  expect(computeLines(buildPlacedObject('fence-picket', { axisScale: [9.96, 1, 1] }))).toMatchObject([
+    { quantity: 10 },
+  ]);
+});

@@ -1,5 +1,6 @@
 import { findCatalogItem, type CatalogCategory } from '@atrio/catalog';
 
+import { getPanelCount } from '../../geometry/objects/objectGeometry';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { BomGroupId } from './bomGroups';
 import { getBudgetItem, type BudgetItem } from './budgetItems';
@@ -42,14 +43,15 @@ function createNamedItem(catalogId: string, name: string): BudgetItem {
 export function measureObjects(project: Project): Measurement[] {
   return project.objects
     .filter(({ isOwned }) => !isOwned)
-    .flatMap(({ id, floorId, catalogId, name, materialId }) => {
+    .flatMap((object) => {
+      const { id, floorId, catalogId, name, materialId } = object;
       const category = findCatalogItem(catalogId)?.category;
       const measurement: Measurement = {
         groupId: category ? CATEGORY_GROUP_IDS[category] : 'furniture',
         item: name ? createNamedItem(catalogId, name) : getBudgetItem('object', catalogId),
         element: { kind: 'object', id },
         floorId,
-        terms: createTerms(1),
+        terms: createTerms(getPanelCount(object)),
       };
       return [measurement, ...measureCustomFinishes(project, measurement, [materialId])];
     });

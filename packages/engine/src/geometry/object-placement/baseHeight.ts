@@ -26,9 +26,14 @@ export function isOnGround(project: Project, { floorId, x, y }: ObjectFields): b
   return floorId === getGroundFloor(project).id && !isPointInAnyRegion([x, y], getBuiltRegions(project));
 }
 
+/** Returns true for an item that stands level at the highest ground under it. */
+export function isRaisedItem(catalogId: string): boolean {
+  const fit = findCatalogItem(catalogId)?.traits.groundFit;
+  return fit === 'raised' || fit === 'plinth';
+}
+
 function getTerrainBaseHeight(project: Project, object: ObjectFields, centerHeight: number): number {
-  if (!('catalogId' in object) || findCatalogItem(object.catalogId)?.traits.groundFit !== 'raised')
-    return centerHeight;
+  if (!('catalogId' in object) || !isRaisedItem(object.catalogId)) return centerHeight;
   return Math.max(centerHeight, Math.max(...sampleGround(project, object).flat()) - RAISED_OBJECT_DEPTH);
 }
 

@@ -4,14 +4,13 @@ import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { getIntervalLength, getValueRange } from '../../foundation/math/interval';
 import type { Point } from '../../foundation/math/point';
 import { clampValue, interpolateValue, roundToStep, TOLERANCE } from '../../foundation/math/scalar';
-import { rotatePoint, scaleVector, subtractVectors } from '../../foundation/math/vector';
+import { addVectors, rotatePoint, subtractVectors } from '../../foundation/math/vector';
 import type { PlacedObject } from '../../model/schemas/placedObjectSchema';
 import type { Project } from '../../model/schemas/projectSchema';
 import { getObjectSize } from '../objects/objectGeometry';
-import type { Slope } from '../roofs/roofPlanes';
-import { getBaseHeight, isOnGround } from './baseHeight';
+import { getBaseHeight, isOnGround, isRaisedItem } from './baseHeight';
 import { sampleGround } from './groundSamples';
-import { findCarryingRoof } from './roofMounting';
+import { findCarryingRoof, type RoofMount } from './roofMounting';
 
 /** The uneven ground or the roof under an object that adapts to it. */
 export interface GroundProfile {
@@ -27,12 +26,15 @@ const MIN_UNEVENNESS = 0.03;
 /** An object that is farther above or below the ground does not rest on it. */
 const MAX_GROUND_GAP = 0.25;
 
-function createRoofProfile(fit: GroundFit, object: PlacedObject, { uphill, slope }: Slope): GroundProfile {
+function createRoofProfile(
+  fit: GroundFit,
+  object: PlacedObject,
+  { getSurfaceHeight, height }: RoofMount,
+): GroundProfile {
   const { width, depth } = getObjectSize(object);
-  const [rightSlope, backSlope] = rotatePoint(scaleVector(uphill, slope), -object.rotation);
-  const rises = [-0.5, 0.5].map((back) =>
-    [-0.5, 0.5].map((right) => right * width * rightSlope + back * depth * backSlope),
-  );
+  const getRise = (offset: Point): number =>
+    getSurfaceHeight(addVectors([object.x, object.y], rotatePoint(offset, object.rotation))) - height;
+  const rises = [-0.5, 0.5].map((back) => [-0.5, 0.5].map((right) => getRise([right * width, back * depth])));
   return { fit, width, depth, rises };
 }
 
@@ -41,9 +43,9 @@ export const findGroundProfile = memoizeByReference(
   (project: Project, object: PlacedObject): GroundProfile | undefined => {
     const fit = findCatalogItem(object.catalogId)?.traits.groundFit;
     const roofMount = fit && findCarryingRoof(project, object);
-    if (roofMount) return createRoofProfile(fit, object, roofMount.plane);
+    if (roofMount) return createRoofProfile(fit, object, roofMount);
     if (!fit || project.terrainFeatures.length === 0 || !isOnGround(project, object)) return undefined;
-    const baseHeight = fit === 'raised' ? object.z : getBaseHeight(project, object);
+    const baseHeight = isRaisedItem(object.catalogId) ? object.z : getBaseHeight(project, object);
     if (Math.abs(object.z - baseHeight) > MAX_GROUND_GAP) return undefined;
     const rises = sampleGround(project, object).map((row) =>
       row.map((height) => roundToStep(height - baseHeight, TOLERANCE)),

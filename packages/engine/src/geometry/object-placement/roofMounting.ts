@@ -13,9 +13,11 @@ import { getSurfaceElevation } from '../roofs/roofPlacement';
 type ObjectFields = Omit<PlacedObject, 'id'>;
 
 /** The slope under the center of an object. */
-interface RoofMount extends RoofSlope {
+export interface RoofMount extends RoofSlope {
   /** The `z` at which the object rests on the roof. An upright one sinks in until no corner is above the surface. */
   height: number;
+  /** Returns the `z` of the roof at `point`. A tilted object rests on one plane, which continues past its edges. */
+  getSurfaceHeight: (point: Point) => number;
 }
 
 /** Returns undefined for an item without `roof` mounting, and under an overhang or the open sky. */
@@ -28,11 +30,12 @@ export function findRoofMount(project: Project, object: ObjectFields): RoofMount
   const slope = findRoofSlopeAt(project, roofs, center);
   if (!slope) return undefined;
   const isTilted = findCatalogItem(object.catalogId)?.traits.groundFit === 'tilted';
-  const elevations = [center, ...(isTilted ? [] : getObjectOutline(object))].map((point) => {
-    const { roof, plane } = findRoofSlopeAt(project, roofs, point) ?? slope;
-    return getSurfaceElevation(roof, plane, point);
-  });
-  return { ...slope, height: Math.min(...elevations) - getFloor(project, object.floorId).elevation };
+  const getSurfaceHeight = (point: Point): number => {
+    const { roof, plane } = isTilted ? slope : (findRoofSlopeAt(project, roofs, point) ?? slope);
+    return getSurfaceElevation(roof, plane, point) - getFloor(project, object.floorId).elevation;
+  };
+  const contactPoints = [center, ...(isTilted ? [] : getObjectOutline(object))];
+  return { ...slope, height: Math.min(...contactPoints.map(getSurfaceHeight)), getSurfaceHeight };
 }
 
 /** Like `findRoofMount`, but only for an object that is nearer to the roof than to its floor. */

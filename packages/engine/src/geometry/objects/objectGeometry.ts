@@ -130,3 +130,10 @@ export function getObjectPlatforms(object: PlacedObject): { polygon: Point[]; he
     height: getHeightAboveFloor(object, height),
   }));
 }
+
+/** Returns how many panels make up a fence that is stretched to a multiple of its width, and 1 for any other object. */
+export function getPanelCount({ catalogId, axisScale }: PlacedObject): number {
+  return findCatalogItem(catalogId)?.traits.groundFit === 'stepped'
+    ? Math.max(1, Math.round(axisScale[0]))
+    : 1;
+}

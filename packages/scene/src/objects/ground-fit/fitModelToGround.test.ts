@@ -1,4 +1,5 @@
-import { getTerrainHeight } from '@atrio/engine';
+import { findGroundProfile, getRoofHeightAt, getTerrainHeight } from '@atrio/engine';
+import { buildAtticHouse, getAtticId } from '@test/builders/attics';
 import { addTestObject } from '@test/builders/objects';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import { buildEmptyProject } from '@test/builders/projects';
@@ -10,6 +11,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import { exportObj } from '../../exporters/exportObj';
 import { getPartBounds } from '../../meshes/geometryBounds';
 import { buildObjectParts } from '../objectMeshes';
+import { getModelScale } from '../objectPlacement';
+import { decodeMesh } from './editableMesh';
+import { fitModelToGround } from './fitModelToGround';
 
 const SQUARE = buildRectangleOutline(-10, -10, 10, 10);
 /** Rises to the north at 20%, through level 0 at the origin. */
@@ -27,7 +31,7 @@ async function exportVertices(project) {
   const text = strFromU8(files.find(([path]) => path.endsWith('.obj'))[1]);
   return [...text.matchAll(/^v (\S+) (\S+) (\S+)/gm)].map((match) => {
     const [x, elevation, z] = match.slice(1).map(Number);
-    return { y: -z, elevation, clearance: elevation - getTerrainHeight(project, [x, -z]) };
+    return { x, y: -z, elevation, clearance: elevation - getTerrainHeight(project, [x, -z]) };
   });
 }
 
@@ -88,6 +92,38 @@ it('extends the downhill posts of a pergola to the ground', async () => {
   const vertices = (await exportVertices(buildSite('pergola-timber'))).filter(({ y }) => y < 0);
 
   expect(getRange(vertices, 'clearance')[0]).toBeCloseTo(0);
+});
+
+it('raises a shed to the highest ground under it', () => {
+  expect(buildSite('shed-garden').objects[0].z).toBeCloseTo(0.2 * 1.7 - 0.1);
+});
+
+it.each(['shed-garden', 'greenhouse-gabled'])(
+  'adds only one block below the floor of %s',
+  async (catalogId) => {
+    const project = buildSite(catalogId);
+
+    const lowVertices = (await exportVertices(project)).filter(
+      ({ elevation }) => elevation < project.objects[0].z - 0.01,
+    );
+
+    expect(new Set(lowVertices.map(({ x, y }) => `${x},${y}`)).size).toBe(4);
+    expect(getRange(lowVertices, 'clearance')[1]).toBeLessThanOrEqual(0.001);
+  },
+);
+
+it('keeps the foot of a chimney above the ceiling of an attic', async () => {
+  const house = buildAtticHouse();
+  const floorId = getAtticId(house);
+  const project = addTestObject(house, 'chimney-brick', [5, 2], { floorId });
+  const [chimney] = project.objects;
+  const model = await createFileSceneAssets().getModel(chimney.catalogId);
+
+  const clearances = fitModelToGround(model, chimney, findGroundProfile(project, chimney))
+    .flatMap((primitive) => decodeMesh(primitive, getModelScale(chimney)).vertices)
+    .map(({ position: { x, y, z } }) => chimney.z + y - getRoofHeightAt(project, floorId, [5 + x, 2 - z]));
+
+  expect(Math.min(...clearances)).toBeGreaterThan(0);
 });
 
 it('rests an object on the sloping surface of a driveway', () => {

@@ -1,11 +1,11 @@
 import type { GroundFit } from '@atrio/catalog';
-import { clampValue, getProfileRise, type GroundProfile, type PlacedObject } from '@atrio/engine';
+import { getPanelCount, getProfileRise, type GroundProfile, type PlacedObject } from '@atrio/engine';
 import { Matrix4, Vector3 } from 'three';
 
 import type { ModelPrimitive } from '../../assets/model';
 import { getModelScale } from '../objectPlacement';
-import { createDeckPosts } from './deckPosts';
 import { decodeMesh, type EditableMesh, editVertices, encodeMesh } from './editableMesh';
+import { createDeckPosts, createPlinth, MAX_FOOT_HEIGHT } from './groundSupports';
 import { subdivideMesh } from './subdivideMesh';
 
 const MIN_DRAPE_EDGE_LENGTH = 0.75;
@@ -14,8 +14,8 @@ const MAX_DRAPE_EDGE_COUNT = 24;
 const GRADIENT_SPAN = 0.5;
 /** Distance of a vehicle's wheels from its center, as a fraction of its width and depth. */
 const WHEEL_OFFSET_RATIO = 0.32;
-/** Vertices up to this height are the feet of a model. */
-const MAX_FOOT_HEIGHT = 0.07;
+/** A trimmed model ends this far under the surface. It is less than the thickness of a roof. */
+const TRIM_DEPTH = 0.1;
 const MAX_STEP_COUNT = 24;
 
 function drapeMesh(mesh: EditableMesh, profile: GroundProfile): EditableMesh[] {
@@ -76,16 +76,26 @@ function createSteps(mesh: EditableMesh, profile: GroundProfile, stepCount: numb
   });
 }
 
+function trimMesh(mesh: EditableMesh, profile: GroundProfile): EditableMesh[] {
+  return [
+    editVertices(mesh, ({ position }) => {
+      position.y = Math.max(position.y, getProfileRise(profile, position.x, -position.z) - TRIM_DEPTH);
+    }),
+  ];
+}
+
 const MESH_FITS: Record<
   GroundFit,
   (mesh: EditableMesh, profile: GroundProfile, object: PlacedObject) => EditableMesh[]
 > = {
   draped: drapeMesh,
   tilted: tiltMesh,
-  stepped: (mesh, profile, { axisScale }) =>
-    createSteps(mesh, profile, clampValue(Math.round(axisScale[0]), 1, MAX_STEP_COUNT)),
+  stepped: (mesh, profile, object) =>
+    createSteps(mesh, profile, Math.min(getPanelCount(object), MAX_STEP_COUNT)),
   footed: (mesh, profile) => createSteps(mesh, profile, 1),
   raised: (mesh) => [mesh],
+  plinth: (mesh) => [mesh],
+  trimmed: trimMesh,
 };
 
 /** Returns the model of `object` in the shape that it has on `profile`. It takes the scale and pose of the original. */
@@ -96,8 +106,11 @@ export function fitModelToGround(
 ): ModelPrimitive[] {
   if (!profile) return primitives;
   const scale = getModelScale(object);
-  return primitives
-    .flatMap((primitive) => MESH_FITS[profile.fit](decodeMesh(primitive, scale), profile, object))
+  const meshes = primitives.flatMap((primitive) =>
+    MESH_FITS[profile.fit](decodeMesh(primitive, scale), profile, object),
+  );
+  return meshes
     .concat(profile.fit === 'raised' ? createDeckPosts(object, profile) : [])
+    .concat(profile.fit === 'plinth' ? createPlinth(meshes, profile) : [])
     .map((mesh) => encodeMesh(mesh, scale));
 }

@@ -158,7 +158,7 @@ function buildFactoryChimney(model: Model): void {
 export const chimneys: ModelFamily = {
   kind: 'chimney',
   category: 'architecture',
-  traits: TRAITS.architecture,
+  traits: { ...TRAITS.architecture, groundFit: 'trimmed' },
   mounting: { type: 'roof', facesDownhill: false },
   name: { en: 'Chimneys', es: 'Chimeneas' },
   keywords: ['roof', 'flue', 'stack', 'tejado', 'humero'],

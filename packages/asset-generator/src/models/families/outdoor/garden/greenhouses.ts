@@ -65,7 +65,7 @@ function addGreenhouse(model: Model, options: { outline: Vec2[]; length: number;
 export const greenhouses: ModelFamily = {
   kind: 'greenhouse',
   category: 'garden',
-  traits: { ...TRAITS.solidObject, groundFit: 'footed' },
+  traits: { ...TRAITS.solidObject, groundFit: 'plinth' },
   name: { en: 'Greenhouses', es: 'Invernaderos' },
   keywords: ['glasshouse', 'plants', 'huerto', 'plantas'],
   variants: [

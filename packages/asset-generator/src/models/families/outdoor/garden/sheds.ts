@@ -129,7 +129,7 @@ function buildDogHouse(model: Model): void {
 export const sheds: ModelFamily = {
   kind: 'shed',
   category: 'garden',
-  traits: { ...TRAITS.solidObject, groundFit: 'footed' },
+  traits: { ...TRAITS.solidObject, groundFit: 'plinth' },
   name: { en: 'Sheds', es: 'Casetas' },
   keywords: ['storage', 'hut', 'cobertizo', 'almacén'],
   variants: [

@@ -10,7 +10,7 @@ import {
   type PlacedObject,
   type Point,
 } from '@atrio/engine';
-import { BoxGeometry, Color, Vector3 } from 'three';
+import { Box3, BoxGeometry, Color, Vector3 } from 'three';
 
 import { QUANTIZATION_SCALES } from '../../assets/model';
 import type { EditableMesh } from './editableMesh';
@@ -20,6 +20,8 @@ const POST_INSET = 0.15;
 const MAX_POST_SPACING = 1.8;
 /** A post reaches this far into the deck and into the ground. */
 const POST_OVERLAP = 0.1;
+/** Vertices up to this height are the feet of a model. */
+export const MAX_FOOT_HEIGHT = 0.07;
 
 /** Returns positions along the edges of the deck, in meters to the right and the back of its center. */
 function getPostPositions(deck: PlacedObject): Point[] {
@@ -36,16 +38,9 @@ function getPostPositions(deck: PlacedObject): Point[] {
   return positions;
 }
 
-function createPost([right, back]: Point, groundRise: number): EditableMesh {
-  const box = new BoxGeometry(POST_WIDTH, 2 * POST_OVERLAP - groundRise, POST_WIDTH).translate(
-    right,
-    groundRise / 2,
-    -back,
-  );
+function createBoxMesh(box: BoxGeometry, hexColor: string): EditableMesh {
   const { position, normal } = box.attributes;
-  const color = new Color(FIXTURE_APPEARANCES.darkWood.color)
-    .multiplyScalar(QUANTIZATION_SCALES.color)
-    .toArray();
+  const color = new Color(hexColor).multiplyScalar(QUANTIZATION_SCALES.color).toArray();
   return {
     materialName: 'matte',
     vertices: Array.from({ length: position.count }, (_, index) => ({
@@ -57,10 +52,27 @@ function createPost([right, back]: Point, groundRise: number): EditableMesh {
   };
 }
 
+function createPost([right, back]: Point, groundRise: number): EditableMesh {
+  const box = new BoxGeometry(POST_WIDTH, 2 * POST_OVERLAP - groundRise, POST_WIDTH);
+  return createBoxMesh(box.translate(right, groundRise / 2, -back), FIXTURE_APPEARANCES.darkWood.color);
+}
+
 /** Returns the posts that carry `deck` where it clears the ground. */
 export function createDeckPosts(deck: PlacedObject, profile: GroundProfile): EditableMesh[] {
   return getPostPositions(deck).flatMap((position) => {
     const groundRise = getProfileRise(profile, ...position);
     return groundRise < 0 ? [createPost(position, groundRise)] : [];
   });
+}
+
+/** Returns a block from the feet of `meshes` down to the lowest ground, or none if the ground is nowhere lower. */
+export function createPlinth(meshes: EditableMesh[], profile: GroundProfile): EditableMesh[] {
+  const height = -Math.min(...profile.rises.flat());
+  if (height <= 0) return [];
+  const positions = meshes.flatMap(({ vertices }) => vertices.map(({ position }) => position));
+  const feetBounds = new Box3().setFromPoints(positions.filter(({ y }) => y <= MAX_FOOT_HEIGHT));
+  const size = feetBounds.getSize(new Vector3());
+  const center = feetBounds.getCenter(new Vector3());
+  const box = new BoxGeometry(size.x, height, size.z).translate(center.x, -height / 2, center.z);
+  return [createBoxMesh(box, FIXTURE_APPEARANCES.slab.color)];
 }
