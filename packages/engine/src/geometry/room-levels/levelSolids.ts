@@ -90,8 +90,8 @@ export function* generateLevelSolids(project: Project, floorId: string): Generat
   const createParts = (surfaces: LevelSurface[], topMaterialId: string): LevelPart[] =>
     surfaces.map((surface) => ({ ...surface, materialId: RISER_MATERIAL_ID, topMaterialId }));
   for (const room of new Set([...flightsByRoom.keys(), ...sunkenRooms])) {
-    const parts = (flightsByRoom.get(room) ?? []).flatMap(({ treads, upperRoom }) =>
-      createParts(treads, upperRoom.floorMaterialId),
+    const parts = (flightsByRoom.get(room) ?? []).flatMap(({ treads, materialId }) =>
+      createParts(treads, materialId),
     );
     if (sunkenRooms.includes(room)) {
       parts.push(

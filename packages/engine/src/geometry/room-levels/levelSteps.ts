@@ -29,8 +29,8 @@ export interface LevelSurface {
 export interface StepFlight {
   /** The room that they stand in, or that they lead to from outside. */
   room: Room;
-  /** The room whose flooring covers them. */
-  upperRoom: Room;
+  /** The flooring of the upper room, unless they lead between indoors and outdoors. */
+  materialId: string;
   /** The top edge. The steps are to its left. */
   segment: Segment;
   riserCount: number;
@@ -61,12 +61,16 @@ function getRoomFlights(project: Project, room: Room): StepFlight[] {
     if (level > roomLevel + TOLERANCE)
       return {
         room,
-        upperRoom: neighbor ?? room,
+        materialId: (neighbor?.isOutdoor === room.isOutdoor ? neighbor : room).floorMaterialId,
         ...createSteps(segment, { start: roomLevel, end: level }, room),
       };
     if (neighbor || !isOnGround || level <= TOLERANCE) return [];
     const [, outerStart, outerEnd] = createOutwardStrip(segment, depth);
-    return { room, upperRoom: room, ...createSteps([outerEnd, outerStart], { start: 0, end: level }) };
+    return {
+      room,
+      materialId: room.floorMaterialId,
+      ...createSteps([outerEnd, outerStart], { start: 0, end: level }),
+    };
   });
 }
 

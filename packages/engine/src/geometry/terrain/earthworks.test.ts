@@ -1,5 +1,5 @@
 import { buildRectangleOutline, OUTLINES } from '@test/builders/outlines';
-import { buildEmptyProject, buildGardenHouse } from '@test/builders/projects';
+import { buildEmptyProject, buildGardenHouse, buildRectangleProject } from '@test/builders/projects';
 import { addTerrainFeatures, BASEMENT_FLOOR_ID, buildBasementHouse } from '@test/builders/sites';
 
 import { getPolygonArea } from '../../foundation/math/polygon';
@@ -23,6 +23,25 @@ describe('getEarthworks', () => {
       { source: kind, cutVolume: expect.closeTo(expectedVolume), fillVolume: 0 },
     ]);
   });
+
+  it.each([
+    [0, 0.45],
+    [0.3, 0.15],
+  ])(
+    'digs a room that is sunk by 0.45 m in a floor at %d m to a depth of %d m',
+    (elevation, expectedDepth) => {
+      const house = buildRectangleProject({ width: 6, depth: 4 });
+      const project = {
+        ...house,
+        floors: [{ ...house.floors[0], elevation }],
+        rooms: [{ ...house.rooms[0], level: -0.45 }],
+      };
+
+      expect(getEarthworks(project)).toMatchObject([
+        { cutVolume: expect.closeTo(5.8 * 3.8 * expectedDepth) },
+      ]);
+    },
+  );
 
   it('fills a mound with the volume under its mesh, within 2%', () => {
     const project = buildFeature('mound');
