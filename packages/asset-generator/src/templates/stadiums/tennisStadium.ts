@@ -30,7 +30,7 @@ function addClubhouse(ground: FloorBuilder, upper: FloorBuilder): void {
   upper.addOpenings('door-sliding-glazed', { x: bayXs, y: frontY, width: 3, height: 2.6 });
   upper.coverWithRoof({ type: 'hip', materialId: 'slate', pitch: 35, overhang: 0.8 });
   upper.addObjects('balcony-timber', { x: bayXs, y: frontY - 0.87, z: -0.66, materialId: 'paint-white' });
-  upper.addRoofOpenings('roof-dormer-gable', { x: [-7.5, 0, 7.5], y: frontY + 0.7 });
+  upper.addRoofOpenings('roof-dormer-gable', { x: [-5, 0, 5], y: frontY + 0.7 });
   upper.addObjects('cupola-weathervane', {
     x: 0,
     y: frontY + PAVILION_DEPTH / 2,

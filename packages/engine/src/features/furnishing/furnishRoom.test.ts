@@ -3,11 +3,14 @@ import { findCatalogItem, findMaterial } from '@atrio/catalog';
 import { addTestObject } from '@test/builders/objects';
 import { buildRectangleOutline } from '@test/builders/outlines';
 import { buildDoor, buildRectangleProject, buildWindow, unwrapProject } from '@test/builders/projects';
+import { addRoofOpenings, DORMER_ID } from '@test/builders/roofOpenings';
+import { buildRoofedHouse } from '@test/builders/sites';
 import { buildStair } from '@test/builders/structures';
 
 import { intersectShapes, offsetShapes } from '../../foundation/math/clipping';
 import { normalizeDegrees } from '../../foundation/math/scalar';
 import { getObjectOutline } from '../../geometry/objects/objectGeometry';
+import { getRoofCuts } from '../../geometry/roofs/placedRoof';
 import { getStairOutline } from '../../geometry/stairs/stairGeometry';
 import { CHOICES_BY_STYLE, FURNISHING_STYLES } from './furnishingStyles';
 import { arrangeRoom, furnishRoom } from './furnishRoom';
@@ -175,4 +178,15 @@ it.each([
   expect(filterObjects(createTableGroup({ tableId, chairId: 'chair-shell' }).pieces, /^chair/)).toHaveLength(
     expectedCount,
   );
+});
+
+it('hangs a lamp beside the light well of a dormer', () => {
+  const house = buildRoofedHouse(buildRectangleOutline(0, 0, 12, 8), { type: 'gable', pitch: 45 });
+  const project = addRoofOpenings(house, [DORMER_ID, [4, 1]]);
+
+  const [lamp] = getArrangement(project, (layout) =>
+    placeFreestanding(layout, [{ pieces: [createPiece('pendant-drum')] }], { target: [4, 1.5] }),
+  );
+
+  expect(intersectShapes([getObjectOutline(lamp)], [getRoofCuts(project, lamp.floorId)[0].hole])).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { intersectShapes } from '../../foundation/math/clipping';
 import { TOLERANCE } from '../../foundation/math/scalar';
 import { getMountingType, isFloorCovering, type ObjectPose } from '../../geometry/objects/objectGeometry';
 import {
@@ -38,6 +39,13 @@ function isBelowCeiling({ getCeilingHeight }: RoomLayout, piece: Piece): boolean
   return corners.every((corner) => piece.z + piece.height <= getCeilingHeight(corner));
 }
 
+function canHangFromCeiling({ ceilingHoles }: RoomLayout, piece: Piece): boolean {
+  return (
+    piece.z > 0 &&
+    ceilingHoles.every((hole) => intersectShapes([hole], [getVolumeOutline(piece)]).length === 0)
+  );
+}
+
 /** Returns true if `piece`, in plan coordinates, is inside the room and clear of everything in it. */
 export function doesPieceFit(layout: RoomLayout, piece: Piece): boolean {
   const { contents, entrances, furnishedSpace, wallTops } = layout;
@@ -45,7 +53,7 @@ export function doesPieceFit(layout: RoomLayout, piece: Piece): boolean {
   if (overlapsAny(piece, entrances) || !isInSpace(piece, furnishedSpace)) return false;
   const mountingType = getMountingType(piece.catalogId);
   return (
-    (mountingType === 'ceiling' ? piece.z > 0 : isBelowCeiling(layout, piece)) &&
+    (mountingType === 'ceiling' ? canHangFromCeiling(layout, piece) : isBelowCeiling(layout, piece)) &&
     !overlapsAny(
       mountingType === 'surface' ? { ...piece, z: piece.z + SURFACE_RELIEF } : piece,
       contents.solids,

@@ -19,6 +19,7 @@ import { getCeilingHeightAt } from '../../geometry/object-placement/ceilingHeigh
 import { getObjectSize, isFloorCovering, isServicePoint } from '../../geometry/objects/objectGeometry';
 import { getRoomObjects } from '../../geometry/objects/objectQueries';
 import { getPosition, type Volume } from '../../geometry/objects/volume';
+import { getRoofCuts } from '../../geometry/roofs/placedRoof';
 import { getRoomLevel } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
@@ -64,6 +65,8 @@ export interface RoomLayout extends RoomShell {
   isOpenPlan: boolean;
   /** Returns the clear height above the room's floor. */
   getCeilingHeight: (point: Point) => number;
+  /** The holes that roof windows and dormers leave in the ceilings of the floor. */
+  ceilingHoles: Region[];
   hasKitchenRun: boolean;
   selection: FurnitureSelection;
   random: Random;
@@ -126,6 +129,7 @@ export function createRoomLayout(project: Project, room: Room, options: LayoutOp
     hasKitchenRun: getRoomKitchenRuns(project, room).length > 0,
     isOpenPlan: options.area !== undefined,
     getCeilingHeight: (point) => getCeilingHeightAt(project, room.floorId, point),
+    ceilingHoles: getRoofCuts(project, room.floorId).map(({ hole }) => hole),
     selection: { ...selectFurniture(style, random), ...options.selection },
     random,
     contents: createContents(project, room, shell),
