@@ -2,6 +2,7 @@ import { updateRoom } from '@atrio/engine';
 
 import { buildAtticHouse, buildGalleryHouse } from '@test/builders/attics';
 import { buildRectangleProject, unwrapProject } from '@test/builders/projects';
+import { addRoofOpenings, ROOF_WINDOW_ID } from '@test/builders/roofOpenings';
 import { drawSheet, getTexts } from '@test/exports/drawings';
 
 it('labels the headroom lines on the plan of an attic', async () => {
@@ -24,4 +25,12 @@ it('writes the level of a raised room beside its area', async () => {
   const house = buildRectangleProject();
   const project = unwrapProject(updateRoom(house, house.rooms[0].id, { level: 0.3 }));
   expect(getTexts(await drawSheet(project, 'Ground'))).toContain('10.64 m² (+0.30 m)');
+});
+
+it('schedules two equal roof windows in one row', async () => {
+  const project = addRoofOpenings(buildAtticHouse(), [ROOF_WINDOW_ID, [3, 1]], [ROOF_WINDOW_ID, [6, 1]]);
+
+  const texts = getTexts(await drawSheet(project, 'Room schedule')).filter(Boolean);
+
+  expect(texts.join('|')).toContain('Roof window|0.80 m|1.20 m|2|');
 });

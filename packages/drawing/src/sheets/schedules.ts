@@ -1,4 +1,4 @@
-import { findOpeningStyle } from '@atrio/catalog';
+import { findOpeningStyle, resolveRoofOpeningStyle } from '@atrio/catalog';
 import {
   flatMapInSteps,
   findProjectMaterial,
@@ -7,6 +7,7 @@ import {
   getFloorGeometry,
   getHeadroomArea,
   getRegionEdges,
+  getRoofCuts,
   getRoomWallMaterialIds,
   getSortedFloors,
   getTotalLength,
@@ -89,7 +90,20 @@ export function* createRoomSchedule({ project, displayFormat, labels }: SheetInp
   };
 }
 
-/** Returns one row for each tag of the drawings. */
+/** Returns one row, without a tag or a sill, for each style and size of the built roof windows and dormers. */
+function createRoofOpeningRows({ project, displayFormat }: SheetInput): TableRow[] {
+  const descriptions = project.floors
+    .flatMap(({ id }) => getRoofCuts(project, id))
+    .map(({ opening: { styleId, width, height } }) => [
+      resolveRoofOpeningStyle(styleId).name[displayFormat.language],
+      ...[width, height].map((length) => formatLength(length, displayFormat, 'inches')),
+    ]);
+  return [...groupItems(descriptions, (cells) => cells.join()).values()].map((group) => ({
+    cells: ['', ...group[0], '', String(group.length)],
+  }));
+}
+
+/** Returns one row for each tag of the drawings, followed by the openings in the roofs. */
 export function createOpeningSchedule(input: SheetInput): Table {
   const { displayFormat } = input;
   const texts = input.labels.openingSchedule;
@@ -104,11 +118,13 @@ export function createOpeningSchedule(input: SheetInput): Table {
         alignment: 'right' as const,
       })),
     ],
-    rows: getOpeningTypes(input).map(({ tag, openings }) => {
-      const [{ styleId, width, height, sill }] = openings;
-      const name = findOpeningStyle(styleId)?.name[displayFormat.language] ?? styleId;
-      const lengths = [width, height, sill].map((length) => formatLength(length, displayFormat, 'inches'));
-      return { cells: [tag, name, ...lengths, String(openings.length)] };
-    }),
+    rows: getOpeningTypes(input)
+      .map(({ tag, openings }): TableRow => {
+        const [{ styleId, width, height, sill }] = openings;
+        const name = findOpeningStyle(styleId)?.name[displayFormat.language] ?? styleId;
+        const lengths = [width, height, sill].map((length) => formatLength(length, displayFormat, 'inches'));
+        return { cells: [tag, name, ...lengths, String(openings.length)] };
+      })
+      .concat(createRoofOpeningRows(input)),
   };
 }

@@ -1,4 +1,6 @@
+import { getBounds } from '@atrio/engine';
 import { buildRectangleOutline } from '@test/builders/outlines';
+import { attachBalcony, buildRoofedHouse, RECTANGLE_OUTLINE } from '@test/builders/porches';
 import { buildGardenHouse } from '@test/builders/projects';
 import { addPlotWithSetbacks } from '@test/builders/sites';
 import { drawSheet, getTexts } from '@test/exports/drawings';
@@ -23,4 +25,16 @@ describe('the site plan of a house on a plot', () => {
 
 it('omits the plot from the floor plans', async () => {
   expect((await drawSheet(project, 'Floor plan')).filter(({ layer }) => layer === 'plot')).toEqual([]);
+});
+
+it('draws a balcony on the site plan, since setbacks are measured to it', async () => {
+  const house = attachBalcony(buildRoofedHouse(RECTANGLE_OUTLINE, 2), [5, -1]);
+
+  const corners = (await drawSheet(house, 'site plan')).flatMap((primitive) =>
+    primitive.type === 'polygon' && primitive.layer === 'railings' ? primitive.points : [],
+  );
+
+  const { minX, minY, maxX, maxY } = getBounds(corners);
+  // The eave hides 0.4 m of its depth.
+  expect((maxX - minX) / (maxY - minY)).toBeCloseTo(3 / 1.4);
 });

@@ -6,7 +6,9 @@ import {
   getBoundsCorners,
   getElevatorGeometry,
   getElevatorOutline,
+  getFloorEnclosures,
   getFloorEntities,
+  getFloorExtent,
   getFloorGeometry,
   getGroundFloor,
   getRoofGeometry,
@@ -73,7 +75,9 @@ function drawUncoveredParts(
   const shaftTops = elevators
     .filter((elevator) => getElevatorGeometry(input.project, elevator).servedFloors.at(-1)?.id === floor.id)
     .map(getElevatorOutline);
+  const attachedRooms = getFloorEnclosures(input.project, floor.id).unenclosedRooms;
   return drawShapes(footprint, { layer: 'walls' }).concat(
+    drawShapes(attachedRooms, { layer: 'railings', lineWeight: 'medium' }),
     drawRamps(project, floor.id, options),
     drawStairs(project, floor.id, options),
     drawShapes(wallRegions, { layer: 'walls', lineWeight: 'medium' }),
@@ -152,7 +156,7 @@ function* drawSitePlan(input: DrawingInput, building: Building | null, textSize:
       .concat(drawRoofPlan(project, floor.id, options))
       .filter(isPlaced)
       .concat(primitives);
-    const floorCover = roofRegions.concat(getFloorGeometry(project, floor.id).footprint);
+    const floorCover = roofRegions.concat(getFloorExtent(project, floor.id));
     floorCover.forEach(({ polygon }) => layout.reserveBounds(getBounds(polygon)));
     roofCover.push(...roofRegions);
     cover = unionShapes(cover.concat(floorCover));
