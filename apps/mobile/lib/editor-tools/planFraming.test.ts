@@ -1,6 +1,7 @@
 import { catalogItems } from '@atrio/catalog';
 import { getBoundsCenter } from '@atrio/engine';
 import { addTestObject } from '@test/builders/objects';
+import { attachPorch, buildRoofedHouse } from '@test/builders/porches';
 import { buildRectangleProject, GROUND_FLOOR_ID } from '@test/builders/projects';
 
 import { getBuildingBounds, revealWithBuilding } from './planFraming';
@@ -18,6 +19,12 @@ describe('getBuildingBounds', () => {
     const stadium = addTestObject(withOneStand, standId, [-50, -30]);
 
     expect(getBuildingBounds(stadium, GROUND_FLOOR_ID).maxX).toBeGreaterThan(50);
+  });
+
+  it('includes a porch', () => {
+    const project = attachPorch(buildRoofedHouse(), [3, 0], [7, -2.6]);
+
+    expect(getBuildingBounds(project, GROUND_FLOOR_ID).minY).toBeCloseTo(-2.6);
   });
 
   it('excludes a stand that is smaller than the building', () => {

@@ -2,6 +2,7 @@ import { findCatalogItem } from '@atrio/catalog';
 import {
   type Bounds,
   clampValue,
+  type Divider,
   findVisibleTraceImage,
   getBounds,
   getBoundsArea,
@@ -40,8 +41,8 @@ const MIN_STADIUM_AREA_RATIO = 4;
 const MIN_BUILDING_SCALE_RATIO = 0.85;
 const MIN_FULL_WIDTH_SCALE_RATIO = 0.7;
 
-function getEndpoints(walls: Wall[]): Point[] {
-  return walls.flatMap((wall) => [getWallStart(wall), getWallEnd(wall)]);
+function getEndpoints(axes: (Wall | Divider)[]): Point[] {
+  return axes.flatMap((axis) => [getWallStart(axis), getWallEnd(axis)]);
 }
 
 function getPictureCorners(project: Project, floorId: string): Point[] {
@@ -75,11 +76,12 @@ function getStadiumCorners(project: Project, floorId: string, wallPoints: Point[
   return getBoundsArea(getBounds(corners)) > minArea ? corners : [];
 }
 
-/** Returns the bounds of a floor's walls, stadium and picture, or of the site if it has none of them. */
+/** Returns the bounds of a floor's walls, dividers, stadium and picture, or of the site if it has none of them. */
 export function getBuildingBounds(project: Project, floorId: string): Bounds {
   const wallPoints = getEndpoints(getFloorEntities(project.walls, floorId));
   const points = [
     ...wallPoints,
+    ...getEndpoints(getFloorEntities(project.dividers, floorId)),
     ...getStadiumCorners(project, floorId, wallPoints),
     ...getPictureCorners(project, floorId),
   ];

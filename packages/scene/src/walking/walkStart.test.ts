@@ -46,3 +46,11 @@ it('starts on a landing that an elevator links to the ground', () => {
 
   expect(getStartPosition({ floors, objects: [deck], elevators: [elevator] })[2]).toBeCloseTo(9);
 });
+
+it('starts between the entrance and a car that is parked in front of it', () => {
+  const car = buildPlacedObject('car-hatchback', { x: 1.5, y: -5.5 });
+
+  const [, y] = getStartPosition({ floors: buildRectangleProject().floors, objects: [car] });
+
+  expect(y).toBeCloseTo(-3.1, 0);
+});

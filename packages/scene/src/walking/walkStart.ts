@@ -1,6 +1,12 @@
+import { findCatalogItem } from '@atrio/catalog';
 import {
+  getFloorEntities,
   getFloorGeometry,
+  getGroundFloor,
+  getMountingType,
   getObjectOutline,
+  getObjectSize,
+  getPolygonDistance,
   getRoomLevel,
   getTerrainHeight,
   getUnitVector,
@@ -30,6 +36,9 @@ export interface WalkStart {
 
 /** Far enough to see the entrance, and for its door to be closed. */
 const APPROACH_DISTANCE = 5;
+const APPROACH_STEP = 0.25;
+/** The walker sees the entrance over an object up to this height. */
+const MAX_OVERLOOKED_HEIGHT = 1.1;
 /** A surface within this height of the terrain, such as paving, counts as ground. */
 const MAX_GROUND_HEIGHT = 0.1;
 const GROUND_SEARCH_STEP = 1;
@@ -72,6 +81,26 @@ function moveToGround(world: WalkWorld, start: WalkStart, viewDistance: number):
   return { ...start, position: findOpenGround(world, viewPoint, backward) ?? nearestGround };
 }
 
+/** Returns how far a walker can go from `doorstep` along `direction`, up to `APPROACH_DISTANCE`, before a car or a shed hides the door. */
+function getApproachDistance(project: Project, doorstep: Point3, direction: Point): number {
+  const outlines = getFloorEntities(project.objects, getGroundFloor(project).id)
+    .filter(
+      (object) =>
+        findCatalogItem(object.catalogId)?.traits.obstacle === 'body' &&
+        getMountingType(object.catalogId) === 'floor' &&
+        getObjectSize(object).height > MAX_OVERLOOKED_HEIGHT,
+    )
+    .map(getObjectOutline);
+  const isClear = (distance: number): boolean =>
+    outlines.every(
+      (outline) =>
+        getPolygonDistance(offsetPoint(toPlanPoint(doorstep), direction, distance), outline) > WALKER_RADIUS,
+    );
+  let distance = 0;
+  while (distance < APPROACH_DISTANCE && isClear(distance + APPROACH_STEP)) distance += APPROACH_STEP;
+  return distance;
+}
+
 function findEntranceStart(world: WalkWorld): WalkStart | null {
   for (const { position, elevation, outwardDirection } of getEntrances(world.project)) {
     const doorstep = world.findFreePosition(
@@ -79,8 +108,9 @@ function findEntranceStart(world: WalkWorld): WalkStart | null {
       elevation,
     );
     if (!doorstep) continue;
+    const distance = getApproachDistance(world.project, doorstep, outwardDirection);
     return {
-      position: world.moveWalker(doorstep, scaleVector(outwardDirection, APPROACH_DISTANCE)),
+      position: world.moveWalker(doorstep, scaleVector(outwardDirection, distance)),
       heading: getVectorAngle(outwardDirection) + 180,
     };
   }
