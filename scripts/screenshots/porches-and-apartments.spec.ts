@@ -5,6 +5,7 @@ import { deferFrames } from '../../e2e/support/deferredFrames';
 import { test } from '../../e2e/support/planEditor';
 import {
   getTexts,
+  importFile,
   importProject,
   openProjectScreen,
   selectOption,
@@ -51,11 +52,12 @@ test('apartment: viewer', async ({ page, editor }) => {
 
 test('apartment: settings and export', async ({ page }) => {
   const texts = getTexts();
-  await importProject(page, buildApartment());
-  await openProjectScreen(page, 'settings');
+  await importFile(page, buildApartment());
+  await page.getByText(texts.projects.import.apartmentOffer).waitFor();
+  await saveScreenshot(page, 'apartment-offer');
+  await tapButton(page, texts.projects.import.apartmentOffer);
   await page.getByText(texts.settings.partOfBuilding.description).waitFor();
   await saveScreenshot(page, 'apartment-settings');
-  await page.goBack();
   await openProjectScreen(page, 'export');
   await page.getByRole('switch', { name: texts.export.options.includesElevations }).waitFor();
   await saveScreenshot(page, 'apartment-export');

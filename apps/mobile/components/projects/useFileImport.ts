@@ -1,8 +1,10 @@
+import type { Project } from '@atrio/engine';
 import type { Sh3dImport } from '@atrio/importers';
 import { useTranslation } from 'react-i18next';
 
 import { useServices, useSettings } from '@/lib/hooks';
 import { useProjectLibrary } from '@/lib/hooks/useProjectLibrary';
+import { navigateToProject } from '@/lib/navigation';
 import { importFile } from '@/lib/projects/projectImport';
 import type { PickedFile } from '@/lib/services/filePicker';
 import { showToast } from '@/lib/stores/toastStore';
@@ -11,6 +13,14 @@ import type { RunLibraryTask } from './useLibraryTask';
 
 /** Imports the result of `getFile`, unless it is null. Retry calls `getFile` again. */
 type RunFileImport = (getFile: () => Promise<PickedFile | null>) => Promise<void>;
+
+function isUnmarkedApartment({ isPartOfBuilding, rooms, roofs, plots, terrainFeatures }: Project): boolean {
+  return (
+    !isPartOfBuilding &&
+    rooms.length > 0 &&
+    [roofs, plots, terrainFeatures].every(({ length }) => length === 0)
+  );
+}
 
 /** `onProjectImport` follows the complete import of an Atrio file with exactly one project. */
 export function useFileImport(
@@ -40,7 +50,14 @@ export function useFileImport(
           omissions,
         };
       if (sh3dImport) return onSh3dImport(sh3dImport);
-      showToast({ message: t('import.success', { count: projects.length }) });
-      if (projects.length === 1) onProjectImport?.(projects[0].id);
+      const message = t('import.success', { count: projects.length });
+      if (projects.length !== 1) return showToast({ message });
+      const [project] = projects;
+      const action = {
+        label: t('import.apartmentOffer'),
+        onPress: () => navigateToProject(project.id, 'settings'),
+      };
+      showToast({ message, action: isUnmarkedApartment(project) ? action : undefined });
+      onProjectImport?.(project.id);
     });
 }

@@ -88,6 +88,7 @@ export default {
     inProgress: 'Importing',
     success_one: 'Project imported',
     success_other: '{{count}} projects imported',
+    apartmentOffer: 'An apartment?',
     incomplete: 'Not everything could be imported',
     addedCount_one: '{{count}} project was added. This was left out:',
     addedCount_other: '{{count}} projects were added. This was left out:',

@@ -90,6 +90,7 @@ export default {
     inProgress: 'Importando',
     success_one: 'Proyecto importado',
     success_other: '{{count}} proyectos importados',
+    apartmentOffer: '¿Es un piso?',
     incomplete: 'No se pudo importar todo',
     addedCount_one: 'Se añadió {{count}} proyecto. Esto quedó fuera:',
     addedCount_other: 'Se añadieron {{count}} proyectos. Esto quedó fuera:',
