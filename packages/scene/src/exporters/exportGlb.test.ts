@@ -1,3 +1,4 @@
+import { FIXTURE_APPEARANCES } from '@atrio/catalog';
 import { CancellationError } from '@atrio/engine';
 import { buildPlacedObject } from '@test/builders/objects';
 import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
@@ -105,4 +106,9 @@ it('rejects when the options leave no geometry', async () => {
 it('rejects when the signal is aborted', async () => {
   const options = { ...WHOLE_SITE, signal: AbortSignal.abort() };
   await expect(exportGltfJson(buildDecoratedHouse(), options)).rejects.toThrow(CancellationError);
+});
+
+it('closes the rooms of a top floor with a ceiling', async () => {
+  const { materials } = await exportGltfJson(buildRectangleProject(), BUILDING_ONLY);
+  expect(materials.map(({ name }) => name)).toContain(FIXTURE_APPEARANCES.ceiling.id);
 });

@@ -4,10 +4,10 @@ import {
   completeTask,
   createPlotSolids,
   createSubtask,
+  findEntity,
   findGroundProfile,
   type Face,
   type Floor,
-  getCeilingFinishSolids,
   getFloorEntities,
   getFloorSolids,
   getObjectName,
@@ -26,6 +26,7 @@ import {
 import { type BufferGeometry, Matrix4 } from 'three';
 
 import type { AssetCache } from '../assets/assetCache';
+import { createCeilingSolids } from '../meshes/ceilings';
 import type { Surface } from '../meshes/meshPart';
 import { buildSolidMeshes } from '../meshes/solidMeshBuilder';
 import { MAX_OBJECT_VERTEX_COUNT } from '../objects/objectBudget';
@@ -47,7 +48,7 @@ export interface ModelExportOptions extends TaskOptions {
   /** The language of the objects' node names. Default: English. */
   language?: Language;
   getFloorName?: (floor: Floor) => string;
-  /** Default: the solids of the floor and its finished ceilings. */
+  /** Default: the solids of the floor and its ceilings. */
   getSolids?: (project: Project, floorId: string) => Solid[];
 }
 
@@ -168,15 +169,16 @@ class NodeBuilder {
   }
 }
 
-function getFinishedSolids(project: Project, floorId: string): Solid[] {
-  return getFloorSolids(project, floorId).concat(getCeilingFinishSolids(project, floorId));
+function getSolidsWithCeilings(project: Project, floorId: string): Solid[] {
+  const floor = findEntity(project, 'floors', floorId);
+  return floor ? getFloorSolids(project, floorId).concat(createCeilingSolids(project, floor)) : [];
 }
 
 async function buildFloorNodes(
   project: Project,
   floorId: string,
   builder: NodeBuilder,
-  { includesFurniture, language = 'en', getSolids = getFinishedSolids }: ModelExportOptions,
+  { includesFurniture, language = 'en', getSolids = getSolidsWithCeilings }: ModelExportOptions,
   completeStep: CompleteStep,
 ): Promise<ExportNode[]> {
   const solids = getSolids(project, floorId).filter(({ layer }) => includesFurniture || layer !== 'objects');
