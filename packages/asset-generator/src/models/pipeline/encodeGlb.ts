@@ -10,12 +10,15 @@ import {
 } from '@gltf-transform/core';
 import { KHRMeshQuantization } from '@gltf-transform/extensions';
 import type { ModelPart } from '../kit';
+import { separateCoplanarFaces } from './coplanarFaces';
 import { getModelBounds } from './partGeometry';
 
 const MAX_INT8 = 127;
 const MAX_UINT8 = 255;
 const MAX_INT16 = 32_767;
 const MAX_VERTEX_COUNT = 65_535;
+/** The gap between coplanar faces in units of the stored positions, which rounding cannot close. */
+const FACE_GAP_UNITS = 2;
 
 interface MaterialProperties {
   roughness: number;
@@ -54,6 +57,11 @@ function quantizeVectors(components: number[], scale: number): number[] {
     converted.push(components[index], components[index + 2], -components[index + 1]);
   }
   return converted.map((component) => Math.round(component * scale));
+}
+
+function getExtent(parts: ModelPart[]): number {
+  const { min, max } = getModelBounds(parts);
+  return Math.max(...[...min, ...max].map(Math.abs));
 }
 
 function mergeIndices(parts: ModelPart[]): number[] {
@@ -106,10 +114,10 @@ export function encodeGlb(parts: ModelPart[]): Promise<Uint8Array> {
   document.createBuffer();
   document.createExtension(KHRMeshQuantization).setRequired(true);
 
-  const { min, max } = getModelBounds(parts);
-  const extent = Math.max(...[...min, ...max].map(Math.abs));
+  const separatedParts = separateCoplanarFaces(parts, (FACE_GAP_UNITS * getExtent(parts)) / MAX_INT16);
+  const extent = getExtent(separatedParts);
   const mesh = document.createMesh();
-  for (const [materialName, materialParts] of groupItems(parts, (part) => part.finish.material)) {
+  for (const [materialName, materialParts] of groupItems(separatedParts, (part) => part.finish.material)) {
     mesh.addPrimitive(
       createPrimitive(document, materialParts, extent).setMaterial(createMaterial(document, materialName)),
     );
