@@ -23,6 +23,7 @@ import { importRoofs, isRoofPiece } from './importRoofs';
 import { importRooms } from './importRooms';
 import { importStairs, isStairPiece } from './importStairs';
 import { importWalls, levelWalls } from './importWalls';
+import { restObjects } from './restObjects';
 import { isOpeningPiece } from './openingStyles';
 import { locateRoomSources } from './roomSources';
 import { assertCountLimit, assertProjectLimits } from './sh3dFileError';
@@ -40,7 +41,8 @@ const PROGRESS_RANGES = {
   dividedRoomSources: [0.64, 0.67],
   rooms: [0.67, 0.69],
   stairs: [0.69, 0.7],
-  objects: [0.7, 1],
+  objects: [0.7, 0.95],
+  supports: [0.95, 1],
 } as const;
 
 function getPieceKind(piece: HomePiece): ImportItemKind {
@@ -126,5 +128,6 @@ export function* importBuilding(emptyProject: Project, home: Home, report: Impor
     notes: importNotes(placeItems('label', home.labels), report),
     dimensions: importDimensions(placeItems('dimensionLine', home.dimensions), report),
   };
-  return { ...project, customMaterials: listColors(project) };
+  const objects = yield* runStage('supports', restObjects(project));
+  return { ...project, objects, customMaterials: listColors(project) };
 }

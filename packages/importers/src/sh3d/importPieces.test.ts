@@ -26,6 +26,17 @@ describe('furniture', () => {
     });
   });
 
+  it.each([
+    [75, 0.74],
+    [90, 0.9],
+  ])('puts a vase at %d cm over a table of 74 cm at %d m', (elevation, expectedZ) => {
+    const [, vase] = importObjects(
+      buildPiece({ name: 'Table', width: 120, depth: 70, height: 74 }),
+      buildPiece({ name: 'Flowers', width: 20, depth: 20, height: 40, elevation }),
+    );
+    expect(vase.z).toBeCloseTo(expectedZ, 3);
+  });
+
   it('converts a clockwise angle and a position with y down', () => {
     expect(importObjects(buildPiece({ angle: 1.5707964, elevation: 10 }))).toMatchObject([
       { x: 2, y: -1.5, z: 0.1, rotation: 270 },
