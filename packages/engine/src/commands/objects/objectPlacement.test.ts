@@ -164,6 +164,18 @@ describe('a corner cabinet', () => {
     expect(getLastObject(placeItem(room, 'kitchen-base-corner', position)).rotation).toBe(rotation);
   });
 
+  it.each([-0.5, 0.5])(
+    'takes the row on its second wall along when its own wall moves by %d m',
+    (distance) => {
+      const kitchen = [1.33, 1.93].reduce(
+        (project, x) => placeItem(project, 'kitchen-base', [x, 0.45]),
+        placeItem(room, 'kitchen-base-corner', [0.6, 0.6]),
+      );
+      const { objects } = unwrapProject(moveWall(kitchen, 'wall-3', [distance, 0]));
+      expect(objects).toMatchObject(kitchen.objects.map(({ x }) => ({ x: expect.closeTo(x + distance) })));
+    },
+  );
+
   it('takes the other wall when it is mirrored', () => {
     expect(
       getLastObject(placeItem(room, 'kitchen-base-corner', [5.5, 4.5], { isMirrored: true })).rotation,

@@ -25,7 +25,8 @@ import {
 import { findPlacement } from '../../geometry/object-placement/findPlacement';
 import { findHostWall, findObjectsAgainstWall } from '../../geometry/object-placement/hostWalls';
 import { getPlacementVolume } from '../../geometry/object-placement/placementObstacles';
-import { getMountingType, getObjectSize } from '../../geometry/objects/objectGeometry';
+import { getCornerSide } from '../../geometry/objects/cornerSide';
+import { getFrontDirection, getMountingType, getObjectSize } from '../../geometry/objects/objectGeometry';
 import { doVolumesOverlap, getObjectVolume, getPosition, projectVolume } from '../../geometry/objects/volume';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
 import {
@@ -78,6 +79,21 @@ function getObjectRow(project: Project, object: PlacedObject): PlacedObject[] {
   return [...row];
 }
 
+/** Returns the row that continues from the front of a corner unit, along its second wall. */
+function getCornerRow(project: Project, object: PlacedObject): PlacedObject[] {
+  if (getCornerSide(object) === 0) return [];
+  const volume = getObjectVolume(object);
+  const deepenedVolume = { ...volume, depth: volume.depth + 2 * MAX_CONTACT_GAP };
+  const neighbor = getFloorEntities(project.objects, object.floorId).find(
+    (other) =>
+      areParallel(getUnitVector(other.rotation), getFrontDirection(object)) &&
+      doVolumesOverlap(deepenedVolume, getObjectVolume(other)) &&
+      getMountingType(other.catalogId) === getMountingType(object.catalogId) &&
+      findHostWall(project, other),
+  );
+  return neighbor ? getObjectRow(project, neighbor) : [];
+}
+
 /**
  * Returns how the move from `previousWall` to `wall` shifts objects. Furniture follows the face that its back or side
  * touches, and any other object is pushed as far as keeps it in its room.
@@ -109,8 +125,12 @@ function getShifts(
       const sideSign = Math.sign(center[1]);
       const normal = scaleVector(getLeftNormal(direction), sideSign);
       const advance = sideSign * leftShift + (wall.thickness - previousWall.thickness) / 2;
-      if (isAgainstWall(object, previousWall))
-        return findHostWall(project, object) ? [] : [{ object, offset: scaleVector(normal, advance) }];
+      if (isAgainstWall(object, previousWall)) {
+        const members = findHostWall(project, object)
+          ? []
+          : [object, ...getCornerRow(previousProject, object)];
+        return members.map((member) => ({ object: member, offset: scaleVector(normal, advance) }));
+      }
 
       const gap = Math.abs(center[1]) - halfDepth - previousWall.thickness / 2;
       const isInCorner = Math.abs(gap) < MAX_CONTACT_GAP && findHostWall(previousProject, object);
