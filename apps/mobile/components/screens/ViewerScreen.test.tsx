@@ -161,7 +161,7 @@ describe('editing', () => {
 
   it('fills a wall with a kitchen run and opens its sheet', async () => {
     await renderViewer();
-    await pressButtons('Add an object', 'Kitchen', /^Fill this wall/, 'Edit');
+    await pressButtons('Add an object', 'Kitchen', /^Fill this wall/);
 
     expect(screen.getByText('Worktop')).toBeOnTheScreen();
   });

@@ -47,8 +47,9 @@ export function AddObjectSheet({ scene }: { scene: ProjectScene }): ReactNode {
   function fillWallWithKitchen(): void {
     const { floorId, position } = revealDestination(KITCHEN_ITEM_ID);
     const result = runCommand((project) => fitKitchenToWall(project, floorId, position));
-    if (result.ok && result.createdId)
-      useEditorStore.getState().selectElement({ kind: 'kitchenRun', id: result.createdId });
+    if (!result.ok || !result.createdId) return;
+    useEditorStore.getState().selectElement({ kind: 'kitchenRun', id: result.createdId });
+    store.getState().openSheet({ type: 'properties' });
   }
 
   return (
