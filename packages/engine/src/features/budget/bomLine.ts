@@ -87,6 +87,13 @@ export function createLine(project: Project, measurements: Measurement[], locati
   };
 }
 
+/** Custom finishes follow the products of their group. */
+function compareLines(a: BomLine, b: BomLine): number {
+  return (
+    compareByGroup(a, b) || Number(a.itemKind === 'customFinish') - Number(b.itemKind === 'customFinish')
+  );
+}
+
 /** Returns one line for each item in each group of the work in `location`, in the order of the groups. */
 export function createLines(
   project: Project,
@@ -105,7 +112,7 @@ export function createLines(
       const excludedPart = createPart(lineMeasurements, true);
       return includedPart ? { ...includedPart, excludedPart } : (excludedPart ?? []);
     })
-    .sort(compareByGroup);
+    .sort(compareLines);
 }
 
 export function getSizeKey({ size = [] }: Measurement): string {

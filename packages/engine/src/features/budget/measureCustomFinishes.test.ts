@@ -41,6 +41,11 @@ it('counts a door once if its frame and leaf have one color', () => {
   expect(getColorLines(paintDoor(ROOM))).toMatchObject([{ groupId: 'openings', quantity: 1 }]);
 });
 
+it('lists a color after the products of its group', () => {
+  const lines = computeBom(paintDoor(ROOM)).filter(({ groupId }) => groupId === 'openings');
+  expect(lines.map(({ itemKind }) => itemKind)).toEqual(['opening', 'opening', 'customFinish']);
+});
+
 it('adds no hours for the color of a door', () => {
   const getHours = (project: Project) =>
     computeBom(project).flatMap(({ unit, quantity }) => (unit === 'h' ? quantity : []));
