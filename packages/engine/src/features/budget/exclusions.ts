@@ -51,6 +51,7 @@ const VERSION_1_SCOPES: [BudgetScope, BomGroupId[]][] = [
 /** Returns the keys of the work that a version 1 `key` stands for, and that had no lines in that version. */
 function getImpliedKeys(key: string): string[] {
   if (key === 'walls') return ['structure', ...ALLOWANCE_ITEM_IDS.map((id) => getBomLineKey('services', id))];
+  if (key === 'openings') return ['demolition:opening-cutting', 'demolition:rubble-disposal'];
   if (key === 'finishes') return ['ceilings'];
   return key === 'finishes:paint-white' ? ['ceilings:paint-white'] : [];
 }

@@ -1,11 +1,16 @@
+import { chainCommands } from '../../commands/entities/editResult';
 import { rejectInvalidChanges } from '../../commands/entities/validation';
+import { syncFaceFinishes } from '../../commands/synchronization/syncFaceFinishes';
+import { syncKitchenRuns } from '../../commands/synchronization/syncKitchenRuns';
+import { syncMountedObjects } from '../../commands/synchronization/syncMountedObjects';
+import { moveObjectsWithWalls } from '../../commands/synchronization/syncObjectPositions';
 import { syncRoofs } from '../../commands/synchronization/syncRoofs';
 import { syncRooms } from '../../commands/synchronization/syncRooms';
 import { isDeepEqual } from '../../foundation/caches/equality';
 import { getLabelPosition } from '../../foundation/math/polygon';
 import { findExceededLimit } from '../../geometry/building/projectLimits';
 import { findRoomAt } from '../../geometry/rooms/roomQueries';
-import { findEntity } from '../../model/queries/entities';
+import { type Entity, findEntity, getFloorEntities } from '../../model/queries/entities';
 import { findDanglingReference } from '../../model/relations/relations';
 import { removeEntities } from '../../model/relations/removeEntities';
 import {
@@ -13,7 +18,8 @@ import {
   type BuildingCollectionName,
   type Project,
 } from '../../model/schemas/projectSchema';
-import { type Correction, reconnectWalls } from './reconnectWalls';
+import type { Wall } from '../../model/schemas/wallSchema';
+import { type Correction, isPartOfWall, reconnectWalls } from './reconnectWalls';
 
 /** Returns `entity` with the `corrected` value of each field that still has its `original` value. */
 function mergeFields<Entity extends object>(entity: Entity, original: Entity, corrected: Entity): Entity {
@@ -75,6 +81,43 @@ function removeDuplicateRooms(project: Project): Project {
   return { ...project, detachedRooms };
 }
 
+/** A design's own wall takes the corrected fields of the wall that it was split from, or else the floor's height. */
+function correctOwnWall(wall: Wall, { original, corrected }: Correction): Wall {
+  if (findEntity(original, 'walls', wall.id) ?? findEntity(corrected, 'walls', wall.id)) return wall;
+  const parent = getFloorEntities(original.walls, wall.floorId).find((other) => isPartOfWall(wall, other));
+  const correctedParent = parent && findEntity(corrected, 'walls', parent.id);
+  const { x1, y1, x2, y2 } = wall;
+  if (correctedParent) return { ...mergeFields(wall, parent, correctedParent), x1, y1, x2, y2 };
+  const [originalHeight, height = wall.height] = [original, corrected].map(
+    (home) => findEntity(home, 'floors', wall.floorId)?.height,
+  );
+  return wall.height === originalHeight && wall.height !== height ? { ...wall, height } : wall;
+}
+
+/** Moves the objects and kitchen runs that `design` placed with their walls. The correction has moved all others. */
+function moveOwnFurnishings(design: Project, project: Project, { corrected }: Correction): Project {
+  const result = chainCommands(
+    syncKitchenRuns(design, project),
+    (next) => syncMountedObjects(design, next),
+    (next) => moveObjectsWithWalls(design, next),
+  );
+  if (!result.ok) return project;
+  const getEntities = <Name extends 'objects' | 'kitchenRuns'>(
+    name: Name,
+    entities: Entity<Name>[],
+  ): Entity<Name>[] =>
+    entities.map((entity) =>
+      isDeepEqual(entity, findEntity(corrected, name, entity.id))
+        ? entity
+        : (findEntity(result.project, name, entity.id) ?? entity),
+    );
+  return {
+    ...project,
+    objects: getEntities('objects', project.objects),
+    kitchenRuns: getEntities('kitchenRuns', project.kitchenRuns),
+  };
+}
+
 function isStorable(project: Project, previousProject: Project): boolean {
   return (
     new Set(project.floors.map(({ index }) => index)).size === project.floors.length &&
@@ -94,12 +137,14 @@ export function applyCorrection(design: Project, correction: Correction): Projec
     design,
   );
   if (merged === design) return design;
+  const walls = merged.walls.map((wall) => correctOwnWall(wall, correction));
   const connected = reconnectWalls(
     design,
-    removeDuplicateRooms(removeDependents(design, merged)),
+    removeDuplicateRooms(removeDependents(design, { ...merged, walls })),
     correction,
   );
   if (!isStorable(connected, design)) return design;
-  const synchronized = syncRoofs(syncRooms(connected), design);
+  const withRooms = syncFaceFinishes(design, syncRoofs(syncRooms(connected), design));
+  const synchronized = moveOwnFurnishings(design, withRooms, correction);
   return isStorable(synchronized, design) ? synchronized : design;
 }

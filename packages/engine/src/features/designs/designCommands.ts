@@ -1,4 +1,4 @@
-import { chainCommands, rejectCommand } from '../../commands/entities/editResult';
+import { rejectCommand } from '../../commands/entities/editResult';
 import { rejectInvalidField } from '../../commands/entities/validation';
 import {
   acceptCommand,
@@ -13,9 +13,14 @@ import {
   getDesigns,
   getStoredBuildings,
 } from '../../model/queries/designQueries';
-import { findEntity } from '../../model/queries/entities';
+import { findEntity, getFloorEntities } from '../../model/queries/entities';
 import { MAX_DESIGN_COUNT, MAX_STORED_ENTITY_COUNT } from '../../model/schemas/limits';
-import { BUILDING_COLLECTION_NAMES, designSchema, type Project } from '../../model/schemas/projectSchema';
+import {
+  type Building,
+  BUILDING_COLLECTION_NAMES,
+  designSchema,
+  type Project,
+} from '../../model/schemas/projectSchema';
 import { applyCorrection } from './applyCorrection';
 
 /** The `number` of a design, or `existing` for the home as it is today. */
@@ -91,18 +96,40 @@ export function getPlannedProject(project: Project): Project {
   return getDesignProject(project, (findActiveDesign(project) ?? getDesigns(project)[0]).number);
 }
 
+/** Returns the active design, and each other design or existing state that shares a wall of `floorId` with it. */
+function getKeysSharingFloor(project: Project, floorId: string): DesignKey[] {
+  const keys: DesignKey[] = ['existing', ...getDesigns(project).map(({ number }) => number)];
+  const sharesWall = (key: DesignKey): boolean =>
+    getFloorEntities(project.walls, floorId).some(({ id }) =>
+      findEntity(getDesignProject(project, key), 'walls', id),
+    );
+  return keys.filter(
+    (key) => key === getActiveDesignKey(project) || (hasDesign(project, key) && sharesWall(key)),
+  );
+}
+
 /**
- * Runs a `command` that corrects the measurements of a floor. If that floor stands today, it edits the existing state
- * and so every design, because in one design alone it would count as rebuilding the floor.
+ * Runs a `command` that corrects the measurements of a floor in every building that has this floor. In one design alone
+ * it would count as rebuilding the floor, and in the existing state alone it would miss what each design added.
  */
 export function correctFloor(project: Project, floorId: string, command: Command): CommandResult {
-  const isStanding = project.existingState?.walls.some(
-    (wall) => wall.floorId === floorId && findEntity(project, 'walls', wall.id),
+  const buildings = new Map<DesignKey, Building>();
+  for (const key of getKeysSharingFloor(project, floorId)) {
+    const result = command(getDesignProject(project, key));
+    if (!result.ok) return result;
+    buildings.set(key, getBuilding(result.project));
+  }
+  const activeKey = getActiveDesignKey(project);
+  const stored = storeActiveBuilding(project);
+  const designs = getDesigns(stored).map(({ building, ...design }) =>
+    design.number === activeKey ? design : { ...design, building: buildings.get(design.number) ?? building },
   );
-  if (!isStanding) return command(project);
-  return chainCommands(command(getDesignProject(project, 'existing')), (home) =>
-    acceptCommand(getDesignProject(home, getActiveDesignKey(project))),
-  );
+  return acceptCommand({
+    ...project,
+    ...buildings.get(activeKey),
+    existingState: buildings.get('existing') ?? stored.existingState,
+    designs,
+  });
 }
 
 /** Adds a copy of the design `sourceKey` and makes it active. */

@@ -41,12 +41,13 @@ function isOnWall(wall: Wall, point: Point): boolean {
   return getWallFaceDistance(wall, point) < TOLERANCE;
 }
 
+export function isPartOfWall(line: WallAxis, wall: Wall): boolean {
+  return getWallSegment(line).every((point) => getCenterLineDistance(wall, point) < TOLERANCE);
+}
+
 /** A remaining part of a moved wall moves onto its new center line. */
 function moveWithWall<Line extends WallAxis>(line: Line, moves: WallMove[]): Line {
-  const { wall } =
-    moves.find(({ previousWall }) =>
-      getWallSegment(line).every((point) => getCenterLineDistance(previousWall, point) < TOLERANCE),
-    ) ?? {};
+  const { wall } = moves.find(({ previousWall }) => isPartOfWall(line, previousWall)) ?? {};
   return wall ? mapWallAxis(line, (point) => getWallPoint(wall, toWallCoordinates(wall, point)[0])) : line;
 }
 
@@ -64,13 +65,22 @@ function reconnectLine<Line extends WallAxis & { floorId: string }>(line: Line, 
   return isDeepEqual(nextLine, line) || getWallLength(nextLine) < MIN_WALL_LENGTH ? line : nextLine;
 }
 
+/** Keeps `opening` where it was in a wall whose length changed, or else at the nearest end of that wall. */
+function keepPosition(opening: Opening, { previousWall, wall }: WallMove): Opening {
+  const length = getWallLength(wall);
+  if (Math.abs(length - getWallLength(previousWall)) < TOLERANCE) return opening;
+  const [startShift] = toWallCoordinates(wall, getWallStart(previousWall));
+  const offset = Math.min(opening.offset + startShift, length - opening.width);
+  return { ...opening, offset: Math.max(roundCoordinate(offset), 0) };
+}
+
 function hasLine(project: Project, name: 'walls' | 'dividers', line: WallAxis & { id: string }): boolean {
   const otherLine = findEntity(project, name, line.id);
   return otherLine !== undefined && isDeepEqual(getWallSegment(otherLine), getWallSegment(line));
 }
 
 /**
- * Makes the walls and dividers that `design` drew itself follow the corrected walls that they end on or are parts of.
+ * Makes the walls, dividers and openings that `design` drew itself follow the corrected walls that they touch.
  * `project` is `design` with the correction's entities.
  */
 export function reconnectWalls(
@@ -93,13 +103,11 @@ export function reconnectWalls(
       isOwnLine('dividers', line) ? reconnectLine(line, moves) : line,
     ),
   };
-  const keepPosition = (opening: Opening): Opening => {
-    const [wall, connectedWall] = [project, connected].map((state) =>
-      findEntity(state, 'walls', opening.wallId),
-    );
-    if (!wall || !connectedWall || wall === connectedWall) return opening;
-    const [startShift] = toWallCoordinates(connectedWall, getWallStart(wall));
-    return { ...opening, offset: Math.max(roundCoordinate(opening.offset + startShift), 0) };
+  const reconnectOpening = (opening: Opening): Opening => {
+    const hasOwnOffset = opening.offset !== findEntity(corrected, 'openings', opening.id)?.offset;
+    const previousWall = findEntity(hasOwnOffset ? design : project, 'walls', opening.wallId);
+    const wall = findEntity(connected, 'walls', opening.wallId);
+    return previousWall && wall ? keepPosition(opening, { previousWall, wall }) : opening;
   };
-  return { ...connected, openings: project.openings.map(keepPosition) };
+  return { ...connected, openings: project.openings.map(reconnectOpening) };
 }
