@@ -28,11 +28,11 @@ export function useShoppingTexts(): (entry: ShoppingEntry) => ShoppingTexts {
 
   return ({ line, pack, packCount, displayPackSize, wastePercent, requiredQuantity }) => {
     const name = line.name[format.language];
-    const size = formatLineSize(line, format);
     const count = t(`shopping.packs.${pack.kind}`, { count: packCount });
-    if (pack.kind === 'piece') return { name, count, packSize: size, requirement: '' };
+    if (pack.kind === 'piece')
+      return { name, count, packSize: formatLineSize(line, format), requirement: '' };
     return {
-      name: size ? `${name}, ${size}` : name,
+      name,
       count,
       packSize: t('shopping.packSize', {
         size: `${formatValue(displayPackSize)} ${getUnitSymbol(line.unit, format)}`,

@@ -160,7 +160,7 @@ describe('BudgetScreen', () => {
     await advanceTime(0);
 
     expect(shareSheet.shareText.mock.calls[0][0].split('\n').filter((line) => line.startsWith('['))).toEqual([
-      '[ ] Brick, 0.20 m thick: 2 pallets of 8 m²',
+      '[ ] Brick: 2 pallets of 8 m²',
       '[ ] White paint: 2 cans of 2.5 L',
       '[x] Hinged door: 1 unit, 0.90 × 2.10 m',
     ]);

@@ -7,6 +7,7 @@ import { type BomLine, getCountedMeasurements, getExcludedMeasurements } from '.
 import type { Budget } from './computeBudget';
 import { ALLOWANCE_ITEM_IDS } from './measureStructure';
 import type { Measurement } from './measurement';
+import { getUnpricedWork } from './unpricedWork';
 
 /** A reason why the total lacks something, with the names of all that it applies to. */
 export interface BudgetOmission {
@@ -34,6 +35,7 @@ const UNMEASURED_COSTS = {
 function getUnmeasuredCosts(project: Project, lines: BomLine[]): LocalizedText[] {
   const hasAllowances = lines.some((line) => ALLOWANCE_ITEM_IDS.some((id) => id === line.itemId));
   return [
+    ...getUnpricedWork(project),
     ...(getBudgetSettings(project).rates.tax === 0 ? UNMEASURED_COSTS.withoutTax : []),
     ...(lines.some((line) => line.groupId === 'structure') ? UNMEASURED_COSTS.newBuilding : []),
     ...UNMEASURED_COSTS.always,

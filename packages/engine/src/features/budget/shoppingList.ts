@@ -6,6 +6,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { type BomLine, createLine, getCountedMeasurements, getSizeKey, splitLineBySize } from './bomLine';
 import type { Budget } from './computeBudget';
 import { findPack, hasWaste } from './itemPacks';
+import type { Measurement } from './measurement';
 import { getUnitSize } from './prices';
 import { removeFloatError, roundDecimal } from './rounding';
 
@@ -47,9 +48,17 @@ function createEntry(project: Project, line: BomLine): ShoppingEntry | [] {
   };
 }
 
+/** A door is bought by its size, but the material of a wall is the same product at any thickness. */
+function getPurchaseMeasurement(measurement: Measurement): Measurement {
+  return measurement.item.unit === 'unit' ? measurement : { ...measurement, size: undefined };
+}
+
 /** Returns the products of the counted lines of `budget`, in the order of its groups. */
 export function createShoppingList(project: Project, budget: Budget): ShoppingEntry[] {
-  const measurements = budget.groups.flatMap((group) => group.lines).flatMap(getCountedMeasurements);
+  const measurements = budget.groups
+    .flatMap((group) => group.lines)
+    .flatMap(getCountedMeasurements)
+    .map(getPurchaseMeasurement);
   return [...groupItems(measurements, ({ item }) => item.itemId).values()]
     .flatMap((itemMeasurements) => splitLineBySize(project, createLine(project, itemMeasurements, {})))
     .flatMap((line) => createEntry(project, line));
