@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { deviceShareSheet } from './deviceShareSheet';
 
@@ -37,5 +38,12 @@ it('shares again after a failure', async () => {
   shareAsync.mockRejectedValueOnce(new Error('native failure'));
 
   await expect(shareTestFile()).rejects.toThrow('native failure');
+  await expect(shareTestFile()).resolves.toBeUndefined();
+});
+
+it('shares a file after a text share that never settles', async () => {
+  jest.spyOn(Share, 'share').mockReturnValueOnce(new Promise(() => undefined));
+  void deviceShareSheet.shareText('2 cans of paint');
+
   await expect(shareTestFile()).resolves.toBeUndefined();
 });

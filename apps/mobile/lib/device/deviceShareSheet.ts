@@ -4,12 +4,13 @@ import { Share } from 'react-native';
 import type { ShareSheet } from '../services/shareSheet';
 import { createTaskQueue } from '../taskQueue';
 
-// Android rejects a share request while another one is open.
+// On Android, expo-sharing rejects a request while another one is open.
 const enqueueTask = createTaskQueue();
 
 export const deviceShareSheet: ShareSheet = {
   shareFile: (uri, mimeType) => enqueueTask(() => shareAsync(uri, { mimeType })),
+  // Outside the queue: on iOS the promise stays pending if the user picks an app and then cancels in it.
   async shareText(message) {
-    await enqueueTask(() => Share.share({ message }));
+    await Share.share({ message });
   },
 };
