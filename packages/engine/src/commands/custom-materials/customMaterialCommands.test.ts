@@ -4,6 +4,7 @@ import { buildCustomRoom, HARBOR_BLUE, WALLPAPER } from '@test/builders/customMa
 import { buildEmptyProject, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
 
 import * as engine from '../../index';
+import { getPieceItemId } from '../../model/materials/materialReferences';
 
 const { project, materialId } = buildCustomRoom(HARBOR_BLUE);
 const RED = { ...HARBOR_BLUE, color: '#AA2200' };
@@ -106,6 +107,20 @@ describe('a photo', () => {
       ...WALLPAPER.photo,
       imageId: imported.images[0].id,
     });
+  });
+
+  it('leaves a readable project when two of its priced sizes become one', () => {
+    const widePaper = { ...WALLPAPER, photo: { ...WALLPAPER.photo, width: 2 } };
+    const twoSizes = unwrapProject(engine.addCustomMaterial(paperedProject, widePaper));
+    const priceOverrides = twoSizes.customMaterials.map(({ id }) => ({
+      projectId: twoSizes.id,
+      materialOrItemId: getPieceItemId(id),
+      unitPrice: 31,
+    }));
+    const merged = unwrapProject(
+      engine.updateCustomMaterial({ ...twoSizes, priceOverrides }, photoId, widePaper),
+    );
+    expect(engine.parseStoredProject(engine.serializeProject(merged)).priceOverrides).toHaveLength(1);
   });
 
   it('becomes its mean color in a file without its image', () => {

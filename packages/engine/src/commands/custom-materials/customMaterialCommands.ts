@@ -51,6 +51,18 @@ function insertCustomMaterials(project: Project, materials: CustomMaterial[]): E
   );
 }
 
+/** Removes `materialId` from `customMaterials` and its items from `priceOverrides`. Elements keep the id. */
+function removeMaterialEntries(project: Project, materialId: string): Project {
+  const itemIds = getCustomItemIds(materialId);
+  return {
+    ...project,
+    customMaterials: project.customMaterials.filter(({ id }) => id !== materialId),
+    priceOverrides: project.priceOverrides.filter(
+      ({ materialOrItemId }) => !itemIds.includes(materialOrItemId),
+    ),
+  };
+}
+
 /** Adds the custom materials of `sourceProject` that `copiedEntities` use and that `project` lacks. */
 export function copyCustomMaterials(
   project: Project,
@@ -84,29 +96,21 @@ export const updateCustomMaterial = defineCommand(
     const newId = createCustomMaterialId(appearance, createId());
     const renamed = updateEntity(project, 'customMaterials', materialId, { name: name.trim() });
     if (isDeepEqual(parseCustomMaterialId(newId), parseCustomMaterialId(materialId))) return renamed;
-    return chainCommands(renamed, (next) => {
-      // Two sizes of one photo become one material if they get the same size.
-      const customMaterials = next.customMaterials.filter(({ id }) => id !== newId);
-      const priceOverrides = next.priceOverrides.filter(({ materialOrItemId }) => materialOrItemId !== newId);
-      return acceptEdit(
-        replaceCustomMaterialIds(
-          { ...next, customMaterials, priceOverrides },
-          new Map([[materialId, newId]]),
-        ),
-      );
-    });
+    // Two sizes of one photo become one material if they get the same size.
+    return chainCommands(renamed, (next) =>
+      acceptEdit(
+        replaceCustomMaterialIds(removeMaterialEntries(next, newId), new Map([[materialId, newId]])),
+      ),
+    );
   },
 );
 
 /** Removes a custom material with its price. The surfaces that had it return to their defaults. */
 export const deleteCustomMaterial = defineCommand((project: Project, materialId: string) => {
   if (!findEntity(project, 'customMaterials', materialId)) return rejectCommand('elementNotFound');
-  const itemIds = getCustomItemIds(materialId);
-  return acceptEdit({
-    ...mapMaterialIds(project, (id, field) => (id === materialId ? getDefaultMaterialId(field) : id)),
-    customMaterials: project.customMaterials.filter(({ id }) => id !== materialId),
-    priceOverrides: project.priceOverrides.filter(
-      ({ materialOrItemId }) => !itemIds.includes(materialOrItemId),
+  return acceptEdit(
+    mapMaterialIds(removeMaterialEntries(project, materialId), (id, field) =>
+      id === materialId ? getDefaultMaterialId(field) : id,
     ),
-  });
+  );
 });
