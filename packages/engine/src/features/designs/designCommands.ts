@@ -5,6 +5,7 @@ import {
   type Command,
   type CommandResult,
 } from '../../commands/synchronization/defineCommand';
+import { syncRooms } from '../../commands/synchronization/syncRooms';
 import { memoizeByReference } from '../../foundation/caches/referenceCache';
 import { sumBy } from '../../foundation/math/scalar';
 import {
@@ -139,7 +140,9 @@ export function duplicateDesign(project: Project, sourceKey: DesignKey): Command
   const number = numbers.find((candidate) => !hasDesign(project, candidate));
   if (!number) return rejectCommand('countLimitExceeded', { field: 'designs', max: MAX_DESIGN_COUNT });
   const stored = storeActiveBuilding(getDesignProject(project, sourceKey));
-  return acceptWithinStorageLimit({ ...stored, designs: [...getDesigns(stored), { number, name: '' }] });
+  const designs = [...getDesigns(stored), { number, name: '' }];
+  // An existing state that was migrated from version 1 has no rooms.
+  return acceptWithinStorageLimit(syncRooms({ ...stored, designs }));
 }
 
 /** Adds an active design that starts from the home as it is today, or else from the active design. */

@@ -149,6 +149,21 @@ describe('a project file with designs', () => {
     expect(getWorkByDesign(parseDocument(project))).toEqual(getWorkByDesign(project));
   });
 
+  it('gets the rooms that an inactive design omits', () => {
+    const document = JSON.parse(engine.serializeProject(buildFlatWithTwoDesigns()));
+    delete document.designs[0].building.rooms;
+
+    expect(getDesignProject(parseDocument(document), 1).rooms).toHaveLength(1);
+  });
+
+  it('gets room outlines that match the walls of the existing state', () => {
+    const project = buildFlatWithTwoDesigns();
+    const document = JSON.parse(engine.serializeProject(project));
+    document.existingState.rooms[0].polygon[0][0] += 0.5;
+
+    expect(getWorkByDesign(parseDocument(document))).toEqual(getWorkByDesign(project));
+  });
+
   it.each([
     ['valueOutOfRange', (document) => (document.existingState.walls[0].thickness = 9)],
     ['danglingReference', (document) => (document.designs[0].building.openings[0].wallId = 'missing')],
@@ -200,6 +215,10 @@ describe('a version 1 file with existing walls', () => {
       id: 'demolition',
       subtotal: 0,
     });
+  });
+
+  it('has rooms in a new design', () => {
+    expect(applyCommands(migrated, addDesign).rooms).toHaveLength(1);
   });
 
   it('prices what its switches priced, with all finishes', () => {

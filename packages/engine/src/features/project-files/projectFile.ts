@@ -6,10 +6,10 @@ import { parseBundledImage, type ProjectBundle } from '../../model/files/project
 import { assertSchemaVersion, parseJson, type DocumentPath } from '../../model/files/projectDocument';
 import { ProjectFileError } from '../../model/files/projectFileError';
 import { restoreDocumentInSteps } from '../../model/files/restoreDocument';
-import { getStoredBuildings } from '../../model/queries/designQueries';
+import { getBuilding, getStoredBuildings, mapBuildings } from '../../model/queries/designQueries';
 import { getImageIds } from '../../model/queries/traceImageQueries';
 import { MAX_FILE_BYTES } from '../../model/schemas/limits';
-import { projectSchema, type Project } from '../../model/schemas/projectSchema';
+import { projectSchema, type Building, type Project } from '../../model/schemas/projectSchema';
 import type { StoredImage } from '../../model/schemas/traceImageSchema';
 
 /** The fraction of a project's progress that validation takes. Room detection takes the rest. */
@@ -42,10 +42,25 @@ function assertLimits(project: Project): void {
   }
 }
 
+/** Makes the rooms of `project`, of its existing state and of its inactive designs match their walls. */
+function* syncBuildingRooms(project: Project): Task<Project> {
+  // An existing state that was migrated from version 1 must stay without rooms, so that their finishes are priced.
+  const buildings = [project, ...getStoredBuildings(project)].filter(
+    (building) => building !== project.existingState || building.rooms.length > 0,
+  );
+  const syncedBuildings = new Map<Building, Building>();
+  for (const [index, building] of buildings.entries()) {
+    const [start, end] = [index / buildings.length, (index + 1) / buildings.length];
+    const synced = yield* runSubtask(syncRoomsInSteps({ ...project, ...building }), start, end);
+    syncedBuildings.set(building, getBuilding(synced));
+  }
+  return mapBuildings(project, (building) => syncedBuildings.get(building) ?? building);
+}
+
 function* parseBundle(document: unknown, path: DocumentPath, omissions: FileOmission[]): Task<ProjectBundle> {
   const restoredProject = yield* runSubtask(restoreDocumentInSteps(document, path), 0, VALIDATION_PROGRESS);
   assertLimits(restoredProject);
-  const project = yield* runSubtask(syncRoomsInSteps(restoredProject), VALIDATION_PROGRESS, 1);
+  const project = yield* runSubtask(syncBuildingRooms(restoredProject), VALIDATION_PROGRESS, 1);
   assertLimits(project);
   const images: StoredImage[] = [];
   let imageError: ProjectFileError | undefined;
