@@ -13,6 +13,7 @@ test('a stored photo is read as the bytes of its JPEG file', async () => {
 test.each([
   ['is missing', null],
   ['is not a JPEG', 'UGxhbg=='],
+  ['is truncated base64', '/9j/4'],
 ])('a photo whose image %s has no bytes', async (_, base64) => {
   expect(await loadStoredBytes(base64)).toBeNull();
 });

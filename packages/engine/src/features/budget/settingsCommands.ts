@@ -8,6 +8,7 @@ import {
   type BudgetRateId,
   budgetRatesSchema,
   type BudgetSettings,
+  budgetSettingsSchema,
   type CustomLine,
   customLineSchema,
   getBudgetSettings,
@@ -21,9 +22,8 @@ import type { ShoppingEntry } from './shoppingList';
 
 function updateSettings(project: Project, changes: Partial<BudgetSettings>): CommandResult {
   const budgetSettings = { ...getBudgetSettings(project), ...changes };
-  return acceptCommand(
-    isDeepEqual(budgetSettings, getBudgetSettings(project)) ? project : { ...project, budgetSettings },
-  );
+  if (isDeepEqual(budgetSettings, getBudgetSettings(project))) return acceptCommand(project);
+  return findRejection(budgetSettingsSchema, budgetSettings) ?? acceptCommand({ ...project, budgetSettings });
 }
 
 function findRejection(schema: z.ZodObject, value: object): Rejection | undefined {

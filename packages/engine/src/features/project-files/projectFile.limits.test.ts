@@ -1,5 +1,5 @@
 import { buildCrossingWalls, buildRoofRow } from '@test/builders/largeProjects';
-import { buildEmptyProject } from '@test/builders/projects';
+import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
 
 import { MAX_ROOM_COUNT } from '../../model/schemas/limits';
 import { parseProjectFile, serializeProject } from './projectFile';
@@ -27,5 +27,20 @@ describe('parseProjectFile', () => {
 
   it('accepts 100 roofs that all overlap', () => {
     expect(parseWithFields({ roofs: buildRoofRow(100, 0.01) }).roofs).toHaveLength(100);
+  });
+
+  it('rejects 2,001 face finishes in a room', () => {
+    const { walls, rooms } = buildRectangleProject();
+    const faceFinishes = Array(2001).fill({ start: [0, 0], end: [1, 0], finishId: 'paint-sage' });
+
+    expect(() => parseWithFields({ walls, rooms: [{ ...rooms[0], faceFinishes }] })).toThrow(
+      'valueOutOfRange',
+    );
+  });
+
+  it.each(['packSizes', 'purchases'])('rejects 5,001 %s', (field) => {
+    const budgetSettings = { [field]: Array(5001).fill({ key: 'paint-sage:', size: 1, quantity: 1 }) };
+
+    expect(() => parseWithFields({ budgetSettings })).toThrow('valueOutOfRange');
   });
 });

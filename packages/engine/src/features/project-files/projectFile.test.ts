@@ -93,6 +93,16 @@ describe('parseProjectFile', () => {
       'floors[1].index',
       { ...gardenHouse, floors: [...gardenHouse.floors, { ...gardenHouse.floors[0], id: 'other' }] },
     ],
+    [
+      'duplicateId',
+      'budgetSettings.customLines[1].id',
+      {
+        ...gardenHouse,
+        budgetSettings: {
+          customLines: Array(2).fill({ id: 'line', name: 'Permit', quantity: 1, unitPrice: 90 }),
+        },
+      },
+    ],
     ['danglingReference', 'walls[0].floorId', changeFirstEntity('walls', { floorId: 'constructor' })],
     ['danglingReference', 'openings[0].wallId', changeFirstEntity('openings', { wallId: 'floor-0' })],
     [

@@ -1,4 +1,5 @@
 import { COLLECTION_NAMES, findDanglingReference } from '../relations/relations';
+import { getBudgetSettings } from '../schemas/budgetSettingsSchema';
 import type { Building, Project } from '../schemas/projectSchema';
 import type { DocumentPath } from './projectDocument';
 import { ProjectFileError } from './projectFileError';
@@ -60,4 +61,5 @@ export function assertIntegrity(project: Project, path: DocumentPath): void {
     assertBuilding(building, [...path, 'designs', index, 'building']),
   );
   assertActiveDesign(project, path);
+  assertUniqueField(getBudgetSettings(project).customLines, 'id', [...path, 'budgetSettings', 'customLines']);
 }

@@ -4,6 +4,7 @@ import { idSchema, nameSchema } from './fieldSchemas';
 import { MAX_UNIT_PRICE } from './priceOverrideSchema';
 
 export const MAX_CUSTOM_LINE_COUNT = 200;
+const MAX_SHOPPING_ENTRY_COUNT = 5_000;
 
 const percentSchema = z.number().min(0).max(100);
 const quantitySchema = z.number().min(0.01).max(1e6);
@@ -31,9 +32,12 @@ export const packSizeSchema = z.object({ key: idSchema, size: quantitySchema });
 export const budgetSettingsSchema = z.object({
   rates: budgetRatesSchema.default({ waste: 10, contingency: 10, tax: 0 }),
   customLines: z.array(customLineSchema).max(MAX_CUSTOM_LINE_COUNT).default([]),
-  packSizes: z.array(packSizeSchema).default([]),
+  packSizes: z.array(packSizeSchema).max(MAX_SHOPPING_ENTRY_COUNT).default([]),
   /** The checked entries of the shopping list, each with the metric quantity in its packs at that time. */
-  purchases: z.array(z.object({ key: idSchema, quantity: z.number().nonnegative() })).default([]),
+  purchases: z
+    .array(z.object({ key: idSchema, quantity: z.number().nonnegative() }))
+    .max(MAX_SHOPPING_ENTRY_COUNT)
+    .default([]),
 });
 export type BudgetSettings = z.infer<typeof budgetSettingsSchema>;
 

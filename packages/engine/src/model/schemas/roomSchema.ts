@@ -10,6 +10,8 @@ export const DEFAULT_WALL_PAINT_ID = 'paint-white';
 export const DEFAULT_ROOM_RAILING: RailingStyle = 'balusters';
 /** The floor of a room can be raised or sunk by at most this many meters. */
 export const MAX_ROOM_LEVEL = 1.5;
+/** For one room. Each of its faces searches all of them. */
+const MAX_FACE_FINISH_COUNT = 2_000;
 
 export const ROOM_TYPES = [
   'bedroom',
@@ -42,7 +44,7 @@ export const roomFinishesSchema = z.object({
   skirting: wallBandSchema.optional(),
   /** Without it the ceiling is white and is not priced. */
   ceilingMaterialId: idSchema.optional(),
-  faceFinishes: z.array(faceFinishSchema).optional(),
+  faceFinishes: z.array(faceFinishSchema).max(MAX_FACE_FINISH_COUNT).optional(),
   /** The surfaces that a renovation finishes again, even where they keep their material. */
   redoneSurfaces: z.array(z.enum(ROOM_SURFACES)).max(ROOM_SURFACES.length).optional(),
 });
