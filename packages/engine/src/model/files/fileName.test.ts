@@ -12,4 +12,8 @@ describe('createFileName', () => {
   ])('turns %j into %j', (title, expected) => {
     expect(createFileName(title, 'json')).toBe(expected);
   });
+
+  it('truncates a name of more than 255 bytes between two characters', () => {
+    expect(createFileName('🏠'.repeat(90), 'json')).toBe(`${'🏠'.repeat(62)}.json`);
+  });
 });
