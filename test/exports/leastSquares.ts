@@ -13,11 +13,11 @@ function getSquaredLength(vector: number[]): number {
 
 /** Solves `equations` by conjugate gradients. What they leave undetermined keeps its value from `initialValues`. */
 export function solveLeastSquares(equations: Equation[], initialValues: number[]): number[] {
-  const evaluate = (values: number[]): number[] =>
+  const evaluateEquations = (values: number[]): number[] =>
     equations.map(({ terms }) => terms.reduce((sum, { index, factor }) => sum + factor * values[index], 0));
   function getGradient(values: number[]): number[] {
     const gradient = values.map(() => 0);
-    evaluate(values).forEach((sum, row) => {
+    evaluateEquations(values).forEach((sum, row) => {
       for (const { index, factor } of equations[row].terms)
         gradient[index] += factor * (equations[row].value - sum);
     });
@@ -28,7 +28,7 @@ export function solveLeastSquares(equations: Equation[], initialValues: number[]
   let step = getGradient(values);
   let squaredGradient = getSquaredLength(step);
   for (let count = 0; count < MAX_ITERATION_COUNT && squaredGradient > MIN_SQUARED_GRADIENT; count++) {
-    const stepSize = squaredGradient / getSquaredLength(evaluate(step));
+    const stepSize = squaredGradient / getSquaredLength(evaluateEquations(step));
     values = values.map((value, index) => value + stepSize * step[index]);
     const gradient = getGradient(values);
     const ratio = getSquaredLength(gradient) / squaredGradient;

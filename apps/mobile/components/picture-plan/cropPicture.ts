@@ -10,7 +10,7 @@ import {
   type TaskOptions,
 } from '@atrio/engine';
 import { analyzePicture, findSheet, isPhoto, measureSkew, type PictureAnalysis } from '@atrio/importers';
-import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import {
   constrainQuad,
@@ -20,8 +20,13 @@ import {
   limitPixelCount,
   type Quad,
 } from '@/lib/picture-plan/perspective';
-import { encodeWithinLimits, type PickedImage } from '@/lib/services/imagePicker';
-import { decodeBitmap, readQuadPixels, renderQuad } from '@/lib/picture-plan/pictureBitmaps';
+import {
+  decodeBitmap,
+  encodeQuadAsJpeg,
+  processBitmap,
+  readQuadPixels,
+} from '@/lib/picture-plan/pictureBitmaps';
+import type { PickedImage } from '@/lib/services/imagePicker';
 
 export interface CroppedPicture extends PickedImage, StoredImage {}
 
@@ -32,7 +37,6 @@ export interface RecognizedPicture extends PictureAnalysis {
 /** Keeps printed sizes legible, and the drawing and encoding of the crop short. */
 const STORED_PIXEL_COUNT = 2_500_000;
 const THUMBNAIL_PIXEL_COUNT = 40_000;
-const JPEG_QUALITY = 85;
 const STRAIGHTENING_PROGRESS = 0.2;
 
 /** Corrects the rotation and the tilt that remain in a crop whose corners were placed by eye. */
@@ -44,23 +48,10 @@ function* straightenQuad(bitmap: SkImage, quad: Quad): Task<Quad> {
   return corners?.map((corner) => getQuadPoint(quad, corner)) ?? quad;
 }
 
-async function processBitmap<Result>(
-  { base64 }: PickedImage,
-  getResult: (bitmap: SkImage) => Promise<Result>,
-): Promise<Result> {
-  const bitmap = decodeBitmap(base64);
-  if (!bitmap) throw new Error(`Cannot decode an image of ${base64.length} base64 characters`);
-  return getResult(bitmap).finally(() => bitmap.dispose());
-}
-
 async function encodeQuad(image: PickedImage, bitmap: SkImage, quad: Quad): Promise<CroppedPicture> {
   if (isDeepEqual(quad, getFullQuad(image))) return { ...image, id: createId() };
-  const croppedImage = await encodeWithinLimits(
-    limitPixelCount(getRectifiedSize(quad, image), STORED_PIXEL_COUNT),
-    async (size) =>
-      renderQuad(bitmap, quad, size, (result) => result.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)),
-  );
-  return { ...croppedImage, id: createId() };
+  const size = limitPixelCount(getRectifiedSize(quad, image), STORED_PIXEL_COUNT);
+  return { ...(await encodeQuadAsJpeg(bitmap, quad, size)), id: createId() };
 }
 
 /** Returns the corners of the photographed sheet, or else those of `image`. */

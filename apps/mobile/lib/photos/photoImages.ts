@@ -1,10 +1,15 @@
 import type { PlanImage } from '@atrio/importers';
-import { ImageFormat } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
 import { getFullQuad, limitPixelCount, UNIT_SIZE } from '../picture-plan/perspective';
-import { decodeBitmap, getBitmapSize, renderQuad, renderQuadPixels } from '../picture-plan/pictureBitmaps';
-import { encodeWithinLimits, type PickedImage } from '../services/imagePicker';
+import {
+  decodeBitmap,
+  encodeQuadAsJpeg,
+  getBitmapSize,
+  processBitmap,
+  renderQuadPixels,
+} from '../picture-plan/pictureBitmaps';
+import type { PickedImage } from '../services/imagePicker';
 
 interface EncodedPhoto extends PickedImage {
   /** The mean color, as `#rrggbb`. */
@@ -13,20 +18,16 @@ interface EncodedPhoto extends PickedImage {
 
 /** A texture of this size takes 5 MB of GPU memory. */
 const MAX_PHOTO_PIXEL_COUNT = 1_000_000;
-const JPEG_QUALITY = 85;
 
 /** Converts a picked image to a JPEG of a texture's size, which GLB, OBJ and AR files can hold. */
-export async function encodePhoto({ base64 }: PickedImage): Promise<EncodedPhoto> {
-  const bitmap = decodeBitmap(base64);
-  if (!bitmap) throw new Error(`Cannot decode a picked image of ${base64.length} base64 characters`);
-  const fullSize = getBitmapSize(bitmap);
-  const quad = getFullQuad(fullSize);
-  const [r, g, b] = renderQuadPixels(bitmap, quad, UNIT_SIZE).data;
-  const photo = await encodeWithinLimits(limitPixelCount(fullSize, MAX_PHOTO_PIXEL_COUNT), async (size) =>
-    renderQuad(bitmap, quad, size, (result) => result.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)),
-  );
-  bitmap.dispose();
-  return { ...photo, color: colord({ r, g, b }).toHex() };
+export function encodePhoto(image: PickedImage): Promise<EncodedPhoto> {
+  return processBitmap(image, async (bitmap) => {
+    const fullSize = getBitmapSize(bitmap);
+    const quad = getFullQuad(fullSize);
+    const [r, g, b] = renderQuadPixels(bitmap, quad, UNIT_SIZE).data;
+    const photo = await encodeQuadAsJpeg(bitmap, quad, limitPixelCount(fullSize, MAX_PHOTO_PIXEL_COUNT));
+    return { ...photo, color: colord({ r, g, b }).toHex() };
+  });
 }
 
 /** Returns the RGBA rows of a stored photo from the top, or null if it cannot be decoded. */

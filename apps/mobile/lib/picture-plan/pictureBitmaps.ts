@@ -4,6 +4,7 @@ import {
   AlphaType,
   ColorType,
   FilterMode,
+  ImageFormat,
   MipmapMode,
   Skia,
   type SkImage,
@@ -13,16 +14,27 @@ import {
 import { pictureColors } from '@/constants/theme';
 
 import { getRectifiedSize, getRectifyingMatrix, limitPixelCount, type Quad } from './perspective';
-import type { PixelSize } from '../services/imagePicker';
+import { encodeWithinLimits, type PickedImage, type PixelSize } from '../services/imagePicker';
 import type { ProjectRepository } from '../services/projectRepository';
 
 /** Slightly more than the recognizer works with. */
 const ANALYSIS_PIXEL_COUNT = 1_000_000;
+const JPEG_QUALITY = 85;
 
 export function decodeBitmap(base64: string): SkImage | null {
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64));
   // Skia has read only the header so far. A small imported file can declare gigabytes of pixels.
   return image && Math.max(image.width(), image.height()) <= MAX_IMAGE_SIDE ? image : null;
+}
+
+/** Decodes a picked image for `getResult`, and frees the bitmap afterward. */
+export async function processBitmap<Result>(
+  { base64 }: PickedImage,
+  getResult: (bitmap: SkImage) => Promise<Result>,
+): Promise<Result> {
+  const bitmap = decodeBitmap(base64);
+  if (!bitmap) throw new Error(`Cannot decode an image of ${base64.length} base64 characters`);
+  return getResult(bitmap).finally(() => bitmap.dispose());
 }
 
 export async function loadBitmap(repository: ProjectRepository, imageId: string): Promise<SkImage | null> {
@@ -35,7 +47,7 @@ export function getBitmapSize(bitmap: SkImage): PixelSize {
 }
 
 /** Draws `quad` of `bitmap` on white as a rectangle of `size`. The result is valid only inside `readResult`. */
-export function renderQuad<Result>(
+function renderQuad<Result>(
   bitmap: SkImage,
   quad: Quad,
   size: PixelSize,
@@ -63,6 +75,13 @@ export function renderQuad<Result>(
   } finally {
     for (const resource of [result, paint, shader, surface]) resource.dispose();
   }
+}
+
+/** Returns what `renderQuad` draws as a JPEG, smaller than `maxSize` if a stored image's limits require it. */
+export function encodeQuadAsJpeg(bitmap: SkImage, quad: Quad, maxSize: PixelSize): Promise<PickedImage> {
+  return encodeWithinLimits(maxSize, async (size) =>
+    renderQuad(bitmap, quad, size, (result) => result.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)),
+  );
 }
 
 /** Returns the RGBA pixels that `renderQuad` draws. */

@@ -1,4 +1,5 @@
 import type { Viewpoint } from '@atrio/scene';
+import { fromByteArray } from 'base64-js';
 import { useCallback } from 'react';
 
 import { useAsyncValue, useServices } from '@/lib/hooks';
@@ -15,7 +16,7 @@ export const VIEW_PICTURE_ASPECT = PICTURE_SIZE.width / PICTURE_SIZE.height;
 const enqueueCapture = createTaskQueue();
 
 function toDataUri(bytes: Uint8Array): string {
-  return `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
+  return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 }
 
 /**

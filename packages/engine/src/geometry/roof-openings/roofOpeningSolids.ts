@@ -32,11 +32,11 @@ function createLightWellFaces({ site, hole }: RoofCut, ceilingElevation: number)
     const host =
       findMinimum(site.hosts, (plane) => getPlaneRise(plane, interpolatePoint(...edge, 0.5))) ??
       site.hosts[0];
-    const top = (point: Point): number => getUndersideElevation(site.roof, host, point);
+    const getTopElevation = (point: Point): number => getUndersideElevation(site.roof, host, point);
     const outline = removeSpikes(
       clipToHalfPlane(
         createOutwardStrip(edge, LINING_THICKNESS),
-        (point) => top(point) - ceilingElevation - EDGE_TOLERANCE,
+        (point) => getTopElevation(point) - ceilingElevation - EDGE_TOLERANCE,
       ),
     );
     return outline.length > 0
@@ -44,7 +44,7 @@ function createLightWellFaces({ site, hole }: RoofCut, ceilingElevation: number)
           createPrism({
             outline,
             bottom: ceilingElevation,
-            top,
+            top: getTopElevation,
             materialId: FIXTURE_APPEARANCES.whiteTrim.id,
           }),
         ]
