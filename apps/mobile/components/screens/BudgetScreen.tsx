@@ -97,7 +97,7 @@ export function BudgetScreen(): ReactNode {
         onPressOmissions={() => setOpenSheet('omissions')}
       />
       <ScopeChoice />
-      <StructuralNotice />
+      {tab === 'trade' && <StructuralNotice />}
       <PriceNotices />
     </>
   );

@@ -5,6 +5,7 @@ import {
   findCatalogItem,
   findMaterial,
   type LaborRule,
+  type RenovationItemId,
   type ServiceSymbol,
   type TradeId,
 } from '@atrio/catalog';
@@ -19,6 +20,17 @@ const OPENING_LABOR: LaborRule = ['carpenter', 3];
 const WATER_POINT_LABOR: LaborRule = ['plumber', 1.5];
 const ELECTRIC_POINT_LABOR: LaborRule = ['electrician', 0.5];
 const WATER_SYMBOLS: (ServiceSymbol | undefined)[] = ['coldWater', 'hotAndColdWater', 'drain'];
+
+/** A builder does all other demolition and making good. */
+const DEMOLITION_TRADE_IDS: Partial<Record<RenovationItemId, TradeId>> = {
+  'opening-relocation': 'carpenter',
+  'kitchen-refitting': 'carpenter',
+  'fixture-relocation': 'plumber',
+  'service-point-removal': 'electrician',
+  'service-point-relocation': 'electrician',
+  'roof-demolition': 'roofer',
+  'roofing-removal': 'roofer',
+};
 
 /** The groups in which a material is built, and not laid as a covering. */
 const GROUP_MATERIAL_LABOR: Partial<Record<BomGroupId, LaborRule>> = {
@@ -53,7 +65,8 @@ export function findLaborRule(work: Work): LaborRule | undefined {
   const { groupId, item } = work;
   if (item.itemKind === 'customFinish')
     return groupId === 'openings' || groupId === 'kitchen' ? ['carpenter', 0] : undefined;
-  if (groupId === 'demolition') return ['builder', 0];
+  if (groupId === 'demolition')
+    return [DEMOLITION_TRADE_IDS[item.itemId as RenovationItemId] ?? 'builder', 0];
   if (groupId === 'openings' || item.itemKind === 'opening') return OPENING_LABOR;
   if (item.itemKind === 'construction')
     return (

@@ -50,12 +50,19 @@ function measureWallChange(design: Project, existing: Project, change: WallChang
   return [{ ...demolition, size: [wall.thickness] }, measureRubble(demolition, wall.thickness)];
 }
 
+export function getHoleTerms({ size, openSizes }: HoleChange): Term[] {
+  return [toTerm(size), ...openSizes.map(toTerm).map(negateTerm)];
+}
+
 function measureHoleChange(design: Project, change: HoleChange): Measurement[] {
-  const { action, opening, size, openSizes } = change;
-  const terms = [toTerm(size), ...openSizes.map(toTerm).map(negateTerm)];
-  const source = { ...change, element: { kind: 'wall', id: opening.wallId } as const, terms };
-  if (action === 'close') return [createRenovationMeasurement('opening-closing', source)];
-  const cutting = createRenovationMeasurement('opening-cutting', source);
+  const { action, opening, size } = change;
+  const source = {
+    ...change,
+    element: { kind: 'wall', id: opening.wallId } as const,
+    terms: getHoleTerms(change),
+  };
+  if (action === 'close') return [{ ...createRenovationMeasurement('opening-closing', source), size }];
+  const cutting = { ...createRenovationMeasurement('opening-cutting', source), size };
   return [cutting, measureRubble(cutting, findEntity(design, 'walls', opening.wallId)?.thickness ?? 0)];
 }
 
@@ -121,6 +128,16 @@ export function measureSurfaceWork(design: Project, change: SurfaceChange): Meas
   return [...removals, ...measureFinish(materialId)];
 }
 
+/** The standard skirting is not drawn. A face needs it if it had none, as a new or a tiled one. */
+export function hasNewSkirting(existing: Project, change: FaceChange): boolean {
+  return (
+    change.layer === 'skirting' ||
+    (change.heights.start === 0 &&
+      !change.span.skirting &&
+      !(change.existingSpan && findSkirtingItemId(existing, { ...change, span: change.existingSpan })))
+  );
+}
+
 function measureWallFaces(design: Project, existing: Project, changes: FaceChange[]): Measurement[] {
   const [{ geometry }] = changes;
   const source = { element: { kind: 'wall', id: geometry.wall.id } as const, floorId: geometry.wall.floorId };
@@ -133,12 +150,6 @@ function measureWallFaces(design: Project, existing: Project, changes: FaceChang
         return change.layer === 'finish' && materialId !== null ? { ...change, materialId } : [];
       }),
     );
-  // The standard skirting is not drawn. A face needs it if it had none, as a new or a tiled one.
-  const hasNewSkirting = (change: FaceChange): boolean =>
-    change.layer === 'skirting' ||
-    (change.heights.start === 0 &&
-      !change.span.skirting &&
-      !(change.existingSpan && findSkirtingItemId(existing, { ...change, span: change.existingSpan })));
   const oldSkirtings = changes
     .filter(({ layer, existingMaterialId }) => layer === 'skirting' && existingMaterialId !== null)
     .map((change) => ({
@@ -152,7 +163,11 @@ function measureWallFaces(design: Project, existing: Project, changes: FaceChang
       createRenovationMeasurement('skirting-removal', old),
     ),
     ...measureFinishes('materialId'),
-    ...measureSkirting(design, changes.filter(hasNewSkirting), source),
+    ...measureSkirting(
+      design,
+      changes.filter((change) => hasNewSkirting(existing, change)),
+      source,
+    ),
   ];
 }
 

@@ -100,7 +100,7 @@ export function getPartAreaTerms(
   return [{ operands }, ...getDeductionTerms(project, geometry, heights, distances)];
 }
 
-function getFinishAreas(faceSpan: FaceSpan): FinishArea[] {
+export function getFinishAreas(faceSpan: FaceSpan): FinishArea[] {
   const { finishId, wainscot } = faceSpan.span;
   const wainscotHeight = wainscot?.height ?? 0;
   const areas: FinishArea[] = [];

@@ -14,6 +14,8 @@ const { captureExistingState } = engine;
 const PARTITION = { kind: 'wall', id: 'partition' } as const;
 
 const getWork = (...commands: engine.Command[]) => getWorkQuantities(buildExistingFlat(...commands));
+const removeDoor: engine.Command = (project) =>
+  engine.deleteElement(project, { kind: 'opening', id: 'door' });
 const addItem =
   (catalogId: string, x: number, y: number): engine.Command =>
   (project) =>
@@ -108,6 +110,24 @@ describe('work on openings', () => {
     expect(getWork((project) => engine.deleteElement(project, { kind: 'opening', id: 'window' }))).toEqual({
       'demolition:opening-closing': 1.2,
       'demolition:window-removal': 1,
+      'finishes:paint-white': 0.48, // 1.2 × 2 sides ÷ 10 × 2
+    });
+  });
+
+  it('tiles, paints and skirts a closed doorway like the wall around it', () => {
+    expect(
+      getWork(changeStudy({ wallPaintId: 'porcelain-tile' }), captureExistingState, removeDoor),
+    ).toMatchObject({
+      'finishes:porcelain-tile': 1.89,
+      'finishes:paint-white': 0.38,
+      'finishes:skirting-standard': 0.9,
+    });
+  });
+
+  it('paints a closed doorway once in a room that is repainted', () => {
+    expect(getWork(removeDoor, changeStudy({ wallPaintId: 'paint-sage' }))).toMatchObject({
+      'finishes:paint-sage': 7.47, // (14 × 2.7 − 3/8 of the south window) ÷ 10 × 2
+      'finishes:skirting-standard': 1.8,
     });
   });
 
@@ -116,6 +136,7 @@ describe('work on openings', () => {
       'demolition:opening-cutting': 0.5,
       'demolition:rubble-disposal': 0.1,
       'demolition:opening-closing': 0.5,
+      'finishes:paint-white': 0.2,
       'demolition:opening-relocation': 1,
     });
   });

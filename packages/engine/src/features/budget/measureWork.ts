@@ -5,6 +5,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { computeRenovationChanges } from '../renovation/computeRenovationChanges';
 import { POSITION_TOLERANCE, type RenovationChanges } from '../renovation/renovationChanges';
 import type { BomGroupId } from './bomGroups';
+import { measureClosedHoles } from './measureClosedHoles';
 import { measureElementWork } from './measureElementWork';
 import { createTerms, evaluateMeasurement, negateTerm, type Measurement } from './measurement';
 import { measureProject } from './measureProject';
@@ -87,6 +88,7 @@ export function measureWork(project: Project): Measurement[] {
     ),
     ...changes.surfaces.flatMap((change) => measureSurfaceWork(project, change)),
     ...measureFaceWork(project, changes),
+    ...measureClosedHoles(project, changes),
     ...measureIncreases(project, changes, existingMeasurements),
   ];
 }

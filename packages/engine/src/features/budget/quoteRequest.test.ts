@@ -1,8 +1,10 @@
 import { BUDGET_FORMAT, getBomLine, LOCATION_NAMES } from '@test/builders/budgets';
-import { buildDoor, buildRectangleProject, unwrapProject } from '@test/builders/projects';
-import { buildExistingFlat, removePartition } from '@test/builders/renovations';
+import { buildDoor, buildRectangleProject, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
+import { buildExistingFlat, buildFlatWithTwoDesigns, removePartition } from '@test/builders/renovations';
 
+import { addObject, updateObject } from '../../commands/objects/objectCommands';
 import type { Project } from '../../model/schemas/projectSchema';
+import { captureExistingState } from '../designs/designCommands';
 import { createQuoteRequestCsv } from './budgetCsv';
 import { computeBudget } from './computeBudget';
 import { setBomLineExcluded } from './exclusionCommands';
@@ -32,6 +34,35 @@ describe('a request for quotes', () => {
     expect(rows).toContainEqual(
       expect.objectContaining({ trade: 'Builder', item: 'Wall demolition', quantity: 8.91 }),
     );
+  });
+
+  it('asks a plumber to move a fixture, and names it', () => {
+    const project = buildExistingFlat(
+      (flat) => addObject(flat, { floorId: GROUND_FLOOR_ID, catalogId: 'toilet', x: 1, y: 1 }),
+      captureExistingState,
+      (flat) => updateObject(flat, flat.objects[0].id, { x: 2 }),
+    );
+    expect(createSections(project)[0].rows).toMatchObject([
+      { trade: 'Plumber', item: 'Moving a fixture: Toilet' },
+    ]);
+  });
+
+  it('gives the size of an opening to cut', () => {
+    expect(createSections(buildFlatWithTwoDesigns()).flatMap(({ rows }) => rows)).toContainEqual(
+      expect.objectContaining({ item: 'Cutting an opening', size: '0.90 × 2.10 m' }),
+    );
+  });
+
+  it('keeps the demolition that the total still contains when the user builds the walls', () => {
+    const flat = buildFlatWithTwoDesigns();
+    const project = unwrapProject(setBomLineExcluded(flat, getBomLine(flat, 'labor-builder'), true));
+    const rows = createSections(project).flatMap((section) => section.rows);
+    expect(
+      rows
+        .filter(({ trade }) => trade === 'Builder')
+        .map(({ item }) => item)
+        .sort(),
+    ).toEqual(['Cutting an opening', 'Flooring removal: Oak boards', 'Rubble disposal']);
   });
 
   it('omits a trade that the user takes on', () => {

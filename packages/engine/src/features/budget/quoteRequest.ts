@@ -12,7 +12,7 @@ import {
   type LocationNames,
 } from './bomFormat';
 import { BOM_GROUP_NAMES } from './bomGroups';
-import { type BomLine, splitLineBySize } from './bomLine';
+import { type BomLine, createLine, splitLineBySize } from './bomLine';
 import { getLaborItem } from './budgetItems';
 import type { Budget } from './computeBudget';
 import { findLaborRule } from './measureLabor';
@@ -43,15 +43,22 @@ const TRADE_IDS = Object.keys(TRADES) as TradeId[];
 /** Painters price the area, so paint is not listed in liters. */
 function createRow(line: BomLine, tradeName: LocalizedText, format: BudgetFormat): QuoteRow {
   const { language } = format;
+  const subject = line.measurements.at(0)?.subject;
   const names = {
     trade: tradeName[language],
     group: BOM_GROUP_NAMES[line.groupId][language],
-    item: line.name[language],
+    item: subject ? `${line.name[language]}: ${subject[language]}` : line.name[language],
   };
   if (line.unit !== 'l')
     return { ...names, size: formatLineSize(line, format), quantity: line.displayQuantity, unit: line.unit };
   const size = `${PAINT_COAT_COUNT} ${BOM_TEXTS.coats[language]}`;
   return { ...names, size, quantity: getDisplayPaintedArea(line, format), unit: 'm2' };
+}
+
+/** Returns a line for each product or finish that `line` takes out or moves. */
+function splitLineBySubject(project: Project, { measurements, location }: BomLine): BomLine[] {
+  const parts = groupItems(measurements, ({ subject }) => subject?.en);
+  return Array.from(parts.values(), (part) => createLine(project, part, location));
 }
 
 function createRoomRows(project: Project, lines: BomLine[], format: BudgetFormat): QuoteRow[] {
@@ -62,11 +69,13 @@ function createRoomRows(project: Project, lines: BomLine[], format: BudgetFormat
     lines.filter((line) => line.groupId !== 'labor' && !line.isExcluded),
     (line) => findLaborRule(line.measurements[0])?.[0],
   );
-  return TRADE_IDS.filter((tradeId) => !ownLaborIds.includes(getLaborItem(tradeId).itemId)).flatMap(
-    (tradeId) =>
-      (linesByTrade.get(tradeId) ?? [])
-        .flatMap((line) => splitLineBySize(project, line))
-        .map((line) => createRow(line, TRADES[tradeId].name, format)),
+  return TRADE_IDS.flatMap((tradeId) =>
+    (linesByTrade.get(tradeId) ?? [])
+      // The prices of demolition include its labor, so taking on a trade leaves it in the total.
+      .filter((line) => line.groupId === 'demolition' || !ownLaborIds.includes(getLaborItem(tradeId).itemId))
+      .flatMap((line) => splitLineBySize(project, line))
+      .flatMap((line) => splitLineBySubject(project, line))
+      .map((line) => createRow(line, TRADES[tradeId].name, format)),
   );
 }
 

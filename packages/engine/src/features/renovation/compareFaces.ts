@@ -48,7 +48,7 @@ function isRedone(project: Project, { geometry, span }: FaceSpan): boolean {
   return findEntity(project, 'rooms', span.roomId)?.redoneSurfaces?.includes('walls') === true;
 }
 
-function sliceSpan(span: WallSpan, distances: Interval): WallSpan {
+export function sliceSpan(span: WallSpan, distances: Interval): WallSpan {
   const roomIntervals = span.roomIntervals
     .map((interval) => intersectIntervals(interval, distances))
     .filter(isSignificant);
