@@ -8,7 +8,7 @@ test('a kitchen run that is dragged along two walls gets a sink and a price', as
   await editor.activateTool('object');
   await tapButton(page, 'Kitchen');
   await page.getByRole('button', { name: 'Fit a kitchen run' }).tap();
-  await expect(page.getByText('Drag along the walls')).toBeVisible();
+  await expect(page.getByText('Drag along walls')).toBeVisible();
 
   await editor.dragPointer([4, 1], [0.3, 3.6]);
   await expect(page.getByText('2.70 m + 4.20 m')).toBeVisible();
