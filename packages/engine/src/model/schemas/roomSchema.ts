@@ -36,7 +36,7 @@ export type RoomSurface = (typeof ROOM_SURFACES)[number];
 export const roomFinishesSchema = z.object({
   floorMaterialId: idSchema,
   /** Direction of the flooring's boards or tiles, in degrees from +x. */
-  floorAngle: z.number().optional(),
+  floorAngle: z.number().min(-360).max(360).optional(),
   wallPaintId: idSchema,
   /** Turns the boards or tiles of the walls by 90°. */
   isWallFinishRotated: z.boolean().optional(),
