@@ -1,4 +1,5 @@
 import type { Page, Route } from '@playwright/test';
+import sharp from 'sharp';
 
 import { exportFile, openExportScreen, selectFormat, startExport } from './support/exportScreen';
 import { expect, test } from './support/planEditor';
@@ -55,6 +56,15 @@ test('a smaller paper reduces the scale', async ({ page }) => {
   await selectOption(page, 'A4');
 
   await expect(page.getByText('A4 · 1:75')).toBeVisible();
+});
+
+test('a plan image is a PNG of 3,000 pixels on its long side', async ({ page }) => {
+  await openGardenHouseExport(page);
+  await tapButton(page, 'Agent');
+  const { bytes } = await exportFile(page, 'png');
+
+  const { format, width, height } = await sharp(bytes).metadata();
+  expect([format, Math.max(width, height)]).toEqual(['png', 3000]);
 });
 
 test('a GLB file omits the terrain when its switch is off', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { ExportFormat } from '../../apps/mobile/lib/export/exportOptions';
+import { type ExportFormat, getFileTypeName } from '../../apps/mobile/lib/export/exportOptions';
 import { captureSharedFile, getTexts, selectOption, tapButton } from './projects';
 
 /** Opens the Export screen from the plan editor. */
@@ -15,7 +15,7 @@ export async function selectFormat(page: Page, format: ExportFormat) {
 
 export async function startExport(page: Page, format: ExportFormat) {
   await selectFormat(page, format);
-  await tapButton(page, getTexts().export.start.replace('{{format}}', format.toUpperCase()));
+  await tapButton(page, getTexts().export.start.replace('{{format}}', getFileTypeName(format)));
 }
 
 /** Returns the file that the share sheet receives. For a PDF, the stand-in printer returns the HTML. */

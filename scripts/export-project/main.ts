@@ -53,6 +53,10 @@ async function exportAllFormats(): Promise<void> {
   if (bundles.length !== 1) throw new Error(`FILE must contain one project, received ${bundles.length}`);
   const [bundle] = bundles;
   const project = { ...bundle.project, unit: unitSystem ?? bundle.project.unit };
+  if (values.budget) {
+    const sheetChoices = { ...project.drawingSettings?.sheetChoices, budget: true };
+    project.drawingSettings = { ...project.drawingSettings, sheetChoices };
+  }
   const loaders = createFileLoaders(bundle.images);
   if (!getProjectBounds(project)) throw new Error(`The project in ${projectPath} has no element to draw`);
 
@@ -63,7 +67,6 @@ async function exportAllFormats(): Promise<void> {
     const options = {
       ...defaults,
       paperName: paperName ?? defaults.paperName,
-      includesBudget: values.budget,
     };
     const { uri } = await exportProject(services, { project, language, loaders, options });
     console.log(format === 'obj' ? await extractObjArchive(uri) : uri);

@@ -55,3 +55,49 @@ test('export with an unreadable model', async ({ page }) => {
   await page.getByText(failure.title).waitFor();
   await saveScreenshot(page, 'export-error');
 });
+
+test('export settings', async ({ page, touch }) => {
+  const { common, export: texts } = getTexts();
+  const openRow = (name: string) => page.getByRole('button', { name }).tap();
+  await importProject(page, 'test/fixtures/garden-house.json');
+  await openExportScreen(page);
+
+  await openRow(texts.sheetChoice.title);
+  await page.getByRole('switch', { name: texts.sheetChoice.kinds.budget }).waitFor();
+  await saveScreenshot(page, 'export-sheets');
+  await tapButton(page, common.actions.close);
+
+  await openRow(texts.contact.title);
+  await page.getByLabel(texts.contact.contactName).fill('Marta Ibáñez');
+  await page.getByLabel(texts.contact.address).fill('14 Orchard Lane, Lewes');
+  await page.keyboard.press('Enter');
+  await saveScreenshot(page, 'export-contact');
+  await tapButton(page, common.actions.close);
+
+  await openRow(texts.sectionLines.title);
+  const canvas = (await page.getByRole('img', { name: texts.sectionLines.title }).boundingBox())!;
+  const center = { x: canvas.x + canvas.width / 2, y: canvas.y + canvas.height / 2 };
+  await touch.tapPoint({ x: center.x - 110, y: center.y + 60 });
+  await saveScreenshot(page, 'export-section-lines');
+  await tapButton(page, common.actions.done);
+
+  await getButton(page, texts.preview.enlarge).first().tap();
+  await page.getByRole('heading', { name: texts.preview.title }).waitFor();
+  await page.getByRole('img').waitFor();
+  await saveScreenshot(page, 'export-full-screen');
+  await touch.pinchPointers(center, 80, 240);
+  await saveScreenshot(page, 'export-zoomed');
+});
+
+test('export for an agent', async ({ page }) => {
+  const { audiences, preview } = getTexts().export;
+  const pageImage = page.getByLabel(preview.label).getByRole('img').first();
+  await page.goto('/project/template-farmhouse/export');
+  await tapButton(page, audiences.names.agent);
+  await pageImage.waitFor();
+  await saveScreenshot(page, 'export-plan-image');
+
+  await tapButton(page, audiences.names.family);
+  await pageImage.waitFor({ timeout: 180_000 });
+  await saveScreenshot(page, 'export-brochure');
+});

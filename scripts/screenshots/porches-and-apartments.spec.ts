@@ -59,6 +59,7 @@ test('apartment: settings and export', async ({ page }) => {
   await page.getByText(texts.settings.partOfBuilding.description).waitFor();
   await saveScreenshot(page, 'apartment-settings');
   await openProjectScreen(page, 'export');
-  await page.getByRole('switch', { name: texts.export.options.includesElevations }).waitFor();
+  await page.getByRole('button', { name: texts.export.sheetChoice.title }).tap();
+  await page.getByRole('switch', { name: texts.export.sheetChoice.kinds.elevations, exact: true }).waitFor();
   await saveScreenshot(page, 'apartment-export');
 });

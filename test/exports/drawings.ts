@@ -13,8 +13,6 @@ export function buildSheetInput(project: Project, { language = 'en', ...options 
   const sheetOptions = {
     paperName: 'a3',
     includesFurniture: true,
-    includesElevations: false,
-    includesBudget: false,
     ...options,
   };
   return loadSheetInput({ project, language, loaders: fileLoaders }, sheetOptions);

@@ -253,6 +253,7 @@ export {
   type KitchenRun,
   type KitchenUnitKind,
 } from './model/schemas/kitchenRunSchema';
+export { type DrawingSettings, MAX_CONTACT_LENGTHS } from './model/schemas/drawingSettingsSchema';
 export { PALETTE_NAMES, projectSchema, type PaletteName, type Project } from './model/schemas/projectSchema';
 export { RAILING_STYLES, type RailingStyle } from './model/schemas/railingStyle';
 export { DEFAULT_RAMP_SIZE, MAX_RAMP_SLOPE, rampSchema, type Ramp } from './model/schemas/rampSchema';

@@ -1,3 +1,4 @@
+import { NoSheetsError } from '@atrio/drawing';
 import { ModelTooLargeError } from '@atrio/engine';
 import { EmptyModelError } from '@atrio/scene';
 import type { ReactNode } from 'react';
@@ -6,21 +7,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, NoticeBanner, NoticeDialog, ProgressBar } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import type { ExportOptions } from '@/lib/export/exportOptions';
-import type { ExportSource } from '@/lib/export/sheetInput';
+import { type ExportOptions, getFileTypeName } from '@/lib/export/exportOptions';
+import type { PresentationSource } from '@/lib/export/presentationInput';
 import { useBackHandler } from '@/lib/hooks';
 import { StorageFullError } from '@/lib/services/storageFullError';
 
 import { useExport } from './useExport';
 
 interface ExportFooterProps {
-  source: ExportSource;
+  source: PresentationSource;
   options: ExportOptions;
 }
 
-function getFailureKey(error: unknown): 'common:storageFull' | 'tooLarge' | 'emptyModel' | 'failure' {
+function getFailureKey(
+  error: unknown,
+): 'common:storageFull' | 'tooLarge' | 'emptyModel' | 'noSheets' | 'failure' {
   if (error instanceof StorageFullError) return 'common:storageFull';
   if (error instanceof ModelTooLargeError) return 'tooLarge';
+  if (error instanceof NoSheetsError) return 'noSheets';
   return error instanceof EmptyModelError ? 'emptyModel' : 'failure';
 }
 
@@ -28,14 +32,13 @@ function getFailureKey(error: unknown): 'common:storageFull' | 'tooLarge' | 'emp
 export function ExportFooter({ source, options }: ExportFooterProps): ReactNode {
   const { t } = useTranslation(['export', 'common']);
   const { state, startExport, shareFile, resetExport } = useExport(source, options);
+  const format = getFileTypeName(options.format);
   useBackHandler(resetExport, state.status === 'running');
 
   if (state.status === 'running') {
     const { stage, progress } = state;
     const label =
-      stage.type === 'drawing'
-        ? t('stages.drawing', stage)
-        : t(`stages.${stage.type}`, { format: options.format.toUpperCase() });
+      'sheetNumber' in stage ? t(`stages.${stage.type}`, stage) : t(`stages.${stage.type}`, { format });
     return (
       <View style={styles.row}>
         <View style={styles.progress}>
@@ -58,16 +61,12 @@ export function ExportFooter({ source, options }: ExportFooterProps): ReactNode 
           action={{ label: t('shareAgain'), onPress: () => shareFile(state.file) }}
         />
       )}
-      <Button
-        icon="share-outline"
-        label={t('start', { format: options.format.toUpperCase() })}
-        onPress={startExport}
-      />
+      <Button icon="share-outline" label={t('start', { format })} onPress={startExport} />
       {failureKey && (
         <NoticeDialog
           title={t(`${failureKey}.title`)}
           message={t(`${failureKey}.message`)}
-          onRetry={failureKey === 'emptyModel' || failureKey === 'tooLarge' ? undefined : startExport}
+          onRetry={failureKey === 'failure' || failureKey === 'common:storageFull' ? startExport : undefined}
           onClose={resetExport}
         />
       )}

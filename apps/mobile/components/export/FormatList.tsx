@@ -2,21 +2,18 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, type IconName, RadioRow, SectionHeading } from '@/components/ui';
-import type { ExportFormat } from '@/lib/export/exportOptions';
+import { type Audience, AUDIENCE_FORMATS } from '@/lib/export/audiences';
+import { EXPORT_FORMATS, type ExportFormat } from '@/lib/export/exportOptions';
 
 import { FormatOptions, type FormatOptionsProps } from './FormatOptions';
 
 const NO_BREAK_SEPARATOR = '\u00a0·\u00a0';
 
-const FORMAT_GROUPS = [
-  { name: 'drawings', formats: ['pdf', 'dxf'] },
-  { name: 'model', formats: ['glb', 'obj', 'stl'] },
-  { name: 'project', formats: ['json'] },
-] as const;
-
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
   pdf: 'document-text-outline',
   dxf: 'layers-outline',
+  png: 'image-outline',
+  brochure: 'book-outline',
   glb: 'cube-outline',
   obj: 'shapes-outline',
   stl: { material: 'printer-3d' },
@@ -24,12 +21,15 @@ const FORMAT_ICONS: Record<ExportFormat, IconName> = {
 };
 
 interface FormatListProps extends FormatOptionsProps {
+  /** Its formats are listed first. */
+  audience: Audience;
   /** The scale of the PDF's plans, once it is known. */
   scaleLabel?: string;
 }
 
-export function FormatList({ options, onChange, scaleLabel }: FormatListProps): ReactNode {
+export function FormatList({ audience, scaleLabel, ...optionProps }: FormatListProps): ReactNode {
   const { t } = useTranslation('export');
+  const { options, onChange } = optionProps;
 
   function getSubtitle(format: ExportFormat): string {
     const description = t(`formats.${format}.description`);
@@ -38,25 +38,29 @@ export function FormatList({ options, onChange, scaleLabel }: FormatListProps): 
     return `${description} · ${details.join(NO_BREAK_SEPARATOR)}`;
   }
 
-  return FORMAT_GROUPS.map(({ name, formats }) => (
-    <Fragment key={name}>
-      <SectionHeading title={t(`groups.${name}`)} />
-      {formats.map((format) => {
-        const isSelected = format === options.format;
-        return (
-          <Fragment key={format}>
-            <RadioRow
-              title={t(`formats.${format}.title`)}
-              subtitle={getSubtitle(format)}
-              leading={<Icon name={FORMAT_ICONS[format]} color={isSelected ? 'accent' : 'primary'} />}
-              isSelected={isSelected}
-              hasDivider={!isSelected || format === 'json'}
-              onPress={() => onChange({ format })}
-            />
-            {isSelected && <FormatOptions options={options} onChange={onChange} />}
-          </Fragment>
-        );
-      })}
-    </Fragment>
-  ));
+  function renderFormat(format: ExportFormat): ReactNode {
+    const isSelected = format === options.format;
+    return (
+      <Fragment key={format}>
+        <RadioRow
+          title={t(`formats.${format}.title`)}
+          subtitle={getSubtitle(format)}
+          leading={<Icon name={FORMAT_ICONS[format]} color={isSelected ? 'accent' : 'primary'} />}
+          isSelected={isSelected}
+          hasDivider={!isSelected || format === 'json'}
+          onPress={() => onChange({ format })}
+        />
+        {isSelected && <FormatOptions {...optionProps} />}
+      </Fragment>
+    );
+  }
+
+  const audienceFormats = AUDIENCE_FORMATS[audience];
+  return (
+    <>
+      {audienceFormats.map(renderFormat)}
+      <SectionHeading title={t('audiences.otherFormats')} />
+      {EXPORT_FORMATS.filter((format) => !audienceFormats.includes(format)).map(renderFormat)}
+    </>
+  );
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText, IconButton, MarqueeText } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import type { AsyncValue } from '@/lib/hooks/useAsyncValue';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
@@ -11,24 +11,30 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { getSheetPreviewHeight } from '@/lib/layout/sheetPreviewHeight';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
+import { PageCaption } from './PageCaption';
 import { PreviewFailure } from './PreviewFailure';
 import { SheetPicture } from './SheetPicture';
-import type { SheetSet } from './useSheets';
+import type { PreviewPage } from './usePreviewPages';
+import { ZoomedPreview } from './ZoomedPreview';
 
 const BORDER_WIDTH = 1;
 
 interface SheetPreviewProps {
-  sheetSet: AsyncValue<SheetSet>;
-  /** The parent holds it, because a rotation moves the preview to another column. */
+  pages: AsyncValue<PreviewPage[]>;
+  /** The parent holds it and `isZoomed`, because a rotation moves the preview to another column. */
   sheetIndex: number;
   onSheetIndexChange: (sheetIndex: number) => void;
+  isZoomed: boolean;
+  onZoomedChange: (isZoomed: boolean) => void;
 }
 
 /** A pager of the sheets. Only the visible sheet and its neighbors are drawn. */
 export function SheetPreview({
-  sheetSet,
+  pages,
   sheetIndex: scrollIndex,
   onSheetIndexChange,
+  isZoomed,
+  onZoomedChange,
 }: SheetPreviewProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -39,14 +45,15 @@ export function SheetPreview({
   const width = contentWidth - 2 * (spacing.lg + BORDER_WIDTH);
   const pageHeight = getSheetPreviewHeight(useWindowLayout(), contentWidth);
   const slideStyle = [styles.slide, { width, height: pageHeight + 2 * spacing.md }];
-  const sheets = sheetSet.status === 'loaded' ? sheetSet.value.sheets : [];
+  const sheets = pages.status === 'loaded' ? pages.value : [];
   const index = clampValue(scrollIndex, 0, sheets.length - 1);
   const scrollToSheet = (sheetIndex: number): void =>
-    listRef.current?.scrollToOffset({ offset: sheetIndex * width });
+    listRef.current?.scrollToOffset({ offset: sheetIndex * width, animated: !isZoomed });
+  const caption = <PageCaption pages={sheets} index={index} onIndexChange={scrollToSheet} />;
 
   return (
     <View style={styles.card}>
-      {sheetSet.status === 'loaded' ? (
+      {sheets.length > 0 ? (
         <FlatList
           // Another width would leave the list between two pages.
           key={width}
@@ -59,7 +66,7 @@ export function SheetPreview({
           showsHorizontalScrollIndicator={false}
           initialNumToRender={1}
           windowSize={3}
-          keyExtractor={(_, sheetIndex) => `${sheetSet.value.paperName} ${sheetIndex}`}
+          keyExtractor={({ size }, sheetIndex) => `${size.width} ${size.height} ${sheetIndex}`}
           getItemLayout={(_, sheetIndex) => ({
             length: width,
             offset: sheetIndex * width,
@@ -68,46 +75,24 @@ export function SheetPreview({
           onScroll={({ nativeEvent }) => onSheetIndexChange(Math.round(nativeEvent.contentOffset.x / width))}
           renderItem={({ item }) => (
             <View style={slideStyle}>
-              <SheetPicture sheet={item} height={pageHeight} />
+              <SheetPicture
+                page={item}
+                height={Math.min(pageHeight, ((width - 2 * spacing.md) * item.size.height) / item.size.width)}
+                onPress={() => onZoomedChange(true)}
+              />
             </View>
           )}
         />
       ) : (
         <View style={slideStyle}>
-          {sheetSet.status === 'failed' ? (
-            <PreviewFailure onRetry={sheetSet.reload} />
-          ) : (
-            <ActivityIndicator color={colors.textDisabled} />
-          )}
+          {pages.status === 'loading' && <ActivityIndicator color={colors.textDisabled} />}
+          {pages.status === 'failed' && <PreviewFailure onRetry={pages.reload} />}
+          {pages.status === 'loaded' && <AppText color="primary">{t('noSheets.title')}</AppText>}
         </View>
       )}
-      {sheetSet.status !== 'failed' && (
-        <View style={styles.caption}>
-          <IconButton
-            icon="chevron-back"
-            isRepeatable
-            label={t('preview.previous')}
-            isDisabled={index <= 0}
-            onPress={() => scrollToSheet(index - 1)}
-          />
-          <View style={styles.captionTexts}>
-            <MarqueeText variant="label" backgroundColor="surface" align="center">
-              {sheets[index]?.title ?? t('stages.preparing')}
-            </MarqueeText>
-            {sheets.length > 0 && (
-              <AppText variant="caption" color="textSecondary" align="center">
-                {t('preview.position', { number: index + 1, total: sheets.length })}
-              </AppText>
-            )}
-          </View>
-          <IconButton
-            icon="chevron-forward"
-            isRepeatable
-            label={t('preview.next')}
-            isDisabled={index === sheets.length - 1}
-            onPress={() => scrollToSheet(index + 1)}
-          />
-        </View>
+      {(pages.status === 'loading' || sheets.length > 0) && <View style={styles.caption}>{caption}</View>}
+      {isZoomed && sheets.length > 0 && (
+        <ZoomedPreview page={sheets[index]} caption={caption} onClose={() => onZoomedChange(false)} />
       )}
     </View>
   );
@@ -115,7 +100,8 @@ export function SheetPreview({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    marginTop: spacing.lg,
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
     overflow: 'hidden',
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
@@ -124,11 +110,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   slide: { alignItems: 'center', justifyContent: 'center' },
   caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  captionTexts: { flex: 1, paddingVertical: spacing.xs },
 }));

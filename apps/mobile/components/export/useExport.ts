@@ -1,8 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ExportOptions } from '@/lib/export/exportOptions';
-import { type ExportedFile, exportProject, type ExportStage } from '@/lib/export/exportProject';
-import type { ExportSource } from '@/lib/export/sheetInput';
+import { exportBrochure, exportPlanImage } from '@/lib/export/exportPresentation';
+import {
+  type ExportedFile,
+  type ExportJob,
+  exportProject,
+  type ExportServices,
+  type ExportStage,
+} from '@/lib/export/exportProject';
+import type { PresentationSource } from '@/lib/export/presentationInput';
 import { useServices } from '@/lib/hooks';
 
 type ExportState =
@@ -19,11 +26,18 @@ interface ExportController {
   resetExport: () => void;
 }
 
+function exportFile(services: ExportServices, job: ExportJob & PresentationSource): Promise<ExportedFile> {
+  const { format } = job.options;
+  if (format === 'png') return exportPlanImage(services, job);
+  if (format === 'brochure') return exportBrochure(services, job);
+  return exportProject(services, { ...job, options: { ...job.options, format } });
+}
+
 /**
  * Runs one export at a time and opens the share sheet for its file. Unmounting, or a change of `source` or `options`,
  * cancels the export and discards its result, so a shared file always matches the screen.
  */
-export function useExport(source: ExportSource, options: ExportOptions): ExportController {
+export function useExport(source: PresentationSource, options: ExportOptions): ExportController {
   const services = useServices();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
@@ -51,7 +65,7 @@ export function useExport(source: ExportSource, options: ExportOptions): ExportC
       if (!signal.aborted) setState({ status: 'running', stage, progress });
     };
     try {
-      const file = await exportProject(services, { ...source, options, onProgress, signal });
+      const file = await exportFile(services, { ...source, options, onProgress, signal });
       setState({ status: 'succeeded', file });
       await shareFile(file);
     } catch (error) {

@@ -19,8 +19,9 @@ import { decodeBitmap } from '@/lib/picture-plan/pictureBitmaps';
 import { useFramedViewport } from './useFramedViewport';
 
 export interface PictureCanvasProps {
-  base64: string | undefined;
-  placement: TraceImage | undefined;
+  base64?: string;
+  placement?: TraceImage;
+  accessibilityLabel?: string;
   /** The canvas zooms to these bounds whenever their values change. */
   framedBounds: Bounds;
   /** Extra space above `framedBounds` for `children`, in points. */
@@ -29,7 +30,7 @@ export interface PictureCanvasProps {
   recordOverlays: (scale: number) => SkPicture[];
   /** Returns true if a drag from `point` belongs to `onPointerEvent`. Any other drag pans. */
   isDraggable?: (point: Point, zoom: Zoom) => boolean;
-  onPointerEvent: (event: ToolEvent, zoom: Zoom) => void;
+  onPointerEvent?: (event: ToolEvent, zoom: Zoom) => void;
   renderMarkers?: (liveViewport: SharedValue<Viewport>) => ReactNode;
   /** Controls that float over the canvas. */
   children?: ReactNode;
@@ -57,7 +58,7 @@ function MeasuredCanvas({
       const { isDraggable, onPointerEvent } = propsRef.current;
       const zoom = { metersPerPoint: 1 / liveViewport.get().scale };
       if (event.type === 'pointerDown') allowsPan.set(!isDraggable?.(event.point, zoom));
-      onPointerEvent(event, zoom);
+      onPointerEvent?.(event, zoom);
     },
     [allowsPan, liveViewport],
   );
@@ -92,7 +93,7 @@ function MeasuredCanvas({
         <View
           accessible
           role="img"
-          aria-label={t('canvas')}
+          aria-label={props.accessibilityLabel ?? t('canvas')}
           aria-busy={isAnimating}
           collapsable={false}
           style={StyleSheet.absoluteFill}

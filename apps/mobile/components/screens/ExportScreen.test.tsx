@@ -90,3 +90,12 @@ it('explains that the options leave nothing to export', async () => {
 
   expect(await screen.findByText('Nothing to export', {}, EXPORT_TIMEOUT)).toBeOnTheScreen();
 });
+
+it('selects the plan image for an agent, and keeps every format in the list', async () => {
+  await renderSofaExport();
+  await pressControl('button', 'Agent');
+
+  expect(screen.getByRole('button', { name: 'Export PNG' })).toBeOnTheScreen();
+  for (const name of ['PDF drawings', 'DXF', 'GLB', 'OBJ', 'STL', 'JSON'])
+    expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+});

@@ -5,15 +5,16 @@ import { StyleSheet } from 'react-native';
 
 import { ExportFooter } from '@/components/export/ExportFooter';
 import { FormatList } from '@/components/export/FormatList';
+import { ViewSurface } from '@/components/export/rendering/ViewSurface';
 import { SheetPreview } from '@/components/export/SheetPreview';
-import { useSheets } from '@/components/export/useSheets';
+import { useExportSource } from '@/components/export/useExportSource';
+import { getPreviewFormat, usePreviewPages } from '@/components/export/usePreviewPages';
 import { ProjectScaleNotice } from '@/components/plan-editor/trace/ProjectScaleNotice';
-import { Button, EmptyState, NoticeBanner, Screen } from '@/components/ui';
+import { Button, ChipRow, EmptyState, NoticeBanner, Screen, SectionHeading } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { createExportLoaders } from '@/lib/export/exportLoaders';
+import { type Audience, AUDIENCE_FORMATS, AUDIENCES } from '@/lib/export/audiences';
 import { type ExportOptions, getDefaultExportOptions } from '@/lib/export/exportOptions';
-import { useLanguage, useProject, useServices } from '@/lib/hooks';
-import { useRegionalFormat } from '@/lib/hooks/useRegionalFormat';
+import { useProject } from '@/lib/hooks';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { navigateBack } from '@/lib/navigation';
 
@@ -21,51 +22,87 @@ export function ExportScreen(): ReactNode {
   const { t } = useTranslation('export');
   const project = useProject();
   const { isLandscape } = useWindowLayout();
-  const language = useLanguage();
-  const regionalFormat = useRegionalFormat();
-  const services = useServices();
-  const source = useMemo(
-    () => ({ project, language, regionalFormat, loaders: createExportLoaders(services) }),
-    [project, language, regionalFormat, services],
-  );
+  const { source, surfaceProps } = useExportSource();
   const isEmpty = useMemo(() => getProjectBounds(project) === null, [project]);
 
+  const [audience, setAudience] = useState<Audience>('builder');
   const [changes, setChanges] = useState<Partial<ExportOptions>>({});
   const format = isEmpty ? 'json' : (changes.format ?? 'pdf');
   const options = { ...getDefaultExportOptions(format, project.unit), ...changes, format };
-  const sheetSet = useSheets(source, { ...getDefaultExportOptions('pdf', project.unit), ...changes });
+  const previewFormat = getPreviewFormat(format);
+  const pages = usePreviewPages(source, {
+    ...getDefaultExportOptions(previewFormat, project.unit),
+    ...changes,
+    format: previewFormat,
+  });
+  const sheets = previewFormat === 'pdf' && pages.status === 'loaded' ? pages.value : undefined;
   const [sheetIndex, setSheetIndex] = useState(0);
+  const [isZoomed, setIsZoomed] = useState(false);
   const preview = (
-    <SheetPreview sheetSet={sheetSet} sheetIndex={sheetIndex} onSheetIndexChange={setSheetIndex} />
+    <SheetPreview
+      key={previewFormat}
+      pages={pages}
+      sheetIndex={sheetIndex}
+      onSheetIndexChange={setSheetIndex}
+      isZoomed={isZoomed}
+      onZoomedChange={setIsZoomed}
+    />
   );
 
+  function changeOptions(newChanges: Partial<ExportOptions>): void {
+    if (getPreviewFormat(newChanges.format ?? format) !== previewFormat) setSheetIndex(0);
+    setChanges({ ...changes, ...newChanges });
+  }
+
+  function selectAudience(newAudience: Audience): void {
+    setAudience(newAudience);
+    changeOptions({ format: AUDIENCE_FORMATS[newAudience][0] });
+  }
+
   return (
-    <Screen
-      title={t('title')}
-      isScrollable={!isEmpty}
-      aside={isLandscape && !isEmpty && preview}
-      isAsideWide
-      footer={<ExportFooter source={source} options={options} />}
-    >
-      {isEmpty ? (
-        <EmptyState icon={{ material: 'pencil-ruler' }} title={t('empty.title')} message={t('empty.message')}>
-          <Button variant="secondary" label={t('empty.action')} onPress={navigateBack} />
-        </EmptyState>
-      ) : (
-        <>
-          <ProjectScaleNotice style={styles.notice} />
-          {!isLandscape && preview}
-          {getOmittedDetails(project).length > 0 && (
-            <NoticeBanner message={t('simplified')} style={styles.notice} />
-          )}
-          <FormatList
-            options={options}
-            scaleLabel={sheetSet.status === 'loaded' ? sheetSet.value.sheets[0]?.scale?.label : undefined}
-            onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
-          />
-        </>
-      )}
-    </Screen>
+    <>
+      {format === 'brochure' && <ViewSurface {...surfaceProps} />}
+      <Screen
+        title={t('title')}
+        isScrollable={!isEmpty}
+        aside={isLandscape && !isEmpty && preview}
+        isAsideWide
+        footer={<ExportFooter source={source} options={options} />}
+      >
+        {isEmpty ? (
+          <EmptyState
+            icon={{ material: 'pencil-ruler' }}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          >
+            <Button variant="secondary" label={t('empty.action')} onPress={navigateBack} />
+          </EmptyState>
+        ) : (
+          <>
+            <ProjectScaleNotice style={styles.notice} />
+            <SectionHeading title={t('audiences.title')} />
+            <ChipRow
+              accessibilityLabel={t('audiences.title')}
+              options={AUDIENCES.map((value) => ({ value, label: t(`audiences.names.${value}`) }))}
+              value={audience}
+              onChange={selectAudience}
+            />
+            {!isLandscape && preview}
+            {getOmittedDetails(project).length > 0 && (
+              <NoticeBanner message={t('simplified')} style={styles.notice} />
+            )}
+            <FormatList
+              source={source}
+              audience={audience}
+              options={options}
+              scaleLabel={sheets?.[0]?.scaleLabel}
+              sheetCount={sheets?.length}
+              onChange={changeOptions}
+            />
+          </>
+        )}
+      </Screen>
+    </>
   );
 }
 

@@ -17,6 +17,7 @@ export { FieldErrorGroup } from './FieldError';
 export { FieldRow } from './FieldRow';
 export { FigureText } from './FigureText';
 export { FilterBar } from './FilterBar';
+export { FullScreenOverlay } from './FullScreenOverlay';
 export { Icon, iconFontAssets, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LengthField } from './LengthField';

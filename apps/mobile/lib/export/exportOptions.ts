@@ -1,18 +1,21 @@
-import type { PaperName } from '@atrio/drawing';
+import type { PaperName, PlanStyle } from '@atrio/drawing';
 import type { UnitSystem } from '@atrio/engine';
 
-export type ExportFormat = 'pdf' | 'dxf' | 'glb' | 'obj' | 'stl' | 'json';
+export const EXPORT_FORMATS = ['pdf', 'dxf', 'png', 'brochure', 'glb', 'obj', 'stl', 'json'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+/** The formats that are written without Skia and GL. */
+export type ProjectFormat = Exclude<ExportFormat, 'png' | 'brochure'>;
 
-export interface ExportOptions {
-  format: ExportFormat;
+export interface ExportOptions<Format extends ExportFormat = ExportFormat> {
+  format: Format;
   paperName: PaperName;
   /** The denominator of an STL file's print scale. */
   printScale: number;
   includesFurniture: boolean;
   includesTerrain: boolean;
-  /** It applies only to a part of a building. A whole building always has its elevations. */
-  includesElevations: boolean;
-  includesBudget: boolean;
+  planStyle: PlanStyle;
+  /** The floor of a plan image. Defaults to the one nearest to the ground. */
+  floorId?: string;
 }
 
 export const PRINT_SCALES: Record<UnitSystem, number[]> = {
@@ -20,20 +23,28 @@ export const PRINT_SCALES: Record<UnitSystem, number[]> = {
   imperial: [1, 48, 96, 192, 480],
 };
 
+export const OFFICE_PAPER_NAMES: Record<UnitSystem, PaperName> = { metric: 'a4', imperial: 'letter' };
+
 const UNIT_DEFAULTS: Record<UnitSystem, Pick<ExportOptions, 'paperName' | 'printScale'>> = {
   metric: { paperName: 'a3', printScale: 100 },
   imperial: { paperName: 'tabloid', printScale: 96 },
 };
 
 /** A print starts with the building alone: furniture is too fine to print, and the site too large. */
-export function getDefaultExportOptions(format: ExportFormat, unitSystem: UnitSystem): ExportOptions {
+export function getDefaultExportOptions<Format extends ExportFormat>(
+  format: Format,
+  unitSystem: UnitSystem,
+): ExportOptions<Format> {
   const isPrint = format === 'stl';
   return {
     format,
     ...UNIT_DEFAULTS[unitSystem],
     includesFurniture: !isPrint,
     includesTerrain: !isPrint,
-    includesElevations: false,
-    includesBudget: false,
+    planStyle: 'color',
   };
+}
+
+export function getFileTypeName(format: ExportFormat): string {
+  return format === 'brochure' ? 'PDF' : format.toUpperCase();
 }

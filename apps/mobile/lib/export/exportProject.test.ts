@@ -1,4 +1,5 @@
-import { setScaleEstimated } from '@atrio/engine';
+import { NoSheetsError, SHEET_KINDS } from '@atrio/drawing';
+import { parseFileContent, runTask, setScaleEstimated } from '@atrio/engine';
 import { buildRectangleProject, GROUND_FLOOR_ID, unwrapProject } from '@test/builders/projects';
 import { fileLoaders } from '@test/exports/modelFiles';
 import { createFakeServices } from '@test/fakes/fakeServices';
@@ -97,4 +98,38 @@ it('reports a progress that never decreases', async () => {
     buildJob('pdf', { onProgress: (_stage, progress) => values.push(progress) }),
   );
   expect(values).toEqual([...values].sort((a, b) => a - b));
+});
+
+describe('with drawing settings', () => {
+  async function exportText(format, drawingSettings) {
+    const services = createFakeServices();
+    const project = { ...buildRectangleProject(), drawingSettings };
+    const { uri } = await exportProject(services, buildJob(format, { project }));
+    return services.fileStorage.readText(uri);
+  }
+
+  it('prints the name and the address as text', async () => {
+    const html = await exportText('pdf', { contactName: 'Ruiz & <Co>', address: '14 Orchard Lane' });
+    expect(html).toMatch(/>Ruiz &amp; &lt;Co&gt;<.*>14 Orchard Lane</);
+  });
+
+  it.each(['pdf', 'dxf'])('omits a sheet that is switched off from the %s file', async (format) => {
+    const text = await exportText(format, { sheetChoices: { elevations: false } });
+    expect(new Set(text.match(/Floor plan|South elevation/gi))).toEqual(new Set(['Floor plan']));
+  });
+
+  it.each(['pdf', 'dxf'])('rejects a %s file without sheets', async (format) => {
+    const sheetChoices = Object.fromEntries(SHEET_KINDS.map((kind) => [kind, false]));
+    await expect(exportText(format, { sheetChoices })).rejects.toThrow(NoSheetsError);
+  });
+
+  it('keeps them in the project file', async () => {
+    const drawingSettings = {
+      sheetChoices: { budget: true },
+      sectionPoints: { A: [1, 2] },
+      address: 'Lewes',
+    };
+    const { bundles } = runTask(parseFileContent(await exportText('json', drawingSettings)));
+    expect(bundles[0].project.drawingSettings).toEqual(drawingSettings);
+  });
 });

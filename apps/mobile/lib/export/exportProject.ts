@@ -1,4 +1,4 @@
-import { createSheets, exportDxf, renderSheetSvg } from '@atrio/drawing';
+import { createSheets, exportDxf, NoSheetsError, renderSheetSvg } from '@atrio/drawing';
 import { CancellationError, createFileName, runInSlices, serializeProjectBundle } from '@atrio/engine';
 import { exportGlb, exportObj, exportStl, type StlExportOptions } from '@atrio/scene';
 
@@ -8,16 +8,17 @@ import { loadProjectBundle } from '../projects/projectBundles';
 import type { FileChunks } from '../services/fileStorage';
 import type { Services } from '../services/services';
 import { showToast } from '../stores/toastStore';
-import type { ExportFormat, ExportOptions } from './exportOptions';
+import type { ExportFormat, ExportOptions, ProjectFormat } from './exportOptions';
 import { getExportTitle } from './exportTitle';
 import { printSheetSvgs } from './printSheetSvgs';
 import { type ExportSource, loadSheetInput } from './sheetInput';
 
 export type ExportStage =
-  { type: 'preparing' | 'writing' } | { type: 'drawing'; sheetNumber: number; sheetCount: number };
+  | { type: 'preparing' | 'writing' }
+  | { type: 'drawing' | 'rendering'; sheetNumber: number; sheetCount: number };
 
-interface ExportJob extends ExportSource {
-  options: ExportOptions;
+export interface ExportJob<Format extends ExportFormat = ExportFormat> extends ExportSource {
+  options: ExportOptions<Format>;
   /** `progress` runs from 0 to 1. */
   onProgress?: (stage: ExportStage, progress: number) => void;
   signal?: AbortSignal;
@@ -36,6 +37,8 @@ export interface ExportedFile {
 
 const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string }> = {
   pdf: { extension: 'pdf', mimeType: 'application/pdf' },
+  brochure: { extension: 'pdf', mimeType: 'application/pdf' },
+  png: { extension: 'png', mimeType: 'image/png' },
   dxf: { extension: 'dxf', mimeType: 'application/dxf' },
   glb: { extension: 'glb', mimeType: 'model/gltf-binary' },
   obj: { extension: 'zip', mimeType: 'application/zip' },
@@ -51,8 +54,9 @@ async function printSheets(
 ): Promise<string> {
   const { project, options, onProgress, signal } = job;
   onProgress?.({ type: 'preparing' }, 0);
-  const sheets = await runInSlices(createSheets(await loadSheetInput(job, options, signal)), { signal });
-  if (sheets.length === 0) throw new RangeError(`Project ${project.id} has no sheet to print`);
+  const input = await loadSheetInput(job, options, signal);
+  const sheets = await runInSlices(createSheets(input), { signal });
+  if (sheets.length === 0) throw new NoSheetsError(input.sheetKinds);
   // The layout and the printing each count as one sheet.
   const stepCount = sheets.length + 2;
   const sheetSvgs: string[] = [];
@@ -74,7 +78,7 @@ async function printSheets(
 
 async function createFileChunks(
   { projectRepository }: ExportServices,
-  format: Exclude<ExportFormat, 'pdf'>,
+  format: Exclude<ProjectFormat, 'pdf'>,
   job: ExportJob,
 ): Promise<FileChunks> {
   const { project, language, loaders, options, signal } = job;
@@ -98,19 +102,33 @@ async function createFileChunks(
   return MODEL_EXPORTERS[format](project, loaders, modelOptions);
 }
 
-/** Writes a temporary file that is named after the project. After a failure or an abort, no file remains. */
-export async function exportProject(services: ExportServices, job: ExportJob): Promise<ExportedFile> {
-  const { format } = job.options;
-  const { extension, mimeType } = FILE_TYPES[format];
-  // A project file stores `hasEstimatedScale` itself.
-  const name = createFileName(format === 'json' ? job.project.name : getExportTitle(job), extension);
-  const uri =
-    format === 'pdf'
-      ? await printSheets(services, name, job)
-      : await services.fileStorage.writeFile(name, await createFileChunks(services, format, job));
-  if (job.signal?.aborted) {
-    await services.fileStorage.deleteFile(uri);
+/** Names a temporary file after `title`, and has `writeFile` write it. After a failure or an abort, no file remains. */
+export async function createExportedFile(
+  { fileStorage }: ExportServices,
+  { options, signal }: ExportJob,
+  title: string,
+  writeFile: (fileName: string) => Promise<string>,
+): Promise<ExportedFile> {
+  const { extension, mimeType } = FILE_TYPES[options.format];
+  const name = createFileName(title, extension);
+  const uri = await writeFile(name);
+  if (signal?.aborted) {
+    await fileStorage.deleteFile(uri);
     throw new CancellationError();
   }
   return { name, uri, mimeType };
+}
+
+export function exportProject(
+  services: ExportServices,
+  job: ExportJob<ProjectFormat>,
+): Promise<ExportedFile> {
+  const { format } = job.options;
+  // A project file stores `hasEstimatedScale` itself.
+  const title = format === 'json' ? job.project.name : getExportTitle(job);
+  return createExportedFile(services, job, title, async (fileName) =>
+    format === 'pdf'
+      ? printSheets(services, fileName, job)
+      : services.fileStorage.writeFile(fileName, await createFileChunks(services, format, job)),
+  );
 }

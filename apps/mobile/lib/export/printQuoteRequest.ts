@@ -3,6 +3,7 @@ import { type BudgetFormat, type Project, type QuoteSection, runInSlices } from 
 
 import { i18n } from '../i18n/i18n';
 import type { PdfPrinter } from '../services/pdfPrinter';
+import { OFFICE_PAPER_NAMES } from './exportOptions';
 import { printSheetSvgs } from './printSheetSvgs';
 import { createSheetLabels, formatSheetDate } from './sheetInput';
 
@@ -19,7 +20,7 @@ export async function printQuoteRequest(
   { project, sections, format, fileName }: QuoteRequestJob,
 ): Promise<string> {
   const { language } = format;
-  const paperName = project.unit === 'metric' ? 'a4' : 'letter';
+  const paperName = OFFICE_PAPER_NAMES[project.unit];
   const texts = i18n.getFixedT(language, 'budget')('quoteSheets', { returnObjects: true });
   const labels = createSheetLabels({ project, language });
   const input = {

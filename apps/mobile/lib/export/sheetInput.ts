@@ -22,10 +22,7 @@ export interface ExportSource {
   loaders: ExportLoaders;
 }
 
-export type SheetOptions = Pick<
-  ExportOptions,
-  'paperName' | 'includesFurniture' | 'includesElevations' | 'includesBudget'
->;
+export type SheetOptions = Pick<ExportOptions, 'paperName' | 'includesFurniture'>;
 
 function toSentenceCase(text: string): string {
   return text[0] + text.slice(1).toLowerCase();
@@ -72,14 +69,15 @@ export function createSheetLabels({
   };
 }
 
-/** A part of a building has no site, and elevations only on request. */
-function getSheetKinds(project: Project, { includesElevations, includesBudget }: SheetOptions): SheetKind[] {
-  const switches: Partial<Record<SheetKind, boolean>> = {
+/** Returns the sheets that the user chose. By default there is no budget, and a part of a building has no site or facades. */
+export function getChosenSheetKinds(project: Project): SheetKind[] {
+  const choices: Partial<Record<SheetKind, boolean>> = {
     sitePlan: hasGround(project),
-    elevations: includesElevations || !project.isPartOfBuilding,
-    budget: includesBudget,
+    elevations: !project.isPartOfBuilding,
+    budget: false,
+    ...project.drawingSettings?.sheetChoices,
   };
-  return SHEET_KINDS.filter((kind) => switches[kind] ?? true);
+  return SHEET_KINDS.filter((kind) => choices[kind] ?? true);
 }
 
 /** Returns what the preview, the PDF and the DXF are drawn from, in the project's units and in `source.language`. */
@@ -96,7 +94,8 @@ export async function loadSheetInput(
     project,
     paperName,
     includesFurniture,
-    sheetKinds: getSheetKinds(project, options),
+    sheetKinds: getChosenSheetKinds(project),
+    sectionPoints: project.drawingSettings?.sectionPoints,
     sceneSolids,
     fixtureSolids: await loadObjectSolids(project, fixtures, loaders, { signal }),
     displayFormat: { unitSystem: project.unit, language },

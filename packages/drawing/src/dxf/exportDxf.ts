@@ -10,6 +10,7 @@ import {
 
 import type { Primitive } from '../primitives/primitive';
 import { createViewGroups } from '../views/createViewGroups';
+import { NoSheetsError } from '../views/sheetKinds';
 import { transformPrimitive } from '../views/transformPrimitive';
 import type { DrawingInput } from '../views/view';
 import { DXF_UNITS } from './dxfUnits';
@@ -20,13 +21,13 @@ const LAYOUT_PROGRESS = 0.1;
 const PRIMITIVES_PER_CHUNK = 100;
 const DIMENSIONS_PER_CHUNK = 20;
 
-/** Yields the chunks of a DXF file with every plan, elevation and section at 1:1. The project must not be empty. */
+/** Yields the chunks of a DXF file with the views of `input.sheetKinds` at 1:1. Throws NoSheetsError if there are none. */
 export async function* exportDxf(input: DrawingInput, options: TaskOptions = {}): AsyncGenerator<string> {
   const { displayFormat } = input;
   const { unitsPerMeter } = DXF_UNITS[displayFormat.unitSystem];
   const completeStep = createTaskScheduler(options);
   const groups = await completeTask(createViewGroups(input), createSubtask(completeStep, 0, LAYOUT_PROGRESS));
-  if (groups.length === 0) throw new RangeError(`Project ${input.project.id} has no element to draw`);
+  if (groups.length === 0) throw new NoSheetsError(input.sheetKinds);
   const placedViews = placeViews(groups, displayFormat.unitSystem);
   const writer = new DxfWriter();
   const formatPrimitives = (primitives: Primitive[], translation: Point): string => {

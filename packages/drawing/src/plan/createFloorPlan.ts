@@ -63,7 +63,10 @@ export function* generateFloorPlan(
   const facadeDimensions = hasDimensions ? getFacadeDimensions(project, floorId, labelOptions) : [];
   const labels: Primitive[] = drawOuterDimensions(facadeDimensions, layout);
   for (const [index, geometry] of (isUnderRoof ? [] : rooms).entries()) {
-    labels.push(...drawRoomLabel(geometry, options.getRoomName(geometry.room), layout, labelOptions));
+    const name = options.getRoomName(geometry.room);
+    labels.push(
+      ...drawRoomLabel(geometry, name, layout, labelOptions, options.getRoomDetail?.(geometry.room)),
+    );
     yield PROGRESS.symbols + ((PROGRESS.roomLabels - PROGRESS.symbols) * (index + 1)) / rooms.length;
   }
   const isObstructed = (text: TextPrimitive): boolean =>

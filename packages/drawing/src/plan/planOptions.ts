@@ -26,6 +26,8 @@ export interface PlanOptions extends SymbolOptions {
   avoidedBounds?: Bounds[];
   /** Returns the displayed name of `room`, which is a localized default if `room.name` is empty. */
   getRoomName: (room: Room) => string;
+  /** Returns the text under the name of `room`. Defaults to its area. */
+  getRoomDetail?: (room: Room) => string;
 }
 
 let latestOptions: SymbolOptions | undefined;

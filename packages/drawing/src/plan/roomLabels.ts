@@ -49,9 +49,10 @@ function placeRoomLabel(
   labels: Bounds[],
   { displayFormat, textSize }: SymbolOptions,
   name: string,
+  detail: string,
 ): PlacedBlock | null {
   const { area, labelPosition } = geometry;
-  const areaText = getAreaText(geometry, displayFormat);
+  const areaText = detail || getAreaText(geometry, displayFormat);
   const fullBlock = createFullBlock(name, areaText, textSize);
   const roomSpaces = getRoomSpaces(geometry);
 
@@ -93,12 +94,13 @@ function placeRoomLabel(
 const getCachedPlacement = memoizeByReference(placeRoomLabel);
 const getCachedBounds = memoizeByReference(getBlockBounds);
 
-/** Returns `name` and the area of a room on a backing in the tint of its floor, or nothing if no form fits. */
+/** Returns `name` over `detail` or the room's area, on a backing in the tint of its floor, or nothing if no form fits. */
 export function drawRoomLabel(
   geometry: RoomGeometry,
   name: string,
   layout: LabelLayout,
   options: SymbolOptions,
+  detail: string = '',
 ): TextPrimitive[] {
   const { id: elementId, polygon } = geometry.room;
   const roomBounds = getBounds(polygon);
@@ -115,6 +117,7 @@ export function drawRoomLabel(
     labels,
     options,
     name.replace(/\s+/g, ' ').trim(),
+    detail,
   );
   if (!placement) return [];
   layout.reserveBounds(getCachedBounds(placement));

@@ -186,8 +186,8 @@ describe('schedules', () => {
     expect(texts.filter((text) => text === '14.44 m²')).toHaveLength(project.rooms.length);
   });
 
-  it('prints the quantities of the budget when includesBudget is true', async () => {
-    const primitives = await drawSheet(buildGardenHouse(), 'Budget', { includesBudget: true });
+  it('prints the quantities of the budget when its sheet is chosen', async () => {
+    const primitives = await drawSheet(buildGardenHouse(), 'Budget', { sheetKinds: ['budget'] });
     expect(getTexts(primitives)).toEqual(expect.arrayContaining(['118.23 m² per side', 'Estimated total']));
   });
 });

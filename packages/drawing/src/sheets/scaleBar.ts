@@ -25,7 +25,7 @@ function getRoundStep(limit: number): number {
 
 /** Returns a bar of round lengths in the project's units, whose lower left corner is at the paper position `origin`. */
 export function drawScaleBar(
-  scale: Scale,
+  scale: Pick<Scale, 'millimetersPerMeter'>,
   [x, y]: Point,
   { unitSystem, language }: DisplayFormat,
 ): Primitive[] {

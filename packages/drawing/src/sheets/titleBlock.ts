@@ -1,14 +1,8 @@
-import { getBoundsCorners, getUnitVector, offsetPoint, type Point } from '@atrio/engine';
+import { getBoundsCorners, type Point, sumBy } from '@atrio/engine';
 
-import type { Primitive } from '../primitives/primitive';
-import {
-  createLine,
-  createParagraph,
-  createShape,
-  createText,
-  LINE_HEIGHT,
-  wrapLines,
-} from '../primitives/annotations';
+import type { Primitive, TextPrimitive } from '../primitives/primitive';
+import { createLine, createShape, createText, LINE_HEIGHT, wrapLines } from '../primitives/annotations';
+import { drawNorthArrow } from './northArrow';
 import { getFrameBounds, getTitleRowCount, type PageSize, TITLE_ROW_HEIGHT } from './paper';
 import { drawScaleBar } from './scaleBar';
 import type { Sheet, SheetContent, SheetInput } from './sheet';
@@ -28,65 +22,66 @@ const SCALE_BAR_Y = 3.6;
 const VALUE_HEIGHT = 11.5;
 const VALUE_SIZES = [4.2, 3.4, 2.8, 2.2, 1.7];
 const SCALE_LABEL_SIZE = 3.4;
-const NORTH_RADIUS = 4.4;
-const NORTH_LETTER_RADIUS = 6.5;
-const NORTH_LETTER_SIZE = 2.6;
-const NORTH_BARB_ANGLE = 148;
+/** The size of a note under a value, as a multiple of the value's size. */
+const NOTE_SIZE_RATIO = 0.68;
 
-/** Draws `label`, and `value` at the largest size that fits, in the cell whose lower left corner is `origin`. */
-function drawCell(label: string, value: string, [x, y]: Point, width: number): Primitive[] {
-  const textWidth = width - 2 * CELL_PADDING;
-  const layouts = VALUE_SIZES.map((size) => ({ size, lines: wrapLines(value, size, textWidth) }));
-  const { size, lines } =
-    layouts.slice(0, 2).find((layout) => layout.lines.length === 1) ??
-    layouts.slice(1).find((layout) => layout.lines.length * layout.size * LINE_HEIGHT <= VALUE_HEIGHT) ??
-    layouts[layouts.length - 1];
-  const firstLineY = y + VALUE_Y + ((lines.length - 1) * size * LINE_HEIGHT) / 2;
+type CellLine = Pick<TextPrimitive, 'text' | 'size' | 'emphasis'>;
+
+function getTextHeight(lines: CellLine[]): number {
+  return LINE_HEIGHT * sumBy(lines, ({ size }) => size);
+}
+
+/** Returns the lines of `value` and `notes` at the largest size that fits a cell. */
+function fitCellLines(value: string, notes: string[], textWidth: number): CellLine[] {
+  const wrapText = (text: string, size: number, emphasis: CellLine['emphasis']): CellLine[] =>
+    wrapLines(text, size, textWidth).map((line) => ({ text: line, size, emphasis }));
+  const layouts = VALUE_SIZES.map((size) => [
+    ...wrapText(value, size, 'strong'),
+    ...notes.flatMap((note) => wrapText(note, NOTE_SIZE_RATIO * size, 'regular')),
+  ]);
+  return (
+    layouts.slice(0, 2).find((lines) => lines.length === 1) ??
+    layouts.slice(1).find((lines) => getTextHeight(lines) <= VALUE_HEIGHT) ??
+    layouts[layouts.length - 1]
+  );
+}
+
+function drawCellEdge([x, y]: Point): Primitive {
+  return createLine(
+    [
+      [x, y],
+      [x, y + TITLE_ROW_HEIGHT],
+    ],
+    'thin',
+  );
+}
+
+/** Draws `label`, `value` and `notes` in the cell whose lower left corner is (`x`, `y`). */
+function drawCell(
+  label: string,
+  value: string,
+  [x, y]: Point,
+  width: number,
+  notes: string[] = [],
+): Primitive[] {
+  const lines = fitCellLines(value, notes, width - 2 * CELL_PADDING).filter(({ text }) => text !== '');
+  const top = y + VALUE_Y + getTextHeight(lines) / 2;
   return [
-    createLine(
-      [
-        [x, y],
-        [x, y + TITLE_ROW_HEIGHT],
-      ],
-      'thin',
-    ),
+    drawCellEdge([x, y]),
     createText(label.toUpperCase(), [x + CELL_PADDING, y + LABEL_Y], LABEL_SIZE, {
       alignment: 'left',
       emphasis: 'muted',
     }),
-    ...createParagraph(lines.filter(Boolean), [x + CELL_PADDING, firstLineY], size, {
-      alignment: 'left',
-      emphasis: 'strong',
+    ...lines.map(({ text, size, emphasis }, index) => {
+      const lineY = top - getTextHeight(lines.slice(0, index)) - (size * LINE_HEIGHT) / 2;
+      return createText(text, [x + CELL_PADDING, lineY], size, { alignment: 'left', emphasis });
     }),
   ];
 }
 
-function drawNorthArrow([x, y]: Point, northAngle: number, letter: string): Primitive[] {
+function drawNorthCell([x, y]: Point, northAngle: number, letter: string): Primitive[] {
   const center: Point = [x + CELL_WIDTHS.north / 2, y + TITLE_ROW_HEIGHT / 2];
-  const getPoint = (angle: number, radius: number): Point =>
-    offsetPoint(center, getUnitVector(90 - northAngle + angle), radius);
-  const [tip, notch] = [getPoint(0, NORTH_RADIUS), getPoint(180, NORTH_RADIUS / 2)];
-  return [
-    createLine(
-      [
-        [x, y],
-        [x, y + TITLE_ROW_HEIGHT],
-      ],
-      'thin',
-    ),
-    {
-      type: 'arc',
-      layer: 'annotations',
-      center,
-      radius: NORTH_RADIUS,
-      startAngle: 0,
-      endAngle: 360,
-      lineWeight: 'hairline',
-    },
-    createShape([tip, getPoint(NORTH_BARB_ANGLE, NORTH_RADIUS), notch], 'layer'),
-    createShape([tip, notch, getPoint(-NORTH_BARB_ANGLE, NORTH_RADIUS)], 'background'),
-    createText(letter, getPoint(0, NORTH_LETTER_RADIUS), NORTH_LETTER_SIZE, { emphasis: 'strong' }),
-  ];
+  return [drawCellEdge([x, y]), ...drawNorthArrow(center, northAngle, letter)];
 }
 
 function drawScaleCell(
@@ -116,6 +111,8 @@ function drawTitleBlock(
 ): Primitive[] {
   const { project, labels, dateText } = input;
   const texts = labels.titleBlock;
+  const { contactName = '', address = '' } = project.drawingSettings ?? {};
+  const contactLines = [contactName, address].filter(Boolean);
   const frame = getFrameBounds(page);
   const y = frame.minY;
   const sheetX = frame.maxX - CELL_WIDTHS.sheet;
@@ -134,9 +131,9 @@ function drawTitleBlock(
   return [
     createShape(getBoundsCorners(frame), undefined, 'medium'),
     ...rules,
-    ...drawCell(texts.project, labels.projectTitle, [frame.minX, y], projectMaxX - frame.minX),
+    ...drawCell(texts.project, labels.projectTitle, [frame.minX, y], projectMaxX - frame.minX, contactLines),
     ...drawCell(texts.drawing, content.title, [drawing.minX, drawing.y], northX - drawing.minX),
-    ...(content.hasNorthArrow ? drawNorthArrow([northX, drawing.y], project.northAngle, texts.north) : []),
+    ...(content.hasNorthArrow ? drawNorthCell([northX, drawing.y], project.northAngle, texts.north) : []),
     ...drawScaleCell(input, content, [scaleX, y]),
     ...drawCell(texts.date, dateText, [dateX, y], CELL_WIDTHS.date),
     ...drawCell(texts.sheet, sheetNumber, [sheetX, y], CELL_WIDTHS.sheet),

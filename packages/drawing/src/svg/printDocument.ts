@@ -1,4 +1,4 @@
-import { flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '@atrio/engine';
+import { type Bounds, flatMapInSteps, runSubtask, splitIntoBatches, type Task } from '@atrio/engine';
 
 import type { PageSize } from '../sheets/paper';
 import type { Sheet } from '../sheets/sheet';
@@ -9,15 +9,26 @@ const PAGE_CLEARANCE = 2;
 const DRAWING_PROGRESS = 0.9;
 const PRIMITIVES_PER_STEP = 50;
 
-/** Draws `sheet` as an SVG element whose user unit is the millimeter. */
-export function* renderSheetSvg(sheet: Sheet): Task<string> {
+export interface SheetImage {
+  bounds: Bounds;
+  jpegBase64: string;
+}
+
+function formatSvgImage({ bounds: { minX, minY, maxX, maxY }, jpegBase64 }: SheetImage): string {
+  const frame = `x="${minX}" y="${-maxY}" width="${maxX - minX}" height="${maxY - minY}"`;
+  // The printer's web view cannot read the app's files.
+  return `<image ${frame} preserveAspectRatio="none" href="data:image/jpeg;base64,${jpegBase64}"/>`;
+}
+
+/** Draws `sheet` over `images` as an SVG element whose user unit is the millimeter. */
+export function* renderSheetSvg(sheet: Sheet, images: SheetImage[] = []): Task<string> {
   const { width, height } = sheet.page;
   const primitives = yield* runSubtask(sheet.draw(), 0, DRAWING_PROGRESS);
   const formatTask = flatMapInSteps(splitIntoBatches(primitives, PRIMITIVES_PER_STEP), (batch) =>
     batch.map(formatSvgElements),
   );
   const elements = yield* runSubtask(formatTask, DRAWING_PROGRESS, 1);
-  return `<svg viewBox="0 ${-height} ${width} ${height - PAGE_CLEARANCE}">${elements.join('')}</svg>`;
+  return `<svg viewBox="0 ${-height} ${width} ${height - PAGE_CLEARANCE}">${images.map(formatSvgImage).concat(elements).join('')}</svg>`;
 }
 
 /** Returns the HTML that prints each of `sheetSvgs` across the whole width of its own page. It loads no resource. */

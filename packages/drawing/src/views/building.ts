@@ -46,9 +46,11 @@ export function* createBuilding(
   const sections = yield* flatMapInSteps([...SECTION_LETTERS.entries()], ([turnCount, letter]) => {
     const right = getUnitVector(model.angle + turnCount * 90);
     const point = sectionPoints?.[letter];
-    const depth = point
-      ? getCrossProduct(right, point) + VERTEX_OFFSET
-      : findSectionDepth(project, right, rotateBox(bodyBox, turnCount));
+    const bounds = rotateBox(bodyBox, turnCount);
+    const chosenDepth = point && getCrossProduct(right, point) + VERTEX_OFFSET;
+    // The building can have moved away from a stored point.
+    const cutsBuilding = chosenDepth !== undefined && chosenDepth > bounds.minY && chosenDepth < bounds.maxY;
+    const depth = cutsBuilding ? chosenDepth : findSectionDepth(project, right, bounds);
     return [{ letter, plane: createSectionPlane(project, model, box, { turnCount, depth }) }];
   });
   return { model, box, bodyBox, chainSides, sections };

@@ -4,8 +4,8 @@ import { buildSheetInput } from '@test/exports/drawings';
 
 import { createViewGroups } from './createViewGroups';
 
-async function createApartmentViews(options = {}) {
-  return runTask(createViewGroups(await buildSheetInput(buildApartment(), options))).flatMap(
+async function createApartmentViews(drawingSettings = {}) {
+  return runTask(createViewGroups(await buildSheetInput({ ...buildApartment(), drawingSettings }))).flatMap(
     ({ views }) => views,
   );
 }
@@ -20,7 +20,7 @@ describe('the drawings of a part of a building', () => {
   });
 
   it('include four elevations on request', async () => {
-    const views = await createApartmentViews({ includesElevations: true });
+    const views = await createApartmentViews({ sheetChoices: { elevations: true } });
 
     expect(views.filter(({ title }) => title.includes('elevation'))).toHaveLength(4);
   });

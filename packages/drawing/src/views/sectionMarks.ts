@@ -1,4 +1,11 @@
-import { getLeftNormal, offsetPoint, type Point, scaleVector } from '@atrio/engine';
+import {
+  getDirection,
+  getLeftNormal,
+  offsetPoint,
+  type Point,
+  scaleVector,
+  type Segment,
+} from '@atrio/engine';
 
 import type { Primitive } from '../primitives/primitive';
 import { type Box, rotateBox } from '../projections/buildingModel';
@@ -42,14 +49,24 @@ function drawMark(
   ];
 }
 
+/** Returns a mark beyond each end of a section's line, with arrows to its left. */
+export function drawEndMarks(letter: string, [start, end]: Segment, textSize: number): Primitive[] {
+  const right = getDirection(start, end);
+  const forward = getLeftNormal(right);
+  return [
+    ...drawMark(letter, start, scaleVector(right, -1), forward, textSize),
+    ...drawMark(letter, end, right, forward, textSize),
+  ];
+}
+
 /** Returns both ends of each section's line, outside `box`, with arrows in the viewing direction. */
 export function drawSectionMarks(sections: Section[], box: Box, textSize: number): Primitive[] {
   return sections.flatMap(({ letter, plane: { right, depth, turnCount } }) => {
     const { minX, maxX } = rotateBox(box, turnCount);
-    const forward = getLeftNormal(right);
-    return [
-      ...drawMark(letter, toPlanPosition(minX, depth, right), scaleVector(right, -1), forward, textSize),
-      ...drawMark(letter, toPlanPosition(maxX, depth, right), right, forward, textSize),
-    ];
+    return drawEndMarks(
+      letter,
+      [toPlanPosition(minX, depth, right), toPlanPosition(maxX, depth, right)],
+      textSize,
+    );
   });
 }

@@ -111,6 +111,16 @@ export class PlanPainter {
     return this.fillPaint;
   }
 
+  /** The caller disposes the path. */
+  createPath({ points, holes = [] }: PolygonPrimitive): SkPath {
+    for (const ring of [points, ...holes]) {
+      this.appendPoints(ring);
+      this.pathBuilder.close();
+    }
+    this.pathBuilder.setFillType(FillType.EvenOdd);
+    return this.pathBuilder.detach();
+  }
+
   paintText(
     { text, position, size, rotation, alignment, emphasis }: TextPrimitive,
     color: string,
@@ -189,14 +199,9 @@ export class PlanPainter {
   }
 
   private paintPolygon(polygon: PolygonPrimitive): void {
-    const { points, holes = [], layer, lineWeight, isDashed } = polygon;
+    const { layer, lineWeight, isDashed } = polygon;
     this.flushLines();
-    for (const ring of [points, ...holes]) {
-      this.appendPoints(ring);
-      this.pathBuilder.close();
-    }
-    this.pathBuilder.setFillType(FillType.EvenOdd);
-    const path = this.pathBuilder.detach();
+    const path = this.createPath(polygon);
     const fillColor = getFillColor(polygon, this.options.palette);
     if (fillColor) this.canvas.drawPath(path, this.getFillPaint(fillColor));
     if (lineWeight) this.strokePath(path, { layer, lineWeight, isDashed });

@@ -26,12 +26,17 @@ function handleLoadFailure(error: unknown): null {
   return null;
 }
 
-/** Returns the typefaces of plan labels, which load once for all canvases, or `null` until then. */
+/** Loads the typefaces of plan labels once for all canvases. Resolves to `null` after a failure. */
+export function loadPlanTypefaces(): Promise<PlanTypefaces | null> {
+  typefacesPromise ??= loadTypefaces().catch(handleLoadFailure);
+  return typefacesPromise;
+}
+
+/** Returns `null` until the typefaces have loaded. */
 export function usePlanTypefaces(): PlanTypefaces | null {
   const [typefaces, setTypefaces] = useState<PlanTypefaces | null>(null);
   useEffect(() => {
-    typefacesPromise ??= loadTypefaces().catch(handleLoadFailure);
-    void typefacesPromise.then(setTypefaces);
+    void loadPlanTypefaces().then(setTypefaces);
   }, []);
   return typefaces;
 }

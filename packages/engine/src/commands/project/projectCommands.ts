@@ -14,6 +14,7 @@ const SETTING_FIELDS = {
   utcOffset: true,
   northAngle: true,
   isPartOfBuilding: true,
+  drawingSettings: true,
 } as const;
 const settingsSchema = projectSchema.pick(SETTING_FIELDS);
 

@@ -5,6 +5,7 @@ import { dimensionSchema, noteSchema } from './annotationSchemas';
 import { budgetSettingsSchema } from './budgetSettingsSchema';
 import { customMaterialSchema, MAX_CUSTOM_MATERIAL_COUNT } from './customMaterialSchema';
 import { dividerSchema } from './dividerSchema';
+import { drawingSettingsSchema } from './drawingSettingsSchema';
 import { elevatorSchema } from './elevatorSchema';
 import { exchangeRateSchema } from './exchangeRateSchema';
 import { idSchema, nameSchema } from './fieldSchemas';
@@ -88,6 +89,7 @@ const projectFieldsSchema = z.object({
   /** Like `excludedBomKeys`, for the chosen scope. */
   scopeExcludedKeys: z.array(z.string()).optional(),
   budgetSettings: budgetSettingsSchema.optional(),
+  drawingSettings: drawingSettingsSchema.optional(),
 });
 type ProjectFields = z.infer<typeof projectFieldsSchema>;
 
