@@ -1,6 +1,7 @@
 import { updateRoom } from '@atrio/engine';
 
-import { buildAtticHouse, buildGalleryHouse } from '@test/builders/attics';
+import { buildAtticHouse, buildGalleryHouse, getAtticId } from '@test/builders/attics';
+import { addTestObject } from '@test/builders/objects';
 import { buildRectangleProject, unwrapProject } from '@test/builders/projects';
 import { addRoofOpenings, ROOF_WINDOW_ID } from '@test/builders/roofOpenings';
 import { drawSheet, getTexts } from '@test/exports/drawings';
@@ -34,3 +35,15 @@ it('schedules two equal roof windows in one row', async () => {
 
   expect(texts.join('|')).toContain('Roof window|0.80 m|1.20 m|2|');
 });
+
+it.each(['chimney-brick', 'solar-panels-roof'])(
+  'draws %s on the site plan although it is below the ridge',
+  async (catalogId) => {
+    const house = buildAtticHouse();
+    const project = addTestObject(house, catalogId, [5, 1], { floorId: getAtticId(house) });
+
+    const elementIds = (await drawSheet(project, 'site plan')).map(({ elementId }) => elementId);
+
+    expect(elementIds).toContain(project.objects[0].id);
+  },
+);

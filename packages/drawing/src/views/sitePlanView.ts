@@ -14,6 +14,7 @@ import {
   getRoofGeometry,
   getSortedFloors,
   getTerrainContours,
+  isAboveRooms,
   isArchitecturePiece,
   isPointInAnyRegion,
   type Point,
@@ -86,7 +87,7 @@ function drawUncoveredParts(
   );
 }
 
-/** Returns the architecture pieces under `cover` that rise above the top of the roofs, such as domes and chimneys. */
+/** Returns the objects within `cover` that stand on the roofs, as chimneys do, or rise through them, as towers do. */
 function drawRooftopPieces(
   project: Project,
   { model }: Building,
@@ -103,8 +104,9 @@ function drawRooftopPieces(
     );
   }
   const objects = project.objects.filter(
-    ({ id, x, y }) =>
-      (topElevations.get(id) ?? -Infinity) > eaveElevation && isPointInAnyRegion([x, y], cover),
+    (object) =>
+      isPointInAnyRegion([object.x, object.y], cover) &&
+      (isAboveRooms(project, object) || (topElevations.get(object.id) ?? -Infinity) > eaveElevation),
   );
   return getSortedFloors(project).flatMap((floor) => drawObjects({ ...project, objects }, floor.id, options));
 }
