@@ -50,14 +50,19 @@ test('apartment: viewer', async ({ page, editor }) => {
   await saveScene(page, 'apartment-walk');
 });
 
+test('apartment: offer after an import', async ({ page }) => {
+  await importFile(page, { ...buildApartment(), isPartOfBuilding: false });
+  await page.getByText(getTexts().projects.import.apartmentOffer).waitFor();
+  await saveScreenshot(page, 'apartment-offer');
+});
+
 test('apartment: settings and export', async ({ page }) => {
   const texts = getTexts();
-  await importFile(page, buildApartment());
-  await page.getByText(texts.projects.import.apartmentOffer).waitFor();
-  await saveScreenshot(page, 'apartment-offer');
-  await tapButton(page, texts.projects.import.apartmentOffer);
+  await importProject(page, buildApartment());
+  await openProjectScreen(page, 'settings');
   await page.getByText(texts.settings.partOfBuilding.description).waitFor();
   await saveScreenshot(page, 'apartment-settings');
+  await page.goBack();
   await openProjectScreen(page, 'export');
   await page.getByRole('button', { name: texts.export.sheetChoice.title }).tap();
   await page.getByRole('switch', { name: texts.export.sheetChoice.kinds.elevations, exact: true }).waitFor();
