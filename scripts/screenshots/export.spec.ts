@@ -9,7 +9,7 @@ import { saveScreenshot } from './saveScreenshot';
 
 test('export', async ({ page }) => {
   const { common, export: texts } = getTexts();
-  const sheetImages = page.getByLabel(texts.preview.label).getByRole('img');
+  const sheetImages = page.getByLabel(texts.preview.label).locator('img');
   await page.goto('/project/template-garden-house/export');
   await sheetImages.first().waitFor();
   await saveScreenshot(page, 'export');
@@ -91,7 +91,7 @@ test('export settings', async ({ page, touch }) => {
 
 test('export for an agent', async ({ page }) => {
   const { audiences, preview } = getTexts().export;
-  const pageImage = page.getByLabel(preview.label).getByRole('img').first();
+  const pageImage = page.getByLabel(preview.label).locator('img').first();
   await page.goto('/project/template-farmhouse/export');
   await tapButton(page, audiences.names.agent);
   await pageImage.waitFor();
