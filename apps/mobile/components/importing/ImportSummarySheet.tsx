@@ -1,6 +1,6 @@
 import { captureExistingState, deleteDesign } from '@atrio/engine';
 import type { Sh3dImport } from '@atrio/importers';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PartOfBuildingRow } from '@/components/settings/PartOfBuildingRow';
@@ -28,15 +28,15 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
   const library = useProjectLibrary();
   const [isPartOfBuilding, setIsPartOfBuilding] = useState(false);
   const [isExistingHome, setIsExistingHome] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
+  const [pendingSaveCount, setPendingSaveCount] = useState(0);
+  const lastSave = useRef(Promise.resolve(true));
 
-  /** `saveChoice` resolves to false if the project cannot hold the choice. */
+  /** Queues `saveChoice`, which rewrites the whole project. It resolves to false if the project cannot hold the choice. */
   async function runSave(saveChoice: () => Promise<boolean>): Promise<void> {
-    if (isSaving) return;
-    setIsSaving(true);
-    const isSaved = await saveChoice().catch(() => false);
-    if (!isSaved) showToast({ message: t('summary.notSaved'), tone: 'danger' });
-    setIsSaving(false);
+    setPendingSaveCount((count) => count + 1);
+    lastSave.current = lastSave.current.then(saveChoice).catch(() => false);
+    if (!(await lastSave.current)) showToast({ message: t('summary.notSaved'), tone: 'danger' });
+    setPendingSaveCount((count) => count - 1);
   }
 
   async function savePartOfBuilding(value: boolean): Promise<boolean> {
@@ -63,7 +63,7 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
       title={project.name}
       maxHeightRatio={MAX_HEIGHT_RATIO}
       onClose={onClose}
-      footer={<Button label={t('summary.open')} isDisabled={isSaving} onPress={openProject} />}
+      footer={<Button label={t('summary.open')} isDisabled={pendingSaveCount > 0} onPress={openProject} />}
     >
       <SectionHeading title={t('summary.imported')} />
       <ImportedElements project={project} />
