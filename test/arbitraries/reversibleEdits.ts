@@ -77,6 +77,14 @@ export const REVERSIBLE_EDITS: Record<string, ReversibleEdit> = {
       engine.updateWall(project, id, { height: value }),
     );
   },
+  'switching "Existing wall" off': ({ wallId }) =>
+    pairValues(false, true, (project, value) =>
+      engine.setElementExisting(project, { kind: 'wall', id: wallId }, value),
+    ),
+  'switching "Already installed" off': ({ openingId }) =>
+    pairValues(false, true, (project, value) =>
+      engine.setElementExisting(project, { kind: 'opening', id: openingId }, value),
+    ),
   'raising a ceiling': ({ project: original, floorId }) => {
     const { height } = engine.getFloor(original, floorId);
     return pairValues(height + 0.2, height, (project, value) =>

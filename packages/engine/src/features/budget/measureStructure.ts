@@ -40,9 +40,10 @@ function isNewOuterWall({ wall, exteriorSide }: WallGeometry): boolean {
   return exteriorSide !== null && !wall.isExisting;
 }
 
-/** Returns the rooms that extend a floor with existing walls, or null if the whole floor is new. */
+/** Returns the rooms that extend a floor with existing outer walls, or null if the whole floor is new. */
 function findAddedRooms(project: Project, floorId: string): Room[] | null {
-  if (!getFloorEntities(project.walls, floorId).some((wall) => wall.isExisting)) return null;
+  const { walls } = getFloorWalls(project, floorId);
+  if (!walls.some(({ wall, exteriorSide }) => wall.isExisting && exteriorSide !== null)) return null;
   return getFloorEntities(project.rooms, floorId).filter((room) =>
     getRoomFaceSpans(project, room).some(({ geometry }) => isNewOuterWall(geometry)),
   );

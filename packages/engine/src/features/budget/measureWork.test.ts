@@ -250,6 +250,43 @@ describe('the "Existing" switch in a renovation', () => {
     });
   });
 
+  it('prices no floor, slab or services when it is off for an outer wall', () => {
+    const work = getWork((project) =>
+      engine.setElementExisting(project, { kind: 'wall', id: 'north' }, false),
+    );
+
+    expect(Object.keys(work).filter((key) => /floors|slab|services/.test(key))).toEqual([]);
+  });
+
+  it('replaces a door in its hole once it is off', () => {
+    expect(
+      getWork((project) => engine.setElementExisting(project, { kind: 'opening', id: 'door' }, false)),
+    ).toEqual({
+      'demolition:door-removal': 1,
+      'openings:door-hinged': 1,
+    });
+  });
+
+  it('prices nothing for a moved outer wall once it is on', () => {
+    const work = getWork(
+      (project) => engine.moveWall(project, 'west-wall', [-0.5, 0]),
+      (project) => engine.setElementExisting(project, { kind: 'wall', id: 'west-wall' }, true),
+    );
+
+    expect(work).toEqual({});
+  });
+
+  it('has no effect once the drawing is the home', () => {
+    const project = applyCommands(
+      buildFlat(),
+      (flat) => engine.setElementExisting(flat, PARTITION, true),
+      captureExistingState,
+      removePartition,
+    );
+
+    expect(getWorkQuantities(project)).toEqual(getWork(removePartition));
+  });
+
   it('neither demolishes nor builds a moved wall once it is on', () => {
     const work = getWork(
       (project) => engine.moveWall(project, 'partition', [1, 0]),

@@ -1,5 +1,6 @@
 import type { ConstructionItemId, LocalizedText } from '@atrio/catalog';
 
+import { memoizeByFloor } from '../../foundation/caches/referenceCache';
 import { sumBy } from '../../foundation/math/scalar';
 import type { Project } from '../../model/schemas/projectSchema';
 import { needsStructuralCheck } from '../renovation/changeMarks';
@@ -31,8 +32,7 @@ function sumQuantity(measurements: Measurement[], itemIds: string[]): number {
   );
 }
 
-/** Names the work that the renovation in `project` needs and that its budget has no line for. */
-export function getUnpricedWork(project: Project): LocalizedText[] {
+function findUnpricedWork(project: Project): LocalizedText[] {
   const changes = computeRenovationChanges(project);
   if (!changes) return [];
   const [existing, design] = [changes.existingProject, project].map(measureProject);
@@ -41,3 +41,6 @@ export function getUnpricedWork(project: Project): LocalizedText[] {
   );
   return [...(needsStructuralCheck(project) ? [SUPPORTS_NAME] : []), ...removals.map(({ name }) => name)];
 }
+
+/** Names the work that the renovation in a project needs and that its budget has no line for. */
+export const getUnpricedWork = memoizeByFloor(findUnpricedWork, () => undefined);

@@ -76,19 +76,29 @@ function acceptWithinStorageLimit(project: Project): CommandResult {
     : acceptCommand(project);
 }
 
-/** Work that was marked "Redo" is done once the design is the home. */
-function clearRedoMarks(project: Project): Project {
+function clearSwitch<Element extends { isExisting: boolean; isRedone?: boolean }>(element: Element): Element {
+  return element.isExisting || element.isRedone
+    ? { ...element, isExisting: false, isRedone: undefined }
+    : element;
+}
+
+/** Once the design is the home, its "Redo" work is done, and its elements exist without a switch. */
+function clearMarks(project: Project): Project {
   return {
     ...project,
     rooms: project.rooms.map((room) => (room.redoneSurfaces ? { ...room, redoneSurfaces: undefined } : room)),
-    walls: project.walls.map((wall) => (wall.isFacadeRedone ? { ...wall, isFacadeRedone: undefined } : wall)),
+    walls: project.walls.map((wall) =>
+      clearSwitch(wall.isFacadeRedone ? { ...wall, isFacadeRedone: undefined } : wall),
+    ),
+    openings: project.openings.map(clearSwitch),
+    roofOpenings: project.roofOpenings.map(clearSwitch),
   };
 }
 
 /** Makes the active design the home as it is today, so that only later edits are priced. */
 export function captureExistingState(project: Project): CommandResult {
   if (!findActiveDesign(project)) return acceptCommand(project);
-  const design = clearRedoMarks(project);
+  const design = clearMarks(project);
   return acceptWithinStorageLimit({ ...design, existingState: getBuilding(design) });
 }
 

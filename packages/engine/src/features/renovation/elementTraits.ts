@@ -84,14 +84,15 @@ export const ELEMENT_RULES: { [Kind in ComparedKind]: ElementRule<ElementEntity<
         opening.height,
         opening.frameMaterialId,
         opening.leafMaterialId,
+        opening.isRedone === true,
       ],
       placement: getOpeningPlacement(opening, project),
     }),
   },
   roofOpening: {
     placementAction: 'replace',
-    getTraits: ({ styleId, width, height, position }) => ({
-      product: [styleId, width, height],
+    getTraits: ({ styleId, width, height, position, isRedone = false }) => ({
+      product: [styleId, width, height, isRedone],
       placement: [...position],
     }),
   },

@@ -1,6 +1,8 @@
-import { chainCommands, acceptEdit } from '../../commands/entities/editResult';
+import { chainCommands, acceptEdit, type EditResult } from '../../commands/entities/editResult';
 import { updateEntities } from '../../commands/entities/entityWriters';
+import { rejectInvalidChanges } from '../../commands/entities/validation';
 import { defineCommand } from '../../commands/synchronization/defineCommand';
+import { syncRoofs } from '../../commands/synchronization/syncRoofs';
 import { syncRooms } from '../../commands/synchronization/syncRooms';
 import { getWallRunIds } from '../../geometry/walls/wallCurves';
 import { getBuilding } from '../../model/queries/designQueries';
@@ -8,6 +10,8 @@ import { ELEMENT_COLLECTIONS, findElement, type ElementRef } from '../../model/q
 import { findEntity } from '../../model/queries/entities';
 import { removeEntities } from '../../model/relations/removeEntities';
 import type { Project } from '../../model/schemas/projectSchema';
+import type { Wall } from '../../model/schemas/wallSchema';
+import { reconnectWalls } from '../designs/reconnectWalls';
 import { createComparison } from './comparison';
 import { computeRenovationChanges } from './computeRenovationChanges';
 import type { RenovationChanges } from './renovationChanges';
@@ -37,31 +41,72 @@ function getExistingIds(project: Project, changes: RenovationChanges, ids: strin
 }
 
 /** An existing state that came from version 1 has no rooms, and gets none, so that all flooring stays priced. */
-function removeExistingElements(existingProject: Project, ids: string[]): Project {
-  const next = removeEntities(
-    existingProject,
+function hasRooms({ existingProject }: RenovationChanges): boolean {
+  return existingProject.rooms.length > 0;
+}
+
+function removeElements(project: Project, ids: string[]): Project {
+  return removeEntities(
+    project,
     ids.map((id) => ({ id })),
   );
-  return existingProject.rooms.length === 0 ? next : syncRooms(next, existingProject);
+}
+
+/** Replaces the existing versions of `designWalls`. The walls that end on them follow, so that the rooms stay closed. */
+function replaceExistingWalls(changes: RenovationChanges, designWalls: Wall[]): Project {
+  const original = changes.existingProject;
+  const corrected = { ...original, walls: designWalls, dividers: [], openings: [] };
+  const walls = original.walls.map((wall) => {
+    const { x1, y1, x2, y2, thickness, height, materialId, buildingSystem } =
+      findEntity(corrected, 'walls', wall.id) ?? wall;
+    return { ...wall, x1, y1, x2, y2, thickness, height, materialId, buildingSystem };
+  });
+  const next = reconnectWalls(original, { ...original, walls }, { original, corrected });
+  return hasRooms(changes) ? syncRoofs(syncRooms(next, original), original) : next;
+}
+
+/** The existing state takes the design's version of a wall, and loses its own version of an opening. */
+function markAsExisting(
+  project: Project,
+  changes: RenovationChanges,
+  { kind }: SwitchedElement,
+  ids: string[],
+): EditResult {
+  const name = ELEMENT_COLLECTIONS[kind];
+  const home =
+    kind === 'wall'
+      ? replaceExistingWalls(
+          changes,
+          project.walls.filter(({ id }) => ids.includes(id)),
+        )
+      : removeElements(changes.existingProject, ids);
+  const changesById = new Map(
+    ids.filter((id) => !findEntity(home, name, id)).map((id) => [id, { isExisting: true }]),
+  );
+  return (
+    rejectInvalidChanges(changes.existingProject, home) ??
+    updateEntities({ ...project, existingState: getBuilding(home) }, name, changesById)
+  );
 }
 
 /**
- * Sets the "Existing" switch. It overrules the existing state, which loses its version of the element: the one in
- * the same position if the element is new, and the one in another position if the element already stands here.
+ * Sets the "Existing" switch. Turning it off rebuilds or replaces an element of the home, which keeps that element.
+ * An existing state from version 1 is only the list of its switches, and loses it.
  */
 export const setElementExisting = defineCommand(
   (project: Project, element: SwitchedElement, isExisting: boolean) => {
     if (isElementExisting(project, element) === isExisting) return acceptEdit(project);
     const ids = element.kind === 'wall' ? getWallRunIds(project, element.id) : [element.id];
+    const setFields = (target: Project, fields: { isExisting?: boolean; isRedone?: boolean }): EditResult =>
+      updateEntities(target, ELEMENT_COLLECTIONS[element.kind], new Map(ids.map((id) => [id, fields])));
     const changes = computeRenovationChanges(project);
-    const changesById = new Map(ids.map((id) => [id, { isExisting }]));
-    return chainCommands(updateEntities(project, ELEMENT_COLLECTIONS[element.kind], changesById), (next) => {
-      if (!changes) return acceptEdit(next);
-      const removedIds = isExisting ? ids : getExistingIds(project, changes, ids);
-      return acceptEdit({
-        ...next,
-        existingState: getBuilding(removeExistingElements(changes.existingProject, removedIds)),
-      });
-    });
+    if (!changes) return setFields(project, { isExisting });
+    if (isExisting)
+      return chainCommands(setFields(project, { isRedone: false }), (next) =>
+        isElementExisting(next, element) ? acceptEdit(next) : markAsExisting(next, changes, element, ids),
+      );
+    if (hasRooms(changes)) return setFields(project, { isExisting, isRedone: true });
+    const home = removeElements(changes.existingProject, getExistingIds(project, changes, ids));
+    return setFields({ ...project, existingState: getBuilding(home) }, { isExisting });
   },
 );

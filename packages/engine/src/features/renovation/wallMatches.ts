@@ -32,6 +32,8 @@ export function projectInterval({ start, end }: Interval, sourceWall: Wall, targ
 
 function hasSameConstruction(wall: Wall, otherWall: Wall): boolean {
   return (
+    !wall.isRedone &&
+    !otherWall.isRedone &&
     wall.materialId === otherWall.materialId &&
     wall.buildingSystem === otherWall.buildingSystem &&
     Math.abs(wall.thickness - otherWall.thickness) < POSITION_TOLERANCE

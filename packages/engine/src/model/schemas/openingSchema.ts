@@ -22,5 +22,7 @@ export const openingSchema = z.object({
   swingSide: z.enum(['left', 'right']).default('left'),
   /** An existing opening is not priced. */
   isExisting: z.boolean().default(false),
+  /** A renovation replaces the door or window, although the existing home has an equal one. */
+  isRedone: z.boolean().optional(),
 });
 export type Opening = z.infer<typeof openingSchema>;

@@ -19,6 +19,8 @@ export const roofOpeningSchema = z.object({
   height: sizeSchema,
   /** An existing opening is not priced. */
   isExisting: z.boolean().default(false),
+  /** A renovation replaces the opening, although the existing home has an equal one. */
+  isRedone: z.boolean().optional(),
 });
 export type RoofOpening = z.infer<typeof roofOpeningSchema>;
 

@@ -39,6 +39,8 @@ export const wallSchema = z.object({
   rightFinishId: idSchema.nullable().default(null),
   /** An existing wall is priced for its finishes only. */
   isExisting: z.boolean().default(false),
+  /** A renovation rebuilds the wall, although the existing home has an equal one. */
+  isRedone: z.boolean().optional(),
   /** True if a renovation finishes the outside again, even where it keeps its material. */
   isFacadeRedone: z.boolean().optional(),
   /** Shared by the chords of one curved wall. Each chord starts where the previous one ends. */
