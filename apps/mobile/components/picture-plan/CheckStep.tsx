@@ -18,7 +18,7 @@ import { overlayColors, spacing } from '@/constants/theme';
 import type { ToolEvent } from '@/lib/editor-tools/editorTool';
 import { getTouchRadius, type Zoom } from '@/lib/editor-tools/touchTarget';
 import { useProject, useProjectStore, useServices } from '@/lib/hooks';
-import { getWallCorners } from '@/lib/picture-plan/floorAlignment';
+import { getWallCorners } from '@/lib/floor-scale/floorAlignment';
 import { findWallPart, switchOpeningKind } from '@/lib/picture-plan/planCorrections';
 import { dismissAllToasts, showToast } from '@/lib/stores/toastStore';
 

@@ -8,7 +8,7 @@ import { ProjectStoreContext } from '@/lib/hooks/useProject';
 import { navigateBack } from '@/lib/navigation';
 import type { CompletionOptions } from '@/lib/picture-plan/completeFloor';
 import { guessRoomTypes } from '@/lib/picture-plan/guessRoomTypes';
-import { isScaleEstimated } from '@/lib/picture-plan/scaleReferences';
+import { isScaleEstimated } from '@/lib/floor-scale/scaleReferences';
 import { createDraftStore } from '@/lib/stores/projectStore';
 
 import { CheckStep } from './CheckStep';

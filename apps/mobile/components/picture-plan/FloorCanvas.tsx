@@ -14,8 +14,8 @@ import { Badge } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDisplayFormat, useProject } from '@/lib/hooks';
 import { useFontScale } from '@/lib/hooks/useFontScale';
-import { getWallCorners } from '@/lib/picture-plan/floorAlignment';
-import { getFloorArea } from '@/lib/picture-plan/scaleReferences';
+import { getWallCorners } from '@/lib/floor-scale/floorAlignment';
+import { getFloorArea } from '@/lib/floor-scale/scaleReferences';
 
 import { PictureCanvas, type PictureCanvasProps } from './PictureCanvas';
 import type { StepHeader } from './StepScreen';

@@ -22,7 +22,7 @@ import { getTouchRadius, type Zoom } from '@/lib/editor-tools/touchTarget';
 import { placeTracingGuides } from '@/lib/editor-tools/trace/placeTracingGuides';
 import { useProject } from '@/lib/hooks';
 import type { CompletionOptions } from '@/lib/picture-plan/completeFloor';
-import { getWallCorners } from '@/lib/picture-plan/floorAlignment';
+import { getWallCorners } from '@/lib/floor-scale/floorAlignment';
 import { findLargestRoom, findTappedRoom } from '@/lib/picture-plan/roomMarkers';
 
 import { FloorCanvas, type FloorStepProps } from './FloorCanvas';

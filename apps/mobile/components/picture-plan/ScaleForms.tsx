@@ -14,7 +14,7 @@ import { LengthForm } from '@/components/plan-editor/properties/LengthForm';
 import { NumberField, SwitchRow } from '@/components/ui';
 import { useDisplayFormat, useProject } from '@/lib/hooks';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
-import { getFloorArea, isScaleEstimated, MAX_SCALE_FACTOR } from '@/lib/picture-plan/scaleReferences';
+import { getFloorArea, isScaleEstimated, MAX_SCALE_FACTOR } from '@/lib/floor-scale/scaleReferences';
 
 interface ScaleFormProps {
   floorId: string;

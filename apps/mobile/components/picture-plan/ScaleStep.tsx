@@ -20,9 +20,9 @@ import { getTouchRadius, type Zoom } from '@/lib/editor-tools/touchTarget';
 import { drawMarks, getMarkedSegment, handleMarkEvent, NO_MARKS } from '@/lib/editor-tools/trace/markInput';
 import { useApplyCommand, useProject } from '@/lib/hooks';
 import { useIsKeyboardVisible } from '@/lib/hooks/useKeyboardHeight';
-import { getAlignedScaling, getWallCorners } from '@/lib/picture-plan/floorAlignment';
+import { getAlignedScaling, getWallCorners } from '@/lib/floor-scale/floorAlignment';
 import { findLargestRoom, findTappedRoom } from '@/lib/picture-plan/roomMarkers';
-import { getRoomSizeLines } from '@/lib/picture-plan/scaleReferences';
+import { getRoomSizeLines } from '@/lib/floor-scale/scaleReferences';
 
 import { FloorCanvas, type FloorStepProps } from './FloorCanvas';
 import { recordPlanWithPreview } from './overlayPictures';

@@ -3,7 +3,7 @@ import { getActiveDesignKey, getDesigns, type Project } from '@atrio/engine';
 
 import { getDesignName } from '../designs/designName';
 import { i18n } from '../i18n/i18n';
-import { findEstimatedFloor } from '../picture-plan/scaleReferences';
+import { findEstimatedFloor } from '../floor-scale/scaleReferences';
 
 /** Returns the project's name, followed by that of the displayed design unless it is the only one. */
 function getDesignTitle(project: Project, language: Language): string {

@@ -11,7 +11,7 @@ import {
 import type { FrameSize } from '@atrio/scene';
 
 import { i18n } from '../i18n/i18n';
-import { getRoomSizeLines } from '../picture-plan/scaleReferences';
+import { getRoomSizeLines } from '../floor-scale/scaleReferences';
 import type { BrochureView } from './brochureViews';
 import { createSheetLabels, type ExportSource } from './sheetInput';
 

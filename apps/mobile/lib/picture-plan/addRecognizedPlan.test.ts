@@ -21,8 +21,8 @@ import { renderPlanPicture } from '@test/plan-pictures/renderPicture';
 
 import { placeTracingGuides } from '../editor-tools/trace/placeTracingGuides';
 import { addRecognizedPlan } from './addRecognizedPlan';
-import { getWallCorners } from './floorAlignment';
-import { isScaleEstimated } from './scaleReferences';
+import { getWallCorners } from '../floor-scale/floorAlignment';
+import { isScaleEstimated } from '../floor-scale/scaleReferences';
 
 const PICTURE = { id: 'picture', width: 800, height: 600 };
 let analysis: PictureAnalysis;

@@ -29,7 +29,7 @@ import type { RecognizedPlan } from '@atrio/importers';
 
 import { getBuildingBounds } from '../editor-tools/planFraming';
 import type { PixelSize } from '../services/imagePicker';
-import { getInitialScaling } from './floorAlignment';
+import { getInitialScaling } from '../floor-scale/floorAlignment';
 
 interface PictureRef extends PixelSize {
   id: string;
@@ -97,7 +97,7 @@ export function addRecognizedPlan(
   const [x, y] = placePoint([width / 2, -height / 2]);
   return chainCommands(
     addPicture(project, floorId, picture),
-    (next) => updateTraceImage(next, floorId, { x, y, width, height, rotation }),
+    (next) => updateTraceImage(next, floorId, { x, y, width, height, rotation, isRecognized: true }),
     (next) => addElements(next, floorId, plan, placePoint),
     (next) => scaleFloorElements(next, [floorId], getInitialScaling(next, floorId)),
     (next) => setScaleEstimated(next, floorId, true),

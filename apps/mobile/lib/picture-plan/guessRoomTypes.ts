@@ -19,7 +19,7 @@ import {
   updateRoom,
 } from '@atrio/engine';
 
-import { getRoomSizeLines } from './scaleReferences';
+import { getRoomSizeLines } from '../floor-scale/scaleReferences';
 
 interface RoomFacts {
   room: Room;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useProject } from '@/lib/hooks';
-import { findEstimatedFloor } from '@/lib/picture-plan/scaleReferences';
+import { findEstimatedFloor } from '@/lib/floor-scale/scaleReferences';
 
 import { EstimatedScaleNotice } from './EstimatedScaleNotice';
 

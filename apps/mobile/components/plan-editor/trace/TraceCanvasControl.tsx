@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, NoticeBanner } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useProject } from '@/lib/hooks';
-import { isScaleEstimated } from '@/lib/picture-plan/scaleReferences';
+import { isScaleEstimated } from '@/lib/floor-scale/scaleReferences';
 import { useEditorStore } from '@/lib/stores/editorStore';
 
 import type { FloorProps } from '../editorProps';

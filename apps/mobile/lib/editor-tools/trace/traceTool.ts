@@ -1,6 +1,5 @@
 import {
   addVectors,
-  calibrateTraceImage,
   findVisibleTraceImage,
   formatAngle,
   getDistance,
@@ -16,6 +15,7 @@ import {
   updateTraceImage,
 } from '@atrio/engine';
 
+import { calibratePicture } from '../../floor-scale/pictureCalibration';
 import type { EditorTool, ToolContext, ToolEvent, ToolFeedback, ToolTransition } from '../editorTool';
 import { createLinePreview } from '../previewShapes';
 import { getTouchRadius } from '../touchTarget';
@@ -102,7 +102,7 @@ function getScaleFeedback(
     ...feedback,
     hint: 'importer:hints.typeDistance',
     createLengthCommand: (distance) => (project) =>
-      calibrateTraceImage(project, context.floorId, segment, distance),
+      calibratePicture(project, context.floorId, segment, distance),
   };
 }
 

@@ -28,6 +28,8 @@ export const traceImageSchema = z.object({
   isVisible: z.boolean().default(true),
   /** False until the user has set the scale from a known distance. */
   isCalibrated: z.boolean().default(false),
+  /** True if the floor's walls were recognized in this picture, so that both share one scale. */
+  isRecognized: z.boolean().optional(),
 });
 export type TraceImage = z.infer<typeof traceImageSchema>;
 
