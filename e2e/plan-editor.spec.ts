@@ -38,7 +38,7 @@ test('acceptance 8: moving a wall of a template edits a copy', async ({ page, ed
   await tapButton(page, 'Back');
   await tapButton(page, 'Garden house');
   await page.getByRole('button', { name: 'floor settings' }).tap();
-  await expect(page.getByText('66.78 m²')).toBeVisible();
+  await expect(page.getByText('66.78 m²', { exact: true })).toBeVisible();
 
   await page.goto('/project/template-garden-house');
   await page.getByRole('button', { name: 'floor settings' }).tap();
