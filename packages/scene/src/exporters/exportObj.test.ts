@@ -1,5 +1,5 @@
 import { buildPlacedObject } from '@test/builders/objects';
-import { buildEmptyProject, buildRectangleProject } from '@test/builders/projects';
+import { buildEmptyProject, buildProjectWithWalls, buildRectangleProject, buildWall } from '@test/builders/projects';
 import {
   buildDecoratedHouse,
   BUILDING_ONLY,
@@ -69,4 +69,11 @@ it('keeps a floor name with a line break on one line', async () => {
 it('derives a path without directories from the project name', async () => {
   const { objPath } = await readArchive({ ...buildRectangleProject(), name: '../Baño' }, BUILDING_ONLY);
   expect(objPath).toBe('Baño.obj');
+});
+
+it('writes a box with eight positions and six quads', async () => {
+  const project = buildProjectWithWalls([buildWall([0, 0], [4, 0])]);
+  const { files, objPath } = await readArchive(project, BUILDING_ONLY);
+  const text = strFromU8(files[objPath]);
+  expect([text.match(/^v /gm).length, text.match(/^f /gm).length]).toEqual([8, 6]);
 });

@@ -4,6 +4,7 @@ import type { ExportMaterial } from './exportMaterial';
 import type { ExportNode } from './exportModel';
 import { type PlacedPart, transformCoordinates } from './placedParts';
 import { formatVectorLines, ROUNDING_FACTOR } from './textFormat';
+import { weldPositions } from './weldPositions';
 
 /** The `f` lines of one material. */
 interface FaceGroup {
@@ -39,7 +40,10 @@ function createColorMaterial(
   return { ...material, name: `${material.name}-${getColorKey(colors, offset)}`, color };
 }
 
-/** Formats the triangles from the `references` of their vertices. OBJ has no vertex colors, so they become materials. */
+/**
+ * Formats the triangles from the `references` of their vertices, and two of one fan as a quad. OBJ has no vertex
+ * colors, so they become materials.
+ */
 function formatFaces({ geometry, material, indices }: PlacedPart, references: string[]): FaceGroup[] {
   const colors = geometry.hasAttribute('color') ? geometry.attributes.color.array : null;
   const groups = new Map<number, FaceGroup>();
@@ -51,9 +55,11 @@ function formatFaces({ geometry, material, indices }: PlacedPart, references: st
       group = { material: colors ? createColorMaterial(material, colors, first * 3) : material, lines: [] };
       groups.set(key, group);
     }
-    group.lines.push(
-      `f ${references[first]} ${references[indices[offset + 1]]} ${references[indices[offset + 2]]}\n`,
-    );
+    const third = indices[offset + 2];
+    const triangle = `f ${references[first]} ${references[indices[offset + 1]]} ${references[third]}`;
+    const isQuad = indices[offset + 3] === first && indices[offset + 4] === third;
+    group.lines.push(isQuad ? `${triangle} ${references[indices[offset + 5]]}\n` : `${triangle}\n`);
+    if (isQuad) offset += 3;
   }
   return [...groups.values()];
 }
@@ -76,19 +82,20 @@ export class ObjWriter {
     const normals = this.formatNormals(
       transformCoordinates(normal.array, new Matrix4().extractRotation(node.pose)),
     );
-    const { vertexCount, uvCount } = this;
+    const { coordinates, positionIndices } = weldPositions(geometry);
+const { vertexCount, uvCount } = this;
     const references = normals.numbers.map(
       (normalNumber, index) =>
-        `${vertexCount + index + 1}/${hasUvs ? uvCount + index + 1 : ''}/${normalNumber}`,
+        `${vertexCount + positionIndices[index] + 1}/${hasUvs ? uvCount + index + 1 : ''}/${normalNumber}`,
     );
-    this.vertexCount += position.count;
+    this.vertexCount += coordinates.length / 3;
     if (hasUvs) this.uvCount += position.count;
     const faceGroups = formatFaces(part, references);
     faceGroups.forEach(({ material }) => this.materialsByName.set(material.name, material));
 
     return [
       isNewNode ? `o ${formatNameToken(`${groupName} ${node.name} ${this.writtenNodes.size}`)}\n` : '',
-      formatVectorLines('v', transformCoordinates(position.array, node.pose), 3).join(''),
+      formatVectorLines('v', transformCoordinates(coordinates, node.pose), 3).join(''),
       normals.lines.join(''),
       hasUvs ? formatVectorLines('vt', uv.array, 2).join('') : '',
       ...faceGroups.map(({ material, lines }) => `usemtl ${material.name}\n${lines.join('')}`),
