@@ -42,7 +42,7 @@ export const roomFinishesSchema = z.object({
   isWallFinishRotated: z.boolean().optional(),
   wainscot: wallBandSchema.optional(),
   skirting: wallBandSchema.optional(),
-  /** Without it the ceiling is white and is not priced. */
+  /** Without it the ceiling takes white paint. */
   ceilingMaterialId: idSchema.optional(),
   faceFinishes: z.array(faceFinishSchema).max(MAX_FACE_FINISH_COUNT).optional(),
   /** The surfaces that a renovation finishes again, even where they keep their material. */
