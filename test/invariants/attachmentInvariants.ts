@@ -13,6 +13,8 @@ import { getCenter, getHostWalls, getWallsBehind } from './measurements';
 const ROOM_CONTENT_KINDS: engine.ElementKind[] = ['object', 'stair', 'ramp', 'elevator'];
 /** An element belongs to the room that contains this share of it, since its edge may be in a wall. */
 const MIN_CONTAINED_RATIO = 0.9;
+/** A divider at the new position can cut off a corner that is too small to be a room. */
+const MAX_CUT_CORNER_SIZE = 0.5;
 
 /** Returns the versions before and after the edit of the objects that it was not told to move. */
 function getPassiveObjects({
@@ -144,7 +146,11 @@ function checkRoomContents({ project, editedProject, movedElements }: AppliedEdi
     )
     .filter((element) => {
       const extent = engine.getFloorExtent(editedProject, engine.getElementFloorId(editedProject, element)!);
-      return !engine.isPointInAnyRegion(getMeanPoint(editedProject, element), extent);
+      const point = getMeanPoint(editedProject, element);
+      const hasMoved = engine.getDistance(point, getMeanPoint(project, element)) > LENGTH_TOLERANCE;
+      return extent.every(
+        ({ polygon }) => engine.getPolygonDistance(point, polygon) > (hasMoved ? MAX_CUT_CORNER_SIZE : 0),
+      );
     })
     .filter((element) => !isCarried(project, element) && findContainingRoom(project, element) === room)
     .map(({ kind, id }) => `${kind} ${id} was left outdoors`);

@@ -12,7 +12,7 @@ const MAX_PIVOT_COORDINATE = 30;
 const HOMES = IRREGULAR_HOME_NAMES.map(buildIrregularHome);
 
 /** Returns null if the command is rejected or changes nothing. */
-export function applyStep(
+function applyStep(
   project: Project,
   [commandName, input]: CommandStep,
   siteTransform: PlanTransform,
@@ -32,7 +32,7 @@ export function applyStep(
   };
 }
 
-export function createSiteTransform(seed: number): PlanTransform {
+function createSiteTransform(seed: number): PlanTransform {
   const getRandom = createRandom(`${seed} site`);
   return createRotation(360 * getRandom(), [
     MAX_PIVOT_COORDINATE * getRandom(),

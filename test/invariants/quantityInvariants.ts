@@ -49,7 +49,7 @@ function internRoom(project: Project, room: Room): Room {
  * Moves every element and detects the rooms again. An element that an edit leaves unchanged keeps its transformed
  * copy, so that the engine's caches apply. That is several times faster than `transformElements`.
  */
-export function transformProject(project: Project, transform: PlanTransform): Project {
+function transformProject(project: Project, transform: PlanTransform): Project {
   const collections = Object.values(engine.ELEMENT_COLLECTIONS).map((name) => [
     name,
     engine.internArray(project[name].map((entity) => transformEntity(entity, name, transform))),

@@ -53,6 +53,7 @@ export default {
     kitchenUnitDoesNotFit: 'That unit does not fit in this part of the kitchen',
     objectDoesNotFit: 'It does not fit between the walls',
     blockedByWalls: 'The joined walls cannot move to that length',
+    roomHasCirculation: 'Move the stair, ramp or elevator out of the room first',
     blockedByRooms: 'Other rooms are in the way',
     blockedByOpening: 'A door or window is in the way',
     curveEnclosesRoom: 'A divider is straight, so the room inside this curve would be lost',

@@ -56,6 +56,7 @@ export default {
     kitchenUnitDoesNotFit: 'Ese módulo no cabe en este tramo de la cocina',
     objectDoesNotFit: 'No cabe entre los muros',
     blockedByWalls: 'Los muros unidos no permiten esa medida',
+    roomHasCirculation: 'Saca antes de la estancia la escalera, la rampa o el ascensor',
     blockedByRooms: 'Otras estancias ocupan ese espacio',
     blockedByOpening: 'Hay una puerta o ventana en medio',
     curveEnclosesRoom: 'Un separador es recto: se perdería la estancia que encierra esta curva',

@@ -10,7 +10,7 @@ import {
 } from '@test/builders/projects';
 import { appendWalls, updateRoomAt } from '@test/builders/reviewCases';
 import { addOneTapRoof } from '@test/builders/sites';
-import { buildRamp } from '@test/builders/structures';
+import { buildHall, buildRamp, buildStair } from '@test/builders/structures';
 
 import { getElementFloorId } from '../../geometry/elements/elementQueries';
 import { ELEMENT_COLLECTIONS } from '../../model/queries/elementRef';
@@ -102,4 +102,11 @@ it('keeps a detached room whose place a moved room takes', () => {
     moveElementToFloor(project, { kind: 'room', id: project.rooms[0].id }, GROUND_FLOOR_ID),
   );
   expect(moved.detachedRooms).toMatchObject([{ name: 'Kitchen' }]);
+});
+
+it('rejects a room whose stair would be left outdoors', () => {
+  const project = buildHall({ stairs: [buildStair()] });
+  expect(
+    moveElementToFloor(project, { kind: 'room', id: project.rooms[0].id }, UPPER_FLOOR_ID),
+  ).toMatchObject({ error: { code: 'roomHasCirculation' } });
 });

@@ -25,7 +25,7 @@ import type { Room } from '../../model/schemas/roomSchema';
 import type { Wall } from '../../model/schemas/wallSchema';
 import { acceptEdit, chainCommands, rejectCommand, type EditResult } from '../entities/editResult';
 import { updateEntities, updateEntity } from '../entities/entityWriters';
-import { getRoomAndFacadeObjects } from '../rooms/roomContents';
+import { getRoomAndFacadeObjects, getRoomCirculation } from '../rooms/roomContents';
 import { getRoomDividers, mergeDividers } from '../rooms/roomDividers';
 import { addRoomWalls, getStructureFragments } from '../rooms/roomLayoutCommands';
 import {
@@ -76,6 +76,7 @@ function isCopyIntact(project: Project, room: Room, result: CommandResult): bool
 }
 
 function moveRoomToFloor(project: Project, room: Room, floor: Floor): CommandResult {
+  if (getRoomCirculation(project, room).length > 0) return rejectCommand('roomHasCirculation');
   const { id, floorId, polygon, holes, ...properties } = room;
   const fragments = getStructureFragments(
     project,

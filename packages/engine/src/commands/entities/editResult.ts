@@ -16,6 +16,7 @@ type CommandErrorCode =
   | 'kitchenUnitDoesNotFit'
   | 'noWallForKitchen'
   | 'blockedByRooms'
+  | 'roomHasCirculation'
   | 'lockConflict'
   | 'blockedByOpening'
   | 'blockedByPier'

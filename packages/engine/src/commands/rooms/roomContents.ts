@@ -16,7 +16,7 @@ import type { Project } from '../../model/schemas/projectSchema';
 import type { Room } from '../../model/schemas/roomSchema';
 
 /** Returns the stairs, ramps and elevators that start in `room`. */
-function getRoomCirculation(project: Project, room: Room): ElementRef[] {
+export function getRoomCirculation(project: Project, room: Room): ElementRef[] {
   return [
     ...toElementRefs('stair', project.stairs),
     ...toElementRefs('ramp', project.ramps),

@@ -163,14 +163,18 @@ function findMovedPlacement(
       getPosition(object),
       getObjectSize(object).depth / 2 + MAX_REMOUNT_DISTANCE,
     );
-  if (!wall) return undefined;
+  if (!wall) return findNearestPlacement(project, object);
   const [distance, leftOffset] = toWallCoordinates(wall, getPosition(object));
   const sideSign = Math.sign(leftOffset) || 1;
   const windowId = findCoveredWindow(previousProject, mount.object, mount.wall)?.id;
   const window = getWallOpenings(project, wall.id).find(({ id }) => id === windowId);
   if (window && !isInInterval(distance, getOpeningInterval(window)))
     return getPlacement({ object, wall, distance: getOpeningCenter(window), sideSign });
-  return host ? undefined : snapObjectToWall(project, object, MAX_REMOUNT_DISTANCE)?.pose;
+  if (host) return undefined;
+  return (
+    snapObjectToWall(project, object, MAX_REMOUNT_DISTANCE)?.pose ??
+    getPlacement({ object, wall, distance, sideSign })
+  );
 }
 
 /** Removes the objects that hung on the parts of `walls` that were deleted since `previousProject`. */

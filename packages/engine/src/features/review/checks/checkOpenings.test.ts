@@ -1,6 +1,9 @@
 import { buildPlacedObject } from '@test/builders/objects';
 import { buildDoor, buildRectangleProject, buildWall, buildWindow } from '@test/builders/projects';
 import { appendWalls, getIssues } from '@test/builders/reviewCases';
+import { BASEMENT_FLOOR_ID, buildBasementHouse } from '@test/builders/sites';
+
+import { getWallPoint } from '../../../geometry/walls/wallAxis';
 
 const house = { ...buildRectangleProject({ width: 6, depth: 6 }), openings: [buildDoor()] };
 
@@ -69,4 +72,14 @@ describe('blocked doors', () => {
     const objects = [buildPlacedObject('wardrobe', { x: 1.5, y: 0.5 })];
     expect(getIssues({ ...house, openings, objects }, 'blockedDoor')).toEqual([]);
   });
+});
+
+it('reports a buried door, also if an object stands in front of it', () => {
+  const house = buildBasementHouse();
+  const wall = house.walls.find(({ floorId }) => floorId === BASEMENT_FLOOR_ID);
+  const [x, y] = getWallPoint(wall, 1.45, 0.2);
+  const objects = [buildPlacedObject('wardrobe', { floorId: BASEMENT_FLOOR_ID, x, y })];
+  expect(
+    getIssues({ ...house, objects, openings: [buildDoor({ wallId: wall.id })] }, 'blockedDoor'),
+  ).toMatchObject([{ messageKey: 'doorBlockedByGround' }]);
 });

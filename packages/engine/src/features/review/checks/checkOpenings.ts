@@ -73,6 +73,7 @@ function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause |
   if (blockingWall) return { messageKey: 'blockedDoor', relatedElementId: blockingWall.id };
   const stairConflict = findStairConflict(project, wall, door);
   if (stairConflict) return stairConflict;
+  if (findBuriedSide(project, door)) return { messageKey: 'doorBlockedByGround' };
   const obstruction = findObstruction(project, wall, door);
   if (obstruction)
     return {
@@ -81,7 +82,7 @@ function findBlockage(project: Project, wall: Wall, door: Opening): IssueCause |
       elementId: obstruction.element.id,
       relatedElementId: door.id,
     };
-  return findBuriedSide(project, door) ? { messageKey: 'doorBlockedByGround' } : null;
+  return null;
 }
 
 /** Reports the openings that do not fit their walls, and the doors that fit but are blocked. */
