@@ -69,7 +69,7 @@ describe('a brochure', () => {
   });
 
   it('states the key figures', async () => {
-    expect(await printBrochure()).toMatch(/>74\.58\sm²<.*>Indoor area<.*>2<.*>Bedrooms<.*>1<.*>Bathroom</);
+    expect(await printBrochure()).toMatch(/>74\.58\sm²<.*>Living area<.*>2<.*>Bedrooms<.*>1<.*>Bathroom</);
   });
 
   it("escapes the user's texts", async () => {

@@ -4,6 +4,7 @@ import {
   formatLength,
   getDirection,
   getDistance,
+  MIN_USABLE_HEADROOM,
   type Room,
   type Segment,
   type TaskOptions,
@@ -48,13 +49,16 @@ export function createPresentationInput(
   const { project, language } = source;
   const t = i18n.getFixedT(language, 'export');
   const displayFormat = { unitSystem: project.unit, language };
+  const headroom = formatLength(MIN_USABLE_HEADROOM, displayFormat);
   return {
     project,
     displayFormat,
     labels: {
       ...createSheetLabels(source),
       getRoomSize: (room) => formatRoomSize(room, displayFormat),
+      getFigureLabel: (name, count) => t(`presentation.figures.${name}`, { count, headroom }),
       totalArea: t('presentation.totalArea'),
+      excludedAreas: t('presentation.excludedAreas'),
       sizeNote: t('presentation.sizeNote'),
     },
   };

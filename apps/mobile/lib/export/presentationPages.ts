@@ -17,7 +17,6 @@ import {
 } from '@atrio/engine';
 import { fromByteArray } from 'base64-js';
 
-import { i18n } from '../i18n/i18n';
 import { type BrochureView, getBrochureViews, getMainFloor } from './brochureViews';
 import { type ExportOptions, OFFICE_PAPER_NAMES } from './exportOptions';
 import { createPresentationInput, type PresentationSource } from './presentationInput';
@@ -50,8 +49,7 @@ export function layOutPlanImage(
 }
 
 export function* layOutBrochure(source: ExportSource): Task<BrochurePage<PictureSource>[]> {
-  const { project, language } = source;
-  const t = i18n.getFixedT(language, 'export');
+  const { project } = source;
   const input = createPresentationInput(source);
   const plans = [];
   for (const floor of getPresentedFloors(project).slice(0, MAX_BROCHURE_PLAN_COUNT)) {
@@ -66,7 +64,6 @@ export function* layOutBrochure(source: ExportSource): Task<BrochurePage<Picture
     cover,
     plans,
     views: views.map((view) => ({ title: view.title, source: view })),
-    getFigureLabel: (name, count) => t(`presentation.figures.${name}`, { count }),
   });
 }
 

@@ -5,7 +5,7 @@ import type { Primitive } from '../primitives/primitive';
 import { type PageSize, PAPER_SIZES, type PaperName } from '../sheets/paper';
 import type { Sheet } from '../sheets/sheet';
 import { fitText } from './fitText';
-import { type FigureName, getKeyFigures } from './keyFigures';
+import { getKeyFigures } from './keyFigures';
 import { drawFloorHeading, type PresentationInput } from './presentationPlan';
 import { getPresentedRooms } from './presentedFloors';
 
@@ -15,7 +15,6 @@ interface BrochureInput<Source> extends PresentationInput {
   cover: Source;
   plans: { floor: Floor; size: PageSize; source: Source }[];
   views: { title: string; source: Source }[];
-  getFigureLabel(name: FigureName, value: number): string;
 }
 
 interface PageContent<Source> {
@@ -91,7 +90,7 @@ function createCover<Source>(input: BrochureInput<Source>, page: PageSize): Page
     { ...FIGURES, top: COVER.figuresTop, columnCount: Math.ceil(keyFigures.length / rowCount) },
     ({ name, value, text }, x, y, width) => [
       fitText(text, [x, y - 8], FIGURES.valueSize, width, { emphasis: 'strong' }),
-      fitText(input.getFigureLabel(name, value), [x, y - 15.5], FIGURES.labelSize, width, {
+      fitText(labels.getFigureLabel(name, value), [x, y - 15.5], FIGURES.labelSize, width, {
         emphasis: 'muted',
       }),
     ],

@@ -2,7 +2,6 @@ import {
   type DisplayFormat,
   formatArea,
   getPolygonArea,
-  getRegionArea,
   getRoomUsages,
   isUsableIndoorRoom,
   type Project,
@@ -10,9 +9,9 @@ import {
   sumBy,
 } from '@atrio/engine';
 
-import { getIndoorArea } from './presentedFloors';
+import { type AreaName, EXCLUDED_AREA_NAMES, measureHomeAreas } from './homeAreas';
 
-export type FigureName = 'indoorArea' | 'bedrooms' | 'bathrooms' | 'floors' | 'outdoorArea' | 'plotArea';
+export type FigureName = AreaName | 'bedrooms' | 'bathrooms' | 'floors' | 'plotArea';
 
 interface KeyFigure {
   name: FigureName;
@@ -21,11 +20,10 @@ interface KeyFigure {
 }
 
 /** Returns what a listing states about a home. A figure of zero is omitted. */
-export function getKeyFigures({ rooms, plots }: Project, displayFormat: DisplayFormat): KeyFigure[] {
+export function getKeyFigures(project: Project, displayFormat: DisplayFormat): KeyFigure[] {
+  const { rooms, plots } = project;
+  const areas = measureHomeAreas(project, rooms);
   const indoorRooms = rooms.filter(isUsableIndoorRoom);
-  const outdoorRooms = rooms.filter(
-    ({ isOutdoor, isVoid, isOpenToBelow }) => isOutdoor && !isVoid && !isOpenToBelow,
-  );
   const countRooms = (type: RoomType): number =>
     indoorRooms.filter((room) => getRoomUsages(room)[0] === type).length;
   const createCount = (name: FigureName, value: number): KeyFigure => ({ name, value, text: String(value) });
@@ -35,11 +33,11 @@ export function getKeyFigures({ rooms, plots }: Project, displayFormat: DisplayF
     text: formatArea(value, displayFormat),
   });
   return [
-    createArea('indoorArea', getIndoorArea(rooms)),
+    createArea('livingArea', areas.livingArea),
     createCount('bedrooms', countRooms('bedroom')),
     createCount('bathrooms', countRooms('bathroom')),
     createCount('floors', new Set(indoorRooms.map(({ floorId }) => floorId)).size),
-    createArea('outdoorArea', sumBy(outdoorRooms, getRegionArea)),
+    ...EXCLUDED_AREA_NAMES.map((name) => createArea(name, areas[name])),
     createArea(
       'plotArea',
       sumBy(plots, ({ polygon }) => getPolygonArea(polygon)),

@@ -1,5 +1,6 @@
 import { catalogItems } from '@atrio/catalog';
 import { runTask } from '@atrio/engine';
+import { buildAtticHouse } from '@test/builders/attics';
 import { buildPlacedObject } from '@test/builders/objects';
 import { buildGardenHouse, buildRectangleProject } from '@test/builders/projects';
 import { getTexts } from '@test/exports/drawings';
@@ -9,8 +10,8 @@ import { createPresentationInput } from '@/lib/export/presentationInput';
 import { getPrimitiveBounds } from '../primitives/primitiveBounds';
 import { createPresentationPlan } from './presentationPlan';
 
-function layOutPlan(project, { language = 'en', includesFurniture = true } = {}) {
-  const options = { floor: project.floors[0], style: 'color', includesFurniture, hasHeading: true };
+function layOutPlan(project, { language = 'en', includesFurniture = true, floorIndex = 0 } = {}) {
+  const options = { floor: project.floors[floorIndex], style: 'color', includesFurniture, hasHeading: true };
   return runTask(createPresentationPlan(createPresentationInput({ project, language }), options));
 }
 
@@ -30,6 +31,13 @@ it('states the side across the page first', () => {
 
 it('states the total area of the floor', () => {
   expect(getTexts(layOutPlan(buildGardenHouse()).primitives)).toContain('74.58 m²');
+});
+
+it('notes the area that the total of an attic excludes', () => {
+  const { primitives } = layOutPlan(buildAtticHouse(), { floorIndex: 1 });
+  expect(getTexts(primitives)).toEqual(
+    expect.arrayContaining(['68.60 m²', 'Not in the living area: Lower than 1.50 m (7.84 m²)']),
+  );
 });
 
 it('notes the size of a room that is too narrow for its label', () => {

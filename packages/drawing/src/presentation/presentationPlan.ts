@@ -28,8 +28,10 @@ import { drawScaleBar } from '../sheets/scaleBar';
 import { joinTitles, type SheetLabels } from '../sheets/sheet';
 import { transformPrimitive } from '../views/transformPrimitive';
 import { fitText } from './fitText';
+import { EXCLUDED_AREA_NAMES, measureHomeAreas } from './homeAreas';
+import type { FigureName } from './keyFigures';
 import { type PlanStyle, STYLE_PALETTES } from './planStyles';
-import { getIndoorArea, getPresentedRooms } from './presentedFloors';
+import { getPresentedRooms } from './presentedFloors';
 import { colorFurniture, isOverhead, isRiserText, selectPresentedElements } from './presentedSymbols';
 
 export interface PresentationInput {
@@ -38,7 +40,9 @@ export interface PresentationInput {
   labels: Pick<SheetLabels, 'projectTitle' | 'getFloorName' | 'getRoomName' | 'titleBlock'> & {
     /** Returns the width and the length of `room`. */
     getRoomSize(room: Room): string;
+    getFigureLabel(name: FigureName, value: number): string;
     totalArea: string;
+    excludedAreas: string;
     sizeNote: string;
   };
 }
@@ -107,8 +111,17 @@ function* drawSymbols(
     .concat(drawHeadroomLines(home, floor.id, planOptions).filter(isOverhead));
 }
 
-/** Returns the sizes of the rooms that are too small to hold theirs, and how rooms are measured. */
-function getNotes({ project, labels }: PresentationInput, floor: Floor, symbols: Primitive[]): string[] {
+function formatExcludedAreas({ project, displayFormat, labels }: PresentationInput, rooms: Room[]): string {
+  const areas = measureHomeAreas(project, rooms);
+  const texts = EXCLUDED_AREA_NAMES.filter((name) => areas[name] > 0).map(
+    (name) => `${labels.getFigureLabel(name, areas[name])} (${formatArea(areas[name], displayFormat)})`,
+  );
+  return texts.length > 0 ? `${labels.excludedAreas} ${joinTitles(texts)}` : '';
+}
+
+/** Returns the sizes of the rooms that are too small to hold theirs, and how the area and the rooms are measured. */
+function getNotes(input: PresentationInput, floor: Floor, symbols: Primitive[]): string[] {
+  const { project, labels } = input;
   const roomTexts = getRoomTexts(symbols);
   const rooms = getPresentedRooms(project, floor.id);
   const hasFullLabel = ({ id }: Room): boolean =>
@@ -117,10 +130,11 @@ function getNotes({ project, labels }: PresentationInput, floor: Floor, symbols:
     .filter((room) => !hasFullLabel(room))
     .slice(0, MAX_NOTED_ROOM_COUNT)
     .map((room) => `${labels.getRoomName(room)} ${labels.getRoomSize(room)}`);
-  return rooms.length > 0 ? [joinTitles(sizes), labels.sizeNote].filter(Boolean) : [];
+  const notes = [joinTitles(sizes), formatExcludedAreas(input, rooms), labels.sizeNote];
+  return rooms.length > 0 ? notes.filter(Boolean) : [];
 }
 
-/** Draws the name of `floor`, the project and the floor's area along the upper edge of `frame`. */
+/** Draws the name of `floor`, the project and the floor's living area along the upper edge of `frame`. */
 export function drawFloorHeading(
   { project, displayFormat, labels }: PresentationInput,
   floor: Floor,
@@ -129,7 +143,7 @@ export function drawFloorHeading(
   const [titleY, subtitleY, ruleY] = [maxY - 3, maxY - 11, maxY - HEADING_HEIGHT];
   const [titleWidth, areaWidth] = [0.7 * (maxX - minX), 0.28 * (maxX - minX)];
   const subtitle = joinTitles([labels.projectTitle, project.drawingSettings?.address ?? ''].filter(Boolean));
-  const area = getIndoorArea(getPresentedRooms(project, floor.id));
+  const area = measureHomeAreas(project, getPresentedRooms(project, floor.id)).livingArea;
   const areaTexts = [
     fitText(formatArea(area, displayFormat), [maxX, titleY], 7, areaWidth, {
       alignment: 'right',

@@ -3,10 +3,8 @@ import {
   getFloorEntities,
   getRegionArea,
   getSortedFloors,
-  isUsableIndoorRoom,
   type Project,
   type Room,
-  sumBy,
 } from '@atrio/engine';
 
 import { getDrawnFloors } from '../views/planContent';
@@ -23,8 +21,4 @@ export function getPresentedRooms(project: Project, floorId: string): Room[] {
   return getFloorEntities(project.rooms, floorId)
     .filter(({ isVoid, isOpenToBelow }) => !isVoid && !isOpenToBelow)
     .sort((a, b) => getRegionArea(b) - getRegionArea(a));
-}
-
-export function getIndoorArea(rooms: Room[]): number {
-  return sumBy(rooms.filter(isUsableIndoorRoom), getRegionArea);
 }

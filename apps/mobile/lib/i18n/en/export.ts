@@ -94,10 +94,13 @@ export default {
     message: 'Turn on a plan, an elevation or a section under Choose sheets.',
   },
   presentation: {
-    totalArea: 'Indoor area of this floor',
+    totalArea: 'Living area of this floor',
+    excludedAreas: 'Not in the living area:',
     sizeNote: 'Room sizes are the greatest width and length between walls.',
     figures: {
-      indoorArea: 'Indoor area',
+      livingArea: 'Living area',
+      garageArea: 'Garage',
+      lowHeadroomArea: 'Lower than {{headroom}}',
       bedrooms_one: 'Bedroom',
       bedrooms_other: 'Bedrooms',
       bathrooms_one: 'Bathroom',

@@ -96,10 +96,13 @@ export default {
     message: 'Activa un plano, un alzado o una sección en Elegir láminas.',
   },
   presentation: {
-    totalArea: 'Superficie interior de la planta',
+    totalArea: 'Superficie habitable de la planta',
+    excludedAreas: 'La superficie habitable no incluye:',
     sizeNote: 'Las medidas son el ancho y el largo máximos entre paredes.',
     figures: {
-      indoorArea: 'Superficie interior',
+      livingArea: 'Superficie habitable',
+      garageArea: 'Garaje',
+      lowHeadroomArea: 'Altura menor de {{headroom}}',
       bedrooms_one: 'Dormitorio',
       bedrooms_other: 'Dormitorios',
       bathrooms_one: 'Baño',

@@ -23,6 +23,7 @@ const USAGE_TERMS: [usage: RoomUsage, english: string, spanish: string][] = [
   ['office', 'office|study', 'despacho|oficina|estudio'],
   ['livingRoom', 'living|livingroom|lounge|sitting room|family room', 'salon|estar|sala(?! de)'],
   ['hall', 'hall|entrance|entry|foyer', 'recibidor|vestibulo|entrada'],
+  ['garage', 'garage', 'garaje|cochera'],
 ];
 
 const USAGE_PATTERNS = USAGE_TERMS.map(([usage, english, spanish]) => ({
