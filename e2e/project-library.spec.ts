@@ -85,7 +85,7 @@ test.describe('with one project', () => {
     const closeButton = getButton(page, 'Close');
     await closeButton.hover({ trial: true });
     const { y } = (await closeButton.boundingBox())!;
-    await touch.dragPointer({ x: 200, y: y + 20 }, { x: 200, y: y + 280 });
+    await touch.dragPointer({ x: 200, y: y + 20 }, { x: 200, y: page.viewportSize()!.height - 1 });
 
     await expect(closeButton).toBeHidden();
   });
