@@ -2,6 +2,8 @@ import { GROUND_FLOOR_ID } from '@test/builders/projects';
 import { buildRoundedHouse } from '@test/builders/wallShapes';
 
 import { groupItems } from '../../foundation/math/collections';
+import { getDotProduct3 } from '../../foundation/math/vector3';
+import { getFaceNormal } from '../solids/faces';
 import { getWallSolids } from './wallSolids';
 
 /** Returns the top vertices that the side faces of two chords share. */
@@ -31,4 +33,20 @@ test('adjacent chords have the same normal at their joint', () => {
 
 test('the texture continues across the joint of two chords', () => {
   for (const [first, second] of getSharedVertices()) expect(first.distance).toBeCloseTo(second.distance, 5);
+});
+
+test('the hidden faces of a joint are shaded like the sides that they touch', () => {
+  const uprightFaces = getWallSolids(buildRoundedHouse(), GROUND_FLOOR_ID)
+    .flatMap(({ faces }) => faces)
+    .filter((face) => Math.abs(getFaceNormal(face)[2]) < 0.5);
+  const cosines = getSharedVertices().flatMap(([{ position, normal }]) =>
+    uprightFaces.flatMap((face) => {
+      const index = face.vertices.findIndex((vertex) =>
+        vertex.every((value, axis) => value === position[axis]),
+      );
+      return index < 0 ? [] : getDotProduct3(face.normals?.[index] ?? getFaceNormal(face), normal);
+    }),
+  );
+
+  expect(Math.min(...cosines)).toBeGreaterThan(0.99);
 });
