@@ -63,3 +63,9 @@ it('features only fabrics for a sofa', () => {
 it('offers no material for a tree', () => {
   expect(getMaterialChoice(findCatalogItem('tree-oak'))).toBeNull();
 });
+
+it('formats a depth below one inch as a fraction', () => {
+  const format = { unitSystem: 'imperial', language: 'en' } as const;
+
+  expect(formatFootprint({ width: 0.08, depth: 0.01 }, format)).toBe('3" × ⅜"');
+});
