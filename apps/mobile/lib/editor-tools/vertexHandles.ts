@@ -1,4 +1,11 @@
-import { type Command, getDistance, interpolatePoint, type Point } from '@atrio/engine';
+import {
+  type Command,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  interpolatePoint,
+  type Point,
+} from '@atrio/engine';
 
 import type { EditorContext } from './editorTool';
 import type { DragResult, ElementHandle } from './elementHandle';
@@ -15,12 +22,26 @@ export interface EditablePath {
 
 /** An edge has a midpoint handle if it is this many touch radii long. */
 const MIN_SPLIT_EDGE_RADII = 4;
+/** The cosine of 15°. A path that turns by less at a vertex has no corner there. */
+const MIN_CURVE_COSINE = 0.966;
 
 function getNeighbors({ points, shape }: EditablePath, index: number): Point[] {
   if (shape === 'polygon') {
     return [points[(index + points.length - 1) % points.length], points[(index + 1) % points.length]];
   }
   return points.filter((_, otherIndex) => Math.abs(otherIndex - index) === 1);
+}
+
+/** Returns true if the vertex at `index` is no corner and both its neighbors are within the touch radius. */
+function isDenseCurveVertex(path: EditablePath, index: number, context: EditorContext): boolean {
+  const point = path.points[index];
+  const neighbors = getNeighbors(path, index).filter(
+    (neighbor) => getDistance(neighbor, point) < getTouchRadius(context),
+  );
+  if (neighbors.length < 2) return false;
+  return (
+    getDotProduct(getDirection(neighbors[0], point), getDirection(point, neighbors[1])) > MIN_CURVE_COSINE
+  );
 }
 
 function dragVertex(path: EditablePath, index: number, target: Point, context: EditorContext): DragResult {
@@ -44,7 +65,7 @@ function dragVertex(path: EditablePath, index: number, target: Point, context: E
 
 /**
  * Returns a handle for each vertex and one that inserts a vertex in each long edge.
- * Dropping a vertex on its neighbor removes it.
+ * Dropping a vertex on its neighbor removes it. The vertices of a curve have handles only at a zoom that separates them.
  */
 export function createVertexHandles(path: EditablePath, context: EditorContext): ElementHandle[] {
   const { points, shape } = path;
@@ -70,5 +91,8 @@ export function createVertexHandles(path: EditablePath, context: EditorContext):
       },
     ];
   });
-  return [...vertexHandles, ...midpointHandles];
+  return [
+    ...vertexHandles.filter((_, index) => !isDenseCurveVertex(path, index, context)),
+    ...midpointHandles,
+  ];
 }
