@@ -11,7 +11,7 @@ import {
   getAnnotationExtent,
   getDimensionedBox,
 } from './planAnnotations';
-import { getDrawnFloors, isCrowded, removeFurniture, removeSite } from './planContent';
+import { getDrawnFloors, isCrowded, removeFurniture, removeSite, selectWorkObjects } from './planContent';
 import { cutArchitecturePieces } from './planCuts';
 import { createRenovationPlans } from './renovationPlans';
 import { drawSectionMarks } from './sectionMarks';
@@ -34,6 +34,7 @@ export function* createFloorPlanViews(input: DrawingInput, building: Building): 
   const unfurnished = removeFurniture(furnished);
   yield 0;
   const renovation = yield* createRenovationPlans(input);
+  const proposed = { ...furnished, objects: selectWorkObjects(furnished, renovation.changedIds) };
 
   // Both depend on every floor, so each plan must not compute them again.
   const getPlanBounds = memoizeByTextSize((textSize) =>
@@ -52,8 +53,9 @@ export function* createFloorPlanViews(input: DrawingInput, building: Building): 
     const sides = getFloorEntities(building.chainSides, floorId);
     const isSplit =
       includesFurniture && hasInsideDimensions(sides) && isCrowded(furnished, unfurnished, floorId);
-    const project = includesFurniture && !isSplit ? furnished : unfurnished;
     const newWork = renovation.newWork.get(floorId);
+    const withoutFurniture = newWork ? proposed : unfurnished;
+    const project = includesFurniture && !isSplit ? furnished : withoutFurniture;
     const legend = newWork?.legend ?? [];
 
     const dimensionedView = createWholeView(

@@ -42,6 +42,11 @@ export function removeFurniture(project: Project): Project {
   return { ...project, kitchenRuns: [], objects: project.objects.filter(isArchitecturePiece) };
 }
 
+/** Returns the objects that a renovation's plans show beside the kitchen runs, with or without furniture. */
+export function selectWorkObjects({ objects }: Project, changedIds: ReadonlySet<string>): PlacedObject[] {
+  return objects.filter((object) => isArchitecturePiece(object) || changedIds.has(object.id));
+}
+
 /** Returns true if the furniture of a floor and its inside dimensions need a sheet each. */
 export function isCrowded(furnished: Project, unfurnished: Project, floorId: string): boolean {
   const getObjectArea = (project: Project): number =>

@@ -1,3 +1,8 @@
+import { catalogItems } from '@atrio/catalog';
+import { captureExistingState } from '@atrio/engine';
+import { buildFittedKitchen } from '@test/builders/kitchens';
+import { buildPlacedObject } from '@test/builders/objects';
+import { unwrapProject } from '@test/builders/projects';
 import { buildExistingFlat, buildFlatWithTwoDesigns, removePartition } from '@test/builders/renovations';
 import { drawView, getTexts, layOutSheets } from '@test/exports/drawings';
 
@@ -36,4 +41,22 @@ it('explains the marks of a proposed plan in its legend', async () => {
   expect(getTexts(await drawView(buildFlatWithTwoDesigns(), 'Proposed plan'))).toEqual(
     expect.arrayContaining(['Existing wall', 'New wall or infill', 'New flooring']),
   );
+});
+
+describe('a proposed plan whose furniture has a separate sheet', () => {
+  const toilet = buildPlacedObject(catalogItems.find(({ kind }) => kind === 'toilet').id, { x: 1, y: 2 });
+  const project = { ...unwrapProject(captureExistingState(buildFittedKitchen())), objects: [toilet] };
+
+  it.each([
+    ['a kitchen run that stays', project.kitchenRuns[0].id],
+    ['the symbol of a new fixture', toilet.id],
+  ])('draws %s', async (_, expectedId) => {
+    const primitives = await drawView(project, 'Proposed plan');
+    expect(primitives.map(({ elementId }) => elementId)).toContain(expectedId);
+  });
+
+  it('marks a new fixture without the hatching of a new wall', async () => {
+    const marks = (await drawView(project, 'Proposed plan')).filter(({ layer }) => layer === 'additions');
+    expect(new Set(marks.map(({ type }) => type))).toEqual(new Set(['polygon']));
+  });
 });

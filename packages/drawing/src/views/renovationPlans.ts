@@ -13,7 +13,6 @@ import {
   getSortedFloors,
   getWallOpenings,
   groupItems,
-  isArchitecturePiece,
   type Layer,
   type Project,
   runSubtask,
@@ -30,6 +29,7 @@ import { createChainSides } from './chainSides';
 import { type DimensionedFloor, drawDimensionedPlan } from './dimensionedPlan';
 import { addLegendBounds, drawLegend, type LegendEntry } from './legend';
 import { getChainCorners } from './planAnnotations';
+import { selectWorkObjects } from './planContent';
 import type { DrawingInput, View, ViewLabels } from './view';
 import { createWholeView } from './wholeView';
 
@@ -44,6 +44,8 @@ interface RenovationPlans {
   views: View[];
   /** For each floor of the design that changes. */
   newWork: Map<string, Work>;
+  /** The fixed elements that change, by their ids in the existing home and in the design. */
+  changedIds: ReadonlySet<string>;
 }
 
 type LegendKey = keyof ViewLabels['legend'];
@@ -64,11 +66,16 @@ const PLAN_MARGIN = 2;
 /**
  * A wall that goes is cross-hatched, because it covers the wall as it stands.
  * The strip of a finish is hollow, so that it does not read as a part of the wall's thickness.
+ * An element has only a dashed outline, because a hatched lamp or doorway would read as masonry.
  */
 function drawWorkMark(mark: ChangeMark, textSize: number): Primitive[] {
   const outlines = drawMark(mark, textSize);
   if (mark.subject === 'wallFinish')
     return outlines.map((strip) => ({ ...strip, fill: 'background', lineWeight: 'thin' }));
+  if (mark.subject === 'element')
+    return outlines
+      .filter((part) => part.type === 'polygon')
+      .map((outline) => ({ ...outline, isDashed: true }));
   if (mark.isNew || mark.subject !== 'wall') return outlines;
   const hatching = [45, 135].flatMap((angle) =>
     drawHatching(mark.regions, { angle, spacing: HATCH_SPACING * textSize }),
@@ -152,19 +159,20 @@ function createExistingView(
 /** Returns the plans of the floors that the active design changes. A project that is no renovation has none. */
 export function* createRenovationPlans(input: DrawingInput): Task<RenovationPlans> {
   const changes = computeRenovationChanges(input.project);
-  if (!changes) return { views: [], newWork: new Map() };
+  if (!changes) return { views: [], newWork: new Map(), changedIds: new Set() };
   yield 0;
   const marksByFloorId = groupItems(
     getChangeMarks(input.project).filter(({ isLoose }) => !isLoose),
     ({ floorId }) => floorId,
   );
   const { existingProject, designFloorIds, elements } = changes;
-  const changedFixtureIds = new Set(
-    elements.filter(({ isLoose }) => !isLoose).map(({ existingId }) => existingId),
+  const changedIds = new Set(
+    elements
+      .filter(({ isLoose }) => !isLoose)
+      .flatMap(({ existingId, designId }) => [existingId, designId])
+      .filter((id) => id !== undefined),
   );
-  const objects = existingProject.objects.filter(
-    (object) => isArchitecturePiece(object) || changedFixtureIds.has(object.id),
-  );
+  const objects = selectWorkObjects(existingProject, changedIds);
   // Notes and kept dimensions describe the design.
   const project = { ...existingProject, objects, terrainFeatures: [], plots: [], notes: [], dimensions: [] };
 
@@ -189,5 +197,5 @@ export function* createRenovationPlans(input: DrawingInput): Task<RenovationPlan
       ),
     ]),
   );
-  return { views, newWork };
+  return { views, newWork, changedIds };
 }
