@@ -52,6 +52,7 @@ export function createSheetLabels({
     getWallTitle: (direction) => getCompassTitle('wall', direction),
     getWallElevationsTitle: (roomName, floorName) => t('sheets.wallElevations', { roomName, floorName }),
     getWainscotNote: (material, height) => t('sheets.wainscot', { material, height }),
+    getSplashbackNote: (material, height) => t('sheets.splashback', { material, height }),
     getStairLines: (values) => [t('sheets.stairRisers', values), t('sheets.stairGoing', values)],
     getSectionTitle: (letter) => t('sheets.section', { letter }),
     getPlotCaption: (values) => t('sheets.plotCaption', values),

@@ -38,6 +38,7 @@ export interface ViewLabels {
   /** `direction` leads from the room to the wall, in degrees from +x. */
   getWallTitle(direction: number): string;
   getWainscotNote(material: string, height: string): string;
+  getSplashbackNote(material: string, height: string): string;
   getStairLines(values: { riserCount: number; riser: string; going: string }): string[];
   installationSymbols: Record<InstallationSymbol, string>;
   legend: Record<

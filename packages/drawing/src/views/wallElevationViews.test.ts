@@ -21,9 +21,9 @@ it('dimensions the worktop, the splashback and the wall units', async () => {
   );
 });
 
-it('names the tiles of a splashback with their height', async () => {
+it('states that the tiles of a splashback start at the worktop', async () => {
   expect(getTexts(await drawView(buildFittedKitchen(), 'North wall'))).toContain(
-    'White metro tile up to 1.45 m · White paint',
+    'White metro tile from the worktop up to 1.45 m · White paint',
   );
 });
 

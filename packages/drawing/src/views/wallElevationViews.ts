@@ -37,8 +37,8 @@ const MARGIN = 1.5;
 const NOTE_SIZE = 0.85;
 const MIN_HATCH_SPACING = 0.5;
 
-function getBands({ faces, kitchen }: RoomWall): WallBand[] {
-  return faces.flatMap(({ span }) => span.wainscot ?? []).concat(kitchen.splashbacks);
+function getWainscots({ faces }: RoomWall): WallBand[] {
+  return faces.flatMap(({ span }) => span.wainscot ?? []);
 }
 
 /** Returns the chains beneath a wall and to its left. Fixtures are located by their center lines. */
@@ -65,7 +65,7 @@ function createChainStacks(
     ...(kitchen.units.length > 0 ? [WORKTOP_HEIGHT] : []),
     ...(kitchen.wallUnits.length > 0 ? [WALL_UNIT_HEIGHTS.start, WALL_UNIT_HEIGHTS.end] : []),
   ];
-  const tileHeights = getBands(wall).map((band) => band.height);
+  const tileHeights = [...getWainscots(wall), ...kitchen.splashbacks].map((band) => band.height);
   const heightPoints = [...unitHeights, ...tileHeights].map((value): Point => [minX, floorElevation + value]);
   return {
     widths: stackChains(
@@ -84,10 +84,13 @@ function createChainStacks(
 function getFinishNote({ project, displayFormat, labels }: DrawingInput, wall: RoomWall): string {
   const getName = (id: string): string =>
     findProjectMaterial(project, id)?.name[displayFormat.language] ?? id;
-  const bandNotes = Array.from(
-    groupItems(getBands(wall), ({ materialId }) => materialId),
+  const wainscotNotes = getWainscots(wall).map(({ materialId, height }) =>
+    labels.getWainscotNote(getName(materialId), formatLength(height, displayFormat)),
+  );
+  const splashbackNotes = Array.from(
+    groupItems(wall.kitchen.splashbacks, ({ materialId }) => materialId),
     ([materialId, bands]) =>
-      labels.getWainscotNote(
+      labels.getSplashbackNote(
         getName(materialId),
         formatLength(Math.max(...bands.map(({ height }) => height)), displayFormat),
       ),
@@ -95,7 +98,7 @@ function getFinishNote({ project, displayFormat, labels }: DrawingInput, wall: R
   const finishNames = wall.faces.map(({ geometry, span }) =>
     getName(span.finishId ?? geometry.wall.materialId),
   );
-  return [...bandNotes, ...new Set(finishNames)].join(' · ');
+  return [...new Set([...wainscotNotes, ...splashbackNotes, ...finishNames])].join(' · ');
 }
 
 function createWallView(input: DrawingInput, building: Building, wall: RoomWall): View[] {

@@ -126,6 +126,7 @@ export default {
     wallElevations: 'Wall elevations: {{roomName}}, {{floorName}}',
     wall: '{{direction}} wall',
     wainscot: '{{material}} up to {{height}}',
+    splashback: '{{material}} from the worktop up to {{height}}',
     stairRisers: '{{riserCount}} risers of {{riser}}',
     stairGoing: 'Going {{going}}',
     legend: {

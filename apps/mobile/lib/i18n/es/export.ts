@@ -128,6 +128,7 @@ export default {
     wallElevations: 'Alzados interiores: {{roomName}}, {{floorName}}',
     wall: 'Pared {{direction}}',
     wainscot: '{{material}} hasta {{height}}',
+    splashback: '{{material}} desde la encimera hasta {{height}}',
     stairRisers: '{{riserCount}} contrahuellas de {{riser}}',
     stairGoing: 'Huella de {{going}}',
     legend: {
