@@ -15,6 +15,9 @@ const getShift = ({ index, flag }: CommandContext): number =>
 const getAllElements = (project: Project): ElementRef[] =>
   project.floors.flatMap(({ id }) => engine.getFloorElements(project, id));
 
+const deleteTopFloor: Command = (project) =>
+  engine.deleteFloor(project, engine.getSortedFloors(project).at(-1)!.id);
+
 /** Pairs the command that sets `value` with the one that sets `originalValue`. */
 function pairValues<Value>(
   value: Value,
@@ -69,6 +72,11 @@ export const REVERSIBLE_EDITS: Record<string, ReversibleEdit> = {
     (project) => engine.addFloor(project, { position: 'basement', copiesOuterWalls: true }),
     (project) => engine.deleteFloor(project, engine.getSortedFloors(project)[0].id),
   ],
+  'adding an upper floor': () => [
+    (project) => engine.addFloor(project, { position: 'above', copiesOuterWalls: true }),
+    deleteTopFloor,
+  ],
+  'adding an attic': () => [(project) => engine.addAttic(project), deleteTopFloor],
   'adding a partition': (context) =>
     pairWithDeletion(context.project, 'wall', (project) => engine.addWall(project, getRoomCrossing(context))),
   'lowering a wall': ({ project: { walls }, selectItem }) => {

@@ -12,12 +12,13 @@ import { getRoofHeightAt } from '../../geometry/headroom/roofUndersides';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { deleteElement } from '../elements/elementCommands';
+import { addObject } from '../objects/objectCommands';
 import { addRoof, coverFloor } from '../roofs/roofCommands';
 import { addRoofOpening } from '../roofs/roofOpeningCommands';
 import { bendWall } from '../walls/curveCommands';
 import { addWall, addWalls } from '../walls/wallCommands';
 import { addAttic, setKneeWallHeight } from './atticCommands';
-import { addFloor } from './floorCommands';
+import { addFloor, deleteFloor } from './floorCommands';
 
 function getWallHeights(project: Project, floorId = getAtticId(project)): number[] {
   return getFloorEntities(project.walls, floorId).map(({ height }) => height);
@@ -134,5 +135,33 @@ describe('an attic', () => {
   it('becomes a full storey under a new floor', () => {
     const project = unwrapProject(addFloor(house, { position: 'above', copiesOuterWalls: true }));
     expect(getWallHeights(project, floorId)).toEqual([2.7, 2.7, 2.7, 2.7]);
+  });
+});
+
+describe('deleting an attic', () => {
+  const house = buildAtticHouse();
+  const floorId = getAtticId(house);
+
+  it('moves its roof to the floor below', () => {
+    expect(unwrapProject(deleteFloor(house, floorId)).roofs).toEqual([
+      { ...house.roofs[0], floorId: GROUND_FLOOR_ID },
+    ]);
+  });
+
+  it('keeps a roof window in the roof', () => {
+    const project = unwrapProject(
+      addRoofOpening(house, { floorId, styleId: 'roof-window', position: [5, 2] }),
+    );
+    expect(unwrapProject(deleteFloor(project, floorId)).roofOpenings).toEqual([
+      { ...project.roofOpenings[0], floorId: GROUND_FLOOR_ID },
+    ]);
+  });
+
+  it('keeps a chimney on the roof', () => {
+    const project = unwrapProject(addObject(house, { floorId, catalogId: 'chimney-brick', x: 5, y: 2 }));
+    // The roof rests on 2.7 m walls instead of 1 m knee walls.
+    expect(unwrapProject(deleteFloor(project, floorId)).objects).toMatchObject([
+      { floorId: GROUND_FLOOR_ID, z: expect.closeTo(project.objects[0].z + 1.7) },
+    ]);
   });
 });

@@ -18,7 +18,7 @@ import { type CommandResult, acceptCommand, defineCommand } from '../synchroniza
 import { addFloor } from './floorCommands';
 import { applyKneeWallHeight } from './kneeWalls';
 
-const ATTIC_ROOF = { type: 'gable', pitch: 40 } as const;
+export const ATTIC_ROOF = { type: 'gable', pitch: 40 } as const;
 
 function isMostlyOver(roof: Roof, footprint: Region[]): boolean {
   const outline = getOutlineRegion(roof);

@@ -9,10 +9,11 @@ import {
   UPPER_FLOOR_ID,
 } from '@test/builders/projects';
 
+import { createRectangle } from '../../foundation/math/polygon';
 import { getFloorGeometry } from '../../geometry/floors/floorGeometry';
 import { getFloorEntities } from '../../model/queries/entities';
 import { addElevator } from '../elevators/elevatorCommands';
-import { coverFloor } from '../roofs/roofCommands';
+import { addRoof, coverFloor } from '../roofs/roofCommands';
 import { addStair } from '../stairs/stairCommands';
 import { updateWall } from '../walls/wallCommands';
 import { addFloor, deleteFloor, updateFloor } from './floorCommands';
@@ -85,8 +86,24 @@ describe('deleteFloor', () => {
     expect(unwrapProject(deleteFloor(project, UPPER_FLOOR_ID))).toMatchObject({
       stairs: [],
       elevators: [],
-      roofs: [],
+      roofs: [{ floorId: GROUND_FLOOR_ID }],
     });
+  });
+
+  it('restores the roof that an added floor raised', () => {
+    const house = unwrapProject(
+      coverFloor(buildRectangleProject(), { floorId: GROUND_FLOOR_ID, type: 'hip' }),
+    );
+    const raised = unwrapProject(addFloor(house, { position: 'above', copiesOuterWalls: true }));
+    expect(unwrapProject(deleteFloor(raised, raised.roofs[0].floorId)).roofs).toEqual(house.roofs);
+  });
+
+  it('deletes a roof that covers no room of the floor below', () => {
+    const outline = createRectangle([20, 20], 4, 4);
+    const project = unwrapProject(
+      addRoof(buildRectangleProject({ floorCount: 2 }), { floorId: UPPER_FLOOR_ID, type: 'hip', outline }),
+    );
+    expect(unwrapProject(deleteFloor(project, UPPER_FLOOR_ID)).roofs).toEqual([]);
   });
 
   it('keeps an elevator that still connects two floors', () => {

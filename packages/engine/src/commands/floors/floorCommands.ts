@@ -21,6 +21,7 @@ import { addEntities, addEntity, updateEntities, updateEntity } from '../entitie
 import { defineCommand } from '../synchronization/defineCommand';
 import { sliceFragment } from '../walls/wallFragments';
 import { applyKneeWallHeight } from './kneeWalls';
+import { lowerRoofs } from './lowerRoofs';
 
 export interface FloorInput {
   /** Above the highest floor or below the lowest one. */
@@ -166,12 +167,14 @@ export const updateFloor = defineCommand((project: Project, floorId: string, cha
   );
 });
 
-/** Deletes a floor with its contents. The floors farther from the ground close the gap. */
+/** Deletes a floor with its contents, except the roofs that the floor below needs. The floors farther from the ground close the gap. */
 export const deleteFloor = defineCommand((project: Project, floorId: string) => {
   const floor = findEntity(project, 'floors', floorId);
   if (!floor) return rejectCommand('elementNotFound');
   if (project.floors.length === 1) return rejectCommand('lastFloor');
   const indexChange = floor.index < 0 ? 1 : -1;
   const outerFloors = project.floors.filter(({ index }) => Math.sign(floor.index - index) === indexChange);
-  return shiftFloors(removeEntities(project, [floor]), outerFloors, indexChange * floor.height, indexChange);
+  return chainCommands(lowerRoofs(project, floor), (next) =>
+    shiftFloors(removeEntities(next, [floor]), outerFloors, indexChange * floor.height, indexChange),
+  );
 });
