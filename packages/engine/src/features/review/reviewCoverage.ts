@@ -1,6 +1,6 @@
 import { getRoomUsages, isHabitable, isUsableIndoorRoom } from '../../model/queries/roomUsage';
 import type { Project } from '../../model/schemas/projectSchema';
-import { hasMainRoof } from './checks/checkRoofCoverage';
+import { requiresRoof } from './checks/checkRoofCoverage';
 import { getFloorObstacles } from './obstacles';
 
 const REVIEW_TOPICS = [
@@ -37,7 +37,7 @@ export function getReviewCoverage(project: Project): ReviewCoverage {
     stairs: project.stairs.length > 0,
     ramps: project.ramps.length > 0,
     elevators: project.elevators.length > 0,
-    roofs: hasMainRoof(project),
+    roofs: requiresRoof(project),
     objects: project.floors.some(({ id }) => getFloorObstacles(project, id).length > 0),
     plot: project.plots.length > 0 && project.rooms.length > 0,
   };

@@ -13,7 +13,7 @@ import { getPlacedRoof } from '../../../geometry/roofs/placedRoof';
 import { getUncoveredFootprint } from '../../../geometry/roofs/uncoveredFootprint';
 import { getSlabOutline } from '../../../geometry/slabs/slabRegions';
 import { getFloorEntities } from '../../../model/queries/entities';
-import { getFloor } from '../../../model/queries/floorQueries';
+import { getFloor, isAttic } from '../../../model/queries/floorQueries';
 import type { Floor } from '../../../model/schemas/floorSchema';
 import type { PlacedObject } from '../../../model/schemas/placedObjectSchema';
 import type { Project } from '../../../model/schemas/projectSchema';
@@ -59,14 +59,14 @@ function getUncoveredParts(rooms: Room[], openRegion: Region): UncoveredPart[] {
     .sort((a, b) => b.area - a.area);
 }
 
-/** Returns true for a whole building that has a roof other than those of its porches. */
-export function hasMainRoof({ isPartOfBuilding, roofs }: Project): boolean {
-  return !isPartOfBuilding && roofs.some(({ porchId }) => !porchId);
+/** Returns true for a whole building that has an attic, or a roof other than those of its porches. */
+export function requiresRoof({ isPartOfBuilding, floors, roofs }: Project): boolean {
+  return !isPartOfBuilding && (floors.some(isAttic) || roofs.some(({ porchId }) => !porchId));
 }
 
-/** Reports each indoor area that is open to the sky at its largest room, in a project that has a main roof. */
+/** Reports each indoor area that is open to the sky at its largest room, in a project that requires a roof. */
 export function checkRoofCoverage(project: Project, floorId: string): ReviewIssue[] {
-  if (!hasMainRoof(project)) return [];
+  if (!requiresRoof(project)) return [];
   const exposedFootprint = getUncoveredFootprint(project, floorId, getFloorEntities(project.roofs, floorId));
   if (exposedFootprint.length === 0) return [];
   const openRegions = subtractShapes(exposedFootprint, getCoverShapes(project, getFloor(project, floorId)));
