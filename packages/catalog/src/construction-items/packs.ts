@@ -1,7 +1,7 @@
 import type { MaterialCategory } from '../materials/material';
 import type { ConstructionItemId } from './constructionItems';
 
-type PackKind = 'can' | 'box' | 'pack' | 'roll' | 'bag' | 'pallet' | 'sheet' | 'length' | 'piece';
+type PackKind = 'can' | 'box' | 'pack' | 'roll' | 'bag' | 'pallet' | 'sheet' | 'length' | 'module' | 'piece';
 
 /** What a shop sells an item in. `size` is in the item's metric unit. */
 export interface Pack {
@@ -11,6 +11,7 @@ export interface Pack {
 
 export const PAINT_PACK: Pack = { kind: 'can', size: 5 };
 export const PIECE_PACK: Pack = { kind: 'piece', size: 1 };
+const KITCHEN_MODULE_PACK: Pack = { kind: 'module', size: 0.6 };
 
 /** For materials in m². */
 export const MATERIAL_PACKS: Record<MaterialCategory, Pack> = {
@@ -37,6 +38,9 @@ export const CONSTRUCTION_PACKS: Partial<Record<ConstructionItemId, Pack>> = {
   'skirting-standard': { kind: 'length', size: 2.4 },
   gutter: { kind: 'length', size: 3 },
   downpipe: PIECE_PACK,
+  'kitchen-run-base': KITCHEN_MODULE_PACK,
+  'kitchen-run-wall': KITCHEN_MODULE_PACK,
+  'kitchen-run-drawers': PIECE_PACK,
   'kitchen-run-sink': PIECE_PACK,
   'kitchen-run-hob': PIECE_PACK,
   'kitchen-run-oven': PIECE_PACK,

@@ -88,6 +88,8 @@ export default {
       pallet_other: '{{count}} pallets',
       sheet_one: '{{count}} sheet',
       sheet_other: '{{count}} sheets',
+      module_one: '{{count}} cabinet',
+      module_other: '{{count}} cabinets',
       length_one: '{{count}} length',
       length_other: '{{count}} lengths',
       piece_one: '{{count}} unit',

@@ -96,6 +96,8 @@ export default {
       pallet_other: '{{count}} palés',
       sheet_one: '{{count}} plancha',
       sheet_other: '{{count}} planchas',
+      module_one: '{{count}} módulo',
+      module_other: '{{count}} módulos',
       length_one: '{{count}} tira',
       length_other: '{{count}} tiras',
       piece_one: '{{count}} ud.',

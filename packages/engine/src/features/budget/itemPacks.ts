@@ -30,7 +30,8 @@ function findDefaultPack({ itemKind, itemId, unit }: BudgetItem): Pack | undefin
 
 /** Returns true for an item that is cut or spread, so that more is bought than is measured. */
 export function hasWaste(item: BudgetItem): boolean {
-  return item.unit !== 'unit' && findDefaultPack(item) !== undefined;
+  const pack = findDefaultPack(item);
+  return item.unit !== 'unit' && pack !== undefined && pack.kind !== 'module';
 }
 
 /** Returns undefined for an item that no shop sells. A default size is a whole number of imperial units. */

@@ -1,4 +1,5 @@
 import { getBomLine } from '@test/builders/budgets';
+import { buildFittedKitchen } from '@test/builders/kitchens';
 import { buildGardenHouse, unwrapProject } from '@test/builders/projects';
 
 import type { Project } from '../../model/schemas/projectSchema';
@@ -25,6 +26,14 @@ describe('createShoppingList', () => {
     ['downpipe', 'piece', 4],
   ])('buys %s by the %s', (itemId, kind, packCount) => {
     expect(getEntries(house, itemId)).toMatchObject([{ pack: { kind }, packCount }]);
+  });
+
+  it.each([
+    ['kitchen-run-base', 11], // 6.28 ÷ 0.6 = 10.5
+    ['kitchen-run-wall', 8], // 4.59 ÷ 0.6 = 7.7
+    ['kitchen-run-drawers', 1],
+  ])('lists the %s of a fitted kitchen without waste', (itemId, packCount) => {
+    expect(getEntries(buildFittedKitchen(), itemId)).toMatchObject([{ packCount, wastePercent: 0 }]);
   });
 
   it('lists each size of a door', () => {
