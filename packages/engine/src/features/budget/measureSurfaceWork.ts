@@ -73,7 +73,7 @@ function measureRepair({ room: { id, floorId }, regions, wallStrips }: Repair): 
     createRenovationMeasurement('floor-repair', { ...source, terms }),
     createRenovationMeasurement('plaster-repair', {
       ...source,
-      terms: [...terms, ...wallStrips.map(toTerm)],
+      terms: [...terms, ...wallStrips.map(({ size }) => toTerm(size))],
     }),
   ];
 }

@@ -268,6 +268,7 @@ function measureSkirtingFinish(
   project: Project,
   faceSpan: FaceSpan,
   source: MeasurementSource,
+  length: number,
 ): Measurement | [] {
   const { skirting, roomId } = faceSpan.span;
   if (!skirting || !parseCustomMaterialId(skirting.materialId)) return [];
@@ -276,22 +277,26 @@ function measureSkirtingFinish(
     groupId: 'finishes',
     roomId: roomId ?? undefined,
     item: getFinishItem(project, skirting.materialId),
-    terms: [{ operands: [getSkirtingLength(project, faceSpan), skirting.height] }],
+    terms: [{ operands: [length, skirting.height] }],
   };
 }
 
+/** Measures the skirting of `faceSpans`. `lengths` has one length for each span. */
 export function measureSkirting(
   project: Project,
   faceSpans: FaceSpan[],
   source: MeasurementSource,
+  lengths: number[] = faceSpans.map((faceSpan) => getSkirtingLength(project, faceSpan)),
 ): Measurement[] {
   const { element, floorId } = source;
-  const boards = faceSpans.flatMap((faceSpan): Measurement | [] => {
+  const boards = faceSpans.flatMap((faceSpan, index): Measurement | [] => {
     const itemId = findSkirtingItemId(project, faceSpan);
     if (itemId === null) return [];
     const roomId = faceSpan.span.roomId ?? undefined;
-    const terms = [{ operands: [getSkirtingLength(project, faceSpan)] }];
+    const terms = [{ operands: [lengths[index]] }];
     return { groupId: 'finishes', item: getConstructionItem(itemId), element, floorId, roomId, terms };
   });
-  return boards.concat(faceSpans.flatMap((faceSpan) => measureSkirtingFinish(project, faceSpan, source)));
+  return boards.concat(
+    faceSpans.flatMap((faceSpan, index) => measureSkirtingFinish(project, faceSpan, source, lengths[index])),
+  );
 }

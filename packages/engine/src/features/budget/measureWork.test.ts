@@ -45,7 +45,29 @@ describe('work on walls', () => {
       'demolition:plaster-repair': 1.84, // 0.76 + 2 × 0.2 × 2.7
       'floors:oak-boards': 0.76,
       'ceilings:paint-white': 0.15, // 0.76 ÷ 10 × 2
+      'finishes:paint-white': 0.22, // 2 × 0.2 × 2.7 ÷ 10 × 2
+      'finishes:skirting-standard': 0.4, // 2 × 0.2
     });
+  });
+
+  it('tiles the strips that a removed partition leaves on tiled walls', () => {
+    const tiles = { wallPaintId: 'porcelain-tile' };
+    const work = getWork(
+      changeStudy(tiles),
+      (project) => engine.updateRoom(project, 'east', tiles),
+      captureExistingState,
+      removePartition,
+    );
+
+    expect(work['finishes:porcelain-tile']).toBe(1.08); // 2 × 0.2 × 2.7
+  });
+
+  it('prices the paint of the strips once in a room that is repainted', () => {
+    const repaintRoom: engine.Command = (project) =>
+      engine.updateRoom(project, project.rooms[0].id, { wallPaintId: 'paint-sage' });
+    const expected = getWork(removePartition, captureExistingState, repaintRoom)['finishes:paint-sage'];
+
+    expect(getWork(removePartition, repaintRoom)['finishes:paint-sage']).toBeCloseTo(expected);
   });
 
   it('prices nothing for a split wall', () => {
@@ -71,8 +93,8 @@ describe('work on walls', () => {
     expect(getWork((project) => engine.moveWall(project, 'partition', [1, 0]))).toMatchObject({
       'demolition:wall-demolition': 8.91,
       'walls:brick': 8.91,
-      'finishes:paint-white': 3.56, // 8.91 × 2 ÷ 10 × 2
-      'finishes:skirting-standard': 5.8, // 2 × (3.8 − 0.9)
+      'finishes:paint-white': 3.78, // (8.91 + 0.2 × 2.7) × 2 ÷ 10 × 2
+      'finishes:skirting-standard': 6.2, // 2 × (3.8 − 0.9 + 0.2)
       'demolition:opening-relocation': 1,
     });
   });

@@ -5,11 +5,11 @@ import type { Project } from '../../model/schemas/projectSchema';
 import { computeRenovationChanges } from '../renovation/computeRenovationChanges';
 import { POSITION_TOLERANCE, type RenovationChanges } from '../renovation/renovationChanges';
 import type { BomGroupId } from './bomGroups';
-import { measureClosedHoles } from './measureClosedHoles';
 import { measureElementWork } from './measureElementWork';
 import { createTerms, evaluateMeasurement, negateTerm, type Measurement } from './measurement';
 import { measureProject } from './measureProject';
 import { measureFaceWork, measureSurfaceWork, measureWallWork } from './measureSurfaceWork';
+import { measureClosedHoles, measureWallStrips } from './measureWallPatches';
 
 const FINISH_GROUP_IDS: BomGroupId[] = ['finishes', 'facades', 'ceilings', 'floors'];
 /** An element of these kinds is one purchase, which a design that keeps it does not repeat. */
@@ -89,6 +89,7 @@ export function measureWork(project: Project): Measurement[] {
     ...changes.surfaces.flatMap((change) => measureSurfaceWork(project, change)),
     ...measureFaceWork(project, changes),
     ...measureClosedHoles(project, changes),
+    ...measureWallStrips(project, changes),
     ...measureIncreases(project, changes, existingMeasurements),
   ];
 }

@@ -7,13 +7,19 @@ import { getPolygonEdges, getRegionArea, getRegionDistance } from '../../foundat
 import { sumBy } from '../../foundation/math/scalar';
 import { getDistance } from '../../foundation/math/vector';
 import { isOpenToBelow } from '../../geometry/slabs/slabRegions';
-import { getWallPoint } from '../../geometry/walls/wallAxis';
+import { getWallPoint, toWallCoordinates } from '../../geometry/walls/wallAxis';
 import { findWallAt } from '../../geometry/walls/wallQueries';
 import { getFloorEntities } from '../../model/queries/entities';
 import type { Project } from '../../model/schemas/projectSchema';
 import { DEFAULT_WALL_PAINT_ID, type Room } from '../../model/schemas/roomSchema';
 import type { ComparisonSide } from './comparison';
-import { POSITION_TOLERANCE, type Repair, type SurfaceChange, type WallChange } from './renovationChanges';
+import {
+  POSITION_TOLERANCE,
+  type Repair,
+  type SurfaceChange,
+  type WallChange,
+  type WallStrip,
+} from './renovationChanges';
 import { findWallMatches } from './wallMatches';
 
 type Surface = SurfaceChange['surface'];
@@ -81,13 +87,20 @@ function getWallStrips(
   design: ComparisonSide,
   room: Room,
   { geometry: { wall }, distances }: WallChange,
-): Repair['wallStrips'] {
-  return [distances.start, distances.end].flatMap((distance) => {
+): WallStrip[] {
+  const center = getWallPoint(wall, (distances.start + distances.end) / 2);
+  return [distances.start, distances.end].flatMap((distance): WallStrip | [] => {
     const point = getWallPoint(wall, distance);
     const touchedWall = findWallAt(design.project, room.floorId, point, POSITION_TOLERANCE);
     if (!touchedWall || findWallMatches(design, touchedWall).length === 0) return [];
     const isInRoom = getRegionDistance(point, room) < touchedWall.thickness / 2 + POSITION_TOLERANCE;
-    return isInRoom ? [[wall.thickness, Math.min(wall.height, touchedWall.height)]] : [];
+    if (!isInRoom) return [];
+    return {
+      wallId: touchedWall.id,
+      side: toWallCoordinates(touchedWall, center)[1] > 0 ? 'left' : 'right',
+      distance: toWallCoordinates(touchedWall, point)[0],
+      size: [wall.thickness, Math.min(wall.height, touchedWall.height)],
+    };
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Interval } from '../../foundation/math/interval';
 import type { Point, Region } from '../../foundation/math/point';
 import type { FaceSpan } from '../../geometry/walls/faceSpans';
+import type { WallSide } from '../../geometry/walls/wallAxis';
 import type { WallGeometry } from '../../geometry/walls/wallGeometry';
 import type { WallSpan } from '../../geometry/walls/wallSpans';
 import type { ElementKind } from '../../model/queries/elementRef';
@@ -73,13 +74,22 @@ export interface FaceChange extends MaterialChange, FaceSpan {
   heights: Interval;
 }
 
+/** The part of a remaining wall's face that the end of a removed wall covered. */
+export interface WallStrip {
+  wallId: string;
+  side: WallSide;
+  /** The distance of its center from the wall's start. */
+  distance: number;
+  size: [width: number, height: number];
+}
+
 /** What a removed wall leaves to make good in a room of the design. */
 export interface Repair {
   room: Room;
   /** The strip of floor and of ceiling where it stood. */
   regions: Region[];
   /** The strip on each remaining wall that it touched. */
-  wallStrips: [width: number, height: number][];
+  wallStrips: WallStrip[];
 }
 
 export interface RenovationChanges {
