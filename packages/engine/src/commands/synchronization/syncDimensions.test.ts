@@ -121,6 +121,38 @@ describe('a dimension between wall faces', () => {
   });
 });
 
+describe('a dimension to the free end of a wall that crosses another', () => {
+  const { project: crossed, createdId: wallId } = addWall(house, {
+    floorId: GROUND_FLOOR_ID,
+    start: [1, 2],
+    end: [4.5, 2],
+  });
+
+  it.each([
+    ['middle', 2],
+    ['corner', 2.1],
+  ])('stays at the %s of that end when its stretch is deleted', (_, y) => {
+    const project = addTestDimension(crossed, [0.1, y], [1, y]);
+    const result = deleteElement(project, { kind: 'wall', id: wallId, stretchIndex: 0 });
+
+    expect(unwrapProject(result).dimensions).toEqual(project.dimensions);
+  });
+
+  it('follows that end when it is moved', () => {
+    const project = addTestDimension(crossed, [0.1, 2], [1, 2]);
+
+    expect(getAttachedEnds(moveCorner(project, wallId, 'start', [2, 2]))).toEqual([0.1, 2, 2, 2]);
+  });
+});
+
+it('does not straighten a slightly slanted dimension whose faces stay in place', () => {
+  const project = addTestDimension(house, [3.1, 5.5], [7.9, 5.52]);
+
+  expect(getAttachedEnds(deleteElement(project, { kind: 'wall', id: NORTH_WALL }))).toEqual([
+    3.1, 5.5, 7.9, 5.52,
+  ]);
+});
+
 describe('a dimension that narrowly misses its faces', () => {
   it.each([
     ['in front of', 3.12, 4.12],

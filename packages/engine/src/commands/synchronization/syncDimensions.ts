@@ -1,5 +1,6 @@
 import { groupItems } from '../../foundation/math/collections';
 import type { Point } from '../../foundation/math/point';
+import { TOLERANCE } from '../../foundation/math/scalar';
 import { getProjectionRatio } from '../../foundation/math/segment';
 import {
   addVectors,
@@ -60,6 +61,8 @@ function trackEnds(dimension: Dimension, edit: FloorEdit): Point[] {
   const axis = getDirection(dimension.start, dimension.end);
   const anchors = previousAnchors.map((anchor) => trackAnchor(anchor, edit, { axis, measuresSize }));
   const points = anchors.map(({ point }) => point);
+  if (points.every((point, index) => getDistance(point, previousAnchors[index].point) < TOLERANCE))
+    return points;
 
   for (const index of getSlidingIndices(previousProject, dimension, previousAnchors)) {
     const [edge, previousEdge] = [anchors[index].edge, previousAnchors[index].edge];

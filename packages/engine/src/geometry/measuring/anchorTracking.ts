@@ -15,6 +15,7 @@ import type { Anchor } from './dimensionAnchors';
 import {
   CONTACT_DISTANCE,
   findCoveringWallIds,
+  findSameEdge,
   getElementEdges,
   intersectEdgeLines,
   isPointOnEdge,
@@ -96,7 +97,7 @@ function trackFace(anchor: AttachedAnchor, edit: FloorEdit): AttachedAnchor | un
   if (unmovedAnchor) return unmovedAnchor;
 
   const ownEdges = getElementEdges(project, floorId, edge.element);
-  const nextEdge = ownEdges.at(edge.index);
+  const nextEdge = findSameEdge(project, floorId, edge);
   const isRigidMove =
     nextEdge && Math.abs(getDistance(...nextEdge.segment) - getDistance(...edge.segment)) < CONTACT_DISTANCE;
   return isRigidMove
@@ -144,9 +145,7 @@ function trackCorner({ point, edge }: AttachedAnchor, edit: FloorEdit): Attached
   );
   if (!crossingEdge) return undefined;
   const [nextEdge, nextCrossingEdge] = [edge, crossingEdge].map(
-    (face) =>
-      trackFace({ point, edge: face }, edit)?.edge ??
-      getElementEdges(project, floorId, face.element).at(face.index),
+    (face) => trackFace({ point, edge: face }, edit)?.edge ?? findSameEdge(project, floorId, face),
   );
   const corner = nextEdge && nextCrossingEdge && intersectEdgeLines(nextEdge, nextCrossingEdge);
   if (!corner) return undefined;
@@ -171,7 +170,7 @@ export function trackAnchor(
 
   const ownEdges = getElementEdges(edit.project, edit.floorId, edge.element);
   const nextEdge = measuresSize
-    ? ownEdges.at(edge.index)
+    ? findSameEdge(edit.project, edit.floorId, edge)
     : findMinimum(ownEdges, ({ direction }) => -getDotProduct(direction, edge.direction));
   return nextEdge ? transferAnchor(anchor, nextEdge) : { point };
 }

@@ -24,7 +24,7 @@ type MeasurableKind = (typeof MEASURABLE_KINDS)[number];
 /** A wall's face or free end, a side of a divider, a jamb, or a side of an object. */
 export interface MeasurableEdge {
   element: ElementRef<MeasurableKind>;
-  /** Index among the edges of `element`. */
+  /** Identifies the edge within `element`, whichever of its other edges exist. */
   index: number;
   /** The material is on its left. */
   segment: Segment;
@@ -41,24 +41,28 @@ function isExposedEnd({ joinType, left, right }: WallCut): boolean {
   return joinType === 'free' || (joinType === 'corner' && Math.abs(left) + Math.abs(right) < TOLERANCE);
 }
 
-function getWallSegments({ wall, startCut, endCut, length }: WallGeometry): Segment[] {
+/** Returns both faces and both ends of a wall. An end that is not exposed is null. */
+function getWallSegments({ wall, startCut, endCut, length }: WallGeometry): (Segment | null)[] {
   const halfThickness = wall.thickness / 2;
   const [startLeft, endLeft] = [startCut, endCut].map((cut) => getWallPoint(wall, cut.left, halfThickness));
   const [startRight, endRight] = [startCut, endCut].map((cut) =>
     getWallPoint(wall, cut.right, -halfThickness),
   );
-  const segments: Segment[] = [
+  const isEndExposed = isExposedEnd({ ...endCut, left: endCut.left - length, right: endCut.right - length });
+  return [
     [startRight, endRight],
     [endLeft, startLeft],
+    isExposedEnd(startCut) ? [startLeft, startRight] : null,
+    isEndExposed ? [endRight, endLeft] : null,
   ];
-  if (isExposedEnd(startCut)) segments.push([startLeft, startRight]);
-  if (isExposedEnd({ ...endCut, left: endCut.left - length, right: endCut.right - length }))
-    segments.push([endRight, endLeft]);
-  return segments;
 }
 
 const SEGMENT_GETTERS: {
-  [Kind in MeasurableKind]: (entity: ElementEntity<Kind>, project: Project, floorId: string) => Segment[];
+  [Kind in MeasurableKind]: (
+    entity: ElementEntity<Kind>,
+    project: Project,
+    floorId: string,
+  ) => (Segment | null)[];
 } = {
   wall: ({ id }, project, floorId) => {
     const geometry = getFloorWalls(project, floorId).wallsById.get(id);
@@ -87,7 +91,18 @@ export function getElementEdges<Kind extends MeasurableKind>(
 ): MeasurableEdge[] {
   const entity = findElement(project, element);
   const segments = entity ? SEGMENT_GETTERS[element.kind](entity, project, floorId) : [];
-  return segments.map((segment, index) => ({ element, index, segment, direction: getDirection(...segment) }));
+  return segments.flatMap((segment, index) =>
+    segment ? { element, index, segment, direction: getDirection(...segment) } : [],
+  );
+}
+
+/** Returns `edge`, which belongs to another version of `project`, as it is in `project`. */
+export function findSameEdge(
+  project: Project,
+  floorId: string,
+  edge: MeasurableEdge,
+): MeasurableEdge | undefined {
+  return getElementEdges(project, floorId, edge.element).find(({ index }) => index === edge.index);
 }
 
 const getObjectIndex = memoizeByReference((objects: PlacedObject[]) =>
