@@ -38,7 +38,6 @@ function pairWithDeletion(
   return [addElements, (project) => engine.deleteElements(project, getAllElements(project).filter(isAdded))];
 }
 
-/** A curve follows its ends along its circle, so an opposite move leads to another curve. */
 function selectStraightWall({ project: { walls }, selectItem }: CommandContext): engine.Wall {
   return selectItem(walls.filter(({ arcId }) => !arcId));
 }
@@ -165,6 +164,13 @@ export const OBJECT_DISPLACING_EDITS: Record<string, ReversibleEdit> = {
     const { id, x1, y1 } = selectStraightWall(context);
     return pairValues(getShift(context), 0, (project, shift) =>
       engine.moveCorner(project, id, 'start', [x1 + shift, y1 + shift]),
+    );
+  },
+  'moving the end of a curve': (context) => {
+    const wall = context.project.walls.find(({ arcId }) => arcId) ?? selectStraightWall(context);
+    const [x, y] = engine.findWallCurve(context.project, wall.id)?.arc.end ?? [wall.x2, wall.y2];
+    return pairValues(getShift(context), 0, (project, shift) =>
+      engine.moveCorner(project, wall.id, 'end', [x + shift, y + shift]),
     );
   },
   'thickening a wall': ({ project: { walls }, selectItem }) => {

@@ -74,11 +74,24 @@ function isCurveEdited(previousProject: Project, project: Project, curve: WallCu
   });
 }
 
+/** Returns true if `curve` was scaled with its chords, as by moving an end. Its openings keep their widths. */
+function isCurveScaled(previousProject: Project, { arc, chords }: WallCurve): boolean {
+  const previousArc = findWallCurve(previousProject, chords[0].id)?.arc;
+  return (
+    previousArc !== undefined &&
+    Math.abs(arc.sweep - previousArc.sweep) < TOLERANCE &&
+    Math.abs(getArcLength(arc) - getArcLength(previousArc)) > TOLERANCE
+  );
+}
+
 function syncCurve(previousProject: Project, project: Project, wallId: string): EditResult {
   const curve = findWallCurve(project, wallId);
   if (!curve || !isCurveEdited(previousProject, project, curve)) return acceptEdit(project);
   const { arc, chords } = curve;
-  if (chords.every((chord) => isRegularChord(project, curve, chord)))
+  if (
+    !isCurveScaled(previousProject, curve) &&
+    chords.every((chord) => isRegularChord(project, curve, chord))
+  )
     return rejectInvalidArc(chords[0], arc) ?? acceptEdit(project);
   return writeCurve(project, chords, arc, getRequestedOpenings(previousProject, project, curve));
 }

@@ -290,3 +290,22 @@ it('widens a curve instead of breaking the line of a partition and an outer wall
   const [outerWall, partition] = ['wall-1', 'wall-6'].map((id) => findEntity(project, 'walls', id)!);
   expect(partition.x1).toBeCloseTo(outerWall.x1);
 });
+
+describe('moving the end of a curve with openings and moving it back', () => {
+  const project = buildRoundedHouse();
+  const wallId = project.walls.find(({ arcId }) => arcId)!.id;
+  const { arc, chords } = getCurve(project, wallId);
+
+  it.each([
+    [0.24, 0],
+    [0.3, 0],
+    [-1, 1],
+  ])('restores its chords after a move to (%d, %d)', (x, y) => {
+    const moved = unwrapProject(moveCorner(project, wallId, 'start', [x, y]));
+    const restored = unwrapProject(moveCorner(moved, wallId, 'start', arc.start));
+
+    expect(getCurve(restored, wallId).chords.map(({ x1, y1 }) => [x1, y1])).toEqual(
+      chords.map(({ x1, y1 }) => matchPoint([x1, y1])),
+    );
+  });
+});
