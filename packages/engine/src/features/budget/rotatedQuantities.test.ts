@@ -7,12 +7,14 @@ import {
   buildWall,
   buildWallLoop,
   GROUND_FLOOR_ID,
+  unwrapProject,
 } from '@test/builders/projects';
 import { updateRoomAt } from '@test/builders/reviewCases';
 import { addOneTapRoof } from '@test/builders/sites';
 import { buildHall, buildRamp, buildStair } from '@test/builders/structures';
 import { buildCurvedRoom } from '@test/builders/wallShapes';
 
+import { addKitchenRun } from '../../commands/kitchen-runs/kitchenCommands';
 import type { Point } from '../../foundation/math/point';
 import { createRotation } from '../../foundation/math/transform';
 import { getWallLength } from '../../geometry/walls/wallAxis';
@@ -78,6 +80,13 @@ const PLANS: Record<string, () => Project> = {
         buildRectangleOutline(0, 0, 7.2, 4),
       ),
       { type: 'hip', floorId: GROUND_FLOOR_ID },
+    ),
+  'a kitchen run 1 cm from its wall': () =>
+    unwrapProject(
+      addKitchenRun(buildRectangleProject(), GROUND_FLOOR_ID, [
+        [1, 0.11],
+        [3, 0.11],
+      ]),
     ),
   'a stair that starts on the edge of a sunken room': () =>
     updateRoomAt(buildHall({ stairs: [buildStair({ y: 0.5 })] }), [5, 5], { level: -0.6 }),

@@ -24,8 +24,8 @@ export interface WallBacking extends Interval {
   wall: Wall;
 }
 
-/** A leg or its end touches a face within this many meters. */
-export const MAX_FACE_GAP = 0.01;
+/** A leg or its end touches a face within this many meters. The value is off the grid, so rounding never decides. */
+export const MAX_FACE_GAP = 0.01 + TOLERANCE / 3;
 
 export function getWallBackings(leg: WallAxis, walls: Wall[]): WallBacking[] {
   return walls.flatMap((wall) => {
