@@ -31,9 +31,7 @@ export function getMainFloor(project: Project): Floor {
 
 /** Returns the largest room of each usage, then the second largest of each, and so on. */
 function selectPicturedRooms(project: Project): Room[] {
-  const rooms = project.rooms
-    .filter(isUsableIndoorRoom)
-    .sort((a, b) => getRegionArea(b) - getRegionArea(a));
+  const rooms = project.rooms.filter(isUsableIndoorRoom).sort((a, b) => getRegionArea(b) - getRegionArea(a));
   const roomsByUsage = groupItems(rooms, (room): string | undefined => getRoomUsages(room)[0]);
   return PICTURED_USAGES.flatMap((usage) =>
     (roomsByUsage.get(usage) ?? []).map((room, rank) => ({ room, rank })),

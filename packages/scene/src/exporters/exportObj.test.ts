@@ -1,5 +1,10 @@
 import { buildPlacedObject } from '@test/builders/objects';
-import { buildEmptyProject, buildProjectWithWalls, buildRectangleProject, buildWall } from '@test/builders/projects';
+import {
+  buildEmptyProject,
+  buildProjectWithWalls,
+  buildRectangleProject,
+  buildWall,
+} from '@test/builders/projects';
 import {
   buildDecoratedHouse,
   BUILDING_ONLY,

@@ -83,7 +83,7 @@ export class ObjWriter {
       transformCoordinates(normal.array, new Matrix4().extractRotation(node.pose)),
     );
     const { coordinates, positionIndices } = weldPositions(geometry);
-const { vertexCount, uvCount } = this;
+    const { vertexCount, uvCount } = this;
     const references = normals.numbers.map(
       (normalNumber, index) =>
         `${vertexCount + positionIndices[index] + 1}/${hasUvs ? uvCount + index + 1 : ''}/${normalNumber}`,

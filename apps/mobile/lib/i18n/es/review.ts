@@ -261,7 +261,10 @@ export default {
       preview: 'Se añadirá una puerta exterior en {{room}}',
       result: 'Puerta añadida en {{room}}',
     },
-    addWindow: { preview: 'Se abrirá una ventana en el muro {{direction}}', result: 'Ventana añadida en {{room}}' },
+    addWindow: {
+      preview: 'Se abrirá una ventana en el muro {{direction}}',
+      result: 'Ventana añadida en {{room}}',
+    },
     addAccessRamp: { preview: 'Se excavará la rampa', result: 'Rampa de acceso añadida' },
     addStair: {
       preview: 'Se añadirá una escalera desde {{fromRoom}}',

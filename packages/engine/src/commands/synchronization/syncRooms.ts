@@ -103,7 +103,9 @@ export function syncRooms(project: Project, previousProject?: Project): Project 
       ({ id }) =>
         !previousProject ||
         getFloorEntities(previousProject.walls, id) !== getFloorEntities(project.walls, id) ||
-        getFloorEntities(previousProject.dividers, id) !== getFloorEntities(project.dividers, id) || getFloorEntities(previousProject.rooms, id).length !== getFloorEntities(project.rooms, id).length)
+        getFloorEntities(previousProject.dividers, id) !== getFloorEntities(project.dividers, id) ||
+        getFloorEntities(previousProject.rooms, id).length !== getFloorEntities(project.rooms, id).length,
+    )
     .reduce((current, floor) => syncFloorRooms(current, floor.id, previousProject ?? project), project);
   return syncedProject.rooms === previousProject?.rooms ? syncedProject : numberRooms(syncedProject);
 }

@@ -36,7 +36,8 @@ function addSockets(model: Model, count: number): void {
 function buildWorktopSocket(model: Model): void {
   addSockets(model, 2);
   const usbPortSize: [number, number] = [0.012, 0.005];
-  for (const z of [-0.008, 0.008]) addPad(model, { size: usbPortSize, center: [0, z], depth: 0.0105, material: FINISHES.black });
+  for (const z of [-0.008, 0.008])
+    addPad(model, { size: usbPortSize, center: [0, z], depth: 0.0105, material: FINISHES.black });
 }
 
 function buildWeatherproofSocket(model: Model): void {
@@ -134,7 +135,8 @@ export const sockets: ModelFamily = {
       name: { en: 'Worktop socket', es: 'Enchufe de encimera' },
       price: 55,
       traits: { serviceSymbol: 'doubleSocket' },
-      mounting: { type: 'wall', elevation: 1.1 }, build: buildWorktopSocket,
+      mounting: { type: 'wall', elevation: 1.1 },
+      build: buildWorktopSocket,
     },
     {
       id: 'socket-weatherproof',
