@@ -148,7 +148,7 @@ export default {
       doubleSwitch: 'Double switch',
       twoWaySwitch: 'Two-way switch',
       dimmer: 'Dimmer',
-      data: 'Data outlet',
+      data: 'Network point',
       television: 'TV outlet',
       coldWater: 'Cold water',
       hotAndColdWater: 'Hot and cold water',

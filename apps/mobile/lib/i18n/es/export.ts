@@ -150,7 +150,7 @@ export default {
       doubleSwitch: 'Interruptor doble',
       twoWaySwitch: 'Conmutador',
       dimmer: 'Regulador de luz',
-      data: 'Toma de datos',
+      data: 'Toma de red',
       television: 'Toma de TV',
       coldWater: 'Agua fría',
       hotAndColdWater: 'Agua fría y caliente',
