@@ -28,8 +28,8 @@ export default {
     material: 'Lower part',
   },
   skirting: {
-    title: 'Skirting',
-    description: 'Along every wall of the room',
+    title: 'Choose the skirting',
+    description: 'Until you do, the budget allows for a standard one',
     height: 'Skirting height',
     material: 'Skirting finish',
   },

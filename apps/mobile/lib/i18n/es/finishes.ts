@@ -30,8 +30,8 @@ export default {
     material: 'Parte baja',
   },
   skirting: {
-    title: 'Rodapié',
-    description: 'En todas las paredes de la estancia',
+    title: 'Elegir el rodapié',
+    description: 'Mientras tanto, el presupuesto prevé uno estándar',
     height: 'Altura del rodapié',
     material: 'Acabado del rodapié',
   },
