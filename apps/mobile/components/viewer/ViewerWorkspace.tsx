@@ -63,7 +63,7 @@ function ViewerOverlay({ capture, isUpdating }: { capture: MediaCapture; isUpdat
       {isFocused && <StatusBar style={isNight || hasDarkBackdrop ? 'light' : 'dark'} />}
       <View style={styles.stack}>
         <ViewerTopBar isRecording={isRecording} />
-        {hasViewChoices && !hasChoicesAtBottom && <ViewChoices />}
+        {hasViewChoices && !hasChoicesAtBottom && <ViewChoices style={isLandscape && styles.leftChoices} />}
         {hasViewChoices && hasDesignChoice && (
           <View style={styles.design}>
             <DesignChip />
@@ -137,5 +137,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'flex-end',
   },
   design: { flexDirection: 'row', pointerEvents: 'box-none' },
+  // The vertical tool bar reaches the right end of this row.
+  leftChoices: { justifyContent: 'flex-start' },
   bottomChoices: { flexShrink: 1 },
 }));

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   bar: { borderRadius: radius.sheet },
   twoRows: { width: '100%', maxWidth: sizes.floatingBar, alignSelf: 'center' },
   singleRow: { flexShrink: 1, flexDirection: 'row-reverse' },
-  tools: { flexShrink: 1, flexDirection: 'row', gap: spacing.xs / 2, padding: spacing.xs },
+  tools: { flexDirection: 'row', gap: spacing.xs / 2, padding: spacing.xs },
   tool: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
-  inlineTool: { paddingHorizontal: spacing.sm },
+  inlineTool: { paddingHorizontal: spacing.xs },
 });

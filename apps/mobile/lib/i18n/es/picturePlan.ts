@@ -1,7 +1,7 @@
 import type english from '../en/picturePlan';
 
 export default {
-  start: 'Empezar con una imagen',
+  start: 'Desde una imagen',
   startShort: 'Con una imagen',
   startDescription: 'Detecta los muros, puertas y ventanas de un plano',
   projectName: 'Mi casa',
