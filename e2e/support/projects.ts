@@ -68,6 +68,8 @@ export async function openHome(page: Page) {
   // getByRole ignores a button behind a dialog, and a restart would abort the import that the dialog shows.
   if (!(await page.getByLabel(libraryMenu, { exact: true }).isVisible())) await page.goto('/');
   await getButton(page, libraryMenu).waitFor();
+  // Until the list has loaded, the browser is still fetching SQLite, which a restart or a lost network would abort.
+  await expect(page.getByRole('progressbar', { name: getTexts().common.loading })).toHaveCount(0);
 }
 
 /** Creates a project and leaves its plan editor open. */
